@@ -1,0 +1,51 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { countSchema, idSchema, optionalLineSchema } from '../model/fields';
+import type { Role } from '../model/user';
+
+/** `anyone` needs no sign-in and `account` no organisation. A role admits active members of that rank or higher. */
+export type Access = 'anyone' | 'account' | Role;
+
+/** One HTTP route. The server's router, the app's client and the OpenAPI document are all built from these. */
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Under /api. Each `:name` is filled from the input field of that name. */
+  path: string;
+  access: Access;
+  summary: string;
+  /** The path's fields and, beside them, the query of a GET or else the body. */
+  input: z.ZodObject;
+  /** The body is multipart, with the file in the field `image`. */
+  takesImage?: true;
+  /** The reply's JSON. Without this or `fileType`, the reply has no body. */
+  reply?: z.ZodType;
+  /** The media type of the file that the route serves. */
+  fileType?: string;
+  /** Where success is not 200, or 204 for no body. */
+  status?: 201 | 202;
+}
+
+export const noInput = z.object({});
+export const byId = z.object({ id: idSchema });
+/** The sender may choose a new record's id, which makes the request safe to repeat. */
+export const chosenId = { id: idSchema.optional() };
+
+export const cursorSchema = optionalLineSchema('Cursor', 500).optional();
+
+export const pageInput = z.object({
+  limit: z.coerce
+    .number<number>(`Limit must be a whole number from 1 to ${LIMITS.pageRows}`)
+    .pipe(countSchema('Limit', LIMITS.pageRows))
+    .default(50),
+  cursor: cursorSchema,
+});
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,124 @@
+import * as z from 'zod';
+
+import {
+  organisationFieldsSchema,
+  organisationSchema,
+} from '../model/organisation';
+import {
+  emailSchema,
+  invitationSchema,
+  mailedCodeSchema,
+  personSchema,
+  roleSchema,
+  userSchema,
+} from '../model/user';
+import {
+  byId,
+  chosenId,
+  type Endpoint,
+  noInput,
+  pageInput,
+  pageOf,
+} from './endpoint';
+
+export const organisationEndpoints = {
+  enterOrganisation: {
+    method: 'post',
+    path: '/orgs',
+    access: 'account',
+    summary: 'Found an organisation by name, or join one by invite code',
+    input: organisationFieldsSchema
+      .pick({ name: true, timeZone: true })
+      .extend({ ...chosenId, inviteCode: mailedCodeSchema })
+      .partial()
+      .refine(
+        input =>
+          (input.name === undefined) !== (input.inviteCode === undefined),
+        'Give either a name or an invite code',
+      ),
+    reply: organisationSchema,
+    status: 201,
+  },
+  getOrganisation: {
+    method: 'get',
+    path: '/orgs/current',
+    access: 'viewer',
+    summary: 'Your organisation',
+    input: noInput,
+    reply: organisationSchema,
+  },
+  updateOrganisation: {
+    method: 'patch',
+    path: '/orgs/current',
+    access: 'admin',
+    summary: 'Change the name, QR split length or time zone',
+    input: organisationFieldsSchema.partial(),
+    reply: organisationSchema,
+  },
+  listPeople: {
+    method: 'get',
+    path: '/people',
+    access: 'viewer',
+    summary: 'The names of present and former members',
+    input: pageInput,
+    reply: pageOf(personSchema),
+  },
+  listUsers: {
+    method: 'get',
+    path: '/users',
+    access: 'admin',
+    summary: 'Members, with their addresses and roles',
+    input: pageInput,
+    reply: pageOf(userSchema),
+  },
+  inviteUser: {
+    method: 'post',
+    path: '/users',
+    access: 'admin',
+    summary: 'Mail an invitation',
+    input: z.object({ ...chosenId, email: emailSchema, role: roleSchema }),
+    reply: invitationSchema,
+    status: 201,
+  },
+  updateUser: {
+    method: 'patch',
+    path: '/users/:id',
+    access: 'admin',
+    summary: 'Change a role, or remove or restore a member',
+    input: byId.extend({
+      role: roleSchema.optional(),
+      active: z.boolean('Active must be true or false').optional(),
+    }),
+    reply: userSchema,
+  },
+  removeUser: {
+    method: 'delete',
+    path: '/users/:id',
+    access: 'admin',
+    summary: 'Remove a member; their photos stay',
+    input: byId,
+  },
+  listInvitations: {
+    method: 'get',
+    path: '/invitations',
+    access: 'admin',
+    summary: 'Invitations not yet accepted',
+    input: pageInput,
+    reply: pageOf(invitationSchema),
+  },
+  resendInvitation: {
+    method: 'post',
+    path: '/invitations/:id/resend',
+    access: 'admin',
+    summary: 'Mail an invitation again, with a new code',
+    input: byId,
+    reply: invitationSchema,
+  },
+  withdrawInvitation: {
+    method: 'delete',
+    path: '/invitations/:id',
+    access: 'admin',
+    summary: 'Withdraw an invitation',
+    input: byId,
+  },
+} as const satisfies Record<string, Endpoint>;

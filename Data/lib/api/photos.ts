@@ -1,0 +1,178 @@
+import * as z from 'zod';
+
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  optionalLineSchema,
+} from '../model/fields';
+import {
+  ocrTextSchema,
+  photoOriginSchema,
+  photoSchema,
+  photoTagSchema,
+  rejectedTagSchema,
+  tagEditsSchema,
+} from '../model/photo';
+import { readingSchema } from '../model/reading';
+import { NUMBER_KINDS } from '../numbers';
+import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
+
+const tagsReply = z.object({ tags: z.array(photoTagSchema) });
+
+const readingInput = z.object({
+  kinds: z
+    .string()
+    .meta({
+      description:
+        'The numbers wanted, with commas between: container, booking, seal. All three if left out.',
+    })
+    .transform((list): string[] => list.toLowerCase().match(/[a-z]+/g) ?? [])
+    .pipe(
+      z
+        .array(z.enum(NUMBER_KINDS, 'Kinds must be container, booking or seal'))
+        .min(1, 'Name at least one kind'),
+    )
+    .optional(),
+});
+
+export const photoEndpoints = {
+  uploadPhoto: {
+    method: 'post',
+    path: '/photos',
+    access: 'operator',
+    summary: 'Store a photo. A tag that is refused never refuses the photo.',
+    takesImage: true,
+    input: z.object({
+      ...chosenId,
+      shipmentId: idSchema,
+      stepId: idSchema,
+      takenAt: instantSchema,
+      origin: photoOriginSchema.default('unknown').meta({
+        description:
+          'For "gallery", the EXIF time replaces takenAt; without one the photo is marked as imported.',
+      }),
+      takenBy: idSchema.optional().meta({
+        description: "For an admin who sends a colleague's waiting photos.",
+      }),
+      tags: z
+        .string()
+        .optional()
+        .meta({ description: 'JSON: [{ tagItemId, value, source }]' }),
+      sha256: z
+        .string()
+        .toLowerCase()
+        .regex(/^[\da-f]{64}$/, 'The SHA-256 must be 64 hexadecimal digits')
+        .optional(),
+      ocrText: ocrTextSchema.optional(),
+    }),
+    reply: photoSchema.extend({ rejectedTags: z.array(rejectedTagSchema) }),
+    status: 201,
+  },
+  listPhotos: {
+    method: 'get',
+    path: '/photos',
+    access: 'viewer',
+    summary: 'Photos with their tags, last taken first',
+    input: pageInput.extend({
+      shipmentId: idSchema.optional(),
+      stepId: idSchema.optional(),
+      tag: optionalLineSchema('Tag value', 100).optional().meta({
+        description:
+          "Part of a tag's value, or of the container, booking or seal number of the photo's shipment.",
+      }),
+      takenBy: idSchema.optional(),
+      from: daySchema.optional(),
+      to: daySchema.optional(),
+    }),
+    reply: pageOf(photoSchema),
+  },
+  getPhoto: {
+    method: 'get',
+    path: '/photos/:id',
+    access: 'viewer',
+    summary: 'One photo',
+    input: byId,
+    reply: photoSchema,
+  },
+  movePhoto: {
+    method: 'patch',
+    path: '/photos/:id',
+    access: 'operator',
+    summary:
+      'Move a photo, with its tags, to another step or draft; for its taker or an admin',
+    input: byId.extend({
+      shipmentId: idSchema.optional(),
+      stepId: idSchema.optional(),
+    }),
+    reply: photoSchema,
+  },
+  deletePhoto: {
+    method: 'delete',
+    path: '/photos/:id',
+    access: 'operator',
+    summary: 'Delete a photo from a draft; for its taker or an admin',
+    input: byId,
+  },
+  getTags: {
+    method: 'get',
+    path: '/photos/:id/tags',
+    access: 'viewer',
+    summary: "A photo's tags",
+    input: byId,
+    reply: tagsReply,
+  },
+  updateTags: {
+    method: 'patch',
+    path: '/photos/:id/tags',
+    access: 'operator',
+    summary:
+      'Set or clear the given tags. A refusal changes nothing, and names each tag at fault in `fields`.',
+    input: byId.extend({
+      tags: tagEditsSchema,
+      ocrText: ocrTextSchema.optional(),
+    }),
+    reply: tagsReply,
+  },
+  getPhotoThumb: {
+    method: 'get',
+    path: '/photos/:id/thumb',
+    access: 'viewer',
+    summary: 'A small upright copy, without metadata',
+    input: byId,
+    fileType: 'image/jpeg',
+  },
+  getPhotoPreview: {
+    method: 'get',
+    path: '/photos/:id/preview',
+    access: 'viewer',
+    summary: 'A screen-sized upright copy, without metadata',
+    input: byId,
+    fileType: 'image/jpeg',
+  },
+  getPhotoOriginal: {
+    method: 'get',
+    path: '/photos/:id/original',
+    access: 'viewer',
+    summary: 'The original, byte for byte',
+    input: byId,
+    fileType: 'image/*',
+  },
+  readStoredPhoto: {
+    method: 'post',
+    path: '/photos/:id/ai-ocr',
+    access: 'operator',
+    summary: 'Read the numbers in a stored photo',
+    input: readingInput.extend(byId.shape),
+    reply: readingSchema,
+  },
+  readImage: {
+    method: 'post',
+    path: '/ai-ocr',
+    access: 'operator',
+    summary: 'Read the numbers in an image, storing nothing',
+    takesImage: true,
+    input: readingInput,
+    reply: readingSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,93 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { idSchema, optionalLineSchema } from '../model/fields';
+import {
+  shipmentFieldsSchema,
+  shipmentSchema,
+  shipmentStatusSchema,
+} from '../model/shipment';
+import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
+
+export const shipmentEndpoints = {
+  listShipments: {
+    method: 'get',
+    path: '/shipments',
+    access: 'viewer',
+    summary:
+      'Search shipments by part of a reference or number; last updated first',
+    input: pageInput.extend({
+      q: optionalLineSchema('Search', 100).optional(),
+      status: shipmentStatusSchema.optional(),
+    }),
+    reply: pageOf(shipmentSchema),
+  },
+  createShipment: {
+    method: 'post',
+    path: '/shipments',
+    access: 'operator',
+    summary: 'Create a draft',
+    input: shipmentFieldsSchema.extend({
+      ...chosenId,
+      masterId: idSchema.optional(),
+    }),
+    reply: shipmentSchema,
+    status: 201,
+  },
+  getShipment: {
+    method: 'get',
+    path: '/shipments/:id',
+    access: 'viewer',
+    summary: 'One shipment',
+    input: byId,
+    reply: shipmentSchema,
+  },
+  updateShipment: {
+    method: 'patch',
+    path: '/shipments/:id',
+    access: 'operator',
+    summary: 'Change the given fields of a draft',
+    input: shipmentFieldsSchema.partial().extend(byId.shape),
+    reply: shipmentSchema,
+  },
+  deleteShipment: {
+    method: 'delete',
+    path: '/shipments/:id',
+    access: 'operator',
+    summary:
+      'Delete a shipment with its photos, tags and files; for its creator or an admin',
+    input: byId,
+  },
+  submitShipment: {
+    method: 'post',
+    path: '/shipments/:id/submit',
+    access: 'operator',
+    summary: 'Submit a draft, once the named photos are all stored',
+    input: byId.extend({
+      photoIds: z
+        .array(idSchema, 'Photo ids must be a list')
+        .max(
+          LIMITS.photosPerShipment,
+          `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
+        )
+        .default([]),
+    }),
+    reply: shipmentSchema,
+  },
+  closeShipment: {
+    method: 'post',
+    path: '/shipments/:id/close',
+    access: 'admin',
+    summary: 'Close a submitted shipment for good',
+    input: byId,
+    reply: shipmentSchema,
+  },
+  reopenShipment: {
+    method: 'post',
+    path: '/shipments/:id/reopen',
+    access: 'admin',
+    summary: 'Turn a submitted shipment back into a draft',
+    input: byId,
+    reply: shipmentSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

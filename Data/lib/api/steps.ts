@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { allDiffer, idSchema } from '../model/fields';
+import {
+  stepFieldsSchema,
+  stepSchema,
+  stepSnapshotSchema,
+} from '../model/step';
+import { byId, chosenId, type Endpoint, pageOf } from './endpoint';
+
+export const stepEndpoints = {
+  listSteps: {
+    method: 'get',
+    path: '/steps',
+    access: 'viewer',
+    summary: 'All steps, in master order',
+    input: z.object({
+      include: z
+        .literal('archived', 'Only "archived" can be included')
+        .optional(),
+    }),
+    reply: pageOf(stepSchema),
+  },
+  createStep: {
+    method: 'post',
+    path: '/steps',
+    access: 'admin',
+    summary: 'Add a step at the end of the master',
+    input: stepFieldsSchema.extend({
+      ...chosenId,
+      masterId: idSchema.optional(),
+      items: stepFieldsSchema.shape.items.default([]),
+    }),
+    reply: stepSchema,
+    status: 201,
+  },
+  orderSteps: {
+    method: 'put',
+    path: '/steps/order',
+    access: 'admin',
+    summary: "Put a master's steps in a new order",
+    input: z.object({
+      stepIds: z
+        .array(idSchema, 'Step ids must be a list')
+        .max(
+          LIMITS.stepsPerMaster,
+          `A master may have at most ${LIMITS.stepsPerMaster} steps`,
+        )
+        .refine(allDiffer, 'A step is listed twice'),
+    }),
+    reply: pageOf(stepSchema),
+  },
+  updateStep: {
+    method: 'patch',
+    path: '/steps/:id',
+    access: 'admin',
+    summary: 'Rename a step or replace its items; items left out are archived',
+    input: stepFieldsSchema.partial().extend(byId.shape),
+    reply: stepSchema,
+  },
+  deleteStep: {
+    method: 'delete',
+    path: '/steps/:id',
+    access: 'admin',
+    summary: 'Archive a step; what was recorded under it stays',
+    input: byId,
+  },
+  getStepSnapshot: {
+    method: 'get',
+    path: '/step-snapshots/:id',
+    access: 'viewer',
+    summary: 'The steps as they stood when a shipment was submitted',
+    input: byId,
+    reply: stepSnapshotSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Each limit lies well above real use; past it, a request is refused at once. */
+export const LIMITS = {
+  photoBytes: 50 * MEGABYTE,
+  photoPixels: 110_000_000,
+  photosPerShipment: 2000,
+  tagValueLength: 2000,
+  tagsPerRequest: 500,
+  ocrTextLength: 20_000,
+  stepsPerMaster: 100,
+  itemsPerStep: 100,
+  jsonBodyBytes: MEGABYTE,
+  pageRows: 200,
+  qrSplitLength: 50,
+  reportColumns: 8,
+  reportPhotosPerRow: 4,
+} as const;

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+import { idSchema } from './fields';
+import { organisationSchema } from './organisation';
+import { photoSchema } from './photo';
+import { reportRunSchema, reportTemplateSchema } from './report';
+import { shipmentSchema } from './shipment';
+import { stepSchema } from './step';
+import { personSchema, userSchema } from './user';
+
+/** Asks the feed for no history, only for the cursor from which to follow it. */
+export const CURSOR_NOW = 'now';
+
+/** A deleted shipment takes its photos and reports with it, whether or not they are listed. */
+const deletionSchema = z.object({
+  kind: z.enum(['shipment', 'photo', 'template']),
+  id: idSchema,
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
+/** One page of the change feed: each record as it is now. */
+export const changesSchema = z
+  .object({
+    /** These two are always present, so that a new role or time zone holds at once. */
+    me: userSchema,
+    organisation: organisationSchema,
+    people: z.array(personSchema),
+    steps: z.array(stepSchema),
+    templates: z.array(reportTemplateSchema),
+    shipments: z.array(shipmentSchema),
+    photos: z.array(photoSchema),
+    reports: z.array(reportRunSchema),
+    deleted: z.array(deletionSchema),
+    nextCursor: z.string(),
+    hasMore: z.boolean(),
+  })
+  .meta({ id: 'Changes' });
+export type Changes = z.infer<typeof changesSchema>;

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { charactersOf, isStorable, toPlainLine } from '../text';
+
+export const idSchema = z.guid('This is not a valid id').toLowerCase();
+
+export const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    error:
+      'Give the time as ISO 8601 with a zone, such as 2027-01-31T09:30:00Z',
+  })
+  .refine(text => /^(19|2\d)/.test(text), 'The year must be from 1900 to 2999');
+
+export const daySchema = z.iso
+  .date('Give the day as YYYY-MM-DD')
+  .refine(text => /^(19|2\d)/.test(text), 'The year must be from 1900 to 2999');
+
+export function textSchema(label: string): z.ZodString {
+  return z
+    .string({
+      error: issue =>
+        issue.input === undefined
+          ? `${label} is required`
+          : `${label} must be text`,
+    })
+    .refine(isStorable, `${label} holds a character that cannot be stored`);
+}
+
+/** One line that a person typed, which may be empty. */
+export function optionalLineSchema(
+  label: string,
+  maxLength: number,
+): z.ZodString {
+  return textSchema(label)
+    .overwrite(toPlainLine)
+    .refine(
+      text => charactersOf(text).length <= maxLength,
+      `${label} may have at most ${maxLength} characters`,
+    )
+    .meta({ maxLength });
+}
+
+export function lineSchema(label: string, maxLength: number): z.ZodString {
+  return optionalLineSchema(label, maxLength).min(1, `${label} is required`);
+}
+
+export function countSchema(label: string, most: number): z.ZodInt {
+  const message = `${label} must be a whole number from 1 to ${most}`;
+  return z.int(message).min(1, message).max(most, message);
+}
+
+export function allDiffer(values: readonly unknown[]): boolean {
+  return new Set(values).size === values.length;
+}

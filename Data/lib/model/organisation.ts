@@ -1,0 +1,21 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { isTimeZone } from '../time';
+import { countSchema, idSchema, instantSchema, lineSchema } from './fields';
+
+export const DEFAULT_QR_SPLIT_LENGTH = 11;
+
+export const organisationFieldsSchema = z.object({
+  name: lineSchema('Organisation name', 80),
+  qrSplitLength: countSchema('QR split length', LIMITS.qrSplitLength),
+  timeZone: lineSchema('Time zone', 64).refine(
+    isTimeZone,
+    'Name the time zone by its region and city, such as Europe/Amsterdam',
+  ),
+});
+
+export const organisationSchema = organisationFieldsSchema
+  .extend({ id: idSchema, createdAt: instantSchema })
+  .meta({ id: 'Organisation' });
+export type Organisation = z.infer<typeof organisationSchema>;

@@ -1,0 +1,118 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { problemSchema } from '../problems';
+import { allDiffer, idSchema, instantSchema, textSchema } from './fields';
+
+const tagSourceSchema = z.enum(
+  ['manual', 'ocr', 'ai', 'qr'],
+  'Source must be manual, ocr, ai or qr',
+);
+export type TagSource = z.infer<typeof tagSourceSchema>;
+
+// The value is judged by reviewTags and not here, so that one bad tag cannot refuse a photo.
+const tagEditSchema = z.object({
+  tagItemId: idSchema,
+  /** An empty value clears the tag. */
+  value: z.string('A tag value must be text'),
+  source: tagSourceSchema.default('manual'),
+});
+export type TagEdit = z.infer<typeof tagEditSchema>;
+
+export const tagEditsSchema = z
+  .array(tagEditSchema, 'Tags must be a list')
+  .max(
+    LIMITS.tagsPerRequest,
+    `At most ${LIMITS.tagsPerRequest} tags can be sent at once`,
+  )
+  .refine(
+    tags => allDiffer(tags.map(tag => tag.tagItemId)),
+    'A tag is listed twice',
+  );
+
+export const photoTagSchema = z
+  .object({
+    photoId: idSchema,
+    tagItemId: idSchema,
+    value: z.string(),
+    source: tagSourceSchema,
+    valid: z.boolean(),
+  })
+  .meta({ id: 'PhotoTag' });
+export type PhotoTag = z.infer<typeof photoTagSchema>;
+
+export const rejectedTagSchema = z
+  .object({
+    tagItemId: z.string(),
+    value: z.string(),
+    code: problemSchema.shape.code,
+    reason: z.string(),
+  })
+  .meta({ id: 'RejectedTag' });
+export type RejectedTag = z.infer<typeof rejectedTagSchema>;
+
+export const ocrTextSchema = textSchema('Recognised text').max(
+  LIMITS.ocrTextLength,
+  `Recognised text may have at most ${LIMITS.ocrTextLength} characters`,
+);
+
+export const photoOriginSchema = z.enum(
+  ['camera', 'gallery', 'unknown'],
+  'Origin must be camera, gallery or unknown',
+);
+export type PhotoOrigin = z.infer<typeof photoOriginSchema>;
+
+export const photoSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    shipmentId: idSchema,
+    stepId: idSchema,
+    storagePath: z.string(),
+    thumbUrl: z.string(),
+    previewUrl: z.string(),
+    originalUrl: z.string(),
+    sha256: z.string(),
+    /** As displayed, after EXIF orientation. */
+    width: z.int(),
+    height: z.int(),
+    origin: photoOriginSchema,
+    takenBy: idSchema,
+    takenAt: instantSchema,
+    /** A gallery photo with no time of its own: `takenAt` is when it was picked, and must be shown as that. */
+    imported: z.boolean(),
+    receivedAt: instantSchema,
+    addedAfterSubmission: z.boolean(),
+    uploadState: z.enum(['queued', 'uploading', 'uploaded', 'failed']),
+    ocrText: z.string().nullable(),
+    tags: z.array(photoTagSchema),
+    revision: z.int(),
+  })
+  .meta({ id: 'Photo' });
+export type Photo = z.infer<typeof photoSchema>;
+export type UploadState = Photo['uploadState'];
+
+export type PhotoSize = 'thumb' | 'preview' | 'original';
+
+/** Where a photo is served, as a path from the origin. */
+export function photoUrl(photoId: string, size: PhotoSize): string {
+  return `/api/photos/${photoId}/${size}`;
+}
+
+export function photoUrls(
+  photoId: string,
+): Pick<Photo, 'thumbUrl' | 'previewUrl' | 'originalUrl'> {
+  return {
+    thumbUrl: photoUrl(photoId, 'thumb'),
+    previewUrl: photoUrl(photoId, 'preview'),
+    originalUrl: photoUrl(photoId, 'original'),
+  };
+}
+
+type Timed = Pick<Photo, 'id' | 'takenAt'>;
+
+/** Sorts oldest first. Stored times are all UTC, so they compare as text. */
+export function byTimeTaken(a: Timed, b: Timed): number {
+  if (a.takenAt !== b.takenAt) return a.takenAt < b.takenAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}

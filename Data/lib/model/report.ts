@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  allDiffer,
+  countSchema,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  optionalLineSchema,
+} from './fields';
+
+export const templateFieldsSchema = z.object({
+  name: lineSchema('Template name', 80),
+  header: optionalLineSchema('Header text', 300),
+  columns: z
+    .array(idSchema, 'Columns must be a list of tag item ids')
+    .min(1, 'Choose at least one column')
+    .max(LIMITS.reportColumns, `Choose at most ${LIMITS.reportColumns} columns`)
+    .refine(allDiffer, 'A column is listed twice'),
+  photosPerRow: countSchema('Photos per row', LIMITS.reportPhotosPerRow),
+});
+export type TemplateFields = z.infer<typeof templateFieldsSchema>;
+
+export const reportTemplateSchema = templateFieldsSchema
+  .extend({ id: idSchema, orgId: idSchema })
+  .meta({ id: 'ReportTemplate' });
+export type ReportTemplate = z.infer<typeof reportTemplateSchema>;
+
+export const reportRunSchema = z
+  .object({
+    id: idSchema,
+    /** The run outlives its template, so it carries the name too. */
+    templateId: idSchema,
+    templateName: z.string(),
+    shipmentId: idSchema,
+    shipmentReference: z.string(),
+    generatedBy: idSchema,
+    generatedAt: instantSchema,
+    pdfPath: z.string(),
+    pdfUrl: z.string(),
+    fileName: z.string(),
+    pageCount: z.int(),
+    sizeBytes: z.int(),
+  })
+  .meta({ id: 'ReportRun' });
+export type ReportRun = z.infer<typeof reportRunSchema>;

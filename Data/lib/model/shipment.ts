@@ -1,0 +1,81 @@
+import * as z from 'zod';
+
+import {
+  normaliseNumber,
+  NUMBER_LABELS,
+  numberError,
+  type NumberKind,
+} from '../numbers';
+import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+
+export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
+export const shipmentStatusSchema = z.enum(
+  SHIPMENT_STATUSES,
+  'Status must be draft, submitted or closed',
+);
+export type ShipmentStatus = z.infer<typeof shipmentStatusSchema>;
+
+export const STATUS_LABELS: Record<ShipmentStatus, string> = {
+  draft: 'Draft',
+  submitted: 'Submitted',
+  closed: 'Closed',
+};
+
+/** A number as it was typed. Left empty, it becomes null. */
+function numberFieldSchema(
+  kind: NumberKind,
+): z.ZodType<string | null, string | null> {
+  return textSchema(NUMBER_LABELS[kind])
+    .overwrite(text => normaliseNumber(kind, text))
+    .superRefine((value, context) => {
+      const error = value && numberError(kind, value);
+      if (error) context.addIssue(error);
+    })
+    .transform(value => value || null)
+    .nullable();
+}
+
+export const shipmentFieldsSchema = z.object({
+  reference: lineSchema('Reference', 40),
+  containerNo: numberFieldSchema('container').optional(),
+  bookingNo: numberFieldSchema('booking').optional(),
+  sealNo: numberFieldSchema('seal').optional(),
+});
+export type ShipmentFields = z.infer<typeof shipmentFieldsSchema>;
+
+/** What a list needs to know of a shipment's photos without loading them. */
+const photoSummarySchema = z.object({
+  photoCount: z.int(),
+  /** The first few photos, by time taken. */
+  coverPhotoIds: z.array(idSchema),
+  /** For each step that has a photo, the ids of the tag items that hold a valid value there. */
+  coverage: z.record(z.string(), z.array(idSchema)),
+  /** The distinct valid container, booking and seal tags, sorted. */
+  taggedNumbers: z.array(z.string()),
+});
+export type PhotoSummary = z.infer<typeof photoSummarySchema>;
+
+export const shipmentSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    masterId: idSchema,
+    reference: z.string(),
+    containerNo: z.string().nullable(),
+    bookingNo: z.string().nullable(),
+    sealNo: z.string().nullable(),
+    status: shipmentStatusSchema,
+    /** Null in a draft, which follows the master as it changes. */
+    stepSnapshotId: idSchema.nullable(),
+    createdBy: idSchema,
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    submittedBy: idSchema.nullable(),
+    submittedAt: instantSchema.nullable(),
+    closedAt: instantSchema.nullable(),
+    /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */
+    revision: z.int(),
+    ...photoSummarySchema.shape,
+  })
+  .meta({ id: 'Shipment' });
+export type Shipment = z.infer<typeof shipmentSchema>;

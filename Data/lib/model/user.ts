@@ -1,0 +1,79 @@
+import * as z from 'zod';
+
+import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+
+export const ROLES = ['admin', 'operator', 'viewer'] as const;
+export const roleSchema = z.enum(
+  ROLES,
+  'Role must be admin, operator or viewer',
+);
+export type Role = z.infer<typeof roleSchema>;
+
+export const emailSchema = lineSchema('E-mail address', 254)
+  .toLowerCase()
+  .regex(
+    z.regexes.html5Email,
+    'Enter an e-mail address such as name@company.com',
+  );
+
+export const displayNameSchema = lineSchema('Name', 60);
+
+export const passwordSchema = textSchema('Password')
+  .min(1, 'Password is required')
+  .max(200, 'Password may have at most 200 characters');
+
+export const newPasswordSchema = passwordSchema.min(
+  8,
+  'Password must have at least 8 characters',
+);
+
+/** A mailed code. People paste the whole link as often as the code, so both work. */
+export const mailedCodeSchema = lineSchema('Code', 2000).overwrite(
+  text => /code=([\w-]+)/.exec(text)?.[1] ?? text,
+);
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    /** Null until the user founds or joins an organisation. */
+    orgId: idSchema.nullable(),
+    displayName: z.string(),
+    email: z.string(),
+    role: roleSchema,
+    active: z.boolean(),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+/** What every member may know of a colleague. */
+export const personSchema = userSchema
+  .pick({ id: true, displayName: true, active: true })
+  .meta({ id: 'Person' });
+export type Person = z.infer<typeof personSchema>;
+
+/** The name under which someone's work appears. */
+export function shownName(
+  person: Pick<Person, 'displayName' | 'active'> | undefined,
+): string {
+  return person?.active ? person.displayName : 'Former user';
+}
+
+export const sessionSchema = z
+  .object({
+    accessToken: z.string(),
+    refreshToken: z.string(),
+    user: userSchema,
+  })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const invitationSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    role: roleSchema,
+    createdAt: instantSchema,
+    expiresAt: instantSchema,
+  })
+  .meta({ id: 'Invitation' });
+export type Invitation = z.infer<typeof invitationSchema>;

@@ -1,0 +1,82 @@
+/** The three numbers that identify a shipment, and the field that holds each. */
+export const NUMBER_FIELDS = {
+  container: 'containerNo',
+  booking: 'bookingNo',
+  seal: 'sealNo',
+} as const;
+
+export type NumberKind = keyof typeof NUMBER_FIELDS;
+export type NumberField = (typeof NUMBER_FIELDS)[NumberKind];
+export type ShipmentNumbers = Record<NumberField, string | null>;
+
+export const NUMBER_KINDS = ['container', 'booking', 'seal'] as const;
+
+export const NUMBER_LABELS: Record<NumberKind, string> = {
+  container: 'Container number',
+  booking: 'Booking number',
+  seal: 'Seal number',
+};
+
+export function isNumberKind(kind: string): kind is NumberKind {
+  return NUMBER_KINDS.some(known => known === kind);
+}
+
+/** Upper case, full-width forms folded, nothing invisible, and one kind of dash. */
+function fold(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Cc}\p{Cf}]/gu, '')
+    .replace(/[\p{Pd}\u2212]/gu, '-');
+}
+
+/** The form in which search compares both the query and the stored text. */
+export function toSearchKey(text: string): string {
+  return fold(text).replaceAll('-', '');
+}
+
+/** The form in which a number is checked, compared and stored. */
+export function normaliseNumber(kind: NumberKind, text: string): string {
+  return kind === 'container' ? toSearchKey(text) : fold(text);
+}
+
+// A character's place in this string is its ISO 6346 value; the dots skip the multiples of 11.
+const ISO_6346_VALUES = '0123456789A.BCDEFGHIJK.LMNOPQRSTU.VWXYZ';
+
+/** The ISO 6346 check digit for the first ten characters of a normalised container number. */
+export function containerCheckDigit(containerNo: string): number {
+  let sum = 0;
+  for (let place = 0; place < 10; place++) {
+    sum += ISO_6346_VALUES.indexOf(containerNo.charAt(place)) * 2 ** place;
+  }
+  return (sum % 11) % 10;
+}
+
+function containerError(value: string): string | null {
+  if (value.length !== 11) return 'Container number must have 11 characters';
+  if (!/^[A-Z]{4}\d{7}$/.test(value))
+    return 'Container number must be 4 letters followed by 7 digits';
+  if (!/^...[UJZ]/.test(value))
+    return 'Container number must have U, J or Z as its fourth letter';
+  if (containerCheckDigit(value) !== Number(value.charAt(10)))
+    return 'Container number check digit does not match';
+  return null;
+}
+
+/** Why this is not a valid number of its kind, in the user's words, or null if it is one. */
+export function numberError(kind: NumberKind, text: string): string | null {
+  const value = normaliseNumber(kind, text);
+  if (kind === 'container') return containerError(value);
+  if (kind === 'booking' && /[^A-Z\d]/.test(value))
+    return 'Booking number may hold only letters and digits';
+  if (kind === 'seal' && /[^A-Z\d-]/.test(value))
+    return 'Seal number may hold only letters, digits and dashes';
+  if (value.length < 4 || value.length > 20)
+    return `${NUMBER_LABELS[kind]} must have 4 to 20 characters`;
+  return null;
+}
+
+/** Groups a container number as it is painted on the door: CSQU 305438 3. Other text is left alone. */
+export function groupContainerNumber(value: string): string {
+  return value.replace(/^([A-Z]{4})(\d{6})(\d)$/, '$1 $2 $3');
+}

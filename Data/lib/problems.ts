@@ -1,0 +1,150 @@
+import * as z from 'zod';
+
+interface ProblemKind {
+  status: number;
+  /** Whether sending the very same request later can succeed. */
+  retryable: boolean;
+  /** What the user reads, unless the refusal has something more exact to say. */
+  message: string;
+}
+
+const final = (status: number, message: string): ProblemKind => ({
+  status,
+  message,
+  retryable: false,
+});
+const passing = (status: number, message: string): ProblemKind => ({
+  status,
+  message,
+  retryable: true,
+});
+
+export const PROBLEMS = {
+  malformed_request: final(400, 'The request could not be understood'),
+  upload_interrupted: passing(400, 'The upload was interrupted'),
+  not_signed_in: passing(401, 'Sign in to continue'),
+  wrong_credentials: final(401, 'Wrong e-mail address or password'),
+  forbidden: final(403, "You don't have permission"),
+  not_found: final(404, 'This does not exist, or has been deleted'),
+  already_deleted: final(409, 'This has been deleted'),
+  id_taken: final(409, 'This id already belongs to something else'),
+  duplicate_tag: final(409, 'Already tagged in this shipment'),
+  shipment_submitted: final(
+    409,
+    'This shipment has been submitted. An admin can reopen it.',
+  ),
+  shipment_closed: final(409, 'This shipment is closed and cannot be changed'),
+  shipment_not_submitted: final(409, 'This shipment has not been submitted'),
+  photos_due: passing(409, 'Some photos have not been uploaded yet'),
+  last_admin: final(409, 'An organisation needs at least one admin'),
+  already_member: final(409, 'You already belong to an organisation'),
+  item_in_use: final(409, 'A tag that holds values cannot change its kind'),
+  cursor_expired: final(
+    410,
+    'This cursor is no longer valid. Start again without one.',
+  ),
+  too_large: final(413, 'This is too large to send'),
+  not_an_image: final(415, 'This file is not a JPEG, PNG, WebP or HEIC photo'),
+  invalid: final(422, 'Some values are not valid'),
+  invalid_code: final(
+    422,
+    'This link or code has expired or has already been used',
+  ),
+  damaged_image: final(422, 'This photo is damaged or cut off'),
+  hash_mismatch: passing(422, 'The photo was damaged on its way to the server'),
+  limit_reached: final(422, 'A limit has been reached'),
+  incomplete: final(422, 'Some required tags are missing or not valid'),
+  too_often: passing(429, 'Too many attempts. Wait a little and try again.'),
+  server_error: passing(500, 'Something went wrong on the server. Try again.'),
+  reading_failed: passing(
+    503,
+    'The photo could not be read just now. Try again.',
+  ),
+  unavailable: passing(
+    503,
+    'The server is busy or being repaired. Try again shortly.',
+  ),
+  /** Made by a client when no reply came, or one that is not our server's. */
+  unreachable: passing(
+    503,
+    'Cannot reach the server. Check the connection and try again.',
+  ),
+  storage_full: passing(
+    507,
+    'The server has run out of storage. Tell your administrator.',
+  ),
+} satisfies Record<string, ProblemKind>;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+/** RFC 9457 problem details. */
+export const problemSchema = z
+  .object({
+    status: z.int(),
+    title: z.string(),
+    detail: z.string(),
+    code: z.enum(Object.keys(PROBLEMS) as ProblemCode[]),
+    /** A message for each field at fault, by its dotted path; for tags, by tag item id. */
+    fields: z.record(z.string(), z.string()).optional(),
+    missing: z
+      .array(z.object({ stepId: z.string(), tagItemId: z.string() }))
+      .optional(),
+  })
+  .meta({ id: 'Problem' });
+export type Problem = z.infer<typeof problemSchema>;
+
+type Particulars = Partial<Pick<Problem, 'detail' | 'fields' | 'missing'>>;
+
+export function problem(
+  code: ProblemCode,
+  particulars: Particulars = {},
+): Problem {
+  const { status, message } = PROBLEMS[code];
+  return {
+    ...particulars,
+    status,
+    code,
+    title: message,
+    detail: particulars.detail ?? message,
+  };
+}
+
+export function isRetryable({ code }: Problem): boolean {
+  return PROBLEMS[code].retryable;
+}
+
+/** How every backend says no. */
+export class ProblemError extends Error {
+  readonly problem: Problem;
+
+  constructor(code: ProblemCode, particulars?: Particulars) {
+    const described = problem(code, particulars);
+    super(described.detail);
+    this.name = 'ProblemError';
+    this.problem = described;
+  }
+}
+
+/** Rules answer with a problem or null, so that a screen can ask; a backend enforces them with this. */
+export function refuseIf(found: Problem | null): void {
+  if (found) throw new ProblemError(found.code, found);
+}
+
+/** Parses input, or refuses it with a message for each field at fault. */
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const { issues } = result.error;
+  // Reversed, so that the first complaint about a field is the one that stays.
+  const fields = issues
+    .filter(issue => issue.path.length > 0)
+    .map(issue => [issue.path.join('.'), issue.message] as const)
+    .reverse();
+  throw new ProblemError('invalid', {
+    detail: issues[0]?.message,
+    fields: Object.fromEntries(fields),
+  });
+}

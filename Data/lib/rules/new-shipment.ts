@@ -1,0 +1,29 @@
+import type { Shipment, ShipmentFields } from '../model/shipment';
+import { NO_PHOTOS } from './photo-summary';
+
+type Identity = Pick<
+  Shipment,
+  'id' | 'orgId' | 'masterId' | 'createdBy' | 'createdAt'
+>;
+
+/** A shipment as it starts out: an empty draft. */
+export function newShipment(
+  identity: Identity,
+  fields: ShipmentFields,
+): Shipment {
+  return {
+    ...identity,
+    ...NO_PHOTOS,
+    reference: fields.reference,
+    containerNo: fields.containerNo ?? null,
+    bookingNo: fields.bookingNo ?? null,
+    sealNo: fields.sealNo ?? null,
+    status: 'draft',
+    stepSnapshotId: null,
+    updatedAt: identity.createdAt,
+    submittedBy: null,
+    submittedAt: null,
+    closedAt: null,
+    revision: 0,
+  };
+}

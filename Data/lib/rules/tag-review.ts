@@ -1,0 +1,105 @@
+import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
+import type { Step, TagItem } from '../model/step';
+import { isNumberKind } from '../numbers';
+import { type Problem, problem, PROBLEMS } from '../problems';
+import { everyItemOf } from './shipment-steps';
+import {
+  normaliseTagValue,
+  tagStorageError,
+  tagValueError,
+} from './tag-values';
+
+type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
+
+/** Whether another photo of the shipment already has this container, booking or seal number on the same item. */
+export function isDuplicateTag(
+  item: Pick<TagItem, 'id' | 'kind'>,
+  text: string,
+  photoId: string,
+  shipmentTags: readonly PlacedValue[],
+): boolean {
+  if (!isNumberKind(item.kind)) return false;
+  const value = normaliseTagValue(item.kind, text);
+  return shipmentTags.some(
+    tag =>
+      tag.tagItemId === item.id &&
+      tag.value === value &&
+      tag.photoId !== photoId,
+  );
+}
+
+/**
+ * The items that may hold a value on this photo: those of its step, archived ones included because an
+ * offline phone may not know yet, and any that it brought along from another step.
+ */
+export function taggableItems(
+  photo: { stepId: string; tags: readonly Pick<PhotoTag, 'tagItemId'>[] },
+  steps: readonly Step[],
+): TagItem[] {
+  const held = new Set(photo.tags.map(tag => tag.tagItemId));
+  return steps.flatMap(step =>
+    everyItemOf(step).filter(
+      item => step.id === photo.stepId || held.has(item.id),
+    ),
+  );
+}
+
+export interface TagReview {
+  /** All of the photo's tags once the acceptable edits are made, in master order. */
+  tags: PhotoTag[];
+  rejected: RejectedTag[];
+}
+
+/** Applies edits to a photo's tags. Each edit stands or falls alone. */
+export function reviewTags(
+  photo: { id: string; tags: readonly PhotoTag[] },
+  edits: readonly TagEdit[],
+  items: readonly TagItem[],
+  shipmentTags: readonly PlacedValue[],
+): TagReview {
+  const tags = new Map(photo.tags.map(tag => [tag.tagItemId, tag]));
+  const rejected: RejectedTag[] = [];
+
+  for (const { tagItemId, value: text, source } of edits) {
+    const reject = (code: RejectedTag['code'], reason: string): void => {
+      rejected.push({ tagItemId, value: text, code, reason });
+    };
+    const item = items.find(candidate => candidate.id === tagItemId);
+    const value = normaliseTagValue(item?.kind ?? 'text', text);
+    const storageError = item && tagStorageError(item.kind, value);
+
+    if (value === '') tags.delete(tagItemId);
+    else if (!item)
+      reject('invalid', "This tag does not belong to the photo's step");
+    else if (storageError) reject('invalid', storageError);
+    else if (isDuplicateTag(item, value, photo.id, shipmentTags))
+      reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
+    else {
+      const valid = tagValueError(item.kind, value) === null;
+      tags.set(tagItemId, {
+        photoId: photo.id,
+        tagItemId,
+        value,
+        source,
+        valid,
+      });
+    }
+  }
+
+  const place = (tag: PhotoTag): number =>
+    items.findIndex(item => item.id === tag.tagItemId);
+  return {
+    tags: [...tags.values()].sort((a, b) => place(a) - place(b)),
+    rejected,
+  };
+}
+
+/** The refusal of an edit that had rejected tags. It names each, so that the sender can send the others again. */
+export function tagRefusal(rejected: readonly RejectedTag[]): Problem | null {
+  const [first] = rejected;
+  if (!first) return null;
+  const fields = Object.fromEntries(
+    rejected.map(tag => [tag.tagItemId, tag.reason]),
+  );
+  return problem(first.code, { detail: first.reason, fields });
+}

@@ -1,0 +1,14 @@
+/** Characters as a person counts them, not UTF-16 units. */
+export function charactersOf(text: string): string[] {
+  return Array.from(text);
+}
+
+/** One trimmed line: each run of control characters becomes a space. */
+export function toPlainLine(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
+/** PostgreSQL can store neither NUL nor half of a surrogate pair. */
+export function isStorable(text: string): boolean {
+  return !text.includes('\0') && !/\p{Cs}/u.test(text);
+}
