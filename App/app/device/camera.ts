@@ -1,0 +1,49 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { Picture } from './pictures';
+
+export type CameraAccess = 'granted' | 'denied' | 'noCamera';
+
+export interface Lens {
+  id: string;
+  /** As on a camera app's switch: 0.5×, 1×. */
+  label: string;
+}
+
+export interface CameraAbilities {
+  /** Widest first. The view opens on the first, zoomed all the way out. */
+  lenses: Lens[];
+  canZoom: boolean;
+  canFocus: boolean;
+  hasTorch: boolean;
+}
+
+export interface CameraControls {
+  /** A JPEG at the camera's full size. */
+  takePicture(): Promise<Picture>;
+  selectLens(lensId: string): void;
+  /** Multiplies the present zoom, within the camera's range. */
+  zoomBy(factor: number): void;
+  /** The point is measured from the view's top left corner. */
+  focusAt(point: { x: number; y: number }): void;
+}
+
+export interface CameraViewProps {
+  ref?: Ref<CameraControls>;
+  /** False while another screen covers the view. */
+  active: boolean;
+  torch: boolean;
+  onReady: (abilities: CameraAbilities) => void;
+  onError: (error: Error) => void;
+  /** While given, the view looks for QR, Data Matrix, Code 128 and Code 39 codes. */
+  onCode?: (text: string) => void;
+}
+
+export interface Camera {
+  /** Asks the person if they have not been asked yet. */
+  requestAccess(): Promise<CameraAccess>;
+  /** Absent in a browser, where a page cannot open the settings. */
+  openSettings?(): Promise<void>;
+  /** Fills its parent. */
+  View: ComponentType<CameraViewProps>;
+}

@@ -1,0 +1,26 @@
+import type { Camera } from './camera';
+import type { Documents } from './documents';
+import type { Gallery } from './gallery';
+import type { Network } from './network';
+import type { PhotoFiles } from './pictures';
+import type { Recognition } from './recognition';
+import type { KeyValueStorage, Secrets } from './storage';
+import type { Windows } from './windows';
+
+/** All that differs between a phone and a browser. An entry point builds one and hands it to the app. */
+export interface Device {
+  camera: Camera;
+  documents: Documents;
+  gallery: Gallery;
+  network: Network;
+  photoFiles: PhotoFiles;
+  recognition: Recognition;
+  storage: KeyValueStorage;
+  windows: Windows;
+  /** Absent in a browser, which keeps the refresh token in an HttpOnly cookie. */
+  secrets?: Secrets;
+  /** The website's own origin. Absent on a phone, where Sign-in asks for the server. */
+  fixedServerUrl?: string;
+  copyText(text: string): Promise<void>;
+  vibrate(feel: 'shutter' | 'success' | 'error'): void;
+}

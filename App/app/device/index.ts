@@ -1,0 +1,10 @@
+export type * from './camera';
+export type * from './device';
+export { DeviceContext, useDevice } from './DeviceContext';
+export type * from './documents';
+export type * from './gallery';
+export type * from './network';
+export type * from './pictures';
+export type * from './recognition';
+export type * from './storage';
+export type * from './windows';

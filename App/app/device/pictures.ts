@@ -1,0 +1,21 @@
+import type { ImageFile } from '@stowshot/data';
+
+/** An image on this device: a file address on a phone, an object URL in a browser. */
+export interface Picture {
+  uri: string;
+}
+
+/** The durable home of photos that the server has not confirmed. Only names are stored: an iOS update moves the folder. */
+export interface PhotoFiles {
+  /** Resolves once the picture would outlive a crash, and rejects if it cannot be kept. Its `uri` is spent afterwards. */
+  keep(picture: Picture, name: string): Promise<void>;
+  list(): Promise<string[]>;
+  /** Null if there is no such file. Release the picture when done with it. */
+  open(name: string): Promise<Picture | null>;
+  /** Does nothing if there is no such file. */
+  remove(name: string): Promise<void>;
+  /** Frees the memory or temporary file behind a picture. It never touches a kept file. */
+  release(picture: Picture): void;
+  sha256(picture: Picture): Promise<string>;
+  forUpload(picture: Picture): Promise<ImageFile>;
+}
