@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { lineSchema } from '../model/fields';
 import {
+  codeDetailsSchema,
   displayNameSchema,
   emailSchema,
   mailedCodeSchema,
@@ -54,6 +55,14 @@ export const accountEndpoints = {
     summary: 'Choose a new password, and end all other sign-ins',
     input: z.object({ code: mailedCodeSchema, password: newPasswordSchema }),
     reply: sessionSchema,
+  },
+  describeCode: {
+    method: 'post',
+    path: '/auth/code',
+    access: 'anyone',
+    summary: 'Check a mailed code without using it up',
+    input: z.object({ code: mailedCodeSchema }),
+    reply: codeDetailsSchema,
   },
   signIn: {
     method: 'post',

@@ -77,3 +77,16 @@ export const invitationSchema = z
   })
   .meta({ id: 'Invitation' });
 export type Invitation = z.infer<typeof invitationSchema>;
+
+/** What a mailed link is for. Holding its code proves the address, so this may say whether it has an account. */
+export const codeDetailsSchema = z
+  .object({
+    email: z.string(),
+    hasAccount: z.boolean(),
+    /** Null for a sign-up or reset code. */
+    invitedTo: z
+      .object({ organisationName: z.string(), role: roleSchema })
+      .nullable(),
+  })
+  .meta({ id: 'CodeDetails' });
+export type CodeDetails = z.infer<typeof codeDetailsSchema>;
