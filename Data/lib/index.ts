@@ -1,6 +1,7 @@
 export * from './api/backend';
 export type { Access, Endpoint, Page } from './api/endpoint';
 export * from './api/endpoints';
+export * from './brand';
 export * from './limits';
 export * from './model/changes';
 export { daySchema, idSchema } from './model/fields';
