@@ -2,6 +2,8 @@ import type { Picture } from './pictures';
 
 /** Reads a picture on the device itself, so that it works without a connection. */
 export interface Recognition {
+  /** Downloads what reading needs, so that its first use can be offline. Absent on a phone, where the app holds it all. */
+  prepare?(): Promise<void>;
   /** Lines of text, in reading order. */
   readText(picture: Picture): Promise<string[]>;
   /** The content of each QR, Data Matrix, Code 128 and Code 39 code. */

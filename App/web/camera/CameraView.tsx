@@ -1,0 +1,109 @@
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+
+import type { CameraViewProps } from '@app/device';
+
+import { pictureOf } from '../pictures';
+import { listCameras } from './access';
+import { type Feed, openFeed } from './feed';
+import { photograph, placeInFrame, scanFrames } from './frames';
+import { lensesOf } from './lenses';
+
+// The whole frame is shown, so that what the operator sees is what the photo holds.
+const STYLE: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'contain',
+};
+
+export function CameraView({
+  ref,
+  active,
+  torch,
+  onReady,
+  onError,
+  onCode,
+}: CameraViewProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const [chosenLensId, setChosenLensId] = useState<string>();
+  const [feed, setFeed] = useState<Feed | null>(null);
+  const reportReady = useEffectEvent(onReady);
+  const reportError = useEffectEvent(onError);
+  const reportCode = useEffectEvent((text: string) => onCode?.(text));
+
+  useEffect(() => {
+    const video = videoRef.current;
+    if (!active || !video) return;
+    let wanted = true;
+    let opened: Feed | undefined;
+
+    const show = async (): Promise<void> => {
+      const lenses = lensesOf(await listCameras());
+      opened = await openFeed(chosenLensId ?? lenses[0]?.id, () =>
+        reportError(new Error('The camera was disconnected')),
+      );
+      if (!wanted) return opened.close();
+      video.srcObject = opened.stream;
+      await video.play();
+      if (!wanted) return;
+      setFeed(opened);
+      reportReady({ lenses, ...opened.abilities });
+    };
+    show().catch((error: Error) => wanted && reportError(error));
+
+    return () => {
+      wanted = false;
+      opened?.close();
+      setFeed(null);
+    };
+  }, [active, chosenLensId]);
+
+  useEffect(() => feed?.setTorch(torch), [feed, torch]);
+
+  const scanning = onCode !== undefined;
+  useEffect(() => {
+    if (!feed || !scanning || !videoRef.current) return;
+    const scan = new AbortController();
+    scanFrames(videoRef.current, text => reportCode(text), scan.signal).catch(
+      (error: Error) => scan.signal.aborted || reportError(error),
+    );
+    return () => scan.abort();
+  }, [feed, scanning]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takePicture() {
+        if (!feed || !videoRef.current)
+          throw new Error('The camera is not ready');
+        return pictureOf(await photograph(videoRef.current));
+      },
+      selectLens: setChosenLensId,
+      zoomBy: factor => feed?.zoomBy(factor),
+      focusAt(point) {
+        if (videoRef.current)
+          feed?.focusAt(placeInFrame(videoRef.current, point));
+      },
+    }),
+    [feed],
+  );
+
+  return (
+    <video
+      ref={videoRef}
+      style={STYLE}
+      muted
+      playsInline
+      aria-hidden
+      tabIndex={-1}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { codeReader } from '../recognition/readers';
+import type { Fractions } from './feed';
+
+const JPEG_QUALITY = 0.92;
+const SCAN_PAUSE_MS = 150;
+
+/**
+ * The frame on show, as a JPEG. ImageCapture.takePhoto is not used: it takes a second, and many phones
+ * put the torch out for it.
+ */
+export function photograph(video: HTMLVideoElement): Promise<Blob> {
+  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+  canvas.getContext('2d', { alpha: false })?.drawImage(video, 0, 0);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+}
+
+/** Where a point of the element lies in the frame, which is shown whole and centred. */
+export function placeInFrame(
+  video: HTMLVideoElement,
+  point: { x: number; y: number },
+): Fractions {
+  const { clientWidth, clientHeight, videoWidth, videoHeight } = video;
+  const scale = Math.min(clientWidth / videoWidth, clientHeight / videoHeight);
+  const fraction = (offset: number, room: number, side: number): number =>
+    Math.min(1, Math.max(0, 0.5 + (offset - room / 2) / (side * scale)));
+  return {
+    x: fraction(point.x, clientWidth, videoWidth),
+    y: fraction(point.y, clientHeight, videoHeight),
+  };
+}
+
+/** Reports codes in the picture, one frame at a time, until the signal stops it. */
+export async function scanFrames(
+  video: HTMLVideoElement,
+  onCode: (text: string) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    const [code] = await codeReader.read(await createImageBitmap(video));
+    if (code !== undefined && !signal.aborted) onCode(code);
+    await new Promise(resolve => setTimeout(resolve, SCAN_PAUSE_MS));
+  }
+}

@@ -1,0 +1,48 @@
+import { expose } from 'comlink';
+import * as ort from 'onnxruntime-web/wasm';
+
+import {
+  createPhotoReader,
+  LONGEST_SIDE,
+  type PhotoReader,
+} from '@stowshot/photo-reader';
+
+import { pixelsOf } from './pixels';
+import type { ImageReader } from './ReaderWorker';
+
+export type TextFiles = Record<
+  'runtime' | 'detector' | 'recogniser' | 'dictionary',
+  Blob
+>;
+
+/** A dense sheet on a slow tablet gives the lines read by then. */
+const TIME_LIMIT_MS = 30_000;
+
+const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
+  new Uint8Array(await blob.arrayBuffer());
+
+let photoReader: PhotoReader;
+
+const reader: ImageReader<TextFiles> = {
+  async load(files) {
+    ort.env.wasm.wasmBinary = await files.runtime.arrayBuffer();
+    // More threads need a cross-origin isolated page.
+    ort.env.wasm.numThreads = 1;
+    photoReader = await createPhotoReader({
+      runtime: ort,
+      weights: {
+        detector: await bytesOf(files.detector),
+        recogniser: await bytesOf(files.recogniser),
+        dictionary: await files.dictionary.text(),
+      },
+    });
+  },
+
+  read(image) {
+    const pixels = pixelsOf(image, LONGEST_SIDE);
+    image.close();
+    return photoReader.readText(pixels, { timeLimitMs: TIME_LIMIT_MS });
+  },
+};
+
+expose(reader);
