@@ -1,0 +1,39 @@
+import type { Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+// By path, because Node loads a config's packages itself and cannot run TypeScript.
+import { BRAND } from '../../Data/lib/brand';
+
+/**
+ * Makes the built website installable, and lets it open at any address without a connection. The service worker
+ * starts once the page has loaded. A new version waits until the last tab closes, so no page reloads by itself.
+ */
+export function offline(): Plugin[] {
+  return VitePWA({
+    injectRegister: 'script-defer',
+    manifest: {
+      name: BRAND.name,
+      short_name: BRAND.name,
+      description: BRAND.tagline,
+      theme_color: BRAND.colour,
+      background_color: BRAND.colour,
+      icons: [
+        { src: '/icons/192.png', sizes: '192x192', type: 'image/png' },
+        { src: '/icons/512.png', sizes: '512x512', type: 'image/png' },
+        {
+          src: '/icons/maskable.png',
+          sizes: '512x512',
+          type: 'image/png',
+          purpose: 'maskable',
+        },
+      ],
+    },
+    workbox: {
+      // Not the recognition files, which web/recognition/files.ts fetches for those who take photos.
+      globPatterns: ['**/*.{html,js,mjs,css,woff2,ttf,svg}'],
+      maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
+      navigateFallbackDenylist: [/^\/api\//],
+      clientsClaim: true,
+    },
+  });
+}
