@@ -15,6 +15,7 @@ export * from './model/user';
 export * from './numbers';
 export * from './problems';
 export * from './rules/backoff';
+export * from './rules/deal-reading';
 export * from './rules/fill';
 export * from './rules/new-shipment';
 export * from './rules/permissions';
