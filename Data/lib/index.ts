@@ -20,6 +20,7 @@ export * from './rules/fill';
 export * from './rules/new-shipment';
 export * from './rules/permissions';
 export * from './rules/photo-summary';
+export * from './rules/picked-file';
 export * from './rules/qr-split';
 export * from './rules/shipment-numbers';
 export * from './rules/shipment-steps';

@@ -1,0 +1,22 @@
+import { LIMITS } from '../limits';
+
+export const PHOTO_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'image/webp',
+  'image/heic',
+  'image/heif',
+];
+
+/** Why a file chosen from the gallery cannot join a shipment, or null if it can. */
+export function pickedFileError(
+  name: string,
+  bytes: number,
+  type: string,
+): string | null {
+  if (bytes > LIMITS.photoBytes)
+    return `${name} is larger than ${LIMITS.photoBytes / 2 ** 20} MB`;
+  if (!PHOTO_TYPES.includes(type))
+    return `${name} is not a JPEG, PNG, WebP or HEIC photo`;
+  return null;
+}
