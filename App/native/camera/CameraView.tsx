@@ -1,0 +1,117 @@
+import {
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  type CameraRef,
+  useCameraDevices,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+
+import type { CameraViewProps } from '@app/device';
+
+import { uriOf } from '../files';
+import { CODE_FORMATS, contentsOf } from '../recognition/codes';
+import { lensesOf } from './lenses';
+
+// Android rejects a zoom, torch or focus request that a newer one overtakes, or that finds the camera
+// closed. The library's `zoom` and `torchMode` props would report each of those as a failed camera.
+const overtaken = (): void => undefined;
+
+export function CameraView({
+  ref,
+  active,
+  torch,
+  onReady,
+  onError,
+  onCode,
+}: CameraViewProps): ReactElement | null {
+  const devices = useCameraDevices();
+  const lenses = useMemo(() => lensesOf(devices), [devices]);
+  const [chosen, choose] = useState<{ lensId: string; zoom: number }>();
+  const lens = lenses.find(({ id }) => id === chosen?.lensId) ?? lenses[0];
+  const zoom = chosen?.zoom ?? lens?.zoom ?? 1;
+
+  // A camera forgets its zoom and torch when it stops, so both are set again at every start.
+  const camera = useRef<CameraRef>(null);
+  const [starts, countStart] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    camera.current?.controller?.setZoom(zoom).catch(overtaken);
+  }, [zoom, starts]);
+  useEffect(() => {
+    camera.current?.controller
+      ?.setTorchMode(torch ? 'on' : 'off')
+      .catch(overtaken);
+  }, [torch, starts]);
+
+  // iOS would write HEIC by default.
+  const photos = usePhotoOutput({ containerFormat: 'jpeg' });
+  const codes = useBarcodeScannerOutput({
+    barcodeFormats: CODE_FORMATS,
+    onBarcodeScanned(found) {
+      const [text] = contentsOf(found);
+      if (text) onCode?.(text);
+    },
+    onError,
+  });
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const { filePath } = await photos.capturePhotoToFile({}, {});
+      return { uri: uriOf(filePath) };
+    },
+    selectLens(lensId) {
+      const next = lenses.find(({ id }) => id === lensId);
+      if (next) choose({ lensId, zoom: next.zoom });
+    },
+    zoomBy(factor) {
+      const controller = camera.current?.controller;
+      if (!controller || !lens) return;
+      const { minZoom, maxZoom } = controller;
+      choose(now => {
+        const wanted = (now ?? lens).zoom * factor;
+        return {
+          lensId: lens.id,
+          zoom: Math.min(Math.max(wanted, minZoom), maxZoom),
+        };
+      });
+    },
+    focusAt(point) {
+      camera.current?.focusTo(point).catch(overtaken);
+    },
+  }));
+
+  if (!lens) return null;
+  const { device } = lens;
+  return (
+    <Camera
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      // The preview shows all that the photo will hold.
+      resizeMode="contain"
+      device={device}
+      isActive={active}
+      outputs={onCode ? [photos, codes] : [photos]}
+      onConfigured={countStart}
+      onInterruptionEnded={countStart}
+      onStarted={() => {
+        countStart();
+        onReady({
+          lenses: lenses.map(({ id, label }) => ({ id, label })),
+          canZoom: device.maxZoom > device.minZoom,
+          canFocus: device.supportsFocusMetering,
+          hasTorch: device.hasTorch,
+        });
+      }}
+      onError={onError}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Device } from '@app/device';
+
+import { camera } from './camera/camera';
+import { documents } from './documents/documents';
+import { gallery } from './gallery';
+import { network } from './network';
+import { photoFiles } from './photoFiles';
+import { recognition } from './recognition/recognition';
+import { secrets } from './secrets';
+import { windows } from './windows';
+
+const HAPTICS = {
+  shutter: 'impactMedium',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const device: Device = {
+  camera,
+  documents,
+  gallery,
+  network,
+  photoFiles,
+  recognition,
+  secrets,
+  storage: createAsyncStorage('stowshot'),
+  windows,
+  copyText: text => Promise.resolve(Clipboard.setString(text)),
+  vibrate: feel => trigger(HAPTICS[feel]),
+};

@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+import { type Asset, launchImageLibrary } from 'react-native-image-picker';
+
+import { pickedFileError } from '@stowshot/data';
+
+import type { Gallery, GalleryPick } from '@app/device';
+
+import { discard, pathOf } from './files';
+
+function refusalOf({
+  fileName = 'The file',
+  fileSize,
+  type = '',
+}: Asset): string | null {
+  // So it is with a photo that is only in iCloud, while there is no signal.
+  if (!fileSize) return `${fileName} could not be opened`;
+  // iOS spells it image/jpg.
+  return pickedFileError(fileName, fileSize, type.replace('jpg', 'jpeg'));
+}
+
+export const gallery: Gallery = {
+  async pick({ several }) {
+    const { assets = [], errorCode } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: several ? 0 : 1,
+      // A JPEG arrives byte for byte. iOS turns HEIC into JPEG and keeps its EXIF; Android's conversion
+      // would drop the time taken, so there HEIC stays as it is.
+      assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
+    });
+    if (errorCode) throw new Error('The gallery could not be read. Try again.');
+
+    const pick: GalleryPick = { pictures: [], refusals: [] };
+    for (const { uri, ...file } of assets) {
+      if (!uri) continue;
+      const refusal = refusalOf(file);
+      if (refusal) {
+        pick.refusals.push(refusal);
+        discard(pathOf(uri));
+      } else {
+        pick.pictures.push({ uri });
+      }
+    }
+    return pick;
+  },
+};

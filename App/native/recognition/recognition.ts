@@ -1,0 +1,37 @@
+import { loadImage } from 'react-native-nitro-image';
+import { createBarcodeScanner } from 'react-native-vision-camera-barcode-scanner';
+import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
+
+import type { Recognition } from '@app/device';
+
+import { discard, pathOf } from '../files';
+import { CODE_FORMATS, contentsOf } from './codes';
+import { uprightCopy } from './uprightCopy';
+
+export const recognition: Recognition = {
+  async readText(picture) {
+    const path = pathOf(picture.uri);
+    const copy = await uprightCopy(path);
+    try {
+      const { blocks } = await PhotoRecognizer({ uri: copy ?? path });
+      return blocks
+        .sort(
+          (a, b) => a.blockFrame.boundingCenterY - b.blockFrame.boundingCenterY,
+        )
+        .flatMap(block => block.lines.map(line => line.lineText));
+    } finally {
+      if (copy) discard(copy);
+    }
+  },
+
+  async readCodes(picture) {
+    const image = await loadImage({ filePath: pathOf(picture.uri) });
+    const scanner = createBarcodeScanner({ barcodeFormats: CODE_FORMATS });
+    try {
+      return contentsOf(await scanner.scanCodesInImageAsync(image));
+    } finally {
+      scanner.dispose();
+      image.dispose();
+    }
+  },
+};
