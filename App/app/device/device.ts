@@ -21,6 +21,8 @@ export interface Device {
   secrets?: Secrets;
   /** The website's own origin. Absent on a phone, where Sign-in asks for the server. */
   fixedServerUrl?: string;
+  /** Has a browser ask before its tab is closed or reloaded, until the returned function is called. */
+  askBeforeClosing?(): () => void;
   copyText(text: string): Promise<void>;
   vibrate(feel: 'shutter' | 'success' | 'error'): void;
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { radius, size, space, type Tone, useTheme } from '@app/theme';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A state, in a word and a colour. */
+export function Badge({
+  label,
+  tone = 'muted',
+  icon,
+}: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
+      {icon && <Icon name={icon} color={tone} size={size.iconSmall} />}
+      <Text variant="tiny" color={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+});

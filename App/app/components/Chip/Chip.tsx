@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { makeStyles, opacity, radius, size, space } from '@app/theme';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  /** `radio` for one of a set; a button that opens a choice is `selected` once something is chosen. */
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: IconName;
+  trailingIcon?: IconName;
+  mono?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  selected = false,
+  role = 'button',
+  icon,
+  trailingIcon,
+  mono,
+  accessibilityLabel,
+  ...props
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[
+        styles.chip,
+        selected && styles.selected,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    >
+      <View style={styles.reach} />
+      {icon && <Icon name={icon} color={ink} size={size.iconSmall} />}
+      <Text
+        variant="callout"
+        color={ink}
+        mono={mono}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && (
+        <Icon name={trailingIcon} color={ink} size={size.iconSmall} />
+      )}
+    </Touchable>
+  );
+}
+
+const REACH = (size.touch - size.chip) / 2;
+
+const useStyles = makeStyles(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: size.chip,
+    minWidth: size.row,
+    maxWidth: '100%',
+    marginVertical: REACH,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    borderWidth: size.border,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+  // Takes presses just above and below the chip. Browsers know no hitSlop.
+  reach: {
+    position: 'absolute',
+    top: -REACH,
+    bottom: -REACH,
+    left: 0,
+    right: 0,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  disabled: { opacity: opacity.disabled },
+  label: { flexShrink: 1 },
+}));

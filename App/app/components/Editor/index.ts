@@ -1,0 +1,2 @@
+export * from './Editor';
+export * from './useDiscardGuard';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { space, useTheme } from '@app/theme';
+
+export function LoadingState({
+  label = 'Loading',
+}: {
+  label?: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size="large"
+      color={colors.accent}
+      style={styles.state}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ state: { flexGrow: 1, padding: space.xl } });

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { makeStyles, size, space } from '@app/theme';
+
+export interface FrameProps {
+  /** How wide the column of content may grow. */
+  width?: 'readable' | 'wide' | 'full';
+  /** False when the content scrolls by itself, as a FlatList does. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Pull to refresh. A FlatList takes `useRefreshControl` instead. */
+  onRefresh?: () => Promise<unknown>;
+  /** The main actions, which stay under the thumb. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** What Screen and Editor share: a header, content and footer that keep clear of the notch, home bar and keyboard. */
+export function Frame({
+  header,
+  width = 'readable',
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  footer,
+  children,
+}: FrameProps & { header: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
+  const column: ViewStyle = {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: width === 'full' ? undefined : size[width],
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <SafeAreaView style={styles.fill}>
+        <View style={column}>{header}</View>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[column, styles.actions]}>{footer}</View>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingTop: space.sm },
+  footer: { borderTopWidth: size.hairline, borderColor: colors.separator },
+  actions: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+  },
+}));

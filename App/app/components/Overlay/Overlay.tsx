@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, space } from '@app/theme';
+
+interface OverlayProps {
+  label: string;
+  placement: 'center' | 'bottom';
+  /** Called on Escape, on Android's Back and on a press outside. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Dims the app behind a sheet or a dialog. It holds the keyboard's focus, and gives it back when it goes. */
+export function Overlay({
+  label,
+  placement,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, styles[placement], { marginTop: top + space.xl }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  center: {
+    justifyContent: 'center',
+    marginHorizontal: space.xl,
+    marginBottom: space.xl,
+  },
+  bottom: { justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { size } from '@app/theme';
+
+import { RowContent, type RowLabel, rowStyles } from './RowContent';
+
+const LABEL_COLORS = {
+  link: undefined,
+  action: 'accent',
+  destructive: 'wrong',
+} as const;
+
+interface RowProps extends RowLabel {
+  value?: string;
+  trailing?: ReactNode;
+  /** Without it, the row only shows something. */
+  onPress?: () => void;
+  /** A link leads elsewhere and has a chevron; the others act at once. */
+  kind?: keyof typeof LABEL_COLORS;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  value,
+  trailing,
+  onPress,
+  kind = 'link',
+  disabled,
+  accessibilityLabel,
+  ...label
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      <RowContent {...label} color={disabled ? 'muted' : LABEL_COLORS[kind]} />
+      {!!value && (
+        <Text color="muted" numberOfLines={2} style={rowStyles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress && !disabled)
+    return <View style={rowStyles.row}>{content}</View>;
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={rowStyles.row}
+    >
+      {content}
+      {kind === 'link' && !disabled && (
+        <Icon name="chevron-right" color="border" size={size.iconMedium} />
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { RowContent, type RowLabel, rowStyles } from './RowContent';
+
+interface SwitchRowProps extends RowLabel {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...label
+}: SwitchRowProps): ReactElement {
+  return (
+    <View style={rowStyles.row}>
+      <RowContent {...label} color={disabled ? 'muted' : undefined} />
+      <Switch
+        aria-label={label.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './ChoiceRow';
+export * from './Row';
+export * from './SwitchRow';

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { makeStyles, size } from '@app/theme';
+
+interface SplitViewProps {
+  /** Shown only on a desk. */
+  list: ReactNode;
+  children: ReactNode;
+}
+
+/** Puts a list beside its detail where there is room for both. */
+export function SplitView({ list, children }: SplitViewProps): ReactElement {
+  const styles = useStyles();
+  const onDesk = useWidthClass() === 'desk';
+  return (
+    <View style={styles.split}>
+      {onDesk && list && <View style={styles.list}>{list}</View>}
+      <View style={styles.detail}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  list: {
+    width: size.listPane,
+    borderRightWidth: size.hairline,
+    borderColor: colors.separator,
+  },
+  detail: { flex: 1 },
+}));

@@ -1,0 +1,151 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useId,
+  useState,
+} from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { InlineMessage } from '@app/components/InlineMessage';
+import { Text } from '@app/components/Text';
+import {
+  fonts,
+  makeStyles,
+  radius,
+  size,
+  space,
+  type Tone,
+  typography,
+  useTheme,
+} from '@app/theme';
+
+/** Only the gravest of these is shown. */
+interface Verdicts {
+  error?: string | null;
+  warning?: string | null;
+  valid?: string | null;
+  hint?: string | null;
+}
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style'>, Verdicts {
+  ref?: Ref<TextInput>;
+  label: string;
+  required?: boolean;
+  /** For numbers and codes: monospaced, and never auto-corrected. */
+  mono?: boolean;
+  /** Inside the box, after the text: an icon button or a badge. */
+  trailing?: ReactNode;
+}
+
+function gravest({
+  error,
+  warning,
+  valid,
+  hint,
+}: Verdicts): { tone: Tone; message: string } | null {
+  if (error) return { tone: 'wrong', message: error };
+  if (warning) return { tone: 'waiting', message: warning };
+  if (valid) return { tone: 'done', message: valid };
+  return hint ? { tone: 'muted', message: hint } : null;
+}
+
+export function TextField({
+  label,
+  required,
+  mono,
+  trailing,
+  error,
+  warning,
+  valid,
+  hint,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const verdictId = useId();
+  const verdict = gravest({ error, warning, valid, hint });
+
+  return (
+    <View style={styles.field}>
+      <View aria-hidden style={styles.labels}>
+        <Text variant="callout" strong style={styles.label}>
+          {label}
+        </Text>
+        {required && (
+          <Text variant="caption" color="muted">
+            Required
+          </Text>
+        )}
+      </View>
+      <View
+        style={[styles.box, focused && styles.focused, !!error && styles.wrong]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={!!error}
+          aria-describedby={verdict ? verdictId : undefined}
+          accessibilityHint={verdict?.message}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          {...(mono && {
+            autoCorrect: false,
+            spellCheck: false,
+            autoComplete: 'off',
+          })}
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, mono && !!input.value && styles.mono]}
+        />
+        {trailing}
+      </View>
+      {verdict && (
+        <InlineMessage key={verdict.tone} id={verdictId} {...verdict} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  field: { gap: space.xs + space.xxs },
+  labels: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  label: { flex: 1 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.field,
+    borderColor: colors.separator,
+    borderWidth: size.border,
+    borderRadius: radius.md,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: size.border,
+  },
+  wrong: { borderColor: colors.wrong, outlineColor: colors.wrong },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.row,
+    padding: space.md,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    outlineWidth: 0,
+  },
+  mono: { fontFamily: fonts.mono },
+}));

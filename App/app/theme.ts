@@ -1,0 +1,213 @@
+import { Platform, StyleSheet } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  useTheme as usePaperTheme,
+} from 'react-native-paper';
+
+import { BRAND } from '@stowshot/data';
+
+export const space = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  xxxl: 48,
+} as const;
+
+export const radius = { sm: 4, md: 8, lg: 12, xl: 16, round: 999 } as const;
+
+export const size = {
+  hairline: StyleSheet.hairlineWidth,
+  border: 1,
+  ring: 2,
+  track: 4,
+  iconSmall: 16,
+  iconMedium: 20,
+  icon: 24,
+  iconLarge: 32,
+  marker: 28,
+  chip: 34,
+  /** The least that a thumb can hit. */
+  touch: 44,
+  row: 50,
+  /** The least that a gloved thumb can hit. */
+  primary: 56,
+  emblem: 72,
+  thumbnail: 104,
+  rail: 96,
+  dialog: 400,
+  listPane: 400,
+  sheet: 480,
+  /** The widest column that still reads well. */
+  readable: 680,
+  wide: 1120,
+} as const;
+
+export const breakpoints = { tablet: 700, desk: 1100 } as const;
+
+export const opacity = { disabled: 0.45 } as const;
+
+/** In milliseconds. */
+export const duration = { slide: 200, notice: 4000, longNotice: 8000 } as const;
+
+// A phone falls back to its own fonts for other scripts; a browser must be told to.
+const family = (name: string, fallback: string): string =>
+  Platform.OS === 'web' ? `${name}, ${fallback}` : name;
+
+/** Each weight is a family of its own, so never set `fontWeight`. */
+export const fonts = {
+  regular: family('IBMPlexSans-Regular', 'system-ui, sans-serif'),
+  strong: family('IBMPlexSans-SemiBold', 'system-ui, sans-serif'),
+  mono: family('IBMPlexMono-Medium', 'ui-monospace, monospace'),
+} as const;
+
+export const typography = {
+  largeTitle: {
+    fontFamily: fonts.strong,
+    fontSize: 30,
+    lineHeight: 38,
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontFamily: fonts.strong,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.2,
+  },
+  heading: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 22 },
+  callout: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  groupLabel: {
+    fontFamily: fonts.regular,
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+  tiny: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 },
+} as const;
+
+/** The camera and the photo viewer are dark in both themes. */
+const photoColors = {
+  photoBackdrop: '#000000',
+  photoScrim: 'rgba(0, 0, 0, 0.62)',
+  onPhoto: '#FFFFFF',
+  transparent: 'transparent',
+};
+
+const lightColors = {
+  ...photoColors,
+  background: '#F2F2F6',
+  card: '#FFFFFF',
+  /** Behind an input or a photo that has not loaded. */
+  field: '#F5F5F8',
+  /** Behind a search box or a progress bar. */
+  fill: '#E6E6EB',
+  separator: '#DEDEE3',
+  border: '#8E9198',
+  text: '#111416',
+  muted: '#62666D',
+  mutedSoft: '#ECECF0',
+  accent: BRAND.colour as string,
+  accentSoft: '#DCECEE',
+  onAccent: '#FFFFFF',
+  waiting: '#8A5200',
+  waitingSoft: '#FDF0D9',
+  wrong: '#BE2420',
+  wrongSoft: '#FCE9E7',
+  done: '#1B7038',
+  doneSoft: '#E1F3E6',
+  hover: 'rgba(17, 20, 22, 0.04)',
+  pressed: 'rgba(17, 20, 22, 0.1)',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
+};
+
+const darkColors: typeof lightColors = {
+  ...photoColors,
+  background: '#000000',
+  card: '#1C1C1E',
+  field: '#28282B',
+  fill: '#2C2C2F',
+  separator: '#333336',
+  border: '#74747B',
+  text: '#FFFFFF',
+  muted: '#A1A1A8',
+  mutedSoft: '#2C2C2F',
+  accent: '#5CC8D4',
+  accentSoft: '#12343A',
+  onAccent: '#00262B',
+  waiting: '#FFB84D',
+  waitingSoft: '#3A2A0E',
+  wrong: '#FF7B72',
+  wrongSoft: '#3F1B19',
+  done: '#5DD27F',
+  doneSoft: '#14331E',
+  hover: 'rgba(255, 255, 255, 0.06)',
+  pressed: 'rgba(255, 255, 255, 0.14)',
+  backdrop: 'rgba(0, 0, 0, 0.66)',
+};
+
+export type ColorName = keyof typeof lightColors;
+
+/** What a colour means. Each has a `Soft` twin to stand behind it. */
+export type Tone = 'muted' | 'accent' | 'waiting' | 'wrong' | 'done';
+
+export type Theme = MD3Theme & { colors: typeof lightColors };
+
+function buildTheme(base: MD3Theme, colors: typeof lightColors): Theme {
+  return {
+    ...base,
+    fonts: configureFonts({
+      config: {
+        fontFamily: fonts.regular,
+        fontWeight: '400',
+        letterSpacing: 0,
+      },
+    }),
+    colors: {
+      ...base.colors,
+      ...colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      primaryContainer: colors.accentSoft,
+      onPrimaryContainer: colors.accent,
+      secondaryContainer: colors.accentSoft,
+      onSecondaryContainer: colors.accent,
+      surface: colors.card,
+      surfaceVariant: colors.fill,
+      surfaceDisabled: colors.fill,
+      onBackground: colors.text,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      onSurfaceDisabled: colors.border,
+      outline: colors.border,
+      outlineVariant: colors.separator,
+      error: colors.wrong,
+    },
+  };
+}
+
+export const lightTheme = buildTheme(MD3LightTheme, lightColors);
+export const darkTheme = buildTheme(MD3DarkTheme, darkColors);
+
+export function useTheme(): Theme {
+  return usePaperTheme<Theme>();
+}
+
+/** Makes a hook that gives these styles in the present theme. They are built once for each theme. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(lightTheme));
+  const dark = StyleSheet.create(build(darkTheme));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
