@@ -1,0 +1,38 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Tables } from './tables';
+
+/** Every organisation's rows. Only sign-in and jobs get this; a member's request gets an `OrgDatabase`. */
+export type Database = Kysely<Tables>;
+
+const CONNECT_LIMIT_MS = 20_000;
+
+export function openPool(url: string, size: number, logger: Logger): pg.Pool {
+  const types = new pg.TypeOverrides();
+  const { TIMESTAMPTZ } = pg.types.builtins;
+  const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (
+    text: string,
+  ) => Date;
+  types.setTypeParser(TIMESTAMPTZ, text => parseTime(text).toISOString());
+
+  // Unheard, a lost connection would end the process. The pool replaces it by itself.
+  const noteLoss = (error: Error): void =>
+    logger.warn(`Lost a database connection: ${error.message}`);
+  return new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: CONNECT_LIMIT_MS,
+    types,
+  })
+    .on('error', noteLoss)
+    .on('connect', client => client.on('error', noteLoss));
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,29 @@
+import { type Migration, Migrator, sql } from 'kysely';
+
+import type { Database } from './database';
+import { accounts } from './migrations/001-accounts';
+import { shipments } from './migrations/002-shipments';
+import { changeFeed } from './migrations/003-change-feed';
+
+function script(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+const MIGRATIONS = {
+  '001-accounts': script(accounts),
+  '002-shipments': script(shipments),
+  '003-change-feed': script(changeFeed),
+};
+
+/** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */
+export async function migrate(db: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  }).migrateToLatest();
+  if (error) throw error as Error;
+}

@@ -1,0 +1,46 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import { ProblemError } from '@stowshot/data';
+
+import type { OrgDatabase } from './scope';
+import type { ChangeKind } from './tables';
+
+/** For `executeTakeFirstOrThrow`. */
+export function notFound(): ProblemError {
+  return new ProblemError('not_found');
+}
+
+/** For `where(column, '=', anyOf(values))`. Unlike `in`, it takes an empty list. */
+export function anyOf<Value extends string>(
+  values: readonly Value[],
+): RawBuilder<Value> {
+  return sql`any(${values})`;
+}
+
+/** A `like` pattern that finds this very text anywhere. */
+export function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** By the database's clock, which all servers share. */
+export function secondsFromNow(seconds: number): RawBuilder<string> {
+  return sql`now() + make_interval(secs => ${seconds})`;
+}
+
+export const NOW = sql<string>`now()`;
+
+/** Those of the ids whose records have been deleted. */
+export async function deletedAmong(
+  db: OrgDatabase,
+  kind: ChangeKind,
+  ids: readonly string[],
+): Promise<string[]> {
+  const tombstones = await db
+    .selectFrom('changes')
+    .select('id')
+    .where('kind', '=', kind)
+    .where('id', '=', anyOf(ids))
+    .where('deleted', '=', true)
+    .execute();
+  return tombstones.map(({ id }) => id);
+}

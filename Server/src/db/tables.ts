@@ -1,0 +1,138 @@
+import type { Generated, JSONColumnType } from 'kysely';
+
+import type {
+  PhotoOrigin,
+  PhotoTag,
+  ReportRun,
+  Role,
+  Shipment,
+  Step,
+  TagKind,
+  TemplateFields,
+} from '@stowshot/data';
+
+/** ISO 8601 in UTC, as the API gives it. */
+type Instant = string;
+
+/** The organisation's scope fills in `orgId`. */
+interface Owned {
+  orgId: Generated<string>;
+  id: string;
+}
+
+export type ChangeKind =
+  'person' | 'step' | 'template' | 'shipment' | 'photo' | 'report';
+
+export type CodePurpose = 'signUp' | 'reset' | 'invitation';
+
+/** The tables that an organisation's queries can name. */
+export interface OrgTables {
+  organisations: {
+    id: string;
+    name: string;
+    qrSplitLength: number;
+    timeZone: string;
+    createdAt: Generated<Instant>;
+  };
+  members: Owned & {
+    email: string;
+    displayName: string;
+    role: Role;
+    active: Generated<boolean>;
+    createdAt: Generated<Instant>;
+  };
+  invitations: Owned & {
+    email: string;
+    role: Role;
+    status: Generated<'open' | 'accepted' | 'withdrawn'>;
+    invitedBy: string;
+    createdAt: Generated<Instant>;
+    expiresAt: Instant;
+  };
+  /** Only an invitation's codes belong to an organisation. */
+  mailedCodes: {
+    hash: string;
+    purpose: CodePurpose;
+    email: string;
+    orgId: string | null;
+    invitationId: string | null;
+    expiresAt: Instant;
+  };
+  masters: Owned & { name: string; createdAt: Generated<Instant> };
+  steps: Owned & {
+    masterId: string;
+    name: string;
+    position: number;
+    archived: Generated<boolean>;
+  };
+  tagItems: Owned & {
+    stepId: string;
+    kind: TagKind;
+    label: string;
+    required: boolean;
+    position: number;
+    archived: Generated<boolean>;
+  };
+  stepSnapshots: {
+    orgId: Generated<string>;
+    id: Generated<string>;
+    hash: string;
+    steps: JSONColumnType<Step[]>;
+  };
+  shipments: Owned & Omit<Shipment, 'orgId'> & { searchText: string };
+  photos: Owned & {
+    shipmentId: string;
+    stepId: string;
+    storagePath: string;
+    sha256: string;
+    mediaType: string;
+    width: number;
+    height: number;
+    origin: PhotoOrigin;
+    takenBy: string;
+    takenAt: Instant;
+    imported: boolean;
+    receivedAt: Instant;
+    addedAfterSubmission: boolean;
+    ocrText: string | null;
+    revision: Generated<number>;
+  };
+  photoTags: PhotoTag & {
+    orgId: Generated<string>;
+    shipmentId: string;
+    takenAt: Instant;
+    kind: TagKind;
+    searchKey: string;
+  };
+  reportTemplates: Owned & TemplateFields & { createdAt: Generated<Instant> };
+  reportRuns: Owned &
+    Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
+      generatedAt: Generated<Instant>;
+    };
+  changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
+}
+
+export interface Tables extends OrgTables {
+  accounts: {
+    id: Generated<string>;
+    email: string;
+    displayName: string;
+    passwordHash: string;
+  };
+  sessions: {
+    id: Generated<string>;
+    accountId: string;
+    /** How often the tokens have been replaced. */
+    generation: Generated<number>;
+    /** When the device first showed that it holds the newest tokens. */
+    confirmedAt: Instant | null;
+    expiresAt: Instant;
+  };
+  idempotencyKeys: {
+    hash: string;
+    inputHash: string;
+    reply: unknown;
+    expiresAt: Instant;
+  };
+  feedEpoch: { epoch: string };
+}

@@ -1,0 +1,29 @@
+import type { Readable } from 'node:stream';
+
+/** A file on this machine's disk that is not in the store yet. */
+export interface StagedFile {
+  path: string;
+  sizeBytes: number;
+  /** Puts it in the store, whole or not at all. Once this resolves, it survives a power cut. */
+  keep(key: string): Promise<void>;
+  /** Does nothing once the file is kept. */
+  discard(): Promise<void>;
+}
+
+export interface OpenedFile {
+  stream: Readable;
+  sizeBytes: number;
+}
+
+/** Holds photos and reports. Keys are made by the server and start with the organisation's id. */
+export interface FileStore {
+  /** If the source fails, nothing is left behind. */
+  stage(source: AsyncIterable<Uint8Array> | Uint8Array): Promise<StagedFile>;
+  /** Null if there is no such file. */
+  open(key: string): Promise<OpenedFile | null>;
+  has(key: string): Promise<boolean>;
+  /** Removes files in the given order. One that is already gone is no fault. */
+  remove(keys: readonly string[]): Promise<void>;
+  /** Removes staged files that a crash left behind. */
+  sweep(): Promise<void>;
+}

@@ -1,0 +1,73 @@
+import type { Request, Response } from 'express';
+
+import type {
+  EndpointName,
+  Endpoints,
+  ParsedInput,
+  Reply,
+  User,
+} from '@stowshot/data';
+
+import type { Database } from '../db/database';
+import type { OrgDatabase } from '../db/scope';
+import type { ReceivedFile } from './multipart';
+
+export type Member = User & { orgId: string };
+
+export interface Caller {
+  user: User;
+  sessionId: string;
+}
+
+/** A member at work in their organisation. */
+export interface MemberContext {
+  user: Member;
+  db: OrgDatabase;
+}
+
+interface OpenContext {
+  db: Database;
+  request: Request;
+  response: Response;
+}
+
+type AccessContext<Access> = Access extends 'anyone'
+  ? OpenContext
+  : Access extends 'account'
+    ? OpenContext & Caller
+    : MemberContext;
+
+export type Context<Name extends EndpointName> = AccessContext<
+  Endpoints[Name]['access']
+> & {
+  input: ParsedInput<Name>;
+  /** Fires if the caller hangs up before the reply. */
+  signal: AbortSignal;
+} & (Endpoints[Name] extends { takesImage: true }
+    ? { image: ReceivedFile }
+    : unknown);
+
+/** A file in the store. What a key holds never changes. */
+export interface FileReply {
+  key: string;
+  mediaType: string;
+  fileName: string;
+}
+
+type Handle<Name extends EndpointName> = (
+  context: Context<Name>,
+) => Promise<
+  Endpoints[Name] extends { fileType: string }
+    ? FileReply
+    : Reply<Name> extends undefined
+      ? void
+      : Reply<Name>
+>;
+
+/**
+ * A handler of anything but a GET runs inside one transaction, and honours Idempotency-Key. One that does
+ * slow work is given as `{ ownTransaction }`, and opens a short one itself when it is ready to write.
+ */
+export type Handlers<Name extends EndpointName = EndpointName> = {
+  [Each in Name]: Handle<Each> | { ownTransaction: Handle<Each> };
+};

@@ -1,0 +1,65 @@
+import { promisify } from 'node:util';
+
+import express, { type Request, type Response } from 'express';
+
+import {
+  type Endpoint,
+  idSchema,
+  LIMITS,
+  parseOrRefuse,
+  ProblemError,
+} from '@stowshot/data';
+
+import type { FileStore } from '../files/file-store';
+import { type ReceivedFile, receiveUpload } from './multipart';
+
+const parseJson = promisify(
+  express.json({ limit: LIMITS.jsonBodyBytes, type: ['json', '+json'] }),
+);
+
+async function readJson(request: Request, response: Response): Promise<object> {
+  await parseJson(request, response);
+  const body: unknown = request.body;
+  if (body === undefined && Number(request.get('content-length')) > 0) {
+    throw new ProblemError('malformed_request', {
+      detail: 'Send the body as JSON, with Content-Type: application/json',
+    });
+  }
+  if (Array.isArray(body))
+    throw new ProblemError('invalid', { detail: 'The body must be an object' });
+  return body ?? {};
+}
+
+/** A query or form cannot say "nothing" except by an empty value. */
+function withoutBlanks(fields: object): object {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== ''),
+  );
+}
+
+/** A route's checked input. Whoever gets an image must keep or discard it. */
+export async function readInput(
+  endpoint: Endpoint,
+  request: Request,
+  response: Response,
+  files: FileStore,
+): Promise<{ input: object; image?: ReceivedFile }> {
+  const { params } = request;
+  if ('id' in params && !idSchema.safeParse(params.id).success)
+    throw new ProblemError('not_found');
+  const parse = (fields: object): object =>
+    parseOrRefuse(endpoint.input, { ...fields, ...params });
+
+  if (endpoint.method === 'get')
+    return { input: parse(withoutBlanks(request.query)) };
+  if (!endpoint.takesImage)
+    return { input: parse(await readJson(request, response)) };
+
+  const { fields, image } = await receiveUpload(request, files);
+  try {
+    return { input: parse(withoutBlanks(fields)), image };
+  } catch (error) {
+    await image.discard();
+    throw error;
+  }
+}

@@ -1,0 +1,66 @@
+import type { ErrorRequestHandler } from 'express';
+
+import {
+  type Problem,
+  problem,
+  type ProblemCode,
+  ProblemError,
+} from '@stowshot/data';
+
+import { TooOftenError } from './rate-limits';
+
+/** Rules that the database enforces, by the name of the constraint. */
+const BROKEN_CONSTRAINTS: Record<string, Problem> = {
+  deleted_stays_deleted: problem('already_deleted'),
+  number_once_in_a_shipment: problem('duplicate_tag'),
+  tag_keeps_its_kind: problem('item_in_use'),
+  report_needs_its_shipment: problem('not_found'),
+  organisations_pkey: problem('id_taken'),
+  photos_pkey: problem('id_taken'),
+  one_organisation_at_a_time: problem('already_member', {
+    detail: 'This person now belongs to another organisation',
+  }),
+};
+
+/** By Node's error code or PostgreSQL's. */
+const SYSTEM_FAULTS: [RegExp, ProblemCode][] = [
+  [/^(ENOSPC|EDQUOT|53100)$/, 'storage_full'],
+  [/^(ECONN\w+|ETIMEDOUT|(08|40|53|57)\w{3})$/, 'unavailable'],
+];
+
+interface Fault {
+  constraint?: string;
+  code?: string;
+  /** Set by Express and its body parser. */
+  status?: number;
+}
+
+function describe(error: Fault): Problem {
+  if (error instanceof ProblemError) return error.problem;
+  const { constraint = '', code = '', status = 500 } = error;
+  if (status === 413) return problem('too_large');
+  if (status === 404) return problem('not_found');
+  if (status < 500) return problem('malformed_request');
+  const [, known = 'server_error'] =
+    SYSTEM_FAULTS.find(([pattern]) => pattern.test(code)) ?? [];
+  return BROKEN_CONSTRAINTS[constraint] ?? problem(known);
+}
+
+export const sendProblem: ErrorRequestHandler = (
+  error: Error & Fault,
+  _request,
+  response,
+  next,
+) => {
+  if (response.headersSent) return next(error);
+  const described = describe(error);
+  if (described.status >= 500) response.err = error;
+  if (described.status === 401) response.set('WWW-Authenticate', 'Bearer');
+  if (error instanceof TooOftenError)
+    response.set('Retry-After', String(error.waitSeconds));
+  response
+    .status(described.status)
+    .set('Cache-Control', 'no-store')
+    .type('application/problem+json')
+    .json(described);
+};

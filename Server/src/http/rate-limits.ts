@@ -1,0 +1,92 @@
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ProblemError } from '@stowshot/data';
+
+import { fingerprint } from '../hash';
+import { MINUTE } from '../seconds';
+
+const WINDOW = 15 * MINUTE;
+
+/** Attempts allowed in one window. A whole warehouse shares one network address, so that limit is the wider. */
+const ALLOWANCES = {
+  password: { account: 10, address: 100, counts: 'failures' },
+  code: { account: 10, address: 50, counts: 'failures' },
+  mail: { account: 5, address: 300, counts: 'all' },
+  invitation: { account: 200, address: 1000, counts: 'all' },
+} as const;
+
+type Activity = keyof typeof ALLOWANCES;
+type Source = Partial<Record<'address' | 'account', string | undefined>>;
+
+export interface RateLimits {
+  /** Runs an attempt, unless its account or its network address has made too many. */
+  attempt<Result>(
+    activity: Activity,
+    source: Source,
+    work: () => Promise<Result>,
+  ): Promise<Result>;
+  /** Forgets an account's attempts. */
+  forgive(activity: Activity, account: string): Promise<void>;
+}
+
+export class TooOftenError extends ProblemError {
+  constructor(readonly waitSeconds: number) {
+    const minutes = Math.ceil(waitSeconds / MINUTE);
+    super('too_often', {
+      detail: `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
+    });
+  }
+}
+
+function refuse(outcome: unknown): never {
+  if (outcome instanceof RateLimiterRes)
+    throw new TooOftenError(Math.ceil(outcome.msBeforeNext / 1000));
+  throw outcome;
+}
+
+/** Counts in PostgreSQL, so that several servers share one allowance. */
+export function createRateLimits(pool: Pool): RateLimits {
+  const limiters = new Map<string, RateLimiterPostgres>();
+
+  function limiterOf(
+    activity: Activity,
+    by: keyof Source,
+  ): RateLimiterPostgres {
+    const keyPrefix = `${activity}-${by}`;
+    const limiter =
+      limiters.get(keyPrefix) ??
+      new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        keyPrefix,
+        points: ALLOWANCES[activity][by],
+        duration: WINDOW,
+      });
+    limiters.set(keyPrefix, limiter);
+    return limiter;
+  }
+
+  return {
+    async attempt(activity, source, work) {
+      // The account comes first, so that one locked-out person cannot use up their colleagues' allowance.
+      const counters = (['account', 'address'] as const)
+        .filter(by => source[by])
+        .map(by => [limiterOf(activity, by), fingerprint(source[by])] as const);
+
+      // Counted first and refunded later, or a burst would pass before its first failure was known.
+      for (const [limiter, key] of counters)
+        await limiter.consume(key).catch(refuse);
+      const result = await work();
+      if (ALLOWANCES[activity].counts === 'failures')
+        for (const [limiter, key] of counters) await limiter.reward(key);
+      return result;
+    },
+
+    async forgive(activity, account) {
+      await limiterOf(activity, 'account').delete(fingerprint(account));
+    },
+  };
+}

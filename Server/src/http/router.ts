@@ -1,0 +1,115 @@
+import { type Request, type Response, Router } from 'express';
+
+import {
+  type Endpoint,
+  type EndpointName,
+  endpoints,
+  hasRole,
+  ProblemError,
+} from '@stowshot/data';
+
+import type { Database } from '../db/database';
+import { scopeTo } from '../db/scope';
+import type { FileStore } from '../files/file-store';
+import type { Caller, FileReply, Handlers } from './handler';
+import { onlyOnce } from './idempotency';
+import { readInput } from './input';
+import { sendFile } from './send-file';
+
+interface RouterParts {
+  db: Database;
+  files: FileStore;
+  handlers: Handlers;
+  /** Refuses a request that is not signed in. */
+  identify: (request: Request, endpoint: Endpoint) => Promise<Caller>;
+}
+
+// `Handlers` has already tied each handler to its own endpoint; here they are all alike.
+type Handle = (context: object) => Promise<unknown>;
+
+export function successStatus({ status, reply, fileType }: Endpoint): number {
+  return status ?? (reply || fileType ? 200 : 204);
+}
+
+/** Who is calling and, on a member's route, the organisation to which the request is confined. */
+async function admit(
+  { identify }: RouterParts,
+  endpoint: Endpoint,
+  request: Request,
+): Promise<{ caller?: Caller; orgId?: string }> {
+  const { access } = endpoint;
+  if (access === 'anyone') return {};
+  const caller = await identify(request, endpoint);
+  if (access === 'account') return { caller };
+  const { orgId } = caller.user;
+  if (!orgId || !hasRole(caller.user, access))
+    throw new ProblemError('forbidden');
+  return { caller, orgId };
+}
+
+function hangUpSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.on('close', () => {
+    if (!response.writableFinished)
+      controller.abort(new ProblemError('upload_interrupted'));
+  });
+  return controller.signal;
+}
+
+async function answer(
+  parts: RouterParts,
+  name: EndpointName,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const endpoint: Endpoint = endpoints[name];
+  const handler = parts.handlers[name] as Handle | { ownTransaction: Handle };
+  const signal = hangUpSignal(response);
+  const { caller, orgId } = await admit(parts, endpoint, request);
+  const { input, image } = await readInput(
+    endpoint,
+    request,
+    response,
+    parts.files,
+  );
+  const contextOn = (db: Database): object => ({
+    ...caller,
+    ...(orgId ? { db: scopeTo(db, orgId) } : { db, request, response }),
+    input,
+    image,
+    signal,
+  });
+
+  try {
+    if ('ownTransaction' in handler)
+      return await handler.ownTransaction(contextOn(parts.db));
+    if (endpoint.method === 'get') return await handler(contextOn(parts.db));
+
+    return await parts.db.transaction().execute(trx => {
+      const work = (): Promise<unknown> => handler(contextOn(trx));
+      const key = request.get('Idempotency-Key');
+      if (!key || !caller) return work();
+      const route = `${orgId} ${request.method} ${request.path}`;
+      return onlyOnce(trx, { key, userId: caller.user.id, route, input }, work);
+    });
+  } finally {
+    await image?.discard();
+  }
+}
+
+/** Serves every route of the endpoint table. */
+export function createRouter(parts: RouterParts): Router {
+  const router = Router();
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    const endpoint: Endpoint = endpoints[name];
+    router[endpoint.method](endpoint.path, async (request, response) => {
+      const reply = await answer(parts, name, request, response);
+      if (endpoint.fileType)
+        return sendFile(request, response, parts.files, reply as FileReply);
+      response.status(successStatus(endpoint)).set('Cache-Control', 'no-store');
+      if (endpoint.reply) response.json(reply);
+      else response.end();
+    });
+  }
+  return router;
+}

@@ -1,0 +1,96 @@
+import { buffer } from 'node:stream/consumers';
+
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+
+import { type PhotoSize, ProblemError } from '@stowshot/data';
+
+import type { FileStore } from '../files/file-store';
+import { openUpright } from './upright';
+
+const LONG_EDGES = { preview: 1600, thumb: 400 };
+type CopySize = keyof typeof LONG_EDGES;
+// The thumbnail is written last, so whoever finds it knows that both exist.
+const COPY_SIZES: CopySize[] = ['preview', 'thumb'];
+const JPEG_QUALITY = 80;
+
+// Resizing shares Node's four I/O threads with uploads, which must not wait for it.
+const inTurn = pLimit(2);
+const underWay = new Map<string, Promise<void>>();
+
+function copyKey(storagePath: string, size: CopySize): string {
+  return storagePath.replace(/\.\w+$/, `.${size}.jpg`);
+}
+
+/** All of a photo's files. Remove them in this order, and a copy being made meanwhile is not left behind. */
+export function keysOfPhoto(storagePath: string): string[] {
+  return [storagePath, ...COPY_SIZES.map(size => copyKey(storagePath, size))];
+}
+
+function shrink(image: Sharp, size: CopySize): Sharp {
+  const edge = LONG_EDGES[size];
+  return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+}
+
+async function writeCopies(
+  files: FileStore,
+  storagePath: string,
+): Promise<void> {
+  const original = await files.open(storagePath);
+  if (!original) return;
+  // Decoding the original is most of the work, so it is done once for both copies.
+  const upright = await openUpright(await buffer(original.stream));
+  const { data, info } = await shrink(upright, 'preview')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      throw new ProblemError('damaged_image');
+    });
+  const { width, height, channels } = info;
+
+  for (const size of COPY_SIZES) {
+    const pixels = sharp(data, { raw: { width, height, channels } });
+    const jpeg = shrink(pixels, size).jpeg({ quality: JPEG_QUALITY });
+    const copy = await files.stage(await jpeg.toBuffer());
+    await copy.keep(copyKey(storagePath, size)).finally(() => copy.discard());
+  }
+  const deletedMeanwhile = !(await files.has(storagePath));
+  if (deletedMeanwhile) await files.remove(keysOfPhoto(storagePath));
+}
+
+/** Makes a photo's smaller copies unless they exist. Callers that overlap share the work. */
+export async function ensureCopies(
+  files: FileStore,
+  storagePath: string,
+): Promise<void> {
+  if (await files.has(copyKey(storagePath, 'thumb'))) return;
+  const work =
+    underWay.get(storagePath) ??
+    inTurn(writeCopies, files, storagePath).finally(() =>
+      underWay.delete(storagePath),
+    );
+  underWay.set(storagePath, work);
+  await work;
+}
+
+/** The key of one size of a photo. A copy that the job has not reached yet is made now. */
+export async function keyOfSize(
+  files: FileStore,
+  storagePath: string,
+  size: PhotoSize,
+): Promise<string> {
+  if (size === 'original') return storagePath;
+  await ensureCopies(files, storagePath);
+  return copyKey(storagePath, size);
+}
+
+/** A stored photo, upright. The preview is 1,600 pixels long and the thumbnail 400. */
+export async function openStoredPhoto(
+  files: FileStore,
+  storagePath: string,
+  size: PhotoSize,
+): Promise<Sharp> {
+  const file = await files.open(await keyOfSize(files, storagePath, size));
+  if (!file) throw new ProblemError('not_found');
+  return openUpright(await buffer(file.stream));
+}

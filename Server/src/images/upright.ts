@@ -1,0 +1,24 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp, { type Sharp } from 'sharp';
+
+import { LIMITS } from '@stowshot/data';
+
+import { formatOf } from './formats';
+import { decodeHeic } from './heic';
+
+// No image is worked on twice, so the cache would only hold memory.
+sharp.cache(false);
+
+/** A photo as it is meant to be seen, ready to resize and encode. What comes out carries no metadata. */
+export async function openUpright(file: string | Buffer): Promise<Sharp> {
+  const bytes = typeof file === 'string' ? await readFile(file) : file;
+  if (formatOf(bytes)?.mediaType === 'image/heic') {
+    const { data, width, height } = await decodeHeic(bytes);
+    return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+  }
+  // Some phones write slightly malformed files. Cut-off ones were refused on arrival.
+  return sharp(bytes, { failOn: 'none', limitInputPixels: LIMITS.photoPixels })
+    .autoOrient()
+    .flatten({ background: 'white' });
+}

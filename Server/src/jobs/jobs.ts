@@ -1,0 +1,39 @@
+import { type QueryExecutorProvider, sql } from 'kysely';
+
+interface Payloads {
+  // A mail's job makes the code itself, so that no code ever lies in the queue.
+  mailSignUp: { email: string };
+  mailReset: { email: string };
+  mailInvitation: { orgId: string; invitationId: string };
+  removeFiles: { keys: string[] };
+  makeCopies: { storagePath: string };
+  tidyUp: unknown;
+}
+
+type JobName = keyof Payloads;
+
+/** A job that throws is tried again, ever more slowly, for about three days. */
+export type JobHandlers<Name extends JobName = JobName> = {
+  [Each in Name]: (payload: Payloads[Each]) => Promise<void>;
+};
+
+// Lower runs first. Someone is waiting for each mail, while a missing copy is made when it is asked for.
+const PRIORITIES: Record<JobName, number> = {
+  mailSignUp: 0,
+  mailReset: 0,
+  mailInvitation: 0,
+  removeFiles: 1,
+  makeCopies: 2,
+  tidyUp: 3,
+};
+
+/** Given a transaction, the job commits or rolls back with it. */
+export async function addJob<Name extends JobName>(
+  db: QueryExecutorProvider,
+  name: Name,
+  payload: Payloads[Name],
+): Promise<void> {
+  await sql`select from graphile_worker.add_job(
+    ${name}, ${JSON.stringify(payload)}, priority => ${PRIORITIES[name]}
+  )`.execute(db);
+}

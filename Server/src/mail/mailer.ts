@@ -1,0 +1,39 @@
+import { createTransport } from 'nodemailer';
+
+import type { Settings } from '../settings';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  /** Pictures that the HTML shows as `cid:`, so that it loads nothing from outside. */
+  attachments: { cid: string; filename: string; content: Buffer }[];
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+// The library waits for minutes by default, and a dead mail server would hold up every other job.
+const SILENCE_LIMIT_MS = 20_000;
+
+export function createSmtpMailer(
+  settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>,
+): Mailer {
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    connectionTimeout: SILENCE_LIMIT_MS,
+    greetingTimeout: SILENCE_LIMIT_MS,
+    socketTimeout: SILENCE_LIMIT_MS,
+  });
+  return {
+    async send({ to, ...mail }) {
+      await transport.sendMail({
+        ...mail,
+        from: settings.MAIL_FROM,
+        to: { name: '', address: to },
+      });
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import * as z from 'zod';
+
+const required = (wanted: string): { error: z.core.$ZodErrorMap } => ({
+  error: ({ input }) =>
+    `${input === undefined ? 'is missing. It ' : ''}must be ${wanted}`,
+});
+
+function wholeNumber(most: number, fallback: number): z.ZodType<number> {
+  const wanted = `must be a whole number from 0 to ${most}`;
+  return z.coerce
+    .number(wanted)
+    .pipe(z.int(wanted).min(0, wanted).max(most, wanted))
+    .default(fallback);
+}
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string(required('an address such as postgres://user:password@host/name'))
+    .regex(/^postgres(ql)?:\/\/\S+$/),
+  AUTH_SECRET: z.string(required('at least 32 random characters')).min(32),
+  PUBLIC_URL: z
+    .url(required('an address without a path, such as https://example.com'))
+    .regex(/^https?:\/\/[^/?#]+\/?$/i)
+    .transform(url => new URL(url).origin),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    ...required('an address such as smtp://127.0.0.1:2525'),
+  }),
+  MAIL_FROM: z
+    .string(required('a sender such as "Stowshot <photos@example.com>"'))
+    .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
+  MEDIA_DIR: z.string(required('the folder for photos and reports')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(65_535, 3000),
+  SIGN_UP: z
+    .enum(['invite', 'open'], 'must be "invite" or "open"')
+    .default('invite'),
+  TRUST_PROXY: wholeNumber(10, 0),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A fault that the administrator can mend. Its message names the setting, and never repeats a secret. */
+export class SettingError extends Error {}
+
+/** An empty variable counts as unset. */
+export function readSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const result = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, text]) => text)),
+  );
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(
+    ({ path, message }) => `${path.join('.')} ${message}.`,
+  );
+  throw new SettingError([...new Set(faults)].join('\n'));
+}
+
+/** For `catch`: turns a failure at start into one that names the setting behind it. */
+export function blameSetting(name: string): (cause: unknown) => never {
+  return cause => {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new SettingError(`${name} cannot be used: ${message || code}`, {
+      cause,
+    });
+  };
+}
