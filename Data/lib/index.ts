@@ -22,6 +22,7 @@ export * from './rules/permissions';
 export * from './rules/photo-summary';
 export * from './rules/picked-file';
 export * from './rules/qr-split';
+export * from './rules/reports';
 export * from './rules/shipment-numbers';
 export * from './rules/shipment-steps';
 export * from './rules/stuffing-master';

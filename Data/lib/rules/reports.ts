@@ -1,0 +1,83 @@
+import type { Step, TagItem } from '../model/step';
+import { type Problem, problem } from '../problems';
+import { dayInZone } from '../time';
+
+/** A tag item as a report shows it. */
+export interface ReportColumn {
+  item: TagItem;
+  step: Step;
+  /** The item's label; with its step's name, where two columns would otherwise read alike. */
+  label: string;
+  /** The title item that it stands under in its step, which becomes its section header. */
+  title: TagItem | null;
+  archived: boolean;
+}
+
+/** Every item of a step that can be a column: all but the titles. */
+export function columnsOfStep(step: Step): ReportColumn[] {
+  const columns: ReportColumn[] = [];
+  let title: TagItem | null = null;
+  for (const item of step.items) {
+    if (item.kind === 'title') title = item;
+    columns.push({
+      item,
+      step,
+      label: item.label,
+      title,
+      archived: step.archived,
+    });
+  }
+  for (const item of step.archivedItems) {
+    columns.push({
+      item,
+      step,
+      label: item.label,
+      title: null,
+      archived: true,
+    });
+  }
+  return columns.filter(({ item }) => item.kind !== 'title');
+}
+
+/**
+ * A template's columns in its order, less any whose item is gone or has become a title.
+ * Where steps repeat, the later wins, so pass a shipment's own steps last.
+ */
+export function reportColumns(
+  itemIds: readonly string[],
+  steps: readonly Step[],
+): ReportColumn[] {
+  const known = new Map(
+    steps.flatMap(columnsOfStep).map(column => [column.item.id, column]),
+  );
+  const columns = itemIds.flatMap(id => known.get(id) ?? []);
+  return columns.map(column => {
+    const hasTwin = columns.some(
+      other => other.label === column.label && other.step.id !== column.step.id,
+    );
+    return hasTwin
+      ? { ...column, label: `${column.label} (${column.step.name})` }
+      : column;
+  });
+}
+
+/** Why a template may not have these columns, given all the organisation's steps, or null if it may. */
+export function templateColumnsRefusal(
+  itemIds: readonly string[],
+  allSteps: readonly Step[],
+): Problem | null {
+  if (reportColumns(itemIds, allSteps).length === itemIds.length) return null;
+  const detail =
+    'Each column must be a tag of the Step/Tag Master, and not a title';
+  return problem('invalid', { detail, fields: { columns: detail } });
+}
+
+/** A name that every file system accepts, such as "PO-4471 photo report 2027-01-31.pdf". */
+export function reportFileName(
+  reference: string,
+  generatedAt: string,
+  timeZone: string,
+): string {
+  const words = reference.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Shipment'];
+  return `${words.join('-')} photo report ${dayInZone(generatedAt, timeZone)}.pdf`;
+}
