@@ -1,0 +1,16 @@
+import type { Backend } from '@stowshot/data';
+
+import type { Device } from '@app/device';
+
+/** What the app tells a backend about itself. */
+export interface Connection {
+  serverUrl: string;
+  device: Pick<Device, 'secrets' | 'windows'>;
+  /** Who the app shows as signed in. No call may go out in another's name. */
+  currentUserId: () => string | undefined;
+  /** The server has refused the sign-in for good. */
+  onSessionEnded: () => void;
+}
+
+/** An entry point hands the app one of these. */
+export type CreateBackend = (connection: Connection) => Backend;

@@ -1,0 +1,30 @@
+import type { UploadState } from '@stowshot/data';
+
+import {
+  type OutboxCounts,
+  selectOutboxCounts,
+} from '@app/features/outbox/selectors';
+import { useStoreSelector } from '@app/redux';
+
+import { useOnline } from './useSession';
+
+export function useOutboxCounts(): OutboxCounts {
+  return useStoreSelector(selectOutboxCounts);
+}
+
+export function useUploadState(photoId: string): {
+  state: UploadState;
+  progress: number;
+} {
+  const online = useOnline();
+  const entry = useStoreSelector(state => state.outbox.entries[photoId]);
+  const attempt = useStoreSelector(state => state.sync.attempts[photoId]);
+  if (!entry) return { state: 'uploaded', progress: 1 };
+  if (typeof attempt?.progress === 'number')
+    return { state: 'uploading', progress: attempt.progress };
+  // Losing the signal is no failure: the photo simply waits.
+  return {
+    state: entry.refusal || (attempt?.setback && online) ? 'failed' : 'queued',
+    progress: 0,
+  };
+}

@@ -1,0 +1,155 @@
+import { useCallback, useMemo } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+
+import {
+  type CallInput,
+  type CallName,
+  type Page,
+  type Problem,
+  problem,
+  type Reply,
+} from '@stowshot/data';
+
+import type { Dispatch } from '@app/redux';
+import { serverCache } from '@app/redux/serverCache';
+
+import { callBackend } from '../callBackend';
+import { problemOf } from '../problemOf';
+import { useOnline } from './useSession';
+
+interface Request {
+  name: CallName;
+  input: object;
+}
+
+async function ask<Data>(
+  dispatch: Dispatch,
+  { name, input }: Request,
+): Promise<{ data: Data } | { error: Problem }> {
+  try {
+    return { data: (await dispatch(callBackend(name, input))) as Data };
+  } catch (error) {
+    return { error: problemOf(error) };
+  }
+}
+
+const { endpoints } = serverCache.injectEndpoints({
+  endpoints: build => ({
+    reply: build.query<unknown, Request>({
+      queryFn: (request, { dispatch }) => ask(dispatch, request),
+      providesTags: (_reply, _error, { name }) => [name],
+    }),
+    pages: build.infiniteQuery<Page<unknown>, Request, string | null>({
+      queryFn: ({ queryArg: { name, input }, pageParam }, { dispatch }) =>
+        ask<Page<unknown>>(dispatch, {
+          name,
+          input: { ...input, cursor: pageParam ?? undefined },
+        }),
+      providesTags: (_reply, _error, { name }) => [name],
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+        refetchCachedPages: false,
+      },
+    }),
+  }),
+});
+
+const OFFLINE = problem('unreachable');
+
+interface Fetching {
+  /** Nothing to show yet. */
+  loading: boolean;
+  /** Why the last request failed; `unreachable` if there is no connection and nothing was fetched before. */
+  problem: Problem | undefined;
+  refresh: () => Promise<void>;
+}
+
+function useFetching(
+  wanted: boolean,
+  hasData: boolean,
+  {
+    error,
+    isFetching,
+    isUninitialized,
+    refetch,
+  }: {
+    error?: unknown;
+    isFetching: boolean;
+    isUninitialized: boolean;
+    refetch: () => PromiseLike<unknown>;
+  },
+): Fetching {
+  const online = useOnline();
+  const refresh = useCallback(async () => {
+    if (!isUninitialized) await refetch();
+  }, [isUninitialized, refetch]);
+  if (!online)
+    return {
+      loading: false,
+      problem: wanted && !hasData ? OFFLINE : undefined,
+      refresh,
+    };
+  return {
+    loading: wanted && !hasData && (isFetching || !error),
+    problem: isFetching ? undefined : (error as Problem | undefined),
+    refresh,
+  };
+}
+
+/** Reads something that the local store does not keep. Null input asks nothing. Reconnecting asks again. */
+export function useServerData<Name extends CallName>(
+  name: Name,
+  input: CallInput<Name> | null,
+): Fetching & { data: Reply<Name> | undefined } {
+  const request = input ? { name, input } : skipToken;
+  const query = endpoints.reply.useQuery(request, { skip: !useOnline() });
+  // Read apart from the query, which forgets its data while it is skipped.
+  const data = endpoints.reply.useQueryState(request).currentData as
+    Reply<Name> | undefined;
+  return { ...useFetching(input !== null, data !== undefined, query), data };
+}
+
+type ListName = {
+  [Name in CallName]: Reply<Name> extends Page<unknown> ? Name : never;
+}[CallName];
+
+type ItemOf<Name extends ListName> =
+  Reply<Name> extends Page<infer Item> ? Item : never;
+
+export interface ServerList<Item> extends Fetching {
+  items: Item[];
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** As useServerData, for a list that is read page by page. */
+export function useServerList<Name extends ListName>(
+  name: Name,
+  input: CallInput<Name> | null,
+): ServerList<ItemOf<Name>> {
+  const request = input ? { name, input } : skipToken;
+  const online = useOnline();
+  const query = endpoints.pages.useInfiniteQuery(request, { skip: !online });
+  const pages =
+    endpoints.pages.useInfiniteQueryState(request).currentData?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  ) as ItemOf<Name>[];
+
+  const { isFetching, fetchNextPage } = query;
+  const hasMore = online && !!pages?.at(-1)?.nextCursor;
+  const loadMore = useCallback(() => {
+    if (hasMore && !isFetching) void fetchNextPage();
+  }, [hasMore, isFetching, fetchNextPage]);
+
+  return {
+    ...useFetching(input !== null, pages !== undefined, query),
+    items,
+    hasMore,
+    loadingMore: query.isFetchingNextPage,
+    loadMore,
+  };
+}

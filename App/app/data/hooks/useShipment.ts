@@ -1,0 +1,78 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { Problem, Step } from '@stowshot/data';
+
+import {
+  type LocalPhoto,
+  selectPhotosOf,
+} from '@app/features/records/localPhotos';
+import {
+  type LocalShipment,
+  selectShipments,
+  selectStepsOf,
+} from '@app/features/records/localShipments';
+import { shipmentOpened } from '@app/features/records/slice';
+import { pullShipment, pullSnapshot } from '@app/features/sync/pull';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+import { problemOf } from '../problemOf';
+import { useRecordsLoaded } from './useRecords';
+import { useOnline } from './useSession';
+
+export interface OpenShipment {
+  /** Undefined while `loading`; after that it is not on this device (offline, or `problem`) or does not exist. */
+  shipment: LocalShipment | undefined;
+  /** Oldest first. Offline, there may be fewer than `photoCount`. */
+  photos: LocalPhoto[];
+  steps: Step[];
+  loading: boolean;
+  problem: Problem | undefined;
+  refresh: () => Promise<void>;
+}
+
+/** One shipment from the local store, at once, refreshed in the background. */
+export function useShipment(shipmentId: string): OpenShipment {
+  const dispatch = useStoreDispatch();
+  const online = useOnline();
+  const recordsLoaded = useRecordsLoaded();
+  const shipment = useStoreSelector(state =>
+    selectShipments(state).get(shipmentId),
+  );
+  const photos = useStoreSelector(state => selectPhotosOf(state, shipmentId));
+  const steps = useStoreSelector(state => selectStepsOf(state, shipmentId));
+  const [pulled, setPulled] = useState<{
+    shipmentId: string;
+    problem: Problem | undefined;
+  }>();
+
+  const refresh = useCallback(async () => {
+    const problem = await dispatch(pullShipment(shipmentId)).then(
+      () => undefined,
+      problemOf,
+    );
+    setPulled({ shipmentId, problem });
+  }, [dispatch, shipmentId]);
+
+  // The change feed keeps a shipment that is here whole up to date.
+  const isWhole =
+    shipment !== undefined && photos.length >= shipment.photoCount;
+  useEffect(() => {
+    dispatch(shipmentOpened(shipmentId));
+    if (online && recordsLoaded && !isWhole) void refresh();
+  }, [dispatch, shipmentId, online, recordsLoaded, isWhole, refresh]);
+
+  const snapshotId = shipment?.stepSnapshotId ?? null;
+  useEffect(() => {
+    if (online) dispatch(pullSnapshot(snapshotId)).catch(problemOf);
+  }, [dispatch, online, snapshotId]);
+
+  const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
+  return {
+    shipment,
+    photos,
+    steps,
+    loading: !shipment && online && !answer,
+    problem: answer?.problem,
+    refresh,
+  };
+}

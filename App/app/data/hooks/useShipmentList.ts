@@ -1,0 +1,71 @@
+import { useCallback, useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { shipmentMatches, type ShipmentStatus } from '@stowshot/data';
+
+import {
+  type LocalShipment,
+  selectShipments,
+} from '@app/features/records/localShipments';
+import { selectDeletedIds } from '@app/features/records/selectors';
+import { pullChanges } from '@app/features/sync/pull';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+import { problemOf } from '../problemOf';
+import { type ServerList, useServerList } from './useServerData';
+import { useOnline } from './useSession';
+
+const TYPING_PAUSE_MS = 200;
+
+/** Matching shipments, last updated first: the device's own at once, then the server's beyond them. */
+export function useShipmentList({
+  q = '',
+  status,
+}: {
+  q?: string;
+  status?: ShipmentStatus;
+}): ServerList<LocalShipment> {
+  const dispatch = useStoreDispatch();
+  const online = useOnline();
+  const local = useStoreSelector(selectShipments);
+  const deletedIds = useStoreSelector(selectDeletedIds);
+  const [asked] = useDebounce(q, TYPING_PAUSE_MS);
+  const server = useServerList('listShipments', {
+    q: asked || undefined,
+    status,
+  });
+
+  const items = useMemo(() => {
+    const beyond = server.items.filter(
+      ({ id }) => !local.has(id) && !deletedIds.has(id),
+    );
+    // The list ends where the server's pages do, so that reaching its end always brings more.
+    const oldest =
+      (asked === q && server.hasMore && server.items.at(-1)?.updatedAt) || '';
+    const all: LocalShipment[] = [...local.values(), ...beyond];
+    return all
+      .filter(shipment => shipment.updatedAt >= oldest || shipment.waiting)
+      .filter(
+        shipment =>
+          (!status || shipment.status === status) &&
+          (!q || shipmentMatches(shipment, q)),
+      )
+      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  }, [local, server.items, server.hasMore, deletedIds, q, asked, status]);
+
+  const refreshServer = server.refresh;
+  const refresh = useCallback(async () => {
+    await Promise.all([
+      refreshServer(),
+      dispatch(pullChanges()).catch(problemOf),
+    ]);
+  }, [dispatch, refreshServer]);
+
+  const searching = server.loading || (online && asked !== q);
+  return {
+    ...server,
+    items,
+    refresh,
+    loading: items.length === 0 && searching,
+  };
+}

@@ -1,0 +1,89 @@
+import axios, { type AxiosInstance, isAxiosError } from 'axios';
+
+import {
+  type Backend,
+  type CallInput,
+  type CallName,
+  type CallOptions,
+  type Endpoint,
+  endpoints,
+  type Reply,
+  type Session,
+  sessionSchema,
+} from '@stowshot/data';
+
+import type { Connection } from '../connection';
+import { exchange } from './exchange';
+import { createTokenKeeper, type TokenKeeper } from './tokenKeeper';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    caller?: {
+      userId: string | undefined;
+      token?: string;
+      refusedToken?: string;
+    };
+  }
+}
+
+/** Adds the bearer token and, on 401, refreshes it once and sends the request again. */
+function authenticate(
+  client: AxiosInstance,
+  tokens: TokenKeeper,
+): AxiosInstance {
+  client.interceptors.request.use(async config => {
+    const { userId, refusedToken } = config.caller ?? {};
+    const token = await tokens.tokenFor(userId, refusedToken);
+    config.headers.setAuthorization(`Bearer ${token}`);
+    return { ...config, caller: { userId, refusedToken, token } };
+  });
+  client.interceptors.response.use(null, (error: unknown) => {
+    const config =
+      isAxiosError(error) && error.status === 401 ? error.config : undefined;
+    if (!config?.caller || config.caller.refusedToken) throw error;
+    return client.request({
+      ...config,
+      caller: { ...config.caller, refusedToken: config.caller.token },
+    });
+  });
+  return client;
+}
+
+export function createHttpBackend(connection: Connection): Backend {
+  const baseURL = `${connection.serverUrl}/api`;
+  const anonymous = axios.create({ baseURL });
+  const tokens = createTokenKeeper(anonymous, connection);
+  const signedIn = authenticate(axios.create({ baseURL }), tokens);
+
+  function send<Name extends CallName>(
+    name: Name,
+    input: CallInput<Name>,
+    options?: CallOptions,
+  ): Promise<unknown> {
+    const { access, reply }: Endpoint = endpoints[name];
+    if (name === 'signOut') return tokens.end();
+    if (reply === sessionSchema)
+      return tokens.begin(
+        () => exchange(anonymous, name, input) as Promise<Session>,
+      );
+    if (access === 'anyone') return exchange(anonymous, name, input);
+    return exchange(signedIn, name, input, {
+      ...options,
+      caller: { userId: connection.currentUserId() },
+    });
+  }
+
+  return {
+    call: (name, input, options) =>
+      send(name, input, options) as Promise<Reply<typeof name>>,
+
+    locateFile(url) {
+      const uri = connection.serverUrl + url;
+      // An <img> sends no header; the browser's cookie signs it in.
+      const token = connection.device.secrets && tokens.peek();
+      return token
+        ? { uri, headers: { Authorization: `Bearer ${token}` } }
+        : { uri };
+    },
+  };
+}

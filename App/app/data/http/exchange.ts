@@ -1,0 +1,70 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+
+import {
+  type CallInput,
+  type CallName,
+  type CallOptions,
+  type Endpoint,
+  endpoints,
+  ProblemError,
+  type Reply,
+} from '@stowshot/data';
+
+import { toProblemError } from './toProblemError';
+import { toRequest } from './toRequest';
+
+/** A request is given up when nothing has moved for this long, so a slow link still gets there. */
+const SILENCE_MS = 60_000;
+const REPORT_SILENCE_MS = 600_000;
+
+function readReply(endpoint: Endpoint, status: number, body: unknown): unknown {
+  if (endpoint.reply) return endpoint.reply.parse(body);
+  // A Wi-Fi login page answers 200 to everything.
+  if (status !== (endpoint.status ?? 204))
+    throw new ProblemError('unreachable');
+  return undefined;
+}
+
+/** Makes one call, and accepts only a reply of the shape that its route promises. */
+export async function exchange<Name extends CallName>(
+  client: AxiosInstance,
+  name: Name,
+  input: CallInput<Name>,
+  {
+    idempotencyKey,
+    onProgress,
+    ...config
+  }: CallOptions & AxiosRequestConfig = {},
+): Promise<Reply<Name>> {
+  const endpoint: Endpoint = endpoints[name];
+  const request = toRequest(endpoint, input);
+  const abandon = new AbortController();
+  let watchdog: ReturnType<typeof setTimeout> | undefined;
+  const sawProgress = (): void => {
+    clearTimeout(watchdog);
+    watchdog = setTimeout(
+      () => abandon.abort(),
+      name === 'generateReport' ? REPORT_SILENCE_MS : SILENCE_MS,
+    );
+  };
+
+  sawProgress();
+  try {
+    const { status, data } = await client.request<unknown>({
+      ...config,
+      ...request,
+      headers: { ...request.headers, 'Idempotency-Key': idempotencyKey },
+      signal: abandon.signal,
+      onDownloadProgress: sawProgress,
+      onUploadProgress: ({ progress }) => {
+        sawProgress();
+        if (progress !== undefined) onProgress?.(progress);
+      },
+    });
+    return readReply(endpoint, status, data) as Reply<Name>;
+  } catch (error) {
+    throw toProblemError(error);
+  } finally {
+    clearTimeout(watchdog);
+  }
+}

@@ -1,0 +1,38 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import type { Endpoint } from '@stowshot/data';
+
+function toFormData({ image, ...fields }: Record<string, unknown>): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (typeof value === 'string') form.append(name, value);
+  }
+  // React Native's FormData takes a file's address where a browser's takes a Blob.
+  form.append('image', image as Blob);
+  return form;
+}
+
+/** Spreads a call's input over the path and the query or body. */
+export function toRequest(
+  endpoint: Endpoint,
+  input: object,
+): AxiosRequestConfig {
+  const fields: Record<string, unknown> = { ...input };
+  const url = endpoint.path.replace(/:(\w+)/g, (_, name: string) => {
+    const value = String(fields[name]);
+    delete fields[name];
+    return encodeURIComponent(value);
+  });
+
+  const { method } = endpoint;
+  if (method === 'get' || method === 'delete')
+    return { method, url, params: fields };
+  if (!endpoint.takesImage) return { method, url, data: fields };
+  // Left unset, axios labels the body as a URL-encoded form on phones. The platform adds the boundary.
+  return {
+    method,
+    url,
+    data: toFormData(fields),
+    headers: { 'Content-Type': 'multipart/form-data' },
+  };
+}

@@ -1,0 +1,13 @@
+export type { Connection, CreateBackend } from './connection';
+export * from './hooks/useBackend';
+export * from './hooks/useOutbox';
+export * from './hooks/usePhotos';
+export * from './hooks/usePicture';
+export * from './hooks/useRecords';
+export * from './hooks/useServerData';
+export * from './hooks/useSession';
+export * from './hooks/useShipment';
+export * from './hooks/useShipmentList';
+export { problemOf } from './problemOf';
+export type { LocalPhoto } from '@app/features/records/localPhotos';
+export type { LocalShipment } from '@app/features/records/localShipments';

@@ -1,0 +1,10 @@
+import { type Problem, problem, ProblemError } from '@stowshot/data';
+
+/** Whatever was thrown, as a problem whose `detail` can be shown. */
+export function problemOf(error: unknown): Problem {
+  if (error instanceof ProblemError) return error.problem;
+  console.error(error);
+  return problem('unavailable', {
+    detail: 'Something went wrong on this device. Try again.',
+  });
+}

@@ -1,0 +1,8 @@
+export { sendAgain, sendOnBehalfOf } from './attentionActions';
+export { keepPhoto } from './keepPhoto';
+export { deletePhoto, discardEntry, movePhoto, tagPhoto } from './photoActions';
+export {
+  createShipment,
+  editShipment,
+  submitShipment,
+} from './shipmentActions';

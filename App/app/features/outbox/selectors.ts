@@ -1,0 +1,94 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '@app/redux';
+
+import type { Entry, Owner } from './entry';
+import { findFirstInLine, findStuck } from './order';
+
+export const selectOwner = createSelector(
+  [
+    (state: RootState) => state.session.serverUrl,
+    (state: RootState) => state.session.user,
+  ],
+  (serverUrl, user): Owner | null =>
+    user?.orgId
+      ? {
+          serverUrl,
+          orgId: user.orgId,
+          userId: user.id,
+          displayName: user.displayName,
+        }
+      : null,
+);
+
+export function sameOrganisation(a: Owner, b: Owner | null): boolean {
+  return a.orgId === b?.orgId && a.serverUrl === b.serverUrl;
+}
+
+export function sameOwner(a: Owner, b: Owner | null): boolean {
+  return a.userId === b?.userId && sameOrganisation(a, b);
+}
+
+/** Everyone's entries, oldest first. */
+export const selectAllEntries = createSelector(
+  [(state: RootState) => state.outbox.entries],
+  (entries): Entry[] =>
+    Object.values(entries).sort(
+      (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1),
+    ),
+);
+
+/** The signed-in person's entries, oldest first. */
+export const selectEntries = createSelector(
+  [selectAllEntries, selectOwner],
+  (entries, owner) => entries.filter(entry => sameOwner(entry.owner, owner)),
+);
+
+export const selectStuckIds = createSelector([selectEntries], findStuck);
+
+export const selectFirstInLine = createSelector(
+  [selectEntries, selectStuckIds],
+  findFirstInLine,
+);
+
+export interface OutboxCounts {
+  /** Photos not yet on the server, refused ones included. */
+  photos: number;
+  /** Entries of every kind. */
+  total: number;
+  needAttention: number;
+  /** Entries that will go by themselves, given a connection. */
+  sendable: number;
+}
+
+export const selectOutboxCounts = createSelector(
+  [selectEntries, selectStuckIds],
+  (entries, stuck): OutboxCounts => ({
+    photos: entries.filter(entry => entry.kind === 'addPhoto').length,
+    total: entries.length,
+    needAttention: entries.filter(entry => entry.refusal).length,
+    sendable: entries.length - stuck.size,
+  }),
+);
+
+export interface OthersWork {
+  owner: Owner;
+  photos: number;
+  total: number;
+}
+
+/** All that one person may learn of another's outbox on a shared device. */
+export const selectOthersWork = createSelector(
+  [selectAllEntries, selectOwner],
+  (entries, me) => {
+    const others: OthersWork[] = [];
+    for (const { owner, kind } of entries) {
+      if (sameOwner(owner, me)) continue;
+      let work = others.find(other => sameOwner(other.owner, owner));
+      if (!work) others.push((work = { owner, photos: 0, total: 0 }));
+      work.total += 1;
+      if (kind === 'addPhoto') work.photos += 1;
+    }
+    return others;
+  },
+);

@@ -1,0 +1,92 @@
+import { v7 as newId } from 'uuid';
+
+import {
+  ProblemError,
+  refuseIf,
+  type ShipmentFields,
+  submitRefusal,
+} from '@stowshot/data';
+
+import { selectPhotosOf } from '@app/features/records/localPhotos';
+import {
+  selectShipments,
+  selectStepsOf,
+} from '@app/features/records/localShipments';
+import { selectDefaultMasterId } from '@app/features/records/selectors';
+import type { AsyncThunk } from '@app/redux';
+
+import { enqueue, updateOutbox } from './enqueue';
+import type { Entry } from './entry';
+import { selectEntries } from './selectors';
+
+/** Resolves to the new shipment's id. */
+export function createShipment(fields: ShipmentFields): AsyncThunk<string> {
+  return async (dispatch, getState) => {
+    const masterId = selectDefaultMasterId(getState());
+    // Only before the very first sync.
+    if (!masterId) throw new ProblemError('unreachable');
+    const shipmentId = newId();
+    await dispatch(
+      enqueue({ kind: 'createShipment', shipmentId, masterId, fields }),
+    );
+    return shipmentId;
+  };
+}
+
+/** Pass only the fields that the person changed, so that a colleague's edit to another field survives. */
+export function editShipment(
+  shipmentId: string,
+  fields: Partial<ShipmentFields>,
+): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (Object.keys(fields).length === 0) return;
+    const refused = selectEntries(getState()).filter(
+      entry => entry.refusal && entry.shipmentId === shipmentId,
+    );
+
+    // Behind a refused create the edit would wait for ever, so it corrects the create itself.
+    const create = refused.find(entry => entry.kind === 'createShipment');
+    if (create) {
+      const corrected: Entry = {
+        ...create,
+        fields: { ...create.fields, ...fields },
+        refusal: undefined,
+      };
+      return dispatch(updateOutbox({ put: [corrected] }));
+    }
+
+    const corrected = refused.filter(
+      entry =>
+        entry.kind === 'editShipment' &&
+        Object.keys(entry.fields).every(field => field in fields),
+    );
+    return dispatch(
+      enqueue(
+        { kind: 'editShipment', shipmentId, fields },
+        { remove: corrected.map(({ id }) => id) },
+      ),
+    );
+  };
+}
+
+/** Refuses at once, with `missing`, what the server would refuse. Otherwise the Submit waits behind the photos. */
+export function submitShipment(shipmentId: string): AsyncThunk {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const shipment = selectShipments(state).get(shipmentId);
+    if (!shipment) throw new ProblemError('not_found');
+    refuseIf(submitRefusal(selectStepsOf(state, shipmentId), shipment));
+
+    const photoIds = selectPhotosOf(state, shipmentId).map(photo => photo.id);
+    const earlier = selectEntries(state).filter(
+      entry =>
+        entry.kind === 'submitShipment' && entry.shipmentId === shipmentId,
+    );
+    await dispatch(
+      enqueue(
+        { kind: 'submitShipment', shipmentId, photoIds },
+        { remove: earlier.map(({ id }) => id) },
+      ),
+    );
+  };
+}

@@ -1,0 +1,176 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import {
+  newShipment,
+  numbersFilledByTags,
+  type Shipment,
+  type Step,
+  stepsOfShipment,
+  summarisePhotos,
+  type TagItem,
+} from '@stowshot/data';
+
+import type { Entry } from '@app/features/outbox/entry';
+import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
+import type { RootState } from '@app/redux';
+
+import { groupStably } from './groupStably';
+import {
+  type LocalPhoto,
+  selectPhotosByShipment,
+  selectPhotosOf,
+} from './localPhotos';
+import {
+  selectAllSteps,
+  selectItems,
+  selectStoredPhotoCounts,
+} from './selectors';
+
+/** A shipment as this person knows it: the server's record, if there is one yet, with waiting changes laid over it. */
+export interface LocalShipment extends Shipment {
+  /** Present while the outbox holds anything for it. */
+  waiting?: {
+    photos: number;
+    /** The status may already read "submitted", but the server has not said so: show it as waiting, not as done. */
+    submit: boolean;
+    needsAttention: boolean;
+  };
+}
+
+type Items = ReadonlyMap<string, TagItem>;
+
+function created(entries: readonly Entry[]): Shipment | undefined {
+  const entry = entries.find(candidate => candidate.kind === 'createShipment');
+  if (!entry) return undefined;
+  const { shipmentId: id, masterId, owner, madeAt: createdAt } = entry;
+  return newShipment(
+    { id, masterId, orgId: owner.orgId, createdBy: owner.userId, createdAt },
+    entry.fields,
+  );
+}
+
+function changed(
+  shipment: Shipment,
+  entry: Entry,
+  photos: ReadonlyMap<string, LocalPhoto>,
+  items: Items,
+): Shipment {
+  if (entry.kind === 'editShipment') return { ...shipment, ...entry.fields };
+  if (entry.kind !== 'tagPhoto') return shipment;
+  const edited = entry.tags.flatMap(tag => items.get(tag.tagItemId) ?? []);
+  return {
+    ...shipment,
+    ...numbersFilledByTags(
+      shipment,
+      photos.get(entry.photoId)?.tags ?? [],
+      edited,
+    ),
+  };
+}
+
+const layOver = weakMapMemoize(
+  (
+    stored: Shipment | undefined,
+    entries: readonly Entry[] = [],
+    photos: readonly LocalPhoto[] = [],
+    items: Items,
+    hasAllPhotos: boolean,
+    isStuck: boolean,
+  ): LocalShipment | undefined => {
+    const base = stored ?? created(entries);
+    if (!base) return undefined;
+
+    const photosById = new Map(photos.map(photo => [photo.id, photo]));
+    const accepted = entries.filter(entry => !entry.refusal);
+    const shipment = accepted.reduce((sofar, entry): Shipment => {
+      if (entry.kind !== 'submitShipment')
+        return changed(sofar, entry, photosById, items);
+      // While something needs correcting, the shipment must stay open to corrections.
+      return isStuck || sofar.status !== 'draft'
+        ? sofar
+        : { ...sofar, status: 'submitted' };
+    }, base);
+
+    const unsent = photos.filter(photo => photo.uploadState !== 'uploaded');
+    const summary = hasAllPhotos
+      ? summarisePhotos(photos, items)
+      : summarisePhotos(unsent, items, base);
+    const last = entries.at(-1);
+    if (!last) return { ...shipment, ...summary };
+    return {
+      ...shipment,
+      ...summary,
+      updatedAt: last.madeAt > base.updatedAt ? last.madeAt : base.updatedAt,
+      waiting: {
+        photos: unsent.length,
+        submit: accepted.some(entry => entry.kind === 'submitShipment'),
+        needsAttention: isStuck,
+      },
+    };
+  },
+);
+
+const groupEntries = groupStably((entry: Entry) => entry.shipmentId);
+const selectEntriesByShipment = createSelector([selectEntries], groupEntries);
+
+/** Every shipment that this device knows of, by id. */
+export const selectShipments = createSelector(
+  [
+    (state: RootState) => state.records.shipments,
+    selectEntriesByShipment,
+    selectPhotosByShipment,
+    selectStoredPhotoCounts,
+    selectItems,
+    selectStuckIds,
+  ],
+  (
+    stored,
+    entriesOf,
+    photosOf,
+    storedCounts,
+    items,
+    stuck,
+  ): ReadonlyMap<string, LocalShipment> => {
+    const shipments = new Map<string, LocalShipment>();
+    for (const id of new Set([...Object.keys(stored), ...entriesOf.keys()])) {
+      const entries = entriesOf.get(id);
+      const hasAllPhotos =
+        (storedCounts.get(id) ?? 0) >= (stored[id]?.photoCount ?? 0);
+      const isStuck =
+        stuck.size > 0 && !!entries?.some(entry => stuck.has(entry.id));
+      const shipment = layOver(
+        stored[id],
+        entries,
+        photosOf.get(id),
+        items,
+        hasAllPhotos,
+        isStuck,
+      );
+      if (shipment) shipments.set(id, shipment);
+    }
+    return shipments;
+  },
+);
+
+function selectFrozenSteps(
+  state: RootState,
+  shipmentId: string,
+): Step[] | undefined {
+  const snapshotId = state.records.shipments[shipmentId]?.stepSnapshotId;
+  return snapshotId ? state.records.snapshots[snapshotId]?.steps : undefined;
+}
+
+/** The steps to show for one shipment. */
+export const selectStepsOf = createSelector(
+  [
+    (state: RootState, shipmentId: string) =>
+      selectShipments(state).get(shipmentId)?.masterId,
+    selectAllSteps,
+    selectFrozenSteps,
+    selectPhotosOf,
+  ],
+  (masterId, allSteps, frozenSteps, photos): Step[] =>
+    masterId
+      ? stepsOfShipment({ masterId, allSteps, frozenSteps, photos })
+      : [],
+);

@@ -1,0 +1,66 @@
+import type {
+  CallInput,
+  CallName,
+  Deletion,
+  Photo,
+  Reply,
+  Shipment,
+} from '@stowshot/data';
+
+import type { News, RecordsState } from './slice';
+
+type Readers = {
+  [Name in CallName]?: (
+    reply: Reply<Name>,
+    input: CallInput<Name>,
+    records: RecordsState,
+  ) => News;
+};
+
+const ofShipment = (shipment: Shipment): News => ({ shipments: [shipment] });
+const ofPhoto = (photo: Photo): News => ({ photos: [photo] });
+const ofDeleted =
+  (kind: Deletion['kind']) =>
+  (_reply: undefined, { id }: { id: string }): News => ({
+    deleted: [{ kind, id }],
+  });
+
+const READERS: Readers = {
+  getMe: me => ({ me }),
+  updateMe: me => ({ me, people: [me] }),
+  updateUser: user => ({ people: [user] }),
+  updateOrganisation: organisation => ({ organisation }),
+  createStep: step => ({ steps: [step] }),
+  updateStep: step => ({ steps: [step] }),
+  orderSteps: ({ items }) => ({ steps: items }),
+  deleteStep: (_reply, { id }, { steps }) => ({
+    steps: steps[id] && [{ ...steps[id], archived: true }],
+  }),
+  getStepSnapshot: snapshot => ({ snapshots: [snapshot] }),
+  createShipment: ofShipment,
+  getShipment: ofShipment,
+  updateShipment: ofShipment,
+  submitShipment: ofShipment,
+  closeShipment: ofShipment,
+  reopenShipment: ofShipment,
+  deleteShipment: ofDeleted('shipment'),
+  uploadPhoto: ({ rejectedTags, ...photo }) => ofPhoto(photo),
+  getPhoto: ofPhoto,
+  movePhoto: ofPhoto,
+  deletePhoto: ofDeleted('photo'),
+  createTemplate: template => ({ templates: [template] }),
+  updateTemplate: template => ({ templates: [template] }),
+  deleteTemplate: ofDeleted('template'),
+  generateReport: report => ({ reports: [report] }),
+  listChanges: changes => changes,
+};
+
+/** What a reply tells the local store, so that a screen shows a save without waiting for the change feed. */
+export function newsOfReply<Name extends CallName>(
+  name: Name,
+  reply: Reply<Name>,
+  input: CallInput<Name>,
+  records: RecordsState,
+): News | undefined {
+  return READERS[name]?.(reply, input, records);
+}

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { User } from '@stowshot/data';
+
+/** `requested` lasts until the server has been told, which may have to wait for a connection. */
+type Ending = 'requested' | 'expired';
+
+interface SessionState {
+  /** Without a trailing slash. Empty on a phone that has never signed in. */
+  serverUrl: string;
+  user: User | null;
+  ending: Ending | null;
+}
+
+const initialState: SessionState = { serverUrl: '', user: null, ending: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    serverChosen(state, { payload }: PayloadAction<string>) {
+      state.serverUrl = payload;
+    },
+    signedIn(state, { payload }: PayloadAction<User>) {
+      state.user = payload;
+      state.ending = null;
+    },
+    userRefreshed(state, { payload }: PayloadAction<User>) {
+      // Field by field, so that an unchanged user stays the same object and nothing redraws.
+      if (state.user?.id === payload.id) Object.assign(state.user, payload);
+    },
+    signedOut(state, { payload }: PayloadAction<Ending>) {
+      state.user = null;
+      state.ending = payload;
+    },
+    signOutDelivered(state) {
+      if (state.ending === 'requested') state.ending = null;
+    },
+  },
+});
+
+export const {
+  serverChosen,
+  signedIn,
+  userRefreshed,
+  signedOut,
+  signOutDelivered,
+} = sessionSlice.actions;

@@ -1,0 +1,72 @@
+import { v7 as newId } from 'uuid';
+
+import { isRetryable, type Problem } from '@stowshot/data';
+
+import { problemOf } from '@app/data/problemOf';
+import { updateOutbox } from '@app/features/outbox/enqueue';
+import type { Entry } from '@app/features/outbox/entry';
+import { type AsyncThunk, everywhere } from '@app/redux';
+
+import { deliver } from './deliver';
+import { sendFailed, sendProgressed } from './slice';
+
+/** Marks an entry as refused. Tags that were not at fault part from it and stay in line. */
+function setAside(entry: Entry, refusal: Problem): Entry[] {
+  if (entry.kind !== 'tagPhoto') return [{ ...entry, refusal }];
+  const atFault = entry.tags.filter(tag => refusal.fields?.[tag.tagItemId]);
+  const others = entry.tags.filter(tag => !atFault.includes(tag));
+  if (
+    atFault.length === 0 ||
+    (others.length === 0 && entry.ocrText === undefined)
+  )
+    return [{ ...entry, refusal }];
+  return [
+    { ...entry, tags: atFault, ocrText: undefined, refusal },
+    { ...entry, id: newId(), tags: others },
+  ];
+}
+
+/** One attempt at an entry. It ends delivered, set aside for attention, or waiting to be tried again. */
+export function sendEntry(entry: Entry): AsyncThunk {
+  return async (dispatch, getState) => {
+    const { id } = entry;
+    let underWay = true;
+    const onProgress = (progress: number): void => {
+      // axios throttles its reports, so one can trail the reply.
+      if (underWay) dispatch(everywhere(sendProgressed({ id, progress })));
+    };
+
+    async function attempt(): Promise<Problem | null> {
+      try {
+        await dispatch(deliver(entry, onProgress));
+        return null;
+      } catch (error) {
+        const problem = problemOf(error);
+        if (isRetryable(problem)) throw error;
+        return problem;
+      } finally {
+        underWay = false;
+      }
+    }
+
+    onProgress(0);
+    try {
+      const refusal = await attempt();
+      // The person may have changed or discarded it meanwhile.
+      const current = getState().outbox.entries[id];
+      await dispatch(
+        updateOutbox(
+          refusal && current
+            ? { put: setAside(current, refusal) }
+            : { remove: [id] },
+        ),
+      );
+    } catch (error) {
+      dispatch(
+        everywhere(
+          sendFailed({ id, reason: problemOf(error).detail, at: Date.now() }),
+        ),
+      );
+    }
+  };
+}

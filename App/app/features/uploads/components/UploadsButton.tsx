@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { Icon, type IconName } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { useOnline, useOutboxCounts } from '@app/data';
+import {
+  makeStyles,
+  radius,
+  size,
+  space,
+  type Tone,
+  useTheme,
+} from '@app/theme';
+
+import { describeOutbox } from '../describe';
+
+/** The waiting count. It leads to Uploads. */
+export function UploadsButton(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const counts = useOutboxCounts();
+
+  let look: { icon: IconName; tone: Tone } = {
+    icon: 'cloud-check-outline',
+    tone: 'muted',
+  };
+  if (counts.total > 0)
+    look = { icon: 'cloud-upload-outline', tone: 'waiting' };
+  if (!online) look = { icon: 'cloud-off-outline', tone: 'waiting' };
+  if (counts.needAttention > 0) look = { icon: 'alert-circle', tone: 'wrong' };
+
+  return (
+    <Touchable
+      aria-label={`Uploads: ${online ? '' : 'offline, '}${describeOutbox(counts)}`}
+      onPress={() => navigation.navigate('Uploads')}
+      style={[
+        styles.button,
+        look.tone !== 'muted' && {
+          backgroundColor: colors[`${look.tone}Soft`],
+        },
+      ]}
+    >
+      <Icon name={look.icon} color={look.tone} />
+      {counts.total > 0 && (
+        <Text variant="callout" strong color={look.tone}>
+          {(counts.photos || counts.total).toLocaleString('en')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm + space.xxs,
+    borderRadius: radius.round,
+  },
+}));

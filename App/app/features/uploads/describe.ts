@@ -1,0 +1,54 @@
+import { displayTagValue, type Step, type TagItem } from '@stowshot/data';
+
+import type { Entry } from '@app/features/outbox/entry';
+import type { OutboxCounts } from '@app/features/outbox/selectors';
+import { countOf } from '@app/utils/countOf';
+
+/** "3 photos", or "2 changes" when no photo is among them. */
+export function describeAmount({
+  photos,
+  total,
+}: Pick<OutboxCounts, 'photos' | 'total'>): string {
+  return photos > 0 ? countOf(photos, 'photo') : countOf(total, 'change');
+}
+
+export function describeOutbox(counts: OutboxCounts): string {
+  if (counts.total === 0) return 'nothing waiting';
+  const attention =
+    counts.needAttention > 0
+      ? `, ${counts.needAttention} needing attention`
+      : '';
+  return `${describeAmount(counts)} waiting${attention}`;
+}
+
+export function describeEntry(
+  entry: Entry,
+  steps: readonly Step[],
+  items: ReadonlyMap<string, TagItem>,
+): string {
+  const stepName = (id: string): string =>
+    steps.find(step => step.id === id)?.name ?? 'a step';
+  switch (entry.kind) {
+    case 'createShipment':
+      return 'New shipment';
+    case 'editShipment':
+      return `Shipment details: ${Object.values(entry.fields)
+        .map(value => value ?? 'cleared')
+        .join(', ')}`;
+    case 'submitShipment':
+      return 'Submit';
+    case 'addPhoto':
+      return `Photo: ${stepName(entry.stepId)}`;
+    case 'movePhoto':
+      return `Move photo to ${stepName(entry.toStepId)}`;
+    case 'deletePhoto':
+      return 'Delete photo';
+    case 'tagPhoto': {
+      const tags = entry.tags.map(({ tagItemId, value }) => {
+        const { label = 'Tag', kind = 'text' } = items.get(tagItemId) ?? {};
+        return `${label}: ${displayTagValue(kind, value) || 'cleared'}`;
+      });
+      return tags.join(', ') || 'Recognised text';
+    }
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  configureStore,
+  isAction,
+  type Reducer,
+  type Store,
+} from '@reduxjs/toolkit';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+
+import type { Backend } from '@stowshot/data';
+
+import type { CreateBackend } from '@app/data/connection';
+import type { Device } from '@app/device';
+import { serverChosen, signedOut } from '@app/features/session/slice';
+
+import { forgetRepliesOnSignOut } from './forgetRepliesOnSignOut';
+import { serverCache } from './serverCache';
+import type { Services } from './services';
+import { type Dispatch, PERSISTED, reducers, type RootState } from './slices';
+import { openSliceStorage, type SliceStorage } from './sliceStorage';
+
+export type AppStore = Store<RootState> & { dispatch: Dispatch };
+type StoreDevice = Pick<
+  Device,
+  'fixedServerUrl' | 'photoFiles' | 'secrets' | 'storage' | 'windows'
+>;
+
+/** Raise this, and give redux-persist a migration, when the shape of a persisted slice changes. */
+const STORED_FORMAT = 1;
+
+function withPersistence(
+  storages: ReadonlyMap<keyof RootState, SliceStorage>,
+): typeof reducers {
+  const persisted = [...storages].map(([key, storage]) => {
+    const config = {
+      key,
+      storage,
+      version: STORED_FORMAT,
+      serialize: false,
+      deserialize: false,
+      timeout: 0,
+    };
+    return [
+      key,
+      persistReducer(config, reducers[key] as Reducer<unknown>),
+    ] as const;
+  });
+  return { ...reducers, ...Object.fromEntries(persisted) };
+}
+
+/** Reads what the device has stored and builds the store on it. Rejects, having written nothing, if reading fails. */
+export async function openStore(
+  device: StoreDevice,
+  createBackend: CreateBackend,
+): Promise<AppStore> {
+  const opening = buildStore(device, createBackend);
+  // Listening starts before reading ends, so that nothing another window does falls in between.
+  device.windows.channel?.listen(message => {
+    if (isAction(message))
+      void opening.then(
+        store => store.dispatch(message),
+        () => undefined,
+      );
+  });
+  return opening;
+}
+
+async function buildStore(
+  device: StoreDevice,
+  createBackend: CreateBackend,
+): Promise<AppStore> {
+  const storages = new Map(
+    await Promise.all(
+      PERSISTED.map(
+        async layout =>
+          [
+            layout.name,
+            await openSliceStorage(device.storage, layout),
+          ] as const,
+      ),
+    ),
+  );
+  let connected: { serverUrl: string; backend: Backend } | undefined;
+
+  const services: Services = {
+    device,
+    backend() {
+      const { serverUrl } = store.getState().session;
+      if (connected?.serverUrl !== serverUrl) {
+        const backend = createBackend({
+          serverUrl,
+          device,
+          currentUserId: () => store.getState().session.user?.id,
+          onSessionEnded: () => store.dispatch(signedOut('expired')),
+        });
+        connected = { serverUrl, backend };
+      }
+      return connected.backend;
+    },
+    async flushOutbox() {
+      // Flushing starts every slice's write at once. The shutter waits only for the outbox's.
+      void persistor.flush();
+      await storages.get('outbox')?.lastWrite();
+    },
+  };
+
+  const store: AppStore = configureStore({
+    reducer: withPersistence(storages),
+    middleware: defaults =>
+      // The two checks walk all state on every action, which is too slow with thousands of photos.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(serverCache.middleware, forgetRepliesOnSignOut),
+  });
+  const persistor = await new Promise<Persistor>(resolve => {
+    const started: Persistor = persistStore(store, null, () =>
+      resolve(started),
+    );
+  });
+
+  if (device.fixedServerUrl !== undefined)
+    store.dispatch(serverChosen(device.fixedServerUrl));
+  return store;
+}

@@ -1,0 +1,12 @@
+import type { Backend } from '@stowshot/data';
+
+import type { Device } from '@app/device';
+
+/** What thunks reach the world through. */
+export interface Services {
+  device: Pick<Device, 'photoFiles' | 'windows'>;
+  /** The backend of the server that the session names. */
+  backend: () => Backend;
+  /** Resolves once the outbox as it stands is stored, and rejects if it cannot be. */
+  flushOutbox: () => Promise<void>;
+}

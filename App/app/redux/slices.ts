@@ -1,0 +1,42 @@
+import type {
+  StateFromReducersMapObject,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { outboxSlice } from '@app/features/outbox/slice';
+import { RECORD_TABLES, recordsSlice } from '@app/features/records/slice';
+import { sessionSlice } from '@app/features/session/slice';
+import { syncSlice } from '@app/features/sync/slice';
+
+import { serverCache } from './serverCache';
+import type { Services } from './services';
+
+export const reducers = {
+  outbox: outboxSlice.reducer,
+  records: recordsSlice.reducer,
+  serverCache: serverCache.reducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+};
+
+/** The slices that outlive a restart. */
+export const PERSISTED: readonly {
+  name: keyof typeof reducers;
+  tables: readonly string[];
+}[] = [
+  { name: 'outbox', tables: ['entries'] },
+  { name: 'records', tables: RECORD_TABLES },
+  { name: 'session', tables: [] },
+];
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+export type Dispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;
