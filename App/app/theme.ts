@@ -56,42 +56,54 @@ export const opacity = { disabled: 0.45 } as const;
 /** In milliseconds. */
 export const duration = { slide: 200, notice: 4000, longNotice: 8000 } as const;
 
-// A phone falls back to its own fonts for other scripts; a browser must be told to.
-const family = (name: string, fallback: string): string =>
-  Platform.OS === 'web' ? `${name}, ${fallback}` : name;
+interface Font {
+  fontFamily: string;
+  fontWeight?: '400' | '500' | '600';
+}
 
-/** Each weight is a family of its own, so never set `fontWeight`. */
-export const fonts = {
-  regular: family('IBMPlexSans-Regular', 'system-ui, sans-serif'),
-  strong: family('IBMPlexSans-SemiBold', 'system-ui, sans-serif'),
-  mono: family('IBMPlexMono-Medium', 'ui-monospace, monospace'),
-} as const;
+const BROWSER_SANS = '"IBM Plex Sans", system-ui, sans-serif';
+
+/** Styles to spread. A phone names each weight as a family of its own, so never set `fontWeight`. */
+export const fonts = Platform.select<
+  Record<'regular' | 'strong' | 'mono', Font>
+>({
+  web: {
+    regular: { fontFamily: BROWSER_SANS, fontWeight: '400' },
+    strong: { fontFamily: BROWSER_SANS, fontWeight: '600' },
+    mono: { fontFamily: '"IBM Plex Mono", monospace', fontWeight: '500' },
+  },
+  default: {
+    regular: { fontFamily: 'IBMPlexSans-Regular', fontWeight: undefined },
+    strong: { fontFamily: 'IBMPlexSans-SemiBold' },
+    mono: { fontFamily: 'IBMPlexMono-Medium' },
+  },
+});
 
 export const typography = {
   largeTitle: {
-    fontFamily: fonts.strong,
+    ...fonts.strong,
     fontSize: 30,
     lineHeight: 38,
     letterSpacing: -0.5,
   },
   title: {
-    fontFamily: fonts.strong,
+    ...fonts.strong,
     fontSize: 22,
     lineHeight: 28,
     letterSpacing: -0.2,
   },
-  heading: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 22 },
-  body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 22 },
-  callout: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  heading: { ...fonts.strong, fontSize: 17, lineHeight: 22 },
+  body: { ...fonts.regular, fontSize: 17, lineHeight: 22 },
+  callout: { ...fonts.regular, fontSize: 15, lineHeight: 20 },
+  caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
   groupLabel: {
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: 13,
     lineHeight: 18,
     letterSpacing: 0.4,
     textTransform: 'uppercase',
   },
-  tiny: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 },
+  tiny: { ...fonts.strong, fontSize: 12, lineHeight: 16 },
 } as const;
 
 /** The camera and the photo viewer are dark in both themes. */
@@ -127,6 +139,7 @@ const lightColors = {
   hover: 'rgba(17, 20, 22, 0.04)',
   pressed: 'rgba(17, 20, 22, 0.1)',
   backdrop: 'rgba(0, 0, 0, 0.4)',
+  shadow: 'rgba(0, 0, 0, 0.18)',
 };
 
 const darkColors: typeof lightColors = {
@@ -152,6 +165,7 @@ const darkColors: typeof lightColors = {
   hover: 'rgba(255, 255, 255, 0.06)',
   pressed: 'rgba(255, 255, 255, 0.14)',
   backdrop: 'rgba(0, 0, 0, 0.66)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -166,8 +180,7 @@ function buildTheme(base: MD3Theme, colors: typeof lightColors): Theme {
     ...base,
     fonts: configureFonts({
       config: {
-        fontFamily: fonts.regular,
-        fontWeight: '400',
+        ...fonts.regular,
         letterSpacing: 0,
       },
     }),

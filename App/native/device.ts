@@ -7,7 +7,8 @@ import type { Device } from '@app/device';
 import { camera } from './camera/camera';
 import { documents } from './documents/documents';
 import { gallery } from './gallery';
-import { network } from './network';
+import { network } from '../common/network';
+import { NoticeHost } from './NoticeHost';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition/recognition';
 import { secrets } from './secrets';
@@ -29,6 +30,7 @@ export const device: Device = {
   secrets,
   storage: createAsyncStorage('stowshot'),
   windows,
+  NoticeHost,
   copyText: text => Promise.resolve(Clipboard.setString(text)),
   vibrate: feel => trigger(HAPTICS[feel]),
 };

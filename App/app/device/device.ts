@@ -1,3 +1,5 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
 import type { Camera } from './camera';
 import type { Documents } from './documents';
 import type { Gallery } from './gallery';
@@ -17,6 +19,8 @@ export interface Device {
   recognition: Recognition;
   storage: KeyValueStorage;
   windows: Windows;
+  /** Wraps the app, and shows its notices over it. */
+  NoticeHost: ComponentType<PropsWithChildren>;
   /** Absent in a browser, which keeps the refresh token in an HttpOnly cookie. */
   secrets?: Secrets;
   /** The website's own origin. Absent on a phone, where Sign-in asks for the server. */

@@ -7,8 +7,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // Params can be typed into the address bar, so each is text that its screen must check.
 
+export type ShipmentFilterParams = { q?: string; status?: string };
+
 export type TabParams = {
-  Shipments: { q?: string; status?: string } | undefined;
+  Shipments: ShipmentFilterParams | undefined;
   Repository:
     | {
         tag?: string;
@@ -23,18 +25,19 @@ export type TabParams = {
 };
 
 export type StackParams = {
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
   SignUp: undefined;
   SignUpConfirm: { code?: string } | undefined;
-  Reset: undefined;
+  Reset: { email?: string } | undefined;
   ResetConfirm: { code?: string } | undefined;
   Invitation: { code?: string } | undefined;
-  JoinOrganisation: { code?: string } | undefined;
+  EnterOrganisation: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewShipment: undefined;
   EditShipment: { shipmentId: string };
-  ShipmentDetail: { shipmentId: string };
+  /** On a desk the list stays beside it, and so does the list's filter. */
+  ShipmentDetail: { shipmentId: string } & ShipmentFilterParams;
   Capture: { shipmentId: string; stepId: string };
   PhotoTagging: { shipmentId: string; photoId: string };
   Uploads: undefined;
@@ -44,15 +47,16 @@ export type StackParams = {
 
   Profile: undefined;
   Password: undefined;
-  Organisation: undefined;
+  OrganisationSettings: undefined;
   QrSplit: undefined;
   Master: undefined;
-  NewStep: undefined;
-  EditStep: { stepId: string };
+  /** A `stepId` of `new` adds a step. */
+  StepEditor: { stepId: string };
   Templates: undefined;
   NewTemplate: undefined;
   EditTemplate: { templateId: string };
   Users: undefined;
+  InviteUser: undefined;
 
   NotFound: undefined;
 };

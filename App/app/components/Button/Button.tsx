@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   largeShape: { borderRadius: radius.lg },
   content: { minHeight: size.touch },
   largeContent: { minHeight: size.primary },
-  label: { ...typography.callout, fontFamily: fonts.strong },
+  label: { ...typography.callout, ...fonts.strong },
   loneLabel: { marginHorizontal: space.lg },
 });

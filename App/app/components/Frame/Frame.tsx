@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   View,
   type ViewStyle,
 } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space } from '@app/theme';
 
 export interface FrameProps {
@@ -35,6 +37,8 @@ export function Frame({
 }: FrameProps & { header: ReactNode }): ReactElement {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useWidthClass() !== 'desk' && inTabs;
   const column: ViewStyle = {
     alignSelf: 'center',
     width: '100%',
@@ -43,7 +47,10 @@ export function Frame({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView
+        edges={aboveTabBar ? ['top', 'left', 'right'] : undefined}
+        style={styles.fill}
+      >
         <View style={column}>{header}</View>
         {scroll ? (
           <ScrollView

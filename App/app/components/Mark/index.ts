@@ -1,1 +1,2 @@
+export * from './LaunchScreen';
 export * from './Mark';

@@ -1,59 +1,51 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { Notifier, NotifierRoot } from 'react-native-notifier';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
-import {
-  duration,
-  makeStyles,
-  radius,
-  size,
-  space,
-  type Tone,
-} from '@app/theme';
-import { errorMessage } from '@app/utils/errorMessage';
+import { makeStyles, radius, size, space } from '@app/theme';
 
-/** Shows a passing message at the top of the app, and has screen readers say it. */
-export function notify(message: string, tone: Tone = 'done'): void {
-  AccessibilityInfo.announceForAccessibility(message);
-  Notifier.showNotification({
-    title: message,
-    Component: Notice,
-    componentProps: { tone },
-    duration: tone === 'wrong' ? duration.longNotice : duration.notice,
-  });
-}
+import type { PostedNotice } from './notify';
 
-export function notifyOfError(error: unknown): void {
-  notify(errorMessage(error), 'wrong');
-}
-
-export function NoticeHost(): ReactElement {
-  return <NotifierRoot animationDuration={duration.slide} />;
-}
-
-function Notice({ title, tone }: { title?: string; tone: Tone }): ReactElement {
+export function Notice({
+  message,
+  tone,
+}: Pick<PostedNotice, 'message' | 'tone'>): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View role="alert" style={[styles.notice, { marginTop: top + space.sm }]}>
-      <Icon name={TONE_ICONS[tone]} color={tone} />
-      <Text variant="callout">{title}</Text>
+    <View style={[styles.place, { marginTop: top }]}>
+      <View style={styles.notice}>
+        <Icon name={TONE_ICONS[tone]} color={tone} />
+        <Text variant="callout" style={styles.message}>
+          {message}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  place: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+  },
   notice: {
-    alignSelf: 'center',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     maxWidth: size.sheet,
-    padding: space.lg,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
     borderRadius: radius.lg,
+    borderWidth: size.border,
+    borderColor: colors.separator,
     backgroundColor: colors.card,
+    boxShadow: `0 ${space.sm}px ${space.xl}px ${colors.shadow}`,
   },
+  message: { flexShrink: 1 },
 }));

@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.touch,
     paddingHorizontal: space.sm,
     color: colors.text,
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: typography.body.fontSize,
     outlineWidth: 0,
   },

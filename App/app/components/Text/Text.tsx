@@ -34,8 +34,8 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color] },
-        strong && { fontFamily: fonts.strong },
-        mono && { fontFamily: fonts.mono },
+        strong && fonts.strong,
+        mono && fonts.mono,
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -143,9 +143,9 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.row,
     padding: space.md,
     color: colors.text,
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: typography.body.fontSize,
     outlineWidth: 0,
   },
-  mono: { fontFamily: fonts.mono },
+  mono: fonts.mono,
 }));

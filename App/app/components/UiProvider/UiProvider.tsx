@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from '@app/components/Confirm';
-import { NoticeHost } from '@app/components/Notice';
 import { darkTheme, lightTheme } from '@app/theme';
 
-/** All that the shared components need above them: the theme, safe areas, gestures, questions and notices. */
+/** All that the shared components need above them: the theme, safe areas and somewhere to ask questions. */
 export function UiProvider({
   children,
 }: {
@@ -16,14 +14,11 @@ export function UiProvider({
 }): ReactElement {
   const dark = useColorScheme() === 'dark';
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <PaperProvider theme={dark ? darkTheme : lightTheme}>
-          <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-          <ConfirmProvider>{children}</ConfirmProvider>
-          <NoticeHost />
-        </PaperProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <PaperProvider theme={dark ? darkTheme : lightTheme}>
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </PaperProvider>
+    </SafeAreaProvider>
   );
 }

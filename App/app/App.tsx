@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ErrorBoundary } from '@app/components/ErrorBoundary';
+import { LaunchScreen } from '@app/components/Mark';
+import { UiProvider } from '@app/components/UiProvider';
+import type { CreateBackend } from '@app/data';
+import { type Device, DeviceContext } from '@app/device';
+import { SyncManager } from '@app/features/sync/SyncManager';
+import { Navigation } from '@app/navigation/Navigation';
+import { StoreProvider } from '@app/redux/StoreProvider';
+
+interface AppProps {
+  device: Device;
+  createBackend: CreateBackend;
+}
+
+export function App({ device, createBackend }: AppProps): ReactElement {
+  return (
+    <DeviceContext value={device}>
+      <UiProvider>
+        <device.NoticeHost>
+          <ErrorBoundary>
+            <StoreProvider
+              createBackend={createBackend}
+              loading={<LaunchScreen />}
+            >
+              <SyncManager />
+              <Navigation />
+            </StoreProvider>
+          </ErrorBoundary>
+        </device.NoticeHost>
+      </UiProvider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,26 @@
+import { duration, type Tone } from '@app/theme';
+import { errorMessage } from '@app/utils/errorMessage';
+
+export interface PostedNotice {
+  message: string;
+  tone: Tone;
+  milliseconds: number;
+}
+
+const watchers = new Set<(notice: PostedNotice) => void>();
+
+/** Shows a passing message at the top of the app, and has screen readers say it. */
+export function notify(message: string, tone: Tone = 'done'): void {
+  const milliseconds = tone === 'wrong' ? duration.longNotice : duration.notice;
+  watchers.forEach(show => show({ message, tone, milliseconds }));
+}
+
+export function notifyOfError(error: unknown): void {
+  notify(errorMessage(error), 'wrong');
+}
+
+/** For the device's notice host: listens until the returned function is called. */
+export function watchNotices(show: (notice: PostedNotice) => void): () => void {
+  watchers.add(show);
+  return () => void watchers.delete(show);
+}

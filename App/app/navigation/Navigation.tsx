@@ -1,0 +1,125 @@
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useMemo,
+} from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import { useUser } from '@app/data';
+import { useTheme } from '@app/theme';
+
+import { linking } from './linking';
+import { ScreenBoundary } from './ScreenBoundary';
+import {
+  type Audience,
+  SCREEN_NAMES,
+  type ScreenName,
+  SCREENS,
+} from './screens';
+import { Shell } from './Shell';
+import { TABS } from './tabs';
+import { TabsScreen } from './TabsScreen';
+
+const Stack = createNativeStackNavigator();
+
+function accessOf(
+  user: User | null,
+  audience: Audience,
+): 'open' | 'refused' | 'absent' {
+  if (audience === 'anyone') return 'open';
+  if (audience === 'guest') return user ? 'absent' : 'open';
+  if (audience === 'newcomer') return user?.orgId === null ? 'open' : 'absent';
+  if (!user?.orgId) return 'absent';
+  return hasRole(user, audience) ? 'open' : 'refused';
+}
+
+function stackScreen(name: ScreenName, user: User | null): ReactElement | null {
+  const { title, audience, component } = SCREENS[name];
+  const access = accessOf(user, audience);
+  if (access === 'absent' || !component) return null;
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component as ComponentType}
+      options={{ title }}
+      layout={({ children }) =>
+        access === 'open' ? (
+          <ScreenBoundary>{children}</ScreenBoundary>
+        ) : (
+          <Refusal title={title} />
+        )
+      }
+    />
+  );
+}
+
+function Refusal({ title }: { title: string }): ReactElement {
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="lock-outline"
+        title={PROBLEMS.forbidden.message}
+        message="An admin of your organisation can change your role."
+      />
+    </Screen>
+  );
+}
+
+/** Fetches every screen while there is signal. One that fails is fetched again when it is opened. */
+function preloadScreens(): void {
+  const entries = [...Object.values(TABS), ...Object.values(SCREENS)];
+  void Promise.allSettled(
+    entries.map(async ({ component }) => component?.preload()),
+  );
+}
+
+export function Navigation(): ReactElement {
+  const user = useUser();
+  const isMember = !!user?.orgId;
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...colors, notification: colors.wrong },
+    }),
+    [dark, colors],
+  );
+
+  useEffect(() => {
+    if (isMember) preloadScreens();
+  }, [isMember]);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options, route) =>
+          `${options?.title ?? route?.name} · ${BRAND.name}`,
+      }}
+    >
+      <Stack.Navigator
+        // An address opened while signed out is where signing in then leads.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <Shell state={state}>{children}</Shell>
+        )}
+      >
+        {/* Signing in, joining or signing out closes every open screen. */}
+        <Stack.Group navigationKey={`${user?.id} ${user?.orgId}`}>
+          {isMember && <Stack.Screen name="Tabs" component={TabsScreen} />}
+          {SCREEN_NAMES.map(name => stackScreen(name, user))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationState,
+} from '@react-navigation/native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Mark } from '@app/components/Mark';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { makeStyles, size, space } from '@app/theme';
+
+import { TabLinks } from './TabLinks';
+
+interface ShellProps {
+  state: NavigationState;
+  children: ReactNode;
+}
+
+/** What stays in place on a desk while screens come and go. */
+export function Shell({ state, children }: ShellProps): ReactElement {
+  const styles = useStyles();
+  const onDesk = useWidthClass() === 'desk';
+  const tabs = state.routes.find(route => route.name === 'Tabs');
+
+  return (
+    <View style={styles.shell}>
+      {onDesk && tabs && (
+        <SafeAreaView
+          role="navigation"
+          aria-label="Main"
+          edges={['top', 'bottom']}
+          style={styles.rail}
+        >
+          <View style={styles.mark}>
+            <Mark size={size.touch} />
+          </View>
+          <View style={styles.links}>
+            <TabLinks
+              current={getFocusedRouteNameFromRoute(tabs) ?? 'Shipments'}
+              routes={tabs.state?.routes}
+            />
+          </View>
+        </SafeAreaView>
+      )}
+      <View role="main" style={styles.main}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  shell: { flex: 1, flexDirection: 'row' },
+  rail: {
+    width: size.rail,
+    padding: space.xs,
+    backgroundColor: colors.card,
+    borderRightWidth: size.hairline,
+    borderColor: colors.separator,
+  },
+  mark: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.xl },
+  links: { flex: 1, gap: space.xs },
+  main: { flex: 1 },
+}));

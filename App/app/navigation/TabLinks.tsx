@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+import { CommonActions, useLinkProps } from '@react-navigation/native';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import type { StackParams } from './routes';
+import { TAB_NAMES, type TabName, TABS } from './tabs';
+
+interface TabLinksProps {
+  current: string | undefined;
+  /** The tabs' routes, whose filters are kept on going back to them. */
+  routes?: readonly { name: string; params?: object }[];
+  linkStyle?: StyleProp<ViewStyle>;
+}
+
+/** The four tabs, for both the bottom bar and the side rail. */
+export function TabLinks({
+  current,
+  routes,
+  linkStyle,
+}: TabLinksProps): ReactElement[] {
+  return TAB_NAMES.map(name => (
+    <TabLink
+      key={name}
+      name={name}
+      params={routes?.find(route => route.name === name)?.params}
+      active={name === current}
+      style={linkStyle}
+    />
+  ));
+}
+
+interface TabLinkProps {
+  name: TabName;
+  params: object | undefined;
+  active: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+function TabLink({ name, params, active, style }: TabLinkProps): ReactElement {
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const { path, icon, activeIcon } = TABS[name];
+  const ink = active ? 'accent' : 'muted';
+  const link = useLinkProps<StackParams>({
+    href: `/${path}`,
+    action: CommonActions.navigate(
+      'Tabs',
+      { screen: name, params },
+      { pop: true },
+    ),
+  });
+
+  return (
+    <Pressable
+      {...link}
+      aria-current={active ? 'page' : undefined}
+      accessibilityState={{ selected: active }}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={[styles.link, style]}
+    >
+      {({ pressed }) => (
+        <>
+          <View
+            style={[
+              styles.pill,
+              (hovered || pressed) && styles.touched,
+              active && styles.active,
+            ]}
+          >
+            <Icon name={active ? activeIcon : icon} color={ink} />
+          </View>
+          <Text
+            variant="tiny"
+            color={ink}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {name}
+          </Text>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  link: {
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    outlineOffset: -size.ring,
+  },
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: size.primary,
+    height: size.iconLarge,
+    borderRadius: radius.round,
+  },
+  touched: { backgroundColor: colors.mutedSoft },
+  active: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,81 @@
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { makeStyles, size } from '@app/theme';
+
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabLinks } from './TabLinks';
+import { TAB_NAMES, TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabsScreen(): ReactElement {
+  const onDesk = useWidthClass() === 'desk';
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={props => !onDesk && <TabBar {...props} />}
+    >
+      {TAB_NAMES.filter(name => TABS[name].component).map(name => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={TABS[name].component as ComponentType}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** A browser only covers the other tabs, where the keyboard would still reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={useIsFocused() ? styles.fill : styles.hidden}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
+function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View style={styles.links}>
+        <TabLinks
+          current={state.routes[state.index]?.name}
+          routes={state.routes}
+          linkStyle={styles.fill}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  bar: {
+    backgroundColor: colors.card,
+    borderTopWidth: size.hairline,
+    borderColor: colors.separator,
+  },
+  links: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.readable,
+  },
+}));

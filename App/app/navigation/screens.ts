@@ -1,0 +1,184 @@
+import type { Role } from '@stowshot/data';
+
+import { type LazyScreen, lazyScreen } from './lazyScreen';
+import type { ScreenProps, StackParams, TabParams } from './routes';
+
+export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
+
+/** A guest is signed out; a newcomer has no organisation; a role stands for members with at least that role. */
+export type Audience = 'anyone' | 'guest' | 'newcomer' | Role;
+
+interface ScreenEntry<Name extends ScreenName> {
+  path: string;
+  title: string;
+  audience: Audience;
+  /** Where Back leads when the screen was opened by its address. */
+  parent?: ScreenName | keyof TabParams;
+  component?: LazyScreen<ScreenProps<Name>>;
+}
+
+/** Every screen but the tabs. A guest or a newcomer starts on the first that is theirs. */
+export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
+  SignIn: {
+    path: 'sign-in',
+    title: 'Sign in',
+    audience: 'guest',
+  },
+  SignUp: {
+    path: 'sign-up',
+    title: 'Sign up',
+    audience: 'guest',
+    parent: 'SignIn',
+  },
+  Reset: {
+    path: 'reset',
+    title: 'Reset password',
+    audience: 'guest',
+    parent: 'SignIn',
+  },
+  EnterOrganisation: {
+    path: 'organisation',
+    title: 'Your organisation',
+    audience: 'newcomer',
+  },
+  SignUpConfirm: {
+    path: 'sign-up/confirm',
+    title: 'Finish signing up',
+    audience: 'anyone',
+  },
+  ResetConfirm: {
+    path: 'reset/confirm',
+    title: 'New password',
+    audience: 'anyone',
+  },
+  Invitation: {
+    path: 'invitation',
+    title: 'Invitation',
+    audience: 'anyone',
+  },
+  NewShipment: {
+    path: 'shipments/new',
+    title: 'New shipment',
+    audience: 'operator',
+    parent: 'Shipments',
+  },
+  ShipmentDetail: {
+    path: 'shipments/:shipmentId',
+    title: 'Shipment',
+    audience: 'viewer',
+    parent: 'Shipments',
+  },
+  EditShipment: {
+    path: 'shipments/:shipmentId/edit',
+    title: 'Edit shipment',
+    audience: 'operator',
+    parent: 'ShipmentDetail',
+  },
+  Capture: {
+    path: 'shipments/:shipmentId/capture/:stepId',
+    title: 'Capture',
+    audience: 'operator',
+    parent: 'ShipmentDetail',
+  },
+  PhotoTagging: {
+    path: 'shipments/:shipmentId/photos/:photoId/tags',
+    title: 'Tag photo',
+    audience: 'operator',
+    parent: 'ShipmentDetail',
+  },
+  Uploads: {
+    path: 'uploads',
+    title: 'Uploads',
+    audience: 'viewer',
+    parent: 'Shipments',
+  },
+  PhotoViewer: {
+    path: 'photos/:photoId',
+    title: 'Photo',
+    audience: 'viewer',
+    parent: 'Repository',
+  },
+  ReportPreview: {
+    path: 'reports/:reportId',
+    title: 'Report',
+    audience: 'viewer',
+    parent: 'Reports',
+  },
+  Profile: {
+    path: 'settings/profile',
+    title: 'Profile',
+    audience: 'viewer',
+    parent: 'Settings',
+  },
+  Password: {
+    path: 'settings/password',
+    title: 'Password',
+    audience: 'viewer',
+    parent: 'Settings',
+  },
+  OrganisationSettings: {
+    path: 'settings/organisation',
+    title: 'Organisation',
+    audience: 'admin',
+    parent: 'Settings',
+  },
+  QrSplit: {
+    path: 'settings/qr-split',
+    title: 'QR split length',
+    audience: 'admin',
+    parent: 'Settings',
+  },
+  Master: {
+    path: 'settings/master',
+    title: 'Step/Tag Master',
+    audience: 'admin',
+    parent: 'Settings',
+  },
+  StepEditor: {
+    path: 'settings/master/:stepId',
+    title: 'Step',
+    audience: 'admin',
+    parent: 'Master',
+  },
+  Templates: {
+    path: 'settings/templates',
+    title: 'Report templates',
+    audience: 'admin',
+    parent: 'Settings',
+  },
+  NewTemplate: {
+    path: 'settings/templates/new',
+    title: 'New template',
+    audience: 'admin',
+    parent: 'Templates',
+  },
+  EditTemplate: {
+    path: 'settings/templates/:templateId',
+    title: 'Edit template',
+    audience: 'admin',
+    parent: 'Templates',
+  },
+  Users: {
+    path: 'settings/users',
+    title: 'Users',
+    audience: 'admin',
+    parent: 'Settings',
+  },
+  InviteUser: {
+    path: 'settings/users/invite',
+    title: 'Invite',
+    audience: 'admin',
+    parent: 'Users',
+  },
+  NotFound: {
+    path: '*',
+    title: 'Page not found',
+    audience: 'viewer',
+    parent: 'Shipments',
+    component: lazyScreen(
+      async () => (await import('./NotFoundScreen')).NotFoundScreen,
+    ),
+  },
+};
+
+export const SCREEN_NAMES = Object.keys(SCREENS) as ScreenName[];

@@ -1,0 +1,42 @@
+import type { IconName } from '@app/components/Icon';
+
+import { type LazyScreen, lazyScreen } from './lazyScreen';
+import type { TabParams, TabScreenProps } from './routes';
+
+export type TabName = keyof TabParams;
+
+interface TabEntry<Name extends TabName> {
+  path: string;
+  icon: IconName;
+  activeIcon: IconName;
+  component?: LazyScreen<TabScreenProps<Name>>;
+}
+
+export const TABS: { [Name in TabName]: TabEntry<Name> } = {
+  Shipments: {
+    path: 'shipments',
+    icon: 'truck-outline',
+    activeIcon: 'truck',
+  },
+  Repository: {
+    path: 'repository',
+    icon: 'image-multiple-outline',
+    activeIcon: 'image-multiple',
+  },
+  Reports: {
+    path: 'reports',
+    icon: 'file-document-outline',
+    activeIcon: 'file-document',
+  },
+  Settings: {
+    path: 'settings',
+    icon: 'cog-outline',
+    activeIcon: 'cog',
+  },
+};
+
+export const TAB_NAMES = Object.keys(TABS) as TabName[];
+
+export function isTabName(name: string | undefined): name is TabName {
+  return TAB_NAMES.some(tab => tab === name);
+}

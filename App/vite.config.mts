@@ -1,0 +1,25 @@
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+import { iconFont } from './vite/icon-font.config';
+import { offline } from './vite/offline.config';
+import { recognition } from './vite/recognition.config';
+
+export default defineConfig({
+  root: `${import.meta.dirname}/web`,
+  plugins: [
+    rnw({
+      // Only the app's own gestures need the worklets plugin; run over libraries, it slows the build fivefold.
+      babel: id => ({
+        plugins: id.includes('node_modules')
+          ? []
+          : ['react-native-worklets/plugin'],
+      }),
+    }),
+    iconFont(),
+    recognition(),
+    offline(),
+  ],
+  resolve: { alias: { '@app': `${import.meta.dirname}/app` } },
+  build: { outDir: '../dist', emptyOutDir: true },
+});

@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+
+import subsetFont from 'subset-font';
+import type { Plugin } from 'vite';
+
+import { ICON_NAMES } from '../app/components/Icon/iconNames';
+
+const MODULE_ID = 'virtual:icon-font';
+const ICONS = '@react-native-vector-icons/material-design-icons';
+
+const require = createRequire(import.meta.url);
+
+/** Cuts the icon font, over a megabyte, down to the icons that the app names. */
+export function iconFont(): Plugin {
+  return {
+    name: 'stowshot:icon-font',
+    resolveId: id => (id === MODULE_ID ? `\0${MODULE_ID}` : null),
+    async load(id) {
+      if (id !== `\0${MODULE_ID}`) return null;
+      const codePoints = require(`${ICONS}/glyphmaps/MaterialDesignIcons.json`);
+      const subset = await subsetFont(
+        await readFile(
+          require.resolve(`${ICONS}/fonts/MaterialDesignIcons.ttf`),
+        ),
+        String.fromCodePoint(...ICON_NAMES.map(name => codePoints[name])),
+        { targetFormat: 'woff2', noLayoutClosure: true },
+      );
+      return `export const base64 = '${subset.toString('base64')}';`;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  type CSSProperties,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+
+import {
+  Notice,
+  type PostedNotice,
+  watchNotices,
+} from '@app/components/Notice';
+
+// Above sheets and dialogs, and never in the way of a click.
+const ON_TOP: CSSProperties = {
+  position: 'fixed',
+  inset: '0 0 auto',
+  zIndex: 10_000,
+  pointerEvents: 'none',
+};
+
+/**
+ * Shows notices in a live region, which screen readers announce. The phone's react-native-notifier would leave a
+ * nameless button on the page, and bring the gesture libraries into its first load.
+ */
+export function NoticeHost({ children }: PropsWithChildren): ReactElement {
+  const [notice, setNotice] = useState<PostedNotice | null>(null);
+  useEffect(() => watchNotices(setNotice), []);
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => setNotice(null), notice.milliseconds);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <>
+      {children}
+      {createPortal(
+        <div aria-live="polite" style={ON_TOP}>
+          {notice && <Notice {...notice} />}
+        </div>,
+        document.body,
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Device } from '@app/device';
+
+import { network } from '../common/network';
+import { camera } from './camera';
+import { documents } from './documents';
+import { gallery } from './gallery';
+import { NoticeHost } from './NoticeHost';
+import { photoFiles } from './photoFiles';
+import { recognition } from './recognition';
+import { createBrowserWindows } from './windows';
+
+/** Milliseconds on, off and on again. */
+const VIBRATIONS = {
+  shutter: [20],
+  success: [15, 60, 15],
+  error: [60, 60, 60],
+};
+
+export function createBrowserDevice(): Device {
+  return {
+    camera,
+    documents,
+    gallery,
+    network,
+    photoFiles,
+    recognition,
+    storage: createAsyncStorage('stowshot'),
+    windows: createBrowserWindows(),
+    NoticeHost,
+    fixedServerUrl: location.origin,
+    askBeforeClosing() {
+      const ask = (event: Event): void => event.preventDefault();
+      addEventListener('beforeunload', ask);
+      return () => removeEventListener('beforeunload', ask);
+    },
+    copyText: text => navigator.clipboard.writeText(text),
+    // Safari and Firefox cannot vibrate.
+    vibrate: feel => navigator.vibrate?.(VIBRATIONS[feel]),
+  };
+}

@@ -1,0 +1,3 @@
+declare module 'virtual:icon-font' {
+  export const base64: string;
+}

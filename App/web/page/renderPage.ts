@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { stylePage } from './stylePage';
+
+export function renderPage(content: ReactNode): void {
+  const root = document.getElementById('root');
+  if (!root) throw new Error('The page has no element with the id "root"');
+  stylePage();
+  createRoot(root).render(content);
+}
