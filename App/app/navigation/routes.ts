@@ -43,6 +43,7 @@ export type StackParams = {
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos. */
   PhotoViewer: { photoId: string; shipmentId?: string };
+  ShipmentReports: { shipmentId: string };
   ReportPreview: { reportId: string };
 
   Profile: undefined;

@@ -98,6 +98,12 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     audience: 'viewer',
     parent: 'Repository',
   },
+  ShipmentReports: {
+    path: 'shipments/:shipmentId/reports',
+    title: 'Shipment reports',
+    audience: 'viewer',
+    parent: 'ShipmentDetail',
+  },
   ReportPreview: {
     path: 'reports/:reportId',
     title: 'Report',
