@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { dayInZone } from '../time';
@@ -59,6 +60,33 @@ export function reportColumns(
       ? { ...column, label: `${column.label} (${column.step.name})` }
       : column;
   });
+}
+
+/** One row of cells in the table under a photo. */
+export interface CellRow {
+  /** The title of the section that this row opens: '' if it only ends the one above, null if it stays in it. */
+  header: string | null;
+  columns: ReportColumn[];
+}
+
+/** Arranges the columns under a photo. A page is four cells wide, which its photos share. */
+export function cellRows(
+  columns: readonly ReportColumn[],
+  photosPerRow: number,
+): CellRow[] {
+  const cellsPerRow = Math.floor(LIMITS.reportPhotosPerRow / photosPerRow);
+  const rows: CellRow[] = [];
+  let titleId: string | undefined;
+  for (const column of columns) {
+    const row = rows.at(-1);
+    const header =
+      column.title?.id === titleId ? null : (column.title?.label ?? '');
+    if (row && header === null && row.columns.length < cellsPerRow)
+      row.columns.push(column);
+    else rows.push({ header, columns: [column] });
+    titleId = column.title?.id;
+  }
+  return rows;
 }
 
 /** Why a template may not have these columns, given all the organisation's steps, or null if it may. */

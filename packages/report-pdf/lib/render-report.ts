@@ -1,0 +1,94 @@
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import PDFDocument from 'pdfkit';
+
+import { BRAND, reportColumns } from '@stowshot/data';
+
+import type { ReportContent } from './content';
+import type { Canvas } from './layout/boxes';
+import { chaptersOf, figuresOf } from './layout/chapters';
+import { cover } from './layout/cover';
+import { drawFooter } from './layout/footer';
+import { type Block, type Page, paginate } from './layout/paginate';
+import { photoRows } from './layout/photo-rows';
+import { type LoadPhoto, photoFeed } from './photos/fit-photos';
+import { PAGE } from './style';
+import { Typesetter } from './text/typesetter';
+
+function createCanvas(content: ReportContent): Canvas {
+  const doc = new PDFDocument({
+    size: [PAGE.width, PAGE.height],
+    autoFirstPage: false,
+    pdfVersion: '1.4',
+    displayTitle: true,
+    lang: 'en',
+    info: {
+      Title: `${content.shipment.reference} photo report`,
+      Author: content.organisation.name,
+      Creator: BRAND.name,
+      CreationDate: new Date(content.generatedAt),
+    },
+  });
+  return { doc, type: new Typesetter(doc), content };
+}
+
+async function layOutPages(canvas: Canvas): Promise<Page[]> {
+  const { template, allSteps, frozenSteps = [] } = canvas.content;
+  const columns = reportColumns(template.columns, [
+    ...allSteps,
+    ...frozenSteps,
+  ]);
+  const chapters = chaptersOf(canvas.content);
+
+  const blocks: Block[] = cover(canvas, chapters);
+  for (const row of photoRows(canvas, figuresOf(chapters), columns)) {
+    blocks.push(...row);
+    await letOthersRun();
+  }
+  return paginate(blocks);
+}
+
+/** pdfkit never waits for its reader, so a page is drawn only once the one before has been taken. */
+async function* drawPages(
+  canvas: Canvas,
+  pages: readonly Page[],
+  loadPhoto: LoadPhoto,
+): AsyncGenerator<Buffer> {
+  const { doc } = canvas;
+  const jpegFor = photoFeed(
+    pages.flatMap(page => page.photos),
+    loadPhoto,
+  );
+  for (const [index, page] of pages.entries()) {
+    doc.addPage();
+    page.draw();
+    for (const place of page.photos) {
+      const { x, y, width, height } = place;
+      doc.image(await jpegFor(place), x, y, { width, height });
+    }
+    drawFooter(canvas, index + 1, pages.length);
+    while (doc.readableLength > 0) yield doc.read() as Buffer;
+    await letOthersRun();
+  }
+  doc.end();
+  yield* doc as AsyncIterable<Buffer>;
+}
+
+/**
+ * Lays a report out, which needs no pixels, and returns its PDF as a stream. Photos are loaded as the stream
+ * is read, so only a few are in memory at a time. The stream fails if one cannot be loaded.
+ */
+export async function renderReport(
+  content: ReportContent,
+  loadPhoto: LoadPhoto,
+): Promise<{ pdf: Readable; pageCount: number }> {
+  const canvas = createCanvas(content);
+  const pages = await layOutPages(canvas);
+  return {
+    pdf: Readable.from(drawPages(canvas, pages, loadPhoto), {
+      objectMode: false,
+    }),
+    pageCount: pages.length,
+  };
+}

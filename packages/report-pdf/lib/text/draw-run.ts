@@ -1,0 +1,63 @@
+import { drawOutlines } from './outlines';
+import type { Run } from './runs';
+
+const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
+
+/** One glyph for each character. fontkit takes features as switches too, which pdfkit's types leave out. */
+const UNSHAPED = {
+  features: Object.fromEntries(
+    'ccmp locl isol init medi fina rlig liga calt mark mkmk curs kern'
+      .split(' ')
+      .map(feature => [feature, false]),
+  ) as unknown as PDFKit.Mixins.OpenTypeFeatures[],
+};
+
+export function widthOfRun(
+  doc: PDFKit.PDFDocument,
+  run: Run,
+  size: number,
+): number {
+  return doc.font(run.font.bytes, size).widthOfString(run.text);
+}
+
+/** Shaping splits, joins and reorders Thai and Arabic letters, and a reader cannot tell the characters from the glyphs. */
+function losesTextWhenShaped({ font, text }: Run): boolean {
+  return (
+    font.family === 'NotoSansArabic' ||
+    font.family === 'NotoSansThai' ||
+    /\p{M}/u.test(text)
+  );
+}
+
+/**
+ * Draws a run so that searching and copying give `meaning`. Where the glyphs would not say that, they are drawn
+ * as shapes over invisible text, as in a scanned page. PDF's ActualText alone would not do: pdf.js ignores it.
+ */
+export function drawRun(
+  doc: PDFKit.PDFDocument,
+  run: Run,
+  size: number,
+  x: number,
+  baseline: number,
+  meaning = run.text,
+): void {
+  doc.font(run.font.bytes, size);
+  if (meaning === run.text && !losesTextWhenShaped(run)) {
+    doc.text(run.text, x, baseline, ON_BASELINE);
+    return;
+  }
+  drawOutlines(doc, run, size, x, baseline);
+
+  // fontkit would split the Thai vowel AM and move half of it. Split beforehand, it stays in place.
+  const hidden = meaning.replaceAll('\u0E33', '\u0E4D\u0E32');
+  const stretch =
+    doc.widthOfString(run.text) / (doc.widthOfString(hidden, UNSHAPED) || 1);
+  const options = {
+    ...ON_BASELINE,
+    ...UNSHAPED,
+    horizontalScaling: 100 * stretch,
+  };
+  doc.markContent('Span', hidden === meaning ? {} : { actual: meaning });
+  doc.save().fillOpacity(0).text(hidden, x, baseline, options).restore();
+  doc.endMarkedContent();
+}

@@ -1,0 +1,79 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+import { create, type Font } from 'fontkit';
+
+export type Face = 'regular' | 'strong' | 'number';
+
+/** Family names as they appear in the fonts' file names, and the package of each. */
+const PACKAGES = {
+  IBMPlexSans: '@expo-google-fonts/ibm-plex-sans',
+  IBMPlexMono: '@expo-google-fonts/ibm-plex-mono',
+  NotoSans: '@expo-google-fonts/noto-sans',
+  NotoSansThai: '@expo-google-fonts/noto-sans-thai',
+  NotoSansArabic: '@expo-google-fonts/noto-sans-arabic',
+  NotoEmoji: '@expo-google-fonts/noto-emoji',
+  NotoSansSC: '@expo-google-fonts/noto-sans-sc',
+  NotoSansJP: '@expo-google-fonts/noto-sans-jp',
+  NotoSansKR: '@expo-google-fonts/noto-sans-kr',
+};
+type Family = keyof typeof PACKAGES;
+
+export interface FontFile {
+  family: Family;
+  bytes: Buffer;
+  glyphs: Font;
+}
+
+const { resolve } = createRequire(import.meta.url);
+const opened = new Map<string, FontFile>();
+
+/** Reads a font on first use: the three East Asian ones are 6 to 10 MB each, and most reports need none. */
+function openFont(family: Family, face: Face): FontFile {
+  const usualWeight = family === 'IBMPlexMono' ? '500Medium' : '400Regular';
+  const weight = face === 'strong' ? '600SemiBold' : usualWeight;
+  const file = `${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`;
+  let font = opened.get(file);
+  if (!font) {
+    const bytes = readFileSync(resolve(file));
+    font = { family, bytes, glyphs: create(bytes) as Font };
+    opened.set(file, font);
+  }
+  return font;
+}
+
+export function mainFont(face: Face): FontFile {
+  return openFont(face === 'number' ? 'IBMPlexMono' : 'IBMPlexSans', face);
+}
+
+/** Chinese, Japanese and Korean draw the same Han characters differently; kana or hangul nearby tell which is meant. */
+function eastAsianFamilies(text: string): Family[] {
+  if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text))
+    return ['NotoSansJP', 'NotoSansSC', 'NotoSansKR'];
+  if (/\p{sc=Hangul}/u.test(text))
+    return ['NotoSansKR', 'NotoSansSC', 'NotoSansJP'];
+  return ['NotoSansSC', 'NotoSansJP', 'NotoSansKR'];
+}
+
+/** Gives each grapheme of this text the first font that has all of its characters, if any has. */
+export function fontChooser(
+  text: string,
+  face: Face,
+): (grapheme: string) => FontFile | undefined {
+  const families: Family[] = [
+    mainFont(face).family,
+    'NotoSans',
+    'NotoSansThai',
+    'NotoSansArabic',
+    'NotoEmoji',
+    ...eastAsianFamilies(text),
+  ];
+  return grapheme => {
+    const codePoints = Array.from(grapheme, part => part.codePointAt(0) ?? 0);
+    const family = families.find(candidate => {
+      const { glyphs } = openFont(candidate, face);
+      return codePoints.every(point => glyphs.hasGlyphForCodePoint(point));
+    });
+    return family && openFont(family, face);
+  };
+}

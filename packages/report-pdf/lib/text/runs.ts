@@ -1,0 +1,104 @@
+import bidiFactory from 'bidi-js';
+
+import { groupNeighbours } from '../lists';
+import { type Face, fontChooser, type FontFile, mainFont } from './fonts';
+
+/** A stretch of text in one font and one direction. */
+export interface Run {
+  text: string;
+  font: FontFile;
+  /** The Unicode bidirectional level: odd runs go from right to left. */
+  level: number;
+}
+
+const bidi = bidiFactory();
+const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
+const words = new Intl.Segmenter('en', { granularity: 'word' });
+
+const UNPRINTED = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
+const NEVER_STARTS_A_LINE = /^[\s\p{Pe}\p{Pf}\p{Pd}\p{Terminal_Punctuation}]/u;
+const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}]/u;
+
+export function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
+  return level % 2 === 1;
+}
+
+/** Most text is Latin-1, which needs no segmenting, reordering or search for a font. */
+export function plainRun(text: string, face: Face): Run | null {
+  return /^[ -~·À-ÿ]*$/.test(text)
+    ? { text, font: mainFont(face), level: 0 }
+    : null;
+}
+
+/** Where a line may begin. Thai and Chinese have no spaces, so this asks the dictionary behind Intl. */
+function lineStarts(text: string): Set<number> {
+  const starts = new Set<number>();
+  for (const { segment, index } of words.segment(text)) {
+    if (
+      !NEVER_STARTS_A_LINE.test(segment) &&
+      !NEVER_ENDS_A_LINE.test(text.charAt(index - 1))
+    )
+      starts.add(index);
+  }
+  return starts;
+}
+
+/** Splits text into words, in reading order, with one run for each grapheme. */
+export function splitIntoWords(
+  text: string,
+  face: Face,
+): { words: Run[][]; rightToLeft: boolean } {
+  const { levels, paragraphs } = bidi.getEmbeddingLevels(text);
+  const chooseFont = fontChooser(text, face);
+  const starts = lineStarts(text);
+
+  const toRun = ({ segment, index }: Intl.SegmentData): Run => {
+    const level = levels[index] ?? 0;
+    const mirrored =
+      isRightToLeft({ level }) && bidi.getMirroredCharacter(segment);
+    const printed =
+      mirrored || segment.replace(/\s/g, ' ').replace(UNPRINTED, '');
+    const font = chooseFont(printed);
+    return font
+      ? { text: printed, font, level }
+      : { text: '\uFFFD', font: chooseFont('\uFFFD') ?? mainFont(face), level };
+  };
+
+  return {
+    words: groupNeighbours(
+      graphemes.segment(text),
+      ({ index }) => !starts.has(index),
+    ).map(word => word.map(toRun)),
+    rightToLeft: paragraphs.some(isRightToLeft),
+  };
+}
+
+/**
+ * fontkit reverses Arabic script, its digits included, and nothing else. Whatever should go the other way
+ * stays in runs of one grapheme, which `inDrawingOrder` puts right.
+ */
+function goesTheWayOfItsScript(run: Run): boolean {
+  return /\p{sc=Arabic}|\u0640/u.test(run.text) === isRightToLeft(run);
+}
+
+/** Joins neighbours that can be shaped as one. */
+export function mergeRuns(runs: readonly Run[]): Run[] {
+  return groupNeighbours(
+    runs,
+    (run, [first]) =>
+      run.font === first.font &&
+      run.level === first.level &&
+      goesTheWayOfItsScript(run) &&
+      goesTheWayOfItsScript(first),
+  ).map(group => ({ ...group[0], text: group.map(run => run.text).join('') }));
+}
+
+/** One line's runs from left to right: each level reverses whatever lies deeper than it (UAX #9, L2). */
+export function inDrawingOrder(runs: readonly Run[], level = 0): Run[] {
+  return groupNeighbours(
+    runs,
+    (run, [first]) => run.level > level && first.level > level,
+  ).flatMap(group =>
+    group[0].level > level ? inDrawingOrder(group, level + 1).reverse() : group,
+  );
+}
