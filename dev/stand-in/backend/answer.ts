@@ -1,0 +1,81 @@
+import {
+  type Access,
+  type CallName,
+  endpoints,
+  hasRole,
+  type ImageFile,
+  parseOrRefuse,
+  ProblemError,
+} from '@stowshot/data';
+
+import { accountCalls } from './calls/accounts';
+import { changeCalls } from './calls/changes';
+import { memberCalls } from './calls/members';
+import { photoCalls } from './calls/photos';
+import { readingCalls } from './calls/reading';
+import { reportCalls } from './calls/reports';
+import { shipmentCalls } from './calls/shipments';
+import { stepCalls } from './calls/steps';
+import { tagCalls } from './calls/tags';
+import { uploadCalls } from './calls/upload';
+import type { Handlers, MemberContext } from './handlers';
+import type { World } from './world';
+
+const HANDLERS: Handlers = {
+  ...accountCalls,
+  ...changeCalls,
+  ...memberCalls,
+  ...photoCalls,
+  ...readingCalls,
+  ...reportCalls,
+  ...shipmentCalls,
+  ...stepCalls,
+  ...tagCalls,
+  ...uploadCalls,
+};
+
+type AnyHandler = (
+  input: unknown,
+  context: Partial<MemberContext>,
+  image?: ImageFile,
+) => unknown;
+
+function admit(
+  world: World,
+  access: Access,
+  userId = '',
+): Partial<MemberContext> {
+  if (access === 'anyone') return { world };
+  const me = world.users.find(userId);
+  if (!me?.active) throw new ProblemError('not_signed_in');
+  if (access === 'account') return { world, me };
+  const records = world.organisations.get(me.orgId ?? '');
+  if (!records || !hasRole(me, access)) throw new ProblemError('forbidden');
+  return { ...records, world, me };
+}
+
+/** Checks a call's rights and input by the table of routes, as the server does, and carries it out. */
+export async function answer(
+  world: World,
+  userId: string | undefined,
+  name: CallName,
+  { image, ...fields }: { image?: ImageFile },
+): Promise<unknown> {
+  const handle = HANDLERS[name] as AnyHandler | undefined;
+  if (!handle) {
+    throw new ProblemError('invalid', {
+      detail:
+        'The stand-in backend cannot do this. Try it on the real server: npm run dev',
+    });
+  }
+  const endpoint = endpoints[name];
+  const context = admit(world, endpoint.access, userId);
+  // As on the wire, a field that is undefined is not sent.
+  const input = parseOrRefuse(
+    endpoint.input,
+    JSON.parse(JSON.stringify(fields)),
+  );
+  const reply = await handle(input, context, image);
+  // Parsing copies the reply and drops what the route does not promise, such as a password.
+  return 'reply' in endpoint ? endpoint.reply.parse(reply) : undefined;
+}

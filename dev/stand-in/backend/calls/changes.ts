@@ -1,0 +1,39 @@
+import { CURSOR_NOW, type Deletion, ProblemError } from '@stowshot/data';
+
+import type { Handlers } from '../handlers';
+import type { World } from '../world';
+import { membersOf } from './members';
+
+function tickOf(cursor: string | undefined, world: World): number {
+  if (!cursor) return 0;
+  if (cursor === CURSOR_NOW) return world.clock.ticks;
+  const [epoch, tick] = cursor.split(':');
+  if (epoch !== world.epoch) throw new ProblemError('cursor_expired');
+  return Number(tick);
+}
+
+export const changeCalls: Handlers = {
+  listChanges({ cursor }, context) {
+    const { world, me, organisation } = context;
+    const since = tickOf(cursor, world);
+    const deleted = (kind: Deletion['kind']): Deletion[] =>
+      context[`${kind}s`].removedIds(since).map(id => ({ kind, id }));
+    return {
+      me,
+      organisation,
+      people: membersOf(context, since),
+      steps: context.steps.all(since),
+      templates: context.templates.all(since),
+      shipments: context.shipments.all(since),
+      photos: context.photos.all(since),
+      reports: context.reports.all(since),
+      deleted: [
+        ...deleted('shipment'),
+        ...deleted('photo'),
+        ...deleted('template'),
+      ],
+      nextCursor: `${world.epoch}:${world.clock.ticks}`,
+      hasMore: false,
+    };
+  },
+};

@@ -1,0 +1,80 @@
+import {
+  byTimeTaken,
+  dayInZone,
+  type ParsedInput,
+  type Photo,
+  type PhotoAction,
+  photoRefusal,
+  refuseIf,
+  tagRefusal,
+  toSearchKey,
+} from '@stowshot/data';
+
+import type { Handlers, MemberContext } from '../handlers';
+import { pageOf } from '../table';
+import { revise, shipmentFor } from './shipments';
+import { review, savePhoto } from './tags';
+
+function passesFilter(
+  { shipments, organisation }: MemberContext,
+  photo: Photo,
+  filter: ParsedInput<'listPhotos'>,
+): boolean {
+  const { containerNo, bookingNo, sealNo } = shipments.get(photo.shipmentId);
+  const values = [
+    containerNo,
+    bookingNo,
+    sealNo,
+    ...photo.tags.map(tag => tag.value),
+  ];
+  const day = dayInZone(photo.takenAt, organisation.timeZone);
+  const { tag = '', from = day, to = day } = filter;
+  return (
+    (['shipmentId', 'stepId', 'takenBy'] as const).every(
+      key => !filter[key] || filter[key] === photo[key],
+    ) &&
+    values.some(value => toSearchKey(value ?? '').includes(toSearchKey(tag))) &&
+    from <= day &&
+    day <= to
+  );
+}
+
+function photoFor(
+  { me, photos, shipments }: MemberContext,
+  action: PhotoAction,
+  id: string,
+): Photo {
+  const photo = photos.get(id);
+  refuseIf(photoRefusal(me, action, photo, shipments.get(photo.shipmentId)));
+  return photo;
+}
+
+export const photoCalls: Handlers = {
+  listPhotos(filter, context) {
+    const photos = context.photos
+      .all()
+      .filter(photo => passesFilter(context, photo, filter));
+    return pageOf(photos.sort(byTimeTaken).reverse(), filter);
+  },
+  getPhoto: ({ id }, { photos }) => photos.get(id),
+
+  movePhoto({ id, shipmentId, stepId }, context) {
+    const photo = photoFor(context, 'move', id);
+    const moved = {
+      ...photo,
+      shipmentId: shipmentFor(context, 'edit', shipmentId ?? photo.shipmentId)
+        .id,
+      stepId: context.steps.get(stepId ?? photo.stepId).id,
+    };
+    refuseIf(tagRefusal(review(context, moved, moved.tags).rejected));
+    const saved = savePhoto(context, moved, moved.tags);
+    revise(context, context.shipments.get(photo.shipmentId));
+    return saved;
+  },
+
+  deletePhoto({ id }, context) {
+    const { shipmentId } = photoFor(context, 'delete', id);
+    context.photos.remove(id);
+    revise(context, context.shipments.get(shipmentId));
+  },
+};

@@ -1,0 +1,117 @@
+import {
+  currentSteps,
+  indexItems,
+  newShipment,
+  type Photo,
+  ProblemError,
+  refuseIf,
+  type Shipment,
+  type ShipmentAction,
+  shipmentMatches,
+  shipmentRefusal,
+  submitRefusal,
+  summarisePhotos,
+} from '@stowshot/data';
+
+import type { Handlers, MemberContext } from '../handlers';
+import { pageOf } from '../table';
+
+/** The shipment, if the caller may do this to it now. */
+export function shipmentFor(
+  context: MemberContext,
+  action: ShipmentAction,
+  id: string,
+): Shipment {
+  const shipment = context.shipments.get(id);
+  refuseIf(shipmentRefusal(context.me, action, shipment));
+  return shipment;
+}
+
+export function photosOf(
+  { photos }: MemberContext,
+  shipmentId: string,
+): Photo[] {
+  return photos.all().filter(photo => photo.shipmentId === shipmentId);
+}
+
+/** Records a change to a shipment or to its photos. */
+export function revise(
+  context: MemberContext,
+  shipment: Shipment,
+  fields: Partial<Shipment> = {},
+): Shipment {
+  return context.shipments.put({
+    ...shipment,
+    ...fields,
+    ...summarisePhotos(
+      photosOf(context, shipment.id),
+      indexItems(context.steps.all()),
+    ),
+    updatedAt: new Date().toISOString(),
+    revision: shipment.revision + 1,
+  });
+}
+
+export const shipmentCalls: Handlers = {
+  listShipments: ({ q = '', status, ...page }, { shipments }) =>
+    pageOf(
+      shipments
+        .all()
+        .filter(
+          each =>
+            shipmentMatches(each, q) && (!status || each.status === status),
+        ),
+      page,
+    ),
+  getShipment: ({ id }, { shipments }) => shipments.get(id),
+
+  createShipment: (input, { shipments, organisation, masterId, me }) =>
+    shipments.create(input.id, id =>
+      newShipment(
+        {
+          id,
+          orgId: organisation.id,
+          masterId,
+          createdBy: me.id,
+          createdAt: new Date().toISOString(),
+        },
+        input,
+      ),
+    ),
+  updateShipment: ({ id, ...fields }, context) =>
+    revise(context, shipmentFor(context, 'edit', id), fields),
+
+  deleteShipment({ id }, context) {
+    context.shipments.remove(shipmentFor(context, 'delete', id).id);
+    for (const table of [context.photos, context.reports])
+      for (const row of table.all())
+        if (row.shipmentId === id) table.remove(row.id);
+  },
+
+  submitShipment({ id, photoIds }, context) {
+    const shipment = shipmentFor(context, 'submit', id);
+    if (!photoIds.every(photoId => context.photos.hasSeen(photoId)))
+      throw new ProblemError('photos_due');
+    const steps = currentSteps(context.steps.all(), shipment.masterId);
+    refuseIf(submitRefusal(steps, shipment));
+    return revise(context, shipment, {
+      status: 'submitted',
+      stepSnapshotId: context.snapshots.put({ id: crypto.randomUUID(), steps })
+        .id,
+      submittedBy: context.me.id,
+      submittedAt: new Date().toISOString(),
+    });
+  },
+  closeShipment: ({ id }, context) =>
+    revise(context, shipmentFor(context, 'close', id), {
+      status: 'closed',
+      closedAt: new Date().toISOString(),
+    }),
+  reopenShipment: ({ id }, context) =>
+    revise(context, shipmentFor(context, 'reopen', id), {
+      status: 'draft',
+      stepSnapshotId: null,
+      submittedBy: null,
+      submittedAt: null,
+    }),
+};

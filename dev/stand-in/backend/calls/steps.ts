@@ -1,0 +1,80 @@
+import {
+  currentSteps,
+  everyItemOf,
+  type Page,
+  ProblemError,
+  type Step,
+  type StepFields,
+  type TagItem,
+} from '@stowshot/data';
+
+import type { Handlers, MemberContext } from '../handlers';
+
+function toItems(fields: StepFields['items']): TagItem[] {
+  return fields.map((item, order) => ({
+    ...item,
+    id: item.id ?? crypto.randomUUID(),
+    order,
+  }));
+}
+
+function listed({ steps }: MemberContext, withArchived = false): Page<Step> {
+  const items = steps.all().filter(step => withArchived || !step.archived);
+  return { items: items.sort((a, b) => a.order - b.order), nextCursor: null };
+}
+
+function withItems(
+  { photos }: MemberContext,
+  step: Step,
+  items: TagItem[],
+): Step {
+  const holdsValues = ({ id }: TagItem): boolean =>
+    photos.all().some(photo => photo.tags.some(tag => tag.tagItemId === id));
+  const changesKind = (old: TagItem): boolean =>
+    items.some(({ id, kind }) => id === old.id && kind !== old.kind);
+  if (everyItemOf(step).filter(changesKind).some(holdsValues))
+    throw new ProblemError('item_in_use');
+  const archivedItems = everyItemOf(step).filter(
+    old => !items.some(({ id }) => id === old.id),
+  );
+  return { ...step, items, archivedItems };
+}
+
+export const stepCalls: Handlers = {
+  listSteps: ({ include }, context) => listed(context, include === 'archived'),
+  getStepSnapshot: ({ id }, { snapshots }) => snapshots.get(id),
+
+  createStep: (input, { steps, organisation, masterId }) =>
+    steps.create(input.id, id => ({
+      id,
+      orgId: organisation.id,
+      masterId,
+      name: input.name,
+      order: steps.all().length,
+      items: toItems(input.items),
+      archived: false,
+      archivedItems: [],
+    })),
+
+  updateStep({ id, items, ...fields }, context) {
+    const step = { ...context.steps.get(id), ...fields };
+    return context.steps.put(
+      items ? withItems(context, step, toItems(items)) : step,
+    );
+  },
+
+  orderSteps({ stepIds }, context) {
+    const { steps, masterId } = context;
+    const unnamed = currentSteps(steps.all(), masterId).filter(
+      ({ id }) => !stepIds.includes(id),
+    );
+    [...stepIds.map(id => steps.get(id)), ...unnamed].forEach((step, order) =>
+      steps.put({ ...step, order }),
+    );
+    return listed(context);
+  },
+
+  deleteStep({ id }, { steps }) {
+    steps.put({ ...steps.get(id), archived: true });
+  },
+};

@@ -1,0 +1,61 @@
+import type { Backend, CallName, Reply } from '@stowshot/data';
+
+import type { Connection } from '@app/data/connection';
+
+import { answer } from './answer';
+import { passThrough, type Queue } from './queue';
+import { createWorld, type World } from './world';
+
+export { LOGINS } from './world';
+
+export interface StandIn {
+  /** One client. All of a stand-in's clients share its records. */
+  createBackend: (connection: Pick<Connection, 'currentUserId'>) => Backend;
+  queue: Queue;
+}
+
+const anySize: World['measure'] = () =>
+  Promise.resolve({ width: 1600, height: 1200 });
+
+/** The backend in memory. Unless it is given a way to `measure` images, any bytes pass for a photo. */
+export function createStandIn(measure = anySize): StandIn {
+  const world = createWorld(measure);
+  const queue: Queue = { faultFor: () => 'none', delayMs: 0 };
+  const repliesByKey = new Map<string, unknown>();
+  const objectUrls = new WeakMap<Blob, string>();
+
+  async function answerOnce(
+    userId: string | undefined,
+    name: CallName,
+    input: object,
+    idempotencyKey?: string,
+  ): Promise<unknown> {
+    if (!idempotencyKey) return answer(world, userId, name, input);
+    const key = [userId, name, idempotencyKey].join();
+    if (!repliesByKey.has(key))
+      repliesByKey.set(key, await answer(world, userId, name, input));
+    return repliesByKey.get(key);
+  }
+
+  return {
+    queue,
+    // The fake token is only the user's id, which the app knows, so a client keeps none.
+    createBackend: ({ currentUserId }) => ({
+      call(name, input, { idempotencyKey, onProgress } = {}) {
+        const userId = currentUserId();
+        const deliver = (): Promise<unknown> =>
+          answerOnce(userId, name, input, idempotencyKey);
+        return passThrough(queue, name, deliver, onProgress) as Promise<
+          Reply<typeof name>
+        >;
+      },
+      locateFile(url) {
+        const file = world.files.get(url);
+        if (!file) return { uri: 'data:,' };
+        const uri = objectUrls.get(file) ?? URL.createObjectURL(file);
+        objectUrls.set(file, uri);
+        return { uri };
+      },
+    }),
+  };
+}

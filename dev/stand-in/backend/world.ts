@@ -1,0 +1,123 @@
+import { v5 as nameToId } from 'uuid';
+
+import {
+  DEFAULT_QR_SPLIT_LENGTH,
+  type Invitation,
+  type Organisation,
+  type Photo,
+  type ReportRun,
+  type ReportTemplate,
+  ROLES,
+  type Shipment,
+  type Step,
+  type StepSnapshot,
+  STUFFING_MASTER,
+  type User,
+} from '@stowshot/data';
+
+import { accountOf, DEMO_ORGANISATION, teamAt } from '../../demo/accounts';
+import { type Clock, Table } from './table';
+
+/** All that belongs to one organisation. */
+export interface Records {
+  organisation: Organisation;
+  masterId: string;
+  steps: Table<Step>;
+  snapshots: Table<StepSnapshot>;
+  shipments: Table<Shipment>;
+  photos: Table<Photo>;
+  templates: Table<ReportTemplate>;
+  reports: Table<ReportRun>;
+}
+
+export interface World {
+  /** Tells this world's feed cursors from those of an earlier page load. */
+  epoch: string;
+  clock: Clock;
+  users: Table<User & { password: string }>;
+  invitations: Table<Invitation & { orgId: string }>;
+  organisations: Map<string, Records>;
+  /** By the address under which each is served. */
+  files: Map<string, Blob>;
+  measure: (image: Blob) => Promise<{ width: number; height: number }>;
+}
+
+/** The seeded logins. The newcomer has no organisation yet. */
+export const LOGINS = { ...teamAt(), newcomer: accountOf('Newcomer') };
+
+// Seeded records keep their ids from one page load to the next, so a reload signs nobody out.
+const seededId = (...names: string[]): string =>
+  nameToId(names.join('/'), nameToId.URL);
+
+export function foundOrganisation(
+  { clock, organisations }: World,
+  fields: Pick<Organisation, 'id' | 'name' | 'timeZone'>,
+): Organisation {
+  const orgId = fields.id;
+  const records: Records = {
+    organisation: {
+      ...fields,
+      qrSplitLength: DEFAULT_QR_SPLIT_LENGTH,
+      createdAt: new Date().toISOString(),
+    },
+    masterId: seededId(orgId, STUFFING_MASTER.name),
+    steps: new Table(clock),
+    snapshots: new Table(clock),
+    shipments: new Table(clock),
+    photos: new Table(clock),
+    templates: new Table(clock),
+    reports: new Table(clock),
+  };
+  STUFFING_MASTER.steps.forEach(({ name, items }, order) =>
+    records.steps.put({
+      id: seededId(orgId, name),
+      orgId,
+      masterId: records.masterId,
+      name,
+      order,
+      items: items.map((item, place) => ({
+        ...item,
+        id: seededId(orgId, name, item.label),
+        order: place,
+      })),
+      archived: false,
+      archivedItems: [],
+    }),
+  );
+  organisations.set(orgId, records);
+  return records.organisation;
+}
+
+export function createWorld(measure: World['measure']): World {
+  const clock = { ticks: 0 };
+  const world: World = {
+    epoch: crypto.randomUUID(),
+    clock,
+    users: new Table(clock),
+    invitations: new Table(clock),
+    organisations: new Map(),
+    files: new Map(),
+    measure,
+  };
+  const { id: orgId } = foundOrganisation(world, {
+    id: seededId(DEMO_ORGANISATION),
+    name: DEMO_ORGANISATION,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  for (const role of ROLES)
+    world.users.put({
+      ...LOGINS[role],
+      id: seededId(role),
+      orgId,
+      role,
+      active: true,
+    });
+  world.users.put({
+    ...LOGINS.newcomer,
+    id: seededId('newcomer'),
+    orgId: null,
+    role: 'viewer',
+    active: true,
+  });
+  return world;
+}

@@ -1,0 +1,12 @@
+import type { Recognition } from '@app/device';
+
+/** A recogniser that sees the same lines and codes in every picture. */
+export function createFakeRecognition(
+  lines = ['CSQU 305438 3', '22G1', 'SEAL SL4820917', 'Clean and dry'],
+  codes = ['PAL00412877PO-20931'],
+): Recognition {
+  return {
+    readText: () => Promise.resolve(lines),
+    readCodes: () => Promise.resolve(codes),
+  };
+}
