@@ -28,6 +28,7 @@ export const ICON_NAMES = [
   'download',
   'file-document',
   'file-document-outline',
+  'file-document-plus-outline',
   'image-multiple',
   'image-multiple-outline',
   'image-off-outline',
@@ -35,14 +36,18 @@ export const ICON_NAMES = [
   'lock-open-variant-outline',
   'lock-outline',
   'magnify',
+  'minus',
+  'minus-circle-outline',
   'package-variant-closed',
   'pencil-outline',
   'plus',
   'refresh',
   'send-outline',
+  'share-variant-outline',
   'trash-can-outline',
   'truck',
   'truck-outline',
+  'view-grid-outline',
 ] as const;
 
 export type IconName = (typeof ICON_NAMES)[number];

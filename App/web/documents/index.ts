@@ -1,0 +1,48 @@
+import { lazy } from 'react';
+import axios from 'axios';
+
+import type { Documents, LocalDocument } from '@app/device';
+
+async function share({ uri, fileName }: LocalDocument): Promise<void> {
+  const blob = await (await fetch(uri)).blob();
+  try {
+    await navigator.share({
+      files: [new File([blob], fileName, { type: blob.type })],
+    });
+  } catch (error) {
+    const cancelled =
+      error instanceof DOMException && error.name === 'AbortError';
+    if (!cancelled) throw error;
+  }
+}
+
+// Firefox and most desktop Linux browsers have no share sheet for files.
+const canShareFiles = navigator.canShare?.({
+  files: [new File([], 'report.pdf', { type: 'application/pdf' })],
+});
+
+export const documents: Documents = {
+  async download({ uri, headers }, fileName, onProgress) {
+    const { data } = await axios.get<Blob>(uri, {
+      headers,
+      responseType: 'blob',
+      onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    });
+    return { uri: URL.createObjectURL(data), fileName };
+  },
+
+  release: ({ uri }) => URL.revokeObjectURL(uri),
+
+  save({ uri, fileName }) {
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: fileName,
+    }).click();
+    return Promise.resolve();
+  },
+
+  share: canShareFiles ? share : undefined,
+
+  // pdf.js is larger than the rest of the website, so only those who open a report load it.
+  PdfView: lazy(async () => ({ default: (await import('./PdfView')).PdfView })),
+};
