@@ -39,6 +39,7 @@ export const size = {
   /** The least that a gloved thumb can hit. */
   primary: 56,
   emblem: 72,
+  shutter: 84,
   thumbnail: 104,
   rail: 96,
   dialog: 400,

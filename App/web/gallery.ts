@@ -1,29 +1,18 @@
 import { fileTypeFromBlob } from 'file-type';
 
-import { LIMITS } from '@stowshot/data';
+import { PHOTO_TYPES, pickedFileError } from '@stowshot/data';
 
 import type { DropListener, Gallery, GalleryPick } from '@app/device';
 
 import { pictureOf } from './pictures';
 
-const PHOTO_TYPES = [
-  'image/jpeg',
-  'image/png',
-  'image/webp',
-  'image/heic',
-  'image/heif',
-];
-const LIMIT_IN_MEGABYTES = LIMITS.photoBytes / 2 ** 20;
-
 /** The file's bytes under their true type, or why it is refused. Its name and claimed type count for nothing. */
 async function examine(file: File): Promise<Blob | string> {
-  if (file.size > LIMITS.photoBytes)
-    return `${file.name} is larger than ${LIMIT_IN_MEGABYTES} MB`;
   try {
-    const found = await fileTypeFromBlob(file);
-    return found && PHOTO_TYPES.includes(found.mime)
-      ? new Blob([file], { type: found.mime })
-      : `${file.name} is not a JPEG, PNG, WebP or HEIC photo`;
+    const type = (await fileTypeFromBlob(file))?.mime ?? '';
+    return (
+      pickedFileError(file.name, file.size, type) ?? new Blob([file], { type })
+    );
   } catch {
     // A dropped folder, or a card pulled out since.
     return `${file.name} could not be opened`;

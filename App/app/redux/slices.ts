@@ -5,6 +5,7 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { captureSlice } from '@app/features/capture/slice';
 import { outboxSlice } from '@app/features/outbox/slice';
 import { RECORD_TABLES, recordsSlice } from '@app/features/records/slice';
 import { sessionSlice } from '@app/features/session/slice';
@@ -14,6 +15,7 @@ import { serverCache } from './serverCache';
 import type { Services } from './services';
 
 export const reducers = {
+  capture: captureSlice.reducer,
   outbox: outboxSlice.reducer,
   records: recordsSlice.reducer,
   serverCache: serverCache.reducer,
@@ -26,6 +28,7 @@ export const PERSISTED: readonly {
   name: keyof typeof reducers;
   tables: readonly string[];
 }[] = [
+  { name: 'capture', tables: [] },
   { name: 'outbox', tables: ['entries'] },
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },
