@@ -1,0 +1,119 @@
+import { orderBy } from 'es-toolkit';
+
+import { numberError } from '@stowshot/data';
+
+import type { Glyph } from '../models/glyphs';
+import { type Box, coincide } from '../picture/box';
+import type { Place, Sighting } from '../sighting';
+import { type Spelling, spellingsOf } from './spellings';
+
+interface Candidate extends Sighting {
+  isValid: boolean;
+  votes: number;
+}
+
+/** Up to this cost a spelling is what was read, not a correction of it. */
+const AS_READ = 0.35;
+/** A valid spelling that costs more than this was made to fit. */
+const HIGHEST_COST = 2.5;
+/** Two valid spellings nearer in cost than this cancel each other. */
+const CLEAR_LEAD = 1;
+/** A valid number whose every character has these odds needs no second reading. */
+const SURE_ODDS = 0.9;
+/** A number that fails its check digit gets a vote only if every character has these odds. */
+const CLEAR_ODDS = 0.7;
+
+/** A reading is worth one vote at most, less for each correction. */
+const VOTES = {
+  /** Stop reading this number. */
+  settled: 1.9,
+  /** Report it, if it has twice the votes of any rival. */
+  enough: 0.6,
+  /** Report it although its check digit is wrong. */
+  misprinted: 2.7,
+};
+
+const isValid = ({ value }: Spelling): boolean =>
+  numberError('container', value) === null;
+
+/**
+ * Weighs the readings of container numbers in one photo. One misreading in ten passes the check
+ * digit and every retry is another chance, so a clear reading that fails it has a vote too.
+ */
+export class Ballot {
+  private readonly candidates = new Map<string, Candidate>();
+
+  cast(glyphs: Glyph[], place: Place): void {
+    const spellings = spellingsOf(glyphs);
+    const [plainest] = spellings;
+    if (!plainest) return;
+    if (
+      !isValid(plainest) &&
+      plainest.cost < AS_READ &&
+      plainest.weakest >= CLEAR_ODDS
+    )
+      this.add(plainest, place, plainest.weakest);
+
+    const [best, second] = spellings.filter(isValid);
+    if (!best || best.cost > HIGHEST_COST) return;
+    if (second && second.cost - best.cost < CLEAR_LEAD) return;
+    const isSure = best.cost < AS_READ && best.weakest >= SURE_ODDS;
+    this.add(best, place, isSure ? VOTES.settled : Math.exp(-best.cost));
+  }
+
+  /** Whether more reading is a waste of time: at one place, or else anywhere. */
+  isSettled(at?: Box): boolean {
+    return this.elected().some(
+      ({ isValid, votes, box }) =>
+        isValid && votes >= VOTES.settled && (!at || coincide(box, at)),
+    );
+  }
+
+  /** The numbers to report, largest characters first. */
+  winners(): Sighting[] {
+    return orderBy(this.elected(), ['size'], ['desc']);
+  }
+
+  private elected(): Candidate[] {
+    const all = [...this.candidates.values()];
+    return all.filter(
+      candidate =>
+        candidate.votes >=
+          (candidate.isValid ? VOTES.enough : VOTES.misprinted) &&
+        all.every(
+          other =>
+            other === candidate ||
+            !areRivals(candidate, other) ||
+            beats(candidate, other),
+        ),
+    );
+  }
+
+  private add(spelling: Spelling, place: Place, votes: number): void {
+    const { value } = spelling;
+    const candidate = this.candidates.get(value) ?? {
+      ...place,
+      value,
+      isValid: isValid(spelling),
+      votes: 0,
+    };
+    candidate.votes += votes;
+    this.candidates.set(value, candidate);
+  }
+}
+
+/** Readings of one place are rivals. So is a near miss of a number painted on another wall. */
+function areRivals(one: Candidate, other: Candidate): boolean {
+  const differences = [...one.value].filter(
+    (symbol, place) => symbol !== other.value[place],
+  ).length;
+  return (
+    coincide(one.box, other.box) ||
+    (differences <= 2 && one.isValid !== other.isValid)
+  );
+}
+
+function beats(candidate: Candidate, rival: Candidate): boolean {
+  const lead = candidate.isValid && !rival.isValid ? 1 : 2;
+  return candidate.votes > lead * rival.votes;
+}

@@ -1,0 +1,100 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import { BLANK, DIGITS, LETTERS } from '../models/alphabet';
+import { type Glyph, lettersAndDigits, oddsOf, textOf } from '../models/glyphs';
+
+/** One way to take some glyphs as a container number, whatever its check digit says. */
+export interface Spelling {
+  value: string;
+  /** How much less likely it is than the glyphs as read, as a natural logarithm. */
+  cost: number;
+  /** The odds of its least certain character. */
+  weakest: number;
+}
+
+export const NUMBER_LENGTH = 11;
+
+/** A symbol with lower odds was not seen at all. */
+const FAINTEST = 0.02;
+/** The check digit is never chosen to fit: it must be its glyph's first choice, with these odds. */
+const CHECK_DIGIT_ODDS = 0.6;
+const HIGHEST_COST = 4;
+const BEAM_WIDTH = 48;
+/** Stencils draw these alike, so the place in the number decides. */
+const TWINS: Record<string, string> = { O: '0', I: '1', 0: 'O', 1: 'I' };
+/** J and Z mark generators and chassis, which are photographed far less than containers. */
+const RARE_CATEGORY_COST = 1.5;
+/** A stray digit after the number leaves open which of them is the check digit. */
+const TRAILING_DIGIT_COST = 1;
+
+export const SIZE_CODE = /^[24L][0-9][A-Z6][A-Z\d]/;
+
+function symbolsAt(place: number): string {
+  if (place < 3) return LETTERS;
+  return place === 3 ? 'UJZ' : DIGITS;
+}
+
+function oddsWithTwin(glyph: Glyph, symbol: string): number {
+  const twin = TWINS[symbol];
+  return oddsOf(glyph, symbol) + (twin ? oddsOf(glyph, twin) : 0);
+}
+
+/** A glyph may be taken for another symbol, or for dirt. Nothing is ever added between glyphs. */
+function extend({ value, cost, weakest }: Spelling, glyph: Glyph): Spelling[] {
+  const best = oddsWithTwin(glyph, glyph.symbol);
+  return [...symbolsAt(value.length), BLANK].flatMap(symbol => {
+    const odds = oddsWithTwin(glyph, symbol);
+    if (odds < FAINTEST) return [];
+    const total = cost + Math.max(0, Math.log(best / odds));
+    if (symbol === BLANK) return value ? [{ value, cost: total, weakest }] : [];
+    const isRare =
+      value.length === 3 && symbol !== 'U' && symbol !== glyph.symbol;
+    return [
+      {
+        value: value + symbol,
+        cost: total + (isRare ? RARE_CATEGORY_COST : 0),
+        weakest: Math.min(weakest, odds),
+      },
+    ];
+  });
+}
+
+function finish(
+  { value, cost, weakest }: Spelling,
+  glyph: Glyph,
+  rest: string,
+): Spelling[] {
+  const odds = oddsOf(glyph, glyph.symbol);
+  if (!DIGITS.includes(glyph.symbol) || odds < CHECK_DIGIT_ODDS) return [];
+  const runsOn = /^\d/.test(rest) && !SIZE_CODE.test(rest);
+  return [
+    {
+      value: value + glyph.symbol,
+      cost: cost + (runsOn ? TRAILING_DIGIT_COST : 0),
+      weakest: Math.min(weakest, odds),
+    },
+  ];
+}
+
+/** The ways to find four letters and seven digits in a run of glyphs, likeliest first. */
+export function spellingsOf(read: Glyph[]): Spelling[] {
+  const glyphs = lettersAndDigits(read);
+  const text = textOf(glyphs);
+  const finished: Spelling[] = [];
+  let beam: Spelling[] = [];
+  const likeliest = (spellings: Spelling[]): Spelling[] =>
+    uniqBy(sortBy(spellings, ['cost']), ({ value }) => value)
+      .filter(({ cost }) => cost <= HIGHEST_COST)
+      .slice(0, BEAM_WIDTH);
+
+  glyphs.forEach((glyph, index) => {
+    const longer: Spelling[] = [];
+    for (const start of [...beam, { value: '', cost: 0, weakest: 1 }]) {
+      if (start.value.length < NUMBER_LENGTH - 1)
+        longer.push(...extend(start, glyph));
+      else finished.push(...finish(start, glyph, text.slice(index + 1)));
+    }
+    beam = likeliest(longer);
+  });
+  return likeliest(finished);
+}

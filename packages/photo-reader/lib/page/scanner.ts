@@ -1,0 +1,103 @@
+import { clamp } from 'es-toolkit';
+
+import type { Alphabet } from '../models/alphabet';
+import { detectText } from '../models/detector';
+import { decodeGlyphs, decodePrint, type Glyph } from '../models/glyphs';
+import type { Network } from '../models/network';
+import type { Field } from '../picture/blobs';
+import { type Box, slice } from '../picture/box';
+import { Picture, type Pixels } from '../picture/picture';
+import { raiseContrast, type Tile } from '../picture/tile';
+import { type Line, lineOf } from './line';
+
+export interface Models {
+  detector: Network;
+  recogniser: Network;
+  alphabet: Alphabet;
+}
+
+/** The recogniser takes lines of this height, and answers for slices of this width. */
+export const LINE_HEIGHT = 48;
+const FRAME_WIDTH = 8;
+const MOST_FRAMES = 200;
+/** A peek covers this many heights of a line: about six characters. */
+const PEEK_LENGTH = 2.6;
+/** Up to this length, reading a whole line costs hardly more than a peek. */
+const SHORT_LINE = 3.6;
+
+export class OutOfTimeError extends Error {
+  constructor() {
+    super('The photo could not be read within the time limit');
+    this.name = 'OutOfTimeError';
+  }
+}
+
+/** Runs the networks on one photo. It reads no box twice, and refuses once time is up. */
+export class Scanner {
+  readonly picture: Picture;
+  private readonly deadline: number;
+  private readonly lines = new Map<Box, Line>();
+  private readonly peeks = new Map<Box, Line>();
+
+  constructor(
+    private readonly models: Models,
+    pixels: Pixels,
+    timeLimitMs = Infinity,
+  ) {
+    this.picture = new Picture(pixels);
+    this.deadline = Date.now() + timeLimitMs;
+  }
+
+  detect(view: Box, pixels: number): Promise<Box[]> {
+    this.checkTime();
+    return detectText(this.models.detector, this.picture, view, pixels);
+  }
+
+  async read(box: Box): Promise<Line> {
+    const line = this.lines.get(box) ?? (await this.readStretched(box, 1));
+    this.lines.set(box, line);
+    return line;
+  }
+
+  /** Reads the start of a line, which mostly tells whether the rest is worth the time. */
+  async peek(box: Box): Promise<Line> {
+    const length = box.width / box.height;
+    if (length <= SHORT_LINE || this.lines.has(box)) return this.read(box);
+    const line =
+      this.peeks.get(box) ??
+      (await this.readStretched(slice(box, 0, PEEK_LENGTH / length), 1));
+    this.peeks.set(box, line);
+    return line;
+  }
+
+  /** A widened line gives a second opinion, and parts narrow characters. */
+  async readStretched(box: Box, stretch: number): Promise<Line> {
+    return lineOf(box, await this.readTile(this.cutLine(box, stretch)));
+  }
+
+  async readTile(tile: Tile): Promise<Glyph[]> {
+    return decodeGlyphs(await this.recognise(tile), this.models.alphabet);
+  }
+
+  async readPrint(box: Box): Promise<ReturnType<typeof decodePrint>> {
+    return decodePrint(
+      await this.recognise(this.cutLine(box, 1)),
+      this.models.alphabet,
+    );
+  }
+
+  private cutLine(box: Box, stretch: number): Tile {
+    const width = (LINE_HEIGHT * stretch * box.width) / box.height;
+    const frames = clamp(Math.round(width / FRAME_WIDTH), 2, MOST_FRAMES);
+    return this.picture.cut(box, frames * FRAME_WIDTH, LINE_HEIGHT);
+  }
+
+  private recognise(tile: Tile): Promise<Field> {
+    this.checkTime();
+    return this.models.recogniser(raiseContrast(tile));
+  }
+
+  private checkTime(): void {
+    if (Date.now() >= this.deadline) throw new OutOfTimeError();
+  }
+}

@@ -1,0 +1,58 @@
+import { NUMBER_KINDS, type NumberKind, type Reading } from '@stowshot/data';
+
+import { parseAlphabet } from './models/alphabet';
+import { loadNetwork, type Runtime } from './models/network';
+import { type Models, Scanner } from './page/scanner';
+import type { Pixels } from './picture/picture';
+import { readNumbers } from './read-numbers';
+import { readText } from './read-text';
+
+/** Shrink a photo to this before reading it. More pixels cost time and read no better. */
+export const LONGEST_SIDE = 2016;
+
+/** The contents of PaddleOCR's PP-OCRv4 files. */
+export interface Weights {
+  detector: Uint8Array;
+  recogniser: Uint8Array;
+  dictionary: string;
+}
+
+interface Setup {
+  runtime: Runtime;
+  weights: Weights;
+  threads?: number;
+}
+
+interface TextOptions {
+  /** When time is up the reader answers with what it has, or rejects if that is nothing. */
+  timeLimitMs?: number;
+}
+
+interface NumberOptions extends TextOptions {
+  /** The numbers wanted; all three if left out. */
+  kinds?: readonly NumberKind[];
+}
+
+export interface PhotoReader {
+  readNumbers(pixels: Pixels, options?: NumberOptions): Promise<Reading>;
+  /** Every line of text, as printed, in reading order. */
+  readText(pixels: Pixels, options?: TextOptions): Promise<string[]>;
+}
+
+export async function createPhotoReader({
+  runtime,
+  weights,
+  threads = 1,
+}: Setup): Promise<PhotoReader> {
+  const models: Models = {
+    detector: await loadNetwork(runtime, weights.detector, threads),
+    recogniser: await loadNetwork(runtime, weights.recogniser, threads),
+    alphabet: parseAlphabet(weights.dictionary),
+  };
+  return {
+    readNumbers: async (pixels, { kinds = NUMBER_KINDS, timeLimitMs } = {}) =>
+      readNumbers(new Scanner(models, pixels, timeLimitMs), kinds),
+    readText: async (pixels, { timeLimitMs } = {}) =>
+      readText(new Scanner(models, pixels, timeLimitMs)),
+  };
+}

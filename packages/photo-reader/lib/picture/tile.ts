@@ -1,0 +1,68 @@
+import { sumBy } from 'es-toolkit';
+
+/** A piece of a photo as the networks take it: blue, green and red planes, each from -1 to 1. */
+export interface Tile {
+  planes: Float32Array;
+  width: number;
+  height: number;
+}
+
+/** More gain than this turns a bare wall's noise into strokes. */
+const MOST_GAIN = 5;
+/** The share of pixels at each end, glints and specks, that may be clipped. */
+const CLIPPED = 0.005;
+const CONTRAST_SAMPLES = 2000;
+
+export function emptyTile(width: number, height: number): Tile {
+  return { planes: new Float32Array(3 * width * height), width, height };
+}
+
+/** Lays tiles of one height side by side. */
+export function joinTiles(tiles: Tile[]): Tile {
+  const joined = emptyTile(
+    sumBy(tiles, tile => tile.width),
+    tiles[0]?.height ?? 0,
+  );
+  let left = 0;
+  for (const { planes, width, height } of tiles) {
+    for (let row = 0; row < 3 * height; row++) {
+      const pixels = planes.subarray(row * width, (row + 1) * width);
+      joined.planes.set(pixels, row * joined.width + left);
+    }
+    left += width;
+  }
+  return joined;
+}
+
+/** Each pixel's brightness, from -1 to 1. */
+export function brightnessOf({ planes, width, height }: Tile): Float32Array {
+  const size = width * height;
+  const brightness = new Float32Array(size);
+  for (let at = 0; at < size; at++) {
+    brightness[at] =
+      0.3 * (planes[at] ?? 0) +
+      0.5 * (planes[size + at] ?? 0) +
+      0.2 * (planes[2 * size + at] ?? 0);
+  }
+  return brightness;
+}
+
+/** Spreads a dim or hazy tile over the whole range, in place. */
+export function raiseContrast(tile: Tile): Tile {
+  const { planes } = tile;
+  // An odd stride, so that the samples do not all fall in a few columns.
+  const stride = Math.floor(planes.length / CONTRAST_SAMPLES) | 1;
+  const samples = new Float32Array(Math.floor(planes.length / stride))
+    .map((_, index) => planes[index * stride] ?? 0)
+    .sort();
+  const clipped = Math.floor(samples.length * CLIPPED);
+  const darkest = samples.at(clipped) ?? -1;
+  const lightest = samples.at(-1 - clipped) ?? 1;
+  const middle = (darkest + lightest) / 2;
+  const gain = Math.min(MOST_GAIN, 2 / (lightest - darkest));
+  for (let at = 0; at < planes.length; at++) {
+    const value = ((planes[at] ?? 0) - middle) * gain;
+    planes[at] = value < -1 ? -1 : value > 1 ? 1 : value;
+  }
+  return tile;
+}

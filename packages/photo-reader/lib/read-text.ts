@@ -1,0 +1,46 @@
+import { meanBy } from 'es-toolkit';
+
+import { textOf } from './models/glyphs';
+import { rowsOf } from './page/layout';
+import { isTall, lookAnyWayUp } from './page/page';
+import { OutOfTimeError, type Scanner } from './page/scanner';
+import type { Box } from './picture/box';
+
+/** Enough to find ordinary print on a whole sheet of paper. */
+const DETECTION_PIXELS = 1024 * 768;
+/** Pieces this near, in heights, are one line: an owner code and its serial, a label and its value. */
+const WORD_REACH = 3;
+/** Below this mean certainty, a "line" is a grille, a barcode or a row of rivets. */
+const LEGIBLE = 0.7;
+
+async function readRow(scanner: Scanner, row: Box[]): Promise<string> {
+  const pieces: string[] = [];
+  for (const box of row) {
+    const print = await scanner.readPrint(box);
+    if (meanBy(print, ({ certainty }) => certainty) >= LEGIBLE)
+      pieces.push(textOf(print).normalize('NFKC').trim());
+  }
+  return pieces.join(' ');
+}
+
+export async function readText(scanner: Scanner): Promise<string[]> {
+  const { view, boxes } = await lookAnyWayUp(
+    scanner,
+    scanner.picture.whole,
+    DETECTION_PIXELS,
+  );
+  const lines: string[] = [];
+  try {
+    for (const row of rowsOf(
+      view,
+      boxes.filter(box => !isTall(box)),
+      WORD_REACH,
+    )) {
+      const line = await readRow(scanner, row);
+      if (/[\p{L}\p{N}]/u.test(line)) lines.push(line);
+    }
+  } catch (error) {
+    if (!(error instanceof OutOfTimeError) || lines.length === 0) throw error;
+  }
+  return lines;
+}
