@@ -1,0 +1,28 @@
+import { availableParallelism } from 'node:os';
+
+import workerpool from 'workerpool';
+
+import type { NumberKind, Reading } from '@stowshot/data';
+
+import { decodePhoto, loadReader } from './node-reader';
+
+/** The networks are too small to gain from more. */
+const MOST_THREADS = 4;
+
+const reader = await loadReader(Math.min(MOST_THREADS, availableParallelism()));
+
+const tasks = {
+  /** Null for a file that cannot be decoded. */
+  async readNumbers(
+    file: string | Buffer,
+    kinds: NumberKind[] | undefined,
+    timeLimitMs: number,
+  ): Promise<Reading | null> {
+    const pixels = await decodePhoto(file).catch(() => null);
+    return pixels && reader.readNumbers(pixels, { kinds, timeLimitMs });
+  },
+};
+
+export type ReaderTasks = typeof tasks;
+
+workerpool.worker(tasks);

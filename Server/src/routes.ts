@@ -1,0 +1,31 @@
+import { accountRoutes } from './features/accounts/routes';
+import type { Tokens } from './features/accounts/tokens';
+import { changeRoutes } from './features/changes/routes';
+import { healthRoutes } from './features/health/routes';
+import { invitationRoutes } from './features/invitations/routes';
+import { organisationRoutes } from './features/organisations/routes';
+import { photoRoutes } from './features/photos/routes';
+import { readingRoutes } from './features/reading/routes';
+import { shipmentRoutes } from './features/shipments/routes';
+import { stepRoutes } from './features/steps/routes';
+import { tagRoutes } from './features/tags/routes';
+import { userRoutes } from './features/users/routes';
+import type { Handlers } from './http/handler';
+import type { Services } from './services';
+
+/** A handler for every entry of the endpoint table. Leave one out and this does not compile. */
+export function createHandlers(services: Services, tokens: Tokens): Handlers {
+  return {
+    ...healthRoutes(services),
+    ...accountRoutes(services, tokens),
+    ...organisationRoutes,
+    ...userRoutes,
+    ...invitationRoutes(services),
+    ...stepRoutes,
+    ...shipmentRoutes,
+    ...photoRoutes(services),
+    ...tagRoutes,
+    ...readingRoutes(services),
+    ...changeRoutes,
+  };
+}
