@@ -105,6 +105,8 @@ export const typography = {
     textTransform: 'uppercase',
   },
   tiny: { ...fonts.strong, fontSize: 12, lineHeight: 16 },
+  /** Only inside a picture of a page. */
+  miniature: { ...fonts.regular, fontSize: 10, lineHeight: 14 },
 } as const;
 
 /** The camera and the photo viewer are dark in both themes. */

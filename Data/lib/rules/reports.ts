@@ -100,6 +100,11 @@ export function templateColumnsRefusal(
   return problem('invalid', { detail, fields: { columns: detail } });
 }
 
+/** What heads a report's first page. */
+export function reportTitle(header: string): string {
+  return header.trim() || 'Photo report';
+}
+
 /** A name that every file system accepts, such as "PO-4471 photo report 2027-01-31.pdf". */
 export function reportFileName(
   reference: string,

@@ -38,6 +38,7 @@ export const ICON_NAMES = [
   'image-multiple',
   'image-multiple-outline',
   'image-off-outline',
+  'image-outline',
   'information-outline',
   'lock-open-variant-outline',
   'lock-outline',

@@ -4,6 +4,7 @@ import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
+  reportTitle,
   STATUS_LABELS,
 } from '@stowshot/data';
 
@@ -132,7 +133,7 @@ function letterhead(canvas: Canvas): Box {
 }
 
 function title({ type, content }: Canvas): Box {
-  const header = content.template.header || 'Photo report';
+  const header = reportTitle(content.template.header);
   const large = type.paragraph(header, TEXT.title, BODY.width);
   return stack(
     large.length > 2

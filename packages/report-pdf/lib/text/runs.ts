@@ -1,6 +1,6 @@
 import bidiFactory from 'bidi-js';
 
-import { groupNeighbours } from '../lists';
+import { type Group, groupNeighbours } from '../lists';
 import { type Face, fontChooser, type FontFile, mainFont } from './fonts';
 
 /** A stretch of text in one font and one direction. */
@@ -75,30 +75,35 @@ export function splitIntoWords(
 
 /**
  * fontkit reverses Arabic script, its digits included, and nothing else. Whatever should go the other way
- * stays in runs of one grapheme, which `inDrawingOrder` puts right.
+ * stays in runs of one grapheme, which `fromLeftToRight` puts right.
  */
 function goesTheWayOfItsScript(run: Run): boolean {
   return /\p{sc=Arabic}|\u0640/u.test(run.text) === isRightToLeft(run);
 }
 
+function canJoin(run: Run, [first]: Group<Run>): boolean {
+  if (run.level !== first.level || !goesTheWayOfItsScript(first)) return false;
+  // Arabic words share a run with the spaces between them, or a search would find them in reverse order.
+  if (run.text === ' ' && isRightToLeft(run)) return true;
+  return run.font === first.font && goesTheWayOfItsScript(run);
+}
+
 /** Joins neighbours that can be shaped as one. */
 export function mergeRuns(runs: readonly Run[]): Run[] {
-  return groupNeighbours(
-    runs,
-    (run, [first]) =>
-      run.font === first.font &&
-      run.level === first.level &&
-      goesTheWayOfItsScript(run) &&
-      goesTheWayOfItsScript(first),
-  ).map(group => ({ ...group[0], text: group.map(run => run.text).join('') }));
+  return groupNeighbours(runs, canJoin).map(group => ({
+    ...group[0],
+    text: group.map(run => run.text).join(''),
+  }));
 }
 
 /** One line's runs from left to right: each level reverses whatever lies deeper than it (UAX #9, L2). */
-export function inDrawingOrder(runs: readonly Run[], level = 0): Run[] {
+export function fromLeftToRight(runs: readonly Run[], level = 0): Run[] {
   return groupNeighbours(
     runs,
     (run, [first]) => run.level > level && first.level > level,
   ).flatMap(group =>
-    group[0].level > level ? inDrawingOrder(group, level + 1).reverse() : group,
+    group[0].level > level
+      ? fromLeftToRight(group, level + 1).reverse()
+      : group,
   );
 }

@@ -2,7 +2,7 @@ import { sumOf } from '../lists';
 import { drawRun, widthOfRun } from './draw-run';
 import { type Face, mainFont } from './fonts';
 import {
-  inDrawingOrder,
+  fromLeftToRight,
   mergeRuns,
   plainRun,
   type Run,
@@ -43,7 +43,7 @@ export class Typesetter {
     );
     const lines = wrapWords(words, width, runs =>
       this.widthOf(mergeRuns(runs), style),
-    ).map(runs => this.lineOf(inDrawingOrder(mergeRuns(runs)), style));
+    ).map(runs => this.lineOf(mergeRuns(runs), style));
     if (!rightToLeft || lines.length === 1) return lines;
     return lines.map(line => ({
       ...line,
@@ -75,11 +75,23 @@ export class Typesetter {
       width: this.widthOf(runs, style),
       height: size * LINE_HEIGHT,
       draw(left, top) {
+        const places = new Map<Run, number>();
         let x = left;
-        doc.fillColor(colour);
-        for (const run of runs) {
-          drawRun(doc, run, size, x, top + size * BASELINE, meaning);
+        for (const run of fromLeftToRight(runs)) {
+          places.set(run, x);
           x += widthOfRun(doc, run, size);
+        }
+        doc.fillColor(colour);
+        // In reading order, which is the order in which text is copied.
+        for (const run of runs) {
+          drawRun(
+            doc,
+            run,
+            size,
+            places.get(run) ?? left,
+            top + size * BASELINE,
+            meaning,
+          );
         }
       },
     };
