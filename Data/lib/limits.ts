@@ -12,6 +12,7 @@ export const LIMITS = {
   itemsPerStep: 100,
   jsonBodyBytes: MEGABYTE,
   pageRows: 200,
+  searchLength: 100,
   qrSplitLength: 50,
   reportColumns: 8,
   reportPhotosPerRow: 4,

@@ -7,6 +7,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Mark } from '@app/components/Mark';
+import { ShipmentsDesk } from '@app/features/shipments/components/list/ShipmentsDesk';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space } from '@app/theme';
 
@@ -44,7 +45,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
         </SafeAreaView>
       )}
       <View role="main" style={styles.main}>
-        {children}
+        <ShipmentsDesk state={state}>{children}</ShipmentsDesk>
       </View>
     </View>
   );

@@ -61,18 +61,33 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'New shipment',
     audience: 'operator',
     parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/shipments/screens/NewShipmentScreen'))
+          .NewShipmentScreen,
+    ),
   },
   ShipmentDetail: {
     path: 'shipments/:shipmentId',
     title: 'Shipment',
     audience: 'viewer',
     parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/shipments/screens/ShipmentDetailScreen'))
+          .ShipmentDetailScreen,
+    ),
   },
   EditShipment: {
     path: 'shipments/:shipmentId/edit',
     title: 'Edit shipment',
     audience: 'operator',
     parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/shipments/screens/EditShipmentScreen'))
+          .EditShipmentScreen,
+    ),
   },
   Capture: {
     path: 'shipments/:shipmentId/capture/:stepId',

@@ -17,6 +17,11 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
     path: 'shipments',
     icon: 'truck-outline',
     activeIcon: 'truck',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/shipments/screens/ShipmentsScreen'))
+          .ShipmentsScreen,
+    ),
   },
   Repository: {
     path: 'repository',

@@ -17,7 +17,7 @@ export const shipmentEndpoints = {
     summary:
       'Search shipments by part of a reference or number; last updated first',
     input: pageInput.extend({
-      q: optionalLineSchema('Search', 100).optional(),
+      q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
       status: shipmentStatusSchema.optional(),
     }),
     reply: pageOf(shipmentSchema),

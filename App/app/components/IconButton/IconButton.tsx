@@ -12,6 +12,8 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   fill?: ColorName;
   /** Large enough for a gloved thumb. */
   large?: boolean;
+  /** A quieter icon in the same target. */
+  small?: boolean;
 }
 
 export function IconButton({
@@ -20,6 +22,7 @@ export function IconButton({
   color = 'accent',
   fill = 'transparent',
   large,
+  small,
   style,
   ...props
 }: IconButtonProps): ReactElement {
@@ -36,7 +39,11 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} color={color} />
+      <Icon
+        name={icon}
+        color={color}
+        size={small ? size.iconSmall : size.icon}
+      />
     </Touchable>
   );
 }

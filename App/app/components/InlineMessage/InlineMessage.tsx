@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, TONE_ICONS } from '@app/components/Icon';
+import { Icon, type IconName, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { size, space, type Tone } from '@app/theme';
 
 interface InlineMessageProps {
   tone: Tone;
   message: string;
+  icon?: IconName;
   id?: string;
 }
 
@@ -15,13 +16,14 @@ interface InlineMessageProps {
 export function InlineMessage({
   tone,
   message,
+  icon = tone === 'muted' ? undefined : TONE_ICONS[tone],
   id,
 }: InlineMessageProps): ReactElement {
   return (
     <View style={styles.line}>
-      {tone !== 'muted' && (
+      {icon && (
         <View style={styles.icon}>
-          <Icon name={TONE_ICONS[tone]} color={tone} size={size.iconSmall} />
+          <Icon name={icon} color={tone} size={size.iconSmall} />
         </View>
       )}
       <Text

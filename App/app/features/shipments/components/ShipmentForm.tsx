@@ -1,0 +1,136 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import {
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  NUMBER_LABELS,
+  type NumberKind,
+  type ShipmentFields,
+  shipmentFieldsSchema,
+} from '@stowshot/data';
+
+import { Editor, type EditorControls } from '@app/components/Editor';
+import { Group } from '@app/components/Group';
+import { FormField } from '@app/components/TextField';
+import { FillNote } from '@app/features/reading/components/FillNote';
+import { ScanFromPhoto } from '@app/features/reading/components/ScanFromPhoto';
+import { useScanFromPhoto } from '@app/features/reading/hooks/useScanFromPhoto';
+import { space } from '@app/theme';
+
+import { numberVerdict } from '../numberVerdict';
+
+interface ShipmentFormProps {
+  title: string;
+  /** Read once, so that a colleague's change cannot overwrite what is being typed. */
+  initial: Required<ShipmentFields>;
+  onSave: (
+    fields: ShipmentFields,
+    changed: Partial<ShipmentFields>,
+  ) => Promise<void>;
+}
+
+export function ShipmentForm({
+  title,
+  initial,
+  onSave,
+}: ShipmentFormProps): ReactElement {
+  const editor = useRef<EditorControls>(null);
+  const [defaultValues] = useState(initial);
+  const form = useForm({
+    resolver: zodResolver(shipmentFieldsSchema),
+    mode: 'onChange',
+    defaultValues,
+  });
+  const { control, formState } = form;
+  const { isDirty, isSubmitted, touchedFields, errors } = formState;
+  const typed = useWatch({ control });
+
+  const textOf = (kind: NumberKind): string => typed[NUMBER_FIELDS[kind]] ?? '';
+  const verdicts = NUMBER_KINDS.map(kind =>
+    numberVerdict(
+      kind,
+      textOf(kind),
+      isSubmitted || !!touchedFields[NUMBER_FIELDS[kind]],
+    ),
+  );
+
+  const setNumber = (kind: NumberKind, value: string): void =>
+    form.setValue(NUMBER_FIELDS[kind], value, {
+      shouldDirty: true,
+      shouldTouch: true,
+    });
+  const scan = useScanFromPhoto({
+    getValue: kind => form.getValues(NUMBER_FIELDS[kind]) ?? '',
+    setValue: setNumber,
+  });
+
+  const save = form.handleSubmit(fields => {
+    const changes = Object.entries(fields).filter(
+      ([name, value]) => value !== defaultValues[name as keyof ShipmentFields],
+    );
+    return onSave(fields, Object.fromEntries(changes));
+  });
+
+  function moveTo(kind: NumberKind | undefined): void {
+    if (kind) form.setFocus(NUMBER_FIELDS[kind]);
+    else editor.current?.save();
+  }
+
+  return (
+    <Editor
+      ref={editor}
+      title={title}
+      dirty={isDirty}
+      canSave={!errors.reference && verdicts.every(({ error }) => !error)}
+      onSave={save}
+    >
+      <Group form>
+        <FormField
+          control={control}
+          name="reference"
+          label="Reference"
+          required
+          hint="Your order or job number"
+          autoFocus={!defaultValues.reference}
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => moveTo('container')}
+        />
+      </Group>
+      <Group
+        form
+        label="Numbers"
+        footer="You can leave these empty. They fill in when you tag the photos."
+      >
+        <ScanFromPhoto scan={scan} />
+        {NUMBER_KINDS.map((kind, index) => (
+          <View key={kind} style={styles.number}>
+            <FormField
+              control={control}
+              name={NUMBER_FIELDS[kind]}
+              label={NUMBER_LABELS[kind]}
+              mono
+              autoCapitalize="characters"
+              enterKeyHint={NUMBER_KINDS[index + 1] ? 'next' : 'done'}
+              onSubmitEditing={() => moveTo(NUMBER_KINDS[index + 1])}
+              {...verdicts[index]}
+            />
+            <FillNote
+              kind={kind}
+              label={NUMBER_LABELS[kind]}
+              value={textOf(kind)}
+              note={scan.notes[kind]}
+              onUse={value => setNumber(kind, value)}
+              onKeep={() => scan.dismiss(kind)}
+            />
+          </View>
+        ))}
+      </Group>
+    </Editor>
+  );
+}
+
+const styles = StyleSheet.create({ number: { gap: space.sm } });

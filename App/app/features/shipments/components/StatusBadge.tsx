@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { STATUS_LABELS } from '@stowshot/data';
+
+import { Badge } from '@app/components/Badge';
+import type { LocalShipment } from '@app/data';
+
+const LOOKS = {
+  draft: { tone: 'accent', icon: 'pencil-outline' },
+  submitted: { tone: 'done', icon: 'check' },
+  closed: { tone: 'muted', icon: 'lock-outline' },
+} as const;
+
+export function StatusBadge({
+  shipment: { status, waiting },
+}: {
+  shipment: LocalShipment;
+}): ReactElement {
+  // Nothing looks submitted until the server holds every photo.
+  if (waiting?.submit)
+    return <Badge label="Submit waiting" tone="waiting" icon="clock-outline" />;
+  return <Badge label={STATUS_LABELS[status]} {...LOOKS[status]} />;
+}

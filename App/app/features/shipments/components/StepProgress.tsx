@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isStepDone, type Shipment, type Step } from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+import { makeStyles, radius, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+/** With more steps than this, the gaps would leave no room for the bar. */
+const MOST_SEGMENTS = 10;
+
+/** A segment for each step, and the same in words. */
+export function StepProgress({
+  shipment,
+  steps,
+}: {
+  shipment: Shipment;
+  steps: readonly Step[];
+}): ReactElement {
+  const styles = useStyles();
+  const done = steps.map(step => isStepDone(step, shipment));
+  return (
+    <View style={styles.progress}>
+      <View
+        style={[styles.bar, steps.length <= MOST_SEGMENTS && styles.segmented]}
+      >
+        {done.map((isDone, index) => (
+          <View key={index} style={[styles.segment, isDone && styles.done]} />
+        ))}
+      </View>
+      <Text variant="caption" color="muted">
+        {done.filter(Boolean).length} of {countOf(steps.length, 'step')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bar: {
+    flexDirection: 'row',
+    width: size.row,
+    height: size.track + space.xxs,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+  segmented: { gap: space.xxs },
+  segment: { flex: 1, backgroundColor: colors.separator },
+  done: { backgroundColor: colors.done },
+}));

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NUMBER_LABELS, type NumberKind } from '@stowshot/data';
+
+import { IconButton } from '@app/components/IconButton';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { NumberText } from '@app/components/NumberText';
+import { Text } from '@app/components/Text';
+import { useDevice } from '@app/device';
+import { size, space } from '@app/theme';
+
+const SHORT_LABELS = {
+  container: 'Container',
+  booking: 'Booking',
+  seal: 'Seal',
+};
+
+interface NumberCellProps {
+  kind: NumberKind;
+  value: string | null;
+  /** The label stands above the number, for cells that stand side by side. */
+  stacked: boolean;
+}
+
+export function NumberCell({
+  kind,
+  value,
+  stacked,
+}: NumberCellProps): ReactElement {
+  const device = useDevice();
+  const copy = (text: string): void =>
+    void device
+      .copyText(text)
+      .then(() => notify(`${NUMBER_LABELS[kind]} copied`), notifyOfError);
+
+  return (
+    <View style={[styles.cell, stacked && styles.column]}>
+      <View style={stacked ? styles.stacked : styles.inline}>
+        <Text variant={stacked ? 'caption' : 'callout'} color="muted">
+          {SHORT_LABELS[kind]}
+        </Text>
+        {value ? (
+          <NumberText selectable kind={kind} value={value} />
+        ) : (
+          <Text color="muted" style={styles.unset}>
+            Not set
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <IconButton
+          small
+          icon="content-copy"
+          label={`Copy ${kind}`}
+          color="muted"
+          onPress={() => copy(value)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  column: { flex: 1, paddingVertical: space.md },
+  stacked: { flex: 1, gap: space.xxs },
+  inline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  unset: { marginRight: space.md },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import type { Shipment, Step } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Text } from '@app/components/Text';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { size, space } from '@app/theme';
+
+import { useMay } from '../../hooks/useMay';
+
+interface ShipmentActionsProps {
+  shipment: Shipment;
+  steps: Step[];
+  next: Step | undefined;
+  onSubmit: () => void;
+  onReport: () => void;
+}
+
+/** Under the thumb, with the filled button always the thing to do now: Capture, then Submit, then Report. */
+export function ShipmentActions({
+  shipment,
+  steps,
+  next,
+  onSubmit,
+  onReport,
+}: ShipmentActionsProps): ReactElement {
+  const navigation = useNavigation();
+  const may = useMay(shipment);
+  const wide = useWidthClass() !== 'phone';
+  const target = next ?? steps.filter(step => !step.archived).at(-1);
+  const style = wide ? styles.roomy : styles.fill;
+
+  return (
+    <View style={[styles.bar, wide && styles.across]}>
+      {may('submit') && (
+        <Text
+          variant="callout"
+          color="muted"
+          numberOfLines={1}
+          centered={!wide}
+          style={wide && styles.fill}
+        >
+          {next ? `Next: ${next.name}` : 'Ready to submit'}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        {may('addPhoto') && target && (
+          <Button
+            large
+            kind={next ? 'primary' : 'secondary'}
+            icon="camera"
+            label="Capture"
+            onPress={() =>
+              navigation.navigate('Capture', {
+                shipmentId: shipment.id,
+                stepId: target.id,
+              })
+            }
+            style={style}
+          />
+        )}
+        {may('submit') ? (
+          <Button
+            large
+            kind={next ? 'secondary' : 'primary'}
+            icon="send-outline"
+            label="Submit"
+            onPress={onSubmit}
+            style={style}
+          />
+        ) : (
+          <Button
+            large
+            icon="file-document-outline"
+            label="Report"
+            onPress={onReport}
+            style={style}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.sm },
+  across: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  buttons: { flexDirection: 'row', gap: space.md },
+  fill: { flex: 1 },
+  roomy: { minWidth: size.dialog / 2 },
+});

@@ -1,0 +1,157 @@
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@app/components/Button';
+import type { IconName } from '@app/components/Icon';
+import { IconButton } from '@app/components/IconButton';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { Screen } from '@app/components/Screen';
+import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
+import { useDevice } from '@app/device';
+import { submitShipment } from '@app/features/outbox';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { useStoreDispatch } from '@app/redux';
+import { space } from '@app/theme';
+
+import { useMay } from '../../hooks/useMay';
+import { useServerActions } from '../../hooks/useServerActions';
+import { nextStep } from '../../nextStep';
+import { MissingShipment } from '../MissingShipment';
+import { ShipmentActions } from './ShipmentActions';
+import { ShipmentSummary } from './ShipmentSummary';
+import { type ChecklistControls, StepChecklist } from './StepChecklist';
+import { SyncBanners } from './SyncBanners';
+
+interface ShipmentDetailProps extends OpenShipment {
+  onDeleted?: () => void;
+}
+
+export function ShipmentDetail({
+  shipment,
+  ...open
+}: ShipmentDetailProps): ReactElement {
+  const besideList = useWidthClass() === 'desk';
+  if (shipment)
+    return <FoundShipment key={shipment.id} {...open} shipment={shipment} />;
+  return (
+    <Screen title="Shipment" width="wide" back={!besideList}>
+      <MissingShipment {...open} />
+    </Screen>
+  );
+}
+
+function FoundShipment({
+  onDeleted,
+  ...open
+}: ShipmentDetailProps & { shipment: LocalShipment }): ReactElement {
+  const { shipment, steps, photos, refresh } = open;
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const device = useDevice();
+  const online = useOnline();
+  const besideList = useWidthClass() === 'desk';
+  const may = useMay(shipment);
+  const { run } = useServerActions(shipment);
+  const checklist = useRef<ChecklistControls>(null);
+  const next = may('submit') ? nextStep(steps, shipment) : undefined;
+  const shipmentId = shipment.id;
+
+  const openReports = (): void =>
+    navigation.navigate('ShipmentReports', { shipmentId });
+
+  async function submit(): Promise<void> {
+    try {
+      await dispatch(submitShipment(shipmentId));
+      device.vibrate('success');
+      if (!online || shipment.waiting)
+        notify(
+          'This shipment will be submitted once everything in it is uploaded',
+          'accent',
+        );
+    } catch (error) {
+      device.vibrate('error');
+      notifyOfError(error);
+      checklist.current?.showWhatIsMissing();
+    }
+  }
+
+  return (
+    <Screen
+      title={shipment.reference}
+      width="wide"
+      scroll={false}
+      back={!besideList}
+      actions={
+        <View style={styles.actions}>
+          {may('submit') && (
+            <HeaderAction
+              icon="file-document-outline"
+              label="Report"
+              onPress={openReports}
+            />
+          )}
+          {may('edit') && (
+            <HeaderAction
+              icon="pencil-outline"
+              label="Edit"
+              onPress={() =>
+                navigation.navigate('EditShipment', { shipmentId })
+              }
+            />
+          )}
+          {may('delete') && (
+            <HeaderAction
+              icon="trash-can-outline"
+              label="Delete"
+              onPress={() =>
+                void run('delete').then(deleted => deleted && onDeleted?.())
+              }
+            />
+          )}
+        </View>
+      }
+      footer={
+        <ShipmentActions
+          shipment={shipment}
+          steps={steps}
+          next={next}
+          onSubmit={() => void submit()}
+          onReport={openReports}
+        />
+      }
+    >
+      <StepChecklist
+        ref={checklist}
+        shipment={shipment}
+        steps={steps}
+        photos={photos}
+        next={next}
+        onRefresh={refresh}
+        header={
+          <>
+            <SyncBanners {...open} />
+            <ShipmentSummary shipment={shipment} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+/** An icon on a phone; with its label where there is room. */
+function HeaderAction(action: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return useWidthClass() === 'phone' ? (
+    <IconButton {...action} />
+  ) : (
+    <Button kind="plain" {...action} />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginRight: -space.sm },
+});

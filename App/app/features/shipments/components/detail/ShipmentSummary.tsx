@@ -1,0 +1,103 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { NUMBER_FIELDS, NUMBER_KINDS } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { Text } from '@app/components/Text';
+import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { size, space } from '@app/theme';
+
+import { useMay } from '../../hooks/useMay';
+import { useServerActions } from '../../hooks/useServerActions';
+import { StatusBadge } from '../StatusBadge';
+import { NumberCell } from './NumberCell';
+
+/** The status, who did what and when, an admin's Reopen and Close, and the three numbers. */
+export function ShipmentSummary({
+  shipment,
+}: {
+  shipment: LocalShipment;
+}): ReactElement {
+  const wide = useWidthClass() !== 'phone';
+  const formatTime = useFormatTime();
+  const nameOf = usePersonName();
+  const may = useMay(shipment);
+  const { run, running } = useServerActions(shipment);
+
+  const history = [
+    { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
+    { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
+    { verb: 'Closed', by: null, at: shipment.closedAt },
+  ].flatMap(({ verb, by, at }) =>
+    at ? `${verb} ${formatTime(at)}${by ? ` by ${nameOf(by)}` : ''}` : [],
+  );
+
+  return (
+    <Group>
+      <View style={[styles.status, wide && styles.across]}>
+        <View style={[styles.across, styles.history]}>
+          <StatusBadge shipment={shipment} />
+          <Text variant="caption" color="muted" style={styles.fill}>
+            {(wide ? history : history.slice(-1)).join('\n')}
+          </Text>
+        </View>
+        {may('close') && !shipment.waiting?.submit && (
+          <View style={styles.decisions}>
+            <Button
+              kind="secondary"
+              icon="lock-open-variant-outline"
+              label="Reopen"
+              busy={running === 'reopen'}
+              onPress={() => void run('reopen')}
+              style={styles.decision}
+            />
+            {/* Closing now would shut out this device's own photos. */}
+            <Button
+              kind="secondary"
+              icon="lock-outline"
+              label="Close"
+              disabled={!!shipment.waiting}
+              busy={running === 'close'}
+              onPress={() => void run('close')}
+              style={styles.decision}
+            />
+          </View>
+        )}
+      </View>
+      <View style={wide && styles.numbers}>
+        {NUMBER_KINDS.map((kind, index) => (
+          <Fragment key={kind}>
+            {index > 0 && (
+              <Divider style={wide ? styles.upright : styles.inset} />
+            )}
+            <NumberCell
+              kind={kind}
+              value={shipment[NUMBER_FIELDS[kind]]}
+              stacked={wide}
+            />
+          </Fragment>
+        ))}
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.md,
+  },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  history: { flexGrow: 1, flexShrink: 1, gap: space.md },
+  fill: { flex: 1 },
+  decisions: { flexDirection: 'row', gap: space.sm },
+  decision: { flexGrow: 1 },
+  numbers: { flexDirection: 'row' },
+  upright: { width: size.hairline, height: 'auto', marginVertical: space.md },
+  inset: { marginLeft: space.lg },
+});

@@ -1,0 +1,149 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  photoRefusal,
+  type PhotoTag,
+  type Shipment,
+  type Step,
+} from '@stowshot/data';
+
+import { InlineMessage } from '@app/components/InlineMessage';
+import { type LocalPhoto, useUser } from '@app/data';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { makeStyles, radius, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+import { useMay } from '../../hooks/useMay';
+import { stepTagLines } from '../../stepTagLines';
+import { StepHeading, type StepStanding } from './StepHeading';
+import { StepPhotos } from './StepPhotos';
+import { StepTags } from './StepTags';
+
+interface StepCardProps {
+  shipment: Shipment;
+  /** All of the shipment's. */
+  photos: LocalPhoto[];
+  step: Step;
+  position: number;
+  standing: StepStanding;
+}
+
+/** One line of the checklist. Where there is room, the photos stand beside the tags. */
+export function StepCard({
+  shipment,
+  photos: allPhotos,
+  step,
+  position,
+  standing,
+}: StepCardProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const user = useUser();
+  const may = useMay(shipment);
+  const wide = useWidthClass() !== 'phone';
+  const photos = useMemo(
+    () => allPhotos.filter(photo => photo.stepId === step.id),
+    [allPhotos, step.id],
+  );
+  const lines = useMemo(() => stepTagLines(step, photos), [step, photos]);
+  const latest = photos.at(-1);
+  const addedLate = photos.filter(photo => photo.addedAfterSubmission).length;
+  const shipmentId = shipment.id;
+
+  function open(photo: LocalPhoto): void {
+    const mayTag = user && !photoRefusal(user, 'tag', photo, shipment);
+    navigation.navigate(mayTag ? 'PhotoTagging' : 'PhotoViewer', {
+      shipmentId,
+      photoId: photo.id,
+    });
+  }
+  const fix =
+    latest && may('edit')
+      ? (tag?: PhotoTag) =>
+          navigation.navigate('PhotoTagging', {
+            shipmentId,
+            photoId: tag?.photoId ?? latest.id,
+          })
+      : undefined;
+  const calmTone = latest ? 'waiting' : 'muted';
+  const grid = latest && (
+    <StepPhotos
+      stepName={step.name}
+      photos={photos}
+      columns={wide ? 4 : 3}
+      onOpen={open}
+    />
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={step.name}
+      style={[
+        styles.card,
+        wide && styles.across,
+        standing === 'next' && styles.next,
+        standing === 'blocking' && styles.blocking,
+      ]}
+    >
+      <View style={[styles.facts, wide && styles.left]}>
+        <StepHeading
+          name={step.name}
+          position={position}
+          standing={standing}
+          photoCount={photos.length}
+          onCapture={
+            may('addPhoto') && !step.archived
+              ? () =>
+                  navigation.navigate('Capture', {
+                    shipmentId,
+                    stepId: step.id,
+                  })
+              : undefined
+          }
+        />
+        {!wide && grid}
+        {(lines.length > 0 || addedLate > 0) && (
+          <View style={[styles.facts, (wide || !latest) && styles.underName]}>
+            <StepTags
+              shipment={shipment}
+              lines={lines}
+              missingTone={standing === 'blocking' ? 'wrong' : calmTone}
+              onFix={fix}
+            />
+            {addedLate > 0 && (
+              <InlineMessage
+                tone="muted"
+                icon="clock-outline"
+                message={`${countOf(addedLate, 'photo')} added after submission`}
+              />
+            )}
+          </View>
+        )}
+      </View>
+      {wide && <View style={styles.right}>{grid}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    marginHorizontal: space.lg,
+    marginBottom: space.md,
+    paddingHorizontal: space.lg - size.ring,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    borderWidth: size.ring,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  next: { borderColor: colors.accent },
+  blocking: { borderColor: colors.wrong },
+  across: { flexDirection: 'row', gap: space.xl },
+  left: { flex: 2 },
+  right: { flex: 3 },
+  facts: { gap: space.md },
+  underName: { marginLeft: size.marker + space.md },
+}));

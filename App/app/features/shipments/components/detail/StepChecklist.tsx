@@ -1,0 +1,124 @@
+import {
+  type ReactElement,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import {
+  isStepDone,
+  missingItems,
+  type Shipment,
+  type Step,
+} from '@stowshot/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Text } from '@app/components/Text';
+import type { LocalPhoto } from '@app/data';
+import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { duration, space } from '@app/theme';
+
+import { StepProgress } from '../StepProgress';
+import { StepCard } from './StepCard';
+import type { StepStanding } from './StepHeading';
+
+export interface ChecklistControls {
+  /** Highlights the steps that hold Submit up, until each is put right, and scrolls to the first. */
+  showWhatIsMissing(): void;
+}
+
+interface StepChecklistProps {
+  ref: Ref<ChecklistControls>;
+  shipment: Shipment;
+  steps: Step[];
+  photos: LocalPhoto[];
+  next: Step | undefined;
+  /** Scrolls away above the steps. */
+  header: ReactElement;
+  onRefresh: () => Promise<void>;
+}
+
+export function StepChecklist({
+  ref,
+  shipment,
+  steps,
+  photos,
+  next,
+  header,
+  onRefresh,
+}: StepChecklistProps): ReactElement {
+  const list = useRef<FlatList<Step>>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [refused, setRefused] = useState(false);
+
+  const blocks = (step: Step): boolean =>
+    missingItems(step, shipment).length > 0;
+  const scrollTo = (index: number): void =>
+    list.current?.scrollToIndex({ index, viewOffset: space.xxxl });
+
+  useImperativeHandle(ref, () => ({
+    showWhatIsMissing() {
+      setRefused(true);
+      if (steps.some(blocks)) scrollTo(steps.findIndex(blocks));
+    },
+  }));
+
+  function standingOf(step: Step): StepStanding {
+    if (refused && blocks(step)) return 'blocking';
+    if (step.id === next?.id) return 'next';
+    return isStepDone(step, shipment) ? 'done' : 'open';
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={steps}
+      renderItem={({ item, index }) => (
+        <StepCard
+          shipment={shipment}
+          photos={photos}
+          step={item}
+          position={index + 1}
+          standing={standingOf(item)}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={styles.label}>
+            <Text variant="groupLabel" color="muted" heading={2}>
+              Checklist
+            </Text>
+            <StepProgress shipment={shipment} steps={steps} />
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="format-list-checks"
+          title="No steps yet"
+          message="An admin adds them in Settings, under Step/Tag Master."
+        />
+      }
+      onScrollToIndexFailed={({ index, highestMeasuredFrameIndex }) => {
+        // A step far down has not been drawn yet. Going as far as is drawn brings more.
+        scrollTo(highestMeasuredFrameIndex);
+        setTimeout(() => scrollTo(index), duration.slide);
+      }}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.xs },
+  label: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: space.xxl,
+    marginBottom: space.sm,
+  },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@app/components/Icon';
+import { IconButton } from '@app/components/IconButton';
+import { Text } from '@app/components/Text';
+import { radius, size, space, useTheme } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+const STANDINGS = {
+  done: { word: 'Done', tone: 'done', icon: 'check' },
+  next: { word: 'Next', tone: 'accent', icon: null },
+  /** It is why Submit was refused. */
+  blocking: {
+    word: 'Needed to submit',
+    tone: 'wrong',
+    icon: 'exclamation-thick',
+  },
+  open: { word: null, tone: null, icon: null },
+} as const;
+
+export type StepStanding = keyof typeof STANDINGS;
+
+interface StepHeadingProps {
+  name: string;
+  position: number;
+  standing: StepStanding;
+  photoCount: number;
+  onCapture: (() => void) | undefined;
+}
+
+export function StepHeading({
+  name,
+  position,
+  standing,
+  photoCount,
+  onCapture,
+}: StepHeadingProps): ReactElement {
+  const { colors } = useTheme();
+  const { word, tone, icon } = STANDINGS[standing];
+
+  return (
+    <View style={styles.heading}>
+      <View
+        aria-hidden
+        style={[
+          styles.marker,
+          { backgroundColor: colors[tone ?? 'mutedSoft'] },
+        ]}
+      >
+        {icon ? (
+          <Icon name={icon} color="card" size={size.iconSmall} />
+        ) : (
+          <Text
+            variant="caption"
+            strong
+            color={tone ? 'card' : 'muted'}
+            allowFontScaling={false}
+          >
+            {position}
+          </Text>
+        )}
+      </View>
+      <View style={styles.words}>
+        <Text variant="heading" heading={3}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {word && (
+            <>
+              <Text variant="caption" strong color={tone}>
+                {word}
+              </Text>
+              {' · '}
+            </>
+          )}
+          {photoCount > 0 ? countOf(photoCount, 'photo') : 'No photos'}
+        </Text>
+      </View>
+      {onCapture && (
+        <IconButton
+          icon="camera-plus-outline"
+          fill="accentSoft"
+          label={`Add a photo to ${name}`}
+          onPress={onCapture}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  marker: {
+    width: size.marker,
+    height: size.marker,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  words: { flex: 1 },
+});

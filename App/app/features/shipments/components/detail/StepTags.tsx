@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  mismatchWarning,
+  type PhotoTag,
+  type Shipment,
+  type TagItem,
+  tagValueError,
+} from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { NumberText } from '@app/components/NumberText';
+import { Text } from '@app/components/Text';
+import { space, type Tone } from '@app/theme';
+
+import type { TagLine } from '../../stepTagLines';
+
+const MOST_VALUES = 6;
+
+interface StepTagsProps {
+  shipment: Shipment;
+  lines: TagLine[];
+  /** How loudly to say that a required tag has no value. */
+  missingTone: Tone;
+  /** Opens the photo that holds this tag, or with no tag, the step's latest photo. Absent when none can be tagged. */
+  onFix: ((tag: PhotoTag | undefined) => void) | undefined;
+}
+
+/** The values that a step's photos hold, with what is wrong or missing and the way to put it right. */
+export function StepTags({
+  shipment,
+  lines,
+  missingTone,
+  onFix,
+}: StepTagsProps): ReactElement[] {
+  return lines.map(({ item, tags }) => {
+    if (item.kind === 'title') {
+      return (
+        <Text
+          key={item.id}
+          variant="groupLabel"
+          strong
+          color="muted"
+          style={styles.title}
+        >
+          {item.label}
+        </Text>
+      );
+    }
+    const [worst] = tags;
+    const verb = worst ? 'Fix' : 'Add';
+    return (
+      <View key={item.id} style={styles.line}>
+        <View style={styles.values}>
+          <Text variant="caption" color="muted">
+            {item.label}
+          </Text>
+          {!worst && (
+            <InlineMessage
+              tone={missingTone}
+              message={
+                missingTone === 'muted' ? 'Required' : 'Required tag is missing'
+              }
+            />
+          )}
+          <View style={styles.list}>
+            {tags.slice(0, MOST_VALUES).map(tag => (
+              <TagValue
+                key={tag.value}
+                shipment={shipment}
+                item={item}
+                tag={tag}
+              />
+            ))}
+            {tags.length > MOST_VALUES && (
+              <Text variant="callout" color="muted">
+                and {tags.length - MOST_VALUES} more
+              </Text>
+            )}
+          </View>
+        </View>
+        {onFix && !worst?.valid && (
+          <Button
+            kind="secondary"
+            label={verb}
+            accessibilityLabel={`${verb} ${item.label}`}
+            onPress={() => onFix(worst)}
+          />
+        )}
+      </View>
+    );
+  });
+}
+
+function TagValue({
+  shipment,
+  item,
+  tag,
+}: {
+  shipment: Shipment;
+  item: TagItem;
+  tag: PhotoTag;
+}): ReactElement {
+  const error = tagValueError(item.kind, tag.value);
+  const warning = mismatchWarning(shipment, item.kind, tag.value);
+  return (
+    <View style={item.kind === 'text' ? styles.sentence : styles.value}>
+      <NumberText
+        selectable
+        variant="callout"
+        numberOfLines={3}
+        mono={item.kind !== 'text'}
+        color={error ? 'wrong' : 'text'}
+        kind={item.kind}
+        value={tag.value}
+      />
+      {error !== null && <InlineMessage tone="wrong" message={error} />}
+      {warning !== null && <InlineMessage tone="waiting" message={warning} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginBottom: -space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  values: { flex: 1, gap: space.xxs },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    rowGap: space.xxs,
+  },
+  value: { maxWidth: '100%' },
+  sentence: { width: '100%' },
+});

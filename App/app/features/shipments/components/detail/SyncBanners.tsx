@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@app/components/Banner';
+import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
+import { countOf } from '@app/utils/countOf';
+
+import { describeWaiting } from '../../describeWaiting';
+
+/** What the server lacks of this shipment, and what this device lacks. Uploads that are going well need no banner. */
+export function SyncBanners({
+  shipment,
+  photos,
+  problem,
+  refresh,
+}: OpenShipment & { shipment: LocalShipment }): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const waiting = describeWaiting(shipment);
+  const absent = shipment.photoCount - photos.length;
+
+  return (
+    <>
+      {waiting && (!online || waiting.tone === 'wrong') && (
+        <Banner
+          inset
+          {...waiting}
+          action={{
+            label: 'Uploads',
+            onPress: () => navigation.navigate('Uploads'),
+          }}
+        />
+      )}
+      {absent > 0 && !online && (
+        <Banner
+          inset
+          tone="muted"
+          icon="cloud-off-outline"
+          message={`${countOf(absent, 'more photo')} will show once you have a connection.`}
+        />
+      )}
+      {absent > 0 && online && problem && (
+        <Banner
+          inset
+          tone="wrong"
+          message={problem.detail}
+          action={{ label: 'Try again', onPress: () => void refresh() }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COVER_PHOTO_COUNT, type PhotoSummary } from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { makeStyles, radius, space } from '@app/theme';
+
+/** A shipment's first photos. The last says how many more there are. */
+export function PhotoStrip({
+  coverPhotoIds,
+  photoCount,
+}: Pick<PhotoSummary, 'coverPhotoIds' | 'photoCount'>): ReactElement {
+  const styles = useStyles();
+  const more = photoCount - COVER_PHOTO_COUNT;
+  const slots = Array.from(
+    { length: COVER_PHOTO_COUNT },
+    (_, index) => coverPhotoIds[index],
+  );
+
+  return (
+    <View aria-hidden style={styles.strip}>
+      {slots.map((photoId, index) => (
+        <View key={photoId ?? index} style={styles.slot}>
+          {photoId !== undefined && <PhotoImage photoId={photoId} />}
+          {more > 0 && index === COVER_PHOTO_COUNT - 1 && (
+            <View style={[StyleSheet.absoluteFill, styles.more]}>
+              <Text variant="callout" strong color="onPhoto" numberOfLines={1}>
+                +{more}
+              </Text>
+            </View>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { flexDirection: 'row', gap: space.xs },
+  slot: {
+    flex: 1,
+    aspectRatio: 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.field,
+  },
+  more: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.photoScrim,
+  },
+}));

@@ -1,0 +1,136 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  dayInZone,
+  formatInZone,
+  type Shipment,
+  toSearchKey,
+} from '@stowshot/data';
+
+import { InlineMessage } from '@app/components/InlineMessage';
+import { NumberText } from '@app/components/NumberText';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { type LocalShipment, useTimeZone } from '@app/data';
+import { makeStyles, radius, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+import { describeWaiting } from '../../describeWaiting';
+import { useShipmentSteps } from '../../hooks/useShipmentSteps';
+import { StatusBadge } from '../StatusBadge';
+import { StepProgress } from '../StepProgress';
+import { PhotoStrip } from './PhotoStrip';
+
+interface ShipmentCardProps {
+  shipment: LocalShipment;
+  query: string;
+  selected: boolean;
+  onOpen: (shipmentId: string) => void;
+}
+
+/** Why a search found this shipment, when nothing else on its card would say. */
+function hiddenMatch(shipment: Shipment, query: string): string | undefined {
+  const matches = (text: string | null): boolean =>
+    text !== null && toSearchKey(text).includes(toSearchKey(query));
+  if (matches(shipment.reference) || matches(shipment.containerNo))
+    return undefined;
+  if (matches(shipment.bookingNo)) return `Booking ${shipment.bookingNo}`;
+  if (matches(shipment.sealNo)) return `Seal ${shipment.sealNo}`;
+  const tagged = shipment.taggedNumbers.find(matches);
+  return tagged && `Tagged ${tagged}`;
+}
+
+function shortTime(instant: string, timeZone: string): string {
+  const today = dayInZone(new Date().toISOString(), timeZone);
+  return formatInZone(
+    instant,
+    timeZone,
+    dayInZone(instant, timeZone) === today ? '[Today] HH:mm' : 'D MMM YYYY',
+  );
+}
+
+export const ShipmentCard = memo(function ShipmentCard({
+  shipment,
+  query,
+  selected,
+  onOpen,
+}: ShipmentCardProps): ReactElement {
+  const styles = useStyles();
+  const timeZone = useTimeZone();
+  const steps = useShipmentSteps(shipment.id);
+  const match = hiddenMatch(shipment, query);
+  const waiting = describeWaiting(shipment);
+
+  return (
+    <Touchable
+      aria-current={selected}
+      onPress={() => onOpen(shipment.id)}
+      style={[styles.card, selected && styles.selected]}
+    >
+      <View style={styles.top}>
+        <View style={styles.names}>
+          <Text variant="heading" numberOfLines={2}>
+            {shipment.reference}
+          </Text>
+          {shipment.containerNo ? (
+            <NumberText
+              kind="container"
+              value={shipment.containerNo}
+              variant="callout"
+            />
+          ) : (
+            <Text variant="callout" color="muted">
+              No container number
+            </Text>
+          )}
+        </View>
+        <StatusBadge shipment={shipment} />
+      </View>
+      {!!match && (
+        <InlineMessage tone="accent" icon="magnify" message={match} />
+      )}
+      {shipment.photoCount > 0 && (
+        <PhotoStrip
+          coverPhotoIds={shipment.coverPhotoIds}
+          photoCount={shipment.photoCount}
+        />
+      )}
+      {waiting && <InlineMessage {...waiting} />}
+      <View style={styles.facts}>
+        <StepProgress shipment={shipment} steps={steps} />
+        <Text variant="caption" color="muted">
+          {countOf(shipment.photoCount, 'photo')} ·{' '}
+          {shortTime(shipment.updatedAt, timeZone)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    gap: space.sm + space.xxs,
+    paddingHorizontal: space.lg - size.ring,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    borderWidth: size.ring,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent },
+  top: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+  },
+  names: { flex: 1, gap: space.xxs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+}));

@@ -1,0 +1,168 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { Button } from '@app/components/Button';
+import { Chip, ChipRow } from '@app/components/Chip';
+import { LoadingState } from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import {
+  type LocalShipment,
+  type ServerList,
+  useHasRole,
+  useOnline,
+} from '@app/data';
+import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import type { ShipmentFilter } from '../../shipmentFilter';
+import { NoShipments } from './NoShipments';
+import { ShipmentCard } from './ShipmentCard';
+
+export interface ShipmentListProps {
+  list: ServerList<LocalShipment>;
+  filter: ShipmentFilter;
+  selectedId?: string;
+  onFilter: (change: ShipmentFilter) => void;
+  onOpen: (shipmentId: string) => void;
+  onCreate: () => void;
+}
+
+/** The Shipments tab of a phone or tablet, and the list pane of a desk. */
+export function ShipmentList({
+  list,
+  filter,
+  selectedId,
+  onFilter,
+  onOpen,
+  onCreate,
+}: ShipmentListProps): ReactElement {
+  const styles = useStyles();
+  const width = useWidthClass();
+  const online = useOnline();
+  const mayCreate = useHasRole('operator');
+  const refreshControl = useRefreshControl(list.refresh);
+  const columns = width === 'tablet' ? 2 : 1;
+  const query = filter.q ?? '';
+  const onlyLocal = !online || (list.problem && list.items.length > 0);
+
+  return (
+    <Screen
+      title="Shipments"
+      width="full"
+      scroll={false}
+      actions={
+        mayCreate && (
+          <>
+            <UploadsButton />
+            {width === 'desk' && (
+              <Button
+                icon="plus"
+                label="New"
+                accessibilityLabel="New shipment"
+                onPress={onCreate}
+              />
+            )}
+          </>
+        )
+      }
+      search={{
+        label: 'Search shipments',
+        placeholder: 'Reference, container, booking or seal',
+        maxLength: LIMITS.searchLength,
+        value: query,
+        onChange: text => onFilter({ q: text || undefined }),
+      }}
+      toolbar={
+        <ChipRow role="radiogroup" label="Status">
+          {[undefined, ...SHIPMENT_STATUSES].map(status => (
+            <Chip
+              key={status ?? 'all'}
+              role="radio"
+              label={status ? STATUS_LABELS[status] : 'All'}
+              selected={status === filter.status}
+              onPress={() => onFilter({ status })}
+            />
+          ))}
+        </ChipRow>
+      }
+    >
+      <FlatList
+        key={columns}
+        numColumns={columns}
+        data={list.items}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ShipmentCard
+              shipment={item}
+              query={query}
+              selected={item.id === selectedId}
+              onOpen={onOpen}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          onlyLocal ? (
+            <Banner
+              tone="waiting"
+              icon="cloud-off-outline"
+              message={`${online ? 'No answer from the server' : 'Offline'}. Showing what is on this device.`}
+              action={
+                online
+                  ? { label: 'Try again', onPress: () => void list.refresh() }
+                  : undefined
+              }
+              style={styles.banner}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <NoShipments
+            list={list}
+            filter={filter}
+            onShowAll={() => onFilter({ q: undefined, status: undefined })}
+          />
+        }
+        ListFooterComponent={
+          list.loadingMore ? (
+            <LoadingState label="Loading more shipments" />
+          ) : null
+        }
+        onEndReached={list.loadMore}
+        windowSize={7}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.cards}
+      />
+      {mayCreate && width !== 'desk' && (
+        <View style={styles.floating}>
+          <Button large icon="plus" label="New shipment" onPress={onCreate} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const HALF_GAP = space.md / 2;
+
+const useStyles = makeStyles(({ colors }) => ({
+  // The last card scrolls clear of the floating button.
+  cards: {
+    flexGrow: 1,
+    paddingHorizontal: space.lg - HALF_GAP,
+    paddingBottom: size.primary + space.xxl,
+  },
+  cell: { padding: HALF_GAP },
+  banner: { margin: HALF_GAP },
+  floating: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radius.lg,
+    boxShadow: `0 ${space.xs}px ${space.lg}px ${colors.shadow}`,
+  },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { shipmentRefusal } from '@stowshot/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import { useShipment, useUser } from '@app/data';
+import { editShipment } from '@app/features/outbox';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreDispatch } from '@app/redux';
+
+import { MissingShipment } from '../components/MissingShipment';
+import { ShipmentForm } from '../components/ShipmentForm';
+
+const TITLE = 'Edit shipment';
+
+export function EditShipmentScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditShipment'>): ReactElement {
+  const dispatch = useStoreDispatch();
+  const user = useUser();
+  const { shipment, ...lookup } = useShipment(route.params.shipmentId);
+  const refusal = user && shipment && shipmentRefusal(user, 'edit', shipment);
+
+  if (!shipment || refusal) {
+    return (
+      <Screen title={TITLE}>
+        {refusal ? (
+          <EmptyState icon="lock-outline" title={refusal.detail} />
+        ) : (
+          <MissingShipment {...lookup} />
+        )}
+      </Screen>
+    );
+  }
+  const { id, reference, containerNo, bookingNo, sealNo } = shipment;
+  return (
+    <ShipmentForm
+      key={id}
+      title={TITLE}
+      initial={{ reference, containerNo, bookingNo, sealNo }}
+      onSave={async (_fields, changed) => {
+        await dispatch(editShipment(id, changed));
+        navigation.goBack();
+      }}
+    />
+  );
+}

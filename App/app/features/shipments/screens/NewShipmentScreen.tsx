@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { createShipment } from '@app/features/outbox';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreDispatch } from '@app/redux';
+
+import { ShipmentForm } from '../components/ShipmentForm';
+
+const BLANK = {
+  reference: '',
+  containerNo: null,
+  bookingNo: null,
+  sealNo: null,
+};
+
+export function NewShipmentScreen({
+  navigation,
+}: ScreenProps<'NewShipment'>): ReactElement {
+  const dispatch = useStoreDispatch();
+  return (
+    <ShipmentForm
+      title="New shipment"
+      initial={BLANK}
+      onSave={async fields => {
+        const shipmentId = await dispatch(createShipment(fields));
+        navigation.replace('ShipmentDetail', { shipmentId });
+      }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, use, useCallback } from 'react';
+
+import { useShipment, useShipmentList } from '@app/data';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import type { TabScreenProps } from '@app/navigation/routes';
+
+import { ShipmentDetail } from '../components/detail/ShipmentDetail';
+import { ShipmentList } from '../components/list/ShipmentList';
+import { PreviewIdContext } from '../components/list/ShipmentsDesk';
+import { Welcome } from '../components/list/Welcome';
+import { parseFilter } from '../shipmentFilter';
+
+export function ShipmentsScreen(
+  props: TabScreenProps<'Shipments'>,
+): ReactElement {
+  const previewId = use(PreviewIdContext);
+  if (useWidthClass() !== 'desk') return <OwnList {...props} />;
+  // A desk has the list beside this screen already.
+  return previewId ? <Preview shipmentId={previewId} /> : <Welcome />;
+}
+
+function OwnList({
+  navigation,
+  route,
+}: TabScreenProps<'Shipments'>): ReactElement {
+  const filter = parseFilter(route.params);
+  const list = useShipmentList(filter);
+  const open = useCallback(
+    (shipmentId: string) =>
+      navigation.navigate('ShipmentDetail', { shipmentId }),
+    [navigation],
+  );
+  return (
+    <ShipmentList
+      list={list}
+      filter={filter}
+      onFilter={change => navigation.setParams(change)}
+      onOpen={open}
+      onCreate={() => navigation.navigate('NewShipment')}
+    />
+  );
+}
+
+function Preview({ shipmentId }: { shipmentId: string }): ReactElement {
+  return <ShipmentDetail {...useShipment(shipmentId)} />;
+}

@@ -1,0 +1,18 @@
+import { type ShipmentStatus, shipmentStatusSchema } from '@stowshot/data';
+
+import type { ShipmentFilterParams } from '@app/navigation/routes';
+
+export interface ShipmentFilter {
+  q?: string;
+  status?: ShipmentStatus;
+}
+
+/** The filter in an address, without whatever makes no sense there. */
+export function parseFilter(
+  params: ShipmentFilterParams | undefined,
+): ShipmentFilter {
+  return {
+    q: typeof params?.q === 'string' ? params.q : undefined,
+    status: shipmentStatusSchema.safeParse(params?.status).data,
+  };
+}
