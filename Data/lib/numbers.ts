@@ -21,18 +21,22 @@ export function isNumberKind(kind: string): kind is NumberKind {
   return NUMBER_KINDS.some(known => known === kind);
 }
 
-/** Upper case, full-width forms folded, nothing invisible, and one kind of dash. */
+/**
+ * Upper case, full-width forms folded, nothing invisible, and one kind of dash.
+ * Removing a character can bring a letter and an accent together, so it normalises again at the end.
+ */
 function fold(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{Cc}\p{Cf}]/gu, '')
-    .replace(/[\p{Pd}\u2212]/gu, '-');
+    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .normalize();
 }
 
 /** The form in which search compares both the query and the stored text. */
 export function toSearchKey(text: string): string {
-  return fold(text).replaceAll('-', '');
+  return fold(text).replaceAll('-', '').normalize();
 }
 
 /** The form in which a number is checked, compared and stored. */

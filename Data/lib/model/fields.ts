@@ -4,17 +4,23 @@ import { charactersOf, isStorable, toPlainLine } from '../text';
 
 export const idSchema = z.guid('This is not a valid id').toLowerCase();
 
+// Judged in UTC, the zone in which a time comes back in replies.
+function isPlausible(time: string): boolean {
+  const year = new Date(time).getUTCFullYear();
+  return year >= 1900 && year <= 2999;
+}
+
 export const instantSchema = z.iso
   .datetime({
     offset: true,
     error:
       'Give the time as ISO 8601 with a zone, such as 2027-01-31T09:30:00Z',
   })
-  .refine(text => /^(19|2\d)/.test(text), 'The year must be from 1900 to 2999');
+  .refine(isPlausible, 'The year must be from 1900 to 2999');
 
 export const daySchema = z.iso
   .date('Give the day as YYYY-MM-DD')
-  .refine(text => /^(19|2\d)/.test(text), 'The year must be from 1900 to 2999');
+  .refine(isPlausible, 'The year must be from 1900 to 2999');
 
 export function textSchema(label: string): z.ZodString {
   return z
