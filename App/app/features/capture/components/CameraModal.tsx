@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Text } from '@app/components/Text';
+
+import { CameraPage, type CameraPageProps } from './CameraPage';
+
+interface CameraModalProps extends Pick<
+  CameraPageProps,
+  'onClose' | 'onPictures' | 'onCode' | 'failures'
+> {
+  title: string;
+  /** What to point the camera at. */
+  hint: string;
+}
+
+/** The camera over a form, for one picture or one code. The form keeps what was typed. */
+export function CameraModal({
+  title,
+  hint,
+  ...page
+}: CameraModalProps): ReactElement {
+  const titles = (
+    <>
+      <Text variant="heading" heading={2} centered>
+        {title}
+      </Text>
+      <Text variant="caption" color="muted" centered>
+        {hint}
+      </Text>
+    </>
+  );
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={page.onClose}
+    >
+      <SafeAreaProvider>
+        <CameraPage title={titles} {...page} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,151 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Banner } from '@app/components/Banner';
+import {
+  type CameraAbilities,
+  type CameraControls,
+  useDevice,
+} from '@app/device';
+import { useStoreSelector } from '@app/redux';
+import { darkTheme, space } from '@app/theme';
+
+import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useGallery } from '../hooks/useGallery';
+import type { Intake } from '../hooks/useKeepPictures';
+import { useShutter } from '../hooks/useShutter';
+import { CameraBar } from './CameraBar';
+import { CameraGestures } from './CameraGestures';
+import { CameraHelp } from './CameraHelp';
+import { DropCue } from './DropCue';
+import { LensSwitch } from './LensSwitch';
+import { type ShutterExtras, ShutterPanel } from './ShutterPanel';
+
+const MOST_FAILURES_SHOWN = 5;
+
+export interface CameraPageProps extends ShutterExtras {
+  title: ReactNode;
+  onClose: () => void;
+  /** False while another screen covers this one. */
+  active?: boolean;
+  /** Without it there is no shutter and no gallery. */
+  onPictures?: (intake: Intake) => unknown;
+  /** Looks for codes in the live picture. */
+  onCode?: (text: string) => void;
+  /** Whether the gallery may give more than one photo. */
+  picksSeveral?: boolean;
+  /** Whether the camera stays open after a shot. */
+  continuous?: boolean;
+  failures?: readonly string[];
+  /** Laid over the top of the viewfinder. */
+  children?: ReactNode;
+}
+
+function summarise(failures: readonly string[]): string {
+  const hidden = failures.length - MOST_FAILURES_SHOWN;
+  return [
+    ...failures.slice(0, MOST_FAILURES_SHOWN),
+    ...(hidden > 0 ? [`and ${hidden} more`] : []),
+  ].join('\n');
+}
+
+/** The camera with all its controls, dark in both themes. */
+export function CameraPage({
+  title,
+  onClose,
+  active = true,
+  onPictures,
+  onCode,
+  picksSeveral = false,
+  continuous = false,
+  failures = [],
+  children,
+  ...extras
+}: CameraPageProps): ReactElement {
+  const { camera } = useDevice();
+  const { width, height } = useWindowDimensions();
+  const { status, ...access } = useCameraAccess();
+  const torch = useStoreSelector(state => state.capture.torch);
+  const controls = useRef<CameraControls>(null);
+  const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
+  const shutter = useShutter(controls, continuous, picture =>
+    onPictures?.({ pictures: [picture], refusals: [], origin: 'camera' }),
+  );
+  const gallery = useGallery({
+    several: picksSeveral,
+    takesDrops: active && !!onPictures,
+    onPick: pick => onPictures?.({ ...pick, origin: 'gallery' }),
+  });
+  const sideways = width > height;
+  const blocked = status !== 'granted' && status !== 'asking';
+  const trouble = shutter.failed
+    ? 'No photo was taken. Try again.'
+    : summarise(failures);
+
+  return (
+    <ThemeProvider theme={darkTheme}>
+      <SafeAreaView style={[styles.page, sideways && styles.sideways]}>
+        {active && <StatusBar barStyle="light-content" />}
+        <View style={styles.fill}>
+          <CameraBar hasTorch={!!abilities?.hasTorch} onClose={onClose}>
+            {title}
+          </CameraBar>
+          {!!trouble && <Banner inset tone="wrong" message={trouble} />}
+          <View style={styles.fill}>
+            {status === 'granted' && (
+              <camera.View
+                ref={controls}
+                active={active}
+                torch={torch}
+                onCode={onCode}
+                onReady={setAbilities}
+                onError={() => {
+                  setAbilities(null);
+                  access.reportFailure();
+                }}
+              />
+            )}
+            {shutter.blinking && (
+              <View style={[StyleSheet.absoluteFill, styles.blink]} />
+            )}
+            {abilities && (
+              <CameraGestures controls={controls} abilities={abilities} />
+            )}
+            <View style={styles.overlay}>{children}</View>
+            {abilities && (
+              <LensSwitch controls={controls} abilities={abilities} />
+            )}
+            {blocked && (
+              <CameraHelp
+                obstacle={status}
+                onRetry={access.ask}
+                onSettings={access.openSettings}
+                onGallery={onPictures && gallery.open}
+              />
+            )}
+          </View>
+        </View>
+        {onPictures && !blocked && (
+          <ShutterPanel
+            {...extras}
+            sideways={sideways}
+            ready={abilities !== null}
+            onShutter={shutter.press}
+            onGallery={gallery.open}
+          />
+        )}
+        {gallery.hovering && <DropCue message="Drop to add" />}
+      </SafeAreaView>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: darkTheme.colors.photoBackdrop },
+  sideways: { flexDirection: 'row' },
+  fill: { flex: 1, overflow: 'hidden' },
+  blink: { backgroundColor: darkTheme.colors.photoScrim },
+  overlay: { alignSelf: 'center', marginTop: space.sm },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import { severalPhotosSwitched } from '../slice';
+
+/** One wide target, since a plain switch is too small for gloves. */
+export function SeveralPhotosSwitch(): ReactElement {
+  const styles = useStyles();
+  const dispatch = useStoreDispatch();
+  const on = useStoreSelector(state => state.capture.severalPhotos);
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Several photos"
+      aria-checked={on}
+      onPress={() => dispatch(severalPhotosSwitched(!on))}
+      style={styles.switch}
+    >
+      <Text variant="callout" strong>
+        Several photos
+      </Text>
+      <View style={[styles.track, on && styles.trackOn]}>
+        <View style={styles.knob}>
+          {on && <Icon name="check" color="onAccent" size={size.iconSmall} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  switch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+  },
+  track: {
+    width: size.touch,
+    padding: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  knob: {
+    width: size.icon,
+    height: size.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.onPhoto,
+  },
+}));

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Step } from '@stowshot/data';
+
+import { ChoiceSheet } from '@app/components/ChoiceSheet';
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import type { LocalPhoto } from '@app/data';
+import { radius, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+interface StepSwitchProps {
+  reference: string;
+  steps: readonly Step[];
+  step: Step;
+  photos: readonly LocalPhoto[];
+  onChoose: (stepId: string) => void;
+}
+
+/** Says where the next photo goes, and opens the list of steps. */
+export function StepSwitch({
+  reference,
+  steps,
+  step,
+  photos,
+  onChoose,
+}: StepSwitchProps): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const choices = choosing
+    ? steps.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        detail: countOf(
+          photos.filter(photo => photo.stepId === id).length,
+          'photo',
+        ),
+      }))
+    : [];
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Changes the step"
+        onPress={() => setChoosing(true)}
+        style={styles.button}
+      >
+        <View style={styles.name}>
+          <Text variant="heading" numberOfLines={1} style={styles.shrinks}>
+            {step.name}
+          </Text>
+          <Icon name="chevron-down" color="accent" />
+        </View>
+        <Text variant="caption" color="muted" centered numberOfLines={1}>
+          Step {steps.indexOf(step) + 1} of {steps.length} · {reference}
+        </Text>
+      </Touchable>
+      <ChoiceSheet
+        title="Step"
+        visible={choosing}
+        choices={choices}
+        value={step.id}
+        onChoose={onChoose}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '100%',
+    minHeight: size.primary,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+  },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+  },
+  shrinks: { flexShrink: 1 },
+});

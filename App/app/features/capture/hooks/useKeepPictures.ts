@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { type GalleryPick, useDevice } from '@app/device';
+import { keepPhoto } from '@app/features/outbox';
+import { useStoreDispatch } from '@app/redux';
+import { errorMessage } from '@app/utils/errorMessage';
+
+/** Pictures on their way into a shipment. */
+export interface Intake extends GalleryPick {
+  origin: 'camera' | 'gallery';
+}
+
+interface Keeper {
+  /** Resolves to the ids of the photos that are now safe in the queue. */
+  keep: (intake: Intake) => Promise<{ photoIds: string[]; complete: boolean }>;
+  /** What the last call could not keep, and why. */
+  failures: string[];
+}
+
+export function useKeepPictures(place: {
+  shipmentId: string;
+  stepId: string;
+}): Keeper {
+  const device = useDevice();
+  const dispatch = useStoreDispatch();
+  const [failures, setFailures] = useState<string[]>([]);
+
+  const keep: Keeper['keep'] = async ({ pictures, refusals, origin }) => {
+    const photoIds: string[] = [];
+    const reasons = [...refusals];
+    try {
+      for (const picture of pictures)
+        photoIds.push(await dispatch(keepPhoto({ ...place, picture, origin })));
+    } catch (error) {
+      pictures
+        .slice(photoIds.length)
+        .forEach(picture => device.photoFiles.release(picture));
+      reasons.unshift(errorMessage(error));
+    }
+    if (reasons.length > 0) device.vibrate('error');
+    setFailures(reasons);
+    return { photoIds, complete: reasons.length === 0 };
+  };
+
+  return { keep, failures };
+}

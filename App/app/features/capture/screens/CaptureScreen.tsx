@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+
+import { shipmentRefusal } from '@stowshot/data';
+
+import type { Action } from '@app/components/Button';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { useShipment, useUser } from '@app/data';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { countOf } from '@app/utils/countOf';
+
+import { CameraPage } from '../components/CameraPage';
+import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
+import { ShotCounter } from '../components/ShotCounter';
+import { StepSwitch } from '../components/StepSwitch';
+import { Unavailable } from '../components/Unavailable';
+import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
+import { supersedePhoto } from '../supersedePhoto';
+
+export function CaptureScreen({
+  navigation,
+  route,
+}: ScreenProps<'Capture'>): ReactElement {
+  const { shipmentId, stepId } = route.params;
+  const dispatch = useStoreDispatch();
+  const user = useUser();
+  const opened = useShipment(shipmentId);
+  const focused = useIsFocused();
+  const leave = (): void => navigation.goBack();
+  const several = useStoreSelector(state => state.capture.severalPhotos);
+  const { keep, failures } = useKeepPictures({ shipmentId, stepId });
+  const [latest, setLatest] = useState<{
+    photoId: string;
+    retaking: boolean;
+  }>();
+
+  const { shipment, steps, photos } = opened;
+  const step = steps.find(({ id }) => id === stepId);
+  const refusal =
+    user && shipment && shipmentRefusal(user, 'addPhoto', shipment);
+  if (!shipment || !step || refusal)
+    return <Unavailable title="Capture" opened={opened} refusal={refusal} />;
+
+  const stepPhotos = photos.filter(photo => photo.stepId === stepId);
+  const justTaken = stepPhotos.find(({ id }) => id === latest?.photoId);
+  const retaken = latest?.retaking ? justTaken : undefined;
+  const lastPhoto = justTaken ?? stepPhotos.at(-1);
+
+  async function take(intake: Intake): Promise<void> {
+    // At once, so that a second quick shot does not also count as the retake.
+    if (retaken) setLatest(undefined);
+    const { photoIds, complete } = await keep(intake);
+    const photoId = photoIds.at(-1);
+    if (photoId && retaken)
+      await dispatch(supersedePhoto(retaken, photoId)).catch(notifyOfError);
+    if (!photoId || !navigation.isFocused()) return;
+
+    if (several || !complete) setLatest({ photoId, retaking: false });
+    else if (photoIds.length === 1)
+      navigation.replace('PhotoTagging', { shipmentId, photoId });
+    else {
+      notify(`${countOf(photoIds.length, 'photo')} saved. Open one to tag it.`);
+      leave();
+    }
+  }
+
+  const chooseStep = (id: string): void => navigation.setParams({ stepId: id });
+  const nextStep = steps[steps.indexOf(step) + 1];
+  const onward: Required<Action> = nextStep
+    ? {
+        label: 'Next step',
+        icon: 'arrow-right',
+        onPress: () => chooseStep(nextStep.id),
+      }
+    : { label: 'Done', icon: 'check', onPress: leave };
+
+  return (
+    <CameraPage
+      title={
+        <StepSwitch
+          reference={shipment.reference}
+          steps={steps}
+          step={step}
+          photos={photos}
+          onChoose={chooseStep}
+        />
+      }
+      active={focused}
+      picksSeveral
+      continuous={several}
+      failures={failures}
+      option={<SeveralPhotosSwitch />}
+      onward={several ? onward : undefined}
+      onPictures={take}
+      onClose={leave}
+    >
+      {lastPhoto && (several || justTaken) && (
+        <ShotCounter
+          count={stepPhotos.length}
+          lastPhotoId={lastPhoto.id}
+          onOpen={() =>
+            navigation.navigate('PhotoTagging', {
+              shipmentId,
+              photoId: lastPhoto.id,
+            })
+          }
+          retake={
+            justTaken && {
+              on: !!retaken,
+              toggle: () =>
+                setLatest({ photoId: justTaken.id, retaking: !retaken }),
+            }
+          }
+        />
+      )}
+    </CameraPage>
+  );
+}
