@@ -5,6 +5,7 @@ import { LaunchScreen } from '@app/components/Mark';
 import { UiProvider } from '@app/components/UiProvider';
 import type { CreateBackend } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
+import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
 import { SyncManager } from '@app/features/sync/SyncManager';
 import { Navigation } from '@app/navigation/Navigation';
 import { StoreProvider } from '@app/redux/StoreProvider';
@@ -25,6 +26,7 @@ export function App({ device, createBackend }: AppProps): ReactElement {
               loading={<LaunchScreen />}
             >
               <SyncManager />
+              <RecognitionDownloader />
               <Navigation />
             </StoreProvider>
           </ErrorBoundary>

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -17,10 +17,11 @@ import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { FillNote } from '@app/features/reading/components/FillNote';
 import { ScanFromPhoto } from '@app/features/reading/components/ScanFromPhoto';
-import { useScanFromPhoto } from '@app/features/reading/hooks/useScanFromPhoto';
-import { space } from '@app/theme';
-
-import { numberVerdict } from '../numberVerdict';
+import {
+  numberField,
+  useScanFromPhoto,
+} from '@app/features/reading/hooks/useScanFromPhoto';
+import { numberVerdict } from '@app/utils/numberVerdict';
 
 interface ShipmentFormProps {
   title: string;
@@ -107,7 +108,7 @@ export function ShipmentForm({
       >
         <ScanFromPhoto scan={scan} />
         {NUMBER_KINDS.map((kind, index) => (
-          <View key={kind} style={styles.number}>
+          <View key={kind}>
             <FormField
               control={control}
               name={NUMBER_FIELDS[kind]}
@@ -119,12 +120,10 @@ export function ShipmentForm({
               {...verdicts[index]}
             />
             <FillNote
-              kind={kind}
-              label={NUMBER_LABELS[kind]}
+              fills={scan.fills}
+              field={numberField(kind)}
               value={textOf(kind)}
-              note={scan.notes[kind]}
-              onUse={value => setNumber(kind, value)}
-              onKeep={() => scan.dismiss(kind)}
+              image={scan.picture}
             />
           </View>
         ))}
@@ -132,5 +131,3 @@ export function ShipmentForm({
     </Editor>
   );
 }
-
-const styles = StyleSheet.create({ number: { gap: space.sm } });

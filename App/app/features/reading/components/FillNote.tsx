@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type FileLocation,
+  normaliseTagValue,
+  NOT_FOUND_IN_PHOTO,
+} from '@stowshot/data';
+
+import { InlineMessage } from '@app/components/InlineMessage';
+import { Text } from '@app/components/Text';
+import { space } from '@app/theme';
+
+import type { FillField, Fills } from '../hooks/useFills';
+import { FindingCrop } from './FindingCrop';
+import { ReplaceQuestion } from './ReplaceQuestion';
+import { ValueChips } from './ValueChips';
+
+const OTHERS = 'Also in the photo';
+
+interface FillNoteProps {
+  fills: Fills;
+  field: FillField;
+  /** What the field holds now. */
+  value: string;
+  /** The photo that was read. */
+  image: FileLocation | undefined;
+}
+
+/** Goes under a field: where its value was read, "Replace?", the other numbers found, or that none was. */
+export function FillNote({
+  fills,
+  field,
+  value,
+  image,
+}: FillNoteProps): ReactElement | null {
+  const note = fills.notes[field.id];
+  if (!note) return null;
+
+  const { read, reading } = note;
+  const held = normaliseTagValue(field.kind, value);
+  const offered = note.asking && read !== held ? read : null;
+  if (!reading && offered === null) return null;
+
+  const findings =
+    reading?.findings.filter(({ kind }) => kind === field.kind) ?? [];
+  // The crop stays while the person corrects a misread character against it.
+  const shown =
+    findings.find(finding => finding.value === (offered ?? held)) ??
+    findings.find(finding => finding.value === read);
+  const others = [...new Set(findings.map(finding => finding.value))].filter(
+    other => other !== held && other !== offered,
+  );
+
+  return (
+    <View style={styles.note}>
+      {read === null && (
+        <InlineMessage tone="waiting" message={NOT_FOUND_IN_PHOTO} />
+      )}
+      {reading && shown && image && (
+        <FindingCrop
+          image={image}
+          finding={shown}
+          aspectRatio={reading.aspectRatio}
+        />
+      )}
+      {offered !== null && (
+        <ReplaceQuestion
+          field={field}
+          read={offered}
+          onKeep={() => fills.answer(field.id)}
+          onReplace={() => fills.answer(field.id, offered)}
+        />
+      )}
+      {others.length > 0 && (
+        <View>
+          <Text aria-hidden variant="caption" color="muted">
+            {OTHERS}
+          </Text>
+          <ValueChips
+            label={OTHERS}
+            kind={field.kind}
+            values={others}
+            onChoose={other => fills.answer(field.id, other)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: space.sm, paddingTop: space.sm },
+});

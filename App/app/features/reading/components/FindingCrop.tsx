@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
+
+import type { FileLocation, Finding } from '@stowshot/data';
+
+import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
+import { makeStyles, radius, size } from '@app/theme';
+
+import { cropLayout } from '../cropLayout';
+
+/** Eleven stacked characters need this much to be read. */
+const COLUMN_HEIGHT = 11 * size.iconMedium;
+
+interface FindingCropProps {
+  image: FileLocation;
+  finding: Finding;
+  aspectRatio: number;
+}
+
+/** The place in the photo where a number was read, enlarged, so that checking it takes a glance. */
+export function FindingCrop({
+  image,
+  finding,
+  aspectRatio,
+}: FindingCropProps): ReactElement {
+  const styles = useStyles();
+  const [width, onLayout] = useMeasuredWidth();
+  const asLine = cropLayout(finding, aspectRatio, {
+    width,
+    height: size.shutter,
+  });
+  const { frame, opening, photo } =
+    asLine.frame.height > asLine.frame.width
+      ? cropLayout(finding, aspectRatio, { width, height: COLUMN_HEIGHT })
+      : asLine;
+
+  return (
+    <View onLayout={onLayout}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${finding.value} in the photo`}
+        style={[styles.frame, frame]}
+      >
+        <View
+          style={[
+            styles.opening,
+            opening,
+            { transform: [{ rotate: `${finding.turns * 90}deg` }] },
+          ]}
+        >
+          <Image
+            source={image}
+            resizeMode="stretch"
+            resizeMethod="scale"
+            style={[styles.photo, photo]}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.field,
+  },
+  opening: { position: 'absolute', overflow: 'hidden' },
+  photo: { position: 'absolute' },
+}));

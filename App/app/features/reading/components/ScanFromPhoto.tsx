@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+
+import { Button } from '@app/components/Button';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { useOnline } from '@app/data';
+import type { GalleryPick } from '@app/device';
+import { CameraModal } from '@app/features/capture/components/CameraModal';
+import { DropCue } from '@app/features/capture/components/DropCue';
+import { useGallery } from '@app/features/capture/hooks/useGallery';
+import { space } from '@app/theme';
+
+import type { Scan } from '../hooks/useScanFromPhoto';
+import { ReadingFailure } from './ReadingFailure';
+
+/** The Shipment Editor's way to read its numbers: by camera, from the gallery or from a dropped file. */
+export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
+  const online = useOnline();
+  const focused = useIsFocused();
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+
+  function take({ pictures: [picture], refusals }: GalleryPick): void {
+    setCameraOpen(false);
+    setRefusal(refusals[0]);
+    if (picture) scan.read(picture);
+  }
+  const gallery = useGallery({
+    several: false,
+    takesDrops: online && focused && !cameraOpen,
+    onPick: take,
+  });
+
+  return (
+    <View style={styles.scan}>
+      <View style={styles.buttons}>
+        <Button
+          large
+          kind="secondary"
+          icon="camera-outline"
+          label="Scan from photo"
+          busy={scan.busy}
+          disabled={!online}
+          onPress={() => setCameraOpen(true)}
+          style={styles.main}
+        />
+        <Button
+          large
+          kind="secondary"
+          label="Gallery"
+          disabled={!online}
+          onPress={gallery.open}
+        />
+        {gallery.hovering && <DropCue message="Drop to read its numbers" />}
+      </View>
+      {!online && (
+        <InlineMessage
+          tone="waiting"
+          message="Scanning needs a connection. You can type the numbers."
+        />
+      )}
+      {!!refusal && <InlineMessage tone="wrong" message={refusal} />}
+      <ReadingFailure
+        failure={scan.failure}
+        onRetry={() => scan.picture && scan.read(scan.picture)}
+      />
+      {cameraOpen && (
+        <CameraModal
+          title="Scan from photo"
+          hint="A container door, a seal or the paperwork"
+          onPictures={take}
+          onClose={() => setCameraOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scan: { gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { flexGrow: 1 },
+});
