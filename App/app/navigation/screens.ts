@@ -94,12 +94,22 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Capture',
     audience: 'operator',
     parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/capture/screens/CaptureScreen'))
+          .CaptureScreen,
+    ),
   },
   PhotoTagging: {
     path: 'shipments/:shipmentId/photos/:photoId/tags',
     title: 'Tag photo',
     audience: 'operator',
     parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/tagging/screens/PhotoTaggingScreen'))
+          .PhotoTaggingScreen,
+    ),
   },
   Uploads: {
     path: 'uploads',

@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { TagItem } from '@stowshot/data';
+
+import { Chip } from '@app/components/Chip';
+import { ChoiceSheet } from '@app/components/ChoiceSheet';
+import { IconButton } from '@app/components/IconButton';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { Text } from '@app/components/Text';
+import { ValueChips } from '@app/features/reading/components/ValueChips';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import type { Tray } from '../hooks/useChipTray';
+
+const TITLES = { ocr: 'Text in the photo', qr: 'Left over from the code' };
+
+/** Half a row shows that there is more to scroll to. */
+const ROWS_SHOWN = 2.5;
+
+export function ChipTray({
+  tray,
+  fields,
+}: {
+  tray: Tray;
+  fields: readonly TagItem[];
+}): ReactElement | null {
+  const styles = useStyles();
+  const [aiming, setAiming] = useState(false);
+  const { source, values, target } = tray;
+  if (values.length === 0) return null;
+
+  return (
+    <View role="status" style={styles.tray}>
+      <View style={styles.head}>
+        <Text variant="callout" strong heading={2}>
+          {TITLES[source]}
+        </Text>
+        {source === 'qr' && (
+          <InlineMessage
+            tone="waiting"
+            message="Not saved unless you put it in a field"
+          />
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        label="Dismiss"
+        color="muted"
+        onPress={tray.close}
+        style={styles.close}
+      />
+      {target && (
+        <View style={styles.aim}>
+          <Text variant="caption" color="muted">
+            {fields.length > 1
+              ? 'Tap one to fill'
+              : 'Tap one to fill the field'}
+          </Text>
+          {fields.length > 1 && (
+            <View style={styles.target}>
+              <Chip
+                selected
+                label={target.label}
+                trailingIcon="chevron-down"
+                onPress={() => setAiming(true)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.chips}
+      >
+        <ValueChips
+          label={TITLES[source]}
+          values={values}
+          onChoose={tray.drop}
+        />
+      </ScrollView>
+      <ChoiceSheet
+        title="Field to fill"
+        visible={aiming}
+        choices={fields.map(({ id, label }) => ({ value: id, label }))}
+        value={target?.id}
+        onChoose={tray.aimAt}
+        onClose={() => setAiming(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tray: {
+    gap: space.xxs,
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  head: { marginRight: space.xxl, gap: space.xxs },
+  close: { position: 'absolute', top: 0, right: 0, zIndex: 1 },
+  aim: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  target: { flexShrink: 1 },
+  chips: { maxHeight: ROWS_SHOWN * size.touch },
+}));

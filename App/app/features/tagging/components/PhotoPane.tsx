@@ -1,0 +1,107 @@
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import { photoRefusal } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Touchable } from '@app/components/Touchable';
+import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
+import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { UploadBadge } from '@app/features/photos/components/UploadBadge';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import { MovePhotoSheet } from './MovePhotoSheet';
+import { RetakeCamera } from './RetakeCamera';
+
+interface PhotoPaneProps {
+  photo: LocalPhoto;
+  shipment: LocalShipment;
+  onRetaken: (newPhotoId: string) => void;
+  onDelete: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The photo being tagged, and what can be done to the photo itself. */
+export function PhotoPane({
+  photo,
+  shipment,
+  onRetaken,
+  onDelete,
+  style,
+}: PhotoPaneProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const user = useUser();
+  const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
+  const stop = (): void => setDoing(null);
+
+  return (
+    <View style={[styles.pane, style]}>
+      <View style={styles.picture}>
+        <PhotoImage photoId={photo.id} size="preview" />
+        <Touchable
+          aria-label="Enlarge photo"
+          onPress={() =>
+            navigation.navigate('PhotoViewer', {
+              photoId: photo.id,
+              shipmentId: shipment.id,
+            })
+          }
+          style={[StyleSheet.absoluteFill, styles.opener]}
+        />
+        <View style={styles.badge}>
+          <UploadBadge key={photo.id} photoId={photo.id} />
+        </View>
+      </View>
+      {user && !photoRefusal(user, 'delete', photo, shipment) && (
+        <View style={styles.actions}>
+          <Button
+            kind="plain"
+            icon="camera-retake-outline"
+            label="Retake"
+            onPress={() => setDoing('retake')}
+          />
+          <Button
+            kind="plain"
+            icon="folder-move-outline"
+            label="Move"
+            onPress={() => setDoing('move')}
+          />
+          <Button
+            kind="plain"
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={onDelete}
+          />
+        </View>
+      )}
+      {doing === 'retake' && (
+        <RetakeCamera photo={photo} onRetaken={onRetaken} onClose={stop} />
+      )}
+      {doing === 'move' && <MovePhotoSheet photo={photo} onClose={stop} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pane: {
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  picture: { flex: 1, backgroundColor: colors.fill },
+  opener: { outlineOffset: -size.ring },
+  badge: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    pointerEvents: 'none',
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    padding: space.xs,
+  },
+}));

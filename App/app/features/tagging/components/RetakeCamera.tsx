@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { notifyOfError } from '@app/components/Notice';
+import type { LocalPhoto } from '@app/data';
+import { CameraModal } from '@app/features/capture/components/CameraModal';
+import {
+  type Intake,
+  useKeepPictures,
+} from '@app/features/capture/hooks/useKeepPictures';
+import { supersedePhoto } from '@app/features/capture/supersedePhoto';
+import { useStoreDispatch } from '@app/redux';
+
+interface RetakeCameraProps {
+  photo: LocalPhoto;
+  onRetaken: (newPhotoId: string) => void;
+  onClose: () => void;
+}
+
+/** The old photo stays until its replacement is safe, so closing the camera loses nothing. */
+export function RetakeCamera({
+  photo,
+  onRetaken,
+  onClose,
+}: RetakeCameraProps): ReactElement {
+  const dispatch = useStoreDispatch();
+  const { keep, failures } = useKeepPictures({
+    shipmentId: photo.shipmentId,
+    stepId: photo.stepId,
+  });
+
+  async function take(intake: Intake): Promise<void> {
+    const [photoId] = (await keep(intake)).photoIds;
+    if (!photoId) return;
+    onRetaken(photoId);
+    onClose();
+    await dispatch(supersedePhoto(photo, photoId)).catch(notifyOfError);
+  }
+
+  return (
+    <CameraModal
+      title="Retake"
+      hint="Replaces the photo and keeps its tags"
+      failures={failures}
+      onPictures={take}
+      onClose={onClose}
+    />
+  );
+}

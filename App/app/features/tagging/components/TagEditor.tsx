@@ -1,0 +1,151 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { Step } from '@stowshot/data';
+
+import { useConfirm } from '@app/components/Confirm';
+import { Editor, type EditorControls } from '@app/components/Editor';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { useAllSteps, usePhotoSource } from '@app/data';
+import { deletePhoto, tagPhoto } from '@app/features/outbox';
+import { FillNote } from '@app/features/reading/components/FillNote';
+import { useStoreDispatch } from '@app/redux';
+import { size, space } from '@app/theme';
+
+import { formItems, takesInput } from '../formItems';
+import { useTagging } from '../hooks/useTagging';
+import type { PhotoInShipment } from '../reviewDraft';
+import { ChipTray } from './ChipTray';
+import { PhotoPane } from './PhotoPane';
+import { TagForm } from './TagForm';
+import { ToolBar } from './ToolBar';
+
+/** Of an upright window's height. It leaves the first field and its crop in view. */
+const PHOTO_SHARE = 0.38;
+
+export function TagEditor({
+  step,
+  ...place
+}: PhotoInShipment & { step: Step }): ReactElement {
+  const { photo, shipment } = place;
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const confirm = useConfirm();
+  const { width, height } = useWindowDimensions();
+  const editor = useRef<EditorControls>(null);
+  const scroller = useRef<ScrollView>(null);
+  const image = usePhotoSource(photo.id, 'preview');
+  const items = formItems(photo, step, useAllSteps());
+  const fields = items.filter(takesInput);
+  const { draft, review, fills, tray, tools } = useTagging(place, fields);
+  // Not simply width > height, which an upright tablet becomes when its keyboard opens.
+  const sideBySide =
+    width >= 2 * size.sheet || (width > size.sheet && height < size.sheet);
+
+  useEffect(() => {
+    if (tray.values.length > 0) scroller.current?.scrollTo({ y: 0 });
+  }, [tray.values]);
+
+  async function save(): Promise<void> {
+    await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
+    if (review.filledKinds.length > 0) {
+      notify(
+        `Also saved as the shipment's ${review.filledKinds.join(' and ')} number`,
+      );
+    }
+    navigation.goBack();
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: 'Delete this photo?',
+      message: 'Its tags go with it. This cannot be undone.',
+    };
+    if (
+      !(await confirm({
+        ...question,
+        confirmLabel: 'Delete',
+        destructive: true,
+      }))
+    )
+      return;
+    await editor.current?.withoutAsking(() => navigation.goBack());
+    await dispatch(deletePhoto(photo.id));
+  }
+
+  const photoPane = (
+    <PhotoPane
+      photo={photo}
+      shipment={shipment}
+      onDelete={() => void remove().catch(notifyOfError)}
+      onRetaken={photoId => {
+        fills.clear();
+        tray.close();
+        navigation.dispatch(CommonActions.setParams({ photoId }));
+      }}
+      style={
+        sideBySide
+          ? styles.photoBeside
+          : [styles.block, { height: height * PHOTO_SHARE }]
+      }
+    />
+  );
+  const toolBar = fields.length > 0 && <ToolBar {...tools} />;
+
+  return (
+    <Editor
+      ref={editor}
+      title={step.name}
+      subtitle={shipment.reference}
+      dirty={draft.changes.length > 0}
+      canSave={review.canSave}
+      onSave={save}
+      saveAtBottom={!sideBySide}
+      footer={!sideBySide && toolBar}
+      width={sideBySide ? 'full' : 'readable'}
+      scroll={false}
+    >
+      <View style={styles.panes}>
+        {sideBySide && photoPane}
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.tags, sideBySide && styles.tagsBeside]}
+        >
+          {sideBySide ? <View style={styles.block}>{toolBar}</View> : photoPane}
+          <ChipTray tray={tray} fields={fields} />
+          <TagForm
+            items={items}
+            values={draft.values}
+            onChange={(id, text) => draft.setValue(id, text, 'manual')}
+            onFocus={tray.aimAt}
+            onSubmit={() => editor.current?.save()}
+            remarksOn={review.remarksOn}
+            renderBelow={item => (
+              <FillNote
+                fills={fills}
+                field={item}
+                value={draft.values[item.id] ?? ''}
+                image={image}
+              />
+            )}
+          />
+        </ScrollView>
+      </View>
+    </Editor>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  block: { marginHorizontal: space.lg, marginBottom: space.lg },
+  photoBeside: { flex: 1, marginLeft: space.lg, marginBottom: space.lg },
+  tags: { flex: 1 },
+  tagsBeside: { maxWidth: size.sheet },
+});

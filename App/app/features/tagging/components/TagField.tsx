@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+
+import {
+  isNumberKind,
+  type TagItem,
+  type TagKind,
+  tagValueError,
+} from '@stowshot/data';
+
+import { IconButton } from '@app/components/IconButton';
+import { TextField, type TextFieldProps } from '@app/components/TextField';
+import { numberVerdict } from '@app/utils/numberVerdict';
+
+export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;
+
+/** What only the shipment can say of a value. */
+export interface TagRemarks {
+  refusal?: string;
+  warning?: string | null;
+  fillsShipment?: boolean;
+}
+
+interface TagFieldProps extends TagRemarks {
+  item: FormItem;
+  value: string;
+  onChange: (text: string) => void;
+  input: Pick<TextFieldProps, 'ref' | 'enterKeyHint' | 'onSubmitEditing'>;
+  onFocus: () => void;
+}
+
+const SERIAL = { mono: true, autoCapitalize: 'characters' } as const;
+
+const KEYPADS: Partial<Record<TagKind, Partial<TextFieldProps>>> = {
+  container: SERIAL,
+  booking: SERIAL,
+  seal: SERIAL,
+  qr: { mono: true, autoCapitalize: 'none' },
+  number: { mono: true, inputMode: 'decimal' },
+};
+
+export function TagField({
+  item: { kind, label, required },
+  value,
+  onChange,
+  input,
+  onFocus,
+  refusal,
+  warning,
+  fillsShipment,
+}: TagFieldProps): ReactElement {
+  const [typing, setTyping] = useState(false);
+  const verdict = isNumberKind(kind)
+    ? numberVerdict(kind, value, !typing)
+    : { error: tagValueError(kind, value) };
+
+  return (
+    <TextField
+      {...KEYPADS[kind]}
+      {...input}
+      label={label}
+      required={required}
+      value={value}
+      {...verdict}
+      {...(refusal && { error: refusal })}
+      {...(fillsShipment && {
+        valid: `Valid. Also fills the shipment's ${kind} number.`,
+      })}
+      warning={warning}
+      onChangeText={onChange}
+      onFocus={() => {
+        setTyping(true);
+        onFocus();
+      }}
+      onBlur={() => setTyping(false)}
+      trailing={
+        // An iPhone's number pad has no minus, and reefers run below zero.
+        kind === 'number' && (
+          <IconButton
+            icon="plus-minus-variant"
+            label="Change sign"
+            onPress={() =>
+              onChange(value.startsWith('-') ? value.slice(1) : `-${value}`)
+            }
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { Group } from '@app/components/Group';
+import { Text } from '@app/components/Text';
+import { space } from '@app/theme';
+
+import { takesInput } from '../formItems';
+import { type FormItem, TagField, type TagRemarks } from './TagField';
+
+interface TagFormProps {
+  items: readonly FormItem[];
+  values: Record<string, string | undefined>;
+  onChange: (itemId: string, text: string) => void;
+  onFocus?: (itemId: string) => void;
+  /** Enter in the last field. In the others it moves on. */
+  onSubmit?: () => void;
+  remarksOn?: (item: FormItem) => TagRemarks;
+  renderBelow?: (item: FormItem) => ReactNode;
+}
+
+interface Section {
+  title?: FormItem;
+  fields: FormItem[];
+}
+
+function sectionsOf(items: readonly FormItem[]): Section[] {
+  const sections: Section[] = [{ fields: [] }];
+  for (const item of items) {
+    if (takesInput(item)) sections.at(-1)?.fields.push(item);
+    else sections.push({ title: item, fields: [] });
+  }
+  return sections;
+}
+
+/** A step's tags in master order, under its titles, each checked as it is typed. */
+export function TagForm({
+  items,
+  values,
+  onChange,
+  onFocus,
+  onSubmit,
+  remarksOn,
+  renderBelow,
+}: TagFormProps): ReactElement {
+  const inputs = useRef<Record<string, TextInput | null>>({});
+  const allFields = items.filter(takesInput);
+
+  function renderField(item: FormItem): ReactElement {
+    const next = allFields[allFields.indexOf(item) + 1];
+    return (
+      <View key={item.id}>
+        <TagField
+          {...remarksOn?.(item)}
+          item={item}
+          value={values[item.id] ?? ''}
+          onChange={text => onChange(item.id, text)}
+          onFocus={() => onFocus?.(item.id)}
+          input={{
+            ref: input => void (inputs.current[item.id] = input),
+            enterKeyHint: next ? 'next' : 'done',
+            onSubmitEditing: next
+              ? () => inputs.current[next.id]?.focus()
+              : onSubmit,
+          }}
+        />
+        {renderBelow?.(item)}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {sectionsOf(items).map(({ title, fields }) => (
+        <View key={title?.id ?? 'untitled'}>
+          {title && (
+            <Text
+              variant="groupLabel"
+              color="muted"
+              heading={2}
+              style={styles.title}
+            >
+              {title.label}
+            </Text>
+          )}
+          {fields.length > 0 && <Group form>{fields.map(renderField)}</Group>}
+        </View>
+      ))}
+      {allFields.length === 0 && (
+        <Text variant="callout" color="muted" centered style={styles.title}>
+          This step needs only photos.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginHorizontal: space.xxl, marginBottom: space.sm },
+});

@@ -1,0 +1,40 @@
+import { isNumberKind, type Reading, type TagItem } from '@stowshot/data';
+
+import { useBackend } from '@app/data';
+import { useDevice } from '@app/device';
+import type { Fills } from '@app/features/reading/hooks/useFills';
+import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
+
+import type { Tool } from '../tool';
+import { useWaitingFile } from './usePhotoFile';
+
+/** Null for a step that has no container, booking or seal tag. */
+export function useAiFill(
+  photoId: string,
+  fields: readonly TagItem[],
+  fills: Fills,
+): Tool | null {
+  const backend = useBackend();
+  const { photoFiles } = useDevice();
+  const withWaitingFile = useWaitingFile(photoId);
+  const { run, ...state } = useReadingTask(photoId);
+  const kinds = [
+    ...new Set(fields.map(({ kind }) => kind).filter(isNumberKind)),
+  ].join();
+
+  async function read(): Promise<Reading> {
+    const ofWaitingFile = await withWaitingFile(async picture =>
+      backend.call('readImage', {
+        kinds,
+        image: await photoFiles.forUpload(picture),
+      }),
+    );
+    return (
+      ofWaitingFile ?? backend.call('readStoredPhoto', { kinds, id: photoId })
+    );
+  }
+
+  return kinds
+    ? { ...state, start: () => run(read, fills.offerReading) }
+    : null;
+}

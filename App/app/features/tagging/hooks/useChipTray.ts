@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { normaliseNumber, type TagItem, tagValueError } from '@stowshot/data';
+
+import type { Fills } from '@app/features/reading/hooks/useFills';
+
+import type { TagDraft } from './useTagDraft';
+
+/** Lines from Read text, or the parts of a code that had no field. */
+interface Chips {
+  source: 'ocr' | 'qr';
+  values: string[];
+}
+
+export interface Tray extends Chips {
+  /** Where a tapped chip goes: the field last chosen, or else the first empty one. */
+  target: TagItem | undefined;
+  aimAt: (fieldId: string) => void;
+  show: (source: Chips['source'], values: string[]) => void;
+  drop: (value: string) => void;
+  close: () => void;
+}
+
+const CONTAINER_NUMBER_LENGTH = 11;
+const NO_CHIPS: Chips = { source: 'ocr', values: [] };
+
+export function useChipTray(
+  fields: readonly TagItem[],
+  draft: TagDraft,
+  fills: Fills,
+): Tray {
+  const [chips, setChips] = useState(NO_CHIPS);
+  const [aimedId, aimAt] = useState<string>();
+  const isEmpty = ({ id }: TagItem): boolean => !draft.values[id];
+  const target =
+    fields.find(({ id }) => id === aimedId) ??
+    fields.find(isEmpty) ??
+    fields[0];
+
+  function drop(chip: string): void {
+    if (!target) return;
+    const edit = draft.edits[target.id];
+    const earlierChip =
+      chips.source === 'ocr' && edit?.source === 'ocr' ? edit.value : null;
+    // A container number is often painted, and so read, in two or three pieces.
+    const continues =
+      earlierChip !== null &&
+      target.kind === 'container' &&
+      normaliseNumber('container', earlierChip + chip).length <=
+        CONTAINER_NUMBER_LENGTH;
+    const value = continues ? earlierChip + chip : chip;
+
+    if (earlierChip === null) fills.offer(target, value, chips.source);
+    else draft.setValue(target.id, value, chips.source);
+
+    const nextEmpty = fields.slice(fields.indexOf(target) + 1).find(isEmpty);
+    aimAt(
+      nextEmpty && !tagValueError(target.kind, value)
+        ? nextEmpty.id
+        : target.id,
+    );
+  }
+
+  return {
+    ...chips,
+    target,
+    aimAt,
+    drop,
+    show: (source, values) => setChips({ source, values }),
+    close: () => setChips(NO_CHIPS),
+  };
+}

@@ -1,0 +1,58 @@
+import { useStore } from 'react-redux';
+
+import { photoUrl, ProblemError } from '@stowshot/data';
+
+import { useBackend } from '@app/data';
+import { type Picture, useDevice } from '@app/device';
+import type { RootState } from '@app/redux';
+
+type Work<Result> = (picture: Picture) => Promise<Result>;
+
+/** Lends out a photo's file while it waits on this device. The answer is null once only the server has it. */
+export function useWaitingFile(
+  photoId: string,
+): <Result>(work: Work<Result>) => Promise<Result | null> {
+  const { photoFiles } = useDevice();
+  const store = useStore<RootState>();
+
+  return async work => {
+    const entry = store.getState().outbox.entries[photoId];
+    const picture =
+      entry?.kind === 'addPhoto' ? await photoFiles.open(entry.fileName) : null;
+    if (!picture) return null;
+    try {
+      return await work(picture);
+    } catch (error) {
+      // The upload may have finished meanwhile, and taken the file with it.
+      if (!store.getState().outbox.entries[photoId]) return null;
+      throw error;
+    } finally {
+      photoFiles.release(picture);
+    }
+  };
+}
+
+/** Lends out a photo for reading on this device: its waiting file, or else the server's screen-sized copy. */
+export function usePhotoFile(
+  photoId: string,
+): <Result>(work: Work<Result>) => Promise<Result> {
+  const backend = useBackend();
+  const { documents } = useDevice();
+  const withWaitingFile = useWaitingFile(photoId);
+
+  async function withStoredCopy<Result>(work: Work<Result>): Promise<Result> {
+    const copy = await documents
+      .download(
+        backend.locateFile(photoUrl(photoId, 'preview')),
+        `${photoId}.jpg`,
+      )
+      .catch(() => Promise.reject(new ProblemError('unreachable')));
+    try {
+      return await work(copy);
+    } finally {
+      documents.release(copy);
+    }
+  }
+
+  return async work => (await withWaitingFile(work)) ?? withStoredCopy(work);
+}

@@ -1,0 +1,58 @@
+import type { TagItem } from '@stowshot/data';
+
+import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
+
+import {
+  type DraftReview,
+  type PhotoInShipment,
+  reviewDraft,
+} from '../reviewDraft';
+import type { Tool } from '../tool';
+import { useAiFill } from './useAiFill';
+import { type Tray, useChipTray } from './useChipTray';
+import { useReadText } from './useReadText';
+import { type QrScan, useScanQr } from './useScanQr';
+import { type TagDraft, useTagDraft } from './useTagDraft';
+
+export interface Tools {
+  aiFill: Tool | null;
+  readText: Tool & { ocrText?: string };
+  scanQr: QrScan | null;
+}
+
+interface Tagging {
+  draft: TagDraft;
+  review: DraftReview;
+  fills: Fills;
+  tray: Tray;
+  tools: Tools;
+}
+
+/** Joins a photo's draft tags to the three tools that fill them. */
+export function useTagging(
+  place: PhotoInShipment,
+  fields: readonly TagItem[],
+): Tagging {
+  const photoId = place.photo.id;
+  const draft = useTagDraft(place.photo, fields);
+  const fills = useFills({
+    fields,
+    getValue: id => draft.values[id] ?? '',
+    setValue: draft.setValue,
+  });
+  const tray = useChipTray(fields, draft, fills);
+  const tools = {
+    aiFill: useAiFill(photoId, fields, fills),
+    readText: useReadText(photoId, lines => tray.show('ocr', lines)),
+    scanQr: useScanQr(photoId, fields, fills, leftovers =>
+      tray.show('qr', leftovers),
+    ),
+  };
+  return {
+    draft,
+    review: reviewDraft(place, fields, draft),
+    fills,
+    tray,
+    tools,
+  };
+}
