@@ -6,9 +6,11 @@ import { invitationRoutes } from './features/invitations/routes';
 import { organisationRoutes } from './features/organisations/routes';
 import { photoRoutes } from './features/photos/routes';
 import { readingRoutes } from './features/reading/routes';
+import { reportRoutes } from './features/reports/routes';
 import { shipmentRoutes } from './features/shipments/routes';
 import { stepRoutes } from './features/steps/routes';
 import { tagRoutes } from './features/tags/routes';
+import { templateRoutes } from './features/templates/routes';
 import { userRoutes } from './features/users/routes';
 import type { Handlers } from './http/handler';
 import type { Services } from './services';
@@ -26,6 +28,8 @@ export function createHandlers(services: Services, tokens: Tokens): Handlers {
     ...photoRoutes(services),
     ...tagRoutes,
     ...readingRoutes(services),
+    ...templateRoutes,
+    ...reportRoutes(services),
     ...changeRoutes,
   };
 }

@@ -3,15 +3,16 @@ import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-import { type PhotoSize, ProblemError } from '@stowshot/data';
+import { isRetryable, type PhotoSize, ProblemError } from '@stowshot/data';
 
 import type { FileStore } from '../files/file-store';
 import { openUpright } from './upright';
 
-const LONG_EDGES = { preview: 1600, thumb: 400 };
+// The print copy lets a long report embed its photos as they are, instead of shrinking each preview.
+const LONG_EDGES = { preview: 1600, print: 800, thumb: 400 };
 type CopySize = keyof typeof LONG_EDGES;
-// The thumbnail is written last, so whoever finds it knows that both exist.
-const COPY_SIZES: CopySize[] = ['preview', 'thumb'];
+// The thumbnail is written last, so whoever finds it knows that all exist.
+const COPY_SIZES: CopySize[] = ['preview', 'print', 'thumb'];
 const JPEG_QUALITY = 80;
 
 // Resizing shares Node's four I/O threads with uploads, which must not wait for it.
@@ -38,7 +39,7 @@ async function writeCopies(
 ): Promise<void> {
   const original = await files.open(storagePath);
   if (!original) return;
-  // Decoding the original is most of the work, so it is done once for both copies.
+  // Decoding the original is most of the work, so it is done once for all copies.
   const upright = await openUpright(await buffer(original.stream));
   const { data, info } = await shrink(upright, 'preview')
     .raw()
@@ -82,6 +83,21 @@ export async function keyOfSize(
   if (size === 'original') return storagePath;
   await ensureCopies(files, storagePath);
   return copyKey(storagePath, size);
+}
+
+/** The smallest copy with an edge this long, or else the largest. Null if the original is gone or cannot be decoded. */
+export async function readSmallestCopy(
+  files: FileStore,
+  storagePath: string,
+  longEdge: number,
+): Promise<Buffer | null> {
+  await ensureCopies(files, storagePath).catch((error: unknown) => {
+    if (!(error instanceof ProblemError) || isRetryable(error.problem))
+      throw error;
+  });
+  const size = COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge);
+  const file = await files.open(copyKey(storagePath, size ?? 'preview'));
+  return file && buffer(file.stream);
 }
 
 /** A stored photo, upright. The preview is 1,600 pixels long and the thumbnail 400. */

@@ -3,37 +3,22 @@ import {
   type Organisation,
   type Person,
   type Photo,
+  type ReportTemplate,
   type Shipment,
   shownName,
   type Step,
-  type TemplateFields,
 } from '@stowshot/data';
-
-export type ReportPhoto = Pick<
-  Photo,
-  | 'id'
-  | 'stepId'
-  | 'storagePath'
-  | 'width'
-  | 'height'
-  | 'takenBy'
-  | 'takenAt'
-  | 'imported'
-  | 'receivedAt'
-  | 'addedAfterSubmission'
-  | 'tags'
->;
 
 /** All that a report says. The photos' pixels are loaded later, as their pages come up. */
 export interface ReportContent {
   organisation: Pick<Organisation, 'name' | 'timeZone'>;
-  template: Omit<TemplateFields, 'name'>;
+  template: ReportTemplate;
   shipment: Shipment;
   /** Every step of the organisation, archived ones included. */
   allSteps: readonly Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps?: readonly Step[] | undefined;
-  photos: readonly ReportPhoto[];
+  photos: readonly Photo[];
   people: readonly Person[];
   generatedBy: string;
   generatedAt: string;

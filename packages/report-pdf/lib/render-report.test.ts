@@ -354,7 +354,16 @@ describe('photos', () => {
     expect(loaded).toBe(120);
   });
 
-  it('fail the report if they cannot be loaded', async () => {
+  it('keep their table when they are beyond reading', async () => {
+    const { text } = await render(
+      { photos: photos(1, 'Sealing', { Seal: 'SL1234' }) },
+      { jpeg: null },
+    );
+
+    expect(text).toContain('Seal SL1234 This photo could not be read');
+  });
+
+  it('fail the report if their store does', async () => {
     const { pdf } = await renderReport(
       reportContent({ photos: photos(12) }),
       () => Promise.reject(new Error('Disk gone')),

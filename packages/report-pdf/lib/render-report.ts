@@ -11,6 +11,7 @@ import { chaptersOf, figuresOf } from './layout/chapters';
 import { cover } from './layout/cover';
 import { drawFooter } from './layout/footer';
 import { type Block, type Page, paginate } from './layout/paginate';
+import { drawPhoto } from './layout/photo-frames';
 import { photoRows } from './layout/photo-rows';
 import { type LoadPhoto, photoFeed } from './photos/fit-photos';
 import { PAGE } from './style';
@@ -63,10 +64,8 @@ async function* drawPages(
   for (const [index, page] of pages.entries()) {
     doc.addPage();
     page.draw();
-    for (const place of page.photos) {
-      const { x, y, width, height } = place;
-      doc.image(await jpegFor(place), x, y, { width, height });
-    }
+    for (const place of page.photos)
+      drawPhoto(canvas, place, await jpegFor(place));
     drawFooter(canvas, index + 1, pages.length);
     while (doc.readableLength > 0) yield doc.read() as Buffer;
     await letOthersRun();
@@ -77,7 +76,7 @@ async function* drawPages(
 
 /**
  * Lays a report out, which needs no pixels, and returns its PDF as a stream. Photos are loaded as the stream
- * is read, so only a few are in memory at a time. The stream fails if one cannot be loaded.
+ * is read, so only a few are in memory at a time. The stream fails if `loadPhoto` does.
  */
 export async function renderReport(
   content: ReportContent,

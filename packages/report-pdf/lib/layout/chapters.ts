@@ -1,17 +1,17 @@
-import { byTimeTaken, stepsOfShipment } from '@stowshot/data';
+import { byTimeTaken, type Photo, stepsOfShipment } from '@stowshot/data';
 
-import type { ReportContent, ReportPhoto } from '../content';
+import type { ReportContent } from '../content';
 
 /** One step and its photos, oldest first. */
 export interface Chapter {
   name: string;
-  photos: ReportPhoto[];
+  photos: Photo[];
 }
 
 /** A photo under the number by which a reader can cite it. */
 export interface Figure {
   number: number;
-  photo: ReportPhoto;
+  photo: Photo;
   chapter: Chapter;
 }
 
@@ -37,10 +37,6 @@ export function opensChapter({ photo, chapter }: Figure): boolean {
   return chapter.photos[0] === photo;
 }
 
-export function countPhotos({
-  photos,
-}: {
-  photos: readonly ReportPhoto[];
-}): string {
+export function countPhotos({ photos }: { photos: readonly Photo[] }): string {
   return photos.length === 1 ? '1 photo' : `${photos.length} photos`;
 }

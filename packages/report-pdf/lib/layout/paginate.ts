@@ -1,11 +1,12 @@
-import type { ReportPhoto } from '../content';
+import type { Photo } from '@stowshot/data';
+
 import { groupNeighbours, sumOf } from '../lists';
 import { BODY, GUTTER, PAGE } from '../style';
 import type { Box } from './boxes';
 
 /** A photo's exact place on its page. */
 export interface PlacedPhoto {
-  photo: ReportPhoto;
+  photo: Photo;
   x: number;
   y: number;
   width: number;

@@ -1,6 +1,7 @@
-import type { ReportPhoto } from '../content';
+import type { Photo } from '@stowshot/data';
+
 import { sumOf } from '../lists';
-import { COLOUR, GUTTER, RULE } from '../style';
+import { COLOUR, GUTTER, RULE, TEXT } from '../style';
 import type { Canvas } from './boxes';
 import type { Block, PlacedPhoto } from './paginate';
 
@@ -9,7 +10,7 @@ const SHAPE = { flattest: 9 / 16, tallest: 4 / 3 };
 /** To fill a page, a frame may shrink to this share of its height, or to this many points if that is less. */
 const SMALLEST = { share: 0.7, height: 230 };
 
-function shapeOf({ width, height }: ReportPhoto): number {
+function shapeOf({ width, height }: Photo): number {
   return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
 }
 
@@ -33,7 +34,7 @@ function centred({ photo, ...frame }: PlacedPhoto): PlacedPhoto {
 /** A row of photos in frames of one size. Portrait and landscape meet half-way, so that neither is lost in an empty frame. */
 export function photoFrames(
   { doc }: Canvas,
-  photos: readonly ReportPhoto[],
+  photos: readonly Photo[],
   width: number,
 ): Block {
   const fullHeight = (width * sumOf(photos, shapeOf)) / photos.length;
@@ -57,4 +58,17 @@ export function photoFrames(
           .fillAndStroke(COLOUR.wash, COLOUR.rule);
     },
   };
+}
+
+export function drawPhoto(
+  { doc, type }: Canvas,
+  { x, y, width, height }: PlacedPhoto,
+  jpeg: Buffer | null,
+): void {
+  if (jpeg) {
+    doc.image(jpeg, x, y, { width, height });
+    return;
+  }
+  const note = type.line('This photo could not be read', TEXT.wrong);
+  note.draw(x + (width - note.width) / 2, y + (height - note.height) / 2);
 }

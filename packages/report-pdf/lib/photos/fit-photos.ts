@@ -1,13 +1,17 @@
 import sharp from 'sharp';
 
-import type { ReportPhoto } from '../content';
+import type { Photo } from '@stowshot/data';
+
 import type { PlacedPhoto } from '../layout/paginate';
 
-/** Gives the smallest stored JPEG of a photo whose longer edge has this many pixels, or else the largest. It must be upright. */
+/**
+ * Gives the smallest stored JPEG of a photo whose longer edge has this many pixels, or else the largest.
+ * It must be upright. Null says that the photo is beyond reading, which must not cost the report of the others.
+ */
 export type LoadPhoto = (
-  photo: ReportPhoto,
+  photo: Photo,
   longEdge: number,
-) => Promise<Buffer>;
+) => Promise<Buffer | null>;
 
 /** Up to sixty photos share this many bytes, which leaves their report under 10 MB and so small enough to mail. */
 const MAILABLE = { photos: 60, bytes: 9_000_000 };
@@ -46,7 +50,7 @@ async function fitJpeg(
 export function photoFeed(
   places: readonly PlacedPhoto[],
   loadPhoto: LoadPhoto,
-): (place: PlacedPhoto) => Promise<Buffer> {
+): (place: PlacedPhoto) => Promise<Buffer | null> {
   const isMailable = places.length <= MAILABLE.photos;
   const pixelsPerPoint = DOTS_PER_INCH[isMailable ? 'mailable' : 'long'] / 72;
   const byteLimit = MAILABLE.bytes / Math.min(places.length, MAILABLE.photos);
@@ -55,12 +59,13 @@ export function photoFeed(
     photo,
     width,
     height,
-  }: PlacedPhoto): Promise<Buffer> => {
+  }: PlacedPhoto): Promise<Buffer | null> => {
     const longEdge = Math.ceil(Math.max(width, height) * pixelsPerPoint);
-    return fitJpeg(await loadPhoto(photo, longEdge), longEdge, byteLimit);
+    const stored = await loadPhoto(photo, longEdge);
+    return stored && fitJpeg(stored, longEdge, byteLimit);
   };
 
-  const loading = new Map<PlacedPhoto, Promise<Buffer>>();
+  const loading = new Map<PlacedPhoto, Promise<Buffer | null>>();
   let started = 0;
   return place => {
     for (const next of places.slice(

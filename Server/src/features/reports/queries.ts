@@ -1,0 +1,63 @@
+import {
+  type Page,
+  type ParsedInput,
+  type ReportRun,
+  reportRunSchema,
+} from '@stowshot/data';
+
+import { readPage } from '../../db/paging';
+import { anyOf, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+
+type StoredReport = Omit<ReportRun, 'pdfUrl'>;
+
+const COLUMNS = reportRunSchema.omit({ pdfUrl: true }).keyof().options;
+
+function selectReports(db: OrgDatabase) {
+  return db.selectFrom('reportRuns').select(COLUMNS);
+}
+
+function withUrl(report: StoredReport): ReportRun {
+  return { ...report, pdfUrl: `/api/reports/${report.id}/pdf` };
+}
+
+export async function listReports(
+  db: OrgDatabase,
+  { shipmentId, ...request }: ParsedInput<'listReports'>,
+): Promise<Page<ReportRun>> {
+  let query = selectReports(db);
+  if (shipmentId) query = query.where('shipmentId', '=', shipmentId);
+  const page = await readPage(query, 'generatedAt', request);
+  return { ...page, items: page.items.map(withUrl) };
+}
+
+export async function findReports(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<ReportRun[]> {
+  const reports = await selectReports(db)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return reports.map(withUrl);
+}
+
+export async function requireReport(
+  db: OrgDatabase,
+  id: string,
+): Promise<ReportRun> {
+  const [report] = await findReports(db, [id]);
+  if (!report) throw notFound();
+  return report;
+}
+
+/** Does nothing if the id is in use. */
+export async function insertReport(
+  db: OrgDatabase,
+  report: StoredReport,
+): Promise<void> {
+  await db
+    .insertInto('reportRuns')
+    .values(report)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,22 @@
+import type { Handlers } from '../../http/handler';
+import type { Services } from '../../services';
+import { listReports, requireReport } from './queries';
+import { generateReport } from './service';
+
+export function reportRoutes({
+  files,
+}: Services): Handlers<
+  'listReports' | 'generateReport' | 'getReport' | 'getReportPdf'
+> {
+  return {
+    listReports: ({ db, input }) => listReports(db, input),
+    generateReport: {
+      ownTransaction: context => generateReport(context, files),
+    },
+    getReport: ({ db, input }) => requireReport(db, input.id),
+    async getReportPdf({ db, input }) {
+      const { pdfPath, fileName } = await requireReport(db, input.id);
+      return { key: pdfPath, mediaType: 'application/pdf', fileName };
+    },
+  };
+}

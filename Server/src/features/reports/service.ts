@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { reportFileName, type ReportRun } from '@stowshot/data';
+import { renderReport } from '@stowshot/report-pdf';
+
+import type { FileStore } from '../../files/file-store';
+import type { Context } from '../../http/handler';
+import { readSmallestCopy } from '../../images/stored-photos';
+import { readContent } from './content';
+import { findReports, insertReport, requireReport } from './queries';
+
+/** A caller who hangs up does not stop it, so that asking again with the same id finds the report done. */
+export async function generateReport(
+  context: Context<'generateReport'>,
+  files: FileStore,
+): Promise<ReportRun> {
+  const { db, user, input } = context;
+  const { id = randomUUID() } = input;
+  const [repeated] = await findReports(db, [id]);
+  if (repeated) return repeated;
+
+  const content = await readContent(context);
+  const { organisation, template, shipment, generatedBy, generatedAt } =
+    content;
+  const { pdf, pageCount } = await renderReport(content, (photo, longEdge) =>
+    readSmallestCopy(files, photo.storagePath, longEdge),
+  );
+  // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
+  const pdfPath = `${user.orgId}/reports/${randomUUID()}.pdf`;
+  const file = await files.stage(pdf);
+  await file.keep(pdfPath).finally(() => file.discard());
+
+  try {
+    await insertReport(db, {
+      id,
+      templateId: template.id,
+      templateName: template.name,
+      shipmentId: shipment.id,
+      shipmentReference: shipment.reference,
+      generatedBy,
+      generatedAt,
+      pdfPath,
+      fileName: reportFileName(
+        shipment.reference,
+        generatedAt,
+        organisation.timeZone,
+      ),
+      pageCount,
+      sizeBytes: file.sizeBytes,
+    });
+    return await requireReport(db, id);
+  } finally {
+    // The shipment may have been deleted meanwhile, or a twin may have come first.
+    const [stored] = await findReports(db, [id]);
+    if (stored?.pdfPath !== pdfPath) await files.remove([pdfPath]);
+  }
+}
