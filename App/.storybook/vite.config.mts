@@ -1,0 +1,8 @@
+import { defineConfig } from 'vite';
+
+import { iconFont } from '../vite/icon-font.config';
+
+export default defineConfig({
+  plugins: [iconFont()],
+  resolve: { alias: { '@app': `${import.meta.dirname}/../app` } },
+});

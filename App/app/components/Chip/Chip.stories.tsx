@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { fn } from 'storybook/test';
+
+import { ChipRow } from './ChipRow';
+import { Chip } from './Chip';
+
+const meta = {
+  component: Chip,
+  args: { label: 'Draft', onPress: fn() },
+} satisfies Meta<typeof Chip>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const InARow: Story = {
+  render: args => (
+    <ChipRow label="Filters">
+      <Chip {...args} selected />
+      <Chip {...args} label="Step" trailingIcon="chevron-down" />
+      <Chip {...args} label="SL1234" mono />
+    </ChipRow>
+  ),
+};

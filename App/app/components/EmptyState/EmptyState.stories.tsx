@@ -1,0 +1,31 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { fn } from 'storybook/test';
+
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { EmptyState } from './EmptyState';
+
+const meta = {
+  component: EmptyState,
+  args: {
+    icon: 'magnify',
+    title: 'No shipments match',
+    message: 'Try a part of the number.',
+    action: { label: 'Show all', onPress: fn() },
+  },
+} satisfies Meta<typeof EmptyState>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Empty: Story = {};
+
+export const Loading: Story = { render: () => <LoadingState /> };
+
+export const Failed: Story = {
+  render: () => <ErrorState message="The server is busy." onRetry={fn()} />,
+};
+
+export const Offline: Story = {
+  render: () => <ErrorState offline message="Reports need a connection." />,
+};

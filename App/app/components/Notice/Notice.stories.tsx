@@ -1,0 +1,22 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+
+import { Button } from '@app/components/Button';
+
+import { notify } from './notify';
+import { Notice } from './Notice';
+
+const meta = {
+  component: Notice,
+  args: { message: 'Not found in photo', tone: 'waiting' },
+} satisfies Meta<typeof Notice>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Still: Story = {};
+
+export const Posted: Story = {
+  render: ({ message, tone }) => (
+    <Button label="Notify" onPress={() => notify(message, tone)} />
+  ),
+};

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { fn } from 'storybook/test';
+
+import { ChoiceRow } from './ChoiceRow';
+import { SwitchRow } from './SwitchRow';
+import { Row } from './Row';
+
+const meta = {
+  component: Row,
+  args: { label: 'Users', onPress: fn() },
+} satisfies Meta<typeof Row>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Link: Story = {
+  args: {
+    icon: 'account-multiple-outline',
+    value: '12',
+    detail: 'Invite people and set their roles',
+  },
+};
+
+export const Destructive: Story = {
+  args: { kind: 'destructive', label: 'Sign out' },
+};
+
+export const ComingLater: Story = {
+  args: { label: 'AR measuring', value: 'Coming later', disabled: true },
+};
+
+export const SwitchAndChoice: Story = {
+  render: function Toggles() {
+    const [on, setOn] = useState(true);
+    return (
+      <>
+        <SwitchRow label="Required" value={on} onChange={setOn} />
+        <ChoiceRow
+          multiple
+          label="Seal number"
+          selected={on}
+          onPress={() => setOn(!on)}
+        />
+      </>
+    );
+  },
+};

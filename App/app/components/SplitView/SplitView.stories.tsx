@@ -1,0 +1,18 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+
+import { Text } from '@app/components/Text';
+
+import { SplitView } from './SplitView';
+
+const meta = {
+  component: SplitView,
+  args: {
+    list: <Text>The list, on a desk only</Text>,
+    children: <Text>The detail</Text>,
+  },
+} satisfies Meta<typeof SplitView>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const ListBesideDetail: Story = {};
