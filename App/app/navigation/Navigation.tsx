@@ -47,7 +47,7 @@ function stackScreen(name: ScreenName, user: User | null): ReactElement | null {
     <Stack.Screen
       key={name}
       name={name}
-      component={component as ComponentType}
+      component={component as ComponentType<object>}
       options={{ title }}
       layout={({ children }) =>
         access === 'open' ? (

@@ -28,7 +28,7 @@ export function TabsScreen(): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          component={TABS[name].component as ComponentType}
+          component={TABS[name].component as ComponentType<object>}
         />
       ))}
     </Tabs.Navigator>

@@ -3,7 +3,9 @@ import {
   type ReactElement,
   type ReactNode,
   use,
-  useCallback,
+  useId,
+  useLayoutEffect,
+  useMemo,
   useState,
 } from 'react';
 
@@ -13,9 +15,17 @@ import {
   type Question,
 } from './ConfirmDialog';
 
-type Confirm = (question: Question) => Promise<boolean>;
+interface Controls {
+  confirm: (question: Question) => Promise<boolean>;
+  /** Returns the function that removes it again. */
+  addOutlet: (outletId: string) => () => void;
+}
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ControlsContext = createContext<Controls | null>(null);
+const OpenDialogContext = createContext<{
+  dialog: ConfirmDialogProps;
+  outletId: string | undefined;
+} | null>(null);
 
 /** Shows the questions that its descendants ask. `Alert` would do nothing in a browser. */
 export function ConfirmProvider({
@@ -24,31 +34,57 @@ export function ConfirmProvider({
   children: ReactNode;
 }): ReactElement {
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
-  const confirm = useCallback<Confirm>(
-    question =>
-      new Promise(resolve => {
-        setDialog({
-          ...question,
-          onAnswer(confirmed) {
-            setDialog(null);
-            resolve(confirmed);
-          },
-        });
-      }),
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const controls = useMemo<Controls>(
+    () => ({
+      confirm: question =>
+        new Promise(resolve => {
+          setDialog({
+            ...question,
+            onAnswer(confirmed) {
+              setDialog(null);
+              resolve(confirmed);
+            },
+          });
+        }),
+      addOutlet(outletId) {
+        setOutletIds(ids => [...ids, outletId]);
+        return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+      },
+    }),
     [],
   );
 
   return (
-    <ConfirmContext value={confirm}>
-      {children}
-      {dialog && <ConfirmDialog {...dialog} />}
-    </ConfirmContext>
+    <ControlsContext value={controls}>
+      <OpenDialogContext
+        value={dialog && { dialog, outletId: outletIds.at(-1) }}
+      >
+        {children}
+      </OpenDialogContext>
+      {dialog && outletIds.length === 0 && <ConfirmDialog {...dialog} />}
+    </ControlsContext>
   );
 }
 
+function useControls(): Controls {
+  const controls = use(ControlsContext);
+  if (!controls) throw new Error('Questions need a ConfirmProvider above them');
+  return controls;
+}
+
 /** `if (await confirm({ title, message, confirmLabel })) …` */
-export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm needs a ConfirmProvider above it');
-  return confirm;
+export function useConfirm(): Controls['confirm'] {
+  return useControls().confirm;
+}
+
+/** Put one in every modal: iOS presents a question over a modal only from inside it. */
+export function ConfirmOutlet(): ReactElement | null {
+  const outletId = useId();
+  const { addOutlet } = useControls();
+  const open = use(OpenDialogContext);
+  useLayoutEffect(() => addOutlet(outletId), [addOutlet, outletId]);
+  return open?.outletId === outletId ? (
+    <ConfirmDialog {...open.dialog} />
+  ) : null;
 }

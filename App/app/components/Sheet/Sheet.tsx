@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ConfirmOutlet } from '@app/components/Confirm';
 import { IconButton } from '@app/components/IconButton';
 import { Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
@@ -83,6 +84,7 @@ function OpenSheet({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
+      <ConfirmOutlet />
     </Overlay>
   );
 }

@@ -7,16 +7,24 @@ import { makeStyles, size } from '@app/theme';
 interface SplitViewProps {
   /** Shown only on a desk. */
   list: ReactNode;
+  /** Gives the detail the whole width, while the list keeps its scroll position. */
+  listHidden?: boolean;
   children: ReactNode;
 }
 
 /** Puts a list beside its detail where there is room for both. */
-export function SplitView({ list, children }: SplitViewProps): ReactElement {
+export function SplitView({
+  list,
+  listHidden,
+  children,
+}: SplitViewProps): ReactElement {
   const styles = useStyles();
   const onDesk = useWidthClass() === 'desk';
   return (
     <View style={styles.split}>
-      {onDesk && list && <View style={styles.list}>{list}</View>}
+      {onDesk && list && (
+        <View style={listHidden ? styles.hidden : styles.list}>{list}</View>
+      )}
       <View style={styles.detail}>{children}</View>
     </View>
   );
@@ -29,5 +37,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRightWidth: size.hairline,
     borderColor: colors.separator,
   },
+  hidden: { display: 'none' },
   detail: { flex: 1 },
 }));

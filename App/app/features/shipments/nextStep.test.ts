@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+
+import { NO_PHOTOS } from '@stowshot/data';
+
+import { nextStep } from './nextStep';
+
+const steps = [
+  { id: 'doors', items: [{ id: 'container', required: true }] },
+  { id: 'empty', items: [] },
+  { id: 'seal', items: [{ id: 'seal', required: true }] },
+  { id: 'papers', items: [] },
+];
+const nextAfter = coverage => nextStep(steps, { ...NO_PHOTOS, coverage })?.id;
+
+test('an operator is led through the steps in order, and then to Submit', () => {
+  expect(nextAfter({})).toBe('doors');
+  expect(nextAfter({ doors: ['container'] })).toBe('empty');
+  expect(
+    nextAfter({ doors: ['container'], empty: [], seal: ['seal'], papers: [] }),
+  ).toBeUndefined();
+});
+
+test('an operator is sent back for a required tag, but not for an optional step', () => {
+  expect(nextAfter({ doors: [], seal: ['seal'] })).toBe('doors');
+  expect(nextAfter({ doors: ['container'], seal: ['seal'] })).toBe('papers');
+});
