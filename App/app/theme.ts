@@ -81,6 +81,7 @@ export const fonts = Platform.select<
 });
 
 export const typography = {
+  display: { ...fonts.strong, fontSize: 44, lineHeight: 50, letterSpacing: -1 },
   largeTitle: {
     ...fonts.strong,
     fontSize: 30,

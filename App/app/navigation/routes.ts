@@ -25,8 +25,9 @@ export type TabParams = {
 };
 
 export type StackParams = {
-  SignIn: { email?: string } | undefined;
-  SignUp: undefined;
+  SignIn: undefined;
+  PasteLink: undefined;
+  SignUp: { email?: string } | undefined;
   SignUpConfirm: { code?: string } | undefined;
   Reset: { email?: string } | undefined;
   ResetConfirm: { code?: string } | undefined;

@@ -22,9 +22,11 @@ export const passwordSchema = textSchema('Password')
   .min(1, 'Password is required')
   .max(200, 'Password may have at most 200 characters');
 
+export const MIN_PASSWORD_LENGTH = 8;
+
 export const newPasswordSchema = passwordSchema.min(
-  8,
-  'Password must have at least 8 characters',
+  MIN_PASSWORD_LENGTH,
+  `Password must have at least ${MIN_PASSWORD_LENGTH} characters`,
 );
 
 /** A mailed code. People paste the whole link as often as the code, so both work. */

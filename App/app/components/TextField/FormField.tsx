@@ -8,10 +8,10 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
-  TextFieldProps,
-  'ref' | 'value' | 'onChangeText' | 'onBlur'
-> {
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Parsed,
+> extends Omit<TextFieldProps, 'ref' | 'value' | 'onChangeText' | 'onBlur'> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { TextField } from '@app/components/TextField';
+import { useUser } from '@app/data';
+
+import type { Submission } from '../hooks/useAccountForm';
+import { useServerChoice } from '../hooks/useServerChoice';
+import { useWayHome } from '../hooks/useWayHome';
+import { EMAIL_INPUT } from '../inputs';
+import { AccountForm } from './AccountForm';
+import { AccountFrame } from './AccountFrame';
+import type { LiveLink } from './MailedLink';
+
+export interface LinkPage {
+  link: LiveLink;
+  title: string;
+  lead: string;
+}
+
+interface LinkFormProps extends LinkPage {
+  form: Submission;
+  submitLabel: string;
+  children?: ReactNode;
+}
+
+/** The one form that a mailed link leads to. It shows whose account it is about. */
+export function LinkForm({
+  link: { email },
+  form,
+  submitLabel,
+  children,
+  ...words
+}: LinkFormProps): ReactElement {
+  const user = useUser();
+  const server = useServerChoice();
+  const wayHome = useWayHome();
+  return (
+    <AccountFrame {...words} links={[wayHome]}>
+      {user && user.email !== email && (
+        <Banner
+          tone="waiting"
+          title="This link is for someone else"
+          message={`Going on signs ${user.email} out. Any work that waits to be sent stays on this device.`}
+        />
+      )}
+      <AccountForm form={form} submitLabel={submitLabel}>
+        <TextField
+          {...EMAIL_INPUT}
+          readOnly
+          value={email}
+          hint={server.fixed ? null : `On the server ${server.serverUrl}`}
+          onSubmitEditing={form.submit}
+        />
+        {children}
+      </AccountForm>
+    </AccountFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+
+import type { FormFieldProps } from '@app/components/TextField';
+import { problemOf } from '@app/data';
+import {
+  type ServerFormOptions,
+  useServerForm,
+} from '@app/hooks/useServerForm';
+
+export interface Submission {
+  submit: () => void;
+  busy: boolean;
+  failure: string | null;
+}
+
+interface AccountForm<Values extends FieldValues, Parsed> extends Submission {
+  getValues: () => Values;
+  /** A field's props. Enter moves on to the next empty field, or else sends the form. */
+  field: (
+    name: FieldPath<Values>,
+  ) => Omit<FormFieldProps<Values, Parsed>, 'label'>;
+}
+
+/** List `defaultValues` in the order in which the fields are shown. */
+export function useAccountForm<
+  Values extends FieldValues,
+  Parsed extends FieldValues,
+>(options: ServerFormOptions<Values, Parsed>): AccountForm<Values, Parsed> {
+  const form = useServerForm(options);
+  const [failure, setFailure] = useState<string | null>(null);
+  const names = Object.keys(options.defaultValues) as FieldPath<Values>[];
+  const busy = form.formState.isSubmitting;
+
+  function submit(): void {
+    if (busy) return;
+    setFailure(null);
+    form
+      .submit()
+      .catch((error: unknown) => setFailure(problemOf(error).detail));
+  }
+
+  return {
+    submit,
+    busy,
+    failure,
+    getValues: form.getValues,
+    field(name) {
+      const later = names.slice(names.indexOf(name) + 1);
+      return {
+        control: form.control,
+        name,
+        enterKeyHint: later.length > 0 ? 'next' : 'go',
+        blurOnSubmit: false,
+        onSubmitEditing() {
+          const empty = later.find(other => !form.getValues(other));
+          if (empty) form.setFocus(empty);
+          else submit();
+        },
+      };
+    },
+  };
+}

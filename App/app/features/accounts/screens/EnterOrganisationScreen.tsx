@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { v7 as newId } from 'uuid';
+import * as z from 'zod';
+
+import {
+  isTimeZone,
+  mailedCodeSchema,
+  organisationFieldsSchema,
+} from '@stowshot/data';
+
+import { Chip } from '@app/components/Chip';
+import { FormField } from '@app/components/TextField';
+import { useUser } from '@app/data';
+import { enterOrganisation, signOut } from '@app/features/session/actions';
+import { useStoreDispatch } from '@app/redux';
+import { space } from '@app/theme';
+
+import { AccountForm } from '../components/AccountForm';
+import { AccountFrame } from '../components/AccountFrame';
+import { useAccountForm } from '../hooks/useAccountForm';
+import { ADDRESS_INPUT, ORGANISATION_INPUT } from '../inputs';
+
+function deviceTimeZone(): string {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return isTimeZone(timeZone) ? timeZone : 'UTC';
+}
+
+export function EnterOrganisationScreen(): ReactElement {
+  const dispatch = useStoreDispatch();
+  const user = useUser();
+  const [joining, setJoining] = useState(false);
+  const [founding] = useState(() => ({
+    id: newId(),
+    timeZone: deviceTimeZone(),
+  }));
+
+  const create = useAccountForm({
+    schema: organisationFieldsSchema.pick({ name: true }),
+    defaultValues: { name: '' },
+    send: ({ name }) => dispatch(enterOrganisation({ ...founding, name })),
+  });
+  const join = useAccountForm({
+    schema: z.object({ inviteCode: mailedCodeSchema }),
+    defaultValues: { inviteCode: '' },
+    send: input => dispatch(enterOrganisation(input)),
+  });
+
+  return (
+    <AccountFrame
+      title="Join or create an organisation"
+      lead={`Shipments and photos belong to an organisation, and ${user?.email} is not in one.`}
+      links={[{ label: 'Sign out', onPress: () => dispatch(signOut()) }]}
+    >
+      <View role="radiogroup" aria-label="Create or join" style={styles.ways}>
+        <Chip
+          role="radio"
+          label="Create a new one"
+          selected={!joining}
+          onPress={() => setJoining(false)}
+        />
+        <Chip
+          role="radio"
+          label="Join with a code"
+          selected={joining}
+          onPress={() => setJoining(true)}
+        />
+      </View>
+      {joining ? (
+        <AccountForm key="join" form={join} submitLabel="Join organisation">
+          <FormField
+            {...ADDRESS_INPUT}
+            {...join.field('inviteCode')}
+            label="Invite code"
+            hint="Paste the code, or the whole link, from your invitation"
+          />
+        </AccountForm>
+      ) : (
+        <AccountForm
+          key="create"
+          form={create}
+          submitLabel="Create organisation"
+        >
+          <FormField
+            {...ORGANISATION_INPUT}
+            {...create.field('name')}
+            hint={`You become its admin. Its time zone is ${founding.timeZone}, which you can change in Settings.`}
+          />
+        </AccountForm>
+      )}
+    </AccountFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { endpoints } from '@stowshot/data';
+
+import { notify } from '@app/components/Notice';
+import { PasswordField } from '@app/components/PasswordField';
+import { useUser } from '@app/data';
+import { startSession } from '@app/features/session/actions';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreDispatch } from '@app/redux';
+
+import { LinkForm } from '../components/LinkForm';
+import { type LiveLink, MailedLink } from '../components/MailedLink';
+import { useAccountForm } from '../hooks/useAccountForm';
+import { useWayHome } from '../hooks/useWayHome';
+
+const schema = endpoints.confirmReset.input.omit({ code: true });
+
+export function ResetConfirmScreen({
+  route,
+}: ScreenProps<'ResetConfirm'>): ReactElement {
+  return (
+    <MailedLink code={route.params?.code} renewAt="Reset">
+      {link => <NewPasswordForm link={link} />}
+    </MailedLink>
+  );
+}
+
+function NewPasswordForm({ link }: { link: LiveLink }): ReactElement {
+  const dispatch = useStoreDispatch();
+  const user = useUser();
+  const wayHome = useWayHome();
+  const form = useAccountForm({
+    schema,
+    defaultValues: { password: '' },
+    async send({ password }) {
+      await dispatch(
+        startSession('confirmReset', { code: link.code, password }),
+      );
+      notify('Password changed');
+      // Only a change of user closes the screen by itself.
+      if (user?.email === link.email) wayHome.onPress();
+    },
+  });
+
+  return (
+    <LinkForm
+      link={link}
+      title="Choose a new password"
+      lead="This signs you in here, and out on every other device."
+      form={form}
+      submitLabel="Save and sign in"
+    >
+      <PasswordField isNew label="New password" {...form.field('password')} />
+    </LinkForm>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { endpoints } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { PasswordField } from '@app/components/PasswordField';
+import { FormField } from '@app/components/TextField';
+import { selectOthersWork } from '@app/features/outbox/selectors';
+import { startSession } from '@app/features/session/actions';
+import { describeAmount } from '@app/features/uploads/describe';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+import { serverUrlSchema } from '../addresses';
+import { AccountForm } from '../components/AccountForm';
+import { AccountFrame } from '../components/AccountFrame';
+import { ServerField } from '../components/ServerField';
+import { useAccountForm } from '../hooks/useAccountForm';
+import { useServerChoice } from '../hooks/useServerChoice';
+import { EMAIL_INPUT } from '../inputs';
+
+const schema = endpoints.signIn.input.extend({ serverUrl: serverUrlSchema });
+
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const dispatch = useStoreDispatch();
+  const server = useServerChoice();
+  const expired = useStoreSelector(state => state.session.ending === 'expired');
+  const waitingWork = useStoreSelector(selectOthersWork);
+  const form = useAccountForm({
+    schema,
+    defaultValues: { serverUrl: server.serverUrl, email: '', password: '' },
+    async send({ serverUrl, ...credentials }) {
+      server.choose(serverUrl);
+      await dispatch(startSession('signIn', credentials));
+    },
+  });
+
+  /** Takes along what was typed, so that nobody types it twice. */
+  function leaveFor(screen: 'Reset' | 'SignUp'): void {
+    const { serverUrl, email } = form.getValues();
+    server.choose(serverUrlSchema.catch(server.serverUrl).parse(serverUrl));
+    navigation.navigate(screen, email ? { email } : undefined);
+  }
+
+  return (
+    <AccountFrame
+      title="Sign in"
+      links={[
+        { label: 'Forgot password?', onPress: () => leaveFor('Reset') },
+        { label: 'Create account', onPress: () => leaveFor('SignUp') },
+        {
+          label: 'Use a link from an e-mail',
+          onPress: () => navigation.navigate('PasteLink'),
+        },
+      ]}
+    >
+      {expired && (
+        <Banner message="Your sign-in has ended. Sign in again to go on." />
+      )}
+      {waitingWork.map(work => (
+        <Banner
+          key={`${work.owner.orgId} ${work.owner.userId}`}
+          tone="waiting"
+          icon="cloud-upload-outline"
+          title={`${describeAmount(work)} waiting for ${work.owner.displayName}`}
+          message="Safe on this device, and sent at their next sign-in."
+        />
+      ))}
+      <AccountForm form={form} submitLabel="Sign in">
+        <ServerField {...form.field('serverUrl')} />
+        <FormField {...EMAIL_INPUT} {...form.field('email')} />
+        <PasswordField label="Password" {...form.field('password')} />
+      </AccountForm>
+    </AccountFrame>
+  );
+}

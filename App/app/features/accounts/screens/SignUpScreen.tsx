@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { LinkRequest } from '../components/LinkRequest';
+
+export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
+  return (
+    <LinkRequest
+      call="signUp"
+      title="Create an account"
+      lead="First we send a link, to confirm that the address is yours. If you were invited, use the link in your invitation instead."
+      email={route.params?.email}
+      describeSent={email =>
+        `A message is on its way to ${email}. It says how to go on.`
+      }
+    />
+  );
+}

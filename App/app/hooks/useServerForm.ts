@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+
+import { ProblemError } from '@stowshot/data';
+
+export interface ServerFormOptions<Values, Parsed> {
+  schema: z.ZodType<Parsed, Values>;
+  defaultValues: NoInfer<Values>;
+  /** An edit sends only `changed`, so that a colleague's edit of another field survives. */
+  send: (values: Parsed, changed: Partial<Parsed>) => unknown;
+}
+
+export type ServerForm<Values extends FieldValues, Parsed> = UseFormReturn<
+  Values,
+  unknown,
+  Parsed
+> & {
+  /** Checks and sends. It throws only a refusal that belongs beside no field. */
+  submit: () => Promise<void>;
+};
+
+/** A form checked by a route's own schema, which shows the server's complaints beside their fields. */
+export function useServerForm<
+  Values extends FieldValues,
+  Parsed extends FieldValues,
+>({
+  schema,
+  defaultValues,
+  send,
+}: ServerFormOptions<Values, Parsed>): ServerForm<Values, Parsed> {
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Values>,
+  });
+
+  function changedOf(values: Parsed): Partial<Parsed> {
+    const before = schema.safeParse(form.formState.defaultValues).data;
+    return Object.fromEntries(
+      Object.entries(values).filter(
+        ([name, value]) =>
+          JSON.stringify(value) !== JSON.stringify(before?.[name]),
+      ),
+    ) as Partial<Parsed>;
+  }
+
+  const submit = form.handleSubmit(async values => {
+    try {
+      await send(values, changedOf(values));
+    } catch (error) {
+      const fields = error instanceof ProblemError ? error.problem.fields : {};
+      const complaints = (
+        Object.entries(fields ?? {}) as [FieldPath<Values>, string][]
+      ).filter(([name]) => form.getValues(name) !== undefined);
+      if (complaints.length === 0) throw error;
+      complaints.forEach(([name, message], index) =>
+        form.setError(name, { message }, { shouldFocus: index === 0 }),
+      );
+    }
+  });
+  return { ...form, submit: () => submit() };
+}
