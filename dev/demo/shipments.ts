@@ -1,0 +1,78 @@
+import { v5 as nameToId } from 'uuid';
+
+import { containerCheckDigit, type ShipmentStatus } from '@stowshot/data';
+
+import type { Cargo, Paint } from '../pictures';
+
+export interface DemoShipment {
+  id: string;
+  seed: number;
+  reference: string;
+  status: ShipmentStatus;
+  /** When its first photo was taken. */
+  hoursAgo: number;
+  /** How many of a full record's eight photos it has. */
+  photoCount: number;
+  containerNo: string;
+  bookingNo: string;
+  sealNo: string;
+  destination: string;
+  goods: string;
+  cargo: Cargo;
+  paint: Paint;
+}
+
+export function demoId(name: string): string {
+  return nameToId(`demo/${name}`, nameToId.URL);
+}
+
+export function withCheckDigit(firstTen: string): string {
+  return firstTen + containerCheckDigit(firstTen);
+}
+
+const ROWS: [
+  ShipmentStatus,
+  hoursAgo: number,
+  photoCount: number,
+  destination: string,
+  goods: string,
+  Cargo,
+  Paint,
+][] = [
+  ['closed', 338, 8, 'Singapore', 'Machine parts', 'brownCartons', 'green'],
+  ['closed', 267, 7, 'Santos', 'Lubricants', 'drums', 'maroon'],
+  ['closed', 171, 7, 'Durban', 'Milk powder', 'whiteCartons', 'grey'],
+  ['submitted', 98, 7, 'Yokohama', 'Flower bulbs', 'largeCartons', 'yellow'],
+  ['submitted', 51, 8, 'Houston', 'Coatings', 'drums', 'teal'],
+  ['draft', 29, 2, 'Mombasa', 'Water pumps', 'largeCartons', 'grey'],
+  ['submitted', 26, 8, 'Busan', 'Cocoa powder', 'brownCartons', 'blue'],
+  ['draft', 8, 0, 'Auckland', 'Bicycles', 'largeCartons', 'teal'],
+  ['draft', 6, 1, 'Veracruz', 'Seed trays', 'whiteCartons', 'green'],
+  ['submitted', 5, 7, 'Halifax', 'Lighting', 'whiteCartons', 'orange'],
+  ['draft', 3, 7, 'Jebel Ali', 'Bearings', 'largeCartons', 'maroon'],
+  ['draft', 1, 4, 'Melbourne', 'Coffee', 'brownCartons', 'blue'],
+];
+const OWNER_CODES = ['DEMU', 'STWU', 'TSTU'];
+
+export const DEMO_SHIPMENTS = ROWS.map(
+  (
+    [status, hoursAgo, photoCount, destination, goods, cargo, paint],
+    index,
+  ): DemoShipment => ({
+    id: demoId(destination),
+    seed: index + 1,
+    reference: `EX-${2041 + index} ${destination}`,
+    status,
+    hoursAgo,
+    photoCount,
+    containerNo: withCheckDigit(
+      `${OWNER_CODES[index % OWNER_CODES.length]}${214_863 + index * 58_417}`,
+    ),
+    bookingNo: `RTM${4_471_902 + index * 3_119}`,
+    sealNo: `SL${4_820_917 + index * 13}`,
+    destination,
+    goods,
+    cargo,
+    paint,
+  }),
+);
