@@ -1,0 +1,68 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Insertable, Selectable } from 'kysely';
+
+import { ProblemError } from '@stowshot/data';
+
+import type { Database } from '../../db/database';
+import { NOW } from '../../db/rows';
+import type { CodePurpose, Tables } from '../../db/tables';
+import { fingerprint } from '../../hash';
+
+export type MailedCode = Selectable<Tables['mailedCodes']>;
+
+const invalidCode = (): ProblemError => new ProblemError('invalid_code');
+
+// Hexadecimal is selected whole by a double tap, and a keyboard's capitals do it no harm.
+const hashOf = (code: string): string => fingerprint(code.toLowerCase());
+
+/** Makes a code of 128 random bits, and stores only its hash. */
+export async function issueCode(
+  db: Database,
+  details: Omit<Insertable<Tables['mailedCodes']>, 'hash'>,
+): Promise<string> {
+  const code = randomBytes(16).toString('hex');
+  await db
+    .insertInto('mailedCodes')
+    .values({ ...details, hash: hashOf(code) })
+    .execute();
+  return code;
+}
+
+export function requireCode(
+  db: Database,
+  code: string,
+  purposes: CodePurpose[],
+): Promise<MailedCode> {
+  return db
+    .selectFrom('mailedCodes')
+    .selectAll()
+    .where('hash', '=', hashOf(code))
+    .where('purpose', 'in', purposes)
+    .where('expiresAt', '>', NOW)
+    .executeTakeFirstOrThrow(invalidCode);
+}
+
+/** Of two requests with one code, only one gets past this. */
+export async function useUpCode(
+  trx: Database,
+  { hash }: MailedCode,
+): Promise<void> {
+  await trx
+    .deleteFrom('mailedCodes')
+    .where('hash', '=', hash)
+    .returning('hash')
+    .executeTakeFirstOrThrow(invalidCode);
+}
+
+export async function revokeCodes(
+  db: Database,
+  purpose: CodePurpose,
+  email: string,
+): Promise<void> {
+  await db
+    .deleteFrom('mailedCodes')
+    .where('purpose', '=', purpose)
+    .where('email', '=', email)
+    .execute();
+}

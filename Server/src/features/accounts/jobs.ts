@@ -1,0 +1,100 @@
+import type { Database } from '../../db/database';
+import { NOW } from '../../db/rows';
+import type { JobHandlers } from '../../jobs/jobs';
+import { composeMail, type Letter } from '../../mail/letter';
+import type { Mailer } from '../../mail/mailer';
+import { HOUR } from '../../seconds';
+import type { Settings } from '../../settings';
+import { issueCode } from './codes';
+import { admitsStrangers } from './enrolment';
+import {
+  alreadySignedUpLetter,
+  invitationLetter,
+  invitationNeededLetter,
+  RESET_HOURS,
+  resetLetter,
+  SIGN_UP_HOURS,
+  signUpLetter,
+} from './letters';
+import { findAccount } from './queries';
+
+function inHours(hours: number): string {
+  return new Date(Date.now() + hours * HOUR * 1000).toISOString();
+}
+
+/** The letter for the newest matching invitation that still stands, with a new code. */
+async function writeInvitation(
+  db: Database,
+  origin: string,
+  match: { 'i.email': string } | { 'i.orgId': string; 'i.id': string },
+): Promise<{ to: string; letter: Letter } | undefined> {
+  const found = await db
+    .selectFrom('invitations as i')
+    .innerJoin('organisations', 'organisations.id', 'i.orgId')
+    .innerJoin('accounts', 'accounts.id', 'i.invitedBy')
+    .select([
+      'i.orgId',
+      'i.id as invitationId',
+      'i.email',
+      'i.role',
+      'i.expiresAt',
+      'organisations.name as organisationName',
+      'accounts.displayName as inviterName',
+    ])
+    .where(eb => eb.and(match))
+    .where('i.status', '=', 'open')
+    .where('i.expiresAt', '>', NOW)
+    .orderBy('i.createdAt', 'desc')
+    .executeTakeFirst();
+  if (!found) return undefined;
+
+  const { orgId, invitationId, email, expiresAt } = found;
+  const code = await issueCode(db, {
+    purpose: 'invitation',
+    orgId,
+    invitationId,
+    email,
+    expiresAt,
+  });
+  return { to: email, letter: invitationLetter(origin, code, found) };
+}
+
+export function accountJobs(
+  db: Database,
+  mailer: Mailer,
+  settings: Settings,
+): JobHandlers<'mailSignUp' | 'mailReset' | 'mailInvitation'> {
+  const origin = settings.PUBLIC_URL;
+  const send = async (to: string, letter: Letter): Promise<void> =>
+    mailer.send(await composeMail(to, letter));
+
+  async function answerSignUp(email: string): Promise<Letter> {
+    if (await findAccount(db, email)) return alreadySignedUpLetter(origin);
+    if (!(await admitsStrangers(db, settings))) {
+      const invited = await writeInvitation(db, origin, { 'i.email': email });
+      return invited?.letter ?? invitationNeededLetter();
+    }
+    const expiresAt = inHours(SIGN_UP_HOURS);
+    const code = await issueCode(db, { purpose: 'signUp', email, expiresAt });
+    return signUpLetter(origin, code);
+  }
+
+  return {
+    mailSignUp: async ({ email }) => send(email, await answerSignUp(email)),
+
+    async mailReset({ email }) {
+      if (!(await findAccount(db, email))) return;
+      const expiresAt = inHours(RESET_HOURS);
+      const code = await issueCode(db, { purpose: 'reset', email, expiresAt });
+      await send(email, resetLetter(origin, code));
+    },
+
+    async mailInvitation({ orgId, invitationId }) {
+      const invited = await writeInvitation(db, origin, {
+        'i.orgId': orgId,
+        'i.id': invitationId,
+      });
+      if (invited) await send(invited.to, invited.letter);
+    },
+  };
+}

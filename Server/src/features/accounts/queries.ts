@@ -1,0 +1,90 @@
+import type { Insertable, Selectable } from 'kysely';
+
+import type { Role, User } from '@stowshot/data';
+
+import type { Database } from '../../db/database';
+import { NOW } from '../../db/rows';
+import type { Tables } from '../../db/tables';
+
+type Account = Selectable<Tables['accounts']>;
+
+export function findAccount(
+  db: Database,
+  email: string,
+): Promise<Account | undefined> {
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+/** Undefined if the address already has an account, which is left as it is. */
+export function insertAccount(
+  db: Database,
+  account: Insertable<Tables['accounts']>,
+): Promise<Account | undefined> {
+  return db
+    .insertInto('accounts')
+    .values(account)
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function updateAccount(
+  db: Database,
+  email: string,
+  changes: Partial<Pick<Account, 'displayName' | 'passwordHash'>>,
+): Promise<Account> {
+  return db
+    .updateTable('accounts')
+    .set(changes)
+    .where('email', '=', email)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** A user is an account with its active membership. Someone who was removed has none, like a newcomer. */
+function selectUsers(db: Database) {
+  return db
+    .selectFrom('accounts')
+    .leftJoin('members', join =>
+      join.onRef('members.id', '=', 'accounts.id').on('active', '=', true),
+    )
+    .select(eb => [
+      'accounts.id',
+      'members.orgId',
+      'accounts.displayName',
+      'accounts.email',
+      eb.fn.coalesce('members.role', eb.val<Role>('viewer')).as('role'),
+      eb.lit(true).as('active'),
+    ]);
+}
+
+export function requireUser(db: Database, accountId: string): Promise<User> {
+  return selectUsers(db)
+    .where('accounts.id', '=', accountId)
+    .executeTakeFirstOrThrow();
+}
+
+export interface LiveSession {
+  user: User;
+  generation: number;
+  confirmedAt: string | null;
+}
+
+export async function findLiveSession(
+  db: Database,
+  sessionId: string,
+): Promise<LiveSession | undefined> {
+  const row = await selectUsers(db)
+    .innerJoin('sessions', 'sessions.accountId', 'accounts.id')
+    .select(['generation', 'confirmedAt'])
+    .where('sessions.id', '=', sessionId)
+    .where('expiresAt', '>', NOW)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { generation, confirmedAt, ...user } = row;
+  return { user, generation, confirmedAt };
+}

@@ -1,0 +1,126 @@
+import type { Response } from 'express';
+
+import type { Session } from '@stowshot/data';
+
+import type { Context, Handlers } from '../../http/handler';
+import { addJob } from '../../jobs/jobs';
+import type { Services } from '../../services';
+import {
+  clearSessionCookie,
+  readSessionCookie,
+  setSessionCookie,
+} from './cookie';
+import { changePassword, confirmReset, signIn } from './credentials';
+import { confirmSignUp, describeCode, enterOrganisation } from './enrolment';
+import { updateAccount } from './queries';
+import { endSession, refreshSession } from './sessions';
+import type { Tokens } from './tokens';
+
+export function accountRoutes(
+  { settings, limits }: Services,
+  tokens: Tokens,
+): Handlers<
+  | 'signUp'
+  | 'requestReset'
+  | 'describeCode'
+  | 'confirmSignUp'
+  | 'confirmReset'
+  | 'signIn'
+  | 'refresh'
+  | 'signOut'
+  | 'getMe'
+  | 'updateMe'
+  | 'changePassword'
+  | 'enterOrganisation'
+> {
+  function withCookie(response: Response, session: Session): Session {
+    setSessionCookie(response, settings, session.refreshToken);
+    return session;
+  }
+
+  // Only the job looks the address up, so neither the reply nor its delay tells who has an account.
+  const mailing =
+    (job: 'mailSignUp' | 'mailReset') =>
+    ({ db, input, request }: Context<'signUp'>): Promise<void> =>
+      limits.attempt(
+        'mail',
+        { account: input.email, address: request.ip },
+        () => addJob(db, job, input),
+      );
+
+  return {
+    signUp: mailing('mailSignUp'),
+    requestReset: mailing('mailReset'),
+
+    describeCode: ({ db, input, request }) =>
+      limits.attempt('code', { address: request.ip }, () =>
+        describeCode(db, input.code),
+      ),
+
+    confirmSignUp: {
+      async ownTransaction({ db, input, request, response }) {
+        const session = await limits.attempt(
+          'code',
+          { address: request.ip },
+          () => confirmSignUp(db, tokens, settings, input),
+        );
+        return withCookie(response, session);
+      },
+    },
+
+    confirmReset: {
+      async ownTransaction({ db, input, request, response }) {
+        const session = await limits.attempt(
+          'code',
+          { address: request.ip },
+          () => confirmReset(db, tokens, input),
+        );
+        await limits.forgive('password', session.user.email);
+        return withCookie(response, session);
+      },
+    },
+
+    signIn: {
+      async ownTransaction({ db, input, request, response }) {
+        const session = await limits.attempt(
+          'password',
+          { account: input.email, address: request.ip },
+          () => signIn(db, tokens, input),
+        );
+        return withCookie(response, session);
+      },
+    },
+
+    async refresh({ db, input, request, response }) {
+      const token = input.refreshToken ?? readSessionCookie(request);
+      return withCookie(response, await refreshSession(db, tokens, token));
+    },
+
+    async signOut({ db, input, request, response }) {
+      const token = input.refreshToken ?? readSessionCookie(request);
+      await endSession(db, tokens, token);
+      clearSessionCookie(response, settings);
+    },
+
+    getMe: ({ user }) => Promise.resolve(user),
+
+    async updateMe({ db, user, input }) {
+      await updateAccount(db, user.email, input);
+      return { ...user, ...input };
+    },
+
+    changePassword: {
+      ownTransaction: context =>
+        limits.attempt('password', { account: context.user.email }, () =>
+          changePassword(context),
+        ),
+    },
+
+    enterOrganisation: context =>
+      limits.attempt(
+        'code',
+        { account: context.user.email, address: context.request.ip },
+        () => enterOrganisation(context, settings),
+      ),
+  };
+}

@@ -1,0 +1,119 @@
+import { ProblemError, type Session, type User } from '@stowshot/data';
+
+import type { Database } from '../../db/database';
+import { secondsFromNow } from '../../db/rows';
+import { DAY } from '../../seconds';
+import { findLiveSession, type LiveSession, requireUser } from './queries';
+import type { Claims, TokenKind, Tokens } from './tokens';
+
+/** Counted from the last refresh. */
+export const SESSION_LIFETIME = 90 * DAY;
+
+// For requests that were already on their way with the replaced token.
+const GRACE_MS = 30_000;
+
+async function issue(
+  tokens: Tokens,
+  claims: Claims,
+  user: User,
+): Promise<Session> {
+  return {
+    accessToken: await tokens.sign('access', claims),
+    refreshToken: await tokens.sign('refresh', claims),
+    user,
+  };
+}
+
+export async function startSession(
+  db: Database,
+  tokens: Tokens,
+  accountId: string,
+): Promise<Session> {
+  const claims = await db
+    .insertInto('sessions')
+    .values({ accountId, expiresAt: secondsFromNow(SESSION_LIFETIME) })
+    .returning(['id as sessionId', 'generation'])
+    .executeTakeFirstOrThrow();
+  return issue(tokens, claims, await requireUser(db, accountId));
+}
+
+/**
+ * The reply to a refresh can be lost, and the device then be out of reach for hours. So a replaced refresh
+ * token stays good until the device shows, by using them, that the new tokens arrived.
+ */
+function honoursRefreshToken(
+  session: LiveSession,
+  { generation }: Claims,
+): boolean {
+  if (generation !== session.generation - 1)
+    return generation === session.generation;
+  const { confirmedAt } = session;
+  return !confirmedAt || Date.now() - Date.parse(confirmedAt) < GRACE_MS;
+}
+
+/** Refuses a token that does not stand for a live session. */
+export async function resumeSession(
+  db: Database,
+  tokens: Tokens,
+  kind: TokenKind,
+  token: string | undefined,
+): Promise<Claims & { user: User }> {
+  const claims = await tokens.read(kind, token);
+  const session = claims && (await findLiveSession(db, claims.sessionId));
+  if (!session || (kind === 'refresh' && !honoursRefreshToken(session, claims)))
+    throw new ProblemError('not_signed_in');
+
+  const { sessionId, generation } = claims;
+  if (generation === session.generation && !session.confirmedAt) {
+    await db
+      .updateTable('sessions')
+      .set({ confirmedAt: new Date().toISOString() })
+      .where('id', '=', sessionId)
+      .where('generation', '=', generation)
+      .execute();
+  }
+  return { sessionId, generation, user: session.user };
+}
+
+/** Each token has one successor, however often it is sent, so two tabs that refresh at once agree. */
+export async function refreshSession(
+  db: Database,
+  tokens: Tokens,
+  refreshToken: string | undefined,
+): Promise<Session> {
+  const held = await resumeSession(db, tokens, 'refresh', refreshToken);
+  const generation = held.generation + 1;
+  await db
+    .updateTable('sessions')
+    .set({
+      generation,
+      confirmedAt: null,
+      expiresAt: secondsFromNow(SESSION_LIFETIME),
+    })
+    .where('id', '=', held.sessionId)
+    .where('generation', '=', held.generation)
+    .execute();
+  return issue(tokens, { sessionId: held.sessionId, generation }, held.user);
+}
+
+export async function endSession(
+  db: Database,
+  tokens: Tokens,
+  refreshToken: string | undefined,
+): Promise<void> {
+  const claims = await tokens.read('refresh', refreshToken);
+  if (!claims) return;
+  await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
+}
+
+export async function endSessionsOf(
+  db: Database,
+  accountId: string,
+  sparedSessionId: string | null,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('accountId', '=', accountId)
+    .where('id', 'is distinct from', sparedSessionId)
+    .execute();
+}

@@ -1,0 +1,34 @@
+import { createSecretKey } from 'node:crypto';
+
+import { jwtVerify, SignJWT } from 'jose';
+
+/** A token only points at a session. Whether that still lives, and what its user may do, is read on every request. */
+export type Claims = { sessionId: string; generation: number };
+export type TokenKind = 'access' | 'refresh';
+
+export interface Tokens {
+  sign(kind: TokenKind, claims: Claims): Promise<string>;
+  /** Null for anything but a live token of that kind from this server. */
+  read(kind: TokenKind, token: string | undefined): Promise<Claims | null>;
+}
+
+export function createTokens(secret: string): Tokens {
+  const key = createSecretKey(secret, 'utf8');
+  return {
+    sign(kind, claims) {
+      const token = new SignJWT(claims)
+        .setProtectedHeader({ alg: 'HS256' })
+        .setAudience(kind);
+      if (kind === 'access') token.setExpirationTime('1h');
+      return token.sign(key);
+    },
+    read: (kind, token = '') =>
+      jwtVerify<Claims>(token, key, {
+        audience: kind,
+        algorithms: ['HS256'],
+      }).then(
+        ({ payload }) => payload,
+        () => null,
+      ),
+  };
+}

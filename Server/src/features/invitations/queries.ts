@@ -1,0 +1,80 @@
+import type { Invitation, Page } from '@stowshot/data';
+
+import { type PageRequest, readPage } from '../../db/paging';
+import { notFound, secondsFromNow } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import { DAY } from '../../seconds';
+
+export const INVITATION_DAYS = 7;
+
+const COLUMNS = ['id', 'email', 'role', 'createdAt', 'expiresAt'] as const;
+const expiresAt = secondsFromNow(INVITATION_DAYS * DAY);
+
+/** Expired ones included, so that an admin can send them again. */
+function selectOpen(db: OrgDatabase) {
+  return db
+    .selectFrom('invitations')
+    .select(COLUMNS)
+    .where('status', '=', 'open');
+}
+
+export function listInvitations(
+  db: OrgDatabase,
+  page: PageRequest,
+): Promise<Page<Invitation>> {
+  return readPage(selectOpen(db), 'createdAt', page);
+}
+
+export function findOpenInvitation(
+  db: OrgDatabase,
+  id: string,
+): Promise<Invitation | undefined> {
+  return selectOpen(db).where('id', '=', id).executeTakeFirst();
+}
+
+/** Undefined if the id has been used before. */
+export function insertInvitation(
+  db: OrgDatabase,
+  fields: Pick<Invitation, 'id' | 'email' | 'role'> & { invitedBy: string },
+): Promise<Invitation | undefined> {
+  return db
+    .insertInto('invitations')
+    .values({ ...fields, expiresAt })
+    .onConflict(conflict => conflict.doNothing())
+    .returning(COLUMNS)
+    .executeTakeFirst();
+}
+
+async function revokeCodesOf(db: OrgDatabase, id: string): Promise<void> {
+  await db.deleteFrom('mailedCodes').where('invitationId', '=', id).execute();
+}
+
+export async function renewInvitation(
+  db: OrgDatabase,
+  id: string,
+): Promise<Invitation> {
+  await revokeCodesOf(db, id);
+  return db
+    .updateTable('invitations')
+    .set({ expiresAt })
+    .where('id', '=', id)
+    .where('status', '=', 'open')
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Undefined if no such invitation was open. */
+export async function endInvitation(
+  db: OrgDatabase,
+  match: Pick<Invitation, 'id'> | Pick<Invitation, 'email'>,
+  status: 'accepted' | 'withdrawn',
+): Promise<Invitation | undefined> {
+  const ended = await db
+    .updateTable('invitations')
+    .set({ status })
+    .where(eb => eb.and({ ...match, status: 'open' }))
+    .returning(COLUMNS)
+    .executeTakeFirst();
+  if (ended) await revokeCodesOf(db, ended.id);
+  return ended;
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type CodeDetails,
+  type Invitation,
+  ProblemError,
+} from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import type { Context } from '../../http/handler';
+import { addJob } from '../../jobs/jobs';
+import {
+  currentOrganisation,
+  lockOrganisation,
+} from '../organisations/queries';
+import {
+  admitMember,
+  findActiveMembers,
+  type Newcomer,
+} from '../users/queries';
+import {
+  endInvitation,
+  findOpenInvitation,
+  insertInvitation,
+  renewInvitation,
+} from './queries';
+
+/** A second invitation to one address replaces the first. */
+export async function invite({
+  db,
+  user,
+  input: { id = randomUUID(), email, role },
+}: Context<'inviteUser'>): Promise<Invitation> {
+  await lockOrganisation(db);
+  const stored = await findOpenInvitation(db, id);
+  if (stored) return stored;
+
+  const [member] = await findActiveMembers(db, { email });
+  if (member) {
+    const detail = 'This person is already a member';
+    throw new ProblemError('already_member', {
+      detail,
+      fields: { email: detail },
+    });
+  }
+  await endInvitation(db, { email }, 'withdrawn');
+  const invitation = await insertInvitation(db, {
+    id,
+    email,
+    role,
+    invitedBy: user.id,
+  });
+  if (!invitation) throw new ProblemError('already_deleted');
+  await addJob(db, 'mailInvitation', { orgId: user.orgId, invitationId: id });
+  return invitation;
+}
+
+export async function resendInvitation({
+  db,
+  user,
+  input: { id },
+}: Context<'resendInvitation'>): Promise<Invitation> {
+  const invitation = await renewInvitation(db, id);
+  await addJob(db, 'mailInvitation', { orgId: user.orgId, invitationId: id });
+  return invitation;
+}
+
+export async function describeInvitation(
+  db: OrgDatabase,
+  id: string,
+): Promise<CodeDetails['invitedTo']> {
+  const invitation = await findOpenInvitation(db, id);
+  if (!invitation) throw new ProblemError('invalid_code');
+  const { name } = await currentOrganisation(db);
+  return { organisationName: name, role: invitation.role };
+}
+
+export async function acceptInvitation(
+  db: OrgDatabase,
+  id: string,
+  newcomer: Newcomer,
+): Promise<void> {
+  const invitation = await endInvitation(db, { id }, 'accepted');
+  if (!invitation) throw new ProblemError('invalid_code');
+  await admitMember(db, newcomer, invitation.role);
+}

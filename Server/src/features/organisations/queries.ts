@@ -1,0 +1,28 @@
+import type { Organisation, ParsedInput } from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+
+export function currentOrganisation(db: OrgDatabase): Promise<Organisation> {
+  return db.selectFrom('organisations').selectAll().executeTakeFirstOrThrow();
+}
+
+/** Makes admins' changes take turns until the transaction ends. Work on shipments is not held up. */
+export function lockOrganisation(db: OrgDatabase): Promise<Organisation> {
+  return db
+    .selectFrom('organisations')
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateOrganisation(
+  db: OrgDatabase,
+  changes: ParsedInput<'updateOrganisation'>,
+): Promise<Organisation> {
+  if (Object.keys(changes).length === 0) return currentOrganisation(db);
+  return db
+    .updateTable('organisations')
+    .set(changes)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,28 @@
+import {
+  DEFAULT_QR_SPLIT_LENGTH,
+  type Organisation,
+  STUFFING_MASTER,
+  type User,
+} from '@stowshot/data';
+
+import type { Database } from '../../db/database';
+import { scopeTo } from '../../db/scope';
+import { createMaster } from '../steps/service';
+import { admitMember } from '../users/queries';
+
+/** A new organisation is ready for work: it has its admin and a master. */
+export async function foundOrganisation(
+  trx: Database,
+  fields: Pick<Organisation, 'id' | 'name' | 'timeZone'>,
+  founder: User,
+): Promise<Organisation> {
+  const organisation = await trx
+    .insertInto('organisations')
+    .values({ ...fields, qrSplitLength: DEFAULT_QR_SPLIT_LENGTH })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const db = scopeTo(trx, organisation.id);
+  await admitMember(db, founder, 'admin');
+  await createMaster(db, STUFFING_MASTER);
+  return organisation;
+}

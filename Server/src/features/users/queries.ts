@@ -1,0 +1,83 @@
+import {
+  type Page,
+  type Person,
+  type Role,
+  shownName,
+  type User,
+} from '@stowshot/data';
+
+import { type PageRequest, readPage } from '../../db/paging';
+import { anyOf, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+
+export type Newcomer = Pick<User, 'id' | 'email' | 'displayName'>;
+
+export function toPerson(member: User): Person {
+  const { id, active } = member;
+  return { id, active, displayName: shownName(member) };
+}
+
+export function listMembers(
+  db: OrgDatabase,
+  page: PageRequest,
+): Promise<Page<User>> {
+  return readPage(db.selectFrom('members').selectAll(), 'createdAt', page);
+}
+
+/** Present or former. */
+export function requireMember(db: OrgDatabase, id: string): Promise<User> {
+  return db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function findActiveMembers(
+  db: OrgDatabase,
+  match: Pick<User, 'email'> | Pick<User, 'role'>,
+): Promise<User[]> {
+  return db
+    .selectFrom('members')
+    .selectAll()
+    .where(eb => eb.and({ ...match, active: true }))
+    .execute();
+}
+
+export async function findPeople(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Person[]> {
+  const members = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return members.map(toPerson);
+}
+
+/** Someone who was removed from this organisation gets their old place, and their photos, back. */
+export async function admitMember(
+  db: OrgDatabase,
+  { id, email, displayName }: Newcomer,
+  role: Role,
+): Promise<void> {
+  await db
+    .insertInto('members')
+    .values({ id, email, displayName, role })
+    .onConflict(conflict =>
+      conflict.columns(['orgId', 'id']).doUpdateSet({ role, active: true }),
+    )
+    .execute();
+}
+
+export async function saveMember(
+  db: OrgDatabase,
+  { id, role, active }: User,
+): Promise<void> {
+  await db
+    .updateTable('members')
+    .set({ role, active })
+    .where('id', '=', id)
+    .execute();
+}

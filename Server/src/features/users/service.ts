@@ -1,0 +1,25 @@
+import { type ParsedInput, ProblemError, type User } from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { endInvitation } from '../invitations/queries';
+import { lockOrganisation } from '../organisations/queries';
+import { findActiveMembers, requireMember, saveMember } from './queries';
+
+/** The database signs a removed member out, and refuses to restore one who now works elsewhere. */
+export async function updateMember(
+  db: OrgDatabase,
+  changes: ParsedInput<'updateUser'>,
+): Promise<User> {
+  // Or two admins could each demote the other.
+  await lockOrganisation(db);
+  const before = await requireMember(db, changes.id);
+  const member = { ...before, ...changes };
+  await saveMember(db, member);
+
+  const admins = await findActiveMembers(db, { role: 'admin' });
+  if (admins.length === 0) throw new ProblemError('last_admin');
+  // An invitation left open would be a way back in after the next removal.
+  if (member.active && !before.active)
+    await endInvitation(db, { email: member.email }, 'withdrawn');
+  return member;
+}

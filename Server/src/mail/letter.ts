@@ -1,0 +1,92 @@
+import escape from 'escape-html';
+import sharp from 'sharp';
+
+import { BRAND, markSvg } from '@stowshot/data';
+
+import type { Mail } from './mailer';
+
+/** What a mail says, in plain text. */
+export interface Letter {
+  subject: string;
+  heading: string;
+  body: string;
+  action?: { label: string; url: string };
+  code?: { caption: string; value: string };
+  footnote: string;
+}
+
+const MARK_ID = 'mark@stowshot';
+const MARK_SIZE = 36;
+
+// Mail programs drop style sheets and modern layout, so this is tables and inline styles.
+const SANS = `font-family:'IBM Plex Sans',-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif`;
+const MONO = `font-family:'IBM Plex Mono',Menlo,Consolas,monospace`;
+const SMALL = 'font-size:14px;line-height:20px;color:#62666D';
+const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
+
+function asText({ heading, body, action, code, footnote }: Letter): string {
+  return [
+    heading,
+    body,
+    action && `${action.label}:\n${action.url}`,
+    code && `${code.caption}\n${code.value}`,
+    footnote,
+    `-- \n${BRAND.name}. ${BRAND.tagline}.`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+function actionHtml({ action }: Letter): string {
+  if (!action) return '';
+  const url = escape(action.url);
+  return `
+<table ${TABLE} style="margin-top:24px"><tr><td bgcolor="${BRAND.colour}" style="border-radius:8px">
+<a href="${url}" style="display:inline-block;padding:14px 24px;font-size:17px;font-weight:600;color:${BRAND.onColour};text-decoration:none">${escape(action.label)}</a>
+</td></tr></table>
+<p style="margin:24px 0 0;${SMALL}">Or copy this link into your browser or the app:<br>
+<a href="${url}" style="color:${BRAND.colour};word-break:break-all">${url}</a></p>`;
+}
+
+function codeHtml({ code }: Letter): string {
+  if (!code) return '';
+  return `
+<p style="margin:24px 0 8px;padding-top:24px;border-top:1px solid #E0E0E5;${SMALL}">${escape(code.caption)}</p>
+<p style="margin:0;padding:12px 8px;border-radius:8px;background:#F2F2F6;${MONO};font-size:14px;text-align:center;word-break:break-all">${escape(code.value)}</p>`;
+}
+
+function asHtml(letter: Letter): string {
+  return `<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escape(letter.subject)}</title></head>
+<body style="margin:0;background:#F2F2F6">
+<table ${TABLE} width="100%" bgcolor="#F2F2F6"><tr><td align="center" style="padding:32px 16px">
+<table ${TABLE} width="100%" style="max-width:520px;table-layout:fixed;overflow-wrap:break-word;${SANS};color:#111416;text-align:left">
+<tr><td style="padding:0 0 20px;font-size:20px;font-weight:600">
+<img src="cid:${MARK_ID}" alt="" width="${MARK_SIZE}" height="${MARK_SIZE}" style="margin-right:10px;vertical-align:middle"><span style="vertical-align:middle">${BRAND.name}</span>
+</td></tr>
+<tr><td bgcolor="#FFFFFF" style="padding:28px 24px;border-radius:8px">
+<h1 style="margin:0 0 12px;font-size:24px;line-height:30px;font-weight:600">${escape(letter.heading)}</h1>
+<p style="margin:0;font-size:17px;line-height:25px">${escape(letter.body)}</p>${actionHtml(letter)}${codeHtml(letter)}
+</td></tr>
+<tr><td style="padding:16px 24px 0;${SMALL}">${escape(letter.footnote)}</td></tr>
+</table>
+</td></tr></table>
+</body>
+</html>`;
+}
+
+export async function composeMail(to: string, letter: Letter): Promise<Mail> {
+  // Few mail programs show SVG. Three times the size stays sharp on a phone.
+  const mark = await sharp(Buffer.from(markSvg()))
+    .resize(MARK_SIZE * 3)
+    .png()
+    .toBuffer();
+  return {
+    to,
+    subject: letter.subject,
+    text: asText(letter),
+    html: asHtml(letter),
+    attachments: [{ cid: MARK_ID, filename: 'stowshot.png', content: mark }],
+  };
+}
