@@ -2,9 +2,6 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { ProblemError } from '@stowshot/data';
 
-import type { OrgDatabase } from './scope';
-import type { ChangeKind } from './tables';
-
 /** For `executeTakeFirstOrThrow`. */
 export function notFound(): ProblemError {
   return new ProblemError('not_found');
@@ -29,18 +26,5 @@ export function secondsFromNow(seconds: number): RawBuilder<string> {
 
 export const NOW = sql<string>`now()`;
 
-/** Those of the ids whose records have been deleted. */
-export async function deletedAmong(
-  db: OrgDatabase,
-  kind: ChangeKind,
-  ids: readonly string[],
-): Promise<string[]> {
-  const tombstones = await db
-    .selectFrom('changes')
-    .select('id')
-    .where('kind', '=', kind)
-    .where('id', '=', anyOf(ids))
-    .where('deleted', '=', true)
-    .execute();
-  return tombstones.map(({ id }) => id);
-}
+/** For the `revision` column of a row that is being changed. */
+export const NEXT_REVISION = sql<number>`revision + 1`;

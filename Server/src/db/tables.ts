@@ -3,6 +3,7 @@ import type { Generated, JSONColumnType } from 'kysely';
 import type {
   PhotoOrigin,
   PhotoTag,
+  RejectedTag,
   ReportRun,
   Role,
   Shipment,
@@ -95,6 +96,7 @@ export interface OrgTables {
     receivedAt: Instant;
     addedAfterSubmission: boolean;
     ocrText: string | null;
+    rejectedTags: JSONColumnType<RejectedTag[]>;
     revision: Generated<number>;
   };
   photoTags: PhotoTag & {

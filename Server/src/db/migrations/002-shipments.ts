@@ -98,6 +98,8 @@ create table photos (
   received_at instant not null,
   added_after_submission boolean not null,
   ocr_text text,
+  -- What its upload was told, so that a repeat after a lost reply is told the same.
+  rejected_tags json not null,
   revision integer not null default 0,
   primary key (org_id, id),
   unique (org_id, shipment_id, taken_at, id),

@@ -1,0 +1,28 @@
+import { rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+// Our own workspaces are TypeScript, so they are bundled. Everything else loads from node_modules.
+const externalPackages = {
+  name: 'external-packages',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[\w@]/ }, ({ path, kind }) =>
+      kind === 'entry-point' || path.startsWith('@stowshot/')
+        ? undefined
+        : { path, external: true },
+    );
+  },
+};
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts', 'src/**/*.child.ts'],
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  plugins: [externalPackages],
+  logLevel: 'info',
+});

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+
+import { ProblemError } from '@stowshot/data';
+
+import type { Handlers } from '../../http/handler';
+import type { Services } from '../../services';
+
+export function healthRoutes({
+  files,
+  logger,
+}: Services): Handlers<'checkHealth'> {
+  const blame = (part: string) => (error: unknown) => {
+    const detail = `${part} does not answer`;
+    logger.error({ err: error }, detail);
+    throw new ProblemError('unavailable', { detail });
+  };
+
+  return {
+    async checkHealth({ db }) {
+      await sql`select 1`.execute(db).catch(blame('The database'));
+      await files
+        .stage(Buffer.from('health'))
+        .then(probe => probe.discard())
+        .catch(blame('The file store'));
+      return { status: 'ok' };
+    },
+  };
+}

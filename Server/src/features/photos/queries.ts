@@ -1,0 +1,183 @@
+import type { Insertable, Updateable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import {
+  type Photo,
+  photoUrls,
+  type Reply,
+  type Shipment,
+} from '@stowshot/data';
+
+import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import type { OrgTables } from '../../db/tables';
+import { lockShipment } from '../shipments/queries';
+
+const COLUMNS = [
+  'id',
+  'orgId',
+  'shipmentId',
+  'stepId',
+  'storagePath',
+  'sha256',
+  'width',
+  'height',
+  'origin',
+  'takenBy',
+  'takenAt',
+  'imported',
+  'receivedAt',
+  'addedAfterSubmission',
+  'ocrText',
+  'revision',
+] as const;
+
+/** Oldest first. The tags come in the same statement, so they always agree with `revision`. */
+async function readPhotos(
+  db: OrgDatabase,
+  by: 'id' | 'shipmentId',
+  ids: readonly string[],
+): Promise<Photo[]> {
+  const rows = await db
+    .selectFrom('photos')
+    .select(COLUMNS)
+    .select(eb =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('photoTags as tag')
+          .innerJoin('tagItems as item', 'item.id', 'tag.tagItemId')
+          .innerJoin('steps', 'steps.id', 'item.stepId')
+          .select(['item.id', 'tag.value', 'tag.source', 'tag.valid'])
+          .whereRef('tag.photoId', '=', 'photos.id')
+          .orderBy('steps.position')
+          .orderBy('item.archived')
+          .orderBy('item.position')
+          .orderBy('item.id'),
+      ).as('tags'),
+    )
+    .where(by, '=', anyOf(ids))
+    .orderBy('takenAt')
+    .orderBy('id')
+    .execute();
+
+  return rows.map(row => ({
+    ...row,
+    ...photoUrls(row.id),
+    uploadState: 'uploaded',
+    tags: row.tags.map(({ id, ...tag }) => ({
+      photoId: row.id,
+      tagItemId: id,
+      ...tag,
+    })),
+  }));
+}
+
+/** Oldest first. */
+export function findPhotos(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Photo[]> {
+  return readPhotos(db, 'id', ids);
+}
+
+/** Oldest first. */
+export function photosOfShipment(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<Photo[]> {
+  return readPhotos(db, 'shipmentId', [shipmentId]);
+}
+
+export async function requirePhoto(
+  db: OrgDatabase,
+  id: string,
+): Promise<Photo> {
+  const [photo] = await findPhotos(db, [id]);
+  if (!photo) throw notFound();
+  return photo;
+}
+
+/** Locks the shipment that a photo is in, and reads the photo as it then stands. */
+export async function lockPhoto(
+  db: OrgDatabase,
+  id: string,
+): Promise<{ photo: Photo; shipment: Shipment }> {
+  const { shipmentId } = await requirePhotoFile(db, id);
+  const shipment = await lockShipment(db, shipmentId);
+  const photo = await requirePhoto(db, id);
+  const movedMeanwhile = photo.shipmentId !== shipmentId;
+  return movedMeanwhile ? lockPhoto(db, id) : { photo, shipment };
+}
+
+export function requirePhotoFile(
+  db: OrgDatabase,
+  id: string,
+): Promise<{ shipmentId: string; storagePath: string; mediaType: string }> {
+  return db
+    .selectFrom('photos')
+    .select(['shipmentId', 'storagePath', 'mediaType'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** A stored photo, with the tags that were refused when it arrived. */
+export async function findReceipt(
+  db: OrgDatabase,
+  id: string,
+): Promise<Reply<'uploadPhoto'> | undefined> {
+  const refused = await db
+    .selectFrom('photos')
+    .select('rejectedTags')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return refused && { ...(await requirePhoto(db, id)), ...refused };
+}
+
+/** Whether each of these photos reached the server, even if it was then moved or deleted. */
+export async function haveAllArrived(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<boolean> {
+  const known = await db
+    .selectFrom('changes')
+    .select('id')
+    .where('kind', '=', 'photo')
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return known.length === new Set(ids).size;
+}
+
+export async function insertPhoto(
+  db: OrgDatabase,
+  photo: Insertable<OrgTables['photos']>,
+): Promise<void> {
+  await db.insertInto('photos').values(photo).execute();
+}
+
+export async function savePhoto(
+  db: OrgDatabase,
+  id: string,
+  changes: Updateable<OrgTables['photos']>,
+): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set({ ...changes, revision: NEXT_REVISION })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function erasePhoto(db: OrgDatabase, id: string): Promise<void> {
+  await db.deleteFrom('photos').where('id', '=', id).execute();
+}
+
+export async function clearLateMarks(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set({ addedAfterSubmission: false, revision: NEXT_REVISION })
+    .where('shipmentId', '=', shipmentId)
+    .where('addedAfterSubmission', '=', true)
+    .execute();
+}

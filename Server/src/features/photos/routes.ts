@@ -1,0 +1,47 @@
+import { extname } from 'node:path';
+
+import type { PhotoSize } from '@stowshot/data';
+
+import type { Context, FileReply, Handlers } from '../../http/handler';
+import { keyOfSize } from '../../images/stored-photos';
+import type { Services } from '../../services';
+import { requirePhoto, requirePhotoFile } from './queries';
+import { listPhotos } from './search';
+import { deletePhoto, movePhoto } from './service';
+import { uploadPhoto } from './upload';
+
+export function photoRoutes({
+  files,
+}: Services): Handlers<
+  | 'uploadPhoto'
+  | 'listPhotos'
+  | 'getPhoto'
+  | 'movePhoto'
+  | 'deletePhoto'
+  | 'getPhotoThumb'
+  | 'getPhotoPreview'
+  | 'getPhotoOriginal'
+> {
+  const serving =
+    (size: PhotoSize) =>
+    async ({ db, input }: Context<'getPhoto'>): Promise<FileReply> => {
+      const { storagePath, mediaType } = await requirePhotoFile(db, input.id);
+      const key = await keyOfSize(files, storagePath, size);
+      return {
+        key,
+        mediaType: size === 'original' ? mediaType : 'image/jpeg',
+        fileName: `${input.id}${extname(key)}`,
+      };
+    };
+
+  return {
+    uploadPhoto: { ownTransaction: upload => uploadPhoto(upload, files) },
+    listPhotos: ({ db, input }) => listPhotos(db, input),
+    getPhoto: ({ db, input }) => requirePhoto(db, input.id),
+    movePhoto,
+    deletePhoto,
+    getPhotoThumb: serving('thumb'),
+    getPhotoPreview: serving('preview'),
+    getPhotoOriginal: serving('original'),
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  COVER_PHOTO_COUNT,
+  indexItems,
+  numbersFilledByTags,
+  type Photo,
+  type PhotoSummary,
+  type Shipment,
+  type Step,
+  summarisePhotos,
+  LIMITS,
+  ProblemError,
+} from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { saveShipment } from '../shipments/queries';
+import { allSteps } from '../steps/queries';
+import { photosOfShipment } from './queries';
+
+/** Counts a photo that has just joined a locked shipment, at the same cost for the 2,000th as for the first. */
+export async function countIn(
+  db: OrgDatabase,
+  shipment: Shipment,
+  photo: Photo,
+  steps: readonly Step[],
+): Promise<void> {
+  if (shipment.photoCount >= LIMITS.photosPerShipment) {
+    throw new ProblemError('limit_reached', {
+      detail: `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
+    });
+  }
+  // Photos do not arrive in the order in which they were taken.
+  const covers = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('shipmentId', '=', shipment.id)
+    .orderBy('takenAt')
+    .orderBy('id')
+    .limit(COVER_PHOTO_COUNT)
+    .execute();
+  const items = indexItems(steps);
+  await saveShipment(db, shipment, {
+    ...summarisePhotos([photo], items, shipment),
+    coverPhotoIds: covers.map(({ id }) => id),
+    ...numbersFilledByTags(shipment, photo.tags, [...items.values()]),
+  });
+}
+
+/** Reads all of a shipment's photos, so it is kept for when something has been taken away. */
+export async function recount(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<PhotoSummary> {
+  const photos = await photosOfShipment(db, shipmentId);
+  return summarisePhotos(photos, indexItems(await allSteps(db)));
+}

@@ -1,0 +1,106 @@
+import {
+  type Page,
+  type ParsedInput,
+  type Shipment,
+  shipmentSchema,
+  shipmentSearchText,
+  toSearchKey,
+} from '@stowshot/data';
+
+import { readPage } from '../../db/paging';
+import { anyOf, containing, NEXT_REVISION, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+
+const COLUMNS = shipmentSchema.keyof().options;
+
+function selectShipments(db: OrgDatabase) {
+  return db.selectFrom('shipments').select(COLUMNS);
+}
+
+export function listShipments(
+  db: OrgDatabase,
+  { q = '', status, ...page }: ParsedInput<'listShipments'>,
+): Promise<Page<Shipment>> {
+  const key = toSearchKey(q);
+  let query = selectShipments(db);
+  if (key) query = query.where('searchText', 'like', containing(key));
+  if (status) query = query.where('status', '=', status);
+  return readPage(query, 'updatedAt', page);
+}
+
+export function findShipments(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Shipment[]> {
+  return selectShipments(db).where('id', '=', anyOf(ids)).execute();
+}
+
+export function requireShipment(
+  db: OrgDatabase,
+  id: string,
+): Promise<Shipment> {
+  return selectShipments(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Every change to a shipment, its photos or its tags starts here, so such changes take turns. */
+export function lockShipment(db: OrgDatabase, id: string): Promise<Shipment> {
+  return selectShipments(db)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Does nothing if the id is in use. */
+export async function insertShipment(
+  db: OrgDatabase,
+  { orgId, ...shipment }: Shipment,
+): Promise<void> {
+  await db
+    .insertInto('shipments')
+    .values({ ...shipment, searchText: shipmentSearchText(shipment) })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Changes a locked shipment. */
+export function saveShipment(
+  db: OrgDatabase,
+  shipment: Shipment,
+  changes: Partial<Omit<Shipment, 'id' | 'orgId'>>,
+): Promise<Shipment> {
+  return db
+    .updateTable('shipments')
+    .set({
+      ...changes,
+      searchText: shipmentSearchText({ ...shipment, ...changes }),
+      updatedAt: new Date().toISOString(),
+      revision: NEXT_REVISION,
+    })
+    .where('id', '=', shipment.id)
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns where the files of its photos and reports are stored. */
+export async function eraseShipment(
+  db: OrgDatabase,
+  id: string,
+): Promise<{ photoPaths: string[]; reportPaths: string[] }> {
+  const photos = await db
+    .deleteFrom('photos')
+    .where('shipmentId', '=', id)
+    .returning('storagePath')
+    .execute();
+  const reports = await db
+    .deleteFrom('reportRuns')
+    .where('shipmentId', '=', id)
+    .returning('pdfPath')
+    .execute();
+  await db.deleteFrom('shipments').where('id', '=', id).execute();
+  return {
+    photoPaths: photos.map(photo => photo.storagePath),
+    reportPaths: reports.map(report => report.pdfPath),
+  };
+}

@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ExpressionBuilder, Insertable, Updateable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import {
+  ProblemError,
+  type Step,
+  type StepFields,
+  type StepSnapshot,
+} from '@stowshot/data';
+
+import { anyOf, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import type { OrgTables } from '../../db/tables';
+import { fingerprint } from '../../hash';
+
+function itemsOf(eb: ExpressionBuilder<OrgTables, 'steps'>, archived: boolean) {
+  return jsonArrayFrom(
+    eb
+      .selectFrom('tagItems as item')
+      .select([
+        'item.id',
+        'kind',
+        'label',
+        'required',
+        'item.position as order',
+      ])
+      .whereRef('item.stepId', '=', 'steps.id')
+      .where('item.archived', '=', archived)
+      .orderBy('item.position')
+      .orderBy('item.id'),
+  );
+}
+
+function selectSteps(db: OrgDatabase) {
+  return db
+    .selectFrom('steps')
+    .select(eb => [
+      'id',
+      'orgId',
+      'masterId',
+      'name',
+      'position as order',
+      'archived',
+      itemsOf(eb, false).as('items'),
+      itemsOf(eb, true).as('archivedItems'),
+    ])
+    .orderBy('position')
+    .orderBy('id');
+}
+
+/** In master order, archived ones included. */
+export function allSteps(db: OrgDatabase): Promise<Step[]> {
+  return selectSteps(db).execute();
+}
+
+export function findSteps(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Step[]> {
+  return selectSteps(db).where('id', '=', anyOf(ids)).execute();
+}
+
+export function requireStep(db: OrgDatabase, id: string): Promise<Step> {
+  return selectSteps(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+/** A step, and the steps of these items. Their items cannot change until the transaction ends. */
+export async function holdSteps(
+  db: OrgDatabase,
+  stepId: string,
+  itemIds: readonly string[],
+): Promise<Step[]> {
+  const held = await db
+    .selectFrom('steps')
+    .select('id')
+    .where(eb =>
+      eb('id', '=', stepId).or(
+        'id',
+        'in',
+        eb
+          .selectFrom('tagItems')
+          .select('stepId')
+          .where('tagItems.id', '=', anyOf(itemIds)),
+      ),
+    )
+    .forKeyShare()
+    .execute();
+  return findSteps(
+    db,
+    held.map(({ id }) => id),
+  );
+}
+
+/** Waits for whoever holds the step. An archived one counts as missing. */
+export function lockStep(
+  db: OrgDatabase,
+  id: string,
+): Promise<Pick<Step, 'name'>> {
+  return db
+    .selectFrom('steps')
+    .select('name')
+    .where('id', '=', id)
+    .where('archived', '=', false)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function insertStep(
+  db: OrgDatabase,
+  step: Insertable<OrgTables['steps']>,
+): Promise<void> {
+  await db.insertInto('steps').values(step).execute();
+}
+
+export async function saveStep(
+  db: OrgDatabase,
+  id: string,
+  changes: Updateable<OrgTables['steps']>,
+): Promise<void> {
+  await db.updateTable('steps').set(changes).where('id', '=', id).execute();
+}
+
+/** Items left out are archived, never erased: a phone without signal may hold values for them. */
+export async function replaceItems(
+  db: OrgDatabase,
+  stepId: string,
+  items: StepFields['items'],
+): Promise<void> {
+  await db
+    .updateTable('tagItems')
+    .set({ archived: true })
+    .where('stepId', '=', stepId)
+    .execute();
+  if (items.length === 0) return;
+
+  const saved = await db
+    .insertInto('tagItems')
+    .values(
+      items.map(({ id = randomUUID(), ...fields }, position) => ({
+        ...fields,
+        id,
+        stepId,
+        position,
+      })),
+    )
+    .onConflict(conflict =>
+      conflict
+        .columns(['orgId', 'id'])
+        .doUpdateSet(eb => ({
+          kind: eb.ref('excluded.kind'),
+          label: eb.ref('excluded.label'),
+          required: eb.ref('excluded.required'),
+          position: eb.ref('excluded.position'),
+          archived: false,
+        }))
+        .where('tagItems.stepId', '=', stepId),
+    )
+    .returning('id')
+    .execute();
+  if (saved.length < items.length) {
+    throw new ProblemError('id_taken', {
+      detail: 'One of these items belongs to another step',
+    });
+  }
+}
+
+/** The named master, or else the organisation's first. */
+export async function requireMasterId(
+  db: OrgDatabase,
+  wanted: string | undefined,
+): Promise<string> {
+  const masters = db.selectFrom('masters').select('id').orderBy('createdAt');
+  const chosen = wanted ? masters.where('id', '=', wanted) : masters.limit(1);
+  return (await chosen.executeTakeFirstOrThrow(notFound)).id;
+}
+
+export function requireSnapshot(
+  db: OrgDatabase,
+  id: string,
+): Promise<StepSnapshot> {
+  return db
+    .selectFrom('stepSnapshots')
+    .select(['id', 'steps'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Returns the snapshot's id. Shipments submitted under the same steps share one. */
+export async function takeSnapshot(
+  db: OrgDatabase,
+  steps: readonly Step[],
+): Promise<string> {
+  const hash = fingerprint(steps);
+  await db
+    .insertInto('stepSnapshots')
+    .values({ hash, steps: JSON.stringify(steps) })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const { id } = await db
+    .selectFrom('stepSnapshots')
+    .select('id')
+    .where('hash', '=', hash)
+    .executeTakeFirstOrThrow();
+  return id;
+}

@@ -1,0 +1,106 @@
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+  type ResponseConfig,
+  type RouteConfig,
+} from '@asteasolutions/zod-to-openapi';
+import * as z from 'zod';
+
+import {
+  type Access,
+  BRAND,
+  type Endpoint,
+  endpoints,
+  problemSchema,
+} from '@stowshot/data';
+
+import { version } from '../../package.json';
+import { successStatus } from './router';
+
+const ADMITTED: Record<Access, string> = {
+  anyone: 'Needs no sign-in.',
+  account: 'For anyone signed in, with or without an organisation.',
+  viewer: 'For every member.',
+  operator: 'For operators and admins.',
+  admin: 'For admins.',
+};
+
+const binary = z.string().meta({ format: 'binary' });
+
+const editHeaders = z.object({
+  'Idempotency-Key': z.string().optional().meta({
+    description:
+      'A repeat with this key gets the first reply and does nothing.',
+  }),
+});
+
+function requestOf(endpoint: Endpoint): RouteConfig['request'] {
+  const fieldsWhere = (inPath: boolean): z.ZodObject =>
+    z.object(
+      Object.fromEntries(
+        Object.entries<z.ZodType>(endpoint.input.shape).filter(
+          ([name]) => endpoint.path.includes(`:${name}`) === inPath,
+        ),
+      ),
+    );
+  const params = fieldsWhere(true);
+  const rest = fieldsWhere(false);
+
+  if (endpoint.method === 'get') return { params, query: rest };
+  if (endpoint.takesImage) {
+    const schema = rest.extend({ image: binary });
+    const content = { 'multipart/form-data': { schema } };
+    return { params, body: { required: true, content } };
+  }
+  const body = {
+    required: !rest.safeParse({}).success,
+    content: { 'application/json': { schema: rest } },
+  };
+  const edits = endpoint.method !== 'post' || 'id' in params.shape;
+  return {
+    params,
+    ...(edits && { headers: editHeaders }),
+    ...(Object.keys(rest.shape).length > 0 && { body }),
+  };
+}
+
+function successOf({ reply, fileType }: Endpoint): ResponseConfig {
+  return {
+    description: 'Success',
+    ...(reply && { content: { 'application/json': { schema: reply } } }),
+    ...(fileType && { content: { [fileType]: { schema: binary } } }),
+  };
+}
+
+/** The endpoint table as an OpenAPI 3.1 document. */
+export function describeApi(): object {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', 'accessToken', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
+    registry.registerPath({
+      operationId: name,
+      method: endpoint.method,
+      path: endpoint.path.replace(/:(\w+)/g, '{$1}'),
+      tags: endpoint.path.split('/').slice(1, 2),
+      summary: endpoint.summary,
+      description: ADMITTED[endpoint.access],
+      security: endpoint.access === 'anyone' ? [] : [{ accessToken: [] }],
+      request: requestOf(endpoint),
+      responses: {
+        [successStatus(endpoint)]: successOf(endpoint),
+        default: {
+          description: 'A refusal',
+          content: { 'application/problem+json': { schema: problemSchema } },
+        },
+      },
+    });
+  }
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: `${BRAND.name} API`, version },
+    servers: [{ url: '/api' }],
+  });
+}

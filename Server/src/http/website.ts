@@ -1,0 +1,42 @@
+import { extname, join, resolve } from 'node:path';
+
+import express, { type RequestHandler, Router } from 'express';
+import { contentSecurityPolicy } from 'helmet';
+
+// Photos waiting on the device are shown from blob: addresses, and the readers are WebAssembly.
+const POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  // react-native-web writes its styles as it runs.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  fontSrc: ["'self'", 'data:'],
+  connectSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Serves the website's built files, and its page at the address of every screen. */
+export function builtWebsite(folder: string): RequestHandler {
+  const root = resolve(folder);
+  return Router()
+    .use(contentSecurityPolicy({ useDefaults: false, directives: POLICY }))
+    .use(
+      '/assets',
+      // These names hold a hash of their content.
+      express.static(join(root, 'assets'), {
+        immutable: true,
+        maxAge: '1y',
+        fallthrough: false,
+      }),
+    )
+    .use(express.static(root, { index: false }))
+    .get('/{*screen}', (request, response, next) => {
+      if (extname(request.path)) return next();
+      response
+        .set('Cache-Control', 'no-cache')
+        .sendFile('index.html', { root });
+    });
+}

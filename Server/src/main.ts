@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+
+import { openFolderStore } from './files/folder-store';
+import { builtWebsite } from './http/website';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
+import { blameSetting, readSettings, SettingError } from './settings';
+import { startServer } from './start-server';
+
+const WEBSITE = fileURLToPath(new URL('../../App/dist', import.meta.url));
+
+try {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const server = await startServer({
+    settings,
+    logger,
+    files: await openFolderStore(settings.MEDIA_DIR).catch(
+      blameSetting('MEDIA_DIR'),
+    ),
+    mailer: createSmtpMailer(settings),
+    website: builtWebsite(WEBSITE),
+  });
+  logger.info(`Listening on ${server.url}`);
+
+  // The listeners stay: npm passes on a Ctrl+C that the terminal has already sent, and it must not cut the stop short.
+  await new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  logger.info('Finishing the work under way');
+  await server.stop();
+} catch (error) {
+  if (!(error instanceof SettingError)) throw error;
+  console.error(`Stowshot cannot start.\n${error.message}`);
+  process.exitCode = 1;
+}

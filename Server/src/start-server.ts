@@ -1,0 +1,99 @@
+import type { Server } from 'node:http';
+
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { createDatabase, openPool } from './db/database';
+import { migrate } from './db/migrate';
+import { identify } from './features/accounts/identify';
+import { accountJobs } from './features/accounts/jobs';
+import { createTokens } from './features/accounts/tokens';
+import { renewEpochIfRestored } from './features/changes/epoch';
+import type { FileStore } from './files/file-store';
+import { createApp } from './http/app';
+import { listen, type Listener } from './http/listen';
+import { createRateLimits } from './http/rate-limits';
+import { createRouter } from './http/router';
+import { ensureCopies } from './images/stored-photos';
+import { startJobRunner } from './jobs/job-runner';
+import { upkeepJobs } from './jobs/upkeep';
+import type { Mailer } from './mail/mailer';
+import { createHandlers } from './routes';
+import type { Services } from './services';
+import { blameSetting, type Settings } from './settings';
+
+export interface ServerParts {
+  settings: Settings;
+  files: FileStore;
+  mailer: Mailer;
+  logger: Logger;
+  /** Answers everything outside /api. */
+  website?: RequestHandler;
+}
+
+export interface RunningServer {
+  url: string;
+  http: Server;
+  /** Finishes the requests and jobs under way, then lets go of everything. */
+  stop: () => Promise<void>;
+}
+
+const REQUEST_CONNECTIONS = 10;
+const SIDE_CONNECTIONS = 4;
+
+async function assemble(
+  { settings, files, mailer, logger, website }: ServerParts,
+  onClose: Services['onClose'],
+): Promise<Listener> {
+  const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
+  // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.
+  const sidePool = openPool(settings.DATABASE_URL, SIDE_CONNECTIONS, logger);
+  onClose(() => pool.end());
+  onClose(() => sidePool.end());
+
+  const db = createDatabase(pool);
+  await migrate(db).catch(blameSetting('DATABASE_URL'));
+  await renewEpochIfRestored(db);
+
+  const jobs = await startJobRunner(
+    sidePool,
+    {
+      ...accountJobs(db, mailer, settings),
+      ...upkeepJobs(db, files),
+      makeCopies: ({ storagePath }) => ensureCopies(files, storagePath),
+    },
+    logger,
+  );
+  onClose(() => jobs.stop());
+
+  const limits = createRateLimits(sidePool);
+  const services: Services = { settings, files, logger, limits, onClose };
+  const tokens = createTokens(settings.AUTH_SECRET);
+  const api = createRouter({
+    db,
+    files,
+    handlers: createHandlers(services, tokens),
+    identify: (request, endpoint) => identify(db, tokens, request, endpoint),
+  });
+  const listener = await listen(createApp(services, api, website), settings);
+  onClose(listener.drain);
+  return listener;
+}
+
+/** Migrates the database, then runs the jobs and serves the API and the website. */
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const releases: (() => Promise<void>)[] = [];
+  async function stop(): Promise<void> {
+    for (const release of releases.splice(0).reverse()) await release();
+  }
+
+  try {
+    const { url, http } = await assemble(parts, release => {
+      releases.push(release);
+    });
+    return { url, http, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
