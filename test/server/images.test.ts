@@ -1,0 +1,188 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { bearerOf } from '../support/http';
+import {
+  createOrganisation,
+  plainPicture,
+  refusalOf,
+} from '../support/organisation';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const org = await createOrganisation(server, 'Asia/Ho_Chi_Minh');
+const shipment = await org.draft();
+const headers = await bearerOf(server, org.viewer);
+
+const upload = (bytes: Buffer, fields = {}) =>
+  org.upload(shipment, { bytes, ...fields });
+const download = async (url: string) =>
+  sharp(await (await fetch(server.url + url, { headers })).arrayBuffer());
+
+/** 128 by 64 and black, with a white top left quarter. */
+const marked = await plainPicture(64, 32, 'white')
+  .extend({ right: 64, bottom: 32, background: 'black' })
+  .png()
+  .toBuffer();
+const FILES = {
+  JPEG: await sharp(marked).jpeg().toBuffer(),
+  'progressive JPEG': await sharp(marked)
+    .jpeg({ progressive: true })
+    .toBuffer(),
+  PNG: marked,
+  WebP: await sharp(marked).webp().toBuffer(),
+  // The same picture, encoded with libheif's heif-enc.
+  HEIC: await readFile(new URL('marked.heic', import.meta.url)),
+};
+
+async function expectUpright(photo: { thumbUrl: string }) {
+  expect(photo).toMatchObject({ width: 128, height: 64 });
+  const thumb = await download(photo.thumbUrl);
+  expect(await thumb.metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 128,
+    height: 64,
+  });
+  const quarters = await thumb
+    .resize(2, 2, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([...quarters].map(shade => shade > 128)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+}
+
+test.each(Object.entries(FILES))(
+  'a whole %s is taken, and a cut-off one is not',
+  async (_, bytes) => {
+    await expectUpright(await upload(bytes));
+    expect((await refusalOf(upload(bytes.subarray(0, -14)))).code).toBe(
+      'damaged_image',
+    );
+  },
+);
+
+// How a camera stores the upright picture under each orientation: mirrored or not, then turned.
+test.each([
+  [1, false, 0],
+  [2, true, 0],
+  [3, false, 180],
+  [4, true, 180],
+  [5, true, 270],
+  [6, false, 270],
+  [7, true, 90],
+  [8, false, 90],
+])(
+  'a photo with EXIF orientation %i stands upright',
+  async (orientation, mirrored, turn) => {
+    const stored = sharp(marked)
+      .flop(mirrored)
+      .rotate(turn)
+      .withMetadata({ orientation });
+    await expectUpright(await upload(await stored.jpeg().toBuffer()));
+  },
+);
+
+test('a motion photo, and a JPEG with stray bytes between its segments, are taken', async () => {
+  const { JPEG } = FILES;
+  const scan = JPEG.indexOf(Buffer.from([0xff, 0xda]));
+  await expectUpright(
+    await upload(Buffer.concat([JPEG, Buffer.from('ftypmp42 video')])),
+  );
+  await expectUpright(
+    await upload(
+      Buffer.concat([
+        JPEG.subarray(0, scan),
+        Buffer.from([1, 2, 3]),
+        JPEG.subarray(scan),
+      ]),
+    ),
+  );
+});
+
+test('anything else is refused by its content', async () => {
+  for (const bytes of [
+    Buffer.alloc(0),
+    Buffer.from(
+      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    ),
+    await sharp(marked).gif().toBuffer(),
+    await sharp(marked).avif().toBuffer(),
+  ])
+    expect((await refusalOf(upload(bytes))).status).toBe(415);
+});
+
+test('too many pixels are refused by the header alone', async () => {
+  const bytes = Buffer.from(FILES.JPEG);
+  const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+  bytes.writeUInt16BE(11_000, frame + 5);
+  bytes.writeUInt16BE(10_001, frame + 7);
+  expect(await refusalOf(upload(bytes))).toMatchObject({
+    status: 413,
+    detail: 'A photo may have at most 110 megapixels',
+  });
+});
+
+test('smaller copies are made unasked, and carry no metadata', async () => {
+  const large = plainPicture(2000, 1000).withExif({ IFD0: { Make: 'Camera' } });
+  const photo = await upload(await large.jpeg().toBuffer());
+  await expect
+    .poll(() => server.storedFiles(photo.id))
+    .toContainEqual(expect.stringContaining('thumb'));
+
+  const thumb = await (await download(photo.thumbUrl)).metadata();
+  const preview = await (await download(photo.previewUrl)).metadata();
+  expect([thumb.width, preview.width]).toEqual([400, 1600]);
+  expect([thumb.exif, preview.exif]).toEqual([undefined, undefined]);
+});
+
+describe('the time taken', () => {
+  const SENT = '2027-02-01T00:00:00.000Z';
+  const DateTimeOriginal = '2026:12:24 18:30:00';
+
+  test.each([
+    [
+      "is the camera's, at its offset",
+      'gallery',
+      { DateTimeOriginal, OffsetTimeOriginal: '-05:00' },
+      '2026-12-24T23:30:00.000Z',
+      false,
+    ],
+    [
+      "is in the organisation's zone without an offset",
+      'gallery',
+      { DateTimeOriginal },
+      '2026-12-24T11:30:00.000Z',
+      false,
+    ],
+    [
+      'is marked as an import if the clock was never set',
+      'gallery',
+      { DateTimeOriginal: '0000:00:00 00:00:00' },
+      SENT,
+      true,
+    ],
+    ['is marked as an import if there is none', 'gallery', {}, SENT, true],
+    [
+      "is the shutter's for a photo taken in the app",
+      'camera',
+      { DateTimeOriginal },
+      SENT,
+      false,
+    ],
+  ])('%s', async (_, origin, IFD2, takenAt, imported) => {
+    const bytes = await plainPicture().withExif({ IFD2 }).jpeg().toBuffer();
+    expect(await upload(bytes, { origin, takenAt: SENT })).toMatchObject({
+      origin,
+      takenAt,
+      imported,
+    });
+  });
+});

@@ -1,0 +1,25 @@
+import { type EndpointName, endpoints } from '@stowshot/data';
+
+import { toRequest } from '../../dev/api-client';
+
+/** Calls a route and gives the bare response, for tests of statuses, headers and files. */
+export function send(
+  site: { url: string },
+  name: EndpointName,
+  input: object,
+  headers: Record<string, string> = {},
+) {
+  const request = toRequest(site.url, endpoints[name], input);
+  for (const [header, value] of Object.entries(headers))
+    request.headers.set(header, value);
+  return fetch(request);
+}
+
+/** Signs in, and gives the header that proves it. */
+export async function bearerOf(
+  site: { url: string },
+  { email, password }: { email: string; password: string },
+) {
+  const response = await send(site, 'signIn', { email, password });
+  return { authorization: `Bearer ${(await response.json()).accessToken}` };
+}
