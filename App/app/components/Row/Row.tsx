@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { size } from '@app/theme';
+import { size, useTheme } from '@app/theme';
 
 import { RowContent, type RowLabel, rowStyles } from './RowContent';
 
@@ -21,6 +21,10 @@ interface RowProps extends RowLabel {
   onPress?: () => void;
   /** A link leads elsewhere and has a chevron; the others act at once. */
   kind?: keyof typeof LABEL_COLORS;
+  /** Its page is the one open beside the list. */
+  selected?: boolean;
+  /** For a link that unfolds in place. */
+  expanded?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -30,10 +34,14 @@ export function Row({
   trailing,
   onPress,
   kind = 'link',
+  selected,
+  expanded,
   disabled,
   accessibilityLabel,
   ...label
 }: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const fold = expanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <>
       <RowContent {...label} color={disabled ? 'muted' : LABEL_COLORS[kind]} />
@@ -51,13 +59,22 @@ export function Row({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      aria-current={selected ? 'page' : undefined}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
-      style={rowStyles.row}
+      style={[
+        rowStyles.row,
+        selected && { backgroundColor: colors.accentSoft },
+      ]}
     >
       {content}
       {kind === 'link' && !disabled && (
-        <Icon name="chevron-right" color="border" size={size.iconMedium} />
+        <Icon
+          name={expanded === undefined ? 'chevron-right' : fold}
+          color="border"
+          size={size.iconMedium}
+        />
       )}
     </Touchable>
   );

@@ -21,7 +21,7 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-interface KeyPress {
+export interface KeyPress {
   key: string;
   preventDefault(): void;
 }

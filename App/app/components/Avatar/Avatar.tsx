@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { charactersOf } from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+import { radius, size, type Tone, useTheme } from '@app/theme';
+
+interface AvatarProps {
+  name: string;
+  tone?: Tone;
+  large?: boolean;
+}
+
+function initialsOf(name: string): string {
+  const words = name.split(/\s+/).slice(0, 2);
+  return words
+    .map(word => charactersOf(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+/** Someone's initials. Screen readers skip it, so put the name beside it. */
+export function Avatar({
+  name,
+  tone = 'accent',
+  large,
+}: AvatarProps): ReactElement {
+  const { colors } = useTheme();
+  const side = large ? size.emblem : size.chip;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: side, height: side, backgroundColor: colors[`${tone}Soft`] },
+      ]}
+    >
+      <Text
+        variant={large ? 'title' : 'tiny'}
+        color={tone}
+        allowFontScaling={false}
+      >
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

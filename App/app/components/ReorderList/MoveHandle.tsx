@@ -1,0 +1,139 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Group } from '@app/components/Group';
+import { Icon, type IconName } from '@app/components/Icon';
+import { Row } from '@app/components/Row';
+import { Sheet } from '@app/components/Sheet';
+import { type KeyPress, Touchable } from '@app/components/Touchable';
+import { size, space } from '@app/theme';
+
+interface MoveHandleProps {
+  label: string;
+  index: number;
+  count: number;
+  disabled: boolean;
+  onMove: (to: number) => void;
+  onDrag: (distance: number) => void;
+  onDrop: (distance: number) => void;
+}
+
+interface Move {
+  /** The key that makes this move. */
+  name: string;
+  label: string;
+  icon: IconName;
+  to: number;
+}
+
+function movesFrom(index: number, count: number): Move[] {
+  const up: Move[] = [
+    { name: 'Home', label: 'To the top', icon: 'arrow-collapse-up', to: 0 },
+    { name: 'ArrowUp', label: 'Up', icon: 'arrow-up', to: index - 1 },
+  ];
+  const down: Move[] = [
+    { name: 'ArrowDown', label: 'Down', icon: 'arrow-down', to: index + 1 },
+    {
+      name: 'End',
+      label: 'To the end',
+      icon: 'arrow-collapse-down',
+      to: count - 1,
+    },
+  ];
+  return [...(index > 0 ? up : []), ...(index < count - 1 ? down : [])];
+}
+
+/** Moves its row by a drag, by the arrow keys, by a screen reader's actions or, when pressed, from a menu. */
+export function MoveHandle({
+  label,
+  index,
+  count,
+  disabled,
+  onMove,
+  onDrag,
+  onDrop,
+}: MoveHandleProps): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const dragging = useRef(false);
+  const moves = disabled ? [] : movesFrom(index, count);
+
+  const pan = Gesture.Pan()
+    .enabled(!disabled)
+    .runOnJS(true)
+    // Less than a scroll needs to begin, so that the drag wins.
+    .minDistance(space.xs)
+    .onStart(() => (dragging.current = true))
+    .onUpdate(({ translationY }) => onDrag(translationY))
+    .onEnd(({ translationY }, completed) => {
+      onDrop(completed ? translationY : 0);
+      // A browser ends every drag with a click, which must not open the menu.
+      setTimeout(() => (dragging.current = false), 0);
+    });
+
+  function perform(
+    name: string,
+    event: Pick<KeyPress, 'preventDefault'>,
+  ): void {
+    const move = moves.find(candidate => candidate.name === name);
+    if (!move) return;
+    event.preventDefault();
+    onMove(move.to);
+  }
+  const keys = { onKeyDown: (event: KeyPress) => perform(event.key, event) };
+
+  return (
+    <>
+      <GestureDetector gesture={pan}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label={`Move ${label}, ${index + 1} of ${count}`}
+            accessibilityActions={moves}
+            onAccessibilityAction={event =>
+              perform(event.nativeEvent.actionName, event)
+            }
+            {...keys}
+            disabled={disabled}
+            onPress={() => setChoosing(!dragging.current)}
+            style={styles.handle}
+          >
+            <Icon
+              name="drag-horizontal-variant"
+              color={disabled ? 'separator' : 'border'}
+            />
+          </Touchable>
+        </View>
+      </GestureDetector>
+      <Sheet
+        visible={choosing}
+        title={`Move ${label}`}
+        onClose={() => setChoosing(false)}
+      >
+        <Group>
+          {moves.map(({ name, to, ...look }) => (
+            <Row
+              key={name}
+              kind="action"
+              {...look}
+              onPress={() => {
+                setChoosing(false);
+                onMove(to);
+              }}
+            />
+          ))}
+        </Group>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: size.touch,
+    minHeight: size.row,
+    paddingLeft: space.lg,
+    outlineOffset: -size.ring,
+  },
+});

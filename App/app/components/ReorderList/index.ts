@@ -1,0 +1,2 @@
+export { moved } from './places';
+export * from './ReorderList';
