@@ -186,36 +186,67 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Profile',
     audience: 'viewer',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/ProfileScreen'))
+          .ProfileScreen,
+    ),
   },
   Password: {
     path: 'settings/password',
     title: 'Password',
     audience: 'viewer',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/PasswordScreen'))
+          .PasswordScreen,
+    ),
   },
   OrganisationSettings: {
     path: 'settings/organisation',
     title: 'Organisation',
     audience: 'admin',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/settings/screens/OrganisationSettingsScreen')
+        ).OrganisationSettingsScreen,
+    ),
   },
   QrSplit: {
     path: 'settings/qr-split',
     title: 'QR split length',
     audience: 'admin',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/QrSplitScreen'))
+          .QrSplitScreen,
+    ),
   },
   Master: {
     path: 'settings/master',
     title: 'Step/Tag Master',
     audience: 'admin',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/master/screens/MasterScreen'))
+          .MasterScreen,
+    ),
   },
   StepEditor: {
     path: 'settings/master/:stepId',
     title: 'Step',
     audience: 'admin',
     parent: 'Master',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/master/screens/StepEditorScreen'))
+          .StepEditorScreen,
+    ),
   },
   Templates: {
     path: 'settings/templates',
@@ -240,12 +271,21 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Users',
     audience: 'admin',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/users/screens/UsersScreen')).UsersScreen,
+    ),
   },
   InviteUser: {
     path: 'settings/users/invite',
     title: 'Invite',
     audience: 'admin',
     parent: 'Users',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/users/screens/InviteUserScreen'))
+          .InviteUserScreen,
+    ),
   },
   NotFound: {
     path: '*',

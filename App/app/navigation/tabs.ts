@@ -37,6 +37,11 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
     path: 'settings',
     icon: 'cog-outline',
     activeIcon: 'cog',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/SettingsScreen'))
+          .SettingsScreen,
+    ),
   },
 };
 

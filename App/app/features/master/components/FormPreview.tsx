@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import type { FormItem } from '@app/features/tagging/components/TagField';
+import { TagForm } from '@app/features/tagging/components/TagForm';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import { shownLabel } from '../kinds';
+
+interface FormPreviewProps {
+  stepName: string;
+  items: readonly FormItem[];
+}
+
+/** The very form that an operator gets for this step. It can be tried, and keeps nothing. */
+export function FormPreview({
+  stepName,
+  items,
+}: FormPreviewProps): ReactElement {
+  const styles = useStyles();
+  const [values, setValues] = useState<Record<string, string>>({});
+  return (
+    <View role="region" aria-label="Preview" style={styles.preview}>
+      <View style={styles.head}>
+        <Text variant="caption" color="muted" centered>
+          Preview: what operators see
+        </Text>
+        <Text variant="heading" centered numberOfLines={2}>
+          {stepName.trim() || 'New step'}
+        </Text>
+      </View>
+      <View style={styles.photo}>
+        <Icon name="camera-outline" color="border" size={size.iconLarge} />
+      </View>
+      <TagForm
+        items={items.map(item => ({ ...item, label: shownLabel(item) }))}
+        values={values}
+        onChange={(itemId, text) => setValues({ ...values, [itemId]: text })}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  preview: {
+    marginHorizontal: space.lg,
+    marginBottom: space.xl,
+    paddingBottom: space.sm,
+    borderRadius: radius.xl,
+    borderWidth: size.ring,
+    borderColor: colors.separator,
+  },
+  head: { padding: space.md },
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: size.thumbnail,
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TAG_KINDS, type TagKind } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Chip } from '@app/components/Chip';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { SwitchRow } from '@app/components/Row';
+import { TextField } from '@app/components/TextField';
+import type { FormItem } from '@app/features/tagging/components/TagField';
+import { takesInput } from '@app/features/tagging/formItems';
+import { space } from '@app/theme';
+
+import { KIND_WORDS } from '../kinds';
+
+export interface ItemErrors {
+  label: string | undefined;
+  kind: string | undefined;
+}
+
+interface ItemFieldsProps {
+  item: FormItem;
+  errors: ItemErrors;
+  onChange: (item: FormItem) => void;
+  onDone: () => void;
+  onDelete: () => void;
+}
+
+const VALUE_KINDS = TAG_KINDS.filter(kind => takesInput({ kind }));
+
+function withKind(item: FormItem, kind: TagKind): FormItem {
+  const typedOwn = !['', KIND_WORDS[item.kind].usualLabel].includes(item.label);
+  const label = typedOwn ? item.label : (KIND_WORDS[kind].usualLabel ?? '');
+  return { ...item, kind, label };
+}
+
+export function ItemFields({
+  item,
+  errors,
+  onChange,
+  onDone,
+  onDelete,
+}: ItemFieldsProps): ReactElement {
+  const isTag = takesInput(item);
+  return (
+    <>
+      <View style={styles.fields}>
+        <TextField
+          label="Label"
+          value={item.label}
+          error={errors.label}
+          autoFocus={item.label === ''}
+          onChangeText={label => onChange({ ...item, label })}
+        />
+        {isTag && (
+          <View role="radiogroup" aria-label="Kind" style={styles.kinds}>
+            {VALUE_KINDS.map(kind => (
+              <Chip
+                key={kind}
+                role="radio"
+                label={KIND_WORDS[kind].name}
+                selected={kind === item.kind}
+                onPress={() => onChange(withKind(item, kind))}
+              />
+            ))}
+          </View>
+        )}
+        <InlineMessage
+          tone={errors.kind ? 'wrong' : 'muted'}
+          message={errors.kind ?? KIND_WORDS[item.kind].explanation}
+        />
+      </View>
+      {isTag && (
+        <SwitchRow
+          label="Required"
+          detail="A shipment cannot be submitted without it"
+          value={item.required}
+          onChange={required => onChange({ ...item, required })}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          kind="destructive"
+          label={isTag ? 'Delete tag' : 'Delete title'}
+          onPress={onDelete}
+        />
+        <Button kind="secondary" label="Done" onPress={onDone} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.sm },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: space.lg,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from 'react';
+import { v7 as newId } from 'uuid';
+
+import { LIMITS, type TagKind } from '@stowshot/data';
+
+import { useConfirm } from '@app/components/Confirm';
+import { Group } from '@app/components/Group';
+import { moved, ReorderList } from '@app/components/ReorderList';
+import { Row } from '@app/components/Row';
+import { useTagItems } from '@app/data';
+import type { FormItem } from '@app/features/tagging/components/TagField';
+import { takesInput } from '@app/features/tagging/formItems';
+
+import { KIND_WORDS, shownLabel } from '../kinds';
+import { type ItemErrors, ItemFields } from './ItemFields';
+
+interface ItemListProps {
+  items: FormItem[];
+  onChange: (items: FormItem[]) => void;
+  errorsOf: (index: number) => ItemErrors;
+}
+
+/** A step's tags and titles. Each unfolds to be edited in place, so that the preview stays in view. */
+export function ItemList({
+  items,
+  onChange,
+  errorsOf,
+}: ItemListProps): ReactElement {
+  const confirm = useConfirm();
+  const savedItems = useTagItems();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const full = items.length >= LIMITS.itemsPerStep;
+
+  const isOpen = (item: FormItem, index: number): boolean =>
+    item.id === openId || Object.values(errorsOf(index)).some(Boolean);
+
+  function add(kind: TagKind): void {
+    const item = { id: newId(), kind, label: '', required: false };
+    onChange([...items, item]);
+    setOpenId(item.id);
+  }
+
+  function change(changed: FormItem): void {
+    onChange(items.map(item => (item.id === changed.id ? changed : item)));
+    // One that an error unfolded must not fold as the error is mended.
+    setOpenId(changed.id);
+  }
+
+  async function remove(item: FormItem): Promise<void> {
+    const mayHoldValues = takesInput(item) && savedItems.has(item.id);
+    const question = {
+      title: `Delete “${shownLabel(item)}”?`,
+      message:
+        'Once you save, operators will no longer be asked for it. Values already recorded stay on their photos and in reports.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
+    if (!mayHoldValues || (await confirm(question)))
+      onChange(items.filter(({ id }) => id !== item.id));
+  }
+
+  return (
+    <Group
+      label="Tags and titles"
+      footer={
+        full
+          ? `A step may have at most ${LIMITS.itemsPerStep} items.`
+          : undefined
+      }
+    >
+      {items.length > 0 && (
+        <ReorderList
+          items={items}
+          keyOf={item => item.id}
+          labelOf={shownLabel}
+          onMove={(from, to) => onChange(moved(items, from, to))}
+          renderItem={(item, index) => (
+            <Row
+              icon={KIND_WORDS[item.kind].icon}
+              label={shownLabel(item)}
+              detail={
+                KIND_WORDS[item.kind].name +
+                (item.required ? ' · Required' : '')
+              }
+              expanded={isOpen(item, index)}
+              onPress={() => setOpenId(item.id === openId ? null : item.id)}
+            />
+          )}
+          renderBelow={(item, index) =>
+            isOpen(item, index) && (
+              <ItemFields
+                item={item}
+                errors={errorsOf(index)}
+                onChange={change}
+                onDone={() => setOpenId(null)}
+                onDelete={() => void remove(item)}
+              />
+            )
+          }
+        />
+      )}
+      <Row
+        kind="action"
+        icon="plus"
+        label="Add tag"
+        disabled={full}
+        onPress={() => add('text')}
+      />
+      <Row
+        kind="action"
+        icon="plus"
+        label="Add title"
+        disabled={full}
+        onPress={() => add('title')}
+      />
+    </Group>
+  );
+}

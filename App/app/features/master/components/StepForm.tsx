@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useWatch } from 'react-hook-form';
+import { v7 as newId } from 'uuid';
+
+import { type Step, stepFieldsSchema } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
+import { FormField } from '@app/components/TextField';
+import { useBackend } from '@app/data';
+import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
+import type { FormItem } from '@app/features/tagging/components/TagField';
+import { useServerForm } from '@app/hooks/useServerForm';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+
+import { DeleteStep } from './DeleteStep';
+import { FormPreview } from './FormPreview';
+import { ItemList } from './ItemList';
+
+/** Edits a step or, given none, adds one. */
+export function StepForm({ step }: { step: Step | undefined }): ReactElement {
+  const backend = useBackend();
+  const navigation = useNavigation();
+  const sideBySide = useWidthClass() !== 'phone';
+  const [id] = useState(() => step?.id ?? newId());
+
+  const form = useServerForm({
+    schema: stepFieldsSchema,
+    defaultValues: { name: step?.name ?? '', items: step?.items ?? [] },
+    async send(values, changed) {
+      await (step
+        ? backend.call('updateStep', { id, ...changed })
+        : backend.call('createStep', { id, ...values }));
+      notify('Step saved');
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const name = useWatch({ control, name: 'name' });
+  const { field } = useController({ control, name: 'items' });
+  // The route lets an item go without an id, but the list gives one to each.
+  const items = field.value as FormItem[];
+  const itemErrors = form.formState.errors.items;
+
+  const preview = <FormPreview stepName={name} items={items} />;
+  return (
+    <SettingsEditor
+      title={step ? 'Edit step' : 'New step'}
+      width="wide"
+      form={form}
+    >
+      {editor => (
+        <View style={styles.columns}>
+          <View style={styles.form}>
+            {step?.archived && (
+              <Banner
+                inset
+                tone="waiting"
+                message="This step has been deleted."
+              />
+            )}
+            <Group form>
+              <FormField
+                control={control}
+                name="name"
+                label="Step name"
+                autoFocus={!step}
+              />
+            </Group>
+            <ItemList
+              items={items}
+              onChange={field.onChange}
+              errorsOf={index => ({
+                label: itemErrors?.[index]?.label?.message,
+                kind: (itemErrors?.[index]?.kind ?? itemErrors?.[index]?.id)
+                  ?.message,
+              })}
+            />
+            {!!itemErrors?.message && (
+              <Banner inset tone="wrong" message={itemErrors.message} />
+            )}
+            {!sideBySide && preview}
+            {step && !step.archived && (
+              <DeleteStep
+                step={step}
+                onDeleted={() =>
+                  editor.withoutAsking(() => navigation.goBack())
+                }
+              />
+            )}
+          </View>
+          {sideBySide && <View style={styles.preview}>{preview}</View>}
+        </View>
+      )}
+    </SettingsEditor>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  form: { flex: 3 },
+  preview: { flex: 2 },
+});

@@ -1,0 +1,62 @@
+import type { TagItem, TagKind } from '@stowshot/data';
+
+import type { IconName } from '@app/components/Icon';
+
+interface KindWords {
+  name: string;
+  icon: IconName;
+  explanation: string;
+  /** Offered until the admin types a label of their own. */
+  usualLabel?: string;
+}
+
+export const KIND_WORDS: Record<TagKind, KindWords> = {
+  title: {
+    name: 'Title',
+    icon: 'format-title',
+    explanation: 'A heading in the form and in reports. It takes no value.',
+  },
+  text: {
+    name: 'Text',
+    icon: 'text-short',
+    explanation:
+      'Any text: typed, read from the photo or taken from a QR code.',
+  },
+  number: {
+    name: 'Number',
+    icon: 'numeric',
+    explanation: 'A count, weight or temperature, such as 12 or 12.5.',
+  },
+  container: {
+    name: 'Container #',
+    icon: 'train-car-container',
+    explanation:
+      '4 letters and 7 digits, with the check digit verified. AI fill reads it.',
+    usualLabel: 'Container number',
+  },
+  booking: {
+    name: 'Booking #',
+    icon: 'ticket-confirmation-outline',
+    explanation: '4 to 20 letters or digits. AI fill reads it.',
+    usualLabel: 'Booking number',
+  },
+  seal: {
+    name: 'Seal #',
+    icon: 'lock-outline',
+    explanation: '4 to 20 letters, digits or dashes. AI fill reads it.',
+    usualLabel: 'Seal number',
+  },
+  qr: {
+    name: 'QR',
+    icon: 'qrcode',
+    explanation: 'One part of a scanned QR code or barcode.',
+  },
+};
+
+/** An item's label, or what stands for it until one is typed. */
+export function shownLabel({
+  kind,
+  label,
+}: Pick<TagItem, 'kind' | 'label'>): string {
+  return label.trim() || (kind === 'title' ? 'New title' : 'New tag');
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { PROBLEMS } from '@stowshot/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import { useAllSteps } from '@app/data';
+import { WhenLoaded } from '@app/features/settings/components/WhenLoaded';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { StepForm } from '../components/StepForm';
+
+export function StepEditorScreen({
+  route,
+}: ScreenProps<'StepEditor'>): ReactElement {
+  const { stepId } = route.params;
+  // Archived steps too: if a colleague deletes this one, what was typed here must not vanish.
+  const step = useAllSteps().find(({ id }) => id === stepId);
+
+  return (
+    <WhenLoaded title="Step">
+      {() =>
+        step || stepId === 'new' ? (
+          <StepForm key={stepId} step={step} />
+        ) : (
+          <Screen title="Step">
+            <EmptyState
+              icon="magnify"
+              title={PROBLEMS.not_found.message}
+              message="Go back to see the steps that there are."
+            />
+          </Screen>
+        )
+      }
+    </WhenLoaded>
+  );
+}

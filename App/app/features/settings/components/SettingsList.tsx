@@ -1,0 +1,147 @@
+import type { ReactElement } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import { Avatar } from '@app/components/Avatar';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { Screen } from '@app/components/Screen';
+import {
+  useHasRole,
+  useMasterSteps,
+  useOrganisation,
+  useOutboxCounts,
+  useRecordsLoaded,
+  useTemplates,
+  useUser,
+} from '@app/data';
+import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+import { describeOutbox } from '@app/features/uploads/describe';
+import { ROLE_WORDS } from '@app/features/users/roles';
+import { countOf } from '@app/utils/countOf';
+
+import { SignOutRow } from './SignOutRow';
+
+export type SettingsPageName =
+  | 'Profile'
+  | 'Password'
+  | 'OrganisationSettings'
+  | 'Master'
+  | 'QrSplit'
+  | 'Templates'
+  | 'Users';
+
+export function SettingsList({
+  current,
+}: {
+  /** The page that is open beside the list. */
+  current?: SettingsPageName;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const user = useUser();
+  const organisation = useOrganisation();
+  const loaded = useRecordsLoaded();
+  const steps = useMasterSteps();
+  const templates = useTemplates();
+  const outbox = useOutboxCounts();
+  const isAdmin = useHasRole('admin');
+  const hasUploads = useHasRole('operator') || outbox.total > 0;
+  if (!user) return null;
+
+  function open(name: SettingsPageName): void {
+    if (!current) navigation.navigate(name);
+    else if (name !== current)
+      navigation.dispatch(state =>
+        CommonActions.reset({
+          routes: [...state.routes.slice(0, 1), { name }],
+        }),
+      );
+  }
+  const linkTo = (
+    name: SettingsPageName,
+  ): { selected: boolean; onPress: () => void } => ({
+    selected: name === current,
+    onPress: () => open(name),
+  });
+
+  return (
+    <Screen
+      title="Settings"
+      back={false}
+      actions={hasUploads && <UploadsButton />}
+    >
+      <Group>
+        <Row
+          leading={<Avatar name={user.displayName} />}
+          label="Profile"
+          detail={`${user.displayName} · ${ROLE_WORDS[user.role].label}`}
+          {...linkTo('Profile')}
+        />
+      </Group>
+      <Group>
+        <Row
+          icon="key-outline"
+          label="Change password"
+          {...linkTo('Password')}
+        />
+        {hasUploads && (
+          <Row
+            icon="cloud-upload-outline"
+            label="Uploads"
+            value={outbox.total > 0 ? describeOutbox(outbox) : 'All sent'}
+            onPress={() => navigation.navigate('Uploads')}
+          />
+        )}
+      </Group>
+      {isAdmin && (
+        <Group label="Administration">
+          <Row
+            icon="domain"
+            label="Organisation"
+            detail={organisation?.name}
+            {...linkTo('OrganisationSettings')}
+          />
+          <Row
+            icon="format-list-checks"
+            label="Step/Tag Master"
+            value={loaded ? countOf(steps.length, 'step') : ''}
+            {...linkTo('Master')}
+          />
+          <Row
+            icon="qrcode"
+            label="QR split length"
+            value={organisation?.qrSplitLength.toString()}
+            {...linkTo('QrSplit')}
+          />
+          <Row
+            icon="file-document-outline"
+            label="Report templates"
+            value={loaded ? String(templates.length || 'None') : ''}
+            {...linkTo('Templates')}
+          />
+          <Row
+            icon="account-multiple-outline"
+            label="Users"
+            {...linkTo('Users')}
+          />
+        </Group>
+      )}
+      <Group>
+        <Row
+          disabled
+          icon="ruler-square"
+          label="AR measuring"
+          value="Coming later"
+        />
+        <Row
+          disabled
+          icon="image-search-outline"
+          label="Defect recognition"
+          value="Coming later"
+        />
+      </Group>
+      <Group>
+        <SignOutRow />
+      </Group>
+    </Screen>
+  );
+}

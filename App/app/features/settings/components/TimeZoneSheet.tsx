@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Group } from '@app/components/Group';
+import { ChoiceRow } from '@app/components/Row';
+import { SearchBox } from '@app/components/SearchBox';
+import { Sheet } from '@app/components/Sheet';
+import { size, space } from '@app/theme';
+
+import { findZones, timeNowIn, zoneLabel } from '../timeZones';
+
+interface TimeZoneSheetProps {
+  value: string;
+  onChoose: (name: string) => void;
+  onClose: () => void;
+}
+
+export function TimeZoneSheet({
+  value,
+  onChoose,
+  onClose,
+}: TimeZoneSheetProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const zones = findZones(query.trim() || value);
+
+  return (
+    <Sheet visible title="Time zone" scroll={false} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchBox
+          label="Search time zones"
+          placeholder="City or country"
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
+        {zones.length === 0 ? (
+          <EmptyState
+            icon="magnify"
+            title="No such place"
+            message="Try the country, or the nearest large city."
+          />
+        ) : (
+          <View role="radiogroup" aria-label="Time zones">
+            <Group
+              footer={query ? undefined : 'Search to choose another zone.'}
+            >
+              {zones.map(({ name, places, aliases }) => (
+                <ChoiceRow
+                  key={name}
+                  label={zoneLabel(name)}
+                  detail={`${timeNowIn(name)} · ${places}`}
+                  selected={aliases.includes(value)}
+                  onPress={() => {
+                    onClose();
+                    onChoose(name);
+                  }}
+                />
+              ))}
+            </Group>
+          </View>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  // Fixed, so that the sheet does not jump with each letter typed.
+  results: { height: size.dialog },
+});

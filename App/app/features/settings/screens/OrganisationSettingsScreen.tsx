@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+
+import { type Organisation, organisationFieldsSchema } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { FormField } from '@app/components/TextField';
+import { useBackend } from '@app/data';
+import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
+import { useServerForm } from '@app/hooks/useServerForm';
+
+import { SettingsEditor } from '../components/SettingsEditor';
+import { SettingsPage } from '../components/SettingsPage';
+import { TimeZoneSheet } from '../components/TimeZoneSheet';
+import { WhenLoaded } from '../components/WhenLoaded';
+import { timeNowIn, zoneLabel } from '../timeZones';
+
+const TITLE = 'Organisation';
+const schema = organisationFieldsSchema.pick({ name: true, timeZone: true });
+
+export function OrganisationSettingsScreen(): ReactElement {
+  return (
+    <SettingsPage name="OrganisationSettings">
+      <WhenLoaded title={TITLE}>
+        {organisation => <OrganisationForm {...organisation} />}
+      </WhenLoaded>
+    </SettingsPage>
+  );
+}
+
+function OrganisationForm({ name, timeZone }: Organisation): ReactElement {
+  const backend = useBackend();
+  const navigation = useNavigation();
+  const [choosing, setChoosing] = useState(false);
+  const form = useServerForm({
+    schema,
+    defaultValues: { name, timeZone },
+    async send(_values, changed) {
+      await backend.call('updateOrganisation', changed);
+      notify('Organisation saved');
+      navigation.goBack();
+    },
+  });
+  const { field: zone, fieldState } = useController({
+    control: form.control,
+    name: 'timeZone',
+  });
+
+  return (
+    <SettingsEditor title={TITLE} form={form}>
+      {editor => (
+        <>
+          <Group form footer="The name appears in invitations and on reports.">
+            <FormField
+              {...ORGANISATION_INPUT}
+              control={form.control}
+              name="name"
+              onSubmitEditing={editor.save}
+            />
+          </Group>
+          <Group footer="Photo times, date filters and reports all use this zone, wherever the reader is.">
+            <Row
+              label="Time zone"
+              detail={`Now ${timeNowIn(zone.value)}`}
+              value={zoneLabel(zone.value)}
+              onPress={() => setChoosing(true)}
+            />
+          </Group>
+          {!!fieldState.error?.message && (
+            <Banner inset tone="wrong" message={fieldState.error.message} />
+          )}
+          {choosing && (
+            <TimeZoneSheet
+              value={zone.value}
+              onChoose={zone.onChange}
+              onClose={() => setChoosing(false)}
+            />
+          )}
+        </>
+      )}
+    </SettingsEditor>
+  );
+}

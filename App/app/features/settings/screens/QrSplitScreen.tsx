@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import {
+  LIMITS,
+  type Organisation,
+  organisationFieldsSchema,
+} from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
+import { FormField } from '@app/components/TextField';
+import { useBackend } from '@app/data';
+import { useServerForm } from '@app/hooks/useServerForm';
+
+import { SettingsEditor } from '../components/SettingsEditor';
+import { SettingsPage } from '../components/SettingsPage';
+import { SplitTrial } from '../components/SplitTrial';
+import { WhenLoaded } from '../components/WhenLoaded';
+
+const TITLE = 'QR split length';
+const schema = z.object({
+  qrSplitLength: z
+    .string()
+    .transform(Number)
+    .pipe(organisationFieldsSchema.shape.qrSplitLength),
+});
+
+export function QrSplitScreen(): ReactElement {
+  return (
+    <SettingsPage name="QrSplit">
+      <WhenLoaded title={TITLE}>
+        {organisation => <QrSplitForm {...organisation} />}
+      </WhenLoaded>
+    </SettingsPage>
+  );
+}
+
+function QrSplitForm({ qrSplitLength }: Organisation): ReactElement {
+  const backend = useBackend();
+  const navigation = useNavigation();
+  const form = useServerForm({
+    schema,
+    defaultValues: { qrSplitLength: String(qrSplitLength) },
+    async send(values) {
+      await backend.call('updateOrganisation', values);
+      notify('QR split length saved');
+      navigation.goBack();
+    },
+  });
+  const typed = schema.safeParse(useWatch({ control: form.control })).data;
+
+  return (
+    <SettingsEditor title={TITLE} form={form}>
+      {editor => (
+        <>
+          <Group
+            form
+            footer="A code that holds a comma, semicolon, pipe, tab or line break is split there. Any other code is cut into parts of this length. The parts fill a step's QR and text tags in order."
+          >
+            <FormField
+              control={form.control}
+              name="qrSplitLength"
+              label="Characters in each part"
+              hint={`From 1 to ${LIMITS.qrSplitLength}`}
+              inputMode="numeric"
+              mono
+              selectTextOnFocus
+              onSubmitEditing={editor.save}
+            />
+          </Group>
+          <SplitTrial splitLength={typed?.qrSplitLength} />
+        </>
+      )}
+    </SettingsEditor>
+  );
+}

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+
+import { PROBLEMS, type Role, type User } from '@stowshot/data';
+
+import { Avatar } from '@app/components/Avatar';
+import { useConfirm } from '@app/components/Confirm';
+import { Group } from '@app/components/Group';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { Sheet } from '@app/components/Sheet';
+import { useBackend, useOnline, useUser } from '@app/data';
+
+import { ROLE_WORDS } from '../roles';
+import { RoleChoice } from './RoleChoice';
+
+const STEP_DOWN = {
+  title: 'Stop being an admin?',
+  message:
+    'You will lose these settings, and only another admin can give them back.',
+  confirmLabel: 'Change my role',
+  destructive: true,
+};
+
+const ONLY_ADMIN = `${PROBLEMS.last_admin.message}. Make someone else an admin first.`;
+
+interface MemberRowProps {
+  member: User;
+  onlyAdmin?: boolean;
+}
+
+/** A present or removed member, and the sheet of what can be done about them. */
+export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
+  const { id, displayName, email, active } = member;
+  const backend = useBackend();
+  const confirm = useConfirm();
+  const online = useOnline();
+  const isMe = useUser()?.id === id;
+  const [open, setOpen] = useState(false);
+
+  function closeFor(work: Promise<void>): void {
+    setOpen(false);
+    work.catch(notifyOfError);
+  }
+
+  async function changeRole(role: Role): Promise<void> {
+    if (isMe && !(await confirm(STEP_DOWN))) return;
+    await backend.call('updateUser', { id, role });
+    notify(`${displayName} now has the ${role} role`);
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: `Remove ${displayName}?`,
+      message:
+        'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await backend.call('removeUser', { id });
+    notify(`${displayName} was removed`);
+  }
+
+  async function restore(): Promise<void> {
+    await backend.call('updateUser', { id, active: true });
+    notify(`${displayName} can sign in again`);
+  }
+
+  return (
+    <>
+      <Row
+        leading={
+          <Avatar name={displayName} tone={active ? 'accent' : 'muted'} />
+        }
+        label={isMe ? `${displayName} (you)` : displayName}
+        detail={`${ROLE_WORDS[member.role].label} · ${email}`}
+        onPress={online ? () => setOpen(true) : undefined}
+      />
+      <Sheet visible={open} title={displayName} onClose={() => setOpen(false)}>
+        {active && (
+          <RoleChoice
+            value={member.role}
+            onChange={role => closeFor(changeRole(role))}
+            lockedBecause={onlyAdmin ? ONLY_ADMIN : undefined}
+          />
+        )}
+        {active && !isMe && (
+          <Group>
+            <Row
+              kind="destructive"
+              icon="account-remove-outline"
+              label="Remove from organisation"
+              onPress={() => closeFor(remove())}
+            />
+          </Group>
+        )}
+        {!active && (
+          <Group
+            footer={`They get the ${member.role} role back, and their name returns to their photos.`}
+          >
+            <Row
+              kind="action"
+              icon="account-check-outline"
+              label="Restore"
+              onPress={() => closeFor(restore())}
+            />
+          </Group>
+        )}
+      </Sheet>
+    </>
+  );
+}

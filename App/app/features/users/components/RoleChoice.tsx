@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { type Role, ROLES } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { ChoiceRow } from '@app/components/Row';
+
+import { ROLE_WORDS } from '../roles';
+
+interface RoleChoiceProps {
+  value: Role;
+  onChange: (role: Role) => void;
+  /** Why no other role can be chosen. */
+  lockedBecause?: string;
+}
+
+export function RoleChoice({
+  value,
+  onChange,
+  lockedBecause,
+}: RoleChoiceProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Role">
+      <Group label="Role" footer={lockedBecause}>
+        {ROLES.map(role => (
+          <ChoiceRow
+            key={role}
+            label={ROLE_WORDS[role].label}
+            detail={ROLE_WORDS[role].detail}
+            selected={role === value}
+            disabled={role !== value && !!lockedBecause}
+            onPress={() => role !== value && onChange(role)}
+          />
+        ))}
+      </Group>
+    </View>
+  );
+}

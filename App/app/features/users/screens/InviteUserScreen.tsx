@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { endpoints } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
+import { FormField } from '@app/components/TextField';
+import { useBackend } from '@app/data';
+import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
+import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { useServerForm } from '@app/hooks/useServerForm';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { RoleChoice } from '../components/RoleChoice';
+
+export function InviteUserScreen({
+  navigation,
+}: ScreenProps<'InviteUser'>): ReactElement {
+  const backend = useBackend();
+  const form = useServerForm({
+    schema: endpoints.inviteUser.input,
+    defaultValues: { email: '', role: 'operator' },
+    async send(values) {
+      await backend.call('inviteUser', values);
+      notify(`Invitation sent to ${values.email}`);
+      navigation.goBack();
+    },
+  });
+  const { field: role } = useController({
+    control: form.control,
+    name: 'role',
+  });
+
+  return (
+    <SettingsPage name="Users">
+      <SettingsEditor title="Invite someone" saveLabel="Send" form={form}>
+        {editor => (
+          <>
+            <Group
+              form
+              footer="They get a link by e-mail, choose a password, and are in."
+            >
+              <FormField
+                {...EMAIL_INPUT}
+                autoComplete="off"
+                autoFocus
+                control={form.control}
+                name="email"
+                onSubmitEditing={editor.save}
+              />
+            </Group>
+            <RoleChoice value={role.value} onChange={role.onChange} />
+          </>
+        )}
+      </SettingsEditor>
+    </SettingsPage>
+  );
+}

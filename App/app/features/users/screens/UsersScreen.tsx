@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@app/components/Button';
+import { ErrorState, LoadingState } from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import { useOnline } from '@app/data';
+import { OfflineNote } from '@app/features/settings/components/OfflineNote';
+import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { MemberGroups } from '../components/MemberGroups';
+import { useMembership } from '../hooks/useMembership';
+
+export function UsersScreen({
+  navigation,
+}: ScreenProps<'Users'>): ReactElement {
+  const online = useOnline();
+  const onDesk = useWidthClass() === 'desk';
+  const { loading, problem, refresh, ...lists } = useMembership();
+  const [query, setQuery] = useState('');
+
+  function content(): ReactElement {
+    if (problem)
+      return (
+        <ErrorState
+          offline={!online}
+          message={
+            online ? problem.detail : 'Managing users needs a connection.'
+          }
+          onRetry={online ? () => void refresh() : undefined}
+        />
+      );
+    if (loading) return <LoadingState />;
+    return (
+      <>
+        <OfflineNote />
+        <MemberGroups {...lists} query={query} />
+      </>
+    );
+  }
+
+  return (
+    <SettingsPage name="Users">
+      <Screen
+        title="Users"
+        back={!onDesk}
+        onRefresh={refresh}
+        search={{
+          label: 'Search users',
+          placeholder: 'Name, e-mail or role',
+          value: query,
+          onChange: setQuery,
+        }}
+        actions={
+          <Button
+            label="Invite"
+            icon="account-plus-outline"
+            disabled={!online}
+            onPress={() => navigation.navigate('InviteUser')}
+          />
+        }
+      >
+        {content()}
+      </Screen>
+    </SettingsPage>
+  );
+}
