@@ -21,6 +21,7 @@ function jpegOf(width, height, noise) {
     .toBuffer();
 }
 
+const GRAIN = { type: 'gaussian', mean: 128, sigma: 30 };
 const SMALL_JPEG = await jpegOf(8, 6);
 
 async function render(changes, { jpeg = SMALL_JPEG, withImages = false } = {}) {
@@ -304,7 +305,7 @@ describe('text', () => {
 
 describe('photos', () => {
   it('are embedded as stored where they fit, and shrunk where they are far larger than their frame', async () => {
-    const jpeg = await jpegOf(1600, 1200);
+    const jpeg = await jpegOf(1600, 1200, GRAIN);
     const large = await render(
       { photos: photos(1), template: { photosPerRow: 1 } },
       { jpeg },
@@ -319,11 +320,7 @@ describe('photos', () => {
   });
 
   it('leave a report of sixty under 10 MB, even when large and grainy', async () => {
-    const jpeg = await jpegOf(1000, 750, {
-      type: 'gaussian',
-      mean: 128,
-      sigma: 30,
-    });
+    const jpeg = await jpegOf(1000, 750, GRAIN);
     expect(60 * jpeg.length).toBeGreaterThan(15_000_000);
 
     const { bytes } = await render(
@@ -335,11 +332,7 @@ describe('photos', () => {
   });
 
   it('are loaded only a little ahead of the reader', async () => {
-    const jpeg = await jpegOf(400, 300, {
-      type: 'gaussian',
-      mean: 128,
-      sigma: 30,
-    });
+    const jpeg = await jpegOf(400, 300, GRAIN);
     let loaded = 0;
     let sentBytes = 0;
     const { pdf } = await renderReport(

@@ -17,30 +17,32 @@ export type LoadPhoto = (
 const MAILABLE = { photos: 60, bytes: 9_000_000 };
 /** A mailable report is sharp enough to zoom into. A longer one settles for what a screen and an office printer show. */
 const DOTS_PER_INCH = { mailable: 300, long: 170 };
-/** Encoding takes longer than all the rest of a report, so a copy up to this many times too wide is used as it is. */
-const TOLERATED_EXCESS = 2.5;
+/**
+ * Encoding takes longer than all the rest of a report, so a stored copy is used as it is unless it is heavy for
+ * its frame. A JPEG takes about a quarter of a byte for each pixel, so this admits one that is twice too wide.
+ */
+const TOLERATED_BYTES_PER_PIXEL = 1.5;
 const JPEG_QUALITY = 75;
 const READ_AHEAD = 8;
 
-async function fitJpeg(
+async function shrink(
   stored: Buffer,
   longEdge: number,
   byteLimit: number,
 ): Promise<Buffer> {
   const { width, height } = await sharp(stored).metadata();
-  const storedEdge = Math.max(width, height);
-  if (stored.length <= byteLimit && storedEdge <= longEdge * TOLERATED_EXCESS)
-    return stored;
-
-  for (let edge = Math.min(longEdge, storedEdge); ;) {
-    const jpeg = await sharp(stored)
+  let edge = Math.max(width, height);
+  let jpeg = stored;
+  do {
+    // Bytes go roughly with area; aiming a little low usually spares a second try.
+    const scale = Math.min(1, 0.95 * Math.sqrt(byteLimit / jpeg.length));
+    edge = Math.min(longEdge, Math.floor(edge * scale));
+    jpeg = await sharp(stored)
       .resize(edge, edge, { fit: 'inside' })
       .jpeg({ quality: JPEG_QUALITY })
       .toBuffer();
-    if (jpeg.length <= byteLimit) return jpeg;
-    // Bytes go roughly with area; aiming a little low usually spares a third try.
-    edge = Math.floor(0.95 * edge * Math.sqrt(byteLimit / jpeg.length));
-  }
+  } while (jpeg.length > byteLimit);
+  return jpeg;
 }
 
 /**
@@ -62,7 +64,11 @@ export function photoFeed(
   }: PlacedPhoto): Promise<Buffer | null> => {
     const longEdge = Math.ceil(Math.max(width, height) * pixelsPerPoint);
     const stored = await loadPhoto(photo, longEdge);
-    return stored && fitJpeg(stored, longEdge, byteLimit);
+    const tolerated =
+      width * height * pixelsPerPoint ** 2 * TOLERATED_BYTES_PER_PIXEL;
+    return stored && stored.length > Math.min(tolerated, byteLimit)
+      ? shrink(stored, longEdge, byteLimit)
+      : stored;
   };
 
   const loading = new Map<PlacedPhoto, Promise<Buffer | null>>();

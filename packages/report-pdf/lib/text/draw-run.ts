@@ -17,7 +17,7 @@ export function widthOfRun(
   run: Run,
   size: number,
 ): number {
-  return doc.font(run.font.bytes, size).widthOfString(run.text);
+  return doc.font(run.font.glyphs, size).widthOfString(run.text);
 }
 
 /** Shaping splits, joins and reorders Thai and Arabic letters, and a reader cannot tell the characters from the glyphs. */
@@ -41,7 +41,7 @@ export function drawRun(
   baseline: number,
   meaning = run.text,
 ): void {
-  doc.font(run.font.bytes, size);
+  doc.font(run.font.glyphs, size);
   if (meaning === run.text && !losesTextWhenShaped(run)) {
     doc.text(run.text, x, baseline, ON_BASELINE);
     return;

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { create, type Font } from 'fontkit';
+import { type Font, openSync } from 'fontkit';
 
 export type Face = 'regular' | 'strong' | 'number';
 
@@ -21,7 +20,6 @@ type Family = keyof typeof PACKAGES;
 
 export interface FontFile {
   family: Family;
-  bytes: Buffer;
   glyphs: Font;
 }
 
@@ -35,8 +33,7 @@ function openFont(family: Family, face: Face): FontFile {
   const file = `${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`;
   let font = opened.get(file);
   if (!font) {
-    const bytes = readFileSync(resolve(file));
-    font = { family, bytes, glyphs: create(bytes) as Font };
+    font = { family, glyphs: openSync(resolve(file)) as Font };
     opened.set(file, font);
   }
   return font;
