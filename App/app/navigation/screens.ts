@@ -162,6 +162,11 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Uploads',
     audience: 'viewer',
     parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/uploads/screens/UploadsScreen'))
+          .UploadsScreen,
+    ),
   },
   PhotoViewer: {
     path: 'photos/:photoId',

@@ -28,7 +28,8 @@ const ofDeleted =
 const READERS: Readers = {
   getMe: me => ({ me }),
   updateMe: me => ({ me, people: [me] }),
-  updateUser: user => ({ people: [user] }),
+  // The session takes `me` only if it is the signed-in user.
+  updateUser: user => ({ me: user, people: [user] }),
   updateOrganisation: organisation => ({ organisation }),
   createStep: step => ({ steps: [step] }),
   updateStep: step => ({ steps: [step] }),

@@ -19,6 +19,8 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     serverChosen(state, { payload }: PayloadAction<string>) {
+      // A sign-out still owed to one server must not hand its token to another.
+      if (payload !== state.serverUrl) state.ending = null;
       state.serverUrl = payload;
     },
     signedIn(state, { payload }: PayloadAction<User>) {

@@ -19,35 +19,40 @@ const DRAFTS_SHOWN = 8;
 type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
 
 interface MovePhotoSheetProps {
-  photo: Place & { id: string };
+  photos: readonly (Place & { id: string })[];
   /** For a photo that cannot stay in its shipment. */
   shipmentsOnly?: boolean;
   onClose: () => void;
 }
 
-/** Moves a photo, with its tags, to another step or another draft. It is open for as long as it is rendered. */
+/** Moves photos, with their tags, to another step or another draft. It is open for as long as it is rendered. */
 export function MovePhotoSheet({
-  photo,
+  photos,
   shipmentsOnly,
   onClose,
 }: MovePhotoSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const [q, setQ] = useState('');
-  const steps = useMasterSteps().filter(({ id }) => id !== photo.stepId);
+  const steps = useMasterSteps().filter(({ id }) => id !== photos[0]?.stepId);
   const list = useShipmentList({ q, status: 'draft' });
-  const drafts = list.items.filter(({ id }) => id !== photo.shipmentId);
+  const drafts = list.items.filter(({ id }) => id !== photos[0]?.shipmentId);
+
+  async function moveAll(change: Partial<Place>): Promise<void> {
+    for (const { id, shipmentId, stepId } of photos)
+      await dispatch(movePhoto(id, { shipmentId, stepId, ...change }));
+  }
 
   function move(name: string, change: Partial<Place>): void {
     onClose();
-    const { id, shipmentId, stepId } = photo;
-    dispatch(movePhoto(id, { shipmentId, stepId, ...change })).then(
-      () => notify(`Moved to ${name}`),
-      notifyOfError,
-    );
+    moveAll(change).then(() => notify(`Moved to ${name}`), notifyOfError);
   }
 
   return (
-    <Sheet visible title="Move photo" onClose={onClose}>
+    <Sheet
+      visible
+      title={photos.length === 1 ? 'Move photo' : 'Move photos'}
+      onClose={onClose}
+    >
       {!shipmentsOnly && steps.length > 0 && (
         <Group label="To another step">
           {steps.map(({ id, name }) => (

@@ -79,7 +79,7 @@ export function PhotoPane({
       {doing === 'retake' && (
         <RetakeCamera photo={photo} onRetaken={onRetaken} onClose={stop} />
       )}
-      {doing === 'move' && <MovePhotoSheet photo={photo} onClose={stop} />}
+      {doing === 'move' && <MovePhotoSheet photos={[photo]} onClose={stop} />}
     </View>
   );
 }

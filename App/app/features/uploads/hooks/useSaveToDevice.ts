@@ -1,0 +1,20 @@
+import { useDevice } from '@app/device';
+import type { Entry } from '@app/features/outbox/entry';
+
+/** Hands the person copies of photos that the server would not take. */
+export function useSaveToDevice(): (
+  photos: readonly Entry<'addPhoto'>[],
+) => Promise<void> {
+  const { photoFiles, documents } = useDevice();
+  return async photos => {
+    for (const { fileName, reference, madeAt } of photos) {
+      const picture = await photoFiles.open(fileName);
+      if (!picture)
+        throw new Error("This photo's file is no longer on this device");
+      const name = `${reference} ${madeAt}`.replace(/[^\p{L}\p{N}]+/gu, '-');
+      await documents
+        .save({ uri: picture.uri, fileName: `${name}.jpg` })
+        .finally(() => photoFiles.release(picture));
+    }
+  };
+}

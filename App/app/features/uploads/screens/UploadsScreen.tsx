@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { Button } from '@app/components/Button';
+import { EmptyState } from '@app/components/EmptyState';
+import { Group } from '@app/components/Group';
+import { Screen } from '@app/components/Screen';
+import { useOnline, useOutboxCounts } from '@app/data';
+import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
+import { retryRequested } from '@app/features/sync/slice';
+import {
+  everywhere,
+  type RootState,
+  useStoreDispatch,
+  useStoreSelector,
+} from '@app/redux';
+
+import { AttentionCard } from '../components/AttentionCard';
+import { OthersWorkGroup } from '../components/OthersWorkGroup';
+import { WaitingRow } from '../components/WaitingRow';
+import { describeOutbox } from '../describe';
+import { groupRefused } from '../refusals';
+
+/** The front of the line is what moves; the rest are counted. */
+const ROWS_SHOWN = 30;
+
+const selectSetback = (state: RootState): string | undefined =>
+  Object.values(state.sync.attempts).find(attempt => attempt.setback)?.setback
+    ?.reason;
+
+export function UploadsScreen(): ReactElement {
+  const dispatch = useStoreDispatch();
+  const online = useOnline();
+  const counts = useOutboxCounts();
+  const entries = useStoreSelector(selectEntries);
+  const stuck = useStoreSelector(selectStuckIds);
+  const setback = useStoreSelector(selectSetback);
+  const refused = groupRefused(entries);
+  const waiting = entries.filter(entry => !entry.refusal);
+  const hidden = waiting.length - ROWS_SHOWN;
+
+  return (
+    <Screen
+      title="Uploads"
+      subtitle={counts.total > 0 ? describeOutbox(counts) : undefined}
+      width="readable"
+      footer={
+        online &&
+        counts.sendable > 0 && (
+          <Button
+            large
+            icon="refresh"
+            label="Retry"
+            onPress={() => dispatch(everywhere(retryRequested()))}
+          />
+        )
+      }
+    >
+      {!online && (
+        <Banner
+          inset
+          tone="waiting"
+          icon="cloud-off-outline"
+          title="No connection"
+          message="Carry on working. Everything is kept on this device, and sent as soon as the server can be reached."
+        />
+      )}
+      {online && !!setback && (
+        <Banner
+          inset
+          tone="waiting"
+          icon="clock-outline"
+          title="Sending will be tried again"
+          message={setback}
+        />
+      )}
+      {refused.length > 0 && (
+        <Group label="Needs attention">
+          {refused.slice(0, ROWS_SHOWN).map(work => (
+            <AttentionCard key={work.first.id} {...work} />
+          ))}
+        </Group>
+      )}
+      {waiting.length > 0 && (
+        <Group
+          label="Waiting"
+          footer={
+            hidden > 0
+              ? `And ${hidden.toLocaleString('en')} more after these.`
+              : undefined
+          }
+        >
+          {waiting.slice(0, ROWS_SHOWN).map(entry => (
+            <WaitingRow
+              key={entry.id}
+              entry={entry}
+              onHold={stuck.has(entry.id)}
+            />
+          ))}
+        </Group>
+      )}
+      {counts.total === 0 && (
+        <EmptyState
+          icon="cloud-check-outline"
+          tone="done"
+          title="Everything is uploaded"
+          message="The server has confirmed each of your photos and changes."
+        />
+      )}
+      <OthersWorkGroup />
+    </Screen>
+  );
+}
