@@ -1,0 +1,28 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  rootDir: '..',
+  roots: ['App/app', 'App/native', 'test/phone'],
+  // Vitest runs every other *.test.ts.
+  testMatch: ['**/*.test.tsx', '**/App/native/**/*.test.ts'],
+  testTimeout: 120_000,
+  cacheDirectory: '<rootDir>/node_modules/.cache/jest',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/phone/setup.ts',
+  ],
+  moduleNameMapper: {
+    '^@app/(.*)$': '<rootDir>/App/app/$1',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: require.resolve('./babel.config.js') },
+    ],
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@reduxjs|react-redux|immer|uuid)',
+  ],
+};

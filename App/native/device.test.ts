@@ -1,0 +1,276 @@
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { Platform } from 'react-native';
+import { saveDocuments } from '@react-native-documents/picker';
+import { waitFor } from '@testing-library/react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import Share from 'react-native-share';
+import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
+import sharp from 'sharp';
+
+import { scanCodesInImageAsync } from '../../test/phone/doubles/barcode-scanner';
+import { changeConnection } from '../../test/phone/doubles/connection';
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  erasePhone,
+  moveFile,
+  writeTemporaryFile,
+} from '../../test/phone/doubles/file-system';
+import { undisposedImages } from '../../test/phone/doubles/nitro-image';
+import { device } from './device';
+
+const { documents, gallery, network, photoFiles, recognition, secrets } =
+  device;
+
+const pictureOf = async bytes => ({
+  uri: pathToFileURL(await writeTemporaryFile(bytes)).href,
+});
+const contentOf = ({ uri }) => readFileSync(fileURLToPath(uri), 'utf8');
+const expectGone = ({ uri }) =>
+  waitFor(() => expect(existsSync(fileURLToPath(uri))).toBe(false));
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
+afterAll(erasePhone);
+
+describe('photo files', () => {
+  test('a kept photo stays, whatever is released, until it is removed', async () => {
+    expect(await photoFiles.list()).toEqual([]);
+    const [shot, retaken] = [await pictureOf('abc'), await pictureOf('blur')];
+    await photoFiles.keep(shot, 'photo-1');
+
+    const kept = await photoFiles.open('photo-1');
+    [kept, shot, retaken].forEach(photoFiles.release);
+    await expectGone(retaken);
+
+    expect(await photoFiles.list()).toEqual(['photo-1']);
+    expect(contentOf(await photoFiles.forUpload(kept))).toBe('abc');
+    expect(await photoFiles.sha256(kept)).toMatch(/^ba7816bf8f01cfea/);
+
+    await photoFiles.remove('photo-1');
+    await photoFiles.remove('photo-1');
+    expect(await photoFiles.open('photo-1')).toBeNull();
+  });
+
+  test('on a full phone the shot fails, and half a file is never listed as a photo', async () => {
+    const shot = await pictureOf('abc');
+    moveFile.mockImplementationOnce(async (_, to) => {
+      writeFileSync(to, 'a');
+      throw new Error('ENOSPC');
+    });
+
+    await expect(photoFiles.keep(shot, 'photo-2')).rejects.toThrow('ENOSPC');
+    expect(await photoFiles.list()).toEqual([]);
+    expect(contentOf(shot)).toBe('abc');
+  });
+});
+
+describe('gallery', () => {
+  test('photos are taken, and each other file is refused by name', async () => {
+    const asset = async (fileName, type, fileSize) => ({
+      ...(await pictureOf(fileName)),
+      fileName,
+      type,
+      fileSize,
+    });
+    const assets = await Promise.all([
+      asset('door.jpg', 'image/jpg', 3e6),
+      asset('seal.heic', 'image/heic', 2e6),
+      asset('joke.gif', 'image/gif', 1e5),
+      asset('yard.png', 'image/png', 6e7),
+      asset('cloud.jpg', 'image/jpg', undefined),
+    ]);
+    launchImageLibrary.mockResolvedValue({ assets });
+
+    const { pictures, refusals } = await gallery.pick({ several: true });
+
+    expect(pictures.map(contentOf)).toEqual(['door.jpg', 'seal.heic']);
+    expect(refusals).toEqual([
+      'joke.gif is not a JPEG, PNG, WebP or HEIC photo',
+      'yard.png is larger than 50 MB',
+      'cloud.jpg could not be opened',
+    ]);
+    await expectGone(assets[3]);
+  });
+
+  test.each([
+    ['ios', 'compatible'],
+    ['android', 'current'],
+  ])('on %s it asks for nothing that would cost the EXIF', async (os, mode) => {
+    Platform.OS = os;
+    launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+    expect((await gallery.pick({ several: false })).pictures).toEqual([]);
+    expect(launchImageLibrary).toHaveBeenLastCalledWith({
+      mediaType: 'photo',
+      selectionLimit: 1,
+      assetRepresentationMode: mode,
+    });
+  });
+
+  test('a failure is not passed off as a cancellation', async () => {
+    launchImageLibrary.mockResolvedValue({ errorCode: 'others' });
+    await expect(gallery.pick({ several: true })).rejects.toThrow('Try again');
+  });
+});
+
+describe('recognition', () => {
+  /** The four quarters of an image, each as one of four greys. */
+  const quartersOf = async image => {
+    const greys = await image
+      .resize(2, 2, { kernel: 'nearest' })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    return [...greys].map(grey => Math.round(grey / 80));
+  };
+  const block = (boundingCenterY, ...lines) => ({
+    blockFrame: { boundingCenterY },
+    lines: lines.map(lineText => ({ lineText })),
+  });
+
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+    'Android reads a photo with EXIF orientation %i upright, from the top down',
+    async orientation => {
+      Platform.OS = 'android';
+      const raw = { width: 2, height: 2, channels: 1 };
+      const photo = await sharp(Buffer.from([0, 80, 160, 240]), { raw })
+        .resize(64, 64, { kernel: 'nearest' })
+        .withMetadata({ orientation })
+        .jpeg()
+        .toBuffer();
+      let seen;
+      PhotoRecognizer.mockImplementation(async ({ uri }) => {
+        seen = await quartersOf(sharp(uri));
+        return { blocks: [block(90, '22G1'), block(20, 'CSQU', '305438 3')] };
+      });
+
+      const lines = await recognition.readText(await pictureOf(photo));
+
+      expect(seen).toEqual(await quartersOf(sharp(photo).autoOrient()));
+      expect(lines).toEqual(['CSQU', '305438 3', '22G1']);
+      expect(undisposedImages.size).toBe(0);
+    },
+  );
+
+  test('each code in a photo is given once, and a failed scan holds no memory', async () => {
+    const create = { width: 8, height: 8, channels: 3, background: 'white' };
+    const label = await pictureOf(await sharp({ create }).png().toBuffer());
+    scanCodesInImageAsync
+      .mockResolvedValueOnce([{ rawValue: 'A1' }, {}, { rawValue: 'A1' }])
+      .mockRejectedValueOnce(new Error('Out of memory'));
+
+    expect(await recognition.readCodes(label)).toEqual(['A1']);
+    await expect(recognition.readCodes(label)).rejects.toThrow();
+    expect(undisposedImages.size).toBe(0);
+  });
+});
+
+describe('documents', () => {
+  const location = {
+    uri: 'https://stowshot.example/api/report',
+    headers: { Authorization: 'Bearer token' },
+  };
+  // Like the library, it resolves whatever the status.
+  beforeAll(() =>
+    downloadFile.mockImplementation(({ headers, toFile, progress }) => {
+      if (!headers) return { promise: Promise.resolve({ statusCode: 401 }) };
+      progress({ bytesWritten: 1, contentLength: 4 });
+      writeFileSync(toFile, '%PDF');
+      return { promise: Promise.resolve({ statusCode: 200 }) };
+    }),
+  );
+
+  test('a report is shared under its own name, and downloads leave nothing behind', async () => {
+    const onProgress = jest.fn();
+    const report = await documents.download(
+      location,
+      'PO 7/27 #1 100%.pdf',
+      onProgress,
+    );
+    await documents.share(report);
+
+    const [{ url }] = Share.open.mock.lastCall;
+    expect(fileURLToPath(url)).toMatch(/\/PO 7-27 #1 100%\.pdf$/);
+    expect(contentOf(report)).toBe('%PDF');
+    expect(onProgress).toHaveBeenCalledWith(0.25);
+
+    documents.release(report);
+    await expect(
+      documents.download({ uri: location.uri }, 'R1.pdf'),
+    ).rejects.toThrow('401');
+    await waitFor(() =>
+      expect(readdirSync(`${CachesDirectoryPath}/downloads`)).toEqual([]),
+    );
+  });
+
+  test('a failed save is an error, and a cancelled one is not', async () => {
+    const report = await documents.download(location, 'R1.pdf');
+    saveDocuments
+      .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
+      .mockResolvedValueOnce([{ error: 'No space left' }]);
+
+    await documents.save(report);
+    await expect(documents.save(report)).rejects.toThrow('No space left');
+  });
+});
+
+test('the phone is online exactly when our own server answers', async () => {
+  const answer = body => async () => new Response(body);
+  const probe = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(answer('{"status":"ok"}'));
+  const onChange = jest.fn();
+  const expectOnline = online =>
+    waitFor(() => expect(onChange).toHaveBeenLastCalledWith(online));
+
+  const stop = network.watch('https://stowshot.example', onChange);
+  await expectOnline(true);
+
+  // A warehouse network that reaches the server, but not the Internet.
+  changeConnection({ isInternetReachable: false });
+  await expectOnline(true);
+
+  probe.mockImplementation(answer('<h1>Sign in to Wi-Fi</h1>'));
+  changeConnection({ isInternetReachable: true });
+  await expectOnline(false);
+
+  probe.mockImplementation(answer('{"status":"ok"}'));
+  changeConnection({ type: 'cellular' });
+  await expectOnline(true);
+
+  changeConnection({ isConnected: false, isInternetReachable: false });
+  await expectOnline(false);
+  stop();
+
+  expect(new Set(probe.mock.calls.map(([url]) => url))).toEqual(
+    new Set(['https://stowshot.example/api/health']),
+  );
+});
+
+test('the keychain holds the sign-in until it is taken out', async () => {
+  expect(await secrets.loadRefreshToken()).toBeNull();
+  await secrets.saveRefreshToken('token');
+  expect(await secrets.loadRefreshToken()).toBe('token');
+  await secrets.saveRefreshToken(null);
+  expect(await secrets.loadRefreshToken()).toBeNull();
+});
+
+test('a lock is held by one at a time, passes on after a failure, and holds up no other', async () => {
+  const log = [];
+  let fail;
+  const first = device.windows.withLock(
+    'a',
+    () => new Promise((_, reject) => (fail = reject)),
+  );
+  const second = device.windows.withLock('a', async () => log.push('a'));
+  await device.windows.withLock('b', async () => log.push('b'));
+
+  fail(new Error('Refused'));
+  await expect(first).rejects.toThrow('Refused');
+  await second;
+  expect(log).toEqual(['b', 'a']);
+});
