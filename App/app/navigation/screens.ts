@@ -179,12 +179,22 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Shipment reports',
     audience: 'viewer',
     parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/ShipmentReportsScreen'))
+          .ShipmentReportsScreen,
+    ),
   },
   ReportPreview: {
     path: 'reports/:reportId',
     title: 'Report',
     audience: 'viewer',
     parent: 'Reports',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/ReportPreviewScreen'))
+          .ReportPreviewScreen,
+    ),
   },
   Profile: {
     path: 'settings/profile',
@@ -258,18 +268,33 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Report templates',
     audience: 'admin',
     parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/TemplatesScreen'))
+          .TemplatesScreen,
+    ),
   },
   NewTemplate: {
     path: 'settings/templates/new',
     title: 'New template',
     audience: 'admin',
     parent: 'Templates',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/NewTemplateScreen'))
+          .NewTemplateScreen,
+    ),
   },
   EditTemplate: {
     path: 'settings/templates/:templateId',
     title: 'Edit template',
     audience: 'admin',
     parent: 'Templates',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/EditTemplateScreen'))
+          .EditTemplateScreen,
+    ),
   },
   Users: {
     path: 'settings/users',

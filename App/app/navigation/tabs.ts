@@ -32,6 +32,11 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
     path: 'reports',
     icon: 'file-document-outline',
     activeIcon: 'file-document',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/ReportsScreen'))
+          .ReportsScreen,
+    ),
   },
   Settings: {
     path: 'settings',

@@ -45,7 +45,6 @@ export const ICON_NAMES = [
   'eye-outline',
   'file-document',
   'file-document-outline',
-  'file-document-plus-outline',
   'flashlight',
   'flashlight-off',
   'folder-move-outline',

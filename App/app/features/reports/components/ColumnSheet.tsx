@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { columnsOfStep, LIMITS } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { EmptyState } from '@app/components/EmptyState';
+import { Group } from '@app/components/Group';
+import { ChoiceRow } from '@app/components/Row';
+import { Sheet } from '@app/components/Sheet';
+import { Text } from '@app/components/Text';
+import { useMasterSteps } from '@app/data';
+
+interface ColumnSheetProps {
+  visible: boolean;
+  chosenIds: readonly string[];
+  onToggle: (itemId: string) => void;
+  onClose: () => void;
+}
+
+/** Every tag of the master, by step, to tick as a column. */
+export function ColumnSheet({
+  visible,
+  chosenIds,
+  onToggle,
+  onClose,
+}: ColumnSheetProps): ReactElement {
+  const steps = useMasterSteps()
+    .map(step => ({
+      step,
+      columns: columnsOfStep(step).filter(column => !column.archived),
+    }))
+    .filter(({ columns }) => columns.length > 0);
+  const isFull = chosenIds.length >= LIMITS.reportColumns;
+
+  const footer = (
+    <>
+      <Text variant="caption" color="muted" centered aria-live="polite">
+        {chosenIds.length} of at most {LIMITS.reportColumns} chosen
+      </Text>
+      <Button label="Done" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet
+      visible={visible}
+      title="Choose columns"
+      footer={footer}
+      onClose={onClose}
+    >
+      {steps.map(({ step, columns }) => (
+        <Group key={step.id} label={step.name}>
+          {columns.map(({ item, title }) => (
+            <ChoiceRow
+              key={item.id}
+              multiple
+              label={item.label}
+              detail={title?.label}
+              selected={chosenIds.includes(item.id)}
+              disabled={isFull && !chosenIds.includes(item.id)}
+              onPress={() => onToggle(item.id)}
+            />
+          ))}
+        </Group>
+      ))}
+      {steps.length === 0 && (
+        <EmptyState
+          icon="view-grid-outline"
+          title="No tags to choose from"
+          message="Add tags to a step in the Step/Tag Master first."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import type { ReportTemplate, Shipment } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { EmptyState } from '@app/components/EmptyState';
+import { Sheet } from '@app/components/Sheet';
+import { useLocalPhotos } from '@app/data';
+import { countOf } from '@app/utils/countOf';
+
+import { Generating } from './Generating';
+import { ShipmentChoice } from './ShipmentChoice';
+
+interface GenerateSheetProps {
+  template: ReportTemplate;
+  shipment: Shipment | undefined;
+  onClose: () => void;
+}
+
+/** Leads from a template to its open report: which shipment, whether to wait for its uploads, and the wait itself. */
+export function GenerateSheet({
+  template,
+  shipment: given,
+  onClose,
+}: GenerateSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const [shipment, setShipment] = useState(given);
+  const [willWait, setWillWait] = useState(true);
+  const waiting = useLocalPhotos().shipments.get(shipment?.id ?? '')?.waiting;
+
+  function stage(): ReactElement {
+    if (!shipment) return <ShipmentChoice onChoose={setShipment} />;
+    if (!waiting || !willWait)
+      return (
+        <Generating
+          template={template}
+          shipment={shipment}
+          onReady={({ id }) => {
+            onClose();
+            navigation.navigate('ReportPreview', { reportId: id });
+          }}
+        />
+      );
+    return (
+      <EmptyState
+        icon="cloud-upload-outline"
+        tone="waiting"
+        title={`${waiting.photos > 0 ? countOf(waiting.photos, 'photo') : 'Changes'} not uploaded yet`}
+        message={`A report shows only what has reached the server. ${
+          waiting.needsAttention
+            ? 'Something in Uploads needs your attention first.'
+            : 'It will start by itself once everything has.'
+        }`}
+        action={{ label: 'Generate anyway', onPress: () => setWillWait(false) }}
+      >
+        <Button
+          kind="plain"
+          label="Show uploads"
+          onPress={() => {
+            onClose();
+            navigation.navigate('Uploads');
+          }}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={shipment ? template.name : 'Choose a shipment'}
+      scroll={!!shipment}
+      onClose={onClose}
+    >
+      {stage()}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { v4 as newId } from 'uuid';
+
+import {
+  isRetryable,
+  type Problem,
+  type ReportRun,
+  type ReportTemplate,
+  type Shipment,
+} from '@stowshot/data';
+
+import { ErrorState } from '@app/components/EmptyState';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { problemOf, useBackend, useOnline } from '@app/data';
+import { countOf } from '@app/utils/countOf';
+
+import { Underway } from './Underway';
+
+interface GeneratingProps {
+  template: ReportTemplate;
+  shipment: Shipment;
+  onReady: (report: ReportRun) => void;
+}
+
+/** Generates a report on appearing. Whoever stops watching is told the outcome by a notice. */
+export function Generating({
+  template,
+  shipment,
+  onReady,
+}: GeneratingProps): ReactElement {
+  const backend = useBackend();
+  const online = useOnline();
+  // One id for every attempt, so that trying again after a lost reply makes no second report.
+  const [id] = useState(() => newId());
+  const [problem, setProblem] = useState<Problem>();
+  const finish = useEffectEvent(onReady);
+
+  useEffect(() => {
+    if (problem) return;
+    let watched = true;
+    backend
+      .call('generateReport', {
+        id,
+        templateId: template.id,
+        shipmentId: shipment.id,
+      })
+      .then(
+        report =>
+          watched
+            ? finish(report)
+            : notify(`The report on ${report.shipmentReference} is ready`),
+        (error: unknown) =>
+          watched ? setProblem(problemOf(error)) : notifyOfError(error),
+      );
+    return () => {
+      watched = false;
+    };
+  }, [backend, id, template.id, shipment.id, problem]);
+
+  if (!problem)
+    return (
+      <Underway
+        label="Generating the report"
+        detail={`${shipment.reference} · ${countOf(shipment.photoCount, 'photo')}`}
+      />
+    );
+  return (
+    <ErrorState
+      offline={!online}
+      message={problem.detail}
+      onRetry={isRetryable(problem) ? () => setProblem(undefined) : undefined}
+    />
+  );
+}

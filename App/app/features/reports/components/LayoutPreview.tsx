@@ -1,0 +1,171 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+
+import {
+  type CellRow,
+  cellRows,
+  NUMBER_LABELS,
+  reportColumns,
+  reportTitle,
+  type TemplateFields,
+} from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Icon } from '@app/components/Icon';
+import { Mark } from '@app/components/Mark';
+import { Text } from '@app/components/Text';
+import { useAllSteps, useMasterSteps, useOrganisation } from '@app/data';
+import { lightTheme, makeStyles, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+type Layout = Omit<TemplateFields, 'name'>;
+
+function Cells({
+  labels,
+  section,
+}: {
+  labels: string[];
+  section?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cells, section && styles.section]}>
+      {labels.map((label, index) => (
+        <View key={index} style={styles.cell}>
+          {label !== '' && (
+            <Text
+              variant="miniature"
+              color={section ? 'accent' : 'muted'}
+              strong={section}
+              numberOfLines={1}
+              allowFontScaling={false}
+            >
+              {label}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PhotoCard({ rows }: { rows: CellRow[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.table, styles.fill]}>
+      <View style={styles.photo}>
+        <Icon name="image-outline" color="border" />
+      </View>
+      <Cells labels={['Name, time']} />
+      {rows.map(({ header, columns }, index) => (
+        <Fragment key={index}>
+          {header !== null && <Cells section labels={[header]} />}
+          <Cells labels={columns.map(column => column.label)} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function PageTop({
+  header,
+  columns: itemIds,
+  photosPerRow,
+}: Layout): ReactElement {
+  const styles = useStyles();
+  const organisation = useOrganisation();
+  const [firstStep] = useMasterSteps();
+  const columns = reportColumns(itemIds, useAllSteps());
+  const title = reportTitle(header);
+  const labels = columns.map(column => column.label).join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${countOf(photosPerRow, 'photo')} per row, with ${labels || 'no columns'}`}
+      style={styles.page}
+    >
+      <View style={styles.row}>
+        <Text
+          variant="tiny"
+          color="accent"
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {organisation?.name}
+        </Text>
+        <Mark size={size.iconSmall} />
+      </View>
+      <Text variant="heading" numberOfLines={3}>
+        {title}
+      </Text>
+      <View style={styles.table}>
+        <Cells labels={['Reference']} />
+        <Cells labels={Object.values(NUMBER_LABELS)} />
+      </View>
+      <Text variant="tiny" numberOfLines={1} style={styles.step}>
+        {firstStep?.name}
+      </Text>
+      <View style={styles.row}>
+        {Array.from({ length: photosPerRow }, (_, index) => (
+          <PhotoCard key={index} rows={cellRows(columns, photosPerRow)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** A sketch of a report's first page. Paper is white in the dark theme too. */
+export function LayoutPreview(layout: Layout): ReactElement {
+  return (
+    <Group
+      label="Preview"
+      footer="Every photo gets these cells. Where it has no value, the cell stays blank."
+    >
+      <ThemeProvider theme={lightTheme}>
+        <PageTop {...layout} />
+      </ThemeProvider>
+    </Group>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => {
+  // A table draws its top and left edges and each cell the other two, so that no line is doubled.
+  const cellEdges = {
+    borderRightWidth: size.border,
+    borderBottomWidth: size.border,
+    borderColor: colors.separator,
+  };
+  return {
+    page: { padding: space.lg, gap: space.sm, backgroundColor: colors.card },
+    row: { flexDirection: 'row', gap: space.sm },
+    fill: { flex: 1 },
+    step: {
+      marginTop: space.xs,
+      borderBottomWidth: size.border,
+      borderColor: colors.accent,
+    },
+    table: {
+      borderTopWidth: size.border,
+      borderLeftWidth: size.border,
+      borderColor: colors.separator,
+    },
+    photo: {
+      ...cellEdges,
+      aspectRatio: 4 / 3,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.field,
+    },
+    cells: { flexDirection: 'row' },
+    section: { backgroundColor: colors.accentSoft },
+    cell: {
+      ...cellEdges,
+      flex: 1,
+      paddingHorizontal: space.xs,
+      paddingVertical: space.xxs,
+    },
+  };
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { LIMITS } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { makeStyles, radius, size, space } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
+
+const LABEL = 'Photos per row';
+const COUNTS = Array.from(
+  { length: LIMITS.reportPhotosPerRow },
+  (_, index) => index + 1,
+);
+
+interface PhotosPerRowChoiceProps {
+  value: number;
+  onChange: (count: number) => void;
+}
+
+export function PhotosPerRowChoice({
+  value,
+  onChange,
+}: PhotosPerRowChoiceProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Group label={LABEL}>
+      <View role="radiogroup" aria-label={LABEL} style={styles.choices}>
+        {COUNTS.map(count => {
+          const chosen = count === value;
+          return (
+            <Touchable
+              key={count}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={`${countOf(count, 'photo')} per row`}
+              onPress={() => onChange(count)}
+              style={[styles.choice, chosen && styles.chosen]}
+            >
+              <View style={styles.photos}>
+                {COUNTS.slice(0, count).map(place => (
+                  <View
+                    key={place}
+                    style={[styles.photo, chosen && styles.chosenPhoto]}
+                  />
+                ))}
+              </View>
+              <Text strong={chosen} color={chosen ? 'accent' : 'muted'}>
+                {count}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Group>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  choices: { flexDirection: 'row', gap: space.sm, padding: space.sm },
+  choice: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    borderRadius: radius.md,
+    borderWidth: size.ring,
+    borderColor: colors.transparent,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  photos: {
+    flexDirection: 'row',
+    gap: space.xxs,
+    width: size.touch,
+    height: space.md,
+  },
+  photo: {
+    flex: 1,
+    borderRadius: radius.sm / 2,
+    backgroundColor: colors.border,
+  },
+  chosenPhoto: { backgroundColor: colors.accent },
+}));

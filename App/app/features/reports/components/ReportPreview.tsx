@@ -1,0 +1,87 @@
+import { type ReactElement, Suspense, useState } from 'react';
+
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+} from '@app/components/EmptyState';
+import { Screen } from '@app/components/Screen';
+import { useFormatTime, useOnline, useServerData } from '@app/data';
+import { useDevice } from '@app/device';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+
+import { describeFile } from '../describe';
+import { useReportFile } from '../hooks/useReportFile';
+import { ReportActions } from './ReportActions';
+import { Underway } from './Underway';
+
+interface ReportPreviewProps {
+  reportId: string;
+  onRetry: () => void;
+}
+
+export function ReportPreview({
+  reportId,
+  onRetry,
+}: ReportPreviewProps): ReactElement {
+  const { PdfView } = useDevice().documents;
+  const online = useOnline();
+  const onPhone = useWidthClass() === 'phone';
+  const formatTime = useFormatTime();
+  const { data: report, problem } = useServerData('getReport', {
+    id: reportId,
+  });
+  const { document, progress = 0, failed } = useReportFile(report);
+  const [unreadable, setUnreadable] = useState(false);
+
+  function content(): ReactElement {
+    if (unreadable)
+      return (
+        <ErrorState
+          message="The preview could not be drawn. You can still download the report."
+          onRetry={onRetry}
+        />
+      );
+    if (document)
+      return (
+        <PdfView document={document} onError={() => setUnreadable(true)} />
+      );
+    if (!online)
+      return (
+        <ErrorState offline message="Opening a report needs a connection." />
+      );
+    if (problem?.code === 'not_found' || problem?.code === 'invalid')
+      return (
+        <EmptyState
+          icon="file-document-outline"
+          title="Report not found"
+          message="A report is deleted together with its shipment."
+        />
+      );
+    if (problem || failed)
+      return (
+        <ErrorState
+          message={problem?.detail ?? 'The report could not be downloaded.'}
+          onRetry={onRetry}
+        />
+      );
+    return <Underway label="Opening the report" fraction={progress} />;
+  }
+
+  const actions = document && (
+    <ReportActions document={document} large={onPhone} />
+  );
+  return (
+    <Screen
+      title={report?.shipmentReference ?? 'Report'}
+      subtitle={
+        report && `${formatTime(report.generatedAt)} · ${describeFile(report)}`
+      }
+      width="full"
+      scroll={false}
+      {...(onPhone ? { footer: actions } : { actions })}
+    >
+      <Suspense fallback={<LoadingState />}>{content()}</Suspense>
+    </Screen>
+  );
+}

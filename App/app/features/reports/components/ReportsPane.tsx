@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@app/components/Screen';
+import { useHasRole, useServerList } from '@app/data';
+import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+
+import { EarlierReports } from './EarlierReports';
+import { GenerateGroup } from './GenerateGroup';
+import { OfflineNote } from './OfflineNote';
+
+/** The Reports tab, which on a desk stays beside the open report. */
+export function ReportsPane({
+  openReportId,
+}: {
+  openReportId?: string;
+}): ReactElement {
+  const reports = useServerList('listReports', {});
+  const uploads = useHasRole('operator') && <UploadsButton />;
+  return (
+    <Screen
+      title="Reports"
+      back={false}
+      actions={uploads}
+      onRefresh={reports.refresh}
+    >
+      <OfflineNote />
+      <GenerateGroup />
+      <EarlierReports reports={reports} openReportId={openReportId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReportRun, TemplateFields } from '@stowshot/data';
+
+import { countOf } from '@app/utils/countOf';
+
+export const ABOUT_TEMPLATES =
+  'A template sets the header, the tags and the photo layout of a report.';
+
+export function describeLayout({
+  columns,
+  photosPerRow,
+}: Pick<TemplateFields, 'columns' | 'photosPerRow'>): string {
+  return `${countOf(columns.length, 'column')} · ${countOf(photosPerRow, 'photo')} per row`;
+}
+
+/** In the decimal units that mail services use for their limits. */
+export function describeFile({ pageCount, sizeBytes }: ReportRun): string {
+  const kilobytes = Math.ceil(sizeBytes / 1000);
+  const size =
+    kilobytes < 1000
+      ? `${kilobytes} kB`
+      : `${(kilobytes / 1000).toFixed(1)} MB`;
+  return `${countOf(pageCount, 'page')} · ${size}`;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@app/components/Screen';
+import { useServerList, useShipment } from '@app/data';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { EarlierReports } from '../components/EarlierReports';
+import { GenerateGroup } from '../components/GenerateGroup';
+import { OfflineNote } from '../components/OfflineNote';
+
+export function ShipmentReportsScreen({
+  route,
+}: ScreenProps<'ShipmentReports'>): ReactElement {
+  const { shipmentId } = route.params;
+  const { shipment } = useShipment(shipmentId);
+  const reports = useServerList('listReports', { shipmentId });
+
+  return (
+    <Screen
+      title="Reports"
+      subtitle={shipment?.reference}
+      onRefresh={reports.refresh}
+    >
+      <OfflineNote />
+      {shipment && <GenerateGroup shipment={shipment} />}
+      <EarlierReports reports={reports} ofOneShipment />
+    </Screen>
+  );
+}
