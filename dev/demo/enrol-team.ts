@@ -4,7 +4,7 @@ import { apiClient, type Call } from '../api-client';
 import type { Mailbox } from '../mailbox/mailbox';
 import { type Account, DEMO_ORGANISATION, type Team } from './accounts';
 
-interface Site {
+export interface Site {
   url: string;
   mailbox: Pick<Mailbox, 'nextMailTo'>;
 }

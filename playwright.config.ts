@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+// Workers inherit it. A folder for each run lets several runs share the checkout.
+process.env.BROWSER_RUN ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: `test-results/${process.env.BROWSER_RUN}`,
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: process.env.SITE_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: 'node --import tsx test/browser/support/serve.ts',
+    // Playwright puts the named group into the environment as SITE_URL.
+    wait: { stdout: /Serving (?<site_url>\S+)/ },
+    timeout: 300_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+});

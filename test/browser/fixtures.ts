@@ -1,0 +1,95 @@
+import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { type Page, test as base, expect } from '@playwright/test';
+
+import type { Site } from '../../dev/demo/enrol-team';
+import { findChromium } from '../../dev/environment/chromium';
+import {
+  createOrganisation,
+  plainPicture,
+  type TestOrganisation,
+} from '../support/organisation';
+import { watchForFaults } from './support/watch-page';
+
+export { expectAccessible, pickPhotos, signIn } from './support/actions';
+export { expect };
+
+interface Fixtures {
+  site: Site;
+  /** An organisation that no other test sees. */
+  org: TestOrganisation;
+  /** Allows the camera, which is denied until then. It shows this JPEG from the next time it opens. */
+  aimCamera: (jpeg: Buffer) => Promise<void>;
+  /** A page that shares no storage with the test's own: a colleague's device. */
+  openOtherDevice: () => Promise<Page>;
+  /** Fails the test unless empty at its end. A test that provokes a fault takes it out. */
+  faults: string[];
+}
+
+export const test = base.extend<Fixtures, { cameraFile: string }>({
+  cameraFile: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const folder = await mkdtemp(path.join(tmpdir(), 'stowshot-camera-'));
+      const file = path.join(folder, 'feed.mjpeg');
+      await plainPicture(1600, 1200).jpeg().toFile(file);
+      await use(file);
+      await rm(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  launchOptions: async ({ cameraFile }, use) => {
+    const { executablePath, args } = findChromium();
+    await use({
+      executablePath,
+      args: [
+        ...args,
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraFile}`,
+      ],
+    });
+  },
+
+  aimCamera: ({ cameraFile, context }, use) =>
+    use(async jpeg => {
+      // Renamed into place, because an open camera has the old file mapped into memory.
+      await writeFile(`${cameraFile}.next`, jpeg);
+      await rename(`${cameraFile}.next`, cameraFile);
+      await context.grantPermissions(['camera']);
+    }),
+
+  site: ({ baseURL }, use) =>
+    use({
+      url: baseURL,
+      mailbox: {
+        nextMailTo: async address =>
+          (await fetch(`${baseURL}/next-mail/${address}`)).json(),
+      },
+    }),
+
+  org: async ({ site }, use) => use(await createOrganisation(site)),
+
+  faults: [
+    async ({ context, baseURL }, use) => {
+      const faults: string[] = [];
+      watchForFaults(context, baseURL, faults);
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openOtherDevice: async ({ browser, baseURL, faults }, use) => {
+    const pages: Page[] = [];
+    await use(async () => {
+      const context = await browser.newContext();
+      watchForFaults(context, baseURL, faults);
+      pages.push(await context.newPage());
+      return pages.at(-1);
+    });
+    for (const page of pages) await page.context().close();
+  },
+});
