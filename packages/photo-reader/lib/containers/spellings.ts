@@ -1,7 +1,13 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import { BLANK, DIGITS, LETTERS } from '../models/alphabet';
-import { type Glyph, lettersAndDigits, oddsOf, textOf } from '../models/glyphs';
+import {
+  type Glyph,
+  lettersAndDigits,
+  oddsOf,
+  oddsWithTwin,
+  textOf,
+} from '../models/glyphs';
 
 /** One way to take some glyphs as a container number, whatever its check digit says. */
 export interface Spelling {
@@ -20,8 +26,6 @@ const FAINTEST = 0.02;
 const CHECK_DIGIT_ODDS = 0.6;
 const HIGHEST_COST = 4;
 const BEAM_WIDTH = 48;
-/** Stencils draw these alike, so the place in the number decides. */
-const TWINS: Record<string, string> = { O: '0', I: '1', 0: 'O', 1: 'I' };
 /** J and Z mark generators and chassis, which are photographed far less than containers. */
 const RARE_CATEGORY_COST = 1.5;
 /** A stray digit after the number leaves open which of them is the check digit. */
@@ -32,11 +36,6 @@ export const SIZE_CODE = /^[24L][0-9][A-Z6][A-Z\d]/;
 function symbolsAt(place: number): string {
   if (place < 3) return LETTERS;
   return place === 3 ? 'UJZ' : DIGITS;
-}
-
-function oddsWithTwin(glyph: Glyph, symbol: string): number {
-  const twin = TWINS[symbol];
-  return oddsOf(glyph, symbol) + (twin ? oddsOf(glyph, twin) : 0);
 }
 
 /** A glyph may be taken for another symbol, or for dirt. Nothing is ever added between glyphs. */

@@ -84,6 +84,14 @@ export function oddsOf({ odds }: Glyph, symbol: string): number {
   return odds[SYMBOLS.indexOf(symbol)] ?? 0;
 }
 
+/** Stencils and many typefaces draw these alike, so only their place in a number tells them apart. */
+const TWINS: Record<string, string> = { O: '0', I: '1', 0: 'O', 1: 'I' };
+
+export function oddsWithTwin(glyph: Glyph, symbol: string): number {
+  const twin = TWINS[symbol];
+  return oddsOf(glyph, symbol) + (twin ? oddsOf(glyph, twin) : 0);
+}
+
 export function textOf(glyphs: Pick<Glyph, 'symbol'>[]): string {
   return glyphs.map(({ symbol }) => symbol).join('');
 }

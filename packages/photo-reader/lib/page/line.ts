@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit';
+
 import { type Glyph, lettersAndDigits, textOf } from '../models/glyphs';
 import { type Box, pad, slice } from '../picture/box';
 
@@ -13,6 +15,10 @@ export interface Line {
 
 /** From a character's centre to just past its edge, in line heights. */
 const HALF_CHARACTER = 0.4;
+/** A step between characters this many times the line's usual one is a space. */
+const WORD_STEP = 2.1;
+/** A step of this many line heights leads to another column. */
+const COLUMN_STEP = 1.3;
 
 export function lineOf(box: Box, glyphs: Glyph[]): Line {
   return {
@@ -37,4 +43,20 @@ export function partOf(line: Line, start: number, end?: number): Line {
       at: 0.5 + (glyph.at - (from + to) / 2) * scale,
     })),
   );
+}
+
+/** Adds the spaces that the recogniser left out: one between words, two between columns. */
+export function withSpaces(box: Box, glyphs: Glyph[]): Glyph[] {
+  const inked = glyphs.filter(({ symbol }) => symbol !== ' ');
+  const steps = inked.map(({ at }, index) => at - (inked[index - 1]?.at ?? at));
+  const wordStep = WORD_STEP * median(steps.slice(1));
+  const columnStep = Math.max(wordStep, (COLUMN_STEP * box.height) / box.width);
+  return inked.flatMap((glyph, index) => {
+    const step = steps[index] ?? 0;
+    const space = { ...glyph, symbol: ' ', at: glyph.at - step / 2 };
+    if (step > columnStep) return [space, space, glyph];
+    const wasRead =
+      index > 0 && glyphs[glyphs.indexOf(glyph) - 1]?.symbol === ' ';
+    return wasRead || step > wordStep ? [space, glyph] : [glyph];
+  });
 }

@@ -16,6 +16,8 @@ export interface Page {
   view: Box;
   /** Largest characters first. */
   boxes: Box[];
+  /** The size at which the view was seen. */
+  pixels: number;
 }
 
 /** Only a box this oblong tells which way its text runs. */
@@ -35,15 +37,20 @@ export function isTall(box: Box): boolean {
   return box.height > TALL * box.width;
 }
 
-/** The page of some boxes whose text runs within an eighth of a turn of `angle`. */
-export function pageOf(view: Box, found: Box[], angle: number): Page {
-  const turned = found.map(box => turnTowards(box, angle));
+/** Turns a page by quarters, and then its view by the tilt of its lines. */
+export function turnPage(
+  { view, boxes, pixels }: Page,
+  quarters: number,
+): Page {
+  const angle = view.angle + quarters * QUARTER_TURN;
+  const turned = boxes.map(box => turnTowards(box, angle));
   const [lines, others] = partition(
     turned,
     box => box.width > OBLONG * box.height,
   );
   const tilt = lines.length > 0 ? median(lines.map(box => box.angle)) : angle;
   return {
+    pixels,
     view: enclose([view], tilt),
     boxes: orderBy(
       [...lines, ...others],
@@ -59,7 +66,10 @@ export async function lookAt(
   view: Box,
   pixels: number,
 ): Promise<Page> {
-  return pageOf(view, await scanner.detect(view, pixels), view.angle);
+  return turnPage(
+    { view, boxes: await scanner.detect(view, pixels), pixels },
+    0,
+  );
 }
 
 async function legibility(scanner: Scanner, lines: Box[]): Promise<number> {
@@ -99,5 +109,5 @@ export async function lookAnyWayUp(
     }
   }
   const quarters = maxBy(ways, ({ score }) => score)?.quarters ?? 0;
-  return pageOf(view, boxes, view.angle + quarters * QUARTER_TURN);
+  return turnPage({ view, boxes, pixels }, quarters);
 }

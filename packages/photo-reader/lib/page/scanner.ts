@@ -8,7 +8,7 @@ import type { Field } from '../picture/blobs';
 import { type Box, slice } from '../picture/box';
 import { Picture, type Pixels } from '../picture/picture';
 import { raiseContrast, type Tile } from '../picture/tile';
-import { type Line, lineOf } from './line';
+import { type Line, lineOf, withSpaces } from './line';
 
 export interface Models {
   detector: Network;
@@ -72,7 +72,8 @@ export class Scanner {
 
   /** A widened line gives a second opinion, and parts narrow characters. */
   async readStretched(box: Box, stretch: number): Promise<Line> {
-    return lineOf(box, await this.readTile(this.cutLine(box, stretch)));
+    const glyphs = await this.readTile(this.cutLine(box, stretch));
+    return lineOf(box, withSpaces(box, glyphs));
   }
 
   async readTile(tile: Tile): Promise<Glyph[]> {
