@@ -11,6 +11,9 @@ const FACES = {
   plain: 'arimo/400Regular/Arimo_400Regular.ttf',
   bold: 'arimo/700Bold/Arimo_700Bold.ttf',
   italic: 'arimo/700Bold_Italic/Arimo_700Bold_Italic.ttf',
+  serif: 'tinos/400Regular/Tinos_400Regular.ttf',
+  typewriter: 'cousine/400Regular/Cousine_400Regular.ttf',
+  marker: 'patrick-hand/400Regular/PatrickHand_400Regular.ttf',
 };
 export type Face = keyof typeof FACES;
 
