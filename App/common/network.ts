@@ -1,4 +1,8 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import {
+  addEventListener,
+  configure,
+  refresh,
+} from '@react-native-community/netinfo';
 
 import { endpoints } from '@stowshot/data';
 
@@ -36,6 +40,8 @@ export const network: Network = {
     return () => {
       watching = false;
       unsubscribe();
+      // Makes netinfo ask reachabilityShouldRun again, which ends its polling.
+      void refresh();
     };
   },
 };

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   downloadFile,
   mkdir,
 } from '@dr.pogodin/react-native-fs';
@@ -11,7 +12,7 @@ import {
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 
-import type { Documents } from '@app/device';
+import type { Documents, LocalDocument } from '@app/device';
 
 import { discard, pathOf, uriOf } from '../files';
 import { PdfView } from './PdfView';
@@ -19,17 +20,36 @@ import { PdfView } from './PdfView';
 // On Android, the share sheet can only reach files in the cache.
 const DOWNLOADS = `${CachesDirectoryPath}/downloads`;
 
+/** Fills a new temporary file that bears the name its recipient will see, in a folder of its own. */
+async function createDocument(
+  fileName: string,
+  write: (path: string) => Promise<void>,
+): Promise<LocalDocument> {
+  const folder = `${DOWNLOADS}/${uuid()}`;
+  const path = `${folder}/${fileName.replaceAll('/', '-')}`;
+  await mkdir(folder);
+  try {
+    await write(path);
+  } catch (error) {
+    discard(folder);
+    throw error;
+  }
+  return { uri: uriOf(path), fileName };
+}
+
+function release({ uri }: LocalDocument): void {
+  const path = pathOf(uri);
+  if (path.startsWith(`${DOWNLOADS}/`))
+    discard(path.slice(0, path.lastIndexOf('/')));
+}
+
 export const documents: Documents = {
-  async download({ uri, headers }, fileName, onProgress) {
-    // A folder for each, so that the file can bear the name that its recipient will see.
-    const folder = `${DOWNLOADS}/${uuid()}`;
-    const path = `${folder}/${fileName.replaceAll('/', '-')}`;
-    await mkdir(folder);
-    try {
+  download: ({ uri, headers }, fileName, onProgress) =>
+    createDocument(fileName, async toFile => {
       const { statusCode } = await downloadFile({
         fromUrl: uri,
         headers,
-        toFile: path,
+        toFile,
         progressInterval: 100,
         progress: ({ bytesWritten, contentLength }) => {
           if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
@@ -37,23 +57,18 @@ export const documents: Documents = {
       }).promise;
       if (statusCode !== 200)
         throw new Error(`The server answered ${statusCode}`);
-      return { uri: uriOf(path), fileName };
-    } catch (error) {
-      discard(folder);
-      throw error;
-    }
-  },
+    }),
 
-  release({ uri }) {
-    const path = pathOf(uri);
-    if (path.startsWith(`${DOWNLOADS}/`))
-      discard(path.slice(0, path.lastIndexOf('/')));
-  },
+  release,
 
   async save({ uri, fileName }) {
+    // iOS offers the name that the file has, and a waiting photo has only its id.
+    const named = await createDocument(fileName, path =>
+      copyFile(pathOf(uri), path),
+    );
     try {
       const [saved] = await saveDocuments({
-        sourceUris: [uri],
+        sourceUris: [named.uri],
         fileName,
         // Android cannot infer a file's type. Given this one, it goes by the name's ending.
         mimeType: 'application/octet-stream',
@@ -64,6 +79,8 @@ export const documents: Documents = {
       const cancelled =
         isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
       if (!cancelled) throw error;
+    } finally {
+      release(named);
     }
   },
 

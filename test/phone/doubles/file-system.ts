@@ -10,6 +10,7 @@ export const CachesDirectoryPath = `${home}/Caches`;
 
 export const exists = async path => existsSync(path);
 export const mkdir = path => fs.mkdir(path, { recursive: true });
+export const copyFile = (from, to) => fs.copyFile(from, to);
 export const moveFile = jest.fn(fs.rename);
 export const readdir = path => fs.readdir(path);
 /** Like the library's, it takes whole folders, and rejects if there is nothing there. */

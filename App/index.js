@@ -1,0 +1,2 @@
+// Gradle and Xcode look for this file.
+import './native/main';
