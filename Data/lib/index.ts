@@ -19,6 +19,7 @@ export * from './rules/deal-reading';
 export * from './rules/fill';
 export * from './rules/new-shipment';
 export * from './rules/permissions';
+export * from './rules/photo-filter';
 export * from './rules/photo-summary';
 export * from './rules/picked-file';
 export * from './rules/qr-split';

@@ -1,43 +1,17 @@
 import {
   byTimeTaken,
-  dayInZone,
-  type ParsedInput,
   type Photo,
   type PhotoAction,
+  photoMatches,
   photoRefusal,
   refuseIf,
   tagRefusal,
-  toSearchKey,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
 import { pageOf } from '../table';
 import { revise, shipmentFor } from './shipments';
 import { review, savePhoto } from './tags';
-
-function passesFilter(
-  { shipments, organisation }: MemberContext,
-  photo: Photo,
-  filter: ParsedInput<'listPhotos'>,
-): boolean {
-  const { containerNo, bookingNo, sealNo } = shipments.get(photo.shipmentId);
-  const values = [
-    containerNo,
-    bookingNo,
-    sealNo,
-    ...photo.tags.map(tag => tag.value),
-  ];
-  const day = dayInZone(photo.takenAt, organisation.timeZone);
-  const { tag = '', from = day, to = day } = filter;
-  return (
-    (['shipmentId', 'stepId', 'takenBy'] as const).every(
-      key => !filter[key] || filter[key] === photo[key],
-    ) &&
-    values.some(value => toSearchKey(value ?? '').includes(toSearchKey(tag))) &&
-    from <= day &&
-    day <= to
-  );
-}
 
 function photoFor(
   { me, photos, shipments }: MemberContext,
@@ -53,7 +27,14 @@ export const photoCalls: Handlers = {
   listPhotos(filter, context) {
     const photos = context.photos
       .all()
-      .filter(photo => passesFilter(context, photo, filter));
+      .filter(photo =>
+        photoMatches(
+          photo,
+          context.shipments.get(photo.shipmentId),
+          filter,
+          context.organisation.timeZone,
+        ),
+      );
     return pageOf(photos.sort(byTimeTaken).reverse(), filter);
   },
   getPhoto: ({ id }, { photos }) => photos.get(id),

@@ -1,0 +1,32 @@
+import type { ParsedInput } from '../api/endpoints';
+import type { Photo } from '../model/photo';
+import { NUMBER_FIELDS, type ShipmentNumbers, toSearchKey } from '../numbers';
+import { dayInZone } from '../time';
+
+export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
+
+const EXACT = ['shipmentId', 'stepId', 'takenBy'] as const;
+
+/** Whether a photo belongs in a filtered list. A shipment's number finds all its photos, tagged or not. */
+export function photoMatches(
+  photo: Pick<Photo, (typeof EXACT)[number] | 'takenAt' | 'tags'>,
+  shipment: ShipmentNumbers | undefined,
+  filter: PhotoFilter,
+  timeZone: string,
+): boolean {
+  if (EXACT.some(field => filter[field] && filter[field] !== photo[field]))
+    return false;
+
+  if (filter.from || filter.to) {
+    const day = dayInZone(photo.takenAt, timeZone);
+    const { from = day, to = day } = filter;
+    if (day < from || day > to) return false;
+  }
+
+  const wanted = toSearchKey(filter.tag ?? '');
+  if (!wanted) return true;
+  return [
+    ...Object.values(NUMBER_FIELDS).map(field => shipment?.[field] ?? ''),
+    ...photo.tags.map(tag => tag.value),
+  ].some(value => toSearchKey(value).includes(wanted));
+}
