@@ -128,10 +128,12 @@ export interface ServerList<Item> extends Fetching {
 export function useServerList<Name extends ListName>(
   name: Name,
   input: CallInput<Name> | null,
+  /** `fresh: false` goes on from the pages that another screen has loaded. */
+  { fresh = true }: { fresh?: boolean } = {},
 ): ServerList<ItemOf<Name>> {
   const request = input ? { name, input } : skipToken;
   const online = useOnline();
-  const query = endpoints.pages.useInfiniteQuery(request, { skip: !online });
+  const query = endpoints.pages.useInfiniteQuery(request, { skip: !online, refetchOnMountOrArgChange: fresh });
   const pages =
     endpoints.pages.useInfiniteQueryState(request).currentData?.pages;
   const items = useMemo(

@@ -15,7 +15,7 @@ import { problemOf } from '../problemOf';
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
 
-const TYPING_PAUSE_MS = 200;
+export const TYPING_PAUSE_MS = 200;
 
 /** Matching shipments, last updated first: the device's own at once, then the server's beyond them. */
 export function useShipmentList({

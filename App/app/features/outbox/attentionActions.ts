@@ -2,7 +2,7 @@ import type { AsyncThunk } from '@app/redux';
 
 import { requireOwner, updateOutbox } from './enqueue';
 import type { Entry, Owner } from './entry';
-import { selectAllEntries, sameOrganisation, sameOwner } from './selectors';
+import { sameOrganisation, sameOwner, selectAllEntries } from './selectors';
 
 /** Puts refused entries back in line, for when the cause is gone: a reopened shipment, restored rights. */
 export function sendAgain(entries: readonly Entry[]): AsyncThunk {

@@ -64,11 +64,7 @@ export function atTheBack(
   return entries.map((entry, index) => ({ ...entry, position: first + index }));
 }
 
-export function toEntry(
-  state: RootState,
-  change: Change,
-  madeAt = new Date(),
-): Entry {
+export function toEntry(state: RootState, change: Change, madeAt: Date): Entry {
   const named =
     change.kind === 'createShipment'
       ? change.fields
@@ -87,6 +83,7 @@ export function toEntry(
 export function enqueue(
   change: Change,
   { put = [], remove = [] }: OutboxUpdate = {},
+  madeAt = new Date(),
 ): AsyncThunk {
   return (dispatch, getState) => {
     const state = getState();
@@ -100,7 +97,10 @@ export function enqueue(
       )
       .filter(entry => stuck.has(entry.id) && !remove.includes(entry.id))
       .map(entry => put.find(({ id }) => id === entry.id) ?? entry);
-    const added = atTheBack(state, [toEntry(state, change), ...waitingSubmits]);
+    const added = atTheBack(state, [
+      toEntry(state, change, madeAt),
+      ...waitingSubmits,
+    ]);
     return dispatch(updateOutbox({ put: [...put, ...added], remove }));
   };
 }

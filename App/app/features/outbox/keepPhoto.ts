@@ -33,12 +33,15 @@ export function keepPhoto({ picture, ...place }: Shot): AsyncThunk<string> {
       photoId: newId(),
       takenBy: requireOwner(getState()).userId,
     };
-    const fileName = toPhotoFileName(facts, new Date());
+    const takenAt = new Date();
+    const fileName = toPhotoFileName(facts, takenAt);
     await device.windows.withLock(PHOTO_FILES_LOCK, async () => {
       await device.photoFiles
         .keep(picture, fileName)
         .catch(() => Promise.reject(notSaved()));
-      await dispatch(enqueue({ kind: 'addPhoto', ...facts, fileName }));
+      await dispatch(
+        enqueue({ kind: 'addPhoto', ...facts, fileName }, {}, takenAt),
+      );
     });
     return facts.photoId;
   };

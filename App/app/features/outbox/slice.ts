@@ -10,7 +10,7 @@ export interface OutboxUpdate {
 /** Everyone's unsent work on this device. Signing out leaves it alone. */
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: { entries: {} as Record<string, Entry> },
+  initialState: { entries: {} },
   reducers: {
     outboxUpdated({ entries }, { payload }: PayloadAction<OutboxUpdate>) {
       for (const id of payload.remove ?? []) delete entries[id];

@@ -1,8 +1,8 @@
 import {
   type Backend,
   type Photo,
-  ProblemError,
   type ProblemCode,
+  ProblemError,
 } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';

@@ -1,0 +1,157 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
+
+import { Mutex } from 'async-mutex';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  test,
+  vi,
+} from 'vitest';
+
+import { createHttpBackend } from '@app/data/http/createHttpBackend';
+import { exchange } from '@app/data/http/exchange';
+
+import { teamAt } from '../../dev/demo/accounts';
+import { enrolTeam } from '../../dev/demo/enrol-team';
+import { refusalOf } from '../support/organisation';
+import { startTestServer } from '../support/server';
+
+const team = teamAt('http-backend.test');
+let server, way, backend, keychain, userId, requests, interfere, sessionEnded;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  await enrolTeam(server, team, 'UTC');
+  // The network between the app and the real server. `interfere` may change a request or answer it.
+  way = createServer((asked, answer) => {
+    requests.push(asked.url);
+    interfere(asked, answer);
+    if (answer.writableEnded || answer.destroyed) return;
+    const { method, headers } = asked;
+    asked.pipe(
+      request(server.url + asked.url, { method, headers }, reply =>
+        reply.pipe(answer.writeHead(reply.statusCode, reply.headers)),
+      ),
+    );
+  }).listen(0, '127.0.0.1');
+  await once(way, 'listening');
+});
+afterAll(async () => {
+  way.close();
+  await server.stop();
+});
+
+const startApp = () =>
+  createHttpBackend({
+    serverUrl: `http://127.0.0.1:${way.address().port}`,
+    currentUserId: () => userId,
+    onSessionEnded: sessionEnded,
+    device: {
+      windows: { withLock: (_name, work) => keychain.lock.runExclusive(work) },
+      secrets: {
+        loadRefreshToken: async () => keychain.token,
+        saveRefreshToken: async token => void (keychain.token = token),
+      },
+    },
+  });
+
+beforeEach(async () => {
+  keychain = { token: null, lock: new Mutex() };
+  requests = [];
+  interfere = () => {};
+  sessionEnded = vi.fn();
+  backend = startApp();
+  userId = (await backend.call('signIn', team.operator)).user.id;
+  requests = [];
+});
+afterEach(() => vi.useRealTimers());
+
+function expireAccessToken() {
+  const { Authorization } = backend.locateFile('/').headers;
+  interfere = ({ headers }) => {
+    if (
+      headers.authorization === Authorization &&
+      !requests.includes('/api/auth/refresh')
+    )
+      headers.authorization = 'Bearer expired';
+  };
+}
+
+test('requests that meet an expired token share one refresh, and all succeed', async () => {
+  expireAccessToken();
+  const replies = await Promise.all(
+    [1, 2, 3].map(() => backend.call('getMe', {})),
+  );
+  expect(replies.map(user => user.id)).toEqual([userId, userId, userId]);
+  expect(requests.filter(url => url === '/api/auth/refresh')).toHaveLength(1);
+});
+
+test('when the refresh is refused too, the app returns to Sign-in without trying again', async () => {
+  expireAccessToken();
+  keychain.token = 'revoked';
+  expect((await refusalOf(backend.call('getMe', {}))).code).toBe(
+    'not_signed_in',
+  );
+  expect(requests).toEqual(['/api/users/me', '/api/auth/refresh']);
+  expect(sessionEnded).toHaveBeenCalledOnce();
+});
+
+test.each([
+  ['a dropped connection', (_asked, answer) => answer.destroy()],
+  ['a Wi-Fi login page', (_asked, answer) => answer.end('<h1>Welcome</h1>')],
+  [
+    "a proxy's own 401",
+    (_asked, answer) => answer.writeHead(401).end('Log in'),
+  ],
+])('%s is no receipt, and signs nobody out', async (_name, fault) => {
+  interfere = fault;
+  expect(
+    (await refusalOf(backend.call('deletePhoto', { id: userId }))).code,
+  ).toBe('unreachable');
+  expect(
+    (await refusalOf(backend.call('createShipment', { reference: 'R1' }))).code,
+  ).toBe('unreachable');
+  backend = startApp();
+  expect((await refusalOf(backend.call('getMe', {}))).code).toBe('unreachable');
+
+  interfere = () => {};
+  expect((await backend.call('getMe', {})).id).toBe(userId);
+  expect(sessionEnded).not.toHaveBeenCalled();
+});
+
+test('a stale window sends nothing in the name of whoever signed in since', async () => {
+  await startApp().call('signIn', team.admin);
+  await refusalOf(startApp().call('createShipment', { reference: 'R1' }));
+  expect(requests).not.toContain('/api/shipments');
+  expect(sessionEnded).toHaveBeenCalledOnce();
+});
+
+test('a 403 reaches the screen in plain words', async () => {
+  expect((await refusalOf(backend.call('listUsers', {}))).detail).toBe(
+    "You don't have permission",
+  );
+});
+
+test('an upload that creeps along for an hour is kept, and one that stalls is given up', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  let upload;
+  void exchange(
+    { request: config => ((upload = config), new Promise(() => {})) },
+    'readImage',
+    { image: new Blob([]) },
+  );
+  await setImmediate();
+
+  for (let step = 1; step <= 120; step++) {
+    vi.advanceTimersByTime(30_000);
+    upload.onUploadProgress({ progress: step / 200 });
+  }
+  expect(upload.signal.aborted).toBe(false);
+  vi.advanceTimersByTime(60_000);
+  expect(upload.signal.aborted).toBe(true);
+});

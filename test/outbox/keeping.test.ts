@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createShipment, sendOnBehalfOf } from '@app/features/outbox';
+import { updateOutbox } from '@app/features/outbox/enqueue';
+import { selectOthersWork } from '@app/features/outbox/selectors';
+import {
+  selectPhotos,
+  selectPhotosOf,
+} from '@app/features/records/localPhotos';
+import { serverChosen } from '@app/features/session/slice';
+
+import { createOffice, createPhone, sha256 } from './phone';
+
+let phone, office, shipmentId;
+beforeEach(async () => {
+  phone = await createPhone();
+  office = await createOffice(phone.standIn);
+  shipmentId = await phone.dispatch(createShipment({ reference: 'R1' }));
+  await phone.settle();
+  phone.setOnline(false);
+});
+afterEach(() => {
+  phone.stop();
+  vi.restoreAllMocks();
+});
+
+const hashesOnServer = async () =>
+  (await office.photos()).map(photo => photo.sha256).sort();
+
+test('5,000 queued photos survive a restart, each in a small record of its own', async () => {
+  await phone.capture(shipmentId, 'door');
+  const [entry] = phone.entries();
+  const more = Array.from({ length: 4999 }, randomUUID.bind(null, {})).map(
+    id => ({ ...entry, id, photoId: id }),
+  );
+  await phone.dispatch(updateOutbox({ put: more }));
+
+  await phone.restart();
+
+  expect(selectPhotosOf(phone.store.getState(), shipmentId)).toHaveLength(5000);
+  expect(
+    Math.max(...[...phone.disk.values.values()].map(value => value.length)),
+  ).toBeLessThan(2000);
+});
+
+test('a start that cannot read the stored data writes nothing, and the next start finds it all', async () => {
+  await phone.capture(shipmentId, 'door');
+  phone.stop();
+  const before = new Map(phone.disk.values);
+
+  phone.disk.unreadable = true;
+  await expect(phone.restart()).rejects.toThrow('locked');
+  expect(phone.disk.values).toEqual(before);
+
+  phone.disk.unreadable = false;
+  await phone.restart();
+  await phone.reconnect();
+  expect(await hashesOnServer()).toEqual([sha256('door')]);
+});
+
+test('a photo whose record came back empty is recovered from its file, with its step and time', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const id = await phone.capture(shipmentId, 'seal', 'Seal');
+  const [{ madeAt }] = phone.entries();
+  phone.disk.values.set(`outbox/entries/${id}`, '');
+
+  await phone.restart();
+  await phone.reconnect();
+
+  const [photo] = await office.photos();
+  expect(photo).toMatchObject({
+    id,
+    shipmentId,
+    stepId: phone.step('Seal').id,
+    sha256: sha256('seal'),
+    takenAt: madeAt,
+  });
+});
+
+test('a record names its file without a folder, which an iOS update would move', async () => {
+  await phone.capture(shipmentId, 'door');
+  expect(phone.entries()[0].fileName).toMatch(/^[\w-]+\.jpg$/);
+});
+
+test('a photo that was uploading when the app was killed is queued again, and arrives once', async () => {
+  for (let steps = 0; steps < 10; steps++) {
+    await phone.capture(shipmentId, `picture ${steps}`);
+    await phone.crashDuring(steps, phone.reconnect);
+    await phone.settle();
+    expect(await office.photos()).toHaveLength(steps + 1);
+    expect([phone.entries(), phone.disk.files.size]).toEqual([[], 0]);
+    phone.setOnline(false);
+  }
+});
+
+test('a full device says so before the shot counts as saved', async () => {
+  phone.disk.full = true;
+  await expect(phone.capture(shipmentId, 'door')).rejects.toThrow(
+    "Not saved: this device's storage is full",
+  );
+  expect(selectPhotosOf(phone.store.getState(), shipmentId)).toEqual([]);
+});
+
+test("waiting photos outlive sign-out, hide from the next person, and go only in their taker's name", async () => {
+  const takenBy = phone.store.getState().session.user.id;
+  await phone.capture(shipmentId, 'door');
+
+  await phone.signIn('viewer');
+  await phone.reconnect();
+  expect(selectPhotos(phone.store.getState()).size).toBe(0);
+  expect(selectOthersWork(phone.store.getState())).toMatchObject([
+    { photos: 1, owner: { userId: takenBy } },
+  ]);
+  expect(await office.photos()).toEqual([]);
+
+  await phone.signIn('operator');
+  expect(await office.photos()).toMatchObject([{ takenBy }]);
+});
+
+test("an admin sends a colleague's waiting photos, and they keep their taker", async () => {
+  const takenBy = phone.store.getState().session.user.id;
+  await phone.capture(shipmentId, 'door');
+
+  await phone.signIn('admin');
+  await phone.dispatch(
+    sendOnBehalfOf(selectOthersWork(phone.store.getState())[0].owner),
+  );
+  await phone.reconnect();
+
+  expect(await office.photos()).toMatchObject([
+    { takenBy, sha256: sha256('door') },
+  ]);
+});
+
+test('a photo is never sent to a server other than the one it was taken for', async () => {
+  await phone.capture(shipmentId, 'door');
+  phone.dispatch(serverChosen('https://elsewhere.test'));
+  await phone.reconnect();
+  expect([await office.photos(), phone.disk.files.size]).toEqual([[], 1]);
+});

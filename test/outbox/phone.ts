@@ -1,0 +1,197 @@
+import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { Mutex } from 'async-mutex';
+
+import { keepPhoto } from '@app/features/outbox';
+import {
+  selectEntries,
+  selectFirstInLine,
+} from '@app/features/outbox/selectors';
+import { selectMasterSteps } from '@app/features/records/selectors';
+import { signOut, startSession } from '@app/features/session/actions';
+import { pullChanges } from '@app/features/sync/pull';
+import { connectionChanged, retryRequested } from '@app/features/sync/slice';
+import { startSending } from '@app/features/sync/startSending';
+import { openStore } from '@app/redux/openStore';
+
+import { createStandIn, LOGINS } from '../../dev/stand-in/backend';
+
+export const sha256 = (text: string) =>
+  createHash('sha256').update(text).digest('hex');
+
+/** One run of the app. Once it is killed, nothing that it began takes effect or comes back. */
+function createProcess() {
+  let stepsLeft = Infinity;
+  let onDeath;
+  const dead = new Promise<void>(resolve => (onDeath = resolve));
+  async function step() {
+    await setImmediate();
+    if (stepsLeft-- > 0) return;
+    onDeath();
+    await new Promise(() => {});
+  }
+  return {
+    dead,
+    killAfter: (steps: number) => void (stepsLeft = steps),
+    io:
+      work =>
+      async (...args) => {
+        await step();
+        const result = await work(...args);
+        await step();
+        return result;
+      },
+  };
+}
+
+/** The app's real store, outbox and sender, on a disk in memory and the in-memory backend. A picture is its own text. */
+export async function createPhone(standIn = createStandIn()) {
+  const disk = {
+    values: new Map<string, string>(),
+    files: new Map<string, string>(),
+    full: false,
+    unreadable: false,
+  };
+  const write = (map, entries) => {
+    if (disk.full) throw new Error('No space left on device');
+    for (const [key, value] of entries) map.set(key, value);
+  };
+  let process, stopSending;
+
+  function deviceOf({ io }) {
+    const locks = {};
+    return {
+      fixedServerUrl: 'https://stowshot.test',
+      windows: {
+        withLock: (name, work) =>
+          (locks[name] ??= new Mutex()).runExclusive(work),
+      },
+      storage: {
+        getAllKeys: io(() => [...disk.values.keys()]),
+        getMany: io(keys => {
+          if (disk.unreadable) throw new Error('The database is locked');
+          return Object.fromEntries(
+            keys.map(key => [key, disk.values.get(key)]),
+          );
+        }),
+        setMany: io(entries => write(disk.values, Object.entries(entries))),
+        removeMany: io(keys => keys.forEach(key => disk.values.delete(key))),
+      },
+      photoFiles: {
+        keep: io(({ uri }, name) => write(disk.files, [[name, uri]])),
+        list: io(() => [...disk.files.keys()]),
+        open: io(name =>
+          disk.files.has(name) ? { uri: disk.files.get(name) } : null,
+        ),
+        remove: io(name => void disk.files.delete(name)),
+        release() {},
+        sha256: async ({ uri }) => sha256(uri),
+        forUpload: async ({ uri }) => new Blob([uri]),
+      },
+    };
+  }
+
+  const phone = {
+    disk,
+    standIn,
+    store: undefined as unknown as Awaited<ReturnType<typeof openStore>>,
+    online: true,
+    dispatch: action => phone.store.dispatch(action),
+    entries: () => selectEntries(phone.store.getState()),
+    refusals: () =>
+      phone.entries().flatMap(entry => entry.refusal?.detail ?? []),
+    step: name =>
+      selectMasterSteps(phone.store.getState()).find(
+        step => step.name === name,
+      )!,
+
+    async restart() {
+      process?.killAfter(0);
+      stopSending?.();
+      const { io } = (process = createProcess());
+      phone.store = await openStore(deviceOf(process), connection => {
+        const backend = standIn.createBackend(connection);
+        return { ...backend, call: io(backend.call) };
+      });
+      phone.setOnline(phone.online);
+      if (phone.store.getState().session.user)
+        stopSending = startSending(phone.store);
+    },
+    /** Kills the app this many disk or network steps into `work`, or at its end, and starts it again. */
+    async crashDuring(steps: number, work: () => Promise<unknown>) {
+      process.killAfter(steps);
+      await Promise.race([work(), process.dead]);
+      await phone.restart();
+    },
+    async signIn(role: keyof typeof LOGINS) {
+      stopSending?.();
+      phone.dispatch(signOut());
+      await phone.dispatch(startSession('signIn', LOGINS[role]));
+      await phone.dispatch(pullChanges());
+      await phone.dispatch((_dispatch, _getState, { flushOutbox }) =>
+        flushOutbox(),
+      );
+      stopSending = startSending(phone.store);
+      await phone.settle();
+    },
+    setOnline(online: boolean) {
+      phone.online = online;
+      phone.dispatch(connectionChanged(online));
+    },
+    capture: (shipmentId: string, uri: string, step = 'Loading') =>
+      phone.dispatch(
+        keepPhoto({
+          picture: { uri },
+          shipmentId,
+          stepId: phone.step(step).id,
+          origin: 'camera',
+        }),
+      ),
+
+    /** Waits until the sender has nothing that it could do now. */
+    async settle() {
+      const { store } = phone;
+      for (let quiet = 0; quiet < 12 && store === phone.store; quiet++) {
+        await setImmediate();
+        const state = store.getState();
+        const isDue = entry => !state.sync.attempts[entry.id]?.setback;
+        if (state.sync.online && selectFirstInLine(state).some(isDue))
+          quiet = 0;
+      }
+    },
+    async reconnect() {
+      phone.setOnline(true);
+      phone.dispatch(retryRequested());
+      await phone.settle();
+    },
+    stop() {
+      process.killAfter(0);
+      stopSending();
+    },
+  };
+
+  await phone.restart();
+  await phone.signIn('operator');
+  return phone;
+}
+
+/** An admin at a desk, with a perfect connection to the same backend. */
+export async function createOffice(standIn) {
+  const session = { userId: undefined };
+  const backend = standIn.createBackend({
+    currentUserId: () => session.userId,
+  });
+  function call(name, input) {
+    const { faultFor } = standIn.queue;
+    standIn.queue.faultFor = () => 'none';
+    const reply = backend.call(name, input);
+    standIn.queue.faultFor = faultFor;
+    return reply;
+  }
+  session.userId = (await call('signIn', LOGINS.admin)).user.id;
+  return {
+    call,
+    photos: async () => (await call('listPhotos', { limit: 200 })).items,
+  };
+}

@@ -1,0 +1,260 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import {
+  createShipment,
+  deletePhoto,
+  editShipment,
+  movePhoto,
+  submitShipment,
+  tagPhoto,
+} from '@app/features/outbox';
+import { selectShipments } from '@app/features/records/localShipments';
+import { pullChanges } from '@app/features/sync/pull';
+
+import { createOffice, createPhone } from './phone';
+
+let phone, office, shipmentId;
+beforeEach(async () => {
+  phone = await createPhone();
+  office = await createOffice(phone.standIn);
+  phone.setOnline(false);
+  shipmentId = await phone.dispatch(createShipment({ reference: 'R1' }));
+});
+afterEach(() => {
+  phone.stop();
+  vi.useRealTimers();
+});
+
+const onPhone = () => selectShipments(phone.store.getState()).get(shipmentId);
+const onServer = () => office.call('getShipment', { id: shipmentId });
+const valuesOf = async id =>
+  (await office.call('getPhoto', { id })).tags.map(tag => tag.value);
+
+function tag(photoId, step, ...values) {
+  const { items } = phone.step(step);
+  return phone.dispatch(
+    tagPhoto(
+      photoId,
+      values.map((value, index) => ({
+        tagItemId: items[index].id,
+        value,
+        source: 'manual',
+      })),
+    ),
+  );
+}
+
+async function captureTagged(step, ...values) {
+  const id = await phone.capture(shipmentId, step, step);
+  await tag(id, step, ...values);
+  return id;
+}
+
+async function captureRequired() {
+  await captureTagged('Container doors', 'csqu 305438 3');
+  await captureTagged('Seal', 'SL1234');
+}
+
+test('a shipment made, tagged and submitted offline shows at once, and is the same on the server later', async () => {
+  await captureRequired();
+  await phone.dispatch(submitShipment(shipmentId));
+  const expected = {
+    status: 'submitted',
+    containerNo: 'CSQU3054383',
+    sealNo: 'SL1234',
+    photoCount: 2,
+  };
+  expect(onPhone()).toMatchObject({
+    ...expected,
+    waiting: { photos: 2, submit: true },
+  });
+
+  await phone.reconnect();
+
+  expect(await onServer()).toMatchObject(expected);
+  expect(onPhone()).toEqual(await onServer());
+  expect(phone.disk.files.size).toBe(0);
+});
+
+test('Submit waits for as long as a photo cannot be stored', async () => {
+  await captureRequired();
+  await phone.reconnect();
+  phone.standIn.queue.faultFor = name =>
+    name === 'uploadPhoto' ? 'fail' : 'none';
+  await phone.capture(shipmentId, 'pallet');
+  await phone.dispatch(submitShipment(shipmentId));
+  await phone.reconnect();
+
+  expect((await onServer()).status).toBe('draft');
+  expect(onPhone().waiting).toMatchObject({ photos: 1, submit: true });
+});
+
+test('a failing upload is tried again after 5 s, 30 s, 2 min and then every 10 min, and at once on reconnecting', async () => {
+  await phone.reconnect();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  const times = [];
+  phone.standIn.queue.faultFor = () => (times.push(Date.now()), 'fail');
+
+  await phone.capture(shipmentId, 'door');
+  for (let round = 0; round < 5; round++) {
+    await phone.settle();
+    vi.advanceTimersToNextTimer();
+  }
+  await phone.settle();
+  phone.setOnline(false);
+  phone.setOnline(true);
+  await phone.settle();
+
+  expect(
+    times.slice(1).map((time, index) => (time - times[index]) / 1000),
+  ).toEqual([5, 30, 120, 600, 600, 0]);
+});
+
+test('a failure in the middle of many photos sends none of the earlier ones again', async () => {
+  for (const picture of ['a', 'b', 'c', 'd'])
+    await phone.capture(shipmentId, picture);
+  let uploads = 0;
+  phone.standIn.queue.faultFor = name =>
+    name === 'uploadPhoto' && ++uploads === 3 ? 'loseReply' : 'none';
+
+  await phone.reconnect();
+  expect(phone.disk.files.size).toBe(2);
+  await phone.reconnect();
+
+  expect([
+    uploads,
+    (await onServer()).photoCount,
+    onPhone().photoCount,
+  ]).toEqual([5, 4, 4]);
+});
+
+test('a reply that names another hash is no receipt', async () => {
+  await phone.capture(shipmentId, 'door');
+  const { createBackend } = phone.standIn;
+  phone.standIn.createBackend = connection => ({
+    call: async (...args) => ({
+      ...(await createBackend(connection).call(...args)),
+      sha256: '0'.repeat(64),
+    }),
+  });
+  await phone.restart();
+  await phone.reconnect();
+
+  expect([
+    phone.entries().map(entry => entry.kind),
+    phone.disk.files.size,
+  ]).toEqual([['addPhoto'], 1]);
+});
+
+test('two offline phones tag the same seal: both photos arrive, one tag steps aside, and correcting it lets Submit go', async () => {
+  const seal = phone.step('Seal');
+  await office.call('updateStep', {
+    id: seal.id,
+    items: [...seal.items, { kind: 'text', label: 'Colour' }],
+  });
+  await captureTagged('Container doors', 'CSQU3054383');
+  await phone.reconnect();
+  await phone.dispatch(pullChanges());
+  phone.setOnline(false);
+
+  const other = await createPhone(phone.standIn);
+  const theirs = await other.capture(shipmentId, 'their seal', 'Seal');
+  await other.dispatch(
+    tagPhoto(theirs, [
+      { tagItemId: seal.items[0].id, value: 'SL1234', source: 'manual' },
+    ]),
+  );
+  await other.settle();
+  other.stop();
+
+  const ours = await captureTagged('Seal', 'SL1234', 'Yellow');
+  await phone.capture(shipmentId, 'pallet');
+  await phone.dispatch(submitShipment(shipmentId));
+  await phone.reconnect();
+  expect(phone.refusals()).toEqual(['Already tagged in this shipment']);
+  expect(await valuesOf(ours)).toEqual(['Yellow']);
+  expect(await onServer()).toMatchObject({ status: 'draft', photoCount: 4 });
+
+  await tag(ours, 'Seal', 'SL1235');
+  await phone.settle();
+  expect(await valuesOf(ours)).toEqual(['SL1235', 'Yellow']);
+  expect([(await onServer()).status, phone.entries()]).toEqual([
+    'submitted',
+    [],
+  ]);
+});
+
+test('a photo for a shipment that was closed meanwhile needs attention, holds up nothing else, and can be moved', async () => {
+  await captureRequired();
+  await phone.dispatch(submitShipment(shipmentId));
+  await phone.reconnect();
+  phone.setOnline(false);
+  const late = await captureTagged('Seal', 'SL9999');
+  const nextId = await phone.dispatch(createShipment({ reference: 'R2' }));
+  await phone.capture(nextId, 'pallet');
+  await office.call('closeShipment', { id: shipmentId });
+
+  await phone.reconnect();
+  expect(phone.refusals()).toEqual([
+    'This shipment is closed and cannot be changed',
+  ]);
+  expect(await office.photos()).toHaveLength(3);
+
+  const to = { shipmentId: nextId, stepId: phone.step('Paperwork').id };
+  await phone.dispatch(movePhoto(late, to));
+  await phone.settle();
+  expect(await office.call('getPhoto', { id: late })).toMatchObject({
+    ...to,
+    tags: [{ value: 'SL9999' }],
+  });
+  expect(phone.entries()).toEqual([]);
+});
+
+test('a photo and its tag still arrive after their step was deleted', async () => {
+  const id = await captureTagged('Seal', 'SL1234');
+  await office.call('deleteStep', { id: phone.step('Seal').id });
+  await phone.reconnect();
+  expect(await valuesOf(id)).toEqual(['SL1234']);
+});
+
+test('a photo deleted after its reply was lost is deleted on the server too', async () => {
+  const id = await phone.capture(shipmentId, 'blurred');
+  phone.standIn.queue.faultFor = name =>
+    name === 'uploadPhoto' ? 'loseReply' : 'none';
+  await phone.reconnect();
+  expect(await office.photos()).toHaveLength(1);
+
+  await phone.dispatch(deletePhoto(id));
+  await phone.settle();
+  expect([await office.photos(), phone.entries()]).toEqual([[], []]);
+});
+
+test('a Submit whose reply was lost does not undo a reopen', async () => {
+  await captureRequired();
+  await phone.dispatch(submitShipment(shipmentId));
+  phone.standIn.queue.faultFor = name =>
+    name === 'submitShipment' ? 'loseReply' : 'none';
+  await phone.reconnect();
+  await office.call('reopenShipment', { id: shipmentId });
+
+  phone.standIn.queue.faultFor = () => 'none';
+  await phone.reconnect();
+  expect([
+    (await onServer()).status,
+    onPhone().status,
+    phone.entries(),
+  ]).toEqual(['draft', 'draft', []]);
+});
+
+test("two people's edits to different fields both survive, and a deletion reaches the phone", async () => {
+  await phone.reconnect();
+  phone.setOnline(false);
+  await phone.dispatch(editShipment(shipmentId, { sealNo: 'SL1234' }));
+  await office.call('updateShipment', { id: shipmentId, bookingNo: 'BK5678' });
+  await phone.reconnect();
+  expect(onPhone()).toMatchObject({ sealNo: 'SL1234', bookingNo: 'BK5678' });
+
+  await office.call('deleteShipment', { id: shipmentId });
+  await phone.dispatch(pullChanges());
+  expect(onPhone()).toBeUndefined();
+});
