@@ -1,0 +1,168 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import {
+  Image,
+  type ImageStyle,
+  type ImageURISource,
+  PixelRatio,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from '@app/components/IconButton';
+import { makeStyles, radius, space } from '@app/theme';
+
+import { type Fit, fitInto, type Size, WHOLE, zoomed } from './pose';
+import { useWheelZoom } from './useWheelZoom';
+import { glideTo, zoomGesture } from './zoomGesture';
+
+export interface ZoomControls {
+  zoomIn(): void;
+  zoomOut(): void;
+}
+
+interface ZoomableImageProps {
+  ref?: Ref<ZoomControls>;
+  label: string;
+  /** The picture's size, if it is known, so that a drag can stop at its edges. */
+  pixels?: Size;
+  /** A sharper copy, fetched at the first zoom. One that the platform cannot show is not missed. */
+  original?: ImageURISource;
+  /** The whole picture was swiped away, towards the next (1) or the previous (-1). */
+  onSwipe?: (step: 1 | -1) => void;
+  /** The picture, which should fit itself into its parent. */
+  children: ReactNode;
+}
+
+/** Fills its parent with a picture that zooms by pinch, double tap, wheel or button. */
+export function ZoomableImage({
+  ref,
+  label,
+  pixels,
+  original,
+  onSwipe,
+  children,
+}: ZoomableImageProps): ReactElement {
+  const styles = useStyles();
+  const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
+  const fit = fitInto(frame, pixels);
+  const pose = useSharedValue(WHOLE);
+  const pinched = useSharedValue(false);
+  useEffect(() => pose.set(WHOLE), [pose, frame.width, frame.height]);
+
+  const [zoom, setZoom] = useState<'never' | 'in' | 'out'>('never');
+  useAnimatedReaction(
+    () => pose.get().scale > 1,
+    (isIn, wasIn) => {
+      if (isIn !== !!wasIn) scheduleOnRN(setZoom, isIn ? 'in' : 'out');
+    },
+  );
+
+  const zoomBy = (factor: number): void => {
+    const centre = { x: frame.width / 2, y: frame.height / 2 };
+    pose.set(glideTo(zoomed(pose.get(), factor, centre, fit)));
+  };
+  const zoomIn = (): void => zoomBy(2);
+  const zoomOut = (): void => zoomBy(1 / 2);
+  useImperativeHandle(ref, () => ({ zoomIn, zoomOut }));
+  const wheelArea = useWheelZoom((factor, focus) =>
+    pose.set(zoomed(pose.get(), factor, focus, fit)),
+  );
+
+  const posed = useAnimatedStyle(() => {
+    const { x, y, scale } = pose.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <View
+      ref={wheelArea}
+      // A browser measures a covered screen as 0 wide.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setFrame(layout)
+      }
+      style={[StyleSheet.absoluteFill, styles.frame]}
+    >
+      <GestureHandlerRootView>
+        <GestureDetector gesture={zoomGesture(pose, pinched, fit, onSwipe)}>
+          <View accessible role="img" aria-label={label} style={styles.fill}>
+            <Animated.View style={[styles.picture, posed]}>
+              {children}
+              {zoom !== 'never' && original && (
+                <Image
+                  source={original}
+                  resizeMode="contain"
+                  resizeMethod="resize"
+                  style={sharpLayout(fit)}
+                />
+              )}
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="magnify-minus-outline"
+          label="Zoom out"
+          color="onPhoto"
+          disabled={zoom !== 'in'}
+          onPress={zoomOut}
+        />
+        <IconButton
+          icon="magnify-plus-outline"
+          label="Zoom in"
+          color="onPhoto"
+          onPress={zoomIn}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The longest edge that every phone can draw. */
+const SHARP_PIXELS = 4096;
+
+/** A phone decodes an image only as finely as its view is large, so the view is laid out large and drawn small. */
+function sharpLayout({ frame, picture }: Fit): ImageStyle {
+  const edge = Math.max(picture.width, picture.height) * PixelRatio.get();
+  const width = (picture.width * SHARP_PIXELS) / edge;
+  const height = (picture.height * SHARP_PIXELS) / edge;
+  return {
+    position: 'absolute',
+    left: (frame.width - width) / 2,
+    top: (frame.height - height) / 2,
+    width,
+    height,
+    transform: [{ scale: edge / SHARP_PIXELS }],
+  };
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  picture: { flex: 1, pointerEvents: 'none' },
+  buttons: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    backgroundColor: colors.photoScrim,
+  },
+}));
