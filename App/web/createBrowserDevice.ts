@@ -9,6 +9,7 @@ import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition';
+import { watchKeys } from './watchKeys';
 import { createBrowserWindows } from './windows';
 
 /** Milliseconds on, off and on again. */
@@ -35,6 +36,7 @@ export function createBrowserDevice(): Device {
       addEventListener('beforeunload', ask);
       return () => removeEventListener('beforeunload', ask);
     },
+    watchKeys,
     copyText: text => navigator.clipboard.writeText(text),
     // Safari and Firefox cannot vibrate.
     vibrate: feel => navigator.vibrate?.(VIBRATIONS[feel]),

@@ -27,6 +27,8 @@ export interface Device {
   fixedServerUrl?: string;
   /** Has a browser ask before its tab is closed or reloaded, until the returned function is called. */
   askBeforeClosing?(): () => void;
+  /** In a browser, reports each key pressed anywhere in the window, until the returned function is called. */
+  watchKeys?(onKey: (key: string) => void): () => void;
   copyText(text: string): Promise<void>;
   vibrate(feel: 'shutter' | 'success' | 'error'): void;
 }

@@ -9,17 +9,17 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type ShipmentFilterParams = { q?: string; status?: string };
 
+type PhotoFilterParams = {
+  tag?: string;
+  stepId?: string;
+  takenBy?: string;
+  from?: string;
+  to?: string;
+};
+
 export type TabParams = {
   Shipments: ShipmentFilterParams | undefined;
-  Repository:
-    | {
-        tag?: string;
-        stepId?: string;
-        takenBy?: string;
-        from?: string;
-        to?: string;
-      }
-    | undefined;
+  Repository: PhotoFilterParams | undefined;
   Reports: undefined;
   Settings: undefined;
 };
@@ -42,8 +42,8 @@ export type StackParams = {
   Capture: { shipmentId: string; stepId: string };
   PhotoTagging: { shipmentId: string; photoId: string };
   Uploads: undefined;
-  /** With `shipmentId`, the neighbours are that shipment's photos. */
-  PhotoViewer: { photoId: string; shipmentId?: string };
+  /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
+  PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;
   ShipmentReports: { shipmentId: string };
   ReportPreview: { reportId: string };
 

@@ -173,6 +173,11 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<Name> } = {
     title: 'Photo',
     audience: 'viewer',
     parent: 'Repository',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/repository/screens/PhotoViewerScreen'))
+          .PhotoViewerScreen,
+    ),
   },
   ShipmentReports: {
     path: 'shipments/:shipmentId/reports',

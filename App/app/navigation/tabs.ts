@@ -27,6 +27,11 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
     path: 'repository',
     icon: 'image-multiple-outline',
     activeIcon: 'image-multiple',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/repository/screens/RepositoryScreen'))
+          .RepositoryScreen,
+    ),
   },
   Reports: {
     path: 'reports',

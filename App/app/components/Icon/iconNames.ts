@@ -21,6 +21,8 @@ export const ICON_NAMES = [
   'camera-retake-outline',
   'check',
   'check-circle',
+  'chevron-double-left',
+  'chevron-double-right',
   'chevron-down',
   'chevron-left',
   'chevron-right',

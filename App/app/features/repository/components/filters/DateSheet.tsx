@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@app/components/Button';
+import { Chip } from '@app/components/Chip';
+import { Group } from '@app/components/Group';
+import { Sheet } from '@app/components/Sheet';
+import { space } from '@app/theme';
+
+import { type DayRange, describeRange, presetRanges } from '../../days';
+import { useToday } from '../../hooks/useToday';
+import { Calendar } from './Calendar';
+
+interface DateSheetProps {
+  range: DayRange;
+  onChoose: (range: DayRange) => void;
+  onClose: () => void;
+}
+
+export function DateSheet({
+  range,
+  onChoose,
+  onClose,
+}: DateSheetProps): ReactElement {
+  const today = useToday();
+  const [draft, setDraft] = useState(range);
+  const [firstPick, setFirstPick] = useState<string | null>(null);
+  const presets: Record<string, DayRange> = {
+    'Any date': {},
+    ...presetRanges(today),
+  };
+
+  const pick = (day: string): void => {
+    const [from, to] = [firstPick ?? day, day].sort();
+    setDraft({ from, to });
+    setFirstPick(firstPick ? null : day);
+  };
+  const choose = ({ from, to }: DayRange): void => {
+    onClose();
+    onChoose({ from, to });
+  };
+
+  const described = describeRange(draft);
+  return (
+    <Sheet
+      visible
+      title="Date"
+      onClose={onClose}
+      footer={
+        <Button
+          label={`Show ${described ?? 'all dates'}`}
+          onPress={() => choose(draft)}
+        />
+      }
+    >
+      <View role="radiogroup" aria-label="Presets" style={styles.presets}>
+        {Object.entries(presets).map(([label, preset]) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            selected={preset.from === draft.from && preset.to === draft.to}
+            onPress={() => choose(preset)}
+          />
+        ))}
+      </View>
+      <Group
+        footer={
+          firstPick
+            ? 'Choose a second day to make a range.'
+            : 'Choose one day, or the first of a range.'
+        }
+        style={styles.calendar}
+      >
+        <Calendar range={draft} today={today} onPick={pick} />
+      </Group>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginHorizontal: space.lg,
+  },
+  calendar: { marginTop: space.md, marginBottom: space.sm },
+});

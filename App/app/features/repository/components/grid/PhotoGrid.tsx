@@ -1,0 +1,108 @@
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LoadingState } from '@app/components/EmptyState';
+import { Text } from '@app/components/Text';
+import { type LocalPhoto, type ServerList, useTimeZone } from '@app/data';
+import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
+import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { size, space, typography } from '@app/theme';
+
+import { dayHeading } from '../../days';
+import { type GridRow, gridRows } from '../../gridRows';
+import { useToday } from '../../hooks/useToday';
+import { GridTile } from './GridTile';
+
+const DENSITY = {
+  phone: { leastTile: size.thumbnail, gap: space.xs },
+  tablet: { leastTile: size.thumbnail * 1.6, gap: space.sm },
+  desk: { leastTile: size.thumbnail * 1.9, gap: space.sm },
+};
+
+interface PhotoGridProps {
+  list: ServerList<LocalPhoto>;
+  empty: ReactElement;
+  onOpen: (photoId: string) => void;
+}
+
+/** An endless grid under day headings. Only the rows near the window exist. */
+export function PhotoGrid({
+  list,
+  empty,
+  onOpen,
+}: PhotoGridProps): ReactElement {
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const refreshControl = useRefreshControl(list.refresh);
+  const { fontScale } = useWindowDimensions();
+  const widthClass = useWidthClass();
+  const [width, onLayout] = useMeasuredWidth();
+
+  const { leastTile, gap } = DENSITY[widthClass];
+  const columns = Math.floor((width + gap) / (leastTile + gap));
+  const tileWidth = (width + gap) / columns - gap;
+  const rows = useMemo(() => {
+    if (columns === 0) return [];
+    const { heading, caption } = typography;
+    return gridRows(list.items, timeZone, {
+      columns,
+      headingHeight: Math.ceil(heading.lineHeight * fontScale + space.lg),
+      rowHeight: Math.ceil(
+        tileWidth + caption.lineHeight * fontScale + space.lg,
+      ),
+    });
+  }, [list.items, timeZone, columns, tileWidth, fontScale]);
+
+  const renderRow = ({ day, photos, length }: GridRow): ReactElement => (
+    <View style={[styles.row, { height: length, gap }]}>
+      {photos?.map(photo => (
+        <GridTile
+          key={photo.id}
+          photo={photo}
+          width={tileWidth}
+          showTime={widthClass !== 'phone'}
+          onOpen={onOpen}
+        />
+      )) ?? (
+        <Text
+          variant="heading"
+          heading={2}
+          numberOfLines={1}
+          style={styles.day}
+        >
+          {dayHeading(day, today)}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      getItemLayout={(all, index) => {
+        const { offset = 0, length = 0 } = all?.[index] ?? {};
+        return { index, offset, length };
+      }}
+      // Measured inside the list, whose scroll bar may take some of its width.
+      ListHeaderComponent={<View onLayout={onLayout} />}
+      ListEmptyComponent={list.items.length === 0 ? empty : null}
+      ListFooterComponent={
+        list.loadingMore ? <LoadingState label="Loading more photos" /> : null
+      }
+      onEndReached={list.loadMore}
+      initialNumToRender={6}
+      windowSize={5}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.rows}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1, paddingHorizontal: space.lg },
+  row: { flexDirection: 'row' },
+  day: { alignSelf: 'center' },
+});

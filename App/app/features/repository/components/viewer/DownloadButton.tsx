@@ -1,0 +1,52 @@
+import { type ReactElement, useTransition } from 'react';
+
+import { ProblemError } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { IconButton } from '@app/components/IconButton';
+import { notifyOfError } from '@app/components/Notice';
+import { type LocalPhoto, useBackend, useWaitingPicture } from '@app/data';
+import { useDevice } from '@app/device';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+
+interface DownloadButtonProps {
+  photo: LocalPhoto;
+  /** Words for the file's name. */
+  name: string;
+}
+
+/** Hands over the original, byte for byte, whether it is stored or still waits on this device. */
+export function DownloadButton({
+  photo,
+  name,
+}: DownloadButtonProps): ReactElement {
+  const backend = useBackend();
+  const { documents } = useDevice();
+  const waiting = useWaitingPicture(photo.id);
+  const onPhone = useWidthClass() === 'phone';
+  const [busy, start] = useTransition();
+
+  async function save(): Promise<void> {
+    const words = name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+    const ending = photo.storagePath?.split('.').at(-1) ?? 'jpg';
+    const fileName = `${words.join('-')}.${ending}`;
+    if (waiting) return documents.save({ ...waiting, fileName });
+    if (!photo.originalUrl) throw new ProblemError('not_found');
+
+    const original = await documents
+      .download(backend.locateFile(photo.originalUrl), fileName)
+      .catch(() => Promise.reject(new ProblemError('unreachable')));
+    await documents.save(original).finally(() => documents.release(original));
+  }
+
+  const action = {
+    icon: 'download',
+    label: 'Download original',
+    onPress: () => start(() => save().catch(notifyOfError)),
+  } as const;
+  return onPhone ? (
+    <IconButton {...action} disabled={busy} />
+  ) : (
+    <Button {...action} kind="secondary" busy={busy} />
+  );
+}

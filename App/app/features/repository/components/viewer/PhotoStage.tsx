@@ -1,0 +1,105 @@
+import { type ReactElement, useRef } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@app/components/IconButton';
+import {
+  ZoomableImage,
+  type ZoomControls,
+} from '@app/components/ZoomableImage';
+import { type LocalPhoto, usePhotoSource } from '@app/data';
+import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { makeStyles, radius, space } from '@app/theme';
+
+import { useKeys } from '../../hooks/useKeys';
+
+interface PhotoStageProps {
+  photo: LocalPhoto;
+  label: string;
+  previous: LocalPhoto | undefined;
+  next: LocalPhoto | undefined;
+  onShow: (photo: LocalPhoto) => void;
+}
+
+/** The photo itself, and every way to zoom it or leaf to its neighbours. */
+export function PhotoStage({
+  photo: { id, width, height },
+  label,
+  previous,
+  next,
+  onShow,
+}: PhotoStageProps): ReactElement {
+  const styles = useStyles();
+  const zoom = useRef<ZoomControls>(null);
+  const thumb = usePhotoSource(id, 'thumb');
+  const original = usePhotoSource(id, 'original');
+  const pixels = width && height ? { width, height } : undefined;
+
+  const leaf = (step: 1 | -1): void => {
+    const neighbour = step > 0 ? next : previous;
+    if (neighbour) onShow(neighbour);
+  };
+  useKeys({
+    ArrowLeft: () => leaf(-1),
+    ArrowRight: () => leaf(1),
+    '+': () => zoom.current?.zoomIn(),
+    '=': () => zoom.current?.zoomIn(),
+    '-': () => zoom.current?.zoomOut(),
+  });
+
+  return (
+    <View style={styles.stage}>
+      {next && (
+        <View style={[StyleSheet.absoluteFill, styles.preloading]}>
+          <PhotoImage photoId={next.id} size="preview" />
+        </View>
+      )}
+      <ZoomableImage
+        key={id}
+        ref={zoom}
+        label={label}
+        pixels={pixels}
+        original={original}
+        onSwipe={leaf}
+      >
+        {/* The grid has fetched this small copy already, so something shows at once. */}
+        {pixels && (
+          <Image
+            source={thumb}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <PhotoImage photoId={id} size="preview" />
+      </ZoomableImage>
+      <View style={styles.arrows}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous photo"
+          color="onPhoto"
+          disabled={!previous}
+          onPress={() => leaf(-1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next photo"
+          color="onPhoto"
+          disabled={!next}
+          onPress={() => leaf(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stage: { flex: 1, backgroundColor: colors.photoBackdrop },
+  preloading: { opacity: 0 },
+  arrows: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    backgroundColor: colors.photoScrim,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+
+import {
+  indexItems,
+  photoRefusal,
+  type Step,
+  tagValueError,
+} from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import {
+  type LocalPhoto,
+  type LocalShipment,
+  useAllSteps,
+  useUser,
+} from '@app/data';
+
+import { ValueRow } from './ValueRow';
+
+interface PhotoTagsProps {
+  photo: LocalPhoto;
+  shipment: LocalShipment | undefined;
+  steps: Step[];
+}
+
+export function PhotoTags({
+  photo,
+  shipment,
+  steps,
+}: PhotoTagsProps): ReactElement {
+  const navigation = useNavigation();
+  const user = useUser();
+  const items = indexItems([...useAllSteps(), ...steps]);
+  const tags = photo.tags
+    .flatMap(({ tagItemId, value }) => {
+      const item = items.get(tagItemId);
+      return item ? { ...item, value } : [];
+    })
+    .sort((a, b) => a.order - b.order);
+
+  // A form that is open underneath may hold unsaved values, which a second one would not know of.
+  const formIsOpen = useNavigationState(({ routes }) =>
+    routes.some(route => route.name === 'PhotoTagging'),
+  );
+  const mayTag =
+    user && shipment && !photoRefusal(user, 'tag', photo, shipment);
+
+  return (
+    <Group label="Tags">
+      {tags.map(({ id, label, kind, value }) => (
+        <ValueRow
+          key={id}
+          label={label}
+          kind={kind}
+          value={value}
+          error={tagValueError(kind, value)}
+        />
+      ))}
+      {tags.length === 0 && <Row label="No tags on this photo" />}
+      {mayTag && !formIsOpen && (
+        <Row
+          kind="action"
+          icon="pencil-outline"
+          label="Edit tags"
+          onPress={() =>
+            navigation.navigate('PhotoTagging', {
+              shipmentId: photo.shipmentId,
+              photoId: photo.id,
+            })
+          }
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { Banner } from '@app/components/Banner';
+import { IconButton } from '@app/components/IconButton';
+import { Screen } from '@app/components/Screen';
+import { type LocalPhoto, usePersonName, useShipment } from '@app/data';
+import { size, space } from '@app/theme';
+
+import { usePhotoCaption } from '../../hooks/usePhotoCaption';
+import { DownloadButton } from './DownloadButton';
+import { PhotoFacts } from './PhotoFacts';
+import { PhotoStage } from './PhotoStage';
+import { PhotoTags } from './PhotoTags';
+import { ShipmentLink } from './ShipmentLink';
+
+interface PhotoViewerProps {
+  photo: LocalPhoto;
+  /** The list to leaf through. Without one it is the photo's shipment, step by step. */
+  among: LocalPhoto[] | undefined;
+  onShow: (photo: LocalPhoto) => void;
+}
+
+export function PhotoViewer({
+  photo,
+  among,
+  onShow,
+}: PhotoViewerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const [detailed, setDetailed] = useState(true);
+  const { shipment, photos, steps } = useShipment(photo.shipmentId);
+  const { stepName, verb, time } = usePhotoCaption(photo, steps);
+  const taker = usePersonName()(photo.takenBy);
+
+  const list =
+    among ??
+    steps.flatMap(step => photos.filter(({ stepId }) => stepId === step.id));
+  const place = list.findIndex(({ id }) => id === photo.id);
+  const beside = width > height;
+
+  return (
+    <Screen
+      title={stepName}
+      subtitle={`${verb} ${time} by ${taker}`}
+      width="full"
+      scroll={false}
+      actions={
+        <>
+          <DownloadButton
+            photo={photo}
+            name={`${shipment?.reference ?? ''} ${stepName} ${verb} ${time}`}
+          />
+          <IconButton
+            icon="information-outline"
+            label="Details"
+            aria-expanded={detailed}
+            fill={detailed ? 'accentSoft' : undefined}
+            onPress={() => setDetailed(!detailed)}
+          />
+        </>
+      }
+    >
+      <View style={[styles.panes, beside && styles.sideBySide]}>
+        <PhotoStage
+          photo={photo}
+          label={`Photo of ${stepName}`}
+          previous={list[place - 1]}
+          next={place >= 0 ? list[place + 1] : undefined}
+          onShow={onShow}
+        />
+        {detailed && (
+          <View style={beside ? styles.aside : styles.below}>
+            <ScrollView>
+              {photo.addedAfterSubmission && (
+                <Banner
+                  inset
+                  tone="waiting"
+                  message="Added after the shipment was submitted"
+                />
+              )}
+              <ShipmentLink shipmentId={photo.shipmentId} shipment={shipment} />
+              <PhotoTags photo={photo} shipment={shipment} steps={steps} />
+              <PhotoFacts photo={photo} />
+            </ScrollView>
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, paddingTop: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  aside: { width: size.listPane, maxWidth: '45%' },
+  below: { height: '38%', paddingTop: space.md },
+});

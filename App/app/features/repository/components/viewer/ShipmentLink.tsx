@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { groupContainerNumber } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import type { LocalShipment } from '@app/data';
+import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
+
+interface ShipmentLinkProps {
+  shipmentId: string;
+  /** Undefined until it is on this device. */
+  shipment: LocalShipment | undefined;
+}
+
+export function ShipmentLink({
+  shipmentId,
+  shipment,
+}: ShipmentLinkProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Group>
+      <Row
+        icon="truck-outline"
+        label={shipment?.reference ?? 'Shipment'}
+        accessibilityLabel={`Open shipment ${shipment?.reference ?? ''}`}
+        detail={groupContainerNumber(shipment?.containerNo ?? '')}
+        trailing={shipment && <StatusBadge shipment={shipment} />}
+        // Returns to the shipment if the photo was opened from there.
+        onPress={() =>
+          navigation.navigate('ShipmentDetail', { shipmentId }, { pop: true })
+        }
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import {
+  type LocalPhoto,
+  type ServerList,
+  useLocalPhotos,
+  useServerList,
+  useTimeZone,
+} from '@app/data';
+
+import { mergePhotos } from '../mergePhotos';
+import type { RepositoryFilter } from '../repositoryFilter';
+
+const PAGE_PHOTOS = 120;
+
+/** The matching photos, newest first: the device's own at once, then the server's beyond them. Null asks nothing. */
+export function useRepositoryPhotos(
+  filter: RepositoryFilter | null,
+  options?: Parameters<typeof useServerList>[2],
+): ServerList<LocalPhoto> {
+  const local = useLocalPhotos();
+  const timeZone = useTimeZone();
+  const input = filter && { ...filter, limit: PAGE_PHOTOS };
+  const server = useServerList('listPhotos', input, options);
+  const { items, hasMore } = server;
+  const merged = useMemo(
+    () =>
+      filter ? mergePhotos({ items, hasMore }, local, filter, timeZone) : [],
+    [items, hasMore, local, filter, timeZone],
+  );
+  return { ...server, items: merged };
+}

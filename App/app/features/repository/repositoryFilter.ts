@@ -1,0 +1,22 @@
+import { endpoints, type PhotoFilter } from '@stowshot/data';
+
+export type RepositoryFilter = Omit<PhotoFilter, 'shipmentId'>;
+
+const { tag, stepId, takenBy, from, to } = endpoints.listPhotos.input.shape;
+
+/** The filter in an address, without whatever makes no sense there. */
+export function parseFilter(params: RepositoryFilter = {}): RepositoryFilter {
+  return {
+    tag: tag.safeParse(params.tag).data || undefined,
+    stepId: stepId.safeParse(params.stepId).data,
+    takenBy: takenBy.safeParse(params.takenBy).data,
+    from: from.safeParse(params.from).data,
+    to: to.safeParse(params.to).data,
+  };
+}
+
+export const NO_FILTER = parseFilter();
+
+export function isFiltered(filter: RepositoryFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}

@@ -1,0 +1,68 @@
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { ThemeProvider } from 'react-native-paper';
+
+import { idSchema } from '@stowshot/data';
+
+import { useLocalPhotos, useServerData } from '@app/data';
+import type { ScreenProps } from '@app/navigation/routes';
+import { darkTheme } from '@app/theme';
+
+import { MissingPhoto } from '../components/viewer/MissingPhoto';
+import { PhotoViewer } from '../components/viewer/PhotoViewer';
+import { useRepositoryPhotos } from '../hooks/useRepositoryPhotos';
+import { parseFilter } from '../repositoryFilter';
+
+const PHOTOS_AHEAD = 10;
+
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: ScreenProps<'PhotoViewer'>): ReactElement {
+  const onTop = useIsFocused();
+  const { photoId, shipmentId, tag, stepId, takenBy, from, to } = route.params;
+  const filter = useMemo(
+    () => (shipmentId ? null : parseFilter({ tag, stepId, takenBy, from, to })),
+    [shipmentId, tag, stepId, takenBy, from, to],
+  );
+  // Asking afresh would cut the grid underneath back to its first page.
+  const { items, loadMore, problem } = useRepositoryPhotos(filter, {
+    fresh: false,
+  });
+  const place = items.findIndex(({ id }) => id === photoId);
+  const nearEnd = place >= 0 && place + PHOTOS_AHEAD >= items.length;
+  useEffect(() => {
+    if (nearEnd && !problem) loadMore();
+  }, [nearEnd, problem, loadMore]);
+
+  const { photos, deletedIds } = useLocalPhotos();
+  const known = photos.get(photoId) ?? items[place];
+  const mayExist =
+    idSchema.safeParse(photoId).success && !deletedIds.has(photoId);
+  const lookup = useServerData(
+    'getPhoto',
+    !known && mayExist ? { id: photoId } : null,
+  );
+  const photo = known ?? (lookup.problem ? undefined : lookup.data);
+
+  return (
+    <ThemeProvider theme={darkTheme}>
+      {onTop && <StatusBar barStyle="light-content" />}
+      {photo ? (
+        <PhotoViewer
+          photo={photo}
+          among={place >= 0 ? items : undefined}
+          onShow={next =>
+            navigation.setParams({
+              photoId: next.id,
+              shipmentId: place >= 0 ? undefined : next.shipmentId,
+            })
+          }
+        />
+      ) : (
+        <MissingPhoto {...lookup} />
+      )}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { LIMITS } from '@stowshot/data';
+
+import { Screen } from '@app/components/Screen';
+import { TYPING_PAUSE_MS, useHasRole } from '@app/data';
+import { LocalOnlyBanner } from '@app/features/sync/LocalOnlyBanner';
+import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+import type { TabScreenProps } from '@app/navigation/routes';
+import { space } from '@app/theme';
+
+import { FilterBar } from '../components/filters/FilterBar';
+import { NoPhotos } from '../components/grid/NoPhotos';
+import { PhotoGrid } from '../components/grid/PhotoGrid';
+import { useRepositoryPhotos } from '../hooks/useRepositoryPhotos';
+import { isFiltered, NO_FILTER, parseFilter } from '../repositoryFilter';
+
+export function RepositoryScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Repository'>): ReactElement {
+  const sendsPhotos = useHasRole('operator');
+  const { tag: typed = '', stepId, takenBy, from, to } = route.params ?? {};
+  const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
+  const tag = typed && settled;
+  const filter = useMemo(
+    () => parseFilter({ tag, stepId, takenBy, from, to }),
+    [tag, stepId, takenBy, from, to],
+  );
+  const list = useRepositoryPhotos(filter);
+
+  const open = useCallback(
+    (photoId: string) =>
+      navigation.navigate('PhotoViewer', { photoId, ...filter }),
+    [navigation, filter],
+  );
+  const showAll = (): void => navigation.setParams(NO_FILTER);
+
+  return (
+    <Screen
+      title="Repository"
+      width="full"
+      scroll={false}
+      actions={sendsPhotos && <UploadsButton />}
+      search={{
+        label: 'Search by tag value',
+        placeholder: 'Container, booking, seal or any tag',
+        maxLength: LIMITS.searchLength,
+        value: typed,
+        onChange: text => navigation.setParams({ tag: text || undefined }),
+      }}
+      toolbar={
+        <FilterBar
+          filter={filter}
+          onChange={change => navigation.setParams(change)}
+        />
+      }
+    >
+      {list.items.length > 0 && (
+        <LocalOnlyBanner list={list} style={styles.banner} />
+      )}
+      <PhotoGrid
+        // Another filter starts again from the top.
+        key={JSON.stringify(filter)}
+        list={list}
+        empty={
+          <NoPhotos
+            list={list}
+            onShowAll={isFiltered(filter) ? showAll : undefined}
+          />
+        }
+        onOpen={open}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.lg, marginVertical: space.xs },
+});
