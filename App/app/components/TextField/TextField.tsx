@@ -107,7 +107,11 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, mono && !!input.value && styles.mono]}
+          style={[
+            styles.input,
+            mono && !!input.value && styles.mono,
+            input.readOnly && styles.fixed,
+          ]}
         />
         {trailing}
       </View>
@@ -148,4 +152,5 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   mono: fonts.mono,
+  fixed: { color: colors.muted },
 }));

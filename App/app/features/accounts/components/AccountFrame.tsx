@@ -30,30 +30,28 @@ export function AccountFrame({
 
   return (
     <Frame header={null} width={onDesk ? 'full' : 'readable'}>
-      <View style={styles.page}>
-        <View style={[styles.card, onDesk && styles.sideBySide]}>
-          <BrandPanel />
-          <View style={[styles.pane, styles[width]]}>
-            <View style={styles.column}>
-              <View style={styles.words}>
-                <Text
-                  variant={width === 'phone' ? 'title' : 'largeTitle'}
-                  heading={1}
-                >
-                  {title}
+      <View style={[styles.card, onDesk && styles.sideBySide]}>
+        <BrandPanel />
+        <View style={[styles.pane, styles[width]]}>
+          <View style={styles.column}>
+            <View style={styles.words}>
+              <Text
+                variant={width === 'phone' ? 'title' : 'largeTitle'}
+                heading={1}
+              >
+                {title}
+              </Text>
+              {!!lead && (
+                <Text variant="callout" color="muted">
+                  {lead}
                 </Text>
-                {!!lead && (
-                  <Text variant="callout" color="muted">
-                    {lead}
-                  </Text>
-                )}
-              </View>
-              {children}
-              <View style={styles.links}>
-                {links.map(link => (
-                  <Button key={link.label} kind="plain" {...link} />
-                ))}
-              </View>
+              )}
+            </View>
+            {children}
+            <View style={styles.links}>
+              {links.map(link => (
+                <Button key={link.label} kind="plain" {...link} />
+              ))}
             </View>
           </View>
         </View>
@@ -63,13 +61,10 @@ export function AccountFrame({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  page: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: space.lg,
-    paddingTop: space.sm,
-  },
   card: {
+    flexGrow: 1,
+    margin: space.lg,
+    marginTop: space.sm,
     borderRadius: radius.xl,
     backgroundColor: colors.card,
     overflow: 'hidden',
@@ -77,7 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
   sideBySide: { flexGrow: 1, flexDirection: 'row' },
   pane: { alignItems: 'center', justifyContent: 'center' },
   phone: { padding: space.lg, paddingTop: space.xl },
-  tablet: { padding: space.xxl, paddingTop: space.xxxl },
+  tablet: { padding: space.xxl },
   desk: { width: '45%', padding: space.xxl },
   column: { width: '100%', maxWidth: size.dialog, gap: space.lg },
   words: { gap: space.xs },

@@ -12,10 +12,10 @@ import { YardPicture } from './YardPicture';
 
 export function BrandPanel(): ReactElement {
   const width = useWidthClass();
-  const onDesk = width === 'desk';
+  const onPhone = width === 'phone';
   return (
-    <View style={[styles.panel, onDesk && styles.beside]}>
-      <View style={[styles.words, styles[width]]}>
+    <View style={[styles.panel, width === 'desk' && styles.beside]}>
+      <View style={onPhone ? styles.tight : styles.roomy}>
         <View style={styles.brand}>
           <View aria-hidden>
             <Mark size={size.primary} />
@@ -24,14 +24,14 @@ export function BrandPanel(): ReactElement {
             <Text variant="title" color="onPhoto">
               {BRAND.name}
             </Text>
-            {!onDesk && (
+            {onPhone && (
               <Text variant="callout" color="onPhoto">
                 {BRAND.tagline}
               </Text>
             )}
           </View>
         </View>
-        {onDesk && (
+        {!onPhone && (
           <View style={styles.pitch}>
             <Text variant="display" color="onPhoto">
               {BRAND.tagline}
@@ -43,18 +43,16 @@ export function BrandPanel(): ReactElement {
           </View>
         )}
       </View>
-      <YardPicture closeUp={width !== 'phone'} />
+      <YardPicture />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { justifyContent: 'space-between', backgroundColor: BRAND.colour },
+  panel: { flexGrow: 1, backgroundColor: BRAND.colour },
   beside: { flex: 1 },
-  words: { gap: space.xxl },
-  phone: { padding: space.lg, paddingBottom: 0 },
-  tablet: { position: 'absolute', padding: space.xl },
-  desk: { padding: space.xxxl, paddingBottom: space.lg },
+  tight: { padding: space.lg, paddingBottom: 0 },
+  roomy: { padding: space.xxxl, paddingBottom: 0, gap: space.xl },
   // The mark's tile is the panel's colour, so its glyph is what lines up with the words.
   brand: {
     flexDirection: 'row',

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { BRAND } from '@stowshot/data';
 
-import { darkTheme, fonts, lightTheme } from '@app/theme';
+import { darkTheme, fonts, lightTheme, size } from '@app/theme';
 
 const WIDTH = 720;
-const GROUND = 400;
+const HEIGHT = 320;
 const BOX = { width: 116, height: 48, gap: 5 };
 const EXAMPLE_NUMBER = 'CSQU 305438 3';
 
 /** How many containers stand in each stack, from left to right. */
-const STACKS = { near: [2, 3, 4, 3, 5, 6], far: [1, 1, 2, 1, 2, 3] };
+const STACKS = { near: [2, 3, 4, 3, 5, 6], far: [1, 1, 2, 1, 2, 2] };
 
 // It stands on the brand's teal, and so looks the same in both themes.
 const night = darkTheme.colors;
@@ -20,18 +20,22 @@ const day = lightTheme.colors;
 
 const upTo = (count: number): number[] => [...Array(count).keys()];
 
-/** A container yard. The close-up adds a pair of doors whose number has just been read. */
-export function YardPicture({ closeUp }: { closeUp: boolean }): ReactElement {
+/** A container yard. Where there is room, it adds a pair of doors whose number has just been read. */
+export function YardPicture(): ReactElement {
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const closeUp = room.height / room.width >= HEIGHT / WIDTH;
   const stacks = closeUp ? STACKS.near : STACKS.far;
-  const height = closeUp
-    ? GROUND
-    : Math.max(...stacks) * (BOX.height + BOX.gap);
   return (
-    <View aria-hidden style={{ aspectRatio: WIDTH / height }}>
+    <View
+      aria-hidden
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 ${GROUND - height} ${WIDTH} ${height}`}
+        width={room.width}
+        height={(room.width * HEIGHT) / WIDTH}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        style={styles.picture}
       >
         {stacks.flatMap((tiers, stack) =>
           upTo(tiers).map(tier => (
@@ -53,7 +57,7 @@ function StackedBox({
   tier: number;
 }): ReactElement {
   const x = stack * (BOX.width + BOX.gap);
-  const y = GROUND - BOX.height - tier * (BOX.height + BOX.gap);
+  const y = HEIGHT - BOX.height - tier * (BOX.height + BOX.gap);
   const shade = (stack * 3 + tier * 2) % 5;
   return (
     <G transform={`translate(${x} ${y})`}>
@@ -79,7 +83,7 @@ function StackedBox({
 function Doors(): ReactElement {
   const rods = [48, 106, 194, 252];
   return (
-    <G transform="translate(350 96)">
+    <G transform="translate(350 16)">
       <Rect width={300} height={310} rx={6} fill={night.onAccent} />
       {[14, 152].map(x => (
         <G key={x} transform={`translate(${x} 16)`}>
@@ -134,7 +138,7 @@ function Doors(): ReactElement {
 
 function Reading(): ReactElement {
   return (
-    <G transform="translate(130 120)">
+    <G transform="translate(130 40)">
       <Path
         d="M268 36H370"
         stroke={night.text}
@@ -161,3 +165,8 @@ function Reading(): ReactElement {
     </G>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: size.primary },
+  picture: { position: 'absolute', bottom: 0 },
+});

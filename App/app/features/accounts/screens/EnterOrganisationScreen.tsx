@@ -11,7 +11,7 @@ import {
 
 import { Chip } from '@app/components/Chip';
 import { FormField } from '@app/components/TextField';
-import { useUser } from '@app/data';
+import { useServerData, useUser } from '@app/data';
 import { enterOrganisation, signOut } from '@app/features/session/actions';
 import { useStoreDispatch } from '@app/redux';
 import { space } from '@app/theme';
@@ -29,6 +29,8 @@ function deviceTimeZone(): string {
 export function EnterOrganisationScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const user = useUser();
+  // They may have joined on another device, or been restored, since this one last asked.
+  useServerData('getMe', {});
   const [joining, setJoining] = useState(false);
   const [founding] = useState(() => ({
     id: newId(),

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
@@ -50,11 +50,12 @@ export function StepForm({ step }: { step: Step | undefined }): ReactElement {
     <SettingsEditor
       title={step ? 'Edit step' : 'New step'}
       width="wide"
+      scroll={false}
       form={form}
     >
       {editor => (
         <View style={styles.columns}>
-          <View style={styles.form}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.form}>
             {step?.archived && (
               <Banner
                 inset
@@ -91,8 +92,10 @@ export function StepForm({ step }: { step: Step | undefined }): ReactElement {
                 }
               />
             )}
-          </View>
-          {sideBySide && <View style={styles.preview}>{preview}</View>}
+          </ScrollView>
+          {sideBySide && (
+            <ScrollView style={styles.preview}>{preview}</ScrollView>
+          )}
         </View>
       )}
     </SettingsEditor>
@@ -100,7 +103,7 @@ export function StepForm({ step }: { step: Step | undefined }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-  form: { flex: 3 },
-  preview: { flex: 2 },
+  columns: { flex: 1, flexDirection: 'row' },
+  form: { width: '60%' },
+  preview: { width: '40%' },
 });

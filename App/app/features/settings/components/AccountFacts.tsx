@@ -14,14 +14,15 @@ export function AccountFacts({ user }: { user: User }): ReactElement {
   const server = useServerChoice();
   const role = ROLE_WORDS[user.role];
   return (
-    <Group
-      label="Account"
-      footer={`${role.label}: ${role.detail.toLowerCase()}.`}
-    >
-      <Row label="E-mail" value={user.email} />
-      <Row label="Member of" value={organisation?.name} />
-      {!server.fixed && <Row label="Server" value={server.serverUrl} />}
-      <Row label="Role" value={role.label} />
+    <Group label="Account">
+      <Row label={user.email} detail="You sign in with this address" />
+      {organisation && (
+        <Row
+          label={`${role.label} at ${organisation.name}`}
+          detail={role.detail}
+        />
+      )}
+      {!server.fixed && <Row label={server.serverUrl} detail="Your server" />}
     </Group>
   );
 }

@@ -12,7 +12,7 @@ import { OfflineNote } from './OfflineNote';
 
 interface SettingsEditorProps extends Pick<
   ComponentProps<typeof Editor>,
-  'title' | 'saveLabel' | 'width'
+  'title' | 'saveLabel' | 'width' | 'scroll'
 > {
   form: { formState: { isDirty: boolean }; submit: () => Promise<void> };
   children: (editor: EditorControls) => ReactNode;

@@ -52,6 +52,8 @@ export function SettingsList({
     else if (name !== current)
       navigation.dispatch(state =>
         CommonActions.reset({
+          ...state,
+          index: 1,
           routes: [...state.routes.slice(0, 1), { name }],
         }),
       );

@@ -38,10 +38,7 @@ export function InviteUserScreen({
       <SettingsEditor title="Invite someone" saveLabel="Send" form={form}>
         {editor => (
           <>
-            <Group
-              form
-              footer="They get a link by e-mail, choose a password, and are in."
-            >
+            <Group form footer="They join by following a link in an e-mail.">
               <FormField
                 {...EMAIL_INPUT}
                 autoComplete="off"
