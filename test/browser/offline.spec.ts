@@ -1,0 +1,113 @@
+import { drawCartonLabel, drawSeal, photograph } from '../../dev/pictures';
+import { plainPicture } from '../support/organisation';
+import { expect, pickPhotos, signIn, test } from './fixtures';
+import {
+  button,
+  captureAddress,
+  expectStored,
+  field,
+  words,
+} from './support/dock';
+
+const RECOGNITION_FILE = /\.(onnx|wasm|txt)$/;
+
+test.use({ serviceWorkers: 'allow' });
+
+test('Acceptance check 8: Offline capture', async ({
+  page,
+  context,
+  org,
+  aimCamera,
+}) => {
+  const shipment = await org.draft();
+  await aimCamera(await plainPicture(800, 600).jpeg().toBuffer());
+  await signIn(page, org.operator, `/shipments/${shipment.id}`);
+  const capture = page.getByRole('button', { name: /^Capture/ }).first();
+  await capture.click();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'AI fill')).toBeDisabled();
+  await expect(words(page, 'AI fill needs a connection')).toBeVisible();
+  await button(page, 'Save').click();
+  await capture.click();
+  await button(page, 'Take photo').click();
+  await button(page, 'Save').click();
+  await expect(words(page, 'Queued')).toHaveCount(2);
+
+  await context.setOffline(false);
+  await expect(words(page, 'Uploaded')).toHaveCount(2);
+  await expectStored(org, shipment).toHaveLength(2);
+});
+
+test('after a reload without a connection, text and codes are read from first use', async ({
+  page,
+  context,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const fetched = new Set<string>();
+  context.on(
+    'request',
+    request =>
+      RECOGNITION_FILE.test(request.url()) && fetched.add(request.url()),
+  );
+
+  await test.step('the website can be installed, and its first screen fetches no recognition file', async () => {
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const devTools = await context.newCDPSession(page);
+    const { errors, data } = await devTools.send('Page.getAppManifest');
+    expect(errors).toEqual([]);
+    expect(JSON.parse(data)).toMatchObject({
+      name: 'Stowshot',
+      display: 'standalone',
+    });
+    expect([...fetched]).toEqual([]);
+  });
+
+  await signIn(page, org.operator);
+  const cachedFiles = () =>
+    page.evaluate(
+      async () =>
+        (await (await caches.open('stowshot-recognition')).keys()).length,
+    );
+  await expect.poll(cachedFiles).toBe(5);
+  await context.setOffline(true);
+
+  await page.goto(captureAddress(shipment, org.stepId('Seal')));
+  await expect(button(page, 'Settings')).toBeVisible();
+  await pickPhotos(
+    button(page, 'Gallery'),
+    await photograph(drawSeal({ sealNo: 'SL482913' })),
+  );
+  await expect(page).toHaveURL(/tags$/);
+  await page.reload();
+  await button(page, 'Read text').click();
+  await page.getByRole('button', { name: /^SL ?482913$/ }).click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+
+  await page.goto(captureAddress(shipment, org.stepId('Loading')));
+  await expect(button(page, 'Settings')).toBeVisible();
+  await pickPhotos(
+    button(page, 'Gallery'),
+    await photograph(
+      await drawCartonLabel({ content: 'PAL-0042', format: 'Code128' }),
+    ),
+  );
+  await button(page, 'Scan QR').click();
+  await expect(field(page, 'Pallet ID')).toHaveValue('PAL-0042');
+  await button(page, 'Save').click();
+
+  await context.setOffline(false);
+  await expectStored(org, shipment).toMatchObject([
+    {
+      tags: [{ value: 'SL482913', source: 'ocr' }],
+      ocrText: expect.stringContaining('482913'),
+    },
+    { tags: [{ value: 'PAL-0042', source: 'qr' }] },
+  ]);
+});

@@ -1,0 +1,74 @@
+import { drawCartonLabel, photograph } from '../../dev/pictures';
+import { expect, expectAccessible, signIn, test } from './fixtures';
+import {
+  button,
+  captureAddress,
+  expectStored,
+  field,
+  taggingAddress,
+  words,
+} from './support/dock';
+
+const label = async (content: string, format = 'QRCode') =>
+  photograph(await drawCartonLabel({ content, format }));
+const scanned = (...values: string[]) => [
+  { tags: values.map(value => ({ value, source: 'qr' })) },
+];
+
+/** A split length of 5, and a step with three text items. */
+async function setUp(org) {
+  await org.admin.call('updateOrganisation', { qrSplitLength: 5 });
+  const items = ['First', 'Second', 'Third'].map(name => ({
+    kind: 'text',
+    label: name,
+  }));
+  const step = await org.admin.call('createStep', { name: 'Labels', items });
+  return { stepId: step.id, shipment: await org.draft() };
+}
+
+for (const [name, content, parts] of [
+  [
+    'Acceptance check 4: QR split by length',
+    'ABCDE12345XY',
+    ['ABCDE', '12345', 'XY'],
+  ],
+  ['Acceptance check 5: QR with delimiter', 'A1,B2', ['A1', 'B2']],
+]) {
+  test(name, async ({ page, org, aimCamera }) => {
+    const { shipment, stepId } = await setUp(org);
+    await aimCamera(await label(content));
+    await signIn(page, org.operator, captureAddress(shipment, stepId));
+
+    await button(page, 'Take photo').click();
+    await button(page, 'Scan QR').click();
+    await expect(field(page, 'First')).toHaveValue(parts[0]);
+    await button(page, 'Save').click();
+    await expectStored(org, shipment).toMatchObject(scanned(...parts));
+  });
+}
+
+test('a photo with no code opens the live scanner; leftovers are shown and nothing is overwritten unasked', async ({
+  page,
+  org,
+  aimCamera,
+}) => {
+  const { shipment, stepId } = await setUp(org);
+  await aimCamera(await label('P1\x1dQ2\x1dR3\x1dS4', 'DataMatrix'));
+  await signIn(
+    page,
+    org.operator,
+    taggingAddress(await org.upload(shipment, { stepId })),
+  );
+  await field(page, 'Second').fill('Typed');
+
+  await button(page, 'Scan QR').click();
+  await expect(
+    page.getByRole('group', { name: 'Left over from the code' }),
+  ).toHaveText('S4');
+  await expect(field(page, 'Second')).toHaveValue('Typed');
+  await expectAccessible(page);
+
+  await button(page, 'Replace with Q2').click();
+  await button(page, 'Save').click();
+  await expectStored(org, shipment).toMatchObject(scanned('P1', 'Q2', 'R3'));
+});

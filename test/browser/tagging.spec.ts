@@ -1,0 +1,222 @@
+import { drawBookingSheet, drawDoors, photograph } from '../../dev/pictures';
+import { plainPicture } from '../support/organisation';
+import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import {
+  button,
+  captureAddress,
+  expectStored,
+  field,
+  taggingAddress,
+  words,
+} from './support/dock';
+
+test('Acceptance check 3: Duplicate seal', async ({ page, org }) => {
+  const shipment = await org.draft();
+  await org.upload(shipment, {
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+  });
+  await signIn(
+    page,
+    org.operator,
+    taggingAddress(await org.upload(shipment, { step: 'Seal' })),
+  );
+
+  await field(page, 'Seal number').fill('sl 1234');
+  await expect(words(page, 'Already tagged in this shipment')).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+
+  await field(page, 'Seal number').fill('SL1235');
+  await field(page, 'Seal number').press('Enter');
+  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [{ value: 'SL1234' }] },
+    { tags: [{ value: 'SL1235', source: 'manual', valid: true }] },
+  ]);
+});
+
+test('Acceptance check 7: AI fill', async ({ page, org, aimCamera }) => {
+  const step = await org.admin.call('createStep', {
+    name: 'Doors closed',
+    items: [
+      { kind: 'container', label: 'Container' },
+      { kind: 'seal', label: 'Seal' },
+    ],
+  });
+  const shipment = await org.draft();
+  const doors = (containerNo: string) =>
+    photograph(drawDoors({ containerNo, view: 'upperHalf' }));
+  const miswritten = await org.upload(shipment, {
+    stepId: step.id,
+    bytes: await doors('CSQU3054384'),
+  });
+
+  await test.step('a number with a wrong check digit is filled, flagged and saved', async () => {
+    await signIn(page, org.operator, taggingAddress(miswritten));
+    await button(page, 'AI fill').click();
+    await expect(field(page, 'Container')).toHaveValue('CSQU3054384');
+    await expect(
+      words(page, 'Container number check digit does not match'),
+    ).toBeVisible();
+    await expect(field(page, 'Seal')).toBeEmpty();
+    await expect(words(page, 'Not found in photo')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+  });
+
+  await test.step('a photo that still waits is read too', async () => {
+    await page.route(
+      '**/api/photos',
+      async route => {
+        await field(page, 'Container')
+          .and(page.locator('[value=CSQU3054383]'))
+          .waitFor();
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await aimCamera(await doors('CSQU3054383'));
+    await page.goto(captureAddress(shipment, step.id));
+    await button(page, 'Take photo').click();
+    await Promise.all([
+      page.waitForRequest('**/api/ai-ocr'),
+      button(page, 'AI fill').click(),
+    ]);
+    await expect(
+      page.getByRole('img', { name: 'CSQU3054383 in the photo' }),
+    ).toBeVisible();
+    await expect(
+      words(page, "Valid. Also fills the shipment's container number."),
+    ).toBeVisible();
+    await expect(words(page, 'Uploaded')).toBeVisible();
+    await button(page, 'Save').click();
+  });
+
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [{ value: 'CSQU3054384', source: 'ai', valid: false }] },
+    { tags: [{ value: 'CSQU3054383', source: 'ai', valid: true }] },
+  ]);
+});
+
+test('AI fill can be retried, and asks before replacing what was typed while it read', async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.draft({ containerNo: 'CSQU3054300' });
+  const bytes = await photograph(
+    drawDoors({ containerNo: 'CSQU3054383', view: 'upperHalf' }),
+  );
+  await signIn(
+    page,
+    org.operator,
+    taggingAddress(
+      await org.upload(shipment, { step: 'Container doors', bytes }),
+    ),
+  );
+  const container = field(page, 'Container number');
+
+  await page.route('**/ai-ocr', route => route.abort(), { times: 1 });
+  await button(page, 'AI fill').click();
+  await expect(page.getByRole('alert')).toContainText('try again');
+  await expect(container).toBeEmpty();
+
+  await page.route('**/ai-ocr', async route => {
+    expect(route.request().postDataJSON()).toMatchObject({
+      kinds: 'container',
+    });
+    await container.fill('CSQU3054300');
+    await route.continue();
+  });
+  await button(page, 'Retry').click();
+  await expect(words(page, 'Replace?')).toBeVisible();
+  await expect(container).toHaveValue('CSQU3054300');
+
+  await button(page, 'Replace with CSQU3054383').click();
+  await expect(container).toHaveValue('CSQU3054383');
+  await expect(page.getByText('Are you on the right shipment?')).toBeVisible();
+});
+
+test("Scan from photo fills a new shipment's numbers from its paperwork", async ({
+  page,
+  org,
+}) => {
+  const numbers = {
+    containerNo: 'CSQU3054383',
+    bookingNo: 'BK20417788',
+    sealNo: 'SL482913',
+  };
+  await signIn(page, org.operator, '/shipments/new');
+  await field(page, 'Seal number').fill('TYPED1');
+
+  await button(page, 'Scan from photo').click();
+  await expect(words(page, 'Camera permission is off')).toBeVisible();
+  await pickPhotos(
+    page.getByRole('dialog').getByRole('button', { name: 'Gallery' }),
+    await photograph(drawBookingSheet(numbers)),
+  );
+  await expect(field(page, 'Container number')).toHaveValue(
+    numbers.containerNo,
+  );
+  await expect(field(page, 'Booking number')).toHaveValue(numbers.bookingNo);
+  await button(page, 'Keep').click();
+  await expect(field(page, 'Seal number')).toHaveValue('TYPED1');
+  expect((await org.admin.call('listPhotos', {})).items).toEqual([]);
+});
+
+test('a photo keeps its tags when it is retaken and moved, until it is deleted', async ({
+  page,
+  org,
+  aimCamera,
+}) => {
+  const [shipment, other] = [
+    await org.draft(),
+    await org.draft({ reference: 'R2' }),
+  ];
+  const photo = await org.upload(shipment, { tags: { Packages: '007' } });
+  const tags = [{ value: '007' }];
+  await aimCamera(await plainPicture(800, 600).jpeg().toBuffer());
+  await signIn(page, org.operator, taggingAddress(photo));
+
+  await button(page, 'Retake').click();
+  await button(page, 'Take photo').click();
+  await expectStored(org, shipment).toMatchObject([{ width: 800, tags }]);
+
+  await button(page, 'Move').click();
+  await button(page, 'Seal').click();
+  await expect(field(page, 'Seal number')).toBeVisible();
+  await expect(field(page, 'Packages')).toHaveValue('007');
+  await button(page, 'Move').click();
+  await button(page, 'R2').click();
+  await expectStored(org, other).toMatchObject([
+    { stepId: org.stepId('Seal'), tags },
+  ]);
+
+  await button(page, 'Delete').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expectStored(org, other).toEqual([]);
+});
+
+test("saving one tag leaves a colleague's change to another", async ({
+  page,
+  context,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const photo = await org.upload(shipment, {
+    tags: { 'Order number': 'A', Packages: '1' },
+  });
+  await signIn(page, org.operator, taggingAddress(photo));
+  await field(page, 'Packages').fill('12');
+
+  await context.setOffline(true);
+  await button(page, 'Save').click();
+  await org.tag(photo, { 'Order number': 'B' });
+  await context.setOffline(false);
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [{ value: 'B' }, { value: '12' }] },
+  ]);
+});
