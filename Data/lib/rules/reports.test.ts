@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+
+import { stepOf, STEPS } from '../../../test/support/report-content';
+import { cellRows, reportColumns, reportFileName } from './reports';
+
+test('columns with the same label are told apart by their steps', () => {
+  const steps = ['Before', 'After'].map(name =>
+    stepOf(name, [], {
+      items: [{ id: name, kind: 'text', label: 'Condition' }],
+    }),
+  );
+  const labelsOf = ids => reportColumns(ids, steps).map(column => column.label);
+
+  expect(labelsOf(['After', 'Before'])).toEqual([
+    'Condition (After)',
+    'Condition (Before)',
+  ]);
+  expect(labelsOf(['After'])).toEqual(['Condition']);
+});
+
+test('a deleted tag stays a column, under no title', () => {
+  const step = stepOf('Loading', [['title', 'Count']], {
+    archivedItems: [{ id: 'old', kind: 'text', label: 'Old' }],
+  });
+
+  expect(reportColumns(['Count', 'old', 'unknown'], [step])).toMatchObject([
+    { label: 'Old', title: null, archived: true },
+  ]);
+});
+
+test('cells share a row only within one section', () => {
+  const columns = reportColumns(
+    [
+      'Container',
+      'Condition',
+      'Remarks',
+      'Pallet ID',
+      'Order',
+      'Packages',
+      'Seal',
+    ],
+    STEPS,
+  );
+
+  expect(
+    cellRows(columns, 2).map(row => [
+      row.header,
+      ...row.columns.map(column => column.label),
+    ]),
+  ).toEqual([
+    [null, 'Container', 'Condition'],
+    [null, 'Remarks'],
+    ['Cargo label', 'Pallet ID', 'Order'],
+    ['Count', 'Packages'],
+    ['', 'Seal'],
+  ]);
+});
+
+test.each([
+  ['../PO 7: "a"', 'PO-7-a'],
+  ['???', 'Shipment'],
+])('the report on %s is named for %s and the local day', (reference, start) => {
+  expect(reportFileName(reference, '2027-01-31T23:30:00Z', 'Europe/Rome')).toBe(
+    `${start} photo report 2027-02-01.pdf`,
+  );
+});

@@ -1,0 +1,233 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterAll, expect, test } from 'vitest';
+
+import { bearerOf } from '../support/http';
+import {
+  createOrganisation,
+  plainPicture,
+  refusalOf,
+} from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
+import { startTestServer } from '../support/server';
+
+/** Runs once, when the server next reads a photo's copy: that is, in the middle of a report. */
+let interruption;
+const server = await startTestServer({}, ({ files }) => ({
+  files: {
+    ...files,
+    async open(key) {
+      if (/\.(thumb|print|preview)\./.test(key)) {
+        const interrupt = interruption;
+        interruption = undefined;
+        await interrupt?.();
+      }
+      return files.open(key);
+    },
+  },
+}));
+afterAll(server.stop);
+const [org, other] = await Promise.all([
+  createOrganisation(server, 'Asia/Tokyo'),
+  createOrganisation(server),
+]);
+const { admin, operator, viewer } = org;
+
+const createTemplate = (owner, changes = {}) =>
+  owner.admin.call('createTemplate', {
+    name: 'Customer report',
+    header: 'Loading record',
+    columns: ['Container number', 'Seal number', 'Packages'].map(owner.itemId),
+    photosPerRow: 2,
+    ...changes,
+  });
+const template = await createTemplate(org);
+
+const generate = (shipment, changes = {}) =>
+  operator.call('generateReport', {
+    templateId: template.id,
+    shipmentId: shipment.id,
+    ...changes,
+  });
+const storedPdfs = () => server.storedFiles(`${org.id}/reports`);
+
+async function download({ pdfUrl }, reader = viewer) {
+  const response = await fetch(server.url + pdfUrl, {
+    headers: await bearerOf(server, reader),
+  });
+  const bytes = Buffer.from(await response.arrayBuffer());
+  return {
+    headers: response.headers,
+    bytes,
+    ...(await readPdf(bytes, { withImages: true })),
+  };
+}
+
+test('an admin creates a template once, changes one field and deletes it; its reports stay', async () => {
+  const id = randomUUID();
+  const created = await createTemplate(org, { id, name: 'Claim' });
+  expect(await createTemplate(org, { id })).toEqual(created);
+  expect(await admin.call('updateTemplate', { id })).toEqual(created);
+  expect(await admin.call('updateTemplate', { id, photosPerRow: 4 })).toEqual({
+    ...created,
+    photosPerRow: 4,
+  });
+  expect(
+    (await viewer.call('listTemplates', {})).items.map(item => item.id),
+  ).toEqual([id, template.id]);
+  const report = await generate(await org.draft(), { templateId: id });
+
+  await admin.call('deleteTemplate', { id });
+
+  expect((await viewer.call('listTemplates', {})).items).toEqual([template]);
+  expect((await refusalOf(createTemplate(org, { id }))).code).toBe(
+    'already_deleted',
+  );
+  expect((await viewer.call('getReport', report)).templateName).toBe('Claim');
+});
+
+test.each([
+  ['a title', [org.itemId('Cargo label')]],
+  ["another organisation's tag", [other.itemId('Packages')]],
+  ['an unknown id', [org.itemId('Packages'), randomUUID()]],
+  ['one tag twice', [org.itemId('Packages'), org.itemId('Packages')]],
+  ['nothing', []],
+])('a template refuses %s as its columns', async (_, columns) => {
+  const refusal = { status: 422, fields: { columns: expect.any(String) } };
+  expect(await refusalOf(createTemplate(org, { columns }))).toMatchObject(
+    refusal,
+  );
+  expect(
+    await refusalOf(admin.call('updateTemplate', { id: template.id, columns })),
+  ).toMatchObject(refusal);
+});
+
+test('a viewer downloads the report that an operator generated, with its photo upright', async () => {
+  const shipment = await org.draft({ reference: '東京/PO "7"' });
+  await org.upload(shipment, {
+    takenAt: '2027-01-01T16:30:00Z',
+    tags: { Packages: '007' },
+    bytes: await plainPicture(64, 48)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer(),
+  });
+  const first = await generate(shipment);
+  const report = await generate(shipment);
+
+  const { headers, bytes, text, pages } = await download(report);
+  expect(text).toContain(
+    `${operator.displayName} Taken 2 Jan 2027, 01:30 Container number Seal number Count Packages 007`,
+  );
+  expect(text).toContain('Times in Asia/Tokyo');
+  expect(pages[0].images.map(image => image.pixels)).toEqual([
+    { width: 48, height: 64 },
+  ]);
+  expect(headers.get('content-type')).toBe('application/pdf');
+  expect(report).toMatchObject({ pageCount: 1, sizeBytes: bytes.length });
+  expect(report.fileName).toMatch(
+    /^東京-PO-7 photo report \d{4}-\d\d-\d\d\.pdf$/,
+  );
+  expect(
+    (await viewer.call('listReports', { shipmentId: shipment.id })).items,
+  ).toEqual([report, first]);
+});
+
+test('a closed shipment is reported as submitted, after its master changed and its operator left', async () => {
+  const { id: templateId } = await createTemplate(other);
+  const { id } = await other.completeDraft();
+  await other.operator.call('submitShipment', { id });
+  await other.upload({ id }, { tags: { Packages: '12' } });
+  await other.admin.call('closeShipment', { id });
+  await other.admin.call('updateStep', {
+    id: other.stepId('Seal'),
+    name: 'Renamed',
+    items: [],
+  });
+  await other.admin.call('deleteStep', { id: other.stepId('Container doors') });
+  await other.admin.call('removeUser', { id: other.operator.id });
+
+  const report = await other.admin.call('generateReport', {
+    templateId,
+    shipmentId: id,
+  });
+
+  const { text, bookmarks } = await download(report, other.viewer);
+  expect(bookmarks).toEqual(['Container doors', 'Loading', 'Seal']);
+  expect(text).toMatch(
+    /1 Former user .*CSQU3054383.* 2 Former user .*Added after submission.*Packages 12.* 3 Former user .*Seal number SL1234/,
+  );
+  expect(text).not.toContain(other.operator.displayName);
+});
+
+test("another organisation's templates, shipments and reports do not exist", async () => {
+  const shipment = await org.draft();
+  const report = await generate(shipment);
+  const theirs = {
+    templateId: (await createTemplate(other)).id,
+    shipmentId: (await other.admin.call('createShipment', { reference: 'R2' }))
+      .id,
+  };
+  const { call } = other.admin;
+
+  const refusals = await Promise.all(
+    [
+      call('generateReport', { ...theirs, shipmentId: shipment.id }),
+      call('generateReport', { ...theirs, templateId: template.id }),
+      call('updateTemplate', template),
+      call('deleteTemplate', template),
+      call('getReport', report),
+    ].map(refusalOf),
+  );
+  const pdf = await fetch(server.url + report.pdfUrl, {
+    headers: await bearerOf(server, other.admin),
+  });
+
+  expect([...refusals, pdf].map(({ status }) => status)).toEqual(
+    Array(6).fill(404),
+  );
+});
+
+test('asking several times under one id makes one report, which goes with its shipment', async () => {
+  const before = await storedPdfs();
+  const shipment = await org.completeDraft();
+  const id = randomUUID();
+
+  const [report, twin] = await Promise.all([
+    generate(shipment, { id }),
+    generate(shipment, { id }),
+  ]);
+  expect([twin, await generate(shipment, { id })]).toEqual([report, report]);
+  expect(await storedPdfs()).toHaveLength(before.length + 1);
+
+  await admin.call('deleteShipment', { id: shipment.id });
+  expect((await refusalOf(viewer.call('getReport', { id }))).status).toBe(404);
+  await expect.poll(storedPdfs, { timeout: 30_000 }).toEqual(before);
+});
+
+test.each([
+  [
+    'its shipment is deleted',
+    404,
+    ({ id }) => admin.call('deleteShipment', { id }),
+  ],
+  [
+    'the disk fails',
+    500,
+    () => Promise.reject(new Error('Input/output error')),
+  ],
+])(
+  'a report leaves nothing behind if %s while it is made',
+  async (_, status, interrupt) => {
+    const before = await storedPdfs();
+    const shipment = await org.completeDraft();
+    interruption = () => interrupt(shipment);
+
+    expect((await refusalOf(generate(shipment))).status).toBe(status);
+
+    expect(
+      (await viewer.call('listReports', { shipmentId: shipment.id })).items,
+    ).toEqual([]);
+    expect(await storedPdfs()).toEqual(before);
+  },
+);
