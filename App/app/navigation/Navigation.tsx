@@ -42,7 +42,7 @@ function accessOf(
 function stackScreen(name: ScreenName, user: User | null): ReactElement | null {
   const { title, audience, component } = SCREENS[name];
   const access = accessOf(user, audience);
-  if (access === 'absent' || !component) return null;
+  if (access === 'absent') return null;
   return (
     <Stack.Screen
       key={name}
@@ -72,12 +72,10 @@ function Refusal({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Fetches every screen while there is signal. One that fails is fetched again when it is opened. */
-function preloadScreens(): void {
+/** Fetches every screen while there is signal; one at a time, so that the screen being opened never waits long. */
+async function preloadScreens(): Promise<void> {
   const entries = [...Object.values(TABS), ...Object.values(SCREENS)];
-  void Promise.allSettled(
-    entries.map(async ({ component }) => component?.preload()),
-  );
+  for (const { component } of entries) await component.preload();
 }
 
 export function Navigation(): ReactElement {
@@ -94,7 +92,8 @@ export function Navigation(): ReactElement {
   );
 
   useEffect(() => {
-    if (isMember) preloadScreens();
+    // A screen that cannot be fetched says so when it is opened.
+    if (isMember) preloadScreens().catch(() => {});
   }, [isMember]);
 
   return (
@@ -102,8 +101,8 @@ export function Navigation(): ReactElement {
       theme={theme}
       linking={linking}
       documentTitle={{
-        formatter: (options, route) =>
-          `${options?.title ?? route?.name} · ${BRAND.name}`,
+        formatter: options =>
+          options?.title ? `${options.title} · ${BRAND.name}` : BRAND.name,
       }}
     >
       <Stack.Navigator

@@ -24,10 +24,11 @@ export function TabsScreen(): ReactElement {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={props => !onDesk && <TabBar {...props} />}
     >
-      {TAB_NAMES.filter(name => TABS[name].component).map(name => (
+      {TAB_NAMES.map(name => (
         <Tabs.Screen
           key={name}
           name={name}
+          options={{ title: name }}
           component={TABS[name].component as ComponentType<object>}
         />
       ))}

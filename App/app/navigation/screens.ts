@@ -14,7 +14,7 @@ interface ScreenEntry<Name extends ScreenName> {
   audience: Audience;
   /** Where Back leads when the screen was opened by its address. */
   parent?: ScreenName | keyof TabParams;
-  component?: LazyScreen<ScreenProps<Name>>;
+  component: LazyScreen<ScreenProps<Name>>;
 }
 
 /** Every screen but the tabs. A guest or a newcomer starts on the first that is theirs. */

@@ -9,7 +9,7 @@ interface TabEntry<Name extends TabName> {
   path: string;
   icon: IconName;
   activeIcon: IconName;
-  component?: LazyScreen<TabScreenProps<Name>>;
+  component: LazyScreen<TabScreenProps<Name>>;
 }
 
 export const TABS: { [Name in TabName]: TabEntry<Name> } = {

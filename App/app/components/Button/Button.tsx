@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   largeShape: { borderRadius: radius.lg },
   content: { minHeight: size.touch },
   largeContent: { minHeight: size.primary },
-  label: { ...typography.callout, ...fonts.strong },
+  label: { ...typography.callout, ...fonts.strong, marginRight: space.lg },
   loneLabel: { marginHorizontal: space.lg },
 });

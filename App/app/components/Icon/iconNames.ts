@@ -27,6 +27,7 @@ export const ICON_NAMES = [
   'chevron-left',
   'chevron-right',
   'chevron-up',
+  'circle-half-full',
   'clock-outline',
   'close',
   'close-circle',

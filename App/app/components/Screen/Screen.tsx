@@ -10,6 +10,9 @@ import { size, space } from '@app/theme';
 
 import { useGoBack } from './useGoBack';
 
+/** The characters that fit between Back and three actions on a phone. */
+const SHORT_TITLE = 14;
+
 interface ScreenProps extends FrameProps {
   title: string;
   subtitle?: string;
@@ -35,6 +38,8 @@ export function Screen({
   const goBack = useGoBack();
   const onPhone = useWidthClass() === 'phone';
   const leave = back && goBack;
+  const compactVariant =
+    actions && title.length > SHORT_TITLE ? 'heading' : 'title';
 
   const header = (
     <View style={styles.header}>
@@ -49,7 +54,7 @@ export function Screen({
         )}
         <View style={styles.titles}>
           <Text
-            variant={leave && onPhone ? 'title' : 'largeTitle'}
+            variant={leave && onPhone ? compactVariant : 'largeTitle'}
             heading={1}
             numberOfLines={2}
           >
@@ -85,5 +90,5 @@ const styles = StyleSheet.create({
   },
   back: { marginLeft: -space.sm, marginRight: -space.xs },
   titles: { flex: 1 },
-  search: { paddingHorizontal: space.lg, paddingBottom: space.xxs },
+  search: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
 });

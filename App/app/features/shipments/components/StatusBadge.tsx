@@ -6,7 +6,7 @@ import { Badge } from '@app/components/Badge';
 import type { LocalShipment } from '@app/data';
 
 const LOOKS = {
-  draft: { tone: 'accent', icon: 'pencil-outline' },
+  draft: { tone: 'accent', icon: 'circle-half-full' },
   submitted: { tone: 'done', icon: 'check' },
   closed: { tone: 'muted', icon: 'lock-outline' },
 } as const;

@@ -5,17 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@app/components/Button';
 import type { IconName } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
-import { notify, notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
-import { useDevice } from '@app/device';
-import { submitShipment } from '@app/features/outbox';
+import { type LocalShipment, type OpenShipment } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { useStoreDispatch } from '@app/redux';
 import { space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
+import { useSubmit } from '../../hooks/useSubmit';
 import { nextStep } from '../../nextStep';
 import { MissingShipment } from '../MissingShipment';
 import { ShipmentActions } from './ShipmentActions';
@@ -47,34 +44,18 @@ function FoundShipment({
 }: ShipmentDetailProps & { shipment: LocalShipment }): ReactElement {
   const { shipment, steps, photos, refresh } = open;
   const navigation = useNavigation();
-  const dispatch = useStoreDispatch();
-  const device = useDevice();
-  const online = useOnline();
   const besideList = useWidthClass() === 'desk';
   const may = useMay(shipment);
   const { run } = useServerActions(shipment);
   const checklist = useRef<ChecklistControls>(null);
+  const submit = useSubmit(shipment, () =>
+    checklist.current?.showWhatIsMissing(),
+  );
   const next = may('submit') ? nextStep(steps, shipment) : undefined;
   const shipmentId = shipment.id;
 
   const openReports = (): void =>
     navigation.navigate('ShipmentReports', { shipmentId });
-
-  async function submit(): Promise<void> {
-    try {
-      await dispatch(submitShipment(shipmentId));
-      device.vibrate('success');
-      if (!online || shipment.waiting)
-        notify(
-          'This shipment will be submitted once everything in it is uploaded',
-          'accent',
-        );
-    } catch (error) {
-      device.vibrate('error');
-      notifyOfError(error);
-      checklist.current?.showWhatIsMissing();
-    }
-  }
 
   return (
     <Screen

@@ -33,7 +33,11 @@ export function ShipmentSummary({
     { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
     { verb: 'Closed', by: null, at: shipment.closedAt },
   ].flatMap(({ verb, by, at }) =>
-    at ? `${verb} ${formatTime(at)}${by ? ` by ${nameOf(by)}` : ''}` : [],
+    at
+      ? [by ? `${verb} by ${nameOf(by)}` : verb, formatTime(at)].join(
+          wide ? ' · ' : '\n',
+        )
+      : [],
   );
 
   return (

@@ -9,6 +9,7 @@ import {
   type Step,
 } from '@stowshot/data';
 
+import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { type LocalPhoto, useUser } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -68,13 +69,55 @@ export function StepCard({
           })
       : undefined;
   const calmTone = latest ? 'waiting' : 'muted';
-  const grid = latest && (
-    <StepPhotos
-      stepName={step.name}
-      photos={photos}
-      columns={wide ? 4 : 3}
-      onOpen={open}
+  const hasNotes = lines.length > 0 || addedLate > 0;
+  // On a phone, a lone photo leaves room for its tags beside it.
+  const lone = photos.length === 1;
+
+  const heading = (
+    <StepHeading
+      name={step.name}
+      position={position}
+      standing={standing}
+      photoCount={photos.length}
     />
+  );
+  const camera = may('addPhoto') && !step.archived && (
+    <IconButton
+      icon="camera-plus-outline"
+      fill="accentSoft"
+      label={`Add a photo to ${step.name}`}
+      onPress={() =>
+        navigation.navigate('Capture', { shipmentId, stepId: step.id })
+      }
+    />
+  );
+  const grid = (columns: number): ReactElement | undefined =>
+    latest && (
+      <StepPhotos
+        stepName={step.name}
+        photos={photos}
+        columns={columns}
+        onOpen={open}
+      />
+    );
+  const notes = hasNotes && (
+    <View style={[styles.stack, (wide || !latest) && styles.underName]}>
+      {lines.length > 0 && (
+        <StepTags
+          shipment={shipment}
+          lines={lines}
+          missingTone={standing === 'blocking' ? 'wrong' : calmTone}
+          onFix={fix}
+        />
+      )}
+      {addedLate > 0 && (
+        <InlineMessage
+          tone="muted"
+          icon="clock-outline"
+          message={`${countOf(addedLate, 'photo')} added after submission`}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -83,47 +126,38 @@ export function StepCard({
       aria-label={step.name}
       style={[
         styles.card,
-        wide && styles.across,
         standing === 'next' && styles.next,
         standing === 'blocking' && styles.blocking,
       ]}
     >
-      <View style={[styles.facts, wide && styles.left]}>
-        <StepHeading
-          name={step.name}
-          position={position}
-          standing={standing}
-          photoCount={photos.length}
-          onCapture={
-            may('addPhoto') && !step.archived
-              ? () =>
-                  navigation.navigate('Capture', {
-                    shipmentId,
-                    stepId: step.id,
-                  })
-              : undefined
-          }
-        />
-        {!wide && grid}
-        {(lines.length > 0 || addedLate > 0) && (
-          <View style={[styles.facts, (wide || !latest) && styles.underName]}>
-            <StepTags
-              shipment={shipment}
-              lines={lines}
-              missingTone={standing === 'blocking' ? 'wrong' : calmTone}
-              onFix={fix}
-            />
-            {addedLate > 0 && (
-              <InlineMessage
-                tone="muted"
-                icon="clock-outline"
-                message={`${countOf(addedLate, 'photo')} added after submission`}
-              />
-            )}
+      {wide ? (
+        <View style={styles.across}>
+          <View style={[styles.stack, styles.twoParts]}>
+            {heading}
+            {notes}
           </View>
-        )}
-      </View>
-      {wide && <View style={styles.right}>{grid}</View>}
+          <View style={styles.threeParts}>{grid(4)}</View>
+          {camera}
+        </View>
+      ) : (
+        <View style={styles.stack}>
+          <View style={styles.across}>
+            <View style={styles.onePart}>{heading}</View>
+            {camera}
+          </View>
+          {lone ? (
+            <View style={styles.across}>
+              <View style={styles.onePart}>{grid(1)}</View>
+              <View style={styles.twoParts}>{notes}</View>
+            </View>
+          ) : (
+            <>
+              {grid(3)}
+              {notes}
+            </>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -141,9 +175,10 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   next: { borderColor: colors.accent },
   blocking: { borderColor: colors.wrong },
-  across: { flexDirection: 'row', gap: space.xl },
-  left: { flex: 2 },
-  right: { flex: 3 },
-  facts: { gap: space.md },
+  across: { flexDirection: 'row', gap: space.lg },
+  onePart: { flex: 1 },
+  twoParts: { flex: 2 },
+  threeParts: { flex: 3 },
+  stack: { gap: space.md },
   underName: { marginLeft: size.marker + space.md },
 }));

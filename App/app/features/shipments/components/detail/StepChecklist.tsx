@@ -20,6 +20,7 @@ import type { LocalPhoto } from '@app/data';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { duration, space } from '@app/theme';
 
+import { useReturnWithPhoto } from '../../hooks/useReturnWithPhoto';
 import { StepProgress } from '../StepProgress';
 import { StepCard } from './StepCard';
 import type { StepStanding } from './StepHeading';
@@ -57,6 +58,12 @@ export function StepChecklist({
     missingItems(step, shipment).length > 0;
   const scrollTo = (index: number): void =>
     list.current?.scrollToIndex({ index, viewOffset: space.xxxl });
+
+  // After Capture, shows where the photo went and the step after it, once a browser has laid the list out again.
+  useReturnWithPhoto(photos, ({ stepId }) => {
+    const index = steps.findIndex(step => step.id === stepId);
+    if (index > 0) setTimeout(() => scrollTo(index), duration.slide);
+  });
 
   useImperativeHandle(ref, () => ({
     showWhatIsMissing() {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
-import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { radius, size, space, useTheme } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
@@ -26,7 +25,6 @@ interface StepHeadingProps {
   position: number;
   standing: StepStanding;
   photoCount: number;
-  onCapture: (() => void) | undefined;
 }
 
 export function StepHeading({
@@ -34,7 +32,6 @@ export function StepHeading({
   position,
   standing,
   photoCount,
-  onCapture,
 }: StepHeadingProps): ReactElement {
   const { colors } = useTheme();
   const { word, tone, icon } = STANDINGS[standing];
@@ -77,20 +74,17 @@ export function StepHeading({
           {photoCount > 0 ? countOf(photoCount, 'photo') : 'No photos'}
         </Text>
       </View>
-      {onCapture && (
-        <IconButton
-          icon="camera-plus-outline"
-          fill="accentSoft"
-          label={`Add a photo to ${name}`}
-          onPress={onCapture}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  heading: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   marker: {
     width: size.marker,
     height: size.marker,

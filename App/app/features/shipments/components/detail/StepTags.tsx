@@ -34,8 +34,8 @@ export function StepTags({
   lines,
   missingTone,
   onFix,
-}: StepTagsProps): ReactElement[] {
-  return lines.map(({ item, tags }) => {
+}: StepTagsProps): ReactElement {
+  const cells = lines.map(({ item, tags }) => {
     if (item.kind === 'title') {
       return (
         <Text
@@ -52,7 +52,13 @@ export function StepTags({
     const [worst] = tags;
     const verb = worst ? 'Fix' : 'Add';
     return (
-      <View key={item.id} style={styles.line}>
+      <View
+        key={item.id}
+        style={[
+          styles.line,
+          (!worst?.valid || tags.length > 1) && styles.alone,
+        ]}
+      >
         <View style={styles.values}>
           <Text variant="caption" color="muted">
             {item.label}
@@ -92,6 +98,7 @@ export function StepTags({
       </View>
     );
   });
+  return <View style={styles.cells}>{cells}</View>;
 }
 
 function TagValue({
@@ -123,9 +130,22 @@ function TagValue({
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: -space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  values: { flex: 1, gap: space.xxs },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.xl,
+    rowGap: space.md,
+  },
+  alone: { width: '100%' },
+  title: { width: '100%', marginBottom: -space.sm },
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  values: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
   list: {
     flexDirection: 'row',
     flexWrap: 'wrap',

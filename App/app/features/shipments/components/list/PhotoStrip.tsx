@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { COVER_PHOTO_COUNT, type PhotoSummary } from '@stowshot/data';
 
+import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
-import { makeStyles, radius, space } from '@app/theme';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 /** A shipment's first photos. The last says how many more there are. */
 export function PhotoStrip({
@@ -13,6 +14,14 @@ export function PhotoStrip({
   photoCount,
 }: Pick<PhotoSummary, 'coverPhotoIds' | 'photoCount'>): ReactElement {
   const styles = useStyles();
+  if (photoCount === 0) {
+    return (
+      <View style={styles.none}>
+        <Icon name="camera-outline" color="border" size={size.iconMedium} />
+      </View>
+    );
+  }
+
   const more = photoCount - COVER_PHOTO_COUNT;
   const slots = Array.from(
     { length: COVER_PHOTO_COUNT },
@@ -22,7 +31,10 @@ export function PhotoStrip({
   return (
     <View aria-hidden style={styles.strip}>
       {slots.map((photoId, index) => (
-        <View key={photoId ?? index} style={styles.slot}>
+        <View
+          key={photoId ?? index}
+          style={[styles.slot, !!photoId && styles.filled]}
+        >
           {photoId !== undefined && <PhotoImage photoId={photoId} />}
           {more > 0 && index === COVER_PHOTO_COUNT - 1 && (
             <View style={[StyleSheet.absoluteFill, styles.more]}>
@@ -44,6 +56,14 @@ const useStyles = makeStyles(({ colors }) => ({
     aspectRatio: 1,
     borderRadius: radius.sm,
     overflow: 'hidden',
+  },
+  filled: { backgroundColor: colors.fill },
+  none: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.touch,
+    borderRadius: radius.sm,
     backgroundColor: colors.field,
   },
   more: {

@@ -90,12 +90,10 @@ export const ShipmentCard = memo(function ShipmentCard({
       {!!match && (
         <InlineMessage tone="accent" icon="magnify" message={match} />
       )}
-      {shipment.photoCount > 0 && (
-        <PhotoStrip
-          coverPhotoIds={shipment.coverPhotoIds}
-          photoCount={shipment.photoCount}
-        />
-      )}
+      <PhotoStrip
+        coverPhotoIds={shipment.coverPhotoIds}
+        photoCount={shipment.photoCount}
+      />
       {waiting && <InlineMessage {...waiting} />}
       <View style={styles.facts}>
         <StepProgress shipment={shipment} steps={steps} />
@@ -121,7 +119,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.accent },
   top: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,

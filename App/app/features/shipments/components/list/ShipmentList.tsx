@@ -3,17 +3,12 @@ import { FlatList, View } from 'react-native';
 
 import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
 
-import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Chip, ChipRow } from '@app/components/Chip';
 import { LoadingState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import {
-  type LocalShipment,
-  type ServerList,
-  useHasRole,
-  useOnline,
-} from '@app/data';
+import { type LocalShipment, type ServerList, useHasRole } from '@app/data';
+import { LocalOnlyBanner } from '@app/features/sync/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -43,12 +38,10 @@ export function ShipmentList({
 }: ShipmentListProps): ReactElement {
   const styles = useStyles();
   const width = useWidthClass();
-  const online = useOnline();
   const mayCreate = useHasRole('operator');
   const refreshControl = useRefreshControl(list.refresh);
   const columns = width === 'tablet' ? 2 : 1;
   const query = filter.q ?? '';
-  const onlyLocal = !online || (list.problem && list.items.length > 0);
 
   return (
     <Screen
@@ -106,19 +99,7 @@ export function ShipmentList({
           </View>
         )}
         ListHeaderComponent={
-          onlyLocal ? (
-            <Banner
-              tone="waiting"
-              icon="cloud-off-outline"
-              message={`${online ? 'No answer from the server' : 'Offline'}. Showing what is on this device.`}
-              action={
-                online
-                  ? { label: 'Try again', onPress: () => void list.refresh() }
-                  : undefined
-              }
-              style={styles.banner}
-            />
-          ) : null
+          <LocalOnlyBanner list={list} style={styles.banner} />
         }
         ListEmptyComponent={
           <NoShipments
