@@ -11,7 +11,6 @@ import { space } from '@app/theme';
 
 import { AccountFacts } from '../components/AccountFacts';
 import { SettingsList } from '../components/SettingsList';
-import { SetupGuide } from '../components/SetupGuide';
 
 export function SettingsScreen(): ReactElement {
   const user = useUser();
@@ -27,7 +26,6 @@ export function SettingsScreen(): ReactElement {
           </Text>
         </View>
         <AccountFacts user={user} />
-        <SetupGuide />
       </Frame>
     </SplitView>
   );
