@@ -137,11 +137,15 @@ class OrgScope extends OperationNodeTransformer {
     return sql`${knownAs}.${column} = ${this.orgId}`.toOperationNode();
   }
 
+  /** Inside a common table's own definition, only those before it are known by their names. */
   private isCommonTable(name: string): boolean {
-    return this.nodeStack.some(node =>
-      (node as SelectQueryNode).with?.expressions.some(
+    return this.nodeStack.some(node => {
+      const all = (node as SelectQueryNode).with?.expressions ?? [];
+      const inside = all.findIndex(common => this.nodeStack.includes(common));
+      const known = inside < 0 ? all : all.slice(0, inside);
+      return known.some(
         common => common.name.table.table.identifier.name === name,
-      ),
-    );
+      );
+    });
   }
 }

@@ -4,6 +4,7 @@ import {
   type Role,
   shownName,
   type User,
+  userSchema,
 } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
@@ -17,18 +18,22 @@ export function toPerson(member: User): Person {
   return { id, active, displayName: shownName(member) };
 }
 
-export function listMembers(
+function selectMembers(db: OrgDatabase) {
+  return db.selectFrom('members').select(userSchema.keyof().options);
+}
+
+export async function listMembers(
   db: OrgDatabase,
   page: PageRequest,
 ): Promise<Page<User>> {
-  return readPage(db.selectFrom('members').selectAll(), 'createdAt', page);
+  const members = selectMembers(db).select('createdAt');
+  const { items, nextCursor } = await readPage(members, 'createdAt', page);
+  return { items: items.map(({ createdAt, ...user }) => user), nextCursor };
 }
 
 /** Present or former. */
 export function requireMember(db: OrgDatabase, id: string): Promise<User> {
-  return db
-    .selectFrom('members')
-    .selectAll()
+  return selectMembers(db)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 }
@@ -37,9 +42,7 @@ export function findActiveMembers(
   db: OrgDatabase,
   match: Pick<User, 'email'> | Pick<User, 'role'>,
 ): Promise<User[]> {
-  return db
-    .selectFrom('members')
-    .selectAll()
+  return selectMembers(db)
     .where(eb => eb.and({ ...match, active: true }))
     .execute();
 }
@@ -48,9 +51,7 @@ export async function findPeople(
   db: OrgDatabase,
   ids: readonly string[],
 ): Promise<Person[]> {
-  const members = await db
-    .selectFrom('members')
-    .selectAll()
+  const members = await selectMembers(db)
     .where('id', '=', anyOf(ids))
     .execute();
   return members.map(toPerson);

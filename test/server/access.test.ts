@@ -1,0 +1,107 @@
+import { afterAll, expect, test } from 'vitest';
+
+import { type Endpoint, type EndpointName, endpoints } from '@stowshot/data';
+
+import { bearerOf, send } from '../support/http';
+import { createOrganisation, refusalOf } from '../support/organisation';
+import { routeCases } from '../support/route-cases';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const org = await createOrganisation(server);
+const other = await createOrganisation(server);
+const cases = routeCases(server, org);
+const RANKS = ['viewer', 'operator', 'admin'] as const;
+const members = await Promise.all(
+  RANKS.map(role => bearerOf(server, org[role])),
+);
+const stranger = await bearerOf(server, other.admin);
+const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+// What these answer, in place of 404, for an id that is not the caller's.
+const UNKNOWN_ID_STATUS = { enterOrganisation: 409, createTemplate: 422 };
+
+/** Every row that belongs to the organisation, as text, but for the codes that jobs add in their own time. */
+async function everythingStored() {
+  const { rows } = await server.pool.query(
+    `select query_to_xml(format('select * from %I t where %I = %L order by t::text', table_name, column_name, $1::text), false, false, '')
+     from information_schema.columns
+     where (column_name = 'org_id' and table_name <> 'mailed_codes')
+        or (table_name, column_name) = ('organisations', 'id')
+     order by table_name`,
+    [org.id],
+  );
+  return JSON.stringify(rows);
+}
+
+test('no route is left out', () => {
+  expect(Object.keys(cases).sort()).toEqual(Object.keys(endpoints).sort());
+});
+
+test("another organisation's ids reach nothing, wherever they are given", async () => {
+  const ours = await org.upload(await org.draft({ reference: 'Ours' }));
+  const theirs = await other.upload(await other.draft());
+  const own = { id: theirs.shipmentId };
+  for (const attempt of [
+    () =>
+      other.admin.call('movePhoto', {
+        id: theirs.id,
+        shipmentId: ours.shipmentId,
+      }),
+    () => other.admin.call('movePhoto', { id: theirs.id, stepId: ours.stepId }),
+    () => other.upload(own, { stepId: ours.stepId }),
+    () => other.upload(own, { by: other.admin, takenBy: ours.takenBy }),
+    () => other.draft({ masterId: org.steps[0]!.masterId }),
+  ])
+    expect((await refusalOf(attempt())).status).toBe(404);
+
+  const third = await createOrganisation(server);
+  expect(await third.draft({ id: ours.shipmentId })).toMatchObject({
+    orgId: third.id,
+    reference: 'R1',
+    photoCount: 0,
+  });
+});
+
+// Changing a password ends the sign-ins that the other cases set things up with, so it goes last.
+const { changePassword, ...others } = cases;
+
+test.each(Object.keys({ ...others, changePassword }) as EndpointName[])(
+  '%s, as nobody, another organisation, a viewer, an operator and an admin',
+  async name => {
+    const { reply }: Endpoint = endpoints[name];
+    const [least, makeInput = () => ({})] = cases[name];
+    async function expectSuccess(headers = {}) {
+      const response = await send(server, name, await makeInput(), headers);
+      const text = await response.text();
+      expect(response.ok, text).toBe(true);
+      if (reply)
+        expect(reply.parse(JSON.parse(text))).toEqual(JSON.parse(text));
+    }
+    if (least === 'anyone') return expectSuccess();
+
+    const input = await makeInput();
+    const before = await everythingStored();
+    expect((await send(server, name, input)).status).toBe(401);
+
+    const foreign = await send(server, name, input, stranger);
+    const isOurs = (id: string) => before.includes(id);
+    if (JSON.stringify(input).match(UUID)?.some(isOurs))
+      expect(foreign.status).toBe(UNKNOWN_ID_STATUS[name] ?? 404);
+    else expect(foreign.ok).toBe(true);
+    expect((await foreign.text()).match(UUID)?.find(isOurs)).toBeUndefined();
+
+    const firstAllowed = least === 'account' ? 0 : RANKS.indexOf(least);
+    for (const member of members.slice(0, firstAllowed)) {
+      expect(
+        await (await send(server, name, input, member)).json(),
+      ).toMatchObject({
+        status: 403,
+        detail: "You don't have permission",
+      });
+    }
+    expect(await everythingStored()).toBe(before);
+    for (const member of members.slice(firstAllowed))
+      await expectSuccess(member);
+  },
+);

@@ -1,0 +1,125 @@
+import { once } from 'node:events';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+
+import { endpoints } from '@stowshot/data';
+import { builtWebsite, startServer } from '@stowshot/server';
+
+import { createTestDatabase } from '../support/database';
+import { bearerOf, send } from '../support/http';
+import { createOrganisation } from '../support/organisation';
+import { startTestServer } from '../support/server';
+
+const site = await mkdtemp(join(tmpdir(), 'stowshot-site-'));
+const server = await startTestServer(
+  { PUBLIC_URL: 'https://stowshot.test' },
+  () => ({
+    website: builtWebsite(site),
+  }),
+);
+afterAll(async () => {
+  await server.stop();
+  await rm(site, { recursive: true });
+});
+const org = await createOrganisation(server);
+const { parts } = server;
+const get = (path: string) => fetch(server.url + path);
+const health = async () => (await get('/api/health')).status;
+const startWith = (settings: object) =>
+  startServer({ ...parts, settings: { ...parts.settings, ...settings } });
+
+test('the website has its page at every address, under a policy, and its assets cached', async () => {
+  await mkdir(join(site, 'assets'));
+  await writeFile(join(site, 'index.html'), 'page');
+  await writeFile(join(site, 'assets/app-1a2b.js'), 'script');
+
+  const page = await get('/shipments/new?q=1');
+  expect(await page.text()).toBe('page');
+  expect(page.headers.get('cache-control')).toBe('no-cache');
+  expect(page.headers.get('content-security-policy')).toContain(
+    "default-src 'self'",
+  );
+  expect(
+    (await get('/assets/app-1a2b.js')).headers.get('cache-control'),
+  ).toContain('immutable');
+  expect((await get('/assets/app-old.js')).status).toBe(404);
+});
+
+test('behind HTTPS, the browser is told to keep to it', async () => {
+  const { headers } = await send(server, 'signIn', org.viewer);
+  expect(headers.get('set-cookie')).toContain('; Secure');
+  expect(headers.get('strict-transport-security')).toContain('max-age');
+});
+
+test('the OpenAPI document describes every route', async () => {
+  const { paths, components } = await (await get('/api/openapi.json')).json();
+  const operations = Object.values(paths).flatMap(Object.values);
+  expect(operations.map(({ operationId }) => operationId).sort()).toEqual(
+    Object.keys(endpoints).sort(),
+  );
+  expect(
+    paths['/photos'].post.requestBody.content['multipart/form-data'].schema
+      .required,
+  ).toEqual(['shipmentId', 'stepId', 'takenAt', 'image']);
+  expect(components.schemas.Shipment.required).toContain('photoCount');
+});
+
+test('health fails while the folder is gone', async () => {
+  const { MEDIA_DIR } = parts.settings;
+  await rename(MEDIA_DIR, `${MEDIA_DIR}-away`);
+  const whileAway = await health();
+  await rename(`${MEDIA_DIR}-away`, MEDIA_DIR);
+  expect([whileAway, await health()]).toEqual([503, 200]);
+});
+
+test('a second server honours the same sign-in, and finishes a request under way before it stops', async () => {
+  const second = await startServer(parts);
+  const slow = request(`${second.url}/api/shipments`, {
+    method: 'POST',
+    headers: {
+      ...(await bearerOf(server, org.operator)),
+      'content-type': 'application/json',
+    },
+  });
+  slow.write('{"reference":');
+  await once(second.http, 'request');
+
+  const stopped = second.stop();
+  const [response] = await once(slow.end('"R1"}'), 'response');
+  expect(response.resume().statusCode).toBe(201);
+  await stopped;
+  await expect(fetch(second.url)).rejects.toThrow();
+});
+
+test('two servers can start together on an empty database', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  for (const each of await Promise.all(
+    [1, 2].map(() => startWith({ DATABASE_URL: database.url })),
+  )) {
+    expect((await send(each, 'checkHealth', {})).status).toBe(200);
+    await each.stop();
+  }
+});
+
+test('a start that fails names the setting behind it', async () => {
+  await expect(
+    startWith({ DATABASE_URL: `${parts.settings.DATABASE_URL}_absent` }),
+  ).rejects.toThrow(/^DATABASE_URL/);
+  await expect(
+    startWith({ PORT: Number(new URL(server.url).port) }),
+  ).rejects.toThrow(/PORT/);
+});
+
+test('the server recovers by itself when its database connections are cut', async () => {
+  await server.pool.query(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`);
+  await expect.poll(health).toBe(200);
+  await send(server, 'signUp', { email: 'later@new.test' });
+  expect((await server.mailbox.nextMailTo('later@new.test')).code).not.toBe('');
+});

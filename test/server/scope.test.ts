@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+
+import { createDatabase } from '../../Server/src/db/database';
+import { scopeTo } from '../../Server/src/db/scope';
+import { createOrganisation } from '../support/organisation';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const [org, other] = [
+  await createOrganisation(server),
+  await createOrganisation(server),
+];
+const db = scopeTo(createDatabase(server.pool), org.id);
+
+// Both have a shipment of one id, so only the scope can tell them apart.
+const id = randomUUID();
+await org.draft({ id, reference: 'Ours' });
+await other.upload(await other.draft({ id, reference: 'Theirs' }));
+
+const QUERIES = {
+  'a bare select': db.selectFrom('shipments').select('reference'),
+  'a loose "or"': db
+    .selectFrom('shipments')
+    .select('reference')
+    .where(sql<boolean>`true or true`),
+  'a join': db
+    .selectFrom('shipments as a')
+    .innerJoin('shipments as b', 'a.id', 'b.id')
+    .select('b.reference'),
+  'a left join': db
+    .selectFrom('shipments')
+    .leftJoin('photos', 'shipmentId', 'shipments.id')
+    .select('reference')
+    .where('photos.id', 'is', null),
+  'two tables': db
+    .selectFrom(['organisations', 'shipments'])
+    .select('reference'),
+  'a subquery': db.selectNoFrom(eb =>
+    eb.selectFrom('shipments').select('reference').as('reference'),
+  ),
+  'a union': db
+    .selectFrom('shipments')
+    .select('reference')
+    .union(eb => eb.selectFrom('shipments').select('reference')),
+  'a common table': db
+    .with('found', query => query.selectFrom('shipments').select('reference'))
+    .selectFrom('found')
+    .selectAll(),
+  'a common table named as its source': db
+    .with('shipments', query =>
+      query.selectFrom('shipments').select('reference'),
+    )
+    .selectFrom('shipments')
+    .selectAll(),
+};
+
+test.each(Object.entries(QUERIES))(
+  '%s that forgets the organisation still sees only its own',
+  async (_, query) => {
+    expect(await query.execute()).toEqual([{ reference: 'Ours' }]);
+  },
+);
+
+test('tables that belong to no organisation cannot be read', async () => {
+  await expect(
+    db
+      .selectFrom('accounts' as never)
+      .selectAll()
+      .execute(),
+  ).rejects.toThrow('org_id');
+});
+
+test('careless writes, also in a transaction, leave other organisations alone', async () => {
+  await db.transaction().execute(async trx => {
+    await trx.updateTable('shipments').set({ sealNo: 'SL0000' }).execute();
+    await trx.deleteFrom('photos').execute();
+  });
+  expect(await other.admin.call('getShipment', { id })).toMatchObject({
+    sealNo: null,
+  });
+  expect((await other.admin.call('listPhotos', {})).items).toHaveLength(1);
+  await expect(
+    db
+      .insertInto('masters')
+      .values({ orgId: other.id, id, name: 'Planted' })
+      .execute(),
+  ).rejects.toThrow('org_id');
+});

@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Access, EndpointName } from '@stowshot/data';
+
+import { apiClient } from '../../dev/api-client';
+import type { Site } from '../../dev/demo/enrol-team';
+import { plainPicture, type TestOrganisation } from './organisation';
+
+type Input = Record<string, unknown>;
+type RouteCase = [least: Access, input?: () => Input | Promise<Input>];
+
+/**
+ * For every route: who may use it, and an input that succeeds in this organisation. The rights are written
+ * out a second time on purpose, so that a slip in the endpoint table fails a test.
+ */
+export function routeCases(
+  site: Site,
+  org: TestOrganisation,
+): Record<EndpointName, RouteCase> {
+  const { admin, viewer } = org;
+  const anyone = apiClient(site.url);
+  const { password } = viewer;
+  const newEmail = () => `${randomUUID()}@new.test`;
+  const idOf = async (record: Promise<{ id: string }>) => ({
+    id: (await record).id,
+  });
+  const image = async () => new Blob([await plainPicture().jpeg().toBuffer()]);
+  const templateFields = {
+    name: 'Claim',
+    header: '',
+    columns: [org.itemId('Packages')],
+    photosPerRow: 2,
+  };
+
+  const shipment = () => idOf(org.draft());
+  const photo = async () => idOf(org.upload(await shipment()));
+  const step = () => idOf(admin.call('createStep', { name: 'Extra' }));
+  const template = () => idOf(admin.call('createTemplate', templateFields));
+  const submitted = async () =>
+    admin.call('submitShipment', await org.completeDraft());
+  const invitation = (email = newEmail()) =>
+    idOf(admin.call('inviteUser', { email, role: 'viewer' }));
+  const inviteCode = async (email = newEmail()) => {
+    await invitation(email);
+    const { code } = await site.mailbox.nextMailTo(email);
+    return { code, password, displayName: 'Newcomer' };
+  };
+  const newcomer = async () => anyone('confirmSignUp', await inviteCode());
+  const refreshToken = async () => ({
+    refreshToken: (await anyone('signIn', viewer)).refreshToken,
+  });
+  const reportOrder = async () => ({
+    templateId: (await template()).id,
+    shipmentId: (await shipment()).id,
+  });
+  const report = async () =>
+    idOf(admin.call('generateReport', await reportOrder()));
+
+  return {
+    checkHealth: ['anyone'],
+    signUp: ['anyone', () => ({ email: newEmail() })],
+    confirmSignUp: ['anyone', inviteCode],
+    describeCode: ['anyone', inviteCode],
+    requestReset: ['anyone', () => ({ email: newEmail() })],
+    confirmReset: [
+      'anyone',
+      async () => {
+        const { email } = (await newcomer()).user;
+        await anyone('requestReset', { email });
+        return { code: (await site.mailbox.nextMailTo(email)).code, password };
+      },
+    ],
+    signIn: ['anyone', () => ({ email: viewer.email, password })],
+    refresh: ['anyone', refreshToken],
+    signOut: ['anyone', refreshToken],
+
+    getMe: ['account'],
+    updateMe: ['account', () => ({ displayName: 'Renamed' })],
+    changePassword: [
+      'account',
+      () => ({ currentPassword: password, password }),
+    ],
+    enterOrganisation: ['account', () => ({ id: org.id, name: 'Repeated' })],
+
+    getOrganisation: ['viewer'],
+    updateOrganisation: ['admin', () => ({ name: randomUUID() })],
+    listPeople: ['viewer'],
+    listUsers: ['admin'],
+    inviteUser: ['admin', () => ({ email: newEmail(), role: 'viewer' })],
+    updateUser: ['admin', () => ({ id: viewer.id, role: 'viewer' })],
+    removeUser: ['admin', async () => ({ id: (await newcomer()).user.id })],
+    listInvitations: ['admin'],
+    resendInvitation: ['admin', invitation],
+    withdrawInvitation: ['admin', invitation],
+
+    listSteps: ['viewer'],
+    createStep: ['admin', () => ({ name: 'Extra' })],
+    orderSteps: [
+      'admin',
+      async () => ({
+        stepIds: (await admin.call('listSteps', {})).items.map(({ id }) => id),
+      }),
+    ],
+    updateStep: ['admin', step],
+    deleteStep: ['admin', step],
+    getStepSnapshot: [
+      'viewer',
+      async () => ({ id: (await submitted()).stepSnapshotId }),
+    ],
+
+    listShipments: ['viewer'],
+    createShipment: ['operator', () => ({ reference: 'R1' })],
+    getShipment: ['viewer', shipment],
+    updateShipment: ['operator', shipment],
+    deleteShipment: ['operator', shipment],
+    submitShipment: ['operator', () => idOf(org.completeDraft())],
+    closeShipment: ['admin', () => idOf(submitted())],
+    reopenShipment: ['admin', () => idOf(submitted())],
+
+    uploadPhoto: [
+      'operator',
+      async () => ({
+        shipmentId: (await shipment()).id,
+        stepId: org.stepId('Loading'),
+        takenAt: '2027-01-31T09:30:00Z',
+        image: await image(),
+      }),
+    ],
+    listPhotos: ['viewer', () => ({ tag: 'SL1234' })],
+    getPhoto: ['viewer', photo],
+    movePhoto: ['operator', photo],
+    deletePhoto: ['operator', photo],
+    getTags: ['viewer', photo],
+    updateTags: ['operator', async () => ({ ...(await photo()), tags: [] })],
+    getPhotoThumb: ['viewer', photo],
+    getPhotoPreview: ['viewer', photo],
+    getPhotoOriginal: ['viewer', photo],
+    readStoredPhoto: ['operator', photo],
+    readImage: ['operator', async () => ({ image: await image() })],
+
+    createTemplate: ['admin', () => templateFields],
+    listTemplates: ['viewer'],
+    updateTemplate: ['admin', template],
+    deleteTemplate: ['admin', template],
+    generateReport: ['operator', reportOrder],
+    listReports: ['viewer'],
+    getReport: ['viewer', report],
+    getReportPdf: ['viewer', report],
+
+    listChanges: ['viewer'],
+  };
+}
