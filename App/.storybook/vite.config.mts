@@ -1,6 +1,6 @@
 import { defineConfig } from 'vite';
 
-import { iconFont } from '../vite/icon-font.config';
+import { iconFont } from '../vite/icon-font.mts';
 
 export default defineConfig({
   plugins: [iconFont()],

@@ -1,4 +1,4 @@
-/** The addresses of the text reader's weights; see App/vite/recognition.config.ts. */
+/** The addresses of the text reader's weights; see App/vite/recognition.mts. */
 declare module 'virtual:reader-weights' {
   export const detector: string;
   export const recogniser: string;

@@ -2,7 +2,7 @@ import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
-import { BRAND } from '../../Data/lib/brand';
+import { BRAND } from '../../Data/lib/brand.ts';
 
 /**
  * Makes the built website installable, and lets it open at any address without a connection. The service worker
@@ -30,7 +30,7 @@ export function offline(): Plugin[] {
     },
     workbox: {
       // Not the recognition files, which web/recognition/files.ts fetches for those who take photos.
-      globPatterns: ['**/*.{html,js,mjs,css,woff2,ttf,svg}'],
+      globPatterns: ['**/*.{html,js,mjs,css,woff2,svg}'],
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
       navigateFallbackDenylist: [/^\/api\//],
       clientsClaim: true,

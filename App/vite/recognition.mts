@@ -16,6 +16,8 @@ export function recognition(): Plugin {
     name: 'stowshot:recognition',
     config: () => ({
       worker: { format: 'es' },
+      // vite-plugin-rnw defines it as `window`, which a worker lacks.
+      define: { global: 'globalThis' },
       // Vite does not look inside workers, and would reload the page on first meeting their libraries.
       optimizeDeps: {
         include: ['zxing-wasm/reader'],
