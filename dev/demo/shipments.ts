@@ -26,7 +26,7 @@ export function demoId(name: string): string {
   return nameToId(`demo/${name}`, nameToId.URL);
 }
 
-export function withCheckDigit(firstTen: string): string {
+function withCheckDigit(firstTen: string): string {
   return firstTen + containerCheckDigit(firstTen);
 }
 

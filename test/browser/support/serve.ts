@@ -1,35 +1,19 @@
 // Builds the website and serves it from the real server, on a free port and a throw-away database.
 
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { Router } from 'express';
 import getPort from 'get-port';
 
 import { builtWebsite, createLogger } from '@stowshot/server';
 
-import { inCheckout } from '../../../dev/environment/checkout';
 import { exitOnError } from '../../../dev/environment/setup-error';
 import { startTestServer } from '../../support/server';
-
-const built = mkdtempSync(path.join(tmpdir(), 'stowshot-website-'));
-process.on('exit', () => rmSync(built, { recursive: true, force: true }));
-execFileSync(
-  'npm',
-  ['run', '--silent', 'build', '--', '--outDir', built, '--logLevel', 'error'],
-  {
-    cwd: inCheckout('App'),
-    stdio: 'inherit',
-  },
-);
+import { buildWebsite } from './build-website';
 
 const website = Router()
   .get('/next-mail/:address', async (request, response) => {
     response.json(await site.mailbox.nextMailTo(request.params.address));
   })
-  .use(builtWebsite(built));
+  .use(builtWebsite(await buildWebsite()));
 const port = await getPort({ host: '127.0.0.1' });
 const site = await startTestServer(
   { PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` },

@@ -1,0 +1,50 @@
+const TESTS = '\\.test\\.tsx?$';
+const APP_STATE = '^App/app/(features|data|redux)/';
+
+/** Forbids the source under `from` to import what is under `to`. Its tests may. */
+const forbid = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from: { path: from, pathNot: TESTS },
+  to: { path: to },
+});
+
+/** Imports run one way: dev, test, bench → entry points → App/app or Server → packages → Data. */
+export default {
+  forbidden: [
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    forbid(
+      'nothing-from-dev-is-shipped',
+      '^(App|Server|packages|Data)/',
+      '^(dev|test|bench)/',
+    ),
+    forbid('data-stands-alone', '^Data/', '^(App|Server|packages)/'),
+    forbid('packages-know-only-data', '^packages/', '^(App|Server)/'),
+    forbid('server-knows-no-app', '^Server/', '^App/'),
+    forbid('app-knows-no-server', '^App/', '^Server/'),
+    forbid(
+      'screens-know-no-platform',
+      '^App/app/',
+      '^App/(native|web|common)/',
+    ),
+    forbid('phone-knows-no-browser', '^App/(native|common)/', '^App/web/'),
+    forbid('browser-knows-no-phone', '^App/(web|common)/', '^App/native/'),
+    forbid(
+      'shared-components-know-no-feature',
+      '^App/app/components/',
+      APP_STATE,
+    ),
+  ],
+  options: {
+    includeOnly: '^(App|Server|packages|Data|dev|test|bench)/',
+    exclude:
+      '/(node_modules|dist|storybook-static|\\.cache)/|^App/(android|ios)/',
+    tsConfig: { fileName: `${import.meta.dirname}/App/tsconfig.json` },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'default'],
+    },
+    skipAnalysisNotInRules: true,
+  },
+};
