@@ -80,7 +80,7 @@ function throughLens(
 export async function photograph(
   svg: string,
   shot: Shot = {},
-): Promise<Buffer> {
+): Promise<Buffer<ArrayBuffer>> {
   const size = shot.size ?? 1600;
   const { data, info } = await sharp(Buffer.from(svg))
     .resize(size, size, { fit: 'inside' })

@@ -171,16 +171,16 @@ export function loadedPallet(
     z: [z, z + PALLET.depth],
   } as const;
   return (
-    repeat(4, step =>
+    repeat(12, step =>
       level(
         eye,
         {
-          x: [x - step * 20, x + PALLET.width + step * 20],
+          x: [x - step * 6, x + PALLET.width + step * 6],
           y: floor,
-          z: [z - 30 - step * 45, z + PALLET.depth],
+          z: [z - 30 - step * 15, z + PALLET.depth],
         },
         '#000',
-        0.14,
+        0.05,
       ),
     ) +
     flank(eye, { ...side, y: [top, floor] }, lit(WOOD, 0.2 * light)) +

@@ -27,12 +27,18 @@ export function boltHead([cx, cy]: Point, r: number): string {
 export function fitting(area: Area, colour: string, depth = 10): string {
   const [x, y, width, height] = area;
   const rx = depth * 0.7;
+  const steps = Math.ceil(depth * 0.4);
   return (
-    repeat(4, step =>
+    repeat(steps, step =>
       rect(
-        [x + (depth * step) / 2.5, y + (depth * (step + 1)) / 2, width, height],
+        [
+          x + (depth * 1.5 * step) / steps,
+          y + (depth * 2 * (step + 1)) / steps,
+          width,
+          height,
+        ],
         '#000',
-        { rx: rx * 2, 'fill-opacity': 0.13 },
+        { rx: rx * 2, 'fill-opacity': 0.52 / steps },
       ),
     ) +
     rect(area, colour, { rx }) +

@@ -18,7 +18,7 @@ const LINING = '#cfcdc4';
 const PLYWOOD = '#8f6541';
 
 function daylightAt(z: number): number {
-  return 1 - 0.52 * (z / LENGTH) ** 0.9;
+  return 1.04 - 0.48 * (z / LENGTH) ** 0.9;
 }
 
 /** Each rib is a crest, a slope in shade, a trough, and a slope that catches the light from the doors. */
@@ -169,10 +169,11 @@ export function drawInterior({
   seed = 1,
 }: Interior = {}): string {
   const chance = createChance(seed);
+  // From further back, a longer lens makes the cargo fill the picture.
   const eye = {
     x: WIDTH / 2 + chance.between(-260, 260),
     y: 950,
-    distance: 3000,
+    distance: 3400 + pallets * 220,
   };
   return scene(
     [-425, 50, 3200, 2400],

@@ -89,20 +89,18 @@ export function yard(chance: Chance): string {
     [-380, END.width + 300]
       .map(x => level(eye, { ...ground, x: [x, x + 90] }, '#dcb93c', 0.75))
       .join('') +
-    stack(-6200, 17_000, 2) +
-    stack(6200, 19_000, 3) +
     stack(-3700, chance.between(1200, 3600), chance.pick([1, 2])) +
     stack(3700, chance.between(1200, 3600), chance.pick([1, 1, 2])) +
-    repeat(5, step =>
+    repeat(20, step =>
       level(
         eye,
         {
-          x: [-step * 14, END.width + 150 + step * 60],
+          x: [-step * 4, END.width + 150 + step * 14],
           y: END.height,
-          z: [-40 - step * 45, LENGTH],
+          z: [-40 - step * 11, LENGTH],
         },
         '#000',
-        0.17,
+        0.05,
       ),
     )
   );
