@@ -1,0 +1,303 @@
+// What the app relies on, from the real server and from the stand-in alike.
+
+import { createHash, randomUUID } from 'node:crypto';
+
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  test,
+  vi,
+} from 'vitest';
+
+import { itemIdOf, stepIdOf } from '../../dev/demo/master';
+import { drawDoors, photograph } from '../../dev/pictures';
+import { plainPicture, refusalOf } from '../support/organisation';
+import { BACKENDS } from './backends';
+
+const JPEG = await plainPicture().jpeg().toBuffer();
+const codeOf = async call => (await refusalOf(call)).code;
+const idsOf = async page => (await page).items.map(({ id }) => id);
+
+describe.each(Object.keys(BACKENDS))('%s', name => {
+  let backend, admin, operator, viewer, steps, id;
+  beforeAll(async () => {
+    backend = await BACKENDS[name]();
+  });
+  afterAll(() => backend.stop());
+  beforeEach(async () => {
+    ({ admin, operator, viewer } = await backend.newTeam());
+    ({ items: steps } = await viewer.call('listSteps', {}));
+    ({ id } = await operator.call('createShipment', { reference: 'R1' }));
+  });
+
+  const edits = tags =>
+    Object.entries(tags).map(([label, value]) => ({
+      tagItemId: itemIdOf(steps, label),
+      value,
+      source: 'manual',
+    }));
+  const upload = (step, tags = {}, fields = {}) =>
+    operator.call('uploadPhoto', {
+      shipmentId: id,
+      stepId: stepIdOf(steps, step),
+      takenAt: new Date().toISOString(),
+      tags: JSON.stringify(edits(tags)),
+      image: new Blob([JPEG]),
+      ...fields,
+    });
+  const shipment = () => viewer.call('getShipment', { id });
+  async function complete() {
+    await upload('Container doors', { 'Container number': 'CSQU3054383' });
+    return upload('Seal', { 'Seal number': 'SL1234' });
+  }
+
+  test('a wrong password, a missing right and a wrong check digit are refused in the same words', async () => {
+    const refusals = await Promise.all(
+      [
+        viewer.call('signIn', { email: viewer.email, password: 'wrong' }),
+        viewer.call('createShipment', { reference: 'R2' }),
+        operator.call('createStep', { name: 'Weighing' }),
+        operator.call('updateShipment', { id, containerNo: 'CSQU3054384' }),
+      ].map(refusalOf),
+    );
+    expect(refusals.map(({ detail }) => detail)).toEqual([
+      'Wrong e-mail address or password',
+      "You don't have permission",
+      "You don't have permission",
+      'Container number check digit does not match',
+    ]);
+  });
+
+  test("two people's edits both survive, and the shipment is found by part of a number", async () => {
+    const other = await operator.call('createShipment', { reference: 'R2' });
+    await operator.call('updateShipment', { id, containerNo: 'csqu 305438 3' });
+    await admin.call('updateShipment', {
+      id,
+      sealNo: 'SL1234',
+      containerNo: undefined,
+    });
+    expect(await shipment()).toMatchObject({
+      reference: 'R1',
+      containerNo: 'CSQU3054383',
+      sealNo: 'SL1234',
+    });
+    expect(await idsOf(viewer.call('listShipments', { q: '5438' }))).toEqual([
+      id,
+    ]);
+    const { nextCursor } = await viewer.call('listShipments', { limit: 1 });
+    expect(
+      await idsOf(
+        viewer.call('listShipments', { limit: 1, cursor: nextCursor }),
+      ),
+    ).toEqual([other.id]);
+  });
+
+  test('a photo sent twice is stored once, and once deleted it stays deleted', async () => {
+    const sent = {
+      id: randomUUID(),
+      sha256: createHash('sha256').update(JPEG).digest('hex'),
+    };
+    expect(
+      await codeOf(upload('Seal', {}, { ...sent, sha256: '0'.repeat(64) })),
+    ).toBe('hash_mismatch');
+    expect(
+      await Promise.all([upload('Seal', {}, sent), upload('Seal', {}, sent)]),
+    ).toMatchObject([sent, sent]);
+    expect((await shipment()).photoCount).toBe(1);
+    expect(
+      await codeOf(
+        upload('Seal', {}, { id: sent.id, image: new Blob([JPEG, 'more']) }),
+      ),
+    ).toBe('id_taken');
+
+    await operator.call('deletePhoto', { id: sent.id });
+    expect(await codeOf(upload('Seal', {}, sent))).toBe('already_deleted');
+    await operator.call('deleteShipment', { id });
+    expect(await codeOf(upload('Seal'))).toBe('not_found');
+    expect(
+      await codeOf(operator.call('createShipment', { id, reference: 'R1' })),
+    ).toBe('already_deleted');
+  });
+
+  test('a duplicate seal is refused, but never its photo', async () => {
+    await upload('Seal', { 'Seal number': 'SL1234' });
+    const second = await upload('Seal', { 'Seal number': 'sl 1234' });
+    expect(second).toMatchObject({
+      tags: [],
+      rejectedTags: [{ reason: 'Already tagged in this shipment' }],
+    });
+
+    const retag = value =>
+      operator.call('updateTags', {
+        id: second.id,
+        tags: edits({ 'Seal number': value }),
+      });
+    expect(await codeOf(retag('SL1234'))).toBe('duplicate_tag');
+    expect(await retag('s1')).toMatchObject({
+      tags: [{ value: 'S1', valid: false }],
+    });
+    expect(await shipment()).toMatchObject({
+      photoCount: 2,
+      sealNo: 'SL1234',
+      taggedNumbers: ['SL1234'],
+    });
+  });
+
+  test('a photo moves to another draft with its tags, unless that would double a seal', async () => {
+    const { id: shipmentId } = await operator.call('createShipment', {
+      reference: 'R2',
+    });
+    const first = await upload('Seal', { 'Seal number': 'SL1234' });
+    await operator.call('movePhoto', { id: first.id, shipmentId });
+    expect((await shipment()).photoCount).toBe(0);
+    expect(
+      await idsOf(viewer.call('listPhotos', { shipmentId, tag: 'l123' })),
+    ).toEqual([first.id]);
+
+    const twin = await upload('Seal', { 'Seal number': 'SL1234' });
+    expect(
+      await codeOf(operator.call('movePhoto', { id: twin.id, shipmentId })),
+    ).toBe('duplicate_tag');
+  });
+
+  test('Submit waits for every photo and required tag, and a repeat cannot undo a reopen', async () => {
+    expect(
+      (await refusalOf(operator.call('submitShipment', { id }))).missing,
+    ).toHaveLength(2);
+    const seal = await complete();
+    expect(
+      await codeOf(
+        operator.call('submitShipment', { id, photoIds: [randomUUID()] }),
+      ),
+    ).toBe('photos_due');
+
+    const submit = () =>
+      operator.call(
+        'submitShipment',
+        { id, photoIds: [seal.id] },
+        { idempotencyKey: id },
+      );
+    expect((await submit()).status).toBe('submitted');
+    await admin.call('reopenShipment', { id });
+    await submit();
+    expect((await shipment()).status).toBe('draft');
+  });
+
+  test('a submitted shipment keeps its steps and takes only new photos; a closed one takes nothing', async () => {
+    const seal = await complete();
+    const { stepSnapshotId } = await operator.call('submitShipment', { id });
+    await admin.call('updateStep', { id: seal.stepId, name: 'Bolt' });
+    expect(
+      (await viewer.call('getStepSnapshot', { id: stepSnapshotId })).steps,
+    ).toEqual(steps);
+    expect(await codeOf(operator.call('deletePhoto', { id: seal.id }))).toBe(
+      'shipment_submitted',
+    );
+    expect((await upload('Seal')).addedAfterSubmission).toBe(true);
+
+    await admin.call('closeShipment', { id });
+    expect(await codeOf(upload('Seal'))).toBe('shipment_closed');
+    expect(await codeOf(admin.call('deleteShipment', { id }))).toBe(
+      'shipment_closed',
+    );
+  });
+
+  test('an admin edits the master, and an item that holds values is archived, not changed', async () => {
+    const { stepId } = await upload('Seal', { 'Seal number': 'SL1234' });
+    const [item] = steps.find(step => step.id === stepId).items;
+    expect(
+      await codeOf(
+        admin.call('updateStep', {
+          id: stepId,
+          items: [{ ...item, kind: 'text' }],
+        }),
+      ),
+    ).toBe('item_in_use');
+    expect(
+      await admin.call('updateStep', { id: stepId, items: [] }),
+    ).toMatchObject({ items: [], archivedItems: [{ id: item.id }] });
+
+    await admin.call('createStep', { name: 'Weighing' });
+    await admin.call('deleteStep', { id: stepId });
+    const stepIds = (await idsOf(viewer.call('listSteps', {}))).reverse();
+    const { items } = await admin.call('orderSteps', { stepIds });
+    expect(items.map(step => step.name)).toEqual([
+      'Weighing',
+      'Paperwork',
+      'Loading',
+      'Empty container',
+      'Container doors',
+    ]);
+  });
+
+  test('a new role holds at once, and the last admin stays', async () => {
+    await admin.call('updateUser', { id: operator.id, role: 'viewer' });
+    expect(await codeOf(upload('Seal'))).toBe('forbidden');
+    await admin.call('removeUser', { id: viewer.id });
+    expect(await codeOf(shipment())).toBe('not_signed_in');
+    expect(
+      await codeOf(admin.call('updateUser', { id: admin.id, role: 'viewer' })),
+    ).toBe('last_admin');
+    const invited = { email: `colleague@${id}.test`, role: 'operator' };
+    await admin.call('inviteUser', invited);
+    expect((await admin.call('listInvitations', {})).items).toMatchObject([
+      invited,
+    ]);
+  });
+
+  test("the feed brings a colleague's changes and deletions", async () => {
+    const { nextCursor: cursor } = await viewer.call('listChanges', {
+      cursor: 'now',
+    });
+    const [kept, dropped] = [await upload('Loading'), await upload('Loading')];
+    await operator.call('deletePhoto', { id: dropped.id });
+    await vi.waitFor(
+      async () =>
+        expect(await viewer.call('listChanges', { cursor })).toMatchObject({
+          shipments: [{ id, photoCount: 1 }],
+          photos: [{ id: kept.id }],
+          deleted: [{ kind: 'photo', id: dropped.id }],
+        }),
+      30_000,
+    );
+  });
+
+  test('AI fill names the container, and a report can be generated', async () => {
+    const doors = await photograph(drawDoors({ containerNo: 'CSQU3054383' }));
+    const photo = await upload(
+      'Container doors',
+      {},
+      { image: new Blob([doors]) },
+    );
+    expect(
+      await operator.call('readStoredPhoto', { id: photo.id }),
+    ).toMatchObject({ containerNo: 'CSQU3054383', bookingNo: null });
+
+    const template = {
+      name: 'Loading',
+      header: '',
+      photosPerRow: 2,
+      columns: [itemIdOf(steps, 'Packages')],
+    };
+    const withTitle = { ...template, columns: [itemIdOf(steps, 'Count')] };
+    expect(await codeOf(admin.call('createTemplate', withTitle))).toBe(
+      'invalid',
+    );
+    const { id: templateId } = await admin.call('createTemplate', template);
+    const report = await operator.call('generateReport', {
+      templateId,
+      shipmentId: id,
+    });
+    expect(report).toMatchObject({
+      templateName: 'Loading',
+      shipmentReference: 'R1',
+      generatedBy: operator.id,
+    });
+    expect(
+      (await viewer.call('listReports', { shipmentId: id })).items,
+    ).toEqual([report]);
+  });
+});
