@@ -1,8 +1,8 @@
 import getPort from 'get-port';
 
 import { DEMO_ORGANISATION, teamAt } from './demo/accounts';
-import { writeSamples } from './demo/samples';
 import { prepareDemo } from './demo/prepare-demo';
+import { writeSamples } from './demo/samples';
 import { inCheckout, setting } from './environment/checkout';
 import { databaseUrl, ensureDatabase } from './environment/postgres';
 import { exitOnError, SetupError } from './environment/setup-error';

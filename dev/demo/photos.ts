@@ -20,7 +20,7 @@ interface Subject {
 
 export interface DemoPhoto extends Omit<Subject, 'draw'> {
   id: string;
-  take: () => Promise<Buffer>;
+  take: () => Promise<Buffer<ArrayBuffer>>;
 }
 
 function fullRecord(shipment: DemoShipment): Subject[] {

@@ -5,7 +5,7 @@ import { itemIdOf, stepIdOf } from './master';
 import { demoPhotos } from './photos';
 import type { DemoShipment } from './shipments';
 
-const MINUTES_BETWEEN_PHOTOS = 11;
+const PHOTO_INTERVAL_MS = 11 * 60_000;
 
 /** Takes a shipment as far as the demo wants it. It carries on from wherever an earlier run stopped. */
 export async function recordShipment(
@@ -13,14 +13,14 @@ export async function recordShipment(
   steps: Step[],
   shipment: DemoShipment,
 ): Promise<void> {
-  const { id, reference, bookingNo, hoursAgo } = shipment;
+  const { id, reference, bookingNo, begunAt } = shipment;
   const { call } = shipment.seed % 4 === 2 ? admin : operator;
   const { status } = await call('createShipment', { id, reference, bookingNo });
 
   if (status === 'draft') {
     await Promise.all(
       demoPhotos(shipment).map(async (photo, index) => {
-        const minutesAgo = hoursAgo * 60 - index * MINUTES_BETWEEN_PHOTOS;
+        const takenAt = begunAt.getTime() + index * PHOTO_INTERVAL_MS;
         const tags = Object.entries(photo.tags).map(
           ([label, [value, source]]) => ({
             tagItemId: itemIdOf(steps, label),
@@ -32,7 +32,7 @@ export async function recordShipment(
           id: photo.id,
           shipmentId: id,
           stepId: stepIdOf(steps, photo.step),
-          takenAt: new Date(Date.now() - minutesAgo * 60_000).toISOString(),
+          takenAt: new Date(takenAt).toISOString(),
           origin: 'camera',
           tags: JSON.stringify(tags),
           image: new Blob([await photo.take()]),

@@ -10,7 +10,7 @@ export interface DemoShipment {
   reference: string;
   status: ShipmentStatus;
   /** When its first photo was taken. */
-  hoursAgo: number;
+  begunAt: Date;
   /** How many of a full record's eight photos it has. */
   photoCount: number;
   containerNo: string;
@@ -39,18 +39,18 @@ const ROWS: [
   Cargo,
   Paint,
 ][] = [
-  ['closed', 338, 8, 'Singapore', 'Machine parts', 'brownCartons', 'green'],
-  ['closed', 267, 7, 'Santos', 'Lubricants', 'drums', 'maroon'],
-  ['closed', 171, 7, 'Durban', 'Milk powder', 'whiteCartons', 'grey'],
-  ['submitted', 98, 7, 'Yokohama', 'Flower bulbs', 'largeCartons', 'yellow'],
-  ['submitted', 51, 8, 'Houston', 'Coatings', 'drums', 'teal'],
-  ['draft', 29, 2, 'Mombasa', 'Water pumps', 'largeCartons', 'grey'],
-  ['submitted', 26, 8, 'Busan', 'Cocoa powder', 'brownCartons', 'blue'],
+  ['closed', 338.4, 8, 'Singapore', 'Machine parts', 'brownCartons', 'green'],
+  ['closed', 267.7, 7, 'Santos', 'Lubricants', 'drums', 'maroon'],
+  ['closed', 171.2, 7, 'Durban', 'Milk powder', 'whiteCartons', 'grey'],
+  ['submitted', 98.9, 7, 'Yokohama', 'Flower bulbs', 'largeCartons', 'yellow'],
+  ['submitted', 51.3, 8, 'Houston', 'Coatings', 'drums', 'teal'],
+  ['draft', 29.6, 2, 'Mombasa', 'Water pumps', 'largeCartons', 'grey'],
+  ['submitted', 26.1, 8, 'Busan', 'Cocoa powder', 'brownCartons', 'blue'],
   ['draft', 8, 0, 'Auckland', 'Bicycles', 'largeCartons', 'teal'],
-  ['draft', 6, 1, 'Veracruz', 'Seed trays', 'whiteCartons', 'green'],
-  ['submitted', 5, 7, 'Halifax', 'Lighting', 'whiteCartons', 'orange'],
-  ['draft', 3, 7, 'Jebel Ali', 'Bearings', 'largeCartons', 'maroon'],
-  ['draft', 1, 4, 'Melbourne', 'Coffee', 'brownCartons', 'blue'],
+  ['draft', 6.3, 1, 'Veracruz', 'Seed trays', 'whiteCartons', 'green'],
+  ['submitted', 4.8, 7, 'Halifax', 'Lighting', 'whiteCartons', 'orange'],
+  ['draft', 2.6, 8, 'Jebel Ali', 'Bearings', 'largeCartons', 'maroon'],
+  ['draft', 1.2, 6, 'Melbourne', 'Coffee', 'brownCartons', 'blue'],
 ];
 const OWNER_CODES = ['DEMU', 'STWU', 'TSTU'];
 
@@ -63,7 +63,7 @@ export const DEMO_SHIPMENTS = ROWS.map(
     seed: index + 1,
     reference: `EX-${2041 + index} ${destination}`,
     status,
-    hoursAgo,
+    begunAt: new Date(Date.now() - hoursAgo * 3_600_000),
     photoCount,
     containerNo: withCheckDigit(
       `${OWNER_CODES[index % OWNER_CODES.length]}${214_863 + index * 58_417}`,

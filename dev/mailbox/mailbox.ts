@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -28,10 +29,7 @@ export interface Mailbox {
   stop(): Promise<void>;
 }
 
-async function readMail(
-  stream: NodeJS.ReadableStream,
-  recipients: string[],
-): Promise<Mail> {
+async function readMail(stream: Readable, recipients: string[]): Promise<Mail> {
   const { from, subject = '', text = '', html } = await simpleParser(stream);
   const [link = '', code = ''] = /https?:\S*code=([\w-]+)\S*/.exec(text) ?? [];
   return {

@@ -1,0 +1,111 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import getPort from 'get-port';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { createTestDatabase } from '../test/support/database';
+import { apiClient } from './api-client';
+import { teamAt } from './demo/accounts';
+import { inCheckout } from './environment/checkout';
+
+const PATIENCE_MS = 240_000;
+
+function runDev(settings) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+    cwd: inCheckout(),
+    env: { ...process.env, ...settings },
+  });
+  const run = {
+    output: '',
+    ended: once(child, 'close'),
+    kill: () => (child.kill('SIGKILL'), run.ended),
+  };
+  const started = new Promise(resolve => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', text => {
+        run.output += text;
+        if (run.output.includes('is running at')) resolve();
+      });
+    }
+  });
+  onTestFinished(run.kill);
+  return Object.assign(run, { settled: Promise.race([started, run.ended]) });
+}
+
+test('npm run dev stops with advice, and no stack trace, if its port is taken', async () => {
+  const squatter = createServer().listen(0, '127.0.0.1');
+  await once(squatter, 'listening');
+  onTestFinished(() => squatter.close());
+  const { port } = squatter.address();
+  const run = runDev({ PORT: port });
+  expect(await run.ended).toEqual([1, null]);
+  expect(run.output).toContain(
+    `127.0.0.1:${port}: the port is taken.\nStop the program that has it`,
+  );
+  expect(run.output).not.toMatch(/^\s+at /m);
+});
+
+test(
+  'the demo is whole after a first start that was killed and lost its files',
+  { timeout: PATIENCE_MS },
+  async () => {
+    const database = await createTestDatabase();
+    const folder = await mkdtemp(path.join(tmpdir(), 'stowshot-demo-'));
+    onTestFinished(() =>
+      Promise.all([database.drop(), rm(folder, { recursive: true })]),
+    );
+    const settings = { PORT: await getPort(), DATABASE_URL: database.url };
+    onTestFinished(() =>
+      rm(inCheckout(`node_modules/.vite/${settings.PORT}`), {
+        recursive: true,
+        force: true,
+      }),
+    );
+    const url = `http://127.0.0.1:${settings.PORT}`;
+
+    const first = runDev({ ...settings, MEDIA_DIR: path.join(folder, 'lost') });
+    await vi.waitFor(
+      () => expect(first.output).toContain('Drawing'),
+      PATIENCE_MS,
+    );
+    const { accessToken } = await apiClient(url)('signIn', teamAt().viewer);
+    const call = apiClient(url, accessToken);
+    await vi.waitFor(
+      async () => expect((await call('listPhotos', {})).items).not.toEqual([]),
+      PATIENCE_MS,
+    );
+    await first.kill();
+
+    const second = runDev({ ...settings, MEDIA_DIR: path.join(folder, 'new') });
+    await second.settled;
+    expect(second.output).toContain(`Stowshot is running at ${url}`);
+
+    const [shipments, photos, reports] = await Promise.all(
+      ['listShipments', 'listPhotos', 'listReports'].map(
+        async name => (await call(name, { limit: 200 })).items,
+      ),
+    );
+    expect([shipments.length, photos.length, reports.length]).toEqual([
+      12, 69, 3,
+    ]);
+    expect(new Set(shipments.map(({ status }) => status))).toEqual(
+      new Set(['draft', 'submitted', 'closed']),
+    );
+    const files = [
+      ...photos.map(photo => photo.thumbUrl),
+      ...reports.map(report => report.pdfUrl),
+    ];
+    for (const address of ['/shipments', '/main.tsx', '/mailbox', ...files]) {
+      const response = await fetch(url + address, {
+        headers: { authorization: `Bearer ${accessToken}` },
+      });
+      await response.arrayBuffer();
+      expect(response.status, address).toBe(200);
+    }
+  },
+);
