@@ -23,7 +23,7 @@ interface Request {
 }
 
 async function ask<Data>(
-  dispatch: Dispatch,
+  { dispatch }: { dispatch: Dispatch },
   { name, input }: Request,
 ): Promise<{ data: Data } | { error: Problem }> {
   try {
@@ -36,12 +36,12 @@ async function ask<Data>(
 const { endpoints } = serverCache.injectEndpoints({
   endpoints: build => ({
     reply: build.query<unknown, Request>({
-      queryFn: (request, { dispatch }) => ask(dispatch, request),
+      queryFn: (request, store) => ask(store, request),
       providesTags: (_reply, _error, { name }) => [name],
     }),
     pages: build.infiniteQuery<Page<unknown>, Request, string | null>({
-      queryFn: ({ queryArg: { name, input }, pageParam }, { dispatch }) =>
-        ask<Page<unknown>>(dispatch, {
+      queryFn: ({ queryArg: { name, input }, pageParam }, store) =>
+        ask<Page<unknown>>(store, {
           name,
           input: { ...input, cursor: pageParam ?? undefined },
         }),
@@ -133,7 +133,10 @@ export function useServerList<Name extends ListName>(
 ): ServerList<ItemOf<Name>> {
   const request = input ? { name, input } : skipToken;
   const online = useOnline();
-  const query = endpoints.pages.useInfiniteQuery(request, { skip: !online, refetchOnMountOrArgChange: fresh });
+  const query = endpoints.pages.useInfiniteQuery(request, {
+    skip: !online,
+    refetchOnMountOrArgChange: fresh,
+  });
   const pages =
     endpoints.pages.useInfiniteQueryState(request).currentData?.pages;
   const items = useMemo(
