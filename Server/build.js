@@ -1,5 +1,3 @@
-import { rm } from 'node:fs/promises';
-
 import { build } from 'esbuild';
 
 // Our own workspaces are TypeScript, so they are bundled. Everything else loads from node_modules.
@@ -14,11 +12,12 @@ const externalPackages = {
   },
 };
 
-await rm('dist', { recursive: true, force: true });
+const [outdir = 'dist'] = process.argv.slice(2);
+
 await build({
   entryPoints: ['src/main.ts', 'src/**/*.child.ts'],
   entryNames: '[name]',
-  outdir: 'dist',
+  outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',

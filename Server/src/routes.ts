@@ -16,7 +16,11 @@ import type { Handlers } from './http/handler';
 import type { Services } from './services';
 
 /** A handler for every entry of the endpoint table. Leave one out and this does not compile. */
-export function createHandlers(services: Services, tokens: Tokens): Handlers {
+export function createHandlers(
+  services: Services,
+  tokens: Tokens,
+  feedEpoch: string,
+): Handlers {
   return {
     ...healthRoutes(services),
     ...accountRoutes(services, tokens),
@@ -30,6 +34,6 @@ export function createHandlers(services: Services, tokens: Tokens): Handlers {
     ...readingRoutes(services),
     ...templateRoutes,
     ...reportRoutes(services),
-    ...changeRoutes,
+    ...changeRoutes(feedEpoch),
   };
 }

@@ -8,10 +8,11 @@ import { migrate } from './db/migrate';
 import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
-import { renewEpochIfRestored } from './features/changes/epoch';
+import { settleEpoch } from './features/changes/epoch';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';
+import { serveOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { createRouter } from './http/router';
 import { ensureCopies } from './images/stored-photos';
@@ -53,7 +54,7 @@ async function assemble(
 
   const db = createDatabase(pool);
   await migrate(db).catch(blameSetting('DATABASE_URL'));
-  await renewEpochIfRestored(db);
+  const feedEpoch = await settleEpoch(db);
 
   const jobs = await startJobRunner(
     sidePool,
@@ -69,12 +70,13 @@ async function assemble(
   const limits = createRateLimits(sidePool);
   const services: Services = { settings, files, logger, limits, onClose };
   const tokens = createTokens(settings.AUTH_SECRET);
+  const handlers = createHandlers(services, tokens, feedEpoch);
   const api = createRouter({
     db,
     files,
-    handlers: createHandlers(services, tokens),
+    handlers,
     identify: (request, endpoint) => identify(db, tokens, request, endpoint),
-  });
+  }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);
   onClose(listener.drain);
   return listener;

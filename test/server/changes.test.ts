@@ -3,9 +3,9 @@ import { afterAll, expect, test, vi } from 'vitest';
 import type { Changes } from '@stowshot/data';
 import { startServer } from '@stowshot/server';
 
+import { bearerOf, send } from '../support/http';
 import {
   createOrganisation,
-  refusalOf,
   type TestOrganisation,
 } from '../support/organisation';
 import { startTestServer } from '../support/server';
@@ -114,16 +114,19 @@ test('a long history comes in pages, even from one transaction', async () => {
 test('a restart keeps cursors; a restore from a backup voids them and offers everything again', async () => {
   const org = await createOrganisation(server);
   const { nextCursor } = await pull(org);
-  const restart = async () => (await startServer(server.parts)).stop();
-  await restart();
-  expect((await pull(org, nextCursor)).steps).toEqual([]);
+  const bearer = await bearerOf(server, org.viewer);
+  async function pullAfterRestart(cursor?: string) {
+    const restarted = await startServer(server.parts);
+    const response = await send(restarted, 'listChanges', { cursor }, bearer);
+    return response.json().finally(restarted.stop);
+  }
+  expect((await pullAfterRestart(nextCursor)).steps).toEqual([]);
 
   // As a restore leaves it: made anew, with another cluster's transaction ids.
   await server.pool.query(`
     alter table changes rename to dumped;
     create table changes (like dumped including all);
     insert into changes select org_id, kind, id, deleted, '999999999999' from dumped`);
-  await restart();
-  expect((await refusalOf(pull(org, nextCursor))).code).toBe('cursor_expired');
-  expect((await pull(org)).steps).toEqual(org.steps);
+  expect((await pullAfterRestart(nextCursor)).code).toBe('cursor_expired');
+  expect((await pullAfterRestart()).steps).toEqual(org.steps);
 });

@@ -4,8 +4,11 @@ import type { Logger } from 'pino';
 
 import type { Tables } from './tables';
 
-/** Every organisation's rows. Only sign-in and jobs get this; a member's request gets an `OrgDatabase`. */
-export type Database = Kysely<Tables>;
+/**
+ * Every organisation's rows. Only account routes and jobs get this; a member's request gets an
+ * `OrgDatabase`. `reach` exists in the type alone, so that one cannot be passed for the other.
+ */
+export type Database = Kysely<Tables> & { reach?: 'all' };
 
 const CONNECT_LIMIT_MS = 20_000;
 

@@ -1,7 +1,9 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
-import { idSchema, type Page, ProblemError } from '@stowshot/data';
+import { idSchema, type Page } from '@stowshot/data';
+
+import { fieldProblem } from '../field-problem';
 
 export interface PageRequest {
   limit: number;
@@ -19,8 +21,7 @@ export function readCursor<Place>(
   const parts = Buffer.from(cursor, 'base64url').toString().split(' ');
   const result = schema.safeParse(parts);
   if (result.success) return result.data;
-  const detail = 'This cursor did not come from this list';
-  throw new ProblemError('invalid', { detail, fields: { cursor: detail } });
+  throw fieldProblem('cursor', 'This cursor did not come from this list');
 }
 
 // PostgreSQL knows no year 0.

@@ -28,13 +28,13 @@ import type { OrgTables } from './tables';
  * deletes from is filtered by the organisation, and every inserted row is given to it. A table without
  * `org_id` makes the query fail. The scope cannot see into raw SQL, so never name a table there.
  */
-export type OrgDatabase = Kysely<OrgTables>;
+export type OrgDatabase = Kysely<OrgTables> & { reach?: 'one' };
 
 export function scopeTo(db: Database, orgId: string): OrgDatabase {
   return db.withPlugin({
     transformQuery: ({ node }) => new OrgScope(orgId).transformNode(node),
     transformResult: ({ result }) => Promise.resolve(result),
-  }) as unknown as OrgDatabase;
+  });
 }
 
 // It runs after the camel-case plugin, so it sees the database's own names.

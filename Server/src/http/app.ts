@@ -9,7 +9,6 @@ import { ProblemError } from '@stowshot/data';
 
 import { serialiseError } from '../logger';
 import type { Services } from '../services';
-import { describeApi } from './openapi';
 import { sendProblem } from './problems';
 
 function logRequests(logger: Logger): RequestHandler {
@@ -38,7 +37,6 @@ export function createApp(
   api: RequestHandler,
   website: RequestHandler = noSuchRoute,
 ): Express {
-  const apiDescription = describeApi();
   // Browsers ignore these headers, and complain of them, on a plain connection.
   const secure = settings.PUBLIC_URL.startsWith('https:');
 
@@ -56,9 +54,6 @@ export function createApp(
     }),
   );
   app.use(compression());
-  app.get('/api/openapi.json', (_request, response) => {
-    response.json(apiDescription);
-  });
   app.use('/api', cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);
   app.use(sendProblem);

@@ -7,6 +7,7 @@ import type { Request } from 'express';
 
 import { LIMITS, ProblemError } from '@stowshot/data';
 
+import { fieldProblem } from '../field-problem';
 import type { FileStore, StagedFile } from '../files/file-store';
 
 export interface ReceivedFile extends StagedFile {
@@ -21,11 +22,11 @@ const photoTooLarge = (): ProblemError =>
     detail: `A photo may be at most ${LIMITS.photoBytes / 2 ** 20} MB`,
   });
 
-const imageFault = (detail: string): ProblemError =>
-  new ProblemError('invalid', { detail, fields: { image: detail } });
-
 const noImage = (): ProblemError =>
-  imageFault('Send the photo as multipart form data, in the field "image"');
+  fieldProblem(
+    'image',
+    'Send the photo as multipart form data, in the field "image"',
+  );
 
 function createParser({ headers }: Request): Busboy {
   if (Number(headers['content-length']) > BODY_BYTES) throw photoTooLarge();
@@ -88,7 +89,7 @@ export async function receiveUpload(
     file.on('error', () => fail(new ProblemError('upload_interrupted')));
     file.on('limit', () => fail(photoTooLarge()));
     if (name !== 'image') fail(noImage());
-    else if (staging) fail(imageFault('Send one photo at a time'));
+    else if (staging) fail(fieldProblem('image', 'Send one photo at a time'));
     else staging = stageHashed(files, file).catch(fail);
   });
   parser.on('partsLimit', () => fail(new ProblemError('too_large')));

@@ -4,17 +4,20 @@ import {
   type ResponseConfig,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import type { RequestHandler } from 'express';
 import * as z from 'zod';
 
 import {
   type Access,
   BRAND,
   type Endpoint,
+  type EndpointName,
   endpoints,
   problemSchema,
 } from '@stowshot/data';
 
 import { version } from '../../package.json';
+import type { Handlers } from './handler';
 import { successStatus } from './router';
 
 const ADMITTED: Record<Access, string> = {
@@ -27,14 +30,17 @@ const ADMITTED: Record<Access, string> = {
 
 const binary = z.string().meta({ format: 'binary' });
 
-const editHeaders = z.object({
+const keyHeader = z.object({
   'Idempotency-Key': z.string().optional().meta({
     description:
       'A repeat with this key gets the first reply and does nothing.',
   }),
 });
 
-function requestOf(endpoint: Endpoint): RouteConfig['request'] {
+function requestOf(
+  endpoint: Endpoint,
+  handler: Handlers[EndpointName],
+): RouteConfig['request'] {
   const fieldsWhere = (inPath: boolean): z.ZodObject =>
     z.object(
       Object.fromEntries(
@@ -56,10 +62,11 @@ function requestOf(endpoint: Endpoint): RouteConfig['request'] {
     required: !rest.safeParse({}).success,
     content: { 'application/json': { schema: rest } },
   };
-  const edits = endpoint.method !== 'post' || 'id' in params.shape;
+  const takesKey =
+    endpoint.access !== 'anyone' && !('ownTransaction' in handler);
   return {
     params,
-    ...(edits && { headers: editHeaders }),
+    ...(takesKey && { headers: keyHeader }),
     ...(Object.keys(rest.shape).length > 0 && { body }),
   };
 }
@@ -72,8 +79,7 @@ function successOf({ reply, fileType }: Endpoint): ResponseConfig {
   };
 }
 
-/** The endpoint table as an OpenAPI 3.1 document. */
-export function describeApi(): object {
+function describeApi(handlers: Handlers): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'accessToken', {
     type: 'http',
@@ -88,7 +94,7 @@ export function describeApi(): object {
       summary: endpoint.summary,
       description: ADMITTED[endpoint.access],
       security: endpoint.access === 'anyone' ? [] : [{ accessToken: [] }],
-      request: requestOf(endpoint),
+      request: requestOf(endpoint, handlers[name as EndpointName]),
       responses: {
         [successStatus(endpoint)]: successOf(endpoint),
         default: {
@@ -103,4 +109,12 @@ export function describeApi(): object {
     info: { title: `${BRAND.name} API`, version },
     servers: [{ url: '/api' }],
   });
+}
+
+/** Serves the endpoint table as an OpenAPI 3.1 document. */
+export function serveOpenApi(handlers: Handlers): RequestHandler {
+  const description = describeApi(handlers);
+  return (_request, response) => {
+    response.json(description);
+  };
 }

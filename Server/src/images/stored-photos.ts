@@ -99,14 +99,3 @@ export async function readSmallestCopy(
   const file = await files.open(copyKey(storagePath, size ?? 'preview'));
   return file && buffer(file.stream);
 }
-
-/** A stored photo, upright. The preview is 1,600 pixels long and the thumbnail 400. */
-export async function openStoredPhoto(
-  files: FileStore,
-  storagePath: string,
-  size: PhotoSize,
-): Promise<Sharp> {
-  const file = await files.open(await keyOfSize(files, storagePath, size));
-  if (!file) throw new ProblemError('not_found');
-  return openUpright(await buffer(file.stream));
-}

@@ -1,6 +1,7 @@
 import { type ParsedInput, ProblemError, type Session } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
+import { fieldProblem } from '../../field-problem';
 import type { Context } from '../../http/handler';
 import { requireCode, revokeCodes, useUpCode } from './codes';
 import { hashPassword, passwordMatches } from './passwords';
@@ -66,11 +67,7 @@ export async function changePassword({
 }: Context<'changePassword'>): Promise<void> {
   const account = await findAccount(db, user.email);
   if (!(await passwordMatches(input.currentPassword, account?.passwordHash))) {
-    const detail = 'This is not your current password';
-    throw new ProblemError('invalid', {
-      detail,
-      fields: { currentPassword: detail },
-    });
+    throw fieldProblem('currentPassword', 'This is not your current password');
   }
   const passwordHash = await hashPassword(input.password);
   await db

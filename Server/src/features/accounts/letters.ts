@@ -77,6 +77,6 @@ export function invitationLetter(
       caption: 'Already have an account? Sign in and enter this invite code:',
       value: code,
     },
-    footnote: `The invitation is for this address only. It works once, and ends ${INVITATION_DAYS} days after it was made.`,
+    footnote: `The invitation is for this address only. It works once, for up to ${INVITATION_DAYS} days.`,
   };
 }

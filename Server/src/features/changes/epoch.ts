@@ -8,17 +8,21 @@ const PRESENT_EPOCH = sql<string>`(
 )`;
 
 /**
+ * The feed's epoch, renewed if the database has been restored.
  * After a restore, the feed's transaction ids mean nothing and devices may hold what the database has
  * lost. A new epoch voids their cursors, so that they start again.
  */
-export async function renewEpochIfRestored(db: Database): Promise<void> {
-  await db.transaction().execute(async trx => {
-    const renewed = await trx
-      .updateTable('feedEpoch')
-      .set({ epoch: PRESENT_EPOCH })
-      .where('epoch', '<>', PRESENT_EPOCH)
-      .returning('epoch')
-      .executeTakeFirst();
-    if (renewed) await trx.updateTable('changes').set({ xid: '0' }).execute();
+export function settleEpoch(db: Database): Promise<string> {
+  return db.transaction().execute(async trx => {
+    const { epoch, present } = await trx
+      .selectFrom('feedEpoch')
+      .select(['epoch', PRESENT_EPOCH.as('present')])
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+    if (epoch !== present) {
+      await trx.updateTable('feedEpoch').set({ epoch: present }).execute();
+      await trx.updateTable('changes').set({ xid: '0' }).execute();
+    }
+    return present;
   });
 }

@@ -7,20 +7,14 @@ export type Change = Selectable<OrgTables['changes']>;
 /** A place in the feed: a transaction id, then a kind and id within it. */
 export type Place = readonly [xid: string, kind: string, id: string];
 
-interface FeedState {
-  epoch: string;
-  /** Every transaction before this one has ended. */
-  horizon: string;
-}
-
-export async function feedState(db: OrgDatabase): Promise<FeedState> {
-  return db
-    .selectNoFrom([
-      // The one table that is shared by all organisations, and so lies outside the scope.
-      sql<string>`(select epoch from feed_epoch)`.as('epoch'),
-      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('horizon'),
-    ])
+/** A transaction id before which every transaction has ended. */
+export async function readHorizon(db: OrgDatabase): Promise<string> {
+  const { xid } = await db
+    .selectNoFrom(
+      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('xid'),
+    )
     .executeTakeFirstOrThrow();
+  return xid;
 }
 
 /**

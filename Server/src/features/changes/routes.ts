@@ -1,4 +1,6 @@
 import type { Handlers } from '../../http/handler';
 import { listChanges } from './service';
 
-export const changeRoutes: Handlers<'listChanges'> = { listChanges };
+export function changeRoutes(epoch: string): Handlers<'listChanges'> {
+  return { listChanges: context => listChanges(context, epoch) };
+}

@@ -20,7 +20,7 @@ import { findShipments } from '../shipments/queries';
 import { findSteps } from '../steps/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';
-import { type Change, changesAfter, feedState, type Place } from './queries';
+import { type Change, changesAfter, type Place, readHorizon } from './queries';
 
 const cursorSchema = z.tuple([
   z.string(),
@@ -45,12 +45,11 @@ function deletionOf({ kind, id, deleted }: Change): Deletion[] {
   return deleted && listed ? [{ kind, id }] : [];
 }
 
-export async function listChanges({
-  db,
-  user,
-  input: { cursor },
-}: Context<'listChanges'>): Promise<Changes> {
-  const { epoch, horizon } = await feedState(db);
+export async function listChanges(
+  { db, user, input: { cursor } }: Context<'listChanges'>,
+  epoch: string,
+): Promise<Changes> {
+  const horizon = await readHorizon(db);
   const present = placeBefore(horizon);
   const start = cursor === CURSOR_NOW ? present : placeOf(cursor, epoch);
   const found = await changesAfter(db, start, horizon, LIMITS.pageRows + 1);

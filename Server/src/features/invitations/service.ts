@@ -7,6 +7,7 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { fieldProblem } from '../../field-problem';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
 import {
@@ -37,11 +38,11 @@ export async function invite({
 
   const [member] = await findActiveMembers(db, { email });
   if (member) {
-    const detail = 'This person is already a member';
-    throw new ProblemError('already_member', {
-      detail,
-      fields: { email: detail },
-    });
+    throw fieldProblem(
+      'email',
+      'This person is already a member',
+      'already_member',
+    );
   }
   await endInvitation(db, { email }, 'withdrawn');
   const invitation = await insertInvitation(db, {

@@ -1,14 +1,14 @@
 import {
   COVER_PHOTO_COUNT,
   indexItems,
+  LIMITS,
   numbersFilledByTags,
   type Photo,
   type PhotoSummary,
+  ProblemError,
   type Shipment,
   type Step,
   summarisePhotos,
-  LIMITS,
-  ProblemError,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';

@@ -12,6 +12,7 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { fieldProblem } from '../../field-problem';
 import { lockOrganisation } from '../organisations/queries';
 import {
   allSteps,
@@ -94,9 +95,10 @@ export async function orderSteps(
     current.length !== named.length ||
     !current.every(step => named.includes(step))
   ) {
-    const detail =
-      'The order must name every step of the master. Someone may have just added or deleted one.';
-    throw new ProblemError('invalid', { detail, fields: { stepIds: detail } });
+    throw fieldProblem(
+      'stepIds',
+      'The order must name every step of the master. Someone may have just added or deleted one.',
+    );
   }
 
   const ordered = current.map(step => ({
