@@ -22,7 +22,12 @@ export async function liveWebsite({
     server: {
       middlewareMode: true,
       ws: { server: http },
-      warmup: { clientFiles: ['main.tsx'] },
+      warmup: {
+        clientFiles: [
+          'main.tsx',
+          '../app/features/*/screens/{SignIn,Shipment}*.tsx',
+        ],
+      },
     },
   });
   return Router()

@@ -1,21 +1,19 @@
+body {
+  box-sizing: border-box;
+  padding-top: 28px;
+}
+
 .switches {
   position: fixed;
-  top: 0;
-  left: 50%;
-  translate: -50%;
-  z-index: 1;
+  inset: 0 0 auto;
   display: flex;
-  gap: 12px;
-  padding: 0 12px;
-  border: 1px solid GrayText;
-  border-top: 0;
-  border-radius: 0 0 8px 8px;
-  background: Canvas;
-  color: CanvasText;
+  justify-content: center;
+  gap: 16px;
+  background: CanvasText;
+  color: Canvas;
   font:
-    12px/24px system-ui,
+    13px/28px system-ui,
     sans-serif;
-  white-space: nowrap;
 }
 
 .switches label {
