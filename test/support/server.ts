@@ -16,8 +16,6 @@ import {
 import { startMailbox } from '../../dev/mailbox/mailbox';
 import { createTestDatabase } from './database';
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The real server on loopback, with a database, a folder and an SMTP mailbox of its own. */
 export async function startTestServer(
   environment: Record<string, string> = {},
