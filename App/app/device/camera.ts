@@ -35,7 +35,7 @@ export interface CameraViewProps {
   torch: boolean;
   onReady: (abilities: CameraAbilities) => void;
   onError: (error: Error) => void;
-  /** While given, the view looks for QR, Data Matrix, Code 128 and Code 39 codes. */
+  /** While given, the view looks for the codes that `readCodes` reads. */
   onCode?: (text: string) => void;
 }
 

@@ -6,6 +6,6 @@ export interface Recognition {
   prepare?(): Promise<void>;
   /** Lines of text, in reading order. */
   readText(picture: Picture): Promise<string[]>;
-  /** The content of each QR, Data Matrix, Code 128 and Code 39 code. */
+  /** The content of each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
   readCodes(picture: Picture): Promise<string[]>;
 }

@@ -6,8 +6,11 @@ import type {
 export const CODE_FORMATS: TargetBarcodeFormat[] = [
   'qr-code',
   'data-matrix',
+  'pdf-417',
   'code-128',
   'code-39',
+  'ean-13',
+  'itf',
 ];
 
 /** The distinct contents. A code that holds no text has no `rawValue`. */

@@ -12,7 +12,15 @@ import type { ImageReader } from './ReaderWorker';
 const LONGEST_SIDE = 4096;
 
 const OPTIONS: ReaderOptions = {
-  formats: ['QRCode', 'DataMatrix', 'Code128', 'Code39'],
+  formats: [
+    'QRCode',
+    'DataMatrix',
+    'PDF417',
+    'Code128',
+    'Code39',
+    'EAN13',
+    'ITF',
+  ],
   // The default spells out the separators of GS1 labels, which the split rule needs as they are.
   textMode: 'Plain',
   tryDenoise: true,
