@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { IconButton } from '@app/components/IconButton';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
+import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Text } from '@app/components/Text';

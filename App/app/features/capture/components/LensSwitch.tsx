@@ -24,7 +24,7 @@ export function LensSwitch({
   const zoomLook = {
     large: true,
     color: 'onPhoto',
-    fill: 'photoScrim',
+    fill: 'fill',
   } as const;
 
   return (
@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: size.primary / 2,
-    backgroundColor: colors.photoScrim,
+    backgroundColor: colors.fill,
   },
   lens: {
     minWidth: size.primary,

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Action } from '@app/components/Button';
 import { Touchable } from '@app/components/Touchable';

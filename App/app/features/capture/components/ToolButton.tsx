@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { Action } from '@app/components/Button';
 import { Icon } from '@app/components/Icon';

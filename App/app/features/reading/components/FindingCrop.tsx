@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { FileLocation, Finding } from '@stowshot/data';
 
@@ -24,7 +24,9 @@ export function FindingCrop({
   aspectRatio,
 }: FindingCropProps): ReactElement {
   const styles = useStyles();
-  const [width, onLayout] = useMeasuredWidth();
+  const [measured, onLayout] = useMeasuredWidth();
+  // It takes up its height from the first, so that the form can scroll to it.
+  const width = measured || size.dialog;
   const asLine = cropLayout(finding, aspectRatio, {
     width,
     height: size.shutter,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { displayTagValue, type TagKind } from '@stowshot/data';
 
@@ -10,6 +10,8 @@ interface ValueChipsProps {
   label: string;
   values: readonly string[];
   kind?: TagKind;
+  /** Ticked, since the field that one went to may be out of view. */
+  used?: readonly string[];
   onChoose: (value: string) => void;
 }
 
@@ -18,6 +20,7 @@ export function ValueChips({
   label,
   values,
   kind = 'text',
+  used = [],
   onChoose,
 }: ValueChipsProps): ReactElement {
   return (
@@ -26,6 +29,7 @@ export function ValueChips({
         <Chip
           key={index}
           mono
+          icon={used.includes(value) ? 'check' : undefined}
           label={displayTagValue(kind, value)}
           onPress={() => onChoose(value)}
         />

@@ -16,7 +16,7 @@ import type { Tray } from '../hooks/useChipTray';
 const TITLES = { ocr: 'Text in the photo', qr: 'Left over from the code' };
 
 /** Half a row shows that there is more to scroll to. */
-const ROWS_SHOWN = 2.5;
+const ROWS_SHOWN = 3.5;
 
 export function ChipTray({
   tray,
@@ -77,6 +77,7 @@ export function ChipTray({
         <ValueChips
           label={TITLES[source]}
           values={values}
+          used={tray.used}
           onChoose={tray.drop}
         />
       </ScrollView>

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { photoRefusal } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Touchable } from '@app/components/Touchable';
+import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
@@ -19,7 +20,8 @@ interface PhotoPaneProps {
   shipment: LocalShipment;
   onRetaken: (newPhotoId: string) => void;
   onDelete: () => void;
-  style: StyleProp<ViewStyle>;
+  /** Given above the tags, where a drag scrolls and a tap opens the viewer. Beside them it zooms in place. */
+  height: number | undefined;
 }
 
 /** The photo being tagged, and what can be done to the photo itself. */
@@ -28,28 +30,37 @@ export function PhotoPane({
   shipment,
   onRetaken,
   onDelete,
-  style,
+  height,
 }: PhotoPaneProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const user = useUser();
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
+  const beside = height === undefined;
   const stop = (): void => setDoing(null);
+  const enlarge = (): void =>
+    navigation.navigate('PhotoViewer', {
+      photoId: photo.id,
+      shipmentId: shipment.id,
+    });
+  const image = <PhotoImage photoId={photo.id} size="preview" />;
 
   return (
-    <View style={[styles.pane, style]}>
+    <View style={[styles.pane, beside ? styles.beside : { height }]}>
       <View style={styles.picture}>
-        <PhotoImage photoId={photo.id} size="preview" />
-        <Touchable
-          aria-label="Enlarge photo"
-          onPress={() =>
-            navigation.navigate('PhotoViewer', {
-              photoId: photo.id,
-              shipmentId: shipment.id,
-            })
-          }
-          style={[StyleSheet.absoluteFill, styles.opener]}
-        />
+        {beside ? (
+          <ZoomableImage key={photo.id} label="Photo">
+            {image}
+          </ZoomableImage>
+        ) : (
+          <Touchable
+            aria-label="Enlarge photo"
+            onPress={enlarge}
+            style={[StyleSheet.absoluteFill, styles.opener]}
+          >
+            {image}
+          </Touchable>
+        )}
         <View style={styles.badge}>
           <UploadBadge key={photo.id} photoId={photo.id} />
         </View>
@@ -86,10 +97,13 @@ export function PhotoPane({
 
 const useStyles = makeStyles(({ colors }) => ({
   pane: {
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.card,
   },
+  beside: { flex: 1, marginRight: 0 },
   picture: { flex: 1, backgroundColor: colors.fill },
   opener: { outlineOffset: -size.ring },
   badge: {

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -26,7 +26,7 @@ import { PhotoPane } from './PhotoPane';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
 
-/** Of an upright window's height. It leaves the first field and its crop in view. */
+/** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
 
 export function TagEditor({
@@ -43,14 +43,22 @@ export function TagEditor({
   const image = usePhotoSource(photo.id, 'preview');
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
-  const { draft, review, fills, tray, tools } = useTagging(place, fields);
+  const { draft, review, fills, tray, tools, resultCount } = useTagging(
+    place,
+    fields,
+  );
+  const photoHeight = height * PHOTO_SHARE;
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide =
     width >= 2 * size.sheet || (width > size.sheet && height < size.sheet);
 
+  // What a tool has read must be seen before it is saved, so the photo above it makes way.
+  const showResults = useEffectEvent(() =>
+    scroller.current?.scrollTo({ y: sideBySide ? 0 : photoHeight }),
+  );
   useEffect(() => {
-    if (tray.values.length > 0) scroller.current?.scrollTo({ y: 0 });
-  }, [tray.values]);
+    if (resultCount > 0) showResults();
+  }, [resultCount]);
 
   async function save(): Promise<void> {
     await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
@@ -89,11 +97,7 @@ export function TagEditor({
         tray.close();
         navigation.dispatch(CommonActions.setParams({ photoId }));
       }}
-      style={
-        sideBySide
-          ? styles.photoBeside
-          : [styles.block, { height: height * PHOTO_SHARE }]
-      }
+      height={sideBySide ? undefined : photoHeight}
     />
   );
   const toolBar = fields.length > 0 && <ToolBar {...tools} />;
@@ -118,7 +122,7 @@ export function TagEditor({
           keyboardShouldPersistTaps="handled"
           style={[styles.tags, sideBySide && styles.tagsBeside]}
         >
-          {sideBySide ? <View style={styles.block}>{toolBar}</View> : photoPane}
+          {sideBySide ? <View style={styles.tools}>{toolBar}</View> : photoPane}
           <ChipTray tray={tray} fields={fields} />
           <TagForm
             items={items}
@@ -144,8 +148,7 @@ export function TagEditor({
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  block: { marginHorizontal: space.lg, marginBottom: space.lg },
-  photoBeside: { flex: 1, marginLeft: space.lg, marginBottom: space.lg },
+  tools: { marginHorizontal: space.lg, marginBottom: space.lg },
   tags: { flex: 1 },
   tagsBeside: { maxWidth: size.sheet },
 });

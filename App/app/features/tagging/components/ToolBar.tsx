@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { toPlainLine } from '@stowshot/data';
 

@@ -2,7 +2,6 @@ import { isNumberKind, type Reading, type TagItem } from '@stowshot/data';
 
 import { useBackend } from '@app/data';
 import { useDevice } from '@app/device';
-import type { Fills } from '@app/features/reading/hooks/useFills';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
 
 import type { Tool } from '../tool';
@@ -12,7 +11,7 @@ import { useWaitingFile } from './usePhotoFile';
 export function useAiFill(
   photoId: string,
   fields: readonly TagItem[],
-  fills: Fills,
+  onReading: (reading: Reading) => void,
 ): Tool | null {
   const backend = useBackend();
   const { photoFiles } = useDevice();
@@ -34,7 +33,5 @@ export function useAiFill(
     );
   }
 
-  return kinds
-    ? { ...state, start: () => run(read, fills.offerReading) }
-    : null;
+  return kinds ? { ...state, start: () => run(read, onReading) } : null;
 }

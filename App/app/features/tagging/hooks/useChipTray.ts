@@ -15,6 +15,8 @@ interface Chips {
 export interface Tray extends Chips {
   /** Where a tapped chip goes: the field last chosen, or else the first empty one. */
   target: TagItem | undefined;
+  /** The chips that a field now holds. */
+  used: string[];
   aimAt: (fieldId: string) => void;
   show: (source: Chips['source'], values: string[]) => void;
   drop: (value: string) => void;
@@ -64,6 +66,9 @@ export function useChipTray(
   return {
     ...chips,
     target,
+    used: chips.values.filter(chip =>
+      Object.values(draft.values).includes(chip),
+    ),
     aimAt,
     drop,
     show: (source, values) => setChips({ source, values }),

@@ -1,3 +1,5 @@
+import { useReducer } from 'react';
+
 import type { TagItem } from '@stowshot/data';
 
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
@@ -26,6 +28,8 @@ interface Tagging {
   fills: Fills;
   tray: Tray;
   tools: Tools;
+  /** Rises each time that a tool has read something. */
+  resultCount: number;
 }
 
 /** Joins a photo's draft tags to the three tools that fill them. */
@@ -41,18 +45,23 @@ export function useTagging(
     setValue: draft.setValue,
   });
   const tray = useChipTray(fields, draft, fills);
+  const [resultCount, countResult] = useReducer(
+    (count: number) => count + 1,
+    0,
+  );
+
+  const showChips = (source: Tray['source']) => (values: string[]) => {
+    tray.show(source, values);
+    countResult();
+  };
   const tools = {
-    aiFill: useAiFill(photoId, fields, fills),
-    readText: useReadText(photoId, lines => tray.show('ocr', lines)),
-    scanQr: useScanQr(photoId, fields, fills, leftovers =>
-      tray.show('qr', leftovers),
-    ),
+    aiFill: useAiFill(photoId, fields, reading => {
+      fills.offerReading(reading);
+      countResult();
+    }),
+    readText: useReadText(photoId, showChips('ocr')),
+    scanQr: useScanQr(photoId, fields, fills, showChips('qr')),
   };
-  return {
-    draft,
-    review: reviewDraft(place, fields, draft),
-    fills,
-    tray,
-    tools,
-  };
+  const review = reviewDraft(place, fields, draft);
+  return { draft, review, fills, tray, tools, resultCount };
 }
