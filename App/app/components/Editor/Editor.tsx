@@ -18,7 +18,7 @@ import { useDiscardGuard, type WithoutAsking } from './useDiscardGuard';
 
 export interface EditorControls {
   /** As if Save were pressed: for Enter in the last field. */
-  save(): void;
+  save: () => void;
   /** For other ways out that need no question, such as deleting the thing being edited. */
   withoutAsking: WithoutAsking;
 }

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';

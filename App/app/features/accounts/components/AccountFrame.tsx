@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type Action, Button } from '@app/components/Button';
 import { Frame } from '@app/components/Frame';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
