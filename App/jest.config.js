@@ -5,6 +5,8 @@ module.exports = {
   // Vitest runs every other *.test.ts.
   testMatch: ['**/*.test.tsx', '**/App/native/**/*.test.ts'],
   testTimeout: 120_000,
+  // The app's cache of replies leaves timers of a minute behind.
+  forceExit: true,
   cacheDirectory: '<rootDir>/node_modules/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
@@ -18,7 +20,11 @@ module.exports = {
   transform: {
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
-      { configFile: require.resolve('./babel.config.js') },
+      {
+        configFile: require.resolve('./babel.config.js'),
+        // Metro does this for the screens, which are imported lazily.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     ],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

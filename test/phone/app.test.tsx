@@ -1,0 +1,115 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { App } from '@app/App';
+
+import { device } from '../../App/native/device';
+import { createStandIn, LOGINS } from '../../dev/stand-in/backend';
+import { createFakeRecognition } from '../../dev/stand-in/recognition';
+import { changeConnection } from './doubles/connection';
+import { erasePhone } from './doubles/file-system';
+
+configure({ asyncUtilTimeout: 30_000 });
+afterAll(erasePhone);
+
+const standIn = createStandIn();
+
+/** The stand-in, behind what React Native's networking does: it sends the file that an address names. */
+const createBackend = jest.fn(connection => {
+  const backend = standIn.createBackend(connection);
+  return {
+    locateFile: url => ({ uri: connection.serverUrl + url }),
+    async call(name, { image, ...input }, options) {
+      if (image)
+        input.image = new Blob([await readFile(fileURLToPath(image.uri))]);
+      return backend.call(name, input, options);
+    },
+  };
+});
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Jest lays nothing out, and the photo grid waits to know its width. */
+function layOut() {
+  const layout = { x: 0, y: 0, width: 390, height: 600 };
+  for (const view of screen.root.findAll(
+    ({ type, props }) => type === 'View' && props.onLayout,
+  ))
+    fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
+}
+
+test('an operator signs in on a phone, photographs and tags a shipment offline, and finds the photo', async () => {
+  // The app also works by itself, on real timers and files, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const complaints = jest.spyOn(console, 'error');
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async () => Response.json({ status: 'ok' }));
+  render(
+    <App
+      device={{ ...device, recognition: createFakeRecognition() }}
+      createBackend={createBackend}
+    />,
+  );
+
+  await type('Server address', 'Stowshot.example/shipments');
+  await type('E-mail address', LOGINS.operator.email);
+  await type('Password', LOGINS.operator.password);
+  await press('Sign in');
+  await screen.findByText('No shipments yet — create one');
+  const [connection] = createBackend.mock.lastCall;
+  expect(connection.serverUrl).toBe('https://stowshot.example');
+
+  changeConnection({ isConnected: false, isInternetReachable: false });
+  await press('New shipment');
+  await type(/^Reference/, 'R1');
+  await press('Save');
+  await press('Capture');
+  await press('Take photo');
+  await press('Read text');
+  await press('CSQU 305438 3');
+  await press('Save');
+  await screen.findByRole('button', {
+    name: 'Photo 1 of Container doors, Queued',
+  });
+  expect(await device.photoFiles.list()).toHaveLength(1);
+
+  changeConnection({ isConnected: true, isInternetReachable: true });
+  await waitFor(async () => expect(await device.photoFiles.list()).toEqual([]));
+  const { items } = await standIn
+    .createBackend(connection)
+    .call('listPhotos', {});
+  expect(items).toMatchObject([
+    {
+      origin: 'camera',
+      tags: [{ value: 'CSQU3054383', source: 'ocr', valid: true }],
+    },
+  ]);
+
+  await press('Back');
+  await press('Repository', 'link');
+  await screen.findByLabelText('Search by tag value');
+  layOut();
+  await press(/^Container doors\. Taken/);
+  await screen.findByRole('img', { name: 'Photo of Container doors' });
+  await screen.findByRole('button', { name: 'Open shipment R1' });
+  await press('Back');
+
+  await press('Reports', 'link');
+  await screen.findByText('Create a template in Settings');
+  await press('Settings', 'link');
+  await screen.findByRole('button', { name: 'Sign out' });
+
+  expect(complaints).not.toHaveBeenCalled();
+});
