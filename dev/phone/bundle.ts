@@ -25,7 +25,7 @@ const HERMES = path.join(
 
 // Stand-ins and test logins live in dev/ and test/, so a bundle made only of these holds none.
 const SHIPPED =
-  /^(App\/(index\.js|app\/|native\/)|Data\/lib\/|.*node_modules\/)/;
+  /^(App\/(index\.js|app\/|common\/|native\/)|Data\/lib\/|.*node_modules\/)/;
 
 function reactNative(...args: string[]): string {
   const cli = path.join(MODULES, 'react-native/cli.js');
@@ -78,6 +78,7 @@ function build(platform: Platform): void {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--assets-dest=${path.join(OUTPUT, platform)}`,
     `--sourcemap-output=${script}.map`,
   );
   checkSources(`${script}.map`);
