@@ -1,0 +1,160 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { plainPicture } from '../support/organisation';
+import { expect, expectAccessible, signIn, test } from './fixtures';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const tilesOf = (page: Page) => button(page, /\. (Taken|Imported) /);
+
+test('an office finds a photo by number, step, user and day, also after a reload and offline', async ({
+  page,
+  context,
+  org,
+}) => {
+  await org.admin.call('updateOrganisation', { timeZone: 'Asia/Singapore' });
+  const claimed = await org.draft({ containerNo: 'CSQU3054383' });
+  // A second apart, on either side of midnight in Singapore. The browser is on UTC.
+  await org.upload(claimed, { takenAt: '2025-03-10T15:59:59Z' });
+  await org.upload(claimed, {
+    takenAt: '2025-03-10T16:00:00Z',
+    step: 'Container doors',
+  });
+  await org.upload(await org.draft(), {
+    by: org.admin,
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+  });
+  const tiles = tilesOf(page);
+  const days = page.getByRole('heading', { level: 2 });
+  const search = page.getByRole('searchbox');
+  const choose = async (filter: string | RegExp, name: string | RegExp) => {
+    await button(page, filter).click();
+    await page.getByRole('radio', { name, exact: true }).click();
+  };
+
+  await signIn(page, org.viewer, '/repository');
+  await expect(days).toHaveText([
+    'Today',
+    'Tue 11 March 2025',
+    'Mon 10 March 2025',
+  ]);
+  await expectAccessible(page);
+
+  await choose('User', /admin/i);
+  await expect(days).toHaveText(['Today']);
+  await search.fill('csqu 305438');
+  await expect(page.getByText('No photos match')).toBeVisible();
+  await choose(/^User/, 'Anyone');
+  await expect(tiles).toHaveCount(2);
+  await choose('Step', 'Loading');
+  await expect(page).toHaveURL(/stepId=/);
+  await page.reload();
+  await expect(search).toHaveValue('csqu 305438');
+  await expect(tiles).toHaveAccessibleName('Loading. Taken 10 Mar 2025, 23:59');
+
+  await page.goto('/repository?to=2025-03-10&stepId=nonsense');
+  await expect(days).toHaveText(['Mon 10 March 2025']);
+  await button(page, 'Date: Until 10 Mar 2025').click();
+  await page.getByRole('checkbox', { name: '20 March 2025' }).click();
+  await page.getByRole('checkbox', { name: '11 March 2025' }).click();
+  await expectAccessible(page);
+  await button(page, 'Show 11 Mar – 20 Mar 2025').click();
+  await expect(tiles).toHaveAccessibleName(
+    'Container doors. Taken 11 Mar 2025, 00:00',
+  );
+  await choose(/^Date/, 'Last 7 days');
+  await expect(days).toHaveText(['Today']);
+
+  // Opening a photo brings its shipment onto the device.
+  await tiles.click();
+  await expect(page.getByText('SL1234')).toBeVisible();
+  await expect(button(page, 'Open shipment R1')).toBeVisible();
+  await expect(button(page, 'Edit tags')).toBeHidden();
+  await button(page, 'Back').click();
+  await context.setOffline(true);
+  await search.fill('sl12');
+  await expect(
+    page.getByText('Offline. Showing what is on this device.'),
+  ).toBeVisible();
+  await search.fill('sl99');
+  await expect(
+    page.getByText('No matching photos are on this device'),
+  ).toBeVisible();
+  await search.fill('sl12');
+  await expect(tiles).toHaveCount(1);
+});
+
+test('an office leafs through a shipment, zooms in on the original and downloads it', async ({
+  page,
+  org,
+}) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  const shipment = await org.draft();
+  const bytes = await plainPicture(2000, 1500).png().toBuffer();
+  const doors = await org.upload(shipment, {
+    bytes,
+    step: 'Container doors',
+    takenAt: '2025-03-10T09:30:00Z',
+    tags: { 'Container number': 'CSQU3054384' },
+  });
+  const seal = await org.upload(shipment, { step: 'Seal', origin: 'gallery' });
+  await org.upload(await org.draft());
+  const picture = page.getByRole('img', { name: /^Photo of/ });
+  const expectZoom = (scale: number) =>
+    expect(picture.locator('> *')).toHaveCSS(
+      'transform',
+      new RegExp(`^matrix\\(${scale},`),
+    );
+
+  await signIn(
+    page,
+    org.operator,
+    `/photos/${doors.id}?shipmentId=${shipment.id}`,
+  );
+  await expect(page.getByText('Taken 10 Mar 2025, 09:30 by')).toBeVisible();
+  await expect(
+    page.getByText('Container number check digit does not match'),
+  ).toBeVisible();
+  await expect(button(page, 'Edit tags')).toBeVisible();
+  await expectAccessible(page);
+
+  const sharpened = page.waitForResponse(`**${doors.originalUrl}`);
+  await picture.dblclick();
+  await expectZoom(3);
+  expect((await sharpened).ok()).toBe(true);
+  await page.mouse.wheel(0, -300);
+  await expectZoom(6);
+  await page.keyboard.press('-');
+  await expectZoom(3);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Download original').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe(
+    'R1-Container-doors-Taken-10-Mar-2025-09-30.png',
+  );
+  const hash = createHash('sha256').update(
+    await readFile(await download.path()),
+  );
+  expect(hash.digest('hex')).toBe(doors.sha256);
+
+  await page.keyboard.press('ArrowRight');
+  await expect(page).toHaveURL(new RegExp(seal.id));
+  await expectZoom(1);
+  await expect(page.getByText(/^Imported .+ by/)).toBeVisible();
+  await expect(button(page, 'Next photo')).toBeDisabled();
+
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(800, 400, { steps: 5 });
+  await page.mouse.up();
+  await expect(page).toHaveURL(new RegExp(doors.id));
+
+  await button(page, 'Open shipment R1').click();
+  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+});
