@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
+import { toPlainLine } from '@stowshot/data';
+
 import { readPdf } from '../../../test/support/read-pdf';
 import {
   photoOf,
@@ -227,6 +229,32 @@ describe('text', () => {
     expect(leftToRight.map(piece => piece.text.trim()).join('')).toBe(
       ['فقط', '١٢٣', 'رقم', 'SL1234', 'ختم'].join(''),
     );
+  });
+
+  it('of any characters at all is set, and stays inside the margin', async () => {
+    const between = (min, max) =>
+      fc.integer({ min, max }).map(point => String.fromCodePoint(point));
+    const units = [
+      'binary',
+      between(0x300, 0x36f),
+      between(0x600, 0x6ff),
+      between(0x621, 0x64a),
+      between(0x900, 0x97f),
+      between(0xe00, 0xe5b),
+    ];
+    const values = units
+      .flatMap(unit => fc.sample(fc.string({ unit, minLength: 80 }), 3))
+      .map(toPlainLine);
+
+    const { pages } = await render({
+      ...showing(values),
+      template: { columns: ['Condition'], photosPerRow: 3 },
+    });
+
+    for (const { pieces, width } of pages)
+      expect(
+        pieces.filter(piece => piece.x + piece.width > width - 39),
+      ).toEqual([]);
   });
 
   it('is never lost, off the page or under a photo, however long', async () => {

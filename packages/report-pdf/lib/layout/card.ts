@@ -19,6 +19,8 @@ import type { Block } from './paginate';
 
 /** How many lines one photo's values may take beyond their first, before they would dwarf its row. */
 const SPARE_LINES = 9;
+/** Wrapping is slow, so a value of more characters than this is not even tried under its photo. */
+const LONGEST_IN_PLACE = 500;
 
 /** The table under one photo. Every card of a report has the same rows, so neighbours line up. */
 export interface Card {
@@ -98,8 +100,10 @@ export function layOutCard(
       ({ tagItemId }) => tagItemId === column.item.id,
     );
     if (!tag) return [];
-    const lines = valueLines(canvas, column.item.kind, tag, cellWidth);
-    if (lines.length - 1 <= spareLines) {
+    const lines =
+      tag.value.length <= LONGEST_IN_PLACE &&
+      valueLines(canvas, column.item.kind, tag, cellWidth);
+    if (lines && lines.length - 1 <= spareLines) {
       spareLines -= lines.length - 1;
       return lines;
     }

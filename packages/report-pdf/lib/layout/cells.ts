@@ -35,7 +35,7 @@ export function valueLines(
   const width = cellWidth - 2 * CELL_PADDING.x;
   const style = kind === 'text' ? TEXT.body : TEXT.number;
   if (valid && kind === 'container')
-    return [type.line(displayTagValue(kind, value), style, value)];
+    return [type.groupedNumber(displayTagValue(kind, value), style)];
   if (valid) return type.paragraph(value, style, width);
   const expected = isNumberKind(kind)
     ? NUMBER_LABELS[kind].toLowerCase()

@@ -80,7 +80,7 @@ function numberFacts({ type, content: { shipment } }: Canvas): Fact[] {
       label: NUMBER_LABELS[kind],
       share: 1 / NUMBER_KINDS.length,
       value: () => [
-        type.line(displayTagValue(kind, number), TEXT.factNumber, number),
+        type.groupedNumber(displayTagValue(kind, number), TEXT.factNumber),
       ],
     };
   });

@@ -74,10 +74,8 @@ export function photoFeed(
   const loading = new Map<PlacedPhoto, Promise<Buffer | null>>();
   let started = 0;
   return place => {
-    for (const next of places.slice(
-      started,
-      started + READ_AHEAD - loading.size,
-    )) {
+    const room = READ_AHEAD - loading.size;
+    for (const next of places.slice(started, started + room)) {
       const jpeg = load(next);
       // A failure is reported when its photo's turn comes, and must not count as unhandled until then.
       jpeg.catch(() => undefined);

@@ -1,7 +1,10 @@
 import { drawOutlines } from './outlines';
 import type { Run } from './runs';
 
-const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
+export const ON_BASELINE = {
+  lineBreak: false,
+  baseline: 'alphabetic',
+} as const;
 
 /** One glyph for each character. fontkit takes features as switches too, which pdfkit's types leave out. */
 const UNSHAPED = {
@@ -12,13 +15,8 @@ const UNSHAPED = {
   ) as unknown as PDFKit.Mixins.OpenTypeFeatures[],
 };
 
-export function widthOfRun(
-  doc: PDFKit.PDFDocument,
-  run: Run,
-  size: number,
-): number {
-  return doc.font(run.font.glyphs, size).widthOfString(run.text);
-}
+/** Naming features, even none, keeps long text out of pdfkit's layout cache, which takes hundreds of bytes a letter. */
+const UNCACHED = { features: [] };
 
 /** Shaping splits, joins and reorders Thai and Arabic letters, and a reader cannot tell the characters from the glyphs. */
 function losesTextWhenShaped({ font, text }: Run): boolean {
@@ -43,7 +41,7 @@ export function drawRun(
 ): void {
   doc.font(run.font.glyphs, size);
   if (meaning === run.text && !losesTextWhenShaped(run)) {
-    doc.text(run.text, x, baseline, ON_BASELINE);
+    doc.text(run.text, x, baseline, { ...ON_BASELINE, ...UNCACHED });
     return;
   }
   drawOutlines(doc, run, size, x, baseline);
@@ -51,7 +49,8 @@ export function drawRun(
   // fontkit would split the Thai vowel AM and move half of it. Split beforehand, it stays in place.
   const hidden = meaning.replaceAll('\u0E33', '\u0E4D\u0E32');
   const stretch =
-    doc.widthOfString(run.text) / (doc.widthOfString(hidden, UNSHAPED) || 1);
+    doc.widthOfString(run.text, UNCACHED) /
+    (doc.widthOfString(hidden, UNSHAPED) || 1);
   const options = {
     ...ON_BASELINE,
     ...UNSHAPED,

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export type Face = 'regular' | 'strong' | 'number';
 
@@ -33,7 +34,7 @@ function openFont(family: Family, face: Face): FontFile {
   const file = `${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`;
   let font = opened.get(file);
   if (!font) {
-    font = { family, glyphs: openSync(resolve(file)) as Font };
+    font = { family, glyphs: create(readFileSync(resolve(file))) as Font };
     opened.set(file, font);
   }
   return font;

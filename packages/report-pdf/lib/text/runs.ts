@@ -13,7 +13,7 @@ export interface Run {
 
 const bidi = bidiFactory();
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const words = new Intl.Segmenter('en', { granularity: 'word' });
+const wordSegments = new Intl.Segmenter('en', { granularity: 'word' });
 
 const UNPRINTED = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
 const NEVER_STARTS_A_LINE = /^[\s\p{Pe}\p{Pf}\p{Pd}\p{Terminal_Punctuation}]/u;
@@ -24,16 +24,14 @@ export function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
 }
 
 /** Most text is Latin-1, which needs no segmenting, reordering or search for a font. */
-export function plainRun(text: string, face: Face): Run | null {
-  return /^[ -~·À-ÿ]*$/.test(text)
-    ? { text, font: mainFont(face), level: 0 }
-    : null;
+export function isPlain(text: string): boolean {
+  return /^[ -~·À-ÿ]*$/.test(text);
 }
 
 /** Where a line may begin. Thai and Chinese have no spaces, so this asks the dictionary behind Intl. */
 function lineStarts(text: string): Set<number> {
   const starts = new Set<number>();
-  for (const { segment, index } of words.segment(text)) {
+  for (const { segment, index } of wordSegments.segment(text)) {
     if (
       !NEVER_STARTS_A_LINE.test(segment) &&
       !NEVER_ENDS_A_LINE.test(text.charAt(index - 1))
@@ -48,6 +46,13 @@ export function splitIntoWords(
   text: string,
   face: Face,
 ): { words: Run[][]; rightToLeft: boolean } {
+  if (isPlain(text)) {
+    const font = mainFont(face);
+    const runsOf = (word: string): Run[] =>
+      Array.from(word, letter => ({ text: letter, font, level: 0 }));
+    return { words: text.split(/(?<= )/).map(runsOf), rightToLeft: false };
+  }
+
   const { levels, paragraphs } = bidi.getEmbeddingLevels(text);
   const chooseFont = fontChooser(text, face);
   const starts = lineStarts(text);

@@ -1,10 +1,10 @@
 import { sumOf } from '../lists';
-import { drawRun, widthOfRun } from './draw-run';
+import { drawRun, ON_BASELINE } from './draw-run';
 import { type Face, mainFont } from './fonts';
 import {
   fromLeftToRight,
+  isPlain,
   mergeRuns,
-  plainRun,
   type Run,
   splitIntoWords,
 } from './runs';
@@ -28,22 +28,28 @@ const BASELINE = 1.04;
 
 /** Sets text in any of our scripts. pdfkit alone has no font fallback, no right-to-left order and no Thai line breaks. */
 export class Typesetter {
+  /** In ems, by font and text. */
+  private readonly runWidths = new Map<string, number>();
+
   constructor(private readonly doc: PDFKit.PDFDocument) {}
 
   /** Wraps text to a width. Empty text has no lines. */
   paragraph(text: string, style: TextStyle, width: number): Line[] {
     if (text === '') return [];
-    const plain = plainRun(text, style.face);
-    const onlyLine = plain && this.lineOf([plain], style);
+    // Few letters are narrower than a third of an em.
+    const mayFit = (text.length * style.size) / 3 <= width;
+    const onlyLine = mayFit && isPlain(text) && this.line(text, style);
     if (onlyLine && onlyLine.width <= width) return [onlyLine];
 
     const { words, rightToLeft } = splitIntoWords(
       text.normalize('NFC'),
       style.face,
     );
-    const lines = wrapWords(words, width, runs =>
-      this.widthOf(mergeRuns(runs), style),
-    ).map(runs => this.lineOf(mergeRuns(runs), style));
+    const measure = (runs: readonly Run[]): number =>
+      this.widthOf(mergeRuns(runs), style);
+    const lines = wrapWords(words, width, measure).map(runs =>
+      this.lineOfRuns(mergeRuns(runs), style),
+    );
     if (!rightToLeft || lines.length === 1) return lines;
     return lines.map(line => ({
       ...line,
@@ -51,48 +57,65 @@ export class Typesetter {
     }));
   }
 
-  /** One unwrapped line of our own Latin text. Searching and copying give `meaning`, such as a number without its spaces. */
-  line(text: string, style: TextStyle, meaning = text): Line {
-    return this.lineOf(
-      [{ text, font: mainFont(style.face), level: 0 }],
-      style,
-      meaning,
+  /** One unwrapped line of plain Latin text, which pdfkit sets by itself. */
+  line(text: string, style: TextStyle): Line {
+    const inFont = (): PDFKit.PDFDocument =>
+      this.doc.font(mainFont(style.face).glyphs, style.size);
+    return this.lineOf(inFont().widthOfString(text), style, (x, baseline) =>
+      inFont().text(text, x, baseline, ON_BASELINE),
     );
   }
 
-  private widthOf(runs: readonly Run[], { size }: TextStyle): number {
-    return sumOf(runs, run => widthOfRun(this.doc, run, size));
+  /** A number that is shown in groups, and is searched and copied without their spaces. */
+  groupedNumber(text: string, style: TextStyle): Line {
+    const run = { text, font: mainFont(style.face), level: 0 };
+    return this.lineOf(this.widthOf([run], style), style, (x, baseline) =>
+      drawRun(this.doc, run, style.size, x, baseline, text.replaceAll(' ', '')),
+    );
+  }
+
+  private widthOf(runs: readonly Run[], { face, size }: TextStyle): number {
+    return sumOf(runs, ({ text, font: { family, glyphs } }) => {
+      const key = `${family} ${face} ${text}`;
+      const ems =
+        this.runWidths.get(key) ??
+        glyphs.layout(text).advanceWidth / glyphs.unitsPerEm;
+      this.runWidths.set(key, ems);
+      return ems * size;
+    });
+  }
+
+  private lineOfRuns(runs: readonly Run[], style: TextStyle): Line {
+    const offsets = new Map<Run, number>();
+    let width = 0;
+    for (const run of fromLeftToRight(runs)) {
+      offsets.set(run, width);
+      width += this.widthOf([run], style);
+    }
+    return this.lineOf(width, style, (x, baseline) => {
+      // In reading order, which is the order in which text is copied.
+      for (const run of runs)
+        drawRun(
+          this.doc,
+          run,
+          style.size,
+          x + (offsets.get(run) ?? 0),
+          baseline,
+        );
+    });
   }
 
   private lineOf(
-    runs: readonly Run[],
-    style: TextStyle,
-    meaning?: string,
+    width: number,
+    { size, colour }: TextStyle,
+    drawAt: (x: number, baseline: number) => void,
   ): Line {
-    const { doc } = this;
-    const { size, colour } = style;
     return {
-      width: this.widthOf(runs, style),
+      width,
       height: size * LINE_HEIGHT,
-      draw(left, top) {
-        const places = new Map<Run, number>();
-        let x = left;
-        for (const run of fromLeftToRight(runs)) {
-          places.set(run, x);
-          x += widthOfRun(doc, run, size);
-        }
-        doc.fillColor(colour);
-        // In reading order, which is the order in which text is copied.
-        for (const run of runs) {
-          drawRun(
-            doc,
-            run,
-            size,
-            places.get(run) ?? left,
-            top + size * BASELINE,
-            meaning,
-          );
-        }
+      draw: (x, top) => {
+        this.doc.fillColor(colour);
+        drawAt(x, top + size * BASELINE);
       },
     };
   }

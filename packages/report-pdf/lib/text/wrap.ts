@@ -13,16 +13,15 @@ function cutWord(
   measure: Measure,
 ): Run[][] {
   const pieces: Run[][] = [];
-  for (let start = 0, end = 1; start < word.length; start = end++) {
-    let used = measure(word.slice(start, end));
-    while (
-      end < word.length &&
-      (used += measure(word.slice(end, end + 1))) <= width
-    )
-      end++;
+  let rest = word;
+  while (rest.length > 0) {
+    let used = 0;
+    const firstOver = rest.findIndex(run => (used += measure([run])) > width);
+    let count = firstOver < 0 ? rest.length : Math.max(firstOver, 1);
     // Kerning and joining can make letters wider together than apart.
-    while (end > start + 1 && measure(word.slice(start, end)) > width) end--;
-    pieces.push(word.slice(start, end));
+    while (count > 1 && measure(rest.slice(0, count)) > width) count--;
+    pieces.push(rest.slice(0, count));
+    rest = rest.slice(count);
   }
   return pieces;
 }
