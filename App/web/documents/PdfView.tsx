@@ -57,7 +57,7 @@ export function PdfView({
       {position && (
         <View style={styles.controls}>
           <IconButton
-            icon="minus"
+            icon="magnify-minus-outline"
             label="Zoom out"
             onPress={() => viewer.current?.zoom(-1)}
           />
@@ -65,7 +65,7 @@ export function PdfView({
             Page {position.page} of {position.pageCount}
           </Text>
           <IconButton
-            icon="plus"
+            icon="magnify-plus-outline"
             label="Zoom in"
             onPress={() => viewer.current?.zoom(1)}
           />
@@ -76,7 +76,7 @@ export function PdfView({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  view: { flex: 1 },
+  view: { flex: 1, marginTop: space.sm },
   controls: {
     position: 'absolute',
     bottom: space.md,

@@ -67,7 +67,6 @@ export const ICON_NAMES = [
   'magnify',
   'magnify-minus-outline',
   'magnify-plus-outline',
-  'minus',
   'minus-circle-outline',
   'numeric',
   'package-variant-closed',

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Progress } from '@app/components/Progress';

@@ -1,0 +1,162 @@
+import { plainPicture } from '../support/organisation';
+import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import { downloadOpenReport } from './support/office';
+
+const createTemplate = org =>
+  org.admin.call('createTemplate', {
+    name: 'Customer report',
+    header: 'Loading record',
+    columns: ['Container number', 'Seal number', 'Booking number'].map(
+      org.itemId,
+    ),
+    photosPerRow: 2,
+  });
+
+test('Acceptance check 9: report output', async ({
+  page,
+  org,
+  openOtherDevice,
+}) => {
+  await createTemplate(org);
+  await org.upload(await org.draft(), {
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+    takenAt: '2027-01-01T09:30:00Z',
+  });
+  await org.draft({ reference: 'R2' });
+  await signIn(page, org.admin, '/reports');
+
+  await page.getByRole('button', { name: 'Generate Customer report' }).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByLabel('Search shipments', { exact: true }).fill('sl12');
+  await expect(sheet.getByRole('button', { name: /^R\d/ })).toHaveCount(1);
+  await sheet.getByRole('button', { name: 'R1' }).click();
+  await expect(
+    page.getByRole('document', { name: /R1 photo report/ }),
+  ).toContainText('SL1234');
+  await expectAccessible(page);
+
+  const { fileName, text } = await downloadOpenReport(page);
+  expect(fileName).toMatch(/^R1 photo report .*\.pdf$/);
+  // Nothing stands between the first two labels, or between the third and the page's footer.
+  expect(text).toContain(
+    `${org.operator.displayName} Taken 1 Jan 2027, 09:30 Container number Seal number SL1234 Booking number R1`,
+  );
+  expect(text).not.toContain(org.operator.id);
+
+  await test.step('a viewer downloads it, and cannot generate another', async () => {
+    const desk = await openOtherDevice();
+    await desk.setViewportSize({ width: 1440, height: 900 });
+    await signIn(desk, org.viewer, '/reports');
+    await desk.getByRole('button', { name: /R1 Customer report/ }).click();
+
+    expect((await downloadOpenReport(desk)).text).toBe(text);
+    await expect(desk.getByRole('button', { name: /Generate/ })).toHaveCount(0);
+  });
+});
+
+test('a report waits for the photo that is still on its way, and survives a lost reply', async ({
+  page,
+  org,
+}) => {
+  await createTemplate(org);
+  const { id } = await org.draft();
+  let letUploadThrough;
+  const uploadMayPass = new Promise(resolve => (letUploadThrough = resolve));
+  await page
+    .context()
+    .route('**/api/photos', route =>
+      uploadMayPass.then(() => route.continue()),
+    );
+  await page
+    .context()
+    .route('**/api/reports', route => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+  await signIn(
+    page,
+    org.operator,
+    `/shipments/${id}/capture/${org.stepId('Empty container')}`,
+  );
+  await pickPhotos(
+    page.getByRole('button', { name: 'Gallery' }),
+    await plainPicture().jpeg().toBuffer(),
+  );
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('button', { name: 'Generate Customer report' }).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    '1 photo not uploaded yet',
+  );
+  letUploadThrough();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(
+    page.getByRole('document', { name: /R1 photo report/ }),
+  ).toContainText('1 photo.');
+  expect((await org.viewer.call('listReports', {})).items).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.context().setOffline(true);
+  await expect(
+    page.getByText('You are offline. Reports need a connection.'),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Generate Customer report' }),
+  ).toBeDisabled();
+});
+
+test('an admin builds a template beside its preview, changes it and deletes it', async ({
+  page,
+  org,
+}) => {
+  const press = name => page.getByRole('button', { name, exact: true }).click();
+  const stored = async () => (await org.admin.call('listTemplates', {})).items;
+  await signIn(page, org.admin, '/reports');
+  await expect(page.getByText('Create a template in Settings')).toBeVisible();
+
+  await press('New template');
+  for (const label of ['Container', 'Seal', 'Booking'])
+    await press(`Remove ${label} number`);
+  await press('Save');
+  await expect(page.getByText('Template name is required')).toBeVisible();
+  await expect(page.getByText('Choose at least one column')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Template name' }).fill('Claim');
+  await page.getByRole('textbox', { name: 'Header text' }).fill('Cargo survey');
+  await press('Choose columns');
+  for (const name of ['Packages', 'Condition'])
+    await page.getByRole('checkbox', { name }).click();
+  await press('Done');
+  await page.getByLabel(/Move Condition/).press('ArrowUp');
+  await page.getByRole('radio', { name: '3 photos per row' }).click();
+  await expect(
+    page.getByRole('img', {
+      name: 'Cargo survey: 3 photos per row, with Condition, Packages',
+    }),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await press('Save');
+
+  await expect(
+    page.getByRole('button', { name: 'Generate Claim' }),
+  ).toBeVisible();
+  const [template] = await stored();
+  expect(template).toMatchObject({
+    header: 'Cargo survey',
+    columns: ['Condition', 'Packages'].map(org.itemId),
+    photosPerRow: 3,
+  });
+
+  await page.goto('/settings/templates');
+  await page.getByRole('button', { name: /^Claim/ }).click();
+  await page.getByRole('radio', { name: '1 photo per row' }).click();
+  await press('Save');
+  await page.getByRole('button', { name: /^Claim.*1 photo per row/ }).click();
+  expect(await stored()).toEqual([{ ...template, photosPerRow: 1 }]);
+
+  await press('Delete template');
+  await press('Delete');
+  await expect(page.getByText('No templates yet')).toBeVisible();
+});
