@@ -15,7 +15,6 @@ module.exports = {
   ],
   moduleNameMapper: {
     '^@app/(.*)$': '<rootDir>/App/app/$1',
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   transform: {
     '^.+\\.(js|ts|tsx)$': [
@@ -29,6 +28,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@reduxjs|react-redux|immer|uuid)',
+    'node_modules/(?!@?react-native|@react-navigation|@reduxjs|react-redux|immer|uuid)',
   ],
 };
