@@ -12,3 +12,8 @@ export function toPlainLine(text: string): string {
 export function isStorable(text: string): boolean {
   return !text.includes('\0') && !/\p{Cs}/u.test(text);
 }
+
+/** The text's words with dashes between, which every file system accepts in a name. */
+export function toFileName(text: string): string {
+  return text.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
+}

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
+import { toFileName } from '../text';
 import { dayInZone } from '../time';
 
 /** A tag item as a report shows it. */
@@ -111,6 +112,6 @@ export function reportFileName(
   generatedAt: string,
   timeZone: string,
 ): string {
-  const words = reference.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Shipment'];
-  return `${words.join('-')} photo report ${dayInZone(generatedAt, timeZone)}.pdf`;
+  const name = toFileName(reference) || 'Shipment';
+  return `${name} photo report ${dayInZone(generatedAt, timeZone)}.pdf`;
 }

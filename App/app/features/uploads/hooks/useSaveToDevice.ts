@@ -1,3 +1,5 @@
+import { toFileName } from '@stowshot/data';
+
 import { useDevice } from '@app/device';
 import type { Entry } from '@app/features/outbox/entry';
 
@@ -11,7 +13,7 @@ export function useSaveToDevice(): (
       const picture = await photoFiles.open(fileName);
       if (!picture)
         throw new Error("This photo's file is no longer on this device");
-      const name = `${reference} ${madeAt}`.replace(/[^\p{L}\p{N}]+/gu, '-');
+      const name = toFileName(`${reference} ${madeAt}`);
       await documents
         .save({ uri: picture.uri, fileName: `${name}.jpg` })
         .finally(() => photoFiles.release(picture));

@@ -1,6 +1,6 @@
 import { type ReactElement, useTransition } from 'react';
 
-import { ProblemError } from '@stowshot/data';
+import { ProblemError, toFileName } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';
@@ -27,9 +27,8 @@ export function DownloadButton({
   const [busy, start] = useTransition();
 
   async function save(): Promise<void> {
-    const words = name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-    const ending = photo.storagePath?.split('.').at(-1) ?? 'jpg';
-    const fileName = `${words.join('-')}.${ending}`;
+    const ending = photo.storagePath?.match(/\.\w+$/)?.[0] ?? '.jpg';
+    const fileName = `${toFileName(name)}${ending}`;
     if (waiting) return documents.save({ ...waiting, fileName });
     if (!photo.originalUrl) throw new ProblemError('not_found');
 
