@@ -1,10 +1,14 @@
-import type { NumberKind, Reading } from '@stowshot/data';
+import { uniqBy } from 'es-toolkit';
 
-import { Ballot } from './containers/ballot';
-import { OWNER_CODE, readFromOwnerCode } from './containers/in-lines';
-import { readStacked } from './containers/stacked';
-import { isTall, lookAnyWayUp } from './page/page';
-import type { Scanner } from './page/scanner';
+import {
+  type Finding,
+  NUMBER_KINDS,
+  type NumberKind,
+  type Reading,
+} from '@stowshot/data';
+
+import { OutOfTimeError, type Scanner } from './page/scanner';
+import { Search } from './search';
 import { toFinding } from './sighting';
 
 export async function readNumbers(
@@ -12,23 +16,29 @@ export async function readNumbers(
   kinds: readonly NumberKind[],
 ): Promise<Reading> {
   const { whole } = scanner.picture;
-  const ballot = new Ballot();
-  const page = await lookAnyWayUp(scanner, whole, 640 * 448);
-  const boxes = page.boxes.filter(box => !isTall(box));
-  for (const box of boxes) {
-    if (OWNER_CODE.test((await scanner.peek(box)).compact))
-      await readFromOwnerCode(scanner, ballot, await scanner.read(box), boxes);
+  const search = new Search(scanner, kinds);
+  const gather = (): Finding[] =>
+    NUMBER_KINDS.filter(kind => kinds.includes(kind)).flatMap(kind =>
+      uniqBy(search.found(kind), ({ value }) => value).map(sighting =>
+        toFinding(kind, sighting, whole),
+      ),
+    );
+
+  try {
+    await search.run();
+  } catch (error) {
+    // With nothing to show, "not found" would be untrue: the search was cut short.
+    if (!(error instanceof OutOfTimeError) || gather().length === 0)
+      throw error;
   }
-  if (!ballot.isSettled())
-    await readStacked(scanner, ballot, whole, 1280 * 800);
-  const findings = ballot
-    .winners()
-    .map(sighting => toFinding('container', sighting, whole))
-    .filter(({ kind }) => kinds.includes(kind));
+
+  const findings = gather();
+  const best = (kind: NumberKind): string | null =>
+    findings.find(finding => finding.kind === kind)?.value ?? null;
   return {
-    containerNo: findings[0]?.value ?? null,
-    bookingNo: null,
-    sealNo: null,
+    containerNo: best('container'),
+    bookingNo: best('booking'),
+    sealNo: best('seal'),
     findings,
     aspectRatio: whole.width / whole.height,
   };

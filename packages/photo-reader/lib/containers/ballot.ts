@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import { numberError } from '@stowshot/data';
 
 import type { Glyph } from '../models/glyphs';
-import { type Box, coincide } from '../picture/box';
+import { areaOf, type Box, coincide } from '../picture/box';
 import type { Place, Sighting } from '../sighting';
 import { type Spelling, spellingsOf } from './spellings';
 
@@ -98,6 +98,12 @@ export class Ballot {
       votes: 0,
     };
     candidate.votes += votes;
+    // The closest crop of a place is the one to show.
+    if (
+      coincide(place.box, candidate.box) &&
+      areaOf(place.box) < areaOf(candidate.box)
+    )
+      candidate.box = place.box;
     this.candidates.set(value, candidate);
   }
 }

@@ -1,4 +1,4 @@
-import { medianBy, minBy, sortBy } from 'es-toolkit';
+import { median, medianBy, minBy, sortBy } from 'es-toolkit';
 
 import { type Blob, type Field, findBlobs } from '../picture/blobs';
 import { areaOf, type Box, pointAt, QUARTER_TURN } from '../picture/box';
@@ -20,6 +20,8 @@ const LEAST_FILL = 0.18;
 const COLUMN_SHAPE = { from: 0.22, to: 1.05 };
 /** The widest gap, between owner code and serial, in character heights. */
 const WIDEST_GAP = 2.2;
+/** How far a painted column's marks typically stray in height and sideways, in heights. */
+const UNEVENNESS = 0.14;
 /** A number and its size code. */
 const MOST_MARKS = 16;
 
@@ -66,6 +68,23 @@ function chainFrom(start: number, marks: Mark[]): Mark[] {
   return chain;
 }
 
+/** Gravel and rust make chains too, but not even ones. */
+function looksPainted(chain: Mark[]): boolean {
+  const height = medianBy(chain, mark => mark.height);
+  const shape = medianBy(chain, mark => mark.width / mark.height);
+  const sways = chain
+    .slice(1)
+    .map((mark, index) => mark.x - (chain[index]?.x ?? 0));
+  const lean = median(sways);
+  return (
+    shape > COLUMN_SHAPE.from &&
+    shape < COLUMN_SHAPE.to &&
+    medianBy(chain, mark => Math.abs(mark.height - height)) <=
+      UNEVENNESS * height &&
+    medianBy(sways, sway => Math.abs(sway - lean)) <= UNEVENNESS * height * 0.7
+  );
+}
+
 function chainsOf(marks: Mark[]): Mark[][] {
   const chains: Mark[][] = [];
   const used = new Set<Mark>();
@@ -74,9 +93,7 @@ function chainsOf(marks: Mark[]): Mark[][] {
     const chain = chainFrom(index, marks);
     if (chain.length < NUMBER_LENGTH) return;
     chain.forEach(mark => used.add(mark));
-    const shape = medianBy(chain, mark => mark.width / mark.height);
-    if (shape > COLUMN_SHAPE.from && shape < COLUMN_SHAPE.to)
-      chains.push(chain.slice(0, MOST_MARKS));
+    if (looksPainted(chain)) chains.push(chain.slice(0, MOST_MARKS));
   });
   return sortBy(chains, [chain => -medianBy(chain, mark => mark.height)]).slice(
     0,

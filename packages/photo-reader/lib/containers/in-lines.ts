@@ -16,7 +16,7 @@ interface Draft {
 /** Four letters that end in U, allowing for a lock rod read as a character on either side. */
 export const OWNER_CODE = /^\w?[A-Z01]{3}U(\w?$|\w?\d)|^[A-Z]{3}[JZ]($|\d)/;
 /** Lock rods part an owner code from its serial by up to this many heights. */
-const PIECE_REACH = 6;
+export const PIECE_REACH = 6;
 /** With fewer characters than this, a wider crop will not bring the rest. */
 const FEWEST_CHARACTERS = 7;
 
@@ -107,8 +107,7 @@ export async function readFromOwnerCode(
         top: -tighter,
         bottom: -tighter,
       });
-      if (cast([...draft.owner, await scanner.readStretched(crop, stretch)]))
-        return;
+      if (cast([...draft.owner, await scanner.read(crop, stretch)])) return;
     }
   }
 }

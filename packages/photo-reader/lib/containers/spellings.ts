@@ -6,6 +6,7 @@ import {
   lettersAndDigits,
   oddsOf,
   oddsWithTwin,
+  takenFor,
   textOf,
 } from '../models/glyphs';
 
@@ -30,6 +31,9 @@ const BEAM_WIDTH = 48;
 const RARE_CATEGORY_COST = 1.5;
 /** A stray digit after the number leaves open which of them is the check digit. */
 const TRAILING_DIGIT_COST = 1;
+
+/** Low enough that only the check digit can confirm it. */
+const SPLIT_U_ODDS = 0.5;
 
 export const SIZE_CODE = /^[24L][0-9][A-Z6][A-Z\d]/;
 
@@ -75,9 +79,18 @@ function finish(
   ];
 }
 
+/** A stencilled U is open at the bottom, and under glare reads as two strokes. */
+function mendSplitU(glyphs: Glyph[]): Glyph[] {
+  const at = textOf(glyphs).search(/(?<=^[A-Z]{3})[I1L][I1J]\d{7}$/);
+  const stroke = glyphs[at];
+  return stroke
+    ? glyphs.toSpliced(at, 2, takenFor(stroke, 'U', SPLIT_U_ODDS))
+    : glyphs;
+}
+
 /** The ways to find four letters and seven digits in a run of glyphs, likeliest first. */
 export function spellingsOf(read: Glyph[]): Spelling[] {
-  const glyphs = lettersAndDigits(read);
+  const glyphs = mendSplitU(lettersAndDigits(read));
   const text = textOf(glyphs);
   const finished: Spelling[] = [];
   let beam: Spelling[] = [];

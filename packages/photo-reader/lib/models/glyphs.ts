@@ -92,6 +92,17 @@ export function oddsWithTwin(glyph: Glyph, symbol: string): number {
   return oddsOf(glyph, symbol) + (twin ? oddsOf(glyph, twin) : 0);
 }
 
+export function takenFor(
+  glyph: Glyph,
+  symbol: string,
+  certainty: number,
+): Glyph {
+  const odds = glyph.odds.map((_, index) =>
+    SYMBOLS[index] === symbol ? certainty : 0,
+  );
+  return { ...glyph, symbol, certainty, odds };
+}
+
 export function textOf(glyphs: Pick<Glyph, 'symbol'>[]): string {
   return glyphs.map(({ symbol }) => symbol).join('');
 }

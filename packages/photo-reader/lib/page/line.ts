@@ -1,7 +1,7 @@
 import { median } from 'es-toolkit';
 
 import { type Glyph, lettersAndDigits, textOf } from '../models/glyphs';
-import { type Box, pad, slice } from '../picture/box';
+import { type Box, slice } from '../picture/box';
 
 /** A piece of text, read. */
 export interface Line {
@@ -20,6 +20,8 @@ const WORD_STEP = 2.1;
 /** A step of this many line heights leads to another column. */
 const COLUMN_STEP = 1.3;
 
+const isInked = ({ symbol }: Glyph): boolean => symbol !== ' ';
+
 export function lineOf(box: Box, glyphs: Glyph[]): Line {
   return {
     box,
@@ -34,20 +36,22 @@ export function partOf(line: Line, start: number, end?: number): Line {
   const glyphs = line.glyphs.slice(start, end);
   const from = glyphs.at(0)?.at ?? 1;
   const to = glyphs.at(-1)?.at ?? 1;
-  const box = pad(slice(line.box, from, to), HALF_CHARACTER, 0);
-  const scale = line.box.width / box.width;
+  // The margins stop halfway to the neighbouring characters.
+  const margin = (HALF_CHARACTER * line.box.height) / line.box.width;
+  const before = line.glyphs.slice(0, start).findLast(isInked)?.at ?? -Infinity;
+  const after =
+    line.glyphs.slice(start + glyphs.length).find(isInked)?.at ?? Infinity;
+  const left = Math.max(from - margin, (before + from) / 2);
+  const right = Math.min(to + margin, (to + after) / 2);
   return lineOf(
-    box,
-    glyphs.map(glyph => ({
-      ...glyph,
-      at: 0.5 + (glyph.at - (from + to) / 2) * scale,
-    })),
+    slice(line.box, left, right),
+    glyphs.map(glyph => ({ ...glyph, at: (glyph.at - left) / (right - left) })),
   );
 }
 
 /** Adds the spaces that the recogniser left out: one between words, two between columns. */
 export function withSpaces(box: Box, glyphs: Glyph[]): Glyph[] {
-  const inked = glyphs.filter(({ symbol }) => symbol !== ' ');
+  const inked = glyphs.filter(isInked);
   const steps = inked.map(({ at }, index) => at - (inked[index - 1]?.at ?? at));
   const wordStep = WORD_STEP * median(steps.slice(1));
   const columnStep = Math.max(wordStep, (COLUMN_STEP * box.height) / box.width);

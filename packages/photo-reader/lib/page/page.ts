@@ -1,10 +1,10 @@
-import { maxBy, median, orderBy, partition, sumBy } from 'es-toolkit';
+import { maxBy, median, orderBy, sumBy } from 'es-toolkit';
 
 import { lettersAndDigits } from '../models/glyphs';
 import {
-  areaOf,
   type Box,
   enclose,
+  offsetOf,
   QUARTER_TURN,
   turn,
   turnTowards,
@@ -14,7 +14,7 @@ import type { Scanner } from './scanner';
 /** The text found in a view of the photo, turned so that it reads from left to right. */
 export interface Page {
   view: Box;
-  /** Largest characters first. */
+  /** Large and high up first, as a container's number is. */
   boxes: Box[];
   /** The size at which the view was seen. */
   pixels: number;
@@ -25,16 +25,23 @@ const OBLONG = 1.6;
 /** A box this much taller than wide holds stacked or sideways characters. */
 const TALL = 2.2;
 /** How many boxes are asked which way is up. */
-const WITNESSES = 4;
+const WITNESSES = 6;
 /** Characters that are upside down or on their side are seldom read with this certainty. */
 const CLEAR = 0.95;
-/** So many clear characters, net of unclear ones, settle the matter without trying other ways. */
+/** So many clear characters settle the matter without trying other ways. */
 const CONVINCING = 8;
 /** Most photos are upright: another way must read better by this many characters. */
 const UPRIGHT_HEAD_START = 2;
 
 export function isTall(box: Box): boolean {
   return box.height > TALL * box.width;
+}
+
+function byPromise(view: Box, boxes: Box[]): Box[] {
+  const promise = (box: Box): number =>
+    Math.sqrt(Math.min(box.width, box.height)) *
+    (0.8 - offsetOf(view, box).down / view.height);
+  return orderBy(boxes, [promise], ['desc']);
 }
 
 /** Turns a page by quarters, and then its view by the tilt of its lines. */
@@ -44,20 +51,10 @@ export function turnPage(
 ): Page {
   const angle = view.angle + quarters * QUARTER_TURN;
   const turned = boxes.map(box => turnTowards(box, angle));
-  const [lines, others] = partition(
-    turned,
-    box => box.width > OBLONG * box.height,
-  );
+  const lines = turned.filter(box => box.width > OBLONG * box.height);
   const tilt = lines.length > 0 ? median(lines.map(box => box.angle)) : angle;
-  return {
-    pixels,
-    view: enclose([view], tilt),
-    boxes: orderBy(
-      [...lines, ...others],
-      [box => Math.min(box.width, box.height)],
-      ['desc'],
-    ),
-  };
+  const upright = enclose([view], tilt);
+  return { view: upright, boxes: byPromise(upright, turned), pixels };
 }
 
 /** Looks at a view whose text is known to run its way. */
@@ -74,7 +71,8 @@ export async function lookAt(
 
 async function legibility(scanner: Scanner, lines: Box[]): Promise<number> {
   let score = 0;
-  for (const box of orderBy(lines, [areaOf], ['desc']).slice(0, WITNESSES)) {
+  for (const box of lines.slice(0, WITNESSES)) {
+    if (score >= CONVINCING) break;
     const glyphs = lettersAndDigits((await scanner.peek(box)).glyphs);
     score += sumBy(glyphs, ({ certainty }) => (certainty >= CLEAR ? 1 : 0));
   }
@@ -90,23 +88,20 @@ export async function lookAnyWayUp(
   const boxes = await scanner.detect(view, pixels);
   const level = boxes.filter(box => box.width > OBLONG * box.height);
   const standing = boxes.filter(box => box.height > OBLONG * box.width);
-  const ways = [
-    {
-      quarters: 0,
-      score: (await legibility(scanner, level)) + UPRIGHT_HEAD_START,
-    },
-  ];
-  const mostlyStanding = standing.length > level.length;
-  if (
-    mostlyStanding ||
-    ways.every(({ score }) => score < CONVINCING + UPRIGHT_HEAD_START)
-  ) {
-    for (const quarters of mostlyStanding ? [1, 3] : [2]) {
-      const lines = (mostlyStanding ? standing : level).map(box =>
-        turn(box, quarters),
-      );
-      ways.push({ quarters, score: await legibility(scanner, lines) });
-    }
+  const ways: { quarters: number; score: number }[] = [];
+  for (const quarters of standing.length > level.length ? [1, 3, 0] : [0, 2]) {
+    const lines = (quarters % 2 ? standing : level).map(box =>
+      turn(box, quarters),
+    );
+    const score = await legibility(
+      scanner,
+      byPromise(turn(view, quarters), lines),
+    );
+    ways.push({
+      quarters,
+      score: quarters === 0 ? score + UPRIGHT_HEAD_START : score,
+    });
+    if (score >= CONVINCING) break;
   }
   const quarters = maxBy(ways, ({ score }) => score)?.quarters ?? 0;
   return turnPage({ view, boxes, pixels }, quarters);

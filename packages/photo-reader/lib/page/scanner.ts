@@ -36,8 +36,7 @@ export class OutOfTimeError extends Error {
 export class Scanner {
   readonly picture: Picture;
   private readonly deadline: number;
-  private readonly lines = new Map<Box, Line>();
-  private readonly peeks = new Map<Box, Line>();
+  private readonly lines = new Map<string, Line>();
 
   constructor(
     private readonly models: Models,
@@ -53,27 +52,33 @@ export class Scanner {
     return detectText(this.models.detector, this.picture, view, pixels);
   }
 
-  async read(box: Box): Promise<Line> {
-    const line = this.lines.get(box) ?? (await this.readStretched(box, 1));
-    this.lines.set(box, line);
+  /** A line read with a `stretch` is widened, which gives a second opinion and parts narrow characters. */
+  async read(box: Box, stretch = 1): Promise<Line> {
+    const key = [
+      box.x,
+      box.y,
+      box.width,
+      box.height,
+      Math.cos(box.angle),
+      Math.sin(box.angle),
+      stretch,
+    ]
+      .map(measure => Math.round(measure * 100))
+      .join();
+    const known = this.lines.get(key);
+    if (known) return { ...known, box };
+    const glyphs = await this.readTile(this.cutLine(box, stretch));
+    const line = lineOf(box, withSpaces(box, glyphs));
+    this.lines.set(key, line);
     return line;
   }
 
   /** Reads the start of a line, which mostly tells whether the rest is worth the time. */
-  async peek(box: Box): Promise<Line> {
+  peek(box: Box): Promise<Line> {
     const length = box.width / box.height;
-    if (length <= SHORT_LINE || this.lines.has(box)) return this.read(box);
-    const line =
-      this.peeks.get(box) ??
-      (await this.readStretched(slice(box, 0, PEEK_LENGTH / length), 1));
-    this.peeks.set(box, line);
-    return line;
-  }
-
-  /** A widened line gives a second opinion, and parts narrow characters. */
-  async readStretched(box: Box, stretch: number): Promise<Line> {
-    const glyphs = await this.readTile(this.cutLine(box, stretch));
-    return lineOf(box, withSpaces(box, glyphs));
+    return this.read(
+      length <= SHORT_LINE ? box : slice(box, 0, PEEK_LENGTH / length),
+    );
   }
 
   async readTile(tile: Tile): Promise<Glyph[]> {

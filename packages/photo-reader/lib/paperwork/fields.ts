@@ -25,6 +25,9 @@ const COLUMN_SLACK = 0.5;
 /** All that may stand between a label and its value, or between two values. */
 const FILLER = /^\W*((IS|AND|NO|[124]\d ?[A-Z]{1,3}\d?|\d)\W+)*$/;
 
+/** Two words run up to it, as in "approved for transport under customs seal". */
+const ENDS_A_SENTENCE = /[A-Z]{3} [A-Z]{3,} ?$|[A-Z]{12} ?$/;
+
 /** The values with which a line starts. */
 function leadingValues(line: Line): Line[] {
   const values: Line[] = [];
@@ -137,6 +140,12 @@ function rowsOfValues(label: Label, line: Line, lines: Line[]): Line[][] {
     !label.isExplicit &&
     /^ ?[A-Z]/.test(rest.text) &&
     findLabels(rest.text.trim())[0]?.start !== 0
+  )
+    return [];
+
+  if (
+    !label.isExplicit &&
+    ENDS_A_SENTENCE.test(line.text.slice(0, label.start))
   )
     return [];
 

@@ -74,6 +74,11 @@ export function turnTowards(box: Box, angle: number): Box {
   return quarters === 0 ? box : turn(box, quarters);
 }
 
+/** The same rectangle, read along its longer side. */
+export function lengthwise(box: Box): Box {
+  return box.height > box.width ? turn(box, 1) : box;
+}
+
 /** The stretch of a box between two fractions of its width. */
 export function slice(box: Box, from: number, to: number): Box {
   return {

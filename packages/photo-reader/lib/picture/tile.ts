@@ -11,7 +11,7 @@ export interface Tile {
 const MOST_GAIN = 5;
 /** The share of pixels at each end, glints and specks, that may be clipped. */
 const CLIPPED = 0.005;
-const CONTRAST_SAMPLES = 2000;
+const CONTRAST_SAMPLES = 600;
 
 export function emptyTile(width: number, height: number): Tile {
   return { planes: new Float32Array(3 * width * height), width, height };
@@ -47,22 +47,38 @@ export function brightnessOf({ planes, width, height }: Tile): Float32Array {
   return brightness;
 }
 
-/** Spreads a dim or hazy tile over the whole range, in place. */
-export function raiseContrast(tile: Tile): Tile {
-  const { planes } = tile;
+function extremesOf(plane: Float32Array): {
+  darkest: number;
+  lightest: number;
+} {
   // An odd stride, so that the samples do not all fall in a few columns.
-  const stride = Math.floor(planes.length / CONTRAST_SAMPLES) | 1;
-  const samples = new Float32Array(Math.floor(planes.length / stride))
-    .map((_, index) => planes[index * stride] ?? 0)
+  const stride = Math.floor(plane.length / CONTRAST_SAMPLES) | 1;
+  const samples = new Float32Array(Math.floor(plane.length / stride))
+    .map((_, index) => plane[index * stride] ?? 0)
     .sort();
   const clipped = Math.floor(samples.length * CLIPPED);
-  const darkest = samples.at(clipped) ?? -1;
-  const lightest = samples.at(-1 - clipped) ?? 1;
-  const middle = (darkest + lightest) / 2;
-  const gain = Math.min(MOST_GAIN, 2 / (lightest - darkest));
-  for (let at = 0; at < planes.length; at++) {
-    const value = ((planes[at] ?? 0) - middle) * gain;
-    planes[at] = value < -1 ? -1 : value > 1 ? 1 : value;
+  return {
+    darkest: samples.at(clipped) ?? -1,
+    lightest: samples.at(-1 - clipped) ?? 1,
+  };
+}
+
+/** Spreads a dim or hazy tile over the whole range, and takes out the colour of its ground. In place. */
+export function raiseContrast(tile: Tile): Tile {
+  const size = tile.width * tile.height;
+  const planes = [0, 1, 2]
+    .map(index => tile.planes.subarray(index * size, (index + 1) * size))
+    .map(plane => ({ plane, ...extremesOf(plane) }));
+  const gain = Math.min(
+    MOST_GAIN,
+    ...planes.map(({ darkest, lightest }) => 2 / (lightest - darkest)),
+  );
+  for (const { plane, darkest, lightest } of planes) {
+    const middle = (darkest + lightest) / 2;
+    for (let at = 0; at < size; at++) {
+      const value = ((plane[at] ?? 0) - middle) * gain;
+      plane[at] = value < -1 ? -1 : value > 1 ? 1 : value;
+    }
   }
   return tile;
 }

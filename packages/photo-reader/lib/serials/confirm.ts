@@ -1,18 +1,18 @@
 import { maxBy, orderBy } from 'es-toolkit';
 
-import { lettersAndDigits, oddsWithTwin } from '../models/glyphs';
+import { lettersAndDigits, oddsWithTwin, textOf } from '../models/glyphs';
 import type { Line } from '../page/line';
-import type { Scanner } from '../page/scanner';
+import { LINE_HEIGHT, type Scanner } from '../page/scanner';
 import { pad } from '../picture/box';
 import { findSerials } from './serials';
 
-/** Ways to cut out a serial again: margins in heights, and how much it is widened. */
+/** Ways to cut out a serial again: margins in heights, and pixels for each character. */
 const RECROPS = [
-  { ends: 0.1, sides: 0, stretch: 1.3 },
-  { ends: 0.25, sides: -0.1, stretch: 1.1 },
-  { ends: 0.15, sides: 0.08, stretch: 1.6 },
-  { ends: 0.05, sides: -0.16, stretch: 1 },
-  { ends: 0.3, sides: -0.05, stretch: 1.45 },
+  { ends: 0.1, sides: 0, pitch: 26 },
+  { ends: 0.25, sides: -0.1, pitch: 22 },
+  { ends: 0.15, sides: 0.1, pitch: 32 },
+  { ends: 0.05, sides: -0.16, pitch: 28 },
+  { ends: 0.3, sides: 0.18, pitch: 24 },
 ];
 
 /** A reading is worth the odds of its least certain character. */
@@ -30,9 +30,14 @@ const VOTES = {
 export async function confirmSerial(
   scanner: Scanner,
   first: Line,
-): Promise<{ value: string; votes: number } | null> {
+): Promise<string | null> {
   const tally = new Map<string, number>();
-  const cast = ({ text, glyphs }: Line): void => {
+  const cast = (line: Line): void => {
+    // A crop's margins may catch a neighbour's characters.
+    const glyphs = line.glyphs.filter(
+      ({ at }) => Math.abs(at - 0.5) * line.box.width <= first.box.width / 2,
+    );
+    const text = textOf(glyphs);
     const serial = maxBy(findSerials(text), ({ value }) => value.length);
     if (!serial) return;
     const odds = lettersAndDigits(glyphs.slice(serial.start, serial.end)).map(
@@ -54,13 +59,14 @@ export async function confirmSerial(
   };
 
   cast(first);
-  for (const { ends, sides, stretch } of RECROPS) {
-    cast(await scanner.readStretched(pad(first.box, ends, sides), stretch));
+  for (const { ends, sides, pitch } of RECROPS) {
+    const crop = pad(first.box, ends, sides);
+    const naturalPitch =
+      (LINE_HEIGHT * first.box.width) / crop.height / first.glyphs.length;
+    cast(await scanner.read(crop, pitch / naturalPitch));
     const { votes, against } = standing();
     if (votes - 2 * against >= VOTES.settled) break;
   }
   const { value, votes, against } = standing();
-  return votes >= VOTES.enough && votes >= 2 * against
-    ? { value, votes }
-    : null;
+  return votes >= VOTES.enough && votes >= 2 * against ? value : null;
 }

@@ -1,0 +1,81 @@
+import { median, range } from 'es-toolkit';
+
+import { type Box, contains, pointAt } from '../picture/box';
+import type { Picture } from '../picture/picture';
+
+/** What a serial is printed on. */
+export interface Body {
+  /** The share of its surroundings that has the same colour: little for a seal, most for a wall. */
+  spread: number;
+  /** Whether its colour is stronger than that of paper, metal or cardboard. */
+  isVivid: boolean;
+  /** Whether seals come in its colour at all: any but black and cardboard brown. */
+  isPlastic: boolean;
+}
+
+/** Each from 0 to 1. */
+type Colour = [blue: number, green: number, red: number];
+
+/** The surroundings are a square of this many serial lengths, sampled on a grid of this side. */
+const SURROUNDINGS = 3;
+const GRID = 20;
+/** One surface varies this much with the light: in tint, and by this factor in brightness. */
+const SAME_TINT = 0.13;
+const SAME_BRIGHTNESS = 1.3;
+/** Cardboard reaches a saturation of about a half. */
+const VIVID = 0.6;
+/** Below this saturation a colour is white or grey, and below this brightness black. */
+const PALE = 0.3;
+const BLACK = 0.22;
+
+function coloursIn(picture: Picture, box: Box): Colour[] {
+  const { planes } = picture.cut(box, GRID, GRID);
+  const level = (plane: number, at: number): number =>
+    ((planes[plane * GRID ** 2 + at] ?? 0) + 1) / 2;
+  return range(GRID ** 2).map(at => [level(0, at), level(1, at), level(2, at)]);
+}
+
+function areAlike(one: Colour, other: Colour): boolean {
+  const bright = Math.max(...one);
+  const otherBright = Math.max(...other);
+  return (
+    Math.max(bright / otherBright, otherBright / bright) < SAME_BRIGHTNESS &&
+    one.every(
+      (level, plane) =>
+        Math.abs(level / bright - (other[plane] ?? 0) / otherBright) <
+        SAME_TINT,
+    )
+  );
+}
+
+export function bodyUnder(picture: Picture, serial: Box): Body {
+  // Ink covers less than half of a line's box, so the median is the ground.
+  const behind = coloursIn(picture, serial);
+  const middle = (plane: 0 | 1 | 2): number =>
+    median(behind.map(colour => colour[plane]));
+  const ground: Colour = [middle(0), middle(1), middle(2)];
+
+  const side = SURROUNDINGS * serial.width;
+  const offset = (step: number): number => ((step + 0.5) / GRID - 0.5) * side;
+  const around = coloursIn(picture, {
+    ...serial,
+    width: side,
+    height: side,
+  }).filter((_, at) =>
+    contains(
+      picture.whole,
+      pointAt(serial, offset(at % GRID), offset(Math.floor(at / GRID))),
+    ),
+  );
+  const [blue, green, red] = ground;
+  const saturation = 1 - Math.min(...ground) / Math.max(...ground);
+  const isVivid = saturation >= VIVID;
+  const isBrown =
+    !isVivid && saturation > PALE && red > 1.12 * green && green > 1.15 * blue;
+  return {
+    isVivid,
+    isPlastic: !isBrown && Math.max(...ground) > BLACK,
+    spread:
+      around.filter(colour => areAlike(colour, ground)).length / around.length,
+  };
+}

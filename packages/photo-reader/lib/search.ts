@@ -1,0 +1,132 @@
+import type { NumberKind } from '@stowshot/data';
+
+import { Ballot } from './containers/ballot';
+import { leadsAmong, showsDoorMarkings, skim } from './containers/skim';
+import { readStacked } from './containers/stacked';
+import { isTall, lookAnyWayUp, lookAt, type Page } from './page/page';
+import type { Scanner } from './page/scanner';
+import { type Field, findFields } from './paperwork/fields';
+import { readLabelled, readPrintedContainers } from './paperwork/numbers';
+import { isPaperwork, readSheet } from './paperwork/sheet';
+import { areaOf, coincide } from './picture/box';
+import { readSeals } from './seals/close-up';
+import type { Sighting } from './sighting';
+
+/** The sizes at which the photo is seen. Most photos need only the first. */
+const PIXELS = {
+  glance: 512 * 384,
+  lead: 512 * 224,
+  columns: 1280 * 800,
+  closeLook: 1088 * 800,
+};
+/** Enlarging a small photo by more than this, in area, shows nothing new. */
+const MOST_ENLARGEMENT = 2;
+const MOST_LEADS = 2;
+const MOST_LINES_ON_SEAL = 8;
+
+/** Looks for the numbers in one photo, cheapest way first, and stops when it has them. */
+export class Search {
+  private readonly ballot = new Ballot();
+  private readonly serials: Record<'booking' | 'seal', Sighting[]> = {
+    booking: [],
+    seal: [],
+  };
+  private fields: Field[] = [];
+  private hasReadSheet = false;
+  private isCrowded = false;
+
+  constructor(
+    private readonly scanner: Scanner,
+    private readonly kinds: readonly NumberKind[],
+  ) {}
+
+  async run(): Promise<void> {
+    const { whole } = this.scanner.picture;
+    const page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
+    await this.readLines(page);
+    if (this.fields.length > 0 && this.hasFound()) return;
+    await this.readColumns(page);
+    await this.readSeal(page);
+    if (this.hasFound() || this.hasReadSheet) return;
+
+    const pixels = Math.min(PIXELS.closeLook, MOST_ENLARGEMENT * areaOf(whole));
+    await this.readLines(await lookAnyWayUp(this.scanner, page.view, pixels));
+  }
+
+  /** What has been found of a kind so far, the most prominent first. */
+  found(kind: NumberKind): Sighting[] {
+    if (kind !== 'container') return this.serials[kind];
+    // Some bill of lading numbers have just the shape of a container's.
+    const others = this.fields.filter(field => field.kind !== 'container');
+    return this.ballot
+      .winners()
+      .filter(
+        ({ box, value }) =>
+          !others.some(
+            other =>
+              coincide(other.value.box, box) &&
+              other.value.compact.includes(value.slice(5, 10)),
+          ),
+      );
+  }
+
+  private hasFound(): boolean {
+    return this.kinds.some(kind => this.found(kind).length > 0);
+  }
+
+  private async readLines(page: Page): Promise<void> {
+    const { scanner, ballot } = this;
+    const peeks = await skim(scanner, ballot, page);
+    this.isCrowded ||= showsDoorMarkings(peeks);
+    if (await isPaperwork(scanner, page, peeks)) await this.readPaperwork(page);
+    if (this.fields.length > 0 || !this.kinds.includes('container')) return;
+    for (const lead of leadsAmong(peeks).slice(0, MOST_LEADS)) {
+      if (ballot.isSettled()) return;
+      await skim(scanner, ballot, await lookAt(scanner, lead, PIXELS.lead));
+    }
+  }
+
+  private async readPaperwork(page: Page): Promise<void> {
+    const lines = await readSheet(this.scanner, page);
+    this.hasReadSheet = true;
+    this.isCrowded ||= lines.length > MOST_LINES_ON_SEAL;
+    this.fields = findFields(lines);
+    await readPrintedContainers(this.scanner, this.ballot, lines);
+    for (const kind of ['booking', 'seal'] as const) {
+      if (!this.kinds.includes(kind)) continue;
+      for await (const sighting of readLabelled(
+        this.scanner,
+        this.fields,
+        kind,
+      ))
+        this.serials[kind].push(sighting);
+    }
+  }
+
+  private async readColumns({ boxes }: Page): Promise<void> {
+    if (!this.kinds.includes('container')) return;
+    const [best] = this.ballot.winners();
+    const mayBeNearer = boxes.some(
+      box => isTall(box) && box.width > (best?.size ?? 0),
+    );
+    if (this.ballot.isSettled() && !mayBeNearer) return;
+    await readStacked(
+      this.scanner,
+      this.ballot,
+      this.scanner.picture.whole,
+      PIXELS.columns,
+    );
+  }
+
+  private async readSeal(page: Page): Promise<void> {
+    if (!this.kinds.includes('seal')) return;
+    const containers = this.ballot.winners();
+    const boxes = page.boxes.filter(
+      box => !containers.some(number => coincide(number.box, box)),
+    );
+    this.serials.seal = await readSeals(this.scanner, boxes, {
+      isSealStep: this.kinds.every(kind => kind === 'seal'),
+      isCrowded: this.isCrowded || containers.length > 0,
+    });
+  }
+}
