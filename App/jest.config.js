@@ -28,6 +28,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@reduxjs|react-redux|immer|uuid)',
+    'node_modules/(?!@?react-native|@react-navigation|@reduxjs|react-redux|exifreader|immer|uuid)',
   ],
 };

@@ -4,10 +4,10 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from '@app/device';
 
+import { network } from '../common/network';
 import { camera } from './camera/camera';
 import { documents } from './documents/documents';
 import { gallery } from './gallery';
-import { network } from '../common/network';
 import { NoticeHost } from './NoticeHost';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition/recognition';

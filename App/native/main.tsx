@@ -2,8 +2,8 @@
 import 'react-native-get-random-values';
 import 'react-native-url-polyfill/auto';
 
-import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { App } from '@app/App';
 import { createHttpBackend } from '@app/data/http/createHttpBackend';

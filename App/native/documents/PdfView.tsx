@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import Pdf from 'react-native-pdf';
 
 import type { PdfViewProps } from '@app/device';

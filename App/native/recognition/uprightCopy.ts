@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { read } from '@dr.pogodin/react-native-fs';
-import { load } from 'exifreader';
+import { createReader } from 'exifreader/core';
+import { jpeg } from 'exifreader/formats';
+import { Orientation } from 'exifreader/tags/exif';
 import { type Image, loadImage } from 'react-native-nitro-image';
 
 /** For each EXIF orientation but the upright one: turn clockwise, then perhaps mirror. */
@@ -16,13 +18,15 @@ const CORRECTIONS: Record<number, { degrees: number; mirror: boolean }> = {
 
 // EXIF is at most 64 KB, at the start of a JPEG.
 const HEAD_BYTES = 128 * 1024;
+const exifReader = createReader({ formats: [jpeg], tags: [Orientation] });
 
 async function exifOrientation(path: string): Promise<number> {
   const head = await read(path, HEAD_BYTES, 0, 'ascii');
   // A HEIC holds its rotation outside EXIF, and the decoder applies it.
   if (!head.startsWith('\xff\xd8')) return 1;
   const bytes = Uint8Array.from(head, byte => byte.charCodeAt(0));
-  return Number(load(bytes.buffer).Orientation?.value ?? 1);
+  const { exif } = await exifReader.load(bytes.buffer);
+  return exif?.Orientation?.value ?? 1;
 }
 
 /** Frees an image, some 50 MB of pixels, as soon as the next one has been made from it. */
