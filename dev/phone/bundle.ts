@@ -32,6 +32,7 @@ function reactNative(...args: string[]): string {
   return execFileSync(process.execPath, [cli, ...args], {
     cwd: path.join(ROOT, 'App'),
     encoding: 'utf8',
+    stdio: 'pipe',
   });
 }
 
@@ -87,5 +88,11 @@ function build(platform: Platform): void {
 }
 
 mkdirSync(OUTPUT, { recursive: true });
-checkAutolinking();
-PLATFORMS.forEach(build);
+try {
+  checkAutolinking();
+  PLATFORMS.forEach(build);
+} catch (error) {
+  // The message of a failed command holds its complaints.
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}
