@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { LoadingState } from '@app/components/EmptyState';
 import { Text } from '@app/components/Text';
@@ -7,7 +7,7 @@ import { type LocalPhoto, type ServerList, useTimeZone } from '@app/data';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { size, space, typography } from '@app/theme';
+import { makeStyles, size, space, typography } from '@app/theme';
 
 import { dayHeading } from '../../days';
 import { type GridRow, gridRows } from '../../gridRows';
@@ -32,6 +32,7 @@ export function PhotoGrid({
   empty,
   onOpen,
 }: PhotoGridProps): ReactElement {
+  const styles = useStyles();
   const timeZone = useTimeZone();
   const today = useToday();
   const refreshControl = useRefreshControl(list.refresh);
@@ -53,6 +54,12 @@ export function PhotoGrid({
       ),
     });
   }, [list.items, timeZone, columns, tileWidth, fontScale]);
+
+  // The list counts its own header among its children.
+  const headings = useMemo(
+    () => rows.flatMap((row, index) => (row.photos ? [] : index + 1)),
+    [rows],
+  );
 
   const renderRow = ({ day, photos, length }: GridRow): ReactElement => (
     <View style={[styles.row, { height: length, gap }]}>
@@ -91,6 +98,7 @@ export function PhotoGrid({
       ListFooterComponent={
         list.loadingMore ? <LoadingState label="Loading more photos" /> : null
       }
+      stickyHeaderIndices={headings}
       onEndReached={list.loadMore}
       initialNumToRender={6}
       windowSize={5}
@@ -101,8 +109,8 @@ export function PhotoGrid({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   rows: { flexGrow: 1, paddingHorizontal: space.lg },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', backgroundColor: colors.background },
   day: { alignSelf: 'center' },
-});
+}));

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import {
   indexItems,

@@ -10,6 +10,7 @@ import { Banner } from '@app/components/Banner';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import { type LocalPhoto, usePersonName, useShipment } from '@app/data';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
 import { usePhotoCaption } from '../../hooks/usePhotoCaption';
@@ -32,6 +33,7 @@ export function PhotoViewer({
   onShow,
 }: PhotoViewerProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const onPhone = useWidthClass() === 'phone';
   const [detailed, setDetailed] = useState(true);
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
   const { stepName, verb, time } = usePhotoCaption(photo, steps);
@@ -46,7 +48,7 @@ export function PhotoViewer({
   return (
     <Screen
       title={stepName}
-      subtitle={`${verb} ${time} by ${taker}`}
+      subtitle={`${verb} ${time}${onPhone ? '' : ` by ${taker}`}`}
       width="full"
       scroll={false}
       actions={
