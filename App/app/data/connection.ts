@@ -8,6 +8,8 @@ export interface Connection {
   device: Pick<Device, 'secrets' | 'windows'>;
   /** Who the app shows as signed in. No call may go out in another's name. */
   currentUserId: () => string | undefined;
+  /** What `locateFile` returned earlier may have stopped working. */
+  onTokenRenewed?: () => void;
   /** The server has refused the sign-in for good. */
   onSessionEnded: () => void;
 }

@@ -11,6 +11,7 @@ import type { Backend } from '@stowshot/data';
 import type { CreateBackend } from '@app/data/connection';
 import type { Device } from '@app/device';
 import { serverChosen, signedOut } from '@app/features/session/slice';
+import { tokenRenewed } from '@app/features/sync/slice';
 
 import { forgetRepliesOnSignOut } from './forgetRepliesOnSignOut';
 import { serverCache } from './serverCache';
@@ -90,6 +91,7 @@ async function buildStore(
           serverUrl,
           device,
           currentUserId: () => store.getState().session.user?.id,
+          onTokenRenewed: () => store.dispatch(tokenRenewed()),
           onSessionEnded: () => store.dispatch(signedOut('expired')),
         });
         connected = { serverUrl, backend };

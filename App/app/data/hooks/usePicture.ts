@@ -41,6 +41,8 @@ export function usePhotoSource(
   size: PhotoSize,
 ): FileLocation | undefined {
   const backend = useBackend();
+  // On a phone the source holds the access token, so a new token must draw the image again.
+  useStoreSelector(state => state.sync.tokenRenewals);
   const picture = useWaitingPicture(photoId);
   return picture === null
     ? backend.locateFile(photoUrl(photoId, size))

@@ -50,10 +50,15 @@ function authenticate(
 }
 
 export function createHttpBackend(connection: Connection): Backend {
-  const baseURL = `${connection.serverUrl}/api`;
-  const anonymous = axios.create({ baseURL });
+  // By default React Native would keep the server's cookie, and with it the refresh token, outside the keychain.
+  // A browser sends its own origin's cookies either way.
+  const defaults = {
+    baseURL: `${connection.serverUrl}/api`,
+    withCredentials: false,
+  };
+  const anonymous = axios.create(defaults);
   const tokens = createTokenKeeper(anonymous, connection);
-  const signedIn = authenticate(axios.create({ baseURL }), tokens);
+  const signedIn = authenticate(axios.create(defaults), tokens);
 
   function send<Name extends CallName>(
     name: Name,

@@ -28,6 +28,7 @@ export function createTokenKeeper(
 
   async function keep(session: Session | undefined): Promise<void> {
     held = session;
+    if (session) connection.onTokenRenewed?.();
     await secrets?.saveRefreshToken(session?.refreshToken ?? null);
   }
 

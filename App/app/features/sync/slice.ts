@@ -15,11 +15,16 @@ export interface Attempt {
 
 interface SyncState {
   online: boolean;
+  tokenRenewals: number;
   /** By outbox entry id. */
   attempts: Record<string, Attempt>;
 }
 
-const initialState: SyncState = { online: true, attempts: {} };
+const initialState: SyncState = {
+  online: true,
+  tokenRenewals: 0,
+  attempts: {},
+};
 
 function endWaits(state: SyncState): void {
   for (const attempt of Object.values(state.attempts)) delete attempt.setback;
@@ -33,6 +38,9 @@ export const syncSlice = createSlice({
     connectionChanged(state, { payload: online }: PayloadAction<boolean>) {
       if (online !== state.online) endWaits(state);
       state.online = online;
+    },
+    tokenRenewed(state) {
+      state.tokenRenewals += 1;
     },
     retryRequested: endWaits,
     /** The window that was sending before may have closed in mid-upload. */
@@ -75,6 +83,7 @@ export const syncSlice = createSlice({
 
 export const {
   connectionChanged,
+  tokenRenewed,
   retryRequested,
   senderStarted,
   sendProgressed,
