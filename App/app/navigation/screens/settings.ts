@@ -1,0 +1,126 @@
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from './table';
+
+export const SETTINGS_SCREENS = {
+  Profile: {
+    path: 'settings/profile',
+    title: 'Profile',
+    audience: 'viewer',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/ProfileScreen'))
+          .ProfileScreen,
+    ),
+  },
+  Password: {
+    path: 'settings/password',
+    title: 'Password',
+    audience: 'viewer',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/PasswordScreen'))
+          .PasswordScreen,
+    ),
+  },
+  OrganisationSettings: {
+    path: 'settings/organisation',
+    title: 'Organisation',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/settings/screens/OrganisationSettingsScreen')
+        ).OrganisationSettingsScreen,
+    ),
+  },
+  QrSplit: {
+    path: 'settings/qr-split',
+    title: 'QR split length',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/QrSplitScreen'))
+          .QrSplitScreen,
+    ),
+  },
+  Master: {
+    path: 'settings/master',
+    title: 'Step/Tag Master',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/master/screens/MasterScreen'))
+          .MasterScreen,
+    ),
+  },
+  StepEditor: {
+    path: 'settings/master/:stepId',
+    title: 'Step',
+    audience: 'admin',
+    parent: 'Master',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/master/screens/StepEditorScreen'))
+          .StepEditorScreen,
+    ),
+  },
+  Templates: {
+    path: 'settings/templates',
+    title: 'Report templates',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/TemplatesScreen'))
+          .TemplatesScreen,
+    ),
+  },
+  NewTemplate: {
+    path: 'settings/templates/new',
+    title: 'New template',
+    audience: 'admin',
+    parent: 'Templates',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/NewTemplateScreen'))
+          .NewTemplateScreen,
+    ),
+  },
+  EditTemplate: {
+    path: 'settings/templates/:templateId',
+    title: 'Edit template',
+    audience: 'admin',
+    parent: 'Templates',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/reports/screens/EditTemplateScreen'))
+          .EditTemplateScreen,
+    ),
+  },
+  Users: {
+    path: 'settings/users',
+    title: 'Users',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/users/screens/UsersScreen')).UsersScreen,
+    ),
+  },
+  InviteUser: {
+    path: 'settings/users/invite',
+    title: 'Invite',
+    audience: 'admin',
+    parent: 'Users',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/users/screens/InviteUserScreen'))
+          .InviteUserScreen,
+    ),
+  },
+} satisfies Partial<ScreenTable>;

@@ -1,0 +1,20 @@
+import type { Role } from '@stowshot/data';
+
+import type { LazyScreen } from '../lazyScreen';
+import type { ScreenProps, StackParams, TabParams } from '../routes';
+
+export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
+
+/** A guest is signed out; a newcomer has no organisation; a role stands for members with at least that role. */
+export type Audience = 'anyone' | 'guest' | 'newcomer' | Role;
+
+interface ScreenEntry<Name extends ScreenName> {
+  path: string;
+  title: string;
+  audience: Audience;
+  /** Where Back leads when the screen was opened by its address. */
+  parent?: ScreenName | keyof TabParams;
+  component: LazyScreen<ScreenProps<Name>>;
+}
+
+export type ScreenTable = { [Name in ScreenName]: ScreenEntry<Name> };
