@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { isStepDone, type Shipment, type Step } from '@stowshot/data';
 

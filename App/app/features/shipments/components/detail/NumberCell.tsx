@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { NUMBER_LABELS, type NumberKind } from '@stowshot/data';
 
@@ -20,7 +20,7 @@ interface NumberCellProps {
   kind: NumberKind;
   value: string | null;
   /** The label stands above the number, for cells that stand side by side. */
-  stacked: boolean;
+  stacked?: boolean;
 }
 
 export function NumberCell({
@@ -43,9 +43,7 @@ export function NumberCell({
         {value ? (
           <NumberText selectable kind={kind} value={value} />
         ) : (
-          <Text color="muted" style={styles.unset}>
-            Not set
-          </Text>
+          <Text color="muted">Not set</Text>
         )}
       </View>
       {!!value && (
@@ -78,6 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    paddingVertical: space.sm,
   },
-  unset: { marginRight: space.md },
 });

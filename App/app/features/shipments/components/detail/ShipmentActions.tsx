@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import type { Shipment, Step } from '@stowshot/data';
 

@@ -65,6 +65,16 @@ function FoundShipment({
       back={!besideList}
       actions={
         <View style={styles.actions}>
+          {/* Not last: a second tap on the editor's Save would land on it. */}
+          {may('delete') && (
+            <HeaderAction
+              icon="trash-can-outline"
+              label="Delete"
+              onPress={() =>
+                void run('delete').then(deleted => deleted && onDeleted?.())
+              }
+            />
+          )}
           {may('submit') && (
             <HeaderAction
               icon="file-document-outline"
@@ -78,15 +88,6 @@ function FoundShipment({
               label="Edit"
               onPress={() =>
                 navigation.navigate('EditShipment', { shipmentId })
-              }
-            />
-          )}
-          {may('delete') && (
-            <HeaderAction
-              icon="trash-can-outline"
-              label="Delete"
-              onPress={() =>
-                void run('delete').then(deleted => deleted && onDeleted?.())
               }
             />
           )}

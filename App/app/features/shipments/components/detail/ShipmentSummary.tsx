@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { NUMBER_FIELDS, NUMBER_KINDS } from '@stowshot/data';
+import { NUMBER_FIELDS, NUMBER_KINDS, type NumberKind } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
@@ -28,6 +28,8 @@ export function ShipmentSummary({
   const may = useMay(shipment);
   const { run, running } = useServerActions(shipment);
 
+  const numberOf = (kind: NumberKind): string | null =>
+    shipment[NUMBER_FIELDS[kind]];
   const history = [
     { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
     { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
@@ -72,20 +74,21 @@ export function ShipmentSummary({
           </View>
         )}
       </View>
-      <View style={wide && styles.numbers}>
-        {NUMBER_KINDS.map((kind, index) => (
-          <Fragment key={kind}>
-            {index > 0 && (
-              <Divider style={wide ? styles.upright : styles.inset} />
-            )}
-            <NumberCell
-              kind={kind}
-              value={shipment[NUMBER_FIELDS[kind]]}
-              stacked={wide}
-            />
-          </Fragment>
-        ))}
-      </View>
+      {wide ? (
+        <View style={styles.numbers}>
+          {NUMBER_KINDS.map((kind, index) => (
+            <Fragment key={kind}>
+              {index > 0 && <Divider style={styles.upright} />}
+              <NumberCell stacked kind={kind} value={numberOf(kind)} />
+            </Fragment>
+          ))}
+        </View>
+      ) : (
+        // Empty rows would only push the checklist down.
+        NUMBER_KINDS.filter(numberOf).map(kind => (
+          <NumberCell key={kind} kind={kind} value={numberOf(kind)} />
+        ))
+      )}
     </Group>
   );
 }
@@ -103,5 +106,4 @@ const styles = StyleSheet.create({
   decision: { flexGrow: 1 },
   numbers: { flexDirection: 'row' },
   upright: { width: size.hairline, height: 'auto', marginVertical: space.md },
-  inset: { marginLeft: space.lg },
 });

@@ -2,16 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  photoRefusal,
-  type PhotoTag,
-  type Shipment,
-  type Step,
-} from '@stowshot/data';
+import { type PhotoTag, type Shipment, type Step } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
-import { type LocalPhoto, useUser } from '@app/data';
+import type { LocalPhoto } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
@@ -19,7 +14,7 @@ import { countOf } from '@app/utils/countOf';
 import { useMay } from '../../hooks/useMay';
 import { stepTagLines } from '../../stepTagLines';
 import { StepHeading, type StepStanding } from './StepHeading';
-import { StepPhotos } from './StepPhotos';
+import { LatestPhotos } from './StepPhotos';
 import { StepTags } from './StepTags';
 
 interface StepCardProps {
@@ -29,6 +24,7 @@ interface StepCardProps {
   step: Step;
   position: number;
   standing: StepStanding;
+  onShowAll: () => void;
 }
 
 /** One line of the checklist. Where there is room, the photos stand beside the tags. */
@@ -38,10 +34,10 @@ export function StepCard({
   step,
   position,
   standing,
+  onShowAll,
 }: StepCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const user = useUser();
   const may = useMay(shipment);
   const wide = useWidthClass() !== 'phone';
   const photos = useMemo(
@@ -53,13 +49,6 @@ export function StepCard({
   const addedLate = photos.filter(photo => photo.addedAfterSubmission).length;
   const shipmentId = shipment.id;
 
-  function open(photo: LocalPhoto): void {
-    const mayTag = user && !photoRefusal(user, 'tag', photo, shipment);
-    navigation.navigate(mayTag ? 'PhotoTagging' : 'PhotoViewer', {
-      shipmentId,
-      photoId: photo.id,
-    });
-  }
   const fix =
     latest && may('edit')
       ? (tag?: PhotoTag) =>
@@ -93,11 +82,12 @@ export function StepCard({
   );
   const grid = (columns: number): ReactElement | undefined =>
     latest && (
-      <StepPhotos
+      <LatestPhotos
+        shipment={shipment}
         stepName={step.name}
         photos={photos}
         columns={columns}
-        onOpen={open}
+        onShowAll={onShowAll}
       />
     );
   const notes = hasNotes && (

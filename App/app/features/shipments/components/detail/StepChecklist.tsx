@@ -24,6 +24,7 @@ import { useReturnWithPhoto } from '../../hooks/useReturnWithPhoto';
 import { StepProgress } from '../StepProgress';
 import { StepCard } from './StepCard';
 import type { StepStanding } from './StepHeading';
+import { AllPhotosSheet } from './StepPhotos';
 
 export interface ChecklistControls {
   /** Highlights the steps that hold Submit up, until each is put right, and scrolls to the first. */
@@ -53,6 +54,7 @@ export function StepChecklist({
   const list = useRef<FlatList<Step>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const [refused, setRefused] = useState(false);
+  const [unfolded, setUnfolded] = useState<Step | null>(null);
 
   const blocks = (step: Step): boolean =>
     missingItems(step, shipment).length > 0;
@@ -79,44 +81,55 @@ export function StepChecklist({
   }
 
   return (
-    <FlatList
-      ref={list}
-      data={steps}
-      renderItem={({ item, index }) => (
-        <StepCard
+    <>
+      <FlatList
+        ref={list}
+        data={steps}
+        renderItem={({ item, index }) => (
+          <StepCard
+            shipment={shipment}
+            photos={photos}
+            step={item}
+            position={index + 1}
+            standing={standingOf(item)}
+            onShowAll={() => setUnfolded(item)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            <View style={styles.label}>
+              <Text variant="groupLabel" color="muted" heading={2}>
+                Checklist
+              </Text>
+              <StepProgress shipment={shipment} steps={steps} />
+            </View>
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="format-list-checks"
+            title="No steps yet"
+            message="An admin adds them in Settings, under Step/Tag Master."
+          />
+        }
+        onScrollToIndexFailed={({ index, highestMeasuredFrameIndex }) => {
+          // A step far down has not been drawn yet. Going as far as is drawn brings more.
+          scrollTo(highestMeasuredFrameIndex);
+          setTimeout(() => scrollTo(index), duration.slide);
+        }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+      {unfolded && (
+        <AllPhotosSheet
           shipment={shipment}
-          photos={photos}
-          step={item}
-          position={index + 1}
-          standing={standingOf(item)}
+          stepName={unfolded.name}
+          photos={photos.filter(photo => photo.stepId === unfolded.id)}
+          onClose={() => setUnfolded(null)}
         />
       )}
-      ListHeaderComponent={
-        <>
-          {header}
-          <View style={styles.label}>
-            <Text variant="groupLabel" color="muted" heading={2}>
-              Checklist
-            </Text>
-            <StepProgress shipment={shipment} steps={steps} />
-          </View>
-        </>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="format-list-checks"
-          title="No steps yet"
-          message="An admin adds them in Settings, under Step/Tag Master."
-        />
-      }
-      onScrollToIndexFailed={({ index, highestMeasuredFrameIndex }) => {
-        // A step far down has not been drawn yet. Going as far as is drawn brings more.
-        scrollTo(highestMeasuredFrameIndex);
-        setTimeout(() => scrollTo(index), duration.slide);
-      }}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import {
   mismatchWarning,
@@ -13,7 +13,8 @@ import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
-import { space, type Tone } from '@app/theme';
+import { size, space, type Tone } from '@app/theme';
+import { countOf } from '@app/utils/countOf';
 
 import type { TagLine } from '../../stepTagLines';
 
@@ -50,6 +51,7 @@ export function StepTags({
       );
     }
     const [worst] = tags;
+    const fixable = onFix && !worst?.valid;
     const verb = worst ? 'Fix' : 'Add';
     return (
       <View
@@ -59,7 +61,7 @@ export function StepTags({
           (!worst?.valid || tags.length > 1) && styles.alone,
         ]}
       >
-        <View style={styles.values}>
+        <View style={[styles.values, fixable && styles.besideButton]}>
           <Text variant="caption" color="muted">
             {item.label}
           </Text>
@@ -82,12 +84,12 @@ export function StepTags({
             ))}
             {tags.length > MOST_VALUES && (
               <Text variant="callout" color="muted">
-                and {tags.length - MOST_VALUES} more
+                and {countOf(tags.length - MOST_VALUES, 'other')}
               </Text>
             )}
           </View>
         </View>
-        {onFix && !worst?.valid && (
+        {fixable && (
           <Button
             kind="secondary"
             label={verb}
@@ -141,10 +143,13 @@ const styles = StyleSheet.create({
   title: { width: '100%', marginBottom: -space.sm },
   line: {
     maxWidth: '100%',
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
   },
+  // Beside a button: as wide as a container number, or the button goes underneath.
+  besideButton: { flexBasis: size.thumbnail + space.lg },
   values: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
   list: {
     flexDirection: 'row',

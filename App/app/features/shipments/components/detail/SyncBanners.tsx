@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';

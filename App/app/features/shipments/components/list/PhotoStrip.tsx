@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { COVER_PHOTO_COUNT, type PhotoSummary } from '@stowshot/data';
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
 
@@ -102,11 +102,13 @@ export function ShipmentList({
           <LocalOnlyBanner list={list} style={styles.banner} />
         }
         ListEmptyComponent={
-          <NoShipments
-            list={list}
-            filter={filter}
-            onShowAll={() => onFilter({ q: undefined, status: undefined })}
-          />
+          <View style={styles.empty}>
+            <NoShipments
+              list={list}
+              filter={filter}
+              onShowAll={() => onFilter({ q: undefined, status: undefined })}
+            />
+          </View>
         }
         ListFooterComponent={
           list.loadingMore ? (
@@ -137,6 +139,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.lg - HALF_GAP,
     paddingBottom: size.primary + space.xxl,
   },
+  empty: { flexGrow: 1, marginHorizontal: HALF_GAP - space.lg },
   cell: { padding: HALF_GAP },
   banner: { margin: HALF_GAP },
   floating: {

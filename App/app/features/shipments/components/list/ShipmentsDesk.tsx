@@ -11,6 +11,7 @@ import {
   type NavigationState,
   useNavigation,
 } from '@react-navigation/native';
+import { v7 as newKey } from 'uuid';
 
 import { SplitView } from '@app/components/SplitView';
 import { useShipmentList } from '@app/data';
@@ -53,15 +54,14 @@ export function ShipmentsDesk({
     addressed?.params;
   const filter = parseFilter(params);
 
+  /** Takes the place of whatever is open, so that an editor there asks before it is discarded. */
   function show(name: keyof StackParams, shown?: object): void {
-    if (!tabs) return;
     const routes = [
-      { key: tabs.key, name: tabs.name, state: tabs.state },
-      { name, params: shown },
+      ...state.routes.slice(0, 1),
+      { key: newKey(), name, params: shown },
     ];
     navigation.dispatch({
-      type: 'RESET',
-      payload: { routes },
+      ...CommonActions.reset({ ...state, routes, index: 1 }),
       target: state.key,
     });
   }

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { photoRefusal, type Shipment } from '@stowshot/data';
+
+import { Icon } from '@app/components/Icon';
+import { type LocalPhoto, useUser } from '@app/data';
+import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+interface StepPhotoProps {
+  shipment: Shipment;
+  stepName: string;
+  photo: LocalPhoto;
+  index: number;
+  onOpen?: () => void;
+}
+
+/** Opens Photo Tagging for someone who may tag the photo, and Photo Viewer for anyone else. */
+export function StepPhoto({
+  shipment,
+  stepName,
+  photo,
+  index,
+  onOpen,
+}: StepPhotoProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const user = useUser();
+  const flawed = photo.tags.some(tag => !tag.valid);
+
+  function open(): void {
+    const mayTag = user && !photoRefusal(user, 'tag', photo, shipment);
+    onOpen?.();
+    navigation.navigate(mayTag ? 'PhotoTagging' : 'PhotoViewer', {
+      shipmentId: shipment.id,
+      photoId: photo.id,
+    });
+  }
+
+  return (
+    <View>
+      <PhotoThumb
+        photoId={photo.id}
+        label={`Photo ${index + 1} of ${stepName}${flawed ? ', has an invalid tag' : ''}`}
+        onPress={open}
+      />
+      {flawed && (
+        <View style={styles.flag}>
+          <Icon name="alert-circle" color="wrong" size={size.iconMedium} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  flag: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+}));
