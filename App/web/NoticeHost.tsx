@@ -12,11 +12,12 @@ import {
   type PostedNotice,
   watchNotices,
 } from '@app/components/Notice';
+import { size } from '@app/theme';
 
-// Above sheets and dialogs, and never in the way of a click.
+// Over sheets and dialogs, clear of the title's buttons, and never in the way of a click.
 const ON_TOP: CSSProperties = {
   position: 'fixed',
-  inset: '0 0 auto',
+  inset: `${size.primary}px 0 auto`,
   zIndex: 10_000,
   pointerEvents: 'none',
 };

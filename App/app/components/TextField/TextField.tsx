@@ -130,7 +130,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.field,
-    borderColor: colors.separator,
+    borderColor: colors.border,
     borderWidth: size.border,
     borderRadius: radius.md,
   },
