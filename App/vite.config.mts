@@ -21,5 +21,8 @@ export default defineConfig({
     offline(),
   ],
   resolve: { alias: { '@app': `${import.meta.dirname}/app` } },
+  server: {
+    warmup: { clientFiles: ['../app/features/*/screens/*Screen.tsx'] },
+  },
   build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 1500 },
 });

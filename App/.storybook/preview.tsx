@@ -1,7 +1,8 @@
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { Preview } from '@storybook/react-native-web-vite';
+import type { Decorator, Preview } from '@storybook/react-native-web-vite';
 
 import { UiProvider } from '@app/components/UiProvider';
 import { makeStyles, space } from '@app/theme';
@@ -22,31 +23,34 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }));
 
-// Stories follow the system's light or dark setting, as the app does.
+function Stage({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().stage}>{children}</View>;
+}
+
+/** Gives a story what a screen has above it. It follows the system's light or dark setting, as the app does. */
+const asScreen: Decorator = Story => (
+  <div style={{ display: 'flex', height: '100vh' }}>
+    <UiProvider>
+      <NoticeHost>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Story">
+              {() => (
+                <Stage>
+                  <Story />
+                </Stage>
+              )}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </NoticeHost>
+    </UiProvider>
+  </div>
+);
+
 const preview: Preview = {
   parameters: { layout: 'fullscreen' },
-  decorators: [
-    function Stage(Story) {
-      return (
-        <View style={useStyles().stage}>
-          <Story />
-        </View>
-      );
-    },
-    Story => (
-      <div style={{ display: 'flex', height: '100vh' }}>
-        <UiProvider>
-          <NoticeHost>
-            <NavigationContainer>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="Story">{() => <Story />}</Stack.Screen>
-              </Stack.Navigator>
-            </NavigationContainer>
-          </NoticeHost>
-        </UiProvider>
-      </div>
-    ),
-  ],
+  decorators: [asScreen],
 };
 
 export default preview;

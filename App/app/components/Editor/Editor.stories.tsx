@@ -28,5 +28,7 @@ export const Plain: Story = {};
 export const OnTheDock: Story = { args: { saveAtBottom: true } };
 
 export const FailingToSave: Story = {
-  args: { onSave: () => Promise.reject(new Error('Cannot reach the server.')) },
+  args: {
+    onSave: fn().mockRejectedValue(new Error('Cannot reach the server.')),
+  },
 };
