@@ -13,6 +13,8 @@ const forbid = (name, from, to) => ({
 export default {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    // An import that cannot be followed would slip past every other rule.
+    forbid('every-import-is-followed', '.', '^@(app|stowshot)/'),
     forbid(
       'nothing-from-dev-is-shipped',
       '^(App|Server|packages|Data)/',
@@ -36,10 +38,10 @@ export default {
     ),
   ],
   options: {
-    includeOnly: '^(App|Server|packages|Data|dev|test|bench)/',
+    includeOnly: '^(App|Server|packages|Data|dev|test|bench|@app|@stowshot)/',
     exclude:
       '/(node_modules|dist|storybook-static|\\.cache)/|^App/(android|ios)/',
-    tsConfig: { fileName: `${import.meta.dirname}/App/tsconfig.json` },
+    tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

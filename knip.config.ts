@@ -13,7 +13,6 @@ export default {
         'test/browser/support/serve.ts',
         'test/phone/**',
       ],
-      paths: { '@app/*': ['App/app/*'] },
       ignoreDependencies: [
         FONTS,
         // Tests must use the very copy that the workspace under test uses.
@@ -25,9 +24,12 @@ export default {
         'zod',
       ],
     },
-    // React Native's Babel and Jest presets ask for these.
+    // Babel and Jest load these by name.
     App: {
-      ignoreDependencies: ['@babel/runtime'],
+      ignoreDependencies: [
+        '@babel/runtime',
+        '@babel/plugin-transform-dynamic-import',
+      ],
       ignoreUnresolved: ['babel-jest'],
       entry: ['.storybook/vite.config.mts'],
     },
