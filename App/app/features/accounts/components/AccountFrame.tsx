@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { type Action, Button } from '@app/components/Button';
@@ -26,13 +26,20 @@ export function AccountFrame({
 }: AccountFrameProps): ReactElement {
   const styles = useStyles();
   const width = useWidthClass();
-  const onDesk = width === 'desk';
+  const window = useWindowDimensions();
+  const sideBySide = width !== 'phone' && window.width > window.height;
 
   return (
-    <Frame header={null} width={onDesk ? 'full' : 'readable'}>
-      <View style={[styles.card, onDesk && styles.sideBySide]}>
-        <BrandPanel />
-        <View style={[styles.pane, styles[width]]}>
+    <Frame header={null} width={sideBySide ? 'full' : 'readable'}>
+      <View style={[styles.card, sideBySide && styles.sideBySide]}>
+        <BrandPanel beside={sideBySide} />
+        <View
+          style={[
+            styles.pane,
+            width === 'phone' && styles.tight,
+            sideBySide && styles.beside,
+          ]}
+        >
           <View style={styles.column}>
             <View style={styles.words}>
               <Text
@@ -70,10 +77,9 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   sideBySide: { flexGrow: 1, flexDirection: 'row' },
-  pane: { alignItems: 'center', justifyContent: 'center' },
-  phone: { padding: space.lg, paddingTop: space.xl },
-  tablet: { padding: space.xxl },
-  desk: { width: '45%', padding: space.xxl },
+  pane: { alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+  tight: { padding: space.lg, paddingTop: space.xl },
+  beside: { width: '45%' },
   column: { width: '100%', maxWidth: size.dialog, gap: space.lg },
   words: { gap: space.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },

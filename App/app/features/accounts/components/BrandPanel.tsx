@@ -10,11 +10,10 @@ import { size, space } from '@app/theme';
 
 import { YardPicture } from './YardPicture';
 
-export function BrandPanel(): ReactElement {
-  const width = useWidthClass();
-  const onPhone = width === 'phone';
+export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
+  const onPhone = useWidthClass() === 'phone';
   return (
-    <View style={[styles.panel, width === 'desk' && styles.beside]}>
+    <View style={[styles.panel, beside && styles.beside]}>
       <View style={onPhone ? styles.tight : styles.roomy}>
         <View style={styles.brand}>
           <View aria-hidden>

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { BRAND } from '@stowshot/data';
 
-import { darkTheme, fonts, lightTheme, size } from '@app/theme';
+import { darkTheme, fonts, lightTheme } from '@app/theme';
 
 const WIDTH = 720;
 const HEIGHT = 320;
@@ -167,6 +167,7 @@ function Reading(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: size.primary },
+  // A padding in per cent follows the width, as the height of the far stacks does.
+  room: { flexGrow: 1, paddingTop: '16%' },
   picture: { position: 'absolute', bottom: 0 },
 });

@@ -21,6 +21,7 @@ export interface ItemErrors {
 
 interface ItemFieldsProps {
   item: FormItem;
+  savedKind: TagKind | undefined;
   errors: ItemErrors;
   onChange: (item: FormItem) => void;
   onDone: () => void;
@@ -37,6 +38,7 @@ function withKind(item: FormItem, kind: TagKind): FormItem {
 
 export function ItemFields({
   item,
+  savedKind = item.kind,
   errors,
   onChange,
   onDone,
@@ -70,6 +72,12 @@ export function ItemFields({
           tone={errors.kind ? 'wrong' : 'muted'}
           message={errors.kind ?? KIND_WORDS[item.kind].explanation}
         />
+        {savedKind !== item.kind && (
+          <InlineMessage
+            tone="waiting"
+            message={`If any photo has a value for this tag, it must stay ${KIND_WORDS[savedKind].name}. Then delete it and add a new one.`}
+          />
+        )}
       </View>
       {isTag && (
         <SwitchRow

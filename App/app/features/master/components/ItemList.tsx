@@ -90,6 +90,7 @@ export function ItemList({
             isOpen(item, index) && (
               <ItemFields
                 item={item}
+                savedKind={savedItems.get(item.id)?.kind}
                 errors={errorsOf(index)}
                 onChange={change}
                 onDone={() => setOpenId(null)}

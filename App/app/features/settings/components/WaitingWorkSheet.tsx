@@ -57,7 +57,7 @@ export function WaitingWorkSheet({
       onClose={onClose}
       footer={answers}
     >
-      <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then nobody else can see it.">
+      <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it.">
         <Row
           icon={online ? 'cloud-upload-outline' : 'cloud-off-outline'}
           label="Uploads"
