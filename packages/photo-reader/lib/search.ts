@@ -2,7 +2,7 @@ import type { NumberKind } from '@stowshot/data';
 
 import { Ballot } from './containers/ballot';
 import { leadsAmong, showsDoorMarkings, skim } from './containers/skim';
-import { readStacked } from './containers/stacked';
+import { columnLeads, readStacked } from './containers/stacked';
 import { isTall, lookAnyWayUp, lookAt, type Page } from './page/page';
 import type { Scanner } from './page/scanner';
 import { type Field, findFields } from './paperwork/fields';
@@ -50,7 +50,12 @@ export class Search {
     if (this.hasFound() || this.hasReadSheet) return;
 
     const pixels = Math.min(PIXELS.closeLook, MOST_ENLARGEMENT * areaOf(whole));
-    await this.readLines(await lookAnyWayUp(this.scanner, page.view, pixels));
+    const closer = await lookAnyWayUp(this.scanner, page.view, pixels);
+    await this.readLines(closer);
+    for (const lead of columnLeads(closer.boxes).slice(0, MOST_LEADS)) {
+      if (this.hasFound()) return;
+      await readStacked(this.scanner, this.ballot, lead, PIXELS.lead);
+    }
   }
 
   /** What has been found of a kind so far, the most prominent first. */

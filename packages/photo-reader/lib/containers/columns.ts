@@ -1,4 +1,4 @@
-import { median, medianBy, minBy, sortBy } from 'es-toolkit';
+import { median, medianBy, minBy, sortBy, sumBy } from 'es-toolkit';
 
 import { type Blob, type Field, findBlobs } from '../picture/blobs';
 import { areaOf, type Box, pointAt, QUARTER_TURN } from '../picture/box';
@@ -24,6 +24,11 @@ const WIDEST_GAP = 2.2;
 const UNEVENNESS = 0.14;
 /** A number and its size code. */
 const MOST_MARKS = 16;
+/** Two characters may be too worn to hold together. */
+const FEWEST_MARKS = NUMBER_LENGTH - 2;
+
+/** Of each level, only the largest so many are read. */
+const MOST_COLUMNS = 2;
 
 function marksOf(blobs: Blob[], isSideways: boolean): Mark[] {
   const marks: Mark[] = [];
@@ -91,13 +96,13 @@ function chainsOf(marks: Mark[]): Mark[][] {
   marks.forEach((first, index) => {
     if (used.has(first)) return;
     const chain = chainFrom(index, marks);
-    if (chain.length < NUMBER_LENGTH) return;
+    if (chain.length < FEWEST_MARKS) return;
     chain.forEach(mark => used.add(mark));
     if (looksPainted(chain)) chains.push(chain.slice(0, MOST_MARKS));
   });
   return sortBy(chains, [chain => -medianBy(chain, mark => mark.height)]).slice(
     0,
-    2,
+    MOST_COLUMNS,
   );
 }
 
@@ -118,7 +123,7 @@ function toBoxes(
     height: height * scale,
   }));
   const [first = view] = boxes;
-  const last = boxes[NUMBER_LENGTH - 1] ?? view;
+  const last = boxes[FEWEST_MARKS - 1] ?? view;
   const angle = Math.atan2(last.y - first.y, last.x - first.x) - QUARTER_TURN;
   return boxes.map(box => ({ ...box, angle }));
 }
@@ -140,11 +145,18 @@ export function* findColumns(
       Math.ceil(view.height * scale),
     ),
   );
+  const incomplete: Box[][] = [];
   for (const level of LEVELS) {
     const blobs = findBlobs(relief, level);
     for (const isSideways of [false, true]) {
-      for (const chain of chainsOf(marksOf(blobs, isSideways)))
-        yield toBoxes(chain, isSideways, view, relief);
+      for (const chain of chainsOf(marksOf(blobs, isSideways))) {
+        const column = toBoxes(chain, isSideways, view, relief);
+        if (column.length >= NUMBER_LENGTH) yield column;
+        else incomplete.push(column);
+      }
     }
   }
+  yield* sortBy(incomplete, [
+    column => -sumBy(column, box => box.height),
+  ]).slice(0, MOST_COLUMNS);
 }

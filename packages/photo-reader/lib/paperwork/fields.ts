@@ -25,6 +25,7 @@ const COLUMN_SLACK = 0.5;
 /** All that may stand between a label and its value, or between two values. */
 const FILLER = /^\W*((IS|AND|NO|[124]\d ?[A-Z]{1,3}\d?|\d)\W+)*$/;
 
+const ADDRESS_OR_COUNT = /^\d{1,5},? [A-Z]{3}/;
 /** Two words run up to it, as in "approved for transport under customs seal". */
 const ENDS_A_SENTENCE = /[A-Z]{3} [A-Z]{3,} ?$|[A-Z]{12} ?$/;
 
@@ -105,7 +106,7 @@ function rowsUnder(heading: Box, lines: Line[]): Line[][] {
       [box => Math.abs(offsetOf(above, box).along) - box.width / 2],
     );
     const line = inked.find(({ box }) => box === next);
-    if (!line) return rows;
+    if (!line || ADDRESS_OR_COUNT.test(line.text)) return rows;
     const values = leadingValues(cellUnder(above, line));
     if (values.length > 0) rows.push(values);
     else if (!isNumberWord(line.text)) return rows;

@@ -15,8 +15,8 @@ export interface Label {
 /** A space in a wording is optional, since the recogniser drops many. */
 const WORDINGS: Record<LabelKind, string[]> = {
   booking: [
-    'BOOKING( CONFIRMATION| CONF\\b)?',
-    'BKN?G(?!-?\\d)',
+    'BOOKING( CONFIRMATION| CONF\\b| ?/ (RELEASE|EDO|DO\\b|SO\\b))?',
+    'BKN?G(?=\\b|NO|NU|REF)',
     'BOOK(?=\\W*(NO|#))',
     'BK(?=\\W*(NO|#))',
     'BUCHUNGS?',
@@ -81,7 +81,7 @@ const WORDINGS: Record<LabelKind, string[]> = {
 
 /** Short ones count only as whole words: a value may well start with N or ID. */
 const NUMBER_WORD =
-  '(NUMBERS?|NUMMER|REFERENCE|(NOS|NBR|NUM|NR|REF|ID|CODE|N)\\b(?!/A|-)|REF(?=NO)|NO(\\(S\\))?|#)';
+  '(NUMBERS?|NUMMER|REFERENCE|(NOS|NBR|NUM|NR|REF|ID|CODE|N)\\b(?!/A|-)|REF(?=NO)|(?!N0\\d)NO(\\(S\\))?|#)';
 
 /** Lets a wording match through the usual misreadings. */
 function loosely(wording: string): string {
@@ -107,6 +107,8 @@ export function findLabels(text: string): Label[] {
       start: index,
       end: index + words.length,
     };
+    // "BL-004512" is a value, whatever it starts with.
+    if (!label.isExplicit && /^-\d/.test(text.slice(label.end))) continue;
     const last = labels.at(-1);
     if (last && /^ ?(\/|AND) ?$/.test(text.slice(last.end, label.start))) {
       last.kinds = [...new Set([...last.kinds, ...label.kinds])];

@@ -65,9 +65,26 @@ function halve(level: Level): Level {
   const width = Math.ceil(level.width / 2);
   const height = Math.ceil(level.height / 2);
   const pixels = new DataView(new ArrayBuffer(width * height * 4));
+  const source = level.pixels;
   for (let y = 0; y < height; y++) {
+    const upper = 2 * y * level.width * 4;
+    const lower = Math.min(2 * y + 1, level.height - 1) * level.width * 4;
     for (let x = 0; x < width; x++) {
-      const colour = colourAt(level, 2 * x + 0.5, 2 * y + 0.5);
+      const left = 2 * x * 4;
+      const right = Math.min(2 * x + 1, level.width - 1) * 4;
+      const colour = mix(
+        mix(
+          source.getInt32(upper + left, true),
+          source.getInt32(upper + right, true),
+          128,
+        ),
+        mix(
+          source.getInt32(lower + left, true),
+          source.getInt32(lower + right, true),
+          128,
+        ),
+        128,
+      );
       pixels.setInt32((y * width + x) * 4, colour, true);
     }
   }
