@@ -64,6 +64,10 @@ export const PROBLEMS = {
     503,
     'The server is busy or being repaired. Try again shortly.',
   ),
+  mail_unavailable: passing(
+    503,
+    'Mail cannot be sent just now. Try again shortly, or tell your administrator.',
+  ),
   /** Made by a client when no reply came, or one that is not our server's. */
   unreachable: passing(
     503,

@@ -2,12 +2,14 @@ import type { Logger } from 'pino';
 
 import type { FileStore } from './files/file-store';
 import type { RateLimits } from './http/rate-limits';
+import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 
 /** What features share. The database is not among it: each request is handed the view that it may have. */
 export interface Services {
   settings: Settings;
   files: FileStore;
+  mailer: Mailer;
   logger: Logger;
   limits: RateLimits;
   /** Runs when the server stops, after the last request. */

@@ -68,7 +68,14 @@ async function assemble(
   onClose(() => jobs.stop());
 
   const limits = createRateLimits(sidePool);
-  const services: Services = { settings, files, logger, limits, onClose };
+  const services: Services = {
+    settings,
+    files,
+    mailer,
+    logger,
+    limits,
+    onClose,
+  };
   const tokens = createTokens(settings.AUTH_SECRET);
   const handlers = createHandlers(services, tokens, feedEpoch);
   const api = createRouter({

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { ProblemError } from '@stowshot/data';
+import { isRetryable, ProblemError } from '@stowshot/data';
 
 import { fingerprint } from '../hash';
 import { MINUTE } from '../seconds';
@@ -79,9 +79,17 @@ export function createRateLimits(pool: Pool): RateLimits {
       // Counted first and refunded later, or a burst would pass before its first failure was known.
       for (const [limiter, key] of counters)
         await limiter.consume(key).catch(refuse);
-      const result = await work();
-      if (ALLOWANCES[activity].counts === 'failures')
+      async function refund(): Promise<void> {
         for (const [limiter, key] of counters) await limiter.reward(key);
+      }
+
+      const result = await work().catch(async (error: unknown) => {
+        // Someone who is told to try again must not be locked out for doing so.
+        if (error instanceof ProblemError && isRetryable(error.problem))
+          await refund();
+        throw error;
+      });
+      if (ALLOWANCES[activity].counts === 'failures') await refund();
       return result;
     },
 

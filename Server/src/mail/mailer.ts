@@ -1,5 +1,7 @@
 import { createTransport } from 'nodemailer';
 
+import { ProblemError } from '@stowshot/data';
+
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -13,9 +15,12 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Refuses unless the mail server answers. It can take long, so hold no transaction meanwhile. */
+  check(): Promise<void>;
 }
 
 // The library waits for minutes by default, and a dead mail server would hold up every other job.
+const CONNECT_LIMIT_MS = 10_000;
 const SILENCE_LIMIT_MS = 20_000;
 
 export function createSmtpMailer(
@@ -23,7 +28,7 @@ export function createSmtpMailer(
 ): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
-    connectionTimeout: SILENCE_LIMIT_MS,
+    connectionTimeout: CONNECT_LIMIT_MS,
     greetingTimeout: SILENCE_LIMIT_MS,
     socketTimeout: SILENCE_LIMIT_MS,
   });
@@ -33,6 +38,12 @@ export function createSmtpMailer(
         ...mail,
         from: settings.MAIL_FROM,
         to: { name: '', address: to },
+      });
+    },
+
+    async check() {
+      await transport.verify().catch((cause: unknown) => {
+        throw Object.assign(new ProblemError('mail_unavailable'), { cause });
       });
     },
   };

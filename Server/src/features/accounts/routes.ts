@@ -17,7 +17,7 @@ import { endSession, refreshSession } from './sessions';
 import type { Tokens } from './tokens';
 
 export function accountRoutes(
-  { settings, limits }: Services,
+  { settings, limits, mailer }: Services,
   tokens: Tokens,
 ): Handlers<
   | 'signUp'
@@ -45,12 +45,12 @@ export function accountRoutes(
       limits.attempt(
         'mail',
         { account: input.email, address: request.ip },
-        () => addJob(db, job, input),
+        () => mailer.check().then(() => addJob(db, job, input)),
       );
 
   return {
-    signUp: mailing('mailSignUp'),
-    requestReset: mailing('mailReset'),
+    signUp: { ownTransaction: mailing('mailSignUp') },
+    requestReset: { ownTransaction: mailing('mailReset') },
 
     describeCode: ({ db, input, request }) =>
       limits.attempt('code', { address: request.ip }, () =>
