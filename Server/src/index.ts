@@ -1,4 +1,5 @@
 export { openFolderStore } from './files/folder-store';
+export { openFileStore } from './files/open-file-store';
 export { builtWebsite } from './http/website';
 export { createLogger } from './logger';
 export { createSmtpMailer } from './mail/mailer';

@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
-import { openFolderStore } from './files/folder-store';
+import { openFileStore } from './files/open-file-store';
 import { builtWebsite } from './http/website';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
-import { blameSetting, readSettings, SettingError } from './settings';
+import { isOutage } from './outage';
+import { readSettings, SettingError } from './settings';
 import { startServer } from './start-server';
 
 const WEBSITE = fileURLToPath(new URL('../../App/dist', import.meta.url));
@@ -12,12 +13,16 @@ const WEBSITE = fileURLToPath(new URL('../../App/dist', import.meta.url));
 try {
   const settings = readSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
+  // The job queue does not await its note that a job has ended, so an outage just then would end the process.
+  process.on('unhandledRejection', error => {
+    if (!isOutage(error)) throw error;
+    logger.warn({ err: error }, 'A job lost the database, and will run again');
+  });
+
   const server = await startServer({
     settings,
     logger,
-    files: await openFolderStore(settings.MEDIA_DIR).catch(
-      blameSetting('MEDIA_DIR'),
-    ),
+    files: await openFileStore(settings),
     mailer: createSmtpMailer(settings),
     website: builtWebsite(WEBSITE),
   });

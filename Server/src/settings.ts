@@ -30,7 +30,14 @@ const settingsSchema = z.object({
   MAIL_FROM: z
     .string(required('a sender such as "Stowshot <photos@example.com>"'))
     .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
-  MEDIA_DIR: z.string(required('the folder for photos and reports')),
+  MEDIA_DIR: z.string().default(''),
+  S3_URL: z
+    .url(required('an address with a bucket, such as http://host:8333/photos'))
+    .regex(/^https?:\/\/[^/?#@]+(\/[\w.-]+)+\/?$/i)
+    .default(''),
+  S3_ACCESS_KEY: z.string().default(''),
+  S3_SECRET_KEY: z.string().default(''),
+  S3_REGION: z.string().default('us-east-1'),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(65_535, 3000),
   SIGN_UP: z
@@ -45,6 +52,17 @@ const settingsSchema = z.object({
     .default('info'),
 });
 
+const withFolder = settingsSchema.extend({
+  MEDIA_DIR: z.string(
+    required('the folder for photos and reports, unless S3_URL is set'),
+  ),
+});
+
+const withObjectStore = settingsSchema.extend({
+  S3_ACCESS_KEY: z.string(required('the access key for S3_URL')),
+  S3_SECRET_KEY: z.string(required('the secret key for S3_URL')),
+});
+
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** A fault that the administrator can mend. Its message names the setting, and never repeats a secret. */
@@ -54,7 +72,8 @@ export class SettingError extends Error {}
 export function readSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
-  const result = settingsSchema.safeParse(
+  const schema = environment.S3_URL ? withObjectStore : withFolder;
+  const result = schema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, text]) => text)),
   );
   if (result.success) return result.data;

@@ -11,6 +11,10 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables> & { reach?: 'all' };
 
 const CONNECT_LIMIT_MS = 20_000;
+// Without probes, a query would wait for ever on a database whose machine has vanished.
+const PROBE_AFTER_MS = 10_000;
+// A server that vanishes in mid-transaction would keep its locks, and stall every change feed, for hours.
+const IDLE_TRANSACTION_LIMIT_MS = 60_000;
 
 export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -27,6 +31,9 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_LIMIT_MS,
     types,
   })
     .on('error', noteLoss)

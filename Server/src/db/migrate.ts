@@ -4,6 +4,7 @@ import type { Database } from './database';
 import { accounts } from './migrations/001-accounts';
 import { shipments } from './migrations/002-shipments';
 import { changeFeed } from './migrations/003-change-feed';
+import { newFiles } from './migrations/004-new-files';
 
 function script(statements: string): Migration {
   return {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '001-accounts': script(accounts),
   '002-shipments': script(shipments),
   '003-change-feed': script(changeFeed),
+  '004-new-files': script(newFiles),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */

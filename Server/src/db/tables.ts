@@ -111,6 +111,7 @@ export interface OrgTables {
     Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
     };
+  newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
 }
 

@@ -22,8 +22,12 @@ export interface FileStore {
   /** Null if there is no such file. */
   open(key: string): Promise<OpenedFile | null>;
   has(key: string): Promise<boolean>;
+  /** Every key, in no particular order. */
+  list(): AsyncIterable<string>;
   /** Removes files in the given order. One that is already gone is no fault. */
   remove(keys: readonly string[]): Promise<void>;
   /** Removes staged files that a crash left behind. */
   sweep(): Promise<void>;
+  /** Fails if the store is out of reach, or nothing can be staged. */
+  check(): Promise<void>;
 }

@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
-import { DAY } from '../seconds';
 import type { FileStore } from './file-store';
+import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
 
-function nullIfMissing(error: NodeJS.ErrnoException): null {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
-}
+// A disk of its own has the second, and only root may look inside.
+const UNLISTED = [STAGING_FOLDER, 'lost+found'];
 
 async function syncToDisk(path: string): Promise<void> {
   const handle = await fs.open(path);
@@ -25,29 +22,23 @@ async function moveDurably(from: string, to: string): Promise<void> {
     await syncToDisk(dirname(named));
 }
 
+async function* keysUnder(root: string, prefix = ''): AsyncGenerator<string> {
+  for await (const entry of await fs.opendir(join(root, prefix))) {
+    const key = prefix + entry.name;
+    if (!entry.isDirectory()) yield key;
+    else if (!UNLISTED.includes(key)) yield* keysUnder(root, `${key}/`);
+  }
+}
+
 export async function openFolderStore(folder: string): Promise<FileStore> {
   const root = resolve(folder);
   // Inside the store, so that keeping a file is a rename.
-  const staging = join(root, 'staging');
-  await fs.mkdir(staging, { recursive: true, mode: 0o750 });
+  const staging = await openStaging(join(root, STAGING_FOLDER), (path, key) =>
+    moveDurably(path, join(root, key)),
+  );
 
   return {
-    async stage(source) {
-      const path = join(staging, randomUUID());
-      const discard = (): Promise<void> => fs.rm(path, { force: true });
-      try {
-        await fs.writeFile(path, source);
-        return {
-          path,
-          sizeBytes: (await fs.stat(path)).size,
-          keep: key => moveDurably(path, join(root, key)),
-          discard,
-        };
-      } catch (error) {
-        await discard();
-        throw error;
-      }
-    },
+    ...staging,
 
     async open(key) {
       const handle = await fs.open(join(root, key)).catch(nullIfMissing);
@@ -60,17 +51,10 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
       return (await fs.stat(join(root, key)).catch(nullIfMissing)) !== null;
     },
 
+    list: () => keysUnder(root),
+
     async remove(keys) {
       for (const key of keys) await fs.rm(join(root, key), { force: true });
-    },
-
-    async sweep() {
-      for (const name of await fs.readdir(staging)) {
-        const path = join(staging, name);
-        const file = await fs.stat(path).catch(nullIfMissing);
-        if (file && Date.now() - file.mtimeMs > DAY * 1000)
-          await fs.rm(path, { force: true });
-      }
     },
   };
 }

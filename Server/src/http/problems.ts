@@ -1,12 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 
-import {
-  type Problem,
-  problem,
-  type ProblemCode,
-  ProblemError,
-} from '@stowshot/data';
+import { type Problem, problem, ProblemError } from '@stowshot/data';
 
+import { isOutage } from '../outage';
 import { TooOftenError } from './rate-limits';
 
 /** Rules that the database enforces, by the name of the constraint. */
@@ -23,10 +19,7 @@ const BROKEN_CONSTRAINTS: Record<string, Problem> = {
 };
 
 /** By Node's error code or PostgreSQL's. */
-const SYSTEM_FAULTS: [RegExp, ProblemCode][] = [
-  [/^(ENOSPC|EDQUOT|53100)$/, 'storage_full'],
-  [/^(ECONN\w+|ETIMEDOUT|(08|40|53|57)\w{3})$/, 'unavailable'],
-];
+const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 
 interface Fault {
   constraint?: string;
@@ -41,9 +34,9 @@ function describe(error: Fault): Problem {
   if (status === 413) return problem('too_large');
   if (status === 404) return problem('not_found');
   if (status < 500) return problem('malformed_request');
-  const [, known = 'server_error'] =
-    SYSTEM_FAULTS.find(([pattern]) => pattern.test(code)) ?? [];
-  return BROKEN_CONSTRAINTS[constraint] ?? problem(known);
+  if (DISK_FULL.includes(code)) return problem('storage_full');
+  if (isOutage(error)) return problem('unavailable');
+  return BROKEN_CONSTRAINTS[constraint] ?? problem('server_error');
 }
 
 export const sendProblem: ErrorRequestHandler = (

@@ -11,6 +11,11 @@ import type { JobHandlers } from './jobs';
 
 const JOBS_AT_ONCE = 3;
 
+const CRONTAB = `
+* * * * * freeAbandonedJobs ?max=1
+17 * * * * tidyUp ?max=1
+`;
+
 // The worker reports each finished job as "info".
 const LEVELS = {
   error: 'error',
@@ -27,7 +32,7 @@ export function startJobRunner(
   return run({
     pgPool: pool,
     taskList: handlers as TaskList,
-    crontab: '17 * * * * tidyUp ?max=1',
+    crontab: CRONTAB,
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
     logger: new WorkerLogger(

@@ -7,12 +7,13 @@ interface Payloads {
   mailInvitation: { orgId: string; invitationId: string };
   removeFiles: { keys: string[] };
   makeCopies: { storagePath: string };
+  freeAbandonedJobs: unknown;
   tidyUp: unknown;
 }
 
 type JobName = keyof Payloads;
 
-/** A job that throws is tried again, ever more slowly, for about three days. */
+/** A job that throws is tried again, ever more slowly, for about three days. After a crash it may run twice. */
 export type JobHandlers<Name extends JobName = JobName> = {
   [Each in Name]: (payload: Payloads[Each]) => Promise<void>;
 };
@@ -22,6 +23,7 @@ const PRIORITIES: Record<JobName, number> = {
   mailSignUp: 0,
   mailReset: 0,
   mailInvitation: 0,
+  freeAbandonedJobs: 0,
   removeFiles: 1,
   makeCopies: 2,
   tidyUp: 3,

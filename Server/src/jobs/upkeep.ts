@@ -1,19 +1,36 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../db/database';
-import { NOW } from '../db/rows';
+import { NOW, secondsFromNow } from '../db/rows';
 import type { FileStore } from '../files/file-store';
+import { settleNewFiles } from '../files/new-files';
+import { MINUTE } from '../seconds';
 import type { JobHandlers } from './jobs';
 
 const EXPIRING = ['sessions', 'mailedCodes', 'idempotencyKeys'] as const;
 
+// No job takes this long. By itself, the queue leaves a dead server's jobs locked for four hours.
+const ABANDONED_AFTER = 3 * MINUTE;
+
 export function upkeepJobs(
   db: Database,
   files: FileStore,
-): JobHandlers<'removeFiles' | 'tidyUp'> {
+): JobHandlers<'removeFiles' | 'freeAbandonedJobs' | 'tidyUp'> {
   return {
     removeFiles: ({ keys }) => files.remove(keys),
+
+    async freeAbandonedJobs() {
+      await sql`
+        select graphile_worker.force_unlock_workers(array_agg(locked_by))
+        from graphile_worker.jobs
+        where locked_at < ${secondsFromNow(-ABANDONED_AFTER)}
+      `.execute(db);
+    },
+
     async tidyUp() {
       for (const table of EXPIRING)
         await db.deleteFrom(table).where('expiresAt', '<', NOW).execute();
+      await settleNewFiles(db);
       await files.sweep();
     },
   };

@@ -18,10 +18,7 @@ export function healthRoutes({
   return {
     async checkHealth({ db }) {
       await sql`select 1`.execute(db).catch(blame('The database'));
-      await files
-        .stage(Buffer.from('health'))
-        .then(probe => probe.discard())
-        .catch(blame('The file store'));
+      await files.check().catch(blame('The file store'));
       return { status: 'ok' };
     },
   };

@@ -13,6 +13,7 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
+import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { type ImageFacts, inspectImage } from '../../images/inspect';
 import { addJob } from '../../jobs/jobs';
@@ -129,8 +130,9 @@ export async function uploadPhoto(
     ...(await timingOf(upload, exif)),
   };
 
+  await noteNewFile(db, id, storagePath);
   await image.keep(storagePath);
-  // Stays set if only the commit fails: it may have gone through, and a stray file is the lesser harm.
+  // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
   let inUse = false;
   try {
     return await db.transaction().execute(async trx => {

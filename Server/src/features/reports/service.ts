@@ -4,6 +4,7 @@ import { reportFileName, type ReportRun } from '@stowshot/data';
 import { renderReport } from '@stowshot/report-pdf';
 
 import type { FileStore } from '../../files/file-store';
+import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { readSmallestCopy } from '../../images/stored-photos';
 import { readContent } from './content';
@@ -27,6 +28,7 @@ export async function generateReport(
   );
   // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
   const pdfPath = `${user.orgId}/reports/${randomUUID()}.pdf`;
+  await noteNewFile(db, id, pdfPath);
   const file = await files.stage(pdf);
   await file.keep(pdfPath).finally(() => file.discard());
 
