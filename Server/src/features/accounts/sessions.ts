@@ -39,14 +39,15 @@ export async function startSession(
 
 /**
  * The reply to a refresh can be lost, and the device then be out of reach for hours. So a replaced refresh
- * token stays good until the device shows, by using them, that the new tokens arrived.
+ * token stays good until the device shows, by using them, that the new tokens arrived. A token that is ahead
+ * of its session is good too: the database has been restored from a backup.
  */
 function honoursRefreshToken(
   session: LiveSession,
   { generation }: Claims,
 ): boolean {
   if (generation !== session.generation - 1)
-    return generation === session.generation;
+    return generation >= session.generation;
   const { confirmedAt } = session;
   return !confirmedAt || Date.now() - Date.parse(confirmedAt) < GRACE_MS;
 }
@@ -91,7 +92,7 @@ export async function refreshSession(
       expiresAt: secondsFromNow(SESSION_LIFETIME),
     })
     .where('id', '=', held.sessionId)
-    .where('generation', '=', held.generation)
+    .where('generation', '<=', held.generation)
     .execute();
   return issue(tokens, { sessionId: held.sessionId, generation }, held.user);
 }

@@ -2,9 +2,12 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 
-// Restoring a dump makes the table anew, perhaps in another cluster, and either changes this.
+// Restoring a dump makes the table anew, perhaps in another cluster. Recovering to a point in time, or
+// promoting a standby, starts a new timeline, which leads the name of the log file. Each changes this.
 const PRESENT_EPOCH = sql<string>`(
-  select left(md5(system_identifier || ' ' || 'changes'::regclass::oid), 12) from pg_control_system()
+  select left(md5(concat_ws(' ',
+    system_identifier, 'changes'::regclass::oid, left(pg_walfile_name(pg_current_wal_lsn()), 8)
+  )), 12) from pg_control_system()
 )`;
 
 /**
@@ -22,6 +25,8 @@ export function settleEpoch(db: Database): Promise<string> {
     if (epoch !== present) {
       await trx.updateTable('feedEpoch').set({ epoch: present }).execute();
       await trx.updateTable('changes').set({ xid: '0' }).execute();
+      // An upload that the backup caught half-way may well have been completed, so its file must stay.
+      await trx.deleteFrom('newFiles').execute();
     }
     return present;
   });

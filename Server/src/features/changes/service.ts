@@ -33,10 +33,16 @@ function placeBefore(xid: string): Place {
   return [xid, '', '00000000-0000-0000-0000-000000000000'];
 }
 
-function placeOf(cursor: string | undefined, epoch: string): Place {
+function placeOf(
+  cursor: string | undefined,
+  epoch: string,
+  horizon: string,
+): Place {
   if (!cursor) return placeBefore('0');
   const [issuedIn, ...place] = readCursor(cursorSchema, cursor);
-  if (issuedIn !== epoch) throw new ProblemError('cursor_expired');
+  // The horizon goes back only when the database does, as with a snapshot of its disk.
+  const isAhead = BigInt(place[0]) > BigInt(horizon);
+  if (issuedIn !== epoch || isAhead) throw new ProblemError('cursor_expired');
   return place;
 }
 
@@ -51,7 +57,8 @@ export async function listChanges(
 ): Promise<Changes> {
   const horizon = await readHorizon(db);
   const present = placeBefore(horizon);
-  const start = cursor === CURSOR_NOW ? present : placeOf(cursor, epoch);
+  const start =
+    cursor === CURSOR_NOW ? present : placeOf(cursor, epoch, horizon);
   const found = await changesAfter(db, start, horizon, LIMITS.pageRows + 1);
   const changes = found.slice(0, LIMITS.pageRows);
   const last = found.length > changes.length ? changes.at(-1) : undefined;
