@@ -1,7 +1,7 @@
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import helmet, { contentSecurityPolicy } from 'helmet';
 import type { Logger, SerializedRequest, SerializedResponse } from 'pino';
 import { pinoHttp } from 'pino-http';
 
@@ -10,6 +10,15 @@ import { ProblemError } from '@stowshot/data';
 import { serialiseError } from '../logger';
 import type { Services } from '../services';
 import { sendProblem } from './problems';
+
+// A share link's token, and the code of a mailed link whose "?" a mail program has escaped.
+const SECRET_IN_PATH = /(?<=\/shared\/+|code(?:=|%3D))[^/]+/gi;
+
+// Nothing that the API serves may run or be framed, whatever a user has put in a file.
+const apiPolicy = contentSecurityPolicy({
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+});
 
 function logRequests(logger: Logger): RequestHandler {
   return pinoHttp({
@@ -20,7 +29,7 @@ function logRequests(logger: Logger): RequestHandler {
     serializers: {
       req: ({ method, url }: SerializedRequest) => ({
         method,
-        path: url.split('?')[0],
+        path: url.split('?')[0]?.replace(SECRET_IN_PATH, '***'),
       }),
       res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
       err: serialiseError,
@@ -46,15 +55,16 @@ export function createApp(
   app.use(logRequests(logger));
   app.use(
     helmet({
-      // The website brings the policy that fits it.
+      // The API and the website each bring the policy that fits them.
       contentSecurityPolicy: false,
       crossOriginOpenerPolicy: secure,
       originAgentCluster: secure,
       strictTransportSecurity: secure && { includeSubDomains: false },
+      xFrameOptions: { action: 'deny' },
     }),
   );
   app.use(compression());
-  app.use('/api', cookieParser(), api, noSuchRoute);
+  app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);
   app.use(sendProblem);
   return app;
