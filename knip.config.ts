@@ -33,7 +33,7 @@ export default {
       ignoreUnresolved: ['babel-jest'],
       entry: ['.storybook/vite.config.mts'],
     },
-    Server: { entry: ['src/main.ts', 'src/**/*.child.ts'] },
+    Server: { entry: ['src/{main,verify}.ts', 'src/**/*.child.ts'] },
     Data: { includeEntryExports: true },
     'packages/photo-reader': { includeEntryExports: true },
     'packages/report-pdf': {

@@ -15,7 +15,7 @@ const externalPackages = {
 const [outdir = 'dist'] = process.argv.slice(2);
 
 await build({
-  entryPoints: ['src/main.ts', 'src/**/*.child.ts'],
+  entryPoints: ['src/main.ts', 'src/verify.ts', 'src/**/*.child.ts'],
   entryNames: '[name]',
   outdir,
   bundle: true,
