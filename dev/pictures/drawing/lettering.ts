@@ -6,6 +6,8 @@ import { create, type Font } from 'fontkit';
 import { element, type Point } from './svg';
 
 const FACES = {
+  // Its Q has a full tail. With a short one, the reader takes Q for O.
+  marking: 'archivo-narrow/500Medium/ArchivoNarrow_500Medium.ttf',
   narrow: 'barlow-semi-condensed/500Medium/BarlowSemiCondensed_500Medium.ttf',
   narrowBold: 'barlow-semi-condensed/700Bold/BarlowSemiCondensed_700Bold.ttf',
   plain: 'arimo/400Regular/Arimo_400Regular.ttf',

@@ -40,7 +40,7 @@ export function numberMarking(
 ): string {
   const lettering = {
     size: 122,
-    face: 'narrow',
+    face: 'marking',
     colour,
     spacing: 0.03,
   } as const;
