@@ -7,10 +7,12 @@ export interface OutboxUpdate {
   remove?: string[];
 }
 
+const initialState: { entries: Record<string, Entry> } = { entries: {} };
+
 /** Everyone's unsent work on this device. Signing out leaves it alone. */
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: { entries: {} },
+  initialState,
   reducers: {
     outboxUpdated({ entries }, { payload }: PayloadAction<OutboxUpdate>) {
       for (const id of payload.remove ?? []) delete entries[id];
