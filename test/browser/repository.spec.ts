@@ -23,11 +23,6 @@ test('an office finds a photo by number, step, user and day, also after a reload
     takenAt: '2025-03-10T16:00:00Z',
     step: 'Container doors',
   });
-  await org.upload(await org.draft(), {
-    by: org.admin,
-    step: 'Seal',
-    tags: { 'Seal number': 'SL1234' },
-  });
   const tiles = tilesOf(page);
   const days = page.getByRole('heading', { level: 2 });
   const search = page.getByRole('searchbox');
@@ -37,6 +32,13 @@ test('an office finds a photo by number, step, user and day, also after a reload
   };
 
   await signIn(page, org.viewer, '/repository');
+  await expect(tiles).toHaveCount(2);
+  // A colleague's new photo appears by itself.
+  await org.upload(await org.draft(), {
+    by: org.admin,
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+  });
   await expect(days).toHaveText([
     'Today',
     'Tue 11 March 2025',
