@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   getFocusedRouteNameFromRoute,
   type NavigationState,
 } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Mark } from '@app/components/Mark';

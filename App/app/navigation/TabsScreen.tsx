@@ -1,10 +1,10 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';

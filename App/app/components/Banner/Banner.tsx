@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { type Action, Button } from '@app/components/Button';
 import { Icon, type IconName, TONE_ICONS } from '@app/components/Icon';

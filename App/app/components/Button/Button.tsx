@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { Icon, type IconName } from '@app/components/Icon';

@@ -1,8 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
-import { ChipRow } from './ChipRow';
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 const meta = {
   component: Chip,

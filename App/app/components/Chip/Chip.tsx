@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { space } from '@app/theme';
 

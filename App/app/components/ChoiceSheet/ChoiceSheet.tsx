@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Group } from '@app/components/Group';
 import type { IconName } from '@app/components/Icon';

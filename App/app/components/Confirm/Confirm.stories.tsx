@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
 import { Overlay } from '@app/components/Overlay';

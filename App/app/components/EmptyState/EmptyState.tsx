@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type Action, Button } from '@app/components/Button';
 import { Icon, type IconName } from '@app/components/Icon';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { space, useTheme } from '@app/theme';
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
 
 import { type ColorName, size as sizes, useTheme } from '@app/theme';
 

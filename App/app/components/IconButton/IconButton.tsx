@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '@app/components/Icon';
 import { Touchable, type TouchableProps } from '@app/components/Touchable';

@@ -2,8 +2,8 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
 import { Button } from '@app/components/Button';
 
-import { notify } from './notify';
 import { Notice } from './Notice';
+import { notify } from './notify';
 
 const meta = {
   component: Notice,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';

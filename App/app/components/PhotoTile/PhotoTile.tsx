@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, radius, space } from '@app/theme';

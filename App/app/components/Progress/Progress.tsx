@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { Bar } from 'react-native-progress';
 
 import { radius, size, type Tone, useTheme } from '@app/theme';

@@ -3,8 +3,8 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
 import { ChoiceRow } from './ChoiceRow';
-import { SwitchRow } from './SwitchRow';
 import { Row } from './Row';
+import { SwitchRow } from './SwitchRow';
 
 const meta = {
   component: Row,

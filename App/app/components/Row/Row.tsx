@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';

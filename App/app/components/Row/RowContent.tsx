@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';

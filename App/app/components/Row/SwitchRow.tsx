@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { Switch } from 'react-native-paper';
 
 import { RowContent, type RowLabel, rowStyles } from './RowContent';

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Frame, type FrameProps } from '@app/components/Frame';
 import { IconButton } from '@app/components/IconButton';

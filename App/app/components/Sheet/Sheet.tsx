@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmOutlet } from '@app/components/Confirm';

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';

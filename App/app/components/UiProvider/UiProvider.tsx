@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
