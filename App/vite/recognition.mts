@@ -20,7 +20,7 @@ export function recognition(): Plugin {
       define: { global: 'globalThis' },
       // Vite does not look inside workers, and would reload the page on first meeting their libraries.
       optimizeDeps: {
-        include: ['zxing-wasm/reader'],
+        include: ['es-toolkit', 'zxing-wasm/reader'],
         exclude: ['onnxruntime-web'],
       },
     }),
