@@ -18,9 +18,16 @@ const parseJson = promisify(
 );
 
 async function readJson(request: Request, response: Response): Promise<object> {
+  const length = Number(request.get('content-length'));
+  // The parser refuses this too, but only after the whole body has arrived.
+  if (length > LIMITS.jsonBodyBytes) {
+    throw new ProblemError('too_large', {
+      detail: `A JSON body may be at most ${LIMITS.jsonBodyBytes / 2 ** 20} MB`,
+    });
+  }
   await parseJson(request, response);
   const body: unknown = request.body;
-  if (body === undefined && Number(request.get('content-length')) > 0) {
+  if (body === undefined && length > 0) {
     throw new ProblemError('malformed_request', {
       detail: 'Send the body as JSON, with Content-Type: application/json',
     });
