@@ -12,8 +12,8 @@ import type { JobHandlers } from './jobs';
 const JOBS_AT_ONCE = 3;
 
 const CRONTAB = `
-* * * * * freeAbandonedJobs ?max=1
-17 * * * * tidyUp ?max=1
+* * * * * freeAbandonedJobs
+17 * * * * tidyUp
 `;
 
 // The worker reports each finished job as "info".
