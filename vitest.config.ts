@@ -1,6 +1,21 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
+
+const everyTest: TestProjectConfiguration = {
+  extends: true,
+  test: { name: 'main', include: ['**/*.test.ts'] },
+};
+
+/** The tests that concern the file store run once more, on the S3-compatible one. */
+const onObjectStore: TestProjectConfiguration = {
+  extends: true,
+  test: {
+    name: 's3',
+    include: ['test/server/{faults,file-store,uploads}.test.ts'],
+    env: { TEST_STORE: 's3' },
+  },
+};
 
 export default defineConfig({
   resolve: {
@@ -8,11 +23,11 @@ export default defineConfig({
   },
   test: {
     // Jest runs whatever needs React Native: *.test.tsx and App/native.
-    include: ['**/*.test.ts'],
     exclude: ['**/node_modules', 'App/native'],
     setupFiles: ['test/support/seed-properties.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
+    projects: [everyTest, ...(process.env.S3_URL ? [onObjectStore] : [])],
   },
 });

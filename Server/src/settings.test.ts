@@ -10,6 +10,7 @@ const REQUIRED = {
   MAIL_FROM: 'photos@stowshot.test',
   MEDIA_DIR: 'media',
 };
+const S3_KEYS = { S3_ACCESS_KEY: 'access', S3_SECRET_KEY: 'secret' };
 
 test('the defaults are the safe ones', () => {
   expect(readSettings({ ...REQUIRED, PORT: '' })).toMatchObject({
@@ -27,6 +28,18 @@ test.each(Object.keys(REQUIRED))('a missing %s is named', name => {
   );
 });
 
+test('an object store needs its keys, and no folder', () => {
+  const { MEDIA_DIR, ...others } = REQUIRED;
+  const withStore = { ...others, S3_URL: 'http://127.0.0.1:8333/photos' };
+  expect(() => readSettings(withStore)).toThrow(
+    /^S3_ACCESS_KEY is missing.*\nS3_SECRET_KEY is missing/,
+  );
+  expect(readSettings({ ...withStore, ...S3_KEYS })).toMatchObject({
+    MEDIA_DIR: '',
+    S3_URL: withStore.S3_URL,
+  });
+});
+
 test.each([
   ['DATABASE_URL', 'stowshot'],
   ['AUTH_SECRET', 'short'],
@@ -34,11 +47,12 @@ test.each([
   ['PUBLIC_URL', 'https://stowshot.test/photos'],
   ['SMTP_URL', 'localhost:25'],
   ['MAIL_FROM', 'Stowshot'],
+  ['S3_URL', 'http://127.0.0.1:8333'],
   ['PORT', 'eighty'],
   ['SIGN_UP', 'yes'],
   ['TRUST_PROXY', 'true'],
 ])('%s=%s is refused by name', (name, value) => {
-  expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(
-    new RegExp(`^${name} must be [^\n]+$`),
-  );
+  expect(() =>
+    readSettings({ ...REQUIRED, ...S3_KEYS, [name]: value }),
+  ).toThrow(new RegExp(`^${name} must be [^\n]+$`));
 });

@@ -167,6 +167,18 @@ describe('staying signed in', () => {
     expect(await statusOf(anyone('refresh', second))).toBe(200);
   });
 
+  test('a device stays signed in when the database is restored to before its last refreshes', async () => {
+    const first = await signUp();
+    const renew = (session: Session) => as(session)('refresh', session);
+    const newest = await renew(await renew(first));
+    await pool.query(
+      'update sessions set generation = 0 where account_id = $1',
+      [first.user.id],
+    );
+    expect((await renew(await renew(newest))).user).toEqual(first.user);
+    expect((await refusalOf(renew(first))).status).toBe(401);
+  });
+
   test('neither token stands in for the other, and signing out ends both', async () => {
     const session = await signUp();
     expect(

@@ -122,6 +122,14 @@ test('a restart keeps cursors; a restore from a backup voids them and offers eve
   }
   expect((await pullAfterRestart(nextCursor)).steps).toEqual([]);
 
+  // As a device is left when the database's disk is rolled back to a snapshot.
+  const ahead = Buffer.from(nextCursor, 'base64url')
+    .toString()
+    .replace(/ \d+ /, ' 999999999999 ');
+  await expect(
+    pull(org, Buffer.from(ahead).toString('base64url')),
+  ).rejects.toMatchObject({ problem: { code: 'cursor_expired' } });
+
   // As a restore leaves it: made anew, with another cluster's transaction ids.
   await server.pool.query(`
     alter table changes rename to dumped;

@@ -53,6 +53,9 @@ test('behind HTTPS, the browser is told to keep to it', async () => {
   const { headers } = await send(server, 'signIn', org.viewer);
   expect(headers.get('set-cookie')).toContain('; Secure');
   expect(headers.get('strict-transport-security')).toContain('max-age');
+  expect(headers.get('content-security-policy')).toContain(
+    "default-src 'none'",
+  );
 });
 
 test('the OpenAPI document describes every route', async () => {
