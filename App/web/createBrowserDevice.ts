@@ -3,7 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '@app/device';
 
 import { network } from '../common/network';
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { documents } from './documents';
 import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
@@ -21,7 +21,7 @@ const VIBRATIONS = {
 
 export function createBrowserDevice(): Device {
   return {
-    camera,
+    camera: createCamera(),
     documents,
     gallery,
     network,

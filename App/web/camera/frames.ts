@@ -1,17 +1,27 @@
-import { codeReader } from '../recognition/readers';
+import { transfer } from 'comlink';
+
+import { codesIn } from '../recognition/readers';
+import { RemoteWorker } from '../RemoteWorker';
+import type { Encoder } from './encoder.worker';
 import type { Fractions } from './feed';
 
-const JPEG_QUALITY = 0.92;
 const SCAN_PAUSE_MS = 150;
+
+/** On the page's own thread, a browser encodes only when it has nothing else to do. */
+export const encoder = new RemoteWorker<Encoder>(
+  () =>
+    new Worker(new URL('./encoder.worker.ts', import.meta.url), {
+      type: 'module',
+    }),
+);
 
 /**
  * The frame on show, as a JPEG. ImageCapture.takePhoto is not used: it takes a second, and many phones
  * put the torch out for it.
  */
-export function photograph(video: HTMLVideoElement): Promise<Blob> {
-  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-  canvas.getContext('2d', { alpha: false })?.drawImage(video, 0, 0);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+export async function photograph(video: HTMLVideoElement): Promise<Blob> {
+  const frame = await createImageBitmap(video);
+  return encoder.call(remote => remote.encode(transfer(frame, [frame])));
 }
 
 /** Where a point of the element lies in the frame, which is shown whole and centred. */
@@ -36,7 +46,7 @@ export async function scanFrames(
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    const [code] = await codeReader.read(await createImageBitmap(video));
+    const [code] = await codesIn(await createImageBitmap(video));
     if (code !== undefined && !signal.aborted) onCode(code);
     await new Promise(resolve => setTimeout(resolve, SCAN_PAUSE_MS));
   }

@@ -2,5 +2,10 @@ import type { Camera } from '@app/device';
 
 import { requestAccess } from './access';
 import { CameraView } from './CameraView';
+import { encoder } from './frames';
 
-export const camera: Camera = { requestAccess, View: CameraView };
+export function createCamera(): Camera {
+  // Now, so that the shutter never depends on the connection.
+  encoder.start();
+  return { requestAccess, View: CameraView };
+}

@@ -6,7 +6,6 @@ import {
 } from 'zxing-wasm/reader';
 
 import { pixelsOf } from './pixels';
-import type { ImageReader } from './ReaderWorker';
 
 /** Keeps a small label in a whole-pallet photo sharp, and bounds the memory that a huge file takes. */
 const LONGEST_SIDE = 4096;
@@ -26,20 +25,21 @@ const OPTIONS: ReaderOptions = {
   tryDenoise: true,
 };
 
-const reader: ImageReader<Blob> = {
-  async load(wasm) {
+const reader = {
+  async load(wasm: Blob): Promise<void> {
     await prepareZXingModule({
       overrides: { wasmBinary: await wasm.arrayBuffer() },
       fireImmediately: true,
     });
   },
 
-  async read(image) {
+  async read(image: ImageBitmap): Promise<string[]> {
     const pixels = pixelsOf(image, LONGEST_SIDE);
     image.close();
     const codes = await readBarcodes(pixels, OPTIONS);
     return [...new Set(codes.map(code => code.text))];
   },
 };
+export type CodeReader = typeof reader;
 
 expose(reader);

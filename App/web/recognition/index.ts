@@ -2,7 +2,7 @@ import type { Picture, Recognition } from '@app/device';
 
 import { blobOf } from '../pictures';
 import { downloadFiles } from './files';
-import { codeReader, textReader } from './readers';
+import { codesIn, linesIn, startReaders } from './readers';
 
 /** Upright, whatever the EXIF orientation. */
 async function decode(picture: Picture): Promise<ImageBitmap> {
@@ -11,10 +11,9 @@ async function decode(picture: Picture): Promise<ImageBitmap> {
 
 export const recognition: Recognition = {
   async prepare() {
-    codeReader.start();
-    textReader.start();
+    startReaders();
     await downloadFiles();
   },
-  readText: async picture => textReader.read(await decode(picture)),
-  readCodes: async picture => codeReader.read(await decode(picture)),
+  readText: async picture => linesIn(await decode(picture)),
+  readCodes: async picture => codesIn(await decode(picture)),
 };

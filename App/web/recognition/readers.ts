@@ -1,26 +1,45 @@
+import { transfer } from 'comlink';
+
+import { RemoteWorker } from '../RemoteWorker';
+import type { CodeReader } from './codes.worker';
 import { loadFile } from './files';
-import { ReaderWorker } from './ReaderWorker';
-import type { TextFiles } from './text.worker';
+import type { TextReader } from './text.worker';
 
 // A worker each, so that a long text never holds up a scan.
 
-export const codeReader = new ReaderWorker(
+const codeReader = new RemoteWorker<CodeReader>(
   () =>
     new Worker(new URL('./codes.worker.ts', import.meta.url), {
       type: 'module',
     }),
-  () => loadFile('codeReader'),
+  async reader => reader.load(await loadFile('codeReader')),
 );
 
-export const textReader = new ReaderWorker<TextFiles>(
+const textReader = new RemoteWorker<TextReader>(
   () =>
     new Worker(new URL('./text.worker.ts', import.meta.url), {
       type: 'module',
     }),
-  async () => ({
-    runtime: await loadFile('runtime'),
-    detector: await loadFile('detector'),
-    recogniser: await loadFile('recogniser'),
-    dictionary: await loadFile('dictionary'),
-  }),
+  async reader =>
+    reader.load({
+      runtime: await loadFile('runtime'),
+      detector: await loadFile('detector'),
+      recogniser: await loadFile('recogniser'),
+      dictionary: await loadFile('dictionary'),
+    }),
 );
+
+export function startReaders(): void {
+  codeReader.start();
+  textReader.start();
+}
+
+/** The image is spent afterwards. */
+export function codesIn(image: ImageBitmap): Promise<string[]> {
+  return codeReader.call(reader => reader.read(transfer(image, [image])));
+}
+
+/** The image is spent afterwards. */
+export function linesIn(image: ImageBitmap): Promise<string[]> {
+  return textReader.call(reader => reader.read(transfer(image, [image])));
+}

@@ -8,9 +8,8 @@ import {
 } from '@stowshot/photo-reader';
 
 import { pixelsOf } from './pixels';
-import type { ImageReader } from './ReaderWorker';
 
-export type TextFiles = Record<
+type TextFiles = Record<
   'runtime' | 'detector' | 'recogniser' | 'dictionary',
   Blob
 >;
@@ -23,8 +22,8 @@ const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
 
 let photoReader: PhotoReader;
 
-const reader: ImageReader<TextFiles> = {
-  async load(files) {
+const reader = {
+  async load(files: TextFiles): Promise<void> {
     ort.env.wasm.wasmBinary = await files.runtime.arrayBuffer();
     // More threads need a cross-origin isolated page.
     ort.env.wasm.numThreads = 1;
@@ -38,11 +37,12 @@ const reader: ImageReader<TextFiles> = {
     });
   },
 
-  read(image) {
+  read(image: ImageBitmap): Promise<string[]> {
     const pixels = pixelsOf(image, LONGEST_SIDE);
     image.close();
     return photoReader.readText(pixels, { timeLimitMs: TIME_LIMIT_MS });
   },
 };
+export type TextReader = typeof reader;
 
 expose(reader);
