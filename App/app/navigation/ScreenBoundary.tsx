@@ -3,6 +3,8 @@ import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { LoadingState } from '@app/components/EmptyState';
 import { ErrorBoundary } from '@app/components/ErrorBoundary';
 
+import { RestWhileCovered } from './RestWhileCovered';
+
 /** Keeps one screen's loading or crash from taking the navigation with it. */
 export function ScreenBoundary({
   children,
@@ -11,7 +13,9 @@ export function ScreenBoundary({
 }): ReactElement {
   return (
     <ErrorBoundary>
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      <RestWhileCovered>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      </RestWhileCovered>
     </ErrorBoundary>
   );
 }
