@@ -37,6 +37,7 @@ export const TEXT = {
   heading: { face: 'strong', size: 10.5, colour: COLOUR.text },
   body: { face: 'regular', size: 9, colour: COLOUR.text },
   number: { face: 'number', size: 9, colour: COLOUR.text },
+  pointer: { face: 'regular', size: 9, colour: COLOUR.accent },
   small: { face: 'regular', size: 8, colour: COLOUR.secondary },
   smallStrong: { face: 'strong', size: 8, colour: COLOUR.text },
   label: { face: 'regular', size: 7, colour: COLOUR.secondary },

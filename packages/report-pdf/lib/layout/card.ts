@@ -108,7 +108,7 @@ export function layOutCard(
       return lines;
     }
     overflow.push(...wideCell(canvas, figure, column, tag));
-    return [canvas.type.line('Given in full below', TEXT.section)];
+    return [canvas.type.line('Given in full below', TEXT.pointer)];
   };
 
   const rows = cellPlan.flatMap(row => {

@@ -19,7 +19,7 @@ const UNPRINTED = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
 const NEVER_STARTS_A_LINE = /^[\s\p{Pe}\p{Pf}\p{Pd}\p{Terminal_Punctuation}]/u;
 const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}]/u;
 
-export function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
+function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
   return level % 2 === 1;
 }
 
