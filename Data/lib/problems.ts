@@ -37,6 +37,7 @@ export const PROBLEMS = {
   shipment_not_submitted: final(409, 'This shipment has not been submitted'),
   photos_due: passing(409, 'Some photos have not been uploaded yet'),
   last_admin: final(409, 'An organisation needs at least one admin'),
+  last_master: final(409, 'An organisation needs at least one master in use'),
   already_member: final(409, 'You already belong to an organisation'),
   item_in_use: final(409, 'A tag that holds values cannot change its kind'),
   cursor_expired: final(
@@ -93,11 +94,17 @@ export const problemSchema = z
     missing: z
       .array(z.object({ stepId: z.string(), tagItemId: z.string() }))
       .optional(),
+    /** The steps that have too few photos, and how many more each needs. */
+    missingPhotos: z
+      .array(z.object({ stepId: z.string(), count: z.int() }))
+      .optional(),
   })
   .meta({ id: 'Problem' });
 export type Problem = z.infer<typeof problemSchema>;
 
-type Particulars = Partial<Pick<Problem, 'detail' | 'fields' | 'missing'>>;
+type Particulars = Partial<
+  Pick<Problem, 'detail' | 'fields' | 'missing' | 'missingPhotos'>
+>;
 
 export function problem(
   code: ProblemCode,

@@ -14,6 +14,7 @@ import { templateRoutes } from './features/templates/routes';
 import { userRoutes } from './features/users/routes';
 import type { Handlers } from './http/handler';
 import type { Services } from './services';
+import { masterRoutes } from './features/masters/routes';
 
 /** A handler for every entry of the endpoint table. Leave one out and this does not compile. */
 export function createHandlers(
@@ -27,6 +28,7 @@ export function createHandlers(
     ...organisationRoutes,
     ...userRoutes,
     ...invitationRoutes(services),
+    ...masterRoutes,
     ...stepRoutes,
     ...shipmentRoutes,
     ...photoRoutes(services),

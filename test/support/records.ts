@@ -14,6 +14,8 @@ export const step = (id, items = [], more = {}) => ({
   orgId: 'org',
   masterId: 'master',
   name: id,
+  hint: '',
+  minPhotos: 0,
   order: 0,
   items,
   archived: false,

@@ -93,6 +93,12 @@ export function routeCases(
     resendInvitation: ['admin', invitation],
     withdrawInvitation: ['admin', invitation],
 
+    listMasters: ['viewer'],
+    createMaster: ['admin', () => ({ name: randomUUID() })],
+    updateMaster: [
+      'admin',
+      () => ({ id: org.steps[0]!.masterId, name: 'Stuffing' }),
+    ],
     listSteps: ['viewer'],
     createStep: ['admin', () => ({ name: 'Extra' })],
     orderSteps: [
@@ -132,6 +138,8 @@ export function routeCases(
     deletePhoto: ['operator', photo],
     getTags: ['viewer', photo],
     updateTags: ['operator', async () => ({ ...(await photo()), tags: [] })],
+    markDamage: ['operator', photo],
+    clearDamage: ['operator', photo],
     getPhotoThumb: ['viewer', photo],
     getPhotoPreview: ['viewer', photo],
     getPhotoOriginal: ['viewer', photo],

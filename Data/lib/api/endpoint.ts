@@ -31,6 +31,14 @@ export const byId = z.object({ id: idSchema });
 /** The sender may choose a new record's id, which makes the request safe to repeat. */
 export const chosenId = { id: idSchema.optional() };
 
+export const flaggedSchema = z
+  .literal(
+    'true',
+    'Flagged can only be "true". Leave it out to list everything.',
+  )
+  .optional()
+  .meta({ description: 'Only those with damage or a failed check.' });
+
 export const cursorSchema = optionalLineSchema('Cursor', 500).optional();
 
 export const pageInput = z.object({

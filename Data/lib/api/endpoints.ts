@@ -8,6 +8,7 @@ import { photoEndpoints } from './photos';
 import { reportEndpoints } from './reports';
 import { shipmentEndpoints } from './shipments';
 import { stepEndpoints } from './steps';
+import { masterEndpoints } from './masters';
 
 /** Every route. Order matters: a fixed path such as /users/me must precede /users/:id. */
 export const endpoints = {
@@ -21,6 +22,7 @@ export const endpoints = {
   },
   ...accountEndpoints,
   ...organisationEndpoints,
+  ...masterEndpoints,
   ...stepEndpoints,
   ...shipmentEndpoints,
   ...photoEndpoints,

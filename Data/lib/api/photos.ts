@@ -7,6 +7,7 @@ import {
   optionalLineSchema,
 } from '../model/fields';
 import {
+  damageSchema,
   ocrTextSchema,
   photoOriginSchema,
   photoSchema,
@@ -16,7 +17,14 @@ import {
 } from '../model/photo';
 import { readingSchema } from '../model/reading';
 import { NUMBER_KINDS } from '../numbers';
-import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
+import {
+  byId,
+  chosenId,
+  type Endpoint,
+  flaggedSchema,
+  pageInput,
+  pageOf,
+} from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
 
@@ -84,6 +92,7 @@ export const photoEndpoints = {
       takenBy: idSchema.optional(),
       from: daySchema.optional(),
       to: daySchema.optional(),
+      flagged: flaggedSchema,
     }),
     reply: pageOf(photoSchema),
   },
@@ -133,6 +142,23 @@ export const photoEndpoints = {
       ocrText: ocrTextSchema.optional(),
     }),
     reply: tagsReply,
+  },
+  markDamage: {
+    method: 'put',
+    path: '/photos/:id/damage',
+    access: 'operator',
+    summary:
+      'Mark a photo as showing damage, or change the note; for whoever may tag it',
+    input: damageSchema.extend(byId.shape),
+    reply: photoSchema,
+  },
+  clearDamage: {
+    method: 'delete',
+    path: '/photos/:id/damage',
+    access: 'operator',
+    summary: "Take a photo's damage mark away",
+    input: byId,
+    reply: photoSchema,
   },
   getPhotoThumb: {
     method: 'get',

@@ -3,11 +3,19 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, optionalLineSchema } from '../model/fields';
 import {
+  shipmentEditSchema,
   shipmentFieldsSchema,
   shipmentSchema,
   shipmentStatusSchema,
 } from '../model/shipment';
-import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
+import {
+  byId,
+  chosenId,
+  type Endpoint,
+  flaggedSchema,
+  pageInput,
+  pageOf,
+} from './endpoint';
 
 export const shipmentEndpoints = {
   listShipments: {
@@ -19,6 +27,7 @@ export const shipmentEndpoints = {
     input: pageInput.extend({
       q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
       status: shipmentStatusSchema.optional(),
+      flagged: flaggedSchema,
     }),
     reply: pageOf(shipmentSchema),
   },
@@ -47,7 +56,7 @@ export const shipmentEndpoints = {
     path: '/shipments/:id',
     access: 'operator',
     summary: 'Change the given fields of a draft',
-    input: shipmentFieldsSchema.partial().extend(byId.shape),
+    input: shipmentEditSchema.extend(byId.shape),
     reply: shipmentSchema,
   },
   deleteShipment: {

@@ -14,11 +14,16 @@ export const stepEndpoints = {
     method: 'get',
     path: '/steps',
     access: 'viewer',
-    summary: 'All steps, in master order',
+    summary: "A master's steps, in order",
     input: z.object({
+      masterId: idSchema.optional(),
       include: z
-        .literal('archived', 'Only "archived" can be included')
-        .optional(),
+        .enum(['archived', 'all'], 'Include must be "archived" or "all"')
+        .optional()
+        .meta({
+          description:
+            '"archived" adds the deleted steps; "all" gives every step of every master.',
+        }),
     }),
     reply: pageOf(stepSchema),
   },

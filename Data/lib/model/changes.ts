@@ -7,6 +7,7 @@ import { reportRunSchema, reportTemplateSchema } from './report';
 import { shipmentSchema } from './shipment';
 import { stepSchema } from './step';
 import { personSchema, userSchema } from './user';
+import { masterSchema } from './master';
 
 /** Asks the feed for no history, only for the cursor from which to follow it. */
 export const CURSOR_NOW = 'now';
@@ -25,6 +26,7 @@ export const changesSchema = z
     me: userSchema,
     organisation: organisationSchema,
     people: z.array(personSchema),
+    masters: z.array(masterSchema),
     steps: z.array(stepSchema),
     templates: z.array(reportTemplateSchema),
     shipments: z.array(shipmentSchema),

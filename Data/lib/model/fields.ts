@@ -51,9 +51,9 @@ export function lineSchema(label: string, maxLength: number): z.ZodString {
   return optionalLineSchema(label, maxLength).min(1, `${label} is required`);
 }
 
-export function countSchema(label: string, most: number): z.ZodInt {
-  const message = `${label} must be a whole number from 1 to ${most}`;
-  return z.int(message).min(1, message).max(most, message);
+export function countSchema(label: string, most: number, least = 1): z.ZodInt {
+  const message = `${label} must be a whole number from ${least} to ${most}`;
+  return z.int(message).min(least, message).max(most, message);
 }
 
 export function allDiffer(values: readonly unknown[]): boolean {

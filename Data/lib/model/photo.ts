@@ -2,7 +2,13 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { problemSchema } from '../problems';
-import { allDiffer, idSchema, instantSchema, textSchema } from './fields';
+import {
+  allDiffer,
+  idSchema,
+  instantSchema,
+  optionalLineSchema,
+  textSchema,
+} from './fields';
 
 const tagSourceSchema = z.enum(
   ['manual', 'ocr', 'ai', 'qr'],
@@ -62,6 +68,12 @@ export const photoOriginSchema = z.enum(
 );
 export type PhotoOrigin = z.infer<typeof photoOriginSchema>;
 
+/** A person's word that a photo shows damage. */
+export const damageSchema = z.object({
+  note: optionalLineSchema('Damage note', LIMITS.damageNoteLength).default(''),
+});
+export type Damage = z.infer<typeof damageSchema>;
+
 export const photoSchema = z
   .object({
     id: idSchema,
@@ -86,6 +98,7 @@ export const photoSchema = z
     uploadState: z.enum(['queued', 'uploading', 'uploaded', 'failed']),
     ocrText: z.string().nullable(),
     tags: z.array(photoTagSchema),
+    damage: damageSchema.nullable(),
     revision: z.int(),
   })
   .meta({ id: 'Photo' });

@@ -43,9 +43,19 @@ export const shipmentFieldsSchema = z.object({
 });
 export type ShipmentFields = z.infer<typeof shipmentFieldsSchema>;
 
+export const shipmentEditSchema = shipmentFieldsSchema
+  .extend({ masterId: idSchema })
+  .partial();
+export type ShipmentEdit = z.infer<typeof shipmentEditSchema>;
+
 /** What a list needs to know of a shipment's photos without loading them. */
 const photoSummarySchema = z.object({
   photoCount: z.int(),
+  /** By step id. A step without photos is left out. */
+  stepPhotoCounts: z.record(z.string(), z.int()),
+  /** The photos that are marked as showing damage. */
+  damageCount: z.int(),
+  failedCheckCount: z.int(),
   /** The first few photos, by time taken. */
   coverPhotoIds: z.array(idSchema),
   /** For each step that has a photo, the ids of the tag items that hold a valid value there. */

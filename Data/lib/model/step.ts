@@ -2,7 +2,13 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { NUMBER_KINDS } from '../numbers';
-import { allDiffer, idSchema, lineSchema } from './fields';
+import {
+  allDiffer,
+  countSchema,
+  idSchema,
+  lineSchema,
+  optionalLineSchema,
+} from './fields';
 
 export const TAG_KINDS = [
   'title',
@@ -10,6 +16,7 @@ export const TAG_KINDS = [
   'number',
   ...NUMBER_KINDS,
   'qr',
+  'check',
 ] as const;
 const tagKindSchema = z.enum(
   TAG_KINDS,
@@ -34,6 +41,10 @@ export const stepSchema = z
     orgId: idSchema,
     masterId: idSchema,
     name: z.string(),
+    /** Tells the operator what to photograph. It may be empty. */
+    hint: z.string(),
+    /** The photos that Submit asks of this step. With 0, only a required tag calls for one. */
+    minPhotos: z.int(),
     order: z.int(),
     items: z.array(tagItemSchema),
     /** Deleted from the master, and kept so that what was recorded under them stays readable. */
@@ -63,6 +74,12 @@ export const tagItemFieldsSchema = z
 
 export const stepFieldsSchema = z.object({
   name: lineSchema('Step name', 80),
+  hint: optionalLineSchema('Hint', 200).optional(),
+  minPhotos: countSchema(
+    'Least number of photos',
+    LIMITS.minPhotosPerStep,
+    0,
+  ).optional(),
   items: z
     .array(tagItemFieldsSchema, 'Items must be a list')
     .max(

@@ -2,11 +2,15 @@ import { byTimeTaken, type Photo } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { isNumberKind } from '../numbers';
+import { failedChecksOf } from './flags';
 
 export const COVER_PHOTO_COUNT = 5;
 
 export const NO_PHOTOS: PhotoSummary = {
   photoCount: 0,
+  stepPhotoCounts: {},
+  damageCount: 0,
+  failedCheckCount: 0,
   coverPhotoIds: [],
   coverage: {},
   taggedNumbers: [],
@@ -14,7 +18,10 @@ export const NO_PHOTOS: PhotoSummary = {
 
 /** Summarises photos, on top of an `earlier` summary of other photos if there is one. */
 export function summarisePhotos(
-  photos: readonly Pick<Photo, 'id' | 'stepId' | 'takenAt' | 'tags'>[],
+  photos: readonly Pick<
+    Photo,
+    'id' | 'stepId' | 'takenAt' | 'tags' | 'damage'
+  >[],
   items: ReadonlyMap<string, TagItem>,
   earlier: PhotoSummary = NO_PHOTOS,
 ): PhotoSummary {
@@ -25,8 +32,10 @@ export function summarisePhotos(
     ]),
   );
   const numbers = new Set(earlier.taggedNumbers);
+  const stepPhotoCounts = { ...earlier.stepPhotoCounts };
 
   for (const photo of photos) {
+    stepPhotoCounts[photo.stepId] = (stepPhotoCounts[photo.stepId] ?? 0) + 1;
     const covered = coverage.get(photo.stepId) ?? new Set();
     coverage.set(photo.stepId, covered);
     for (const tag of photo.tags.filter(({ valid }) => valid)) {
@@ -39,6 +48,12 @@ export function summarisePhotos(
   const ids = [...photos].sort(byTimeTaken).map(photo => photo.id);
   return {
     photoCount: earlier.photoCount + photos.length,
+    stepPhotoCounts,
+    damageCount:
+      earlier.damageCount + photos.filter(photo => photo.damage).length,
+    failedCheckCount:
+      earlier.failedCheckCount +
+      photos.flatMap(photo => failedChecksOf(photo, items)).length,
     coverPhotoIds: [...earlier.coverPhotoIds, ...ids].slice(
       0,
       COVER_PHOTO_COUNT,

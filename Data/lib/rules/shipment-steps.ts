@@ -43,7 +43,7 @@ export function stepsOfShipment({
       step =>
         photographed.has(step.id) && !followed.some(({ id }) => id === step.id),
     )
-    .map(step => ({ ...step, items: step.items.map(optional) }));
+    .map(step => ({ ...step, minPhotos: 0, items: step.items.map(optional) }));
 
   return [...followed, ...others].map(step => {
     const latest = allSteps.find(({ id }) => id === step.id) ?? step;

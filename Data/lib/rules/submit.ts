@@ -2,7 +2,10 @@ import type { PhotoSummary } from '../model/shipment';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
 
-type Progress = Pick<PhotoSummary, 'coverage' | 'photoCount'>;
+type Progress = Pick<
+  PhotoSummary,
+  'coverage' | 'photoCount' | 'stepPhotoCounts'
+>;
 
 /** The required items for which no photo of the step has a valid value. */
 export function missingItems(step: Step, { coverage }: Progress): TagItem[] {
@@ -11,10 +14,19 @@ export function missingItems(step: Step, { coverage }: Progress): TagItem[] {
   );
 }
 
-export function isStepDone(step: Step, progress: Progress): boolean {
+/** How many more photos the step needs to reach its least number. */
+export function photosShort(step: Step, { stepPhotoCounts }: Progress): number {
+  return Math.max(0, step.minPhotos - (stepPhotoCounts[step.id] ?? 0));
+}
+
+export function holdsUpSubmit(step: Step, progress: Progress): boolean {
   return (
-    step.id in progress.coverage && missingItems(step, progress).length === 0
+    photosShort(step, progress) > 0 || missingItems(step, progress).length > 0
   );
+}
+
+export function isStepDone(step: Step, progress: Progress): boolean {
+  return step.id in progress.coverage && !holdsUpSubmit(step, progress);
 }
 
 /** Why the shipment's content is not ready for Submit, or null if it is. */
@@ -28,11 +40,16 @@ export function submitRefusal(
       tagItemId: item.id,
     })),
   );
-  if (progress.photoCount === 0) {
-    return problem('incomplete', {
-      detail: 'Add at least one photo before submitting',
-      missing,
-    });
-  }
-  return missing.length > 0 ? problem('incomplete', { missing }) : null;
+  const missingPhotos = steps
+    .map(step => ({ stepId: step.id, count: photosShort(step, progress) }))
+    .filter(({ count }) => count > 0);
+  const incomplete = (detail?: string): Problem =>
+    problem('incomplete', { detail, missing, missingPhotos });
+
+  if (progress.photoCount === 0)
+    return incomplete('Add at least one photo before submitting');
+  if (missing.length > 0) return incomplete();
+  return missingPhotos.length > 0
+    ? incomplete('Some steps need more photos')
+    : null;
 }

@@ -7,10 +7,12 @@ import {
   numberError,
 } from '../numbers';
 import { charactersOf, isStorable, toPlainLine } from '../text';
+import { CHECK_LABELS, checkResultOf } from './checks';
 
 /** The form in which a tag's value is checked and stored. A number stays text, so 007 stays 007. */
 export function normaliseTagValue(kind: TagKind, text: string): string {
   if (isNumberKind(kind)) return normaliseNumber(kind, text);
+  if (kind === 'check') return checkResultOf(text) ?? toPlainLine(text);
   return toPlainLine(
     kind === 'number' ? text.normalize('NFKC').replaceAll('\u2212', '-') : text,
   );
@@ -25,6 +27,8 @@ export function tagValueError(kind: TagKind, text: string): string | null {
   const value = normaliseTagValue(kind, text);
   if (value === '') return null;
   if (isNumberKind(kind)) return numberError(kind, value);
+  if (kind === 'check' && !checkResultOf(value))
+    return 'Choose Pass, Fail or Not applicable';
   if (
     kind === 'number' &&
     !PLAIN_NUMBER.test(value) &&
@@ -48,5 +52,7 @@ export function tagStorageError(kind: TagKind, value: string): string | null {
 
 /** A stored value as people read it. */
 export function displayTagValue(kind: TagKind, value: string): string {
+  const result = kind === 'check' && checkResultOf(value);
+  if (result) return CHECK_LABELS[result];
   return kind === 'container' ? groupContainerNumber(value) : value;
 }

@@ -5,6 +5,7 @@ import { accounts } from './migrations/001-accounts';
 import { shipments } from './migrations/002-shipments';
 import { changeFeed } from './migrations/003-change-feed';
 import { newFiles } from './migrations/004-new-files';
+import { procedures } from './migrations/007-procedures';
 
 function script(statements: string): Migration {
   return {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '002-shipments': script(shipments),
   '003-change-feed': script(changeFeed),
   '004-new-files': script(newFiles),
+  '007-procedures': script(procedures),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */

@@ -1,6 +1,7 @@
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type {
+  Damage,
   PhotoOrigin,
   PhotoTag,
   RejectedTag,
@@ -22,7 +23,7 @@ interface Owned {
 }
 
 export type ChangeKind =
-  'person' | 'step' | 'template' | 'shipment' | 'photo' | 'report';
+  'person' | 'master' | 'step' | 'template' | 'shipment' | 'photo' | 'report';
 
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
@@ -59,10 +60,16 @@ export interface OrgTables {
     invitationId: string | null;
     expiresAt: Instant;
   };
-  masters: Owned & { name: string; createdAt: Generated<Instant> };
+  masters: Owned & {
+    name: string;
+    archived: Generated<boolean>;
+    createdAt: Generated<Instant>;
+  };
   steps: Owned & {
     masterId: string;
     name: string;
+    hint: Generated<string>;
+    minPhotos: Generated<number>;
     position: number;
     archived: Generated<boolean>;
   };
@@ -80,7 +87,11 @@ export interface OrgTables {
     hash: string;
     steps: JSONColumnType<Step[]>;
   };
-  shipments: Owned & Omit<Shipment, 'orgId'> & { searchText: string };
+  shipments: Owned &
+    Omit<Shipment, 'orgId'> & {
+      searchText: string;
+      flagged: GeneratedAlways<boolean>;
+    };
   photos: Owned & {
     shipmentId: string;
     stepId: string;
@@ -96,6 +107,9 @@ export interface OrgTables {
     receivedAt: Instant;
     addedAfterSubmission: boolean;
     ocrText: string | null;
+    damage: Damage | null;
+    hasFailedCheck: Generated<boolean>;
+    flagged: GeneratedAlways<boolean>;
     rejectedTags: JSONColumnType<RejectedTag[]>;
     revision: Generated<number>;
   };

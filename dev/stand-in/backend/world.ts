@@ -74,6 +74,8 @@ export function foundOrganisation(
       orgId,
       masterId: records.masterId,
       name,
+      hint: '',
+      minPhotos: 0,
       order,
       items: items.map((item, place) => ({
         ...item,

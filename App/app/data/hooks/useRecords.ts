@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import {
   formatInZone,
+  type Master,
   type Organisation,
   type Person,
   type ReportTemplate,
@@ -11,8 +12,10 @@ import {
 } from '@stowshot/data';
 
 import {
+  selectAllMasters,
   selectAllSteps,
   selectItems,
+  selectMastersInUse,
   selectMasterSteps,
   selectTemplates,
 } from '@app/features/records/selectors';
@@ -55,9 +58,29 @@ export function usePersonName(): (userId: string) => string {
   );
 }
 
-/** The master's present steps, in order. */
-export function useMasterSteps(): Step[] {
-  return useStoreSelector(selectMasterSteps);
+/** Oldest first, archived ones included. */
+export function useAllMasters(): Master[] {
+  return useStoreSelector(selectAllMasters);
+}
+
+/** Those that a new shipment can follow, oldest first. */
+export function useMastersInUse(): Master[] {
+  return useStoreSelector(selectMastersInUse);
+}
+
+/** A master's name, unless it is the only one in use: then it goes without saying. */
+export function useMasterName(): (masterId: string) => string | undefined {
+  const masters = useStoreSelector(state => state.records.masters);
+  const inUse = useMastersInUse();
+  return masterId =>
+    inUse.some(({ id }) => id !== masterId)
+      ? masters[masterId]?.name
+      : undefined;
+}
+
+/** The present steps of the named master, or else of the first in use, in order. */
+export function useMasterSteps(masterId?: string): Step[] {
+  return useStoreSelector(state => selectMasterSteps(state, masterId));
 }
 
 /** Every step, archived ones included. */

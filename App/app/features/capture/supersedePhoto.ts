@@ -1,8 +1,8 @@
 import type { LocalPhoto } from '@app/data';
-import { deletePhoto, tagPhoto } from '@app/features/outbox';
+import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import type { AsyncThunk } from '@app/redux';
 
-/** Ends a retake, once the new photo is safe: the old one goes and hands its tags on. */
+/** Ends a retake, once the new photo is safe: the old one goes and hands its tags and damage mark on. */
 export function supersedePhoto(
   old: LocalPhoto,
   newPhotoId: string,
@@ -16,5 +16,6 @@ export function supersedePhoto(
       source,
     }));
     await dispatch(tagPhoto(newPhotoId, tags));
+    if (old.damage) await dispatch(setDamage(newPhotoId, old.damage));
   };
 }

@@ -51,6 +51,12 @@ export const KIND_WORDS: Record<TagKind, KindWords> = {
     icon: 'qrcode',
     explanation: 'One part of a scanned QR code or barcode.',
   },
+  check: {
+    name: 'Check',
+    icon: 'checkbox-marked-outline',
+    explanation:
+      'Pass, Fail or Not applicable, in one tap. A fail flags the shipment, and does not stop Submit.',
+  },
 };
 
 /** An item's label, or what stands for it until one is typed. */

@@ -1,13 +1,15 @@
 import type {
+  Damage,
   PhotoOrigin,
   Problem,
+  ShipmentEdit,
   ShipmentFields,
   TagEdit,
 } from '@stowshot/data';
 
 interface Changes {
   createShipment: { masterId: string; fields: ShipmentFields };
-  editShipment: { fields: Partial<ShipmentFields> };
+  editShipment: { fields: ShipmentEdit };
   submitShipment: { photoIds: string[] };
   addPhoto: {
     photoId: string;
@@ -17,6 +19,7 @@ interface Changes {
     takenBy: string;
   };
   tagPhoto: { photoId: string; tags: TagEdit[]; ocrText?: string };
+  setDamage: { photoId: string; damage: Damage | null };
   movePhoto: { photoId: string; toShipmentId: string; toStepId: string };
   deletePhoto: { photoId: string };
 }

@@ -1,6 +1,12 @@
 export { sendAgain, sendOnBehalfOf } from './attentionActions';
 export { keepPhoto } from './keepPhoto';
-export { deletePhoto, discardEntry, movePhoto, tagPhoto } from './photoActions';
+export {
+  deletePhoto,
+  discardEntry,
+  movePhoto,
+  setDamage,
+  tagPhoto,
+} from './photoActions';
 export {
   createShipment,
   editShipment,

@@ -1,4 +1,4 @@
-import { ProblemError, type TagEdit } from '@stowshot/data';
+import { type Damage, ProblemError, type TagEdit } from '@stowshot/data';
 
 import {
   type LocalPhoto,
@@ -55,6 +55,22 @@ export function tagPhoto(
       enqueue(
         { kind: 'tagPhoto', shipmentId, photoId, tags, ocrText },
         corrections,
+      ),
+    );
+  };
+}
+
+/** Marks a photo as showing damage or, given null, takes the mark away. It replaces a mark that was refused. */
+export function setDamage(photoId: string, damage: Damage | null): AsyncThunk {
+  return async (dispatch, getState) => {
+    const { shipmentId } = requirePhoto(getState(), photoId);
+    const refused = entriesAbout(getState(), photoId).filter(
+      entry => entry.kind === 'setDamage' && entry.refusal,
+    );
+    await dispatch(
+      enqueue(
+        { kind: 'setDamage', shipmentId, photoId, damage },
+        { remove: refused.map(({ id }) => id) },
       ),
     );
   };

@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import {
   ProblemError,
   refuseIf,
+  type ShipmentEdit,
   type ShipmentFields,
   submitRefusal,
 } from '@stowshot/data';
@@ -19,10 +20,13 @@ import { enqueue, updateOutbox } from './enqueue';
 import type { Entry } from './entry';
 import { selectEntries } from './selectors';
 
-/** Resolves to the new shipment's id. */
-export function createShipment(fields: ShipmentFields): AsyncThunk<string> {
+/** Resolves to the new shipment's id. Unless a master is chosen, it follows the first in use. */
+export function createShipment(
+  fields: ShipmentFields,
+  chosenMasterId?: string,
+): AsyncThunk<string> {
   return async (dispatch, getState) => {
-    const masterId = selectDefaultMasterId(getState());
+    const masterId = chosenMasterId ?? selectDefaultMasterId(getState());
     // Only before the very first sync.
     if (!masterId) throw new ProblemError('unreachable');
     const shipmentId = newId();
@@ -36,7 +40,7 @@ export function createShipment(fields: ShipmentFields): AsyncThunk<string> {
 /** Pass only the fields that the person changed, so that a colleague's edit to another field survives. */
 export function editShipment(
   shipmentId: string,
-  fields: Partial<ShipmentFields>,
+  fields: ShipmentEdit,
 ): AsyncThunk {
   return async (dispatch, getState) => {
     if (Object.keys(fields).length === 0) return;
@@ -47,9 +51,11 @@ export function editShipment(
     // Behind a refused create the edit would wait for ever, so it corrects the create itself.
     const create = refused.find(entry => entry.kind === 'createShipment');
     if (create) {
+      const { masterId = create.masterId, ...typed } = fields;
       const corrected: Entry = {
         ...create,
-        fields: { ...create.fields, ...fields },
+        masterId,
+        fields: { ...create.fields, ...typed },
         refusal: undefined,
       };
       return dispatch(updateOutbox({ put: [corrected] }));

@@ -46,6 +46,7 @@ const waitingPhoto = weakMapMemoize(
     uploadState: entry.refusal ? 'failed' : 'queued',
     ocrText: null,
     tags: [],
+    damage: null,
     revision: 0,
   }),
 );
@@ -62,6 +63,7 @@ const changedPhoto = weakMapMemoize(
         shipmentId: entry.toShipmentId,
         stepId: entry.toStepId,
       };
+    if (entry.kind === 'setDamage') return { ...photo, damage: entry.damage };
     if (entry.kind !== 'tagPhoto') return photo;
     const { tags } = reviewTags(
       photo,

@@ -31,6 +31,9 @@ const READERS: Readers = {
   // The session takes `me` only if it is the signed-in user.
   updateUser: user => ({ me: user, people: [user] }),
   updateOrganisation: organisation => ({ organisation }),
+  createMaster: master => ({ masters: [master] }),
+  updateMaster: master => ({ masters: [master] }),
+  listSteps: ({ items }) => ({ steps: items }),
   createStep: step => ({ steps: [step] }),
   updateStep: step => ({ steps: [step] }),
   orderSteps: ({ items }) => ({ steps: items }),
@@ -48,6 +51,8 @@ const READERS: Readers = {
   uploadPhoto: ({ rejectedTags, ...photo }) => ofPhoto(photo),
   getPhoto: ofPhoto,
   movePhoto: ofPhoto,
+  markDamage: ofPhoto,
+  clearDamage: ofPhoto,
   deletePhoto: ofDeleted('photo'),
   createTemplate: template => ({ templates: [template] }),
   updateTemplate: template => ({ templates: [template] }),

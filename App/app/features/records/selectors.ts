@@ -4,19 +4,43 @@ import { currentSteps, indexItems } from '@stowshot/data';
 
 import type { RootState } from '@app/redux';
 
-/** Every step of the organisation, archived ones included, in master order. */
+/** Oldest first, archived ones included. */
+export const selectAllMasters = createSelector(
+  [(state: RootState) => state.records.masters],
+  masters =>
+    Object.values(masters).sort((a, b) =>
+      a.createdAt + a.id < b.createdAt + b.id ? -1 : 1,
+    ),
+);
+
+export const selectMastersInUse = createSelector([selectAllMasters], masters =>
+  masters.filter(master => !master.archived),
+);
+
+/** Every step of the organisation, archived ones included: master by master, and in order. */
 export const selectAllSteps = createSelector(
-  [(state: RootState) => state.records.steps],
-  steps => Object.values(steps).sort((a, b) => a.order - b.order),
+  [(state: RootState) => state.records.steps, selectAllMasters],
+  (steps, masters) => {
+    const ids = masters.map(({ id }) => id);
+    return Object.values(steps).sort(
+      (a, b) =>
+        ids.indexOf(a.masterId) - ids.indexOf(b.masterId) || a.order - b.order,
+    );
+  },
 );
 
 export const selectItems = createSelector([selectAllSteps], indexItems);
 
 export const selectDefaultMasterId = (state: RootState): string | undefined =>
-  selectAllSteps(state)[0]?.masterId;
+  selectMastersInUse(state)[0]?.id;
 
+/** The present steps of the named master, or else of the first in use. */
 export const selectMasterSteps = createSelector(
-  [selectAllSteps, selectDefaultMasterId],
+  [
+    selectAllSteps,
+    (state: RootState, masterId?: string) =>
+      masterId ?? selectDefaultMasterId(state),
+  ],
   (steps, masterId) => (masterId ? currentSteps(steps, masterId) : []),
 );
 

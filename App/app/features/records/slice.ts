@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type {
   Changes,
+  Master,
   Organisation,
   Person,
   Photo,
@@ -19,6 +20,7 @@ export interface RecordsState {
   cursor: string | null;
   organisation: Organisation | null;
   people: Record<string, Person>;
+  masters: Record<string, Master>;
   steps: Record<string, Step>;
   snapshots: Record<string, StepSnapshot>;
   templates: Record<string, ReportTemplate>;
@@ -32,6 +34,7 @@ export interface RecordsState {
 
 export const RECORD_TABLES = [
   'people',
+  'masters',
   'steps',
   'snapshots',
   'templates',
@@ -51,6 +54,7 @@ const initialState: RecordsState = {
   cursor: null,
   organisation: null,
   people: {},
+  masters: {},
   steps: {},
   snapshots: {},
   templates: {},

@@ -116,6 +116,11 @@ export function deliver(
         );
         await refresh('getPhoto', entry.photoId);
         break;
+      case 'setDamage':
+        await (entry.damage
+          ? call('markDamage', { id: entry.photoId, ...entry.damage }, once)
+          : call('clearDamage', { id: entry.photoId }, once));
+        break;
       case 'movePhoto':
         await call(
           'movePhoto',

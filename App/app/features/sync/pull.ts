@@ -91,21 +91,27 @@ function reload(): AsyncThunk {
     const { nextCursor, organisation } = await dispatch(
       callBackend('listChanges', { cursor: CURSOR_NOW }),
     );
-    const [people, templates, { items: steps }, { items: shipments }] =
-      await Promise.all([
-        allPages(cursor =>
-          dispatch(callBackend('listPeople', { limit, cursor })),
-        ),
-        allPages(cursor =>
-          dispatch(callBackend('listTemplates', { limit, cursor })),
-        ),
-        dispatch(callBackend('listSteps', { include: 'archived' })),
-        dispatch(callBackend('listShipments', { limit })),
-      ]);
+    const [
+      people,
+      templates,
+      { items: masters },
+      { items: steps },
+      { items: shipments },
+    ] = await Promise.all([
+      allPages(cursor =>
+        dispatch(callBackend('listPeople', { limit, cursor })),
+      ),
+      allPages(cursor =>
+        dispatch(callBackend('listTemplates', { limit, cursor })),
+      ),
+      dispatch(callBackend('listMasters', {})),
+      dispatch(callBackend('listSteps', { include: 'all' })),
+      dispatch(callBackend('listShipments', { limit })),
+    ]);
     dispatch(
       reloaded({
         cursor: nextCursor,
-        news: { organisation, people, templates, steps, shipments },
+        news: { organisation, people, templates, masters, steps, shipments },
       }),
     );
 

@@ -1,4 +1,9 @@
-import { displayTagValue, type Step, type TagItem } from '@stowshot/data';
+import {
+  describeFlag,
+  displayTagValue,
+  type Step,
+  type TagItem,
+} from '@stowshot/data';
 
 import type { Entry } from '@app/features/outbox/entry';
 import type { OutboxCounts } from '@app/features/outbox/selectors';
@@ -31,14 +36,20 @@ export function describeEntry(
   switch (entry.kind) {
     case 'createShipment':
       return 'New shipment';
-    case 'editShipment':
-      return `Shipment details: ${Object.values(entry.fields)
-        .map(value => value ?? 'cleared')
-        .join(', ')}`;
+    case 'editShipment': {
+      const { masterId, ...typed } = entry.fields;
+      const values = Object.values(typed).map(value => value ?? 'cleared');
+      if (masterId) values.push('another master');
+      return `Shipment details: ${values.join(', ')}`;
+    }
     case 'submitShipment':
       return 'Submit';
     case 'addPhoto':
       return `Photo: ${stepName(entry.stepId)}`;
+    case 'setDamage':
+      return entry.damage
+        ? describeFlag({ title: 'Damage', detail: entry.damage.note })
+        : 'Remove damage mark';
     case 'movePhoto':
       return `Move photo to ${stepName(entry.toStepId)}`;
     case 'deletePhoto':

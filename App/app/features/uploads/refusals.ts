@@ -10,7 +10,7 @@ export interface RefusedWork {
 function reasonOf({ kind, refusal }: Entry): string {
   if (refusal?.code !== 'not_found') return refusal?.detail ?? '';
   if (kind === 'movePhoto') return 'The photo or the shipment has been deleted';
-  return kind === 'tagPhoto'
+  return kind === 'tagPhoto' || kind === 'setDamage'
     ? 'The photo has been deleted'
     : 'The shipment has been deleted';
 }

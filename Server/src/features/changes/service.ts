@@ -21,6 +21,7 @@ import { findSteps } from '../steps/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';
 import { type Change, changesAfter, type Place, readHorizon } from './queries';
+import { findMasters } from '../masters/queries';
 
 const cursorSchema = z.tuple([
   z.string(),
@@ -78,6 +79,7 @@ export async function listChanges(
     me: user,
     organisation: await currentOrganisation(db),
     people: await load('person', findPeople),
+    masters: await load('master', findMasters),
     steps: await load('step', findSteps),
     templates: await load('template', findTemplates),
     shipments: await load('shipment', findShipments),

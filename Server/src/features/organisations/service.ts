@@ -7,7 +7,7 @@ import {
 
 import type { Database } from '../../db/database';
 import { scopeTo } from '../../db/scope';
-import { createMaster } from '../steps/service';
+import { createMaster } from '../masters/service';
 import { admitMember } from '../users/queries';
 
 /** A new organisation is ready for work: it has its admin and a master. */
@@ -23,6 +23,6 @@ export async function foundOrganisation(
     .executeTakeFirstOrThrow();
   const db = scopeTo(trx, organisation.id);
   await admitMember(db, founder, 'admin');
-  await createMaster(db, STUFFING_MASTER);
+  await createMaster(db, { name: STUFFING_MASTER.name, readyMade: 'stuffing' });
   return organisation;
 }

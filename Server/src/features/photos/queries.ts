@@ -29,6 +29,7 @@ const COLUMNS = [
   'receivedAt',
   'addedAfterSubmission',
   'ocrText',
+  'damage',
   'revision',
 ] as const;
 

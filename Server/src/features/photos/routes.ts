@@ -9,6 +9,7 @@ import { requirePhoto, requirePhotoFile } from './queries';
 import { listPhotos } from './search';
 import { deletePhoto, movePhoto } from './service';
 import { uploadPhoto } from './upload';
+import { setDamage } from './damage';
 
 export function photoRoutes({
   files,
@@ -18,6 +19,8 @@ export function photoRoutes({
   | 'getPhoto'
   | 'movePhoto'
   | 'deletePhoto'
+  | 'markDamage'
+  | 'clearDamage'
   | 'getPhotoThumb'
   | 'getPhotoPreview'
   | 'getPhotoOriginal'
@@ -40,6 +43,9 @@ export function photoRoutes({
     getPhoto: ({ db, input }) => requirePhoto(db, input.id),
     movePhoto,
     deletePhoto,
+    markDamage: context =>
+      setDamage(context, context.input.id, { note: context.input.note }),
+    clearDamage: context => setDamage(context, context.input.id, null),
     getPhotoThumb: serving('thumb'),
     getPhotoPreview: serving('preview'),
     getPhotoOriginal: serving('original'),

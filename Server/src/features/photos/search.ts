@@ -24,13 +24,14 @@ const eb = expressionBuilder<OrgTables>();
 
 /** The photos that pass every filter but the tag. */
 function gridOf(db: OrgDatabase, filters: Filters, timeZone: string) {
-  const { shipmentId, stepId, takenBy, from, to } = filters;
+  const { shipmentId, stepId, takenBy, from, to, flagged } = filters;
   let grid = db.selectFrom('photos').select(['id', 'takenAt', 'shipmentId']);
   if (shipmentId) grid = grid.where('shipmentId', '=', shipmentId);
   if (stepId) grid = grid.where('stepId', '=', stepId);
   if (takenBy) grid = grid.where('takenBy', '=', takenBy);
   if (from) grid = grid.where('takenAt', '>=', startOfDay(from, timeZone));
   if (to) grid = grid.where('takenAt', '<', startOfNextDay(to, timeZone));
+  if (flagged) grid = grid.where('flagged', '=', true);
   return grid;
 }
 

@@ -31,7 +31,7 @@ export async function movePhoto({
   const target = await lockShipment(db, shipmentId);
   refuseIf(shipmentRefusal(user, 'edit', target));
   const placed = { ...photo, shipmentId, stepId };
-  const steps = await holdStepsFor(db, target, placed);
+  const steps = await holdStepsFor(db, placed);
   const items = steps.flatMap(everyItemOf);
   const { rejected } = await reviewInShipment(db, placed, photo.tags, items);
   refuseIf(tagRefusal(rejected));

@@ -1,10 +1,12 @@
 import {
   COVER_PHOTO_COUNT,
+  failedChecksOf,
   indexItems,
   LIMITS,
   numbersFilledByTags,
   type Photo,
   type PhotoSummary,
+  type PhotoTag,
   ProblemError,
   type Shipment,
   type Step,
@@ -52,4 +54,12 @@ export async function recount(
 ): Promise<PhotoSummary> {
   const photos = await photosOfShipment(db, shipmentId);
   return summarisePhotos(photos, indexItems(await allSteps(db)));
+}
+
+/** For the photo's column of that name, which is set whenever its tags are. */
+export function hasFailedCheck(
+  tags: readonly PhotoTag[],
+  steps: readonly Step[],
+): boolean {
+  return failedChecksOf({ tags }, indexItems(steps)).length > 0;
 }

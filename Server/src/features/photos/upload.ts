@@ -29,7 +29,7 @@ import {
   insertPhoto,
   requirePhoto,
 } from './queries';
-import { countIn } from './summary';
+import { countIn, hasFailedCheck } from './summary';
 
 type Upload = Context<'uploadPhoto'>;
 type Receipt = Reply<'uploadPhoto'>;
@@ -82,7 +82,7 @@ async function record(
   refuseIf(shipmentRefusal(user, 'addPhoto', shipment));
 
   const untagged = { ...stored, shipmentId, stepId, tags: [] };
-  const steps = await holdStepsFor(trx, shipment, untagged);
+  const steps = await holdStepsFor(trx, untagged);
   const items = steps.flatMap(everyItemOf);
   const sent = parseUploadedTags(input.tags);
   const review = await reviewInShipment(trx, untagged, sent.edits, items);
@@ -96,6 +96,7 @@ async function record(
     ocrText,
     receivedAt: new Date().toISOString(),
     addedAfterSubmission: shipment.status === 'submitted',
+    hasFailedCheck: hasFailedCheck(review.tags, steps),
     rejectedTags: JSON.stringify(rejectedTags),
   });
   await insertTags(trx, untagged, review.tags, items);

@@ -19,12 +19,13 @@ function selectShipments(db: OrgDatabase) {
 
 export function listShipments(
   db: OrgDatabase,
-  { q = '', status, ...page }: ParsedInput<'listShipments'>,
+  { q = '', status, flagged, ...page }: ParsedInput<'listShipments'>,
 ): Promise<Page<Shipment>> {
   const key = toSearchKey(q);
   let query = selectShipments(db);
   if (key) query = query.where('searchText', 'like', containing(key));
   if (status) query = query.where('status', '=', status);
+  if (flagged) query = query.where('flagged', '=', true);
   return readPage(query, 'updatedAt', page);
 }
 

@@ -15,7 +15,7 @@ import type { Context, MemberContext } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
 import { clearLateMarks, haveAllArrived } from '../photos/queries';
-import { allSteps, requireMasterId, takeSnapshot } from '../steps/queries';
+import { allSteps, takeSnapshot } from '../steps/queries';
 import {
   eraseShipment,
   insertShipment,
@@ -23,6 +23,7 @@ import {
   requireShipment,
   saveShipment,
 } from './queries';
+import { requireMaster } from '../masters/queries';
 
 async function lockFor(
   action: ShipmentAction,
@@ -41,7 +42,7 @@ export async function createShipment({
   const identity = {
     id: input.id ?? randomUUID(),
     orgId: user.orgId,
-    masterId: await requireMasterId(db, input.masterId),
+    masterId: (await requireMaster(db, input.masterId)).id,
     createdBy: user.id,
     createdAt: new Date().toISOString(),
   };
@@ -53,6 +54,7 @@ export async function updateShipment(
   context: Context<'updateShipment'>,
 ): Promise<Shipment> {
   const { id, ...changes } = context.input;
+  if (changes.masterId) await requireMaster(context.db, changes.masterId);
   return saveShipment(context.db, await lockFor('edit', context), changes);
 }
 

@@ -166,16 +166,6 @@ export async function replaceItems(
   }
 }
 
-/** The named master, or else the organisation's first. */
-export async function requireMasterId(
-  db: OrgDatabase,
-  wanted: string | undefined,
-): Promise<string> {
-  const masters = db.selectFrom('masters').select('id').orderBy('createdAt');
-  const chosen = wanted ? masters.where('id', '=', wanted) : masters.limit(1);
-  return (await chosen.executeTakeFirstOrThrow(notFound)).id;
-}
-
 export function requireSnapshot(
   db: OrgDatabase,
   id: string,

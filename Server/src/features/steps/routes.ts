@@ -1,6 +1,12 @@
 import type { Handlers } from '../../http/handler';
-import { allSteps, requireSnapshot } from './queries';
-import { archiveStep, createStep, orderSteps, updateStep } from './service';
+import { requireSnapshot } from './queries';
+import {
+  archiveStep,
+  createStep,
+  listSteps,
+  orderSteps,
+  updateStep,
+} from './service';
 
 export const stepRoutes: Handlers<
   | 'listSteps'
@@ -11,9 +17,7 @@ export const stepRoutes: Handlers<
   | 'getStepSnapshot'
 > = {
   async listSteps({ db, input }) {
-    const steps = await allSteps(db);
-    const items = input.include ? steps : steps.filter(step => !step.archived);
-    return { items, nextCursor: null };
+    return { items: await listSteps(db, input), nextCursor: null };
   },
   createStep: ({ db, input }) => createStep(db, input),
   async orderSteps({ db, input }) {

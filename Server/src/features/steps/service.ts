@@ -6,9 +6,7 @@ import {
   type ParsedInput,
   type Photo,
   ProblemError,
-  type Shipment,
   type Step,
-  type StepFields,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -20,14 +18,26 @@ import {
   insertStep,
   lockStep,
   replaceItems,
-  requireMasterId,
   requireStep,
   saveStep,
 } from './queries';
+import { requireMaster } from '../masters/queries';
+
+export async function listSteps(
+  db: OrgDatabase,
+  { masterId, include }: ParsedInput<'listSteps'>,
+): Promise<Step[]> {
+  const { id } = await requireMaster(db, masterId);
+  const steps = await allSteps(db);
+  if (include === 'all') return steps;
+  return include
+    ? steps.filter(step => step.masterId === id)
+    : currentSteps(steps, id);
+}
 
 export async function createStep(
   db: OrgDatabase,
-  { id = randomUUID(), name, items, ...input }: ParsedInput<'createStep'>,
+  { id = randomUUID(), items, ...fields }: ParsedInput<'createStep'>,
 ): Promise<Step> {
   await lockOrganisation(db);
   const steps = await allSteps(db);
@@ -35,7 +45,7 @@ export async function createStep(
   if (stored?.archived) throw new ProblemError('already_deleted');
   if (stored) return stored;
 
-  const masterId = await requireMasterId(db, input.masterId);
+  const { id: masterId } = await requireMaster(db, fields.masterId);
   const earlier = currentSteps(steps, masterId);
   if (earlier.length >= LIMITS.stepsPerMaster) {
     throw new ProblemError('limit_reached', {
@@ -43,35 +53,19 @@ export async function createStep(
     });
   }
   const position = (earlier.at(-1)?.order ?? -1) + 1;
-  await insertStep(db, { id, masterId, name, position });
+  await insertStep(db, { ...fields, id, masterId, position });
   await replaceItems(db, id, items);
   return requireStep(db, id);
 }
 
-export async function createMaster(
-  db: OrgDatabase,
-  master: { name: string; steps: StepFields[] },
-): Promise<void> {
-  const masterId = randomUUID();
-  await db
-    .insertInto('masters')
-    .values({ id: masterId, name: master.name })
-    .execute();
-  for (const [position, { name, items }] of master.steps.entries()) {
-    const id = randomUUID();
-    await insertStep(db, { id, masterId, name, position });
-    await replaceItems(db, id, items);
-  }
-}
-
 export async function updateStep(
   db: OrgDatabase,
-  { id, name, items }: ParsedInput<'updateStep'>,
+  { id, items, ...fields }: ParsedInput<'updateStep'>,
 ): Promise<Step> {
   const before = await lockStep(db, id);
   if (items) await replaceItems(db, id, items);
   // Written even when only the items changed: the change feed follows this row.
-  await saveStep(db, id, { name: name ?? before.name });
+  await saveStep(db, id, { ...before, ...fields });
   return requireStep(db, id);
 }
 
@@ -89,7 +83,7 @@ export async function orderSteps(
   const named = steps.filter(step => stepIds.includes(step.id));
   if (named.length < stepIds.length) throw new ProblemError('not_found');
 
-  const masterId = await requireMasterId(db, named[0]?.masterId);
+  const { id: masterId } = await requireMaster(db, named[0]?.masterId);
   const current = currentSteps(steps, masterId);
   if (
     current.length !== named.length ||
@@ -110,17 +104,18 @@ export async function orderSteps(
   return currentSteps(ordered, masterId);
 }
 
-/** The steps whose items a photo may hold, kept from changing. Its own must be of the shipment's master. */
+/**
+ * The steps whose items a photo may hold, kept from changing. Its own may be of any master, since a
+ * colleague can give the shipment another while the photo waits on a phone.
+ */
 export async function holdStepsFor(
   db: OrgDatabase,
-  { masterId }: Shipment,
   { stepId, tags }: Pick<Photo, 'stepId' | 'tags'>,
 ): Promise<Step[]> {
   const itemIds = tags.map(tag => tag.tagItemId);
   const steps = await holdSteps(db, stepId, itemIds);
-  if (steps.some(step => step.id === stepId && step.masterId === masterId))
-    return steps;
+  if (steps.some(step => step.id === stepId)) return steps;
   throw new ProblemError('not_found', {
-    detail: 'This shipment has no such step',
+    detail: 'There is no such step',
   });
 }

@@ -1,4 +1,5 @@
 import {
+  failedChecksOf,
   indexItems,
   numbersFilledByTags,
   type Photo,
@@ -15,7 +16,7 @@ import {
 
 import type { Context } from '../../http/handler';
 import { lockPhoto, savePhoto } from '../photos/queries';
-import { recount } from '../photos/summary';
+import { hasFailedCheck, recount } from '../photos/summary';
 import { saveShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
 import { eraseTags, insertTags, reviewInShipment } from './queries';
@@ -31,17 +32,20 @@ function onlyAdds(before: Photo, tags: readonly PhotoTag[]): boolean {
   );
 }
 
-function withTagsOf(
+function withAddedTags(
   shipment: Shipment,
-  photo: Photo,
+  before: Photo,
+  tags: PhotoTag[],
   steps: readonly Step[],
 ): Partial<PhotoSummary> {
-  const { coverage, taggedNumbers } = summarisePhotos(
-    [photo],
-    indexItems(steps),
-    shipment,
-  );
-  return { coverage, taggedNumbers };
+  const items = indexItems(steps);
+  const summary = summarisePhotos([{ ...before, tags }], items, shipment);
+  const countedTwice = failedChecksOf(before, items).length;
+  return {
+    coverage: summary.coverage,
+    taggedNumbers: summary.taggedNumbers,
+    failedCheckCount: summary.failedCheckCount - countedTwice,
+  };
 }
 
 export async function updateTags({
@@ -51,21 +55,24 @@ export async function updateTags({
 }: Context<'updateTags'>): Promise<PhotoTag[]> {
   const { photo, shipment } = await lockPhoto(db, id);
   refuseIf(photoRefusal(user, 'tag', photo, shipment));
-  const steps = await holdStepsFor(db, shipment, photo);
+  const steps = await holdStepsFor(db, photo);
   const items = taggableItems(photo, steps);
   const { tags, rejected } = await reviewInShipment(db, photo, edits, items);
   refuseIf(tagRefusal(rejected));
 
   await eraseTags(db, id);
   await insertTags(db, photo, tags, items);
-  await savePhoto(db, id, { ocrText });
+  await savePhoto(db, id, {
+    hasFailedCheck: hasFailedCheck(tags, steps),
+    ocrText,
+  });
 
   const saved = tags.filter(tag =>
     edits.some(edit => edit.tagItemId === tag.tagItemId),
   );
   await saveShipment(db, shipment, {
     ...(onlyAdds(photo, tags)
-      ? withTagsOf(shipment, { ...photo, tags }, steps)
+      ? withAddedTags(shipment, photo, tags, steps)
       : await recount(db, shipment.id)),
     ...numbersFilledByTags(shipment, saved, items),
   });

@@ -22,6 +22,7 @@ export const changeCalls: Handlers = {
       me,
       organisation,
       people: membersOf(context, since),
+      masters: [],
       steps: context.steps.all(since),
       templates: context.templates.all(since),
       shipments: context.shipments.all(since),

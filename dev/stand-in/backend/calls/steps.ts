@@ -5,6 +5,7 @@ import {
   ProblemError,
   type Step,
   type StepFields,
+  STUFFING_MASTER,
   type TagItem,
 } from '@stowshot/data';
 
@@ -41,7 +42,15 @@ function withItems(
 }
 
 export const stepCalls: Handlers = {
-  listSteps: ({ include }, context) => listed(context, include === 'archived'),
+  listMasters(_input, { masterId: id, organisation }) {
+    const { id: orgId, createdAt } = organisation;
+    const { name } = STUFFING_MASTER;
+    return {
+      items: [{ id, orgId, name, archived: false, createdAt }],
+      nextCursor: null,
+    };
+  },
+  listSteps: ({ include }, context) => listed(context, !!include),
   getStepSnapshot: ({ id }, { snapshots }) => snapshots.get(id),
 
   createStep: (input, { steps, organisation, masterId }) =>
@@ -50,6 +59,8 @@ export const stepCalls: Handlers = {
       orgId: organisation.id,
       masterId,
       name: input.name,
+      hint: input.hint ?? '',
+      minPhotos: input.minPhotos ?? 0,
       order: steps.all().length,
       items: toItems(input.items),
       archived: false,

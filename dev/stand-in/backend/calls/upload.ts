@@ -74,6 +74,7 @@ function store(
       uploadState: 'uploaded',
       ocrText: input.ocrText ?? null,
       tags,
+      damage: null,
       revision: 0,
     },
     tags,

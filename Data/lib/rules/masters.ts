@@ -1,0 +1,25 @@
+import { LIMITS } from '../limits';
+import type { Master } from '../model/master';
+import { type Problem, problem } from '../problems';
+
+type MasterState = Pick<Master, 'id' | 'name' | 'archived'>;
+
+/** Why a master may not be added, or changed to this, given all the organisation's masters; or null if it may. */
+export function masterRefusal(
+  { id, name, archived }: MasterState,
+  masters: readonly MasterState[],
+): Problem | null {
+  const others = masters.filter(other => other.id !== id && !other.archived);
+  if (archived) return others.length > 0 ? null : problem('last_master');
+  if (others.length >= LIMITS.mastersInUse) {
+    return problem('limit_reached', {
+      detail: `At most ${LIMITS.mastersInUse} masters can be in use. Archive one first.`,
+    });
+  }
+  // Operators choose by name alone.
+  if (others.some(other => other.name.toLowerCase() === name.toLowerCase())) {
+    const detail = 'Another master has this name';
+    return problem('invalid', { detail, fields: { name: detail } });
+  }
+  return null;
+}

@@ -1,0 +1,92 @@
+import type { StepFields } from '../model/step';
+import { STUFFING_MASTER } from './stuffing-master';
+
+const UNSTUFFING_STEPS: StepFields[] = [
+  {
+    name: 'Arrival',
+    hint: 'Both doors closed, with the container number in view.',
+    minPhotos: 1,
+    items: [{ kind: 'container', label: 'Container number', required: true }],
+  },
+  {
+    name: 'Seal before cutting',
+    hint: 'Close enough to read, while it is still on the door.',
+    minPhotos: 1,
+    items: [
+      { kind: 'seal', label: 'Seal number', required: true },
+      { kind: 'check', label: 'Seal intact', required: true },
+    ],
+  },
+  {
+    name: 'Doors opened',
+    hint: 'The whole load, before anything is touched.',
+    minPhotos: 1,
+    items: [{ kind: 'check', label: 'Load dry and in place', required: true }],
+  },
+  {
+    name: 'Unloading',
+    hint: 'Half-way and at the last row. Mark any damage where you find it.',
+    minPhotos: 2,
+    items: [
+      { kind: 'qr', label: 'Pallet ID', required: false },
+      { kind: 'number', label: 'Packages', required: false },
+    ],
+  },
+  {
+    name: 'Emptied container',
+    hint: 'From the doors, with the floor and the front wall in view.',
+    minPhotos: 1,
+    items: [{ kind: 'check', label: 'Left clean', required: false }],
+  },
+];
+
+function inspectionPoint(
+  name: string,
+  hint: string,
+  items: StepFields['items'] = [],
+): StepFields {
+  return {
+    name,
+    hint,
+    minPhotos: 1,
+    items: [
+      ...items,
+      { kind: 'check', label: `${name} condition`, required: true },
+    ],
+  };
+}
+
+const INSPECTION_STEPS = [
+  inspectionPoint(
+    'Doors',
+    'Inside and out: locking bars, hinges, rivets and gaskets.',
+    [{ kind: 'container', label: 'Container number', required: true }],
+  ),
+  inspectionPoint(
+    'Undercarriage',
+    'Cross members should be visible, with nothing plated over or attached.',
+  ),
+  inspectionPoint('Right side', 'Look for holes, patches and fresh paint.'),
+  inspectionPoint('Left side', 'Look for holes, patches and fresh paint.'),
+  inspectionPoint(
+    'Front wall',
+    'Corner blocks and vents should be visible. A false wall hides them.',
+  ),
+  inspectionPoint('Roof', 'Look for daylight, repairs and a lowered ceiling.'),
+  inspectionPoint('Floor', 'It should be level, dry, clean and free of pests.'),
+];
+
+export const READY_MADE_KEYS = [
+  'stuffing',
+  'unstuffing',
+  'inspection',
+] as const;
+export type ReadyMadeKey = (typeof READY_MADE_KEYS)[number];
+
+/** What a new master can start from. It gets a copy of the steps, which an admin may then change. */
+export const READY_MADE_MASTERS: Record<ReadyMadeKey, typeof STUFFING_MASTER> =
+  {
+    stuffing: STUFFING_MASTER,
+    unstuffing: { name: 'Container unstuffing', steps: UNSTUFFING_STEPS },
+    inspection: { name: 'Seven-point inspection', steps: INSPECTION_STEPS },
+  };

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Master,
+  masterRefusal,
+  type ParsedInput,
+  READY_MADE_MASTERS,
+  refuseIf,
+} from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { lockOrganisation } from '../organisations/queries';
+import { insertStep, replaceItems } from '../steps/queries';
+import { allMasters, insertMaster, requireMaster, saveMaster } from './queries';
+
+export async function createMaster(
+  db: OrgDatabase,
+  { id = randomUUID(), name, readyMade }: ParsedInput<'createMaster'>,
+): Promise<Master> {
+  await lockOrganisation(db);
+  const masters = await allMasters(db);
+  const stored = masters.find(master => master.id === id);
+  if (stored) return stored;
+  refuseIf(masterRefusal({ id, name, archived: false }, masters));
+
+  const master = await insertMaster(db, { id, name });
+  const steps = readyMade ? READY_MADE_MASTERS[readyMade].steps : [];
+  for (const [position, { items, ...fields }] of steps.entries()) {
+    const stepId = randomUUID();
+    await insertStep(db, { ...fields, id: stepId, masterId: id, position });
+    await replaceItems(db, stepId, items);
+  }
+  return master;
+}
+
+export async function updateMaster(
+  db: OrgDatabase,
+  changes: ParsedInput<'updateMaster'>,
+): Promise<Master> {
+  // Or two admins could each archive one of the last two.
+  await lockOrganisation(db);
+  const master = { ...(await requireMaster(db, changes.id)), ...changes };
+  refuseIf(masterRefusal(master, await allMasters(db)));
+  await saveMaster(db, master);
+  return master;
+}
