@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { decodePhoto } from '../../Server/src/features/reading/node-reader';
 import { bearerOf } from '../support/http';
 import {
   createOrganisation,
@@ -19,8 +20,9 @@ const headers = await bearerOf(server, org.viewer);
 
 const upload = (bytes: Buffer, fields = {}) =>
   org.upload(shipment, { bytes, ...fields });
-const download = async (url: string) =>
-  sharp(await (await fetch(server.url + url, { headers })).arrayBuffer());
+const bytesAt = async (url: string) =>
+  Buffer.from(await (await fetch(server.url + url, { headers })).arrayBuffer());
+const download = async (url: string) => sharp(await bytesAt(url));
 
 /** 128 by 64 and black, with a white top left quarter. */
 const marked = await plainPicture(64, 32, 'white')
@@ -38,25 +40,40 @@ const FILES = {
   HEIC: await readFile(new URL('marked.heic', import.meta.url)),
 };
 
-async function expectUpright(photo: { thumbUrl: string }) {
-  expect(photo).toMatchObject({ width: 128, height: 64 });
-  const thumb = await download(photo.thumbUrl);
-  expect(await thumb.metadata()).toMatchObject({
-    format: 'jpeg',
-    width: 128,
-    height: 64,
-  });
-  const quarters = await thumb
+async function expectMarked(image: Sharp) {
+  expect(await image.metadata()).toMatchObject({ width: 128, height: 64 });
+  const quarters = await image
     .resize(2, 2, { fit: 'fill' })
-    .greyscale()
+    .extractChannel(0)
     .raw()
     .toBuffer();
-  expect([...quarters].map(shade => shade > 128)).toEqual([
-    true,
-    false,
-    false,
-    false,
-  ]);
+  expect([...quarters].map(shade => shade >> 7)).toEqual([1, 0, 0, 0]);
+}
+
+async function expectUpright(photo: { thumbUrl: string; previewUrl: string }) {
+  expect(photo).toMatchObject({ width: 128, height: 64 });
+  for (const url of [photo.thumbUrl, photo.previewUrl]) {
+    const copy = await download(url);
+    expect((await copy.metadata()).format).toBe('jpeg');
+    await expectMarked(copy);
+  }
+}
+
+const template = await org.admin.call('createTemplate', {
+  name: 'Claim',
+  header: '',
+  columns: [org.itemId('Packages')],
+  photosPerRow: 1,
+});
+
+/** A PDF holds each photo as a plain JPEG. */
+async function firstPhotoInReport(shipmentId: string) {
+  const { pdfUrl } = await org.admin.call('generateReport', {
+    templateId: template.id,
+    shipmentId,
+  });
+  const pdf = await bytesAt(pdfUrl);
+  return sharp(pdf.subarray(pdf.indexOf('\n\xff\xd8\xff', 0, 'latin1') + 1));
 }
 
 test.each(Object.entries(FILES))(
@@ -80,13 +97,18 @@ test.each([
   [7, true, 90],
   [8, false, 90],
 ])(
-  'a photo with EXIF orientation %i stands upright',
+  'a photo with EXIF orientation %i stands upright in the grid, the viewer, the reader and the report',
   async (orientation, mirrored, turn) => {
     const stored = sharp(marked)
       .flop(mirrored)
       .rotate(turn)
       .withMetadata({ orientation });
-    await expectUpright(await upload(await stored.jpeg().toBuffer()));
+    const bytes = await stored.jpeg().toBuffer();
+    const photo = await org.upload(await org.draft(), { bytes });
+    await expectUpright(photo);
+    await expectMarked(await firstPhotoInReport(photo.shipmentId));
+    const { data, ...size } = await decodePhoto(bytes);
+    await expectMarked(sharp(data, { raw: { ...size, channels: 4 } }));
   },
 );
 
