@@ -2,9 +2,6 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@app/components/Button';
-import type { IconName } from '@app/components/Icon';
-import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import { type LocalShipment, type OpenShipment } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -15,6 +12,8 @@ import { useServerActions } from '../../hooks/useServerActions';
 import { useSubmit } from '../../hooks/useSubmit';
 import { nextStep } from '../../nextStep';
 import { MissingShipment } from '../MissingShipment';
+import { HeaderAction } from './HeaderAction';
+import { MoreActions } from './MoreActions';
 import { ShipmentActions } from './ShipmentActions';
 import { ShipmentSummary } from './ShipmentSummary';
 import { type ChecklistControls, StepChecklist } from './StepChecklist';
@@ -82,15 +81,7 @@ function FoundShipment({
               onPress={openReports}
             />
           )}
-          {may('edit') && (
-            <HeaderAction
-              icon="pencil-outline"
-              label="Edit"
-              onPress={() =>
-                navigation.navigate('EditShipment', { shipmentId })
-              }
-            />
-          )}
+          <MoreActions shipment={shipment} />
         </View>
       }
       footer={
@@ -118,19 +109,6 @@ function FoundShipment({
         }
       />
     </Screen>
-  );
-}
-
-/** An icon on a phone; with its label where there is room. */
-function HeaderAction(action: {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  return useWidthClass() === 'phone' ? (
-    <IconButton {...action} />
-  ) : (
-    <Button kind="plain" {...action} />
   );
 }
 

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
 import { NUMBER_FIELDS, NUMBER_KINDS, type NumberKind } from '@stowshot/data';
@@ -14,14 +15,16 @@ import { size, space } from '@app/theme';
 import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
+import { HeaderAction } from './HeaderAction';
 import { NumberCell } from './NumberCell';
 
-/** The status, who did what and when, an admin's Reopen and Close, and the three numbers. */
+/** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
 export function ShipmentSummary({
   shipment,
 }: {
   shipment: LocalShipment;
 }): ReactElement {
+  const navigation = useNavigation();
   const wide = useWidthClass() !== 'phone';
   const formatTime = useFormatTime();
   const nameOf = usePersonName();
@@ -50,6 +53,19 @@ export function ShipmentSummary({
           <Text variant="caption" color="muted" style={styles.fill}>
             {(wide ? history : history.slice(-1)).join('\n')}
           </Text>
+          {may('edit') && (
+            <View style={styles.edit}>
+              <HeaderAction
+                icon="pencil-outline"
+                label="Edit"
+                onPress={() =>
+                  navigation.navigate('EditShipment', {
+                    shipmentId: shipment.id,
+                  })
+                }
+              />
+            </View>
+          )}
         </View>
         {may('close') && !shipment.waiting?.submit && (
           <View style={styles.decisions}>
@@ -102,6 +118,7 @@ const styles = StyleSheet.create({
   across: { flexDirection: 'row', alignItems: 'center' },
   history: { flexGrow: 1, flexShrink: 1, gap: space.md },
   fill: { flex: 1 },
+  edit: { margin: -space.sm, marginLeft: 0 },
   decisions: { flexDirection: 'row', gap: space.sm },
   decision: { flexGrow: 1 },
   numbers: { flexDirection: 'row' },
