@@ -7,7 +7,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // Params can be typed into the address bar, so each is text that its screen must check.
 
-export type ShipmentFilterParams = { q?: string; status?: string };
+export type ShipmentFilterParams = {
+  q?: string;
+  status?: string;
+  flagged?: string;
+};
 
 type PhotoFilterParams = {
   tag?: string;
@@ -15,6 +19,7 @@ type PhotoFilterParams = {
   takenBy?: string;
   from?: string;
   to?: string;
+  flagged?: 'true';
 };
 
 export type TabParams = {
@@ -51,9 +56,10 @@ export type StackParams = {
   Password: undefined;
   OrganisationSettings: undefined;
   QrSplit: undefined;
-  Master: undefined;
+  /** Without a `masterId`, here and below, it is the first master in use. */
+  Master: { masterId?: string } | undefined;
   /** A `stepId` of `new` adds a step. */
-  StepEditor: { stepId: string };
+  StepEditor: { stepId: string; masterId?: string };
   Templates: undefined;
   NewTemplate: undefined;
   EditTemplate: { templateId: string };

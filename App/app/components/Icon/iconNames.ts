@@ -23,6 +23,8 @@ export const ICON_NAMES = [
   'camera-retake-outline',
   'check',
   'check-circle',
+  'checkbox-blank-outline',
+  'checkbox-marked',
   'checkbox-marked-outline',
   'chevron-double-left',
   'chevron-double-right',

@@ -1,7 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { shipmentMatches, type ShipmentStatus } from '@stowshot/data';
+import {
+  isFlagged,
+  shipmentMatches,
+  type ShipmentStatus,
+} from '@stowshot/data';
 
 import {
   type LocalShipment,
@@ -21,9 +25,11 @@ export const TYPING_PAUSE_MS = 200;
 export function useShipmentList({
   q = '',
   status,
+  flagged,
 }: {
   q?: string;
   status?: ShipmentStatus;
+  flagged?: 'true';
 }): ServerList<LocalShipment> {
   const dispatch = useStoreDispatch();
   const online = useOnline();
@@ -33,6 +39,7 @@ export function useShipmentList({
   const server = useServerList('listShipments', {
     q: asked || undefined,
     status,
+    flagged,
   });
 
   const items = useMemo(() => {
@@ -48,10 +55,20 @@ export function useShipmentList({
       .filter(
         shipment =>
           (!status || shipment.status === status) &&
+          (!flagged || isFlagged(shipment)) &&
           (!q || shipmentMatches(shipment, q)),
       )
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-  }, [local, server.items, server.hasMore, deletedIds, q, asked, status]);
+  }, [
+    local,
+    server.items,
+    server.hasMore,
+    deletedIds,
+    q,
+    asked,
+    status,
+    flagged,
+  ]);
 
   const refreshServer = server.refresh;
   const refresh = useCallback(async () => {

@@ -2,7 +2,8 @@ import { endpoints, type PhotoFilter } from '@stowshot/data';
 
 export type RepositoryFilter = Omit<PhotoFilter, 'shipmentId'>;
 
-const { tag, stepId, takenBy, from, to } = endpoints.listPhotos.input.shape;
+const { tag, stepId, takenBy, from, to, flagged } =
+  endpoints.listPhotos.input.shape;
 
 /** The filter in an address, without whatever makes no sense there. */
 export function parseFilter(params: RepositoryFilter = {}): RepositoryFilter {
@@ -12,6 +13,7 @@ export function parseFilter(params: RepositoryFilter = {}): RepositoryFilter {
     takenBy: takenBy.safeParse(params.takenBy).data,
     from: from.safeParse(params.from).data,
     to: to.safeParse(params.to).data,
+    flagged: flagged.safeParse(params.flagged).data,
   };
 }
 

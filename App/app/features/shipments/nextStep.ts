@@ -1,4 +1,4 @@
-import { missingItems, type PhotoSummary, type Step } from '@stowshot/data';
+import { holdsUpSubmit, type PhotoSummary, type Step } from '@stowshot/data';
 
 /** The step to work on now. An optional step that the operator has passed by is not brought up again. */
 export function nextStep(
@@ -9,7 +9,6 @@ export function nextStep(
     .map(step => step.id in progress.coverage)
     .lastIndexOf(true);
   return steps.find(
-    (step, index) =>
-      index > furthest || missingItems(step, progress).length > 0,
+    (step, index) => index > furthest || holdsUpSubmit(step, progress),
   );
 }

@@ -5,6 +5,7 @@ import type { ShipmentFilterParams } from '@app/navigation/routes';
 export interface ShipmentFilter {
   q?: string;
   status?: ShipmentStatus;
+  flagged?: 'true';
 }
 
 /** The filter in an address, without whatever makes no sense there. */
@@ -14,5 +15,6 @@ export function parseFilter(
   return {
     q: typeof params?.q === 'string' ? params.q : undefined,
     status: shipmentStatusSchema.safeParse(params?.status).data,
+    flagged: params?.flagged === 'true' ? 'true' : undefined,
   };
 }

@@ -28,3 +28,7 @@ export function formItems(
 export function takesInput(item: Pick<TagItem, 'kind'>): boolean {
   return item.kind !== 'title';
 }
+
+export function takesText(item: Pick<TagItem, 'kind'>): boolean {
+  return takesInput(item) && item.kind !== 'check';
+}

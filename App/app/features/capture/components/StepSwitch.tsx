@@ -9,7 +9,7 @@ import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import type { LocalPhoto } from '@app/data';
 import { radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
+import { describeStepPhotos } from '@app/features/shipments/describeStepPhotos';
 
 interface StepSwitchProps {
   reference: string;
@@ -29,12 +29,12 @@ export function StepSwitch({
 }: StepSwitchProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const choices = choosing
-    ? steps.map(({ id, name }) => ({
-        value: id,
-        label: name,
-        detail: countOf(
-          photos.filter(photo => photo.stepId === id).length,
-          'photo',
+    ? steps.map(each => ({
+        value: each.id,
+        label: each.name,
+        detail: describeStepPhotos(
+          each,
+          photos.filter(photo => photo.stepId === each.id).length,
         ),
       }))
     : [];

@@ -17,6 +17,7 @@ import { StepSwitch } from '../components/StepSwitch';
 import { Unavailable } from '../components/Unavailable';
 import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
 import { supersedePhoto } from '../supersedePhoto';
+import { StepBrief } from '../components/StepBrief';
 
 export function CaptureScreen({
   navigation,
@@ -95,6 +96,7 @@ export function CaptureScreen({
       onPictures={take}
       onClose={leave}
     >
+      <StepBrief step={step} photoCount={stepPhotos.length} />
       {lastPhoto && (several || justTaken) && (
         <ShotCounter
           count={stepPhotos.length}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
+import * as z from 'zod';
 
 import { type Step, stepFieldsSchema } from '@stowshot/data';
 
@@ -20,20 +21,37 @@ import { DeleteStep } from './DeleteStep';
 import { FormPreview } from './FormPreview';
 import { ItemList } from './ItemList';
 
-/** Edits a step or, given none, adds one. */
-export function StepForm({ step }: { step: Step | undefined }): ReactElement {
+const schema = stepFieldsSchema.extend({
+  minPhotos: z
+    .string()
+    .transform(Number)
+    .pipe(stepFieldsSchema.shape.minPhotos.unwrap()),
+});
+
+interface StepFormProps {
+  step: Step | undefined;
+  masterId: string | undefined;
+}
+
+/** Edits a step or, given none, adds one to the master. */
+export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const backend = useBackend();
   const navigation = useNavigation();
   const sideBySide = useWidthClass() !== 'phone';
   const [id] = useState(() => step?.id ?? newId());
 
   const form = useServerForm({
-    schema: stepFieldsSchema,
-    defaultValues: { name: step?.name ?? '', items: step?.items ?? [] },
+    schema,
+    defaultValues: {
+      name: step?.name ?? '',
+      hint: step?.hint ?? '',
+      minPhotos: String(step?.minPhotos ?? 0),
+      items: step?.items ?? [],
+    },
     async send(values, changed) {
       await (step
         ? backend.call('updateStep', { id, ...changed })
-        : backend.call('createStep', { id, ...values }));
+        : backend.call('createStep', { id, masterId, ...values }));
       notify('Step saved');
       navigation.goBack();
     },
@@ -69,6 +87,23 @@ export function StepForm({ step }: { step: Step | undefined }): ReactElement {
                 name="name"
                 label="Step name"
                 autoFocus={!step}
+              />
+              <FormField
+                control={control}
+                name="hint"
+                label="Hint"
+                multiline
+                numberOfLines={2}
+                hint="What to photograph. It shows in the checklist and on the camera."
+              />
+              <FormField
+                control={control}
+                name="minPhotos"
+                label="Least number of photos"
+                hint="A shipment cannot be submitted with fewer."
+                inputMode="numeric"
+                mono
+                selectTextOnFocus
               />
             </Group>
             <ItemList

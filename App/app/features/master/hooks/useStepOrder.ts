@@ -11,10 +11,10 @@ interface StepOrder {
   move: (from: number, to: number) => void;
 }
 
-/** The master's steps. A move shows at once, and is undone if the server refuses it. */
-export function useStepOrder(): StepOrder {
+/** A master's steps. A move shows at once, and is undone if the server refuses it. */
+export function useStepOrder(masterId: string): StepOrder {
   const backend = useBackend();
-  const stored = useMasterSteps();
+  const stored = useMasterSteps(masterId);
   const [unconfirmed, setUnconfirmed] = useState<Step[] | null>(null);
   const lastRequest = useRef<Promise<unknown>>(Promise.resolve());
   const steps = unconfirmed ?? stored;

@@ -1,90 +1,93 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { LIMITS, type Step } from '@stowshot/data';
-
-import { EmptyState } from '@app/components/EmptyState';
-import { Group } from '@app/components/Group';
-import { ReorderList } from '@app/components/ReorderList';
-import { Row } from '@app/components/Row';
+import { Button } from '@app/components/Button';
+import { Chip } from '@app/components/Chip';
 import { Screen } from '@app/components/Screen';
-import { useOnline } from '@app/data';
+import { useMastersInUse, useOnline } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { WhenLoaded } from '@app/features/settings/components/WhenLoaded';
-import { takesInput } from '@app/features/tagging/formItems';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
+import { space } from '@app/theme';
 
-import { useStepOrder } from '../hooks/useStepOrder';
+import { ArchivedMasters } from '../components/ArchivedMasters';
+import { MasterActions } from '../components/MasterActions';
+import { MasterSheet } from '../components/MasterSheet';
+import { StepList } from '../components/StepList';
 
 const TITLE = 'Step/Tag Master';
 
-function describeTags({ items }: Step): string {
-  const labels = items
-    .filter(takesInput)
-    .map(({ label, required }) => (required ? `${label} (required)` : label));
-  return labels.join(', ') || 'Photos only';
-}
-
 export function MasterScreen({
   navigation,
+  route,
 }: ScreenProps<'Master'>): ReactElement {
   const online = useOnline();
   const onDesk = useWidthClass() === 'desk';
-  const { steps, move } = useStepOrder();
-  const addStep = {
-    label: 'Add step',
-    icon: 'plus',
-    onPress: () => navigation.navigate('StepEditor', { stepId: 'new' }),
-  } as const;
-
-  const list = (
-    <Group
-      label="Steps"
-      footer="Operators photograph these steps in this order. Changes apply to drafts and new shipments; a submitted shipment keeps the steps it had."
-    >
-      <ReorderList
-        items={steps}
-        keyOf={step => step.id}
-        labelOf={step => step.name}
-        disabled={!online}
-        onMove={move}
-        renderItem={(step, index) => (
-          <Row
-            label={`${index + 1}. ${step.name}`}
-            detail={describeTags(step)}
-            onPress={() =>
-              navigation.navigate('StepEditor', { stepId: step.id })
-            }
-          />
-        )}
-      />
-      <Row
-        kind="action"
-        {...addStep}
-        disabled={!online || steps.length >= LIMITS.stepsPerMaster}
-      />
-    </Group>
-  );
-  const noSteps = (
-    <EmptyState
-      icon="format-list-checks"
-      title="No steps yet"
-      message="Every photo belongs to a step, so operators need at least one."
-      action={addStep}
-    />
-  );
+  const masters = useMastersInUse();
+  const [adding, setAdding] = useState(false);
+  const shown =
+    masters.find(({ id }) => id === route.params?.masterId) ?? masters[0];
+  const show = (masterId: string): void => navigation.setParams({ masterId });
 
   return (
     <SettingsPage name="Master">
       <WhenLoaded title={TITLE}>
         {() => (
-          <Screen title={TITLE} back={!onDesk}>
+          <Screen
+            title={TITLE}
+            back={!onDesk}
+            actions={
+              <Button
+                kind="secondary"
+                label="Add master"
+                disabled={!online}
+                onPress={() => setAdding(true)}
+              />
+            }
+          >
             <OfflineNote />
-            {steps.length > 0 ? list : noSteps}
+            {masters.length > 1 && (
+              <View
+                role="radiogroup"
+                aria-label="Master"
+                style={styles.masters}
+              >
+                {masters.map(({ id, name }) => (
+                  <Chip
+                    key={id}
+                    role="radio"
+                    label={name}
+                    selected={id === shown?.id}
+                    onPress={() => show(id)}
+                  />
+                ))}
+              </View>
+            )}
+            {shown && (
+              <View key={shown.id}>
+                <StepList masterId={shown.id} />
+                <MasterActions master={shown} isLast={masters.length === 1} />
+              </View>
+            )}
+            <ArchivedMasters onRestored={show} />
+            {adding && (
+              <MasterSheet onSaved={show} onClose={() => setAdding(false)} />
+            )}
           </Screen>
         )}
       </WhenLoaded>
     </SettingsPage>
   );
 }
+
+const styles = StyleSheet.create({
+  masters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+  },
+});

@@ -13,7 +13,7 @@ import { StepForm } from '../components/StepForm';
 export function StepEditorScreen({
   route,
 }: ScreenProps<'StepEditor'>): ReactElement {
-  const { stepId } = route.params;
+  const { stepId, masterId } = route.params;
   // Archived steps too: if a colleague deletes this one, what was typed here must not vanish.
   const step = useAllSteps().find(({ id }) => id === stepId);
 
@@ -21,7 +21,7 @@ export function StepEditorScreen({
     <WhenLoaded title="Step">
       {() =>
         step || stepId === 'new' ? (
-          <StepForm key={stepId} step={step} />
+          <StepForm key={stepId} step={step} masterId={masterId} />
         ) : (
           <Screen title="Step">
             <EmptyState

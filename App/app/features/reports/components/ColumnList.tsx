@@ -9,6 +9,7 @@ import { Row } from '@app/components/Row';
 import { useAllSteps } from '@app/data';
 
 import { ColumnSheet } from './ColumnSheet';
+import { useFullStepName } from '../hooks/useFullStepName';
 
 interface ColumnListProps {
   itemIds: readonly string[];
@@ -21,6 +22,7 @@ export function ColumnList({
   onChange,
 }: ColumnListProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const fullNameOf = useFullStepName();
   const columns = reportColumns(itemIds, useAllSteps());
   // An item that has since become a title drops out with the first change.
   const shownIds = columns.map(({ item }) => item.id);
@@ -48,8 +50,8 @@ export function ColumnList({
                 label={item.label}
                 detail={
                   archived
-                    ? `${step.name} · deleted from the master`
-                    : step.name
+                    ? `${fullNameOf(step)} · deleted from the master`
+                    : fullNameOf(step)
                 }
                 trailing={
                   <IconButton

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { columnsOfStep, LIMITS } from '@stowshot/data';
+import { columnsOfStep, currentSteps, LIMITS } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -8,7 +8,8 @@ import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { Text } from '@app/components/Text';
-import { useMasterSteps } from '@app/data';
+import { useAllSteps, useMastersInUse } from '@app/data';
+import { useFullStepName } from '../hooks/useFullStepName';
 
 interface ColumnSheetProps {
   visible: boolean;
@@ -17,14 +18,17 @@ interface ColumnSheetProps {
   onClose: () => void;
 }
 
-/** Every tag of the master, by step, to tick as a column. */
+/** Every tag of the masters in use, by step, to tick as a column. */
 export function ColumnSheet({
   visible,
   chosenIds,
   onToggle,
   onClose,
 }: ColumnSheetProps): ReactElement {
-  const steps = useMasterSteps()
+  const allSteps = useAllSteps();
+  const fullNameOf = useFullStepName();
+  const steps = useMastersInUse()
+    .flatMap(({ id }) => currentSteps(allSteps, id))
     .map(step => ({
       step,
       columns: columnsOfStep(step).filter(column => !column.archived),
@@ -48,7 +52,7 @@ export function ColumnSheet({
       onClose={onClose}
     >
       {steps.map(({ step, columns }) => (
-        <Group key={step.id} label={step.name}>
+        <Group key={step.id} label={fullNameOf(step)}>
           {columns.map(({ item, title }) => (
             <ChoiceRow
               key={item.id}

@@ -22,12 +22,19 @@ export function RepositoryScreen({
   route,
 }: TabScreenProps<'Repository'>): ReactElement {
   const sendsPhotos = useHasRole('operator');
-  const { tag: typed = '', stepId, takenBy, from, to } = route.params ?? {};
+  const {
+    tag: typed = '',
+    stepId,
+    takenBy,
+    from,
+    to,
+    flagged,
+  } = route.params ?? {};
   const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
   const tag = typed && settled;
   const filter = useMemo(
-    () => parseFilter({ tag, stepId, takenBy, from, to }),
-    [tag, stepId, takenBy, from, to],
+    () => parseFilter({ tag, stepId, takenBy, from, to, flagged }),
+    [tag, stepId, takenBy, from, to, flagged],
   );
   const list = useRepositoryPhotos(filter);
 

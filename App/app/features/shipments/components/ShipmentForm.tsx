@@ -8,8 +8,9 @@ import {
   NUMBER_KINDS,
   NUMBER_LABELS,
   type NumberKind,
+  type ShipmentEdit,
+  shipmentEditSchema,
   type ShipmentFields,
-  shipmentFieldsSchema,
 } from '@stowshot/data';
 
 import { Editor, type EditorControls } from '@app/components/Editor';
@@ -22,26 +23,29 @@ import {
   useScanFromPhoto,
 } from '@app/features/reading/hooks/useScanFromPhoto';
 import { numberVerdict } from '@app/utils/numberVerdict';
+import { MasterChoice } from './MasterChoice';
+
+const schema = shipmentEditSchema.required({ reference: true });
+type Fields = ShipmentFields & ShipmentEdit;
 
 interface ShipmentFormProps {
   title: string;
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
-  initial: Required<ShipmentFields>;
-  onSave: (
-    fields: ShipmentFields,
-    changed: Partial<ShipmentFields>,
-  ) => Promise<void>;
+  initial: Required<ShipmentFields> & Fields;
+  hasPhotos?: boolean;
+  onSave: (fields: Fields, changed: ShipmentEdit) => Promise<void>;
 }
 
 export function ShipmentForm({
   title,
   initial,
+  hasPhotos,
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
   const [defaultValues] = useState(initial);
   const form = useForm({
-    resolver: zodResolver(shipmentFieldsSchema),
+    resolver: zodResolver(schema),
     mode: 'onChange',
     defaultValues,
   });
@@ -70,7 +74,7 @@ export function ShipmentForm({
 
   const save = form.handleSubmit(fields => {
     const changes = Object.entries(fields).filter(
-      ([name, value]) => value !== defaultValues[name as keyof ShipmentFields],
+      ([name, value]) => value !== defaultValues[name as keyof Fields],
     );
     return onSave(fields, Object.fromEntries(changes));
   });
@@ -101,6 +105,11 @@ export function ShipmentForm({
           onSubmitEditing={() => moveTo('container')}
         />
       </Group>
+      <MasterChoice
+        masterId={typed.masterId}
+        settled={hasPhotos}
+        onChoose={id => form.setValue('masterId', id, { shouldDirty: true })}
+      />
       <Group
         form
         label="Numbers"

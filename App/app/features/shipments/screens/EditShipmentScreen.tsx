@@ -34,12 +34,13 @@ export function EditShipmentScreen({
       </Screen>
     );
   }
-  const { id, reference, containerNo, bookingNo, sealNo } = shipment;
+  const { id, masterId, reference, containerNo, bookingNo, sealNo } = shipment;
   return (
     <ShipmentForm
       key={id}
       title={TITLE}
-      initial={{ reference, containerNo, bookingNo, sealNo }}
+      initial={{ masterId, reference, containerNo, bookingNo, sealNo }}
+      hasPhotos={shipment.photoCount > 0}
       onSave={async (_fields, changed) => {
         await dispatch(editShipment(id, changed));
         navigation.goBack();

@@ -21,8 +21,8 @@ export function NewShipmentScreen({
     <ShipmentForm
       title="New shipment"
       initial={BLANK}
-      onSave={async fields => {
-        const shipmentId = await dispatch(createShipment(fields));
+      onSave={async ({ masterId, ...fields }) => {
+        const shipmentId = await dispatch(createShipment(fields, masterId));
         navigation.replace('ShipmentDetail', { shipmentId });
       }}
     />

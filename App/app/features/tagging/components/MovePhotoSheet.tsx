@@ -1,17 +1,24 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupContainerNumber } from '@stowshot/data';
+import { groupContainerNumber, type Shipment } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { SearchBox } from '@app/components/SearchBox';
 import { Sheet } from '@app/components/Sheet';
-import { type LocalPhoto, useMasterSteps, useShipmentList } from '@app/data';
+import {
+  type LocalPhoto,
+  useAllSteps,
+  useMasterName,
+  useMasterSteps,
+  useShipmentList,
+} from '@app/data';
 import { movePhoto } from '@app/features/outbox';
-import { useStoreDispatch } from '@app/redux';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { space } from '@app/theme';
+import { selectShipments } from '@app/features/records/localShipments';
 
 /** The most recent; the search box reaches the rest. */
 const DRAFTS_SHOWN = 8;
@@ -33,7 +40,16 @@ export function MovePhotoSheet({
 }: MovePhotoSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const [q, setQ] = useState('');
-  const steps = useMasterSteps().filter(({ id }) => id !== photos[0]?.stepId);
+  /** A chosen draft that follows another master, so that a step must be chosen too. */
+  const [target, setTarget] = useState<Shipment>();
+  const source = useStoreSelector(state =>
+    selectShipments(state).get(photos[0]?.shipmentId ?? ''),
+  );
+  const allSteps = useAllSteps();
+  const masterNameOf = useMasterName();
+  const steps = useMasterSteps((target ?? source)?.masterId).filter(
+    ({ id }) => !!target || id !== photos[0]?.stepId,
+  );
   const list = useShipmentList({ q, status: 'draft' });
   const drafts = list.items.filter(({ id }) => id !== photos[0]?.shipmentId);
 
@@ -47,22 +63,51 @@ export function MovePhotoSheet({
     moveAll(change).then(() => notify(`Moved to ${name}`), notifyOfError);
   }
 
-  return (
-    <Sheet
-      visible
-      title={photos.length === 1 ? 'Move photo' : 'Move photos'}
-      onClose={onClose}
-    >
-      {!shipmentsOnly && steps.length > 0 && (
-        <Group label="To another step">
-          {steps.map(({ id, name }) => (
-            <Row
-              key={id}
-              label={name}
-              onPress={() => move(name, { stepId: id })}
-            />
-          ))}
+  function choose(draft: Shipment): void {
+    const hasTheirSteps = photos.every(({ stepId }) =>
+      allSteps.some(
+        step => step.id === stepId && step.masterId === draft.masterId,
+      ),
+    );
+    if (hasTheirSteps) move(draft.reference, { shipmentId: draft.id });
+    else setTarget(draft);
+  }
+
+  const title = photos.length === 1 ? 'Move photo' : 'Move photos';
+  const stepRows = steps.map(({ id: stepId, name }) => (
+    <Row
+      key={stepId}
+      label={name}
+      onPress={() =>
+        target
+          ? move(target.reference, { shipmentId: target.id, stepId })
+          : move(name, { stepId })
+      }
+    />
+  ));
+
+  if (target) {
+    return (
+      <Sheet visible title={title} onClose={onClose}>
+        <Group
+          label={`To a step of ${target.reference}`}
+          footer="That draft follows another master, so its steps differ."
+        >
+          {stepRows}
+          <Row
+            kind="action"
+            icon="arrow-left"
+            label="Choose another draft"
+            onPress={() => setTarget(undefined)}
+          />
         </Group>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      {!shipmentsOnly && steps.length > 0 && (
+        <Group label="To another step">{stepRows}</Group>
       )}
       <Group label="To another draft">
         {(q !== '' || drafts.length > DRAFTS_SHOWN) && (
@@ -75,12 +120,17 @@ export function MovePhotoSheet({
             />
           </View>
         )}
-        {drafts.slice(0, DRAFTS_SHOWN).map(({ id, reference, containerNo }) => (
+        {drafts.slice(0, DRAFTS_SHOWN).map(draft => (
           <Row
-            key={id}
-            label={reference}
-            detail={groupContainerNumber(containerNo ?? '')}
-            onPress={() => move(reference, { shipmentId: id })}
+            key={draft.id}
+            label={draft.reference}
+            detail={[
+              groupContainerNumber(draft.containerNo ?? ''),
+              masterNameOf(draft.masterId),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => choose(draft)}
           />
         ))}
         {drafts.length === 0 && (

@@ -7,24 +7,26 @@ import {
 } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import type { Step } from '@stowshot/data';
+import { damageSchema, parseOrRefuse, type Step } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { Editor, type EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useAllSteps, usePhotoSource } from '@app/data';
-import { deletePhoto, tagPhoto } from '@app/features/outbox';
+import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { FillNote } from '@app/features/reading/components/FillNote';
 import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
-import { formItems, takesInput } from '../formItems';
+import { formItems, takesInput, takesText } from '../formItems';
 import { useTagging } from '../hooks/useTagging';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { PhotoPane } from './PhotoPane';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
+import { DamageField } from '@app/features/flags/components/DamageField';
+import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
 
 /** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
@@ -47,6 +49,7 @@ export function TagEditor({
     place,
     fields,
   );
+  const damage = useDamageDraft(photo.damage);
   const photoHeight = height * PHOTO_SHARE;
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide =
@@ -61,7 +64,9 @@ export function TagEditor({
   }, [resultCount]);
 
   async function save(): Promise<void> {
+    const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
     await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
+    if (damage.changed) await dispatch(setDamage(photo.id, mark));
     if (review.filledKinds.length > 0) {
       notify(
         `Also saved as the shipment's ${review.filledKinds.join(' and ')} number`,
@@ -107,7 +112,7 @@ export function TagEditor({
       ref={editor}
       title={step.name}
       subtitle={shipment.reference}
-      dirty={draft.changes.length > 0}
+      dirty={draft.changes.length > 0 || damage.changed}
       canSave={review.canSave}
       onSave={save}
       saveAtBottom={!sideBySide}
@@ -123,7 +128,7 @@ export function TagEditor({
           style={[styles.tags, sideBySide && styles.tagsBeside]}
         >
           {sideBySide ? <View style={styles.tools}>{toolBar}</View> : photoPane}
-          <ChipTray tray={tray} fields={fields} />
+          <ChipTray tray={tray} fields={fields.filter(takesText)} />
           <TagForm
             items={items}
             values={draft.values}
@@ -140,6 +145,7 @@ export function TagEditor({
               />
             )}
           />
+          <DamageField {...damage} />
         </ScrollView>
       </View>
     </Editor>

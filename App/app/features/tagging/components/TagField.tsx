@@ -10,6 +10,7 @@ import {
 import { IconButton } from '@app/components/IconButton';
 import { TextField, type TextFieldProps } from '@app/components/TextField';
 import { numberVerdict } from '@app/utils/numberVerdict';
+import { CheckField } from '@app/features/flags/components/CheckField';
 
 export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;
 
@@ -53,6 +54,17 @@ export function TagField({
     ? numberVerdict(kind, value, !typing)
     : { error: tagValueError(kind, value) };
 
+  if (kind === 'check') {
+    return (
+      <CheckField
+        label={label}
+        required={required}
+        value={value}
+        error={refusal ?? verdict.error}
+        onChange={onChange}
+      />
+    );
+  }
   return (
     <TextField
       {...KEYPADS[kind]}

@@ -15,6 +15,7 @@ import { type Tray, useChipTray } from './useChipTray';
 import { useReadText } from './useReadText';
 import { type QrScan, useScanQr } from './useScanQr';
 import { type TagDraft, useTagDraft } from './useTagDraft';
+import { takesText } from '../formItems';
 
 export interface Tools {
   aiFill: Tool | null;
@@ -44,7 +45,7 @@ export function useTagging(
     getValue: id => draft.values[id] ?? '',
     setValue: draft.setValue,
   });
-  const tray = useChipTray(fields, draft, fills);
+  const tray = useChipTray(fields.filter(takesText), draft, fills);
   const [resultCount, countResult] = useReducer(
     (count: number) => count + 1,
     0,

@@ -2,11 +2,17 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip, ChipRow } from '@app/components/Chip';
 import { type Choice, ChoiceSheet } from '@app/components/ChoiceSheet';
-import { useAllSteps, usePeople, usePersonName } from '@app/data';
+import {
+  useAllSteps,
+  useMasterName,
+  usePeople,
+  usePersonName,
+} from '@app/data';
 
 import { describeRange } from '../../days';
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';
 import { DateSheet } from './DateSheet';
+import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 
 type FilterName = 'Step' | 'User' | 'Date';
 
@@ -17,16 +23,21 @@ interface FilterBarProps {
 
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const steps = useAllSteps();
+  const masterNameOf = useMasterName();
   const people = usePeople();
   const nameOf = usePersonName();
   const [open, setOpen] = useState<FilterName | null>(null);
   const close = (): void => setOpen(null);
 
-  const stepChoices = steps.map(({ id, name, archived }): Choice<string> => ({
-    value: id,
-    label: name,
-    detail: archived ? 'No longer in the master' : undefined,
-  }));
+  const stepChoices = steps.map(
+    ({ id, name, masterId, archived }): Choice<string> => ({
+      value: id,
+      label: name,
+      detail: [masterNameOf(masterId), archived && 'No longer in the master']
+        .filter(Boolean)
+        .join(' · '),
+    }),
+  );
   const userChoices = Object.values(people)
     .sort(
       (a, b) =>
@@ -58,7 +69,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
             onPress={() => setOpen(name)}
           />
         ))}
-        {chips.some(([, value]) => value) && (
+        <FlaggedChip flagged={filter.flagged} onChange={onChange} />
+        {(!!filter.flagged || chips.some(([, value]) => value)) && (
           <Chip
             icon="close"
             label="Clear"

@@ -10,6 +10,8 @@ import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { space } from '@app/theme';
 
 import { usePhotoCaption } from '../../hooks/usePhotoCaption';
+import { TileFlag } from '@app/features/flags/components/TileFlag';
+import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 
 interface GridTileProps {
   photo: LocalPhoto;
@@ -27,8 +29,11 @@ export const GridTile = memo(function GridTile({
   const formatTime = useFormatTime();
   const { stepName, verb, time } = usePhotoCaption(photo);
   const flawed = photo.tags.some(tag => !tag.valid);
+  const [flag] = usePhotoFlags(photo);
   const tile = {
-    label: `${stepName}. ${verb} ${time}${flawed ? '. Invalid tag' : ''}`,
+    label: [stepName, `${verb} ${time}`, flag?.title, flawed && 'Invalid tag']
+      .filter(Boolean)
+      .join('. '),
     onPress: () => onOpen(photo.id),
   };
 
@@ -44,6 +49,7 @@ export const GridTile = memo(function GridTile({
       ) : (
         <PhotoThumb {...tile} photoId={photo.id} />
       )}
+      {flag && <TileFlag flag={flag} />}
       <View aria-hidden style={styles.caption}>
         <Text variant="caption" numberOfLines={1} style={styles.step}>
           {stepName}

@@ -9,7 +9,12 @@ import {
 import { Banner } from '@app/components/Banner';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
-import { type LocalPhoto, usePersonName, useShipment } from '@app/data';
+import {
+  type LocalPhoto,
+  useAllSteps,
+  usePersonName,
+  useShipment,
+} from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
@@ -19,6 +24,7 @@ import { PhotoFacts } from './PhotoFacts';
 import { PhotoStage } from './PhotoStage';
 import { PhotoTags } from './PhotoTags';
 import { ShipmentLink } from './ShipmentLink';
+import { describeFlag, flagsOf, indexItems } from '@stowshot/data';
 
 interface PhotoViewerProps {
   photo: LocalPhoto;
@@ -38,6 +44,7 @@ export function PhotoViewer({
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
   const { stepName, verb, time } = usePhotoCaption(photo, steps);
   const taker = usePersonName()(photo.takenBy);
+  const flags = flagsOf(photo, indexItems([...useAllSteps(), ...steps]));
 
   const list =
     among ??
@@ -78,6 +85,14 @@ export function PhotoViewer({
         {detailed && (
           <View style={beside ? styles.aside : styles.below}>
             <ScrollView>
+              {flags.length > 0 && (
+                <Banner
+                  inset
+                  tone="wrong"
+                  icon="flag"
+                  message={flags.map(describeFlag).join('\n')}
+                />
+              )}
               {photo.addedAfterSubmission && (
                 <Banner
                   inset

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { TagKind } from '@stowshot/data';
+import { checkResultOf, type TagKind } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -10,6 +10,8 @@ import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { useDevice } from '@app/device';
 import { space } from '@app/theme';
+import { CheckBadge } from '@app/features/flags/components/CheckBadge';
+import { Row } from '@app/components/Row';
 
 interface ValueRowProps {
   label: string;
@@ -31,6 +33,9 @@ export function ValueRow({
       .copyText(value)
       .then(() => notify(`${label} copied`), notifyOfError);
 
+  const result = kind === 'check' && checkResultOf(value);
+  if (result)
+    return <Row label={label} trailing={<CheckBadge result={result} />} />;
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Screen } from '@app/components/Screen';
-import { type LocalShipment, type OpenShipment } from '@app/data';
+import {
+  type LocalShipment,
+  type OpenShipment,
+  useMasterName,
+} from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { space } from '@app/theme';
 
@@ -45,6 +49,7 @@ function FoundShipment({
   const navigation = useNavigation();
   const besideList = useWidthClass() === 'desk';
   const may = useMay(shipment);
+  const masterName = useMasterName()(shipment.masterId);
   const { run } = useServerActions(shipment);
   const checklist = useRef<ChecklistControls>(null);
   const submit = useSubmit(shipment, () =>
@@ -59,6 +64,7 @@ function FoundShipment({
   return (
     <Screen
       title={shipment.reference}
+      subtitle={masterName}
       width="wide"
       scroll={false}
       back={!besideList}

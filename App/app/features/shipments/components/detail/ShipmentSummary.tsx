@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
-import { NUMBER_FIELDS, NUMBER_KINDS, type NumberKind } from '@stowshot/data';
+import {
+  describeFlags,
+  isFlagged,
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  type NumberKind,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
@@ -17,6 +23,7 @@ import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
 import { HeaderAction } from './HeaderAction';
 import { NumberCell } from './NumberCell';
+import { FlagLine } from '@app/features/flags/components/FlagLine';
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
 export function ShipmentSummary({
@@ -90,6 +97,11 @@ export function ShipmentSummary({
           </View>
         )}
       </View>
+      {isFlagged(shipment) && (
+        <View style={styles.status}>
+          <FlagLine text={describeFlags(shipment)} />
+        </View>
+      )}
       {wide ? (
         <View style={styles.numbers}>
           {NUMBER_KINDS.map((kind, index) => (

@@ -16,6 +16,8 @@ import { stepTagLines } from '../../stepTagLines';
 import { StepHeading, type StepStanding } from './StepHeading';
 import { LatestPhotos } from './StepPhotos';
 import { StepTags } from './StepTags';
+import { StepDamage } from './StepDamage';
+import { Text } from '@app/components/Text';
 
 interface StepCardProps {
   shipment: Shipment;
@@ -58,13 +60,16 @@ export function StepCard({
           })
       : undefined;
   const calmTone = latest ? 'waiting' : 'muted';
-  const hasNotes = lines.length > 0 || addedLate > 0;
+  const hint = standing !== 'done' && may('edit') && step.hint;
+  const damageNotes = photos.flatMap(photo => photo.damage?.note ?? []);
+  const hasNotes =
+    !!hint || lines.length > 0 || damageNotes.length > 0 || addedLate > 0;
   // On a phone, a lone photo leaves room for its tags beside it.
   const lone = photos.length === 1;
 
   const heading = (
     <StepHeading
-      name={step.name}
+      step={step}
       position={position}
       standing={standing}
       photoCount={photos.length}
@@ -92,6 +97,11 @@ export function StepCard({
     );
   const notes = hasNotes && (
     <View style={[styles.stack, (wide || !latest) && styles.underName]}>
+      {!!hint && (
+        <Text variant="callout" color="muted">
+          {hint}
+        </Text>
+      )}
       {lines.length > 0 && (
         <StepTags
           shipment={shipment}
@@ -100,6 +110,7 @@ export function StepCard({
           onFix={fix}
         />
       )}
+      <StepDamage notes={damageNotes} />
       {addedLate > 0 && (
         <InlineMessage
           tone="muted"

@@ -8,8 +8,8 @@ import {
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
+  holdsUpSubmit,
   isStepDone,
-  missingItems,
   type Shipment,
   type Step,
 } from '@stowshot/data';
@@ -56,8 +56,7 @@ export function StepChecklist({
   const [refused, setRefused] = useState(false);
   const [unfolded, setUnfolded] = useState<Step | null>(null);
 
-  const blocks = (step: Step): boolean =>
-    missingItems(step, shipment).length > 0;
+  const blocks = (step: Step): boolean => holdsUpSubmit(step, shipment);
   const scrollTo = (index: number): void =>
     list.current?.scrollToIndex({ index, viewOffset: space.xxxl });
 

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { radius, size, space, useTheme } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
+import type { Step } from '@stowshot/data';
+import { describeStepPhotos } from '../../describeStepPhotos';
 
 const STANDINGS = {
   done: { word: 'Done', tone: 'done', icon: 'check' },
@@ -21,14 +22,14 @@ const STANDINGS = {
 export type StepStanding = keyof typeof STANDINGS;
 
 interface StepHeadingProps {
-  name: string;
+  step: Step;
   position: number;
   standing: StepStanding;
   photoCount: number;
 }
 
 export function StepHeading({
-  name,
+  step,
   position,
   standing,
   photoCount,
@@ -60,7 +61,7 @@ export function StepHeading({
       </View>
       <View style={styles.words}>
         <Text variant="heading" heading={3}>
-          {name}
+          {step.name}
         </Text>
         <Text variant="caption" color="muted">
           {word && (
@@ -71,7 +72,7 @@ export function StepHeading({
               {' · '}
             </>
           )}
-          {photoCount > 0 ? countOf(photoCount, 'photo') : 'No photos'}
+          {describeStepPhotos(step, photoCount)}
         </Text>
       </View>
     </View>

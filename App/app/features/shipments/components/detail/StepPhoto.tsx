@@ -8,6 +8,8 @@ import { Icon } from '@app/components/Icon';
 import { type LocalPhoto, useUser } from '@app/data';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { makeStyles, radius, size, space } from '@app/theme';
+import { TileFlag } from '@app/features/flags/components/TileFlag';
+import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 
 interface StepPhotoProps {
   shipment: Shipment;
@@ -29,6 +31,12 @@ export function StepPhoto({
   const navigation = useNavigation();
   const user = useUser();
   const flawed = photo.tags.some(tag => !tag.valid);
+  const [flag] = usePhotoFlags(photo);
+  const label = [
+    `Photo ${index + 1} of ${stepName}`,
+    flag?.title,
+    flawed && 'has an invalid tag',
+  ];
 
   function open(): void {
     const mayTag = user && !photoRefusal(user, 'tag', photo, shipment);
@@ -43,9 +51,10 @@ export function StepPhoto({
     <View>
       <PhotoThumb
         photoId={photo.id}
-        label={`Photo ${index + 1} of ${stepName}${flawed ? ', has an invalid tag' : ''}`}
+        label={label.filter(Boolean).join(', ')}
         onPress={open}
       />
+      {flag && <TileFlag flag={flag} />}
       {flawed && (
         <View style={styles.flag}>
           <Icon name="alert-circle" color="wrong" size={size.iconMedium} />

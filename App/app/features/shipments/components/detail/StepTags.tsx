@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
+  checkResultOf,
   mismatchWarning,
   type PhotoTag,
   type Shipment,
@@ -17,6 +18,7 @@ import { size, space, type Tone } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
 
 import type { TagLine } from '../../stepTagLines';
+import { CheckBadge } from '@app/features/flags/components/CheckBadge';
 
 const MOST_VALUES = 6;
 
@@ -112,6 +114,8 @@ function TagValue({
   item: TagItem;
   tag: PhotoTag;
 }): ReactElement {
+  const result = item.kind === 'check' && checkResultOf(tag.value);
+  if (result) return <CheckBadge result={result} />;
   const error = tagValueError(item.kind, tag.value);
   const warning = mismatchWarning(shipment, item.kind, tag.value);
   return (

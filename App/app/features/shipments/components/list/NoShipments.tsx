@@ -49,13 +49,16 @@ export function NoShipments({
       />
     );
 
-  if (filter.q || filter.status) {
+  if (filter.q || filter.status || filter.flagged) {
+    const sought = [
+      filter.status,
+      'shipments',
+      filter.flagged && 'with damage or failed checks',
+    ].filter(Boolean);
     return (
       <EmptyState
         icon="magnify"
-        title={
-          filter.q ? 'No shipments match' : `No ${filter.status} shipments`
-        }
+        title={filter.q ? 'No shipments match' : `No ${sought.join(' ')}`}
         message={
           filter.q &&
           'Try a part of the reference, or of the container, booking or seal number.'

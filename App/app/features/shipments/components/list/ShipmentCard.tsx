@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import {
   dayInZone,
+  describeFlags,
   formatInZone,
+  isFlagged,
   type Shipment,
   toSearchKey,
 } from '@stowshot/data';
@@ -12,7 +14,7 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { type LocalShipment, useTimeZone } from '@app/data';
+import { type LocalShipment, useMasterName, useTimeZone } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
 
@@ -21,6 +23,7 @@ import { useShipmentSteps } from '../../hooks/useShipmentSteps';
 import { StatusBadge } from '../StatusBadge';
 import { StepProgress } from '../StepProgress';
 import { PhotoStrip } from './PhotoStrip';
+import { FlagLine } from '@app/features/flags/components/FlagLine';
 
 interface ShipmentCardProps {
   shipment: LocalShipment;
@@ -58,7 +61,8 @@ export const ShipmentCard = memo(function ShipmentCard({
 }: ShipmentCardProps): ReactElement {
   const styles = useStyles();
   const timeZone = useTimeZone();
-  const steps = useShipmentSteps(shipment.id);
+  const steps = useShipmentSteps(shipment);
+  const masterName = useMasterName()(shipment.masterId);
   const match = hiddenMatch(shipment, query);
   const waiting = describeWaiting(shipment);
 
@@ -84,6 +88,11 @@ export const ShipmentCard = memo(function ShipmentCard({
               No container number
             </Text>
           )}
+          {!!masterName && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {masterName}
+            </Text>
+          )}
         </View>
         <StatusBadge shipment={shipment} />
       </View>
@@ -94,6 +103,7 @@ export const ShipmentCard = memo(function ShipmentCard({
         coverPhotoIds={shipment.coverPhotoIds}
         photoCount={shipment.photoCount}
       />
+      {isFlagged(shipment) && <FlagLine text={describeFlags(shipment)} />}
       {waiting && <InlineMessage {...waiting} />}
       <View style={styles.facts}>
         <StepProgress shipment={shipment} steps={steps} />

@@ -17,6 +17,7 @@ import { makeStyles, radius, size, space } from '@app/theme';
 import type { ShipmentFilter } from '../../shipmentFilter';
 import { NoShipments } from './NoShipments';
 import { ShipmentCard } from './ShipmentCard';
+import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 
 export interface ShipmentListProps {
   list: ServerList<LocalShipment>;
@@ -71,16 +72,19 @@ export function ShipmentList({
         onChange: text => onFilter({ q: text || undefined }),
       }}
       toolbar={
-        <ChipRow role="radiogroup" label="Status">
-          {[undefined, ...SHIPMENT_STATUSES].map(status => (
-            <Chip
-              key={status ?? 'all'}
-              role="radio"
-              label={status ? STATUS_LABELS[status] : 'All'}
-              selected={status === filter.status}
-              onPress={() => onFilter({ status })}
-            />
-          ))}
+        <ChipRow label="Filters">
+          <View role="radiogroup" aria-label="Status" style={styles.statuses}>
+            {[undefined, ...SHIPMENT_STATUSES].map(status => (
+              <Chip
+                key={status ?? 'all'}
+                role="radio"
+                label={status ? STATUS_LABELS[status] : 'All'}
+                selected={status === filter.status}
+                onPress={() => onFilter({ status })}
+              />
+            ))}
+          </View>
+          <FlaggedChip flagged={filter.flagged} onChange={onFilter} />
         </ChipRow>
       }
     >
@@ -106,7 +110,13 @@ export function ShipmentList({
             <NoShipments
               list={list}
               filter={filter}
-              onShowAll={() => onFilter({ q: undefined, status: undefined })}
+              onShowAll={() =>
+                onFilter({
+                  q: undefined,
+                  status: undefined,
+                  flagged: undefined,
+                })
+              }
             />
           </View>
         }
@@ -133,6 +143,7 @@ export function ShipmentList({
 const HALF_GAP = space.md / 2;
 
 const useStyles = makeStyles(({ colors }) => ({
+  statuses: { flexDirection: 'row', gap: space.sm },
   // The last card scrolls clear of the floating button.
   cards: {
     flexGrow: 1,

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { size, space } from '@app/theme';
+
+/** States damage or a failed check. It is a fact on record, so unlike an error it is not announced. */
+export function FlagLine({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name="flag" color="wrong" size={size.iconMedium} />
+      <Text
+        variant="callout"
+        color="wrong"
+        numberOfLines={3}
+        style={styles.words}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.xs },
+  words: { flexShrink: 1 },
+});

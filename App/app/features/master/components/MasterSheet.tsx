@@ -1,0 +1,123 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { v7 as newId } from 'uuid';
+
+import {
+  type Master,
+  masterFieldsSchema,
+  READY_MADE_KEYS,
+  READY_MADE_MASTERS,
+  type ReadyMadeKey,
+} from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { notify } from '@app/components/Notice';
+import { ChoiceRow } from '@app/components/Row';
+import { Sheet } from '@app/components/Sheet';
+import { FormField } from '@app/components/TextField';
+import { useBackend } from '@app/data';
+import { useServerForm } from '@app/hooks/useServerForm';
+import { errorMessage } from '@app/utils/errorMessage';
+
+const STARTS = [
+  { key: undefined, name: '', detail: 'Add your own steps' },
+  ...READY_MADE_KEYS.map(key => {
+    const { name, steps } = READY_MADE_MASTERS[key];
+    return { key, name, detail: steps.map(step => step.name).join(', ') };
+  }),
+];
+
+interface MasterSheetProps {
+  master?: Master;
+  onSaved?: (masterId: string) => void;
+  onClose: () => void;
+}
+
+/** Renames a master or, given none, adds one. It is open for as long as it is rendered. */
+export function MasterSheet({
+  master,
+  onSaved,
+  onClose,
+}: MasterSheetProps): ReactElement {
+  const backend = useBackend();
+  const [id] = useState(() => master?.id ?? newId());
+  const [readyMade, setReadyMade] = useState<ReadyMadeKey>();
+  const form = useServerForm({
+    schema: masterFieldsSchema,
+    defaultValues: { name: master?.name ?? '' },
+    async send({ name }) {
+      if (master) await backend.call('updateMaster', { id, name });
+      else {
+        await backend.call('createMaster', { id, name, readyMade });
+        // Or it would look empty until the change feed brings its steps.
+        await backend.call('listSteps', { masterId: id });
+      }
+      onClose();
+      onSaved?.(id);
+      notify(master ? 'Master renamed' : 'Master added');
+    },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const save = (): void =>
+    void form
+      .submit()
+      .catch((error: unknown) =>
+        form.setError('root', { message: errorMessage(error) }),
+      );
+
+  function startFrom({ key, name }: (typeof STARTS)[number]): void {
+    setReadyMade(key);
+    const typedOwn = STARTS.every(
+      start => start.name !== form.getValues('name'),
+    );
+    if (!typedOwn) form.reset({ name });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={master ? 'Rename master' : 'Add master'}
+      onClose={onClose}
+      footer={
+        <>
+          {!!errors.root?.message && (
+            <InlineMessage tone="wrong" message={errors.root.message} />
+          )}
+          <Button
+            label={master ? 'Save' : 'Add'}
+            busy={isSubmitting}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      {!master && (
+        <View role="radiogroup" aria-label="Start from">
+          <Group label="Start from">
+            {STARTS.map(start => (
+              <ChoiceRow
+                key={start.name}
+                label={start.name || 'Blank'}
+                detail={start.detail}
+                selected={start.key === readyMade}
+                onPress={() => startFrom(start)}
+              />
+            ))}
+          </Group>
+        </View>
+      )}
+      <Group form>
+        <FormField
+          control={form.control}
+          name="name"
+          label="Master name"
+          hint="The kind of job. Operators choose by this name."
+          autoFocus={!!master}
+          onSubmitEditing={save}
+        />
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+
+import { currentSteps } from '@stowshot/data';
+
+import { ChoiceSheet } from '@app/components/ChoiceSheet';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { useAllSteps, useMasterName, useMastersInUse } from '@app/data';
+import { countOf } from '@app/utils/countOf';
+
+const LABEL = 'Kind of job';
+
+interface MasterChoiceProps {
+  /** Until one is chosen, it is the first in use. */
+  masterId: string | undefined;
+  /** Photos have been taken under this master's steps. */
+  settled?: boolean;
+  onChoose: (masterId: string) => void;
+}
+
+/** Which master a shipment follows. Where there is only one, nobody is asked. */
+export function MasterChoice({
+  masterId,
+  settled,
+  onChoose,
+}: MasterChoiceProps): ReactElement | null {
+  const masters = useMastersInUse();
+  const steps = useAllSteps();
+  const chosenId = masterId ?? masters[0]?.id ?? '';
+  const chosenName = useMasterName()(chosenId);
+  const [choosing, setChoosing] = useState(false);
+  if (!chosenName) return null;
+
+  return (
+    <>
+      <Group
+        footer={
+          settled ? 'This cannot change once there are photos.' : undefined
+        }
+      >
+        <Row
+          label={LABEL}
+          value={chosenName}
+          onPress={settled ? undefined : () => setChoosing(true)}
+        />
+      </Group>
+      <ChoiceSheet
+        visible={choosing}
+        title={LABEL}
+        choices={masters.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          detail: countOf(currentSteps(steps, id).length, 'step'),
+        }))}
+        value={chosenId}
+        onChoose={onChoose}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { describeFlag } from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+import { FlagLine } from '@app/features/flags/components/FlagLine';
+import { countOf } from '@app/utils/countOf';
+
+const MOST_NOTES = 4;
+
+/** The damage notes of a step's photos. Several photos of one dent often share a note, which shows once. */
+export function StepDamage({
+  notes,
+}: {
+  notes: readonly string[];
+}): ReactElement {
+  const distinct = [...new Set(notes)];
+  return (
+    <>
+      {distinct.slice(0, MOST_NOTES).map(note => (
+        <FlagLine
+          key={note}
+          text={describeFlag({ title: 'Damage', detail: note })}
+        />
+      ))}
+      {distinct.length > MOST_NOTES && (
+        <Text variant="callout" color="muted">
+          and {countOf(distinct.length - MOST_NOTES, 'other note')}
+        </Text>
+      )}
+    </>
+  );
+}
