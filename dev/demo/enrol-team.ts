@@ -11,6 +11,7 @@ export interface Site {
 
 export interface Member extends Account {
   id: string;
+  accessToken: string;
   call: Call;
 }
 
@@ -45,6 +46,7 @@ async function enrol(
   return {
     ...account,
     id: session.user.id,
+    accessToken: session.accessToken,
     call: apiClient(url, session.accessToken),
   };
 }

@@ -21,8 +21,12 @@ export async function refusalOf(call: Promise<unknown>): Promise<Problem> {
 }
 
 /** A new organisation with the stuffing master and a member in each role, each of whom has `call`. */
-export async function createOrganisation(site: Site, timeZone = 'UTC') {
-  const team = await enrolTeam(site, teamAt(`${randomUUID()}.test`), timeZone);
+export async function createOrganisation(
+  site: Site,
+  timeZone = 'UTC',
+  accounts = teamAt(`${randomUUID()}.test`),
+) {
+  const team = await enrolTeam(site, accounts, timeZone);
   const { items: steps } = await team.admin.call('listSteps', {});
   const stepId = (name: string) => steps.find(step => step.name === name)!.id;
   const itemId = (label: string) =>

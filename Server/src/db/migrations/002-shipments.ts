@@ -79,7 +79,8 @@ create table shipments (
 );
 create index on shipments (org_id, updated_at, id);
 create index on shipments (org_id, status, updated_at, id);
-create index on shipments using gin (search_text gin_trgm_ops);
+-- Every search reads all of a trigram index's pending entries, so they are merged in well before the usual 4 MB.
+create index on shipments using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 128);
 
 create table photos (
   org_id uuid not null,
@@ -132,7 +133,7 @@ create table photo_tags (
 -- Hashed, because an invalid number is kept too, and can be longer than an index entry.
 create unique index number_once_in_a_shipment on photo_tags (org_id, shipment_id, tag_item_id, md5(value))
   where kind in ('container', 'booking', 'seal');
-create index on photo_tags using gin (search_key gin_trgm_ops);
+create index on photo_tags using gin (search_key gin_trgm_ops) with (gin_pending_list_limit = 128);
 
 create table report_templates (
   org_id uuid not null references organisations,
