@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { Request, Response } from 'express';
 
 import type {
@@ -47,12 +49,22 @@ export type Context<Name extends EndpointName> = AccessContext<
     ? { image: ReceivedFile }
     : unknown);
 
-/** A file in the store. What a key holds never changes. */
-export interface FileReply {
-  key: string;
+interface NamedFile {
   mediaType: string;
   fileName: string;
 }
+
+/** A file in the store. What a key holds never changes. */
+export interface StoredFileReply extends NamedFile {
+  key: string;
+}
+
+/** A file that is made while it is sent. */
+export interface StreamReply extends NamedFile {
+  stream: Readable;
+}
+
+export type FileReply = StoredFileReply | StreamReply;
 
 type Handle<Name extends EndpointName> = (
   context: Context<Name>,

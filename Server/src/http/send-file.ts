@@ -7,13 +7,32 @@ import { ProblemError } from '@stowshot/data';
 import type { FileStore } from '../files/file-store';
 import { fingerprint } from '../hash';
 import { DAY } from '../seconds';
-import type { FileReply } from './handler';
+import type { FileReply, StoredFileReply, StreamReply } from './handler';
 
-export async function sendFile(
+/** If the stream fails, the connection is cut, so that half a file cannot pass for a whole one. */
+function sendStream(
+  request: Request,
+  response: Response,
+  { stream, mediaType, fileName }: StreamReply,
+): void {
+  response.attachment(fileName).type(mediaType);
+  if (request.method === 'HEAD') {
+    stream.destroy();
+    response.end();
+    return;
+  }
+  pipeline(stream, response, error => {
+    // A grid that scrolls on hangs up on many downloads.
+    if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE')
+      request.log.warn({ err: error, fileName }, 'A file could not be sent');
+  });
+}
+
+async function sendStored(
   request: Request,
   response: Response,
   files: FileStore,
-  { key, mediaType, fileName }: FileReply,
+  { key, ...names }: StoredFileReply,
 ): Promise<void> {
   const file = await files.open(key);
   if (!file) throw new ProblemError('not_found');
@@ -28,13 +47,16 @@ export async function sendFile(
     return;
   }
 
-  response
-    .attachment(fileName)
-    .type(mediaType)
-    .set('Content-Length', String(file.sizeBytes));
-  pipeline(file.stream, response, error => {
-    // A grid that scrolls on hangs up on many downloads.
-    if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE')
-      request.log.warn({ err: error, key }, 'A file could not be sent');
-  });
+  response.set('Content-Length', String(file.sizeBytes));
+  sendStream(request, response, { ...names, stream: file.stream });
+}
+
+export async function sendFile(
+  request: Request,
+  response: Response,
+  files: FileStore,
+  reply: FileReply,
+): Promise<void> {
+  if ('key' in reply) return sendStored(request, response, files, reply);
+  sendStream(request, response.set('Cache-Control', 'no-store'), reply);
 }
