@@ -2,6 +2,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type {
   Damage,
+  HistoryEntry,
   PhotoOrigin,
   PhotoTag,
   RejectedTag,
@@ -11,6 +12,7 @@ import type {
   Step,
   TagKind,
   TemplateFields,
+  ValueChange,
 } from '@stowshot/data';
 
 /** ISO 8601 in UTC, as the API gives it. */
@@ -125,6 +127,26 @@ export interface OrgTables {
     Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
     };
+  history: Owned &
+    Omit<HistoryEntry, 'at' | 'changes'> & {
+      at: Generated<Instant>;
+      changes: JSONColumnType<ValueChange[]>;
+      searchText: string | null;
+    };
+  photoTexts: {
+    orgId: Generated<string>;
+    photoId: string;
+    readBy: 'device' | 'server';
+    takenAt: Instant;
+    text: string;
+    searchKey: string;
+  };
+  unreadPhotos: {
+    orgId: string;
+    photoId: string;
+    dueAt: Instant;
+    attempts: number;
+  };
   newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
 }

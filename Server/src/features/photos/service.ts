@@ -3,19 +3,63 @@ import {
   type Photo,
   photoRefusal,
   refuseIf,
+  type Shipment,
   shipmentRefusal,
+  type Step,
+  tagChanges,
   tagRefusal,
+  valueChange,
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
+import { ifChanged, numbersFilled, photoEvent } from '../history/events';
+import { type HistoryEvent, recordHistory } from '../history/record';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
+import { allSteps } from '../steps/queries';
 import { holdStepsFor } from '../steps/service';
 import { reviewInShipment } from '../tags/queries';
 import { erasePhoto, lockPhoto, requirePhoto, savePhoto } from './queries';
 import { countIn, recount } from './summary';
+
+/** A move between shipments is told in the history of both. */
+function moveEvents(
+  photo: Photo,
+  stepId: string,
+  [source, target]: [Shipment, Shipment],
+  steps: readonly Step[],
+): HistoryEvent[] {
+  const [from, to] = [photo.stepId, stepId].map(
+    id => steps.find(step => step.id === id)?.name,
+  );
+  const changes = valueChange({ field: 'stepId', label: 'Step' }, from, to);
+  if (target.id === source.id)
+    return ifChanged({
+      shipmentId: source.id,
+      action: 'photo_moved',
+      photo,
+      changes,
+    });
+
+  const tags = tagChanges([], photo.tags, steps.flatMap(everyItemOf));
+  return [
+    {
+      shipmentId: source.id,
+      action: 'photo_moved_out',
+      subject: target.reference,
+      photo,
+    },
+    {
+      shipmentId: target.id,
+      action: 'photo_moved_in',
+      subject: source.reference,
+      photo,
+      changes: [...changes, ...tags],
+    },
+  ];
+}
 
 export async function movePhoto({
   db,
@@ -38,7 +82,12 @@ export async function movePhoto({
 
   await savePhoto(db, photo.id, { shipmentId, stepId });
   await saveShipment(db, source, await recount(db, source.id));
-  if (target.id !== source.id) await countIn(db, target, placed, steps);
+  const counted =
+    target.id === source.id ? target : await countIn(db, target, placed, steps);
+  await recordHistory({ db, user }, [
+    ...moveEvents(photo, stepId, [source, target], await allSteps(db)),
+    ...numbersFilled(target, counted),
+  ]);
   return requirePhoto(db, photo.id);
 }
 
@@ -51,5 +100,10 @@ export async function deletePhoto({
   refuseIf(photoRefusal(user, 'delete', photo, shipment));
   await erasePhoto(db, photo.id);
   await saveShipment(db, shipment, await recount(db, shipment.id));
+  const steps = await allSteps(db);
+  const lost = tagChanges(photo.tags, [], steps.flatMap(everyItemOf));
+  await recordHistory({ db, user }, [
+    photoEvent('photo_deleted', photo, steps, lost),
+  ]);
   await addJob(db, 'removeFiles', { keys: keysOfPhoto(photo.storagePath) });
 }

@@ -24,7 +24,7 @@ export async function countIn(
   shipment: Shipment,
   photo: Photo,
   steps: readonly Step[],
-): Promise<void> {
+): Promise<Shipment> {
   if (shipment.photoCount >= LIMITS.photosPerShipment) {
     throw new ProblemError('limit_reached', {
       detail: `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
@@ -40,7 +40,7 @@ export async function countIn(
     .limit(COVER_PHOTO_COUNT)
     .execute();
   const items = indexItems(steps);
-  await saveShipment(db, shipment, {
+  return saveShipment(db, shipment, {
     ...summarisePhotos([photo], items, shipment),
     coverPhotoIds: covers.map(({ id }) => id),
     ...numbersFilledByTags(shipment, photo.tags, [...items.values()]),

@@ -9,6 +9,7 @@ import {
   refuseIf,
   type Reply,
   shipmentRefusal,
+  tagChanges,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -17,6 +18,8 @@ import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { type ImageFacts, inspectImage } from '../../images/inspect';
 import { addJob } from '../../jobs/jobs';
+import { numbersFilled, photoEvent } from '../history/events';
+import { recordHistory } from '../history/record';
 import { currentOrganisation } from '../organisations/queries';
 import { lockShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
@@ -101,7 +104,14 @@ async function record(
   });
   await insertTags(trx, untagged, review.tags, items);
   const photo = await requirePhoto(trx, stored.id);
-  await countIn(trx, shipment, photo, steps);
+  const counted = await countIn(trx, shipment, photo, steps);
+  const action = photo.addedAfterSubmission
+    ? 'photo_added_late'
+    : 'photo_added';
+  await recordHistory({ db: trx, user }, [
+    photoEvent(action, photo, steps, tagChanges([], photo.tags, items)),
+    ...numbersFilled(shipment, counted),
+  ]);
   await addJob(trx, 'makeCopies', { storagePath: photo.storagePath });
   return { ...photo, rejectedTags };
 }

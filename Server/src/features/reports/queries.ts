@@ -50,14 +50,16 @@ export async function requireReport(
   return report;
 }
 
-/** Does nothing if the id is in use. */
+/** False, and nothing is done, if the id is in use. */
 export async function insertReport(
   db: OrgDatabase,
   report: StoredReport,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const inserted = await db
     .insertInto('reportRuns')
     .values(report)
     .onConflict(conflict => conflict.doNothing())
+    .returning('id')
     .execute();
+  return inserted.length > 0;
 }

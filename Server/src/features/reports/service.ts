@@ -7,6 +7,7 @@ import type { FileStore } from '../../files/file-store';
 import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { readSmallestCopy } from '../../images/stored-photos';
+import { recordHistory } from '../history/record';
 import { readContent } from './content';
 import { findReports, insertReport, requireReport } from './queries';
 
@@ -32,23 +33,33 @@ export async function generateReport(
   const file = await files.stage(pdf);
   await file.keep(pdfPath).finally(() => file.discard());
 
-  try {
-    await insertReport(db, {
-      id,
-      templateId: template.id,
-      templateName: template.name,
-      shipmentId: shipment.id,
-      shipmentReference: shipment.reference,
-      generatedBy,
+  const report = {
+    id,
+    templateId: template.id,
+    templateName: template.name,
+    shipmentId: shipment.id,
+    shipmentReference: shipment.reference,
+    generatedBy,
+    generatedAt,
+    pdfPath,
+    fileName: reportFileName(
+      shipment.reference,
       generatedAt,
-      pdfPath,
-      fileName: reportFileName(
-        shipment.reference,
-        generatedAt,
-        organisation.timeZone,
-      ),
-      pageCount,
-      sizeBytes: file.sizeBytes,
+      organisation.timeZone,
+    ),
+    pageCount,
+    sizeBytes: file.sizeBytes,
+  };
+  try {
+    await db.transaction().execute(async trx => {
+      if (!(await insertReport(trx, report))) return;
+      await recordHistory({ db: trx, user }, [
+        {
+          shipmentId: shipment.id,
+          action: 'report_generated',
+          subject: template.name,
+        },
+      ]);
     });
     return await requireReport(db, id);
   } finally {

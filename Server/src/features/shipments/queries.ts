@@ -53,16 +53,18 @@ export function lockShipment(db: OrgDatabase, id: string): Promise<Shipment> {
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** Does nothing if the id is in use. */
+/** False, and nothing is done, if the id is in use. */
 export async function insertShipment(
   db: OrgDatabase,
   { orgId, ...shipment }: Shipment,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const inserted = await db
     .insertInto('shipments')
     .values({ ...shipment, searchText: shipmentSearchText(shipment) })
     .onConflict(conflict => conflict.doNothing())
+    .returning('id')
     .execute();
+  return inserted.length > 0;
 }
 
 /** Changes a locked shipment. */

@@ -7,13 +7,21 @@ import {
   refuseIf,
   type Shipment,
   type ShipmentAction,
+  shipmentChanges,
   shipmentRefusal,
+  shipmentSearchText,
   submitRefusal,
+  type ValueChange,
+  valueChange,
 } from '@stowshot/data';
 
+import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
+import { ifChanged, statusEvent } from '../history/events';
+import { recordHistory } from '../history/record';
+import { requireMaster } from '../masters/queries';
 import { clearLateMarks, haveAllArrived } from '../photos/queries';
 import { allSteps, takeSnapshot } from '../steps/queries';
 import {
@@ -23,7 +31,6 @@ import {
   requireShipment,
   saveShipment,
 } from './queries';
-import { requireMaster } from '../masters/queries';
 
 async function lockFor(
   action: ShipmentAction,
@@ -46,24 +53,68 @@ export async function createShipment({
     createdBy: user.id,
     createdAt: new Date().toISOString(),
   };
-  await insertShipment(db, newShipment(identity, input));
+  if (await insertShipment(db, newShipment(identity, input))) {
+    const changes = shipmentChanges({}, input);
+    await recordHistory({ db, user }, [
+      { shipmentId: identity.id, action: 'shipment_created', changes },
+    ]);
+  }
   return requireShipment(db, identity.id);
+}
+
+async function masterChange(
+  db: OrgDatabase,
+  shipment: Shipment,
+  masterId: string | undefined,
+): Promise<ValueChange[]> {
+  if (!masterId) return [];
+  const before = await requireMaster(db, shipment.masterId);
+  const after = await requireMaster(db, masterId);
+  return valueChange(
+    { field: 'masterId', label: 'Master' },
+    before.name,
+    after.name,
+  );
 }
 
 export async function updateShipment(
   context: Context<'updateShipment'>,
 ): Promise<Shipment> {
-  const { id, ...changes } = context.input;
-  if (changes.masterId) await requireMaster(context.db, changes.masterId);
-  return saveShipment(context.db, await lockFor('edit', context), changes);
+  const { id, ...edit } = context.input;
+  const before = await lockFor('edit', context);
+  const ofMaster = await masterChange(context.db, before, edit.masterId);
+  const after = await saveShipment(context.db, before, edit);
+  const changes = [...shipmentChanges(before, after), ...ofMaster];
+  await recordHistory(
+    context,
+    ifChanged({ shipmentId: id, action: 'shipment_edited', changes }),
+  );
+  return after;
 }
 
 /** The files go by a job that commits with the deletion, so a crash cannot leave them behind. */
 export async function deleteShipment(
   context: Context<'deleteShipment'>,
 ): Promise<void> {
-  const { id } = await lockFor('delete', context);
+  const shipment = await lockFor('delete', context);
+  const { id, reference, photoCount } = shipment;
   const { photoPaths, reportPaths } = await eraseShipment(context.db, id);
+  await recordHistory(context, [
+    {
+      shipmentId: id,
+      action: 'shipment_deleted',
+      subject: reference,
+      changes: [
+        ...shipmentChanges(shipment, { reference }),
+        ...valueChange(
+          { field: 'photoCount', label: 'Photos' },
+          String(photoCount),
+          null,
+        ),
+      ],
+      searchText: shipmentSearchText(shipment),
+    },
+  ]);
   await addJob(context.db, 'removeFiles', {
     keys: [...photoPaths.flatMap(keysOfPhoto), ...reportPaths],
   });
@@ -79,6 +130,7 @@ export async function submitShipment(
   const steps = currentSteps(await allSteps(db), shipment.masterId);
   refuseIf(submitRefusal(steps, shipment));
 
+  await recordHistory(context, [statusEvent(shipment, 'submitted')]);
   return saveShipment(db, shipment, {
     status: 'submitted',
     stepSnapshotId: await takeSnapshot(db, steps),
@@ -90,7 +142,9 @@ export async function submitShipment(
 export async function closeShipment(
   context: Context<'closeShipment'>,
 ): Promise<Shipment> {
-  return saveShipment(context.db, await lockFor('close', context), {
+  const shipment = await lockFor('close', context);
+  await recordHistory(context, [statusEvent(shipment, 'closed')]);
+  return saveShipment(context.db, shipment, {
     status: 'closed',
     closedAt: new Date().toISOString(),
   });
@@ -102,6 +156,7 @@ export async function reopenShipment(
   const shipment = await lockFor('reopen', context);
   // The next submission covers, and freezes, the photos that came after this one.
   await clearLateMarks(context.db, shipment.id);
+  await recordHistory(context, [statusEvent(shipment, 'draft')]);
   return saveShipment(context.db, shipment, {
     status: 'draft',
     stepSnapshotId: null,

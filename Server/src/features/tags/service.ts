@@ -10,11 +10,14 @@ import {
   type Shipment,
   type Step,
   summarisePhotos,
+  tagChanges,
   taggableItems,
   tagRefusal,
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
+import { ifChanged, numbersFilled, photoEvent } from '../history/events';
+import { recordHistory } from '../history/record';
 import { lockPhoto, savePhoto } from '../photos/queries';
 import { hasFailedCheck, recount } from '../photos/summary';
 import { saveShipment } from '../shipments/queries';
@@ -70,11 +73,16 @@ export async function updateTags({
   const saved = tags.filter(tag =>
     edits.some(edit => edit.tagItemId === tag.tagItemId),
   );
-  await saveShipment(db, shipment, {
+  const counted = await saveShipment(db, shipment, {
     ...(onlyAdds(photo, tags)
       ? withAddedTags(shipment, photo, tags, steps)
       : await recount(db, shipment.id)),
     ...numbersFilledByTags(shipment, saved, items),
   });
+  const changes = tagChanges(photo.tags, tags, items);
+  await recordHistory({ db, user }, [
+    ...ifChanged(photoEvent('tags_changed', photo, steps, changes)),
+    ...numbersFilled(shipment, counted),
+  ]);
   return tags;
 }

@@ -1,0 +1,58 @@
+import * as z from 'zod';
+
+import { idSchema, instantSchema } from './fields';
+import { TAG_KINDS } from './step';
+
+const historyActionSchema = z.enum([
+  'shipment_created',
+  'shipment_imported',
+  'shipment_edited',
+  'shipment_submitted',
+  'shipment_reopened',
+  'shipment_closed',
+  'shipment_deleted',
+  'numbers_filled',
+  'photo_added',
+  'photo_added_late',
+  'photo_moved',
+  'photo_moved_in',
+  'photo_moved_out',
+  'photo_deleted',
+  'tags_changed',
+  'damage_marked',
+  'damage_reworded',
+  'damage_cleared',
+  'report_generated',
+  'link_created',
+  'link_revoked',
+]);
+export type HistoryAction = z.infer<typeof historyActionSchema>;
+
+const valueChangeSchema = z.object({
+  /** The name of a field in the API, or the id of a tag item. */
+  field: z.string(),
+  label: z.string(),
+  kind: z.enum(TAG_KINDS),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
+export type ValueChange = z.infer<typeof valueChangeSchema>;
+
+/** Names and labels are copied in as they were, so an entry reads the same whatever changes later. */
+export const historyEntrySchema = z
+  .object({
+    id: idSchema,
+    shipmentId: idSchema,
+    /** When the server learnt of it, which for work done offline is later than it was done. */
+    at: instantSchema,
+    by: idSchema,
+    byName: z.string(),
+    action: historyActionSchema,
+    /** What the action names: a step, a shipment's reference, a template or an e-mail address. */
+    subject: z.string().nullable(),
+    photoId: idSchema.nullable(),
+    sha256: z.string().nullable(),
+    changes: z.array(valueChangeSchema),
+  })
+  .meta({ id: 'HistoryEntry' });
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;

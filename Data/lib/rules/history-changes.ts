@@ -1,0 +1,57 @@
+import type { ValueChange } from '../model/history';
+import type { PhotoTag } from '../model/photo';
+import type { Shipment } from '../model/shipment';
+import type { TagItem } from '../model/step';
+import {
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  NUMBER_LABELS,
+  type NumberField,
+} from '../numbers';
+
+type Value = string | null | undefined;
+type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
+type Tags = readonly Pick<PhotoTag, 'tagItemId' | 'value'>[];
+
+const SHIPMENT_FIELDS = [
+  { field: 'reference', label: 'Reference' } as const,
+  ...NUMBER_KINDS.map(kind => ({
+    field: NUMBER_FIELDS[kind],
+    label: NUMBER_LABELS[kind],
+    kind,
+  })),
+];
+
+/** One change, or none if the value stayed. An empty value counts as no value. */
+export function valueChange(
+  {
+    field,
+    label,
+    kind = 'text',
+  }: Pick<ValueChange, 'field' | 'label'> & Partial<ValueChange>,
+  before: Value,
+  after: Value,
+): ValueChange[] {
+  const [from, to] = [before || null, after || null];
+  return from === to ? [] : [{ field, label, kind, from, to }];
+}
+
+export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
+  return SHIPMENT_FIELDS.flatMap(named =>
+    valueChange(named, before[named.field], after[named.field]),
+  );
+}
+
+/** In the order of the items. */
+export function tagChanges(
+  before: Tags,
+  after: Tags,
+  items: readonly TagItem[],
+): ValueChange[] {
+  const valuesOf = (tags: Tags): Map<string, string> =>
+    new Map(tags.map(tag => [tag.tagItemId, tag.value]));
+  const [old, current] = [valuesOf(before), valuesOf(after)];
+  return items.flatMap(({ id, label, kind }) =>
+    valueChange({ field: id, label, kind }, old.get(id), current.get(id)),
+  );
+}

@@ -1,0 +1,47 @@
+import type { HistoryAction, HistoryEntry } from '../model/history';
+import { type Person, shownName, type User } from '../model/user';
+import { hasRole } from './permissions';
+
+const DEEDS: Record<HistoryAction, (subject: string) => string> = {
+  shipment_created: () => 'created the shipment',
+  shipment_imported: () => 'imported the shipment from a booking list',
+  shipment_edited: () => 'edited the shipment',
+  shipment_submitted: () => 'submitted the shipment',
+  shipment_reopened: () => 'reopened the shipment',
+  shipment_closed: () => 'closed the shipment',
+  shipment_deleted: reference => `deleted the shipment ${reference}`,
+  numbers_filled: () => "filled in the shipment from a photo's tags",
+  photo_added: step => `added a photo to ${step}`,
+  photo_added_late: step => `added a photo to ${step} after submission`,
+  photo_moved: () => 'moved a photo to another step',
+  photo_moved_in: reference => `moved a photo here from ${reference}`,
+  photo_moved_out: reference => `moved a photo to the shipment ${reference}`,
+  photo_deleted: step => `deleted a photo from ${step}`,
+  tags_changed: step => `tagged a photo in ${step}`,
+  damage_marked: step => `marked damage on a photo in ${step}`,
+  damage_reworded: step => `changed the damage note of a photo in ${step}`,
+  damage_cleared: step => `took the damage mark off a photo in ${step}`,
+  report_generated: template => `generated a report from ${template}`,
+  link_created: email =>
+    email ? `sent a link to ${email}` : 'made a link to the shipment',
+  link_revoked: email =>
+    email ? `revoked the link sent to ${email}` : 'revoked a link',
+};
+
+/** What was done, worded to follow the name of whoever did it. */
+export function describeDeed({
+  action,
+  subject,
+}: Pick<HistoryEntry, 'action' | 'subject'>): string {
+  return DEEDS[action](subject ? `“${subject}”` : '');
+}
+
+/** Leaving does not hide who did what from an admin, who can see removed users anyway. */
+export function nameInHistory(
+  doer: Pick<Person, 'displayName' | 'active'>,
+  reader: Pick<User, 'role'>,
+): string {
+  return !doer.active && hasRole(reader, 'admin')
+    ? `${shownName(doer)} (${doer.displayName})`
+    : shownName(doer);
+}
