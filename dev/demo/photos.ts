@@ -11,11 +11,12 @@ import {
 import { demoId, type DemoShipment } from './shipments';
 
 interface Subject {
-  /** A step of the stuffing master, by name. */
+  /** A step of the shipment's master, by name. */
   step: string;
   draw: () => string | Promise<string>;
   /** By the item's label. */
   tags: Record<string, [value: string, source: TagSource]>;
+  damageNote?: string;
 }
 
 export interface DemoPhoto extends Omit<Subject, 'draw'> {
@@ -23,7 +24,7 @@ export interface DemoPhoto extends Omit<Subject, 'draw'> {
   take: () => Promise<Buffer<ArrayBuffer>>;
 }
 
-function fullRecord(shipment: DemoShipment): Subject[] {
+function stuffing(shipment: DemoShipment): Subject[] {
   const { seed, containerNo, bookingNo, sealNo } = shipment;
   const [palletId, order] = [
     `PAL00${412_877 + seed * 29}`,
@@ -82,9 +83,73 @@ function fullRecord(shipment: DemoShipment): Subject[] {
   ];
 }
 
+/** A container that arrived with a leaking roof. */
+function unstuffing(shipment: DemoShipment): Subject[] {
+  const { seed, containerNo, sealNo } = shipment;
+  const holding = (pallets: number) => () =>
+    drawInterior({
+      ...shipment,
+      pallets,
+      leaking: true,
+      seed: seed * 100 + pallets,
+    });
+  return [
+    {
+      step: 'Arrival',
+      draw: () => drawDoors(shipment),
+      tags: { 'Container number': [containerNo, 'ai'] },
+    },
+    {
+      step: 'Seal before cutting',
+      draw: () => drawSeal(shipment),
+      tags: {
+        'Seal number': [sealNo, 'ai'],
+        'Seal intact': ['pass', 'manual'],
+      },
+    },
+    {
+      step: 'Doors opened',
+      draw: holding(10),
+      tags: { 'Load dry and in place': ['fail', 'manual'] },
+    },
+    {
+      step: 'Unloading',
+      draw: holding(6),
+      tags: { Packages: ['144', 'manual'] },
+      damageNote: 'Top two layers soaked on every right-hand pallet',
+    },
+    {
+      step: 'Unloading',
+      draw: holding(1),
+      tags: { Packages: ['324', 'manual'] },
+    },
+    {
+      step: 'Emptied container',
+      draw: holding(0),
+      tags: { 'Left clean': ['pass', 'manual'] },
+    },
+  ];
+}
+
+/** Only its first point. */
+function inspection(shipment: DemoShipment): Subject[] {
+  return [
+    {
+      step: 'Doors',
+      draw: () => drawDoors(shipment),
+      tags: {
+        'Container number': [shipment.containerNo, 'ai'],
+        'Doors condition': ['pass', 'manual'],
+      },
+    },
+  ];
+}
+
+const FULL_RECORDS = { stuffing, unstuffing, inspection };
+
 /** A shipment's photos in the order they were taken. Each comes out the same every time. */
 export function demoPhotos(shipment: DemoShipment): DemoPhoto[] {
-  return fullRecord(shipment)
+  return FULL_RECORDS[shipment.master](shipment)
     .slice(0, shipment.photoCount)
     .map(({ draw, ...subject }, index) => ({
       ...subject,

@@ -24,8 +24,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
   const { items: steps } = await team.admin.call('listSteps', {});
   if (!isSeeded) {
     console.log('Drawing the demo shipments. This happens once.');
-    for (const shipment of DEMO_SHIPMENTS)
-      await recordShipment(team, steps, shipment);
+    for (const shipment of DEMO_SHIPMENTS) await recordShipment(team, shipment);
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);

@@ -1,21 +1,41 @@
-import type { Role, Step } from '@stowshot/data';
+import {
+  READY_MADE_MASTERS,
+  type ReadyMadeKey,
+  type Role,
+} from '@stowshot/data';
 
 import type { Member } from './enrol-team';
 import { itemIdOf, stepIdOf } from './master';
 import { demoPhotos } from './photos';
-import type { DemoShipment } from './shipments';
+import { demoId, type DemoShipment } from './shipments';
 
 const PHOTO_INTERVAL_MS = 11 * 60_000;
+
+/** Adds a ready-made master, once. The one that the organisation began with need not be named. */
+async function masterIdOf(
+  { call }: Member,
+  readyMade: ReadyMadeKey,
+): Promise<string | undefined> {
+  if (readyMade === 'stuffing') return undefined;
+  const { name } = READY_MADE_MASTERS[readyMade];
+  return (await call('createMaster', { id: demoId(name), name, readyMade })).id;
+}
 
 /** Takes a shipment as far as the demo wants it. It carries on from wherever an earlier run stopped. */
 export async function recordShipment(
   { admin, operator }: Record<Role, Member>,
-  steps: Step[],
   shipment: DemoShipment,
 ): Promise<void> {
   const { id, reference, bookingNo, begunAt } = shipment;
   const { call } = shipment.seed % 4 === 2 ? admin : operator;
-  const { status } = await call('createShipment', { id, reference, bookingNo });
+  const masterId = await masterIdOf(admin, shipment.master);
+  const { items: steps } = await call('listSteps', { masterId });
+  const { status } = await call('createShipment', {
+    id,
+    masterId,
+    reference,
+    bookingNo,
+  });
 
   if (status === 'draft') {
     await Promise.all(
@@ -37,6 +57,8 @@ export async function recordShipment(
           tags: JSON.stringify(tags),
           image: new Blob([await photo.take()]),
         });
+        if (photo.damageNote)
+          await call('markDamage', { id: photo.id, note: photo.damageNote });
       }),
     );
     if (shipment.status !== 'draft') await call('submitShipment', { id });

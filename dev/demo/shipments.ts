@@ -1,6 +1,10 @@
 import { v5 as nameToId } from 'uuid';
 
-import { containerCheckDigit, type ShipmentStatus } from '@stowshot/data';
+import {
+  containerCheckDigit,
+  type ReadyMadeKey,
+  type ShipmentStatus,
+} from '@stowshot/data';
 
 import type { Cargo, Paint } from '../pictures';
 
@@ -9,9 +13,10 @@ export interface DemoShipment {
   seed: number;
   reference: string;
   status: ShipmentStatus;
+  master: ReadyMadeKey;
   /** When its first photo was taken. */
   begunAt: Date;
-  /** How many of a full record's eight photos it has. */
+  /** How many of a full record's photos it has. */
   photoCount: number;
   containerNo: string;
   bookingNo: string;
@@ -38,6 +43,7 @@ const ROWS: [
   goods: string,
   Cargo,
   Paint,
+  master?: ReadyMadeKey,
 ][] = [
   ['closed', 338.4, 8, 'Singapore', 'Machine parts', 'brownCartons', 'green'],
   ['closed', 267.7, 7, 'Santos', 'Lubricants', 'drums', 'maroon'],
@@ -51,18 +57,30 @@ const ROWS: [
   ['submitted', 4.8, 7, 'Halifax', 'Lighting', 'whiteCartons', 'orange'],
   ['draft', 2.6, 8, 'Jebel Ali', 'Bearings', 'largeCartons', 'maroon'],
   ['draft', 1.2, 6, 'Melbourne', 'Coffee', 'brownCartons', 'blue'],
+  ['submitted', 5.6, 6, 'Colombo', 'Tea', 'brownCartons', 'grey', 'unstuffing'],
+  ['draft', 9.4, 1, 'Oakland', 'Cheese', 'whiteCartons', 'teal', 'inspection'],
 ];
 const OWNER_CODES = ['DEMU', 'STWU', 'TSTU'];
 
 export const DEMO_SHIPMENTS = ROWS.map(
   (
-    [status, hoursAgo, photoCount, destination, goods, cargo, paint],
+    [
+      status,
+      hoursAgo,
+      photoCount,
+      destination,
+      goods,
+      cargo,
+      paint,
+      master = 'stuffing',
+    ],
     index,
   ): DemoShipment => ({
     id: demoId(destination),
     seed: index + 1,
-    reference: `EX-${2041 + index} ${destination}`,
+    reference: `${master === 'unstuffing' ? 'IM' : 'EX'}-${2041 + index} ${destination}`,
     status,
+    master,
     begunAt: new Date(Date.now() - hoursAgo * 3_600_000),
     photoCount,
     containerNo: withCheckDigit(

@@ -2,6 +2,8 @@ import type { ParsedInput } from '../api/endpoints';
 import type { Photo } from '../model/photo';
 import { NUMBER_FIELDS, type ShipmentNumbers, toSearchKey } from '../numbers';
 import { dayInZone } from '../time';
+import { flagsOf } from './flags';
+import type { TagItem } from '../model/step';
 
 export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
 
@@ -9,11 +11,13 @@ const EXACT = ['shipmentId', 'stepId', 'takenBy'] as const;
 
 /** Whether a photo belongs in a filtered list. A shipment's number finds all its photos, tagged or not. */
 export function photoMatches(
-  photo: Pick<Photo, (typeof EXACT)[number] | 'takenAt' | 'tags'>,
+  photo: Pick<Photo, (typeof EXACT)[number] | 'takenAt' | 'tags' | 'damage'>,
   shipment: ShipmentNumbers | undefined,
   filter: PhotoFilter,
   timeZone: string,
+  items: ReadonlyMap<string, TagItem>,
 ): boolean {
+  if (filter.flagged && flagsOf(photo, items).length === 0) return false;
   if (EXACT.some(field => filter[field] && filter[field] !== photo[field]))
     return false;
 

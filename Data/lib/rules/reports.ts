@@ -3,6 +3,7 @@ import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { toFileName } from '../text';
 import { dayInZone } from '../time';
+import { everyItemOf } from './shipment-steps';
 
 /** A tag item as a report shows it. */
 export interface ReportColumn {
@@ -61,6 +62,30 @@ export function reportColumns(
       ? { ...column, label: `${column.label} (${column.step.name})` }
       : column;
   });
+}
+
+/**
+ * A template's column ids for a shipment with these steps, so that one template serves every master.
+ * Another master's tag gives way to the shipment's tag of the same kind and label, or else is left out,
+ * unless a photo brought a value for it along.
+ */
+export function columnIdsFor(
+  itemIds: readonly string[],
+  items: ReadonlyMap<string, TagItem>,
+  steps: readonly Step[],
+  heldIds: ReadonlySet<string>,
+): string[] {
+  const own = steps.flatMap(everyItemOf);
+  const asked = steps.flatMap(step => step.items);
+  const ids = itemIds.flatMap(id => {
+    if (own.some(item => item.id === id)) return id;
+    const foreign = items.get(id);
+    const twin = asked.find(
+      ({ kind, label }) => kind === foreign?.kind && label === foreign.label,
+    );
+    return [...(twin ? [twin.id] : []), ...(heldIds.has(id) ? [id] : [])];
+  });
+  return [...new Set(ids)];
 }
 
 /** One row of cells in the table under a photo. */

@@ -147,19 +147,37 @@ function stretchWrap(chance: Chance, [x, y, width, height]: Area): string {
   });
 }
 
+/** Water from the roof, soaked into the top layer and run down the front. */
+function waterStains(chance: Chance, [x, y, width]: Area): string {
+  return repeat(60, () => {
+    const across = chance.between(30, 220);
+    return wash(
+      [
+        x + chance.between(0, width - across),
+        y,
+        across,
+        chance.between(200, 1100),
+      ],
+      gradient('shadeDown'),
+      chance.between(0.1, 0.3),
+    );
+  });
+}
+
 interface Place {
   x: number;
   floor: number;
   z: number;
   /** How much daylight reaches it, from 0 to 1. */
   light: number;
+  underLeak: boolean;
 }
 
 export function loadedPallet(
   chance: Chance,
   eye: Eye,
   cargo: Cargo,
-  { x, floor, z, light }: Place,
+  { x, floor, z, light, underLeak }: Place,
 ): string {
   const { colour, across, layers, layerHeight, draw } = CARGO[cargo];
   const base = floor - PALLET.height;
@@ -214,6 +232,7 @@ export function loadedPallet(
           colour,
         ),
       ),
+      underLeak ? waterStains(chance, load) : '',
       stretchWrap(chance, load),
       wash([x + 60, top, 420, base - top], gradient('glow'), 0.16),
       wash([x, top, PALLET.width, floor - top], '#0b0906', 1 - light),

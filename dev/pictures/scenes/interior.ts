@@ -158,6 +158,8 @@ export interface Interior {
   pallets?: number;
   cargo?: Cargo;
   paint?: Paint;
+  /** The roof has let water onto the right-hand pallets. */
+  leaking?: boolean;
   seed?: number;
 }
 
@@ -166,6 +168,7 @@ export function drawInterior({
   pallets = 0,
   cargo = 'brownCartons',
   paint = 'blue',
+  leaking = false,
   seed = 1,
 }: Interior = {}): string {
   const chance = createChance(seed);
@@ -192,6 +195,7 @@ export function drawInterior({
         floor: HEIGHT,
         z,
         light: daylightAt(z * 0.7),
+        underLeak: leaking && index % 2 === 1,
       });
     }),
     doorPost(chance, -600, PAINTS[paint].body),

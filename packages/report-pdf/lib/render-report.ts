@@ -3,7 +3,13 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import PDFDocument from 'pdfkit';
 
-import { BRAND, reportColumns } from '@stowshot/data';
+import {
+  BRAND,
+  columnIdsFor,
+  indexItems,
+  reportColumns,
+  stepsOfShipment,
+} from '@stowshot/data';
 
 import type { ReportContent } from './content';
 import type { Canvas } from './layout/boxes';
@@ -16,6 +22,7 @@ import { photoRows } from './layout/photo-rows';
 import { type LoadPhoto, photoFeed } from './photos/fit-photos';
 import { PAGE } from './style';
 import { Typesetter } from './text/typesetter';
+import { flagList } from './layout/flag-list';
 
 function createCanvas(content: ReportContent): Canvas {
   const doc = new PDFDocument({
@@ -35,17 +42,30 @@ function createCanvas(content: ReportContent): Canvas {
 }
 
 async function layOutPages(canvas: Canvas): Promise<Page[]> {
-  const { template, allSteps, frozenSteps = [] } = canvas.content;
-  const columns = reportColumns(template.columns, [
-    ...allSteps,
-    ...frozenSteps,
-  ]);
-  const chapters = chaptersOf(canvas.content);
+  const { content } = canvas;
+  const { template, shipment, photos, allSteps, frozenSteps = [] } = content;
+  const knownSteps = [...allSteps, ...frozenSteps];
+  const items = indexItems(knownSteps);
+  const steps = stepsOfShipment({ ...content, masterId: shipment.masterId });
+  const heldIds = new Set(
+    photos.flatMap(({ tags }) => tags.map(tag => tag.tagItemId)),
+  );
+  const columns = reportColumns(
+    columnIdsFor(template.columns, items, steps, heldIds),
+    knownSteps,
+  );
+  const chapters = chaptersOf(content, steps);
+  const figures = figuresOf(chapters, items);
 
   const blocks: Block[] = cover(canvas, chapters);
-  for (const row of photoRows(canvas, figuresOf(chapters), columns)) {
-    blocks.push(...row);
-    await letOthersRun();
+  for (const part of [
+    flagList(canvas, figures),
+    photoRows(canvas, figures, columns),
+  ]) {
+    for (const row of part) {
+      blocks.push(...row);
+      await letOthersRun();
+    }
   }
   return paginate(blocks);
 }

@@ -25,6 +25,7 @@ export const COLOUR = {
   warning: '#8A5200',
   warningWash: '#FFF3DF',
   wrong: '#BE2420',
+  wrongWash: '#FCE9E7',
   done: '#1B7038',
 };
 

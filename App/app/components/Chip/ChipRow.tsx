@@ -5,20 +5,15 @@ import { space } from '@app/theme';
 
 interface ChipRowProps {
   label: string;
-  role?: 'group' | 'radiogroup';
   children: ReactNode;
 }
 
 /** One line of chips, with side margins, that scrolls if it must. */
-export function ChipRow({
-  label,
-  role = 'group',
-  children,
-}: ChipRowProps): ReactElement {
+export function ChipRow({ label, children }: ChipRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
-      role={role}
+      role="group"
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

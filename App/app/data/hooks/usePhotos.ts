@@ -9,22 +9,25 @@ import {
   type LocalShipment,
   selectShipments,
 } from '@app/features/records/localShipments';
-import { selectDeletedIds } from '@app/features/records/selectors';
+import { selectDeletedIds, selectItems } from '@app/features/records/selectors';
 import { useStoreSelector } from '@app/redux';
+import type { TagItem } from '@stowshot/data';
 
 export interface LocalPhotos {
   /** The photos that the device holds or has yet to send. The change feed keeps them fresher than any fetched list. */
   photos: ReadonlyMap<string, LocalPhoto>;
   shipments: ReadonlyMap<string, LocalShipment>;
+  items: ReadonlyMap<string, TagItem>;
   /** Photos and shipments to leave out of a list that was fetched earlier. */
   deletedIds: ReadonlySet<string>;
 }
 
 const selectLocalPhotos = createSelector(
-  [selectPhotos, selectShipments, selectDeletedIds, selectEntries],
-  (photos, shipments, deleted, entries): LocalPhotos => ({
+  [selectPhotos, selectShipments, selectItems, selectDeletedIds, selectEntries],
+  (photos, shipments, items, deleted, entries): LocalPhotos => ({
     photos,
     shipments,
+    items,
     deletedIds: new Set([
       ...deleted,
       ...entries.flatMap(entry =>

@@ -7,7 +7,7 @@ import type { RepositoryFilter } from './repositoryFilter';
 /** The server's pages so far, brought up to date by what the device knows. Newest first. */
 export function mergePhotos(
   server: { items: Photo[]; hasMore: boolean },
-  { photos, shipments, deletedIds }: LocalPhotos,
+  { photos, shipments, items, deletedIds }: LocalPhotos,
   filter: RepositoryFilter,
   timeZone: string,
 ): LocalPhoto[] {
@@ -20,7 +20,13 @@ export function mergePhotos(
     const belongs =
       merged.has(photo.id) ||
       (photo.takenAt >= oldest &&
-        photoMatches(photo, shipments.get(photo.shipmentId), filter, timeZone));
+        photoMatches(
+          photo,
+          shipments.get(photo.shipmentId),
+          filter,
+          timeZone,
+          items,
+        ));
     if (belongs) merged.set(photo.id, photo);
   }
   return [...merged.values()]

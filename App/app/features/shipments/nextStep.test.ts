@@ -20,6 +20,17 @@ test('an operator is led through the steps in order, and then to Submit', () => 
   ).toBeUndefined();
 });
 
+test('an operator stays on a step until it has its least number of photos', () => {
+  const demanding = [{ id: 'load', items: [], minPhotos: 2 }];
+  const after = load =>
+    nextStep(demanding, {
+      ...NO_PHOTOS,
+      coverage: { load: [] },
+      stepPhotoCounts: { load },
+    })?.id;
+  expect([after(1), after(2)]).toEqual(['load', undefined]);
+});
+
 test('an operator is sent back for a required tag, but not for an optional step', () => {
   expect(nextAfter({ doors: [], seal: ['seal'] })).toBe('doors');
   expect(nextAfter({ doors: ['container'], seal: ['seal'] })).toBe('papers');

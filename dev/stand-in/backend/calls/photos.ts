@@ -1,5 +1,6 @@
 import {
   byTimeTaken,
+  indexItems,
   type Photo,
   type PhotoAction,
   photoMatches,
@@ -25,6 +26,7 @@ function photoFor(
 
 export const photoCalls: Handlers = {
   listPhotos(filter, context) {
+    const items = indexItems(context.steps.all());
     const photos = context.photos
       .all()
       .filter(photo =>
@@ -33,6 +35,7 @@ export const photoCalls: Handlers = {
           context.shipments.get(photo.shipmentId),
           filter,
           context.organisation.timeZone,
+          items,
         ),
       );
     return pageOf(photos.sort(byTimeTaken).reverse(), filter);

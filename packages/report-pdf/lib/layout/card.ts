@@ -1,4 +1,9 @@
-import type { CellRow, ReportColumn } from '@stowshot/data';
+import {
+  type CellRow,
+  describeFlag,
+  type Flag,
+  type ReportColumn,
+} from '@stowshot/data';
 
 import { nameIn, timeIn } from '../content';
 import { COLOUR, GUTTER, TEXT } from '../style';
@@ -21,6 +26,8 @@ import type { Block } from './paginate';
 const SPARE_LINES = 9;
 /** Wrapping is slow, so a value of more characters than this is not even tried under its photo. */
 const LONGEST_IN_PLACE = 500;
+/** Past this many characters a caption only names its flags. The list on page one has them in full. */
+const LONGEST_FLAGS = 120;
 
 /** The table under one photo. Every card of a report has the same rows, so neighbours line up. */
 export interface Card {
@@ -29,9 +36,16 @@ export interface Card {
   overflow: Block[];
 }
 
+function flagWords(flags: readonly Flag[]): string[] {
+  const inFull = flags.map(describeFlag);
+  return inFull.join('').length <= LONGEST_FLAGS
+    ? inFull
+    : [...new Set(flags.map(flag => flag.title))];
+}
+
 function caption(
   { type, content }: Canvas,
-  { number, photo }: Figure,
+  { number, photo, flags }: Figure,
   cardWidth: number,
 ): Box {
   const width = cardWidth - 2 * CELL_PADDING.x;
@@ -65,6 +79,9 @@ function caption(
       fitsOneLine
         ? abreast([who, shifted(when, width - when.width)])
         : stack([who, when]),
+      ...flagWords(flags).flatMap(words =>
+        type.paragraph(words, TEXT.wrong, width),
+      ),
       ...warnings.flatMap(warning =>
         type.paragraph(warning, TEXT.warning, width),
       ),

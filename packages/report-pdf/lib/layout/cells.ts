@@ -1,5 +1,6 @@
 import {
   displayTagValue,
+  isFailedCheck,
   isNumberKind,
   NUMBER_LABELS,
   type PhotoTag,
@@ -33,13 +34,19 @@ export function valueLines(
   cellWidth: number,
 ): Line[] {
   const width = cellWidth - 2 * CELL_PADDING.x;
-  const style = kind === 'text' ? TEXT.body : TEXT.number;
+  const style = kind === 'text' || kind === 'check' ? TEXT.body : TEXT.number;
   if (valid && kind === 'container')
     return [type.groupedNumber(displayTagValue(kind, value), style)];
-  if (valid) return type.paragraph(value, style, width);
+  const colour = isFailedCheck(kind, value) ? COLOUR.wrong : style.colour;
+  if (valid)
+    return type.paragraph(
+      displayTagValue(kind, value),
+      { ...style, colour },
+      width,
+    );
   const expected = isNumberKind(kind)
     ? NUMBER_LABELS[kind].toLowerCase()
-    : 'number';
+    : kind;
   return [
     ...type.paragraph(value, { ...style, colour: COLOUR.wrong }, width),
     type.line(`Invalid ${expected}`, TEXT.wrong),

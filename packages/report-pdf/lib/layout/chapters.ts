@@ -1,4 +1,11 @@
-import { byTimeTaken, type Photo, stepsOfShipment } from '@stowshot/data';
+import {
+  byTimeTaken,
+  type Flag,
+  flagsOf,
+  type Photo,
+  type Step,
+  type TagItem,
+} from '@stowshot/data';
 
 import type { ReportContent } from '../content';
 
@@ -13,24 +20,31 @@ export interface Figure {
   number: number;
   photo: Photo;
   chapter: Chapter;
+  flags: Flag[];
 }
 
-export function chaptersOf(content: ReportContent): Chapter[] {
+export function chaptersOf(
+  content: ReportContent,
+  steps: readonly Step[],
+): Chapter[] {
   const photos = content.photos.toSorted(byTimeTaken);
-  const steps = stepsOfShipment({
-    ...content,
-    masterId: content.shipment.masterId,
-  });
   return steps.map(({ id, name }) => ({
     name,
     photos: photos.filter(photo => photo.stepId === id),
   }));
 }
 
-export function figuresOf(chapters: readonly Chapter[]): Figure[] {
+export function figuresOf(
+  chapters: readonly Chapter[],
+  items: ReadonlyMap<string, TagItem>,
+): Figure[] {
   return chapters
     .flatMap(chapter => chapter.photos.map(photo => ({ photo, chapter })))
-    .map((figure, index) => ({ ...figure, number: index + 1 }));
+    .map((figure, index) => ({
+      ...figure,
+      number: index + 1,
+      flags: flagsOf(figure.photo, items),
+    }));
 }
 
 export function opensChapter({ photo, chapter }: Figure): boolean {

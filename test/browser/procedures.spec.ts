@@ -1,0 +1,117 @@
+import { addMaster } from '../support/masters';
+import { plainPicture } from '../support/organisation';
+import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import { button, expectStored, field, words } from './support/dock';
+import { row, tab } from './support/office';
+
+test.use({ serviceWorkers: 'allow' });
+
+const radio = (page, name) => page.getByRole('radio', { name });
+const picture = () => plainPicture(640, 480).jpeg().toBuffer();
+
+test('an admin adds a ready-made master, and a shipment follows its hints, checks and photo counts', async ({
+  page,
+  org,
+  aimCamera,
+}) => {
+  const hint = 'Open both doors first';
+  const doors = page.getByRole('group', { name: 'Doors' });
+  await aimCamera(await picture());
+  await signIn(page, org.admin, '/settings/master');
+
+  await button(page, 'Add master').click();
+  await radio(page, 'Seven-point inspection').click();
+  await expectAccessible(page);
+  await button(page, 'Add').click();
+  await row(page, '1. Doors').click();
+  await field(page, 'Hint').fill(hint);
+  await field(page, 'Least number of photos').fill('2');
+  await button(page, 'Save').click();
+  await expect(row(page, '1. Doors')).toContainText('At least 2 photos');
+
+  await page.goto('/shipments/new');
+  await field(page, 'Reference').fill('IN-1');
+  await row(page, 'Kind of job').click();
+  await radio(page, 'Seven-point inspection').click();
+  await button(page, 'Save').click();
+  await expect(doors).toContainText(hint);
+
+  await button(page, 'Add a photo to Doors').click();
+  await expect(button(page, 'Close camera')).toBeVisible();
+  await expect(words(page, hint)).toBeVisible();
+  await expect(words(page, '0 of 2 photos')).toBeVisible();
+  await button(page, 'Take photo').click();
+  await field(page, 'Container number').fill('CSQU3054383');
+  await radio(page, 'Fail').dblclick();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(words(page, '1 failed check')).toBeVisible();
+  await button(page, 'Submit').click();
+  await expect(doors).toContainText('Needed to submit · 1 of 2 photos');
+
+  await test.step('with one master left, nobody is asked', async () => {
+    await page.goto('/settings/master');
+    await radio(page, 'Seven-point inspection').click();
+    await button(page, 'Archive master').click();
+    await button(page, 'Archive').click();
+    await expect(button(page, 'Restore Seven-point inspection')).toBeVisible();
+    await expect(button(page, 'Archive master')).toBeHidden();
+    await page.goto('/shipments/new');
+    await expect(field(page, 'Reference')).toBeVisible();
+    await expect(row(page, 'Kind of job')).toBeHidden();
+  });
+});
+
+test('damage marked without signal is found at once, and survives a move to a shipment of another master', async ({
+  page,
+  context,
+  org,
+}) => {
+  const note = 'Damage: Left door dented';
+  const filter = page.getByRole('checkbox', {
+    name: 'Damage or failed checks',
+  });
+  const doomed = await org.draft({ reference: 'Doomed' });
+  const other = await (
+    await addMaster(org, 'unstuffing')
+  ).draft({ reference: 'Import' });
+  await org.upload(await org.draft({ reference: 'Sound' }));
+  await signIn(page, org.operator, `/shipments/${doomed.id}`);
+  await expect(page.getByRole('heading', { name: 'Doomed' })).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await button(page, 'Add a photo to Container doors').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await pickPhotos(button(page, 'Gallery'), await picture());
+  await page.getByRole('checkbox', { name: 'This photo shows damage' }).click();
+  await field(page, 'Damage note').fill('Left door dented');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(words(page, note)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await filter.click();
+  await expect(page).toHaveURL('/shipments?flagged=true');
+  await expect(row(page, 'Doomed')).toContainText('1 damage photo');
+  await expect(words(page, 'Sound')).toBeHidden();
+  await expectAccessible(page);
+
+  await org.admin.call('deleteShipment', { id: doomed.id });
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'needing attention' }).click();
+  await button(page, 'Move to another shipment').click();
+  await row(page, 'Import').click();
+  await row(page, 'Arrival').click();
+  await expectStored(org, other).toMatchObject([
+    { damage: { note: 'Left door dented' } },
+  ]);
+
+  await button(page, 'Back').click();
+  await tab(page, 'Repository').click();
+  await expect(row(page, 'Loading')).toBeVisible();
+  await filter.click();
+  await expect(row(page, 'Loading')).toBeHidden();
+  await row(page, 'Arrival.*Damage').click();
+  await expect(words(page, note)).toBeVisible();
+});
