@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { shipmentRefusal } from '@stowshot/data';
 
@@ -23,7 +23,11 @@ export function EditShipmentScreen({
   const { shipment, ...lookup } = useShipment(route.params.shipmentId);
   const refusal = user && shipment && shipmentRefusal(user, 'edit', shipment);
 
-  if (!shipment || refusal) {
+  // If a colleague submits meanwhile, the form stays: what was typed then waits in "Needs attention".
+  const [wasEditable, setWasEditable] = useState(false);
+  if (refusal === null && !wasEditable) setWasEditable(true);
+
+  if (!shipment || (refusal && !wasEditable)) {
     return (
       <Screen title={TITLE}>
         {refusal ? (
