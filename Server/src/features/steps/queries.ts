@@ -41,6 +41,8 @@ function selectSteps(db: OrgDatabase) {
       'orgId',
       'masterId',
       'name',
+      'hint',
+      'minPhotos',
       'position as order',
       'archived',
       itemsOf(eb, false).as('items'),
