@@ -5,7 +5,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { inCheckout } from '../dev/environment/checkout';
+import { inCheckout, setting } from '../dev/environment/checkout';
 import { findChromium } from '../dev/environment/chromium';
 import { exitOnError } from '../dev/environment/setup-error';
 import { createTestDatabase } from './support/database';
@@ -77,6 +77,11 @@ const total = key => results.reduce((sum, result) => sum + result[key], 0);
 const failing = results
   .filter(({ failed }) => failed > 0)
   .map(({ command }) => command);
+if (!setting('S3_URL')) {
+  console.log(
+    '\nSkipped the tests on an S3-compatible store, because S3_URL is not set. See dev/README.md.',
+  );
+}
 if (failing.length > 0) {
   console.log(`\nSee the failures above, under: ${failing.join(', ')}`);
   process.exitCode = 1;
