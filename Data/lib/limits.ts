@@ -17,6 +17,7 @@ export const LIMITS = {
   pageRows: 200,
   searchLength: 100,
   qrSplitLength: 50,
+  linkDays: 365,
   reportColumns: 8,
   reportPhotosPerRow: 4,
 } as const;

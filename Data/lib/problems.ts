@@ -26,6 +26,8 @@ export const PROBLEMS = {
   wrong_credentials: final(401, 'Wrong e-mail address or password'),
   forbidden: final(403, "You don't have permission"),
   not_found: final(404, 'This does not exist, or has been deleted'),
+  link_unknown: final(404, 'This link is incomplete or mistyped'),
+  link_ended: final(404, 'This link has expired or has been withdrawn'),
   already_deleted: final(409, 'This has been deleted'),
   id_taken: final(409, 'This id already belongs to something else'),
   duplicate_tag: final(409, 'Already tagged in this shipment'),

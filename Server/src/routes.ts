@@ -1,10 +1,16 @@
 import { accountRoutes } from './features/accounts/routes';
 import type { Tokens } from './features/accounts/tokens';
 import { changeRoutes } from './features/changes/routes';
+import { exportRoutes } from './features/export/routes';
 import { healthRoutes } from './features/health/routes';
+import { historyRoutes } from './features/history/routes';
 import { invitationRoutes } from './features/invitations/routes';
+import { linkRoutes } from './features/links/routes';
+import { sharedRoutes } from './features/links/shared-routes';
+import { logoRoutes } from './features/logos/routes';
 import { organisationRoutes } from './features/organisations/routes';
 import { photoRoutes } from './features/photos/routes';
+import { printedTextRoutes } from './features/printed-text/routes';
 import { readingRoutes } from './features/reading/routes';
 import { reportRoutes } from './features/reports/routes';
 import { shipmentRoutes } from './features/shipments/routes';
@@ -26,6 +32,7 @@ export function createHandlers(
     ...healthRoutes(services),
     ...accountRoutes(services, tokens),
     ...organisationRoutes,
+    ...logoRoutes,
     ...userRoutes,
     ...invitationRoutes(services),
     ...masterRoutes,
@@ -33,9 +40,14 @@ export function createHandlers(
     ...shipmentRoutes,
     ...photoRoutes(services),
     ...tagRoutes,
+    ...printedTextRoutes,
+    ...historyRoutes,
+    ...exportRoutes(services),
     ...readingRoutes(services),
     ...templateRoutes,
     ...reportRoutes(services),
+    ...linkRoutes(services),
+    ...sharedRoutes(services),
     ...changeRoutes(feedEpoch),
   };
 }

@@ -9,6 +9,9 @@ import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
 import { settleEpoch } from './features/changes/epoch';
+import { createPrinter } from './features/reports/printer';
+import { linkJobs } from './features/links/jobs';
+import { reportJobs } from './features/reports/on-submit';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';
@@ -17,6 +20,7 @@ import { createRateLimits } from './http/rate-limits';
 import { createRouter } from './http/router';
 import { ensureCopies } from './images/stored-photos';
 import { startJobRunner } from './jobs/job-runner';
+import { untilLull } from './jobs/lull';
 import { upkeepJobs } from './jobs/upkeep';
 import type { Mailer } from './mail/mailer';
 import { createHandlers } from './routes';
@@ -56,12 +60,18 @@ async function assemble(
   await migrate(db).catch(blameSetting('DATABASE_URL'));
   const feedEpoch = await settleEpoch(db);
 
+  const printer = createPrinter(files);
+  onClose(printer.stop);
+
   const jobs = await startJobRunner(
     sidePool,
     {
       ...accountJobs(db, mailer, settings),
+      ...linkJobs(db, mailer, settings),
+      ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),
-      makeCopies: ({ storagePath }) => ensureCopies(files, storagePath),
+      makeCopies: ({ storagePath }) =>
+        untilLull().then(() => ensureCopies(files, storagePath)),
     },
     logger,
   );
@@ -72,6 +82,7 @@ async function assemble(
     settings,
     files,
     mailer,
+    printer,
     logger,
     limits,
     onClose,

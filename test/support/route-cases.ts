@@ -55,6 +55,18 @@ export function routeCases(
   });
   const report = async () =>
     idOf(admin.call('generateReport', await reportOrder()));
+  const ofShipment = async () => ({ shipmentId: (await shipment()).id });
+  const logo = async () => ({
+    id: (await admin.call('setLogo', { image: await image() })).logoId,
+  });
+  const link = async () => admin.call('createLink', await ofShipment());
+  const tokenFor = async ({ shipmentId }: { shipmentId: string }) => ({
+    token: (await admin.call('createLink', { shipmentId })).token,
+  });
+  const sharedPhoto = async () => {
+    const shown = await org.upload(await shipment());
+    return { id: shown.id, ...(await tokenFor(shown)) };
+  };
 
   return {
     checkHealth: ['anyone'],
@@ -84,6 +96,9 @@ export function routeCases(
 
     getOrganisation: ['viewer'],
     updateOrganisation: ['admin', () => ({ name: randomUUID() })],
+    setLogo: ['admin', async () => ({ image: await image() })],
+    removeLogo: ['admin'],
+    getLogo: ['viewer', logo],
     listPeople: ['viewer'],
     listUsers: ['admin'],
     inviteUser: ['admin', () => ({ email: newEmail(), role: 'viewer' })],
@@ -123,6 +138,10 @@ export function routeCases(
     closeShipment: ['admin', () => idOf(submitted())],
     reopenShipment: ['admin', () => idOf(submitted())],
 
+    listHistory: ['viewer', shipment],
+    listDeletedShipments: ['admin'],
+    exportEvidence: ['viewer', () => idOf(org.completeDraft())],
+
     uploadPhoto: [
       'operator',
       async () => ({
@@ -137,6 +156,7 @@ export function routeCases(
     movePhoto: ['operator', photo],
     deletePhoto: ['operator', photo],
     getTags: ['viewer', photo],
+    getPrintedText: ['viewer', photo],
     updateTags: ['operator', async () => ({ ...(await photo()), tags: [] })],
     markDamage: ['operator', photo],
     clearDamage: ['operator', photo],
@@ -154,6 +174,20 @@ export function routeCases(
     listReports: ['viewer'],
     getReport: ['viewer', report],
     getReportPdf: ['viewer', report],
+
+    listLinks: ['operator', ofShipment],
+    createLink: ['operator', ofShipment],
+    revokeLink: ['operator', () => idOf(link())],
+    getShared: ['anyone', sharedPhoto],
+    getSharedThumb: ['anyone', sharedPhoto],
+    getSharedMedium: ['anyone', sharedPhoto],
+    getSharedPreview: ['anyone', sharedPhoto],
+    getSharedReport: [
+      'anyone',
+      async () =>
+        tokenFor(await admin.call('generateReport', await reportOrder())),
+    ],
+    getSharedLogo: ['anyone', () => logo().then(ofShipment).then(tokenFor)],
 
     listChanges: ['viewer'],
   };

@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { changesSchema } from '../model/changes';
 import { accountEndpoints } from './accounts';
 import { cursorSchema, type Endpoint, noInput } from './endpoint';
+import { historyEndpoints } from './history';
+import { linkEndpoints } from './links';
 import { organisationEndpoints } from './organisations';
 import { photoEndpoints } from './photos';
 import { reportEndpoints } from './reports';
@@ -25,8 +27,10 @@ export const endpoints = {
   ...masterEndpoints,
   ...stepEndpoints,
   ...shipmentEndpoints,
+  ...historyEndpoints,
   ...photoEndpoints,
   ...reportEndpoints,
+  ...linkEndpoints,
   listChanges: {
     method: 'get',
     path: '/changes',

@@ -16,6 +16,16 @@ export const organisationFieldsSchema = z.object({
 });
 
 export const organisationSchema = organisationFieldsSchema
-  .extend({ id: idSchema, createdAt: instantSchema })
+  .extend({
+    id: idSchema,
+    /** New with each upload, and null without a logo. */
+    logoId: idSchema.nullable(),
+    createdAt: instantSchema,
+  })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;
+
+/** Where a logo is served, as a path from the origin. */
+export function logoUrl(logoId: string): string {
+  return `/api/logos/${logoId}`;
+}

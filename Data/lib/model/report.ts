@@ -19,11 +19,12 @@ export const templateFieldsSchema = z.object({
     .max(LIMITS.reportColumns, `Choose at most ${LIMITS.reportColumns} columns`)
     .refine(allDiffer, 'A column is listed twice'),
   photosPerRow: countSchema('Photos per row', LIMITS.reportPhotosPerRow),
+  runOnSubmit: z.boolean('Run on Submit must be true or false').optional(),
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
 export const reportTemplateSchema = templateFieldsSchema
-  .extend({ id: idSchema, orgId: idSchema })
+  .extend({ id: idSchema, orgId: idSchema, runOnSubmit: z.boolean() })
   .meta({ id: 'ReportTemplate' });
 export type ReportTemplate = z.infer<typeof reportTemplateSchema>;
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import type { ReportTemplate } from '../model/report';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { toFileName } from '../text';
@@ -124,6 +125,17 @@ export function templateColumnsRefusal(
   const detail =
     'Each column must be a tag of the Step/Tag Master, and not a title';
   return problem('invalid', { detail, fields: { columns: detail } });
+}
+
+/** Of the templates set to run on Submit, the one with most columns in a shipment's steps; of equals, the first. */
+export function templateForSubmit(
+  candidates: readonly ReportTemplate[],
+  steps: readonly Step[],
+): ReportTemplate | undefined {
+  const fits = candidates.map(
+    ({ columns }) => reportColumns(columns, steps).length,
+  );
+  return candidates[fits.indexOf(Math.max(...fits))];
 }
 
 /** What heads a report's first page. */

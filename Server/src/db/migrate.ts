@@ -5,6 +5,7 @@ import { accounts } from './migrations/001-accounts';
 import { shipments } from './migrations/002-shipments';
 import { changeFeed } from './migrations/003-change-feed';
 import { newFiles } from './migrations/004-new-files';
+import { links } from './migrations/005-links';
 import { proof } from './migrations/006-proof';
 import { procedures } from './migrations/007-procedures';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '002-shipments': script(shipments),
   '003-change-feed': script(changeFeed),
   '004-new-files': script(newFiles),
+  '005-links': script(links),
   '006-proof': script(proof),
   '007-procedures': script(procedures),
 };

@@ -36,7 +36,14 @@ export interface OrgTables {
     name: string;
     qrSplitLength: number;
     timeZone: string;
+    logoId: string | null;
     createdAt: Generated<Instant>;
+  };
+  logos: {
+    orgId: Generated<string>;
+    png: Buffer;
+    width: number;
+    height: number;
   };
   members: Owned & {
     email: string;
@@ -122,7 +129,11 @@ export interface OrgTables {
     kind: TagKind;
     searchKey: string;
   };
-  reportTemplates: Owned & TemplateFields & { createdAt: Generated<Instant> };
+  reportTemplates: Owned &
+    Omit<TemplateFields, 'runOnSubmit'> & {
+      runOnSubmit: Generated<boolean>;
+      createdAt: Generated<Instant>;
+    };
   reportRuns: Owned &
     Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
@@ -146,6 +157,17 @@ export interface OrgTables {
     photoId: string;
     dueAt: Instant;
     attempts: number;
+  };
+  links: Owned & {
+    shipmentId: string;
+    selector: string;
+    email: string | null;
+    createdBy: string;
+    createdAt: Generated<Instant>;
+    expiresAt: Instant;
+    revokedAt: Instant | null;
+    viewCount: Generated<number>;
+    lastViewedAt: Instant | null;
   };
   newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };

@@ -37,6 +37,11 @@ function logRequests(logger: Logger): RequestHandler {
   });
 }
 
+const forbidIndexing: RequestHandler = (_request, response, next) => {
+  response.set('X-Robots-Tag', 'noindex, nofollow, noarchive');
+  next();
+};
+
 const noSuchRoute: RequestHandler = () => {
   throw new ProblemError('not_found', { detail: 'There is no such address' });
 };
@@ -64,6 +69,7 @@ export function createApp(
     }),
   );
   app.use(compression());
+  app.use(['/shared', '/api/shared'], forbidIndexing);
   app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);
   app.use(sendProblem);

@@ -57,6 +57,8 @@ interface NamedFile {
 /** A file in the store. What a key holds never changes. */
 export interface StoredFileReply extends NamedFile {
   key: string;
+  /** The right to it can end at any moment, so no cache may keep it. */
+  revocable?: true;
 }
 
 /** A file that is made while it is sent. */

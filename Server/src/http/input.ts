@@ -52,7 +52,8 @@ export async function readInput(
   files: FileStore,
 ): Promise<{ input: object; image?: ReceivedFile }> {
   const { params } = request;
-  if ('id' in params && !idSchema.safeParse(params.id).success)
+  const id = params.id ?? params.shipmentId;
+  if (id !== undefined && !idSchema.safeParse(id).success)
     throw new ProblemError('not_found');
   const parse = (fields: object): object =>
     parseOrRefuse(endpoint.input, { ...fields, ...params });

@@ -12,6 +12,7 @@ const BROKEN_CONSTRAINTS: Record<string, Problem> = {
   tag_keeps_its_kind: problem('item_in_use'),
   report_needs_its_shipment: problem('not_found'),
   organisations_pkey: problem('id_taken'),
+  links_pkey: problem('id_taken'),
   photos_pkey: problem('id_taken'),
   one_organisation_at_a_time: problem('already_member', {
     detail: 'This person now belongs to another organisation',

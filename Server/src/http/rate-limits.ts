@@ -14,6 +14,8 @@ const ALLOWANCES = {
   code: { account: 10, address: 50, counts: 'failures' },
   mail: { account: 5, address: 300, counts: 'all' },
   invitation: { account: 200, address: 1000, counts: 'all' },
+  linkMail: { account: 200, address: 1000, counts: 'all' },
+  linkGuess: { account: 30, address: 30, counts: 'failures' },
 } as const;
 
 type Activity = keyof typeof ALLOWANCES;

@@ -32,13 +32,15 @@ async function sendStored(
   request: Request,
   response: Response,
   files: FileStore,
-  { key, ...names }: StoredFileReply,
+  { key, revocable, ...names }: StoredFileReply,
 ): Promise<void> {
   const file = await files.open(key);
   if (!file) throw new ProblemError('not_found');
 
   response.set({
-    'Cache-Control': `private, max-age=${7 * DAY}, immutable`,
+    'Cache-Control': revocable
+      ? 'no-store'
+      : `private, max-age=${7 * DAY}, immutable`,
     ETag: `"${fingerprint(key)}"`,
   });
   if (request.fresh) {

@@ -1,16 +1,14 @@
-import { buffer } from 'node:stream/consumers';
-
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { isRetryable, type PhotoSize, ProblemError } from '@stowshot/data';
 
-import type { FileStore } from '../files/file-store';
+import { type FileStore, readWhole } from '../files/file-store';
 import { openUpright } from './upright';
 
 // The print copy lets a long report embed its photos as they are, instead of shrinking each preview.
 const LONG_EDGES = { preview: 1600, print: 800, thumb: 400 };
-type CopySize = keyof typeof LONG_EDGES;
+export type CopySize = keyof typeof LONG_EDGES;
 // The thumbnail is written last, so whoever finds it knows that all exist.
 const COPY_SIZES: CopySize[] = ['preview', 'print', 'thumb'];
 const JPEG_QUALITY = 80;
@@ -37,10 +35,10 @@ async function writeCopies(
   files: FileStore,
   storagePath: string,
 ): Promise<void> {
-  const original = await files.open(storagePath);
+  const original = await readWhole(files, storagePath);
   if (!original) return;
   // Decoding the original is most of the work, so it is done once for all copies.
-  const upright = await openUpright(await buffer(original.stream));
+  const upright = await openUpright(original);
   const { data, info } = await shrink(upright, 'preview')
     .raw()
     .toBuffer({ resolveWithObject: true })
@@ -78,7 +76,7 @@ export async function ensureCopies(
 export async function keyOfSize(
   files: FileStore,
   storagePath: string,
-  size: PhotoSize,
+  size: PhotoSize | CopySize,
 ): Promise<string> {
   if (size === 'original') return storagePath;
   await ensureCopies(files, storagePath);
@@ -91,11 +89,13 @@ export async function readSmallestCopy(
   storagePath: string,
   longEdge: number,
 ): Promise<Buffer | null> {
+  const size = COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge);
+  const key = copyKey(storagePath, size ?? 'preview');
+  const ready = await readWhole(files, key);
+  if (ready) return ready;
   await ensureCopies(files, storagePath).catch((error: unknown) => {
     if (!(error instanceof ProblemError) || isRetryable(error.problem))
       throw error;
   });
-  const size = COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge);
-  const file = await files.open(copyKey(storagePath, size ?? 'preview'));
-  return file && buffer(file.stream);
+  return readWhole(files, key);
 }

@@ -10,15 +10,21 @@ import { decodeHeic } from './heic';
 // No image is worked on twice, so the cache would only hold memory.
 sharp.cache(false);
 
-/** A photo as it is meant to be seen, ready to resize and encode. What comes out carries no metadata. */
-export async function openUpright(file: string | Buffer): Promise<Sharp> {
+/** An image the right way up, ready to resize and encode. What comes out carries no metadata. */
+export async function openWithAlpha(file: string | Buffer): Promise<Sharp> {
   const bytes = typeof file === 'string' ? await readFile(file) : file;
   if (formatOf(bytes)?.mediaType === 'image/heic') {
     const { data, width, height } = await decodeHeic(bytes);
     return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
   }
   // Some phones write slightly malformed files. Cut-off ones were refused on arrival.
-  return sharp(bytes, { failOn: 'none', limitInputPixels: LIMITS.photoPixels })
-    .autoOrient()
-    .flatten({ background: 'white' });
+  return sharp(bytes, {
+    failOn: 'none',
+    limitInputPixels: LIMITS.photoPixels,
+  }).autoOrient();
+}
+
+/** A photo as it is meant to be seen: upright, and white where it is transparent. */
+export async function openUpright(file: string | Buffer): Promise<Sharp> {
+  return (await openWithAlpha(file)).flatten({ background: 'white' });
 }

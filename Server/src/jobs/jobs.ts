@@ -5,6 +5,12 @@ interface Payloads {
   mailSignUp: { email: string };
   mailReset: { email: string };
   mailInvitation: { orgId: string; invitationId: string };
+  mailLink: { orgId: string; linkId: string };
+  reportSubmission: {
+    orgId: string;
+    submittedAt: string | null;
+    order: { id: string; shipmentId: string; templateId: string };
+  };
   removeFiles: { keys: string[] };
   makeCopies: { storagePath: string };
   freeAbandonedJobs: unknown;
@@ -23,9 +29,11 @@ const PRIORITIES: Record<JobName, number> = {
   mailSignUp: 0,
   mailReset: 0,
   mailInvitation: 0,
+  mailLink: 0,
   freeAbandonedJobs: 0,
   removeFiles: 1,
   makeCopies: 2,
+  reportSubmission: 2,
   tidyUp: 3,
 };
 

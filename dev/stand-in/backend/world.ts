@@ -58,6 +58,7 @@ export function foundOrganisation(
     organisation: {
       ...fields,
       qrSplitLength: DEFAULT_QR_SPLIT_LENGTH,
+      logoId: null,
       createdAt: new Date().toISOString(),
     },
     masterId: seededId(orgId, STUFFING_MASTER.name),

@@ -9,9 +9,17 @@ import {
   type Step,
 } from '@stowshot/data';
 
+/** An opaque PNG, with its size in pixels. */
+export interface Logo {
+  png: Buffer;
+  width: number;
+  height: number;
+}
+
 /** All that a report says. The photos' pixels are loaded later, as their pages come up. */
 export interface ReportContent {
   organisation: Pick<Organisation, 'name' | 'timeZone'>;
+  logo?: Logo | undefined;
   template: ReportTemplate;
   shipment: Shipment;
   /** Every step of the organisation, archived ones included. */

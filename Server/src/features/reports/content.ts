@@ -1,43 +1,39 @@
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import type { Context } from '../../http/handler';
+import { findLogo } from '../logos/queries';
 import { currentOrganisation } from '../organisations/queries';
-import { photosOfShipment } from '../photos/queries';
-import { requireShipment } from '../shipments/queries';
-import { allSteps, requireSnapshot } from '../steps/queries';
+import { readEvidence } from '../shipments/evidence';
 import { requireTemplate } from '../templates/queries';
 import { findPeople } from '../users/queries';
+
+/** Who asks for which report: a request, or a job on a submitter's behalf. */
+export type ReportOrder = Omit<Context<'generateReport'>, 'signal'>;
 
 /** All that a report says, as of one moment, whatever operators do meanwhile. */
 export function readContent({
   db,
   user,
   input,
-}: Context<'generateReport'>): Promise<ReportContent> {
+}: ReportOrder): Promise<ReportContent> {
   return db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async trx => {
       const template = await requireTemplate(trx, input.templateId);
-      const shipment = await requireShipment(trx, input.shipmentId);
-      const { id, createdBy, submittedBy, stepSnapshotId } = shipment;
-      const photos = await photosOfShipment(trx, id);
-      const snapshot = stepSnapshotId
-        ? await requireSnapshot(trx, stepSnapshotId)
-        : undefined;
+      const evidence = await readEvidence(trx, input.shipmentId);
+      const { createdBy, submittedBy } = evidence.shipment;
       const named = new Set([
         user.id,
         createdBy,
         submittedBy,
-        ...photos.map(photo => photo.takenBy),
+        ...evidence.photos.map(photo => photo.takenBy),
       ]);
       return {
+        ...evidence,
         organisation: await currentOrganisation(trx),
+        logo: await findLogo(trx),
         template,
-        shipment,
-        allSteps: await allSteps(trx),
-        frozenSteps: snapshot?.steps,
-        photos,
         people: await findPeople(
           trx,
           [...named].filter(userId => userId !== null),

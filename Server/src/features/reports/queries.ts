@@ -31,6 +31,13 @@ export async function listReports(
   return { ...page, items: page.items.map(withUrl) };
 }
 
+export async function findLatestReport(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<ReportRun | undefined> {
+  return (await listReports(db, { shipmentId, limit: 1 })).items[0];
+}
+
 export async function findReports(
   db: OrgDatabase,
   ids: readonly string[],

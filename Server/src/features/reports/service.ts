@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { reportFileName, type ReportRun } from '@stowshot/data';
-import { renderReport } from '@stowshot/report-pdf';
 
-import type { FileStore } from '../../files/file-store';
 import { noteNewFile } from '../../files/new-files';
-import type { Context } from '../../http/handler';
-import { readSmallestCopy } from '../../images/stored-photos';
+import type { Services } from '../../services';
 import { recordHistory } from '../history/record';
-import { readContent } from './content';
+import { readContent, type ReportOrder } from './content';
 import { findReports, insertReport, requireReport } from './queries';
 
 /** A caller who hangs up does not stop it, so that asking again with the same id finds the report done. */
 export async function generateReport(
-  context: Context<'generateReport'>,
-  files: FileStore,
+  context: ReportOrder,
+  { files, printer }: Pick<Services, 'files' | 'printer'>,
 ): Promise<ReportRun> {
   const { db, user, input } = context;
   const { id = randomUUID() } = input;
@@ -24,13 +21,10 @@ export async function generateReport(
   const content = await readContent(context);
   const { organisation, template, shipment, generatedBy, generatedAt } =
     content;
-  const { pdf, pageCount } = await renderReport(content, (photo, longEdge) =>
-    readSmallestCopy(files, photo.storagePath, longEdge),
-  );
   // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
   const pdfPath = `${user.orgId}/reports/${randomUUID()}.pdf`;
   await noteNewFile(db, id, pdfPath);
-  const file = await files.stage(pdf);
+  const { file, pageCount } = await printer.print(content);
   await file.keep(pdfPath).finally(() => file.discard());
 
   const report = {

@@ -23,6 +23,7 @@ import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
 import { clearLateMarks, haveAllArrived } from '../photos/queries';
+import { orderReportOnSubmit } from '../reports/on-submit';
 import { allSteps, takeSnapshot } from '../steps/queries';
 import {
   eraseShipment,
@@ -131,12 +132,14 @@ export async function submitShipment(
   refuseIf(submitRefusal(steps, shipment));
 
   await recordHistory(context, [statusEvent(shipment, 'submitted')]);
-  return saveShipment(db, shipment, {
+  const submitted = await saveShipment(db, shipment, {
     status: 'submitted',
     stepSnapshotId: await takeSnapshot(db, steps),
     submittedBy: user.id,
     submittedAt: new Date().toISOString(),
   });
+  await orderReportOnSubmit(db, submitted, steps);
+  return submitted;
 }
 
 export async function closeShipment(

@@ -37,6 +37,16 @@ export function findTemplates(
   return selectTemplates(db).where('id', '=', anyOf(ids)).execute();
 }
 
+/** Newest first. */
+export function templatesRunOnSubmit(
+  db: OrgDatabase,
+): Promise<ReportTemplate[]> {
+  return selectTemplates(db)
+    .where('runOnSubmit', '=', true)
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
 export function requireTemplate(
   db: OrgDatabase,
   id: string,
@@ -49,7 +59,7 @@ export function requireTemplate(
 /** Does nothing if the id is in use. */
 export async function insertTemplate(
   db: OrgDatabase,
-  template: Omit<ReportTemplate, 'orgId'>,
+  template: TemplateFields & { id: string },
 ): Promise<void> {
   await db
     .insertInto('reportTemplates')

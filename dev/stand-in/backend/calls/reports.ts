@@ -17,6 +17,7 @@ export const reportCalls: Handlers = {
   createTemplate(input, { templates, steps, organisation }) {
     refuseIf(templateColumnsRefusal(input.columns, steps.all()));
     return templates.create(input.id, id => ({
+      runOnSubmit: false,
       ...input,
       id,
       orgId: organisation.id,

@@ -1,10 +1,8 @@
 import {
-  BRAND,
   displayTagValue,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
-  reportTitle,
   STATUS_LABELS,
 } from '@stowshot/data';
 
@@ -14,7 +12,6 @@ import {
   abreast,
   bordered,
   type Box,
-  brandMark,
   type Canvas,
   filled,
   gap,
@@ -24,6 +21,7 @@ import {
   tallest,
 } from './boxes';
 import { type Chapter, countPhotos } from './chapters';
+import { letterhead } from './letterhead';
 
 const PADDING = { x: 9, y: 4.5 };
 
@@ -110,38 +108,6 @@ function historyFacts({ type, content }: Canvas): Fact[] {
   ];
 }
 
-function letterhead(canvas: Canvas): Box {
-  const { type, content } = canvas;
-  const brand = type.line(BRAND.name, TEXT.heading);
-  const brandLeft = BODY.width - brand.width;
-  const markLeft = brandLeft - 24;
-  return abreast([
-    shifted(
-      stack(
-        type.paragraph(
-          content.organisation.name,
-          TEXT.organisation,
-          markLeft - 24,
-        ),
-      ),
-      0,
-      1.5,
-    ),
-    shifted(brandMark(canvas, 18), markLeft),
-    shifted(brand, brandLeft, 2),
-  ]);
-}
-
-function title({ type, content }: Canvas): Box {
-  const header = reportTitle(content.template.header);
-  const large = type.paragraph(header, TEXT.title, BODY.width);
-  return stack(
-    large.length > 2
-      ? type.paragraph(header, TEXT.longTitle, BODY.width)
-      : large,
-  );
-}
-
 function draftNotice(canvas: Canvas): Box {
   const notice = canvas.type.line(
     'Draft. This shipment has not been submitted, so its photos and values may still change.',
@@ -183,8 +149,6 @@ export function cover(canvas: Canvas, chapters: readonly Chapter[]): Box[] {
   const isDraft = canvas.content.shipment.status === 'draft';
   return [
     letterhead(canvas),
-    gap(10),
-    title(canvas),
     gap(10),
     ...(isDraft ? [draftNotice(canvas), gap(8)] : []),
     factRow(canvas, identityFacts(canvas)),

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+
+import { idSchema } from '../model/fields';
+import { linkFieldsSchema, linkSchema } from '../model/link';
+import { sharedShipmentSchema } from '../model/shared-shipment';
+import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
+
+const byToken = z.object({ token: z.string() });
+
+const sharedPhoto = {
+  method: 'get',
+  access: 'anyone',
+  input: byToken.extend(byId.shape),
+  fileType: 'image/jpeg',
+} as const;
+
+export const linkEndpoints = {
+  listLinks: {
+    method: 'get',
+    path: '/shipments/:shipmentId/links',
+    access: 'operator',
+    summary: "A shipment's links, expired and revoked ones included",
+    input: pageInput.extend({ shipmentId: idSchema }),
+    reply: pageOf(linkSchema),
+  },
+  createLink: {
+    method: 'post',
+    path: '/shipments/:shipmentId/links',
+    access: 'operator',
+    summary:
+      'Make a link for someone with no account, and mail it if an address is given',
+    input: linkFieldsSchema.extend({ ...chosenId, shipmentId: idSchema }),
+    reply: linkSchema,
+    status: 201,
+  },
+  revokeLink: {
+    method: 'delete',
+    path: '/links/:id',
+    access: 'operator',
+    summary: 'End a link at once, its files included',
+    input: byId,
+  },
+  getShared: {
+    method: 'get',
+    path: '/shared/:token',
+    access: 'anyone',
+    summary: 'What a link shows. Each call counts as a view.',
+    input: byToken,
+    reply: sharedShipmentSchema,
+  },
+  getSharedThumb: {
+    ...sharedPhoto,
+    path: '/shared/:token/photos/:id/thumb',
+    summary: 'A small copy of a shared photo, without metadata',
+  },
+  getSharedMedium: {
+    ...sharedPhoto,
+    path: '/shared/:token/photos/:id/medium',
+    summary: 'A phone-wide copy of a shared photo, without metadata',
+  },
+  getSharedPreview: {
+    ...sharedPhoto,
+    path: '/shared/:token/photos/:id/preview',
+    summary: 'A screen-sized copy of a shared photo, without metadata',
+  },
+  getSharedReport: {
+    method: 'get',
+    path: '/shared/:token/report',
+    access: 'anyone',
+    summary: "A shared shipment's latest report",
+    input: byToken,
+    fileType: 'application/pdf',
+  },
+  getSharedLogo: {
+    method: 'get',
+    path: '/shared/:token/logo',
+    access: 'anyone',
+    summary: 'The logo of the organisation that made a link',
+    input: byToken,
+    fileType: 'image/png',
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,69 @@
+import * as z from 'zod';
+
+import { instantSchema } from './fields';
+import { organisationSchema } from './organisation';
+import { photoSchema, photoTagSchema } from './photo';
+import { reportRunSchema } from './report';
+import { shipmentSchema } from './shipment';
+import { stepSchema, TAG_KINDS } from './step';
+
+const sharedTagSchema = photoTagSchema
+  .pick({ tagItemId: true, value: true, valid: true })
+  .extend({
+    kind: z.enum(TAG_KINDS),
+    label: z.string(),
+    /** The title item that it stands under. */
+    section: z.string().nullable(),
+  });
+export type SharedTag = z.infer<typeof sharedTagSchema>;
+
+const sharedPhotoSchema = photoSchema
+  .pick({
+    id: true,
+    stepId: true,
+    thumbUrl: true,
+    previewUrl: true,
+    width: true,
+    height: true,
+    takenAt: true,
+    imported: true,
+    addedAfterSubmission: true,
+    damage: true,
+  })
+  .extend({ mediumUrl: z.string(), tags: z.array(sharedTagSchema) });
+export type SharedPhoto = z.infer<typeof sharedPhotoSchema>;
+
+/** All that a link shows. Each field is picked by name, so one that a record gains later stays private. */
+export const sharedShipmentSchema = z
+  .object({
+    organisation: organisationSchema
+      .pick({ name: true, timeZone: true })
+      .extend({ logoUrl: z.string().nullable() }),
+    shipment: shipmentSchema.pick({
+      id: true,
+      reference: true,
+      containerNo: true,
+      bookingNo: true,
+      sealNo: true,
+      status: true,
+      submittedAt: true,
+      photoCount: true,
+      damageCount: true,
+      failedCheckCount: true,
+    }),
+    steps: z.array(stepSchema.pick({ id: true, name: true })),
+    /** By step and then by time taken, as in a report. */
+    photos: z.array(sharedPhotoSchema),
+    report: reportRunSchema
+      .pick({
+        pdfUrl: true,
+        fileName: true,
+        generatedAt: true,
+        pageCount: true,
+        sizeBytes: true,
+      })
+      .nullable(),
+    expiresAt: instantSchema,
+  })
+  .meta({ id: 'SharedShipment' });
+export type SharedShipment = z.infer<typeof sharedShipmentSchema>;

@@ -1,0 +1,83 @@
+import { isLinkLive, ProblemError } from '@stowshot/data';
+
+import { notFound } from '../../db/rows';
+import { type OrgDatabase, scopeTo } from '../../db/scope';
+import type { Context, FileReply, Handlers } from '../../http/handler';
+import { type CopySize, keyOfSize } from '../../images/stored-photos';
+import type { Services } from '../../services';
+import { serveLogo } from '../logos/service';
+import { requirePhotoFile } from '../photos/queries';
+import { findLatestReport } from '../reports/queries';
+import { countView, findLinkBySelector, type StoredLink } from './queries';
+import { readShared } from './shared-shipment';
+import { selectorOf } from './tokens';
+
+/** What the holder of a link can reach. The token alone decides; a sign-in counts for nothing. */
+export function sharedRoutes({
+  settings,
+  limits,
+  files,
+}: Services): Handlers<
+  | 'getShared'
+  | 'getSharedThumb'
+  | 'getSharedMedium'
+  | 'getSharedPreview'
+  | 'getSharedReport'
+  | 'getSharedLogo'
+> {
+  async function follow({
+    db,
+    request,
+    input,
+  }: Context<'getShared'>): Promise<{ db: OrgDatabase; link: StoredLink }> {
+    const selector = selectorOf(settings, input.token);
+    // Only forgeries count, so neither a long page nor a guesser at the same address holds up a real link.
+    if (!selector) {
+      return limits.attempt('linkGuess', { address: request.ip }, () =>
+        Promise.reject(new ProblemError('link_unknown')),
+      );
+    }
+    const link = await findLinkBySelector(db, selector);
+    if (!link || !isLinkLive(link)) throw new ProblemError('link_ended');
+    return { db: scopeTo(db, link.orgId), link };
+  }
+
+  const serving =
+    (size: CopySize) =>
+    async (context: Context<'getSharedThumb'>): Promise<FileReply> => {
+      const { id } = context.input;
+      const { db, link } = await follow(context);
+      const photo = await requirePhotoFile(db, id);
+      if (photo.shipmentId !== link.shipmentId) throw notFound();
+      return {
+        key: await keyOfSize(files, photo.storagePath, size),
+        mediaType: 'image/jpeg',
+        fileName: `${id}.jpg`,
+        revocable: true,
+      };
+    };
+
+  return {
+    async getShared(context) {
+      const { db, link } = await follow(context);
+      const shared = await readShared(db, link, context.input.token);
+      if (context.request.method !== 'HEAD') await countView(db, link.id);
+      return shared;
+    },
+    getSharedThumb: serving('thumb'),
+    getSharedMedium: serving('print'),
+    getSharedPreview: serving('preview'),
+    async getSharedReport(context) {
+      const { db, link } = await follow(context);
+      const report = await findLatestReport(db, link.shipmentId);
+      if (!report) throw notFound();
+      return {
+        key: report.pdfPath,
+        mediaType: 'application/pdf',
+        fileName: report.fileName,
+        revocable: true,
+      };
+    },
+    getSharedLogo: async context => serveLogo((await follow(context)).db),
+  };
+}

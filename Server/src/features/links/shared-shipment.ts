@@ -1,0 +1,69 @@
+import {
+  columnsOfStep,
+  type Photo,
+  type ReportColumn,
+  type SharedPhoto,
+  type SharedShipment,
+  sharedShipmentSchema,
+  stepsOfShipment,
+} from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { currentOrganisation } from '../organisations/queries';
+import { findLatestReport } from '../reports/queries';
+import { readEvidence } from '../shipments/evidence';
+import type { StoredLink } from './queries';
+
+function sharePhoto(
+  photo: Photo,
+  columns: ReadonlyMap<string, ReportColumn>,
+  root: string,
+): SharedPhoto {
+  const address = `${root}/photos/${photo.id}`;
+  return {
+    ...photo,
+    thumbUrl: `${address}/thumb`,
+    mediumUrl: `${address}/medium`,
+    previewUrl: `${address}/preview`,
+    tags: photo.tags.flatMap(tag => {
+      const column = columns.get(tag.tagItemId);
+      if (!column) return [];
+      const { kind, label } = column.item;
+      return { ...tag, kind, label, section: column.title?.label ?? null };
+    }),
+  };
+}
+
+/** What a link shows now. */
+export async function readShared(
+  db: OrgDatabase,
+  { shipmentId, expiresAt }: StoredLink,
+  token: string,
+): Promise<SharedShipment> {
+  const root = `/api/shared/${token}`;
+  const organisation = await currentOrganisation(db);
+  const report = await findLatestReport(db, shipmentId);
+  const evidence = await readEvidence(db, shipmentId);
+  const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
+  const steps = stepsOfShipment({ ...evidence, masterId: shipment.masterId });
+  const columns = new Map(
+    [...allSteps, ...frozenSteps]
+      .flatMap(columnsOfStep)
+      .map(column => [column.item.id, column]),
+  );
+
+  // Parsing drops every field that the schema does not name.
+  return sharedShipmentSchema.parse({
+    organisation: {
+      ...organisation,
+      logoUrl: organisation.logoId && `${root}/logo`,
+    },
+    shipment,
+    steps,
+    photos: steps
+      .flatMap(step => photos.filter(photo => photo.stepId === step.id))
+      .map(photo => sharePhoto(photo, columns, root)),
+    report: report ? { ...report, pdfUrl: `${root}/report` } : null,
+    expiresAt,
+  } satisfies SharedShipment);
+}

@@ -1,0 +1,29 @@
+import { Readable } from 'node:stream';
+
+import type { Organisation } from '@stowshot/data';
+
+import { notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import type { Context, FileReply } from '../../http/handler';
+import { inspectImage } from '../../images/inspect';
+import { prepareLogo } from './prepare';
+import { findLogo, replaceLogo } from './queries';
+
+export async function setLogo({
+  db,
+  image,
+}: Context<'setLogo'>): Promise<Organisation> {
+  await inspectImage(image.path);
+  const logo = await prepareLogo(image.path);
+  return db.transaction().execute(trx => replaceLogo(trx, logo));
+}
+
+export async function serveLogo(db: OrgDatabase): Promise<FileReply> {
+  const logo = await findLogo(db);
+  if (!logo) throw notFound();
+  return {
+    stream: Readable.from(logo.png),
+    mediaType: 'image/png',
+    fileName: 'logo.png',
+  };
+}
