@@ -1,0 +1,36 @@
+import { LIMITS } from '../limits';
+import { optionalLineSchema } from '../model/fields';
+import { historyEntrySchema } from '../model/history';
+import { byId, type Endpoint, pageInput, pageOf } from './endpoint';
+
+export const historyEndpoints = {
+  listHistory: {
+    method: 'get',
+    path: '/shipments/:id/history',
+    access: 'viewer',
+    summary:
+      'Who did what to a shipment, newest first. An admin can still read it once the shipment is deleted.',
+    input: pageInput.extend(byId.shape),
+    reply: pageOf(historyEntrySchema),
+  },
+  listDeletedShipments: {
+    method: 'get',
+    path: '/deleted-shipments',
+    access: 'admin',
+    summary:
+      'The history entries that tell of a deleted shipment, by part of its reference or a number',
+    input: pageInput.extend({
+      q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
+    }),
+    reply: pageOf(historyEntrySchema),
+  },
+  exportEvidence: {
+    method: 'get',
+    path: '/shipments/:id/export',
+    access: 'viewer',
+    summary:
+      'A ZIP of the originals by step, with tags.csv, history.csv and SHA256SUMS',
+    input: byId,
+    fileType: 'application/zip',
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,7 @@
+import type { Handlers } from '../../http/handler';
+import type { Services } from '../../services';
+import { exportEvidence } from './service';
+
+export function exportRoutes({ files }: Services): Handlers<'exportEvidence'> {
+  return { exportEvidence: context => exportEvidence(context, files) };
+}

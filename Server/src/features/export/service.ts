@@ -1,0 +1,98 @@
+import { createHash } from 'node:crypto';
+
+import pLimit from 'p-limit';
+
+import { evidenceFileName } from '@stowshot/data';
+
+import type { FileStore } from '../../files/file-store';
+import type { Context, StreamReply } from '../../http/handler';
+import { readEvidence } from './content';
+import type { FiledPhoto } from './paths';
+import { historyTable, tagTable } from './tables';
+import { toZip, type ZipEntry } from './zip';
+
+/** `sum` is asked for only after the entry has been read. */
+type SummedEntry = ZipEntry & { sum: () => string };
+
+const LOOKUPS_AT_ONCE = 16;
+
+/** Its sum is the one taken when it arrived, so a file that has changed since then fails the check. */
+function original(files: FileStore, photo: FiledPhoto): SummedEntry {
+  return {
+    path: photo.path,
+    modifiedAt: new Date(photo.receivedAt),
+    async *read() {
+      const file = await files.open(photo.storagePath);
+      if (!file) throw new Error(`${photo.storagePath} went during an export`);
+      yield* file.stream;
+    },
+    sum: () => photo.sha256,
+  };
+}
+
+function table(path: string, write: () => AsyncIterable<Buffer>): SummedEntry {
+  const hash = createHash('sha256');
+  return {
+    path,
+    modifiedAt: new Date(),
+    async *read() {
+      for await (const chunk of write()) {
+        hash.update(chunk);
+        yield chunk;
+      }
+    },
+    sum: () => hash.digest('hex'),
+  };
+}
+
+function textFile(path: string, lines: () => string[]): ZipEntry {
+  return {
+    path,
+    modifiedAt: new Date(),
+    read: () => `${lines().join('\n')}\n`,
+  };
+}
+
+async function lostAmong(
+  files: FileStore,
+  photos: readonly FiledPhoto[],
+): Promise<Set<string>> {
+  const inTurn = pLimit(LOOKUPS_AT_ONCE);
+  const stored = await Promise.all(
+    photos.map(photo => inTurn(() => files.has(photo.storagePath))),
+  );
+  return new Set(
+    photos.flatMap(({ path }, index) => (stored[index] ? [] : path)),
+  );
+}
+
+/** One lost file must not withhold the others from a claim, so the ZIP is made anyway, and says what it lacks. */
+export async function exportEvidence(
+  context: Context<'exportEvidence'>,
+  files: FileStore,
+): Promise<StreamReply> {
+  const evidence = await readEvidence(context, context.input.id);
+  const lost = await lostAmong(files, evidence.photos);
+  const listed = [
+    table('tags.csv', () => tagTable(evidence)),
+    table('history.csv', () => historyTable(context, evidence)),
+    ...evidence.photos.map(photo => original(files, photo)),
+  ];
+  const entries = [
+    ...listed.filter(({ path }) => !lost.has(path)),
+    textFile('SHA256SUMS', () =>
+      listed.map(({ sum, path }) => `${sum()}  ${path}`),
+    ),
+  ];
+  let fileName = evidenceFileName(evidence.shipment.reference);
+  if (lost.size > 0) {
+    fileName = `INCOMPLETE ${fileName}`;
+    entries.unshift(
+      textFile('INCOMPLETE.txt', () => [
+        'The server no longer holds the files of these photos. Ask its administrator to restore them from a backup.',
+        ...lost,
+      ]),
+    );
+  }
+  return { stream: toZip(entries), mediaType: 'application/zip', fileName };
+}

@@ -1,0 +1,102 @@
+import type { Readable } from 'node:stream';
+
+import { describeDeed } from '@stowshot/data';
+
+import { type CsvRow, toCsv } from '../../csv';
+import type { MemberContext } from '../../http/handler';
+import { historyUpTo } from '../history/queries';
+import type { Evidence } from './content';
+
+const TAG_COLUMNS = [
+  'File',
+  'Step',
+  'Tag',
+  'Value',
+  'Source',
+  'Valid',
+  'Taken by',
+  'Taken',
+  'Received',
+  'Origin',
+  'Added after submission',
+  'Damage',
+  'Damage note',
+  'Photo id',
+  'SHA-256',
+];
+const HISTORY_COLUMNS = [
+  'Time',
+  'By',
+  'Action',
+  'Description',
+  'Field',
+  'Old value',
+  'New value',
+  'File',
+  'Photo id',
+  'SHA-256',
+];
+
+function yesOrNo(answer: boolean): string {
+  return answer ? 'yes' : 'no';
+}
+
+/** A photo without tags, or an entry without changes, still gets a row. */
+function atLeastOne<Item>(items: Item[]): (Item | undefined)[] {
+  return items.length > 0 ? items : [undefined];
+}
+
+function* tagRows({ photos, items, takerNames }: Evidence): Generator<CsvRow> {
+  for (const photo of photos) {
+    yield* atLeastOne(photo.tags).map(tag => [
+      photo.path,
+      photo.stepName,
+      tag && items.get(tag.tagItemId)?.label,
+      tag?.value,
+      tag?.source,
+      tag && yesOrNo(tag.valid),
+      takerNames.get(photo.takenBy),
+      photo.imported ? null : photo.takenAt,
+      photo.receivedAt,
+      photo.origin,
+      yesOrNo(photo.addedAfterSubmission),
+      yesOrNo(photo.damage !== null),
+      photo.damage?.note,
+      photo.id,
+      photo.sha256,
+    ]);
+  }
+}
+
+async function* historyRows(
+  context: MemberContext,
+  { photos, lastEntry }: Evidence,
+): AsyncGenerator<CsvRow> {
+  if (!lastEntry) return;
+  const paths = new Map(photos.map(photo => [photo.id, photo.path]));
+  for await (const entry of historyUpTo(context, lastEntry)) {
+    yield* atLeastOne(entry.changes).map(change => [
+      entry.at,
+      entry.byName,
+      entry.action,
+      describeDeed(entry),
+      change?.label,
+      change?.from,
+      change?.to,
+      entry.photoId && paths.get(entry.photoId),
+      entry.photoId,
+      entry.sha256,
+    ]);
+  }
+}
+
+export function tagTable(evidence: Evidence): Readable {
+  return toCsv(TAG_COLUMNS, tagRows(evidence));
+}
+
+export function historyTable(
+  context: MemberContext,
+  evidence: Evidence,
+): Readable {
+  return toCsv(HISTORY_COLUMNS, historyRows(context, evidence));
+}

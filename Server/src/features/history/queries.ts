@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+
+import {
+  type HistoryEntry,
+  historyEntrySchema,
+  nameInHistory,
+  type Page,
+  type ParsedInput,
+  toSearchKey,
+  type User,
+} from '@stowshot/data';
+
+import { type PageRequest, readPage } from '../../db/paging';
+import { containing } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import type { MemberContext } from '../../http/handler';
+
+type Entries = ReturnType<typeof selectEntries>;
+type StoredEntry = HistoryEntry & { active: boolean | null };
+
+const COLUMNS = historyEntrySchema.keyof().options;
+const ENTRIES_AT_ONCE = 500;
+
+function selectEntries(db: OrgDatabase) {
+  return db
+    .selectFrom('history')
+    .select(COLUMNS)
+    .select(eb =>
+      eb
+        .selectFrom('members')
+        .select('active')
+        .whereRef('members.id', '=', 'history.by')
+        .as('active'),
+    );
+}
+
+function shownTo(
+  reader: User,
+  { active, ...entry }: StoredEntry,
+): HistoryEntry {
+  const byName = nameInHistory(
+    { displayName: entry.byName, active: !!active },
+    reader,
+  );
+  return { ...entry, byName };
+}
+
+async function readEntries(
+  query: Entries,
+  reader: User,
+  request: PageRequest,
+): Promise<Page<HistoryEntry>> {
+  const page = await readPage(query, 'at', request);
+  return { ...page, items: page.items.map(row => shownTo(reader, row)) };
+}
+
+export function listHistory(
+  { db, user }: MemberContext,
+  { id, ...request }: ParsedInput<'listHistory'>,
+): Promise<Page<HistoryEntry>> {
+  const query = selectEntries(db).where('shipmentId', '=', id);
+  return readEntries(query, user, request);
+}
+
+export function listDeletions(
+  { db, user }: MemberContext,
+  { q = '', ...request }: ParsedInput<'listDeletedShipments'>,
+): Promise<Page<HistoryEntry>> {
+  const query = selectEntries(db)
+    .where('action', '=', sql.lit('shipment_deleted'))
+    .where('searchText', 'like', containing(toSearchKey(q)));
+  return readEntries(query, user, request);
+}
+
+/** A shipment's entries from its first to the given one. It holds no connection while its reader dawdles. */
+export async function* historyUpTo(
+  { db, user }: MemberContext,
+  last: HistoryEntry,
+): AsyncGenerator<HistoryEntry> {
+  const all = selectEntries(db)
+    .where('shipmentId', '=', last.shipmentId)
+    .where(sql<boolean>`(at, id) <= (${last.at}, ${last.id})`)
+    .orderBy('at')
+    .orderBy('id')
+    .limit(ENTRIES_AT_ONCE);
+  let rows = await all.execute();
+  for (let reached = rows.at(-1); reached; reached = rows.at(-1)) {
+    yield* rows.map(row => shownTo(user, row));
+    rows = await all
+      .where(sql<boolean>`(at, id) > (${reached.at}, ${reached.id})`)
+      .execute();
+  }
+}

@@ -1,0 +1,15 @@
+import { hasRole } from '@stowshot/data';
+
+import type { Handlers } from '../../http/handler';
+import { requireShipment } from '../shipments/queries';
+import { listDeletions, listHistory } from './queries';
+
+export const historyRoutes: Handlers<'listHistory' | 'listDeletedShipments'> = {
+  async listHistory({ db, user, input }) {
+    const page = await listHistory({ db, user }, input);
+    const evenIfDeleted = hasRole(user, 'admin') && page.items.length > 0;
+    if (!evenIfDeleted) await requireShipment(db, input.id);
+    return page;
+  },
+  listDeletedShipments: context => listDeletions(context, context.input),
+};

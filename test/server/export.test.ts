@@ -1,0 +1,147 @@
+import { randomBytes } from 'node:crypto';
+import type { Readable } from 'node:stream';
+
+import { afterAll, expect, test, vi } from 'vitest';
+
+import { bearerOf, send } from '../support/http';
+import { createOrganisation, plainPicture } from '../support/organisation';
+import { readZip } from '../support/read-zip';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const org = await createOrganisation(server);
+const bearer = await bearerOf(server, org.viewer);
+
+const requestExport = ({ id }) =>
+  send(server, 'exportEvidence', { id }, bearer);
+async function download(shipment) {
+  const response = await requestExport(shipment);
+  const disposition = response.headers.get('content-disposition');
+  return {
+    disposition,
+    ...readZip(new Uint8Array(await response.arrayBuffer())),
+  };
+}
+const pathOf = (folder, place, { id }, ending = 'jpg') =>
+  `${folder}/000${place}-${id.slice(0, 8)}.${ending}`;
+
+test('a viewer exports the originals by step, and every file matches its sum', async () => {
+  const { id, doors, seal } = await org.completeDraft();
+  const bytes = await plainPicture().png().toBuffer();
+  const picked = await org.upload({ id }, { bytes, origin: 'gallery' });
+  await org.operator.call('markDamage', { id: picked.id, note: 'Wet, torn' });
+  await org.tag(seal, { 'Seal number': 'SL9999' });
+  const zip = await download({ id });
+
+  const [doorsPath, pickedPath, sealPath] = [
+    pathOf('01-Container-doors', 1, doors),
+    pathOf('03-Loading', 1, picked, 'png'),
+    pathOf('04-Seal', 1, seal),
+  ];
+  const listed = ['tags.csv', 'history.csv', doorsPath, pickedPath, sealPath];
+  expect(zip.disposition).toBe('attachment; filename="R1 evidence.zip"');
+  expect(Object.keys(zip.files)).toEqual([...listed, 'SHA256SUMS']);
+  expect(Object.entries(zip.checked)).toEqual(listed.map(path => [path, 'OK']));
+  expect(bytes.equals(zip.files[pickedPath])).toBe(true);
+
+  const by = org.operator.displayName;
+  expect(zip.textOf('tags.csv').split('\r\n').slice(2)).toEqual([
+    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256}`,
+    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256}`,
+    '',
+  ]);
+  expect(zip.textOf('history.csv').split('\r\n').at(-2)).toContain(
+    `Z,${by},tags_changed,tagged a photo in “Seal”,Seal number,SL1234,SL9999,${sealPath},`,
+  );
+});
+
+test('no name can leave the folder, and no cell can run as a formula', async () => {
+  const step = await org.admin.call('createStep', {
+    name: '=../..\\Cửa 门: <a>',
+    items: [{ kind: 'text', label: '@SUM(A1)' }],
+  });
+  const shipment = await org.draft({ reference: '+"/../' });
+  const value = '=HYPERLINK("x");=1';
+  const photo = await org.upload(shipment, {
+    stepId: step.id,
+    tags: JSON.stringify([{ tagItemId: step.items[0].id, value }]),
+  });
+  const zip = await download(shipment);
+
+  expect(zip.disposition).toContain('"Shipment evidence.zip"');
+  expect(zip.checked[pathOf('06-Cua-a', 1, photo)]).toBe('OK');
+  expect(zip.textOf('tags.csv')).toContain(
+    `,'${step.name},'@SUM(A1),"'=HYPERLINK(""x"");=1",`,
+  );
+  expect(zip.textOf('history.csv')).toContain(`,Reference,,"'+""/../",`);
+});
+
+test('a long history is exported whole and in order', async () => {
+  const shipment = await org.draft();
+  await server.pool.query(
+    `insert into history (org_id, shipment_id, at, id, by, by_name, action, subject, changes)
+     select $1, $2, now() + n * interval '1 s', gen_random_uuid(), $3, 'Operator', 'photo_added', n, '[]'
+     from generate_series(1, 1200) n`,
+    [org.id, shipment.id, org.operator.id],
+  );
+  const table = (await download(shipment)).textOf('history.csv');
+  expect(table.match(/(?<=“)\d+/g)).toEqual(
+    Array.from({ length: 1200 }, (_, index) => String(index + 1)),
+  );
+});
+
+test('a file that the store has lost or altered fails the check, and the rest still arrive', async () => {
+  const { id, doors, seal } = await org.completeDraft();
+  await org.upload({ id });
+  await server.files.remove([doors.storagePath]);
+  const forged = await plainPicture(64, 48, 'red').jpeg().toBuffer();
+  await (await server.files.stage(forged)).keep(seal.storagePath);
+  const zip = await download({ id });
+
+  expect(zip.disposition).toContain('"INCOMPLETE R1 evidence.zip"');
+  expect(zip.textOf('INCOMPLETE.txt')).toContain(
+    pathOf('01-Container-doors', 1, doors),
+  );
+  expect(Object.values(zip.checked).slice(2)).toEqual([
+    'FAILED',
+    'OK',
+    'FAILED',
+  ]);
+});
+
+test('a file that goes in mid-export breaks the download', async ({
+  onTestFinished,
+}) => {
+  const { id, seal } = await org.completeDraft();
+  await server.files.remove([seal.storagePath]);
+  const has = vi.spyOn(server.files, 'has').mockResolvedValue(true);
+  onTestFinished(() => has.mockRestore());
+
+  await expect(download({ id })).rejects.toThrow(/terminated|fetch failed/);
+});
+
+test('a slow download holds one file open, and one that is dropped holds none', async () => {
+  const shipment = await org.draft();
+  // Together far more than a connection buffers.
+  const bytes = Buffer.concat([
+    await plainPicture().jpeg().toBuffer(),
+    randomBytes(12e6),
+  ]);
+  for (let count = 0; count < 4; count++) {
+    const photo = await org.upload(shipment, { bytes });
+    await (
+      await send(server, 'getPhotoThumb', { id: photo.id }, bearer)
+    ).blob();
+  }
+  const open = vi.spyOn(server.files, 'open');
+  const streams = (): Readable[] =>
+    open.mock.settledResults.flatMap(({ value }) => value?.stream ?? []);
+  const stillOpen = () => streams().filter(stream => !stream.closed);
+
+  const response = await requestExport(shipment);
+  await expect.poll(stillOpen).toHaveLength(1);
+  await response.body!.cancel();
+  await expect.poll(stillOpen).toHaveLength(0);
+  expect(streams().length).toBeLessThan(4);
+});
