@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { LIMITS } from '../limits';
 import {
   daySchema,
   idSchema,
@@ -89,6 +90,10 @@ export const photoEndpoints = {
         description:
           "Part of a tag's value, or of the container, booking or seal number of the photo's shipment.",
       }),
+      q: optionalLineSchema('Search', LIMITS.searchLength).optional().meta({
+        description:
+          'Finds all that `tag` does and, given three letters or digits, text printed in the photo.',
+      }),
       takenBy: idSchema.optional(),
       from: daySchema.optional(),
       to: daySchema.optional(),
@@ -142,6 +147,15 @@ export const photoEndpoints = {
       ocrText: ocrTextSchema.optional(),
     }),
     reply: tagsReply,
+  },
+  getPrintedText: {
+    method: 'get',
+    path: '/photos/:id/text',
+    access: 'viewer',
+    summary:
+      'The text printed in a photo: as the server read it, if it has yet, and as a device did, if one sent it',
+    input: byId,
+    reply: z.object({ texts: z.array(z.string()) }),
   },
   markDamage: {
     method: 'put',

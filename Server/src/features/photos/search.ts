@@ -5,6 +5,7 @@ import {
   type Page,
   type ParsedInput,
   type Photo,
+  toPrintedQuery,
   toSearchKey,
 } from '@stowshot/data';
 
@@ -19,10 +20,16 @@ import { startOfDay, startOfNextDay } from './wall-clock';
 type Filters = ParsedInput<'listPhotos'>;
 type Grid = ReturnType<typeof gridOf>;
 
+/** `like` patterns: one for tags and numbers, and perhaps one for printed text. */
+interface Wanted {
+  pattern: string;
+  printed?: string | null;
+}
+
 const PROBED_PHOTOS = 2000;
 const eb = expressionBuilder<OrgTables>();
 
-/** The photos that pass every filter but the tag. */
+/** The photos that pass every filter but the searches. */
 function gridOf(db: OrgDatabase, filters: Filters, timeZone: string) {
   const { shipmentId, stepId, takenBy, from, to, flagged } = filters;
   let grid = db.selectFrom('photos').select(['id', 'takenAt', 'shipmentId']);
@@ -56,9 +63,10 @@ function shipmentsNumbered(pattern: string) {
 function probe(
   db: OrgDatabase,
   grid: Grid,
-  pattern: string,
+  wanted: Wanted,
   page: PageRequest,
 ): Promise<Page<{ id: string }>> {
+  const { pattern, printed } = wanted;
   const next = newestFirst(grid, 'takenAt', page.cursor).limit(PROBED_PHOTOS);
   const matching = db
     .selectFrom(next.as('next'))
@@ -71,18 +79,20 @@ function probe(
           .selectFrom('photoTags')
           .select(sql<boolean>`bool_or(search_key like ${pattern})`.as('found'))
           .whereRef('photoId', '=', 'next.id'),
+        printed
+          ? photo
+              .selectFrom('photoTexts')
+              .select(
+                sql<boolean>`bool_or(search_key like ${printed})`.as('found'),
+              )
+              .whereRef('photoId', '=', 'next.id')
+          : photo.lit(false),
       ]),
     );
   return readPage(matching, 'takenAt', page);
 }
 
-/** Collects every match through the trigram indexes, and sorts those. */
-function collect(
-  db: OrgDatabase,
-  grid: Grid,
-  pattern: string,
-  page: PageRequest,
-): Promise<Page<{ id: string }>> {
+function allMatches({ pattern, printed }: Wanted) {
   const tagged = eb
     .selectFrom('photoTags')
     .select(['photoId as id', 'takenAt'])
@@ -91,10 +101,24 @@ function collect(
     .selectFrom('photos')
     .select(['id', 'takenAt'])
     .where('shipmentId', 'in', shipmentsNumbered(pattern));
+  const read = eb
+    .selectFrom('photoTexts')
+    .select(['photoId as id', 'takenAt'])
+    .where('searchKey', 'like', printed ?? '');
+  return tagged.union(printed ? [numbered, read] : numbered);
+}
+
+/** Collects every match through the trigram indexes, and sorts those. */
+function collect(
+  db: OrgDatabase,
+  grid: Grid,
+  wanted: Wanted,
+  page: PageRequest,
+): Promise<Page<{ id: string }>> {
   const matching = db
     .with(
       common => common('matches').materialized(),
-      () => tagged.union(numbered),
+      () => allMatches(wanted),
     )
     .selectFrom('matches')
     .select(['id', 'takenAt'])
@@ -106,14 +130,24 @@ function collect(
  * Left to itself, PostgreSQL finds a frequent value by walking the photos newest first, which takes seconds
  * when all the matches are old. So the walk is cut short, and the index takes over.
  */
-async function searchByTag(
+async function search(
   db: OrgDatabase,
   grid: Grid,
-  pattern: string,
+  wanted: Wanted,
   page: PageRequest,
 ): Promise<Page<{ id: string }>> {
-  const nearby = await probe(db, grid, pattern, page);
-  return nearby.nextCursor ? nearby : collect(db, grid, pattern, page);
+  const nearby = await probe(db, grid, wanted, page);
+  return nearby.nextCursor ? nearby : collect(db, grid, wanted, page);
+}
+
+function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
+  const printed = toPrintedQuery(q);
+  return [
+    { key: toSearchKey(q), printed: printed && containing(printed) },
+    { key: toSearchKey(tag) },
+  ].flatMap(({ key, ...rest }) =>
+    key ? { ...rest, pattern: containing(key) } : [],
+  );
 }
 
 export async function listPhotos(
@@ -121,10 +155,14 @@ export async function listPhotos(
   filters: Filters,
 ): Promise<Page<Photo>> {
   const { timeZone } = await currentOrganisation(db);
-  const grid = gridOf(db, filters, timeZone);
-  const key = toSearchKey(filters.tag ?? '');
-  const { items, nextCursor } = key
-    ? await searchByTag(db, grid, containing(key), filters)
+  const [wanted, alsoWanted] = searchesIn(filters);
+  let grid = gridOf(db, filters, timeZone);
+  if (alsoWanted) {
+    const also = eb.selectFrom(allMatches(alsoWanted).as('also'));
+    grid = grid.where('id', 'in', also.select('also.id'));
+  }
+  const { items, nextCursor } = wanted
+    ? await search(db, grid, wanted, filters)
     : await readPage(grid, 'takenAt', filters);
   const ids = items.map(({ id }) => id);
   return { items: (await findPhotos(db, ids)).reverse(), nextCursor };

@@ -21,6 +21,7 @@ import { addJob } from '../../jobs/jobs';
 import { numbersFilled, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { currentOrganisation } from '../organisations/queries';
+import { saveText } from '../printed-text/queries';
 import { lockShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
 import { insertTags, reviewInShipment } from '../tags/queries';
@@ -102,6 +103,7 @@ async function record(
     hasFailedCheck: hasFailedCheck(review.tags, steps),
     rejectedTags: JSON.stringify(rejectedTags),
   });
+  if (ocrText) await saveText(trx, stored, 'device', ocrText);
   await insertTags(trx, untagged, review.tags, items);
   const photo = await requirePhoto(trx, stored.id);
   const counted = await countIn(trx, shipment, photo, steps);

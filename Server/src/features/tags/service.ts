@@ -20,6 +20,7 @@ import { ifChanged, numbersFilled, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { lockPhoto, savePhoto } from '../photos/queries';
 import { hasFailedCheck, recount } from '../photos/summary';
+import { saveText } from '../printed-text/queries';
 import { saveShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
 import { eraseTags, insertTags, reviewInShipment } from './queries';
@@ -69,6 +70,7 @@ export async function updateTags({
     hasFailedCheck: hasFailedCheck(tags, steps),
     ocrText,
   });
+  if (ocrText !== undefined) await saveText(db, photo, 'device', ocrText);
 
   const saved = tags.filter(tag =>
     edits.some(edit => edit.tagItemId === tag.tagItemId),
