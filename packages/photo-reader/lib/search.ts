@@ -3,13 +3,20 @@ import type { NumberKind } from '@stowshot/data';
 import { Ballot } from './containers/ballot';
 import { leadsAmong, showsDoorMarkings, skim } from './containers/skim';
 import { columnLeads, readStacked } from './containers/stacked';
-import { isTall, lookAnyWayUp, lookAt, type Page } from './page/page';
+import {
+  isTall,
+  lookAnyWayUp,
+  lookAt,
+  type Page,
+  turnedBack,
+} from './page/page';
 import type { Scanner } from './page/scanner';
 import { type Field, findFields } from './paperwork/fields';
 import { readLabelled, readPrintedContainers } from './paperwork/numbers';
 import { isPaperwork, readSheet } from './paperwork/sheet';
 import { areaOf, coincide } from './picture/box';
 import { readSeals } from './seals/close-up';
+import { speaksOfOtherThings } from './seals/evidence';
 import type { Sighting } from './sighting';
 
 /** The sizes at which the photo is seen. Most photos need only the first. */
@@ -17,10 +24,12 @@ const PIXELS = {
   glance: 512 * 384,
   lead: 512 * 224,
   columns: 1280 * 800,
-  closeLook: 1088 * 800,
+  closeLook: 1024 * 736,
 };
 /** Enlarging a small photo by more than this, in area, shows nothing new. */
-const MOST_ENLARGEMENT = 2;
+const MOST_ENLARGEMENT = 3;
+/** In a photo with fewer than this many times its pixels, the glance has seen all there is. */
+const UNSEEN_DETAIL = 2.2;
 const MOST_LEADS = 2;
 const MOST_LINES_ON_SEAL = 8;
 
@@ -45,12 +54,24 @@ export class Search {
     const page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
     await this.readLines(page);
     if (this.fields.length > 0 && this.hasFound()) return;
+    // A name painted up a wall can make an upright photo seem to lie on its side.
+    const asTaken = turnedBack(page);
+    if (asTaken && !this.hasFound() && !this.hasReadSheet)
+      await skim(this.scanner, this.ballot, asTaken);
     await this.readColumns(page);
     await this.readSeal(page);
-    if (this.hasFound() || this.hasReadSheet) return;
+    const hasMoreToShow =
+      this.isCrowded || areaOf(whole) > UNSEEN_DETAIL * PIXELS.glance;
+    if (hasMoreToShow && !this.hasFound() && !this.hasReadSheet)
+      await this.lookCloser(page);
+  }
 
-    const pixels = Math.min(PIXELS.closeLook, MOST_ENLARGEMENT * areaOf(whole));
-    const closer = await lookAnyWayUp(this.scanner, page.view, pixels);
+  private async lookCloser({ view }: Page): Promise<void> {
+    const closer = await lookAnyWayUp(
+      this.scanner,
+      view,
+      this.atMost(PIXELS.closeLook),
+    );
     await this.readLines(closer);
     for (const lead of columnLeads(closer.boxes).slice(0, MOST_LEADS)) {
       if (this.hasFound()) return;
@@ -75,6 +96,13 @@ export class Search {
       );
   }
 
+  private atMost(pixels: number): number {
+    return Math.min(
+      pixels,
+      MOST_ENLARGEMENT * areaOf(this.scanner.picture.whole),
+    );
+  }
+
   private hasFound(): boolean {
     return this.kinds.some(kind => this.found(kind).length > 0);
   }
@@ -82,7 +110,8 @@ export class Search {
   private async readLines(page: Page): Promise<void> {
     const { scanner, ballot } = this;
     const peeks = await skim(scanner, ballot, page);
-    this.isCrowded ||= showsDoorMarkings(peeks);
+    this.isCrowded ||=
+      showsDoorMarkings(peeks) || peeks.some(speaksOfOtherThings);
     if (await isPaperwork(scanner, page, peeks)) await this.readPaperwork(page);
     if (this.fields.length > 0 || !this.kinds.includes('container')) return;
     for (const lead of leadsAmong(peeks).slice(0, MOST_LEADS)) {
@@ -119,7 +148,7 @@ export class Search {
       this.scanner,
       this.ballot,
       this.scanner.picture.whole,
-      PIXELS.columns,
+      this.atMost(PIXELS.columns),
     );
   }
 

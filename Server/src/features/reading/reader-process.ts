@@ -21,7 +21,7 @@ interface ReaderProcess {
 
 const READER_LIMITS = {
   /** More would wait longer than an operator does. */
-  waiting: 64,
+  queued: 64,
   /** After this the reader answers with what it has. */
   readingMs: 15_000,
   /** After this it is taken to hang, and its process is ended. */
@@ -75,7 +75,7 @@ export function createReaderProcess(
 
   return {
     async readNumbers(request) {
-      if (inTurn.pendingCount >= limits.waiting)
+      if (inTurn.activeCount + inTurn.pendingCount >= limits.queued)
         throw new ProblemError('reading_failed');
       return inTurn(read, request);
     },

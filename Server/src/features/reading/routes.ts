@@ -34,7 +34,7 @@ export function readingRoutes(
     },
     readImage: {
       async ownTransaction({ input: { kinds }, image, signal }) {
-        await inspectImage(image.path);
+        await inspectImage(image);
         return reader.readNumbers({
           openFile: () => Promise.resolve(image.path),
           kinds,

@@ -10,6 +10,8 @@ import { type Spelling, spellingsOf } from './spellings';
 interface Candidate extends Sighting {
   isValid: boolean;
   votes: number;
+  /** Everywhere it was read. A container carries its number on every side. */
+  seenAt: Box[];
 }
 
 /** Up to this cost a spelling is what was read, not a correction of it. */
@@ -23,14 +25,13 @@ const SURE_ODDS = 0.9;
 /** A number that fails its check digit gets a vote only if every character has these odds. */
 const CLEAR_ODDS = 0.7;
 
-/** A reading is worth one vote at most, less for each correction. */
+/**
+ * A reading is worth one vote, less for each doubt. A number is reported with `enough` votes and
+ * twice those of any rival, and is read no more once it is `settled`.
+ */
 const VOTES = {
-  /** Stop reading this number. */
-  settled: 1.9,
-  /** Report it, if it has twice the votes of any rival. */
-  enough: 0.6,
-  /** Report it although its check digit is wrong. */
-  misprinted: 2.7,
+  valid: { enough: 0.6, settled: 1.9 },
+  misprinted: { enough: 2.7, settled: 3.2 },
 };
 
 const isValid = ({ value }: Spelling): boolean =>
@@ -58,14 +59,15 @@ export class Ballot {
     if (!best || best.cost > HIGHEST_COST) return;
     if (second && second.cost - best.cost < CLEAR_LEAD) return;
     const isSure = best.cost < AS_READ && best.weakest >= SURE_ODDS;
-    this.add(best, place, isSure ? VOTES.settled : Math.exp(-best.cost));
+    this.add(best, place, isSure ? VOTES.valid.settled : Math.exp(-best.cost));
   }
 
   /** Whether more reading is a waste of time: at one place, or else anywhere. */
   isSettled(at?: Box): boolean {
     return this.elected().some(
-      ({ isValid, votes, box }) =>
-        isValid && votes >= VOTES.settled && (!at || coincide(box, at)),
+      ({ isValid, votes, seenAt }) =>
+        votes >= (isValid ? VOTES.valid : VOTES.misprinted).settled &&
+        (!at || seenAt.some(box => coincide(box, at))),
     );
   }
 
@@ -76,28 +78,29 @@ export class Ballot {
 
   private elected(): Candidate[] {
     const all = [...this.candidates.values()];
-    return all.filter(
-      candidate =>
-        candidate.votes >=
-          (candidate.isValid ? VOTES.enough : VOTES.misprinted) &&
+    return all
+      .filter(canStand)
+      .filter(candidate =>
         all.every(
           other =>
             other === candidate ||
             !areRivals(candidate, other) ||
             beats(candidate, other),
         ),
-    );
+      );
   }
 
   private add(spelling: Spelling, place: Place, votes: number): void {
     const { value } = spelling;
-    const candidate = this.candidates.get(value) ?? {
+    const candidate: Candidate = this.candidates.get(value) ?? {
       ...place,
       value,
       isValid: isValid(spelling),
       votes: 0,
+      seenAt: [],
     };
     candidate.votes += votes;
+    candidate.seenAt.push(place.box);
     // The closest crop of a place is the one to show.
     if (
       coincide(place.box, candidate.box) &&
@@ -106,6 +109,13 @@ export class Ballot {
       candidate.box = place.box;
     this.candidates.set(value, candidate);
   }
+}
+
+function canStand({ isValid, votes, value }: Candidate): boolean {
+  // With neither a U nor a right check digit, it is some other serial.
+  return isValid
+    ? votes >= VOTES.valid.enough
+    : votes >= VOTES.misprinted.enough && value[3] === 'U';
 }
 
 /** Readings of one place are rivals. So is a near miss of a number painted on another wall. */

@@ -1,5 +1,4 @@
-import { sumBy } from 'es-toolkit';
-
+import { type Glyph, lettersAndDigits } from '../models/glyphs';
 import { boxesUnder, restOfRow } from '../page/layout';
 import type { Line } from '../page/line';
 import type { Scanner } from '../page/scanner';
@@ -27,8 +26,22 @@ const RECROPS = [
   { longer: 0.8, tighter: 0.14, stretch: 1.4 },
 ];
 
-const lengthOf = (lines: Line[]): number =>
-  sumBy(lines, line => line.compact.length);
+/** A 1 this near the end of its crop, in heights, may be the side of a frame that the crop cut through. */
+const CUT_EDGE = 0.45;
+
+function glyphsOf(lines: Line[]): Glyph[] {
+  return lines.flatMap(({ glyphs, box }, index) => {
+    const read = lettersAndDigits(glyphs);
+    const last = read.at(-1);
+    const mayBeFrame =
+      index === lines.length - 1 &&
+      last?.symbol === '1' &&
+      (1 - last.at) * box.width < CUT_EDGE * box.height;
+    return mayBeFrame ? read.slice(0, -1) : read;
+  });
+}
+
+const lengthOf = (lines: Line[]): number => glyphsOf(lines).length;
 
 async function readRow(
   scanner: Scanner,
@@ -71,16 +84,13 @@ export async function readFromOwnerCode(
   boxes: Box[],
 ): Promise<void> {
   const cast = (lines: Line[]): boolean => {
-    ballot.cast(
-      lines.flatMap(line => line.glyphs),
-      {
-        box: enclose(
-          lines.map(line => line.box),
-          owner.box.angle,
-        ),
-        size: owner.box.height,
-      },
-    );
+    ballot.cast(glyphsOf(lines), {
+      box: enclose(
+        lines.map(line => line.box),
+        owner.box.angle,
+      ),
+      size: owner.box.height,
+    });
     return ballot.isSettled(owner.box);
   };
 

@@ -45,16 +45,19 @@ function byPromise(view: Box, boxes: Box[]): Box[] {
 }
 
 /** Turns a page by quarters, and then its view by the tilt of its lines. */
-export function turnPage(
-  { view, boxes, pixels }: Page,
-  quarters: number,
-): Page {
+function turnPage({ view, boxes, pixels }: Page, quarters: number): Page {
   const angle = view.angle + quarters * QUARTER_TURN;
   const turned = boxes.map(box => turnTowards(box, angle));
   const lines = turned.filter(box => box.width > OBLONG * box.height);
   const tilt = lines.length > 0 ? median(lines.map(box => box.angle)) : angle;
   const upright = enclose([view], tilt);
   return { view: upright, boxes: byPromise(upright, turned), pixels };
+}
+
+/** The page as the photo was taken, if it had been turned from that. */
+export function turnedBack(page: Page): Page | undefined {
+  const quarters = Math.round(page.view.angle / QUARTER_TURN);
+  return quarters % 4 === 0 ? undefined : turnPage(page, -quarters);
 }
 
 /** Looks at a view whose text is known to run its way. */

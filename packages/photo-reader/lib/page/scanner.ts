@@ -22,8 +22,8 @@ const FRAME_WIDTH = 8;
 const MOST_FRAMES = 200;
 /** A peek covers this many heights of a line: about six characters. */
 const PEEK_LENGTH = 2.6;
-/** Up to this length, reading a whole line costs hardly more than a peek. */
-const SHORT_LINE = 3.6;
+/** Rather than this share of a line, all of it is read. */
+const MOST_OF_LINE = 0.72;
 
 export class OutOfTimeError extends Error {
   constructor() {
@@ -74,11 +74,13 @@ export class Scanner {
   }
 
   /** Reads the start of a line, which mostly tells whether the rest is worth the time. */
-  peek(box: Box): Promise<Line> {
-    const length = box.width / box.height;
-    return this.read(
-      length <= SHORT_LINE ? box : slice(box, 0, PEEK_LENGTH / length),
-    );
+  async peek(box: Box, length = PEEK_LENGTH): Promise<Line> {
+    const share = (length * box.height) / box.width;
+    if (share >= MOST_OF_LINE) return this.read(box);
+    const start = await this.read(slice(box, 0, share));
+    const isWideLettering =
+      length === PEEK_LENGTH && /^[A-Z]\w{1,3}$/.test(start.compact);
+    return isWideLettering ? this.peek(box, 2 * length) : start;
   }
 
   async readTile(tile: Tile): Promise<Glyph[]> {

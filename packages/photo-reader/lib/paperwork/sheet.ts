@@ -1,7 +1,6 @@
 import { clamp, medianBy, orderBy } from 'es-toolkit';
 
 import { showsDoorMarkings } from '../containers/skim';
-
 import { rowsOf } from '../page/layout';
 import type { Line } from '../page/line';
 import { isTall, lookAt, type Page } from '../page/page';
@@ -53,16 +52,17 @@ export async function isPaperwork(
     return true;
   if (isDoor) return false;
 
-  // A short note may have its label in the middle of a line.
+  // A short note may have its label or number in the middle of a line.
   for (const box of orderBy(boxes, ['width'], ['desc']).slice(
     0,
     FEWEST_PHRASES.anywhere,
   )) {
-    const labels = findLabels((await scanner.read(box)).text);
+    const { text, compact } = await scanner.read(box);
+    const kinds = findLabels(text).flatMap(label => label.kinds);
     if (
-      labels.some(
-        ({ kinds }) => kinds.includes('booking') || kinds.includes('seal'),
-      )
+      kinds.includes('booking') ||
+      kinds.includes('seal') ||
+      /\w[A-Z]{3}U\d{7}/.test(compact)
     )
       return true;
   }

@@ -1,4 +1,4 @@
-import { median, range } from 'es-toolkit';
+import { inRange, median, range } from 'es-toolkit';
 
 import { type Box, contains, pointAt } from '../picture/box';
 import type { Picture } from '../picture/picture';
@@ -11,6 +11,8 @@ export interface Body {
   isVivid: boolean;
   /** Whether seals come in its colour at all: any but black and cardboard brown. */
   isPlastic: boolean;
+  /** Whether it is white, with cardboard all round. */
+  isStickerOnCarton: boolean;
 }
 
 /** Each from 0 to 1. */
@@ -27,6 +29,8 @@ const VIVID = 0.6;
 /** Below this saturation a colour is white or grey, and below this brightness black. */
 const PALE = 0.3;
 const BLACK = 0.22;
+/** With this share of cardboard brown, a photo is of a carton. */
+const CARTON_SHARE = 0.45;
 
 function coloursIn(picture: Picture, box: Box): Colour[] {
   const { planes } = picture.cut(box, GRID, GRID);
@@ -48,6 +52,16 @@ function areAlike(one: Colour, other: Colour): boolean {
   );
 }
 
+function saturationOf(colour: Colour): number {
+  return 1 - Math.min(...colour) / Math.max(...colour);
+}
+
+function isCardboard(colour: Colour): boolean {
+  const [blue, green, red] = colour;
+  const isBrown = red > 1.12 * green && green > 1.15 * blue;
+  return isBrown && inRange(saturationOf(colour), PALE, VIVID);
+}
+
 export function bodyUnder(picture: Picture, serial: Box): Body {
   // Ink covers less than half of a line's box, so the median is the ground.
   const behind = coloursIn(picture, serial);
@@ -67,15 +81,14 @@ export function bodyUnder(picture: Picture, serial: Box): Body {
       pointAt(serial, offset(at % GRID), offset(Math.floor(at / GRID))),
     ),
   );
-  const [blue, green, red] = ground;
-  const saturation = 1 - Math.min(...ground) / Math.max(...ground);
-  const isVivid = saturation >= VIVID;
-  const isBrown =
-    !isVivid && saturation > PALE && red > 1.12 * green && green > 1.15 * blue;
+  const showsCarton = (): boolean =>
+    coloursIn(picture, picture.whole).filter(isCardboard).length >
+    CARTON_SHARE * GRID ** 2;
   return {
-    isVivid,
-    isPlastic: !isBrown && Math.max(...ground) > BLACK,
     spread:
       around.filter(colour => areAlike(colour, ground)).length / around.length,
+    isVivid: saturationOf(ground) >= VIVID,
+    isPlastic: !isCardboard(ground) && Math.max(...ground) > BLACK,
+    isStickerOnCarton: saturationOf(ground) < PALE && showsCarton(),
   };
 }

@@ -8,7 +8,7 @@ import type { Body } from './body';
 export interface Setting {
   /** The request wants a seal and nothing else. */
   isSealStep: boolean;
-  /** It shows a container's markings or a printed sheet, both full of other numbers. */
+  /** It shows a container's markings, labelled goods or a printed sheet, all full of other numbers. */
   isCrowded: boolean;
 }
 
@@ -42,6 +42,16 @@ export function isWording({ compact }: Pick<Line, 'compact'>): boolean {
   return SEAL_WORDS.test(compact) || CARRIERS.test(compact);
 }
 
+/** Whether a line belongs on goods, a data plate or a form, and so on no seal. */
+export function speaksOfOtherThings({ text, compact }: Line): boolean {
+  const kinds = findLabels(text).flatMap(label => label.kinds);
+  return (
+    GOODS_WORDS.test(compact) ||
+    kinds.includes('other') ||
+    kinds.includes('booking')
+  );
+}
+
 /** Weighs what speaks for and against a serial being a seal's. `print` is all the text near it. */
 export function isSealNumber(
   value: string,
@@ -52,22 +62,16 @@ export function isSealNumber(
   const markings = print.filter(
     ({ compact }) => compact.length <= LONGEST_MARKING,
   );
-  const isOtherwiseLabelled = print.some(
-    ({ text, compact }) =>
-      GOODS_WORDS.test(compact) ||
-      findLabels(text).some(
-        ({ kinds }) => kinds.includes('other') || kinds.includes('booking'),
-      ),
-  );
   const signs: [holds: boolean, weight: number][] = [
     [markings.some(({ compact }) => SEAL_WORDS.test(compact)), 3],
     [markings.some(({ compact }) => CARRIERS.test(compact)), 2],
     [setting.isSealStep, 2],
     [body.spread < SPREAD.bounded && body.isPlastic, 2],
     [body.isVivid, 1],
+    [body.isStickerOnCarton, -1],
     [setting.isCrowded, -1],
     [PLATE_SHAPE.test(value.replaceAll('-', '')), -2],
-    [isOtherwiseLabelled, -3],
+    [print.some(speaksOfOtherThings), -3],
   ];
   return sum(signs.map(([holds, weight]) => (holds ? weight : 0))) >= ENOUGH;
 }

@@ -9,6 +9,8 @@ const THUMBNAIL_PIXELS = 28 * 28;
 const SIDES = [2, 3, 4];
 /** The share of a seal's outline that is darker than it. The rest may be its bolt or a glint. */
 const FREE_OUTLINE = 0.7;
+/** How much lighter than that it must be, where black to white is 2. */
+const STANDS_OUT = 0.15;
 
 /** The light, compact thing near the middle of the photo. Small print on it escapes the detector. */
 export function findLightPatch(picture: Picture): Box | undefined {
@@ -61,7 +63,7 @@ export function findLightPatch(picture: Picture): Box | undefined {
     ),
   );
   return maxBy(
-    patches.filter(({ weight }) => weight > 0),
+    patches.filter(({ weight }) => weight > STANDS_OUT),
     ({ weight }) => weight,
   )?.box;
 }

@@ -29,10 +29,12 @@ const MOST_LINES = 5;
 /** Seals are printed narrow, and doubled characters run together unless they are widened. */
 const STRETCH = 1.25;
 /** So many clear characters are not upside down, so the other way need not be tried. */
-const PLAINLY_UPRIGHT = 7.5;
+const PLAINLY_UPRIGHT = /\w{8}|[A-Z]{4}/;
 /** The detector often misses a serial's first or last characters. Look this many heights further. */
 const LOOK_FURTHER = 1.8;
 const CERTAIN = 0.8;
+/** How retail barcodes are printed, and seals are not. */
+const DIGIT_GROUPS = /\d{2} +\d{5}|\d{5} +\d{3}/;
 /** In heights. Letters further from a serial are a brand name. */
 const PREFIX_REACH = { before: 1.5, above: 0.35 };
 
@@ -44,21 +46,27 @@ const isCertain = ({ glyphs }: Line): boolean =>
 
 async function readEitherWayUp(scanner: Scanner, box: Box): Promise<Line> {
   const line = await scanner.read(box, STRETCH);
-  if (clarityOf(line) >= PLAINLY_UPRIGHT && isCertain(line)) return line;
+  if (PLAINLY_UPRIGHT.test(line.compact) && isCertain(line)) return line;
   const turned = await scanner.read(turn(box, 2), STRETCH);
   return clarityOf(turned) > clarityOf(line) ? turned : line;
 }
 
-/** A line's serial, if it has just one. Retail barcodes print several groups of digits. */
+/** A line's serial, if it has just one. */
 function serialIn(line: Line): Line | undefined {
   const [only, other] = findSerials(line.text);
   return only && !other ? partOf(line, only.start, only.end) : undefined;
 }
 
-async function wholeSerial(scanner: Scanner, serial: Line): Promise<Line> {
-  const longer = serialIn(
-    await scanner.read(pad(serial.box, LOOK_FURTHER, 0.05), STRETCH),
+async function wholeSerial(
+  scanner: Scanner,
+  serial: Line,
+): Promise<Line | undefined> {
+  const wider = await scanner.read(
+    pad(serial.box, LOOK_FURTHER, 0.05),
+    STRETCH,
   );
+  if (DIGIT_GROUPS.test(wider.text)) return undefined;
+  const longer = serialIn(wider);
   return longer && clarityOf(longer) > clarityOf(serial) + 0.5
     ? wholeSerial(scanner, longer)
     : serial;
@@ -117,6 +125,7 @@ export async function readSealPrint(
     )
       continue;
     const serial = await wholeSerial(scanner, part);
+    if (!serial) continue;
     const { box } = serial;
     const print = lines.filter(line => distance(line.box, box) < box.width);
     const body = bodyUnder(scanner.picture, box);

@@ -13,8 +13,8 @@ const anyOf = (...patterns: RegExp[]): string =>
 /** Figures that are never a reference number. */
 const OTHER_FIGURES = new RegExp(
   anyOf(
-    /\b(19|20)\d\d([-/.])[01]?\d\2[0-3]?\d(?!\d{3})/,
-    /\b[0-3]?\d([-/.])[0-3]?\d\3(20)?\d\d/,
+    /\b(19|20)\d\d[-/.][01]?\d[-/.][0-3]?\d(?!\d{3})/,
+    /\b[0-3]?\d[-/.][0-3]?\d[-/.](20)?\d\d(?!\d{3})/,
     /\b([0-3]?\d[- ]?)?(JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]*[- ,.]*(\d\d?, ?)?(20)?\d\d\b/,
     /\b\d\d?:\d\d(:\d\d)?/,
     /\b\d[\d.,]* ?(KGS?|LBS?|CBM|CU\.? ?(M|FT)|M3|MM|CM|PCS|CTNS?|PKGS?|CARTONS|PALLETS)\b/,
