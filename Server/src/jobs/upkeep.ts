@@ -9,7 +9,7 @@ import type { JobHandlers } from './jobs';
 
 const EXPIRING = ['sessions', 'mailedCodes', 'idempotencyKeys'] as const;
 
-// No job takes this long. By itself, the queue leaves a dead server's jobs locked for four hours.
+// By itself, the queue leaves a dead server's jobs locked for four hours. One that is merely slow runs twice.
 const ABANDONED_AFTER = 3 * MINUTE;
 
 export function upkeepJobs(
