@@ -24,5 +24,14 @@ export default defineConfig({
   server: {
     warmup: { clientFiles: ['../app/features/*/screens/*Screen.tsx'] },
   },
-  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 1500 },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      input: ['index', 'shared'].map(
+        page => `${import.meta.dirname}/web/${page}.html`,
+      ),
+    },
+  },
 });

@@ -34,5 +34,9 @@ export async function liveWebsite({
     .get(MAILBOX_PATH, (_request, response) => {
       response.send(mailboxPage(mailbox.mails));
     })
+    .get('/shared/{*token}', (request, _response, next) => {
+      request.url = '/shared.html';
+      next();
+    })
     .use(vite.middlewares);
 }

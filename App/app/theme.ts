@@ -7,20 +7,9 @@ import {
   useTheme as usePaperTheme,
 } from 'react-native-paper';
 
-import { BRAND } from '@stowshot/data';
+import { darkColors, lightColors } from './tokens';
 
-export const space = {
-  xxs: 2,
-  xs: 4,
-  sm: 8,
-  md: 12,
-  lg: 16,
-  xl: 24,
-  xxl: 32,
-  xxxl: 48,
-} as const;
-
-export const radius = { sm: 4, md: 8, lg: 12, xl: 16, round: 999 } as const;
+export { radius, space } from './tokens';
 
 export const size = {
   hairline: StyleSheet.hairlineWidth,
@@ -109,68 +98,6 @@ export const typography = {
   /** Only inside a picture of a page. */
   miniature: { ...fonts.regular, fontSize: 10, lineHeight: 14 },
 } as const;
-
-/** The camera and the photo viewer are dark in both themes. */
-const photoColors = {
-  photoBackdrop: '#000000',
-  photoScrim: 'rgba(0, 0, 0, 0.62)',
-  onPhoto: '#FFFFFF',
-  transparent: 'transparent',
-};
-
-const lightColors = {
-  ...photoColors,
-  background: '#F2F2F6',
-  card: '#FFFFFF',
-  /** Behind an input or a photo that has not loaded. */
-  field: '#F5F5F8',
-  /** Behind a search box or a progress bar. */
-  fill: '#E6E6EB',
-  separator: '#DEDEE3',
-  border: '#8E9198',
-  text: '#111416',
-  muted: '#62666D',
-  mutedSoft: '#ECECF0',
-  accent: BRAND.colour as string,
-  accentSoft: '#DCECEE',
-  onAccent: '#FFFFFF',
-  waiting: '#8A5200',
-  waitingSoft: '#FDF0D9',
-  wrong: '#BE2420',
-  wrongSoft: '#FCE9E7',
-  done: '#1B7038',
-  doneSoft: '#E1F3E6',
-  hover: 'rgba(17, 20, 22, 0.04)',
-  pressed: 'rgba(17, 20, 22, 0.1)',
-  backdrop: 'rgba(0, 0, 0, 0.4)',
-  shadow: 'rgba(0, 0, 0, 0.18)',
-};
-
-const darkColors: typeof lightColors = {
-  ...photoColors,
-  background: '#000000',
-  card: '#1C1C1E',
-  field: '#28282B',
-  fill: '#2C2C2F',
-  separator: '#333336',
-  border: '#74747B',
-  text: '#FFFFFF',
-  muted: '#A1A1A8',
-  mutedSoft: '#2C2C2F',
-  accent: '#5CC8D4',
-  accentSoft: '#12343A',
-  onAccent: '#00262B',
-  waiting: '#FFB84D',
-  waitingSoft: '#3A2A0E',
-  wrong: '#FF7B72',
-  wrongSoft: '#3F1B19',
-  done: '#5DD27F',
-  doneSoft: '#14331E',
-  hover: 'rgba(255, 255, 255, 0.06)',
-  pressed: 'rgba(255, 255, 255, 0.14)',
-  backdrop: 'rgba(0, 0, 0, 0.66)',
-  shadow: 'rgba(0, 0, 0, 0.6)',
-};
 
 export type ColorName = keyof typeof lightColors;
 

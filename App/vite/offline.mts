@@ -4,12 +4,26 @@ import { VitePWA } from 'vite-plugin-pwa';
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
 import { BRAND } from '../../Data/lib/brand.ts';
 
+const INSTALLING =
+  /<link rel="manifest".*?>|<script[^>]*registerSW.*?<\/script>/g;
+
+/** VitePWA adds its tags to every page, but someone who only follows a link must not get the app with it. */
+const spareVisitors: Plugin = {
+  name: 'stowshot:spare-visitors',
+  enforce: 'post',
+  transformIndexHtml: {
+    order: 'post',
+    handler: (html, { path }) =>
+      path === '/shared.html' ? html.replace(INSTALLING, '') : html,
+  },
+};
+
 /**
  * Makes the built website installable, and lets it open at any address without a connection. The service worker
  * starts once the page has loaded. A new version waits until the last tab closes, so no page reloads by itself.
  */
 export function offline(): Plugin[] {
-  return VitePWA({
+  const installable = VitePWA({
     injectRegister: 'script-defer',
     manifest: {
       name: BRAND.name,
@@ -32,8 +46,9 @@ export function offline(): Plugin[] {
       // Not the recognition files, which web/recognition/files.ts fetches for those who take photos.
       globPatterns: ['**/*.{html,js,mjs,css,woff2,svg}'],
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
-      navigateFallbackDenylist: [/^\/api\//],
+      navigateFallbackDenylist: [/^\/(api|shared)\//],
       clientsClaim: true,
     },
   });
+  return [...installable, spareVisitors];
 }

@@ -1,6 +1,4 @@
-import '@fontsource/ibm-plex-sans/400.css';
-import '@fontsource/ibm-plex-sans/600.css';
-import '@fontsource/ibm-plex-mono/500.css';
+import './fonts';
 
 import { base64 as iconFont } from 'virtual:icon-font';
 

@@ -4,17 +4,16 @@ import type { TagItem, TagKind } from '../model/step';
 
 // A photo is flagged if it shows damage or holds a failed check, and a shipment if any of its photos is.
 
-type Items = ReadonlyMap<string, TagItem>;
+type Item = Pick<TagItem, 'kind' | 'label'>;
+type Items = ReadonlyMap<string, Item>;
+type Tagged = { tags: readonly Pick<PhotoTag, 'tagItemId' | 'value'>[] };
 type FlagCounts = Pick<PhotoSummary, 'damageCount' | 'failedCheckCount'>;
 
 export function isFailedCheck(kind: TagKind, value: string): boolean {
   return kind === 'check' && value === 'fail';
 }
 
-export function failedChecksOf(
-  photo: { tags: readonly Pick<PhotoTag, 'tagItemId' | 'value'>[] },
-  items: Items,
-): TagItem[] {
+export function failedChecksOf(photo: Tagged, items: Items): Item[] {
   return photo.tags.flatMap(({ tagItemId, value }) => {
     const item = items.get(tagItemId);
     return item && isFailedCheck(item.kind, value) ? item : [];
@@ -29,7 +28,7 @@ export interface Flag {
 
 /** What a photo is flagged for, damage first. */
 export function flagsOf(
-  photo: Pick<Photo, 'damage' | 'tags'>,
+  photo: Pick<Photo, 'damage'> & Tagged,
   items: Items,
 ): Flag[] {
   const failed = failedChecksOf(photo, items).map(({ label }): Flag => ({

@@ -18,7 +18,7 @@ const POLICY = {
   frameAncestors: ["'none'"],
 };
 
-/** Serves the website's built files, and its page at the address of every screen. */
+/** Serves the website's built files, the page that a link opens, and the app's page at the address of every screen. */
 export function builtWebsite(folder: string): RequestHandler {
   const root = resolve(folder);
   return Router()
@@ -33,6 +33,12 @@ export function builtWebsite(folder: string): RequestHandler {
       }),
     )
     .use(express.static(root, { index: false }))
+    .get('/shared/{*token}', (_request, response) => {
+      // Or Back could bring the page of a revoked link to life again.
+      response
+        .set('Cache-Control', 'no-store')
+        .sendFile('shared.html', { root });
+    })
     .get('/{*screen}', (request, response, next) => {
       if (extname(request.path)) return next();
       response

@@ -1,0 +1,39 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { BRAND, type SharedShipment } from '@stowshot/data';
+
+import type { Failure } from './loadShared';
+import { NoShipment } from './NoShipment';
+import { ShipmentView } from './ShipmentView';
+
+export function SharedPage({
+  loading,
+}: {
+  loading: Promise<SharedShipment | Failure>;
+}): ReactElement {
+  // Not Suspense, which would hold the page back for 300 ms once its spinner has shown.
+  const [outcome, setOutcome] = useState<SharedShipment | Failure>();
+  useEffect(() => void loading.then(setOutcome), [loading]);
+
+  if (!outcome)
+    return (
+      <main className="notice">
+        <div className="spinner" role="progressbar" aria-label="Loading" />
+      </main>
+    );
+  return (
+    <>
+      {typeof outcome === 'string' ? (
+        <NoShipment failure={outcome} />
+      ) : (
+        <ShipmentView shared={outcome} />
+      )}
+      <footer className="colophon caption">
+        <img src="/favicon.svg" alt="" />
+        <p>
+          <strong>{BRAND.name}</strong> · {BRAND.tagline}
+        </p>
+      </footer>
+    </>
+  );
+}

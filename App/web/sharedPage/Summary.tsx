@@ -1,0 +1,68 @@
+import { mdiCheckCircle, mdiClockOutline, mdiTrayArrowDown } from '@mdi/js';
+import type { ReactElement } from 'react';
+
+import {
+  displayTagValue,
+  formatInZone,
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  NUMBER_LABELS,
+  type SharedShipment,
+} from '@stowshot/data';
+
+import { describeFile } from '@app/features/reports/describe';
+import { countOf } from '@app/utils/countOf';
+
+import { Glyph } from './Glyph';
+
+/** Which shipment this is, how far it has come, and its report. */
+export function Summary({
+  organisation: { timeZone },
+  shipment,
+  report,
+}: SharedShipment): ReactElement {
+  const { reference, submittedAt, photoCount } = shipment;
+  const numbers = NUMBER_KINDS.flatMap(kind => {
+    const value = shipment[NUMBER_FIELDS[kind]];
+    return value ? { kind, value } : [];
+  });
+
+  return (
+    <div className="summary stack">
+      <div>
+        <h1>{reference}</h1>
+        <p className={`status ${submittedAt ? 'done' : 'waiting'}`}>
+          <Glyph path={submittedAt ? mdiCheckCircle : mdiClockOutline} />
+          <span className="muted">
+            {submittedAt
+              ? `Submitted ${formatInZone(submittedAt, timeZone)}`
+              : 'Draft, may still change'}
+            {` · ${countOf(photoCount, 'photo')}`}
+          </span>
+        </p>
+      </div>
+      {numbers.length > 0 && (
+        <dl className="card numbers">
+          {numbers.map(({ kind, value }) => (
+            <div key={kind}>
+              <dt>{NUMBER_LABELS[kind]}</dt>
+              <dd className="mono">{displayTagValue(kind, value)}</dd>
+            </div>
+          ))}
+        </dl>
+      )}
+      {report && (
+        <div className="report">
+          <a className="action" href={report.pdfUrl} download>
+            <Glyph path={mdiTrayArrowDown} />
+            Download report
+          </a>
+          <p className="caption">
+            PDF · {describeFile(report)} ·{' '}
+            {formatInZone(report.generatedAt, timeZone)}
+          </p>
+        </div>
+      )}
+    </div>
+  );
+}

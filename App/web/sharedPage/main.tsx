@@ -1,0 +1,22 @@
+// The page that a link opens. It is an entry point of its own, in plain HTML, so that a visitor loads
+// none of the app: no store, sync, service worker or recognition.
+
+import '../page/fonts';
+import './styles/page.css';
+import './styles/summary.css';
+import './styles/steps.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { loadShared } from './loadShared';
+import { SharedPage } from './SharedPage';
+import { TOKENS_CSS } from './styles/tokens';
+
+const root = document.getElementById('root');
+if (!root) throw new Error('The page has no element with the id "root"');
+createRoot(root).render(
+  <>
+    <style>{TOKENS_CSS}</style>
+    <SharedPage loading={loadShared(location.pathname)} />
+  </>,
+);

@@ -1,0 +1,115 @@
+.sender {
+  display: flex;
+  flex-direction: row-reverse;
+  align-items: center;
+  gap: var(--space-lg);
+  margin-bottom: var(--space-xl);
+  padding-block: var(--space-lg);
+  border-bottom: 1px solid var(--separator);
+}
+
+.sender p {
+  display: grid;
+  flex: 1;
+}
+
+.sender img {
+  max-width: 45%;
+  height: 3.25rem;
+  padding: var(--space-sm) var(--space-md);
+  border-radius: var(--radius-md);
+  background: var(--paper);
+  object-fit: contain;
+}
+
+.shipment {
+  display: grid;
+  flex: 1;
+  align-content: start;
+  align-items: start;
+  gap: var(--space-xl);
+}
+
+.status {
+  display: flex;
+  gap: var(--space-sm);
+  margin-top: var(--space-sm);
+  font-size: 0.9375rem;
+}
+
+.numbers {
+  padding-left: var(--space-lg);
+}
+
+.numbers > div {
+  padding: var(--space-md) var(--space-lg) var(--space-md) 0;
+}
+
+.report p {
+  margin-top: var(--space-sm);
+  text-align: center;
+}
+
+.findings h2 {
+  display: flex;
+  gap: var(--space-sm);
+  padding: var(--space-md) var(--space-lg);
+  background: var(--wrongSoft);
+  color: var(--wrong);
+}
+
+.findings button {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  width: 100%;
+}
+
+.findings :is(button, summary) {
+  padding: var(--space-md) var(--space-lg);
+  font-size: 0.9375rem;
+  outline-offset: -2px;
+}
+
+.findings :is(button + button, details) {
+  border-top: 1px solid var(--separator);
+}
+
+.findings button:hover {
+  background: var(--hover);
+}
+
+.findings img {
+  flex: none;
+  width: 3.25rem;
+  height: 3.25rem;
+  border-radius: var(--radius-md);
+  background: var(--field);
+  object-fit: cover;
+}
+
+.findings .words {
+  display: grid;
+  flex: 1;
+  gap: var(--space-xxs);
+}
+
+.findings button .glyph {
+  color: var(--border);
+}
+
+@media (min-width: 64rem) {
+  .sender {
+    margin-bottom: var(--space-xxl);
+  }
+
+  .shipment {
+    grid-template-columns: 21.5rem 1fr;
+    gap: var(--space-xxl);
+  }
+
+  .summary {
+    position: sticky;
+    top: var(--space-xl);
+  }
+}

@@ -1,0 +1,52 @@
+.viewer {
+  display: grid;
+  grid-template: 1fr min(30%, 16rem) / minmax(0, 1fr);
+  height: 100%;
+  color: var(--text);
+  color-scheme: dark;
+}
+
+.stage {
+  position: relative;
+}
+
+.stage button:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.counter {
+  position: absolute;
+  top: var(--space-lg);
+  left: var(--space-xs);
+  padding: var(--space-xs) var(--space-md);
+  border-radius: var(--radius-round);
+  background: var(--photoScrim);
+}
+
+.facts {
+  overflow-y: auto;
+  padding: var(--space-lg);
+  outline-offset: -2px;
+  background: var(--card);
+  overscroll-behavior: contain;
+}
+
+.facts .tags {
+  margin-top: var(--space-sm);
+}
+
+.damage {
+  margin-top: var(--space-md);
+  padding: var(--space-sm) var(--space-md);
+  border-radius: var(--radius-md);
+  background: var(--wrongSoft);
+  color: var(--wrong);
+  font-size: 0.9375rem;
+}
+
+@media (orientation: landscape) {
+  .viewer {
+    grid-template: minmax(0, 1fr) / 1fr min(35%, 22rem);
+  }
+}
