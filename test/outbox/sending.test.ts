@@ -4,6 +4,7 @@ import {
   createShipment,
   deletePhoto,
   editShipment,
+  mailLink,
   movePhoto,
   submitShipment,
   tagPhoto,
@@ -257,4 +258,21 @@ test("two people's edits to different fields both survive, and a deletion reache
   await office.call('deleteShipment', { id: shipmentId });
   await phone.dispatch(pullChanges());
   expect(onPhone()).toBeUndefined();
+});
+
+test('a link is mailed after the photos before it, and while mail is down holds up none after it', async () => {
+  const sent = [];
+  phone.standIn.queue.faultFor = name => {
+    if (name === 'uploadPhoto' || name === 'createLink') sent.push(name);
+    return name === 'createLink' ? 'fail' : 'none';
+  };
+  await phone.capture(shipmentId, 'before');
+  await phone.dispatch(
+    mailLink({ shipmentId, email: 'desk@customer.test', expiresInDays: 7 }),
+  );
+  await phone.capture(shipmentId, 'after');
+
+  await phone.reconnect();
+  expect(sent).toEqual(['uploadPhoto', 'createLink', 'uploadPhoto']);
+  expect(phone.entries()).toMatchObject([{ kind: 'mailLink' }]);
 });

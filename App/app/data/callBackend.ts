@@ -25,6 +25,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
   if (news.reports?.length || news.deleted?.length) lists.push('listReports');
+  if (name === 'createLink' || name === 'revokeLink') lists.push('listLinks');
   return lists;
 }
 

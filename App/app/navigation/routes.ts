@@ -14,7 +14,7 @@ export type ShipmentFilterParams = {
 };
 
 type PhotoFilterParams = {
-  tag?: string;
+  q?: string;
   stepId?: string;
   takenBy?: string;
   from?: string;
@@ -49,6 +49,8 @@ export type StackParams = {
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
   PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;
+  ShipmentLinks: { shipmentId: string };
+  ShipmentHistory: { shipmentId: string };
   ShipmentReports: { shipmentId: string };
   ReportPreview: { reportId: string };
 
@@ -65,6 +67,7 @@ export type StackParams = {
   EditTemplate: { templateId: string };
   Users: undefined;
   InviteUser: undefined;
+  DeletedShipments: undefined;
 
   NotFound: undefined;
 };

@@ -11,6 +11,7 @@ interface Changes {
   createShipment: { masterId: string; fields: ShipmentFields };
   editShipment: { fields: ShipmentEdit };
   submitShipment: { photoIds: string[] };
+  mailLink: { email: string; expiresInDays: number };
   addPhoto: {
     photoId: string;
     stepId: string;

@@ -10,5 +10,6 @@ export {
 export {
   createShipment,
   editShipment,
+  mailLink,
   submitShipment,
 } from './shipmentActions';

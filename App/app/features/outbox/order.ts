@@ -1,5 +1,10 @@
 import { type Entry, subjectsOf } from './entry';
 
+/** Nothing waits for a mail, or a mail server that is down would hold photos back. */
+function holdsOthersUp({ kind }: Entry): boolean {
+  return kind !== 'mailLink';
+}
+
 /** The entries that were refused, and those that cannot go until a refused one does. */
 export function findStuck(entries: readonly Entry[]): Set<string> {
   const stuck = new Set<string>();
@@ -16,6 +21,7 @@ export function findStuck(entries: readonly Entry[]): Set<string> {
     if (!entry.refusal && !waits) continue;
 
     stuck.add(entry.id);
+    if (!holdsOthersUp(entry)) continue;
     for (const id of subjectsOf(entry)) unfinishedShipments.add(id);
     if (entry.kind === 'createShipment') absent.add(entry.shipmentId);
     if (entry.kind === 'addPhoto' || entry.kind === 'movePhoto')
@@ -34,7 +40,7 @@ export function findFirstInLine(
     if (stuck.has(entry.id)) return false;
     const subjects = subjectsOf(entry);
     const isFirst = !subjects.some(id => taken.has(id));
-    for (const id of subjects) taken.add(id);
+    if (holdsOthersUp(entry)) for (const id of subjects) taken.add(id);
     return isFirst;
   });
 }

@@ -17,7 +17,7 @@ import { selectDefaultMasterId } from '@app/features/records/selectors';
 import type { AsyncThunk } from '@app/redux';
 
 import { enqueue, updateOutbox } from './enqueue';
-import type { Entry } from './entry';
+import type { Change, Entry } from './entry';
 import { selectEntries } from './selectors';
 
 /** Resolves to the new shipment's id. Unless a master is chosen, it follows the first in use. */
@@ -95,4 +95,9 @@ export function submitShipment(shipmentId: string): AsyncThunk {
       ),
     );
   };
+}
+
+/** Has the server make a link and mail it, once all that was recorded before has arrived. */
+export function mailLink(mail: Omit<Change<'mailLink'>, 'kind'>): AsyncThunk {
+  return enqueue({ kind: 'mailLink', ...mail });
 }

@@ -91,6 +91,16 @@ export function deliver(
       case 'editShipment':
         await call('updateShipment', { id: shipmentId, ...entry.fields }, once);
         return;
+      case 'mailLink': {
+        const { id, email, expiresInDays } = entry;
+        await call('createLink', {
+          id,
+          shipmentId,
+          email,
+          expiresInDays,
+        }).catch(tolerate('already_deleted'));
+        return;
+      }
       case 'addPhoto':
         return uploadPhoto({
           entry,

@@ -44,6 +44,8 @@ export function describeEntry(
     }
     case 'submitShipment':
       return 'Submit';
+    case 'mailLink':
+      return `Mail a link to ${entry.email}`;
     case 'addPhoto':
       return `Photo: ${stepName(entry.stepId)}`;
     case 'setDamage':

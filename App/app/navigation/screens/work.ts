@@ -80,6 +80,28 @@ export const WORK_SCREENS = {
           .PhotoViewerScreen,
     ),
   },
+  ShipmentLinks: {
+    path: 'shipments/:shipmentId/links',
+    title: 'Send a link',
+    audience: 'operator',
+    parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/links/screens/ShipmentLinksScreen'))
+          .ShipmentLinksScreen,
+    ),
+  },
+  ShipmentHistory: {
+    path: 'shipments/:shipmentId/history',
+    title: 'History',
+    audience: 'viewer',
+    parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/history/screens/ShipmentHistoryScreen'))
+          .ShipmentHistoryScreen,
+    ),
+  },
   ShipmentReports: {
     path: 'shipments/:shipmentId/reports',
     title: 'Shipment reports',

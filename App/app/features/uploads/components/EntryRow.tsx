@@ -14,6 +14,7 @@ const ICONS: Record<Exclude<ChangeKind, 'addPhoto'>, IconName> = {
   createShipment: 'truck-outline',
   editShipment: 'pencil-outline',
   submitShipment: 'send-outline',
+  mailLink: 'email-outline',
   tagPhoto: 'tag-outline',
   movePhoto: 'image-move',
   deletePhoto: 'trash-can-outline',

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
-import type { LocalShipment } from '@app/data';
+import { type LocalShipment, useHasRole } from '@app/data';
+import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
 import { type Action, HeaderAction } from './HeaderAction';
 
@@ -16,9 +18,20 @@ export function MoreActions({
 }: {
   shipment: LocalShipment;
 }): ReactElement {
+  const navigation = useNavigation();
+  const mayShare = useHasRole('operator');
+  const exportEvidence = useEvidenceExport(shipment.id);
   const [open, setOpen] = useState(false);
 
-  const offers: Offer[] = [];
+  const offers: Offer[] = [
+    mayShare && {
+      icon: 'link-variant',
+      label: 'Send a link',
+      detail: 'For someone with no account',
+      onPress: () =>
+        navigation.navigate('ShipmentLinks', { shipmentId: shipment.id }),
+    },
+  ];
 
   return (
     <>

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { isLinkLive, type Link } from '@stowshot/data';
+
+import { Badge } from '@app/components/Badge';
+import { Row } from '@app/components/Row';
+import { useFormatTime, usePersonName } from '@app/data';
+import { countOf } from '@app/utils/countOf';
+
+/** Whom a link is for, who made it, and what has become of it. */
+export function LinkRow({ link }: { link: Link }): ReactElement {
+  const { createdBy, createdAt, expiresAt, revokedAt, lastViewedAt } = link;
+  const formatTime = useFormatTime();
+  const nameOf = usePersonName();
+  const lines = [
+    `${nameOf(createdBy)} · ${formatTime(createdAt)}`,
+    lastViewedAt && `Last opened ${formatTime(lastViewedAt)}`,
+    revokedAt
+      ? `Revoked ${formatTime(revokedAt)}`
+      : `${isLinkLive(link) ? 'Expires' : 'Expired'} ${formatTime(expiresAt)}`,
+  ];
+  return (
+    <Row
+      label={link.email ?? 'Copied link'}
+      detail={lines.filter(Boolean).join('\n')}
+      trailing={
+        link.viewCount > 0 ? (
+          <Badge
+            tone="done"
+            icon="eye-outline"
+            label={countOf(link.viewCount, 'view')}
+          />
+        ) : (
+          <Badge label="Not opened" />
+        )
+      }
+    />
+  );
+}

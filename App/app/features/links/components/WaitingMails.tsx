@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { notifyOfError } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { discardEntry } from '@app/features/outbox';
+import type { Entry } from '@app/features/outbox/entry';
+import { selectEntries } from '@app/features/outbox/selectors';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+function WaitingMail({ mail }: { mail: Entry<'mailLink'> }): ReactElement {
+  const dispatch = useStoreDispatch();
+  const attempt = useStoreSelector(state => state.sync.attempts[mail.id]);
+  return (
+    <Row
+      label={mail.email}
+      detail={mail.refusal?.detail ?? attempt?.setback?.reason}
+      trailing={
+        <Button
+          kind="plain"
+          label="Cancel"
+          accessibilityLabel={`Cancel the mail to ${mail.email}`}
+          disabled={typeof attempt?.progress === 'number'}
+          onPress={() => void dispatch(discardEntry(mail)).catch(notifyOfError)}
+        />
+      }
+    />
+  );
+}
+
+/** The links that this device has yet to ask the server to mail. */
+export function WaitingMails({
+  shipmentId,
+}: {
+  shipmentId: string;
+}): ReactElement | null {
+  const mails = useStoreSelector(selectEntries)
+    .filter(entry => entry.kind === 'mailLink')
+    .filter(mail => mail.shipmentId === shipmentId);
+  if (mails.length === 0) return null;
+  return (
+    <Group label="Waiting to be mailed">
+      {mails.map(mail => (
+        <WaitingMail key={mail.id} mail={mail} />
+      ))}
+    </Group>
+  );
+}

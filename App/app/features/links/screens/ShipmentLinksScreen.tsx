@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { Screen } from '@app/components/Screen';
+import { useOnline, useServerList, useShipment } from '@app/data';
+import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreSelector } from '@app/redux';
+
+import { LinkGroups } from '../components/LinkGroups';
+import { NewLinkForm } from '../components/NewLinkForm';
+import { WaitingMails } from '../components/WaitingMails';
+
+export function ShipmentLinksScreen({
+  route,
+}: ScreenProps<'ShipmentLinks'>): ReactElement {
+  const { shipmentId } = route.params;
+  const { shipment, ...open } = useShipment(shipmentId);
+  const online = useOnline();
+  const onServer = useStoreSelector(
+    state => shipmentId in state.records.shipments,
+  );
+  const links = useServerList('listLinks', onServer ? { shipmentId } : null);
+
+  return (
+    <Screen
+      title="Send a link"
+      subtitle={shipment?.reference}
+      onRefresh={links.refresh}
+    >
+      {shipment ? (
+        <>
+          {!online && (
+            <Banner
+              inset
+              tone="waiting"
+              icon="cloud-off-outline"
+              message="You are offline. A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection."
+            />
+          )}
+          <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
+          <WaitingMails shipmentId={shipmentId} />
+          <LinkGroups links={links} />
+        </>
+      ) : (
+        <MissingShipment {...open} />
+      )}
+    </Screen>
+  );
+}
