@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { Printer } from './features/reports/printer';
 import type { FileStore } from './files/file-store';
 import type { RateLimits } from './http/rate-limits';
 import type { Mailer } from './mail/mailer';
@@ -10,6 +11,7 @@ export interface Services {
   settings: Settings;
   files: FileStore;
   mailer: Mailer;
+  printer: Printer;
   logger: Logger;
   limits: RateLimits;
   /** Runs when the server stops, after the last request. */

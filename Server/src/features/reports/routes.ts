@@ -5,13 +5,14 @@ import { generateReport } from './service';
 
 export function reportRoutes({
   files,
+  printer,
 }: Services): Handlers<
   'listReports' | 'generateReport' | 'getReport' | 'getReportPdf'
 > {
   return {
     listReports: ({ db, input }) => listReports(db, input),
     generateReport: {
-      ownTransaction: context => generateReport(context, files),
+      ownTransaction: context => generateReport(context, { files, printer }),
     },
     getReport: ({ db, input }) => requireReport(db, input.id),
     async getReportPdf({ db, input }) {
