@@ -35,16 +35,20 @@ export function useWaitingPicture(photoId: string): Picture | null | undefined {
   return opened?.fileName === fileName ? opened.picture : undefined;
 }
 
+/** Turns one of the server's file addresses into an Image's source. */
+export function useFileLocator(): (url: string) => FileLocation {
+  const backend = useBackend();
+  // On a phone the source holds the access token, so a new token must draw the image again.
+  useStoreSelector(state => state.sync.tokenRenewals);
+  return url => backend.locateFile(url);
+}
+
 /** An Image's source for a photo, whether it waits on this device or is stored. Undefined for a moment at first. */
 export function usePhotoSource(
   photoId: string,
   size: PhotoSize,
 ): FileLocation | undefined {
-  const backend = useBackend();
-  // On a phone the source holds the access token, so a new token must draw the image again.
-  useStoreSelector(state => state.sync.tokenRenewals);
+  const locate = useFileLocator();
   const picture = useWaitingPicture(photoId);
-  return picture === null
-    ? backend.locateFile(photoUrl(photoId, size))
-    : picture;
+  return picture === null ? locate(photoUrl(photoId, size)) : picture;
 }

@@ -31,6 +31,8 @@ const READERS: Readers = {
   // The session takes `me` only if it is the signed-in user.
   updateUser: user => ({ me: user, people: [user] }),
   updateOrganisation: organisation => ({ organisation }),
+  setLogo: organisation => ({ organisation }),
+  removeLogo: organisation => ({ organisation }),
   createMaster: master => ({ masters: [master] }),
   updateMaster: master => ({ masters: [master] }),
   listSteps: ({ items }) => ({ steps: items }),

@@ -17,6 +17,7 @@ import {
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
+import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useMasterSteps } from '@app/data';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
@@ -38,6 +39,7 @@ function startingFields(steps: readonly Step[]): TemplateFields {
     header: '',
     columns: numbers.slice(0, LIMITS.reportColumns).map(item => item.id),
     photosPerRow: 2,
+    runOnSubmit: false,
   };
 }
 
@@ -70,6 +72,7 @@ export function TemplateForm({
     name: 'columns',
   });
   const { field: perRow } = useController({ control, name: 'photosPerRow' });
+  const { field: onSubmit } = useController({ control, name: 'runOnSubmit' });
   const preview = (
     <LayoutPreview
       header={header}
@@ -114,6 +117,13 @@ export function TemplateForm({
               onChange={perRow.onChange}
             />
             {!sideBySide && preview}
+            <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
+              <SwitchRow
+                label="Run on Submit"
+                value={!!onSubmit.value}
+                onChange={onSubmit.onChange}
+              />
+            </Group>
             {template && (
               <DeleteTemplate
                 template={template}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '@app/components/Badge';
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -44,6 +45,9 @@ export function TemplatesScreen({
             key={template.id}
             label={template.name}
             detail={describeLayout(template)}
+            trailing={
+              template.runOnSubmit && <Badge tone="accent" label="On Submit" />
+            }
             onPress={() =>
               navigation.navigate('EditTemplate', { templateId: template.id })
             }

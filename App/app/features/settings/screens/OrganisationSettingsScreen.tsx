@@ -13,6 +13,7 @@ import { useBackend } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
 import { useServerForm } from '@app/hooks/useServerForm';
 
+import { LogoGroup } from '../components/LogoGroup';
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
 import { TimeZoneSheet } from '../components/TimeZoneSheet';
@@ -32,7 +33,11 @@ export function OrganisationSettingsScreen(): ReactElement {
   );
 }
 
-function OrganisationForm({ name, timeZone }: Organisation): ReactElement {
+function OrganisationForm({
+  name,
+  timeZone,
+  logoId,
+}: Organisation): ReactElement {
   const backend = useBackend();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
@@ -54,7 +59,10 @@ function OrganisationForm({ name, timeZone }: Organisation): ReactElement {
     <SettingsEditor title={TITLE} form={form}>
       {editor => (
         <>
-          <Group form footer="The name appears in invitations and on reports.">
+          <Group
+            form
+            footer="The name appears in invitations, reports and links."
+          >
             <FormField
               {...ORGANISATION_INPUT}
               control={form.control}
@@ -73,6 +81,7 @@ function OrganisationForm({ name, timeZone }: Organisation): ReactElement {
           {!!fieldState.error?.message && (
             <Banner inset tone="wrong" message={fieldState.error.message} />
           )}
+          <LogoGroup logoId={logoId} />
           {choosing && (
             <TimeZoneSheet
               value={zone.value}

@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from 'react';
+import { Image, View } from 'react-native';
+
+import { logoUrl } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { useConfirm } from '@app/components/Confirm';
+import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { useBackend, useFileLocator, useOnline } from '@app/data';
+import { type Picture, useDevice } from '@app/device';
+import { useGallery } from '@app/features/capture/hooks/useGallery';
+import { makeStyles, size, space } from '@app/theme';
+import { errorMessage } from '@app/utils/errorMessage';
+
+/** Uploads, replaces or removes the organisation's logo, without waiting for the form's Save. */
+export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
+  const styles = useStyles();
+  const backend = useBackend();
+  const confirm = useConfirm();
+  const locate = useFileLocator();
+  const online = useOnline();
+  const { photoFiles } = useDevice();
+  const [uploading, setUploading] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const fail = (error: unknown): void => setRefusal(errorMessage(error));
+
+  async function upload(picture: Picture): Promise<void> {
+    setUploading(true);
+    try {
+      const image = await photoFiles.forUpload(picture);
+      await backend.call('setLogo', { image });
+      notify('Logo saved');
+    } finally {
+      photoFiles.release(picture);
+      setUploading(false);
+    }
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: 'Remove the logo?',
+      message: 'Reports that were generated earlier keep it.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    setRefusal(undefined);
+    await backend.call('removeLogo', {});
+    notify('Logo removed');
+  }
+
+  const gallery = useGallery({
+    several: false,
+    takesDrops: false,
+    onPick({ pictures: [picture], refusals }) {
+      setRefusal(refusals[0]);
+      if (picture) upload(picture).catch(fail);
+    },
+  });
+  const offer = logoId ? 'Replace logo' : 'Upload a logo';
+
+  return (
+    <>
+      <Group
+        label="Logo"
+        footer="A JPEG, PNG or WebP. It is saved at once, and appears on new reports and on the pages that links open."
+      >
+        {!!logoId && (
+          <View style={styles.paper}>
+            <Image
+              accessibilityLabel="Your logo"
+              source={locate(logoUrl(logoId))}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          </View>
+        )}
+        <Row
+          kind="action"
+          icon="image-outline"
+          label={uploading ? 'Uploading…' : offer}
+          disabled={!online}
+          onPress={() => uploading || gallery.open()}
+        />
+        {!!logoId && (
+          <Row
+            kind="destructive"
+            icon="trash-can-outline"
+            label="Remove logo"
+            disabled={!online || uploading}
+            onPress={() => void remove().catch(fail)}
+          />
+        )}
+      </Group>
+      {!!refusal && <Banner inset tone="wrong" message={refusal} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  paper: {
+    alignItems: 'center',
+    padding: space.xl,
+    backgroundColor: colors.paper,
+  },
+  logo: { width: 3 * size.emblem, height: size.emblem },
+}));

@@ -1,0 +1,105 @@
+import sharp from 'sharp';
+import { afterAll, expect, test } from 'vitest';
+
+import { bearerOf, send } from '../support/http';
+import {
+  createOrganisation,
+  plainPicture,
+  refusalOf,
+} from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const org = await createOrganisation(server);
+const { admin } = org;
+const viewer = await bearerOf(server, org.viewer);
+
+const setLogo = async picture =>
+  admin.call('setLogo', { image: new Blob([await picture.toBuffer()]) });
+const download = ({ logoId }) =>
+  send(server, 'getLogo', { id: logoId }, viewer);
+
+/** Two bars, 300 by 100 together, far from the edges of a transparent picture. */
+const bars = ink =>
+  sharp(
+    Buffer.from(
+      `<svg width="900" height="900"><path fill="${ink}" d="M300 400h100v100h-100zM500 400h100v100h-100z"/></svg>`,
+    ),
+  );
+
+test.each([
+  ['dark ink on a clear ground stands on white', bars('navy').png(), 300, 255],
+  [
+    'white ink on a clear ground gets a dark plate',
+    bars('white').png(),
+    356,
+    17,
+  ],
+  ['16-bit grey', bars('black').toColourspace('grey16').png(), 300, 255],
+  [
+    'white margins',
+    bars('navy').flatten({ background: 'white' }).webp({ lossless: true }),
+    300,
+    255,
+  ],
+])(
+  'a logo loses its margins and stays visible: %s',
+  async (_, picture, width, ground) => {
+    const response = await download(await setLogo(picture));
+    const { data, info } = await sharp(await response.arrayBuffer())
+      .extractChannel('red')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    expect(info.width).toBe(width);
+    expect(data[data.length / 2 + width / 2]).toBe(ground);
+  },
+);
+
+test('a file that is no logo is refused, and the old logo stays', async () => {
+  const { logoId } = await setLogo(plainPicture().toColourspace('cmyk').jpeg());
+  const svg = new Blob(['<svg xmlns="http://www.w3.org/2000/svg"/>']);
+  expect((await refusalOf(admin.call('setLogo', { image: svg }))).status).toBe(
+    415,
+  );
+  for (const picture of [plainPicture(1, 1), plainPicture(9000, 20)])
+    expect((await refusalOf(setLogo(picture.png()))).detail).toContain(
+      'too small or narrow',
+    );
+  expect(await admin.call('getOrganisation', {})).toMatchObject({ logoId });
+});
+
+test('reports carry the logo in its own shape, clear of a long title, until it is removed', async () => {
+  const template = await admin.call('createTemplate', {
+    name: 'Claim',
+    header: 'A long title '.repeat(6),
+    columns: [org.itemId('Packages')],
+    photosPerRow: 2,
+  });
+  const order = { templateId: template.id, shipmentId: (await org.draft()).id };
+  async function pageOne() {
+    const { id } = await admin.call('generateReport', order);
+    const response = await send(server, 'getReportPdf', { id }, viewer);
+    return (await readPdf(await response.arrayBuffer(), { withImages: true }))
+      .pages[0];
+  }
+
+  let organisation;
+  for (const [width, height] of [
+    [1600, 200],
+    [300, 900],
+  ]) {
+    organisation = await setLogo(plainPicture(width, height).png());
+    const { images, pieces } = await pageOne();
+    const [logo] = images;
+    expect(logo.width / logo.height).toBeCloseTo(width / height);
+    const title = pieces.filter(({ text }) => text.includes('title'));
+    expect(title).not.toEqual([]);
+    for (const line of title) expect(line.x + line.width).toBeLessThan(logo.x);
+  }
+
+  expect((await admin.call('removeLogo', {})).logoId).toBeNull();
+  expect((await download(organisation)).status).toBe(404);
+  expect((await pageOne()).images).toEqual([]);
+});
