@@ -15,6 +15,10 @@ const CONNECT_LIMIT_MS = 20_000;
 const PROBE_AFTER_MS = 10_000;
 // A server that vanishes in mid-transaction would keep its locks, and stall every change feed, for hours.
 const IDLE_TRANSACTION_LIMIT_MS = 60_000;
+// A new connection takes several times as long as a request, so one is kept from burst to burst.
+const IDLE_CONNECTION_LIMIT_MS = 5 * 60_000;
+// The defaults suit spinning disks and long queries, and ours are short walks along an index.
+const PLANNER = '-c random_page_cost=1.1 -c jit=off';
 
 export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -31,6 +35,8 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_LIMIT_MS,
+    options: PLANNER,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_LIMIT_MS,

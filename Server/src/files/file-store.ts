@@ -31,3 +31,12 @@ export interface FileStore {
   /** Fails if the store is out of reach, or nothing can be staged. */
   check(): Promise<void>;
 }
+
+/** Null if there is no such file. */
+export async function readWhole(
+  files: FileStore,
+  key: string,
+): Promise<Buffer | null> {
+  const file = await files.open(key);
+  return file && Buffer.concat((await file.stream.toArray()) as Buffer[]);
+}

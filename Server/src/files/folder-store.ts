@@ -2,7 +2,12 @@ import * as fs from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
 import type { FileStore } from './file-store';
-import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
+import {
+  BYTES_AT_ONCE,
+  nullIfMissing,
+  openStaging,
+  STAGING_FOLDER,
+} from './staging';
 
 // A disk of its own has the second, and only root may look inside.
 const UNLISTED = [STAGING_FOLDER, 'lost+found'];
@@ -44,7 +49,12 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
       const handle = await fs.open(join(root, key)).catch(nullIfMissing);
       if (!handle) return null;
       const { size } = await handle.stat();
-      return { stream: handle.createReadStream(), sizeBytes: size };
+      const stream = handle.createReadStream({
+        highWaterMark: BYTES_AT_ONCE,
+        // Spares it a last, empty read.
+        end: Math.max(size - 1, 0),
+      });
+      return { stream, sizeBytes: size };
     },
 
     async has(key) {

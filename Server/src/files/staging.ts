@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { DAY } from '../seconds';
 import type { FileStore } from './file-store';
 
 /** Its name inside MEDIA_DIR. */
 export const STAGING_FOLDER = 'staging';
+
+/** Each read or write is a trip to another thread, so a photo should take few. */
+export const BYTES_AT_ONCE = 2 ** 20;
 
 // The folder may be the system's temporary one, which other programs use too.
 const PREFIX = 'stowshot-staged-';
@@ -25,13 +29,22 @@ export async function openStaging(
 
   const stage: FileStore['stage'] = async source => {
     const path = join(folder, PREFIX + randomUUID());
-    const discard = (): Promise<void> => fs.rm(path, { force: true });
+    let isKept = false;
+    async function discard(): Promise<void> {
+      if (!isKept) await fs.rm(path, { force: true });
+    }
     try {
-      await fs.writeFile(path, source, { mode: 0o640 });
+      // Opened first, so that a source that fails at once cannot be discarded before its file exists.
+      const handle = await fs.open(path, 'w', 0o640);
+      const file = handle.createWriteStream({ highWaterMark: BYTES_AT_ONCE });
+      await pipeline(source instanceof Uint8Array ? [source] : source, file);
       return {
         path,
-        sizeBytes: (await fs.stat(path)).size,
-        keep: key => moveToStore(path, key),
+        sizeBytes: file.bytesWritten,
+        async keep(key) {
+          await moveToStore(path, key);
+          isKept = true;
+        },
         discard,
       };
     } catch (error) {

@@ -68,7 +68,8 @@ export function createApp(
       xFrameOptions: { action: 'deny' },
     }),
   );
-  app.use(compression());
+  // An upload's receipt stays below this, and would not be worth the work.
+  app.use(compression({ threshold: '2kb' }));
   app.use(['/shared', '/api/shared'], forbidIndexing);
   app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);

@@ -6,27 +6,29 @@ export interface ImageFormat {
   signature: RegExp;
   /** Whether the image runs to its end. Decoders pass half a file without complaint. Data after it is fine. */
   isWhole(bytes: Buffer): boolean;
+  /** Whether the file's two ends, which do not overlap, are enough to show that. */
+  isPlainlyWhole?(head: Buffer, tail: Buffer): boolean;
 }
 
-const JPEG_END = 0xd9;
+const JPEG_END = Buffer.of(0xff, 0xd9);
 const JPEG_SCAN = 0xda;
 
-/** Segments are skipped by their length, so the end of an embedded thumbnail is not taken for the photo's. */
-function isWholeJpeg(bytes: Buffer): boolean {
-  let scanned = false;
+/**
+ * Where the image data begins, or Infinity. Segments are skipped by their length, so an embedded thumbnail is not
+ * taken for the photo. Image data escapes each 0xFF, so an end marker after this place is a real one.
+ */
+function startOfJpegData(bytes: Buffer): number {
   let at = bytes.indexOf(0xff, 2);
-  while (at >= 0 && at + 1 < bytes.length) {
+  while (at >= 0 && at + 4 <= bytes.length) {
     const marker = bytes.readUInt8(at + 1);
-    if (marker === JPEG_END) return scanned;
-    scanned ||= marker === JPEG_SCAN;
-    // The others are padding, an escaped 0xFF in the image data, or a restart marker.
+    if (marker === JPEG_SCAN) return at;
+    // The others are padding, or stand alone.
     const hasLength =
-      marker >= 0xc0 && marker !== 0xff && (marker < 0xd0 || marker > 0xd8);
-    if (hasLength && at + 4 > bytes.length) return false;
+      marker >= 0xc0 && marker !== 0xff && (marker < 0xd0 || marker > 0xd9);
     const skip = hasLength ? 2 + bytes.readUInt16BE(at + 2) : 1;
     at = bytes.indexOf(0xff, at + skip);
   }
-  return false;
+  return Infinity;
 }
 
 function isWholePng(bytes: Buffer): boolean {
@@ -56,7 +58,9 @@ const FORMATS: ImageFormat[] = [
     mediaType: 'image/jpeg',
     extension: '.jpg',
     signature: /^\xff\xd8\xff/,
-    isWhole: isWholeJpeg,
+    isWhole: bytes => bytes.lastIndexOf(JPEG_END) > startOfJpegData(bytes),
+    isPlainlyWhole: (head, tail) =>
+      startOfJpegData(head) < head.length && tail.includes(JPEG_END),
   },
   {
     mediaType: 'image/png',

@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { LIMITS, ProblemError } from '@stowshot/data';
 
+import type { StagedFile } from '../files/file-store';
 import { formatOf } from './formats';
 
 export interface ImageFacts {
@@ -16,31 +17,51 @@ export interface ImageFacts {
   exif: Buffer | undefined;
 }
 
-// Each check holds a whole file in memory.
+const HEAD_BYTES = 128 * 1024;
+const TAIL_BYTES = 1024;
+
+// These hold a whole file in memory.
 const inTurn = pLimit(2);
 
+async function readEnds({
+  path,
+  sizeBytes,
+}: StagedFile): Promise<[head: Buffer, tail: Buffer]> {
+  const file = await open(path);
+  async function read(start: number, end: number): Promise<Buffer> {
+    const buffer = Buffer.alloc(end - start);
+    return (await file.read({ buffer, position: start })).buffer;
+  }
+  const tailStart =
+    sizeBytes > 2 * TAIL_BYTES ? sizeBytes - TAIL_BYTES : sizeBytes;
+  return Promise.all([
+    read(0, Math.min(HEAD_BYTES, tailStart)),
+    read(tailStart, sizeBytes),
+  ]).finally(() => file.close());
+}
+
 /** Refuses a file that is not a whole photo within the limits. It decodes no pixels. */
-export function inspectImage(path: string): Promise<ImageFacts> {
-  return inTurn(async () => {
-    const bytes = await readFile(path);
-    const format = formatOf(bytes);
-    if (!format) throw new ProblemError('not_an_image');
+export async function inspectImage(file: StagedFile): Promise<ImageFacts> {
+  const [head, tail] = await readEnds(file);
+  const format = formatOf(head);
+  if (!format) throw new ProblemError('not_an_image');
 
-    const header = await sharp(bytes, {
-      failOn: 'none',
-      limitInputPixels: false,
-    })
-      .metadata()
-      .catch(() => null);
-    if (header && header.width * header.height > LIMITS.photoPixels) {
-      throw new ProblemError('too_large', {
-        detail: `A photo may have at most ${LIMITS.photoPixels / 1e6} megapixels`,
-      });
-    }
-    if (!header || !format.isWhole(bytes))
-      throw new ProblemError('damaged_image');
+  const header = await sharp(file.path, {
+    failOn: 'none',
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(() => null);
+  if (header && header.width * header.height > LIMITS.photoPixels) {
+    throw new ProblemError('too_large', {
+      detail: `A photo may have at most ${LIMITS.photoPixels / 1e6} megapixels`,
+    });
+  }
+  const isWhole =
+    format.isPlainlyWhole?.(head, tail) ||
+    (await inTurn(async () => format.isWhole(await readFile(file.path))));
+  if (!header || !isWhole) throw new ProblemError('damaged_image');
 
-    const { mediaType, extension } = format;
-    return { mediaType, extension, ...header.autoOrient, exif: header.exif };
-  });
+  const { mediaType, extension } = format;
+  return { mediaType, extension, ...header.autoOrient, exif: header.exif };
 }

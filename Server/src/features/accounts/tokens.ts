@@ -1,4 +1,4 @@
-import { createSecretKey } from 'node:crypto';
+import { subtle } from 'node:crypto';
 
 import { jwtVerify, SignJWT } from 'jose';
 
@@ -13,17 +13,24 @@ export interface Tokens {
 }
 
 export function createTokens(secret: string): Tokens {
-  const key = createSecretKey(secret, 'utf8');
+  // In any other form, jose would import it anew for each request.
+  const key = subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
   return {
-    sign(kind, claims) {
+    async sign(kind, claims) {
       const token = new SignJWT(claims)
         .setProtectedHeader({ alg: 'HS256' })
         .setAudience(kind);
       if (kind === 'access') token.setExpirationTime('1h');
-      return token.sign(key);
+      return token.sign(await key);
     },
-    read: (kind, token = '') =>
-      jwtVerify<Claims>(token, key, {
+    read: async (kind, token = '') =>
+      jwtVerify<Claims>(token, await key, {
         audience: kind,
         algorithms: ['HS256'],
       }).then(

@@ -13,7 +13,7 @@ export async function setLogo({
   db,
   image,
 }: Context<'setLogo'>): Promise<Organisation> {
-  await inspectImage(image.path);
+  await inspectImage(image);
   const logo = await prepareLogo(image.path);
   return db.transaction().execute(trx => replaceLogo(trx, logo));
 }

@@ -130,7 +130,7 @@ export async function uploadPhoto(
   const repeated = await earlierReceipt(db, { id, sha256 });
   if (repeated) return repeated;
 
-  const { exif, extension, ...facts } = await inspectImage(image.path);
+  const { exif, extension, ...facts } = await inspectImage(image);
   // Each attempt has a file of its own, so one that fails can never remove what its twin stored.
   const attempt = randomUUID().slice(0, 8);
   const storagePath = `${user.orgId}/photos/${id.slice(-2)}/${id}.${attempt}${extension}`;
