@@ -12,7 +12,11 @@ import {
 } from './page/page';
 import type { Scanner } from './page/scanner';
 import { type Field, findFields } from './paperwork/fields';
-import { readLabelled, readPrintedContainers } from './paperwork/numbers';
+import {
+  arrangeOnSheet,
+  readLabelled,
+  readPrintedContainers,
+} from './paperwork/numbers';
 import { isPaperwork, readSheet } from './paperwork/sheet';
 import { areaOf, coincide } from './picture/box';
 import { readSeals } from './seals/close-up';
@@ -82,18 +86,7 @@ export class Search {
   /** What has been found of a kind so far, the most prominent first. */
   found(kind: NumberKind): Sighting[] {
     if (kind !== 'container') return this.serials[kind];
-    // Some bill of lading numbers have just the shape of a container's.
-    const others = this.fields.filter(field => field.kind !== 'container');
-    return this.ballot
-      .winners()
-      .filter(
-        ({ box, value }) =>
-          !others.some(
-            other =>
-              coincide(other.value.box, box) &&
-              other.value.compact.includes(value.slice(5, 10)),
-          ),
-      );
+    return arrangeOnSheet(this.ballot.winners(), this.fields);
   }
 
   private atMost(pixels: number): number {

@@ -132,23 +132,19 @@ function assign({ kinds }: Label, values: Line[]): Field[] {
   ];
 }
 
+/** A bare word is no heading if it ends a sentence, or goes on as in "Booking date" and "Seal intact". */
+function isHeading({ isExplicit, start, end }: Label, { text }: Line): boolean {
+  const after = text.slice(end);
+  const goesOn =
+    /^ ?[A-Z]/.test(after) && findLabels(after.trim())[0]?.start !== 0;
+  return isExplicit || !(goesOn || ENDS_A_SENTENCE.test(text.slice(0, start)));
+}
+
 function rowsOfValues(label: Label, line: Line, lines: Line[]): Line[][] {
   const rest = partOf(line, label.end);
   const inline = leadingValues(rest);
   if (inline.length > 0) return [inline];
-  // "Booking date" and "Seal intact" go on with a word, and are other labels altogether.
-  if (
-    !label.isExplicit &&
-    /^ ?[A-Z]/.test(rest.text) &&
-    findLabels(rest.text.trim())[0]?.start !== 0
-  )
-    return [];
-
-  if (
-    !label.isExplicit &&
-    ENDS_A_SENTENCE.test(line.text.slice(0, label.start))
-  )
-    return [];
+  if (!isHeading(label, line)) return [];
 
   const heading = partOf(line, label.start, label.end).box;
   const beside = rest.compact === '' ? valuesBeside(line.box, lines) : [];

@@ -1,9 +1,12 @@
+import { sortBy } from 'es-toolkit';
+
 import { numberError } from '@stowshot/data';
 
 import type { Ballot } from '../containers/ballot';
 import { readFromOwnerCode } from '../containers/in-lines';
 import { type Line, partOf } from '../page/line';
 import type { Scanner } from '../page/scanner';
+import { coincide, offsetOf } from '../picture/box';
 import { confirmSerial } from '../serials/confirm';
 import type { Sighting } from '../sighting';
 import type { Field } from './fields';
@@ -28,6 +31,29 @@ export async function readPrintedContainers(
         await readFromOwnerCode(scanner, ballot, start, others);
     }
   }
+}
+
+/**
+ * Drops the container numbers that a label gives to something else, as some bill of lading numbers
+ * have just their shape. The rest go from the top down, so that the first matches the first seal.
+ */
+export function arrangeOnSheet(
+  containers: Sighting[],
+  fields: Field[],
+): Sighting[] {
+  const [anyField] = fields;
+  if (!anyField) return containers;
+  const isClaimed = ({ box, value: number }: Sighting): boolean =>
+    fields.some(
+      ({ kind, value }) =>
+        kind !== 'container' &&
+        coincide(value.box, box) &&
+        value.compact.includes(number.slice(-6, -1)),
+    );
+  return sortBy(
+    containers.filter(container => !isClaimed(container)),
+    [({ box }) => offsetOf(anyField.value.box, box).down],
+  );
 }
 
 export async function* readLabelled(

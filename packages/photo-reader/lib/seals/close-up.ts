@@ -1,4 +1,4 @@
-import { maxBy, orderBy } from 'es-toolkit';
+import { inRange, maxBy, orderBy } from 'es-toolkit';
 
 import type { Scanner } from '../page/scanner';
 import { findBands } from '../picture/bands';
@@ -26,6 +26,21 @@ const BAND_EDGE = 0.55;
 /** A photo with more pieces of text than this is no close-up of a seal that went unseen. */
 const FEW_PIECES = 8;
 
+/** A view that holds a whole seal, in lengths of a line on it or in widths of its light patch. */
+const VIEW = { perLine: 2, perPatch: 1.7 };
+/** How far across a seal its lines are sought, and how long for its height a serial is. */
+const FACE_PER_LINE = 1.5;
+const SERIAL_LENGTH = { from: 2, to: 11 };
+/** What the detector would have left round a band, in its heights. */
+const BAND_MARGIN = { ends: 0.6, sides: 0.25 };
+
+/** A short piece is taken for part of a line three times as long as it is high. */
+const lineLength = ({ width, height }: Box): number =>
+  Math.max(width, 3 * height);
+
+const couldBeSerial = ({ width, height }: Box): boolean =>
+  inRange(width / height, SERIAL_LENGTH.from, SERIAL_LENGTH.to);
+
 function squareAround(box: Box, side: number): Box {
   return { ...box, width: side, height: side };
 }
@@ -49,14 +64,12 @@ async function* lookInto(
   if (!isPlastic || spread > SPREAD.bounded) return;
   const face = {
     ...longest,
-    height: Math.max(1.5 * longest.width, 4 * longest.height),
+    height: FACE_PER_LINE * lineLength(longest),
   };
   yield findBands(picture, face, BAND_EDGE)
-    .filter(
-      band => band.height > face.height / 16 && band.height < face.width / 2,
-    )
-    .slice(0, 4)
-    .map(band => pad(band, 0.6, 0.25));
+    .filter(couldBeSerial)
+
+    .map(band => pad(band, BAND_MARGIN.ends, BAND_MARGIN.sides));
 }
 
 /** Looks squarely and closely at the likeliest pieces of text, which parts a serial from its barcode. */
@@ -82,7 +95,7 @@ async function* zoomOn(scanner: Scanner, boxes: Box[]): AsyncGenerator<Box[]> {
   for (const { spot } of ranked) {
     if (seen.length === MOST_SPOTS) return;
     if (seen.some(middle => contains(middle, spot))) continue;
-    const side = Math.max(2 * spot.width, 6 * spot.height);
+    const side = VIEW.perLine * lineLength(spot);
     const middle = squareAround(spot, side / 2);
     seen.push(middle);
     yield* lookInto(scanner, squareAround(spot, side), [spot]);
@@ -98,7 +111,7 @@ async function* looks(
   const { picture } = scanner;
   if (setting.isCrowded && !setting.isSealStep) {
     yield boxes.map(lengthwise).filter(box => {
-      if (box.width < 2.5 * box.height) return false;
+      if (!couldBeSerial(box)) return false;
       const { spread, isVivid } = bodyUnder(picture, box);
       return isVivid && spread < SPREAD.small;
     });
@@ -111,7 +124,7 @@ async function* looks(
   // The detector sees level text best, so the rest is tried at other angles too.
   const patch = findLightPatch(picture);
   if (patch) {
-    const view = squareAround(patch, 1.7 * patch.width);
+    const view = squareAround(patch, VIEW.perPatch * patch.width);
     yield* lookInto(scanner, turn(view, 1));
     yield* lookInto(scanner, view);
   }
