@@ -50,6 +50,7 @@ test.each([
   ['S3_URL', 'http://127.0.0.1:8333'],
   ['PORT', 'eighty'],
   ['SIGN_UP', 'yes'],
+  ['READ_PHOTO_TEXT', 'true'],
   ['TRUST_PROXY', 'true'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() =>

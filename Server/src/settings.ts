@@ -43,6 +43,7 @@ const settingsSchema = z.object({
   SIGN_UP: z
     .enum(['invite', 'open'], 'must be "invite" or "open"')
     .default('invite'),
+  READ_PHOTO_TEXT: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
   TRUST_PROXY: wholeNumber(10, 0),
   LOG_LEVEL: z
     .enum(

@@ -12,6 +12,7 @@ import { settleEpoch } from './features/changes/epoch';
 import { createPrinter } from './features/reports/printer';
 import { linkJobs } from './features/links/jobs';
 import { reportJobs } from './features/reports/on-submit';
+import { readBacklog } from './features/printed-text/backlog';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';
@@ -21,6 +22,7 @@ import { createRouter } from './http/router';
 import { ensureCopies } from './images/stored-photos';
 import { startJobRunner } from './jobs/job-runner';
 import { untilLull } from './jobs/lull';
+import { createSpareTime } from './jobs/spare-time';
 import { upkeepJobs } from './jobs/upkeep';
 import type { Mailer } from './mail/mailer';
 import { createHandlers } from './routes';
@@ -63,6 +65,11 @@ async function assemble(
   const printer = createPrinter(files);
   onClose(printer.stop);
 
+  const spareTime = createSpareTime(logger);
+  if (settings.READ_PHOTO_TEXT === 'on')
+    spareTime.fillWith(signal => readBacklog(db, files, signal));
+  onClose(spareTime.stop);
+
   const jobs = await startJobRunner(
     sidePool,
     {
@@ -71,7 +78,9 @@ async function assemble(
       ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),
       makeCopies: ({ storagePath }) =>
-        untilLull().then(() => ensureCopies(files, storagePath)),
+        spareTime.giveWayTo(
+          untilLull().then(() => ensureCopies(files, storagePath)),
+        ),
     },
     logger,
   );
@@ -93,6 +102,7 @@ async function assemble(
     db,
     files,
     handlers,
+    spareTime,
     identify: (request, endpoint) => identify(db, tokens, request, endpoint),
   }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);

@@ -34,6 +34,7 @@ export async function createInstallation(environment = {}) {
     }),
     PORT: '0',
     SIGN_UP: 'open',
+    READ_PHOTO_TEXT: 'off',
     ...environment,
   });
   const files = await openFileStore(settings);

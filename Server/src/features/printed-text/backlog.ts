@@ -1,0 +1,99 @@
+import { sql } from 'kysely';
+
+import { LONGEST_SIDE } from '@stowshot/photo-reader';
+
+import type { Database } from '../../db/database';
+import { NOW } from '../../db/rows';
+import { type OrgDatabase, scopeTo } from '../../db/scope';
+import type { FileStore } from '../../files/file-store';
+import { readSmallestCopy } from '../../images/stored-photos';
+import { saveText } from './queries';
+import { type ReadText, startTextProcess } from './text-process';
+
+interface Claim {
+  orgId: string;
+  photoId: string;
+  storagePath: string;
+}
+
+/** A minute at first, then four times as long at each attempt, up to eleven days. */
+const NEXT_ATTEMPT = sql<string>`now() + interval '1 minute' * 4 ^ least(attempts, 7)`;
+
+/** Claiming a photo puts off its next attempt. So other servers pass it by, and it comes round again after a crash. */
+function claimNext(db: Database): Promise<Claim | undefined> {
+  return db
+    .with('next', query =>
+      query
+        .selectFrom('unreadPhotos')
+        .select(['orgId', 'photoId'])
+        .where('dueAt', '<=', NOW)
+        .orderBy('dueAt')
+        .limit(1)
+        .forUpdate()
+        .skipLocked(),
+    )
+    .updateTable('unreadPhotos as unread')
+    .from(['next', 'photos'])
+    .set({ dueAt: NEXT_ATTEMPT, attempts: sql`attempts + 1` })
+    .where(
+      sql<boolean>`(unread.org_id, unread.photo_id) = (next.org_id, next.photo_id)`,
+    )
+    .where(
+      sql<boolean>`(photos.org_id, photos.id) = (next.org_id, next.photo_id)`,
+    )
+    .returning(['next.orgId', 'next.photoId', 'storagePath'])
+    .executeTakeFirst();
+}
+
+/** Being interrupted is no fault of the photo's. */
+async function giveBack(db: OrgDatabase, photoId: string): Promise<void> {
+  await db
+    .updateTable('unreadPhotos')
+    .set({ dueAt: NOW, attempts: sql`attempts - 1` })
+    .where('photoId', '=', photoId)
+    .execute();
+}
+
+function markRead(
+  db: OrgDatabase,
+  id: string,
+  text: string | null,
+): Promise<void> {
+  return db.transaction().execute(async trx => {
+    // The photo is locked first, as by a deletion, so that the two cannot wait for each other.
+    const photo = await trx
+      .selectFrom('photos')
+      .select(['id', 'takenAt'])
+      .where('id', '=', id)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (photo && text) await saveText(trx, photo, 'server', text);
+    await trx.deleteFrom('unreadPhotos').where('photoId', '=', id).execute();
+  });
+}
+
+/** Reads one photo after another until none is due, one fails or the signal fires. The signal also ends the reader. */
+export async function readBacklog(
+  db: Database,
+  files: FileStore,
+  signal: AbortSignal,
+): Promise<void> {
+  let readText: ReadText | undefined;
+  while (!signal.aborted) {
+    const claim = await claimNext(db);
+    if (!claim) return;
+    const { orgId, photoId, storagePath } = claim;
+    try {
+      const image = await readSmallestCopy(files, storagePath, LONGEST_SIDE);
+      readText ??= startTextProcess(signal);
+      await markRead(
+        scopeTo(db, orgId),
+        photoId,
+        image && (await readText(image)),
+      );
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      await giveBack(scopeTo(db, orgId), photoId);
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import { setPriority } from 'node:os';
+import { subscribe } from 'node:diagnostics_channel';
+
+import { afterAll, expect, test, vi } from 'vitest';
+
+import { startServer } from '@stowshot/server';
+
+import { drawCartonLabel, photograph } from '../../dev/pictures';
+import { createOrganisation } from '../support/organisation';
+import { startTestServer } from '../support/server';
+
+// At its real priority, the reader would wait for all other tests to end.
+vi.mock('node:os', async original => ({
+  ...(await original()),
+  setPriority: vi.fn(),
+}));
+
+const server = await startTestServer();
+afterAll(server.stop);
+const org = await createOrganisation(server);
+
+const found = async (filter, { viewer } = org) =>
+  (await viewer.call('listPhotos', filter)).items.map(({ id }) => id);
+const unread = async () =>
+  (await server.pool.query('select attempts from unread_photos')).rows;
+
+test(
+  'a carton that nobody tagged is read by whichever server runs next, which gives way to uploads',
+  { timeout: 120_000 },
+  async ({ onTestFinished }) => {
+    const shipment = await org.draft();
+    const bytes = await photograph(
+      await drawCartonLabel({ content: 'PO-771204' }),
+    );
+    const carton = await org.upload(shipment, { bytes });
+    expect(await found({ q: '771204' })).toEqual([]);
+
+    const readers = [];
+    subscribe('child_process', ({ process: child }) =>
+      child.on('spawn', () => {
+        if (child.spawnargs.at(-1).includes('text.child')) readers.push(child);
+      }),
+    );
+    const reading = await startServer({
+      ...server.parts,
+      settings: { ...server.settings, READ_PHOTO_TEXT: 'on' },
+    });
+    onTestFinished(reading.stop);
+    const other = await createOrganisation({ ...server, url: reading.url });
+    const theirs = await other.draft();
+
+    await expect.poll(() => readers).toHaveLength(1);
+    expect(setPriority).toHaveBeenCalledWith(readers[0].pid, 19);
+    await other.upload(theirs);
+    expect(readers[0].killed).toBe(true);
+    await expect.poll(unread).toEqual([{ attempts: 0 }, { attempts: 0 }]);
+
+    await expect.poll(unread, { timeout: 90_000 }).toEqual([]);
+    await expect.poll(() => readers.at(-1).signalCode).toBe('SIGKILL');
+    expect(await found({ q: 'po 7712-04' })).toEqual([carton.id]);
+    expect(await found({ q: '771204' }, other)).toEqual([]);
+    expect(await found({ tag: '771204' })).toEqual([]);
+    expect(await org.viewer.call('getPrintedText', { id: carton.id })).toEqual({
+      texts: [expect.stringContaining('SINGAPORE')],
+    });
+    expect(carton).toMatchObject(
+      await org.viewer.call('getPhoto', { id: carton.id }),
+    );
+  },
+);
+
+test('search finds tags, numbers and what a device read, and narrows like any filter', async () => {
+  const upload = async (fields, numbers = {}) =>
+    (await org.upload(await org.draft(numbers), fields)).id;
+  const printed = await upload({ ocrText: 'Lot AB-5O01', step: 'Seal' });
+  const tagged = await upload({
+    ocrText: 'ab5001',
+    tags: { 'Pallet ID': 'AB5001' },
+  });
+  const numbered = await upload({}, { bookingNo: 'AB50019' });
+
+  const q = 'ab 5001';
+  expect(await found({ q })).toEqual([numbered, tagged, printed]);
+  expect(await found({ q, stepId: org.stepId('Seal') })).toEqual([printed]);
+  expect(await found({ q, tag: '0019' })).toEqual([numbered]);
+  expect(await found({ q: 'ab' })).toEqual([numbered, tagged]);
+  expect(await found({ q: 'l_t%' })).toEqual([]);
+
+  await org.operator.call('updateTags', { id: printed, tags: [], ocrText: '' });
+  await org.operator.call('deletePhoto', { id: tagged });
+  expect(await found({ q })).toEqual([numbered]);
+});
