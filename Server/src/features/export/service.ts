@@ -6,7 +6,7 @@ import { evidenceFileName } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
-import { readEvidence } from './content';
+import { readContent } from './content';
 import type { FiledPhoto } from './paths';
 import { historyTable, tagTable } from './tables';
 import { toZip, type ZipEntry } from './zip';
@@ -71,12 +71,12 @@ export async function exportEvidence(
   context: Context<'exportEvidence'>,
   files: FileStore,
 ): Promise<StreamReply> {
-  const evidence = await readEvidence(context, context.input.id);
-  const lost = await lostAmong(files, evidence.photos);
+  const content = await readContent(context, context.input.id);
+  const lost = await lostAmong(files, content.photos);
   const listed = [
-    table('tags.csv', () => tagTable(evidence)),
-    table('history.csv', () => historyTable(context, evidence)),
-    ...evidence.photos.map(photo => original(files, photo)),
+    table('tags.csv', () => tagTable(content)),
+    table('history.csv', () => historyTable(context, content)),
+    ...content.photos.map(photo => original(files, photo)),
   ];
   const entries = [
     ...listed.filter(({ path }) => !lost.has(path)),
@@ -84,7 +84,7 @@ export async function exportEvidence(
       listed.map(({ sum, path }) => `${sum()}  ${path}`),
     ),
   ];
-  let fileName = evidenceFileName(evidence.shipment.reference);
+  let fileName = evidenceFileName(content.reference);
   if (lost.size > 0) {
     fileName = `INCOMPLETE ${fileName}`;
     entries.unshift(

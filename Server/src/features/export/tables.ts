@@ -5,7 +5,7 @@ import { describeDeed } from '@stowshot/data';
 import { type CsvRow, toCsv } from '../../csv';
 import type { MemberContext } from '../../http/handler';
 import { historyUpTo } from '../history/queries';
-import type { Evidence } from './content';
+import type { ExportContent } from './content';
 
 const TAG_COLUMNS = [
   'File',
@@ -46,7 +46,11 @@ function atLeastOne<Item>(items: Item[]): (Item | undefined)[] {
   return items.length > 0 ? items : [undefined];
 }
 
-function* tagRows({ photos, items, takerNames }: Evidence): Generator<CsvRow> {
+function* tagRows({
+  photos,
+  items,
+  takerNames,
+}: ExportContent): Generator<CsvRow> {
   for (const photo of photos) {
     yield* atLeastOne(photo.tags).map(tag => [
       photo.path,
@@ -70,7 +74,7 @@ function* tagRows({ photos, items, takerNames }: Evidence): Generator<CsvRow> {
 
 async function* historyRows(
   context: MemberContext,
-  { photos, lastEntry }: Evidence,
+  { photos, lastEntry }: ExportContent,
 ): AsyncGenerator<CsvRow> {
   if (!lastEntry) return;
   const paths = new Map(photos.map(photo => [photo.id, photo.path]));
@@ -90,13 +94,13 @@ async function* historyRows(
   }
 }
 
-export function tagTable(evidence: Evidence): Readable {
-  return toCsv(TAG_COLUMNS, tagRows(evidence));
+export function tagTable(content: ExportContent): Readable {
+  return toCsv(TAG_COLUMNS, tagRows(content));
 }
 
 export function historyTable(
   context: MemberContext,
-  evidence: Evidence,
+  content: ExportContent,
 ): Readable {
-  return toCsv(HISTORY_COLUMNS, historyRows(context, evidence));
+  return toCsv(HISTORY_COLUMNS, historyRows(context, content));
 }
