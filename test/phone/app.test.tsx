@@ -99,7 +99,7 @@ test('an operator signs in on a phone, photographs and tags a shipment offline, 
 
   await press('Back');
   await press('Repository', 'link');
-  await screen.findByLabelText('Search by tag value');
+  await screen.findByLabelText('Search by tag value or printed text');
   layOut();
   await press(/^Container doors\. Taken/);
   await screen.findByRole('img', { name: 'Photo of Container doors' });

@@ -66,8 +66,9 @@ test("the device's news corrects the server's pages, and does not run past their
 });
 
 test.each([
-  [{ tag: 'csqu 305438-3' }, 'untagged'],
-  [{ tag: 'l12' }, 'sealed'],
+  [{ q: 'csqu 305438-3' }, 'untagged'],
+  [{ q: 'l12' }, 'sealed'],
+  [{ q: 'high sec' }, 'sealed'],
   [{ stepId: 'seal', takenBy: 'admin' }, 'sealed'],
   [{ stepId: 'seal', takenBy: 'operator' }, ''],
   [{ from: '2026-03-11' }, 'sealed'],
@@ -80,6 +81,7 @@ test.each([
       stepId: 'seal',
       takenBy: 'admin',
       tags: [{ value: 'SL-1234' }],
+      ocrText: 'HIGH SECURITY',
     }),
   ]);
   expect(
@@ -97,13 +99,13 @@ test.each([
 test('a mangled address keeps the filters that make sense', () => {
   expect(
     parseFilter({
-      tag: ' SL1 ',
+      q: ' SL1 ',
       stepId: '7',
       from: '2026-02-30',
       to: '2026-03-01',
     }),
   ).toEqual({
-    tag: 'SL1',
+    q: 'SL1',
     to: '2026-03-01',
   });
 });

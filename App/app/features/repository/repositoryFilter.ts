@@ -1,14 +1,14 @@
 import { endpoints, type PhotoFilter } from '@stowshot/data';
 
-export type RepositoryFilter = Omit<PhotoFilter, 'shipmentId'>;
+export type RepositoryFilter = Omit<PhotoFilter, 'shipmentId' | 'tag'>;
 
-const { tag, stepId, takenBy, from, to, flagged } =
+const { q, stepId, takenBy, from, to, flagged } =
   endpoints.listPhotos.input.shape;
 
 /** The filter in an address, without whatever makes no sense there. */
 export function parseFilter(params: RepositoryFilter = {}): RepositoryFilter {
   return {
-    tag: tag.safeParse(params.tag).data || undefined,
+    q: q.safeParse(params.q).data || undefined,
     stepId: stepId.safeParse(params.stepId).data,
     takenBy: takenBy.safeParse(params.takenBy).data,
     from: from.safeParse(params.from).data,

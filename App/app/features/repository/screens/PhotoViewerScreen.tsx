@@ -21,10 +21,14 @@ export function PhotoViewerScreen({
   route,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
   const onTop = useIsFocused();
-  const { photoId, shipmentId, tag, stepId, takenBy, from, to } = route.params;
+  const { photoId, shipmentId, q, stepId, takenBy, from, to, flagged } =
+    route.params;
   const filter = useMemo(
-    () => (shipmentId ? null : parseFilter({ tag, stepId, takenBy, from, to })),
-    [shipmentId, tag, stepId, takenBy, from, to],
+    () =>
+      shipmentId
+        ? null
+        : parseFilter({ q, stepId, takenBy, from, to, flagged }),
+    [shipmentId, q, stepId, takenBy, from, to, flagged],
   );
   // Asking afresh would cut the grid underneath back to its first page.
   const { items, loadMore, problem } = useRepositoryPhotos(filter, {
@@ -52,6 +56,7 @@ export function PhotoViewerScreen({
       {photo ? (
         <PhotoViewer
           photo={photo}
+          query={q}
           among={place >= 0 ? items : undefined}
           onShow={next =>
             navigation.setParams({

@@ -23,7 +23,7 @@ export function RepositoryScreen({
 }: TabScreenProps<'Repository'>): ReactElement {
   const sendsPhotos = useHasRole('operator');
   const {
-    tag: typed = '',
+    q: typed = '',
     stepId,
     takenBy,
     from,
@@ -31,10 +31,10 @@ export function RepositoryScreen({
     flagged,
   } = route.params ?? {};
   const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
-  const tag = typed && settled;
+  const q = typed && settled;
   const filter = useMemo(
-    () => parseFilter({ tag, stepId, takenBy, from, to, flagged }),
-    [tag, stepId, takenBy, from, to, flagged],
+    () => parseFilter({ q, stepId, takenBy, from, to, flagged }),
+    [q, stepId, takenBy, from, to, flagged],
   );
   const list = useRepositoryPhotos(filter);
 
@@ -52,11 +52,11 @@ export function RepositoryScreen({
       scroll={false}
       actions={sendsPhotos && <UploadsButton />}
       search={{
-        label: 'Search by tag value',
-        placeholder: 'Container, booking, seal or any tag',
+        label: 'Search by tag value or printed text',
+        placeholder: 'Any number, tag or printed text',
         maxLength: LIMITS.searchLength,
         value: typed,
-        onChange: text => navigation.setParams({ tag: text || undefined }),
+        onChange: text => navigation.setParams({ q: text || undefined }),
       }}
       toolbar={
         <FilterBar

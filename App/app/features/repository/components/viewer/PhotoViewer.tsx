@@ -13,6 +13,7 @@ import {
   type LocalPhoto,
   useAllSteps,
   usePersonName,
+  useServerData,
   useShipment,
 } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -23,11 +24,14 @@ import { DownloadButton } from './DownloadButton';
 import { PhotoFacts } from './PhotoFacts';
 import { PhotoStage } from './PhotoStage';
 import { PhotoTags } from './PhotoTags';
+import { MatchedText, PrintedText } from './PrintedText';
 import { ShipmentLink } from './ShipmentLink';
 import { describeFlag, flagsOf, indexItems } from '@stowshot/data';
 
 interface PhotoViewerProps {
   photo: LocalPhoto;
+  /** What was searched for. */
+  query: string | undefined;
   /** The list to leaf through. Without one it is the photo's shipment, step by step. */
   among: LocalPhoto[] | undefined;
   onShow: (photo: LocalPhoto) => void;
@@ -35,6 +39,7 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({
   photo,
+  query = '',
   among,
   onShow,
 }: PhotoViewerProps): ReactElement {
@@ -45,6 +50,8 @@ export function PhotoViewer({
   const { stepName, verb, time } = usePhotoCaption(photo, steps);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(photo, indexItems([...useAllSteps(), ...steps]));
+  const stored = photo.receivedAt ? { id: photo.id } : null;
+  const texts = useServerData('getPrintedText', stored).data?.texts ?? [];
 
   const list =
     among ??
@@ -100,9 +107,11 @@ export function PhotoViewer({
                   message="Added after the shipment was submitted"
                 />
               )}
+              <MatchedText texts={texts} query={query} />
               <ShipmentLink shipmentId={photo.shipmentId} shipment={shipment} />
               <PhotoTags photo={photo} shipment={shipment} steps={steps} />
               <PhotoFacts photo={photo} />
+              <PrintedText texts={texts} />
             </ScrollView>
           </View>
         )}
