@@ -23,6 +23,8 @@ export interface Documents {
   release(document: LocalDocument): void;
   /** Puts a copy where the person keeps their own files. */
   save(document: LocalDocument): Promise<void>;
+  /** The same for a file on the server, which may be far larger than memory. */
+  saveFromServer(location: FileLocation, fileName: string): Promise<void>;
   /** Opens the system's share sheet, where there is one. Cancelling is no error. */
   share?(document: LocalDocument): Promise<void>;
   /** Fills its parent. */

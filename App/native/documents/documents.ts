@@ -43,6 +43,26 @@ function release({ uri }: LocalDocument): void {
     discard(path.slice(0, path.lastIndexOf('/')));
 }
 
+/** Asks where to keep a temporary file, and then removes it. */
+async function handOver(named: LocalDocument): Promise<void> {
+  try {
+    const [saved] = await saveDocuments({
+      sourceUris: [named.uri],
+      fileName: named.fileName,
+      // Android cannot infer a file's type. Given this one, it goes by the name's ending.
+      mimeType: 'application/octet-stream',
+      copy: true,
+    });
+    if (saved.error) throw new Error(saved.error);
+  } catch (error) {
+    const cancelled =
+      isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+    if (!cancelled) throw error;
+  } finally {
+    release(named);
+  }
+}
+
 export const documents: Documents = {
   download: ({ uri, headers }, fileName, onProgress) =>
     createDocument(fileName, async toFile => {
@@ -66,22 +86,11 @@ export const documents: Documents = {
     const named = await createDocument(fileName, path =>
       copyFile(pathOf(uri), path),
     );
-    try {
-      const [saved] = await saveDocuments({
-        sourceUris: [named.uri],
-        fileName,
-        // Android cannot infer a file's type. Given this one, it goes by the name's ending.
-        mimeType: 'application/octet-stream',
-        copy: true,
-      });
-      if (saved.error) throw new Error(saved.error);
-    } catch (error) {
-      const cancelled =
-        isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
-      if (!cancelled) throw error;
-    } finally {
-      release(named);
-    }
+    await handOver(named);
+  },
+
+  async saveFromServer(location, fileName) {
+    await handOver(await documents.download(location, fileName));
   },
 
   async share({ uri }) {

@@ -3,6 +3,14 @@ import axios from 'axios';
 
 import type { Documents, LocalDocument } from '@app/device';
 
+function save({ uri, fileName }: LocalDocument): Promise<void> {
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: fileName,
+  }).click();
+  return Promise.resolve();
+}
+
 async function share({ uri, fileName }: LocalDocument): Promise<void> {
   const blob = await (await fetch(uri)).blob();
   try {
@@ -33,13 +41,10 @@ export const documents: Documents = {
 
   release: ({ uri }) => URL.revokeObjectURL(uri),
 
-  save({ uri, fileName }) {
-    Object.assign(document.createElement('a'), {
-      href: uri,
-      download: fileName,
-    }).click();
-    return Promise.resolve();
-  },
+  save,
+
+  // The browser streams it to disk, signed in by its cookie, and shows progress or failure itself.
+  saveFromServer: ({ uri }, fileName) => save({ uri, fileName }),
 
   share: canShareFiles ? share : undefined,
 

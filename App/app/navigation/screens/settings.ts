@@ -123,4 +123,15 @@ export const SETTINGS_SCREENS = {
           .InviteUserScreen,
     ),
   },
+  DeletedShipments: {
+    path: 'settings/deleted-shipments',
+    title: 'Deleted shipments',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/history/screens/DeletedShipmentsScreen'))
+          .DeletedShipmentsScreen,
+    ),
+  },
 } satisfies Partial<ScreenTable>;

@@ -28,7 +28,8 @@ export type SettingsPageName =
   | 'Master'
   | 'QrSplit'
   | 'Templates'
-  | 'Users';
+  | 'Users'
+  | 'DeletedShipments';
 
 export function SettingsList({
   current,
@@ -124,6 +125,11 @@ export function SettingsList({
             icon="account-multiple-outline"
             label="Users"
             {...linkTo('Users')}
+          />
+          <Row
+            icon="trash-can-outline"
+            label="Deleted shipments"
+            {...linkTo('DeletedShipments')}
           />
         </Group>
       )}

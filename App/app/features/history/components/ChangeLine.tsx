@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import {
+  displayTagValue,
+  isNumberKind,
+  type ValueChange,
+} from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+
+interface ChangeLineProps {
+  change: ValueChange;
+  /** The value went with its photo or shipment, so nobody cleared it. */
+  deleted: boolean;
+}
+
+/** "Seal number: SL9999, was SL1234". */
+export function ChangeLine({
+  change: { label, kind, from, to },
+  deleted,
+}: ChangeLineProps): ReactElement {
+  const [value, earlier] = deleted ? [from, null] : [to, from];
+  const show = (text: string): ReactElement => (
+    <Text variant="callout" mono={isNumberKind(kind) || kind === 'qr'}>
+      {displayTagValue(kind, text)}
+    </Text>
+  );
+  return (
+    <Text variant="callout" color="muted" selectable>
+      {label}: {value ? show(value) : 'cleared'}
+      {!!earlier && <>, was {show(earlier)}</>}
+    </Text>
+  );
+}

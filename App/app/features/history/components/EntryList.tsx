@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { dayInZone, type HistoryEntry, isRetryable } from '@stowshot/data';
+
+import { ErrorState, LoadingState } from '@app/components/EmptyState';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { type ServerList, useOnline, useTimeZone } from '@app/data';
+import { dayHeading } from '@app/features/repository/days';
+import { useToday } from '@app/features/repository/hooks/useToday';
+
+import { EntryRow } from './EntryRow';
+
+interface EntryListProps {
+  list: ServerList<HistoryEntry>;
+  /** What stands at the end of a row, and leads on from it. */
+  trailingOf: (entry: HistoryEntry) => ReactNode;
+  empty: ReactElement;
+}
+
+function byDay(
+  entries: readonly HistoryEntry[],
+  timeZone: string,
+): [day: string, HistoryEntry[]][] {
+  const days: [string, HistoryEntry[]][] = [];
+  for (const entry of entries) {
+    const day = dayInZone(entry.at, timeZone);
+    const last = days.at(-1);
+    if (last?.[0] === day) last[1].push(entry);
+    else days.push([day, [entry]]);
+  }
+  return days;
+}
+
+function NoEntries({
+  list: { loading, problem, refresh },
+  empty,
+}: Omit<EntryListProps, 'trailingOf'>): ReactElement {
+  const online = useOnline();
+  if (loading) return <LoadingState label="Loading history" />;
+  if (!online)
+    return (
+      <ErrorState
+        offline
+        message="History is kept on the server. Connect to see it."
+      />
+    );
+  if (problem && isRetryable(problem))
+    return (
+      <ErrorState message={problem.detail} onRetry={() => void refresh()} />
+    );
+  return empty;
+}
+
+/** History entries under their days, newest first. */
+export function EntryList({
+  list,
+  trailingOf,
+  empty,
+}: EntryListProps): ReactElement {
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const days = byDay(list.items, timeZone);
+  if (days.length === 0) return <NoEntries list={list} empty={empty} />;
+
+  const note = `Times are when the server received each change (${timeZone.replaceAll('_', ' ')}). Entries cannot be edited or removed.`;
+  return (
+    <>
+      {days.map(([day, entries], index) => (
+        <Group
+          key={day}
+          label={dayHeading(day, today)}
+          footer={index === days.length - 1 ? note : undefined}
+        >
+          {entries.map(entry => (
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              trailing={trailingOf(entry)}
+            />
+          ))}
+        </Group>
+      ))}
+      {list.hasMore && (
+        <Group footer={list.problem?.detail}>
+          <Row
+            kind="action"
+            label={list.loadingMore ? 'Loading…' : 'Show older entries'}
+            onPress={list.loadMore}
+          />
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { describeDeed, type HistoryEntry } from '@stowshot/data';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { useFormatTime } from '@app/data';
+import { radius, size, space, useTheme } from '@app/theme';
+
+import { MARKS } from '../marks';
+import { ChangeLine } from './ChangeLine';
+
+interface EntryRowProps {
+  entry: HistoryEntry;
+  trailing: ReactNode;
+}
+
+export function EntryRow({ entry, trailing }: EntryRowProps): ReactElement {
+  const { colors } = useTheme();
+  const time = useFormatTime()(entry.at, 'HH:mm');
+  const [icon, tone] = MARKS[entry.action];
+  // The sentence says as much.
+  const changes = entry.changes.filter(({ field }) => field !== 'status');
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.mark, { backgroundColor: colors[`${tone}Soft`] }]}>
+        <Icon name={icon} color={tone} size={size.iconSmall} />
+      </View>
+      <View style={styles.words}>
+        <Text selectable>
+          <Text strong>{entry.byName}</Text> {describeDeed(entry)}
+        </Text>
+        {changes.map(change => (
+          <ChangeLine
+            key={change.field}
+            change={change}
+            deleted={entry.action.endsWith('_deleted')}
+          />
+        ))}
+        <Text variant="caption" color="muted">
+          {time}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  mark: {
+    width: size.marker,
+    height: size.marker,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  words: { flex: 1, gap: space.xxs, paddingTop: space.xxs },
+});

@@ -1,0 +1,23 @@
+import { evidenceFileName, evidenceUrl } from '@stowshot/data';
+
+import { notify, notifyOfError } from '@app/components/Notice';
+import { useBackend } from '@app/data';
+import { useDevice } from '@app/device';
+import { countOf } from '@app/utils/countOf';
+
+/** Gives the function that downloads a shipment's ZIP. */
+export function useEvidenceExport(id: string): () => void {
+  const backend = useBackend();
+  const { documents } = useDevice();
+
+  async function download(): Promise<void> {
+    // A download can neither renew a lapsed token nor say why it was refused, and this call does both.
+    const { reference, photoCount } = await backend.call('getShipment', { id });
+    notify(`Downloading a ZIP with ${countOf(photoCount, 'photo')}`, 'accent');
+    await documents.saveFromServer(
+      backend.locateFile(evidenceUrl(id)),
+      evidenceFileName(reference),
+    );
+  }
+  return () => void download().catch(notifyOfError);
+}

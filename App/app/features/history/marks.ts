@@ -1,0 +1,29 @@
+import type { HistoryAction } from '@stowshot/data';
+
+import type { IconName } from '@app/components/Icon';
+import type { Tone } from '@app/theme';
+
+/** Routine work stays grey, so that what a claim turns on stands out. */
+export const MARKS: Record<HistoryAction, [IconName, Tone]> = {
+  shipment_created: ['plus', 'muted'],
+  shipment_imported: ['tray-arrow-down', 'muted'],
+  shipment_edited: ['pencil-outline', 'muted'],
+  shipment_submitted: ['check', 'done'],
+  shipment_reopened: ['lock-open-variant-outline', 'waiting'],
+  shipment_closed: ['lock-outline', 'done'],
+  shipment_deleted: ['trash-can-outline', 'wrong'],
+  numbers_filled: ['pencil-outline', 'muted'],
+  photo_added: ['camera-outline', 'muted'],
+  photo_added_late: ['camera-plus-outline', 'waiting'],
+  photo_moved: ['image-move', 'muted'],
+  photo_moved_in: ['image-move', 'muted'],
+  photo_moved_out: ['image-move', 'muted'],
+  photo_deleted: ['trash-can-outline', 'wrong'],
+  tags_changed: ['tag-outline', 'muted'],
+  damage_marked: ['flag', 'wrong'],
+  damage_reworded: ['flag-outline', 'muted'],
+  damage_cleared: ['flag-outline', 'muted'],
+  report_generated: ['file-document-outline', 'muted'],
+  link_created: ['share-variant-outline', 'muted'],
+  link_revoked: ['eye-off-outline', 'muted'],
+};

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { LIMITS } from '@stowshot/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { IconButton } from '@app/components/IconButton';
+import { Screen } from '@app/components/Screen';
+import { TYPING_PAUSE_MS, useServerList } from '@app/data';
+import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { EntryList } from '../components/EntryList';
+
+const NONE = {
+  icon: 'trash-can-outline',
+  title: 'No shipment has been deleted',
+  message: 'If one ever is, you can see here who deleted it and when.',
+} as const;
+
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'No deleted shipments match',
+  message: 'Try a part of the reference, or of one of its numbers.',
+} as const;
+
+export function DeletedShipmentsScreen({
+  navigation,
+}: ScreenProps<'DeletedShipments'>): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [q] = useDebounce(typed, TYPING_PAUSE_MS);
+  const list = useServerList('listDeletedShipments', { q });
+  const onDesk = useWidthClass() === 'desk';
+
+  return (
+    <SettingsPage name="DeletedShipments">
+      <Screen
+        title="Deleted shipments"
+        back={!onDesk}
+        search={{
+          label: 'Search deleted shipments',
+          placeholder: 'Reference, container, booking or seal',
+          maxLength: LIMITS.searchLength,
+          value: typed,
+          onChange: setTyped,
+        }}
+        onRefresh={list.refresh}
+      >
+        <EntryList
+          list={list}
+          trailingOf={({ shipmentId, subject }) => (
+            <IconButton
+              icon="history"
+              label={`History of ${subject}`}
+              onPress={() =>
+                navigation.navigate('ShipmentHistory', { shipmentId })
+              }
+            />
+          )}
+          empty={<EmptyState {...(q ? NO_MATCH : NONE)} />}
+        />
+      </Screen>
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeDeed, type HistoryEntry } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { EmptyState } from '@app/components/EmptyState';
+import { PhotoTile } from '@app/components/PhotoTile';
+import { Screen } from '@app/components/Screen';
+import { useServerList, useShipment } from '@app/data';
+import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
+import type { ScreenProps } from '@app/navigation/routes';
+import { size } from '@app/theme';
+
+import { EntryList } from '../components/EntryList';
+
+export function ShipmentHistoryScreen({
+  navigation,
+  route,
+}: ScreenProps<'ShipmentHistory'>): ReactElement {
+  const { shipmentId } = route.params;
+  const { shipment, photos, ...lookup } = useShipment(shipmentId);
+  const list = useServerList('listHistory', { id: shipmentId });
+  const { refresh } = list;
+  useEffect(() => void refresh(), [refresh, shipment?.revision]);
+
+  const deletion = list.items.find(
+    ({ action }) => action === 'shipment_deleted',
+  );
+  const stillHere = new Set(photos.map(({ id }) => id));
+  function thumbOf(entry: HistoryEntry): ReactNode {
+    const { photoId } = entry;
+    if (!photoId || !stillHere.has(photoId)) return null;
+    return (
+      <PhotoTile
+        label={`Open photo: ${describeDeed(entry)}`}
+        style={styles.thumb}
+        onPress={() =>
+          navigation.navigate('PhotoViewer', { photoId, shipmentId })
+        }
+      >
+        <PhotoImage photoId={photoId} />
+      </PhotoTile>
+    );
+  }
+
+  return (
+    <Screen
+      title="History"
+      subtitle={deletion ? `${deletion.subject}, deleted` : shipment?.reference}
+      onRefresh={refresh}
+    >
+      {shipment?.waiting && (
+        <Banner
+          inset
+          tone="waiting"
+          icon="cloud-upload-outline"
+          message="Work saved on this device appears here once it has been sent."
+        />
+      )}
+      <EntryList
+        list={list}
+        trailingOf={thumbOf}
+        empty={
+          shipment ? (
+            <EmptyState icon="history" title="No history yet" />
+          ) : (
+            <MissingShipment {...lookup} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ thumb: { width: size.row } });
