@@ -17,8 +17,25 @@ const BACKDATE = `
     revision = revision + 1
   from work where id = $1`;
 
+// One transaction, so the history is never left unguarded.
+const BACKDATE_HISTORY = `
+  alter table history disable trigger append_only;
+  with moved as (
+    select history.id, case action
+      when 'shipment_created' then created_at
+      when 'shipment_submitted' then submitted_at
+      when 'shipment_closed' then closed_at
+      when 'numbers_filled' then lag(received_at) over (partition by shipments.id order by history.id)
+      else received_at
+    end as at
+    from history join shipments on shipments.id = shipment_id left join photos on photos.id = photo_id
+  )
+  update history set at = moved.at from moved where moved.id = history.id and moved.at is not null;
+  alter table history enable trigger append_only`;
+
 /** The server stamps records with its own clock, and no route can change that. This moves them to the photos' days. */
 export async function backdate(db: pg.Client): Promise<void> {
   for (const { id, begunAt } of DEMO_SHIPMENTS)
     await db.query(BACKDATE, [id, begunAt]);
+  await db.query(BACKDATE_HISTORY);
 }

@@ -66,7 +66,11 @@ function stuffing(shipment: DemoShipment): Subject[] {
     {
       step: 'Loading',
       draw: () => drawCartonLabel({ ...shipment, content: palletId + order }),
-      tags: { 'Pallet ID': [palletId, 'qr'], 'Order number': [order, 'qr'] },
+      tags: {
+        'Pallet ID': [palletId, 'qr'],
+        // The others are left for search to find in the print.
+        ...(seed % 2 === 0 && { 'Order number': [order, 'qr'] }),
+      },
     },
     loading(8 + (seed % 2)),
     loading(10),

@@ -5,6 +5,9 @@ import type { LocalSite } from '../local-site';
 import { teamAt } from './accounts';
 import { backdate } from './backdate';
 import { enrolTeam } from './enrol-team';
+import { mailLinks } from './links';
+import { drawLogo } from './logo';
+import { recordMishaps } from './mishaps';
 import { recordShipment } from './record-shipment';
 import { generateReports } from './reports';
 import { forgetLostReports, redrawLostPhotos } from './restore-media';
@@ -24,10 +27,13 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
   const { items: steps } = await team.admin.call('listSteps', {});
   if (!isSeeded) {
     console.log('Drawing the demo shipments. This happens once.');
+    await team.admin.call('setLogo', { image: new Blob([await drawLogo()]) });
     for (const shipment of DEMO_SHIPMENTS) await recordShipment(team, shipment);
+    await recordMishaps(team, steps);
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);
+  await mailLinks(team.operator.call);
   await db.query('insert into demo_seeded default values');
 }
 
