@@ -16,9 +16,10 @@ export async function generateReports(
     (await call('listTemplates', {})).items[0] ??
     (await call('createTemplate', {
       name: 'Loading report',
-      header: `${DEMO_ORGANISATION} container loading report`,
+      header: `${DEMO_ORGANISATION} container report`,
       columns: COLUMNS.map(label => itemIdOf(steps, label)),
       photosPerRow: 2,
+      runOnSubmit: true,
     }));
   const submitted = await call('listShipments', {
     status: 'submitted',

@@ -45,15 +45,17 @@ export function Chip({
     >
       <View style={styles.reach} />
       {icon && <Icon name={icon} color={ink} size={size.iconSmall} />}
-      <Text
-        variant="callout"
-        color={ink}
-        mono={mono}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {!!label && (
+        <Text
+          variant="callout"
+          color={ink}
+          mono={mono}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
       {trailingIcon && (
         <Icon name={trailingIcon} color={ink} size={size.iconSmall} />
       )}

@@ -116,5 +116,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: size.border,
     borderColor: colors.border,
     backgroundColor: colors.field,
+    userSelect: 'none',
   },
 }));

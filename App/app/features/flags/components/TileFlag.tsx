@@ -6,14 +6,11 @@ import type { Flag } from '@stowshot/data';
 import { Badge } from '@app/components/Badge';
 import { space } from '@app/theme';
 
-/** Lies over a photo tile's top left corner, where one word fits. The tile's own label must say the same. */
+/** Lies over a photo tile's top left corner. The tile's own label must say the same. */
 export function TileFlag({ flag }: { flag: Flag }): ReactElement {
   return (
     <View aria-hidden style={styles.corner}>
-      <Badge
-        tone="wrong"
-        label={flag.title === 'Damage' ? 'Damage' : 'Failed'}
-      />
+      <Badge tone="wrong" label={flag.title} />
     </View>
   );
 }

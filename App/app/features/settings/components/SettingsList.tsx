@@ -7,6 +7,7 @@ import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import {
   useHasRole,
+  useMastersInUse,
   useMasterSteps,
   useOrganisation,
   useOutboxCounts,
@@ -41,7 +42,12 @@ export function SettingsList({
   const user = useUser();
   const organisation = useOrganisation();
   const loaded = useRecordsLoaded();
+  const masters = useMastersInUse();
   const steps = useMasterSteps();
+  const masterSize =
+    masters.length > 1
+      ? countOf(masters.length, 'master')
+      : countOf(steps.length, 'step');
   const templates = useTemplates();
   const outbox = useOutboxCounts();
   const isAdmin = useHasRole('admin');
@@ -106,7 +112,7 @@ export function SettingsList({
           <Row
             icon="format-list-checks"
             label="Step/Tag Master"
-            value={loaded ? countOf(steps.length, 'step') : ''}
+            value={loaded ? masterSize : ''}
             {...linkTo('Master')}
           />
           <Row

@@ -16,6 +16,7 @@ const ICONS: Record<Exclude<ChangeKind, 'addPhoto'>, IconName> = {
   submitShipment: 'send-outline',
   mailLink: 'email-outline',
   tagPhoto: 'tag-outline',
+  setDamage: 'flag-outline',
   movePhoto: 'image-move',
   deletePhoto: 'trash-can-outline',
 };

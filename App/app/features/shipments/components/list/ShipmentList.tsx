@@ -84,7 +84,11 @@ export function ShipmentList({
               />
             ))}
           </View>
-          <FlaggedChip flagged={filter.flagged} onChange={onFilter} />
+          <FlaggedChip
+            compact={width !== 'tablet'}
+            flagged={filter.flagged}
+            onChange={onFilter}
+          />
         </ChipRow>
       }
     >
