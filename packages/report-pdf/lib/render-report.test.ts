@@ -42,6 +42,18 @@ const photos = (count, step = 'Loading', values = {}) =>
 const timesIn = (text, part) => text.split(part).length - 1;
 
 describe('page one', () => {
+  it('runs on when the damage notes fill it, and gives a long note only once', async () => {
+    const note = `${'Crushed and wet. '.repeat(28)}Refused`;
+    const { pages, text } = await render({
+      template: { columns: ['of another master'], photosPerRow: 4 },
+      shipment: { damageCount: 12, failedCheckCount: 0 },
+      photos: photos(12).map(photo => ({ ...photo, damage: { note } })),
+    });
+
+    expect(pages[1].text).toContain('12 damage photos, continued');
+    expect(timesIn(text, 'Refused')).toBe(12);
+  });
+
   it('says who reports on what, with numbers that are found as they are typed', async () => {
     const { text } = await render({
       photos: [photoOf('Container doors', { Container: 'CSQU3054383' })],
