@@ -26,6 +26,14 @@ export function toRequest(
 
   if (method === 'GET')
     return new Request(`${url}?${new URLSearchParams(fields).toString()}`);
+  if (endpoint.takesCsv) {
+    const { csv, ...query } = Object.fromEntries(fields);
+    return new Request(`${url}?${new URLSearchParams(query).toString()}`, {
+      method,
+      body: csv,
+      headers: { 'content-type': 'text/csv' },
+    });
+  }
   if (!endpoint.takesImage)
     return new Request(url, {
       method,

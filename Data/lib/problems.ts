@@ -91,7 +91,7 @@ export const problemSchema = z
     title: z.string(),
     detail: z.string(),
     code: z.enum(Object.keys(PROBLEMS) as ProblemCode[]),
-    /** A message for each field at fault, by its dotted path; for tags, by tag item id. */
+    /** A message for each field at fault, by its dotted path; for tags, by tag item id; for an import, by row. */
     fields: z.record(z.string(), z.string()).optional(),
     missing: z
       .array(z.object({ stepId: z.string(), tagItemId: z.string() }))

@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import type { Tokens } from './features/accounts/tokens';
+import { bookingListRoutes } from './features/booking-lists/routes';
 import { changeRoutes } from './features/changes/routes';
 import { exportRoutes } from './features/export/routes';
 import { healthRoutes } from './features/health/routes';
@@ -38,6 +39,7 @@ export function createHandlers(
     ...masterRoutes,
     ...stepRoutes,
     ...shipmentRoutes,
+    ...bookingListRoutes,
     ...photoRoutes(services),
     ...tagRoutes,
     ...printedTextRoutes,

@@ -130,12 +130,18 @@ export function routeCases(
     ],
 
     listShipments: ['viewer'],
+    exportShipments: ['viewer', () => ({ q: 'SL1234' })],
+    importShipments: [
+      'operator',
+      () => ({ csv: `Reference\n${randomUUID()}` }),
+    ],
     createShipment: ['operator', () => ({ reference: 'R1' })],
     getShipment: ['viewer', shipment],
     updateShipment: ['operator', shipment],
     deleteShipment: ['operator', shipment],
     submitShipment: ['operator', () => idOf(org.completeDraft())],
     closeShipment: ['admin', () => idOf(submitted())],
+    closeShipments: ['admin', async () => ({ ids: [(await submitted()).id] })],
     reopenShipment: ['admin', () => idOf(submitted())],
 
     listHistory: ['viewer', shipment],

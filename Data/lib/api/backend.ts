@@ -19,6 +19,9 @@ export type CallInput<Name extends CallName> = z.input<
 > &
   (Endpoints[Name] extends { takesImage: true }
     ? { image: ImageFile }
+    : unknown) &
+  (Endpoints[Name] extends { takesCsv: true }
+    ? { csv: string | ArrayBuffer }
     : unknown);
 
 export interface CallOptions {

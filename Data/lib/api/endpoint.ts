@@ -18,6 +18,8 @@ export interface Endpoint {
   input: z.ZodObject;
   /** The body is multipart, with the file in the field `image`. */
   takesImage?: true;
+  /** The body is the file in the field `csv`, and the input goes in the query. */
+  takesCsv?: true;
   /** The reply's JSON. Without this or `fileType`, the reply has no body. */
   reply?: z.ZodType;
   /** The media type of the file that the route serves. */

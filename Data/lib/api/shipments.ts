@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
-import { idSchema, optionalLineSchema } from '../model/fields';
+import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
 import {
+  importOutcomeSchema,
   shipmentEditSchema,
   shipmentFieldsSchema,
   shipmentSchema,
@@ -17,6 +18,22 @@ import {
   pageOf,
 } from './endpoint';
 
+const filter = {
+  q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
+  status: shipmentStatusSchema.optional(),
+  flagged: flaggedSchema,
+  seal: optionalLineSchema('Seal', LIMITS.searchLength)
+    .optional()
+    .meta({ description: 'Its whole seal number, or a whole seal tag.' }),
+  submittedOn: daySchema.optional(),
+};
+
+function switchSchema(
+  name: string,
+): z.ZodDefault<ReturnType<typeof z.stringbool>> {
+  return z.stringbool(`${name} must be true or false`).default(false);
+}
+
 export const shipmentEndpoints = {
   listShipments: {
     method: 'get',
@@ -24,12 +41,28 @@ export const shipmentEndpoints = {
     access: 'viewer',
     summary:
       'Search shipments by part of a reference or number; last updated first',
-    input: pageInput.extend({
-      q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
-      status: shipmentStatusSchema.optional(),
-      flagged: flaggedSchema,
-    }),
+    input: pageInput.extend(filter),
     reply: pageOf(shipmentSchema),
+  },
+  exportShipments: {
+    method: 'get',
+    path: '/shipments.csv',
+    access: 'viewer',
+    summary: 'Every matching shipment as CSV; last created first',
+    input: z.object({ ...filter, keepDigits: switchSchema('keepDigits') }),
+    fileType: 'text/csv',
+  },
+  importShipments: {
+    method: 'post',
+    path: '/shipments/import',
+    access: 'operator',
+    summary: 'Create a draft for each new row of a booking list; all or none',
+    input: z.object({
+      dryRun: switchSchema('dryRun'),
+      masterId: idSchema.optional(),
+    }),
+    takesCsv: true,
+    reply: importOutcomeSchema,
   },
   createShipment: {
     method: 'post',
@@ -90,6 +123,21 @@ export const shipmentEndpoints = {
     summary: 'Close a submitted shipment for good',
     input: byId,
     reply: shipmentSchema,
+  },
+  closeShipments: {
+    method: 'post',
+    path: '/shipments/close',
+    access: 'admin',
+    summary: 'Close several submitted shipments for good; all or none',
+    input: z.object({
+      ids: z
+        .array(idSchema, 'Ids must be a list')
+        .max(
+          LIMITS.pageRows,
+          `At most ${LIMITS.pageRows} shipments can be closed at once`,
+        ),
+    }),
+    reply: z.object({ items: z.array(shipmentSchema) }),
   },
   reopenShipment: {
     method: 'post',

@@ -8,6 +8,7 @@ import { newFiles } from './migrations/004-new-files';
 import { links } from './migrations/005-links';
 import { proof } from './migrations/006-proof';
 import { procedures } from './migrations/007-procedures';
+import { dock } from './migrations/008-dock';
 
 function script(statements: string): Migration {
   return {
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '005-links': script(links),
   '006-proof': script(proof),
   '007-procedures': script(procedures),
+  '008-dock': script(dock),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */

@@ -99,6 +99,7 @@ export interface OrgTables {
   shipments: Owned &
     Omit<Shipment, 'orgId'> & {
       searchText: string;
+      importedAs: string | null;
       flagged: GeneratedAlways<boolean>;
     };
   photos: Owned & {

@@ -47,6 +47,9 @@ export type Context<Name extends EndpointName> = AccessContext<
   signal: AbortSignal;
 } & (Endpoints[Name] extends { takesImage: true }
     ? { image: ReceivedFile }
+    : unknown) &
+  (Endpoints[Name] extends { takesCsv: true }
+    ? { input: { csv: string } }
     : unknown);
 
 interface NamedFile {

@@ -11,6 +11,7 @@ import {
 } from '@stowshot/data';
 
 import type { FileStore } from '../files/file-store';
+import { readCsvBody } from './csv-body';
 import { type ReceivedFile, receiveUpload } from './multipart';
 
 const parseJson = promisify(
@@ -60,6 +61,11 @@ export async function readInput(
 
   if (endpoint.method === 'get')
     return { input: parse(withoutBlanks(request.query)) };
+  if (endpoint.takesCsv) {
+    // Blanks are not dropped here: a bare `?dryRun` must not pass for a real import.
+    const query = parse(request.query);
+    return { input: { ...query, csv: await readCsvBody(request, response) } };
+  }
   if (!endpoint.takesImage)
     return { input: parse(await readJson(request, response)) };
 

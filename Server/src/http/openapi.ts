@@ -53,6 +53,10 @@ function requestOf(
   const rest = fieldsWhere(false);
 
   if (endpoint.method === 'get') return { params, query: rest };
+  if (endpoint.takesCsv) {
+    const content = { 'text/csv': { schema: z.string() } };
+    return { params, query: rest, body: { required: true, content } };
+  }
   if (endpoint.takesImage) {
     const schema = rest.extend({ image: binary });
     const content = { 'multipart/form-data': { schema } };

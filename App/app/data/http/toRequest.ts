@@ -27,6 +27,11 @@ export function toRequest(
   const { method } = endpoint;
   if (method === 'get' || method === 'delete')
     return { method, url, params: fields };
+  if (endpoint.takesCsv) {
+    const { csv, ...params } = fields;
+    const headers = { 'Content-Type': 'text/csv' };
+    return { method, url, params, data: csv, headers };
+  }
   if (!endpoint.takesImage) return { method, url, data: fields };
   // Left unset, axios labels the body as a URL-encoded form on phones. The platform adds the boundary.
   return {

@@ -2,6 +2,7 @@ import { v7 as risingId } from 'uuid';
 
 import type { HistoryAction, Person, Photo, ValueChange } from '@stowshot/data';
 
+import { inBatches } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 
 export interface HistoryEvent {
@@ -12,9 +13,6 @@ export interface HistoryEvent {
   changes?: ValueChange[];
   searchText?: string;
 }
-
-// PostgreSQL takes 65,535 values in one statement.
-const ROWS_AT_ONCE = 1000;
 
 /** Adds to the history. `db` must be the transaction that makes the change, so that both are kept or neither. */
 export async function recordHistory(
@@ -31,10 +29,6 @@ export async function recordHistory(
     sha256: photo?.sha256,
     changes: JSON.stringify(changes),
   }));
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    await db
-      .insertInto('history')
-      .values(rows.slice(start, start + ROWS_AT_ONCE))
-      .execute();
-  }
+  for (const batch of inBatches(rows))
+    await db.insertInto('history').values(batch).execute();
 }

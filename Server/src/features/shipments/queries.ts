@@ -1,32 +1,21 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import {
-  type Page,
-  type ParsedInput,
   type Shipment,
   shipmentSchema,
   shipmentSearchText,
-  toSearchKey,
 } from '@stowshot/data';
 
-import { readPage } from '../../db/paging';
-import { anyOf, containing, NEXT_REVISION, notFound } from '../../db/rows';
+import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import type { OrgTables } from '../../db/tables';
 
-const COLUMNS = shipmentSchema.keyof().options;
+export const COLUMNS = shipmentSchema.keyof().options;
 
-function selectShipments(db: OrgDatabase) {
-  return db.selectFrom('shipments').select(COLUMNS);
-}
-
-export function listShipments(
+export function selectShipments(
   db: OrgDatabase,
-  { q = '', status, flagged, ...page }: ParsedInput<'listShipments'>,
-): Promise<Page<Shipment>> {
-  const key = toSearchKey(q);
-  let query = selectShipments(db);
-  if (key) query = query.where('searchText', 'like', containing(key));
-  if (status) query = query.where('status', '=', status);
-  if (flagged) query = query.where('flagged', '=', true);
-  return readPage(query, 'updatedAt', page);
+): SelectQueryBuilder<OrgTables, 'shipments', Shipment> {
+  return db.selectFrom('shipments').select(COLUMNS);
 }
 
 export function findShipments(
@@ -51,6 +40,18 @@ export function lockShipment(db: OrgDatabase, id: string): Promise<Shipment> {
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** In the order of their ids, so that two callers cannot each hold what the other needs. */
+export function lockShipments(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Shipment[]> {
+  return selectShipments(db)
+    .where('id', '=', anyOf(ids))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
 }
 
 /** False, and nothing is done, if the id is in use. */
@@ -84,6 +85,23 @@ export function saveShipment(
     .where('id', '=', shipment.id)
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+export async function markClosed(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<void> {
+  const now = new Date().toISOString();
+  await db
+    .updateTable('shipments')
+    .set({
+      status: 'closed',
+      closedAt: now,
+      updatedAt: now,
+      revision: NEXT_REVISION,
+    })
+    .where('id', '=', anyOf(ids))
+    .execute();
 }
 
 /** Returns where the files of its photos and reports are stored. */

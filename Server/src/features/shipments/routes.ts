@@ -1,5 +1,7 @@
 import type { Handlers } from '../../http/handler';
-import { listShipments, requireShipment } from './queries';
+import { closeShipments } from './close-several';
+import { requireShipment } from './queries';
+import { listShipments } from './search';
 import {
   closeShipment,
   createShipment,
@@ -17,6 +19,7 @@ export const shipmentRoutes: Handlers<
   | 'deleteShipment'
   | 'submitShipment'
   | 'closeShipment'
+  | 'closeShipments'
   | 'reopenShipment'
 > = {
   listShipments: ({ db, input }) => listShipments(db, input),
@@ -26,5 +29,6 @@ export const shipmentRoutes: Handlers<
   deleteShipment,
   submitShipment,
   closeShipment,
+  closeShipments,
   reopenShipment,
 };

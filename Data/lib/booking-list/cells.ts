@@ -1,0 +1,45 @@
+import { NUMBER_LABELS } from '../numbers';
+import type { ListColumn } from './columns';
+
+/** An apostrophe that only keeps a spreadsheet from taking the cell for a formula or a number. */
+const GUARDED = /^'+[\d#=+\-@＝＋－＠]/;
+/** How other programs keep leading zeros. */
+const TEXT_FORMULA = /^="([^"]*)"$/;
+const EXPONENT = /^\d([.,]\d+E\+?|E\+)\d+$/i;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#{2,})$/;
+/** A number or date, other than the short whole numbers that a spreadsheet shows as they are. */
+const REWRITTEN = /^(?![1-9]\d{0,10}$)\d[\d .,:/E+%-]*$/i;
+const NOT_YET_KNOWN = /^(\p{Pd}{1,3}|n\/?a|tb[acdn]|none|null)$/iu;
+/** A number loses its spaces, which would join two into one that looks valid. */
+const TWO_NUMBERS = /[\r\n]|\S{6}\s+\S{6}/;
+
+/** What happened to this cell in the spreadsheet, if it no longer holds one true value. */
+export function cellError(column: ListColumn, cell: string): string | null {
+  const label = column === 'reference' ? 'Reference' : NUMBER_LABELS[column];
+  if (EXPONENT.test(cell))
+    return `${label} was turned into scientific notation by a spreadsheet, which loses digits. Format the column as text and type the number again`;
+  if (FORMULA_ERROR.test(cell)) return `${label} is a spreadsheet error`;
+  if (column !== 'reference' && TWO_NUMBERS.test(cell))
+    return `${label} must be one number, on one line`;
+  return null;
+}
+
+/** The value that a cell stands for. */
+export function readCell(column: ListColumn, cell: string): string {
+  if (column !== 'reference' && NOT_YET_KNOWN.test(cell)) return '';
+  const value = GUARDED.test(cell)
+    ? cell.slice(1)
+    : cell.replace(TEXT_FORMULA, '$1');
+  return value.normalize().replaceAll('\u00a0', ' ');
+}
+
+/**
+ * The cell that `readCell` reads back as this value, once the CSV writer has guarded formulas.
+ * With `keepDigits`, a spreadsheet cannot turn 00123 into 123 either.
+ */
+export function writeCell(value: string, keepDigits: boolean): string {
+  const needsGuard =
+    [GUARDED, EXPONENT, FORMULA_ERROR].some(kind => kind.test(value)) ||
+    (keepDigits && REWRITTEN.test(value));
+  return needsGuard ? `'${value}` : value;
+}

@@ -1,0 +1,26 @@
+import type { Shipment } from '../model/shipment';
+import { type ShipmentNumbers, toSearchKey } from '../numbers';
+
+type Sealed = ShipmentNumbers & Pick<Shipment, 'reference' | 'taggedNumbers'>;
+
+/** Its seal number, and the tagged numbers that are not its container or booking. */
+function sealsOf(shipment: Sealed): string[] {
+  const { containerNo, bookingNo, sealNo, taggedNumbers } = shipment;
+  return taggedNumbers
+    .filter(number => number !== containerNo && number !== bookingNo)
+    .concat(sealNo ?? []);
+}
+
+/** A seal is used once, so a second use is a slip or a swap. Only a warning: two makers can print one number. */
+export function usedSealWarning(
+  sealNo: string,
+  otherShipments: readonly Sealed[],
+): string | null {
+  const key = toSearchKey(sealNo);
+  const [first, second, third] = otherShipments.filter(shipment =>
+    sealsOf(shipment).some(seal => toSearchKey(seal) === key),
+  );
+  if (!first) return null;
+  const more = second ? ` and ${third ? 'others' : second.reference}` : '';
+  return `This seal is already used on ${first.reference}${more}. Check the number.`;
+}

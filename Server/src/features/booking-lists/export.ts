@@ -1,0 +1,62 @@
+import {
+  exportFileName,
+  formatInZone,
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  NUMBER_LABELS,
+  type Shipment,
+  STATUS_LABELS,
+  writeCell,
+} from '@stowshot/data';
+
+import { type CsvRow, toCsv } from '../../csv';
+import type { Context, StreamReply } from '../../http/handler';
+import { allMasters } from '../masters/queries';
+import { currentOrganisation } from '../organisations/queries';
+import { everyShipment } from '../shipments/search';
+
+type Column = [heading: string, cell: (shipment: Shipment) => CsvRow[number]];
+
+export async function exportShipments({
+  db,
+  input: { keepDigits, ...filter },
+}: Context<'exportShipments'>): Promise<StreamReply> {
+  const { timeZone } = await currentOrganisation(db);
+  const masters = await allMasters(db);
+  const masterNames = new Map(masters.map(({ id, name }) => [id, name]));
+  const text = (value: string | null): string =>
+    writeCell(value ?? '', keepDigits);
+  // The one way to write a time that spreadsheets read alike in every country.
+  const time = (instant: string | null): string | null =>
+    instant && formatInZone(instant, timeZone, 'YYYY-MM-DD HH:mm');
+
+  const columns: Column[] = [
+    ['Reference', ({ reference }) => text(reference)],
+    ...NUMBER_KINDS.map((kind): Column => [
+      NUMBER_LABELS[kind],
+      shipment => text(shipment[NUMBER_FIELDS[kind]]),
+    ]),
+    ['Status', ({ status }) => STATUS_LABELS[status]],
+    ['Kind of job', ({ masterId }) => masterNames.get(masterId)],
+    ['Photos', ({ photoCount }) => photoCount],
+    ['Photos of damage', ({ damageCount }) => damageCount],
+    ['Failed checks', ({ failedCheckCount }) => failedCheckCount],
+    [`Created (${timeZone})`, ({ createdAt }) => time(createdAt)],
+    [`Submitted (${timeZone})`, ({ submittedAt }) => time(submittedAt)],
+    [`Closed (${timeZone})`, ({ closedAt }) => time(closedAt)],
+  ];
+
+  async function* rows(): AsyncGenerator<CsvRow> {
+    for await (const shipment of everyShipment(db, filter))
+      yield columns.map(([, cell]) => cell(shipment));
+  }
+
+  return {
+    stream: toCsv(
+      columns.map(([heading]) => heading),
+      rows(),
+    ),
+    mediaType: 'text/csv',
+    fileName: exportFileName(new Date().toISOString(), timeZone),
+  };
+}

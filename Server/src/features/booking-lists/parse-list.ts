@@ -1,0 +1,84 @@
+import { CsvError, parse } from 'csv-parse/sync';
+
+import {
+  type BookingList,
+  findHeader,
+  LIMITS,
+  ProblemError,
+  readBookingList,
+  type SheetRow,
+  tooManyRows,
+} from '@stowshot/data';
+
+// Where they read a header equally well, the first wins: a list of one column may have commas in its cells.
+const SEPARATORS = ['\t', ';', ','];
+// Excel obeys this line and hides it, so it has no row number.
+const SEPARATOR_LINE = /^"?sep=([\t;,|])"?(\r\n|\r|\n)/i;
+const HEADER_WITHIN_ROWS = 50;
+// Leaves room for the formatted but empty rows that a spreadsheet saves too.
+const MOST_ROWS = LIMITS.importRows * 10;
+
+interface Sheet {
+  /** Only those with a letter or digit in them. */
+  rows: SheetRow[];
+  /** Whether there may be more after them. */
+  cutShort: boolean;
+  /** The row at which the quotation marks stop making sense. */
+  brokenAt?: number;
+}
+
+function readSheet(text: string, separator: string, mostRows: number): Sheet {
+  const sheet: Sheet = { rows: [], cutShort: false };
+  // A quotation mark that was never closed, up to the next one in some later row.
+  const swallowsRows = (cell: string): boolean =>
+    cell.startsWith('"') && /[\r\n]/.test(cell) && cell.includes(separator);
+  try {
+    parse(text, {
+      delimiter: separator,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      // As in: 40" high cube
+      relax_quotes: true,
+      skip_empty_lines: true,
+      trim: true,
+      to: mostRows,
+      on_record(cells, { records, empty_lines }) {
+        const number = records + empty_lines;
+        if (cells.some(swallowsRows)) sheet.brokenAt ??= number;
+        if (cells.some(cell => /[\p{L}\p{N}]/u.test(cell)))
+          sheet.rows.push({ number, cells: cells.map(cell => cell.trim()) });
+        sheet.cutShort = records === mostRows;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    sheet.brokenAt ??= Number(error.records) + Number(error.empty_lines) + 1;
+  }
+  return sheet;
+}
+
+/** Reads a CSV file, or rows copied from a spreadsheet. The separator is the one under which a header appears. */
+export function parseBookingList(csv: string): BookingList {
+  const [firstLine = '', declared] = SEPARATOR_LINE.exec(csv) ?? [];
+  const text = csv.slice(firstLine.length);
+  if (!text.trim())
+    throw new ProblemError('invalid', { detail: 'This list is empty' });
+
+  const header = findHeader(
+    (declared ? [declared] : SEPARATORS).flatMap(separator =>
+      readSheet(text, separator, HEADER_WITHIN_ROWS).rows.map(row => ({
+        ...row,
+        separator,
+      })),
+    ),
+  );
+  const sheet = readSheet(text, header.separator, MOST_ROWS);
+  if (sheet.cutShort) throw tooManyRows();
+  if (sheet.brokenAt) {
+    throw new ProblemError('invalid', {
+      detail: `Row ${sheet.brokenAt} has a quotation mark that is not closed, or has text after it. Remove the mark.`,
+    });
+  }
+  return readBookingList(header, sheet.rows);
+}
