@@ -29,6 +29,11 @@ const ids = [
   (await org.draft()).id,
 ];
 
+// All made first, since an odd value that is accepted, such as a new required tag, could spoil the making.
+const names = Object.keys(endpoints) as EndpointName[];
+const validInputs = {};
+for (const name of names) validInputs[name] = await cases[name]?.[1]?.();
+
 async function expectNoFault(response: Response) {
   const text = await response.text();
   expect(response.status, server.log.at(-1)).toBeLessThan(500);
@@ -38,11 +43,11 @@ async function expectNoFault(response: Response) {
 const asText = (value: unknown) =>
   typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
 
-test.each(Object.keys(endpoints) as EndpointName[])(
+test.each(names)(
   '%s meets malformed input with success or a refusal, never a fault',
   async name => {
     const endpoint: Endpoint = endpoints[name];
-    const valid = (await cases[name]?.[1]?.()) ?? {};
+    const valid = validInputs[name] ?? {};
     // A change of password ends its user's other sign-ins, which the cases are set up with.
     const signedIn =
       name === 'changePassword'
@@ -54,7 +59,9 @@ test.each(Object.keys(endpoints) as EndpointName[])(
     for (const [field, values] of oddFields(endpoint, ids)) {
       const isInPath = endpoint.path.includes(`:${field}`);
       const encode = (value: unknown) => {
-        if (isInPath) return encodeURIComponent(`${asText(value)}!`);
+        // Never empty or a dot, which would lead to another route.
+        if (isInPath)
+          return encodeURIComponent(`!${asText(value)}`.slice(0, 300));
         return isJson ? value : asText(value);
       };
       const property = fc.asyncProperty(values.map(encode), async value =>
