@@ -13,6 +13,7 @@ import { readCursor, writeCursor } from '../../db/paging';
 import type { OrgDatabase } from '../../db/scope';
 import type { ChangeKind } from '../../db/tables';
 import type { Context } from '../../http/handler';
+import { findMasters } from '../masters/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findPhotos } from '../photos/queries';
 import { findReports } from '../reports/queries';
@@ -21,7 +22,6 @@ import { findSteps } from '../steps/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';
 import { type Change, changesAfter, type Place, readHorizon } from './queries';
-import { findMasters } from '../masters/queries';
 
 const cursorSchema = z.tuple([
   z.string(),
