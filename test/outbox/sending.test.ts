@@ -9,6 +9,7 @@ import {
   submitShipment,
   tagPhoto,
 } from '@app/features/outbox';
+import { updateOutbox } from '@app/features/outbox/enqueue';
 import { selectShipments } from '@app/features/records/localShipments';
 import { pullChanges } from '@app/features/sync/pull';
 
@@ -88,6 +89,16 @@ test('Submit waits for as long as a photo cannot be stored', async () => {
 
   expect((await onServer()).status).toBe('draft');
   expect(onPhone().waiting).toMatchObject({ photos: 1, submit: true });
+});
+
+test('a Submit that names a photo which the server has lost needs attention, and does not wait for ever', async () => {
+  await captureRequired();
+  await phone.dispatch(submitShipment(shipmentId));
+  const submit = { ...phone.entries().at(-1), photoIds: [crypto.randomUUID()] };
+  await phone.dispatch(updateOutbox({ put: [submit] }));
+
+  await phone.reconnect();
+  expect(phone.refusals()).toEqual(['Some photos have not been uploaded yet']);
 });
 
 test('a failing upload is tried again after 5 s, 30 s, 2 min and then every 10 min, and at once on reconnecting', async () => {

@@ -42,7 +42,8 @@ export function sendEntry(entry: Entry): AsyncThunk {
         return null;
       } catch (error) {
         const problem = problemOf(error);
-        if (isRetryable(problem)) throw error;
+        // A Submit goes last, so a photo still due is not coming from here: the server has lost it, as in a restore.
+        if (isRetryable(problem) && problem.code !== 'photos_due') throw error;
         return problem;
       } finally {
         underWay = false;

@@ -17,7 +17,7 @@ import type { RefusedWork } from '../refusals';
 import { EntryRow } from './EntryRow';
 
 /** The refusals that a change to the values themselves can lift. */
-const CORRECTABLE = ['invalid', 'duplicate_tag', 'incomplete'];
+const CORRECTABLE = ['invalid', 'duplicate_tag', 'incomplete', 'photos_due'];
 
 /** Something that the server refused, its reason, and the ways on. */
 export function AttentionCard({
