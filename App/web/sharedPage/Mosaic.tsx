@@ -17,6 +17,12 @@ function rowSizes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => first[index] ?? 3);
 }
 
+/** A step's only photo is shown whole, unless it is longer than a phone takes them. */
+function shapeOf([only, ...others]: Figure[]): number {
+  if (!only || others.length > 0) return 4 / 3;
+  return Math.min(Math.max(only.width / only.height, 3 / 4), 16 / 9);
+}
+
 export function Mosaic({
   figures,
   onOpen,
@@ -25,6 +31,7 @@ export function Mosaic({
   onOpen: OpenFigure;
 }): ReactElement {
   const sizes = rowSizes(figures.length);
+  const aspectRatio = shapeOf(figures);
   return (
     <div className="mosaic">
       {figures.map((figure, index) => {
@@ -33,7 +40,7 @@ export function Mosaic({
         return (
           <button
             key={figure.id}
-            style={{ gridColumn: `span ${TRACKS / inRow}` }}
+            style={{ aspectRatio, gridColumn: `span ${TRACKS / inRow}` }}
             onClick={() => onOpen(figure)}
           >
             <img

@@ -2,7 +2,6 @@ import { mdiCheckCircle, mdiClockOutline, mdiTrayArrowDown } from '@mdi/js';
 import type { ReactElement } from 'react';
 
 import {
-  displayTagValue,
   formatInZone,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -14,6 +13,7 @@ import { describeFile } from '@app/features/reports/describe';
 import { countOf } from '@app/utils/countOf';
 
 import { Glyph } from './Glyph';
+import { Value } from './Value';
 
 /** Which shipment this is, how far it has come, and its report. */
 export function Summary({
@@ -46,7 +46,9 @@ export function Summary({
           {numbers.map(({ kind, value }) => (
             <div key={kind}>
               <dt>{NUMBER_LABELS[kind]}</dt>
-              <dd className="mono">{displayTagValue(kind, value)}</dd>
+              <dd>
+                <Value kind={kind} value={value} />
+              </dd>
             </div>
           ))}
         </dl>

@@ -1,63 +1,55 @@
 import type { ReactElement } from 'react';
 
-import {
-  displayTagValue,
-  isFailedCheck,
-  isNumberKind,
-  type SharedTag,
-} from '@stowshot/data';
+import type { SharedTag } from '@stowshot/data';
+
+import { countOf } from '@app/utils/countOf';
 
 import { Abridged } from './Abridged';
+import { Value } from './Value';
 
-function Value({ kind, value, valid }: SharedTag): ReactElement {
-  const shown = displayTagValue(kind, value);
-  if (isFailedCheck(kind, value))
-    return (
-      <div>
-        <strong className="wrong">{shown}</strong>
-      </div>
-    );
+type Alike = [first: SharedTag, ...others: SharedTag[]];
+
+function groupBy(field: 'tagItemId' | 'value', tags: SharedTag[]): Alike[] {
+  const groups = new Map<string, Alike>();
+  for (const tag of tags) {
+    const group = groups.get(tag[field]);
+    if (group) group.push(tag);
+    else groups.set(tag[field], [tag]);
+  }
+  return [...groups.values()];
+}
+
+function Line({ tags }: { tags: Alike }): ReactElement {
+  const [{ section, label }] = tags;
   return (
     <div>
-      <bdi className={isNumberKind(kind) || kind === 'qr' ? 'mono' : undefined}>
-        {shown}
-      </bdi>
-      {!valid && <strong className="wrong caption"> Invalid</strong>}
+      <dt>{section ? `${section} · ${label}` : label}</dt>
+      <dd>
+        <Abridged>
+          {groupBy('value', tags).map(({ 0: tag, length }) => (
+            <div key={tag.value}>
+              <Value {...tag} />
+              {!tag.valid && (
+                <strong className="wrong caption"> Invalid</strong>
+              )}
+              {length > 1 && (
+                <span className="caption"> on {countOf(length, 'photo')}</span>
+              )}
+            </div>
+          ))}
+        </Abridged>
+      </dd>
     </div>
   );
 }
 
 /** A line for each tag item, with its distinct values. */
 export function TagList({ tags }: { tags: SharedTag[] }): ReactElement | null {
-  const lines = new Map<
-    string,
-    { item: SharedTag; values: Map<string, SharedTag> }
-  >();
-  for (const tag of tags) {
-    const line = lines.get(tag.tagItemId) ?? {
-      item: tag,
-      values: new Map<string, SharedTag>(),
-    };
-    line.values.set(tag.value, tag);
-    lines.set(tag.tagItemId, line);
-  }
-  if (lines.size === 0) return null;
-
+  if (tags.length === 0) return null;
   return (
     <dl className="tags">
-      {[...lines.values()].map(({ item, values }) => (
-        <div key={item.tagItemId}>
-          <dt>
-            {item.section ? `${item.section} · ${item.label}` : item.label}
-          </dt>
-          <dd>
-            <Abridged>
-              {[...values.values()].map(tag => (
-                <Value key={tag.value} {...tag} />
-              ))}
-            </Abridged>
-          </dd>
-        </div>
+      {groupBy('tagItemId', tags).map(ofItem => (
+        <Line key={ofItem[0].tagItemId} tags={ofItem} />
       ))}
     </dl>
   );

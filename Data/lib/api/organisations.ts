@@ -61,7 +61,8 @@ export const organisationEndpoints = {
     access: 'admin',
     summary: 'Upload or replace the logo of reports and shared pages',
     takesImage: true,
-    input: noInput,
+    // Not `noInput`, whose type would forbid the image too.
+    input: z.looseObject({}),
     reply: organisationSchema,
   },
   removeLogo: {

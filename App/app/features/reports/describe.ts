@@ -13,7 +13,10 @@ export function describeLayout({
 }
 
 /** In the decimal units that mail services use for their limits. */
-export function describeFile({ pageCount, sizeBytes }: ReportRun): string {
+export function describeFile({
+  pageCount,
+  sizeBytes,
+}: Pick<ReportRun, 'pageCount' | 'sizeBytes'>): string {
   const kilobytes = Math.ceil(sizeBytes / 1000);
   const size =
     kilobytes < 1000

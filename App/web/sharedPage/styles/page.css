@@ -86,6 +86,10 @@ dt {
   font-weight: 500;
 }
 
+.grouped span + span {
+  margin-left: 0.3em;
+}
+
 .caption {
   color: var(--muted);
   font-size: 0.8125rem;

@@ -30,7 +30,6 @@
 
 .mosaic button {
   position: relative;
-  aspect-ratio: 4 / 3;
   background: var(--fill);
 }
 

@@ -71,6 +71,10 @@
   outline-offset: -2px;
 }
 
+.findings :focus-visible {
+  border-radius: var(--radius-lg);
+}
+
 .findings :is(button + button, details) {
   border-top: 1px solid var(--separator);
 }
@@ -96,6 +100,24 @@
 
 .findings button .glyph {
   color: var(--border);
+}
+
+@media (min-width: 44rem) and (max-width: 63.99rem) {
+  .summary {
+    display: grid;
+    grid-template-columns: 1fr auto;
+  }
+
+  .numbers {
+    display: flex;
+    grid-area: 2 / span 2;
+  }
+
+  .numbers > div {
+    display: grid;
+    flex: 1;
+    border: 0;
+  }
 }
 
 @media (min-width: 64rem) {

@@ -7,7 +7,18 @@
 }
 
 .stage {
+  --yarl__button_background_color: var(--photoScrim);
+  --yarl__button_filter: none;
+  --yarl__button_margin: var(--space-xs);
+  --yarl__button_padding: var(--space-sm);
+  --yarl__navigation_button_padding: var(--space-sm);
+  --yarl__toolbar_padding: var(--space-xs);
+  --yarl__icon_size: 1.75rem;
   position: relative;
+}
+
+.stage button {
+  border-radius: var(--radius-round);
 }
 
 .stage button:focus-visible {

@@ -1,0 +1,141 @@
+import { readFile } from 'node:fs/promises';
+
+import { plainPicture } from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
+import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import { row } from './support/office';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+
+test('a consignee with no account sees the photos, logo and report through a link, until it is revoked', async ({
+  page,
+  context,
+  org,
+  site,
+  openOtherDevice,
+}) => {
+  const consignee = `consignee@${org.id}.test`;
+  const { id } = await org.completeDraft();
+  const dented = await org.upload({ id }, { tags: { Packages: '12' } });
+  await org.operator.call('markDamage', { id: dented.id, note: 'Wet carton' });
+  const visitor = await openOtherDevice();
+  let url;
+
+  await test.step('the admin uploads a logo and sets a template to run on Submit', async () => {
+    await signIn(page, org.admin, '/settings/organisation');
+    await pickPhotos(
+      button(page, 'Upload a logo'),
+      await plainPicture(300, 100).jpeg().toBuffer(),
+    );
+    await expect(button(page, 'Replace logo')).toBeVisible();
+    await expectAccessible(page);
+
+    await page.goto('/settings/templates/new');
+    await page.getByRole('textbox', { name: 'Template name' }).fill('Claim');
+    await page.getByRole('switch', { name: 'Run on Submit' }).click();
+    await button(page, 'Save').click();
+    await expect(row(page, 'Claim')).toContainText('On Submit');
+    await org.operator.call('submitShipment', { id });
+  });
+
+  await test.step('a link that is mailed without a signal goes out later, and can be copied again', async () => {
+    await page.goto(`/shipments/${id}`);
+    await button(page, 'More').click();
+    await row(page, 'Send a link').click();
+    await page.getByRole('textbox', { name: 'E-mail address' }).fill(consignee);
+    await context.setOffline(true);
+    await expect(page.getByText('A link that you mail now')).toBeVisible();
+    await button(page, 'Send link').click();
+    await expect(page.getByText('Waiting to be mailed')).toBeVisible();
+    await context.setOffline(false);
+    [url] = (await site.mailbox.nextMailTo(consignee)).text.match(/http\S+/);
+
+    await button(page, `Copy the link for ${consignee}`).click();
+    const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
+    await expect.poll(clipboard).toBe(url);
+    await button(page, 'Create and copy link').click();
+    await expect(button(page, 'Copy this link')).toBeVisible();
+    const links = await org.admin.call('listLinks', { shipmentId: id });
+    await expect.poll(clipboard).toBe(links.items[0].url);
+    await expectAccessible(page);
+  });
+
+  await test.step('the consignee looks at the damage and downloads the report', async () => {
+    await expect
+      .poll(async () => (await org.viewer.call('listReports', {})).items)
+      .toHaveLength(1);
+    const requested: string[] = [];
+    visitor.on('request', request => requested.push(request.url()));
+    const response = await visitor.goto(url);
+    expect(response.headers()).toMatchObject({
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+      'x-robots-tag': expect.stringContaining('noindex'),
+    });
+    await expect(
+      visitor.getByRole('img', { name: /^Logo of/ }),
+    ).toHaveJSProperty('naturalWidth', 300);
+    await expect(visitor.getByText('CSQU3054383')).toHaveCount(2);
+    await expectAccessible(visitor);
+
+    await row(visitor, 'Damage: Wet carton').click();
+    const viewer = visitor.getByRole('dialog', { name: 'Photo viewer' });
+    await expect(viewer).toContainText(/2 of 3.*Wet carton.*Packages12/);
+    await expect(viewer).toHaveCSS('opacity', '1');
+    await expectAccessible(visitor);
+    await visitor.keyboard.press('ArrowRight');
+    await expect(viewer).toContainText('SL1234');
+    await visitor.goBack();
+    await expect(viewer).toBeHidden();
+
+    const [download] = await Promise.all([
+      visitor.waitForEvent('download'),
+      visitor.getByRole('link', { name: 'Download report' }).click(),
+    ]);
+    const { pages } = await readPdf(await readFile(await download.path()), {
+      withImages: true,
+    });
+    expect(pages[0].images[0].pixels).toEqual({ width: 300, height: 100 });
+
+    const ofTheApp = /\/api\/(?!shared\/)|registerSW|webmanifest|\.(wasm|onnx)/;
+    expect(requested.filter(address => ofTheApp.test(address))).toEqual([]);
+    expect(await visitor.evaluate(() => indexedDB.databases())).toEqual([]);
+  });
+
+  await test.step('the sender sees the view, and revokes the link', async () => {
+    await page.reload();
+    await expect(page.getByText('1 view', { exact: true })).toBeVisible();
+    await button(page, `Revoke the link for ${consignee}`).click();
+    await button(page, 'Revoke').click();
+    await expect(page.getByText('Expired and revoked')).toBeVisible();
+    await visitor.reload();
+    await expect(visitor.getByRole('heading')).toHaveText(
+      'This link no longer works',
+    );
+  });
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a link opens the same page for someone who is signed in and has the app installed', async ({
+    page,
+    org,
+  }) => {
+    const { url } = await org.operator.call('createLink', {
+      shipmentId: (await org.draft()).id,
+    });
+    await signIn(page, org.viewer);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.goto(url);
+    await expect(page.getByRole('banner')).toContainText('Shared by');
+    await expect(page.getByText('No photos yet')).toBeVisible();
+    await page.goto(url.slice(0, -5));
+    await expect(page.getByRole('heading')).toHaveText(
+      'This link is not quite right',
+    );
+  });
+});
