@@ -100,6 +100,12 @@ test(
       ...photos.map(photo => photo.thumbUrl),
       ...reports.map(report => report.pdfUrl),
     ];
+    const links = await call('listLinks', {
+      shipmentId: reports[0].shipmentId,
+    });
+    expect(await (await fetch(links.items[0].url)).text()).toContain(
+      'sharedPage',
+    );
     for (const address of ['/shipments', '/main.tsx', '/mailbox', ...files]) {
       const response = await fetch(url + address, {
         headers: { authorization: `Bearer ${accessToken}` },
