@@ -10,6 +10,8 @@ export interface PageRequest {
   cursor?: string | undefined;
 }
 
+const WALKED_ROWS = 1500;
+
 export function writeCursor(place: readonly string[]): string {
   return Buffer.from(place.join(' ')).toString('base64url');
 }
@@ -34,7 +36,7 @@ const placeSchema = z.tuple([
 export function newestFirst<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
   time: keyof Row & string,
-  cursor: string | undefined,
+  cursor?: string,
 ): SelectQueryBuilder<Tables, From, Row> {
   const ordered = query
     .orderBy(sql.ref(time), 'desc')
@@ -64,4 +66,32 @@ export async function readPage<
     items,
     nextCursor: last ? writeCursor([last[time], last.id]) : null,
   };
+}
+
+/**
+ * One page of the rows that match a text. Left to itself, PostgreSQL finds a frequent value by walking the list
+ * newest first, which takes seconds when all the matches are old. So the walk is cut short, and an index takes over.
+ */
+export async function searchPage<
+  Tables,
+  From extends keyof Tables,
+  Time extends string,
+  Row extends Record<Time | 'id', string>,
+  Found,
+>(
+  list: SelectQueryBuilder<Tables, From, Row>,
+  time: Time,
+  { cursor }: PageRequest,
+  ways: {
+    among: (
+      next: SelectQueryBuilder<Tables, From, Row>,
+    ) => Promise<Page<Found>>;
+    byIndex: () => Promise<Page<Found>>;
+  },
+): Promise<Page<Found>> {
+  const rest = newestFirst(list, time, cursor);
+  const nearby = await ways.among(rest.limit(WALKED_ROWS));
+  if (nearby.nextCursor) return nearby;
+  const beyond = await rest.offset(WALKED_ROWS).limit(1).execute();
+  return beyond.length > 0 ? ways.byIndex() : nearby;
 }

@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { ProblemError } from '@stowshot/data';
 
@@ -14,9 +14,18 @@ export function anyOf<Value extends string>(
   return sql`any(${values})`;
 }
 
-/** A `like` pattern that finds this very text anywhere. */
-export function containing(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** Whether this very text stands anywhere in a column. */
+export function contains(
+  column: string | Expression<unknown>,
+  text: string,
+): RawBuilder<boolean> {
+  const value = typeof column === 'string' ? sql.ref(column) : column;
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  const hasTrigram = [...text].length >= 3 && /[\p{L}\p{N}]/u.test(text);
+  // Without one, the index is several times slower than the table. Naming a collation keeps PostgreSQL from it.
+  return hasTrigram
+    ? sql`${value} like ${pattern}`
+    : sql`${value} collate "C" like ${pattern}`;
 }
 
 /** By the database's clock, which all servers share. */
@@ -28,3 +37,12 @@ export const NOW = sql<string>`now()`;
 
 /** For the `revision` column of a row that is being changed. */
 export const NEXT_REVISION = sql<number>`revision + 1`;
+
+// PostgreSQL takes 65,535 values in one statement.
+const ROWS_AT_ONCE = 1000;
+
+/** As many rows at a time as one insert can take. */
+export function* inBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
+  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE)
+    yield rows.slice(start, start + ROWS_AT_ONCE);
+}

@@ -11,7 +11,7 @@ import {
 } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
-import { containing } from '../../db/rows';
+import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 
@@ -68,7 +68,7 @@ export function listDeletions(
 ): Promise<Page<HistoryEntry>> {
   const query = selectEntries(db)
     .where('action', '=', sql.lit('shipment_deleted'))
-    .where('searchText', 'like', containing(toSearchKey(q)));
+    .where(contains('searchText', toSearchKey(q)));
   return readEntries(query, user, request);
 }
 

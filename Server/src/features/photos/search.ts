@@ -9,8 +9,8 @@ import {
   toSearchKey,
 } from '@stowshot/data';
 
-import { newestFirst, type PageRequest, readPage } from '../../db/paging';
-import { containing } from '../../db/rows';
+import { newestFirst, readPage, searchPage } from '../../db/paging';
+import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { currentOrganisation } from '../organisations/queries';
@@ -19,14 +19,14 @@ import { startOfDay, startOfNextDay } from './wall-clock';
 
 type Filters = ParsedInput<'listPhotos'>;
 type Grid = ReturnType<typeof gridOf>;
+type Searched = 'photoTags' | 'photoTexts';
 
-/** `like` patterns: one for tags and numbers, and perhaps one for printed text. */
+/** Search keys: one for tags and numbers, and perhaps one for printed text. */
 interface Wanted {
-  pattern: string;
+  key: string;
   printed?: string | null;
 }
 
-const PROBED_PHOTOS = 2000;
 const eb = expressionBuilder<OrgTables>();
 
 /** The photos that pass every filter but the searches. */
@@ -42,112 +42,89 @@ function gridOf(db: OrgDatabase, filters: Filters, timeZone: string) {
   return grid;
 }
 
-function shipmentsNumbered(pattern: string) {
+function shipmentsNumbered(key: string) {
+  const inField = (field: string) =>
+    contains(sql`replace(${sql.ref(field)}, '-', '')`, key);
   return (
     eb
       .selectFrom('shipments')
       .select('shipments.id')
       // Implied by what follows, but this column has the index.
-      .where('searchText', 'like', pattern)
-      .where(shipment =>
-        shipment.or(
-          Object.values(NUMBER_FIELDS).map(field =>
-            shipment(sql`replace(${sql.ref(field)}, '-', '')`, 'like', pattern),
-          ),
-        ),
-      )
+      .where(contains('searchText', key))
+      .where(eb.or(Object.values(NUMBER_FIELDS).map(inField)))
   );
 }
 
-/** Looks at the next few photos one by one, which fills the page if the value is common among them. */
-function probe(
-  db: OrgDatabase,
-  grid: Grid,
-  wanted: Wanted,
-  page: PageRequest,
-): Promise<Page<{ id: string }>> {
-  const { pattern, printed } = wanted;
-  const next = newestFirst(grid, 'takenAt', page.cursor).limit(PROBED_PHOTOS);
-  const matching = db
+/** Of the photo `next`. Unlike `exists`, this cannot be planned as one search through the whole table. */
+function hasRowWith(table: Searched, key: string) {
+  return eb
+    .selectFrom(table)
+    .select(sql<boolean>`bool_or(${contains('searchKey', key)})`.as('found'))
+    .where('photoId', '=', sql.ref<string>('next.id'));
+}
+
+/** Looks at a few photos one by one, which fills the page if the value is common among them. */
+function matchesAmong(db: OrgDatabase, next: Grid, { key, printed }: Wanted) {
+  const theirShipments = eb
+    .selectFrom(next.as('next'))
+    .select('next.shipmentId');
+  const numbered = shipmentsNumbered(key).where(
+    'shipments.id',
+    '=',
+    // Unlike `in`, this always starts from the few photos.
+    sql<string>`any(array${theirShipments.distinct()})`,
+  );
+  return db
     .selectFrom(next.as('next'))
     .select(['id', 'takenAt'])
     .where(photo =>
       photo.or([
-        photo('shipmentId', 'in', shipmentsNumbered(pattern)),
-        // Unlike `exists`, this cannot be planned as one search through all tags.
-        photo
-          .selectFrom('photoTags')
-          .select(sql<boolean>`bool_or(search_key like ${pattern})`.as('found'))
-          .whereRef('photoId', '=', 'next.id'),
-        printed
-          ? photo
-              .selectFrom('photoTexts')
-              .select(
-                sql<boolean>`bool_or(search_key like ${printed})`.as('found'),
-              )
-              .whereRef('photoId', '=', 'next.id')
-          : photo.lit(false),
+        photo('shipmentId', 'in', numbered),
+        hasRowWith('photoTags', key),
+        ...(printed ? [hasRowWith('photoTexts', printed)] : []),
       ]),
     );
-  return readPage(matching, 'takenAt', page);
 }
 
-function allMatches({ pattern, printed }: Wanted) {
-  const tagged = eb
-    .selectFrom('photoTags')
-    .select(['photoId as id', 'takenAt'])
-    .where('searchKey', 'like', pattern);
+/** Through the trigram indexes. A photo may be listed more than once. */
+function allMatches({ key, printed }: Wanted) {
+  const inTable = (table: Searched, text: string) =>
+    eb
+      .selectFrom(table)
+      .select(['photoId as id', 'takenAt'])
+      .where(contains('searchKey', text));
   const numbered = eb
     .selectFrom('photos')
     .select(['id', 'takenAt'])
-    .where('shipmentId', 'in', shipmentsNumbered(pattern));
-  const read = eb
-    .selectFrom('photoTexts')
-    .select(['photoId as id', 'takenAt'])
-    .where('searchKey', 'like', printed ?? '');
-  return tagged.union(printed ? [numbered, read] : numbered);
+    .where('shipmentId', 'in', shipmentsNumbered(key));
+  return inTable('photoTags', key)
+    .unionAll(printed ? [numbered, inTable('photoTexts', printed)] : numbered)
+    .as('found');
 }
 
-/** Collects every match through the trigram indexes, and sorts those. */
-function collect(
-  db: OrgDatabase,
-  grid: Grid,
-  wanted: Wanted,
-  page: PageRequest,
-): Promise<Page<{ id: string }>> {
-  const matching = db
-    .with(
-      common => common('matches').materialized(),
-      () => allMatches(wanted),
+/** The matches are sorted first, so that only those that the page needs are looked up in the grid. */
+function matchesIn(db: OrgDatabase, grid: Grid, wanted: Wanted) {
+  const found = eb
+    .selectFrom(allMatches(wanted))
+    .select(['found.id', 'found.takenAt']);
+  return db
+    .selectFrom(
+      newestFirst(found.distinctOn(['takenAt', 'id']), 'takenAt').as('sorted'),
     )
-    .selectFrom('matches')
     .select(['id', 'takenAt'])
-    .where('id', 'in', grid.clearSelect().select('id'));
-  return readPage(matching, 'takenAt', page);
-}
-
-/**
- * Left to itself, PostgreSQL finds a frequent value by walking the photos newest first, which takes seconds
- * when all the matches are old. So the walk is cut short, and the index takes over.
- */
-async function search(
-  db: OrgDatabase,
-  grid: Grid,
-  wanted: Wanted,
-  page: PageRequest,
-): Promise<Page<{ id: string }>> {
-  const nearby = await probe(db, grid, wanted, page);
-  return nearby.nextCursor ? nearby : collect(db, grid, wanted, page);
+    .where(
+      grid
+        .clearSelect()
+        .select(sql<boolean>`true`.as('listed'))
+        .where('id', '=', sql.ref<string>('sorted.id')),
+    );
 }
 
 function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
-  const printed = toPrintedQuery(q);
   return [
-    { key: toSearchKey(q), printed: printed && containing(printed) },
+    { key: toSearchKey(q), printed: toPrintedQuery(q) },
     { key: toSearchKey(tag) },
-  ].flatMap(({ key, ...rest }) =>
-    key ? { ...rest, pattern: containing(key) } : [],
-  );
+  ].filter(({ key }) => key);
 }
 
 export async function listPhotos(
@@ -158,11 +135,16 @@ export async function listPhotos(
   const [wanted, alsoWanted] = searchesIn(filters);
   let grid = gridOf(db, filters, timeZone);
   if (alsoWanted) {
-    const also = eb.selectFrom(allMatches(alsoWanted).as('also'));
-    grid = grid.where('id', 'in', also.select('also.id'));
+    const also = eb.selectFrom(allMatches(alsoWanted)).select('found.id');
+    grid = grid.where('id', 'in', also);
   }
   const { items, nextCursor } = wanted
-    ? await search(db, grid, wanted, filters)
+    ? await searchPage(grid, 'takenAt', filters, {
+        among: next =>
+          readPage(matchesAmong(db, next, wanted), 'takenAt', filters),
+        byIndex: () =>
+          readPage(matchesIn(db, grid, wanted), 'takenAt', filters),
+      })
     : await readPage(grid, 'takenAt', filters);
   const ids = items.map(({ id }) => id);
   return { items: (await findPhotos(db, ids)).reverse(), nextCursor };
