@@ -1,4 +1,4 @@
-import { byTimeTaken, type Photo } from '../model/photo';
+import { byTimeTaken, type Photo, type PhotoTag } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { isNumberKind } from '../numbers';
@@ -16,12 +16,13 @@ export const NO_PHOTOS: PhotoSummary = {
   taggedNumbers: [],
 };
 
+interface Counted extends Pick<Photo, 'id' | 'stepId' | 'takenAt' | 'damage'> {
+  tags: readonly Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>[];
+}
+
 /** Summarises photos, on top of an `earlier` summary of other photos if there is one. */
 export function summarisePhotos(
-  photos: readonly Pick<
-    Photo,
-    'id' | 'stepId' | 'takenAt' | 'tags' | 'damage'
-  >[],
+  photos: readonly Counted[],
   items: ReadonlyMap<string, TagItem>,
   earlier: PhotoSummary = NO_PHOTOS,
 ): PhotoSummary {

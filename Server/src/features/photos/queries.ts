@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
   type Photo,
+  type PhotoTag,
   photoUrls,
   type Reply,
   type Shipment,
@@ -33,6 +34,13 @@ const COLUMNS = [
   'revision',
 ] as const;
 
+function toPhoto(
+  row: Pick<Photo, (typeof COLUMNS)[number]>,
+  tags: PhotoTag[],
+): Photo {
+  return { ...row, ...photoUrls(row.id), uploadState: 'uploaded', tags };
+}
+
 /** Oldest first. The tags come in the same statement, so they always agree with `revision`. */
 async function readPhotos(
   db: OrgDatabase,
@@ -61,16 +69,18 @@ async function readPhotos(
     .orderBy('id')
     .execute();
 
-  return rows.map(row => ({
-    ...row,
-    ...photoUrls(row.id),
-    uploadState: 'uploaded',
-    tags: row.tags.map(({ id, ...tag }) => ({
-      photoId: row.id,
-      tagItemId: id,
-      ...tag,
-    })),
-  }));
+  return rows.map(row =>
+    toPhoto(
+      row,
+      row.tags.map(({ id, value, source, valid }) => ({
+        photoId: row.id,
+        tagItemId: id,
+        value,
+        source,
+        valid,
+      })),
+    ),
+  );
 }
 
 /** Oldest first. */
@@ -148,11 +158,14 @@ export async function haveAllArrived(
   return known.length === new Set(ids).size;
 }
 
+/** Gives the photo as it will be read once these tags are inserted too. */
 export async function insertPhoto(
   db: OrgDatabase,
   photo: Insertable<OrgTables['photos']>,
-): Promise<void> {
-  await db.insertInto('photos').values(photo).execute();
+  tags: PhotoTag[],
+): Promise<Photo> {
+  const insert = db.insertInto('photos').values(photo).returning(COLUMNS);
+  return toPhoto(await insert.executeTakeFirstOrThrow(), tags);
 }
 
 export async function savePhoto(

@@ -1,3 +1,5 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
 import {
   COVER_PHOTO_COUNT,
   failedChecksOf,
@@ -16,7 +18,6 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import { saveShipment } from '../shipments/queries';
 import { allSteps } from '../steps/queries';
-import { photosOfShipment } from './queries';
 
 /** Counts a photo that has just joined a locked shipment, at the same cost for the 2,000th as for the first. */
 export async function countIn(
@@ -52,7 +53,27 @@ export async function recount(
   db: OrgDatabase,
   shipmentId: string,
 ): Promise<PhotoSummary> {
-  const photos = await photosOfShipment(db, shipmentId);
+  const rows = await db
+    .selectFrom('photos')
+    .select(['id', 'stepId', 'takenAt', 'damage'])
+    .select(eb =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('photoTags')
+          .select(['tagItemId as item', 'value', 'valid'])
+          .whereRef('photoId', '=', 'photos.id'),
+      ).as('tags'),
+    )
+    .where('shipmentId', '=', shipmentId)
+    .execute();
+  const photos = rows.map(row => ({
+    ...row,
+    tags: row.tags.map(({ item, value, valid }) => ({
+      tagItemId: item,
+      value,
+      valid,
+    })),
+  }));
   return summarisePhotos(photos, indexItems(await allSteps(db)));
 }
 

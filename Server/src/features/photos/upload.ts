@@ -27,12 +27,7 @@ import { holdStepsFor } from '../steps/service';
 import { insertTags, reviewInShipment } from '../tags/queries';
 import { requireMember } from '../users/queries';
 import { exifTime } from './exif-time';
-import {
-  findReceipt,
-  haveAllArrived,
-  insertPhoto,
-  requirePhoto,
-} from './queries';
+import { findReceipt, haveAllArrived, insertPhoto } from './queries';
 import { countIn, hasFailedCheck } from './summary';
 
 type Upload = Context<'uploadPhoto'>;
@@ -92,7 +87,7 @@ async function record(
   const review = await reviewInShipment(trx, untagged, sent.edits, items);
   const rejectedTags = [...sent.rejected, ...review.rejected];
 
-  await insertPhoto(trx, {
+  const row = {
     ...stored,
     shipmentId,
     stepId,
@@ -102,10 +97,10 @@ async function record(
     addedAfterSubmission: shipment.status === 'submitted',
     hasFailedCheck: hasFailedCheck(review.tags, steps),
     rejectedTags: JSON.stringify(rejectedTags),
-  });
+  };
+  const photo = await insertPhoto(trx, row, review.tags);
   if (ocrText) await saveText(trx, stored, 'device', ocrText);
   await insertTags(trx, untagged, review.tags, items);
-  const photo = await requirePhoto(trx, stored.id);
   const counted = await countIn(trx, shipment, photo, steps);
   const action = photo.addedAfterSubmission
     ? 'photo_added_late'

@@ -25,15 +25,24 @@ import { saveShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
 import { eraseTags, insertTags, reviewInShipment } from './queries';
 
-/** Whether every valid value that the photo had is still there. */
-function onlyAdds(before: Photo, tags: readonly PhotoTag[]): boolean {
-  return before.tags.every(
-    old =>
-      !old.valid ||
-      tags.some(
-        tag => tag.tagItemId === old.tagItemId && tag.value === old.value,
-      ),
-  );
+/** Whether the photo still covers every item that it did, and holds every number. Otherwise the others must be asked. */
+function onlyAdds(
+  before: Photo,
+  tags: readonly PhotoTag[],
+  steps: readonly Step[],
+): boolean {
+  function shareOf(held: readonly PhotoTag[]): string[] {
+    const summary = summarisePhotos(
+      [{ ...before, tags: held }],
+      indexItems(steps),
+    );
+    return [
+      ...Object.values(summary.coverage).flat(),
+      ...summary.taggedNumbers,
+    ];
+  }
+  const kept = shareOf(tags);
+  return shareOf(before.tags).every(entry => kept.includes(entry));
 }
 
 function withAddedTags(
@@ -76,7 +85,7 @@ export async function updateTags({
     edits.some(edit => edit.tagItemId === tag.tagItemId),
   );
   const counted = await saveShipment(db, shipment, {
-    ...(onlyAdds(photo, tags)
+    ...(onlyAdds(photo, tags, steps)
       ? withAddedTags(shipment, photo, tags, steps)
       : await recount(db, shipment.id)),
     ...numbersFilledByTags(shipment, saved, items),
