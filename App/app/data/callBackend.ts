@@ -26,6 +26,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
     lists.push('listUsers', 'listInvitations');
   if (news.reports?.length || news.deleted?.length) lists.push('listReports');
   if (name === 'createLink' || name === 'revokeLink') lists.push('listLinks');
+  if (name === 'importShipments') lists.push('listShipments');
   return lists;
 }
 

@@ -2,6 +2,15 @@ import type { ComponentType } from 'react';
 
 import type { FileLocation } from '@stowshot/data';
 
+import type { DropListener } from './gallery';
+
+/** One of a person's own files, which they have handed to the app. */
+export interface ChosenFile {
+  name: string;
+  size: number;
+  arrayBuffer(): Promise<ArrayBuffer>;
+}
+
 /** A file on this device that a person can be handed: a report, or a photo's original. */
 export interface LocalDocument {
   uri: string;
@@ -27,6 +36,10 @@ export interface Documents {
   saveFromServer(location: FileLocation, fileName: string): Promise<void>;
   /** Opens the system's share sheet, where there is one. Cancelling is no error. */
   share?(document: LocalDocument): Promise<void>;
+  /** Asks for one CSV file. Empty if the person cancelled. */
+  pickCsv(): Promise<ChosenFile[]>;
+  /** Where files can be dropped on the window: listens until the returned function is called. */
+  watchDrops?(listener: DropListener<ChosenFile[]>): () => void;
   /** Fills its parent. */
   PdfView: ComponentType<PdfViewProps>;
 }

@@ -7,13 +7,13 @@ export interface GalleryPick {
   refusals: string[];
 }
 
-export interface DropListener {
+export interface DropListener<Dropped> {
   onHover(hovering: boolean): void;
-  onDrop(pick: GalleryPick): void;
+  onDrop(dropped: Dropped): void;
 }
 
 export interface Gallery {
   pick(options: { several: boolean }): Promise<GalleryPick>;
   /** Where files can be dropped on the window: listens until the returned function is called. */
-  watchDrops?(listener: DropListener): () => void;
+  watchDrops?(listener: DropListener<GalleryPick>): () => void;
 }

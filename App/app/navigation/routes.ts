@@ -41,11 +41,14 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewShipment: undefined;
+  ImportShipments: undefined;
+  CloseDay: undefined;
   EditShipment: { shipmentId: string };
   /** On a desk the list stays beside it, and so does the list's filter. */
   ShipmentDetail: { shipmentId: string } & ShipmentFilterParams;
   Capture: { shipmentId: string; stepId: string };
-  PhotoTagging: { shipmentId: string; photoId: string };
+  /** With `aiFill`, that tool starts at once. */
+  PhotoTagging: { shipmentId: string; photoId: string; aiFill?: string };
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
   PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;

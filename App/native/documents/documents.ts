@@ -7,7 +7,9 @@ import {
 import {
   errorCodes,
   isErrorWithCode,
+  pick,
   saveDocuments,
+  types,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
@@ -43,6 +45,10 @@ function release({ uri }: LocalDocument): void {
     discard(path.slice(0, path.lastIndexOf('/')));
 }
 
+function isCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
 /** Asks where to keep a temporary file, and then removes it. */
 async function handOver(named: LocalDocument): Promise<void> {
   try {
@@ -55,9 +61,7 @@ async function handOver(named: LocalDocument): Promise<void> {
     });
     if (saved.error) throw new Error(saved.error);
   } catch (error) {
-    const cancelled =
-      isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
-    if (!cancelled) throw error;
+    if (!isCancellation(error)) throw error;
   } finally {
     release(named);
   }
@@ -95,6 +99,20 @@ export const documents: Documents = {
 
   async share({ uri }) {
     await Share.open({ url: uri, failOnCancel: false });
+  },
+
+  async pickCsv() {
+    try {
+      const files = await pick({ type: [types.csv, types.plainText].flat() });
+      return files.map(({ uri, name, size }) => ({
+        name: name ?? 'The chosen file',
+        size: size ?? 0,
+        arrayBuffer: async () => (await fetch(uri)).arrayBuffer(),
+      }));
+    } catch (error) {
+      if (isCancellation(error)) return [];
+      throw error;
+    }
   },
 
   PdfView,

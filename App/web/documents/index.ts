@@ -3,6 +3,8 @@ import axios from 'axios';
 
 import type { Documents, LocalDocument } from '@app/device';
 
+import { chooseFiles, watchDroppedFiles } from '../userFiles';
+
 function save({ uri, fileName }: LocalDocument): Promise<void> {
   Object.assign(document.createElement('a'), {
     href: uri,
@@ -47,6 +49,10 @@ export const documents: Documents = {
   saveFromServer: ({ uri }, fileName) => save({ uri, fileName }),
 
   share: canShareFiles ? share : undefined,
+
+  pickCsv: () => chooseFiles(['text/*', '.csv', '.tsv', '.txt'], false),
+
+  watchDrops: watchDroppedFiles,
 
   // pdf.js is larger than the rest of the website, so only those who open a report load it.
   PdfView: lazy(async () => ({ default: (await import('./PdfView')).PdfView })),

@@ -5,15 +5,20 @@ import { space } from '@app/theme';
 
 interface ChipRowProps {
   label: string;
+  role?: 'group' | 'radiogroup';
   children: ReactNode;
 }
 
 /** One line of chips, with side margins, that scrolls if it must. */
-export function ChipRow({ label, children }: ChipRowProps): ReactElement {
+export function ChipRow({
+  label,
+  role = 'group',
+  children,
+}: ChipRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
-      role="group"
+      role={role}
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

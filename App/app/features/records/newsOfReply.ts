@@ -48,6 +48,7 @@ const READERS: Readers = {
   updateShipment: ofShipment,
   submitShipment: ofShipment,
   closeShipment: ofShipment,
+  closeShipments: ({ items }) => ({ shipments: items }),
   reopenShipment: ofShipment,
   deleteShipment: ofDeleted('shipment'),
   uploadPhoto: ({ rejectedTags, ...photo }) => ofPhoto(photo),

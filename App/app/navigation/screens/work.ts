@@ -14,6 +14,28 @@ export const WORK_SCREENS = {
           .NewShipmentScreen,
     ),
   },
+  ImportShipments: {
+    path: 'shipments/import',
+    title: 'Import a booking list',
+    audience: 'operator',
+    parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/bookingLists/screens/ImportScreen'))
+          .ImportScreen,
+    ),
+  },
+  CloseDay: {
+    path: 'shipments/close',
+    title: 'Close a day',
+    audience: 'admin',
+    parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/closing/screens/CloseDayScreen'))
+          .CloseDayScreen,
+    ),
+  },
   ShipmentDetail: {
     path: 'shipments/:shipmentId',
     title: 'Shipment',

@@ -15,6 +15,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import type { ShipmentFilter } from '../../shipmentFilter';
+import { ListActions } from './ListActions';
 import { NoShipments } from './NoShipments';
 import { ShipmentCard } from './ShipmentCard';
 import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
@@ -50,19 +51,18 @@ export function ShipmentList({
       width="full"
       scroll={false}
       actions={
-        mayCreate && (
-          <>
-            <UploadsButton />
-            {width === 'desk' && (
-              <Button
-                icon="plus"
-                label="New"
-                accessibilityLabel="New shipment"
-                onPress={onCreate}
-              />
-            )}
-          </>
-        )
+        <>
+          {mayCreate && <UploadsButton />}
+          <ListActions filter={filter} />
+          {mayCreate && width === 'desk' && (
+            <Button
+              icon="plus"
+              label="New"
+              accessibilityLabel="New shipment"
+              onPress={onCreate}
+            />
+          )}
+        </>
       }
       search={{
         label: 'Search shipments',

@@ -28,6 +28,8 @@ const BESIDE_THE_LIST: (keyof StackParams)[] = [
   'ShipmentDetail',
   'NewShipment',
   'EditShipment',
+  'ImportShipments',
+  'CloseDay',
 ];
 
 interface ShipmentsDeskProps {

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import type { CallInput, ImportOutcome, Problem } from '@stowshot/data';
+
+import { problemOf, TYPING_PAUSE_MS, useBackend, useOnline } from '@app/data';
+
+type Csv = CallInput<'importShipments'>['csv'];
+
+/** Has neither an outcome nor a problem until the server has answered. */
+export interface ListPreview {
+  outcome?: ImportOutcome;
+  problem?: Problem;
+  retry: () => void;
+}
+
+/** What importing this very list would do. `useServerData` would put the whole file in the store. */
+export function useListPreview(csv: Csv): ListPreview {
+  const backend = useBackend();
+  const online = useOnline();
+  const [asked] = useDebounce(csv, TYPING_PAUSE_MS);
+  const [answer, setAnswer] = useState<Partial<ListPreview> & { to: Csv }>();
+  const answered = answer?.to === asked;
+
+  useEffect(() => {
+    if (!asked || !online || answered) return;
+    let wanted = true;
+    void backend
+      .call('importShipments', { csv: asked, dryRun: 'true' })
+      .then(
+        outcome => ({ outcome }),
+        (error: unknown) => ({ problem: problemOf(error) }),
+      )
+      .then(result => wanted && setAnswer({ ...result, to: asked }));
+    return () => {
+      wanted = false;
+    };
+  }, [backend, online, asked, answered]);
+
+  return {
+    ...(answer?.to === csv && answer),
+    retry: () => setAnswer(undefined),
+  };
+}

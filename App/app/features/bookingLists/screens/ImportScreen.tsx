@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { Editor } from '@app/components/Editor';
+import { Group } from '@app/components/Group';
+import { IconButton } from '@app/components/IconButton';
+import { notify } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { TextField } from '@app/components/TextField';
+import { useBackend, useOnline } from '@app/data';
+import { DropCue } from '@app/features/capture/components/DropCue';
+import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
+import type { ScreenProps } from '@app/navigation/routes';
+import { countOf } from '@app/utils/countOf';
+
+import { Preview } from '../components/Preview';
+import { type ListFile, useListFile } from '../hooks/useListFile';
+import { useListPreview } from '../hooks/useListPreview';
+
+export function ImportScreen({
+  navigation,
+}: ScreenProps<'ImportShipments'>): ReactElement {
+  const backend = useBackend();
+  const online = useOnline();
+  const [pasted, setPasted] = useState('');
+  const [file, setFile] = useState<ListFile>();
+  const [masterId, setMasterId] = useState<string>();
+  const { choose, takesDrops, hovering } = useListFile(setFile);
+  const csv = file?.bytes ?? pasted;
+  const preview = useListPreview(csv);
+  const newCount = preview.outcome?.created ?? 0;
+
+  async function importList(): Promise<void> {
+    const { created } = await backend.call('importShipments', {
+      csv,
+      masterId,
+    });
+    notify(`${countOf(created, 'shipment')} imported`);
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <Editor
+        title="Booking list"
+        dirty={!file && pasted !== ''}
+        canSave={online && newCount > 0}
+        saveLabel={
+          newCount > 0 ? `Import ${countOf(newCount, 'shipment')}` : 'Import'
+        }
+        saveAtBottom
+        onSave={importList}
+      >
+        {!online && (
+          <Banner
+            inset
+            tone="waiting"
+            icon="cloud-off-outline"
+            message="You are offline. Importing needs a connection."
+          />
+        )}
+        <Group>
+          {file && (
+            <Row
+              icon="file-table-outline"
+              label={file.name}
+              trailing={
+                <IconButton
+                  icon="close"
+                  color="muted"
+                  label="Remove the file"
+                  onPress={() => setFile(undefined)}
+                />
+              }
+            />
+          )}
+          <Row
+            kind="action"
+            icon="folder-open-outline"
+            label={file ? 'Choose another file' : 'Choose a CSV file'}
+            detail={takesDrops && !file ? 'Or drop one here' : undefined}
+            onPress={choose}
+          />
+        </Group>
+        {!file && (
+          <Group
+            form
+            footer={
+              pasted
+                ? undefined
+                : 'Each row becomes a draft. A Reference column is needed; Container, Booking and Seal are read too, and other columns are left out. You see a preview first.'
+            }
+          >
+            <TextField
+              label="Or paste rows from a spreadsheet"
+              hint="Copy the header row along with them"
+              mono
+              multiline
+              numberOfLines={5}
+              value={pasted}
+              onChangeText={setPasted}
+            />
+          </Group>
+        )}
+        <MasterChoice masterId={masterId} onChoose={setMasterId} />
+        {online && csv !== '' && <Preview {...preview} />}
+      </Editor>
+      {hovering && <DropCue message="Drop to preview" />}
+    </>
+  );
+}

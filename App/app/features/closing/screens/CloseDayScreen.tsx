@@ -1,0 +1,147 @@
+import { type ReactElement, useState } from 'react';
+import dayjs from 'dayjs';
+
+import { Button } from '@app/components/Button';
+import { Chip, ChipRow } from '@app/components/Chip';
+import { useConfirm } from '@app/components/Confirm';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+} from '@app/components/EmptyState';
+import { Group } from '@app/components/Group';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { Screen } from '@app/components/Screen';
+import { type ServerList, useBackend, useOnline } from '@app/data';
+import { selectShipments } from '@app/features/records/localShipments';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useStoreSelector } from '@app/redux';
+import { countOf } from '@app/utils/countOf';
+
+import { ShipmentTick } from '../components/ShipmentTick';
+import { useSubmittedDay } from '../hooks/useSubmittedDay';
+
+export function CloseDayScreen({
+  navigation,
+}: ScreenProps<'CloseDay'>): ReactElement {
+  const backend = useBackend();
+  const confirm = useConfirm();
+  const online = useOnline();
+  const local = useStoreSelector(selectShipments);
+  const { days, day, today, chooseDay, list } = useSubmittedDay();
+  const [unticked, setUnticked] = useState<Record<string, boolean>>({});
+  const [closing, setClosing] = useState(false);
+
+  // Closing now would shut out this device's own photos.
+  const isWaiting = (id: string): boolean => !!local.get(id)?.waiting;
+  const shown = online ? list.items : [];
+  const ids = shown
+    .map(({ id }) => id)
+    .filter(id => !unticked[id] && !isWaiting(id));
+  const counted = countOf(ids.length, 'shipment');
+
+  async function close(): Promise<void> {
+    const sure = await confirm({
+      title: `Close ${counted}?`,
+      message:
+        'Closing is final. Nobody can reopen, change or delete a closed shipment, or add photos to it.',
+      confirmLabel: 'Close',
+      destructive: true,
+    });
+    if (!sure) return;
+    setClosing(true);
+    try {
+      await backend.call('closeShipments', { ids });
+      notify(`${counted} closed`);
+      if (!list.hasMore) return navigation.goBack();
+    } catch (error) {
+      notifyOfError(error);
+    }
+    await list.refresh();
+    setClosing(false);
+  }
+
+  return (
+    <Screen
+      title="Close a day"
+      onRefresh={list.refresh}
+      toolbar={
+        online &&
+        days.length > 0 && (
+          <ChipRow label="Day of submission" role="radiogroup">
+            {days.map(each => (
+              <Chip
+                key={each}
+                role="radio"
+                label={
+                  each === today ? 'Today' : dayjs(each).format('ddd D MMM')
+                }
+                selected={each === day}
+                onPress={() => chooseDay(each)}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
+      footer={
+        shown.length > 0 && (
+          <Button
+            large
+            icon="lock-outline"
+            label={`Close ${counted}`}
+            disabled={ids.length === 0}
+            busy={closing}
+            onPress={() => void close()}
+          />
+        )
+      }
+    >
+      {shown.length === 0 ? (
+        <NothingToClose list={list} />
+      ) : (
+        <Group
+          label={`${list.hasMore ? 'The last ' : ''}${shown.length} submitted`}
+          footer="Only the ticked ones are closed. Untick any that may still need a photo or a correction."
+        >
+          {shown.map(shipment => (
+            <ShipmentTick
+              key={shipment.id}
+              shipment={shipment}
+              ticked={ids.includes(shipment.id)}
+              waiting={isWaiting(shipment.id)}
+              onToggle={() =>
+                setUnticked(was => ({
+                  ...was,
+                  [shipment.id]: !was[shipment.id],
+                }))
+              }
+            />
+          ))}
+        </Group>
+      )}
+    </Screen>
+  );
+}
+
+function NothingToClose({ list }: { list: ServerList<unknown> }): ReactElement {
+  if (!useOnline())
+    return (
+      <ErrorState offline message="Closing shipments needs a connection." />
+    );
+  if (list.loading) return <LoadingState label="Loading shipments" />;
+  if (list.problem) {
+    return (
+      <ErrorState
+        message={list.problem.detail}
+        onRetry={() => void list.refresh()}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="lock-outline"
+      title="Nothing to close"
+      message="Shipments appear here once they have been submitted."
+    />
+  );
+}
