@@ -71,6 +71,10 @@ test('Acceptance check 10: Submit gating', async ({ page, org }) => {
   await field(page, 'Seal number').fill('SL1234');
   await button(page, 'Save').click();
   await button(page, 'Submit').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'No photo yet: Loading, Paperwork.',
+  );
+  await button(page, 'Submit anyway').click();
   await expect(page.getByText('Shipment submitted')).toBeVisible();
   expect((await org.viewer.call('getShipment', { id })).status).toBe(
     'submitted',
@@ -108,6 +112,7 @@ test('an admin reopens a shipment, closes it for good, and deletes another', asy
 
   await button(page, 'Reopen').click();
   await button(page, 'Submit').click();
+  await button(page, 'Submit anyway').click();
   await button(page, 'Close').click();
   await expect(dialog).toContainText('Closing is final');
   await expectAccessible(page);

@@ -53,3 +53,12 @@ export function submitRefusal(
     ? incomplete('Some steps need more photos')
     : null;
 }
+
+/** The steps without a photo that a Submit would pass over. None while it would be refused. */
+export function skippedSteps(
+  steps: readonly Step[],
+  progress: Progress,
+): Step[] {
+  if (submitRefusal(steps, progress)) return [];
+  return steps.filter(step => !(step.id in progress.coverage));
+}

@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { shipmentRefusal } from '@stowshot/data';
 
-import type { Action } from '@app/components/Button';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -16,6 +15,7 @@ import { ShotCounter } from '../components/ShotCounter';
 import { StepSwitch } from '../components/StepSwitch';
 import { Unavailable } from '../components/Unavailable';
 import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
+import { useOnward } from '../hooks/useOnward';
 import { supersedePhoto } from '../supersedePhoto';
 import { StepBrief } from '../components/StepBrief';
 
@@ -31,6 +31,7 @@ export function CaptureScreen({
   const leave = (): void => navigation.goBack();
   const several = useStoreSelector(state => state.capture.severalPhotos);
   const { keep, failures } = useKeepPictures({ shipmentId, stepId });
+  const onward = useOnward({ navigation, route }, opened);
   const [latest, setLatest] = useState<{
     photoId: string;
     retaking: boolean;
@@ -66,16 +67,6 @@ export function CaptureScreen({
     }
   }
 
-  const chooseStep = (id: string): void => navigation.setParams({ stepId: id });
-  const nextStep = steps[steps.indexOf(step) + 1];
-  const onward: Required<Action> = nextStep
-    ? {
-        label: 'Next step',
-        icon: 'arrow-right',
-        onPress: () => chooseStep(nextStep.id),
-      }
-    : { label: 'Done', icon: 'check', onPress: leave };
-
   return (
     <CameraPage
       title={
@@ -84,7 +75,7 @@ export function CaptureScreen({
           steps={steps}
           step={step}
           photos={photos}
-          onChoose={chooseStep}
+          onChoose={id => navigation.setParams({ stepId: id })}
         />
       }
       active={focused}

@@ -24,12 +24,15 @@ import {
 } from '@app/features/reading/hooks/useScanFromPhoto';
 import { numberVerdict } from '@app/utils/numberVerdict';
 import { MasterChoice } from './MasterChoice';
+import { UsedSealWarning } from './UsedSealWarning';
 
 const schema = shipmentEditSchema.required({ reference: true });
 type Fields = ShipmentFields & ShipmentEdit;
 
 interface ShipmentFormProps {
   title: string;
+  /** Absent for a new shipment. */
+  shipmentId?: string;
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
   initial: Required<ShipmentFields> & Fields;
   hasPhotos?: boolean;
@@ -38,6 +41,7 @@ interface ShipmentFormProps {
 
 export function ShipmentForm({
   title,
+  shipmentId,
   initial,
   hasPhotos,
   onSave,
@@ -128,6 +132,9 @@ export function ShipmentForm({
               onSubmitEditing={() => moveTo(NUMBER_KINDS[index + 1])}
               {...verdicts[index]}
             />
+            {kind === 'seal' && (
+              <UsedSealWarning sealNo={textOf(kind)} shipmentId={shipmentId} />
+            )}
             <FillNote
               fills={scan.fills}
               field={numberField(kind)}

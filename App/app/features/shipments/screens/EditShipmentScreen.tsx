@@ -43,6 +43,7 @@ export function EditShipmentScreen({
     <ShipmentForm
       key={id}
       title={TITLE}
+      shipmentId={id}
       initial={{ masterId, reference, containerNo, bookingNo, sealNo }}
       hasPhotos={shipment.photoCount > 0}
       onSave={async (_fields, changed) => {

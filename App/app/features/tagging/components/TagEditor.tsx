@@ -15,6 +15,7 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { useAllSteps, usePhotoSource } from '@app/data';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { FillNote } from '@app/features/reading/components/FillNote';
+import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
@@ -33,8 +34,9 @@ const PHOTO_SHARE = 0.38;
 
 export function TagEditor({
   step,
+  readAtOnce,
   ...place
-}: PhotoInShipment & { step: Step }): ReactElement {
+}: PhotoInShipment & { step: Step; readAtOnce: boolean }): ReactElement {
   const { photo, shipment } = place;
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
@@ -48,6 +50,7 @@ export function TagEditor({
   const { draft, review, fills, tray, tools, resultCount } = useTagging(
     place,
     fields,
+    readAtOnce,
   );
   const damage = useDamageDraft(photo.damage);
   const photoHeight = height * PHOTO_SHARE;
@@ -137,12 +140,20 @@ export function TagEditor({
             onSubmit={() => editor.current?.save()}
             remarksOn={review.remarksOn}
             renderBelow={item => (
-              <FillNote
-                fills={fills}
-                field={item}
-                value={draft.values[item.id] ?? ''}
-                image={image}
-              />
+              <>
+                {item.kind === 'seal' && (
+                  <UsedSealWarning
+                    sealNo={draft.values[item.id] ?? ''}
+                    shipmentId={shipment.id}
+                  />
+                )}
+                <FillNote
+                  fills={fills}
+                  field={item}
+                  value={draft.values[item.id] ?? ''}
+                  image={image}
+                />
+              </>
             )}
           />
           <DamageField {...damage} />

@@ -1,4 +1,4 @@
-import { useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 
 import type { TagItem } from '@stowshot/data';
 
@@ -37,6 +37,8 @@ interface Tagging {
 export function useTagging(
   place: PhotoInShipment,
   fields: readonly TagItem[],
+  /** AI fill was already chosen, beside the shutter. */
+  readAtOnce: boolean,
 ): Tagging {
   const photoId = place.photo.id;
   const draft = useTagDraft(place.photo, fields);
@@ -63,6 +65,11 @@ export function useTagging(
     readText: useReadText(photoId, showChips('ocr')),
     scanQr: useScanQr(photoId, fields, fills, showChips('qr')),
   };
+  const startAiFill = useEffectEvent(() => tools.aiFill?.start());
+  useEffect(() => {
+    if (readAtOnce) startAiFill();
+  }, [readAtOnce]);
+
   const review = reviewDraft(place, fields, draft);
   return { draft, review, fills, tray, tools, resultCount };
 }

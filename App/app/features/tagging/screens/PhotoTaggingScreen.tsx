@@ -33,6 +33,12 @@ export function PhotoTaggingScreen({
     return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
 
   return (
-    <TagEditor photo={photo} shipment={shipment} photos={photos} step={step} />
+    <TagEditor
+      photo={photo}
+      shipment={shipment}
+      photos={photos}
+      step={step}
+      readAtOnce={params.aiFill === 'true'}
+    />
   );
 }

@@ -1,16 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
-import { Sheet } from '@app/components/Sheet';
 import { type LocalShipment, useHasRole } from '@app/data';
 import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
-import { type Action, HeaderAction } from './HeaderAction';
-
-/** False where this person may not do it now. */
-type Offer = (Action & { detail?: string }) | false;
+import { useNextContainer } from '../../hooks/useNextContainer';
+import { ActionSheet, type Offer } from '../ActionSheet';
+import { HeaderAction } from './HeaderAction';
 
 /** The header's "More" button, and the sheet with a shipment's further actions. */
 export function MoreActions({
@@ -21,9 +17,11 @@ export function MoreActions({
   const navigation = useNavigation();
   const mayShare = useHasRole('operator');
   const exportEvidence = useEvidenceExport(shipment.id);
+  const nextContainer = useNextContainer(shipment);
   const [open, setOpen] = useState(false);
 
   const offers: Offer[] = [
+    nextContainer,
     mayShare && {
       icon: 'link-variant',
       label: 'Send a link',
@@ -40,27 +38,12 @@ export function MoreActions({
         label="More"
         onPress={() => setOpen(true)}
       />
-      <Sheet
+      <ActionSheet
         visible={open}
         title={shipment.reference}
+        offers={offers}
         onClose={() => setOpen(false)}
-      >
-        <Group>
-          {offers.map(
-            offer =>
-              offer && (
-                <Row
-                  key={offer.label}
-                  {...offer}
-                  onPress={() => {
-                    setOpen(false);
-                    offer.onPress();
-                  }}
-                />
-              ),
-          )}
-        </Group>
-      </Sheet>
+      />
     </>
   );
 }

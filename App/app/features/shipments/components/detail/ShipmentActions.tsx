@@ -10,6 +10,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
+import { useNextContainer } from '../../hooks/useNextContainer';
 
 interface ShipmentActionsProps {
   shipment: Shipment;
@@ -29,6 +30,7 @@ export function ShipmentActions({
 }: ShipmentActionsProps): ReactElement {
   const navigation = useNavigation();
   const may = useMay(shipment);
+  const nextContainer = useNextContainer(shipment);
   const wide = useWidthClass() !== 'phone';
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const style = wide ? styles.roomy : styles.fill;
@@ -45,6 +47,9 @@ export function ShipmentActions({
         >
           {next ? `Next: ${next.name}` : 'Ready to submit'}
         </Text>
+      )}
+      {shipment.status === 'submitted' && nextContainer && (
+        <Button kind="plain" {...nextContainer} style={wide && styles.apart} />
       )}
       <View style={styles.buttons}>
         {may('addPhoto') && target && (
@@ -94,5 +99,6 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
+  apart: { marginRight: 'auto' },
   roomy: { minWidth: size.dialog / 2 },
 });

@@ -52,7 +52,7 @@ function FoundShipment({
   const masterName = useMasterName()(shipment.masterId);
   const { run } = useServerActions(shipment);
   const checklist = useRef<ChecklistControls>(null);
-  const submit = useSubmit(shipment, () =>
+  const submit = useSubmit(shipment, steps, () =>
     checklist.current?.showWhatIsMissing(),
   );
   const next = may('submit') ? nextStep(steps, shipment) : undefined;

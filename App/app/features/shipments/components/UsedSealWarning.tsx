@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { numberError, usedSealWarning } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { TYPING_PAUSE_MS, useServerList } from '@app/data';
+import { selectShipments } from '@app/features/records/localShipments';
+import { useStoreSelector } from '@app/redux';
+import { space } from '@app/theme';
+
+interface UsedSealWarningProps {
+  sealNo: string;
+  /** Absent while the shipment is being created. */
+  shipmentId: string | undefined;
+}
+
+/** Goes under a seal field. The device's own shipments answer at once, and the server for older ones. */
+export function UsedSealWarning({
+  sealNo,
+  shipmentId,
+}: UsedSealWarningProps): ReactElement | null {
+  const local = useStoreSelector(selectShipments);
+  const seal = numberError('seal', sealNo) ? null : sealNo;
+  const [asked] = useDebounce(seal, TYPING_PAUSE_MS);
+  const server = useServerList('listShipments', asked ? { seal: asked } : null);
+  if (!seal) return null;
+
+  const others = [
+    ...local.values(),
+    ...server.items.filter(({ id }) => !local.has(id)),
+  ].filter(({ id }) => id !== shipmentId);
+  const warning = usedSealWarning(seal, others);
+  return warning === null ? null : (
+    <Banner
+      tone="waiting"
+      icon="alert-outline"
+      message={warning}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginTop: space.sm } });

@@ -1,0 +1,58 @@
+import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { nextReference, type Shipment, waitingOnBooking } from '@stowshot/data';
+
+import type { Action } from '@app/components/Button';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { useHasRole } from '@app/data';
+import { createShipment } from '@app/features/outbox';
+import { selectShipments } from '@app/features/records/localShipments';
+import { type AsyncThunk, useStoreDispatch } from '@app/redux';
+
+/** Resolves to the id of the booking's next shipment, which it creates unless one is waiting. */
+function startNext(current: Shipment): AsyncThunk<string> {
+  return async (dispatch, getState) => {
+    const { bookingNo, masterId } = current;
+    const shipments = [...selectShipments(getState()).values()];
+    const waiting = waitingOnBooking(current, shipments);
+    if (waiting) {
+      notify(`${waiting.reference} is next on booking ${bookingNo}`, 'accent');
+      return waiting.id;
+    }
+    const taken = shipments.map(({ reference }) => reference);
+    const reference = nextReference(current.reference, taken);
+    const id = await dispatch(
+      createShipment({ reference, bookingNo }, masterId),
+    );
+    notify(`New shipment on booking ${bookingNo}`);
+    return id;
+  };
+}
+
+/** The action "Next container on this booking", or false where it is not on offer. */
+export function useNextContainer(shipment: Shipment): Action | false {
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const mayCreate = useHasRole('operator');
+  // Gloves tap twice.
+  const busy = useRef(false);
+
+  function start(): void {
+    if (busy.current) return;
+    busy.current = true;
+    dispatch(startNext(shipment))
+      .then(shipmentId => navigation.navigate('ShipmentDetail', { shipmentId }))
+      .catch(notifyOfError)
+      .finally(() => (busy.current = false));
+  }
+
+  return (
+    mayCreate &&
+    shipment.bookingNo !== null && {
+      icon: 'train-car-container',
+      label: 'Next container on this booking',
+      onPress: start,
+    }
+  );
+}
