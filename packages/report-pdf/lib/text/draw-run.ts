@@ -18,6 +18,11 @@ const UNSHAPED = {
 /** Naming features, even none, keeps long text out of pdfkit's layout cache, which takes hundreds of bytes a letter. */
 const UNCACHED = { features: [] };
 
+/** A long code, as from a QR label, has no use for kerning or ligatures, and finding them takes most of its time. */
+export function shapingOf(text: string): typeof UNSHAPED {
+  return /^[!-~]{40,}$/.test(text) ? UNSHAPED : UNCACHED;
+}
+
 /** Shaping splits, joins and reorders Thai and Arabic letters, and a reader cannot tell the characters from the glyphs. */
 function losesTextWhenShaped({ font, text }: Run): boolean {
   return (
@@ -41,7 +46,7 @@ export function drawRun(
 ): void {
   doc.font(run.font.glyphs, size);
   if (meaning === run.text && !losesTextWhenShaped(run)) {
-    doc.text(run.text, x, baseline, { ...ON_BASELINE, ...UNCACHED });
+    doc.text(run.text, x, baseline, { ...ON_BASELINE, ...shapingOf(run.text) });
     return;
   }
   drawOutlines(doc, run, size, x, baseline);

@@ -1,5 +1,5 @@
 import { sumOf } from '../lists';
-import { drawRun, ON_BASELINE } from './draw-run';
+import { drawRun, ON_BASELINE, shapingOf } from './draw-run';
 import { type Face, mainFont } from './fonts';
 import {
   fromLeftToRight,
@@ -79,7 +79,8 @@ export class Typesetter {
       const key = `${family} ${face} ${text}`;
       const ems =
         this.runWidths.get(key) ??
-        glyphs.layout(text).advanceWidth / glyphs.unitsPerEm;
+        glyphs.layout(text, shapingOf(text).features).advanceWidth /
+          glyphs.unitsPerEm;
       this.runWidths.set(key, ems);
       return ems * size;
     });
