@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 
 import { afterAll, expect, test } from 'vitest';
 
@@ -10,6 +11,11 @@ import {
 } from '../support/organisation';
 import { readPdf } from '../support/read-pdf';
 import { startTestServer } from '../support/server';
+
+const children = [];
+subscribe('child_process', ({ process }) => children.push(process));
+const printer = () =>
+  children.findLast(child => child.spawnargs.join().includes('printer.child'));
 
 /** Runs once, when the server next reads a photo's copy: that is, in the middle of a report. */
 let interruption;
@@ -211,10 +217,11 @@ test.each([
     404,
     ({ id }) => admin.call('deleteShipment', { id }),
   ],
+  ['the process that draws it dies', 500, () => printer().kill('SIGKILL')],
   [
     'the disk fails',
-    500,
-    () => Promise.reject(new Error('Input/output error')),
+    503,
+    () => Promise.reject(Object.assign(new Error('Failed'), { code: 'EIO' })),
   ],
 ])(
   'a report leaves nothing behind if %s while it is made',

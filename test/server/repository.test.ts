@@ -71,6 +71,56 @@ test('photos are filtered by shipment, step, taker and tag, last taken first', a
   expect(await search(org, { tag: '%' })).toEqual([]);
 });
 
+/** Copies a row 1,600 times, which is more than a search walks through before it turns to the index. */
+async function bury(table: 'photos' | 'shipments', id: string) {
+  const { rows } = await server.pool.query(
+    `select string_agg(column_name, ', ') as names from information_schema.columns
+     where table_name = $1 and column_name <> 'id' and is_generated = 'NEVER'`,
+    [table],
+  );
+  await server.pool.query(
+    `insert into ${table} (id, ${rows[0].names})
+     select gen_random_uuid(), ${rows[0].names} from ${table}, generate_series(1, 1600) where id = $1`,
+    [id],
+  );
+}
+
+test('a search finds what lies behind a long run of other records', async () => {
+  const org = await createOrganisation(server);
+  const old = await org.draft({ reference: 'Quartz', sealNo: 'QZ-7788' });
+  const other = await org.draft();
+  const at = (year: number, more = {}) => ({
+    takenAt: `${year}-01-05T01:00:00Z`,
+    ...more,
+  });
+  const tags = { 'Pallet ID': 'QZ77', 'Order number': 'qz-77' };
+  const { id: numbered } = await org.upload(old, at(2020, { step: 'Seal' }));
+  const { id: both } = await org.upload(old, at(2021, { tags }));
+  const { id: tagged } = await org.upload(other, at(2022, { tags }));
+  const { id: recent } = await org.upload(other, at(2026, { tags }));
+  await bury('photos', (await org.upload(other, at(2025))).id);
+  await bury('shipments', other.id);
+
+  for (const tag of ['qz77', 'qz'])
+    expect(await search(org, { tag })).toEqual([
+      recent,
+      tagged,
+      both,
+      numbered,
+    ]);
+  expect(
+    await search(org, {
+      tag: 'qz77',
+      stepId: org.stepId('Loading'),
+      from: '2022-01-01',
+    }),
+  ).toEqual([recent, tagged]);
+  for (const q of ['quartz', 'tz'])
+    expect((await org.viewer.call('listShipments', { q })).items).toMatchObject(
+      [{ id: old.id }],
+    );
+});
+
 test('paging loses none of the photos taken in one instant', async () => {
   const org = await createOrganisation(server);
   const shipment = await org.draft();

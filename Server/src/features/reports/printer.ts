@@ -32,9 +32,9 @@ function startProcess(served: ServerCalls): PrinterProcess {
     on: listener => child.on('message', listener),
     timeout: -1,
   });
-  child
-    .on('error', error => calls.$close(error))
-    .on('disconnect', () => calls.$close(new Error('The printer has ended')));
+  const giveUp = (cause?: Error): void =>
+    calls.$close(new Error(`The printer has ended. ${cause?.message ?? ''}`));
+  child.on('error', giveUp).on('disconnect', giveUp);
   return { child, calls };
 }
 
