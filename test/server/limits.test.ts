@@ -47,6 +47,11 @@ async function replyToEndless(path: string, headers: object, body = []) {
 test.each([
   ['/photos', AS_FORM, 'A photo may be at most 50 MB'],
   ['/ai-ocr', AS_FORM, 'A photo may be at most 50 MB'],
+  [
+    '/shipments/import',
+    { 'content-type': 'text/csv' },
+    'A list may be at most 10 MB. Import it in parts.',
+  ],
   ['/auth/sign-in', AS_JSON, 'A JSON body may be at most 1 MB'],
 ])(
   '10 GB for %s are refused before a byte is sent',
@@ -113,6 +118,8 @@ test.each(
     },
     'at most 100 items': () =>
       call('createStep', { name: 'Long', items: Array(300_000).fill({}) }),
+    'at most 10,000 rows': () =>
+      call('importShipments', { csv: `Reference${'\nR1'.repeat(3e6)}` }),
     'from 1 to 200': () => call('listPhotos', { limit: 1e9 }),
   }),
 )('a refusal states the limit: %s', async (limit, attempt) => {

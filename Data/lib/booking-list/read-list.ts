@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { type ListedShipment, shipmentFieldsSchema } from '../model/shipment';
-import { NUMBER_FIELDS, NUMBER_KINDS, numberError } from '../numbers';
+import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
 import { ProblemError } from '../problems';
 import { charactersOf, toPlainLine } from '../text';
 import { cellError, readCell } from './cells';
@@ -37,7 +37,10 @@ function isTotal(row: SheetRow, places: ColumnPlaces): boolean {
   const reference = cellAt(row, places.reference);
   return (
     (reference ? [reference] : row.cells).some(cell => TOTAL.test(cell)) &&
-    NUMBER_KINDS.every(kind => numberError(kind, cellAt(row, places[kind])))
+    // Under the numbers it has nothing, or sums.
+    NUMBER_KINDS.map(kind => cellAt(row, places[kind])).every(
+      cell => TOTAL.test(cell) || !/\p{L}/u.test(cell),
+    )
   );
 }
 

@@ -59,7 +59,7 @@ test.each(
     ]),
     'a title with commas above semicolons': `Week 2, Rotterdam, export\nBooking No:;RTM1\n\n${LIST.replaceAll(',', ';')}`,
     'empty rows and rules': LIST.replaceAll('\n', '\n\n , ,,\n---,---\n'),
-    'a repeated header and a total': `${LIST}${HEADER}\nTotal,2,,\n`,
+    'a repeated header and a total': `${LIST}${HEADER}\nTotal,2,12345,123\n`,
     'numbers as people type them': LIST.replace('CSQU3054383', 'csqu 305438-3'),
     'a container still to be named': LIST.replace('007,', '007,TBA'),
     'guarded zeros': LIST.replace('0012345', '="0012345"').replace(

@@ -17,18 +17,20 @@ const SEPARATOR_LINE = /^"?sep=([\t;,|])"?(\r\n|\r|\n)/i;
 const HEADER_WITHIN_ROWS = 50;
 // Leaves room for the formatted but empty rows that a spreadsheet saves too.
 const MOST_ROWS = LIMITS.importRows * 10;
+// Leaves room for titles, repeated headers and totals.
+const MOST_FILLED_ROWS = LIMITS.importRows * 1.5;
+// As many as a spreadsheet has.
+const MOST_COLUMNS = 16_384;
 
 interface Sheet {
   /** Only those with a letter or digit in them. */
   rows: SheetRow[];
-  /** Whether there may be more after them. */
-  cutShort: boolean;
   /** The row at which the quotation marks stop making sense. */
   brokenAt?: number;
 }
 
-function readSheet(text: string, separator: string, mostRows: number): Sheet {
-  const sheet: Sheet = { rows: [], cutShort: false };
+function readSheet(text: string, separator: string, upToRow?: number): Sheet {
+  const sheet: Sheet = { rows: [] };
   // A quotation mark that was never closed, up to the next one in some later row.
   const swallowsRows = (cell: string): boolean =>
     cell.startsWith('"') && /[\r\n]/.test(cell) && cell.includes(separator);
@@ -41,13 +43,15 @@ function readSheet(text: string, separator: string, mostRows: number): Sheet {
       relax_quotes: true,
       skip_empty_lines: true,
       trim: true,
-      to: mostRows,
+      to: upToRow,
+      ignore_last_delimiters: MOST_COLUMNS,
       on_record(cells, { records, empty_lines }) {
         const number = records + empty_lines;
         if (cells.some(swallowsRows)) sheet.brokenAt ??= number;
         if (cells.some(cell => /[\p{L}\p{N}]/u.test(cell)))
           sheet.rows.push({ number, cells: cells.map(cell => cell.trim()) });
-        sheet.cutShort = records === mostRows;
+        if (records > MOST_ROWS || sheet.rows.length > MOST_FILLED_ROWS)
+          throw tooManyRows();
         return null;
       },
     });
@@ -73,8 +77,7 @@ export function parseBookingList(csv: string): BookingList {
       })),
     ),
   );
-  const sheet = readSheet(text, header.separator, MOST_ROWS);
-  if (sheet.cutShort) throw tooManyRows();
+  const sheet = readSheet(text, header.separator);
   if (sheet.brokenAt) {
     throw new ProblemError('invalid', {
       detail: `Row ${sheet.brokenAt} has a quotation mark that is not closed, or has text after it. Remove the mark.`,
