@@ -91,7 +91,7 @@ test(
       ),
     );
     expect([shipments.length, photos.length, reports.length]).toEqual([
-      14, 76, 3,
+      16, 76, 3,
     ]);
     expect(new Set(shipments.map(({ status }) => status))).toEqual(
       new Set(['draft', 'submitted', 'closed']),

@@ -17,12 +17,18 @@ const BACKDATE = `
     revision = revision + 1
   from work where id = $1`;
 
+const BACKDATE_IMPORTED = `
+  update shipments
+  set created_at = now() - interval '30 hours', updated_at = now() - interval '30 hours', revision = revision + 1
+  where imported_as is not null`;
+
 // One transaction, so the history is never left unguarded.
 const BACKDATE_HISTORY = `
   alter table history disable trigger append_only;
   with moved as (
     select history.id, case action
       when 'shipment_created' then created_at
+      when 'shipment_imported' then created_at
       when 'shipment_submitted' then submitted_at
       when 'shipment_closed' then closed_at
       when 'numbers_filled' then lag(received_at) over (partition by shipments.id order by history.id)
@@ -37,5 +43,6 @@ const BACKDATE_HISTORY = `
 export async function backdate(db: pg.Client): Promise<void> {
   for (const { id, begunAt } of DEMO_SHIPMENTS)
     await db.query(BACKDATE, [id, begunAt]);
+  await db.query(BACKDATE_IMPORTED);
   await db.query(BACKDATE_HISTORY);
 }

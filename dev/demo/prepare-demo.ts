@@ -4,6 +4,7 @@ import { SetupError } from '../environment/setup-error';
 import type { LocalSite } from '../local-site';
 import { teamAt } from './accounts';
 import { backdate } from './backdate';
+import { importBookingList } from './booking-list';
 import { enrolTeam } from './enrol-team';
 import { mailLinks } from './links';
 import { drawLogo } from './logo';
@@ -30,6 +31,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
     await team.admin.call('setLogo', { image: new Blob([await drawLogo()]) });
     for (const shipment of DEMO_SHIPMENTS) await recordShipment(team, shipment);
     await recordMishaps(team, steps);
+    await importBookingList(team.admin.call);
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);

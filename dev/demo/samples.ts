@@ -10,6 +10,7 @@ import {
   drawSeal,
   photograph,
 } from '../pictures';
+import { SAMPLE_LIST } from './booking-list';
 
 const numbers = {
   containerNo: 'CSQU3054383',
@@ -34,9 +35,10 @@ const SAMPLES: Record<string, () => string | Promise<string>> = {
   'booking-sheet': () => drawBookingSheet(numbers),
 };
 
-/** Fills a folder with the pictures of one more shipment, for trying AI fill and Scan QR. */
+/** Fills a folder with the pictures of one more shipment, for trying AI fill and Scan QR, and a list to import. */
 export async function writeSamples(folder: string): Promise<void> {
   await mkdir(folder, { recursive: true });
+  await writeFile(path.join(folder, 'booking-list.csv'), SAMPLE_LIST);
   for (const [name, draw] of Object.entries(SAMPLES)) {
     const file = path.join(folder, `${name}.jpg`);
     if (!existsSync(file))
