@@ -29,6 +29,21 @@ export function MoreActions({
       onPress: () =>
         navigation.navigate('ShipmentLinks', { shipmentId: shipment.id }),
     },
+    {
+      icon: 'history',
+      label: 'History',
+      detail: 'Who did what, and when',
+      onPress: () =>
+        navigation.navigate('ShipmentHistory', { shipmentId: shipment.id }),
+    },
+    {
+      icon: 'folder-zip-outline',
+      label: 'Export evidence',
+      detail: shipment.waiting
+        ? 'Without what this device has yet to send'
+        : 'A ZIP of originals, tags and history',
+      onPress: exportEvidence,
+    },
   ];
 
   return (
