@@ -3,7 +3,8 @@ import type { Windows } from '@app/device';
 export function createBrowserWindows(): Windows {
   const tabs = new BroadcastChannel('stowshot');
   return {
-    withLock: (name, work) => navigator.locks.request(name, work),
+    withLock: (name, work, options) =>
+      navigator.locks.request(name, options ?? {}, work),
     channel: {
       post: message => tabs.postMessage(message),
       listen: onMessage =>

@@ -9,7 +9,9 @@ import {
   selectPhotos,
   selectPhotosOf,
 } from '@app/features/records/localPhotos';
-import { serverChosen } from '@app/features/session/slice';
+import { feedFollowed, shipmentOpened } from '@app/features/records/slice';
+import { serverChosen, signedOut } from '@app/features/session/slice';
+import { pullChanges } from '@app/features/sync/pull';
 
 import { createOffice, createPhone, sha256 } from './phone';
 
@@ -139,4 +141,51 @@ test('a photo is never sent to a server other than the one it was taken for', as
   phone.dispatch(serverChosen('https://elsewhere.test'));
   await phone.reconnect();
   expect([await office.photos(), phone.disk.files.size]).toEqual([[], 1]);
+});
+
+test('what a full device reports as not saved never reaches the server, then or after a restart', async () => {
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  await phone.reconnect();
+  phone.disk.nearlyFull = true;
+  await expect(phone.capture(shipmentId, 'door')).rejects.toThrow('Not saved');
+  await expect(
+    phone.dispatch(createShipment({ reference: 'R2' })),
+  ).rejects.toThrow('Not saved');
+  await phone.settle();
+
+  phone.disk.nearlyFull = false;
+  await phone.restart();
+  await phone.reconnect();
+  expect(await office.photos()).toEqual([]);
+  expect((await office.call('listShipments', {})).items).toHaveLength(1);
+});
+
+test('an open shipment never lacks a photo while the local store is loaded afresh', async () => {
+  await phone.capture(shipmentId, 'door');
+  await phone.reconnect();
+  phone.dispatch(shipmentOpened(shipmentId));
+  phone.dispatch(shipmentOpened('mistyped'));
+  phone.setOnline(false);
+  for (const picture of ['a', 'b', 'c'])
+    await phone.capture(shipmentId, picture);
+
+  const counts = new Set();
+  phone.store.subscribe(() =>
+    counts.add(selectPhotosOf(phone.store.getState(), shipmentId).length),
+  );
+  phone.dispatch(feedFollowed(null));
+  await Promise.all([phone.dispatch(pullChanges()), phone.reconnect()]);
+
+  expect(phone.store.getState().records.cursor).not.toBeNull();
+  expect([...counts]).toEqual([4]);
+});
+
+test('a shot that is being saved as the sign-in ends is sent at the next one', async () => {
+  const saving = phone.capture(shipmentId, 'door');
+  phone.dispatch(signedOut('expired'));
+  await expect(saving).rejects.toThrow('Sign in');
+
+  await phone.signIn('operator');
+  await phone.reconnect();
+  expect(await hashesOnServer()).toEqual([sha256('door')]);
 });

@@ -51,10 +51,13 @@ export async function createPhone(standIn = createStandIn()) {
     values: new Map<string, string>(),
     files: new Map<string, string>(),
     full: false,
+    /** There is room for a photo's file, but no longer for its record. */
+    nearlyFull: false,
     unreadable: false,
   };
   const write = (map, entries) => {
-    if (disk.full) throw new Error('No space left on device');
+    if (disk.full || (disk.nearlyFull && map === disk.values))
+      throw new Error('No space left on device');
     for (const [key, value] of entries) map.set(key, value);
   };
   let process, stopSending;
@@ -78,6 +81,7 @@ export async function createPhone(standIn = createStandIn()) {
         setMany: io(entries => write(disk.values, Object.entries(entries))),
         removeMany: io(keys => keys.forEach(key => disk.values.delete(key))),
       },
+      photoCache: { add() {} },
       photoFiles: {
         keep: io(({ uri }, name) => write(disk.files, [[name, uri]])),
         list: io(() => [...disk.files.keys()]),

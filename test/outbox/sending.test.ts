@@ -1,11 +1,14 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { ProblemError } from '@stowshot/data';
+
 import {
   createShipment,
   deletePhoto,
   editShipment,
   mailLink,
   movePhoto,
+  sendAgain,
   submitShipment,
   tagPhoto,
 } from '@app/features/outbox';
@@ -286,4 +289,83 @@ test('a link is mailed after the photos before it, and while mail is down holds 
   await phone.reconnect();
   expect(sent).toEqual(['uploadPhoto', 'createLink', 'uploadPhoto']);
   expect(phone.entries()).toMatchObject([{ kind: 'mailLink' }]);
+});
+
+test('a photo that always fails lets the later ones by, but not its own tag or Submit', async () => {
+  await captureRequired();
+  await phone.capture(shipmentId, 'pallet');
+  await phone.dispatch(submitShipment(shipmentId));
+  const cursed = phone.entries().find(entry => entry.kind === 'addPhoto');
+  const { createBackend } = phone.standIn;
+  let failing = true;
+  phone.standIn.createBackend = connection => {
+    const backend = createBackend(connection);
+    const call = (name, input, options) =>
+      failing && name === 'uploadPhoto' && input.id === cursed.id
+        ? Promise.reject(new ProblemError('server_error'))
+        : backend.call(name, input, options);
+    return { ...backend, call };
+  };
+  await phone.restart();
+
+  for (let attempt = 0; attempt < 3; attempt++) await phone.reconnect();
+  expect(await onServer()).toMatchObject({ photoCount: 2, sealNo: 'SL1234' });
+  expect(phone.entries().map(entry => entry.kind)).toEqual([
+    'addPhoto',
+    'tagPhoto',
+    'submitShipment',
+  ]);
+  expect(phone.refusals()).toEqual([]);
+
+  failing = false;
+  await phone.reconnect();
+  expect(await onServer()).toMatchObject({
+    photoCount: 3,
+    status: 'submitted',
+  });
+});
+
+test('setting the clock back does not put off the next try', async () => {
+  await phone.reconnect();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  phone.standIn.queue.faultFor = () => 'fail';
+  await phone.capture(shipmentId, 'door');
+  await phone.settle();
+
+  phone.standIn.queue.faultFor = () => 'none';
+  vi.setSystemTime(Date.now() - 86_400_000);
+  vi.advanceTimersByTime(5000);
+  await phone.settle();
+  expect(await office.photos()).toHaveLength(1);
+});
+
+test('a duplicate that was corrected before it was sent needs no attention, and holds up no Submit', async () => {
+  await captureRequired();
+  const id = await captureTagged('Seal', 'SL1234');
+  await tag(id, 'Seal', 'SL1235');
+  await phone.dispatch(submitShipment(shipmentId));
+
+  await phone.reconnect();
+  expect([await valuesOf(id), phone.entries()]).toEqual([['SL1235'], []]);
+  expect((await onServer()).status).toBe('submitted');
+});
+
+test('trying a refused edit again does not undo a later one', async () => {
+  await captureRequired();
+  await phone.reconnect();
+  await office.call('submitShipment', { id: shipmentId });
+  await phone.dispatch(
+    editShipment(shipmentId, { reference: 'R2', bookingNo: 'OLD1' }),
+  );
+  await phone.settle();
+  await office.call('reopenShipment', { id: shipmentId });
+  await phone.dispatch(editShipment(shipmentId, { bookingNo: 'NEW1' }));
+  await phone.settle();
+
+  await phone.dispatch(sendAgain(phone.entries()));
+  await phone.settle();
+  expect(await onServer()).toMatchObject({
+    reference: 'R2',
+    bookingNo: 'NEW1',
+  });
 });

@@ -1,7 +1,14 @@
 /** The running copies of the app that share this device's storage: a browser's tabs, or the one app on a phone. */
 export interface Windows {
-  /** Runs `work` once nothing else, in any window, holds the lock of this name. */
-  withLock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /**
+   * Runs `work` once nothing else, in any window, holds the lock of this name. With `steal` it does not wait for
+   * another window, whose own call then rejects with an AbortError.
+   */
+  withLock<Result>(
+    name: string,
+    work: () => Promise<Result>,
+    options?: { steal: boolean },
+  ): Promise<Result>;
   /** Reaches the other windows. Absent where there can be none. */
   channel?: {
     post(message: unknown): void;

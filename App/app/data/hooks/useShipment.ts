@@ -13,7 +13,7 @@ import {
 } from '@app/features/records/localShipments';
 import { shipmentOpened } from '@app/features/records/slice';
 import { pullShipment, pullSnapshot } from '@app/features/sync/pull';
-import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { problemOf } from '../problemOf';
 import { useRecordsLoaded } from './useRecords';
@@ -57,7 +57,7 @@ export function useShipment(shipmentId: string): OpenShipment {
   const isWhole =
     shipment !== undefined && photos.length >= shipment.photoCount;
   useEffect(() => {
-    dispatch(shipmentOpened(shipmentId));
+    dispatch(everywhere(shipmentOpened(shipmentId)));
     if (online && recordsLoaded && !isWhole) void refresh();
   }, [dispatch, shipmentId, online, recordsLoaded, isWhole, refresh]);
 

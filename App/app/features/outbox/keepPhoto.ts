@@ -41,7 +41,11 @@ export function keepPhoto({ picture, ...place }: Shot): AsyncThunk<string> {
         .catch(() => Promise.reject(notSaved()));
       await dispatch(
         enqueue({ kind: 'addPhoto', ...facts, fileName }, {}, takenAt),
-      );
+      ).catch(async (error: unknown) => {
+        // The person is told to take it again, so it must not come back as a stray.
+        await device.photoFiles.remove(fileName).catch(console.error);
+        throw error;
+      });
     });
     return facts.photoId;
   };

@@ -1,4 +1,4 @@
-import { type Entry, subjectsOf } from './entry';
+import { type Entry, photoIdOf, subjectsOf } from './entry';
 
 /** Nothing waits for a mail, or a mail server that is down would hold photos back. */
 function holdsOthersUp({ kind }: Entry): boolean {
@@ -30,17 +30,32 @@ export function findStuck(entries: readonly Entry[]): Set<string> {
   return stuck;
 }
 
-/** The entries with nothing ahead of them in their shipment. */
+function needsEveryPhoto({ kind }: Entry): boolean {
+  return kind === 'submitShipment' || kind === 'mailLink';
+}
+
+/** The entries with nothing ahead of them in their shipment. A failing photo holds up only what needs it. */
 export function findFirstInLine(
   entries: readonly Entry[],
   stuck: ReadonlySet<string>,
+  failingPhotoIds: readonly string[],
 ): Entry[] {
   const taken = new Set<string>();
+  const lackingPhotos = new Set<string>();
   return entries.filter(entry => {
     if (stuck.has(entry.id)) return false;
     const subjects = subjectsOf(entry);
-    const isFirst = !subjects.some(id => taken.has(id));
-    if (holdsOthersUp(entry)) for (const id of subjects) taken.add(id);
+    const isFirst =
+      !subjects.some(id => taken.has(id)) &&
+      !(needsEveryPhoto(entry) && lackingPhotos.has(entry.shipmentId));
+
+    const photoId = photoIdOf(entry);
+    if (photoId && failingPhotoIds.includes(photoId)) {
+      taken.add(photoId);
+      for (const id of subjects) lackingPhotos.add(id);
+    } else if (holdsOthersUp(entry)) {
+      for (const id of subjects) taken.add(id);
+    }
     return isFirst;
   });
 }

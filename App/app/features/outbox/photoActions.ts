@@ -7,8 +7,9 @@ import {
 import { selectShipments } from '@app/features/records/localShipments';
 import type { AsyncThunk, RootState } from '@app/redux';
 
+import { correctionsBy } from './corrections';
 import { atTheBack, enqueue, updateOutbox } from './enqueue';
-import { type Entry, photoIdOf } from './entry';
+import { type Change, type Entry, photoIdOf } from './entry';
 import { selectEntries, selectStuckIds } from './selectors';
 import type { OutboxUpdate } from './slice';
 
@@ -40,23 +41,14 @@ export function tagPhoto(
   return async (dispatch, getState) => {
     if (tags.length === 0 && ocrText === undefined) return;
     const { shipmentId } = requirePhoto(getState(), photoId);
-
-    const corrections: Required<OutboxUpdate> = { put: [], remove: [] };
-    for (const entry of entriesAbout(getState(), photoId)) {
-      if (entry.kind !== 'tagPhoto' || !entry.refusal) continue;
-      const stillRefused = entry.tags.filter(
-        old => !tags.some(tag => tag.tagItemId === old.tagItemId),
-      );
-      if (stillRefused.length > 0)
-        corrections.put.push({ ...entry, tags: stillRefused });
-      else corrections.remove.push(entry.id);
-    }
-    await dispatch(
-      enqueue(
-        { kind: 'tagPhoto', shipmentId, photoId, tags, ocrText },
-        corrections,
-      ),
-    );
+    const change: Change = {
+      kind: 'tagPhoto',
+      shipmentId,
+      photoId,
+      tags,
+      ocrText,
+    };
+    await dispatch(enqueue(change, correctionsBy(getState(), change)));
   };
 }
 
@@ -64,15 +56,8 @@ export function tagPhoto(
 export function setDamage(photoId: string, damage: Damage | null): AsyncThunk {
   return async (dispatch, getState) => {
     const { shipmentId } = requirePhoto(getState(), photoId);
-    const refused = entriesAbout(getState(), photoId).filter(
-      entry => entry.kind === 'setDamage' && entry.refusal,
-    );
-    await dispatch(
-      enqueue(
-        { kind: 'setDamage', shipmentId, photoId, damage },
-        { remove: refused.map(({ id }) => id) },
-      ),
-    );
+    const change: Change = { kind: 'setDamage', shipmentId, photoId, damage };
+    await dispatch(enqueue(change, correctionsBy(getState(), change)));
   };
 }
 

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { RootState } from '@app/redux';
 
@@ -46,8 +47,30 @@ export const selectEntries = createSelector(
 
 export const selectStuckIds = createSelector([selectEntries], findStuck);
 
+const FAILURES_BEFORE_OVERTAKING = 3;
+/** When more fail than this, the fault is not theirs, and sending the rest would only use up mobile data. */
+const MOST_OVERTAKEN = 10;
+
+const selectFailingPhotoIds = createSelector(
+  [
+    (state: RootState) => state.sync.attempts,
+    (state: RootState) => state.outbox.entries,
+  ],
+  (attempts, entries) =>
+    Object.entries(attempts)
+      .filter(
+        ([id, { failures }]) =>
+          failures >= FAILURES_BEFORE_OVERTAKING &&
+          entries[id]?.kind === 'addPhoto',
+      )
+      .map(([id]) => id)
+      .slice(0, MOST_OVERTAKEN),
+  // Or each report of progress would walk the whole outbox again.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectFirstInLine = createSelector(
-  [selectEntries, selectStuckIds],
+  [selectEntries, selectStuckIds, selectFailingPhotoIds],
   findFirstInLine,
 );
 

@@ -16,6 +16,7 @@ import {
 import { selectDefaultMasterId } from '@app/features/records/selectors';
 import type { AsyncThunk } from '@app/redux';
 
+import { correctionsBy } from './corrections';
 import { enqueue, updateOutbox } from './enqueue';
 import type { Change, Entry } from './entry';
 import { selectEntries } from './selectors';
@@ -61,17 +62,8 @@ export function editShipment(
       return dispatch(updateOutbox({ put: [corrected] }));
     }
 
-    const corrected = refused.filter(
-      entry =>
-        entry.kind === 'editShipment' &&
-        Object.keys(entry.fields).every(field => field in fields),
-    );
-    return dispatch(
-      enqueue(
-        { kind: 'editShipment', shipmentId, fields },
-        { remove: corrected.map(({ id }) => id) },
-      ),
-    );
+    const change: Change = { kind: 'editShipment', shipmentId, fields };
+    return dispatch(enqueue(change, correctionsBy(getState(), change)));
   };
 }
 

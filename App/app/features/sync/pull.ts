@@ -1,5 +1,6 @@
 import {
   CURSOR_NOW,
+  isRetryable,
   LIMITS,
   type Page,
   type Photo,
@@ -16,7 +17,7 @@ import {
   reloaded,
 } from '@app/features/records/slice';
 import { trimRecords } from '@app/features/records/trim';
-import type { AsyncThunk } from '@app/redux';
+import { type AsyncThunk, everywhere } from '@app/redux';
 
 /** Drafts whose photos and tags are fetched unasked, so that they can be carried on offline. */
 const DRAFTS_PREFETCHED = 20;
@@ -36,21 +37,28 @@ async function allPages<Item>(
   return items;
 }
 
+function fetchPhotos(shipmentId: string): AsyncThunk<Photo[]> {
+  return dispatch =>
+    allPages(cursor =>
+      dispatch(callBackend('listPhotos', { shipmentId, limit, cursor })),
+    );
+}
+
+// Every window hears of what is stored: one that did not would leave it behind at a deletion or a sign-out.
 function pullPhotos(shipmentId: string): AsyncThunk {
   return async (dispatch, getState) => {
     const before = Object.values(getState().records.photos).filter(
       photo => photo.shipmentId === shipmentId,
     );
-    const photos = await allPages(cursor =>
-      dispatch(callBackend('listPhotos', { shipmentId, limit, cursor })),
-    );
-    dispatch(received({ photos }));
+    const photos = await dispatch(fetchPhotos(shipmentId));
+    dispatch(everywhere(received({ photos })));
 
     // One that has changed since the request went out may simply be newer than the list.
     const listed = new Set(photos.map(photo => photo.id));
     const isGone = (photo: Photo): boolean =>
       !listed.has(photo.id) && getState().records.photos[photo.id] === photo;
-    dispatch(evicted({ photos: before.filter(isGone).map(photo => photo.id) }));
+    const goneIds = before.filter(isGone).map(photo => photo.id);
+    dispatch(everywhere(evicted({ photos: goneIds })));
   };
 }
 
@@ -80,13 +88,44 @@ export function pullShipment(id: string): AsyncThunk {
       dispatch(trimRecords());
     } catch (error) {
       if (problemOf(error).code !== 'not_found') throw error;
-      dispatch(evicted({ shipments: [id] }));
+      dispatch(everywhere(evicted({ shipments: [id] })));
     }
   };
 }
 
+/** The shipments that were opened lately or have unsent work, with their photos. */
+function fetchInUse(): AsyncThunk<{ shipments: Shipment[]; photos: Photo[] }> {
+  return async (dispatch, getState) => {
+    const ids = new Set([
+      ...getState().records.openedIds,
+      ...selectEntries(getState()).map(entry => entry.shipmentId),
+    ]);
+    const shipments: Shipment[] = [];
+    const photos: Photo[] = [];
+    for (const id of ids) {
+      try {
+        shipments.push(await dispatch(callBackend('getShipment', { id })));
+        photos.push(...(await dispatch(fetchPhotos(id))));
+      } catch (error) {
+        // It has been deleted or not yet sent, or its address was mistyped.
+        if (isRetryable(problemOf(error))) throw error;
+      }
+    }
+    return { shipments, photos };
+  };
+}
+
+function storedSince<Row extends { id: string }>(
+  before: Record<string, Row>,
+  now: Record<string, Row>,
+): Row[] {
+  return Object.values(now).filter(row => row !== before[row.id]);
+}
+
+/** Replaces the local store in one step, so that what is on screen is never missing from it. */
 function reload(): AsyncThunk {
   return async (dispatch, getState) => {
+    const before = getState().records;
     // The cursor comes first, so that whatever changes during the loading is in the feed afterwards.
     const { nextCursor, organisation } = await dispatch(
       callBackend('listChanges', { cursor: CURSOR_NOW }),
@@ -108,21 +147,31 @@ function reload(): AsyncThunk {
       dispatch(callBackend('listSteps', { include: 'all' })),
       dispatch(callBackend('listShipments', { limit })),
     ]);
-    dispatch(
-      reloaded({
-        cursor: nextCursor,
-        news: { organisation, people, templates, masters, steps, shipments },
-      }),
-    );
+    const inUse = await dispatch(fetchInUse());
 
-    const inUse = new Set([
-      ...getState().records.openedIds,
-      ...selectEntries(getState()).map(entry => entry.shipmentId),
-    ]);
-    for (const id of inUse) await dispatch(pullShipment(id));
+    // The outbox has gone on sending meanwhile.
+    const now = getState().records;
+    const news = {
+      organisation,
+      people,
+      templates,
+      masters,
+      steps,
+      snapshots: Object.values(now.snapshots),
+      shipments: [
+        ...shipments,
+        ...inUse.shipments,
+        ...storedSince(before.shipments, now.shipments),
+      ],
+      photos: [...inUse.photos, ...storedSince(before.photos, now.photos)],
+    };
+    dispatch(everywhere(reloaded({ cursor: nextCursor, news })));
+
     const drafts = shipments.filter(
       ({ id, status, photoCount }) =>
-        status === 'draft' && photoCount > 0 && !inUse.has(id),
+        status === 'draft' &&
+        photoCount > 0 &&
+        !inUse.shipments.some(whole => whole.id === id),
     );
     for (const { id } of drafts.slice(0, DRAFTS_PREFETCHED))
       await dispatch(pullPhotos(id));

@@ -3,9 +3,11 @@ import { v7 as newId } from 'uuid';
 import { isRetryable, type Problem } from '@stowshot/data';
 
 import { problemOf } from '@app/data/problemOf';
+import { remainderOf } from '@app/features/outbox/corrections';
 import { updateOutbox } from '@app/features/outbox/enqueue';
 import type { Entry } from '@app/features/outbox/entry';
-import { type AsyncThunk, everywhere } from '@app/redux';
+import { selectEntries } from '@app/features/outbox/selectors';
+import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
 
 import { deliver } from './deliver';
 import { sendFailed, sendProgressed } from './slice';
@@ -26,10 +28,25 @@ function setAside(entry: Entry, refusal: Problem): Entry[] {
   ];
 }
 
+/** A value whose correction is already in line needs no attention. */
+function unlessCorrected(state: RootState, entries: Entry[]): Entry[] {
+  return entries.flatMap(entry => {
+    if (!entry.refusal) return entry;
+    const later = selectEntries(state).filter(
+      ({ position }) => position > entry.position,
+    );
+    return later.reduce(remainderOf, entry) ?? [];
+  });
+}
+
 /** One attempt at an entry. It ends delivered, set aside for attention, or waiting to be tried again. */
 export function sendEntry(entry: Entry): AsyncThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { flushOutbox }) => {
     const { id } = entry;
+    // An entry that cannot be stored is taken back and reported as not saved, so it must not have gone out.
+    await flushOutbox().catch(() => undefined);
+    if (getState().outbox.entries[id] !== entry) return;
+
     let underWay = true;
     const onProgress = (progress: number): void => {
       // axios throttles its reports, so one can trail the reply.
@@ -55,12 +72,9 @@ export function sendEntry(entry: Entry): AsyncThunk {
       const refusal = await attempt();
       // The person may have changed or discarded it meanwhile.
       const current = getState().outbox.entries[id];
+      const left = refusal && current ? setAside(current, refusal) : [];
       await dispatch(
-        updateOutbox(
-          refusal && current
-            ? { put: setAside(current, refusal) }
-            : { remove: [id] },
-        ),
+        updateOutbox({ remove: [id], put: unlessCorrected(getState(), left) }),
       );
     } catch (error) {
       dispatch(

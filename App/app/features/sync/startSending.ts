@@ -1,3 +1,5 @@
+import { retryDelayMs } from '@stowshot/data';
+
 import { type Entry, subjectsOf } from '@app/features/outbox/entry';
 import { recoverStrayPhotos } from '@app/features/outbox/keepPhoto';
 import { selectFirstInLine } from '@app/features/outbox/selectors';
@@ -5,9 +7,17 @@ import { everywhere } from '@app/redux';
 import type { AppStore } from '@app/redux/openStore';
 
 import { sendEntry } from './sendEntry';
-import { senderStarted } from './slice';
+import { type Attempt, senderStarted } from './slice';
 
 const SHIPMENTS_AT_ONCE = 3;
+const SENDER_SILENCE_MS = 20_000;
+
+function dueTime(attempt: Attempt | undefined): number {
+  if (!attempt?.setback) return 0;
+  const { retryAt } = attempt.setback;
+  // Further off than the whole delay: the clock has been set back.
+  return retryAt - Date.now() > retryDelayMs(attempt.failures) ? 0 : retryAt;
+}
 
 /** Sends whatever is due whenever the store changes. Resolves once stopped, with nothing left under way. */
 function drain(store: AppStore, stop: AbortSignal): Promise<void> {
@@ -42,7 +52,7 @@ function drain(store: AppStore, stop: AbortSignal): Promise<void> {
         // By subject and not by id: an entry under way may have left the outbox already.
         const busy = [...underWay].flatMap(subjectsOf);
         if (subjectsOf(entry).some(id => busy.includes(id))) continue;
-        const dueAt = state.sync.attempts[entry.id]?.setback?.retryAt ?? 0;
+        const dueAt = dueTime(state.sync.attempts[entry.id]);
         if (dueAt <= Date.now()) send(entry);
         else nextDue = Math.min(nextDue, dueAt);
       }
@@ -54,17 +64,58 @@ function drain(store: AppStore, stop: AbortSignal): Promise<void> {
   });
 }
 
+/** Reports when something has been due for a while and no window has made any headway with it. */
+function watchForSilence(store: AppStore, onSilence: () => void): () => void {
+  let attemptsWhenDue: unknown;
+  const timer = setInterval(() => {
+    const state = store.getState();
+    const { online, attempts } = state.sync;
+    const isDue =
+      online &&
+      selectFirstInLine(state).some(
+        ({ id }) => dueTime(attempts[id]) <= Date.now(),
+      );
+    if (isDue && attempts === attemptsWhenDue) onSilence();
+    attemptsWhenDue = isDue ? attempts : undefined;
+  }, SENDER_SILENCE_MS);
+  return () => clearInterval(timer);
+}
+
 /** Drains the signed-in person's outbox until the returned function is called. One window sends at a time. */
 export function startSending(store: AppStore): () => void {
-  const stop = new AbortController();
-  void store.dispatch((dispatch, _getState, { device }) =>
-    device.windows.withLock('send-outbox', async () => {
-      if (stop.signal.aborted) return;
-      dispatch(everywhere(senderStarted()));
-      // A stray file is still there at the next start, and must not hold up the rest now.
-      await dispatch(recoverStrayPhotos()).catch(console.error);
-      await drain(store, stop.signal);
-    }),
-  );
-  return () => stop.abort();
+  let wanted = true;
+  /** Present while this window is the one that sends. */
+  let turn: AbortController | undefined;
+
+  async function send(): Promise<void> {
+    if (!wanted) return;
+    const { signal } = (turn = new AbortController());
+    store.dispatch(everywhere(senderStarted()));
+    // A stray file is still there at the next start, and must not hold up the rest now.
+    await store.dispatch(recoverStrayPhotos()).catch(console.error);
+    await drain(store, signal);
+  }
+
+  function askForTurn(steal: boolean): void {
+    void store
+      .dispatch((_dispatch, _getState, { device }) =>
+        device.windows.withLock('send-outbox', send, { steal }),
+      )
+      .catch((error: Error) => {
+        if (error.name !== 'AbortError') throw error;
+        turn?.abort();
+        turn = undefined;
+        // A window that stole its turn still has its place in line.
+        if (!steal) askForTurn(false);
+      });
+  }
+
+  askForTurn(false);
+  // A phone's browser freezes a tab in the background, lock and all.
+  const stopWatching = watchForSilence(store, () => turn ?? askForTurn(true));
+  return () => {
+    wanted = false;
+    stopWatching();
+    turn?.abort();
+  };
 }
