@@ -26,7 +26,11 @@ const IDLE_LIMIT_MS = 60_000;
 
 function startProcess(served: ServerCalls): PrinterProcess {
   const { filename, execArgv } = childEntry(import.meta.url, 'printer');
-  const child = fork(filename, { execArgv, serialization: 'advanced' });
+  const child = fork(filename, {
+    // Each photo is garbage a moment after it arrives. A small nursery clears it away before it piles up.
+    execArgv: [...execArgv, '--max-semi-space-size=4'],
+    serialization: 'advanced',
+  });
   const calls = createBirpc<PrinterCalls, ServerCalls>(served, {
     post: (message: object) => child.send(message),
     on: listener => child.on('message', listener),

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import type { Photo } from '@stowshot/data';
 
 import type { PlacedPhoto } from '../layout/paginate';
@@ -30,6 +28,8 @@ async function shrink(
   longEdge: number,
   byteLimit: number,
 ): Promise<Buffer> {
+  // Many reports shrink nothing, and start sooner without it.
+  const { default: sharp } = await import('sharp');
   const { width, height } = await sharp(stored).metadata();
   let edge = Math.max(width, height);
   let jpeg = stored;
