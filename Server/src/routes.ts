@@ -9,6 +9,7 @@ import { invitationRoutes } from './features/invitations/routes';
 import { linkRoutes } from './features/links/routes';
 import { sharedRoutes } from './features/links/shared-routes';
 import { logoRoutes } from './features/logos/routes';
+import { masterRoutes } from './features/masters/routes';
 import { organisationRoutes } from './features/organisations/routes';
 import { photoRoutes } from './features/photos/routes';
 import { printedTextRoutes } from './features/printed-text/routes';
@@ -21,7 +22,6 @@ import { templateRoutes } from './features/templates/routes';
 import { userRoutes } from './features/users/routes';
 import type { Handlers } from './http/handler';
 import type { Services } from './services';
-import { masterRoutes } from './features/masters/routes';
 
 /** A handler for every entry of the endpoint table. Leave one out and this does not compile. */
 export function createHandlers(

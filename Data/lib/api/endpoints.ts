@@ -5,12 +5,12 @@ import { accountEndpoints } from './accounts';
 import { cursorSchema, type Endpoint, noInput } from './endpoint';
 import { historyEndpoints } from './history';
 import { linkEndpoints } from './links';
+import { masterEndpoints } from './masters';
 import { organisationEndpoints } from './organisations';
 import { photoEndpoints } from './photos';
 import { reportEndpoints } from './reports';
 import { shipmentEndpoints } from './shipments';
 import { stepEndpoints } from './steps';
-import { masterEndpoints } from './masters';
 
 /** Every route. Order matters: a fixed path such as /users/me must precede /users/:id. */
 export const endpoints = {

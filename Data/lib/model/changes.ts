@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
 import { idSchema } from './fields';
+import { masterSchema } from './master';
 import { organisationSchema } from './organisation';
 import { photoSchema } from './photo';
 import { reportRunSchema, reportTemplateSchema } from './report';
 import { shipmentSchema } from './shipment';
 import { stepSchema } from './step';
 import { personSchema, userSchema } from './user';
-import { masterSchema } from './master';
 
 /** Asks the feed for no history, only for the cursor from which to follow it. */
 export const CURSOR_NOW = 'now';

@@ -1,10 +1,10 @@
 import type { ParsedInput } from '../api/endpoints';
 import type { Photo } from '../model/photo';
+import type { TagItem } from '../model/step';
 import { NUMBER_FIELDS, type ShipmentNumbers, toSearchKey } from '../numbers';
 import { dayInZone } from '../time';
 import { flagsOf } from './flags';
 import { findInPrint } from './printed-text';
-import type { TagItem } from '../model/step';
 
 export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
 

@@ -15,6 +15,7 @@ import type { ReportContent } from './content';
 import type { Canvas } from './layout/boxes';
 import { chaptersOf, figuresOf } from './layout/chapters';
 import { cover } from './layout/cover';
+import { flagList } from './layout/flag-list';
 import { drawFooter } from './layout/footer';
 import { type Block, type Page, paginate } from './layout/paginate';
 import { drawPhoto } from './layout/photo-frames';
@@ -22,7 +23,6 @@ import { photoRows } from './layout/photo-rows';
 import { type LoadPhoto, photoFeed } from './photos/fit-photos';
 import { PAGE } from './style';
 import { Typesetter } from './text/typesetter';
-import { flagList } from './layout/flag-list';
 
 function createCanvas(content: ReportContent): Canvas {
   const doc = new PDFDocument({

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { TagItem } from '@stowshot/data';
+
 import { selectEntries } from '@app/features/outbox/selectors';
 import {
   type LocalPhoto,
@@ -11,7 +13,6 @@ import {
 } from '@app/features/records/localShipments';
 import { selectDeletedIds, selectItems } from '@app/features/records/selectors';
 import { useStoreSelector } from '@app/redux';
-import type { TagItem } from '@stowshot/data';
 
 export interface LocalPhotos {
   /** The photos that the device holds or has yet to send. The change feed keeps them fresher than any fetched list. */

@@ -5,11 +5,11 @@ import type { PhotoSize } from '@stowshot/data';
 import type { Context, FileReply, Handlers } from '../../http/handler';
 import { keyOfSize } from '../../images/stored-photos';
 import type { Services } from '../../services';
+import { setDamage } from './damage';
 import { requirePhoto, requirePhotoFile } from './queries';
 import { listPhotos } from './search';
 import { deletePhoto, movePhoto } from './service';
 import { uploadPhoto } from './upload';
-import { setDamage } from './damage';
 
 export function photoRoutes({
   files,

@@ -11,6 +11,7 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import { fieldProblem } from '../../field-problem';
+import { requireMaster } from '../masters/queries';
 import { lockOrganisation } from '../organisations/queries';
 import {
   allSteps,
@@ -21,7 +22,6 @@ import {
   requireStep,
   saveStep,
 } from './queries';
-import { requireMaster } from '../masters/queries';
 
 export async function listSteps(
   db: OrgDatabase,

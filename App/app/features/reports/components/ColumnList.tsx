@@ -8,8 +8,8 @@ import { moved, ReorderList } from '@app/components/ReorderList';
 import { Row } from '@app/components/Row';
 import { useAllSteps } from '@app/data';
 
-import { ColumnSheet } from './ColumnSheet';
 import { useFullStepName } from '../hooks/useFullStepName';
+import { ColumnSheet } from './ColumnSheet';
 
 interface ColumnListProps {
   itemIds: readonly string[];

@@ -9,6 +9,7 @@ import { ChoiceRow } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { Text } from '@app/components/Text';
 import { useAllSteps, useMastersInUse } from '@app/data';
+
 import { useFullStepName } from '../hooks/useFullStepName';
 
 interface ColumnSheetProps {

@@ -23,6 +23,7 @@ import {
   useScanFromPhoto,
 } from '@app/features/reading/hooks/useScanFromPhoto';
 import { numberVerdict } from '@app/utils/numberVerdict';
+
 import { MasterChoice } from './MasterChoice';
 import { UsedSealWarning } from './UsedSealWarning';
 

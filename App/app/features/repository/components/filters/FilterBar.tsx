@@ -8,11 +8,11 @@ import {
   usePeople,
   usePersonName,
 } from '@app/data';
+import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 
 import { describeRange } from '../../days';
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';
 import { DateSheet } from './DateSheet';
-import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 
 type FilterName = 'Step' | 'User' | 'Date';
 

@@ -7,11 +7,11 @@ import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { NumberText } from '@app/components/NumberText';
+import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import { useDevice } from '@app/device';
-import { space } from '@app/theme';
 import { CheckBadge } from '@app/features/flags/components/CheckBadge';
-import { Row } from '@app/components/Row';
+import { space } from '@app/theme';
 
 interface ValueRowProps {
   label: string;

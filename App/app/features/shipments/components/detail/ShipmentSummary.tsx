@@ -15,6 +15,7 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
 import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
+import { FlagLine } from '@app/features/flags/components/FlagLine';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
@@ -23,7 +24,6 @@ import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
 import { HeaderAction } from './HeaderAction';
 import { NumberCell } from './NumberCell';
-import { FlagLine } from '@app/features/flags/components/FlagLine';
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
 export function ShipmentSummary({

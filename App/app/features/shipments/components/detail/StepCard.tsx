@@ -6,6 +6,7 @@ import { type PhotoTag, type Shipment, type Step } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
+import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
@@ -13,11 +14,10 @@ import { countOf } from '@app/utils/countOf';
 
 import { useMay } from '../../hooks/useMay';
 import { stepTagLines } from '../../stepTagLines';
+import { StepDamage } from './StepDamage';
 import { StepHeading, type StepStanding } from './StepHeading';
 import { LatestPhotos } from './StepPhotos';
 import { StepTags } from './StepTags';
-import { StepDamage } from './StepDamage';
-import { Text } from '@app/components/Text';
 
 interface StepCardProps {
   shipment: Shipment;

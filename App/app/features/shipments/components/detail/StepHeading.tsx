@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import type { Step } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { radius, size, space, useTheme } from '@app/theme';
-import type { Step } from '@stowshot/data';
+
 import { describeStepPhotos } from '../../describeStepPhotos';
 
 const STANDINGS = {

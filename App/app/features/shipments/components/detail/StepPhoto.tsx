@@ -6,10 +6,10 @@ import { photoRefusal, type Shipment } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { type LocalPhoto, useUser } from '@app/data';
-import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
-import { makeStyles, radius, size, space } from '@app/theme';
 import { TileFlag } from '@app/features/flags/components/TileFlag';
 import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
+import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 interface StepPhotoProps {
   shipment: Shipment;

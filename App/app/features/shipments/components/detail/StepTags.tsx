@@ -14,11 +14,11 @@ import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
+import { CheckBadge } from '@app/features/flags/components/CheckBadge';
 import { size, space, type Tone } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
 
 import type { TagLine } from '../../stepTagLines';
-import { CheckBadge } from '@app/features/flags/components/CheckBadge';
 
 const MOST_VALUES = 6;
 

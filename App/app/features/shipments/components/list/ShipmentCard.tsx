@@ -15,6 +15,7 @@ import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { type LocalShipment, useMasterName, useTimeZone } from '@app/data';
+import { FlagLine } from '@app/features/flags/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
 
@@ -23,7 +24,6 @@ import { useShipmentSteps } from '../../hooks/useShipmentSteps';
 import { StatusBadge } from '../StatusBadge';
 import { StepProgress } from '../StepProgress';
 import { PhotoStrip } from './PhotoStrip';
-import { FlagLine } from '@app/features/flags/components/FlagLine';
 
 interface ShipmentCardProps {
   shipment: LocalShipment;
