@@ -6,6 +6,7 @@ import {
   type ValueChange,
 } from '@stowshot/data';
 
+import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 
 interface ChangeLineProps {
@@ -20,11 +21,12 @@ export function ChangeLine({
   deleted,
 }: ChangeLineProps): ReactElement {
   const [value, earlier] = deleted ? [from, null] : [to, from];
-  const show = (text: string): ReactElement => (
-    <Text variant="callout" mono={isNumberKind(kind) || kind === 'qr'}>
-      {displayTagValue(kind, text)}
-    </Text>
-  );
+  const show = (text: string): ReactElement =>
+    isNumberKind(kind) || kind === 'qr' ? (
+      <NumberText variant="callout" kind={kind} value={text} />
+    ) : (
+      <Text variant="callout">{displayTagValue(kind, text)}</Text>
+    );
   return (
     <Text variant="callout" color="muted" selectable>
       {label}: {value ? show(value) : 'cleared'}
