@@ -2,9 +2,9 @@ import { meanBy } from 'es-toolkit';
 
 import { textOf } from './models/glyphs';
 import { rowsOf } from './page/layout';
-import { isTall, lookAnyWayUp } from './page/page';
+import { isTall, lookAnyWayUp, mayLieSideways, type Page } from './page/page';
 import { OutOfTimeError, type Scanner } from './page/scanner';
-import type { Box } from './picture/box';
+import { type Box, turn } from './picture/box';
 
 /** Enough to find ordinary print on a whole sheet of paper. */
 const DETECTION_PIXELS = 1024 * 768;
@@ -12,6 +12,14 @@ const DETECTION_PIXELS = 1024 * 768;
 const WORD_REACH = 3;
 /** Below this mean certainty, a "line" is a grille, a barcode or a row of rivets. */
 const LEGIBLE = 0.7;
+
+async function findText(scanner: Scanner): Promise<Page> {
+  const { whole } = scanner.picture;
+  const page = await lookAnyWayUp(scanner, whole, DETECTION_PIXELS);
+  if (page.boxes.length === 0 || !mayLieSideways(page)) return page;
+  const turned = await lookAnyWayUp(scanner, turn(whole, 1), DETECTION_PIXELS);
+  return turned.legibility > page.legibility ? turned : page;
+}
 
 async function readRow(scanner: Scanner, row: Box[]): Promise<string> {
   const pieces: string[] = [];
@@ -24,11 +32,7 @@ async function readRow(scanner: Scanner, row: Box[]): Promise<string> {
 }
 
 export async function readText(scanner: Scanner): Promise<string[]> {
-  const { view, boxes } = await lookAnyWayUp(
-    scanner,
-    scanner.picture.whole,
-    DETECTION_PIXELS,
-  );
+  const { view, boxes } = await findText(scanner);
   const lines: string[] = [];
   try {
     for (const row of rowsOf(

@@ -7,7 +7,9 @@ import {
   isTall,
   lookAnyWayUp,
   lookAt,
+  mayLieSideways,
   type Page,
+  type RatedPage,
   turnedBack,
 } from './page/page';
 import type { Scanner } from './page/scanner';
@@ -18,7 +20,7 @@ import {
   readPrintedContainers,
 } from './paperwork/numbers';
 import { isPaperwork, readSheet } from './paperwork/sheet';
-import { areaOf, coincide } from './picture/box';
+import { areaOf, coincide, turn } from './picture/box';
 import { readSeals } from './seals/close-up';
 import { speaksOfOtherThings } from './seals/evidence';
 import type { Sighting } from './sighting';
@@ -55,32 +57,20 @@ export class Search {
 
   async run(): Promise<void> {
     const { whole } = this.scanner.picture;
-    const page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
+    let page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
     await this.readLines(page);
     if (this.fields.length > 0 && this.hasFound()) return;
     // A name painted up a wall can make an upright photo seem to lie on its side.
     const asTaken = turnedBack(page);
-    if (asTaken && !this.hasFound() && !this.hasReadSheet)
+    if (asTaken && this.isOpen())
       await skim(this.scanner, this.ballot, asTaken);
     await this.readColumns(page);
+    if (this.isOpen() && mayLieSideways(page))
+      page = await this.lookSideways(page);
     await this.readSeal(page);
     const hasMoreToShow =
       this.isCrowded || areaOf(whole) > UNSEEN_DETAIL * PIXELS.glance;
-    if (hasMoreToShow && !this.hasFound() && !this.hasReadSheet)
-      await this.lookCloser(page);
-  }
-
-  private async lookCloser({ view }: Page): Promise<void> {
-    const closer = await lookAnyWayUp(
-      this.scanner,
-      view,
-      this.atMost(PIXELS.closeLook),
-    );
-    await this.readLines(closer);
-    for (const lead of columnLeads(closer.boxes).slice(0, MOST_LEADS)) {
-      if (this.hasFound()) return;
-      await readStacked(this.scanner, this.ballot, lead, PIXELS.lead);
-    }
+    if (hasMoreToShow && this.isOpen()) await this.lookCloser(page);
   }
 
   /** What has been found of a kind so far, the most prominent first. */
@@ -98,6 +88,32 @@ export class Search {
 
   private hasFound(): boolean {
     return this.kinds.some(kind => this.found(kind).length > 0);
+  }
+
+  /** Whether another look could still bring something. A sheet has been seen closely already. */
+  private isOpen(): boolean {
+    return !this.hasFound() && !this.hasReadSheet;
+  }
+
+  /** Gives whichever reads better: the page, or the photo turned on its side. */
+  private async lookSideways(page: RatedPage): Promise<RatedPage> {
+    const view = turn(this.scanner.picture.whole, 1);
+    const turned = await lookAnyWayUp(this.scanner, view, PIXELS.glance);
+    await this.readLines(turned);
+    return turned.legibility > page.legibility ? turned : page;
+  }
+
+  private async lookCloser({ view }: Page): Promise<void> {
+    const closer = await lookAnyWayUp(
+      this.scanner,
+      view,
+      this.atMost(PIXELS.closeLook),
+    );
+    await this.readLines(closer);
+    for (const lead of columnLeads(closer.boxes).slice(0, MOST_LEADS)) {
+      if (this.hasFound()) return;
+      await readStacked(this.scanner, this.ballot, lead, PIXELS.lead);
+    }
   }
 
   private async readLines(page: Page): Promise<void> {

@@ -20,6 +20,11 @@ export interface Page {
   pixels: number;
 }
 
+export interface RatedPage extends Page {
+  /** How many clear characters its first few lines gave. */
+  legibility: number;
+}
+
 /** Only a box this oblong tells which way its text runs. */
 const OBLONG = 1.6;
 /** A box this much taller than wide holds stacked or sideways characters. */
@@ -72,7 +77,7 @@ export async function lookAt(
   );
 }
 
-async function legibility(scanner: Scanner, lines: Box[]): Promise<number> {
+async function legibilityOf(scanner: Scanner, lines: Box[]): Promise<number> {
   let score = 0;
   for (const box of lines.slice(0, WITNESSES)) {
     if (score >= CONVINCING) break;
@@ -87,7 +92,7 @@ export async function lookAnyWayUp(
   scanner: Scanner,
   view: Box,
   pixels: number,
-): Promise<Page> {
+): Promise<RatedPage> {
   const boxes = await scanner.detect(view, pixels);
   const level = boxes.filter(box => box.width > OBLONG * box.height);
   const standing = boxes.filter(box => box.height > OBLONG * box.width);
@@ -96,7 +101,7 @@ export async function lookAnyWayUp(
     const lines = (quarters % 2 ? standing : level).map(box =>
       turn(box, quarters),
     );
-    const score = await legibility(
+    const score = await legibilityOf(
       scanner,
       byPromise(turn(view, quarters), lines),
     );
@@ -106,6 +111,13 @@ export async function lookAnyWayUp(
     });
     if (score >= CONVINCING) break;
   }
-  const quarters = maxBy(ways, ({ score }) => score)?.quarters ?? 0;
-  return turnPage({ view, boxes, pixels }, quarters);
+  const { quarters = 0, score = 0 } = maxBy(ways, way => way.score) ?? {};
+  return { ...turnPage({ view, boxes, pixels }, quarters), legibility: score };
+}
+
+/** Whether to look again with the photo turned. The detector runs lines together that lie on their side. */
+export function mayLieSideways({ view, legibility }: RatedPage): boolean {
+  return (
+    legibility < CONVINCING || Math.round(view.angle / QUARTER_TURN) % 2 !== 0
+  );
 }
