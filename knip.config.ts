@@ -31,7 +31,7 @@ export default {
         '@babel/plugin-transform-dynamic-import',
       ],
       ignoreUnresolved: ['babel-jest'],
-      entry: ['.storybook/vite.config.mts'],
+      entry: ['.storybook/vite.config.mts', 'web/sharedPage/main.tsx'],
     },
     Server: { entry: ['src/{main,verify}.ts', 'src/**/*.child.ts'] },
     Data: { includeEntryExports: true },

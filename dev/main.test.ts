@@ -73,7 +73,7 @@ test(
       () => expect(first.output).toContain('Drawing'),
       PATIENCE_MS,
     );
-    const { accessToken } = await apiClient(url)('signIn', teamAt().viewer);
+    const { accessToken } = await apiClient(url)('signIn', teamAt().operator);
     const call = apiClient(url, accessToken);
     await vi.waitFor(
       async () => expect((await call('listPhotos', {})).items).not.toEqual([]),

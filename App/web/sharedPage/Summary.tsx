@@ -37,7 +37,8 @@ export function Summary({
             {submittedAt
               ? `Submitted ${formatInZone(submittedAt, timeZone)}`
               : 'Draft, may still change'}
-            {` · ${countOf(photoCount, 'photo')}`}
+            {' · '}
+            <span className="unbroken">{countOf(photoCount, 'photo')}</span>
           </span>
         </p>
       </div>

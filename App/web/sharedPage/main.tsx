@@ -1,4 +1,4 @@
-// The page that a link opens. It is an entry point of its own, in plain HTML, so that a visitor loads
+// The page that a link opens. It is an entry point of its own, without React Native, so that a visitor loads
 // none of the app: no store, sync, service worker or recognition.
 
 import '../page/fonts';

@@ -96,6 +96,10 @@ dt {
   line-height: 1.4;
 }
 
+.unbroken {
+  white-space: nowrap;
+}
+
 .muted {
   color: var(--muted);
 }

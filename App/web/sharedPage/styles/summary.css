@@ -102,6 +102,12 @@
   color: var(--border);
 }
 
+@media (max-width: 22rem) {
+  .numbers > div {
+    display: grid;
+  }
+}
+
 @media (min-width: 44rem) and (max-width: 63.99rem) {
   .summary {
     display: grid;

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { DEFAULT_LINK_DAYS, LIMITS, linkFieldsSchema } from '@stowshot/data';
