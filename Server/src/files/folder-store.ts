@@ -2,15 +2,12 @@ import * as fs from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
 import type { FileStore } from './file-store';
-import {
-  BYTES_AT_ONCE,
-  nullIfMissing,
-  openStaging,
-  STAGING_FOLDER,
-} from './staging';
+import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
 
 // A disk of its own has the second, and only root may look inside.
 const UNLISTED = [STAGING_FOLDER, 'lost+found'];
+
+const BYTES_PER_READ = 2 ** 18;
 
 async function syncToDisk(path: string): Promise<void> {
   const handle = await fs.open(path);
@@ -50,7 +47,7 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
       if (!handle) return null;
       const { size } = await handle.stat();
       const stream = handle.createReadStream({
-        highWaterMark: BYTES_AT_ONCE,
+        highWaterMark: BYTES_PER_READ,
         // Spares it a last, empty read.
         end: Math.max(size - 1, 0),
       });

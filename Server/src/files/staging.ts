@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { DAY } from '../seconds';
 import type { FileStore } from './file-store';
@@ -9,8 +8,8 @@ import type { FileStore } from './file-store';
 /** Its name inside MEDIA_DIR. */
 export const STAGING_FOLDER = 'staging';
 
-/** Each read or write is a trip to another thread, so a photo should take few. */
-export const BYTES_AT_ONCE = 2 ** 20;
+// Each write is a trip to another thread, and the network gives at most 64 kB at a time.
+const CHUNKS_PER_WRITE = 8;
 
 // The folder may be the system's temporary one, which other programs use too.
 const PREFIX = 'stowshot-staged-';
@@ -18,6 +17,36 @@ const PREFIX = 'stowshot-staged-';
 export function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
   return null;
+}
+
+/** Returns the file's size. */
+async function writeChunks(
+  path: string,
+  chunks: AsyncIterable<Uint8Array> | Uint8Array[],
+): Promise<number> {
+  const file = await fs.open(path, 'w', 0o640);
+  const held: Uint8Array[] = [];
+  let size = 0;
+  let written = 0;
+  async function flush(): Promise<void> {
+    const batch = held.splice(0);
+    const { bytesWritten } = await file.writev(batch);
+    // A write that fails part of the way reports no error. Going on brings it out.
+    if (written + bytesWritten < size)
+      await file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
+    written = size;
+  }
+
+  try {
+    for await (const chunk of chunks) {
+      size += chunk.length;
+      if (held.push(chunk) === CHUNKS_PER_WRITE) await flush();
+    }
+    await flush();
+    return size;
+  } finally {
+    await file.close();
+  }
 }
 
 /** Holds files in a local folder until `moveToStore` takes them away. */
@@ -34,13 +63,10 @@ export async function openStaging(
       if (!isKept) await fs.rm(path, { force: true });
     }
     try {
-      // Opened first, so that a source that fails at once cannot be discarded before its file exists.
-      const handle = await fs.open(path, 'w', 0o640);
-      const file = handle.createWriteStream({ highWaterMark: BYTES_AT_ONCE });
-      await pipeline(source instanceof Uint8Array ? [source] : source, file);
+      const chunks = source instanceof Uint8Array ? [source] : source;
       return {
         path,
-        sizeBytes: file.bytesWritten,
+        sizeBytes: await writeChunks(path, chunks),
         async keep(key) {
           await moveToStore(path, key);
           isKept = true;
