@@ -29,6 +29,7 @@ export function CameraView({
   active,
   torch,
   onReady,
+  onClosed,
   onError,
   onCode,
 }: CameraViewProps): ReactElement {
@@ -36,6 +37,7 @@ export function CameraView({
   const [chosenLensId, setChosenLensId] = useState<string>();
   const [feed, setFeed] = useState<Feed | null>(null);
   const reportReady = useEffectEvent(onReady);
+  const reportClosed = useEffectEvent(() => onClosed?.());
   const reportError = useEffectEvent(onError);
   const reportCode = useEffectEvent((text: string) => onCode?.(text));
 
@@ -63,6 +65,7 @@ export function CameraView({
       wanted = false;
       opened?.close();
       setFeed(null);
+      reportClosed();
     };
   }, [active, chosenLensId]);
 

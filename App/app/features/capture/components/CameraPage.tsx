@@ -70,6 +70,7 @@ export function CameraPage({
   const torch = useStoreSelector(state => state.capture.torch);
   const controls = useRef<CameraControls>(null);
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
+  const [live, setLive] = useState(false);
   const shutter = useShutter(controls, continuous, picture =>
     onPictures?.({ pictures: [picture], refusals: [], origin: 'camera' }),
   );
@@ -100,7 +101,11 @@ export function CameraPage({
                 active={active}
                 torch={torch}
                 onCode={onCode}
-                onReady={setAbilities}
+                onReady={found => {
+                  setAbilities(found);
+                  setLive(true);
+                }}
+                onClosed={() => setLive(false)}
                 onError={() => {
                   setAbilities(null);
                   access.reportFailure();
@@ -131,7 +136,7 @@ export function CameraPage({
           <ShutterPanel
             {...extras}
             sideways={sideways}
-            ready={abilities !== null}
+            ready={live && abilities !== null}
             onShutter={shutter.press}
             onGallery={gallery.open}
           />
