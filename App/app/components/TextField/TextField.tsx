@@ -110,6 +110,7 @@ export function TextField({
           style={[
             styles.input,
             mono && !!input.value && styles.mono,
+            mono && input.multiline && styles.rows,
             input.readOnly && styles.fixed,
           ]}
         />
@@ -152,5 +153,6 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   mono: fonts.mono,
+  rows: { fontSize: typography.caption.fontSize, textAlignVertical: 'top' },
   fixed: { color: colors.muted },
 }));

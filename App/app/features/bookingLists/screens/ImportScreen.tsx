@@ -78,7 +78,9 @@ export function ImportScreen({
             kind="action"
             icon="folder-open-outline"
             label={file ? 'Choose another file' : 'Choose a CSV file'}
-            detail={takesDrops && !file ? 'Or drop one here' : undefined}
+            detail={
+              takesDrops && !file ? 'You can also drop it here' : undefined
+            }
             onPress={choose}
           />
         </Group>
