@@ -34,8 +34,8 @@ export interface CameraViewProps {
   active: boolean;
   torch: boolean;
   onReady: (abilities: CameraAbilities) => void;
-  /** From a view that must open its camera anew: it takes no picture until the next `onReady`. */
-  onClosed?: () => void;
+  /** The camera has stopped, and takes no picture until the next `onReady`. */
+  onClosed: () => void;
   onError: (error: Error) => void;
   /** While given, the view looks for the codes that `readCodes` reads. */
   onCode?: (text: string) => void;

@@ -31,6 +31,7 @@ export function CameraView({
   active,
   torch,
   onReady,
+  onClosed,
   onError,
   onCode,
 }: CameraViewProps): ReactElement | null {
@@ -111,6 +112,7 @@ export function CameraView({
           hasTorch: device.hasTorch,
         });
       }}
+      onStopped={onClosed}
       onError={onError}
     />
   );

@@ -37,7 +37,7 @@ export function CameraView({
   const [chosenLensId, setChosenLensId] = useState<string>();
   const [feed, setFeed] = useState<Feed | null>(null);
   const reportReady = useEffectEvent(onReady);
-  const reportClosed = useEffectEvent(() => onClosed?.());
+  const reportClosed = useEffectEvent(onClosed);
   const reportError = useEffectEvent(onError);
   const reportCode = useEffectEvent((text: string) => onCode?.(text));
 
