@@ -44,7 +44,7 @@ function actionHtml({ action }: Letter): string {
 <table ${TABLE} style="margin-top:24px"><tr><td bgcolor="${BRAND.colour}" style="border-radius:8px">
 <a href="${url}" style="display:inline-block;padding:14px 24px;font-size:17px;font-weight:600;color:${BRAND.onColour};text-decoration:none">${escape(action.label)}</a>
 </td></tr></table>
-<p style="margin:24px 0 0;${SMALL}">Or copy this link into your browser or the app:<br>
+<p style="margin:24px 0 0;${SMALL}">Or copy this link:<br>
 <a href="${url}" style="color:${BRAND.colour};word-break:break-all">${url}</a></p>`;
 }
 
