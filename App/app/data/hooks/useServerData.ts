@@ -14,6 +14,7 @@ import type { Dispatch } from '@app/redux';
 import { serverCache } from '@app/redux/serverCache';
 
 import { callBackend } from '../callBackend';
+import { type ListedPhoto, toListedPhotos } from '../listedPhotos';
 import { problemOf } from '../problemOf';
 import { useOnline } from './useSession';
 
@@ -40,11 +41,15 @@ const { endpoints } = serverCache.injectEndpoints({
       providesTags: (_reply, _error, { name }) => [name],
     }),
     pages: build.infiniteQuery<Page<unknown>, Request, string | null>({
-      queryFn: ({ queryArg: { name, input }, pageParam }, store) =>
-        ask<Page<unknown>>(store, {
+      async queryFn({ queryArg: { name, input }, pageParam }, store) {
+        const answer = await ask<Page<unknown>>(store, {
           name,
           input: { ...input, cursor: pageParam ?? undefined },
-        }),
+        });
+        if (name !== 'listPhotos' || 'error' in answer) return answer;
+        const { items, nextCursor } = answer.data as Reply<typeof name>;
+        return { data: { items: toListedPhotos(items), nextCursor } };
+      },
       providesTags: (_reply, _error, { name }) => [name],
       infiniteQueryOptions: {
         initialPageParam: null,
@@ -114,8 +119,11 @@ type ListName = {
   [Name in CallName]: Reply<Name> extends Page<unknown> ? Name : never;
 }[CallName];
 
-type ItemOf<Name extends ListName> =
-  Reply<Name> extends Page<infer Item> ? Item : never;
+type ItemOf<Name extends ListName> = Name extends 'listPhotos'
+  ? ListedPhoto
+  : Reply<Name> extends Page<infer Item>
+    ? Item
+    : never;
 
 export interface ServerList<Item> extends Fetching {
   items: Item[];

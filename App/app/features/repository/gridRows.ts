@@ -1,8 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 
 import { dayInZone } from '@stowshot/data';
 
-import type { LocalPhoto } from '@app/data';
+import type { ListedPhoto } from '@app/data';
 
 export interface GridLayout {
   columns: number;
@@ -14,40 +14,57 @@ export interface GridLayout {
 export interface GridRow {
   key: string;
   day: string;
-  /** Null for the day's heading. */
-  photos: LocalPhoto[] | null;
+  /** Its slice of the photos. */
+  start: number;
+  end: number;
   offset: number;
   length: number;
 }
 
+export function isHeading({ start, end }: GridRow): boolean {
+  return start === end;
+}
+
 // Time zones are slow on a phone, and every new page lays out all the photos before it again.
-const dayOf = weakMapMemoize((photo: LocalPhoto, timeZone: string) =>
-  dayInZone(photo.takenAt, timeZone),
-);
+const calendarOf = lruMemoize((timeZone: string) => {
+  const days = new WeakMap<ListedPhoto, string>();
+  const names: Record<string, string> = {};
+  return (photo: ListedPhoto): string => {
+    const day = days.get(photo) ?? dayInZone(photo.takenAt, timeZone);
+    days.set(photo, (names[day] ??= day));
+    return day;
+  };
+});
 
 export function gridRows(
-  photos: readonly LocalPhoto[],
+  photos: readonly ListedPhoto[],
   timeZone: string,
   { columns, headingHeight, rowHeight }: GridLayout,
 ): GridRow[] {
+  const dayOf = calendarOf(timeZone);
   const rows: GridRow[] = [];
   let offset = 0;
-  const add = (row: Omit<GridRow, 'offset'>): void => {
-    rows.push({ ...row, offset });
-    offset += row.length;
+  const add = (
+    key: string,
+    day: string,
+    start: number,
+    length: number,
+  ): void => {
+    rows.push({ key, day, start, end: start, offset, length });
+    offset += length;
   };
 
   let inDay = 0;
-  for (const photo of photos) {
-    const day = dayOf(photo, timeZone);
+  photos.forEach((photo, index) => {
+    const day = dayOf(photo);
     if (day !== rows.at(-1)?.day) {
-      add({ key: day, day, photos: null, length: headingHeight });
+      add(day, day, index, headingHeight);
       inDay = 0;
     }
-    if (inDay % columns === 0)
-      add({ key: `${day} ${inDay}`, day, photos: [], length: rowHeight });
-    rows.at(-1)?.photos?.push(photo);
+    if (inDay % columns === 0) add(`${day} ${inDay}`, day, index, rowHeight);
+    const row = rows.at(-1);
+    if (row) row.end++;
     inDay++;
-  }
+  });
   return rows;
 }

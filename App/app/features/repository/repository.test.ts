@@ -33,7 +33,10 @@ test("rows break at the organisation's midnight and lie edge to edge", () => {
   });
 
   expect(
-    rows.map(row => [row.offset, row.photos ? idsOf(row.photos) : row.day]),
+    rows.map(row => [
+      row.offset,
+      idsOf(photos.slice(row.start, row.end)) || row.day,
+    ]),
   ).toEqual([
     [0, '2026-03-11'],
     [40, 'a b'],

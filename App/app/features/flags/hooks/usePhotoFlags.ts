@@ -1,7 +1,7 @@
 import { type Flag, flagsOf } from '@stowshot/data';
 
-import { type LocalPhoto, useTagItems } from '@app/data';
+import { type ListedPhoto, useTagItems } from '@app/data';
 
-export function usePhotoFlags(photo: LocalPhoto): Flag[] {
+export function usePhotoFlags(photo: ListedPhoto): Flag[] {
   return flagsOf(photo, useTagItems());
 }

@@ -1,6 +1,6 @@
 import type { Step } from '@stowshot/data';
 
-import { type LocalPhoto, useAllSteps, useFormatTime } from '@app/data';
+import { type ListedPhoto, useAllSteps, useFormatTime } from '@app/data';
 
 interface PhotoCaption {
   stepName: string;
@@ -11,7 +11,7 @@ interface PhotoCaption {
 
 /** What a photo is of, and when. Its shipment's steps, if given, keep the names that they were submitted with. */
 export function usePhotoCaption(
-  photo: LocalPhoto,
+  photo: ListedPhoto,
   shipmentSteps: Step[] = [],
 ): PhotoCaption {
   const steps = [...shipmentSteps, ...useAllSteps()];

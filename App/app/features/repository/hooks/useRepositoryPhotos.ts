@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import {
-  type LocalPhoto,
+  type ListedPhoto,
   type ServerList,
   useLocalPhotos,
   useServerList,
@@ -17,7 +17,7 @@ const PAGE_PHOTOS = 120;
 export function useRepositoryPhotos(
   filter: RepositoryFilter | null,
   options?: Parameters<typeof useServerList>[2],
-): ServerList<LocalPhoto> {
+): ServerList<ListedPhoto> {
   const local = useLocalPhotos();
   const timeZone = useTimeZone();
   const input = filter && { ...filter, limit: PAGE_PHOTOS };

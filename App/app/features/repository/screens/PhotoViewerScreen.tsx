@@ -41,14 +41,15 @@ export function PhotoViewerScreen({
   }, [nearEnd, problem, loadMore]);
 
   const { photos, deletedIds } = useLocalPhotos();
-  const known = photos.get(photoId) ?? items[place];
+  const known = photos.get(photoId);
   const mayExist =
     idSchema.safeParse(photoId).success && !deletedIds.has(photoId);
   const lookup = useServerData(
     'getPhoto',
     !known && mayExist ? { id: photoId } : null,
   );
-  const photo = known ?? (lookup.problem ? undefined : lookup.data);
+  const record = known ?? (lookup.problem ? undefined : lookup.data);
+  const photo = record ?? items[place];
 
   return (
     <ThemeProvider theme={darkTheme}>
@@ -56,6 +57,8 @@ export function PhotoViewerScreen({
       {photo ? (
         <PhotoViewer
           photo={photo}
+          record={record}
+          lookup={lookup}
           query={q}
           among={place >= 0 ? items : undefined}
           onShow={next =>

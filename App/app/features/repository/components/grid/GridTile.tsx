@@ -2,19 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
-import { PhotoTile } from '@app/components/PhotoTile';
 import { Text } from '@app/components/Text';
-import { type LocalPhoto, useFormatTime } from '@app/data';
-import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { type ListedPhoto, useFormatTime } from '@app/data';
+import { TileFlag } from '@app/features/flags/components/TileFlag';
+import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { space } from '@app/theme';
 
 import { usePhotoCaption } from '../../hooks/usePhotoCaption';
-import { TileFlag } from '@app/features/flags/components/TileFlag';
-import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 
 interface GridTileProps {
-  photo: LocalPhoto;
+  photo: ListedPhoto;
   width: number;
   showTime: boolean;
   onOpen: (photoId: string) => void;
@@ -30,25 +28,21 @@ export const GridTile = memo(function GridTile({
   const { stepName, verb, time } = usePhotoCaption(photo);
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
-  const tile = {
-    label: [stepName, `${verb} ${time}`, flag?.title, flawed && 'Invalid tag']
-      .filter(Boolean)
-      .join('. '),
-    onPress: () => onOpen(photo.id),
-  };
+  const label = [
+    stepName,
+    `${verb} ${time}`,
+    flag?.title,
+    flawed && 'Invalid tag',
+  ];
 
   return (
     <View style={{ width }}>
-      {photo.uploadState === 'uploaded' ? (
-        <PhotoTile
-          {...tile}
-          badge={flawed && <Badge tone="wrong" label="Invalid tag" />}
-        >
-          <PhotoImage photoId={photo.id} />
-        </PhotoTile>
-      ) : (
-        <PhotoThumb {...tile} photoId={photo.id} />
-      )}
+      <PhotoThumb
+        photoId={photo.id}
+        label={label.filter(Boolean).join('. ')}
+        onceUploaded={flawed && <Badge tone="wrong" label="Invalid tag" />}
+        onPress={() => onOpen(photo.id)}
+      />
       {flag && <TileFlag flag={flag} />}
       <View aria-hidden style={styles.caption}>
         <Text variant="caption" numberOfLines={1} style={styles.step}>

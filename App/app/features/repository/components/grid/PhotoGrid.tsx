@@ -3,14 +3,14 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { LoadingState } from '@app/components/EmptyState';
 import { Text } from '@app/components/Text';
-import { type LocalPhoto, type ServerList, useTimeZone } from '@app/data';
+import { type ListedPhoto, type ServerList, useTimeZone } from '@app/data';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space, typography } from '@app/theme';
 
 import { dayHeading } from '../../days';
-import { type GridRow, gridRows } from '../../gridRows';
+import { type GridRow, gridRows, isHeading } from '../../gridRows';
 import { useToday } from '../../hooks/useToday';
 import { GridTile } from './GridTile';
 
@@ -21,7 +21,7 @@ const DENSITY = {
 };
 
 interface PhotoGridProps {
-  list: ServerList<LocalPhoto>;
+  list: ServerList<ListedPhoto>;
   empty: ReactElement;
   onOpen: (photoId: string) => void;
 }
@@ -57,13 +57,13 @@ export function PhotoGrid({
 
   // The list counts its own header among its children.
   const headings = useMemo(
-    () => rows.flatMap((row, index) => (row.photos ? [] : index + 1)),
+    () => rows.flatMap((row, index) => (isHeading(row) ? index + 1 : [])),
     [rows],
   );
 
-  const renderRow = ({ day, photos, length }: GridRow): ReactElement => (
-    <View style={[styles.row, { height: length, gap }]}>
-      {photos?.map(photo => (
+  const renderRow = (row: GridRow): ReactElement => (
+    <View style={[styles.row, { height: row.length, gap }]}>
+      {list.items.slice(row.start, row.end).map(photo => (
         <GridTile
           key={photo.id}
           photo={photo}
@@ -71,14 +71,15 @@ export function PhotoGrid({
           showTime={widthClass !== 'phone'}
           onOpen={onOpen}
         />
-      )) ?? (
+      ))}
+      {isHeading(row) && (
         <Text
           variant="heading"
           heading={2}
           numberOfLines={1}
           style={styles.day}
         >
-          {dayHeading(day, today)}
+          {dayHeading(row.day, today)}
         </Text>
       )}
     </View>

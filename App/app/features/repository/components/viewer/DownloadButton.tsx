@@ -10,30 +10,32 @@ import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
 interface DownloadButtonProps {
-  photo: LocalPhoto;
+  photoId: string;
+  record: LocalPhoto | undefined;
   /** Words for the file's name. */
   name: string;
 }
 
 /** Hands over the original, byte for byte, whether it is stored or still waits on this device. */
 export function DownloadButton({
-  photo,
+  photoId,
+  record,
   name,
 }: DownloadButtonProps): ReactElement {
   const backend = useBackend();
   const { documents } = useDevice();
-  const waiting = useWaitingPicture(photo.id);
+  const waiting = useWaitingPicture(photoId);
   const onPhone = useWidthClass() === 'phone';
   const [busy, start] = useTransition();
 
   async function save(): Promise<void> {
-    const ending = photo.storagePath?.match(/\.\w+$/)?.[0] ?? '.jpg';
+    const ending = record?.storagePath?.match(/\.\w+$/)?.[0] ?? '.jpg';
     const fileName = `${toFileName(name)}${ending}`;
     if (waiting) return documents.save({ ...waiting, fileName });
-    if (!photo.originalUrl) throw new ProblemError('not_found');
+    if (!record?.originalUrl) throw new ProblemError('not_found');
 
     const original = await documents
-      .download(backend.locateFile(photo.originalUrl), fileName)
+      .download(backend.locateFile(record.originalUrl), fileName)
       .catch(() => Promise.reject(new ProblemError('unreachable')));
     await documents.save(original).finally(() => documents.release(original));
   }
@@ -44,8 +46,8 @@ export function DownloadButton({
     onPress: () => start(() => save().catch(notifyOfError)),
   } as const;
   return onPhone ? (
-    <IconButton {...action} disabled={busy} />
+    <IconButton {...action} disabled={busy || !record} />
   ) : (
-    <Button {...action} kind="secondary" busy={busy} />
+    <Button {...action} kind="secondary" busy={busy} disabled={!record} />
   );
 }

@@ -10,7 +10,7 @@ import {
 import { Screen } from '@app/components/Screen';
 import { useOnline } from '@app/data';
 
-interface Lookup {
+export interface Lookup {
   loading: boolean;
   problem: Problem | undefined;
   refresh: () => Promise<void>;
@@ -19,12 +19,16 @@ interface Lookup {
 export function MissingPhoto(lookup: Lookup): ReactElement {
   return (
     <Screen title="Photo" width="full">
-      <Reason {...lookup} />
+      <WhyMissing {...lookup} />
     </Screen>
   );
 }
 
-function Reason({ loading, problem, refresh }: Lookup): ReactElement {
+export function WhyMissing({
+  loading,
+  problem,
+  refresh,
+}: Lookup): ReactElement {
   const online = useOnline();
   if (loading) return <LoadingState label="Loading photo" />;
   if (!problem || !isRetryable(problem)) {

@@ -6,18 +6,18 @@ import {
   ZoomableImage,
   type ZoomControls,
 } from '@app/components/ZoomableImage';
-import { type LocalPhoto, usePhotoSource } from '@app/data';
+import { type ListedPhoto, usePhotoSource } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { makeStyles, radius, space } from '@app/theme';
 
 import { useKeys } from '../../hooks/useKeys';
 
 interface PhotoStageProps {
-  photo: LocalPhoto;
+  photo: ListedPhoto;
   label: string;
-  previous: LocalPhoto | undefined;
-  next: LocalPhoto | undefined;
-  onShow: (photo: LocalPhoto) => void;
+  previous: ListedPhoto | undefined;
+  next: ListedPhoto | undefined;
+  onShow: (photo: ListedPhoto) => void;
 }
 
 /** The photo itself, and every way to zoom it or leaf to its neighbours. */

@@ -6,10 +6,13 @@ import {
   View,
 } from 'react-native';
 
+import { describeFlag, flagsOf, indexItems } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import {
+  type ListedPhoto,
   type LocalPhoto,
   useAllSteps,
   usePersonName,
@@ -21,24 +24,29 @@ import { size, space } from '@app/theme';
 
 import { usePhotoCaption } from '../../hooks/usePhotoCaption';
 import { DownloadButton } from './DownloadButton';
+import { type Lookup, WhyMissing } from './MissingPhoto';
 import { PhotoFacts } from './PhotoFacts';
 import { PhotoStage } from './PhotoStage';
 import { PhotoTags } from './PhotoTags';
 import { MatchedText, PrintedText } from './PrintedText';
 import { ShipmentLink } from './ShipmentLink';
-import { describeFlag, flagsOf, indexItems } from '@stowshot/data';
 
 interface PhotoViewerProps {
-  photo: LocalPhoto;
+  photo: ListedPhoto;
+  /** All that is known of it, once `lookup` has found that. */
+  record: LocalPhoto | undefined;
+  lookup: Lookup;
   /** What was searched for. */
   query: string | undefined;
   /** The list to leaf through. Without one it is the photo's shipment, step by step. */
-  among: LocalPhoto[] | undefined;
-  onShow: (photo: LocalPhoto) => void;
+  among: ListedPhoto[] | undefined;
+  onShow: (photo: ListedPhoto) => void;
 }
 
 export function PhotoViewer({
   photo,
+  record,
+  lookup,
   query = '',
   among,
   onShow,
@@ -50,7 +58,7 @@ export function PhotoViewer({
   const { stepName, verb, time } = usePhotoCaption(photo, steps);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(photo, indexItems([...useAllSteps(), ...steps]));
-  const stored = photo.receivedAt ? { id: photo.id } : null;
+  const stored = record?.receivedAt ? { id: photo.id } : null;
   const texts = useServerData('getPrintedText', stored).data?.texts ?? [];
 
   const list =
@@ -68,7 +76,8 @@ export function PhotoViewer({
       actions={
         <>
           <DownloadButton
-            photo={photo}
+            photoId={photo.id}
+            record={record}
             name={`${shipment?.reference ?? ''} ${stepName} ${verb} ${time}`}
           />
           <IconButton
@@ -100,7 +109,7 @@ export function PhotoViewer({
                   message={flags.map(describeFlag).join('\n')}
                 />
               )}
-              {photo.addedAfterSubmission && (
+              {record?.addedAfterSubmission && (
                 <Banner
                   inset
                   tone="waiting"
@@ -109,8 +118,14 @@ export function PhotoViewer({
               )}
               <MatchedText texts={texts} query={query} />
               <ShipmentLink shipmentId={photo.shipmentId} shipment={shipment} />
-              <PhotoTags photo={photo} shipment={shipment} steps={steps} />
-              <PhotoFacts photo={photo} />
+              {record ? (
+                <>
+                  <PhotoTags photo={record} shipment={shipment} steps={steps} />
+                  <PhotoFacts photo={record} />
+                </>
+              ) : (
+                <WhyMissing {...lookup} />
+              )}
               <PrintedText texts={texts} />
             </ScrollView>
           </View>
