@@ -1,23 +1,35 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { Platform } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
-import { Freeze } from 'react-freeze';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { Provider, useStore } from 'react-redux';
 
-/**
- * Stops drawing a screen while another covers it, so that a shot does not redraw the lists under the camera.
- * Not on a phone, where the screen below shows during a swipe back.
- */
+import type { RootState } from '@app/redux';
+
+/** Tells a screen of the store's changes only once nothing covers it, so that a shot redraws nothing under the camera. */
 export function RestWhileCovered({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const focused = useIsFocused();
-  // One more render first, in which the screen learns that it is covered and lets go of the camera.
-  const wasFocused = useDeferredValue(focused);
-  return (
-    <Freeze freeze={Platform.OS === 'web' && !focused && !wasFocused}>
-      {children}
-    </Freeze>
-  );
+  const store = useStore<RootState>();
+  const navigation = useNavigation();
+
+  const resting = useMemo(() => {
+    function subscribe(listener: () => void): () => void {
+      let wasOnline = store.getState().sync.online;
+      const stopFocus = navigation.addListener('focus', listener);
+      const stopChanges = store.subscribe(() => {
+        const { online } = store.getState().sync;
+        // Reconnecting is what repeats a request that failed.
+        if (navigation.isFocused() || online !== wasOnline) listener();
+        wasOnline = online;
+      });
+      return () => {
+        stopFocus();
+        stopChanges();
+      };
+    }
+    return { ...store, subscribe };
+  }, [store, navigation]);
+
+  return <Provider store={resting}>{children}</Provider>;
 }

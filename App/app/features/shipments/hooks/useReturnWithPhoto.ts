@@ -2,13 +2,17 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import type { LocalPhoto } from '@app/data';
+import { selectPhotosOf } from '@app/features/records/localPhotos';
+import { useStoreSelector } from '@app/redux';
 
 /** On coming back to this screen, names the last photo that was added while it was covered. */
 export function useReturnWithPhoto(
-  photos: readonly LocalPhoto[],
+  shipmentId: string,
   onReturn: (photo: LocalPhoto) => void,
 ): void {
   const focused = useIsFocused();
+  // Not handed in: at the moment of coming back, the rest of the screen has yet to catch up.
+  const photos = useStoreSelector(state => selectPhotosOf(state, shipmentId));
   const before = useRef<Set<string>>(null);
 
   const onFocusChange = useEffectEvent(() => {

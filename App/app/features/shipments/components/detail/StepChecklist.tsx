@@ -61,7 +61,7 @@ export function StepChecklist({
     list.current?.scrollToIndex({ index, viewOffset: space.xxxl });
 
   // After Capture, shows where the photo went and the step after it, once a browser has laid the list out again.
-  useReturnWithPhoto(photos, ({ stepId }) => {
+  useReturnWithPhoto(shipment.id, ({ stepId }) => {
     const index = steps.findIndex(step => step.id === stepId);
     if (index > 0) setTimeout(() => scrollTo(index), duration.slide);
   });
