@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
-import { type ColorName, fonts, typography, useTheme } from '@app/theme';
+import { type ColorName, fonts, makeStyles, typography } from '@app/theme';
+import { lightColors } from '@app/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -25,20 +29,38 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
-    <PaperText
+    <NativeText
       role={heading && 'heading'}
       aria-level={heading}
       {...props}
       style={[
-        typography[variant],
-        { color: colors[color] },
-        strong && fonts.strong,
-        mono && fonts.mono,
-        centered && { textAlign: 'center' },
+        styles.text,
+        styles[variant],
+        inks[color],
+        strong && styles.strong,
+        mono && styles.mono,
+        centered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+// In a browser these become classes. Inline styles would be worked out again for each piece of text.
+const styles = StyleSheet.create({
+  ...typography,
+  ...fonts,
+  text: { textAlign: 'left', writingDirection: 'ltr' },
+  centered: { textAlign: 'center' },
+});
+
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    (Object.keys(lightColors) as ColorName[]).map(name => [
+      name,
+      { color: colors[name] },
+    ]),
+  ),
+);
