@@ -37,11 +37,18 @@ async function allPages<Item>(
   return items;
 }
 
-function fetchPhotos(shipmentId: string): AsyncThunk<Photo[]> {
+function fetchPhotos(
+  shipmentId: string,
+  onPage?: (photos: Photo[]) => void,
+): AsyncThunk<Photo[]> {
   return dispatch =>
-    allPages(cursor =>
-      dispatch(callBackend('listPhotos', { shipmentId, limit, cursor })),
-    );
+    allPages(async cursor => {
+      const page = await dispatch(
+        callBackend('listPhotos', { shipmentId, limit, cursor }),
+      );
+      onPage?.(page.items);
+      return page;
+    });
 }
 
 // Every window hears of what is stored: one that did not would leave it behind at a deletion or a sign-out.
@@ -50,8 +57,12 @@ function pullPhotos(shipmentId: string): AsyncThunk {
     const before = Object.values(getState().records.photos).filter(
       photo => photo.shipmentId === shipmentId,
     );
-    const photos = await dispatch(fetchPhotos(shipmentId));
-    dispatch(everywhere(received({ photos })));
+    // Page by page, so that a long shipment shows its latest photos at once.
+    const photos = await dispatch(
+      fetchPhotos(shipmentId, page =>
+        dispatch(everywhere(received({ photos: page }))),
+      ),
+    );
 
     // One that has changed since the request went out may simply be newer than the list.
     const listed = new Set(photos.map(photo => photo.id));
