@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
 import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 import { ChipRow } from './ChipRow';
 
 const meta = {
@@ -19,5 +20,14 @@ export const InARow: Story = {
       <Chip {...args} label="Step" trailingIcon="chevron-down" />
       <Chip {...args} label="SL1234" mono />
     </ChipRow>
+  ),
+};
+
+export const OneOfSeveral: Story = {
+  render: args => (
+    <ChipGroup role="radiogroup" label="Status">
+      <Chip {...args} role="radio" selected />
+      <Chip {...args} role="radio" label="Submitted" />
+    </ChipGroup>
   ),
 };

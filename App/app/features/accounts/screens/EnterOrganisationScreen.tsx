@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
@@ -9,12 +8,11 @@ import {
   organisationFieldsSchema,
 } from '@stowshot/data';
 
-import { Chip } from '@app/components/Chip';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { FormField } from '@app/components/TextField';
 import { useServerData, useUser } from '@app/data';
 import { enterOrganisation, signOut } from '@app/features/session/actions';
 import { useStoreDispatch } from '@app/redux';
-import { space } from '@app/theme';
 
 import { AccountForm } from '../components/AccountForm';
 import { AccountFrame } from '../components/AccountFrame';
@@ -54,7 +52,7 @@ export function EnterOrganisationScreen(): ReactElement {
       lead={`Shipments and photos belong to an organisation, and ${user?.email} is not in one.`}
       links={[{ label: 'Sign out', onPress: () => dispatch(signOut()) }]}
     >
-      <View role="radiogroup" aria-label="Create or join" style={styles.ways}>
+      <ChipGroup role="radiogroup" label="Create or join">
         <Chip
           role="radio"
           label="Create a new one"
@@ -67,7 +65,7 @@ export function EnterOrganisationScreen(): ReactElement {
           selected={joining}
           onPress={() => setJoining(true)}
         />
-      </View>
+      </ChipGroup>
       {joining ? (
         <AccountForm key="join" form={join} submitLabel="Join organisation">
           <FormField
@@ -93,7 +91,3 @@ export function EnterOrganisationScreen(): ReactElement {
     </AccountFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { DEFAULT_LINK_DAYS, LIMITS, linkFieldsSchema } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
-import { Chip } from '@app/components/Chip';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Text } from '@app/components/Text';
@@ -16,7 +16,6 @@ import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { mailLink } from '@app/features/outbox';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useStoreDispatch } from '@app/redux';
-import { space } from '@app/theme';
 import { countOf } from '@app/utils/countOf';
 
 const LIFETIMES = [7, DEFAULT_LINK_DAYS, 90, LIMITS.linkDays];
@@ -83,7 +82,7 @@ export function NewLinkForm({
         <Text variant="callout" strong>
           Works for
         </Text>
-        <View role="radiogroup" aria-label="Works for" style={styles.chips}>
+        <ChipGroup role="radiogroup" label="Works for">
           {LIFETIMES.map(lifetime => (
             <Chip
               key={lifetime}
@@ -93,7 +92,7 @@ export function NewLinkForm({
               onPress={() => days.onChange(lifetime)}
             />
           ))}
-        </View>
+        </ChipGroup>
       </View>
       <Button
         large
@@ -105,7 +104,3 @@ export function NewLinkForm({
     </Group>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { TAG_KINDS, type TagKind } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
-import { Chip } from '@app/components/Chip';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { SwitchRow } from '@app/components/Row';
 import { TextField } from '@app/components/TextField';
@@ -56,7 +56,7 @@ export function ItemFields({
           onChangeText={label => onChange({ ...item, label })}
         />
         {isTag && (
-          <View role="radiogroup" aria-label="Kind" style={styles.kinds}>
+          <ChipGroup role="radiogroup" label="Kind">
             {VALUE_KINDS.map(kind => (
               <Chip
                 key={kind}
@@ -66,7 +66,7 @@ export function ItemFields({
                 onPress={() => onChange(withKind(item, kind))}
               />
             ))}
-          </View>
+          </ChipGroup>
         )}
         <InlineMessage
           tone={errors.kind ? 'wrong' : 'muted'}
@@ -101,7 +101,6 @@ export function ItemFields({
 
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.sm },
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   actions: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
-import { Chip } from '@app/components/Chip';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { Screen } from '@app/components/Screen';
 import { useMastersInUse, useOnline } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
@@ -49,9 +49,9 @@ export function MasterScreen({
           >
             <OfflineNote />
             {masters.length > 1 && (
-              <View
+              <ChipGroup
                 role="radiogroup"
-                aria-label="Master"
+                label="Master"
                 style={styles.masters}
               >
                 {masters.map(({ id, name }) => (
@@ -63,7 +63,7 @@ export function MasterScreen({
                     onPress={() => show(id)}
                   />
                 ))}
-              </View>
+              </ChipGroup>
             )}
             {shown && (
               <View key={shown.id}>
@@ -83,11 +83,5 @@ export function MasterScreen({
 }
 
 const styles = StyleSheet.create({
-  masters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    marginHorizontal: space.lg,
-    marginBottom: space.lg,
-  },
+  masters: { marginHorizontal: space.lg, marginBottom: space.lg },
 });

@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { displayTagValue, type TagKind } from '@stowshot/data';
 
-import { Chip } from '@app/components/Chip';
-import { space } from '@app/theme';
+import { Chip, ChipGroup } from '@app/components/Chip';
 
 interface ValueChipsProps {
   label: string;
@@ -24,7 +22,7 @@ export function ValueChips({
   onChoose,
 }: ValueChipsProps): ReactElement {
   return (
-    <View role="group" aria-label={label} style={styles.chips}>
+    <ChipGroup label={label}>
       {values.map((value, index) => (
         <Chip
           key={index}
@@ -34,10 +32,6 @@ export function ValueChips({
           onPress={() => onChoose(value)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

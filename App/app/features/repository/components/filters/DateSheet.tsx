@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@app/components/Button';
-import { Chip } from '@app/components/Chip';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
 import { space } from '@app/theme';
@@ -53,7 +53,7 @@ export function DateSheet({
         />
       }
     >
-      <View role="radiogroup" aria-label="Presets" style={styles.presets}>
+      <ChipGroup role="radiogroup" label="Presets" style={styles.presets}>
         {Object.entries(presets).map(([label, preset]) => (
           <Chip
             key={label}
@@ -63,7 +63,7 @@ export function DateSheet({
             onPress={() => choose(preset)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Group
         footer={
           firstPick
@@ -79,11 +79,6 @@ export function DateSheet({
 }
 
 const styles = StyleSheet.create({
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    marginHorizontal: space.lg,
-  },
+  presets: { marginHorizontal: space.lg },
   calendar: { marginTop: space.md, marginBottom: space.sm },
 });
