@@ -12,12 +12,12 @@ import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
+import { DeleteRow } from '@app/features/settings/components/DeleteRow';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import type { FormItem } from '@app/features/tagging/components/TagField';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
-import { DeleteStep } from './DeleteStep';
 import { FormPreview } from './FormPreview';
 import { ItemList } from './ItemList';
 
@@ -64,6 +64,11 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const itemErrors = form.formState.errors.items;
 
   const preview = <FormPreview stepName={name} items={items} />;
+  async function deleteStep(): Promise<void> {
+    await backend.call('deleteStep', { id });
+    notify('Step deleted');
+  }
+
   return (
     <SettingsEditor
       title={step ? 'Edit step' : 'New step'}
@@ -120,11 +125,12 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
             )}
             {!sideBySide && preview}
             {step && !step.archived && (
-              <DeleteStep
-                step={step}
-                onDeleted={() =>
-                  editor.withoutAsking(() => navigation.goBack())
-                }
+              <DeleteRow
+                label="Delete step"
+                name={step.name}
+                message="Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports."
+                editor={editor}
+                onDelete={deleteStep}
               />
             )}
           </ScrollView>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 
 import {
   isRetryable,

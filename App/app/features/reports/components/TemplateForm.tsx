@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 
 import {
   isNumberKind,
@@ -20,12 +20,12 @@ import { notify } from '@app/components/Notice';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useMasterSteps } from '@app/data';
+import { DeleteRow } from '@app/features/settings/components/DeleteRow';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { ColumnList } from './ColumnList';
-import { DeleteTemplate } from './DeleteTemplate';
 import { LayoutPreview } from './LayoutPreview';
 import { PhotosPerRowChoice } from './PhotosPerRowChoice';
 
@@ -81,6 +81,11 @@ export function TemplateForm({
     />
   );
 
+  async function deleteTemplate(): Promise<void> {
+    await backend.call('deleteTemplate', { id });
+    notify('Template deleted');
+  }
+
   return (
     <SettingsEditor
       title={template ? 'Edit template' : 'New template'}
@@ -125,11 +130,12 @@ export function TemplateForm({
               />
             </Group>
             {template && (
-              <DeleteTemplate
-                template={template}
-                onDeleted={() =>
-                  editor.withoutAsking(() => navigation.goBack())
-                }
+              <DeleteRow
+                label="Delete template"
+                name={template.name}
+                message="Reports already generated from it stay."
+                editor={editor}
+                onDelete={deleteTemplate}
               />
             )}
           </View>
