@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner } from '@app/components/Banner';
 import { Editor } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
@@ -10,6 +9,7 @@ import { TextField } from '@app/components/TextField';
 import { useBackend, useOnline } from '@app/data';
 import { DropCue } from '@app/features/capture/components/DropCue';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { countOf } from '@app/utils/countOf';
 
@@ -51,14 +51,7 @@ export function ImportScreen({
         saveAtBottom
         onSave={importList}
       >
-        {!online && (
-          <Banner
-            inset
-            tone="waiting"
-            icon="cloud-off-outline"
-            message="You are offline. Importing needs a connection."
-          />
-        )}
+        <OfflineBanner message="Importing needs a connection." />
         <Group>
           {file && (
             <Row

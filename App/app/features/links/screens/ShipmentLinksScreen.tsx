@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@app/components/Banner';
 import { Screen } from '@app/components/Screen';
 import { useOnline, useServerList, useShipment } from '@app/data';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
@@ -30,14 +30,7 @@ export function ShipmentLinksScreen({
     >
       {shipment ? (
         <>
-          {!online && (
-            <Banner
-              inset
-              tone="waiting"
-              icon="cloud-off-outline"
-              message="You are offline. A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection."
-            />
-          )}
+          <OfflineBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection." />
           <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />
           <LinkGroups links={links} />

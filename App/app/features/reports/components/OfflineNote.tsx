@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@app/components/Banner';
-import { useOnline } from '@app/data';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 
-export function OfflineNote(): ReactElement | null {
-  if (useOnline()) return null;
-  return (
-    <Banner
-      inset
-      tone="waiting"
-      icon="cloud-off-outline"
-      message="You are offline. Reports need a connection."
-    />
-  );
+export function OfflineNote(): ReactElement {
+  return <OfflineBanner message="Reports need a connection." />;
 }

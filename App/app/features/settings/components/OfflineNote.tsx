@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@app/components/Banner';
-import { useOnline } from '@app/data';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 
-export function OfflineNote(): ReactElement | null {
-  return useOnline() ? null : (
-    <Banner
-      inset
-      tone="waiting"
-      icon="cloud-off-outline"
-      message="You are offline. Changing settings needs a connection."
-    />
-  );
+export function OfflineNote(): ReactElement {
+  return <OfflineBanner message="Changing settings needs a connection." />;
 }
