@@ -21,7 +21,6 @@ interface ChoiceSheetProps<Value> extends Pick<
   choices: readonly Choice<Value>[];
   value?: Value;
   onChoose: (value: Value) => void;
-  note?: string;
 }
 
 /** Asks for one of a few things, and closes on the answer. */
@@ -29,13 +28,12 @@ export function ChoiceSheet<Value>({
   choices,
   value: chosen,
   onChoose,
-  note,
   ...sheet
 }: ChoiceSheetProps<Value>): ReactElement {
   return (
     <Sheet {...sheet}>
       <View role="radiogroup" aria-label={sheet.title}>
-        <Group footer={note}>
+        <Group>
           {choices.map(({ value, ...choice }, index) => (
             <ChoiceRow
               key={index}

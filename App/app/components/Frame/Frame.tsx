@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -17,7 +17,6 @@ export interface FrameProps {
   width?: 'readable' | 'wide' | 'full';
   /** False when the content scrolls by itself, as a FlatList does. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Pull to refresh. A FlatList takes `useRefreshControl` instead. */
   onRefresh?: () => Promise<unknown>;
   /** The main actions, which stay under the thumb. */
@@ -30,7 +29,6 @@ export function Frame({
   header,
   width = 'readable',
   scroll = true,
-  scrollRef,
   onRefresh,
   footer,
   children,
@@ -54,7 +52,6 @@ export function Frame({
         <View style={column}>{header}</View>
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}

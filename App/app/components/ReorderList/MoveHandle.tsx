@@ -2,12 +2,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Group } from '@app/components/Group';
 import { Icon, type IconName } from '@app/components/Icon';
-import { Row } from '@app/components/Row';
-import { Sheet } from '@app/components/Sheet';
 import { type KeyPress, Touchable } from '@app/components/Touchable';
 import { size, space } from '@app/theme';
+
+import { ActionSheet } from '../ActionSheet';
 
 interface MoveHandleProps {
   label: string;
@@ -104,25 +103,16 @@ export function MoveHandle({
           </Touchable>
         </View>
       </GestureDetector>
-      <Sheet
+      <ActionSheet
         visible={choosing}
         title={`Move ${label}`}
+        offers={moves.map(({ name, to, ...look }) => ({
+          ...look,
+          kind: 'action',
+          onPress: () => onMove(to),
+        }))}
         onClose={() => setChoosing(false)}
-      >
-        <Group>
-          {moves.map(({ name, to, ...look }) => (
-            <Row
-              key={name}
-              kind="action"
-              {...look}
-              onPress={() => {
-                setChoosing(false);
-                onMove(to);
-              }}
-            />
-          ))}
-        </Group>
-      </Sheet>
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { DropCue } from '@app/components/DropCue';
 import { Editor } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
@@ -7,7 +8,6 @@ import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { TextField } from '@app/components/TextField';
 import { useBackend, useOnline } from '@app/data';
-import { DropCue } from '@app/features/capture/components/DropCue';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
 import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/routes';

@@ -4,6 +4,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Banner } from '@app/components/Banner';
+import { DropCue } from '@app/components/DropCue';
 import {
   type CameraAbilities,
   type CameraControls,
@@ -19,7 +20,6 @@ import { useShutter } from '../hooks/useShutter';
 import { CameraBar } from './CameraBar';
 import { CameraGestures } from './CameraGestures';
 import { CameraHelp } from './CameraHelp';
-import { DropCue } from './DropCue';
 import { LensSwitch } from './LensSwitch';
 import { type ShutterExtras, ShutterPanel } from './ShutterPanel';
 

@@ -2,10 +2,9 @@ import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Action } from '@app/components/Button';
+import { ToolButton } from '@app/components/ToolButton';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, opacity, radius, size, space } from '@app/theme';
-
-import { ToolButton } from './ToolButton';
 
 export interface ShutterExtras {
   /** A setting, shown before the buttons. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
+import { DropCue } from '@app/components/DropCue';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { useOnline } from '@app/data';
 import type { GalleryPick } from '@app/device';
 import { CameraModal } from '@app/features/capture/components/CameraModal';
-import { DropCue } from '@app/features/capture/components/DropCue';
 import { useGallery } from '@app/features/capture/hooks/useGallery';
 import { space } from '@app/theme';
 

@@ -6,9 +6,9 @@ import { toPlainLine } from '@stowshot/data';
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import type { IconName } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
+import { ToolButton } from '@app/components/ToolButton';
 import { useOnline } from '@app/data';
 import { CameraModal } from '@app/features/capture/components/CameraModal';
-import { ToolButton } from '@app/features/capture/components/ToolButton';
 import { ReadingFailure } from '@app/features/reading/components/ReadingFailure';
 import { space } from '@app/theme';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { type LocalShipment, useHasRole } from '@app/data';
 import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
 import { useNextContainer } from '../../hooks/useNextContainer';
-import { ActionSheet, type Offer } from '../ActionSheet';
 import { HeaderAction } from './HeaderAction';
 
 /** The header's "More" button, and the sheet with a shipment's further actions. */

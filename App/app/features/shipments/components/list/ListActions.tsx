@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { IconButton } from '@app/components/IconButton';
 import { useHasRole } from '@app/data';
 import { useListExport } from '@app/features/bookingLists/hooks/useListExport';
 
 import type { ShipmentFilter } from '../../shipmentFilter';
-import { ActionSheet, type Offer } from '../ActionSheet';
 
 /** The header's button for what is done to many shipments at once. */
 export function ListActions({
