@@ -8,7 +8,7 @@ import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Text } from '@app/components/Text';
 import { useBackend, useOnline } from '@app/data';
-import { useDevice } from '@app/device';
+import { useCopy } from '@app/hooks/useCopy';
 import { space } from '@app/theme';
 
 import { LinkRow } from './LinkRow';
@@ -17,7 +17,7 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
   const { id, url, email } = link;
   const backend = useBackend();
   const confirm = useConfirm();
-  const device = useDevice();
+  const copy = useCopy();
   const online = useOnline();
   const [revoking, setRevoking] = useState(false);
   const name = email ? `the link for ${email}` : 'this link';
@@ -49,11 +49,7 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
             kind="secondary"
             label="Copy"
             accessibilityLabel={`Copy ${name}`}
-            onPress={() =>
-              void device
-                .copyText(url)
-                .then(() => notify('Link copied'), notifyOfError)
-            }
+            onPress={() => copy('Link', url)}
           />
           <Button
             kind="secondary"

@@ -5,12 +5,11 @@ import { checkResultOf, type TagKind } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
-import { notify, notifyOfError } from '@app/components/Notice';
 import { NumberText } from '@app/components/NumberText';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import { useDevice } from '@app/device';
 import { CheckBadge } from '@app/features/flags/components/CheckBadge';
+import { useCopy } from '@app/hooks/useCopy';
 import { space } from '@app/theme';
 
 interface ValueRowProps {
@@ -27,11 +26,7 @@ export function ValueRow({
   kind,
   error,
 }: ValueRowProps): ReactElement {
-  const device = useDevice();
-  const copy = (): void =>
-    void device
-      .copyText(value)
-      .then(() => notify(`${label} copied`), notifyOfError);
+  const copy = useCopy();
 
   const result = kind === 'check' && checkResultOf(value);
   if (result)
@@ -56,7 +51,7 @@ export function ValueRow({
         small
         icon="content-copy"
         label={`Copy ${label}`}
-        onPress={copy}
+        onPress={() => copy(label, value)}
       />
     </View>
   );

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { NUMBER_LABELS, type NumberKind } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
-import { notify, notifyOfError } from '@app/components/Notice';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
-import { useDevice } from '@app/device';
+import { useCopy } from '@app/hooks/useCopy';
 import { size, space } from '@app/theme';
 
 const SHORT_LABELS = {
@@ -28,11 +27,7 @@ export function NumberCell({
   value,
   stacked,
 }: NumberCellProps): ReactElement {
-  const device = useDevice();
-  const copy = (text: string): void =>
-    void device
-      .copyText(text)
-      .then(() => notify(`${NUMBER_LABELS[kind]} copied`), notifyOfError);
+  const copy = useCopy();
 
   return (
     <View style={[styles.cell, stacked && styles.column]}>
@@ -52,7 +47,7 @@ export function NumberCell({
           icon="content-copy"
           label={`Copy ${kind}`}
           color="muted"
-          onPress={() => copy(value)}
+          onPress={() => copy(NUMBER_LABELS[kind], value)}
         />
       )}
     </View>
