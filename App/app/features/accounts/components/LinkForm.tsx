@@ -10,10 +10,10 @@ import { useWayHome } from '../hooks/useWayHome';
 import { EMAIL_INPUT } from '../inputs';
 import { AccountForm } from './AccountForm';
 import { AccountFrame } from './AccountFrame';
-import type { LiveLink } from './MailedLink';
+import type { CheckedLink } from './MailedLink';
 
 export interface LinkPage {
-  link: LiveLink;
+  link: CheckedLink;
   title: string;
   lead: string;
 }

@@ -10,13 +10,13 @@ import { useOnline, useServerData, useUser } from '@app/data';
 import { useWayHome } from '../hooks/useWayHome';
 import { AccountFrame } from './AccountFrame';
 
-export type LiveLink = CodeDetails & { code: string };
+export type CheckedLink = CodeDetails & { code: string };
 
 interface MailedLinkProps {
   code: string | undefined;
   /** The screen that sends a new link. An invitation has none: only an admin can renew it. */
   renewAt?: 'SignUp' | 'Reset';
-  children: (link: LiveLink) => ReactElement;
+  children: (link: CheckedLink) => ReactElement;
 }
 
 /** Checks a link's code first, so that nobody fills in a form that cannot be sent. */

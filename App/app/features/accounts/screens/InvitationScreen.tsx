@@ -13,7 +13,7 @@ import { useStoreDispatch } from '@app/redux';
 
 import { AccountFrame } from '../components/AccountFrame';
 import { LinkForm, type LinkPage } from '../components/LinkForm';
-import { type LiveLink, MailedLink } from '../components/MailedLink';
+import { type CheckedLink, MailedLink } from '../components/MailedLink';
 import { NewAccountForm } from '../components/NewAccountForm';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useWayHome } from '../hooks/useWayHome';
@@ -28,7 +28,7 @@ export function InvitationScreen({
   );
 }
 
-function Invitation({ link }: { link: LiveLink }): ReactElement {
+function Invitation({ link }: { link: CheckedLink }): ReactElement {
   const user = useUser();
   const wayHome = useWayHome();
   const name = link.invitedTo?.organisationName ?? 'the organisation';

@@ -10,7 +10,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
 import { LinkForm } from '../components/LinkForm';
-import { type LiveLink, MailedLink } from '../components/MailedLink';
+import { type CheckedLink, MailedLink } from '../components/MailedLink';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useWayHome } from '../hooks/useWayHome';
 
@@ -26,7 +26,7 @@ export function ResetConfirmScreen({
   );
 }
 
-function NewPasswordForm({ link }: { link: LiveLink }): ReactElement {
+function NewPasswordForm({ link }: { link: CheckedLink }): ReactElement {
   const dispatch = useStoreDispatch();
   const user = useUser();
   const wayHome = useWayHome();

@@ -11,7 +11,7 @@ import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
 
-import { EntryList } from '../components/EntryList';
+import { HistoryList } from '../components/HistoryList';
 
 const NONE = {
   icon: 'trash-can-outline',
@@ -47,7 +47,7 @@ export function DeletedShipmentsScreen({
         }}
         onRefresh={list.refresh}
       >
-        <EntryList
+        <HistoryList
           list={list}
           trailingOf={({ shipmentId, subject }) => (
             <IconButton

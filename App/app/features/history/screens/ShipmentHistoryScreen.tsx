@@ -13,7 +13,7 @@ import { MissingShipment } from '@app/features/shipments/components/MissingShipm
 import type { ScreenProps } from '@app/navigation/routes';
 import { size } from '@app/theme';
 
-import { EntryList } from '../components/EntryList';
+import { HistoryList } from '../components/HistoryList';
 
 export function ShipmentHistoryScreen({
   navigation,
@@ -59,7 +59,7 @@ export function ShipmentHistoryScreen({
           message="Work saved on this device appears here once it has been sent."
         />
       )}
-      <EntryList
+      <HistoryList
         list={list}
         trailingOf={thumbOf}
         empty={

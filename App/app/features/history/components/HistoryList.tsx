@@ -9,9 +9,9 @@ import { type ServerList, useOnline, useTimeZone } from '@app/data';
 import { dayHeading } from '@app/features/repository/days';
 import { useToday } from '@app/features/repository/hooks/useToday';
 
-import { EntryRow } from './EntryRow';
+import { HistoryRow } from './HistoryRow';
 
-interface EntryListProps {
+interface HistoryListProps {
   list: ServerList<HistoryEntry>;
   /** What stands at the end of a row, and leads on from it. */
   trailingOf: (entry: HistoryEntry) => ReactNode;
@@ -35,7 +35,7 @@ function byDay(
 function NoEntries({
   list: { loading, problem, refresh },
   empty,
-}: Omit<EntryListProps, 'trailingOf'>): ReactElement {
+}: Omit<HistoryListProps, 'trailingOf'>): ReactElement {
   const online = useOnline();
   if (loading) return <LoadingState label="Loading history" />;
   if (!online)
@@ -53,11 +53,11 @@ function NoEntries({
 }
 
 /** History entries under their days, newest first. */
-export function EntryList({
+export function HistoryList({
   list,
   trailingOf,
   empty,
-}: EntryListProps): ReactElement {
+}: HistoryListProps): ReactElement {
   const timeZone = useTimeZone();
   const today = useToday();
   const days = byDay(list.items, timeZone);
@@ -73,7 +73,7 @@ export function EntryList({
           footer={index === days.length - 1 ? note : undefined}
         >
           {entries.map(entry => (
-            <EntryRow
+            <HistoryRow
               key={entry.id}
               entry={entry}
               trailing={trailingOf(entry)}

@@ -11,12 +11,12 @@ import { radius, size, space, useTheme } from '@app/theme';
 import { MARKS } from '../marks';
 import { ChangeLine } from './ChangeLine';
 
-interface EntryRowProps {
+interface HistoryRowProps {
   entry: HistoryEntry;
   trailing: ReactNode;
 }
 
-export function EntryRow({ entry, trailing }: EntryRowProps): ReactElement {
+export function HistoryRow({ entry, trailing }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
   const time = useFormatTime()(entry.at, 'HH:mm');
   const [icon, tone] = MARKS[entry.action];
