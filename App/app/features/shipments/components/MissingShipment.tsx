@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { isRetryable } from '@stowshot/data';
+
 import {
   EmptyState,
   ErrorState,
@@ -22,7 +24,7 @@ export function MissingShipment({
         message="This shipment is not on this device. It will open once you have a connection."
       />
     );
-  if (problem && problem.status >= 500)
+  if (problem && isRetryable(problem))
     return (
       <ErrorState message={problem.detail} onRetry={() => void refresh()} />
     );
