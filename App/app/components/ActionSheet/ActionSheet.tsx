@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { Action } from '../Button';
-import { Group } from '../Group';
-import { Row } from '../Row';
-import { Sheet, type SheetProps } from '../Sheet';
+import type { Action } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { Sheet, type SheetProps } from '@app/components/Sheet';
 
 /** False where this person may not do it now. */
 export type Offer =
   (Action & { detail?: string; kind?: 'action' | 'destructive' }) | false;
 
-/** The actions for which a header has no room. Choosing one closes it. */
+/** A menu of actions. Choosing one closes it. */
 export function ActionSheet({
   offers,
   ...sheet

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
 import { makeStyles, radius, size, space } from '@app/theme';
-
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 
 /** Covers its parent while files are held over the window. */
 export function DropCue({ message }: { message: string }): ReactElement {

@@ -2,11 +2,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { ActionSheet } from '@app/components/ActionSheet';
 import { Icon, type IconName } from '@app/components/Icon';
 import { type KeyPress, Touchable } from '@app/components/Touchable';
 import { size, space } from '@app/theme';
-
-import { ActionSheet } from '../ActionSheet';
 
 interface MoveHandleProps {
   label: string;

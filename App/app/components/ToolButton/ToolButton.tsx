@@ -5,12 +5,11 @@ import {
 } from 'react-native';
 import type { ReactElement } from 'react';
 
+import type { Action } from '@app/components/Button';
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
 import { makeStyles, radius, size, space, useTheme } from '@app/theme';
-
-import type { Action } from '../Button';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface ToolButtonProps extends Required<Action> {
   disabled?: boolean;
