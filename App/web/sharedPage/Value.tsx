@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   displayTagValue,
   isFailedCheck,
+  isMonospaced,
   isNumberKind,
   type SharedTag,
 } from '@stowshot/data';
@@ -15,7 +16,9 @@ export function Value({
   if (isFailedCheck(kind, value))
     return <strong className="wrong">{shown}</strong>;
   if (!isNumberKind(kind))
-    return <bdi className={kind === 'qr' ? 'mono' : undefined}>{shown}</bdi>;
+    return (
+      <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>
+    );
   // The gaps are margins, so that a number is copied and found without spaces.
   return (
     <span className="mono grouped">

@@ -1,42 +1,17 @@
 import { LIMITS } from '../limits';
 import type { TagKind } from '../model/step';
-import {
-  groupContainerNumber,
-  isNumberKind,
-  normaliseNumber,
-  numberError,
-} from '../numbers';
-import { charactersOf, isStorable, toPlainLine } from '../text';
-import { CHECK_LABELS, checkResultOf } from './checks';
+import { charactersOf, isStorable } from '../text';
+import { KIND_RULES } from './tag-kinds';
 
-/** The form in which a tag's value is checked and stored. A number stays text, so 007 stays 007. */
+/** The form in which a tag's value is checked and stored. */
 export function normaliseTagValue(kind: TagKind, text: string): string {
-  if (isNumberKind(kind)) return normaliseNumber(kind, text);
-  if (kind === 'check') return checkResultOf(text) ?? toPlainLine(text);
-  return toPlainLine(
-    kind === 'number' ? text.normalize('NFKC').replaceAll('\u2212', '-') : text,
-  );
+  return KIND_RULES[kind].normalise(text);
 }
-
-const PLAIN_NUMBER = /^[+-]?(\d+|\d*[.,]\d+)$/;
-// 1,250.5 or 1.250,5 or 1 250: the decimal mark must differ from the one between the thousands.
-const GROUPED_NUMBER = /^[+-]?\d{1,3}([ ,.'])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
 
 /** Why a value is not valid for its kind, or null. An invalid value is saved, flagged, and does not count for Submit. */
 export function tagValueError(kind: TagKind, text: string): string | null {
   const value = normaliseTagValue(kind, text);
-  if (value === '') return null;
-  if (isNumberKind(kind)) return numberError(kind, value);
-  if (kind === 'check' && !checkResultOf(value))
-    return 'Choose Pass, Fail or Not applicable';
-  if (
-    kind === 'number' &&
-    !PLAIN_NUMBER.test(value) &&
-    !GROUPED_NUMBER.test(value)
-  ) {
-    return 'Enter a number, such as 12 or 12.5';
-  }
-  return null;
+  return value === '' ? null : KIND_RULES[kind].error(value);
 }
 
 /** Why a normalised value cannot be saved at all, or null. */
@@ -52,7 +27,9 @@ export function tagStorageError(kind: TagKind, value: string): string | null {
 
 /** A stored value as people read it. */
 export function displayTagValue(kind: TagKind, value: string): string {
-  const result = kind === 'check' && checkResultOf(value);
-  if (result) return CHECK_LABELS[result];
-  return kind === 'container' ? groupContainerNumber(value) : value;
+  return KIND_RULES[kind].display(value);
+}
+
+export function isMonospaced(kind: TagKind): boolean {
+  return KIND_RULES[kind].monospaced;
 }

@@ -1,6 +1,7 @@
 import {
   displayTagValue,
   isFailedCheck,
+  isMonospaced,
   isNumberKind,
   NUMBER_LABELS,
   type PhotoTag,
@@ -34,7 +35,7 @@ export function valueLines(
   cellWidth: number,
 ): Line[] {
   const width = cellWidth - 2 * CELL_PADDING.x;
-  const style = kind === 'text' || kind === 'check' ? TEXT.body : TEXT.number;
+  const style = isMonospaced(kind) ? TEXT.number : TEXT.body;
   if (valid && kind === 'container')
     return [type.groupedNumber(displayTagValue(kind, value), style)];
   const colour = isFailedCheck(kind, value) ? COLOUR.wrong : style.colour;

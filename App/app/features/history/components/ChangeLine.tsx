@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import {
   displayTagValue,
-  isNumberKind,
+  isMonospaced,
   type ValueChange,
 } from '@stowshot/data';
 
@@ -22,7 +22,7 @@ export function ChangeLine({
 }: ChangeLineProps): ReactElement {
   const [value, earlier] = deleted ? [from, null] : [to, from];
   const show = (text: string): ReactElement =>
-    isNumberKind(kind) || kind === 'qr' ? (
+    isMonospaced(kind) ? (
       <NumberText variant="callout" kind={kind} value={text} />
     ) : (
       <Text variant="callout">{displayTagValue(kind, text)}</Text>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { checkResultOf, type TagKind } from '@stowshot/data';
+import { checkResultOf, isMonospaced, type TagKind } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -40,7 +40,7 @@ export function ValueRow({
         <NumberText
           selectable
           variant={kind ? 'body' : 'caption'}
-          mono={kind !== 'text'}
+          mono={!kind || isMonospaced(kind)}
           color={error ? 'wrong' : 'text'}
           kind={kind}
           value={value}

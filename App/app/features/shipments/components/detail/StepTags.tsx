@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   checkResultOf,
+  isMonospaced,
   mismatchWarning,
   type PhotoTag,
   type Shipment,
@@ -124,7 +125,7 @@ function TagValue({
         selectable
         variant="callout"
         numberOfLines={3}
-        mono={item.kind !== 'text'}
+        mono={isMonospaced(item.kind)}
         color={error ? 'wrong' : 'text'}
         kind={item.kind}
         value={tag.value}
