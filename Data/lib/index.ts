@@ -44,7 +44,6 @@ export * from './rules/ready-made-masters';
 export * from './rules/reports';
 export * from './rules/shipment-numbers';
 export * from './rules/shipment-steps';
-export * from './rules/stuffing-master';
 export * from './rules/submit';
 export * from './rules/tag-review';
 export * from './rules/tag-values';

@@ -1,5 +1,33 @@
 import type { StepFields } from '../model/step';
-import { STUFFING_MASTER } from './stuffing-master';
+
+const STUFFING_STEPS: StepFields[] = [
+  {
+    name: 'Container doors',
+    items: [{ kind: 'container', label: 'Container number', required: true }],
+  },
+  {
+    name: 'Empty container',
+    items: [{ kind: 'text', label: 'Condition', required: false }],
+  },
+  {
+    name: 'Loading',
+    items: [
+      { kind: 'title', label: 'Cargo label', required: false },
+      { kind: 'qr', label: 'Pallet ID', required: false },
+      { kind: 'text', label: 'Order number', required: false },
+      { kind: 'title', label: 'Count', required: false },
+      { kind: 'number', label: 'Packages', required: false },
+    ],
+  },
+  {
+    name: 'Seal',
+    items: [{ kind: 'seal', label: 'Seal number', required: true }],
+  },
+  {
+    name: 'Paperwork',
+    items: [{ kind: 'booking', label: 'Booking number', required: false }],
+  },
+];
 
 const UNSTUFFING_STEPS: StepFields[] = [
   {
@@ -84,9 +112,11 @@ export const READY_MADE_KEYS = [
 export type ReadyMadeKey = (typeof READY_MADE_KEYS)[number];
 
 /** What a new master can start from. It gets a copy of the steps, which an admin may then change. */
-export const READY_MADE_MASTERS: Record<ReadyMadeKey, typeof STUFFING_MASTER> =
-  {
-    stuffing: STUFFING_MASTER,
-    unstuffing: { name: 'Container unstuffing', steps: UNSTUFFING_STEPS },
-    inspection: { name: 'Seven-point inspection', steps: INSPECTION_STEPS },
-  };
+export const READY_MADE_MASTERS: Record<
+  ReadyMadeKey,
+  { name: string; steps: StepFields[] }
+> = {
+  stuffing: { name: 'Container stuffing', steps: STUFFING_STEPS },
+  unstuffing: { name: 'Container unstuffing', steps: UNSTUFFING_STEPS },
+  inspection: { name: 'Seven-point inspection', steps: INSPECTION_STEPS },
+};

@@ -5,13 +5,13 @@ import {
   type Invitation,
   type Organisation,
   type Photo,
+  READY_MADE_MASTERS,
   type ReportRun,
   type ReportTemplate,
   ROLES,
   type Shipment,
   type Step,
   type StepSnapshot,
-  STUFFING_MASTER,
   type User,
 } from '@stowshot/data';
 
@@ -61,7 +61,7 @@ export function foundOrganisation(
       logoId: null,
       createdAt: new Date().toISOString(),
     },
-    masterId: seededId(orgId, STUFFING_MASTER.name),
+    masterId: seededId(orgId, READY_MADE_MASTERS.stuffing.name),
     steps: new Table(clock),
     snapshots: new Table(clock),
     shipments: new Table(clock),
@@ -69,7 +69,7 @@ export function foundOrganisation(
     templates: new Table(clock),
     reports: new Table(clock),
   };
-  STUFFING_MASTER.steps.forEach(({ name, items }, order) =>
+  READY_MADE_MASTERS.stuffing.steps.forEach(({ name, items }, order) =>
     records.steps.put({
       id: seededId(orgId, name),
       orgId,

@@ -1,7 +1,7 @@
 import {
   DEFAULT_QR_SPLIT_LENGTH,
   type Organisation,
-  STUFFING_MASTER,
+  READY_MADE_MASTERS,
   type User,
 } from '@stowshot/data';
 
@@ -23,6 +23,9 @@ export async function foundOrganisation(
     .executeTakeFirstOrThrow();
   const db = scopeTo(trx, organisation.id);
   await admitMember(db, founder, 'admin');
-  await createMaster(db, { name: STUFFING_MASTER.name, readyMade: 'stuffing' });
+  await createMaster(db, {
+    name: READY_MADE_MASTERS.stuffing.name,
+    readyMade: 'stuffing',
+  });
   return organisation;
 }

@@ -3,9 +3,9 @@ import {
   everyItemOf,
   type Page,
   ProblemError,
+  READY_MADE_MASTERS,
   type Step,
   type StepFields,
-  STUFFING_MASTER,
   type TagItem,
 } from '@stowshot/data';
 
@@ -44,7 +44,7 @@ function withItems(
 export const stepCalls: Handlers = {
   listMasters(_input, { masterId: id, organisation }) {
     const { id: orgId, createdAt } = organisation;
-    const { name } = STUFFING_MASTER;
+    const { name } = READY_MADE_MASTERS.stuffing;
     return {
       items: [{ id, orgId, name, archived: false, createdAt }],
       nextCursor: null,
