@@ -29,7 +29,9 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
+  pick: jest.fn(),
   saveDocuments: jest.fn(),
+  types: {},
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-pdf', () => 'Pdf');

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 
 import {
   type KnownShipment,
+  type ListedShipment,
   rowKey,
   type Shipment,
   shipmentSearchText,
-  type ListedShipment,
 } from '@stowshot/data';
 
 import { anyOf, inBatches } from '../../db/rows';

@@ -1,0 +1,88 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, expectAccessible, signIn, test } from './fixtures';
+import { button, field, words } from './support/dock';
+
+const LIST = [
+  'Bookings, week 2',
+  'Our ref;Vessel;CONTAINER #;Booking No.;Seal',
+  'EX-1 São Paulo;Anna;CSQU 305438 3;RTM4471;000123',
+  'EX-2 Busan;Anna;TBA;RTM4472;',
+  'EX-3 Durban;Berta;;RTM4473;',
+].join('\r\n');
+
+test('an office corrects a booking list, imports it once, and exports what it finds', async ({
+  page,
+  org,
+}) => {
+  const action = async (name: string) => {
+    await button(page, 'List actions').click();
+    await page.getByRole('button', { name }).click();
+  };
+  await org.draft({ reference: 'EX-3 Durban' });
+  await signIn(page, org.operator);
+  await action('Import a booking list');
+
+  await test.step('pasted rows with faults are named, and cannot be imported', async () => {
+    await field(page, 'Or paste rows from a spreadsheet').fill(
+      LIST.replaceAll(';', '\t').replace('RTM4472', '1.23E+11'),
+    );
+    await expect(words(page, 'Row 4')).toBeVisible();
+    await expect(page.getByText(/^“1.23E\+11”.*spreadsheet/)).toBeVisible();
+    await expect(button(page, 'Import')).toBeDisabled();
+    await expectAccessible(page);
+  });
+
+  await test.step('a dropped file that is not UTF-8 is told so', async () => {
+    const dataTransfer = await page.evaluateHandle(
+      bytes => {
+        const transfer = new DataTransfer();
+        transfer.items.add(new File([new Uint8Array(bytes)], 'old.csv'));
+        return transfer;
+      },
+      [...Buffer.from(LIST, 'latin1')],
+    );
+    await page.dispatchEvent('body', 'drop', { dataTransfer });
+    await expect(page.getByText('This file is not UTF-8 text')).toBeVisible();
+  });
+
+  await test.step('a good file is previewed, then imported', async () => {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button(page, 'Choose another file').click(),
+    ]);
+    await chooser.setFiles({
+      name: 'week-2.csv',
+      mimeType: 'application/vnd.ms-excel',
+      buffer: Buffer.from(`\ufeff${LIST}`),
+    });
+    await expect(page.getByRole('group', { name: /^Row/ })).toHaveText([
+      /EX-1 São Paulo.*New.*CSQU3054383.*RTM4471.*000123/,
+      /EX-2 Busan.*New/,
+      /EX-3 Durban.*Already here/,
+    ]);
+    await expectAccessible(page);
+    expect((await org.admin.call('listShipments', {})).items).toHaveLength(1);
+    await button(page, 'Import 2 shipments').click();
+    await expect(page.getByRole('button', { name: /^EX-/ })).toHaveText([
+      /^EX-1/,
+      /^EX-2/,
+      /^EX-3/,
+    ]);
+  });
+
+  await test.step('the export holds what the search found, zeros and all', async () => {
+    await page.getByLabel('Search shipments', { exact: true }).fill('4471');
+    await expect(page.getByRole('button', { name: /^EX-/ })).toHaveCount(1);
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      action('Export this list'),
+    ]);
+    expect(download.suggestedFilename()).toMatch(/^Shipments [\d-]+\.csv$/);
+    const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
+    expect(lines.slice(1)).toEqual([
+      expect.stringMatching(/^EX-1 São Paulo,CSQU3054383,RTM4471,'000123,/),
+      '',
+    ]);
+  });
+});
