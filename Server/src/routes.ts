@@ -2,7 +2,7 @@ import { accountRoutes } from './features/accounts/routes';
 import type { Tokens } from './features/accounts/tokens';
 import { bookingListRoutes } from './features/booking-lists/routes';
 import { changeRoutes } from './features/changes/routes';
-import { exportRoutes } from './features/export/routes';
+import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
 import { historyRoutes } from './features/history/routes';
 import { invitationRoutes } from './features/invitations/routes';
@@ -44,7 +44,7 @@ export function createHandlers(
     ...tagRoutes,
     ...printedTextRoutes,
     ...historyRoutes,
-    ...exportRoutes(services),
+    ...evidenceRoutes(services),
     ...readingRoutes(services),
     ...templateRoutes,
     ...reportRoutes(services),

@@ -1,11 +1,10 @@
-import { buffer } from 'node:stream/consumers';
-
 import { ProblemError } from '@stowshot/data';
 
+import { readWhole } from '../../files/file-store';
 import type { Handlers } from '../../http/handler';
 import { inspectImage } from '../../images/inspect';
 import type { Services } from '../../services';
-import { requirePhoto } from '../photos/queries';
+import { requirePhotoFile } from '../photos/queries';
 import { createReaderProcess } from './reader-process';
 
 export function readingRoutes(
@@ -15,16 +14,16 @@ export function readingRoutes(
   services.onClose(() => reader.stop());
 
   async function openOriginal(storagePath: string): Promise<Buffer> {
-    const file = await services.files.open(storagePath);
-    if (!file) throw new ProblemError('not_found');
-    return buffer(file.stream);
+    const bytes = await readWhole(services.files, storagePath);
+    if (!bytes) throw new ProblemError('not_found');
+    return bytes;
   }
 
   // Neither writes anything, so neither holds a transaction while it waits.
   return {
     readStoredPhoto: {
       async ownTransaction({ input: { id, kinds }, db, signal }) {
-        const { storagePath } = await requirePhoto(db, id);
+        const { storagePath } = await requirePhotoFile(db, id);
         return reader.readNumbers({
           openFile: () => openOriginal(storagePath),
           kinds,

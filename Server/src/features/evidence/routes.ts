@@ -2,6 +2,8 @@ import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
 import { exportEvidence } from './service';
 
-export function exportRoutes({ files }: Services): Handlers<'exportEvidence'> {
+export function evidenceRoutes({
+  files,
+}: Services): Handlers<'exportEvidence'> {
   return { exportEvidence: context => exportEvidence(context, files) };
 }
