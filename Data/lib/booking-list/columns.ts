@@ -6,12 +6,7 @@ export interface SheetRow {
   cells: string[];
 }
 
-export const LIST_COLUMNS = [
-  'reference',
-  'container',
-  'booking',
-  'seal',
-] as const;
+const LIST_COLUMNS = ['reference', 'container', 'booking', 'seal'] as const;
 export type ListColumn = (typeof LIST_COLUMNS)[number];
 
 /** Where each column stands, counting from 0. */

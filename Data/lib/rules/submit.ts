@@ -15,7 +15,7 @@ export function missingItems(step: Step, { coverage }: Progress): TagItem[] {
 }
 
 /** How many more photos the step needs to reach its least number. */
-export function photosShort(step: Step, { stepPhotoCounts }: Progress): number {
+function photosShort(step: Step, { stepPhotoCounts }: Progress): number {
   return Math.max(0, step.minPhotos - (stepPhotoCounts[step.id] ?? 0));
 }
 

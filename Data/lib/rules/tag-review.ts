@@ -12,14 +12,13 @@ import {
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
 
 /** Whether another photo of the shipment already has this container, booking or seal number on the same item. */
-export function isDuplicateTag(
+function isDuplicateTag(
   item: Pick<TagItem, 'id' | 'kind'>,
-  text: string,
+  value: string,
   photoId: string,
   shipmentTags: readonly PlacedValue[],
 ): boolean {
   if (!isNumberKind(item.kind)) return false;
-  const value = normaliseTagValue(item.kind, text);
   return shipmentTags.some(
     tag =>
       tag.tagItemId === item.id &&
