@@ -56,7 +56,7 @@ export function StepPhoto({
       />
       {flag && <TileFlag flag={flag} />}
       {flawed && (
-        <View style={styles.flag}>
+        <View style={[styles.invalid, flag && styles.underFlag]}>
           <Icon name="alert-circle" color="wrong" size={size.iconMedium} />
         </View>
       )}
@@ -65,7 +65,7 @@ export function StepPhoto({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  flag: {
+  invalid: {
     position: 'absolute',
     top: space.xs,
     right: space.xs,
@@ -73,4 +73,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     pointerEvents: 'none',
   },
+  underFlag: { top: space.xxl },
 }));
