@@ -34,6 +34,7 @@ export * from './rules/history-wording';
 export * from './rules/masters';
 export * from './rules/new-shipment';
 export * from './rules/next-container';
+export * from './rules/next-step';
 export * from './rules/permissions';
 export * from './rules/photo-filter';
 export * from './rules/photo-summary';

@@ -2,6 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { nextStep } from '@stowshot/data';
+
 import { Screen } from '@app/components/Screen';
 import {
   type LocalShipment,
@@ -14,7 +16,6 @@ import { space } from '@app/theme';
 import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
 import { useSubmit } from '../../hooks/useSubmit';
-import { nextStep } from '../../nextStep';
 import { MissingShipment } from '../MissingShipment';
 import { HeaderAction } from './HeaderAction';
 import { MoreActions } from './MoreActions';

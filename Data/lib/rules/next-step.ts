@@ -1,4 +1,6 @@
-import { holdsUpSubmit, type PhotoSummary, type Step } from '@stowshot/data';
+import type { PhotoSummary } from '../model/shipment';
+import type { Step } from '../model/step';
+import { holdsUpSubmit } from './submit';
 
 /** The step to work on now. An optional step that the operator has passed by is not brought up again. */
 export function nextStep(

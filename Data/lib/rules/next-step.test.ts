@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { NO_PHOTOS } from '@stowshot/data';
-
-import { nextStep } from './nextStep';
+import { nextStep } from './next-step';
+import { NO_PHOTOS } from './photo-summary';
 
 const steps = [
   { id: 'doors', items: [{ id: 'container', required: true }] },
