@@ -57,3 +57,8 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+/** A zone's name as people read it: America/New York. */
+export function zoneLabel(name: string): string {
+  return name.replaceAll('_', ' ');
+}

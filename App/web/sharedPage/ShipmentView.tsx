@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { formatInZone, type SharedShipment } from '@stowshot/data';
+import { formatInZone, type SharedShipment, zoneLabel } from '@stowshot/data';
 
 import { figuresOf } from './figures';
 import { Findings } from './Findings';
@@ -36,8 +36,8 @@ export function ShipmentView({
           <Findings shipment={shipment} figures={figures} onOpen={open} />
           <StepCards steps={steps} figures={figures} onOpen={open} />
           <p className="caption aside">
-            Times are in the {timeZone.replaceAll('_', ' ')} time zone. This
-            link works until {formatInZone(expiresAt, timeZone)}.
+            Times are in the {zoneLabel(timeZone)} time zone. This link works
+            until {formatInZone(expiresAt, timeZone)}.
           </p>
         </div>
       </main>

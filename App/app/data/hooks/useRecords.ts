@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import {
+  dayInZone,
   formatInZone,
   type Master,
   type Organisation,
@@ -34,6 +35,11 @@ export function useTimeZone(): string {
   return useStoreSelector(
     state => state.records.organisation?.timeZone ?? 'UTC',
   );
+}
+
+/** The present day in the organisation's calendar. */
+export function useToday(): string {
+  return dayInZone(new Date().toISOString(), useTimeZone());
 }
 
 /** Formats an instant in the organisation's time zone. */

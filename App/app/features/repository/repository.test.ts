@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { dayHeading, describeRange, presetRanges, weeksOfMonth } from './days';
+import {
+  dayHeading,
+  describeRange,
+  presetRanges,
+  weeksOfMonth,
+} from '@app/utils/days';
+
 import { gridRows } from './gridRows';
 import { mergePhotos } from './mergePhotos';
 import { parseFilter } from './repositoryFilter';

@@ -1,6 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { formatInZone, isTimeZone } from '@stowshot/data';
+import { formatInZone, isTimeZone, zoneLabel } from '@stowshot/data';
 
 export interface Zone {
   name: string;
@@ -24,10 +24,6 @@ const ZONES: Zone[] = [
 ];
 
 const MOST_SHOWN = 30;
-
-export function zoneLabel(name: string): string {
-  return name.replaceAll('_', ' ');
-}
 
 export function timeNowIn(name: string): string {
   return formatInZone(new Date().toISOString(), name, 'HH:mm');

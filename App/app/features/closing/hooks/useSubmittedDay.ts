@@ -13,7 +13,6 @@ interface SubmittedDay {
   /** The latest days that have something to close, as YYYY-MM-DD. Older ones appear as these are closed. */
   days: string[];
   day: string | undefined;
-  today: string;
   chooseDay: (day: string) => void;
   /** The server's answer, not the live store: nothing joins the list while it is being looked over. */
   list: ServerList<Shipment>;
@@ -37,7 +36,6 @@ export function useSubmittedDay(): SubmittedDay {
   return {
     days,
     day,
-    today: dayInZone(new Date().toISOString(), timeZone),
     chooseDay,
     list: day ? ofDay : { ...recent, items: [] },
   };

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import dayjs from 'dayjs';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipRow } from '@app/components/Chip';
@@ -12,11 +11,12 @@ import {
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import { type ServerList, useBackend, useOnline } from '@app/data';
+import { type ServerList, useBackend, useOnline, useToday } from '@app/data';
 import { selectShipments } from '@app/features/records/localShipments';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 import { countOf } from '@app/utils/countOf';
+import { formatDay } from '@app/utils/days';
 
 import { ShipmentTick } from '../components/ShipmentTick';
 import { useSubmittedDay } from '../hooks/useSubmittedDay';
@@ -28,7 +28,8 @@ export function CloseDayScreen({
   const confirm = useConfirm();
   const online = useOnline();
   const local = useStoreSelector(selectShipments);
-  const { days, day, today, chooseDay, list } = useSubmittedDay();
+  const today = useToday();
+  const { days, day, chooseDay, list } = useSubmittedDay();
   const [unticked, setUnticked] = useState<Record<string, boolean>>({});
   const [closing, setClosing] = useState(false);
 
@@ -73,9 +74,7 @@ export function CloseDayScreen({
               <Chip
                 key={each}
                 role="radio"
-                label={
-                  each === today ? 'Today' : dayjs(each).format('ddd D MMM')
-                }
+                label={each === today ? 'Today' : formatDay(each, 'ddd D MMM')}
                 selected={each === day}
                 onPress={() => chooseDay(each)}
               />

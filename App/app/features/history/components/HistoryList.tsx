@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { dayInZone, type HistoryEntry, isRetryable } from '@stowshot/data';
+import {
+  dayInZone,
+  type HistoryEntry,
+  isRetryable,
+  zoneLabel,
+} from '@stowshot/data';
 
 import { ErrorState, LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { type ServerList, useOnline, useTimeZone } from '@app/data';
-import { dayHeading } from '@app/features/repository/days';
-import { useToday } from '@app/features/repository/hooks/useToday';
+import { type ServerList, useOnline, useTimeZone, useToday } from '@app/data';
+import { dayHeading } from '@app/utils/days';
 
 import { HistoryRow } from './HistoryRow';
 
@@ -63,7 +67,7 @@ export function HistoryList({
   const days = byDay(list.items, timeZone);
   if (days.length === 0) return <NoEntries list={list} empty={empty} />;
 
-  const note = `Times are when the server received each change (${timeZone.replaceAll('_', ' ')}). Entries cannot be edited or removed.`;
+  const note = `Times are when the server received each change (${zoneLabel(timeZone)}). Entries cannot be edited or removed.`;
   return (
     <>
       {days.map(([day, entries], index) => (

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { zoneLabel } from '@stowshot/data';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
@@ -8,7 +10,7 @@ import { SearchBox } from '@app/components/SearchBox';
 import { Sheet } from '@app/components/Sheet';
 import { size, space } from '@app/theme';
 
-import { findZones, timeNowIn, zoneLabel } from '../timeZones';
+import { findZones, timeNowIn } from '../timeZones';
 
 interface TimeZoneSheetProps {
   value: string;

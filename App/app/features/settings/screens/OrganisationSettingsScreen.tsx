@@ -2,7 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
-import { type Organisation, organisationFieldsSchema } from '@stowshot/data';
+import {
+  type Organisation,
+  organisationFieldsSchema,
+  zoneLabel,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -18,7 +22,7 @@ import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
 import { TimeZoneSheet } from '../components/TimeZoneSheet';
 import { WhenLoaded } from '../components/WhenLoaded';
-import { timeNowIn, zoneLabel } from '../timeZones';
+import { timeNowIn } from '../timeZones';
 
 const TITLE = 'Organisation';
 const schema = organisationFieldsSchema.pick({ name: true, timeZone: true });

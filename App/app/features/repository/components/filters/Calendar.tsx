@@ -6,8 +6,12 @@ import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, opacity, radius, size, space } from '@app/theme';
-
-import { type DayRange, formatDay, shiftDay, weeksOfMonth } from '../../days';
+import {
+  type DayRange,
+  formatDay,
+  shiftDay,
+  weeksOfMonth,
+} from '@app/utils/days';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MOST_WEEKS = 6;

@@ -5,10 +5,10 @@ import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
+import { useToday } from '@app/data';
 import { space } from '@app/theme';
+import { type DayRange, describeRange, presetRanges } from '@app/utils/days';
 
-import { type DayRange, describeRange, presetRanges } from '../../days';
-import { useToday } from '../../hooks/useToday';
 import { Calendar } from './Calendar';
 
 interface DateSheetProps {

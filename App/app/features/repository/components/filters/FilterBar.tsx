@@ -9,8 +9,8 @@ import {
   usePersonName,
 } from '@app/data';
 import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
+import { describeRange } from '@app/utils/days';
 
-import { describeRange } from '../../days';
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';
 import { DateSheet } from './DateSheet';
 

@@ -3,15 +3,19 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { LoadingState } from '@app/components/EmptyState';
 import { Text } from '@app/components/Text';
-import { type ListedPhoto, type ServerList, useTimeZone } from '@app/data';
+import {
+  type ListedPhoto,
+  type ServerList,
+  useTimeZone,
+  useToday,
+} from '@app/data';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space, typography } from '@app/theme';
+import { dayHeading } from '@app/utils/days';
 
-import { dayHeading } from '../../days';
 import { type GridRow, gridRows, isHeading } from '../../gridRows';
-import { useToday } from '../../hooks/useToday';
 import { GridTile } from './GridTile';
 
 const DENSITY = {

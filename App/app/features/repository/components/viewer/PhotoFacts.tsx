@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { zoneLabel } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import {
@@ -21,7 +23,7 @@ export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
   const nameOf = usePersonName();
   const { verb, time } = usePhotoCaption(photo);
   const { origin, receivedAt, width, height, sha256 } = photo;
-  const zoneNote = `Time zone: ${useTimeZone().replaceAll('_', ' ')}`;
+  const zoneNote = `Time zone: ${zoneLabel(useTimeZone())}`;
 
   return (
     <Group label="Record" footer={zoneNote}>
