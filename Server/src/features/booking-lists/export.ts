@@ -1,10 +1,8 @@
 import {
   exportFileName,
-  formatInZone,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
-  type Shipment,
   STATUS_LABELS,
   writeCell,
 } from '@stowshot/data';
@@ -13,9 +11,12 @@ import { type CsvRow, toCsv } from '../../csv';
 import type { Context, StreamReply } from '../../http/handler';
 import { allMasters } from '../masters/queries';
 import { currentOrganisation } from '../organisations/queries';
-import { everyShipment } from '../shipments/search';
+import { everyShipment, type ShipmentOutline } from '../shipments/search';
 
-type Column = [heading: string, cell: (shipment: Shipment) => CsvRow[number]];
+type Column = [
+  heading: string,
+  cell: (shipment: ShipmentOutline) => CsvRow[number],
+];
 
 export async function exportShipments({
   db,
@@ -26,9 +27,14 @@ export async function exportShipments({
   const masterNames = new Map(masters.map(({ id, name }) => [id, name]));
   const text = (value: string | null): string =>
     writeCell(value ?? '', keepDigits);
-  // The one way to write a time that spreadsheets read alike in every country.
+  // Sweden writes 2027-01-31 09:30, which spreadsheets read alike in every country.
+  const clock = new Intl.DateTimeFormat('sv-SE', {
+    dateStyle: 'short',
+    timeStyle: 'short',
+    timeZone,
+  });
   const time = (instant: string | null): string | null =>
-    instant && formatInZone(instant, timeZone, 'YYYY-MM-DD HH:mm');
+    instant && clock.format(new Date(instant));
 
   const columns: Column[] = [
     ['Reference', ({ reference }) => text(reference)],

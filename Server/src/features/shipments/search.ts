@@ -1,4 +1,4 @@
-import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import {
   type Page,
@@ -16,6 +16,24 @@ import { startOfDay, startOfNextDay } from '../photos/wall-clock';
 import { COLUMNS, selectShipments } from './queries';
 
 type Filter = Omit<ParsedInput<'listShipments'>, keyof PageRequest>;
+
+/** What an export needs. The rest of a row is slow to read. */
+const OUTLINE = [
+  'id',
+  'masterId',
+  'reference',
+  'containerNo',
+  'bookingNo',
+  'sealNo',
+  'status',
+  'photoCount',
+  'damageCount',
+  'failedCheckCount',
+  'createdAt',
+  'submittedAt',
+  'closedAt',
+] as const;
+export type ShipmentOutline = Pick<Shipment, (typeof OUTLINE)[number]>;
 
 const ROWS_AT_ONCE = 500;
 
@@ -36,12 +54,11 @@ function carriesSeal(key: string): Expression<SqlBool> {
   ]);
 }
 
-async function readShipments(
+/** The shipments that pass every filter but the search. */
+async function filtered(
   db: OrgDatabase,
-  { q = '', status, flagged, seal, submittedOn, ...page }: Filter & PageRequest,
-  order: 'createdAt' | 'updatedAt',
-): Promise<Page<Shipment>> {
-  const key = toSearchKey(q);
+  { status, flagged, seal, submittedOn }: Filter,
+): Promise<ReturnType<typeof selectShipments>> {
   let query = selectShipments(db);
   if (status) query = query.where('status', '=', status);
   if (flagged) query = query.where('flagged', '=', true);
@@ -52,37 +69,44 @@ async function readShipments(
       .where('submittedAt', '>=', startOfDay(submittedOn, timeZone))
       .where('submittedAt', '<', startOfNextDay(submittedOn, timeZone));
   }
-  if (!key) return readPage(query, order, page);
+  return query;
+}
+
+export async function listShipments(
+  db: OrgDatabase,
+  { q = '', limit, cursor, ...filter }: ParsedInput<'listShipments'>,
+): Promise<Page<Shipment>> {
+  const key = toSearchKey(q);
+  const page = { limit, cursor };
+  const query = await filtered(db, filter);
+  if (!key) return readPage(query, 'updatedAt', page);
 
   const list = query.select('searchText');
   const isMatch = contains('searchText', key);
   function pageOf(candidates: typeof list): Promise<Page<Shipment>> {
     const rows = db.selectFrom(candidates.as('candidate')).select(COLUMNS);
-    return readPage(rows.where(isMatch), order, page);
+    return readPage(rows.where(isMatch), 'updatedAt', page);
   }
-  return searchPage(list, order, page, {
+  return searchPage(list, 'updatedAt', page, {
     among: pageOf,
     // An offset keeps PostgreSQL from merging this into a walk down the list.
     byIndex: () => pageOf(list.where(isMatch).offset(0)),
   });
 }
 
-export function listShipments(
-  db: OrgDatabase,
-  input: ParsedInput<'listShipments'>,
-): Promise<Page<Shipment>> {
-  return readShipments(db, input, 'updatedAt');
-}
-
 /** Last created first. In the list's own order, one that is updated meanwhile would be missed. */
 export async function* everyShipment(
   db: OrgDatabase,
   filter: Filter,
-): AsyncGenerator<Shipment> {
+): AsyncGenerator<ShipmentOutline> {
+  const key = toSearchKey(filter.q ?? '');
+  let query = (await filtered(db, filter)).clearSelect().select(OUTLINE);
+  if (key) query = query.where(contains('searchText', key));
+
   let cursor: string | undefined;
   do {
-    const wanted = { ...filter, limit: ROWS_AT_ONCE, cursor };
-    const { items, nextCursor } = await readShipments(db, wanted, 'createdAt');
+    const page = { limit: ROWS_AT_ONCE, cursor };
+    const { items, nextCursor } = await readPage(query, 'createdAt', page);
     yield* items;
     cursor = nextCursor ?? undefined;
   } while (cursor);
