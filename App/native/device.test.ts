@@ -216,6 +216,21 @@ describe('documents', () => {
     await documents.save(report);
     await expect(documents.save(report)).rejects.toThrow('No space left');
   });
+
+  test('an export is saved without a second copy, and leaves none behind', async () => {
+    const downloads = () =>
+      readdirSync(`${CachesDirectoryPath}/downloads`, {
+        recursive: true,
+      }).filter(path => path.endsWith('.zip'));
+    saveDocuments.mockImplementationOnce(async ({ fileName }) => {
+      expect(downloads()).toEqual([expect.stringContaining(fileName)]);
+      return [{}];
+    });
+
+    await documents.saveFromServer(location, 'R1 evidence.zip');
+    expect(saveDocuments.mock.lastCall[0].fileName).toBe('R1 evidence.zip');
+    await waitFor(() => expect(downloads()).toEqual([]));
+  });
 });
 
 test('the phone is online exactly when our own server answers', async () => {

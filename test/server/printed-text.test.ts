@@ -1,5 +1,5 @@
-import { setPriority } from 'node:os';
 import { subscribe } from 'node:diagnostics_channel';
+import { setPriority } from 'node:os';
 
 import { afterAll, expect, test, vi } from 'vitest';
 
