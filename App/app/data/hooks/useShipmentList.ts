@@ -21,6 +21,11 @@ import { useOnline } from './useSession';
 
 export const TYPING_PAUSE_MS = 200;
 
+/** The shipments that the device holds or has yet to send, by id. */
+export function useLocalShipments(): ReadonlyMap<string, LocalShipment> {
+  return useStoreSelector(selectShipments);
+}
+
 /** Matching shipments, last updated first: the device's own at once, then the server's beyond them. */
 export function useShipmentList({
   q = '',
@@ -33,7 +38,7 @@ export function useShipmentList({
 }): ServerList<LocalShipment> {
   const dispatch = useStoreDispatch();
   const online = useOnline();
-  const local = useStoreSelector(selectShipments);
+  const local = useLocalShipments();
   const deletedIds = useStoreSelector(selectDeletedIds);
   const [asked] = useDebounce(q, TYPING_PAUSE_MS);
   const server = useServerList('listShipments', {

@@ -11,10 +11,14 @@ import {
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import { type ServerList, useBackend, useOnline, useToday } from '@app/data';
-import { selectShipments } from '@app/features/records/localShipments';
+import {
+  type ServerList,
+  useBackend,
+  useLocalShipments,
+  useOnline,
+  useToday,
+} from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useStoreSelector } from '@app/redux';
 import { countOf } from '@app/utils/countOf';
 import { formatDay } from '@app/utils/days';
 
@@ -27,7 +31,7 @@ export function CloseDayScreen({
   const backend = useBackend();
   const confirm = useConfirm();
   const online = useOnline();
-  const local = useStoreSelector(selectShipments);
+  const local = useLocalShipments();
   const today = useToday();
   const { days, day, chooseDay, list } = useSubmittedDay();
   const [unticked, setUnticked] = useState<Record<string, boolean>>({});

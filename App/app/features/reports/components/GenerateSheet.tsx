@@ -6,7 +6,7 @@ import type { ReportTemplate, Shipment } from '@stowshot/data';
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Sheet } from '@app/components/Sheet';
-import { useLocalPhotos } from '@app/data';
+import { useLocalShipments } from '@app/data';
 import { countOf } from '@app/utils/countOf';
 
 import { Generating } from './Generating';
@@ -27,7 +27,7 @@ export function GenerateSheet({
   const navigation = useNavigation();
   const [shipment, setShipment] = useState(given);
   const [willWait, setWillWait] = useState(true);
-  const waiting = useLocalPhotos().shipments.get(shipment?.id ?? '')?.waiting;
+  const waiting = useLocalShipments().get(shipment?.id ?? '')?.waiting;
 
   function stage(): ReactElement {
     if (!shipment) return <ShipmentChoice onChoose={setShipment} />;

@@ -5,9 +5,7 @@ import { useDebounce } from 'use-debounce';
 import { numberError, usedSealWarning } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
-import { TYPING_PAUSE_MS, useServerList } from '@app/data';
-import { selectShipments } from '@app/features/records/localShipments';
-import { useStoreSelector } from '@app/redux';
+import { TYPING_PAUSE_MS, useLocalShipments, useServerList } from '@app/data';
 import { space } from '@app/theme';
 
 interface UsedSealWarningProps {
@@ -21,7 +19,7 @@ export function UsedSealWarning({
   sealNo,
   shipmentId,
 }: UsedSealWarningProps): ReactElement | null {
-  const local = useStoreSelector(selectShipments);
+  const local = useLocalShipments();
   const seal = numberError('seal', sealNo) ? null : sealNo;
   const [asked] = useDebounce(seal, TYPING_PAUSE_MS);
   const server = useServerList('listShipments', asked ? { seal: asked } : null);

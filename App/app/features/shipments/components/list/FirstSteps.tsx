@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { useHasRole, useLocalPhotos, useRecordsLoaded } from '@app/data';
+import { useHasRole, useLocalShipments, useRecordsLoaded } from '@app/data';
 import { size } from '@app/theme';
 
 /** Leads an admin through setting up, until the organisation has its first shipment. */
@@ -12,7 +12,7 @@ export function FirstSteps(): ReactElement | null {
   const navigation = useNavigation();
   const isAdmin = useHasRole('admin');
   const synced = useRecordsLoaded();
-  const { shipments } = useLocalPhotos();
+  const shipments = useLocalShipments();
   if (!isAdmin || !synced || shipments.size > 0) return null;
 
   return (
