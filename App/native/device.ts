@@ -9,6 +9,7 @@ import { camera } from './camera/camera';
 import { documents } from './documents/documents';
 import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
+import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition/recognition';
 import { secrets } from './secrets';
@@ -25,6 +26,7 @@ export const device: Device = {
   documents,
   gallery,
   network,
+  photoCache,
   photoFiles,
   recognition,
   secrets,

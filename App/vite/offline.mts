@@ -3,6 +3,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
 import { BRAND } from '../../Data/lib/brand.ts';
+import { PHOTO_CACHES } from '../web/cachedSizes.ts';
 
 const INSTALLING =
   /<link rel="manifest".*?>|<script[^>]*registerSW.*?<\/script>/g;
@@ -48,6 +49,20 @@ export function offline(): Plugin[] {
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
       navigateFallbackDenylist: [/^\/(api|shared)\//],
       clientsClaim: true,
+      runtimeCaching: PHOTO_CACHES.map(
+        ({ cacheName, maxEntries, matches }) => ({
+          urlPattern: matches,
+          handler: 'CacheFirst',
+          options: {
+            cacheName,
+            expiration: { maxEntries, purgeOnQuotaError: true },
+            // Offline, a photo that was never shown is no fault of the worker's.
+            plugins: [
+              { handlerDidError: () => Promise.resolve(Response.error()) },
+            ],
+          },
+        }),
+      ),
     },
   });
   return [...installable, spareVisitors];

@@ -7,6 +7,7 @@ import { createCamera } from './camera';
 import { documents } from './documents';
 import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
+import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition';
 import { watchKeys } from './watchKeys';
@@ -25,6 +26,7 @@ export function createBrowserDevice(): Device {
     documents,
     gallery,
     network,
+    photoCache,
     photoFiles,
     recognition,
     storage: createAsyncStorage('stowshot'),

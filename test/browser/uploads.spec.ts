@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { plainPicture } from '../support/organisation';
+import { createOrganisation, plainPicture } from '../support/organisation';
 import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
 import { button, expectStored, words } from './support/dock';
 
@@ -86,4 +86,95 @@ test('a photo whose shipment a colleague deleted needs attention, and can be sav
   await page.getByRole('dialog').getByRole('button', { name: 'Other' }).click();
   await expect(words(page, 'Everything is uploaded')).toBeVisible();
   await expectStored(org, other).toHaveLength(1);
+});
+
+test('a tab takes over the sending from one that is frozen', async ({
+  page,
+  context,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const frozen = await context.newPage();
+  await frozen.goto('/api/health');
+  await frozen.evaluate(
+    () =>
+      void navigator.locks
+        .request('send-outbox', () => new Promise(() => {}))
+        .catch(() => {}),
+  );
+  await page.clock.install();
+  await signIn(page, org.operator, `/shipments/${shipment.id}`);
+  await addFromGallery(page, await plainPicture().jpeg().toBuffer());
+  await expect(words(page, 'Queued')).toBeVisible();
+
+  await expect(async () => {
+    await page.clock.fastForward(20_000);
+    await expect(words(page, 'Queued')).toBeHidden({ timeout: 500 });
+  }).toPass();
+  await expect(words(page, 'Uploaded')).toBeVisible();
+  await expectStored(org, shipment).toHaveLength(1);
+});
+
+test('uploaded photos show offline, and after signing out nothing of them is left in the browser', async ({
+  page,
+  context,
+  org,
+  site,
+}) => {
+  const shipment = await org.draft();
+  const earlier = await org.upload(shipment);
+  const loads = (src: string) =>
+    page.evaluate(
+      address =>
+        fetch(address).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      src,
+    );
+  await signIn(page, org.operator, '/settings');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await test.step('a photo is uploaded without having been shown since', async () => {
+    const second = await context.newPage();
+    await second.goto(`/shipments/${shipment.id}`);
+    await expect(
+      second.getByRole('button', { name: /^Photo 1/ }),
+    ).toBeVisible();
+    await context.setOffline(true);
+    await addFromGallery(
+      second,
+      await plainPicture(64, 48, 'red').jpeg().toBuffer(),
+    );
+    await second.close();
+    await context.setOffline(false);
+    await expectStored(org, shipment).toHaveLength(2);
+  });
+  const { items } = await org.admin.call('listPhotos', {});
+  const { thumbUrl } = items.find(({ id }) => id !== earlier.id);
+  await expect
+    .poll(() =>
+      page.evaluate(async address => !!(await caches.match(address)), thumbUrl),
+    )
+    .toBe(true);
+  await context.setOffline(true);
+  expect(await loads(thumbUrl)).toBe(true);
+  await context.setOffline(false);
+  expect(await loads(earlier.originalUrl)).toBe(true);
+
+  await expect(button(page, 'Uploads: nothing waiting')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse('**/auth/sign-out'),
+    button(page, 'Sign out').click(),
+  ]);
+  expect([await loads(thumbUrl), await loads(earlier.originalUrl)]).toEqual([
+    false,
+    false,
+  ]);
+
+  // The other tab had fetched records too.
+  await signIn(page, (await createOrganisation(site)).viewer, '/repository');
+  await expect(page.getByText(/^No photos/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/^No photos/)).toBeVisible();
 });

@@ -131,6 +131,29 @@ test('a stale window sends nothing in the name of whoever signed in since', asyn
   expect(sessionEnded).toHaveBeenCalledOnce();
 });
 
+test('a sign-out that did not get through ends the sign-in at the next attempt', async () => {
+  const { token } = keychain;
+  const leaver = userId;
+  userId = undefined;
+  interfere = (_asked, answer) => answer.destroy();
+  await refusalOf(backend.call('signOut', {}));
+  interfere = () => {};
+  await backend.call('signOut', {});
+  expect(keychain.token).toBeNull();
+
+  [keychain.token, userId] = [token, leaver];
+  expect((await refusalOf(startApp().call('getMe', {}))).code).toBe(
+    'not_signed_in',
+  );
+});
+
+test("a proxy's size limit is a refusal, and not tried for ever", async () => {
+  interfere = (_asked, answer) =>
+    answer.writeHead(413).end('<h1>Too large</h1>');
+  const sending = backend.call('readImage', { image: new Blob(['door']) });
+  expect((await refusalOf(sending)).code).toBe('too_large');
+});
+
 test('a 403 reaches the screen in plain words', async () => {
   expect((await refusalOf(backend.call('listUsers', {}))).detail).toBe(
     "You don't have permission",

@@ -10,6 +10,7 @@ import {
   selectPhotosOf,
 } from '@app/features/records/localPhotos';
 import { feedFollowed, shipmentOpened } from '@app/features/records/slice';
+import { signOut } from '@app/features/session/actions';
 import { serverChosen, signedOut } from '@app/features/session/slice';
 import { pullChanges } from '@app/features/sync/pull';
 
@@ -188,4 +189,12 @@ test('a shot that is being saved as the sign-in ends is sent at the next one', a
   await phone.signIn('operator');
   await phone.reconnect();
   expect(await hashesOnServer()).toEqual([sha256('door')]);
+});
+
+test('a sign-out is stored without waiting for a timer, which a closing tab never runs', async () => {
+  vi.spyOn(globalThis, 'setInterval').mockReturnValue(0);
+  await phone.restart();
+  phone.dispatch(signOut());
+  await phone.settle();
+  expect(phone.disk.values.get('session/user')).toBe('null');
 });

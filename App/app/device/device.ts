@@ -4,7 +4,7 @@ import type { Camera } from './camera';
 import type { Documents } from './documents';
 import type { Gallery } from './gallery';
 import type { Network } from './network';
-import type { PhotoFiles } from './pictures';
+import type { PhotoCache, PhotoFiles } from './pictures';
 import type { Recognition } from './recognition';
 import type { KeyValueStorage, Secrets } from './storage';
 import type { Windows } from './windows';
@@ -15,6 +15,7 @@ export interface Device {
   documents: Documents;
   gallery: Gallery;
   network: Network;
+  photoCache: PhotoCache;
   photoFiles: PhotoFiles;
   recognition: Recognition;
   storage: KeyValueStorage;

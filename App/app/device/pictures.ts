@@ -1,4 +1,4 @@
-import type { ImageFile } from '@stowshot/data';
+import type { FileLocation, ImageFile } from '@stowshot/data';
 
 /** An image on this device: a file address on a phone, an object URL in a browser. */
 export interface Picture {
@@ -12,10 +12,23 @@ export interface PhotoFiles {
   list(): Promise<string[]>;
   /** Null if there is no such file. Release the picture when done with it. */
   open(name: string): Promise<Picture | null>;
+  /**
+   * As `open`, but a copy the size of a tile. It may reject once `unwanted` aborts. Absent on a phone, which
+   * shrinks an image while decoding it.
+   */
+  openThumb?(name: string, unwanted: AbortSignal): Promise<Picture | null>;
   /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
   /** Frees the memory or temporary file behind a picture. It never touches a kept file. */
   release(picture: Picture): void;
   sha256(picture: Picture): Promise<string>;
   forUpload(picture: Picture): Promise<ImageFile>;
+}
+
+/** The device's copies of photos that the server has, for showing them offline. It drops them as it sees fit. */
+export interface PhotoCache {
+  /** Fetches one in the background. A photo that is shown gets there by itself. */
+  add(location: FileLocation): void;
+  /** Absent on a phone, where only the app's own screens can reach them. */
+  clear?(): void;
 }

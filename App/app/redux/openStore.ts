@@ -22,7 +22,12 @@ import { openSliceStorage, type SliceStorage } from './sliceStorage';
 export type AppStore = Store<RootState> & { dispatch: Dispatch };
 type StoreDevice = Pick<
   Device,
-  'fixedServerUrl' | 'photoFiles' | 'secrets' | 'storage' | 'windows'
+  | 'fixedServerUrl'
+  | 'photoCache'
+  | 'photoFiles'
+  | 'secrets'
+  | 'storage'
+  | 'windows'
 >;
 
 /** Raise this, and give redux-persist a migration, when the shape of a persisted slice changes. */
@@ -98,9 +103,10 @@ async function buildStore(
       }
       return connected.backend;
     },
+    storeNow: () => void persistor.flush(),
     async flushOutbox() {
-      // Flushing starts every slice's write at once. The shutter waits only for the outbox's.
-      void persistor.flush();
+      services.storeNow();
+      // The shutter waits only for the outbox's write.
       await storages.get('outbox')?.lastWrite();
     },
   };

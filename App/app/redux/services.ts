@@ -4,9 +4,11 @@ import type { Device } from '@app/device';
 
 /** What thunks reach the world through. */
 export interface Services {
-  device: Pick<Device, 'photoFiles' | 'windows'>;
+  device: Pick<Device, 'photoCache' | 'photoFiles' | 'windows'>;
   /** The backend of the server that the session names. */
   backend: () => Backend;
+  /** Starts writing every slice, which otherwise waits for a timer. */
+  storeNow: () => void;
   /** Resolves once the outbox as it stands is stored, and rejects if it cannot be. */
   flushOutbox: () => Promise<void>;
 }

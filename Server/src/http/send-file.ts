@@ -28,6 +28,13 @@ function sendStream(
   });
 }
 
+/** A browser's cache outlives the sign-in that its cookie stood for, so a browser must ask each time. */
+function cacheRuleFor(request: Request): string {
+  return request.get('Authorization')
+    ? `private, max-age=${7 * DAY}, immutable`
+    : 'private, no-cache';
+}
+
 async function sendStored(
   request: Request,
   response: Response,
@@ -38,9 +45,7 @@ async function sendStored(
   if (!file) throw new ProblemError('not_found');
 
   response.set({
-    'Cache-Control': revocable
-      ? 'no-store'
-      : `private, max-age=${7 * DAY}, immutable`,
+    'Cache-Control': revocable ? 'no-store' : cacheRuleFor(request),
     ETag: `"${fingerprint(key)}"`,
   });
   if (request.fresh) {

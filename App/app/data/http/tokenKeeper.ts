@@ -78,9 +78,10 @@ export function createTokenKeeper(
       inTurn(async () => {
         // A sign-out that was put off must not end the sign-in of whoever came next.
         if (connection.currentUserId()) return;
-        const token = await storedToken();
+        held = undefined;
+        // The refresh token stays until the server has heard, or no later attempt could name the sign-in.
+        await exchange(client, 'signOut', await storedToken());
         await keep(undefined);
-        await exchange(client, 'signOut', token);
       }),
   };
 }

@@ -12,9 +12,10 @@ export function startSession<Name extends SessionCall>(
   name: Name,
   input: CallInput<Name>,
 ): AsyncThunk {
-  return async (dispatch, _getState, { backend }) => {
+  return async (dispatch, _getState, { backend, storeNow }) => {
     const { user } = await backend().call<SessionCall>(name, input);
     dispatch(everywhere(signedIn(user)));
+    storeNow();
   };
 }
 
@@ -29,7 +30,11 @@ export function enterOrganisation(
 
 /** Signs out at once, with or without a connection. The outbox stays; the sync manager tells the server. */
 export function signOut(): Thunk {
-  return everywhere(signedOut('requested'));
+  return (dispatch, _getState, { storeNow }) => {
+    dispatch(everywhere(signedOut('requested')));
+    // The tab may be closed next, and must not open signed in.
+    storeNow();
+  };
 }
 
 export function deliverSignOut(): AsyncThunk {

@@ -13,6 +13,7 @@ import { connectionChanged, retryRequested } from './slice';
 import { startSending } from './startSending';
 
 const PULL_EVERY_MS = 4000;
+const SIGN_OUT_EVERY_MS = 10_000;
 
 /** Pulls now, and then again and again while the app is in view, until the returned function is called. */
 function startPulling({ dispatch }: AppStore): () => void {
@@ -45,7 +46,7 @@ function startPulling({ dispatch }: AppStore): () => void {
 /** Draws nothing. Keeps the device and the server in step for as long as it is mounted. */
 export function SyncManager(): null {
   const store = useStore() as AppStore;
-  const { network } = useDevice();
+  const { network, photoCache } = useDevice();
   const { serverUrl, user, ending } = useStoreSelector(state => state.session);
   const online = useStoreSelector(state => state.sync.online);
   const memberId = user?.orgId ? user.id : null;
@@ -66,9 +67,15 @@ export function SyncManager(): null {
   }, [memberId, online, store]);
 
   useEffect(() => {
-    if (ending === 'requested' && online)
-      store.dispatch(deliverSignOut()).catch(problemOf);
+    if (ending !== 'requested' || !online) return;
+    const tell = (): void =>
+      void store.dispatch(deliverSignOut()).catch(problemOf);
+    tell();
+    const timer = setInterval(tell, SIGN_OUT_EVERY_MS);
+    return () => clearInterval(timer);
   }, [ending, online, store]);
+
+  useEffect(() => () => photoCache.clear?.(), [memberId, photoCache]);
 
   return null;
 }

@@ -1,6 +1,7 @@
 import {
   type Backend,
   type Photo,
+  photoUrl,
   type ProblemCode,
   ProblemError,
 } from '@stowshot/data';
@@ -66,7 +67,7 @@ export function deliver(
   entry: Entry,
   onProgress: (fraction: number) => void,
 ): AsyncThunk {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { backend, device }) => {
     const call: Backend['call'] = (name, input, options) =>
       sameOwner(entry.owner, selectOwner(getState()))
         ? dispatch(callBackend(name, input, options))
@@ -102,13 +103,18 @@ export function deliver(
         return;
       }
       case 'addPhoto':
-        return uploadPhoto({
+        await uploadPhoto({
           entry,
           tags: tagsToSendWith(getState(), entry),
           files: device.photoFiles,
           call,
           onProgress,
         });
+        // Its file is gone, and the signal may be too by the time its tile is drawn.
+        device.photoCache.add(
+          backend().locateFile(photoUrl(entry.photoId, 'thumb')),
+        );
+        return;
       case 'submitShipment':
         await call(
           'submitShipment',
