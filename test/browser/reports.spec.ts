@@ -12,7 +12,7 @@ const createTemplate = org =>
     photosPerRow: 2,
   });
 
-test('Acceptance check 9: report output', async ({
+test('Acceptance check 9: Report output', async ({
   page,
   org,
   openOtherDevice,

@@ -220,3 +220,25 @@ test("saving one tag leaves a colleague's change to another", async ({
     { tags: [{ value: 'B' }, { value: '12' }] },
   ]);
 });
+
+test("a corrected seal says what the shipment keeps, and a colleague's Submit does not take the form away", async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.completeDraft();
+  const { items } = await org.admin.call('listPhotos', {
+    stepId: org.stepId('Seal'),
+  });
+  const [{ value: old }] = items[0].tags;
+  await signIn(page, org.operator, taggingAddress(items[0]));
+  await field(page, 'Seal number').fill('SL7777');
+  await expect(page.getByText(`seal number stays ${old}`)).toBeVisible();
+
+  await Promise.all([
+    page.waitForResponse('**/step-snapshots/*'),
+    org.admin.call('submitShipment', { id: shipment.id }),
+  ]);
+  await button(page, 'Save').click();
+  await button(page, 'Uploads').click();
+  await expect(words(page, 'Seal number: SL7777')).toBeVisible();
+});

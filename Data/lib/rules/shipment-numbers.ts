@@ -46,6 +46,20 @@ export function mismatchWarning(
   return `This shipment's ${kind} is ${displayTagValue(kind, expected)}. Are you on the right shipment?`;
 }
 
+/** A tag fills the shipment's number only once, so correcting the tag leaves the old number there. */
+export function leftBehindWarning(
+  shipment: ShipmentNumbers,
+  kind: TagKind,
+  saved: string | undefined,
+  text: string,
+): string | null {
+  if (!isNumberKind(kind) || shipment[NUMBER_FIELDS[kind]] !== saved)
+    return null;
+  return normaliseNumber(kind, text) === saved
+    ? null
+    : `The shipment's ${kind} number stays ${displayTagValue(kind, saved)}. If that is wrong too, edit the shipment.`;
+}
+
 type Searchable = ShipmentNumbers &
   Pick<Shipment, 'reference' | 'taggedNumbers'>;
 

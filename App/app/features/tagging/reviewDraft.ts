@@ -1,5 +1,6 @@
 import {
   isNumberKind,
+  leftBehindWarning,
   mismatchWarning,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -51,7 +52,13 @@ export function reviewDraft(
     filledKinds: NUMBER_KINDS.filter(kind => NUMBER_FIELDS[kind] in filled),
     remarksOn: ({ id, kind }) => ({
       refusal: rejected.find(({ tagItemId }) => tagItemId === id)?.reason,
-      warning: mismatchWarning(shipment, kind, values[id] ?? ''),
+      warning:
+        leftBehindWarning(
+          shipment,
+          kind,
+          photo.tags.find(({ tagItemId }) => tagItemId === id)?.value,
+          values[id] ?? '',
+        ) ?? mismatchWarning(shipment, kind, values[id] ?? ''),
       fillsShipment:
         isNumberKind(kind) &&
         changed.some(

@@ -32,15 +32,22 @@ export function useChipTray(
   fills: Fills,
 ): Tray {
   const [chips, setChips] = useState(NO_CHIPS);
-  const [aimedId, aimAt] = useState<string>();
+  /** `after` is the chip that moved the aim on, if the person did not choose the field. */
+  const [aim, setAim] = useState<{ fieldId: string; after?: string }>();
   const isEmpty = ({ id }: TagItem): boolean => !draft.values[id];
   const target =
-    fields.find(({ id }) => id === aimedId) ??
+    fields.find(({ id }) => id === aim?.fieldId) ??
     fields.find(isEmpty) ??
     fields[0];
 
   function drop(chip: string): void {
-    if (!target) return;
+    // Gloves tap twice, and the second tap would fill the next field with the same text.
+    const repeated =
+      chip === aim?.after &&
+      fields.some(
+        ({ id }) => draft.values[id]?.endsWith(chip) || fills.notes[id]?.asking,
+      );
+    if (!target || repeated) return;
     const edit = draft.edits[target.id];
     const earlierChip =
       chips.source === 'ocr' && edit?.source === 'ocr' ? edit.value : null;
@@ -56,11 +63,9 @@ export function useChipTray(
     else draft.setValue(target.id, value, chips.source);
 
     const nextEmpty = fields.slice(fields.indexOf(target) + 1).find(isEmpty);
-    aimAt(
-      nextEmpty && !tagValueError(target.kind, value)
-        ? nextEmpty.id
-        : target.id,
-    );
+    const next =
+      nextEmpty && !tagValueError(target.kind, value) ? nextEmpty : target;
+    setAim({ fieldId: next.id, after: chip });
   }
 
   return {
@@ -69,7 +74,7 @@ export function useChipTray(
     used: chips.values.filter(chip =>
       Object.values(draft.values).includes(chip),
     ),
-    aimAt,
+    aimAt: fieldId => setAim({ fieldId }),
     drop,
     show: (source, values) => setChips({ source, values }),
     close: () => setChips(NO_CHIPS),

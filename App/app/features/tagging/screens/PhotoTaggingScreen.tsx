@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { photoRefusal } from '@stowshot/data';
 
@@ -29,7 +29,10 @@ export function PhotoTaggingScreen({
   const step = steps.find(({ id }) => id === photo?.stepId);
   const refusal =
     user && photo && shipment && photoRefusal(user, 'tag', photo, shipment);
-  if (!photo || !shipment || !step || refusal)
+  // If a colleague submits meanwhile, the form stays: what was typed then waits in "Needs attention".
+  const [wasTaggable, setWasTaggable] = useState(false);
+  if (refusal === null && !wasTaggable) setWasTaggable(true);
+  if (!photo || !shipment || !step || (refusal && !wasTaggable))
     return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useDebounce } from 'use-debounce';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Shipment, Step } from '@stowshot/data';
@@ -11,6 +12,8 @@ import { size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
+
+const DOUBLE_TAP_MS = 500;
 
 interface ShipmentActionsProps {
   shipment: Shipment;
@@ -31,6 +34,8 @@ export function ShipmentActions({
   const navigation = useNavigation();
   const may = useMay(shipment);
   const nextContainer = useNextContainer(shipment);
+  // Submit appears where Photo Tagging had its Save, and gloves tap twice.
+  const [settled] = useDebounce(useIsFocused(), DOUBLE_TAP_MS);
   const wide = useWidthClass() !== 'phone';
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const style = wide ? styles.roomy : styles.fill;
@@ -51,7 +56,7 @@ export function ShipmentActions({
       {shipment.status === 'submitted' && nextContainer && (
         <Button kind="plain" {...nextContainer} style={wide && styles.apart} />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !settled && styles.untouchable]}>
         {may('addPhoto') && target && (
           <Button
             large
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   apart: { marginRight: 'auto' },
   roomy: { minWidth: size.dialog / 2 },
 });
