@@ -6,10 +6,18 @@ import {
 } from '@app/features/outbox/selectors';
 import { useStoreSelector } from '@app/redux';
 
-import { useOnline } from './useSession';
+import { useHasRole, useOnline } from './useSession';
 
 export function useOutboxCounts(): OutboxCounts {
   return useStoreSelector(selectOutboxCounts);
+}
+
+/** True also for someone who was made a viewer while their work still waited. */
+export function useHasUploads(): boolean {
+  const waiting = useStoreSelector(
+    state => selectOutboxCounts(state).total > 0,
+  );
+  return useHasRole('operator') || waiting;
 }
 
 export function useUploadState(photoId: string): {

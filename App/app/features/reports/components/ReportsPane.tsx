@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
-import { useHasRole, useServerList } from '@app/data';
+import { useHasUploads, useServerList } from '@app/data';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 
 import { EarlierReports } from './EarlierReports';
@@ -15,7 +15,7 @@ export function ReportsPane({
   openReportId?: string;
 }): ReactElement {
   const reports = useServerList('listReports', {});
-  const uploads = useHasRole('operator') && <UploadsButton />;
+  const uploads = useHasUploads() && <UploadsButton />;
   return (
     <Screen
       title="Reports"

@@ -5,7 +5,7 @@ import { useDebounce } from 'use-debounce';
 import { LIMITS } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
-import { TYPING_PAUSE_MS, useHasRole } from '@app/data';
+import { TYPING_PAUSE_MS, useHasUploads } from '@app/data';
 import { LocalOnlyBanner } from '@app/features/sync/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import type { TabScreenProps } from '@app/navigation/routes';
@@ -21,7 +21,7 @@ export function RepositoryScreen({
   navigation,
   route,
 }: TabScreenProps<'Repository'>): ReactElement {
-  const sendsPhotos = useHasRole('operator');
+  const hasUploads = useHasUploads();
   const {
     q: typed = '',
     stepId,
@@ -50,7 +50,7 @@ export function RepositoryScreen({
       title="Repository"
       width="full"
       scroll={false}
-      actions={sendsPhotos && <UploadsButton />}
+      actions={hasUploads && <UploadsButton />}
       search={{
         label: 'Search by tag value or printed text',
         placeholder: 'Any number, tag or printed text',

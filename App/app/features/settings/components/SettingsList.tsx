@@ -7,6 +7,7 @@ import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import {
   useHasRole,
+  useHasUploads,
   useMastersInUse,
   useMasterSteps,
   useOrganisation,
@@ -51,7 +52,7 @@ export function SettingsList({
   const templates = useTemplates();
   const outbox = useOutboxCounts();
   const isAdmin = useHasRole('admin');
-  const hasUploads = useHasRole('operator') || outbox.total > 0;
+  const hasUploads = useHasUploads();
   if (!user) return null;
 
   function open(name: SettingsPageName): void {

@@ -7,7 +7,13 @@ import { Button } from '@app/components/Button';
 import { Chip, ChipRow } from '@app/components/Chip';
 import { LoadingState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { type LocalShipment, type ServerList, useHasRole } from '@app/data';
+import {
+  type LocalShipment,
+  type ServerList,
+  useHasRole,
+  useHasUploads,
+} from '@app/data';
+import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 import { LocalOnlyBanner } from '@app/features/sync/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
@@ -18,7 +24,6 @@ import type { ShipmentFilter } from '../../shipmentFilter';
 import { ListActions } from './ListActions';
 import { NoShipments } from './NoShipments';
 import { ShipmentCard } from './ShipmentCard';
-import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
 
 export interface ShipmentListProps {
   list: ServerList<LocalShipment>;
@@ -41,6 +46,7 @@ export function ShipmentList({
   const styles = useStyles();
   const width = useWidthClass();
   const mayCreate = useHasRole('operator');
+  const hasUploads = useHasUploads();
   const refreshControl = useRefreshControl(list.refresh);
   const columns = width === 'tablet' ? 2 : 1;
   const query = filter.q ?? '';
@@ -52,7 +58,7 @@ export function ShipmentList({
       scroll={false}
       actions={
         <>
-          {mayCreate && <UploadsButton />}
+          {hasUploads && <UploadsButton />}
           <ListActions filter={filter} />
           {mayCreate && width === 'desk' && (
             <Button
