@@ -1,11 +1,15 @@
+import { Mutex } from 'async-mutex';
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
 import type { PhotoFiles, Picture } from '@app/device';
 
 import { blobOf, pictureOf } from './pictures';
+import { RemoteWorker } from './RemoteWorker';
+import type { ThumbMaker } from './thumbs.worker';
 
 interface PhotoSchema extends DBSchema {
   photos: { key: string; value: Blob };
+  thumbs: { key: string; value: Blob };
 }
 
 /** A connection for each use, since Safari drops the ones that a sleeping tab holds. */
@@ -13,13 +17,46 @@ async function withDatabase<Result>(
   work: (database: IDBPDatabase<PhotoSchema>) => Promise<Result>,
 ): Promise<Result> {
   const database = await openDB<PhotoSchema>('stowshot-photos', 1, {
-    upgrade: fresh => fresh.createObjectStore('photos'),
+    upgrade(fresh) {
+      fresh.createObjectStore('photos');
+      fresh.createObjectStore('thumbs');
+    },
   });
   try {
     return await work(database);
   } finally {
     database.close();
   }
+}
+
+const thumbMaker = new RemoteWorker<ThumbMaker>(
+  () =>
+    new Worker(new URL('./thumbs.worker.ts', import.meta.url), {
+      type: 'module',
+    }),
+);
+/** A 12-megapixel photo takes 48 MB to decode, so they take turns. */
+const shrinking = new Mutex();
+
+function makeThumb(name: string): Promise<Blob | undefined> {
+  return withDatabase(async database => {
+    // Another tile of the same photo may have had its turn first.
+    const made = await database.get('thumbs', name);
+    if (made) return made;
+    const photo = await database.get('photos', name);
+    if (!photo) return undefined;
+    try {
+      const thumb = await thumbMaker.call(remote => remote.shrink(photo));
+      await database.put('thumbs', thumb, name);
+      // The photo may have been uploaded and removed meanwhile.
+      if (!(await database.count('photos', name)))
+        await database.delete('thumbs', name);
+      return thumb;
+    } catch {
+      // The disk is full, or the format is one that this browser cannot decode.
+      return photo;
+    }
+  });
 }
 
 let persistence: Promise<boolean> | undefined;
@@ -50,7 +87,21 @@ export const photoFiles: PhotoFiles = {
     return blob ? pictureOf(blob) : null;
   },
 
-  remove: name => withDatabase(database => database.delete('photos', name)),
+  async openThumb(name, unwanted) {
+    const blob =
+      (await withDatabase(database => database.get('thumbs', name))) ??
+      (await shrinking.runExclusive(() => {
+        unwanted.throwIfAborted();
+        return makeThumb(name);
+      }));
+    return blob ? pictureOf(blob) : null;
+  },
+
+  remove: name =>
+    withDatabase(async database => {
+      await database.delete('photos', name);
+      await database.delete('thumbs', name);
+    }),
 
   release,
 

@@ -7,13 +7,22 @@ import { useStoreSelector } from '@app/redux';
 
 import { useBackend } from './useBackend';
 
-/** A photo's file on this device: undefined while it is being opened, null if only the server has it. */
-export function useWaitingPicture(photoId: string): Picture | null | undefined {
+interface DeviceCopy {
+  /** Undefined while it is being opened, null if there is none. It stays open after the upload. */
+  picture: Picture | null | undefined;
+  waiting: boolean;
+}
+
+function useDeviceCopy(photoId: string, size: PhotoSize): DeviceCopy {
   const { photoFiles } = useDevice();
-  const fileName = useStoreSelector(state => {
+  const queuedAs = useStoreSelector(state => {
     const entry = state.outbox.entries[photoId];
     return entry?.kind === 'addPhoto' ? entry.fileName : undefined;
   });
+  const [held, setHeld] = useState({ photoId, fileName: queuedAs });
+  if (queuedAs && queuedAs !== held.fileName)
+    setHeld({ photoId, fileName: queuedAs });
+  const fileName = held.photoId === photoId ? held.fileName : undefined;
   const [opened, setOpened] = useState<{
     fileName: string;
     picture: Picture | null;
@@ -21,18 +30,33 @@ export function useWaitingPicture(photoId: string): Picture | null | undefined {
 
   useEffect(() => {
     if (!fileName) return;
-    let wanted = true;
-    const opening = photoFiles.open(fileName).catch(() => null);
-    void opening.then(picture => wanted && setOpened({ fileName, picture }));
+    const unwanted = new AbortController();
+    const opening = (
+      size === 'thumb' && photoFiles.openThumb
+        ? photoFiles.openThumb(fileName, unwanted.signal)
+        : photoFiles.open(fileName)
+    ).catch(() => null);
+    void opening.then(
+      picture => unwanted.signal.aborted || setOpened({ fileName, picture }),
+    );
     return () => {
-      wanted = false;
+      unwanted.abort();
       setOpened(undefined);
       void opening.then(picture => picture && photoFiles.release(picture));
     };
-  }, [photoFiles, fileName]);
+  }, [photoFiles, fileName, size]);
 
-  if (!fileName) return null;
-  return opened?.fileName === fileName ? opened.picture : undefined;
+  if (!fileName) return { picture: null, waiting: false };
+  return {
+    picture: opened?.fileName === fileName ? opened.picture : undefined,
+    waiting: queuedAs !== undefined,
+  };
+}
+
+/** A photo's file on this device: undefined while it is being opened, null if only the server has it. */
+export function useWaitingPicture(photoId: string): Picture | null | undefined {
+  const { picture, waiting } = useDeviceCopy(photoId, 'original');
+  return waiting ? picture : null;
 }
 
 /** Turns one of the server's file addresses into an Image's source. */
@@ -43,12 +67,25 @@ export function useFileLocator(): (url: string) => FileLocation {
   return url => backend.locateFile(url);
 }
 
+/** The Image sources of a photo. One that is uploaded while it is shown has both. */
+export function usePhotoSources(
+  photoId: string,
+  size: PhotoSize,
+): Record<'onDevice' | 'onServer', FileLocation | undefined> {
+  const locate = useFileLocator();
+  const { picture, waiting } = useDeviceCopy(photoId, size);
+  return {
+    onDevice: picture ?? undefined,
+    onServer:
+      waiting && picture !== null ? undefined : locate(photoUrl(photoId, size)),
+  };
+}
+
 /** An Image's source for a photo, whether it waits on this device or is stored. Undefined for a moment at first. */
 export function usePhotoSource(
   photoId: string,
   size: PhotoSize,
 ): FileLocation | undefined {
-  const locate = useFileLocator();
-  const picture = useWaitingPicture(photoId);
-  return picture === null ? locate(photoUrl(photoId, size)) : picture;
+  const { onDevice, onServer } = usePhotoSources(photoId, size);
+  return onServer ?? onDevice;
 }

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
-import { useOnline, usePhotoSource } from '@app/data';
+import { useOnline, usePhotoSources } from '@app/data';
 
 interface PhotoImageProps {
   photoId: string;
@@ -16,27 +16,35 @@ export function PhotoImage({
   photoId,
   size = 'thumb',
 }: PhotoImageProps): ReactElement {
-  const source = usePhotoSource(photoId, size);
-  // A new connection or a new token is worth another try.
-  const attempt = JSON.stringify([source, useOnline()]);
-  const [failedAttempt, setFailedAttempt] = useState<string>();
+  const { onDevice, onServer } = usePhotoSources(photoId, size);
+  const online = useOnline();
+  const [failed, setFailed] = useState<Record<string, string>>({});
+  // The device's copy stays under the server's, so that an upload leaves no blank while that loads.
+  const layers = Object.entries({ onDevice, onServer })
+    // A new connection or a new token is worth another try.
+    .map(([key, source]) => ({
+      key,
+      source,
+      attempt: JSON.stringify([source, online]),
+    }))
+    .filter(({ key, source, attempt }) => source && failed[key] !== attempt);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
-      {failedAttempt === attempt ? (
+      {layers.length === 0 && (onDevice ?? onServer) && (
         <Icon name="image-off-outline" color="muted" />
-      ) : (
-        source && (
-          <Image
-            source={source}
-            resizeMode={size === 'thumb' ? 'cover' : 'contain'}
-            // A waiting photo has no small copy yet; without this, Android decodes it at full size.
-            resizeMethod="resize"
-            onError={() => setFailedAttempt(attempt)}
-            style={StyleSheet.absoluteFill}
-          />
-        )
       )}
+      {layers.map(({ key, source, attempt }) => (
+        <Image
+          key={key}
+          source={source}
+          resizeMode={size === 'thumb' ? 'cover' : 'contain'}
+          // Without this, Android decodes a waiting photo at full size.
+          resizeMethod="resize"
+          onError={() => setFailed(before => ({ ...before, [key]: attempt }))}
+          style={StyleSheet.absoluteFill}
+        />
+      ))}
     </View>
   );
 }
