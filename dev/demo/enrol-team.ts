@@ -35,9 +35,11 @@ async function signInIfKnown(
 async function enrol(
   { url, mailbox }: Site,
   account: Account,
+  isNew: boolean,
   mailCode: () => Promise<unknown>,
 ): Promise<Member> {
-  let session = await signInIfKnown(url, account);
+  // A failed sign-in counts against the network address, which every test shares.
+  let session = isNew ? null : await signInIfKnown(url, account);
   if (!session) {
     await mailCode();
     const { code } = await mailbox.nextMailTo(account.email);
@@ -51,13 +53,14 @@ async function enrol(
   };
 }
 
-/** An organisation with a member in each role. It carries on from wherever an earlier run stopped. */
+/** An organisation with a member in each role. Unless it is new, this carries on from wherever an earlier run stopped. */
 export async function enrolTeam(
   site: Site,
   team: Team,
   timeZone: string,
+  { isNew = false } = {},
 ): Promise<Record<Role, Member>> {
-  const admin = await enrol(site, team.admin, () =>
+  const admin = await enrol(site, team.admin, isNew, () =>
     apiClient(site.url)('signUp', { email: team.admin.email }),
   );
   const { orgId } = await admin.call('getMe', {});
@@ -68,7 +71,7 @@ export async function enrolTeam(
     });
 
   const invite = (role: Role): Promise<Member> =>
-    enrol(site, team[role], () =>
+    enrol(site, team[role], isNew, () =>
       admin.call('inviteUser', { email: team[role].email, role }),
     );
   const [operator, viewer] = await Promise.all([

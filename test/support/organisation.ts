@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { type Problem, ProblemError } from '@stowshot/data';
 
-import { teamAt } from '../../dev/demo/accounts';
+import { type Team, teamAt } from '../../dev/demo/accounts';
 import { enrolTeam, type Site } from '../../dev/demo/enrol-team';
 
 export type TestOrganisation = Awaited<ReturnType<typeof createOrganisation>>;
@@ -24,9 +24,10 @@ export async function refusalOf(call: Promise<unknown>): Promise<Problem> {
 export async function createOrganisation(
   site: Site,
   timeZone = 'UTC',
-  accounts = teamAt(`${randomUUID()}.test`),
+  logins?: Team,
 ) {
-  const team = await enrolTeam(site, accounts, timeZone);
+  const accounts = logins ?? teamAt(`${randomUUID()}.test`);
+  const team = await enrolTeam(site, accounts, timeZone, { isNew: !logins });
   const { items: steps } = await team.admin.call('listSteps', {});
   const stepId = (name: string) => steps.find(step => step.name === name)!.id;
   const itemId = (label: string) =>
