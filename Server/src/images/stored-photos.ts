@@ -26,9 +26,12 @@ export function keysOfPhoto(storagePath: string): string[] {
   return [storagePath, ...COPY_SIZES.map(size => copyKey(storagePath, size))];
 }
 
-function shrink(image: Sharp, size: CopySize): Sharp {
+function shrink(image: Sharp, size: CopySize): Promise<Buffer> {
   const edge = LONG_EDGES[size];
-  return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+  return image
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }
 
 async function writeCopies(
@@ -37,20 +40,16 @@ async function writeCopies(
 ): Promise<void> {
   const original = await readWhole(files, storagePath);
   if (!original) return;
-  // Decoding the original is most of the work, so it is done once for all copies.
+  // Decoding the original is most of the work, so the smaller copies are made from the preview.
   const upright = await openUpright(original);
-  const { data, info } = await shrink(upright, 'preview')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw new ProblemError('damaged_image');
-    });
-  const { width, height, channels } = info;
+  const preview = await shrink(upright, 'preview').catch(() => {
+    throw new ProblemError('damaged_image');
+  });
 
   for (const size of COPY_SIZES) {
-    const pixels = sharp(data, { raw: { width, height, channels } });
-    const jpeg = shrink(pixels, size).jpeg({ quality: JPEG_QUALITY });
-    const copy = await files.stage(await jpeg.toBuffer());
+    const copy = await files.stage(
+      size === 'preview' ? preview : await shrink(sharp(preview), size),
+    );
     await copy.keep(copyKey(storagePath, size)).finally(() => copy.discard());
   }
   const deletedMeanwhile = !(await files.has(storagePath));

@@ -2,7 +2,7 @@ import { performance } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 
 /** Above this share of the time at work, requests are queueing for the server's one thread. */
-const BUSY_ABOVE = 0.6;
+const BUSY_ABOVE = 0.5;
 const JUDGED_OVER_MS = 100;
 // Under load that never lets up, background work still creeps on, and jobs behind it get their turn.
 const LONGEST_WAIT_MS = 3000;
