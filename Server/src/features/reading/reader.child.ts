@@ -9,7 +9,9 @@ import { decodePhoto, loadReader } from './node-reader';
 /** The networks are too small to gain from more. */
 const MOST_THREADS = 4;
 
-const reader = await loadReader(Math.min(MOST_THREADS, availableParallelism()));
+// Its threads spin while they wait, so with one on each core, every other request would queue behind them.
+const cores = Math.ceil(availableParallelism() / 2);
+const reader = await loadReader(Math.min(MOST_THREADS, cores));
 
 const tasks = {
   /** Null for a file that cannot be decoded. */
