@@ -3,16 +3,16 @@ import type { Server } from 'node:http';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { createDatabase, openPool } from './db/database';
+import { closePool, createDatabase, openPool } from './db/database';
 import { migrate } from './db/migrate';
 import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
 import { settleEpoch } from './features/changes/epoch';
-import { createPrinter } from './features/reports/printer';
 import { linkJobs } from './features/links/jobs';
-import { reportJobs } from './features/reports/on-submit';
 import { readBacklog } from './features/printed-text/backlog';
+import { reportJobs } from './features/reports/on-submit';
+import { createPrinter } from './features/reports/printer';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';
@@ -55,8 +55,8 @@ async function assemble(
   const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
   // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.
   const sidePool = openPool(settings.DATABASE_URL, SIDE_CONNECTIONS, logger);
-  onClose(() => pool.end());
-  onClose(() => sidePool.end());
+  onClose(() => closePool(pool));
+  onClose(() => closePool(sidePool));
 
   const db = createDatabase(pool);
   await migrate(db).catch(blameSetting('DATABASE_URL'));

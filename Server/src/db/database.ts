@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -44,6 +46,12 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   })
     .on('error', noteLoss)
     .on('connect', client => client.on('error', noteLoss));
+}
+
+/** A pool that ends forgets whoever still waits for a connection, such as the note that a job is done. */
+export async function closePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) await setTimeout(10);
+  await pool.end();
 }
 
 export function createDatabase(pool: pg.Pool): Database {
