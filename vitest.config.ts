@@ -25,6 +25,8 @@ export default defineConfig({
     // Jest runs whatever needs React Native: *.test.tsx and App/native.
     exclude: ['**/node_modules', 'App/native'],
     setupFiles: ['test/support/seed-properties.ts'],
+    // Loading the server takes longer than most files' tests, so a worker loads it once for all its files.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },

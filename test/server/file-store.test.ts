@@ -8,8 +8,9 @@ import { openFileStore } from '@stowshot/server';
 import { onObjectStore } from '../support/installation';
 import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
-import { runProgram } from '../support/server-process';
+import { buildServer } from '../support/server-process';
 
+const { runProgram } = await buildServer();
 const server = await startTestServer();
 afterAll(server.stop);
 const { files, settings, storedFiles } = server;

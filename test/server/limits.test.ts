@@ -13,8 +13,9 @@ import {
   plainPicture,
   refusalOf,
 } from '../support/organisation';
-import { startServerProcess } from '../support/server-process';
+import { buildServer } from '../support/server-process';
 
+const { startServerProcess } = await buildServer();
 const { settings, mailbox, pool, storedFiles, remove } =
   await createInstallation();
 afterAll(remove);

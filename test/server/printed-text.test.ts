@@ -1,5 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
-import { setPriority } from 'node:os';
+import { syncBuiltinESMExports } from 'node:module';
+import os from 'node:os';
 
 import { afterAll, expect, test, vi } from 'vitest';
 
@@ -10,10 +11,12 @@ import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
 // At its real priority, the reader would wait for all other tests to end.
-vi.mock('node:os', async original => ({
-  ...(await original()),
-  setPriority: vi.fn(),
-}));
+const setPriority = vi.spyOn(os, 'setPriority').mockReturnValue();
+syncBuiltinESMExports();
+afterAll(() => {
+  setPriority.mockRestore();
+  syncBuiltinESMExports();
+});
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -4,7 +4,9 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createInstallation } from '../support/installation';
 import { createOrganisation } from '../support/organisation';
-import { runProgram, startServerProcess } from '../support/server-process';
+import { buildServer } from '../support/server-process';
+
+const { runProgram, startServerProcess } = await buildServer();
 
 test('without its settings it stops at once, and names them', async () => {
   expect(await runProgram('main', {})).toMatchObject({

@@ -12,53 +12,60 @@ import { afterAll, vi } from 'vitest';
 import { inCheckout, setting } from '../../dev/environment/checkout';
 
 const run = promisify(execFile);
-const release = setting('RELEASE_DIR');
-// Inside the workspace, so that the bundle finds its packages.
-const ownBuild = inCheckout('Server/.cache', randomUUID());
-const built = release ? join(release, 'Server/dist') : ownBuild;
-if (!release)
-  await run(process.execPath, ['build.js', ownBuild], {
-    cwd: inCheckout('Server'),
-  });
 
-const started: Awaited<ReturnType<typeof startServerProcess>>[] = [];
-afterAll(async () => {
-  await Promise.all(started.map(server => server.end('SIGKILL')));
-  await rm(ownBuild, { recursive: true, force: true });
-});
-
-/** Runs one of the built programs to its end. */
-export function runProgram(name: 'main' | 'verify', env: object) {
-  return run(process.execPath, [join(built, `${name}.js`)], { env }).then(
-    output => ({ code: 0, ...output }),
-    ({ code, stdout, stderr }) => ({ code, stdout, stderr }),
-  );
-}
-
-export async function startServerProcess(env: object, nodeFlags = []) {
-  const child = spawn(
-    process.execPath,
-    [...nodeFlags, join(built, 'main.js')],
-    { env },
-  );
+function spawnServer(args: string[], env: object) {
+  const child = spawn(process.execPath, args, { env });
   const closed = once(child, 'close');
   const server = {
     url: '',
     /** All that it has written to standard output and standard error. */
     output: '',
+    async untilListening() {
+      server.url = await vi.waitUntil(() => {
+        if (child.exitCode !== null) throw new Error(server.output);
+        return /Listening on ([^"]+)/.exec(server.output)?.[1];
+      }, 50_000);
+    },
     /** Resolves with the exit code. */
     async end(signal: NodeJS.Signals) {
       child.kill(signal);
       return (await closed)[0];
     },
   };
-  started.push(server);
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', text => (server.output += text));
-
-  server.url = await vi.waitUntil(() => {
-    if (child.exitCode !== null) throw new Error(server.output);
-    return /Listening on ([^"]+)/.exec(server.output)?.[1];
-  }, 50_000);
   return server;
+}
+
+/** Call it at the top of a test file. Its servers are killed when that file ends. */
+export async function buildServer() {
+  const release = setting('RELEASE_DIR');
+  // Inside the workspace, so that the bundle finds its packages.
+  const ownBuild = inCheckout('Server/.cache', randomUUID());
+  const built = release ? join(release, 'Server/dist') : ownBuild;
+  const started: ReturnType<typeof spawnServer>[] = [];
+  afterAll(async () => {
+    await Promise.all(started.map(server => server.end('SIGKILL')));
+    await rm(ownBuild, { recursive: true, force: true });
+  });
+  if (!release)
+    await run(process.execPath, ['build.js', ownBuild], {
+      cwd: inCheckout('Server'),
+    });
+
+  return {
+    /** Runs one of the built programs to its end. */
+    runProgram: (name: 'main' | 'verify', env: object) =>
+      run(process.execPath, [join(built, `${name}.js`)], { env }).then(
+        output => ({ code: 0, ...output }),
+        ({ code, stdout, stderr }) => ({ code, stdout, stderr }),
+      ),
+
+    async startServerProcess(env: object, nodeFlags = []) {
+      const server = spawnServer([...nodeFlags, join(built, 'main.js')], env);
+      started.push(server);
+      await server.untilListening();
+      return server;
+    },
+  };
 }
