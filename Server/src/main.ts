@@ -4,9 +4,9 @@ import { openFileStore } from './files/open-file-store';
 import { builtWebsite } from './http/website';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
-import { isOutage } from './outage';
 import { readSettings, SettingError } from './settings';
 import { startServer } from './start-server';
+import { isOutage } from './utils/outage';
 
 const WEBSITE = fileURLToPath(new URL('../../App/dist', import.meta.url));
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { idSchema, type Page } from '@stowshot/data';
 
-import { fieldProblem } from '../field-problem';
+import { fieldProblem } from '../utils/field-problem';
 
 export interface PageRequest {
   limit: number;

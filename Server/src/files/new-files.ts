@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { secondsFromNow } from '../db/rows';
 import type { OrgDatabase } from '../db/scope';
 import { addJob } from '../jobs/jobs';
-import { DAY } from '../seconds';
+import { DAY } from '../utils/seconds';
 import { recordedFiles } from './recorded-files';
 
 /** Call it before the file is kept, and outside the transaction that writes the record `id`. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { DAY } from '../seconds';
+import { DAY } from '../utils/seconds';
 import type { FileStore } from './file-store';
 
 /** Its name inside MEDIA_DIR. */

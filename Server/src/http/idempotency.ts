@@ -2,8 +2,8 @@ import { ProblemError } from '@stowshot/data';
 
 import type { Database } from '../db/database';
 import { secondsFromNow } from '../db/rows';
-import { fingerprint } from '../hash';
-import { DAY } from '../seconds';
+import { fingerprint } from '../utils/fingerprint';
+import { DAY } from '../utils/seconds';
 
 // A tablet that lost the reply may lie in a drawer for weeks before it asks again.
 const REMEMBERED_FOR = 90 * DAY;

@@ -7,8 +7,8 @@ import type { Request } from 'express';
 
 import { LIMITS, ProblemError } from '@stowshot/data';
 
-import { fieldProblem } from '../field-problem';
 import type { FileStore, StagedFile } from '../files/file-store';
+import { fieldProblem } from '../utils/field-problem';
 
 export interface ReceivedFile extends StagedFile {
   sha256: string;

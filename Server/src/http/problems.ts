@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 
 import { type Problem, problem, ProblemError } from '@stowshot/data';
 
-import { isOutage } from '../outage';
+import { isOutage } from '../utils/outage';
 import { TooOftenError } from './rate-limits';
 
 /** Rules that the database enforces, by the name of the constraint. */

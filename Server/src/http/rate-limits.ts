@@ -3,8 +3,8 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { isRetryable, ProblemError } from '@stowshot/data';
 
-import { fingerprint } from '../hash';
-import { MINUTE } from '../seconds';
+import { fingerprint } from '../utils/fingerprint';
+import { MINUTE } from '../utils/seconds';
 
 const WINDOW = 15 * MINUTE;
 

@@ -5,8 +5,8 @@ import type { Request, Response } from 'express';
 import { ProblemError } from '@stowshot/data';
 
 import type { FileStore } from '../files/file-store';
-import { fingerprint } from '../hash';
-import { DAY } from '../seconds';
+import { fingerprint } from '../utils/fingerprint';
+import { DAY } from '../utils/seconds';
 import type { FileReply, StoredFileReply, StreamReply } from './handler';
 
 /** If the stream fails, the connection is cut, so that half a file cannot pass for a whole one. */

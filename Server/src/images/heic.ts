@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { ProblemError } from '@stowshot/data';
 
-import { childEntry } from '../child-entry';
+import { childEntry } from '../utils/child-entry';
 
 /** Upright RGBA. */
 export interface Pixels {

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { NOW, secondsFromNow } from '../db/rows';
 import type { FileStore } from '../files/file-store';
 import { settleNewFiles } from '../files/new-files';
-import { MINUTE } from '../seconds';
+import { MINUTE } from '../utils/seconds';
 import type { JobHandlers } from './jobs';
 
 const EXPIRING = ['sessions', 'mailedCodes', 'idempotencyKeys'] as const;

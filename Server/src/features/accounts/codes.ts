@@ -7,7 +7,7 @@ import { ProblemError } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { NOW } from '../../db/rows';
 import type { CodePurpose, Tables } from '../../db/tables';
-import { fingerprint } from '../../hash';
+import { fingerprint } from '../../utils/fingerprint';
 
 export type MailedCode = Selectable<Tables['mailedCodes']>;
 

@@ -1,8 +1,8 @@
 import { type ParsedInput, ProblemError, type Session } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
-import { fieldProblem } from '../../field-problem';
 import type { Context } from '../../http/handler';
+import { fieldProblem } from '../../utils/field-problem';
 import { requireCode, revokeCodes, useUpCode } from './codes';
 import { hashPassword, passwordMatches } from './passwords';
 import { findAccount, updateAccount } from './queries';

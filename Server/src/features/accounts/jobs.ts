@@ -3,8 +3,8 @@ import { NOW } from '../../db/rows';
 import type { JobHandlers } from '../../jobs/jobs';
 import { composeMail, type Letter } from '../../mail/letter';
 import type { Mailer } from '../../mail/mailer';
-import { HOUR } from '../../seconds';
 import type { Settings } from '../../settings';
+import { HOUR } from '../../utils/seconds';
 import { issueCode } from './codes';
 import { admitsStrangers } from './enrolment';
 import {

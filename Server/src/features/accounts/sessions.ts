@@ -2,7 +2,7 @@ import { ProblemError, type Session, type User } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { secondsFromNow } from '../../db/rows';
-import { DAY } from '../../seconds';
+import { DAY } from '../../utils/seconds';
 import { findLiveSession, type LiveSession, requireUser } from './queries';
 import type { Claims, TokenKind, Tokens } from './tokens';
 

@@ -7,8 +7,8 @@ import {
   writeCell,
 } from '@stowshot/data';
 
-import { type CsvRow, toCsv } from '../../csv';
 import type { Context, StreamReply } from '../../http/handler';
+import { type CsvRow, toCsv } from '../../utils/csv';
 import { allMasters } from '../masters/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { everyShipment, type ShipmentOutline } from '../shipments/search';

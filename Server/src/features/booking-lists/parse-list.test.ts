@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { type Problem, type ProblemError, writeCell } from '@stowshot/data';
 
-import { toCsv } from '../../csv';
+import { toCsv } from '../../utils/csv';
 import { parseBookingList } from './parse-list';
 
 const HEADER = 'Reference,Container,Booking,Seal';

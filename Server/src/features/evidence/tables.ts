@@ -2,8 +2,8 @@ import type { Readable } from 'node:stream';
 
 import { describeDeed } from '@stowshot/data';
 
-import { type CsvRow, toCsv } from '../../csv';
 import type { MemberContext } from '../../http/handler';
+import { type CsvRow, toCsv } from '../../utils/csv';
 import { historyUpTo } from '../history/queries';
 import type { ExportContent } from './content';
 

@@ -3,7 +3,7 @@ import type { Invitation, Page } from '@stowshot/data';
 import { type PageRequest, readPage } from '../../db/paging';
 import { notFound, secondsFromNow } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { DAY } from '../../seconds';
+import { DAY } from '../../utils/seconds';
 
 export const INVITATION_DAYS = 7;
 

@@ -7,9 +7,9 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { fieldProblem } from '../../field-problem';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
+import { fieldProblem } from '../../utils/field-problem';
 import {
   currentOrganisation,
   lockOrganisation,

@@ -9,7 +9,7 @@ import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { notFound, NOW, secondsFromNow } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { DAY } from '../../seconds';
+import { DAY } from '../../utils/seconds';
 
 export type StoredLink = Omit<Link, 'token' | 'url'> & { selector: string };
 

@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { ProblemError } from '@stowshot/data';
 import type { Logo } from '@stowshot/report-pdf';
 
-import { fieldProblem } from '../../field-problem';
 import { openWithAlpha } from '../../images/upright';
+import { fieldProblem } from '../../utils/field-problem';
 
 const INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
 const WORKING_EDGE = 2000;

@@ -1,6 +1,6 @@
 import readExif from 'exif-reader';
 
-import { instantOfClock } from './wall-clock';
+import { instantOfClock } from '../../utils/wall-clock';
 
 function readPhotoFields(exif: Buffer): ReturnType<typeof readExif>['Photo'] {
   try {

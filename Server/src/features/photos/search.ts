@@ -13,9 +13,9 @@ import { newestFirst, readPage, searchPage } from '../../db/paging';
 import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
 import { findPhotos } from './queries';
-import { startOfDay, startOfNextDay } from './wall-clock';
 
 type Filters = ParsedInput<'listPhotos'>;
 type Grid = ReturnType<typeof gridOf>;

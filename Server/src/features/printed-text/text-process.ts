@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 
-import { childEntry } from '../../child-entry';
+import { childEntry } from '../../utils/child-entry';
 
 export type ReadText = (image: Buffer) => Promise<string>;
 

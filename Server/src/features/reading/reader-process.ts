@@ -4,7 +4,7 @@ import workerpool from 'workerpool';
 
 import { type NumberKind, ProblemError, type Reading } from '@stowshot/data';
 
-import { childEntry } from '../../child-entry';
+import { childEntry } from '../../utils/child-entry';
 import type { ReaderTasks } from './reader.child';
 
 interface ReadingRequest {

@@ -5,9 +5,9 @@ import { type BirpcReturn, createBirpc } from 'birpc';
 
 import type { ReportContent } from '@stowshot/report-pdf';
 
-import { childEntry } from '../../child-entry';
 import type { FileStore, StagedFile } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
+import { childEntry } from '../../utils/child-entry';
 import type { PrinterCalls, ServerCalls } from './printer.child';
 
 export interface Printer {

@@ -11,8 +11,8 @@ import { type PageRequest, readPage, searchPage } from '../../db/paging';
 import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
-import { startOfDay, startOfNextDay } from '../photos/wall-clock';
 import { COLUMNS, selectShipments } from './queries';
 
 type Filter = Omit<ParsedInput<'listShipments'>, keyof PageRequest>;

@@ -13,7 +13,7 @@ import {
 import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
-import { fingerprint } from '../../hash';
+import { fingerprint } from '../../utils/fingerprint';
 
 function itemsOf(eb: ExpressionBuilder<OrgTables, 'steps'>, archived: boolean) {
   return jsonArrayFrom(

@@ -10,7 +10,7 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { fieldProblem } from '../../field-problem';
+import { fieldProblem } from '../../utils/field-problem';
 import { requireMaster } from '../masters/queries';
 import { lockOrganisation } from '../organisations/queries';
 import {

@@ -1,6 +1,6 @@
 import { formatInZone } from '@stowshot/data';
 
-import { DAY } from '../../seconds';
+import { DAY } from './seconds';
 
 const DAY_MS = DAY * 1000;
 
