@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import {
   isFlagged,
@@ -13,13 +12,12 @@ import {
 } from '@app/features/records/localShipments';
 import { selectDeletedIds } from '@app/features/records/selectors';
 import { pullChanges } from '@app/features/sync/pull';
+import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { problemOf } from '../problemOf';
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
-
-export const TYPING_PAUSE_MS = 200;
 
 /** The shipments that the device holds or has yet to send, by id. */
 export function useLocalShipments(): ReadonlyMap<string, LocalShipment> {
@@ -40,7 +38,7 @@ export function useShipmentList({
   const online = useOnline();
   const local = useLocalShipments();
   const deletedIds = useStoreSelector(selectDeletedIds);
-  const [asked] = useDebounce(q, TYPING_PAUSE_MS);
+  const asked = useSettled(q);
   const server = useServerList('listShipments', {
     q: asked || undefined,
     status,

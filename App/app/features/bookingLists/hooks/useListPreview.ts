@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import type { CallInput, ImportOutcome, Problem } from '@stowshot/data';
 
-import { problemOf, TYPING_PAUSE_MS, useBackend, useOnline } from '@app/data';
+import { problemOf, useBackend, useOnline } from '@app/data';
+import { useSettled } from '@app/hooks/useSettled';
 
 type Csv = CallInput<'importShipments'>['csv'];
 
@@ -18,7 +18,7 @@ export interface ListPreview {
 export function useListPreview(csv: Csv): ListPreview {
   const backend = useBackend();
   const online = useOnline();
-  const [asked] = useDebounce(csv, TYPING_PAUSE_MS);
+  const asked = useSettled(csv);
   const [answer, setAnswer] = useState<Partial<ListPreview> & { to: Csv }>();
   const answered = answer?.to === asked;
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { LIMITS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
-import { TYPING_PAUSE_MS, useServerList } from '@app/data';
+import { useServerList } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { useSettled } from '@app/hooks/useSettled';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
 
@@ -29,7 +29,7 @@ export function DeletedShipmentsScreen({
   navigation,
 }: ScreenProps<'DeletedShipments'>): ReactElement {
   const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed, TYPING_PAUSE_MS);
+  const q = useSettled(typed);
   const list = useServerList('listDeletedShipments', { q });
   const onDesk = useWidthClass() === 'desk';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { LIMITS } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
-import { TYPING_PAUSE_MS, useHasUploads } from '@app/data';
+import { useHasUploads } from '@app/data';
 import { LocalOnlyBanner } from '@app/features/sync/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+import { useSettled } from '@app/hooks/useSettled';
 import type { TabScreenProps } from '@app/navigation/routes';
 import { space } from '@app/theme';
 
@@ -30,7 +30,7 @@ export function RepositoryScreen({
     to,
     flagged,
   } = route.params ?? {};
-  const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
+  const settled = useSettled(typed);
   const q = typed && settled;
   const filter = useMemo(
     () => parseFilter({ q, stepId, takenBy, from, to, flagged }),

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { numberError, usedSealWarning } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
-import { TYPING_PAUSE_MS, useLocalShipments, useServerList } from '@app/data';
+import { useLocalShipments, useServerList } from '@app/data';
+import { useSettled } from '@app/hooks/useSettled';
 import { space } from '@app/theme';
 
 interface UsedSealWarningProps {
@@ -21,7 +21,7 @@ export function UsedSealWarning({
 }: UsedSealWarningProps): ReactElement | null {
   const local = useLocalShipments();
   const seal = numberError('seal', sealNo) ? null : sealNo;
-  const [asked] = useDebounce(seal, TYPING_PAUSE_MS);
+  const asked = useSettled(seal);
   const server = useServerList('listShipments', asked ? { seal: asked } : null);
   if (!seal) return null;
 
