@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { useHasUploads, useServerList } from '@app/data';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 
 import { EarlierReports } from './EarlierReports';
 import { GenerateGroup } from './GenerateGroup';
-import { OfflineNote } from './OfflineNote';
 
 /** The Reports tab, which on a desk stays beside the open report. */
 export function ReportsPane({
@@ -23,7 +23,7 @@ export function ReportsPane({
       actions={uploads}
       onRefresh={reports.refresh}
     >
-      <OfflineNote />
+      <OfflineBanner message="Reports need a connection." />
       <GenerateGroup />
       <EarlierReports reports={reports} openReportId={openReportId} />
     </Screen>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { useServerList, useShipment } from '@app/data';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { EarlierReports } from '../components/EarlierReports';
 import { GenerateGroup } from '../components/GenerateGroup';
-import { OfflineNote } from '../components/OfflineNote';
 
 export function ShipmentReportsScreen({
   route,
@@ -21,7 +21,7 @@ export function ShipmentReportsScreen({
       subtitle={shipment?.reference}
       onRefresh={reports.refresh}
     >
-      <OfflineNote />
+      <OfflineBanner message="Reports need a connection." />
       {shipment && <GenerateGroup shipment={shipment} />}
       <EarlierReports reports={reports} ofOneShipment />
     </Screen>
