@@ -11,7 +11,7 @@ import { readText } from './read-text';
 export const LONGEST_SIDE = 2016;
 
 /** The contents of PaddleOCR's PP-OCRv4 files. */
-export interface Weights {
+interface Weights {
   detector: Uint8Array;
   recogniser: Uint8Array;
   dictionary: string;

@@ -60,11 +60,12 @@ export class Search {
     let page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
     await this.readLines(page);
     if (this.fields.length > 0 && this.hasFound()) return;
+    await this.readColumns(page);
     // A name painted up a wall can make an upright photo seem to lie on its side.
     const asTaken = turnedBack(page);
     if (asTaken && this.isOpen())
       await skim(this.scanner, this.ballot, asTaken);
-    await this.readColumns(page);
+
     if (this.isOpen() && mayLieSideways(page))
       page = await this.lookSideways(page);
     await this.readSeal(page);

@@ -35,6 +35,9 @@ const TRAILING_DIGIT_COST = 1;
 /** Low enough that only the check digit can confirm it. */
 const SPLIT_U_ODDS = 0.5;
 
+/** An empty frame can read as a faint 1, so such a check digit needs three readings. */
+const DOUBTFUL_ONE = { certainty: 0.9, cost: 1.3 };
+
 export const SIZE_CODE = /^[24L][0-9][A-Z6][A-Z\d]/;
 
 function symbolsAt(place: number): string {
@@ -69,11 +72,16 @@ function finish(
 ): Spelling[] {
   const odds = oddsOf(glyph, glyph.symbol);
   if (!DIGITS.includes(glyph.symbol) || odds < CHECK_DIGIT_ODDS) return [];
+  const mayBeFrame =
+    glyph.symbol === '1' && glyph.certainty < DOUBTFUL_ONE.certainty;
   const runsOn = /^\d/.test(rest) && !SIZE_CODE.test(rest);
   return [
     {
       value: value + glyph.symbol,
-      cost: cost + (runsOn ? TRAILING_DIGIT_COST : 0),
+      cost:
+        cost +
+        (runsOn ? TRAILING_DIGIT_COST : 0) +
+        (mayBeFrame ? DOUBTFUL_ONE.cost : 0),
       weakest: Math.min(weakest, odds),
     },
   ];

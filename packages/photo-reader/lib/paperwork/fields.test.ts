@@ -45,6 +45,7 @@ test.each([
   ['Booking No:', 'Voyage: 0412E'],
   ['Seal No:      TBA', 'Tare      3750'],
   ['BOOKING CONFIRMATION', '1200 Harbour Road'],
+  ['          BOOKING CONFIRMATION', 'Please send truck 12W-04090'],
   [
     'Approved for transport under customs seal',
     '                                    GB-12345',

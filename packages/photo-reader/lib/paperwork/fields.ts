@@ -78,6 +78,7 @@ function cellUnder(heading: Box, line: Line): Line {
     return (
       isUnder &&
       !/[:#.]$/.test(before) &&
+      !ENDS_A_SENTENCE.test(line.text.slice(0, start)) &&
       findLabels(before).at(-1)?.end !== before.length
     );
   });

@@ -30,7 +30,7 @@ const VIVID = 0.6;
 const PALE = 0.3;
 const BLACK = 0.22;
 /** With this share of cardboard brown, a photo is of a carton. */
-const CARTON_SHARE = 0.45;
+const CARTON_SHARE = { alone: 0.3, withSticker: 0.6 };
 
 function coloursIn(picture: Picture, box: Box): Colour[] {
   const { planes } = picture.cut(box, GRID, GRID);
@@ -62,6 +62,17 @@ function isCardboard(colour: Colour): boolean {
   return isBrown && inRange(saturationOf(colour), PALE, VIVID);
 }
 
+function showsCarton(picture: Picture, sticker: Colour): boolean {
+  const colours = coloursIn(picture, picture.whole);
+  const cardboard = colours.filter(isCardboard).length / colours.length;
+  const paper =
+    colours.filter(colour => areAlike(colour, sticker)).length / colours.length;
+  return (
+    cardboard > CARTON_SHARE.alone &&
+    cardboard + paper > CARTON_SHARE.withSticker
+  );
+}
+
 export function bodyUnder(picture: Picture, serial: Box): Body {
   // Ink covers less than half of a line's box, so the median is the ground.
   const behind = coloursIn(picture, serial);
@@ -81,14 +92,13 @@ export function bodyUnder(picture: Picture, serial: Box): Body {
       pointAt(serial, offset(at % GRID), offset(Math.floor(at / GRID))),
     ),
   );
-  const showsCarton = (): boolean =>
-    coloursIn(picture, picture.whole).filter(isCardboard).length >
-    CARTON_SHARE * GRID ** 2;
+
   return {
     spread:
       around.filter(colour => areAlike(colour, ground)).length / around.length,
     isVivid: saturationOf(ground) >= VIVID,
     isPlastic: !isCardboard(ground) && Math.max(...ground) > BLACK,
-    isStickerOnCarton: saturationOf(ground) < PALE && showsCarton(),
+    isStickerOnCarton:
+      saturationOf(ground) < PALE && showsCarton(picture, ground),
   };
 }

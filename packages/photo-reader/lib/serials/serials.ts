@@ -1,7 +1,7 @@
 import { numberError } from '@stowshot/data';
 
 /** A word that could be a reference number, and where it stands in its text. */
-export interface Serial {
+interface Serial {
   value: string;
   start: number;
   end: number;
