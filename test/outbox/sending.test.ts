@@ -143,13 +143,16 @@ test('a failure in the middle of many photos sends none of the earlier ones agai
   ]).toEqual([5, 4, 4]);
 });
 
-test('a reply that names another hash is no receipt', async () => {
+test.each([
+  ['hash', { sha256: '0'.repeat(64) }],
+  ['photo', { id: crypto.randomUUID() }],
+])('a reply that names another %s is no receipt', async (_, other) => {
   await phone.capture(shipmentId, 'door');
   const { createBackend } = phone.standIn;
   phone.standIn.createBackend = connection => ({
     call: async (...args) => ({
       ...(await createBackend(connection).call(...args)),
-      sha256: '0'.repeat(64),
+      ...other,
     }),
   });
   await phone.restart();
