@@ -90,10 +90,10 @@ function finish(
 /** A stencilled U is open at the bottom, and under glare reads as two strokes. */
 function mendSplitU(glyphs: Glyph[]): Glyph[] {
   const at = textOf(glyphs).search(/(?<=^[A-Z]{3})[I1L][I1J]\d{7}$/);
-  const stroke = glyphs[at];
-  return stroke
-    ? glyphs.toSpliced(at, 2, takenFor(stroke, 'U', SPLIT_U_ODDS))
-    : glyphs;
+  return glyphs.flatMap((glyph, index) => {
+    if (index === at) return [takenFor(glyph, 'U', SPLIT_U_ODDS)];
+    return at >= 0 && index === at + 1 ? [] : [glyph];
+  });
 }
 
 /** The ways to find four letters and seven digits in a run of glyphs, likeliest first. */

@@ -38,7 +38,8 @@ export function partOf(line: Line, start: number, end?: number): Line {
   const to = glyphs.at(-1)?.at ?? 1;
   // The margins stop halfway to the neighbouring characters.
   const margin = (HALF_CHARACTER * line.box.height) / line.box.width;
-  const before = line.glyphs.slice(0, start).findLast(isInked)?.at ?? -Infinity;
+  const before =
+    line.glyphs.slice(0, start).filter(isInked).pop()?.at ?? -Infinity;
   const after =
     line.glyphs.slice(start + glyphs.length).find(isInked)?.at ?? Infinity;
   const left = Math.max(from - margin, (before + from) / 2);
