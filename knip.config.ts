@@ -9,6 +9,7 @@ export default {
   workspaces: {
     '.': {
       entry: [
+        'bench/baselines/upload-server.ts',
         'dev/phone/*.ts',
         'test/browser/support/serve.ts',
         'test/phone/**',
@@ -16,6 +17,7 @@ export default {
       ignoreDependencies: [
         FONTS,
         // Tests must use the very copy that the workspace under test uses.
+        '@testing-library/react-native',
         'async-mutex',
         'kysely',
         'pdfjs-dist',

@@ -9,7 +9,7 @@ export * from './booking-list/read-list';
 export * from './brand';
 export * from './limits';
 export * from './model/changes';
-export { daySchema, idSchema } from './model/fields';
+export { idSchema } from './model/fields';
 export * from './model/history';
 export * from './model/link';
 export * from './model/master';

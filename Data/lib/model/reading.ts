@@ -9,7 +9,6 @@ const regionSchema = z.object({
   width: z.number(),
   height: z.number(),
 });
-export type Region = z.infer<typeof regionSchema>;
 
 const findingSchema = z.object({
   kind: z.enum(NUMBER_KINDS),
