@@ -1,3 +1,4 @@
+export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
 export * from './hooks/useBackend';
 export * from './hooks/useOutbox';
@@ -8,7 +9,6 @@ export * from './hooks/useServerData';
 export * from './hooks/useSession';
 export * from './hooks/useShipment';
 export * from './hooks/useShipmentList';
-export type { ListedPhoto } from './listedPhotos';
 export { problemOf } from './problemOf';
 export type { LocalPhoto } from '@app/features/records/localPhotos';
 export type { LocalShipment } from '@app/features/records/localShipments';

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type ColorName, fonts, makeStyles, typography } from '@app/theme';
 import { lightColors } from '@app/tokens';

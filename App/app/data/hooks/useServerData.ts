@@ -14,7 +14,7 @@ import type { Dispatch } from '@app/redux';
 import { serverCache } from '@app/redux/serverCache';
 
 import { callBackend } from '../callBackend';
-import { type ListedPhoto, toListedPhotos } from '../listedPhotos';
+import { compactPage, type ListedPhoto } from '../compactPages';
 import { problemOf } from '../problemOf';
 import { useOnline } from './useSession';
 
@@ -46,9 +46,9 @@ const { endpoints } = serverCache.injectEndpoints({
           name,
           input: { ...input, cursor: pageParam ?? undefined },
         });
-        if (name !== 'listPhotos' || 'error' in answer) return answer;
-        const { items, nextCursor } = answer.data as Reply<typeof name>;
-        return { data: { items: toListedPhotos(items), nextCursor } };
+        return 'data' in answer
+          ? { data: compactPage(name, answer.data) }
+          : answer;
       },
       providesTags: (_reply, _error, { name }) => [name],
       infiniteQueryOptions: {

@@ -1,0 +1,69 @@
+// The pages of an endless list stay in memory, so they are made as small as they can be.
+import {
+  type CallName,
+  isFailedCheck,
+  type Page,
+  type Photo,
+  type Shipment,
+} from '@stowshot/data';
+
+/** What a tile needs of a photo. Its `tags` may be only those that mark the tile. */
+export type ListedPhoto = Pick<
+  Photo,
+  | 'id'
+  | 'shipmentId'
+  | 'stepId'
+  | 'takenBy'
+  | 'takenAt'
+  | 'imported'
+  | 'damage'
+  | 'tags'
+> &
+  Partial<Pick<Photo, 'width' | 'height'>>;
+
+/** Makes a function that hands back one and the same copy for equal values. */
+function sharing(): <Value>(value: Value) => Value {
+  const copies: Record<string, unknown> = {};
+  return value => (copies[JSON.stringify(value)] ??= value) as typeof value;
+}
+
+function compactPhotos(photos: Photo[]): ListedPhoto[] {
+  const oneCopyOf = sharing();
+  return photos.map(photo => ({
+    id: photo.id,
+    shipmentId: oneCopyOf(photo.shipmentId),
+    stepId: oneCopyOf(photo.stepId),
+    takenBy: oneCopyOf(photo.takenBy),
+    takenAt: photo.takenAt,
+    imported: photo.imported,
+    damage: photo.damage,
+    tags: photo.tags.filter(
+      tag => !tag.valid || isFailedCheck('check', tag.value),
+    ),
+    width: photo.width,
+    height: photo.height,
+  }));
+}
+
+function compactShipments(shipments: Shipment[]): Shipment[] {
+  const oneCopyOf = sharing();
+  return shipments.map(shipment => ({
+    ...shipment,
+    orgId: oneCopyOf(shipment.orgId),
+    masterId: oneCopyOf(shipment.masterId),
+    stepSnapshotId: oneCopyOf(shipment.stepSnapshotId),
+    stepPhotoCounts: oneCopyOf(shipment.stepPhotoCounts),
+    coverage: oneCopyOf(shipment.coverage),
+  }));
+}
+
+export function compactPage(
+  name: CallName,
+  page: Page<unknown>,
+): Page<unknown> {
+  if (name === 'listPhotos')
+    return { ...page, items: compactPhotos(page.items as Photo[]) };
+  if (name === 'listShipments')
+    return { ...page, items: compactShipments(page.items as Shipment[]) };
+  return page;
+}
