@@ -10,6 +10,7 @@ import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
 import { recognition } from './recognition';
+import { createScreenFocus } from './screenFocus';
 import { watchKeys } from './watchKeys';
 import { createBrowserWindows } from './windows';
 
@@ -39,6 +40,7 @@ export function createBrowserDevice(): Device {
       return () => removeEventListener('beforeunload', ask);
     },
     watchKeys,
+    focusScreen: createScreenFocus(),
     copyText: text => navigator.clipboard.writeText(text),
     // Safari and Firefox cannot vibrate.
     vibrate: feel => navigator.vibrate?.(VIBRATIONS[feel]),

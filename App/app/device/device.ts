@@ -9,6 +9,12 @@ import type { Recognition } from './recognition';
 import type { KeyValueStorage, Secrets } from './storage';
 import type { Windows } from './windows';
 
+/** The screen that no other covers. */
+export interface FrontScreen {
+  key: string;
+  isTab: boolean;
+}
+
 /** All that differs between a phone and a browser. An entry point builds one and hands it to the app. */
 export interface Device {
   camera: Camera;
@@ -30,6 +36,8 @@ export interface Device {
   askBeforeClosing?(): () => void;
   /** In a browser, reports each key pressed anywhere in the window, until the returned function is called. */
   watchKeys?(onKey: (key: string) => void): () => void;
+  /** In a browser, has the keyboard's focus follow navigation. A phone's own navigator does that. */
+  focusScreen?(screen: FrontScreen): void;
   copyText(text: string): Promise<void>;
   vibrate(feel: 'shutter' | 'success' | 'error'): void;
 }

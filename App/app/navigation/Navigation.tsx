@@ -4,7 +4,11 @@ import {
   useEffect,
   useMemo,
 } from 'react';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
@@ -12,6 +16,7 @@ import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useUser } from '@app/data';
+import { useDevice } from '@app/device';
 import { useTheme } from '@app/theme';
 
 import { linking } from './linking';
@@ -23,7 +28,7 @@ import {
   SCREENS,
 } from './screens';
 import { Shell } from './Shell';
-import { TABS } from './tabs';
+import { isTabName, TABS } from './tabs';
 import { TabsScreen } from './TabsScreen';
 
 const Stack = createNativeStackNavigator();
@@ -79,6 +84,8 @@ async function preloadScreens(): Promise<void> {
 }
 
 export function Navigation(): ReactElement {
+  const device = useDevice();
+  const container = useNavigationContainerRef();
   const user = useUser();
   const isMember = !!user?.orgId;
   const { dark, colors } = useTheme();
@@ -96,8 +103,17 @@ export function Navigation(): ReactElement {
     if (isMember) preloadScreens().catch(() => {});
   }, [isMember]);
 
+  function moveFocus(): void {
+    const route = container.getCurrentRoute();
+    if (route)
+      device.focusScreen?.({ key: route.key, isTab: isTabName(route.name) });
+  }
+
   return (
     <NavigationContainer
+      ref={container}
+      onReady={moveFocus}
+      onStateChange={moveFocus}
       theme={theme}
       linking={linking}
       documentTitle={{

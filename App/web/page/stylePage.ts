@@ -14,6 +14,7 @@ const PAGE_CSS = `
   #root { display: flex; }
   html { -webkit-font-smoothing: antialiased; }
   * { scrollbar-width: thin; }
+  h1:focus { outline: none; }
   ${themed(lightTheme)}
   @media (prefers-color-scheme: dark) { ${themed(darkTheme)} }`;
 
