@@ -28,13 +28,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@app/components/IconButton';
 import { makeStyles, radius, space } from '@app/theme';
 
-import { type Fit, fitInto, type Size, WHOLE, zoomed } from './pose';
+import { type Fit, fitInto, moved, type Size, WHOLE, zoomed } from './pose';
 import { useWheelZoom } from './useWheelZoom';
 import { glideTo, zoomGesture } from './zoomGesture';
+
+type Direction = -1 | 0 | 1;
 
 export interface ZoomControls {
   zoomIn(): void;
   zoomOut(): void;
+  /** Shows what lies that way: more of an enlarged picture, or else its neighbour. */
+  look(right: Direction, down: Direction): void;
 }
 
 interface ZoomableImageProps {
@@ -80,7 +84,12 @@ export function ZoomableImage({
   };
   const zoomIn = (): void => zoomBy(2);
   const zoomOut = (): void => zoomBy(1 / 2);
-  useImperativeHandle(ref, () => ({ zoomIn, zoomOut }));
+  function look(right: Direction, down: Direction): void {
+    const by = { x: (-right * frame.width) / 8, y: (-down * frame.height) / 8 };
+    if (zoom === 'in') pose.set(moved(pose.get(), by, fit));
+    else if (right) onSwipe?.(right);
+  }
+  useImperativeHandle(ref, () => ({ zoomIn, zoomOut, look }));
   const wheelArea = useWheelZoom((factor, focus) =>
     pose.set(zoomed(pose.get(), factor, focus, fit)),
   );

@@ -10,6 +10,7 @@ import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
+import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { MovePhotoSheet } from './MovePhotoSheet';
@@ -35,6 +36,7 @@ export function PhotoPane({
   const styles = useStyles();
   const navigation = useNavigation();
   const user = useUser();
+  const zoom = useZoomKeys();
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const beside = height === undefined;
   const stop = (): void => setDoing(null);
@@ -49,7 +51,7 @@ export function PhotoPane({
     <View style={[styles.pane, beside ? styles.beside : { height }]}>
       <View style={styles.picture}>
         {beside ? (
-          <ZoomableImage key={photo.id} label="Photo">
+          <ZoomableImage key={photo.id} ref={zoom} label="Photo">
             {image}
           </ZoomableImage>
         ) : (

@@ -1,16 +1,12 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@app/components/IconButton';
-import {
-  ZoomableImage,
-  type ZoomControls,
-} from '@app/components/ZoomableImage';
+import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type ListedPhoto, usePhotoSource } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
 import { makeStyles, radius, space } from '@app/theme';
-
-import { useKeys } from '../../hooks/useKeys';
 
 interface PhotoStageProps {
   photo: ListedPhoto;
@@ -29,7 +25,7 @@ export function PhotoStage({
   onShow,
 }: PhotoStageProps): ReactElement {
   const styles = useStyles();
-  const zoom = useRef<ZoomControls>(null);
+  const zoom = useZoomKeys();
   const thumb = usePhotoSource(id, 'thumb');
   const original = usePhotoSource(id, 'original');
   const pixels = width && height ? { width, height } : undefined;
@@ -38,13 +34,6 @@ export function PhotoStage({
     const neighbour = step > 0 ? next : previous;
     if (neighbour) onShow(neighbour);
   };
-  useKeys({
-    ArrowLeft: () => leaf(-1),
-    ArrowRight: () => leaf(1),
-    '+': () => zoom.current?.zoomIn(),
-    '=': () => zoom.current?.zoomIn(),
-    '-': () => zoom.current?.zoomOut(),
-  });
 
   return (
     <View style={styles.stage}>
