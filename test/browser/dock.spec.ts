@@ -8,6 +8,8 @@ import {
   words,
 } from './support/dock';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a stuffing of 30 photos takes at most 45 taps, from the list to submitted', async ({
   page,
   org,
@@ -126,6 +128,11 @@ test("an admin closes the day's shipments that they were shown, and no other", a
     await org.operator.call('updateShipment', { id, reference });
     await org.operator.call('submitShipment', { id });
   }
+  // Somewhere far from midnight, so that the day does not end during the test.
+  const hour = new Date().getUTCHours();
+  await org.admin.call('updateOrganisation', {
+    timeZone: hour >= 6 && hour < 18 ? 'UTC' : 'Pacific/Auckland',
+  });
   await Promise.all(['EX-1', 'EX-2', 'In doubt'].map(submit));
   await signIn(page, org.admin);
 

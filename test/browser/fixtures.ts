@@ -2,7 +2,7 @@ import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { type Page, test as base, expect } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
 import type { Site } from '../../dev/demo/enrol-team';
 import { findChromium } from '../../dev/environment/chromium';
@@ -16,7 +16,20 @@ import { watchForFaults } from './support/watch-page';
 export { expectAccessible, pickPhotos, signIn } from './support/actions';
 export { expect };
 
+const DISABLED_FEATURES = [
+  // Every new window would load these two, at half a second of CPU, for an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats those that matter here.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 interface Fixtures {
+  /** An option for `test.use`. Without it, the page is spared the 30 MB that Read text needs. */
+  readsText: boolean;
   site: Site;
   /** An organisation that no other test sees. */
   org: TestOrganisation;
@@ -47,10 +60,24 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
       executablePath,
       args: [
         ...args,
+        `--disable-features=${DISABLED_FEATURES}`,
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${cameraFile}`,
       ],
     });
+  },
+
+  readsText: [false, { option: true }],
+
+  page: async ({ page, context, readsText }, use) => {
+    if (!readsText) {
+      // page.route would also turn the browser's cache off.
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Network.enable');
+      await devTools.send('Network.setBlockedURLs', { urls: ['*.onnx'] });
+    }
+    await use(page);
   },
 
   aimCamera: ({ cameraFile, context }, use) =>

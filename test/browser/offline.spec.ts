@@ -11,7 +11,7 @@ import {
 
 const RECOGNITION_FILE = /\.(onnx|wasm|txt)$/;
 
-test.use({ serviceWorkers: 'allow' });
+test.use({ serviceWorkers: 'allow', readsText: true });
 
 test('Acceptance check 8: Offline capture', async ({
   page,

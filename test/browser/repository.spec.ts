@@ -31,11 +31,14 @@ test('an office finds a photo by number, step, user and day, also after a reload
     await page.getByRole('radio', { name, exact: true }).click();
   };
 
+  const now = '2025-06-02T04:00:00Z';
+  await page.clock.setSystemTime(now);
   await signIn(page, org.viewer, '/repository');
   await expect(tiles).toHaveCount(2);
   // A colleague's new photo appears by itself.
   await org.upload(await org.draft(), {
     by: org.admin,
+    takenAt: now,
     step: 'Seal',
     tags: { 'Seal number': 'SL1234' },
   });
@@ -145,6 +148,9 @@ test('an office leafs through a shipment, zooms in on the original and downloads
   );
   expect(hash.digest('hex')).toBe(doors.sha256);
 
+  // While the photo is enlarged, the arrow keys move about in it.
+  await picture.dblclick();
+  await expect(button(page, 'Zoom out')).toBeDisabled();
   await page.keyboard.press('ArrowRight');
   await expect(page).toHaveURL(new RegExp(seal.id));
   await expectZoom(1);

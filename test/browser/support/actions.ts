@@ -32,7 +32,12 @@ export async function pickPhotos(control: Locator, ...photos: Buffer[]) {
 
 /** Checks the page as it stands against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Sending axe to a page that has it already would take longer than the check.
+  const axeSource = (await page.evaluate('!!window.axe')) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    // There are no frames, so axe needs no second window to gather their results in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect(
