@@ -1,6 +1,7 @@
 // Runs every test, and ends with one line that counts them all.
 
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,55 +13,59 @@ import { createTestDatabase } from './support/database';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'stowshot-tests-'));
 process.on('exit', () => rmSync(scratch, { recursive: true }));
-const REPORT = path.join(scratch, 'report.json');
+const reportOf = command => path.join(scratch, `${command}.json`);
 
 const countJestStyle = report => ({
   passed: report.numPassedTests,
   failed: report.numFailedTests,
 });
 
-const RUNNERS = [
-  {
-    command: 'vitest',
-    args: [
-      'run',
-      '--reporter=default',
-      '--reporter=json',
-      `--outputFile.json=${REPORT}`,
-    ],
-    count: countJestStyle,
-  },
-  {
-    command: 'jest',
-    args: ['--config=App/jest.config.js', '--json', `--outputFile=${REPORT}`],
-    count: countJestStyle,
-  },
-  {
-    command: 'playwright',
-    args: ['test', '--reporter=list,json'],
-    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
-    count: ({ stats }) => ({
-      passed: stats.expected,
-      failed: stats.unexpected,
-    }),
-  },
-];
+const VITEST = {
+  command: 'vitest',
+  args: [
+    'run',
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile.json=${reportOf('vitest')}`,
+  ],
+  count: countJestStyle,
+};
+const JEST = {
+  command: 'jest',
+  args: [
+    '--config=App/jest.config.js',
+    '--json',
+    `--outputFile=${reportOf('jest')}`,
+  ],
+  count: countJestStyle,
+};
+const PLAYWRIGHT = {
+  command: 'playwright',
+  args: ['test', '--reporter=list,json'],
+  env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('playwright') },
+  count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
+};
 
-function run({ command, args, env = {}, count }) {
-  rmSync(REPORT, { force: true });
-  const { status, error } = spawnSync(command, args, {
+/** With `stdio` set to "pipe", the output is returned and not shown. */
+async function run({ command, args, env = {}, count }, stdio = 'inherit') {
+  const child = spawn(command, args, {
     cwd: inCheckout(),
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio,
   });
-  if (error) throw error;
-  const { passed = 0, failed = 0 } = existsSync(REPORT)
-    ? count(JSON.parse(readFileSync(REPORT, 'utf8')))
+  const output = [];
+  for (const stream of [child.stdout, child.stderr])
+    stream?.on('data', chunk => output.push(chunk));
+  const [status] = await once(child, 'close');
+
+  const { passed = 0, failed = 0 } = existsSync(reportOf(command))
+    ? count(JSON.parse(readFileSync(reportOf(command), 'utf8')))
     : {};
-  // A file that does not load, or a runner that crashes, fails no single test but must not pass.
   return {
     command,
+    output: Buffer.concat(output),
     passed,
+    // A file that does not load, or a runner that crashes, fails no single test but must not pass.
     failed: status === 0 ? failed : Math.max(failed, 1),
   };
 }
@@ -72,7 +77,11 @@ try {
   exitOnError(error);
 }
 
-const results = RUNNERS.map(run);
+// Jest keeps one core busy, so it runs beside Vitest. The browser tests get the machine to themselves.
+const [vitest, jest] = await Promise.all([run(VITEST), run(JEST, 'pipe')]);
+process.stdout.write(jest.output);
+const results = [vitest, jest, await run(PLAYWRIGHT)];
+
 const total = key => results.reduce((sum, result) => sum + result[key], 0);
 const failing = results
   .filter(({ failed }) => failed > 0)

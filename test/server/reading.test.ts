@@ -38,9 +38,7 @@ test('"Scan from photo" reads a sheet, starts the reader only then, and stores n
   const sheet = await photograph(drawBookingSheet(numbers));
   expect(await scan(sheet)).toMatchObject(numbers);
   expect(readers()).toHaveLength(1);
-  await vi.waitFor(async () =>
-    expect(await server.storedFiles('')).toEqual([]),
-  );
+  await expect.poll(() => server.storedFiles('')).toEqual([]);
 });
 
 test('AI fill reads a stored portrait photo as it is displayed', async () => {
@@ -87,9 +85,12 @@ test('a crash fails the photo being read, and the next one is read', async () =>
   const before = readers().length;
   const crashed = refusalOf(reader.readNumbers(requestFor()));
   const next = reader.readNumbers(requestFor());
-  (await vi.waitUntil(() => readers()[before], { interval: 1 })).kill(
-    'SIGKILL',
-  );
+  (
+    await vi.waitUntil(() => readers()[before], {
+      interval: 1,
+      timeout: 30_000,
+    })
+  ).kill('SIGKILL');
 
   expect(await crashed).toMatchObject({
     status: 503,
