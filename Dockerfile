@@ -8,6 +8,7 @@ WORKDIR /opt/stowshot
 COPY --from=build /release .
 RUN install -d -o node -g node /var/lib/stowshot
 ENV NODE_ENV=production HOST=0.0.0.0 MEDIA_DIR=/var/lib/stowshot
+ENV MALLOC_ARENA_MAX=2 UV_THREADPOOL_SIZE=16
 USER node
 VOLUME /var/lib/stowshot
 EXPOSE 3000
