@@ -4,6 +4,7 @@ import { fn } from 'storybook/test';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { ChipRow } from './ChipRow';
+import { ChipTrack } from './ChipTrack';
 
 const meta = {
   component: Chip,
@@ -29,5 +30,16 @@ export const OneOfSeveral: Story = {
       <Chip {...args} role="radio" selected />
       <Chip {...args} role="radio" label="Submitted" />
     </ChipGroup>
+  ),
+};
+
+export const Joined: Story = {
+  render: args => (
+    <ChipRow label="Filters">
+      <ChipTrack label="Status">
+        <Chip {...args} joined role="radio" selected />
+        <Chip {...args} joined role="radio" label="Submitted" />
+      </ChipTrack>
+    </ChipRow>
   ),
 };

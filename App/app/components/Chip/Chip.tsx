@@ -15,6 +15,8 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   mono?: boolean;
+  /** Inside a ChipTrack, which draws one outline round all its chips. */
+  joined?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -26,6 +28,7 @@ export function Chip({
   icon,
   trailingIcon,
   mono,
+  joined,
   accessibilityLabel,
   ...props
 }: ChipProps): ReactElement {
@@ -38,6 +41,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       style={[
         styles.chip,
+        joined && styles.joined,
         selected && styles.selected,
         props.disabled && styles.disabled,
       ]}
@@ -45,17 +49,15 @@ export function Chip({
     >
       <View style={styles.reach} />
       {icon && <Icon name={icon} color={ink} size={size.iconSmall} />}
-      {!!label && (
-        <Text
-          variant="callout"
-          color={ink}
-          mono={mono}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      )}
+      <Text
+        variant="callout"
+        color={ink}
+        mono={mono}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
       {trailingIcon && (
         <Icon name={trailingIcon} color={ink} size={size.iconSmall} />
       )}
@@ -80,6 +82,12 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: size.border,
     borderColor: colors.separator,
     backgroundColor: colors.card,
+  },
+  joined: {
+    minWidth: size.touch,
+    paddingHorizontal: space.sm,
+    borderColor: colors.transparent,
+    backgroundColor: colors.transparent,
   },
   // Takes presses just above and below the chip. Browsers know no hitSlop.
   reach: {

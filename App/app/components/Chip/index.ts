@@ -1,3 +1,4 @@
 export * from './Chip';
 export * from './ChipGroup';
 export * from './ChipRow';
+export * from './ChipTrack';

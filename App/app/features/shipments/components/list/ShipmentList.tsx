@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
-import { Chip, ChipRow } from '@app/components/Chip';
+import { Chip, ChipRow, ChipTrack } from '@app/components/Chip';
 import { LoadingState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import {
@@ -79,25 +79,28 @@ export function ShipmentList({
       }}
       toolbar={
         <ChipRow label="Filters">
-          <View role="radiogroup" aria-label="Status" style={styles.statuses}>
+          <ChipTrack label="Status">
             {[undefined, ...SHIPMENT_STATUSES].map(status => (
               <Chip
                 key={status ?? 'all'}
+                joined
                 role="radio"
                 label={status ? STATUS_LABELS[status] : 'All'}
                 selected={status === filter.status}
                 onPress={() => onFilter({ status })}
               />
             ))}
-          </View>
-          <FlaggedChip
-            compact={width !== 'tablet'}
-            flagged={filter.flagged}
-            onChange={onFilter}
-          />
+          </ChipTrack>
+          <FlaggedChip flagged={filter.flagged} onChange={onFilter} />
         </ChipRow>
       }
     >
+      {/* Before the endless list, or the Tab key would never reach it. */}
+      {mayCreate && width !== 'desk' && (
+        <View style={styles.floating}>
+          <Button large icon="plus" label="New shipment" onPress={onCreate} />
+        </View>
+      )}
       <FlatList
         key={columns}
         numColumns={columns}
@@ -136,16 +139,13 @@ export function ShipmentList({
           ) : null
         }
         onEndReached={list.loadMore}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
         windowSize={7}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.cards}
       />
-      {mayCreate && width !== 'desk' && (
-        <View style={styles.floating}>
-          <Button large icon="plus" label="New shipment" onPress={onCreate} />
-        </View>
-      )}
     </Screen>
   );
 }
@@ -153,7 +153,6 @@ export function ShipmentList({
 const HALF_GAP = space.md / 2;
 
 const useStyles = makeStyles(({ colors }) => ({
-  statuses: { flexDirection: 'row', gap: space.sm },
   // The last card scrolls clear of the floating button.
   cards: {
     flexGrow: 1,
@@ -165,6 +164,7 @@ const useStyles = makeStyles(({ colors }) => ({
   banner: { margin: HALF_GAP },
   floating: {
     position: 'absolute',
+    zIndex: 1,
     right: space.lg,
     bottom: space.lg,
     borderRadius: radius.lg,
