@@ -48,6 +48,10 @@ test('Acceptance check 9: Report output', async ({
     const desk = await openOtherDevice();
     await desk.setViewportSize({ width: 1440, height: 900 });
     await signIn(desk, org.viewer, '/reports');
+    // The latest is open before one is chosen.
+    await expect(desk.getByRole('document', { name: /^R1/ })).toContainText(
+      'SL1234',
+    );
     await desk.getByRole('button', { name: /R1 Customer report/ }).click();
 
     expect((await downloadOpenReport(desk)).text).toBe(text);

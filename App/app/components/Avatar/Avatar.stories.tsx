@@ -13,5 +13,3 @@ type Story = StoryObj<typeof meta>;
 export const Member: Story = {};
 
 export const Removed: Story = { args: { tone: 'muted' } };
-
-export const Large: Story = { args: { large: true } };

@@ -9,7 +9,6 @@ import { radius, size, type Tone, useTheme } from '@app/theme';
 interface AvatarProps {
   name: string;
   tone?: Tone;
-  large?: boolean;
 }
 
 function initialsOf(name: string): string {
@@ -21,26 +20,14 @@ function initialsOf(name: string): string {
 }
 
 /** Someone's initials. Screen readers skip it, so put the name beside it. */
-export function Avatar({
-  name,
-  tone = 'accent',
-  large,
-}: AvatarProps): ReactElement {
+export function Avatar({ name, tone = 'accent' }: AvatarProps): ReactElement {
   const { colors } = useTheme();
-  const side = large ? size.emblem : size.chip;
   return (
     <View
       aria-hidden
-      style={[
-        styles.disc,
-        { width: side, height: side, backgroundColor: colors[`${tone}Soft`] },
-      ]}
+      style={[styles.disc, { backgroundColor: colors[`${tone}Soft`] }]}
     >
-      <Text
-        variant={large ? 'title' : 'tiny'}
-        color={tone}
-        allowFontScaling={false}
-      >
+      <Text variant="tiny" color={tone} allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
     </View>
@@ -49,6 +36,8 @@ export function Avatar({
 
 const styles = StyleSheet.create({
   disc: {
+    width: size.chip,
+    height: size.chip,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -21,15 +21,23 @@ function describeStep({ items, minPhotos }: Step): string {
   return [...photos, ...tags].join(', ') || 'Photos only';
 }
 
+interface StepListProps {
+  masterId: string;
+  label?: string;
+}
+
 /** A master's steps, to open, put in order and add to. */
-export function StepList({ masterId }: { masterId: string }): ReactElement {
+export function StepList({
+  masterId,
+  label = 'Steps',
+}: StepListProps): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const { steps, move } = useStepOrder(masterId);
 
   return (
     <Group
-      label="Steps"
+      label={label}
       footer={
         steps.length > 0
           ? 'Operators photograph these steps in this order. Changes apply to drafts and new shipments; a submitted shipment keeps the steps it had.'

@@ -15,15 +15,27 @@ import { useReportFile } from '../hooks/useReportFile';
 import { ReportActions } from './ReportActions';
 import { Underway } from './Underway';
 
-interface ReportPreviewProps {
+export function ReportPreview({
+  reportId,
+}: {
+  reportId: string;
+}): ReactElement {
+  const [attempt, setAttempt] = useState(1);
+  return (
+    <Attempt
+      key={`${reportId} ${attempt}`}
+      reportId={reportId}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  );
+}
+
+interface AttemptProps {
   reportId: string;
   onRetry: () => void;
 }
 
-export function ReportPreview({
-  reportId,
-  onRetry,
-}: ReportPreviewProps): ReactElement {
+function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
   const { PdfView } = useDevice().documents;
   const online = useOnline();
   const onPhone = useWidthClass() === 'phone';

@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 
+import type { ReportRun } from '@stowshot/data';
+
 import { Screen } from '@app/components/Screen';
-import { useHasUploads, useServerList } from '@app/data';
+import { type ServerList, useHasUploads } from '@app/data';
 import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 
 import { EarlierReports } from './EarlierReports';
 import { GenerateGroup } from './GenerateGroup';
 
+interface ReportsPaneProps {
+  reports: ServerList<ReportRun>;
+  openReportId?: string;
+}
+
 /** The Reports tab, which on a desk stays beside the open report. */
 export function ReportsPane({
+  reports,
   openReportId,
-}: {
-  openReportId?: string;
-}): ReactElement {
-  const reports = useServerList('listReports', {});
+}: ReportsPaneProps): ReactElement {
   const uploads = useHasUploads() && <UploadsButton />;
   return (
     <Screen

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { SplitView } from '@app/components/SplitView';
+import { useServerList } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { ReportPreview } from '../components/ReportPreview';
@@ -10,14 +11,10 @@ export function ReportPreviewScreen({
   route,
 }: ScreenProps<'ReportPreview'>): ReactElement {
   const { reportId } = route.params;
-  const [attempt, setAttempt] = useState(1);
+  const reports = useServerList('listReports', {});
   return (
-    <SplitView list={<ReportsPane openReportId={reportId} />}>
-      <ReportPreview
-        key={`${reportId} ${attempt}`}
-        reportId={reportId}
-        onRetry={() => setAttempt(attempt + 1)}
-      />
+    <SplitView list={<ReportsPane reports={reports} openReportId={reportId} />}>
+      <ReportPreview reportId={reportId} />
     </SplitView>
   );
 }

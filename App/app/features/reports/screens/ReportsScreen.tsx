@@ -1,21 +1,36 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
-import { EmptyState } from '@app/components/EmptyState';
+import { LoadingState } from '@app/components/EmptyState';
 import { SplitView } from '@app/components/SplitView';
+import { useServerList } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
+import { ReportPreview } from '../components/ReportPreview';
 import { ReportsPane } from '../components/ReportsPane';
 
+/** A larger report is downloaded only when someone opens it. */
+const MOST_BYTES_UNASKED = 20_000_000;
+
+/** A desk shows the latest report beside the list, until one is chosen. */
 export function ReportsScreen(): ReactElement {
-  if (useWidthClass() !== 'desk') return <ReportsPane />;
+  const reports = useServerList('listReports', {});
+  const onDesk = useWidthClass() === 'desk';
+  const focused = useIsFocused();
+
+  // It stays on one report while in view: a colleague's new one must not change what is being read.
+  const [readId, setReadId] = useState<string>();
+  const shown =
+    reports.items.find(({ id }) => focused && id === readId) ??
+    reports.items.find(({ sizeBytes }) => sizeBytes <= MOST_BYTES_UNASKED);
+  if (shown?.id !== readId) setReadId(shown?.id);
+
+  if (onDesk && reports.loading)
+    return <LoadingState label="Loading reports" />;
+  if (!onDesk || !shown) return <ReportsPane reports={reports} />;
   return (
-    <SplitView list={<ReportsPane />}>
-      <EmptyState
-        icon="file-document-outline"
-        tone="muted"
-        title="No report open"
-        message="A report opens here, ready to read and download."
-      />
+    <SplitView list={<ReportsPane reports={reports} openReportId={shown.id} />}>
+      {focused && <ReportPreview reportId={shown.id} />}
     </SplitView>
   );
 }

@@ -1,41 +1,37 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '@app/components/Avatar';
-import { Frame } from '@app/components/Frame';
+import { Screen } from '@app/components/Screen';
 import { SplitView } from '@app/components/SplitView';
-import { Text } from '@app/components/Text';
-import { useUser } from '@app/data';
+import {
+  useHasRole,
+  useMastersInUse,
+  useOrganisation,
+  useUser,
+} from '@app/data';
+import { StepList } from '@app/features/master/components/StepList';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { space } from '@app/theme';
 
 import { AccountFacts } from '../components/AccountFacts';
 import { SettingsList } from '../components/SettingsList';
 
+/** Until a row is chosen, a desk shows the account beside the list, and to an admin the steps as well. */
 export function SettingsScreen(): ReactElement {
   const user = useUser();
+  const organisation = useOrganisation();
+  const isAdmin = useHasRole('admin');
+  const [master] = useMastersInUse();
   if (useWidthClass() !== 'desk' || !user) return <SettingsList />;
 
   return (
     <SplitView list={<SettingsList />}>
-      <Frame header={null}>
-        <View style={styles.portrait}>
-          <Avatar large name={user.displayName} />
-          <Text variant="title" heading={2} centered>
-            {user.displayName}
-          </Text>
-        </View>
-        <AccountFacts user={user} />
-      </Frame>
+      {organisation && (
+        <Screen title={organisation.name}>
+          <AccountFacts user={user} />
+          {isAdmin && master && (
+            <StepList masterId={master.id} label={`Steps: ${master.name}`} />
+          )}
+        </Screen>
+      )}
     </SplitView>
   );
 }
-
-const styles = StyleSheet.create({
-  portrait: {
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.xl,
-    paddingTop: space.xxxl,
-  },
-});

@@ -28,8 +28,12 @@ const BESIDE_THE_LIST: (keyof StackParams)[] = [
   'ShipmentDetail',
   'NewShipment',
   'EditShipment',
+  'ShipmentHistory',
+  'ShipmentLinks',
+  'ShipmentReports',
   'ImportShipments',
   'CloseDay',
+  'Uploads',
 ];
 
 interface ShipmentsDeskProps {
