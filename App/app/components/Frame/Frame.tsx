@@ -17,6 +17,8 @@ export interface FrameProps {
   width?: 'readable' | 'wide' | 'full';
   /** False when the content scrolls by itself, as a FlatList does. */
   scroll?: boolean;
+  /** For long content that may hold no control: the keyboard then needs a stop on it to scroll it. */
+  textOnly?: boolean;
   /** Pull to refresh. A FlatList takes `useRefreshControl` instead. */
   onRefresh?: () => Promise<unknown>;
   /** The main actions, which stay under the thumb. */
@@ -29,6 +31,7 @@ export function Frame({
   header,
   width = 'readable',
   scroll = true,
+  textOnly,
   onRefresh,
   footer,
   children,
@@ -53,8 +56,9 @@ export function Frame({
         {scroll ? (
           <ScrollView
             refreshControl={refreshControl}
+            tabIndex={textOnly ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
-            style={styles.fill}
+            style={styles.scroller}
             contentContainerStyle={[column, styles.content]}
           >
             {children}
@@ -75,6 +79,7 @@ export function Frame({
 const useStyles = makeStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  scroller: { flex: 1, outlineOffset: -size.ring },
   content: { flexGrow: 1, paddingTop: space.sm },
   footer: { borderTopWidth: size.hairline, borderColor: colors.separator },
   actions: {

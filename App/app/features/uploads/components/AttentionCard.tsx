@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';
+import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { notifyOfError } from '@app/components/Notice';
 import { discardEntry, sendAgain } from '@app/features/outbox';
@@ -73,24 +74,35 @@ export function AttentionCard({
       <EntryRow
         entry={first}
         label={photos.length > 1 ? countOf(photos.length, 'photo') : undefined}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label="Discard"
+            color="wrong"
+            onPress={() => void discard().catch(notifyOfError)}
+            style={styles.discard}
+          />
+        }
       />
       <View style={styles.body}>
         <InlineMessage tone="wrong" message={reason} />
         <View style={styles.actions}>
           {photos.length === 0 &&
             CORRECTABLE.includes(first.refusal?.code ?? '') && (
-              <Button label="Correct" onPress={correct} />
+              <Button label="Correct" onPress={correct} style={styles.action} />
             )}
           {photos.length > 0 && (
             <>
               <Button
                 label="Move to another shipment"
                 onPress={() => setMoving(true)}
+                style={styles.action}
               />
               <Button
                 kind="secondary"
                 label="Save to device"
                 onPress={() => void saveToDevice(photos).catch(notifyOfError)}
+                style={styles.action}
               />
             </>
           )}
@@ -100,11 +112,7 @@ export function AttentionCard({
             onPress={() =>
               void dispatch(sendAgain(entries)).catch(notifyOfError)
             }
-          />
-          <Button
-            kind="destructive"
-            label="Discard"
-            onPress={() => void discard().catch(notifyOfError)}
+            style={styles.action}
           />
         </View>
       </View>
@@ -122,4 +130,6 @@ export function AttentionCard({
 const styles = StyleSheet.create({
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+  discard: { marginRight: -space.sm },
 });

@@ -41,7 +41,7 @@ export function EntryRow({
       label={label ?? description}
       detail={[entry.reference, formatTime(entry.madeAt, 'D MMM, HH:mm')]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       leading={
         <View style={styles.picture}>
           {entry.kind === 'addPhoto' ? (

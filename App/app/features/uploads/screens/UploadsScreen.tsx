@@ -7,6 +7,7 @@ import { Group } from '@app/components/Group';
 import { Screen } from '@app/components/Screen';
 import { useOnline, useOutboxCounts } from '@app/data';
 import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
+import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import { retryRequested } from '@app/features/sync/slice';
 import {
   everywhere,
@@ -43,7 +44,7 @@ export function UploadsScreen(): ReactElement {
     <Screen
       title="Uploads"
       subtitle={counts.total > 0 ? describeOutbox(counts) : undefined}
-      width="readable"
+      textOnly
       footer={
         online &&
         counts.sendable > 0 && (
@@ -56,15 +57,7 @@ export function UploadsScreen(): ReactElement {
         )
       }
     >
-      {!online && (
-        <Banner
-          inset
-          tone="waiting"
-          icon="cloud-off-outline"
-          title="No connection"
-          message="Carry on working. Everything is kept on this device, and sent as soon as the server can be reached."
-        />
-      )}
+      <OfflineBanner message="Carry on working: everything is kept on this device, and is sent when the connection returns." />
       {online && !!setback && (
         <Banner
           inset
@@ -75,7 +68,10 @@ export function UploadsScreen(): ReactElement {
         />
       )}
       {refused.length > 0 && (
-        <Group label="Needs attention">
+        <Group
+          label="Needs attention"
+          footer="It stays on this device until you decide. Whatever depends on it is on hold."
+        >
           {refused.slice(0, ROWS_SHOWN).map(work => (
             <AttentionCard key={work.first.id} {...work} />
           ))}
