@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { LoadingState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import type { PdfViewProps } from '@app/device';
@@ -54,6 +55,7 @@ export function PdfView({
       >
         <div className="pdfViewer" style={PAGES} />
       </div>
+      {!position && <LoadingState label="Opening the report" />}
       {position && (
         <View style={styles.controls}>
           <IconButton

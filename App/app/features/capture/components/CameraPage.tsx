@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
+import { LoadingState } from '@app/components/EmptyState';
 import {
   type CameraAbilities,
   type CameraControls,
@@ -111,6 +112,11 @@ export function CameraPage({
                   access.reportFailure();
                 }}
               />
+            )}
+            {!blocked && !abilities && (
+              <View style={StyleSheet.absoluteFill}>
+                <LoadingState label="Starting the camera" />
+              </View>
             )}
             {shutter.blinking && (
               <View style={[StyleSheet.absoluteFill, styles.blink]} />
