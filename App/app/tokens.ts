@@ -20,6 +20,8 @@ const photoColors = {
   photoBackdrop: '#000000',
   photoScrim: 'rgba(0, 0, 0, 0.62)',
   onPhoto: '#FFFFFF',
+  /** The keyboard's ring, which must show on light screens and dark ones alike. */
+  focus: '#1E8F9E',
   /** Behind a logo, which is drawn for white. */
   paper: '#FFFFFF',
   transparent: 'transparent',

@@ -7,13 +7,14 @@ import { darkTheme, lightTheme, size, type Theme } from '@app/theme';
 // :where has no specificity, so that a component's own style wins.
 const themed = ({ colors }: Theme): string => `
   html { background: ${colors.background}; caret-color: ${colors.accent}; scrollbar-color: ${colors.border} transparent; }
-  :where(:focus-visible) { outline: ${size.ring}px solid ${colors.accent}; outline-offset: ${size.ring}px; }`;
+  :where(:focus-visible) { outline: ${size.ring}px solid ${colors.focus}; outline-offset: ${size.ring}px; }`;
 
 const PAGE_CSS = `
   html, body, #root { height: 100%; }
   #root { display: flex; }
   html { -webkit-font-smoothing: antialiased; }
   * { scrollbar-width: thin; }
+  input { text-overflow: ellipsis; }
   h1:focus { outline: none; }
   ${themed(lightTheme)}
   @media (prefers-color-scheme: dark) { ${themed(darkTheme)} }`;

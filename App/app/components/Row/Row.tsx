@@ -46,7 +46,7 @@ export function Row({
     <>
       <RowContent {...label} color={disabled ? 'muted' : LABEL_COLORS[kind]} />
       {!!value && (
-        <Text color="muted" numberOfLines={2} style={rowStyles.value}>
+        <Text color="muted" numberOfLines={4} style={rowStyles.value}>
           {value}
         </Text>
       )}

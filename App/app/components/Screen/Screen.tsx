@@ -12,6 +12,8 @@ import { useGoBack } from './useGoBack';
 
 /** The characters that fit between Back and three actions on a phone. */
 const SHORT_TITLE = 14;
+/** The same on anything wider, where the type is larger and the actions have labels. */
+const SHORT_WIDE_TITLE = 24;
 
 interface ScreenProps extends FrameProps {
   title: string;
@@ -38,8 +40,12 @@ export function Screen({
   const goBack = useGoBack();
   const onPhone = useWidthClass() === 'phone';
   const leave = back && goBack;
-  const compactVariant =
-    actions && title.length > SHORT_TITLE ? 'heading' : 'title';
+
+  function titleVariant(): 'largeTitle' | 'title' | 'heading' {
+    if (leave && onPhone)
+      return actions && title.length > SHORT_TITLE ? 'heading' : 'title';
+    return title.length > SHORT_WIDE_TITLE ? 'title' : 'largeTitle';
+  }
 
   const header = (
     <View style={styles.header}>
@@ -53,15 +59,11 @@ export function Screen({
           />
         )}
         <View style={styles.titles}>
-          <Text
-            variant={leave && onPhone ? compactVariant : 'largeTitle'}
-            heading={1}
-            numberOfLines={2}
-          >
+          <Text variant={titleVariant()} heading={1} numberOfLines={3}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
