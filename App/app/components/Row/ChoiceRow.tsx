@@ -29,7 +29,14 @@ export function ChoiceRow({
       style={rowStyles.row}
     >
       <RowContent {...label} color={disabled ? 'muted' : undefined} />
-      <Icon name="check" color={selected ? 'accent' : 'transparent'} />
+      {multiple ? (
+        <Icon
+          name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={selected ? 'accent' : 'border'}
+        />
+      ) : (
+        <Icon name="check" color={selected ? 'accent' : 'transparent'} />
+      )}
     </Touchable>
   );
 }
