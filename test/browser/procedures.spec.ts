@@ -25,7 +25,7 @@ test('an admin adds a ready-made master, and a shipment follows its hints, check
   await button(page, 'Add').click();
   await row(page, '1. Doors').click();
   await field(page, 'Hint').fill(hint);
-  await field(page, 'Least number of photos').fill('2');
+  await field(page, 'Minimum photos').fill('2');
   await button(page, 'Save').click();
   await expect(row(page, '1. Doors')).toContainText('At least 2 photos');
 

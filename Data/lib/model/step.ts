@@ -76,7 +76,7 @@ export const stepFieldsSchema = z.object({
   name: lineSchema('Step name', 80),
   hint: optionalLineSchema('Hint', 200).optional(),
   minPhotos: countSchema(
-    'Least number of photos',
+    'Minimum photos',
     LIMITS.minPhotosPerStep,
     0,
   ).optional(),

@@ -49,7 +49,7 @@ export function EnterOrganisationScreen(): ReactElement {
   return (
     <AccountFrame
       title="Join or create an organisation"
-      lead={`Shipments and photos belong to an organisation, and ${user?.email} is not in one.`}
+      lead={`Shipments and photos belong to an organisation. You are signed in as ${user?.email}.`}
       links={[{ label: 'Sign out', onPress: () => dispatch(signOut()) }]}
     >
       <ChipGroup role="radiogroup" label="Create or join">

@@ -12,7 +12,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
       lead="First we send a link, to confirm that the address is yours. If you were invited, use the link in your invitation instead."
       email={route.params?.email}
       describeSent={email =>
-        `A message is on its way to ${email}. It says how to go on.`
+        `A message is on its way to ${email}. Open it to continue.`
       }
     />
   );

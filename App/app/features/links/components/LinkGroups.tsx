@@ -33,7 +33,7 @@ export function LinkGroups({
         />
       )}
       {live.length > 0 && (
-        <Group label="Links that work">
+        <Group label="Active links">
           {live.map(link => (
             <LiveLink key={link.id} link={link} />
           ))}

@@ -80,9 +80,9 @@ export function NewLinkForm({
       />
       <View>
         <Text variant="callout" strong>
-          Works for
+          Expires after
         </Text>
-        <ChipGroup role="radiogroup" label="Works for">
+        <ChipGroup role="radiogroup" label="Expires after">
           {LIFETIMES.map(lifetime => (
             <Chip
               key={lifetime}

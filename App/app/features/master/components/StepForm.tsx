@@ -92,6 +92,8 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
                 name="name"
                 label="Step name"
                 autoFocus={!step}
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('hint')}
               />
               <FormField
                 control={control}
@@ -104,11 +106,12 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
               <FormField
                 control={control}
                 name="minPhotos"
-                label="Least number of photos"
-                hint="A shipment cannot be submitted with fewer."
+                label="Minimum photos"
+                hint="Submit needs this many. With 0, there is no minimum."
                 inputMode="numeric"
                 mono
                 selectTextOnFocus
+                onSubmitEditing={editor.save}
               />
             </Group>
             <ItemList

@@ -97,7 +97,7 @@ export function SettingsList({
           <Row
             icon="cloud-upload-outline"
             label="Uploads"
-            value={outbox.total > 0 ? describeOutbox(outbox) : 'All sent'}
+            value={outbox.total > 0 ? describeOutbox(outbox) : 'All uploaded'}
             onPress={() => navigation.navigate('Uploads')}
           />
         )}

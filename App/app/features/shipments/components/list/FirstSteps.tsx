@@ -32,8 +32,8 @@ export function FirstSteps(): ReactElement | null {
         />
         <Row
           icon="file-document-outline"
-          label="Design your PDF"
-          detail="What a customer receives"
+          label="Make a report template"
+          detail="The PDF that a customer receives"
           onPress={() => navigation.navigate('Templates')}
         />
       </Group>

@@ -38,7 +38,7 @@ export function ListActions({
     mayClose && {
       icon: 'lock-outline',
       label: 'Close a day',
-      detail: 'Its submitted shipments, in one go',
+      detail: 'Lock all that was submitted that day',
       onPress: () => navigation.navigate('CloseDay'),
     },
   ];
