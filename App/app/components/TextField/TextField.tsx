@@ -98,6 +98,8 @@ export function TextField({
             spellCheck: false,
             autoComplete: 'off',
           })}
+          // Enter leaves the focus here, for when the form is refused.
+          {...(input.onSubmitEditing && { blurOnSubmit: false })}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -51,7 +51,6 @@ export function useAccountForm<
         control: form.control,
         name,
         enterKeyHint: later.length > 0 ? 'next' : 'go',
-        blurOnSubmit: false,
         onSubmitEditing() {
           const empty = later.find(other => !form.getValues(other));
           if (empty) form.setFocus(empty);

@@ -49,6 +49,7 @@ export function ShipmentHistoryScreen({
     <Screen
       title="History"
       subtitle={deletion ? `${deletion.subject}, deleted` : shipment?.reference}
+      textOnly
       onRefresh={refresh}
     >
       {shipment?.waiting && (

@@ -111,6 +111,7 @@ export function TemplateForm({
                 label="Header text"
                 placeholder={reportTitle('')}
                 hint="The title on the first page."
+                onSubmitEditing={editor.save}
               />
             </Group>
             {!!fieldState.error?.message && (

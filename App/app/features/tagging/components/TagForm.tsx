@@ -46,6 +46,10 @@ export function TagForm({
   const inputs = useRef<Record<string, TextInput | null>>({});
   const allFields = items.filter(takesInput);
 
+  /** A check takes no typing, so before one Enter only puts the keyboard away. */
+  const moveTo = ({ id, kind }: FormItem): (() => void) | undefined =>
+    kind === 'check' ? undefined : () => inputs.current[id]?.focus();
+
   function renderField(item: FormItem): ReactElement {
     const next = allFields[allFields.indexOf(item) + 1];
     return (
@@ -59,9 +63,7 @@ export function TagForm({
           input={{
             ref: input => void (inputs.current[item.id] = input),
             enterKeyHint: next ? 'next' : 'done',
-            onSubmitEditing: next
-              ? () => inputs.current[next.id]?.focus()
-              : onSubmit,
+            onSubmitEditing: next ? moveTo(next) : onSubmit,
           }}
         />
         {renderBelow?.(item)}
