@@ -12,9 +12,10 @@ import { damageSchema, parseOrRefuse, type Step } from '@stowshot/data';
 import { useConfirm } from '@app/components/Confirm';
 import { Editor, type EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { useAllSteps, usePhotoSource } from '@app/data';
+import { useAllSteps } from '@app/data';
+import { DamageField } from '@app/features/flags/components/DamageField';
+import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
-import { FillNote } from '@app/features/reading/components/FillNote';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
@@ -23,11 +24,10 @@ import { formItems, takesInput, takesText } from '../formItems';
 import { useTagging } from '../hooks/useTagging';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
+import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
-import { DamageField } from '@app/features/flags/components/DamageField';
-import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
 
 /** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
@@ -44,7 +44,6 @@ export function TagEditor({
   const { width, height } = useWindowDimensions();
   const editor = useRef<EditorControls>(null);
   const scroller = useRef<ScrollView>(null);
-  const image = usePhotoSource(photo.id, 'preview');
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
   const { draft, review, fills, tray, tools, resultCount } = useTagging(
@@ -147,12 +146,14 @@ export function TagEditor({
                     shipmentId={shipment.id}
                   />
                 )}
-                <FillNote
-                  fills={fills}
-                  field={item}
-                  value={draft.values[item.id] ?? ''}
-                  image={image}
-                />
+                {fills.notes[item.id] && (
+                  <PhotoFillNote
+                    fills={fills}
+                    field={item}
+                    value={draft.values[item.id] ?? ''}
+                    photoId={photo.id}
+                  />
+                )}
               </>
             )}
           />
