@@ -4,8 +4,11 @@ import type { Readable } from 'node:stream';
 export interface StagedFile {
   path: string;
   sizeBytes: number;
-  /** Puts it in the store, whole or not at all. Once this resolves, it survives a power cut. */
-  keep(key: string): Promise<void>;
+  /**
+   * Puts it in the store, whole or not at all, and only once `allowed` has resolved. When this resolves, it
+   * survives a power cut.
+   */
+  keep(key: string, allowed?: Promise<void>): Promise<void>;
   /** Does nothing once the file is kept. */
   discard(): Promise<void>;
 }
@@ -22,6 +25,8 @@ export interface FileStore {
   /** Null if there is no such file. */
   open(key: string): Promise<OpenedFile | null>;
   has(key: string): Promise<boolean>;
+  /** Where a file lies, if the store is on this machine's disk. */
+  pathOf?(key: string): string;
   /** Every key, in no particular order. */
   list(): AsyncIterable<string>;
   /** Removes files in the given order. One that is already gone is no fault. */

@@ -14,9 +14,8 @@ async function syncToDisk(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** A file is durable only once its content, its name, and the name of every new folder above it are. */
+/** A file whose content is on disk is durable only once its name, and that of every new folder above it, are too. */
 async function moveDurably(from: string, to: string): Promise<void> {
-  await syncToDisk(from);
   const firstMade = await fs.mkdir(dirname(to), { recursive: true });
   await fs.rename(from, to);
   const existing = dirname(firstMade ?? to);
@@ -35,8 +34,10 @@ async function* keysUnder(root: string, prefix = ''): AsyncGenerator<string> {
 export async function openFolderStore(folder: string): Promise<FileStore> {
   const root = resolve(folder);
   // Inside the store, so that keeping a file is a rename.
-  const staging = await openStaging(join(root, STAGING_FOLDER), (path, key) =>
-    moveDurably(path, join(root, key)),
+  const staging = await openStaging(
+    join(root, STAGING_FOLDER),
+    (path, key) => moveDurably(path, join(root, key)),
+    syncToDisk,
   );
 
   return {
@@ -57,6 +58,8 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
     async has(key) {
       return (await fs.stat(join(root, key)).catch(nullIfMissing)) !== null;
     },
+
+    pathOf: key => join(root, key),
 
     list: () => keysUnder(root),
 

@@ -49,10 +49,11 @@ async function writeChunks(
   }
 }
 
-/** Holds files in a local folder until `moveToStore` takes them away. */
+/** Holds files in a local folder until `prepare` has readied them and `moveToStore` takes them away. */
 export async function openStaging(
   folder: string,
   moveToStore: (path: string, key: string) => Promise<void>,
+  prepare?: (path: string) => Promise<void>,
 ): Promise<Pick<FileStore, 'stage' | 'sweep' | 'check'>> {
   await fs.mkdir(folder, { recursive: true, mode: 0o750 });
 
@@ -67,7 +68,8 @@ export async function openStaging(
       return {
         path,
         sizeBytes: await writeChunks(path, chunks),
-        async keep(key) {
+        async keep(key, allowed) {
+          await Promise.all([prepare?.(path), allowed]);
           await moveToStore(path, key);
           isKept = true;
         },

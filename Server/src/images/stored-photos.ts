@@ -38,7 +38,10 @@ async function writeCopies(
   files: FileStore,
   storagePath: string,
 ): Promise<void> {
-  const original = await readWhole(files, storagePath);
+  if (!(await files.has(storagePath))) return;
+  // By its path, a photo is decoded without ever being in memory whole.
+  const original =
+    files.pathOf?.(storagePath) ?? (await readWhole(files, storagePath));
   if (!original) return;
   // Decoding the original is most of the work, so the smaller copies are made from the preview.
   const upright = await openUpright(original);

@@ -138,8 +138,7 @@ export async function uploadPhoto(
     ...(await timingOf(upload, exif)),
   };
 
-  await noteNewFile(db, id, storagePath);
-  await image.keep(storagePath);
+  await image.keep(storagePath, noteNewFile(db, id, storagePath));
   // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
   let inUse = false;
   try {

@@ -1,3 +1,5 @@
+import { getPriority, setPriority } from 'node:os';
+
 import { createBirpc } from 'birpc';
 
 import { renderReport, type ReportContent } from '@stowshot/report-pdf';
@@ -9,6 +11,10 @@ export interface ServerCalls {
     longEdge: number,
   ): Promise<Buffer | null>;
 }
+
+// Short requests get the processor first. No lower than this, because someone is waiting for the report too.
+const NICENESS = 5;
+setPriority(Math.max(getPriority(), NICENESS));
 
 const underWay = new Map<string, AsyncIterator<Buffer, undefined>>();
 

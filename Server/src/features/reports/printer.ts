@@ -23,12 +23,13 @@ interface PrinterProcess {
 }
 
 const IDLE_LIMIT_MS = 60_000;
+// Each photo is garbage a moment after it arrives. Under these limits it is cleared away before it piles up.
+const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=1024'];
 
 function startProcess(served: ServerCalls): PrinterProcess {
   const { filename, execArgv } = childEntry(import.meta.url, 'printer');
   const child = fork(filename, {
-    // Each photo is garbage a moment after it arrives. A small nursery clears it away before it piles up.
-    execArgv: [...execArgv, '--max-semi-space-size=4'],
+    execArgv: [...execArgv, ...HEAP_LIMITS],
     serialization: 'advanced',
   });
   const calls = createBirpc<PrinterCalls, ServerCalls>(served, {
