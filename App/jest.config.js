@@ -4,6 +4,8 @@ module.exports = {
   roots: ['App/app', 'App/native', 'test/phone'],
   // Vitest runs every other *.test.ts.
   testMatch: ['**/*.test.tsx', '**/App/native/**/*.test.ts'],
+  // Workers would each translate React Native for themselves.
+  maxWorkers: 1,
   testTimeout: 120_000,
   // The app's cache of replies leaves timers of a minute behind.
   forceExit: true,
@@ -17,6 +19,8 @@ module.exports = {
     '^@app/(.*)$': '<rootDir>/App/app/$1',
   },
   transform: {
+    'node_modules/(?!@?react-native/).+\\.(js|ts|tsx)$':
+      '<rootDir>/test/phone/transform-library.cjs',
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
       {
@@ -29,5 +33,7 @@ module.exports = {
   },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@reduxjs|react-redux|exifreader|immer|uuid)',
+    // Two megabytes of plain JavaScript.
+    'Renderer/implementations',
   ],
 };

@@ -1,3 +1,5 @@
+import './load-screens';
+
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 

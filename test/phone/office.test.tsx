@@ -1,3 +1,5 @@
+import './load-screens';
+
 import {
   configure,
   fireEvent,
