@@ -1,26 +1,32 @@
-import { defineConfig } from 'vite';
+import { readFileSync } from 'node:fs';
+
+import { defineConfig, normalizePath } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import { iconFont } from './vite/icon-font.mts';
 import { offline } from './vite/offline.mts';
 import { recognition } from './vite/recognition.mts';
 
+const APP = normalizePath(`${import.meta.dirname}/app`);
+const WORKLETS = /react-native-(gesture-handler|reanimated|worklets)|'worklet'/;
+
+const hasWorklets = (file: string): boolean =>
+  file.startsWith(APP) && WORKLETS.test(readFileSync(file, 'utf8'));
+
 export default defineConfig({
   root: `${import.meta.dirname}/web`,
   plugins: [
     rnw({
-      // Only the app's own gestures need the worklets plugin; run over libraries, it slows the build and swells the bundle.
+      // Only the app's own gestures need the worklets plugin; run over all else, it slows the build and swells the bundle.
       babel: id => ({
-        plugins: id.includes('node_modules')
-          ? []
-          : ['react-native-worklets/plugin'],
+        plugins: hasWorklets(id) ? ['react-native-worklets/plugin'] : [],
       }),
     }),
     iconFont(),
     recognition(),
     offline(),
   ],
-  resolve: { alias: { '@app': `${import.meta.dirname}/app` } },
+  resolve: { alias: { '@app': APP } },
   server: {
     warmup: { clientFiles: ['../app/features/*/screens/*Screen.tsx'] },
   },
