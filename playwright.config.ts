@@ -7,7 +7,8 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: `test-results/${process.env.BROWSER_RUN}`,
   fullyParallel: true,
-  workers: 2,
+  // Tests also wait, for mail or the next sync, so it takes three to keep two cores busy.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

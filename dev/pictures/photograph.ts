@@ -76,7 +76,7 @@ function throughLens(
   return seen;
 }
 
-/** Turns a scene into a baseline JPEG, which Chromium also takes as a camera's feed. */
+/** Turns a scene into a JPEG. */
 export async function photograph(
   svg: string,
   shot: Shot = {},

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { teamAt } from '../../dev/demo/accounts';
 import { createOrganisation, plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  pickWithoutCamera,
+  signIn,
+  test,
+} from './fixtures';
 import { button, field, words } from './support/dock';
 import { downloadOpenReport, password, row, tab } from './support/office';
 
@@ -76,10 +82,7 @@ test.describe(() => {
       await field(page, 'Reference').fill('R1');
       await button(page, 'Save').click();
       await button(page, 'Add a photo to Reefer unit').click();
-      await pickPhotos(
-        button(page, 'Gallery'),
-        await plainPicture().jpeg().toBuffer(),
-      );
+      await pickWithoutCamera(page, await plainPicture().jpeg().toBuffer());
       await field(page, 'Set point').fill('-18.5');
       await button(page, 'Save').click();
       await button(page, 'Report').click();

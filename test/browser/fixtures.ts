@@ -11,9 +11,15 @@ import {
   plainPicture,
   type TestOrganisation,
 } from '../support/organisation';
+import { filmOf } from './support/camera-feed';
 import { watchForFaults } from './support/watch-page';
 
-export { expectAccessible, pickPhotos, signIn } from './support/actions';
+export {
+  expectAccessible,
+  pickPhotos,
+  pickWithoutCamera,
+  signIn,
+} from './support/actions';
 export { expect };
 
 const DISABLED_FEATURES = [
@@ -46,8 +52,9 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const folder = await mkdtemp(path.join(tmpdir(), 'stowshot-camera-'));
-      const file = path.join(folder, 'feed.mjpeg');
-      await plainPicture(1600, 1200).jpeg().toFile(file);
+      const file = path.join(folder, 'feed.y4m');
+      const wall = await plainPicture(800, 600).jpeg().toBuffer();
+      await writeFile(file, await filmOf(wall));
       await use(file);
       await rm(folder, { recursive: true });
     },
@@ -83,7 +90,7 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
   aimCamera: ({ cameraFile, context }, use) =>
     use(async jpeg => {
       // Renamed into place, because an open camera has the old file mapped into memory.
-      await writeFile(`${cameraFile}.next`, jpeg);
+      await writeFile(`${cameraFile}.next`, await filmOf(jpeg));
       await rename(`${cameraFile}.next`, cameraFile);
       await context.grantPermissions(['camera']);
     }),

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { drawDoors, photograph } from '../../dev/pictures';
 import { readPdf } from '../support/read-pdf';
-import { expect, pickPhotos, signIn, test } from './fixtures';
+import { expect, pickWithoutCamera, signIn, test } from './fixtures';
 import { button, field } from './support/dock';
 
 test('an operator photographs a container, has its number read, finds it again and gets the PDF', async ({
@@ -26,8 +26,8 @@ test('an operator photographs a container, has its number read, finds it again a
 
   await test.step('add a photo of the doors, and let AI fill read it', async () => {
     await button(page, 'Capture').click();
-    await pickPhotos(
-      button(page, 'Gallery'),
+    await pickWithoutCamera(
+      page,
       await photograph(drawDoors({ containerNo: 'CSQU3054383' })),
     );
     await button(page, 'AI fill').click();

@@ -1,6 +1,6 @@
 import { drawCartonLabel, drawSeal, photograph } from '../../dev/pictures';
 import { plainPicture } from '../support/organisation';
-import { expect, pickPhotos, signIn, test } from './fixtures';
+import { expect, pickWithoutCamera, signIn, test } from './fixtures';
 import {
   button,
   captureAddress,
@@ -78,9 +78,8 @@ test('after a reload without a connection, text and codes are read from first us
   await context.setOffline(true);
 
   await page.goto(captureAddress(shipment, org.stepId('Seal')));
-  await expect(button(page, 'Settings')).toBeVisible();
-  await pickPhotos(
-    button(page, 'Gallery'),
+  await pickWithoutCamera(
+    page,
     await photograph(drawSeal({ sealNo: 'SL482913' })),
   );
   await expect(page).toHaveURL(/tags$/);
@@ -91,9 +90,8 @@ test('after a reload without a connection, text and codes are read from first us
   await expect(page).toHaveURL(`/shipments/${shipment.id}`);
 
   await page.goto(captureAddress(shipment, org.stepId('Loading')));
-  await expect(button(page, 'Settings')).toBeVisible();
-  await pickPhotos(
-    button(page, 'Gallery'),
+  await pickWithoutCamera(
+    page,
     await photograph(
       await drawCartonLabel({ content: 'PAL-0042', format: 'Code128' }),
     ),

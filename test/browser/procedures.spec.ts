@@ -1,6 +1,12 @@
 import { addMaster } from '../support/masters';
 import { plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  pickWithoutCamera,
+  signIn,
+  test,
+} from './fixtures';
 import { button, expectStored, field, words } from './support/dock';
 import { row, tab } from './support/office';
 
@@ -82,8 +88,7 @@ test('damage marked without signal is found at once, and survives a move to a sh
 
   await context.setOffline(true);
   await button(page, 'Add a photo to Container doors').click();
-  await expect(button(page, 'Settings')).toBeVisible();
-  await pickPhotos(button(page, 'Gallery'), await picture());
+  await pickWithoutCamera(page, await picture());
   await page.getByRole('checkbox', { name: 'This photo shows damage' }).click();
   await field(page, 'Damage note').fill('Left door dented');
   await expectAccessible(page);

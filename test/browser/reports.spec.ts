@@ -1,5 +1,11 @@
 import { plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  pickWithoutCamera,
+  signIn,
+  test,
+} from './fixtures';
 import { downloadOpenReport } from './support/office';
 
 const createTemplate = org =>
@@ -82,10 +88,7 @@ test('a report waits for the photo that is still on its way, and survives a lost
     org.operator,
     `/shipments/${id}/capture/${org.stepId('Empty container')}`,
   );
-  await pickPhotos(
-    page.getByRole('button', { name: 'Gallery' }),
-    await plainPicture().jpeg().toBuffer(),
-  );
+  await pickWithoutCamera(page, await plainPicture().jpeg().toBuffer());
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await page.getByRole('button', { name: 'Report', exact: true }).click();

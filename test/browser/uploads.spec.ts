@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import { createOrganisation, plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  pickWithoutCamera,
+  signIn,
+  test,
+} from './fixtures';
 import { button, expectStored, words } from './support/dock';
 
 test.use({ serviceWorkers: 'allow' });
@@ -11,8 +17,7 @@ async function addFromGallery(page, picture) {
     .getByRole('button', { name: /^Capture/ })
     .first()
     .click();
-  await expect(button(page, 'Settings')).toBeVisible();
-  await pickPhotos(button(page, 'Gallery'), picture);
+  await pickWithoutCamera(page, picture);
   await button(page, 'Save').click();
   await expect(page).not.toHaveURL(/tags$/);
 }

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 
-import { expect, pickPhotos, signIn, test } from './fixtures';
+import { expect, pickWithoutCamera, signIn, test } from './fixtures';
 import { button } from './support/dock';
 
 async function isRed(tile: Locator) {
@@ -29,7 +29,7 @@ test('a queued photo shows as a small upright copy, which stays until the server
 
   await signIn(page, org.operator, `/shipments/${(await org.draft()).id}`);
   await button(page, 'Add a photo to Loading').click();
-  await pickPhotos(button(page, 'Gallery'), sideways);
+  await pickWithoutCamera(page, sideways);
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await page.getByRole('link', { name: 'Repository' }).click();

@@ -30,6 +30,12 @@ export async function pickPhotos(control: Locator, ...photos: Buffer[]) {
   );
 }
 
+/** On Capture with the camera denied. Until the browser has said so, there is another Gallery button, which then goes. */
+export async function pickWithoutCamera(page: Page, photo: Buffer) {
+  await expect(page.getByText('Camera permission is off')).toBeVisible();
+  await pickPhotos(page.getByRole('button', { name: 'Gallery' }), photo);
+}
+
 /** Checks the page as it stands against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
   // Sending axe to a page that has it already would take longer than the check.
