@@ -9,6 +9,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { endpoints } from '@stowshot/data';
 import { builtWebsite, startServer } from '@stowshot/server';
 
+import { closePool, openPool } from '../../Server/src/db/database';
 import { createTestDatabase } from '../support/database';
 import { bearerOf, send } from '../support/http';
 import { createOrganisation } from '../support/organisation';
@@ -96,6 +97,13 @@ test('a second server honours the same sign-in, and finishes a request under way
   expect(response.resume().statusCode).toBe(201);
   await stopped;
   await expect(fetch(second.url)).rejects.toThrow();
+});
+
+test('a query that still waits for a connection when the server stops is not dropped', async () => {
+  const pool = openPool(parts.settings.DATABASE_URL, 1, parts.logger);
+  const queries = Promise.all([1, 2].map(() => pool.query('select')));
+  await closePool(pool);
+  expect(await queries).toMatchObject([{ rowCount: 1 }, { rowCount: 1 }]);
 });
 
 test('two servers can start together on an empty database', async () => {
