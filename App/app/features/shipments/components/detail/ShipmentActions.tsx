@@ -56,7 +56,7 @@ export function ShipmentActions({
       {shipment.status === 'submitted' && nextContainer && (
         <Button kind="plain" {...nextContainer} style={wide && styles.apart} />
       )}
-      <View style={[styles.buttons, !settled && styles.untouchable]}>
+      <View style={styles.buttons}>
         {may('addPhoto') && target && (
           <Button
             large
@@ -90,6 +90,10 @@ export function ShipmentActions({
             style={style}
           />
         )}
+        {/* A cover, because Paper's buttons override a parent's pointerEvents in a browser. */}
+        {!settled && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        )}
       </View>
     </View>
   );
@@ -104,7 +108,6 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
   apart: { marginRight: 'auto' },
   roomy: { minWidth: size.dialog / 2 },
 });
