@@ -6,9 +6,8 @@ import { shipments } from './migrations/002-shipments';
 import { changeFeed } from './migrations/003-change-feed';
 import { newFiles } from './migrations/004-new-files';
 import { links } from './migrations/005-links';
-import { proof } from './migrations/006-proof';
-import { procedures } from './migrations/007-procedures';
-import { dock } from './migrations/008-dock';
+import { history } from './migrations/006-history';
+import { printedText } from './migrations/007-printed-text';
 
 function script(statements: string): Migration {
   return {
@@ -24,9 +23,8 @@ const MIGRATIONS = {
   '003-change-feed': script(changeFeed),
   '004-new-files': script(newFiles),
   '005-links': script(links),
-  '006-proof': script(proof),
-  '007-procedures': script(procedures),
-  '008-dock': script(dock),
+  '006-history': script(history),
+  '007-printed-text': script(printedText),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */

@@ -25,6 +25,7 @@ create table organisations (
   name text not null,
   qr_split_length integer not null,
   time_zone text not null,
+  logo_id uuid,
   created_at instant not null default now()
 );
 

@@ -9,6 +9,7 @@ create table masters (
   org_id uuid not null references organisations,
   id uuid not null,
   name text not null,
+  archived boolean not null default false,
   created_at instant not null default now(),
   primary key (org_id, id)
 );
@@ -18,6 +19,8 @@ create table steps (
   id uuid not null,
   master_id uuid not null,
   name text not null,
+  hint text not null default '',
+  min_photos integer not null default 0,
   position integer not null,
   archived boolean not null default false,
   primary key (org_id, id),
@@ -65,8 +68,14 @@ create table shipments (
   submitted_at instant,
   closed_at instant,
   revision integer not null,
+  -- The row of a booking list that created it.
+  imported_as text,
   -- The summary of its photos, kept here so that a list reads one row for each shipment.
   photo_count integer not null,
+  step_photo_counts jsonb not null default '{}',
+  damage_count integer not null default 0,
+  failed_check_count integer not null default 0,
+  flagged boolean not null generated always as (damage_count + failed_check_count > 0) stored,
   cover_photo_ids uuid[] not null,
   coverage jsonb not null,
   tagged_numbers text[] not null,
@@ -79,6 +88,11 @@ create table shipments (
 );
 create index on shipments (org_id, updated_at, id);
 create index on shipments (org_id, status, updated_at, id);
+create index on shipments (org_id, updated_at, id) where flagged;
+create index on shipments (org_id, imported_as) where imported_as is not null;
+create index on shipments (org_id, lower(reference));
+create index on shipments (org_id, created_at, id);
+create index on shipments (org_id, submitted_at) where submitted_at is not null;
 -- Every search reads all of a trigram index's pending entries, so they are merged in well before the usual 4 MB.
 create index on shipments using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 128);
 
@@ -99,6 +113,10 @@ create table photos (
   received_at instant not null,
   added_after_submission boolean not null,
   ocr_text text,
+  damage jsonb,
+  -- Repeats what its tags say, so that the filter reads one small index.
+  has_failed_check boolean not null default false,
+  flagged boolean not null generated always as (damage is not null or has_failed_check) stored,
   -- What its upload was told, so that a repeat after a lost reply is told the same.
   rejected_tags json not null,
   revision integer not null default 0,
@@ -111,6 +129,7 @@ create table photos (
 create index on photos (org_id, taken_at, id);
 create index on photos (org_id, step_id, taken_at, id);
 create index on photos (org_id, taken_by, taken_at, id);
+create index on photos (org_id, taken_at, id) where flagged;
 
 -- A tag repeats its photo's shipment and time and its item's kind, for searching and for the rule on
 -- duplicates. The foreign keys keep those copies true.
@@ -142,6 +161,7 @@ create table report_templates (
   header text not null,
   columns uuid[] not null,
   photos_per_row integer not null,
+  run_on_submit boolean not null default false,
   created_at instant not null default now(),
   primary key (org_id, id)
 );

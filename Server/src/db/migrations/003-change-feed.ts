@@ -27,6 +27,8 @@ end $$;
 
 create trigger note_change after insert or update or delete on members
   for each row execute function note_change('person');
+create trigger note_change after insert or update or delete on masters
+for each row execute function note_change('master');
 create trigger note_change after insert or update or delete on steps
   for each row execute function note_change('step');
 create trigger note_change after insert or update or delete on report_templates

@@ -1,4 +1,4 @@
-/** What leaves the organisation: links to shipments, the report made on Submit, and the logo on both. */
+/** What leaves the organisation: links to shipments, and the logo on their pages and on reports. */
 export const links = `
 create table links (
   org_id uuid not null,
@@ -19,8 +19,6 @@ create table links (
 );
 create index on links (org_id, shipment_id, created_at, id);
 
-alter table report_templates add run_on_submit boolean not null default false;
-
 -- Small, and replaced in one transaction, so it is kept here and not in the file store.
 create table logos (
   org_id uuid primary key references organisations,
@@ -28,5 +26,4 @@ create table logos (
   width integer not null,
   height integer not null
 );
-alter table organisations add logo_id uuid;
 `;
