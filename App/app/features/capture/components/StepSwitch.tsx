@@ -8,8 +8,8 @@ import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import type { LocalPhoto } from '@app/data';
-import { radius, size, space } from '@app/theme';
 import { describeStepPhotos } from '@app/features/shipments/describeStepPhotos';
+import { radius, size, space } from '@app/theme';
 
 interface StepSwitchProps {
   reference: string;

@@ -12,12 +12,12 @@ import { countOf } from '@app/utils/countOf';
 import { CameraPage } from '../components/CameraPage';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
 import { ShotCounter } from '../components/ShotCounter';
+import { StepBrief } from '../components/StepBrief';
 import { StepSwitch } from '../components/StepSwitch';
 import { Unavailable } from '../components/Unavailable';
 import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
 import { useOnward } from '../hooks/useOnward';
 import { supersedePhoto } from '../supersedePhoto';
-import { StepBrief } from '../components/StepBrief';
 
 export function CaptureScreen({
   navigation,

@@ -16,9 +16,9 @@ import {
   useShipmentList,
 } from '@app/data';
 import { movePhoto } from '@app/features/outbox';
+import { selectShipments } from '@app/features/records/localShipments';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { space } from '@app/theme';
-import { selectShipments } from '@app/features/records/localShipments';
 
 /** The most recent; the search box reaches the rest. */
 const DRAFTS_SHOWN = 8;

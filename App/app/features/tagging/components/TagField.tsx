@@ -9,8 +9,8 @@ import {
 
 import { IconButton } from '@app/components/IconButton';
 import { TextField, type TextFieldProps } from '@app/components/TextField';
-import { numberVerdict } from '@app/utils/numberVerdict';
 import { CheckField } from '@app/features/flags/components/CheckField';
+import { numberVerdict } from '@app/utils/numberVerdict';
 
 export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;
 

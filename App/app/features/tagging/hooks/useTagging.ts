@@ -4,6 +4,7 @@ import type { TagItem } from '@stowshot/data';
 
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
 
+import { takesText } from '../formItems';
 import {
   type DraftReview,
   type PhotoInShipment,
@@ -15,7 +16,6 @@ import { type Tray, useChipTray } from './useChipTray';
 import { useReadText } from './useReadText';
 import { type QrScan, useScanQr } from './useScanQr';
 import { type TagDraft, useTagDraft } from './useTagDraft';
-import { takesText } from '../formItems';
 
 export interface Tools {
   aiFill: Tool | null;
