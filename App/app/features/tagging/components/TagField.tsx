@@ -31,7 +31,9 @@ interface TagFieldProps extends TagRemarks {
 
 const SERIAL = { mono: true, autoCapitalize: 'characters' } as const;
 
-const KEYPADS: Partial<Record<TagKind, Partial<TextFieldProps>>> = {
+const KEYPADS: Record<Exclude<TagKind, 'check'>, Partial<TextFieldProps>> = {
+  title: {},
+  text: {},
   container: SERIAL,
   booking: SERIAL,
   seal: SERIAL,
