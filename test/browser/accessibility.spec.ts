@@ -1,0 +1,194 @@
+import { createRequire } from 'node:module';
+
+import type { Page } from '@playwright/test';
+
+import { apiClient } from '../../dev/api-client';
+import { expect, expectAccessible, signIn, test } from './fixtures';
+
+// Playwright loads the app's files as CommonJS.
+const require = createRequire(import.meta.url);
+const { SCREENS } = require('../../App/app/navigation/screens');
+const { TABS } = require('../../App/app/navigation/tabs');
+
+/** For each screen: words that show once its data has come, then the buttons that open its sheets and dialogs. */
+const VISITS = {
+  SignIn: ['Forgot password?'],
+  SignUp: ['Create an account'],
+  Reset: ['Reset your password'],
+  PasteLink: ['Continue'],
+  SignUpConfirm: ['Your address is confirmed'],
+  ResetConfirm: ['Choose a new password'],
+  Invitation: ['Display name'],
+  EnterOrganisation: ['Join with a code'],
+
+  Shipments: ['EX-2', 'List actions'],
+  Repository: ['Today', 'Step', 'Date'],
+  Reports: ['Earlier reports', 'Generate Claim'],
+  Settings: ['Administration'],
+
+  NewShipment: ['Scan from photo', 'Scan from photo'],
+  ImportShipments: ['Choose a CSV file'],
+  CloseDay: ['Close 1 shipment'],
+  ShipmentDetail: ['Wet carton', 'More'],
+  EditShipment: ['Scan from photo'],
+  Capture: ['Several photos'],
+  PhotoTagging: ['Damage note', 'Move', 'Delete'],
+  Uploads: ['Everything is uploaded'],
+  PhotoViewer: ['SHA-256'],
+  ShipmentLinks: ['Active links'],
+  ShipmentHistory: ['created the shipment'],
+  ShipmentReports: ['Earlier reports'],
+  ReportPreview: ['Page 1 of'],
+  NotFound: ['There is nothing at this address'],
+
+  Profile: ['Display name'],
+  Password: ['Current password'],
+  OrganisationSettings: ['Upload a logo', 'Time zone'],
+  QrSplit: ['Try it'],
+  Master: ['1. Container doors', 'Add master'],
+  StepEditor: ['Packages'],
+  Templates: ['Claim'],
+  NewTemplate: ['Choose columns', 'Choose columns'],
+  EditTemplate: ['Delete template'],
+  Users: ['Invited', 'Demo Viewer'],
+  InviteUser: ['Invite someone'],
+  DeletedShipments: ['deleted the shipment'],
+};
+
+const screensFor = (...audiences: string[]) =>
+  Object.entries({ ...TABS, ...SCREENS }).filter(([, { audience }]) =>
+    audiences.includes(audience ?? 'viewer'),
+  );
+
+/** Gives every screen something to show. Returns the values that their addresses need. */
+async function fillOrganisation(org, site) {
+  const { admin } = org;
+  const template = await admin.call('createTemplate', {
+    name: 'Claim',
+    header: '',
+    columns: [org.itemId('Container number')],
+    photosPerRow: 2,
+  });
+  await admin.call('deleteShipment', { id: (await org.draft()).id });
+  await admin.call('submitShipment', { id: (await org.completeDraft()).id });
+  const shipment = await org.draft({ reference: 'EX-2', bookingNo: 'RTM4471' });
+  await org.upload(shipment, {
+    step: 'Container doors',
+    tags: { 'Container number': 'CSQU3054384' },
+  });
+  const photo = await org.upload(shipment, { tags: { Packages: '12' } });
+  await admin.call('markDamage', { id: photo.id, note: 'Wet carton' });
+  const ids = { shipmentId: shipment.id, templateId: template.id };
+  const report = await admin.call('generateReport', ids);
+  const link = await admin.call('createLink', { shipmentId: shipment.id });
+  await admin.call('removeUser', { id: org.operator.id });
+
+  async function mailedCode(call, name, input) {
+    await call(name, input);
+    return `?code=${(await site.mailbox.nextMailTo(input.email)).code}`;
+  }
+  const guest = apiClient(site.url);
+  return {
+    link,
+    params: {
+      ...ids,
+      photoId: photo.id,
+      stepId: photo.stepId,
+      reportId: report.id,
+    },
+    queries: {
+      SignUpConfirm: await mailedCode(guest, 'signUp', {
+        email: `founder@${org.id}.test`,
+      }),
+      ResetConfirm: await mailedCode(guest, 'requestReset', {
+        email: org.viewer.email,
+      }),
+      Invitation: await mailedCode(admin.call, 'inviteUser', {
+        email: `invited@${org.id}.test`,
+        role: 'viewer',
+      }),
+    },
+  };
+}
+
+/** As the browser's Forward button would, which spares loading the website again. */
+function goWithinApp(page: Page, address: string) {
+  return page.evaluate(to => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+}
+
+async function checkScreen(page: Page, [words, ...openers]: string[]) {
+  await expect(
+    page.getByText(words).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await expectAccessible(page);
+  for (const opener of openers) {
+    const name = new RegExp(`^${opener}`);
+    await page.getByRole('button', { name }).press('Enter');
+    await expect(page.locator('[role=dialog] :focus')).toBeVisible();
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('button', { name })).toBeFocused();
+  }
+}
+
+const LOOKS = {
+  'on a phone in light': { colorScheme: 'light' },
+  'on a desk in dark': {
+    colorScheme: 'dark',
+    viewport: { width: 1440, height: 900 },
+  },
+};
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  test.describe(() => {
+    test.use({ ...options, permissions: ['camera'] });
+
+    test(`every screen passes axe at WCAG 2.2 AA and leaves the console empty, ${look}`, async ({
+      page,
+      org,
+      site,
+      faults,
+    }) => {
+      page.on('console', message => {
+        if (!message.text().endsWith('blocked by Playwright'))
+          faults.push(`Console: ${message.text()}`);
+      });
+      const { link, params, queries } = await fillOrganisation(org, site);
+      const unvisited = new Set(Object.keys({ ...TABS, ...SCREENS }));
+      async function visit(screens) {
+        for (const [name, { path }] of screens)
+          await test.step(name, async () => {
+            expect(VISITS).toHaveProperty(name);
+            const address = path.replace(/:(\w+)/g, (_, key) => params[key]);
+            await goWithinApp(page, `/${address}${queries[name] ?? ''}`);
+            await checkScreen(page, VISITS[name]);
+            unvisited.delete(name);
+          });
+      }
+
+      await signIn(page, org.operator, '/sign-in');
+      await visit(screensFor('newcomer'));
+      await page.getByRole('button', { name: 'Sign out' }).click();
+      await expect(page).toHaveURL('/sign-in');
+      await visit(screensFor('guest', 'anyone'));
+      await signIn(page, org.admin);
+      await visit(screensFor('viewer', 'operator', 'admin'));
+      expect([...unvisited]).toEqual([]);
+
+      await test.step('the page that a link opens', async () => {
+        await page.goto(link.url);
+        const photo = page.getByRole('button', { name: /^Damage: Wet carton/ });
+        await expect(photo).toBeVisible();
+        await expectAccessible(page);
+        await photo.press('Enter');
+        await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+        await expectAccessible(page);
+        await page.keyboard.press('Escape');
+        await expect(photo).toBeFocused();
+      });
+    });
+  });
+}
