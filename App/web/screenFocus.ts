@@ -13,10 +13,11 @@ const lastUsedOn = ({ key }: FrontScreen): string => `[${LAST_USED}="${key}"]`;
 
 function startOf(screen: FrontScreen): HTMLElement | undefined {
   const [lastUsed] = shown(lastUsedOn(screen));
-  // On a desk a tab is the list on the left, and any other screen stands to the right of it.
-  const title = shown('main h1').at(screen.isTab ? 0 : -1);
+  // On a desk a tab starts at the list, which is a section. Any other screen stands beside that.
+  const own = screen.isTab ? '' : ':not(section *)';
+  const [title] = shown(`main h1${own}`);
   if (title) title.tabIndex = -1;
-  return lastUsed ?? title ?? shown('main button')[0];
+  return lastUsed ?? title ?? shown(`main button${own}`)[0];
 }
 
 /**

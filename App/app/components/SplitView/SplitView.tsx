@@ -23,7 +23,13 @@ export function SplitView({
   return (
     <View style={styles.split}>
       {onDesk && list && (
-        <View style={listHidden ? styles.hidden : styles.list}>{list}</View>
+        <View
+          role="region"
+          aria-label="List"
+          style={listHidden ? styles.hidden : styles.list}
+        >
+          {list}
+        </View>
       )}
       <View style={styles.detail}>{children}</View>
     </View>
