@@ -3,7 +3,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
 import { BRAND } from '../../Data/lib/brand.ts';
-import { PHOTO_CACHES } from '../web/cachedSizes.ts';
+import { PHOTO_CACHES } from '../web/cachedSizes.mts';
 
 const INSTALLING =
   /<link rel="manifest".*?>|<script[^>]*registerSW.*?<\/script>/g;

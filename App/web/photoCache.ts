@@ -1,6 +1,6 @@
 import type { PhotoCache } from '@app/device';
 
-import { PHOTO_CACHES } from './cachedSizes';
+import { PHOTO_CACHES } from './cachedSizes.mjs';
 
 /** The service worker keeps what passes through it. */
 export const photoCache: PhotoCache = {
