@@ -137,7 +137,7 @@ export function StepCard({
             {heading}
             {notes}
           </View>
-          <View style={styles.threeParts}>{grid(4)}</View>
+          {latest && <View style={styles.threeParts}>{grid(4)}</View>}
           {camera}
         </View>
       ) : (
