@@ -211,3 +211,20 @@ test.describe('on a desk', () => {
       .toMatchObject({ bookingNo: 'BK1000', sealNo: 'SL9999' });
   });
 });
+
+test("a submitted shipment's card counts the steps that it had, and a draft's those of today", async ({
+  page,
+  org,
+}) => {
+  const { id } = await org.completeDraft();
+  await org.operator.call('submitShipment', { id });
+  await org.admin.call('createStep', { name: 'Weighbridge' });
+  await org.draft({ reference: 'R2' });
+
+  await signIn(page, org.viewer);
+
+  await expect(page.getByRole('button', { name: /^R\d/ })).toHaveText([
+    /R2.*0 of 6 steps/,
+    /R1.*2 of 5 steps/,
+  ]);
+});
