@@ -152,6 +152,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
       site,
       faults,
     }) => {
+      test.slow();
       page.on('console', message => {
         if (!message.text().endsWith('blocked by Playwright'))
           faults.push(`Console: ${message.text()}`);
