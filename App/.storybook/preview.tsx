@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Decorator, Preview } from '@storybook/react-native-web-vite';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { UiProvider } from '@app/components/UiProvider';
 import { makeStyles, space } from '@app/theme';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '@app/components/IconButton';
 import { ZoomableImage } from '@app/components/ZoomableImage';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import type { Shipment, Step } from '@stowshot/data';
 
