@@ -19,20 +19,18 @@ export function glyphsOf(
 
 /** The lines of a sheet typed in fixed-width text. Three spaces part one piece from the next. */
 export function linesOf(sheet: string) {
-  return sheet
-    .split('\n')
-    .flatMap((row, number) =>
-      [...row.matchAll(/\S+( {1,2}\S+)*/g)].map(({ 0: text, index }) =>
-        lineOf(
-          {
-            x: (index + text.length / 2) * 10,
-            y: number * 26,
-            width: text.length * 10,
-            height: 20,
-            angle: 0,
-          },
-          glyphsOf(text.toUpperCase()),
-        ),
+  return sheet.split('\n').flatMap((row, number) =>
+    [...row.matchAll(/\S+( {1,2}\S+)*/g)].map(({ 0: text, index }) =>
+      lineOf(
+        {
+          x: (index + text.length / 2) * 10,
+          y: number * 26,
+          width: text.length * 10,
+          height: 20,
+          angle: 0,
+        },
+        glyphsOf(text.toUpperCase()),
       ),
-    );
+    ),
+  );
 }

@@ -36,14 +36,12 @@ export function useGallery({ several, takesDrops, onPick }: GalleryOptions): {
   }, [gallery, takesDrops]);
 
   function open(): void {
-    gallery
-      .pick({ several })
-      .then(deliver, () =>
-        deliver({
-          pictures: [],
-          refusals: ['The gallery could not be opened'],
-        }),
-      );
+    gallery.pick({ several }).then(deliver, () =>
+      deliver({
+        pictures: [],
+        refusals: ['The gallery could not be opened'],
+      }),
+    );
   }
 
   return { open, hovering };
