@@ -89,7 +89,8 @@ test('a deleted step or item still takes what a phone had waiting, and is no lon
 test('a master has at most 100 steps', async () => {
   const { admin, id, steps } = await createOrganisation(server);
   await server.pool.query(
-    `insert into steps select $1, gen_random_uuid(), $2, 'Step', n from generate_series(5, 98) n`,
+    `insert into steps (org_id, id, master_id, name, position)
+     select $1, gen_random_uuid(), $2, 'Step', n from generate_series(5, 98) n`,
     [id, steps[0].masterId],
   );
   await admin.call('createStep', { name: 'Hundredth' });
