@@ -1,8 +1,15 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Platform } from 'react-native';
-import { saveDocuments } from '@react-native-documents/picker';
+import { pick, saveDocuments } from '@react-native-documents/picker';
 import { waitFor } from '@testing-library/react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
@@ -13,9 +20,11 @@ import { scanCodesInImageAsync } from '../../test/phone/doubles/barcode-scanner'
 import { changeConnection } from '../../test/phone/doubles/connection';
 import {
   CachesDirectoryPath,
+  DocumentDirectoryPath,
   downloadFile,
   erasePhone,
   moveFile,
+  TemporaryDirectoryPath,
   writeTemporaryFile,
 } from '../../test/phone/doubles/file-system';
 import { undisposedImages } from '../../test/phone/doubles/nitro-image';
@@ -65,6 +74,28 @@ describe('photo files', () => {
     await expect(photoFiles.keep(shot, 'photo-2')).rejects.toThrow('ENOSPC');
     expect(await photoFiles.list()).toEqual([]);
     expect(contentOf(shot)).toBe('abc');
+  });
+
+  /** Keeps a shot until the app is killed, just after the first move. */
+  async function killedAfter(name, move) {
+    const shot = await pictureOf('abc');
+    await new Promise(killed => {
+      moveFile.mockImplementationOnce(
+        (from, to) => new Promise(() => killed(move(from, to))),
+      );
+      void photoFiles.keep(shot, name);
+    });
+  }
+
+  test('a photo that a crash caught on its way in is kept if it is whole, and otherwise dropped', async () => {
+    await killedAfter('whole', renameSync);
+    await killedAfter('half', (_, to) => writeFileSync(to, 'a'));
+
+    expect(await photoFiles.list()).toEqual(['whole']);
+    expect(contentOf(await photoFiles.open('whole'))).toBe('abc');
+    await waitFor(() =>
+      expect(readdirSync(`${DocumentDirectoryPath}/arriving`)).toEqual([]),
+    );
   });
 });
 
@@ -230,6 +261,48 @@ describe('documents', () => {
     await documents.saveFromServer(location, 'R1 evidence.zip');
     expect(saveDocuments.mock.lastCall[0].fileName).toBe('R1 evidence.zip');
     await waitFor(() => expect(downloads()).toEqual([]));
+  });
+
+  test('clearing the cache takes reports, shown photos and temporary pictures, and no photo that waits', async () => {
+    const report = await documents.download(location, 'R1.pdf');
+    const [shown, temporary] = [
+      `${CachesDirectoryPath}/images/7`,
+      TemporaryDirectoryPath,
+    ];
+    for (const folder of [shown, temporary]) {
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(`${folder}/door`, 'door');
+    }
+    writeFileSync(`${shown}/Cache.db`, 'index');
+    await photoFiles.keep(await pictureOf('seal'), 'waiting');
+
+    await device.photoCache.clear();
+
+    await expectGone(report);
+    expect([readdirSync(shown), readdirSync(temporary)]).toEqual([
+      ['Cache.db'],
+      [],
+    ]);
+    expect(contentOf(await photoFiles.open('waiting'))).toBe('seal');
+  });
+
+  test('a chosen list is read from where the picker says, and cancelling is no error', async () => {
+    const uri = 'content://downloads/7';
+    const bytes = new ArrayBuffer(3);
+    const reading = jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValueOnce({ arrayBuffer: async () => bytes });
+    pick
+      .mockResolvedValueOnce([{ uri, name: 'week 2.csv', size: 3 }])
+      .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+    const [file] = await documents.pickCsv();
+    expect(file).toMatchObject({ name: 'week 2.csv', size: 3 });
+    expect(reading).not.toHaveBeenCalled();
+    expect(await file.arrayBuffer()).toBe(bytes);
+    expect(reading).toHaveBeenCalledWith(uri);
+    expect(await documents.pickCsv()).toEqual([]);
+    reading.mockRestore();
   });
 });
 

@@ -4,33 +4,52 @@ import {
   hash,
   mkdir,
   moveFile,
-  readdir,
+  stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
 import type { PhotoFiles } from '@app/device';
 
-import { discard, pathOf, uriOf } from './files';
+import { discard, filesIn, pathOf, uriOf } from './files';
 
 const KEPT = `${DocumentDirectoryPath}/photos`;
+
+/**
+ * Android may turn a move out of the cache into a copy, which a crash or a full disk cuts short. So a photo
+ * stops here, named after the size that it should have, and reaches the kept ones by a plain rename.
+ */
 const ARRIVING = `${DocumentDirectoryPath}/arriving`;
+
+/** Keeps the whole photos that a crash left on their way in. Half of one never counted as saved. */
+async function finishArrivals(): Promise<void> {
+  for (const { name, path, size } of await filesIn(ARRIVING)) {
+    const [fullSize, keptName] = name.split('+');
+    if (size === Number(fullSize)) await moveFile(path, `${KEPT}/${keptName}`);
+    else discard(path);
+  }
+}
 
 export const photoFiles: PhotoFiles = {
   async keep(picture, name) {
-    await Promise.all([mkdir(ARRIVING), mkdir(KEPT)]);
-    // Android may turn a move out of the cache into a copy, which a crash or a full disk cuts short.
-    // The second move is a plain rename, so a kept file is always whole.
+    const source = pathOf(picture.uri);
+    const [{ size }] = await Promise.all([
+      stat(source),
+      mkdir(ARRIVING),
+      mkdir(KEPT),
+    ]);
+    const arriving = `${ARRIVING}/${size}+${name}`;
     try {
-      await moveFile(pathOf(picture.uri), `${ARRIVING}/${name}`);
+      await moveFile(source, arriving);
+      await moveFile(arriving, `${KEPT}/${name}`);
     } catch (error) {
-      discard(`${ARRIVING}/${name}`);
+      discard(arriving);
       throw error;
     }
-    await moveFile(`${ARRIVING}/${name}`, `${KEPT}/${name}`);
   },
 
   async list() {
-    return (await exists(KEPT)) ? readdir(KEPT) : [];
+    await finishArrivals();
+    return (await filesIn(KEPT)).map(({ name }) => name);
   },
 
   async open(name) {

@@ -7,7 +7,9 @@ export const photoCache: PhotoCache = {
   add({ uri }) {
     new Image().src = uri;
   },
-  clear() {
-    for (const { cacheName } of PHOTO_CACHES) void caches.delete(cacheName);
+  async clear() {
+    await Promise.all(
+      PHOTO_CACHES.map(({ cacheName }) => caches.delete(cacheName)),
+    );
   },
 };

@@ -198,3 +198,17 @@ test('a sign-out is stored without waiting for a timer, which a closing tab neve
   await phone.settle();
   expect(phone.disk.values.get('session/user')).toBe('null');
 });
+
+test.each(['requested', 'expired'])(
+  'copies of stored photos outlive a restart, but not a sign-out that is %s',
+  async ending => {
+    await phone.capture(shipmentId, 'door');
+    await phone.reconnect();
+    await phone.restart();
+    expect(phone.disk.cached.size).toBe(1);
+
+    phone.dispatch(signedOut(ending));
+    await phone.settle();
+    expect(phone.disk.cached.size).toBe(0);
+  },
+);

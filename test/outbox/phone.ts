@@ -50,6 +50,7 @@ export async function createPhone(standIn = createStandIn()) {
   const disk = {
     values: new Map<string, string>(),
     files: new Map<string, string>(),
+    cached: new Set<string>(),
     full: false,
     /** There is room for a photo's file, but no longer for its record. */
     nearlyFull: false,
@@ -81,7 +82,10 @@ export async function createPhone(standIn = createStandIn()) {
         setMany: io(entries => write(disk.values, Object.entries(entries))),
         removeMany: io(keys => keys.forEach(key => disk.values.delete(key))),
       },
-      photoCache: { add() {} },
+      photoCache: {
+        add: ({ uri }) => disk.cached.add(uri),
+        clear: io(() => disk.cached.clear()),
+      },
       photoFiles: {
         keep: io(({ uri }, name) => write(disk.files, [[name, uri]])),
         list: io(() => [...disk.files.keys()]),

@@ -9,6 +9,7 @@ export interface Picture {
 export interface PhotoFiles {
   /** Resolves once the picture would outlive a crash, and rejects if it cannot be kept. Its `uri` is spent afterwards. */
   keep(picture: Picture, name: string): Promise<void>;
+  /** Includes a photo that a crash caught in mid-save, if it is whole. Not to be called during a `keep`. */
   list(): Promise<string[]>;
   /** Null if there is no such file. Release the picture when done with it. */
   open(name: string): Promise<Picture | null>;
@@ -29,6 +30,6 @@ export interface PhotoFiles {
 export interface PhotoCache {
   /** Fetches one in the background. A photo that is shown gets there by itself. */
   add(location: FileLocation): void;
-  /** Absent on a phone, where only the app's own screens can reach them. */
-  clear?(): void;
+  /** Removes them all, and on a phone every download and temporary picture too. Kept photos stay. */
+  clear(): Promise<void>;
 }

@@ -1,3 +1,11 @@
+type LockName =
+  /** From a photo file's writing to its entry's, so that nothing takes a photo in mid-save for a stray. */
+  | 'photo-files'
+  /** By the one window that sends. */
+  | 'send-outbox'
+  /** While the refresh token, which all windows share, is replaced. */
+  | 'session';
+
 /** The running copies of the app that share this device's storage: a browser's tabs, or the one app on a phone. */
 export interface Windows {
   /**
@@ -5,7 +13,7 @@ export interface Windows {
    * another window, whose own call then rejects with an AbortError.
    */
   withLock<Result>(
-    name: string,
+    name: LockName,
     work: () => Promise<Result>,
     options?: { steal: boolean },
   ): Promise<Result>;

@@ -13,7 +13,7 @@ import type { Device } from '@app/device';
 import { serverChosen, signedOut } from '@app/features/session/slice';
 import { tokenRenewed } from '@app/features/sync/slice';
 
-import { forgetRepliesOnSignOut } from './forgetRepliesOnSignOut';
+import { forgetLastUser } from './forgetLastUser';
 import { serverCache } from './serverCache';
 import type { Services } from './services';
 import { type Dispatch, PERSISTED, reducers, type RootState } from './slices';
@@ -119,7 +119,7 @@ async function buildStore(
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverCache.middleware, forgetRepliesOnSignOut),
+      }).concat(serverCache.middleware, forgetLastUser(device)),
   });
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>

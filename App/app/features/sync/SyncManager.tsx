@@ -46,7 +46,7 @@ function startPulling({ dispatch }: AppStore): () => void {
 /** Draws nothing. Keeps the device and the server in step for as long as it is mounted. */
 export function SyncManager(): null {
   const store = useStore() as AppStore;
-  const { network, photoCache } = useDevice();
+  const { network } = useDevice();
   const { serverUrl, user, ending } = useStoreSelector(state => state.session);
   const online = useStoreSelector(state => state.sync.online);
   const memberId = user?.orgId ? user.id : null;
@@ -74,8 +74,6 @@ export function SyncManager(): null {
     const timer = setInterval(tell, SIGN_OUT_EVERY_MS);
     return () => clearInterval(timer);
   }, [ending, online, store]);
-
-  useEffect(() => () => photoCache.clear?.(), [memberId, photoCache]);
 
   return null;
 }

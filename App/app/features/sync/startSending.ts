@@ -1,7 +1,7 @@
 import { retryDelayMs } from '@stowshot/data';
 
 import { type Entry, subjectsOf } from '@app/features/outbox/entry';
-import { recoverStrayPhotos } from '@app/features/outbox/keepPhoto';
+import { recoverStrayPhotos } from '@app/features/outbox/recoverStrayPhotos';
 import { selectFirstInLine } from '@app/features/outbox/selectors';
 import { everywhere } from '@app/redux';
 import type { AppStore } from '@app/redux/openStore';
