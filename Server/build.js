@@ -1,3 +1,5 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+
 import { build } from 'esbuild';
 
 // Our own workspaces are TypeScript, so they are bundled. Everything else loads from node_modules.
@@ -14,7 +16,7 @@ const externalPackages = {
 
 const [outdir = 'dist'] = process.argv.slice(2);
 
-await build({
+const { outputFiles } = await build({
   entryPoints: ['src/main.ts', 'src/verify.ts', 'src/**/*.child.ts'],
   entryNames: '[name]',
   outdir,
@@ -23,5 +25,11 @@ await build({
   format: 'esm',
   target: 'node20',
   plugins: [externalPackages],
-  logLevel: 'info',
+  write: false,
 });
+
+mkdirSync(outdir, { recursive: true });
+// A server that runs meanwhile starts its child processes from these files, so an unchanged one is left alone.
+for (const { path, text } of outputFiles)
+  if (!existsSync(path) || readFileSync(path, 'utf8') !== text)
+    writeFileSync(path, text);

@@ -15,5 +15,5 @@ export interface Services {
   logger: Logger;
   limits: RateLimits;
   /** Runs when the server stops, after the last request. */
-  onClose(release: () => Promise<void>): void;
+  onClose(release: () => void | Promise<void>): void;
 }

@@ -112,7 +112,7 @@ async function assemble(
 
 /** Migrates the database, then runs the jobs and serves the API and the website. */
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
-  const releases: (() => Promise<void>)[] = [];
+  const releases: (() => void | Promise<void>)[] = [];
   async function stop(): Promise<void> {
     for (const release of releases.splice(0).reverse()) await release();
   }

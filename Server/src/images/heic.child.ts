@@ -1,11 +1,24 @@
 import decode from 'heic-decode';
 
-import type { Pixels } from './heic';
+import { serveParent } from '../children/serve-parent';
 
-// A file that cannot be decoded ends this process, which is how the parent learns of it.
-process.once('message', (buffer: Uint8Array) => {
-  void decode({ buffer }).then(({ width, height, data }) => {
-    const pixels: Pixels = { width, height, data };
-    process.send?.(pixels, () => process.disconnect());
-  });
-});
+/** Upright RGBA. */
+export interface Pixels {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
+
+const calls = {
+  /** Null for a file that cannot be decoded. */
+  decode: (buffer: Uint8Array) =>
+    new Promise<Pixels | null>(resolve => {
+      // The decoder does part of its work in a timer, where no promise hears of a failure.
+      process.once('uncaughtException', () => resolve(null));
+      decode({ buffer }).then(resolve, () => resolve(null));
+    }),
+};
+
+export type HeicCalls = typeof calls;
+
+serveParent(calls);

@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 
 import { LONGEST_SIDE } from '@stowshot/photo-reader';
 
+import { createChild } from '../../children/child';
 import type { Database } from '../../db/database';
 import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
 import { saveText } from './queries';
-import { type ReadText, startTextProcess } from './text-process';
+import type { TextCalls } from './text.child';
 
 interface Claim {
   orgId: string;
@@ -78,18 +79,24 @@ export async function readBacklog(
   files: FileStore,
   signal: AbortSignal,
 ): Promise<void> {
-  let readText: ReadText | undefined;
+  // It is apart from the reader for AI fill, so that it can be killed at any moment.
+  const reader = createChild<TextCalls>(import.meta.url, 'text', {
+    answerMs: 10 * 60_000,
+    niceness: 19,
+  });
+  signal.addEventListener('abort', reader.end);
+
   while (!signal.aborted) {
     const claim = await claimNext(db);
     if (!claim) return;
     const { orgId, photoId, storagePath } = claim;
     try {
       const image = await readSmallestCopy(files, storagePath, LONGEST_SIDE);
-      readText ??= startTextProcess(signal);
+      signal.throwIfAborted();
       await markRead(
         scopeTo(db, orgId),
         photoId,
-        image && (await readText(image)),
+        image && (await reader.reach().readText(image)),
       );
     } catch (error) {
       if (!signal.aborted) throw error;

@@ -1,11 +1,10 @@
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
-import workerpool from 'workerpool';
 
 import { type NumberKind, ProblemError, type Reading } from '@stowshot/data';
 
-import { childEntry } from '../../utils/child-entry';
-import type { ReaderTasks } from './reader.child';
+import { createChild } from '../../children/child';
+import type { ReaderCalls } from './reader.child';
 
 interface ReadingRequest {
   /** A path or the bytes. Called when its turn comes, so that waiting requests hold no photos. */
@@ -16,7 +15,7 @@ interface ReadingRequest {
 
 interface ReaderProcess {
   readNumbers(request: ReadingRequest): Promise<Reading>;
-  stop(): Promise<void>;
+  stop: () => void;
 }
 
 const READER_LIMITS = {
@@ -36,16 +35,8 @@ export function createReaderProcess(
   logger: Logger,
   limits = READER_LIMITS,
 ): ReaderProcess {
-  const { filename, execArgv } = childEntry(import.meta.url, 'reader');
-  const pool = workerpool.pool(filename, {
-    workerType: 'process',
-    maxWorkers: 1,
-    forkOpts: {
-      execArgv,
-      serialization: 'advanced',
-      // With an arena for each thread, glibc holds on to the memory of photos long gone.
-      env: { ...process.env, MALLOC_ARENA_MAX: '2' },
-    },
+  const child = createChild<ReaderCalls>(import.meta.url, 'reader', {
+    answerMs: limits.answerMs,
   });
   const inTurn = pLimit(1);
 
@@ -58,13 +49,7 @@ export function createReaderProcess(
     const file = await openFile();
     let reading: Reading | null;
     try {
-      reading = await pool
-        .exec<ReaderTasks['readNumbers']>('readNumbers', [
-          file,
-          kinds,
-          limits.readingMs,
-        ])
-        .timeout(limits.answerMs);
+      reading = await child.reach().readNumbers(file, kinds, limits.readingMs);
     } catch (error) {
       logger.error({ err: error }, 'A photo could not be read');
       throw new ProblemError('reading_failed');
@@ -79,8 +64,6 @@ export function createReaderProcess(
         throw new ProblemError('reading_failed');
       return inTurn(read, request);
     },
-    async stop() {
-      await pool.terminate(true);
-    },
+    stop: child.end,
   };
 }

@@ -1,9 +1,8 @@
 import { availableParallelism } from 'node:os';
 
-import workerpool from 'workerpool';
-
 import type { NumberKind, Reading } from '@stowshot/data';
 
+import { serveParent } from '../../children/serve-parent';
 import { decodePhoto, loadReader } from './node-reader';
 
 /** The networks are too small to gain from more. */
@@ -13,7 +12,7 @@ const MOST_THREADS = 4;
 const cores = Math.ceil(availableParallelism() / 2);
 const reader = await loadReader(Math.min(MOST_THREADS, cores));
 
-const tasks = {
+const calls = {
   /** Null for a file that cannot be decoded. */
   async readNumbers(
     file: string | Buffer,
@@ -25,6 +24,6 @@ const tasks = {
   },
 };
 
-export type ReaderTasks = typeof tasks;
+export type ReaderCalls = typeof calls;
 
-workerpool.worker(tasks);
+serveParent(calls);

@@ -11,7 +11,7 @@ export function readingRoutes(
   services: Services,
 ): Handlers<'readStoredPhoto' | 'readImage'> {
   const reader = createReaderProcess(services.logger);
-  services.onClose(() => reader.stop());
+  services.onClose(reader.stop);
 
   async function openOriginal(storagePath: string): Promise<Buffer> {
     const bytes = await readWhole(services.files, storagePath);

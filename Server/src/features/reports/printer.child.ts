@@ -1,8 +1,6 @@
-import { getPriority, setPriority } from 'node:os';
-
-import { createBirpc } from 'birpc';
-
 import { renderReport, type ReportContent } from '@stowshot/report-pdf';
+
+import { serveParent } from '../../children/serve-parent';
 
 export interface ServerCalls {
   loadPhoto(
@@ -11,10 +9,6 @@ export interface ServerCalls {
     longEdge: number,
   ): Promise<Buffer | null>;
 }
-
-// Short requests get the processor first. No lower than this, because someone is waiting for the report too.
-const NICENESS = 5;
-setPriority(Math.max(getPriority(), NICENESS));
 
 const underWay = new Map<string, AsyncIterator<Buffer, undefined>>();
 
@@ -38,12 +32,4 @@ const calls = {
 
 export type PrinterCalls = typeof calls;
 
-const server = createBirpc<ServerCalls, PrinterCalls>(calls, {
-  post: message => process.send?.(message),
-  on: listener => process.on('message', listener),
-  timeout: -1,
-});
-
-// A signal to stop may be sent to all of the server's processes, and the server still finishes its reports.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
-process.on('disconnect', () => process.exit());
+const server = serveParent<ServerCalls>(calls);

@@ -1,53 +1,30 @@
-import { type ChildProcess, fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-
-import { type BirpcReturn, createBirpc } from 'birpc';
 
 import type { ReportContent } from '@stowshot/report-pdf';
 
+import { createChild } from '../../children/child';
 import type { FileStore, StagedFile } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
-import { childEntry } from '../../utils/child-entry';
 import type { PrinterCalls, ServerCalls } from './printer.child';
 
 export interface Printer {
   print(
     content: ReportContent,
   ): Promise<{ file: StagedFile; pageCount: number }>;
-  stop: () => Promise<void>;
-}
-
-interface PrinterProcess {
-  child: ChildProcess;
-  calls: BirpcReturn<PrinterCalls, ServerCalls>;
+  stop: () => void;
 }
 
 const IDLE_LIMIT_MS = 60_000;
 // Each photo is garbage a moment after it arrives. Under these limits it is cleared away before it piles up.
 const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=1024'];
-
-function startProcess(served: ServerCalls): PrinterProcess {
-  const { filename, execArgv } = childEntry(import.meta.url, 'printer');
-  const child = fork(filename, {
-    execArgv: [...execArgv, ...HEAP_LIMITS],
-    serialization: 'advanced',
-  });
-  const calls = createBirpc<PrinterCalls, ServerCalls>(served, {
-    post: (message: object) => child.send(message),
-    on: listener => child.on('message', listener),
-    timeout: -1,
-  });
-  const giveUp = (cause?: Error): void =>
-    calls.$close(new Error(`The printer has ended. ${cause?.message ?? ''}`));
-  child.on('error', giveUp).on('disconnect', giveUp);
-  return { child, calls };
-}
+// Short requests get the processor first. No lower than this, because someone is waiting for the report too.
+const NICENESS = 5;
 
 async function* partsOf(
-  { calls }: PrinterProcess,
+  printer: Pick<PrinterCalls, 'read'>,
   id: string,
 ): AsyncGenerator<Buffer> {
-  for (let part; (part = await calls.read(id));) yield part;
+  for (let part; (part = await printer.read(id));) yield part;
 }
 
 /**
@@ -57,7 +34,6 @@ async function* partsOf(
 export function createPrinter(files: FileStore): Printer {
   /** For each report under way, the store's error if there was one. It would lose its code in the other process. */
   const faults = new Map<string, Error | null>();
-  let running: PrinterProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
 
   const served: ServerCalls = {
@@ -67,32 +43,31 @@ export function createPrinter(files: FileStore): Printer {
         throw error;
       }),
   };
-
-  function endProcess(): void {
-    clearTimeout(idleTimer);
-    if (running?.child.connected) running.child.disconnect();
-  }
+  const child = createChild<PrinterCalls>(import.meta.url, 'printer', {
+    served,
+    niceness: NICENESS,
+    nodeFlags: HEAP_LIMITS,
+  });
 
   return {
     async print(content) {
       clearTimeout(idleTimer);
-      if (!running?.child.connected) running = startProcess(served);
-      const printer = running;
+      const printer = child.reach();
       const id = randomUUID();
       faults.set(id, null);
       try {
-        const pageCount = await printer.calls.begin(id, content);
+        const pageCount = await printer.begin(id, content);
         return { pageCount, file: await files.stage(partsOf(printer, id)) };
       } catch (error) {
         throw faults.get(id) ?? error;
       } finally {
         faults.delete(id);
         if (faults.size === 0)
-          idleTimer = setTimeout(endProcess, IDLE_LIMIT_MS).unref();
+          idleTimer = setTimeout(child.end, IDLE_LIMIT_MS).unref();
         // A process that has ended has forgotten it too.
-        await printer.calls.forget(id).catch(() => undefined);
+        await printer.forget(id).catch(() => undefined);
       }
     },
-    stop: () => Promise.resolve(endProcess()),
+    stop: child.end,
   };
 }

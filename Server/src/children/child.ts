@@ -1,0 +1,72 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { getPriority, setPriority } from 'node:os';
+
+import { type BirpcReturn, createBirpc } from 'birpc';
+
+import { childEntry } from '../utils/child-entry';
+
+interface ChildOptions {
+  /** What the child may call in return. */
+  served?: object;
+  /** A call that takes longer is taken to hang, and the process is ended. */
+  answerMs?: number;
+  /** From 0, the usual, to 19, which gets only spare processor time. */
+  niceness?: number;
+  nodeFlags?: string[];
+}
+
+export interface Child<Calls extends object> {
+  /** The calls of the process, which is started if none is running. If it ends, those under way fail. */
+  reach: () => BirpcReturn<Calls, object>;
+  /** Kills the process outright, if one is running. */
+  end: () => void;
+}
+
+/** A process that runs `<name>.child.ts`, which answers through `serveParent`. */
+export function createChild<Calls extends object>(
+  callerUrl: string,
+  name: string,
+  { served = {}, answerMs = -1, niceness, nodeFlags = [] }: ChildOptions,
+): Child<Calls> {
+  let child: ChildProcess | undefined;
+  let calls: BirpcReturn<Calls, object> | undefined;
+
+  function end(reason = 'was ended'): void {
+    calls?.$close(new Error(`The ${name} process ${reason}`));
+    child?.kill('SIGKILL');
+  }
+
+  function start(): BirpcReturn<Calls, object> {
+    const { filename, execArgv } = childEntry(callerUrl, name);
+    const started = fork(filename, {
+      execArgv: [...execArgv, ...nodeFlags],
+      serialization: 'advanced',
+      // Standard output is the server's log, which holds only JSON.
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      // With an arena for each thread, glibc holds on to the memory of photos long gone.
+      env: { ...process.env, MALLOC_ARENA_MAX: '2' },
+    });
+    const channel = createBirpc<Calls, object>(served, {
+      post: (message: object) => started.send(message),
+      on: listener => started.on('message', listener),
+      timeout: answerMs,
+      onTimeoutError: () => end('did not answer in time'),
+    });
+    const giveUp = (cause?: Error): void =>
+      channel.$close(
+        new Error(`The ${name} process has died. ${cause?.message ?? ''}`),
+      );
+    child = started.on('error', giveUp).on('disconnect', giveUp);
+    if (niceness && started.pid)
+      setPriority(started.pid, Math.max(getPriority(), niceness));
+    return channel;
+  }
+
+  return {
+    reach() {
+      if (!calls || calls.$closed) calls = start();
+      return calls;
+    },
+    end: () => end(),
+  };
+}
