@@ -178,3 +178,12 @@ test('an upload that creeps along for an hour is kept, and one that stalls is gi
   vi.advanceTimersByTime(60_000);
   expect(upload.signal.aborted).toBe(true);
 });
+
+test('a sign-out that waited behind a sign-in does not end it', async () => {
+  userId = undefined;
+  const signingIn = backend.call('signIn', team.admin);
+  await backend.call('signOut', {});
+  userId = (await signingIn).user.id;
+
+  expect((await startApp().call('getMe', {})).id).toBe(userId);
+});

@@ -4,7 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { createShipment, sendOnBehalfOf } from '@app/features/outbox';
 import { updateOutbox } from '@app/features/outbox/enqueue';
-import { selectOthersWork } from '@app/features/outbox/selectors';
+import { selectOthersWork, selectUpload } from '@app/features/outbox/selectors';
 import {
   selectPhotos,
   selectPhotosOf,
@@ -108,10 +108,11 @@ test('a full device says so before the shot counts as saved', async () => {
 
 test("waiting photos outlive sign-out, hide from the next person, and go only in their taker's name", async () => {
   const takenBy = phone.store.getState().session.user.id;
-  await phone.capture(shipmentId, 'door');
+  const id = await phone.capture(shipmentId, 'door');
 
   await phone.signIn('viewer');
   await phone.reconnect();
+  expect(selectUpload(phone.store.getState(), id)).toBeUndefined();
   expect(selectPhotos(phone.store.getState()).size).toBe(0);
   expect(selectOthersWork(phone.store.getState())).toMatchObject([
     { photos: 1, owner: { userId: takenBy } },

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { ProblemError } from '@stowshot/data';
 
+import { selectLocalPhotos } from '@app/data/hooks/usePhotos';
 import {
   createShipment,
   deletePhoto,
@@ -372,3 +373,61 @@ test('trying a refused edit again does not undo a later one', async () => {
     bookingNo: 'NEW1',
   });
 });
+
+test('a photo that was moved out before Submit, and then deleted, is in neither shipment', async () => {
+  await captureRequired();
+  const id = await phone.capture(shipmentId, 'wrong container');
+  const otherId = await phone.dispatch(createShipment({ reference: 'R2' }));
+  await phone.reconnect();
+  phone.setOnline(false);
+  await phone.dispatch(
+    movePhoto(id, { shipmentId: otherId, stepId: phone.step('Loading').id }),
+  );
+  await phone.dispatch(submitShipment(shipmentId));
+  await phone.dispatch(deletePhoto(id));
+
+  await phone.reconnect();
+  expect(phone.entries()).toEqual([]);
+  expect(await office.photos()).toHaveLength(2);
+  expect((await onServer()).status).toBe('submitted');
+});
+
+test('a refused deletion leaves the photo in every list', async () => {
+  await captureRequired();
+  const id = await phone.capture(shipmentId, 'pallet');
+  await phone.reconnect();
+  await office.call('submitShipment', { id: shipmentId });
+  await phone.dispatch(deletePhoto(id));
+  await phone.settle();
+
+  const { photos, deletedIds } = selectLocalPhotos(phone.store.getState());
+  expect(phone.refusals()).toHaveLength(1);
+  expect([photos.has(id), deletedIds.has(id)]).toEqual([true, false]);
+});
+
+test.each([
+  ['corrected', id => tag(id, 'Seal', 'SL1234'), ['SL1284', null]],
+  [
+    'moved',
+    (id, to) => phone.dispatch(movePhoto(id, to)),
+    ['SL1284', 'SL1284'],
+  ],
+  ['deleted', id => phone.dispatch(deletePhoto(id)), [null, null]],
+])(
+  'a tagged photo that is %s while it waits shows the shipment numbers that the server will have',
+  async (_, change, expected) => {
+    const otherId = await phone.dispatch(createShipment({ reference: 'R2' }));
+    const seals = () =>
+      [shipmentId, otherId].map(
+        id => selectShipments(phone.store.getState()).get(id).sealNo,
+      );
+    await change(await captureTagged('Seal', 'SL1284'), {
+      shipmentId: otherId,
+      stepId: phone.step('Seal').id,
+    });
+    expect(seals()).toEqual(expected);
+
+    await phone.reconnect();
+    expect([seals(), phone.entries()]).toEqual([expected, []]);
+  },
+);

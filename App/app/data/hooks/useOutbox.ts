@@ -3,6 +3,7 @@ import type { UploadState } from '@stowshot/data';
 import {
   type OutboxCounts,
   selectOutboxCounts,
+  selectUpload,
 } from '@app/features/outbox/selectors';
 import { useStoreSelector } from '@app/redux';
 
@@ -25,7 +26,7 @@ export function useUploadState(photoId: string): {
   progress: number;
 } {
   const online = useOnline();
-  const entry = useStoreSelector(state => state.outbox.entries[photoId]);
+  const entry = useStoreSelector(state => selectUpload(state, photoId));
   const attempt = useStoreSelector(state => state.sync.attempts[photoId]);
   if (!entry) return { state: 'uploaded', progress: 1 };
   if (typeof attempt?.progress === 'number')

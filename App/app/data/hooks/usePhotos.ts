@@ -23,7 +23,7 @@ export interface LocalPhotos {
   deletedIds: ReadonlySet<string>;
 }
 
-const selectLocalPhotos = createSelector(
+export const selectLocalPhotos = createSelector(
   [selectPhotos, selectShipments, selectItems, selectDeletedIds, selectEntries],
   (photos, shipments, items, deleted, entries): LocalPhotos => ({
     photos,
@@ -32,7 +32,7 @@ const selectLocalPhotos = createSelector(
     deletedIds: new Set([
       ...deleted,
       ...entries.flatMap(entry =>
-        entry.kind === 'deletePhoto' ? entry.photoId : [],
+        entry.kind === 'deletePhoto' && !entry.refusal ? entry.photoId : [],
       ),
     ]),
   }),

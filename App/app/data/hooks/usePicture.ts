@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { type FileLocation, type PhotoSize, photoUrl } from '@stowshot/data';
 
 import { type Picture, useDevice } from '@app/device';
+import { selectUpload } from '@app/features/outbox/selectors';
 import { useStoreSelector } from '@app/redux';
 
 import { useBackend } from './useBackend';
@@ -15,10 +16,9 @@ interface DeviceCopy {
 
 function useDeviceCopy(photoId: string, size: PhotoSize): DeviceCopy {
   const { photoFiles } = useDevice();
-  const queuedAs = useStoreSelector(state => {
-    const entry = state.outbox.entries[photoId];
-    return entry?.kind === 'addPhoto' ? entry.fileName : undefined;
-  });
+  const queuedAs = useStoreSelector(
+    state => selectUpload(state, photoId)?.fileName,
+  );
   const [held, setHeld] = useState({ photoId, fileName: queuedAs });
   if (queuedAs && queuedAs !== held.fileName)
     setHeld({ photoId, fileName: queuedAs });

@@ -10,7 +10,7 @@ import type { AsyncThunk, RootState } from '@app/redux';
 import { correctionsBy } from './corrections';
 import { atTheBack, enqueue, updateOutbox } from './enqueue';
 import { type Change, type Entry, photoIdOf } from './entry';
-import { selectEntries, selectStuckIds } from './selectors';
+import { selectEntries, selectStuckIds, selectUpload } from './selectors';
 import type { OutboxUpdate } from './slice';
 
 function requirePhoto(state: RootState, photoId: string): LocalPhoto {
@@ -114,12 +114,16 @@ export function movePhoto(
 /** Removes a photo's file, and returns the update that takes it out of the outbox. */
 function letGo(photoId: string): AsyncThunk<OutboxUpdate> {
   return async (_dispatch, getState, { device }) => {
-    const upload = getState().outbox.entries[photoId];
+    const upload = selectUpload(getState(), photoId);
     // The file goes first: left without its entry, it would be recovered and sent after all.
-    if (upload?.kind === 'addPhoto')
-      await device.photoFiles.remove(upload.fileName);
+    if (upload) await device.photoFiles.remove(upload.fileName);
+    const stuck = selectStuckIds(getState());
+    // A stored photo must still leave its old shipment before a Submit freezes it there.
+    const obsolete = entriesAbout(getState(), photoId).filter(
+      entry => upload || entry.kind !== 'movePhoto' || stuck.has(entry.id),
+    );
     return {
-      remove: entriesAbout(getState(), photoId).map(({ id }) => id),
+      remove: obsolete.map(({ id }) => id),
       put: submitsWithout(getState(), photoId),
     };
   };

@@ -45,6 +45,18 @@ export const selectEntries = createSelector(
   (entries, owner) => entries.filter(entry => sameOwner(entry.owner, owner)),
 );
 
+/** The entry of a photo that the signed-in person has yet to send. A colleague's stays hidden. */
+export function selectUpload(
+  state: RootState,
+  photoId: string,
+): Entry<'addPhoto'> | undefined {
+  const entry = state.outbox.entries[photoId];
+  return entry?.kind === 'addPhoto' &&
+    sameOwner(entry.owner, selectOwner(state))
+    ? entry
+    : undefined;
+}
+
 export const selectStuckIds = createSelector([selectEntries], findStuck);
 
 const FAILURES_BEFORE_OVERTAKING = 3;

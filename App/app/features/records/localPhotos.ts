@@ -3,6 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   byTimeTaken,
   type Photo,
+  type PhotoTag,
   reviewTags,
   type Step,
   taggableItems,
@@ -12,7 +13,7 @@ import type { Entry } from '@app/features/outbox/entry';
 import { selectEntries } from '@app/features/outbox/selectors';
 import type { RootState } from '@app/redux';
 
-import { groupStably } from './groupStably';
+import { byShipment } from './byShipment';
 import { selectAllSteps } from './selectors';
 
 type KnownOnceStored =
@@ -75,15 +76,38 @@ const changedPhoto = weakMapMemoize(
   },
 );
 
-/** Every photo that this device knows of, by id. */
-export const selectPhotos = createSelector(
+/** The tags that one entry brings into a shipment, whatever becomes of them afterwards. */
+export interface TagArrival extends Pick<Entry, 'shipmentId' | 'position'> {
+  kind: 'tagArrival';
+  tags: PhotoTag[];
+}
+
+const arrivalBy = weakMapMemoize(
+  (
+    entry: Entry<'tagPhoto' | 'movePhoto'>,
+    changed: LocalPhoto,
+  ): TagArrival => ({
+    kind: 'tagArrival',
+    shipmentId: changed.shipmentId,
+    position: entry.position,
+    tags: changed.tags.filter(
+      tag =>
+        entry.kind === 'movePhoto' ||
+        entry.tags.some(edit => edit.tagItemId === tag.tagItemId),
+    ),
+  }),
+);
+
+/** Plays the outbox over the stored photos, in the order in which the server will. */
+const selectPlayed = createSelector(
   [
     (state: RootState) => state.records.photos,
     (state: RootState) => state.records.shipments,
     selectEntries,
     selectAllSteps,
   ],
-  (stored, shipments, entries, steps): ReadonlyMap<string, LocalPhoto> => {
+  (stored, shipments, entries, steps) => {
+    const arrivals: TagArrival[] = [];
     const photos = new Map<string, LocalPhoto>(Object.entries(stored));
     const submitted = new Set(
       Object.values(shipments).flatMap(({ id, status }) =>
@@ -101,19 +125,31 @@ export const selectPhotos = createSelector(
           entry.photoId,
           photo ?? waitingPhoto(entry, submitted.has(entry.shipmentId)),
         );
-      } else if (photo && !entry.refusal) {
-        if (entry.kind === 'deletePhoto') photos.delete(photo.id);
-        else photos.set(photo.id, changedPhoto(photo, entry, steps));
+        continue;
       }
+      if (!photo || entry.refusal) continue;
+      if (entry.kind === 'deletePhoto') {
+        photos.delete(photo.id);
+        continue;
+      }
+      const changed = changedPhoto(photo, entry, steps);
+      photos.set(photo.id, changed);
+      if (entry.kind === 'tagPhoto' || entry.kind === 'movePhoto')
+        arrivals.push(arrivalBy(entry, changed));
     }
-    return photos;
+    return { photos, arrivals };
   },
 );
 
-const groupByShipment = groupStably((photo: LocalPhoto) => photo.shipmentId);
-export const selectPhotosByShipment = createSelector([selectPhotos], photos =>
-  groupByShipment(photos.values()),
-);
+/** Every photo that this device knows of, by id. */
+export const selectPhotos = (
+  state: RootState,
+): ReadonlyMap<string, LocalPhoto> => selectPlayed(state).photos;
+
+export const selectTagArrivals = (state: RootState): TagArrival[] =>
+  selectPlayed(state).arrivals;
+
+export const selectPhotosByShipment = byShipment(selectPhotos);
 
 /** A shipment's photos, oldest first. */
 export const selectPhotosOf = createSelector(

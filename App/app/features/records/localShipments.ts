@@ -14,11 +14,13 @@ import type { Entry } from '@app/features/outbox/entry';
 import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
 import type { RootState } from '@app/redux';
 
-import { groupStably } from './groupStably';
+import { byShipment } from './byShipment';
 import {
   type LocalPhoto,
   selectPhotosByShipment,
   selectPhotosOf,
+  selectTagArrivals,
+  type TagArrival,
 } from './localPhotos';
 import {
   selectAllSteps,
@@ -51,27 +53,31 @@ function created(entries: readonly Entry[]): Shipment | undefined {
 
 function changed(
   shipment: Shipment,
-  entry: Entry,
-  photos: ReadonlyMap<string, LocalPhoto>,
+  change: Entry | TagArrival,
   items: Items,
+  isStuck: boolean,
 ): Shipment {
-  if (entry.kind === 'editShipment') return { ...shipment, ...entry.fields };
-  if (entry.kind !== 'tagPhoto') return shipment;
-  const edited = entry.tags.flatMap(tag => items.get(tag.tagItemId) ?? []);
-  return {
-    ...shipment,
-    ...numbersFilledByTags(
-      shipment,
-      photos.get(entry.photoId)?.tags ?? [],
-      edited,
-    ),
-  };
+  if (change.kind === 'editShipment') return { ...shipment, ...change.fields };
+  if (change.kind === 'tagArrival') {
+    const tagged = change.tags.flatMap(tag => items.get(tag.tagItemId) ?? []);
+    return {
+      ...shipment,
+      ...numbersFilledByTags(shipment, change.tags, tagged),
+    };
+  }
+  // While something needs correcting, the shipment must stay open to corrections.
+  return change.kind === 'submitShipment' &&
+    shipment.status === 'draft' &&
+    !isStuck
+    ? { ...shipment, status: 'submitted' }
+    : shipment;
 }
 
 const layOver = weakMapMemoize(
   (
     stored: Shipment | undefined,
     entries: readonly Entry[] = [],
+    arrivals: readonly TagArrival[] = [],
     photos: readonly LocalPhoto[] = [],
     items: Items,
     hasAllPhotos: boolean,
@@ -80,16 +86,10 @@ const layOver = weakMapMemoize(
     const base = stored ?? created(entries);
     if (!base) return undefined;
 
-    const photosById = new Map(photos.map(photo => [photo.id, photo]));
     const accepted = entries.filter(entry => !entry.refusal);
-    const shipment = accepted.reduce((sofar, entry): Shipment => {
-      if (entry.kind !== 'submitShipment')
-        return changed(sofar, entry, photosById, items);
-      // While something needs correcting, the shipment must stay open to corrections.
-      return isStuck || sofar.status !== 'draft'
-        ? sofar
-        : { ...sofar, status: 'submitted' };
-    }, base);
+    const shipment = [...accepted, ...arrivals]
+      .sort((a, b) => a.position - b.position)
+      .reduce((sofar, change) => changed(sofar, change, items, isStuck), base);
 
     const unsent = photos.filter(photo => photo.uploadState !== 'uploaded');
     const summary = hasAllPhotos
@@ -110,14 +110,15 @@ const layOver = weakMapMemoize(
   },
 );
 
-const groupEntries = groupStably((entry: Entry) => entry.shipmentId);
-const selectEntriesByShipment = createSelector([selectEntries], groupEntries);
+const selectEntriesByShipment = byShipment(selectEntries);
+const selectArrivalsByShipment = byShipment(selectTagArrivals);
 
 /** Every shipment that this device knows of, by id. */
 export const selectShipments = createSelector(
   [
     (state: RootState) => state.records.shipments,
     selectEntriesByShipment,
+    selectArrivalsByShipment,
     selectPhotosByShipment,
     selectStoredPhotoCounts,
     selectItems,
@@ -126,6 +127,7 @@ export const selectShipments = createSelector(
   (
     stored,
     entriesOf,
+    arrivalsOf,
     photosOf,
     storedCounts,
     items,
@@ -141,6 +143,7 @@ export const selectShipments = createSelector(
       const shipment = layOver(
         stored[id],
         entries,
+        arrivalsOf.get(id),
         photosOf.get(id),
         items,
         hasAllPhotos,
