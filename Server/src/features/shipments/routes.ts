@@ -1,9 +1,8 @@
 import type { Handlers } from '../../http/handler';
-import { closeShipments } from './close-several';
+import { closeShipment, closeShipments } from './close';
 import { requireShipment } from './queries';
 import { listShipments } from './search';
 import {
-  closeShipment,
   createShipment,
   deleteShipment,
   reopenShipment,

@@ -33,7 +33,7 @@ import {
   saveShipment,
 } from './queries';
 
-async function lockFor(
+export async function lockFor(
   action: ShipmentAction,
   { db, user, input }: MemberContext & { input: { id: string } },
 ): Promise<Shipment> {
@@ -140,17 +140,6 @@ export async function submitShipment(
   });
   await orderReportOnSubmit(db, submitted, steps);
   return submitted;
-}
-
-export async function closeShipment(
-  context: Context<'closeShipment'>,
-): Promise<Shipment> {
-  const shipment = await lockFor('close', context);
-  await recordHistory(context, [statusEvent(shipment, 'closed')]);
-  return saveShipment(context.db, shipment, {
-    status: 'closed',
-    closedAt: new Date().toISOString(),
-  });
 }
 
 export async function reopenShipment(

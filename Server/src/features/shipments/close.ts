@@ -1,9 +1,41 @@
-import { ProblemError, type Reply, shipmentRefusal } from '@stowshot/data';
+import {
+  ProblemError,
+  type Reply,
+  type Shipment,
+  shipmentRefusal,
+} from '@stowshot/data';
 
-import type { Context } from '../../http/handler';
+import type { Context, MemberContext } from '../../http/handler';
 import { statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
-import { findShipments, lockShipments, markClosed } from './queries';
+import {
+  findShipments,
+  lockShipments,
+  markClosed,
+  requireShipment,
+} from './queries';
+import { lockFor } from './service';
+
+async function close(
+  context: MemberContext,
+  locked: readonly Shipment[],
+): Promise<void> {
+  await markClosed(
+    context.db,
+    locked.map(({ id }) => id),
+  );
+  await recordHistory(
+    context,
+    locked.map(shipment => statusEvent(shipment, 'closed')),
+  );
+}
+
+export async function closeShipment(
+  context: Context<'closeShipment'>,
+): Promise<Shipment> {
+  await close(context, [await lockFor('close', context)]);
+  return requireShipment(context.db, context.input.id);
+}
 
 /** All or none. One that a colleague has closed meanwhile is left as it is. */
 export async function closeShipments(
@@ -23,13 +55,6 @@ export async function closeShipments(
       });
     }
   }
-  await markClosed(
-    db,
-    open.map(({ id }) => id),
-  );
-  await recordHistory(
-    context,
-    open.map(shipment => statusEvent(shipment, 'closed')),
-  );
+  await close(context, open);
   return { items: await findShipments(db, input.ids) };
 }
