@@ -58,7 +58,10 @@ test('an item that holds values cannot change its kind', async () => {
     id: org.stepId('Seal'),
     items: [{ id: org.itemId('Seal number'), kind: 'text', label: 'Seal' }],
   });
-  expect((await refusalOf(change)).code).toBe('item_in_use');
+  expect(await refusalOf(change)).toMatchObject({
+    code: 'item_in_use',
+    detail: expect.stringMatching(/^“Seal number” holds values/),
+  });
 });
 
 test('a deleted step or item still takes what a phone had waiting, and is no longer required', async () => {

@@ -1,6 +1,8 @@
 import { LIMITS } from '../limits';
 import type { Master } from '../model/master';
+import type { Step, StepFields, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
+import { everyItemOf } from './shipment-steps';
 
 type MasterState = Pick<Master, 'id' | 'name' | 'archived'>;
 
@@ -22,4 +24,23 @@ export function masterRefusal(
     return problem('invalid', { detail, fields: { name: detail } });
   }
   return null;
+}
+
+/** The items of a step to which an edit would give another kind. */
+export function itemsChangingKind(
+  step: Step,
+  edited: StepFields['items'],
+): TagItem[] {
+  return everyItemOf(step).filter(old =>
+    edited.some(({ id, kind }) => id === old.id && kind !== old.kind),
+  );
+}
+
+/** Given those of `itemsChangingKind` that hold values, why the edit is refused, or null if there are none. */
+export function kindChangeRefusal(inUse: readonly TagItem[]): Problem | null {
+  const [item] = inUse;
+  if (!item) return null;
+  return problem('item_in_use', {
+    detail: `“${item.label}” holds values, so it cannot change its kind. Delete it and add a new tag.`,
+  });
 }

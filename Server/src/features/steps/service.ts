@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import {
   currentSteps,
+  itemsChangingKind,
+  kindChangeRefusal,
   LIMITS,
   type ParsedInput,
   type Photo,
   ProblemError,
+  refuseIf,
   type Step,
 } from '@stowshot/data';
 
@@ -13,6 +16,7 @@ import type { OrgDatabase } from '../../db/scope';
 import { fieldProblem } from '../../utils/field-problem';
 import { requireMaster } from '../masters/queries';
 import { lockOrganisation } from '../organisations/queries';
+import { holdingValues } from '../tags/queries';
 import {
   allSteps,
   holdSteps,
@@ -63,7 +67,11 @@ export async function updateStep(
   { id, items, ...fields }: ParsedInput<'updateStep'>,
 ): Promise<Step> {
   const before = await lockStep(db, id);
-  if (items) await replaceItems(db, id, items);
+  if (items) {
+    const changing = itemsChangingKind(await requireStep(db, id), items);
+    refuseIf(kindChangeRefusal(await holdingValues(db, changing)));
+    await replaceItems(db, id, items);
+  }
   // Written even when only the items changed: the change feed follows this row.
   await saveStep(db, id, { ...before, ...fields });
   return requireStep(db, id);
