@@ -17,6 +17,13 @@ export const NUMBER_LABELS: Record<NumberKind, string> = {
   seal: 'Seal number',
 };
 
+/** In characters, once normalised. */
+export const NUMBER_LENGTHS = {
+  container: { least: 11, most: 11 },
+  booking: { least: 4, most: 20 },
+  seal: { least: 4, most: 20 },
+} as const;
+
 export function isNumberKind(kind: string): kind is NumberKind {
   return NUMBER_KINDS.some(known => known === kind);
 }
@@ -57,7 +64,6 @@ export function containerCheckDigit(containerNo: string): number {
 }
 
 function containerError(value: string): string | null {
-  if (value.length !== 11) return 'Container number must have 11 characters';
   if (!/^[A-Z]{4}\d{7}$/.test(value))
     return 'Container number must be 4 letters followed by 7 digits';
   if (!/^...[UJZ]/.test(value))
@@ -70,14 +76,16 @@ function containerError(value: string): string | null {
 /** Why this is not a valid number of its kind, in the user's words, or null if it is one. */
 export function numberError(kind: NumberKind, text: string): string | null {
   const value = normaliseNumber(kind, text);
-  if (kind === 'container') return containerError(value);
   if (kind === 'booking' && /[^A-Z\d]/.test(value))
     return 'Booking number may hold only letters and digits';
   if (kind === 'seal' && /[^A-Z\d-]/.test(value))
     return 'Seal number may hold only letters, digits and dashes';
-  if (value.length < 4 || value.length > 20)
-    return `${NUMBER_LABELS[kind]} must have 4 to 20 characters`;
-  return null;
+  const { least, most } = NUMBER_LENGTHS[kind];
+  if (value.length < least || value.length > most) {
+    const allowed = least === most ? least : `${least} to ${most}`;
+    return `${NUMBER_LABELS[kind]} must have ${allowed} characters`;
+  }
+  return kind === 'container' ? containerError(value) : null;
 }
 
 /** Groups a container number as it is painted on the door: CSQU 305438 3. Other text is left alone. */

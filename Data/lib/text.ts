@@ -17,3 +17,8 @@ export function isStorable(text: string): boolean {
 export function toFileName(text: string): string {
   return text.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
 }
+
+/** "1 photo", "2,000 photos". */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { type ListedShipment, shipmentFieldsSchema } from '../model/shipment';
 import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
-import { ProblemError } from '../problems';
+import { type Problem, problem, ProblemError } from '../problems';
 import { charactersOf, toPlainLine } from '../text';
 import { cellError, readCell } from './cells';
 import {
@@ -21,6 +21,14 @@ export interface BookingList {
   /** The headings, as the user wrote them. */
   columnsRead: string[];
   columnsIgnored: string[];
+}
+
+export function listSizeRefusal(bytes: number): Problem | null {
+  return bytes > LIMITS.importBytes
+    ? problem('too_large', {
+        detail: `A list may be at most ${LIMITS.importBytes / 2 ** 20} MB. Import it in parts.`,
+      })
+    : null;
 }
 
 export function tooManyRows(): ProblemError {

@@ -24,8 +24,3 @@ export const organisationSchema = organisationFieldsSchema
   })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;
-
-/** Where a logo is served, as a path from the origin. */
-export function logoUrl(logoId: string): string {
-  return `/api/logos/${logoId}`;
-}

@@ -107,21 +107,6 @@ export type UploadState = Photo['uploadState'];
 
 export type PhotoSize = 'thumb' | 'preview' | 'original';
 
-/** Where a photo is served, as a path from the origin. */
-export function photoUrl(photoId: string, size: PhotoSize): string {
-  return `/api/photos/${photoId}/${size}`;
-}
-
-export function photoUrls(
-  photoId: string,
-): Pick<Photo, 'thumbUrl' | 'previewUrl' | 'originalUrl'> {
-  return {
-    thumbUrl: photoUrl(photoId, 'thumb'),
-    previewUrl: photoUrl(photoId, 'preview'),
-    originalUrl: photoUrl(photoId, 'original'),
-  };
-}
-
 type Timed = Pick<Photo, 'id' | 'takenAt'>;
 
 /** Sorts oldest first. Stored times are all UTC, so they compare as text. */

@@ -1,6 +1,7 @@
 import type { Photo, PhotoTag } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { TagItem, TagKind } from '../model/step';
+import { countOf } from '../text';
 
 // A photo is flagged if it shows damage or holds a failed check, and a shipment if any of its photos is.
 
@@ -52,7 +53,7 @@ export function isFlagged(shipment: FlagCounts): boolean {
 /** "2 damage photos, 1 failed check", or nothing for a shipment with neither. */
 export function describeFlags(shipment: FlagCounts): string {
   const counted = (count: number, noun: string): string[] =>
-    count > 0 ? [`${count} ${noun}${count > 1 ? 's' : ''}`] : [];
+    count > 0 ? [countOf(count, noun)] : [];
   return [
     ...counted(shipment.damageCount, 'damage photo'),
     ...counted(shipment.failedCheckCount, 'failed check'),

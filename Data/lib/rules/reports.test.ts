@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { stepOf, STEPS } from '../../../test/support/report-content';
-import { cellRows, reportColumns, reportFileName } from './reports';
+import { reportFileName } from './file-names';
+import { cellRows, reportColumns } from './reports';
 
 test('columns with the same label are told apart by their steps', () => {
   const steps = ['Before', 'After'].map(name =>

@@ -2,8 +2,6 @@ import { LIMITS } from '../limits';
 import type { ReportTemplate } from '../model/report';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
-import { toFileName } from '../text';
-import { dayInZone } from '../time';
 import { everyItemOf } from './shipment-steps';
 
 /** A tag item as a report shows it. */
@@ -141,14 +139,4 @@ export function templateForSubmit(
 /** What heads a report's first page. */
 export function reportTitle(header: string): string {
   return header.trim() || 'Photo report';
-}
-
-/** A name that every file system accepts, such as "PO-4471 photo report 2027-01-31.pdf". */
-export function reportFileName(
-  reference: string,
-  generatedAt: string,
-  timeZone: string,
-): string {
-  const name = toFileName(reference) || 'Shipment';
-  return `${name} photo report ${dayInZone(generatedAt, timeZone)}.pdf`;
 }

@@ -6,6 +6,7 @@ import {
   type SharedShipment,
   sharedShipmentSchema,
   stepsOfShipment,
+  urlOf,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -17,14 +18,14 @@ import type { StoredLink } from './queries';
 function sharePhoto(
   photo: Photo,
   columns: ReadonlyMap<string, ReportColumn>,
-  root: string,
+  token: string,
 ): SharedPhoto {
-  const address = `${root}/photos/${photo.id}`;
+  const address = { token, id: photo.id };
   return {
     ...photo,
-    thumbUrl: `${address}/thumb`,
-    mediumUrl: `${address}/medium`,
-    previewUrl: `${address}/preview`,
+    thumbUrl: urlOf('getSharedThumb', address),
+    mediumUrl: urlOf('getSharedMedium', address),
+    previewUrl: urlOf('getSharedPreview', address),
     tags: photo.tags.flatMap(tag => {
       const column = columns.get(tag.tagItemId);
       if (!column) return [];
@@ -40,7 +41,6 @@ export async function readShared(
   { shipmentId, expiresAt }: StoredLink,
   token: string,
 ): Promise<SharedShipment> {
-  const root = `/api/shared/${token}`;
   const organisation = await currentOrganisation(db);
   const report = await findLatestReport(db, shipmentId);
   const evidence = await readEvidence(db, shipmentId);
@@ -56,14 +56,16 @@ export async function readShared(
   return sharedShipmentSchema.parse({
     organisation: {
       ...organisation,
-      logoUrl: organisation.logoId && `${root}/logo`,
+      logoUrl: organisation.logoId && urlOf('getSharedLogo', { token }),
     },
     shipment,
     steps,
     photos: steps
       .flatMap(step => photos.filter(photo => photo.stepId === step.id))
-      .map(photo => sharePhoto(photo, columns, root)),
-    report: report ? { ...report, pdfUrl: `${root}/report` } : null,
+      .map(photo => sharePhoto(photo, columns, token)),
+    report: report
+      ? { ...report, pdfUrl: urlOf('getSharedReport', { token }) }
+      : null,
     expiresAt,
   } satisfies SharedShipment);
 }

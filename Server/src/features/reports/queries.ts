@@ -3,6 +3,7 @@ import {
   type ParsedInput,
   type ReportRun,
   reportRunSchema,
+  urlOf,
 } from '@stowshot/data';
 
 import { readPage } from '../../db/paging';
@@ -18,7 +19,7 @@ function selectReports(db: OrgDatabase) {
 }
 
 function withUrl(report: StoredReport): ReportRun {
-  return { ...report, pdfUrl: `/api/reports/${report.id}/pdf` };
+  return { ...report, pdfUrl: urlOf('getReportPdf', { id: report.id }) };
 }
 
 export async function listReports(

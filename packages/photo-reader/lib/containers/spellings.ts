@@ -1,5 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import { NUMBER_LENGTHS } from '@stowshot/data';
+
 import { BLANK, DIGITS, LETTERS } from '../models/alphabet';
 import {
   type Glyph,
@@ -19,7 +21,7 @@ export interface Spelling {
   weakest: number;
 }
 
-export const NUMBER_LENGTH = 11;
+export const NUMBER_LENGTH = NUMBER_LENGTHS.container.most;
 
 /** A symbol with lower odds was not seen at all. */
 const FAINTEST = 0.02;

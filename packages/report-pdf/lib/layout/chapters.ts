@@ -50,7 +50,3 @@ export function figuresOf(
 export function opensChapter({ photo, chapter }: Figure): boolean {
   return chapter.photos[0] === photo;
 }
-
-export function countPhotos({ photos }: { photos: readonly Photo[] }): string {
-  return photos.length === 1 ? '1 photo' : `${photos.length} photos`;
-}

@@ -1,4 +1,5 @@
 import {
+  countOf,
   displayTagValue,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -20,7 +21,7 @@ import {
   stack,
   tallest,
 } from './boxes';
-import { type Chapter, countPhotos } from './chapters';
+import type { Chapter } from './chapters';
 import { letterhead } from './letterhead';
 
 const PADDING = { x: 9, y: 4.5 };
@@ -129,7 +130,7 @@ function summary(
   const bare = chapters.filter(chapter => chapter.photos.length === 0);
   const sentences = [
     photos.length > 0
-      ? `${countPhotos(content)}.`
+      ? `${countOf(photos.length, 'photo')}.`
       : 'This shipment has no photos.',
     shipment.closedAt && `Closed ${timeIn(content, shipment.closedAt)}.`,
     `All times are in the ${organisation.timeZone} time zone.`,

@@ -1,3 +1,5 @@
+import { countOf } from '@stowshot/data';
+
 import { groupNeighbours } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import {
@@ -10,13 +12,13 @@ import {
   stack,
   tallest,
 } from './boxes';
-import { countPhotos, type Figure, opensChapter } from './chapters';
+import { type Figure, opensChapter } from './chapters';
 
 function stepHeading(canvas: Canvas, first: Figure, width: number): Box {
   const { doc, type } = canvas;
   const { chapter } = first;
   const note = type.line(
-    opensChapter(first) ? countPhotos(chapter) : 'continued',
+    opensChapter(first) ? countOf(chapter.photos.length, 'photo') : 'continued',
     TEXT.label,
   );
   const name = stack(
