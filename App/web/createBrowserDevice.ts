@@ -1,5 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { SESSION_COOKIES } from '@stowshot/data';
+
 import type { Device } from '@app/device';
 
 import { network } from '../common/network';
@@ -34,6 +36,10 @@ export function createBrowserDevice(): Device {
     windows: createBrowserWindows(),
     NoticeHost,
     fixedServerUrl: location.origin,
+    spoilCookies() {
+      const { tail, path } = SESSION_COOKIES;
+      document.cookie = `${tail}=; path=${path}; max-age=0`;
+    },
     askBeforeClosing() {
       const ask = (event: Event): void => event.preventDefault();
       addEventListener('beforeunload', ask);

@@ -1,4 +1,5 @@
 export * from './api/backend';
+export * from './api/cookie';
 export type { Access, Endpoint, Page } from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/urls';

@@ -12,7 +12,7 @@ import {
 import { feedFollowed, shipmentOpened } from '@app/features/records/slice';
 import { signOut } from '@app/features/session/actions';
 import { serverChosen, signedOut } from '@app/features/session/slice';
-import { pullChanges } from '@app/features/sync/pull';
+import { pullChanges } from '@app/features/sync/pullChanges';
 
 import { createOffice, createPhone, sha256 } from './phone';
 

@@ -10,7 +10,7 @@ import {
 } from '@app/features/outbox/selectors';
 import { selectMasterSteps } from '@app/features/records/selectors';
 import { signOut, startSession } from '@app/features/session/actions';
-import { pullChanges } from '@app/features/sync/pull';
+import { pullChanges } from '@app/features/sync/pullChanges';
 import { connectionChanged, retryRequested } from '@app/features/sync/slice';
 import { startSending } from '@app/features/sync/startSending';
 import { openStore } from '@app/redux/openStore';

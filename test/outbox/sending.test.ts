@@ -15,7 +15,7 @@ import {
 } from '@app/features/outbox';
 import { updateOutbox } from '@app/features/outbox/enqueue';
 import { selectShipments } from '@app/features/records/localShipments';
-import { pullChanges } from '@app/features/sync/pull';
+import { pullChanges } from '@app/features/sync/pullChanges';
 
 import { createOffice, createPhone } from './phone';
 

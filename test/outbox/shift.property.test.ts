@@ -14,7 +14,7 @@ import {
 } from '@app/features/outbox';
 import { selectStuckIds } from '@app/features/outbox/selectors';
 import { selectPhotos } from '@app/features/records/localPhotos';
-import { pullChanges } from '@app/features/sync/pull';
+import { pullChanges } from '@app/features/sync/pullChanges';
 
 import { createOffice, createPhone, sha256 } from './phone';
 

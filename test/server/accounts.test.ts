@@ -195,11 +195,13 @@ describe('staying signed in', () => {
   test("the website's cookie serves for files, refresh and sign-out, and nothing else", async () => {
     const org = await createOrganisation(server);
     const { id } = await org.upload(await org.draft());
-    const [setCookie] = (
+    const cookies = (
       await send(server, 'signIn', org.admin)
     ).headers.getSetCookie();
-    expect(setCookie).toMatch(/HttpOnly; SameSite=Strict$/);
-    const headers = { cookie: setCookie!.split(';')[0]! };
+    expect(cookies[0]).toMatch(/HttpOnly; SameSite=Strict$/);
+    const headers = {
+      cookie: cookies.map(cookie => cookie.split(';')[0]).join('; '),
+    };
 
     const statuses = [];
     for (const route of [
@@ -212,6 +214,21 @@ describe('staying signed in', () => {
     ] as const)
       statuses.push((await send(server, route, { id }, headers)).status);
     expect(statuses).toEqual([401, 401, 200, 200, 204, 401]);
+  });
+
+  test('what a browser keeps after signing out offline can end the sign-in, and do nothing else', async () => {
+    const org = await createOrganisation(server);
+    const { id } = await org.upload(await org.draft());
+    const signedIn = await send(server, 'signIn', org.admin);
+    const [head, tail] = signedIn.headers.getSetCookie();
+    expect(tail).not.toContain('HttpOnly');
+    const cookie = head!.split(';')[0]!;
+
+    const statuses = [];
+    for (const route of ['getPhotoThumb', 'refresh', 'signOut'] as const)
+      statuses.push((await send(server, route, { id }, { cookie })).status);
+    expect(statuses).toEqual([401, 401, 204]);
+    expect(await statusOf(anyone('refresh', await signedIn.json()))).toBe(401);
   });
 });
 

@@ -28,8 +28,10 @@ export interface Device {
   windows: Windows;
   /** Wraps the app, and shows its notices over it. */
   NoticeHost: ComponentType<PropsWithChildren>;
-  /** Absent in a browser, which keeps the refresh token in an HttpOnly cookie. */
+  /** Absent in a browser, which keeps the refresh token in cookies. */
   secrets?: Secrets;
+  /** Leaves a browser's cookies good for nothing but telling the server of the sign-out. It needs no connection. */
+  spoilCookies?(): void;
   /** The website's own origin. Absent on a phone, where Sign-in asks for the server. */
   fixedServerUrl?: string;
   /** Has a browser ask before its tab is closed or reloaded, until the returned function is called. */

@@ -20,15 +20,8 @@ import { type Dispatch, PERSISTED, reducers, type RootState } from './slices';
 import { openSliceStorage, type SliceStorage } from './sliceStorage';
 
 export type AppStore = Store<RootState> & { dispatch: Dispatch };
-type StoreDevice = Pick<
-  Device,
-  | 'fixedServerUrl'
-  | 'photoCache'
-  | 'photoFiles'
-  | 'secrets'
-  | 'storage'
-  | 'windows'
->;
+type StoreDevice = Services['device'] &
+  Pick<Device, 'fixedServerUrl' | 'secrets' | 'storage'>;
 
 /** Raise this, and give redux-persist a migration, when the shape of a persisted slice changes. */
 const STORED_FORMAT = 1;
@@ -103,6 +96,9 @@ async function buildStore(
       }
       return connected.backend;
     },
+    disconnect() {
+      connected = undefined;
+    },
     storeNow: () => void persistor.flush(),
     async flushOutbox() {
       services.storeNow();
@@ -119,7 +115,7 @@ async function buildStore(
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverCache.middleware, forgetLastUser(device)),
+      }).concat(serverCache.middleware, forgetLastUser(services)),
   });
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>

@@ -12,7 +12,7 @@ import {
   selectStepsOf,
 } from '@app/features/records/localShipments';
 import { shipmentOpened } from '@app/features/records/slice';
-import { pullShipment, pullSnapshot } from '@app/features/sync/pull';
+import { pullShipment, pullSnapshot } from '@app/features/sync/pullShipment';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { problemOf } from '../problemOf';

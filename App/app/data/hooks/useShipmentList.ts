@@ -11,7 +11,7 @@ import {
   selectShipments,
 } from '@app/features/records/localShipments';
 import { selectDeletedIds } from '@app/features/records/selectors';
-import { pullChanges } from '@app/features/sync/pull';
+import { pullChanges } from '@app/features/sync/pullChanges';
 import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 

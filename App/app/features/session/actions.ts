@@ -30,7 +30,8 @@ export function enterOrganisation(
 
 /** Signs out at once, with or without a connection. The outbox stays; the sync manager tells the server. */
 export function signOut(): Thunk {
-  return (dispatch, _getState, { storeNow }) => {
+  return (dispatch, _getState, { device, storeNow }) => {
+    device.spoilCookies?.();
     dispatch(everywhere(signedOut('requested')));
     // The tab may be closed next, and must not open signed in.
     storeNow();

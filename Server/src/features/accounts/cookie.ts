@@ -1,23 +1,26 @@
 import type { CookieOptions, Request, Response } from 'express';
 
+import { SESSION_COOKIES } from '@stowshot/data';
+
 import type { Settings } from '../../settings';
 import { SESSION_LIFETIME } from './sessions';
 
-// Holds the website's refresh token, and lets an <img> load a photo without a header.
-const NAME = 'stowshot_session';
+const { head, tail, path } = SESSION_COOKIES;
+/** Characters of the signature: 130 bits, which nobody can guess. */
+const TAIL_LENGTH = 22;
 
 function optionsFor({ PUBLIC_URL }: Settings): CookieOptions {
   return {
-    httpOnly: true,
     sameSite: 'strict',
     secure: PUBLIC_URL.startsWith('https:'),
-    path: '/api',
+    path,
   };
 }
 
-export function readSessionCookie(request: Request): string | undefined {
-  const token: unknown = request.cookies[NAME];
-  return typeof token === 'string' ? token : undefined;
+/** Cookies also let an <img> load a photo without a header. */
+export function readSessionCookie(request: Request): string {
+  const parts: unknown[] = [request.cookies[head], request.cookies[tail]];
+  return parts.filter(part => typeof part === 'string').join('');
 }
 
 export function setSessionCookie(
@@ -25,15 +28,19 @@ export function setSessionCookie(
   settings: Settings,
   refreshToken: string,
 ): void {
-  response.cookie(NAME, refreshToken, {
-    ...optionsFor(settings),
-    maxAge: SESSION_LIFETIME * 1000,
-  });
+  const options = { ...optionsFor(settings), maxAge: SESSION_LIFETIME * 1000 };
+  response
+    .cookie(head, refreshToken.slice(0, -TAIL_LENGTH), {
+      ...options,
+      httpOnly: true,
+    })
+    .cookie(tail, refreshToken.slice(-TAIL_LENGTH), options);
 }
 
 export function clearSessionCookie(
   response: Response,
   settings: Settings,
 ): void {
-  response.clearCookie(NAME, optionsFor(settings));
+  for (const name of [head, tail])
+    response.clearCookie(name, optionsFor(settings));
 }

@@ -98,7 +98,7 @@ export function accountRoutes(
 
     async signOut({ db, input, request, response }) {
       const token = input.refreshToken ?? readSessionCookie(request);
-      await endSession(db, tokens, token);
+      await endSession(db, token);
       clearSessionCookie(response, settings);
     },
 

@@ -4,7 +4,12 @@ import type { Database } from '../../db/database';
 import { secondsFromNow } from '../../db/rows';
 import { DAY } from '../../utils/seconds';
 import { findLiveSession, type LiveSession, requireUser } from './queries';
-import type { Claims, TokenKind, Tokens } from './tokens';
+import {
+  type Claims,
+  sessionNamedBy,
+  type TokenKind,
+  type Tokens,
+} from './tokens';
 
 /** Counted from the last refresh. */
 export const SESSION_LIFETIME = 90 * DAY;
@@ -97,14 +102,10 @@ export async function refreshSession(
   return issue(tokens, { sessionId: held.sessionId, generation }, held.user);
 }
 
-export async function endSession(
-  db: Database,
-  tokens: Tokens,
-  refreshToken: string | undefined,
-): Promise<void> {
-  const claims = await tokens.read('refresh', refreshToken);
-  if (!claims) return;
-  await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
+/** A browser has spoiled its token by now. The id in it will do, since it is random and appears only in tokens. */
+export async function endSession(db: Database, token: string): Promise<void> {
+  const id = sessionNamedBy(token);
+  if (id) await db.deleteFrom('sessions').where('id', '=', id).execute();
 }
 
 export async function endSessionsOf(

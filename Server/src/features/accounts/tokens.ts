@@ -1,6 +1,8 @@
 import { subtle } from 'node:crypto';
 
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, jwtVerify, SignJWT } from 'jose';
+
+import { idSchema } from '@stowshot/data';
 
 /** A token only points at a session. Whether that still lives, and what its user may do, is read on every request. */
 export type Claims = { sessionId: string; generation: number };
@@ -10,6 +12,15 @@ export interface Tokens {
   sign(kind: TokenKind, claims: Claims): Promise<string>;
   /** Null for anything but a live token of that kind from this server. */
   read(kind: TokenKind, token: string | undefined): Promise<Claims | null>;
+}
+
+/** The session that a token names, whether or not its signature is whole. It proves nothing. */
+export function sessionNamedBy(token: string): string | null {
+  try {
+    return idSchema.parse(decodeJwt(token).sessionId);
+  } catch {
+    return null;
+  }
 }
 
 export function createTokens(secret: string): Tokens {

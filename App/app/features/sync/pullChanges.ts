@@ -2,7 +2,6 @@ import {
   CURSOR_NOW,
   isRetryable,
   LIMITS,
-  type Page,
   type Photo,
   type Shipment,
 } from '@stowshot/data';
@@ -10,99 +9,17 @@ import {
 import { callBackend } from '@app/data/callBackend';
 import { problemOf } from '@app/data/problemOf';
 import { selectEntries } from '@app/features/outbox/selectors';
-import {
-  evicted,
-  feedFollowed,
-  received,
-  reloaded,
-} from '@app/features/records/slice';
+import { feedFollowed, reloaded } from '@app/features/records/slice';
 import { trimRecords } from '@app/features/records/trim';
 import { type AsyncThunk, everywhere } from '@app/redux';
+
+import { allPages } from './allPages';
+import { fetchPhotos, pullPhotos } from './pullShipment';
 
 /** Drafts whose photos and tags are fetched unasked, so that they can be carried on offline. */
 const DRAFTS_PREFETCHED = 20;
 /** A device that is further behind than this catches up sooner by starting afresh. */
 const MOST_FEED_PAGES = 20;
-const limit = LIMITS.pageRows;
-
-async function allPages<Item>(
-  fetchPage: (cursor?: string) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  let page = await fetchPage();
-  const items = [...page.items];
-  while (page.nextCursor !== null) {
-    page = await fetchPage(page.nextCursor);
-    items.push(...page.items);
-  }
-  return items;
-}
-
-function fetchPhotos(
-  shipmentId: string,
-  onPage?: (photos: Photo[]) => void,
-): AsyncThunk<Photo[]> {
-  return dispatch =>
-    allPages(async cursor => {
-      const page = await dispatch(
-        callBackend('listPhotos', { shipmentId, limit, cursor }),
-      );
-      onPage?.(page.items);
-      return page;
-    });
-}
-
-// Every window hears of what is stored: one that did not would leave it behind at a deletion or a sign-out.
-function pullPhotos(shipmentId: string): AsyncThunk {
-  return async (dispatch, getState) => {
-    const before = Object.values(getState().records.photos).filter(
-      photo => photo.shipmentId === shipmentId,
-    );
-    // Page by page, so that a long shipment shows its latest photos at once.
-    const photos = await dispatch(
-      fetchPhotos(shipmentId, page =>
-        dispatch(everywhere(received({ photos: page }))),
-      ),
-    );
-
-    // One that has changed since the request went out may simply be newer than the list.
-    const listed = new Set(photos.map(photo => photo.id));
-    const isGone = (photo: Photo): boolean =>
-      !listed.has(photo.id) && getState().records.photos[photo.id] === photo;
-    const goneIds = before.filter(isGone).map(photo => photo.id);
-    dispatch(everywhere(evicted({ photos: goneIds })));
-  };
-}
-
-/** Fetches the steps that a submitted shipment froze, unless the device has them. */
-export function pullSnapshot(id: Shipment['stepSnapshotId']): AsyncThunk {
-  return async (dispatch, getState) => {
-    if (id && !getState().records.snapshots[id])
-      await dispatch(callBackend('getStepSnapshot', { id }));
-  };
-}
-
-/** Brings one shipment into the local store, whole. One that the server does not have is taken out. */
-export function pullShipment(id: string): AsyncThunk {
-  return async (dispatch, getState) => {
-    if (
-      selectEntries(getState()).some(
-        entry => entry.kind === 'createShipment' && entry.shipmentId === id,
-      )
-    )
-      return;
-    try {
-      const [shipment] = await Promise.all([
-        dispatch(callBackend('getShipment', { id })),
-        dispatch(pullPhotos(id)),
-      ]);
-      await dispatch(pullSnapshot(shipment.stepSnapshotId));
-      dispatch(trimRecords());
-    } catch (error) {
-      if (problemOf(error).code !== 'not_found') throw error;
-      dispatch(everywhere(evicted({ shipments: [id] })));
-    }
-  };
-}
 
 /** The shipments that were opened lately or have unsent work, with their photos. */
 function fetchInUse(): AsyncThunk<{ shipments: Shipment[]; photos: Photo[] }> {
@@ -148,15 +65,11 @@ function reload(): AsyncThunk {
       { items: steps },
       { items: shipments },
     ] = await Promise.all([
-      allPages(cursor =>
-        dispatch(callBackend('listPeople', { limit, cursor })),
-      ),
-      allPages(cursor =>
-        dispatch(callBackend('listTemplates', { limit, cursor })),
-      ),
+      allPages(paging => dispatch(callBackend('listPeople', paging))),
+      allPages(paging => dispatch(callBackend('listTemplates', paging))),
       dispatch(callBackend('listMasters', {})),
       dispatch(callBackend('listSteps', { include: 'all' })),
-      dispatch(callBackend('listShipments', { limit })),
+      dispatch(callBackend('listShipments', { limit: LIMITS.pageRows })),
     ]);
     const inUse = await dispatch(fetchInUse());
 

@@ -1,0 +1,18 @@
+import { LIMITS, type Page } from '@stowshot/data';
+
+/** Reads a list to its end, in the largest pages that the server gives. */
+export async function allPages<Item>(
+  fetchPage: (paging: {
+    limit: number;
+    cursor?: string;
+  }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ limit: LIMITS.pageRows, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,77 @@
+import type { Photo, Shipment } from '@stowshot/data';
+
+import { callBackend } from '@app/data/callBackend';
+import { problemOf } from '@app/data/problemOf';
+import { selectEntries } from '@app/features/outbox/selectors';
+import { evicted, received } from '@app/features/records/slice';
+import { trimRecords } from '@app/features/records/trim';
+import { type AsyncThunk, everywhere } from '@app/redux';
+
+import { allPages } from './allPages';
+
+export function fetchPhotos(
+  shipmentId: string,
+  onPage?: (photos: Photo[]) => void,
+): AsyncThunk<Photo[]> {
+  return dispatch =>
+    allPages(async paging => {
+      const page = await dispatch(
+        callBackend('listPhotos', { shipmentId, ...paging }),
+      );
+      onPage?.(page.items);
+      return page;
+    });
+}
+
+// Every window hears of what is stored: one that did not would leave it behind at a deletion or a sign-out.
+export function pullPhotos(shipmentId: string): AsyncThunk {
+  return async (dispatch, getState) => {
+    const before = Object.values(getState().records.photos).filter(
+      photo => photo.shipmentId === shipmentId,
+    );
+    // Page by page, so that a long shipment shows its latest photos at once.
+    const photos = await dispatch(
+      fetchPhotos(shipmentId, page =>
+        dispatch(everywhere(received({ photos: page }))),
+      ),
+    );
+
+    // One that has changed since the request went out may simply be newer than the list.
+    const listed = new Set(photos.map(photo => photo.id));
+    const isGone = (photo: Photo): boolean =>
+      !listed.has(photo.id) && getState().records.photos[photo.id] === photo;
+    const goneIds = before.filter(isGone).map(photo => photo.id);
+    dispatch(everywhere(evicted({ photos: goneIds })));
+  };
+}
+
+/** Fetches the steps that a submitted shipment froze, unless the device has them. */
+export function pullSnapshot(id: Shipment['stepSnapshotId']): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (id && !getState().records.snapshots[id])
+      await dispatch(callBackend('getStepSnapshot', { id }));
+  };
+}
+
+/** Brings one shipment into the local store, whole. One that the server does not have is taken out. */
+export function pullShipment(id: string): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (
+      selectEntries(getState()).some(
+        entry => entry.kind === 'createShipment' && entry.shipmentId === id,
+      )
+    )
+      return;
+    try {
+      const [shipment] = await Promise.all([
+        dispatch(callBackend('getShipment', { id })),
+        dispatch(pullPhotos(id)),
+      ]);
+      await dispatch(pullSnapshot(shipment.stepSnapshotId));
+      dispatch(trimRecords());
+    } catch (error) {
+      if (problemOf(error).code !== 'not_found') throw error;
+      dispatch(everywhere(evicted({ shipments: [id] })));
+    }
+  };
+}
