@@ -4,11 +4,11 @@ import {
   refresh,
 } from '@react-native-community/netinfo';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, urlOf } from '@stowshot/data';
 
 import type { Network } from '@app/device';
 
-const { path, reply } = endpoints.checkHealth;
+const { reply } = endpoints.checkHealth;
 
 export const network: Network = {
   watch(serverUrl, onChange) {
@@ -21,7 +21,7 @@ export const network: Network = {
 
     configure({
       useNativeReachability: false,
-      reachabilityUrl: `${serverUrl}/api${path}`,
+      reachabilityUrl: serverUrl + urlOf('checkHealth', {}),
       reachabilityMethod: 'GET',
       reachabilityShouldRun: () => watching,
       async reachabilityTest(response) {

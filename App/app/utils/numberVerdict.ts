@@ -1,9 +1,15 @@
-import { normaliseNumber, numberError, type NumberKind } from '@stowshot/data';
+import {
+  normaliseNumber,
+  NUMBER_LENGTHS,
+  numberError,
+  type NumberKind,
+} from '@stowshot/data';
 
-const FORMATS = {
-  container: { hint: '4 letters and 7 digits', shortest: 11 },
-  booking: { hint: '4 to 20 letters or digits', shortest: 4 },
-  seal: { hint: '4 to 20 letters, digits or dashes', shortest: 4 },
+const { booking, seal } = NUMBER_LENGTHS;
+const HINTS = {
+  container: '4 letters and 7 digits',
+  booking: `${booking.least} to ${booking.most} letters or digits`,
+  seal: `${seal.least} to ${seal.most} letters, digits or dashes`,
 };
 
 interface Verdict {
@@ -18,9 +24,9 @@ export function numberVerdict(
   text: string,
   left: boolean,
 ): Verdict {
-  const { hint, shortest } = FORMATS[kind];
+  const hint = HINTS[kind];
   const { length } = normaliseNumber(kind, text);
-  if (length === 0 || (length < shortest && !left))
+  if (length === 0 || (length < NUMBER_LENGTHS[kind].least && !left))
     return { hint, valid: null, error: null };
   const error = numberError(kind, text);
   return { hint, valid: error ? null : 'Valid', error };

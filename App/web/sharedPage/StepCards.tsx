@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import type { SharedShipment } from '@stowshot/data';
-
-import { countOf } from '@app/utils/countOf';
+import { countOf, type SharedShipment } from '@stowshot/data';
 
 import { type Figure, type OpenFigure, timeOf } from './figures';
 import { Mosaic } from './Mosaic';

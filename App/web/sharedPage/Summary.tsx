@@ -2,6 +2,7 @@ import { mdiCheckCircle, mdiClockOutline, mdiTrayArrowDown } from '@mdi/js';
 import type { ReactElement } from 'react';
 
 import {
+  countOf,
   formatInZone,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -10,7 +11,6 @@ import {
 } from '@stowshot/data';
 
 import { describeFile } from '@app/features/reports/describe';
-import { countOf } from '@app/utils/countOf';
 
 import { Glyph } from './Glyph';
 import { Value } from './Value';

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SharedTag } from '@stowshot/data';
-
-import { countOf } from '@app/utils/countOf';
+import { countOf, type SharedTag } from '@stowshot/data';
 
 import { Abridged } from './Abridged';
 import { Value } from './Value';

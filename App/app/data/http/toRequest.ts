@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { Endpoint } from '@stowshot/data';
+import { type Endpoint, fillPath } from '@stowshot/data';
 
 function toFormData({ image, ...fields }: Record<string, unknown>): FormData {
   const form = new FormData();
@@ -17,13 +17,7 @@ export function toRequest(
   endpoint: Endpoint,
   input: object,
 ): AxiosRequestConfig {
-  const fields: Record<string, unknown> = { ...input };
-  const url = endpoint.path.replace(/:(\w+)/g, (_, name: string) => {
-    const value = String(fields[name]);
-    delete fields[name];
-    return encodeURIComponent(value);
-  });
-
+  const { path: url, rest: fields } = fillPath(endpoint.path, input);
   const { method } = endpoint;
   if (method === 'get' || method === 'delete')
     return { method, url, params: fields };

@@ -1,6 +1,4 @@
-import type { ReportRun, TemplateFields } from '@stowshot/data';
-
-import { countOf } from '@app/utils/countOf';
+import { countOf, type ReportRun, type TemplateFields } from '@stowshot/data';
 
 export const ABOUT_TEMPLATES =
   'A template sets the header, the tags and the photo layout of a report.';

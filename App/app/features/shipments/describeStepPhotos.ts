@@ -1,6 +1,4 @@
-import type { Step } from '@stowshot/data';
-
-import { countOf } from '@app/utils/countOf';
+import { countOf, type Step } from '@stowshot/data';
 
 /** "3 photos", or "1 of 2 photos" while the step has too few. */
 export function describeStepPhotos({ minPhotos }: Step, count: number): string {

@@ -1,7 +1,8 @@
+import { countOf } from '@stowshot/data';
+
 import type { IconName } from '@app/components/Icon';
 import type { LocalShipment } from '@app/data';
 import type { Tone } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 /** What this device has yet to send of a shipment, or null if the server has it all. */
 export function describeWaiting({

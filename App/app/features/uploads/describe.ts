@@ -1,4 +1,5 @@
 import {
+  countOf,
   describeFlag,
   displayTagValue,
   type Step,
@@ -7,7 +8,6 @@ import {
 
 import type { Entry } from '@app/features/outbox/entry';
 import type { OutboxCounts } from '@app/features/outbox/selectors';
-import { countOf } from '@app/utils/countOf';
 
 /** "3 photos", or "2 changes" when no photo is among them. */
 export function describeAmount({

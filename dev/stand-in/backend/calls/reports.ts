@@ -2,6 +2,7 @@ import {
   refuseIf,
   reportFileName,
   templateColumnsRefusal,
+  urlOf,
 } from '@stowshot/data';
 
 import type { Handlers } from '../handlers';
@@ -45,7 +46,7 @@ export const reportCalls: Handlers = {
     reports.create(input.id, id => {
       const { name } = templates.get(input.templateId);
       const { reference } = shipments.get(input.shipmentId);
-      const pdfUrl = `/api/reports/${id}/pdf`;
+      const pdfUrl = urlOf('getReportPdf', { id });
       const generatedAt = new Date().toISOString();
       world.files.set(pdfUrl, FIXED_PDF);
       return {

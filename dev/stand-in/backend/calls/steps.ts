@@ -1,9 +1,11 @@
 import {
   currentSteps,
   everyItemOf,
+  itemsChangingKind,
+  kindChangeRefusal,
   type Page,
-  ProblemError,
   READY_MADE_MASTERS,
+  refuseIf,
   type Step,
   type StepFields,
   type TagItem,
@@ -31,10 +33,9 @@ function withItems(
 ): Step {
   const holdsValues = ({ id }: TagItem): boolean =>
     photos.all().some(photo => photo.tags.some(tag => tag.tagItemId === id));
-  const changesKind = (old: TagItem): boolean =>
-    items.some(({ id, kind }) => id === old.id && kind !== old.kind);
-  if (everyItemOf(step).filter(changesKind).some(holdsValues))
-    throw new ProblemError('item_in_use');
+  refuseIf(
+    kindChangeRefusal(itemsChangingKind(step, items).filter(holdsValues)),
+  );
   const archivedItems = everyItemOf(step).filter(
     old => !items.some(({ id }) => id === old.id),
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { type ImportOutcome, isRetryable } from '@stowshot/data';
+import { countOf, type ImportOutcome, isRetryable } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { countOf } from '@app/utils/countOf';
 
 import type { ListPreview } from '../hooks/useListPreview';
 import { PreviewRow } from './PreviewRow';

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { countOf } from '@stowshot/data';
+
 import { DropCue } from '@app/components/DropCue';
 import { Editor } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
@@ -11,7 +13,6 @@ import { useBackend, useOnline } from '@app/data';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
 import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/routes';
-import { countOf } from '@app/utils/countOf';
 
 import { Preview } from '../components/Preview';
 import { type ListFile, useListFile } from '../hooks/useListFile';

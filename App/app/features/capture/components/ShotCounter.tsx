@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { countOf } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { makeStyles, radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 interface ShotCounterProps {
   count: number;

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { shipmentRefusal } from '@stowshot/data';
+import { countOf, shipmentRefusal } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
-import { countOf } from '@app/utils/countOf';
 
 import { CameraPage } from '../components/CameraPage';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';

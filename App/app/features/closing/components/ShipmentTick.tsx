@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import {
+  countOf,
   describeFlags,
   groupContainerNumber,
   isFlagged,
@@ -10,7 +11,6 @@ import {
 import { Icon } from '@app/components/Icon';
 import { ChoiceRow } from '@app/components/Row';
 import { useFormatTime } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 interface ShipmentTickProps {
   shipment: Shipment;

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { countOf } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Chip, ChipRow } from '@app/components/Chip';
 import { useConfirm } from '@app/components/Confirm';
@@ -19,7 +21,6 @@ import {
   useToday,
 } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
-import { countOf } from '@app/utils/countOf';
 import { formatDay } from '@app/utils/days';
 
 import { ShipmentTick } from '../components/ShipmentTick';

@@ -1,9 +1,8 @@
-import { evidenceFileName, evidenceUrl } from '@stowshot/data';
+import { countOf, evidenceFileName, evidenceUrl } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend } from '@app/data';
 import { useDevice } from '@app/device';
-import { countOf } from '@app/utils/countOf';
 
 /** Gives the function that downloads a shipment's ZIP. */
 export function useEvidenceExport(id: string): () => void {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { isLinkLive, type Link } from '@stowshot/data';
+import { countOf, isLinkLive, type Link } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Row } from '@app/components/Row';
 import { useFormatTime, usePersonName } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 /** Whom a link is for, who made it, and what has become of it. */
 export function LinkRow({ link }: { link: Link }): ReactElement {

@@ -2,7 +2,12 @@ import { View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { DEFAULT_LINK_DAYS, LIMITS, linkFieldsSchema } from '@stowshot/data';
+import {
+  countOf,
+  DEFAULT_LINK_DAYS,
+  LIMITS,
+  linkFieldsSchema,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -16,7 +21,6 @@ import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { mailLink } from '@app/features/outbox';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useStoreDispatch } from '@app/redux';
-import { countOf } from '@app/utils/countOf';
 
 const LIFETIMES = [7, DEFAULT_LINK_DAYS, 90, LIMITS.linkDays];
 

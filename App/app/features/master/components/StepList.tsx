@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LIMITS, type Step } from '@stowshot/data';
+import { countOf, LIMITS, type Step } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ReorderList } from '@app/components/ReorderList';
 import { Row } from '@app/components/Row';
 import { useOnline } from '@app/data';
 import { takesInput } from '@app/features/tagging/formItems';
-import { countOf } from '@app/utils/countOf';
 
 import { useStepOrder } from '../hooks/useStepOrder';
 

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import type { ReportTemplate, Shipment } from '@stowshot/data';
+import { countOf, type ReportTemplate, type Shipment } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Sheet } from '@app/components/Sheet';
 import { useLocalShipments } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 import { Generating } from './Generating';
 import { ShipmentChoice } from './ShipmentChoice';

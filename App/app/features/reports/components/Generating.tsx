@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { v7 as newId } from 'uuid';
 
 import {
+  countOf,
   isRetryable,
   type Problem,
   type ReportRun,
@@ -12,7 +13,6 @@ import {
 import { ErrorState } from '@app/components/EmptyState';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { problemOf, useBackend, useOnline } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 import { Underway } from './Underway';
 

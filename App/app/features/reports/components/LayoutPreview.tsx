@@ -5,6 +5,7 @@ import { ThemeProvider } from 'react-native-paper';
 import {
   type CellRow,
   cellRows,
+  countOf,
   NUMBER_LABELS,
   reportColumns,
   reportTitle,
@@ -17,7 +18,6 @@ import { Mark } from '@app/components/Mark';
 import { Text } from '@app/components/Text';
 import { useAllSteps, useMasterSteps, useOrganisation } from '@app/data';
 import { lightTheme, makeStyles, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 type Layout = Omit<TemplateFields, 'name'>;
 

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { LIMITS } from '@stowshot/data';
+import { countOf, LIMITS } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 const LABEL = 'Photos per row';
 const COUNTS = Array.from(

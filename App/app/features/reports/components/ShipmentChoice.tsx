@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { groupContainerNumber, type Shipment } from '@stowshot/data';
+import { countOf, groupContainerNumber, type Shipment } from '@stowshot/data';
 
 import {
   EmptyState,
@@ -14,7 +14,6 @@ import { SearchBox } from '@app/components/SearchBox';
 import { useShipmentList } from '@app/data';
 import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
 import { size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 /** The most recent; the search box reaches the rest. */
 const SHIPMENTS_SHOWN = 20;

@@ -1,6 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { countOf } from '@stowshot/data';
+
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -19,7 +21,6 @@ import {
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { ROLE_WORDS } from '@app/features/users/roles';
-import { countOf } from '@app/utils/countOf';
 
 import { SignOutRow } from './SignOutRow';
 

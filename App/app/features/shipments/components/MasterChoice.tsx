@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { currentSteps } from '@stowshot/data';
+import { countOf, currentSteps } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { useAllSteps, useMasterName, useMastersInUse } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 const LABEL = 'Kind of job';
 

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { isStepDone, type Shipment, type Step } from '@stowshot/data';
+import { countOf, isStepDone, type Shipment, type Step } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { makeStyles, radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 /** With more steps than this, the gaps would leave no room for the bar. */
 const MOST_SEGMENTS = 10;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import type { Shipment } from '@stowshot/data';
+import { countOf, type Shipment } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useOnline } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 const ACTIONS = {
   close: {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { skippedSteps, type Step } from '@stowshot/data';
+import { countOf, skippedSteps, type Step } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -8,7 +8,6 @@ import { type LocalShipment, useOnline } from '@app/data';
 import { useDevice } from '@app/device';
 import { submitShipment } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
-import { countOf } from '@app/utils/countOf';
 
 /** Submits through the outbox, and reports success only once the server has. */
 export function useSubmit(

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { countOf } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';
 import { IconButton } from '@app/components/IconButton';
@@ -11,7 +13,6 @@ import { discardEntry, sendAgain } from '@app/features/outbox';
 import { MovePhotoSheet } from '@app/features/tagging/components/MovePhotoSheet';
 import { useStoreDispatch } from '@app/redux';
 import { space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 import { useSaveToDevice } from '../hooks/useSaveToDevice';
 import type { RefusedWork } from '../refusals';

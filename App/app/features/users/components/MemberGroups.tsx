@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { hasRole, type Invitation, type User } from '@stowshot/data';
+import { countOf, hasRole, type Invitation, type User } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { countOf } from '@app/utils/countOf';
 
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';

@@ -2,7 +2,12 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { type PhotoTag, type Shipment, type Step } from '@stowshot/data';
+import {
+  countOf,
+  type PhotoTag,
+  type Shipment,
+  type Step,
+} from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -10,7 +15,6 @@ import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 import { useMay } from '../../hooks/useMay';
 import { stepTagLines } from '../../stepTagLines';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { describeFlag } from '@stowshot/data';
+import { countOf, describeFlag } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { FlagLine } from '@app/features/flags/components/FlagLine';
-import { countOf } from '@app/utils/countOf';
 
 const MOST_NOTES = 4;
 

@@ -1,14 +1,13 @@
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { Shipment } from '@stowshot/data';
+import { countOf, type Shipment } from '@stowshot/data';
 
 import { PhotoTile } from '@app/components/PhotoTile';
 import { Sheet } from '@app/components/Sheet';
 import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
 import { makeStyles, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 import { StepPhoto } from './StepPhoto';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   checkResultOf,
+  countOf,
   isMonospaced,
   mismatchWarning,
   type PhotoTag,
@@ -17,7 +18,6 @@ import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { CheckBadge } from '@app/features/flags/components/CheckBadge';
 import { size, space, type Tone } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 import type { TagLine } from '../../stepTagLines';
 

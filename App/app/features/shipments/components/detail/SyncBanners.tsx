@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { countOf } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
-import { countOf } from '@app/utils/countOf';
 
 import { describeWaiting } from '../../describeWaiting';
 

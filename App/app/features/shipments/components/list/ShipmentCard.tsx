@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
+  countOf,
   dayInZone,
   describeFlags,
   formatInZone,
@@ -17,7 +18,6 @@ import { Touchable } from '@app/components/Touchable';
 import { type LocalShipment, useMasterName, useTimeZone } from '@app/data';
 import { FlagLine } from '@app/features/flags/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
-import { countOf } from '@app/utils/countOf';
 
 import { describeWaiting } from '../../describeWaiting';
 import { useShipmentSteps } from '../../hooks/useShipmentSteps';
