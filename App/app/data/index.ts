@@ -9,6 +9,7 @@ export * from './hooks/useServerData';
 export * from './hooks/useSession';
 export * from './hooks/useShipment';
 export * from './hooks/useShipmentList';
+export * from './hooks/useShipmentSteps';
 export { problemOf } from './problemOf';
 export type { LocalPhoto } from '@app/features/records/localPhotos';
 export type { LocalShipment } from '@app/features/records/localShipments';

@@ -9,15 +9,15 @@ import {
 import {
   type LocalShipment,
   selectShipments,
-  selectStepsOf,
 } from '@app/features/records/localShipments';
 import { shipmentOpened } from '@app/features/records/slice';
-import { pullShipment, pullSnapshot } from '@app/features/sync/pullShipment';
+import { pullShipment } from '@app/features/sync/pullShipment';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { problemOf } from '../problemOf';
 import { useRecordsLoaded } from './useRecords';
 import { useOnline } from './useSession';
+import { useShipmentSteps } from './useShipmentSteps';
 
 export interface OpenShipment {
   /** Undefined while `loading`; after that it is not on this device (offline, or `problem`) or does not exist. */
@@ -39,7 +39,7 @@ export function useShipment(shipmentId: string): OpenShipment {
     selectShipments(state).get(shipmentId),
   );
   const photos = useStoreSelector(state => selectPhotosOf(state, shipmentId));
-  const steps = useStoreSelector(state => selectStepsOf(state, shipmentId));
+  const steps = useShipmentSteps(shipment);
   const [pulled, setPulled] = useState<{
     shipmentId: string;
     problem: Problem | undefined;
@@ -60,11 +60,6 @@ export function useShipment(shipmentId: string): OpenShipment {
     dispatch(everywhere(shipmentOpened(shipmentId)));
     if (online && recordsLoaded && !isWhole) void refresh();
   }, [dispatch, shipmentId, online, recordsLoaded, isWhole, refresh]);
-
-  const snapshotId = shipment?.stepSnapshotId ?? null;
-  useEffect(() => {
-    if (online) dispatch(pullSnapshot(snapshotId)).catch(problemOf);
-  }, [dispatch, online, snapshotId]);
 
   const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
   return {

@@ -61,7 +61,7 @@ export function useShipmentList({
           (!flagged || isFlagged(shipment)) &&
           (!q || shipmentMatches(shipment, q)),
       )
-      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+      .sort((a, b) => (a.updatedAt + a.id < b.updatedAt + b.id ? 1 : -1));
   }, [
     local,
     server.items,

@@ -1,4 +1,4 @@
-import type { Photo, Shipment } from '@stowshot/data';
+import type { Photo } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
 import { problemOf } from '@app/data/problemOf';
@@ -45,14 +45,6 @@ export function pullPhotos(shipmentId: string): AsyncThunk {
   };
 }
 
-/** Fetches the steps that a submitted shipment froze, unless the device has them. */
-export function pullSnapshot(id: Shipment['stepSnapshotId']): AsyncThunk {
-  return async (dispatch, getState) => {
-    if (id && !getState().records.snapshots[id])
-      await dispatch(callBackend('getStepSnapshot', { id }));
-  };
-}
-
 /** Brings one shipment into the local store, whole. One that the server does not have is taken out. */
 export function pullShipment(id: string): AsyncThunk {
   return async (dispatch, getState) => {
@@ -63,11 +55,10 @@ export function pullShipment(id: string): AsyncThunk {
     )
       return;
     try {
-      const [shipment] = await Promise.all([
+      await Promise.all([
         dispatch(callBackend('getShipment', { id })),
         dispatch(pullPhotos(id)),
       ]);
-      await dispatch(pullSnapshot(shipment.stepSnapshotId));
       dispatch(trimRecords());
     } catch (error) {
       if (problemOf(error).code !== 'not_found') throw error;

@@ -15,12 +15,16 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { type LocalShipment, useMasterName, useTimeZone } from '@app/data';
+import {
+  type LocalShipment,
+  useMasterName,
+  useShipmentSteps,
+  useTimeZone,
+} from '@app/data';
 import { FlagLine } from '@app/features/flags/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { describeWaiting } from '../../describeWaiting';
-import { useShipmentSteps } from '../../hooks/useShipmentSteps';
 import { StatusBadge } from '../StatusBadge';
 import { StepProgress } from '../StepProgress';
 import { PhotoStrip } from './PhotoStrip';
