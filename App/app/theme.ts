@@ -7,7 +7,7 @@ import {
   useTheme as usePaperTheme,
 } from 'react-native-paper';
 
-import { darkColors, lightColors } from './tokens';
+import { darkColors, lightColors, raisedColors } from './tokens';
 
 export { radius, space } from './tokens';
 
@@ -104,11 +104,16 @@ export type ColorName = keyof typeof lightColors;
 /** What a colour means. Each has a `Soft` twin to stand behind it. */
 export type Tone = 'muted' | 'accent' | 'waiting' | 'wrong' | 'done';
 
-export type Theme = MD3Theme & { colors: typeof lightColors };
+export type Theme = MD3Theme & { name: string; colors: typeof lightColors };
 
-function buildTheme(base: MD3Theme, colors: typeof lightColors): Theme {
+function buildTheme(
+  name: string,
+  base: MD3Theme,
+  colors: typeof lightColors,
+): Theme {
   return {
     ...base,
+    name,
     fonts: configureFonts({
       config: {
         ...fonts.regular,
@@ -138,8 +143,9 @@ function buildTheme(base: MD3Theme, colors: typeof lightColors): Theme {
   };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, lightColors);
-export const darkTheme = buildTheme(MD3DarkTheme, darkColors);
+export const lightTheme = buildTheme('light', MD3LightTheme, lightColors);
+export const darkTheme = buildTheme('dark', MD3DarkTheme, darkColors);
+export const raisedTheme = buildTheme('raised', MD3DarkTheme, raisedColors);
 
 export function useTheme(): Theme {
   return usePaperTheme<Theme>();
@@ -149,9 +155,10 @@ export function useTheme(): Theme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightTheme));
-  const dark = StyleSheet.create(build(darkTheme));
+  const built: Record<string, Styles> = {};
+  const stylesFor = (theme: Theme): Styles =>
+    (built[theme.name] ??= StyleSheet.create(build(theme)));
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return stylesFor(useTheme());
   };
 }

@@ -49,7 +49,8 @@ export const lightColors = {
   wrongSoft: '#FCE9E7',
   done: '#1B7038',
   doneSoft: '#E1F3E6',
-  hover: 'rgba(17, 20, 22, 0.04)',
+  /** Tinted, because a greyed card would vanish into the background. */
+  hover: 'rgba(0, 130, 150, 0.07)',
   pressed: 'rgba(17, 20, 22, 0.1)',
   backdrop: 'rgba(0, 0, 0, 0.4)',
   shadow: 'rgba(0, 0, 0, 0.18)',
@@ -79,4 +80,18 @@ export const darkColors: typeof lightColors = {
   pressed: 'rgba(255, 255, 255, 0.14)',
   backdrop: 'rgba(0, 0, 0, 0.66)',
   shadow: 'rgba(0, 0, 0, 0.6)',
+};
+
+/** A shadow cannot show on black, so whatever floats in the dark is lighter instead. */
+export const raisedColors: typeof lightColors = {
+  ...darkColors,
+  background: '#1C1C1E',
+  card: '#2C2C2F',
+  field: '#353539',
+  fill: '#38383C',
+  separator: '#46464B',
+  border: '#8A8A91',
+  muted: '#B4B4BB',
+  mutedSoft: '#3C3C40',
+  accentSoft: '#17434B',
 };

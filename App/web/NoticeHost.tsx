@@ -12,15 +12,17 @@ import {
   type PostedNotice,
   watchNotices,
 } from '@app/components/Notice';
-import { size } from '@app/theme';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { size, space } from '@app/theme';
 
-// Over sheets and dialogs, clear of the title's buttons, and never in the way of a click.
+// Over sheets and dialogs, and never in the way of a click.
 const ON_TOP: CSSProperties = {
   position: 'fixed',
-  inset: `${size.primary}px 0 auto`,
   zIndex: 10_000,
   pointerEvents: 'none',
 };
+const UNDER_THE_TITLE = `${size.primary}px 0 auto`;
+const BESIDE_THE_RAIL = `auto auto ${space.lg}px ${size.rail}px`;
 
 /**
  * Shows notices in a live region, which screen readers announce. The phone's react-native-notifier would leave a
@@ -28,6 +30,7 @@ const ON_TOP: CSSProperties = {
  */
 export function NoticeHost({ children }: PropsWithChildren): ReactElement {
   const [notice, setNotice] = useState<PostedNotice | null>(null);
+  const inset = useWidthClass() === 'desk' ? BESIDE_THE_RAIL : UNDER_THE_TITLE;
   useEffect(() => watchNotices(setNotice), []);
   useEffect(() => {
     if (!notice) return;
@@ -39,7 +42,7 @@ export function NoticeHost({ children }: PropsWithChildren): ReactElement {
     <>
       {children}
       {createPortal(
-        <div aria-live="polite" style={ON_TOP}>
+        <div aria-live="polite" style={{ ...ON_TOP, inset }}>
           {notice && <Notice {...notice} />}
         </div>,
         document.body,

@@ -36,7 +36,7 @@ export interface Device {
   fixedServerUrl?: string;
   /** Has a browser ask before its tab is closed or reloaded, until the returned function is called. */
   askBeforeClosing?(): () => void;
-  /** In a browser, reports each key pressed anywhere in the window, until the returned function is called. */
+  /** In a browser, reports each key that types nothing and that no field or sheet takes, until the returned function is called. */
   watchKeys?(onKey: (key: string) => void): () => void;
   /** In a browser, has the keyboard's focus follow navigation. A phone's own navigator does that. */
   focusScreen?(screen: FrontScreen): void;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { CommonActions, useLinkProps } from '@react-navigation/native';
 
@@ -11,6 +11,7 @@ import { TAB_NAMES, type TabName, TABS } from './tabs';
 
 interface TabLinksProps {
   current: string | undefined;
+  currentLink?: Ref<View>;
   /** The tabs' routes, whose filters are kept on going back to them. */
   routes?: readonly { name: string; params?: object }[];
   linkStyle?: StyleProp<ViewStyle>;
@@ -19,12 +20,14 @@ interface TabLinksProps {
 /** The four tabs, for both the bottom bar and the side rail. */
 export function TabLinks({
   current,
+  currentLink,
   routes,
   linkStyle,
 }: TabLinksProps): ReactElement[] {
   return TAB_NAMES.map(name => (
     <TabLink
       key={name}
+      ref={name === current ? currentLink : undefined}
       name={name}
       params={routes?.find(route => route.name === name)?.params}
       active={name === current}
@@ -34,13 +37,20 @@ export function TabLinks({
 }
 
 interface TabLinkProps {
+  ref: Ref<View> | undefined;
   name: TabName;
   params: object | undefined;
   active: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-function TabLink({ name, params, active, style }: TabLinkProps): ReactElement {
+function TabLink({
+  ref,
+  name,
+  params,
+  active,
+  style,
+}: TabLinkProps): ReactElement {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   const { path, icon, activeIcon } = TABS[name];
@@ -56,6 +66,7 @@ function TabLink({ name, params, active, style }: TabLinkProps): ReactElement {
 
   return (
     <Pressable
+      ref={ref}
       {...link}
       aria-current={active ? 'page' : undefined}
       accessibilityState={{ selected: active }}

@@ -1,15 +1,22 @@
-import { View } from 'react-native';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useRef,
+} from 'react';
+import { Platform, View } from 'react-native';
 import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';
 
 import { ScreenBoundary } from './ScreenBoundary';
+import { SkipLink } from './SkipLink';
 import { TabLinks } from './TabLinks';
 import { TAB_NAMES, TABS } from './tabs';
 
@@ -17,22 +24,30 @@ const Tabs = createBottomTabNavigator();
 
 export function TabsScreen(): ReactElement {
   const onDesk = useWidthClass() === 'desk';
+  const currentLink = useRef<View>(null);
   return (
-    <Tabs.Navigator
-      backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={props => !onDesk && <TabBar {...props} />}
-    >
-      {TAB_NAMES.map(name => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{ title: name }}
-          component={TABS[name].component as ComponentType<object>}
-        />
-      ))}
-    </Tabs.Navigator>
+    <>
+      {Platform.OS === 'web' && !onDesk && (
+        <SkipLink onPress={() => currentLink.current?.focus()} />
+      )}
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        tabBar={props =>
+          !onDesk && <TabBar {...props} currentLink={currentLink} />
+        }
+      >
+        {TAB_NAMES.map(name => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ title: name }}
+            component={TABS[name].component as ComponentType<object>}
+          />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }
 
@@ -46,7 +61,11 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
+function TabBar({
+  state,
+  insets,
+  currentLink,
+}: BottomTabBarProps & { currentLink: Ref<View> }): ReactElement {
   const styles = useStyles();
   return (
     <View
@@ -57,6 +76,7 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
       <View style={styles.links}>
         <TabLinks
           current={state.routes[state.index]?.name}
+          currentLink={currentLink}
           routes={state.routes}
           linkStyle={styles.fill}
         />

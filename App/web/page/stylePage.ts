@@ -2,20 +2,23 @@ import './fonts';
 
 import { base64 as iconFont } from 'virtual:icon-font';
 
-import { darkTheme, lightTheme, size, type Theme } from '@app/theme';
+import { darkTheme, fonts, lightTheme, size, type Theme } from '@app/theme';
 
 // :where has no specificity, so that a component's own style wins.
 const themed = ({ colors }: Theme): string => `
   html { background: ${colors.background}; caret-color: ${colors.accent}; scrollbar-color: ${colors.border} transparent; }
-  :where(:focus-visible) { outline: ${size.ring}px solid ${colors.focus}; outline-offset: ${size.ring}px; }`;
+  :where(:focus-visible) { outline: ${size.ring}px solid ${colors.focus}; outline-offset: ${size.ring}px; }
+  [data-picture]:focus-visible::after { box-shadow: inset 0 0 0 ${size.track}px ${colors.focus}, inset 0 0 0 ${size.track + size.ring}px ${colors.onPhoto}; }`;
 
 const PAGE_CSS = `
   html, body, #root { height: 100%; }
   #root { display: flex; }
   html { -webkit-font-smoothing: antialiased; }
   * { scrollbar-width: thin; }
+  input, textarea { scroll-margin-block: ${size.row}px; }
   input { text-overflow: ellipsis; }
-  h1:focus { outline: none; }
+  h1:focus, [data-picture] { outline: none; }
+  [data-picture]:focus-visible::after { content: ''; position: absolute; inset: 0; border-radius: inherit; }
   ${themed(lightTheme)}
   @media (prefers-color-scheme: dark) { ${themed(darkTheme)} }`;
 
@@ -27,4 +30,7 @@ export function stylePage(): void {
 
   const glyphs = Uint8Array.from(atob(iconFont), byte => byte.charCodeAt(0));
   document.fonts.add(new FontFace('MaterialDesignIcons', glyphs));
+  // Left to itself, a browser asks for a font only once text needs it, and the first screen then jumps.
+  for (const { fontWeight, fontFamily } of Object.values(fonts))
+    document.fonts.load(`${fontWeight} 1em ${fontFamily}`).catch(() => {});
 }

@@ -23,11 +23,8 @@ function initialsOf(name: string): string {
 export function Avatar({ name, tone = 'accent' }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, { backgroundColor: colors[`${tone}Soft`] }]}
-    >
-      <Text variant="tiny" color={tone} allowFontScaling={false}>
+    <View aria-hidden style={[styles.disc, { backgroundColor: colors[tone] }]}>
+      <Text variant="tiny" color="card" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
     </View>

@@ -4,16 +4,13 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Frame, type FrameProps } from '@app/components/Frame';
-import { Text } from '@app/components/Text';
-import { size, space } from '@app/theme';
 import { errorMessage } from '@app/utils/errorMessage';
 
+import { EditorBar } from './EditorBar';
 import { useDiscardGuard, type WithoutAsking } from './useDiscardGuard';
 
 export interface EditorControls {
@@ -50,7 +47,6 @@ export function Editor({
   footer,
   ...frame
 }: EditorProps): ReactElement {
-  const navigation = useNavigation();
   const withoutAsking = useDiscardGuard(dirty);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -76,26 +72,11 @@ export function Editor({
   );
   const header = (
     <>
-      <View style={styles.bar}>
-        <View style={styles.start}>
-          <Button
-            kind="plain"
-            label="Cancel"
-            onPress={() => navigation.goBack()}
-          />
-        </View>
-        <View style={styles.titles}>
-          <Text variant="heading" heading={1} centered numberOfLines={1}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="muted" centered numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        <View style={styles.end}>{!saveAtBottom && saveButton}</View>
-      </View>
+      <EditorBar
+        title={title}
+        subtitle={subtitle}
+        saveButton={!saveAtBottom && saveButton}
+      />
       {failure !== null && (
         <Banner inset tone="wrong" title="Not saved" message={failure} />
       )}
@@ -119,18 +100,3 @@ export function Editor({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.md,
-  },
-  start: {
-    minWidth: size.rail,
-    alignItems: 'flex-start',
-    paddingLeft: space.xs,
-  },
-  titles: { flex: 1 },
-  end: { minWidth: size.rail, alignItems: 'flex-end', paddingRight: space.lg },
-});

@@ -1,13 +1,9 @@
 import { type ReactElement, type ReactNode, use } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Scroller } from '@app/components/Scroller';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space } from '@app/theme';
@@ -54,15 +50,14 @@ export function Frame({
       >
         <View style={column}>{header}</View>
         {scroll ? (
-          <ScrollView
+          <Scroller
             refreshControl={refreshControl}
             tabIndex={textOnly ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={[column, styles.content]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}

@@ -1,17 +1,26 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
-import { makeStyles, radius, size, space } from '@app/theme';
+import { makeStyles, radius, raisedTheme, size, space } from '@app/theme';
 
 import type { PostedNotice } from './notify';
 
-export function Notice({
-  message,
-  tone,
-}: Pick<PostedNotice, 'message' | 'tone'>): ReactElement {
+type NoticeProps = Pick<PostedNotice, 'message' | 'tone'>;
+
+/** Dark in both themes, so that it stands out from the cards that it floats over. */
+export function Notice(props: NoticeProps): ReactElement {
+  return (
+    <ThemeProvider theme={raisedTheme}>
+      <Card {...props} />
+    </ThemeProvider>
+  );
+}
+
+function Card({ message, tone }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
@@ -45,7 +54,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: size.border,
     borderColor: colors.separator,
     backgroundColor: colors.card,
-    boxShadow: `0 ${space.sm}px ${space.xl}px ${colors.shadow}`,
   },
   message: { flexShrink: 1 },
 }));

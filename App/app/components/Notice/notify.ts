@@ -9,7 +9,7 @@ export interface PostedNotice {
 
 const watchers = new Set<(notice: PostedNotice) => void>();
 
-/** Shows a passing message at the top of the app, and has screen readers say it. */
+/** Shows a passing message over the app, and has screen readers say it. */
 export function notify(message: string, tone: Tone = 'done'): void {
   const milliseconds = tone === 'wrong' ? duration.longNotice : duration.notice;
   watchers.forEach(show => show({ message, tone, milliseconds }));

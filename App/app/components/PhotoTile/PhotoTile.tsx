@@ -2,7 +2,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Touchable } from '@app/components/Touchable';
-import { makeStyles, radius, space } from '@app/theme';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 interface PhotoTileProps {
   label: string;
@@ -26,6 +26,7 @@ export function PhotoTile({
   const styles = useStyles();
   return (
     <Touchable
+      picture
       aria-label={label}
       onPress={onPress}
       style={[styles.tile, style]}
@@ -41,6 +42,9 @@ const useStyles = makeStyles(({ colors }) => ({
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radius.sm,
+    // Gives a photo of paperwork an edge on a white card.
+    borderWidth: size.hairline,
+    borderColor: colors.separator,
     backgroundColor: colors.fill,
   },
   badge: { position: 'absolute', left: space.xs, bottom: space.xs },

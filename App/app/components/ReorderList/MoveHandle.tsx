@@ -13,8 +13,10 @@ interface MoveHandleProps {
   count: number;
   disabled: boolean;
   onMove: (to: number) => void;
-  onDrag: (distance: number) => void;
-  onDrop: (distance: number) => void;
+  /** With the finger's place in the window, which scrolling does not change. */
+  onLift: (y: number) => void;
+  onDrag: (y: number) => void;
+  onDrop: (completed: boolean) => void;
 }
 
 interface Move {
@@ -49,6 +51,7 @@ export function MoveHandle({
   count,
   disabled,
   onMove,
+  onLift,
   onDrag,
   onDrop,
 }: MoveHandleProps): ReactElement {
@@ -61,10 +64,13 @@ export function MoveHandle({
     .runOnJS(true)
     // Less than a scroll needs to begin, so that the drag wins.
     .minDistance(space.xs)
-    .onStart(() => (dragging.current = true))
-    .onUpdate(({ translationY }) => onDrag(translationY))
-    .onEnd(({ translationY }, completed) => {
-      onDrop(completed ? translationY : 0);
+    .onStart(({ absoluteY }) => {
+      dragging.current = true;
+      onLift(absoluteY);
+    })
+    .onUpdate(({ absoluteY }) => onDrag(absoluteY))
+    .onEnd((_, completed) => {
+      onDrop(completed);
       // A browser ends every drag with a click, which must not open the menu.
       setTimeout(() => (dragging.current = false), 0);
     });

@@ -1,10 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Divider } from 'react-native-paper';
@@ -13,7 +7,8 @@ import Animated from 'react-native-reanimated';
 import { duration, makeStyles, space } from '@app/theme';
 
 import { MoveHandle } from './MoveHandle';
-import { type Drag, dragBy } from './places';
+import { dragBy } from './places';
+import { useScrollingDrag } from './useScrollingDrag';
 
 interface ReorderListProps<Item> {
   items: readonly Item[];
@@ -45,7 +40,6 @@ export function ReorderList<Item>({
 }: ReorderListProps<Item>): ReactElement {
   const styles = useStyles();
   const heights = useRef(new Map<string, number>());
-  const [drag, setDrag] = useState<Drag | null>(null);
 
   // Kept between the frames of a drag, which then redraw no row's content.
   const rows = useMemo(
@@ -59,12 +53,13 @@ export function ReorderList<Item>({
     [items, keyOf, labelOf, renderItem, renderBelow],
   );
 
-  const dragged = (from: number, distance: number): Drag =>
+  const { drag, start, follow, end } = useScrollingDrag((from, distance) =>
     dragBy(
       rows.map(({ key }) => heights.current.get(key) ?? 0),
       from,
       distance,
-    );
+    ),
+  );
 
   function move(from: number, to: number): void {
     if (to === from || !rows[to]) return;
@@ -96,10 +91,11 @@ export function ReorderList<Item>({
               count={rows.length}
               disabled={disabled || rows.length < 2}
               onMove={to => move(index, to)}
-              onDrag={distance => setDrag(dragged(index, distance))}
-              onDrop={distance => {
-                setDrag(null);
-                move(index, dragged(index, distance).to);
+              onLift={y => start(index, y)}
+              onDrag={follow}
+              onDrop={completed => {
+                const to = end(index);
+                if (completed) move(index, to);
               }}
             />
             <View style={styles.content}>{content}</View>

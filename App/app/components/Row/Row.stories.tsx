@@ -2,6 +2,8 @@ import { useState } from 'react';
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
+import { Badge } from '@app/components/Badge';
+
 import { ChoiceRow } from './ChoiceRow';
 import { Row } from './Row';
 import { SwitchRow } from './SwitchRow';
@@ -19,6 +21,13 @@ export const Link: Story = {
     icon: 'account-multiple-outline',
     value: '12',
     detail: 'Invite people and set their roles',
+  },
+};
+
+export const WithBadge: Story = {
+  args: {
+    label: 'Claim report',
+    badge: <Badge tone="accent" label="On Submit" />,
   },
 };
 

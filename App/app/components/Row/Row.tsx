@@ -16,6 +16,8 @@ const LABEL_COLORS = {
 
 interface RowProps extends RowLabel {
   value?: string;
+  badge?: ReactNode;
+  /** A control at the row's end. */
   trailing?: ReactNode;
   /** Without it, the row only shows something. */
   onPress?: () => void;
@@ -31,6 +33,7 @@ interface RowProps extends RowLabel {
 
 export function Row({
   value,
+  badge,
   trailing,
   onPress,
   kind = 'link',
@@ -44,12 +47,14 @@ export function Row({
   const fold = expanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <>
-      <RowContent {...label} color={disabled ? 'muted' : LABEL_COLORS[kind]} />
-      {!!value && (
-        <Text color="muted" numberOfLines={4} style={rowStyles.value}>
-          {value}
-        </Text>
-      )}
+      <RowContent {...label} color={disabled ? 'muted' : LABEL_COLORS[kind]}>
+        {!!value && (
+          <Text color="muted" style={rowStyles.words}>
+            {value}
+          </Text>
+        )}
+        {badge}
+      </RowContent>
       {trailing}
     </>
   );

@@ -14,6 +14,12 @@ export interface RowLabel {
   leading?: ReactNode;
 }
 
+interface RowContentProps extends RowLabel {
+  color?: ColorName;
+  /** Stands opposite the words, or under them where both would be squeezed. */
+  children?: ReactNode;
+}
+
 /** The left side that every kind of row shares. */
 export function RowContent({
   label,
@@ -21,18 +27,22 @@ export function RowContent({
   icon,
   leading,
   color,
-}: RowLabel & { color?: ColorName }): ReactElement {
+  children,
+}: RowContentProps): ReactElement {
   return (
     <>
       {leading}
       {icon && <Icon name={icon} color={color ?? 'accent'} />}
-      <View style={rowStyles.words}>
-        <Text color={color}>{label}</Text>
-        {!!detail && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
+      <View style={rowStyles.line}>
+        <View style={rowStyles.words}>
+          <Text color={color}>{label}</Text>
+          {!!detail && (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
     </>
   );
@@ -48,11 +58,15 @@ export const rowStyles = StyleSheet.create({
     // The group clips whatever lies outside a row.
     outlineOffset: -size.ring,
   },
-  words: {
-    flexGrow: 1,
-    flexShrink: 1,
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: space.xs,
     paddingVertical: space.md,
-    gap: space.xxs,
   },
-  value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
+  words: { maxWidth: '100%', gap: space.xxs },
 });

@@ -1,1 +1,2 @@
 export * from './Screen';
+export { TitleBar } from './TitleBar';

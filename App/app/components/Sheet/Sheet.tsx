@@ -1,5 +1,6 @@
 import { Animated, ScrollView, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmOutlet } from '@app/components/Confirm';
@@ -7,7 +8,14 @@ import { IconButton } from '@app/components/IconButton';
 import { Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { makeStyles, radius, size, space } from '@app/theme';
+import {
+  makeStyles,
+  radius,
+  raisedTheme,
+  size,
+  space,
+  useTheme,
+} from '@app/theme';
 
 import { useSlide } from './useSlide';
 
@@ -24,7 +32,13 @@ export interface SheetProps {
 
 /** Rises from the bottom of a phone, and is a dialog on anything wider. It holds groups, as a screen does. */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...props} /> : null;
+  const theme = useTheme();
+  if (!visible) return null;
+  return (
+    <ThemeProvider theme={theme.dark ? raisedTheme : theme}>
+      <OpenSheet {...props} />
+    </ThemeProvider>
+  );
 }
 
 function OpenSheet({
@@ -95,9 +109,6 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     overflow: 'hidden',
     backgroundColor: colors.background,
-    outlineColor: colors.separator,
-    outlineStyle: 'solid',
-    outlineWidth: size.border,
   },
   risen: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   dialog: { maxWidth: size.sheet, borderRadius: radius.xl },

@@ -7,7 +7,7 @@ import { SplitView } from './SplitView';
 const meta = {
   component: SplitView,
   args: {
-    list: <Text>The list, on a desk only</Text>,
+    list: <Text>The list</Text>,
     children: <Text>The detail</Text>,
   },
 } satisfies Meta<typeof SplitView>;
@@ -16,3 +16,5 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const ListBesideDetail: Story = {};
+
+export const ListAloneWhenNarrow: Story = { args: { main: 'list' } };

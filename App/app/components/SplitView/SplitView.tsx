@@ -1,12 +1,13 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';
 
 interface SplitViewProps {
-  /** Shown only on a desk. */
   list: ReactNode;
+  /** The pane that stays where there is room for only one. */
+  main?: 'list' | 'detail';
   /** Gives the detail the whole width, while the list keeps its scroll position. */
   listHidden?: boolean;
   children: ReactNode;
@@ -15,23 +16,30 @@ interface SplitViewProps {
 /** Puts a list beside its detail where there is room for both. */
 export function SplitView({
   list,
+  main = 'detail',
   listHidden,
   children,
 }: SplitViewProps): ReactElement {
   const styles = useStyles();
   const onDesk = useWidthClass() === 'desk';
+  const listAlone = !onDesk && main === 'list';
+  // Once there, the list is only hidden, so that turning a tablet does not close a sheet that it opened.
+  const [listKept, setListKept] = useState(onDesk || listAlone);
+  if (onDesk && !listKept) setListKept(true);
+  const beside = onDesk && !listHidden ? styles.list : styles.hidden;
+
   return (
     <View style={styles.split}>
-      {onDesk && list && (
+      {listKept && list && (
         <View
           role="region"
           aria-label="List"
-          style={listHidden ? styles.hidden : styles.list}
+          style={listAlone ? styles.fill : beside}
         >
           {list}
         </View>
       )}
-      <View style={styles.detail}>{children}</View>
+      {!listAlone && <View style={styles.fill}>{children}</View>}
     </View>
   );
 }
@@ -44,5 +52,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.separator,
   },
   hidden: { display: 'none' },
-  detail: { flex: 1 },
+  fill: { flex: 1 },
 }));

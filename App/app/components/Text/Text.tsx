@@ -19,6 +19,13 @@ export interface TextProps extends NativeTextProps {
   children: ReactNode;
 }
 
+const GROUPED_CONTAINER_NUMBER = /\b([A-Z]{4}) (\d{6}) (\d)\b/g;
+
+/** A line must not break at the spaces inside a container number. */
+function keepNumbersWhole(text: string): string {
+  return text.replace(GROUPED_CONTAINER_NUMBER, '$1\u00A0$2\u00A0$3');
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -27,6 +34,7 @@ export function Text({
   centered,
   heading,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const inks = useInks();
@@ -44,7 +52,9 @@ export function Text({
         centered && styles.centered,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? keepNumbersWhole(children) : children}
+    </NativeText>
   );
 }
 

@@ -83,7 +83,12 @@ export function TextField({
         )}
       </View>
       <View
-        style={[styles.box, focused && styles.focused, !!error && styles.wrong]}
+        style={[
+          styles.box,
+          input.readOnly && styles.fixedBox,
+          focused && styles.focused,
+          !!error && styles.wrong,
+        ]}
       >
         <TextInput
           aria-label={label}
@@ -156,5 +161,11 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   mono: fonts.mono,
   rows: { fontSize: typography.caption.fontSize, textAlignVertical: 'top' },
-  fixed: { color: colors.muted },
+  // Without its box, it is not mistaken for an empty field that shows an example.
+  fixedBox: {
+    backgroundColor: colors.transparent,
+    borderWidth: 0,
+    outlineOffset: space.xs,
+  },
+  fixed: { minHeight: size.marker, padding: 0 },
 }));

@@ -17,12 +17,16 @@ export interface TouchableProps extends Omit<
 > {
   ref?: Ref<View>;
   onPress?: () => void;
+  /** A picture fills it, so a browser must draw the focus ring over that. */
+  picture?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 export interface KeyPress {
   key: string;
+  ctrlKey: boolean;
+  metaKey: boolean;
   preventDefault(): void;
 }
 
@@ -43,6 +47,7 @@ function pressOnSpace(onPress: () => void): object {
 export function Touchable({
   role = 'button',
   onPress,
+  picture,
   style,
   children,
   ...props
@@ -61,6 +66,7 @@ export function Touchable({
         onPress &&
         TOGGLES.includes(role) &&
         pressOnSpace(onPress))}
+      {...(picture && { dataSet: { picture } })}
       {...props}
       style={style}
     >

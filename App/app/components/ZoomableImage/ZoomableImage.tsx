@@ -26,7 +26,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@app/components/IconButton';
-import { makeStyles, radius, space } from '@app/theme';
+import type { KeyPress } from '@app/components/Touchable';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 import { type Fit, fitInto, moved, type Size, WHOLE, zoomed } from './pose';
 import { useWheelZoom } from './useWheelZoom';
@@ -54,7 +55,9 @@ interface ZoomableImageProps {
   children: ReactNode;
 }
 
-/** Fills its parent with a picture that zooms by pinch, double tap, wheel or button. */
+const FOCUSABLE = { tabIndex: 0, dataSet: { picture: true } } as const;
+
+/** Fills its parent with a picture that zooms by pinch, double tap, wheel, key or button. */
 export function ZoomableImage({
   ref,
   label,
@@ -89,6 +92,14 @@ export function ZoomableImage({
     if (zoom === 'in') pose.set(moved(pose.get(), by, fit));
     else if (right) onSwipe?.(right);
   }
+  // Character keys may act only while the focus is here (WCAG 2.1.4).
+  const keys = {
+    onKeyDown({ key, ctrlKey, metaKey }: KeyPress) {
+      if (ctrlKey || metaKey) return;
+      if (key === '+' || key === '=') zoomIn();
+      if (key === '-') zoomOut();
+    },
+  };
   useImperativeHandle(ref, () => ({ zoomIn, zoomOut, look }));
   const wheelArea = useWheelZoom((factor, focus) =>
     pose.set(zoomed(pose.get(), factor, focus, fit)),
@@ -102,6 +113,7 @@ export function ZoomableImage({
   return (
     <View
       ref={wheelArea}
+      {...keys}
       // A browser measures a covered screen as 0 wide.
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && setFrame(layout)
@@ -110,7 +122,13 @@ export function ZoomableImage({
     >
       <GestureHandlerRootView>
         <GestureDetector gesture={zoomGesture(pose, pinched, fit, onSwipe)}>
-          <View accessible role="img" aria-label={label} style={styles.fill}>
+          <View
+            accessible
+            role="img"
+            aria-label={label}
+            {...FOCUSABLE}
+            style={styles.fill}
+          >
             <Animated.View style={[styles.picture, posed]}>
               {children}
               {zoom !== 'never' && original && (
@@ -172,6 +190,8 @@ const useStyles = makeStyles(({ colors }) => ({
     bottom: space.sm,
     flexDirection: 'row',
     borderRadius: radius.round,
+    borderWidth: size.hairline,
+    borderColor: colors.separator,
     backgroundColor: colors.photoScrim,
   },
 }));

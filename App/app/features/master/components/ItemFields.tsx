@@ -7,6 +7,7 @@ import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { SwitchRow } from '@app/components/Row';
+import { Reveal } from '@app/components/Scroller';
 import { TextField } from '@app/components/TextField';
 import type { FormItem } from '@app/features/tagging/components/TagField';
 import { takesInput } from '@app/features/tagging/formItems';
@@ -46,7 +47,7 @@ export function ItemFields({
 }: ItemFieldsProps): ReactElement {
   const isTag = takesInput(item);
   return (
-    <>
+    <Reveal>
       <View style={styles.fields}>
         <TextField
           label="Label"
@@ -95,7 +96,7 @@ export function ItemFields({
         />
         <Button kind="secondary" label="Done" onPress={onDone} />
       </View>
-    </>
+    </Reveal>
   );
 }
 

@@ -1,0 +1,2 @@
+export { Reveal } from './Reveal';
+export { Scroller, ScrollerContext, type ScrollerControls } from './Scroller';

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+/** Spares the keyboard a walk through an endless list. It shows only while it has the focus. */
+export function SkipLink({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Touchable
+      onPress={onPress}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[styles.link, focused && styles.shown]}
+    >
+      <Text variant="callout" color="onAccent" strong>
+        Skip to the tabs
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  link: {
+    position: 'absolute',
+    top: -size.rail,
+    left: space.lg,
+    zIndex: 1,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.accent,
+  },
+  shown: { top: space.lg },
+}));
