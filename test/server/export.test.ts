@@ -13,10 +13,10 @@ afterAll(server.stop);
 const org = await createOrganisation(server);
 const bearer = await bearerOf(server, org.viewer);
 
-const requestExport = ({ id }) =>
-  send(server, 'exportEvidence', { id }, bearer);
-async function download(shipment) {
-  const response = await requestExport(shipment);
+const requestExport = ({ id }, headers = bearer) =>
+  send(server, 'exportEvidence', { id }, headers);
+async function download(shipment, headers = bearer) {
+  const response = await requestExport(shipment, headers);
   const disposition = response.headers.get('content-disposition');
   return {
     disposition,
@@ -75,6 +75,22 @@ test('no name can leave the folder, and no cell can run as a formula', async () 
     `,'${step.name},'@SUM(A1),"'=HYPERLINK(""x"");=1",`,
   );
   expect(zip.textOf('history.csv')).toContain(`,Reference,,"'+""/../",`);
+});
+
+test('only an admin learns which former user took a photo', async () => {
+  const { admin, operator, viewer, completeDraft } =
+    await createOrganisation(server);
+  const shipment = await completeDraft();
+  await admin.call('removeUser', { id: operator.id });
+
+  const tagsFor = async reader =>
+    (await download(shipment, await bearerOf(server, reader))).textOf(
+      'tags.csv',
+    );
+  expect(await tagsFor(admin)).toContain(
+    `,Former user (${operator.displayName}),`,
+  );
+  expect(await tagsFor(viewer)).toContain(',Former user,');
 });
 
 test('a long history is exported whole and in order', async () => {

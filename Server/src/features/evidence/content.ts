@@ -9,7 +9,7 @@ import {
 import type { MemberContext } from '../../http/handler';
 import { listHistory } from '../history/queries';
 import { readEvidence } from '../shipments/evidence';
-import { findPeople } from '../users/queries';
+import { findMembers } from '../users/queries';
 import { fileByStep, type FiledPhoto } from './paths';
 
 export interface ExportContent {
@@ -35,7 +35,7 @@ export function readContent(
         ...evidence,
         masterId: shipment.masterId,
       });
-      const takers = await findPeople(
+      const takers = await findMembers(
         trx,
         photos.map(photo => photo.takenBy),
       );

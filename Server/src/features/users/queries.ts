@@ -47,14 +47,19 @@ export function findActiveMembers(
     .execute();
 }
 
+/** Present or former, under their own names. */
+export function findMembers(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<User[]> {
+  return selectMembers(db).where('id', '=', anyOf(ids)).execute();
+}
+
 export async function findPeople(
   db: OrgDatabase,
   ids: readonly string[],
 ): Promise<Person[]> {
-  const members = await selectMembers(db)
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return members.map(toPerson);
+  return (await findMembers(db, ids)).map(toPerson);
 }
 
 /** Someone who was removed from this organisation gets their old place, and their photos, back. */
