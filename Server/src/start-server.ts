@@ -10,6 +10,7 @@ import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
 import { settleEpoch } from './features/changes/epoch';
 import { linkJobs } from './features/links/jobs';
+import { photoJobs } from './features/photos/jobs';
 import { readBacklog } from './features/printed-text/backlog';
 import { reportJobs } from './features/reports/on-submit';
 import { createPrinter } from './features/reports/printer';
@@ -19,9 +20,7 @@ import { listen, type Listener } from './http/listen';
 import { serveOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { createRouter } from './http/router';
-import { ensureCopies } from './images/stored-photos';
 import { startJobRunner } from './jobs/job-runner';
-import { untilLull } from './jobs/lull';
 import { createSpareTime } from './jobs/spare-time';
 import { upkeepJobs } from './jobs/upkeep';
 import type { Mailer } from './mail/mailer';
@@ -75,12 +74,9 @@ async function assemble(
     {
       ...accountJobs(db, mailer, settings),
       ...linkJobs(db, mailer, settings),
+      ...photoJobs(files, spareTime),
       ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),
-      makeCopies: ({ storagePath }) =>
-        spareTime.giveWayTo(
-          untilLull().then(() => ensureCopies(files, storagePath)),
-        ),
     },
     logger,
   );

@@ -10,6 +10,7 @@ import {
   plainPicture,
   refusalOf,
 } from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -129,6 +130,21 @@ test('a motion photo, and a JPEG with stray bytes between its segments, are take
   );
 });
 
+test('a whole HEIC that does not decode is kept, and costs no report', async () => {
+  const bytes = Buffer.from(FILES.HEIC);
+  bytes.fill(0xff, bytes.indexOf('mdat') + 4);
+  const photo = await org.upload(await org.draft(), { bytes });
+
+  expect(await bytesAt(photo.originalUrl)).toEqual(bytes);
+  const report = await org.admin.call('generateReport', {
+    templateId: template.id,
+    shipmentId: photo.shipmentId,
+  });
+  expect((await readPdf(await bytesAt(report.pdfUrl))).text).toContain(
+    'This photo could not be read',
+  );
+});
+
 test('anything else is refused by its content', async () => {
   for (const bytes of [
     Buffer.alloc(0),
@@ -152,7 +168,7 @@ test('too many pixels are refused by the header alone', async () => {
   });
 });
 
-test('smaller copies are made unasked, and carry no metadata', async () => {
+test('smaller copies are made unasked, carry no metadata, and are made again if one is lost', async () => {
   const large = plainPicture(2000, 1000).withExif({ IFD0: { Make: 'Camera' } });
   const photo = await upload(await large.jpeg().toBuffer());
   await expect
@@ -163,6 +179,11 @@ test('smaller copies are made unasked, and carry no metadata', async () => {
   const preview = await (await download(photo.previewUrl)).metadata();
   expect([thumb.width, preview.width]).toEqual([400, 1600]);
   expect([thumb.exif, preview.exif]).toEqual([undefined, undefined]);
+
+  await server.files.remove([photo.storagePath.replace(/jpg$/, 'preview.jpg')]);
+  expect((await (await download(photo.previewUrl)).metadata()).width).toBe(
+    1600,
+  );
 });
 
 describe('the time taken', () => {

@@ -9,11 +9,11 @@ import { openUpright } from './upright';
 // The print copy lets a long report embed its photos as they are, instead of shrinking each preview.
 const LONG_EDGES = { preview: 1600, print: 800, thumb: 400 };
 export type CopySize = keyof typeof LONG_EDGES;
-// The thumbnail is written last, so whoever finds it knows that all exist.
+// The thumbnail is written last, so a job that finds it has nothing to do.
 const COPY_SIZES: CopySize[] = ['preview', 'print', 'thumb'];
 const JPEG_QUALITY = 80;
 
-// Resizing shares Node's four I/O threads with uploads, which must not wait for it.
+// Resizing shares Node's I/O threads with uploads, which must not wait for it.
 const inTurn = pLimit(2);
 const underWay = new Map<string, Promise<void>>();
 
@@ -59,12 +59,13 @@ async function writeCopies(
   if (deletedMeanwhile) await files.remove(keysOfPhoto(storagePath));
 }
 
-/** Makes a photo's smaller copies unless they exist. Callers that overlap share the work. */
-export async function ensureCopies(
+/** Makes a photo's smaller copies unless the wanted one exists. Callers that overlap share the work. */
+async function ensureCopy(
   files: FileStore,
   storagePath: string,
+  wanted: CopySize,
 ): Promise<void> {
-  if (await files.has(copyKey(storagePath, 'thumb'))) return;
+  if (await files.has(copyKey(storagePath, wanted))) return;
   const work =
     underWay.get(storagePath) ??
     inTurn(writeCopies, files, storagePath).finally(() =>
@@ -74,14 +75,27 @@ export async function ensureCopies(
   await work;
 }
 
-/** The key of one size of a photo. A copy that the job has not reached yet is made now. */
+function unlessDamaged(error: unknown): void {
+  if (!(error instanceof ProblemError) || isRetryable(error.problem))
+    throw error;
+}
+
+/** The job that follows an upload. Trying again cannot help a photo that does not decode. */
+export function makeCopies(
+  files: FileStore,
+  storagePath: string,
+): Promise<void> {
+  return ensureCopy(files, storagePath, 'thumb').catch(unlessDamaged);
+}
+
+/** The key of one size of a photo. A copy that is missing, or that the job has not reached yet, is made now. */
 export async function keyOfSize(
   files: FileStore,
   storagePath: string,
   size: PhotoSize | CopySize,
 ): Promise<string> {
   if (size === 'original') return storagePath;
-  await ensureCopies(files, storagePath);
+  await ensureCopy(files, storagePath, size);
   return copyKey(storagePath, size);
 }
 
@@ -91,13 +105,11 @@ export async function readSmallestCopy(
   storagePath: string,
   longEdge: number,
 ): Promise<Buffer | null> {
-  const size = COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge);
-  const key = copyKey(storagePath, size ?? 'preview');
+  const size =
+    COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge) ?? 'preview';
+  const key = copyKey(storagePath, size);
   const ready = await readWhole(files, key);
   if (ready) return ready;
-  await ensureCopies(files, storagePath).catch((error: unknown) => {
-    if (!(error instanceof ProblemError) || isRetryable(error.problem))
-      throw error;
-  });
+  await ensureCopy(files, storagePath, size).catch(unlessDamaged);
   return readWhole(files, key);
 }
