@@ -132,6 +132,15 @@ test('a photo moved to another shipment is in the history of both', async () => 
   );
 });
 
+test('a move between two steps of one name is told too', async () => {
+  const { id: stepId } = await admin.call('createStep', { name: 'Loading' });
+  const { id, shipmentId } = await org.upload(await org.draft());
+  await operator.call('movePhoto', { id, stepId });
+  expect((await storyOf({ id: shipmentId })).at(-1)).toBe(
+    'moved a photo to another step',
+  );
+});
+
 test('an entry reads the same after its step and its author are renamed, and an admin still knows who a former user was', async () => {
   const own = await createOrganisation(server);
   const shipment = await own.draft();

@@ -14,7 +14,7 @@ import {
 import type { Context } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
-import { ifChanged, numbersFilled, photoEvent } from '../history/events';
+import { numbersFilled, photoEvent } from '../history/events';
 import { type HistoryEvent, recordHistory } from '../history/record';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
@@ -35,13 +35,11 @@ function moveEvents(
     id => steps.find(step => step.id === id)?.name,
   );
   const changes = valueChange({ field: 'stepId', label: 'Step' }, from, to);
+  // By id, since two steps may have one name.
   if (target.id === source.id)
-    return ifChanged({
-      shipmentId: source.id,
-      action: 'photo_moved',
-      photo,
-      changes,
-    });
+    return stepId === photo.stepId
+      ? []
+      : [{ shipmentId: source.id, action: 'photo_moved', photo, changes }];
 
   const tags = tagChanges([], photo.tags, steps.flatMap(everyItemOf));
   return [
