@@ -168,9 +168,11 @@ export class Search {
     const boxes = page.boxes.filter(
       box => !containers.some(number => coincide(number.box, box)),
     );
-    this.serials.seal = await readSeals(this.scanner, boxes, {
+    const seals = await readSeals(this.scanner, boxes, {
       isSealStep: this.kinds.every(kind => kind === 'seal'),
       isCrowded: this.isCrowded || containers.length > 0,
     });
+    // A sheet that was legible only once turned may have given one already.
+    this.serials.seal.push(...seals);
   }
 }
