@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import pLimit from 'p-limit';
+
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import { createChild } from '../../children/child';
@@ -17,6 +19,8 @@ export interface Printer {
 const IDLE_LIMIT_MS = 60_000;
 // Each photo is garbage a moment after it arrives. Under these limits it is cleared away before it piles up.
 const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=1024'];
+// A report holds all its pages in that heap, and one too many would end them all.
+const REPORTS_AT_ONCE = 4;
 // Short requests get the processor first. No lower than this, because someone is waiting for the report too.
 const NICENESS = 5;
 
@@ -49,25 +53,25 @@ export function createPrinter(files: FileStore): Printer {
     nodeFlags: HEAP_LIMITS,
   });
 
-  return {
-    async print(content) {
-      clearTimeout(idleTimer);
-      const printer = child.reach();
-      const id = randomUUID();
-      faults.set(id, null);
-      try {
-        const pageCount = await printer.begin(id, content);
-        return { pageCount, file: await files.stage(partsOf(printer, id)) };
-      } catch (error) {
-        throw faults.get(id) ?? error;
-      } finally {
-        faults.delete(id);
-        if (faults.size === 0)
-          idleTimer = setTimeout(child.end, IDLE_LIMIT_MS).unref();
-        // A process that has ended has forgotten it too.
-        await printer.forget(id).catch(() => undefined);
-      }
-    },
-    stop: child.end,
+  const print: Printer['print'] = async content => {
+    clearTimeout(idleTimer);
+    const printer = child.reach();
+    const id = randomUUID();
+    faults.set(id, null);
+    try {
+      const pageCount = await printer.begin(id, content);
+      return { pageCount, file: await files.stage(partsOf(printer, id)) };
+    } catch (error) {
+      throw faults.get(id) ?? error;
+    } finally {
+      faults.delete(id);
+      if (faults.size === 0)
+        idleTimer = setTimeout(child.end, IDLE_LIMIT_MS).unref();
+      // A process that has ended has forgotten it too.
+      await printer.forget(id).catch(() => undefined);
+    }
   };
+
+  const inTurn = pLimit(REPORTS_AT_ONCE);
+  return { print: content => inTurn(print, content), stop: child.end };
 }
