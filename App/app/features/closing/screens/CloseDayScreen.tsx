@@ -23,6 +23,7 @@ import {
 import type { ScreenProps } from '@app/navigation/routes';
 import { formatDay } from '@app/utils/days';
 
+import { CLOSING_QUESTION } from '../closingQuestion';
 import { ShipmentTick } from '../components/ShipmentTick';
 import { useSubmittedDay } from '../hooks/useSubmittedDay';
 
@@ -49,10 +50,7 @@ export function CloseDayScreen({
   async function close(): Promise<void> {
     const sure = await confirm({
       title: `Close ${counted}?`,
-      message:
-        'Closing is final. Nobody can reopen, change or delete a closed shipment, or add photos to it.',
-      confirmLabel: 'Close',
-      destructive: true,
+      ...CLOSING_QUESTION,
     });
     if (!sure) return;
     setClosing(true);

@@ -6,14 +6,24 @@ import { Text } from '@app/components/Text';
 import { size, space } from '@app/theme';
 
 /** States damage or a failed check. It is a fact on record, so unlike an error it is not announced. */
-export function FlagLine({ text }: { text: string }): ReactElement {
+export function FlagLine({
+  text,
+  small,
+}: {
+  text: string;
+  small?: boolean;
+}): ReactElement {
   return (
     <View style={styles.line}>
-      <Icon name="flag" color="wrong" size={size.iconMedium} />
-      <Text
-        variant="callout"
+      <Icon
+        name="flag"
         color="wrong"
-        numberOfLines={3}
+        size={small ? size.iconSmall : size.iconMedium}
+      />
+      <Text
+        variant={small ? 'caption' : 'callout'}
+        color="wrong"
+        numberOfLines={5}
         style={styles.words}
       >
         {text}

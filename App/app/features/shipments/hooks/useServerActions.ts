@@ -5,24 +5,31 @@ import { countOf, type Shipment } from '@stowshot/data';
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useOnline } from '@app/data';
+import { CLOSING_QUESTION } from '@app/features/closing/closingQuestion';
 
 const ACTIONS = {
   close: {
     call: 'closeShipment',
     done: 'Shipment closed',
-    warn: () =>
-      'Closing is final. Nobody will be able to reopen, change or delete this shipment, or add photos to it.',
+    question: ({ reference }: Shipment) => ({
+      title: `Close ${reference}?`,
+      ...CLOSING_QUESTION,
+    }),
   },
   reopen: {
     call: 'reopenShipment',
     done: 'Shipment reopened as a draft',
-    warn: null,
+    question: null,
   },
   delete: {
     call: 'deleteShipment',
     done: 'Shipment deleted',
-    warn: ({ photoCount }: Shipment) =>
-      `The shipment${photoCount > 0 ? `, its ${countOf(photoCount, 'photo')} and all tags and reports` : ''} will be deleted for everyone. This cannot be undone.`,
+    question: ({ reference, photoCount }: Shipment) => ({
+      title: `Delete ${reference}?`,
+      message: `The shipment${photoCount > 0 ? `, its ${countOf(photoCount, 'photo')} and all tags and reports` : ''} will be deleted for everyone. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    }),
   },
 } as const;
 
@@ -42,22 +49,12 @@ export function useServerActions(shipment: Shipment): ServerActions {
   const [running, setRunning] = useState<ActionName | null>(null);
 
   async function run(name: ActionName): Promise<boolean> {
-    const { call, done, warn } = ACTIONS[name];
+    const { call, done, question } = ACTIONS[name];
     if (!online) {
       notify(`You need a connection to ${name} a shipment`, 'waiting');
       return false;
     }
-    const verb = name === 'close' ? 'Close' : 'Delete';
-    if (
-      warn &&
-      !(await confirm({
-        title: `${verb} ${shipment.reference}?`,
-        message: warn(shipment),
-        confirmLabel: verb,
-        destructive: true,
-      }))
-    )
-      return false;
+    if (question && !(await confirm(question(shipment)))) return false;
 
     setRunning(name);
     try {

@@ -1,25 +1,35 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 
 import { countOf, skippedSteps, type Step } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
-import { notify, notifyOfError } from '@app/components/Notice';
+import { notify } from '@app/components/Notice';
 import { type LocalShipment, useOnline } from '@app/data';
 import { useDevice } from '@app/device';
 import { submitShipment } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
+import { errorMessage } from '@app/utils/errorMessage';
+
+interface Submitting {
+  submit: () => Promise<void>;
+  /** Why the last try failed, until the person goes off to put it right. */
+  refusal: string | null;
+}
 
 /** Submits through the outbox, and reports success only once the server has. */
 export function useSubmit(
   shipment: LocalShipment,
   steps: readonly Step[],
-  onRefused: () => void,
-): () => Promise<void> {
+  { onAccepted, onRefused }: Record<'onAccepted' | 'onRefused', () => void>,
+): Submitting {
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
   const device = useDevice();
   const online = useOnline();
   const asked = useRef(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  useFocusEffect(useCallback(() => () => setRefusal(null), []));
 
   useEffect(() => {
     if (asked.current && shipment.submittedAt) notify('Shipment submitted');
@@ -37,12 +47,14 @@ export function useSubmit(
     );
   }
 
-  return async () => {
+  async function submit(): Promise<void> {
+    setRefusal(null);
     if (!(await isMeant())) return;
     try {
       await dispatch(submitShipment(shipment.id));
       asked.current = true;
       device.vibrate('success');
+      onAccepted();
       if (!online || shipment.waiting)
         notify(
           'Submit will finish by itself once everything is uploaded',
@@ -50,8 +62,9 @@ export function useSubmit(
         );
     } catch (error) {
       device.vibrate('error');
-      notifyOfError(error);
+      setRefusal(errorMessage(error));
       onRefused();
     }
-  };
+  }
+  return { submit, refusal };
 }

@@ -5,23 +5,30 @@ import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { type LocalShipment, useHasRole } from '@app/data';
 import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
+import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
+import { useServerActions } from '../../hooks/useServerActions';
 import { HeaderAction } from './HeaderAction';
 
 /** The header's "More" button, and the sheet with a shipment's further actions. */
 export function MoreActions({
   shipment,
+  onDeleted,
 }: {
   shipment: LocalShipment;
+  onDeleted?: () => void;
 }): ReactElement {
   const navigation = useNavigation();
   const mayShare = useHasRole('operator');
+  const may = useMay(shipment);
+  const { run } = useServerActions(shipment);
   const exportEvidence = useEvidenceExport(shipment.id);
   const nextContainer = useNextContainer(shipment);
   const [open, setOpen] = useState(false);
 
   const offers: Offer[] = [
-    nextContainer,
+    // A submitted shipment has it under the thumb.
+    shipment.status !== 'submitted' && nextContainer,
     mayShare && {
       icon: 'link-variant',
       label: 'Send a link',
@@ -43,6 +50,13 @@ export function MoreActions({
         ? 'Without what this device has yet to send'
         : 'A ZIP of originals, tags and history',
       onPress: exportEvidence,
+    },
+    may('delete') && {
+      kind: 'destructive',
+      icon: 'trash-can-outline',
+      label: 'Delete',
+      onPress: () =>
+        void run('delete').then(deleted => deleted && onDeleted?.()),
     },
   ];
 

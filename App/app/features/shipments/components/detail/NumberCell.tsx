@@ -30,7 +30,13 @@ export function NumberCell({
   const copy = useCopy();
 
   return (
-    <View style={[styles.cell, stacked && styles.column]}>
+    <View
+      style={[
+        styles.cell,
+        stacked && styles.column,
+        kind === 'container' && styles.whole,
+      ]}
+    >
       <View style={stacked ? styles.stacked : styles.inline}>
         <Text variant={stacked ? 'caption' : 'callout'} color="muted">
           {SHORT_LABELS[kind]}
@@ -62,8 +68,10 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  column: { flex: 1, paddingVertical: space.md },
-  stacked: { flex: 1, gap: space.xxs },
+  // As wide as its number needs, with a share of what is left.
+  column: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
+  whole: { flexShrink: 0 },
+  stacked: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
   inline: {
     flex: 1,
     flexDirection: 'row',

@@ -6,9 +6,10 @@ import { useDebounce } from 'use-debounce';
 import type { Shipment, Step } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
+import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { size, space } from '@app/theme';
+import { size, space, typography } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
@@ -19,6 +20,8 @@ interface ShipmentActionsProps {
   shipment: Shipment;
   steps: Step[];
   next: Step | undefined;
+  /** Why Submit has just failed. */
+  refusal: string | null;
   onSubmit: () => void;
   onReport: () => void;
 }
@@ -28,14 +31,16 @@ export function ShipmentActions({
   shipment,
   steps,
   next,
+  refusal,
   onSubmit,
   onReport,
 }: ShipmentActionsProps): ReactElement {
   const navigation = useNavigation();
   const may = useMay(shipment);
   const nextContainer = useNextContainer(shipment);
-  // Submit appears where Photo Tagging had its Save, and gloves tap twice.
-  const [settled] = useDebounce(useIsFocused(), DOUBLE_TAP_MS);
+  // Submit appears where Photo Tagging had its Save, then Report where Submit was, and gloves tap twice.
+  const offer = useIsFocused() && shipment.status;
+  const settled = useDebounce(offer, DOUBLE_TAP_MS)[0] === offer;
   const wide = useWidthClass() !== 'phone';
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const style = wide ? styles.roomy : styles.fill;
@@ -43,15 +48,15 @@ export function ShipmentActions({
   return (
     <View style={[styles.bar, wide && styles.across]}>
       {may('submit') && (
-        <Text
-          variant="callout"
-          color="muted"
-          numberOfLines={1}
-          centered={!wide}
-          style={wide && styles.fill}
-        >
-          {next ? `Next: ${next.name}` : 'Ready to submit'}
-        </Text>
+        <View style={wide ? styles.fill : styles.centered}>
+          {refusal ? (
+            <InlineMessage tone="wrong" message={refusal} />
+          ) : (
+            <Text variant="callout" color="muted" numberOfLines={1}>
+              {next ? `Next: ${next.name}` : 'Ready to submit'}
+            </Text>
+          )}
+        </View>
       )}
       {shipment.status === 'submitted' && nextContainer && (
         <Button kind="plain" {...nextContainer} style={wide && styles.apart} />
@@ -108,6 +113,11 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
+  centered: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    minHeight: typography.callout.lineHeight,
+  },
   apart: { marginRight: 'auto' },
   roomy: { minWidth: size.dialog / 2 },
 });

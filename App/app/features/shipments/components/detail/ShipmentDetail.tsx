@@ -14,7 +14,6 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import { space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
-import { useServerActions } from '../../hooks/useServerActions';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MissingShipment } from '../MissingShipment';
 import { HeaderAction } from './HeaderAction';
@@ -51,11 +50,11 @@ function FoundShipment({
   const besideList = useWidthClass() === 'desk';
   const may = useMay(shipment);
   const masterName = useMasterName()(shipment.masterId);
-  const { run } = useServerActions(shipment);
   const checklist = useRef<ChecklistControls>(null);
-  const submit = useSubmit(shipment, steps, () =>
-    checklist.current?.showWhatIsMissing(),
-  );
+  const { submit, refusal } = useSubmit(shipment, steps, {
+    onAccepted: () => checklist.current?.showStatus(),
+    onRefused: () => checklist.current?.showWhatIsMissing(),
+  });
   const next = may('submit') ? nextStep(steps, shipment) : undefined;
   const shipmentId = shipment.id;
 
@@ -71,16 +70,6 @@ function FoundShipment({
       back={!besideList}
       actions={
         <View style={styles.actions}>
-          {/* Not last: a second tap on the editor's Save would land on it. */}
-          {may('delete') && (
-            <HeaderAction
-              icon="trash-can-outline"
-              label="Delete"
-              onPress={() =>
-                void run('delete').then(deleted => deleted && onDeleted?.())
-              }
-            />
-          )}
           {may('submit') && (
             <HeaderAction
               icon="file-document-outline"
@@ -88,7 +77,7 @@ function FoundShipment({
               onPress={openReports}
             />
           )}
-          <MoreActions shipment={shipment} />
+          <MoreActions shipment={shipment} onDeleted={onDeleted} />
         </View>
       }
       footer={
@@ -96,6 +85,7 @@ function FoundShipment({
           shipment={shipment}
           steps={steps}
           next={next}
+          refusal={refusal}
           onSubmit={() => void submit()}
           onReport={openReports}
         />

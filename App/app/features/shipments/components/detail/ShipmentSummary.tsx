@@ -40,17 +40,18 @@ export function ShipmentSummary({
 
   const numberOf = (kind: NumberKind): string | null =>
     shipment[NUMBER_FIELDS[kind]];
-  const history = [
+  const deeds = [
     { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
     { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
-    { verb: 'Closed', by: null, at: shipment.closedAt },
   ].flatMap(({ verb, by, at }) =>
-    at
-      ? [by ? `${verb} by ${nameOf(by)}` : verb, formatTime(at)].join(
-          wide ? ' · ' : '\n',
-        )
-      : [],
+    by && at ? { who: `${verb} by ${nameOf(by)}`, when: formatTime(at) } : [],
   );
+  const closing =
+    shipment.closedAt && `Closed ${formatTime(shipment.closedAt)}`;
+  // A phone has room for the last person and the last time.
+  const history = wide
+    ? [...deeds.map(({ who, when }) => `${who} · ${when}`), closing]
+    : [deeds.at(-1)?.who, closing ?? deeds.at(-1)?.when];
 
   return (
     <Group>
@@ -58,7 +59,7 @@ export function ShipmentSummary({
         <View style={[styles.across, styles.history]}>
           <StatusBadge shipment={shipment} />
           <Text variant="caption" color="muted" style={styles.fill}>
-            {(wide ? history : history.slice(-1)).join('\n')}
+            {history.filter(Boolean).join('\n')}
           </Text>
           {may('edit') && (
             <View style={styles.edit}>

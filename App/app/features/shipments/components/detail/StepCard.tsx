@@ -50,7 +50,18 @@ export function StepCard({
     () => allPhotos.filter(photo => photo.stepId === step.id),
     [allPhotos, step.id],
   );
-  const lines = useMemo(() => stepTagLines(step, photos), [step, photos]);
+  // Known before the photos have loaded, so the card has its height and tells no untruth meanwhile.
+  const count = shipment.stepPhotoCounts[step.id] ?? 0;
+  const untouched = count === 0 && standing !== 'blocking';
+  const unloaded = count > 0 && photos.length === 0;
+  const lines = useMemo(
+    () => (untouched || unloaded ? [] : stepTagLines(step, photos)),
+    [untouched, unloaded, step, photos],
+  );
+  const needs = step.items
+    .filter(item => untouched && item.required)
+    .map(item => item.label)
+    .join(', ');
   const latest = photos.at(-1);
   const addedLate = photos.filter(photo => photo.addedAfterSubmission).length;
   const shipmentId = shipment.id;
@@ -63,20 +74,23 @@ export function StepCard({
             photoId: tag?.photoId ?? latest.id,
           })
       : undefined;
-  const calmTone = latest ? 'waiting' : 'muted';
   const hint = standing !== 'done' && may('edit') && step.hint;
   const damageNotes = photos.flatMap(photo => photo.damage?.note ?? []);
   const hasNotes =
-    !!hint || lines.length > 0 || damageNotes.length > 0 || addedLate > 0;
+    !!hint ||
+    !!needs ||
+    lines.length > 0 ||
+    damageNotes.length > 0 ||
+    addedLate > 0;
   // On a phone, a lone photo leaves room for its tags beside it.
-  const lone = photos.length === 1;
+  const lone = count === 1;
 
   const heading = (
     <StepHeading
       step={step}
       position={position}
       standing={standing}
-      photoCount={photos.length}
+      photoCount={count}
     />
   );
   const camera = may('addPhoto') && !step.archived && (
@@ -89,28 +103,36 @@ export function StepCard({
       }
     />
   );
-  const grid = (columns: number): ReactElement | undefined =>
-    latest && (
+  const grid = (columns: number): ReactElement | false =>
+    count > 0 && (
       <LatestPhotos
         shipment={shipment}
         stepName={step.name}
         photos={photos}
+        count={count}
         columns={columns}
         onShowAll={onShowAll}
       />
     );
   const notes = hasNotes && (
-    <View style={[styles.stack, (wide || !latest) && styles.underName]}>
+    <View style={[styles.stack, (wide || count === 0) && styles.underName]}>
       {!!hint && (
         <Text variant="callout" color="muted">
           {hint}
         </Text>
       )}
+      {!!needs && (
+        <InlineMessage
+          tone="muted"
+          icon="tag-outline"
+          message={`Required: ${needs}`}
+        />
+      )}
       {lines.length > 0 && (
         <StepTags
           shipment={shipment}
           lines={lines}
-          missingTone={standing === 'blocking' ? 'wrong' : calmTone}
+          missingTone={standing === 'blocking' ? 'wrong' : 'waiting'}
           onFix={fix}
         />
       )}
@@ -141,7 +163,7 @@ export function StepCard({
             {heading}
             {notes}
           </View>
-          {latest && <View style={styles.threeParts}>{grid(4)}</View>}
+          {count > 0 && <View style={styles.threeParts}>{grid(4)}</View>}
           {camera}
         </View>
       ) : (

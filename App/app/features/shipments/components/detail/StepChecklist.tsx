@@ -29,6 +29,7 @@ import { AllPhotosSheet } from './StepPhotos';
 export interface ChecklistControls {
   /** Highlights the steps that hold Submit up, until each is put right, and scrolls to the first. */
   showWhatIsMissing(): void;
+  showStatus(): void;
 }
 
 interface StepChecklistProps {
@@ -71,6 +72,7 @@ export function StepChecklist({
       setRefused(true);
       if (steps.some(blocks)) scrollTo(steps.findIndex(blocks));
     },
+    showStatus: () => list.current?.scrollToOffset({ offset: 0 }),
   }));
 
   function standingOf(step: Step): StepStanding {

@@ -7,7 +7,7 @@ import { PhotoTile } from '@app/components/PhotoTile';
 import { Sheet } from '@app/components/Sheet';
 import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
-import { makeStyles, space } from '@app/theme';
+import { makeStyles, radius, space } from '@app/theme';
 
 import { StepPhoto } from './StepPhoto';
 
@@ -26,19 +26,33 @@ const cell = (columns: number): ViewStyle => ({
   padding: space.xxs,
 });
 
+interface LatestPhotosProps extends StepPhotosProps {
+  /** Of all its photos. Those that the device lacks, which are the oldest, stand as blank tiles. */
+  count: number;
+  columns: number;
+  onShowAll: () => void;
+}
+
 /** A step's latest photos, and the way to the rest. */
 export function LatestPhotos({
   photos,
+  count,
   columns,
   onShowAll,
   ...step
-}: StepPhotosProps & { columns: number; onShowAll: () => void }): ReactElement {
+}: LatestPhotosProps): ReactElement {
   const styles = useStyles();
   const earlier =
     photos.length > MOST_TILES ? photos.length - MOST_TILES + 1 : 0;
+  const blanks = Math.min(count, MOST_TILES) - photos.length;
 
   return (
     <View style={styles.grid}>
+      {Array.from({ length: blanks }, (_, index) => (
+        <View key={index} style={cell(columns)}>
+          <View style={styles.blank} />
+        </View>
+      ))}
       {earlier > 0 && (
         <View style={cell(columns)}>
           <PhotoTile
@@ -91,6 +105,11 @@ export function AllPhotosSheet({
 
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xxs },
+  blank: {
+    aspectRatio: 1,
+    borderRadius: radius.sm,
+    backgroundColor: colors.fill,
+  },
   more: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -71,9 +71,7 @@ export function StepTags({
           {!worst && (
             <InlineMessage
               tone={missingTone}
-              message={
-                missingTone === 'muted' ? 'Required' : 'Required tag is missing'
-              }
+              message="Required tag is missing"
             />
           )}
           <View style={styles.list}>

@@ -27,7 +27,7 @@ export function FirstSteps(): ReactElement | null {
         <Row
           icon="account-multiple-outline"
           label="Bring in your team"
-          detail="Operators for the dock, viewers for the office"
+          detail="People on the dock and in the office"
           onPress={() => navigation.navigate('Users')}
         />
         <Row

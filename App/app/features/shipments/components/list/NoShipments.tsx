@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
@@ -68,14 +69,14 @@ export function NoShipments({
     );
   }
   return mayCreate ? (
-    <>
+    <View style={styles.together}>
       <EmptyState
         icon="truck-outline"
         title="No shipments yet — create one"
         message="A shipment holds the photos and numbers of one container, step by step."
       />
       {!onDesk && <FirstSteps />}
-    </>
+    </View>
   ) : (
     <EmptyState
       icon="truck-outline"
@@ -84,3 +85,5 @@ export function NoShipments({
     />
   );
 }
+
+const styles = StyleSheet.create({ together: { marginVertical: 'auto' } });

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { COVER_PHOTO_COUNT, type PhotoSummary } from '@stowshot/data';
 
-import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
-import { makeStyles, radius, size, space } from '@app/theme';
+import { makeStyles, radius, space } from '@app/theme';
 
 /** A shipment's first photos. The last says how many more there are. */
 export function PhotoStrip({
@@ -14,14 +13,6 @@ export function PhotoStrip({
   photoCount,
 }: Pick<PhotoSummary, 'coverPhotoIds' | 'photoCount'>): ReactElement {
   const styles = useStyles();
-  if (photoCount === 0) {
-    return (
-      <View style={styles.none}>
-        <Icon name="camera-outline" color="border" size={size.iconMedium} />
-      </View>
-    );
-  }
-
   const more = photoCount - COVER_PHOTO_COUNT;
   const slots = Array.from(
     { length: COVER_PHOTO_COUNT },
@@ -58,14 +49,6 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   filled: { backgroundColor: colors.fill },
-  none: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: size.touch,
-    borderRadius: radius.sm,
-    backgroundColor: colors.field,
-  },
   more: {
     alignItems: 'center',
     justifyContent: 'center',

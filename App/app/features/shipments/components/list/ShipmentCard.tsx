@@ -103,11 +103,13 @@ export const ShipmentCard = memo(function ShipmentCard({
       {!!match && (
         <InlineMessage tone="accent" icon="magnify" message={match} />
       )}
-      <PhotoStrip
-        coverPhotoIds={shipment.coverPhotoIds}
-        photoCount={shipment.photoCount}
-      />
-      {isFlagged(shipment) && <FlagLine text={describeFlags(shipment)} />}
+      {shipment.photoCount > 0 && (
+        <PhotoStrip
+          coverPhotoIds={shipment.coverPhotoIds}
+          photoCount={shipment.photoCount}
+        />
+      )}
+      {isFlagged(shipment) && <FlagLine small text={describeFlags(shipment)} />}
       {waiting && <InlineMessage {...waiting} />}
       <View style={styles.facts}>
         <StepProgress shipment={shipment} steps={steps} />
@@ -139,6 +141,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   names: { flex: 1, gap: space.xxs },
   facts: {
+    marginTop: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -56,9 +56,14 @@ export function ShipmentsDesk({
     .at(-1);
   const addressed =
     detail ?? tabs?.state?.routes.find(route => route.name === 'Shipments');
-  const params: Partial<StackParams['ShipmentDetail']> | undefined =
-    addressed?.params;
-  const filter = parseFilter(params);
+  const filter = parseFilter(addressed?.params);
+  // History, Report and Edit can open straight from the preview, with no Shipment Detail under them.
+  const openId = state.routes
+    .flatMap(
+      ({ params }: { params?: { shipmentId?: string } }) =>
+        params?.shipmentId ?? [],
+    )
+    .at(-1);
 
   /** Takes the place of whatever is open, so that an editor there asks before it is discarded. */
   function show(name: keyof StackParams, shown?: object): void {
@@ -76,9 +81,7 @@ export function ShipmentsDesk({
     (getFocusedRouteNameFromRoute(tabs) ?? 'Shipments') === 'Shipments' && (
       <DeskList
         filter={filter}
-        selectedId={
-          params?.shipmentId ?? (state.index === 0 ? previewId : undefined)
-        }
+        selectedId={openId ?? (state.index === 0 ? previewId : undefined)}
         onPreview={setPreviewId}
         onFilter={change =>
           navigation.dispatch({
