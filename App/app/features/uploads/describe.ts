@@ -18,12 +18,10 @@ export function describeAmount({
 }
 
 export function describeOutbox(counts: OutboxCounts): string {
-  if (counts.total === 0) return 'nothing waiting';
-  const attention =
-    counts.needAttention > 0
-      ? `, ${counts.needAttention} needing attention`
-      : '';
-  return `${describeAmount(counts)} waiting${attention}`;
+  const { total, needAttention } = counts;
+  if (needAttention > 0)
+    return `${countOf(needAttention, 'upload')} needing attention`;
+  return total > 0 ? `${describeAmount(counts)} waiting` : 'nothing waiting';
 }
 
 export function describeEntry(
@@ -39,7 +37,7 @@ export function describeEntry(
     case 'editShipment': {
       const { masterId, ...typed } = entry.fields;
       const values = Object.values(typed).map(value => value ?? 'cleared');
-      if (masterId) values.push('another master');
+      if (masterId) values.push('another kind of job');
       return `Shipment details: ${values.join(', ')}`;
     }
     case 'submitShipment':

@@ -5,9 +5,9 @@ import { countOf, type ImportOutcome, isRetryable } from '@stowshot/data';
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
 
 import type { ListPreview } from '../hooks/useListPreview';
+import { FaultyRow } from './FaultyRow';
 import { PreviewRow } from './PreviewRow';
 
 const MOST_BAD_ROWS = 100;
@@ -87,8 +87,8 @@ function BadRows({ faults }: { faults: [string, string][] }): ReactElement {
         message="Nothing is imported until every row is right. The row numbers are those of your sheet."
       />
       <Group footer={andMore(faults.length - MOST_BAD_ROWS)}>
-        {faults.slice(0, MOST_BAD_ROWS).map(([row, fault]) => (
-          <Row key={row} label={row} detail={fault} />
+        {faults.slice(0, MOST_BAD_ROWS).map(([row, lines]) => (
+          <FaultyRow key={row} name={row} faults={lines.split('\n')} />
         ))}
       </Group>
     </>

@@ -28,7 +28,7 @@ export function PreviewRow({
         {listed.skipped ? (
           <Badge label="Already here" />
         ) : (
-          <Badge label="New" tone="accent" icon="plus" />
+          <Badge label="New" tone="accent" />
         )}
       </View>
       <View style={[styles.line, styles.numbers]}>

@@ -47,7 +47,11 @@ export function UploadsButton(): ReactElement {
       <Icon name={look.icon} color={look.tone} />
       {counts.total > 0 && (
         <Text variant="callout" strong color={look.tone}>
-          {(counts.photos || counts.total).toLocaleString('en')}
+          {(
+            counts.needAttention ||
+            counts.photos ||
+            counts.total
+          ).toLocaleString('en')}
         </Text>
       )}
     </Touchable>

@@ -47,7 +47,7 @@ export function UploadsScreen(): ReactElement {
       textOnly
       footer={
         online &&
-        counts.sendable > 0 && (
+        !!setback && (
           <Button
             large
             icon="refresh"
