@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
 import { listSizeRefusal } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { type ChosenFile, useDevice } from '@app/device';
+import { useDrops } from '@app/hooks/useDrops';
 
 export interface ListFile {
   name: string;
@@ -18,7 +17,6 @@ export function useListFile(onFile: (file: ListFile) => void): {
   hovering: boolean;
 } {
   const { documents } = useDevice();
-  const [hovering, setHovering] = useState(false);
 
   async function read([file, another]: ChosenFile[]): Promise<void> {
     if (!file) return;
@@ -29,18 +27,7 @@ export function useListFile(onFile: (file: ListFile) => void): {
     else onFile({ name: file.name, bytes: await file.arrayBuffer() });
   }
   const failed = (): void => notify('The file could not be opened', 'wrong');
-
-  const onDrop = useEffectEvent((files: ChosenFile[]) => {
-    read(files).catch(failed);
-  });
-  useEffect(
-    () =>
-      documents.watchDrops?.({
-        onHover: setHovering,
-        onDrop: files => onDrop(files),
-      }),
-    [documents],
-  );
+  const hovering = useDrops(documents, files => void read(files).catch(failed));
 
   return {
     choose: () => void documents.pickCsv().then(read).catch(failed),

@@ -41,7 +41,9 @@ export interface CameraPageProps extends ShutterExtras {
   continuous?: boolean;
   failures?: readonly string[];
   /** Laid over the top of the viewfinder. */
-  children?: ReactNode;
+  brief?: ReactNode;
+  /** Laid over its foot: near the thumb, and where no notice covers it. */
+  tally?: ReactNode;
 }
 
 function summarise(failures: readonly string[]): string {
@@ -62,7 +64,8 @@ export function CameraPage({
   picksSeveral = false,
   continuous = false,
   failures = [],
-  children,
+  brief,
+  tally,
   ...extras
 }: CameraPageProps): ReactElement {
   const { camera } = useDevice();
@@ -124,10 +127,7 @@ export function CameraPage({
             {abilities && (
               <CameraGestures controls={controls} abilities={abilities} />
             )}
-            <View style={styles.overlay}>{children}</View>
-            {abilities && (
-              <LensSwitch controls={controls} abilities={abilities} />
-            )}
+            {brief}
             {blocked && (
               <CameraHelp
                 obstacle={status}
@@ -136,6 +136,12 @@ export function CameraPage({
                 onGallery={onPictures && gallery.open}
               />
             )}
+            <View style={styles.foot}>
+              {tally}
+              {abilities && (
+                <LensSwitch controls={controls} abilities={abilities} />
+              )}
+            </View>
           </View>
         </View>
         {onPictures && !blocked && (
@@ -158,5 +164,10 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   fill: { flex: 1, overflow: 'hidden' },
   blink: { backgroundColor: darkTheme.colors.photoScrim },
-  overlay: { alignSelf: 'center', marginTop: space.sm },
+  foot: {
+    marginTop: 'auto',
+    gap: space.sm,
+    paddingBottom: space.xs,
+    pointerEvents: 'box-none',
+  },
 });

@@ -75,8 +75,6 @@ export function LensSwitch({
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {
-    position: 'absolute',
-    bottom: space.md,
     alignSelf: 'center',
     maxWidth: '100%',
     flexDirection: 'row',

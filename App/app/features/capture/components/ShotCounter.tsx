@@ -62,6 +62,7 @@ export function ShotCounter({
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -69,11 +69,16 @@ const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     justifyContent: 'space-between',
+    gap: space.md,
     width: '100%',
     maxWidth: size.sheet,
   },
   column: { flex: 1, justifyContent: 'center', gap: space.xl },
-  side: { width: size.thumbnail, minHeight: size.primary + space.sm },
+  side: {
+    flexShrink: 1,
+    width: size.thumbnail,
+    minHeight: size.primary + space.sm,
+  },
   shutter: {
     width: size.shutter,
     height: size.shutter,

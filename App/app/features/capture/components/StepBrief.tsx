@@ -39,7 +39,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     maxWidth: size.sheet,
     marginHorizontal: space.lg,
-    marginBottom: space.sm,
+    marginTop: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.lg,

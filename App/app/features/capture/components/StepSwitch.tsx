@@ -41,21 +41,23 @@ export function StepSwitch({
 
   return (
     <>
-      <Touchable
-        accessibilityHint="Changes the step"
-        onPress={() => setChoosing(true)}
-        style={styles.button}
-      >
-        <View style={styles.name}>
-          <Text variant="heading" numberOfLines={1} style={styles.shrinks}>
-            {step.name}
+      <View role="heading" aria-level={1} style={styles.title}>
+        <Touchable
+          accessibilityHint="Changes the step"
+          onPress={() => setChoosing(true)}
+          style={styles.button}
+        >
+          <View style={styles.name}>
+            <Text variant="heading" numberOfLines={1} style={styles.shrinks}>
+              {step.name}
+            </Text>
+            <Icon name="chevron-down" color="accent" />
+          </View>
+          <Text variant="caption" color="muted" centered numberOfLines={1}>
+            Step {steps.indexOf(step) + 1} of {steps.length} · {reference}
           </Text>
-          <Icon name="chevron-down" color="accent" />
-        </View>
-        <Text variant="caption" color="muted" centered numberOfLines={1}>
-          Step {steps.indexOf(step) + 1} of {steps.length} · {reference}
-        </Text>
-      </Touchable>
+        </Touchable>
+      </View>
       <ChoiceSheet
         title="Step"
         visible={choosing}
@@ -69,8 +71,8 @@ export function StepSwitch({
 }
 
 const styles = StyleSheet.create({
+  title: { maxWidth: '100%' },
   button: {
-    maxWidth: '100%',
     minHeight: size.primary,
     justifyContent: 'center',
     paddingHorizontal: space.md,

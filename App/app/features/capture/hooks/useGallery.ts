@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
 import { type GalleryPick, useDevice } from '@app/device';
+import { useDrops } from '@app/hooks/useDrops';
 
 interface GalleryOptions {
   several: boolean;
@@ -15,7 +14,7 @@ export function useGallery({ several, takesDrops, onPick }: GalleryOptions): {
   hovering: boolean;
 } {
   const { gallery, photoFiles } = useDevice();
-  const [hovering, setHovering] = useState(false);
+  const hovering = useDrops(takesDrops ? gallery : null, deliver);
 
   function deliver({ pictures, refusals }: GalleryPick): void {
     if (!several && pictures.length > 1) {
@@ -25,15 +24,6 @@ export function useGallery({ several, takesDrops, onPick }: GalleryOptions): {
       onPick({ pictures, refusals });
     }
   }
-
-  const onDrop = useEffectEvent(deliver);
-  useEffect(() => {
-    if (!takesDrops) return;
-    return gallery.watchDrops?.({
-      onHover: setHovering,
-      onDrop: pick => onDrop(pick),
-    });
-  }, [gallery, takesDrops]);
 
   function open(): void {
     gallery.pick({ several }).then(deliver, () =>

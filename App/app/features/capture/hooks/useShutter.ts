@@ -1,8 +1,11 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 
 import { type CameraControls, type Picture, useDevice } from '@app/device';
 
 const BLINK_MS = 120;
+/** Quicker than anyone aims again, and slower than a glove bounces. */
+const BETWEEN_SHOTS_MS = 300;
 
 interface Shutter {
   press: () => void;
@@ -11,7 +14,7 @@ interface Shutter {
   failed: boolean;
 }
 
-/** Unless `continuous`, a press is ignored until the last picture has been dealt with: gloves tap twice. */
+/** A double tap takes one picture. Unless `continuous`, so do all taps until that picture has been dealt with. */
 export function useShutter(
   controls: RefObject<CameraControls | null>,
   continuous: boolean,
@@ -44,5 +47,8 @@ export function useShutter(
     }
   }
 
-  return { press: () => void shoot(), blinking, failed };
+  const shootOnce = useThrottledCallback(shoot, BETWEEN_SHOTS_MS, {
+    trailing: false,
+  });
+  return { press: () => void shootOnce(), blinking, failed };
 }

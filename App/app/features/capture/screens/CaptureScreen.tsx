@@ -5,6 +5,7 @@ import { countOf, shipmentRefusal } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
+import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
@@ -13,7 +14,6 @@ import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
 import { ShotCounter } from '../components/ShotCounter';
 import { StepBrief } from '../components/StepBrief';
 import { StepSwitch } from '../components/StepSwitch';
-import { Unavailable } from '../components/Unavailable';
 import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
 import { useOnward } from '../hooks/useOnward';
 import { supersedePhoto } from '../supersedePhoto';
@@ -85,27 +85,29 @@ export function CaptureScreen({
       onward={several ? onward : undefined}
       onPictures={take}
       onClose={leave}
-    >
-      <StepBrief step={step} photoCount={stepPhotos.length} />
-      {lastPhoto && (several || justTaken) && (
-        <ShotCounter
-          count={stepPhotos.length}
-          lastPhotoId={lastPhoto.id}
-          onOpen={() =>
-            navigation.navigate('PhotoTagging', {
-              shipmentId,
-              photoId: lastPhoto.id,
-            })
-          }
-          retake={
-            justTaken && {
-              on: !!retaken,
-              toggle: () =>
-                setLatest({ photoId: justTaken.id, retaking: !retaken }),
+      brief={<StepBrief step={step} photoCount={stepPhotos.length} />}
+      tally={
+        lastPhoto &&
+        (several || justTaken) && (
+          <ShotCounter
+            count={stepPhotos.length}
+            lastPhotoId={lastPhoto.id}
+            onOpen={() =>
+              navigation.navigate('PhotoTagging', {
+                shipmentId,
+                photoId: lastPhoto.id,
+              })
             }
-          }
-        />
-      )}
-    </CameraPage>
+            retake={
+              justTaken && {
+                on: !!retaken,
+                toggle: () =>
+                  setLatest({ photoId: justTaken.id, retaking: !retaken }),
+              }
+            }
+          />
+        )
+      }
+    />
   );
 }

@@ -12,12 +12,19 @@ import { size, space } from '@app/theme';
 
 import type { DamageDraft } from '../hooks/useDamageDraft';
 
+interface DamageFieldProps extends DamageDraft {
+  onFocus: () => void;
+  onBlur: () => void;
+}
+
 export function DamageField({
   value,
   changed,
   setMarked,
   setNote,
-}: DamageDraft): ReactElement {
+  onFocus,
+  onBlur,
+}: DamageFieldProps): ReactElement {
   const marked = value !== null;
   return (
     <Group>
@@ -50,6 +57,8 @@ export function DamageField({
             value={value.note}
             error={damageSchema.safeParse(value).error?.issues[0]?.message}
             onChangeText={setNote}
+            onFocus={onFocus}
+            onBlur={onBlur}
           />
         </View>
       )}

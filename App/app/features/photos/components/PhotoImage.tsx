@@ -4,7 +4,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
 import { useOnline, usePhotoSources } from '@app/data';
+import { space } from '@app/theme';
 
 interface PhotoImageProps {
   photoId: string;
@@ -32,7 +34,16 @@ export function PhotoImage({
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
       {layers.length === 0 && (onDevice ?? onServer) && (
-        <Icon name="image-off-outline" color="muted" />
+        <>
+          <Icon name="image-off-outline" color="muted" />
+          {size !== 'thumb' && (
+            <Text variant="callout" color="muted" centered>
+              {online
+                ? 'This photo cannot be shown just now'
+                : 'This photo will show once you have a connection'}
+            </Text>
+          )}
+        </>
       )}
       {layers.map(({ key, source, attempt }) => (
         <Image
@@ -50,5 +61,5 @@ export function PhotoImage({
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });

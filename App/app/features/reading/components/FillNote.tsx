@@ -40,7 +40,8 @@ export function FillNote({
   const { read, reading } = note;
   const held = normaliseTagValue(field.kind, value);
   const offered = note.asking && read !== held ? read : null;
-  if (!reading && offered === null) return null;
+  const typedInstead = read === null && value !== note.before;
+  if (typedInstead || (!reading && offered === null)) return null;
 
   const findings =
     reading?.findings.filter(({ kind }) => kind === field.kind) ?? [];

@@ -51,6 +51,7 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
           label="Gallery"
           disabled={!online}
           onPress={gallery.open}
+          style={styles.lesser}
         />
         {gallery.hovering && <DropCue message="Drop to read its numbers" />}
       </View>
@@ -80,5 +81,6 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
 const styles = StyleSheet.create({
   scan: { gap: space.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  main: { flexGrow: 1 },
+  main: { flexGrow: 2 },
+  lesser: { flexGrow: 1 },
 });

@@ -25,6 +25,8 @@ interface Note {
   /** Null if nothing was found. */
   read: string | null;
   source: TagSource;
+  /** What the field held at the time. */
+  before: string;
   /** The field held something else, and the person has yet to choose. */
   asking: boolean;
   reading?: Reading;
@@ -56,12 +58,19 @@ export function useFills(form: FillableForm): Fills {
     source: TagSource,
     reading?: Reading,
   ): void {
-    const outcome = fillOutcome(kind, latest.current.getValue(id), read);
+    const before = latest.current.getValue(id);
+    const outcome = fillOutcome(kind, before, read);
     if (read !== null && outcome === 'fill')
       latest.current.setValue(id, read, source);
     setNotes(held => ({
       ...held,
-      [id]: { read, source, reading, asking: outcome === 'askToReplace' },
+      [id]: {
+        read,
+        source,
+        before,
+        reading,
+        asking: outcome === 'askToReplace',
+      },
     }));
   }
 

@@ -21,7 +21,7 @@ export function MissingShipment({
     return (
       <ErrorState
         offline
-        message="This shipment is not on this device. It will open once you have a connection."
+        message="This is not on the device yet. It will open once you have a connection."
       />
     );
   if (problem && isRetryable(problem))

@@ -1,16 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { shipmentRefusal } from '@stowshot/data';
 
-import { EmptyState } from '@app/components/EmptyState';
-import { Screen } from '@app/components/Screen';
 import { useShipment, useUser } from '@app/data';
 import { editShipment } from '@app/features/outbox';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
-import { MissingShipment } from '../components/MissingShipment';
 import { ShipmentForm } from '../components/ShipmentForm';
+import { Unavailable } from '../components/Unavailable';
+import { useRefusalOnEntry } from '../hooks/useRefusalOnEntry';
 
 const TITLE = 'Edit shipment';
 
@@ -20,24 +19,14 @@ export function EditShipmentScreen({
 }: ScreenProps<'EditShipment'>): ReactElement {
   const dispatch = useStoreDispatch();
   const user = useUser();
-  const { shipment, ...lookup } = useShipment(route.params.shipmentId);
-  const refusal = user && shipment && shipmentRefusal(user, 'edit', shipment);
+  const opened = useShipment(route.params.shipmentId);
+  const { shipment } = opened;
+  const refusal = useRefusalOnEntry(
+    user && shipment && shipmentRefusal(user, 'edit', shipment),
+  );
+  if (!shipment || refusal)
+    return <Unavailable title={TITLE} opened={opened} refusal={refusal} />;
 
-  // If a colleague submits meanwhile, the form stays: what was typed then waits in "Needs attention".
-  const [wasEditable, setWasEditable] = useState(false);
-  if (refusal === null && !wasEditable) setWasEditable(true);
-
-  if (!shipment || (refusal && !wasEditable)) {
-    return (
-      <Screen title={TITLE}>
-        {refusal ? (
-          <EmptyState icon="lock-outline" title={refusal.detail} />
-        ) : (
-          <MissingShipment {...lookup} />
-        )}
-      </Screen>
-    );
-  }
   const { id, masterId, reference, containerNo, bookingNo, sealNo } = shipment;
   return (
     <ShipmentForm

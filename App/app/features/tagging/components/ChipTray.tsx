@@ -9,6 +9,7 @@ import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { ValueChips } from '@app/features/reading/components/ValueChips';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import type { Tray } from '../hooks/useChipTray';
@@ -16,7 +17,7 @@ import type { Tray } from '../hooks/useChipTray';
 const TITLES = { ocr: 'Text in the photo', qr: 'Left over from the code' };
 
 /** Half a row shows that there is more to scroll to. */
-const ROWS_SHOWN = 3.5;
+const ROWS_SHOWN = { phone: 3.5, tablet: 4.5, desk: 6.5 };
 
 export function ChipTray({
   tray,
@@ -26,6 +27,7 @@ export function ChipTray({
   fields: readonly TagItem[];
 }): ReactElement | null {
   const styles = useStyles();
+  const rows = ROWS_SHOWN[useWidthClass()];
   const [aiming, setAiming] = useState(false);
   const { source, values, target } = tray;
   if (values.length === 0) return null;
@@ -72,7 +74,7 @@ export function ChipTray({
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        style={styles.chips}
+        style={{ maxHeight: rows * size.touch }}
       >
         <ValueChips
           label={TITLES[source]}
@@ -106,6 +108,5 @@ const useStyles = makeStyles(({ colors }) => ({
   head: { marginRight: space.xxl, gap: space.xxs },
   close: { position: 'absolute', top: 0, right: 0, zIndex: 1 },
   aim: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  target: { flexShrink: 1 },
-  chips: { maxHeight: ROWS_SHOWN * size.touch },
+  target: { flex: 1, alignItems: 'flex-start' },
 }));

@@ -8,12 +8,12 @@ import { Button } from '@app/components/Button';
 import { Touchable } from '@app/components/Touchable';
 import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
+import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-import { MovePhotoSheet } from './MovePhotoSheet';
 import { RetakeCamera } from './RetakeCamera';
 
 interface PhotoPaneProps {

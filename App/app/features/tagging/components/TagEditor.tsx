@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -21,16 +21,21 @@ import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
 import { formItems, takesInput, takesText } from '../formItems';
+import { TRAY } from '../hooks/useChipTray';
 import { useTagging } from '../hooks/useTagging';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
+import type { FormItem } from './TagField';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
 
 /** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
+/** What the header, footer and first fields need. A taller window gives the rest to the photo. */
+const FORM_ROOM = 580;
+const DAMAGE = 'damage';
 
 export function TagEditor({
   step,
@@ -43,27 +48,18 @@ export function TagEditor({
   const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const editor = useRef<EditorControls>(null);
-  const scroller = useRef<ScrollView>(null);
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
-  const { draft, review, fills, tray, tools, resultCount } = useTagging(
+  const { draft, review, fills, tray, tools, spotlight } = useTagging(
     place,
     fields,
     readAtOnce,
   );
   const damage = useDamageDraft(photo.damage);
-  const photoHeight = height * PHOTO_SHARE;
+  const photoHeight = Math.max(height * PHOTO_SHARE, height - FORM_ROOM);
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide =
     width >= 2 * size.sheet || (width > size.sheet && height < size.sheet);
-
-  // What a tool has read must be seen before it is saved, so the photo above it makes way.
-  const showResults = useEffectEvent(() =>
-    scroller.current?.scrollTo({ y: sideBySide ? 0 : photoHeight }),
-  );
-  useEffect(() => {
-    if (resultCount > 0) showResults();
-  }, [resultCount]);
 
   async function save(): Promise<void> {
     const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
@@ -78,18 +74,13 @@ export function TagEditor({
   }
 
   async function remove(): Promise<void> {
-    const question = {
+    const sure = await confirm({
       title: 'Delete this photo?',
       message: 'Its tags go with it. This cannot be undone.',
-    };
-    if (
-      !(await confirm({
-        ...question,
-        confirmLabel: 'Delete',
-        destructive: true,
-      }))
-    )
-      return;
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!sure) return;
     await editor.current?.withoutAsking(() => navigation.goBack());
     await dispatch(deletePhoto(photo.id));
   }
@@ -108,6 +99,24 @@ export function TagEditor({
     />
   );
   const toolBar = fields.length > 0 && <ToolBar {...tools} />;
+  const notesOn = (item: FormItem): ReactElement => (
+    <>
+      {item.kind === 'seal' && (
+        <UsedSealWarning
+          sealNo={draft.values[item.id] ?? ''}
+          shipmentId={shipment.id}
+        />
+      )}
+      {fills.notes[item.id] && (
+        <PhotoFillNote
+          fills={fills}
+          field={item}
+          value={draft.values[item.id] ?? ''}
+          photoId={photo.id}
+        />
+      )}
+    </>
+  );
 
   return (
     <Editor
@@ -124,41 +133,38 @@ export function TagEditor({
     >
       <View style={styles.panes}>
         {sideBySide && photoPane}
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          style={[styles.tags, sideBySide && styles.tagsBeside]}
-        >
-          {sideBySide ? <View style={styles.tools}>{toolBar}</View> : photoPane}
-          <ChipTray tray={tray} fields={fields.filter(takesText)} />
-          <TagForm
-            items={items}
-            values={draft.values}
-            onChange={(id, text) => draft.setValue(id, text, 'manual')}
-            onFocus={tray.aimAt}
-            onSubmit={() => editor.current?.save()}
-            remarksOn={review.remarksOn}
-            renderBelow={item => (
-              <>
-                {item.kind === 'seal' && (
-                  <UsedSealWarning
-                    sealNo={draft.values[item.id] ?? ''}
-                    shipmentId={shipment.id}
-                  />
-                )}
-                {fills.notes[item.id] && (
-                  <PhotoFillNote
-                    fills={fills}
-                    field={item}
-                    value={draft.values[item.id] ?? ''}
-                    photoId={photo.id}
-                  />
-                )}
-              </>
-            )}
-          />
-          <DamageField {...damage} />
-        </ScrollView>
+        <View style={[styles.fill, sideBySide && styles.tagsBeside]}>
+          {sideBySide && <View style={styles.tools}>{toolBar}</View>}
+          <ScrollView
+            {...spotlight.scroller}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+          >
+            <View ref={spotlight.content} collapsable={false}>
+              {!sideBySide && photoPane}
+              <View {...spotlight.part(TRAY)}>
+                <ChipTray tray={tray} fields={fields.filter(takesText)} />
+              </View>
+              <TagForm
+                items={items}
+                values={draft.values}
+                onChange={(id, text) => draft.setValue(id, text, 'manual')}
+                onFocus={tray.aimAt}
+                onSubmit={() => editor.current?.save()}
+                remarksOn={review.remarksOn}
+                renderBelow={notesOn}
+                spotlight={spotlight}
+              />
+              <View {...spotlight.part(DAMAGE)}>
+                <DamageField
+                  {...damage}
+                  onFocus={() => spotlight.shineOn([DAMAGE])}
+                  onBlur={() => spotlight.shineOn([])}
+                />
+              </View>
+            </View>
+          </ScrollView>
+        </View>
       </View>
     </Editor>
   );
@@ -167,6 +173,6 @@ export function TagEditor({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   tools: { marginHorizontal: space.lg, marginBottom: space.lg },
-  tags: { flex: 1 },
+  fill: { flex: 1 },
   tagsBeside: { maxWidth: size.sheet },
 });

@@ -27,6 +27,7 @@ interface TagFieldProps extends TagRemarks {
   onChange: (text: string) => void;
   input: Pick<TextFieldProps, 'ref' | 'enterKeyHint' | 'onSubmitEditing'>;
   onFocus: () => void;
+  onBlur?: () => void;
 }
 
 const SERIAL = { mono: true, autoCapitalize: 'characters' } as const;
@@ -47,6 +48,7 @@ export function TagField({
   onChange,
   input,
   onFocus,
+  onBlur,
   refusal,
   warning,
   fillsShipment,
@@ -85,7 +87,10 @@ export function TagField({
         setTyping(true);
         onFocus();
       }}
-      onBlur={() => setTyping(false)}
+      onBlur={() => {
+        setTyping(false);
+        onBlur?.();
+      }}
       trailing={
         // An iPhone's number pad has no minus, and reefers run below zero.
         kind === 'number' && (

@@ -6,6 +6,7 @@ import { Text } from '@app/components/Text';
 import { space } from '@app/theme';
 
 import { takesInput } from '../formItems';
+import type { Spotlight } from '../hooks/useSpotlight';
 import { type FormItem, TagField, type TagRemarks } from './TagField';
 
 interface TagFormProps {
@@ -17,6 +18,8 @@ interface TagFormProps {
   onSubmit?: () => void;
   remarksOn?: (item: FormItem) => TagRemarks;
   renderBelow?: (item: FormItem) => ReactNode;
+  /** Follows the field that is being typed in. */
+  spotlight?: Spotlight;
 }
 
 interface Section {
@@ -42,6 +45,7 @@ export function TagForm({
   onSubmit,
   remarksOn,
   renderBelow,
+  spotlight,
 }: TagFormProps): ReactElement {
   const inputs = useRef<Record<string, TextInput | null>>({});
   const allFields = items.filter(takesInput);
@@ -53,13 +57,17 @@ export function TagForm({
   function renderField(item: FormItem): ReactElement {
     const next = allFields[allFields.indexOf(item) + 1];
     return (
-      <View key={item.id}>
+      <View key={item.id} {...spotlight?.part(item.id)}>
         <TagField
           {...remarksOn?.(item)}
           item={item}
           value={values[item.id] ?? ''}
           onChange={text => onChange(item.id, text)}
-          onFocus={() => onFocus?.(item.id)}
+          onFocus={() => {
+            spotlight?.shineOn([item.id]);
+            onFocus?.(item.id);
+          }}
+          onBlur={() => spotlight?.shineOn([])}
           input={{
             ref: input => void (inputs.current[item.id] = input),
             enterKeyHint: next ? 'next' : 'done',

@@ -57,7 +57,7 @@ export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
       {scanQr?.undecided?.length === 0 && (
         <CameraModal
           title="Scan QR"
-          hint="None found in the photo. Point at the label."
+          hint="No code in the photo. Aim at one."
           onCode={scanQr.accept}
           onClose={scanQr.cancel}
         />

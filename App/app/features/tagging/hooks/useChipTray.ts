@@ -23,6 +23,9 @@ export interface Tray extends Chips {
   close: () => void;
 }
 
+/** The tray's name among the parts of the form. */
+export const TRAY = 'tray';
+
 const CONTAINER_NUMBER_LENGTH = 11;
 const NO_CHIPS: Chips = { source: 'ocr', values: [] };
 

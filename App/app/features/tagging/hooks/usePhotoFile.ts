@@ -4,6 +4,7 @@ import { photoUrl, ProblemError } from '@stowshot/data';
 
 import { useBackend } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
+import { selectUpload } from '@app/features/outbox/selectors';
 import type { RootState } from '@app/redux';
 
 type Work<Result> = (picture: Picture) => Promise<Result>;
@@ -16,15 +17,14 @@ export function useWaitingFile(
   const store = useStore<RootState>();
 
   return async work => {
-    const entry = store.getState().outbox.entries[photoId];
-    const picture =
-      entry?.kind === 'addPhoto' ? await photoFiles.open(entry.fileName) : null;
+    const entry = selectUpload(store.getState(), photoId);
+    const picture = entry && (await photoFiles.open(entry.fileName));
     if (!picture) return null;
     try {
       return await work(picture);
     } catch (error) {
       // The upload may have finished meanwhile, and taken the file with it.
-      if (!store.getState().outbox.entries[photoId]) return null;
+      if (!selectUpload(store.getState(), photoId)) return null;
       throw error;
     } finally {
       photoFiles.release(picture);

@@ -21,7 +21,7 @@ export function useScanQr(
   photoId: string,
   fields: readonly TagItem[],
   fills: Fills,
-  onLeftovers: (parts: string[]) => void,
+  onDealt: (filled: TagItem[], leftovers: string[]) => void,
 ): QrScan | null {
   const device = useDevice();
   const organisation = useOrganisation();
@@ -39,7 +39,10 @@ export function useScanQr(
       const part = values[field.id];
       if (part !== undefined) fills.offer(field, part, 'qr');
     }
-    onLeftovers(leftovers);
+    onDealt(
+      fields.filter(({ id }) => id in values),
+      leftovers,
+    );
     setUndecided(null);
     device.vibrate('success');
   };

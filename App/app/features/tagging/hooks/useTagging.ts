@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { TagItem } from '@stowshot/data';
 
@@ -12,9 +12,10 @@ import {
 } from '../reviewDraft';
 import type { Tool } from '../tool';
 import { useAiFill } from './useAiFill';
-import { type Tray, useChipTray } from './useChipTray';
+import { TRAY, type Tray, useChipTray } from './useChipTray';
 import { useReadText } from './useReadText';
 import { type QrScan, useScanQr } from './useScanQr';
+import { type Spotlight, useSpotlight } from './useSpotlight';
 import { type TagDraft, useTagDraft } from './useTagDraft';
 
 export interface Tools {
@@ -29,8 +30,7 @@ interface Tagging {
   fills: Fills;
   tray: Tray;
   tools: Tools;
-  /** Rises each time that a tool has read something. */
-  resultCount: number;
+  spotlight: Spotlight;
 }
 
 /** Joins a photo's draft tags to the three tools that fill them. */
@@ -47,23 +47,29 @@ export function useTagging(
     getValue: id => draft.values[id] ?? '',
     setValue: draft.setValue,
   });
-  const tray = useChipTray(fields.filter(takesText), draft, fills);
-  const [resultCount, countResult] = useReducer(
-    (count: number) => count + 1,
-    0,
-  );
+  const textFields = fields.filter(takesText);
+  const tray = useChipTray(textFields, draft, fills);
+  const spotlight = useSpotlight();
 
-  const showChips = (source: Tray['source']) => (values: string[]) => {
-    tray.show(source, values);
-    countResult();
-  };
+  // What a tool has read must be seen before it is saved.
+  function showResult(filled: readonly TagItem[], chips: string[] = []): void {
+    const ids = filled.map(({ id }) => id);
+    spotlight.shineOn(chips.length > 0 ? [TRAY, ...ids] : ids);
+  }
   const tools = {
     aiFill: useAiFill(photoId, fields, reading => {
       fills.offerReading(reading);
-      countResult();
+      const found = new Set<string>(reading.findings.map(({ kind }) => kind));
+      showResult(fields.filter(({ kind }) => found.has(kind)));
     }),
-    readText: useReadText(photoId, showChips('ocr')),
-    scanQr: useScanQr(photoId, fields, fills, showChips('qr')),
+    readText: useReadText(photoId, lines => {
+      tray.show('ocr', lines);
+      showResult(textFields, lines);
+    }),
+    scanQr: useScanQr(photoId, fields, fills, (filled, leftovers) => {
+      tray.show('qr', leftovers);
+      showResult(filled, leftovers);
+    }),
   };
   const startAiFill = useEffectEvent(() => tools.aiFill?.start());
   useEffect(() => {
@@ -71,5 +77,5 @@ export function useTagging(
   }, [readAtOnce]);
 
   const review = reviewDraft(place, fields, draft);
-  return { draft, review, fills, tray, tools, resultCount };
+  return { draft, review, fills, tray, tools, spotlight };
 }

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { photoRefusal } from '@stowshot/data';
 
 import { useShipment, useUser } from '@app/data';
-import { Unavailable } from '@app/features/capture/components/Unavailable';
 import { selectPhotos } from '@app/features/records/localPhotos';
+import { Unavailable } from '@app/features/shipments/components/Unavailable';
+import { useRefusalOnEntry } from '@app/features/shipments/hooks/useRefusalOnEntry';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
@@ -27,12 +28,10 @@ export function PhotoTaggingScreen({
 
   const { shipment, photos, steps } = opened;
   const step = steps.find(({ id }) => id === photo?.stepId);
-  const refusal =
-    user && photo && shipment && photoRefusal(user, 'tag', photo, shipment);
-  // If a colleague submits meanwhile, the form stays: what was typed then waits in "Needs attention".
-  const [wasTaggable, setWasTaggable] = useState(false);
-  if (refusal === null && !wasTaggable) setWasTaggable(true);
-  if (!photo || !shipment || !step || (refusal && !wasTaggable))
+  const refusal = useRefusalOnEntry(
+    user && photo && shipment && photoRefusal(user, 'tag', photo, shipment),
+  );
+  if (!photo || !shipment || !step || refusal)
     return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
 
   return (

@@ -10,7 +10,7 @@ import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { notifyOfError } from '@app/components/Notice';
 import { discardEntry, sendAgain } from '@app/features/outbox';
-import { MovePhotoSheet } from '@app/features/tagging/components/MovePhotoSheet';
+import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useStoreDispatch } from '@app/redux';
 import { space } from '@app/theme';
 
@@ -59,14 +59,12 @@ export function AttentionCard({
             title: 'Discard this change?',
             message: 'It will not be sent. No photo is lost.',
           };
-    if (
-      !(await confirm({
-        ...question,
-        confirmLabel: 'Discard',
-        destructive: true,
-      }))
-    )
-      return;
+    const sure = await confirm({
+      ...question,
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (!sure) return;
     for (const entry of entries) await dispatch(discardEntry(entry));
   }
 

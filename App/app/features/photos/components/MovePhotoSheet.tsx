@@ -91,7 +91,7 @@ export function MovePhotoSheet({
       <Sheet visible title={title} onClose={onClose}>
         <Group
           label={`To a step of ${target.reference}`}
-          footer="That draft follows another master, so its steps differ."
+          footer="That draft is another kind of job, so its steps differ."
         >
           {stepRows}
           <Row
@@ -109,7 +109,14 @@ export function MovePhotoSheet({
       {!shipmentsOnly && steps.length > 0 && (
         <Group label="To another step">{stepRows}</Group>
       )}
-      <Group label="To another draft">
+      <Group
+        label="To another draft"
+        footer={
+          drafts.length === 0 && !q
+            ? 'Create the shipment first, and it will be listed here.'
+            : undefined
+        }
+      >
         {(q !== '' || drafts.length > DRAFTS_SHOWN) && (
           <View style={styles.search}>
             <SearchBox

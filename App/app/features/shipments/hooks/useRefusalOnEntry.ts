@@ -1,0 +1,15 @@
+import { useState } from 'react';
+
+import type { Problem } from '@stowshot/data';
+
+/**
+ * Passes a refusal on only until there has once been none (null; undefined is "not known yet"). So a form stays open
+ * if a colleague submits meanwhile, and what was typed then waits in "Needs attention".
+ */
+export function useRefusalOnEntry(
+  refusal: Problem | null | undefined,
+): Problem | null | undefined {
+  const [entered, setEntered] = useState(false);
+  if (refusal === null && !entered) setEntered(true);
+  return entered ? null : refusal;
+}
