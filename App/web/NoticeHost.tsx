@@ -22,7 +22,7 @@ const ON_TOP: CSSProperties = {
   pointerEvents: 'none',
 };
 const UNDER_THE_TITLE = `${size.primary}px 0 auto`;
-const BESIDE_THE_RAIL = `auto auto ${space.lg}px ${size.rail}px`;
+const ABOVE_THE_FOOTER = `auto 0 ${size.primary + space.xxxl}px`;
 
 /**
  * Shows notices in a live region, which screen readers announce. The phone's react-native-notifier would leave a
@@ -30,7 +30,7 @@ const BESIDE_THE_RAIL = `auto auto ${space.lg}px ${size.rail}px`;
  */
 export function NoticeHost({ children }: PropsWithChildren): ReactElement {
   const [notice, setNotice] = useState<PostedNotice | null>(null);
-  const inset = useWidthClass() === 'desk' ? BESIDE_THE_RAIL : UNDER_THE_TITLE;
+  const inset = useWidthClass() === 'desk' ? ABOVE_THE_FOOTER : UNDER_THE_TITLE;
   useEffect(() => watchNotices(setNotice), []);
   useEffect(() => {
     if (!notice) return;

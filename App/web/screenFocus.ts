@@ -17,7 +17,7 @@ function startOf(screen: FrontScreen): HTMLElement | undefined {
   const own = screen.isTab ? '' : ':not(section *)';
   const [title] = shown(`main h1${own}`);
   if (title) title.tabIndex = -1;
-  return lastUsed ?? title ?? shown(`main button${own}`)[0];
+  return lastUsed ?? title ?? shown(`main button:not(#skip-link)${own}`)[0];
 }
 
 /**
@@ -42,7 +42,8 @@ export function createScreenFocus(): (screen: FrontScreen) => void {
     adrift = false;
     holder = target.closest('h1, [aria-modal]');
     // Returning to a field would raise a phone's keyboard.
-    if (!target.matches('main :not(h1, input, textarea, nav *)')) return;
+    if (!target.matches('main :not(h1, input, textarea, nav *, #skip-link)'))
+      return;
     document.querySelector(lastUsedOn(front))?.removeAttribute(LAST_USED);
     target.setAttribute(LAST_USED, front.key);
   });

@@ -19,7 +19,7 @@ export type ListedPhoto = Pick<
   | 'damage'
   | 'tags'
 > &
-  Partial<Pick<Photo, 'width' | 'height'>>;
+  Partial<Pick<Photo, 'width' | 'height'>> & { shipmentReference?: string };
 
 /** Makes a function that hands back one and the same copy for equal values. */
 function sharing(): <Value>(value: Value) => Value {

@@ -10,6 +10,7 @@ export function SkipLink({ onPress }: { onPress: () => void }): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Touchable
+      id="skip-link"
       onPress={onPress}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}

@@ -90,5 +90,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: size.border,
     borderColor: colors.separator,
     backgroundColor: colors.card,
+    boxShadow: `0 ${space.xxs}px ${space.md}px ${colors.shadow}`,
   },
 }));

@@ -23,6 +23,7 @@ const KINDS = {
   secondary: { fill: 'accentSoft', ink: 'accent' },
   plain: { fill: 'transparent', ink: 'accent' },
   destructive: { fill: 'wrongSoft', ink: 'wrong' },
+  plainDestructive: { fill: 'transparent', ink: 'wrong' },
 } satisfies Record<string, { fill: ColorName; ink: ColorName }>;
 
 /** Something that a person can do, for the components that draw their own control for it. */
@@ -71,7 +72,7 @@ export function Button({
 
   return (
     <PaperButton
-      mode={kind === 'plain' ? 'text' : 'contained'}
+      mode={fill === 'transparent' ? 'text' : 'contained'}
       buttonColor={colors[fill]}
       textColor={colors[ink]}
       icon={symbol && (() => symbol)}

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 
 const meta = { component: Icon, args: { name: 'camera' } } satisfies Meta<
   typeof Icon
@@ -14,3 +15,5 @@ export const Plain: Story = {};
 export const Coloured: Story = {
   args: { name: 'check-circle', color: 'done' },
 };
+
+export const OnATile: Story = { render: args => <IconTile {...args} /> };

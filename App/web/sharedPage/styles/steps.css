@@ -94,4 +94,14 @@
   .mosaic {
     grid-area: 1 / 2 / 3;
   }
+
+  /* An upright photo would fill the window, beside an empty column. */
+  .mosaic button:only-child {
+    width: 100%;
+    max-height: 22rem;
+  }
+
+  .mosaic button:only-child img {
+    object-fit: contain;
+  }
 }

@@ -60,4 +60,8 @@
   .viewer {
     grid-template: minmax(0, 1fr) / 1fr min(35%, 22rem);
   }
+
+  .facts .tags > div {
+    flex-direction: column;
+  }
 }

@@ -40,7 +40,7 @@ export function AccountFrame({
             sideBySide && styles.beside,
           ]}
         >
-          <View style={styles.column}>
+          <View style={[styles.column, sideBySide && styles.narrow]}>
             <View style={styles.words}>
               <Text
                 variant={width === 'phone' ? 'title' : 'largeTitle'}
@@ -77,10 +77,20 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   sideBySide: { flexGrow: 1, flexDirection: 'row' },
-  pane: { alignItems: 'center', justifyContent: 'center', padding: space.xxl },
-  tight: { padding: space.lg, paddingTop: space.xl },
-  beside: { width: '45%' },
-  column: { width: '100%', maxWidth: size.dialog, gap: space.lg },
+  pane: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.xxxl,
+  },
+  tight: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+    paddingTop: space.xl,
+  },
+  beside: { width: '45%', paddingHorizontal: space.xxl },
+  column: { width: '100%', gap: space.lg },
+  narrow: { maxWidth: size.dialog },
   words: { gap: space.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));

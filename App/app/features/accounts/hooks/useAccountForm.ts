@@ -7,6 +7,7 @@ import {
   type ServerFormOptions,
   useServerForm,
 } from '@app/hooks/useServerForm';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 
 export interface Submission {
   submit: () => void;
@@ -30,6 +31,9 @@ export function useAccountForm<
   const form = useServerForm(options);
   const [failure, setFailure] = useState<string | null>(null);
   const names = Object.keys(options.defaultValues) as FieldPath<Values>[];
+  // On anything smaller, the keyboard would rise over the words that explain the form.
+  const onDesk = useWidthClass() === 'desk';
+  const firstEmpty = names.find(name => !options.defaultValues[name]);
   const busy = form.formState.isSubmitting;
 
   function submit(): void {
@@ -50,6 +54,7 @@ export function useAccountForm<
       return {
         control: form.control,
         name,
+        autoFocus: onDesk && name === firstEmpty,
         enterKeyHint: later.length > 0 ? 'next' : 'go',
         onSubmitEditing() {
           const empty = later.find(other => !form.getValues(other));

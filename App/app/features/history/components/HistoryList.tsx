@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   dayInZone,
@@ -9,16 +9,14 @@ import {
 
 import { ErrorState, LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
+import { MoreRow } from '@app/components/Row';
 import { type ServerList, useOnline, useTimeZone, useToday } from '@app/data';
 import { dayHeading } from '@app/utils/days';
 
-import { HistoryRow } from './HistoryRow';
-
 interface HistoryListProps {
   list: ServerList<HistoryEntry>;
-  /** What stands at the end of a row, and leads on from it. */
-  trailingOf: (entry: HistoryEntry) => ReactNode;
+  /** A HistoryRow, with its key. */
+  renderRow: (entry: HistoryEntry) => ReactElement;
   empty: ReactElement;
 }
 
@@ -39,7 +37,7 @@ function byDay(
 function NoEntries({
   list: { loading, problem, refresh },
   empty,
-}: Omit<HistoryListProps, 'trailingOf'>): ReactElement {
+}: Omit<HistoryListProps, 'renderRow'>): ReactElement {
   const online = useOnline();
   if (loading) return <LoadingState label="Loading history" />;
   if (!online)
@@ -59,7 +57,7 @@ function NoEntries({
 /** History entries under their days, newest first. */
 export function HistoryList({
   list,
-  trailingOf,
+  renderRow,
   empty,
 }: HistoryListProps): ReactElement {
   const timeZone = useTimeZone();
@@ -76,22 +74,12 @@ export function HistoryList({
           label={dayHeading(day, today)}
           footer={index === days.length - 1 ? note : undefined}
         >
-          {entries.map(entry => (
-            <HistoryRow
-              key={entry.id}
-              entry={entry}
-              trailing={trailingOf(entry)}
-            />
-          ))}
+          {entries.map(renderRow)}
         </Group>
       ))}
       {list.hasMore && (
         <Group footer={list.problem?.detail}>
-          <Row
-            kind="action"
-            label={list.loadingMore ? 'Loading…' : 'Show older entries'}
-            onPress={list.loadMore}
-          />
+          <MoreRow label="Show older entries" list={list} />
         </Group>
       )}
     </>

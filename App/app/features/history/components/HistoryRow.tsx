@@ -5,6 +5,7 @@ import { describeDeed, type HistoryEntry } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
 import { useFormatTime } from '@app/data';
 import { radius, size, space, useTheme } from '@app/theme';
 
@@ -13,18 +14,23 @@ import { ChangeLine } from './ChangeLine';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
-  trailing: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
 }
 
-export function HistoryRow({ entry, trailing }: HistoryRowProps): ReactElement {
+export function HistoryRow({
+  entry,
+  trailing,
+  onPress,
+}: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
   const time = useFormatTime()(entry.at, 'HH:mm');
   const [icon, tone] = MARKS[entry.action];
   // The sentence says as much.
   const changes = entry.changes.filter(({ field }) => field !== 'status');
 
-  return (
-    <View style={styles.row}>
+  const content = (
+    <>
       <View style={[styles.mark, { backgroundColor: colors[`${tone}Soft`] }]}>
         <Icon name={icon} color={tone} size={size.iconSmall} />
       </View>
@@ -44,7 +50,16 @@ export function HistoryRow({ entry, trailing }: HistoryRowProps): ReactElement {
         </Text>
       </View>
       {trailing}
-    </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" color="border" size={size.iconMedium} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -55,7 +70,9 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    outlineOffset: -size.ring,
   },
+  chevron: { alignSelf: 'center' },
   mark: {
     width: size.marker,
     height: size.marker,

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { LIMITS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import { useServerList } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
@@ -12,6 +11,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { HistoryList } from '../components/HistoryList';
+import { HistoryRow } from '../components/HistoryRow';
 
 const NONE = {
   icon: 'trash-can-outline',
@@ -49,12 +49,14 @@ export function DeletedShipmentsScreen({
       >
         <HistoryList
           list={list}
-          trailingOf={({ shipmentId, subject }) => (
-            <IconButton
-              icon="history"
-              label={`History of ${subject}`}
+          renderRow={entry => (
+            <HistoryRow
+              key={entry.id}
+              entry={entry}
               onPress={() =>
-                navigation.navigate('ShipmentHistory', { shipmentId })
+                navigation.navigate('ShipmentHistory', {
+                  shipmentId: entry.shipmentId,
+                })
               }
             />
           )}

@@ -14,6 +14,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { size } from '@app/theme';
 
 import { HistoryList } from '../components/HistoryList';
+import { HistoryRow } from '../components/HistoryRow';
 
 export function ShipmentHistoryScreen({
   navigation,
@@ -62,7 +63,9 @@ export function ShipmentHistoryScreen({
       )}
       <HistoryList
         list={list}
-        trailingOf={thumbOf}
+        renderRow={entry => (
+          <HistoryRow key={entry.id} entry={entry} trailing={thumbOf(entry)} />
+        )}
         empty={
           shipment ? (
             <EmptyState icon="history" title="No history yet" />

@@ -5,7 +5,7 @@ import { isLinkLive, type Link } from '@stowshot/data';
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
+import { MoreRow } from '@app/components/Row';
 import { type ServerList, useOnline } from '@app/data';
 
 import { LinkRow } from './LinkRow';
@@ -48,11 +48,7 @@ export function LinkGroups({
       )}
       {links.hasMore && (
         <Group>
-          <Row
-            kind="action"
-            label={links.loadingMore ? 'Loading…' : 'Show older links'}
-            onPress={links.loadMore}
-          />
+          <MoreRow label="Show older links" list={links} />
         </Group>
       )}
     </>

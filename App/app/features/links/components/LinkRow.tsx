@@ -22,7 +22,7 @@ export function LinkRow({ link }: { link: Link }): ReactElement {
     <Row
       label={link.email ?? 'Copied link'}
       detail={lines.filter(Boolean).join('\n')}
-      trailing={
+      badge={
         link.viewCount > 0 ? (
           <Badge
             tone="done"

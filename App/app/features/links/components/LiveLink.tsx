@@ -41,7 +41,7 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
     <View>
       <LinkRow link={link} />
       <View style={styles.body}>
-        <Text selectable mono variant="caption" numberOfLines={1}>
+        <Text selectable mono variant="caption" color="muted" numberOfLines={1}>
           {url}
         </Text>
         <View style={styles.actions}>
@@ -58,7 +58,7 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
             onPress={() => void Linking.openURL(url).catch(notifyOfError)}
           />
           <Button
-            kind="destructive"
+            kind="plainDestructive"
             label="Revoke"
             accessibilityLabel={`Revoke ${name}`}
             disabled={!online}
@@ -75,5 +75,5 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
 const styles = StyleSheet.create({
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  apart: { marginLeft: 'auto' },
+  apart: { marginLeft: 'auto', marginRight: -space.sm },
 });

@@ -1,6 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
@@ -9,14 +7,11 @@ import { type Step, stepFieldsSchema } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
-import { DeleteRow } from '@app/features/settings/components/DeleteRow';
-import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
+import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
+import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
 import type { FormItem } from '@app/features/tagging/components/TagField';
-import { useServerForm } from '@app/hooks/useServerForm';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { FormPreview } from './FormPreview';
 import { ItemList } from './ItemList';
@@ -36,11 +31,9 @@ interface StepFormProps {
 /** Edits a step or, given none, adds one to the master. */
 export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const backend = useBackend();
-  const navigation = useNavigation();
-  const sideBySide = useWidthClass() !== 'phone';
   const [id] = useState(() => step?.id ?? newId());
 
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema,
     defaultValues: {
       name: step?.name ?? '',
@@ -48,13 +41,11 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
       minPhotos: String(step?.minPhotos ?? 0),
       items: step?.items ?? [],
     },
-    async send(values, changed) {
-      await (step
+    send: (values, changed) =>
+      step
         ? backend.call('updateStep', { id, ...changed })
-        : backend.call('createStep', { id, masterId, ...values }));
-      notify('Step saved');
-      navigation.goBack();
-    },
+        : backend.call('createStep', { id, masterId, ...values }),
+    notice: 'Step saved',
   });
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
@@ -63,91 +54,76 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const items = field.value as FormItem[];
   const itemErrors = form.formState.errors.items;
 
-  const preview = <FormPreview stepName={name} items={items} />;
-  async function deleteStep(): Promise<void> {
-    await backend.call('deleteStep', { id });
-    notify('Step deleted');
-  }
-
   return (
-    <SettingsEditor
+    <PreviewEditor
       title={step ? 'Edit step' : 'New step'}
-      width="wide"
-      scroll={false}
       form={form}
+      preview={<FormPreview stepName={name} items={items} />}
+      deletion={
+        step && !step.archived
+          ? {
+              label: 'Delete step',
+              name: step.name,
+              message:
+                'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.',
+              notice: 'Step deleted',
+              onDelete: () => backend.call('deleteStep', { id }),
+            }
+          : undefined
+      }
     >
       {editor => (
-        <View style={styles.columns}>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.form}>
-            {step?.archived && (
-              <Banner
-                inset
-                tone="waiting"
-                message="This step has been deleted."
-              />
-            )}
-            <Group form>
-              <FormField
-                control={control}
-                name="name"
-                label="Step name"
-                autoFocus={!step}
-                enterKeyHint="next"
-                onSubmitEditing={() => form.setFocus('hint')}
-              />
-              <FormField
-                control={control}
-                name="hint"
-                label="Hint"
-                multiline
-                numberOfLines={2}
-                hint="What to photograph. It shows in the checklist and on the camera."
-              />
-              <FormField
-                control={control}
-                name="minPhotos"
-                label="Minimum photos"
-                hint="Submit needs this many. With 0, there is no minimum."
-                inputMode="numeric"
-                mono
-                selectTextOnFocus
-                onSubmitEditing={editor.save}
-              />
-            </Group>
-            <ItemList
-              items={items}
-              onChange={field.onChange}
-              errorsOf={index => ({
-                label: itemErrors?.[index]?.label?.message,
-                kind: (itemErrors?.[index]?.kind ?? itemErrors?.[index]?.id)
-                  ?.message,
-              })}
+        <>
+          {step?.archived && (
+            <Banner
+              inset
+              tone="waiting"
+              message="This step has been deleted."
             />
-            {!!itemErrors?.message && (
-              <Banner inset tone="wrong" message={itemErrors.message} />
-            )}
-            {!sideBySide && preview}
-            {step && !step.archived && (
-              <DeleteRow
-                label="Delete step"
-                name={step.name}
-                message="Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports."
-                editor={editor}
-                onDelete={deleteStep}
-              />
-            )}
-          </ScrollView>
-          {sideBySide && (
-            <ScrollView style={styles.preview}>{preview}</ScrollView>
           )}
-        </View>
+          <Group form>
+            <FormField
+              control={control}
+              name="name"
+              label="Step name"
+              required
+              autoFocus={!step}
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('hint')}
+            />
+            <FormField
+              control={control}
+              name="hint"
+              label="Hint"
+              multiline
+              numberOfLines={2}
+              hint="What to photograph. It shows in the checklist and on the camera."
+            />
+            <FormField
+              control={control}
+              name="minPhotos"
+              label="Minimum photos"
+              hint="Submit needs this many. With 0, there is no minimum."
+              inputMode="numeric"
+              mono
+              selectTextOnFocus
+              onSubmitEditing={editor.save}
+            />
+          </Group>
+          <ItemList
+            items={items}
+            onChange={field.onChange}
+            errorsOf={index => ({
+              label: itemErrors?.[index]?.label?.message,
+              kind: (itemErrors?.[index]?.kind ?? itemErrors?.[index]?.id)
+                ?.message,
+            })}
+          />
+          {!!itemErrors?.message && (
+            <Banner inset tone="wrong" message={itemErrors.message} />
+          )}
+        </>
       )}
-    </SettingsEditor>
+    </PreviewEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  form: { width: '60%' },
-  preview: { width: '40%' },
-});

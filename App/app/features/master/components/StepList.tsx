@@ -1,38 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf, LIMITS, type Step } from '@stowshot/data';
+import { countOf, LIMITS, type Master, type Step } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ReorderList } from '@app/components/ReorderList';
 import { Row } from '@app/components/Row';
-import { useOnline } from '@app/data';
+import { useHasRole, useOnline } from '@app/data';
 import { takesInput } from '@app/features/tagging/formItems';
 
 import { useStepOrder } from '../hooks/useStepOrder';
 
-function describeStep({ items, minPhotos }: Step): string {
+function describeStep(
+  { name, items, minPhotos }: Step,
+  index: number,
+): { label: string; detail: string } {
   const tags = items
     .filter(takesInput)
     .map(({ label, required }) => (required ? `${label} (required)` : label));
   const photos =
     minPhotos > 0 ? [`At least ${countOf(minPhotos, 'photo')}`] : [];
-  return [...photos, ...tags].join(', ') || 'Photos only';
+  return {
+    label: `${index + 1}. ${name}`,
+    detail: [...photos, ...tags].join(', ') || 'Photos only',
+  };
 }
 
-interface StepListProps {
-  masterId: string;
-  label?: string;
-}
-
-/** A master's steps, to open, put in order and add to. */
-export function StepList({
-  masterId,
-  label = 'Steps',
-}: StepListProps): ReactElement {
+/** A master's steps, which an admin can open, put in order and add to. */
+export function StepList({ master }: { master: Master }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const isAdmin = useHasRole('admin');
+  const masterId = master.id;
   const { steps, move } = useStepOrder(masterId);
+  const label = `Steps: ${master.name}`;
+
+  if (!isAdmin)
+    return (
+      <Group label={label} footer="An admin can change the steps.">
+        {steps.map((step, index) => (
+          <Row key={step.id} {...describeStep(step, index)} />
+        ))}
+      </Group>
+    );
 
   return (
     <Group
@@ -52,8 +62,7 @@ export function StepList({
           onMove={move}
           renderItem={(step, index) => (
             <Row
-              label={`${index + 1}. ${step.name}`}
-              detail={describeStep(step)}
+              {...describeStep(step, index)}
               onPress={() =>
                 navigation.navigate('StepEditor', { stepId: step.id })
               }

@@ -67,7 +67,7 @@ export function MasterScreen({
             )}
             {shown && (
               <View key={shown.id}>
-                <StepList masterId={shown.id} />
+                <StepList master={shown} />
                 <MasterActions master={shown} isLast={masters.length === 1} />
               </View>
             )}

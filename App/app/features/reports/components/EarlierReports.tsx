@@ -9,7 +9,7 @@ import {
   LoadingState,
 } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
+import { MoreRow, Row } from '@app/components/Row';
 import {
   type ServerList,
   useFormatTime,
@@ -92,13 +92,7 @@ export function EarlierReports({
           );
         },
       )}
-      {reports.hasMore && (
-        <Row
-          kind="action"
-          label={reports.loadingMore ? 'Loading…' : 'Show older reports'}
-          onPress={reports.loadMore}
-        />
-      )}
+      {reports.hasMore && <MoreRow label="Show older reports" list={reports} />}
     </Group>
   );
 }

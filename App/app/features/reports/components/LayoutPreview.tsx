@@ -17,6 +17,7 @@ import { Icon } from '@app/components/Icon';
 import { Mark } from '@app/components/Mark';
 import { Text } from '@app/components/Text';
 import { useAllSteps, useMasterSteps, useOrganisation } from '@app/data';
+import { Logo } from '@app/features/settings/components/Logo';
 import { lightTheme, makeStyles, size, space } from '@app/theme';
 
 type Layout = Omit<TemplateFields, 'name'>;
@@ -87,7 +88,7 @@ function PageTop({
       aria-label={`${title}: ${countOf(photosPerRow, 'photo')} per row, with ${labels || 'no columns'}`}
       style={styles.page}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, styles.masthead]}>
         <Text
           variant="tiny"
           color="accent"
@@ -96,7 +97,11 @@ function PageTop({
         >
           {organisation?.name}
         </Text>
-        <Mark size={size.iconSmall} />
+        {organisation?.logoId ? (
+          <Logo logoId={organisation.logoId} height={size.icon} />
+        ) : (
+          <Mark size={size.iconSmall} />
+        )}
       </View>
       <Text variant="heading" numberOfLines={3}>
         {title}
@@ -141,6 +146,7 @@ const useStyles = makeStyles(({ colors }) => {
   return {
     page: { padding: space.lg, gap: space.sm, backgroundColor: colors.card },
     row: { flexDirection: 'row', gap: space.sm },
+    masthead: { alignItems: 'center' },
     fill: { flex: 1 },
     step: {
       marginTop: space.xs,

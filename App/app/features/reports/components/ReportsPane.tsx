@@ -24,6 +24,7 @@ export function ReportsPane({
   return (
     <Screen
       title="Reports"
+      width="wide"
       back={false}
       actions={uploads}
       onRefresh={reports.refresh}

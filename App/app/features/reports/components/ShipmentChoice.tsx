@@ -48,11 +48,7 @@ export function ShipmentChoice({
               key={shipment.id}
               label={shipment.reference}
               detail={describeShipment(shipment)}
-              trailing={
-                <View>
-                  <StatusBadge shipment={shipment} />
-                </View>
-              }
+              badge={<StatusBadge shipment={shipment} />}
               onPress={() => onChoose(shipment)}
             />
           ))}

@@ -1,6 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
@@ -16,14 +14,11 @@ import {
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useMasterSteps } from '@app/data';
-import { DeleteRow } from '@app/features/settings/components/DeleteRow';
-import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
-import { useServerForm } from '@app/hooks/useServerForm';
-import { useWidthClass } from '@app/hooks/useWidthClass';
+import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
+import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
 
 import { ColumnList } from './ColumnList';
 import { LayoutPreview } from './LayoutPreview';
@@ -50,20 +45,16 @@ export function TemplateForm({
   template?: ReportTemplate;
 }): ReactElement {
   const backend = useBackend();
-  const navigation = useNavigation();
   const steps = useMasterSteps();
-  const sideBySide = useWidthClass() !== 'phone';
   const [id] = useState(() => template?.id ?? newId());
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema: templateFieldsSchema,
     defaultValues: template ?? startingFields(steps),
-    async send(values, changed) {
-      await (template
+    send: (values, changed) =>
+      template
         ? backend.call('updateTemplate', { id, ...changed })
-        : backend.call('createTemplate', { id, ...values }));
-      notify('Template saved');
-      navigation.goBack();
-    },
+        : backend.call('createTemplate', { id, ...values }),
+    notice: 'Template saved',
   });
   const { control } = form;
   const header = useWatch({ control, name: 'header' });
@@ -73,81 +64,63 @@ export function TemplateForm({
   });
   const { field: perRow } = useController({ control, name: 'photosPerRow' });
   const { field: onSubmit } = useController({ control, name: 'runOnSubmit' });
-  const preview = (
-    <LayoutPreview
-      header={header}
-      columns={columns.value}
-      photosPerRow={perRow.value}
-    />
-  );
-
-  async function deleteTemplate(): Promise<void> {
-    await backend.call('deleteTemplate', { id });
-    notify('Template deleted');
-  }
 
   return (
-    <SettingsEditor
+    <PreviewEditor
       title={template ? 'Edit template' : 'New template'}
-      width="wide"
       form={form}
+      preview={
+        <LayoutPreview
+          header={header}
+          columns={columns.value}
+          photosPerRow={perRow.value}
+        />
+      }
+      deletion={
+        template && {
+          label: 'Delete template',
+          name: template.name,
+          message: 'Reports already generated from it stay.',
+          notice: 'Template deleted',
+          onDelete: () => backend.call('deleteTemplate', { id }),
+        }
+      }
     >
       {editor => (
-        <View style={styles.panes}>
-          <View style={styles.pane}>
-            <Group form>
-              <FormField
-                control={control}
-                name="name"
-                label="Template name"
-                required
-                autoFocus={!template}
-                returnKeyType="next"
-                onSubmitEditing={() => form.setFocus('header')}
-              />
-              <FormField
-                control={control}
-                name="header"
-                label="Header text"
-                placeholder={reportTitle('')}
-                hint="The title on the first page."
-                onSubmitEditing={editor.save}
-              />
-            </Group>
-            {!!fieldState.error?.message && (
-              <Banner inset tone="wrong" message={fieldState.error.message} />
-            )}
-            <ColumnList itemIds={columns.value} onChange={columns.onChange} />
-            <PhotosPerRowChoice
-              value={perRow.value}
-              onChange={perRow.onChange}
+        <>
+          <Group form>
+            <FormField
+              control={control}
+              name="name"
+              label="Template name"
+              required
+              autoFocus={!template}
+              returnKeyType="next"
+              onSubmitEditing={() => form.setFocus('header')}
             />
-            {!sideBySide && preview}
-            <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
-              <SwitchRow
-                label="Run on Submit"
-                value={!!onSubmit.value}
-                onChange={onSubmit.onChange}
-              />
-            </Group>
-            {template && (
-              <DeleteRow
-                label="Delete template"
-                name={template.name}
-                message="Reports already generated from it stay."
-                editor={editor}
-                onDelete={deleteTemplate}
-              />
-            )}
-          </View>
-          {sideBySide && <View style={styles.pane}>{preview}</View>}
-        </View>
+            <FormField
+              control={control}
+              name="header"
+              label="Header text"
+              placeholder={reportTitle('')}
+              hint="The title on the first page."
+              onSubmitEditing={editor.save}
+            />
+          </Group>
+          {!!fieldState.error?.message && (
+            <Banner inset tone="wrong" message={fieldState.error.message} />
+          )}
+          <ColumnList itemIds={columns.value} onChange={columns.onChange} />
+          <PhotosPerRowChoice value={perRow.value} onChange={perRow.onChange} />
+          <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
+            <SwitchRow
+              label="Run on Submit"
+              value={!!onSubmit.value}
+              onChange={onSubmit.onChange}
+            />
+          </Group>
+        </>
       )}
-    </SettingsEditor>
+    </PreviewEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flexDirection: 'row' },
-  pane: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { LoadingState } from '@app/components/EmptyState';
+import { EmptyState } from '@app/components/EmptyState';
 import { SplitView } from '@app/components/SplitView';
 import { useServerList } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -25,12 +25,25 @@ export function ReportsScreen(): ReactElement {
     reports.items.find(({ sizeBytes }) => sizeBytes <= MOST_BYTES_UNASKED);
   if (shown?.id !== readId) setReadId(shown?.id);
 
-  if (onDesk && reports.loading)
-    return <LoadingState label="Loading reports" />;
-  if (!onDesk || !shown) return <ReportsPane reports={reports} />;
   return (
-    <SplitView list={<ReportsPane reports={reports} openReportId={shown.id} />}>
-      {focused && <ReportPreview reportId={shown.id} />}
+    <SplitView
+      main="list"
+      list={
+        <ReportsPane
+          reports={reports}
+          openReportId={onDesk ? shown?.id : undefined}
+        />
+      }
+    >
+      {shown && focused && <ReportPreview reportId={shown.id} />}
+      {!shown && !reports.loading && (
+        <EmptyState
+          icon="eye-outline"
+          tone="muted"
+          title="Reports open here"
+          message="Read each one before you download or share it."
+        />
+      )}
     </SplitView>
   );
 }

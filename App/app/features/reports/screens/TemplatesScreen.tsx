@@ -45,7 +45,7 @@ export function TemplatesScreen({
             key={template.id}
             label={template.name}
             detail={describeLayout(template)}
-            trailing={
+            badge={
               template.runOnSubmit && <Badge tone="accent" label="On Submit" />
             }
             onPress={() =>

@@ -4,18 +4,19 @@ import type { ReactElement } from 'react';
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
-import { notifyOfError } from '@app/components/Notice';
+import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { useOnline } from '@app/data';
 
-interface DeleteRowProps {
+export interface Deletion {
   label: string;
   /** Of the thing to delete. */
   name: string;
   /** What deleting does, and what it leaves. */
   message: string;
-  editor: EditorControls;
-  onDelete: () => Promise<void>;
+  /** Shown once it is done. */
+  notice: string;
+  onDelete: () => Promise<unknown>;
 }
 
 /** Asks, deletes what is being edited, and leaves its editor. */
@@ -23,9 +24,10 @@ export function DeleteRow({
   label,
   name,
   message,
+  notice,
   editor,
   onDelete,
-}: DeleteRowProps): ReactElement {
+}: Deletion & { editor: EditorControls }): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const online = useOnline();
@@ -39,6 +41,7 @@ export function DeleteRow({
     });
     if (!confirmed) return;
     await onDelete();
+    notify(notice);
     await editor.withoutAsking(() => navigation.goBack());
   }
 

@@ -1,25 +1,24 @@
 import { type ReactElement, useState } from 'react';
-import { Image, View } from 'react-native';
-
-import { logoUrl } from '@stowshot/data';
+import { View } from 'react-native';
 
 import { Banner } from '@app/components/Banner';
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
-import { useBackend, useFileLocator, useOnline } from '@app/data';
+import { useBackend, useOnline } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
 import { useGallery } from '@app/features/capture/hooks/useGallery';
 import { makeStyles, size, space } from '@app/theme';
 import { errorMessage } from '@app/utils/errorMessage';
+
+import { Logo } from './Logo';
 
 /** Uploads, replaces or removes the organisation's logo, without waiting for the form's Save. */
 export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
   const styles = useStyles();
   const backend = useBackend();
   const confirm = useConfirm();
-  const locate = useFileLocator();
   const online = useOnline();
   const { photoFiles } = useDevice();
   const [uploading, setUploading] = useState(false);
@@ -69,12 +68,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
       >
         {!!logoId && (
           <View style={styles.paper}>
-            <Image
-              accessibilityLabel="Your logo"
-              source={locate(logoUrl(logoId))}
-              resizeMode="contain"
-              style={styles.logo}
-            />
+            <Logo logoId={logoId} height={size.emblem} />
           </View>
         )}
         <Row
@@ -105,5 +99,4 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.xl,
     backgroundColor: colors.paper,
   },
-  logo: { width: 3 * size.emblem, height: size.emblem },
 }));

@@ -5,6 +5,7 @@ import { countOf } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
+import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import {
@@ -77,6 +78,7 @@ export function SettingsList({
   return (
     <Screen
       title="Settings"
+      width="wide"
       back={false}
       actions={hasUploads && <UploadsButton />}
     >
@@ -90,13 +92,13 @@ export function SettingsList({
       </Group>
       <Group>
         <Row
-          icon="key-outline"
+          leading={<IconTile name="key-outline" />}
           label="Change password"
           {...linkTo('Password')}
         />
         {hasUploads && (
           <Row
-            icon="cloud-upload-outline"
+            leading={<IconTile name="cloud-upload-outline" />}
             label="Uploads"
             value={outbox.total > 0 ? describeOutbox(outbox) : 'All uploaded'}
             onPress={() => navigation.navigate('Uploads')}
@@ -106,36 +108,36 @@ export function SettingsList({
       {isAdmin && (
         <Group label="Administration">
           <Row
-            icon="domain"
+            leading={<IconTile name="domain" />}
             label="Organisation"
             detail={organisation?.name}
             {...linkTo('OrganisationSettings')}
           />
           <Row
-            icon="format-list-checks"
+            leading={<IconTile name="format-list-checks" />}
             label="Step/Tag Master"
             value={loaded ? masterSize : ''}
             {...linkTo('Master')}
           />
           <Row
-            icon="qrcode"
+            leading={<IconTile name="qrcode" />}
             label="QR split length"
             value={organisation?.qrSplitLength.toString()}
             {...linkTo('QrSplit')}
           />
           <Row
-            icon="file-document-outline"
+            leading={<IconTile name="file-document-outline" />}
             label="Report templates"
             value={loaded ? String(templates.length || 'None') : ''}
             {...linkTo('Templates')}
           />
           <Row
-            icon="account-multiple-outline"
+            leading={<IconTile name="account-multiple-outline" />}
             label="Users"
             {...linkTo('Users')}
           />
           <Row
-            icon="trash-can-outline"
+            leading={<IconTile name="trash-can-outline" />}
             label="Deleted shipments"
             {...linkTo('DeletedShipments')}
           />
@@ -144,13 +146,13 @@ export function SettingsList({
       <Group>
         <Row
           disabled
-          icon="ruler-square"
+          leading={<IconTile name="ruler-square" color="border" />}
           label="AR measuring"
           value="Coming later"
         />
         <Row
           disabled
-          icon="image-search-outline"
+          leading={<IconTile name="image-search-outline" color="border" />}
           label="Defect recognition"
           value="Coming later"
         />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useConfirm } from '@app/components/Confirm';
+import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { useOnline, useOutboxCounts } from '@app/data';
 import { signOut } from '@app/features/session/actions';
@@ -30,7 +31,7 @@ export function SignOutRow(): ReactElement {
     <>
       <Row
         kind="destructive"
-        icon="logout"
+        leading={<IconTile name="logout" color="wrong" />}
         label="Sign out"
         onPress={() => void leave()}
       />

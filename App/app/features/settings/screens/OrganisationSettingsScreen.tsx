@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
 import {
@@ -10,18 +9,17 @@ import {
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
-import { useServerForm } from '@app/hooks/useServerForm';
 
 import { LogoGroup } from '../components/LogoGroup';
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
 import { TimeZoneSheet } from '../components/TimeZoneSheet';
 import { WhenLoaded } from '../components/WhenLoaded';
+import { useSettingsForm } from '../hooks/useSettingsForm';
 import { timeNowIn } from '../timeZones';
 
 const TITLE = 'Organisation';
@@ -43,16 +41,12 @@ function OrganisationForm({
   logoId,
 }: Organisation): ReactElement {
   const backend = useBackend();
-  const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema,
     defaultValues: { name, timeZone },
-    async send(_values, changed) {
-      await backend.call('updateOrganisation', changed);
-      notify('Organisation saved');
-      navigation.goBack();
-    },
+    send: (_values, changed) => backend.call('updateOrganisation', changed),
+    notice: 'Organisation saved',
   });
   const { field: zone, fieldState } = useController({
     control: form.control,

@@ -4,30 +4,23 @@ import type { ReactElement } from 'react';
 import { endpoints } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
 import { TextField } from '@app/components/TextField';
 import { useBackend, useUser } from '@app/data';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
-import { useServerForm } from '@app/hooks/useServerForm';
-import type { ScreenProps } from '@app/navigation/routes';
 
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
+import { useSettingsForm } from '../hooks/useSettingsForm';
 
-export function PasswordScreen({
-  navigation,
-}: ScreenProps<'Password'>): ReactElement {
+export function PasswordScreen(): ReactElement {
   const backend = useBackend();
   const user = useUser();
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema: endpoints.changePassword.input,
     defaultValues: { currentPassword: '', password: '' },
-    async send(values) {
-      await backend.call('changePassword', values);
-      notify('Password changed');
-      navigation.goBack();
-    },
+    send: values => backend.call('changePassword', values),
+    notice: 'Password changed',
   });
 
   return (

@@ -3,30 +3,23 @@ import type { ReactElement } from 'react';
 import { endpoints } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useUser } from '@app/data';
 import { NAME_INPUT } from '@app/features/accounts/inputs';
-import { useServerForm } from '@app/hooks/useServerForm';
-import type { ScreenProps } from '@app/navigation/routes';
 
 import { AccountFacts } from '../components/AccountFacts';
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
+import { useSettingsForm } from '../hooks/useSettingsForm';
 
-export function ProfileScreen({
-  navigation,
-}: ScreenProps<'Profile'>): ReactElement {
+export function ProfileScreen(): ReactElement {
   const backend = useBackend();
   const user = useUser();
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema: endpoints.updateMe.input,
     defaultValues: { displayName: user?.displayName ?? '' },
-    async send(values) {
-      await backend.call('updateMe', values);
-      notify('Profile saved');
-      navigation.goBack();
-    },
+    send: values => backend.call('updateMe', values),
+    notice: 'Profile saved',
   });
 
   return (

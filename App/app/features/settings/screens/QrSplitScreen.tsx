@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -10,15 +9,14 @@ import {
 } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
-import { useServerForm } from '@app/hooks/useServerForm';
 
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
 import { SplitTrial } from '../components/SplitTrial';
 import { WhenLoaded } from '../components/WhenLoaded';
+import { useSettingsForm } from '../hooks/useSettingsForm';
 
 const TITLE = 'QR split length';
 const schema = z.object({
@@ -40,15 +38,11 @@ export function QrSplitScreen(): ReactElement {
 
 function QrSplitForm({ qrSplitLength }: Organisation): ReactElement {
   const backend = useBackend();
-  const navigation = useNavigation();
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema,
     defaultValues: { qrSplitLength: String(qrSplitLength) },
-    async send(values) {
-      await backend.call('updateOrganisation', values);
-      notify('QR split length saved');
-      navigation.goBack();
-    },
+    send: values => backend.call('updateOrganisation', values),
+    notice: 'QR split length saved',
   });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
 

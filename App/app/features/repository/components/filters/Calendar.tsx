@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
-import { Touchable } from '@app/components/Touchable';
-import { makeStyles, opacity, radius, size, space } from '@app/theme';
+import type { KeyPress } from '@app/components/Touchable';
+import { size, space } from '@app/theme';
 import {
   type DayRange,
   formatDay,
@@ -13,8 +13,19 @@ import {
   weeksOfMonth,
 } from '@app/utils/days';
 
+import { CalendarDay } from './CalendarDay';
+
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MOST_WEEKS = 6;
+
+const KEY_STEPS: Partial<Record<string, [count: number, unit?: 'month']>> = {
+  ArrowLeft: [-1],
+  ArrowRight: [1],
+  ArrowUp: [-7],
+  ArrowDown: [7],
+  PageUp: [-1, 'month'],
+  PageDown: [1, 'month'],
+};
 
 interface CalendarProps {
   range: DayRange;
@@ -23,27 +34,48 @@ interface CalendarProps {
   onPick: (day: string) => void;
 }
 
-export function Calendar(props: CalendarProps): ReactElement {
-  const styles = useStyles();
-  const { range, today } = props;
-  const [shown, setShown] = useState(range.to ?? range.from ?? today);
+/** A month whose days are one stop for Tab. The arrow keys move among them. */
+export function Calendar({
+  range,
+  today,
+  onPick,
+}: CalendarProps): ReactElement {
+  const [wanted, setShown] = useState(range.to ?? range.from ?? today);
+  const shown = wanted < today ? wanted : today;
   const atLatest = formatDay(shown, 'YYYY-MM') >= formatDay(today, 'YYYY-MM');
+  const shift = (count: number, unit?: 'month'): void =>
+    setShown(shiftDay(shown, count, unit));
+
+  const shownDay = useRef<View>(null);
+  const movedByKey = useRef(false);
+  useLayoutEffect(() => {
+    if (movedByKey.current) shownDay.current?.focus();
+  }, [shown]);
+  const keys = {
+    onKeyDown(event: KeyPress) {
+      const step = KEY_STEPS[event.key];
+      if (!step) return;
+      event.preventDefault();
+      movedByKey.current = true;
+      shift(...step);
+    },
+  };
 
   const turner = (
     months: number,
     label: string,
     icon: IconName,
-  ): ReactElement => {
-    const target = shiftDay(shown, months, 'month');
-    return (
-      <IconButton
-        icon={icon}
-        label={label}
-        disabled={months > 0 && atLatest}
-        onPress={() => setShown(target < today ? target : today)}
-      />
-    );
-  };
+  ): ReactElement => (
+    <IconButton
+      icon={icon}
+      label={label}
+      disabled={months > 0 && atLatest}
+      onPress={() => {
+        movedByKey.current = false;
+        shift(months, 'month');
+      }}
+    />
+  );
 
   return (
     <View style={styles.calendar}>
@@ -69,12 +101,24 @@ export function Calendar(props: CalendarProps): ReactElement {
           </Text>
         ))}
       </View>
-      <View style={styles.weeks}>
+      <View {...keys} style={styles.weeks}>
         {weeksOfMonth(shown).map((week, index) => (
           <View key={index} style={styles.row}>
             {week.map((day, weekday) => (
               <View key={weekday} style={styles.cell}>
-                {day !== null && <Day day={day} {...props} />}
+                {day !== null && (
+                  <CalendarDay
+                    ref={day === shown ? shownDay : undefined}
+                    tabIndex={day === shown ? 0 : -1}
+                    day={day}
+                    range={range}
+                    today={today}
+                    onPress={() => {
+                      setShown(day);
+                      onPick(day);
+                    }}
+                  />
+                )}
               </View>
             ))}
           </View>
@@ -84,49 +128,10 @@ export function Calendar(props: CalendarProps): ReactElement {
   );
 }
 
-function Day({
-  day,
-  range: { from, to },
-  today,
-  onPick,
-}: CalendarProps & { day: string }): ReactElement {
-  const styles = useStyles();
-  const isEnd = day === from || day === to;
-  const isBetween = !!from && !!to && from < day && day < to;
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={formatDay(day, 'D MMMM YYYY')}
-      aria-checked={isEnd || isBetween}
-      disabled={day > today}
-      onPress={() => onPick(day)}
-      style={[
-        styles.day,
-        isEnd && styles.end,
-        isBetween && styles.between,
-        day > today && styles.future,
-      ]}
-    >
-      <Text color={isEnd ? 'onAccent' : 'text'} strong={isEnd || day === today}>
-        {formatDay(day, 'D')}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   calendar: { padding: space.xs, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
   // Every month is as high, so that the arrows stay under the finger.
   weeks: { minHeight: MOST_WEEKS * size.touch, justifyContent: 'space-evenly' },
-  day: {
-    minHeight: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-  },
-  end: { backgroundColor: colors.accent },
-  between: { backgroundColor: colors.accentSoft, borderRadius: 0 },
-  future: { opacity: opacity.disabled },
-}));
+});

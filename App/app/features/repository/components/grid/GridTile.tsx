@@ -13,6 +13,8 @@ import { usePhotoCaption } from '../../hooks/usePhotoCaption';
 
 interface GridTileProps {
   photo: ListedPhoto;
+  /** Of its shipment. */
+  reference: string | undefined;
   width: number;
   showTime: boolean;
   onOpen: (photoId: string) => void;
@@ -20,6 +22,7 @@ interface GridTileProps {
 
 export const GridTile = memo(function GridTile({
   photo,
+  reference,
   width,
   showTime,
   onOpen,
@@ -29,6 +32,7 @@ export const GridTile = memo(function GridTile({
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [
+    reference,
     stepName,
     `${verb} ${time}`,
     flag?.title,
@@ -45,20 +49,31 @@ export const GridTile = memo(function GridTile({
       />
       {flag && <TileFlag flag={flag} />}
       <View aria-hidden style={styles.caption}>
-        <Text variant="caption" numberOfLines={1} style={styles.step}>
-          {stepName}
+        <Text variant="caption" numberOfLines={1}>
+          {reference}
         </Text>
-        {showTime && (
-          <Text variant="caption" color="muted">
-            {photo.imported ? verb : formatTime(photo.takenAt, 'HH:mm')}
+        <View style={styles.line}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            style={styles.step}
+          >
+            {stepName}
           </Text>
-        )}
+          {showTime && (
+            <Text variant="caption" color="muted">
+              {photo.imported ? verb : formatTime(photo.takenAt, 'HH:mm')}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', gap: space.sm, padding: space.xs },
+  caption: { paddingTop: space.xs, paddingHorizontal: space.xxs },
+  line: { flexDirection: 'row', gap: space.sm },
   step: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { Text } from '@app/components/Text';
 import {
   type ListedPhoto,
   type ServerList,
+  useLocalShipments,
   useTimeZone,
   useToday,
 } from '@app/data';
@@ -38,6 +39,7 @@ export function PhotoGrid({
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
   const timeZone = useTimeZone();
+  const shipments = useLocalShipments();
   const today = useToday();
   const refreshControl = useRefreshControl(list.refresh);
   const { fontScale } = useWindowDimensions();
@@ -54,7 +56,7 @@ export function PhotoGrid({
       columns,
       headingHeight: Math.ceil(heading.lineHeight * fontScale + space.lg),
       rowHeight: Math.ceil(
-        tileWidth + caption.lineHeight * fontScale + space.lg,
+        tileWidth + 2 * caption.lineHeight * fontScale + space.lg,
       ),
     });
   }, [list.items, timeZone, columns, tileWidth, fontScale]);
@@ -71,6 +73,10 @@ export function PhotoGrid({
         <GridTile
           key={photo.id}
           photo={photo}
+          reference={
+            shipments.get(photo.shipmentId)?.reference ??
+            photo.shipmentReference
+          }
           width={tileWidth}
           showTime={widthClass !== 'phone'}
           onOpen={onOpen}

@@ -33,7 +33,7 @@ export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
       {receivedAt ? (
         <Row label="Received" value={formatTime(receivedAt)} />
       ) : (
-        <Row label="Upload" trailing={<UploadBadge photoId={photo.id} />} />
+        <Row label="Upload" badge={<UploadBadge photoId={photo.id} />} />
       )}
       {origin !== 'unknown' && <Row label="Source" value={ORIGINS[origin]} />}
       {!!width && <Row label="Size" value={`${width} × ${height}`} />}

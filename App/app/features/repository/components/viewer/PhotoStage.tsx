@@ -6,7 +6,7 @@ import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type ListedPhoto, usePhotoSource } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
-import { makeStyles, radius, space } from '@app/theme';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 interface PhotoStageProps {
   photo: ListedPhoto;
@@ -89,6 +89,8 @@ const useStyles = makeStyles(({ colors }) => ({
     bottom: space.sm,
     flexDirection: 'row',
     borderRadius: radius.round,
+    borderWidth: size.hairline,
+    borderColor: colors.separator,
     backgroundColor: colors.photoScrim,
   },
 }));

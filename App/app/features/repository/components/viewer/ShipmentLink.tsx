@@ -26,7 +26,7 @@ export function ShipmentLink({
         label={shipment?.reference ?? 'Shipment'}
         accessibilityLabel={`Open shipment ${shipment?.reference ?? ''}`}
         detail={groupContainerNumber(shipment?.containerNo ?? '')}
-        trailing={shipment && <StatusBadge shipment={shipment} />}
+        badge={shipment && <StatusBadge shipment={shipment} />}
         // Returns to the shipment if the photo was opened from there.
         onPress={() =>
           navigation.navigate('ShipmentDetail', { shipmentId }, { pop: true })

@@ -30,7 +30,7 @@ export function ValueRow({
 
   const result = kind === 'check' && checkResultOf(value);
   if (result)
-    return <Row label={label} trailing={<CheckBadge result={result} />} />;
+    return <Row label={label} badge={<CheckBadge result={result} />} />;
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@app/components/Text';
+import { Touchable, type TouchableProps } from '@app/components/Touchable';
+import { makeStyles, opacity, radius, size } from '@app/theme';
+import { type DayRange, formatDay } from '@app/utils/days';
+
+interface CalendarDayProps extends Pick<
+  TouchableProps,
+  'ref' | 'tabIndex' | 'onPress'
+> {
+  day: string;
+  range: DayRange;
+  today: string;
+}
+
+export function CalendarDay({
+  day,
+  range: { from, to },
+  today,
+  ...props
+}: CalendarDayProps): ReactElement {
+  const styles = useStyles();
+  const isEnd = day === from || day === to;
+  const isBetween = !!from && !!to && from < day && day < to;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={formatDay(day, 'D MMMM YYYY')}
+      aria-checked={isEnd || isBetween}
+      disabled={day > today}
+      {...props}
+      style={[
+        styles.day,
+        isEnd && styles.end,
+        isBetween && styles.between,
+        day > today && styles.future,
+      ]}
+    >
+      <Text color={isEnd ? 'onAccent' : 'text'} strong={isEnd || day === today}>
+        {formatDay(day, 'D')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  day: {
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    outlineOffset: -size.ring,
+  },
+  end: {
+    backgroundColor: colors.accent,
+    outlineColor: colors.onAccent,
+    outlineOffset: -size.track,
+  },
+  between: { backgroundColor: colors.accentSoft, borderRadius: 0 },
+  future: { opacity: opacity.disabled },
+}));

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { zoneLabel } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { Screen } from '@app/components/Screen';
+import { useMastersInUse, useOrganisation, useUser } from '@app/data';
+import { StepList } from '@app/features/master/components/StepList';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import { AccountFacts } from './AccountFacts';
+import { Logo } from './Logo';
+
+/** How things are set up, which a desk shows beside the list until a row is chosen. */
+export function Overview(): ReactElement | null {
+  const styles = useStyles();
+  const user = useUser();
+  const organisation = useOrganisation();
+  const [master] = useMastersInUse();
+  if (!user || !organisation) return null;
+
+  const { name, timeZone, logoId } = organisation;
+  return (
+    <Screen title="Overview" textOnly>
+      <Group>
+        <Row
+          label={name}
+          detail={`Times are shown in ${zoneLabel(timeZone)}`}
+          trailing={
+            !!logoId && (
+              <View style={styles.paper}>
+                <Logo logoId={logoId} height={size.iconLarge} />
+              </View>
+            )
+          }
+        />
+      </Group>
+      <AccountFacts user={user} />
+      {master && <StepList master={master} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  paper: {
+    padding: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.paper,
+  },
+}));

@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+
+import { Scroller } from '@app/components/Scroller';
+import { useWidthClass } from '@app/hooks/useWidthClass';
+import { size, space } from '@app/theme';
+
+import { DeleteRow, type Deletion } from './DeleteRow';
+import { SettingsEditor } from './SettingsEditor';
+
+interface PreviewEditorProps extends Pick<
+  ComponentProps<typeof SettingsEditor>,
+  'title' | 'form' | 'children'
+> {
+  preview: ReactNode;
+  deletion: Deletion | undefined;
+}
+
+/** An editor whose effect stays in view beside its form. On a phone the preview follows the form. */
+export function PreviewEditor({
+  preview,
+  deletion,
+  children,
+  ...props
+}: PreviewEditorProps): ReactElement {
+  const sideBySide = useWidthClass() !== 'phone';
+  return (
+    <SettingsEditor width="wide" scroll={false} {...props}>
+      {editor => (
+        <View style={styles.panes}>
+          <Scroller style={styles.form}>
+            {children(editor)}
+            {!sideBySide && preview}
+            {deletion && <DeleteRow {...deletion} editor={editor} />}
+          </Scroller>
+          {sideBySide && (
+            <ScrollView tabIndex={0} style={styles.preview}>
+              {preview}
+            </ScrollView>
+          )}
+        </View>
+      )}
+    </SettingsEditor>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', paddingTop: space.sm },
+  form: { width: '55%' },
+  preview: { width: '45%', outlineOffset: -size.ring },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FieldValues } from 'react-hook-form';
+
+import { notify } from '@app/components/Notice';
+import {
+  type ServerForm,
+  type ServerFormOptions,
+  useServerForm,
+} from '@app/hooks/useServerForm';
+
+/** The form of a SettingsEditor. Once it is sent, it shows the notice and leaves its screen. */
+export function useSettingsForm<
+  Values extends FieldValues,
+  Parsed extends FieldValues,
+>({
+  notice,
+  send,
+  ...options
+}: ServerFormOptions<Values, Parsed> & { notice: string }): ServerForm<
+  Values,
+  Parsed
+> {
+  const navigation = useNavigation();
+  return useServerForm({
+    ...options,
+    async send(values, changed) {
+      await send(values, changed);
+      notify(notice);
+      navigation.goBack();
+    },
+  });
+}
