@@ -9,9 +9,12 @@ const EXPONENT = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#{2,})$/;
 /** A number or date, other than the short whole numbers that a spreadsheet shows as they are. */
 const REWRITTEN = /^(?![1-9]\d{0,10}$)\d[\d .,:/E+%-]*$/i;
-const NOT_YET_KNOWN = /^(\p{Pd}{1,3}|n\/?a|tb[acdn]|none|null)$/iu;
+const NOT_YET_KNOWN =
+  /^(\p{Pd}{1,3}|n\/?a|tb[acdn]|to be (advised|confirmed)|pending|unknown|none|nil|null)$/iu;
 /** A number loses its spaces, which would join two into one that looks valid. */
-const TWO_NUMBERS = /[\r\n]|\S{6}\s+\S{6}/;
+const TWO_NUMBERS = /[\r\n]|\S{6}\s+\S{6}|\d{5}\s+\d{5}/;
+/** A remark would be joined to it in the same way, or pass for a number by itself. */
+const REMARK = /(^|\s)([A-Z]*[a-z][A-Za-z]*|TB[ACDN])(\s|$)/;
 
 /** What happened to this cell in the spreadsheet, if it no longer holds one true value. */
 export function cellError(column: ListColumn, cell: string): string | null {
@@ -19,8 +22,11 @@ export function cellError(column: ListColumn, cell: string): string | null {
   if (EXPONENT.test(cell))
     return `${label} was turned into scientific notation by a spreadsheet, which loses digits. Format the column as text and type the number again`;
   if (FORMULA_ERROR.test(cell)) return `${label} is a spreadsheet error`;
-  if (column !== 'reference' && TWO_NUMBERS.test(cell))
-    return `${label} must be one number, on one line`;
+  if (column === 'reference' || NOT_YET_KNOWN.test(cell)) return null;
+  if (TWO_NUMBERS.test(cell)) return `${label} must be one number, on one line`;
+  // A container number's shape leaves no room for one.
+  if (column !== 'container' && REMARK.test(cell))
+    return `${label} has a word in it. Remove the word, or write it in capitals if it is part of the number`;
   return null;
 }
 

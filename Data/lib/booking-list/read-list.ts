@@ -87,9 +87,11 @@ function readRow(
   return { shipment, errors };
 }
 
-/** `fields` names every bad row, and `detail` the first few. */
-function badRows(faults: [row: string, errors: string][]): ProblemError {
-  const named = faults.slice(0, ROWS_IN_SUMMARY).map(fault => fault.join(': '));
+/** `fields` names every bad row, with a line for each fault, and `detail` the first few. */
+function badRows(faults: [row: string, errors: string[]][]): ProblemError {
+  const named = faults
+    .slice(0, ROWS_IN_SUMMARY)
+    .map(([row, errors]) => `${row}: ${errors.join(' ')}`);
   const others = faults.length - named.length;
   return new ProblemError('invalid', {
     detail: [
@@ -97,7 +99,9 @@ function badRows(faults: [row: string, errors: string][]): ProblemError {
       ...named,
       ...(others > 0 ? [`And ${others} more.`] : []),
     ].join(' '),
-    fields: Object.fromEntries(faults),
+    fields: Object.fromEntries(
+      faults.map(([row, errors]) => [row, errors.join('\n')]),
+    ),
   });
 }
 
@@ -117,10 +121,10 @@ export function readBookingList(
   );
   if (rows.length > LIMITS.importRows) throw tooManyRows();
 
-  const faults: [string, string][] = [];
+  const faults: [string, string[]][] = [];
   const shipments = rows.map(row => {
     const { shipment, errors } = readRow(row, places, header.cells.length);
-    if (errors.length > 0) faults.push([`Row ${row.number}`, errors.join(' ')]);
+    if (errors.length > 0) faults.push([`Row ${row.number}`, errors]);
     return { row: row.number, ...shipment };
   });
   if (faults.length > 0) throw badRows(faults);

@@ -62,6 +62,10 @@ test.each(
     'a repeated header and a total': `${LIST}${HEADER}\nTotal,2,12345,123\n`,
     'numbers as people type them': LIST.replace('CSQU3054383', 'csqu 305438-3'),
     'a container still to be named': LIST.replace('007,', '007,TBA'),
+    'a seal still to be named': LIST.replace(
+      'RTM4471902,',
+      'RTM4471902,Pending',
+    ),
     'guarded zeros': LIST.replace('0012345', '="0012345"').replace(
       '007',
       "'007",
@@ -96,7 +100,7 @@ test('each bad row is named by the number that the spreadsheet shows', () => {
   expect(fields).toEqual({
     'Row 5': '“CSQU3054384”: Container number check digit does not match.',
     'Row 7': 'Reference is required.',
-    'Row 8': expect.stringMatching(/1,23E\+11.*spreadsheet.*1E\+15/),
+    'Row 8': expect.stringMatching(/1,23E\+11.*spreadsheet.*\n“1E\+15/),
     'Row 9': '“#REF!”: Reference is a spreadsheet error.',
     'Row 10': '“SL1234 SL5678”: Seal number must be one number, on one line.',
     'Row 11': 'This row has more cells than the header.',
@@ -111,6 +115,10 @@ test.each([
   ['two references', 'Order No,Job,Seal\n1,2,', /“Order No” and “Job”/],
   ['two containers', 'Ref,Container 1,Container 2', /the container column/],
   ['a reference cut short', 'Reference\n1.23E+11', /Row 2.*scientific/],
+  ['a word before a number', 'Ref,Booking\nR1,about 254788999', /a word in it/],
+  ['a doubt after a number', 'Ref,Booking\nR1,254788999 TBC', /a word in it/],
+  ['a word for a number', 'Ref,Seal\nR1,Broken', /a word in it/],
+  ['two short seals', 'Ref,Seal\nR1,73061 73062', /must be one number/],
   ['an open quote', `${LIST}\n"R3,\n\nR4,`, /^Row 5 has a quotation mark/],
   [
     'a quote that swallows rows',
