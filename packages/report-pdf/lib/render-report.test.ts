@@ -77,6 +77,17 @@ describe('page one', () => {
     expect(text).not.toContain('Draft');
   });
 
+  it('breaks a long name after its hyphen', async () => {
+    const displayName = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
+    const { text } = await render({
+      people: [{ id: 'operator', displayName, active: true }],
+    });
+
+    expect(text).toContain(
+      'Created by Maximiliana Wolfeschlegelsteinhausen- Bergerdorff',
+    );
+  });
+
   it('is the whole report of a shipment without photos', async () => {
     const { text, pages } = await render({ template: { header: '' } });
 

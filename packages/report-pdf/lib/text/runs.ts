@@ -50,7 +50,9 @@ export function splitIntoWords(
     const font = mainFont(face);
     const runsOf = (word: string): Run[] =>
       Array.from(word, letter => ({ text: letter, font, level: 0 }));
-    return { words: text.split(/(?<= )/).map(runsOf), rightToLeft: false };
+    // A double name may break after its hyphen, and a number such as SL-884213 may not.
+    const words = text.split(/(?<= |\p{Ll}-(?=\p{L}))/u).map(runsOf);
+    return { words, rightToLeft: false };
   }
 
   const { levels, paragraphs } = bidi.getEmbeddingLevels(text);
