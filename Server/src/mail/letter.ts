@@ -76,12 +76,13 @@ function asHtml(letter: Letter): string {
 </html>`;
 }
 
-export async function composeMail(to: string, letter: Letter): Promise<Mail> {
-  // Few mail programs show SVG. Three times the size stays sharp on a phone.
-  const mark = await sharp(Buffer.from(markSvg()))
-    .resize(MARK_SIZE * 3)
-    .png()
-    .toBuffer();
+// Few mail programs show SVG. Three times the size stays sharp on a phone.
+const mark = await sharp(Buffer.from(markSvg()))
+  .resize(MARK_SIZE * 3)
+  .png()
+  .toBuffer();
+
+export function composeMail(to: string, letter: Letter): Mail {
   return {
     to,
     subject: letter.subject,

@@ -65,8 +65,8 @@ export function accountJobs(
   settings: Settings,
 ): JobHandlers<'mailSignUp' | 'mailReset' | 'mailInvitation'> {
   const origin = settings.PUBLIC_URL;
-  const send = async (to: string, letter: Letter): Promise<void> =>
-    mailer.send(await composeMail(to, letter));
+  const send = (to: string, letter: Letter): Promise<void> =>
+    mailer.send(composeMail(to, letter));
 
   async function answerSignUp(email: string): Promise<Letter> {
     if (await findAccount(db, email)) return alreadySignedUpLetter(origin);

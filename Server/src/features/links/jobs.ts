@@ -50,7 +50,7 @@ export function linkJobs(
       if (!link?.email || !isLinkLive(link)) return;
       const { url } = addressOf(settings, link.selector);
       const letter = await writeLetter(db, link, url);
-      await mailer.send(await composeMail(link.email, letter));
+      await mailer.send(composeMail(link.email, letter));
     },
   };
 }
