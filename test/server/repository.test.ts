@@ -54,6 +54,12 @@ test('photos are filtered by shipment, step, taker and tag, last taken first', a
   });
 
   expect(await search(org, {})).toEqual([fourth, third, second, first]);
+  expect(
+    (await org.viewer.call('listPhotos', { limit: 2 })).items,
+  ).toMatchObject([
+    { shipmentReference: 'R1' },
+    { shipmentReference: 'Tiles' },
+  ]);
   expect(await search(org, { shipmentId: wine.id })).toEqual([fourth, second]);
   expect(await search(org, { stepId: org.stepId('Seal') })).toEqual([third]);
   expect(await search(org, { takenBy: org.admin.id })).toEqual([third]);

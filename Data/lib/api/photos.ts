@@ -99,7 +99,7 @@ export const photoEndpoints = {
       to: daySchema.optional(),
       flagged: flaggedSchema,
     }),
-    reply: pageOf(photoSchema),
+    reply: pageOf(photoSchema.extend({ shipmentReference: z.string() })),
   },
   getPhoto: {
     method: 'get',

@@ -2,9 +2,8 @@ import { expressionBuilder, sql } from 'kysely';
 
 import {
   NUMBER_FIELDS,
-  type Page,
   type ParsedInput,
-  type Photo,
+  type Reply,
   toPrintedQuery,
   toSearchKey,
 } from '@stowshot/data';
@@ -15,6 +14,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
+import { referencesOf } from '../shipments/queries';
 import { findPhotos } from './queries';
 
 type Filters = ParsedInput<'listPhotos'>;
@@ -130,7 +130,7 @@ function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
 export async function listPhotos(
   db: OrgDatabase,
   filters: Filters,
-): Promise<Page<Photo>> {
+): Promise<Reply<'listPhotos'>> {
   const { timeZone } = await currentOrganisation(db);
   const [wanted, alsoWanted] = searchesIn(filters);
   let grid = gridOf(db, filters, timeZone);
@@ -147,5 +147,17 @@ export async function listPhotos(
       })
     : await readPage(grid, 'takenAt', filters);
   const ids = items.map(({ id }) => id);
-  return { items: (await findPhotos(db, ids)).reverse(), nextCursor };
+  const photos = (await findPhotos(db, ids)).reverse();
+  const references = await referencesOf(
+    db,
+    photos.map(photo => photo.shipmentId),
+  );
+  return {
+    items: photos.flatMap(photo => {
+      // Missing if the shipment has just been deleted.
+      const shipmentReference = references.get(photo.shipmentId);
+      return shipmentReference ? { ...photo, shipmentReference } : [];
+    }),
+    nextCursor,
+  };
 }

@@ -25,6 +25,19 @@ export function findShipments(
   return selectShipments(db).where('id', '=', anyOf(ids)).execute();
 }
 
+/** By shipment id. */
+export async function referencesOf(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Map<string, string>> {
+  const rows = await db
+    .selectFrom('shipments')
+    .select(['id', 'reference'])
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return new Map(rows.map(({ id, reference }) => [id, reference]));
+}
+
 export function requireShipment(
   db: OrgDatabase,
   id: string,
