@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: size.primary,
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     outlineOffset: -size.ring,
   },
   label: { flex: 1 },

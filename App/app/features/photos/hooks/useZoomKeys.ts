@@ -9,12 +9,9 @@ const KEYS: Record<string, (zoom: ZoomControls) => void> = {
   ArrowRight: zoom => zoom.look(1, 0),
   ArrowUp: zoom => zoom.look(0, -1),
   ArrowDown: zoom => zoom.look(0, 1),
-  '+': zoom => zoom.zoomIn(),
-  '=': zoom => zoom.zoomIn(),
-  '-': zoom => zoom.zoomOut(),
 };
 
-/** While its screen is on top, the keyboard steers the ZoomableImage that is given the returned ref. */
+/** While its screen is on top, the arrow keys pan the ZoomableImage that is given the returned ref. */
 export function useZoomKeys(): RefObject<ZoomControls | null> {
   const device = useDevice();
   const onTop = useIsFocused();

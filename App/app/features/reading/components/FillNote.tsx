@@ -8,6 +8,7 @@ import {
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
+import { Reveal } from '@app/components/Scroller';
 import { Text } from '@app/components/Text';
 import { space } from '@app/theme';
 
@@ -66,12 +67,14 @@ export function FillNote({
         />
       )}
       {offered !== null && (
-        <ReplaceQuestion
-          field={field}
-          read={offered}
-          onKeep={() => fills.answer(field.id)}
-          onReplace={() => fills.answer(field.id, offered)}
-        />
+        <Reveal>
+          <ReplaceQuestion
+            field={field}
+            read={offered}
+            onKeep={() => fills.answer(field.id)}
+            onReplace={() => fills.answer(field.id, offered)}
+          />
+        </Reveal>
       )}
       {others.length > 0 && (
         <View>

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { photoRefusal } from '@stowshot/data';
 
@@ -8,18 +8,16 @@ import { Button } from '@app/components/Button';
 import { Touchable } from '@app/components/Touchable';
 import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
-import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
-import { makeStyles, radius, size, space } from '@app/theme';
-
-import { RetakeCamera } from './RetakeCamera';
+import { makeStyles, radius, space } from '@app/theme';
 
 interface PhotoPaneProps {
   photo: LocalPhoto;
   shipment: LocalShipment;
-  onRetaken: (newPhotoId: string) => void;
+  onRetake: () => void;
+  onMove: () => void;
   onDelete: () => void;
   /** Given above the tags, where a drag scrolls and a tap opens the viewer. Beside them it zooms in place. */
   height: number | undefined;
@@ -29,7 +27,8 @@ interface PhotoPaneProps {
 export function PhotoPane({
   photo,
   shipment,
-  onRetaken,
+  onRetake,
+  onMove,
   onDelete,
   height,
 }: PhotoPaneProps): ReactElement {
@@ -37,9 +36,7 @@ export function PhotoPane({
   const navigation = useNavigation();
   const user = useUser();
   const zoom = useZoomKeys();
-  const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const beside = height === undefined;
-  const stop = (): void => setDoing(null);
   const enlarge = (): void =>
     navigation.navigate('PhotoViewer', {
       photoId: photo.id,
@@ -56,9 +53,10 @@ export function PhotoPane({
           </ZoomableImage>
         ) : (
           <Touchable
+            picture
             aria-label="Enlarge photo"
             onPress={enlarge}
-            style={[StyleSheet.absoluteFill, styles.opener]}
+            style={StyleSheet.absoluteFill}
           >
             {image}
           </Touchable>
@@ -73,13 +71,13 @@ export function PhotoPane({
             kind="plain"
             icon="camera-retake-outline"
             label="Retake"
-            onPress={() => setDoing('retake')}
+            onPress={onRetake}
           />
           <Button
             kind="plain"
             icon="folder-move-outline"
             label="Move"
-            onPress={() => setDoing('move')}
+            onPress={onMove}
           />
           <Button
             kind="plain"
@@ -89,10 +87,6 @@ export function PhotoPane({
           />
         </View>
       )}
-      {doing === 'retake' && (
-        <RetakeCamera photo={photo} onRetaken={onRetaken} onClose={stop} />
-      )}
-      {doing === 'move' && <MovePhotoSheet photos={[photo]} onClose={stop} />}
     </View>
   );
 }
@@ -107,7 +101,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   beside: { flex: 1, marginRight: 0 },
   picture: { flex: 1, backgroundColor: colors.fill },
-  opener: { outlineOffset: -size.ring },
   badge: {
     position: 'absolute',
     left: space.sm,

@@ -1,10 +1,5 @@
-import { type ReactElement, useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import { damageSchema, parseOrRefuse, type Step } from '@stowshot/data';
@@ -12,10 +7,12 @@ import { damageSchema, parseOrRefuse, type Step } from '@stowshot/data';
 import { useConfirm } from '@app/components/Confirm';
 import { Editor, type EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
+import { Scroller } from '@app/components/Scroller';
 import { useAllSteps } from '@app/data';
 import { DamageField } from '@app/features/flags/components/DamageField';
 import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
+import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
@@ -27,6 +24,7 @@ import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
+import { RetakeCamera } from './RetakeCamera';
 import type { FormItem } from './TagField';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
@@ -48,6 +46,9 @@ export function TagEditor({
   const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const editor = useRef<EditorControls>(null);
+  // Held here, because turning the device moves the photo's pane, and must not close the camera.
+  const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
+  const stop = (): void => setDoing(null);
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
   const { draft, review, fills, tray, tools, spotlight } = useTagging(
@@ -85,20 +86,26 @@ export function TagEditor({
     await dispatch(deletePhoto(photo.id));
   }
 
+  function followRetake(photoId: string): void {
+    fills.clear();
+    tray.close();
+    navigation.dispatch(CommonActions.setParams({ photoId }));
+  }
+
   const photoPane = (
     <PhotoPane
       photo={photo}
       shipment={shipment}
       onDelete={() => void remove().catch(notifyOfError)}
-      onRetaken={photoId => {
-        fills.clear();
-        tray.close();
-        navigation.dispatch(CommonActions.setParams({ photoId }));
-      }}
+      onRetake={() => setDoing('retake')}
+      onMove={() => setDoing('move')}
       height={sideBySide ? undefined : photoHeight}
     />
   );
   const toolBar = fields.length > 0 && <ToolBar {...tools} />;
+  const toolsOnTop = <View style={styles.tools}>{toolBar}</View>;
+  // On a phone held sideways they scroll away, or the keyboard would leave no room for a field.
+  const toolsPinned = sideBySide && height >= size.sheet;
   const notesOn = (item: FormItem): ReactElement => (
     <>
       {item.kind === 'seal' && (
@@ -134,38 +141,36 @@ export function TagEditor({
       <View style={styles.panes}>
         {sideBySide && photoPane}
         <View style={[styles.fill, sideBySide && styles.tagsBeside]}>
-          {sideBySide && <View style={styles.tools}>{toolBar}</View>}
-          <ScrollView
-            {...spotlight.scroller}
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-          >
-            <View ref={spotlight.content} collapsable={false}>
-              {!sideBySide && photoPane}
-              <View {...spotlight.part(TRAY)}>
-                <ChipTray tray={tray} fields={fields.filter(takesText)} />
-              </View>
-              <TagForm
-                items={items}
-                values={draft.values}
-                onChange={(id, text) => draft.setValue(id, text, 'manual')}
-                onFocus={tray.aimAt}
-                onSubmit={() => editor.current?.save()}
-                remarksOn={review.remarksOn}
-                renderBelow={notesOn}
-                spotlight={spotlight}
-              />
-              <View {...spotlight.part(DAMAGE)}>
-                <DamageField
-                  {...damage}
-                  onFocus={() => spotlight.shineOn([DAMAGE])}
-                  onBlur={() => spotlight.shineOn([])}
-                />
-              </View>
+          {toolsPinned && toolsOnTop}
+          <Scroller {...spotlight.scroller} style={styles.fill}>
+            {sideBySide ? !toolsPinned && toolsOnTop : photoPane}
+            <View {...spotlight.part(TRAY)}>
+              <ChipTray tray={tray} fields={fields.filter(takesText)} />
             </View>
-          </ScrollView>
+            <TagForm
+              items={items}
+              values={draft.values}
+              onChange={(id, text) => draft.setValue(id, text, 'manual')}
+              onFocus={tray.aimAt}
+              onSubmit={() => editor.current?.save()}
+              remarksOn={review.remarksOn}
+              renderBelow={notesOn}
+              spotlight={spotlight}
+            />
+            <View {...spotlight.part(DAMAGE)}>
+              <DamageField
+                {...damage}
+                onFocus={() => spotlight.shineOn([DAMAGE])}
+                onBlur={() => spotlight.shineOn([])}
+              />
+            </View>
+          </Scroller>
         </View>
       </View>
+      {doing === 'retake' && (
+        <RetakeCamera photo={photo} onRetaken={followRetake} onClose={stop} />
+      )}
+      {doing === 'move' && <MovePhotoSheet photos={[photo]} onClose={stop} />}
     </Editor>
   );
 }

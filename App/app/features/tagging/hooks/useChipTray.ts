@@ -1,6 +1,11 @@
 import { useState } from 'react';
 
-import { normaliseNumber, type TagItem, tagValueError } from '@stowshot/data';
+import {
+  normaliseNumber,
+  NUMBER_LENGTHS,
+  type TagItem,
+  tagValueError,
+} from '@stowshot/data';
 
 import type { Fills } from '@app/features/reading/hooks/useFills';
 
@@ -26,7 +31,6 @@ export interface Tray extends Chips {
 /** The tray's name among the parts of the form. */
 export const TRAY = 'tray';
 
-const CONTAINER_NUMBER_LENGTH = 11;
 const NO_CHIPS: Chips = { source: 'ocr', values: [] };
 
 export function useChipTray(
@@ -59,7 +63,7 @@ export function useChipTray(
       earlierChip !== null &&
       target.kind === 'container' &&
       normaliseNumber('container', earlierChip + chip).length <=
-        CONTAINER_NUMBER_LENGTH;
+        NUMBER_LENGTHS.container.most;
     const value = continues ? earlierChip + chip : chip;
 
     if (earlierChip === null) fills.offer(target, value, chips.source);

@@ -64,6 +64,8 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.sm,
+    borderWidth: size.hairline,
+    borderColor: colors.separator,
     backgroundColor: colors.mutedSoft,
   },
 }));

@@ -2,26 +2,17 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  countOf,
-  type PhotoTag,
-  type Shipment,
-  type Step,
-} from '@stowshot/data';
+import type { Shipment, Step } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
-import { InlineMessage } from '@app/components/InlineMessage';
-import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
-import { stepTagLines } from '../../stepTagLines';
-import { StepDamage } from './StepDamage';
 import { StepHeading, type StepStanding } from './StepHeading';
+import { StepNotes } from './StepNotes';
 import { LatestPhotos } from './StepPhotos';
-import { StepTags } from './StepTags';
 
 interface StepCardProps {
   shipment: Shipment;
@@ -50,38 +41,9 @@ export function StepCard({
     () => allPhotos.filter(photo => photo.stepId === step.id),
     [allPhotos, step.id],
   );
-  // Known before the photos have loaded, so the card has its height and tells no untruth meanwhile.
+  // Known before the photos have loaded, so the card does not jump when they do.
   const count = shipment.stepPhotoCounts[step.id] ?? 0;
-  const untouched = count === 0 && standing !== 'blocking';
-  const unloaded = count > 0 && photos.length === 0;
-  const lines = useMemo(
-    () => (untouched || unloaded ? [] : stepTagLines(step, photos)),
-    [untouched, unloaded, step, photos],
-  );
-  const needs = step.items
-    .filter(item => untouched && item.required)
-    .map(item => item.label)
-    .join(', ');
-  const latest = photos.at(-1);
-  const addedLate = photos.filter(photo => photo.addedAfterSubmission).length;
   const shipmentId = shipment.id;
-
-  const fix =
-    latest && may('edit')
-      ? (tag?: PhotoTag) =>
-          navigation.navigate('PhotoTagging', {
-            shipmentId,
-            photoId: tag?.photoId ?? latest.id,
-          })
-      : undefined;
-  const hint = standing !== 'done' && may('edit') && step.hint;
-  const damageNotes = photos.flatMap(photo => photo.damage?.note ?? []);
-  const hasNotes =
-    !!hint ||
-    !!needs ||
-    lines.length > 0 ||
-    damageNotes.length > 0 ||
-    addedLate > 0;
   // On a phone, a lone photo leaves room for its tags beside it.
   const lone = count === 1;
 
@@ -114,37 +76,14 @@ export function StepCard({
         onShowAll={onShowAll}
       />
     );
-  const notes = hasNotes && (
-    <View style={[styles.stack, (wide || count === 0) && styles.underName]}>
-      {!!hint && (
-        <Text variant="callout" color="muted">
-          {hint}
-        </Text>
-      )}
-      {!!needs && (
-        <InlineMessage
-          tone="muted"
-          icon="tag-outline"
-          message={`Required: ${needs}`}
-        />
-      )}
-      {lines.length > 0 && (
-        <StepTags
-          shipment={shipment}
-          lines={lines}
-          missingTone={standing === 'blocking' ? 'wrong' : 'waiting'}
-          onFix={fix}
-        />
-      )}
-      <StepDamage notes={damageNotes} />
-      {addedLate > 0 && (
-        <InlineMessage
-          tone="muted"
-          icon="clock-outline"
-          message={`${countOf(addedLate, 'photo')} added after submission`}
-        />
-      )}
-    </View>
+  const notes = (
+    <StepNotes
+      shipment={shipment}
+      step={step}
+      photos={photos}
+      standing={standing}
+      style={[styles.stack, (wide || count === 0) && styles.underName]}
+    />
   );
 
   return (

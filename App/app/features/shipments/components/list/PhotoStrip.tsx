@@ -5,7 +5,7 @@ import { COVER_PHOTO_COUNT, type PhotoSummary } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
-import { makeStyles, radius, space } from '@app/theme';
+import { makeStyles, radius, size, space } from '@app/theme';
 
 /** A shipment's first photos. The last says how many more there are. */
 export function PhotoStrip({
@@ -48,7 +48,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.sm,
     overflow: 'hidden',
   },
-  filled: { backgroundColor: colors.fill },
+  filled: {
+    borderWidth: size.hairline,
+    borderColor: colors.separator,
+    backgroundColor: colors.fill,
+  },
   more: {
     alignItems: 'center',
     justifyContent: 'center',
