@@ -13,7 +13,8 @@ export const UPLOAD_BADGES = {
   queued: { label: 'Queued', tone: 'waiting', icon: 'clock-outline' },
   uploading: { label: 'Uploading', tone: 'accent' },
   uploaded: { label: 'Uploaded', tone: 'done' },
-  failed: { label: 'Failed', tone: 'wrong', icon: 'alert-circle' },
+  // "Failed" on a photo reads as a spoilt shot, or as a failed check.
+  failed: { label: 'Not sent', tone: 'wrong', icon: 'alert-circle' },
 } satisfies Record<UploadState, ComponentProps<typeof Badge>>;
 
 export function UploadBadge({ photoId }: { photoId: string }): ReactElement {

@@ -10,6 +10,8 @@ import { cropLayout } from '../cropLayout';
 
 /** Eleven stacked characters need this much to be read. */
 const COLUMN_HEIGHT = 11 * size.iconMedium;
+/** In heights. A shorter region holds a stacked or slanted number, which needs a column's room. */
+const SHORTEST_LINE = 1.5;
 
 interface FindingCropProps {
   image: FileLocation;
@@ -32,7 +34,7 @@ export function FindingCrop({
     height: size.shutter,
   });
   const { frame, opening, photo } =
-    asLine.frame.height > asLine.frame.width
+    asLine.frame.width < SHORTEST_LINE * asLine.frame.height
       ? cropLayout(finding, aspectRatio, { width, height: COLUMN_HEIGHT })
       : asLine;
 

@@ -2,7 +2,10 @@ import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@app/components/Badge';
 import type { Entry } from '@app/features/outbox/entry';
-import { UploadBadge } from '@app/features/photos/components/UploadBadge';
+import {
+  UPLOAD_BADGES,
+  UploadBadge,
+} from '@app/features/photos/components/UploadBadge';
 
 import { EntryRow } from './EntryRow';
 
@@ -12,16 +15,17 @@ interface WaitingRowProps {
   onHold: boolean;
 }
 
-export const WaitingRow = memo(function WaitingRow({
-  entry,
-  onHold,
-}: WaitingRowProps): ReactElement {
-  return (
-    <EntryRow
-      entry={entry}
-      trailing={
-        onHold ? <Badge label="On hold" /> : <UploadBadge photoId={entry.id} />
-      }
-    />
+function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
+  if (onHold) return <Badge label="On hold" />;
+  return entry.kind === 'addPhoto' ? (
+    <UploadBadge photoId={entry.photoId} />
+  ) : (
+    <Badge {...UPLOAD_BADGES.queued} />
   );
+}
+
+export const WaitingRow = memo(function WaitingRow(
+  props: WaitingRowProps,
+): ReactElement {
+  return <EntryRow entry={props.entry} trailing={badgeOf(props)} />;
 });

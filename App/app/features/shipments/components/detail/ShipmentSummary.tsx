@@ -44,7 +44,12 @@ export function ShipmentSummary({
     { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
     { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
   ].flatMap(({ verb, by, at }) =>
-    by && at ? { who: `${verb} by ${nameOf(by)}`, when: formatTime(at) } : [],
+    by && at
+      ? {
+          who: [verb, nameOf(by)].filter(Boolean).join(' by '),
+          when: formatTime(at),
+        }
+      : [],
   );
   const closing =
     shipment.closedAt && `Closed ${formatTime(shipment.closedAt)}`;
