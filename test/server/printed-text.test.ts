@@ -33,6 +33,7 @@ test('a carton that nobody tagged is read by whichever server runs next, which g
   const shipment = await org.draft();
   const bytes = await photograph(
     await drawCartonLabel({ content: 'PO-771204' }),
+    { size: 800 },
   );
   const carton = await org.upload(shipment, { bytes });
   expect(await found({ q: '771204' })).toEqual([]);

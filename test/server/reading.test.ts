@@ -35,7 +35,7 @@ const scan = (bytes, more = {}) =>
 
 test('"Scan from photo" reads a sheet, starts the reader only then, and stores nothing', async () => {
   expect(readers()).toEqual([]);
-  const sheet = await photograph(drawBookingSheet(numbers));
+  const sheet = await photograph(drawBookingSheet(numbers), { size: 1000 });
   expect(await scan(sheet)).toMatchObject(numbers);
   expect(readers()).toHaveLength(1);
   await expect.poll(() => server.storedFiles('')).toEqual([]);
@@ -67,7 +67,7 @@ test('a file that is no whole photo is refused', async () => {
 const requestFor = (
   openFile = async () => doors,
   signal = new AbortController().signal,
-) => ({ openFile, kinds: undefined, signal });
+) => ({ openFile, kinds: ['container'], signal });
 
 function startReader(limits = {}) {
   const reader = createReaderProcess(createLogger('silent'), {

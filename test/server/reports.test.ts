@@ -4,6 +4,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { afterAll, expect, test } from 'vitest';
 
 import { bearerOf } from '../support/http';
+import { addMaster } from '../support/masters';
 import {
   createOrganisation,
   plainPicture,
@@ -137,6 +138,31 @@ test('a viewer downloads the report that an operator generated, with its photo u
   expect(
     (await viewer.call('listReports', { shipmentId: shipment.id })).items,
   ).toEqual([report, first]);
+});
+
+test("page one lists damage and failed checks, and another master's template finds the same tags", async () => {
+  const unstuffing = await addMaster(org, 'unstuffing');
+  const shipment = await unstuffing.draft();
+  await unstuffing.upload(shipment, 'Seal before cutting', {
+    'Seal intact': 'fail',
+  });
+  const { id } = await unstuffing.upload(shipment, 'Unloading', {
+    Packages: '36',
+  });
+  await operator.call('markDamage', { id, note: 'Six cartons soaked' });
+  const { id: templateId } = await createTemplate(org, {
+    columns: ['Order number', 'Packages'].map(org.itemId),
+  });
+
+  const { pages, text } = await download(
+    await generate(shipment, { templateId }),
+  );
+  expect(pages).toHaveLength(1);
+  expect(text).toContain(
+    '1 damage photo, 1 failed check Failed check Seal intact Photo 1 · Seal before cutting Damage Six cartons soaked Photo 2 · Unloading',
+  );
+  expect(text).toContain('Damage: Six cartons soaked Packages 36');
+  expect(text).not.toContain('Order number');
 });
 
 test('a closed shipment is reported as submitted, after its master changed and its operator left', async () => {

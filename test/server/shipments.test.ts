@@ -265,3 +265,60 @@ test('its creator or an admin deletes a shipment, with its photos, reports and f
   ).toBe(404);
   await expect.poll(() => server.storedFiles(own.id)).toEqual([]);
 });
+
+const idsIn = async (own, filter) =>
+  (await own.viewer.call('listShipments', filter)).items
+    .map(({ id }) => id)
+    .sort();
+
+test('a seal is found whole, in the field or in any tag, and using it again is allowed', async () => {
+  const own = await createOrganisation(server);
+  const typed = await own.draft({ sealNo: 'SL-1234' });
+  const resealed = await own.draft({ sealNo: 'SL0001' });
+  await own.upload(resealed, {
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+  });
+  await own.draft({ bookingNo: 'SL1234', sealNo: 'SL12345' });
+
+  expect(await idsIn(own, { seal: 'sl 1234' })).toEqual(
+    [typed.id, resealed.id].sort(),
+  );
+});
+
+test("an admin closes exactly the named shipments of the organisation's day, or none", async () => {
+  const own = await createOrganisation(server, 'Asia/Tokyo');
+  async function submittedAt(time: string) {
+    const { id } = await own.completeDraft();
+    await own.operator.call('submitShipment', { id });
+    await server.pool.query(
+      'update shipments set submitted_at = $2 where id = $1',
+      [id, time],
+    );
+    return id;
+  }
+  const first = await submittedAt('2027-01-05T00:00+09:00');
+  const last = await submittedAt('2027-01-05T23:59+09:00');
+  await submittedAt('2027-01-06T00:00+09:00');
+  const ids = await idsIn(own, { submittedOn: '2027-01-05' });
+  expect(ids).toEqual([first, last].sort());
+
+  await own.admin.call('reopenShipment', { id: last });
+  expect(
+    await refusalOf(own.admin.call('closeShipments', { ids })),
+  ).toMatchObject({
+    status: 409,
+    detail: 'R1 is not submitted, so nothing was closed',
+  });
+  expect(await idsIn(own, { status: 'closed' })).toEqual([]);
+
+  await own.admin.call('submitShipment', { id: last });
+  await own.admin.call('closeShipment', { id: first });
+  await own.admin.call('closeShipments', { ids });
+  expect(await idsIn(own, { status: 'closed' })).toEqual(ids);
+  const { rows } = await server.pool.query(
+    `select shipment_id from history where action = 'shipment_closed' and org_id = $1 order by 1`,
+    [own.id],
+  );
+  expect(rows.map(row => row.shipment_id)).toEqual(ids);
+});

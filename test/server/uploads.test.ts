@@ -157,8 +157,13 @@ test.each([
 
 test('a photo may have 50 MB, and not a byte more', async () => {
   const shipment = await org.draft();
+  // Blobs share their bytes, so the test copies none of them.
+  const padded = new Blob([
+    jpeg,
+    ...Array(220).fill(new Blob([Buffer.alloc(2 ** 18)])),
+  ]);
   const upload = (size: number) =>
-    org.upload(shipment, { bytes: Buffer.concat([jpeg], size) });
+    org.upload(shipment, { image: padded.slice(0, size) });
   expect((await upload(LIMITS.photoBytes)).width).toBe(64);
   for (const excess of [1, 5_000_000]) {
     expect(await refusalOf(upload(LIMITS.photoBytes + excess))).toMatchObject({
