@@ -4,8 +4,11 @@ import {
   isFailedCheck,
   type Page,
   type Photo,
+  type Reply,
   type Shipment,
 } from '@stowshot/data';
+
+type FoundPhoto = Reply<'listPhotos'>['items'][number];
 
 /** What a tile needs of a photo. Its `tags` may be only those that mark the tile. */
 export type ListedPhoto = Pick<
@@ -19,7 +22,7 @@ export type ListedPhoto = Pick<
   | 'damage'
   | 'tags'
 > &
-  Partial<Pick<Photo, 'width' | 'height'>> & { shipmentReference?: string };
+  Partial<Pick<FoundPhoto, 'width' | 'height' | 'shipmentReference'>>;
 
 /** Makes a function that hands back one and the same copy for equal values. */
 function sharing(): <Value>(value: Value) => Value {
@@ -27,11 +30,12 @@ function sharing(): <Value>(value: Value) => Value {
   return value => (copies[JSON.stringify(value)] ??= value) as typeof value;
 }
 
-function compactPhotos(photos: Photo[]): ListedPhoto[] {
+function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
   const oneCopyOf = sharing();
   return photos.map(photo => ({
     id: photo.id,
     shipmentId: oneCopyOf(photo.shipmentId),
+    shipmentReference: oneCopyOf(photo.shipmentReference),
     stepId: oneCopyOf(photo.stepId),
     takenBy: oneCopyOf(photo.takenBy),
     takenAt: photo.takenAt,
@@ -62,7 +66,7 @@ export function compactPage(
   page: Page<unknown>,
 ): Page<unknown> {
   if (name === 'listPhotos')
-    return { ...page, items: compactPhotos(page.items as Photo[]) };
+    return { ...page, items: compactPhotos(page.items as FoundPhoto[]) };
   if (name === 'listShipments')
     return { ...page, items: compactShipments(page.items as Shipment[]) };
   return page;

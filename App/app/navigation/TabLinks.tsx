@@ -103,6 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   link: {
     alignItems: 'center',
     gap: space.xxs,
+    paddingHorizontal: space.xxs,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     outlineOffset: -size.ring,

@@ -26,6 +26,9 @@ const KINDS = {
   plainDestructive: { fill: 'transparent', ink: 'wrong' },
 } satisfies Record<string, { fill: ColorName; ink: ColorName }>;
 
+/** The label has one line, which larger type would overrun. */
+const LARGEST_TYPE = 1.4;
+
 /** Something that a person can do, for the components that draw their own control for it. */
 export interface Action {
   label: string;
@@ -76,6 +79,7 @@ export function Button({
       buttonColor={colors[fill]}
       textColor={colors[ink]}
       icon={symbol && (() => symbol)}
+      maxFontSizeMultiplier={LARGEST_TYPE}
       disabled={disabled}
       accessibilityLabel={accessibilityLabel}
       onPress={() => busy || onPress()}

@@ -1,1 +1,2 @@
 export * from './Sheet';
+export { SheetSearch } from './SheetSearch';

@@ -36,8 +36,6 @@ import { glideTo, zoomGesture } from './zoomGesture';
 type Direction = -1 | 0 | 1;
 
 export interface ZoomControls {
-  zoomIn(): void;
-  zoomOut(): void;
   /** Shows what lies that way: more of an enlarged picture, or else its neighbour. */
   look(right: Direction, down: Direction): void;
 }
@@ -100,7 +98,7 @@ export function ZoomableImage({
       if (key === '-') zoomOut();
     },
   };
-  useImperativeHandle(ref, () => ({ zoomIn, zoomOut, look }));
+  useImperativeHandle(ref, () => ({ look }));
   const wheelArea = useWheelZoom((factor, focus) =>
     pose.set(zoomed(pose.get(), factor, focus, fit)),
   );

@@ -14,7 +14,8 @@
 }
 
 .sender img {
-  max-width: 45%;
+  /* Fixed, so that the name does not wrap anew once the logo has loaded. */
+  width: min(9.5rem, 40%);
   height: 3.25rem;
   padding: var(--space-sm) var(--space-md);
   border-radius: var(--radius-md);

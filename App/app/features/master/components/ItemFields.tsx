@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
 
 import { TAG_KINDS, type TagKind } from '@stowshot/data';
 
@@ -21,6 +21,7 @@ export interface ItemErrors {
 }
 
 interface ItemFieldsProps {
+  labelRef: Ref<TextInput>;
   item: FormItem;
   savedKind: TagKind | undefined;
   errors: ItemErrors;
@@ -38,6 +39,7 @@ function withKind(item: FormItem, kind: TagKind): FormItem {
 }
 
 export function ItemFields({
+  labelRef,
   item,
   savedKind = item.kind,
   errors,
@@ -50,6 +52,7 @@ export function ItemFields({
     <Reveal>
       <View style={styles.fields}>
         <TextField
+          ref={labelRef}
           label="Label"
           value={item.label}
           error={errors.label}

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { v7 as newId } from 'uuid';
 
 import { LIMITS, type TagKind } from '@stowshot/data';
@@ -18,6 +19,8 @@ interface ItemListProps {
   items: FormItem[];
   onChange: (items: FormItem[]) => void;
   errorsOf: (index: number) => ItemErrors;
+  /** Given the field of the first item with an error, so that a refused Save can lead there. */
+  faultRef: Ref<TextInput>;
 }
 
 /** A step's tags and titles. Each unfolds to be edited in place, so that the preview stays in view. */
@@ -25,14 +28,18 @@ export function ItemList({
   items,
   onChange,
   errorsOf,
+  faultRef,
 }: ItemListProps): ReactElement {
   const confirm = useConfirm();
   const savedItems = useTagItems();
   const [openId, setOpenId] = useState<string | null>(null);
   const full = items.length >= LIMITS.itemsPerStep;
 
+  const faults = items.map((_, index) =>
+    Object.values(errorsOf(index)).some(Boolean),
+  );
   const isOpen = (item: FormItem, index: number): boolean =>
-    item.id === openId || Object.values(errorsOf(index)).some(Boolean);
+    item.id === openId || !!faults[index];
 
   function add(kind: TagKind): void {
     const item = { id: newId(), kind, label: '', required: false };
@@ -89,6 +96,7 @@ export function ItemList({
           renderBelow={(item, index) =>
             isOpen(item, index) && (
               <ItemFields
+                labelRef={index === faults.indexOf(true) ? faultRef : null}
                 item={item}
                 savedKind={savedItems.get(item.id)?.kind}
                 errors={errorsOf(index)}

@@ -23,6 +23,9 @@ const schema = stepFieldsSchema.extend({
     .pipe(stepFieldsSchema.shape.minPhotos.unwrap()),
 });
 
+const WHAT_DELETING_DOES =
+  'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.';
+
 interface StepFormProps {
   step: Step | undefined;
   masterId: string | undefined;
@@ -56,20 +59,17 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
 
   return (
     <PreviewEditor
-      title={step ? 'Edit step' : 'New step'}
+      noun="Step"
+      savedName={step?.name}
       form={form}
       preview={<FormPreview stepName={name} items={items} />}
       deletion={
-        step && !step.archived
-          ? {
-              label: 'Delete step',
-              name: step.name,
-              message:
-                'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.',
-              notice: 'Step deleted',
-              onDelete: () => backend.call('deleteStep', { id }),
+        step?.archived
+          ? undefined
+          : {
+              message: WHAT_DELETING_DOES,
+              send: () => backend.call('deleteStep', { id }),
             }
-          : undefined
       }
     >
       {editor => (
@@ -113,6 +113,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
           <ItemList
             items={items}
             onChange={field.onChange}
+            faultRef={field.ref}
             errorsOf={index => ({
               label: itemErrors?.[index]?.label?.message,
               kind: (itemErrors?.[index]?.kind ?? itemErrors?.[index]?.id)

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { countOf, groupContainerNumber, type Shipment } from '@stowshot/data';
 
@@ -10,10 +9,9 @@ import {
 } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { SearchBox } from '@app/components/SearchBox';
+import { SheetSearch } from '@app/components/Sheet';
 import { useShipmentList } from '@app/data';
 import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
-import { size, space } from '@app/theme';
 
 /** The most recent; the search box reaches the rest. */
 const SHIPMENTS_SHOWN = 20;
@@ -73,24 +71,13 @@ export function ShipmentChoice({
   }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchBox
-          label="Search shipments"
-          placeholder="Reference or number"
-          value={q}
-          onChange={setQ}
-        />
-      </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
-        {results()}
-      </ScrollView>
-    </>
+    <SheetSearch
+      label="Search shipments"
+      placeholder="Reference or number"
+      value={q}
+      onChange={setQ}
+    >
+      {results()}
+    </SheetSearch>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  // Fixed, so that the sheet does not jump with each letter typed.
-  results: { height: size.sheet },
-});

@@ -67,7 +67,8 @@ export function TemplateForm({
 
   return (
     <PreviewEditor
-      title={template ? 'Edit template' : 'New template'}
+      noun="Template"
+      savedName={template?.name}
       form={form}
       preview={
         <LayoutPreview
@@ -76,15 +77,10 @@ export function TemplateForm({
           photosPerRow={perRow.value}
         />
       }
-      deletion={
-        template && {
-          label: 'Delete template',
-          name: template.name,
-          message: 'Reports already generated from it stay.',
-          notice: 'Template deleted',
-          onDelete: () => backend.call('deleteTemplate', { id }),
-        }
-      }
+      deletion={{
+        message: 'Reports already generated from it stay.',
+        send: () => backend.call('deleteTemplate', { id }),
+      }}
     >
       {editor => (
         <>

@@ -9,25 +9,26 @@ import { Row } from '@app/components/Row';
 import { useOnline } from '@app/data';
 
 export interface Deletion {
-  label: string;
-  /** Of the thing to delete. */
-  name: string;
   /** What deleting does, and what it leaves. */
   message: string;
-  /** Shown once it is done. */
-  notice: string;
-  onDelete: () => Promise<unknown>;
+  send: () => Promise<unknown>;
+}
+
+interface DeleteRowProps extends Deletion {
+  /** What kind of thing it is, with a capital. */
+  noun: string;
+  name: string;
+  editor: EditorControls;
 }
 
 /** Asks, deletes what is being edited, and leaves its editor. */
 export function DeleteRow({
-  label,
+  noun,
   name,
   message,
-  notice,
+  send,
   editor,
-  onDelete,
-}: Deletion & { editor: EditorControls }): ReactElement {
+}: DeleteRowProps): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const online = useOnline();
@@ -40,8 +41,8 @@ export function DeleteRow({
       destructive: true,
     });
     if (!confirmed) return;
-    await onDelete();
-    notify(notice);
+    await send();
+    notify(`${noun} deleted`);
     await editor.withoutAsking(() => navigation.goBack());
   }
 
@@ -50,7 +51,7 @@ export function DeleteRow({
       <Row
         kind="destructive"
         icon="trash-can-outline"
-        label={label}
+        label={`Delete ${noun.toLowerCase()}`}
         disabled={!online}
         onPress={() => void askAndDelete().catch(notifyOfError)}
       />

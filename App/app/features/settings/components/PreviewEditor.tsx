@@ -10,14 +10,19 @@ import { SettingsEditor } from './SettingsEditor';
 
 interface PreviewEditorProps extends Pick<
   ComponentProps<typeof SettingsEditor>,
-  'title' | 'form' | 'children'
+  'form' | 'children'
 > {
+  noun: string;
+  /** Undefined for a new one. */
+  savedName: string | undefined;
   preview: ReactNode;
   deletion: Deletion | undefined;
 }
 
 /** An editor whose effect stays in view beside its form. On a phone the preview follows the form. */
 export function PreviewEditor({
+  noun,
+  savedName,
   preview,
   deletion,
   children,
@@ -25,13 +30,25 @@ export function PreviewEditor({
 }: PreviewEditorProps): ReactElement {
   const sideBySide = useWidthClass() !== 'phone';
   return (
-    <SettingsEditor width="wide" scroll={false} {...props}>
+    <SettingsEditor
+      title={`${savedName ? 'Edit' : 'New'} ${noun.toLowerCase()}`}
+      width="wide"
+      scroll={false}
+      {...props}
+    >
       {editor => (
         <View style={styles.panes}>
           <Scroller style={styles.form}>
             {children(editor)}
             {!sideBySide && preview}
-            {deletion && <DeleteRow {...deletion} editor={editor} />}
+            {!!savedName && deletion && (
+              <DeleteRow
+                {...deletion}
+                noun={noun}
+                name={savedName}
+                editor={editor}
+              />
+            )}
           </Scroller>
           {sideBySide && (
             <ScrollView tabIndex={0} style={styles.preview}>

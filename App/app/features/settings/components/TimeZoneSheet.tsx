@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { zoneLabel } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
-import { SearchBox } from '@app/components/SearchBox';
-import { Sheet } from '@app/components/Sheet';
-import { size, space } from '@app/theme';
+import { Sheet, SheetSearch } from '@app/components/Sheet';
 
 import { findZones, timeNowIn } from '../timeZones';
 
@@ -28,15 +26,12 @@ export function TimeZoneSheet({
 
   return (
     <Sheet visible title="Time zone" scroll={false} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchBox
-          label="Search time zones"
-          placeholder="City or country"
-          value={query}
-          onChange={setQuery}
-        />
-      </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
+      <SheetSearch
+        label="Search time zones"
+        placeholder="City or country"
+        value={query}
+        onChange={setQuery}
+      >
         {zones.length === 0 ? (
           <EmptyState
             icon="magnify"
@@ -63,13 +58,7 @@ export function TimeZoneSheet({
             </Group>
           </View>
         )}
-      </ScrollView>
+      </SheetSearch>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  // Fixed, so that the sheet does not jump with each letter typed.
-  results: { height: size.dialog },
-});

@@ -16,16 +16,15 @@ export function useSettingsForm<
   notice,
   send,
   ...options
-}: ServerFormOptions<Values, Parsed> & { notice: string }): ServerForm<
-  Values,
-  Parsed
-> {
+}: ServerFormOptions<Values, Parsed> & {
+  notice: string | ((values: Parsed) => string);
+}): ServerForm<Values, Parsed> {
   const navigation = useNavigation();
   return useServerForm({
     ...options,
     async send(values, changed) {
       await send(values, changed);
-      notify(notice);
+      notify(typeof notice === 'string' ? notice : notice(values));
       navigation.goBack();
     },
   });

@@ -4,29 +4,22 @@ import { useController } from 'react-hook-form';
 import { endpoints } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
-import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
-import { useServerForm } from '@app/hooks/useServerForm';
-import type { ScreenProps } from '@app/navigation/routes';
+import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
 
 import { RoleChoice } from '../components/RoleChoice';
 
-export function InviteUserScreen({
-  navigation,
-}: ScreenProps<'InviteUser'>): ReactElement {
+export function InviteUserScreen(): ReactElement {
   const backend = useBackend();
-  const form = useServerForm({
+  const form = useSettingsForm({
     schema: endpoints.inviteUser.input,
     defaultValues: { email: '', role: 'operator' },
-    async send(values) {
-      await backend.call('inviteUser', values);
-      notify(`Invitation sent to ${values.email}`);
-      navigation.goBack();
-    },
+    send: values => backend.call('inviteUser', values),
+    notice: ({ email }) => `Invitation sent to ${email}`,
   });
   const { field: role } = useController({
     control: form.control,
