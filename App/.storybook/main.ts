@@ -2,6 +2,7 @@ import type { StorybookConfig } from '@storybook/react-native-web-vite';
 
 const config: StorybookConfig = {
   stories: ['../app/components/**/*.stories.tsx'],
+  features: { sidebarOnboardingChecklist: false },
   framework: {
     name: '@storybook/react-native-web-vite',
     options: {

@@ -33,8 +33,10 @@ import { TabsScreen } from './TabsScreen';
 
 const Stack = createNativeStackNavigator();
 
+type Standing = Pick<User, 'orgId' | 'role'>;
+
 function accessOf(
-  user: User | null,
+  user: Standing | null,
   audience: Audience,
 ): 'open' | 'refused' | 'absent' {
   if (audience === 'anyone') return 'open';
@@ -77,9 +79,12 @@ function Refusal({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Fetches every screen while there is signal; one at a time, so that the screen being opened never waits long. */
-async function preloadScreens(): Promise<void> {
-  const entries = [...Object.values(TABS), ...Object.values(SCREENS)];
+/** Fetches a role's screens while there is signal; one at a time, so that the screen being opened never waits long. */
+async function preloadScreens(member: Standing): Promise<void> {
+  const open = Object.values(SCREENS).filter(
+    ({ audience }) => accessOf(member, audience) === 'open',
+  );
+  const entries = [...Object.values(TABS), ...open, SCREENS.SignIn];
   for (const { component } of entries) await component.preload();
 }
 
@@ -98,10 +103,11 @@ export function Navigation(): ReactElement {
     [dark, colors],
   );
 
+  const { orgId, role } = user ?? {};
   useEffect(() => {
     // A screen that cannot be fetched says so when it is opened.
-    if (isMember) preloadScreens().catch(() => {});
-  }, [isMember]);
+    if (orgId && role) preloadScreens({ orgId, role }).catch(() => {});
+  }, [orgId, role]);
 
   function moveFocus(): void {
     const route = container.getCurrentRoute();

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   Easing,
   type GestureResponderHandlers,
@@ -10,12 +11,15 @@ import {
 import { duration, size } from '@app/theme';
 
 function settle(offset: Animated.Value): void {
-  Animated.timing(offset, {
-    toValue: 0,
-    duration: duration.slide,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: Platform.OS !== 'web',
-  }).start();
+  void AccessibilityInfo.isReduceMotionEnabled().then(reduced => {
+    if (reduced) return offset.setValue(0);
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: duration.slide,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  });
 }
 
 /** Slides a sheet up as it appears, and lets its handle drag it away. */
