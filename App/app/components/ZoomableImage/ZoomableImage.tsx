@@ -1,9 +1,10 @@
 import {
+  Fragment,
   type ReactElement,
   type ReactNode,
   type Ref,
-  useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useState,
 } from 'react';
 import {
@@ -42,6 +43,8 @@ export interface ZoomControls {
 
 interface ZoomableImageProps {
   ref?: Ref<ZoomControls>;
+  /** Another one starts whole again. Unlike a `key`, it keeps the keyboard's focus. */
+  pictureId?: string;
   label: string;
   /** The picture's size, if it is known, so that a drag can stop at its edges. */
   pixels?: Size;
@@ -58,6 +61,7 @@ const FOCUSABLE = { tabIndex: 0, dataSet: { picture: true } } as const;
 /** Fills its parent with a picture that zooms by pinch, double tap, wheel, key or button. */
 export function ZoomableImage({
   ref,
+  pictureId = '',
   label,
   pixels,
   original,
@@ -69,13 +73,21 @@ export function ZoomableImage({
   const fit = fitInto(frame, pixels);
   const pose = useSharedValue(WHOLE);
   const pinched = useSharedValue(false);
-  useEffect(() => pose.set(WHOLE), [pose, frame.width, frame.height]);
+  useLayoutEffect(
+    () => pose.set(WHOLE),
+    [pose, pictureId, frame.width, frame.height],
+  );
 
-  const [zoom, setZoom] = useState<'never' | 'in' | 'out'>('never');
+  const [enlarged, setEnlarged] = useState(false);
+  const [sharpId, setSharpId] = useState<string>();
+  function noteZoom(isIn: boolean): void {
+    setEnlarged(isIn);
+    if (isIn) setSharpId(pictureId);
+  }
   useAnimatedReaction(
     () => pose.get().scale > 1,
     (isIn, wasIn) => {
-      if (isIn !== !!wasIn) scheduleOnRN(setZoom, isIn ? 'in' : 'out');
+      if (isIn !== !!wasIn) scheduleOnRN(noteZoom, isIn);
     },
   );
 
@@ -87,7 +99,7 @@ export function ZoomableImage({
   const zoomOut = (): void => zoomBy(1 / 2);
   function look(right: Direction, down: Direction): void {
     const by = { x: (-right * frame.width) / 8, y: (-down * frame.height) / 8 };
-    if (zoom === 'in') pose.set(moved(pose.get(), by, fit));
+    if (enlarged) pose.set(moved(pose.get(), by, fit));
     else if (right) onSwipe?.(right);
   }
   // Character keys may act only while the focus is here (WCAG 2.1.4).
@@ -128,8 +140,8 @@ export function ZoomableImage({
             style={styles.fill}
           >
             <Animated.View style={[styles.picture, posed]}>
-              {children}
-              {zoom !== 'never' && original && (
+              <Fragment key={pictureId}>{children}</Fragment>
+              {sharpId === pictureId && original && (
                 <Image
                   source={original}
                   resizeMode="contain"
@@ -146,7 +158,7 @@ export function ZoomableImage({
           icon="magnify-minus-outline"
           label="Zoom out"
           color="onPhoto"
-          disabled={zoom !== 'in'}
+          disabled={!enlarged}
           onPress={zoomOut}
         />
         <IconButton

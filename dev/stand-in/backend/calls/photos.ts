@@ -37,7 +37,11 @@ export const photoCalls: Handlers = {
           context.organisation.timeZone,
           items,
         ),
-      );
+      )
+      .map(photo => ({
+        ...photo,
+        shipmentReference: context.shipments.get(photo.shipmentId).reference,
+      }));
     return pageOf(photos.sort(byTimeTaken).reverse(), filter);
   },
   getPhoto: ({ id }, { photos }) => photos.get(id),

@@ -6,6 +6,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { idSchema } from '@stowshot/data';
 
 import { useLocalPhotos, useServerData } from '@app/data';
+import { useDevice } from '@app/device';
 import type { ScreenProps } from '@app/navigation/routes';
 import { darkTheme } from '@app/theme';
 
@@ -21,6 +22,12 @@ export function PhotoViewerScreen({
   route,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
   const onTop = useIsFocused();
+  const device = useDevice();
+  useEffect(() => {
+    if (!onTop) return;
+    return device.watchKeys?.(key => key === 'Escape' && navigation.goBack());
+  }, [device, navigation, onTop]);
+
   const { photoId, shipmentId, q, stepId, takenBy, from, to, flagged } =
     route.params;
   const filter = useMemo(

@@ -43,7 +43,7 @@ export function PhotoStage({
         </View>
       )}
       <ZoomableImage
-        key={id}
+        pictureId={id}
         ref={zoom}
         label={label}
         pixels={pixels}
