@@ -19,6 +19,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // Animations cost a core without a GPU. The keyboard's test keeps them.
+    reducedMotion: 'reduce',
     // Installing one fetches the whole website. A test that opens new screens offline allows it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

@@ -3,7 +3,14 @@ import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 
 import { apiClient } from '../../dev/api-client';
-import { expect, expectAccessible, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  goWithinApp,
+  signIn,
+  test,
+} from './fixtures';
+import { button } from './support/locators';
 
 // Playwright loads the app's files as CommonJS.
 const require = createRequire(import.meta.url);
@@ -111,14 +118,6 @@ async function fillOrganisation(org, site) {
   };
 }
 
-/** As the browser's Forward button would, which spares loading the website again. */
-function goWithinApp(page: Page, address: string) {
-  return page.evaluate(to => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, address);
-}
-
 async function checkScreen(page: Page, [words, ...openers]: string[]) {
   await expect(
     page.getByText(words).filter({ visible: true }).first(),
@@ -181,7 +180,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
       await test.step('the page that a link opens', async () => {
         await page.goto(link.url);
-        const photo = page.getByRole('button', { name: /^Damage: Wet carton/ });
+        const photo = button(page, /^Damage: Wet carton/);
         await expect(photo).toBeVisible();
         await expectAccessible(page);
         await photo.press('Enter');

@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { teamAt } from '../../dev/demo/accounts';
 import { createOrganisation, plainPicture } from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
+import { download, expect, pickWithoutCamera, signIn, test } from './fixtures';
 import {
-  expect,
-  expectAccessible,
-  pickWithoutCamera,
-  signIn,
-  test,
-} from './fixtures';
-import { button, field, words } from './support/dock';
-import { downloadOpenReport, password, row, tab } from './support/office';
+  button,
+  field,
+  password,
+  radio,
+  row,
+  tab,
+  words,
+} from './support/locators';
 
 async function finishSigningUp(page, account) {
   await field(page, 'Display name').fill(account.displayName);
@@ -33,7 +35,6 @@ test.describe(() => {
     await test.step('sign up through the mailbox and found the organisation', async () => {
       await page.goto('/');
       await field(page, 'E-mail address').fill(admin.email);
-      await expectAccessible(page);
       await button(page, 'Create account').click();
       await button(page, 'Send link').click();
       await expect(words(page, 'Check your e-mail')).toBeVisible();
@@ -50,7 +51,7 @@ test.describe(() => {
       await field(page, 'Step name').fill('Reefer unit');
       await button(page, 'Add tag').click();
       await field(page, 'Label').fill('Set point');
-      await page.getByRole('radio', { name: 'Number' }).click();
+      await radio(page, 'Number').click();
       await button(page, 'Save').click();
       await row(page, 'Move Reefer unit').click();
       await button(page, 'To the top').click();
@@ -71,7 +72,7 @@ test.describe(() => {
       await button(page, 'Users').click();
       await button(page, 'Invite').click();
       await field(page, 'E-mail address').fill(viewer.email);
-      await page.getByRole('radio', { name: 'Viewer' }).click();
+      await radio(page, 'Viewer').click();
       await button(page, 'Send').click();
       await button(page, 'Back').click();
     });
@@ -94,12 +95,12 @@ test.describe(() => {
       const office = await openOtherDevice();
       await office.goto((await site.mailbox.nextMailTo(viewer.email)).link);
       await expect(words(office, 'Join Harbour Reefers')).toBeVisible();
-      await expectAccessible(office);
       await finishSigningUp(office, viewer);
       await tab(office, 'Reports').click();
       await row(office, 'R1 Cold chain').click();
 
-      const { text } = await downloadOpenReport(office);
+      const { bytes } = await download(button(office, 'Download'));
+      const { text } = await readPdf(bytes);
       for (const part of [
         'Reefer unit',
         'Set point -18.5',
@@ -179,7 +180,7 @@ test('people who already have an account join by their invitation', async ({
   await test.step('one signs in and gives the code', async () => {
     const { code } = await hire(former.viewer);
     await signIn(page, former.viewer);
-    await page.getByRole('radio', { name: 'Join with a code' }).click();
+    await radio(page, 'Join with a code').click();
     await field(page, 'Invite code').fill('mistyped');
     await button(page, 'Join organisation').click();
     await expect(page.getByRole('alert')).toContainText(

@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
-import { expect, expectAccessible, signIn, test } from './fixtures';
-import { button, field, words } from './support/dock';
+import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import { button, field, row, words } from './support/locators';
 
 const LIST = [
   'Bookings, week 2',
@@ -15,13 +13,10 @@ test('an office corrects a booking list, imports it once, and exports what it fi
   page,
   org,
 }) => {
-  const action = async (name: string) => {
-    await button(page, 'List actions').click();
-    await page.getByRole('button', { name }).click();
-  };
   await org.draft({ reference: 'EX-3 Durban' });
   await signIn(page, org.operator);
-  await action('Import a booking list');
+  await button(page, 'List actions').click();
+  await row(page, 'Import a booking list').click();
 
   await test.step('pasted rows with faults are named, and cannot be imported', async () => {
     await field(page, 'Or paste rows from a spreadsheet').fill(
@@ -64,22 +59,16 @@ test('an office corrects a booking list, imports it once, and exports what it fi
     await expectAccessible(page);
     expect((await org.admin.call('listShipments', {})).items).toHaveLength(1);
     await button(page, 'Import 2 shipments').click();
-    await expect(page.getByRole('button', { name: /^EX-/ })).toHaveText([
-      /^EX-1/,
-      /^EX-2/,
-      /^EX-3/,
-    ]);
+    await expect(button(page, /^EX-/)).toHaveText([/^EX-1/, /^EX-2/, /^EX-3/]);
   });
 
   await test.step('the export holds what the search found, zeros and all', async () => {
     await page.getByLabel('Search shipments', { exact: true }).fill('4471');
-    await expect(page.getByRole('button', { name: /^EX-/ })).toHaveCount(1);
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      action('Export this list'),
-    ]);
-    expect(download.suggestedFilename()).toMatch(/^Shipments [\d-]+\.csv$/);
-    const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
+    await expect(button(page, /^EX-/)).toHaveCount(1);
+    await button(page, 'List actions').click();
+    const { name, bytes } = await download(row(page, 'Export this list'));
+    expect(name).toMatch(/^Shipments [\d-]+\.csv$/);
+    const lines = String(bytes).split('\r\n');
     expect(lines.slice(1)).toEqual([
       expect.stringMatching(/^EX-1 São Paulo,CSQU3054383,RTM4471,'000123,/),
       '',

@@ -1,14 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
 import {
-  button,
-  captureAddress,
-  expectStored,
-  field,
-  words,
-} from './support/dock';
+  expect,
+  expectAccessible,
+  goWithinApp,
+  pickPhotos,
+  signIn,
+  test,
+} from './fixtures';
+import { button, field, words } from './support/locators';
+import { captureAddress, expectStored } from './support/photos';
 
 const jpeg = (width: number, height: number) =>
   plainPicture(width, height).jpeg().toBuffer();
@@ -38,7 +40,7 @@ test('Acceptance check 12: Camera permission', async ({
   });
 
   await test.step('Settings says how to allow it', async () => {
-    await page.goto(address);
+    await goWithinApp(page, address);
     await button(page, 'Settings').click();
     await expect(page.getByText('set Camera to Allow')).toBeVisible();
     await aimCamera(await jpeg(640, 480));

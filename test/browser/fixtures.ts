@@ -15,22 +15,30 @@ import { filmOf } from './support/camera-feed';
 import { watchForFaults } from './support/watch-page';
 
 export {
-  expectAccessible,
+  download,
+  goWithinApp,
   pickPhotos,
   pickWithoutCamera,
   signIn,
 } from './support/actions';
+export { expectAccessible } from './support/axe';
 export { expect };
 
 const DISABLED_FEATURES = [
   // Every new window would load these two, at half a second of CPU, for an address bar that nobody sees.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each test has a profile of its own, so a process started ahead for the last one is wasted.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, so it repeats those that matter here.
+  'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
+  'LensOverlay',
   'MediaRouter',
+  'OptimizationHints',
   'PaintHolding',
+  'PreconnectToSearch',
 ];
 
 interface Fixtures {

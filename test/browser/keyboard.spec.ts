@@ -2,7 +2,11 @@ import type { Locator } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 
-test.use({ viewport: { width: 1440, height: 900 }, permissions: ['camera'] });
+test.use({
+  viewport: { width: 1440, height: 900 },
+  permissions: ['camera'],
+  reducedMotion: 'no-preference',
+});
 
 /** More presses of Tab than this mean that the focus was left in the wrong place. */
 const MOST_TABS = 20;

@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { drawDoors, photograph } from '../../dev/pictures';
 import { readPdf } from '../support/read-pdf';
-import { expect, pickWithoutCamera, signIn, test } from './fixtures';
-import { button, field } from './support/dock';
+import { download, expect, pickWithoutCamera, signIn, test } from './fixtures';
+import { button, field } from './support/locators';
 
 test('an operator photographs a container, has its number read, finds it again and gets the PDF', async ({
   page,
@@ -40,7 +38,7 @@ test('an operator photographs a container, has its number read, finds it again a
   });
 
   await test.step('find it by part of that number', async () => {
-    const cards = page.getByRole('button', { name: /^EX-/ });
+    const cards = button(page, /^EX-/);
     await button(page, 'Back').click();
     await expect(cards).toHaveCount(2);
     await page.getByLabel('Search shipments', { exact: true }).fill('5438');
@@ -54,14 +52,8 @@ test('an operator photographs a container, has its number read, finds it again a
     await expect(
       page.getByRole('document', { name: /photo report/ }),
     ).toContainText('EX-2 Busan');
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      button(page, 'Download').click(),
-    ]);
-    const { text, pages } = await readPdf(
-      await readFile(await download.path()),
-      { withImages: true },
-    );
+    const { bytes } = await download(button(page, 'Download'));
+    const { text, pages } = await readPdf(bytes, { withImages: true });
     expect(text).toMatch(/Demo Operator .*Container number CSQU ?305438 ?3/);
     const shapes = pages.flatMap(({ images }) =>
       images.map(({ width, height }) => width / height),

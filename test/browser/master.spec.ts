@@ -1,12 +1,12 @@
-import { expect, expectAccessible, signIn, test } from './fixtures';
 import {
-  button,
-  expectStored,
-  field,
-  taggingAddress,
-  words,
-} from './support/dock';
-import { row } from './support/office';
+  expect,
+  expectAccessible,
+  goWithinApp,
+  signIn,
+  test,
+} from './fixtures';
+import { button, field, radio, row, words } from './support/locators';
+import { expectStored, taggingAddress } from './support/photos';
 
 const storedSteps = async org => (await org.admin.call('listSteps', {})).items;
 
@@ -26,7 +26,7 @@ test('Acceptance check 6: Title item', async ({ page, org }) => {
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/settings/master');
 
-  await page.goto(taggingAddress(photo));
+  await goWithinApp(page, taggingAddress(photo));
   await expect(page.getByRole('heading', heading)).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveAccessibleName(
     'Container number',
@@ -71,7 +71,6 @@ test('an admin reorders steps by drag and by keyboard', async ({
       'Seal',
       'Empty container',
     ]);
-  await expectAccessible(page);
 
   await test.step('a move that fails is undone, and says so', async () => {
     await page.context().route('**/steps/order', route => route.abort());
@@ -96,7 +95,7 @@ test('an admin changes and deletes a step, and what was recorded stays', async (
   await button(page, 'Done').click();
   await button(page, 'Save').click();
   await expect(words(page, 'Label is required')).toBeVisible();
-  await page.getByRole('radio', { name: 'Container #' }).click();
+  await radio(page, 'Container #').click();
   await page.getByRole('switch', { name: 'Required' }).click();
 
   await test.step('the preview checks values as the real form does', async () => {
@@ -108,7 +107,7 @@ test('an admin changes and deletes a step, and what was recorded stays', async (
   });
 
   await row(page, 'Packages').click();
-  await page.getByRole('radio', { name: 'Text' }).click();
+  await radio(page, 'Text').click();
   await button(page, 'Save').click();
   await expect(page.getByText('cannot change its kind')).toBeVisible();
   await button(page, 'Delete tag').click();
@@ -124,7 +123,7 @@ test('an admin changes and deletes a step, and what was recorded stays', async (
   await button(page, 'Delete').click();
   await expect(row(page, '3. Seal')).toBeVisible();
 
-  await page.goto(`/shipments/${shipment.id}`);
+  await goWithinApp(page, `/shipments/${shipment.id}`);
   await expect(page.getByRole('group', { name: 'Stowing' })).toContainText(
     '007',
   );

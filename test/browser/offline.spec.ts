@@ -1,13 +1,14 @@
 import { drawCartonLabel, drawSeal, photograph } from '../../dev/pictures';
 import { plainPicture } from '../support/organisation';
-import { expect, pickWithoutCamera, signIn, test } from './fixtures';
 import {
-  button,
-  captureAddress,
-  expectStored,
-  field,
-  words,
-} from './support/dock';
+  expect,
+  goWithinApp,
+  pickWithoutCamera,
+  signIn,
+  test,
+} from './fixtures';
+import { button, field, words } from './support/locators';
+import { captureAddress, expectStored } from './support/photos';
 
 const RECOGNITION_FILE = /\.(onnx|wasm|txt)$/;
 
@@ -22,7 +23,7 @@ test('Acceptance check 8: Offline capture', async ({
   const shipment = await org.draft();
   await aimCamera(await plainPicture(800, 600).jpeg().toBuffer());
   await signIn(page, org.operator, `/shipments/${shipment.id}`);
-  const capture = page.getByRole('button', { name: /^Capture/ }).first();
+  const capture = button(page, /^Capture/).first();
   await capture.click();
   await expect(button(page, 'Take photo')).toBeEnabled();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -85,11 +86,11 @@ test('after a reload without a connection, text and codes are read from first us
   await expect(page).toHaveURL(/tags$/);
   await page.reload();
   await button(page, 'Read text').click();
-  await page.getByRole('button', { name: /^SL ?482913$/ }).click();
+  await button(page, /^SL ?482913$/).click();
   await button(page, 'Save').click();
   await expect(page).toHaveURL(`/shipments/${shipment.id}`);
 
-  await page.goto(captureAddress(shipment, org.stepId('Loading')));
+  await goWithinApp(page, captureAddress(shipment, org.stepId('Loading')));
   await pickWithoutCamera(
     page,
     await photograph(

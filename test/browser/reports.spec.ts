@@ -1,12 +1,14 @@
 import { plainPicture } from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
 import {
+  download,
   expect,
-  expectAccessible,
+  goWithinApp,
   pickWithoutCamera,
   signIn,
   test,
 } from './fixtures';
-import { downloadOpenReport } from './support/office';
+import { button, radio } from './support/locators';
 
 const createTemplate = org =>
   org.admin.call('createTemplate', {
@@ -35,15 +37,15 @@ test('Acceptance check 9: Report output', async ({
   await page.getByRole('button', { name: 'Generate Customer report' }).click();
   const sheet = page.getByRole('dialog');
   await sheet.getByLabel('Search shipments', { exact: true }).fill('sl12');
-  await expect(sheet.getByRole('button', { name: /^R\d/ })).toHaveCount(1);
+  await expect(button(sheet, /^R\d/)).toHaveCount(1);
   await sheet.getByRole('button', { name: 'R1' }).click();
   await expect(
     page.getByRole('document', { name: /R1 photo report/ }),
   ).toContainText('SL1234');
-  await expectAccessible(page);
 
-  const { fileName, text } = await downloadOpenReport(page);
-  expect(fileName).toMatch(/^R1 photo report .*\.pdf$/);
+  const pdf = await download(button(page, 'Download'));
+  const { text } = await readPdf(pdf.bytes);
+  expect(pdf.name).toMatch(/^R1 photo report .*\.pdf$/);
   // Nothing stands between the first two labels, or between the third and the page's footer.
   expect(text).toContain(
     `${org.operator.displayName} Taken 1 Jan 2027, 09:30 Container number Seal number SL1234 Booking number R1`,
@@ -58,10 +60,11 @@ test('Acceptance check 9: Report output', async ({
     await expect(desk.getByRole('document', { name: /^R1/ })).toContainText(
       'SL1234',
     );
-    await desk.getByRole('button', { name: /R1 Customer report/ }).click();
+    await button(desk, /R1 Customer report/).click();
 
-    expect((await downloadOpenReport(desk)).text).toBe(text);
-    await expect(desk.getByRole('button', { name: /Generate/ })).toHaveCount(0);
+    const { bytes } = await download(button(desk, 'Download'));
+    expect(bytes.equals(pdf.bytes)).toBe(true);
+    await expect(button(desk, /Generate/)).toHaveCount(0);
   });
 });
 
@@ -89,9 +92,9 @@ test('a report waits for the photo that is still on its way, and survives a lost
     `/shipments/${id}/capture/${org.stepId('Empty container')}`,
   );
   await pickWithoutCamera(page, await plainPicture().jpeg().toBuffer());
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(page, 'Save').click();
 
-  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await button(page, 'Report').click();
   await page.getByRole('button', { name: 'Generate Customer report' }).click();
   await expect(page.getByRole('dialog')).toContainText(
     '1 photo not uploaded yet',
@@ -118,7 +121,7 @@ test('an admin builds a template beside its preview, changes it and deletes it',
   page,
   org,
 }) => {
-  const press = name => page.getByRole('button', { name, exact: true }).click();
+  const press = name => button(page, name).click();
   const stored = async () => (await org.admin.call('listTemplates', {})).items;
   await signIn(page, org.admin, '/reports');
   await expect(page.getByText('Create a template in Settings')).toBeVisible();
@@ -137,13 +140,12 @@ test('an admin builds a template beside its preview, changes it and deletes it',
     await page.getByRole('checkbox', { name }).click();
   await press('Done');
   await page.getByLabel(/Move Condition/).press('ArrowUp');
-  await page.getByRole('radio', { name: '3 photos per row' }).click();
+  await radio(page, '3 photos per row').click();
   await expect(
     page.getByRole('img', {
       name: 'Cargo survey: 3 photos per row, with Condition, Packages',
     }),
   ).toBeVisible();
-  await expectAccessible(page);
   await press('Save');
 
   await expect(
@@ -156,11 +158,11 @@ test('an admin builds a template beside its preview, changes it and deletes it',
     photosPerRow: 3,
   });
 
-  await page.goto('/settings/templates');
-  await page.getByRole('button', { name: /^Claim/ }).click();
-  await page.getByRole('radio', { name: '1 photo per row' }).click();
+  await goWithinApp(page, '/settings/templates');
+  await button(page, /^Claim/).click();
+  await radio(page, '1 photo per row').click();
   await press('Save');
-  await page.getByRole('button', { name: /^Claim.*1 photo per row/ }).click();
+  await button(page, /^Claim.*1 photo per row/).click();
   expect(await stored()).toEqual([{ ...template, photosPerRow: 1 }]);
 
   await press('Delete template');

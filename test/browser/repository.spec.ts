@@ -1,13 +1,9 @@
-import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { plainPicture } from '../support/organisation';
-import { expect, expectAccessible, signIn, test } from './fixtures';
+import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import { button } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const tilesOf = (page: Page) => button(page, /\. (Taken|Imported) /);
 
 test('an office finds a photo by number, step, user and day, also after a reload and offline', async ({
@@ -47,7 +43,6 @@ test('an office finds a photo by number, step, user and day, also after a reload
     'Tue 11 March 2025',
     'Mon 10 March 2025',
   ]);
-  await expectAccessible(page);
 
   await choose('User', /admin/i);
   await expect(days).toHaveText(['Today']);
@@ -125,7 +120,6 @@ test('an office leafs through a shipment, zooms in on the original and downloads
     page.getByText('Container number check digit does not match'),
   ).toBeVisible();
   await expect(button(page, 'Edit tags')).toBeVisible();
-  await expectAccessible(page);
 
   const sharpened = page.waitForResponse(`**${doors.originalUrl}`);
   await picture.dblclick();
@@ -136,17 +130,9 @@ test('an office leafs through a shipment, zooms in on the original and downloads
   await page.keyboard.press('-');
   await expectZoom(3);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download original').click(),
-  ]);
-  expect(download.suggestedFilename()).toBe(
-    'R1-Container-doors-Taken-10-Mar-2025-09-30.png',
-  );
-  const hash = createHash('sha256').update(
-    await readFile(await download.path()),
-  );
-  expect(hash.digest('hex')).toBe(doors.sha256);
+  const original = await download(button(page, 'Download original'));
+  expect(original.name).toBe('R1-Container-doors-Taken-10-Mar-2025-09-30.png');
+  expect(original.bytes.equals(bytes)).toBe(true);
 
   // While the photo is enlarged, the arrow keys move about in it.
   await picture.dblclick();
@@ -165,4 +151,39 @@ test('an office leafs through a shipment, zooms in on the original and downloads
 
   await button(page, 'Open shipment R1').click();
   await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+});
+
+test('the office finds a carton by a number that nobody tagged, and copies its hash', async ({
+  page,
+  context,
+  org,
+}) => {
+  const shipment = await org.draft();
+  await org.upload(shipment, { step: 'Seal' });
+  const carton = await org.upload(shipment, {
+    origin: 'camera',
+    ocrText: 'SHIP TO SINGAPORE\nOrder P0-771204',
+  });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, org.viewer, '/repository');
+
+  const tiles = tilesOf(page);
+  await expect(tiles).toHaveCount(2);
+  await page.getByRole('searchbox', { name: 'printed text' }).fill('po 7712');
+  await expect(tiles).toHaveCount(1);
+  await tiles.click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Found in the photo' }),
+  ).toBeVisible();
+  await expect(page.getByText('P0-7712', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Text in the photo' }).click();
+  await expect(page.getByText('SHIP TO SINGAPORE')).toBeVisible();
+  for (const fact of ['No tags on this photo', 'Taken', 'Received', 'Camera'])
+    await expect(page.getByText(fact, { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Copy SHA-256' }).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(carton.sha256);
 });

@@ -1,13 +1,7 @@
 import { drawCartonLabel, photograph } from '../../dev/pictures';
 import { expect, expectAccessible, signIn, test } from './fixtures';
-import {
-  button,
-  captureAddress,
-  expectStored,
-  field,
-  taggingAddress,
-  words,
-} from './support/dock';
+import { button, field, words } from './support/locators';
+import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
 const label = async (content: string, format = 'QRCode') =>
   photograph(await drawCartonLabel({ content, format }));
@@ -83,7 +77,7 @@ test('a second tap fills no second field, and does not go on from Save to Submit
   await signIn(page, org.operator, `/shipments/${shipment.id}`);
   const submit = await button(page, 'Submit').boundingBox();
   const tap = () => page.mouse.click(submit.x + 20, submit.y + 20);
-  await page.getByRole('button', { name: /^Photo 1/ }).click();
+  await button(page, /^Photo 1/).click();
 
   await button(page, 'Scan QR').click();
   await button(page, 'S4').dblclick();

@@ -1,10 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { expect, expectAccessible, signIn, test } from './fixtures';
-
-const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+import { button, field, radio, words } from './support/locators';
 
 test('Acceptance check 1: Valid container number', async ({ page, org }) => {
   await signIn(page, org.operator);
@@ -23,7 +18,6 @@ test('Acceptance check 1: Valid container number', async ({ page, org }) => {
   await expect(button(page, /^R1/)).toContainText(
     /CSQU3054383.*Draft.*0 photos/,
   );
-  await expectAccessible(page);
   await expect
     .poll(async () => (await org.viewer.call('listShipments', {})).items)
     .toMatchObject([{ reference: 'R1', containerNo: 'CSQU3054383' }]);
@@ -168,7 +162,7 @@ test.describe('on a desk', () => {
     await search.pressSequentially('sl 12');
     await expect(cards).toHaveText(/^R1.*Seal SL1234/);
     await expect(page.getByRole('heading', { name: 'R1' })).toBeVisible();
-    await page.getByRole('radio', { name: 'Draft' }).press('Space');
+    await radio(page, 'Draft').press('Space');
     await cards.click();
     await expect(page).toHaveURL(`/shipments/${id}?q=sl%2012&status=draft`);
 
@@ -176,7 +170,7 @@ test.describe('on a desk', () => {
     await expect(search).toHaveValue('sl 12');
     await page.goBack();
     await expect(page).toHaveURL('/shipments?q=sl%2012&status=draft');
-    await page.getByRole('radio', { name: 'Closed' }).click();
+    await radio(page, 'Closed').click();
     await button(page, 'Show all shipments').click();
     await expect(cards).toHaveCount(2);
   });
@@ -223,8 +217,43 @@ test("a submitted shipment's card counts the steps that it had, and a draft's th
 
   await signIn(page, org.viewer);
 
-  await expect(page.getByRole('button', { name: /^R\d/ })).toHaveText([
+  await expect(button(page, /^R\d/)).toHaveText([
     /R2.*0 of 6 steps/,
     /R1.*2 of 5 steps/,
+  ]);
+});
+
+test("an admin closes the day's shipments that they were shown, and no other", async ({
+  page,
+  org,
+}) => {
+  async function submit(reference: string) {
+    const { id } = await org.completeDraft();
+    await org.operator.call('updateShipment', { id, reference });
+    await org.operator.call('submitShipment', { id });
+  }
+  // Somewhere far from midnight, so that the day does not end during the test.
+  const hour = new Date().getUTCHours();
+  await org.admin.call('updateOrganisation', {
+    timeZone: hour >= 6 && hour < 18 ? 'UTC' : 'Pacific/Auckland',
+  });
+  await Promise.all(['EX-1', 'EX-2', 'In doubt'].map(submit));
+  await signIn(page, org.admin);
+
+  await button(page, 'List actions').click();
+  await button(page, /^Close a day/).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await page.getByRole('checkbox', { name: /In doubt/ }).click();
+  await button(page, 'Close 2 shipments').click();
+  await expect(page.getByRole('dialog')).toContainText('Closing is final');
+  await submit('Just in');
+  await button(page, 'Close').click();
+
+  await expect(words(page, '2 shipments closed')).toBeVisible();
+  await expect(button(page, /^EX-/)).toHaveText([/Closed/, /Closed/]);
+  const open = await org.admin.call('listShipments', { status: 'submitted' });
+  expect(open.items).toMatchObject([
+    { reference: 'Just in' },
+    { reference: 'In doubt' },
   ]);
 });

@@ -1,14 +1,15 @@
 import { drawBookingSheet, drawDoors, photograph } from '../../dev/pictures';
 import { plainPicture } from '../support/organisation';
-import { expect, expectAccessible, pickPhotos, signIn, test } from './fixtures';
 import {
-  button,
-  captureAddress,
-  expectStored,
-  field,
-  taggingAddress,
-  words,
-} from './support/dock';
+  expect,
+  expectAccessible,
+  goWithinApp,
+  pickPhotos,
+  signIn,
+  test,
+} from './fixtures';
+import { button, field, words } from './support/locators';
+import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
 test('Acceptance check 3: Duplicate seal', async ({ page, org }) => {
   const shipment = await org.draft();
@@ -77,7 +78,7 @@ test('Acceptance check 7: AI fill', async ({ page, org, aimCamera }) => {
       { times: 1 },
     );
     await aimCamera(await doors('CSQU3054383'));
-    await page.goto(captureAddress(shipment, step.id));
+    await goWithinApp(page, captureAddress(shipment, step.id));
     await button(page, 'Take photo').click();
     await Promise.all([
       page.waitForRequest('**/api/ai-ocr'),

@@ -8,7 +8,8 @@ import {
   signIn,
   test,
 } from './fixtures';
-import { button, expectStored, words } from './support/dock';
+import { button, words } from './support/locators';
+import { expectStored } from './support/photos';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -143,9 +144,7 @@ test('uploaded photos show offline, and after signing out nothing of them is lef
   await test.step('a photo is uploaded without having been shown since', async () => {
     const second = await context.newPage();
     await second.goto(`/shipments/${shipment.id}`);
-    await expect(
-      second.getByRole('button', { name: /^Photo 1/ }),
-    ).toBeVisible();
+    await expect(button(second, /^Photo 1/)).toBeVisible();
     await context.setOffline(true);
     await addFromGallery(
       second,

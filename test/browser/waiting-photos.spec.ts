@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, pickWithoutCamera, signIn, test } from './fixtures';
-import { button } from './support/dock';
+import { button } from './support/locators';
 
 async function isRed(tile: Locator) {
   const { r, g } = (await sharp(await tile.screenshot()).stats()).dominant;
@@ -33,7 +33,7 @@ test('a queued photo shows as a small upright copy, which stays until the server
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await page.getByRole('link', { name: 'Repository' }).click();
-  const tile = page.getByRole('button', { name: /^Loading\. Imported/ });
+  const tile = button(page, /^Loading\. Imported/);
   await expect(tile.locator('img')).toHaveJSProperty('naturalWidth', 300);
 
   letUploadGo();

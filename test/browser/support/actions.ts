@@ -1,4 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Opens an address and signs in on the way there. */
@@ -13,6 +14,27 @@ export async function signIn(
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(emailField).toBeHidden();
+}
+
+/** As the browser's Forward button would, which spares loading the website again. */
+export function goWithinApp(page: Page, address: string) {
+  return page.evaluate(to => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+}
+
+/** Presses a control that downloads a file. */
+export async function download(control: Locator) {
+  const [file] = await Promise.all([
+    control.page().waitForEvent('download'),
+    control.click(),
+  ]);
+  return {
+    url: file.url(),
+    name: file.suggestedFilename(),
+    bytes: await readFile(await file.path()),
+  };
 }
 
 /** Presses a control that opens the file chooser, and chooses these JPEGs. */
@@ -34,21 +56,4 @@ export async function pickPhotos(control: Locator, ...photos: Buffer[]) {
 export async function pickWithoutCamera(page: Page, photo: Buffer) {
   await expect(page.getByText('Camera permission is off')).toBeVisible();
   await pickPhotos(page.getByRole('button', { name: 'Gallery' }), photo);
-}
-
-/** Checks the page as it stands against WCAG 2.2 AA. */
-export async function expectAccessible(page: Page) {
-  // Sending axe to a page that has it already would take longer than the check.
-  const axeSource = (await page.evaluate('!!window.axe')) ? ';' : undefined;
-  const { violations } = await new AxeBuilder({ page, axeSource })
-    // There are no frames, so axe needs no second window to gather their results in.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html}`),
-    ),
-  ).toEqual([]);
 }

@@ -1,16 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { TestOrganisation } from '../../support/organisation';
-
-export const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-/** Only what is on the screen in front: those under it stay in the page. */
-export const words = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 export const captureAddress = (shipment: { id: string }, stepId: string) =>
   `/shipments/${shipment.id}/capture/${stepId}`;

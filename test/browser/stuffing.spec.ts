@@ -1,12 +1,7 @@
 import { drawDoors, drawSeal, photograph } from '../../dev/pictures';
 import { expect, expectAccessible, signIn, test } from './fixtures';
-import {
-  button,
-  captureAddress,
-  expectStored,
-  field,
-  words,
-} from './support/dock';
+import { button, field, words } from './support/locators';
+import { captureAddress, expectStored } from './support/photos';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -117,43 +112,4 @@ test('without signal, the next container starts in one tap, and a used seal is w
   await field(page, 'Seal number').fill('SL0007');
   await expect(warning(old.reference)).toBeVisible();
   await expect(button(page, 'Save')).toBeEnabled();
-});
-
-test("an admin closes the day's shipments that they were shown, and no other", async ({
-  page,
-  org,
-}) => {
-  async function submit(reference: string) {
-    const { id } = await org.completeDraft();
-    await org.operator.call('updateShipment', { id, reference });
-    await org.operator.call('submitShipment', { id });
-  }
-  // Somewhere far from midnight, so that the day does not end during the test.
-  const hour = new Date().getUTCHours();
-  await org.admin.call('updateOrganisation', {
-    timeZone: hour >= 6 && hour < 18 ? 'UTC' : 'Pacific/Auckland',
-  });
-  await Promise.all(['EX-1', 'EX-2', 'In doubt'].map(submit));
-  await signIn(page, org.admin);
-
-  await button(page, 'List actions').click();
-  await page.getByRole('button', { name: /^Close a day/ }).click();
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
-  await page.getByRole('checkbox', { name: /In doubt/ }).click();
-  await expectAccessible(page);
-  await button(page, 'Close 2 shipments').click();
-  await expect(page.getByRole('dialog')).toContainText('Closing is final');
-  await submit('Just in');
-  await button(page, 'Close').click();
-
-  await expect(words(page, '2 shipments closed')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^EX-/ })).toHaveText([
-    /Closed/,
-    /Closed/,
-  ]);
-  const open = await org.admin.call('listShipments', { status: 'submitted' });
-  expect(open.items).toMatchObject([
-    { reference: 'Just in' },
-    { reference: 'In doubt' },
-  ]);
 });

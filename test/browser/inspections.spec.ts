@@ -3,16 +3,16 @@ import { plainPicture } from '../support/organisation';
 import {
   expect,
   expectAccessible,
+  goWithinApp,
   pickWithoutCamera,
   signIn,
   test,
 } from './fixtures';
-import { button, expectStored, field, words } from './support/dock';
-import { row, tab } from './support/office';
+import { button, field, radio, row, tab, words } from './support/locators';
+import { expectStored } from './support/photos';
 
 test.use({ serviceWorkers: 'allow' });
 
-const radio = (page, name) => page.getByRole('radio', { name });
 const picture = () => plainPicture(640, 480).jpeg().toBuffer();
 
 test('an admin adds a ready-made master, and a shipment follows its hints, checks and photo counts', async ({
@@ -27,7 +27,6 @@ test('an admin adds a ready-made master, and a shipment follows its hints, check
 
   await button(page, 'Add master').click();
   await radio(page, 'Seven-point inspection').click();
-  await expectAccessible(page);
   await button(page, 'Add').click();
   await row(page, '1. Doors').click();
   await field(page, 'Hint').fill(hint);
@@ -35,7 +34,7 @@ test('an admin adds a ready-made master, and a shipment follows its hints, check
   await button(page, 'Save').click();
   await expect(row(page, '1. Doors')).toContainText('At least 2 photos');
 
-  await page.goto('/shipments/new');
+  await goWithinApp(page, '/shipments/new');
   await field(page, 'Reference').fill('IN-1');
   await row(page, 'Kind of job').click();
   await radio(page, 'Seven-point inspection').click();
@@ -56,13 +55,13 @@ test('an admin adds a ready-made master, and a shipment follows its hints, check
   await expect(doors).toContainText('Needed to submit · 1 of 2 photos');
 
   await test.step('with one master left, nobody is asked', async () => {
-    await page.goto('/settings/master');
+    await goWithinApp(page, '/settings/master');
     await radio(page, 'Seven-point inspection').click();
     await button(page, 'Archive master').click();
     await button(page, 'Archive').click();
     await expect(button(page, 'Restore Seven-point inspection')).toBeVisible();
     await expect(button(page, 'Archive master')).toBeHidden();
-    await page.goto('/shipments/new');
+    await goWithinApp(page, '/shipments/new');
     await expect(field(page, 'Reference')).toBeVisible();
     await expect(row(page, 'Kind of job')).toBeHidden();
   });
@@ -91,7 +90,6 @@ test('damage marked without signal is found at once, and survives a move to a sh
   await pickWithoutCamera(page, await picture());
   await page.getByRole('checkbox', { name: 'This photo shows damage' }).click();
   await field(page, 'Damage note').fill('Left door dented');
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(words(page, note)).toBeVisible();
 
@@ -100,7 +98,6 @@ test('damage marked without signal is found at once, and survives a move to a sh
   await expect(page).toHaveURL('/shipments?flagged=true');
   await expect(row(page, 'Doomed')).toContainText('1 damage photo');
   await expect(words(page, 'Sound')).toBeHidden();
-  await expectAccessible(page);
 
   await org.admin.call('deleteShipment', { id: doomed.id });
   await context.setOffline(false);
