@@ -136,7 +136,7 @@ export function CameraPage({
                 onGallery={onPictures && gallery.open}
               />
             )}
-            <View style={styles.foot}>
+            <View style={[styles.foot, sideways && styles.lowFoot]}>
               {tally}
               {abilities && (
                 <LensSwitch controls={controls} abilities={abilities} />
@@ -164,6 +164,12 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   fill: { flex: 1, overflow: 'hidden' },
   blink: { backgroundColor: darkTheme.colors.photoScrim },
+  // In one row, clear of the middle of a low picture.
+  lowFoot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
   foot: {
     marginTop: 'auto',
     gap: space.sm,

@@ -80,7 +80,7 @@ export function PhotoPane({
             onPress={onMove}
           />
           <Button
-            kind="plain"
+            kind="plainDestructive"
             icon="trash-can-outline"
             label="Delete"
             onPress={onDelete}

@@ -138,7 +138,7 @@ export function TagEditor({
       width={sideBySide ? 'full' : 'readable'}
       scroll={false}
     >
-      <View style={styles.panes}>
+      <View style={[styles.fill, sideBySide && styles.panes]}>
         {sideBySide && photoPane}
         <View style={[styles.fill, sideBySide && styles.tagsBeside]}>
           {toolsPinned && toolsOnTop}
@@ -176,7 +176,7 @@ export function TagEditor({
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flexDirection: 'row', paddingTop: space.sm },
   tools: { marginHorizontal: space.lg, marginBottom: space.lg },
   fill: { flex: 1 },
   tagsBeside: { maxWidth: size.sheet },
