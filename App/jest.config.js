@@ -7,8 +7,6 @@ module.exports = {
   // Workers would each translate React Native for themselves.
   maxWorkers: 1,
   testTimeout: 120_000,
-  // The app's cache of replies leaves timers of a minute behind.
-  forceExit: true,
   cacheDirectory: '<rootDir>/node_modules/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
@@ -19,16 +17,7 @@ module.exports = {
     '^@app/(.*)$': '<rootDir>/App/app/$1',
   },
   transform: {
-    'node_modules/(?!@?react-native/).+\\.(js|ts|tsx)$':
-      '<rootDir>/test/phone/transform-library.cjs',
-    '^.+\\.(js|ts|tsx)$': [
-      'babel-jest',
-      {
-        configFile: require.resolve('./babel.config.js'),
-        // Metro does this for the screens, which are imported lazily.
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
+    '^.+\\.(js|ts|tsx)$': require.resolve('./jest.transform.js'),
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

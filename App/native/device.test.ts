@@ -17,7 +17,10 @@ import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 import sharp from 'sharp';
 
 import { scanCodesInImageAsync } from '../../test/phone/doubles/barcode-scanner';
-import { changeConnection } from '../../test/phone/doubles/connection';
+import {
+  answerProbes,
+  changeConnection,
+} from '../../test/phone/doubles/connection';
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
@@ -307,10 +310,7 @@ describe('documents', () => {
 });
 
 test('the phone is online exactly when our own server answers', async () => {
-  const answer = body => async () => new Response(body);
-  const probe = jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(answer('{"status":"ok"}'));
+  const probe = answerProbes();
   const onChange = jest.fn();
   const expectOnline = online =>
     waitFor(() => expect(onChange).toHaveBeenLastCalledWith(online));
@@ -322,11 +322,11 @@ test('the phone is online exactly when our own server answers', async () => {
   changeConnection({ isInternetReachable: false });
   await expectOnline(true);
 
-  probe.mockImplementation(answer('<h1>Sign in to Wi-Fi</h1>'));
+  answerProbes('<h1>Sign in to Wi-Fi</h1>');
   changeConnection({ isInternetReachable: true });
   await expectOnline(false);
 
-  probe.mockImplementation(answer('{"status":"ok"}'));
+  answerProbes();
   changeConnection({ type: 'cellular' });
   await expectOnline(true);
 

@@ -5,6 +5,7 @@ import type { CreateBackend } from '@app/data/connection';
 import { useDevice } from '@app/device';
 
 import { type AppStore, openStore } from './openStore';
+import { serverCache } from './serverCache';
 
 interface Props {
   createBackend: CreateBackend;
@@ -23,13 +24,20 @@ export function StoreProvider({
   const [opened, setOpened] = useState<AppStore | Error>();
 
   useEffect(() => {
-    openStore(device, createBackend).then(setOpened, (cause: unknown) =>
+    const opening = openStore(device, createBackend);
+    opening.then(setOpened, (cause: unknown) =>
       setOpened(
         new Error('The data stored on this device could not be read', {
           cause,
         }),
       ),
     );
+    // Each reply that no screen shows any more has a timer, which would keep the store alive.
+    return () =>
+      void opening.then(
+        store => store.dispatch(serverCache.util.resetApiState()),
+        () => undefined,
+      );
   }, [device, createBackend]);
 
   if (opened instanceof Error) throw opened;
