@@ -20,10 +20,11 @@ test('an office corrects a booking list, imports it once, and exports what it fi
 
   await test.step('pasted rows with faults are named, and cannot be imported', async () => {
     await field(page, 'Or paste rows from a spreadsheet').fill(
-      LIST.replaceAll(';', '\t').replace('RTM4472', '1.23E+11'),
+      LIST.replace('RTM4472;', '1.23E+11;7').replaceAll(';', '\t'),
     );
     await expect(words(page, 'Row 4')).toBeVisible();
     await expect(page.getByText(/^“1.23E\+11”.*spreadsheet/)).toBeVisible();
+    await expect(page.getByText(/^“7”: Seal number/)).toBeVisible();
     await expect(button(page, 'Import')).toBeDisabled();
     await expectAccessible(page);
   });

@@ -9,6 +9,7 @@ import {
   signIn,
   test,
 } from './fixtures';
+import { takeAnotherPhoto } from './support/actions';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
 
@@ -65,18 +66,24 @@ test('an operator shoots several photos, retakes one and goes on to the next ste
   const several = page.getByRole('switch', { name: 'Several photos' });
   await expect(several).not.toBeChecked();
   await several.click();
-  await button(page, 'Take photo').click();
-  await button(page, 'Take photo').click();
+  // Two taps with no pause at all, which a busy machine could not promise of a mouse.
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await button(page, 'Take photo').evaluate((shutter: HTMLElement) => {
+    shutter.click();
+    shutter.click();
+  });
+  await takeAnotherPhoto(page);
   await expect(words(page, '2 photos saved')).toBeVisible();
   await expectStored(org, shipment).toHaveLength(2);
   const [second, first] = (await org.admin.call('listPhotos', {})).items;
   await expectAccessible(page);
 
   await page.getByRole('switch', { name: 'Retake' }).click();
-  await button(page, 'Take photo').click();
+  await takeAnotherPhoto(page);
   await button(page, 'Next step').click();
   await expect(page).toHaveURL(captureAddress(shipment, org.stepId('Seal')));
-  await button(page, 'Take photo').click();
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('Seal');
+  await takeAnotherPhoto(page);
   await expectStored(org, shipment).toMatchObject([
     { id: first.id, origin: 'camera', width: 1600, height: 1200 },
     {

@@ -111,9 +111,9 @@ test('damage marked without signal is found at once, and survives a move to a sh
 
   await button(page, 'Back').click();
   await tab(page, 'Repository').click();
-  await expect(row(page, 'Loading')).toBeVisible();
+  await expect(row(page, 'Sound. Loading')).toBeVisible();
   await filter.click();
-  await expect(row(page, 'Loading')).toBeHidden();
-  await row(page, 'Arrival.*Damage').click();
+  await expect(row(page, 'Sound. Loading')).toBeHidden();
+  await button(page, /\. Arrival.*Damage/).click();
   await expect(words(page, note)).toBeVisible();
 });

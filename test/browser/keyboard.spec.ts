@@ -67,7 +67,7 @@ test('an operator goes from signing in to the PDF by keyboard alone', async ({
     await press('More');
     await expect(named('button', 'Dismiss')).toBeFocused();
     await keyboard.press('Shift+Tab');
-    await expect(named('button', /^Export evidence/)).toBeFocused();
+    await expect(named('button', 'Delete')).toBeFocused();
     await keyboard.press('Tab');
     await expect(named('button', 'Dismiss')).toBeFocused();
     await keyboard.press('Escape');

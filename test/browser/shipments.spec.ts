@@ -1,5 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { expect, expectAccessible, signIn, test } from './fixtures';
 import { button, field, radio, words } from './support/locators';
+
+/** Neither on the shipment's screen nor under More. */
+async function expectNotOffered(page: Page, actions: RegExp) {
+  await expect(button(page, actions)).toHaveCount(0);
+  await button(page, 'More').click();
+  await expect(button(page, /^History/)).toBeVisible();
+  await expect(button(page, actions)).toHaveCount(0);
+  await page.keyboard.press('Escape');
+}
 
 test('Acceptance check 1: Valid container number', async ({ page, org }) => {
   await signIn(page, org.operator);
@@ -70,6 +81,7 @@ test('Acceptance check 10: Submit gating', async ({ page, org }) => {
   );
   await button(page, 'Submit anyway').click();
   await expect(page.getByText('Shipment submitted')).toBeVisible();
+  await expect(page.getByText(/^Submitted by/)).toBeInViewport();
   expect((await org.viewer.call('getShipment', { id })).status).toBe(
     'submitted',
   );
@@ -83,7 +95,7 @@ test('Acceptance check 11: Viewer rights', async ({ page, org }) => {
 
   await button(page, /^R1/).click();
   await expect(button(page, 'Report')).toBeVisible();
-  await expect(button(page, /Capture|Edit|Delete|Submit|Add/)).toHaveCount(0);
+  await expectNotOffered(page, /Capture|Edit|Delete|Submit|Add/);
 
   await button(page, /^Photo 1 of Container doors/).click();
   await expect(page).toHaveURL(`/photos/${doors.id}?shipmentId=${id}`);
@@ -110,18 +122,20 @@ test('an admin reopens a shipment, closes it for good, and deletes another', asy
   await button(page, 'Close').click();
   await expect(dialog).toContainText('Closing is final');
   await expectAccessible(page);
-  await button(dialog, 'Close').click();
+  await button(dialog, 'Close for good').click();
   await expect(page.getByText('Shipment closed')).toBeVisible();
-  await expect(button(page, /Capture|Edit|Delete|Reopen|Add/)).toHaveCount(0);
+  await expectNotOffered(page, /Capture|Edit|Delete|Reopen|Add/);
 
   await button(page, 'Back').click();
   await button(page, /^R2/).click();
+  await button(page, 'More').click();
   await button(page, 'Delete').click();
   await expect(button(dialog, 'Cancel')).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(button(page, 'Delete')).toBeFocused();
+  await expect(button(page, 'More')).toBeFocused();
   await page.keyboard.press('Enter');
-  await button(dialog, 'Delete').click();
+  await button(page, 'Delete').click();
+  await button(dialog.filter({ hasText: 'Delete R2?' }), 'Delete').click();
   await expect(page).toHaveURL('/shipments');
   await expect(button(page, /^R\d/)).toHaveText(/^R1.*Closed/);
   expect((await org.viewer.call('listShipments', {})).items).toMatchObject([
@@ -173,6 +187,12 @@ test.describe('on a desk', () => {
     await radio(page, 'Closed').click();
     await button(page, 'Show all shipments').click();
     await expect(cards).toHaveCount(2);
+
+    await button(page, 'Report').click();
+    await expect(page).toHaveURL(/reports$/);
+    await expect(cards.and(page.locator('[aria-current=true]'))).toHaveText(
+      /^R2/,
+    );
   });
 
   test("an edit is not lost by leaving, and keeps a colleague's change to another field", async ({
@@ -247,7 +267,7 @@ test("an admin closes the day's shipments that they were shown, and no other", a
   await button(page, 'Close 2 shipments').click();
   await expect(page.getByRole('dialog')).toContainText('Closing is final');
   await submit('Just in');
-  await button(page, 'Close').click();
+  await button(page, 'Close for good').click();
 
   await expect(words(page, '2 shipments closed')).toBeVisible();
   await expect(button(page, /^EX-/)).toHaveText([/Closed/, /Closed/]);

@@ -1,5 +1,6 @@
 import { drawDoors, drawSeal, photograph } from '../../dev/pictures';
 import { expect, expectAccessible, signIn, test } from './fixtures';
+import { takeAnotherPhoto } from './support/actions';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
 
@@ -23,7 +24,7 @@ test('a stuffing of 30 photos takes at most 45 taps, from the list to submitted'
   const tap = (name: string) => button(page, name).click();
   async function shoot(step: string, count: number) {
     await expect(page).toHaveURL(new RegExp(`/capture/${org.stepId(step)}$`));
-    for (let shot = 0; shot < count; shot++) await tap('Take photo');
+    for (let shot = 0; shot < count; shot++) await takeAnotherPhoto(page);
     await expect(
       words(page, `${count} photo${count > 1 ? 's' : ''} saved`),
     ).toBeVisible();

@@ -80,7 +80,7 @@ test('a photo whose shipment a colleague deleted needs attention, and can be sav
 
   await expect(words(page, 'Other')).toBeVisible();
   await expect(words(page, 'Doomed')).toBeHidden();
-  await button(page, 'Uploads: 1 photo waiting, 1 needing attention').click();
+  await button(page, 'Uploads: 1 upload needing attention').click();
   await expect(words(page, 'The shipment has been deleted')).toBeVisible();
   await expectAccessible(page);
 

@@ -33,7 +33,7 @@ test('a queued photo shows as a small upright copy, which stays until the server
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await page.getByRole('link', { name: 'Repository' }).click();
-  const tile = button(page, /^Loading\. Imported/);
+  const tile = button(page, /^R1\. Loading\. Imported/);
   await expect(tile.locator('img')).toHaveJSProperty('naturalWidth', 300);
 
   letUploadGo();

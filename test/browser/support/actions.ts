@@ -57,3 +57,8 @@ export async function pickWithoutCamera(page: Page, photo: Buffer) {
   await expect(page.getByText('Camera permission is off')).toBeVisible();
   await pickPhotos(page.getByRole('button', { name: 'Gallery' }), photo);
 }
+
+/** Slowly enough not to be the second half of a double tap. */
+export function takeAnotherPhoto(page: Page) {
+  return page.getByRole('button', { name: 'Take photo' }).click({ delay: 300 });
+}
