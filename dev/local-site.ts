@@ -9,6 +9,7 @@ import {
   startServer,
 } from '@stowshot/server';
 
+import { ensureServerBuild } from './environment/server-build';
 import { type Mailbox, startMailbox } from './mailbox/mailbox';
 
 export const LOOPBACK = '127.0.0.1';
@@ -29,6 +30,7 @@ export async function startLocalSite(
   place: Place,
   website?: RequestHandler,
 ): Promise<LocalSite> {
+  await ensureServerBuild();
   const mailbox = await startMailbox();
   const settings = readSettings({
     DATABASE_URL: place.databaseUrl,

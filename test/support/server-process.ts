@@ -1,15 +1,14 @@
 // The built server as a process of its own, which a test can signal, cap and kill.
 
 import { execFile, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { afterAll, vi } from 'vitest';
 
 import { inCheckout, setting } from '../../dev/environment/checkout';
+import { ensureServerBuild } from '../../dev/environment/server-build';
 
 const run = promisify(execFile);
 
@@ -40,18 +39,12 @@ function spawnServer(args: string[], env: object) {
 /** Call it at the top of a test file. Its servers are killed when that file ends. */
 export async function buildServer() {
   const release = setting('RELEASE_DIR');
-  // Inside the workspace, so that the bundle finds its packages.
-  const ownBuild = inCheckout('Server/.cache', randomUUID());
-  const built = release ? join(release, 'Server/dist') : ownBuild;
+  const built = join(release ?? inCheckout(), 'Server/dist');
   const started: ReturnType<typeof spawnServer>[] = [];
   afterAll(async () => {
     await Promise.all(started.map(server => server.end('SIGKILL')));
-    await rm(ownBuild, { recursive: true, force: true });
   });
-  if (!release)
-    await run(process.execPath, ['build.js', ownBuild], {
-      cwd: inCheckout('Server'),
-    });
+  if (!release) await ensureServerBuild();
 
   return {
     /** Runs one of the built programs to its end. */

@@ -5,6 +5,7 @@ import {
   startServer,
 } from '@stowshot/server';
 
+import { ensureServerBuild } from '../../dev/environment/server-build';
 import { createInstallation } from './installation';
 
 /** The real server, in this process and on loopback, with an installation of its own. */
@@ -12,6 +13,7 @@ export async function startTestServer(
   environment: Record<string, string> = {},
   replaceParts: (parts: ServerParts) => Partial<ServerParts> = () => ({}),
 ) {
+  await ensureServerBuild();
   const { remove, ...installation } = await createInstallation(environment);
   const { settings, files } = installation;
   const log: string[] = [];

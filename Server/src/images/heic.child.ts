@@ -1,6 +1,6 @@
 import decode from 'heic-decode';
 
-import { serveParent } from '../children/serve-parent';
+import { serveParent } from '../child-process';
 
 /** Upright RGBA. */
 export interface Pixels {

@@ -2,10 +2,10 @@ import pLimit from 'p-limit';
 
 import { ProblemError } from '@stowshot/data';
 
-import { createChild } from '../children/child';
+import { createChild } from '../child-process';
 import type { HeicCalls, Pixels } from './heic.child';
 
-const decoder = createChild<HeicCalls>(import.meta.url, 'heic', {
+const decoder = createChild<HeicCalls>('heic', {
   answerMs: 120_000,
 });
 const inTurn = pLimit(1);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { LONGEST_SIDE } from '@stowshot/photo-reader';
 
-import { createChild } from '../../children/child';
+import { createChild } from '../../child-process';
 import type { Database } from '../../db/database';
 import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
@@ -80,7 +80,7 @@ export async function readBacklog(
   signal: AbortSignal,
 ): Promise<void> {
   // It is apart from the reader for AI fill, so that it can be killed at any moment.
-  const reader = createChild<TextCalls>(import.meta.url, 'text', {
+  const reader = createChild<TextCalls>('text', {
     answerMs: 10 * 60_000,
     niceness: 19,
   });

@@ -1,6 +1,6 @@
 import { LIMITS, toPrintedQuery } from '@stowshot/data';
 
-import { serveParent } from '../../children/serve-parent';
+import { serveParent } from '../../child-process';
 import { decodePhoto, loadReader } from '../reading/node-reader';
 
 const reader = await loadReader(1);

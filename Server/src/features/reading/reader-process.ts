@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 import { type NumberKind, ProblemError, type Reading } from '@stowshot/data';
 
-import { createChild } from '../../children/child';
+import { createChild } from '../../child-process';
 import type { ReaderCalls } from './reader.child';
 
 interface ReadingRequest {
@@ -35,7 +35,7 @@ export function createReaderProcess(
   logger: Logger,
   limits = READER_LIMITS,
 ): ReaderProcess {
-  const child = createChild<ReaderCalls>(import.meta.url, 'reader', {
+  const child = createChild<ReaderCalls>('reader', {
     answerMs: limits.answerMs,
   });
   const inTurn = pLimit(1);

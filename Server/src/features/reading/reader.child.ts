@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import type { NumberKind, Reading } from '@stowshot/data';
 
-import { serveParent } from '../../children/serve-parent';
+import { serveParent } from '../../child-process';
 import { decodePhoto, loadReader } from './node-reader';
 
 /** The networks are too small to gain from more. */

@@ -1,6 +1,6 @@
 import { renderReport, type ReportContent } from '@stowshot/report-pdf';
 
-import { serveParent } from '../../children/serve-parent';
+import { serveParent } from '../../child-process';
 
 export interface ServerCalls {
   loadPhoto(

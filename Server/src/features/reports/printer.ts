@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import type { ReportContent } from '@stowshot/report-pdf';
 
-import { createChild } from '../../children/child';
+import { createChild } from '../../child-process';
 import type { FileStore, StagedFile } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
 import type { PrinterCalls, ServerCalls } from './printer.child';
@@ -47,7 +47,7 @@ export function createPrinter(files: FileStore): Printer {
         throw error;
       }),
   };
-  const child = createChild<PrinterCalls>(import.meta.url, 'printer', {
+  const child = createChild<PrinterCalls>('printer', {
     served,
     niceness: NICENESS,
     nodeFlags: HEAP_LIMITS,

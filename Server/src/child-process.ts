@@ -3,7 +3,8 @@ import { getPriority, setPriority } from 'node:os';
 
 import { type BirpcReturn, createBirpc } from 'birpc';
 
-import { childEntry } from '../utils/child-entry';
+// Children run as built even when the server runs from source, so this must lead there from src and from dist.
+const BUILT = new URL('../dist/', import.meta.url);
 
 interface ChildOptions {
   /** What the child may call in return. */
@@ -24,7 +25,6 @@ export interface Child<Calls extends object> {
 
 /** A process that runs `<name>.child.ts`, which answers through `serveParent`. */
 export function createChild<Calls extends object>(
-  callerUrl: string,
   name: string,
   { served = {}, answerMs = -1, niceness, nodeFlags = [] }: ChildOptions,
 ): Child<Calls> {
@@ -37,9 +37,8 @@ export function createChild<Calls extends object>(
   }
 
   function start(): BirpcReturn<Calls, object> {
-    const { filename, execArgv } = childEntry(callerUrl, name);
-    const started = fork(filename, {
-      execArgv: [...execArgv, ...nodeFlags],
+    const started = fork(new URL(`${name}.child.js`, BUILT), {
+      execArgv: nodeFlags,
       serialization: 'advanced',
       // Standard output is the server's log, which holds only JSON.
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
@@ -69,4 +68,20 @@ export function createChild<Calls extends object>(
     },
     end: () => end(),
   };
+}
+
+/** The other end of `createChild`. Answers the parent's calls for as long as it lives, and returns what it serves. */
+export function serveParent<Served extends object>(
+  calls: object,
+): BirpcReturn<Served, object> {
+  // A signal to stop may be sent to all of the server's processes, and the server still finishes its requests.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => undefined);
+  process.on('disconnect', () => process.exit());
+
+  return createBirpc<Served, object>(calls, {
+    post: message => process.send?.(message),
+    on: listener => process.on('message', listener),
+    timeout: -1,
+  });
 }
