@@ -35,7 +35,7 @@ test('an admin follows a history, exports the evidence, and later finds who dele
   await expect(page.getByText('No deleted shipments match')).toBeVisible();
   await search.fill('csqu 3054');
   await expect(page.getByText(`${by} deleted the shipment “R1”`)).toBeVisible();
-  await button(page, /History of R1/).click();
+  await button(page, /deleted the shipment “R1”/).click();
   await expect(page.getByText('R1, deleted')).toBeVisible();
   await expect(correction).toBeVisible();
 });

@@ -78,6 +78,15 @@ test('an admin reorders steps by drag and by keyboard', async ({
     await expect(page.getByText('Cannot reach the server')).toBeVisible();
     await expect(row(page, '4. Seal')).toBeVisible();
   });
+
+  await test.step('a row held at the edge scrolls the page', async () => {
+    await page.setViewportSize({ width: 390, height: 260 });
+    await row(page, 'Move Paperwork').hover();
+    await expect(row(page, '5. Empty container')).not.toBeInViewport();
+    await page.mouse.down();
+    await page.mouse.move(40, 255, { steps: 5 });
+    await expect(row(page, '5. Empty container')).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('an admin changes and deletes a step, and what was recorded stays', async ({
@@ -95,6 +104,8 @@ test('an admin changes and deletes a step, and what was recorded stays', async (
   await button(page, 'Done').click();
   await button(page, 'Save').click();
   await expect(words(page, 'Label is required')).toBeVisible();
+  await expect(field(page, 'Label')).toBeFocused();
+  await expect(button(page, 'Done')).toBeInViewport();
   await radio(page, 'Container #').click();
   await page.getByRole('switch', { name: 'Required' }).click();
 

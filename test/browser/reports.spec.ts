@@ -37,6 +37,9 @@ test('Acceptance check 9: Report output', async ({
   await page.getByRole('button', { name: 'Generate Customer report' }).click();
   const sheet = page.getByRole('dialog');
   await sheet.getByLabel('Search shipments', { exact: true }).fill('sl12');
+  // Turning a tablet changes the layout under the sheet, which keeps what was typed.
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByText('Reports open here')).toBeVisible();
   await expect(button(sheet, /^R\d/)).toHaveCount(1);
   await sheet.getByRole('button', { name: 'R1' }).click();
   await expect(

@@ -44,6 +44,9 @@ test('an office finds a photo by number, step, user and day, also after a reload
     'Mon 10 March 2025',
   ]);
 
+  await button(page, 'Skip to the tabs').press('Enter');
+  await expect(page.getByRole('link', { name: 'Repository' })).toBeFocused();
+
   await choose('User', /admin/i);
   await expect(days).toHaveText(['Today']);
   await search.fill('csqu 305438');
@@ -54,17 +57,21 @@ test('an office finds a photo by number, step, user and day, also after a reload
   await expect(page).toHaveURL(/stepId=/);
   await page.reload();
   await expect(search).toHaveValue('csqu 305438');
-  await expect(tiles).toHaveAccessibleName('Loading. Taken 10 Mar 2025, 23:59');
+  await expect(tiles).toHaveAccessibleName(
+    'R1. Loading. Taken 10 Mar 2025, 23:59',
+  );
 
   await page.goto('/repository?to=2025-03-10&stepId=nonsense');
   await expect(days).toHaveText(['Mon 10 March 2025']);
   await button(page, 'Date: Until 10 Mar 2025').click();
   await page.getByRole('checkbox', { name: '20 March 2025' }).click();
-  await page.getByRole('checkbox', { name: '11 March 2025' }).click();
+  for (const key of ['ArrowUp', 'ArrowLeft', 'ArrowLeft', 'Space', 'Tab'])
+    await page.keyboard.press(key);
+  await expect(button(page, 'Show 11 Mar – 20 Mar 2025')).toBeFocused();
   await expectAccessible(page);
   await button(page, 'Show 11 Mar – 20 Mar 2025').click();
   await expect(tiles).toHaveAccessibleName(
-    'Container doors. Taken 11 Mar 2025, 00:00',
+    'R1. Container doors. Taken 11 Mar 2025, 00:00',
   );
   await choose(/^Date/, 'Last 7 days');
   await expect(days).toHaveText(['Today']);
@@ -74,7 +81,7 @@ test('an office finds a photo by number, step, user and day, also after a reload
   await expect(page.getByText('SL1234')).toBeVisible();
   await expect(button(page, 'Open shipment R1')).toBeVisible();
   await expect(button(page, 'Edit tags')).toBeHidden();
-  await button(page, 'Back').click();
+  await page.keyboard.press('Escape');
   await context.setOffline(true);
   await search.fill('sl12');
   await expect(
@@ -127,7 +134,9 @@ test('an office leafs through a shipment, zooms in on the original and downloads
   expect((await sharpened).ok()).toBe(true);
   await page.mouse.wheel(0, -300);
   await expectZoom(6);
-  await page.keyboard.press('-');
+  // A character key acts only while the photo has the focus.
+  await button(page, 'Details').press('-');
+  await picture.press('-');
   await expectZoom(3);
 
   const original = await download(button(page, 'Download original'));
@@ -140,6 +149,7 @@ test('an office leafs through a shipment, zooms in on the original and downloads
   await page.keyboard.press('ArrowRight');
   await expect(page).toHaveURL(new RegExp(seal.id));
   await expectZoom(1);
+  await expect(picture).toBeFocused();
   await expect(page.getByText(/^Imported .+ by/)).toBeVisible();
   await expect(button(page, 'Next photo')).toBeDisabled();
 

@@ -15,7 +15,7 @@ const PAGE_CSS = `
   #root { display: flex; }
   html { -webkit-font-smoothing: antialiased; }
   * { scrollbar-width: thin; }
-  input, textarea { scroll-margin-block: ${size.row}px; }
+  input, textarea, [data-picture] { scroll-margin-block: ${size.row}px; }
   input { text-overflow: ellipsis; }
   h1:focus, [data-picture] { outline: none; }
   [data-picture]:focus-visible::after { content: ''; position: absolute; inset: 0; border-radius: inherit; }
