@@ -26,13 +26,9 @@ export default {
         'zod',
       ],
     },
-    // Babel and Jest load these by name.
+    // Babel's output imports this.
     App: {
-      ignoreDependencies: [
-        '@babel/runtime',
-        '@babel/plugin-transform-dynamic-import',
-      ],
-      ignoreUnresolved: ['babel-jest'],
+      ignoreDependencies: ['@babel/runtime'],
       entry: ['.storybook/vite.config.mts', 'web/sharedPage/main.tsx'],
     },
     Server: { entry: ['src/{main,verify}.ts', 'src/**/*.child.ts'] },

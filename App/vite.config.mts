@@ -4,6 +4,7 @@ import { defineConfig, normalizePath } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import { iconFont } from './vite/icon-font.mts';
+import { licences } from './vite/licences.mts';
 import { offline } from './vite/offline.mts';
 import { recognition } from './vite/recognition.mts';
 
@@ -25,6 +26,7 @@ export default defineConfig({
     iconFont(),
     recognition(),
     offline(),
+    licences(),
   ],
   resolve: { alias: { '@app': APP } },
   server: {

@@ -5,6 +5,7 @@ import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import app from '../../App/package.json';
+import { writeLicences } from './licences';
 
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -54,14 +55,17 @@ function checkAutolinking(): void {
   console.log(`${native.length} native packages are linked on both platforms`);
 }
 
-function checkSources(sourceMap: string): void {
+function sourcesOf(sourceMap: string): string[] {
   const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8')) as {
     sources: string[];
   };
-  const strays = sources
+  return sources
     .filter(source => path.isAbsolute(source))
-    .map(source => path.relative(ROOT, source).replaceAll(path.sep, '/'))
-    .filter(source => !SHIPPED.test(source));
+    .map(source => path.relative(ROOT, source).replaceAll(path.sep, '/'));
+}
+
+function checkSources(sources: string[]): void {
+  const strays = sources.filter(source => !SHIPPED.test(source));
   assert(strays.length === 0, `These must not ship: ${strays.join(', ')}`);
 }
 
@@ -69,7 +73,8 @@ function megabytes(file: string): string {
   return `${(statSync(file).size / 1e6).toFixed(1)} MB`;
 }
 
-function build(platform: Platform): void {
+/** Gives the files that went into the bundle. */
+function build(platform: Platform): string[] {
   const script = path.join(OUTPUT, `${platform}.js`);
   const bytecode = path.join(OUTPUT, `${platform}.hbc`);
   reactNative(
@@ -82,15 +87,17 @@ function build(platform: Platform): void {
     `--assets-dest=${path.join(OUTPUT, platform)}`,
     `--sourcemap-output=${script}.map`,
   );
-  checkSources(`${script}.map`);
+  const sources = sourcesOf(`${script}.map`);
+  checkSources(sources);
   execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
   console.log(`${platform}: ${megabytes(bytecode)} of Hermes bytecode`);
+  return sources;
 }
 
 mkdirSync(OUTPUT, { recursive: true });
 try {
   checkAutolinking();
-  PLATFORMS.forEach(build);
+  writeLicences(PLATFORMS.flatMap(build));
 } catch (error) {
   // The message of a failed command holds its complaints.
   console.error((error as Error).message);
