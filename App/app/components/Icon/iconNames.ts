@@ -82,7 +82,6 @@ export const ICON_NAMES = [
   'minus',
   'minus-circle-outline',
   'numeric',
-  'package-variant-closed',
   'pencil-outline',
   'plus',
   'plus-minus-variant',

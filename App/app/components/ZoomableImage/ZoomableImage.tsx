@@ -26,10 +26,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from '@app/components/IconButton';
 import type { KeyPress } from '@app/components/Touchable';
-import { makeStyles, radius, size, space } from '@app/theme';
 
+import { CornerButtons } from './CornerButtons';
 import { type Fit, fitInto, moved, type Size, WHOLE, zoomed } from './pose';
 import { useWheelZoom } from './useWheelZoom';
 import { glideTo, zoomGesture } from './zoomGesture';
@@ -68,7 +67,6 @@ export function ZoomableImage({
   onSwipe,
   children,
 }: ZoomableImageProps): ReactElement {
-  const styles = useStyles();
   const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
   const fit = fitInto(frame, pixels);
   const pose = useSharedValue(WHOLE);
@@ -153,21 +151,18 @@ export function ZoomableImage({
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="magnify-minus-outline"
-          label="Zoom out"
-          color="onPhoto"
-          disabled={!enlarged}
-          onPress={zoomOut}
-        />
-        <IconButton
-          icon="magnify-plus-outline"
-          label="Zoom in"
-          color="onPhoto"
-          onPress={zoomIn}
-        />
-      </View>
+      <CornerButtons
+        side="right"
+        actions={[
+          {
+            icon: 'magnify-minus-outline',
+            label: 'Zoom out',
+            disabled: !enlarged,
+            onPress: zoomOut,
+          },
+          { icon: 'magnify-plus-outline', label: 'Zoom in', onPress: zoomIn },
+        ]}
+      />
     </View>
   );
 }
@@ -190,18 +185,8 @@ function sharpLayout({ frame, picture }: Fit): ImageStyle {
   };
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   fill: { flex: 1 },
   picture: { flex: 1, pointerEvents: 'none' },
-  buttons: {
-    position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
-    flexDirection: 'row',
-    borderRadius: radius.round,
-    borderWidth: size.hairline,
-    borderColor: colors.separator,
-    backgroundColor: colors.photoScrim,
-  },
-}));
+});

@@ -1,1 +1,2 @@
+export { CornerButtons } from './CornerButtons';
 export * from './ZoomableImage';

@@ -1,12 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@app/components/IconButton';
-import { ZoomableImage } from '@app/components/ZoomableImage';
+import { CornerButtons, ZoomableImage } from '@app/components/ZoomableImage';
 import { type ListedPhoto, usePhotoSource } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
-import { makeStyles, radius, size, space } from '@app/theme';
+import { makeStyles } from '@app/theme';
 
 interface PhotoStageProps {
   photo: ListedPhoto;
@@ -60,22 +59,23 @@ export function PhotoStage({
         )}
         <PhotoImage photoId={id} size="preview" />
       </ZoomableImage>
-      <View style={styles.arrows}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous photo"
-          color="onPhoto"
-          disabled={!previous}
-          onPress={() => leaf(-1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label="Next photo"
-          color="onPhoto"
-          disabled={!next}
-          onPress={() => leaf(1)}
-        />
-      </View>
+      <CornerButtons
+        side="left"
+        actions={[
+          {
+            icon: 'chevron-left',
+            label: 'Previous photo',
+            disabled: !previous,
+            onPress: () => leaf(-1),
+          },
+          {
+            icon: 'chevron-right',
+            label: 'Next photo',
+            disabled: !next,
+            onPress: () => leaf(1),
+          },
+        ]}
+      />
     </View>
   );
 }
@@ -83,14 +83,4 @@ export function PhotoStage({
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1, backgroundColor: colors.photoBackdrop },
   preloading: { opacity: 0 },
-  arrows: {
-    position: 'absolute',
-    left: space.sm,
-    bottom: space.sm,
-    flexDirection: 'row',
-    borderRadius: radius.round,
-    borderWidth: size.hairline,
-    borderColor: colors.separator,
-    backgroundColor: colors.photoScrim,
-  },
 }));
