@@ -6,7 +6,9 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createLogger } from '@stowshot/server';
 
+import { drawPaperwork } from '../../bench/reader/drawn/paperwork';
 import { drawBookingSheet, drawDoors, photograph } from '../../dev/pictures';
+import { createChance } from '../../dev/pictures/drawing/chance';
 import { createReaderProcess } from '../../Server/src/features/reading/reader-process';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
@@ -55,6 +57,14 @@ test('AI fill reads a stored portrait photo as it is displayed', async () => {
   expect(
     await org.operator.call('readStoredPhoto', { id, kinds: 'booking' }),
   ).toMatchObject({ containerNo: null });
+});
+
+test('a seal is read from a letter that is legible only once it is turned', async () => {
+  const seal = { containerNo: null, bookingNo: null, sealNo: 'SL7306152' };
+  const letter = drawPaperwork(createChance(3), seal, 'letter', 90);
+  expect(await scan(await photograph(letter, { size: 1200 }))).toMatchObject(
+    seal,
+  );
 });
 
 test('a file that is no whole photo is refused', async () => {
