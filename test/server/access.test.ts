@@ -13,10 +13,8 @@ const org = await createOrganisation(server);
 const other = await createOrganisation(server);
 const cases = routeCases(server, org);
 const RANKS = ['viewer', 'operator', 'admin'] as const;
-const members = await Promise.all(
-  RANKS.map(role => bearerOf(server, org[role])),
-);
-const stranger = await bearerOf(server, other.admin);
+const members = RANKS.map(role => bearerOf(org[role]));
+const stranger = bearerOf(other.admin);
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 // What these answer, in place of 404, for an id that is not the caller's.
 const UNKNOWN_ID_STATUS = { enterOrganisation: 409, createTemplate: 422 };
@@ -63,10 +61,7 @@ test("another organisation's ids reach nothing, wherever they are given", async 
   });
 });
 
-// Changing a password ends the sign-ins that the other cases set things up with, so it goes last.
-const { changePassword, ...others } = cases;
-
-test.each(Object.keys({ ...others, changePassword }) as EndpointName[])(
+test.each(Object.keys(cases) as EndpointName[])(
   '%s, as nobody, another organisation, a viewer, an operator and an admin',
   async name => {
     const { reply }: Endpoint = endpoints[name];

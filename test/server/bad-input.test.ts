@@ -18,7 +18,7 @@ import { startTestServer } from '../support/server';
 const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
-const bearer = await bearerOf(server, org.admin);
+const bearer = bearerOf(org.admin);
 const cases = routeCases(server, org);
 beforeEach(() => server.pool.query('delete from rate_limits'));
 
@@ -48,11 +48,6 @@ test.each(names)(
   async name => {
     const endpoint: Endpoint = endpoints[name];
     const valid = validInputs[name] ?? {};
-    // A change of password ends its user's other sign-ins, which the cases are set up with.
-    const signedIn =
-      name === 'changePassword'
-        ? await bearerOf(server, (await createOrganisation(server)).viewer)
-        : bearer;
     const { url, method, headers } = toRequest(server.url, endpoint, valid);
     const isJson = headers.get('content-type') === 'application/json';
 
@@ -66,7 +61,7 @@ test.each(names)(
       };
       const property = fc.asyncProperty(values.map(encode), async value =>
         expectNoFault(
-          await send(server, name, { ...valid, [field]: value }, signedIn),
+          await send(server, name, { ...valid, [field]: value }, bearer),
         ),
       );
       await fc.assert(property, runsFor(`${name} ${field}`, isInPath ? 2 : 5));
@@ -76,7 +71,7 @@ test.each(names)(
       expectNoFault(
         await fetch(url, {
           method,
-          headers: { ...message.headers, ...signedIn },
+          headers: { ...message.headers, ...bearer },
           body: method === 'GET' ? undefined : message.body,
         }),
       ),

@@ -16,7 +16,7 @@ const LIST = [
 
 async function office(timeZone?: string) {
   const org = await createOrganisation(server, timeZone);
-  const bearer = await bearerOf(server, org.viewer);
+  const bearer = bearerOf(org.viewer);
   return {
     ...org,
     load: (csv, query = {}) =>

@@ -114,7 +114,7 @@ test('a long history comes in pages, even from one transaction', async () => {
 test('a restart keeps cursors; a restore from a backup voids them and offers everything again', async () => {
   const org = await createOrganisation(server);
   const { nextCursor } = await pull(org);
-  const bearer = await bearerOf(server, org.viewer);
+  const bearer = bearerOf(org.viewer);
   async function pullAfterRestart(cursor?: string) {
     const restarted = await startServer(server.parts);
     const response = await send(restarted, 'listChanges', { cursor }, bearer);

@@ -11,7 +11,7 @@ import { startTestServer } from '../support/server';
 const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
-const bearer = await bearerOf(server, org.viewer);
+const bearer = bearerOf(org.viewer);
 
 const requestExport = ({ id }, headers = bearer) =>
   send(server, 'exportEvidence', { id }, headers);
@@ -84,9 +84,7 @@ test('only an admin learns which former user took a photo', async () => {
   await admin.call('removeUser', { id: operator.id });
 
   const tagsFor = async reader =>
-    (await download(shipment, await bearerOf(server, reader))).textOf(
-      'tags.csv',
-    );
+    (await download(shipment, bearerOf(reader))).textOf('tags.csv');
   expect(await tagsFor(admin)).toContain(
     `,Former user (${operator.displayName}),`,
   );

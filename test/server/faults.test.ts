@@ -10,7 +10,7 @@ import { endpoints, isRetryable } from '@stowshot/data';
 
 import { apiClient, toRequest } from '../../dev/api-client';
 import { layCable } from '../support/cable';
-import { send } from '../support/http';
+import { bearerOf, send } from '../support/http';
 import { createInstallation, onObjectStore } from '../support/installation';
 import {
   createOrganisation,
@@ -38,7 +38,7 @@ const start = () =>
 let server = await start();
 const org = await createOrganisation({ url: server.url, mailbox });
 const session = await apiClient(server.url)('signIn', org.admin);
-const bearer = { authorization: `Bearer ${session.accessToken}` };
+const bearer = bearerOf(session);
 const call = (name, input, { url } = server) =>
   apiClient(url, session.accessToken)(name, input);
 const draft = () => call('createShipment', { reference: 'R1' });

@@ -17,7 +17,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server, 'Asia/Ho_Chi_Minh');
 const shipment = await org.draft();
-const headers = await bearerOf(server, org.viewer);
+const headers = bearerOf(org.viewer);
 
 const upload = (bytes: Buffer, fields = {}) =>
   org.upload(shipment, { bytes, ...fields });

@@ -26,7 +26,7 @@ const server = await startServerProcess({ ...settings, MEMORY_CAP_MB: 350 }, [
 afterEach(() => expect(server.output).not.toMatch(/above the cap|heap/));
 const org = await createOrganisation({ url: server.url, mailbox });
 const { call } = org.admin;
-const bearer = await bearerOf(server, org.admin);
+const bearer = bearerOf(org.admin);
 
 const MEGABYTE = Buffer.alloc(2 ** 20, ' ');
 const AS_JSON = { 'content-type': 'application/json' };

@@ -117,7 +117,7 @@ test('a link to a closed shipment shows its photos, tags, damage and latest repo
   expect(pdf.text).toContain('Latest edition');
 
   const neighbour = await org.upload(await org.draft());
-  const signedIn = { headers: await bearerOf(server, admin) };
+  const signedIn = { headers: bearerOf(admin) };
   for (const url of [
     thumbUrl.replace(/thumb$/, 'original'),
     thumbUrl.replace(dented.id, neighbour.id),
@@ -243,7 +243,7 @@ test('neither the log nor the database holds a token, and another secret makes o
     server,
     'createLink',
     { shipmentId, email: 'desk@customer.test' },
-    { ...(await bearerOf(server, operator)), 'idempotency-key': 'once' },
+    { ...bearerOf(operator), 'idempotency-key': 'once' },
   );
   const link = await response.json();
   await open(link);
@@ -265,7 +265,7 @@ test('neither the log nor the database holds a token, and another secret makes o
     copy,
     'listLinks',
     { shipmentId },
-    await bearerOf(copy, admin),
+    bearerOf(await apiClient(copy.url)('signIn', admin)),
   );
   const [forged] = (await listed.json()).items;
   await copy.stop();

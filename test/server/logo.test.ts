@@ -14,7 +14,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
 const { admin } = org;
-const viewer = await bearerOf(server, org.viewer);
+const viewer = bearerOf(org.viewer);
 
 const setLogo = async picture =>
   admin.call('setLogo', { image: new Blob([await picture.toBuffer()]) });

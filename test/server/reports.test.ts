@@ -60,7 +60,7 @@ const storedPdfs = () => server.storedFiles(`${org.id}/reports`);
 
 async function download({ pdfUrl }, reader = viewer) {
   const response = await fetch(server.url + pdfUrl, {
-    headers: await bearerOf(server, reader),
+    headers: bearerOf(reader),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   return {
@@ -212,7 +212,7 @@ test("another organisation's templates, shipments and reports do not exist", asy
     ].map(refusalOf),
   );
   const pdf = await fetch(server.url + report.pdfUrl, {
-    headers: await bearerOf(server, other.admin),
+    headers: bearerOf(other.admin),
   });
 
   expect([...refusals, pdf].map(({ status }) => status)).toEqual(

@@ -85,7 +85,7 @@ test('a second server honours the same sign-in, and finishes a request under way
   const slow = request(`${second.url}/api/shipments`, {
     method: 'POST',
     headers: {
-      ...(await bearerOf(server, org.operator)),
+      ...bearerOf(org.operator),
       'content-type': 'application/json',
     },
   });

@@ -198,7 +198,7 @@ describe('submitting', () => {
   test('a Submit sent again after a lost reply does not undo a reopening', async () => {
     const { id } = await org.completeDraft();
     const headers = {
-      ...(await bearerOf(server, operator)),
+      ...bearerOf(operator),
       'idempotency-key': 'one',
     };
     const submit = async (input = {}) =>

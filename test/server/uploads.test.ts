@@ -17,7 +17,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
 const { admin, operator } = org;
-const bearer = await bearerOf(server, operator);
+const bearer = bearerOf(operator);
 const jpeg = await plainPicture().jpeg().toBuffer();
 
 const photoCountOf = async ({ id }: { id: string }) =>

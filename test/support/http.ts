@@ -15,11 +15,7 @@ export function send(
   return fetch(request);
 }
 
-/** Signs in, and gives the header that proves it. */
-export async function bearerOf(
-  site: { url: string },
-  { email, password }: { email: string; password: string },
-) {
-  const response = await send(site, 'signIn', { email, password });
-  return { authorization: `Bearer ${(await response.json()).accessToken}` };
+/** The header that proves a sign-in. */
+export function bearerOf({ accessToken }: { accessToken: string }) {
+  return { authorization: `Bearer ${accessToken}` };
 }

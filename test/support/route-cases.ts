@@ -169,8 +169,15 @@ export function routeCases(
     getPhotoThumb: ['viewer', photo],
     getPhotoPreview: ['viewer', photo],
     getPhotoOriginal: ['viewer', photo],
-    readStoredPhoto: ['operator', photo],
-    readImage: ['operator', async () => ({ image: await image() })],
+    // In a blank picture, the search for a booking number ends soonest.
+    readStoredPhoto: [
+      'operator',
+      async () => ({ ...(await photo()), kinds: 'booking' }),
+    ],
+    readImage: [
+      'operator',
+      async () => ({ image: await image(), kinds: 'booking' }),
+    ],
 
     createTemplate: ['admin', () => templateFields],
     listTemplates: ['viewer'],
