@@ -181,4 +181,19 @@ test('uploaded photos show offline, and after signing out nothing of them is lef
   await expect(page.getByText(/^No photos/)).toBeVisible();
   await page.reload();
   await expect(page.getByText(/^No photos/)).toBeVisible();
+
+  await test.step('a sign-out that never reaches the server leaves no cookie that works', async () => {
+    const refresh = async () =>
+      (await context.request.post('/api/auth/refresh', { data: {} })).status();
+    expect(await refresh()).toBe(200);
+    await context.route('**/auth/sign-out', route => route.abort());
+    await page.getByRole('link', { name: 'Settings' }).click();
+    await Promise.all([
+      page.waitForEvent('requestfailed', request =>
+        request.url().endsWith('/sign-out'),
+      ),
+      button(page, 'Sign out').click(),
+    ]);
+    expect(await refresh()).toBe(401);
+  });
 });
