@@ -8,7 +8,7 @@ import {
   signIn,
   test,
 } from './fixtures';
-import { button, words } from './support/locators';
+import { button, field, words } from './support/locators';
 import { expectStored } from './support/photos';
 
 test.use({ serviceWorkers: 'allow' });
@@ -72,6 +72,14 @@ test('a photo whose shipment a colleague deleted needs attention, and can be sav
 
   await context.setOffline(true);
   await addFromGallery(page, picture);
+  await test.step('a waiting change is queued, just as its photo is', async () => {
+    await button(page, /^Photo 1/).click();
+    await field(page, 'Container number').fill('CSQU3054383');
+    await button(page, 'Save').click();
+    await button(page, 'Uploads').click();
+    await expect(words(page, 'Queued')).toHaveCount(2);
+    await button(page, 'Back').click();
+  });
   await button(page, 'Back').click();
   await expect(button(page, 'Uploads: offline, 1 photo waiting')).toBeVisible();
   await org.admin.call('deleteShipment', { id: doomed.id });
