@@ -77,10 +77,13 @@ try {
   exitOnError(error);
 }
 
-// Jest keeps one core busy, so it runs beside Vitest. The browser tests get the machine to themselves.
-const [vitest, jest] = await Promise.all([run(VITEST), run(JEST, 'pipe')]);
-process.stdout.write(jest.output);
-const results = [vitest, jest, await run(PLAYWRIGHT)];
+// Each runner spends part of its time waiting, so together they keep the cores busy. One of them prints as it goes.
+const results = await Promise.all([
+  run(PLAYWRIGHT),
+  run(VITEST, 'pipe'),
+  run(JEST, 'pipe'),
+]);
+for (const { output } of results) process.stdout.write(output);
 
 const total = key => results.reduce((sum, result) => sum + result[key], 0);
 const failing = results

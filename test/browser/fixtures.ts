@@ -16,12 +16,12 @@ import { watchForFaults } from './support/watch-page';
 
 export {
   download,
-  goWithinApp,
   pickPhotos,
   pickWithoutCamera,
   signIn,
 } from './support/actions';
 export { expectAccessible } from './support/axe';
+export { goWithinApp } from './support/go-within-app';
 export { expect };
 
 const DISABLED_FEATURES = [

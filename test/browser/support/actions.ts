@@ -16,14 +16,6 @@ export async function signIn(
   await expect(emailField).toBeHidden();
 }
 
-/** As the browser's Forward button would, which spares loading the website again. */
-export function goWithinApp(page: Page, address: string) {
-  return page.evaluate(to => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, address);
-}
-
 /** Presses a control that downloads a file. */
 export async function download(control: Locator) {
   const [file] = await Promise.all([

@@ -18,6 +18,11 @@ const website = Router()
   .get('/next-mail/:address', async (request, response) => {
     response.json(await site.mailbox.nextMailTo(request.params.address));
   })
+  .use('/assets', (request, _response, next) => {
+    // Every test downloads the website afresh, and on loopback compressing it only costs time.
+    delete request.headers['accept-encoding'];
+    next();
+  })
   .use(builtWebsite(built));
 const port = await getPort({ host: '127.0.0.1' });
 const site = await startTestServer(
