@@ -6,6 +6,7 @@ import {
   renameSync,
   writeFileSync,
 } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Platform } from 'react-native';
@@ -21,6 +22,7 @@ import {
   answerProbes,
   changeConnection,
 } from '../../test/phone/doubles/connection';
+import Disk from '../../test/phone/doubles/disk';
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
@@ -79,6 +81,48 @@ describe('photo files', () => {
     expect(contentOf(shot)).toBe('abc');
   });
 
+  const inDocuments = path => path.replace(DocumentDirectoryPath, '.');
+
+  /** Runs `work` on a slow disk. Gives each flush that ended in time, with the photos that were kept as it ended. */
+  async function flushesDuring(work) {
+    const ended = [];
+    await Disk.flush.withImplementation(async path => {
+      await setTimeout(20);
+      ended.push([
+        inDocuments(path),
+        readdirSync(`${DocumentDirectoryPath}/photos`),
+      ]);
+    }, work);
+    return ended;
+  }
+
+  test('saving waits until the bytes and then the name are on the disk, and removing until the name is off it', async () => {
+    const shot = await pictureOf('abc');
+
+    expect(await flushesDuring(() => photoFiles.keep(shot, 'door'))).toEqual([
+      ['./arriving/3+door', []],
+      ['.', []],
+      ['./photos', ['door']],
+    ]);
+    expect(await flushesDuring(() => photoFiles.remove('door'))).toEqual([
+      ['./photos', []],
+    ]);
+  });
+
+  test.each(['./arriving/3+seal', '.', './photos'])(
+    'if %s cannot be flushed the shot fails, and does not turn up later',
+    async failing => {
+      const shot = await pictureOf('abc');
+      await Disk.flush.withImplementation(
+        async path => {
+          if (inDocuments(path) === failing) throw new Error('EIO');
+        },
+        () => expect(photoFiles.keep(shot, 'seal')).rejects.toThrow('EIO'),
+      );
+      expect(await photoFiles.list()).toEqual([]);
+    },
+  );
+
   /** Keeps a shot until the app is killed, just after the first move. */
   async function killedAfter(name, move) {
     const shot = await pictureOf('abc');
@@ -94,6 +138,11 @@ describe('photo files', () => {
     await killedAfter('whole', renameSync);
     await killedAfter('half', (_, to) => writeFileSync(to, 'a'));
 
+    expect(await flushesDuring(photoFiles.list)).toEqual([
+      ['./arriving/3+whole', []],
+      ['.', []],
+      ['./photos', ['whole']],
+    ]);
     expect(await photoFiles.list()).toEqual(['whole']);
     expect(contentOf(await photoFiles.open('whole'))).toBe('abc');
     await waitFor(() =>

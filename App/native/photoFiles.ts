@@ -11,6 +11,7 @@ import {
 import type { PhotoFiles } from '@app/device';
 
 import { discard, filesIn, pathOf, uriOf } from './files';
+import Disk from './specs/NativeDisk';
 
 const KEPT = `${DocumentDirectoryPath}/photos`;
 
@@ -20,11 +21,19 @@ const KEPT = `${DocumentDirectoryPath}/photos`;
  */
 const ARRIVING = `${DocumentDirectoryPath}/arriving`;
 
+/** The bytes reach the disk before the name, so that a loss of power leaves no kept photo without its content. */
+async function admit(arriving: string, kept: string): Promise<void> {
+  // The documents folder holds the name of the photos folder, which may be new.
+  await Promise.all([Disk.flush(arriving), Disk.flush(DocumentDirectoryPath)]);
+  await moveFile(arriving, kept);
+  await Disk.flush(KEPT);
+}
+
 /** Keeps the whole photos that a crash left on their way in. Half of one never counted as saved. */
 async function finishArrivals(): Promise<void> {
   for (const { name, path, size } of await filesIn(ARRIVING)) {
     const [fullSize, keptName] = name.split('+');
-    if (size === Number(fullSize)) await moveFile(path, `${KEPT}/${keptName}`);
+    if (size === Number(fullSize)) await admit(path, `${KEPT}/${keptName}`);
     else discard(path);
   }
 }
@@ -38,11 +47,13 @@ export const photoFiles: PhotoFiles = {
       mkdir(KEPT),
     ]);
     const arriving = `${ARRIVING}/${size}+${name}`;
+    const kept = `${KEPT}/${name}`;
     try {
       await moveFile(source, arriving);
-      await moveFile(arriving, `${KEPT}/${name}`);
+      await admit(arriving, kept);
     } catch (error) {
-      discard(arriving);
+      // It is reported as not saved, so it must not come back as a stray.
+      await Promise.allSettled([unlink(arriving), unlink(kept)]);
       throw error;
     }
   },
@@ -59,7 +70,10 @@ export const photoFiles: PhotoFiles = {
 
   async remove(name) {
     const path = `${KEPT}/${name}`;
-    if (await exists(path)) await unlink(path);
+    if (!(await exists(path))) return;
+    await unlink(path);
+    // A deleted photo that a loss of power brought back would be sent as a stray.
+    await Disk.flush(KEPT);
   },
 
   release(picture) {

@@ -5,6 +5,9 @@ import { netInfoModule } from './doubles/connection';
 
 NativeModules.RNCNetInfo = netInfoModule;
 
+jest.mock('../../App/native/specs/NativeDisk', () =>
+  jest.requireActual('./doubles/disk'),
+);
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('./doubles/file-system'),
 );

@@ -1,0 +1,9 @@
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
+
+/** Codegen turns this into what DiskModule.kt and DiskModule.mm implement. It requires this name, and the file's. */
+export interface Spec extends TurboModule {
+  /** Resolves once a file's bytes, or the names in a folder, would outlive a loss of power. */
+  flush(path: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('StowshotDisk');
