@@ -15,6 +15,9 @@ import {
 
 import { createHttpBackend } from '@app/data/http/createHttpBackend';
 import { exchange } from '@app/data/http/exchange';
+import { deliverSignOut, startSession } from '@app/features/session/actions';
+import { signedOut } from '@app/features/session/slice';
+import { openStore } from '@app/redux/openStore';
 
 import { teamAt } from '../../dev/demo/accounts';
 import { enrolTeam } from '../../dev/demo/enrol-team';
@@ -46,22 +49,28 @@ afterAll(async () => {
   await server.stop();
 });
 
+const device = {
+  windows: {
+    withLock: (name, work) =>
+      (keychain.locks[name] ??= new Mutex()).runExclusive(work),
+  },
+  secrets: {
+    loadRefreshToken: async () => keychain.token,
+    saveRefreshToken: async token => void (keychain.token = token),
+  },
+};
+const serverUrl = () => `http://127.0.0.1:${way.address().port}`;
+
 const startApp = () =>
   createHttpBackend({
-    serverUrl: `http://127.0.0.1:${way.address().port}`,
+    serverUrl: serverUrl(),
     currentUserId: () => userId,
     onSessionEnded: sessionEnded,
-    device: {
-      windows: { withLock: (_name, work) => keychain.lock.runExclusive(work) },
-      secrets: {
-        loadRefreshToken: async () => keychain.token,
-        saveRefreshToken: async token => void (keychain.token = token),
-      },
-    },
+    device,
   });
 
 beforeEach(async () => {
-  keychain = { token: null, lock: new Mutex() };
+  keychain = { token: null, locks: {} };
   requests = [];
   interfere = () => {};
   sessionEnded = vi.fn();
@@ -179,11 +188,41 @@ test('an upload that creeps along for an hour is kept, and one that stalls is gi
   expect(upload.signal.aborted).toBe(true);
 });
 
-test('a sign-out that waited behind a sign-in does not end it', async () => {
-  userId = undefined;
-  const signingIn = backend.call('signIn', team.admin);
-  await backend.call('signOut', {});
-  userId = (await signingIn).user.id;
+/** A tab that owes the server a sign-out. It shares `stored` with the others, but their messages have yet to reach it. */
+async function openSignedOutTab(stored) {
+  const tab = await openStore(
+    {
+      ...device,
+      fixedServerUrl: serverUrl(),
+      photoCache: { clear: async () => {} },
+      storage: {
+        getAllKeys: async () => Object.keys(stored),
+        getMany: async keys =>
+          Object.fromEntries(keys.map(key => [key, stored[key]])),
+        setMany: async entries =>
+          Object.assign(stored, await setImmediate(entries)),
+      },
+    },
+    createHttpBackend,
+  );
+  tab.dispatch(signedOut('requested'));
+  await tab.dispatch((_dispatch, _getState, { flushOutbox }) => flushOutbox());
+  return tab;
+}
 
-  expect((await startApp().call('getMe', {})).id).toBe(userId);
-});
+test.each([
+  ['the same', 0],
+  ['another', 1],
+])(
+  'a sign-out that waited in %s tab does not end the sign-in before it',
+  async (_name, teller) => {
+    const stored = {};
+    const tabs = await Promise.all([stored, stored].map(openSignedOutTab));
+    await Promise.all([
+      tabs[0].dispatch(startSession('signIn', team.operator)),
+      tabs[teller].dispatch(deliverSignOut()),
+    ]);
+
+    expect((await startApp().call('getMe', {})).id).toBe(userId);
+  },
+);

@@ -10,10 +10,15 @@ import {
   selectPhotosOf,
 } from '@app/features/records/localPhotos';
 import { feedFollowed, shipmentOpened } from '@app/features/records/slice';
-import { signOut } from '@app/features/session/actions';
+import {
+  deliverSignOut,
+  signOut,
+  startSession,
+} from '@app/features/session/actions';
 import { serverChosen, signedOut } from '@app/features/session/slice';
 import { pullChanges } from '@app/features/sync/pullChanges';
 
+import { LOGINS } from '../../dev/stand-in/backend';
 import { createOffice, createPhone, sha256 } from './phone';
 
 let phone, office, shipmentId;
@@ -80,6 +85,23 @@ test('a photo whose record came back empty is recovered from its file, with its 
     sha256: sha256('seal'),
     takenAt: madeAt,
   });
+});
+
+test('files alone bring their photos back, and one whose shipment was lost too waits for attention', async () => {
+  await phone.capture(shipmentId, 'door');
+  const unsent = await phone.dispatch(createShipment({ reference: 'R2' }));
+  const photoId = await phone.capture(unsent, 'seal');
+
+  phone.disk.values.clear();
+  await phone.restart();
+  await phone.signIn('operator');
+  await phone.reconnect();
+
+  expect(await hashesOnServer()).toEqual([sha256('door')]);
+  expect(phone.entries()).toMatchObject([
+    { photoId, refusal: { code: 'not_found' } },
+  ]);
+  expect([...phone.disk.files.values()]).toEqual(['seal']);
 });
 
 test('a record names its file without a folder, which an iOS update would move', async () => {
@@ -192,12 +214,51 @@ test('a shot that is being saved as the sign-in ends is sent at the next one', a
   expect(await hashesOnServer()).toEqual([sha256('door')]);
 });
 
-test('a sign-out is stored without waiting for a timer, which a closing tab never runs', async () => {
-  vi.spyOn(globalThis, 'setInterval').mockReturnValue(0);
+/** Restarts the app in the instant that it shows another user, or none. */
+async function reloadOnceShown(action) {
+  const { store } = phone;
+  const { user } = store.getState().session;
+  await new Promise(resolve => {
+    store.subscribe(() => {
+      if (store.getState().session.user !== user) resolve(phone.stop());
+    });
+    phone.dispatch(action);
+  });
   await phone.restart();
+  return phone.store.getState();
+}
+
+test("a reload straight after signing out stays signed out, without the last person's records", async () => {
+  const { session, records } = await reloadOnceShown(signOut());
+  expect(session).toMatchObject({ user: null, ending: 'requested' });
+  expect(records.shipments).toEqual({});
+});
+
+test('a reload straight after signing in stays signed in', async () => {
+  phone.disk.values.clear();
+  await phone.restart();
+  const { session } = await reloadOnceShown(
+    startSession('signIn', LOGINS.admin),
+  );
+  expect(session.user).toMatchObject({ email: LOGINS.admin.email });
+});
+
+test('a full device still signs out, tells the server, and signs in', async () => {
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  phone.disk.full = true;
   phone.dispatch(signOut());
   await phone.settle();
-  expect(phone.disk.values.get('session/user')).toBe('null');
+  expect(phone.store.getState().session.user).toBeNull();
+
+  const call = vi.spyOn(
+    phone.dispatch((_dispatch, _getState, { backend }) => backend()),
+    'call',
+  );
+  await phone.dispatch(deliverSignOut());
+  expect(call).toHaveBeenCalledWith('signOut', {});
+
+  await phone.dispatch(startSession('signIn', LOGINS.admin));
+  expect(phone.store.getState().session.user.email).toBe(LOGINS.admin.email);
 });
 
 test.each(['requested', 'expired'])(

@@ -9,7 +9,8 @@ import {
   selectFirstInLine,
 } from '@app/features/outbox/selectors';
 import { selectMasterSteps } from '@app/features/records/selectors';
-import { signOut, startSession } from '@app/features/session/actions';
+import { startSession } from '@app/features/session/actions';
+import { signedOut } from '@app/features/session/slice';
 import { pullChanges } from '@app/features/sync/pullChanges';
 import { connectionChanged, retryRequested } from '@app/features/sync/slice';
 import { startSending } from '@app/features/sync/startSending';
@@ -134,7 +135,7 @@ export async function createPhone(standIn = createStandIn()) {
     },
     async signIn(role: keyof typeof LOGINS) {
       stopSending?.();
-      phone.dispatch(signOut());
+      phone.dispatch(signedOut('requested'));
       await phone.dispatch(startSession('signIn', LOGINS[role]));
       await phone.dispatch(pullChanges());
       await phone.dispatch((_dispatch, _getState, { flushOutbox }) =>

@@ -3,6 +3,8 @@ type LockName =
   | 'photo-files'
   /** By the one window that sends. */
   | 'send-outbox'
+  /** From asking for a sign-in until it is stored, and while the server is told of a sign-out. */
+  | 'sign-in'
   /** While the refresh token, which all windows share, is replaced. */
   | 'session';
 

@@ -99,9 +99,24 @@ async function buildStore(
     disconnect() {
       connected = undefined;
     },
-    storeNow: () => void persistor.flush(),
+    async storeAhead(action) {
+      // What still waits for its timer is older, and must not land on top.
+      void persistor.flush();
+      await Promise.all(
+        [...storages].map(async ([key, storage]) => {
+          const now = store.getState()[key];
+          const next = (reducers[key] as Reducer<object>)(now, action);
+          // A slice that starts afresh lacks redux-persist's note of the format.
+          if (next !== now) await storage.setItem(key, { ...now, ...next });
+        }),
+      );
+    },
+    async isSignInStored() {
+      const session = await storages.get('session')?.reread();
+      return Boolean(session?.user);
+    },
     async flushOutbox() {
-      services.storeNow();
+      void persistor.flush();
       // The shutter waits only for the outbox's write.
       await storages.get('outbox')?.lastWrite();
     },

@@ -1,3 +1,5 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
 import type { Backend } from '@stowshot/data';
 
 import type { Device } from '@app/device';
@@ -12,8 +14,10 @@ export interface Services {
   backend: () => Backend;
   /** Drops that backend, and with it the tokens that it holds in memory. */
   disconnect: () => void;
-  /** Starts writing every slice, which otherwise waits for a timer. */
-  storeNow: () => void;
+  /** Stores the state that an action is about to bring, without dispatching it. */
+  storeAhead: (action: UnknownAction) => Promise<void>;
+  /** Whether a window has stored a sign-in, of which this one may not have heard yet. */
+  isSignInStored: () => Promise<boolean>;
   /** Resolves once the outbox as it stands is stored, and rejects if it cannot be. */
   flushOutbox: () => Promise<void>;
 }

@@ -13,6 +13,8 @@ export interface SliceLayout {
 export interface SliceStorage extends Storage {
   /** Settles as the latest write did. redux-persist itself swallows a failure. */
   lastWrite(): Promise<void>;
+  /** Reads the slice with what other windows have written since. Rejects if this one's latest write failed. */
+  reread(): Promise<Fields>;
 }
 
 async function load(
@@ -102,5 +104,6 @@ export async function openSliceStorage(
     removeItem: () =>
       Promise.reject(new Error(`The ${layout.name} slice is never purged`)),
     lastWrite: () => lastWrite,
+    reread: () => lastWrite.then(() => load(storage, layout)),
   };
 }

@@ -21,7 +21,6 @@ export function createTokenKeeper(
 ): TokenKeeper {
   const { secrets, windows } = connection.device;
   let held: Session | undefined;
-  let signIns = 0;
 
   // A refresh replaces the token that all windows share, so they take turns.
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
@@ -71,21 +70,18 @@ export function createTokenKeeper(
     begin: signIn =>
       inTurn(async () => {
         const session = await signIn();
-        signIns += 1;
         await keep(session);
         return session;
       }),
 
-    end() {
-      const signInsBefore = signIns;
-      return inTurn(async () => {
+    end: () =>
+      inTurn(async () => {
         // A sign-out that was put off must not end the sign-in of whoever came next.
-        if (connection.currentUserId() || signIns > signInsBefore) return;
+        if (connection.currentUserId()) return;
         held = undefined;
         // The refresh token stays until the server has heard, or no later attempt could name the sign-in.
         await exchange(client, 'signOut', await storedToken());
         await keep(undefined);
-      });
-    },
+      }),
   };
 }

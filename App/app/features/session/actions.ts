@@ -1,3 +1,5 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
 import type { CallInput } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
@@ -7,16 +9,25 @@ import { signedIn, signedOut, signOutDelivered } from './slice';
 
 type SessionCall = 'signIn' | 'confirmSignUp' | 'confirmReset';
 
+/** Shows a sign-in or sign-out only once it is stored, since the page may be reloaded or closed the next moment. */
+function changeSession(action: UnknownAction): AsyncThunk {
+  return async (dispatch, _getState, { storeAhead }) => {
+    // A full device must still let people in: sending its photos is what makes room.
+    await storeAhead(action).catch(console.error);
+    dispatch(everywhere(action));
+  };
+}
+
 /** Signs in by any of the calls that return a session. On a phone, dispatch `serverChosen` first. */
 export function startSession<Name extends SessionCall>(
   name: Name,
   input: CallInput<Name>,
 ): AsyncThunk {
-  return async (dispatch, _getState, { backend, storeNow }) => {
-    const { user } = await backend().call<SessionCall>(name, input);
-    dispatch(everywhere(signedIn(user)));
-    storeNow();
-  };
+  return (dispatch, _getState, { backend, device }) =>
+    device.windows.withLock('sign-in', async () => {
+      const { user } = await backend().call<SessionCall>(name, input);
+      await dispatch(changeSession(signedIn(user)));
+    });
 }
 
 export function enterOrganisation(
@@ -28,19 +39,21 @@ export function enterOrganisation(
   };
 }
 
-/** Signs out at once, with or without a connection. The outbox stays; the sync manager tells the server. */
+/** Signs out with or without a connection. The outbox stays; the sync manager tells the server. */
 export function signOut(): Thunk {
-  return (dispatch, _getState, { device, storeNow }) => {
+  return (dispatch, _getState, { device }) => {
     device.spoilCookies?.();
-    dispatch(everywhere(signedOut('requested')));
-    // The tab may be closed next, and must not open signed in.
-    storeNow();
+    void dispatch(changeSession(signedOut('requested')));
   };
 }
 
 export function deliverSignOut(): AsyncThunk {
-  return async (dispatch, _getState, { backend }) => {
-    await backend().call('signOut', {});
-    dispatch(signOutDelivered());
-  };
+  return (dispatch, getState, { backend, device, isSignInStored }) =>
+    device.windows.withLock('sign-in', async () => {
+      // The token that all windows share may be a later sign-in's by now. If that cannot be told, the sign-out wins.
+      const overtaken = await isSignInStored().catch(() => false);
+      if (overtaken || getState().session.ending !== 'requested') return;
+      await backend().call('signOut', {});
+      dispatch(signOutDelivered());
+    });
 }
