@@ -4,6 +4,7 @@ import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { decodePhoto } from '../../Server/src/features/reading/node-reader';
+import { makeCopies } from '../../Server/src/images/stored-photos';
 import { bearerOf } from '../support/http';
 import {
   createOrganisation,
@@ -130,12 +131,21 @@ test('a motion photo, and a JPEG with stray bytes between its segments, are take
   );
 });
 
-test('a whole HEIC that does not decode is kept, and costs no report', async () => {
+test('a whole HEIC that does not decode is kept, is not resized again and again, and costs no report', async () => {
   const bytes = Buffer.from(FILES.HEIC);
   bytes.fill(0xff, bytes.indexOf('mdat') + 4);
   const photo = await org.upload(await org.draft(), { bytes });
 
   expect(await bytesAt(photo.originalUrl)).toEqual(bytes);
+  // A job that fails is tried again.
+  await expect(
+    makeCopies(server.files, photo.storagePath),
+  ).resolves.toBeUndefined();
+  const failing = {
+    ...server.files,
+    has: () => Promise.reject(new Error('EIO')),
+  };
+  await expect(makeCopies(failing, photo.storagePath)).rejects.toThrow('EIO');
   const report = await org.admin.call('generateReport', {
     templateId: template.id,
     shipmentId: photo.shipmentId,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { createPrinter } from '../../Server/src/features/reports/printer';
 import { bearerOf } from '../support/http';
 import { addMaster } from '../support/masters';
 import {
@@ -11,6 +12,7 @@ import {
   refusalOf,
 } from '../support/organisation';
 import { readPdf } from '../support/read-pdf';
+import { reportContent } from '../support/report-content';
 import { startTestServer } from '../support/server';
 
 const children = [];
@@ -264,3 +266,30 @@ test.each([
     expect(await storedPdfs()).toEqual(before);
   },
 );
+
+test('four reports print at once, and a fifth waits for one of them to end', async () => {
+  const held = [];
+  const { print, stop } = createPrinter({
+    ...server.files,
+    stage: () => new Promise(release => held.push(release)),
+  });
+  onTestFinished(stop);
+  // Its content is first read when it is sent to the printing process.
+  let fifthBegun = false;
+  const fifth = {
+    ...reportContent(),
+    get photos() {
+      fifthBegun = true;
+      return [];
+    },
+  };
+  const printing = [...Array(4).fill(reportContent()), fifth].map(print);
+
+  await expect.poll(() => held.length, { timeout: 30_000 }).toBeGreaterThan(3);
+  expect(fifthBegun).toBe(false);
+  held[0]();
+  await expect.poll(() => held.length, { timeout: 30_000 }).toBe(5);
+  expect(fifthBegun).toBe(true);
+  for (const release of held) release();
+  await Promise.all(printing);
+});
