@@ -30,6 +30,7 @@ export * from './rules/deal-reading';
 export * from './rules/file-names';
 export * from './rules/fill';
 export * from './rules/flags';
+export * from './rules/follow-tags';
 export * from './rules/history-changes';
 export * from './rules/history-wording';
 export * from './rules/masters';

@@ -231,7 +231,7 @@ test("saving one tag leaves a colleague's change to another", async ({
   ]);
 });
 
-test("a corrected seal says what the shipment keeps, and a colleague's Submit does not take the form away", async ({
+test("a corrected seal says what becomes of the shipment's, and a colleague's Submit does not take the form away", async ({
   page,
   org,
 }) => {
@@ -239,10 +239,13 @@ test("a corrected seal says what the shipment keeps, and a colleague's Submit do
   const { items } = await org.admin.call('listPhotos', {
     stepId: org.stepId('Seal'),
   });
-  const [{ value: old }] = items[0].tags;
   await signIn(page, org.operator, taggingAddress(items[0]));
+  await field(page, 'Seal number').fill('');
+  await expect(page.getByText('this tag, and becomes empty')).toBeVisible();
   await field(page, 'Seal number').fill('SL7777');
-  await expect(page.getByText(`seal number stays ${old}`)).toBeVisible();
+  await expect(
+    words(page, "Valid. Also changes the shipment's seal number."),
+  ).toBeVisible();
 
   await Promise.all([
     page.waitForResponse('**/step-snapshots/*'),

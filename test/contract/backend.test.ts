@@ -163,6 +163,41 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     ).toBe('duplicate_tag');
   });
 
+  test('a number that a tag filled follows the tags, until a person types it', async () => {
+    const sealOf = async (of = { id }) =>
+      (await viewer.call('getShipment', { id: of.id })).sealNo;
+    const retag = (photo, value, more = {}) =>
+      operator.call('updateTags', {
+        id: photo.id,
+        tags: edits({ 'Seal number': value }).map(tag => ({ ...tag, ...more })),
+      });
+    const other = await operator.call('createShipment', { reference: 'R2' });
+    const first = await upload('Seal', { 'Seal number': 'WRONG' });
+    const second = await upload('Seal', { 'Seal number': 'SECOND' });
+    await retag(first, 'FIRST');
+    await operator.call('updateShipment', { id, reference: 'R3' });
+    await operator.call('movePhoto', {
+      id: first.id,
+      stepId: stepIdOf(steps, 'Loading'),
+    });
+    expect(await sealOf()).toBe('FIRST');
+
+    await operator.call('movePhoto', { id: first.id, shipmentId: other.id });
+    expect([await sealOf(), await sealOf(other)]).toEqual(['SECOND', 'FIRST']);
+    await operator.call('deletePhoto', { id: first.id });
+    expect(await sealOf(other)).toBeNull();
+
+    const third = await upload('Seal');
+    await retag(third, 'THIRD', { preferred: true });
+    expect(await sealOf()).toBe('THIRD');
+    await retag(third, '');
+    expect(await sealOf()).toBe('SECOND');
+
+    await operator.call('updateShipment', { id, sealNo: 'SECOND' });
+    await operator.call('deletePhoto', { id: second.id });
+    expect(await sealOf()).toBe('SECOND');
+  });
+
   test('Submit waits for every photo and required tag, and a repeat cannot undo a reopen', async () => {
     expect(
       (await refusalOf(operator.call('submitShipment', { id }))).missing,

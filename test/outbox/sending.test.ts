@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ProblemError } from '@stowshot/data';
 
 import { selectLocalPhotos } from '@app/data/hooks/usePhotos';
+import { supersedePhoto } from '@app/features/capture/supersedePhoto';
 import {
   createShipment,
   deletePhoto,
@@ -14,6 +15,7 @@ import {
   tagPhoto,
 } from '@app/features/outbox';
 import { updateOutbox } from '@app/features/outbox/enqueue';
+import { selectPhotos } from '@app/features/records/localPhotos';
 import { selectShipments } from '@app/features/records/localShipments';
 import { pullChanges } from '@app/features/sync/pullChanges';
 
@@ -60,6 +62,62 @@ async function captureRequired() {
   await captureTagged('Container doors', 'csqu 305438 3');
   await captureTagged('Seal', 'SL1234');
 }
+
+const SECOND_THOUGHTS = {
+  corrected: ['RIGHT', id => tag(id, 'Seal', 'RIGHT')],
+  cleared: ['SECOND', id => tag(id, 'Seal', '')],
+  deleted: ['SECOND', id => phone.dispatch(deletePhoto(id))],
+  moved: [
+    'SECOND',
+    async id => {
+      const other = await phone.dispatch(createShipment({ reference: 'R2' }));
+      await phone.dispatch(
+        movePhoto(id, { shipmentId: other, stepId: phone.step('Seal').id }),
+      );
+    },
+  ],
+  retaken: [
+    'FIRST',
+    async id => {
+      const old = selectPhotos(phone.store.getState()).get(id);
+      await phone.dispatch(
+        supersedePhoto(old, await phone.capture(shipmentId, 'sharper', 'Seal')),
+      );
+    },
+  ],
+  'typed, then corrected': [
+    'FIRST',
+    async id => {
+      await phone.dispatch(editShipment(shipmentId, { sealNo: 'FIRST' }));
+      await tag(id, 'Seal', 'RIGHT');
+    },
+  ],
+};
+
+test.each(
+  Object.keys(SECOND_THOUGHTS).flatMap(deed => [
+    ['sent', deed],
+    ['waiting', deed],
+  ]),
+)(
+  'a %s seal photo is %s offline, and the phone shows the number that the server will store',
+  async (state, deed) => {
+    const [sealNo, act] = SECOND_THOUGHTS[deed];
+    const id = await captureTagged('Seal', 'FIRST');
+    await captureTagged('Seal', 'SECOND');
+    if (state === 'sent') await phone.reconnect();
+    phone.setOnline(false);
+
+    await act(id);
+    expect(onPhone().sealNo).toBe(sealNo);
+    await phone.reconnect();
+    expect(phone.entries()).toEqual([]);
+    expect([onPhone(), await onServer()]).toMatchObject([
+      { sealNo },
+      { sealNo },
+    ]);
+  },
+);
 
 test('a shipment made, tagged and submitted offline shows at once, and is the same on the server later', async () => {
   await captureRequired();

@@ -51,7 +51,9 @@ test('a viewer exports the originals by step, and every file matches its sum', a
     `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256}`,
     '',
   ]);
-  expect(zip.textOf('history.csv').split('\r\n').at(-2)).toContain(
+  const history = zip.textOf('history.csv').split('\r\n');
+  expect(history.at(-2)).toContain(`Z,${by},numbers_followed,`);
+  expect(history.at(-3)).toContain(
     `Z,${by},tags_changed,tagged a photo in “Seal”,Seal number,SL1234,SL9999,${sealPath},`,
   );
 });

@@ -63,6 +63,7 @@ test("a shipment's history tells all that was done, with old and new values", as
     'tagged a photo in “Seal” | Seal number: null > SL1234',
     "filled in the shipment from a photo's tags | Seal number: null > SL1234",
     'tagged a photo in “Seal” | Seal number: SL1234 > SL9999',
+    "updated the shipment to match its photos' tags | Seal number: SL1234 > SL9999",
     'marked damage on a photo in “Container doors” | Damage note: null > Dent',
     'changed the damage note of a photo in “Container doors” | Damage note: Dent > Deep dent',
     'took the damage mark off a photo in “Container doors” | Damage note: Deep dent > null',
@@ -79,6 +80,19 @@ test("a shipment's history tells all that was done, with old and new values", as
     photoId: late.id,
     sha256: late.sha256,
   });
+});
+
+test('a number that leaves with its photo is told', async () => {
+  const { id, doors, seal } = await org.completeDraft();
+  const { id: shipmentId } = await org.draft({ reference: 'R2' });
+  await operator.call('movePhoto', { id: doors.id, shipmentId });
+  await operator.call('deletePhoto', { id: seal.id });
+  expect((await storyOf({ id })).slice(-4)).toEqual([
+    'moved a photo to the shipment “R2”',
+    "updated the shipment to match its photos' tags | Container number: CSQU3054383 > null",
+    'deleted a photo from “Seal” | Seal number: SL1234 > null',
+    "updated the shipment to match its photos' tags | Seal number: SL1234 > null",
+  ]);
 });
 
 test('a request that is repeated, refused or changes nothing adds no entry', async () => {

@@ -133,6 +133,35 @@ test('a link to a closed shipment shows its photos, tags, damage and latest repo
 });
 
 test.each([
+  ['deleted', ({ id }) => operator.call('deletePhoto', { id })],
+  [
+    'moved away',
+    async ({ id }) =>
+      operator.call('movePhoto', { id, shipmentId: (await org.draft()).id }),
+  ],
+])(
+  'a link withholds a report with a photo that was since %s',
+  async (_, withdraw) => {
+    const shipment = await org.completeDraft();
+    await report(shipment, '');
+    const link = await linkTo(shipment);
+    await withdraw(await org.upload(shipment));
+    await operator.call('movePhoto', {
+      id: shipment.seal.id,
+      stepId: org.stepId('Loading'),
+    });
+    const { pdfUrl } = (await open(link)).report;
+
+    await withdraw(shipment.doors);
+    expect((await open(link)).report).toBeNull();
+    expect((await get(pdfUrl)).status).toBe(404);
+
+    await report(shipment, '');
+    expect((await get(pdfUrl)).status).toBe(200);
+  },
+);
+
+test.each([
   ['is revoked', link => operator.call('revokeLink', { id: link.id })],
   [
     'expires',

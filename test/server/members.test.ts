@@ -13,8 +13,8 @@ const org = await createOrganisation(server);
 const form = { password: 'a long password', displayName: 'Newcomer' };
 const accept = (code: string) => anyone('confirmSignUp', { code, ...form });
 
-async function invite(email = `${randomUUID()}@new.test`) {
-  const invitation = await org.admin.call('inviteUser', {
+async function invite(email = `${randomUUID()}@new.test`, by = org.admin) {
+  const invitation = await by.call('inviteUser', {
     email,
     role: 'operator',
   });
@@ -66,6 +66,39 @@ describe('invitations', () => {
     });
     expect((await refusalOf(repeat)).code).toBe('already_deleted');
   });
+
+  test.each([
+    ['removed', 'removeUser', {}],
+    ['demoted', 'updateUser', { role: 'viewer' }],
+  ])(
+    'those of an admin who is %s are withdrawn, and their links stay',
+    async (_, route, fields) => {
+      const {
+        admin,
+        operator: leaver,
+        draft,
+      } = await createOrganisation(server);
+      await admin.call('updateUser', { id: leaver.id, role: 'admin' });
+      const { token } = await leaver.call('createLink', {
+        shipmentId: (await draft()).id,
+      });
+      const kept = await invite(undefined, admin);
+      const theirs = [
+        await invite(undefined, leaver),
+        await invite(undefined, leaver),
+      ];
+
+      await admin.call(route, { id: leaver.id, ...fields });
+      for (const { code } of theirs)
+        expect((await refusalOf(accept(code))).code).toBe('invalid_code');
+      expect((await admin.call('listInvitations', {})).items).toMatchObject([
+        { id: kept.id },
+      ]);
+      expect((await anyone('getShared', { token })).shipment.reference).toBe(
+        'R1',
+      );
+    },
+  );
 
   test('a member of another organisation can join only once removed, and stays a former user there', async () => {
     const former = await createOrganisation(server);

@@ -35,7 +35,8 @@ test('an invalid number is saved and flagged; a valid one fills the empty field'
   expect(await save('漢'.repeat(2000))).toEqual([false, null]);
   expect(await save('CSQU3054384')).toEqual([false, null]);
   expect(await save('csqu 305438 3')).toEqual([true, 'CSQU3054383']);
-  expect(await save('CSQU3054300')).toEqual([true, 'CSQU3054383']);
+  expect(await save('CSQU3054300')).toEqual([true, 'CSQU3054300']);
+  expect(await save('CSQU3054384')).toEqual([false, null]);
 });
 
 test('one refused tag changes nothing, and is named', async () => {
@@ -113,7 +114,7 @@ test("an operator cannot move or delete a colleague's photo", async () => {
   );
 });
 
-test("after any changes at once, a shipment's summary is that of its photos", async () => {
+test("after any changes at once, a shipment's summary and seal are those of its photos", async () => {
   const change = fc.record({
     action: fc.constantFrom('upload', 'upload', 'tag', 'move', 'delete'),
     photo: fc.nat(),
@@ -157,6 +158,8 @@ test("after any changes at once, a shipment's summary is that of its photos", as
           ...stored,
           ...summarisePhotos(items, indexItems(org.steps)),
         });
+        const { sealNo, taggedNumbers } = stored;
+        expect(sealNo).toBeOneOf(taggedNumbers.length ? taggedNumbers : [null]);
       }
     }
   });

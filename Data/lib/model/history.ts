@@ -12,6 +12,7 @@ const historyActionSchema = z.enum([
   'shipment_closed',
   'shipment_deleted',
   'numbers_filled',
+  'numbers_followed',
   'photo_added',
   'photo_added_late',
   'photo_moved',

@@ -22,6 +22,8 @@ const tagEditSchema = z.object({
   /** An empty value clears the tag. */
   value: z.string('A tag value must be text'),
   source: tagSourceSchema.default('manual'),
+  /** Gives the shipment this number even if another tag has filled it, as a retake must. */
+  preferred: z.boolean('Preferred must be true or false').optional(),
 });
 export type TagEdit = z.infer<typeof tagEditSchema>;
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import {
   normaliseNumber,
+  NUMBER_KINDS,
   NUMBER_LABELS,
   numberError,
   type NumberKind,
@@ -75,6 +76,8 @@ export const shipmentSchema = z
     containerNo: z.string().nullable(),
     bookingNo: z.string().nullable(),
     sealNo: z.string().nullable(),
+    /** Which of the three a tag filled. They follow the tags; the others are a person's word, and stay. */
+    numbersFromTags: z.array(z.enum(NUMBER_KINDS)),
     status: shipmentStatusSchema,
     /** Null in a draft, which follows the master as it changes. */
     stepSnapshotId: idSchema.nullable(),

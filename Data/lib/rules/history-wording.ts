@@ -11,6 +11,7 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   shipment_closed: () => 'closed the shipment',
   shipment_deleted: reference => `deleted the shipment ${reference}`,
   numbers_filled: () => "filled in the shipment from a photo's tags",
+  numbers_followed: () => "updated the shipment to match its photos' tags",
   photo_added: step => `added a photo to ${step}`,
   photo_added_late: step => `added a photo to ${step} after submission`,
   photo_moved: () => 'moved a photo to another step',

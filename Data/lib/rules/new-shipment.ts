@@ -18,6 +18,7 @@ export function newShipment(
     containerNo: fields.containerNo ?? null,
     bookingNo: fields.bookingNo ?? null,
     sealNo: fields.sealNo ?? null,
+    numbersFromTags: [],
     status: 'draft',
     stepSnapshotId: null,
     updatedAt: identity.createdAt,

@@ -1,33 +1,14 @@
-import type { PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
-import type { TagItem, TagKind } from '../model/step';
+import type { TagKind } from '../model/step';
 import {
   isNumberKind,
   normaliseNumber,
   NUMBER_FIELDS,
   numberError,
-  type NumberField,
   type ShipmentNumbers,
   toSearchKey,
 } from '../numbers';
 import { displayTagValue } from './tag-values';
-
-/** Nobody types a number twice: the empty fields of a draft that these newly saved tags fill. */
-export function numbersFilledByTags(
-  shipment: ShipmentNumbers & Pick<Shipment, 'status'>,
-  savedTags: readonly Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>[],
-  items: readonly TagItem[],
-): Partial<Record<NumberField, string>> {
-  const filled: Partial<Record<NumberField, string>> = {};
-  if (shipment.status !== 'draft') return filled;
-  for (const tag of savedTags) {
-    const kind = items.find(item => item.id === tag.tagItemId)?.kind;
-    if (!tag.valid || !kind || !isNumberKind(kind)) continue;
-    const field = NUMBER_FIELDS[kind];
-    if (shipment[field] === null) filled[field] ??= tag.value;
-  }
-  return filled;
-}
 
 /** Warns that the operator may be on the wrong shipment. Seals are left out: a container can carry several. */
 export function mismatchWarning(
@@ -46,18 +27,21 @@ export function mismatchWarning(
   return `This shipment's ${kind} is ${displayTagValue(kind, expected)}. Are you on the right shipment?`;
 }
 
-/** A tag fills the shipment's number only once, so correcting the tag leaves the old number there. */
+/** For a tag that held the shipment's number and is being changed, when the number will not be what its field says. */
 export function leftBehindWarning(
-  shipment: ShipmentNumbers,
+  [before, after]: [ShipmentNumbers, ShipmentNumbers],
   kind: TagKind,
   saved: string | undefined,
   text: string,
 ): string | null {
-  if (!isNumberKind(kind) || shipment[NUMBER_FIELDS[kind]] !== saved)
-    return null;
-  return normaliseNumber(kind, text) === saved
-    ? null
-    : `The shipment's ${kind} number stays ${displayTagValue(kind, saved)}. If that is wrong too, edit the shipment.`;
+  if (!isNumberKind(kind) || before[NUMBER_FIELDS[kind]] !== saved) return null;
+  const next = after[NUMBER_FIELDS[kind]];
+  if (next === normaliseNumber(kind, text)) return null;
+  const subject = `The shipment's ${kind} number`;
+  if (next === null) return `${subject} came from this tag, and becomes empty.`;
+  return next === saved
+    ? `${subject} stays ${displayTagValue(kind, next)}. If that is wrong too, edit the shipment.`
+    : `${subject} becomes ${displayTagValue(kind, next)}, from another tag.`;
 }
 
 type Searchable = ShipmentNumbers &

@@ -8,6 +8,9 @@ import { newFiles } from './migrations/004-new-files';
 import { links } from './migrations/005-links';
 import { history } from './migrations/006-history';
 import { printedText } from './migrations/007-printed-text';
+import { numbersFromTags } from './migrations/008-numbers-from-tags';
+import { reportPhotos } from './migrations/009-report-photos';
+import { orphanedInvitations } from './migrations/010-orphaned-invitations';
 
 function script(statements: string): Migration {
   return {
@@ -25,6 +28,9 @@ const MIGRATIONS = {
   '005-links': script(links),
   '006-history': script(history),
   '007-printed-text': script(printedText),
+  '008-numbers-from-tags': script(numbersFromTags),
+  '009-report-photos': script(reportPhotos),
+  '010-orphaned-invitations': script(orphanedInvitations),
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */

@@ -138,6 +138,7 @@ export interface OrgTables {
   reportRuns: Owned &
     Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
+      photoIds: string[];
     };
   history: Owned &
     Omit<HistoryEntry, 'at' | 'changes'> & {

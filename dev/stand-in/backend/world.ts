@@ -35,7 +35,7 @@ export interface World {
   epoch: string;
   clock: Clock;
   users: Table<User & { password: string }>;
-  invitations: Table<Invitation & { orgId: string }>;
+  invitations: Table<Invitation & { orgId: string; invitedBy: string }>;
   organisations: Map<string, Records>;
   /** By the address under which each is served. */
   files: Map<string, Blob>;

@@ -1,5 +1,8 @@
+import { NUMBER_FIELDS } from '@stowshot/data';
+
 import type { LocalPhoto } from '@app/data';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
+import { selectShipments } from '@app/features/records/localShipments';
 import type { AsyncThunk } from '@app/redux';
 
 /** Ends a retake, once the new photo is safe: the old one goes and hands its tags and damage mark on. */
@@ -7,13 +10,19 @@ export function supersedePhoto(
   old: LocalPhoto,
   newPhotoId: string,
 ): AsyncThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const shipment = selectShipments(getState()).get(old.shipmentId);
+    const numbers = Object.values(NUMBER_FIELDS).map(
+      field => shipment?.[field],
+    );
     // In this order, or the server would refuse the numbers as duplicates.
     await dispatch(deletePhoto(old.id));
     const tags = old.tags.map(({ tagItemId, value, source }) => ({
       tagItemId,
       value,
       source,
+      // Another photo's tag may fill the shipment's number in between.
+      preferred: numbers.includes(value),
     }));
     await dispatch(tagPhoto(newPhotoId, tags));
     if (old.damage) await dispatch(setDamage(newPhotoId, old.damage));

@@ -13,6 +13,7 @@ export const MARKS: Record<HistoryAction, [IconName, Tone]> = {
   shipment_closed: ['lock-outline', 'done'],
   shipment_deleted: ['trash-can-outline', 'wrong'],
   numbers_filled: ['pencil-outline', 'muted'],
+  numbers_followed: ['pencil-outline', 'muted'],
   photo_added: ['camera-outline', 'muted'],
   photo_added_late: ['camera-plus-outline', 'waiting'],
   photo_moved: ['image-move', 'muted'],

@@ -2,10 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   byTimeTaken,
+  isNumberKind,
   type Photo,
   type PhotoTag,
   reviewTags,
   type Step,
+  type TagChange,
   taggableItems,
 } from '@stowshot/data';
 
@@ -14,7 +16,7 @@ import { selectEntries } from '@app/features/outbox/selectors';
 import type { RootState } from '@app/redux';
 
 import { byShipment } from './byShipment';
-import { selectAllSteps } from './selectors';
+import { selectAllSteps, selectItems } from './selectors';
 
 type KnownOnceStored =
   | 'storagePath'
@@ -76,25 +78,28 @@ const changedPhoto = weakMapMemoize(
   },
 );
 
-/** The tags that one entry brings into a shipment, whatever becomes of them afterwards. */
-export interface TagArrival extends Pick<Entry, 'shipmentId' | 'position'> {
-  kind: 'tagArrival';
-  tags: PhotoTag[];
+/** What one entry does to the tags of one shipment, whatever becomes of them afterwards. */
+export interface WaitingTagChange
+  extends TagChange, Pick<Entry, 'shipmentId' | 'position'> {
+  kind: 'tagChange';
 }
 
-const arrivalBy = weakMapMemoize(
+const tagChangeBy = weakMapMemoize(
   (
-    entry: Entry<'tagPhoto' | 'movePhoto'>,
-    changed: LocalPhoto,
-  ): TagArrival => ({
-    kind: 'tagArrival',
-    shipmentId: changed.shipmentId,
+    entry: PhotoEntry,
+    shipmentId: string,
+    before?: PhotoTag[],
+    after?: PhotoTag[],
+    // One by one, so that the same tags give the same result.
+    ...others: PhotoTag[]
+  ): WaitingTagChange => ({
+    kind: 'tagChange',
+    shipmentId,
     position: entry.position,
-    tags: changed.tags.filter(
-      tag =>
-        entry.kind === 'movePhoto' ||
-        entry.tags.some(edit => edit.tagItemId === tag.tagItemId),
-    ),
+    before,
+    after,
+    others,
+    ...(entry.kind === 'tagPhoto' && { edits: entry.tags }),
   }),
 );
 
@@ -105,15 +110,31 @@ const selectPlayed = createSelector(
     (state: RootState) => state.records.shipments,
     selectEntries,
     selectAllSteps,
+    selectItems,
   ],
-  (stored, shipments, entries, steps) => {
-    const arrivals: TagArrival[] = [];
+  (stored, shipments, entries, steps, items) => {
+    const tagChanges: WaitingTagChange[] = [];
     const photos = new Map<string, LocalPhoto>(Object.entries(stored));
     const submitted = new Set(
       Object.values(shipments).flatMap(({ id, status }) =>
         status === 'draft' ? [] : id,
       ),
     );
+    const isNumber = (tag: PhotoTag): boolean =>
+      isNumberKind(items.get(tag.tagItemId)?.kind ?? 'text');
+
+    function note(
+      entry: PhotoEntry,
+      { id, shipmentId }: LocalPhoto,
+      before?: PhotoTag[],
+      after?: PhotoTag[],
+    ): void {
+      const others = (before?.some(isNumber) ? [...photos.values()] : [])
+        .filter(photo => photo.shipmentId === shipmentId && photo.id !== id)
+        .sort(byTimeTaken)
+        .flatMap(photo => photo.tags.filter(isNumber));
+      tagChanges.push(tagChangeBy(entry, shipmentId, before, after, ...others));
+    }
 
     for (const entry of entries) {
       if (entry.kind === 'submitShipment' && !entry.refusal)
@@ -130,14 +151,19 @@ const selectPlayed = createSelector(
       if (!photo || entry.refusal) continue;
       if (entry.kind === 'deletePhoto') {
         photos.delete(photo.id);
+        note(entry, photo, photo.tags);
         continue;
       }
       const changed = changedPhoto(photo, entry, steps);
       photos.set(photo.id, changed);
-      if (entry.kind === 'tagPhoto' || entry.kind === 'movePhoto')
-        arrivals.push(arrivalBy(entry, changed));
+      if (entry.kind === 'tagPhoto')
+        note(entry, photo, photo.tags, changed.tags);
+      if (changed.shipmentId !== photo.shipmentId) {
+        note(entry, photo, photo.tags);
+        note(entry, changed, undefined, photo.tags);
+      }
     }
-    return { photos, arrivals };
+    return { photos, tagChanges };
   },
 );
 
@@ -146,8 +172,8 @@ export const selectPhotos = (
   state: RootState,
 ): ReadonlyMap<string, LocalPhoto> => selectPlayed(state).photos;
 
-export const selectTagArrivals = (state: RootState): TagArrival[] =>
-  selectPlayed(state).arrivals;
+export const selectTagChanges = (state: RootState): WaitingTagChange[] =>
+  selectPlayed(state).tagChanges;
 
 export const selectPhotosByShipment = byShipment(selectPhotos);
 

@@ -1,8 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
+  asTyped,
+  followTags,
   newShipment,
-  numbersFilledByTags,
   type Shipment,
   type Step,
   stepsOfShipment,
@@ -19,8 +20,8 @@ import {
   type LocalPhoto,
   selectPhotosByShipment,
   selectPhotosOf,
-  selectTagArrivals,
-  type TagArrival,
+  selectTagChanges,
+  type WaitingTagChange,
 } from './localPhotos';
 import {
   selectAllSteps,
@@ -53,18 +54,14 @@ function created(entries: readonly Entry[]): Shipment | undefined {
 
 function changed(
   shipment: Shipment,
-  change: Entry | TagArrival,
+  change: Entry | WaitingTagChange,
   items: Items,
   isStuck: boolean,
 ): Shipment {
-  if (change.kind === 'editShipment') return { ...shipment, ...change.fields };
-  if (change.kind === 'tagArrival') {
-    const tagged = change.tags.flatMap(tag => items.get(tag.tagItemId) ?? []);
-    return {
-      ...shipment,
-      ...numbersFilledByTags(shipment, change.tags, tagged),
-    };
-  }
+  if (change.kind === 'editShipment')
+    return { ...shipment, ...asTyped(shipment, change.fields) };
+  if (change.kind === 'tagChange')
+    return { ...shipment, ...followTags(shipment, change, items) };
   // While something needs correcting, the shipment must stay open to corrections.
   return change.kind === 'submitShipment' &&
     shipment.status === 'draft' &&
@@ -77,7 +74,7 @@ const layOver = weakMapMemoize(
   (
     stored: Shipment | undefined,
     entries: readonly Entry[] = [],
-    arrivals: readonly TagArrival[] = [],
+    tagChanges: readonly WaitingTagChange[] = [],
     photos: readonly LocalPhoto[] = [],
     items: Items,
     hasAllPhotos: boolean,
@@ -87,7 +84,7 @@ const layOver = weakMapMemoize(
     if (!base) return undefined;
 
     const accepted = entries.filter(entry => !entry.refusal);
-    const shipment = [...accepted, ...arrivals]
+    const shipment = [...accepted, ...tagChanges]
       .sort((a, b) => a.position - b.position)
       .reduce((sofar, change) => changed(sofar, change, items, isStuck), base);
 
@@ -111,14 +108,14 @@ const layOver = weakMapMemoize(
 );
 
 const selectEntriesByShipment = byShipment(selectEntries);
-const selectArrivalsByShipment = byShipment(selectTagArrivals);
+const selectTagChangesByShipment = byShipment(selectTagChanges);
 
 /** Every shipment that this device knows of, by id. */
 export const selectShipments = createSelector(
   [
     (state: RootState) => state.records.shipments,
     selectEntriesByShipment,
-    selectArrivalsByShipment,
+    selectTagChangesByShipment,
     selectPhotosByShipment,
     selectStoredPhotoCounts,
     selectItems,
@@ -127,7 +124,7 @@ export const selectShipments = createSelector(
   (
     stored,
     entriesOf,
-    arrivalsOf,
+    tagChangesOf,
     photosOf,
     storedCounts,
     items,
@@ -143,7 +140,7 @@ export const selectShipments = createSelector(
       const shipment = layOver(
         stored[id],
         entries,
-        arrivalsOf.get(id),
+        tagChangesOf.get(id),
         photosOf.get(id),
         items,
         hasAllPhotos,

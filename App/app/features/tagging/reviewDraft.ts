@@ -1,12 +1,13 @@
 import {
+  displayTagValue,
+  followTags,
   isNumberKind,
   leftBehindWarning,
   mismatchWarning,
   NUMBER_FIELDS,
   NUMBER_KINDS,
-  type NumberKind,
-  numbersFilledByTags,
   reviewTags,
+  type ShipmentNumbers,
   type TagItem,
 } from '@stowshot/data';
 
@@ -25,9 +26,28 @@ export interface PhotoInShipment {
 export interface DraftReview {
   /** False while the server would refuse a tag. An invalid value does not count: it is saved, flagged. */
   canSave: boolean;
-  /** The shipment's empty numbers that saving will fill. */
-  filledKinds: NumberKind[];
+  /** To be said once it is saved: what became of the shipment's numbers. Empty if they stay. */
+  notice: string;
   remarksOn: (item: Pick<TagItem, 'id' | 'kind'>) => TagRemarks;
+}
+
+function noticeOf(
+  before: ShipmentNumbers,
+  after: ShipmentNumbers,
+  filling: readonly TagItem[],
+): string {
+  const filled = NUMBER_KINDS.filter(kind =>
+    filling.some(item => item.kind === kind),
+  );
+  const news = NUMBER_KINDS.flatMap(kind => {
+    const number = after[NUMBER_FIELDS[kind]];
+    return filled.includes(kind) || number === before[NUMBER_FIELDS[kind]]
+      ? []
+      : `The shipment's ${kind} number is now ${number ? displayTagValue(kind, number) : 'empty'}`;
+  });
+  if (filled.length > 0)
+    news.unshift(`Also saved as the shipment's ${filled.join(' and ')} number`);
+  return news.join('. ');
 }
 
 /** What saving would do, by the rules that the server will apply. */
@@ -35,6 +55,7 @@ export function reviewDraft(
   { photo, shipment, photos }: PhotoInShipment,
   fields: readonly TagItem[],
   { values, changes }: TagDraft,
+  items: ReadonlyMap<string, TagItem>,
 ): DraftReview {
   const { tags, rejected } = reviewTags(
     photo,
@@ -42,29 +63,36 @@ export function reviewDraft(
     fields,
     photos.flatMap(other => other.tags),
   );
-  const changed = tags.filter(tag =>
-    changes.some(({ tagItemId }) => tagItemId === tag.tagItemId),
+  const others = photos.flatMap(other =>
+    other.id === photo.id ? [] : other.tags,
   );
-  const filled = numbersFilledByTags(shipment, changed, fields);
+  const change = { before: photo.tags, after: tags, edits: changes, others };
+  const next = followTags(shipment, change, items);
+  const filling = fields.filter(({ id, kind }) => {
+    if (!isNumberKind(kind)) return false;
+    const number = next[NUMBER_FIELDS[kind]];
+    return (
+      number !== shipment[NUMBER_FIELDS[kind]] &&
+      changes.some(edit => edit.tagItemId === id && edit.value === number)
+    );
+  });
 
   return {
     canSave: rejected.length === 0,
-    filledKinds: NUMBER_KINDS.filter(kind => NUMBER_FIELDS[kind] in filled),
+    notice: noticeOf(shipment, next, filling),
     remarksOn: ({ id, kind }) => ({
       refusal: rejected.find(({ tagItemId }) => tagItemId === id)?.reason,
       warning:
         leftBehindWarning(
-          shipment,
+          [shipment, next],
           kind,
           photo.tags.find(({ tagItemId }) => tagItemId === id)?.value,
           values[id] ?? '',
-        ) ?? mismatchWarning(shipment, kind, values[id] ?? ''),
-      fillsShipment:
-        isNumberKind(kind) &&
-        changed.some(
-          tag =>
-            tag.tagItemId === id && tag.value === filled[NUMBER_FIELDS[kind]],
-        ),
+        ) ?? mismatchWarning(next, kind, values[id] ?? ''),
+      ...(isNumberKind(kind) &&
+        filling.some(item => item.id === id) && {
+          effect: shipment[NUMBER_FIELDS[kind]] ? 'changes' : 'fills',
+        }),
     }),
   };
 }

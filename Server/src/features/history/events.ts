@@ -44,14 +44,16 @@ export function photoEvent(
   return { shipmentId: photo.shipmentId, action, subject, photo, changes };
 }
 
-/** For the numbers, if any, that a photo's tags have just given their shipment. */
-export function numbersFilled(
+/** For the numbers, if any, that a change to a photo's tags has just filled, replaced or emptied. */
+export function numberEvents(
   before: Shipment,
   after: Shipment,
 ): HistoryEvent[] {
+  const changes = shipmentChanges(before, after);
+  const hadValue = changes.some(({ from }) => from !== null);
   return ifChanged({
     shipmentId: before.id,
-    action: 'numbers_filled',
-    changes: shipmentChanges(before, after),
+    action: hadValue ? 'numbers_followed' : 'numbers_filled',
+    changes,
   });
 }

@@ -63,10 +63,11 @@ export async function renewInvitation(
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** Undefined if no such invitation was open. */
+/** Ends all that match and returns one, or undefined if none was open. */
 export async function endInvitation(
   db: OrgDatabase,
-  match: Pick<Invitation, 'id'> | Pick<Invitation, 'email'>,
+  match:
+    Pick<Invitation, 'id'> | Pick<Invitation, 'email'> | { invitedBy: string },
   status: 'accepted' | 'withdrawn',
 ): Promise<Invitation | undefined> {
   const ended = await db
@@ -74,7 +75,7 @@ export async function endInvitation(
     .set({ status })
     .where(eb => eb.and({ ...match, status: 'open' }))
     .returning(COLUMNS)
-    .executeTakeFirst();
-  if (ended) await revokeCodesOf(db, ended.id);
-  return ended;
+    .execute();
+  for (const { id } of ended) await revokeCodesOf(db, id);
+  return ended[0];
 }

@@ -33,6 +33,9 @@ export async function invite({
   input: { id = randomUUID(), email, role },
 }: Context<'inviteUser'>): Promise<Invitation> {
   await lockOrganisation(db);
+  // The sender may have been removed while this request waited.
+  const [sender] = await findActiveMembers(db, { email: user.email });
+  if (sender?.role !== 'admin') throw new ProblemError('forbidden');
   const stored = await findOpenInvitation(db, id);
   if (stored) return stored;
 

@@ -7,7 +7,7 @@ import { type CopySize, keyOfSize } from '../../images/stored-photos';
 import type { Services } from '../../services';
 import { serveLogo } from '../logos/service';
 import { requirePhotoFile } from '../photos/queries';
-import { findLatestReport } from '../reports/queries';
+import { findSharedReport } from '../reports/queries';
 import { countView, findLinkBySelector, type StoredLink } from './queries';
 import { readShared } from './shared-shipment';
 import { selectorOf } from './tokens';
@@ -69,7 +69,7 @@ export function sharedRoutes({
     getSharedPreview: serving('preview'),
     async getSharedReport(context) {
       const { db, link } = await follow(context);
-      const report = await findLatestReport(db, link.shipmentId);
+      const report = await findSharedReport(db, link.shipmentId);
       if (!report) throw notFound();
       return {
         key: report.pdfPath,

@@ -11,7 +11,7 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import { currentOrganisation } from '../organisations/queries';
-import { findLatestReport } from '../reports/queries';
+import { findSharedReport } from '../reports/queries';
 import { readEvidence } from '../shipments/evidence';
 import type { StoredLink } from './queries';
 
@@ -42,7 +42,7 @@ export async function readShared(
   token: string,
 ): Promise<SharedShipment> {
   const organisation = await currentOrganisation(db);
-  const report = await findLatestReport(db, shipmentId);
+  const report = await findSharedReport(db, shipmentId);
   const evidence = await readEvidence(db, shipmentId);
   const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
   const steps = stepsOfShipment({ ...evidence, masterId: shipment.masterId });

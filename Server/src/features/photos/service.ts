@@ -14,7 +14,7 @@ import {
 import type { Context } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
-import { numbersFilled, photoEvent } from '../history/events';
+import { numberEvents, photoEvent } from '../history/events';
 import { type HistoryEvent, recordHistory } from '../history/record';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
@@ -22,7 +22,7 @@ import { allSteps } from '../steps/queries';
 import { holdStepsFor } from '../steps/service';
 import { reviewInShipment } from '../tags/queries';
 import { erasePhoto, lockPhoto, requirePhoto, savePhoto } from './queries';
-import { countIn, recount } from './summary';
+import { countIn, countOut, recount } from './summary';
 
 /** A move between shipments is told in the history of both. */
 function moveEvents(
@@ -79,12 +79,15 @@ export async function movePhoto({
   refuseIf(tagRefusal(rejected));
 
   await savePhoto(db, photo.id, { shipmentId, stepId });
-  await saveShipment(db, source, await recount(db, source.id));
-  const counted =
-    target.id === source.id ? target : await countIn(db, target, placed, steps);
+  const stays = target.id === source.id;
+  const left = stays
+    ? await saveShipment(db, source, await recount(db, source.id))
+    : await countOut(db, source, photo);
+  const joined = stays ? target : await countIn(db, target, placed, steps);
   await recordHistory({ db, user }, [
     ...moveEvents(photo, stepId, [source, target], await allSteps(db)),
-    ...numbersFilled(target, counted),
+    ...numberEvents(source, left),
+    ...numberEvents(target, joined),
   ]);
   return requirePhoto(db, photo.id);
 }
@@ -97,11 +100,12 @@ export async function deletePhoto({
   const { photo, shipment } = await lockPhoto(db, input.id);
   refuseIf(photoRefusal(user, 'delete', photo, shipment));
   await erasePhoto(db, photo.id);
-  await saveShipment(db, shipment, await recount(db, shipment.id));
+  const left = await countOut(db, shipment, photo);
   const steps = await allSteps(db);
   const lost = tagChanges(photo.tags, [], steps.flatMap(everyItemOf));
   await recordHistory({ db, user }, [
     photoEvent('photo_deleted', photo, steps, lost),
+    ...numberEvents(shipment, left),
   ]);
   await addJob(db, 'removeFiles', { keys: keysOfPhoto(photo.storagePath) });
 }

@@ -3,9 +3,10 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
   COVER_PHOTO_COUNT,
   failedChecksOf,
+  followTags,
   indexItems,
   LIMITS,
-  numbersFilledByTags,
+  NUMBER_FIELDS,
   type Photo,
   type PhotoSummary,
   type PhotoTag,
@@ -13,11 +14,34 @@ import {
   type Shipment,
   type Step,
   summarisePhotos,
+  type TagChange,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import { saveShipment } from '../shipments/queries';
 import { allSteps } from '../steps/queries';
+import { photosOfShipment } from './queries';
+
+/**
+ * A locked shipment's numbers once this photo has other tags, of these steps, or none. The other photos are read
+ * only if this one held a number that follows the tags.
+ */
+export async function numbersAfter(
+  db: OrgDatabase,
+  shipment: Shipment,
+  { id, tags: before }: Photo,
+  change: Pick<TagChange, 'after' | 'edits'> = {},
+  steps: readonly Step[] = [],
+): Promise<Partial<Shipment>> {
+  const heldOne = shipment.numbersFromTags.some(kind =>
+    before.some(tag => tag.value === shipment[NUMBER_FIELDS[kind]]),
+  );
+  if (!heldOne) return followTags(shipment, change, indexItems(steps));
+  const photos = await photosOfShipment(db, shipment.id);
+  const others = photos.flatMap(photo => (photo.id === id ? [] : photo.tags));
+  const items = indexItems(await allSteps(db));
+  return followTags(shipment, { ...change, before, others }, items);
+}
 
 /** Counts a photo that has just joined a locked shipment, at the same cost for the 2,000th as for the first. */
 export async function countIn(
@@ -25,6 +49,7 @@ export async function countIn(
   shipment: Shipment,
   photo: Photo,
   steps: readonly Step[],
+  edits?: TagChange['edits'],
 ): Promise<Shipment> {
   if (shipment.photoCount >= LIMITS.photosPerShipment) {
     throw new ProblemError('limit_reached', {
@@ -44,7 +69,19 @@ export async function countIn(
   return saveShipment(db, shipment, {
     ...summarisePhotos([photo], items, shipment),
     coverPhotoIds: covers.map(({ id }) => id),
-    ...numbersFilledByTags(shipment, photo.tags, [...items.values()]),
+    ...followTags(shipment, { after: photo.tags, edits }, items),
+  });
+}
+
+/** For a photo that has just left a locked shipment. */
+export async function countOut(
+  db: OrgDatabase,
+  shipment: Shipment,
+  photo: Photo,
+): Promise<Shipment> {
+  return saveShipment(db, shipment, {
+    ...(await recount(db, shipment.id)),
+    ...(await numbersAfter(db, shipment, photo)),
   });
 }
 

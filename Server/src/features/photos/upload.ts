@@ -18,7 +18,7 @@ import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { type ImageFacts, inspectImage } from '../../images/inspect';
 import { addJob } from '../../jobs/jobs';
-import { numbersFilled, photoEvent } from '../history/events';
+import { numberEvents, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { currentOrganisation } from '../organisations/queries';
 import { saveText } from '../printed-text/queries';
@@ -101,13 +101,13 @@ async function record(
   const photo = await insertPhoto(trx, row, review.tags);
   if (ocrText) await saveText(trx, stored, 'device', ocrText);
   await insertTags(trx, untagged, review.tags, items);
-  const counted = await countIn(trx, shipment, photo, steps);
+  const counted = await countIn(trx, shipment, photo, steps, sent.edits);
   const action = photo.addedAfterSubmission
     ? 'photo_added_late'
     : 'photo_added';
   await recordHistory({ db: trx, user }, [
     photoEvent(action, photo, steps, tagChanges([], photo.tags, items)),
-    ...numbersFilled(shipment, counted),
+    ...numberEvents(shipment, counted),
   ]);
   await addJob(trx, 'makeCopies', { storagePath: photo.storagePath });
   return { ...photo, rejectedTags };

@@ -32,11 +32,22 @@ export async function listReports(
   return { ...page, items: page.items.map(withUrl) };
 }
 
-export async function findLatestReport(
+/** The latest report, unless it shows a photo that has since left the shipment. */
+export async function findSharedReport(
   db: OrgDatabase,
   shipmentId: string,
 ): Promise<ReportRun | undefined> {
-  return (await listReports(db, { shipmentId, limit: 1 })).items[0];
+  const [latest] = (await listReports(db, { shipmentId, limit: 1 })).items;
+  if (!latest) return undefined;
+  const withdrawn = await db
+    .selectFrom('reportRuns')
+    .select(eb => eb.fn<string>('unnest', ['photoIds']).as('id'))
+    .where('id', '=', latest.id)
+    .except(eb =>
+      eb.selectFrom('photos').select('id').where('shipmentId', '=', shipmentId),
+    )
+    .executeTakeFirst();
+  return withdrawn ? undefined : latest;
 }
 
 export async function findReports(
@@ -61,7 +72,7 @@ export async function requireReport(
 /** False, and nothing is done, if the id is in use. */
 export async function insertReport(
   db: OrgDatabase,
-  report: StoredReport,
+  report: StoredReport & { photoIds: string[] },
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('reportRuns')

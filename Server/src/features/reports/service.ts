@@ -41,6 +41,7 @@ export async function generateReport(
       generatedAt,
       organisation.timeZone,
     ),
+    photoIds: content.photos.map(photo => photo.id),
     pageCount,
     sizeBytes: file.sizeBytes,
   };

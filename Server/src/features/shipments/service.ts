@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  asTyped,
   currentSteps,
   newShipment,
   ProblemError,
@@ -84,7 +85,7 @@ export async function updateShipment(
   const { id, ...edit } = context.input;
   const before = await lockFor('edit', context);
   const ofMaster = await masterChange(context.db, before, edit.masterId);
-  const after = await saveShipment(context.db, before, edit);
+  const after = await saveShipment(context.db, before, asTyped(before, edit));
   const changes = [...shipmentChanges(before, after), ...ofMaster];
   await recordHistory(
     context,

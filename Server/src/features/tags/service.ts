@@ -1,7 +1,6 @@
 import {
   failedChecksOf,
   indexItems,
-  numbersFilledByTags,
   type Photo,
   photoRefusal,
   type PhotoSummary,
@@ -16,10 +15,10 @@ import {
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
-import { ifChanged, numbersFilled, photoEvent } from '../history/events';
+import { ifChanged, numberEvents, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { lockPhoto, savePhoto } from '../photos/queries';
-import { hasFailedCheck, recount } from '../photos/summary';
+import { hasFailedCheck, numbersAfter, recount } from '../photos/summary';
 import { saveText } from '../printed-text/queries';
 import { saveShipment } from '../shipments/queries';
 import { holdStepsFor } from '../steps/service';
@@ -81,19 +80,16 @@ export async function updateTags({
   });
   if (ocrText !== undefined) await saveText(db, photo, 'device', ocrText);
 
-  const saved = tags.filter(tag =>
-    edits.some(edit => edit.tagItemId === tag.tagItemId),
-  );
   const counted = await saveShipment(db, shipment, {
     ...(onlyAdds(photo, tags, steps)
       ? withAddedTags(shipment, photo, tags, steps)
       : await recount(db, shipment.id)),
-    ...numbersFilledByTags(shipment, saved, items),
+    ...(await numbersAfter(db, shipment, photo, { after: tags, edits }, steps)),
   });
   const changes = tagChanges(photo.tags, tags, items);
   await recordHistory({ db, user }, [
     ...ifChanged(photoEvent('tags_changed', photo, steps, changes)),
-    ...numbersFilled(shipment, counted),
+    ...numberEvents(shipment, counted),
   ]);
   return tags;
 }

@@ -21,5 +21,8 @@ export async function updateMember(
   // An invitation left open would be a way back in after the next removal.
   if (member.active && !before.active)
     await endInvitation(db, { email: member.email }, 'withdrawn');
+  // Or they could come back, or be an admin again, under a second address.
+  if (!admins.some(({ id }) => id === member.id))
+    await endInvitation(db, { invitedBy: member.id }, 'withdrawn');
   return member;
 }

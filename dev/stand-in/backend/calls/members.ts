@@ -25,8 +25,12 @@ function changeMember(
   const after = membersOf(context).map(user =>
     user.id === id ? changed : user,
   );
-  if (!after.some(user => user.active && user.role === 'admin'))
-    throw new ProblemError('last_admin');
+  const admins = after.filter(user => user.active && user.role === 'admin');
+  if (admins.length === 0) throw new ProblemError('last_admin');
+  const { invitations } = context.world;
+  if (!admins.includes(changed))
+    for (const sent of invitations.all())
+      if (sent.invitedBy === id) invitations.remove(sent.id);
   return context.world.users.put(changed);
 }
 
@@ -38,11 +42,12 @@ export const memberCalls: Handlers = {
     changeMember(context, id, { active: false });
   },
 
-  inviteUser: (input, { world, organisation }) =>
+  inviteUser: (input, { world, organisation, me }) =>
     world.invitations.create(input.id, id => ({
       ...input,
       id,
       orgId: organisation.id,
+      invitedBy: me.id,
       createdAt: new Date().toISOString(),
       expiresAt: new Date(Date.now() + INVITATION_LIFE_MS).toISOString(),
     })),

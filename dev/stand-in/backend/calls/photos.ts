@@ -11,8 +11,8 @@ import {
 
 import type { Handlers, MemberContext } from '../handlers';
 import { pageOf } from '../table';
-import { revise, shipmentFor } from './shipments';
-import { review, savePhoto } from './tags';
+import { shipmentFor } from './shipments';
+import { review, reviseShipmentOf, savePhoto } from './tags';
 
 function photoFor(
   { me, photos, shipments }: MemberContext,
@@ -55,14 +55,16 @@ export const photoCalls: Handlers = {
       stepId: context.steps.get(stepId ?? photo.stepId).id,
     };
     refuseIf(tagRefusal(review(context, moved, moved.tags).rejected));
-    const saved = savePhoto(context, moved, moved.tags);
-    revise(context, context.shipments.get(photo.shipmentId));
+    if (moved.shipmentId === photo.shipmentId)
+      return savePhoto(context, moved, {});
+    const saved = savePhoto(context, moved, { after: photo.tags });
+    reviseShipmentOf(context, photo, { before: photo.tags });
     return saved;
   },
 
   deletePhoto({ id }, context) {
-    const { shipmentId } = photoFor(context, 'delete', id);
+    const photo = photoFor(context, 'delete', id);
     context.photos.remove(id);
-    revise(context, context.shipments.get(shipmentId));
+    reviseShipmentOf(context, photo, { before: photo.tags });
   },
 };

@@ -1,4 +1,5 @@
 import {
+  asTyped,
   currentSteps,
   indexItems,
   newShipment,
@@ -78,8 +79,10 @@ export const shipmentCalls: Handlers = {
         input,
       ),
     ),
-  updateShipment: ({ id, ...fields }, context) =>
-    revise(context, shipmentFor(context, 'edit', id), fields),
+  updateShipment({ id, ...edit }, context) {
+    const shipment = shipmentFor(context, 'edit', id);
+    return revise(context, shipment, asTyped(shipment, edit));
+  },
 
   deleteShipment({ id }, context) {
     context.shipments.remove(shipmentFor(context, 'delete', id).id);

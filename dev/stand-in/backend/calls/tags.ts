@@ -1,11 +1,12 @@
 import {
-  everyItemOf,
-  numbersFilledByTags,
+  byTimeTaken,
+  followTags,
+  indexItems,
   type Photo,
   photoRefusal,
-  type PhotoTag,
   refuseIf,
   reviewTags,
+  type TagChange,
   type TagEdit,
   taggableItems,
   tagRefusal,
@@ -31,23 +32,28 @@ export function review(
   );
 }
 
-/** Stores a photo, and lets its newly saved tags fill the shipment's empty numbers. */
+/** Records what a change to this photo means for its shipment. */
+export function reviseShipmentOf(
+  context: MemberContext,
+  { id, shipmentId }: Photo,
+  change: TagChange,
+): void {
+  const shipment = context.shipments.get(shipmentId);
+  const others = photosOf(context, shipmentId)
+    .filter(photo => photo.id !== id)
+    .sort(byTimeTaken)
+    .flatMap(photo => photo.tags);
+  const items = indexItems(context.steps.all());
+  revise(context, shipment, followTags(shipment, { ...change, others }, items));
+}
+
 export function savePhoto(
   context: MemberContext,
   photo: Photo,
-  newTags: PhotoTag[],
+  change: TagChange,
 ): Photo {
   const saved = context.photos.put({ ...photo, revision: photo.revision + 1 });
-  const shipment = context.shipments.get(photo.shipmentId);
-  revise(
-    context,
-    shipment,
-    numbersFilledByTags(
-      shipment,
-      newTags,
-      context.steps.all().flatMap(everyItemOf),
-    ),
-  );
+  reviseShipmentOf(context, saved, change);
   return saved;
 }
 
@@ -66,9 +72,7 @@ export const tagCalls: Handlers = {
     );
     const { tags, rejected } = review(context, photo, edits);
     refuseIf(tagRefusal(rejected));
-    const edited = tags.filter(tag =>
-      edits.some(edit => edit.tagItemId === tag.tagItemId),
-    );
-    return savePhoto(context, { ...photo, ...fields, tags }, edited);
+    const change = { before: photo.tags, after: tags, edits };
+    return savePhoto(context, { ...photo, ...fields, tags }, change);
   },
 };

@@ -77,7 +77,7 @@ function store(
       damage: null,
       revision: 0,
     },
-    tags,
+    { after: tags, edits: uploaded.edits },
   );
   return { ...photo, rejectedTags: [...uploaded.rejected, ...rejected] };
 }

@@ -66,18 +66,15 @@ export function TagEditor({
     const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
     await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
     if (damage.changed) await dispatch(setDamage(photo.id, mark));
-    if (review.filledKinds.length > 0) {
-      notify(
-        `Also saved as the shipment's ${review.filledKinds.join(' and ')} number`,
-      );
-    }
+    if (review.notice) notify(review.notice);
     navigation.goBack();
   }
 
   async function remove(): Promise<void> {
     const sure = await confirm({
       title: 'Delete this photo?',
-      message: 'Its tags go with it. This cannot be undone.',
+      message:
+        'Its tags go with it, and so does any number that only they gave the shipment. This cannot be undone.',
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -18,7 +18,8 @@ export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;
 export interface TagRemarks {
   refusal?: string;
   warning?: string | null;
-  fillsShipment?: boolean;
+  /** What saving it does to the shipment's number. */
+  effect?: 'fills' | 'changes';
 }
 
 interface TagFieldProps extends TagRemarks {
@@ -51,7 +52,7 @@ export function TagField({
   onBlur,
   refusal,
   warning,
-  fillsShipment,
+  effect,
 }: TagFieldProps): ReactElement {
   const [typing, setTyping] = useState(false);
   const verdict = isNumberKind(kind)
@@ -78,8 +79,8 @@ export function TagField({
       value={value}
       {...verdict}
       {...(refusal && { error: refusal })}
-      {...(fillsShipment && {
-        valid: `Valid. Also fills the shipment's ${kind} number.`,
+      {...(effect && {
+        valid: `Valid. Also ${effect} the shipment's ${kind} number.`,
       })}
       warning={warning}
       onChangeText={onChange}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { TagItem } from '@stowshot/data';
 
+import { useTagItems } from '@app/data';
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
 
 import { takesText } from '../formItems';
@@ -76,6 +77,6 @@ export function useTagging(
     if (readAtOnce) startAiFill();
   }, [readAtOnce]);
 
-  const review = reviewDraft(place, fields, draft);
+  const review = reviewDraft(place, fields, draft, useTagItems());
   return { draft, review, fills, tray, tools, spotlight };
 }

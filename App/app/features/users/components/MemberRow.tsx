@@ -52,7 +52,7 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
     const confirmed = await confirm({
       title: `Remove ${displayName}?`,
       message:
-        'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.',
+        'They are signed out at once, and invitations that they sent are withdrawn. Their photos stay, under “Former user”. You can restore them later.',
       confirmLabel: 'Remove',
       destructive: true,
     });
