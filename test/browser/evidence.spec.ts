@@ -22,8 +22,11 @@ test('an admin follows a history, exports the evidence, and later finds who dele
   await row(page, 'History').click();
   await expect(page.getByText(`${by} created the shipment`)).toBeVisible();
   await org.tag(seal, { 'Seal number': 'SL9999' });
-  const correction = page.getByText('Seal number: SL9999, was SL1234');
-  await expect(correction).toBeVisible();
+  const correction = page
+    .getByText('Seal number: SL9999, was SL1234')
+    .filter({ visible: true });
+  // Once for the tag, and once for the shipment's number that follows it.
+  await expect(correction).toHaveCount(2);
   await row(page, 'Open photo: tagged').click();
   await expect(page).toHaveURL(new RegExp(`/photos/${seal.id}`));
 
@@ -37,5 +40,5 @@ test('an admin follows a history, exports the evidence, and later finds who dele
   await expect(page.getByText(`${by} deleted the shipment “R1”`)).toBeVisible();
   await button(page, /deleted the shipment “R1”/).click();
   await expect(page.getByText('R1, deleted')).toBeVisible();
-  await expect(correction).toBeVisible();
+  await expect(correction).toHaveCount(2);
 });

@@ -464,12 +464,8 @@ test('a refused deletion leaves the photo in every list', async () => {
 });
 
 test.each([
-  ['corrected', id => tag(id, 'Seal', 'SL1234'), ['SL1284', null]],
-  [
-    'moved',
-    (id, to) => phone.dispatch(movePhoto(id, to)),
-    ['SL1284', 'SL1284'],
-  ],
+  ['corrected', id => tag(id, 'Seal', 'SL1234'), ['SL1234', null]],
+  ['moved', (id, to) => phone.dispatch(movePhoto(id, to)), [null, 'SL1284']],
   ['deleted', id => phone.dispatch(deletePhoto(id)), [null, null]],
 ])(
   'a tagged photo that is %s while it waits shows the shipment numbers that the server will have',
