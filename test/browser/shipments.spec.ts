@@ -57,6 +57,8 @@ test('Acceptance check 2: Wrong check digit', async ({ page, org }) => {
 test('Acceptance check 10: Submit gating', async ({ page, org }) => {
   const { id, seal } = await org.completeDraft();
   await org.tag(seal, { 'Seal number': '' });
+  // The shipment's own number does not stand in for the tag.
+  await org.operator.call('updateShipment', { id, sealNo: 'SL1234' });
   await org.upload({ id }, { step: 'Empty container' });
   await signIn(page, org.operator, `/shipments/${id}`);
   const sealStep = page.getByRole('group', { name: 'Seal' });
