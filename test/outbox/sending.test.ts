@@ -485,3 +485,15 @@ test.each([
     expect([seals(), phone.entries()]).toEqual([expected, []]);
   },
 );
+
+test('a corrected number never shows its old value while the correction is sent', async () => {
+  const id = await captureTagged('Seal', 'SL1284');
+  await phone.reconnect();
+  phone.setOnline(false);
+  await tag(id, 'Seal', 'SL1234');
+
+  const shown = new Set();
+  phone.store.subscribe(() => shown.add(onPhone().sealNo));
+  await phone.reconnect();
+  expect([[...shown], phone.entries()]).toEqual([['SL1234'], []]);
+});

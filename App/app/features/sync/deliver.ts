@@ -130,8 +130,10 @@ export function deliver(
           { id: entry.photoId, tags: entry.tags, ocrText: entry.ocrText },
           once,
         );
+        // The shipment goes first: once the stored photo has the new tags, the entry no longer corrects its numbers.
+        await refresh('getShipment', shipmentId);
         await refresh('getPhoto', entry.photoId);
-        break;
+        return;
       case 'setDamage':
         await (entry.damage
           ? call('markDamage', { id: entry.photoId, ...entry.damage }, once)
