@@ -9,6 +9,7 @@ import {
   goWithinApp,
   signIn,
   test,
+  testOnNewDevice,
 } from './fixtures';
 import { button } from './support/locators';
 
@@ -145,50 +146,49 @@ for (const [look, options] of Object.entries(LOOKS)) {
   test.describe(() => {
     test.use({ ...options, permissions: ['camera'] });
 
-    test(`every screen passes axe at WCAG 2.2 AA and leaves the console empty, ${look}`, async ({
-      page,
-      org,
-      site,
-      faults,
-    }) => {
-      test.slow();
-      page.on('console', message => {
-        if (!message.text().endsWith('blocked by Playwright'))
-          faults.push(`Console: ${message.text()}`);
-      });
-      const { link, params, queries } = await fillOrganisation(org, site);
-      const unvisited = new Set(Object.keys({ ...TABS, ...SCREENS }));
-      async function visit(screens) {
-        for (const [name, { path }] of screens)
-          await test.step(name, async () => {
-            expect(VISITS).toHaveProperty(name);
-            const address = path.replace(/:(\w+)/g, (_, key) => params[key]);
-            await goWithinApp(page, `/${address}${queries[name] ?? ''}`);
-            await checkScreen(page, VISITS[name]);
-            unvisited.delete(name);
-          });
-      }
+    testOnNewDevice(
+      `every screen passes axe at WCAG 2.2 AA and leaves the console empty, ${look}`,
+      async ({ page, org, site, faults }) => {
+        test.slow();
+        page.on('console', message => {
+          if (!message.text().endsWith('blocked by Playwright'))
+            faults.push(`Console: ${message.text()}`);
+        });
+        const { link, params, queries } = await fillOrganisation(org, site);
+        const unvisited = new Set(Object.keys({ ...TABS, ...SCREENS }));
+        async function visit(screens) {
+          for (const [name, { path }] of screens)
+            await test.step(name, async () => {
+              expect(VISITS).toHaveProperty(name);
+              const address = path.replace(/:(\w+)/g, (_, key) => params[key]);
+              await goWithinApp(page, `/${address}${queries[name] ?? ''}`);
+              await checkScreen(page, VISITS[name]);
+              unvisited.delete(name);
+            });
+        }
 
-      await signIn(page, org.operator, '/sign-in');
-      await visit(screensFor('newcomer'));
-      await page.getByRole('button', { name: 'Sign out' }).click();
-      await expect(page).toHaveURL('/sign-in');
-      await visit(screensFor('guest', 'anyone'));
-      await signIn(page, org.admin);
-      await visit(screensFor('viewer', 'operator', 'admin'));
-      expect([...unvisited]).toEqual([]);
+        await signIn(page, org.operator, '/sign-in');
+        await visit(screensFor('newcomer'));
+        await page.getByRole('button', { name: 'Sign out' }).click();
+        await expect(page).toHaveURL('/sign-in');
+        await visit(screensFor('guest', 'anyone'));
+        await goWithinApp(page, '/sign-in');
+        await signIn(page, org.admin);
+        await visit(screensFor('viewer', 'operator', 'admin'));
+        expect([...unvisited]).toEqual([]);
 
-      await test.step('the page that a link opens', async () => {
-        await page.goto(link.url);
-        const photo = button(page, /^Damage: Wet carton/);
-        await expect(photo).toBeVisible();
-        await expectAccessible(page);
-        await photo.press('Enter');
-        await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
-        await expectAccessible(page);
-        await page.keyboard.press('Escape');
-        await expect(photo).toBeFocused();
-      });
-    });
+        await test.step('the page that a link opens', async () => {
+          await page.goto(link.url);
+          const photo = button(page, /^Damage: Wet carton/);
+          await expect(photo).toBeVisible();
+          await expectAccessible(page);
+          await photo.press('Enter');
+          await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+          await expectAccessible(page);
+          await page.keyboard.press('Escape');
+          await expect(photo).toBeFocused();
+        });
+      },
+    );
   });
 }

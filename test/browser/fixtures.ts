@@ -12,16 +12,22 @@ import {
   type TestOrganisation,
 } from '../support/organisation';
 import { filmOf } from './support/camera-feed';
+import {
+  blockTextReader,
+  handOn,
+  openSharedDevice,
+} from './support/shared-device';
 import { watchForFaults } from './support/watch-page';
 
 export {
   download,
+  goWithinApp,
   pickPhotos,
   pickWithoutCamera,
   signIn,
+  takeAnotherPhoto,
 } from './support/actions';
 export { expectAccessible } from './support/axe';
-export { goWithinApp } from './support/go-within-app';
 export { expect };
 
 const DISABLED_FEATURES = [
@@ -55,7 +61,16 @@ interface Fixtures {
   faults: string[];
 }
 
-export const test = base.extend<Fixtures, { cameraFile: string }>({
+interface WorkerFixtures {
+  cameraFile: string;
+  shared: { page?: Page };
+}
+
+/** For a test of the first visit, and for one that changes the device itself: its clock, tabs, storage or settings. */
+export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  shared: [({}, use) => use({}), { scope: 'worker' }],
+
   cameraFile: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
@@ -85,13 +100,8 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
 
   readsText: [false, { option: true }],
 
-  page: async ({ page, context, readsText }, use) => {
-    if (!readsText) {
-      // page.route would also turn the browser's cache off.
-      const devTools = await context.newCDPSession(page);
-      await devTools.send('Network.enable');
-      await devTools.send('Network.setBlockedURLs', { urls: ['*.onnx'] });
-    }
+  page: async ({ page, readsText }, use) => {
+    if (!readsText) await blockTextReader(page);
     await use(page);
   },
 
@@ -117,8 +127,9 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
   faults: [
     async ({ context, baseURL }, use) => {
       const faults: string[] = [];
-      watchForFaults(context, baseURL, faults);
+      const stopWatching = watchForFaults(context, baseURL, faults);
       await use(faults);
+      stopWatching();
       expect(faults).toEqual([]);
     },
     { auto: true },
@@ -133,5 +144,21 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
       return pages.at(-1);
     });
     for (const page of pages) await page.context().close();
+  },
+});
+
+/** Loading the website costs more than most tests do, so a worker's tests take turns on one device. */
+export const test = testOnNewDevice.extend({
+  context: async ({ browser, shared }, use) => {
+    shared.page ??= await openSharedDevice(browser);
+    await use(shared.page.context());
+  },
+
+  page: async ({ context, viewport }, use, testInfo) => {
+    const [page] = context.pages();
+    await page.setViewportSize(viewport);
+    await use(page);
+    // After a failure, Playwright starts a new worker.
+    if (testInfo.status === 'passed') await handOn(page);
   },
 });

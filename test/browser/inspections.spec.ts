@@ -11,8 +11,6 @@ import {
 import { button, field, radio, row, tab, words } from './support/locators';
 import { expectStored } from './support/photos';
 
-test.use({ serviceWorkers: 'allow' });
-
 const picture = () => plainPicture(640, 480).jpeg().toBuffer();
 
 test('an admin adds a ready-made master, and a shipment follows its hints, checks and photo counts', async ({
@@ -83,7 +81,6 @@ test('damage marked without signal is found at once, and survives a move to a sh
   await org.upload(await org.draft({ reference: 'Sound' }));
   await signIn(page, org.operator, `/shipments/${doomed.id}`);
   await expect(page.getByRole('heading', { name: 'Doomed' })).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await context.setOffline(true);
   await button(page, 'Add a photo to Container doors').click();

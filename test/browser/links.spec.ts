@@ -8,10 +8,9 @@ import {
   pickPhotos,
   signIn,
   test,
+  testOnNewDevice,
 } from './fixtures';
 import { button, row } from './support/locators';
-
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('a consignee with no account sees the photos, logo and report through a link, until it is revoked', async ({
   page,
@@ -25,6 +24,7 @@ test('a consignee with no account sees the photos, logo and report through a lin
   const dented = await org.upload({ id }, { tags: { Packages: '12' } });
   await org.operator.call('markDamage', { id: dented.id, note: 'Wet carton' });
   const visitor = await openOtherDevice();
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   let url;
 
   await test.step('the admin uploads a logo and sets a template to run on Submit', async () => {
@@ -118,21 +118,21 @@ test('a consignee with no account sees the photos, logo and report through a lin
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a link opens the same page for someone who is signed in and has the app installed', async ({
-    page,
-    org,
-  }) => {
-    const { url } = await org.operator.call('createLink', {
-      shipmentId: (await org.draft()).id,
-    });
-    await signIn(page, org.viewer);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await page.goto(url);
-    await expect(page.getByRole('banner')).toContainText('Shared by');
-    await expect(page.getByText('No photos yet')).toBeVisible();
-    await page.goto(url.slice(0, -5));
-    await expect(page.getByRole('heading')).toHaveText(
-      'This link is not quite right',
-    );
-  });
+  testOnNewDevice(
+    'a link opens the same page for someone who is signed in and has the app installed',
+    async ({ page, org }) => {
+      const { url } = await org.operator.call('createLink', {
+        shipmentId: (await org.draft()).id,
+      });
+      await signIn(page, org.viewer);
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await page.goto(url);
+      await expect(page.getByRole('banner')).toContainText('Shared by');
+      await expect(page.getByText('No photos yet')).toBeVisible();
+      await page.goto(url.slice(0, -5));
+      await expect(page.getByRole('heading')).toHaveText(
+        'This link is not quite right',
+      );
+    },
+  );
 });

@@ -6,6 +6,7 @@ import {
   pickWithoutCamera,
   signIn,
   test,
+  testOnNewDevice,
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
@@ -26,7 +27,6 @@ test('Acceptance check 8: Offline capture', async ({
   const capture = button(page, /^Capture/).first();
   await capture.click();
   await expect(button(page, 'Take photo')).toBeEnabled();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await context.setOffline(true);
   await button(page, 'Take photo').click();
@@ -43,70 +43,69 @@ test('Acceptance check 8: Offline capture', async ({
   await expectStored(org, shipment).toHaveLength(2);
 });
 
-test('after a reload without a connection, text and codes are read from first use', async ({
-  page,
-  context,
-  org,
-}) => {
-  const shipment = await org.draft();
-  const fetched = new Set<string>();
-  context.on(
-    'request',
-    request =>
-      RECOGNITION_FILE.test(request.url()) && fetched.add(request.url()),
-  );
-
-  await test.step('the website can be installed, and its first screen fetches no recognition file', async () => {
-    await page.goto('/');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    const devTools = await context.newCDPSession(page);
-    const { errors, data } = await devTools.send('Page.getAppManifest');
-    expect(errors).toEqual([]);
-    expect(JSON.parse(data)).toMatchObject({
-      name: 'Stowshot',
-      display: 'standalone',
-    });
-    expect([...fetched]).toEqual([]);
-  });
-
-  await signIn(page, org.operator);
-  const cachedFiles = () =>
-    page.evaluate(
-      async () =>
-        (await (await caches.open('stowshot-recognition')).keys()).length,
+testOnNewDevice(
+  'after a reload without a connection, text and codes are read from first use',
+  async ({ page, context, org }) => {
+    const shipment = await org.draft();
+    const fetched = new Set<string>();
+    context.on(
+      'request',
+      request =>
+        RECOGNITION_FILE.test(request.url()) && fetched.add(request.url()),
     );
-  await expect.poll(cachedFiles).toBe(5);
-  await context.setOffline(true);
 
-  await page.goto(captureAddress(shipment, org.stepId('Seal')));
-  await pickWithoutCamera(
-    page,
-    await photograph(drawSeal({ sealNo: 'SL482913' })),
-  );
-  await expect(page).toHaveURL(/tags$/);
-  await page.reload();
-  await button(page, 'Read text').click();
-  await button(page, /^SL ?482913$/).click();
-  await button(page, 'Save').click();
-  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+    await test.step('the website can be installed, and its first screen fetches no recognition file', async () => {
+      await page.goto('/');
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      const devTools = await context.newCDPSession(page);
+      const { errors, data } = await devTools.send('Page.getAppManifest');
+      expect(errors).toEqual([]);
+      expect(JSON.parse(data)).toMatchObject({
+        name: 'Stowshot',
+        display: 'standalone',
+      });
+      expect([...fetched]).toEqual([]);
+    });
 
-  await goWithinApp(page, captureAddress(shipment, org.stepId('Loading')));
-  await pickWithoutCamera(
-    page,
-    await photograph(
-      await drawCartonLabel({ content: 'PAL-0042', format: 'Code128' }),
-    ),
-  );
-  await button(page, 'Scan QR').click();
-  await expect(field(page, 'Pallet ID')).toHaveValue('PAL-0042');
-  await button(page, 'Save').click();
+    await signIn(page, org.operator);
+    const cachedFiles = () =>
+      page.evaluate(
+        async () =>
+          (await (await caches.open('stowshot-recognition')).keys()).length,
+      );
+    await expect.poll(cachedFiles).toBe(5);
+    await context.setOffline(true);
 
-  await context.setOffline(false);
-  await expectStored(org, shipment).toMatchObject([
-    {
-      tags: [{ value: 'SL482913', source: 'ocr' }],
-      ocrText: expect.stringContaining('482913'),
-    },
-    { tags: [{ value: 'PAL-0042', source: 'qr' }] },
-  ]);
-});
+    await page.goto(captureAddress(shipment, org.stepId('Seal')));
+    await pickWithoutCamera(
+      page,
+      await photograph(drawSeal({ sealNo: 'SL482913' })),
+    );
+    await expect(page).toHaveURL(/tags$/);
+    await page.reload();
+    await button(page, 'Read text').click();
+    await button(page, /^SL ?482913$/).click();
+    await button(page, 'Save').click();
+    await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+
+    await goWithinApp(page, captureAddress(shipment, org.stepId('Loading')));
+    await pickWithoutCamera(
+      page,
+      await photograph(
+        await drawCartonLabel({ content: 'PAL-0042', format: 'Code128' }),
+      ),
+    );
+    await button(page, 'Scan QR').click();
+    await expect(field(page, 'Pallet ID')).toHaveValue('PAL-0042');
+    await button(page, 'Save').click();
+
+    await context.setOffline(false);
+    await expectStored(org, shipment).toMatchObject([
+      {
+        tags: [{ value: 'SL482913', source: 'ocr' }],
+        ocrText: expect.stringContaining('482913'),
+      },
+      { tags: [{ value: 'PAL-0042', source: 'qr' }] },
+    ]);
+  },
+);

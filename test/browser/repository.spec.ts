@@ -1,99 +1,105 @@
 import type { Page } from '@playwright/test';
 
 import { plainPicture } from '../support/organisation';
-import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import {
+  download,
+  expect,
+  expectAccessible,
+  signIn,
+  test,
+  testOnNewDevice,
+} from './fixtures';
 import { button } from './support/locators';
 
 const tilesOf = (page: Page) => button(page, /\. (Taken|Imported) /);
 
-test('an office finds a photo by number, step, user and day, also after a reload and offline', async ({
-  page,
-  context,
-  org,
-}) => {
-  await org.admin.call('updateOrganisation', { timeZone: 'Asia/Singapore' });
-  const claimed = await org.draft({ containerNo: 'CSQU3054383' });
-  // A second apart, on either side of midnight in Singapore. The browser is on UTC.
-  await org.upload(claimed, { takenAt: '2025-03-10T15:59:59Z' });
-  await org.upload(claimed, {
-    takenAt: '2025-03-10T16:00:00Z',
-    step: 'Container doors',
-  });
-  const tiles = tilesOf(page);
-  const days = page.getByRole('heading', { level: 2 });
-  const search = page.getByRole('searchbox');
-  const choose = async (filter: string | RegExp, name: string | RegExp) => {
-    await button(page, filter).click();
-    await page.getByRole('radio', { name, exact: true }).click();
-  };
+testOnNewDevice(
+  'an office finds a photo by number, step, user and day, also after a reload and offline',
+  async ({ page, context, org }) => {
+    await org.admin.call('updateOrganisation', { timeZone: 'Asia/Singapore' });
+    const claimed = await org.draft({ containerNo: 'CSQU3054383' });
+    // A second apart, on either side of midnight in Singapore. The browser is on UTC.
+    await org.upload(claimed, { takenAt: '2025-03-10T15:59:59Z' });
+    await org.upload(claimed, {
+      takenAt: '2025-03-10T16:00:00Z',
+      step: 'Container doors',
+    });
+    const tiles = tilesOf(page);
+    const days = page.getByRole('heading', { level: 2 });
+    const search = page.getByRole('searchbox');
+    const choose = async (filter: string | RegExp, name: string | RegExp) => {
+      await button(page, filter).click();
+      await page.getByRole('radio', { name, exact: true }).click();
+    };
 
-  const now = '2025-06-02T04:00:00Z';
-  await page.clock.setSystemTime(now);
-  await signIn(page, org.viewer, '/repository');
-  await expect(tiles).toHaveCount(2);
-  // A colleague's new photo appears by itself.
-  await org.upload(await org.draft(), {
-    by: org.admin,
-    takenAt: now,
-    step: 'Seal',
-    tags: { 'Seal number': 'SL1234' },
-  });
-  await expect(days).toHaveText([
-    'Today',
-    'Tue 11 March 2025',
-    'Mon 10 March 2025',
-  ]);
+    const now = '2025-06-02T04:00:00Z';
+    await page.clock.setSystemTime(now);
+    await signIn(page, org.viewer, '/repository');
+    await expect(tiles).toHaveCount(2);
+    // A colleague's new photo appears by itself.
+    await org.upload(await org.draft(), {
+      by: org.admin,
+      takenAt: now,
+      step: 'Seal',
+      tags: { 'Seal number': 'SL1234' },
+    });
+    await expect(days).toHaveText([
+      'Today',
+      'Tue 11 March 2025',
+      'Mon 10 March 2025',
+    ]);
 
-  await button(page, 'Skip to the tabs').press('Enter');
-  await expect(page.getByRole('link', { name: 'Repository' })).toBeFocused();
+    await button(page, 'Skip to the tabs').press('Enter');
+    await expect(page.getByRole('link', { name: 'Repository' })).toBeFocused();
 
-  await choose('User', /admin/i);
-  await expect(days).toHaveText(['Today']);
-  await search.fill('csqu 305438');
-  await expect(page.getByText('No photos match')).toBeVisible();
-  await choose(/^User/, 'Anyone');
-  await expect(tiles).toHaveCount(2);
-  await choose('Step', 'Loading');
-  await expect(page).toHaveURL(/stepId=/);
-  await page.reload();
-  await expect(search).toHaveValue('csqu 305438');
-  await expect(tiles).toHaveAccessibleName(
-    'R1. Loading. Taken 10 Mar 2025, 23:59',
-  );
+    await choose('User', /admin/i);
+    await expect(days).toHaveText(['Today']);
+    await search.fill('csqu 305438');
+    await expect(page.getByText('No photos match')).toBeVisible();
+    await choose(/^User/, 'Anyone');
+    await expect(tiles).toHaveCount(2);
+    await choose('Step', 'Loading');
+    await expect(page).toHaveURL(/stepId=/);
+    await page.reload();
+    await expect(search).toHaveValue('csqu 305438');
+    await expect(tiles).toHaveAccessibleName(
+      'R1. Loading. Taken 10 Mar 2025, 23:59',
+    );
 
-  await page.goto('/repository?to=2025-03-10&stepId=nonsense');
-  await expect(days).toHaveText(['Mon 10 March 2025']);
-  await button(page, 'Date: Until 10 Mar 2025').click();
-  await page.getByRole('checkbox', { name: '20 March 2025' }).click();
-  for (const key of ['ArrowUp', 'ArrowLeft', 'ArrowLeft', 'Space', 'Tab'])
-    await page.keyboard.press(key);
-  await expect(button(page, 'Show 11 Mar – 20 Mar 2025')).toBeFocused();
-  await expectAccessible(page);
-  await button(page, 'Show 11 Mar – 20 Mar 2025').click();
-  await expect(tiles).toHaveAccessibleName(
-    'R1. Container doors. Taken 11 Mar 2025, 00:00',
-  );
-  await choose(/^Date/, 'Last 7 days');
-  await expect(days).toHaveText(['Today']);
+    await page.goto('/repository?to=2025-03-10&stepId=nonsense');
+    await expect(days).toHaveText(['Mon 10 March 2025']);
+    await button(page, 'Date: Until 10 Mar 2025').click();
+    await page.getByRole('checkbox', { name: '20 March 2025' }).click();
+    for (const key of ['ArrowUp', 'ArrowLeft', 'ArrowLeft', 'Space', 'Tab'])
+      await page.keyboard.press(key);
+    await expect(button(page, 'Show 11 Mar – 20 Mar 2025')).toBeFocused();
+    await expectAccessible(page);
+    await button(page, 'Show 11 Mar – 20 Mar 2025').click();
+    await expect(tiles).toHaveAccessibleName(
+      'R1. Container doors. Taken 11 Mar 2025, 00:00',
+    );
+    await choose(/^Date/, 'Last 7 days');
+    await expect(days).toHaveText(['Today']);
 
-  // Opening a photo brings its shipment onto the device.
-  await tiles.click();
-  await expect(page.getByText('SL1234')).toBeVisible();
-  await expect(button(page, 'Open shipment R1')).toBeVisible();
-  await expect(button(page, 'Edit tags')).toBeHidden();
-  await page.keyboard.press('Escape');
-  await context.setOffline(true);
-  await search.fill('sl12');
-  await expect(
-    page.getByText('Offline. Showing what is on this device.'),
-  ).toBeVisible();
-  await search.fill('sl99');
-  await expect(
-    page.getByText('No matching photos are on this device'),
-  ).toBeVisible();
-  await search.fill('sl12');
-  await expect(tiles).toHaveCount(1);
-});
+    // Opening a photo brings its shipment onto the device.
+    await tiles.click();
+    await expect(page.getByText('SL1234')).toBeVisible();
+    await expect(button(page, 'Open shipment R1')).toBeVisible();
+    await expect(button(page, 'Edit tags')).toBeHidden();
+    await page.keyboard.press('Escape');
+    await context.setOffline(true);
+    await search.fill('sl12');
+    await expect(
+      page.getByText('Offline. Showing what is on this device.'),
+    ).toBeVisible();
+    await search.fill('sl99');
+    await expect(
+      page.getByText('No matching photos are on this device'),
+    ).toBeVisible();
+    await search.fill('sl12');
+    await expect(tiles).toHaveCount(1);
+  },
+);
 
 test('an office leafs through a shipment, zooms in on the original and downloads it', async ({
   page,

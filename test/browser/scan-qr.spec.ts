@@ -1,5 +1,11 @@
 import { drawCartonLabel, photograph } from '../../dev/pictures';
-import { expect, expectAccessible, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  signIn,
+  test,
+  testOnNewDevice,
+} from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
@@ -67,28 +73,28 @@ test('a photo with no code opens the live scanner; leftovers are shown and nothi
   await expectStored(org, shipment).toMatchObject(scanned('P1', 'Q2', 'R3'));
 });
 
-test('a second tap fills no second field, and does not go on from Save to Submit', async ({
-  page,
-  org,
-}) => {
-  const { shipment, stepId } = await setUp(org);
-  await org.upload(shipment, { stepId, bytes: await label('P1,,,S4') });
-  await page.clock.install();
-  await signIn(page, org.operator, `/shipments/${shipment.id}`);
-  const submit = await button(page, 'Submit').boundingBox();
-  const tap = () => page.mouse.click(submit.x + 20, submit.y + 20);
-  await button(page, /^Photo 1/).click();
+testOnNewDevice(
+  'a second tap fills no second field, and does not go on from Save to Submit',
+  async ({ page, org }) => {
+    const { shipment, stepId } = await setUp(org);
+    await org.upload(shipment, { stepId, bytes: await label('P1,,,S4') });
+    await page.clock.install();
+    await signIn(page, org.operator, `/shipments/${shipment.id}`);
+    const submit = await button(page, 'Submit').boundingBox();
+    const tap = () => page.mouse.click(submit.x + 20, submit.y + 20);
+    await button(page, /^Photo 1/).click();
 
-  await button(page, 'Scan QR').click();
-  await button(page, 'S4').dblclick();
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await tap();
-  await expect(button(page, 'Submit')).toBeVisible();
-  await tap();
-  await page.clock.resume();
+    await button(page, 'Scan QR').click();
+    await button(page, 'S4').dblclick();
+    await page.clock.pauseAt(Date.now() + 10_000);
+    await tap();
+    await expect(button(page, 'Submit')).toBeVisible();
+    await tap();
+    await page.clock.resume();
 
-  await expectStored(org, shipment).toMatchObject(scanned('P1', 'S4'));
-  await expect(words(page, 'Needed to submit')).toHaveCount(0);
-  await button(page, 'Submit').click();
-  await expect(words(page, 'Needed to submit').first()).toBeVisible();
-});
+    await expectStored(org, shipment).toMatchObject(scanned('P1', 'S4'));
+    await expect(words(page, 'Needed to submit')).toHaveCount(0);
+    await button(page, 'Submit').click();
+    await expect(words(page, 'Needed to submit').first()).toBeVisible();
+  },
+);

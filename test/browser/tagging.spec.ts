@@ -7,6 +7,7 @@ import {
   pickPhotos,
   signIn,
   test,
+  testOnNewDevice,
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
@@ -231,27 +232,27 @@ test("saving one tag leaves a colleague's change to another", async ({
   ]);
 });
 
-test("a corrected seal says what becomes of the shipment's, and a colleague's Submit does not take the form away", async ({
-  page,
-  org,
-}) => {
-  const shipment = await org.completeDraft();
-  const { items } = await org.admin.call('listPhotos', {
-    stepId: org.stepId('Seal'),
-  });
-  await signIn(page, org.operator, taggingAddress(items[0]));
-  await field(page, 'Seal number').fill('');
-  await expect(page.getByText('this tag, and becomes empty')).toBeVisible();
-  await field(page, 'Seal number').fill('SL7777');
-  await expect(
-    words(page, "Valid. Also changes the shipment's seal number."),
-  ).toBeVisible();
+testOnNewDevice(
+  "a corrected seal says what becomes of the shipment's, and a colleague's Submit does not take the form away",
+  async ({ page, org }) => {
+    const shipment = await org.completeDraft();
+    const { items } = await org.admin.call('listPhotos', {
+      stepId: org.stepId('Seal'),
+    });
+    await signIn(page, org.operator, taggingAddress(items[0]));
+    await field(page, 'Seal number').fill('');
+    await expect(page.getByText('this tag, and becomes empty')).toBeVisible();
+    await field(page, 'Seal number').fill('SL7777');
+    await expect(
+      words(page, "Valid. Also changes the shipment's seal number."),
+    ).toBeVisible();
 
-  await Promise.all([
-    page.waitForResponse('**/step-snapshots/*'),
-    org.admin.call('submitShipment', { id: shipment.id }),
-  ]);
-  await button(page, 'Save').click();
-  await button(page, 'Uploads').click();
-  await expect(words(page, 'Seal number: SL7777')).toBeVisible();
-});
+    await Promise.all([
+      page.waitForResponse('**/step-snapshots/*'),
+      org.admin.call('submitShipment', { id: shipment.id }),
+    ]);
+    await button(page, 'Save').click();
+    await button(page, 'Uploads').click();
+    await expect(words(page, 'Seal number: SL7777')).toBeVisible();
+  },
+);

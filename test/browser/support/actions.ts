@@ -2,18 +2,31 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** Opens an address and signs in on the way there. */
+const HOME = '/shipments';
+
+/** As the browser's Forward button would, which spares loading the website again. */
+export function goWithinApp(page: Page, address: string) {
+  return page.evaluate(`
+    history.pushState(null, '', ${JSON.stringify(address)});
+    dispatchEvent(new PopStateEvent('popstate'));`);
+}
+
+/** Signs in and goes to an address, from a blank page or from Sign-in. */
 export async function signIn(
   page: Page,
   { email, password }: { email: string; password: string },
-  address = '/shipments',
+  address = HOME,
 ) {
-  await page.goto(address);
+  const isLoaded = page.url() !== 'about:blank';
+  if (!isLoaded) await page.goto(address);
   const emailField = page.getByRole('textbox', { name: 'E-mail address' });
   await emailField.fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(emailField).toBeHidden();
+  if (!isLoaded) return;
+  await expect(page).toHaveURL(HOME);
+  if (address !== HOME) await goWithinApp(page, address);
 }
 
 /** Presses a control that downloads a file. */

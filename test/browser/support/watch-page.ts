@@ -28,4 +28,8 @@ export function watchForFaults(
     if (url.protocol.startsWith('http') && url.origin !== origin)
       faults.push(`Request to another origin: ${url}`);
   });
+  return () => {
+    for (const event of ['weberror', 'console', 'request'])
+      context.removeAllListeners(event);
+  };
 }
