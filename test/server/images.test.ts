@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { decodePhoto } from '../../Server/src/features/reading/node-reader';
-import { makeCopies } from '../../Server/src/images/stored-photos';
+import {
+  makeCopies,
+  readSmallestCopy,
+} from '../../Server/src/images/stored-photos';
 import { bearerOf } from '../support/http';
 import {
   createOrganisation,
@@ -195,6 +200,29 @@ test('smaller copies are made unasked, carry no metadata, and are made again if 
     1600,
   );
 });
+
+test.each([
+  ['it is opened', 'pathOf'],
+  ['its copies are written', 'stage'],
+])(
+  'a photo that is deleted as %s is simply gone, and leaves no copy',
+  async (_, moment) => {
+    const { files } = server;
+    const name = randomUUID();
+    const key = `${org.id}/${name}.jpg`;
+    await (await files.stage(await plainPicture().jpeg().toBuffer())).keep(key);
+    const deleting = {
+      ...files,
+      [moment](argument) {
+        rmSync(files.pathOf(key), { force: true });
+        return files[moment](argument);
+      },
+    };
+
+    expect(await readSmallestCopy(deleting, key, 100)).toBeNull();
+    expect(await server.storedFiles(name)).toEqual([]);
+  },
+);
 
 describe('the time taken', () => {
   const SENT = '2027-02-01T00:00:00.000Z';

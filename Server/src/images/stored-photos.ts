@@ -38,7 +38,6 @@ async function writeCopies(
   files: FileStore,
   storagePath: string,
 ): Promise<void> {
-  if (!(await files.has(storagePath))) return;
   // By its path, a photo is decoded without ever being in memory whole.
   const original =
     files.pathOf?.(storagePath) ?? (await readWhole(files, storagePath));
@@ -55,8 +54,18 @@ async function writeCopies(
     );
     await copy.keep(copyKey(storagePath, size)).finally(() => copy.discard());
   }
+}
+
+/** A photo can be deleted at any moment of the work. That is no fault, and what was written by then goes too. */
+async function writeUnlessDeleted(
+  files: FileStore,
+  storagePath: string,
+): Promise<void> {
+  if (!(await files.has(storagePath))) return;
+  const [outcome] = await Promise.allSettled([writeCopies(files, storagePath)]);
   const deletedMeanwhile = !(await files.has(storagePath));
   if (deletedMeanwhile) await files.remove(keysOfPhoto(storagePath));
+  else if (outcome.status === 'rejected') throw outcome.reason;
 }
 
 /** Makes a photo's smaller copies unless the wanted one exists. Callers that overlap share the work. */
@@ -68,7 +77,7 @@ async function ensureCopy(
   if (await files.has(copyKey(storagePath, wanted))) return;
   const work =
     underWay.get(storagePath) ??
-    inTurn(writeCopies, files, storagePath).finally(() =>
+    inTurn(writeUnlessDeleted, files, storagePath).finally(() =>
       underWay.delete(storagePath),
     );
   underWay.set(storagePath, work);
