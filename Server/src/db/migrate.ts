@@ -11,6 +11,7 @@ import { printedText } from './migrations/007-printed-text';
 import { numbersFromTags } from './migrations/008-numbers-from-tags';
 import { reportPhotos } from './migrations/009-report-photos';
 import { orphanedInvitations } from './migrations/010-orphaned-invitations';
+import { rememberedShipments } from './migrations/011-remembered-shipments';
 
 function script(statements: string): Migration {
   return {
@@ -31,13 +32,18 @@ const MIGRATIONS = {
   '008-numbers-from-tags': script(numbersFromTags),
   '009-report-photos': script(reportPhotos),
   '010-orphaned-invitations': script(orphanedInvitations),
+  '011-remembered-shipments': script(rememberedShipments),
 };
+
+export function createMigrator(db: Database): Migrator {
+  return new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+}
 
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */
 export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({
-    db: db.withoutPlugins(),
-    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
-  }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw error as Error;
 }
