@@ -6,7 +6,7 @@ import {
   ProblemError,
 } from '@stowshot/data';
 
-import { callBackend } from '@app/data/callBackend';
+import { callBackend, type StoringOptions } from '@app/data/callBackend';
 import { type Entry, subjectsOf } from '@app/features/outbox/entry';
 import {
   sameOwner,
@@ -79,6 +79,13 @@ export function deliver(
     ): Promise<void> => {
       await call(name, { id }).catch(tolerate('not_found'));
     };
+    // Once the stored photo has changed, the entry no longer corrects the numbers of its shipments.
+    const onceAndRefresh = (...shipmentIds: string[]): StoringOptions => ({
+      ...once,
+      async beforeStoring() {
+        for (const id of new Set(shipmentIds)) await refresh('getShipment', id);
+      },
+    });
     const { shipmentId } = entry;
 
     switch (entry.kind) {
@@ -121,24 +128,21 @@ export function deliver(
           { id: shipmentId, photoIds: entry.photoIds },
           once,
         ).catch(tolerate('shipment_submitted'));
-        break;
+        return refresh('getShipment', shipmentId);
       case 'tagPhoto':
         if (cameWithUpload(entry, getState().records.photos[entry.photoId]))
-          break;
+          return refresh('getShipment', shipmentId);
         await call(
           'updateTags',
           { id: entry.photoId, tags: entry.tags, ocrText: entry.ocrText },
-          once,
+          onceAndRefresh(shipmentId),
         );
-        // The shipment goes first: once the stored photo has the new tags, the entry no longer corrects its numbers.
-        await refresh('getShipment', shipmentId);
-        await refresh('getPhoto', entry.photoId);
-        return;
+        return refresh('getPhoto', entry.photoId);
       case 'setDamage':
         await (entry.damage
           ? call('markDamage', { id: entry.photoId, ...entry.damage }, once)
           : call('clearDamage', { id: entry.photoId }, once));
-        break;
+        return refresh('getShipment', shipmentId);
       case 'movePhoto':
         await call(
           'movePhoto',
@@ -147,16 +151,15 @@ export function deliver(
             shipmentId: entry.toShipmentId,
             stepId: entry.toStepId,
           },
-          once,
+          onceAndRefresh(shipmentId, entry.toShipmentId),
         );
-        await refresh('getShipment', entry.toShipmentId);
-        break;
+        return;
       case 'deletePhoto':
-        await call('deletePhoto', { id: entry.photoId }, once).catch(
-          tolerate('not_found'),
-        );
-        break;
+        await call(
+          'deletePhoto',
+          { id: entry.photoId },
+          onceAndRefresh(shipmentId),
+        ).catch(tolerate('not_found'));
     }
-    await refresh('getShipment', shipmentId);
   };
 }
