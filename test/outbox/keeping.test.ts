@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { callBackend } from '@app/data/callBackend';
 import { createShipment, sendOnBehalfOf } from '@app/features/outbox';
 import { updateOutbox } from '@app/features/outbox/enqueue';
 import { selectOthersWork, selectUpload } from '@app/features/outbox/selectors';
@@ -9,7 +10,12 @@ import {
   selectPhotos,
   selectPhotosOf,
 } from '@app/features/records/localPhotos';
-import { feedFollowed, shipmentOpened } from '@app/features/records/slice';
+import {
+  feedFollowed,
+  received,
+  shipmentOpened,
+} from '@app/features/records/slice';
+import { trimRecords } from '@app/features/records/trim';
 import {
   deliverSignOut,
   signOut,
@@ -158,6 +164,46 @@ test("an admin sends a colleague's waiting photos, and they keep their taker", a
   expect(await office.photos()).toMatchObject([
     { takenBy, sha256: sha256('door') },
   ]);
+});
+
+test('an admin cannot take over what waits for another organisation', async () => {
+  await phone.capture(shipmentId, 'door');
+  const [entry] = phone.entries();
+  const owner = { ...entry.owner, orgId: randomUUID() };
+  await phone.dispatch(updateOutbox({ put: [{ ...entry, owner }] }));
+
+  await phone.signIn('admin');
+  await phone.dispatch(sendOnBehalfOf(owner));
+  expect(selectOthersWork(phone.store.getState())).toMatchObject([
+    { photos: 1, owner },
+  ]);
+});
+
+test('a reply that arrives after the sign-out is not kept for the next person', async () => {
+  const asking = phone.dispatch(callBackend('getShipment', { id: shipmentId }));
+  phone.standIn.queue.faultFor = () => {
+    phone.dispatch(signedOut('requested'));
+    return 'none';
+  };
+  await expect(asking).rejects.toMatchObject({
+    problem: { code: 'not_signed_in' },
+  });
+  expect(phone.store.getState().records.shipments).toEqual({});
+});
+
+test('the local store keeps 500 shipments, and among them the oldest if it has unsent work', async () => {
+  await phone.capture(shipmentId, 'door');
+  const stored = () => phone.store.getState().records.shipments;
+  const shipments = Array.from({ length: 600 }, () => ({
+    ...stored()[shipmentId],
+    id: randomUUID(),
+    updatedAt: '2999-01-01T00:00:00.000Z',
+  }));
+  phone.dispatch(received({ shipments }));
+  phone.dispatch(trimRecords());
+
+  expect(Object.keys(stored())).toHaveLength(500);
+  expect(stored()).toHaveProperty(shipmentId);
 });
 
 test('a photo is never sent to a server other than the one it was taken for', async () => {

@@ -103,6 +103,15 @@ test('a moved photo keeps its tags, unless they would be duplicates there', asyn
   expect(await valuesOf({ id })).toEqual(['4', 'SL5678']);
 });
 
+test('a photo cannot be moved into a submitted shipment, where it would pass for part of the submission', async () => {
+  const { id: shipmentId } = await org.completeDraft();
+  await operator.call('submitShipment', { id: shipmentId });
+  const { id } = await org.upload(await org.draft());
+  expect(
+    (await refusalOf(operator.call('movePhoto', { id, shipmentId }))).code,
+  ).toBe('shipment_submitted');
+});
+
 test("an operator cannot move or delete a colleague's photo", async () => {
   const { id } = await org.upload(await org.draft(), { by: admin });
   const stepId = org.stepId('Seal');

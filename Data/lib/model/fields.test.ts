@@ -5,7 +5,7 @@ import { instantSchema, lineSchema } from './fields';
 import { organisationFieldsSchema } from './organisation';
 import { templateFieldsSchema } from './report';
 import { shipmentFieldsSchema } from './shipment';
-import { tagItemFieldsSchema } from './step';
+import { stepFieldsSchema, tagItemFieldsSchema } from './step';
 import { emailSchema, mailedCodeSchema, shownName } from './user';
 
 const accepts = schema => value => schema.safeParse(value).success;
@@ -60,6 +60,17 @@ test('a title is never required', () => {
       required: true,
     }).required,
   ).toBe(false);
+});
+
+test('a step has at most 100 items', () => {
+  const stepWith = count => ({
+    name: 'Loading',
+    items: Array(count).fill({ kind: 'text', label: 'Note' }),
+  });
+  expect([100, 101].map(stepWith).map(accepts(stepFieldsSchema))).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('the QR split length is a whole number from 1 to 50', () => {
