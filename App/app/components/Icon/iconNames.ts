@@ -1,8 +1,8 @@
 /** Every Material Design icon that the app uses, sorted. The website's icon font holds only these. */
 export const ICON_NAMES = [
   'account-check-outline',
+  'account-clock-outline',
   'account-multiple-outline',
-  'account-outline',
   'account-plus-outline',
   'account-remove-outline',
   'alert-circle',

@@ -21,6 +21,7 @@ import {
 } from '@app/data';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
+import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
 import { ROLE_WORDS } from '@app/features/users/roles';
 
 import { SignOutRow } from './SignOutRow';
@@ -53,6 +54,7 @@ export function SettingsList({
       : countOf(steps.length, 'step');
   const templates = useTemplates();
   const outbox = useOutboxCounts();
+  const left = useLeftByOthers();
   const isAdmin = useHasRole('admin');
   const hasUploads = useHasUploads();
   if (!user) return null;
@@ -100,7 +102,11 @@ export function SettingsList({
           <Row
             leading={<IconTile name="cloud-upload-outline" />}
             label="Uploads"
-            value={outbox.total > 0 ? describeOutbox(outbox) : 'All uploaded'}
+            value={
+              outbox.total > 0
+                ? describeOutbox(outbox)
+                : (left?.words ?? 'All uploaded')
+            }
             onPress={() => navigation.navigate('Uploads')}
           />
         )}

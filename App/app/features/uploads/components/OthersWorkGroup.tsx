@@ -31,7 +31,7 @@ export function OthersWorkGroup(): ReactElement | null {
       {others.map(({ owner, ...amount }) => (
         <Row
           key={owner.orgId + owner.userId}
-          icon="account-outline"
+          icon="account-clock-outline"
           label={owner.displayName}
           detail={`${describeAmount(amount)} waiting`}
           trailing={

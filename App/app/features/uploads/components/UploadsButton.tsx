@@ -15,6 +15,7 @@ import {
 } from '@app/theme';
 
 import { describeOutbox } from '../describe';
+import { useLeftByOthers } from '../hooks/useLeftByOthers';
 
 /** The waiting count. It leads to Uploads. */
 export function UploadsButton(): ReactElement {
@@ -23,6 +24,9 @@ export function UploadsButton(): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const counts = useOutboxCounts();
+  const left = useLeftByOthers();
+  const count =
+    left?.count ?? (counts.needAttention || counts.photos || counts.total);
 
   let look: { icon: IconName; tone: Tone } = {
     icon: 'cloud-check-outline',
@@ -31,11 +35,12 @@ export function UploadsButton(): ReactElement {
   if (counts.total > 0)
     look = { icon: 'cloud-upload-outline', tone: 'waiting' };
   if (!online) look = { icon: 'cloud-off-outline', tone: 'waiting' };
+  if (left) look = { icon: 'account-clock-outline', tone: 'waiting' };
   if (counts.needAttention > 0) look = { icon: 'alert-circle', tone: 'wrong' };
 
   return (
     <Touchable
-      aria-label={`Uploads: ${online ? '' : 'offline, '}${describeOutbox(counts)}`}
+      aria-label={`Uploads: ${online ? '' : 'offline, '}${left?.words ?? describeOutbox(counts)}`}
       onPress={() => navigation.navigate('Uploads')}
       style={[
         styles.button,
@@ -45,13 +50,9 @@ export function UploadsButton(): ReactElement {
       ]}
     >
       <Icon name={look.icon} color={look.tone} />
-      {counts.total > 0 && (
+      {count > 0 && (
         <Text variant="callout" strong color={look.tone}>
-          {(
-            counts.needAttention ||
-            counts.photos ||
-            counts.total
-          ).toLocaleString('en')}
+          {count.toLocaleString('en')}
         </Text>
       )}
     </Touchable>

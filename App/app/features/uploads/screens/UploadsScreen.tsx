@@ -20,10 +20,12 @@ import { AttentionCard } from '../components/AttentionCard';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
 import { WaitingRow } from '../components/WaitingRow';
 import { describeOutbox } from '../describe';
+import { useLeftByOthers } from '../hooks/useLeftByOthers';
 import { groupRefused } from '../refusals';
 
 /** The front of the line is what moves; the rest are counted. */
 const ROWS_SHOWN = 30;
+const CONFIRMED = 'The server has confirmed each of your photos and changes.';
 
 const selectSetback = (state: RootState): string | undefined =>
   Object.values(state.sync.attempts).find(attempt => attempt.setback)?.setback
@@ -33,6 +35,7 @@ export function UploadsScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const online = useOnline();
   const counts = useOutboxCounts();
+  const left = useLeftByOthers();
   const entries = useStoreSelector(selectEntries);
   const stuck = useStoreSelector(selectStuckIds);
   const setback = useStoreSelector(selectSetback);
@@ -43,7 +46,7 @@ export function UploadsScreen(): ReactElement {
   return (
     <Screen
       title="Uploads"
-      subtitle={counts.total > 0 ? describeOutbox(counts) : undefined}
+      subtitle={counts.total > 0 ? describeOutbox(counts) : left?.words}
       textOnly
       footer={
         online &&
@@ -95,15 +98,24 @@ export function UploadsScreen(): ReactElement {
           ))}
         </Group>
       )}
-      {counts.total === 0 && (
+      {counts.total === 0 && !left && (
         <EmptyState
           icon="cloud-check-outline"
           tone="done"
           title="Everything is uploaded"
-          message="The server has confirmed each of your photos and changes."
+          message={CONFIRMED}
         />
       )}
       <OthersWorkGroup />
+      {left && (
+        <Banner
+          inset
+          tone="done"
+          icon="cloud-check-outline"
+          title="Your own work is uploaded"
+          message={CONFIRMED}
+        />
+      )}
     </Screen>
   );
 }
