@@ -1,1 +1,2 @@
 export * from './Confirm';
+export type { Question } from './ConfirmDialog';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Shipment, Step } from '@stowshot/data';
 
 import { selectStepsOf } from '@app/features/records/localShipments';
@@ -6,18 +8,32 @@ import { useStoreSelector } from '@app/redux';
 import { useMasterSteps } from './useRecords';
 import { useServerData } from './useServerData';
 
+function useSnapshot(id: string | null | undefined): {
+  steps: Step[] | undefined;
+  loading: boolean;
+} {
+  const steps = useStoreSelector(state =>
+    id ? state.records.snapshots[id]?.steps : undefined,
+  );
+  // Shipments that share a snapshot share one request, whose reply lands in the local store.
+  const { loading } = useServerData(
+    'getStepSnapshot',
+    id && !steps ? { id } : null,
+  );
+  return { steps, loading };
+}
+
 /** The steps that a shipment was submitted with or, for a draft, its master's. It need not be in the local store. */
 export function useShipmentSteps(shipment: Shipment | undefined): Step[] {
   const { id = '', masterId, stepSnapshotId } = shipment ?? {};
   const own = useStoreSelector(state => selectStepsOf(state, id));
   const master = useMasterSteps(masterId);
-  const snapshot = useStoreSelector(state =>
-    stepSnapshotId ? state.records.snapshots[stepSnapshotId] : undefined,
-  );
-  // Shipments that share a snapshot share one request, whose reply lands in the local store.
-  useServerData(
-    'getStepSnapshot',
-    stepSnapshotId && !snapshot ? { id: stepSnapshotId } : null,
-  );
-  return own.length > 0 || !shipment ? own : (snapshot?.steps ?? master);
+  const snapshot = useSnapshot(stepSnapshotId);
+  return own.length > 0 || !shipment ? own : (snapshot.steps ?? master);
+}
+
+/** True while today's steps stand in for those of an earlier Submit. One made since it came on screen has today's. */
+export function useStepsPending({ stepSnapshotId }: Shipment): boolean {
+  const [firstSeen] = useState(stepSnapshotId);
+  return useSnapshot(stepSnapshotId).loading && stepSnapshotId === firstSeen;
 }

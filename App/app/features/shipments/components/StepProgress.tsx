@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { countOf, isStepDone, type Shipment, type Step } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
+import { useStepsPending } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 /** With more steps than this, the gaps would leave no room for the bar. */
@@ -18,6 +19,8 @@ export function StepProgress({
   steps: readonly Step[];
 }): ReactElement {
   const styles = useStyles();
+  // An empty place, so that its neighbours stay where they are.
+  if (useStepsPending(shipment)) return <View />;
   const done = steps.map(step => isStepDone(step, shipment));
   return (
     <View style={styles.progress}>

@@ -1,15 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { countOf, skippedSteps, type Step } from '@stowshot/data';
-
 import { useConfirm } from '@app/components/Confirm';
 import { notify } from '@app/components/Notice';
-import { type LocalShipment, useOnline } from '@app/data';
+import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
 import { useDevice } from '@app/device';
 import { submitShipment } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
 import { errorMessage } from '@app/utils/errorMessage';
+
+import { submitQuestion } from '../submitQuestion';
 
 interface Submitting {
   submit: () => Promise<void>;
@@ -19,8 +19,7 @@ interface Submitting {
 
 /** Submits through the outbox, and reports success only once the server has. */
 export function useSubmit(
-  shipment: LocalShipment,
-  steps: readonly Step[],
+  { shipment, steps, photos }: OpenShipment & { shipment: LocalShipment },
   { onAccepted, onRefused }: Record<'onAccepted' | 'onRefused', () => void>,
 ): Submitting {
   const dispatch = useStoreDispatch();
@@ -35,21 +34,10 @@ export function useSubmit(
     if (asked.current && shipment.submittedAt) notify('Shipment submitted');
   }, [shipment.submittedAt]);
 
-  async function isMeant(): Promise<boolean> {
-    const skipped = skippedSteps(steps, shipment).map(({ name }) => name);
-    return (
-      skipped.length === 0 ||
-      confirm({
-        title: `Submit with ${countOf(skipped.length, 'step')} left out?`,
-        message: `No photo yet: ${skipped.join(', ')}. Only an admin can reopen a submitted shipment.`,
-        confirmLabel: 'Submit anyway',
-      })
-    );
-  }
-
   async function submit(): Promise<void> {
     setRefusal(null);
-    if (!(await isMeant())) return;
+    const question = submitQuestion(shipment, steps, photos);
+    if (question && !(await confirm(question))) return;
     try {
       await dispatch(submitShipment(shipment.id));
       asked.current = true;

@@ -9,6 +9,7 @@ import {
   type LocalShipment,
   type OpenShipment,
   useMasterName,
+  useStepsPending,
 } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { space } from '@app/theme';
@@ -51,12 +52,15 @@ function FoundShipment({
   const may = useMay(shipment);
   const masterName = useMasterName()(shipment.masterId);
   const checklist = useRef<ChecklistControls>(null);
-  const { submit, refusal } = useSubmit(shipment, steps, {
+  const { submit, refusal } = useSubmit(open, {
     onAccepted: () => checklist.current?.showStatus(),
     onRefused: () => checklist.current?.showWhatIsMissing(),
   });
   const next = may('submit') ? nextStep(steps, shipment) : undefined;
   const shipmentId = shipment.id;
+  const certainSteps = useStepsPending(shipment)
+    ? steps.filter(({ id }) => id in shipment.coverage)
+    : steps;
 
   const openReports = (): void =>
     navigation.navigate('ShipmentReports', { shipmentId });
@@ -94,7 +98,7 @@ function FoundShipment({
       <StepChecklist
         ref={checklist}
         shipment={shipment}
-        steps={steps}
+        steps={certainSteps}
         photos={photos}
         next={next}
         onRefresh={refresh}
