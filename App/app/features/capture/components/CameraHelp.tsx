@@ -42,6 +42,16 @@ export function CameraHelp({
   onGallery,
 }: CameraHelpProps): ReactElement {
   const [instructing, setInstructing] = useState(false);
+  const stopped = obstacle === 'failed';
+  const retry = (
+    <Button
+      large
+      kind={stopped ? 'primary' : 'plain'}
+      icon="refresh"
+      label="Try again"
+      onPress={onRetry}
+    />
+  );
 
   function instruct(): void {
     setInstructing(true);
@@ -56,36 +66,34 @@ export function CameraHelp({
         {...EXPLANATIONS[obstacle]}
       >
         <View style={styles.actions}>
+          {stopped && retry}
           {onGallery && (
             <Button
               large
+              kind={stopped ? 'secondary' : 'primary'}
               icon="image-multiple-outline"
               label="Gallery"
               onPress={onGallery}
             />
           )}
-          <Button
-            large
-            kind="secondary"
-            icon="cog-outline"
-            label="Settings"
-            onPress={onSettings ?? instruct}
-          />
-          {instructing && (
-            <Banner
-              tone="muted"
-              title="Allow the camera in this browser"
-              message="Press the icon at the start of the address bar, set Camera to Allow, then try again."
-            />
-          )}
-          {(instructing || obstacle === 'failed') && (
+          {!stopped && (
             <Button
               large
-              kind="plain"
-              icon="refresh"
-              label="Try again"
-              onPress={onRetry}
+              kind="secondary"
+              icon="cog-outline"
+              label="Settings"
+              onPress={onSettings ?? instruct}
             />
+          )}
+          {!stopped && instructing && (
+            <>
+              <Banner
+                tone="muted"
+                title="Allow the camera in this browser"
+                message="Press the icon at the start of the address bar, set Camera to Allow, then try again."
+              />
+              {retry}
+            </>
           )}
         </View>
       </EmptyState>
