@@ -12,8 +12,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 
+import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { makeStyles, size } from '@app/theme';
+import { makeStyles, size, space } from '@app/theme';
 
 import { ScreenBoundary } from './ScreenBoundary';
 import { SkipLink } from './SkipLink';
@@ -67,6 +68,7 @@ function TabBar({
   currentLink,
 }: BottomTabBarProps & { currentLink: Ref<View> }): ReactElement {
   const styles = useStyles();
+  const sideways = useIsSideways();
   return (
     <View
       role="navigation"
@@ -78,7 +80,7 @@ function TabBar({
           current={state.routes[state.index]?.name}
           currentLink={currentLink}
           routes={state.routes}
-          linkStyle={styles.fill}
+          linkStyle={[styles.fill, sideways && styles.lowLink]}
         />
       </View>
     </View>
@@ -98,5 +100,12 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.readable,
+  },
+  lowLink: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    paddingVertical: 0,
   },
 }));

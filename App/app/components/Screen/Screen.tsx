@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Frame, type FrameProps } from '@app/components/Frame';
 import { SearchBox, type SearchBoxProps } from '@app/components/SearchBox';
+import { useIsSideways } from '@app/hooks/useIsSideways';
 import { space } from '@app/theme';
 
 import { TitleBar, type TitleBarProps } from './TitleBar';
@@ -23,15 +24,22 @@ export function Screen({
   toolbar,
   ...frame
 }: ScreenProps): ReactElement {
+  const inOneRow = useIsSideways() && !!search;
   const header = (
     <>
       <TitleBar {...{ title, subtitle, back, actions }} />
-      {search && (
-        <View style={[styles.line, styles.search]}>
-          <SearchBox {...search} />
-        </View>
-      )}
-      {toolbar && <View style={styles.line}>{toolbar}</View>}
+      <View style={inOneRow && styles.row}>
+        {search && (
+          <View style={[styles.line, styles.search, inOneRow && styles.fill]}>
+            <SearchBox {...search} />
+          </View>
+        )}
+        {toolbar && (
+          <View style={[styles.line, inOneRow && styles.beside]}>
+            {toolbar}
+          </View>
+        )}
+      </View>
     </>
   );
   return <Frame header={header} {...frame} />;
@@ -40,4 +48,7 @@ export function Screen({
 const styles = StyleSheet.create({
   line: { marginBottom: space.xs, gap: space.xs },
   search: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  beside: { maxWidth: '60%', marginLeft: -space.lg },
 });
