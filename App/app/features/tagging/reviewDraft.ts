@@ -6,6 +6,7 @@ import {
   mismatchWarning,
   NUMBER_FIELDS,
   NUMBER_KINDS,
+  type NumberKind,
   reviewTags,
   type ShipmentNumbers,
   type TagItem,
@@ -31,6 +32,15 @@ export interface DraftReview {
   remarksOn: (item: Pick<TagItem, 'id' | 'kind'>) => TagRemarks;
 }
 
+function otherTags({ photo, photos }: PhotoInShipment): LocalPhoto['tags'] {
+  return photos.flatMap(other => (other.id === photo.id ? [] : other.tags));
+}
+
+function shownNumber(numbers: ShipmentNumbers, kind: NumberKind): string {
+  const number = numbers[NUMBER_FIELDS[kind]];
+  return number ? displayTagValue(kind, number) : 'empty';
+}
+
 function noticeOf(
   before: ShipmentNumbers,
   after: ShipmentNumbers,
@@ -43,29 +53,45 @@ function noticeOf(
     const number = after[NUMBER_FIELDS[kind]];
     return filled.includes(kind) || number === before[NUMBER_FIELDS[kind]]
       ? []
-      : `The shipment's ${kind} number is now ${number ? displayTagValue(kind, number) : 'empty'}`;
+      : `The shipment's ${kind} number is now ${shownNumber(after, kind)}`;
   });
   if (filled.length > 0)
     news.unshift(`Also saved as the shipment's ${filled.join(' and ')} number`);
   return news.join('. ');
 }
 
+/** What deleting the photo would take with it. */
+export function deletionWarning(
+  place: PhotoInShipment,
+  items: ReadonlyMap<string, TagItem>,
+): string {
+  const { photo, shipment } = place;
+  const change = { before: photo.tags, others: otherTags(place) };
+  const next = followTags(shipment, change, items);
+  const effects = NUMBER_KINDS.flatMap(kind =>
+    next[NUMBER_FIELDS[kind]] === shipment[NUMBER_FIELDS[kind]]
+      ? []
+      : `The shipment's ${kind} number becomes ${shownNumber(next, kind)}.`,
+  );
+  if (photo.tags.length > 0) effects.unshift('Its tags go with it.');
+  return [...effects, 'This cannot be undone.'].join(' ');
+}
+
 /** What saving would do, by the rules that the server will apply. */
 export function reviewDraft(
-  { photo, shipment, photos }: PhotoInShipment,
+  place: PhotoInShipment,
   fields: readonly TagItem[],
   { values, changes }: TagDraft,
   items: ReadonlyMap<string, TagItem>,
 ): DraftReview {
+  const { photo, shipment, photos } = place;
   const { tags, rejected } = reviewTags(
     photo,
     changes,
     fields,
     photos.flatMap(other => other.tags),
   );
-  const others = photos.flatMap(other =>
-    other.id === photo.id ? [] : other.tags,
-  );
+  const others = otherTags(place);
   const change = { before: photo.tags, after: tags, edits: changes, others };
   const next = followTags(shipment, change, items);
   const filling = fields.filter(({ id, kind }) => {

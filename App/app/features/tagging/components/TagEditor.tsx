@@ -8,19 +8,20 @@ import { useConfirm } from '@app/components/Confirm';
 import { Editor, type EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Scroller } from '@app/components/Scroller';
-import { useAllSteps } from '@app/data';
+import { useAllSteps, useTagItems } from '@app/data';
 import { DamageField } from '@app/features/flags/components/DamageField';
 import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
+import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
 import { formItems, takesInput, takesText } from '../formItems';
 import { TRAY } from '../hooks/useChipTray';
 import { useTagging } from '../hooks/useTagging';
-import type { PhotoInShipment } from '../reviewDraft';
+import { deletionWarning, type PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
@@ -49,6 +50,7 @@ export function TagEditor({
   // Held here, because turning the device moves the photo's pane, and must not close the camera.
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const stop = (): void => setDoing(null);
+  const tagItems = useTagItems();
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
   const { draft, review, fills, tray, tools, spotlight } = useTagging(
@@ -59,8 +61,7 @@ export function TagEditor({
   const damage = useDamageDraft(photo.damage);
   const photoHeight = Math.max(height * PHOTO_SHARE, height - FORM_ROOM);
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
-  const sideBySide =
-    width >= 2 * size.sheet || (width > size.sheet && height < size.sheet);
+  const sideBySide = useIsSideways() || width >= 2 * size.sheet;
 
   async function save(): Promise<void> {
     const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
@@ -73,8 +74,7 @@ export function TagEditor({
   async function remove(): Promise<void> {
     const sure = await confirm({
       title: 'Delete this photo?',
-      message:
-        'Its tags go with it, and so does any number that only they gave the shipment. This cannot be undone.',
+      message: deletionWarning(place, tagItems),
       confirmLabel: 'Delete',
       destructive: true,
     });
