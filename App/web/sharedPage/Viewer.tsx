@@ -68,6 +68,14 @@ function WithFacts({ children, close }: ComponentProps): ReactElement {
   );
 }
 
+function NotLoaded(): ReactElement {
+  return (
+    <p className="not-loaded">
+      This photo did not load. Check your connection and reload the page.
+    </p>
+  );
+}
+
 function factsPlugin({ addParent }: PluginProps): void {
   addParent(MODULE_CONTROLLER, createModule('facts', WithFacts));
 }
@@ -96,6 +104,7 @@ export function Viewer({ figures, first, onClose }: ViewerProps): ReactElement {
       close={onClose}
       plugins={[Zoom, factsPlugin]}
       labels={{ Lightbox: 'Photo viewer' }}
+      render={{ iconError: NotLoaded }}
       carousel={{ finite: true, preload: 1, padding: 0 }}
       controller={{ closeOnPullDown: true }}
       zoom={{ maxZoomPixelRatio: 3, scrollToZoom: true }}

@@ -42,6 +42,19 @@
   object-fit: cover;
 }
 
+/* A browser draws this only for a picture that it lacks, over its own torn-page icon. */
+:is(.mosaic, .findings) img::before {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  background: var(--fill);
+  color: var(--muted);
+  font-size: 0.8125rem;
+  text-align: center;
+  content: 'Not loaded';
+}
+
 .mosaic button:hover img {
   filter: brightness(0.92);
 }

@@ -85,6 +85,7 @@
 }
 
 .findings img {
+  position: relative;
   flex: none;
   width: 3.25rem;
   height: 3.25rem;

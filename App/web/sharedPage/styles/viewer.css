@@ -35,6 +35,12 @@
   background: var(--photoScrim);
 }
 
+.not-loaded {
+  color: var(--muted);
+  line-height: 1.4;
+  text-align: center;
+}
+
 .facts {
   overflow-y: auto;
   padding: var(--space-lg);

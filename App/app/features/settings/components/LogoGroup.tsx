@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@app/components/Banner';
 import { useConfirm } from '@app/components/Confirm';
@@ -67,9 +66,22 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
         footer="A JPEG, PNG or WebP. It is saved at once, and appears on new reports and on the pages that links open."
       >
         {!!logoId && (
-          <View style={styles.paper}>
-            <Logo logoId={logoId} height={size.emblem} />
-          </View>
+          <Logo
+            logoId={logoId}
+            height={size.emblem}
+            style={styles.paper}
+            fallback={
+              <Row
+                icon="image-off-outline"
+                label="Your logo is saved"
+                detail={
+                  online
+                    ? 'It cannot be shown just now'
+                    : 'It will show once you have a connection'
+                }
+              />
+            }
+          />
         )}
         <Row
           kind="action"

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { zoneLabel } from '@stowshot/data';
@@ -30,9 +29,11 @@ export function Overview(): ReactElement | null {
           detail={`Times are shown in ${zoneLabel(timeZone)}`}
           trailing={
             !!logoId && (
-              <View style={styles.paper}>
-                <Logo logoId={logoId} height={size.iconLarge} />
-              </View>
+              <Logo
+                logoId={logoId}
+                height={size.iconLarge}
+                style={styles.paper}
+              />
             )
           }
         />
