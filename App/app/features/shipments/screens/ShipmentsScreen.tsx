@@ -1,7 +1,7 @@
 import { type ReactElement, use, useCallback } from 'react';
 
+import { SplitView } from '@app/components/SplitView';
 import { useShipment, useShipmentList } from '@app/data';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { TabScreenProps } from '@app/navigation/routes';
 
 import { ShipmentDetail } from '../components/detail/ShipmentDetail';
@@ -14,9 +14,12 @@ export function ShipmentsScreen(
   props: TabScreenProps<'Shipments'>,
 ): ReactElement {
   const previewId = use(PreviewIdContext);
-  if (useWidthClass() !== 'desk') return <OwnList {...props} />;
   // A desk has the list beside this screen already.
-  return previewId ? <Preview shipmentId={previewId} /> : <Welcome />;
+  return (
+    <SplitView main="list" listHidden list={<OwnList {...props} />}>
+      {previewId ? <Preview shipmentId={previewId} /> : <Welcome />}
+    </SplitView>
+  );
 }
 
 function OwnList({
