@@ -31,7 +31,11 @@ export interface OpenShipment {
 }
 
 /** One shipment from the local store, at once, refreshed in the background. */
-export function useShipment(shipmentId: string): OpenShipment {
+export function useShipment(
+  shipmentId: string,
+  /** `pull: false` does not ask the server for one that is missing here. */
+  { pull = true }: { pull?: boolean } = {},
+): OpenShipment {
   const dispatch = useStoreDispatch();
   const online = useOnline();
   const recordsLoaded = useRecordsLoaded();
@@ -58,8 +62,8 @@ export function useShipment(shipmentId: string): OpenShipment {
     shipment !== undefined && photos.length >= shipment.photoCount;
   useEffect(() => {
     dispatch(everywhere(shipmentOpened(shipmentId)));
-    if (online && recordsLoaded && !isWhole) void refresh();
-  }, [dispatch, shipmentId, online, recordsLoaded, isWhole, refresh]);
+    if (pull && online && recordsLoaded && !isWhole) void refresh();
+  }, [dispatch, shipmentId, pull, online, recordsLoaded, isWhole, refresh]);
 
   const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
   return {

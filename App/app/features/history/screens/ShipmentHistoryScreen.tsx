@@ -21,14 +21,16 @@ export function ShipmentHistoryScreen({
   route,
 }: ScreenProps<'ShipmentHistory'>): ReactElement {
   const { shipmentId } = route.params;
-  const { shipment, photos, ...lookup } = useShipment(shipmentId);
   const list = useServerList('listHistory', { id: shipmentId });
-  const { refresh } = list;
-  useEffect(() => void refresh(), [refresh, shipment?.revision]);
-
   const deletion = list.items.find(
     ({ action }) => action === 'shipment_deleted',
   );
+  const { shipment, photos, ...lookup } = useShipment(shipmentId, {
+    pull: !list.loading && !deletion,
+  });
+  const { refresh } = list;
+  useEffect(() => void refresh(), [refresh, shipment?.revision]);
+
   const stillHere = new Set(photos.map(({ id }) => id));
   function thumbOf(entry: HistoryEntry): ReactNode {
     const { photoId } = entry;
