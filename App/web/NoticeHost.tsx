@@ -12,6 +12,7 @@ import {
   type PostedNotice,
   watchNotices,
 } from '@app/components/Notice';
+import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
@@ -21,8 +22,6 @@ const ON_TOP: CSSProperties = {
   zIndex: 10_000,
   pointerEvents: 'none',
 };
-const UNDER_THE_TITLE = `${size.primary}px 0 auto`;
-const ABOVE_THE_FOOTER = `auto 0 ${size.primary + space.xxxl}px`;
 
 /**
  * Shows notices in a live region, which screen readers announce. The phone's react-native-notifier would leave a
@@ -30,7 +29,10 @@ const ABOVE_THE_FOOTER = `auto 0 ${size.primary + space.xxxl}px`;
  */
 export function NoticeHost({ children }: PropsWithChildren): ReactElement {
   const [notice, setNotice] = useState<PostedNotice | null>(null);
-  const inset = useWidthClass() === 'desk' ? ABOVE_THE_FOOTER : UNDER_THE_TITLE;
+  const onDesk = useWidthClass() === 'desk';
+  // Above the buttons, which can stand in two rows: the tools over Save, or New shipment over the tabs.
+  const rows = useIsSideways() || onDesk ? 1 : 2;
+  const inset = `auto 0 ${rows * size.primary + space.xxxl}px`;
   useEffect(() => watchNotices(setNotice), []);
   useEffect(() => {
     if (!notice) return;

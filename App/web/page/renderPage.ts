@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 
 import { moveAmongRadios } from './radioKeys';
 import { stylePage } from './stylePage';
+import { offerTooltip } from './tooltips';
 
 /** A browser's own scrolling, as its keyboard rises, shows only the line that is being typed. */
 function showFocusedField(): void {
@@ -16,6 +17,7 @@ export function renderPage(content: ReactNode): void {
   if (!root) throw new Error('The page has no element with the id "root"');
   stylePage();
   addEventListener('keydown', moveAmongRadios);
+  addEventListener('pointerover', offerTooltip);
   addEventListener('resize', showFocusedField);
   createRoot(root).render(content);
 }
