@@ -330,9 +330,16 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
       templateName: 'Loading',
       shipmentReference: 'R1',
       generatedBy: operator.id,
+      lostPhoto: false,
     });
     expect(
       (await viewer.call('listReports', { shipmentId: id })).items,
     ).toEqual([report]);
+
+    await operator.call('deletePhoto', { id: photo.id });
+    expect(await viewer.call('getReport', { id: report.id })).toEqual({
+      ...report,
+      lostPhoto: true,
+    });
   });
 });

@@ -24,7 +24,8 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   const lists: CallName[] = [];
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
-  if (news.reports?.length || news.deleted?.length) lists.push('listReports');
+  if (news.reports?.length || news.deleted?.length || name === 'movePhoto')
+    lists.push('listReports');
   if (name === 'createLink' || name === 'revokeLink') lists.push('listLinks');
   if (name === 'importShipments') lists.push('listShipments');
   return lists;

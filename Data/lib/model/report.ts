@@ -43,6 +43,8 @@ export const reportRunSchema = z
     fileName: z.string(),
     pageCount: z.int(),
     sizeBytes: z.int(),
+    /** It shows a photo that has since been deleted or moved away, so no link offers it. */
+    lostPhoto: z.boolean(),
   })
   .meta({ id: 'ReportRun' });
 export type ReportRun = z.infer<typeof reportRunSchema>;

@@ -136,7 +136,7 @@ export interface OrgTables {
       createdAt: Generated<Instant>;
     };
   reportRuns: Owned &
-    Omit<ReportRun, 'orgId' | 'pdfUrl' | 'generatedAt'> & {
+    Omit<ReportRun, 'orgId' | 'pdfUrl' | 'lostPhoto' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
       photoIds: string[];
     };

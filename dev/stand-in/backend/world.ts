@@ -27,8 +27,12 @@ export interface Records {
   shipments: Table<Shipment>;
   photos: Table<Photo>;
   templates: Table<ReportTemplate>;
-  reports: Table<ReportRun>;
+  reports: Table<StoredReport>;
 }
+
+export type StoredReport = Omit<ReportRun, 'lostPhoto'> & {
+  photoIds: string[];
+};
 
 export interface World {
   /** Tells this world's feed cursors from those of an earlier page load. */

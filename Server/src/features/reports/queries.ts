@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import {
   type Page,
   type ParsedInput,
@@ -10,15 +12,26 @@ import { readPage } from '../../db/paging';
 import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 
-type StoredReport = Omit<ReportRun, 'pdfUrl'>;
-
-const COLUMNS = reportRunSchema.omit({ pdfUrl: true }).keyof().options;
+const COLUMNS = reportRunSchema
+  .omit({ pdfUrl: true, lostPhoto: true })
+  .keyof().options;
 
 function selectReports(db: OrgDatabase) {
-  return db.selectFrom('reportRuns').select(COLUMNS);
+  return db
+    .selectFrom('reportRuns')
+    .select(COLUMNS)
+    .select(eb => {
+      const present = eb
+        .selectFrom('photos')
+        .select('photos.id')
+        .whereRef('photos.shipmentId', '=', 'reportRuns.shipmentId');
+      return sql<boolean>`exists (select unnest(photo_ids) except ${present})`.as(
+        'lostPhoto',
+      );
+    });
 }
 
-function withUrl(report: StoredReport): ReportRun {
+function withUrl(report: Omit<ReportRun, 'pdfUrl'>): ReportRun {
   return { ...report, pdfUrl: urlOf('getReportPdf', { id: report.id }) };
 }
 
@@ -38,16 +51,7 @@ export async function findSharedReport(
   shipmentId: string,
 ): Promise<ReportRun | undefined> {
   const [latest] = (await listReports(db, { shipmentId, limit: 1 })).items;
-  if (!latest) return undefined;
-  const withdrawn = await db
-    .selectFrom('reportRuns')
-    .select(eb => eb.fn<string>('unnest', ['photoIds']).as('id'))
-    .where('id', '=', latest.id)
-    .except(eb =>
-      eb.selectFrom('photos').select('id').where('shipmentId', '=', shipmentId),
-    )
-    .executeTakeFirst();
-  return withdrawn ? undefined : latest;
+  return latest?.lostPhoto ? undefined : latest;
 }
 
 export async function findReports(
@@ -72,7 +76,7 @@ export async function requireReport(
 /** False, and nothing is done, if the id is in use. */
 export async function insertReport(
   db: OrgDatabase,
-  report: StoredReport & { photoIds: string[] },
+  report: Omit<ReportRun, 'pdfUrl' | 'lostPhoto'> & { photoIds: string[] },
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('reportRuns')

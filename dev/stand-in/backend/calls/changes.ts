@@ -3,6 +3,7 @@ import { CURSOR_NOW, type Deletion, ProblemError } from '@stowshot/data';
 import type { Handlers } from '../handlers';
 import type { World } from '../world';
 import { membersOf } from './members';
+import { toReportRun } from './reports';
 
 function tickOf(cursor: string | undefined, world: World): number {
   if (!cursor) return 0;
@@ -27,7 +28,9 @@ export const changeCalls: Handlers = {
       templates: context.templates.all(since),
       shipments: context.shipments.all(since),
       photos: context.photos.all(since),
-      reports: context.reports.all(since),
+      reports: context.reports
+        .all(since)
+        .map(report => toReportRun(context, report)),
       deleted: [
         ...deleted('shipment'),
         ...deleted('photo'),

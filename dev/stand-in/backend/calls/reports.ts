@@ -1,17 +1,32 @@
 import {
   refuseIf,
   reportFileName,
+  type ReportRun,
   templateColumnsRefusal,
   urlOf,
 } from '@stowshot/data';
 
-import type { Handlers } from '../handlers';
+import type { Handlers, MemberContext } from '../handlers';
 import { onePagePdf } from '../one-page-pdf';
 import { pageOf } from '../table';
+import type { StoredReport } from '../world';
+import { photosOf } from './shipments';
 
 const FIXED_PDF = onePagePdf(
   'A report from the stand-in backend. For a real one: npm run dev',
 );
+
+function photoIdsOf(context: MemberContext, shipmentId: string): string[] {
+  return photosOf(context, shipmentId).map(({ id }) => id);
+}
+
+export function toReportRun(
+  context: MemberContext,
+  { photoIds, ...report }: StoredReport,
+): ReportRun {
+  const present = photoIdsOf(context, report.shipmentId);
+  return { ...report, lostPhoto: photoIds.some(id => !present.includes(id)) };
+}
 
 export const reportCalls: Handlers = {
   listTemplates: (page, { templates }) => pageOf(templates.all(), page),
@@ -30,20 +45,19 @@ export const reportCalls: Handlers = {
   },
   deleteTemplate: ({ id }, { templates }) => templates.remove(id),
 
-  listReports: ({ shipmentId, ...page }, { reports }) =>
+  listReports: ({ shipmentId, ...page }, context) =>
     pageOf(
-      reports
+      context.reports
         .all()
-        .filter(report => !shipmentId || report.shipmentId === shipmentId),
+        .filter(report => !shipmentId || report.shipmentId === shipmentId)
+        .map(report => toReportRun(context, report)),
       page,
     ),
-  getReport: ({ id }, { reports }) => reports.get(id),
+  getReport: ({ id }, context) => toReportRun(context, context.reports.get(id)),
 
-  generateReport: (
-    input,
-    { reports, templates, shipments, world, me, organisation },
-  ) =>
-    reports.create(input.id, id => {
+  generateReport(input, context) {
+    const { reports, templates, shipments, world, me, organisation } = context;
+    const report = reports.create(input.id, id => {
       const { name } = templates.get(input.templateId);
       const { reference } = shipments.get(input.shipmentId);
       const pdfUrl = urlOf('getReportPdf', { id });
@@ -61,6 +75,9 @@ export const reportCalls: Handlers = {
         fileName: reportFileName(reference, generatedAt, organisation.timeZone),
         pageCount: 1,
         sizeBytes: FIXED_PDF.size,
+        photoIds: photoIdsOf(context, input.shipmentId),
       };
-    }),
+    });
+    return toReportRun(context, report);
+  },
 };
