@@ -166,6 +166,15 @@ test("an admin sends a colleague's waiting photos, and they keep their taker", a
   ]);
 });
 
+test("someone who is no admin cannot take over a colleague's work", async () => {
+  await phone.signIn('admin');
+  await phone.capture(shipmentId, 'door');
+  const [{ owner }] = phone.entries();
+  await phone.signIn('operator');
+  await phone.dispatch(sendOnBehalfOf(owner));
+  expect(phone.entries()).toEqual([]);
+});
+
 test('an admin cannot take over what waits for another organisation', async () => {
   await phone.capture(shipmentId, 'door');
   const [entry] = phone.entries();
@@ -204,6 +213,24 @@ test('the local store keeps 500 shipments, and among them the oldest if it has u
 
   expect(Object.keys(stored())).toHaveLength(500);
   expect(stored()).toHaveProperty(shipmentId);
+});
+
+test('the local store drops photo records beyond 5,000, but not those of a shipment with unsent work', async () => {
+  await phone.capture(shipmentId, 'door');
+  await phone.reconnect();
+  phone.setOnline(false);
+  await phone.capture(shipmentId, 'seal');
+  const stored = () => Object.values(phone.store.getState().records.photos);
+  const [door] = stored();
+  const newer = await office.call('createShipment', { reference: 'R2' });
+  const photos = Array.from({ length: 5000 }, () => ({
+    ...door,
+    id: randomUUID(),
+    shipmentId: newer.id,
+  }));
+  phone.dispatch(received({ shipments: [newer], photos }));
+  phone.dispatch(trimRecords());
+  expect(stored().map(({ id }) => id)).toEqual([door.id]);
 });
 
 test('a photo is never sent to a server other than the one it was taken for', async () => {
@@ -296,10 +323,7 @@ test('a full device still signs out, tells the server, and signs in', async () =
   await phone.settle();
   expect(phone.store.getState().session.user).toBeNull();
 
-  const call = vi.spyOn(
-    phone.dispatch((_dispatch, _getState, { backend }) => backend()),
-    'call',
-  );
+  const call = phone.spyOnCalls();
   await phone.dispatch(deliverSignOut());
   expect(call).toHaveBeenCalledWith('signOut', {});
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { Mutex } from 'async-mutex';
+import { vi } from 'vitest';
 
 import { keepPhoto } from '@app/features/outbox';
 import {
@@ -114,6 +115,12 @@ export async function createPhone(standIn = createStandIn()) {
       selectMasterSteps(phone.store.getState()).find(
         step => step.name === name,
       )!,
+
+    spyOnCalls: () =>
+      vi.spyOn(
+        phone.dispatch((_dispatch, _getState, { backend }) => backend()),
+        'call',
+      ),
 
     async restart() {
       process?.killAfter(0);

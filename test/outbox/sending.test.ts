@@ -1,6 +1,13 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 
-import { ProblemError } from '@stowshot/data';
+import { problem, ProblemError } from '@stowshot/data';
 
 import { selectLocalPhotos } from '@app/data/hooks/usePhotos';
 import { supersedePhoto } from '@app/features/capture/supersedePhoto';
@@ -19,6 +26,7 @@ import { updateOutbox } from '@app/features/outbox/enqueue';
 import { selectPhotos } from '@app/features/records/localPhotos';
 import { selectShipments } from '@app/features/records/localShipments';
 import { pullChanges } from '@app/features/sync/pullChanges';
+import { startSending } from '@app/features/sync/startSending';
 
 import { createOffice, createPhone } from './phone';
 
@@ -139,6 +147,32 @@ test('a shipment made, tagged and submitted offline shows at once, and is the sa
   expect(await onServer()).toMatchObject(expected);
   expect(onPhone()).toEqual(await onServer());
   expect(phone.disk.files.size).toBe(0);
+});
+
+test('offline, Submit is refused at once while a required tag is missing', async () => {
+  await captureTagged('Container doors', 'CSQU3054383');
+  await expect(
+    phone.dispatch(submitShipment(shipmentId)),
+  ).rejects.toMatchObject({
+    problem: { missing: [{ stepId: phone.step('Seal').id }] },
+  });
+});
+
+test('Submit names every photo that the device knows of, sent or waiting', async () => {
+  await captureRequired();
+  await phone.reconnect();
+  phone.setOnline(false);
+  await phone.capture(shipmentId, 'pallet');
+  await phone.dispatch(submitShipment(shipmentId));
+  const call = phone.spyOnCalls();
+  await phone.reconnect();
+
+  const [, { photoIds }] = call.mock.calls.find(
+    ([name]) => name === 'submitShipment',
+  );
+  expect(photoIds.toSorted()).toEqual(
+    (await office.photos()).map(({ id }) => id).sort(),
+  );
 });
 
 test('Submit waits for as long as a photo cannot be stored', async () => {
@@ -337,6 +371,45 @@ test("two people's edits to different fields both survive, and a deletion reache
   expect(onPhone()).toBeUndefined();
 });
 
+test('an edit or a tag whose reply was lost does not undo what a colleague did next', async () => {
+  const id = await captureTagged('Seal', 'FIRST');
+  await phone.reconnect();
+  const tags = [{ tagItemId: phone.step('Seal').items[0].id, value: 'THEIRS' }];
+
+  for (const [route, ours, theirs] of [
+    [
+      'updateShipment',
+      () => phone.dispatch(editShipment(shipmentId, { reference: 'OURS' })),
+      { id: shipmentId, reference: 'THEIRS' },
+    ],
+    ['updateTags', () => tag(id, 'Seal', 'OURS'), { id, tags }],
+  ]) {
+    phone.standIn.queue.faultFor = name =>
+      name === route ? 'loseReply' : 'none';
+    await ours();
+    await phone.settle();
+    await office.call(route, theirs);
+    phone.standIn.queue.faultFor = () => 'none';
+    await phone.reconnect();
+  }
+  expect(await onServer()).toMatchObject({
+    reference: 'THEIRS',
+    sealNo: 'THEIRS',
+  });
+  expect(phone.entries()).toEqual([]);
+});
+
+test('of two windows, only one sends', async () => {
+  onTestFinished(startSending(phone.store));
+  await phone.capture(shipmentId, 'door');
+  const call = phone.spyOnCalls();
+  await phone.reconnect();
+  expect(call.mock.calls.map(([name]) => name)).toEqual([
+    'createShipment',
+    'uploadPhoto',
+  ]);
+});
+
 test('a link is mailed after the photos before it, and while mail is down holds up none after it', async () => {
   const sent = [];
   phone.standIn.queue.faultFor = name => {
@@ -509,6 +582,28 @@ test('a photo that is discarded does not hold up the Submit that named it', asyn
     [],
     'submitted',
   ]);
+});
+
+test('a refused photo that is moved away does not hold up the Submit that named it', async () => {
+  await captureRequired();
+  const id = await phone.capture(shipmentId, 'one too many');
+  const refused = {
+    ...phone.entries().at(-1),
+    refusal: problem('limit_reached'),
+  };
+  await phone.dispatch(submitShipment(shipmentId));
+  await phone.dispatch(updateOutbox({ put: [refused] }));
+  await phone.reconnect();
+  expect((await onServer()).status).toBe('draft');
+
+  phone.standIn.queue.faultFor = name =>
+    name === 'uploadPhoto' ? 'fail' : 'none';
+  const otherId = await phone.dispatch(createShipment({ reference: 'R2' }));
+  await phone.dispatch(
+    movePhoto(id, { shipmentId: otherId, stepId: refused.stepId }),
+  );
+  await phone.settle();
+  expect((await onServer()).status).toBe('submitted');
 });
 
 test('the photos of a refused shipment wait with it, and follow once it is accepted', async () => {

@@ -10,8 +10,12 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '@app/App';
+import { startPulling } from '@app/features/sync/polling';
+import { sendFailed } from '@app/features/sync/slice';
+import { openStore } from '@app/redux/openStore';
 
 import { device } from '../../App/native/device';
 import { createStandIn, LOGINS } from '../../dev/stand-in/backend';
@@ -183,4 +187,21 @@ test("a pasted link names a phone's server, and a screen reader reorders the mas
   expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(
     'https://dock.example',
   );
+});
+
+test('coming back to the app ends the wait before the next try', async () => {
+  const store = await openStore(device, createBackend);
+  const setback = () => store.getState().sync.attempts.photo.setback;
+  const stop = startPulling(store);
+  const [, changeAppState] = AppState.addEventListener.mock.lastCall;
+  store.dispatch(
+    sendFailed({ id: 'photo', reason: 'No signal', at: Date.now() }),
+  );
+
+  const waits = ['background', 'active'].map(state => {
+    changeAppState(state);
+    return setback() !== undefined;
+  });
+  stop();
+  expect(waits).toEqual([true, false]);
 });

@@ -15,7 +15,8 @@ export function sendAgain(entries: readonly Entry[]): AsyncThunk {
 export function sendOnBehalfOf(colleague: Owner): AsyncThunk {
   return async (dispatch, getState) => {
     const owner = requireOwner(getState());
-    if (!sameOrganisation(colleague, owner)) return;
+    const isAdmin = getState().session.user?.role === 'admin';
+    if (!isAdmin || !sameOrganisation(colleague, owner)) return;
     const theirs = selectAllEntries(getState()).filter(entry =>
       sameOwner(entry.owner, colleague),
     );
