@@ -75,7 +75,10 @@ test.each([
   ['booking', 'A'.repeat(21), 'Booking number must have 4 to 20 characters'],
   ['booking', 'AB-12', 'Booking number may hold only letters and digits'],
   ['seal', 'sl\u20110012', null],
+  ['seal', '1234', null],
+  ['seal', '1'.repeat(20), null],
   ['seal', '123', 'Seal number must have 4 to 20 characters'],
+  ['seal', '1'.repeat(21), 'Seal number must have 4 to 20 characters'],
   ['seal', 'SL/1234', 'Seal number may hold only letters, digits and dashes'],
 ])('the %s number %j gives %j', (kind, text, message) => {
   expect(numberError(kind, text)).toBe(message);

@@ -5,7 +5,7 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import type { Session } from '@stowshot/data';
 
 import { apiClient } from '../../dev/api-client';
-import { send } from '../support/http';
+import { bearerOf, send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
@@ -67,6 +67,20 @@ describe('signing up', () => {
       `update mailed_codes set expires_at = now() - interval '1 second'`,
     );
     expect((await refusalOf(confirm(late.code))).code).toBe('invalid_code');
+  });
+
+  test('a code lasts as long as its mail says', async () => {
+    for (const [route, email, hours] of [
+      ['signUp', newEmail(), 24],
+      ['requestReset', (await signUp()).user.email, 2],
+    ] as const) {
+      expect((await mailed(route, email)).text).toContain(`for ${hours} hours`);
+      const { rows } = await pool.query(
+        `select round(date_part('epoch', expires_at - now()) / 3600) as hours from mailed_codes where email = $1`,
+        [email],
+      );
+      expect(rows).toEqual([{ hours }]);
+    }
   });
 
   test('no reply tells who has an account, and signing up again cannot change it', async () => {
@@ -179,6 +193,15 @@ describe('staying signed in', () => {
     expect((await refusalOf(renew(first))).status).toBe(401);
   });
 
+  test('a sign-in ends when its time is up', async () => {
+    const session = await signUp();
+    await pool.query(
+      `update sessions set expires_at = expires_at - interval '91 days' where account_id = $1`,
+      [session.user.id],
+    );
+    expect(await statusOf(anyone('refresh', session))).toBe(401);
+  });
+
   test('neither token stands in for the other, and signing out ends both', async () => {
     const session = await signUp();
     expect(
@@ -281,6 +304,42 @@ describe('rate limits', () => {
     ).toEqual(Array(30).fill(200));
   });
 
+  test.each([
+    ['signIn', 100, 401],
+    ['signUp', 300, 202],
+  ] as const)(
+    '%s runs out for an address after %i attempts on any accounts',
+    async (route, allowed, usual) => {
+      const attempt = () =>
+        send(server, route, { email: newEmail(), password }, from(102));
+      await pool.query('delete from rate_limits');
+      await attempt();
+      await pool.query('update rate_limits set points = $1', [allowed - 1]);
+      expect((await burst(2, attempt)).sort()).toEqual([usual, 429]);
+    },
+  );
+
+  test('a right password uses up no attempt', async () => {
+    const { email } = (await signUp()).user;
+    await pool.query('delete from rate_limits');
+    await anyone('signIn', { email, password });
+    const { rows } = await pool.query('select points from rate_limits');
+    expect(rows).toEqual([{ points: 0 }, { points: 0 }]);
+  });
+
+  test('an account takes ten wrong invite codes from anywhere', async () => {
+    const bearer = bearerOf(await signUp());
+    const statuses = await burst(11, turn =>
+      send(
+        server,
+        'enterOrganisation',
+        { inviteCode: 'guess' },
+        { ...bearer, ...from(turn) },
+      ),
+    );
+    expect(statuses.sort()).toEqual([...Array(10).fill(422), 429]);
+  });
+
   test('mails to one person, and guesses at codes, run out', async () => {
     const email = newEmail();
     const mails = await burst(6, turn =>
@@ -292,6 +351,22 @@ describe('rate limits', () => {
     expect(
       [...mails, ...guesses].filter(status => status === 429),
     ).toHaveLength(2);
+
+    const guess = {
+      code: 'guess',
+      inviteCode: 'guess',
+      password,
+      displayName: 'Guesser',
+    };
+    const headers = { ...bearerOf(await signUp()), ...from(101) };
+    for (const route of [
+      'confirmSignUp',
+      'confirmReset',
+      'enterOrganisation',
+    ] as const)
+      expect((await send(server, route, guess, headers)).status, route).toBe(
+        429,
+      );
   });
 });
 

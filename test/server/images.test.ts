@@ -250,6 +250,13 @@ describe('the time taken', () => {
       SENT,
       true,
     ],
+    [
+      'is marked as an import if the clock had fallen back to 1970',
+      'gallery',
+      { DateTimeOriginal: '1970:01:02 08:00:00' },
+      SENT,
+      true,
+    ],
     ['is marked as an import if there is none', 'gallery', {}, SENT, true],
     [
       "is the shutter's for a photo taken in the app",

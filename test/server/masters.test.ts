@@ -93,9 +93,9 @@ test("Submit waits for a step's least number of photos", async () => {
   );
 });
 
-test("a photo that waited while a colleague changed the draft's master is kept", async () => {
+test("a photo that waited while a colleague changed the draft's master is kept, and Submit follows the new one", async () => {
   const org = await createOrganisation(server);
-  const { id: masterId } = await addMaster(org, 'unstuffing');
+  const { id: masterId, steps } = await addMaster(org, 'unstuffing');
   const { id } = await org.draft();
   const change = to => org.admin.call('updateShipment', { id, masterId: to });
   expect((await refusalOf(change(randomUUID()))).status).toBe(404);
@@ -104,4 +104,9 @@ test("a photo that waited while a colleague changed the draft's master is kept",
     stepId: org.stepId('Loading'),
     tags: [{ value: '12' }],
   });
+
+  const { missing } = await refusalOf(
+    org.operator.call('submitShipment', { id }),
+  );
+  expect(missing[0].stepId).toBe(steps[0].id);
 });

@@ -43,6 +43,15 @@ describe('invitations', () => {
     expect(items.map(invitation => invitation.id)).not.toContain(id);
   });
 
+  test('one lasts seven days', async () => {
+    const { id } = await invite();
+    const { rows } = await server.pool.query(
+      `select round(date_part('epoch', expires_at - now()) / 86400) as days from mailed_codes where invitation_id = $1`,
+      [id],
+    );
+    expect(rows).toEqual([{ days: 7 }]);
+  });
+
   test('sending again, replacing and withdrawing each void the earlier code', async () => {
     const { id, email, code } = await invite();
     const isVoid = async (voided: string) =>

@@ -69,16 +69,25 @@ test('a seal is tagged once in a shipment, also when several arrive at once', as
   ]);
 });
 
-test('two offline phones that tagged the same seal both keep their photos', async () => {
-  const shipment = await org.draft();
-  const photos = await Promise.all(
-    [1, 2].map(() => sealPhoto(shipment, 'SL1234')),
-  );
-  expect(photos.flatMap(photo => photo.tags)).toHaveLength(1);
-  expect(photos.flatMap(photo => photo.rejectedTags)).toMatchObject([
-    { code: 'duplicate_tag', value: 'SL1234' },
-  ]);
-});
+test.each([
+  ['Container number', 'Container doors', 'CSQU3054383'],
+  ['Booking number', 'Paperwork', 'BK1234'],
+  ['Seal number', 'Seal', 'SL1234'],
+])(
+  'two offline phones that tagged the same %s both keep their photos',
+  async (label, step, value) => {
+    const shipment = await org.draft();
+    const photos = await Promise.all(
+      [1, 2].map(() =>
+        org.upload(shipment, { step, tags: { [label]: value } }),
+      ),
+    );
+    expect(photos.flatMap(photo => photo.tags)).toHaveLength(1);
+    expect(photos.flatMap(photo => photo.rejectedTags)).toMatchObject([
+      { code: 'duplicate_tag', value },
+    ]);
+  },
+);
 
 test('a moved photo keeps its tags, unless they would be duplicates there', async () => {
   const [from, to, taken] = [

@@ -27,6 +27,7 @@ const originalsOf = async (id: string) =>
 
 test('the original comes back byte for byte, and can be cached by its reader alone', async () => {
   const sha256 = hash('sha256', jpeg);
+  const sentAt = Date.now();
   const photo = await org.upload(await org.draft(), {
     sha256,
     takenAt: '2027-01-31T09:30:00+07:00',
@@ -39,6 +40,9 @@ test('the original comes back byte for byte, and can be cached by its reader alo
     ocrText: 'MAX GROSS',
     uploadState: 'uploaded',
   });
+  expect(Date.parse(photo.receivedAt)).toSatisfy(
+    time => sentAt <= time && time <= Date.now(),
+  );
 
   const response = await fetch(server.url + photo.originalUrl, {
     headers: bearer,
@@ -56,6 +60,15 @@ test('the original comes back byte for byte, and can be cached by its reader alo
     },
   );
   expect(again.status).toBe(304);
+});
+
+test('a deleted photo takes its original and its copies with it', async () => {
+  const { id } = await org.upload(await org.draft());
+  await send(server, 'getPhotoThumb', { id }, bearer);
+  expect(await server.storedFiles(id)).toHaveLength(4);
+
+  await operator.call('deletePhoto', { id });
+  await expect.poll(() => server.storedFiles(id)).toEqual([]);
 });
 
 test('fields may follow the file', async () => {

@@ -6,7 +6,12 @@ import { organisationFieldsSchema } from './organisation';
 import { templateFieldsSchema } from './report';
 import { shipmentFieldsSchema } from './shipment';
 import { stepFieldsSchema, tagItemFieldsSchema } from './step';
-import { emailSchema, mailedCodeSchema, shownName } from './user';
+import {
+  displayNameSchema,
+  emailSchema,
+  mailedCodeSchema,
+  shownName,
+} from './user';
 
 const accepts = schema => value => schema.safeParse(value).success;
 
@@ -15,6 +20,14 @@ test('a line is counted in characters, trimmed, and cleared of control character
   expect(line.parse(' 📦📦📦 ')).toBe('📦📦📦');
   expect(line.parse('a\r\nb')).toBe('a b');
   expect(['abcd', ' \t', 'a\0', '\ud83d'].filter(accepts(line))).toEqual([]);
+});
+
+test.each([
+  ['a reference', 40, shipmentFieldsSchema.shape.reference],
+  ['a display name', 60, displayNameSchema],
+])('%s has 1 to %i characters', (_, most, schema) => {
+  const fits = length => accepts(schema)('x'.repeat(length));
+  expect([0, 1, most, most + 1].filter(fits)).toEqual([1, most]);
 });
 
 test('a time that was accepted is still valid when it comes back in UTC', () => {

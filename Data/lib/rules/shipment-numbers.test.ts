@@ -62,6 +62,12 @@ test.each([
   ).toBe(warning);
 });
 
+test("a booking that differs from the shipment's warns too", () => {
+  expect(
+    mismatchWarning(draft({ bookingNo: 'RTM0001' }), 'booking', 'RTM0002'),
+  ).toBe("This shipment's booking is RTM0001. Are you on the right shipment?");
+});
+
 test('search takes part of any number or of the reference, however it is spaced', () => {
   const shipment = {
     ...draft({

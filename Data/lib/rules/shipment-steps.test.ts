@@ -10,7 +10,7 @@ const allSteps = [
     archivedItems: [required('colour'), item('maker')],
   }),
   step('doors', [], { order: 1 }),
-  step('weighing', [required('mass')], { archived: true }),
+  step('weighing', [required('mass')], { archived: true, minPhotos: 2 }),
   step('unloading', [], { masterId: 'another master' }),
 ];
 const shown = sources =>
@@ -36,6 +36,9 @@ test('what was recorded under a deleted step or item stays visible, and is not r
     'sealing seal* colour',
     'weighing mass',
   ]);
+  expect(
+    stepsOfShipment({ masterId: 'master', allSteps, photos }).at(-1).minPhotos,
+  ).toBe(0);
 });
 
 test('a submitted shipment keeps its names and order, and shows a later photo of a newer step', () => {

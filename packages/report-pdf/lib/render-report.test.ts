@@ -157,6 +157,18 @@ describe("a photo's table", () => {
     );
   });
 
+  it('follows its step, and within the step the time taken', async () => {
+    const at = hour => ({ takenAt: `2027-01-31T0${hour}:00:00.000Z` });
+    const { text } = await render({
+      photos: [
+        photoOf('Sealing', { Seal: 'THIRD' }, at(2)),
+        photoOf('Sealing', { Seal: 'SECOND' }, at(1)),
+        photoOf('Empty container', { Condition: 'FIRST' }, at(3)),
+      ],
+    });
+    expect(text).toMatch(/FIRST.*SECOND.*THIRD/);
+  });
+
   it('has title items as section headers', async () => {
     const { text } = await render({
       template: { columns: ['Packages', 'Pallet ID', 'Order'] },
