@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 // Workers inherit it. A folder for each run lets several runs share the checkout.
@@ -7,8 +9,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: `test-results/${process.env.BROWSER_RUN}`,
   fullyParallel: true,
-  // Tests also wait, for mail or the next sync, so it takes three to keep two cores busy.
-  workers: 3,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -120,94 +120,95 @@ test.describe(() => {
   );
 });
 
-testOnNewDevice(
-  'a forgotten password is reset by a link that works once',
-  async ({ page, site, org }) => {
-    const { email } = org.operator;
-    await page.goto('/sign-in');
-    await field(page, 'E-mail address').fill(email);
-    await password(page).fill('a wrong guess');
-    await page.keyboard.press('Enter');
-    await expect(page.getByRole('alert')).toContainText(
-      'Wrong e-mail address or password',
-    );
-    await button(page, 'Show password').click();
-    await expect(password(page)).toHaveJSProperty('type', 'text');
+test('a forgotten password is reset by a link that works once', async ({
+  page,
+  site,
+  org,
+}) => {
+  const { email } = org.operator;
+  await field(page, 'E-mail address').fill(email);
+  await password(page).fill('a wrong guess');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText(
+    'Wrong e-mail address or password',
+  );
+  await button(page, 'Show password').click();
+  await expect(password(page)).toHaveJSProperty('type', 'text');
 
-    await button(page, 'Forgot password?').click();
-    await button(page, 'Send link').click();
-    const { link } = await site.mailbox.nextMailTo(email);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send link').click();
+  const { link } = await site.mailbox.nextMailTo(email);
+  await button(page, 'Back to sign-in').click();
+  await button(page, 'Use a link from an e-mail').click();
+  await field(page, 'Link').fill(link);
+  await button(page, 'Continue').click();
+
+  await password(page, 'New password').fill('short');
+  await button(page, 'Save and sign in').click();
+  await expect(
+    words(page, 'Password must have at least 8 characters'),
+  ).toBeVisible();
+  await password(page, 'New password').fill('long enough now');
+  await button(page, 'Save and sign in').click();
+  await tab(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+
+  await page.goto(link);
+  await expect(words(page, 'This link no longer works')).toBeVisible();
+  await button(page, 'Get a new link').click();
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send link').click();
+
+  await test.step('the next link also works while signed in', async () => {
+    const next = await site.mailbox.nextMailTo(email);
     await button(page, 'Back to sign-in').click();
-    await button(page, 'Use a link from an e-mail').click();
-    await field(page, 'Link').fill(link);
-    await button(page, 'Continue').click();
+    await signIn(page, { email, password: 'long enough now' });
+    await page.goto(next.link);
+    await password(page, 'New password').fill('and another one');
+    await button(page, 'Save and sign in').click();
+    await expect(words(page, 'No shipments yet — create one')).toBeVisible();
+  });
+});
 
-    await password(page, 'New password').fill('short');
-    await button(page, 'Save and sign in').click();
-    await expect(
-      words(page, 'Password must have at least 8 characters'),
-    ).toBeVisible();
-    await password(page, 'New password').fill('long enough now');
-    await button(page, 'Save and sign in').click();
+test('people who already have an account join by their invitation', async ({
+  page,
+  site,
+  org,
+}) => {
+  const former = await createOrganisation(site);
+  await org.draft({ reference: 'OURS' });
+  await former.draft({ reference: 'THEIRS' });
+  async function hire({ id, email }) {
+    await former.admin.call('removeUser', { id });
+    await org.admin.call('inviteUser', { email, role: 'viewer' });
+    return site.mailbox.nextMailTo(email);
+  }
+
+  await test.step('one signs in and gives the code', async () => {
+    const { code } = await hire(former.viewer);
+    await signIn(page, former.viewer);
+    await radio(page, 'Join with a code').click();
+    await field(page, 'Invite code').fill('mistyped');
+    await button(page, 'Join organisation').click();
+    await expect(page.getByRole('alert')).toContainText(
+      'This link or code has expired',
+    );
+    await field(page, 'Invite code').fill(code);
+    await button(page, 'Join organisation').click();
+    await expect(words(page, 'OURS')).toBeVisible();
+  });
+
+  await test.step('another opens the link on the same device', async () => {
+    await page.goto((await hire(former.operator)).link);
+    await expect(words(page, 'This link is for someone else')).toBeVisible();
+    await password(page).fill(former.operator.password);
+    await button(page, 'Sign in and join').click();
+    await expect(words(page, 'OURS')).toBeVisible();
+    await expect(words(page, 'THEIRS')).toBeHidden();
     await tab(page, 'Settings').click();
-    await button(page, 'Sign out').click();
-    await expect(page).toHaveURL('/sign-in');
-
-    await page.goto(link);
-    await expect(words(page, 'This link no longer works')).toBeVisible();
-    await button(page, 'Get a new link').click();
-    await field(page, 'E-mail address').fill(email);
-    await button(page, 'Send link').click();
-
-    await test.step('the next link also works while signed in', async () => {
-      const next = await site.mailbox.nextMailTo(email);
-      await button(page, 'Back to sign-in').click();
-      await signIn(page, { email, password: 'long enough now' });
-      await page.goto(next.link);
-      await password(page, 'New password').fill('and another one');
-      await button(page, 'Save and sign in').click();
-      await expect(words(page, 'No shipments yet — create one')).toBeVisible();
-    });
-  },
-);
-
-testOnNewDevice(
-  'people who already have an account join by their invitation',
-  async ({ page, site, org }) => {
-    const former = await createOrganisation(site);
-    await org.draft({ reference: 'OURS' });
-    await former.draft({ reference: 'THEIRS' });
-    async function hire({ id, email }) {
-      await former.admin.call('removeUser', { id });
-      await org.admin.call('inviteUser', { email, role: 'viewer' });
-      return site.mailbox.nextMailTo(email);
-    }
-
-    await test.step('one signs in and gives the code', async () => {
-      const { code } = await hire(former.viewer);
-      await signIn(page, former.viewer);
-      await radio(page, 'Join with a code').click();
-      await field(page, 'Invite code').fill('mistyped');
-      await button(page, 'Join organisation').click();
-      await expect(page.getByRole('alert')).toContainText(
-        'This link or code has expired',
-      );
-      await field(page, 'Invite code').fill(code);
-      await button(page, 'Join organisation').click();
-      await expect(words(page, 'OURS')).toBeVisible();
-    });
-
-    await test.step('another opens the link on the same device', async () => {
-      await page.goto((await hire(former.operator)).link);
-      await expect(words(page, 'This link is for someone else')).toBeVisible();
-      await password(page).fill(former.operator.password);
-      await button(page, 'Sign in and join').click();
-      await expect(words(page, 'OURS')).toBeVisible();
-      await expect(words(page, 'THEIRS')).toBeHidden();
-      await tab(page, 'Settings').click();
-      await expect(row(page, 'Profile')).toContainText(
-        `${former.operator.displayName} · Viewer`,
-      );
-    });
-  },
-);
+    await expect(row(page, 'Profile')).toContainText(
+      `${former.operator.displayName} · Viewer`,
+    );
+  });
+});

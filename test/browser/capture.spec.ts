@@ -51,51 +51,52 @@ test('Acceptance check 12: Camera permission', async ({
   });
 });
 
-testOnNewDevice(
-  'an operator shoots several photos, retakes one and goes on to the next step',
-  async ({ page, org, aimCamera }) => {
-    const shipment = await org.draft();
-    await aimCamera(await jpeg(1600, 1200));
-    await signIn(
-      page,
-      org.operator,
-      captureAddress(shipment, org.stepId('Loading')),
-    );
+test('an operator shoots several photos, retakes one and goes on to the next step', async ({
+  page,
+  org,
+  aimCamera,
+  severalPhotos,
+}) => {
+  const shipment = await org.draft();
+  await aimCamera(await jpeg(1600, 1200));
+  await signIn(
+    page,
+    org.operator,
+    captureAddress(shipment, org.stepId('Loading')),
+  );
 
-    const several = page.getByRole('switch', { name: 'Several photos' });
-    await expect(several).not.toBeChecked();
-    await several.click();
-    // Two taps with no pause at all, which a busy machine could not promise of a mouse.
-    await expect(button(page, 'Take photo')).toBeEnabled();
-    await button(page, 'Take photo').evaluate((shutter: HTMLElement) => {
-      shutter.click();
-      shutter.click();
-    });
-    await takeAnotherPhoto(page);
-    await expect(words(page, '2 photos saved')).toBeVisible();
-    await expectStored(org, shipment).toHaveLength(2);
-    const [second, first] = (await org.admin.call('listPhotos', {})).items;
-    await expectAccessible(page);
+  await expect(severalPhotos).not.toBeChecked();
+  await severalPhotos.click();
+  // Two taps with no pause at all, which a busy machine could not promise of a mouse.
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await button(page, 'Take photo').evaluate((shutter: HTMLElement) => {
+    shutter.click();
+    shutter.click();
+  });
+  await takeAnotherPhoto(page);
+  await expect(words(page, '2 photos saved')).toBeVisible();
+  await expectStored(org, shipment).toHaveLength(2);
+  const [second, first] = (await org.admin.call('listPhotos', {})).items;
+  await expectAccessible(page);
 
-    await page.getByRole('switch', { name: 'Retake' }).click();
-    await takeAnotherPhoto(page);
-    await button(page, 'Next step').click();
-    await expect(page).toHaveURL(captureAddress(shipment, org.stepId('Seal')));
-    await expect(page.getByRole('heading', { level: 1 })).toContainText('Seal');
-    await takeAnotherPhoto(page);
-    await expectStored(org, shipment).toMatchObject([
-      { id: first.id, origin: 'camera', width: 1600, height: 1200 },
-      {
-        id: expect.not.stringContaining(second.id),
-        stepId: org.stepId('Loading'),
-      },
-      { stepId: org.stepId('Seal') },
-    ]);
+  await page.getByRole('switch', { name: 'Retake' }).click();
+  await takeAnotherPhoto(page);
+  await button(page, 'Next step').click();
+  await expect(page).toHaveURL(captureAddress(shipment, org.stepId('Seal')));
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('Seal');
+  await takeAnotherPhoto(page);
+  await expectStored(org, shipment).toMatchObject([
+    { id: first.id, origin: 'camera', width: 1600, height: 1200 },
+    {
+      id: expect.not.stringContaining(second.id),
+      stepId: org.stepId('Loading'),
+    },
+    { stepId: org.stepId('Seal') },
+  ]);
 
-    await page.reload();
-    await expect(several).toBeChecked();
-  },
-);
+  await page.reload();
+  await expect(severalPhotos).toBeChecked();
+});
 
 test('dropped files are judged by their content, and each refused one is named', async ({
   page,

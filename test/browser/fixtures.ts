@@ -2,7 +2,12 @@ import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { expect, type Page, test as base } from '@playwright/test';
+import {
+  expect,
+  type Locator,
+  type Page,
+  test as base,
+} from '@playwright/test';
 
 import type { Site } from '../../dev/demo/enrol-team';
 import { findChromium } from '../../dev/environment/chromium';
@@ -11,7 +16,9 @@ import {
   plainPicture,
   type TestOrganisation,
 } from '../support/organisation';
+import { goWithinApp } from './support/actions';
 import { filmOf } from './support/camera-feed';
+import { captureAddress } from './support/photos';
 import {
   blockTextReader,
   handOn,
@@ -55,6 +62,8 @@ interface Fixtures {
   org: TestOrganisation;
   /** Allows the camera, which is denied until then. It shows this JPEG from the next time it opens. */
   aimCamera: (jpeg: Buffer) => Promise<void>;
+  /** The camera's switch. A device remembers it, so it is switched off after the test. */
+  severalPhotos: Locator;
   /** A page that shares no storage with the test's own: a colleague's device. */
   openOtherDevice: () => Promise<Page>;
   /** Fails the test unless empty at its end. A test that provokes a fault takes it out. */
@@ -112,6 +121,17 @@ export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
       await rename(`${cameraFile}.next`, cameraFile);
       await context.grantPermissions(['camera']);
     }),
+
+  severalPhotos: async ({ page, org }, use, testInfo) => {
+    const control = page.getByRole('switch', { name: 'Several photos' });
+    await use(control);
+    if (testInfo.status !== 'passed') return;
+    await goWithinApp(
+      page,
+      captureAddress(await org.draft(), org.stepId('Seal')),
+    );
+    await control.uncheck();
+  },
 
   site: ({ baseURL }, use) =>
     use({

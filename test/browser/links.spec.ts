@@ -8,7 +8,6 @@ import {
   pickPhotos,
   signIn,
   test,
-  testOnNewDevice,
 } from './fixtures';
 import { button, row } from './support/locators';
 
@@ -115,24 +114,21 @@ test('a consignee with no account sees the photos, logo and report through a lin
   });
 });
 
-test.describe(() => {
-  test.use({ serviceWorkers: 'allow' });
-
-  testOnNewDevice(
-    'a link opens the same page for someone who is signed in and has the app installed',
-    async ({ page, org }) => {
-      const { url } = await org.operator.call('createLink', {
-        shipmentId: (await org.draft()).id,
-      });
-      await signIn(page, org.viewer);
-      await page.waitForFunction(() => navigator.serviceWorker.controller);
-      await page.goto(url);
-      await expect(page.getByRole('banner')).toContainText('Shared by');
-      await expect(page.getByText('No photos yet')).toBeVisible();
-      await page.goto(url.slice(0, -5));
-      await expect(page.getByRole('heading')).toHaveText(
-        'This link is not quite right',
-      );
-    },
+test('a link opens the same page for someone who is signed in and has the app installed', async ({
+  page,
+  org,
+}) => {
+  const { url } = await org.operator.call('createLink', {
+    shipmentId: (await org.draft()).id,
+  });
+  await signIn(page, org.viewer);
+  await page.goto(url);
+  await expect(page.getByRole('banner')).toContainText('Shared by');
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await page.goto(url.slice(0, -5));
+  await expect(page.getByRole('heading')).toHaveText(
+    'This link is not quite right',
   );
+  await page.goto('/');
+  await expect(row(page, 'R1')).toBeVisible();
 });

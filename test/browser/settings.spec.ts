@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { apiClient } from '../../dev/api-client';
-import {
-  expect,
-  expectAccessible,
-  signIn,
-  test,
-  testOnNewDevice,
-} from './fixtures';
+import { expect, expectAccessible, signIn, test } from './fixtures';
 import {
   button,
   field,
@@ -162,28 +156,29 @@ test('an admin changes each setting beside the list, given a connection', async 
   });
 });
 
-testOnNewDevice(
-  'sign-out offers to finish sending first',
-  async ({ page, context, org }) => {
-    let letThrough;
-    const mayPass = new Promise(resolve => (letThrough = resolve));
-    await context.route('**/api/shipments', route =>
-      mayPass.then(() => route.continue()),
-    );
-    await signIn(page, org.operator, '/shipments/new');
-    await field(page, 'Reference').fill('R1');
-    await button(page, 'Save').click();
-    await button(page, 'Back').click();
+test('sign-out offers to finish sending first', async ({
+  page,
+  context,
+  org,
+}) => {
+  let letThrough;
+  const mayPass = new Promise(resolve => (letThrough = resolve));
+  await context.route('**/api/shipments', route =>
+    mayPass.then(() => route.continue()),
+  );
+  await signIn(page, org.operator, '/shipments/new');
+  await field(page, 'Reference').fill('R1');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
 
-    await tab(page, 'Settings').click();
-    await button(page, 'Sign out').click();
-    await button(page, 'Send, then sign out').click();
-    await expect(page.getByRole('dialog')).toContainText('1 change waiting');
-    letThrough();
+  await tab(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Send, then sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 change waiting');
+  letThrough();
 
-    await expect(page).toHaveURL('/sign-in');
-    expect((await org.admin.call('listShipments', {})).items).toMatchObject([
-      { reference: 'R1' },
-    ]);
-  },
-);
+  await expect(page).toHaveURL('/sign-in');
+  expect((await org.admin.call('listShipments', {})).items).toMatchObject([
+    { reference: 'R1' },
+  ]);
+});

@@ -12,8 +12,6 @@ import {
 import { button, field, words } from './support/locators';
 import { expectStored } from './support/photos';
 
-test.use({ serviceWorkers: 'allow' });
-
 async function addFromGallery(page, picture) {
   await page
     .getByRole('button', { name: /^Capture/ })
@@ -24,40 +22,47 @@ async function addFromGallery(page, picture) {
   await expect(page).not.toHaveURL(/tags$/);
 }
 
-testOnNewDevice(
-  'two tabs share one outbox, and one takes over when the other closes',
-  async ({ page, context, org }) => {
-    const shipment = await org.draft();
-    let uploads = 0;
-    context.on('request', request => {
-      if (request.method() === 'POST' && request.url().endsWith('/api/photos'))
-        uploads += 1;
-    });
-    await signIn(page, org.operator, `/shipments/${shipment.id}`);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    const second = await context.newPage();
-    await second.goto(page.url());
-    await expect(second.getByRole('heading', { name: 'R1' })).toBeVisible();
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
 
-    await context.setOffline(true);
-    await addFromGallery(
-      page,
-      await plainPicture(64, 48, 'red').jpeg().toBuffer(),
-    );
-    await addFromGallery(
-      second,
-      await plainPicture(64, 48, 'blue').jpeg().toBuffer(),
-    );
-    for (const tab of [page, second])
-      await expect(words(tab, 'Queued')).toHaveCount(2);
+  testOnNewDevice(
+    'two tabs share one outbox, and one takes over when the other closes',
+    async ({ page, context, org }) => {
+      const shipment = await org.draft();
+      let uploads = 0;
+      context.on('request', request => {
+        if (
+          request.method() === 'POST' &&
+          request.url().endsWith('/api/photos')
+        )
+          uploads += 1;
+      });
+      await signIn(page, org.operator, `/shipments/${shipment.id}`);
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      const second = await context.newPage();
+      await second.goto(page.url());
+      await expect(second.getByRole('heading', { name: 'R1' })).toBeVisible();
 
-    await page.close();
-    await context.setOffline(false);
-    await expect(words(second, 'Uploaded')).toHaveCount(2);
-    await expectStored(org, shipment).toHaveLength(2);
-    expect(uploads).toBe(2);
-  },
-);
+      await context.setOffline(true);
+      await addFromGallery(
+        page,
+        await plainPicture(64, 48, 'red').jpeg().toBuffer(),
+      );
+      await addFromGallery(
+        second,
+        await plainPicture(64, 48, 'blue').jpeg().toBuffer(),
+      );
+      for (const tab of [page, second])
+        await expect(words(tab, 'Queued')).toHaveCount(2);
+
+      await page.close();
+      await context.setOffline(false);
+      await expect(words(second, 'Uploaded')).toHaveCount(2);
+      await expectStored(org, shipment).toHaveLength(2);
+      expect(uploads).toBe(2);
+    },
+  );
+});
 
 test('a photo whose shipment a colleague deleted needs attention, and can be saved and moved', async ({
   page,
@@ -127,82 +132,79 @@ testOnNewDevice(
   },
 );
 
-testOnNewDevice(
-  'uploaded photos show offline, and after signing out nothing of them is left in the browser',
-  async ({ page, context, org, site }) => {
-    const shipment = await org.draft();
-    const earlier = await org.upload(shipment);
-    const loads = (src: string) =>
-      page.evaluate(
-        address =>
-          fetch(address).then(
-            ({ ok }) => ok,
-            () => false,
-          ),
-        src,
-      );
-    await signIn(page, org.operator, '/settings');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-
-    await test.step('a photo is uploaded without having been shown since', async () => {
-      const second = await context.newPage();
-      await second.goto(`/shipments/${shipment.id}`);
-      await expect(button(second, /^Photo 1/)).toBeVisible();
-      await context.setOffline(true);
-      await addFromGallery(
-        second,
-        await plainPicture(64, 48, 'red').jpeg().toBuffer(),
-      );
-      await second.close();
-      await context.setOffline(false);
-      await expectStored(org, shipment).toHaveLength(2);
-    });
-    const { items } = await org.admin.call('listPhotos', {});
-    const { thumbUrl } = items.find(({ id }) => id !== earlier.id);
-    await expect
-      .poll(() =>
-        page.evaluate(
-          async address => !!(await caches.match(address)),
-          thumbUrl,
+test('uploaded photos show offline, and after signing out nothing of them is left in the browser', async ({
+  page,
+  context,
+  org,
+  site,
+}) => {
+  const shipment = await org.draft();
+  const earlier = await org.upload(shipment);
+  const loads = (src: string) =>
+    page.evaluate(
+      address =>
+        fetch(address).then(
+          ({ ok }) => ok,
+          () => false,
         ),
-      )
-      .toBe(true);
-    await context.setOffline(true);
-    expect(await loads(thumbUrl)).toBe(true);
-    await context.setOffline(false);
-    expect(await loads(earlier.originalUrl)).toBe(true);
+      src,
+    );
+  await signIn(page, org.operator, '/settings');
 
-    await expect(button(page, 'Uploads: nothing waiting')).toBeVisible();
+  await test.step('a photo is uploaded without having been shown since', async () => {
+    const second = await context.newPage();
+    await second.goto(`/shipments/${shipment.id}`);
+    await expect(button(second, /^Photo 1/)).toBeVisible();
+    await context.setOffline(true);
+    await addFromGallery(
+      second,
+      await plainPicture(64, 48, 'red').jpeg().toBuffer(),
+    );
+    await second.close();
+    await context.setOffline(false);
+    await expectStored(org, shipment).toHaveLength(2);
+  });
+  const { items } = await org.admin.call('listPhotos', {});
+  const { thumbUrl } = items.find(({ id }) => id !== earlier.id);
+  await expect
+    .poll(() =>
+      page.evaluate(async address => !!(await caches.match(address)), thumbUrl),
+    )
+    .toBe(true);
+  await context.setOffline(true);
+  expect(await loads(thumbUrl)).toBe(true);
+  await context.setOffline(false);
+  expect(await loads(earlier.originalUrl)).toBe(true);
+
+  await expect(button(page, 'Uploads: nothing waiting')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse('**/auth/sign-out'),
+    button(page, 'Sign out').click(),
+  ]);
+  expect([await loads(thumbUrl), await loads(earlier.originalUrl)]).toEqual([
+    false,
+    false,
+  ]);
+
+  // The other tab had fetched records too.
+  await signIn(page, (await createOrganisation(site)).viewer, '/repository');
+  await expect(page.getByText(/^No photos/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/^No photos/)).toBeVisible();
+
+  await test.step('a sign-out that never reaches the server leaves no cookie that works', async () => {
+    const refresh = async () =>
+      (await context.request.post('/api/auth/refresh', { data: {} })).status();
+    expect(await refresh()).toBe(200);
+    await context.route('**/auth/sign-out', route => route.abort());
+    await page.getByRole('link', { name: 'Settings' }).click();
     await Promise.all([
-      page.waitForResponse('**/auth/sign-out'),
+      page.waitForEvent('requestfailed', request =>
+        request.url().endsWith('/sign-out'),
+      ),
       button(page, 'Sign out').click(),
     ]);
-    expect([await loads(thumbUrl), await loads(earlier.originalUrl)]).toEqual([
-      false,
-      false,
-    ]);
-
-    // The other tab had fetched records too.
-    await signIn(page, (await createOrganisation(site)).viewer, '/repository');
-    await expect(page.getByText(/^No photos/)).toBeVisible();
-    await page.reload();
-    await expect(page.getByText(/^No photos/)).toBeVisible();
-
-    await test.step('a sign-out that never reaches the server leaves no cookie that works', async () => {
-      const refresh = async () =>
-        (
-          await context.request.post('/api/auth/refresh', { data: {} })
-        ).status();
-      expect(await refresh()).toBe(200);
-      await context.route('**/auth/sign-out', route => route.abort());
-      await page.getByRole('link', { name: 'Settings' }).click();
-      await Promise.all([
-        page.waitForEvent('requestfailed', request =>
-          request.url().endsWith('/sign-out'),
-        ),
-        button(page, 'Sign out').click(),
-      ]);
-      expect(await refresh()).toBe(401);
-    });
-  },
-);
+    await expect(page).toHaveURL('/sign-in');
+    expect(await refresh()).toBe(401);
+  });
+});

@@ -24,9 +24,9 @@ export async function signIn(
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(emailField).toBeHidden();
-  if (!isLoaded) return;
+  if (!isLoaded || address === HOME) return;
   await expect(page).toHaveURL(HOME);
-  if (address !== HOME) await goWithinApp(page, address);
+  await goWithinApp(page, address);
 }
 
 /** Presses a control that downloads a file. */

@@ -26,12 +26,15 @@ export async function handOn(page: Page) {
   await page.unrouteAll();
   await context.unrouteAll();
   await context.setOffline(false);
+  if (!page.url().endsWith('/sign-in')) await signOut(page);
+  await context.clearPermissions();
+}
 
+async function signOut(page: Page) {
   const goAhead = button(page, /^(Discard|Send, then sign out)$/);
   await page.addLocatorHandler(goAhead, () => goAhead.click());
   await goWithinApp(page, '/settings');
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await page.removeLocatorHandler(goAhead);
-  await context.clearPermissions();
 }
