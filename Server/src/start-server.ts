@@ -47,10 +47,20 @@ export interface RunningServer {
 const REQUEST_CONNECTIONS = 10;
 const SIDE_CONNECTIONS = 4;
 
+/** A full disk does not stop the start, since people must get in to make room. */
+async function requireWriteAccess(files: FileStore): Promise<void> {
+  await files.check().catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EACCES' || error.code === 'EROFS')
+      blameSetting('MEDIA_DIR')(error);
+  });
+}
+
 async function assemble(
   { settings, files, mailer, logger, website }: ServerParts,
   onClose: Services['onClose'],
 ): Promise<Listener> {
+  await requireWriteAccess(files);
+
   const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
   // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.
   const sidePool = openPool(settings.DATABASE_URL, SIDE_CONNECTIONS, logger);

@@ -116,6 +116,8 @@ describe('invitations', () => {
     expect((await refusalOf(accept(inviteCode))).detail).toContain(
       'already has an account',
     );
+    const asReset = anyone('confirmReset', { ...form, code: inviteCode });
+    expect((await refusalOf(asReset)).code).toBe('invalid_code');
     expect(
       (await refusalOf(mover.call('enterOrganisation', { inviteCode }))).code,
     ).toBe('already_member');

@@ -126,6 +126,17 @@ test('a start that fails names the setting behind it', async () => {
   ).rejects.toThrow(/PORT/);
 });
 
+test('a folder that may not be written to stops the start, and a full one does not', async () => {
+  const startDespite = (code: string) => {
+    const check = () => Promise.reject(Object.assign(new Error(), { code }));
+    return startServer({ ...parts, files: { ...parts.files, check } });
+  };
+  await expect(startDespite('EACCES')).rejects.toThrow(
+    'MEDIA_DIR cannot be used: EACCES',
+  );
+  await (await startDespite('ENOSPC')).stop();
+});
+
 test('the server recovers by itself when its database connections are cut', async () => {
   await server.pool.query(`
     select pg_terminate_backend(pid) from pg_stat_activity
