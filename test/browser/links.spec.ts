@@ -112,6 +112,14 @@ test('a consignee with no account sees the photos, logo and report through a lin
       'This link no longer works',
     );
   });
+
+  await test.step('the sender is told when deleting a photo withholds the report', async () => {
+    const warning = page.getByText('Links show no report');
+    await expect(warning).toBeHidden();
+    await org.admin.call('reopenShipment', { id });
+    await org.admin.call('deletePhoto', { id: dented.id });
+    await expect(warning).toBeVisible();
+  });
 });
 
 test('a link opens the same page for someone who is signed in and has the app installed', async ({

@@ -10,6 +10,7 @@ import { useStoreSelector } from '@app/redux';
 import { LinkGroups } from '../components/LinkGroups';
 import { NewLinkForm } from '../components/NewLinkForm';
 import { WaitingMails } from '../components/WaitingMails';
+import { WithheldReport } from '../components/WithheldReport';
 
 export function ShipmentLinksScreen({
   route,
@@ -31,6 +32,7 @@ export function ShipmentLinksScreen({
       {shipment ? (
         <>
           <OfflineBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection." />
+          {onServer && <WithheldReport shipmentId={shipmentId} />}
           <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />
           <LinkGroups links={links} />

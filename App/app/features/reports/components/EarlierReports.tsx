@@ -76,14 +76,25 @@ export function EarlierReports({
       }
     >
       {reports.items.map(
-        ({ id, shipmentReference, templateName, generatedAt, generatedBy }) => {
-          const origin = `${formatTime(generatedAt)} · ${nameOf(generatedBy)}`;
+        ({
+          id,
+          shipmentReference,
+          templateName,
+          generatedAt,
+          generatedBy,
+          lostPhoto,
+        }) => {
+          const lines = [
+            !ofOneShipment && templateName,
+            `${formatTime(generatedAt)} · ${nameOf(generatedBy)}`,
+            lostPhoto && 'Has a photo since deleted or moved',
+          ];
           return (
             <Row
               key={id}
               icon="file-document-outline"
               label={ofOneShipment ? templateName : shipmentReference}
-              detail={ofOneShipment ? origin : `${templateName}\n${origin}`}
+              detail={lines.filter(Boolean).join('\n')}
               selected={id === openReportId}
               onPress={() =>
                 navigation.navigate('ReportPreview', { reportId: id })
