@@ -4,6 +4,7 @@ import { createOrganisation, plainPicture } from '../support/organisation';
 import {
   expect,
   expectAccessible,
+  goWithinApp,
   pickWithoutCamera,
   signIn,
   test,
@@ -207,4 +208,38 @@ test('uploaded photos show offline, and after signing out nothing of them is lef
     await expect(page).toHaveURL('/sign-in');
     expect(await refresh()).toBe(401);
   });
+});
+
+test('a late photo that a colleague left on the device is not called uploaded, and an admin sends it', async ({
+  page,
+  context,
+  org,
+  aimCamera,
+}) => {
+  const { id } = await org.completeDraft();
+  await org.operator.call('submitShipment', { id });
+  await aimCamera(await plainPicture().jpeg().toBuffer());
+  await signIn(page, org.operator, `/shipments/${id}`);
+  await button(page, 'Capture').click();
+  await context.setOffline(true);
+  const several = page.getByRole('switch', { name: 'Several photos' });
+  await several.click();
+  await button(page, 'Take photo').click();
+  await expect(words(page, '1 photo saved')).toBeVisible();
+  // A retake deletes, which a submitted shipment refuses.
+  await expect(page.getByRole('switch', { name: 'Retake' })).toBeHidden();
+  await several.click();
+  await goWithinApp(page, '/settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out now').click();
+  await expect(page.getByText('1 photo waiting for')).toBeVisible();
+  await context.setOffline(false);
+
+  await signIn(page, org.admin);
+  await button(page, 'Uploads: 1 photo left by others').click();
+  await expect(words(page, 'Your own work is uploaded')).toBeVisible();
+  await expect(words(page, 'Everything is uploaded')).toBeHidden();
+  await button(page, `Send for ${org.operator.displayName}`).click();
+  await expect(words(page, 'Everything is uploaded')).toBeVisible();
+  await expectStored(org, { id }).toHaveLength(3);
 });

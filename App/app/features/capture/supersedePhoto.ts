@@ -1,8 +1,9 @@
-import { NUMBER_FIELDS } from '@stowshot/data';
+import { isNumberKind, NUMBER_FIELDS } from '@stowshot/data';
 
 import type { LocalPhoto } from '@app/data';
 import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { selectShipments } from '@app/features/records/localShipments';
+import { selectItems } from '@app/features/records/selectors';
 import type { AsyncThunk } from '@app/redux';
 
 /** Ends a retake, once the new photo is safe: the old one goes and hands its tags and damage mark on. */
@@ -12,9 +13,10 @@ export function supersedePhoto(
 ): AsyncThunk {
   return async (dispatch, getState) => {
     const shipment = selectShipments(getState()).get(old.shipmentId);
-    const numbers = Object.values(NUMBER_FIELDS).map(
-      field => shipment?.[field],
-    );
+    function isShipmentsNumber(tagItemId: string, value: string): boolean {
+      const kind = selectItems(getState()).get(tagItemId)?.kind ?? 'text';
+      return isNumberKind(kind) && shipment?.[NUMBER_FIELDS[kind]] === value;
+    }
     // In this order, or the server would refuse the numbers as duplicates.
     await dispatch(deletePhoto(old.id));
     const tags = old.tags.map(({ tagItemId, value, source }) => ({
@@ -22,7 +24,7 @@ export function supersedePhoto(
       value,
       source,
       // Another photo's tag may fill the shipment's number in between.
-      preferred: numbers.includes(value),
+      preferred: isShipmentsNumber(tagItemId, value),
     }));
     await dispatch(tagPhoto(newPhotoId, tags));
     if (old.damage) await dispatch(setDamage(newPhotoId, old.damage));

@@ -13,7 +13,7 @@ interface ShotCounterProps {
   count: number;
   lastPhotoId: string;
   onOpen: () => void;
-  /** Absent until this visit has taken a photo. While `on`, the next shot replaces the last. */
+  /** Absent until this visit has taken a photo that may be deleted. While `on`, the next shot replaces the last. */
   retake?: { on: boolean; toggle: () => void };
 }
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { countOf, shipmentRefusal } from '@stowshot/data';
+import { countOf, photoRefusal, shipmentRefusal } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
@@ -45,7 +45,11 @@ export function CaptureScreen({
 
   const stepPhotos = photos.filter(photo => photo.stepId === stepId);
   const justTaken = stepPhotos.find(({ id }) => id === latest?.photoId);
-  const retaken = latest?.retaking ? justTaken : undefined;
+  const replaceable =
+    user && justTaken && !photoRefusal(user, 'delete', justTaken, shipment)
+      ? justTaken
+      : undefined;
+  const retaken = latest?.retaking ? replaceable : undefined;
   const lastPhoto = justTaken ?? stepPhotos.at(-1);
 
   async function take(intake: Intake): Promise<void> {
@@ -99,10 +103,10 @@ export function CaptureScreen({
               })
             }
             retake={
-              justTaken && {
+              replaceable && {
                 on: !!retaken,
                 toggle: () =>
-                  setLatest({ photoId: justTaken.id, retaking: !retaken }),
+                  setLatest({ photoId: replaceable.id, retaking: !retaken }),
               }
             }
           />
