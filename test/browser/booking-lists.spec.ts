@@ -15,7 +15,19 @@ test('an office corrects a booking list, imports it once, and exports what it fi
 }) => {
   await org.draft({ reference: 'EX-3 Durban' });
   await signIn(page, org.operator);
+  await button(page, 'List actions').hover();
+  await expect(button(page, 'List actions')).toHaveAttribute(
+    'title',
+    'List actions',
+  );
   await button(page, 'List actions').click();
+  await test.step('its sheet stays open while the window widens to a desk and back', async () => {
+    const phone = page.viewportSize();
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await expect(words(page, 'Checklist')).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.setViewportSize(phone);
+  });
   await row(page, 'Import a booking list').click();
 
   await test.step('pasted rows with faults are named, and cannot be imported', async () => {
@@ -64,7 +76,9 @@ test('an office corrects a booking list, imports it once, and exports what it fi
   });
 
   await test.step('the export holds what the search found, zeros and all', async () => {
-    await page.getByLabel('Search shipments', { exact: true }).fill('4471');
+    await page
+      .getByRole('searchbox', { name: 'Search shipments' })
+      .fill('4471');
     await expect(button(page, /^EX-/)).toHaveCount(1);
     await button(page, 'List actions').click();
     const { name, bytes } = await download(row(page, 'Export this list'));

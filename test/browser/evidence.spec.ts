@@ -38,7 +38,12 @@ test('an admin follows a history, exports the evidence, and later finds who dele
   await expect(page.getByText('No deleted shipments match')).toBeVisible();
   await search.fill('csqu 3054');
   await expect(page.getByText(`${by} deleted the shipment “R1”`)).toBeVisible();
+  const asked: string[] = [];
+  const note = request => asked.push(new URL(request.url()).pathname);
+  page.on('request', note);
   await button(page, /deleted the shipment “R1”/).click();
   await expect(page.getByText('R1, deleted')).toBeVisible();
   await expect(correction).toHaveCount(2);
+  page.off('request', note);
+  expect(asked).not.toContain(`/api/shipments/${id}`);
 });

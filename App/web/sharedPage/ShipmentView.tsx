@@ -25,7 +25,13 @@ export function ShipmentView({
   return (
     <>
       <header className="sender">
-        {logoUrl && <img src={logoUrl} alt={`Logo of ${name}`} />}
+        {logoUrl && (
+          <img
+            src={logoUrl}
+            alt={`Logo of ${name}`}
+            onError={({ currentTarget }) => (currentTarget.hidden = true)}
+          />
+        )}
         <p>
           <span className="caption">Shared by</span> <strong>{name}</strong>
         </p>

@@ -18,8 +18,13 @@ export function ErrorState({
     <EmptyState
       icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone={offline ? 'waiting' : 'wrong'}
-      title={offline ? 'You are offline' : 'Something went wrong'}
-      message={message}
+      title={offline ? 'You are offline' : 'That did not work'}
+      // The app cannot tell a dead server from a dead connection.
+      message={
+        offline
+          ? `${message}\nIf your connection works, the server may be down.`
+          : message
+      }
       action={
         onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }
       }

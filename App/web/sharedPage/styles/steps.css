@@ -52,7 +52,7 @@
   color: var(--muted);
   font-size: 0.8125rem;
   text-align: center;
-  content: 'Not loaded';
+  content: 'Not loaded' / '';
 }
 
 .mosaic button:hover img {

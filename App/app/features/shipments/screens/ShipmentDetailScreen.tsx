@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
 import { useShipment } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -9,7 +10,8 @@ export function ShipmentDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ShipmentDetail'>): ReactElement {
-  const open = useShipment(route.params.shipmentId);
+  // A reload puts this screen under History, which also opens for a deleted shipment.
+  const open = useShipment(route.params.shipmentId, { pull: useIsFocused() });
   const title = open.shipment?.reference;
   useEffect(() => {
     if (title) navigation.setOptions({ title });
