@@ -28,9 +28,16 @@ test('Acceptance check 8: Offline capture', async ({
   await capture.click();
   await expect(button(page, 'Take photo')).toBeEnabled();
 
+  const storage = await page.evaluateHandle(() => {
+    const seen = { askedToPersist: false };
+    navigator.storage.persist = async () => (seen.askedToPersist = true);
+    return seen;
+  });
+
   await context.setOffline(true);
   await button(page, 'Take photo').click();
   await expect(button(page, 'AI fill')).toBeDisabled();
+  expect(await storage.jsonValue()).toEqual({ askedToPersist: true });
   await expect(words(page, 'AI fill needs a connection')).toBeVisible();
   await button(page, 'Save').click();
   await capture.click();

@@ -3,6 +3,7 @@ import './load-screens';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
+import { AppState } from 'react-native';
 import {
   configure,
   fireEvent,
@@ -10,7 +11,6 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { App } from '@app/App';
 import { startPulling } from '@app/features/sync/polling';
