@@ -6,6 +6,7 @@ import { readPdf } from '../support/read-pdf';
 import {
   download,
   expect,
+  goWithinApp,
   pickWithoutCamera,
   signIn,
   test,
@@ -154,7 +155,7 @@ test('a forgotten password is reset by a link that works once', async ({
   await button(page, 'Sign out').click();
   await expect(page).toHaveURL('/sign-in');
 
-  await page.goto(link);
+  await goWithinApp(page, link);
   await expect(words(page, 'This link no longer works')).toBeVisible();
   await button(page, 'Get a new link').click();
   await field(page, 'E-mail address').fill(email);

@@ -32,6 +32,7 @@ export {
   pickPhotos,
   pickWithoutCamera,
   signIn,
+  signOut,
   takeAnotherPhoto,
 } from './support/actions';
 export { expectAccessible } from './support/axe';

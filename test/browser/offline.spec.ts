@@ -28,16 +28,9 @@ test('Acceptance check 8: Offline capture', async ({
   await capture.click();
   await expect(button(page, 'Take photo')).toBeEnabled();
 
-  const storage = await page.evaluateHandle(() => {
-    const seen = { askedToPersist: false };
-    navigator.storage.persist = async () => (seen.askedToPersist = true);
-    return seen;
-  });
-
   await context.setOffline(true);
   await button(page, 'Take photo').click();
   await expect(button(page, 'AI fill')).toBeDisabled();
-  expect(await storage.jsonValue()).toEqual({ askedToPersist: true });
   await expect(words(page, 'AI fill needs a connection')).toBeVisible();
   await button(page, 'Save').click();
   await capture.click();
@@ -61,7 +54,7 @@ testOnNewDevice(
         RECOGNITION_FILE.test(request.url()) && fetched.add(request.url()),
     );
 
-    await test.step('the website can be installed, and its first screen fetches no recognition file', async () => {
+    await test.step('the website can be installed, and its first screen fetches no recognition file and no font for another script', async () => {
       await page.goto('/');
       await page.waitForFunction(() => navigator.serviceWorker.controller);
       const devTools = await context.newCDPSession(page);
@@ -72,6 +65,14 @@ testOnNewDevice(
         display: 'standalone',
       });
       expect([...fetched]).toEqual([]);
+      const fonts = await page.evaluate(
+        async () =>
+          [...(await document.fonts.ready)].filter(
+            ({ family, status }) =>
+              family.includes('Plex') && status !== 'unloaded',
+          ).length,
+      );
+      expect(fonts).toBe(3);
     });
 
     await signIn(page, org.operator);
@@ -84,11 +85,17 @@ testOnNewDevice(
     await context.setOffline(true);
 
     await page.goto(captureAddress(shipment, org.stepId('Seal')));
+    const storage = await page.evaluateHandle(() => {
+      const seen = { askedToPersist: false };
+      navigator.storage.persist = async () => (seen.askedToPersist = true);
+      return seen;
+    });
     await pickWithoutCamera(
       page,
       await photograph(drawSeal({ sealNo: 'SL482913' })),
     );
     await expect(page).toHaveURL(/tags$/);
+    expect(await storage.jsonValue()).toEqual({ askedToPersist: true });
     await page.reload();
     await button(page, 'Read text').click();
     await button(page, /^SL ?482913$/).click();

@@ -6,6 +6,7 @@ import {
   goWithinApp,
   pickWithoutCamera,
   signIn,
+  signOut,
   test,
 } from './fixtures';
 import { button, radio } from './support/locators';
@@ -20,11 +21,7 @@ const createTemplate = org =>
     photosPerRow: 2,
   });
 
-test('Acceptance check 9: Report output', async ({
-  page,
-  org,
-  openOtherDevice,
-}) => {
+test('Acceptance check 9: Report output', async ({ page, org }) => {
   await createTemplate(org);
   await org.upload(await org.draft(), {
     step: 'Seal',
@@ -56,18 +53,18 @@ test('Acceptance check 9: Report output', async ({
   expect(text).not.toContain(org.operator.id);
 
   await test.step('a viewer downloads it, and cannot generate another', async () => {
-    const desk = await openOtherDevice();
-    await desk.setViewportSize({ width: 1440, height: 900 });
-    await signIn(desk, org.viewer, '/reports');
+    await signOut(page);
+    await page.setViewportSize({ width: 1440, height: 900 });
+    await signIn(page, org.viewer, '/reports');
     // The latest is open before one is chosen.
-    await expect(desk.getByRole('document', { name: /^R1/ })).toContainText(
+    await expect(page.getByRole('document', { name: /^R1/ })).toContainText(
       'SL1234',
     );
-    await button(desk, /R1 Customer report/).click();
+    await button(page, /R1 Customer report/).click();
 
-    const { bytes } = await download(button(desk, 'Download'));
+    const { bytes } = await download(button(page, 'Download'));
     expect(bytes.equals(pdf.bytes)).toBe(true);
-    await expect(button(desk, /Generate/)).toHaveCount(0);
+    await expect(button(page, /Generate/)).toHaveCount(0);
   });
 });
 

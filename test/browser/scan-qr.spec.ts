@@ -10,7 +10,7 @@ import { button, field, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
 const label = async (content: string, format = 'QRCode') =>
-  photograph(await drawCartonLabel({ content, format }));
+  photograph(await drawCartonLabel({ content, format }), { size: 800 });
 const scanned = (...values: string[]) => [
   { tags: values.map(value => ({ value, source: 'qr' })) },
 ];

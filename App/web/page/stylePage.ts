@@ -31,6 +31,7 @@ export function stylePage(): void {
   const glyphs = Uint8Array.from(atob(iconFont), byte => byte.charCodeAt(0));
   document.fonts.add(new FontFace('MaterialDesignIcons', glyphs));
   // Left to itself, a browser asks for a font only once text needs it, and the first screen then jumps.
+  // The letter picks its Latin part. The default, a space, is in every part.
   for (const { fontWeight, fontFamily } of Object.values(fonts))
-    document.fonts.load(`${fontWeight} 1em ${fontFamily}`).catch(() => {});
+    document.fonts.load(`${fontWeight} 1em ${fontFamily}`, 'e').catch(() => {});
 }

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { button } from './locators';
+
 const HOME = '/shipments';
 
 /** As the browser's Forward button would, which spares loading the website again. */
@@ -27,6 +29,16 @@ export async function signIn(
   if (!isLoaded || address === HOME) return;
   await expect(page).toHaveURL(HOME);
   await goWithinApp(page, address);
+}
+
+/** From any screen, past any question. */
+export async function signOut(page: Page) {
+  const goAhead = button(page, /^(Discard|Send, then sign out)$/);
+  await page.addLocatorHandler(goAhead, () => goAhead.click());
+  await goWithinApp(page, '/settings');
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.removeLocatorHandler(goAhead);
 }
 
 /** Presses a control that downloads a file. */

@@ -1,7 +1,6 @@
-import { type Browser, expect, type Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
-import { goWithinApp } from './actions';
-import { button } from './locators';
+import { signOut } from './actions';
 
 /** Spares a page the 30 MB that Read text needs. `page.route` would also turn the browser's cache off. */
 export async function blockTextReader(page: Page) {
@@ -28,13 +27,4 @@ export async function handOn(page: Page) {
   await context.setOffline(false);
   if (!page.url().endsWith('/sign-in')) await signOut(page);
   await context.clearPermissions();
-}
-
-async function signOut(page: Page) {
-  const goAhead = button(page, /^(Discard|Send, then sign out)$/);
-  await page.addLocatorHandler(goAhead, () => goAhead.click());
-  await goWithinApp(page, '/settings');
-  await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
-  await page.removeLocatorHandler(goAhead);
 }
