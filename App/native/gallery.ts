@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
-import { pickedFileError } from '@stowshot/data';
+import { pickedFileError, ProblemError } from '@stowshot/data';
 
 import type { Gallery, GalleryPick } from '@app/device';
 
@@ -27,7 +27,10 @@ export const gallery: Gallery = {
       // would drop the time taken, so there HEIC stays as it is.
       assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
-    if (errorCode) throw new Error('The gallery could not be read. Try again.');
+    if (errorCode)
+      throw new ProblemError('unavailable', {
+        detail: 'The gallery could not be read. Try again.',
+      });
 
     const pick: GalleryPick = { pictures: [], refusals: [] };
     for (const { uri, ...file } of assets) {

@@ -1,6 +1,7 @@
 export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
 export * from './hooks/useBackend';
+export * from './hooks/useImageAttempt';
 export * from './hooks/useOutbox';
 export * from './hooks/usePhotos';
 export * from './hooks/usePicture';
@@ -10,6 +11,5 @@ export * from './hooks/useSession';
 export * from './hooks/useShipment';
 export * from './hooks/useShipmentList';
 export * from './hooks/useShipmentSteps';
-export { problemOf } from './problemOf';
 export type { LocalPhoto } from '@app/features/records/localPhotos';
 export type { LocalShipment } from '@app/features/records/localShipments';

@@ -3,6 +3,7 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
+  type Mode,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -13,6 +14,8 @@ import { ProblemError } from '@stowshot/data';
 export interface ServerFormOptions<Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
   defaultValues: NoInfer<Values>;
+  /** When the fields are first checked; by default, on submitting. */
+  mode?: Mode;
   /** An edit sends only `changed`, so that a colleague's edit of another field survives. */
   send: (values: Parsed, changed: Partial<Parsed>) => unknown;
 }
@@ -33,10 +36,12 @@ export function useServerForm<
 >({
   schema,
   defaultValues,
+  mode = 'onSubmit',
   send,
 }: ServerFormOptions<Values, Parsed>): ServerForm<Values, Parsed> {
   const form = useForm<Values, unknown, Parsed>({
     resolver: zodResolver(schema),
+    mode,
     defaultValues: defaultValues as DefaultValues<Values>,
   });
 

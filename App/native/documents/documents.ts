@@ -14,6 +14,8 @@ import {
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 
+import { ProblemError } from '@stowshot/data';
+
 import type { Documents, LocalDocument } from '@app/device';
 
 import { discard, pathOf, uriOf } from '../files';
@@ -80,7 +82,9 @@ export const documents: Documents = {
         },
       }).promise;
       if (statusCode !== 200)
-        throw new Error(`The server answered ${statusCode}`);
+        throw new ProblemError('unavailable', {
+          detail: `The file could not be downloaded. The server answered ${statusCode}.`,
+        });
     }),
 
   release,

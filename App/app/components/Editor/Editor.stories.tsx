@@ -1,6 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
+import { ProblemError } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { TextField } from '@app/components/TextField';
 
@@ -29,6 +31,6 @@ export const OnTheDock: Story = { args: { saveAtBottom: true } };
 
 export const FailingToSave: Story = {
   args: {
-    onSave: fn().mockRejectedValue(new Error('Cannot reach the server.')),
+    onSave: fn().mockRejectedValue(new ProblemError('unreachable')),
   },
 };

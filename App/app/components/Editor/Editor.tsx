@@ -8,7 +8,7 @@ import {
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Frame, type FrameProps } from '@app/components/Frame';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 import { EditorBar } from './EditorBar';
 import { useDiscardGuard, type WithoutAsking } from './useDiscardGuard';
@@ -56,7 +56,7 @@ export function Editor({
     setSaving(true);
     setFailure(null);
     void withoutAsking(onSave)
-      .catch((error: unknown) => setFailure(errorMessage(error)))
+      .catch((error: unknown) => setFailure(problemOf(error).detail))
       .finally(() => setSaving(false));
   }
   useImperativeHandle(ref, () => ({ save, withoutAsking }));

@@ -2,8 +2,6 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { fn } from 'storybook/test';
 
 import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
 
 const meta = {
   component: EmptyState,
@@ -19,13 +17,3 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Empty: Story = {};
-
-export const Loading: Story = { render: () => <LoadingState /> };
-
-export const Failed: Story = {
-  render: () => <ErrorState message="The server is busy." onRetry={fn()} />,
-};
-
-export const Offline: Story = {
-  render: () => <ErrorState offline message="Reports need a connection." />,
-};

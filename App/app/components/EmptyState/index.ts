@@ -1,3 +1,4 @@
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './FetchState';
 export * from './LoadingState';

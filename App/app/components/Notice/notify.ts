@@ -1,5 +1,5 @@
 import { duration, type Tone } from '@app/theme';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 export interface PostedNotice {
   message: string;
@@ -16,7 +16,7 @@ export function notify(message: string, tone: Tone = 'done'): void {
 }
 
 export function notifyOfError(error: unknown): void {
-  notify(errorMessage(error), 'wrong');
+  notify(problemOf(error).detail, 'wrong');
 }
 
 /** For the device's notice host: listens until the returned function is called. */

@@ -1,2 +1,3 @@
+export * from './HeaderAction';
 export * from './Screen';
 export { TitleBar } from './TitleBar';

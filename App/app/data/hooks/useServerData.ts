@@ -12,10 +12,10 @@ import {
 
 import type { Dispatch } from '@app/redux';
 import { serverCache } from '@app/redux/serverCache';
+import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
 import { compactPage, type ListedPhoto } from '../compactPages';
-import { problemOf } from '../problemOf';
 import { useOnline } from './useSession';
 
 interface Request {

@@ -13,8 +13,8 @@ import {
 import { shipmentOpened } from '@app/features/records/slice';
 import { pullShipment } from '@app/features/sync/pullShipment';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
-import { problemOf } from '../problemOf';
 import { useRecordsLoaded } from './useRecords';
 import { useOnline } from './useSession';
 import { useShipmentSteps } from './useShipmentSteps';

@@ -14,8 +14,8 @@ import { selectDeletedIds } from '@app/features/records/selectors';
 import { pullChanges } from '@app/features/sync/pullChanges';
 import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
-import { problemOf } from '../problemOf';
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
 

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
-import { problemOf } from '@app/data/problemOf';
 import { deliverSignOut } from '@app/features/session/actions';
 import { type AsyncThunk, everywhere } from '@app/redux';
 import type { AppStore } from '@app/redux/openStore';
+import { problemOf } from '@app/utils/problemOf';
 
 import { pullChanges } from './pullChanges';
 import { retryRequested } from './slice';

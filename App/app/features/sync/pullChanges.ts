@@ -7,11 +7,11 @@ import {
 } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
-import { problemOf } from '@app/data/problemOf';
 import { selectEntries } from '@app/features/outbox/selectors';
 import { feedFollowed, reloaded } from '@app/features/records/slice';
 import { trimRecords } from '@app/features/records/trim';
 import { type AsyncThunk, everywhere } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
 import { allPages } from './allPages';
 import { fetchPhotos, pullPhotos } from './pullShipment';

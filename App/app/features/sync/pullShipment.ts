@@ -1,11 +1,11 @@
 import type { Photo } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
-import { problemOf } from '@app/data/problemOf';
 import { selectEntries } from '@app/features/outbox/selectors';
 import { evicted, received } from '@app/features/records/slice';
 import { trimRecords } from '@app/features/records/trim';
 import { type AsyncThunk, everywhere } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
 import { allPages } from './allPages';
 

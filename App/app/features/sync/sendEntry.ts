@@ -2,12 +2,12 @@ import { v7 as newId } from 'uuid';
 
 import { isRetryable, type Problem } from '@stowshot/data';
 
-import { problemOf } from '@app/data/problemOf';
 import { remainderOf } from '@app/features/outbox/corrections';
 import { updateOutbox } from '@app/features/outbox/enqueue';
 import type { Entry } from '@app/features/outbox/entry';
 import { selectEntries } from '@app/features/outbox/selectors';
 import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
 import { deliver } from './deliver';
 import { sendFailed, sendProgressed } from './slice';

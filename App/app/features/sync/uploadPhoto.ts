@@ -1,8 +1,8 @@
 import { type Backend, ProblemError, type TagEdit } from '@stowshot/data';
 
-import { problemOf } from '@app/data/problemOf';
 import type { PhotoFiles } from '@app/device';
 import type { Entry } from '@app/features/outbox/entry';
+import { problemOf } from '@app/utils/problemOf';
 
 interface Upload {
   entry: Entry<'addPhoto'>;

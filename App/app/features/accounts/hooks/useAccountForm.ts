@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 
 import type { FormFieldProps } from '@app/components/TextField';
-import { problemOf } from '@app/data';
 import {
   type ServerFormOptions,
   useServerForm,
 } from '@app/hooks/useServerForm';
 import { useWidthClass } from '@app/hooks/useWidthClass';
+import { problemOf } from '@app/utils/problemOf';
 
 export interface Submission {
   submit: () => void;

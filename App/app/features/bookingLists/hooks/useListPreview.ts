@@ -2,8 +2,9 @@ import { useEffect, useState } from 'react';
 
 import type { CallInput, ImportOutcome, Problem } from '@stowshot/data';
 
-import { problemOf, useBackend, useOnline } from '@app/data';
+import { useBackend, useOnline } from '@app/data';
 import { useSettled } from '@app/hooks/useSettled';
+import { problemOf } from '@app/utils/problemOf';
 
 type Csv = CallInput<'importShipments'>['csv'];
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type GalleryPick, useDevice } from '@app/device';
 import { keepPhoto } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 /** Pictures on their way into a shipment. */
 export interface Intake extends GalleryPick {
@@ -35,7 +35,7 @@ export function useKeepPictures(place: {
       pictures
         .slice(photoIds.length)
         .forEach(picture => device.photoFiles.release(picture));
-      reasons.unshift(errorMessage(error));
+      reasons.unshift(problemOf(error).detail);
     }
     if (reasons.length > 0) device.vibrate('error');
     setFailures(reasons);

@@ -5,21 +5,11 @@ import { countOf } from '@stowshot/data';
 import { Button } from '@app/components/Button';
 import { Chip, ChipRow } from '@app/components/Chip';
 import { useConfirm } from '@app/components/Confirm';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import {
-  type ServerList,
-  useBackend,
-  useLocalShipments,
-  useOnline,
-  useToday,
-} from '@app/data';
+import { useBackend, useLocalShipments, useOnline, useToday } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { formatDay } from '@app/utils/days';
 
@@ -99,7 +89,17 @@ export function CloseDayScreen({
       }
     >
       {shown.length === 0 ? (
-        <NothingToClose list={list} />
+        <FetchState
+          {...list}
+          loadingLabel="Loading shipments"
+          offline={!online && 'Closing shipments needs a connection.'}
+        >
+          <EmptyState
+            icon="lock-outline"
+            title="Nothing to close"
+            message="Shipments appear here once they have been submitted."
+          />
+        </FetchState>
       ) : (
         <Group
           label={`${list.hasMore ? 'The last ' : ''}${shown.length} submitted`}
@@ -122,28 +122,5 @@ export function CloseDayScreen({
         </Group>
       )}
     </Screen>
-  );
-}
-
-function NothingToClose({ list }: { list: ServerList<unknown> }): ReactElement {
-  if (!useOnline())
-    return (
-      <ErrorState offline message="Closing shipments needs a connection." />
-    );
-  if (list.loading) return <LoadingState label="Loading shipments" />;
-  if (list.problem) {
-    return (
-      <ErrorState
-        message={list.problem.detail}
-        onRetry={() => void list.refresh()}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="lock-outline"
-      title="Nothing to close"
-      message="Shipments appear here once they have been submitted."
-    />
   );
 }

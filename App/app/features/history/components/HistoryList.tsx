@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 
-import {
-  dayInZone,
-  type HistoryEntry,
-  isRetryable,
-  zoneLabel,
-} from '@stowshot/data';
+import { dayInZone, type HistoryEntry, zoneLabel } from '@stowshot/data';
 
-import { ErrorState, LoadingState } from '@app/components/EmptyState';
+import { FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { MoreRow } from '@app/components/Row';
 import { type ServerList, useOnline, useTimeZone, useToday } from '@app/data';
@@ -34,26 +29,6 @@ function byDay(
   return days;
 }
 
-function NoEntries({
-  list: { loading, problem, refresh },
-  empty,
-}: Omit<HistoryListProps, 'renderRow'>): ReactElement {
-  const online = useOnline();
-  if (loading) return <LoadingState label="Loading history" />;
-  if (!online)
-    return (
-      <ErrorState
-        offline
-        message="History is kept on the server. Connect to see it."
-      />
-    );
-  if (problem && isRetryable(problem))
-    return (
-      <ErrorState message={problem.detail} onRetry={() => void refresh()} />
-    );
-  return empty;
-}
-
 /** History entries under their days, newest first. */
 export function HistoryList({
   list,
@@ -62,8 +37,18 @@ export function HistoryList({
 }: HistoryListProps): ReactElement {
   const timeZone = useTimeZone();
   const today = useToday();
+  const online = useOnline();
   const days = byDay(list.items, timeZone);
-  if (days.length === 0) return <NoEntries list={list} empty={empty} />;
+  if (days.length === 0)
+    return (
+      <FetchState
+        {...list}
+        loadingLabel="Loading history"
+        offline={!online && 'History is kept on the server. Connect to see it.'}
+      >
+        {empty}
+      </FetchState>
+    );
 
   const note = `Times are when the server received each change (${zoneLabel(timeZone)}). Entries cannot be edited or removed.`;
   return (

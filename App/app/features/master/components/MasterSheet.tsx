@@ -19,7 +19,7 @@ import { Sheet } from '@app/components/Sheet';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
 import { useServerForm } from '@app/hooks/useServerForm';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 const STARTS = [
   { key: undefined, name: '', detail: 'Add your own steps' },
@@ -64,7 +64,7 @@ export function MasterSheet({
     void form
       .submit()
       .catch((error: unknown) =>
-        form.setError('root', { message: errorMessage(error) }),
+        form.setError('root', { message: problemOf(error).detail }),
       );
 
   function startFrom({ key, name }: (typeof STARTS)[number]): void {

@@ -1,39 +1,35 @@
-import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
-import { useOnline, usePhotoSources } from '@app/data';
+import { useImageAttempt, useOnline, usePhotoSources } from '@app/data';
 import { space } from '@app/theme';
 
 interface PhotoImageProps {
   photoId: string;
   size?: PhotoSize;
+  /** Something is written over it, so a failure leaves it blank. */
+  backdrop?: boolean;
 }
 
 /** Fills its parent with a photo, waiting or stored. The parent names it for screen readers. */
 export function PhotoImage({
   photoId,
   size = 'thumb',
+  backdrop,
 }: PhotoImageProps): ReactElement {
   const { onDevice, onServer } = usePhotoSources(photoId, size);
   const online = useOnline();
-  const [failed, setFailed] = useState<Record<string, string>>({});
   // The device's copy stays under the server's, so that an upload leaves no blank while that loads.
-  const layers = Object.entries({ onDevice, onServer })
-    // A new connection or a new token is worth another try.
-    .map(([key, source]) => ({
-      key,
-      source,
-      attempt: JSON.stringify([source, online]),
-    }))
-    .filter(({ key, source, attempt }) => source && failed[key] !== attempt);
+  const layers = [useImageAttempt(onDevice), useImageAttempt(onServer)];
+  const failed = !!(onDevice ?? onServer) && layers.every(layer => !layer);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
-      {layers.length === 0 && (onDevice ?? onServer) && (
+      {failed && !backdrop && (
         <>
           <Icon name="image-off-outline" color="muted" />
           {size !== 'thumb' && (
@@ -45,17 +41,19 @@ export function PhotoImage({
           )}
         </>
       )}
-      {layers.map(({ key, source, attempt }) => (
-        <Image
-          key={key}
-          source={source}
-          resizeMode={size === 'thumb' ? 'cover' : 'contain'}
-          // Without this, Android decodes a waiting photo at full size.
-          resizeMethod="resize"
-          onError={() => setFailed(before => ({ ...before, [key]: attempt }))}
-          style={StyleSheet.absoluteFill}
-        />
-      ))}
+      {layers.map(
+        (layer, depth) =>
+          layer && (
+            <Image
+              key={depth}
+              {...layer}
+              resizeMode={size === 'thumb' ? 'cover' : 'contain'}
+              // Without this, Android decodes a waiting photo at full size.
+              resizeMethod="resize"
+              style={StyleSheet.absoluteFill}
+            />
+          ),
+      )}
     </View>
   );
 }

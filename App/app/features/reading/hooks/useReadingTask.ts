@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 export interface TaskState {
   busy: boolean;
@@ -45,7 +45,7 @@ export function useReadingTask(photoId?: string): ReadingTask {
       },
       (error: unknown) => {
         if (current.current === mine)
-          setState({ busy: false, failure: errorMessage(error) });
+          setState({ busy: false, failure: problemOf(error).detail });
       },
     );
   };

@@ -3,11 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ReportRun } from '@stowshot/data';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { MoreRow, Row } from '@app/components/Row';
 import {
@@ -35,25 +31,20 @@ function NoReports({
 
   // Being offline and having no template are both explained further up the screen.
   if (!online) return null;
-  if (reports.loading) return <LoadingState label="Loading reports" />;
-  if (reports.problem)
-    return (
-      <ErrorState
-        message={reports.problem.detail}
-        onRetry={() => void reports.refresh()}
-      />
-    );
-  if (mayGenerate && !hasTemplates) return null;
   return (
-    <EmptyState
-      icon="file-document-outline"
-      title="No reports yet"
-      message={
-        mayGenerate
-          ? 'Generate one from a template. It stays here for everyone in your organisation.'
-          : 'Ask an operator or an admin to generate one.'
-      }
-    />
+    <FetchState {...reports} loadingLabel="Loading reports" offline={false}>
+      {(hasTemplates || !mayGenerate) && (
+        <EmptyState
+          icon="file-document-outline"
+          title="No reports yet"
+          message={
+            mayGenerate
+              ? 'Generate one from a template. It stays here for everyone in your organisation.'
+              : 'Ask an operator or an admin to generate one.'
+          }
+        />
+      )}
+    </FetchState>
   );
 }
 

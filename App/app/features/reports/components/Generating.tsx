@@ -12,7 +12,8 @@ import {
 
 import { ErrorState } from '@app/components/EmptyState';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { problemOf, useBackend, useOnline } from '@app/data';
+import { useBackend, useOnline } from '@app/data';
+import { problemOf } from '@app/utils/problemOf';
 
 import { Underway } from './Underway';
 

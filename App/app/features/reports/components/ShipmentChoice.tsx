@@ -2,15 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { countOf, groupContainerNumber, type Shipment } from '@stowshot/data';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { SheetSearch } from '@app/components/Sheet';
-import { useShipmentList } from '@app/data';
+import { useOnline, useShipmentList } from '@app/data';
 import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
 
 /** The most recent; the search box reaches the rest. */
@@ -29,7 +25,8 @@ export function ShipmentChoice({
   onChoose: (shipment: Shipment) => void;
 }): ReactElement {
   const [q, setQ] = useState('');
-  const { items, loading, problem, refresh } = useShipmentList({ q });
+  const online = useOnline();
+  const { items, ...search } = useShipmentList({ q });
 
   function results(): ReactElement {
     if (items.length > 0)
@@ -52,21 +49,22 @@ export function ShipmentChoice({
           ))}
         </Group>
       );
-    if (loading) return <LoadingState label="Searching" />;
-    if (problem)
-      return (
-        <ErrorState message={problem.detail} onRetry={() => void refresh()} />
-      );
     return (
-      <EmptyState
-        icon="magnify"
-        title="No shipment found"
-        message={
-          q
-            ? 'Try part of the reference or of a number.'
-            : 'Create one in the Shipments tab first.'
-        }
-      />
+      <FetchState
+        {...search}
+        loadingLabel="Searching"
+        offline={!online && 'Finding more shipments needs a connection.'}
+      >
+        <EmptyState
+          icon="magnify"
+          title="No shipment found"
+          message={
+            q
+              ? 'Try part of the reference or of a number.'
+              : 'Create one in the Shipments tab first.'
+          }
+        />
+      </FetchState>
     );
   }
 

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
 import { Image, type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { logoUrl } from '@stowshot/data';
 
-import { useFileLocator, useOnline } from '@app/data';
+import { useFileLocator, useImageAttempt } from '@app/data';
 
 interface LogoProps {
   logoId: string;
@@ -20,17 +20,14 @@ export function Logo({
   style,
   fallback,
 }: LogoProps): ReactNode {
-  const source = useFileLocator()(logoUrl(logoId));
-  const attempt = JSON.stringify([source, useOnline()]);
-  const [failed, setFailed] = useState<string>();
-  if (failed === attempt) return fallback;
+  const image = useImageAttempt(useFileLocator()(logoUrl(logoId)));
+  if (!image) return fallback;
   return (
     <View style={style}>
       <Image
         accessibilityLabel="Your logo"
-        source={source}
+        {...image}
         resizeMode="contain"
-        onError={() => setFailed(attempt)}
         style={{ width: 3 * height, height }}
       />
     </View>

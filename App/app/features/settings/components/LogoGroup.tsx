@@ -9,7 +9,7 @@ import { useBackend, useOnline } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
 import { useGallery } from '@app/features/capture/hooks/useGallery';
 import { makeStyles, size, space } from '@app/theme';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 import { Logo } from './Logo';
 
@@ -22,7 +22,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
   const { photoFiles } = useDevice();
   const [uploading, setUploading] = useState(false);
   const [refusal, setRefusal] = useState<string>();
-  const fail = (error: unknown): void => setRefusal(errorMessage(error));
+  const fail = (error: unknown): void => setRefusal(problemOf(error).detail);
 
   async function upload(picture: Picture): Promise<void> {
     setUploading(true);

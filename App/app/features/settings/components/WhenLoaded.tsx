@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type Organisation, PROBLEMS } from '@stowshot/data';
 
-import { ErrorState, LoadingState } from '@app/components/EmptyState';
+import { FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useOnline, useOrganisation, useRecordsLoaded } from '@app/data';
 
@@ -19,11 +19,7 @@ export function WhenLoaded({ title, children }: WhenLoadedProps): ReactElement {
   if (loaded && organisation) return children(organisation);
   return (
     <Screen title={title}>
-      {online ? (
-        <LoadingState />
-      ) : (
-        <ErrorState offline message={PROBLEMS.unreachable.message} />
-      )}
+      <FetchState loading offline={!online && PROBLEMS.unreachable.message} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import {
   NUMBER_FIELDS,
@@ -22,6 +21,7 @@ import {
   numberField,
   useScanFromPhoto,
 } from '@app/features/reading/hooks/useScanFromPhoto';
+import { useServerForm } from '@app/hooks/useServerForm';
 import { numberVerdict } from '@app/utils/numberVerdict';
 
 import { MasterChoice } from './MasterChoice';
@@ -48,11 +48,11 @@ export function ShipmentForm({
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
-  const [defaultValues] = useState(initial);
-  const form = useForm({
-    resolver: zodResolver(schema),
+  const form = useServerForm({
+    schema,
     mode: 'onChange',
-    defaultValues,
+    defaultValues: initial,
+    send: onSave,
   });
   const { control, formState } = form;
   const { isDirty, isSubmitted, touchedFields, errors } = formState;
@@ -77,13 +77,6 @@ export function ShipmentForm({
     setValue: setNumber,
   });
 
-  const save = form.handleSubmit(fields => {
-    const changes = Object.entries(fields).filter(
-      ([name, value]) => value !== defaultValues[name as keyof Fields],
-    );
-    return onSave(fields, Object.fromEntries(changes));
-  });
-
   function moveTo(kind: NumberKind | undefined): void {
     if (kind) form.setFocus(NUMBER_FIELDS[kind]);
     else editor.current?.save();
@@ -95,7 +88,7 @@ export function ShipmentForm({
       title={title}
       dirty={isDirty}
       canSave={!errors.reference && verdicts.every(({ error }) => !error)}
-      onSave={save}
+      onSave={form.submit}
     >
       <Group form>
         <FormField
@@ -104,7 +97,7 @@ export function ShipmentForm({
           label="Reference"
           required
           hint="Your order or job number"
-          autoFocus={!defaultValues.reference}
+          autoFocus={!initial.reference}
           autoCorrect={false}
           enterKeyHint="next"
           onSubmitEditing={() => moveTo('container')}

@@ -7,7 +7,7 @@ import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
 import { useDevice } from '@app/device';
 import { submitShipment } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
-import { errorMessage } from '@app/utils/errorMessage';
+import { problemOf } from '@app/utils/problemOf';
 
 import { submitQuestion } from '../submitQuestion';
 
@@ -50,7 +50,7 @@ export function useSubmit(
         );
     } catch (error) {
       device.vibrate('error');
-      setRefusal(errorMessage(error));
+      setRefusal(problemOf(error).detail);
       onRefused();
     }
   }

@@ -2,26 +2,23 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import { damageSchema, parseOrRefuse, type Step } from '@stowshot/data';
+import type { Step } from '@stowshot/data';
 
-import { useConfirm } from '@app/components/Confirm';
 import { Editor, type EditorControls } from '@app/components/Editor';
-import { notify, notifyOfError } from '@app/components/Notice';
 import { Scroller } from '@app/components/Scroller';
-import { useAllSteps, useTagItems } from '@app/data';
+import { useAllSteps } from '@app/data';
 import { DamageField } from '@app/features/flags/components/DamageField';
 import { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
-import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import { useIsSideways } from '@app/hooks/useIsSideways';
-import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
 import { formItems, takesInput, takesText } from '../formItems';
 import { TRAY } from '../hooks/useChipTray';
+import { useSaveOrDelete } from '../hooks/useSaveOrDelete';
 import { useTagging } from '../hooks/useTagging';
-import { deletionWarning, type PhotoInShipment } from '../reviewDraft';
+import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
@@ -43,45 +40,20 @@ export function TagEditor({
 }: PhotoInShipment & { step: Step; readAtOnce: boolean }): ReactElement {
   const { photo, shipment } = place;
   const navigation = useNavigation();
-  const dispatch = useStoreDispatch();
-  const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const editor = useRef<EditorControls>(null);
   // Held here, because turning the device moves the photo's pane, and must not close the camera.
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const stop = (): void => setDoing(null);
-  const tagItems = useTagItems();
   const items = formItems(photo, step, useAllSteps());
   const fields = items.filter(takesInput);
-  const { draft, review, fills, tray, tools, spotlight } = useTagging(
-    place,
-    fields,
-    readAtOnce,
-  );
+  const tagging = useTagging(place, fields, readAtOnce);
+  const { draft, review, fills, tray, tools, spotlight } = tagging;
   const damage = useDamageDraft(photo.damage);
+  const { save, askToDelete } = useSaveOrDelete(place, tagging, damage, editor);
   const photoHeight = Math.max(height * PHOTO_SHARE, height - FORM_ROOM);
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide = useIsSideways() || width >= 2 * size.sheet;
-
-  async function save(): Promise<void> {
-    const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
-    await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
-    if (damage.changed) await dispatch(setDamage(photo.id, mark));
-    if (review.notice) notify(review.notice);
-    navigation.goBack();
-  }
-
-  async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: 'Delete this photo?',
-      message: deletionWarning(place, tagItems),
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!sure) return;
-    await editor.current?.withoutAsking(() => navigation.goBack());
-    await dispatch(deletePhoto(photo.id));
-  }
 
   function followRetake(photoId: string): void {
     fills.clear();
@@ -93,7 +65,7 @@ export function TagEditor({
     <PhotoPane
       photo={photo}
       shipment={shipment}
-      onDelete={() => void remove().catch(notifyOfError)}
+      onDelete={askToDelete}
       onRetake={() => setDoing('retake')}
       onMove={() => setDoing('move')}
       height={sideBySide ? undefined : photoHeight}

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 
-import {
-  normaliseNumber,
-  NUMBER_LENGTHS,
-  type TagItem,
-  tagValueError,
-} from '@stowshot/data';
+import { afterNextPiece, type TagItem, tagValueError } from '@stowshot/data';
 
 import type { Fills } from '@app/features/reading/hooks/useFills';
 
@@ -56,18 +51,13 @@ export function useChipTray(
       );
     if (!target || repeated) return;
     const edit = draft.edits[target.id];
-    const earlierChip =
-      chips.source === 'ocr' && edit?.source === 'ocr' ? edit.value : null;
-    // A container number is often painted, and so read, in two or three pieces.
-    const continues =
-      earlierChip !== null &&
-      target.kind === 'container' &&
-      normaliseNumber('container', earlierChip + chip).length <=
-        NUMBER_LENGTHS.container.most;
-    const value = continues ? earlierChip + chip : chip;
+    const follows = chips.source === 'ocr' && edit?.source === 'ocr';
+    const value = follows
+      ? afterNextPiece(target.kind, edit.value, chip)
+      : chip;
 
-    if (earlierChip === null) fills.offer(target, value, chips.source);
-    else draft.setValue(target.id, value, chips.source);
+    if (follows) draft.setValue(target.id, value, chips.source);
+    else fills.offer(target, value, chips.source);
 
     const nextEmpty = fields.slice(fields.indexOf(target) + 1).find(isEmpty);
     const next =

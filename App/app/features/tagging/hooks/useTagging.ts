@@ -25,7 +25,7 @@ export interface Tools {
   scanQr: QrScan | null;
 }
 
-interface Tagging {
+export interface Tagging {
   draft: TagDraft;
   review: DraftReview;
   fills: Fills;

@@ -1,4 +1,4 @@
-import { toFileName } from '@stowshot/data';
+import { ProblemError, toFileName } from '@stowshot/data';
 
 import { useDevice } from '@app/device';
 import type { Entry } from '@app/features/outbox/entry';
@@ -12,7 +12,9 @@ export function useSaveToDevice(): (
     for (const { fileName, reference, madeAt } of photos) {
       const picture = await photoFiles.open(fileName);
       if (!picture)
-        throw new Error("This photo's file is no longer on this device");
+        throw new ProblemError('not_found', {
+          detail: "This photo's file is no longer on this device",
+        });
       const name = toFileName(`${reference} ${madeAt}`);
       await documents
         .save({ uri: picture.uri, fileName: `${name}.jpg` })

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@app/components/Button';
-import { ErrorState, LoadingState } from '@app/components/EmptyState';
+import { FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useOnline } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
@@ -19,26 +19,6 @@ export function UsersScreen({
   const onDesk = useWidthClass() === 'desk';
   const { loading, problem, refresh, ...lists } = useMembership();
   const [query, setQuery] = useState('');
-
-  function content(): ReactElement {
-    if (problem)
-      return (
-        <ErrorState
-          offline={!online}
-          message={
-            online ? problem.detail : 'Managing users needs a connection.'
-          }
-          onRetry={online ? () => void refresh() : undefined}
-        />
-      );
-    if (loading) return <LoadingState />;
-    return (
-      <>
-        <OfflineNote />
-        <MemberGroups {...lists} query={query} />
-      </>
-    );
-  }
 
   return (
     <SettingsPage name="Users">
@@ -61,7 +41,15 @@ export function UsersScreen({
           />
         }
       >
-        {content()}
+        <FetchState
+          loading={loading}
+          problem={problem}
+          refresh={refresh}
+          offline={!online && !!problem && 'Managing users needs a connection.'}
+        >
+          <OfflineNote />
+          <MemberGroups {...lists} query={query} />
+        </FetchState>
       </Screen>
     </SettingsPage>
   );

@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { type ServerList, useHasRole, useOnline } from '@app/data';
 
 interface NoPhotosProps {
@@ -19,44 +15,35 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const takesPhotos = useHasRole('operator');
-
-  if (list.loading) return <LoadingState label="Loading photos" />;
-  if (!online) {
-    return (
-      <ErrorState
-        offline
-        message={`No ${onShowAll ? 'matching ' : ''}photos are on this device. Connect to see the whole repository.`}
-      />
-    );
-  }
-  if (list.problem) {
-    return (
-      <ErrorState
-        message={list.problem.detail}
-        onRetry={() => void list.refresh()}
-      />
-    );
-  }
-  if (onShowAll) {
-    return (
-      <EmptyState
-        icon="image-search-outline"
-        title="No photos match"
-        message="Try part of a number, or fewer filters. To find a reference, search in Shipments."
-        action={{ label: 'Show all photos', onPress: onShowAll }}
-      />
-    );
-  }
   const openShipments = {
     label: 'Go to Shipments',
     onPress: () => navigation.navigate('Tabs', { screen: 'Shipments' }),
   };
+
   return (
-    <EmptyState
-      icon="image-multiple-outline"
-      title="No photos yet"
-      message="Every photo taken for a shipment appears here, and can be found by its numbers."
-      action={takesPhotos ? openShipments : undefined}
-    />
+    <FetchState
+      {...list}
+      loadingLabel="Loading photos"
+      offline={
+        !online &&
+        `No ${onShowAll ? 'matching ' : ''}photos are on this device. Connect to see the whole repository.`
+      }
+    >
+      {onShowAll ? (
+        <EmptyState
+          icon="image-search-outline"
+          title="No photos match"
+          message="Try part of a number, or fewer filters. To find a reference, search in Shipments."
+          action={{ label: 'Show all photos', onPress: onShowAll }}
+        />
+      ) : (
+        <EmptyState
+          icon="image-multiple-outline"
+          title="No photos yet"
+          message="Every photo taken for a shipment appears here, and can be found by its numbers."
+          action={takesPhotos ? openShipments : undefined}
+        />
+      )}
+    </FetchState>
   );
 }

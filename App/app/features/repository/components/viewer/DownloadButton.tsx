@@ -2,12 +2,10 @@ import { type ReactElement, useTransition } from 'react';
 
 import { ProblemError, toFileName } from '@stowshot/data';
 
-import { Button } from '@app/components/Button';
-import { IconButton } from '@app/components/IconButton';
 import { notifyOfError } from '@app/components/Notice';
+import { HeaderAction } from '@app/components/Screen';
 import { type LocalPhoto, useBackend, useWaitingPicture } from '@app/data';
 import { useDevice } from '@app/device';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 
 interface DownloadButtonProps {
   photoId: string;
@@ -25,7 +23,6 @@ export function DownloadButton({
   const backend = useBackend();
   const { documents } = useDevice();
   const waiting = useWaitingPicture(photoId);
-  const onPhone = useWidthClass() === 'phone';
   const [busy, start] = useTransition();
 
   async function save(): Promise<void> {
@@ -40,14 +37,14 @@ export function DownloadButton({
     await documents.save(original).finally(() => documents.release(original));
   }
 
-  const action = {
-    icon: 'download',
-    label: 'Download original',
-    onPress: () => start(() => save().catch(notifyOfError)),
-  } as const;
-  return onPhone ? (
-    <IconButton {...action} disabled={busy || !record} />
-  ) : (
-    <Button {...action} kind="secondary" busy={busy} disabled={!record} />
+  return (
+    <HeaderAction
+      icon="download"
+      label="Download original"
+      kind="secondary"
+      busy={busy}
+      disabled={!record}
+      onPress={() => start(() => save().catch(notifyOfError))}
+    />
   );
 }

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { isRetryable, type Problem } from '@stowshot/data';
+import type { Problem } from '@stowshot/data';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useOnline } from '@app/data';
 
@@ -24,28 +20,23 @@ export function MissingPhoto(lookup: Lookup): ReactElement {
   );
 }
 
-export function WhyMissing({
-  loading,
-  problem,
-  refresh,
-}: Lookup): ReactElement {
+export function WhyMissing(lookup: Lookup): ReactElement {
   const online = useOnline();
-  if (loading) return <LoadingState label="Loading photo" />;
-  if (!problem || !isRetryable(problem)) {
-    return (
+  return (
+    <FetchState
+      {...lookup}
+      loadingLabel="Loading photo"
+      offline={
+        !online &&
+        !!lookup.problem &&
+        'This photo is not on this device. Connect to see it.'
+      }
+    >
       <EmptyState
         icon="image-off-outline"
         title="Photo not found"
         message="It may have been deleted, or belong to another organisation."
       />
-    );
-  }
-  return online ? (
-    <ErrorState message={problem.detail} onRetry={() => void refresh()} />
-  ) : (
-    <ErrorState
-      offline
-      message="This photo is not on this device. Connect to see it."
-    />
+    </FetchState>
   );
 }

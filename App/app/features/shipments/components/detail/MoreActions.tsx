@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
+import { HeaderAction } from '@app/components/Screen';
 import { type LocalShipment, useHasRole } from '@app/data';
 import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
 import { useServerActions } from '../../hooks/useServerActions';
-import { HeaderAction } from './HeaderAction';
 
 /** The header's "More" button, and the sheet with a shipment's further actions. */
 export function MoreActions({

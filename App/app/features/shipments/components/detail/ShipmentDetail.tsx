@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { nextStep } from '@stowshot/data';
 
-import { Screen } from '@app/components/Screen';
+import { HeaderAction, Screen } from '@app/components/Screen';
 import {
   type LocalShipment,
   type OpenShipment,
@@ -17,7 +17,6 @@ import { space } from '@app/theme';
 import { useMay } from '../../hooks/useMay';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MissingShipment } from '../MissingShipment';
-import { HeaderAction } from './HeaderAction';
 import { MoreActions } from './MoreActions';
 import { ShipmentActions } from './ShipmentActions';
 import { ShipmentSummary } from './ShipmentSummary';

@@ -13,6 +13,7 @@ import {
 
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
+import { HeaderAction } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
 import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
 import { FlagLine } from '@app/features/flags/components/FlagLine';
@@ -22,7 +23,6 @@ import { size, space } from '@app/theme';
 import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
-import { HeaderAction } from './HeaderAction';
 import { NumberCell } from './NumberCell';
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */

@@ -1,11 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '@app/components/EmptyState';
+import { EmptyState, FetchState } from '@app/components/EmptyState';
 import {
   type ServerList,
   useHasRole,
@@ -26,29 +22,33 @@ interface NoShipmentsProps {
 /** Says why the list is empty, and what to do about it. */
 export function NoShipments({
   list,
-  filter,
-  onShowAll,
+  ...search
 }: NoShipmentsProps): ReactElement {
   const online = useOnline();
   const synced = useRecordsLoaded();
+  return (
+    <FetchState
+      {...list}
+      loadingLabel="Loading shipments"
+      offline={
+        !online &&
+        !synced &&
+        'Your shipments will appear once you have a connection.'
+      }
+      // Without a connection, what the device holds is the answer.
+      problem={online ? list.problem : undefined}
+    >
+      <NoneFound {...search} />
+    </FetchState>
+  );
+}
+
+function NoneFound({
+  filter,
+  onShowAll,
+}: Omit<NoShipmentsProps, 'list'>): ReactElement {
   const onDesk = useWidthClass() === 'desk';
   const mayCreate = useHasRole('operator');
-
-  if (list.loading) return <LoadingState label="Loading shipments" />;
-  if (online && list.problem)
-    return (
-      <ErrorState
-        message={list.problem.detail}
-        onRetry={() => void list.refresh()}
-      />
-    );
-  if (!online && !synced)
-    return (
-      <ErrorState
-        offline
-        message="Your shipments will appear once you have a connection."
-      />
-    );
 
   if (filter.q || filter.status || filter.flagged) {
     const sought = [

@@ -14,6 +14,7 @@ export function PhotoStrip({
 }: Pick<PhotoSummary, 'coverPhotoIds' | 'photoCount'>): ReactElement {
   const styles = useStyles();
   const more = photoCount - COVER_PHOTO_COUNT;
+  const countAt = more > 0 ? COVER_PHOTO_COUNT - 1 : undefined;
   const slots = Array.from(
     { length: COVER_PHOTO_COUNT },
     (_, index) => coverPhotoIds[index],
@@ -26,8 +27,10 @@ export function PhotoStrip({
           key={photoId ?? index}
           style={[styles.slot, !!photoId && styles.filled]}
         >
-          {photoId !== undefined && <PhotoImage photoId={photoId} />}
-          {more > 0 && index === COVER_PHOTO_COUNT - 1 && (
+          {photoId !== undefined && (
+            <PhotoImage photoId={photoId} backdrop={index === countAt} />
+          )}
+          {index === countAt && (
             <View style={[StyleSheet.absoluteFill, styles.more]}>
               <Text variant="callout" strong color="onPhoto" numberOfLines={1}>
                 +{more}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RefObject } from 'react';
+
+import { damageSchema, parseOrRefuse } from '@stowshot/data';
+
+import { useConfirm } from '@app/components/Confirm';
+import type { EditorControls } from '@app/components/Editor';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { useTagItems } from '@app/data';
+import type { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
+import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
+import { useStoreDispatch } from '@app/redux';
+
+import { deletionWarning, type PhotoInShipment } from '../reviewDraft';
+import type { Tagging } from './useTagging';
+
+/** The two ways to finish with a photo. Both leave its editor. */
+export function useSaveOrDelete(
+  place: PhotoInShipment,
+  { draft, review, tools }: Tagging,
+  damage: ReturnType<typeof useDamageDraft>,
+  editor: RefObject<EditorControls | null>,
+): { save: () => Promise<void>; askToDelete: () => void } {
+  const { photo } = place;
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const confirm = useConfirm();
+  const tagItems = useTagItems();
+
+  async function save(): Promise<void> {
+    const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
+    await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
+    if (damage.changed) await dispatch(setDamage(photo.id, mark));
+    if (review.notice) notify(review.notice);
+    navigation.goBack();
+  }
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({
+      title: 'Delete this photo?',
+      message: deletionWarning(place, tagItems),
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!sure) return;
+    await editor.current?.withoutAsking(() => navigation.goBack());
+    await dispatch(deletePhoto(photo.id));
+  }
+
+  return { save, askToDelete: () => void remove().catch(notifyOfError) };
+}
