@@ -24,13 +24,14 @@ export function SplitView({
   const onDesk = useWidthClass() === 'desk';
   const listAlone = !onDesk && main === 'list';
   // Once there, the list is only hidden, so that turning a tablet does not close a sheet that it opened.
-  const [listKept, setListKept] = useState(onDesk || listAlone);
-  if (onDesk && !listKept) setListKept(true);
+  const [hadList, setHadList] = useState(false);
+  const hasList = Boolean(list) && (onDesk || listAlone || hadList);
+  if (hasList !== hadList) setHadList(hasList);
   const beside = onDesk && !listHidden ? styles.list : styles.hidden;
 
   return (
     <View style={styles.split}>
-      {listKept && list && (
+      {hasList && (
         <View
           role="region"
           aria-label="List"
