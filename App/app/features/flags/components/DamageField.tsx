@@ -52,7 +52,7 @@ export function DamageField({
             label="Damage note"
             hint="What is damaged, where, and how badly."
             multiline
-            numberOfLines={2}
+            numberOfLines={4}
             autoFocus={changed}
             value={value.note}
             error={damageSchema.safeParse(value).error?.issues[0]?.message}

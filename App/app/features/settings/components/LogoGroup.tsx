@@ -63,7 +63,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
     <>
       <Group
         label="Logo"
-        footer="A JPEG, PNG, WebP or HEIC. It is saved at once, and appears on new reports and on the pages that links open."
+        footer="A JPEG, PNG, WebP or HEIC. It is saved at once, and appears on new reports and shared links."
       >
         {!!logoId && (
           <Logo
