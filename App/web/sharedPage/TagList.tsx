@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf, type SharedTag } from '@stowshot/data';
+import { countOf, type SharedTag, tagValueError } from '@stowshot/data';
 
 import { Abridged } from './Abridged';
 import { Value } from './Value';
@@ -27,11 +27,13 @@ function Line({ tags }: { tags: Alike }): ReactElement {
           {groupBy('value', tags).map(({ 0: tag, length }) => (
             <div key={tag.value}>
               <Value {...tag} />
-              {!tag.valid && (
-                <strong className="wrong caption"> Invalid</strong>
-              )}
               {length > 1 && (
                 <span className="caption"> on {countOf(length, 'photo')}</span>
+              )}
+              {!tag.valid && (
+                <p className="wrong caption">
+                  {tagValueError(tag.kind, tag.value)}
+                </p>
               )}
             </div>
           ))}
