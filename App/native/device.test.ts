@@ -267,6 +267,15 @@ describe('documents', () => {
     }),
   );
 
+  test('a download that breaks off blames the connection', async () => {
+    downloadFile.mockImplementationOnce(() => ({
+      promise: Promise.reject(new Error('Connection reset')),
+    }));
+    await expect(documents.download(location, 'R1.pdf')).rejects.toThrow(
+      'Cannot reach the server',
+    );
+  });
+
   test('a report is shared under its own name, and downloads leave nothing behind', async () => {
     const onProgress = jest.fn();
     const report = await documents.download(

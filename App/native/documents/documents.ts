@@ -80,7 +80,9 @@ export const documents: Documents = {
         progress: ({ bytesWritten, contentLength }) => {
           if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
         },
-      }).promise;
+      }).promise.catch(() => {
+        throw new ProblemError('unreachable');
+      });
       if (statusCode !== 200)
         throw new ProblemError('unavailable', {
           detail: `The file could not be downloaded. The server answered ${statusCode}.`,
