@@ -33,6 +33,9 @@ import { TabsScreen } from './TabsScreen';
 
 const Stack = createNativeStackNavigator();
 
+/** Leaves the connection to the first screen's own code and data. */
+const HEAD_START_MS = 1000;
+
 type Standing = Pick<User, 'orgId' | 'role'>;
 
 function accessOf(
@@ -105,8 +108,13 @@ export function Navigation(): ReactElement {
 
   const { orgId, role } = user ?? {};
   useEffect(() => {
+    if (!orgId || !role) return;
     // A screen that cannot be fetched says so when it is opened.
-    if (orgId && role) preloadScreens({ orgId, role }).catch(() => {});
+    const timer = setTimeout(
+      () => void preloadScreens({ orgId, role }).catch(() => {}),
+      HEAD_START_MS,
+    );
+    return () => clearTimeout(timer);
   }, [orgId, role]);
 
   function moveFocus(): void {
