@@ -2,6 +2,7 @@ import {
   type Backend,
   type Endpoint,
   endpoints,
+  fillPath,
   ProblemError,
   problemSchema,
   type Reply,
@@ -17,11 +18,7 @@ export function toRequest(
   const fields = Object.entries(
     input as Record<string, string | undefined>,
   ).filter((field): field is [string, string] => field[1] !== undefined);
-  const path = endpoint.path.replace(
-    /:(\w+)/g,
-    (_, name: string) => new Map(fields).get(name) ?? '',
-  );
-  const url = `${serverUrl}/api${path}`;
+  const url = `${serverUrl}/api${fillPath(endpoint.path, input).path}`;
   const method = endpoint.method.toUpperCase();
 
   if (method === 'GET')
