@@ -1,3 +1,5 @@
+import { hasRole } from '@stowshot/data';
+
 import type { AsyncThunk } from '@app/redux';
 
 import { requireOwner, updateOutbox } from './enqueue';
@@ -15,7 +17,8 @@ export function sendAgain(entries: readonly Entry[]): AsyncThunk {
 export function sendOnBehalfOf(colleague: Owner): AsyncThunk {
   return async (dispatch, getState) => {
     const owner = requireOwner(getState());
-    const isAdmin = getState().session.user?.role === 'admin';
+    const { user } = getState().session;
+    const isAdmin = user && hasRole(user, 'admin');
     if (!isAdmin || !sameOrganisation(colleague, owner)) return;
     const theirs = selectAllEntries(getState()).filter(entry =>
       sameOwner(entry.owner, colleague),
