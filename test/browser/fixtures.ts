@@ -42,7 +42,7 @@ const DISABLED_FEATURES = [
   // Every new window would load these two, at half a second of CPU, for an address bar that nobody sees.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
-  // Each test has a profile of its own, so a process started ahead for the last one is wasted.
+  // Each device has a profile of its own, so a process started ahead for the last one is wasted.
   'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, so it repeats those that matter here.
   'AimEnabled',

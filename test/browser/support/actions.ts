@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { button } from './locators';
+import { button, field, password } from './locators';
 
 const HOME = '/shipments';
 
@@ -16,15 +16,15 @@ export function goWithinApp(page: Page, address: string) {
 /** Signs in and goes to an address, from a blank page or from Sign-in. */
 export async function signIn(
   page: Page,
-  { email, password }: { email: string; password: string },
+  account: { email: string; password: string },
   address = HOME,
 ) {
   const isLoaded = page.url() !== 'about:blank';
   if (!isLoaded) await page.goto(address);
-  const emailField = page.getByRole('textbox', { name: 'E-mail address' });
-  await emailField.fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  const emailField = field(page, 'E-mail address');
+  await emailField.fill(account.email);
+  await password(page).fill(account.password);
+  await button(page, 'Sign in').click();
   await expect(emailField).toBeHidden();
   if (!isLoaded || address === HOME) return;
   await expect(page).toHaveURL(HOME);
@@ -72,10 +72,10 @@ export async function pickPhotos(control: Locator, ...photos: Buffer[]) {
 /** On Capture with the camera denied. Until the browser has said so, there is another Gallery button, which then goes. */
 export async function pickWithoutCamera(page: Page, photo: Buffer) {
   await expect(page.getByText('Camera permission is off')).toBeVisible();
-  await pickPhotos(page.getByRole('button', { name: 'Gallery' }), photo);
+  await pickPhotos(button(page, 'Gallery'), photo);
 }
 
 /** Slowly enough not to be the second half of a double tap. */
 export function takeAnotherPhoto(page: Page) {
-  return page.getByRole('button', { name: 'Take photo' }).click({ delay: 300 });
+  return button(page, 'Take photo').click({ delay: 300 });
 }

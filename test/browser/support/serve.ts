@@ -19,7 +19,7 @@ const website = Router()
     response.json(await site.mailbox.nextMailTo(request.params.address));
   })
   .use('/assets', (request, _response, next) => {
-    // Every test downloads the website afresh, and on loopback compressing it only costs time.
+    // Every new device downloads the website afresh, and on loopback compressing it only costs time.
     delete request.headers['accept-encoding'];
     next();
   })
