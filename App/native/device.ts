@@ -11,6 +11,7 @@ import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
+import { power } from './power';
 import { recognition } from './recognition/recognition';
 import { secrets } from './secrets';
 import { windows } from './windows';
@@ -28,6 +29,7 @@ export const device: Device = {
   network,
   photoCache,
   photoFiles,
+  power,
   recognition,
   secrets,
   storage: createAsyncStorage('stowshot'),

@@ -11,6 +11,7 @@ import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
+import { power } from './power';
 import { recognition } from './recognition';
 import { createScreenFocus } from './screenFocus';
 import { watchKeys } from './watchKeys';
@@ -31,6 +32,7 @@ export function createBrowserDevice(): Device {
     network,
     photoCache,
     photoFiles,
+    power,
     recognition,
     storage: createAsyncStorage('stowshot'),
     windows: createBrowserWindows(),

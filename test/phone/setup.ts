@@ -36,6 +36,10 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
   types: {},
 }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

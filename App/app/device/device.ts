@@ -5,6 +5,7 @@ import type { Documents } from './documents';
 import type { Gallery } from './gallery';
 import type { Network } from './network';
 import type { PhotoCache, PhotoFiles } from './pictures';
+import type { Power } from './power';
 import type { Recognition } from './recognition';
 import type { KeyValueStorage, Secrets } from './storage';
 import type { Windows } from './windows';
@@ -23,6 +24,7 @@ export interface Device {
   network: Network;
   photoCache: PhotoCache;
   photoFiles: PhotoFiles;
+  power: Power;
   recognition: Recognition;
   storage: KeyValueStorage;
   windows: Windows;

@@ -5,6 +5,7 @@ export type * from './documents';
 export type * from './gallery';
 export type * from './network';
 export type * from './pictures';
+export type * from './power';
 export type * from './recognition';
 export type * from './storage';
 export type * from './windows';
