@@ -7,9 +7,20 @@ import { blobOf, pictureOf } from './pictures';
 import { RemoteWorker } from './RemoteWorker';
 import type { ThumbMaker } from './thumbs.worker';
 
+/** How an image is stored, since a private Safari window refuses to store a Blob. */
+interface Bytes {
+  bytes: ArrayBuffer;
+  type: string;
+}
+
+/** A Blob is what the first release stored. */
 interface PhotoSchema extends DBSchema {
-  photos: { key: string; value: Blob };
-  thumbs: { key: string; value: Blob };
+  photos: { key: string; value: Bytes | Blob };
+  thumbs: { key: string; value: Bytes | Blob };
+}
+
+async function bytesOf(blob: Blob): Promise<Bytes> {
+  return { bytes: await blob.arrayBuffer(), type: blob.type };
 }
 
 /** A connection for each use, since Safari drops the ones that a sleeping tab holds. */
@@ -29,6 +40,15 @@ async function withDatabase<Result>(
   }
 }
 
+async function read(
+  store: 'photos' | 'thumbs',
+  name: string,
+): Promise<Blob | undefined> {
+  const stored = await withDatabase(database => database.get(store, name));
+  if (!stored || stored instanceof Blob) return stored;
+  return new Blob([stored.bytes], { type: stored.type });
+}
+
 const thumbMaker = new RemoteWorker<ThumbMaker>(
   () =>
     new Worker(new URL('./thumbs.worker.ts', import.meta.url), {
@@ -41,13 +61,13 @@ const shrinking = new Mutex();
 function makeThumb(name: string): Promise<Blob | undefined> {
   return withDatabase(async database => {
     // Another tile of the same photo may have had its turn first.
-    const made = await database.get('thumbs', name);
+    const made = await read('thumbs', name);
     if (made) return made;
-    const photo = await database.get('photos', name);
+    const photo = await read('photos', name);
     if (!photo) return undefined;
     try {
       const thumb = await thumbMaker.call(remote => remote.shrink(photo));
-      await database.put('thumbs', thumb, name);
+      await database.put('thumbs', await bytesOf(thumb), name);
       // The photo may have been uploaded and removed meanwhile.
       if (!(await database.count('photos', name)))
         await database.delete('thumbs', name);
@@ -67,29 +87,29 @@ function release(picture: Picture): void {
 
 export const photoFiles: PhotoFiles = {
   async keep(picture, name) {
-    const blob = await blobOf(picture);
+    const photo = await bytesOf(await blobOf(picture));
     await withDatabase(database => {
       // Strict: done only once the bytes are on disk. A full disk aborts the transaction.
       const { store, done } = database.transaction('photos', 'readwrite', {
         durability: 'strict',
       });
-      return Promise.all([store.put(blob, name), done]);
+      return Promise.all([store.put(photo, name), done]);
     });
     release(picture);
     // Keeps the browser from evicting the queue. Not awaited, because Firefox asks the person.
-    persistence ??= navigator.storage.persist();
+    persistence ??= navigator.storage?.persist();
   },
 
   list: () => withDatabase(database => database.getAllKeys('photos')),
 
   async open(name) {
-    const blob = await withDatabase(database => database.get('photos', name));
+    const blob = await read('photos', name);
     return blob ? pictureOf(blob) : null;
   },
 
   async openThumb(name, unwanted) {
     const blob =
-      (await withDatabase(database => database.get('thumbs', name))) ??
+      (await read('thumbs', name)) ??
       (await shrinking.runExclusive(() => {
         unwanted.throwIfAborted();
         return makeThumb(name);

@@ -6,6 +6,7 @@ import { selectShipments } from '@app/features/records/localShipments';
 import type { AsyncThunk, RootState } from '@app/redux';
 
 import type { Change, Entry, Owner } from './entry';
+import { notSaved } from './notSaved';
 import {
   selectAllEntries,
   selectEntries,
@@ -20,13 +21,6 @@ export function requireOwner(state: RootState): Owner {
   return owner;
 }
 
-export function notSaved(): ProblemError {
-  return new ProblemError('storage_full', {
-    detail:
-      "Not saved: this device's storage is full or cannot be written to. Free some space and try again.",
-  });
-}
-
 /** Changes the outbox and resolves once that is stored. If it cannot be stored, it is undone. */
 export function updateOutbox(update: OutboxUpdate): AsyncThunk {
   return async (dispatch, getState, { device, flushOutbox }) => {
@@ -34,7 +28,7 @@ export function updateOutbox(update: OutboxUpdate): AsyncThunk {
     const action = dispatch(outboxUpdated(update));
     try {
       await flushOutbox();
-    } catch {
+    } catch (error) {
       const ids = [
         ...(update.put ?? []).map(entry => entry.id),
         ...(update.remove ?? []),
@@ -45,7 +39,7 @@ export function updateOutbox(update: OutboxUpdate): AsyncThunk {
           put: ids.flatMap(id => before[id] ?? []),
         }),
       );
-      throw notSaved();
+      throw notSaved(error);
     }
     // Only now, so that a window that is just opening either reads it or hears of it.
     device.windows.channel?.post(action);

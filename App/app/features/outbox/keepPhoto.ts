@@ -3,7 +3,8 @@ import { v7 as newId } from 'uuid';
 import type { Picture } from '@app/device';
 import type { AsyncThunk } from '@app/redux';
 
-import { enqueue, notSaved, requireOwner } from './enqueue';
+import { enqueue, requireOwner } from './enqueue';
+import { notSaved } from './notSaved';
 import { toPhotoFileName } from './photoFileName';
 
 interface Shot {
@@ -26,7 +27,7 @@ export function keepPhoto({ picture, ...place }: Shot): AsyncThunk<string> {
     await device.windows.withLock('photo-files', async () => {
       await device.photoFiles
         .keep(picture, fileName)
-        .catch(() => Promise.reject(notSaved()));
+        .catch((error: unknown) => Promise.reject(notSaved(error)));
       await dispatch(
         enqueue({ kind: 'addPhoto', ...facts, fileName }, {}, takenAt),
       ).catch(async (error: unknown) => {

@@ -1,0 +1,101 @@
+// Chromium, with its storage made to behave as other browsers' does.
+
+import { createHash } from 'node:crypto';
+
+import { plainPicture } from '../support/organisation';
+import {
+  expect,
+  pickWithoutCamera,
+  signIn,
+  testOnNewDevice as test,
+} from './fixtures';
+import { field } from './support/locators';
+import { captureAddress, expectStored } from './support/photos';
+
+const photo = await plainPicture(640, 480).jpeg().toBuffer();
+const sha256 = createHash('sha256').update(photo).digest('hex');
+
+async function addSealPhoto(page, org) {
+  const shipment = await org.draft();
+  await signIn(
+    page,
+    org.operator,
+    captureAddress(shipment, org.stepId('Seal')),
+  );
+  await pickWithoutCamera(page, photo);
+  return shipment;
+}
+
+const LACKS = {
+  'cannot store a Blob, as in a private Safari window': () => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (value instanceof Blob)
+        throw new DOMException('Error preparing Blob data', 'UnknownError');
+      return put.call(this, value, key);
+    };
+  },
+  'has no navigator.storage': () => delete Navigator.prototype.storage,
+};
+
+for (const [lack, takeAway] of Object.entries(LACKS))
+  test(`a photo is saved and sent once by a browser that ${lack}`, async ({
+    page,
+    org,
+  }) => {
+    await page.addInitScript(takeAway);
+    const shipment = await addSealPhoto(page, org);
+
+    await expect(field(page, 'Seal number')).toBeVisible();
+    await expectStored(org, shipment).toMatchObject([{ sha256 }]);
+  });
+
+test('a browser that refuses a photo for a reason of its own is not said to be full', async ({
+  page,
+  org,
+}) => {
+  await page.addInitScript(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (this.name === 'photos')
+        throw new DOMException('An internal error', 'UnknownError');
+      return put.call(this, value, key);
+    };
+  });
+  await addSealPhoto(page, org);
+
+  await expect(page.getByRole('alert')).toContainText('Not saved');
+  await expect(page.getByRole('alert')).not.toContainText(/full|space/);
+});
+
+test('a photo that waits as a Blob is sent, while an older tab holds the database open', async ({
+  page,
+  context,
+  org,
+}) => {
+  await context.route('**/api/photos', route => route.abort());
+  const shipment = await addSealPhoto(page, org);
+  await expect(field(page, 'Seal number')).toBeVisible();
+  await page.close();
+
+  const olderTab = await context.newPage();
+  await olderTab.goto('/shared/none');
+  await olderTab.evaluate(
+    async bytes => {
+      const result = request =>
+        new Promise(done => (request.onsuccess = () => done(request.result)));
+      window.held = await result(indexedDB.open('stowshot-photos', 1));
+      const photos = window.held
+        .transaction('photos', 'readwrite')
+        .objectStore('photos');
+      const [name] = await result(photos.getAllKeys());
+      const blob = new Blob([Uint8Array.from(bytes)], { type: 'image/jpeg' });
+      await result(photos.put(blob, name));
+    },
+    [...photo],
+  );
+  await context.unrouteAll();
+  await (await context.newPage()).goto('/uploads');
+
+  await expectStored(org, shipment).toMatchObject([{ sha256 }]);
+});
