@@ -110,6 +110,8 @@ export function PhotoGrid({
         list.loadingMore ? <LoadingState label="Loading more photos" /> : null
       }
       stickyHeaderIndices={headings}
+      // Android's default would be switched off as the first heading arrives, and that switch crashes the app.
+      removeClippedSubviews={false}
       onEndReached={list.loadMore}
       initialNumToRender={6}
       windowSize={5}
