@@ -138,7 +138,11 @@ export function Navigation(): ReactElement {
       <Stack.Navigator
         // An address opened while signed out is where signing in then leads.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26, any swipe to the right would go back, even one that pans or leafs through photos.
+          fullScreenGestureEnabled: false,
+        }}
         layout={({ state, children }) => (
           <Shell state={state}>{children}</Shell>
         )}

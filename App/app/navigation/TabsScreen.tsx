@@ -52,11 +52,15 @@ export function TabsScreen(): ReactElement {
   );
 }
 
-/** A browser only covers the other tabs, where the keyboard would still reach them. */
+/**
+ * A browser only covers the other tabs, where the keyboard would still reach them. A phone's navigator puts them
+ * away itself: hidden there, a list would be blank while a screen slides over it, and would lose its place.
+ */
 function TabScene({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={useIsFocused() ? styles.fill : styles.hidden}>
+    <View style={hidden ? styles.hidden : styles.fill}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </View>
   );
@@ -73,7 +77,14 @@ function TabBar({
     <View
       role="navigation"
       aria-label="Main"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        },
+      ]}
     >
       <View style={styles.links}>
         <TabLinks

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';
@@ -27,7 +27,7 @@ export function SplitView({
   const [hadList, setHadList] = useState(false);
   const hasList = Boolean(list) && (onDesk || listAlone || hadList);
   if (hasList !== hadList) setHadList(hasList);
-  const beside = onDesk && !listHidden ? styles.list : styles.hidden;
+  const hidden = !listAlone && (!onDesk || listHidden);
 
   return (
     <View style={styles.split}>
@@ -35,7 +35,11 @@ export function SplitView({
         <View
           role="region"
           aria-label="List"
-          style={listAlone ? styles.fill : beside}
+          aria-hidden={hidden}
+          style={[
+            listAlone ? styles.fill : styles.list,
+            hidden && styles.hidden,
+          ]}
         >
           {list}
         </View>
@@ -52,6 +56,15 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRightWidth: size.hairline,
     borderColor: colors.separator,
   },
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    web: { display: 'none' },
+    // What is not displayed loses its size on Android, and its views on iOS.
+    default: {
+      position: 'absolute',
+      height: '100%',
+      opacity: 0,
+      pointerEvents: 'none',
+    },
+  }),
   fill: { flex: 1 },
 }));
