@@ -1,29 +1,32 @@
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Notifier, NotifierWrapper } from 'react-native-notifier';
-
 import {
-  Notice,
-  type PostedNotice,
-  watchNotices,
-} from '@app/components/Notice';
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useRef,
+} from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NotifierRoot } from 'react-native-notifier';
 
-function show({ milliseconds, ...notice }: PostedNotice): void {
-  AccessibilityInfo.announceForAccessibility(notice.message);
-  Notifier.showNotification({
-    Component: Notice,
-    componentProps: notice,
-    duration: milliseconds,
-  });
-}
+import { Notice, watchNotices } from '@app/components/Notice';
 
-/** Slides each notice in from the top, from where it can be swiped away. */
+/** Slides each notice in from the top, from where it can be swiped away. The app has one, and so has each modal. */
 export function NoticeHost({ children }: PropsWithChildren): ReactElement {
-  useEffect(() => watchNotices(show), []);
+  const notifier = useRef<NotifierRoot>(null);
+  useEffect(
+    () =>
+      watchNotices(({ milliseconds, ...notice }) =>
+        notifier.current?.showNotification({
+          Component: Notice,
+          componentProps: notice,
+          duration: milliseconds,
+        }),
+      ),
+    [],
+  );
   return (
     <GestureHandlerRootView>
-      <NotifierWrapper>{children}</NotifierWrapper>
+      {children}
+      <NotifierRoot ref={notifier} omitGlobalMethodsHookup />
     </GestureHandlerRootView>
   );
 }

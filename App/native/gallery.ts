@@ -7,6 +7,12 @@ import type { Gallery, GalleryPick } from '@app/device';
 
 import { discard, pathOf } from './files';
 
+/**
+ * iOS's picker answers while it is still sliding away, and tells nobody when it has gone. A modal under it that
+ * closed during that time would stay on screen for good, empty.
+ */
+const PICKER_LEAVING_MS = 700;
+
 function refusalOf({
   fileName = 'The file',
   fileSize,
@@ -31,6 +37,10 @@ export const gallery: Gallery = {
       throw new ProblemError('unavailable', {
         detail: 'The gallery could not be read. Try again.',
       });
+    if (Platform.OS === 'ios' && assets.length > 0)
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, PICKER_LEAVING_MS),
+      );
 
     const pick: GalleryPick = { pictures: [], refusals: [] };
     for (const { uri, ...file } of assets) {

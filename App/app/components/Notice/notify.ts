@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { duration, type Tone } from '@app/theme';
 import { problemOf } from '@app/utils/problemOf';
 
@@ -13,6 +15,8 @@ const watchers = new Set<(notice: PostedNotice) => void>();
 export function notify(message: string, tone: Tone = 'done'): void {
   const milliseconds = tone === 'wrong' ? duration.longNotice : duration.notice;
   watchers.forEach(show => show({ message, tone, milliseconds }));
+  // This does nothing in a browser, where the notice host is a live region.
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function notifyOfError(error: unknown): void {

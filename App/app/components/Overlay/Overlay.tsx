@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Modal } from '@app/components/Modal';
 import { makeStyles, space } from '@app/theme';
 
 interface OverlayProps {
@@ -20,16 +21,10 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const centered = placement === 'center';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Modal transparent label={label} onClose={onClose}>
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
@@ -37,7 +32,18 @@ export function Overlay({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, styles[placement], { marginTop: top + space.xl }]}
+        // A sheet's own room for the home bar goes behind the keyboard.
+        keyboardVerticalOffset={centered ? 0 : -bottom}
+        style={[
+          styles.stage,
+          styles[placement],
+          {
+            marginTop: top + space.xl,
+            marginRight: right,
+            marginBottom: centered ? bottom + space.xl : 0,
+            marginLeft: left,
+          },
+        ]}
       >
         {children}
       </KeyboardAvoidingView>
@@ -48,10 +54,6 @@ export function Overlay({
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
-  center: {
-    justifyContent: 'center',
-    marginHorizontal: space.xl,
-    marginBottom: space.xl,
-  },
+  center: { justifyContent: 'center', paddingHorizontal: space.xl },
   bottom: { justifyContent: 'flex-end' },
 }));

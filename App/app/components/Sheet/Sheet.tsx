@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConfirmOutlet } from '@app/components/Confirm';
 import { IconButton } from '@app/components/IconButton';
 import { Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
@@ -98,7 +97,6 @@ function OpenSheet({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-      <ConfirmOutlet />
     </Overlay>
   );
 }

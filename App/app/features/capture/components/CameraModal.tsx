@@ -1,7 +1,7 @@
-import { Modal } from 'react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { Modal } from '@app/components/Modal';
 import { Text } from '@app/components/Text';
 
 import { CameraPage, type CameraPageProps } from './CameraPage';
@@ -32,13 +32,7 @@ export function CameraModal({
     </>
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={page.onClose}
-    >
+    <Modal label={title} onClose={page.onClose}>
       <SafeAreaProvider>
         <CameraPage title={titles} {...page} />
       </SafeAreaProvider>

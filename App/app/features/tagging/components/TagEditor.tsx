@@ -26,6 +26,7 @@ import { RetakeCamera } from './RetakeCamera';
 import type { FormItem } from './TagField';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
+import { UndecidedCode } from './UndecidedCode';
 
 /** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
@@ -140,6 +141,8 @@ export function TagEditor({
         <RetakeCamera photo={photo} onRetaken={followRetake} onClose={stop} />
       )}
       {doing === 'move' && <MovePhotoSheet photos={[photo]} onClose={stop} />}
+      {/* Not in the tool bar, which turning the device moves. */}
+      {tools.scanQr && <UndecidedCode {...tools.scanQr} />}
     </Editor>
   );
 }

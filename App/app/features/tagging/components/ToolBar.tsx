@@ -1,14 +1,10 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { toPlainLine } from '@stowshot/data';
-
-import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import type { IconName } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { ToolButton } from '@app/components/ToolButton';
 import { useOnline } from '@app/data';
-import { CameraModal } from '@app/features/capture/components/CameraModal';
 import { ReadingFailure } from '@app/features/reading/components/ReadingFailure';
 import { space } from '@app/theme';
 
@@ -54,26 +50,6 @@ export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
         {toolButton(readText, 'Read text', 'text-recognition')}
         {toolButton(scanQr, 'Scan QR', 'qrcode-scan')}
       </View>
-      {scanQr?.undecided?.length === 0 && (
-        <CameraModal
-          title="Scan QR"
-          hint="No code in the photo. Aim at one."
-          onCode={scanQr.accept}
-          onClose={scanQr.cancel}
-        />
-      )}
-      {!!scanQr?.undecided?.length && (
-        <ChoiceSheet
-          visible
-          title="Which code?"
-          choices={scanQr.undecided.map(code => ({
-            value: code,
-            label: toPlainLine(code),
-          }))}
-          onChoose={scanQr.accept}
-          onClose={scanQr.cancel}
-        />
-      )}
     </View>
   );
 }
