@@ -6,8 +6,9 @@ import {
   useReducer,
   useRef,
   useState,
+  useSyncExternalStore,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraRef,
@@ -25,6 +26,11 @@ import { lensesOf } from './lenses';
 // Android rejects a zoom, torch or focus request that a newer one overtakes, or that finds the camera
 // closed. The library's `zoom` and `torchMode` props would report each of those as a failed camera.
 const overtaken = (): void => undefined;
+
+function watchAppState(onChange: () => void): () => void {
+  const watch = AppState.addEventListener('change', onChange);
+  return () => watch.remove();
+}
 
 export function CameraView({
   ref,
@@ -53,6 +59,14 @@ export function CameraView({
       .catch(overtaken);
   }, [torch, starts]);
 
+  // On Android the library would keep the camera, and its torch, running in a pocket.
+  const inView = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
+  // Stopping the camera drops any shot that it is still taking.
+  const [shotsUnderWay, setShotsUnderWay] = useState(0);
+
   // iOS would write HEIC by default.
   const photos = usePhotoOutput({ containerFormat: 'jpeg' });
   const codes = useBarcodeScannerOutput({
@@ -66,8 +80,13 @@ export function CameraView({
 
   useImperativeHandle(ref, () => ({
     async takePicture() {
-      const { filePath } = await photos.capturePhotoToFile({}, {});
-      return { uri: uriOf(filePath) };
+      setShotsUnderWay(count => count + 1);
+      try {
+        const { filePath } = await photos.capturePhotoToFile({}, {});
+        return { uri: uriOf(filePath) };
+      } finally {
+        setShotsUnderWay(count => count - 1);
+      }
     },
     selectLens(lensId) {
       const next = lenses.find(({ id }) => id === lensId);
@@ -99,7 +118,7 @@ export function CameraView({
       // The preview shows all that the photo will hold.
       resizeMode="contain"
       device={device}
-      isActive={active}
+      isActive={(active && inView) || shotsUnderWay > 0}
       outputs={onCode ? [photos, codes] : [photos]}
       onConfigured={countStart}
       onInterruptionEnded={countStart}

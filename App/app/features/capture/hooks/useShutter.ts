@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
+import { notify } from '@app/components/Notice';
 import { type CameraControls, type Picture, useDevice } from '@app/device';
 
 const BLINK_MS = 120;
@@ -42,6 +43,12 @@ export function useShutter(
     } catch {
       device.vibrate('error');
       setFailed(true);
+      // A phone drops the shot that it is still taking when its camera is closed.
+      if (!controls.current)
+        notify(
+          'The camera closed before the last photo was taken. Take it again.',
+          'wrong',
+        );
     } finally {
       busy.current = false;
     }
