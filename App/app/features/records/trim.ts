@@ -26,8 +26,10 @@ export function trimRecords(): Thunk {
     ]);
     const rank = ({ id }: Shipment): number =>
       inUse.has(id) ? 2 : Number(records.openedIds.includes(id));
+    // Not localeCompare, for which Android's Hermes builds a collator at every call.
     shipments.sort(
-      (a, b) => rank(b) - rank(a) || b.updatedAt.localeCompare(a.updatedAt),
+      (a, b) =>
+        rank(b) - rank(a) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
     );
     const kept = shipments.filter(
       ({ id }, index) => index < MOST_SHIPMENTS || inUse.has(id),
