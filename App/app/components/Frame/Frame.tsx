@@ -43,11 +43,12 @@ export function Frame({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <SafeAreaView
-        edges={aboveTabBar ? ['top', 'left', 'right'] : undefined}
-        style={styles.fill}
-      >
+    <SafeAreaView
+      edges={aboveTabBar ? ['top', 'left', 'right'] : undefined}
+      style={styles.frame}
+    >
+      {/* Inside the safe area, or the room for the home bar would stay empty above the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>{header}</View>
         {scroll ? (
           <Scroller
@@ -66,8 +67,8 @@ export function Frame({
             <View style={[column, styles.actions]}>{footer}</View>
           </View>
         )}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 

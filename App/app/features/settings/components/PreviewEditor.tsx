@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Scroller } from '@app/components/Scroller';
@@ -51,9 +51,9 @@ export function PreviewEditor({
             )}
           </Scroller>
           {sideBySide && (
-            <ScrollView tabIndex={0} style={styles.preview}>
+            <Scroller tabIndex={0} style={styles.preview}>
               {preview}
-            </ScrollView>
+            </Scroller>
           )}
         </View>
       )}
