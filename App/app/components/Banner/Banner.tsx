@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { type Action, Button } from '@app/components/Button';
 import { Icon, type IconName, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { useAlert } from '@app/hooks/useAlert';
 import { radius, size, space, type Tone, useTheme } from '@app/theme';
 
 interface BannerProps {
@@ -28,6 +29,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAlert(tone === 'wrong' && [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'wrong' ? 'alert' : 'status'}

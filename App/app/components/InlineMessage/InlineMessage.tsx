@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconName, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { useAlert } from '@app/hooks/useAlert';
 import { size, space, type Tone } from '@app/theme';
 
 interface InlineMessageProps {
@@ -19,6 +20,7 @@ export function InlineMessage({
   icon = tone === 'muted' ? undefined : TONE_ICONS[tone],
   id,
 }: InlineMessageProps): ReactElement {
+  useAlert(tone === 'wrong' && message);
   return (
     <View style={styles.line}>
       {icon && (

@@ -65,6 +65,7 @@ export function Row({
     <Touchable
       aria-label={accessibilityLabel}
       aria-current={selected ? 'page' : undefined}
+      accessibilityState={{ selected }}
       aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}

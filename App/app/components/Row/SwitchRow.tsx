@@ -20,7 +20,8 @@ export function SwitchRow({
     <View style={rowStyles.row}>
       <RowContent {...label} color={disabled ? 'muted' : undefined} />
       <Switch
-        aria-label={label.label}
+        // A phone's Switch ignores aria-label.
+        accessibilityLabel={label.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -95,7 +95,10 @@ export function TextField({
           aria-required={required}
           aria-invalid={!!error}
           aria-describedby={verdict ? verdictId : undefined}
-          accessibilityHint={verdict?.message}
+          // A phone knows none of the three above.
+          accessibilityHint={[required && 'Required', verdict?.message]
+            .filter(Boolean)
+            .join('. ')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           {...(mono && {

@@ -73,6 +73,7 @@ export const ShipmentCard = memo(function ShipmentCard({
   return (
     <Touchable
       aria-current={selected}
+      accessibilityState={{ selected }}
       onPress={() => onOpen(shipment.id)}
       style={[styles.card, selected && styles.selected]}
     >
