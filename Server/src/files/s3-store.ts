@@ -1,6 +1,8 @@
-import { openAsBlob } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { createReadStream, openAsBlob } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 import { S3mini, S3ServiceError } from 's3mini';
 
@@ -38,6 +40,23 @@ const fetchFromStore: typeof fetch = (url, request) => {
   }).finally(() => clearTimeout(timer));
 };
 
+/** The library names the region in the body that makes a bucket. For us-east-1, AWS wants no body and refuses that one. */
+const fetchWithoutBody: typeof fetch = (url, request) => {
+  const headers = new Headers(request?.headers);
+  headers.delete('Content-Length');
+  return fetchFromStore(url, { ...request, headers, body: null });
+};
+
+/**
+ * A bucket with Object Lock refuses an upload without a checksum, and with one any store refuses a file that was
+ * spoiled on the way. MD5 is the oldest that S3 takes, so the most stores know it.
+ */
+async function checksumHeaderOf(path: string): Promise<Record<string, string>> {
+  const md5 = createHash('md5');
+  await pipeline(createReadStream(path), md5);
+  return { 'Content-MD5': md5.digest('base64') };
+}
+
 /** Gives a failure the code that a disk's would have. The store's HTTP status must not pass for our own. */
 function blameStore(error: Error): never {
   const { message } = error.cause instanceof Error ? error.cause : error;
@@ -58,22 +77,27 @@ export async function openS3Store(
   const { origin, pathname } = new URL(url);
   const [bucket, ...folders] = pathname.split('/').filter(Boolean);
   const prefix = folders.map(name => `${name}/`).join('');
-  const s3 = new S3mini({
-    ...signing,
-    endpoint: `${origin}/${bucket}`,
-    fetch: fetchFromStore,
-  });
+  const config = { ...signing, endpoint: `${origin}/${bucket}` };
+  const s3 = new S3mini({ ...config, fetch: fetchFromStore });
+  const bucketMaker =
+    signing.region === 'us-east-1'
+      ? new S3mini({ ...config, fetch: fetchWithoutBody })
+      : s3;
 
   const hasBucket = (): Promise<boolean> => s3.bucketExists().catch(blameStore);
   async function requireBucket(): Promise<void> {
     if (!(await hasBucket()))
       blameStore(new Error('It refuses the keys, or has no such bucket'));
   }
-  if (!(await hasBucket())) await s3.createBucket().catch(blameStore);
+  if (!(await hasBucket())) await bucketMaker.createBucket().catch(blameStore);
   await requireBucket();
 
   const staging = await openStaging(stagingFolder, async (path, key) => {
-    await s3.putObject(prefix + key, await openAsBlob(path)).catch(blameStore);
+    const file = await openAsBlob(path);
+    const headers = await checksumHeaderOf(path);
+    await s3
+      .putObject(prefix + key, file, undefined, undefined, headers)
+      .catch(blameStore);
     await rm(path);
   });
 

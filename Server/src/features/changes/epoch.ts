@@ -2,11 +2,18 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 
+// From the control file, since Aurora refuses the functions that name the log. A promoted standby has its new
+// timeline only in the recovery fields until its first checkpoint ends and clears them, so they are read first.
+const TIMELINE = sql`greatest(
+  (select min_recovery_end_timeline from pg_control_recovery()),
+  (select timeline_id from pg_control_checkpoint())
+)`;
+
 // Restoring a dump makes the table anew, perhaps in another cluster. Recovering to a point in time, or
-// promoting a standby, starts a new timeline, which leads the name of the log file. Each changes this.
+// promoting a standby, starts a new timeline. Each changes this, and so would any change to the formula.
 const PRESENT_EPOCH = sql<string>`(
   select left(md5(concat_ws(' ',
-    system_identifier, 'changes'::regclass::oid, left(pg_walfile_name(pg_current_wal_lsn()), 8)
+    system_identifier, 'changes'::regclass::oid, lpad(upper(to_hex(${TIMELINE})), 8, '0')
   )), 12) from pg_control_system()
 )`;
 
