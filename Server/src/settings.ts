@@ -84,12 +84,23 @@ export function readSettings(
   throw new SettingError([...new Set(faults)].join('\n'));
 }
 
+/** OpenSSL's words for a certificate whose authority it does not know. */
+const UNKNOWN_AUTHORITY =
+  /self.signed certificate|unable to (verify the first|get (local )?issuer) certificate/;
+
 /** For `catch`: turns a failure at start into one that names the setting behind it. */
-export function blameSetting(name: string): (cause: unknown) => never {
+export function blameSetting(
+  name: string,
+  howToTrust = 'start Node with NODE_EXTRA_CA_CERTS=/path/to/ca.pem',
+): (cause: unknown) => never {
   return cause => {
     const { message, code } = cause as NodeJS.ErrnoException;
-    throw new SettingError(`${name} cannot be used: ${message || code}`, {
-      cause,
-    });
+    const cure = UNKNOWN_AUTHORITY.test(message)
+      ? `. To trust a private certificate authority, ${howToTrust}`
+      : '';
+    throw new SettingError(
+      `${name} cannot be used: ${message || code}${cure}`,
+      { cause },
+    );
   };
 }

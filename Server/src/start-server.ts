@@ -3,7 +3,12 @@ import type { Server } from 'node:http';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { closePool, createDatabase, openPool } from './db/database';
+import {
+  blameDatabaseUrl,
+  closePool,
+  createDatabase,
+  openPool,
+} from './db/database';
 import { migrate } from './db/migrate';
 import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
@@ -68,7 +73,7 @@ async function assemble(
   onClose(() => closePool(sidePool));
 
   const db = createDatabase(pool);
-  await migrate(db).catch(blameSetting('DATABASE_URL'));
+  await migrate(db).catch(blameDatabaseUrl);
   const feedEpoch = await settleEpoch(db);
 
   const printer = createPrinter(files);

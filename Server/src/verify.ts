@@ -1,6 +1,8 @@
 // `npm run verify`. Findings go to standard output, one a line; all else goes to standard error.
 
-import { createDatabase, openPool } from './db/database';
+import { sql } from 'kysely';
+
+import { blameDatabaseUrl, createDatabase, openPool } from './db/database';
 import { openFileStore } from './files/open-file-store';
 import { createLogger } from './logger';
 import { readSettings } from './settings';
@@ -21,6 +23,7 @@ async function verify(): Promise<number> {
   const files = await openFileStore(settings);
   const logger = createLogger('warn', process.stderr);
   const db = createDatabase(openPool(settings.DATABASE_URL, 1, logger));
+  await sql`select`.execute(db).catch(blameDatabaseUrl);
   return db
     .connection()
     .execute(one =>

@@ -4,6 +4,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { blameSetting } from '../settings';
 import type { Tables } from './tables';
 
 /**
@@ -20,7 +21,20 @@ const IDLE_TRANSACTION_LIMIT_MS = 60_000;
 // A new connection takes several times as long as a request, so one is kept from burst to burst.
 const IDLE_CONNECTION_LIMIT_MS = 5 * 60_000;
 // The defaults suit spinning disks and long queries, and ours are short walks along an index.
-const PLANNER = '-c random_page_cost=1.1 -c jit=off';
+const PLANNER = 'set random_page_cost = 1.1; set jit = off';
+
+/** A connection's first query. PgBouncer refuses these settings as start-up parameters. */
+const SET_UP_SESSION = {
+  text: `${PLANNER}; set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_LIMIT_MS}`,
+  // A pooler accepts a login at once, and then holds back the first query until it has a connection.
+  query_timeout: CONNECT_LIMIT_MS,
+};
+
+/** For `catch` on a program's first use of the database. */
+export const blameDatabaseUrl = blameSetting(
+  'DATABASE_URL',
+  'end the address with ?sslmode=verify-full&sslrootcert=/path/to/ca.pem',
+);
 
 export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -38,10 +52,10 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
     max: size,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_LIMIT_MS,
-    options: PLANNER,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_LIMIT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types say void.
+    onConnect: client => client.query(SET_UP_SESSION),
     types,
   })
     .on('error', noteLoss)

@@ -4,7 +4,7 @@ const OUTAGE_CODES =
 
 /** The database driver gives its own errors no code. */
 const OUTAGE_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client .* is not queryable)/;
 
 /** Whether an error says that the database or the file store is out of reach or busy, and not that we have a bug. */
 export function isOutage(error: unknown): boolean {
