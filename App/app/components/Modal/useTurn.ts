@@ -22,10 +22,13 @@ function presentNewest(): void {
   presented(false);
   presented = undefined;
   dismissing = true;
-  setTimeout(() => {
-    dismissing = false;
-    presentNewest();
-  }, DISMISSAL_MS);
+  // The dismissal begins only with the next frame, which a heavy render can put off.
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      dismissing = false;
+      presentNewest();
+    }, DISMISSAL_MS),
+  );
 }
 
 /**
