@@ -1,15 +1,16 @@
-module.exports = {
-  preset: '@react-native/jest-preset',
-  rootDir: '..',
+/** React Native's own JavaScript for one platform. Its Jest preset is not used, since that mocks what the platforms do differently. */
+const projectFor = platform => ({
+  displayName: platform,
+  globals: { __DEV__: true, PHONE_PLATFORM: platform },
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  rootDir: require('node:path').resolve(__dirname, '..'),
   roots: ['App/app', 'App/native', 'test/phone'],
   // Vitest runs every other *.test.ts.
   testMatch: ['**/*.test.tsx', '**/App/native/**/*.test.ts'],
-  // Workers would each translate React Native for themselves.
-  maxWorkers: 1,
-  testTimeout: 120_000,
   cacheDirectory: '<rootDir>/node_modules/.cache/jest',
-  resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: [
+  resolver: require.resolve('./jest.resolver.js'),
+  testEnvironment: '<rootDir>/test/phone/environment.js',
+  setupFilesAfterEnv: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/phone/setup.ts',
   ],
@@ -18,11 +19,21 @@ module.exports = {
   },
   transform: {
     '^.+\\.(js|ts|tsx)$': require.resolve('./jest.transform.js'),
-    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@reduxjs|react-redux|exifreader|immer|uuid)',
+    'node_modules/(?!(@[^/]+/|@)?react-native|@react-navigation|@reduxjs|react-redux|exifreader|immer|uuid)',
     // Two megabytes of plain JavaScript.
     'Renderer/implementations',
+    // Node loads it as it is.
+    'test/phone/environment.js',
   ],
+});
+
+module.exports = {
+  rootDir: '..',
+  projects: ['android', 'ios'].map(projectFor),
+  // Workers would each translate React Native for themselves.
+  maxWorkers: 1,
+  testTimeout: 180_000,
 };

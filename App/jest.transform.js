@@ -1,8 +1,11 @@
-// Metro's Babel preset is slow, so esbuild translates all that it can. Babel is left Flow's types and the app's worklets.
+// Metro's Babel preset is slow, so esbuild translates all that it can. Babel is left Flow's types, the app's worklets
+// and the descriptions of native views.
 const babel = require('@babel/core');
 const esbuild = require('esbuild');
 
 const WORKLETS = /react-native-(reanimated|worklets)|'worklet'/;
+// react-native-get-random-values has a variable named `module`, which only Babel renames.
+const NEEDS_METRO = /codegenNativeComponent<|^let module\b/m;
 const AS_METRO = { configFile: require.resolve('./babel.config.js') };
 const WITHOUT_FLOW = {
   configFile: false,
@@ -15,16 +18,18 @@ const WITHOUT_FLOW = {
   ],
 };
 
-exports.process = (source, filename) => {
+function translate(source, filename) {
   const isOurs = !filename.includes('node_modules');
-  if (isOurs && WORKLETS.test(source))
+  if ((isOurs ? WORKLETS : NEEDS_METRO).test(source))
     return babel.transformSync(source, {
       ...AS_METRO,
       filename,
       sourceMaps: true,
     });
 
-  const plain = source.includes('@flow')
+  const hasFlow =
+    source.includes('@flow') || filename.includes('react-native-blob-util');
+  const plain = hasFlow
     ? babel.transformSync(source, WITHOUT_FLOW).code
     : source;
   return esbuild.transformSync(plain, {
@@ -36,4 +41,13 @@ exports.process = (source, filename) => {
     sourcefile: filename,
     sourcemap: isOurs,
   });
+}
+
+// Jest keeps a cache for each project, and the two platforms share nearly every file.
+const translated = new Map();
+
+exports.process = (source, filename) => {
+  if (translated.get(filename)?.source !== source)
+    translated.set(filename, { source, result: translate(source, filename) });
+  return translated.get(filename).result;
 };

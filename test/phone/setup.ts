@@ -1,16 +1,14 @@
-// Puts a double in place of each library's native half. The app's own code, App/native included, runs as it is.
-import { NativeModules } from 'react-native';
+// Puts a double in place of the phone's native side. React Native, the libraries and the app run as they are.
+import { format } from 'node:util';
 
-import { netInfoModule } from './doubles/connection';
+import { stopApp } from './support/app';
+import { boot } from './system/boot';
+import { eraseDisk } from './system/disk';
+import { clearTimers, resetLifeCycle } from './system/life-cycle';
+import { resetNativeModules } from './system/modules';
+import { resetNetwork } from './system/network';
 
-NativeModules.RNCNetInfo = netInfoModule;
-
-jest.mock('../../App/native/specs/NativeDisk', () =>
-  jest.requireActual('./doubles/disk'),
-);
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('./doubles/file-system'),
-);
+// These libraries hand out C++ objects, not native modules, so their doubles stand in for the whole library.
 jest.mock('react-native-vision-camera', () =>
   jest.requireActual('./doubles/vision-camera'),
 );
@@ -20,38 +18,33 @@ jest.mock('react-native-vision-camera-barcode-scanner', () =>
 jest.mock('react-native-nitro-image', () =>
   jest.requireActual('./doubles/nitro-image'),
 );
-jest.mock('react-native-keychain', () =>
-  jest.requireActual('./doubles/keychain'),
-);
 jest.mock('react-native-vision-camera-ocr-plus', () => ({
   PhotoRecognizer: jest.fn(),
 }));
-jest.mock('react-native-image-picker', () => ({
-  launchImageLibrary: jest.fn(),
-}));
-jest.mock('@react-native-documents/picker', () => ({
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: error => 'code' in error,
-  pick: jest.fn(),
-  saveDocuments: jest.fn(),
-  types: {},
-}));
-jest.mock('@sayem314/react-native-keep-awake', () => ({
-  activateKeepAwake: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
-}));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
-// These libraries bring their own.
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  jest.requireActual('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+boot();
+// Without it, the renderer of React Native Testing Library calls itself deprecated.
+globalThis.IS_REACT_NATIVE_TEST_ENVIRONMENT = true;
+
+// Before its first notice, react-native-notifier draws an empty one of its own, and no setting replaces that.
+const UNAVOIDABLE = /^SafeAreaView has been deprecated/;
+const complaints = [];
+console.warn = console.error = (...words) => complaints.push(format(...words));
+
+// React Native announces every start.
+const { log } = console;
+console.log = (...words) =>
+  /^Running "/.test(format(...words)) || log(...words);
+
+// Every test gets a new phone, and fails on a warning.
+afterEach(async () => {
+  await stopApp();
+  resetLifeCycle();
+  resetNetwork();
+  await eraseDisk();
+  resetNativeModules();
+  expect(complaints.splice(0).filter(text => !UNAVOIDABLE.test(text))).toEqual(
+    [],
+  );
+});
+afterAll(clearTimers);

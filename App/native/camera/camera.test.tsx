@@ -4,7 +4,6 @@ import { createRef } from 'react';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 
-import { erasePhone } from '../../../test/phone/doubles/file-system';
 import {
   cameraDevice,
   hardware,
@@ -48,8 +47,6 @@ async function openCamera(devices, overrides = {}) {
 const expectCamera = state =>
   waitFor(() => expect(hardware.open).toMatchObject(state));
 
-afterAll(erasePhone);
-
 test.each([
   ['an iPhone', [main, ultraWide, iosTriple], 'triple', 1, '0.5× 1× 3×'],
   [
@@ -88,7 +85,7 @@ test('an operator switches lens, pinches, focuses and takes a JPEG', async () =>
   ref.current.focusAt({ x: 10, y: 20 });
   await expectCamera({ zoom: 1, focus: { x: 10, y: 20 } });
 
-  const { uri } = await ref.current.takePicture();
+  const { uri } = await act(() => ref.current.takePicture());
   expect((await sharp(fileURLToPath(uri)).metadata()).format).toBe('jpeg');
 });
 

@@ -1,7 +1,7 @@
 // nitro-image as on Android, on real pixels: it ignores EXIF.
 import sharp from 'sharp';
 
-import { writeTemporaryFile } from './file-system';
+import { writeTemporaryFile } from '../system/disk';
 
 export const undisposedImages = new Set();
 

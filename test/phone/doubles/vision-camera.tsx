@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import sharp from 'sharp';
 
-import { writeTemporaryFile } from './file-system';
+import { writeTemporaryFile } from '../system/disk';
 
 export function cameraDevice(traits = {}) {
   return {
@@ -20,7 +20,13 @@ export function cameraDevice(traits = {}) {
 }
 
 /** What a test sets up, and the state that the app has put the camera in. */
-export const hardware = { devices: [cameraDevice()], open: null, outputs: [] };
+export const hardware = {
+  devices: [cameraDevice()],
+  open: null,
+  outputs: [],
+  /** The JPEG that the lens sees. */
+  scene: undefined,
+};
 
 export const VisionCamera = {
   cameraPermissionStatus: 'authorized',
@@ -33,7 +39,9 @@ export const useCameraDevices = () => hardware.devices;
 export const usePhotoOutput = ({ containerFormat }) => ({
   async capturePhotoToFile() {
     const create = { width: 40, height: 30, channels: 3, background: 'teal' };
-    const bytes = await sharp({ create }).toFormat(containerFormat).toBuffer();
+    const bytes = await sharp(hardware.scene ?? { create })
+      .toFormat(containerFormat)
+      .toBuffer();
     return { filePath: await writeTemporaryFile(bytes) };
   },
 });

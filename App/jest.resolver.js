@@ -1,0 +1,10 @@
+const resolve = require('react-native-reanimated/jest/resolver');
+
+/** Like Metro, takes the source of a package with native views. Their props are generated from the types there. */
+const preferSource = manifest =>
+  manifest.codegenConfig && manifest['react-native']
+    ? { ...manifest, main: manifest['react-native'] }
+    : manifest;
+
+module.exports = (request, options) =>
+  resolve(request, { ...options, packageFilter: preferSource });

@@ -1,0 +1,3 @@
+import { loadImage } from '../system/images';
+
+export default { getSizeWithHeaders: loadImage };

@@ -1,0 +1,8 @@
+import { connectionState } from '../system/network';
+
+export default {
+  configure() {},
+  getCurrentState: async () => connectionState(),
+  addListener() {},
+  removeListeners() {},
+};
