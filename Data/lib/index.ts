@@ -23,6 +23,7 @@ export * from './model/shipment';
 export * from './model/step';
 export * from './model/user';
 export * from './numbers';
+export { lookUp, spellOut } from './open-enum';
 export * from './problems';
 export * from './rules/backoff';
 export * from './rules/checks';

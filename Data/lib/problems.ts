@@ -76,6 +76,13 @@ export const PROBLEMS = {
     503,
     'Cannot reach the server. Check the connection and try again.',
   ),
+  /** Made by a client for a refusal, or a shipment's status, that a later version of the server has added. */
+  app_outdated: final(409, 'Update Stowshot to do this'),
+  /** Made by a client for JSON that lacks what the route promises. */
+  reply_unreadable: passing(
+    502,
+    "The server's reply could not be read. Update Stowshot.",
+  ),
   storage_full: passing(
     507,
     'The server has run out of storage. Tell your administrator.',
@@ -84,13 +91,15 @@ export const PROBLEMS = {
 
 export type ProblemCode = keyof typeof PROBLEMS;
 
+export const PROBLEM_CODES = Object.keys(PROBLEMS) as ProblemCode[];
+
 /** RFC 9457 problem details. */
 export const problemSchema = z
   .object({
     status: z.int(),
     title: z.string(),
     detail: z.string(),
-    code: z.enum(Object.keys(PROBLEMS) as ProblemCode[]),
+    code: z.enum(PROBLEM_CODES),
     /** A message for each field at fault, by its dotted path; for tags, by tag item id; for an import, by row. */
     fields: z.record(z.string(), z.string()).optional(),
     missing: z

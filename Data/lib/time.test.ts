@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
+import { organisationSchema } from './model/organisation';
 import { dayInZone, formatInZone, isTimeZone } from './time';
 
 test.each([
@@ -22,4 +23,46 @@ test.each([
 test('a time zone is a place, not an offset', () => {
   const names = ['Asia/Tokyo', 'UTC', '+01:00', 'Europe/Nowhere', ''];
   expect(names.filter(isTimeZone)).toEqual(['Asia/Tokyo', 'UTC']);
+});
+
+afterEach(() => vi.restoreAllMocks());
+
+/** Data as it runs on a device whose system is older than this zone's name. */
+function withoutZone(unknown: string) {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+    function (locale, options) {
+      if (options.timeZone === unknown) throw new RangeError('Invalid zone');
+      return new DateTimeFormat(locale, options);
+    },
+  );
+  // A copy of its own, since the module remembers each zone's clock.
+  return import(/* @vite-ignore */ `./time.ts?${encodeURIComponent(unknown)}`);
+}
+
+test.each([
+  'America/Ciudad_Juarez',
+  'America/Coyhaique',
+  'Asia/Qostanay',
+  'Europe/Kyiv',
+  'Pacific/Kanton',
+])(
+  'a phone that does not know %s reads its organisation, and shows the same times all year',
+  async timeZone => {
+    const days = Array.from({ length: 366 }, (_, day) =>
+      new Date(Date.UTC(2027, 0, day, 12)).toISOString(),
+    );
+    const times = days.map(day => formatInZone(day, timeZone));
+
+    const old = await withoutZone(timeZone);
+    expect(organisationSchema.shape.timeZone.parse(timeZone)).toBe(timeZone);
+    expect(days.map(day => old.formatInZone(day, timeZone))).toEqual(times);
+  },
+);
+
+test('a phone that knows a zone by no name says that its times are in UTC', async () => {
+  const old = await withoutZone('America/Nuuk');
+  expect(old.formatInZone('2027-01-05T22:59:59Z', 'America/Nuuk')).toBe(
+    '5 Jan 2027, 22:59 UTC',
+  );
 });

@@ -3,33 +3,49 @@ import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
 
-// Building a formatter costs far more than using one, and a grid formats thousands of times.
-const clocks = new Map<string, Intl.DateTimeFormat>();
+/** Zones that were named after Android 8 came out, each with an older name under which the clocks read the same. */
+const OLDER_NAMES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['Asia/Qostanay', 'Asia/Aqtobe'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
 
-function clockOf(timeZone: string): Intl.DateTimeFormat {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-  clocks.set(timeZone, clock);
-  return clock;
+// Building a formatter costs far more than using one, and a grid formats thousands of times.
+const clocks = new Map<string, Intl.DateTimeFormat | undefined>();
+
+/** Undefined if this device knows the zone by no name. */
+function buildClock(zone: string): Intl.DateTimeFormat | undefined {
+  const timeZone = [zone, OLDER_NAMES.get(zone) ?? ''].find(isTimeZone);
+  if (!timeZone) return undefined;
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    second: 'numeric',
+  });
 }
 
-/** Formats an instant, with a dayjs pattern, as a wall clock in that zone shows it. */
+/**
+ * Formats an instant, with a dayjs pattern, as a wall clock in that zone shows it. A device that does not know
+ * the zone gives the time in UTC, and says so.
+ */
 export function formatInZone(
   instant: string,
   timeZone: string,
   pattern = 'D MMM YYYY, HH:mm',
 ): string {
-  const parts = clockOf(timeZone).formatToParts(new Date(instant));
+  if (!clocks.has(timeZone)) clocks.set(timeZone, buildClock(timeZone));
+  const clock = clocks.get(timeZone);
+  if (!clock)
+    return dayjs.utc(instant).format(pattern.replace(/mm(:ss)?/, '$& [UTC]'));
+
+  const parts = clock.formatToParts(new Date(instant));
   const part = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find(candidate => candidate.type === type)?.value);
   const wallClock = Date.UTC(

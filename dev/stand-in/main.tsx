@@ -4,14 +4,12 @@ import type { Device } from '@app/device';
 import { createBrowserDevice } from '../../App/web/createBrowserDevice';
 import { renderPage } from '../../App/web/page/renderPage';
 import { createStandIn } from './backend';
-import { browserNetwork } from './network';
 import { createFakeRecognition } from './recognition';
 import { Switches } from './Switches';
 
 const standIn = createStandIn(image => createImageBitmap(image));
 const device: Device = {
   ...createBrowserDevice(),
-  network: browserNetwork,
   recognition: createFakeRecognition(),
 };
 

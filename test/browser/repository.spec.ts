@@ -90,7 +90,7 @@ testOnNewDevice(
     await context.setOffline(true);
     await search.fill('sl12');
     await expect(
-      page.getByText('Offline. Showing what is on this device.'),
+      page.getByText('You are offline. Showing what is on this device.'),
     ).toBeVisible();
     await search.fill('sl99');
     await expect(

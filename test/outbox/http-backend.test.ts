@@ -163,6 +163,30 @@ test("a proxy's size limit is a refusal, and not tried for ever", async () => {
   expect((await refusalOf(sending)).code).toBe('too_large');
 });
 
+test.each([
+  [409, 'app_outdated'],
+  [429, 'too_often'],
+  [503, 'unavailable'],
+])(
+  "a later server's new problem with status %i counts as %s, in the server's words",
+  async (status, code) => {
+    const problem = { status, code: 'new', title: 'New', detail: 'Not today' };
+    interfere = (_asked, answer) =>
+      answer.writeHead(status).end(JSON.stringify(problem));
+    expect(await refusalOf(backend.call('getMe', {}))).toMatchObject({
+      code,
+      detail: expect.stringContaining('Not today'),
+    });
+  },
+);
+
+test('a reply that cannot be read does not blame the connection', async () => {
+  interfere = (_asked, answer) => answer.end('{"id": 7}');
+  expect((await refusalOf(backend.call('getMe', {}))).detail).toBe(
+    "The server's reply could not be read. Update Stowshot.",
+  );
+});
+
 test('a 403 reaches the screen in plain words', async () => {
   expect((await refusalOf(backend.call('listUsers', {}))).detail).toBe(
     "You don't have permission",

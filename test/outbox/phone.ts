@@ -13,7 +13,7 @@ import { selectMasterSteps } from '@app/features/records/selectors';
 import { startSession } from '@app/features/session/actions';
 import { signedOut } from '@app/features/session/slice';
 import { pullChanges } from '@app/features/sync/pullChanges';
-import { connectionChanged, retryRequested } from '@app/features/sync/slice';
+import { reachFound, retryRequested } from '@app/features/sync/slice';
 import { startSending } from '@app/features/sync/startSending';
 import { openStore } from '@app/redux/openStore';
 
@@ -153,7 +153,7 @@ export async function createPhone(standIn = createStandIn()) {
     },
     setOnline(online: boolean) {
       phone.online = online;
-      phone.dispatch(connectionChanged(online));
+      phone.dispatch(reachFound(online ? 'online' : 'offline'));
     },
     capture: (shipmentId: string, uri: string, step = 'Loading') =>
       phone.dispatch(
@@ -172,8 +172,7 @@ export async function createPhone(standIn = createStandIn()) {
         await setImmediate();
         const state = store.getState();
         const isDue = entry => !state.sync.attempts[entry.id]?.setback;
-        if (state.sync.online && selectFirstInLine(state).some(isDue))
-          quiet = 0;
+        if (phone.online && selectFirstInLine(state).some(isDue)) quiet = 0;
       }
     },
     async reconnect() {

@@ -2,6 +2,7 @@ export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
 export * from './hooks/useBackend';
 export * from './hooks/useImageAttempt';
+export * from './hooks/useOutage';
 export * from './hooks/useOutbox';
 export * from './hooks/usePhotos';
 export * from './hooks/usePicture';

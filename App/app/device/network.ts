@@ -1,4 +1,4 @@
 export interface Network {
-  /** Reports whether our own server can be reached, now and on every change, until the returned function is called. */
-  watch(serverUrl: string, onChange: (online: boolean) => void): () => void;
+  /** Reports whether the device is on a network, now and on every change, until the returned function is called. */
+  watch(onChange: (connected: boolean) => void): () => void;
 }

@@ -15,13 +15,13 @@ export function RestWhileCovered({
 
   const resting = useMemo(() => {
     function subscribe(listener: () => void): () => void {
-      let wasOnline = store.getState().sync.online;
+      let lastReach = store.getState().sync.reach;
       const stopFocus = navigation.addListener('focus', listener);
       const stopChanges = store.subscribe(() => {
-        const { online } = store.getState().sync;
+        const { reach } = store.getState().sync;
         // Reconnecting is what repeats a request that failed.
-        if (navigation.isFocused() || online !== wasOnline) listener();
-        wasOnline = online;
+        if (navigation.isFocused() || reach !== lastReach) listener();
+        lastReach = reach;
       });
       return () => {
         stopFocus();

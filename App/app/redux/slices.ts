@@ -9,6 +9,7 @@ import { captureSlice } from '@app/features/capture/slice';
 import { outboxSlice } from '@app/features/outbox/slice';
 import { RECORD_TABLES, recordsSlice } from '@app/features/records/slice';
 import { sessionSlice } from '@app/features/session/slice';
+import { syncLogSlice } from '@app/features/sync/log';
 import { syncSlice } from '@app/features/sync/slice';
 
 import { serverCache } from './serverCache';
@@ -21,6 +22,7 @@ export const reducers = {
   serverCache: serverCache.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
+  syncLog: syncLogSlice.reducer,
 };
 
 /** The slices that outlive a restart. */
@@ -32,6 +34,7 @@ export const PERSISTED: readonly {
   { name: 'outbox', tables: ['entries'] },
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },
+  { name: 'syncLog', tables: [] },
 ];
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { openEnum } from '../open-enum';
 import { idSchema } from './fields';
 import { masterSchema } from './master';
 import { organisationSchema } from './organisation';
@@ -14,7 +15,7 @@ export const CURSOR_NOW = 'now';
 
 /** A deleted shipment takes its photos and reports with it, whether or not they are listed. */
 const deletionSchema = z.object({
-  kind: z.enum(['shipment', 'photo', 'template']),
+  kind: openEnum(['shipment', 'photo', 'template']),
   id: idSchema,
 });
 export type Deletion = z.infer<typeof deletionSchema>;

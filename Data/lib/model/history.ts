@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
+import { openEnum } from '../open-enum';
 import { idSchema, instantSchema } from './fields';
 import { TAG_KINDS } from './step';
 
-const historyActionSchema = z.enum([
+const HISTORY_ACTIONS = [
   'shipment_created',
   'shipment_imported',
   'shipment_edited',
@@ -26,14 +27,14 @@ const historyActionSchema = z.enum([
   'report_generated',
   'link_created',
   'link_revoked',
-]);
-export type HistoryAction = z.infer<typeof historyActionSchema>;
+] as const;
+export type HistoryAction = (typeof HISTORY_ACTIONS)[number];
 
 const valueChangeSchema = z.object({
   /** The name of a field in the API, or the id of a tag item. */
   field: z.string(),
   label: z.string(),
-  kind: z.enum(TAG_KINDS),
+  kind: openEnum(TAG_KINDS),
   from: z.string().nullable(),
   to: z.string().nullable(),
 });
@@ -48,7 +49,7 @@ export const historyEntrySchema = z
     at: instantSchema,
     by: idSchema,
     byName: z.string(),
-    action: historyActionSchema,
+    action: openEnum(HISTORY_ACTIONS),
     /** What the action names: a step, a shipment's reference, a template or an e-mail address. */
     subject: z.string().nullable(),
     photoId: idSchema.nullable(),

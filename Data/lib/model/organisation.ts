@@ -15,9 +15,12 @@ export const organisationFieldsSchema = z.object({
   ),
 });
 
-export const organisationSchema = organisationFieldsSchema
-  .extend({
+export const organisationSchema = z
+  .object({
     id: idSchema,
+    name: z.string(),
+    qrSplitLength: z.int(),
+    timeZone: z.string(),
     /** New with each upload, and null without a logo. */
     logoId: idSchema.nullable(),
     createdAt: instantSchema,

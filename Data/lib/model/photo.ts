@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { orElse } from '../open-enum';
 import { problemSchema } from '../problems';
 import {
   allDiffer,
@@ -43,7 +44,7 @@ export const photoTagSchema = z
     photoId: idSchema,
     tagItemId: idSchema,
     value: z.string(),
-    source: tagSourceSchema,
+    source: orElse(tagSourceSchema, 'manual'),
     valid: z.boolean(),
   })
   .meta({ id: 'PhotoTag' });
@@ -53,7 +54,7 @@ export const rejectedTagSchema = z
   .object({
     tagItemId: z.string(),
     value: z.string(),
-    code: problemSchema.shape.code,
+    code: orElse(problemSchema.shape.code, 'invalid'),
     reason: z.string(),
   })
   .meta({ id: 'RejectedTag' });
@@ -90,17 +91,20 @@ export const photoSchema = z
     /** As displayed, after EXIF orientation. */
     width: z.int(),
     height: z.int(),
-    origin: photoOriginSchema,
+    origin: orElse(photoOriginSchema, 'unknown'),
     takenBy: idSchema,
     takenAt: instantSchema,
     /** A gallery photo with no time of its own: `takenAt` is when it was picked, and must be shown as that. */
     imported: z.boolean(),
     receivedAt: instantSchema,
     addedAfterSubmission: z.boolean(),
-    uploadState: z.enum(['queued', 'uploading', 'uploaded', 'failed']),
+    uploadState: orElse(
+      z.enum(['queued', 'uploading', 'uploaded', 'failed']),
+      'uploaded',
+    ),
     ocrText: z.string().nullable(),
     tags: z.array(photoTagSchema),
-    damage: damageSchema.nullable(),
+    damage: z.object({ note: z.string() }).nullable(),
     revision: z.int(),
   })
   .meta({ id: 'Photo' });

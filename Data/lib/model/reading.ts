@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { NUMBER_KINDS } from '../numbers';
+import { openEnum } from '../open-enum';
 
 /** A rectangle in the upright photo, in fractions of its width and height. */
 const regionSchema = z.object({
@@ -11,7 +12,7 @@ const regionSchema = z.object({
 });
 
 const findingSchema = z.object({
-  kind: z.enum(NUMBER_KINDS),
+  kind: openEnum(NUMBER_KINDS),
   value: z.string(),
   region: regionSchema,
   /** Quarter turns clockwise, 0 to 3, that make the region's characters stand upright. */

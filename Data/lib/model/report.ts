@@ -23,8 +23,16 @@ export const templateFieldsSchema = z.object({
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
-export const reportTemplateSchema = templateFieldsSchema
-  .extend({ id: idSchema, orgId: idSchema, runOnSubmit: z.boolean() })
+export const reportTemplateSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    name: z.string(),
+    header: z.string(),
+    columns: z.array(idSchema),
+    photosPerRow: z.int(),
+    runOnSubmit: z.boolean(),
+  })
   .meta({ id: 'ReportTemplate' });
 export type ReportTemplate = z.infer<typeof reportTemplateSchema>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { openEnum } from '../open-enum';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
@@ -10,7 +11,7 @@ import { stepSchema, TAG_KINDS } from './step';
 const sharedTagSchema = photoTagSchema
   .pick({ tagItemId: true, value: true, valid: true })
   .extend({
-    kind: z.enum(TAG_KINDS),
+    kind: openEnum(TAG_KINDS),
     label: z.string(),
     /** The title item that it stands under. */
     section: z.string().nullable(),

@@ -8,6 +8,7 @@ import {
   numberError,
   type NumberKind,
 } from '../numbers';
+import { lookUp, openEnum, spellOut } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
@@ -22,6 +23,10 @@ export const STATUS_LABELS: Record<ShipmentStatus, string> = {
   submitted: 'Submitted',
   closed: 'Closed',
 };
+
+export function statusLabel(status: Shipment['status']): string {
+  return lookUp(STATUS_LABELS, status) ?? spellOut(status);
+}
 
 /** A number as it was typed. Left empty, it becomes null. */
 function numberFieldSchema(
@@ -77,8 +82,8 @@ export const shipmentSchema = z
     bookingNo: z.string().nullable(),
     sealNo: z.string().nullable(),
     /** Which of the three a tag filled. They follow the tags; the others are a person's word, and stay. */
-    numbersFromTags: z.array(z.enum(NUMBER_KINDS)),
-    status: shipmentStatusSchema,
+    numbersFromTags: z.array(openEnum(NUMBER_KINDS)),
+    status: openEnum(SHIPMENT_STATUSES),
     /** Null in a draft, which follows the master as it changes. */
     stepSnapshotId: idSchema.nullable(),
     createdBy: idSchema,

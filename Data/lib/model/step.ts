@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { NUMBER_KINDS } from '../numbers';
+import { openEnum } from '../open-enum';
 import {
   allDiffer,
   countSchema,
@@ -18,22 +19,29 @@ export const TAG_KINDS = [
   'qr',
   'check',
 ] as const;
-const tagKindSchema = z.enum(
-  TAG_KINDS,
-  `Kind must be one of ${TAG_KINDS.join(', ')}`,
-);
+export type KnownTagKind = (typeof TAG_KINDS)[number];
+
+const NO_KIND = `Kind must be one of ${TAG_KINDS.join(', ')}`;
+const tagKindSchema = openEnum(TAG_KINDS, NO_KIND);
 export type TagKind = z.infer<typeof tagKindSchema>;
 
-const tagItemSchema = z
-  .object({
-    id: idSchema,
-    kind: tagKindSchema,
-    label: z.string(),
-    required: z.boolean(),
-    order: z.int(),
-  })
+export function isKnownKind(kind: TagKind): kind is KnownTagKind {
+  return TAG_KINDS.some(known => known === kind);
+}
+
+const knownOfItemSchema = z.object({
+  id: idSchema,
+  kind: tagKindSchema,
+  label: z.string(),
+  required: z.boolean(),
+  order: z.int(),
+});
+export type TagItem = z.infer<typeof knownOfItemSchema>;
+
+/** It keeps the settings that this version does not know, so that saving the step does not erase them. */
+const tagItemSchema: z.ZodType<TagItem> = knownOfItemSchema
+  .loose()
   .meta({ id: 'TagItem' });
-export type TagItem = z.infer<typeof tagItemSchema>;
 
 export const stepSchema = z
   .object({
@@ -60,17 +68,37 @@ export const stepSnapshotSchema = z
   .meta({ id: 'StepSnapshot' });
 export type StepSnapshot = z.infer<typeof stepSnapshotSchema>;
 
+const itemFields = {
+  id: idSchema.optional(),
+  kind: tagKindSchema,
+  label: lineSchema('Label', 80),
+  required: z.boolean('Required must be true or false').default(false),
+};
+
 export const tagItemFieldsSchema = z
-  .object({
-    id: idSchema.optional(),
-    kind: tagKindSchema,
-    label: lineSchema('Label', 80),
-    required: z.boolean('Required must be true or false').default(false),
-  })
+  .object({ ...itemFields, kind: tagKindSchema.refine(isKnownKind, NO_KIND) })
   .overwrite(item => ({
     ...item,
     required: item.required && item.kind !== 'title',
   }));
+
+function itemListSchema<Item extends z.ZodType<{ id?: string }>>(
+  item: Item,
+): z.ZodArray<Item> {
+  return z
+    .array(item, 'Items must be a list')
+    .max(
+      LIMITS.itemsPerStep,
+      `A step may have at most ${LIMITS.itemsPerStep} items`,
+    )
+    .refine(
+      items => allDiffer(items.flatMap(({ id }) => id ?? [])),
+      'An item is listed twice',
+    );
+}
+
+/** For an editor, which sends the whole list: kinds and settings that it does not know go back as they came. */
+export const editedItemsSchema = itemListSchema(z.looseObject(itemFields));
 
 export const stepFieldsSchema = z.object({
   name: lineSchema('Step name', 80),
@@ -80,15 +108,6 @@ export const stepFieldsSchema = z.object({
     LIMITS.minPhotosPerStep,
     0,
   ).optional(),
-  items: z
-    .array(tagItemFieldsSchema, 'Items must be a list')
-    .max(
-      LIMITS.itemsPerStep,
-      `A step may have at most ${LIMITS.itemsPerStep} items`,
-    )
-    .refine(
-      items => allDiffer(items.flatMap(item => item.id ?? [])),
-      'An item is listed twice',
-    ),
+  items: itemListSchema(tagItemFieldsSchema),
 });
 export type StepFields = z.infer<typeof stepFieldsSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
@@ -41,7 +42,7 @@ export const userSchema = z
     orgId: idSchema.nullable(),
     displayName: z.string(),
     email: z.string(),
-    role: roleSchema,
+    role: openEnum(ROLES),
     active: z.boolean(),
   })
   .meta({ id: 'User' });
@@ -73,7 +74,7 @@ export const invitationSchema = z
   .object({
     id: idSchema,
     email: z.string(),
-    role: roleSchema,
+    role: openEnum(ROLES),
     createdAt: instantSchema,
     expiresAt: instantSchema,
   })
@@ -87,7 +88,7 @@ export const codeDetailsSchema = z
     hasAccount: z.boolean(),
     /** Null for a sign-up or reset code. */
     invitedTo: z
-      .object({ organisationName: z.string(), role: roleSchema })
+      .object({ organisationName: z.string(), role: openEnum(ROLES) })
       .nullable(),
   })
   .meta({ id: 'CodeDetails' });

@@ -1,7 +1,12 @@
 import type { PhotoTag, TagEdit } from '../model/photo';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { TagItem } from '../model/step';
-import { NUMBER_FIELDS, NUMBER_KINDS, type ShipmentNumbers } from '../numbers';
+import {
+  isNumberKind,
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  type ShipmentNumbers,
+} from '../numbers';
 
 type Tag = Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>;
 type Origins = Pick<Shipment, 'numbersFromTags'>;
@@ -78,7 +83,7 @@ export function asTyped(
   return {
     ...edit,
     numbersFromTags: numbersFromTags.filter(
-      kind => edit[NUMBER_FIELDS[kind]] === undefined,
+      kind => !isNumberKind(kind) || edit[NUMBER_FIELDS[kind]] === undefined,
     ),
   };
 }

@@ -1,5 +1,6 @@
 import type { HistoryAction, HistoryEntry } from '../model/history';
 import { type Person, shownName, type User } from '../model/user';
+import { lookUp, spellOut } from '../open-enum';
 import { hasRole } from './permissions';
 
 const DEEDS: Record<HistoryAction, (subject: string) => string> = {
@@ -34,7 +35,11 @@ export function describeDeed({
   action,
   subject,
 }: Pick<HistoryEntry, 'action' | 'subject'>): string {
-  return DEEDS[action](subject ? `“${subject}”` : '');
+  const describe = lookUp(DEEDS, action);
+  if (describe) return describe(subject ? `“${subject}”` : '');
+  return subject
+    ? `made a change to “${subject}”: ${spellOut(action)}`
+    : `made a change: ${spellOut(action)}`;
 }
 
 /** Leaving does not hide who did what from an admin, who can see removed users anyway. */

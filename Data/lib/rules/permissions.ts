@@ -1,15 +1,16 @@
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { Role, User } from '../model/user';
+import { lookUp } from '../open-enum';
 import { type Problem, problem } from '../problems';
 
 export type Actor = Pick<User, 'id' | 'role'>;
 
 const RANK: Record<Role, number> = { viewer: 0, operator: 1, admin: 2 };
 
-/** An admin may do all that an operator may, and an operator all that a viewer may. */
+/** An admin may do all that an operator may, and an operator all that a viewer may. A role that this version does not know may look. */
 export function hasRole(actor: Pick<Actor, 'role'>, least: Role): boolean {
-  return RANK[actor.role] >= RANK[least];
+  return (lookUp(RANK, actor.role) ?? RANK.viewer) >= RANK[least];
 }
 
 function ownsOrAdministers(actor: Actor, ownerId: string): boolean {
@@ -41,7 +42,9 @@ function refusal(
   allowedIn: Status[],
 ): Problem | null {
   if (!permitted) return problem('forbidden');
-  return allowedIn.includes(status) ? null : problem(WRONG_STATUS[status]);
+  return allowedIn.includes(status)
+    ? null
+    : problem(lookUp(WRONG_STATUS, status) ?? 'app_outdated');
 }
 
 /** Why this person may not do this to the shipment now, or null if they may. */

@@ -1,6 +1,6 @@
 import type { TagItem } from '../model/step';
 import { charactersOf, toPlainLine } from '../text';
-import { KIND_RULES } from './tag-kinds';
+import { rulesOf } from './tag-kinds';
 
 // GS, RS and EOT separate the fields of GS1 and ISO 15434 labels.
 // eslint-disable-next-line no-control-regex
@@ -31,7 +31,7 @@ export function dealParts(
   parts: readonly string[],
   items: readonly TagItem[],
 ): DealtParts {
-  const targets = items.filter(item => KIND_RULES[item.kind].takesCodePart);
+  const targets = items.filter(item => rulesOf(item.kind).takesCodePart);
   const dealt: DealtParts = { values: {}, leftovers: [] };
   parts.forEach((part, position) => {
     const target = targets[position];

@@ -1,10 +1,11 @@
-import type { TagKind } from '../model/step';
+import type { KnownTagKind, TagKind } from '../model/step';
 import {
   groupContainerNumber,
   normaliseNumber,
   numberError,
   type NumberKind,
 } from '../numbers';
+import { lookUp } from '../open-enum';
 import { toPlainLine } from '../text';
 import { CHECK_LABELS, checkResultOf } from './checks';
 
@@ -41,7 +42,7 @@ function shipmentNumber(kind: NumberKind): KindRules {
   };
 }
 
-export const KIND_RULES: Record<TagKind, KindRules> = {
+const KIND_RULES: Record<KnownTagKind, KindRules> = {
   title: TEXT,
   text: { ...TEXT, takesCodePart: true },
   number: {
@@ -70,3 +71,8 @@ export const KIND_RULES: Record<TagKind, KindRules> = {
     },
   },
 };
+
+/** The values of a kind that this version does not know are shown as plain text. */
+export function rulesOf(kind: TagKind): KindRules {
+  return lookUp(KIND_RULES, kind) ?? TEXT;
+}

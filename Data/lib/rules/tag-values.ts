@@ -1,17 +1,27 @@
 import { LIMITS } from '../limits';
+import type { PhotoTag } from '../model/photo';
 import type { TagKind } from '../model/step';
 import { charactersOf, isStorable } from '../text';
-import { KIND_RULES } from './tag-kinds';
+import { rulesOf } from './tag-kinds';
 
 /** The form in which a tag's value is checked and stored. */
 export function normaliseTagValue(kind: TagKind, text: string): string {
-  return KIND_RULES[kind].normalise(text);
+  return rulesOf(kind).normalise(text);
 }
 
 /** Why a value is not valid for its kind, or null. An invalid value is saved, flagged, and does not count for Submit. */
 export function tagValueError(kind: TagKind, text: string): string | null {
   const value = normaliseTagValue(kind, text);
-  return value === '' ? null : KIND_RULES[kind].error(value);
+  return value === '' ? null : rulesOf(kind).error(value);
+}
+
+/** The same for a saved tag. Only the server can judge a kind or a rule that this version does not know. */
+export function savedTagError(
+  kind: TagKind,
+  { value, valid }: Pick<PhotoTag, 'value' | 'valid'>,
+): string | null {
+  if (valid) return null;
+  return tagValueError(kind, value) ?? 'Not valid. Update Stowshot to see why.';
 }
 
 /** Why a normalised value cannot be saved at all, or null. */
@@ -27,9 +37,9 @@ export function tagStorageError(kind: TagKind, value: string): string | null {
 
 /** A stored value as people read it. */
 export function displayTagValue(kind: TagKind, value: string): string {
-  return KIND_RULES[kind].display(value);
+  return rulesOf(kind).display(value);
 }
 
 export function isMonospaced(kind: TagKind): boolean {
-  return KIND_RULES[kind].monospaced;
+  return rulesOf(kind).monospaced;
 }

@@ -12,6 +12,7 @@ import type {
   Step,
   TagKind,
   TemplateFields,
+  User,
   ValueChange,
 } from '@stowshot/data';
 
@@ -48,7 +49,7 @@ export interface OrgTables {
   members: Owned & {
     email: string;
     displayName: string;
-    role: Role;
+    role: User['role'];
     active: Generated<boolean>;
     createdAt: Generated<Instant>;
   };

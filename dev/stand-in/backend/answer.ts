@@ -22,6 +22,7 @@ import type { Handlers, MemberContext } from './handlers';
 import type { World } from './world';
 
 const HANDLERS: Handlers = {
+  checkHealth: () => ({ status: 'ok' }),
   ...accountCalls,
   ...changeCalls,
   ...memberCalls,

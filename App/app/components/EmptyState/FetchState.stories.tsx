@@ -9,7 +9,6 @@ import { FetchState } from './FetchState';
 const meta = {
   component: FetchState,
   args: {
-    offline: false,
     loading: false,
     refresh: fn(),
     children: (
@@ -22,7 +21,16 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Offline: Story = {
-  args: { offline: 'Reports need a connection.' },
+  args: { outage: { title: 'You are offline' } },
+};
+
+export const ServerDown: Story = {
+  args: {
+    outage: {
+      title: 'The server is not answering',
+      retry: { label: 'Retry', onPress: fn() },
+    },
+  },
 };
 
 export const Loading: Story = { args: { loading: true } };

@@ -4,13 +4,16 @@ import { isRetryable, type Problem, type ProblemCode } from '@stowshot/data';
 
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
+import { type Outage, OutageState } from './OutageState';
 
 /** Answers rather than failures: nothing has that id, or nothing could have it. */
 const NOTHING_THERE: ProblemCode[] = ['not_found', 'invalid'];
 
 interface FetchStateProps {
-  /** What having no connection means here, or false while that is not the trouble. */
-  offline: string | false;
+  /** Left out where the screen can do without the server, or says so elsewhere. */
+  outage?: Outage | null;
+  /** What an outage means here. */
+  duringOutage?: string;
   loading: boolean;
   loadingLabel?: string;
   problem?: Problem;
@@ -21,14 +24,15 @@ interface FetchStateProps {
 
 /** Says why there is no answer yet, and offers another try only where one can succeed. */
 export function FetchState({
-  offline,
+  outage,
+  duringOutage = 'This will show once the server can be reached.',
   loading,
   loadingLabel,
   problem,
   refresh,
   children,
 }: FetchStateProps): ReactNode {
-  if (offline) return <ErrorState offline message={offline} />;
+  if (outage) return <OutageState outage={outage} message={duringOutage} />;
   if (loading) return <LoadingState label={loadingLabel} />;
   if (!problem || NOTHING_THERE.includes(problem.code)) return children;
   return (

@@ -13,5 +13,5 @@ export function useHasRole(least: Role): boolean {
 
 /** Whether our server can be reached. */
 export function useOnline(): boolean {
-  return useStoreSelector(state => state.sync.online);
+  return useStoreSelector(state => state.sync.reach === 'online');
 }

@@ -15,6 +15,7 @@ import { pullShipment } from '@app/features/sync/pullShipment';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
+import { usePullProblem } from './useOutage';
 import { useRecordsLoaded } from './useRecords';
 import { useOnline } from './useSession';
 import { useShipmentSteps } from './useShipmentSteps';
@@ -39,6 +40,7 @@ export function useShipment(
   const dispatch = useStoreDispatch();
   const online = useOnline();
   const recordsLoaded = useRecordsLoaded();
+  const pullProblem = usePullProblem();
   const shipment = useStoreSelector(state =>
     selectShipments(state).get(shipmentId),
   );
@@ -66,12 +68,14 @@ export function useShipment(
   }, [dispatch, shipmentId, pull, online, recordsLoaded, isWhole, refresh]);
 
   const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
+  // It is asked for only after the first load, so a failure of that is its own too.
+  const heldUpBy = recordsLoaded ? undefined : pullProblem;
   return {
     shipment,
     photos,
     steps,
-    loading: !shipment && online && !answer,
-    problem: answer?.problem,
+    loading: !shipment && online && !answer && !heldUpBy,
+    problem: answer?.problem ?? heldUpBy,
     refresh,
   };
 }

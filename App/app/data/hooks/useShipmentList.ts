@@ -14,7 +14,6 @@ import { selectDeletedIds } from '@app/features/records/selectors';
 import { pullChanges } from '@app/features/sync/pullChanges';
 import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
-import { problemOf } from '@app/utils/problemOf';
 
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
@@ -75,10 +74,7 @@ export function useShipmentList({
 
   const refreshServer = server.refresh;
   const refresh = useCallback(async () => {
-    await Promise.all([
-      refreshServer(),
-      dispatch(pullChanges()).catch(problemOf),
-    ]);
+    await Promise.all([refreshServer(), dispatch(pullChanges())]);
   }, [dispatch, refreshServer]);
 
   const searching = server.loading || (online && asked !== q);

@@ -15,14 +15,20 @@ import { toRequest } from './toRequest';
 
 /** A request is given up when nothing has moved for this long, so a slow link still gets there. */
 const SILENCE_MS = 60_000;
-const REPORT_SILENCE_MS = 600_000;
+const OTHER_SILENCES_MS: Partial<Record<CallName, number>> = {
+  checkHealth: 15_000,
+  generateReport: 600_000,
+};
 
 function readReply(endpoint: Endpoint, status: number, body: unknown): unknown {
-  if (endpoint.reply) return endpoint.reply.parse(body);
-  // A Wi-Fi login page answers 200 to everything.
-  if (status !== (endpoint.status ?? 204))
-    throw new ProblemError('unreachable');
-  return undefined;
+  // A Wi-Fi login page answers everything with 200 and text.
+  const isOurs = endpoint.reply
+    ? typeof body === 'object'
+    : status === (endpoint.status ?? 204);
+  if (!isOurs) throw new ProblemError('unreachable');
+  const read = endpoint.reply?.safeParse(body);
+  if (read?.error) throw new ProblemError('reply_unreadable');
+  return read?.data;
 }
 
 /** Makes one call, and accepts only a reply of the shape that its route promises. */
@@ -44,7 +50,7 @@ export async function exchange<Name extends CallName>(
     clearTimeout(watchdog);
     watchdog = setTimeout(
       () => abandon.abort(),
-      name === 'generateReport' ? REPORT_SILENCE_MS : SILENCE_MS,
+      OTHER_SILENCES_MS[name] ?? SILENCE_MS,
     );
   };
 

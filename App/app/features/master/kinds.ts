@@ -1,4 +1,10 @@
-import type { TagItem, TagKind } from '@stowshot/data';
+import {
+  type KnownTagKind,
+  lookUp,
+  spellOut,
+  type TagItem,
+  type TagKind,
+} from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 
@@ -10,7 +16,7 @@ interface KindWords {
   usualLabel?: string;
 }
 
-export const KIND_WORDS: Record<TagKind, KindWords> = {
+const KIND_WORDS: Record<KnownTagKind, KindWords> = {
   title: {
     name: 'Title',
     icon: 'format-title',
@@ -58,6 +64,16 @@ export const KIND_WORDS: Record<TagKind, KindWords> = {
       'Pass, Fail or Not applicable, in one tap. A fail flags the shipment, and does not stop Submit.',
   },
 };
+
+export function kindWords(kind: TagKind): KindWords {
+  return (
+    lookUp(KIND_WORDS, kind) ?? {
+      name: spellOut(kind),
+      icon: 'lock-outline',
+      explanation: 'Update Stowshot to change this tag',
+    }
+  );
+}
 
 /** An item's label, or what stands for it until one is typed. */
 export function shownLabel({

@@ -1,15 +1,16 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import type {
-  Changes,
-  Master,
-  Organisation,
-  Person,
-  Photo,
-  ReportTemplate,
-  Shipment,
-  Step,
-  StepSnapshot,
+import {
+  type Changes,
+  lookUp,
+  type Master,
+  type Organisation,
+  type Person,
+  type Photo,
+  type ReportTemplate,
+  type Shipment,
+  type Step,
+  type StepSnapshot,
 } from '@stowshot/data';
 
 import { signedIn, signedOut } from '@app/features/session/slice';
@@ -42,6 +43,12 @@ export const RECORD_TABLES = [
   'photos',
 ] as const;
 
+const TABLES_BY_KIND = {
+  shipment: 'shipments',
+  photo: 'photos',
+  template: 'templates',
+} as const;
+
 export type News = Partial<Omit<Changes, 'nextCursor' | 'hasMore'>> & {
   snapshots?: StepSnapshot[];
 };
@@ -66,8 +73,10 @@ const initialState: RecordsState = {
 
 function take(state: RecordsState, news: News): void {
   for (const { kind, id } of news.deleted ?? []) {
+    const table = lookUp(TABLES_BY_KIND, kind);
+    if (!table) continue;
     state.deletedIds = [id, ...state.deletedIds].slice(0, DELETIONS_KEPT);
-    delete state[`${kind}s`][id];
+    delete state[table][id];
     if (kind !== 'shipment') continue;
     for (const photo of Object.values(state.photos)) {
       if (photo.shipmentId === id) delete state.photos[photo.id];

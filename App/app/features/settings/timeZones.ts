@@ -1,6 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { formatInZone, isTimeZone, zoneLabel } from '@stowshot/data';
+import { formatInZone, zoneLabel } from '@stowshot/data';
 
 export interface Zone {
   name: string;
@@ -32,13 +32,11 @@ export function timeNowIn(name: string): string {
 const plain = (text: string): string =>
   zoneLabel(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
-/** The zones of a country or city. Those too new for this device to tell the time in are left out. */
+/** The zones of a country or city. */
 export function findZones(query: string): Zone[] {
   const words = plain(query).split(/\s+/);
   return ZONES.filter(({ places, aliases }) => {
     const text = plain([places, ...aliases].join(' '));
     return words.every(word => text.includes(word));
-  })
-    .slice(0, MOST_SHOWN)
-    .filter(zone => isTimeZone(zone.name));
+  }).slice(0, MOST_SHOWN);
 }

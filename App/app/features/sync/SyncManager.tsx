@@ -6,22 +6,19 @@ import { useStoreSelector } from '@app/redux';
 import type { AppStore } from '@app/redux/openStore';
 
 import { startPulling, startTellingOfSignOut } from './polling';
-import { connectionChanged } from './slice';
 import { startSending } from './startSending';
+import { watchReach } from './watchReach';
 
 /** Draws nothing. Keeps the device and the server in step for as long as it is mounted. */
 export function SyncManager(): null {
   const store = useStore() as AppStore;
   const { network } = useDevice();
   const { serverUrl, user, ending } = useStoreSelector(state => state.session);
-  const online = useStoreSelector(state => state.sync.online);
+  const online = useStoreSelector(state => state.sync.reach === 'online');
   const memberId = user?.orgId ? user.id : null;
 
   useEffect(() => {
-    if (serverUrl)
-      return network.watch(serverUrl, reachable =>
-        store.dispatch(connectionChanged(reachable)),
-      );
+    if (serverUrl) return watchReach(store, network);
   }, [network, serverUrl, store]);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { retryRequested } from './slice';
 const PULL_EVERY_MS = 4000;
 const SIGN_OUT_EVERY_MS = 10_000;
 
-/** Makes a function that starts the work unless it is under way. A failure needs no notice: the next round tries again. */
+/** Makes a function that starts the work unless it is under way. After a failure, the next round tries again. */
 function roundOf({ dispatch }: AppStore, work: AsyncThunk): () => void {
   let underWay: Promise<unknown> | undefined;
   return () => {

@@ -14,12 +14,16 @@ import { type AsyncThunk, everywhere } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { allPages } from './allPages';
+import { logged } from './log';
 import { fetchPhotos, pullPhotos } from './pullShipment';
+import { pulled, pullFailed, serverDoubted } from './slice';
 
 /** Drafts whose photos and tags are fetched unasked, so that they can be carried on offline. */
 const DRAFTS_PREFETCHED = 20;
 /** A device that is further behind than this catches up sooner by starting afresh. */
 const MOST_FEED_PAGES = 20;
+/** A pull that takes longer may be waiting for a server that has hung. */
+const SLOW_PULL_MS = 10_000;
 
 /** The shipments that were opened lately or have unsent work, with their photos. */
 function fetchInUse(): AsyncThunk<{ shipments: Shipment[]; photos: Photo[] }> {
@@ -102,8 +106,7 @@ function reload(): AsyncThunk {
   };
 }
 
-/** Catches up with what others have changed. */
-export function pullChanges(): AsyncThunk {
+function catchUp(): AsyncThunk {
   return async (dispatch, getState) => {
     try {
       for (let page = 0; page < MOST_FEED_PAGES; page++) {
@@ -120,5 +123,26 @@ export function pullChanges(): AsyncThunk {
       if (problemOf(error).code !== 'cursor_expired') throw error;
     }
     await dispatch(reload());
+  };
+}
+
+/** Catches up with what others have changed. A failure is kept in the store for screens to show, and logged. */
+export function pullChanges(): AsyncThunk {
+  return async (dispatch, getState) => {
+    const userId = getState().session.user?.id;
+    const slow = setTimeout(() => dispatch(serverDoubted()), SLOW_PULL_MS);
+    const problem = await dispatch(catchUp()).then(() => null, problemOf);
+    clearTimeout(slow);
+
+    const { session, sync } = getState();
+    // A sign-out, or an outage that is already known, explains it.
+    if (session.user?.id !== userId || sync.reach !== 'online') return;
+    if (problem) {
+      dispatch(pullFailed(problem));
+      dispatch(logged({ what: 'pullFailed', problem }));
+      return;
+    }
+    dispatch(pulled(new Date().toISOString()));
+    if (sync.pullFailure) dispatch(logged({ what: 'caughtUp' }));
   };
 }

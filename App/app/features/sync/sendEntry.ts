@@ -5,11 +5,21 @@ import { isRetryable, type Problem } from '@stowshot/data';
 import { remainderOf } from '@app/features/outbox/corrections';
 import { updateOutbox } from '@app/features/outbox/enqueue';
 import type { Entry } from '@app/features/outbox/entry';
-import { selectEntries } from '@app/features/outbox/selectors';
-import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
+import {
+  sameOwner,
+  selectEntries,
+  selectOwner,
+} from '@app/features/outbox/selectors';
+import {
+  type AsyncThunk,
+  everywhere,
+  type RootState,
+  type Thunk,
+} from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { deliver } from './deliver';
+import { logged } from './log';
 import { sendFailed, sendProgressed } from './slice';
 
 /** Marks an entry as refused. Tags that were not at fault part from it and stay in line. */
@@ -37,6 +47,19 @@ function unlessCorrected(state: RootState, entries: Entry[]): Entry[] {
     );
     return later.reduce(remainderOf, entry) ?? [];
   });
+}
+
+function logOutcome(
+  { kind, reference, owner }: Entry,
+  what: 'sent' | 'refused' | 'sendFailed',
+  problem: Problem | null,
+): Thunk {
+  return (dispatch, getState) => {
+    // After a sign-out, the log is the next person's.
+    if (!sameOwner(owner, selectOwner(getState()))) return;
+    const fault = problem && { change: kind, problem };
+    dispatch(everywhere(logged({ what, reference, ...fault })));
+  };
 }
 
 /** One attempt at an entry. It ends delivered, set aside for attention, or waiting to be tried again. */
@@ -76,12 +99,13 @@ export function sendEntry(entry: Entry): AsyncThunk {
       await dispatch(
         updateOutbox({ remove: [id], put: unlessCorrected(getState(), left) }),
       );
+      dispatch(logOutcome(entry, refusal ? 'refused' : 'sent', refusal));
     } catch (error) {
+      const problem = problemOf(error);
       dispatch(
-        everywhere(
-          sendFailed({ id, reason: problemOf(error).detail, at: Date.now() }),
-        ),
+        everywhere(sendFailed({ id, reason: problem.detail, at: Date.now() })),
       );
+      dispatch(logOutcome(entry, 'sendFailed', problem));
     }
   };
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { retryDelayMs } from '@stowshot/data';
+import { type Problem, retryDelayMs } from '@stowshot/data';
 
 import { outboxUpdated } from '@app/features/outbox/slice';
 import { signedOut } from '@app/features/session/slice';
@@ -13,15 +13,27 @@ export interface Attempt {
   setback?: { reason: string; retryAt: number };
 }
 
+/** `offline`: the device is on no network. `serverDown`: it is on one, but the server gives no healthy answer. */
+export type Reach = 'online' | 'offline' | 'serverDown';
+
 interface SyncState {
-  online: boolean;
+  reach: Reach;
+  /** Something has failed, or the person has asked, so the server is to be checked. */
+  inDoubt: boolean;
+  /** When the device last caught up with the server. */
+  pulledAt: string | null;
+  /** Present while pulls fail, with how many have in a row. */
+  pullFailure: { problem: Problem; times: number } | null;
   tokenRenewals: number;
   /** By outbox entry id. */
   attempts: Record<string, Attempt>;
 }
 
 const initialState: SyncState = {
-  online: true,
+  reach: 'online',
+  inDoubt: false,
+  pulledAt: null,
+  pullFailure: null,
   tokenRenewals: 0,
   attempts: {},
 };
@@ -35,14 +47,33 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    connectionChanged(state, { payload: online }: PayloadAction<boolean>) {
-      if (online !== state.online) endWaits(state);
-      state.online = online;
+    reachFound(state, { payload: reach }: PayloadAction<Reach>) {
+      if (reach !== state.reach) {
+        endWaits(state);
+        state.pullFailure = null;
+      }
+      state.reach = reach;
+      state.inDoubt = false;
+    },
+    serverDoubted(state) {
+      state.inDoubt = true;
+    },
+    pulled(state, { payload: at }: PayloadAction<string>) {
+      state.pulledAt = at;
+      state.pullFailure = null;
+    },
+    pullFailed(state, { payload: problem }: PayloadAction<Problem>) {
+      const times = (state.pullFailure?.times ?? 0) + 1;
+      state.pullFailure = { problem, times };
+      state.inDoubt = true;
     },
     tokenRenewed(state) {
       state.tokenRenewals += 1;
     },
-    retryRequested: endWaits,
+    retryRequested(state) {
+      endWaits(state);
+      state.inDoubt = true;
+    },
     /** The window that was sending before may have closed in mid-upload. */
     senderStarted(state) {
       state.attempts = {};
@@ -66,6 +97,7 @@ export const syncSlice = createSlice({
         retryAt: payload.at + retryDelayMs(failures),
       };
       state.attempts[payload.id] = { progress: null, failures, setback };
+      state.inDoubt = true;
     },
   },
   extraReducers: builder =>
@@ -77,12 +109,17 @@ export const syncSlice = createSlice({
         }
       })
       .addCase(signedOut, state => {
+        state.pulledAt = null;
+        state.pullFailure = null;
         state.attempts = {};
       }),
 });
 
 export const {
-  connectionChanged,
+  reachFound,
+  serverDoubted,
+  pulled,
+  pullFailed,
   tokenRenewed,
   retryRequested,
   senderStarted,

@@ -44,7 +44,7 @@ function drain(store: AppStore, stop: AbortSignal): Promise<void> {
         return;
       }
       const state = store.getState();
-      if (!state.sync.online) return;
+      if (state.sync.reach !== 'online') return;
 
       let nextDue = Infinity;
       for (const entry of selectFirstInLine(state)) {
@@ -69,9 +69,9 @@ function watchForSilence(store: AppStore, onSilence: () => void): () => void {
   let attemptsWhenDue: unknown;
   const timer = setInterval(() => {
     const state = store.getState();
-    const { online, attempts } = state.sync;
+    const { reach, attempts } = state.sync;
     const isDue =
-      online &&
+      reach === 'online' &&
       selectFirstInLine(state).some(
         ({ id }) => dueTime(attempts[id]) <= Date.now(),
       );

@@ -1,4 +1,9 @@
-import { type Step, taggableItems, type TagItem } from '@stowshot/data';
+import {
+  isKnownKind,
+  type Step,
+  taggableItems,
+  type TagItem,
+} from '@stowshot/data';
 
 import type { LocalPhoto } from '@app/data';
 
@@ -30,5 +35,5 @@ export function takesInput(item: Pick<TagItem, 'kind'>): boolean {
 }
 
 export function takesText(item: Pick<TagItem, 'kind'>): boolean {
-  return takesInput(item) && item.kind !== 'check';
+  return takesInput(item) && isKnownKind(item.kind) && item.kind !== 'check';
 }

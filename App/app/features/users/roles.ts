@@ -1,4 +1,4 @@
-import type { Role } from '@stowshot/data';
+import { lookUp, type Role, spellOut, type User } from '@stowshot/data';
 
 interface RoleWords {
   label: string;
@@ -7,7 +7,7 @@ interface RoleWords {
   welcome: string;
 }
 
-export const ROLE_WORDS: Record<Role, RoleWords> = {
+const ROLE_WORDS: Record<Role, RoleWords> = {
   admin: {
     label: 'Admin',
     detail: 'Does everything, and manages steps, templates and users',
@@ -26,3 +26,14 @@ export const ROLE_WORDS: Record<Role, RoleWords> = {
       'You are invited as a viewer, to search photos and download reports.',
   },
 };
+
+export function roleWords(role: User['role']): RoleWords {
+  const advice = 'Update Stowshot to do all that this role allows';
+  return (
+    lookUp(ROLE_WORDS, role) ?? {
+      label: spellOut(role),
+      detail: advice,
+      welcome: advice,
+    }
+  );
+}

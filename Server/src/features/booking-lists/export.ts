@@ -3,7 +3,7 @@ import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
-  STATUS_LABELS,
+  statusLabel,
   writeCell,
 } from '@stowshot/data';
 
@@ -42,7 +42,7 @@ export async function exportShipments({
       NUMBER_LABELS[kind],
       shipment => text(shipment[NUMBER_FIELDS[kind]]),
     ]),
-    ['Status', ({ status }) => STATUS_LABELS[status]],
+    ['Status', ({ status }) => statusLabel(status)],
     ['Kind of job', ({ masterId }) => masterNames.get(masterId)],
     ['Photos', ({ photoCount }) => photoCount],
     ['Photos of damage', ({ damageCount }) => damageCount],

@@ -1,4 +1,4 @@
-import type { Invitation, Page } from '@stowshot/data';
+import type { Invitation, Page, Role } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
 import { notFound, secondsFromNow } from '../../db/rows';
@@ -35,7 +35,7 @@ export function findOpenInvitation(
 /** Undefined if the id has been used before. */
 export function insertInvitation(
   db: OrgDatabase,
-  fields: Pick<Invitation, 'id' | 'email' | 'role'> & { invitedBy: string },
+  fields: Pick<Invitation, 'id' | 'email'> & { role: Role; invitedBy: string },
 ): Promise<Invitation | undefined> {
   return db
     .insertInto('invitations')

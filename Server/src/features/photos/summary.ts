@@ -5,6 +5,7 @@ import {
   failedChecksOf,
   followTags,
   indexItems,
+  isNumberKind,
   LIMITS,
   NUMBER_FIELDS,
   type Photo,
@@ -33,8 +34,10 @@ export async function numbersAfter(
   change: Pick<TagChange, 'after' | 'edits'> = {},
   steps: readonly Step[] = [],
 ): Promise<Partial<Shipment>> {
-  const heldOne = shipment.numbersFromTags.some(kind =>
-    before.some(tag => tag.value === shipment[NUMBER_FIELDS[kind]]),
+  const heldOne = shipment.numbersFromTags.some(
+    kind =>
+      isNumberKind(kind) &&
+      before.some(tag => tag.value === shipment[NUMBER_FIELDS[kind]]),
   );
   if (!heldOne) return followTags(shipment, change, indexItems(steps));
   const photos = await photosOfShipment(db, shipment.id);

@@ -1,7 +1,6 @@
 import {
   type Page,
   type Person,
-  type Role,
   shownName,
   type User,
   userSchema,
@@ -66,7 +65,7 @@ export async function findPeople(
 export async function admitMember(
   db: OrgDatabase,
   { id, email, displayName }: Newcomer,
-  role: Role,
+  role: User['role'],
 ): Promise<void> {
   await db
     .insertInto('members')

@@ -4,7 +4,7 @@ import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
-  STATUS_LABELS,
+  statusLabel,
 } from '@stowshot/data';
 
 import { nameIn, timeIn } from '../content';
@@ -66,7 +66,7 @@ function identityFacts({ type, content: { shipment } }: Canvas): Fact[] {
       label: 'Status',
       share: 1 / 3,
       value: () => [
-        type.line(STATUS_LABELS[shipment.status], { ...TEXT.fact, colour }),
+        type.line(statusLabel(shipment.status), { ...TEXT.fact, colour }),
       ],
     },
   ];

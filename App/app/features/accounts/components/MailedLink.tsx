@@ -5,7 +5,7 @@ import { type CodeDetails, isRetryable } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { LoadingState } from '@app/components/EmptyState';
-import { useOnline, useServerData, useUser } from '@app/data';
+import { useOutage, useServerData, useUser } from '@app/data';
 
 import { useWayHome } from '../hooks/useWayHome';
 import { AccountFrame } from './AccountFrame';
@@ -27,7 +27,7 @@ export function MailedLink({
 }: MailedLinkProps): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
-  const online = useOnline();
+  const outage = useOutage();
   const links = [useWayHome()];
   const { data, loading, problem, refresh } = useServerData(
     'describeCode',
@@ -48,13 +48,14 @@ export function MailedLink({
       <AccountFrame
         title="Your link could not be checked"
         lead={
-          online
-            ? problem.detail
-            : 'You are offline. It opens as soon as you are connected.'
+          outage
+            ? `${outage.title}. Your link opens as soon as the server can be reached.`
+            : problem.detail
         }
         links={links}
       >
-        {online && (
+        {outage?.retry && <Button large {...outage.retry} />}
+        {!outage && (
           <Button large label="Try again" onPress={() => void refresh()} />
         )}
       </AccountFrame>

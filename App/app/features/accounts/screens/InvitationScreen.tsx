@@ -7,7 +7,7 @@ import { notifyOfError } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
 import { useUser } from '@app/data';
 import { enterOrganisation, startSession } from '@app/features/session/actions';
-import { ROLE_WORDS } from '@app/features/users/roles';
+import { roleWords } from '@app/features/users/roles';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
@@ -35,7 +35,7 @@ function Invitation({ link }: { link: CheckedLink }): ReactElement {
   const page = {
     link,
     title: `Join ${name}`,
-    lead: link.invitedTo ? ROLE_WORDS[link.invitedTo.role].welcome : '',
+    lead: link.invitedTo ? roleWords(link.invitedTo.role).welcome : '',
   };
 
   if (!link.hasAccount) return <NewAccountForm {...page} />;

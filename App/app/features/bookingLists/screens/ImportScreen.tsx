@@ -11,7 +11,7 @@ import { Row } from '@app/components/Row';
 import { TextField } from '@app/components/TextField';
 import { useBackend, useOnline } from '@app/data';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { OutageBanner } from '@app/features/sync/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { Preview } from '../components/Preview';
@@ -52,7 +52,7 @@ export function ImportScreen({
         saveAtBottom
         onSave={importList}
       >
-        <OfflineBanner message="Importing needs a connection." />
+        <OutageBanner message="Importing needs a connection." />
         <Group>
           {file && (
             <Row

@@ -9,7 +9,13 @@ import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import { useBackend, useLocalShipments, useOnline, useToday } from '@app/data';
+import {
+  useBackend,
+  useLocalShipments,
+  useOnline,
+  useOutage,
+  useToday,
+} from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { formatDay } from '@app/utils/days';
 
@@ -23,6 +29,7 @@ export function CloseDayScreen({
   const backend = useBackend();
   const confirm = useConfirm();
   const online = useOnline();
+  const outage = useOutage();
   const local = useLocalShipments();
   const today = useToday();
   const { days, day, chooseDay, list } = useSubmittedDay();
@@ -92,7 +99,8 @@ export function CloseDayScreen({
         <FetchState
           {...list}
           loadingLabel="Loading shipments"
-          offline={!online && 'Closing shipments needs a connection.'}
+          outage={outage}
+          duringOutage="Shipments can be closed once the server can be reached."
         >
           <EmptyState
             icon="lock-outline"

@@ -5,7 +5,7 @@ import { dayInZone, type HistoryEntry, zoneLabel } from '@stowshot/data';
 import { FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { MoreRow } from '@app/components/Row';
-import { type ServerList, useOnline, useTimeZone, useToday } from '@app/data';
+import { type ServerList, useOutage, useTimeZone, useToday } from '@app/data';
 import { dayHeading } from '@app/utils/days';
 
 interface HistoryListProps {
@@ -37,14 +37,15 @@ export function HistoryList({
 }: HistoryListProps): ReactElement {
   const timeZone = useTimeZone();
   const today = useToday();
-  const online = useOnline();
+  const outage = useOutage();
   const days = byDay(list.items, timeZone);
   if (days.length === 0)
     return (
       <FetchState
         {...list}
         loadingLabel="Loading history"
-        offline={!online && 'History is kept on the server. Connect to see it.'}
+        outage={outage}
+        duringOutage="History is kept on the server, and will show once that can be reached."
       >
         {empty}
       </FetchState>

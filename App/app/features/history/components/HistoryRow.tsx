@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { describeDeed, type HistoryEntry } from '@stowshot/data';
+import { describeDeed, type HistoryEntry, lookUp } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
+import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { useFormatTime } from '@app/data';
@@ -25,7 +26,8 @@ export function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
   const time = useFormatTime()(entry.at, 'HH:mm');
-  const [icon, tone] = MARKS[entry.action];
+  const mark = lookUp(MARKS, entry.action);
+  const [icon, tone] = mark ?? ['information-outline', 'muted'];
   // The sentence says as much.
   const changes = entry.changes.filter(({ field }) => field !== 'status');
 
@@ -45,6 +47,12 @@ export function HistoryRow({
             deleted={entry.action.endsWith('_deleted')}
           />
         ))}
+        {!mark && (
+          <InlineMessage
+            tone="waiting"
+            message="Update Stowshot to read this entry in full"
+          />
+        )}
         <Text variant="caption" color="muted">
           {time}
         </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@app/components/Screen';
 import { useOnline, useServerList, useShipment } from '@app/data';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { OutageBanner } from '@app/features/sync/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
@@ -31,7 +31,7 @@ export function ShipmentLinksScreen({
     >
       {shipment ? (
         <>
-          <OfflineBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection." />
+          <OutageBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection." />
           {onServer && <WithheldReport shipmentId={shipmentId} />}
           <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />

@@ -13,7 +13,7 @@ import type { FormItem } from '@app/features/tagging/components/TagField';
 import { takesInput } from '@app/features/tagging/formItems';
 import { space } from '@app/theme';
 
-import { KIND_WORDS } from '../kinds';
+import { kindWords } from '../kinds';
 
 export interface ItemErrors {
   label: string | undefined;
@@ -33,8 +33,8 @@ interface ItemFieldsProps {
 const VALUE_KINDS = TAG_KINDS.filter(kind => takesInput({ kind }));
 
 function withKind(item: FormItem, kind: TagKind): FormItem {
-  const typedOwn = !['', KIND_WORDS[item.kind].usualLabel].includes(item.label);
-  const label = typedOwn ? item.label : (KIND_WORDS[kind].usualLabel ?? '');
+  const typedOwn = !['', kindWords(item.kind).usualLabel].includes(item.label);
+  const label = typedOwn ? item.label : (kindWords(kind).usualLabel ?? '');
   return { ...item, kind, label };
 }
 
@@ -65,7 +65,7 @@ export function ItemFields({
               <Chip
                 key={kind}
                 role="radio"
-                label={KIND_WORDS[kind].name}
+                label={kindWords(kind).name}
                 selected={kind === item.kind}
                 onPress={() => onChange(withKind(item, kind))}
               />
@@ -74,12 +74,12 @@ export function ItemFields({
         )}
         <InlineMessage
           tone={errors.kind ? 'wrong' : 'muted'}
-          message={errors.kind ?? KIND_WORDS[item.kind].explanation}
+          message={errors.kind ?? kindWords(item.kind).explanation}
         />
         {savedKind !== item.kind && (
           <InlineMessage
             tone="waiting"
-            message={`If any photo has a value for this tag, it must stay ${KIND_WORDS[savedKind].name}. Then delete it and add a new one.`}
+            message={`If any photo has a value for this tag, it must stay ${kindWords(savedKind).name}. Then delete it and add a new one.`}
           />
         )}
       </View>

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { v7 as newId } from 'uuid';
 
-import { LIMITS, type TagKind } from '@stowshot/data';
+import { isKnownKind, LIMITS, type TagKind } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -12,7 +12,7 @@ import { useTagItems } from '@app/data';
 import type { FormItem } from '@app/features/tagging/components/TagField';
 import { takesInput } from '@app/features/tagging/formItems';
 
-import { KIND_WORDS, shownLabel } from '../kinds';
+import { kindWords, shownLabel } from '../kinds';
 import { type ItemErrors, ItemFields } from './ItemFields';
 
 interface ItemListProps {
@@ -66,6 +66,25 @@ export function ItemList({
       onChange(items.filter(({ id }) => id !== item.id));
   }
 
+  function renderRow(item: FormItem, index: number): ReactElement {
+    const { icon, name, explanation } = kindWords(item.kind);
+    const label = shownLabel(item);
+    const detail = name + (item.required ? ' · Required' : '');
+    if (!isKnownKind(item.kind))
+      return (
+        <Row icon={icon} label={label} detail={`${detail}\n${explanation}`} />
+      );
+    return (
+      <Row
+        icon={icon}
+        label={label}
+        detail={detail}
+        expanded={isOpen(item, index)}
+        onPress={() => setOpenId(item.id === openId ? null : item.id)}
+      />
+    );
+  }
+
   return (
     <Group
       label="Tags and titles"
@@ -81,18 +100,7 @@ export function ItemList({
           keyOf={item => item.id}
           labelOf={shownLabel}
           onMove={(from, to) => onChange(moved(items, from, to))}
-          renderItem={(item, index) => (
-            <Row
-              icon={KIND_WORDS[item.kind].icon}
-              label={shownLabel(item)}
-              detail={
-                KIND_WORDS[item.kind].name +
-                (item.required ? ' · Required' : '')
-              }
-              expanded={isOpen(item, index)}
-              onPress={() => setOpenId(item.id === openId ? null : item.id)}
-            />
-          )}
+          renderItem={renderRow}
           renderBelow={(item, index) =>
             isOpen(item, index) && (
               <ItemFields

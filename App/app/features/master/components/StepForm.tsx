@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
-import { type Step, stepFieldsSchema } from '@stowshot/data';
+import { editedItemsSchema, type Step, stepFieldsSchema } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -21,6 +21,7 @@ const schema = stepFieldsSchema.extend({
     .string()
     .transform(Number)
     .pipe(stepFieldsSchema.shape.minPhotos.unwrap()),
+  items: editedItemsSchema,
 });
 
 const WHAT_DELETING_DOES =

@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Button } from '@app/components/Button';
 import { DropCue } from '@app/components/DropCue';
 import { InlineMessage } from '@app/components/InlineMessage';
-import { useOnline } from '@app/data';
+import { useOutage } from '@app/data';
 import type { GalleryPick } from '@app/device';
 import { CameraModal } from '@app/features/capture/components/CameraModal';
 import { useGallery } from '@app/features/capture/hooks/useGallery';
@@ -16,7 +16,7 @@ import { ReadingFailure } from './ReadingFailure';
 
 /** The Shipment Editor's way to read its numbers: by camera, from the gallery or from a dropped file. */
 export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
-  const online = useOnline();
+  const outage = useOutage();
   const focused = useIsFocused();
   const [cameraOpen, setCameraOpen] = useState(false);
   const [refusal, setRefusal] = useState<string>();
@@ -28,7 +28,7 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
   }
   const gallery = useGallery({
     several: false,
-    takesDrops: online && focused && !cameraOpen,
+    takesDrops: !outage && focused && !cameraOpen,
     onPick: take,
   });
 
@@ -41,7 +41,7 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
           icon="camera-outline"
           label="Scan from photo"
           busy={scan.busy}
-          disabled={!online}
+          disabled={!!outage}
           onPress={() => setCameraOpen(true)}
           style={styles.main}
         />
@@ -49,16 +49,16 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
           large
           kind="secondary"
           label="Gallery"
-          disabled={!online}
+          disabled={!!outage}
           onPress={gallery.open}
           style={styles.lesser}
         />
         {gallery.hovering && <DropCue message="Drop to read its numbers" />}
       </View>
-      {!online && (
+      {outage && (
         <InlineMessage
           tone="waiting"
-          message="Scanning needs a connection. You can type the numbers."
+          message={`${outage.title}. Scanning must wait, but you can type the numbers.`}
         />
       )}
       {!!refusal && <InlineMessage tone="wrong" message={refusal} />}

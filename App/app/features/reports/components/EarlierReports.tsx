@@ -29,10 +29,10 @@ function NoReports({
   const mayGenerate = useHasRole('operator');
   const hasTemplates = useTemplates().length > 0;
 
-  // Being offline and having no template are both explained further up the screen.
+  // An outage and having no template are both explained further up the screen.
   if (!online) return null;
   return (
-    <FetchState {...reports} loadingLabel="Loading reports" offline={false}>
+    <FetchState {...reports} loadingLabel="Loading reports">
       {(hasTemplates || !mayGenerate) && (
         <EmptyState
           icon="file-document-outline"

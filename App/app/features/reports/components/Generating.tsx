@@ -10,9 +10,9 @@ import {
   type Shipment,
 } from '@stowshot/data';
 
-import { ErrorState } from '@app/components/EmptyState';
+import { ErrorState, OutageState } from '@app/components/EmptyState';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { useBackend, useOnline } from '@app/data';
+import { useBackend, useOutage } from '@app/data';
 import { problemOf } from '@app/utils/problemOf';
 
 import { Underway } from './Underway';
@@ -30,7 +30,7 @@ export function Generating({
   onReady,
 }: GeneratingProps): ReactElement {
   const backend = useBackend();
-  const online = useOnline();
+  const outage = useOutage();
   // One id for every attempt, so that trying again after a lost reply makes no second report.
   const [id] = useState(() => newId());
   const [problem, setProblem] = useState<Problem>();
@@ -65,11 +65,18 @@ export function Generating({
         detail={`${shipment.reference} · ${countOf(shipment.photoCount, 'photo')}`}
       />
     );
+  const again = (): void => setProblem(undefined);
+  if (outage)
+    return (
+      <OutageState
+        outage={{ ...outage, retry: { label: 'Try again', onPress: again } }}
+        message="Reports are made on the server."
+      />
+    );
   return (
     <ErrorState
-      offline={!online}
       message={problem.detail}
-      onRetry={isRetryable(problem) ? () => setProblem(undefined) : undefined}
+      onRetry={isRetryable(problem) ? again : undefined}
     />
   );
 }

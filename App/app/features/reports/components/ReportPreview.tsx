@@ -4,9 +4,10 @@ import {
   EmptyState,
   ErrorState,
   LoadingState,
+  OutageState,
 } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useFormatTime, useOnline, useServerData } from '@app/data';
+import { useFormatTime, useOutage, useServerData } from '@app/data';
 import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
@@ -37,7 +38,7 @@ interface AttemptProps {
 
 function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
   const { PdfView } = useDevice().documents;
-  const online = useOnline();
+  const outage = useOutage();
   const onPhone = useWidthClass() === 'phone';
   const formatTime = useFormatTime();
   const { data: report, problem } = useServerData('getReport', {
@@ -58,9 +59,12 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
       return (
         <PdfView document={document} onError={() => setUnreadable(true)} />
       );
-    if (!online)
+    if (outage)
       return (
-        <ErrorState offline message="Opening a report needs a connection." />
+        <OutageState
+          outage={outage}
+          message="The report will open once the server can be reached."
+        />
       );
     if (problem?.code === 'not_found' || problem?.code === 'invalid')
       return (

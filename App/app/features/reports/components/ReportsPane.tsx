@@ -4,7 +4,7 @@ import type { ReportRun } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
 import { type ServerList, useHasUploads } from '@app/data';
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { OutageBanner } from '@app/features/sync/components/OutageBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 
 import { EarlierReports } from './EarlierReports';
@@ -29,7 +29,7 @@ export function ReportsPane({
       actions={uploads}
       onRefresh={reports.refresh}
     >
-      <OfflineBanner message="Reports need a connection." />
+      <OutageBanner message="Reports need a connection." />
       <GenerateGroup />
       <EarlierReports reports={reports} openReportId={openReportId} />
     </Screen>

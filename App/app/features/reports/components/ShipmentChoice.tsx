@@ -6,7 +6,7 @@ import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { SheetSearch } from '@app/components/Sheet';
-import { useOnline, useShipmentList } from '@app/data';
+import { useOutage, useShipmentList } from '@app/data';
 import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
 
 /** The most recent; the search box reaches the rest. */
@@ -25,7 +25,7 @@ export function ShipmentChoice({
   onChoose: (shipment: Shipment) => void;
 }): ReactElement {
   const [q, setQ] = useState('');
-  const online = useOnline();
+  const outage = useOutage();
   const { items, ...search } = useShipmentList({ q });
 
   function results(): ReactElement {
@@ -53,7 +53,8 @@ export function ShipmentChoice({
       <FetchState
         {...search}
         loadingLabel="Searching"
-        offline={!online && 'Finding more shipments needs a connection.'}
+        outage={outage}
+        duringOutage="Only the shipments on this device were searched."
       >
         <EmptyState
           icon="magnify"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { useServerList, useShipment } from '@app/data';
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { OutageBanner } from '@app/features/sync/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { EarlierReports } from '../components/EarlierReports';
@@ -21,7 +21,7 @@ export function ShipmentReportsScreen({
       subtitle={shipment?.reference}
       onRefresh={reports.refresh}
     >
-      <OfflineBanner message="Reports need a connection." />
+      <OutageBanner message="Reports need a connection." />
       {shipment && <GenerateGroup shipment={shipment} />}
       <EarlierReports reports={reports} ofOneShipment />
     </Screen>

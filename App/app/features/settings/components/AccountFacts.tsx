@@ -6,13 +6,13 @@ import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { useOrganisation } from '@app/data';
 import { useServerChoice } from '@app/features/accounts/hooks/useServerChoice';
-import { ROLE_WORDS } from '@app/features/users/roles';
+import { roleWords } from '@app/features/users/roles';
 
 /** What a person cannot change about their own account. */
 export function AccountFacts({ user }: { user: User }): ReactElement {
   const organisation = useOrganisation();
   const server = useServerChoice();
-  const role = ROLE_WORDS[user.role];
+  const role = roleWords(user.role);
   return (
     <Group label="Account">
       <Row label={user.email} detail="You sign in with this address" />

@@ -77,7 +77,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
                 detail={
                   online
                     ? 'It cannot be shown just now'
-                    : 'It will show once you have a connection'
+                    : 'It will show once the server can be reached'
                 }
               />
             }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { OutageBanner } from '@app/features/sync/components/OutageBanner';
 
 export function OfflineNote(): ReactElement {
-  return <OfflineBanner message="Changing settings needs a connection." />;
+  return <OutageBanner message="Changing settings needs a connection." />;
 }

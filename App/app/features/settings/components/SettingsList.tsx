@@ -22,7 +22,7 @@ import {
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
-import { ROLE_WORDS } from '@app/features/users/roles';
+import { roleWords } from '@app/features/users/roles';
 
 import { SignOutRow } from './SignOutRow';
 
@@ -88,7 +88,7 @@ export function SettingsList({
         <Row
           leading={<Avatar name={user.displayName} />}
           label="Profile"
-          detail={`${user.displayName} · ${ROLE_WORDS[user.role].label}`}
+          detail={`${user.displayName} · ${roleWords(user.role).label}`}
           {...linkTo('Profile')}
         />
       </Group>

@@ -3,28 +3,35 @@ import { type ReactElement, useState } from 'react';
 import { useConfirm } from '@app/components/Confirm';
 import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { useOnline, useOutboxCounts } from '@app/data';
+import { useOutboxCounts, useReach } from '@app/data';
 import { signOut } from '@app/features/session/actions';
 import { useStoreDispatch } from '@app/redux';
 
 import { WaitingWorkSheet } from './WaitingWorkSheet';
 
-const OFFLINE_QUESTION = {
-  title: 'Sign out while offline?',
-  message: 'Nobody can sign in on this device until it is connected again.',
-  confirmLabel: 'Sign out',
+const OUTAGE_TITLES = {
+  offline: 'Sign out while offline?',
+  serverDown: 'Sign out while the server is not answering?',
 };
 
 export function SignOutRow(): ReactElement {
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
-  const online = useOnline();
+  const reach = useReach();
   const { total } = useOutboxCounts();
   const [asking, setAsking] = useState(false);
 
   async function leave(): Promise<void> {
-    if (total > 0) setAsking(true);
-    else if (online || (await confirm(OFFLINE_QUESTION))) dispatch(signOut());
+    if (total > 0) return setAsking(true);
+    const sure =
+      reach === 'online' ||
+      (await confirm({
+        title: OUTAGE_TITLES[reach],
+        message:
+          'Nobody can sign in on this device until it reaches the server again.',
+        confirmLabel: 'Sign out',
+      }));
+    if (sure) dispatch(signOut());
   }
 
   return (

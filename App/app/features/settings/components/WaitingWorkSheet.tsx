@@ -5,7 +5,7 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
-import { useOnline, useOutboxCounts } from '@app/data';
+import { useOutage, useOutboxCounts } from '@app/data';
 import { signOut } from '@app/features/session/actions';
 import { retryRequested } from '@app/features/sync/slice';
 import { describeOutbox } from '@app/features/uploads/describe';
@@ -19,7 +19,7 @@ export function WaitingWorkSheet({
 }): ReactElement {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const online = useOnline();
+  const outage = useOutage();
   const counts = useOutboxCounts();
   const [sending, setSending] = useState(false);
   const allSent = counts.total === 0;
@@ -30,7 +30,7 @@ export function WaitingWorkSheet({
 
   const answers = (
     <>
-      {online && counts.sendable > 0 && (
+      {!outage && counts.sendable > 0 && (
         <Button
           large
           label="Send, then sign out"
@@ -59,9 +59,10 @@ export function WaitingWorkSheet({
     >
       <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it.">
         <Row
-          icon={online ? 'cloud-upload-outline' : 'cloud-off-outline'}
+          icon={outage ? 'cloud-off-outline' : 'cloud-upload-outline'}
           label="Uploads"
-          detail={`${online ? '' : 'Offline, '}${describeOutbox(counts)}`}
+          detail={outage?.title}
+          value={describeOutbox(counts)}
           onPress={() => {
             onClose();
             navigation.navigate('Uploads');

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { type Organisation, PROBLEMS } from '@stowshot/data';
+import type { Organisation } from '@stowshot/data';
 
 import { FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useOnline, useOrganisation, useRecordsLoaded } from '@app/data';
+import {
+  useOrganisation,
+  useOutage,
+  usePullProblem,
+  useRecordsLoaded,
+} from '@app/data';
 
 interface WhenLoadedProps {
   title: string;
@@ -15,11 +20,12 @@ interface WhenLoadedProps {
 export function WhenLoaded({ title, children }: WhenLoadedProps): ReactElement {
   const organisation = useOrganisation();
   const loaded = useRecordsLoaded();
-  const online = useOnline();
+  const outage = useOutage();
+  const problem = usePullProblem();
   if (loaded && organisation) return children(organisation);
   return (
     <Screen title={title}>
-      <FetchState loading offline={!online && PROBLEMS.unreachable.message} />
+      <FetchState outage={outage} loading={!problem} problem={problem} />
     </Screen>
   );
 }

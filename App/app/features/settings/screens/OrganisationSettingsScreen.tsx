@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import {
   type Organisation,
   organisationFieldsSchema,
+  organisationSchema,
   zoneLabel,
 } from '@stowshot/data';
 
@@ -23,7 +24,10 @@ import { useSettingsForm } from '../hooks/useSettingsForm';
 import { timeNowIn } from '../timeZones';
 
 const TITLE = 'Organisation';
-const schema = organisationFieldsSchema.pick({ name: true, timeZone: true });
+// The server judges the zone, since this device may be too old to know it.
+const schema = organisationFieldsSchema
+  .pick({ name: true })
+  .extend({ timeZone: organisationSchema.shape.timeZone });
 
 export function OrganisationSettingsScreen(): ReactElement {
   return (

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
-import { type OpenShipment, useOnline } from '@app/data';
+import { type OpenShipment, useOutage } from '@app/data';
 
 /** Says why a shipment that was asked for cannot be shown. */
 export function MissingShipment(
   lookup: Pick<OpenShipment, 'loading' | 'problem' | 'refresh'>,
 ): ReactElement {
-  const online = useOnline();
+  const outage = useOutage();
   return (
     <FetchState
       {...lookup}
-      offline={
-        !online &&
-        'This is not on the device yet. It will open once you have a connection.'
-      }
+      outage={outage}
+      duringOutage="This is not on the device yet. It will open once the server can be reached."
     >
       <EmptyState
         icon="magnify"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { STATUS_LABELS } from '@stowshot/data';
+import { lookUp, statusLabel } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import type { LocalShipment } from '@app/data';
@@ -19,5 +19,5 @@ export function StatusBadge({
   // Nothing looks submitted until the server holds every photo.
   if (waiting?.submit)
     return <Badge label="Submit waiting" tone="waiting" icon="clock-outline" />;
-  return <Badge label={STATUS_LABELS[status]} {...LOOKS[status]} />;
+  return <Badge label={statusLabel(status)} {...lookUp(LOOKS, status)} />;
 }

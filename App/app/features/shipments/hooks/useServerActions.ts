@@ -4,7 +4,7 @@ import { countOf, type Shipment } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { useBackend, useOnline } from '@app/data';
+import { useBackend, useOutage } from '@app/data';
 import { CLOSING_QUESTION } from '@app/features/closing/closingQuestion';
 
 const ACTIONS = {
@@ -45,13 +45,13 @@ export interface ServerActions {
 export function useServerActions(shipment: Shipment): ServerActions {
   const backend = useBackend();
   const confirm = useConfirm();
-  const online = useOnline();
+  const outage = useOutage();
   const [running, setRunning] = useState<ActionName | null>(null);
 
   async function run(name: ActionName): Promise<boolean> {
     const { call, done, question } = ACTIONS[name];
-    if (!online) {
-      notify(`You need a connection to ${name} a shipment`, 'waiting');
+    if (outage) {
+      notify(`${outage.title}. Nothing was changed.`, 'waiting');
       return false;
     }
     if (question && !(await confirm(question(shipment)))) return false;

@@ -1,7 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '@app/components/Banner';
-import { type ServerList, useOnline } from '@app/data';
+import { type ServerList, useOutage } from '@app/data';
+
+import { BehindBanner } from './BehindBanner';
 
 interface LocalOnlyBannerProps extends Pick<
   ComponentProps<typeof Banner>,
@@ -15,17 +17,18 @@ export function LocalOnlyBanner({
   list,
   style,
 }: LocalOnlyBannerProps): ReactElement | null {
-  const online = useOnline();
-  if (online && !(list.problem && list.items.length > 0)) return null;
+  const outage = useOutage();
+  if (!outage && !(list.problem && list.items.length > 0))
+    return <BehindBanner style={style} />;
   return (
     <Banner
       tone="waiting"
       icon="cloud-off-outline"
-      message={`${online ? 'No answer from the server' : 'Offline'}. Showing what is on this device.`}
+      message={`${outage?.title ?? 'The list could not be fetched'}. Showing what is on this device.`}
       action={
-        online
-          ? { label: 'Try again', onPress: () => void list.refresh() }
-          : undefined
+        outage
+          ? outage.retry
+          : { label: 'Try again', onPress: () => void list.refresh() }
       }
       style={style}
     />

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import {
+  isKnownKind,
   isNumberKind,
+  type KnownTagKind,
   type TagItem,
-  type TagKind,
   tagValueError,
 } from '@stowshot/data';
 
@@ -33,7 +34,10 @@ interface TagFieldProps extends TagRemarks {
 
 const SERIAL = { mono: true, autoCapitalize: 'characters' } as const;
 
-const KEYPADS: Record<Exclude<TagKind, 'check'>, Partial<TextFieldProps>> = {
+const KEYPADS: Record<
+  Exclude<KnownTagKind, 'check'>,
+  Partial<TextFieldProps>
+> = {
   title: {},
   text: {},
   container: SERIAL,
@@ -59,6 +63,17 @@ export function TagField({
     ? numberVerdict(kind, value, !typing)
     : { error: tagValueError(kind, value) };
 
+  if (!isKnownKind(kind)) {
+    return (
+      <TextField
+        readOnly
+        label={label}
+        required={required}
+        value={value}
+        warning="Update Stowshot to fill in this tag"
+      />
+    );
+  }
   if (kind === 'check') {
     return (
       <CheckField

@@ -5,7 +5,7 @@ import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
 import { space } from '@app/theme';
 
-import { takesInput } from '../formItems';
+import { takesInput, takesText } from '../formItems';
 import type { Spotlight } from '../hooks/useSpotlight';
 import { type FormItem, TagField, type TagRemarks } from './TagField';
 
@@ -50,9 +50,9 @@ export function TagForm({
   const inputs = useRef<Record<string, TextInput | null>>({});
   const allFields = items.filter(takesInput);
 
-  /** A check takes no typing, so before one Enter only puts the keyboard away. */
-  const moveTo = ({ id, kind }: FormItem): (() => void) | undefined =>
-    kind === 'check' ? undefined : () => inputs.current[id]?.focus();
+  /** Before a tag that takes no typing, Enter only puts the keyboard away. */
+  const moveTo = (item: FormItem): (() => void) | undefined =>
+    takesText(item) ? () => inputs.current[item.id]?.focus() : undefined;
 
   function renderField(item: FormItem): ReactElement {
     const next = allFields[allFields.indexOf(item) + 1];

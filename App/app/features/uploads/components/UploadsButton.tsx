@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { useOnline, useOutboxCounts } from '@app/data';
+import { useOutboxCounts, usePullProblem, useReach } from '@app/data';
 import {
   makeStyles,
   radius,
@@ -17,12 +17,19 @@ import {
 import { describeOutbox } from '../describe';
 import { useLeftByOthers } from '../hooks/useLeftByOthers';
 
+const REACH_WORDS = {
+  online: '',
+  offline: 'offline, ',
+  serverDown: 'server not answering, ',
+};
+
 /** The waiting count. It leads to Uploads. */
 export function UploadsButton(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const online = useOnline();
+  const reach = useReach();
+  const pullProblem = usePullProblem();
   const counts = useOutboxCounts();
   const left = useLeftByOthers();
   const count =
@@ -34,13 +41,14 @@ export function UploadsButton(): ReactElement {
   };
   if (counts.total > 0)
     look = { icon: 'cloud-upload-outline', tone: 'waiting' };
-  if (!online) look = { icon: 'cloud-off-outline', tone: 'waiting' };
+  if (pullProblem) look = { icon: 'alert-outline', tone: 'waiting' };
+  if (reach !== 'online') look = { icon: 'cloud-off-outline', tone: 'waiting' };
   if (left) look = { icon: 'account-clock-outline', tone: 'waiting' };
   if (counts.needAttention > 0) look = { icon: 'alert-circle', tone: 'wrong' };
 
   return (
     <Touchable
-      aria-label={`Uploads: ${online ? '' : 'offline, '}${left?.words ?? describeOutbox(counts)}`}
+      aria-label={`Uploads: ${REACH_WORDS[reach]}${left?.words ?? describeOutbox(counts)}`}
       onPress={() => navigation.navigate('Uploads')}
       style={[
         styles.button,

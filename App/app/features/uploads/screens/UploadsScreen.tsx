@@ -5,9 +5,9 @@ import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Screen } from '@app/components/Screen';
-import { useOnline, useOutboxCounts } from '@app/data';
+import { useOutage, useOutboxCounts } from '@app/data';
 import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
-import { OfflineBanner } from '@app/features/sync/components/OfflineBanner';
+import { BehindBanner } from '@app/features/sync/components/BehindBanner';
 import { retryRequested } from '@app/features/sync/slice';
 import {
   everywhere,
@@ -18,6 +18,7 @@ import {
 
 import { AttentionCard } from '../components/AttentionCard';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
+import { SyncLog } from '../components/SyncLog';
 import { WaitingRow } from '../components/WaitingRow';
 import { describeOutbox } from '../describe';
 import { useLeftByOthers } from '../hooks/useLeftByOthers';
@@ -33,7 +34,7 @@ const selectSetback = (state: RootState): string | undefined =>
 
 export function UploadsScreen(): ReactElement {
   const dispatch = useStoreDispatch();
-  const online = useOnline();
+  const outage = useOutage();
   const counts = useOutboxCounts();
   const left = useLeftByOthers();
   const entries = useStoreSelector(selectEntries);
@@ -49,19 +50,28 @@ export function UploadsScreen(): ReactElement {
       subtitle={counts.total > 0 ? describeOutbox(counts) : left?.words}
       textOnly
       footer={
-        online &&
-        !!setback && (
+        !!(outage ? outage.retry : setback) && (
           <Button
             large
             icon="refresh"
             label="Retry"
+            busy={outage?.retry?.busy}
             onPress={() => dispatch(everywhere(retryRequested()))}
           />
         )
       }
     >
-      <OfflineBanner message="Carry on working: everything is kept on this device, and is sent when the connection returns." />
-      {online && !!setback && (
+      {outage && (
+        <Banner
+          inset
+          tone="waiting"
+          icon="cloud-off-outline"
+          title={outage.title}
+          message="Carry on working: everything is kept on this device, and is sent as soon as the server can be reached."
+        />
+      )}
+      <BehindBanner inset action={undefined} />
+      {!outage && !!setback && (
         <Banner
           inset
           tone="waiting"
@@ -116,6 +126,7 @@ export function UploadsScreen(): ReactElement {
           message={CONFIRMED}
         />
       )}
+      <SyncLog />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useFormatTime, useOnline } from '@app/data';
 
-import { ROLE_WORDS } from '../roles';
+import { roleWords } from '../roles';
 
 /** An invitation that is not yet accepted, and the sheet of what can be done about it. */
 export function InvitationRow({
@@ -37,7 +37,7 @@ export function InvitationRow({
       <Row
         leading={<Avatar name={email} tone={expired ? 'wrong' : 'waiting'} />}
         label={email}
-        detail={`${ROLE_WORDS[role].label} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`}
+        detail={`${roleWords(role).label} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`}
         onPress={online ? () => setOpen(true) : undefined}
       />
       <Sheet visible={open} title={email} onClose={() => setOpen(false)}>

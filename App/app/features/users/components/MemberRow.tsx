@@ -10,7 +10,7 @@ import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
 
-import { ROLE_WORDS } from '../roles';
+import { roleWords } from '../roles';
 import { RoleChoice } from './RoleChoice';
 
 const STEP_DOWN = {
@@ -73,7 +73,7 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
           <Avatar name={displayName} tone={active ? 'accent' : 'muted'} />
         }
         label={isMe ? `${displayName} (you)` : displayName}
-        detail={`${ROLE_WORDS[member.role].label} · ${email}`}
+        detail={`${roleWords(member.role).label} · ${email}`}
         onPress={online ? () => setOpen(true) : undefined}
       />
       <Sheet visible={open} title={displayName} onClose={() => setOpen(false)}>

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Role, ROLES } from '@stowshot/data';
+import { type Role, ROLES, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
 
-import { ROLE_WORDS } from '../roles';
+import { roleWords } from '../roles';
 
 interface RoleChoiceProps {
-  value: Role;
+  value: User['role'];
   onChange: (role: Role) => void;
   /** Why no other role can be chosen. */
   lockedBecause?: string;
@@ -26,8 +26,8 @@ export function RoleChoice({
         {ROLES.map(role => (
           <ChoiceRow
             key={role}
-            label={ROLE_WORDS[role].label}
-            detail={ROLE_WORDS[role].detail}
+            label={roleWords(role).label}
+            detail={roleWords(role).detail}
             selected={role === value}
             disabled={role !== value && !!lockedBecause}
             onPress={() => role !== value && onChange(role)}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@app/components/Button';
 import { FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useOnline } from '@app/data';
+import { useOnline, useOutage } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -16,6 +16,7 @@ export function UsersScreen({
   navigation,
 }: ScreenProps<'Users'>): ReactElement {
   const online = useOnline();
+  const outage = useOutage();
   const onDesk = useWidthClass() === 'desk';
   const { loading, problem, refresh, ...lists } = useMembership();
   const [query, setQuery] = useState('');
@@ -45,7 +46,8 @@ export function UsersScreen({
           loading={loading}
           problem={problem}
           refresh={refresh}
-          offline={!online && !!problem && 'Managing users needs a connection.'}
+          outage={problem && outage}
+          duringOutage="Users can be managed once the server can be reached."
         >
           <OfflineNote />
           <MemberGroups {...lists} query={query} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
-import { type ServerList, useHasRole, useOnline } from '@app/data';
+import { type ServerList, useHasRole, useOutage } from '@app/data';
 
 interface NoPhotosProps {
   list: ServerList<unknown>;
@@ -13,7 +13,7 @@ interface NoPhotosProps {
 /** Why the grid is empty, and what to do about it. */
 export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
   const navigation = useNavigation();
-  const online = useOnline();
+  const outage = useOutage();
   const takesPhotos = useHasRole('operator');
   const openShipments = {
     label: 'Go to Shipments',
@@ -24,9 +24,11 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
     <FetchState
       {...list}
       loadingLabel="Loading photos"
-      offline={
-        !online &&
-        `No ${onShowAll ? 'matching ' : ''}photos are on this device. Connect to see the whole repository.`
+      outage={outage}
+      duringOutage={
+        onShowAll
+          ? 'No matching photos are on this device. The whole repository is on the server.'
+          : 'No photos are on this device. The whole repository is on the server.'
       }
     >
       {onShowAll ? (

@@ -4,7 +4,7 @@ import type { Problem } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useOnline } from '@app/data';
+import { useOutage } from '@app/data';
 
 export interface Lookup {
   loading: boolean;
@@ -21,16 +21,13 @@ export function MissingPhoto(lookup: Lookup): ReactElement {
 }
 
 export function WhyMissing(lookup: Lookup): ReactElement {
-  const online = useOnline();
+  const outage = useOutage();
   return (
     <FetchState
       {...lookup}
       loadingLabel="Loading photo"
-      offline={
-        !online &&
-        !!lookup.problem &&
-        'This photo is not on this device. Connect to see it.'
-      }
+      outage={lookup.problem && outage}
+      duringOutage="This photo is not on this device. It will show once the server can be reached."
     >
       <EmptyState
         icon="image-off-outline"

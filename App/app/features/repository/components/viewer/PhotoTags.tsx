@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import {
   indexItems,
   photoRefusal,
+  savedTagError,
   type Step,
-  tagValueError,
 } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
@@ -34,9 +34,9 @@ export function PhotoTags({
   const user = useUser();
   const items = indexItems([...useAllSteps(), ...steps]);
   const tags = photo.tags
-    .flatMap(({ tagItemId, value }) => {
+    .flatMap(({ tagItemId, value, valid }) => {
       const item = items.get(tagItemId);
-      return item ? { ...item, value } : [];
+      return item ? { ...item, value, valid } : [];
     })
     .sort((a, b) => a.order - b.order);
 
@@ -49,13 +49,13 @@ export function PhotoTags({
 
   return (
     <Group label="Tags">
-      {tags.map(({ id, label, kind, value }) => (
+      {tags.map(({ id, label, kind, value, valid }) => (
         <ValueRow
           key={id}
           label={label}
           kind={kind}
           value={value}
-          error={tagValueError(kind, value)}
+          error={savedTagError(kind, { value, valid })}
         />
       ))}
       {tags.length === 0 && <Row label="No tags on this photo" />}

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import {
   checkResultOf,
   countOf,
+  isKnownKind,
   isMonospaced,
   mismatchWarning,
   type PhotoTag,
+  savedTagError,
   type Shipment,
   type TagItem,
-  tagValueError,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
@@ -54,7 +55,8 @@ export function StepTags({
       );
     }
     const [worst] = tags;
-    const fixable = onFix && !worst?.valid;
+    const isKnown = isKnownKind(item.kind);
+    const fixable = onFix && isKnown && !worst?.valid;
     const verb = worst ? 'Fix' : 'Add';
     return (
       <View
@@ -89,6 +91,12 @@ export function StepTags({
               </Text>
             )}
           </View>
+          {!isKnown && (
+            <InlineMessage
+              tone="waiting"
+              message="Update Stowshot to work with this tag"
+            />
+          )}
         </View>
         {fixable && (
           <Button
@@ -115,7 +123,7 @@ function TagValue({
 }): ReactElement {
   const result = item.kind === 'check' && checkResultOf(tag.value);
   if (result) return <CheckBadge result={result} />;
-  const error = tagValueError(item.kind, tag.value);
+  const error = savedTagError(item.kind, tag);
   const warning = mismatchWarning(shipment, item.kind, tag.value);
   return (
     <View style={item.kind === 'text' ? styles.sentence : styles.value}>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { countOf, lookUp, STATUS_LABELS } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
+import { BehindBanner } from '@app/features/sync/components/BehindBanner';
 
 import { describeWaiting } from '../../describeWaiting';
 
@@ -22,6 +23,15 @@ export function SyncBanners({
 
   return (
     <>
+      <BehindBanner inset />
+      {!lookUp(STATUS_LABELS, shipment.status) && (
+        <Banner
+          inset
+          tone="waiting"
+          title="Update Stowshot"
+          message="This shipment's status is newer than this app, which can only show it."
+        />
+      )}
       {waiting && (!online || waiting.tone === 'wrong') && (
         <Banner
           inset
@@ -37,7 +47,7 @@ export function SyncBanners({
           inset
           tone="muted"
           icon="cloud-off-outline"
-          message={`${countOf(absent, 'more photo')} will show once you have a connection.`}
+          message={`${countOf(absent, 'more photo')} will show once the server can be reached.`}
         />
       )}
       {absent > 0 && online && problem && (

@@ -5,7 +5,7 @@ import { EmptyState, FetchState } from '@app/components/EmptyState';
 import {
   type ServerList,
   useHasRole,
-  useOnline,
+  useOutage,
   useRecordsLoaded,
 } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -24,19 +24,16 @@ export function NoShipments({
   list,
   ...search
 }: NoShipmentsProps): ReactElement {
-  const online = useOnline();
+  const outage = useOutage();
   const synced = useRecordsLoaded();
   return (
     <FetchState
       {...list}
       loadingLabel="Loading shipments"
-      offline={
-        !online &&
-        !synced &&
-        'Your shipments will appear once you have a connection.'
-      }
-      // Without a connection, what the device holds is the answer.
-      problem={online ? list.problem : undefined}
+      outage={synced ? null : outage}
+      duringOutage="Your shipments will appear once the server can be reached."
+      // Without the server, what the device holds is the answer.
+      problem={outage ? undefined : list.problem}
     >
       <NoneFound {...search} />
     </FetchState>

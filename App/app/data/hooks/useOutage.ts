@@ -1,0 +1,35 @@
+import type { Problem } from '@stowshot/data';
+
+import type { Outage } from '@app/components/EmptyState';
+import { type Reach, retryRequested } from '@app/features/sync/slice';
+import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
+
+export function useReach(): Reach {
+  return useStoreSelector(state => state.sync.reach);
+}
+
+/** Who is down, in words, or null while the server can be reached. */
+export function useOutage(): Outage | null {
+  const dispatch = useStoreDispatch();
+  const reach = useReach();
+  const busy = useStoreSelector(
+    ({ sync }) => sync.reach === 'serverDown' && sync.inDoubt,
+  );
+  if (reach === 'online') return null;
+  if (reach === 'offline') return { title: 'You are offline' };
+  return {
+    title: 'The server is not answering',
+    retry: {
+      label: 'Retry',
+      busy,
+      onPress: () => dispatch(everywhere(retryRequested())),
+    },
+  };
+}
+
+/** Why this device is not catching up with a server that answers. One failure alone is usually the link's. */
+export function usePullProblem(): Problem | undefined {
+  return useStoreSelector(({ sync: { pullFailure } }) =>
+    pullFailure && pullFailure.times > 1 ? pullFailure.problem : undefined,
+  );
+}

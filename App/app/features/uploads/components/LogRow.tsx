@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Icon, TONE_ICONS } from '@app/components/Icon';
+import { Row } from '@app/components/Row';
+import { useFormatTime } from '@app/data';
+import type { LogLine } from '@app/features/sync/log';
+
+import { EVENTS } from '../logWording';
+
+export function LogRow({ line }: { line: LogLine }): ReactElement {
+  const { what, reference, problem } = line.event;
+  const { tone, describe } = EVENTS[what];
+  const time = useFormatTime()(line.at, 'D MMM, HH:mm:ss');
+  const place = reference ? `${time} · ${reference}` : time;
+  return (
+    <Row
+      leading={<Icon name={TONE_ICONS[tone]} color={tone} />}
+      label={describe(line.times)}
+      detail={problem ? `${problem.detail}\n${place}` : place}
+    />
+  );
+}

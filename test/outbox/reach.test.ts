@@ -1,0 +1,76 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createShipment } from '@app/features/outbox';
+import { pullChanges } from '@app/features/sync/pullChanges';
+import { retryRequested } from '@app/features/sync/slice';
+import { watchReach } from '@app/features/sync/watchReach';
+
+import { createPhone } from './phone';
+
+let phone, setConnected, stopWatching;
+const reach = () => phone.store.getState().sync.reach;
+const log = () =>
+  phone.store
+    .getState()
+    .syncLog.lines.map(({ event, times }) => `${event.what} ${times}`);
+const setServer = fault => (phone.standIn.queue.faultFor = () => fault);
+
+beforeEach(async () => {
+  phone = await createPhone();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  stopWatching = watchReach(phone.store, {
+    watch: onChange => ((setConnected = onChange), () => {}),
+  });
+});
+afterEach(() => {
+  stopWatching();
+  phone.stop();
+  vi.useRealTimers();
+});
+
+async function loseServer() {
+  setServer('fail');
+  await phone.dispatch(pullChanges());
+  await phone.settle();
+  expect(reach()).toBe('serverDown');
+  setServer('none');
+}
+
+test('Retry asks a server that was down at once, and so does the app by itself after five seconds', async () => {
+  await loseServer();
+  phone.dispatch(retryRequested());
+  await phone.settle();
+  expect(reach()).toBe('online');
+
+  await loseServer();
+  vi.advanceTimersByTime(5000);
+  await phone.settle();
+  expect(reach()).toBe('online');
+});
+
+test('a question that fails because the signal went does not blame the server', async () => {
+  setServer('fail');
+  phone.dispatch(retryRequested());
+  setConnected(false);
+  await phone.settle();
+  expect(reach()).toBe('offline');
+  expect(log()).toEqual(['offline 1']);
+});
+
+test('the log counts repeats, stays short, and is not left for the next person', async () => {
+  const shipmentId = await phone.dispatch(createShipment({ reference: 'R1' }));
+  for (const picture of ['a', 'b', 'c'])
+    await phone.capture(shipmentId, picture);
+  await phone.settle();
+  await loseServer();
+  expect(log()).toEqual(['serverDown 1', 'pullFailed 1', 'sent 4']);
+
+  for (let turn = 0; turn < 50; turn++) {
+    setConnected(turn % 2 === 0);
+    await phone.settle();
+  }
+  expect(log()).toHaveLength(40);
+
+  await phone.signIn('admin');
+  expect(log()).toEqual([]);
+});
