@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from '@app/components/ErrorBoundary';
 import { LaunchScreen } from '@app/components/Mark';
 import { UiProvider } from '@app/components/UiProvider';
-import type { CreateBackend } from '@app/data';
+import { type CreateBackend, SyncManager } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
 import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
-import { SyncManager } from '@app/features/sync/SyncManager';
 import { Navigation } from '@app/navigation/Navigation';
 import { StoreProvider } from '@app/redux/StoreProvider';
 

@@ -38,6 +38,7 @@ export const PROBLEMS = {
   shipment_closed: final(409, 'This shipment is closed and cannot be changed'),
   shipment_not_submitted: final(409, 'This shipment has not been submitted'),
   photos_due: passing(409, 'Some photos have not been uploaded yet'),
+  changed_meanwhile: final(409, 'Someone else has changed this meanwhile'),
   last_admin: final(409, 'An organisation needs at least one admin'),
   last_master: final(409, 'An organisation needs at least one master in use'),
   already_member: final(409, 'You already belong to an organisation'),
@@ -93,6 +94,16 @@ export type ProblemCode = keyof typeof PROBLEMS;
 
 export const PROBLEM_CODES = Object.keys(PROBLEMS) as ProblemCode[];
 
+/** A value that a change would have replaced without its sender having seen it. */
+const conflictSchema = z.object({
+  /** The name of a field, or the id of a tag item. */
+  field: z.string(),
+  stored: z.string().nullable(),
+  /** Who last changed it, if anyone has. */
+  byName: z.string().nullable(),
+});
+export type Conflict = z.infer<typeof conflictSchema>;
+
 /** RFC 9457 problem details. */
 export const problemSchema = z
   .object({
@@ -109,13 +120,12 @@ export const problemSchema = z
     missingPhotos: z
       .array(z.object({ stepId: z.string(), count: z.int() }))
       .optional(),
+    conflicts: z.array(conflictSchema).optional(),
   })
   .meta({ id: 'Problem' });
 export type Problem = z.infer<typeof problemSchema>;
 
-type Particulars = Partial<
-  Pick<Problem, 'detail' | 'fields' | 'missing' | 'missingPhotos'>
->;
+type Particulars = Partial<Omit<Problem, 'status' | 'title' | 'code'>>;
 
 export function problem(
   code: ProblemCode,

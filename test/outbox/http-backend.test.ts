@@ -15,8 +15,8 @@ import {
 
 import { createHttpBackend } from '@app/data/http/createHttpBackend';
 import { exchange } from '@app/data/http/exchange';
-import { deliverSignOut, startSession } from '@app/features/session/actions';
-import { signedOut } from '@app/features/session/slice';
+import { deliverSignOut, startSession } from '@app/data/session/actions';
+import { signedOut } from '@app/data/session/slice';
 import { openStore } from '@app/redux/openStore';
 
 import { teamAt } from '../../dev/demo/accounts';

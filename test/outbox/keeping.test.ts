@@ -3,28 +3,26 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { callBackend } from '@app/data/callBackend';
-import { createShipment, sendOnBehalfOf } from '@app/features/outbox';
-import { updateOutbox } from '@app/features/outbox/enqueue';
-import { selectOthersWork, selectUpload } from '@app/features/outbox/selectors';
-import {
-  selectPhotos,
-  selectPhotosOf,
-} from '@app/features/records/localPhotos';
+import { selectPhotos, selectPhotosOf } from '@app/data/local/photos';
+import { sendOnBehalfOf } from '@app/data/outbox/attentionActions';
+import { selectOthersWork, selectUpload } from '@app/data/outbox/selectors';
+import { updateOutbox } from '@app/data/outbox/updateOutbox';
 import {
   feedFollowed,
   received,
   shipmentOpened,
-} from '@app/features/records/slice';
-import { trimRecords } from '@app/features/records/trim';
+} from '@app/data/records/slice';
 import {
   deliverSignOut,
   signOut,
   startSession,
-} from '@app/features/session/actions';
-import { serverChosen, signedOut } from '@app/features/session/slice';
-import { pullChanges } from '@app/features/sync/pullChanges';
+} from '@app/data/session/actions';
+import { serverChosen, signedOut } from '@app/data/session/slice';
+import { pullChanges } from '@app/data/sync/pullChanges';
+import { trimRecords } from '@app/data/sync/trimRecords';
 
 import { LOGINS } from '../../dev/stand-in/backend';
+import { createShipment } from './acts';
 import { createOffice, createPhone, sha256 } from './phone';
 
 let phone, office, shipmentId;

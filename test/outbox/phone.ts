@@ -4,23 +4,26 @@ import { setImmediate } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { vi } from 'vitest';
 
-import { keepPhoto } from '@app/features/outbox';
-import {
-  selectEntries,
-  selectFirstInLine,
-} from '@app/features/outbox/selectors';
-import { selectMasterSteps } from '@app/features/records/selectors';
-import { startSession } from '@app/features/session/actions';
-import { signedOut } from '@app/features/session/slice';
-import { pullChanges } from '@app/features/sync/pullChanges';
-import { reachFound, retryRequested } from '@app/features/sync/slice';
-import { startSending } from '@app/features/sync/startSending';
+import { selectPhotos } from '@app/data/local/photos';
+import { keepPhoto } from '@app/data/outbox/keepPhoto';
+import { selectEntries, selectFirstInLine } from '@app/data/outbox/selectors';
+import { selectMasterSteps } from '@app/data/records/selectors';
+import { startSession } from '@app/data/session/actions';
+import { signedOut } from '@app/data/session/slice';
+import { pullChanges } from '@app/data/sync/pullChanges';
+import { reachFound, retryRequested } from '@app/data/sync/slice';
+import { startSending } from '@app/data/sync/startSending';
 import { openStore } from '@app/redux/openStore';
 
 import { createStandIn, LOGINS } from '../../dev/stand-in/backend';
+import { plainPicture } from '../support/organisation';
+import { tagPhoto } from './acts';
 
-export const sha256 = (text: string) =>
-  createHash('sha256').update(text).digest('hex');
+const JPEG = await plainPicture(8, 8).jpeg().toBuffer();
+const bytesOf = (picture: string) =>
+  Buffer.concat([JPEG, Buffer.from(picture)]);
+export const sha256 = (picture: string) =>
+  createHash('sha256').update(bytesOf(picture)).digest('hex');
 
 /** One run of the app. Once it is killed, nothing that it began takes effect or comes back. */
 function createProcess() {
@@ -47,8 +50,11 @@ function createProcess() {
   };
 }
 
-/** The app's real store, outbox and sender, on a disk in memory and the in-memory backend. A picture is its own text. */
-export async function createPhone(standIn = createStandIn()) {
+/** The app's real store, outbox and sender, on a disk in memory and the in-memory backend. A picture is named by a text, which trails its JPEG. */
+export async function createPhone(
+  standIn = createStandIn(),
+  role = 'operator',
+) {
   const disk = {
     values: new Map<string, string>(),
     files: new Map<string, string>(),
@@ -97,7 +103,7 @@ export async function createPhone(standIn = createStandIn()) {
         remove: io(name => void disk.files.delete(name)),
         release() {},
         sha256: async ({ uri }) => sha256(uri),
-        forUpload: async ({ uri }) => new Blob([uri]),
+        forUpload: async ({ uri }) => new Blob([bytesOf(uri)]),
       },
     };
   }
@@ -109,6 +115,9 @@ export async function createPhone(standIn = createStandIn()) {
     online: true,
     dispatch: action => phone.store.dispatch(action),
     entries: () => selectEntries(phone.store.getState()),
+    tagsOf: name =>
+      phone.step(name).items.filter(({ kind }) => kind !== 'title'),
+    photo: id => selectPhotos(phone.store.getState()).get(id),
     refusals: () =>
       phone.entries().flatMap(entry => entry.refusal?.detail ?? []),
     step: name =>
@@ -143,7 +152,9 @@ export async function createPhone(standIn = createStandIn()) {
     async signIn(role: keyof typeof LOGINS) {
       stopSending?.();
       phone.dispatch(signedOut('requested'));
-      await phone.dispatch(startSession('signIn', LOGINS[role]));
+      await phone.dispatch(
+        startSession('signIn', (standIn.logins ?? LOGINS)[role]),
+      );
       await phone.dispatch(pullChanges());
       await phone.dispatch((_dispatch, _getState, { flushOutbox }) =>
         flushOutbox(),
@@ -164,6 +175,21 @@ export async function createPhone(standIn = createStandIn()) {
           origin: 'camera',
         }),
       ),
+    retake(replaces: string, uri: string) {
+      const { shipmentId, stepId } = phone.photo(replaces);
+      const shot = { picture: { uri }, shipmentId, stepId, replaces };
+      return phone.dispatch(keepPhoto({ ...shot, origin: 'camera' }));
+    },
+    /** Gives the values to the step's tags, in order. */
+    tag(photoId: string, step: string, ...values: string[]) {
+      const items = phone.tagsOf(step);
+      const tags = values.map((value, index) => ({
+        tagItemId: items[index].id,
+        value,
+        source: 'manual',
+      }));
+      return phone.dispatch(tagPhoto(photoId, tags));
+    },
 
     /** Waits until the sender has nothing that it could do now. */
     async settle() {
@@ -187,7 +213,7 @@ export async function createPhone(standIn = createStandIn()) {
   };
 
   await phone.restart();
-  await phone.signIn('operator');
+  await phone.signIn(role);
   return phone;
 }
 
@@ -204,7 +230,9 @@ export async function createOffice(standIn) {
     standIn.queue.faultFor = faultFor;
     return reply;
   }
-  session.userId = (await call('signIn', LOGINS.admin)).user.id;
+  session.userId = (
+    await call('signIn', (standIn.logins ?? LOGINS).admin)
+  ).user.id;
   return {
     call,
     photos: async () => (await call('listPhotos', { limit: 200 })).items,

@@ -1,10 +1,10 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { createShipment } from '@app/features/outbox';
-import { pullChanges } from '@app/features/sync/pullChanges';
-import { retryRequested } from '@app/features/sync/slice';
-import { watchReach } from '@app/features/sync/watchReach';
+import { pullChanges } from '@app/data/sync/pullChanges';
+import { retryRequested } from '@app/data/sync/slice';
+import { watchReach } from '@app/data/sync/watchReach';
 
+import { createShipment } from './acts';
 import { createPhone } from './phone';
 
 let phone, setConnected, stopWatching;

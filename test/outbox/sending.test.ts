@@ -10,24 +10,21 @@ import {
 import { problem, ProblemError } from '@stowshot/data';
 
 import { selectLocalPhotos } from '@app/data/hooks/usePhotos';
-import { supersedePhoto } from '@app/features/capture/supersedePhoto';
+import { selectShipments } from '@app/data/local/shipments';
+import { discardEntry, sendAgain } from '@app/data/outbox/attentionActions';
+import { updateOutbox } from '@app/data/outbox/updateOutbox';
+import { pullChanges } from '@app/data/sync/pullChanges';
+import { startSending } from '@app/data/sync/startSending';
+
 import {
   createShipment,
   deletePhoto,
-  discardEntry,
   editShipment,
   mailLink,
   movePhoto,
-  sendAgain,
   submitShipment,
   tagPhoto,
-} from '@app/features/outbox';
-import { updateOutbox } from '@app/features/outbox/enqueue';
-import { selectPhotos } from '@app/features/records/localPhotos';
-import { selectShipments } from '@app/features/records/localShipments';
-import { pullChanges } from '@app/features/sync/pullChanges';
-import { startSending } from '@app/features/sync/startSending';
-
+} from './acts';
 import { createOffice, createPhone } from './phone';
 
 let phone, office, shipmentId;
@@ -47,19 +44,7 @@ const onServer = () => office.call('getShipment', { id: shipmentId });
 const valuesOf = async id =>
   (await office.call('getPhoto', { id })).tags.map(tag => tag.value);
 
-function tag(photoId, step, ...values) {
-  const { items } = phone.step(step);
-  return phone.dispatch(
-    tagPhoto(
-      photoId,
-      values.map((value, index) => ({
-        tagItemId: items[index].id,
-        value,
-        source: 'manual',
-      })),
-    ),
-  );
-}
+const tag = (...args) => phone.tag(...args);
 
 async function captureTagged(step, ...values) {
   const id = await phone.capture(shipmentId, step, step);
@@ -85,15 +70,7 @@ const SECOND_THOUGHTS = {
       );
     },
   ],
-  retaken: [
-    'FIRST',
-    async id => {
-      const old = selectPhotos(phone.store.getState()).get(id);
-      await phone.dispatch(
-        supersedePhoto(old, await phone.capture(shipmentId, 'sharper', 'Seal')),
-      );
-    },
-  ],
+  retaken: ['FIRST', id => phone.retake(id, 'sharper')],
   'typed, then corrected': [
     'FIRST',
     async id => {

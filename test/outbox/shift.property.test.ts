@@ -3,19 +3,19 @@ import { expect, test } from 'vitest';
 
 import { ProblemError } from '@stowshot/data';
 
+import { selectPhotos } from '@app/data/local/photos';
+import { sendAgain } from '@app/data/outbox/attentionActions';
+import { selectStuckIds } from '@app/data/outbox/selectors';
+import { pullChanges } from '@app/data/sync/pullChanges';
+
 import {
   createShipment,
   deletePhoto,
   editShipment,
   movePhoto,
-  sendAgain,
   submitShipment,
   tagPhoto,
-} from '@app/features/outbox';
-import { selectStuckIds } from '@app/features/outbox/selectors';
-import { selectPhotos } from '@app/features/records/localPhotos';
-import { pullChanges } from '@app/features/sync/pullChanges';
-
+} from './acts';
 import { createOffice, createPhone, sha256 } from './phone';
 
 async function startShift() {

@@ -1,8 +1,8 @@
 import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 
 import { createHttpBackend } from '@app/data/http/createHttpBackend';
-import { startPulling } from '@app/features/sync/polling';
-import { sendFailed } from '@app/features/sync/slice';
+import { startPulling } from '@app/data/sync/polling';
+import { sendFailed } from '@app/data/sync/slice';
 import { openStore } from '@app/redux/openStore';
 
 import { device } from '../../App/native/device';

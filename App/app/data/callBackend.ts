@@ -6,11 +6,12 @@ import {
   type Reply,
 } from '@stowshot/data';
 
-import { newsOfReply } from '@app/features/records/newsOfReply';
-import { type News, received } from '@app/features/records/slice';
-import { userRefreshed } from '@app/features/session/slice';
 import { type AsyncThunk, everywhere } from '@app/redux';
 import { serverCache } from '@app/redux/serverCache';
+
+import { newsOfReply } from './records/newsOfReply';
+import { type News, received } from './records/slice';
+import { userRefreshed } from './session/slice';
 
 const MEMBERSHIP_CALLS: CallName[] = [
   'inviteUser',
@@ -31,21 +32,15 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   return lists;
 }
 
-export interface StoringOptions extends CallOptions {
-  /** Runs between the reply and its storing, for what must reach the local store first. */
-  beforeStoring?: () => Promise<void>;
-}
-
 /** Calls the backend now, and puts what its reply tells into the local store. */
 export function callBackend<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
-  { beforeStoring, ...options }: StoringOptions = {},
+  options?: CallOptions,
 ): AsyncThunk<Reply<Name>> {
   return async (dispatch, getState, { backend }) => {
     const callerId = getState().session.user?.id;
     const reply = await backend().call(name, input, options);
-    await beforeStoring?.();
     // A reply that outlived its sign-in must not reach the next person's screens.
     if (getState().session.user?.id !== callerId)
       throw new ProblemError('not_signed_in');

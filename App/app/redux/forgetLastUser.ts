@@ -1,6 +1,6 @@
 import { isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut } from '@app/features/session/slice';
+import { signedIn, signedOut } from '@app/data/session/slice';
 
 import { serverCache } from './serverCache';
 import type { Services } from './services';

@@ -9,9 +9,9 @@ import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import type { Backend } from '@stowshot/data';
 
 import type { CreateBackend } from '@app/data/connection';
+import { serverChosen, signedOut } from '@app/data/session/slice';
+import { tokenRenewed } from '@app/data/sync/slice';
 import type { Device } from '@app/device';
-import { serverChosen, signedOut } from '@app/features/session/slice';
-import { tokenRenewed } from '@app/features/sync/slice';
 
 import { forgetLastUser } from './forgetLastUser';
 import { serverCache } from './serverCache';

@@ -5,12 +5,12 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { outboxSlice } from '@app/data/outbox/slice';
+import { RECORD_TABLES, recordsSlice } from '@app/data/records/slice';
+import { sessionSlice } from '@app/data/session/slice';
+import { syncLogSlice } from '@app/data/sync/log';
+import { syncSlice } from '@app/data/sync/slice';
 import { captureSlice } from '@app/features/capture/slice';
-import { outboxSlice } from '@app/features/outbox/slice';
-import { RECORD_TABLES, recordsSlice } from '@app/features/records/slice';
-import { sessionSlice } from '@app/features/session/slice';
-import { syncLogSlice } from '@app/features/sync/log';
-import { syncSlice } from '@app/features/sync/slice';
 
 import { serverCache } from './serverCache';
 import type { Services } from './services';

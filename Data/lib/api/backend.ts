@@ -27,6 +27,8 @@ export type CallInput<Name extends CallName> = z.input<
 export interface CallOptions {
   /** Makes an edit or status change take effect once, however often it is sent. */
   idempotencyKey?: string;
+  /** The colleague whose waiting work an admin is sending. */
+  onBehalfOf?: string;
   /** Reports an image's upload, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }

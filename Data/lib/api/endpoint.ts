@@ -22,6 +22,10 @@ export interface Endpoint {
   takesCsv?: true;
   /** The reply's JSON. Without this or `fileType`, the reply has no body. */
   reply?: z.ZodType;
+  /** The reply is sent only for `Prefer: return=representation`. Others get 204. */
+  repliesOnRequest?: true;
+  /** An admin may send it for a colleague, whom the header `On-Behalf-Of` names. */
+  forColleagues?: true;
   /** The media type of the file that the route serves. */
   fileType?: string;
   /** Where success is not 200, or 204 for no body. */

@@ -27,6 +27,7 @@ export const linkEndpoints = {
     method: 'post',
     path: '/shipments/:shipmentId/links',
     access: 'operator',
+    forColleagues: true,
     summary:
       'Make a link for someone with no account, and mail it if an address is given',
     input: linkFieldsSchema.extend({ ...chosenId, shipmentId: idSchema }),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { changedSchema } from '../model/changes';
 import {
   daySchema,
   idSchema,
@@ -14,10 +15,12 @@ import {
   photoSchema,
   photoTagSchema,
   rejectedTagSchema,
+  RETAKE_OBSTACLES,
   tagEditsSchema,
 } from '../model/photo';
 import { readingSchema } from '../model/reading';
 import { NUMBER_KINDS } from '../numbers';
+import { openEnum } from '../open-enum';
 import {
   byId,
   chosenId,
@@ -28,6 +31,14 @@ import {
 } from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
+
+const withChanged = { changed: changedSchema };
+const photoReply = photoSchema.extend(withChanged);
+
+const placeSchema = z
+  .object({ shipmentId: idSchema, stepId: idSchema }, 'Was must be an object')
+  .partial();
+const seenDamage = { was: damageSchema.nullable().optional() };
 
 const readingInput = z.object({
   kinds: z
@@ -50,6 +61,7 @@ export const photoEndpoints = {
     method: 'post',
     path: '/photos',
     access: 'operator',
+    forColleagues: true,
     summary: 'Store a photo. A tag that is refused never refuses the photo.',
     takesImage: true,
     input: z.object({
@@ -74,8 +86,20 @@ export const photoEndpoints = {
         .regex(/^[\da-f]{64}$/, 'The SHA-256 must be 64 hexadecimal digits')
         .optional(),
       ocrText: ocrTextSchema.optional(),
+      replaces: idSchema.optional().meta({
+        description:
+          'The photo that this one retakes. It takes over its place, tags and damage mark.',
+      }),
+      placeAt: instantSchema.optional().meta({
+        description:
+          'For the retake of a photo that was never sent: when that one was taken, which gives the place in the step.',
+      }),
     }),
-    reply: photoSchema.extend({ rejectedTags: z.array(rejectedTagSchema) }),
+    reply: photoReply.extend({
+      rejectedTags: z.array(rejectedTagSchema),
+      /** Why a retake was added beside the photo that it was to replace. */
+      notReplaced: openEnum(RETAKE_OBSTACLES).nullable().default(null),
+    }),
     status: 201,
   },
   listPhotos: {
@@ -113,20 +137,33 @@ export const photoEndpoints = {
     method: 'patch',
     path: '/photos/:id',
     access: 'operator',
+    forColleagues: true,
     summary:
       'Move a photo, with its tags, to another step or draft; for its taker or an admin',
-    input: byId.extend({
-      shipmentId: idSchema.optional(),
-      stepId: idSchema.optional(),
-    }),
-    reply: photoSchema,
+    input: byId.extend({ ...placeSchema.shape, was: placeSchema.optional() }),
+    reply: photoReply,
   },
   deletePhoto: {
     method: 'delete',
     path: '/photos/:id',
     access: 'operator',
+    forColleagues: true,
     summary: 'Delete a photo from a draft; for its taker or an admin',
-    input: byId,
+    input: byId.extend({
+      was: z
+        .record(
+          z.string(),
+          z.string('Each value must be text or null').nullish(),
+          'Was must be an object',
+        )
+        .optional()
+        .meta({
+          description:
+            'All that the sender saw: shipmentId, stepId, damage (its note, or null), and each tag by its item id.',
+        }),
+    }),
+    reply: z.object(withChanged),
+    repliesOnRequest: true,
   },
   getTags: {
     method: 'get',
@@ -140,13 +177,14 @@ export const photoEndpoints = {
     method: 'patch',
     path: '/photos/:id/tags',
     access: 'operator',
+    forColleagues: true,
     summary:
       'Set or clear the given tags. A refusal changes nothing, and names each tag at fault in `fields`.',
     input: byId.extend({
       tags: tagEditsSchema,
       ocrText: ocrTextSchema.optional(),
     }),
-    reply: tagsReply,
+    reply: tagsReply.extend(withChanged),
   },
   getPrintedText: {
     method: 'get',
@@ -161,18 +199,20 @@ export const photoEndpoints = {
     method: 'put',
     path: '/photos/:id/damage',
     access: 'operator',
+    forColleagues: true,
     summary:
       'Mark a photo as showing damage, or change the note; for whoever may tag it',
-    input: damageSchema.extend(byId.shape),
-    reply: photoSchema,
+    input: damageSchema.extend({ ...byId.shape, ...seenDamage }),
+    reply: photoReply,
   },
   clearDamage: {
     method: 'delete',
     path: '/photos/:id/damage',
     access: 'operator',
+    forColleagues: true,
     summary: "Take a photo's damage mark away",
-    input: byId,
-    reply: photoSchema,
+    input: byId.extend(seenDamage),
+    reply: photoReply,
   },
   getPhotoThumb: {
     method: 'get',

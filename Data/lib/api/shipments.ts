@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
 import {
   importOutcomeSchema,
+  seenShipmentSchema,
   shipmentEditSchema,
   shipmentFieldsSchema,
   shipmentSchema,
@@ -68,6 +69,7 @@ export const shipmentEndpoints = {
     method: 'post',
     path: '/shipments',
     access: 'operator',
+    forColleagues: true,
     summary: 'Create a draft',
     input: shipmentFieldsSchema.extend({
       ...chosenId,
@@ -88,8 +90,12 @@ export const shipmentEndpoints = {
     method: 'patch',
     path: '/shipments/:id',
     access: 'operator',
+    forColleagues: true,
     summary: 'Change the given fields of a draft',
-    input: shipmentEditSchema.extend(byId.shape),
+    input: shipmentEditSchema.extend({
+      ...byId.shape,
+      was: seenShipmentSchema.optional(),
+    }),
     reply: shipmentSchema,
   },
   deleteShipment: {
@@ -104,6 +110,7 @@ export const shipmentEndpoints = {
     method: 'post',
     path: '/shipments/:id/submit',
     access: 'operator',
+    forColleagues: true,
     summary: 'Submit a draft, once the named photos are all stored',
     input: byId.extend({
       photoIds: z

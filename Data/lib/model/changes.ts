@@ -20,6 +20,18 @@ const deletionSchema = z.object({
 });
 export type Deletion = z.infer<typeof deletionSchema>;
 
+/** Every record that one request has changed, as it left them. */
+export const changedSchema = z
+  .object({
+    shipments: z.array(shipmentSchema),
+    photos: z.array(photoSchema),
+    deleted: z.array(deletionSchema),
+  })
+  .meta({ id: 'Changed' })
+  // A reply that the server has remembered since before its upgrade lacks it.
+  .default({ shipments: [], photos: [], deleted: [] });
+export type Changed = z.infer<typeof changedSchema>;
+
 /** One page of the change feed: each record as it is now. */
 export const changesSchema = z
   .object({

@@ -16,6 +16,7 @@ const HISTORY_ACTIONS = [
   'numbers_followed',
   'photo_added',
   'photo_added_late',
+  'photo_retaken',
   'photo_moved',
   'photo_moved_in',
   'photo_moved_out',
@@ -49,6 +50,9 @@ export const historyEntrySchema = z
     at: instantSchema,
     by: idSchema,
     byName: z.string(),
+    /** The admin who sent it from its author's outbox, if the author did not. */
+    sentBy: idSchema.nullable().default(null),
+    sentByName: z.string().nullable().default(null),
     action: openEnum(HISTORY_ACTIONS),
     /** What the action names: a step, a shipment's reference, a template or an e-mail address. */
     subject: z.string().nullable(),

@@ -23,8 +23,10 @@ const tagEditSchema = z.object({
   /** An empty value clears the tag. */
   value: z.string('A tag value must be text'),
   source: tagSourceSchema.default('manual'),
-  /** Gives the shipment this number even if another tag has filled it, as a retake must. */
+  /** Gives the shipment this number even if another tag has filled it. */
   preferred: z.boolean('Preferred must be true or false').optional(),
+  /** The value that the sender last saw; empty for none. */
+  was: z.string('Was must be text').optional(),
 });
 export type TagEdit = z.infer<typeof tagEditSchema>;
 
@@ -105,11 +107,32 @@ export const photoSchema = z
     ocrText: z.string().nullable(),
     tags: z.array(photoTagSchema),
     damage: z.object({ note: z.string() }).nullable(),
+    /** The photo that this one has replaced, as its retake. */
+    replaces: idSchema.nullable().default(null),
+    /** For a retake: the first photo of the series, whose place in the step it keeps. */
+    inPlaceOf: z
+      .object({ id: idSchema, takenAt: instantSchema })
+      .nullable()
+      .default(null),
     revision: z.int(),
   })
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photoSchema>;
 export type UploadState = Photo['uploadState'];
+
+export type SeenPhoto = Pick<
+  Photo,
+  'shipmentId' | 'stepId' | 'tags' | 'damage'
+>;
+
+/** The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, or is not the sender's to delete. */
+export const RETAKE_OBSTACLES = [
+  'gone',
+  'moved',
+  'frozen',
+  'forbidden',
+] as const;
+export type RetakeObstacle = (typeof RETAKE_OBSTACLES)[number];
 
 export type PhotoSize = 'thumb' | 'preview' | 'original';
 
@@ -119,4 +142,11 @@ type Timed = Pick<Photo, 'id' | 'takenAt'>;
 export function byTimeTaken(a: Timed, b: Timed): number {
   if (a.takenAt !== b.takenAt) return a.takenAt < b.takenAt ? -1 : 1;
   return a.id < b.id ? -1 : 1;
+}
+
+export type Placed = Timed & Partial<Pick<Photo, 'inPlaceOf'>>;
+
+/** The order of a shipment's photos: oldest first, with a retake where the photo that it replaced stood. */
+export function byPlace(a: Placed, b: Placed): number {
+  return byTimeTaken(a.inPlaceOf ?? a, b.inPlaceOf ?? b);
 }

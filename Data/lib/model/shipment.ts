@@ -55,6 +55,28 @@ export const shipmentEditSchema = shipmentFieldsSchema
   .partial();
 export type ShipmentEdit = z.infer<typeof shipmentEditSchema>;
 
+/** A number as a sender saw it. It is only compared, so it need not be valid. */
+function seenNumberSchema(
+  kind: NumberKind,
+): z.ZodType<string | null, string | null> {
+  return textSchema(NUMBER_LABELS[kind])
+    .transform(text => normaliseNumber(kind, text) || null)
+    .nullable();
+}
+
+export const seenShipmentSchema = z
+  .object(
+    {
+      reference: textSchema('Reference').nullable(),
+      containerNo: seenNumberSchema('container'),
+      bookingNo: seenNumberSchema('booking'),
+      sealNo: seenNumberSchema('seal'),
+      masterId: idSchema,
+    },
+    'Was must be an object',
+  )
+  .partial();
+
 /** What a list needs to know of a shipment's photos without loading them. */
 const photoSummarySchema = z.object({
   photoCount: z.int(),
@@ -63,7 +85,7 @@ const photoSummarySchema = z.object({
   /** The photos that are marked as showing damage. */
   damageCount: z.int(),
   failedCheckCount: z.int(),
-  /** The first few photos, by time taken. */
+  /** The first few photos. */
   coverPhotoIds: z.array(idSchema),
   /** For each step that has a photo, the ids of the tag items that hold a valid value there. */
   coverage: z.record(z.string(), z.array(idSchema)),
@@ -87,9 +109,12 @@ export const shipmentSchema = z
     /** Null in a draft, which follows the master as it changes. */
     stepSnapshotId: idSchema.nullable(),
     createdBy: idSchema,
+    /** The admin who sent the creation from its author's outbox, if the author did not. */
+    creationSentBy: idSchema.nullable().default(null),
     createdAt: instantSchema,
     updatedAt: instantSchema,
     submittedBy: idSchema.nullable(),
+    submissionSentBy: idSchema.nullable().default(null),
     submittedAt: instantSchema.nullable(),
     closedAt: instantSchema.nullable(),
     /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */

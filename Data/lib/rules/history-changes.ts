@@ -13,8 +13,8 @@ type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
 type Tags = readonly Pick<PhotoTag, 'tagItemId' | 'value'>[];
 
-const SHIPMENT_FIELDS = [
-  { field: 'reference', label: 'Reference' } as const,
+export const SHIPMENT_FIELDS = [
+  { field: 'reference', label: 'Reference', kind: 'text' } as const,
   ...NUMBER_KINDS.map(kind => ({
     field: NUMBER_FIELDS[kind],
     label: NUMBER_LABELS[kind],

@@ -15,6 +15,7 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   numbers_followed: () => "updated the shipment to match its photos' tags",
   photo_added: step => `added a photo to ${step}`,
   photo_added_late: step => `added a photo to ${step} after submission`,
+  photo_retaken: step => `retook a photo in ${step}`,
   photo_moved: () => 'moved a photo to another step',
   photo_moved_in: reference => `moved a photo here from ${reference}`,
   photo_moved_out: reference => `moved a photo to the shipment ${reference}`,

@@ -4,7 +4,8 @@ import { NO_PHOTOS } from './photo-summary';
 type Identity = Pick<
   Shipment,
   'id' | 'orgId' | 'masterId' | 'createdBy' | 'createdAt'
->;
+> &
+  Partial<Pick<Shipment, 'creationSentBy'>>;
 
 /** A shipment as it starts out: an empty draft. */
 export function newShipment(
@@ -12,6 +13,7 @@ export function newShipment(
   fields: ShipmentFields,
 ): Shipment {
   return {
+    creationSentBy: null,
     ...identity,
     ...NO_PHOTOS,
     reference: fields.reference,
@@ -23,6 +25,7 @@ export function newShipment(
     stepSnapshotId: null,
     updatedAt: identity.createdAt,
     submittedBy: null,
+    submissionSentBy: null,
     submittedAt: null,
     closedAt: null,
     revision: 0,

@@ -1,7 +1,14 @@
-import { byTimeTaken, type Photo, type PhotoTag } from '../model/photo';
+import { LIMITS } from '../limits';
+import {
+  byPlace,
+  type Photo,
+  type PhotoTag,
+  type Placed,
+} from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { isNumberKind } from '../numbers';
+import { type Problem, problem } from '../problems';
 import { failedChecksOf } from './flags';
 
 export const COVER_PHOTO_COUNT = 5;
@@ -16,8 +23,16 @@ export const NO_PHOTOS: PhotoSummary = {
   taggedNumbers: [],
 };
 
-interface Counted extends Pick<Photo, 'id' | 'stepId' | 'takenAt' | 'damage'> {
+interface Counted extends Placed, Pick<Photo, 'stepId' | 'damage'> {
   tags: readonly Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>[];
+}
+
+/** Why a shipment can take no further photo, or null if it can. */
+export function roomRefusal({ photoCount }: PhotoSummary): Problem | null {
+  if (photoCount < LIMITS.photosPerShipment) return null;
+  return problem('limit_reached', {
+    detail: `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
+  });
 }
 
 /** Summarises photos, on top of an `earlier` summary of other photos if there is one. */
@@ -46,7 +61,7 @@ export function summarisePhotos(
     }
   }
 
-  const ids = [...photos].sort(byTimeTaken).map(photo => photo.id);
+  const ids = [...photos].sort(byPlace).map(photo => photo.id);
   return {
     photoCount: earlier.photoCount + photos.length,
     stepPhotoCounts,

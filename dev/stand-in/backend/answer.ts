@@ -35,6 +35,11 @@ const HANDLERS: Handlers = {
   ...uploadCalls,
 };
 
+export interface Caller {
+  userId: string | undefined;
+  onBehalfOf: string | undefined;
+}
+
 type AnyHandler = (
   input: unknown,
   context: Partial<MemberContext>,
@@ -44,7 +49,7 @@ type AnyHandler = (
 function admit(
   world: World,
   access: Access,
-  userId = '',
+  { userId = '', onBehalfOf }: Caller,
 ): Partial<MemberContext> {
   if (access === 'anyone') return { world };
   const me = world.users.find(userId);
@@ -52,13 +57,17 @@ function admit(
   if (access === 'account') return { world, me };
   const records = world.organisations.get(me.orgId ?? '');
   if (!records || !hasRole(me, access)) throw new ProblemError('forbidden');
-  return { ...records, world, me };
+  if (!onBehalfOf || onBehalfOf === me.id)
+    return { ...records, world, me, sentBy: null };
+  if (!hasRole(me, 'admin')) throw new ProblemError('forbidden');
+  const author = { ...world.users.get(onBehalfOf), role: me.role };
+  return { ...records, world, me: author, sentBy: me.id };
 }
 
 /** Checks a call's rights and input by the table of routes, as the server does, and carries it out. */
 export async function answer(
   world: World,
-  userId: string | undefined,
+  caller: Caller,
   name: CallName,
   { image, ...fields }: { image?: ImageFile },
 ): Promise<unknown> {
@@ -70,7 +79,7 @@ export async function answer(
     });
   }
   const endpoint = endpoints[name];
-  const context = admit(world, endpoint.access, userId);
+  const context = admit(world, endpoint.access, caller);
   // As on the wire, a field that is undefined is not sent.
   const input = parseOrRefuse(
     endpoint.input,

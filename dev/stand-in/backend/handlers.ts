@@ -13,6 +13,8 @@ import type { Records, World } from './world';
 export interface MemberContext extends Records {
   world: World;
   me: User;
+  /** The admin who sends this for `me`. */
+  sentBy: string | null;
 }
 
 interface ContextByAccess extends Record<Role, MemberContext> {

@@ -2,7 +2,7 @@ import type { Backend, CallName, Reply } from '@stowshot/data';
 
 import type { Connection } from '@app/data/connection';
 
-import { answer } from './answer';
+import { answer, type Caller } from './answer';
 import { passThrough, type Queue } from './queue';
 import { createWorld, type World } from './world';
 
@@ -25,15 +25,19 @@ export function createStandIn(measure = anySize): StandIn {
   const objectUrls = new WeakMap<Blob, string>();
 
   async function answerOnce(
-    userId: string | undefined,
+    caller: Caller,
     name: CallName,
     input: object,
     idempotencyKey?: string,
   ): Promise<unknown> {
-    if (!idempotencyKey) return answer(world, userId, name, input);
-    const key = [userId, name, idempotencyKey].join();
+    if (!idempotencyKey) return answer(world, caller, name, input);
+    const key = [
+      caller.onBehalfOf ?? caller.userId,
+      name,
+      idempotencyKey,
+    ].join();
     if (!repliesByKey.has(key))
-      repliesByKey.set(key, await answer(world, userId, name, input));
+      repliesByKey.set(key, await answer(world, caller, name, input));
     return repliesByKey.get(key);
   }
 
@@ -41,10 +45,10 @@ export function createStandIn(measure = anySize): StandIn {
     queue,
     // The fake token is only the user's id, which the app knows, so a client keeps none.
     createBackend: ({ currentUserId }) => ({
-      call(name, input, { idempotencyKey, onProgress } = {}) {
-        const userId = currentUserId();
+      call(name, input, { idempotencyKey, onBehalfOf, onProgress } = {}) {
+        const caller = { userId: currentUserId(), onBehalfOf };
         const deliver = (): Promise<unknown> =>
-          answerOnce(userId, name, input, idempotencyKey);
+          answerOnce(caller, name, input, idempotencyKey);
         return passThrough(queue, name, deliver, onProgress) as Promise<
           Reply<typeof name>
         >;

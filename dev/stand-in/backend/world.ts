@@ -28,6 +28,8 @@ export interface Records {
   photos: Table<Photo>;
   templates: Table<ReportTemplate>;
   reports: Table<StoredReport>;
+  /** Who last changed each field, by the record's id and the field's name. */
+  authors: Map<string, Record<string, string>>;
 }
 
 export type StoredReport = Omit<ReportRun, 'lostPhoto'> & {
@@ -72,6 +74,7 @@ export function foundOrganisation(
     photos: new Table(clock),
     templates: new Table(clock),
     reports: new Table(clock),
+    authors: new Map(),
   };
   READY_MADE_MASTERS.stuffing.steps.forEach(({ name, items }, order) =>
     records.steps.put({

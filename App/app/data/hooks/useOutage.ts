@@ -1,8 +1,9 @@
 import type { Problem } from '@stowshot/data';
 
 import type { Outage } from '@app/components/EmptyState';
-import { type Reach, retryRequested } from '@app/features/sync/slice';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
+
+import { type Reach, retryRequested } from '../sync/slice';
 
 export function useReach(): Reach {
   return useStoreSelector(state => state.sync.reach);

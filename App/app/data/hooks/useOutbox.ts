@@ -1,12 +1,12 @@
 import type { UploadState } from '@stowshot/data';
 
+import { useStoreSelector } from '@app/redux';
+
 import {
   type OutboxCounts,
   selectOutboxCounts,
   selectUpload,
-} from '@app/features/outbox/selectors';
-import { useStoreSelector } from '@app/redux';
-
+} from '../outbox/selectors';
 import { useHasRole, useOnline } from './useSession';
 
 export function useOutboxCounts(): OutboxCounts {

@@ -2,17 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { TagItem } from '@stowshot/data';
 
-import { selectEntries } from '@app/features/outbox/selectors';
-import {
-  type LocalPhoto,
-  selectPhotos,
-} from '@app/features/records/localPhotos';
-import {
-  type LocalShipment,
-  selectShipments,
-} from '@app/features/records/localShipments';
-import { selectDeletedIds, selectItems } from '@app/features/records/selectors';
 import { useStoreSelector } from '@app/redux';
+
+import { selectPhotos } from '../local/photos';
+import { selectShipments } from '../local/shipments';
+import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
+import { operationOf } from '../outbox/operationOf';
+import { selectEntries } from '../outbox/selectors';
+import { selectDeletedIds, selectItems } from '../records/selectors';
 
 export interface LocalPhotos {
   /** The photos that the device holds or has yet to send. The change feed keeps them fresher than any fetched list. */
@@ -31,9 +28,11 @@ export const selectLocalPhotos = createSelector(
     items,
     deletedIds: new Set([
       ...deleted,
-      ...entries.flatMap(entry =>
-        entry.kind === 'deletePhoto' && !entry.refusal ? entry.photoId : [],
-      ),
+      ...entries.flatMap(entry => {
+        const { photoId = '', refusal } = entry;
+        if (operationOf(entry).erases && !refusal) return photoId;
+        return photos.get(photoId)?.replaces ?? [];
+      }),
     ]),
   }),
 );

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { type FileLocation, type PhotoSize, photoUrl } from '@stowshot/data';
 
 import { type Picture, useDevice } from '@app/device';
-import { selectUpload } from '@app/features/outbox/selectors';
 import { useStoreSelector } from '@app/redux';
 
+import { selectUpload } from '../outbox/selectors';
 import { useBackend } from './useBackend';
 
 interface DeviceCopy {

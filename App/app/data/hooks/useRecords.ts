@@ -12,6 +12,8 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
+import { useStoreSelector } from '@app/redux';
+
 import {
   selectAllMasters,
   selectAllSteps,
@@ -19,8 +21,7 @@ import {
   selectMastersInUse,
   selectMasterSteps,
   selectTemplates,
-} from '@app/features/records/selectors';
-import { useStoreSelector } from '@app/redux';
+} from '../records/selectors';
 
 /** False from signing in until the first sync ends. Until then an empty list means "not loaded". */
 export function useRecordsLoaded(): boolean {

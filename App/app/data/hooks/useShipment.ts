@@ -2,19 +2,14 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { Problem, Step } from '@stowshot/data';
 
-import {
-  type LocalPhoto,
-  selectPhotosOf,
-} from '@app/features/records/localPhotos';
-import {
-  type LocalShipment,
-  selectShipments,
-} from '@app/features/records/localShipments';
-import { shipmentOpened } from '@app/features/records/slice';
-import { pullShipment } from '@app/features/sync/pullShipment';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
+import { selectPhotosOf } from '../local/photos';
+import { selectShipments } from '../local/shipments';
+import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
+import { shipmentOpened } from '../records/slice';
+import { pullShipment } from '../sync/pullShipment';
 import { usePullProblem } from './useOutage';
 import { useRecordsLoaded } from './useRecords';
 import { useOnline } from './useSession';

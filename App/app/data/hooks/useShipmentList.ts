@@ -6,15 +6,13 @@ import {
   type ShipmentStatus,
 } from '@stowshot/data';
 
-import {
-  type LocalShipment,
-  selectShipments,
-} from '@app/features/records/localShipments';
-import { selectDeletedIds } from '@app/features/records/selectors';
-import { pullChanges } from '@app/features/sync/pullChanges';
 import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
+import { selectShipments } from '../local/shipments';
+import type { LocalShipment } from '../operation/localRecords';
+import { selectDeletedIds } from '../records/selectors';
+import { pullChanges } from '../sync/pullChanges';
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { Shipment, Step } from '@stowshot/data';
 
-import { selectStepsOf } from '@app/features/records/localShipments';
 import { useStoreSelector } from '@app/redux';
 
+import { selectStepsOf } from '../local/shipments';
 import { useMasterSteps } from './useRecords';
 import { useServerData } from './useServerData';
 

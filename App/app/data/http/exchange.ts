@@ -21,6 +21,9 @@ const OTHER_SILENCES_MS: Partial<Record<CallName, number>> = {
 };
 
 function readReply(endpoint: Endpoint, status: number, body: unknown): unknown {
+  // A server is free to ignore a preference.
+  if (endpoint.repliesOnRequest && status === 204)
+    return readReply(endpoint, 200, {});
   // A Wi-Fi login page answers everything with 200 and text.
   const isOurs = endpoint.reply
     ? typeof body === 'object'
@@ -38,6 +41,7 @@ export async function exchange<Name extends CallName>(
   input: CallInput<Name>,
   {
     idempotencyKey,
+    onBehalfOf,
     onProgress,
     ...config
   }: CallOptions & AxiosRequestConfig = {},
@@ -59,7 +63,11 @@ export async function exchange<Name extends CallName>(
     const { status, data } = await client.request<unknown>({
       ...config,
       ...request,
-      headers: { ...request.headers, 'Idempotency-Key': idempotencyKey },
+      headers: {
+        ...request.headers,
+        'Idempotency-Key': idempotencyKey,
+        'On-Behalf-Of': onBehalfOf,
+      },
       signal: abandon.signal,
       onDownloadProgress: sawProgress,
       onUploadProgress: ({ progress }) => {

@@ -19,8 +19,13 @@ export function toRequest(
 ): AxiosRequestConfig {
   const { path: url, rest: fields } = fillPath(endpoint.path, input);
   const { method } = endpoint;
-  if (method === 'get' || method === 'delete')
-    return { method, url, params: fields };
+  if (method === 'get') return { method, url, params: fields };
+  if (endpoint.repliesOnRequest) {
+    const headers = { Prefer: 'return=representation' };
+    return { method, url, data: fields, headers };
+  }
+  if (method === 'delete' && Object.keys(fields).length === 0)
+    return { method, url };
   if (endpoint.takesCsv) {
     const { csv, ...params } = fields;
     const headers = { 'Content-Type': 'text/csv' };

@@ -16,6 +16,7 @@ export const MARKS: Record<HistoryAction, [IconName, Tone]> = {
   numbers_followed: ['pencil-outline', 'muted'],
   photo_added: ['camera-outline', 'muted'],
   photo_added_late: ['camera-plus-outline', 'waiting'],
+  photo_retaken: ['camera-retake-outline', 'muted'],
   photo_moved: ['image-move', 'muted'],
   photo_moved_in: ['image-move', 'muted'],
   photo_moved_out: ['image-move', 'muted'],

@@ -2,8 +2,7 @@ import { Platform } from 'react-native';
 
 import { BRAND, countOf } from '@stowshot/data';
 
-import { selectOutboxCounts } from '@app/features/outbox/selectors';
-import type { LogLine } from '@app/features/sync/log';
+import { type LogLine, selectOutboxCounts } from '@app/data';
 import type { Thunk } from '@app/redux';
 import type { Tone } from '@app/theme';
 

@@ -1,4 +1,4 @@
-import type { Entry } from '@app/features/outbox/entry';
+import { type Entry, isUpload, operationOf } from '@app/data';
 
 /** Entries that one decision settles: a whole shipment's photos refused for one reason, or a single other change. */
 export interface RefusedWork {
@@ -7,12 +7,13 @@ export interface RefusedWork {
   reason: string;
 }
 
-function reasonOf({ kind, refusal }: Entry): string {
-  if (refusal?.code !== 'not_found') return refusal?.detail ?? '';
-  if (kind === 'movePhoto') return 'The photo or the shipment has been deleted';
-  return kind === 'tagPhoto' || kind === 'setDamage'
-    ? 'The photo has been deleted'
-    : 'The shipment has been deleted';
+function reasonOf(entry: Entry): string {
+  const { code, detail = '' } = entry.refusal ?? {};
+  if (code === 'forbidden' && entry.refusedAs === 'viewer')
+    return `${detail}: an admin has made you a viewer. This is sent by itself if you get your role back.`;
+  if (code === 'already_deleted' && isUpload(entry))
+    return 'This reached the server, but has been deleted there since';
+  return code === 'not_found' ? operationOf(entry).whenGone : detail;
 }
 
 export function groupRefused(entries: readonly Entry[]): RefusedWork[] {
@@ -20,8 +21,7 @@ export function groupRefused(entries: readonly Entry[]): RefusedWork[] {
   for (const entry of entries) {
     if (!entry.refusal) continue;
     const reason = reasonOf(entry);
-    const key =
-      entry.kind === 'addPhoto' ? entry.shipmentId + reason : entry.id;
+    const key = isUpload(entry) ? entry.shipmentId + reason : entry.id;
     const group = groups.get(key) ?? { first: entry, entries: [], reason };
     group.entries.push(entry);
     groups.set(key, group);

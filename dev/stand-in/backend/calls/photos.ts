@@ -1,16 +1,23 @@
 import {
   byTimeTaken,
+  crossedByDeletion,
+  crossedDamage,
+  crossedFields,
+  type Damage,
   indexItems,
+  type ParsedInput,
   type Photo,
   type PhotoAction,
   photoMatches,
   photoRefusal,
   refuseIf,
+  type Reply,
   tagRefusal,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
 import { pageOf } from '../table';
+import { refuseCrossed } from './authors';
 import { shipmentFor } from './shipments';
 import { review, reviseShipmentOf, savePhoto } from './tags';
 
@@ -22,6 +29,16 @@ function photoFor(
   const photo = photos.get(id);
   refuseIf(photoRefusal(me, action, photo, shipments.get(photo.shipmentId)));
   return photo;
+}
+
+function setDamage(
+  context: MemberContext,
+  { id, was }: ParsedInput<'clearDamage'>,
+  damage: Damage | null,
+): Reply<'clearDamage'> {
+  const photo = photoFor(context, 'tag', id);
+  refuseCrossed(context, id, crossedDamage(photo, was, damage));
+  return savePhoto(context, { ...photo, damage }, {});
 }
 
 export const photoCalls: Handlers = {
@@ -46,8 +63,13 @@ export const photoCalls: Handlers = {
   },
   getPhoto: ({ id }, { photos }) => photos.get(id),
 
-  movePhoto({ id, shipmentId, stepId }, context) {
+  movePhoto({ id, shipmentId, stepId, was }, context) {
     const photo = photoFor(context, 'move', id);
+    refuseCrossed(
+      context,
+      id,
+      crossedFields(photo, was, { shipmentId, stepId }),
+    );
     const moved = {
       ...photo,
       shipmentId: shipmentFor(context, 'edit', shipmentId ?? photo.shipmentId)
@@ -58,13 +80,25 @@ export const photoCalls: Handlers = {
     if (moved.shipmentId === photo.shipmentId)
       return savePhoto(context, moved, {});
     const saved = savePhoto(context, moved, { after: photo.tags });
-    reviseShipmentOf(context, photo, { before: photo.tags });
+    saved.changed.shipments.push(
+      reviseShipmentOf(context, photo, { before: photo.tags }),
+    );
     return saved;
   },
 
-  deletePhoto({ id }, context) {
+  deletePhoto({ id, was }, context) {
     const photo = photoFor(context, 'delete', id);
+    refuseCrossed(context, id, crossedByDeletion(photo, was));
     context.photos.remove(id);
-    reviseShipmentOf(context, photo, { before: photo.tags });
+    const shipments = [
+      reviseShipmentOf(context, photo, { before: photo.tags }),
+    ];
+    return {
+      changed: { shipments, photos: [], deleted: [{ kind: 'photo', id }] },
+    };
   },
+
+  markDamage: ({ note, ...input }, context) =>
+    setDamage(context, input, { note }),
+  clearDamage: (input, context) => setDamage(context, input, null),
 };

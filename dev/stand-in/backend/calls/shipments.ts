@@ -1,12 +1,15 @@
 import {
   asTyped,
+  crossedFields,
   currentSteps,
+  type FieldValues,
   indexItems,
   newShipment,
   type Photo,
   ProblemError,
   refuseIf,
   type Shipment,
+  SHIPMENT_FIELDS,
   type ShipmentAction,
   shipmentMatches,
   shipmentRefusal,
@@ -16,6 +19,7 @@ import {
 
 import type { Handlers, MemberContext } from '../handlers';
 import { pageOf } from '../table';
+import { noteAuthor, refuseCrossed } from './authors';
 
 /** The shipment, if the caller may do this to it now. */
 export function shipmentFor(
@@ -35,12 +39,24 @@ export function photosOf(
   return photos.all().filter(photo => photo.shipmentId === shipmentId);
 }
 
+function valuesOf(shipment: Shipment): FieldValues {
+  return Object.fromEntries(
+    SHIPMENT_FIELDS.map(({ field }) => [field, shipment[field]]),
+  );
+}
+
 /** Records a change to a shipment or to its photos. */
 export function revise(
   context: MemberContext,
   shipment: Shipment,
   fields: Partial<Shipment> = {},
 ): Shipment {
+  noteAuthor(
+    context,
+    shipment.id,
+    valuesOf(shipment),
+    valuesOf({ ...shipment, ...fields }),
+  );
   return context.shipments.put({
     ...shipment,
     ...fields,
@@ -66,7 +82,7 @@ export const shipmentCalls: Handlers = {
     ),
   getShipment: ({ id }, { shipments }) => shipments.get(id),
 
-  createShipment: (input, { shipments, organisation, masterId, me }) =>
+  createShipment: (input, { shipments, organisation, masterId, me, sentBy }) =>
     shipments.create(input.id, id =>
       newShipment(
         {
@@ -74,13 +90,15 @@ export const shipmentCalls: Handlers = {
           orgId: organisation.id,
           masterId,
           createdBy: me.id,
+          creationSentBy: sentBy,
           createdAt: new Date().toISOString(),
         },
         input,
       ),
     ),
-  updateShipment({ id, ...edit }, context) {
+  updateShipment({ id, was, ...edit }, context) {
     const shipment = shipmentFor(context, 'edit', id);
+    refuseCrossed(context, id, crossedFields(shipment, was, edit));
     return revise(context, shipment, asTyped(shipment, edit));
   },
 
@@ -102,6 +120,7 @@ export const shipmentCalls: Handlers = {
       stepSnapshotId: context.snapshots.put({ id: crypto.randomUUID(), steps })
         .id,
       submittedBy: context.me.id,
+      submissionSentBy: context.sentBy,
       submittedAt: new Date().toISOString(),
     });
   },
@@ -115,6 +134,7 @@ export const shipmentCalls: Handlers = {
       status: 'draft',
       stepSnapshotId: null,
       submittedBy: null,
+      submissionSentBy: null,
       submittedAt: null,
     }),
 };

@@ -1,11 +1,15 @@
 import {
   byTimeTaken,
+  crossedTags,
   followTags,
   indexItems,
   type Photo,
   photoRefusal,
+  photoValues,
   refuseIf,
+  type Reply,
   reviewTags,
+  type Shipment,
   type TagChange,
   type TagEdit,
   taggableItems,
@@ -14,6 +18,7 @@ import {
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
+import { noteAuthor, refuseCrossed } from './authors';
 import { photosOf, revise } from './shipments';
 
 export function review(
@@ -37,24 +42,35 @@ export function reviseShipmentOf(
   context: MemberContext,
   { id, shipmentId }: Photo,
   change: TagChange,
-): void {
+): Shipment {
   const shipment = context.shipments.get(shipmentId);
   const others = photosOf(context, shipmentId)
     .filter(photo => photo.id !== id)
     .sort(byTimeTaken)
     .flatMap(photo => photo.tags);
   const items = indexItems(context.steps.all());
-  revise(context, shipment, followTags(shipment, { ...change, others }, items));
+  return revise(
+    context,
+    shipment,
+    followTags(shipment, { ...change, others }, items),
+  );
 }
 
 export function savePhoto(
   context: MemberContext,
   photo: Photo,
   change: TagChange,
-): Photo {
+): Reply<'movePhoto'> {
+  const before = context.photos.find(photo.id);
+  noteAuthor(
+    context,
+    photo.id,
+    before ? photoValues(before) : {},
+    photoValues(photo),
+  );
   const saved = context.photos.put({ ...photo, revision: photo.revision + 1 });
-  reviseShipmentOf(context, saved, change);
-  return saved;
+  const shipments = [reviseShipmentOf(context, saved, change)];
+  return { ...saved, changed: { shipments, photos: [saved], deleted: [] } };
 }
 
 export const tagCalls: Handlers = {
@@ -70,6 +86,8 @@ export const tagCalls: Handlers = {
         context.shipments.get(photo.shipmentId),
       ),
     );
+    const items = taggableItems(photo, context.steps.all());
+    refuseCrossed(context, id, crossedTags(photo, edits, items));
     const { tags, rejected } = review(context, photo, edits);
     refuseIf(tagRefusal(rejected));
     const change = { before: photo.tags, after: tags, edits };

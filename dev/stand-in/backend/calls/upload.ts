@@ -1,10 +1,17 @@
 import {
   hasRole,
+  inheritedFrom,
   type ParsedInput,
   parseUploadedTags,
+  type Photo,
   photoUrls,
   ProblemError,
+  type RejectedTag,
+  replacedBy,
   type Reply,
+  type RetakeObstacle,
+  retakeObstacle,
+  type Shipment,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
@@ -28,6 +35,20 @@ async function sha256Of(file: Blob): Promise<string> {
   ).join('');
 }
 
+function receiptFor(
+  photo: Photo,
+  shipments: Shipment[],
+  rejectedTags: RejectedTag[],
+  notReplaced: RetakeObstacle | null,
+): Reply<'uploadPhoto'> {
+  return {
+    ...photo,
+    rejectedTags,
+    notReplaced,
+    changed: { shipments, photos: [photo], deleted: replacedBy(photo) },
+  };
+}
+
 function store(
   context: MemberContext,
   input: ParsedInput<'uploadPhoto'>,
@@ -43,17 +64,31 @@ function store(
   const earlier = photos.find(id);
   if (earlier && earlier.sha256 !== facts.sha256)
     throw new ProblemError('id_taken');
-  if (earlier) return { ...earlier, rejectedTags: [] };
+  if (earlier) {
+    const shipments = [context.shipments.get(earlier.shipmentId)];
+    return receiptFor(
+      earlier,
+      shipments,
+      [],
+      input.replaces && !earlier.replaces ? 'gone' : null,
+    );
+  }
   if (photos.hasSeen(id)) throw new ProblemError('already_deleted');
   if (takenBy !== me.id && !hasRole(me, 'admin'))
     throw new ProblemError('forbidden');
 
   const shipment = shipmentFor(context, 'addPhoto', shipmentId);
   const place = { id, shipmentId, stepId: steps.get(input.stepId).id };
+  const old = photos.find(input.replaces ?? '');
+  const obstacle = input.replaces
+    ? retakeObstacle(me, old, place, shipment)
+    : null;
+  const inherited = old && !obstacle ? inheritedFrom(old, id) : undefined;
+  if (inherited?.replaces) photos.remove(inherited.replaces);
   const uploaded = parseUploadedTags(input.tags);
   const { tags, rejected } = review(
     context,
-    { ...place, tags: [] },
+    { ...place, tags: [], ...inherited },
     uploaded.edits,
   );
   for (const url of Object.values(photoUrls(id))) world.files.set(url, file);
@@ -73,13 +108,17 @@ function store(
       addedAfterSubmission: shipment.status !== 'draft',
       uploadState: 'uploaded',
       ocrText: input.ocrText ?? null,
-      tags,
       damage: null,
+      replaces: null,
+      inPlaceOf: input.placeAt ? { id, takenAt: input.placeAt } : null,
+      ...inherited,
+      tags,
       revision: 0,
     },
-    { after: tags, edits: uploaded.edits },
+    { before: inherited?.tags, after: tags, edits: uploaded.edits },
   );
-  return { ...photo, rejectedTags: [...uploaded.rejected, ...rejected] };
+  const rejectedTags = [...uploaded.rejected, ...rejected];
+  return receiptFor(photo, photo.changed.shipments, rejectedTags, obstacle);
 }
 
 export const uploadCalls: Handlers = {

@@ -1,5 +1,5 @@
 import {
-  byTimeTaken,
+  byPlace,
   type Flag,
   flagsOf,
   type Photo,
@@ -27,7 +27,7 @@ export function chaptersOf(
   content: ReportContent,
   steps: readonly Step[],
 ): Chapter[] {
-  const photos = content.photos.toSorted(byTimeTaken);
+  const photos = content.photos.toSorted(byPlace);
   return steps.map(({ id, name }) => ({
     name,
     photos: photos.filter(photo => photo.stepId === id),

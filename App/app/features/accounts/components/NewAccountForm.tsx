@@ -4,7 +4,7 @@ import { endpoints } from '@stowshot/data';
 
 import { PasswordField } from '@app/components/PasswordField';
 import { FormField } from '@app/components/TextField';
-import { startSession } from '@app/features/session/actions';
+import { startSession } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { useAccountForm } from '../hooks/useAccountForm';

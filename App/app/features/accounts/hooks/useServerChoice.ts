@@ -1,5 +1,5 @@
+import { serverChosen } from '@app/data';
 import { useDevice } from '@app/device';
-import { serverChosen } from '@app/features/session/slice';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 interface ServerChoice {

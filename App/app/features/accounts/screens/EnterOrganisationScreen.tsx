@@ -10,8 +10,7 @@ import {
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { FormField } from '@app/components/TextField';
-import { useServerData, useUser } from '@app/data';
-import { enterOrganisation, signOut } from '@app/features/session/actions';
+import { enterOrganisation, signOut, useServerData, useUser } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { AccountForm } from '../components/AccountForm';

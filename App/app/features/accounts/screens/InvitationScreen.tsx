@@ -5,8 +5,7 @@ import { endpoints, PROBLEMS } from '@stowshot/data';
 
 import { notifyOfError } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
-import { useUser } from '@app/data';
-import { enterOrganisation, startSession } from '@app/features/session/actions';
+import { enterOrganisation, startSession, useUser } from '@app/data';
 import { roleWords } from '@app/features/users/roles';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';

@@ -4,8 +4,7 @@ import { endpoints } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
-import { useUser } from '@app/data';
-import { startSession } from '@app/features/session/actions';
+import { startSession, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 

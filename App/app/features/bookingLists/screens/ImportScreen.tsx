@@ -11,7 +11,7 @@ import { Row } from '@app/components/Row';
 import { TextField } from '@app/components/TextField';
 import { useBackend, useOnline } from '@app/data';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
-import { OutageBanner } from '@app/features/sync/components/OutageBanner';
+import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { Preview } from '../components/Preview';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { keepPhoto } from '@app/data';
 import { type GalleryPick, useDevice } from '@app/device';
-import { keepPhoto } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
@@ -11,8 +11,11 @@ export interface Intake extends GalleryPick {
 }
 
 interface Keeper {
-  /** Resolves to the ids of the photos that are now safe in the queue. */
-  keep: (intake: Intake) => Promise<{ photoIds: string[]; complete: boolean }>;
+  /** Resolves to the ids of the photos that are now safe in the queue. The first may be the retake of another. */
+  keep: (
+    intake: Intake,
+    retakenId?: string,
+  ) => Promise<{ photoIds: string[]; complete: boolean }>;
   /** What the last call could not keep, and why. */
   failures: string[];
 }
@@ -25,12 +28,18 @@ export function useKeepPictures(place: {
   const dispatch = useStoreDispatch();
   const [failures, setFailures] = useState<string[]>([]);
 
-  const keep: Keeper['keep'] = async ({ pictures, refusals, origin }) => {
+  const keep: Keeper['keep'] = async (
+    { pictures, refusals, origin },
+    retakenId,
+  ) => {
     const photoIds: string[] = [];
     const reasons = [...refusals];
     try {
-      for (const picture of pictures)
-        photoIds.push(await dispatch(keepPhoto({ ...place, picture, origin })));
+      for (const picture of pictures) {
+        const replaces = photoIds.length === 0 ? retakenId : undefined;
+        const shot = { ...place, picture, origin, replaces };
+        photoIds.push(await dispatch(keepPhoto(shot)));
+      }
     } catch (error) {
       pictures
         .slice(photoIds.length)

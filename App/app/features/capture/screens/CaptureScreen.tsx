@@ -3,11 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { countOf, photoRefusal, shipmentRefusal } from '@stowshot/data';
 
-import { notify, notifyOfError } from '@app/components/Notice';
+import { notify } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { useStoreSelector } from '@app/redux';
 
 import { CameraPage } from '../components/CameraPage';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
@@ -16,14 +16,12 @@ import { StepBrief } from '../components/StepBrief';
 import { StepSwitch } from '../components/StepSwitch';
 import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
 import { useOnward } from '../hooks/useOnward';
-import { supersedePhoto } from '../supersedePhoto';
 
 export function CaptureScreen({
   navigation,
   route,
 }: ScreenProps<'Capture'>): ReactElement {
   const { shipmentId, stepId } = route.params;
-  const dispatch = useStoreDispatch();
   const user = useUser();
   const opened = useShipment(shipmentId);
   const focused = useIsFocused();
@@ -55,10 +53,8 @@ export function CaptureScreen({
   async function take(intake: Intake): Promise<void> {
     // At once, so that a second quick shot does not also count as the retake.
     if (retaken) setLatest(undefined);
-    const { photoIds, complete } = await keep(intake);
+    const { photoIds, complete } = await keep(intake, retaken?.id);
     const photoId = photoIds.at(-1);
-    if (photoId && retaken)
-      await dispatch(supersedePhoto(retaken, photoId)).catch(notifyOfError);
     if (!photoId || !navigation.isFocused()) return;
 
     if (several || !complete) setLatest({ photoId, retaking: false });

@@ -6,6 +6,8 @@ export interface DamageDraft {
   /** What the form shows: the saved mark, unless it has been edited here. */
   value: Damage | null;
   changed: boolean;
+  /** The saved mark as it was when editing began. */
+  seen: Damage | null | undefined;
   setMarked: (marked: boolean) => void;
   setNote: (note: string) => void;
 }
@@ -14,11 +16,20 @@ export interface DamageDraft {
 export function useDamageDraft(saved: Damage | null): DamageDraft {
   const [marked = saved !== null, setMarked] = useState<boolean>();
   const [note = saved?.note ?? '', setNote] = useState<string>();
+  const [seen, setSeen] = useState<Damage | null>();
+  const begin = (): void => setSeen(seen === undefined ? saved : seen);
   const value = marked ? { note } : null;
   return {
     value,
     changed: value?.note.trim() !== saved?.note,
-    setMarked,
-    setNote,
+    seen,
+    setMarked(next) {
+      begin();
+      setMarked(next);
+    },
+    setNote(next) {
+      begin();
+      setNote(next);
+    },
   };
 }

@@ -15,10 +15,9 @@ import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Text } from '@app/components/Text';
 import { FormField } from '@app/components/TextField';
-import { useBackend } from '@app/data';
+import { perform, useBackend } from '@app/data';
 import { useDevice } from '@app/device';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
-import { mailLink } from '@app/features/outbox';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useStoreDispatch } from '@app/redux';
 
@@ -42,7 +41,9 @@ export function NewLinkForm({
     defaultValues: { email: '', expiresInDays: DEFAULT_LINK_DAYS },
     async send({ email, expiresInDays }): Promise<void> {
       if (email) {
-        await dispatch(mailLink({ shipmentId, email, expiresInDays }));
+        await dispatch(
+          perform('mailLink', { shipmentId, email, expiresInDays }),
+        );
         form.reset({ email: '', expiresInDays });
         notify(`A link will be mailed to ${email}`);
       } else if (canCopy) {

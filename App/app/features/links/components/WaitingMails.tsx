@@ -4,12 +4,16 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
-import { discardEntry } from '@app/features/outbox';
-import type { Entry } from '@app/features/outbox/entry';
-import { selectEntries } from '@app/features/outbox/selectors';
+import {
+  discardEntry,
+  type Entry,
+  isMail,
+  type MailLink,
+  selectEntries,
+} from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
-function WaitingMail({ mail }: { mail: Entry<'mailLink'> }): ReactElement {
+function WaitingMail({ mail }: { mail: Entry<MailLink> }): ReactElement {
   const dispatch = useStoreDispatch();
   const attempt = useStoreSelector(state => state.sync.attempts[mail.id]);
   return (
@@ -36,7 +40,7 @@ export function WaitingMails({
   shipmentId: string;
 }): ReactElement | null {
   const mails = useStoreSelector(selectEntries)
-    .filter(entry => entry.kind === 'mailLink')
+    .filter(isMail)
     .filter(mail => mail.shipmentId === shipmentId);
   if (mails.length === 0) return null;
   return (

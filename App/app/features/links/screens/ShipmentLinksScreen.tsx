@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@app/components/Screen';
 import { useOnline, useServerList, useShipment } from '@app/data';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
-import { OutageBanner } from '@app/features/sync/components/OutageBanner';
+import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 

@@ -4,21 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { groupContainerNumber, type Shipment } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
-import { notify, notifyOfError } from '@app/components/Notice';
+import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { SearchBox } from '@app/components/SearchBox';
 import { Sheet } from '@app/components/Sheet';
 import {
   type LocalPhoto,
+  perform,
+  pullShipment,
+  selectShipments,
   useAllSteps,
   useMasterName,
   useMasterSteps,
+  useOnline,
   useShipmentList,
 } from '@app/data';
-import { movePhoto } from '@app/features/outbox';
-import { selectShipments } from '@app/features/records/localShipments';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { space } from '@app/theme';
+import { problemOf } from '@app/utils/problemOf';
 
 /** The most recent; the search box reaches the rest. */
 const DRAFTS_SHOWN = 8;
@@ -39,6 +42,7 @@ export function MovePhotoSheet({
   onClose,
 }: MovePhotoSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
+  const online = useOnline();
   const [q, setQ] = useState('');
   /** A chosen draft that follows another master, so that a step must be chosen too. */
   const [target, setTarget] = useState<Shipment>();
@@ -54,13 +58,22 @@ export function MovePhotoSheet({
   const drafts = list.items.filter(({ id }) => id !== photos[0]?.shipmentId);
 
   async function moveAll(change: Partial<Place>): Promise<void> {
-    for (const { id, shipmentId, stepId } of photos)
-      await dispatch(movePhoto(id, { shipmentId, stepId, ...change }));
+    // With the other draft's photos at hand, a number that it holds already is noticed at once.
+    if (online && change.shipmentId)
+      await dispatch(pullShipment(change.shipmentId)).catch(problemOf);
+    for (const { id: photoId, shipmentId, stepId } of photos)
+      await dispatch(
+        perform('movePhoto', { photoId, shipmentId, stepId, ...change }),
+      );
   }
 
   function move(name: string, change: Partial<Place>): void {
     onClose();
-    moveAll(change).then(() => notify(`Moved to ${name}`), notifyOfError);
+    moveAll(change).then(
+      () => notify(`Moved to ${name}`),
+      (error: unknown) =>
+        notify(`Not moved to ${name}. ${problemOf(error).detail}`, 'wrong'),
+    );
   }
 
   function choose(draft: Shipment): void {

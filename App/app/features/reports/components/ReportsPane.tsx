@@ -4,7 +4,7 @@ import type { ReportRun } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
 import { type ServerList, useHasUploads } from '@app/data';
-import { OutageBanner } from '@app/features/sync/components/OutageBanner';
+import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 
 import { EarlierReports } from './EarlierReports';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { useServerList, useShipment } from '@app/data';
-import { OutageBanner } from '@app/features/sync/components/OutageBanner';
+import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { EarlierReports } from '../components/EarlierReports';

@@ -5,7 +5,7 @@ import { LIMITS } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
 import { useHasUploads } from '@app/data';
-import { LocalOnlyBanner } from '@app/features/sync/components/LocalOnlyBanner';
+import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { useSettled } from '@app/hooks/useSettled';
 import type { TabScreenProps } from '@app/navigation/routes';

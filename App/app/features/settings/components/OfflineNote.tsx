@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { OutageBanner } from '@app/features/sync/components/OutageBanner';
+import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 
 export function OfflineNote(): ReactElement {
   return <OutageBanner message="Changing settings needs a connection." />;

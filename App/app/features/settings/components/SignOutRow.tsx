@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useConfirm } from '@app/components/Confirm';
 import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { useOutboxCounts, useReach } from '@app/data';
-import { signOut } from '@app/features/session/actions';
+import { signOut, useOutboxCounts, useReach } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { WaitingWorkSheet } from './WaitingWorkSheet';

@@ -5,9 +5,7 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
-import { useOutage, useOutboxCounts } from '@app/data';
-import { signOut } from '@app/features/session/actions';
-import { retryRequested } from '@app/features/sync/slice';
+import { retryRequested, signOut, useOutage, useOutboxCounts } from '@app/data';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { everywhere, useStoreDispatch } from '@app/redux';
 

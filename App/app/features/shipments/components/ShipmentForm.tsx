@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 
@@ -37,7 +37,11 @@ interface ShipmentFormProps {
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
   initial: Required<ShipmentFields> & Fields;
   hasPhotos?: boolean;
-  onSave: (fields: Fields, changed: ShipmentEdit) => Promise<void>;
+  onSave: (
+    fields: Fields,
+    changed: ShipmentEdit,
+    seen: ShipmentEdit,
+  ) => Promise<void>;
 }
 
 export function ShipmentForm({
@@ -48,11 +52,12 @@ export function ShipmentForm({
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
+  const [seen] = useState(initial);
   const form = useServerForm({
     schema,
     mode: 'onChange',
-    defaultValues: initial,
-    send: onSave,
+    defaultValues: seen,
+    send: (fields, changed) => onSave(fields, changed, seen),
   });
   const { control, formState } = form;
   const { isDirty, isSubmitted, touchedFields, errors } = formState;

@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { v7 as newId } from 'uuid';
 
 import { nextReference, type Shipment, waitingOnBooking } from '@stowshot/data';
 
 import type { Action } from '@app/components/Button';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { useHasRole } from '@app/data';
-import { createShipment } from '@app/features/outbox';
-import { selectShipments } from '@app/features/records/localShipments';
+import { perform, selectShipments, useHasRole } from '@app/data';
 import { type AsyncThunk, useStoreDispatch } from '@app/redux';
 
 /** Resolves to the id of the booking's next shipment, which it creates unless one is waiting. */
@@ -22,11 +21,11 @@ function startNext(current: Shipment): AsyncThunk<string> {
     }
     const taken = shipments.map(({ reference }) => reference);
     const reference = nextReference(current.reference, taken);
-    const id = await dispatch(
-      createShipment({ reference, bookingNo }, masterId),
-    );
+    const shipmentId = newId();
+    const fields = { reference, bookingNo };
+    await dispatch(perform('createShipment', { shipmentId, fields, masterId }));
     notify(`New shipment on booking ${bookingNo}`);
-    return id;
+    return shipmentId;
   };
 }
 

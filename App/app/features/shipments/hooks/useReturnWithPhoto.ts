@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import type { LocalPhoto } from '@app/data';
-import { selectPhotosOf } from '@app/features/records/localPhotos';
+import { type LocalPhoto, selectPhotosOf } from '@app/data';
 import { useStoreSelector } from '@app/redux';
 
 /** On coming back to this screen, names the last photo that was added while it was covered. */

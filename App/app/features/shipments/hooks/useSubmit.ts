@@ -3,10 +3,15 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify } from '@app/components/Notice';
-import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
+import {
+  type LocalShipment,
+  type OpenShipment,
+  perform,
+  selectShipments,
+  useOnline,
+} from '@app/data';
 import { useDevice } from '@app/device';
-import { submitShipment } from '@app/features/outbox';
-import { useStoreDispatch } from '@app/redux';
+import { type Thunk, useStoreDispatch } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { submitQuestion } from '../submitQuestion';
@@ -15,6 +20,12 @@ interface Submitting {
   submit: () => Promise<void>;
   /** Why the last try failed, until the person goes off to put it right. */
   refusal: string | null;
+}
+
+/** A waiting Submit leaves the shipment a draft only while it cannot go by itself. */
+function isHeldUp(shipmentId: string): Thunk<boolean> {
+  return (_dispatch, getState) =>
+    selectShipments(getState()).get(shipmentId)?.status === 'draft';
 }
 
 /** Submits through the outbox, and reports success only once the server has. */
@@ -39,11 +50,16 @@ export function useSubmit(
     const question = submitQuestion(shipment, steps, photos);
     if (question && !(await confirm(question))) return;
     try {
-      await dispatch(submitShipment(shipment.id));
+      await dispatch(perform('submitShipment', { shipmentId: shipment.id }));
       asked.current = true;
       device.vibrate('success');
       onAccepted();
-      if (!online || shipment.waiting)
+      if (dispatch(isHeldUp(shipment.id)))
+        notify(
+          'Submit is on hold until you settle what needs attention in Uploads',
+          'waiting',
+        );
+      else if (!online || shipment.waiting)
         notify(
           'Submit will finish by itself once everything is uploaded',
           'accent',

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { shipmentRefusal } from '@stowshot/data';
 
-import { useShipment, useUser } from '@app/data';
-import { editShipment } from '@app/features/outbox';
+import { perform, useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
@@ -35,8 +34,10 @@ export function EditShipmentScreen({
       shipmentId={id}
       initial={{ masterId, reference, containerNo, bookingNo, sealNo }}
       hasPhotos={shipment.photoCount > 0}
-      onSave={async (_fields, changed) => {
-        await dispatch(editShipment(id, changed));
+      onSave={async (_all, fields, seen) => {
+        await dispatch(
+          perform('editShipment', { shipmentId: id, fields, seen }),
+        );
         navigation.goBack();
       }}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { v7 as newId } from 'uuid';
 
-import { createShipment } from '@app/features/outbox';
+import { perform } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
@@ -22,7 +23,10 @@ export function NewShipmentScreen({
       title="New shipment"
       initial={BLANK}
       onSave={async ({ masterId, ...fields }) => {
-        const shipmentId = await dispatch(createShipment(fields, masterId));
+        const shipmentId = newId();
+        await dispatch(
+          perform('createShipment', { shipmentId, fields, masterId }),
+        );
         navigation.replace('ShipmentDetail', { shipmentId });
       }}
     />

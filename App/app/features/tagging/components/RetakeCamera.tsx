@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { notifyOfError } from '@app/components/Notice';
 import type { LocalPhoto } from '@app/data';
 import { CameraModal } from '@app/features/capture/components/CameraModal';
 import {
   type Intake,
   useKeepPictures,
 } from '@app/features/capture/hooks/useKeepPictures';
-import { supersedePhoto } from '@app/features/capture/supersedePhoto';
-import { useStoreDispatch } from '@app/redux';
 
 interface RetakeCameraProps {
   photo: LocalPhoto;
@@ -22,18 +19,16 @@ export function RetakeCamera({
   onRetaken,
   onClose,
 }: RetakeCameraProps): ReactElement {
-  const dispatch = useStoreDispatch();
   const { keep, failures } = useKeepPictures({
     shipmentId: photo.shipmentId,
     stepId: photo.stepId,
   });
 
   async function take(intake: Intake): Promise<void> {
-    const [photoId] = (await keep(intake)).photoIds;
+    const [photoId] = (await keep(intake, photo.id)).photoIds;
     if (!photoId) return;
     onRetaken(photoId);
     onClose();
-    await dispatch(supersedePhoto(photo, photoId)).catch(notifyOfError);
   }
 
   return (

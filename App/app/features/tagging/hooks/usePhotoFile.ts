@@ -2,9 +2,8 @@ import { useStore } from 'react-redux';
 
 import { photoUrl, ProblemError } from '@stowshot/data';
 
-import { useBackend } from '@app/data';
+import { selectUpload, useBackend } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
-import { selectUpload } from '@app/features/outbox/selectors';
 import type { RootState } from '@app/redux';
 
 type Work<Result> = (picture: Picture) => Promise<Result>;

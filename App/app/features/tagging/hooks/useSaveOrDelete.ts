@@ -6,9 +6,8 @@ import { damageSchema, parseOrRefuse } from '@stowshot/data';
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
-import { useTagItems } from '@app/data';
+import { perform, useTagItems } from '@app/data';
 import type { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
-import { deletePhoto, setDamage, tagPhoto } from '@app/features/outbox';
 import { useStoreDispatch } from '@app/redux';
 
 import { deletionWarning, type PhotoInShipment } from '../reviewDraft';
@@ -21,7 +20,7 @@ export function useSaveOrDelete(
   damage: ReturnType<typeof useDamageDraft>,
   editor: RefObject<EditorControls | null>,
 ): { save: () => Promise<void>; askToDelete: () => void } {
-  const { photo } = place;
+  const photoId = place.photo.id;
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
@@ -29,8 +28,14 @@ export function useSaveOrDelete(
 
   async function save(): Promise<void> {
     const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
-    await dispatch(tagPhoto(photo.id, draft.changes, tools.readText.ocrText));
-    if (damage.changed) await dispatch(setDamage(photo.id, mark));
+    const { ocrText } = tools.readText;
+    await dispatch(
+      perform('tagPhoto', { photoId, tags: draft.changes, ocrText }),
+    );
+    if (damage.changed)
+      await dispatch(
+        perform('setDamage', { photoId, damage: mark, seen: damage.seen }),
+      );
     if (review.notice) notify(review.notice);
     navigation.goBack();
   }
@@ -44,7 +49,7 @@ export function useSaveOrDelete(
     });
     if (!sure) return;
     await editor.current?.withoutAsking(() => navigation.goBack());
-    await dispatch(deletePhoto(photo.id));
+    await dispatch(perform('deletePhoto', { photoId }));
   }
 
   return { save, askToDelete: () => void remove().catch(notifyOfError) };

@@ -8,8 +8,7 @@ import {
   type TagSource,
 } from '@stowshot/data';
 
-import type { LocalPhoto } from '@app/data';
-import { selectEntries } from '@app/features/outbox/selectors';
+import { type LocalPhoto, selectRefusedTags } from '@app/data';
 import type { RootState } from '@app/redux';
 
 type ByItem<Value> = Record<string, Value | undefined>;
@@ -29,14 +28,6 @@ function byItem<Tag extends { tagItemId: string }>(
   return Object.fromEntries(tags.map(tag => [tag.tagItemId, tag]));
 }
 
-function refusedTags(state: RootState, photoId: string): TagEdit[] {
-  return selectEntries(state).flatMap(entry =>
-    entry.refusal && entry.kind === 'tagPhoto' && entry.photoId === photoId
-      ? entry.tags
-      : [],
-  );
-}
-
 /** A photo's tags while they are edited. Those that the server refused come back into their fields to be corrected. */
 export function useTagDraft(
   photo: LocalPhoto,
@@ -44,7 +35,7 @@ export function useTagDraft(
 ): TagDraft {
   const store = useStore<RootState>();
   const [refused] = useState(() =>
-    byItem(refusedTags(store.getState(), photo.id)),
+    byItem(selectRefusedTags(store.getState(), photo.id)),
   );
   const [edits, setEdits] = useState(refused);
   const saved = byItem(photo.tags);
@@ -57,7 +48,13 @@ export function useTagDraft(
     setValue: (tagItemId, value, source) =>
       setEdits(held => ({
         ...held,
-        [tagItemId]: { tagItemId, value, source },
+        [tagItemId]: {
+          tagItemId,
+          value,
+          source,
+          // As the field stood when typing began: a colleague's later value is hidden under the typed one.
+          was: held[tagItemId]?.was ?? saved[tagItemId]?.value ?? '',
+        },
       })),
     changes: fields.flatMap(({ id, kind }) => {
       const edit = edits[id];

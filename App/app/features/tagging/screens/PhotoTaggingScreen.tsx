@@ -2,8 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { photoRefusal } from '@stowshot/data';
 
-import { useShipment, useUser } from '@app/data';
-import { selectPhotos } from '@app/features/records/localPhotos';
+import { selectPhotos, selectSuccessor, useShipment, useUser } from '@app/data';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import { useRefusalOnEntry } from '@app/features/shipments/hooks/useRefusalOnEntry';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -16,15 +15,19 @@ export function PhotoTaggingScreen({
   route: { params },
 }: ScreenProps<'PhotoTagging'>): ReactElement {
   const user = useUser();
-  const photo = useStoreSelector(state =>
-    selectPhotos(state).get(params.photoId),
+  const photo = useStoreSelector(
+    state =>
+      selectPhotos(state).get(params.photoId) ??
+      selectSuccessor(state, params.photoId),
   );
-  // The screen and its address follow a photo that is moved to another shipment.
+  // The screen and its address follow a photo that is retaken, or moved to another shipment.
+  const photoId = photo?.id ?? params.photoId;
   const shipmentId = photo?.shipmentId ?? params.shipmentId;
   const opened = useShipment(shipmentId);
   useEffect(() => {
-    if (shipmentId !== params.shipmentId) navigation.setParams({ shipmentId });
-  }, [navigation, shipmentId, params.shipmentId]);
+    if (shipmentId !== params.shipmentId || photoId !== params.photoId)
+      navigation.setParams({ shipmentId, photoId });
+  }, [navigation, shipmentId, photoId, params.shipmentId, params.photoId]);
 
   const { shipment, photos, steps } = opened;
   const step = steps.find(({ id }) => id === photo?.stepId);

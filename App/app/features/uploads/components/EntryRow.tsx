@@ -1,57 +1,48 @@
 import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Icon, type IconName } from '@app/components/Icon';
+import { Icon } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { useAllSteps, useFormatTime, useTagItems } from '@app/data';
-import type { ChangeKind, Entry } from '@app/features/outbox/entry';
+import { type Entry, operationOf, useFormatTime, useNames } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { makeStyles, radius, size } from '@app/theme';
-
-import { describeEntry } from '../describe';
-
-const ICONS: Record<Exclude<ChangeKind, 'addPhoto'>, IconName> = {
-  createShipment: 'truck-outline',
-  editShipment: 'pencil-outline',
-  submitShipment: 'send-outline',
-  mailLink: 'email-outline',
-  tagPhoto: 'tag-outline',
-  setDamage: 'flag-outline',
-  movePhoto: 'image-move',
-  deletePhoto: 'trash-can-outline',
-};
 
 interface EntryRowProps {
   entry: Entry;
   /** In place of the entry's own description. */
-  label?: string | undefined;
+  label?: string;
+  /** Shown in place of the entry's icon. */
+  photoId?: string;
   trailing?: ReactNode;
+  onPress?: () => void;
 }
 
 export function EntryRow({
   entry,
   label,
-  trailing,
+  photoId,
+  ...row
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
   const formatTime = useFormatTime();
-  const description = describeEntry(entry, useAllSteps(), useTagItems());
+  const names = useNames();
+  const operation = operationOf(entry);
   return (
     <Row
-      label={label ?? description}
+      {...row}
+      label={label ?? operation.describe(entry, names)}
       detail={[entry.reference, formatTime(entry.madeAt, 'D MMM, HH:mm')]
         .filter(Boolean)
         .join('\n')}
       leading={
         <View style={styles.picture}>
-          {entry.kind === 'addPhoto' ? (
-            <PhotoImage photoId={entry.photoId} />
+          {photoId ? (
+            <PhotoImage photoId={photoId} />
           ) : (
-            <Icon name={ICONS[entry.kind]} color="muted" />
+            <Icon name={operation.icon} color="muted" />
           )}
         </View>
       }
-      trailing={trailing}
     />
   );
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { useFormatTime } from '@app/data';
-import type { LogLine } from '@app/features/sync/log';
+import { type LogLine, useFormatTime } from '@app/data';
 
 import { EVENTS } from '../logWording';
 

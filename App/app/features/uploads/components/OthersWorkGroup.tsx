@@ -4,13 +4,13 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
-import { useHasRole } from '@app/data';
-import { sendOnBehalfOf } from '@app/features/outbox';
 import {
   sameOrganisation,
   selectOthersWork,
   selectOwner,
-} from '@app/features/outbox/selectors';
+  sendOnBehalfOf,
+  useHasRole,
+} from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { describeAmount } from '../describe';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@app/components/Badge';
-import type { Entry } from '@app/features/outbox/entry';
+import { type Entry, isUpload } from '@app/data';
 import {
   UPLOAD_BADGES,
   UploadBadge,
@@ -17,7 +17,7 @@ interface WaitingRowProps {
 
 function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
   if (onHold) return <Badge label="On hold" />;
-  return entry.kind === 'addPhoto' ? (
+  return isUpload(entry) ? (
     <UploadBadge photoId={entry.photoId} />
   ) : (
     <Badge {...UPLOAD_BADGES.queued} />
@@ -27,5 +27,7 @@ function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
 export const WaitingRow = memo(function WaitingRow(
   props: WaitingRowProps,
 ): ReactElement {
-  return <EntryRow entry={props.entry} trailing={badgeOf(props)} />;
+  const { entry } = props;
+  const photoId = isUpload(entry) ? entry.photoId : undefined;
+  return <EntryRow entry={entry} photoId={photoId} trailing={badgeOf(props)} />;
 });

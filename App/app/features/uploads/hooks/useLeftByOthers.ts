@@ -1,5 +1,4 @@
-import { useOutboxCounts } from '@app/data';
-import { selectOthersWork } from '@app/features/outbox/selectors';
+import { selectOthersWork, useOutboxCounts } from '@app/data';
 import { useStoreSelector } from '@app/redux';
 
 import { describeAmount } from '../describe';

@@ -1,11 +1,11 @@
 import { ProblemError, toFileName } from '@stowshot/data';
 
+import type { Upload } from '@app/data';
 import { useDevice } from '@app/device';
-import type { Entry } from '@app/features/outbox/entry';
 
 /** Hands the person copies of photos that the server would not take. */
 export function useSaveToDevice(): (
-  photos: readonly Entry<'addPhoto'>[],
+  photos: readonly Upload[],
 ) => Promise<void> {
   const { photoFiles, documents } = useDevice();
   return async photos => {

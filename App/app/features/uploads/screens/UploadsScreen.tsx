@@ -5,10 +5,14 @@ import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Screen } from '@app/components/Screen';
-import { useOutage, useOutboxCounts } from '@app/data';
-import { selectEntries, selectStuckIds } from '@app/features/outbox/selectors';
-import { BehindBanner } from '@app/features/sync/components/BehindBanner';
-import { retryRequested } from '@app/features/sync/slice';
+import {
+  isUpload,
+  retryRequested,
+  selectEntries,
+  selectStuckIds,
+  useOutage,
+  useOutboxCounts,
+} from '@app/data';
 import {
   everywhere,
   type RootState,
@@ -16,8 +20,10 @@ import {
   useStoreSelector,
 } from '@app/redux';
 
-import { AttentionCard } from '../components/AttentionCard';
+import { BehindBanner } from '../components/BehindBanner';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
+import { RefusedChange } from '../components/RefusedChange';
+import { RefusedPhotos } from '../components/RefusedPhotos';
 import { SyncLog } from '../components/SyncLog';
 import { WaitingRow } from '../components/WaitingRow';
 import { describeOutbox } from '../describe';
@@ -85,9 +91,15 @@ export function UploadsScreen(): ReactElement {
           label="Needs attention"
           footer="It stays on this device until you decide. Whatever depends on it is on hold."
         >
-          {refused.slice(0, ROWS_SHOWN).map(work => (
-            <AttentionCard key={work.first.id} {...work} />
-          ))}
+          {refused
+            .slice(0, ROWS_SHOWN)
+            .map(work =>
+              isUpload(work.first) ? (
+                <RefusedPhotos key={work.first.id} {...work} />
+              ) : (
+                <RefusedChange key={work.first.id} {...work} />
+              ),
+            )}
         </Group>
       )}
       {waiting.length > 0 && (

@@ -5,7 +5,7 @@ import { countOf, lookUp, STATUS_LABELS } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
-import { BehindBanner } from '@app/features/sync/components/BehindBanner';
+import { BehindBanner } from '@app/features/uploads/components/BehindBanner';
 
 import { describeWaiting } from '../../describeWaiting';
 

@@ -14,7 +14,7 @@ import {
   useHasUploads,
 } from '@app/data';
 import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
-import { LocalOnlyBanner } from '@app/features/sync/components/LocalOnlyBanner';
+import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useWidthClass } from '@app/hooks/useWidthClass';

@@ -1,0 +1,148 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import {
+  followTags,
+  type Shipment,
+  type Step,
+  stepsOfShipment,
+  summarisePhotos,
+  type TagItem,
+} from '@stowshot/data';
+
+import type { RootState } from '@app/redux';
+
+import type { Entry } from '../operation/entry';
+import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
+import { isSubmit } from '../operations/submitShipment';
+import { isShown, operationOf } from '../outbox/operationOf';
+import { selectEntries, selectStuckIds } from '../outbox/selectors';
+import {
+  selectAllSteps,
+  selectItems,
+  selectStoredPhotoCounts,
+} from '../records/selectors';
+import { byShipment } from './byShipment';
+import {
+  selectPhotosByShipment,
+  selectPhotosOf,
+  selectTagChanges,
+  type WaitingTagChange,
+} from './photos';
+
+const layOver = weakMapMemoize(
+  (
+    stored: Shipment | undefined,
+    entries: readonly Entry[] = [],
+    stuck: readonly Entry[] = [],
+    tagChanges: readonly WaitingTagChange[] = [],
+    photos: readonly LocalPhoto[] = [],
+    items: ReadonlyMap<string, TagItem>,
+    hasAllPhotos: boolean,
+  ): LocalShipment | undefined => {
+    const shown = entries.filter(isShown);
+    const held = new Set(stuck);
+    const shipment = [...shown, ...tagChanges]
+      .sort((a, b) => a.position - b.position)
+      .reduce((sofar, change) => {
+        if (!('kind' in change))
+          return sofar && { ...sofar, ...followTags(sofar, change, items) };
+        return (
+          operationOf(change).showShipment?.(change, sofar, held.has(change)) ??
+          sofar
+        );
+      }, stored);
+    if (!shipment) return undefined;
+
+    const unsent = photos.filter(photo => photo.uploadState !== 'uploaded');
+    const summary = hasAllPhotos
+      ? summarisePhotos(photos, items)
+      : summarisePhotos(
+          unsent.filter(photo => !photo.replaces),
+          items,
+          shipment,
+        );
+    const last = entries.at(-1);
+    if (!last) return { ...shipment, ...summary };
+    return {
+      ...shipment,
+      ...summary,
+      updatedAt:
+        last.madeAt > shipment.updatedAt ? last.madeAt : shipment.updatedAt,
+      waiting: {
+        photos: unsent.length,
+        submit: shown.some(isSubmit),
+        needsAttention: stuck.length > 0,
+      },
+    };
+  },
+);
+
+const selectEntriesByShipment = byShipment(selectEntries);
+const selectStuckByShipment = byShipment(
+  createSelector([selectEntries, selectStuckIds], (entries, stuck) =>
+    entries.filter(({ id }) => stuck.has(id)),
+  ),
+);
+const selectTagChangesByShipment = byShipment(selectTagChanges);
+
+/** Every shipment that this device knows of, by id. */
+export const selectShipments = createSelector(
+  [
+    (state: RootState) => state.records.shipments,
+    selectEntriesByShipment,
+    selectTagChangesByShipment,
+    selectPhotosByShipment,
+    selectStoredPhotoCounts,
+    selectItems,
+    selectStuckByShipment,
+  ],
+  (
+    stored,
+    entriesOf,
+    tagChangesOf,
+    photosOf,
+    storedCounts,
+    items,
+    stuckOf,
+  ): ReadonlyMap<string, LocalShipment> => {
+    const shipments = new Map<string, LocalShipment>();
+    for (const id of new Set([...Object.keys(stored), ...entriesOf.keys()])) {
+      const hasAllPhotos =
+        (storedCounts.get(id) ?? 0) >= (stored[id]?.photoCount ?? 0);
+      const shipment = layOver(
+        stored[id],
+        entriesOf.get(id),
+        stuckOf.get(id),
+        tagChangesOf.get(id),
+        photosOf.get(id),
+        items,
+        hasAllPhotos,
+      );
+      if (shipment) shipments.set(id, shipment);
+    }
+    return shipments;
+  },
+);
+
+function selectFrozenSteps(
+  state: RootState,
+  shipmentId: string,
+): Step[] | undefined {
+  const snapshotId = state.records.shipments[shipmentId]?.stepSnapshotId;
+  return snapshotId ? state.records.snapshots[snapshotId]?.steps : undefined;
+}
+
+/** The steps to show for one shipment. */
+export const selectStepsOf = createSelector(
+  [
+    (state: RootState, shipmentId: string) =>
+      selectShipments(state).get(shipmentId)?.masterId,
+    selectAllSteps,
+    selectFrozenSteps,
+    selectPhotosOf,
+  ],
+  (masterId, allSteps, frozenSteps, photos): Step[] =>
+    masterId
+      ? stepsOfShipment({ masterId, allSteps, frozenSteps, photos })
+      : [],
+);

@@ -1,0 +1,34 @@
+import {
+  type Backend,
+  type CallOptions,
+  type Photo,
+  type ProblemCode,
+  ProblemError,
+} from '@stowshot/data';
+
+import type { PhotoFiles } from '@app/device';
+
+import type { Entry } from './entry';
+
+/** What an operation is handed for sending one entry. */
+export interface Courier {
+  /** In the name of the entry's author. The reply reaches the local store by itself. */
+  call: Backend['call'];
+  /** The options that make a request take effect once, however often it is sent. */
+  once: CallOptions;
+  files: PhotoFiles;
+  onProgress: (fraction: number) => void;
+  /** As the server last gave it, without waiting changes. */
+  storedPhoto: (photoId: string) => Photo | undefined;
+  /** The entry that follows this one in its shipment. */
+  nextInLine: () => Entry | undefined;
+  cacheThumb: (photoId: string) => void;
+}
+
+/** For a refusal that leaves things as the person wanted them. */
+export function tolerate(code: ProblemCode): (error: unknown) => undefined {
+  return error => {
+    if (!(error instanceof ProblemError && error.problem.code === code))
+      throw error;
+  };
+}

@@ -1,0 +1,52 @@
+import type { FieldValues, Shipment, Step, User } from '@stowshot/data';
+
+import type { IconName } from '@app/components/Icon/iconNames';
+
+import type { Courier } from './courier';
+import type { Change, Entry } from './entry';
+import type { LocalPhoto } from './localRecords';
+import type { Names } from './names';
+import type { Plan, View } from './plan';
+
+/** All that the outbox knows of one kind of change. */
+export interface Operation<Own extends Change = Change, Input = never> {
+  /** Turns what a person did into entries, folding it into unsent ones. It throws what the server would refuse. */
+  plan(input: Input, view: View): Plan<Own>;
+
+  /** The ids of the shipments and photos that it touches. Entries that share one are sent in order. */
+  touches(change: Own): string[];
+  /** The shipment or photo that it puts where later entries expect it. While it is refused, those wait. */
+  brings?(change: Own): string;
+  /** It waits for its shipment's failing photos, or for those and for all that needs attention too. */
+  waitsFor?: 'photos' | 'everything';
+  holdsNobodyUp?: true;
+
+  /** The values that it gives its photo, or else its shipment. They supersede refused values for the same fields. */
+  sets(change: Own): FieldValues;
+  /** For a change whose values can go separately: the entry with only these. */
+  narrow?(entry: Entry<Own>, fields: string[]): Entry<Own>;
+  /** It supersedes every refused value of its photo. */
+  erases?: true;
+
+  /** How it shows before it is sent. `before` is the first photo that it touches and the device knows. */
+  showPhoto?(
+    entry: Entry<Own>,
+    before: LocalPhoto | undefined,
+    scene: { user: User; steps: readonly Step[]; status: Shipment['status'] },
+  ): LocalPhoto | undefined;
+  showShipment?(
+    entry: Entry<Own>,
+    before: Shipment | undefined,
+    isStuck: boolean,
+  ): Shipment | undefined;
+  /** It goes on showing once it is refused, since it is the only trace of its shipment or photo. */
+  showsWhenRefused?: true;
+
+  /** Makes its request, which is safe to repeat. It may resolve to an entry that takes its place. */
+  send(entry: Entry<Own>, courier: Courier): Promise<Entry | void>;
+
+  icon: IconName;
+  describe(entry: Entry<Own>, names: Names): string;
+  /** What the server's "not found" means for it. */
+  whenGone: string;
+}

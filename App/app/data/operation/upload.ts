@@ -1,0 +1,32 @@
+import type { PhotoOrigin } from '@stowshot/data';
+
+import type { Change, Entry } from './entry';
+
+export interface AddPhoto extends Change {
+  kind: 'addPhoto';
+  photoId: string;
+  stepId: string;
+  fileName: string;
+  origin: PhotoOrigin;
+  takenBy: string;
+  /** The photo that this one retakes. */
+  replaces?: string;
+  /** When the unsent photo that this one retakes was taken. */
+  placeAt?: string;
+  /** The server certainly lacks it. Once an attempt has been made, only the reply may have been lost. */
+  untried?: boolean;
+}
+
+/** The entry of a photo whose file is still on this device. */
+export type Upload = Entry<AddPhoto>;
+
+export function isUpload(entry: Entry | undefined): entry is Upload {
+  return entry?.kind === 'addPhoto';
+}
+
+export function uploadAmong(
+  entries: readonly Entry[],
+  photoId: string | undefined,
+): Upload | undefined {
+  return entries.filter(entry => entry.id === photoId).find(isUpload);
+}

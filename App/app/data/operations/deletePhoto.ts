@@ -1,0 +1,58 @@
+import { photoValues } from '@stowshot/data';
+
+import { tolerate } from '../operation/courier';
+import type { Change } from '../operation/entry';
+import type { Operation } from '../operation/operation';
+import { found } from '../operation/plan';
+import { uploadAmong } from '../operation/upload';
+import { withdraw } from './addPhoto';
+import { submitsWithout } from './submitShipment';
+
+interface DeletePhoto extends Change {
+  kind: 'deletePhoto';
+  photoId: string;
+}
+
+export const deletePhoto: Operation<DeletePhoto, { photoId: string }> = {
+  plan({ photoId }, view) {
+    const photo = found(view.photos.get(photoId));
+    const { shipmentId, replaces } = photo;
+    const was = photoValues(photo);
+    const deletion: DeletePhoto = {
+      kind: 'deletePhoto',
+      shipmentId,
+      photoId,
+      was,
+    };
+    const upload = uploadAmong(view.entries, photoId);
+
+    if (upload?.untried && !replaces) return withdraw(upload, view);
+    if (upload?.untried && replaces)
+      return {
+        ...withdraw(upload, view, replaces),
+        add: [{ ...deletion, photoId: replaces }],
+      };
+    // A retake that was tried goes on, since only the server knows which of the two photos it holds.
+    if (!upload || replaces) return { add: [deletion] };
+    // The photo may have arrived, and only the reply been lost.
+    return {
+      add: [deletion],
+      remove: [upload],
+      put: submitsWithout(view, photoId),
+    };
+  },
+
+  touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
+  sets: () => ({}),
+  erases: true,
+
+  showPhoto: () => undefined,
+
+  async send({ photoId: id, was }, { call, once }) {
+    await call('deletePhoto', { id, was }, once).catch(tolerate('not_found'));
+  },
+
+  icon: 'trash-can-outline',
+  describe: () => 'Delete photo',
+  whenGone: 'The photo has been deleted',
+};

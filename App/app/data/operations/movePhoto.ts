@@ -1,0 +1,182 @@
+import { v7 as newId } from 'uuid';
+
+import {
+  photoRefusal,
+  refuseIf,
+  reviewTags,
+  roomRefusal,
+  shipmentRefusal,
+  taggableItems,
+  tagRefusal,
+} from '@stowshot/data';
+
+import type { Change, Entry } from '../operation/entry';
+import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
+import type { Operation } from '../operation/operation';
+import { entriesAbout, found, type Plan, type View } from '../operation/plan';
+import { isUpload, type Upload, uploadAmong } from '../operation/upload';
+import { submitsWithout } from './submitShipment';
+import { isTagging } from './tagPhoto';
+
+interface MovePhoto extends Change {
+  kind: 'movePhoto';
+  photoId: string;
+  toShipmentId: string;
+  toStepId: string;
+  /** For naming that shipment after it has been deleted. */
+  toReference?: string;
+}
+
+type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
+
+const isMove = (entry: Entry): entry is Entry<MovePhoto> =>
+  entry.kind === 'movePhoto';
+
+function refuseAsTheServerWould(
+  photo: LocalPhoto,
+  target: LocalShipment,
+  view: View,
+): void {
+  const source = view.shipments.get(photo.shipmentId);
+  if (source && photo.uploadState === 'uploaded')
+    refuseIf(photoRefusal(view.user, 'move', photo, source));
+  if (target === source) return;
+  refuseIf(roomRefusal(target));
+  const items = taggableItems(photo, view.allSteps);
+  const rivals = view.photosOf(target.id).flatMap(({ tags }) => tags);
+  const arriving = { id: photo.id, tags: [] };
+  refuseIf(
+    tagRefusal(reviewTags(arriving, photo.tags, items, rivals).rejected),
+  );
+}
+
+/** Sends a waiting photo, and all that waits for it, straight to where the move would take it. */
+function readdress(
+  upload: Upload,
+  move: MovePhoto,
+  view: View,
+): Plan<MovePhoto> {
+  const { toShipmentId, toReference = '' } = move;
+  const about = entriesAbout(view, upload.photoId);
+  // A retake that will be added beside the old photo is an ordinary photo elsewhere.
+  const replaces = view.photos.get(upload.photoId)?.replaces ?? undefined;
+  // The server takes tags only in their own step, so a tagged photo changes step after it has arrived.
+  const stepId = replaces || about.some(isTagging) ? undefined : move.toStepId;
+  // It arrived once and was deleted with its shipment, and the server never takes an id again.
+  const photoId =
+    upload.refusal?.code === 'already_deleted' ? newId() : upload.photoId;
+  const there = { shipmentId: toShipmentId, reference: toReference };
+  // Once tried, the photo may be in any place that it was addressed to. A move then holds up the Submit there.
+  const moveAnywhere = {
+    photoId,
+    toShipmentId,
+    toReference,
+    was: undefined,
+    ...(upload.untried && there),
+  };
+
+  const entries = about.map((entry): Entry => {
+    const again = { ...entry, photoId, refusal: undefined };
+    if (isMove(entry))
+      return {
+        ...again,
+        ...moveAnywhere,
+        ...{ toStepId: stepId ?? entry.toStepId },
+      };
+    const own = isUpload(entry) && {
+      id: photoId,
+      replaces,
+      stepId: stepId ?? entry.stepId,
+    };
+    return { ...again, ...there, ...own };
+  });
+  const isThere =
+    upload.untried && (stepId ?? move.was?.stepId) === move.toStepId;
+  const rest = isThere ? [] : [{ ...move, ...moveAnywhere }];
+  if (toShipmentId === upload.shipmentId)
+    return { remove: [upload], put: entries, add: rest };
+
+  // A retake takes the old photo along, to replace it there.
+  const old = replaces
+    ? planMove(replaces, upload, { ...move, toStepId: upload.stepId }, view)
+    : {};
+  return {
+    remove: [upload, ...(old.remove ?? [])],
+    put: submitsWithout(view, upload.photoId),
+    add: [...(old.add ?? []), ...entries, ...rest],
+  };
+}
+
+function planMove(
+  photoId: string,
+  { shipmentId, stepId }: Place,
+  to: Pick<MovePhoto, 'toShipmentId' | 'toStepId' | 'toReference'>,
+  view: View,
+): Plan<MovePhoto> {
+  const was = { shipmentId, stepId };
+  const move: MovePhoto = {
+    ...to,
+    kind: 'movePhoto',
+    shipmentId,
+    photoId,
+    was,
+  };
+  const upload = uploadAmong(view.entries, photoId);
+  // A retake that was tried goes on as it is, since only the server knows which of the two photos it holds.
+  return upload && (upload.untried || !upload.replaces)
+    ? readdress(upload, move, view)
+    : { add: [move] };
+}
+
+/** Moves a photo, with its tags, to another step or another draft. */
+export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
+  plan({ photoId, shipmentId: toShipmentId, stepId: toStepId }, view) {
+    const target = found(view.shipments.get(toShipmentId));
+    refuseIf(shipmentRefusal(view.user, 'edit', target));
+    const to = { toShipmentId, toStepId, toReference: target.reference };
+    const photo = view.photos.get(photoId);
+    // A photo that is being rescued must get out, even if one of its tags will then need attention.
+    if (view.stuck.has(photoId))
+      return planMove(
+        photoId,
+        photo ?? found(uploadAmong(view.entries, photoId)),
+        to,
+        view,
+      );
+    refuseAsTheServerWould(found(photo), target, view);
+    return planMove(photoId, found(photo), to, view);
+  },
+
+  touches: move => [move.shipmentId, move.toShipmentId, move.photoId],
+  brings: ({ photoId }) => photoId,
+  sets: move => ({ shipmentId: move.toShipmentId, stepId: move.toStepId }),
+
+  showPhoto: ({ toShipmentId, toStepId }, photo) =>
+    photo && { ...photo, shipmentId: toShipmentId, stepId: toStepId },
+
+  async send(move, { call, once, storedPhoto }) {
+    const {
+      photoId: id,
+      toShipmentId: shipmentId,
+      toStepId: stepId,
+      was,
+    } = move;
+    const stored = storedPhoto(id);
+    // Its upload has just brought it there.
+    if (!was && stored?.shipmentId === shipmentId && stored.stepId === stepId)
+      return;
+    await call('movePhoto', { id, shipmentId, stepId, was }, once);
+  },
+
+  icon: 'image-move',
+  describe(
+    { shipmentId, reference, toShipmentId, toStepId, toReference },
+    names,
+  ) {
+    if (toShipmentId === shipmentId)
+      return `Move photo to ${names.step(toStepId) ?? 'another step'}`;
+    const target = names.shipment(toShipmentId) ?? toReference;
+    return `Move photo from ${reference} to ${target ?? 'another shipment'}`;
+  },
+  whenGone: 'The photo, or the shipment that it was to go to, has been deleted',
+};

@@ -1,0 +1,89 @@
+import {
+  displayTagValue,
+  reviewTags,
+  type TagEdit,
+  taggableItems,
+  tagValues,
+} from '@stowshot/data';
+
+import type { Change, Entry } from '../operation/entry';
+import type { Operation } from '../operation/operation';
+import { found } from '../operation/plan';
+
+interface TagPhoto extends Change {
+  kind: 'tagPhoto';
+  photoId: string;
+  tags: TagEdit[];
+  ocrText?: string;
+}
+
+export const isTagging = (entry: Entry): entry is Entry<TagPhoto> =>
+  entry.kind === 'tagPhoto';
+
+/** An entry's tags, each with what the person saw before it. */
+export function editsOf({ tags, was }: TagPhoto): TagEdit[] {
+  return tags.map(tag => ({ ...tag, was: was && (was[tag.tagItemId] ?? '') }));
+}
+
+/**
+ * Takes only the tags that changed. One without a `was` is taken to replace what the photo shows now.
+ * Saving a tag again is also how a refused one is corrected.
+ */
+export const tagPhoto: Operation<
+  TagPhoto,
+  Pick<TagPhoto, 'photoId' | 'tags' | 'ocrText'>
+> = {
+  plan({ photoId, tags: edits, ocrText }, view) {
+    if (edits.length === 0 && ocrText === undefined) return {};
+    const { shipmentId, ...photo } = found(view.photos.get(photoId));
+    const shown = tagValues(photo.tags);
+    const tags = edits.map(({ was, ...tag }) => tag);
+    const was = tagValues(
+      edits.map(({ tagItemId, was }) => ({
+        tagItemId,
+        value: was ?? shown[tagItemId] ?? '',
+      })),
+    );
+    return {
+      add: [{ kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was }],
+    };
+  },
+
+  touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
+  sets: ({ tags }) => tagValues(tags),
+  narrow: (entry, fields) => ({
+    ...entry,
+    tags: entry.tags.filter(tag => fields.includes(tag.tagItemId)),
+  }),
+
+  showPhoto: ({ tags, ocrText }, photo, { steps }) =>
+    photo && {
+      ...photo,
+      tags: reviewTags(photo, tags, taggableItems(photo, steps), []).tags,
+      ocrText: ocrText ?? photo.ocrText,
+    },
+
+  async send(entry, { call, once, storedPhoto }) {
+    const { photoId: id, tags, ocrText } = entry;
+    const cameWithUpload = tags.every(({ tagItemId, value, source }) =>
+      storedPhoto(id)?.tags.some(
+        tag =>
+          tag.tagItemId === tagItemId &&
+          tag.value === value &&
+          tag.source === source,
+      ),
+    );
+    if (cameWithUpload && ocrText === undefined) return;
+    await call('updateTags', { id, tags: editsOf(entry), ocrText }, once);
+  },
+
+  icon: 'tag-outline',
+  describe({ tags }, names) {
+    const values = tags.map(({ tagItemId, value }) => {
+      const { label = 'Tag', kind = 'text' } = names.item(tagItemId) ?? {};
+      return `${label}: ${displayTagValue(kind, value) || 'cleared'}`;
+    });
+    return values.join(', ') || 'Recognised text';
+  },
+  whenGone: 'The photo has been deleted',
+};

@@ -1,0 +1,106 @@
+import { v7 as newId } from 'uuid';
+
+import { ProblemError } from '@stowshot/data';
+
+import type { AsyncThunk, RootState } from '@app/redux';
+
+import { selectPhotos, selectPhotosOf } from '../local/photos';
+import { selectShipments, selectStepsOf } from '../local/shipments';
+import type { Entry } from '../operation/entry';
+import type { Plan, View } from '../operation/plan';
+import { isUpload } from '../operation/upload';
+import { selectAllSteps, selectDefaultMasterId } from '../records/selectors';
+import { operationOf, type Operations, subjectsOf } from './operationOf';
+import { remainderOf } from './refusals';
+import {
+  requireOwner,
+  selectAllEntries,
+  selectEntries,
+  selectStuckIds,
+} from './selectors';
+import { updateOutbox } from './updateOutbox';
+
+function viewOf(state: RootState): View {
+  const { user } = state.session;
+  if (!user) throw new ProblemError('not_signed_in');
+  return {
+    user,
+    entries: selectEntries(state),
+    stuck: selectStuckIds(state),
+    shipments: selectShipments(state),
+    photos: selectPhotos(state),
+    allSteps: selectAllSteps(state),
+    defaultMasterId: selectDefaultMasterId(state),
+    stepsOf: shipmentId => selectStepsOf(state, shipmentId),
+    photosOf: shipmentId => selectPhotosOf(state, shipmentId),
+  };
+}
+
+/** The entries that a plan writes, and those that it takes out, with what follows for the others. */
+function settle(
+  state: RootState,
+  view: View,
+  { add = [], put = [], remove = [] }: Plan,
+): Record<'put' | 'remove', Entry[]> {
+  const untouched = ({ id }: Entry): boolean =>
+    ![...add, ...remove].some(entry => entry.id === id);
+  const stuck = view.entries
+    .filter(entry => view.stuck.has(entry.id) && untouched(entry))
+    .map(entry => put.find(({ id }) => id === entry.id) ?? entry);
+
+  const corrected: Entry[] = [];
+  const superseded: Entry[] = [];
+  for (const entry of stuck.filter(({ refusal }) => refusal)) {
+    const remainder = remainderOf(entry, add);
+    if (!remainder) superseded.push(entry);
+    else if (remainder !== entry) corrected.push(remainder);
+  }
+
+  // A Submit that waits for a correction must not overtake it.
+  const touched = add.flatMap(subjectsOf);
+  const submits = stuck.filter(
+    entry =>
+      operationOf(entry).waitsFor === 'everything' &&
+      touched.includes(entry.shipmentId),
+  );
+  const back = Math.max(
+    Date.now(),
+    (selectAllEntries(state).at(-1)?.position ?? 0) + 1,
+  );
+  const added = [...add, ...submits].map((change, index) => ({
+    id: newId(),
+    owner: requireOwner(state),
+    madeAt: new Date().toISOString(),
+    reference: view.shipments.get(change.shipmentId)?.reference ?? '',
+    ...change,
+    position: back + index,
+  }));
+  return {
+    put: [...put, ...corrected, ...added],
+    remove: [...remove, ...superseded],
+  };
+}
+
+/** Changes the outbox by a plan that is made on the spot, and resolves once that is stored. */
+export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
+  return async (dispatch, getState, { device }) => {
+    const view = viewOf(getState());
+    const { put, remove } = settle(getState(), view, makePlan(view));
+    await dispatch(updateOutbox({ put, remove: remove.map(({ id }) => id) }));
+
+    // Last, so that a crash in between brings a photo back rather than losing one.
+    const kept = put.filter(isUpload).map(upload => upload.fileName);
+    for (const { fileName } of remove.filter(isUpload)) {
+      if (!kept.includes(fileName))
+        await device.photoFiles.remove(fileName).catch(console.error);
+    }
+  };
+}
+
+/** Does something that works offline. It shows at once, and is sent when it can be. */
+export function perform<Kind extends keyof Operations>(
+  kind: Kind,
+  input: Parameters<Operations[Kind]['plan']>[0],
+): AsyncThunk {
+  return carryOut(view => operationOf({ kind }).plan(input as never, view));
+}

@@ -1,0 +1,108 @@
+import { v7 as newId } from 'uuid';
+
+import type { Problem } from '@stowshot/data';
+
+import type { Change, Entry } from '../operation/entry';
+import { operationOf } from './operationOf';
+
+const fieldsOf = (change: Change): string[] =>
+  Object.keys(operationOf(change).sets(change));
+
+const sameRecord = (a: Change, b: Change): boolean =>
+  (a.photoId ?? a.shipmentId) === (b.photoId ?? b.shipmentId);
+
+/**
+ * A refused entry without the values that later changes supersede, or null if none is left.
+ * Otherwise "Try again" would bring an old value back.
+ */
+export function remainderOf(
+  refused: Entry,
+  later: readonly Change[],
+): Entry | null {
+  const rivals = later.filter(change => sameRecord(change, refused));
+  const fields = fieldsOf(refused);
+  const left = fields.filter(
+    field =>
+      !rivals.some(
+        change =>
+          operationOf(change).erases || fieldsOf(change).includes(field),
+      ),
+  );
+  if (left.length === fields.length) return refused;
+  if (left.length === 0) return null;
+  return operationOf(refused).narrow?.(refused, left) ?? refused;
+}
+
+/** Puts an entry back in line. If it crossed a colleague's change, its author has now seen that one. */
+export function insisting({ refusal, ...entry }: Entry): Entry {
+  if (!refusal?.conflicts) return entry;
+  const seen = refusal.conflicts.map(
+    ({ field, stored }) => [field, stored] as const,
+  );
+  return { ...entry, was: { ...entry.was, ...Object.fromEntries(seen) } };
+}
+
+/** Each value at fault becomes an entry of its own, to be decided alone. The others stay in line. */
+function split(entry: Entry, refusal: Problem): Entry[] {
+  const operation = operationOf(entry);
+  const fields = fieldsOf(entry);
+  const atFault = fields.filter(field => refusal.fields?.[field]);
+  if (!operation.narrow || atFault.length === 0) return [{ ...entry, refusal }];
+
+  const part = (own: string[]): Entry => ({
+    ...entry,
+    ...operation.narrow?.(entry, own),
+    id: newId(),
+  });
+  const others = fields.filter(field => !atFault.includes(field));
+  const refused = atFault.map(field => ({
+    ...part([field]),
+    refusal: {
+      ...refusal,
+      detail: refusal.fields?.[field] ?? refusal.detail,
+      conflicts: refusal.conflicts?.filter(each => each.field === field),
+    },
+  }));
+  return others.length > 0 ? [...refused, part(others)] : refused;
+}
+
+/** The later entries that took a refused value for the stored one, expecting what it expected instead. */
+function rebased(refused: readonly Entry[], later: readonly Entry[]): Entry[] {
+  return later.flatMap(entry => {
+    const mistaken = refused
+      .filter(each => each.was && sameRecord(each, entry))
+      .flatMap(each =>
+        Object.entries(operationOf(each).sets(each))
+          .filter(([field, value]) => entry.was?.[field] === value)
+          .map(([field]) => [field, each.was?.[field]] as const),
+      );
+    if (mistaken.length === 0) return [];
+    return { ...entry, was: { ...entry.was, ...Object.fromEntries(mistaken) } };
+  });
+}
+
+/** It expected a value that never reached the server, such as the tags that a retake did not inherit. */
+function crossedNobody({ was }: Entry, { conflicts }: Problem): boolean {
+  return !!conflicts?.every(
+    ({ field, stored, byName }) =>
+      stored === null && !byName && was?.[field] !== null,
+  );
+}
+
+/** The entries to write in place of one that the server has refused, given those behind it. */
+export function setAside(
+  entry: Entry,
+  refusal: Problem,
+  later: readonly Entry[],
+): Entry[] {
+  const parts = split(entry, refusal).map(part =>
+    part.refusal && crossedNobody(part, part.refusal) ? insisting(part) : part,
+  );
+  const refused = parts.filter(part => part.refusal);
+  return [
+    ...parts.flatMap(part =>
+      part.refusal ? (remainderOf(part, later) ?? []) : part,
+    ),
+    ...rebased(refused, later),
+  ];
+}

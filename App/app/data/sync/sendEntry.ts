@@ -1,0 +1,133 @@
+import { isRetryable, type Problem, type ProblemCode } from '@stowshot/data';
+
+import {
+  type AsyncThunk,
+  everywhere,
+  type RootState,
+  type Thunk,
+} from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
+
+import { callBackend } from '../callBackend';
+import type { Entry } from '../operation/entry';
+import { isUpload } from '../operation/upload';
+import { operationOf } from '../outbox/operationOf';
+import { setAside } from '../outbox/refusals';
+import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
+import { type OutboxUpdate, outboxUpdated } from '../outbox/slice';
+import { updateOutbox } from '../outbox/updateOutbox';
+import { courierFor } from './courierFor';
+import { logged } from './log';
+import { sendFailed, sendProgressed } from './slice';
+
+/** The refusals that come before the server has looked whether it holds a photo already. */
+const REFUSED_UNSEEN: ProblemCode[] = ['forbidden', 'app_outdated'];
+
+interface Outcome {
+  refusal?: Problem;
+  /** Takes the place of an entry that was delivered. */
+  leftover?: Entry | void;
+}
+
+/** Rejects if trying again can help. */
+function attempt(entry: Entry): AsyncThunk<Outcome> {
+  return async (dispatch, getState) => {
+    let underWay = true;
+    const onProgress = (progress: number): void => {
+      // axios throttles its reports, so one can trail the reply.
+      if (underWay)
+        dispatch(everywhere(sendProgressed({ id: entry.id, progress })));
+    };
+    onProgress(0);
+    try {
+      const courier = dispatch(courierFor(entry, onProgress));
+      return { leftover: await operationOf(entry).send(entry, courier) };
+    } catch (error) {
+      const refusal = problemOf(error);
+      // A Submit goes last, so a photo still due is not coming from here: the server has lost it, as in a restore.
+      if (isRetryable(refusal) && refusal.code !== 'photos_due') throw error;
+      // The role may have changed since the last pull. The entry must name the one that was refused.
+      if (
+        refusal.code === 'forbidden' &&
+        getState().session.user?.role !== 'viewer'
+      )
+        await dispatch(callBackend('getMe', {}));
+      return { refusal };
+    } finally {
+      underWay = false;
+    }
+  };
+}
+
+function afterRefusal(
+  state: RootState,
+  entry: Entry,
+  refusal: Problem,
+): OutboxUpdate {
+  const refused = {
+    ...entry,
+    refusedAs: state.session.user?.role,
+    ...(isUpload(entry) &&
+      !REFUSED_UNSEEN.includes(refusal.code) && { untried: true }),
+  };
+  const later = selectEntries(state).filter(
+    ({ position }) => position > entry.position,
+  );
+  return { remove: [entry.id], put: setAside(refused, refusal, later) };
+}
+
+function logOutcome(
+  { kind, reference, owner }: Entry,
+  what: 'sent' | 'refused' | 'sendFailed',
+  problem: Problem | undefined,
+): Thunk {
+  return (dispatch, getState) => {
+    // After a sign-out, the log is the next person's.
+    if (!sameOwner(owner, selectOwner(getState()))) return;
+    const fault = problem && { change: kind, problem };
+    dispatch(everywhere(logged({ what, reference, ...fault })));
+  };
+}
+
+/** One attempt at an entry. It ends delivered, set aside for attention, or waiting to be tried again. */
+export function sendEntry(entry: Entry): AsyncThunk {
+  return async (dispatch, getState, { flushOutbox }) => {
+    const { id } = entry;
+    const current = (): Entry | undefined => getState().outbox.entries[id];
+    /** A full device must still send, since that is what makes room. */
+    const isStillWanted = async (expected: Entry): Promise<boolean> => {
+      await flushOutbox().catch(() => undefined);
+      return current() === expected;
+    };
+
+    // An entry that cannot be stored is taken back and reported as not saved, so it must not have gone out.
+    if (!(await isStillWanted(entry))) return;
+    const tried =
+      isUpload(entry) && entry.untried ? { ...entry, untried: false } : entry;
+    if (tried !== entry) {
+      dispatch(everywhere(outboxUpdated({ put: [tried] })));
+      if (!(await isStillWanted(tried))) return;
+    }
+
+    try {
+      const { refusal, leftover } = await dispatch(attempt(tried));
+      const now = current();
+      // A refusal says nothing of an entry that the person has readdressed or discarded meanwhile.
+      const stays = refusal ? now : leftover;
+      await dispatch(
+        updateOutbox(
+          refusal && now === tried
+            ? afterRefusal(getState(), entry, refusal)
+            : { remove: [id], put: stays ? [stays] : [] },
+        ),
+      );
+      dispatch(logOutcome(entry, refusal ? 'refused' : 'sent', refusal));
+    } catch (error) {
+      const problem = problemOf(error);
+      dispatch(
+        everywhere(sendFailed({ id, reason: problem.detail, at: Date.now() })),
+      );
+      dispatch(logOutcome(entry, 'sendFailed', problem));
+    }
+  };
+}

@@ -1,0 +1,59 @@
+import type { Shipment } from '@stowshot/data';
+
+import type { Thunk } from '@app/redux';
+
+import { subjectsOf } from '../outbox/operationOf';
+import { selectEntries } from '../outbox/selectors';
+import { selectStoredPhotoCounts } from '../records/selectors';
+import { evicted } from '../records/slice';
+
+/** The local store's bound. Search beyond it goes to the server. */
+const MOST_SHIPMENTS = 500;
+const MOST_PHOTOS = 5000;
+
+/** Evicts the least recently opened or updated records. A shipment with unsent work always stays. */
+export function trimRecords(): Thunk {
+  return (dispatch, getState) => {
+    const { records } = getState();
+    const shipments = Object.values(records.shipments);
+    const photos = Object.values(records.photos);
+    if (shipments.length <= MOST_SHIPMENTS && photos.length <= MOST_PHOTOS)
+      return;
+
+    const inUse = new Set([
+      ...records.openedIds.slice(0, 1),
+      ...selectEntries(getState()).flatMap(subjectsOf),
+    ]);
+    const rank = ({ id }: Shipment): number =>
+      inUse.has(id) ? 2 : Number(records.openedIds.includes(id));
+    // Not localeCompare, for which Android's Hermes builds a collator at every call.
+    shipments.sort(
+      (a, b) =>
+        rank(b) - rank(a) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+    );
+    const kept = shipments.filter(
+      ({ id }, index) => index < MOST_SHIPMENTS || inUse.has(id),
+    );
+
+    const counts = selectStoredPhotoCounts(getState());
+    const withPhotos = new Set<string>();
+    let room = MOST_PHOTOS;
+    for (const { id } of kept) {
+      room -= counts.get(id) ?? 0;
+      if (room >= 0 || inUse.has(id)) withPhotos.add(id);
+    }
+
+    const snapshotIds = new Set(kept.map(shipment => shipment.stepSnapshotId));
+    dispatch(
+      evicted({
+        shipments: shipments.slice(kept.length).map(({ id }) => id),
+        photos: photos
+          .filter(photo => !withPhotos.has(photo.shipmentId))
+          .map(({ id }) => id),
+        snapshots: Object.keys(records.snapshots).filter(
+          id => !snapshotIds.has(id),
+        ),
+      }),
+    );
+  };
+}

@@ -1,0 +1,41 @@
+import { displayTagValue, SHIPMENT_FIELDS } from '@stowshot/data';
+
+import type { Names } from '@app/data';
+
+interface FieldWords {
+  label: string;
+  show: (value: string | null | undefined) => string;
+}
+
+/** How one of the fields that two people can both change is named, and how its values read. */
+export function fieldWords(field: string, names: Names): FieldWords {
+  switch (field) {
+    case 'damage':
+      return {
+        label: 'Damage',
+        show: note =>
+          note === '' ? 'Marked, with no note' : (note ?? 'Not marked'),
+      };
+    case 'shipmentId':
+      return {
+        label: 'Shipment',
+        show: id => names.shipment(id ?? '') ?? 'Another shipment',
+      };
+    case 'stepId':
+      return {
+        label: 'Step',
+        show: id => names.step(id ?? '') ?? 'Another step',
+      };
+    case 'masterId':
+      return {
+        label: 'Kind of job',
+        show: id => names.master(id ?? '') ?? 'Another kind',
+      };
+  }
+  const named = SHIPMENT_FIELDS.find(each => each.field === field);
+  const { label = 'Tag', kind = 'text' } = named ?? names.item(field) ?? {};
+  return {
+    label,
+    show: value => (value ? displayTagValue(kind, value) : 'Empty'),
+  };
+}

@@ -1,0 +1,96 @@
+// Two people's changes cross when one is made without having seen the other. A sender says in `was` what it last saw.
+import type { Damage, Photo, SeenPhoto, TagEdit } from '../model/photo';
+import type { TagItem } from '../model/step';
+import { type Conflict, type Problem, problem } from '../problems';
+import { normaliseTagValue } from './tag-values';
+
+/** By the name of a field or the id of a tag item. Null is no value; `damage` holds the note, which may be empty. */
+export type FieldValues = Partial<Record<string, string | null>>;
+
+type Tags = readonly Pick<TagEdit, 'tagItemId' | 'value'>[];
+
+export function tagValues(tags: Tags): FieldValues {
+  return Object.fromEntries(
+    tags.map(tag => [tag.tagItemId, tag.value || null]),
+  );
+}
+
+/** All that people can change of a photo. */
+export function photoValues(photo: SeenPhoto): FieldValues {
+  return {
+    shipmentId: photo.shipmentId,
+    stepId: photo.stepId,
+    damage: photo.damage?.note ?? null,
+    ...tagValues(photo.tags),
+  };
+}
+
+export type Crossing = Omit<Conflict, 'byName'>;
+
+/** The wanted fields that hold neither what the sender saw nor what it wants. One without a `was` never crosses. */
+export function crossedFields<Field extends string>(
+  stored: Partial<Record<NoInfer<Field>, string | null>>,
+  was: Partial<Record<NoInfer<Field>, string | null>> | undefined,
+  wanted: Partial<Record<Field, string | null>>,
+): Crossing[] {
+  return (Object.keys(wanted) as Field[]).flatMap(field => {
+    const value = stored[field] ?? null;
+    const expected = [was?.[field], wanted[field]];
+    return expected.some(each => each === undefined || each === value)
+      ? []
+      : { field, stored: value };
+  });
+}
+
+export function crossedTags(
+  photo: Pick<Photo, 'tags'>,
+  edits: readonly TagEdit[],
+  items: readonly TagItem[],
+): Crossing[] {
+  const stored = tagValues(photo.tags);
+  return edits.flatMap(({ tagItemId, value, was }) => {
+    if (was === undefined) return [];
+    const kind = items.find(item => item.id === tagItemId)?.kind ?? 'text';
+    const asStored = (text: string): FieldValues =>
+      tagValues([{ tagItemId, value: normaliseTagValue(kind, text) }]);
+    return crossedFields(stored, asStored(was), asStored(value));
+  });
+}
+
+export function crossedDamage(
+  photo: Pick<Photo, 'damage'>,
+  was: Damage | null | undefined,
+  wanted: Damage | null,
+): Crossing[] {
+  if (was === undefined) return [];
+  const valueOf = (mark: Damage | null): FieldValues => ({
+    damage: mark?.note ?? null,
+  });
+  return crossedFields(valueOf(photo.damage), valueOf(was), valueOf(wanted));
+}
+
+/** What a deletion would erase unseen. A field that `was` leaves out was seen as empty. */
+export function crossedByDeletion(
+  photo: SeenPhoto,
+  was: FieldValues | undefined,
+): Crossing[] {
+  if (!was) return [];
+  return Object.entries(photoValues(photo)).flatMap(([field, stored = null]) =>
+    stored === null || stored === was[field] ? [] : { field, stored },
+  );
+}
+
+/** The refusal of a change that crossed others, or null if it crossed none. */
+export function crossingRefusal(conflicts: Conflict[]): Problem | null {
+  const [first] = conflicts;
+  if (!first) return null;
+  const blame = ({ byName }: Conflict): string =>
+    `${byName ?? 'Someone else'} has changed this meanwhile`;
+  return problem('changed_meanwhile', {
+    detail: blame(first),
+    fields: Object.fromEntries(
+      conflicts.map(each => [each.field, blame(each)]),
+    ),
+    conflicts,
+  });
+}

@@ -1,0 +1,40 @@
+import type { Deletion } from '../model/changes';
+import type { Photo, RetakeObstacle } from '../model/photo';
+import type { Shipment } from '../model/shipment';
+import { type Actor, photoRefusal } from './permissions';
+
+type Place = Pick<Photo, 'shipmentId' | 'stepId'>;
+
+/** Why a new photo for this place and shipment cannot replace the old one, and is added beside it; or null if it can. */
+export function retakeObstacle(
+  actor: Actor,
+  old: (Place & Pick<Photo, 'takenBy' | 'addedAfterSubmission'>) | undefined,
+  { shipmentId, stepId }: Place,
+  shipment: Pick<Shipment, 'status'>,
+): RetakeObstacle | null {
+  if (!old) return 'gone';
+  if (old.shipmentId !== shipmentId || old.stepId !== stepId) return 'moved';
+  const refusal = photoRefusal(actor, 'delete', old, shipment);
+  if (!refusal) return null;
+  return refusal.code === 'forbidden' ? 'forbidden' : 'frozen';
+}
+
+type Inherited = Pick<Photo, 'replaces' | 'inPlaceOf' | 'tags' | 'damage'>;
+
+/** What a retake takes over from the photo that it replaces. */
+export function inheritedFrom(
+  old: Omit<Inherited, 'replaces'> & Pick<Photo, 'id' | 'takenAt'>,
+  photoId: string,
+): Inherited {
+  return {
+    replaces: old.id,
+    inPlaceOf: old.inPlaceOf ?? { id: old.id, takenAt: old.takenAt },
+    tags: old.tags.map(tag => ({ ...tag, photoId })),
+    damage: old.damage,
+  };
+}
+
+/** What a photo's upload has deleted. */
+export function replacedBy({ replaces }: Pick<Photo, 'replaces'>): Deletion[] {
+  return replaces ? [{ kind: 'photo', id: replaces }] : [];
+}

@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+
+import { pullChanges } from '@app/data/sync/pullChanges';
+
+import { deletePhoto, movePhoto } from './acts';
+import { atTheDock } from './dock';
+
+let phone, office, x, y, seal;
+atTheDock(dock => ({ phone, office, x, y, seal } = dock));
+
+const moveTo = (shipmentId, id, step = 'Seal') =>
+  phone.dispatch(movePhoto(id, { shipmentId, stepId: phone.step(step).id }));
+
+async function addToX() {
+  const id = await phone.capture(x, 'stray', 'Seal');
+  await phone.tag(id, 'Seal', 'SECOND');
+  return id;
+}
+
+async function tryOnce(fault) {
+  phone.standIn.queue.faultFor = () => fault;
+  await phone.reconnect();
+  phone.setOnline(false);
+  phone.standIn.queue.faultFor = () => 'none';
+  await phone.restart();
+}
+
+test.each([
+  ['never tried', 'submitShipment'],
+  ['never tried', 'deleteShipment'],
+  ['tried in vain', 'submitShipment'],
+  ['tried in vain', 'deleteShipment'],
+])(
+  'a photo that was %s, and then moved, never reaches its first shipment, which meets %s',
+  async (past, fate) => {
+    const id = await addToX();
+    if (past === 'tried in vain') await tryOnce('fail');
+    await moveTo(y, id, 'Loading');
+    await office.call(fate, { id: x });
+    await phone.reconnect();
+
+    expect(await office.photoOf('stray')).toMatchObject({
+      shipmentId: y,
+      stepId: phone.step('Loading').id,
+      tags: [{ value: 'SECOND' }],
+    });
+    expect(phone.entries()).toEqual([]);
+  },
+);
+
+test('after a lost reply the move is sent too, even across a restart', async () => {
+  const id = await addToX();
+  await tryOnce('loseReply');
+  await moveTo(y, id);
+  await phone.reconnect();
+  expect([(await office.photoOf('stray')).shipmentId, phone.entries()]).toEqual(
+    [y, []],
+  );
+});
+
+test('a photo that is deleted before any attempt leaves nothing to send', async () => {
+  await phone.dispatch(deletePhoto(await addToX()));
+  expect([phone.entries(), phone.disk.files.size]).toEqual([[], 0]);
+});
+
+test('a photo that arrived unconfirmed, and was deleted with its shipment, can still be rescued', async () => {
+  const id = await addToX();
+  await tryOnce('loseReply');
+  await office.call('deleteShipment', { id: x });
+  await phone.reconnect();
+
+  phone.setOnline(false);
+  await moveTo(y, id);
+  await phone.restart();
+  await phone.reconnect();
+  expect(await office.photos()).toMatchObject([
+    { shipmentId: y, tags: [{ value: 'SECOND' }] },
+  ]);
+  expect(phone.entries()).toEqual([]);
+});
+
+test('a move that the server would refuse is refused at once', async () => {
+  const twin = await phone.capture(y, 'twin', 'Seal');
+  await phone.tag(twin, 'Seal', 'FIRST');
+  await expect(moveTo(y, seal)).rejects.toThrow(
+    'Already tagged in this shipment',
+  );
+
+  await office.call('submitShipment', { id: x });
+  await phone.dispatch(pullChanges());
+  await expect(moveTo(x, twin)).rejects.toThrow('has been submitted');
+});

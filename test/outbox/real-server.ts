@@ -1,0 +1,33 @@
+import { createHttpBackend } from '@app/data/http/createHttpBackend';
+
+import { passThrough } from '../../dev/stand-in/backend/queue';
+import { createOrganisation } from '../support/organisation';
+
+/** A new organisation on the real server, with the stand-in's switches for faults, to hand to `createPhone`. */
+export async function inPlaceOfStandIn(server) {
+  const queue = { faultFor: () => 'none', delayMs: 0 };
+  /** By user, so that a sign-in outlives a restart. */
+  const signedIn = new Map();
+
+  function createBackend({ currentUserId }) {
+    async function send(name, input, options) {
+      if (name !== 'signIn')
+        return signedIn.get(currentUserId()).call(name, input, options);
+      const backend = createHttpBackend({
+        serverUrl: server.url,
+        device: { windows: { withLock: (_name, work) => work() } },
+        currentUserId: () => session.user.id,
+      });
+      const { email, password } = input;
+      const session = await backend.call(name, { email, password });
+      signedIn.set(session.user.id, backend);
+      return session;
+    }
+    return {
+      call: (name, ...rest) =>
+        passThrough(queue, name, () => send(name, ...rest)),
+      locateFile: uri => ({ uri }),
+    };
+  }
+  return { queue, createBackend, logins: await createOrganisation(server) };
+}
