@@ -9,6 +9,21 @@ const forbid = (name, from, to) => ({
   to: { path: to },
 });
 
+/** Features are listed lowest first. Each may import only those before it, and nothing may import an unlisted one. */
+function featuresInOrder(folder, features) {
+  const allBut = allowed => `^${folder}/(?!(${allowed.join('|')})/)`;
+  return [
+    forbid('every-feature-is-listed', '.', allBut(features)),
+    ...features.map((feature, index) =>
+      forbid(
+        `${feature}-knows-only-lower-features`,
+        `^${folder}/${feature}/`,
+        allBut(features.slice(0, index + 1)),
+      ),
+    ),
+  ];
+}
+
 /** Imports run one way: dev, test, bench → entry points → App/app or Server → packages → Data. */
 export default {
   forbidden: [
@@ -36,6 +51,24 @@ export default {
       '^App/app/components/',
       APP_STATE,
     ),
+    ...featuresInOrder('Server/src/features', [
+      'health',
+      'organisations',
+      'logos',
+      'users',
+      'masters',
+      'accounts',
+      'templates',
+      'history',
+      'shipments',
+      'booking-lists',
+      'photos',
+      'reading',
+      'evidence',
+      'reports',
+      'links',
+      'changes',
+    ]),
   ],
   options: {
     includeOnly: '^(App|Server|packages|Data|dev|test|bench|@app|@stowshot)/',

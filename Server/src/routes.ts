@@ -4,21 +4,19 @@ import { bookingListRoutes } from './features/booking-lists/routes';
 import { changeRoutes } from './features/changes/routes';
 import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
-import { historyRoutes } from './features/history/routes';
-import { invitationRoutes } from './features/invitations/routes';
 import { linkRoutes } from './features/links/routes';
 import { sharedRoutes } from './features/links/shared-routes';
 import { logoRoutes } from './features/logos/routes';
 import { masterRoutes } from './features/masters/routes';
+import { stepRoutes } from './features/masters/step-routes';
 import { organisationRoutes } from './features/organisations/routes';
 import { photoRoutes } from './features/photos/routes';
-import { printedTextRoutes } from './features/printed-text/routes';
 import { readingRoutes } from './features/reading/routes';
 import { reportRoutes } from './features/reports/routes';
+import { historyRoutes } from './features/shipments/history-routes';
 import { shipmentRoutes } from './features/shipments/routes';
-import { stepRoutes } from './features/steps/routes';
-import { tagRoutes } from './features/tags/routes';
 import { templateRoutes } from './features/templates/routes';
+import { invitationRoutes } from './features/users/invitation-routes';
 import { userRoutes } from './features/users/routes';
 import type { Handlers } from './http/handler';
 import type { Services } from './services';
@@ -41,8 +39,6 @@ export function createHandlers(
     ...shipmentRoutes,
     ...bookingListRoutes,
     ...photoRoutes(services),
-    ...tagRoutes,
-    ...printedTextRoutes,
     ...historyRoutes,
     ...evidenceRoutes(services),
     ...readingRoutes(services),

@@ -8,9 +8,9 @@ import { createLogger } from '@stowshot/server';
 import { createDatabase, openPool } from '../../Server/src/db/database';
 import { createMigrator, migrate } from '../../Server/src/db/migrate';
 import { scopeTo } from '../../Server/src/db/scope';
-import { listInvitations } from '../../Server/src/features/invitations/queries';
 import { findSharedReport } from '../../Server/src/features/reports/queries';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
+import { listInvitations } from '../../Server/src/features/users/invitation-queries';
 import { onlyOnce } from '../../Server/src/http/idempotency';
 import { createTestDatabase } from '../support/database';
 

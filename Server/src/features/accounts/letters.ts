@@ -1,7 +1,7 @@
 import { BRAND, type Role } from '@stowshot/data';
 
 import type { Letter } from '../../mail/letter';
-import { INVITATION_DAYS } from '../invitations/queries';
+import { INVITATION_DAYS } from '../users/invitation-queries';
 
 export const SIGN_UP_HOURS = 24;
 export const RESET_HOURS = 2;

@@ -8,9 +8,9 @@ import {
 
 import type { MemberContext } from '../../http/handler';
 import { listHistory } from '../history/queries';
-import { readEvidence } from '../shipments/evidence';
 import { findMembers } from '../users/queries';
 import { fileByStep, type FiledPhoto } from './paths';
+import { readEvidence } from './queries';
 
 export interface ExportContent {
   reference: string;

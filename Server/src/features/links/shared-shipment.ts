@@ -10,9 +10,9 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { readEvidence } from '../evidence/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findSharedReport } from '../reports/queries';
-import { readEvidence } from '../shipments/evidence';
 import type { StoredLink } from './queries';
 
 function sharePhoto(

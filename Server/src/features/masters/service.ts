@@ -10,8 +10,8 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import { lockOrganisation } from '../organisations/queries';
-import { insertStep, replaceItems } from '../steps/queries';
 import { allMasters, insertMaster, requireMaster, saveMaster } from './queries';
+import { insertStep, replaceItems } from './step-queries';
 
 export async function createMaster(
   db: OrgDatabase,

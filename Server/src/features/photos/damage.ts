@@ -10,8 +10,8 @@ import {
 import type { MemberContext } from '../../http/handler';
 import { photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
+import { findSteps } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
-import { findSteps } from '../steps/queries';
 import { lockPhoto, requirePhoto, savePhoto } from './queries';
 
 const NOTE = { field: 'damage', label: 'Damage note' };

@@ -144,20 +144,6 @@ export async function findReceipt(
   return refused && { ...(await requirePhoto(db, id)), ...refused };
 }
 
-/** Whether each of these photos reached the server, even if it was then moved or deleted. */
-export async function haveAllArrived(
-  db: OrgDatabase,
-  ids: readonly string[],
-): Promise<boolean> {
-  const known = await db
-    .selectFrom('changes')
-    .select('id')
-    .where('kind', '=', 'photo')
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return known.length === new Set(ids).size;
-}
-
 /** Gives the photo as it will be read once these tags are inserted too. */
 export async function insertPhoto(
   db: OrgDatabase,
@@ -182,16 +168,4 @@ export async function savePhoto(
 
 export async function erasePhoto(db: OrgDatabase, id: string): Promise<void> {
   await db.deleteFrom('photos').where('id', '=', id).execute();
-}
-
-export async function clearLateMarks(
-  db: OrgDatabase,
-  shipmentId: string,
-): Promise<void> {
-  await db
-    .updateTable('photos')
-    .set({ addedAfterSubmission: false, revision: NEXT_REVISION })
-    .where('shipmentId', '=', shipmentId)
-    .where('addedAfterSubmission', '=', true)
-    .execute();
 }

@@ -9,6 +9,8 @@ import { setDamage } from './damage';
 import { requirePhoto, requirePhotoFile } from './queries';
 import { listPhotos } from './search';
 import { deletePhoto, movePhoto } from './service';
+import { updateTags } from './tags';
+import { textsOf } from './text-queries';
 import { uploadPhoto } from './upload';
 
 export function photoRoutes({
@@ -19,6 +21,9 @@ export function photoRoutes({
   | 'getPhoto'
   | 'movePhoto'
   | 'deletePhoto'
+  | 'getTags'
+  | 'updateTags'
+  | 'getPrintedText'
   | 'markDamage'
   | 'clearDamage'
   | 'getPhotoThumb'
@@ -43,6 +48,15 @@ export function photoRoutes({
     getPhoto: ({ db, input }) => requirePhoto(db, input.id),
     movePhoto,
     deletePhoto,
+    async getTags({ db, input }) {
+      const { tags } = await requirePhoto(db, input.id);
+      return { tags };
+    },
+    updateTags: async context => ({ tags: await updateTags(context) }),
+    async getPrintedText({ db, input }) {
+      await requirePhotoFile(db, input.id);
+      return { texts: await textsOf(db, input.id) };
+    },
     markDamage: context =>
       setDamage(context, context.input.id, { note: context.input.note }),
     clearDamage: context => setDamage(context, context.input.id, null),

@@ -16,13 +16,13 @@ import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
 import { numberEvents, photoEvent } from '../history/events';
 import { type HistoryEvent, recordHistory } from '../history/record';
+import { allSteps } from '../masters/step-queries';
+import { holdStepsFor } from '../masters/steps';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
-import { allSteps } from '../steps/queries';
-import { holdStepsFor } from '../steps/service';
-import { reviewInShipment } from '../tags/queries';
 import { erasePhoto, lockPhoto, requirePhoto, savePhoto } from './queries';
 import { countIn, countOut, recount } from './summary';
+import { reviewInShipment } from './tag-queries';
 
 /** A move between shipments is told in the history of both. */
 function moveEvents(

@@ -19,8 +19,8 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { allSteps } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
-import { allSteps } from '../steps/queries';
 import { photosOfShipment } from './queries';
 
 /**

@@ -1,9 +1,9 @@
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import type { Context } from '../../http/handler';
+import { readEvidence } from '../evidence/queries';
 import { findLogo } from '../logos/queries';
 import { currentOrganisation } from '../organisations/queries';
-import { readEvidence } from '../shipments/evidence';
 import { requireTemplate } from '../templates/queries';
 import { findPeople } from '../users/queries';
 

@@ -138,3 +138,29 @@ export async function eraseShipment(
     reportPaths: reports.map(report => report.pdfPath),
   };
 }
+
+/** Whether each of these photos reached the server, even if it was then moved or deleted. */
+export async function haveAllArrived(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<boolean> {
+  const known = await db
+    .selectFrom('changes')
+    .select('id')
+    .where('kind', '=', 'photo')
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return known.length === new Set(ids).size;
+}
+
+export async function clearLateMarks(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set({ addedAfterSubmission: false, revision: NEXT_REVISION })
+    .where('shipmentId', '=', shipmentId)
+    .where('addedAfterSubmission', '=', true)
+    .execute();
+}

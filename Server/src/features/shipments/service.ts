@@ -23,11 +23,12 @@ import { addJob } from '../../jobs/jobs';
 import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
-import { clearLateMarks, haveAllArrived } from '../photos/queries';
-import { orderReportOnSubmit } from '../reports/on-submit';
-import { allSteps, takeSnapshot } from '../steps/queries';
+import { allSteps, takeSnapshot } from '../masters/step-queries';
+import { orderReportOnSubmit } from '../templates/service';
 import {
+  clearLateMarks,
   eraseShipment,
+  haveAllArrived,
   insertShipment,
   lockShipment,
   requireShipment,

@@ -3,12 +3,22 @@ import { randomUUID } from 'node:crypto';
 import {
   refuseIf,
   type ReportTemplate,
+  type Shipment,
+  type Step,
   templateColumnsRefusal,
+  templateForSubmit,
 } from '@stowshot/data';
 
+import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
-import { allSteps } from '../steps/queries';
-import { insertTemplate, requireTemplate, saveTemplate } from './queries';
+import { addJob } from '../../jobs/jobs';
+import { allSteps } from '../masters/step-queries';
+import {
+  insertTemplate,
+  requireTemplate,
+  saveTemplate,
+  templatesRunOnSubmit,
+} from './queries';
 
 export async function createTemplate({
   db,
@@ -28,4 +38,19 @@ export async function updateTemplate({
   await requireTemplate(db, id);
   refuseIf(templateColumnsRefusal(columns, await allSteps(db)));
   return saveTemplate(db, input);
+}
+
+/** The job commits with the submission and names the report's id, so however often it runs, there is one report. */
+export async function orderReportOnSubmit(
+  db: OrgDatabase,
+  { orgId, id: shipmentId, submittedAt }: Shipment,
+  steps: readonly Step[],
+): Promise<void> {
+  const template = templateForSubmit(await templatesRunOnSubmit(db), steps);
+  if (!template) return;
+  await addJob(db, 'reportSubmission', {
+    orgId,
+    submittedAt,
+    order: { id: randomUUID(), shipmentId, templateId: template.id },
+  });
 }

@@ -1,8 +1,8 @@
 import { type ParsedInput, ProblemError, type User } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { endInvitation } from '../invitations/queries';
 import { lockOrganisation } from '../organisations/queries';
+import { endInvitation } from './invitation-queries';
 import { findActiveMembers, requireMember, saveMember } from './queries';
 
 /** The database signs a removed member out, and refuses to restore one who now works elsewhere. */

@@ -17,12 +17,12 @@ import {
 import type { Context } from '../../http/handler';
 import { ifChanged, numberEvents, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
-import { lockPhoto, savePhoto } from '../photos/queries';
-import { hasFailedCheck, numbersAfter, recount } from '../photos/summary';
-import { saveText } from '../printed-text/queries';
+import { holdStepsFor } from '../masters/steps';
 import { saveShipment } from '../shipments/queries';
-import { holdStepsFor } from '../steps/service';
-import { eraseTags, insertTags, reviewInShipment } from './queries';
+import { lockPhoto, savePhoto } from './queries';
+import { hasFailedCheck, numbersAfter, recount } from './summary';
+import { eraseTags, insertTags, reviewInShipment } from './tag-queries';
+import { saveText } from './text-queries';
 
 /** Whether the photo still covers every item that it did, and holds every number. Otherwise the others must be asked. */
 function onlyAdds(

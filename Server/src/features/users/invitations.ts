@@ -15,16 +15,12 @@ import {
   lockOrganisation,
 } from '../organisations/queries';
 import {
-  admitMember,
-  findActiveMembers,
-  type Newcomer,
-} from '../users/queries';
-import {
   endInvitation,
   findOpenInvitation,
   insertInvitation,
   renewInvitation,
-} from './queries';
+} from './invitation-queries';
+import { admitMember, findActiveMembers, type Newcomer } from './queries';
 
 /** A second invitation to one address replaces the first. */
 export async function invite({

@@ -8,6 +8,7 @@ import {
   type Step,
   type StepFields,
   type StepSnapshot,
+  type TagItem,
 } from '@stowshot/data';
 
 import { anyOf, notFound } from '../../db/rows';
@@ -196,4 +197,19 @@ export async function takeSnapshot(
     .where('hash', '=', hash)
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/** Those of these items for which some photo has a value. */
+export async function holdingValues(
+  db: OrgDatabase,
+  items: readonly TagItem[],
+): Promise<TagItem[]> {
+  if (items.length === 0) return [];
+  const held = await db
+    .selectFrom('photoTags')
+    .select('tagItemId')
+    .distinct()
+    .where('tagItemId', '=', anyOf(items.map(({ id }) => id)))
+    .execute();
+  return items.filter(({ id }) => held.some(tag => tag.tagItemId === id));
 }

@@ -14,7 +14,6 @@ import {
   toSearchKey,
 } from '@stowshot/data';
 
-import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 
 /** The tags of a shipment that these edits could duplicate. */
@@ -53,21 +52,6 @@ export async function reviewInShipment(
 ): Promise<TagReview> {
   const rivals = await findRivals(db, photo.shipmentId, edits, items);
   return reviewTags(photo, edits, items, rivals);
-}
-
-/** Those of these items for which some photo has a value. */
-export async function holdingValues(
-  db: OrgDatabase,
-  items: readonly TagItem[],
-): Promise<TagItem[]> {
-  if (items.length === 0) return [];
-  const held = await db
-    .selectFrom('photoTags')
-    .select('tagItemId')
-    .distinct()
-    .where('tagItemId', '=', anyOf(items.map(({ id }) => id)))
-    .execute();
-  return items.filter(({ id }) => held.some(tag => tag.tagItemId === id));
 }
 
 export async function insertTags(

@@ -1,12 +1,12 @@
 import type { Handlers } from '../../http/handler';
-import { requireSnapshot } from './queries';
+import { requireSnapshot } from './step-queries';
 import {
   archiveStep,
   createStep,
   listSteps,
   orderSteps,
   updateStep,
-} from './service';
+} from './steps';
 
 export const stepRoutes: Handlers<
   | 'listSteps'

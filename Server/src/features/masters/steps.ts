@@ -14,18 +14,18 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import { fieldProblem } from '../../utils/field-problem';
-import { requireMaster } from '../masters/queries';
 import { lockOrganisation } from '../organisations/queries';
-import { holdingValues } from '../tags/queries';
+import { requireMaster } from './queries';
 import {
   allSteps,
+  holdingValues,
   holdSteps,
   insertStep,
   lockStep,
   replaceItems,
   requireStep,
   saveStep,
-} from './queries';
+} from './step-queries';
 
 export async function listSteps(
   db: OrgDatabase,

@@ -3,8 +3,8 @@ import type { Invitation } from '@stowshot/data';
 import { notFound } from '../../db/rows';
 import type { Handlers, MemberContext } from '../../http/handler';
 import type { Services } from '../../services';
-import { endInvitation, listInvitations } from './queries';
-import { invite, resendInvitation } from './service';
+import { endInvitation, listInvitations } from './invitation-queries';
+import { invite, resendInvitation } from './invitations';
 
 export function invitationRoutes({
   limits,

@@ -8,7 +8,7 @@ import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
-import { saveText } from './queries';
+import { saveText } from '../photos/text-queries';
 import type { TextCalls } from './text.child';
 
 interface Claim {

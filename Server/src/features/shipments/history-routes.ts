@@ -1,8 +1,8 @@
 import { hasRole } from '@stowshot/data';
 
 import type { Handlers } from '../../http/handler';
-import { requireShipment } from '../shipments/queries';
-import { listDeletions, listHistory } from './queries';
+import { listDeletions, listHistory } from '../history/queries';
+import { requireShipment } from './queries';
 
 export const historyRoutes: Handlers<'listHistory' | 'listDeletedShipments'> = {
   async listHistory({ db, user, input }) {

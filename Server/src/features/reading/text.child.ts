@@ -1,7 +1,7 @@
 import { LIMITS, toPrintedQuery } from '@stowshot/data';
 
 import { serveParent } from '../../child-process';
-import { decodePhoto, loadReader } from '../reading/node-reader';
+import { decodePhoto, loadReader } from './node-reader';
 
 const reader = await loadReader(1);
 

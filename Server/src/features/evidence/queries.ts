@@ -1,9 +1,9 @@
 import type { Photo, Shipment, Step } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { allSteps, requireSnapshot } from '../masters/step-queries';
 import { photosOfShipment } from '../photos/queries';
-import { allSteps, requireSnapshot } from '../steps/queries';
-import { requireShipment } from './queries';
+import { requireShipment } from '../shipments/queries';
 
 export interface Evidence {
   shipment: Shipment;

@@ -1,30 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
-import { type Shipment, type Step, templateForSubmit } from '@stowshot/data';
-
 import type { Database } from '../../db/database';
-import { type OrgDatabase, scopeTo } from '../../db/scope';
-import { addJob, type JobHandlers } from '../../jobs/jobs';
+import { scopeTo } from '../../db/scope';
+import type { JobHandlers } from '../../jobs/jobs';
 import type { Services } from '../../services';
 import { findShipments } from '../shipments/queries';
-import { findTemplates, templatesRunOnSubmit } from '../templates/queries';
+import { findTemplates } from '../templates/queries';
 import { requireMember } from '../users/queries';
 import { generateReport } from './service';
-
-/** The job commits with the submission and names the report's id, so however often it runs, there is one report. */
-export async function orderReportOnSubmit(
-  db: OrgDatabase,
-  { orgId, id: shipmentId, submittedAt }: Shipment,
-  steps: readonly Step[],
-): Promise<void> {
-  const template = templateForSubmit(await templatesRunOnSubmit(db), steps);
-  if (!template) return;
-  await addJob(db, 'reportSubmission', {
-    orgId,
-    submittedAt,
-    order: { id: randomUUID(), shipmentId, templateId: template.id },
-  });
-}
 
 export function reportJobs(
   database: Database,
