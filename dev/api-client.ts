@@ -44,11 +44,15 @@ export function toRequest(
 
 /** Calls a server's routes by name, to set up the demo and the tests. An `image` is a Blob. */
 export function apiClient(serverUrl: string, accessToken?: string): Call {
-  return async (name, input) => {
+  return async (name, input, { idempotencyKey, onBehalfOf } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     const request = toRequest(serverUrl, endpoint, input);
     if (accessToken)
       request.headers.set('authorization', `Bearer ${accessToken}`);
+    if (idempotencyKey) request.headers.set('idempotency-key', idempotencyKey);
+    if (onBehalfOf) request.headers.set('on-behalf-of', onBehalfOf);
+    if (endpoint.repliesOnRequest)
+      request.headers.set('prefer', 'return=representation');
     const response = await fetch(request);
     if (!response.ok) {
       const problem = problemSchema.parse(await response.json());

@@ -58,6 +58,11 @@ export const historyEntrySchema = z
     subject: z.string().nullable(),
     photoId: idSchema.nullable(),
     sha256: z.string().nullable(),
+    /** The photo that a retake has replaced. */
+    replaced: z
+      .object({ id: idSchema, sha256: z.string() })
+      .nullable()
+      .default(null),
     changes: z.array(valueChangeSchema),
   })
   .meta({ id: 'HistoryEntry' });

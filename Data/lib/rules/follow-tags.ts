@@ -19,7 +19,7 @@ export interface TagChange {
   after?: readonly Tag[];
   /** What was saved, if not all of `after`. */
   edits?: readonly Pick<TagEdit, 'tagItemId' | 'preferred'>[];
-  /** The tags of the shipment's other photos, oldest first. They matter only if `before` holds a number. */
+  /** The tags of the shipment's other photos, in their order. They matter only if `before` holds a number. */
   others?: readonly Tag[];
 }
 

@@ -34,6 +34,14 @@ export function inheritedFrom(
   };
 }
 
+/** The place of a photo that retakes one which was never sent, and was taken at `placeAt`. */
+export function placedAt(
+  id: string,
+  placeAt: string | undefined,
+): Photo['inPlaceOf'] {
+  return placeAt ? { id, takenAt: new Date(placeAt).toISOString() } : null;
+}
+
 /** What a photo's upload has deleted. */
 export function replacedBy({ replaces }: Pick<Photo, 'replaces'>): Deletion[] {
   return replaces ? [{ kind: 'photo', id: replaces }] : [];

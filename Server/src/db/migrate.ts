@@ -12,6 +12,7 @@ import { numbersFromTags } from './migrations/008-numbers-from-tags';
 import { reportPhotos } from './migrations/009-report-photos';
 import { orphanedInvitations } from './migrations/010-orphaned-invitations';
 import { rememberedShipments } from './migrations/011-remembered-shipments';
+import { crossingWork } from './migrations/012-crossing-work';
 
 function script(statements: string): Migration {
   return {
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   '009-report-photos': script(reportPhotos),
   '010-orphaned-invitations': script(orphanedInvitations),
   '011-remembered-shipments': script(rememberedShipments),
+  '012-crossing-work': script(crossingWork),
 };
 
 export function createMigrator(db: Database): Migrator {

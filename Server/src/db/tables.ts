@@ -3,10 +3,12 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type {
   Damage,
   HistoryEntry,
+  Photo,
   PhotoOrigin,
   PhotoTag,
   RejectedTag,
   ReportRun,
+  RetakeObstacle,
   Role,
   Shipment,
   Step,
@@ -119,6 +121,9 @@ export interface OrgTables {
     addedAfterSubmission: boolean;
     ocrText: string | null;
     damage: Damage | null;
+    replaces: string | null;
+    inPlaceOf: Photo['inPlaceOf'];
+    notReplaced: RetakeObstacle | null;
     hasFailedCheck: Generated<boolean>;
     flagged: GeneratedAlways<boolean>;
     rejectedTags: JSONColumnType<RejectedTag[]>;

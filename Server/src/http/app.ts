@@ -68,8 +68,14 @@ export function createApp(
       xFrameOptions: { action: 'deny' },
     }),
   );
-  // An upload's receipt stays below this, and would not be worth the work.
-  app.use(compression({ threshold: '2kb' }));
+  app.use(
+    compression({
+      threshold: '2kb',
+      // An upload's receipt would not be worth the work.
+      filter: (request, response) =>
+        !request.is('multipart') && compression.filter(request, response),
+    }),
+  );
   app.use(['/shared', '/api/shared'], forbidIndexing);
   app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);

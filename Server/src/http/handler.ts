@@ -14,7 +14,11 @@ import type { Database } from '../db/database';
 import type { OrgDatabase } from '../db/scope';
 import type { ReceivedFile } from './multipart';
 
-export type Member = User & { orgId: string };
+export type Member = User & {
+  orgId: string;
+  /** The admin who is sending this member's work. `role` is then the admin's. */
+  sentBy?: Member;
+};
 
 export interface Caller {
   user: User;

@@ -18,6 +18,7 @@ import {
 
 import { version } from '../../package.json';
 import type { Handlers } from './handler';
+import { colleagueHeader, keyHeader, preferHeader } from './headers';
 import { successStatus } from './router';
 
 const ADMITTED: Record<Access, string> = {
@@ -29,13 +30,6 @@ const ADMITTED: Record<Access, string> = {
 };
 
 const binary = z.string().meta({ format: 'binary' });
-
-const keyHeader = z.object({
-  'Idempotency-Key': z.string().optional().meta({
-    description:
-      'A repeat with this key gets the first reply and does nothing.',
-  }),
-});
 
 function requestOf(
   endpoint: Endpoint,
@@ -53,24 +47,29 @@ function requestOf(
   const rest = fieldsWhere(false);
 
   if (endpoint.method === 'get') return { params, query: rest };
+  const takesKey =
+    endpoint.access !== 'anyone' && !('ownTransaction' in handler);
+  const headers = z.object({
+    ...(takesKey && keyHeader.shape),
+    ...(endpoint.forColleagues && colleagueHeader.shape),
+    ...(endpoint.repliesOnRequest && preferHeader.shape),
+  });
   if (endpoint.takesCsv) {
     const content = { 'text/csv': { schema: z.string() } };
-    return { params, query: rest, body: { required: true, content } };
+    return { params, headers, query: rest, body: { required: true, content } };
   }
   if (endpoint.takesImage) {
     const schema = rest.extend({ image: binary });
     const content = { 'multipart/form-data': { schema } };
-    return { params, body: { required: true, content } };
+    return { params, headers, body: { required: true, content } };
   }
   const body = {
     required: !rest.safeParse({}).success,
     content: { 'application/json': { schema: rest } },
   };
-  const takesKey =
-    endpoint.access !== 'anyone' && !('ownTransaction' in handler);
   return {
     params,
-    ...(takesKey && { headers: keyHeader }),
+    headers,
     ...(Object.keys(rest.shape).length > 0 && { body }),
   };
 }
@@ -101,6 +100,9 @@ function describeApi(handlers: Handlers): object {
       request: requestOf(endpoint, handlers[name as EndpointName]),
       responses: {
         [successStatus(endpoint)]: successOf(endpoint),
+        ...(endpoint.repliesOnRequest && {
+          204: { description: 'Success, with no reply asked for' },
+        }),
         default: {
           description: 'A refusal',
           content: { 'application/problem+json': { schema: problemSchema } },

@@ -12,9 +12,11 @@ import {
 
 import type { Database } from '../db/database';
 import { scopeTo } from '../db/scope';
+import { requireAuthor } from '../features/users/delegation';
 import type { FileStore } from '../files/file-store';
 import type { SpareTime } from '../jobs/spare-time';
 import type { Caller, FileReply, Handlers } from './handler';
+import { namedColleague, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
 import { readInput } from './input';
 import { sendFile } from './send-file';
@@ -43,9 +45,9 @@ export function successStatus({ status, reply, fileType }: Endpoint): number {
   return status ?? (reply || fileType ? 200 : 204);
 }
 
-/** Who is calling and, on a member's route, the organisation to which the request is confined. */
+/** Whose request it is and, on a member's route, the organisation to which the request is confined. */
 async function admit(
-  { identify }: RouterParts,
+  { db, identify }: RouterParts,
   endpoint: Endpoint,
   request: Request,
 ): Promise<{ caller?: Caller; orgId?: string }> {
@@ -56,7 +58,10 @@ async function admit(
   const { orgId } = caller.user;
   if (!orgId || !hasRole(caller.user, access))
     throw new ProblemError('forbidden');
-  return { caller, orgId };
+  if (!endpoint.forColleagues) return { caller, orgId };
+  const sender = { db: scopeTo(db, orgId), user: { ...caller.user, orgId } };
+  const user = await requireAuthor(sender, namedColleague(request));
+  return { caller: { ...caller, user }, orgId };
 }
 
 function hangUpSignal(response: Response): AbortSignal {
@@ -120,7 +125,10 @@ export function createRouter(parts: RouterParts): Router {
       if (endpoint.fileType)
         return sendFile(request, response, parts.files, reply as FileReply);
       response.status(successStatus(endpoint)).set('Cache-Control', 'no-store');
-      if (endpoint.reply) response.json(reply);
+      // A repeated request has no reply if its first try came before the route had one.
+      if (endpoint.repliesOnRequest && !(reply && wantsReply(request)))
+        response.status(204).end();
+      else if (endpoint.reply) response.json(reply);
       else response.end();
     });
   }

@@ -7,7 +7,7 @@ import { requireShipment } from '../shipments/queries';
 
 export interface Evidence {
   shipment: Shipment;
-  /** Oldest first. */
+  /** In the shipment's order. */
   photos: Photo[];
   allSteps: Step[];
   /** The snapshot of a submitted or closed shipment. */

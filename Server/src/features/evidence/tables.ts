@@ -1,6 +1,10 @@
 import type { Readable } from 'node:stream';
 
-import { describeDeed } from '@stowshot/data';
+import {
+  describeDeed,
+  type HistoryEntry,
+  type ValueChange,
+} from '@stowshot/data';
 
 import type { MemberContext } from '../../http/handler';
 import { type CsvRow, toCsv } from '../../utils/csv';
@@ -72,6 +76,18 @@ function* tagRows({
   }
 }
 
+function changesOf(
+  entry: HistoryEntry,
+): Pick<ValueChange, 'label' | 'from' | 'to'>[] {
+  const { replaced, changes } = entry;
+  if (!replaced) return changes;
+  return [
+    { label: 'Photo id', from: replaced.id, to: entry.photoId },
+    { label: 'SHA-256', from: replaced.sha256, to: entry.sha256 },
+    ...changes,
+  ];
+}
+
 async function* historyRows(
   context: MemberContext,
   { photos, lastEntry }: ExportContent,
@@ -79,11 +95,12 @@ async function* historyRows(
   if (!lastEntry) return;
   const paths = new Map(photos.map(photo => [photo.id, photo.path]));
   for await (const entry of historyUpTo(context, lastEntry)) {
-    yield* atLeastOne(entry.changes).map(change => [
+    const deed = describeDeed(entry);
+    yield* atLeastOne(changesOf(entry)).map(change => [
       entry.at,
       entry.byName,
       entry.action,
-      describeDeed(entry),
+      entry.sentByName ? `${deed} (sent by ${entry.sentByName})` : deed,
       change?.label,
       change?.from,
       change?.to,

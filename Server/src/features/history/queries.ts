@@ -11,12 +11,13 @@ import {
 } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
-import { contains } from '../../db/rows';
+import { anyOf, contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 
 type Entries = ReturnType<typeof selectEntries>;
-type StoredEntry = HistoryEntry & { active: boolean | null };
+type StoredEntry = HistoryEntry &
+  Record<'active' | 'senderActive', boolean | null>;
 
 const COLUMNS = historyEntrySchema.keyof().options;
 const ENTRIES_AT_ONCE = 500;
@@ -25,24 +26,26 @@ function selectEntries(db: OrgDatabase) {
   return db
     .selectFrom('history')
     .select(COLUMNS)
-    .select(eb =>
-      eb
-        .selectFrom('members')
-        .select('active')
-        .whereRef('members.id', '=', 'history.by')
-        .as('active'),
-    );
+    .select(eb => {
+      const member = eb.selectFrom('members').select('active');
+      return [
+        member.whereRef('members.id', '=', 'history.by').as('active'),
+        member.whereRef('members.id', '=', 'history.sentBy').as('senderActive'),
+      ];
+    });
 }
 
 function shownTo(
   reader: User,
-  { active, ...entry }: StoredEntry,
+  { active, senderActive, ...entry }: StoredEntry,
 ): HistoryEntry {
-  const byName = nameInHistory(
-    { displayName: entry.byName, active: !!active },
-    reader,
-  );
-  return { ...entry, byName };
+  const shown = (displayName: string, isActive: boolean | null): string =>
+    nameInHistory({ displayName, active: !!isActive }, reader);
+  return {
+    ...entry,
+    byName: shown(entry.byName, active),
+    sentByName: entry.sentByName && shown(entry.sentByName, senderActive),
+  };
 }
 
 async function readEntries(
@@ -90,4 +93,32 @@ export async function* historyUpTo(
       .where(sql<boolean>`(at, id) > (${reached.at}, ${reached.id})`)
       .execute();
   }
+}
+
+/** What was done to a photo in these shipments or, given null, to the shipments themselves. Newest first. */
+export async function entriesAbout(
+  { db, user }: MemberContext,
+  shipmentIds: readonly string[],
+  photoId: string | null,
+): Promise<HistoryEntry[]> {
+  const rows = await selectEntries(db)
+    .where('shipmentId', '=', anyOf(shipmentIds))
+    .where('photoId', photoId ? '=' : 'is', photoId)
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  return rows.map(row => shownTo(user, row));
+}
+
+export async function shipmentsLeftBy(
+  db: OrgDatabase,
+  photoId: string,
+): Promise<string[]> {
+  const moves = await db
+    .selectFrom('history')
+    .select('shipmentId')
+    .where('action', '=', sql.lit('photo_moved_out'))
+    .where('photoId', '=', photoId)
+    .execute();
+  return moves.map(move => move.shipmentId);
 }

@@ -1,22 +1,23 @@
 import { v7 as risingId } from 'uuid';
 
-import type { HistoryAction, Person, Photo, ValueChange } from '@stowshot/data';
+import type { HistoryAction, Photo, ValueChange } from '@stowshot/data';
 
 import { inBatches } from '../../db/rows';
-import type { OrgDatabase } from '../../db/scope';
+import type { MemberContext } from '../../http/handler';
 
 export interface HistoryEvent {
   shipmentId: string;
   action: HistoryAction;
   subject?: string | null;
   photo?: Pick<Photo, 'id' | 'sha256'>;
+  replaced?: Pick<Photo, 'id' | 'sha256'>;
   changes?: ValueChange[];
   searchText?: string;
 }
 
 /** Adds to the history. `db` must be the transaction that makes the change, so that both are kept or neither. */
 export async function recordHistory(
-  { db, user }: { db: OrgDatabase; user: Pick<Person, 'id' | 'displayName'> },
+  { db, user }: MemberContext,
   events: readonly HistoryEvent[],
 ): Promise<void> {
   const rows = events.map(({ photo, changes = [], ...event }) => ({
@@ -25,6 +26,8 @@ export async function recordHistory(
     id: risingId(),
     by: user.id,
     byName: user.displayName,
+    sentBy: user.sentBy?.id,
+    sentByName: user.sentBy?.displayName,
     photoId: photo?.id,
     sha256: photo?.sha256,
     changes: JSON.stringify(changes),

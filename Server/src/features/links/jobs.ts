@@ -1,9 +1,4 @@
-import {
-  formatInZone,
-  groupContainerNumber,
-  isLinkLive,
-  shownName,
-} from '@stowshot/data';
+import { formatInZone, groupContainerNumber, isLinkLive } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
@@ -24,7 +19,8 @@ async function writeLetter(
 ): Promise<Letter> {
   const { name, timeZone } = await currentOrganisation(db);
   const { reference, containerNo } = await requireShipment(db, link.shipmentId);
-  const sender = shownName(await requireMember(db, link.createdBy));
+  const author = await requireMember(db, link.createdBy);
+  const sender = author.active ? `${author.displayName} of ${name}` : name;
   const cargo = containerNo
     ? `container ${groupContainerNumber(containerNo)}`
     : 'this shipment';
@@ -32,7 +28,7 @@ async function writeLetter(
   return {
     subject: `Photos of shipment ${reference} from ${name}`,
     heading: `Shipment ${reference}`,
-    body: `${sender} of ${name} has shared the photos of ${cargo} with you. You need no account to see them.`,
+    body: `${sender} has shared the photos of ${cargo} with you. You need no account to see them.`,
     action: { label: 'See the photos', url },
     footnote: `The link expires on ${lastDay}. Anyone to whom you forward it can open it too.`,
   };

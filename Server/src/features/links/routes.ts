@@ -19,7 +19,7 @@ export function linkRoutes({
 
   async function create(context: Context<'createLink'>): Promise<Link> {
     if (context.input.email) {
-      const sender = { account: context.user.email };
+      const sender = { account: (context.user.sentBy ?? context.user).email };
       await limits.attempt('linkMail', sender, () => mailer.check());
     }
     const link = await context.db

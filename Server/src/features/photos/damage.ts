@@ -1,18 +1,21 @@
 import {
+  crossedDamage,
   type Damage,
   type HistoryAction,
-  type Photo,
   photoRefusal,
   refuseIf,
+  type Reply,
   valueChange,
 } from '@stowshot/data';
 
-import type { MemberContext } from '../../http/handler';
+import type { Context } from '../../http/handler';
+import { refuseCrossedPhoto } from '../history/crossings';
 import { photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { findSteps } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
-import { lockPhoto, requirePhoto, savePhoto } from './queries';
+import { lockPhoto, savePhoto } from './queries';
+import { withChanged } from './reply';
 
 const NOTE = { field: 'damage', label: 'Damage note' };
 
@@ -23,18 +26,23 @@ function actionOf(before: Damage | null, after: Damage | null): HistoryAction {
 
 /** Marks a photo as showing damage or, given null, takes the mark away. */
 export async function setDamage(
-  { db, user }: MemberContext,
-  photoId: string,
+  context: Context<'clearDamage'>,
   damage: Damage | null,
-): Promise<Photo> {
-  const { photo, shipment } = await lockPhoto(db, photoId);
+): Promise<Reply<'markDamage'>> {
+  const { db, user, input } = context;
+  const { photo, shipment } = await lockPhoto(db, input.id);
   refuseIf(photoRefusal(user, 'tag', photo, shipment));
-  if (damage?.note === photo.damage?.note) return photo;
+  const crossed = crossedDamage(photo, input.was, damage);
+  await refuseCrossedPhoto(context, photo, crossed);
+  if (damage?.note === photo.damage?.note)
+    return withChanged(photo, [shipment]);
 
-  await savePhoto(db, photoId, { damage });
+  const saved = await savePhoto(db, photo, { damage });
   const others = shipment.damageCount - (photo.damage ? 1 : 0);
-  await saveShipment(db, shipment, { damageCount: others + (damage ? 1 : 0) });
-  await recordHistory({ db, user }, [
+  const counted = await saveShipment(db, shipment, {
+    damageCount: others + (damage ? 1 : 0),
+  });
+  await recordHistory(context, [
     photoEvent(
       actionOf(photo.damage, damage),
       photo,
@@ -42,5 +50,5 @@ export async function setDamage(
       valueChange(NOTE, photo.damage?.note, damage?.note),
     ),
   ]);
-  return requirePhoto(db, photoId);
+  return withChanged(saved, [counted]);
 }

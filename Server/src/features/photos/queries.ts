@@ -2,6 +2,7 @@ import type { Insertable, Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
+  byPlace,
   type Photo,
   type PhotoTag,
   photoUrls,
@@ -12,6 +13,8 @@ import {
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import { keysOfPhoto } from '../../images/stored-photos';
+import { addJob } from '../../jobs/jobs';
 import { lockShipment } from '../shipments/queries';
 
 const COLUMNS = [
@@ -31,6 +34,8 @@ const COLUMNS = [
   'addedAfterSubmission',
   'ocrText',
   'damage',
+  'replaces',
+  'inPlaceOf',
   'revision',
 ] as const;
 
@@ -91,12 +96,12 @@ export function findPhotos(
   return readPhotos(db, 'id', ids);
 }
 
-/** Oldest first. */
-export function photosOfShipment(
+/** In the shipment's order. */
+export async function photosOfShipment(
   db: OrgDatabase,
   shipmentId: string,
 ): Promise<Photo[]> {
-  return readPhotos(db, 'shipmentId', [shipmentId]);
+  return (await readPhotos(db, 'shipmentId', [shipmentId])).sort(byPlace);
 }
 
 export async function requirePhoto(
@@ -131,17 +136,21 @@ export function requirePhotoFile(
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** A stored photo, with the tags that were refused when it arrived. */
-export async function findReceipt(
+export type UploadRemarks = Pick<
+  Reply<'uploadPhoto'>,
+  'rejectedTags' | 'notReplaced'
+>;
+
+/** What a stored photo's sender was told when it arrived. */
+export function findRemarks(
   db: OrgDatabase,
   id: string,
-): Promise<Reply<'uploadPhoto'> | undefined> {
-  const refused = await db
+): Promise<UploadRemarks | undefined> {
+  return db
     .selectFrom('photos')
-    .select('rejectedTags')
+    .select(['rejectedTags', 'notReplaced'])
     .where('id', '=', id)
     .executeTakeFirst();
-  return refused && { ...(await requirePhoto(db, id)), ...refused };
 }
 
 /** Gives the photo as it will be read once these tags are inserted too. */
@@ -154,18 +163,26 @@ export async function insertPhoto(
   return toPhoto(await insert.executeTakeFirstOrThrow(), tags);
 }
 
+/** Gives the photo as it then is, with the given tags. */
 export async function savePhoto(
   db: OrgDatabase,
-  id: string,
+  { id, tags }: Pick<Photo, 'id' | 'tags'>,
   changes: Updateable<OrgTables['photos']>,
-): Promise<void> {
-  await db
+): Promise<Photo> {
+  const row = await db
     .updateTable('photos')
     .set({ ...changes, revision: NEXT_REVISION })
     .where('id', '=', id)
-    .execute();
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+  return toPhoto(row, tags);
 }
 
-export async function erasePhoto(db: OrgDatabase, id: string): Promise<void> {
+/** Its files go by a job that commits with the deletion. */
+export async function erasePhoto(
+  db: OrgDatabase,
+  { id, storagePath }: Photo,
+): Promise<void> {
   await db.deleteFrom('photos').where('id', '=', id).execute();
+  await addJob(db, 'removeFiles', { keys: keysOfPhoto(storagePath) });
 }

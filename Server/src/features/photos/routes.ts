@@ -52,14 +52,13 @@ export function photoRoutes({
       const { tags } = await requirePhoto(db, input.id);
       return { tags };
     },
-    updateTags: async context => ({ tags: await updateTags(context) }),
+    updateTags,
     async getPrintedText({ db, input }) {
       await requirePhotoFile(db, input.id);
       return { texts: await textsOf(db, input.id) };
     },
-    markDamage: context =>
-      setDamage(context, context.input.id, { note: context.input.note }),
-    clearDamage: context => setDamage(context, context.input.id, null),
+    markDamage: context => setDamage(context, { note: context.input.note }),
+    clearDamage: context => setDamage(context, null),
     getPhotoThumb: serving('thumb'),
     getPhotoPreview: serving('preview'),
     getPhotoOriginal: serving('original'),

@@ -1,8 +1,11 @@
 import {
+  crossedByDeletion,
+  crossedFields,
   everyItemOf,
   type Photo,
   photoRefusal,
   refuseIf,
+  type Reply,
   type Shipment,
   shipmentRefusal,
   type Step,
@@ -12,15 +15,15 @@ import {
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
-import { keysOfPhoto } from '../../images/stored-photos';
-import { addJob } from '../../jobs/jobs';
+import { refuseCrossedPhoto } from '../history/crossings';
 import { numberEvents, photoEvent } from '../history/events';
 import { type HistoryEvent, recordHistory } from '../history/record';
 import { allSteps } from '../masters/step-queries';
 import { holdStepsFor } from '../masters/steps';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
-import { erasePhoto, lockPhoto, requirePhoto, savePhoto } from './queries';
+import { erasePhoto, lockPhoto, savePhoto } from './queries';
+import { withChanged } from './reply';
 import { countIn, countOut, recount } from './summary';
 import { reviewInShipment } from './tag-queries';
 
@@ -59,17 +62,18 @@ function moveEvents(
   ];
 }
 
-export async function movePhoto({
-  db,
-  user,
-  input,
-}: Context<'movePhoto'>): Promise<Photo> {
+export async function movePhoto(
+  context: Context<'movePhoto'>,
+): Promise<Reply<'movePhoto'>> {
+  const { db, user, input } = context;
+  const { id, was, ...place } = input;
   // Only a move locks two shipments. Moves take turns, so that opposite ones cannot wait for each other.
   await lockOrganisation(db);
-  const { photo, shipment: source } = await lockPhoto(db, input.id);
+  const { photo, shipment: source } = await lockPhoto(db, id);
   refuseIf(photoRefusal(user, 'move', photo, source));
+  await refuseCrossedPhoto(context, photo, crossedFields(photo, was, place));
 
-  const { shipmentId = source.id, stepId = photo.stepId } = input;
+  const { shipmentId = source.id, stepId = photo.stepId } = place;
   const target = await lockShipment(db, shipmentId);
   refuseIf(shipmentRefusal(user, 'edit', target));
   const placed = { ...photo, shipmentId, stepId };
@@ -78,34 +82,35 @@ export async function movePhoto({
   const { rejected } = await reviewInShipment(db, placed, photo.tags, items);
   refuseIf(tagRefusal(rejected));
 
-  await savePhoto(db, photo.id, { shipmentId, stepId });
+  const saved = await savePhoto(db, photo, { shipmentId, stepId });
   const stays = target.id === source.id;
   const left = stays
     ? await saveShipment(db, source, await recount(db, source.id))
     : await countOut(db, source, photo);
   const joined = stays ? target : await countIn(db, target, placed, steps);
-  await recordHistory({ db, user }, [
+  await recordHistory(context, [
     ...moveEvents(photo, stepId, [source, target], await allSteps(db)),
     ...numberEvents(source, left),
     ...numberEvents(target, joined),
   ]);
-  return requirePhoto(db, photo.id);
+  return withChanged(saved, stays ? [left] : [joined, left]);
 }
 
-export async function deletePhoto({
-  db,
-  user,
-  input,
-}: Context<'deletePhoto'>): Promise<void> {
+export async function deletePhoto(
+  context: Context<'deletePhoto'>,
+): Promise<Reply<'deletePhoto'>> {
+  const { db, user, input } = context;
   const { photo, shipment } = await lockPhoto(db, input.id);
   refuseIf(photoRefusal(user, 'delete', photo, shipment));
-  await erasePhoto(db, photo.id);
+  await refuseCrossedPhoto(context, photo, crossedByDeletion(photo, input.was));
+  await erasePhoto(db, photo);
   const left = await countOut(db, shipment, photo);
   const steps = await allSteps(db);
   const lost = tagChanges(photo.tags, [], steps.flatMap(everyItemOf));
-  await recordHistory({ db, user }, [
+  await recordHistory(context, [
     photoEvent('photo_deleted', photo, steps, lost),
     ...numberEvents(shipment, left),
   ]);
-  await addJob(db, 'removeFiles', { keys: keysOfPhoto(photo.storagePath) });
+  const deleted = [{ kind: 'photo', id: photo.id } as const];
+  return { changed: { shipments: [left], photos: [], deleted } };
 }

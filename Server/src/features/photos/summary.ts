@@ -1,23 +1,25 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
+  byPlace,
   COVER_PHOTO_COUNT,
   failedChecksOf,
   followTags,
   indexItems,
   isNumberKind,
-  LIMITS,
   NUMBER_FIELDS,
   type Photo,
   type PhotoSummary,
   type PhotoTag,
-  ProblemError,
+  refuseIf,
+  roomRefusal,
   type Shipment,
   type Step,
   summarisePhotos,
   type TagChange,
 } from '@stowshot/data';
 
+import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { allSteps } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
@@ -54,24 +56,20 @@ export async function countIn(
   steps: readonly Step[],
   edits?: TagChange['edits'],
 ): Promise<Shipment> {
-  if (shipment.photoCount >= LIMITS.photosPerShipment) {
-    throw new ProblemError('limit_reached', {
-      detail: `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
-    });
-  }
+  refuseIf(roomRefusal(shipment));
   // Photos do not arrive in the order in which they were taken.
   const covers = await db
     .selectFrom('photos')
-    .select('id')
-    .where('shipmentId', '=', shipment.id)
-    .orderBy('takenAt')
-    .orderBy('id')
-    .limit(COVER_PHOTO_COUNT)
+    .select(['id', 'takenAt', 'inPlaceOf'])
+    .where('id', '=', anyOf([...shipment.coverPhotoIds, photo.id]))
     .execute();
   const items = indexItems(steps);
   return saveShipment(db, shipment, {
     ...summarisePhotos([photo], items, shipment),
-    coverPhotoIds: covers.map(({ id }) => id),
+    coverPhotoIds: covers
+      .sort(byPlace)
+      .slice(0, COVER_PHOTO_COUNT)
+      .map(({ id }) => id),
     ...followTags(shipment, { after: photo.tags, edits }, items),
   });
 }
@@ -88,6 +86,22 @@ export async function countOut(
   });
 }
 
+/** For a retake that has just taken an old photo's place in a locked shipment. */
+export async function countSwap(
+  db: OrgDatabase,
+  shipment: Shipment,
+  [old, photo]: [Photo, Photo],
+  steps: readonly Step[],
+  edits: TagChange['edits'],
+): Promise<Shipment> {
+  const asInherited = { ...photo, tags: old.tags };
+  const change = { after: photo.tags, edits };
+  return saveShipment(db, shipment, {
+    ...(await recount(db, shipment.id)),
+    ...(await numbersAfter(db, shipment, asInherited, change, steps)),
+  });
+}
+
 /** Reads all of a shipment's photos, so it is kept for when something has been taken away. */
 export async function recount(
   db: OrgDatabase,
@@ -95,7 +109,7 @@ export async function recount(
 ): Promise<PhotoSummary> {
   const rows = await db
     .selectFrom('photos')
-    .select(['id', 'stepId', 'takenAt', 'damage'])
+    .select(['id', 'stepId', 'takenAt', 'inPlaceOf', 'damage'])
     .select(eb =>
       jsonArrayFrom(
         eb

@@ -1,4 +1,5 @@
 import {
+  crossedTags,
   failedChecksOf,
   indexItems,
   type Photo,
@@ -6,6 +7,7 @@ import {
   type PhotoSummary,
   type PhotoTag,
   refuseIf,
+  type Reply,
   type Shipment,
   type Step,
   summarisePhotos,
@@ -15,11 +17,13 @@ import {
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
+import { refuseCrossedPhoto } from '../history/crossings';
 import { ifChanged, numberEvents, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { holdStepsFor } from '../masters/steps';
 import { saveShipment } from '../shipments/queries';
 import { lockPhoto, savePhoto } from './queries';
+import { withChanged } from './reply';
 import { hasFailedCheck, numbersAfter, recount } from './summary';
 import { eraseTags, insertTags, reviewInShipment } from './tag-queries';
 import { saveText } from './text-queries';
@@ -60,24 +64,26 @@ function withAddedTags(
   };
 }
 
-export async function updateTags({
-  db,
-  user,
-  input: { id, tags: edits, ocrText },
-}: Context<'updateTags'>): Promise<PhotoTag[]> {
+export async function updateTags(
+  context: Context<'updateTags'>,
+): Promise<Reply<'updateTags'>> {
+  const { db, user } = context;
+  const { id, tags: edits, ocrText } = context.input;
   const { photo, shipment } = await lockPhoto(db, id);
   refuseIf(photoRefusal(user, 'tag', photo, shipment));
   const steps = await holdStepsFor(db, photo);
   const items = taggableItems(photo, steps);
+  await refuseCrossedPhoto(context, photo, crossedTags(photo, edits, items));
   const { tags, rejected } = await reviewInShipment(db, photo, edits, items);
   refuseIf(tagRefusal(rejected));
 
   await eraseTags(db, id);
   await insertTags(db, photo, tags, items);
-  await savePhoto(db, id, {
-    hasFailedCheck: hasFailedCheck(tags, steps),
-    ocrText,
-  });
+  const saved = await savePhoto(
+    db,
+    { id, tags },
+    { hasFailedCheck: hasFailedCheck(tags, steps), ocrText },
+  );
   if (ocrText !== undefined) await saveText(db, photo, 'device', ocrText);
 
   const counted = await saveShipment(db, shipment, {
@@ -87,9 +93,9 @@ export async function updateTags({
     ...(await numbersAfter(db, shipment, photo, { after: tags, edits }, steps)),
   });
   const changes = tagChanges(photo.tags, tags, items);
-  await recordHistory({ db, user }, [
+  await recordHistory(context, [
     ...ifChanged(photoEvent('tags_changed', photo, steps, changes)),
     ...numberEvents(shipment, counted),
   ]);
-  return tags;
+  return { tags, changed: withChanged(saved, [counted]).changed };
 }

@@ -22,11 +22,13 @@ export function readContent({
     .execute(async trx => {
       const template = await requireTemplate(trx, input.templateId);
       const evidence = await readEvidence(trx, input.shipmentId);
-      const { createdBy, submittedBy } = evidence.shipment;
+      const { shipment } = evidence;
       const named = new Set([
         user.id,
-        createdBy,
-        submittedBy,
+        shipment.createdBy,
+        shipment.creationSentBy,
+        shipment.submittedBy,
+        shipment.submissionSentBy,
         ...evidence.photos.map(photo => photo.takenBy),
       ]);
       return {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   asTyped,
+  crossedFields,
   currentSteps,
   newShipment,
   ProblemError,
@@ -20,6 +21,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
+import { refuseCrossedShipment } from '../history/crossings';
 import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
@@ -54,6 +56,7 @@ export async function createShipment({
     orgId: user.orgId,
     masterId: (await requireMaster(db, input.masterId)).id,
     createdBy: user.id,
+    creationSentBy: user.sentBy?.id ?? null,
     createdAt: new Date().toISOString(),
   };
   if (await insertShipment(db, newShipment(identity, input))) {
@@ -83,8 +86,9 @@ async function masterChange(
 export async function updateShipment(
   context: Context<'updateShipment'>,
 ): Promise<Shipment> {
-  const { id, ...edit } = context.input;
+  const { id, was, ...edit } = context.input;
   const before = await lockFor('edit', context);
+  await refuseCrossedShipment(context, id, crossedFields(before, was, edit));
   const ofMaster = await masterChange(context.db, before, edit.masterId);
   const after = await saveShipment(context.db, before, asTyped(before, edit));
   const changes = [...shipmentChanges(before, after), ...ofMaster];
@@ -138,6 +142,7 @@ export async function submitShipment(
     status: 'submitted',
     stepSnapshotId: await takeSnapshot(db, steps),
     submittedBy: user.id,
+    submissionSentBy: user.sentBy?.id ?? null,
     submittedAt: new Date().toISOString(),
   });
   await orderReportOnSubmit(db, submitted, steps);
@@ -155,6 +160,7 @@ export async function reopenShipment(
     status: 'draft',
     stepSnapshotId: null,
     submittedBy: null,
+    submissionSentBy: null,
     submittedAt: null,
   });
 }

@@ -1,5 +1,5 @@
 import {
-  byTimeTaken,
+  byPlace,
   crossedTags,
   followTags,
   indexItems,
@@ -46,7 +46,7 @@ export function reviseShipmentOf(
   const shipment = context.shipments.get(shipmentId);
   const others = photosOf(context, shipmentId)
     .filter(photo => photo.id !== id)
-    .sort(byTimeTaken)
+    .sort(byPlace)
     .flatMap(photo => photo.tags);
   const items = indexItems(context.steps.all());
   return revise(

@@ -1,0 +1,93 @@
+// Refuses a change that has crossed somebody else's, and finds out from the history whose that was.
+import {
+  type Crossing,
+  crossingRefusal,
+  type HistoryAction,
+  type HistoryEntry,
+  type Photo,
+  refuseIf,
+} from '@stowshot/data';
+
+import type { MemberContext } from '../../http/handler';
+import { entriesAbout, shipmentsLeftBy } from './queries';
+
+type PhotoInShipment = Pick<Photo, 'id' | 'shipmentId'>;
+
+/** The actions that change a field without always listing it. A mark without a note has no value to list. */
+const CHANGED_BY: Partial<Record<string, HistoryAction[]>> = {
+  damage: ['damage_marked', 'damage_cleared'],
+  stepId: ['photo_moved'],
+};
+
+const ARRIVALS: HistoryAction[] = [
+  'photo_added',
+  'photo_added_late',
+  'photo_moved_in',
+];
+
+/** Where a value that nobody has changed comes from. */
+const GIVEN_BY: typeof CHANGED_BY = {
+  masterId: ['shipment_created', 'shipment_imported'],
+  shipmentId: ARRIVALS,
+  stepId: ARRIVALS,
+};
+
+function lastToSet(
+  field: string,
+  entries: readonly HistoryEntry[],
+): string | null {
+  const isAmong = (actions: typeof CHANGED_BY, entry: HistoryEntry): boolean =>
+    !!actions[field]?.some(action => action === entry.action);
+  const lists = ({ action, changes }: HistoryEntry): boolean =>
+    changes.some(change => change.field === field) &&
+    // A move also lists the tags that merely came along.
+    (action !== 'photo_moved_in' || field === 'stepId');
+  const entry =
+    entries.find(each => lists(each) || isAmong(CHANGED_BY, each)) ??
+    entries.find(each => isAmong(GIVEN_BY, each));
+  return entry?.byName ?? null;
+}
+
+function refuse(
+  crossed: readonly Crossing[],
+  entries: readonly HistoryEntry[],
+): void {
+  refuseIf(
+    crossingRefusal(
+      crossed.map(each => ({
+        ...each,
+        byName: lastToSet(each.field, entries),
+      })),
+    ),
+  );
+}
+
+/** Newest first, back through the shipments that it has left and the photos that it has replaced. */
+async function lifeOf(
+  context: MemberContext,
+  { id, shipmentId }: PhotoInShipment,
+): Promise<HistoryEntry[]> {
+  const left = await shipmentsLeftBy(context.db, id);
+  const entries = await entriesAbout(context, [shipmentId, ...left], id);
+  const retake = entries.find(entry => entry.replaced);
+  if (!retake?.replaced) return entries;
+  const old = { id: retake.replaced.id, shipmentId: retake.shipmentId };
+  return [...entries, ...(await lifeOf(context, old))];
+}
+
+export async function refuseCrossedShipment(
+  context: MemberContext,
+  shipmentId: string,
+  crossed: readonly Crossing[],
+): Promise<void> {
+  if (crossed.length > 0)
+    refuse(crossed, await entriesAbout(context, [shipmentId], null));
+}
+
+export async function refuseCrossedPhoto(
+  context: MemberContext,
+  photo: PhotoInShipment,
+  crossed: readonly Crossing[],
+): Promise<void> {
+  if (crossed.length > 0) refuse(crossed, await lifeOf(context, photo));
+}

@@ -1,0 +1,34 @@
+import type { Request } from 'express';
+import * as z from 'zod';
+
+import { idSchema, parseOrRefuse } from '@stowshot/data';
+
+export const keyHeader = z.object({
+  'Idempotency-Key': z.string().optional().meta({
+    description:
+      'A repeat with this key gets the first reply and does nothing.',
+  }),
+});
+
+export const colleagueHeader = z.object({
+  'On-Behalf-Of': idSchema.optional().meta({
+    description:
+      'For admins: the id of the present or former member whose work this is.',
+  }),
+});
+
+export const preferHeader = z.object({
+  Prefer: z.string().optional().meta({
+    description: '"return=representation" asks for a reply in place of 204.',
+  }),
+});
+
+export function namedColleague(request: Request): string | undefined {
+  const name = 'On-Behalf-Of';
+  return parseOrRefuse(colleagueHeader, { [name]: request.get(name) })[name];
+}
+
+/** RFC 7240. */
+export function wantsReply(request: Request): boolean {
+  return /\breturn\s*=\s*"?representation\b/i.test(request.get('Prefer') ?? '');
+}
