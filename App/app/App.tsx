@@ -5,6 +5,7 @@ import { LaunchScreen } from '@app/components/Mark';
 import { UiProvider } from '@app/components/UiProvider';
 import type { CreateBackend } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
+import { PowerManager } from '@app/features/power/PowerManager';
 import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
 import { SyncManager } from '@app/features/sync/SyncManager';
 import { Navigation } from '@app/navigation/Navigation';
@@ -26,6 +27,7 @@ export function App({ device, createBackend }: AppProps): ReactElement {
               loading={<LaunchScreen />}
             >
               <SyncManager />
+              <PowerManager />
               <RecognitionDownloader />
               <Navigation />
             </StoreProvider>

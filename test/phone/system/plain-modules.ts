@@ -102,7 +102,6 @@ export const PLAIN_MODULES = {
     ...constants({ CacheDir: CACHES }),
     ...noting('fetchBlob', 'fetchBlobForm', 'unlink'),
   },
-  ReactNativeKCKeepAwake: noting('activate', 'deactivate'),
   RNCClipboard: { ...emitter, ...noting('setString') },
   RNCSafeAreaContext: constants({
     initialWindowMetrics: { insets: INSETS, frame: { x: 0, y: 0, ...SCREEN } },

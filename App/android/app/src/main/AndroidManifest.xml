@@ -3,8 +3,13 @@
 
     <!-- To reach the organisation's server. -->
     <uses-permission android:name="android.permission.INTERNET" />
-    <!-- To photograph cargo and scan codes. The only permission that the app asks for. -->
+    <!-- To photograph cargo and scan codes. -->
     <uses-permission android:name="android.permission.CAMERA" />
+    <!-- To finish sending with the screen locked, and to say so. -->
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
     <!-- Libraries declare these for features we do not use. The system's pickers need no storage permission. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -23,9 +28,10 @@
         android:label="@string/app_name"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
+        <!-- A change that is not listed restarts the screens, and typed text is lost. A Bluetooth scanner changes "navigation". -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/LaunchTheme"
@@ -41,5 +47,11 @@
                 <data android:scheme="stowshot" />
             </intent-filter>
         </activity>
+        <!-- Swiping the app away ends its uploads, so it must end their notice too. -->
+        <service
+            android:name=".SendingService"
+            android:exported="false"
+            android:foregroundServiceType="dataSync"
+            android:stopWithTask="true" />
     </application>
 </manifest>

@@ -11,6 +11,7 @@ import {
   type CameraControls,
   useDevice,
 } from '@app/device';
+import { useScreenOn } from '@app/hooks/useScreenOn';
 import { useStoreSelector } from '@app/redux';
 import { darkTheme, space } from '@app/theme';
 
@@ -88,6 +89,7 @@ export function CameraPage({
   const trouble = shutter.failed
     ? 'No photo was taken. Try again.'
     : summarise(failures);
+  useScreenOn(active && !blocked);
 
   return (
     <ThemeProvider theme={darkTheme}>

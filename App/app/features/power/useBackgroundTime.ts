@@ -1,0 +1,41 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useDevice } from '@app/device';
+
+/** Longer than the longest wait between two tries, and short enough that a dead link does not empty the battery. */
+const PATIENCE_MS = 15 * 60_000;
+
+function watchAppState(onChange: () => void): () => void {
+  const watch = AppState.addEventListener('change', onChange);
+  return () => watch.remove();
+}
+
+/** Keeps a phone's app running out of view until `entriesLeft` is 0, or has stopped falling. */
+export function useBackgroundTime(entriesLeft: number, notice: string): void {
+  const { background } = useDevice().power;
+  const inView = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
+  const [stalled, setStalled] = useState(false);
+  const wanted = entriesLeft > 0 && !stalled;
+
+  useEffect(() => {
+    if (inView || entriesLeft === 0) return;
+    const timer = setTimeout(() => setStalled(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setStalled(false);
+    };
+  }, [entriesLeft, inView]);
+
+  // Asks again on coming into view, since the system may have refused or ended the last leave.
+  useEffect(() => {
+    if (wanted) background?.keepRunning(notice);
+  }, [background, inView, notice, wanted]);
+
+  useEffect(() => {
+    if (wanted) return () => background?.letSleep();
+  }, [background, wanted]);
+}
