@@ -13,6 +13,7 @@ export default {
         'dev/phone/*.ts',
         'test/browser/support/serve.ts',
         'test/phone/**',
+        'test/upgrade/serve.ts',
       ],
       ignoreDependencies: [
         FONTS,

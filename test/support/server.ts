@@ -8,13 +8,20 @@ import {
 import { ensureServerBuild } from '../../dev/environment/server-build';
 import { createInstallation } from './installation';
 
+type Installation = Omit<
+  Awaited<ReturnType<typeof createInstallation>>,
+  'remove'
+>;
+
 /** The real server, in this process and on loopback, with an installation of its own. */
 export async function startTestServer(
   environment: Record<string, string> = {},
   replaceParts: (parts: ServerParts) => Partial<ServerParts> = () => ({}),
+  beforeStart?: (installation: Installation) => Promise<void>,
 ) {
   await ensureServerBuild();
   const { remove, ...installation } = await createInstallation(environment);
+  await beforeStart?.(installation);
   const { settings, files } = installation;
   const log: string[] = [];
   const parts: ServerParts = {
