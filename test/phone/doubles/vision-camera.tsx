@@ -26,6 +26,8 @@ export const hardware = {
   outputs: [],
   /** The JPEG that the lens sees. */
   scene: undefined,
+  /** A shot lasts until this promise resolves. */
+  exposure: undefined,
 };
 
 export const VisionCamera = {
@@ -38,6 +40,8 @@ export const useCameraDevices = () => hardware.devices;
 
 export const usePhotoOutput = ({ containerFormat }) => ({
   async capturePhotoToFile() {
+    await hardware.exposure;
+    if (!hardware.open) throw new Error('Camera is closed.');
     const create = { width: 40, height: 30, channels: 3, background: 'teal' };
     const bytes = await sharp(hardware.scene ?? { create })
       .toFormat(containerFormat)
