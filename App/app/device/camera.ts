@@ -2,7 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Picture } from './pictures';
 
-export type CameraAccess = 'granted' | 'denied' | 'noCamera';
+export type CameraAccess = 'granted' | 'denied' | 'noCamera' | 'oldBrowser';
 
 export interface Lens {
   id: string;
@@ -13,6 +13,8 @@ export interface Lens {
 export interface CameraAbilities {
   /** Widest first. The view opens on the first, zoomed all the way out. */
   lenses: Lens[];
+  /** The open lens, from a view that closes and reopens to change lenses. */
+  lensId?: string;
   canZoom: boolean;
   canFocus: boolean;
   hasTorch: boolean;

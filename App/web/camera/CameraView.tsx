@@ -14,7 +14,7 @@ import { pictureOf } from '../pictures';
 import { listCameras } from './access';
 import { type Feed, openFeed } from './feed';
 import { photograph, placeInFrame, scanFrames } from './frames';
-import { lensesOf } from './lenses';
+import { backLensesOf, type BrowserLens, lensesOf } from './lenses';
 
 // The whole frame is shown, so that what the operator sees is what the photo holds.
 const STYLE: CSSProperties = {
@@ -34,7 +34,8 @@ export function CameraView({
   onCode,
 }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
-  const [chosenLensId, setChosenLensId] = useState<string>();
+  const lenses = useRef<BrowserLens[]>([]);
+  const [chosenLens, setChosenLens] = useState<BrowserLens>();
   const [feed, setFeed] = useState<Feed | null>(null);
   const reportReady = useEffectEvent(onReady);
   const reportClosed = useEffectEvent(onClosed);
@@ -48,8 +49,8 @@ export function CameraView({
     let opened: Feed | undefined;
 
     const show = async (): Promise<void> => {
-      const lenses = lensesOf(await listCameras());
-      opened = await openFeed(chosenLensId ?? lenses[0]?.id, () =>
+      const cameras = await listCameras();
+      opened = await openFeed(chosenLens ?? backLensesOf(cameras)[0], () =>
         reportError(new Error('The camera was disconnected')),
       );
       if (!wanted) return opened.close();
@@ -57,7 +58,12 @@ export function CameraView({
       await video.play();
       if (!wanted) return;
       setFeed(opened);
-      reportReady({ lenses, ...opened.abilities });
+      if (!chosenLens) lenses.current = lensesOf(cameras, opened.deviceId);
+      reportReady({
+        lenses: lenses.current,
+        lensId: chosenLens?.id,
+        ...opened.abilities,
+      });
     };
     show().catch((error: Error) => wanted && reportError(error));
 
@@ -67,7 +73,7 @@ export function CameraView({
       setFeed(null);
       reportClosed();
     };
-  }, [active, chosenLensId]);
+  }, [active, chosenLens]);
 
   useEffect(() => feed?.setTorch(torch), [feed, torch]);
 
@@ -89,7 +95,8 @@ export function CameraView({
           throw new Error('The camera is not ready');
         return pictureOf(await photograph(videoRef.current));
       },
-      selectLens: setChosenLensId,
+      selectLens: lensId =>
+        setChosenLens(lenses.current.find(({ id }) => id === lensId)),
       zoomBy: factor => feed?.zoomBy(factor),
       focusAt(point) {
         if (videoRef.current)

@@ -1,5 +1,6 @@
 import type { CameraAccess } from '@app/device';
 
+import type { Capabilities } from './feed';
 import type { CameraInfo } from './lenses';
 
 /** Ids and names are blank until the person has allowed the camera. */
@@ -7,17 +8,20 @@ export async function listCameras(): Promise<CameraInfo[]> {
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices
     .filter(device => device.kind === 'videoinput')
-    .map((device: MediaDeviceInfo & Partial<InputDeviceInfo>) => ({
-      deviceId: device.deviceId,
-      label: device.label,
-      // Firefox tells only through the name.
-      facesBack:
-        device.getCapabilities?.().facingMode?.includes('environment') ??
-        /back/i.test(device.label),
-    }));
+    .map((device: MediaDeviceInfo & Partial<InputDeviceInfo>) => {
+      const { deviceId, label } = device;
+      const { facingMode, zoom }: Capabilities =
+        device.getCapabilities?.() ?? {};
+      // Firefox tells only through the name, which it does not translate.
+      const facesBack =
+        facingMode?.includes('environment') ?? /back/i.test(label);
+      return { deviceId, label, facesBack, leastZoom: zoom?.min };
+    });
 }
 
 export async function requestAccess(): Promise<CameraAccess> {
+  // The shutter encodes on one.
+  if (!('OffscreenCanvas' in globalThis)) return 'oldBrowser';
   try {
     // Spares opening the camera twice once it is allowed.
     if ((await listCameras()).some(camera => camera.label)) return 'granted';

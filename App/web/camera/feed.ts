@@ -1,7 +1,9 @@
 import type { CameraAbilities } from '@app/device';
 
+import type { BrowserLens } from './lenses';
+
 /** From MediaStream Image Capture, which TypeScript's DOM types leave out. */
-interface Capabilities extends MediaTrackCapabilities {
+export interface Capabilities extends MediaTrackCapabilities {
   zoom?: { min: number; max: number };
   torch?: boolean;
   focusMode?: string[];
@@ -23,6 +25,7 @@ export interface Fractions {
 /** One open camera. What it cannot do, it ignores. */
 export interface Feed {
   stream: MediaStream;
+  deviceId: string | undefined;
   abilities: Omit<CameraAbilities, 'lenses'>;
   setTorch(on: boolean): void;
   zoomBy(factor: number): void;
@@ -37,26 +40,27 @@ const FULL_SIZE = {
   resizeMode: 'none',
 };
 
-/** Opens a lens zoomed all the way out. `onLost` is called if it is unplugged or taken away. */
+/** Opens a lens, or else the browser's choice of back camera. `onLost` is called if it is unplugged or taken away. */
 export async function openFeed(
-  lensId: string | undefined,
+  lens: BrowserLens | undefined,
   onLost: () => void,
 ): Promise<Feed> {
-  const lens = lensId
-    ? { deviceId: { exact: lensId } }
+  const camera = lens
+    ? { deviceId: { exact: lens.deviceId } }
     : { facingMode: 'environment' };
   const stream = await navigator.mediaDevices.getUserMedia({
-    video: { ...lens, ...FULL_SIZE },
+    video: { ...camera, ...FULL_SIZE },
   });
   const [track] = stream.getVideoTracks();
   if (!track) throw new Error('The camera gives no picture');
   track.addEventListener('ended', onLost);
 
+  // Firefox before 132 does not tell.
   const {
     zoom: range,
     torch: hasTorch = false,
     focusMode = [],
-  }: Capabilities = track.getCapabilities();
+  }: Capabilities = track.getCapabilities?.() ?? {};
   const canFocus = focusMode.includes('single-shot');
   let adjustments: Adjustments = {};
 
@@ -66,10 +70,11 @@ export async function openFeed(
     // A refused adjustment leaves the picture as it was, which the operator can see.
     track.applyConstraints({ advanced: [adjustments] }).catch(() => undefined);
   };
-  if (range) adjust({ zoom: range.min });
+  if (range) adjust({ zoom: lens?.zoom ?? range.min });
 
   return {
     stream,
+    deviceId: track.getSettings().deviceId,
     abilities: { canZoom: range !== undefined, canFocus, hasTorch },
     setTorch(torch) {
       if (hasTorch) adjust({ torch });

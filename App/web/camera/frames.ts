@@ -15,13 +15,21 @@ export const encoder = new RemoteWorker<Encoder>(
     }),
 );
 
+let encoding: Promise<void> = Promise.resolve();
+
+/** Resolves once every shot so far has become a JPEG, or failed to. */
+export const shotsEncoded = (): Promise<void> => encoding;
+
 /**
  * The frame on show, as a JPEG. ImageCapture.takePhoto is not used: it takes a second, and many phones
  * put the torch out for it.
  */
-export async function photograph(video: HTMLVideoElement): Promise<Blob> {
-  const frame = await createImageBitmap(video);
-  return encoder.call(remote => remote.encode(transfer(frame, [frame])));
+export function photograph(video: HTMLVideoElement): Promise<Blob> {
+  const jpeg = createImageBitmap(video).then(frame =>
+    encoder.call(remote => remote.encode(transfer(frame, [frame]))),
+  );
+  encoding = Promise.allSettled([encoding, jpeg]).then(() => undefined);
+  return jpeg;
 }
 
 /** Where a point of the element lies in the frame, which is shown whole and centred. */

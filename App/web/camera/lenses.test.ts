@@ -2,48 +2,40 @@ import { expect, test } from 'vitest';
 
 import { lensesOf } from './lenses';
 
-function lensesNamed(...labels) {
-  const cameras = labels.map(label => ({
-    deviceId: label,
-    label,
-    facesBack: /back/i.test(label),
-  }));
-  return lensesOf(cameras).map(({ id, label }) => [label, id]);
-}
+const other = label => ({ deviceId: label, label, facesBack: false });
+const back = (label, leastZoom?) => ({
+  ...other(label),
+  facesBack: true,
+  leastZoom,
+});
 
-test('an iPhone opens on its ultra-wide lens and lists each lens once', () => {
-  expect(
-    lensesNamed(
-      'Front Camera',
-      'Back Triple Camera',
-      'Back Dual Wide Camera',
-      'Back Camera',
-      'Back Telephoto Camera',
-      'Back Ultra Wide Camera',
-    ),
-  ).toEqual([
-    ['0.5×', 'Back Ultra Wide Camera'],
-    ['1×', 'Back Camera'],
-    ['Tele', 'Back Telephoto Camera'],
+test.each([
+  ['Back Dual Wide Camera', 'Back Ultra Wide Camera', 'Back Camera'],
+  ['背面デュアル広角カメラ', '背面超広角カメラ', '背面カメラ'],
+])('an iPhone opens on its ultra-wide lens: %s', (joined, ultraWide, main) => {
+  const cameras = [back(main, 1), back(joined, 0.5), back(ultraWide, 1)];
+  expect(lensesOf(cameras, joined)).toMatchObject([
+    { label: '0.5×', deviceId: joined, zoom: undefined },
+    { label: '1×', deviceId: joined, zoom: 1 },
   ]);
 });
 
 test('an Android phone, which does not say how wide a lens is, opens on its main one', () => {
-  expect(
-    lensesNamed(
-      'camera2 1, facing front',
-      'camera2 2, facing back',
-      'camera2 0, facing back',
-    ),
-  ).toEqual([
-    ['1×', 'camera2 0, facing back'],
-    ['Lens 2', 'camera2 2, facing back'],
+  const cameras = [
+    other('camera2 1, facing front'),
+    back('camera2 2, facing back'),
+    back('camera2 0, facing back'),
+  ];
+  expect(lensesOf(cameras, undefined)).toMatchObject([
+    { label: '1×', deviceId: 'camera2 0, facing back' },
+    { label: 'Lens 2', deviceId: 'camera2 2, facing back' },
   ]);
 });
 
-test('a computer offers every camera', () => {
-  expect(lensesNamed('Integrated Webcam', 'Document camera')).toEqual([
-    ['Camera 1', 'Integrated Webcam'],
-    ['Camera 2', 'Document camera'],
+test('a browser that does not say which way cameras face offers them all, its own choice first', () => {
+  const cameras = [other('Frontkamera'), other('Rückkamera')];
+  expect(lensesOf(cameras, 'Rückkamera')).toMatchObject([
+    { label: 'Camera 1', deviceId: 'Rückkamera' },
+    { label: 'Camera 2', deviceId: 'Frontkamera' },
   ]);
 });

@@ -4,38 +4,52 @@ export interface CameraInfo {
   deviceId: string;
   label: string;
   facesBack: boolean;
+  /** Only Safari tells this of a camera that is not open. */
+  leastZoom?: number;
 }
 
-// A browser gives no focal lengths, so the names are all there is to go by.
-const ULTRA_WIDE = /ultra/i;
-const TELEPHOTO = /t[eé]l[eé]/i;
-/** An iPhone also lists each combination of its lenses as a camera. */
-const COMBINED = /dual|triple/i;
+export interface BrowserLens extends Lens {
+  deviceId: string;
+  /** Where it opens. Without one, all the way out. */
+  zoom?: number;
+}
 
-/** The back cameras, widest first; on a computer, every camera. */
-export function lensesOf(cameras: readonly CameraInfo[]): Lens[] {
-  const back = cameras
-    .filter(camera => camera.facesBack && !COMBINED.test(camera.label))
-    // Android numbers its cameras, and the main one is lowest.
-    .sort((a, b) => a.label.localeCompare(b.label));
-  if (back.length === 0) {
-    return cameras.map(({ deviceId }, index) => ({
-      id: deviceId,
-      label: `Camera ${index + 1}`,
-    }));
-  }
+function lens(
+  { deviceId }: CameraInfo,
+  label: string,
+  zoom?: number,
+): BrowserLens {
+  return { id: label, label, deviceId, zoom };
+}
 
-  const wide = back.filter(camera => ULTRA_WIDE.test(camera.label));
-  const long = back.filter(camera => TELEPHOTO.test(camera.label));
-  const plain = back.filter(
-    camera => !wide.includes(camera) && !long.includes(camera),
-  );
+/** Android names a camera "camera2 0, facing back" in every language, and the main one has the lowest number. */
+const numberOf = ({ label }: CameraInfo): number =>
+  Number(/(\d+),/.exec(label)?.[1] ?? 0);
+
+/** The lenses on the back, widest first. An iPhone's names for them follow its language, and so count for nothing. */
+export function backLensesOf(cameras: readonly CameraInfo[]): BrowserLens[] {
+  const back = cameras.filter(camera => camera.facesBack);
+
+  // An iPhone joins its lenses in one camera, where a zoom under 1 is the ultra-wide.
+  const joined = back.find(({ leastZoom = 1 }) => leastZoom < 1);
+  if (joined) return [lens(joined, '0.5×'), lens(joined, '1×', 1)];
+
+  return back
+    .sort((a, b) => numberOf(a) - numberOf(b))
+    .map((camera, index) =>
+      lens(camera, index === 0 ? '1×' : `Lens ${index + 1}`),
+    );
+}
+
+/** The lenses to offer. Where none is known to face back, that is every camera, led by the browser's own choice. */
+export function lensesOf(
+  cameras: readonly CameraInfo[],
+  openedId: string | undefined,
+): BrowserLens[] {
+  const back = backLensesOf(cameras);
+  if (back.length > 0) return back;
   return [
-    ...wide.map(({ deviceId }) => ({ id: deviceId, label: '0.5×' })),
-    ...plain.map(({ deviceId }, index) => ({
-      id: deviceId,
-      label: index === 0 ? '1×' : `Lens ${index + 1}`,
-    })),
-    ...long.map(({ deviceId }) => ({ id: deviceId, label: 'Tele' })),
-  ];
+    ...cameras.filter(({ deviceId }) => deviceId === openedId),
+    ...cameras.filter(({ deviceId }) => deviceId !== openedId),
+  ].map((camera, index) => lens(camera, `Camera ${index + 1}`));
 }

@@ -20,6 +20,11 @@ const EXPLANATIONS: Record<CameraObstacle, { title: string; message: string }> =
       message:
         'Stowshot needs a camera to photograph the cargo and scan its labels. Check that one is connected and has permission.',
     },
+    oldBrowser: {
+      title: 'This browser is too old for the camera',
+      message:
+        'Update it, or take the photos with the camera app and add them from the gallery.',
+    },
     failed: {
       title: 'The camera stopped',
       message: 'Another app may be using it. Close that app and try again.',
@@ -43,6 +48,7 @@ export function CameraHelp({
 }: CameraHelpProps): ReactElement {
   const [instructing, setInstructing] = useState(false);
   const stopped = obstacle === 'failed';
+  const settingsHelp = obstacle === 'denied' || obstacle === 'noCamera';
   const retry = (
     <Button
       large
@@ -76,7 +82,7 @@ export function CameraHelp({
               onPress={onGallery}
             />
           )}
-          {!stopped && (
+          {settingsHelp && (
             <Button
               large
               kind="secondary"
@@ -85,7 +91,7 @@ export function CameraHelp({
               onPress={onSettings ?? instruct}
             />
           )}
-          {!stopped && instructing && (
+          {settingsHelp && instructing && (
             <>
               <Banner
                 tone="muted"

@@ -17,10 +17,10 @@ interface LensSwitchProps {
 /** The lenses, between zoom buttons for hands that cannot pinch. */
 export function LensSwitch({
   controls,
-  abilities: { lenses, canZoom },
+  abilities: { lenses, lensId, canZoom },
 }: LensSwitchProps): ReactElement {
   const styles = useStyles();
-  const [chosenId, setChosenId] = useState(lenses[0]?.id);
+  const [chosenId, setChosenId] = useState(lensId ?? lenses[0]?.id);
   const zoomLook = {
     large: true,
     color: 'onPhoto',
