@@ -1,12 +1,12 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import { SESSION_COOKIES } from '@stowshot/data';
 
 import type { Device } from '@app/device';
 
 import { network } from '../common/network';
 import { createCamera } from './camera';
+import { copyComingText } from './clipboard';
 import { documents } from './documents';
+import { createEvictionWarning } from './eviction/createEvictionWarning';
 import { gallery } from './gallery';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
@@ -14,6 +14,7 @@ import { photoFiles } from './photoFiles';
 import { power } from './power';
 import { recognition } from './recognition';
 import { createScreenFocus } from './screenFocus';
+import { createBrowserStorage } from './storage';
 import { watchKeys } from './watchKeys';
 import { createBrowserWindows } from './windows';
 
@@ -34,9 +35,10 @@ export function createBrowserDevice(): Device {
     photoFiles,
     power,
     recognition,
-    storage: createAsyncStorage('stowshot'),
+    storage: createBrowserStorage(),
     windows: createBrowserWindows(),
     NoticeHost,
+    EvictionWarning: createEvictionWarning(),
     fixedServerUrl: location.origin,
     spoilCookies() {
       const { tail, path } = SESSION_COOKIES;
@@ -50,6 +52,7 @@ export function createBrowserDevice(): Device {
     watchKeys,
     focusScreen: createScreenFocus(),
     copyText: text => navigator.clipboard.writeText(text),
+    copyComingText,
     // Safari and Firefox cannot vibrate.
     vibrate: feel => navigator.vibrate?.(VIBRATIONS[feel]),
   };

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
-import type { PhotoFiles, Picture } from '@app/device';
+import type { PhotoFiles } from '@app/device';
 
-import { blobOf, pictureOf } from './pictures';
+import { askToPersist } from './eviction/persistence';
+import { blobOf, pictureOf, release } from './pictures';
 import { RemoteWorker } from './RemoteWorker';
 import type { ThumbMaker } from './thumbs.worker';
 
@@ -79,15 +80,9 @@ function makeThumb(name: string): Promise<Blob | undefined> {
   });
 }
 
-let persistence: Promise<boolean> | undefined;
-
-function release(picture: Picture): void {
-  URL.revokeObjectURL(picture.uri);
-}
-
 export const photoFiles: PhotoFiles = {
   async keep(picture, name) {
-    const photo = await bytesOf(await blobOf(picture));
+    const photo = await bytesOf(blobOf(picture));
     await withDatabase(database => {
       // Strict: done only once the bytes are on disk. A full disk aborts the transaction.
       const { store, done } = database.transaction('photos', 'readwrite', {
@@ -97,7 +92,7 @@ export const photoFiles: PhotoFiles = {
     });
     release(picture);
     // Keeps the browser from evicting the queue. Not awaited, because Firefox asks the person.
-    persistence ??= navigator.storage?.persist();
+    void askToPersist();
   },
 
   list: () => withDatabase(database => database.getAllKeys('photos')),
@@ -126,12 +121,12 @@ export const photoFiles: PhotoFiles = {
   release,
 
   async sha256(picture) {
-    const bytes = await (await blobOf(picture)).arrayBuffer();
+    const bytes = await blobOf(picture).arrayBuffer();
     const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
     return Array.from(digest, byte => byte.toString(16).padStart(2, '0')).join(
       '',
     );
   },
 
-  forUpload: blobOf,
+  forUpload: picture => Promise.resolve(picture).then(blobOf),
 };

@@ -9,7 +9,7 @@ import {
   signIn,
   testOnNewDevice as test,
 } from './fixtures';
-import { field } from './support/locators';
+import { field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
 
 const photo = await plainPicture(640, 480).jpeg().toBuffer();
@@ -97,5 +97,35 @@ test('a photo that waits as a Blob is sent, while an older tab holds the databas
   await context.unrouteAll();
   await (await context.newPage()).goto('/uploads');
 
+  await expectStored(org, shipment).toMatchObject([{ sha256 }]);
+});
+
+test('a photo is saved after the browser has closed the databases of a sleeping tab', async ({
+  page,
+  org,
+}) => {
+  await page.addInitScript(() => {
+    const { open } = IDBFactory.prototype;
+    window.opened = [];
+    IDBFactory.prototype.open = function (...nameAndVersion) {
+      window.opened.push(open.apply(this, nameAndVersion));
+      return window.opened.at(-1);
+    };
+  });
+  const shipment = await org.draft();
+  await signIn(
+    page,
+    org.operator,
+    captureAddress(shipment, org.stepId('Seal')),
+  );
+  await expect(words(page, 'Camera permission is off')).toBeVisible();
+
+  await page.evaluate(() => {
+    for (const request of window.opened)
+      if (request.readyState === 'done') request.result.close();
+  });
+  await pickWithoutCamera(page, photo);
+
+  await expect(field(page, 'Seal number')).toBeVisible();
   await expectStored(org, shipment).toMatchObject([{ sha256 }]);
 });

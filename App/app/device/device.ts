@@ -30,6 +30,10 @@ export interface Device {
   windows: Windows;
   /** Wraps the app, and shows its notices over it. */
   NoticeHost: ComponentType<PropsWithChildren>;
+  /** In a browser, warns that it may erase waiting photos, unless it has promised not to. */
+  EvictionWarning?: ComponentType;
+  /** On the website, offers to reload once a new version is ready. It reloads only while it is mounted. */
+  NewVersionOffer?: ComponentType;
   /** Absent in a browser, which keeps the refresh token in cookies. */
   secrets?: Secrets;
   /** Leaves a browser's cookies good for nothing but telling the server of the sign-out. It needs no connection. */
@@ -43,5 +47,7 @@ export interface Device {
   /** In a browser, has the keyboard's focus follow navigation. A phone's own navigator does that. */
   focusScreen?(screen: FrontScreen): void;
   copyText(text: string): Promise<void>;
+  /** In a browser, copies a text that is still on its way. Call it during the tap that asks for the copy. */
+  copyComingText?(text: Promise<string>): Promise<void>;
   vibrate(feel: 'shutter' | 'success' | 'error'): void;
 }

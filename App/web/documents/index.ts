@@ -3,21 +3,31 @@ import axios from 'axios';
 
 import type { Documents, LocalDocument } from '@app/device';
 
+import { blobOf, pictureOf, release } from '../pictures';
 import { chooseFiles, watchDroppedFiles } from '../userFiles';
 
-function save({ uri, fileName }: LocalDocument): Promise<void> {
-  Object.assign(document.createElement('a'), {
-    href: uri,
-    download: fileName,
-  }).click();
-  return Promise.resolve();
+/** Safari reads the file only once the person has answered its question about the download. */
+const DOWNLOAD_LIFE_MS = 5 * 60_000;
+/** Chromium drops all but ten downloads in a second, and in Safari one cancels another that has not begun. */
+const BETWEEN_DOWNLOADS_MS = 400;
+
+function startDownload(href: string, download: string): void {
+  Object.assign(document.createElement('a'), { href, download }).click();
 }
 
-async function share({ uri, fileName }: LocalDocument): Promise<void> {
-  const blob = await (await fetch(uri)).blob();
+async function save(file: LocalDocument): Promise<void> {
+  // An address of its own, since the caller may release the file at once.
+  const copy = pictureOf(blobOf(file));
+  setTimeout(() => release(copy), DOWNLOAD_LIFE_MS);
+  startDownload(copy.uri, file.fileName);
+  await new Promise(resolve => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
+}
+
+async function share(file: LocalDocument): Promise<void> {
+  const blob = blobOf(file);
   try {
     await navigator.share({
-      files: [new File([blob], fileName, { type: blob.type })],
+      files: [new File([blob], file.fileName, { type: blob.type })],
     });
   } catch (error) {
     const cancelled =
@@ -38,15 +48,16 @@ export const documents: Documents = {
       responseType: 'blob',
       onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
     });
-    return { uri: URL.createObjectURL(data), fileName };
+    return { ...pictureOf(data), fileName };
   },
 
-  release: ({ uri }) => URL.revokeObjectURL(uri),
+  release,
 
   save,
 
   // The browser streams it to disk, signed in by its cookie, and shows progress or failure itself.
-  saveFromServer: ({ uri }, fileName) => save({ uri, fileName }),
+  saveFromServer: ({ uri }, fileName) =>
+    Promise.resolve(startDownload(uri, fileName)),
 
   share: canShareFiles ? share : undefined,
 

@@ -5,8 +5,8 @@ import { downloadFiles } from './files';
 import { codesIn, linesIn, startReaders } from './readers';
 
 /** Upright, whatever the EXIF orientation. */
-async function decode(picture: Picture): Promise<ImageBitmap> {
-  return createImageBitmap(await blobOf(picture));
+function decode(picture: Picture): Promise<ImageBitmap> {
+  return createImageBitmap(blobOf(picture));
 }
 
 export const recognition: Recognition = {

@@ -46,15 +46,18 @@ export function NewLinkForm({
         form.reset({ email: '', expiresInDays });
         notify(`A link will be mailed to ${email}`);
       } else if (canCopy) {
-        const { url } = await backend.call('createLink', {
-          shipmentId,
-          expiresInDays,
-        });
-        // Safari allows copying only straight after a tap.
-        await device.copyText(url).then(
-          () => notify('Link copied'),
-          () => notify('Link created. Copy it below.'),
+        const url = backend
+          .call('createLink', { shipmentId, expiresInDays })
+          .then(link => link.url);
+        const copying =
+          device.copyComingText?.(url) ??
+          url.then(text => device.copyText(text));
+        const outcome = copying.then(
+          () => 'Link copied',
+          () => 'Link created. Copy it below.',
         );
+        await url;
+        notify(await outcome);
       } else {
         form.setError('email', { message: 'E-mail address is required' });
       }
