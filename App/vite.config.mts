@@ -6,6 +6,7 @@ import { rnw } from 'vite-plugin-rnw';
 import { iconFont } from './vite/icon-font.mts';
 import { licences } from './vite/licences.mts';
 import { offline } from './vite/offline.mts';
+import { oldBrowsers } from './vite/old-browsers.mts';
 import { recognition } from './vite/recognition.mts';
 
 const APP = normalizePath(`${import.meta.dirname}/app`);
@@ -26,6 +27,7 @@ export default defineConfig({
     iconFont(),
     recognition(),
     offline(),
+    oldBrowsers(),
     licences(),
   ],
   resolve: { alias: { '@app': APP } },

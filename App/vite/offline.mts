@@ -4,28 +4,29 @@ import { VitePWA } from 'vite-plugin-pwa';
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
 import { BRAND } from '../../Data/lib/brand.ts';
 import { PHOTO_CACHES } from '../web/cachedSizes.mts';
+import { EARLIER_FILES } from '../web/versions/earlierFilesCache.mts';
 
-const INSTALLING =
-  /<link rel="manifest".*?>|<script[^>]*registerSW.*?<\/script>/g;
+const MANIFEST_LINK = /<link rel="manifest".*?>/;
 
-/** VitePWA adds its tags to every page, but someone who only follows a link must not get the app with it. */
+/** VitePWA adds its manifest to every page, but someone who only follows a link must not get the app with it. */
 const spareVisitors: Plugin = {
   name: 'stowshot:spare-visitors',
   enforce: 'post',
   transformIndexHtml: {
     order: 'post',
     handler: (html, { path }) =>
-      path === '/shared.html' ? html.replace(INSTALLING, '') : html,
+      path === '/shared.html' ? html.replace(MANIFEST_LINK, '') : html,
   },
 };
 
 /**
- * Makes the built website installable, and lets it open at any address without a connection. The service worker
- * starts once the page has loaded. A new version waits until the last tab closes, so no page reloads by itself.
+ * Makes the built website installable, and lets it open at any address without a connection. The code in
+ * web/versions starts the service worker, and offers each new version.
  */
 export function offline(): Plugin[] {
   const installable = VitePWA({
-    injectRegister: 'script-defer',
+    registerType: 'prompt',
+    injectRegister: false,
     manifest: {
       name: BRAND.name,
       short_name: BRAND.name,
@@ -49,10 +50,19 @@ export function offline(): Plugin[] {
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
       navigateFallbackDenylist: [/^\/(api|shared)\//],
       clientsClaim: true,
-      runtimeCaching: PHOTO_CACHES.map(
-        ({ cacheName, maxEntries, matches }) => ({
-          urlPattern: matches,
+      runtimeCaching: [
+        {
+          // For a tab that still runs an earlier version. Only switchVersion.ts fills this cache.
+          urlPattern: /\/assets\/.+\.(m?js|css|woff2|svg)$/,
           handler: 'CacheFirst',
+          options: {
+            cacheName: EARLIER_FILES,
+            plugins: [{ cacheWillUpdate: () => Promise.resolve(null) }],
+          },
+        },
+        ...PHOTO_CACHES.map(({ cacheName, maxEntries, matches }) => ({
+          urlPattern: matches,
+          handler: 'CacheFirst' as const,
           options: {
             cacheName,
             expiration: { maxEntries, purgeOnQuotaError: true },
@@ -61,8 +71,8 @@ export function offline(): Plugin[] {
               { handlerDidError: () => Promise.resolve(Response.error()) },
             ],
           },
-        }),
-      ),
+        })),
+      ],
     },
   });
   return [...installable, spareVisitors];

@@ -1,6 +1,8 @@
 import type { Windows } from '@app/device';
 
 export function createBrowserWindows(): Windows {
+  // Better at the start, where the page then names the browsers that it needs, than at the first photo.
+  if (!navigator.locks) throw new Error('This browser has no Web Locks');
   const tabs = new BroadcastChannel('stowshot');
   return {
     withLock: (name, work, options) =>

@@ -7,11 +7,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Mark } from '@app/components/Mark';
+import { useDevice } from '@app/device';
 import { ShipmentsDesk } from '@app/features/shipments/components/list/ShipmentsDesk';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size, space } from '@app/theme';
 
+import type { StackParams } from './routes';
 import { TabLinks } from './TabLinks';
+
+/** These hold no form and no camera, so reloading the website there loses nothing. */
+const SAFE_TO_RELOAD: (keyof StackParams)[] = [
+  'Tabs',
+  'ShipmentDetail',
+  'Uploads',
+];
 
 interface ShellProps {
   state: NavigationState;
@@ -23,6 +32,10 @@ export function Shell({ state, children }: ShellProps): ReactElement {
   const styles = useStyles();
   const onDesk = useWidthClass() === 'desk';
   const tabs = state.routes.find(route => route.name === 'Tabs');
+  const { NewVersionOffer } = useDevice();
+  const canReload = state.routes.every(route =>
+    SAFE_TO_RELOAD.some(name => name === route.name),
+  );
 
   return (
     <View style={styles.shell}>
@@ -45,6 +58,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
         </SafeAreaView>
       )}
       <View role="main" style={styles.main}>
+        {canReload && NewVersionOffer && <NewVersionOffer />}
         <ShipmentsDesk state={state}>{children}</ShipmentsDesk>
       </View>
     </View>

@@ -2,6 +2,8 @@ import runtime from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import { detector, dictionary, recogniser } from 'virtual:reader-weights';
 import codeReader from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
+import { isOnlyTab } from '../versions/openTabs';
+
 // Smallest first, so that codes can be scanned soonest.
 const ADDRESSES = { codeReader, dictionary, detector, recogniser, runtime };
 type FileName = keyof typeof ADDRESSES;
@@ -22,13 +24,17 @@ export async function loadFile(name: FileName): Promise<Blob> {
   return (await fetchOnce(ADDRESSES[name])).blob();
 }
 
-/** Fetches the files that this browser lacks, and drops those of earlier versions. */
-export async function downloadFiles(): Promise<void> {
-  const addresses = Object.values(ADDRESSES);
+async function dropAllBut(addresses: string[]): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
   for (const request of await cache.keys()) {
     if (!addresses.some(address => request.url.endsWith(address)))
       await cache.delete(request);
   }
+}
+
+/** Fetches the files that this browser lacks, and drops those of versions that no tab runs. */
+export async function downloadFiles(): Promise<void> {
+  const addresses = Object.values(ADDRESSES);
+  if (await isOnlyTab()) await dropAllBut(addresses);
   for (const address of addresses) await fetchOnce(address);
 }
