@@ -26,7 +26,7 @@ const HERMES = path.join(
 
 // Stand-ins and test logins live in dev/ and test/, so a bundle made only of these holds none.
 const SHIPPED =
-  /^(App\/(index\.js|app\/|common\/|native\/)|Data\/lib\/|.*node_modules\/)/;
+  /^(App\/(index\.js|package\.json|app\/|common\/|native\/)|Data\/lib\/|.*node_modules\/)/;
 
 function reactNative(...args: string[]): string {
   const cli = path.join(MODULES, 'react-native/cli.js');
