@@ -18,12 +18,14 @@ export default {
       ignoreDependencies: [
         FONTS,
         // Tests must use the very copy that the workspace under test uses.
+        '@react-native-async-storage/async-storage',
         '@testing-library/react-native',
         'async-mutex',
         'kysely',
         'pdfjs-dist',
         'react',
         'react-native',
+        'react-native-keychain',
         'zod',
       ],
     },

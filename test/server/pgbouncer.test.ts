@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createLogger } from '@stowshot/server';
 
@@ -11,8 +11,13 @@ import { certifyPrivately } from '../support/private-ca';
 import { buildServer } from '../support/server-process';
 import { startStrictBucket } from '../support/strict-bucket';
 
-const { settings, mailbox, remove } = await createInstallation();
-afterAll(remove);
+let settings, mailbox;
+// In a hook, so that a run that skips every test leaves no database behind.
+beforeAll(async () => {
+  const installation = await createInstallation();
+  ({ settings, mailbox } = installation);
+  return installation.remove;
+});
 const { runProgram, startServerProcess } = await buildServer();
 const quiet = createLogger('silent');
 
