@@ -1,4 +1,4 @@
-/** The part of async-storage that the app uses. Each call is one transaction. */
+/** The part of async-storage that the app uses. Each call is one transaction, and takes at most 999 keys. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

@@ -17,6 +17,26 @@ export interface SliceStorage extends Storage {
   reread(): Promise<Fields>;
 }
 
+/** async-storage binds every key of a call to one statement, and the SQLite of Android 8 to 11 takes no more than this. */
+const MOST_KEYS = 999;
+
+function inBatches(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MOST_KEYS) }, (_, n) =>
+    keys.slice(n * MOST_KEYS, (n + 1) * MOST_KEYS),
+  );
+}
+
+/** A key is `slice/field`, or `slice/table/id` for a record. */
+function parseKey(key: string): { field: string; id: string | undefined } {
+  const [, field = '', id] = key.split('/');
+  return { field, id };
+}
+
+function valueAt(state: Fields, key: string): unknown {
+  const { field, id } = parseKey(key);
+  return id === undefined ? state[field] : (state[field] as Fields)[id];
+}
+
 async function load(
   storage: KeyValueStorage,
   { name, tables }: SliceLayout,
@@ -25,8 +45,11 @@ async function load(
     key.startsWith(`${name}/`),
   );
   const state: Fields = Object.fromEntries(tables.map(table => [table, {}]));
-  for (const [key, json] of Object.entries(await storage.getMany(keys))) {
-    const [, field = '', id] = key.split('/');
+  const batches = await Promise.all(
+    inBatches(keys).map(batch => storage.getMany(batch)),
+  );
+  for (const [key, json] of batches.flatMap(batch => Object.entries(batch))) {
+    const { field, id } = parseKey(key);
     try {
       const value: unknown = JSON.parse(json ?? '');
       if (id === undefined) state[field] = value;
@@ -39,41 +62,65 @@ async function load(
   return state;
 }
 
-async function saveDifference(
-  storage: KeyValueStorage,
-  layout: SliceLayout,
+function changedKeys(
+  { name, tables }: SliceLayout,
   before: Fields,
   after: Fields,
-): Promise<void> {
-  const changed: Record<string, string> = {};
-  const removed: string[] = [];
+): string[] {
+  return [...new Set([...Object.keys(after), ...Object.keys(before)])]
+    .filter(key => before[key] !== after[key])
+    .flatMap(key =>
+      tables.includes(key)
+        ? changedKeys(
+            { name: `${name}/${key}`, tables: [] },
+            before[key] as Fields,
+            after[key] as Fields,
+          )
+        : `${name}/${key}`,
+    );
+}
 
-  function compare(
-    prefix: string,
-    tables: readonly string[],
-    old: Fields,
-    fresh: Fields,
-  ): void {
-    for (const key of Object.keys(old)) {
-      if (!(key in fresh)) removed.push(`${prefix}/${key}`);
-    }
-    for (const key of Object.keys(fresh)) {
-      if (fresh[key] === old[key]) continue;
-      if (tables.includes(key))
-        compare(
-          `${prefix}/${key}`,
-          [],
-          old[key] as Fields,
-          fresh[key] as Fields,
-        );
-      else changed[`${prefix}/${key}`] = JSON.stringify(fresh[key]);
+/**
+ * Stores these keys of `state`, in an order that a crash may cut short anywhere. Adding comes before removing, which
+ * leaves too much rather than too little. A field may vouch for the records, as the change feed's cursor does, so it is
+ * emptied before they change, and takes a new value only after they have.
+ */
+async function save(
+  storage: KeyValueStorage,
+  state: Fields,
+  keys: Iterable<string>,
+  onStored: (key: string) => void,
+): Promise<void> {
+  const emptied: string[] = [];
+  const records: string[] = [];
+  const removed: string[] = [];
+  const fields: string[] = [];
+  for (const key of keys) {
+    const value = valueAt(state, key);
+    if (value === undefined) removed.push(key);
+    else if (parseKey(key).id !== undefined) records.push(key);
+    else (value === null ? emptied : fields).push(key);
+  }
+
+  async function set(...groups: string[][]): Promise<void> {
+    for (const batch of inBatches(groups.flat())) {
+      await storage.setMany(
+        Object.fromEntries(
+          batch.map(key => [key, JSON.stringify(valueAt(state, key))]),
+        ),
+      );
+      batch.forEach(onStored);
     }
   }
 
-  compare(layout.name, layout.tables, before, after);
-  // Adding comes first, so that a crash in between leaves too much rather than too little.
-  if (Object.keys(changed).length > 0) await storage.setMany(changed);
-  if (removed.length > 0) await storage.removeMany(removed);
+  // Most changes are small and remove nothing, and so take one transaction.
+  if (removed.length === 0) return set(emptied, records, fields);
+  await set(emptied, records);
+  for (const batch of inBatches(removed)) {
+    await storage.removeMany(batch);
+    batch.forEach(onStored);
+  }
+  await set(fields);
 }
 
 /**
@@ -85,13 +132,20 @@ export async function openSliceStorage(
   layout: SliceLayout,
 ): Promise<SliceStorage> {
   let stored = await load(storage, layout);
+  /** What a write stored before it failed. The next write stores these keys again, which undoes a change that was taken back. */
+  const halfWritten = new Set<string>();
   let lastWrite = Promise.resolve();
 
   function setItem(_key: string, staged: Fields): Promise<void> {
     // redux-persist goes on changing the object that it hands over.
     const state = { ...staged };
     const write = async (): Promise<void> => {
-      await saveDifference(storage, layout, stored, state);
+      const keys = new Set([
+        ...halfWritten,
+        ...changedKeys(layout, stored, state),
+      ]);
+      await save(storage, state, keys, key => halfWritten.add(key));
+      halfWritten.clear();
       stored = state;
     };
     lastWrite = lastWrite.then(write, write);
