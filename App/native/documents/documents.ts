@@ -2,6 +2,7 @@ import {
   CachesDirectoryPath,
   copyFile,
   downloadFile,
+  type DownloadResultT,
   mkdir,
 } from '@dr.pogodin/react-native-fs';
 import {
@@ -47,6 +48,14 @@ function release({ uri }: LocalDocument): void {
     discard(path.slice(0, path.lastIndexOf('/')));
 }
 
+function downloadFailure(error: unknown): ProblemError {
+  return /no space left/i.test(String(error))
+    ? new ProblemError('storage_full', {
+        detail: "This device's storage is full. Free some space and try again.",
+      })
+    : new ProblemError('unreachable');
+}
+
 function isCancellation(error: unknown): boolean {
   return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
 }
@@ -72,16 +81,22 @@ async function handOver(named: LocalDocument): Promise<void> {
 export const documents: Documents = {
   download: ({ uri, headers }, fileName, onProgress) =>
     createDocument(fileName, async toFile => {
-      const { statusCode } = await downloadFile({
-        fromUrl: uri,
-        headers,
-        toFile,
-        progressInterval: 100,
-        progress: ({ bytesWritten, contentLength }) => {
-          if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
+      const { statusCode } = await new Promise<DownloadResultT>(
+        (resolve, reject) => {
+          downloadFile({
+            fromUrl: uri,
+            headers,
+            toFile,
+            progressInterval: 100,
+            progress: ({ bytesWritten, contentLength }) => {
+              if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
+            },
+            // When iOS could resume a broken download, the library calls only this and never settles its promise.
+            resumable: () => reject(new Error('The download broke off')),
+          }).promise.then(resolve, reject);
         },
-      }).promise.catch(() => {
-        throw new ProblemError('unreachable');
+      ).catch((error: unknown) => {
+        throw downloadFailure(error);
       });
       if (statusCode !== 200)
         throw new ProblemError('unavailable', {
