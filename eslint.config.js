@@ -67,6 +67,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['App/app/**/*.{ts,tsx}'],
+    ignores: ['App/app/components/Image/Image.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Image', 'ImageBackground'],
+          message:
+            'Use @app/components/Image. On Android this one drops the headers that sign a photo in.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

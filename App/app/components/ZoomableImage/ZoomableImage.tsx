@@ -7,14 +7,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import {
-  Image,
-  type ImageStyle,
-  type ImageURISource,
-  PixelRatio,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ImageStyle, PixelRatio, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -26,6 +19,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { FileLocation } from '@stowshot/data';
+
+import { Image } from '@app/components/Image';
 import type { KeyPress } from '@app/components/Touchable';
 
 import { CornerButtons } from './CornerButtons';
@@ -48,7 +44,7 @@ interface ZoomableImageProps {
   /** The picture's size, if it is known, so that a drag can stop at its edges. */
   pixels?: Size;
   /** A sharper copy, fetched at the first zoom. One that the platform cannot show is not missed. */
-  original?: ImageURISource;
+  original?: FileLocation;
   /** The whole picture was swiped away, towards the next (1) or the previous (-1). */
   onSwipe?: (step: 1 | -1) => void;
   /** The picture, which should fit itself into its parent. */

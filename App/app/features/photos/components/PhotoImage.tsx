@@ -1,9 +1,10 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import type { PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
+import { Image } from '@app/components/Image';
 import { Text } from '@app/components/Text';
 import { useImageAttempt, useOnline, usePhotoSources } from '@app/data';
 import { space } from '@app/theme';

@@ -1,8 +1,9 @@
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import type { FileLocation, Finding } from '@stowshot/data';
 
+import { Image } from '@app/components/Image';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { makeStyles, radius, size } from '@app/theme';
 

@@ -1,8 +1,9 @@
-import { Image, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { logoUrl } from '@stowshot/data';
 
+import { Image } from '@app/components/Image';
 import { useFileLocator, useImageAttempt } from '@app/data';
 
 interface LogoProps {

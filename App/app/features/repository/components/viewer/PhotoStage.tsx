@@ -1,6 +1,7 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { Image } from '@app/components/Image';
 import { CornerButtons, ZoomableImage } from '@app/components/ZoomableImage';
 import { type ListedPhoto, usePhotoSource } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
@@ -50,7 +51,7 @@ export function PhotoStage({
         onSwipe={leaf}
       >
         {/* The grid has fetched this small copy already, so something shows at once. */}
-        {pixels && (
+        {pixels && thumb && (
           <Image
             source={thumb}
             resizeMode="contain"
