@@ -2,7 +2,7 @@
 import { fork } from 'node:child_process';
 
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { tsImport } from 'tsx/esm/api';
 
 /** One server for every test file on both platforms. It stops when Jest has gone. */
@@ -22,12 +22,7 @@ function startServer() {
 
 const outside = {
   serverUrl: once(startServer),
-  organisations: once(() =>
-    tsImport('../support/organisation.ts', import.meta.url),
-  ),
-  pictures: once(() =>
-    tsImport('../../dev/pictures/index.ts', import.meta.url),
-  ),
+  load: memoize(path => tsImport(`../../${path}`, import.meta.url)),
 };
 
 export default class PhoneEnvironment extends ReactNativeEnvironment {

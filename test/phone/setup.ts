@@ -2,6 +2,7 @@
 import { format } from 'node:util';
 
 import { stopApp } from './support/app';
+import { collectWarnings, takeUnexpectedWarnings } from './support/warnings';
 import { boot } from './system/boot';
 import { eraseDisk } from './system/disk';
 import { clearTimers, resetLifeCycle } from './system/life-cycle';
@@ -26,11 +27,7 @@ boot();
 // Without it, the renderer of React Native Testing Library calls itself deprecated.
 globalThis.IS_REACT_NATIVE_TEST_ENVIRONMENT = true;
 
-// Before its first notice, react-native-notifier draws an empty one of its own, and no setting replaces that.
-const UNAVOIDABLE = /^SafeAreaView has been deprecated/;
-const complaints = [];
-console.warn = console.error = (...words) => complaints.push(format(...words));
-
+collectWarnings();
 // React Native announces every start.
 const { log } = console;
 console.log = (...words) =>
@@ -43,8 +40,6 @@ afterEach(async () => {
   resetNetwork();
   await eraseDisk();
   resetNativeModules();
-  expect(complaints.splice(0).filter(text => !UNAVOIDABLE.test(text))).toEqual(
-    [],
-  );
+  expect(takeUnexpectedWarnings()).toEqual([]);
 });
 afterAll(clearTimers);

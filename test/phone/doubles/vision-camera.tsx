@@ -43,9 +43,9 @@ export const usePhotoOutput = ({ containerFormat }) => ({
     await hardware.exposure;
     if (!hardware.open) throw new Error('Camera is closed.');
     const create = { width: 40, height: 30, channels: 3, background: 'teal' };
-    const bytes = await sharp(hardware.scene ?? { create })
-      .toFormat(containerFormat)
-      .toBuffer();
+    const bytes =
+      hardware.scene ??
+      (await sharp({ create }).toFormat(containerFormat).toBuffer());
     return { filePath: await writeTemporaryFile(bytes) };
   },
 });

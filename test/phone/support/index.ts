@@ -16,3 +16,4 @@ export * from './actions';
 export * from './app';
 export * from './screen';
 export * from './server';
+export { allowWarning } from './warnings';

@@ -1,13 +1,15 @@
 import { hosts, nodeFetch } from '../system/network';
 
+const { load, serverUrl } = globalThis.outside;
+
 /** The real server, as the phone knows it. */
 export const SERVER = 'https://stowshot.example';
 
 /** An organisation of its own on the real server. See test/support/organisation.ts. */
 export async function createOrganisation() {
   const [url, organisations] = await Promise.all([
-    globalThis.outside.serverUrl(),
-    globalThis.outside.organisations(),
+    serverUrl(),
+    load('test/support/organisation.ts'),
   ]);
   hosts.set(SERVER, url);
   const mailbox = {
@@ -20,6 +22,9 @@ export async function createOrganisation() {
 
 /** A JPEG of one of the scenes in dev/pictures, such as `drawDoors`. */
 export async function photoOf(scene, details) {
-  const pictures = await globalThis.outside.pictures();
+  const pictures = await load('dev/pictures/index.ts');
   return pictures.photograph(pictures[scene](details));
 }
+
+export const readPdf = async bytes =>
+  (await load('test/support/read-pdf.ts')).readPdf(bytes);
