@@ -5,11 +5,13 @@ import { createHash } from 'node:crypto';
 import { plainPicture } from '../support/organisation';
 import {
   expect,
+  expectAccessible,
+  goWithinApp,
   pickWithoutCamera,
   signIn,
   testOnNewDevice as test,
 } from './fixtures';
-import { field, words } from './support/locators';
+import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
 
 const photo = await plainPicture(640, 480).jpeg().toBuffer();
@@ -128,4 +130,68 @@ test('a photo is saved after the browser has closed the databases of a sleeping 
 
   await expect(field(page, 'Seal number')).toBeVisible();
   await expectStored(org, shipment).toMatchObject([{ sha256 }]);
+});
+
+test.describe('a browser that has not promised to keep what it stores', () => {
+  const warning = page => words(page, 'This browser may erase waiting photos');
+
+  /** Opens Uploads with a photo that is on its way, and stays so. */
+  async function watchUpload(page, org) {
+    await page.route('**/api/photos', () => {});
+    await page.addInitScript(() => {
+      let promised = false;
+      StorageManager.prototype.persisted = async () => promised;
+      StorageManager.prototype.persist = async () =>
+        (promised = !!window.isInstalled);
+    });
+    await addSealPhoto(page, org);
+    await expect(field(page, 'Seal number')).toBeVisible();
+    await goWithinApp(page, '/uploads');
+    await expect(words(page, '1 photo waiting')).toBeVisible();
+  }
+
+  test('is warned of once photos are held up, and no more once the site is installed', async ({
+    page,
+    context,
+    org,
+  }) => {
+    await watchUpload(page, org);
+    await page.evaluate(() => {
+      const prompt = async () => {
+        window.isInstalled = true;
+        dispatchEvent(new Event('appinstalled'));
+      };
+      dispatchEvent(
+        Object.assign(new Event('beforeinstallprompt'), { prompt }),
+      );
+    });
+    await expect(warning(page)).toBeHidden();
+
+    await context.setOffline(true);
+    await expect(warning(page)).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, 'Install').click();
+    await expect(warning(page)).toBeHidden();
+  });
+
+  test('gives the steps to install on an iPhone, and says that waiting photos stay behind', async ({
+    page,
+    context,
+    org,
+  }) => {
+    await page.addInitScript(() =>
+      Object.defineProperties(navigator, {
+        standalone: { value: false },
+        maxTouchPoints: { value: 5 },
+      }),
+    );
+    await watchUpload(page, org);
+    await context.setOffline(true);
+
+    await expect(page.getByText('Add to Home Screen')).toContainText(
+      'do not move',
+    );
+    await expect(button(page, 'Install')).toBeHidden();
+  });
 });

@@ -17,6 +17,7 @@ import {
 } from '@app/redux';
 
 import { AttentionCard } from '../components/AttentionCard';
+import { HeldPhotosWarning } from '../components/HeldPhotosWarning';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
 import { SyncLog } from '../components/SyncLog';
 import { WaitingRow } from '../components/WaitingRow';
@@ -80,6 +81,7 @@ export function UploadsScreen(): ReactElement {
           message={setback}
         />
       )}
+      <HeldPhotosWarning />
       {refused.length > 0 && (
         <Group
           label="Needs attention"
