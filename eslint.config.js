@@ -68,7 +68,10 @@ export default defineConfig(
   },
   {
     files: ['App/app/**/*.{ts,tsx}'],
-    ignores: ['App/app/components/Image/Image.tsx'],
+    ignores: [
+      'App/app/components/Image/Image.tsx',
+      'App/app/components/Modal/Modal.tsx',
+    ],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -77,6 +80,12 @@ export default defineConfig(
           importNames: ['Image', 'ImageBackground'],
           message:
             'Use @app/components/Image. On Android this one drops the headers that sign a photo in.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message:
+            'Use @app/components/Modal. On iOS this one never shows if another is up or leaving.',
         },
       ],
     },
