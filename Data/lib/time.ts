@@ -52,7 +52,8 @@ export function formatInZone(
     part('year'),
     part('month') - 1,
     part('day'),
-    part('hour'),
+    // Android's Hermes may count the hours from 1 to 24.
+    part('hour') % 24,
     part('minute'),
     part('second'),
   );

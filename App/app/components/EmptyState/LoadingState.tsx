@@ -11,7 +11,8 @@ export function LoadingState({
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={label}
+      // A phone's spinner ignores aria-label.
+      accessibilityLabel={label}
       size="large"
       color={colors.accent}
       style={styles.state}

@@ -37,7 +37,7 @@ export function PhotoImage({
             <Text variant="callout" color="muted" centered>
               {online
                 ? 'This photo cannot be shown just now'
-                : 'This photo will show once you have a connection'}
+                : 'This photo will show once the server can be reached'}
             </Text>
           )}
         </>

@@ -4,12 +4,17 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { ToolButton } from '@app/components/ToolButton';
-import { useOnline } from '@app/data';
+import { useReach } from '@app/data';
 import { ReadingFailure } from '@app/features/reading/components/ReadingFailure';
 import { space } from '@app/theme';
 
 import type { Tools } from '../hooks/useTagging';
 import type { Tool } from '../tool';
+
+const NO_AI_FILL = {
+  offline: 'AI fill needs a connection',
+  serverDown: 'AI fill needs the server, which is not answering',
+};
 
 function toolButton(
   tool: Tool | null,
@@ -35,7 +40,8 @@ function toolButton(
 }
 
 export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
-  const online = useOnline();
+  const reach = useReach();
+  const online = reach === 'online';
   return (
     <View style={styles.bar}>
       {aiFill && online && (
@@ -43,7 +49,7 @@ export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
       )}
       <ReadingFailure failure={readText.failure} onRetry={readText.start} />
       {aiFill && !online && (
-        <InlineMessage tone="waiting" message="AI fill needs a connection" />
+        <InlineMessage tone="waiting" message={NO_AI_FILL[reach]} />
       )}
       <View style={styles.tools}>
         {toolButton(aiFill, 'AI fill', 'creation', !online)}
