@@ -8,21 +8,17 @@ import { blobOf, pictureOf, release } from './pictures';
 import { RemoteWorker } from './RemoteWorker';
 import type { ThumbMaker } from './thumbs.worker';
 
-/** How an image is stored, since a private Safari window refuses to store a Blob. */
 interface Bytes {
   bytes: ArrayBuffer;
   type: string;
 }
 
-/** A Blob is what the first release stored. */
 interface PhotoSchema extends DBSchema {
   photos: { key: string; value: Bytes | Blob };
   thumbs: { key: string; value: Bytes | Blob };
 }
 
-async function bytesOf(blob: Blob): Promise<Bytes> {
-  return { bytes: await blob.arrayBuffer(), type: blob.type };
-}
+type StoreName = 'photos' | 'thumbs';
 
 /** A connection for each use, since Safari drops the ones that a sleeping tab holds. */
 async function withDatabase<Result>(
@@ -41,10 +37,35 @@ async function withDatabase<Result>(
   }
 }
 
-async function read(
-  store: 'photos' | 'thumbs',
+async function put(
+  storeName: StoreName,
   name: string,
-): Promise<Blob | undefined> {
+  image: Bytes | Blob,
+): Promise<void> {
+  await withDatabase(database => {
+    // Strict: done only once the bytes are on disk. A full disk aborts the transaction.
+    const { store, done } = database.transaction(storeName, 'readwrite', {
+      durability: 'strict',
+    });
+    return Promise.all([store.put(image, name), done]);
+  });
+}
+
+/** A Blob is the quicker to store, and the shutter waits for it. A private Safari window takes only bytes. */
+async function write(
+  store: StoreName,
+  name: string,
+  image: Blob,
+): Promise<void> {
+  try {
+    await put(store, name, image);
+  } catch {
+    const bytes = await image.arrayBuffer();
+    await put(store, name, { bytes, type: image.type });
+  }
+}
+
+async function read(store: StoreName, name: string): Promise<Blob | undefined> {
   const stored = await withDatabase(database => database.get(store, name));
   if (!stored || stored instanceof Blob) return stored;
   return new Blob([stored.bytes], { type: stored.type });
@@ -68,7 +89,7 @@ function makeThumb(name: string): Promise<Blob | undefined> {
     if (!photo) return undefined;
     try {
       const thumb = await thumbMaker.call(remote => remote.shrink(photo));
-      await database.put('thumbs', await bytesOf(thumb), name);
+      await write('thumbs', name, thumb);
       // The photo may have been uploaded and removed meanwhile.
       if (!(await database.count('photos', name)))
         await database.delete('thumbs', name);
@@ -82,14 +103,7 @@ function makeThumb(name: string): Promise<Blob | undefined> {
 
 export const photoFiles: PhotoFiles = {
   async keep(picture, name) {
-    const photo = await bytesOf(blobOf(picture));
-    await withDatabase(database => {
-      // Strict: done only once the bytes are on disk. A full disk aborts the transaction.
-      const { store, done } = database.transaction('photos', 'readwrite', {
-        durability: 'strict',
-      });
-      return Promise.all([store.put(photo, name), done]);
-    });
+    await write('photos', name, blobOf(picture));
     release(picture);
     // Keeps the browser from evicting the queue. Not awaited, because Firefox asks the person.
     void askToPersist();
