@@ -40,7 +40,7 @@ test('the website has its page at every address, under a policy, and its assets 
 
   const page = await get('/shipments/new?q=1');
   expect(await page.text()).toBe('page');
-  expect(page.headers.get('cache-control')).toBe('no-cache');
+  expect(page.headers.get('cache-control')).toBe('no-store');
   expect(page.headers.get('content-security-policy')).toContain(
     "default-src 'self'",
   );

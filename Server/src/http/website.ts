@@ -41,8 +41,9 @@ export function builtWebsite(folder: string): RequestHandler {
     })
     .get('/{*screen}', (request, response, next) => {
       if (extname(request.path)) return next();
+      // Or Safari keeps a page that was left in mid-write for Back, and the next page waits for its transaction.
       response
-        .set('Cache-Control', 'no-cache')
+        .set('Cache-Control', 'no-store')
         .sendFile('index.html', { root });
     });
 }
