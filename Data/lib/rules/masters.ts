@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import type { Master } from '../model/master';
-import type { Step, StepFields, TagItem } from '../model/step';
+import type { Step, TagItem, TagKind } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { everyItemOf } from './shipment-steps';
 
@@ -29,7 +29,7 @@ export function masterRefusal(
 /** The items of a step to which an edit would give another kind. */
 export function itemsChangingKind(
   step: Step,
-  edited: StepFields['items'],
+  edited: readonly { id?: string; kind: TagKind }[],
 ): TagItem[] {
   return everyItemOf(step).filter(old =>
     edited.some(({ id, kind }) => id === old.id && kind !== old.kind),

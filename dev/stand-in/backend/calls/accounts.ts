@@ -1,9 +1,4 @@
-import {
-  type Organisation,
-  ProblemError,
-  type Role,
-  type User,
-} from '@stowshot/data';
+import { type Organisation, ProblemError, type User } from '@stowshot/data';
 
 import type { Handlers } from '../handlers';
 import { foundOrganisation, type World } from '../world';
@@ -12,7 +7,7 @@ function enrol(
   { users }: World,
   me: User,
   organisation: Organisation,
-  role: Role,
+  role: User['role'],
 ): Organisation {
   users.put({ ...users.get(me.id), orgId: organisation.id, role });
   return organisation;

@@ -17,7 +17,7 @@ export const changeCalls: Handlers = {
   listChanges({ cursor }, context) {
     const { world, me, organisation } = context;
     const since = tickOf(cursor, world);
-    const deleted = (kind: Deletion['kind']): Deletion[] =>
+    const deleted = (kind: 'shipment' | 'photo' | 'template'): Deletion[] =>
       context[`${kind}s`].removedIds(since).map(id => ({ kind, id }));
     return {
       me,
