@@ -88,6 +88,7 @@ test('an operator records a stuffing, finds its photo again, and hands on the re
       async page => expect(await brightnessOf(page)).toBeLessThan(220),
     );
     await tab.press('Back');
+    await tab.withElement('button', 'Generate Loading report');
     await tab.press('Back');
   });
 
