@@ -18,5 +18,9 @@ const site = await startTestServer(
 ).catch(exitOnError);
 if (process.connected) process.send(site.url);
 
-await Promise.race([jestHasGone, once(process, 'SIGINT')]);
+await Promise.race([
+  jestHasGone,
+  once(process, 'SIGINT'),
+  once(process, 'SIGTERM'),
+]);
 await site.stop();
