@@ -21,6 +21,7 @@ import {
 } from '@app/redux';
 
 import { BehindBanner } from '../components/BehindBanner';
+import { HeldPhotosWarning } from '../components/HeldPhotosWarning';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
 import { RefusedChange } from '../components/RefusedChange';
 import { RefusedPhotos } from '../components/RefusedPhotos';
@@ -86,6 +87,7 @@ export function UploadsScreen(): ReactElement {
           message={setback}
         />
       )}
+      <HeldPhotosWarning />
       {refused.length > 0 && (
         <Group
           label="Needs attention"
