@@ -5,8 +5,8 @@ import { LaunchScreen } from '@app/components/Mark';
 import { UiProvider } from '@app/components/UiProvider';
 import { type CreateBackend, SyncManager } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
-import { PowerManager } from '@app/features/power/PowerManager';
 import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
+import { PowerManager } from '@app/features/uploads/PowerManager';
 import { Navigation } from '@app/navigation/Navigation';
 import { StoreProvider } from '@app/redux/StoreProvider';
 

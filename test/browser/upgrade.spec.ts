@@ -106,11 +106,9 @@ for (const format of FORMATS)
         await button(page, 'Sign out').click();
         await button(page, 'Sign out now').click();
         await signIn(page, logins.admin);
-        await expect
-          .poll(upgraded.arrivals)
-          .toMatchObject({
-            photoIds: expect.arrayContaining([sent.colleaguesPhotoId]),
-          });
+        await expect.poll(upgraded.arrivals).toMatchObject({
+          photoIds: expect.arrayContaining([sent.colleaguesPhotoId]),
+        });
       });
 
       await test.step('an old link opens its page', async () => {

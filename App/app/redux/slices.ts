@@ -10,7 +10,7 @@ import { RECORD_TABLES, recordsSlice } from '@app/data/records/slice';
 import { sessionSlice } from '@app/data/session/slice';
 import { syncLogSlice } from '@app/data/sync/log';
 import { syncSlice } from '@app/data/sync/slice';
-import { captureSlice } from '@app/features/capture/slice';
+import { captureSlice } from '@app/features/camera/slice';
 
 import { serverCache } from './serverCache';
 import type { Services } from './services';

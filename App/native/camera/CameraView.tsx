@@ -6,9 +6,8 @@ import {
   useReducer,
   useRef,
   useState,
-  useSyncExternalStore,
 } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraRef,
@@ -18,6 +17,7 @@ import {
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import type { CameraViewProps } from '@app/device';
+import { useAppInView } from '@app/hooks/useAppInView';
 
 import { uriOf } from '../files';
 import { CODE_FORMATS, contentsOf } from '../recognition/codes';
@@ -26,11 +26,6 @@ import { lensesOf } from './lenses';
 // Android rejects a zoom, torch or focus request that a newer one overtakes, or that finds the camera
 // closed. The library's `zoom` and `torchMode` props would report each of those as a failed camera.
 const overtaken = (): void => undefined;
-
-function watchAppState(onChange: () => void): () => void {
-  const watch = AppState.addEventListener('change', onChange);
-  return () => watch.remove();
-}
 
 export function CameraView({
   ref,
@@ -60,10 +55,7 @@ export function CameraView({
   }, [torch, starts]);
 
   // On Android the library would keep the camera, and its torch, running in a pocket.
-  const inView = useSyncExternalStore(
-    watchAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const inView = useAppInView();
   // Stopping the camera drops any shot that it is still taking.
   const [shotsUnderWay, setShotsUnderWay] = useState(0);
 

@@ -18,6 +18,7 @@ import { v4 as uuid } from 'uuid';
 import { ProblemError } from '@stowshot/data';
 
 import type { Documents, LocalDocument } from '@app/device';
+import { isLackOfRoom } from '@app/utils/isLackOfRoom';
 
 import { discard, pathOf, uriOf } from '../files';
 import { PdfView } from './PdfView';
@@ -49,7 +50,7 @@ function release({ uri }: LocalDocument): void {
 }
 
 function downloadFailure(error: unknown): ProblemError {
-  return /no space left/i.test(String(error))
+  return isLackOfRoom(error)
     ? new ProblemError('storage_full', {
         detail: "This device's storage is full. Free some space and try again.",
       })

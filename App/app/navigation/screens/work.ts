@@ -32,7 +32,7 @@ export const WORK_SCREENS = {
     parent: 'Shipments',
     component: lazyScreen(
       async () =>
-        (await import('@app/features/closing/screens/CloseDayScreen'))
+        (await import('@app/features/shipments/screens/CloseDayScreen'))
           .CloseDayScreen,
     ),
   },

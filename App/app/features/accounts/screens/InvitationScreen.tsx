@@ -6,7 +6,6 @@ import { endpoints, PROBLEMS } from '@stowshot/data';
 import { notifyOfError } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
 import { enterOrganisation, startSession, useUser } from '@app/data';
-import { roleWords } from '@app/features/users/roles';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
@@ -16,6 +15,7 @@ import { type CheckedLink, MailedLink } from '../components/MailedLink';
 import { NewAccountForm } from '../components/NewAccountForm';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useWayHome } from '../hooks/useWayHome';
+import { roleWords } from '../roles';
 
 export function InvitationScreen({
   route,

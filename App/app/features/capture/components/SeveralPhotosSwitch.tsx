@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
+import { severalPhotosSwitched } from '@app/features/camera/slice';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { makeStyles, radius, size, space } from '@app/theme';
-
-import { severalPhotosSwitched } from '../slice';
 
 /** One wide target, since a plain switch is too small for gloves. */
 export function SeveralPhotosSwitch(): ReactElement {

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
 import { keepPhoto } from '@app/data';
-import { type GalleryPick, useDevice } from '@app/device';
+import { useDevice } from '@app/device';
+import type { Intake } from '@app/features/camera/intake';
 import { useStoreDispatch } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
-
-/** Pictures on their way into a shipment. */
-export interface Intake extends GalleryPick {
-  origin: 'camera' | 'gallery';
-}
 
 interface Keeper {
   /** Resolves to the ids of the photos that are now safe in the queue. The first may be the retake of another. */

@@ -5,16 +5,17 @@ import { countOf, photoRefusal, shipmentRefusal } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
+import { CameraPage } from '@app/features/camera/components/CameraPage';
+import type { Intake } from '@app/features/camera/intake';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
-import { CameraPage } from '../components/CameraPage';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
 import { ShotCounter } from '../components/ShotCounter';
 import { StepBrief } from '../components/StepBrief';
 import { StepSwitch } from '../components/StepSwitch';
-import { type Intake, useKeepPictures } from '../hooks/useKeepPictures';
+import { useKeepPictures } from '../hooks/useKeepPictures';
 import { useOnward } from '../hooks/useOnward';
 
 export function CaptureScreen({

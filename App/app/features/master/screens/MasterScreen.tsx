@@ -7,6 +7,7 @@ import { Screen } from '@app/components/Screen';
 import { useMastersInUse, useOnline } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { StepList } from '@app/features/settings/components/StepList';
 import { WhenLoaded } from '@app/features/settings/components/WhenLoaded';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -15,7 +16,6 @@ import { space } from '@app/theme';
 import { ArchivedMasters } from '../components/ArchivedMasters';
 import { MasterActions } from '../components/MasterActions';
 import { MasterSheet } from '../components/MasterSheet';
-import { StepList } from '../components/StepList';
 
 const TITLE = 'Step/Tag Master';
 

@@ -7,8 +7,8 @@ import { DropCue } from '@app/components/DropCue';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { useOutage } from '@app/data';
 import type { GalleryPick } from '@app/device';
-import { CameraModal } from '@app/features/capture/components/CameraModal';
-import { useGallery } from '@app/features/capture/hooks/useGallery';
+import { CameraModal } from '@app/features/camera/components/CameraModal';
+import { useGallery } from '@app/features/camera/hooks/useGallery';
 import { space } from '@app/theme';
 
 import type { Scan } from '../hooks/useScanFromPhoto';

@@ -6,7 +6,7 @@ import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { useOrganisation } from '@app/data';
 import { useServerChoice } from '@app/features/accounts/hooks/useServerChoice';
-import { roleWords } from '@app/features/users/roles';
+import { roleWords } from '@app/features/accounts/roles';
 
 /** What a person cannot change about their own account. */
 export function AccountFacts({ user }: { user: User }): ReactElement {

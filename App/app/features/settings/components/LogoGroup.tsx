@@ -7,7 +7,7 @@ import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { useBackend, useOnline } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
-import { useGallery } from '@app/features/capture/hooks/useGallery';
+import { useGallery } from '@app/features/camera/hooks/useGallery';
 import { makeStyles, size, space } from '@app/theme';
 import { problemOf } from '@app/utils/problemOf';
 

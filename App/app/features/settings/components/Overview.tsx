@@ -6,11 +6,11 @@ import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import { useMastersInUse, useOrganisation, useUser } from '@app/data';
-import { StepList } from '@app/features/master/components/StepList';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { AccountFacts } from './AccountFacts';
 import { Logo } from './Logo';
+import { StepList } from './StepList';
 
 /** How things are set up, which a desk shows beside the list until a row is chosen. */
 export function Overview(): ReactElement | null {

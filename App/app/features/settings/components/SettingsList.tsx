@@ -19,10 +19,10 @@ import {
   useTemplates,
   useUser,
 } from '@app/data';
+import { roleWords } from '@app/features/accounts/roles';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
-import { roleWords } from '@app/features/users/roles';
 
 import { SignOutRow } from './SignOutRow';
 

@@ -5,7 +5,8 @@ import { countOf, type Shipment } from '@stowshot/data';
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useOutage } from '@app/data';
-import { CLOSING_QUESTION } from '@app/features/closing/closingQuestion';
+
+import { CLOSING_QUESTION } from '../closingQuestion';
 
 const ACTIONS = {
   close: {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { LocalPhoto } from '@app/data';
-import { CameraModal } from '@app/features/capture/components/CameraModal';
-import {
-  type Intake,
-  useKeepPictures,
-} from '@app/features/capture/hooks/useKeepPictures';
+import { CameraModal } from '@app/features/camera/components/CameraModal';
+import type { Intake } from '@app/features/camera/intake';
+import { useKeepPictures } from '@app/features/capture/hooks/useKeepPictures';
 
 interface RetakeCameraProps {
   photo: LocalPhoto;

@@ -10,7 +10,7 @@ import {
 
 import { IconButton } from '@app/components/IconButton';
 import { TextField, type TextFieldProps } from '@app/components/TextField';
-import { CheckField } from '@app/features/flags/components/CheckField';
+import { CheckField } from '@app/features/photos/components/CheckField';
 import { numberVerdict } from '@app/utils/numberVerdict';
 
 export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;

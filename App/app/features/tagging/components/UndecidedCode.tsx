@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { toPlainLine } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
-import { CameraModal } from '@app/features/capture/components/CameraModal';
+import { CameraModal } from '@app/features/camera/components/CameraModal';
 
 import type { QrScan } from '../hooks/useScanQr';
 

@@ -7,7 +7,7 @@ import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { perform, useTagItems } from '@app/data';
-import type { useDamageDraft } from '@app/features/flags/hooks/useDamageDraft';
+import type { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
 import { useStoreDispatch } from '@app/redux';
 
 import { deletionWarning, type PhotoInShipment } from '../reviewDraft';

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useOnline } from '@app/data';
-import { useDevice } from '@app/device';
 import {
+  isUpload,
   sameOwner,
   selectAllEntries,
   selectOwner,
   selectStuckIds,
-} from '@app/features/outbox/selectors';
+  useOnline,
+} from '@app/data';
+import { useDevice } from '@app/device';
 import { type RootState, useStoreSelector } from '@app/redux';
 
 /** Whether anyone's photo waits here with no prospect of going straight out. */
@@ -18,9 +19,9 @@ function holdsPhotos(state: RootState, online: boolean): boolean {
   const stuck = selectStuckIds(state);
   const me = selectOwner(state);
   return selectAllEntries(state).some(
-    ({ kind, id, owner }) =>
-      kind === 'addPhoto' &&
-      (!sending || stuck.has(id) || !sameOwner(owner, me)),
+    entry =>
+      isUpload(entry) &&
+      (!sending || stuck.has(entry.id) || !sameOwner(entry.owner, me)),
   );
 }
 

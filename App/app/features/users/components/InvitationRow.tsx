@@ -8,8 +8,7 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useFormatTime, useOnline } from '@app/data';
-
-import { roleWords } from '../roles';
+import { roleWords } from '@app/features/accounts/roles';
 
 /** An invitation that is not yet accepted, and the sheet of what can be done about it. */
 export function InvitationRow({

@@ -9,8 +9,8 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
+import { roleWords } from '@app/features/accounts/roles';
 
-import { roleWords } from '../roles';
 import { RoleChoice } from './RoleChoice';
 
 const STEP_DOWN = {

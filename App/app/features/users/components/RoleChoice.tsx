@@ -5,8 +5,7 @@ import { type Role, ROLES, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
-
-import { roleWords } from '../roles';
+import { roleWords } from '@app/features/accounts/roles';
 
 interface RoleChoiceProps {
   value: User['role'];

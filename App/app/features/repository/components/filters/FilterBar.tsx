@@ -8,7 +8,7 @@ import {
   usePeople,
   usePersonName,
 } from '@app/data';
-import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
+import { FlaggedChip } from '@app/features/photos/components/FlaggedChip';
 import { describeRange } from '@app/utils/days';
 
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
 import { type ListedPhoto, useFormatTime } from '@app/data';
-import { TileFlag } from '@app/features/flags/components/TileFlag';
-import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
+import { TileFlag } from '@app/features/photos/components/TileFlag';
+import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
 import { space } from '@app/theme';
 
 import { usePhotoCaption } from '../../hooks/usePhotoCaption';

@@ -8,7 +8,7 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import { CheckBadge } from '@app/features/flags/components/CheckBadge';
+import { CheckBadge } from '@app/features/photos/components/CheckBadge';
 import { useCopy } from '@app/hooks/useCopy';
 import { space } from '@app/theme';
 

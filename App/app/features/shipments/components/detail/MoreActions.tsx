@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { HeaderAction } from '@app/components/Screen';
 import { type LocalShipment, useHasRole } from '@app/data';
-import { useEvidenceExport } from '@app/features/history/hooks/useEvidenceExport';
 
+import { useEvidenceExport } from '../../hooks/useEvidenceExport';
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
 import { useServerActions } from '../../hooks/useServerActions';

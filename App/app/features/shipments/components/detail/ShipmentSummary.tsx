@@ -16,7 +16,7 @@ import { Group } from '@app/components/Group';
 import { HeaderAction } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
 import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
-import { FlagLine } from '@app/features/flags/components/FlagLine';
+import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { countOf, describeFlag } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
-import { FlagLine } from '@app/features/flags/components/FlagLine';
+import { FlagLine } from '@app/features/photos/components/FlagLine';
 
 const MOST_NOTES = 4;
 

@@ -6,9 +6,9 @@ import { photoRefusal, type Shipment } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { type LocalPhoto, useUser } from '@app/data';
-import { TileFlag } from '@app/features/flags/components/TileFlag';
-import { usePhotoFlags } from '@app/features/flags/hooks/usePhotoFlags';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
+import { TileFlag } from '@app/features/photos/components/TileFlag';
+import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 interface StepPhotoProps {

@@ -17,7 +17,7 @@ import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
-import { CheckBadge } from '@app/features/flags/components/CheckBadge';
+import { CheckBadge } from '@app/features/photos/components/CheckBadge';
 import { size, space, type Tone } from '@app/theme';
 
 import type { TagLine } from '../../stepTagLines';

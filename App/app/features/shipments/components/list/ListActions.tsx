@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { IconButton } from '@app/components/IconButton';
 import { useHasRole } from '@app/data';
-import { useListExport } from '@app/features/bookingLists/hooks/useListExport';
 
+import { useListExport } from '../../hooks/useListExport';
 import type { ShipmentFilter } from '../../shipmentFilter';
 
 /** The header's button for what is done to many shipments at once. */

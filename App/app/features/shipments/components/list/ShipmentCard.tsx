@@ -21,7 +21,7 @@ import {
   useShipmentSteps,
   useTimeZone,
 } from '@app/data';
-import { FlagLine } from '@app/features/flags/components/FlagLine';
+import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { describeWaiting } from '../../describeWaiting';

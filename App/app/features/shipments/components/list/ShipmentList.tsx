@@ -13,7 +13,7 @@ import {
   useHasRole,
   useHasUploads,
 } from '@app/data';
-import { FlaggedChip } from '@app/features/flags/components/FlaggedChip';
+import { FlaggedChip } from '@app/features/photos/components/FlaggedChip';
 import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';

@@ -3,7 +3,8 @@ import { endpoints, exportFileName } from '@stowshot/data';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useTimeZone } from '@app/data';
 import { useDevice } from '@app/device';
-import type { ShipmentFilter } from '@app/features/shipments/shipmentFilter';
+
+import type { ShipmentFilter } from '../shipmentFilter';
 
 /** Gives the function that downloads every shipment that passes the filter, as a file for spreadsheets. */
 export function useListExport(filter: ShipmentFilter): () => void {

@@ -17,8 +17,8 @@ import { darkTheme, space } from '@app/theme';
 
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useGallery } from '../hooks/useGallery';
-import type { Intake } from '../hooks/useKeepPictures';
 import { useShutter } from '../hooks/useShutter';
+import type { Intake } from '../intake';
 import { CameraBar } from './CameraBar';
 import { CameraGestures } from './CameraGestures';
 import { CameraHelp } from './CameraHelp';

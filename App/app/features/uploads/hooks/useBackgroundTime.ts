@@ -1,23 +1,15 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
 import { useDevice } from '@app/device';
+import { useAppInView } from '@app/hooks/useAppInView';
 
 /** Longer than the longest wait between two tries, and short enough that a dead link does not empty the battery. */
 const PATIENCE_MS = 15 * 60_000;
 
-function watchAppState(onChange: () => void): () => void {
-  const watch = AppState.addEventListener('change', onChange);
-  return () => watch.remove();
-}
-
 /** Keeps a phone's app running out of view until `entriesLeft` is 0, or has stopped falling. */
 export function useBackgroundTime(entriesLeft: number, notice: string): void {
   const { background } = useDevice().power;
-  const inView = useSyncExternalStore(
-    watchAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const inView = useAppInView();
   const [stalled, setStalled] = useState(false);
   const wanted = entriesLeft > 0 && !stalled;
 

@@ -1,18 +1,20 @@
 import { useEffect } from 'react';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { useHasUploads, useOnline } from '@app/data';
-import { useDevice } from '@app/device';
 import {
+  isUpload,
   selectEntries,
   selectFirstInLine,
   selectStuckIds,
-} from '@app/features/outbox/selectors';
-import { describeAmount } from '@app/features/uploads/describe';
+  useHasUploads,
+  useOnline,
+} from '@app/data';
+import { useDevice } from '@app/device';
 import { useScreenOn } from '@app/hooks/useScreenOn';
 import { type RootState, useStoreSelector } from '@app/redux';
 
-import { useBackgroundTime } from './useBackgroundTime';
+import { describeAmount } from './describe';
+import { useBackgroundTime } from './hooks/useBackgroundTime';
 
 /** What will go by itself. Whatever needs attention keeps nothing awake. */
 const selectSendable = createSelector(
@@ -20,7 +22,7 @@ const selectSendable = createSelector(
   (entries, stuck) => {
     const sendable = entries.filter(({ id }) => !stuck.has(id));
     return {
-      photos: sendable.filter(({ kind }) => kind === 'addPhoto').length,
+      photos: sendable.filter(isUpload).length,
       total: sendable.length,
     };
   },
