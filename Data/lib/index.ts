@@ -28,6 +28,7 @@ export * from './problems';
 export * from './rules/backoff';
 export * from './rules/checks';
 export * from './rules/crossing';
+export * from './rules/crossing-settings';
 export * from './rules/deal-reading';
 export * from './rules/file-names';
 export * from './rules/fill';

@@ -19,6 +19,12 @@ import { BACKENDS } from './backends';
 
 const JPEG = await plainPicture().jpeg().toBuffer();
 const codeOf = async call => (await refusalOf(call)).code;
+const conflictsOf = async call =>
+  (await refusalOf(call)).conflicts.map(({ field, stored, byName }) => [
+    field,
+    stored,
+    byName,
+  ]);
 const idsOf = async page => (await page).items.map(({ id }) => id);
 
 describe.each(Object.keys(BACKENDS))('%s', name => {
@@ -39,8 +45,8 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
       value,
       source: 'manual',
     }));
-  const upload = (step, tags = {}, fields = {}) =>
-    operator.call('uploadPhoto', {
+  const upload = (step, tags = {}, fields = {}, by = operator) =>
+    by.call('uploadPhoto', {
       shipmentId: id,
       stepId: stepIdOf(steps, step),
       takenAt: new Date().toISOString(),
@@ -196,6 +202,253 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     await operator.call('updateShipment', { id, sealNo: 'SECOND' });
     await operator.call('deletePhoto', { id: second.id });
     expect(await sealOf()).toBe('SECOND');
+  });
+
+  test('ED-1002 and ED1002 are one seal, whether tagged, uploaded or moved in', async () => {
+    const twin = { 'Seal number': 'ED1002' };
+    await upload('Seal', { 'Seal number': 'ED-1002' });
+    const second = await upload('Seal', twin);
+    const other = await operator.call('createShipment', { reference: 'R2' });
+    const third = await upload('Seal', twin, { shipmentId: other.id });
+    expect([
+      second.rejectedTags[0]?.code,
+      await codeOf(
+        operator.call('updateTags', { id: second.id, tags: edits(twin) }),
+      ),
+      await codeOf(
+        operator.call('movePhoto', { id: third.id, shipmentId: id }),
+      ),
+    ]).toEqual(Array(3).fill('duplicate_tag'));
+  });
+
+  test('an edit that crosses a typed or tagged number changes nothing, and names who set it', async () => {
+    const edit = (by, sealNo, was) =>
+      by.call('updateShipment', { id, reference: sealNo, sealNo, was });
+    await upload('Seal', { 'Seal number': 'SL1111' });
+    expect(await conflictsOf(edit(admin, 'SL2222', { sealNo: null }))).toEqual([
+      ['sealNo', 'SL1111', 'Demo Operator'],
+    ]);
+    expect(await shipment()).toMatchObject({
+      reference: 'R1',
+      sealNo: 'SL1111',
+    });
+
+    await edit(admin, 'SL2222', { sealNo: 'sl 1111' });
+    await edit(operator, 'SL2222', { sealNo: null });
+    expect(
+      await conflictsOf(edit(operator, 'SL3333', { sealNo: 'SL1111' })),
+    ).toEqual([['sealNo', 'SL2222', 'Demo Admin']]);
+    expect((await edit(operator, 'SL3333')).sealNo).toBe('SL3333');
+  });
+
+  test("no tag, mark, move or deletion undoes a colleague's unseen work", async () => {
+    const { id: photoId, stepId } = await upload('Seal');
+    const [tag] = edits({ 'Seal number': 'SL1111' });
+    const change = (by, name, input) =>
+      by.call(name, { id: photoId, ...input });
+    const crossed = (name, input) => conflictsOf(change(operator, name, input));
+    const loading = stepIdOf(steps, 'Loading');
+    await change(admin, 'updateTags', { tags: [tag] });
+    await change(admin, 'markDamage', {});
+    const { changed, ...stored } = await change(admin, 'movePhoto', {
+      stepId: loading,
+    });
+    const [place, mark, seal] = [
+      ['stepId', loading, 'Demo Admin'],
+      ['damage', '', 'Demo Admin'],
+      [tag.tagItemId, 'SL1111', 'Demo Admin'],
+    ];
+
+    expect([
+      await crossed('updateTags', {
+        tags: [{ ...tag, value: 'SL2222', was: '' }],
+      }),
+      await crossed('markDamage', { note: 'Wet', was: null }),
+      await crossed('clearDamage', { was: { note: 'Wet' } }),
+      await crossed('movePhoto', { stepId: steps[0].id, was: { stepId } }),
+      await crossed('deletePhoto', { was: { shipmentId: id, stepId } }),
+    ]).toEqual([[seal], [mark], [mark], [place], [place, mark, seal]]);
+    expect(await change(viewer, 'getPhoto')).toEqual(stored);
+
+    await change(operator, 'deletePhoto', {
+      was: Object.fromEntries([['shipmentId', id], place, mark, seal]),
+    });
+    expect((await shipment()).photoCount).toBe(0);
+  });
+
+  test("a photo's reply holds every record that changed, as it is stored", async () => {
+    const other = await operator.call('createShipment', { reference: 'R2' });
+    const photo = await upload('Seal');
+    const change = (name, input) =>
+      operator.call(name, { id: photo.id, ...input });
+    async function expectChanged({ changed }, ...shipmentIds) {
+      const { items } = await viewer.call('listPhotos', {});
+      expect(changed).toEqual({
+        shipments: await Promise.all(
+          shipmentIds.map(id => viewer.call('getShipment', { id })),
+        ),
+        photos: items.map(({ shipmentReference, ...stored }) => stored),
+        deleted: items.length ? [] : [{ kind: 'photo', id: photo.id }],
+      });
+    }
+    const tags = edits({ 'Seal number': 'SL1111' });
+    await expectChanged(photo, id);
+    await expectChanged(await change('updateTags', { tags }), id);
+    await expectChanged(await change('markDamage'), id);
+    await expectChanged(await change('clearDamage'), id);
+    await expectChanged(
+      await change('movePhoto', { shipmentId: other.id }),
+      other.id,
+      id,
+    );
+    await expectChanged(await upload('Seal', {}, { id: photo.id }), other.id);
+    await expectChanged(await change('deletePhoto'), other.id);
+  });
+
+  test("a retake keeps the old photo's place, and a colleague's tag and mark stay theirs", async () => {
+    const first = await upload('Seal', {}, { takenAt: '2026-03-01T10:00:00Z' });
+    const [tag] = edits({ 'Seal number': 'SL1111' });
+    await admin.call('updateTags', { id: first.id, tags: [tag] });
+    await admin.call('markDamage', { id: first.id, note: 'Cut' });
+    const last = await upload('Seal', { 'Seal number': 'SL2222' });
+    const earliest = await upload(
+      'Seal',
+      {},
+      { placeAt: '2026-03-01T16:00:00+07:00' },
+    );
+    const { revision, updatedAt, ...before } = await shipment();
+
+    const second = await upload('Seal', {}, { replaces: first.id });
+    const third = await upload('Seal', {}, { replaces: second.id });
+    expect(third).toMatchObject({
+      tags: [tag],
+      damage: { note: 'Cut' },
+      notReplaced: null,
+      changed: { deleted: [{ kind: 'photo', id: second.id }] },
+    });
+    expect(await shipment()).toMatchObject({
+      ...before,
+      coverPhotoIds: [earliest.id, third.id, last.id],
+    });
+    const was = { shipmentId: id, stepId: first.stepId };
+    expect(
+      await conflictsOf(operator.call('deletePhoto', { id: third.id, was })),
+    ).toEqual([
+      ['damage', 'Cut', 'Demo Admin'],
+      [tag.tagItemId, 'SL1111', 'Demo Admin'],
+    ]);
+  });
+
+  test('a retake that cannot swap is added beside the old photo, and told why each time', async () => {
+    const frozen = await complete();
+    const moved = await upload('Loading');
+    const forbidden = await upload('Seal', {}, {}, admin);
+    const gone = await upload('Seal');
+    await operator.call('deletePhoto', { id: gone.id });
+
+    for (const [notReplaced, old] of Object.entries({
+      gone,
+      moved,
+      forbidden,
+      frozen,
+    })) {
+      if (old === frozen) await operator.call('submitShipment', { id });
+      const retake = { id: randomUUID(), replaces: old.id };
+      const added = { notReplaced, replaces: null, inPlaceOf: null, tags: [] };
+      expect([
+        await upload('Seal', {}, retake),
+        await upload('Seal', {}, retake),
+      ]).toMatchObject([added, added]);
+    }
+    expect((await shipment()).photoCount).toBe(8);
+  });
+
+  test("work that an admin sends for a colleague is the colleague's, and is done once", async () => {
+    const forOperator = { onBehalfOf: operator.id };
+    expect(
+      await admin.call('createShipment', { reference: 'R2' }, forOperator),
+    ).toMatchObject({ createdBy: operator.id, creationSentBy: admin.id });
+    expect(
+      await codeOf(
+        operator.call('updateShipment', { id }, { onBehalfOf: admin.id }),
+      ),
+    ).toBe('forbidden');
+    expect((await admin.call('listChanges', {}, forOperator)).me.id).toBe(
+      admin.id,
+    );
+
+    const once = { ...forOperator, idempotencyKey: randomUUID() };
+    await complete();
+    expect(await operator.call('submitShipment', { id }, once)).toMatchObject({
+      submissionSentBy: null,
+    });
+    await admin.call('reopenShipment', { id });
+    await admin.call('submitShipment', { id }, once);
+    expect((await shipment()).status).toBe('draft');
+
+    expect(
+      await admin.call('submitShipment', { id }, forOperator),
+    ).toMatchObject({ submittedBy: operator.id, submissionSentBy: admin.id });
+    expect(await admin.call('reopenShipment', { id })).toMatchObject({
+      submissionSentBy: null,
+    });
+  });
+
+  test("a second admin's Save replaces nothing of a step or template unseen", async () => {
+    await admin.call('updateUser', { id: operator.id, role: 'admin' });
+    const [{ id: stepId, name, items }] = steps;
+    const adding = label => [...items, { kind: 'text', label }];
+    const save = (by, fields, was) =>
+      by.call('updateStep', { id: stepId, ...fields, was });
+    const theirs = await save(operator, { items: adding('Side') }, { items });
+    await save(
+      admin,
+      { name: 'Doors', hint: 'Both' },
+      { name, hint: null, items },
+    );
+
+    for (const label of ['Colour', 'Side']) {
+      const [[field, stored, byName], ...others] = await conflictsOf(
+        save(
+          admin,
+          { minPhotos: 2, items: adding(label) },
+          { minPhotos: 0, items },
+        ),
+      );
+      expect([field, JSON.parse(stored), byName, others]).toEqual([
+        'items',
+        theirs.items,
+        'Demo Operator',
+        [],
+      ]);
+    }
+    const asKnown = theirs.items.map(({ id, label }) => ({
+      id,
+      label,
+      unit: 'kg',
+    }));
+    expect(await save(admin, { items }, { items: asKnown })).toMatchObject({
+      name: 'Doors',
+      minPhotos: 0,
+      items,
+    });
+
+    const was = await admin.call('createTemplate', {
+      name: 'Report',
+      header: '',
+      photosPerRow: 2,
+      columns: [items[0].id],
+    });
+    const edit = (by, fields) =>
+      by.call('updateTemplate', { id: was.id, ...fields, was });
+    await edit(operator, { photosPerRow: 3 });
+    await edit(admin, { name: 'Loading', photosPerRow: 3 });
+    expect(
+      await conflictsOf(edit(admin, { name: 'Doors', photosPerRow: 4 })),
+    ).toEqual([
+      ['name', 'Loading', 'Demo Admin'],
+      ['photosPerRow', '3', 'Demo Operator'],
+    ]);
   });
 
   test('Submit waits for every photo and required tag, and a repeat cannot undo a reopen', async () => {

@@ -8,6 +8,8 @@ import { createLogger } from '@stowshot/server';
 import { createDatabase, openPool } from '../../Server/src/db/database';
 import { createMigrator, migrate } from '../../Server/src/db/migrate';
 import { scopeTo } from '../../Server/src/db/scope';
+import { listHistory } from '../../Server/src/features/history/queries';
+import { photosOfShipment } from '../../Server/src/features/photos/queries';
 import { findSharedReport } from '../../Server/src/features/reports/queries';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
 import { listInvitations } from '../../Server/src/features/users/invitation-queries';
@@ -138,6 +140,21 @@ test("a shipment's numbers count as typed", async () => {
     sealNo: 'SL1234',
     numbersFromTags: [],
   });
+});
+
+test('photos keep their order, and nothing counts as retaken or as sent for a colleague', async () => {
+  const [{ id, shownId, laterId }] = outdated;
+  expect(await photosOfShipment(scoped, id)).toMatchObject(
+    [shownId, laterId].map(id => ({ id, replaces: null, inPlaceOf: null })),
+  );
+  expect(await requireShipment(scoped, id)).toMatchObject({
+    creationSentBy: null,
+    submissionSentBy: null,
+  });
+  const reader = { db: scoped, user: { role: 'viewer' } };
+  expect((await listHistory(reader, { id, limit: 10 })).items).toMatchObject([
+    { byName: 'admin', sentBy: null, sentByName: null, replaced: null },
+  ]);
 });
 
 test('a link withholds a report with a photo that has left, then or later, and no other', async () => {

@@ -4,6 +4,7 @@ import { idSchema } from '../model/fields';
 import {
   reportRunSchema,
   reportTemplateSchema,
+  seenTemplateSchema,
   templateFieldsSchema,
 } from '../model/report';
 import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
@@ -31,7 +32,9 @@ export const reportEndpoints = {
     path: '/templates/:id',
     access: 'admin',
     summary: 'Change the given fields of a template',
-    input: templateFieldsSchema.partial().extend(byId.shape),
+    input: templateFieldsSchema
+      .partial()
+      .extend({ ...byId.shape, was: seenTemplateSchema.optional() }),
     reply: reportTemplateSchema,
   },
   deleteTemplate: {

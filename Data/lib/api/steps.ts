@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { allDiffer, idSchema } from '../model/fields';
 import {
+  seenStepSchema,
   stepFieldsSchema,
   stepSchema,
   stepSnapshotSchema,
@@ -61,7 +62,9 @@ export const stepEndpoints = {
     path: '/steps/:id',
     access: 'admin',
     summary: 'Rename a step or replace its items; items left out are archived',
-    input: stepFieldsSchema.partial().extend(byId.shape),
+    input: stepFieldsSchema
+      .partial()
+      .extend({ ...byId.shape, was: seenStepSchema.optional() }),
     reply: stepSchema,
   },
   deleteStep: {

@@ -23,6 +23,20 @@ export const templateFieldsSchema = z.object({
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
+/** A template as a sender saw it. It is only compared, so it need not be valid. */
+export const seenTemplateSchema = z
+  .object(
+    {
+      name: z.string().nullable(),
+      header: z.string().nullable(),
+      columns: z.array(idSchema),
+      photosPerRow: z.int(),
+      runOnSubmit: z.boolean(),
+    },
+    'Was must be an object',
+  )
+  .partial();
+
 export const reportTemplateSchema = z
   .object({
     id: idSchema,

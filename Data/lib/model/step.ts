@@ -111,3 +111,21 @@ export const stepFieldsSchema = z.object({
   items: itemListSchema(tagItemFieldsSchema),
 });
 export type StepFields = z.infer<typeof stepFieldsSchema>;
+
+const seenItemSchema = knownOfItemSchema
+  .omit({ order: true })
+  .partial()
+  .required({ id: true });
+
+/** A step as a sender saw it. It is only compared, so it need not be valid. */
+export const seenStepSchema = z
+  .object(
+    {
+      name: z.string().nullable(),
+      hint: z.string().nullable(),
+      minPhotos: z.int(),
+      items: z.array(seenItemSchema),
+    },
+    'Was must be an object',
+  )
+  .partial();

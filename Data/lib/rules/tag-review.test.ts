@@ -45,6 +45,17 @@ test('a seal that another photo has is refused, and takes no other tag with it',
   });
 });
 
+test('seals that differ only in their dashes are duplicates, but a photo keeps the one that it has', () => {
+  const isRefused = (value, held) =>
+    review([edit('seal', value)], held, [tag('seal', 'ED-1002')]).rejected
+      .length > 0;
+  const stored = [tag('seal', 'ED1002')];
+  expect(isRefused('ed 1002', [])).toBe(true);
+  expect(isRefused('ed 1002', stored)).toBe(false);
+  expect(isRefused('ED-10-02', stored)).toBe(true);
+  expect(isRefused('ED-1002', [tag('seal', 'ED-1002')])).toBe(true);
+});
+
 test("a photo's own value, the same number on another item, and repeated text are no duplicates", () => {
   const edits = [
     edit('box', 'CSQU3054383'),

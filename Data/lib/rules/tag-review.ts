@@ -1,6 +1,6 @@
 import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
 import type { Step, TagItem } from '../model/step';
-import { isNumberKind } from '../numbers';
+import { isNumberKind, toSearchKey } from '../numbers';
 import { type Problem, problem, PROBLEMS } from '../problems';
 import { everyItemOf } from './shipment-steps';
 import {
@@ -11,19 +11,27 @@ import {
 
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
 
-/** Whether another photo of the shipment already has this container, booking or seal number on the same item. */
+/**
+ * Whether another photo of the shipment already has this container, booking or seal number on the same item. A seal's
+ * dashes do not count, unless the photo holds that value already: such a pair may have been stored.
+ */
 function isDuplicateTag(
   item: Pick<TagItem, 'id' | 'kind'>,
   value: string,
-  photoId: string,
+  photo: { id: string; tags: readonly PlacedValue[] },
   shipmentTags: readonly PlacedValue[],
 ): boolean {
   if (!isNumberKind(item.kind)) return false;
+  const isHeld = photo.tags.some(
+    tag => tag.tagItemId === item.id && tag.value === value,
+  );
+  const keyOf = (text: string): string =>
+    item.kind === 'seal' && !isHeld ? toSearchKey(text) : text;
   return shipmentTags.some(
     tag =>
       tag.tagItemId === item.id &&
-      tag.value === value &&
-      tag.photoId !== photoId,
+      tag.photoId !== photo.id &&
+      keyOf(tag.value) === keyOf(value),
   );
 }
 
@@ -71,7 +79,7 @@ export function reviewTags(
     else if (!item)
       reject('invalid', "This tag does not belong to the photo's step");
     else if (storageError) reject('invalid', storageError);
-    else if (isDuplicateTag(item, value, photo.id, shipmentTags))
+    else if (isDuplicateTag(item, value, photo, shipmentTags))
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
     else {
       const valid = tagValueError(item.kind, value) === null;

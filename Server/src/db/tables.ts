@@ -27,6 +27,9 @@ interface Owned {
   id: string;
 }
 
+/** For each field that has been changed, the id of the member who last did so. */
+export type Authors = Partial<Record<string, string>>;
+
 export type ChangeKind =
   'person' | 'master' | 'step' | 'template' | 'shipment' | 'photo' | 'report';
 
@@ -82,6 +85,7 @@ export interface OrgTables {
     name: string;
     hint: Generated<string>;
     minPhotos: Generated<number>;
+    authors: Generated<Authors>;
     position: number;
     archived: Generated<boolean>;
   };
@@ -139,6 +143,7 @@ export interface OrgTables {
   reportTemplates: Owned &
     Omit<TemplateFields, 'runOnSubmit'> & {
       runOnSubmit: Generated<boolean>;
+      authors: Generated<Authors>;
       createdAt: Generated<Instant>;
     };
   reportRuns: Owned &

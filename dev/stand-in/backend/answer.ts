@@ -1,6 +1,6 @@
 import {
-  type Access,
   type CallName,
+  type Endpoint,
   endpoints,
   hasRole,
   type ImageFile,
@@ -48,7 +48,7 @@ type AnyHandler = (
 
 function admit(
   world: World,
-  access: Access,
+  { access, forColleagues }: Endpoint,
   { userId = '', onBehalfOf }: Caller,
 ): Partial<MemberContext> {
   if (access === 'anyone') return { world };
@@ -57,7 +57,7 @@ function admit(
   if (access === 'account') return { world, me };
   const records = world.organisations.get(me.orgId ?? '');
   if (!records || !hasRole(me, access)) throw new ProblemError('forbidden');
-  if (!onBehalfOf || onBehalfOf === me.id)
+  if (!forColleagues || !onBehalfOf || onBehalfOf === me.id)
     return { ...records, world, me, sentBy: null };
   if (!hasRole(me, 'admin')) throw new ProblemError('forbidden');
   const author = { ...world.users.get(onBehalfOf), role: me.role };
@@ -79,7 +79,7 @@ export async function answer(
     });
   }
   const endpoint = endpoints[name];
-  const context = admit(world, endpoint.access, caller);
+  const context = admit(world, endpoint, caller);
   // As on the wire, a field that is undefined is not sent.
   const input = parseOrRefuse(
     endpoint.input,

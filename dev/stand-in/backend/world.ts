@@ -6,6 +6,7 @@ import {
   type Organisation,
   type Photo,
   READY_MADE_MASTERS,
+  type Reply,
   type ReportRun,
   type ReportTemplate,
   ROLES,
@@ -25,12 +26,16 @@ export interface Records {
   steps: Table<Step>;
   snapshots: Table<StepSnapshot>;
   shipments: Table<Shipment>;
-  photos: Table<Photo>;
+  photos: Table<StoredPhoto>;
   templates: Table<ReportTemplate>;
   reports: Table<StoredReport>;
   /** Who last changed each field, by the record's id and the field's name. */
   authors: Map<string, Record<string, string>>;
 }
+
+/** With what its upload was told, so that a repeat is told the same. */
+export type StoredPhoto = Photo &
+  Partial<Pick<Reply<'uploadPhoto'>, 'rejectedTags' | 'notReplaced'>>;
 
 export type StoredReport = Omit<ReportRun, 'lostPhoto'> & {
   photoIds: string[];

@@ -13,7 +13,7 @@ import {
 
 import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import type { OrgTables } from '../../db/tables';
+import type { Authors, OrgTables } from '../../db/tables';
 import { fingerprint } from '../../utils/fingerprint';
 
 function itemsOf(eb: ExpressionBuilder<OrgTables, 'steps'>, archived: boolean) {
@@ -100,10 +100,10 @@ export async function holdSteps(
 export function lockStep(
   db: OrgDatabase,
   id: string,
-): Promise<Pick<Step, 'name'>> {
+): Promise<{ authors: Authors }> {
   return db
     .selectFrom('steps')
-    .select('name')
+    .select('authors')
     .where('id', '=', id)
     .where('archived', '=', false)
     .forUpdate()

@@ -23,7 +23,7 @@ export const stepRoutes: Handlers<
   async orderSteps({ db, input }) {
     return { items: await orderSteps(db, input.stepIds), nextCursor: null };
   },
-  updateStep: ({ db, input }) => updateStep(db, input),
+  updateStep,
   deleteStep: ({ db, input }) => archiveStep(db, input.id),
   getStepSnapshot: ({ db, input }) => requireSnapshot(db, input.id),
 };

@@ -13,8 +13,10 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import type { Context } from '../../http/handler';
 import { fieldProblem } from '../../utils/field-problem';
 import { lockOrganisation } from '../organisations/queries';
+import { signEdit } from '../users/authors';
 import { requireMaster } from './queries';
 import {
   allSteps,
@@ -63,17 +65,22 @@ export async function createStep(
 }
 
 export async function updateStep(
-  db: OrgDatabase,
-  { id, items, ...fields }: ParsedInput<'updateStep'>,
+  context: Context<'updateStep'>,
 ): Promise<Step> {
-  const before = await lockStep(db, id);
+  const { db, input } = context;
+  const { id, was, items, ...fields } = input;
+  const before = {
+    ...(await lockStep(db, id)),
+    ...(await requireStep(db, id)),
+  };
+  const authors = await signEdit(context, before, input);
   if (items) {
-    const changing = itemsChangingKind(await requireStep(db, id), items);
+    const changing = itemsChangingKind(before, items);
     refuseIf(kindChangeRefusal(await holdingValues(db, changing)));
     await replaceItems(db, id, items);
   }
   // Written even when only the items changed: the change feed follows this row.
-  await saveStep(db, id, { ...before, ...fields });
+  await saveStep(db, id, { ...fields, authors });
   return requireStep(db, id);
 }
 

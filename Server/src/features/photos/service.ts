@@ -78,12 +78,15 @@ export async function movePhoto(
   refuseIf(shipmentRefusal(user, 'edit', target));
   const placed = { ...photo, shipmentId, stepId };
   const steps = await holdStepsFor(db, placed);
-  const items = steps.flatMap(everyItemOf);
-  const { rejected } = await reviewInShipment(db, placed, photo.tags, items);
-  refuseIf(tagRefusal(rejected));
+  const stays = target.id === source.id;
+  if (!stays) {
+    const arriving = { ...placed, tags: [] };
+    const items = steps.flatMap(everyItemOf);
+    const review = await reviewInShipment(db, arriving, photo.tags, items);
+    refuseIf(tagRefusal(review.rejected));
+  }
 
   const saved = await savePhoto(db, photo, { shipmentId, stepId });
-  const stays = target.id === source.id;
   const left = stays
     ? await saveShipment(db, source, await recount(db, source.id))
     : await countOut(db, source, photo);

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import {
   isNumberKind,
   isStorable,
-  normaliseTagValue,
   NUMBER_KINDS,
   type Photo,
   type PhotoTag,
@@ -25,21 +24,23 @@ async function findRivals(
 ): Promise<Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>[]> {
   const wanted = items
     .filter(item => isNumberKind(item.kind))
-    .flatMap(({ id, kind }) =>
+    .flatMap(({ id }) =>
       edits
         .filter(edit => edit.tagItemId === id)
-        .map(edit => normaliseTagValue(kind, edit.value))
+        .map(edit => toSearchKey(edit.value))
         .filter(isStorable)
-        .map(value => sql`(${id}::uuid, md5(${value}))`),
+        .map(key => sql`(${id}::uuid, md5(${key}))`),
     );
   if (wanted.length === 0) return [];
-  // Worded to match the index that forbids duplicates.
+  // Worded so that PostgreSQL uses the shipment's index of numbers, and not the one for searching every tag.
   return db
     .selectFrom('photoTags')
     .select(['photoId', 'tagItemId', 'value'])
     .where('shipmentId', '=', shipmentId)
     .where('kind', 'in', NUMBER_KINDS)
-    .where(sql<boolean>`(tag_item_id, md5(value)) in (${sql.join(wanted)})`)
+    .where(
+      sql<boolean>`(tag_item_id, md5(search_key)) in (${sql.join(wanted)})`,
+    )
     .execute();
 }
 

@@ -8,6 +8,7 @@ import {
 import { type PageRequest, readPage } from '../../db/paging';
 import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import type { Authors } from '../../db/tables';
 
 const COLUMNS = reportTemplateSchema.keyof().options;
 
@@ -56,6 +57,17 @@ export function requireTemplate(
     .executeTakeFirstOrThrow(notFound);
 }
 
+export function lockTemplate(
+  db: OrgDatabase,
+  id: string,
+): Promise<ReportTemplate & { authors: Authors }> {
+  return selectTemplates(db)
+    .select('authors')
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
 /** Does nothing if the id is in use. */
 export async function insertTemplate(
   db: OrgDatabase,
@@ -70,7 +82,7 @@ export async function insertTemplate(
 
 export function saveTemplate(
   db: OrgDatabase,
-  changes: Partial<TemplateFields> & { id: string },
+  changes: Partial<TemplateFields> & { id: string; authors: Authors },
 ): Promise<ReportTemplate> {
   return db
     .updateTable('reportTemplates')

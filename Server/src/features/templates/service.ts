@@ -13,8 +13,10 @@ import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
 import { allSteps } from '../masters/step-queries';
+import { signEdit } from '../users/authors';
 import {
   insertTemplate,
+  lockTemplate,
   requireTemplate,
   saveTemplate,
   templatesRunOnSubmit,
@@ -30,14 +32,15 @@ export async function createTemplate({
   return requireTemplate(db, id);
 }
 
-export async function updateTemplate({
-  db,
-  input,
-}: Context<'updateTemplate'>): Promise<ReportTemplate> {
-  const { id, columns = [] } = input;
-  await requireTemplate(db, id);
-  refuseIf(templateColumnsRefusal(columns, await allSteps(db)));
-  return saveTemplate(db, input);
+export async function updateTemplate(
+  context: Context<'updateTemplate'>,
+): Promise<ReportTemplate> {
+  const { db, input } = context;
+  const { was, ...edit } = input;
+  const before = await lockTemplate(db, edit.id);
+  const authors = await signEdit(context, before, input);
+  refuseIf(templateColumnsRefusal(edit.columns ?? [], await allSteps(db)));
+  return saveTemplate(db, { ...edit, authors });
 }
 
 /** The job commits with the submission and names the report's id, so however often it runs, there is one report. */

@@ -76,9 +76,9 @@ export const photoCalls: Handlers = {
         .id,
       stepId: context.steps.get(stepId ?? photo.stepId).id,
     };
-    refuseIf(tagRefusal(review(context, moved, moved.tags).rejected));
     if (moved.shipmentId === photo.shipmentId)
       return savePhoto(context, moved, {});
+    refuseIf(tagRefusal(review(context, moved, moved.tags, []).rejected));
     const saved = savePhoto(context, moved, { after: photo.tags });
     saved.changed.shipments.push(
       reviseShipmentOf(context, photo, { before: photo.tags }),

@@ -10,6 +10,7 @@ import type { Handlers, MemberContext } from '../handlers';
 import { onePagePdf } from '../one-page-pdf';
 import { pageOf } from '../table';
 import type { StoredReport } from '../world';
+import { signEdit } from './authors';
 import { photosOf } from './shipments';
 
 const FIXED_PDF = onePagePdf(
@@ -39,8 +40,11 @@ export const reportCalls: Handlers = {
       orgId: organisation.id,
     }));
   },
-  updateTemplate({ id, ...fields }, { templates, steps }) {
+  updateTemplate(input, context) {
+    const { templates, steps } = context;
+    const { id, was, ...fields } = input;
     refuseIf(templateColumnsRefusal(fields.columns ?? [], steps.all()));
+    signEdit(context, templates.get(id), input);
     return templates.put({ ...templates.get(id), ...fields });
   },
   deleteTemplate: ({ id }, { templates }) => templates.remove(id),

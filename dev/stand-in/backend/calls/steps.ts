@@ -12,6 +12,7 @@ import {
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
+import { signEdit } from './authors';
 
 function toItems(fields: StepFields['items']): TagItem[] {
   return fields.map((item, order) => ({
@@ -68,11 +69,12 @@ export const stepCalls: Handlers = {
       archivedItems: [],
     })),
 
-  updateStep({ id, items, ...fields }, context) {
-    const step = { ...context.steps.get(id), ...fields };
-    return context.steps.put(
-      items ? withItems(context, step, toItems(items)) : step,
-    );
+  updateStep(input, context) {
+    const { id, was, items, ...fields } = input;
+    const step = context.steps.get(id);
+    const next = items ? withItems(context, step, toItems(items)) : step;
+    signEdit(context, step, input);
+    return context.steps.put({ ...next, ...fields });
   },
 
   orderSteps({ stepIds }, context) {

@@ -18,19 +18,22 @@ import {
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
+import type { StoredPhoto } from '../world';
 import { noteAuthor, refuseCrossed } from './authors';
 import { photosOf, revise } from './shipments';
 
+/** `held` are the tags that the photo has in that shipment already. */
 export function review(
   context: MemberContext,
   photo: Pick<Photo, 'id' | 'shipmentId' | 'stepId' | 'tags'>,
   edits: TagEdit[],
+  held = photo.tags,
 ): TagReview {
   const shipmentTags = photosOf(context, photo.shipmentId).flatMap(
     ({ tags }) => tags,
   );
   return reviewTags(
-    photo,
+    { id: photo.id, tags: held },
     edits,
     taggableItems(photo, context.steps.all()),
     shipmentTags,
@@ -58,10 +61,10 @@ export function reviseShipmentOf(
 
 export function savePhoto(
   context: MemberContext,
-  photo: Photo,
+  photo: StoredPhoto,
   change: TagChange,
+  before = context.photos.find(photo.id),
 ): Reply<'movePhoto'> {
-  const before = context.photos.find(photo.id);
   noteAuthor(
     context,
     photo.id,

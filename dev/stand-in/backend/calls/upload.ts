@@ -3,19 +3,16 @@ import {
   inheritedFrom,
   type ParsedInput,
   parseUploadedTags,
-  type Photo,
   photoUrls,
   placedAt,
   ProblemError,
-  type RejectedTag,
   replacedBy,
   type Reply,
-  type RetakeObstacle,
   retakeObstacle,
-  type Shipment,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
+import type { StoredPhoto } from '../world';
 import { shipmentFor } from './shipments';
 import { review, savePhoto } from './tags';
 
@@ -37,17 +34,15 @@ async function sha256Of(file: Blob): Promise<string> {
 }
 
 function receiptFor(
-  photo: Photo,
-  shipments: Shipment[],
-  rejectedTags: RejectedTag[],
-  notReplaced: RetakeObstacle | null,
+  { shipments }: MemberContext,
+  photo: StoredPhoto,
 ): Reply<'uploadPhoto'> {
-  return {
-    ...photo,
-    rejectedTags,
-    notReplaced,
-    changed: { shipments, photos: [photo], deleted: replacedBy(photo) },
+  const changed = {
+    shipments: [shipments.get(photo.shipmentId)],
+    photos: [photo],
+    deleted: replacedBy(photo),
   };
+  return { rejectedTags: [], notReplaced: null, ...photo, changed };
 }
 
 function store(
@@ -55,7 +50,7 @@ function store(
   input: ParsedInput<'uploadPhoto'>,
   { file, ...facts }: Received,
 ): Reply<'uploadPhoto'> {
-  const { me, photos, steps, world } = context;
+  const { authors, me, photos, steps, world } = context;
   const {
     id = crypto.randomUUID(),
     shipmentId,
@@ -65,15 +60,7 @@ function store(
   const earlier = photos.find(id);
   if (earlier && earlier.sha256 !== facts.sha256)
     throw new ProblemError('id_taken');
-  if (earlier) {
-    const shipments = [context.shipments.get(earlier.shipmentId)];
-    return receiptFor(
-      earlier,
-      shipments,
-      [],
-      input.replaces && !earlier.replaces ? 'gone' : null,
-    );
-  }
+  if (earlier) return receiptFor(context, earlier);
   if (photos.hasSeen(id)) throw new ProblemError('already_deleted');
   if (takenBy !== me.id && !hasRole(me, 'admin'))
     throw new ProblemError('forbidden');
@@ -85,7 +72,10 @@ function store(
     ? retakeObstacle(me, old, place, shipment)
     : null;
   const inherited = old && !obstacle ? inheritedFrom(old, id) : undefined;
-  if (inherited?.replaces) photos.remove(inherited.replaces);
+  if (inherited?.replaces) {
+    photos.remove(inherited.replaces);
+    authors.set(id, { ...authors.get(inherited.replaces) });
+  }
   const uploaded = parseUploadedTags(input.tags);
   const { tags, rejected } = review(
     context,
@@ -115,11 +105,13 @@ function store(
       ...inherited,
       tags,
       revision: 0,
+      rejectedTags: [...uploaded.rejected, ...rejected],
+      notReplaced: obstacle,
     },
     { before: inherited?.tags, after: tags, edits: uploaded.edits },
+    inherited && old,
   );
-  const rejectedTags = [...uploaded.rejected, ...rejected];
-  return receiptFor(photo, photo.changed.shipments, rejectedTags, obstacle);
+  return receiptFor(context, photo);
 }
 
 export const uploadCalls: Handlers = {
