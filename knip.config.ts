@@ -12,6 +12,7 @@ export default {
         'bench/baselines/upload-server.ts',
         'dev/phone/*.ts',
         'test/browser/support/serve.ts',
+        'test/other-browsers/playwright.config.ts',
         'test/phone/**',
         'test/upgrade/serve.ts',
       ],
