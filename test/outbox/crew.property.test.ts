@@ -79,7 +79,9 @@ async function gatherCrew(backend) {
         entry =>
           entry.refusal &&
           kinds.includes(entry.kind) &&
-          (entry.photoId ?? entry.shipmentId) === id,
+          [id, phone.photo(id)?.replaces].includes(
+            entry.photoId ?? entry.shipmentId,
+          ),
       );
     await act();
     release(...refused.flatMap(entry => workIn(phone, entry)));
