@@ -3,16 +3,26 @@ import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
-import { editedItemsSchema, type Step, stepFieldsSchema } from '@stowshot/data';
+import {
+  editedItemsSchema,
+  type Step,
+  type StepFields,
+  stepFieldsSchema,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
+import {
+  CrossingSheet,
+  type FieldWording,
+} from '@app/features/settings/components/CrossingSheet';
 import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
-import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
+import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
 import type { FormItem } from '@app/features/tagging/components/TagField';
 
+import { kindWords } from '../kinds';
 import { FormPreview } from './FormPreview';
 import { ItemList } from './ItemList';
 
@@ -23,6 +33,22 @@ const schema = stepFieldsSchema.extend({
     .pipe(stepFieldsSchema.shape.minPhotos.unwrap()),
   items: editedItemsSchema,
 });
+
+const WORDING: FieldWording<StepFields> = {
+  name: { label: 'Step name' },
+  hint: { label: 'Hint' },
+  minPhotos: { label: 'Minimum photos' },
+  items: {
+    label: 'Tags and titles',
+    show: items =>
+      items
+        .map(
+          ({ label, kind, required }) =>
+            `• ${label} (${kindWords(kind).name}${required ? ', required' : ''})`,
+        )
+        .join('\n'),
+  },
+};
 
 const WHAT_DELETING_DOES =
   'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.';
@@ -37,7 +63,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const backend = useBackend();
   const [id] = useState(() => step?.id ?? newId());
 
-  const form = useSettingsForm({
+  const { form, question } = useRecordForm({
     schema,
     defaultValues: {
       name: step?.name ?? '',
@@ -45,10 +71,9 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
       minPhotos: String(step?.minPhotos ?? 0),
       items: step?.items ?? [],
     },
-    send: (values, changed) =>
-      step
-        ? backend.call('updateStep', { id, ...changed })
-        : backend.call('createStep', { id, masterId, ...values }),
+    record: step,
+    update: edit => backend.call('updateStep', { id, ...edit }),
+    create: values => backend.call('createStep', { id, masterId, ...values }),
     notice: 'Step saved',
   });
   const { control } = form;
@@ -124,6 +149,11 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
           {!!itemErrors?.message && (
             <Banner inset tone="wrong" message={itemErrors.message} />
           )}
+          <CrossingSheet
+            question={question}
+            wording={WORDING}
+            onSave={editor.save}
+          />
         </>
       )}
     </PreviewEditor>

@@ -5,6 +5,7 @@ import { v7 as newId } from 'uuid';
 import {
   isNumberKind,
   LIMITS,
+  reportColumns,
   type ReportTemplate,
   reportTitle,
   type Step,
@@ -16,9 +17,13 @@ import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
-import { useBackend, useMasterSteps } from '@app/data';
+import { useAllSteps, useBackend, useMasterSteps } from '@app/data';
+import {
+  CrossingSheet,
+  type FieldWording,
+} from '@app/features/settings/components/CrossingSheet';
 import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
-import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
+import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
 
 import { ColumnList } from './ColumnList';
 import { LayoutPreview } from './LayoutPreview';
@@ -38,6 +43,22 @@ function startingFields(steps: readonly Step[]): TemplateFields {
   };
 }
 
+function wordingOf(steps: readonly Step[]): FieldWording<TemplateFields> {
+  return {
+    name: { label: 'Template name' },
+    header: { label: 'Header text' },
+    columns: {
+      label: 'Columns',
+      show: ids =>
+        reportColumns(ids, steps)
+          .map(({ label }) => `• ${label}`)
+          .join('\n'),
+    },
+    photosPerRow: { label: 'Photos per row' },
+    runOnSubmit: { label: 'Run on Submit', show: on => (on ? 'On' : 'Off') },
+  };
+}
+
 /** Edits a template or, given none, adds one. */
 export function TemplateForm({
   template,
@@ -46,14 +67,14 @@ export function TemplateForm({
 }): ReactElement {
   const backend = useBackend();
   const steps = useMasterSteps();
+  const allSteps = useAllSteps();
   const [id] = useState(() => template?.id ?? newId());
-  const form = useSettingsForm({
+  const { form, question } = useRecordForm({
     schema: templateFieldsSchema,
     defaultValues: template ?? startingFields(steps),
-    send: (values, changed) =>
-      template
-        ? backend.call('updateTemplate', { id, ...changed })
-        : backend.call('createTemplate', { id, ...values }),
+    record: template,
+    update: edit => backend.call('updateTemplate', { id, ...edit }),
+    create: values => backend.call('createTemplate', { id, ...values }),
     notice: 'Template saved',
   });
   const { control } = form;
@@ -115,6 +136,11 @@ export function TemplateForm({
               onChange={onSubmit.onChange}
             />
           </Group>
+          <CrossingSheet
+            question={question}
+            wording={wordingOf(allSteps)}
+            onSave={editor.save}
+          />
         </>
       )}
     </PreviewEditor>

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Text } from '@app/components/Text';
+import { makeStyles, radius, space } from '@app/theme';
+
+interface BothValuesProps {
+  label: string;
+  /** The colleague, if known. */
+  byName: string | null;
+  theirs: string;
+  mine: string;
+}
+
+/** A colleague's value beside one's own. */
+export function BothValues({
+  label,
+  byName,
+  theirs,
+  mine,
+}: BothValuesProps): ReactElement {
+  const styles = useStyles();
+  const sides = [
+    [byName ? `Theirs (${byName})` : 'Theirs', theirs],
+    ['Mine', mine],
+  ];
+  return (
+    <View style={styles.field}>
+      <Text variant="callout" strong>
+        {label}
+      </Text>
+      <View style={styles.sides}>
+        {sides.map(([whose, value]) => (
+          <View key={whose} style={styles.side}>
+            <Text variant="caption" color="muted">
+              {whose}
+            </Text>
+            <Text selectable>{value}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  field: { gap: space.xs },
+  sides: { flexDirection: 'row', gap: space.sm },
+  side: {
+    flex: 1,
+    padding: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,98 @@
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues, PathValue } from 'react-hook-form';
+
+import {
+  changedSettings,
+  type Conflict,
+  ProblemError,
+  type SettingValues,
+  type Sides,
+  sidesOf,
+} from '@stowshot/data';
+
+import type { ServerForm, ServerFormOptions } from '@app/hooks/useServerForm';
+
+import { useSettingsForm } from './useSettingsForm';
+
+/** What a refused Save asks: whose value each of these fields is to have. */
+export interface CrossingQuestion {
+  crossed: (Conflict & Sides)[];
+  /** Puts that side's values into the form, ready to be saved again. */
+  choose: (side: keyof Sides) => void;
+  dismiss: () => void;
+}
+
+interface RecordFormOptions<Values, Parsed, Stored> extends Omit<
+  ServerFormOptions<Values, Parsed>,
+  'send'
+> {
+  /** Undefined for a new one. */
+  record: Stored | undefined;
+  create: (values: Parsed) => Promise<unknown>;
+  update: (
+    edit: Partial<Parsed> & { was: Partial<Stored> },
+  ) => Promise<unknown>;
+  notice: string;
+}
+
+/** The form of a record that a colleague may be editing too. Its Save replaces nothing of theirs unseen. */
+export function useRecordForm<
+  Values extends FieldValues,
+  Parsed extends FieldValues,
+  Stored extends SettingValues,
+>({
+  record,
+  create,
+  update,
+  ...options
+}: RecordFormOptions<Values, Parsed, Stored>): {
+  form: ServerForm<Values, Parsed>;
+  question: CrossingQuestion;
+} {
+  // `record` follows the server, but the form goes on showing what it was opened with.
+  const seen = useRef(record);
+  const [crossed, setCrossed] = useState<CrossingQuestion['crossed']>([]);
+
+  async function send(values: Parsed): Promise<unknown> {
+    // A new record can exist already, if the reply to its first Save was lost.
+    seen.current ??= record;
+    const before = seen.current;
+    if (!before) return create(values);
+    const fields = changedSettings(before, values);
+    const changedIn = <Source extends SettingValues>(
+      source: Source,
+    ): Partial<Source> =>
+      Object.fromEntries(
+        fields.map(field => [field, source[field]]),
+      ) as Partial<Source>;
+    try {
+      return await update({ ...changedIn(values), was: changedIn(before) });
+    } catch (error) {
+      if (!(error instanceof ProblemError && error.problem.conflicts))
+        throw error;
+      const { code, detail, conflicts } = error.problem;
+      setCrossed(
+        conflicts.map(each => ({ ...each, ...sidesOf(each, before, values) })),
+      );
+      // Without its `fields`, which would be marked as wrongly filled in.
+      throw new ProblemError(code, { detail });
+    }
+  }
+  const form = useSettingsForm({ ...options, send });
+
+  function choose(side: keyof Sides): void {
+    for (const { field, theirs, [side]: chosen } of crossed) {
+      seen.current &&= { ...seen.current, [field]: theirs };
+      const name = field as FieldPath<Values>;
+      // A form holds a typed number as text.
+      const isTyped = typeof form.getValues(name) === 'string';
+      const value = (isTyped ? String(chosen) : chosen) as PathValue<
+        Values,
+        typeof name
+      >;
+      form.setValue(name, value, { shouldDirty: true });
+    }
+    setCrossed([]);
+  }
+  return { form, question: { crossed, choose, dismiss: () => setCrossed([]) } };
+}
