@@ -17,7 +17,7 @@ export function openEnum<const Known extends string>(
 
 /** For an enum in a reply whose later values can all pass as one that this version knows. */
 export function orElse<Known extends string>(
-  schema: z.ZodType<Known, Known> & { options: Known[] },
+  schema: NoInfer<z.ZodType<Known, Known>> & { options: Known[] },
   fallback: NoInfer<Known>,
 ): z.ZodType<Known, Known> {
   return schema.catch(fallback).meta({ type: 'string', enum: schema.options });

@@ -67,7 +67,10 @@ test.each(Object.keys(cases) as EndpointName[])(
     const { reply }: Endpoint = endpoints[name];
     const [least, makeInput = () => ({})] = cases[name];
     async function expectSuccess(headers = {}) {
-      const response = await send(server, name, await makeInput(), headers);
+      const response = await send(server, name, await makeInput(), {
+        ...headers,
+        prefer: 'return=representation',
+      });
       const text = await response.text();
       expect(response.ok, text).toBe(true);
       if (reply)
