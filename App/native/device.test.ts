@@ -231,7 +231,7 @@ describe('recognition', () => {
         return { blocks: [block(90, '22G1'), block(20, 'CSQU', '305438 3')] };
       });
 
-      const lines = await recognition.readText(await pictureOf(photo));
+      const { lines } = await recognition.readText(await pictureOf(photo));
 
       expect(seen).toEqual(await quartersOf(sharp(photo).autoOrient()));
       expect(lines).toEqual(['CSQU', '305438 3', '22G1']);

@@ -6,7 +6,7 @@ export function createFakeRecognition(
   codes = ['PAL00412877PO-20931'],
 ): Recognition {
   return {
-    readText: () => Promise.resolve(lines),
+    readText: () => Promise.resolve({ lines }),
     readCodes: () => Promise.resolve(codes),
   };
 }

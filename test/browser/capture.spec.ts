@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+import type { Locator } from '@playwright/test';
+
 import { plainPicture } from '../support/organisation';
 import {
   expect,
@@ -18,6 +20,17 @@ const jpeg = (width: number, height: number) =>
   plainPicture(width, height).jpeg().toBuffer();
 const sha256 = (bytes: Buffer) =>
   createHash('sha256').update(bytes).digest('hex');
+
+/** Taps a control's right end, and again whatever is drawn there next. From within the page, to be quick on a busy machine. */
+async function doubleTap(control: Locator) {
+  await control.click({ trial: true });
+  await control.evaluate(async (element: HTMLElement) => {
+    const { right, bottom } = element.getBoundingClientRect();
+    element.click();
+    await new Promise(requestAnimationFrame);
+    (document.elementFromPoint(right - 30, bottom - 25) as HTMLElement).click();
+  });
+}
 
 test('Acceptance check 12: Camera permission', async ({
   page,
@@ -81,7 +94,7 @@ test('an operator shoots several photos, retakes one and goes on to the next ste
 
   await page.getByRole('switch', { name: 'Retake' }).click();
   await takeAnotherPhoto(page);
-  await button(page, 'Next step').click();
+  await doubleTap(button(page, 'Next step'));
   await expect(page).toHaveURL(captureAddress(shipment, org.stepId('Seal')));
   await expect(page.getByRole('heading', { level: 1 })).toContainText('Seal');
   await takeAnotherPhoto(page);
@@ -93,6 +106,17 @@ test('an operator shoots several photos, retakes one and goes on to the next ste
     },
     { stepId: org.stepId('Seal') },
   ]);
+
+  await test.step('a second tap presses neither the Save nor the Next step that takes the place of the first', async () => {
+    await page.route('**/ai-ocr', route => route.abort(), { times: 1 });
+    await doubleTap(button(page, 'AI fill'));
+    await field(page, 'Seal number').fill('SL1234');
+    await doubleTap(button(page, 'Save'));
+    await expect(button(page, 'Done')).toBeVisible();
+    await expect(page).toHaveURL(
+      captureAddress(shipment, org.stepId('Paperwork')),
+    );
+  });
 
   await page.reload();
   await expect(severalPhotos).toBeChecked();

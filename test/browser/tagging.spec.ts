@@ -9,7 +9,7 @@ import {
   test,
   testOnNewDevice,
 } from './fixtures';
-import { button, field, words } from './support/locators';
+import { button, field, row, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
 test('Acceptance check 3: Duplicate seal', async ({ page, org }) => {
@@ -256,3 +256,75 @@ testOnNewDevice(
     await expect(words(page, 'Seal number: SL7777')).toBeVisible();
   },
 );
+
+test('a number that went to another step with its photo is shown there, and can be tagged again', async ({
+  page,
+  org,
+}) => {
+  const { id, doors } = await org.completeDraft();
+  await org.operator.call('movePhoto', {
+    id: doors.id,
+    shipmentId: id,
+    stepId: org.stepId('Loading'),
+  });
+  const second = await org.upload({ id }, { step: 'Container doors' });
+  const card = (name: string) => page.getByRole('group', { name, exact: true });
+  await signIn(page, org.operator, `/shipments/${id}`);
+
+  await expect(card('Loading')).toContainText(
+    /From another step.*CSQU.?305438.?3/,
+  );
+  await button(page, 'Submit').click();
+  await expect(
+    page.getByText(
+      'Container number is on a photo in Loading, but counts only in Container doors',
+    ),
+  ).toBeVisible();
+  await expect(
+    row(card('Container doors'), 'Container number is on a photo in Loading'),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Add Container number').click();
+  await field(page, 'Container number').fill('CSQU3054383');
+  await expect(words(page, 'Already tagged in this shipment')).toBeVisible();
+  await row(page, 'This number is on a photo in Loading').click();
+  await expect(page).toHaveURL(taggingAddress(doors));
+  await field(page, 'Container number').clear();
+  await button(page, 'Save').click();
+
+  await expect(page).toHaveURL(taggingAddress(second));
+  await expect(field(page, 'Container number')).toHaveValue('CSQU3054383');
+  await button(page, 'Save').click();
+  await button(page, 'Submit').click();
+  await button(page, 'Submit anyway').click();
+  await expect(words(page, 'Shipment submitted')).toBeVisible();
+});
+
+test("an ended sign-in keeps the shipment editor's text, and a colleague's change to another field", async ({
+  page,
+  org,
+}) => {
+  const { id } = await org.draft();
+  await signIn(page, org.operator, `/shipments/${id}/edit`);
+  await field(page, 'Seal number').fill('SL4321');
+
+  const password = 'another long password';
+  await org.operator.call('changePassword', {
+    currentPassword: org.operator.password,
+    password,
+  });
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await org.admin.call('updateShipment', { id, reference: 'Renamed' });
+  await signIn(page, { ...org.operator, password });
+
+  await expect(field(page, 'Seal number')).toHaveValue('SL4321');
+  await expect(page).toHaveURL(`/shipments/${id}/edit`);
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL(`/shipments/${id}`);
+  await expect
+    .poll(() => org.admin.call('listShipments', {}))
+    .toMatchObject({ items: [{ reference: 'Renamed', sealNo: 'SL4321' }] });
+});

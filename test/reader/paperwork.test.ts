@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   drawPaperwork,
@@ -44,6 +44,21 @@ test('"Read text" gives the lines as printed and in order, also from a photo on 
     text('12.5 kg', [400, 200], { size: 60 }),
     text('Weight', [100, 200], { size: 60 }),
   );
-  const lines = await reader.readText(await pixelsOf(note, { degrees: 90 }));
+  const onTimeUp = vi.fn();
+  const lines = await reader.readText(await pixelsOf(note, { degrees: 90 }), {
+    onTimeUp,
+  });
   expect(lines).toEqual(['Weight 12.5 kg', 'Keep dry']);
+  expect(onTimeUp).not.toHaveBeenCalled();
+});
+
+test('"Read text" tells when its time is up', async () => {
+  const sheet = await pixelsOf(
+    scene([0, 0, 90, 60], rect([0, 0, 90, 60], 'white')),
+  );
+  const onTimeUp = vi.fn();
+  expect(await reader.readText(sheet, { timeLimitMs: 0, onTimeUp })).toEqual(
+    [],
+  );
+  expect(onTimeUp).toHaveBeenCalledOnce();
 });

@@ -19,6 +19,7 @@ export type ListedPhoto = Pick<
   | 'takenBy'
   | 'takenAt'
   | 'imported'
+  | 'addedAfterSubmission'
   | 'damage'
   | 'tags'
 > &
@@ -40,6 +41,7 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     takenBy: oneCopyOf(photo.takenBy),
     takenAt: photo.takenAt,
     imported: photo.imported,
+    addedAfterSubmission: photo.addedAfterSubmission,
     damage: photo.damage,
     tags: photo.tags.filter(
       tag => !tag.valid || isFailedCheck('check', tag.value),

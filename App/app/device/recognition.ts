@@ -1,11 +1,17 @@
 import type { Picture } from './pictures';
 
+export interface RecognisedText {
+  /** In reading order. */
+  lines: string[];
+  /** The reader stopped at its time limit, so the picture may hold more. */
+  cutShort?: boolean;
+}
+
 /** Reads a picture on the device itself, so that it works without a connection. */
 export interface Recognition {
   /** Downloads what reading needs, so that its first use can be offline. Absent on a phone, where the app holds it all. */
   prepare?(): Promise<void>;
-  /** Lines of text, in reading order. */
-  readText(picture: Picture): Promise<string[]>;
+  readText(picture: Picture): Promise<RecognisedText>;
   /** The content of each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
   readCodes(picture: Picture): Promise<string[]>;
 }

@@ -13,6 +13,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
 
+import { DraftsContext } from '@app/components/Editor';
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useUser } from '@app/data';
@@ -30,6 +31,7 @@ import {
 import { Shell } from './Shell';
 import { isTabName, TABS } from './tabs';
 import { TabsScreen } from './TabsScreen';
+import { useInterruptedWork } from './useInterruptedWork';
 
 const Stack = createNativeStackNavigator();
 
@@ -94,6 +96,7 @@ async function preloadScreens(member: Standing): Promise<void> {
 export function Navigation(): ReactElement {
   const device = useDevice();
   const container = useNavigationContainerRef();
+  const work = useInterruptedWork(container);
   const user = useUser();
   const isMember = !!user?.orgId;
   const { dark, colors } = useTheme();
@@ -127,7 +130,10 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={container}
       onReady={moveFocus}
-      onStateChange={moveFocus}
+      onStateChange={() => {
+        work.onStateChange();
+        moveFocus();
+      }}
       theme={theme}
       linking={linking}
       documentTitle={{
@@ -144,7 +150,9 @@ export function Navigation(): ReactElement {
           fullScreenGestureEnabled: false,
         }}
         layout={({ state, children }) => (
-          <Shell state={state}>{children}</Shell>
+          <DraftsContext value={work.drafts}>
+            <Shell state={state}>{children}</Shell>
+          </DraftsContext>
         )}
       >
         {/* Signing in, joining or signing out closes every open screen. */}

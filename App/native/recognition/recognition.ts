@@ -14,11 +14,12 @@ export const recognition: Recognition = {
     const copy = await uprightCopy(path);
     try {
       const { blocks } = await PhotoRecognizer({ uri: copy ?? path });
-      return blocks
+      const lines = blocks
         .sort(
           (a, b) => a.blockFrame.boundingCenterY - b.blockFrame.boundingCenterY,
         )
         .flatMap(block => block.lines.map(line => line.lineText));
+      return { lines };
     } finally {
       if (copy) discard(copy);
     }

@@ -2,7 +2,7 @@ import type { Picture, Recognition } from '@app/device';
 
 import { blobOf } from '../pictures';
 import { downloadFiles } from './files';
-import { codesIn, linesIn, startReaders } from './readers';
+import { codesIn, startReaders, textIn } from './readers';
 
 /** Upright, whatever the EXIF orientation. */
 function decode(picture: Picture): Promise<ImageBitmap> {
@@ -14,6 +14,6 @@ export const recognition: Recognition = {
     startReaders();
     await downloadFiles();
   },
-  readText: async picture => linesIn(await decode(picture)),
+  readText: async picture => textIn(await decode(picture)),
   readCodes: async picture => codesIn(await decode(picture)),
 };

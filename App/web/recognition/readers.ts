@@ -1,5 +1,7 @@
 import { transfer } from 'comlink';
 
+import type { RecognisedText } from '@app/device';
+
 import { RemoteWorker } from '../RemoteWorker';
 import type { CodeReader } from './codes.worker';
 import { loadFile } from './files';
@@ -40,6 +42,6 @@ export function codesIn(image: ImageBitmap): Promise<string[]> {
 }
 
 /** The image is spent afterwards. */
-export function linesIn(image: ImageBitmap): Promise<string[]> {
+export function textIn(image: ImageBitmap): Promise<RecognisedText> {
   return textReader.call(reader => reader.read(transfer(image, [image])));
 }

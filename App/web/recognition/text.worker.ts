@@ -7,6 +7,8 @@ import {
   type PhotoReader,
 } from '@stowshot/photo-reader';
 
+import type { RecognisedText } from '@app/device';
+
 import { pixelsOf } from './pixels';
 
 type TextFiles = Record<
@@ -37,10 +39,15 @@ const reader = {
     });
   },
 
-  read(image: ImageBitmap): Promise<string[]> {
+  async read(image: ImageBitmap): Promise<RecognisedText> {
     const pixels = pixelsOf(image, LONGEST_SIDE);
     image.close();
-    return photoReader.readText(pixels, { timeLimitMs: TIME_LIMIT_MS });
+    let cutShort = false;
+    const lines = await photoReader.readText(pixels, {
+      timeLimitMs: TIME_LIMIT_MS,
+      onTimeUp: () => (cutShort = true),
+    });
+    return { lines, cutShort };
   },
 };
 export type TextReader = typeof reader;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { afterNextPiece, fillOutcome } from './fill';
+import { fillOutcome, joinPieces } from './fill';
 
 test.each([
   ['', 'CSQU3054383', 'fill'],
@@ -18,12 +18,15 @@ test.each([
   ['container', 'CSQU', '305438', 'CSQU305438'],
   ['container', 'CSQU305438', '3', 'CSQU3054383'],
   ['container', 'CSQU ', '305438-3', 'CSQU 305438-3'],
-  ['container', 'CSQU305438', '22', '22'],
-  ['container', 'CSQU3054383', 'MSKU', 'MSKU'],
-  ['seal', 'ML', '1234', '1234'],
+  ['container', 'CSQU305438', '22', null],
+  ['container', 'CSQU', 'TARE', null],
+  ['container', 'CSQU', '22G1', null],
+  ['container', '305438', 'CSQU', null],
+  ['container', 'CSQU3054383', 'MSKU', null],
+  ['seal', 'ML', '1234', null],
 ] as const)(
-  'a %s field with %j, given %j, holds %j',
+  'in a %s field, %j and %j join as %j',
   (kind, earlier, piece, value) => {
-    expect(afterNextPiece(kind, earlier, piece)).toBe(value);
+    expect(joinPieces(kind, earlier, piece)).toBe(value);
   },
 );

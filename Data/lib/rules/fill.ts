@@ -1,5 +1,4 @@
 import type { TagKind } from '../model/step';
-import { normaliseNumber, NUMBER_LENGTHS } from '../numbers';
 import { normaliseTagValue } from './tag-values';
 
 export const NOT_FOUND_IN_PHOTO = 'Not found in photo';
@@ -18,18 +17,20 @@ export function fillOutcome(
   return held === normaliseTagValue(kind, read) ? 'same' : 'askToReplace';
 }
 
+const START_OF_CONTAINER_NUMBER = /^([A-Z]{1,3}|[A-Z]{4}\d{0,7})$/;
+
 /**
- * A field's value when one piece of read text follows another into it. A container number is often
- * painted, and so read, in two or three pieces, which join while they fit. Anything else is replaced.
+ * A container number is often painted, and so read, in two or three pieces. Gives a field's value with the next piece
+ * added, or null if the two cannot belong to one number.
  */
-export function afterNextPiece(
+export function joinPieces(
   kind: TagKind,
   earlier: string,
   piece: string,
-): string {
+): string | null {
   const joined = earlier + piece;
   const fits =
     kind === 'container' &&
-    normaliseNumber(kind, joined).length <= NUMBER_LENGTHS.container.most;
-  return fits ? joined : piece;
+    START_OF_CONTAINER_NUMBER.test(normaliseTagValue(kind, joined));
+  return fits ? joined : null;
 }

@@ -1,3 +1,4 @@
+import type { Photo } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
@@ -12,6 +13,22 @@ export function missingItems(step: Step, { coverage }: Progress): TagItem[] {
   return step.items.filter(
     item => item.required && !coverage[step.id]?.includes(item.id),
   );
+}
+
+/** Those missing items whose value went to another step with its photo, where it does not count. */
+export function strayedItems<Holder extends Pick<Photo, 'stepId' | 'tags'>>(
+  step: Step,
+  progress: Progress,
+  photos: readonly Holder[],
+): { item: TagItem; photo: Holder }[] {
+  return missingItems(step, progress).flatMap(item => {
+    const photo = photos.find(
+      ({ stepId, tags }) =>
+        stepId !== step.id &&
+        tags.some(tag => tag.tagItemId === item.id && tag.valid),
+    );
+    return photo ? { item, photo } : [];
+  });
 }
 
 /** How many more photos the step needs to reach its least number. */

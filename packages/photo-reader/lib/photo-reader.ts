@@ -23,12 +23,17 @@ interface Setup {
   threads?: number;
 }
 
-interface TextOptions {
+interface TimeLimit {
   /** When time is up the reader answers with what it has, or rejects if that is nothing. */
   timeLimitMs?: number;
 }
 
-interface NumberOptions extends TextOptions {
+interface TextOptions extends TimeLimit {
+  /** Tells that the answer is cut short. With this, an empty answer is given too. */
+  onTimeUp?: () => void;
+}
+
+interface NumberOptions extends TimeLimit {
   /** The numbers wanted; all three if left out. */
   kinds?: readonly NumberKind[];
 }
@@ -52,7 +57,7 @@ export async function createPhotoReader({
   return {
     readNumbers: async (pixels, { kinds = NUMBER_KINDS, timeLimitMs } = {}) =>
       readNumbers(new Scanner(models, pixels, timeLimitMs), kinds),
-    readText: async (pixels, { timeLimitMs } = {}) =>
-      readText(new Scanner(models, pixels, timeLimitMs)),
+    readText: async (pixels, { timeLimitMs, onTimeUp } = {}) =>
+      readText(new Scanner(models, pixels, timeLimitMs), onTimeUp),
   };
 }

@@ -31,10 +31,13 @@ async function readRow(scanner: Scanner, row: Box[]): Promise<string> {
   return pieces.join(' ');
 }
 
-export async function readText(scanner: Scanner): Promise<string[]> {
-  const { view, boxes } = await findText(scanner);
+export async function readText(
+  scanner: Scanner,
+  onTimeUp?: () => void,
+): Promise<string[]> {
   const lines: string[] = [];
   try {
+    const { view, boxes } = await findText(scanner);
     for (const row of rowsOf(
       view,
       boxes.filter(box => !isTall(box)),
@@ -44,7 +47,9 @@ export async function readText(scanner: Scanner): Promise<string[]> {
       if (/[\p{L}\p{N}]/u.test(line)) lines.push(line);
     }
   } catch (error) {
-    if (!(error instanceof OutOfTimeError) || lines.length === 0) throw error;
+    if (!(error instanceof OutOfTimeError)) throw error;
+    if (onTimeUp) onTimeUp();
+    else if (lines.length === 0) throw error;
   }
   return lines;
 }

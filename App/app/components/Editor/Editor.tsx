@@ -4,10 +4,12 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Frame, type FrameProps } from '@app/components/Frame';
+import { TapGuard } from '@app/components/TapGuard';
 import { problemOf } from '@app/utils/problemOf';
 
 import { EditorBar } from './EditorBar';
@@ -90,7 +92,11 @@ export function Editor({
         saveAtBottom ? (
           <>
             {footer}
-            {saveButton}
+            <View>
+              {saveButton}
+              {/* Save appears where the camera had its buttons. A tap that follows an edit is meant. */}
+              <TapGuard key={String(dirty)} fromStart={!dirty} />
+            </View>
           </>
         ) : (
           footer

@@ -7,6 +7,7 @@ import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   type NumberKind,
+  type RejectedTag,
   reviewTags,
   type ShipmentNumbers,
   type TagItem,
@@ -30,6 +31,8 @@ export interface DraftReview {
   /** To be said once it is saved: what became of the shipment's numbers. Empty if they stay. */
   notice: string;
   remarksOn: (item: Pick<TagItem, 'id' | 'kind'>) => TagRemarks;
+  /** The other photo that makes a field's value a duplicate. */
+  holderOf: (tagItemId: string) => LocalPhoto | undefined;
 }
 
 function otherTags({ photo, photos }: PhotoInShipment): LocalPhoto['tags'] {
@@ -80,8 +83,7 @@ export function deletionWarning(
 /** What saving would do, by the rules that the server will apply. */
 export function reviewDraft(
   place: PhotoInShipment,
-  fields: readonly TagItem[],
-  { values, changes }: TagDraft,
+  { fields, values, changes }: TagDraft,
   items: ReadonlyMap<string, TagItem>,
 ): DraftReview {
   const { photo, shipment, photos } = place;
@@ -106,6 +108,16 @@ export function reviewDraft(
   return {
     canSave: rejected.length === 0,
     notice: noticeOf(shipment, next, filling),
+    holderOf(id) {
+      const isDuplicate = (tag: RejectedTag): boolean =>
+        tag.tagItemId === id && tag.code === 'duplicate_tag';
+      if (!rejected.some(isDuplicate)) return undefined;
+      return photos.find(other =>
+        reviewTags(photo, changes, fields, other.tags).rejected.some(
+          isDuplicate,
+        ),
+      );
+    },
     remarksOn: ({ id, kind }) => ({
       refusal: rejected.find(({ tagItemId }) => tagItemId === id)?.reason,
       warning:

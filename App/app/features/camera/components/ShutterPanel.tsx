@@ -2,15 +2,21 @@ import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Action } from '@app/components/Button';
+import { TapGuard } from '@app/components/TapGuard';
 import { ToolButton } from '@app/components/ToolButton';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, opacity, radius, size, space } from '@app/theme';
+
+export interface Onward extends Required<Action> {
+  /** The step that it leads away from. */
+  stepId: string;
+}
 
 export interface ShutterExtras {
   /** A setting, shown before the buttons. */
   option?: ReactNode;
   /** Across the shutter from Gallery. */
-  onward?: Required<Action>;
+  onward?: Onward;
 }
 
 interface ShutterPanelProps extends ShutterExtras {
@@ -48,11 +54,19 @@ export function ShutterPanel({
         >
           <View style={styles.disc} />
         </Touchable>
-        {onward ? (
-          <ToolButton {...onward} style={styles.side} />
-        ) : (
-          <View style={styles.side} />
-        )}
+        <View style={styles.side}>
+          {onward && (
+            <>
+              <ToolButton
+                label={onward.label}
+                icon={onward.icon}
+                onPress={onward.onPress}
+                style={styles.onward}
+              />
+              <TapGuard offer={onward.stepId} />
+            </>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -79,6 +93,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: size.thumbnail,
     minHeight: size.primary + space.sm,
   },
+  onward: { flexGrow: 1 },
   shutter: {
     width: size.shutter,
     height: size.shutter,

@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { useThrottledCallback } from 'use-debounce';
 
 import { holdsUpSubmit, isNumberKind, missingItems } from '@stowshot/data';
 
 import type { Action } from '@app/components/Button';
+import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
 import { type OpenShipment, useOnline } from '@app/data';
+import type { Onward } from '@app/features/camera/components/ShutterPanel';
 import type { ScreenProps } from '@app/navigation/routes';
 
 /**
@@ -14,7 +17,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 export function useOnward(
   { navigation, route }: ScreenProps<'Capture'>,
   { shipment, steps, photos }: OpenShipment,
-): Required<Action> {
+): Onward {
   const { shipmentId, stepId } = route.params;
   const online = useOnline();
   const focused = useIsFocused();
@@ -39,23 +42,32 @@ export function useOnward(
     if (focused) onReturn();
   }, [focused]);
 
-  if (!photoId || asked || missing.length === 0) {
-    return nextStep
-      ? { label: 'Next step', icon: 'arrow-right', onPress: moveOn }
-      : { label: 'Done', icon: 'check', onPress: moveOn };
+  function nextAction(): Required<Action> {
+    if (!photoId || asked || missing.length === 0) {
+      return nextStep
+        ? { label: 'Next step', icon: 'arrow-right', onPress: moveOn }
+        : { label: 'Done', icon: 'check', onPress: moveOn };
+    }
+
+    const readable = online && missing.some(({ kind }) => isNumberKind(kind));
+    return {
+      label: readable ? 'AI fill' : 'Add tags',
+      icon: readable ? 'creation' : 'tag-outline',
+      onPress() {
+        setAskedAbout(photoId);
+        navigation.navigate('PhotoTagging', {
+          shipmentId,
+          photoId,
+          ...(readable && { aiFill: 'true' }),
+        });
+      },
+    };
   }
 
-  const readable = online && missing.some(({ kind }) => isNumberKind(kind));
-  return {
-    label: readable ? 'AI fill' : 'Add tags',
-    icon: readable ? 'creation' : 'tag-outline',
-    onPress() {
-      setAskedAbout(photoId);
-      navigation.navigate('PhotoTagging', {
-        shipmentId,
-        photoId,
-        ...(readable && { aiFill: 'true' }),
-      });
-    },
-  };
+  const action = nextAction();
+  // A busy phone may deliver both halves of a double tap before the button's guard is drawn.
+  const onPress = useThrottledCallback(action.onPress, DOUBLE_TAP_MS, {
+    trailing: false,
+  });
+  return { ...action, stepId, onPress };
 }

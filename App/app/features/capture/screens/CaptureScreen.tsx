@@ -11,6 +11,7 @@ import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
+import { LateWarning } from '../components/LateWarning';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
 import { ShotCounter } from '../components/ShotCounter';
 import { StepBrief } from '../components/StepBrief';
@@ -86,7 +87,12 @@ export function CaptureScreen({
       onward={several ? onward : undefined}
       onPictures={take}
       onClose={leave}
-      brief={<StepBrief step={step} photoCount={stepPhotos.length} />}
+      brief={
+        <>
+          <LateWarning shipment={shipment} />
+          <StepBrief step={step} photoCount={stepPhotos.length} />
+        </>
+      }
       tally={
         lastPhoto &&
         (several || justTaken) && (

@@ -32,6 +32,8 @@ interface MovePhotoSheetProps {
   photos: readonly (Place & { id: string })[];
   /** For a photo that cannot stay in its shipment. */
   shipmentsOnly?: boolean;
+  /** Runs once a place is chosen. If it rejects, nothing is moved. */
+  beforeMove?: () => Promise<void>;
   onClose: () => void;
 }
 
@@ -39,6 +41,7 @@ interface MovePhotoSheetProps {
 export function MovePhotoSheet({
   photos,
   shipmentsOnly,
+  beforeMove,
   onClose,
 }: MovePhotoSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
@@ -58,6 +61,7 @@ export function MovePhotoSheet({
   const drafts = list.items.filter(({ id }) => id !== photos[0]?.shipmentId);
 
   async function moveAll(change: Partial<Place>): Promise<void> {
+    await beforeMove?.();
     // With the other draft's photos at hand, a number that it holds already is noticed at once.
     if (online && change.shipmentId)
       await dispatch(pullShipment(change.shipmentId)).catch(problemOf);

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 
@@ -12,7 +12,12 @@ import {
   type ShipmentFields,
 } from '@stowshot/data';
 
-import { Editor, type EditorControls } from '@app/components/Editor';
+import {
+  Editor,
+  type EditorControls,
+  useDraftForm,
+  useDraftState,
+} from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { FillNote } from '@app/features/reading/components/FillNote';
@@ -52,13 +57,14 @@ export function ShipmentForm({
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
-  const [seen] = useState(initial);
+  const [seen] = useDraftState(`seen ${shipmentId}`, initial);
   const form = useServerForm({
     schema,
     mode: 'onChange',
     defaultValues: seen,
     send: (fields, changed) => onSave(fields, changed, seen),
   });
+  useDraftForm(`fields ${shipmentId}`, form);
   const { control, formState } = form;
   const { isDirty, isSubmitted, touchedFields, errors } = formState;
   const typed = useWatch({ control });

@@ -1,6 +1,6 @@
-import { useState } from 'react';
-
 import type { Problem } from '@stowshot/data';
+
+import { useDraftState } from '@app/components/Editor';
 
 /**
  * Passes a refusal on only until there has once been none (null; undefined is "not known yet"). So a form stays open
@@ -9,7 +9,7 @@ import type { Problem } from '@stowshot/data';
 export function useRefusalOnEntry(
   refusal: Problem | null | undefined,
 ): Problem | null | undefined {
-  const [entered, setEntered] = useState(false);
+  const [entered, setEntered] = useDraftState('entered', false);
   if (refusal === null && !entered) setEntered(true);
   return entered ? null : refusal;
 }

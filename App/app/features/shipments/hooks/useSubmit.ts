@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
+import { strayedItems } from '@stowshot/data';
+
 import { useConfirm } from '@app/components/Confirm';
 import { notify } from '@app/components/Notice';
 import {
@@ -45,6 +47,15 @@ export function useSubmit(
     if (asked.current && shipment.submittedAt) notify('Shipment submitted');
   }, [shipment.submittedAt]);
 
+  function whereTagsAre(): string[] {
+    return steps.flatMap(step =>
+      strayedItems(step, shipment, photos).map(({ item, photo }) => {
+        const there = steps.find(({ id }) => id === photo.stepId);
+        return `${item.label} is on a photo in ${there?.name ?? 'another step'}, but counts only in ${step.name}`;
+      }),
+    );
+  }
+
   async function submit(): Promise<void> {
     setRefusal(null);
     const question = submitQuestion(shipment, steps, photos);
@@ -66,7 +77,7 @@ export function useSubmit(
         );
     } catch (error) {
       device.vibrate('error');
-      setRefusal(problemOf(error).detail);
+      setRefusal([problemOf(error).detail, ...whereTagsAre()].join('. '));
       onRefused();
     }
   }

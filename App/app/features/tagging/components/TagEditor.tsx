@@ -4,9 +4,9 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import type { Step } from '@stowshot/data';
 
+import { Banner } from '@app/components/Banner';
 import { Editor, type EditorControls } from '@app/components/Editor';
 import { Scroller } from '@app/components/Scroller';
-import { useAllSteps } from '@app/data';
 import { DamageField } from '@app/features/photos/components/DamageField';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
@@ -14,7 +14,7 @@ import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarn
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { size, space } from '@app/theme';
 
-import { formItems, takesInput, takesText } from '../formItems';
+import { takesText } from '../formItems';
 import { TRAY } from '../hooks/useChipTray';
 import { useSaveOrDelete } from '../hooks/useSaveOrDelete';
 import { useTagging } from '../hooks/useTagging';
@@ -27,6 +27,7 @@ import type { FormItem } from './TagField';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
 import { UndecidedCode } from './UndecidedCode';
+import { WayOn } from './WayOn';
 
 /** Of an upright window. It leaves the first field and its crop in view. */
 const PHOTO_SHARE = 0.38;
@@ -34,11 +35,19 @@ const PHOTO_SHARE = 0.38;
 const FORM_ROOM = 580;
 const DAMAGE = 'damage';
 
+interface TagEditorProps extends PhotoInShipment {
+  step: Step;
+  readAtOnce: boolean;
+  /** The photo has gone since the form opened. What was typed stays in view. */
+  missing: boolean;
+}
+
 export function TagEditor({
   step,
   readAtOnce,
+  missing,
   ...place
-}: PhotoInShipment & { step: Step; readAtOnce: boolean }): ReactElement {
+}: TagEditorProps): ReactElement {
   const { photo, shipment } = place;
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
@@ -46,23 +55,28 @@ export function TagEditor({
   // Held here, because turning the device moves the photo's pane, and must not close the camera.
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const stop = (): void => setDoing(null);
-  const items = formItems(photo, step, useAllSteps());
-  const fields = items.filter(takesInput);
-  const tagging = useTagging(place, fields, readAtOnce);
+  // The person's own retake removes the old photo a moment before the form follows the new one.
+  const gone = missing && doing !== 'retake';
+  const tagging = useTagging(place, step, readAtOnce);
   const { draft, review, fills, tray, tools, spotlight } = tagging;
+  const { items, fields } = draft;
   const damage = useDamageDraft(photo.damage);
-  const { save, askToDelete } = useSaveOrDelete(place, tagging, damage, editor);
+  const { save, saveBeforeMove, askToDelete } = useSaveOrDelete(
+    place,
+    tagging,
+    damage,
+    editor,
+  );
   const photoHeight = Math.max(height * PHOTO_SHARE, height - FORM_ROOM);
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide = useIsSideways() || width >= 2 * size.sheet;
 
   function followRetake(photoId: string): void {
-    fills.clear();
     tray.close();
     navigation.dispatch(CommonActions.setParams({ photoId }));
   }
 
-  const photoPane = (
+  const photoPane = !gone && (
     <PhotoPane
       photo={photo}
       shipment={shipment}
@@ -72,12 +86,15 @@ export function TagEditor({
       height={sideBySide ? undefined : photoHeight}
     />
   );
-  const toolBar = fields.length > 0 && <ToolBar {...tools} />;
+  const toolBar = !gone && fields.length > 0 && <ToolBar {...tools} />;
   const toolsOnTop = <View style={styles.tools}>{toolBar}</View>;
   // On a phone held sideways they scroll away, or the keyboard would leave no room for a field.
   const toolsPinned = sideBySide && height >= size.sheet;
   const notesOn = (item: FormItem): ReactElement => (
     <>
+      {!!review.remarksOn(item).refusal && (
+        <WayOn tagItemId={item.id} place={place} tagging={tagging} />
+      )}
       {item.kind === 'seal' && (
         <UsedSealWarning
           sealNo={draft.values[item.id] ?? ''}
@@ -101,13 +118,21 @@ export function TagEditor({
       title={step.name}
       subtitle={shipment.reference}
       dirty={draft.changes.length > 0 || damage.changed}
-      canSave={review.canSave}
+      canSave={review.canSave && !gone}
       onSave={save}
       saveAtBottom={!sideBySide}
       footer={!sideBySide && toolBar}
       width={sideBySide ? 'full' : 'readable'}
       scroll={false}
     >
+      {gone && (
+        <Banner
+          inset
+          tone="wrong"
+          title="This photo is no longer here"
+          message="It was deleted or moved meanwhile, so this form cannot be saved. Copy what you need from it."
+        />
+      )}
       <View style={[styles.fill, sideBySide && styles.panes]}>
         {sideBySide && photoPane}
         <View style={[styles.fill, sideBySide && styles.tagsBeside]}>
@@ -140,7 +165,13 @@ export function TagEditor({
       {doing === 'retake' && (
         <RetakeCamera photo={photo} onRetaken={followRetake} onClose={stop} />
       )}
-      {doing === 'move' && <MovePhotoSheet photos={[photo]} onClose={stop} />}
+      {doing === 'move' && (
+        <MovePhotoSheet
+          photos={[photo]}
+          beforeMove={saveBeforeMove}
+          onClose={stop}
+        />
+      )}
       {/* Not in the tool bar, which turning the device moves. */}
       {tools.scanQr && <UndecidedCode {...tools.scanQr} />}
     </Editor>

@@ -48,6 +48,12 @@ export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
         <ReadingFailure failure={aiFill.failure} onRetry={aiFill.start} />
       )}
       <ReadingFailure failure={readText.failure} onRetry={readText.start} />
+      {readText.cutShort && (
+        <InlineMessage
+          tone="waiting"
+          message="Read text ran out of time before it had read everything. Type what is missing, or take a closer photo."
+        />
+      )}
       {aiFill && !online && (
         <InlineMessage tone="waiting" message={NO_AI_FILL[reach]} />
       )}

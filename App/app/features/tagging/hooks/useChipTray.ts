@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { afterNextPiece, type TagItem, tagValueError } from '@stowshot/data';
+import { joinPieces, type TagItem, tagValueError } from '@stowshot/data';
 
 import type { Fills } from '@app/features/reading/hooks/useFills';
 
@@ -52,16 +52,19 @@ export function useChipTray(
     if (!target || repeated) return;
     const edit = draft.edits[target.id];
     const follows = chips.source === 'ocr' && edit?.source === 'ocr';
-    const value = follows
-      ? afterNextPiece(target.kind, edit.value, chip)
-      : chip;
-
-    if (follows) draft.setValue(target.id, value, chips.source);
-    else fills.offer(target, value, chips.source);
+    const joined = follows ? joinPieces(target.kind, edit.value, chip) : null;
+    if (joined === null) fills.offer(target, chip, chips.source);
+    else {
+      draft.setValue(target.id, joined, chips.source);
+      // Closes a "Replace?" about a wrong chip that was tapped between two pieces.
+      fills.answer(target.id);
+    }
 
     const nextEmpty = fields.slice(fields.indexOf(target) + 1).find(isEmpty);
     const next =
-      nextEmpty && !tagValueError(target.kind, value) ? nextEmpty : target;
+      nextEmpty && !tagValueError(target.kind, joined ?? chip)
+        ? nextEmpty
+        : target;
     setAim({ fieldId: next.id, after: chip });
   }
 

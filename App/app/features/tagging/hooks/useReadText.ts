@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { LIMITS, ProblemError, toPlainLine } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
-import { type Picture, useDevice } from '@app/device';
+import { type Picture, type RecognisedText, useDevice } from '@app/device';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
 
 import type { Tool } from '../tool';
@@ -15,31 +15,38 @@ function toOcrText(lines: readonly string[]): string {
   return text.substring(0, text.lastIndexOf('\n', LIMITS.ocrTextLength));
 }
 
-/** `ocrText` is what was read in this photo, to be saved with its tags. */
+export interface TextReading extends Tool {
+  /** What was read in this photo, to be saved with its tags. */
+  ocrText?: string;
+  cutShort?: boolean;
+}
+
 export function useReadText(
   photoId: string,
   onLines: (lines: string[]) => void,
-): Tool & { ocrText?: string } {
+): TextReading {
   const { recognition } = useDevice();
   const withFile = usePhotoFile(photoId);
   const { run, ...state } = useReadingTask(photoId);
-  const [found, setFound] = useState<{ photoId: string; ocrText: string }>();
+  const [found, setFound] = useState<RecognisedText & { photoId: string }>();
 
-  const read = (picture: Picture): Promise<string[]> =>
+  const read = (picture: Picture): Promise<RecognisedText> =>
     recognition
       .readText(picture)
       .catch(() => Promise.reject(new ProblemError('reading_failed')));
 
-  function show(rawLines: string[]): void {
+  function show({ lines: rawLines, cutShort }: RecognisedText): void {
     const lines = rawLines.map(toPlainLine).filter(Boolean);
-    if (lines.length === 0) return notify('No text found in photo', 'waiting');
-    setFound({ photoId, ocrText: toOcrText(lines) });
-    onLines([...new Set(lines)]);
+    setFound({ photoId, lines, cutShort });
+    if (lines.length > 0) onLines([...new Set(lines)]);
+    else if (!cutShort) notify('No text found in photo', 'waiting');
   }
 
+  const text = found?.photoId === photoId ? found : undefined;
   return {
     ...state,
     start: () => run(() => withFile(read), show),
-    ocrText: found?.photoId === photoId ? found.ocrText : undefined,
+    ocrText: text?.lines.length ? toOcrText(text.lines) : undefined,
+    cutShort: text?.cutShort && !state.busy,
   };
 }

@@ -1,41 +1,72 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RefObject } from 'react';
 
-import { damageSchema, parseOrRefuse } from '@stowshot/data';
+import {
+  damageSchema,
+  parseOrRefuse,
+  ProblemError,
+  type TagEdit,
+} from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { perform, useTagItems } from '@app/data';
-import type { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
+import type { DamageDraft } from '@app/features/photos/hooks/useDamageDraft';
 import { useStoreDispatch } from '@app/redux';
 
 import { deletionWarning, type PhotoInShipment } from '../reviewDraft';
 import type { Tagging } from './useTagging';
 
-/** The two ways to finish with a photo. Both leave its editor. */
+interface Finishing {
+  /** Saves and leaves the editor. */
+  save: () => Promise<void>;
+  /** The server takes a tag only in its own step, so what is typed must go ahead of a move. The editor stays. */
+  saveBeforeMove: () => Promise<void>;
+  askToDelete: () => void;
+}
+
 export function useSaveOrDelete(
   place: PhotoInShipment,
   { draft, review, tools }: Tagging,
-  damage: ReturnType<typeof useDamageDraft>,
+  damage: DamageDraft,
   editor: RefObject<EditorControls | null>,
-): { save: () => Promise<void>; askToDelete: () => void } {
+): Finishing {
   const photoId = place.photo.id;
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
   const tagItems = useTagItems();
 
-  async function save(): Promise<void> {
+  async function store(tags: TagEdit[], ocrText?: string): Promise<void> {
     const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
-    const { ocrText } = tools.readText;
-    await dispatch(
-      perform('tagPhoto', { photoId, tags: draft.changes, ocrText }),
-    );
+    await dispatch(perform('tagPhoto', { photoId, tags, ocrText }));
     if (damage.changed)
       await dispatch(
         perform('setDamage', { photoId, damage: mark, seen: damage.seen }),
       );
+  }
+
+  async function saveBeforeMove(): Promise<void> {
+    for (const field of draft.fields) {
+      const { refusal } = review.remarksOn(field);
+      if (refusal)
+        throw new ProblemError('invalid', {
+          detail: `Correct or clear ${field.label} first: ${refusal}`,
+        });
+    }
+    // What was typed for a step that the photo has left stays in the form: this move may bring it back there.
+    await store(
+      draft.changes.filter(tag =>
+        draft.fields.some(({ id }) => id === tag.tagItemId),
+      ),
+    );
+    draft.reset();
+    damage.reset();
+  }
+
+  async function save(): Promise<void> {
+    await store(draft.changes, tools.readText.ocrText);
     if (review.notice) notify(review.notice);
     navigation.goBack();
   }
@@ -52,5 +83,9 @@ export function useSaveOrDelete(
     await dispatch(perform('deletePhoto', { photoId }));
   }
 
-  return { save, askToDelete: () => void remove().catch(notifyOfError) };
+  return {
+    save,
+    saveBeforeMove,
+    askToDelete: () => void remove().catch(notifyOfError),
+  };
 }

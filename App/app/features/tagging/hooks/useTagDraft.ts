@@ -1,25 +1,36 @@
-import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import {
   normaliseTagValue,
+  type Step,
   type TagEdit,
+  taggableItems,
   type TagItem,
   type TagSource,
 } from '@stowshot/data';
 
-import { type LocalPhoto, selectRefusedTags } from '@app/data';
+import { useDraftState } from '@app/components/Editor';
+import { type LocalPhoto, selectRefusedTags, useAllSteps } from '@app/data';
+import { withCarriedItems } from '@app/features/shipments/withCarriedItems';
 import type { RootState } from '@app/redux';
+
+import { takesInput } from '../formItems';
 
 type ByItem<Value> = Record<string, Value | undefined>;
 
 export interface TagDraft {
+  /** What the form lists. An edited field stays, even if its tag is deleted or the photo is moved meanwhile. */
+  items: TagItem[];
+  /** Those of them that can be saved on the photo where it is now. */
+  fields: TagItem[];
   /** What each field shows: the saved tag, unless it has been edited here. */
   values: ByItem<string>;
   edits: ByItem<TagEdit>;
   setValue: (tagItemId: string, value: string, source: TagSource) => void;
   /** Only what differs from the saved tags, so that a colleague's edits to the others survive. */
   changes: TagEdit[];
+  /** Starts `fields` afresh from the saved tags. */
+  reset: () => void;
 }
 
 function byItem<Tag extends { tagItemId: string }>(
@@ -29,21 +40,33 @@ function byItem<Tag extends { tagItemId: string }>(
 }
 
 /** A photo's tags while they are edited. Those that the server refused come back into their fields to be corrected. */
-export function useTagDraft(
-  photo: LocalPhoto,
-  fields: readonly TagItem[],
-): TagDraft {
+export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
   const store = useStore<RootState>();
-  const [refused] = useState(() =>
+  const allSteps = useAllSteps();
+  const [refused, setRefused] = useDraftState('refused tags', () =>
     byItem(selectRefusedTags(store.getState(), photo.id)),
   );
-  const [edits, setEdits] = useState(refused);
+  const [edits, setEdits] = useDraftState('tags', refused);
   const saved = byItem(photo.tags);
+  const items = withCarriedItems(
+    step,
+    allSteps,
+    new Set(Object.keys({ ...saved, ...edits })),
+  );
+  const taggable = new Set(
+    taggableItems(photo, [step, ...allSteps]).map(({ id }) => id),
+  );
+  const unsavable = (held: ByItem<TagEdit>): ByItem<TagEdit> =>
+    Object.fromEntries(
+      Object.entries(held).filter(([id]) => !taggable.has(id)),
+    );
 
   return {
+    items,
+    fields: items.filter(item => takesInput(item) && taggable.has(item.id)),
     edits,
     values: Object.fromEntries(
-      fields.map(({ id }) => [id, (edits[id] ?? saved[id])?.value]),
+      items.map(({ id }) => [id, (edits[id] ?? saved[id])?.value]),
     ),
     setValue: (tagItemId, value, source) =>
       setEdits(held => ({
@@ -56,7 +79,7 @@ export function useTagDraft(
           was: held[tagItemId]?.was ?? saved[tagItemId]?.value ?? '',
         },
       })),
-    changes: fields.flatMap(({ id, kind }) => {
+    changes: items.flatMap(({ id, kind }) => {
       const edit = edits[id];
       if (!edit) return [];
       const value = normaliseTagValue(kind, edit.value);
@@ -65,5 +88,9 @@ export function useTagDraft(
         ? { ...edit, value }
         : [];
     }),
+    reset() {
+      setRefused(unsavable);
+      setEdits(unsavable);
+    },
   };
 }

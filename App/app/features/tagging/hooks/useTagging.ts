@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { TagItem } from '@stowshot/data';
+import type { Step, TagItem } from '@stowshot/data';
 
 import { useTagItems } from '@app/data';
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
@@ -14,14 +14,14 @@ import {
 import type { Tool } from '../tool';
 import { useAiFill } from './useAiFill';
 import { TRAY, type Tray, useChipTray } from './useChipTray';
-import { useReadText } from './useReadText';
+import { type TextReading, useReadText } from './useReadText';
 import { type QrScan, useScanQr } from './useScanQr';
 import { type Spotlight, useSpotlight } from './useSpotlight';
 import { type TagDraft, useTagDraft } from './useTagDraft';
 
 export interface Tools {
   aiFill: Tool | null;
-  readText: Tool & { ocrText?: string };
+  readText: TextReading;
   scanQr: QrScan | null;
 }
 
@@ -37,12 +37,13 @@ export interface Tagging {
 /** Joins a photo's draft tags to the three tools that fill them. */
 export function useTagging(
   place: PhotoInShipment,
-  fields: readonly TagItem[],
+  step: Step,
   /** AI fill was already chosen, beside the shutter. */
   readAtOnce: boolean,
 ): Tagging {
   const photoId = place.photo.id;
-  const draft = useTagDraft(place.photo, fields);
+  const draft = useTagDraft(place.photo, step);
+  const { fields } = draft;
   const fills = useFills({
     fields,
     getValue: id => draft.values[id] ?? '',
@@ -51,6 +52,13 @@ export function useTagging(
   const textFields = fields.filter(takesText);
   const tray = useChipTray(textFields, draft, fills);
   const spotlight = useSpotlight();
+
+  // After a retake, anyone's, a crop would be cut from a picture that was never read.
+  const [readId, setReadId] = useState(photoId);
+  if (readId !== photoId) {
+    setReadId(photoId);
+    fills.clear();
+  }
 
   // What a tool has read must be seen before it is saved.
   function showResult(filled: readonly TagItem[], chips: string[] = []): void {
@@ -77,6 +85,6 @@ export function useTagging(
     if (readAtOnce) startAiFill();
   }, [readAtOnce]);
 
-  const review = reviewDraft(place, fields, draft, useTagItems());
+  const review = reviewDraft(place, draft, useTagItems());
   return { draft, review, fills, tray, tools, spotlight };
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { photoRefusal } from '@stowshot/data';
 
@@ -34,15 +35,18 @@ export function PhotoTaggingScreen({
   const refusal = useRefusalOnEntry(
     user && photo && shipment && photoRefusal(user, 'tag', photo, shipment),
   );
-  if (!photo || !shipment || !step || refusal)
+  // An open form outlasts its photo, or what is typed in it would vanish without a word.
+  const place = photo && shipment && step && { photo, shipment, step };
+  const [lastPlace, setLastPlace] = useState(place);
+  if (place && !shallowEqual(place, lastPlace)) setLastPlace(place);
+  if (!lastPlace || refusal)
     return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
 
   return (
     <TagEditor
-      photo={photo}
-      shipment={shipment}
+      {...lastPlace}
       photos={photos}
-      step={step}
+      missing={!place && !opened.loading}
       readAtOnce={params.aiFill === 'true'}
     />
   );

@@ -43,6 +43,7 @@ export const GridTile = memo(function GridTile({
     <View style={{ width }}>
       <PhotoThumb
         photoId={photo.id}
+        late={photo.addedAfterSubmission}
         label={label.filter(Boolean).join('. ')}
         onceUploaded={flawed && <Badge tone="wrong" label="Invalid tag" />}
         onPress={() => onOpen(photo.id)}

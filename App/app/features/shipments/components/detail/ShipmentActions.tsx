@@ -1,20 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import type { Shipment, Step } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
+import { TapGuard } from '@app/components/TapGuard';
 import { Text } from '@app/components/Text';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space, typography } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
-
-const DOUBLE_TAP_MS = 500;
 
 interface ShipmentActionsProps {
   shipment: Shipment;
@@ -38,9 +36,6 @@ export function ShipmentActions({
   const navigation = useNavigation();
   const may = useMay(shipment);
   const nextContainer = useNextContainer(shipment);
-  // Submit appears where Photo Tagging had its Save, then Report where Submit was, and gloves tap twice.
-  const offer = useIsFocused() && shipment.status;
-  const settled = useDebounce(offer, DOUBLE_TAP_MS)[0] === offer;
   const wide = useWidthClass() !== 'phone';
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const style = wide ? styles.roomy : styles.fill;
@@ -95,10 +90,8 @@ export function ShipmentActions({
             style={style}
           />
         )}
-        {/* A cover, because Paper's buttons override a parent's pointerEvents in a browser. */}
-        {!settled && (
-          <View collapsable={false} style={StyleSheet.absoluteFill} />
-        )}
+        {/* Submit appears where Photo Tagging had its Save, then Report where Submit was. */}
+        <TapGuard offer={shipment.status} />
       </View>
     </View>
   );

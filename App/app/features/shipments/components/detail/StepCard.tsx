@@ -2,10 +2,12 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import type { Shipment, Step } from '@stowshot/data';
+import { type Shipment, type Step, strayedItems } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import type { LocalPhoto } from '@app/data';
+import { OtherPhotoLink } from '@app/features/photos/components/OtherPhotoLink';
+import { useOpenPhoto } from '@app/features/photos/hooks/useOpenPhoto';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
@@ -36,6 +38,7 @@ export function StepCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const may = useMay(shipment);
+  const openPhoto = useOpenPhoto(shipment);
   const wide = useWidthClass() !== 'phone';
   const photos = useMemo(
     () => allPhotos.filter(photo => photo.stepId === step.id),
@@ -124,12 +127,22 @@ export function StepCard({
           )}
         </View>
       )}
+      {strayedItems(step, shipment, allPhotos).map(({ item, photo }) => (
+        <OtherPhotoLink
+          key={item.id}
+          photo={photo}
+          holds={item.label}
+          advice="It counts only in this step. Move that photo back, or tag one here instead."
+          onOpen={openPhoto}
+        />
+      ))}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
+    gap: space.md,
     marginHorizontal: space.lg,
     marginBottom: space.md,
     paddingHorizontal: space.lg - size.ring,

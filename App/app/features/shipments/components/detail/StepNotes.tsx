@@ -11,10 +11,11 @@ import {
 
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
-import type { LocalPhoto } from '@app/data';
+import { type LocalPhoto, useAllSteps } from '@app/data';
 
 import { useMay } from '../../hooks/useMay';
 import { stepTagLines } from '../../stepTagLines';
+import { withCarriedItems } from '../../withCarriedItems';
 import { StepDamage } from './StepDamage';
 import type { StepStanding } from './StepHeading';
 import { StepTags } from './StepTags';
@@ -38,7 +39,12 @@ export function StepNotes({
 }: StepNotesProps): ReactElement | null {
   const navigation = useNavigation();
   const mayEdit = useMay(shipment)('edit');
-  const lines = useMemo(() => stepTagLines(step, photos), [step, photos]);
+  const allSteps = useAllSteps();
+  const lines = useMemo(() => {
+    const held = photos.flatMap(({ tags }) => tags.map(tag => tag.tagItemId));
+    const items = withCarriedItems(step, allSteps, new Set(held));
+    return stepTagLines({ ...step, items }, photos);
+  }, [step, allSteps, photos]);
   const latest = photos.at(-1);
   const blocking = standing === 'blocking';
 

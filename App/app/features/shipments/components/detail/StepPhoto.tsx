@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { photoRefusal, type Shipment } from '@stowshot/data';
+import type { Shipment } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
-import { type LocalPhoto, useUser } from '@app/data';
+import type { LocalPhoto } from '@app/data';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { TileFlag } from '@app/features/photos/components/TileFlag';
+import { useOpenPhoto } from '@app/features/photos/hooks/useOpenPhoto';
 import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
 import { makeStyles, radius, size, space } from '@app/theme';
 
@@ -19,7 +19,6 @@ interface StepPhotoProps {
   onOpen?: () => void;
 }
 
-/** Opens Photo Tagging for someone who may tag the photo, and Photo Viewer for anyone else. */
 export function StepPhoto({
   shipment,
   stepName,
@@ -28,8 +27,7 @@ export function StepPhoto({
   onOpen,
 }: StepPhotoProps): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const user = useUser();
+  const openPhoto = useOpenPhoto(shipment);
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [
@@ -39,18 +37,15 @@ export function StepPhoto({
   ];
 
   function open(): void {
-    const mayTag = user && !photoRefusal(user, 'tag', photo, shipment);
     onOpen?.();
-    navigation.navigate(mayTag ? 'PhotoTagging' : 'PhotoViewer', {
-      shipmentId: shipment.id,
-      photoId: photo.id,
-    });
+    openPhoto(photo);
   }
 
   return (
     <View>
       <PhotoThumb
         photoId={photo.id}
+        late={photo.addedAfterSubmission}
         label={label.filter(Boolean).join(', ')}
         onPress={open}
       />

@@ -1,0 +1,32 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+
+export const DOUBLE_TAP_MS = 500;
+
+interface TapGuardProps {
+  /** Stands for what the buttons do. They are guarded whenever it changes. */
+  offer?: string;
+  /** Guards them when they first appear, too. */
+  fromStart?: boolean;
+}
+
+/**
+ * Gloves tap twice, and the second tap lands on whatever has taken the first button's place. This covers its parent
+ * for a moment after its screen comes back. A cover, because Paper's buttons override a parent's pointerEvents in a browser.
+ */
+export function TapGuard({
+  offer = '',
+  fromStart,
+}: TapGuardProps): ReactElement | null {
+  const shown = useIsFocused() && offer;
+  const [settled, setSettled] = useState(fromStart ? null : shown);
+  if (settled !== null && settled !== shown) setSettled(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(shown), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (settled === shown) return null;
+  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Icon } from '@app/components/Icon';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { type LocalPhoto, useAllSteps } from '@app/data';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import { PhotoImage } from './PhotoImage';
+
+interface OtherPhotoLinkProps {
+  photo: LocalPhoto;
+  /** What the photo holds, as the subject of a sentence. */
+  holds: string;
+  advice: string;
+  onOpen: (photo: LocalPhoto) => void;
+}
+
+/** Says which photo holds a tag, and leads to it. */
+export function OtherPhotoLink({
+  photo,
+  holds,
+  advice,
+  onOpen,
+}: OtherPhotoLinkProps): ReactElement {
+  const styles = useStyles();
+  const step = useAllSteps().find(({ id }) => id === photo.stepId);
+  return (
+    <Touchable onPress={() => onOpen(photo)} style={styles.link}>
+      <View style={styles.thumb}>
+        <PhotoImage photoId={photo.id} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="callout" strong>
+          {`${holds} is on a photo in ${step?.name ?? 'another step'}`}
+        </Text>
+        <Text variant="caption">{advice}</Text>
+      </View>
+      <Icon name="chevron-right" color="accent" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.accentSoft,
+  },
+  thumb: {
+    overflow: 'hidden',
+    width: size.touch,
+    height: size.touch,
+    borderRadius: radius.sm,
+    backgroundColor: colors.fill,
+  },
+  words: { flex: 1 },
+}));
