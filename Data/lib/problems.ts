@@ -75,7 +75,7 @@ export const PROBLEMS = {
   /** Made by a client when no reply came, or one that is not our server's. */
   unreachable: passing(
     503,
-    'Cannot reach the server. Check the connection and try again.',
+    'The server cannot be reached just now. Try again.',
   ),
   /** Made by a client for a refusal, or a shipment's status, that a later version of the server has added. */
   app_outdated: final(409, 'Update Stowshot to do this'),

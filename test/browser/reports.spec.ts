@@ -110,7 +110,7 @@ test('a report waits for the photo that is still on its way, and survives a lost
   await page.getByRole('button', { name: 'Back' }).click();
   await page.context().setOffline(true);
   await expect(
-    page.getByText('You are offline. Reports need a connection.'),
+    page.getByText('You are offline. Reports have to wait.'),
   ).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Generate Customer report' }),

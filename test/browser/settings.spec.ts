@@ -108,7 +108,7 @@ test('an admin changes each setting beside the list, given a connection', async 
     await button(page, 'Keep editing').click();
     await context.setOffline(true);
     await expect(
-      page.getByText('Changing settings needs a connection'),
+      page.getByText('Settings cannot be changed meanwhile'),
     ).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();
     await context.setOffline(false);

@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { ProblemError } from '@stowshot/data';
+
 import { pullChanges } from '@app/data/sync/pullChanges';
-import { retryRequested } from '@app/data/sync/slice';
+import { retryRequested, sendProgressed } from '@app/data/sync/slice';
 import { watchReach } from '@app/data/sync/watchReach';
 
 import { createShipment } from './acts';
@@ -17,7 +19,7 @@ const setServer = fault => (phone.standIn.queue.faultFor = () => fault);
 
 beforeEach(async () => {
   phone = await createPhone();
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   stopWatching = watchReach(phone.store, {
     watch: onChange => ((setConnected = onChange), () => {}),
   });
@@ -55,6 +57,31 @@ test('a question that fails because the signal went does not blame the server', 
   await phone.settle();
   expect(reach()).toBe('offline');
   expect(log()).toEqual(['offline 1']);
+});
+
+test('a question that is stuck behind an upload blames the server only once that has stopped moving', async () => {
+  setServer('fail');
+  phone.dispatch(sendProgressed({ id: 'photo', progress: 0.5 }));
+  await phone.dispatch(pullChanges());
+  await phone.settle();
+  expect(reach()).toBe('online');
+
+  vi.advanceTimersByTime(40_000);
+  await phone.settle();
+  expect(reach()).toBe('serverDown');
+});
+
+test('a server that cannot store files, but serves the rest, is not down', async () => {
+  const call = phone
+    .spyOnCalls()
+    .mockRejectedValueOnce(new ProblemError('unavailable'));
+  phone.dispatch(retryRequested());
+  await phone.settle();
+  expect(call.mock.calls.map(([name]) => name)).toEqual([
+    'checkHealth',
+    'getMe',
+  ]);
+  expect(reach()).toBe('online');
 });
 
 test('the log counts repeats, stays short, and is not left for the next person', async () => {

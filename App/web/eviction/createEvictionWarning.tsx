@@ -47,7 +47,7 @@ export function createEvictionWarning(): () => ReactElement | null {
           tone="waiting"
           icon="alert-outline"
           title="This browser may erase waiting photos"
-          message="That can happen when space runs short, after a week without a visit, or when a private window closes. Send them as soon as you can."
+          message="That can happen when space runs short, after a week without a visit, or when a private window closes. If they cannot be sent soon, save them to the device."
         />
         {offer && (
           <Banner

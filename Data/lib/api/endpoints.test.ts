@@ -8,7 +8,13 @@ function brittlePaths(schema, path) {
   const { type, shape, element, innerType } = schema.def;
   if (type === 'catch') return [];
   const { maxLength, maxItems, maximum } = z.toJSONSchema(schema);
-  if (type === 'enum' || maxLength || maxItems || maximum < 1e9) return [path];
+  if (
+    ['enum', 'literal'].includes(type) ||
+    maxLength ||
+    maxItems ||
+    maximum < 1e9
+  )
+    return [path];
   if (element ?? innerType) return brittlePaths(element ?? innerType, path);
   return Object.entries(shape ?? {}).flatMap(([name, field]) =>
     brittlePaths(field, `${path}.${name}`),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { changesSchema } from '../model/changes';
+import { openEnum } from '../open-enum';
 import { accountEndpoints } from './accounts';
 import { cursorSchema, type Endpoint, noInput } from './endpoint';
 import { historyEndpoints } from './history';
@@ -20,7 +21,7 @@ export const endpoints = {
     access: 'anyone',
     summary: 'Whether the database and the file store answer',
     input: noInput,
-    reply: z.object({ status: z.literal('ok') }),
+    reply: z.object({ status: openEnum(['ok']) }),
   },
   ...accountEndpoints,
   ...organisationEndpoints,

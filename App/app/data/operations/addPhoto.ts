@@ -72,7 +72,8 @@ async function confirmDelivered(
   );
   if (!stored)
     throw new ProblemError('damaged_image', {
-      detail: "This photo's file is no longer on this device",
+      detail:
+        'This photo is no longer on this device. If it had reached the server, it has been deleted or retaken there.',
     });
   if (upload.replaces && !stored.replaces) return noticeOf(upload);
 }

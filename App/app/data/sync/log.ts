@@ -6,7 +6,14 @@ import { signedIn, signedOut } from '../session/slice';
 import type { Reach } from './slice';
 
 interface SyncEvent {
-  what: Reach | 'pullFailed' | 'caughtUp' | 'sent' | 'sendFailed' | 'refused';
+  what:
+    | Reach
+    | 'connected'
+    | 'pullFailed'
+    | 'caughtUp'
+    | 'sent'
+    | 'sendFailed'
+    | 'refused';
   /** The kind of the entry. */
   change?: string;
   /** The shipment's. */
@@ -24,7 +31,13 @@ export interface LogLine {
 const LINES_KEPT = 40;
 /** Sending and pulling go on side by side, so a repeat need not follow its like directly. */
 const REPEATS_WITHIN = 4;
-const TURNING_POINTS = ['online', 'offline', 'serverDown', 'caughtUp'];
+const TURNING_POINTS = [
+  'connected',
+  'online',
+  'offline',
+  'serverDown',
+  'caughtUp',
+];
 
 /** The line that this event only repeats, if nothing has taken a turn since. */
 function repeatedLine(lines: LogLine[], event: SyncEvent): LogLine | undefined {

@@ -9,14 +9,25 @@ import { logged } from './log';
 import { type Reach, reachFound } from './slice';
 
 const ASK_AGAIN_MS = 5000;
+/** On a weak link, the question queues behind what an upload has already handed to the network. */
+const UPLOAD_GRACE_MS = 40_000;
 
 /** What is wrong with the server, if anything. One that refuses the question is answering. */
 function askServer(): AsyncThunk<Problem | undefined> {
-  return async (_dispatch, _getState, { backend }) => {
-    const problem = await backend()
-      .call('checkHealth', {})
-      .then(() => undefined, problemOf);
-    return problem && problem.status >= 500 ? problem : undefined;
+  return async (_dispatch, getState, { backend }) => {
+    async function faultOf(
+      name: 'checkHealth' | 'getMe',
+    ): Promise<Problem | undefined> {
+      const problem = await backend()
+        .call(name, {})
+        .then(() => undefined, problemOf);
+      return problem && problem.status >= 500 ? problem : undefined;
+    }
+    const fault = await faultOf('checkHealth');
+    // A server whose disk is full is not healthy, but still serves all that needs no new file.
+    const mayPartlyWork =
+      fault?.code === 'unavailable' && getState().session.user;
+    return mayPartlyWork && !(await faultOf('getMe')) ? undefined : fault;
   };
 }
 
@@ -29,6 +40,11 @@ export function watchReach(store: AppStore, network: Network): () => void {
   /** The question whose answer counts. A change of network makes an earlier one worthless. */
   let asking: Promise<unknown> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let headway = { attempts: store.getState().sync.attempts, at: 0 };
+
+  const isUploading = (): boolean =>
+    Date.now() - headway.at < UPLOAD_GRACE_MS &&
+    Object.values(headway.attempts).some(({ progress }) => progress);
 
   function abandon(): void {
     clearTimeout(timer);
@@ -48,15 +64,23 @@ export function watchReach(store: AppStore, network: Network): () => void {
     abandon();
     const question = (asking = store.dispatch(askServer()));
     const problem = await question;
-    if (question === asking)
-      conclude(problem ? 'serverDown' : 'online', problem);
+    if (question !== asking) return;
+    const isExcused = problem?.code === 'unreachable' && isUploading();
+    if (isExcused) conclude(store.getState().sync.reach, problem);
+    else conclude(problem ? 'serverDown' : 'online', problem);
   }
 
   const unsubscribe = store.subscribe(() => {
-    if (store.getState().sync.inDoubt && !asking) void check();
+    const { attempts, inDoubt } = store.getState().sync;
+    if (attempts !== headway.attempts) headway = { attempts, at: Date.now() };
+    if (inDoubt && !asking) void check();
   });
   const stopWatching = network.watch(isConnected => {
     connected = isConnected;
+    if (connected && store.getState().sync.reach === 'offline') {
+      store.dispatch(reachFound('online'));
+      store.dispatch(logged({ what: 'connected' }));
+    }
     void check();
   });
   return () => {

@@ -13,6 +13,10 @@ export const EVENTS: Record<
   { tone: Tone; describe: (times: number) => string }
 > = {
   offline: { tone: 'waiting', describe: () => 'This device went offline' },
+  connected: {
+    tone: 'done',
+    describe: () => 'This device is on a network again',
+  },
   serverDown: { tone: 'waiting', describe: () => 'No answer from the server' },
   online: { tone: 'done', describe: () => 'The server was reached again' },
   pullFailed: {

@@ -52,7 +52,7 @@ export function ImportScreen({
         saveAtBottom
         onSave={importList}
       >
-        <OutageBanner message="Importing needs a connection." />
+        <OutageBanner message="Nothing can be imported meanwhile." />
         <Group>
           {file && (
             <Row

@@ -31,7 +31,7 @@ export function ShipmentLinksScreen({
     >
       {shipment ? (
         <>
-          <OutageBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, needs a connection." />
+          <OutageBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, has to wait." />
           {onServer && <WithheldReport shipmentId={shipmentId} />}
           <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />

@@ -58,6 +58,13 @@ export function Generating({
     };
   }, [backend, id, template.id, shipment.id, problem]);
 
+  if (outage && !problem)
+    return (
+      <OutageState
+        outage={outage}
+        message="The report will open if the server finishes it."
+      />
+    );
   if (!problem)
     return (
       <Underway

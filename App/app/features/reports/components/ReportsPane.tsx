@@ -29,7 +29,7 @@ export function ReportsPane({
       actions={uploads}
       onRefresh={reports.refresh}
     >
-      <OutageBanner message="Reports need a connection." />
+      <OutageBanner message="Reports have to wait." />
       <GenerateGroup />
       <EarlierReports reports={reports} openReportId={openReportId} />
     </Screen>

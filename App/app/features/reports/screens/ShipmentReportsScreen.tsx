@@ -21,7 +21,7 @@ export function ShipmentReportsScreen({
       subtitle={shipment?.reference}
       onRefresh={reports.refresh}
     >
-      <OutageBanner message="Reports need a connection." />
+      <OutageBanner message="Reports have to wait." />
       {shipment && <GenerateGroup shipment={shipment} />}
       <EarlierReports reports={reports} ofOneShipment />
     </Screen>

@@ -3,5 +3,5 @@ import type { ReactElement } from 'react';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 
 export function OfflineNote(): ReactElement {
-  return <OutageBanner message="Changing settings needs a connection." />;
+  return <OutageBanner message="Settings cannot be changed meanwhile." />;
 }

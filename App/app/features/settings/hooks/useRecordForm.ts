@@ -79,6 +79,12 @@ export function useRecordForm<
     }
   }
   const form = useSettingsForm({ ...options, send });
+  // A later server may hold a value that this form cannot show, and would refuse without a word.
+  const isBeyondThisApp =
+    record && !options.schema.safeParse(options.defaultValues).success;
+  const submit = isBeyondThisApp
+    ? () => Promise.reject(new ProblemError('app_outdated'))
+    : form.submit;
 
   function choose(side: keyof Sides): void {
     for (const { field, theirs, [side]: chosen } of crossed) {
@@ -94,5 +100,8 @@ export function useRecordForm<
     }
     setCrossed([]);
   }
-  return { form, question: { crossed, choose, dismiss: () => setCrossed([]) } };
+  return {
+    form: { ...form, submit },
+    question: { crossed, choose, dismiss: () => setCrossed([]) },
+  };
 }

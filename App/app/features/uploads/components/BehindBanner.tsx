@@ -1,15 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Banner } from '@app/components/Banner';
-import { usePullProblem } from '@app/data';
+import { ROLES } from '@stowshot/data';
 
-/** Says so while colleagues' changes are not reaching this device, although the server answers. */
+import { Banner } from '@app/components/Banner';
+import { usePullProblem, useUser } from '@app/data';
+
+/** Says so while colleagues' changes are not reaching this device, although the server answers, or the app is too old for one's role. */
 export function BehindBanner(
   props: Pick<ComponentProps<typeof Banner>, 'inset' | 'style' | 'action'>,
 ): ReactElement | null {
   const navigation = useNavigation();
   const problem = usePullProblem();
+  const role = useUser()?.role;
+  if (role && !ROLES.some(known => known === role))
+    return (
+      <Banner
+        tone="waiting"
+        title="Update Stowshot"
+        message="Your role is newer than this app, which lets you only look."
+        {...props}
+      />
+    );
   if (!problem) return null;
   return (
     <Banner

@@ -6,6 +6,7 @@ import { countOf, lookUp, STATUS_LABELS } from '@stowshot/data';
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
 import { BehindBanner } from '@app/features/uploads/components/BehindBanner';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { describeWaiting } from '../../describeWaiting';
 
@@ -18,12 +19,13 @@ export function SyncBanners({
 }: OpenShipment & { shipment: LocalShipment }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const besideList = useWidthClass() === 'desk';
   const waiting = describeWaiting(shipment);
   const absent = shipment.photoCount - photos.length;
 
   return (
     <>
-      <BehindBanner inset />
+      {!besideList && <BehindBanner inset />}
       {!lookUp(STATUS_LABELS, shipment.status) && (
         <Banner
           inset
