@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { openEnum } from '../open-enum';
 import {
   allDiffer,
   countSchema,
@@ -10,9 +11,19 @@ import {
   optionalLineSchema,
 } from './fields';
 
+export const REPORT_LAYOUTS = ['columns', 'checklist'] as const;
+export type ReportLayout = (typeof REPORT_LAYOUTS)[number];
+
+export const PAPER_SIZES = ['a4', 'letter'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
 export const templateFieldsSchema = z.object({
   name: lineSchema('Template name', 80),
   header: optionalLineSchema('Header text', 300),
+  layout: z
+    .enum(REPORT_LAYOUTS, 'Layout must be columns or checklist')
+    .optional(),
+  paper: z.enum(PAPER_SIZES, 'Paper must be a4 or letter').optional(),
   columns: z
     .array(idSchema, 'Columns must be a list of tag item ids')
     .min(1, 'Choose at least one column')
@@ -29,6 +40,8 @@ export const seenTemplateSchema = z
     {
       name: z.string().nullable(),
       header: z.string().nullable(),
+      layout: z.string(),
+      paper: z.string(),
       columns: z.array(idSchema),
       photosPerRow: z.int(),
       runOnSubmit: z.boolean(),
@@ -43,6 +56,8 @@ export const reportTemplateSchema = z
     orgId: idSchema,
     name: z.string(),
     header: z.string(),
+    layout: openEnum(REPORT_LAYOUTS).default('columns'),
+    paper: openEnum(PAPER_SIZES).default('a4'),
     columns: z.array(idSchema),
     photosPerRow: z.int(),
     runOnSubmit: z.boolean(),

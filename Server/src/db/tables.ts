@@ -3,10 +3,12 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type {
   Damage,
   HistoryEntry,
+  PaperSize,
   Photo,
   PhotoOrigin,
   PhotoTag,
   RejectedTag,
+  ReportLayout,
   ReportRun,
   RetakeObstacle,
   Role,
@@ -93,6 +95,7 @@ export interface OrgTables {
     stepId: string;
     kind: TagKind;
     label: string;
+    formerLabels: Generated<string[]>;
     required: boolean;
     position: number;
     archived: Generated<boolean>;
@@ -141,7 +144,9 @@ export interface OrgTables {
     searchKey: string;
   };
   reportTemplates: Owned &
-    Omit<TemplateFields, 'runOnSubmit'> & {
+    Omit<TemplateFields, 'layout' | 'paper' | 'runOnSubmit'> & {
+      layout: Generated<ReportLayout>;
+      paper: Generated<PaperSize>;
       runOnSubmit: Generated<boolean>;
       authors: Generated<Authors>;
       createdAt: Generated<Instant>;

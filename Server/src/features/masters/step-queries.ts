@@ -154,6 +154,10 @@ export async function replaceItems(
         .doUpdateSet(eb => ({
           kind: eb.ref('excluded.kind'),
           label: eb.ref('excluded.label'),
+          formerLabels: eb.fn<string[]>('array_remove', [
+            eb.fn('array_append', ['tagItems.formerLabels', 'tagItems.label']),
+            'excluded.label',
+          ]),
           required: eb.ref('excluded.required'),
           position: eb.ref('excluded.position'),
           archived: false,
@@ -167,6 +171,19 @@ export async function replaceItems(
       detail: 'One of these items belongs to another step',
     });
   }
+}
+
+/** The labels that renamed items have had, by item id. */
+export async function formerLabels(
+  db: OrgDatabase,
+): Promise<Record<string, string[]>> {
+  const renamed = await db
+    .selectFrom('tagItems')
+    .select(['id', 'formerLabels'])
+    .where(eb => eb(eb.fn('cardinality', ['formerLabels']), '>', 0))
+    .orderBy('id')
+    .execute();
+  return Object.fromEntries(renamed.map(item => [item.id, item.formerLabels]));
 }
 
 export function requireSnapshot(

@@ -34,6 +34,8 @@ export const reportCalls: Handlers = {
   createTemplate(input, { templates, steps, organisation }) {
     refuseIf(templateColumnsRefusal(input.columns, steps.all()));
     return templates.create(input.id, id => ({
+      layout: 'columns',
+      paper: 'a4',
       runOnSubmit: false,
       ...input,
       id,

@@ -23,13 +23,9 @@ export function shapingOf(text: string): typeof UNSHAPED {
   return /^[!-~]{40,}$/.test(text) ? UNSHAPED : UNCACHED;
 }
 
-/** Shaping splits, joins and reorders Thai and Arabic letters, and a reader cannot tell the characters from the glyphs. */
+/** Shaping splits, joins and reorders the letters of these scripts, and a reader cannot tell the characters from the glyphs. */
 function losesTextWhenShaped({ font, text }: Run): boolean {
-  return (
-    font.family === 'NotoSansArabic' ||
-    font.family === 'NotoSansThai' ||
-    /\p{M}/u.test(text)
-  );
+  return /Arabic|Bengali|Tamil|Thai/.test(font.family) || /\p{M}/u.test(text);
 }
 
 /**

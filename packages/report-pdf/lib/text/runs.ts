@@ -81,16 +81,18 @@ export function splitIntoWords(
 }
 
 /**
- * fontkit reverses Arabic script, its digits included, and nothing else. Whatever should go the other way
- * stays in runs of one grapheme, which `fromLeftToRight` puts right.
+ * fontkit reverses Hebrew and Arabic script, its digits included, and nothing else. Whatever should go the other
+ * way stays in runs of one grapheme, which `fromLeftToRight` puts right.
  */
 function goesTheWayOfItsScript(run: Run): boolean {
-  return /\p{sc=Arabic}|\u0640/u.test(run.text) === isRightToLeft(run);
+  return (
+    /\p{sc=Arabic}|\p{sc=Hebrew}|\u0640/u.test(run.text) === isRightToLeft(run)
+  );
 }
 
 function canJoin(run: Run, [first]: Group<Run>): boolean {
   if (run.level !== first.level || !goesTheWayOfItsScript(first)) return false;
-  // Arabic words share a run with the spaces between them, or a search would find them in reverse order.
+  // Right-to-left words share a run with the spaces between them, or a search would find them in reverse order.
   if (run.text === ' ' && isRightToLeft(run)) return true;
   return run.font === first.font && goesTheWayOfItsScript(run);
 }
