@@ -88,6 +88,7 @@ export function reportContent({
       ...shipment,
     },
     allSteps: STEPS,
+    formerLabels: {},
     photos: [],
     people: [
       { id: 'operator', displayName: 'Dock Operator', active: true },

@@ -26,6 +26,8 @@ export interface ReportContent {
   allSteps: readonly Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps?: readonly Step[] | undefined;
+  /** The labels that renamed tags have had, by item id. A column finds its tag by them too. */
+  formerLabels: Record<string, string[]>;
   photos: readonly Photo[];
   people: readonly Person[];
   generatedBy: string;

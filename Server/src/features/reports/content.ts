@@ -3,6 +3,7 @@ import type { ReportContent } from '@stowshot/report-pdf';
 import type { Context } from '../../http/handler';
 import { readEvidence } from '../evidence/queries';
 import { findLogo } from '../logos/queries';
+import { formerLabels } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
 import { requireTemplate } from '../templates/queries';
 import { findPeople } from '../users/queries';
@@ -35,6 +36,7 @@ export function readContent({
         ...evidence,
         organisation: await currentOrganisation(trx),
         logo: await findLogo(trx),
+        formerLabels: await formerLabels(trx),
         template,
         people: await findPeople(
           trx,
