@@ -40,6 +40,7 @@ export * from './rules/masters';
 export * from './rules/new-shipment';
 export * from './rules/next-container';
 export * from './rules/next-step';
+export * from './rules/originals-fingerprint';
 export * from './rules/permissions';
 export * from './rules/photo-filter';
 export * from './rules/photo-numbers';
