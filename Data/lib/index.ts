@@ -13,6 +13,7 @@ export * from './model/changes';
 export { idSchema } from './model/fields';
 export * from './model/history';
 export * from './model/link';
+export * from './model/mail';
 export * from './model/master';
 export * from './model/organisation';
 export * from './model/photo';

@@ -22,6 +22,7 @@ export const LIMITS = {
   searchLength: 100,
   qrSplitLength: 50,
   linkDays: 365,
+  linkMessageLength: 1000,
   reportColumns: 8,
   reportPhotosPerRow: 4,
 } as const;

@@ -27,6 +27,7 @@ const HISTORY_ACTIONS = [
   'damage_cleared',
   'report_generated',
   'link_created',
+  'link_readdressed',
   'link_revoked',
 ] as const;
 export type HistoryAction = (typeof HISTORY_ACTIONS)[number];

@@ -80,8 +80,12 @@ export const reportRunSchema = z
     fileName: z.string(),
     pageCount: z.int(),
     sizeBytes: z.int(),
-    /** It shows a photo that has since been deleted or moved away, so no link offers it. */
+    /** It shows a photo that has since been deleted or moved away. */
     lostPhoto: z.boolean(),
+    /** Something that it prints has changed since. */
+    outdated: z.boolean().default(false),
+    /** Run on Submit made it, and `generatedBy` is the submitter. */
+    automatic: z.boolean().default(false),
   })
   .meta({ id: 'ReportRun' });
 export type ReportRun = z.infer<typeof reportRunSchema>;

@@ -63,6 +63,10 @@ export const sharedShipmentSchema = z
         pageCount: true,
         sizeBytes: true,
       })
+      .extend({
+        /** If not, downloading it makes it, and its page count and size are 0 until then. */
+        ready: z.boolean().default(true),
+      })
       .nullable(),
     expiresAt: instantSchema,
   })

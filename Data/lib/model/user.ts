@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+import { mailOutcomeSchema } from './mail';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
 export const roleSchema = z.enum(
@@ -77,6 +78,7 @@ export const invitationSchema = z
     role: openEnum(ROLES),
     createdAt: instantSchema,
     expiresAt: instantSchema,
+    ...mailOutcomeSchema.shape,
   })
   .meta({ id: 'Invitation' });
 export type Invitation = z.infer<typeof invitationSchema>;

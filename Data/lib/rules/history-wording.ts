@@ -26,9 +26,10 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   damage_cleared: step => `took the damage mark off a photo in ${step}`,
   report_generated: template => `generated a report from ${template}`,
   link_created: email =>
-    email ? `sent a link to ${email}` : 'made a link to the shipment',
+    email ? `made a link for ${email}` : 'made a link to the shipment',
+  link_readdressed: () => "corrected a link's e-mail address",
   link_revoked: email =>
-    email ? `revoked the link sent to ${email}` : 'revoked a link',
+    email ? `revoked the link for ${email}` : 'revoked a link',
 };
 
 /** What was done, worded to follow the name of whoever did it. */

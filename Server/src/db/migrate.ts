@@ -13,6 +13,7 @@ import { reportPhotos } from './migrations/009-report-photos';
 import { orphanedInvitations } from './migrations/010-orphaned-invitations';
 import { rememberedShipments } from './migrations/011-remembered-shipments';
 import { crossingWork } from './migrations/012-crossing-work';
+import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
 
 function script(statements: string): Migration {
@@ -36,6 +37,7 @@ const MIGRATIONS = {
   '010-orphaned-invitations': script(orphanedInvitations),
   '011-remembered-shipments': script(rememberedShipments),
   '012-crossing-work': script(crossingWork),
+  '014-true-links': script(trueLinks),
   '015-report-layouts': script(reportLayouts),
 };
 

@@ -3,6 +3,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type {
   Damage,
   HistoryEntry,
+  MailOutcome,
   PaperSize,
   Photo,
   PhotoOrigin,
@@ -60,14 +61,15 @@ export interface OrgTables {
     active: Generated<boolean>;
     createdAt: Generated<Instant>;
   };
-  invitations: Owned & {
-    email: string;
-    role: Role;
-    status: Generated<'open' | 'accepted' | 'withdrawn'>;
-    invitedBy: string;
-    createdAt: Generated<Instant>;
-    expiresAt: Instant;
-  };
+  invitations: Owned &
+    MailOutcome & {
+      email: string;
+      role: Role;
+      status: Generated<'open' | 'accepted' | 'withdrawn'>;
+      invitedBy: string;
+      createdAt: Generated<Instant>;
+      expiresAt: Instant;
+    };
   /** Only an invitation's codes belong to an organisation. */
   mailedCodes: {
     hash: string;
@@ -155,6 +157,18 @@ export interface OrgTables {
     Omit<ReportRun, 'orgId' | 'pdfUrl' | 'lostPhoto' | 'generatedAt'> & {
       generatedAt: Generated<Instant>;
       photoIds: string[];
+      /** A copy. Null if the template was deleted before reports kept one. */
+      template: object | null;
+      /** See reports/version.ts. Null if it is not known. */
+      version: string | null;
+      /** Whom the PDF names as having generated it. */
+      printedName: string | null;
+      /** Its file name on a link, where that differs. */
+      sharedName: string | null;
+      /** Made after late photos. The next such report replaces it. */
+      renewal: boolean;
+      /** `outdated` holds for as long as this fingerprint does. See reports/judge.ts. */
+      judgedOn: string | null;
     };
   history: Owned &
     Omit<HistoryEntry, 'at' | 'changes'> & {
@@ -176,17 +190,34 @@ export interface OrgTables {
     dueAt: Instant;
     attempts: number;
   };
-  links: Owned & {
-    shipmentId: string;
-    selector: string;
-    email: string | null;
-    createdBy: string;
-    createdAt: Generated<Instant>;
-    expiresAt: Instant;
-    revokedAt: Instant | null;
-    viewCount: Generated<number>;
-    lastViewedAt: Instant | null;
-  };
+  links: Owned &
+    MailOutcome & {
+      shipmentId: string;
+      selector: string;
+      email: string | null;
+      createdBy: string;
+      createdAt: Generated<Instant>;
+      expiresAt: Instant;
+      revokedAt: Instant | null;
+      viewCount: Generated<number>;
+      lastViewedAt: Instant | null;
+      message: string | null;
+      /** A copy. Null for no report. */
+      template: object | null;
+      /** It will take the template of its shipment's next report. */
+      awaitsTemplate: Generated<boolean>;
+    };
+  linkPdfs: Owned &
+    Pick<
+      ReportRun,
+      | 'shipmentId'
+      | 'generatedAt'
+      | 'pdfPath'
+      | 'fileName'
+      | 'pageCount'
+      | 'sizeBytes'
+    > & { layout: string; version: string };
+  leases: Owned & { name: string; expiresAt: Instant };
   newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
 }

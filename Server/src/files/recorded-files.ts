@@ -15,16 +15,22 @@ export interface RecordedFile {
 const eb = expressionBuilder<Tables>();
 const kind = (name: RecordedFile['kind']) => sql.lit(name).as('kind');
 
+const pdfsIn = (table: 'reportRuns' | 'linkPdfs') =>
+  eb
+    .selectFrom(table)
+    .select([
+      'orgId',
+      'id',
+      kind('report'),
+      'pdfPath as key',
+      sql<string | null>`null::text`.as('sha256'),
+    ]);
+
 /** Every file that a record names, as the table `file`. A new kind of stored file must be added here. */
-export const recordedFiles: AliasedExpression<RecordedFile, 'file'> = eb
-  .selectFrom('reportRuns')
-  .select([
-    'orgId',
-    'id',
-    kind('report'),
-    'pdfPath as key',
-    sql<string | null>`null::text`.as('sha256'),
-  ])
+export const recordedFiles: AliasedExpression<RecordedFile, 'file'> = pdfsIn(
+  'reportRuns',
+)
+  .unionAll(pdfsIn('linkPdfs'))
   .unionAll(
     eb
       .selectFrom('photos')

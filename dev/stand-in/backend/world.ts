@@ -37,8 +37,10 @@ export interface Records {
 export type StoredPhoto = Photo &
   Partial<Pick<Reply<'uploadPhoto'>, 'rejectedTags' | 'notReplaced'>>;
 
-export type StoredReport = Omit<ReportRun, 'lostPhoto'> & {
+export type StoredReport = Omit<ReportRun, 'lostPhoto' | 'outdated'> & {
   photoIds: string[];
+  /** Its shipment's, at the time. */
+  revision: number;
 };
 
 export interface World {

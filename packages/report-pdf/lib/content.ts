@@ -30,7 +30,8 @@ export interface ReportContent {
   formerLabels: Record<string, string[]>;
   photos: readonly Photo[];
   people: readonly Person[];
-  generatedBy: string;
+  /** Null if nobody asked for it, as with Run on Submit or a link. */
+  generatedBy: string | null;
   generatedAt: string;
 }
 

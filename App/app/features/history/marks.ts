@@ -27,5 +27,6 @@ export const MARKS: Record<HistoryAction, [IconName, Tone]> = {
   damage_cleared: ['flag-outline', 'muted'],
   report_generated: ['file-document-outline', 'muted'],
   link_created: ['share-variant-outline', 'muted'],
+  link_readdressed: ['email-outline', 'muted'],
   link_revoked: ['eye-off-outline', 'muted'],
 };

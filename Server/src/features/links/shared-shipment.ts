@@ -64,7 +64,7 @@ export async function readShared(
       .flatMap(step => photos.filter(photo => photo.stepId === step.id))
       .map(photo => sharePhoto(photo, columns, token)),
     report: report
-      ? { ...report, pdfUrl: urlOf('getSharedReport', { token }) }
+      ? { ...report, ready: true, pdfUrl: urlOf('getSharedReport', { token }) }
       : null,
     expiresAt,
   } satisfies SharedShipment);

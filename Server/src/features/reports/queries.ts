@@ -80,7 +80,7 @@ export async function insertReport(
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('reportRuns')
-    .values(report)
+    .values({ ...report, renewal: false })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .execute();

@@ -42,6 +42,8 @@ export async function generateReport(
       organisation.timeZone,
     ),
     photoIds: content.photos.map(photo => photo.id),
+    outdated: false,
+    automatic: false,
     pageCount,
     sizeBytes: file.sizeBytes,
   };

@@ -132,10 +132,15 @@ export async function eraseShipment(
     .where('shipmentId', '=', id)
     .returning('pdfPath')
     .execute();
+  const linkPdfs = await db
+    .deleteFrom('linkPdfs')
+    .where('shipmentId', '=', id)
+    .returning('pdfPath')
+    .execute();
   await db.deleteFrom('shipments').where('id', '=', id).execute();
   return {
     photoPaths: photos.map(photo => photo.storagePath),
-    reportPaths: reports.map(report => report.pdfPath),
+    reportPaths: [...reports, ...linkPdfs].map(({ pdfPath }) => pdfPath),
   };
 }
 

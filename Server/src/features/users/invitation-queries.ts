@@ -1,4 +1,9 @@
-import type { Invitation, Page, Role } from '@stowshot/data';
+import {
+  type Invitation,
+  type Page,
+  type Role,
+  invitationSchema,
+} from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
 import { notFound, secondsFromNow } from '../../db/rows';
@@ -7,7 +12,7 @@ import { DAY } from '../../utils/seconds';
 
 export const INVITATION_DAYS = 7;
 
-const COLUMNS = ['id', 'email', 'role', 'createdAt', 'expiresAt'] as const;
+const COLUMNS = invitationSchema.keyof().options;
 const expiresAt = secondsFromNow(INVITATION_DAYS * DAY);
 
 /** Expired ones included, so that an admin can send them again. */

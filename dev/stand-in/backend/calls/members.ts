@@ -48,6 +48,8 @@ export const memberCalls: Handlers = {
       id,
       orgId: organisation.id,
       invitedBy: me.id,
+      mailStatus: null,
+      mailReason: null,
       createdAt: new Date().toISOString(),
       expiresAt: new Date(Date.now() + INVITATION_LIFE_MS).toISOString(),
     })),

@@ -23,10 +23,14 @@ function photoIdsOf(context: MemberContext, shipmentId: string): string[] {
 
 export function toReportRun(
   context: MemberContext,
-  { photoIds, ...report }: StoredReport,
+  { photoIds, revision, ...report }: StoredReport,
 ): ReportRun {
   const present = photoIdsOf(context, report.shipmentId);
-  return { ...report, lostPhoto: photoIds.some(id => !present.includes(id)) };
+  return {
+    ...report,
+    lostPhoto: photoIds.some(id => !present.includes(id)),
+    outdated: context.shipments.get(report.shipmentId).revision !== revision,
+  };
 }
 
 export const reportCalls: Handlers = {
@@ -65,7 +69,7 @@ export const reportCalls: Handlers = {
     const { reports, templates, shipments, world, me, organisation } = context;
     const report = reports.create(input.id, id => {
       const { name } = templates.get(input.templateId);
-      const { reference } = shipments.get(input.shipmentId);
+      const { reference, revision } = shipments.get(input.shipmentId);
       const pdfUrl = urlOf('getReportPdf', { id });
       const generatedAt = new Date().toISOString();
       world.files.set(pdfUrl, FIXED_PDF);
@@ -79,6 +83,8 @@ export const reportCalls: Handlers = {
         pdfPath: `memory/${id}`,
         pdfUrl,
         fileName: reportFileName(reference, generatedAt, organisation.timeZone),
+        automatic: false,
+        revision,
         pageCount: 1,
         sizeBytes: FIXED_PDF.size,
         photoIds: photoIdsOf(context, input.shipmentId),
