@@ -19,8 +19,7 @@ export async function generateReport(
   if (repeated) return repeated;
 
   const content = await readContent(context);
-  const { organisation, template, shipment, generatedBy, generatedAt } =
-    content;
+  const { organisation, template, shipment, generatedAt } = content;
   // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
   const pdfPath = `${user.orgId}/reports/${randomUUID()}.pdf`;
   await noteNewFile(db, id, pdfPath);
@@ -33,7 +32,7 @@ export async function generateReport(
     templateName: template.name,
     shipmentId: shipment.id,
     shipmentReference: shipment.reference,
-    generatedBy,
+    generatedBy: user.id,
     generatedAt,
     pdfPath,
     fileName: reportFileName(
