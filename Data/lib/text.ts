@@ -19,6 +19,10 @@ export function toFileName(text: string): string {
 }
 
 /** "1 photo", "2,000 photos". */
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+export function countOf(
+  count: number,
+  noun: string,
+  plural = `${noun}s`,
+): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`;
 }

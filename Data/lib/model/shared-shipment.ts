@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
+import { correctionSchema } from './expectation';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
@@ -51,7 +52,15 @@ export const sharedShipmentSchema = z
       photoCount: true,
       damageCount: true,
       failedCheckCount: true,
+      mismatchCount: true,
+      numbersFromTags: true,
+      foundNumbers: true,
     }),
+    corrections: z.array(
+      correctionSchema
+        .pick({ kind: true, from: true, to: true, at: true })
+        .extend({ byName: z.string() }),
+    ),
     steps: z.array(stepSchema.pick({ id: true, name: true })),
     /** By step and then by time taken, as in a report. */
     photos: z.array(sharedPhotoSchema),

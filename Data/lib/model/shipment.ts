@@ -9,6 +9,7 @@ import {
   type NumberKind,
 } from '../numbers';
 import { lookUp, openEnum, spellOut } from '../open-enum';
+import { correctionSchema } from './expectation';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
@@ -91,6 +92,8 @@ const photoSummarySchema = z.object({
   coverage: z.record(z.string(), z.array(idSchema)),
   /** The distinct valid container, booking and seal tags, sorted. */
   taggedNumbers: z.array(z.string()),
+  /** The same, by kind. A kind without any is left out. */
+  foundNumbers: z.record(z.string(), z.array(z.string())).default({}),
 });
 export type PhotoSummary = z.infer<typeof photoSummarySchema>;
 
@@ -120,6 +123,9 @@ export const shipmentSchema = z
     /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */
     revision: z.int(),
     ...photoSummarySchema.shape,
+    mismatchCount: z.int().default(0),
+    /** Oldest first. */
+    corrections: z.array(correctionSchema).default([]),
   })
   .meta({ id: 'Shipment' });
 export type Shipment = z.infer<typeof shipmentSchema>;

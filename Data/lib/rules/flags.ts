@@ -1,14 +1,22 @@
+import type { Mismatch } from '../model/expectation';
 import type { Photo, PhotoTag } from '../model/photo';
-import type { PhotoSummary } from '../model/shipment';
+import type { Shipment } from '../model/shipment';
 import type { TagItem, TagKind } from '../model/step';
+import { NUMBER_LABELS } from '../numbers';
+import { lookUp } from '../open-enum';
 import { countOf } from '../text';
+import { describeMismatch } from './expectation-wording';
+import { mismatchOfTag } from './expectations';
 
-// A photo is flagged if it shows damage or holds a failed check, and a shipment if any of its photos is.
+// A flag marks what people call an exception: damage, a failed check or a mismatch.
+// A shipment is flagged if any of its photos is.
 
 type Item = Pick<TagItem, 'kind' | 'label'>;
 type Items = ReadonlyMap<string, Item>;
 type Tagged = { tags: readonly Pick<PhotoTag, 'tagItemId' | 'value'>[] };
-type FlagCounts = Pick<PhotoSummary, 'damageCount' | 'failedCheckCount'>;
+/** A record that a device stored may lack the count of mismatches. */
+type FlagCounts = Pick<Shipment, 'damageCount' | 'failedCheckCount'> &
+  Partial<Pick<Shipment, 'mismatchCount'>>;
 
 export function isFailedCheck(kind: TagKind, value: string): boolean {
   return kind === 'check' && value === 'fail';
@@ -22,23 +30,37 @@ export function failedChecksOf(photo: Tagged, items: Items): Item[] {
 }
 
 export interface Flag {
-  title: 'Damage' | 'Failed check';
-  /** The damage note, which may be empty, or the check's label. */
+  title: 'Mismatch' | 'Damage' | 'Failed check';
+  /** What was expected and found, the damage note, which may be empty, or the check's label. */
   detail: string;
 }
 
-/** What a photo is flagged for, damage first. */
+export function mismatchFlag(mismatch: Mismatch): Flag {
+  const label = lookUp(NUMBER_LABELS, mismatch.kind);
+  const words = describeMismatch(mismatch);
+  return { title: 'Mismatch', detail: label ? `${label}. ${words}` : words };
+}
+
+/** What a photo is flagged for, damage first. The mismatches are its shipment's. */
 export function flagsOf(
   photo: Pick<Photo, 'damage'> & Tagged,
   items: Items,
+  mismatches: readonly Mismatch[] = [],
 ): Flag[] {
-  const failed = failedChecksOf(photo, items).map(({ label }): Flag => ({
-    title: 'Failed check',
-    detail: label,
-  }));
+  const held = photo.tags.flatMap(({ tagItemId, value }) => {
+    const kind = items.get(tagItemId)?.kind;
+    return (kind && mismatchOfTag(mismatches, kind, value)) ?? [];
+  });
+  const ofTags = [
+    ...[...new Set(held)].map(mismatchFlag),
+    ...failedChecksOf(photo, items).map(({ label }): Flag => ({
+      title: 'Failed check',
+      detail: label,
+    })),
+  ];
   return photo.damage
-    ? [{ title: 'Damage', detail: photo.damage.note }, ...failed]
-    : failed;
+    ? [{ title: 'Damage', detail: photo.damage.note }, ...ofTags]
+    : ofTags;
 }
 
 /** "Failed check: Floor", or just "Damage" where there is no note. */
@@ -46,16 +68,22 @@ export function describeFlag({ title, detail }: Flag): string {
   return detail ? `${title}: ${detail}` : title;
 }
 
-export function isFlagged(shipment: FlagCounts): boolean {
-  return shipment.damageCount + shipment.failedCheckCount > 0;
+function countsOf(shipment: FlagCounts): Parameters<typeof countOf>[] {
+  return [
+    [shipment.mismatchCount ?? 0, 'mismatch', 'mismatches'],
+    [shipment.damageCount, 'damage photo'],
+    [shipment.failedCheckCount, 'failed check'],
+  ];
 }
 
-/** "2 damage photos, 1 failed check", or nothing for a shipment with neither. */
+export function isFlagged(shipment: FlagCounts): boolean {
+  return countsOf(shipment).some(([count]) => count > 0);
+}
+
+/** "1 mismatch, 2 damage photos, 1 failed check", or nothing for a shipment without exceptions. */
 export function describeFlags(shipment: FlagCounts): string {
-  const counted = (count: number, noun: string): string[] =>
-    count > 0 ? [countOf(count, noun)] : [];
-  return [
-    ...counted(shipment.damageCount, 'damage photo'),
-    ...counted(shipment.failedCheckCount, 'failed check'),
-  ].join(', ');
+  return countsOf(shipment)
+    .filter(([count]) => count > 0)
+    .map(counted => countOf(...counted))
+    .join(', ');
 }

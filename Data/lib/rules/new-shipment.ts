@@ -21,6 +21,8 @@ export function newShipment(
     bookingNo: fields.bookingNo ?? null,
     sealNo: fields.sealNo ?? null,
     numbersFromTags: [],
+    mismatchCount: 0,
+    corrections: [],
     status: 'draft',
     stepSnapshotId: null,
     updatedAt: identity.createdAt,

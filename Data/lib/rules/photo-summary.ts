@@ -21,6 +21,7 @@ export const NO_PHOTOS: PhotoSummary = {
   coverPhotoIds: [],
   coverage: {},
   taggedNumbers: [],
+  foundNumbers: {},
 };
 
 interface Counted extends Placed, Pick<Photo, 'stepId' | 'damage'> {
@@ -48,6 +49,7 @@ export function summarisePhotos(
     ]),
   );
   const numbers = new Set(earlier.taggedNumbers);
+  const foundNumbers = { ...earlier.foundNumbers };
   const stepPhotoCounts = { ...earlier.stepPhotoCounts };
 
   for (const photo of photos) {
@@ -56,8 +58,12 @@ export function summarisePhotos(
     coverage.set(photo.stepId, covered);
     for (const tag of photo.tags.filter(({ valid }) => valid)) {
       covered.add(tag.tagItemId);
-      if (isNumberKind(items.get(tag.tagItemId)?.kind ?? 'text'))
-        numbers.add(tag.value);
+      const kind = items.get(tag.tagItemId)?.kind ?? 'text';
+      if (!isNumberKind(kind)) continue;
+      numbers.add(tag.value);
+      const found = foundNumbers[kind] ?? [];
+      if (!found.includes(tag.value))
+        foundNumbers[kind] = [...found, tag.value].sort();
     }
   }
 
@@ -78,5 +84,6 @@ export function summarisePhotos(
       [...coverage].map(([stepId, itemIds]) => [stepId, [...itemIds].sort()]),
     ),
     taggedNumbers: [...numbers].sort(),
+    foundNumbers,
   };
 }

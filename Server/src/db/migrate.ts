@@ -15,6 +15,7 @@ import { rememberedShipments } from './migrations/011-remembered-shipments';
 import { crossingWork } from './migrations/012-crossing-work';
 import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
+import { mismatches } from './migrations/016-mismatches';
 
 function script(statements: string): Migration {
   return {
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   '012-crossing-work': script(crossingWork),
   '014-true-links': script(trueLinks),
   '015-report-layouts': script(reportLayouts),
+  '016-mismatches': script(mismatches),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -134,6 +134,7 @@ export interface OrgTables {
     inPlaceOf: Photo['inPlaceOf'];
     notReplaced: RetakeObstacle | null;
     hasFailedCheck: Generated<boolean>;
+    hasMismatch: Generated<boolean>;
     flagged: GeneratedAlways<boolean>;
     rejectedTags: JSONColumnType<RejectedTag[]>;
     revision: Generated<number>;

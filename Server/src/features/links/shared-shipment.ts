@@ -5,6 +5,7 @@ import {
   type SharedPhoto,
   type SharedShipment,
   sharedShipmentSchema,
+  shownName,
   stepsOfShipment,
   urlOf,
 } from '@stowshot/data';
@@ -13,6 +14,7 @@ import type { OrgDatabase } from '../../db/scope';
 import { readEvidence } from '../evidence/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findSharedReport } from '../reports/queries';
+import { findPeople } from '../users/queries';
 import type { StoredLink } from './queries';
 
 function sharePhoto(
@@ -51,6 +53,10 @@ export async function readShared(
       .flatMap(columnsOfStep)
       .map(column => [column.item.id, column]),
   );
+  const correctors = await findPeople(
+    db,
+    shipment.corrections.map(({ by }) => by),
+  );
 
   // Parsing drops every field that the schema does not name.
   return sharedShipmentSchema.parse({
@@ -59,6 +65,10 @@ export async function readShared(
       logoUrl: organisation.logoId && urlOf('getSharedLogo', { token }),
     },
     shipment,
+    corrections: shipment.corrections.map(correction => ({
+      ...correction,
+      byName: shownName(correctors.find(({ id }) => id === correction.by)),
+    })),
     steps,
     photos: steps
       .flatMap(step => photos.filter(photo => photo.stepId === step.id))

@@ -86,7 +86,12 @@ export async function movePhoto(
     refuseIf(tagRefusal(review.rejected));
   }
 
-  const saved = await savePhoto(db, photo, { shipmentId, stepId });
+  // Saving its shipment marks it again, if it is a mismatch there.
+  const saved = await savePhoto(db, photo, {
+    shipmentId,
+    stepId,
+    hasMismatch: false,
+  });
   const left = stays
     ? await saveShipment(db, source, await recount(db, source.id))
     : await countOut(db, source, photo);

@@ -41,7 +41,9 @@ function onlyAdds(
     );
     return [
       ...Object.values(summary.coverage).flat(),
-      ...summary.taggedNumbers,
+      ...Object.entries(summary.foundNumbers).flatMap(([kind, values]) =>
+        values.map(value => `${kind} ${value}`),
+      ),
     ];
   }
   const kept = shareOf(tags);
@@ -60,6 +62,7 @@ function withAddedTags(
   return {
     coverage: summary.coverage,
     taggedNumbers: summary.taggedNumbers,
+    foundNumbers: summary.foundNumbers,
     failedCheckCount: summary.failedCheckCount - countedTwice,
   };
 }

@@ -30,6 +30,7 @@ export function readContent({
         shipment.creationSentBy,
         shipment.submittedBy,
         shipment.submissionSentBy,
+        ...shipment.corrections.map(({ by }) => by),
         ...evidence.photos.map(photo => photo.takenBy),
       ]);
       return {

@@ -4,11 +4,13 @@ import {
   type Shipment,
   shipmentSchema,
   shipmentSearchText,
+  withMismatchCount,
 } from '@stowshot/data';
 
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import { markMismatchedPhotos } from './mismatched-photos';
 
 export const COLUMNS = shipmentSchema.keyof().options;
 
@@ -81,17 +83,21 @@ export async function insertShipment(
   return inserted.length > 0;
 }
 
-/** Changes a locked shipment. */
-export function saveShipment(
+/** Changes a locked shipment, once its photos and tags are as they will stay. Its mismatches follow from that. */
+export async function saveShipment(
   db: OrgDatabase,
   shipment: Shipment,
   changes: Partial<Omit<Shipment, 'id' | 'orgId'>>,
 ): Promise<Shipment> {
+  const next = withMismatchCount({ ...shipment, ...changes });
+  if (shipment.mismatchCount + next.mismatchCount > 0)
+    await markMismatchedPhotos(db, next);
   return db
     .updateTable('shipments')
     .set({
       ...changes,
-      searchText: shipmentSearchText({ ...shipment, ...changes }),
+      mismatchCount: next.mismatchCount,
+      searchText: shipmentSearchText(next),
       updatedAt: new Date().toISOString(),
       revision: NEXT_REVISION,
     })

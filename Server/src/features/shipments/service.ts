@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   asTyped,
+  correctionsAfter,
   crossedFields,
   currentSteps,
   newShipment,
@@ -90,7 +91,13 @@ export async function updateShipment(
   const before = await lockFor('edit', context);
   await refuseCrossedShipment(context, id, crossedFields(before, was, edit));
   const ofMaster = await masterChange(context.db, before, edit.masterId);
-  const after = await saveShipment(context.db, before, asTyped(before, edit));
+  const after = await saveShipment(context.db, before, {
+    ...asTyped(before, edit),
+    corrections: correctionsAfter(before, edit, {
+      by: context.user.id,
+      at: new Date().toISOString(),
+    }),
+  });
   const changes = [...shipmentChanges(before, after), ...ofMaster];
   await recordHistory(
     context,

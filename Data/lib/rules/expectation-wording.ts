@@ -1,0 +1,50 @@
+import type { Correction, Mismatch } from '../model/expectation';
+import type { NumberKind } from '../numbers';
+import {
+  type Expecting,
+  isUnphotographed,
+  mismatchesOfKind,
+} from './expectations';
+import { displayTagValue } from './tag-values';
+
+/** "Expected ML-CN4471902, found ML-CN9990001" */
+export function describeMismatch({ kind, expected, found }: Mismatch): string {
+  const seen = found.map(value => displayTagValue(kind, value)).join(' and ');
+  return expected === null
+    ? `The photos disagree: found ${seen}`
+    : `Expected ${displayTagValue(kind, expected)}, found ${seen}`;
+}
+
+export interface NumberRemark {
+  /** A mismatch names both numbers, and stands in place of the bare one. The other remark stands beside it. */
+  isMismatch: boolean;
+  text: string;
+}
+
+/** What must be said wherever one of a shipment's numbers is stated as a fact. Null if the photos bear it out. */
+export function numberRemark(
+  shipment: Expecting,
+  kind: NumberKind,
+): NumberRemark | null {
+  const mismatches = mismatchesOfKind(shipment, kind);
+  if (mismatches[0]) {
+    const found = mismatches.flatMap(mismatch => mismatch.found);
+    const text = describeMismatch({ ...mismatches[0], found });
+    return { isMismatch: true, text };
+  }
+  return isUnphotographed(shipment, kind)
+    ? { isMismatch: false, text: 'Expected, not photographed' }
+    : null;
+}
+
+/** Takes the person's name and the time as they are to be read. */
+export function describeCorrection(
+  { kind, from, to }: Pick<Correction, 'kind' | 'from' | 'to'>,
+  name: string,
+  time: string,
+): string {
+  const old = displayTagValue(kind, from);
+  return to === null
+    ? `Expected ${kind} number corrected from ${old} to none by ${name} on ${time}, after a mismatch`
+    : `Expected ${kind} number corrected from ${old} to ${displayTagValue(kind, to)} by ${name} on ${time}, after a mismatch`;
+}
