@@ -63,5 +63,6 @@ export * from './rules/tag-titles';
 export * from './rules/tag-values';
 export * from './rules/uploaded-tags';
 export * from './rules/used-seal';
+export * from './search';
 export * from './text';
 export * from './time';

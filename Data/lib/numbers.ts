@@ -41,14 +41,14 @@ function fold(text: string): string {
     .normalize();
 }
 
-/** The form in which search compares both the query and the stored text. */
-export function toSearchKey(text: string): string {
+/** The form in which two numbers are the same whatever their dashes. */
+export function toNumberKey(text: string): string {
   return fold(text).replaceAll('-', '').normalize();
 }
 
 /** The form in which a number is checked, compared and stored. */
 export function normaliseNumber(kind: NumberKind, text: string): string {
-  return kind === 'container' ? toSearchKey(text) : fold(text);
+  return kind === 'container' ? toNumberKey(text) : fold(text);
 }
 
 // A character's place in this string is its ISO 6346 value; the dots skip the multiples of 11.

@@ -6,7 +6,7 @@ import {
   NUMBER_KINDS,
   type NumberKind,
   type ShipmentNumbers,
-  toSearchKey,
+  toNumberKey,
 } from '../numbers';
 
 /** A record that a device stored may lack all but the numbers. */
@@ -22,7 +22,7 @@ function expectedNumber(shipment: Expecting, kind: NumberKind): string | null {
 
 /** A booking list and the seal itself often differ in a dash alone. */
 function isSameNumber(a: string, b: string): boolean {
-  return toSearchKey(a) === toSearchKey(b);
+  return toNumberKey(a) === toNumberKey(b);
 }
 
 /** Whether a number is expected that no photo carries. */

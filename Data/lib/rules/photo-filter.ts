@@ -1,35 +1,23 @@
 import type { ParsedInput } from '../api/endpoints';
 import type { Photo } from '../model/photo';
 import type { TagItem } from '../model/step';
-import { NUMBER_FIELDS, type ShipmentNumbers, toSearchKey } from '../numbers';
+import { isFoundIn } from '../search';
 import { dayInZone } from '../time';
 import { flagsOf } from './flags';
 import { findInPrint } from './printed-text';
+import { everyNumberOf, type SearchableShipment } from './shipment-numbers';
 
 export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
 
 const EXACT = ['shipmentId', 'stepId', 'takenBy'] as const;
 
-function isTaggedWith(
-  query: string,
-  { tags }: Pick<Photo, 'tags'>,
-  shipment: ShipmentNumbers | undefined,
-): boolean {
-  const wanted = toSearchKey(query);
-  if (!wanted) return true;
-  return [
-    ...Object.values(NUMBER_FIELDS).map(field => shipment?.[field] ?? ''),
-    ...tags.map(tag => tag.value),
-  ].some(value => toSearchKey(value).includes(wanted));
-}
-
-/** Whether a photo belongs in a filtered list. A shipment's number finds all its photos, tagged or not. */
+/** Whether a photo belongs in a filtered list. Any number of a shipment finds all its photos, and so does its reference in `q`. */
 export function photoMatches(
   photo: Pick<
     Photo,
     (typeof EXACT)[number] | 'takenAt' | 'tags' | 'damage' | 'ocrText'
   >,
-  shipment: ShipmentNumbers | undefined,
+  shipment: SearchableShipment | undefined,
   filter: PhotoFilter,
   timeZone: string,
   items: ReadonlyMap<string, TagItem>,
@@ -45,8 +33,13 @@ export function photoMatches(
   }
 
   const { tag = '', q = '' } = filter;
+  const values = [
+    ...photo.tags.map(({ value }) => value),
+    ...(shipment ? everyNumberOf(shipment) : []),
+  ];
   return (
-    isTaggedWith(tag, photo, shipment) &&
-    (isTaggedWith(q, photo, shipment) || !!findInPrint(photo.ocrText ?? '', q))
+    isFoundIn(values, tag) &&
+    (isFoundIn([shipment?.reference ?? null, ...values], q) ||
+      !!findInPrint(photo.ocrText ?? '', q))
   );
 }

@@ -1,4 +1,4 @@
-import { toSearchKey } from '../numbers';
+import { toSearchKey } from '../search';
 import { charactersOf } from '../text';
 
 /** Fewer characters would be found in almost every photo, and no index could help. */

@@ -6,8 +6,8 @@ import {
   NUMBER_FIELDS,
   numberError,
   type ShipmentNumbers,
-  toSearchKey,
 } from '../numbers';
+import { isFoundIn, toSearchText } from '../search';
 import { displayTagValue } from './tag-values';
 
 /** Warns that the operator may be on the wrong shipment. Seals are left out: a container can carry several. */
@@ -44,22 +44,23 @@ export function leftBehindWarning(
     : `${subject} becomes ${displayTagValue(kind, next)}, from another tag.`;
 }
 
-type Searchable = ShipmentNumbers &
+export type SearchableShipment = ShipmentNumbers &
   Pick<Shipment, 'reference' | 'taggedNumbers'>;
 
-/** All that a shipment is found by. Keys hold no spaces, so a query cannot match across two of them. */
-export function shipmentSearchText(shipment: Searchable): string {
-  const { reference, containerNo, bookingNo, sealNo, taggedNumbers } = shipment;
-  const keys = [
-    reference,
-    containerNo,
-    bookingNo,
-    sealNo,
-    ...taggedNumbers,
-  ].flatMap(text => (text ? toSearchKey(text) : []));
-  return [...new Set(keys)].join(' ');
+/** Its own three numbers, and those that its photos are tagged with. */
+export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
+  const { containerNo, bookingNo, sealNo, taggedNumbers } = shipment;
+  return [containerNo, bookingNo, sealNo, ...taggedNumbers];
 }
 
-export function shipmentMatches(shipment: Searchable, query: string): boolean {
-  return shipmentSearchText(shipment).includes(toSearchKey(query));
+/** All that a shipment is found by. */
+export function shipmentSearchText(shipment: SearchableShipment): string {
+  return toSearchText([shipment.reference, ...everyNumberOf(shipment)]);
+}
+
+export function shipmentMatches(
+  shipment: SearchableShipment,
+  query: string,
+): boolean {
+  return isFoundIn([shipment.reference, ...everyNumberOf(shipment)], query);
 }

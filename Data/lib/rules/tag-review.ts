@@ -1,6 +1,6 @@
 import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
 import type { Step, TagItem } from '../model/step';
-import { isNumberKind, toSearchKey } from '../numbers';
+import { isNumberKind, toNumberKey } from '../numbers';
 import { type Problem, problem, PROBLEMS } from '../problems';
 import { everyItemOf } from './shipment-steps';
 import {
@@ -26,7 +26,7 @@ function isDuplicateTag(
     tag => tag.tagItemId === item.id && tag.value === value,
   );
   const keyOf = (text: string): string =>
-    item.kind === 'seal' && !isHeld ? toSearchKey(text) : text;
+    item.kind === 'seal' && !isHeld ? toNumberKey(text) : text;
   return shipmentTags.some(
     tag =>
       tag.tagItemId === item.id &&

@@ -1,5 +1,5 @@
 import type { Shipment } from '../model/shipment';
-import { type ShipmentNumbers, toSearchKey } from '../numbers';
+import { type ShipmentNumbers, toNumberKey } from '../numbers';
 
 type Sealed = ShipmentNumbers & Pick<Shipment, 'reference' | 'taggedNumbers'>;
 
@@ -16,9 +16,9 @@ export function usedSealWarning(
   sealNo: string,
   otherShipments: readonly Sealed[],
 ): string | null {
-  const key = toSearchKey(sealNo);
+  const key = toNumberKey(sealNo);
   const [first, second, third] = otherShipments.filter(shipment =>
-    sealsOf(shipment).some(seal => toSearchKey(seal) === key),
+    sealsOf(shipment).some(seal => toNumberKey(seal) === key),
   );
   if (!first) return null;
   const more = second ? ` and ${third ? 'others' : second.reference}` : '';

@@ -13,6 +13,7 @@ import { reportPhotos } from './migrations/009-report-photos';
 import { orphanedInvitations } from './migrations/010-orphaned-invitations';
 import { rememberedShipments } from './migrations/011-remembered-shipments';
 import { crossingWork } from './migrations/012-crossing-work';
+import { plainSearchKeys } from './migrations/013-plain-search-keys';
 import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
 import { mismatches } from './migrations/016-mismatches';
@@ -38,6 +39,7 @@ const MIGRATIONS = {
   '010-orphaned-invitations': script(orphanedInvitations),
   '011-remembered-shipments': script(rememberedShipments),
   '012-crossing-work': script(crossingWork),
+  '013-plain-search-keys': plainSearchKeys,
   '014-true-links': script(trueLinks),
   '015-report-layouts': script(reportLayouts),
   '016-mismatches': script(mismatches),

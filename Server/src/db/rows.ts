@@ -14,11 +14,12 @@ export function anyOf<Value extends string>(
   return sql`any(${values})`;
 }
 
-/** Whether this very text stands anywhere in a column. */
+/** Whether this very text stands anywhere in a column. Null, a query that can find nothing, never does. */
 export function contains(
   column: string | Expression<unknown>,
-  text: string,
+  text: string | null,
 ): RawBuilder<boolean> {
+  if (text === null) return sql`false`;
   const value = typeof column === 'string' ? sql.ref(column) : column;
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
   const hasTrigram = [...text].length >= 3 && /[\p{L}\p{N}]/u.test(text);

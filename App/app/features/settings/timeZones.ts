@@ -1,6 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { formatInZone, zoneLabel } from '@stowshot/data';
+import { formatInZone, isFoundIn, toSearchKey } from '@stowshot/data';
 
 export interface Zone {
   name: string;
@@ -29,14 +29,12 @@ export function timeNowIn(name: string): string {
   return formatInZone(new Date().toISOString(), name, 'HH:mm');
 }
 
-const plain = (text: string): string =>
-  zoneLabel(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
-/** The zones of a country or city. */
+/** The zones of a country or city. The query's words may come in any order. */
 export function findZones(query: string): Zone[] {
-  const words = plain(query).split(/\s+/);
+  const words = query.split(/\s+/).filter(toSearchKey);
+  const wanted = words.length > 0 ? words : [query];
   return ZONES.filter(({ places, aliases }) => {
-    const text = plain([places, ...aliases].join(' '));
-    return words.every(word => text.includes(word));
+    const names = [...places.split(/[:,]/), ...aliases];
+    return wanted.every(word => isFoundIn(names, word));
   }).slice(0, MOST_SHOWN);
 }

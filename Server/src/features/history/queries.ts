@@ -6,7 +6,7 @@ import {
   nameInHistory,
   type Page,
   type ParsedInput,
-  toSearchKey,
+  toSearchQuery,
   type User,
 } from '@stowshot/data';
 
@@ -71,7 +71,7 @@ export function listDeletions(
 ): Promise<Page<HistoryEntry>> {
   const query = selectEntries(db)
     .where('action', '=', sql.lit('shipment_deleted'))
-    .where(contains('searchText', toSearchKey(q)));
+    .where(contains('searchText', toSearchQuery(q)));
   return readEntries(query, user, request);
 }
 

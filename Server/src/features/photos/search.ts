@@ -1,11 +1,10 @@
 import { expressionBuilder, sql } from 'kysely';
 
 import {
-  NUMBER_FIELDS,
   type ParsedInput,
   type Reply,
   toPrintedQuery,
-  toSearchKey,
+  toSearchQuery,
 } from '@stowshot/data';
 
 import { newestFirst, readPage, searchPage } from '../../db/paging';
@@ -23,8 +22,9 @@ type Searched = 'photoTags' | 'photoTexts';
 
 /** Search keys: one for tags and numbers, and perhaps one for printed text. */
 interface Wanted {
-  key: string;
+  key: string | null;
   printed?: string | null;
+  byReference?: boolean;
 }
 
 const eb = expressionBuilder<OrgTables>();
@@ -42,21 +42,20 @@ function gridOf(db: OrgDatabase, filters: Filters, timeZone: string) {
   return grid;
 }
 
-function shipmentsNumbered(key: string) {
-  const inField = (field: string) =>
-    contains(sql`replace(${sql.ref(field)}, '-', '')`, key);
-  return (
-    eb
-      .selectFrom('shipments')
-      .select('shipments.id')
-      // Implied by what follows, but this column has the index.
-      .where(contains('searchText', key))
-      .where(eb.or(Object.values(NUMBER_FIELDS).map(inField)))
-  );
+/** These are all valid numbers, so only their dashes set them apart from search keys. */
+const NUMBER_KEYS = sql`replace(array_to_string(array[container_no, booking_no, seal_no] || tagged_numbers, ' '), '-', '')`;
+
+/** The shipments of which every photo is found. */
+function shipmentsFound({ key, byReference }: Wanted) {
+  const found = eb
+    .selectFrom('shipments')
+    .select('shipments.id')
+    .where(contains('searchText', key));
+  return byReference ? found : found.where(contains(NUMBER_KEYS, key));
 }
 
 /** Of the photo `next`. Unlike `exists`, this cannot be planned as one search through the whole table. */
-function hasRowWith(table: Searched, key: string) {
+function hasRowWith(table: Searched, key: string | null) {
   return eb
     .selectFrom(table)
     .select(sql<boolean>`bool_or(${contains('searchKey', key)})`.as('found'))
@@ -64,11 +63,12 @@ function hasRowWith(table: Searched, key: string) {
 }
 
 /** Looks at a few photos one by one, which fills the page if the value is common among them. */
-function matchesAmong(db: OrgDatabase, next: Grid, { key, printed }: Wanted) {
+function matchesAmong(db: OrgDatabase, next: Grid, wanted: Wanted) {
+  const { key, printed } = wanted;
   const theirShipments = eb
     .selectFrom(next.as('next'))
     .select('next.shipmentId');
-  const numbered = shipmentsNumbered(key).where(
+  const numbered = shipmentsFound(wanted).where(
     'shipments.id',
     '=',
     // Unlike `in`, this always starts from the few photos.
@@ -87,8 +87,9 @@ function matchesAmong(db: OrgDatabase, next: Grid, { key, printed }: Wanted) {
 }
 
 /** Through the trigram indexes. A photo may be listed more than once. */
-function allMatches({ key, printed }: Wanted) {
-  const inTable = (table: Searched, text: string) =>
+function allMatches(wanted: Wanted) {
+  const { key, printed } = wanted;
+  const inTable = (table: Searched, text: string | null) =>
     eb
       .selectFrom(table)
       .select(['photoId as id', 'takenAt'])
@@ -96,7 +97,7 @@ function allMatches({ key, printed }: Wanted) {
   const numbered = eb
     .selectFrom('photos')
     .select(['id', 'takenAt'])
-    .where('shipmentId', 'in', shipmentsNumbered(key));
+    .where('shipmentId', 'in', shipmentsFound(wanted));
   return inTable('photoTags', key)
     .unionAll(printed ? [numbered, inTable('photoTexts', printed)] : numbered)
     .as('found');
@@ -122,9 +123,9 @@ function matchesIn(db: OrgDatabase, grid: Grid, wanted: Wanted) {
 
 function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
   return [
-    { key: toSearchKey(q), printed: toPrintedQuery(q) },
-    { key: toSearchKey(tag) },
-  ].filter(({ key }) => key);
+    { key: toSearchQuery(q), printed: toPrintedQuery(q), byReference: true },
+    { key: toSearchQuery(tag) },
+  ].filter(({ key }) => key !== '');
 }
 
 export async function listPhotos(

@@ -4,7 +4,7 @@ import {
   type Page,
   type ParsedInput,
   type Shipment,
-  toSearchKey,
+  toSearchQuery,
 } from '@stowshot/data';
 
 import { type PageRequest, readPage, searchPage } from '../../db/paging';
@@ -39,7 +39,7 @@ const ROWS_AT_ONCE = 500;
 
 const eb = expressionBuilder<OrgTables, 'shipments'>();
 
-function carriesSeal(key: string): Expression<SqlBool> {
+function carriesSeal(key: string | null): Expression<SqlBool> {
   const tag = eb
     .selectFrom('photoTags')
     .select('photoId')
@@ -62,7 +62,7 @@ async function filtered(
   let query = selectShipments(db);
   if (status) query = query.where('status', '=', status);
   if (flagged) query = query.where('flagged', '=', true);
-  if (seal) query = query.where(carriesSeal(toSearchKey(seal)));
+  if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) {
     const { timeZone } = await currentOrganisation(db);
     query = query
@@ -76,10 +76,10 @@ export async function listShipments(
   db: OrgDatabase,
   { q = '', limit, cursor, ...filter }: ParsedInput<'listShipments'>,
 ): Promise<Page<Shipment>> {
-  const key = toSearchKey(q);
+  const key = toSearchQuery(q);
   const page = { limit, cursor };
   const query = await filtered(db, filter);
-  if (!key) return readPage(query, 'updatedAt', page);
+  if (key === '') return readPage(query, 'updatedAt', page);
 
   const list = query.select('searchText');
   const isMatch = contains('searchText', key);
@@ -99,9 +99,9 @@ export async function* everyShipment(
   db: OrgDatabase,
   filter: Filter,
 ): AsyncGenerator<ShipmentOutline> {
-  const key = toSearchKey(filter.q ?? '');
+  const key = toSearchQuery(filter.q ?? '');
   let query = (await filtered(db, filter)).clearSelect().select(OUTLINE);
-  if (key) query = query.where(contains('searchText', key));
+  if (key !== '') query = query.where(contains('searchText', key));
 
   let cursor: string | undefined;
   do {

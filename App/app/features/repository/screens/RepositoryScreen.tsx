@@ -52,8 +52,8 @@ export function RepositoryScreen({
       scroll={false}
       actions={hasUploads && <UploadsButton />}
       search={{
-        label: 'Search by tag value or printed text',
-        placeholder: 'Any number, tag or printed text',
+        label: 'Search by reference, tag value or printed text',
+        placeholder: 'Reference, number, tag or text',
         maxLength: LIMITS.searchLength,
         value: typed,
         onChange: text => navigation.setParams({ q: text || undefined }),

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { countOf, hasRole, type Invitation, type User } from '@stowshot/data';
+import {
+  countOf,
+  hasRole,
+  type Invitation,
+  isFoundIn,
+  type User,
+} from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -19,8 +25,7 @@ export function MemberGroups({
   invitations,
   query,
 }: MemberGroupsProps): ReactElement {
-  const matches = (...texts: string[]): boolean =>
-    texts.join(' ').toLowerCase().includes(query.trim().toLowerCase());
+  const matches = (...texts: string[]): boolean => isFoundIn(texts, query);
   const found = users.filter(user =>
     matches(user.displayName, user.email, user.role),
   );

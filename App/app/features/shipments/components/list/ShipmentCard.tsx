@@ -7,8 +7,8 @@ import {
   describeFlags,
   formatInZone,
   isFlagged,
+  isFoundIn,
   type Shipment,
-  toSearchKey,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -38,8 +38,7 @@ interface ShipmentCardProps {
 
 /** Why a search found this shipment, when nothing else on its card would say. */
 function hiddenMatch(shipment: Shipment, query: string): string | undefined {
-  const matches = (text: string | null): boolean =>
-    text !== null && toSearchKey(text).includes(toSearchKey(query));
+  const matches = (text: string | null): boolean => isFoundIn([text], query);
   if (matches(shipment.reference) || matches(shipment.containerNo))
     return undefined;
   if (matches(shipment.bookingNo)) return `Booking ${shipment.bookingNo}`;
