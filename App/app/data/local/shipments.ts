@@ -7,6 +7,7 @@ import {
   stepsOfShipment,
   summarisePhotos,
   type TagItem,
+  withMismatchCount,
 } from '@stowshot/data';
 
 import type { RootState } from '@app/redux';
@@ -61,11 +62,11 @@ const layOver = weakMapMemoize(
           items,
           shipment,
         );
+    const counted = withMismatchCount({ ...shipment, ...summary });
     const last = entries.at(-1);
-    if (!last) return { ...shipment, ...summary };
+    if (!last) return counted;
     return {
-      ...shipment,
-      ...summary,
+      ...counted,
       updatedAt:
         last.madeAt > shipment.updatedAt ? last.madeAt : shipment.updatedAt,
       waiting: {

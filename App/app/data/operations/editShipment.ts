@@ -1,4 +1,4 @@
-import { asTyped, type ShipmentEdit } from '@stowshot/data';
+import { asTyped, correctionsAfter, type ShipmentEdit } from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -50,8 +50,15 @@ export const editShipment: Operation<
   sets: ({ fields }) => fields,
   narrow: (entry, fields) => ({ ...entry, fields: only(entry.fields, fields) }),
 
-  showShipment: ({ fields }, shipment) =>
-    shipment && { ...shipment, ...asTyped(shipment, fields) },
+  showShipment: ({ fields, owner, authorId, madeAt }, shipment) =>
+    shipment && {
+      ...shipment,
+      ...asTyped(shipment, fields),
+      corrections: correctionsAfter(shipment, fields, {
+        by: authorId ?? owner.userId,
+        at: madeAt,
+      }),
+    },
 
   async send({ shipmentId: id, fields, was }, { call, once }) {
     await call('updateShipment', { id, ...fields, was }, once);

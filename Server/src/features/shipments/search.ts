@@ -29,6 +29,7 @@ const OUTLINE = [
   'photoCount',
   'damageCount',
   'failedCheckCount',
+  'mismatchCount',
   'createdAt',
   'submittedAt',
   'closedAt',

@@ -1,9 +1,11 @@
 import {
   asTyped,
+  correctionsAfter,
   crossedFields,
   currentSteps,
   type FieldValues,
   indexItems,
+  isFlagged,
   newShipment,
   type Photo,
   ProblemError,
@@ -15,6 +17,7 @@ import {
   shipmentRefusal,
   submitRefusal,
   summarisePhotos,
+  withMismatchCount,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
@@ -57,26 +60,30 @@ export function revise(
     valuesOf(shipment),
     valuesOf({ ...shipment, ...fields }),
   );
-  return context.shipments.put({
-    ...shipment,
-    ...fields,
-    ...summarisePhotos(
-      photosOf(context, shipment.id),
-      indexItems(context.steps.all()),
-    ),
-    updatedAt: new Date().toISOString(),
-    revision: shipment.revision + 1,
-  });
+  return context.shipments.put(
+    withMismatchCount({
+      ...shipment,
+      ...fields,
+      ...summarisePhotos(
+        photosOf(context, shipment.id),
+        indexItems(context.steps.all()),
+      ),
+      updatedAt: new Date().toISOString(),
+      revision: shipment.revision + 1,
+    }),
+  );
 }
 
 export const shipmentCalls: Handlers = {
-  listShipments: ({ q = '', status, ...page }, { shipments }) =>
+  listShipments: ({ q = '', status, flagged, ...page }, { shipments }) =>
     pageOf(
       shipments
         .all()
         .filter(
           each =>
-            shipmentMatches(each, q) && (!status || each.status === status),
+            shipmentMatches(each, q) &&
+            (!status || each.status === status) &&
+            (!flagged || isFlagged(each)),
         ),
       page,
     ),
@@ -99,7 +106,13 @@ export const shipmentCalls: Handlers = {
   updateShipment({ id, was, ...edit }, context) {
     const shipment = shipmentFor(context, 'edit', id);
     refuseCrossed(context, id, crossedFields(shipment, was, edit));
-    return revise(context, shipment, asTyped(shipment, edit));
+    return revise(context, shipment, {
+      ...asTyped(shipment, edit),
+      corrections: correctionsAfter(shipment, edit, {
+        by: context.me.id,
+        at: new Date().toISOString(),
+      }),
+    });
   },
 
   deleteShipment({ id }, context) {
