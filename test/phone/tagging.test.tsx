@@ -339,3 +339,35 @@ test('after a sign-in ends, its owner and nobody else is back in the half-typed 
     damage: { note: 'Dent' },
   });
 });
+
+test("an ended sign-in keeps a half-edited step, and a colleague's change to its hint", async () => {
+  const org = await createOrganisation();
+  const id = org.stepId('Loading');
+  await signIn(org.admin);
+  open(`settings/master/${id}`);
+  await type(/^Step name/, 'Cargo');
+  const password = 'another long password';
+  await org.admin.call('changePassword', {
+    currentPassword: org.admin.password,
+    password,
+  });
+  await org.admin.call('updateStep', { id, hint: 'Theirs' });
+  catchUp();
+
+  await type('E-mail address', org.admin.email);
+  await type('Password', password);
+  await press('Sign in');
+  await expectField(/^Step name/, 'Cargo');
+  await press('Save');
+  await waitFor(async () =>
+    expect(
+      (await org.admin.call('listSteps', {})).items.find(
+        step => step.id === id,
+      ),
+    ).toMatchObject({
+      name: 'Cargo',
+      hint: 'Theirs',
+      items: org.steps.find(step => step.id === id).items,
+    }),
+  );
+});

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { countOf } from '@stowshot/data';
 
 import { DropCue } from '@app/components/DropCue';
-import { Editor } from '@app/components/Editor';
+import { Editor, useDraftState } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
 import { notify } from '@app/components/Notice';
@@ -23,9 +23,15 @@ export function ImportScreen({
 }: ScreenProps<'ImportShipments'>): ReactElement {
   const backend = useBackend();
   const online = useOnline();
-  const [pasted, setPasted] = useState('');
-  const [file, setFile] = useState<ListFile>();
-  const [masterId, setMasterId] = useState<string>();
+  const [pasted, setPasted] = useDraftState('pasted', '');
+  const [file, setFile] = useDraftState<ListFile | undefined>(
+    'file',
+    undefined,
+  );
+  const [masterId, setMasterId] = useDraftState<string | undefined>(
+    'master',
+    undefined,
+  );
   const { choose, takesDrops, hovering } = useListFile(setFile);
   const csv = file?.bytes ?? pasted;
   const preview = useListPreview(csv);

@@ -10,6 +10,7 @@ import {
   sidesOf,
 } from '@stowshot/data';
 
+import { useDraftForm, useDraftState } from '@app/components/Editor';
 import type { ServerForm, ServerFormOptions } from '@app/hooks/useServerForm';
 
 import { useSettingsForm } from './useSettingsForm';
@@ -50,7 +51,8 @@ export function useRecordForm<
   question: CrossingQuestion;
 } {
   // `record` follows the server, but the form goes on showing what it was opened with.
-  const seen = useRef(record);
+  const [opened] = useDraftState('record', record);
+  const seen = useRef(opened);
   const [crossed, setCrossed] = useState<CrossingQuestion['crossed']>([]);
 
   async function send(values: Parsed): Promise<unknown> {
@@ -85,6 +87,7 @@ export function useRecordForm<
   const submit = isBeyondThisApp
     ? () => Promise.reject(new ProblemError('app_outdated'))
     : form.submit;
+  useDraftForm('fields', form);
 
   function choose(side: keyof Sides): void {
     for (const { field, theirs, [side]: chosen } of crossed) {

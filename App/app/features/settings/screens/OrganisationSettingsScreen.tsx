@@ -9,6 +9,7 @@ import {
 } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
+import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
@@ -52,6 +53,7 @@ function OrganisationForm({
     send: (_values, changed) => backend.call('updateOrganisation', changed),
     notice: 'Organisation saved',
   });
+  useDraftForm('fields', form);
   const { field: zone, fieldState } = useController({
     control: form.control,
     name: 'timeZone',

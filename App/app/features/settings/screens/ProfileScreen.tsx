@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { endpoints } from '@stowshot/data';
 
+import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useUser } from '@app/data';
@@ -21,6 +22,7 @@ export function ProfileScreen(): ReactElement {
     send: values => backend.call('updateMe', values),
     notice: 'Profile saved',
   });
+  useDraftForm('fields', form);
 
   return (
     <SettingsPage name="Profile">

@@ -8,6 +8,7 @@ import {
   organisationFieldsSchema,
 } from '@stowshot/data';
 
+import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
@@ -44,6 +45,7 @@ function QrSplitForm({ qrSplitLength }: Organisation): ReactElement {
     send: values => backend.call('updateOrganisation', values),
     notice: 'QR split length saved',
   });
+  useDraftForm('fields', form);
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
 
   return (

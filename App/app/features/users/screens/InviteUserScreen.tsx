@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { endpoints } from '@stowshot/data';
 
+import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
@@ -21,6 +22,7 @@ export function InviteUserScreen(): ReactElement {
     send: values => backend.call('inviteUser', values),
     notice: ({ email }) => `Invitation sent to ${email}`,
   });
+  useDraftForm('fields', form);
   const { field: role } = useController({
     control: form.control,
     name: 'role',
