@@ -35,6 +35,7 @@ export async function recordShipment(
     masterId,
     reference,
     bookingNo,
+    sealNo: shipment.expectedSealNo,
   });
 
   if (status === 'draft') {

@@ -21,6 +21,8 @@ export interface DemoShipment {
   containerNo: string;
   bookingNo: string;
   sealNo: string;
+  /** The seal that the office has typed, where that is not the one on the door. */
+  expectedSealNo: string | null;
   destination: string;
   goods: string;
   cargo: Cargo;
@@ -88,6 +90,7 @@ export const DEMO_SHIPMENTS = ROWS.map(
     ),
     bookingNo: `RTM${4_471_902 + index * 3_119}`,
     sealNo: `SL${4_820_917 + index * 13}`,
+    expectedSealNo: master === 'unstuffing' ? 'SL4817706' : null,
     destination,
     goods,
     cargo,

@@ -23,7 +23,12 @@ export type ListedPhoto = Pick<
   | 'damage'
   | 'tags'
 > &
-  Partial<Pick<FoundPhoto, 'width' | 'height' | 'shipmentReference'>>;
+  Partial<
+    Pick<
+      FoundPhoto,
+      'width' | 'height' | 'shipmentReference' | 'shipmentMismatches'
+    >
+  >;
 
 /** Makes a function that hands back one and the same copy for equal values. */
 function sharing(): <Value>(value: Value) => Value {
@@ -37,6 +42,7 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     id: photo.id,
     shipmentId: oneCopyOf(photo.shipmentId),
     shipmentReference: oneCopyOf(photo.shipmentReference),
+    shipmentMismatches: oneCopyOf(photo.shipmentMismatches),
     stepId: oneCopyOf(photo.stepId),
     takenBy: oneCopyOf(photo.takenBy),
     takenAt: photo.takenAt,
@@ -44,7 +50,10 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     addedAfterSubmission: photo.addedAfterSubmission,
     damage: photo.damage,
     tags: photo.tags.filter(
-      tag => !tag.valid || isFailedCheck('check', tag.value),
+      tag =>
+        !tag.valid ||
+        isFailedCheck('check', tag.value) ||
+        photo.shipmentMismatches.some(({ found }) => found.includes(tag.value)),
     ),
     width: photo.width,
     height: photo.height,

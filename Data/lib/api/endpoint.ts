@@ -43,7 +43,10 @@ export const flaggedSchema = z
     'Flagged can only be "true". Leave it out to list everything.',
   )
   .optional()
-  .meta({ description: 'Only those with damage or a failed check.' });
+  .meta({
+    description:
+      'Only those with an exception: damage, a failed check or a mismatch.',
+  });
 
 export const cursorSchema = optionalLineSchema('Cursor', 500).optional();
 

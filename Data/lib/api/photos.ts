@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { changedSchema } from '../model/changes';
+import { mismatchSchema } from '../model/expectation';
 import {
   daySchema,
   idSchema,
@@ -123,7 +124,12 @@ export const photoEndpoints = {
       to: daySchema.optional(),
       flagged: flaggedSchema,
     }),
-    reply: pageOf(photoSchema.extend({ shipmentReference: z.string() })),
+    reply: pageOf(
+      photoSchema.extend({
+        shipmentReference: z.string(),
+        shipmentMismatches: z.array(mismatchSchema).default([]),
+      }),
+    ),
   },
   getPhoto: {
     method: 'get',

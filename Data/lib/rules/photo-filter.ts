@@ -3,6 +3,7 @@ import type { Photo } from '../model/photo';
 import type { TagItem } from '../model/step';
 import { isFoundIn } from '../search';
 import { dayInZone } from '../time';
+import { type Expecting, mismatchesOf } from './expectations';
 import { flagsOf } from './flags';
 import { findInPrint } from './printed-text';
 import { everyNumberOf, type SearchableShipment } from './shipment-numbers';
@@ -17,12 +18,16 @@ export function photoMatches(
     Photo,
     (typeof EXACT)[number] | 'takenAt' | 'tags' | 'damage' | 'ocrText'
   >,
-  shipment: SearchableShipment | undefined,
+  shipment: (SearchableShipment & Expecting) | undefined,
   filter: PhotoFilter,
   timeZone: string,
   items: ReadonlyMap<string, TagItem>,
 ): boolean {
-  if (filter.flagged && flagsOf(photo, items).length === 0) return false;
+  if (
+    filter.flagged &&
+    flagsOf(photo, items, shipment ? mismatchesOf(shipment) : []).length === 0
+  )
+    return false;
   if (EXACT.some(field => filter[field] && filter[field] !== photo[field]))
     return false;
 

@@ -50,6 +50,8 @@ export async function exportShipments({
     [`Created (${timeZone})`, ({ createdAt }) => time(createdAt)],
     [`Submitted (${timeZone})`, ({ submittedAt }) => time(submittedAt)],
     [`Closed (${timeZone})`, ({ closedAt }) => time(closedAt)],
+    // A new column goes last, for programs that read the others by position.
+    ['Mismatches', ({ mismatchCount }) => mismatchCount],
   ];
 
   async function* rows(): AsyncGenerator<CsvRow> {

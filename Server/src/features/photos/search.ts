@@ -13,7 +13,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
-import { referencesOf } from '../shipments/queries';
+import { factsForPhotos } from '../shipments/queries';
 import { findPhotos } from './queries';
 
 type Filters = ParsedInput<'listPhotos'>;
@@ -149,15 +149,15 @@ export async function listPhotos(
     : await readPage(grid, 'takenAt', filters);
   const ids = items.map(({ id }) => id);
   const photos = (await findPhotos(db, ids)).reverse();
-  const references = await referencesOf(
+  const shipments = await factsForPhotos(
     db,
     photos.map(photo => photo.shipmentId),
   );
   return {
     items: photos.flatMap(photo => {
       // Missing if the shipment has just been deleted.
-      const shipmentReference = references.get(photo.shipmentId);
-      return shipmentReference ? { ...photo, shipmentReference } : [];
+      const facts = shipments.get(photo.shipmentId);
+      return facts ? { ...photo, ...facts } : [];
     }),
     nextCursor,
   };

@@ -1,6 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import {
+  type Mismatch,
+  mismatchesOf,
+  NUMBER_FIELDS,
   type Shipment,
   shipmentSchema,
   shipmentSearchText,
@@ -27,17 +30,28 @@ export function findShipments(
   return selectShipments(db).where('id', '=', anyOf(ids)).execute();
 }
 
-/** By shipment id. */
-export async function referencesOf(
+/** What a listed photo tells of its shipment, by shipment id. */
+export async function factsForPhotos(
   db: OrgDatabase,
   ids: readonly string[],
-): Promise<Map<string, string>> {
+): Promise<
+  Map<string, { shipmentReference: string; shipmentMismatches: Mismatch[] }>
+> {
   const rows = await db
     .selectFrom('shipments')
-    .select(['id', 'reference'])
+    .select(['id', 'reference', 'numbersFromTags', 'foundNumbers'])
+    .select(Object.values(NUMBER_FIELDS))
     .where('id', '=', anyOf(ids))
     .execute();
-  return new Map(rows.map(({ id, reference }) => [id, reference]));
+  return new Map(
+    rows.map(row => [
+      row.id,
+      {
+        shipmentReference: row.reference,
+        shipmentMismatches: mismatchesOf(row),
+      },
+    ]),
+  );
 }
 
 export function requireShipment(

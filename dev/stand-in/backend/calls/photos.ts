@@ -5,6 +5,7 @@ import {
   crossedFields,
   type Damage,
   indexItems,
+  mismatchesOf,
   type ParsedInput,
   type Photo,
   type PhotoAction,
@@ -58,6 +59,9 @@ export const photoCalls: Handlers = {
       .map(photo => ({
         ...photo,
         shipmentReference: context.shipments.get(photo.shipmentId).reference,
+        shipmentMismatches: mismatchesOf(
+          context.shipments.get(photo.shipmentId),
+        ),
       }));
     return pageOf(photos.sort(byTimeTaken).reverse(), filter);
   },
