@@ -30,12 +30,12 @@ test('the original comes back byte for byte, and can be cached by its reader alo
   const sentAt = Date.now();
   const photo = await org.upload(await org.draft(), {
     sha256,
-    takenAt: '2027-01-31T09:30:00+07:00',
+    takenAt: '2026-01-31T09:30:00+07:00',
     ocrText: 'MAX GROSS',
   });
   expect(photo).toMatchObject({
     sha256,
-    takenAt: '2027-01-31T02:30:00.000Z',
+    takenAt: '2026-01-31T02:30:00.000Z',
     takenBy: operator.id,
     ocrText: 'MAX GROSS',
     uploadState: 'uploaded',
@@ -79,7 +79,7 @@ test('fields may follow the file', async () => {
       image: new Blob([jpeg]),
       shipmentId: (await org.draft()).id,
       stepId: org.stepId('Seal'),
-      takenAt: '2027-01-31T09:30:00Z',
+      takenAt: '2026-01-31T09:30:00Z',
     },
     bearer,
   );
@@ -124,7 +124,7 @@ test('an upload that is cut short leaves no row and no file', async () => {
   const form = new FormData();
   form.set('shipmentId', shipment.id);
   form.set('stepId', org.stepId('Seal'));
-  form.set('takenAt', '2027-01-31T09:30:00Z');
+  form.set('takenAt', '2026-01-31T09:30:00Z');
   form.set('image', new Blob([jpeg, Buffer.alloc(200_000)]));
   const encoded = new Response(form);
   const headers = {

@@ -18,6 +18,7 @@ export type ListedPhoto = Pick<
   | 'stepId'
   | 'takenBy'
   | 'takenAt'
+  | 'origin'
   | 'imported'
   | 'addedAfterSubmission'
   | 'damage'
@@ -26,7 +27,13 @@ export type ListedPhoto = Pick<
   Partial<
     Pick<
       FoundPhoto,
-      'width' | 'height' | 'shipmentReference' | 'shipmentMismatches'
+      | 'shipmentMismatches'
+      | 'width'
+      | 'height'
+      | 'shipmentReference'
+      | 'clockDoubtful'
+      | 'notBefore'
+      | 'receivedAt'
     >
   >;
 
@@ -34,6 +41,12 @@ export type ListedPhoto = Pick<
 function sharing(): <Value>(value: Value) => Value {
   const copies: Record<string, unknown> = {};
   return value => (copies[JSON.stringify(value)] ??= value) as typeof value;
+}
+
+/** Only a photo whose time is not plainly before its receipt needs the bounds. */
+function doubtAbout(photo: FoundPhoto): Partial<ListedPhoto> {
+  const { takenAt, clockDoubtful, notBefore, receivedAt } = photo;
+  return takenAt < receivedAt ? {} : { clockDoubtful, notBefore, receivedAt };
 }
 
 function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
@@ -46,7 +59,9 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     stepId: oneCopyOf(photo.stepId),
     takenBy: oneCopyOf(photo.takenBy),
     takenAt: photo.takenAt,
+    origin: photo.origin,
     imported: photo.imported,
+    ...doubtAbout(photo),
     addedAfterSubmission: photo.addedAfterSubmission,
     damage: photo.damage,
     tags: photo.tags.filter(

@@ -29,6 +29,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   /** The colleague whose waiting work an admin is sending. */
   onBehalfOf?: string;
+  /** When work that has waited on the device was done. */
+  doneAt?: string;
   /** Reports an image's upload, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }

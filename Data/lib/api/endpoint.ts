@@ -24,7 +24,7 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** The reply is sent only for `Prefer: return=representation`. Others get 204. */
   repliesOnRequest?: true;
-  /** An admin may send it for a colleague, whom the header `On-Behalf-Of` names. */
+  /** It can wait on a device. The header `Done-At` says since when, and `On-Behalf-Of` whose work an admin is sending. */
   forColleagues?: true;
   /** The media type of the file that the route serves. */
   fileType?: string;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {
+  organisationEditSchema,
   organisationFieldsSchema,
   organisationSchema,
 } from '../model/organisation';
@@ -51,8 +52,9 @@ export const organisationEndpoints = {
     method: 'patch',
     path: '/orgs/current',
     access: 'admin',
-    summary: 'Change the name, QR split length or time zone',
-    input: organisationFieldsSchema.partial(),
+    summary:
+      'Change the name, QR split length, time zone or whether location is recorded',
+    input: organisationEditSchema,
     reply: organisationSchema,
   },
   setLogo: {

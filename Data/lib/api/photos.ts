@@ -9,6 +9,7 @@ import {
   instantSchema,
   optionalLineSchema,
 } from '../model/fields';
+import { locationFieldsSchema } from '../model/location';
 import {
   damageSchema,
   ocrTextSchema,
@@ -70,6 +71,15 @@ export const photoEndpoints = {
       shipmentId: idSchema,
       stepId: idSchema,
       takenAt: instantSchema,
+      notBefore: instantSchema.optional().meta({
+        description:
+          'The last time that the device heard from the server before the shot.',
+      }),
+      clockDoubtful: z
+        .stringbool('Clock doubtful must be true or false')
+        .optional()
+        .meta({ description: 'The device itself does not trust takenAt.' }),
+      ...locationFieldsSchema.partial().shape,
       origin: photoOriginSchema.default('unknown').meta({
         description:
           'For "gallery", the EXIF time replaces takenAt; without one the photo is marked as imported.',

@@ -49,6 +49,8 @@ export const historyEntrySchema = z
     shipmentId: idSchema,
     /** When the server learnt of it, which for work done offline is later than it was done. */
     at: instantSchema,
+    /** When it was done, if its sender said so. */
+    doneAt: instantSchema.nullable().default(null),
     by: idSchema,
     byName: z.string(),
     /** The admin who sent it from its author's outbox, if the author did not. */

@@ -15,12 +15,20 @@ export const organisationFieldsSchema = z.object({
   ),
 });
 
+export const organisationEditSchema = organisationFieldsSchema
+  .extend({
+    recordLocation: z.boolean('Record location must be true or false'),
+  })
+  .partial();
+
 export const organisationSchema = z
   .object({
     id: idSchema,
     name: z.string(),
     qrSplitLength: z.int(),
     timeZone: z.string(),
+    /** Whether photos keep where they were taken. */
+    recordLocation: z.boolean().default(false),
     /** New with each upload, and null without a logo. */
     logoId: idSchema.nullable(),
     createdAt: instantSchema,

@@ -10,6 +10,7 @@ import {
   optionalLineSchema,
   textSchema,
 } from './fields';
+import { locationSchema } from './location';
 
 const tagSourceSchema = z.enum(
   ['manual', 'ocr', 'ai', 'qr'],
@@ -98,6 +99,12 @@ export const photoSchema = z
     takenAt: instantSchema,
     /** A gallery photo with no time of its own: `takenAt` is when it was picked, and must be shown as that. */
     imported: z.boolean(),
+    /** The device's time cannot be trusted. `takenAt` is then the time of receipt, and `deviceTime` what was claimed. */
+    clockDoubtful: z.boolean().default(false),
+    deviceTime: instantSchema.nullable().default(null),
+    /** The last time that the device heard from the server before the shot. */
+    notBefore: instantSchema.nullable().default(null),
+    location: locationSchema.nullable().default(null),
     receivedAt: instantSchema,
     addedAfterSubmission: z.boolean(),
     uploadState: orElse(

@@ -115,10 +115,13 @@ export const shipmentSchema = z
     /** The admin who sent the creation from its author's outbox, if the author did not. */
     creationSentBy: idSchema.nullable().default(null),
     createdAt: instantSchema,
+    /** When it was created on a device, which for work done offline is before `createdAt`. */
+    creationDoneAt: instantSchema.nullable().default(null),
     updatedAt: instantSchema,
     submittedBy: idSchema.nullable(),
     submissionSentBy: idSchema.nullable().default(null),
     submittedAt: instantSchema.nullable(),
+    submissionDoneAt: instantSchema.nullable().default(null),
     closedAt: instantSchema.nullable(),
     /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */
     revision: z.int(),

@@ -5,7 +5,7 @@ type Identity = Pick<
   Shipment,
   'id' | 'orgId' | 'masterId' | 'createdBy' | 'createdAt'
 > &
-  Partial<Pick<Shipment, 'creationSentBy'>>;
+  Partial<Pick<Shipment, 'creationSentBy' | 'creationDoneAt'>>;
 
 /** A shipment as it starts out: an empty draft. */
 export function newShipment(
@@ -14,6 +14,7 @@ export function newShipment(
 ): Shipment {
   return {
     creationSentBy: null,
+    creationDoneAt: null,
     ...identity,
     ...NO_PHOTOS,
     reference: fields.reference,
@@ -29,6 +30,7 @@ export function newShipment(
     submittedBy: null,
     submissionSentBy: null,
     submittedAt: null,
+    submissionDoneAt: null,
     closedAt: null,
     revision: 0,
   };

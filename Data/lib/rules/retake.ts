@@ -1,6 +1,7 @@
 import type { Deletion } from '../model/changes';
 import type { Photo, RetakeObstacle } from '../model/photo';
 import type { Shipment } from '../model/shipment';
+import { judgeDoneAt } from './claimed-time';
 import { type Actor, photoRefusal } from './permissions';
 
 type Place = Pick<Photo, 'shipmentId' | 'stepId'>;
@@ -36,10 +37,11 @@ export function inheritedFrom(
 
 /** The place of a photo that retakes one which was never sent, and was taken at `placeAt`. */
 export function placedAt(
-  id: string,
+  { id, receivedAt }: Pick<Photo, 'id' | 'receivedAt'>,
   placeAt: string | undefined,
 ): Photo['inPlaceOf'] {
-  return placeAt ? { id, takenAt: new Date(placeAt).toISOString() } : null;
+  const takenAt = judgeDoneAt(placeAt, receivedAt);
+  return takenAt ? { id, takenAt } : null;
 }
 
 /** What a photo's upload has deleted. */

@@ -17,6 +17,7 @@ import { plainSearchKeys } from './migrations/013-plain-search-keys';
 import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
 import { mismatches } from './migrations/016-mismatches';
+import { timeAndPlace } from './migrations/017-time-and-place';
 
 function script(statements: string): Migration {
   return {
@@ -43,6 +44,7 @@ const MIGRATIONS = {
   '014-true-links': script(trueLinks),
   '015-report-layouts': script(reportLayouts),
   '016-mismatches': script(mismatches),
+  '017-time-and-place': script(timeAndPlace),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -45,6 +45,7 @@ export interface OrgTables {
     name: string;
     qrSplitLength: number;
     timeZone: string;
+    recordLocation: Generated<boolean>;
     logoId: string | null;
     createdAt: Generated<Instant>;
   };
@@ -126,6 +127,10 @@ export interface OrgTables {
     takenBy: string;
     takenAt: Instant;
     imported: boolean;
+    clockDoubtful: Generated<boolean>;
+    deviceTime: Instant | null;
+    notBefore: Instant | null;
+    location: Photo['location'];
     receivedAt: Instant;
     addedAfterSubmission: boolean;
     ocrText: string | null;

@@ -18,6 +18,8 @@ export type Member = User & {
   orgId: string;
   /** The admin who is sending this member's work. `role` is then the admin's. */
   sentBy?: Member;
+  /** When they did the work that is being sent, if their device says so. */
+  doneAt?: string | null;
 };
 
 export interface Caller {

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import * as z from 'zod';
 
-import { idSchema, parseOrRefuse } from '@stowshot/data';
+import { idSchema, instantSchema, parseOrRefuse } from '@stowshot/data';
 
 export const keyHeader = z.object({
   'Idempotency-Key': z.string().optional().meta({
@@ -10,7 +10,10 @@ export const keyHeader = z.object({
   }),
 });
 
-export const colleagueHeader = z.object({
+export const waitingWorkHeaders = z.object({
+  'Done-At': instantSchema.optional().meta({
+    description: 'When the work was done, if it has waited to be sent.',
+  }),
   'On-Behalf-Of': idSchema.optional().meta({
     description:
       'For admins: the id of the present or former member whose work this is.',
@@ -23,9 +26,11 @@ export const preferHeader = z.object({
   }),
 });
 
-export function namedColleague(request: Request): string | undefined {
-  const name = 'On-Behalf-Of';
-  return parseOrRefuse(colleagueHeader, { [name]: request.get(name) })[name];
+export function waitingWorkHeader(
+  request: Request,
+  name: keyof typeof waitingWorkHeaders.shape,
+): string | undefined {
+  return parseOrRefuse(waitingWorkHeaders, { [name]: request.get(name) })[name];
 }
 
 /** RFC 7240. */

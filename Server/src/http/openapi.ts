@@ -18,7 +18,7 @@ import {
 
 import { version } from '../../package.json';
 import type { Handlers } from './handler';
-import { colleagueHeader, keyHeader, preferHeader } from './headers';
+import { keyHeader, preferHeader, waitingWorkHeaders } from './headers';
 import { successStatus } from './router';
 
 const ADMITTED: Record<Access, string> = {
@@ -51,7 +51,7 @@ function requestOf(
     endpoint.access !== 'anyone' && !('ownTransaction' in handler);
   const headers = z.object({
     ...(takesKey && keyHeader.shape),
-    ...(endpoint.forColleagues && colleagueHeader.shape),
+    ...(endpoint.forColleagues && waitingWorkHeaders.shape),
     ...(endpoint.repliesOnRequest && preferHeader.shape),
   });
   if (endpoint.takesCsv) {

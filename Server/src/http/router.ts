@@ -7,6 +7,7 @@ import {
   type EndpointName,
   endpoints,
   hasRole,
+  judgeDoneAt,
   ProblemError,
 } from '@stowshot/data';
 
@@ -15,8 +16,8 @@ import { scopeTo } from '../db/scope';
 import { requireAuthor } from '../features/users/delegation';
 import type { FileStore } from '../files/file-store';
 import type { SpareTime } from '../jobs/spare-time';
-import type { Caller, FileReply, Handlers } from './handler';
-import { namedColleague, wantsReply } from './headers';
+import type { Caller, FileReply, Handlers, Member } from './handler';
+import { waitingWorkHeader, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
 import { readInput } from './input';
 import { sendFile } from './send-file';
@@ -60,7 +61,16 @@ async function admit(
     throw new ProblemError('forbidden');
   if (!endpoint.forColleagues) return { caller, orgId };
   const sender = { db: scopeTo(db, orgId), user: { ...caller.user, orgId } };
-  const user = await requireAuthor(sender, namedColleague(request));
+  const user: Member = {
+    ...(await requireAuthor(
+      sender,
+      waitingWorkHeader(request, 'On-Behalf-Of'),
+    )),
+    doneAt: judgeDoneAt(
+      waitingWorkHeader(request, 'Done-At'),
+      new Date().toISOString(),
+    ),
+  };
   return { caller: { ...caller, user }, orgId };
 }
 
@@ -124,7 +134,11 @@ export function createRouter(parts: RouterParts): Router {
       const reply = await answer(parts, name, request, response);
       if (endpoint.fileType)
         return sendFile(request, response, parts.files, reply as FileReply);
-      response.status(successStatus(endpoint)).set('Cache-Control', 'no-store');
+      response.status(successStatus(endpoint)).set({
+        'Cache-Control': 'no-store',
+        // Devices set their clocks by this. `Date` has whole seconds, and a proxy may write its own.
+        'Server-Time': new Date().toISOString(),
+      });
       // A repeated request has no reply if its first try came before the route had one.
       if (endpoint.repliesOnRequest && !(reply && wantsReply(request)))
         response.status(204).end();

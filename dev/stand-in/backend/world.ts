@@ -71,6 +71,7 @@ export function foundOrganisation(
     organisation: {
       ...fields,
       qrSplitLength: DEFAULT_QR_SPLIT_LENGTH,
+      recordLocation: false,
       logoId: null,
       createdAt: new Date().toISOString(),
     },

@@ -1,4 +1,9 @@
-import { inheritedFrom, ProblemError, retakeObstacle } from '@stowshot/data';
+import {
+  inheritedFrom,
+  ProblemError,
+  retakeObstacle,
+  undoubted,
+} from '@stowshot/data';
 
 import { type Courier, tolerate } from '../operation/courier';
 import type { Entry } from '../operation/entry';
@@ -34,7 +39,8 @@ function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
     stepId: upload.stepId,
     origin: upload.origin,
     takenBy: upload.takenBy,
-    takenAt: upload.madeAt,
+    ...undoubted(upload.madeAt),
+    location: null,
     // The server reads the EXIF time, if there is one.
     imported: upload.origin === 'gallery',
     addedAfterSubmission: isLate,

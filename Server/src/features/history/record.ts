@@ -24,6 +24,7 @@ export async function recordHistory(
     ...event,
     // Keeps the order of entries made in the same millisecond.
     id: risingId(),
+    doneAt: user.doneAt,
     by: user.id,
     byName: user.displayName,
     sentBy: user.sentBy?.id,

@@ -1,4 +1,5 @@
 import {
+  type Circumstances,
   type HistoryAction,
   inheritedFrom,
   type ParsedInput,
@@ -45,7 +46,8 @@ import { saveText } from './text-queries';
 type Input = ParsedInput<'uploadPhoto'>;
 export type Receipt = Reply<'uploadPhoto'>;
 export type StoredImage = Pick<ImageFacts, 'mediaType' | 'width' | 'height'> &
-  Pick<Photo, 'id' | 'storagePath' | 'sha256' | 'takenAt' | 'imported'>;
+  Pick<Photo, 'id' | 'storagePath' | 'sha256'> &
+  Circumstances;
 
 function receiptFor(
   photo: Photo,
@@ -111,7 +113,7 @@ export async function recordUpload(
   if (old) await erasePhoto(db, old);
   const { tags: inherited, ...fields } = old
     ? inheritedFrom(old, stored.id)
-    : { tags: [], inPlaceOf: placedAt(stored.id, input.placeAt) };
+    : { tags: [], inPlaceOf: placedAt(stored, input.placeAt) };
 
   const arriving = { ...stored, shipmentId, stepId, tags: inherited };
   const steps = await holdStepsFor(db, arriving);
@@ -128,7 +130,6 @@ export async function recordUpload(
     origin,
     ocrText,
     takenBy: user.id,
-    receivedAt: new Date().toISOString(),
     addedAfterSubmission: shipment.status === 'submitted',
     hasFailedCheck: hasFailedCheck(review.tags, steps),
     rejectedTags: JSON.stringify(rejectedTags),

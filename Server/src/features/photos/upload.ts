@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Photo, ProblemError } from '@stowshot/data';
+import {
+  type Circumstances,
+  circumstancesOf,
+  ProblemError,
+} from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import { noteNewFile } from '../../files/new-files';
@@ -17,16 +21,17 @@ import {
 } from './record-upload';
 
 type Upload = Context<'uploadPhoto'>;
-type Timing = Pick<Photo, 'takenAt' | 'imported'>;
 
-async function timingOf(
+async function readCircumstances(
   { db, input }: Upload,
   exif: Buffer | undefined,
-): Promise<Timing> {
-  const sent = new Date(input.takenAt).toISOString();
-  if (input.origin !== 'gallery') return { takenAt: sent, imported: false };
-  const own = exif && exifTime(exif, (await currentOrganisation(db)).timeZone);
-  return { takenAt: own ?? sent, imported: !own };
+): Promise<Circumstances> {
+  const organisation = await currentOrganisation(db);
+  const fileTime =
+    exif && input.origin === 'gallery'
+      ? exifTime(exif, organisation.timeZone)
+      : null;
+  return circumstancesOf(input, organisation, fileTime);
 }
 
 /** The file is durable before its row is committed, so a receipt always stands for a stored photo. */
@@ -42,7 +47,8 @@ export async function uploadPhoto(
   if (repeated) return repeated;
 
   const { exif, extension, ...facts } = await inspectImage(image);
-  const user = await requireAuthor(upload, input.takenBy);
+  const author = await requireAuthor(upload, input.takenBy);
+  const user = { ...author, doneAt: upload.user.doneAt };
   // Each attempt has a file of its own, so one that fails can never remove what its twin stored.
   const attempt = randomUUID().slice(0, 8);
   const storagePath = `${user.orgId}/photos/${id.slice(-2)}/${id}.${attempt}${extension}`;
@@ -51,7 +57,7 @@ export async function uploadPhoto(
     sha256,
     storagePath,
     ...facts,
-    ...(await timingOf(upload, exif)),
+    ...(await readCircumstances(upload, exif)),
   };
 
   await image.keep(storagePath, noteNewFile(db, id, storagePath));

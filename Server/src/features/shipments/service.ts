@@ -59,6 +59,7 @@ export async function createShipment({
     createdBy: user.id,
     creationSentBy: user.sentBy?.id ?? null,
     createdAt: new Date().toISOString(),
+    creationDoneAt: user.doneAt ?? null,
   };
   if (await insertShipment(db, newShipment(identity, input))) {
     const changes = shipmentChanges({}, input);
@@ -151,6 +152,7 @@ export async function submitShipment(
     submittedBy: user.id,
     submissionSentBy: user.sentBy?.id ?? null,
     submittedAt: new Date().toISOString(),
+    submissionDoneAt: user.doneAt ?? null,
   });
   await orderReportOnSubmit(db, submitted, steps);
   return submitted;
@@ -169,5 +171,6 @@ export async function reopenShipment(
     submittedBy: null,
     submissionSentBy: null,
     submittedAt: null,
+    submissionDoneAt: null,
   });
 }

@@ -1,4 +1,5 @@
 import {
+  circumstancesOf,
   hasRole,
   inheritedFrom,
   type ParsedInput,
@@ -67,6 +68,7 @@ function store(
 
   const shipment = shipmentFor(context, 'addPhoto', shipmentId);
   const place = { id, shipmentId, stepId: steps.get(input.stepId).id };
+  const circumstances = circumstancesOf(input, context.organisation, null);
   const old = photos.find(input.replaces ?? '');
   const obstacle = input.replaces
     ? retakeObstacle(me, old, place, shipment)
@@ -93,15 +95,13 @@ function store(
       storagePath: `memory/${id}`,
       origin,
       takenBy,
-      takenAt: new Date(input.takenAt).toISOString(),
-      imported: origin === 'gallery',
-      receivedAt: new Date().toISOString(),
+      ...circumstances,
       addedAfterSubmission: shipment.status !== 'draft',
       uploadState: 'uploaded',
       ocrText: input.ocrText ?? null,
       damage: null,
       replaces: null,
-      inPlaceOf: placedAt(id, input.placeAt),
+      inPlaceOf: placedAt({ id, ...circumstances }, input.placeAt),
       ...inherited,
       tags,
       revision: 0,
