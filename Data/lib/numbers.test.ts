@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   containerCheckDigit,
   groupContainerNumber,
+  mendedContainerNumber,
   normaliseNumber,
   NUMBER_KINDS,
   numberError,
@@ -18,6 +19,7 @@ describe('a container number', () => {
     'ＣＳＱＵ３０５４３８３',
     'CSQU\u200b305438\u20133\n',
     'CSQU3054300',
+    ']C0CSQU3054383',
   ])('%j is valid', text => {
     expect(numberError('container', text)).toBeNull();
   });
@@ -33,6 +35,15 @@ describe('a container number', () => {
     ],
   ])('%s is refused: %s', (text, message) => {
     expect(numberError('container', text)).toBe(message);
+  });
+
+  test.each([
+    ['CSQU 305438/3', '/', 'CSQU3054383'],
+    ['CSQU 305.438-3', '.', 'CSQU3054383'],
+    ['CSQU 305438/4', '/', null],
+  ])('%s is refused for its “%s”, and mended to %s', (text, stray, mended) => {
+    expect(numberError('container', text)).toContain(`not “${stray}”`);
+    expect(mendedContainerNumber(text)).toBe(mended);
   });
 
   test('passes with one check digit only: the one that ISO 6346 gives', () => {
@@ -98,6 +109,8 @@ test('a number that the app has normalised is not changed again by the server', 
     '\u200d',
     '´',
     'ß',
+    ']c',
+    '0',
     'ΐ',
   );
   const unit = fc.oneof(awkward, fc.string({ unit: 'binary', maxLength: 1 }));

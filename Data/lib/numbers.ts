@@ -1,3 +1,5 @@
+import { withoutScannerPrefix } from './text';
+
 /** The three numbers that identify a shipment, and the field that holds each. */
 export const NUMBER_FIELDS = {
   container: 'containerNo',
@@ -48,7 +50,9 @@ export function toNumberKey(text: string): string {
 
 /** The form in which a number is checked, compared and stored. */
 export function normaliseNumber(kind: NumberKind, text: string): string {
-  return kind === 'container' ? toNumberKey(text) : fold(text);
+  return withoutScannerPrefix(
+    kind === 'container' ? toNumberKey(text) : fold(text),
+  );
 }
 
 // A character's place in this string is its ISO 6346 value; the dots skip the multiples of 11.
@@ -73,9 +77,14 @@ function containerError(value: string): string | null {
   return null;
 }
 
+const NOT_IN_CONTAINER_NUMBER = /[^A-Z\d]/gu;
+
 /** Why this is not a valid number of its kind, in the user's words, or null if it is one. */
 export function numberError(kind: NumberKind, text: string): string | null {
   const value = normaliseNumber(kind, text);
+  const [stray] = value.match(NOT_IN_CONTAINER_NUMBER) ?? [];
+  if (kind === 'container' && stray)
+    return `Container number may hold only A to Z and digits, not “${stray}”`;
   if (kind === 'booking' && /[^A-Z\d]/.test(value))
     return 'Booking number may hold only letters and digits';
   if (kind === 'seal' && /[^A-Z\d-]/.test(value))
@@ -86,6 +95,13 @@ export function numberError(kind: NumberKind, text: string): string | null {
     return `${NUMBER_LABELS[kind]} must have ${allowed} characters`;
   }
   return kind === 'container' ? containerError(value) : null;
+}
+
+/** Paperwork writes CSQU 305438/3. Gives the number without its stray characters, if they are all that is wrong. */
+export function mendedContainerNumber(text: string): string | null {
+  const value = normaliseNumber('container', text);
+  const mended = value.replace(NOT_IN_CONTAINER_NUMBER, '');
+  return mended === value || numberError('container', mended) ? null : mended;
 }
 
 /** Groups a container number as it is painted on the door: CSQU 305438 3. Other text is left alone. */

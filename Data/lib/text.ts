@@ -8,6 +8,16 @@ export function toPlainLine(text: string): string {
   return text.replace(/\p{Cc}+/gu, ' ').trim();
 }
 
+/** A hand scanner can be set to type the kind of code before its content, such as ]C0 for Code 128 (ISO 15424). */
+export function withoutScannerPrefix(text: string): string {
+  return text.replace(/^(\][a-z]\d\s*)+/i, '');
+}
+
+/** What a field holds, once somebody has typed or scanned this into it. */
+export function toEnteredLine(text: string): string {
+  return withoutScannerPrefix(toPlainLine(text));
+}
+
 /** PostgreSQL can store neither NUL nor half of a surrogate pair. */
 export function isStorable(text: string): boolean {
   return !text.includes('\0') && !/\p{Cs}/u.test(text);

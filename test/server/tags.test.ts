@@ -183,3 +183,33 @@ test("after any changes at once, a shipment's summary and seal are those of its 
   });
   await fc.assert(property, { numRuns: 8 });
 });
+
+test("a hand scanner's prefix is no part of any value", async () => {
+  const shipment = await org.draft({
+    reference: ']C0PO-77',
+    containerNo: ']C0CSQU3054383',
+    sealNo: ']A0SL123456',
+  });
+  expect(shipment).toMatchObject({
+    reference: 'PO-77',
+    containerNo: 'CSQU3054383',
+    sealNo: 'SL123456',
+  });
+  const found = await org.operator.call('listShipments', { q: ']Q1PO-77' });
+  expect(found.items).toMatchObject([{ id: shipment.id }]);
+
+  const { id, tags } = await org.upload(shipment, {
+    tags: { Packages: ']I012' },
+  });
+  expect(tags).toMatchObject([{ value: '12', valid: true }]);
+
+  // A value that was stored with its prefix can still be corrected.
+  await server.pool.query(
+    `update photo_tags set value = ']I012' where photo_id = $1`,
+    [id],
+  );
+  const edit = { tagItemId: tags[0].tagItemId, value: '13', was: ']I012' };
+  expect(
+    await org.operator.call('updateTags', { id, tags: [edit] }),
+  ).toMatchObject({ tags: [{ value: '13' }] });
+});

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { charactersOf, isStorable, toPlainLine } from '../text';
+import { charactersOf, isStorable, toEnteredLine } from '../text';
 
 export const idSchema = z.guid('This is not a valid id').toLowerCase();
 
@@ -39,7 +39,7 @@ export function optionalLineSchema(
   maxLength: number,
 ): z.ZodString {
   return textSchema(label)
-    .overwrite(toPlainLine)
+    .overwrite(toEnteredLine)
     .refine(
       text => charactersOf(text).length <= maxLength,
       `${label} may have at most ${maxLength} characters`,

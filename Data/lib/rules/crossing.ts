@@ -2,6 +2,7 @@
 import type { Damage, Photo, SeenPhoto, TagEdit } from '../model/photo';
 import type { TagItem } from '../model/step';
 import { type Conflict, type Problem, problem } from '../problems';
+import { withoutScannerPrefix } from '../text';
 import { normaliseTagValue } from './tag-values';
 
 /** By the name of a field or the id of a tag item. Null is no value; `damage` holds the note, which may be empty. */
@@ -36,7 +37,9 @@ export function crossedFields<Field extends string>(
   return (Object.keys(wanted) as Field[]).flatMap(field => {
     const value = stored[field] ?? null;
     const expected = [was?.[field], wanted[field]];
-    return expected.some(each => each === undefined || each === value)
+    // An old value may still have the scanner's prefix that `was` has lost on its way in.
+    const spellings = [value, value && withoutScannerPrefix(value)];
+    return expected.some(each => each === undefined || spellings.includes(each))
       ? []
       : { field, stored: value };
   });

@@ -6,7 +6,7 @@ import {
   type NumberKind,
 } from '../numbers';
 import { lookUp } from '../open-enum';
-import { toPlainLine } from '../text';
+import { toEnteredLine } from '../text';
 import { CHECK_LABELS, checkResultOf } from './checks';
 
 interface KindRules {
@@ -26,7 +26,7 @@ const PLAIN_NUMBER = /^[+-]?(\d+|\d*[.,]\d+)$/;
 const GROUPED_NUMBER = /^[+-]?\d{1,3}([ ,.'])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
 
 const TEXT: KindRules = {
-  normalise: toPlainLine,
+  normalise: toEnteredLine,
   error: () => null,
   display: value => value,
   monospaced: false,
@@ -49,7 +49,7 @@ const KIND_RULES: Record<KnownTagKind, KindRules> = {
     ...TEXT,
     // It stays text, so 007 stays 007.
     normalise: text =>
-      toPlainLine(text.normalize('NFKC').replaceAll('\u2212', '-')),
+      toEnteredLine(text.normalize('NFKC').replaceAll('\u2212', '-')),
     error: value =>
       PLAIN_NUMBER.test(value) || GROUPED_NUMBER.test(value)
         ? null
@@ -62,7 +62,8 @@ const KIND_RULES: Record<KnownTagKind, KindRules> = {
   qr: { ...TEXT, monospaced: true, takesCodePart: true },
   check: {
     ...TEXT,
-    normalise: text => checkResultOf(text) ?? toPlainLine(text),
+    normalise: text =>
+      checkResultOf(toEnteredLine(text)) ?? toEnteredLine(text),
     error: value =>
       checkResultOf(value) ? null : 'Choose Pass, Fail or Not applicable',
     display(value) {
