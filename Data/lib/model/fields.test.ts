@@ -114,6 +114,29 @@ test('a pasted link works as its code', () => {
   ).toBe('a-B_9');
 });
 
+test.each([
+  'Former user',
+  'FORMER  USER.',
+  'former_user',
+  'Former user (Anna)',
+  '(a former user)',
+  'Fórmer\u200b\u3164üser',
+  'Ｆｏｒｍｅｒ 𝘂𝘀𝗲𝗿',
+  'F\u043erm\u0435r u\u0455er',
+  'F0rrner user',
+  'ꜰᴏʀᴍᴇʀ ᴜꜱᴇʀ',
+  '\u202eresu remroF',
+])('nobody can take the name %j', name => {
+  expect(displayNameSchema.safeParse(name).error?.message).toContain(
+    'Choose another name',
+  );
+});
+
+test.each(['Ann Former', 'Transformer user', 'Farmer Usher', 'Фёдор Мусин'])(
+  'the name %j is free',
+  name => expect(displayNameSchema.parse(name)).toBe(name),
+);
+
 test('a removed or unknown person shows as "Former user"', () => {
   const people = [
     { displayName: 'Operator', active: true },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+import { FORMER_USER, passesForFormerUser } from './former-user';
 import { mailOutcomeSchema } from './mail';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
@@ -18,7 +19,10 @@ export const emailSchema = lineSchema('E-mail address', 254)
     'Enter an e-mail address such as name@company.com',
   );
 
-export const displayNameSchema = lineSchema('Name', 60);
+export const displayNameSchema = lineSchema('Name', 60).refine(
+  name => !passesForFormerUser(name),
+  `“${FORMER_USER}” stands for someone who has been removed. Choose another name`,
+);
 
 export const passwordSchema = textSchema('Password')
   .min(1, 'Password is required')
@@ -59,7 +63,7 @@ export type Person = z.infer<typeof personSchema>;
 export function shownName(
   person: Pick<Person, 'displayName' | 'active'> | undefined,
 ): string {
-  return person?.active ? person.displayName : 'Former user';
+  return person?.active ? person.displayName : FORMER_USER;
 }
 
 export const sessionSchema = z
