@@ -1,7 +1,13 @@
-import { randomBytes } from 'node:crypto';
+import { execSync, spawnSync } from 'node:child_process';
+import { hash, randomBytes } from 'node:crypto';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
 import { afterAll, expect, test, vi } from 'vitest';
+
+import { originalsFingerprint } from '@stowshot/data';
 
 import { bearerOf, send } from '../support/http';
 import { createOrganisation, plainPicture } from '../support/organisation';
@@ -36,19 +42,23 @@ test('a viewer exports the originals by step, and every file matches its sum', a
 
   const [doorsPath, pickedPath, sealPath] = [
     pathOf('01-Container-doors', 1, doors),
-    pathOf('03-Loading', 1, picked, 'png'),
-    pathOf('04-Seal', 1, seal),
+    pathOf('03-Loading', 2, picked, 'png'),
+    pathOf('04-Seal', 3, seal),
   ];
   const listed = ['tags.csv', 'history.csv', doorsPath, pickedPath, sealPath];
   expect(zip.disposition).toBe('attachment; filename="R1 evidence.zip"');
-  expect(Object.keys(zip.files)).toEqual([...listed, 'SHA256SUMS']);
+  expect(Object.keys(zip.files)).toEqual([
+    ...listed,
+    'ORIGINALS',
+    'SHA256SUMS',
+  ]);
   expect(Object.entries(zip.checked)).toEqual(listed.map(path => [path, 'OK']));
   expect(bytes.equals(zip.files[pickedPath])).toBe(true);
 
   const by = org.operator.displayName;
   expect(zip.textOf('tags.csv').split('\r\n').slice(2)).toEqual([
-    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256}`,
-    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256}`,
+    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256},2,`,
+    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256},3,Seal number`,
     '',
   ]);
   const history = zip.textOf('history.csv').split('\r\n');
@@ -78,6 +88,73 @@ test('no name can leave the folder, and no cell can run as a formula', async () 
   );
   expect(zip.textOf('history.csv')).toContain(`,Reference,,"'+""/../",`);
 });
+
+test('a tag keeps its title, and a spreadsheet cannot drop its leading zeros', async () => {
+  const { id: stepId, items } = await org.admin.call('createStep', {
+    name: 'Reefer',
+    items: [
+      { kind: 'number', label: 'Probe' },
+      { kind: 'qr', label: 'Pallet' },
+      { kind: 'title', label: 'Return air' },
+      { kind: 'number', label: 'Temperature' },
+    ],
+  });
+  const shipment = await org.draft();
+  const tags = ['007', '340123450000000017', '', '0.5'].map((value, index) => ({
+    tagItemId: items[index].id,
+    value,
+  }));
+  await org.upload(shipment, { stepId, tags: JSON.stringify(tags) });
+  const zip = await download(shipment);
+
+  for (const table of ['tags.csv', 'history.csv'])
+    expect(zip.textOf(table).trim().split('\r\n').slice(-3)).toEqual([
+      expect.stringMatching(/,Probe,+'007,.*,1,Probe\b/),
+      expect.stringMatching(/,Pallet,+'340123450000000017,/),
+      expect.stringMatching(/,Temperature,+0\.5,.*,1,Return air · Temperature/),
+    ]);
+});
+
+test.skipIf(spawnSync('sha256sum').error)(
+  "a report's fingerprint can be checked in a later export, unless a photo has been changed",
+  async ({ onTestFinished }) => {
+    const own = await createOrganisation(server);
+    const bytesOf = colour => plainPicture(64, 48, colour).jpeg().toBuffer();
+    const stray = await own.upload(await own.draft(), {
+      bytes: await bytesOf('red'),
+    });
+    const { id, doors, seal } = await own.completeDraft();
+    const cargo = await own.upload({ id }, { bytes: await bytesOf('green') });
+    const printed = (...photos) =>
+      originalsFingerprint(photos, text => hash('sha256', text));
+
+    await own.operator.call('movePhoto', { id: stray.id, shipmentId: id });
+    await own.admin.call('updateStep', { id: doors.stepId, name: 'Doors' });
+    await own.operator.call('submitShipment', { id });
+    const late = await own.upload(
+      { id },
+      { stepId: doors.stepId, bytes: await bytesOf('blue') },
+    );
+
+    const cwd = mkdtempSync(join(tmpdir(), 'stowshot-export-'));
+    onTestFinished(() => rmSync(cwd, { recursive: true }));
+    const { files } = await download({ id }, bearerOf(own.viewer));
+    for (const [path, bytes] of Object.entries(files)) {
+      mkdirSync(dirname(join(cwd, path)), { recursive: true });
+      writeFileSync(join(cwd, path), bytes);
+    }
+    const holds = ({ command, value }) =>
+      execSync(command, { cwd }).toString() === `${value}  -\n`;
+    const reports = [
+      printed(doors, cargo, seal),
+      printed(doors, late, stray, cargo, seal),
+    ];
+    expect(reports.map(holds)).toEqual([true, true]);
+
+    writeFileSync(join(cwd, pathOf('01-Doors', 2, late)), 'forged');
+    expect(reports.map(holds)).toEqual([true, false]);
+  },
+);
 
 test('only an admin learns which former user took a photo', async () => {
   const { admin, operator, viewer, completeDraft } =

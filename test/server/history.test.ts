@@ -88,7 +88,7 @@ test('a number that leaves with its photo is told', async () => {
   await operator.call('movePhoto', { id: doors.id, shipmentId });
   await operator.call('deletePhoto', { id: seal.id });
   expect((await storyOf({ id })).slice(-4)).toEqual([
-    'moved a photo to the shipment “R2”',
+    'moved a photo to the shipment “R2” | Step: Container doors > null | Container number: CSQU3054383 > null',
     "updated the shipment to match its photos' tags | Container number: CSQU3054383 > null",
     'deleted a photo from “Seal” | Seal number: SL1234 > null',
     "updated the shipment to match its photos' tags | Seal number: SL1234 > null",
@@ -136,14 +136,27 @@ test('a photo moved to another shipment is in the history of both', async () => 
   const wrong = await org.draft({ reference: 'Wrong' });
   const right = await org.draft({ reference: 'Right' });
   const { id } = await org.upload(wrong, { tags: { Packages: '4' } });
+  await operator.call('markDamage', { id, note: 'Wet' });
   await operator.call('movePhoto', { id, shipmentId: right.id });
 
   expect((await storyOf(wrong)).at(-1)).toBe(
-    'moved a photo to the shipment “Right”',
+    'moved a photo to the shipment “Right” | Step: Loading > null | Packages: 4 > null | Damage note: Wet > null',
   );
   expect((await storyOf(right)).at(-1)).toBe(
-    'moved a photo here from “Wrong” | Packages: null > 4',
+    'moved a photo here from “Wrong” | Step: Loading > Loading | Packages: null > 4 | Damage note: null > Wet',
   );
+});
+
+test("a moved or deleted photo's entry gives its step, tags and damage", async () => {
+  const shipment = await org.draft();
+  const { id } = await org.upload(shipment, { tags: { Packages: '4' } });
+  await operator.call('markDamage', { id });
+  await operator.call('movePhoto', { id, stepId: org.stepId('Seal') });
+  await operator.call('deletePhoto', { id });
+  expect((await storyOf(shipment)).slice(-2)).toEqual([
+    'moved a photo to another step | Step: Loading > Seal | Packages: 4 > 4 | Damage: yes > yes',
+    'deleted a photo from “Seal” | Packages: 4 > null | Damage: yes > null',
+  ]);
 });
 
 test('a move between two steps of one name is told too', async () => {
@@ -151,7 +164,7 @@ test('a move between two steps of one name is told too', async () => {
   const { id, shipmentId } = await org.upload(await org.draft());
   await operator.call('movePhoto', { id, stepId });
   expect((await storyOf({ id: shipmentId })).at(-1)).toBe(
-    'moved a photo to another step',
+    'moved a photo to another step | Step: Loading > Loading',
   );
 });
 

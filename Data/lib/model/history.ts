@@ -36,6 +36,8 @@ const valueChangeSchema = z.object({
   /** The name of a field in the API, or the id of a tag item. */
   field: z.string(),
   label: z.string(),
+  /** The title that a tag stood under, if any. */
+  title: z.string().optional(),
   kind: openEnum(TAG_KINDS),
   from: z.string().nullable(),
   to: z.string().nullable(),

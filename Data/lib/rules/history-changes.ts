@@ -1,13 +1,15 @@
 import type { ValueChange } from '../model/history';
-import type { PhotoTag } from '../model/photo';
+import type { Photo, PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
-import type { TagItem } from '../model/step';
+import type { Step } from '../model/step';
 import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
   type NumberField,
 } from '../numbers';
+import { everyItemOf } from './shipment-steps';
+import { titleOf } from './tag-titles';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
@@ -42,16 +44,39 @@ export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
   );
 }
 
-/** In the order of the items. */
+/** In the order of the steps' items. */
 export function tagChanges(
   before: Tags,
   after: Tags,
-  items: readonly TagItem[],
+  steps: readonly Step[],
 ): ValueChange[] {
   const valuesOf = (tags: Tags): Map<string, string> =>
     new Map(tags.map(tag => [tag.tagItemId, tag.value]));
   const [old, current] = [valuesOf(before), valuesOf(after)];
-  return items.flatMap(({ id, label, kind }) =>
-    valueChange({ field: id, label, kind }, old.get(id), current.get(id)),
+  return steps.flatMap(step =>
+    everyItemOf(step).flatMap(({ id, label, kind }) =>
+      valueChange({ field: id, label, kind }, old.get(id), current.get(id)).map(
+        change => ({ ...change, title: titleOf(step, id)?.label }),
+      ),
+    ),
   );
+}
+
+export const DAMAGE_NOTE = { field: 'damage', label: 'Damage note' };
+
+/** A photo's tags and damage, as the values that it brings along when it arrives somewhere. */
+export function valuesBroughtBy(
+  { tags, damage }: Pick<Photo, 'tags' | 'damage'>,
+  steps: readonly Step[],
+): ValueChange[] {
+  return [
+    ...tagChanges([], tags, steps),
+    ...(damage?.note
+      ? valueChange(DAMAGE_NOTE, null, damage.note)
+      : valueChange(
+          { field: 'damaged', label: 'Damage' },
+          null,
+          damage && 'yes',
+        )),
+  ];
 }

@@ -11,7 +11,14 @@ export function titleOf(step: Step, itemId: string): TagItem | null {
 }
 
 /** A tag's name wherever no heading shows its title: "Return air · Temperature". */
-export function titledLabel(step: Step, item: TagItem): string {
-  const title = titleOf(step, item.id);
-  return title ? `${title.label} · ${item.label}` : item.label;
+export function withTitle(tag: {
+  label: string;
+  title?: string | undefined;
+}): string {
+  return tag.title ? `${tag.title} · ${tag.label}` : tag.label;
+}
+
+/** The same for an item of this step. */
+export function titledLabel(step: Step, { id, label }: TagItem): string {
+  return withTitle({ label, title: titleOf(step, id)?.label });
 }

@@ -1,13 +1,15 @@
 import {
+  everyItemOf,
   type HistoryEntry,
-  indexItems,
   nameInHistory,
+  type Step,
   stepsOfShipment,
   type TagItem,
+  titledLabel,
 } from '@stowshot/data';
 
 import type { MemberContext } from '../../http/handler';
-import { listHistory } from '../history/queries';
+import { listHistory, turnsOfArrival } from '../history/queries';
 import { findMembers } from '../users/queries';
 import { fileByStep, type FiledPhoto } from './paths';
 import { readEvidence } from './queries';
@@ -15,9 +17,23 @@ import { readEvidence } from './queries';
 export interface ExportContent {
   reference: string;
   photos: FiledPhoto[];
-  items: ReadonlyMap<string, TagItem>;
+  /** The same photos, in the order in which they joined the shipment. */
+  byArrival: FiledPhoto[];
+  items: ReadonlyMap<string, TagItem & { fullLabel: string }>;
   takerNames: ReadonlyMap<string, string>;
   lastEntry: HistoryEntry | undefined;
+}
+
+/** Where steps repeat, the later wins. */
+function itemsOf(steps: readonly Step[]): ExportContent['items'] {
+  return new Map(
+    steps.flatMap(step =>
+      everyItemOf(step).map(item => [
+        item.id,
+        { ...item, fullLabel: titledLabel(step, item) },
+      ]),
+    ),
+  );
 }
 
 /** All that an export says, as of one moment, whatever operators do meanwhile. */
@@ -30,7 +46,7 @@ export function readContent(
     .setIsolationLevel('repeatable read')
     .execute(async trx => {
       const evidence = await readEvidence(trx, id);
-      const { shipment, photos, allSteps } = evidence;
+      const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
       const steps = stepsOfShipment({
         ...evidence,
         masterId: shipment.masterId,
@@ -40,10 +56,14 @@ export function readContent(
         photos.map(photo => photo.takenBy),
       );
       const newest = await listHistory({ db: trx, user }, { id, limit: 1 });
+      const filed = fileByStep(photos, steps);
+      const turns = await turnsOfArrival(trx, id);
+      const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
       return {
         reference: shipment.reference,
-        photos: fileByStep(photos, steps),
-        items: indexItems([...allSteps, ...steps]),
+        photos: filed,
+        byArrival: filed.toSorted((a, b) => turnOf(a) - turnOf(b)),
+        items: itemsOf([...allSteps, ...frozenSteps]),
         takerNames: new Map(
           takers.map(taker => [taker.id, nameInHistory(taker, user)]),
         ),

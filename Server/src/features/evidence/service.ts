@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import pLimit from 'p-limit';
 
-import { evidenceFileName } from '@stowshot/data';
+import { evidenceFileName, ORIGINALS_LIST } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
@@ -80,6 +80,7 @@ export async function exportEvidence(
   ];
   const entries = [
     ...listed.filter(({ path }) => !lost.has(path)),
+    textFile(ORIGINALS_LIST, () => content.byArrival.map(({ path }) => path)),
     textFile('SHA256SUMS', () =>
       listed.map(({ sum, path }) => `${sum()}  ${path}`),
     ),

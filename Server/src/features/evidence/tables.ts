@@ -3,7 +3,10 @@ import type { Readable } from 'node:stream';
 import {
   describeDeed,
   type HistoryEntry,
+  type TagKind,
   type ValueChange,
+  withTitle,
+  writeCell,
 } from '@stowshot/data';
 
 import type { MemberContext } from '../../http/handler';
@@ -11,6 +14,7 @@ import { type CsvRow, toCsv } from '../../utils/csv';
 import { historyUpTo } from '../history/queries';
 import type { ExportContent } from './content';
 
+// Programs read these by position, so a new column goes at the end.
 const TAG_COLUMNS = [
   'File',
   'Step',
@@ -27,6 +31,8 @@ const TAG_COLUMNS = [
   'Damage note',
   'Photo id',
   'SHA-256',
+  'Photo number',
+  'Tag with title',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -39,10 +45,22 @@ const HISTORY_COLUMNS = [
   'File',
   'Photo id',
   'SHA-256',
+  'Photo number',
+  'Field with title',
 ];
 
 function yesOrNo(answer: boolean): string {
   return answer ? 'yes' : 'no';
+}
+
+const AMOUNT = /^(0|[1-9]\d{0,10})([.,]\d+)?$/;
+
+/** A spreadsheet may calculate with an amount, but must not turn 007 into 7 or round a long serial. */
+function valueCell(
+  kind: TagKind | undefined,
+  value: string | null,
+): string | null {
+  return value && writeCell(value, kind !== 'number' || !AMOUNT.test(value));
 }
 
 /** A photo without tags, or an entry without changes, still gets a row. */
@@ -60,7 +78,7 @@ function* tagRows({
       photo.path,
       photo.stepName,
       tag && items.get(tag.tagItemId)?.label,
-      tag?.value,
+      tag && valueCell(items.get(tag.tagItemId)?.kind, tag.value),
       tag?.source,
       tag && yesOrNo(tag.valid),
       takerNames.get(photo.takenBy),
@@ -72,18 +90,18 @@ function* tagRows({
       photo.damage?.note,
       photo.id,
       photo.sha256,
+      photo.number,
+      tag && items.get(tag.tagItemId)?.fullLabel,
     ]);
   }
 }
 
-function changesOf(
-  entry: HistoryEntry,
-): Pick<ValueChange, 'label' | 'from' | 'to'>[] {
+function changesOf(entry: HistoryEntry): Omit<ValueChange, 'field'>[] {
   const { replaced, changes } = entry;
   if (!replaced) return changes;
   return [
-    { label: 'Photo id', from: replaced.id, to: entry.photoId },
-    { label: 'SHA-256', from: replaced.sha256, to: entry.sha256 },
+    { label: 'Photo id', kind: 'text', from: replaced.id, to: entry.photoId },
+    { label: 'SHA-256', kind: 'text', from: replaced.sha256, to: entry.sha256 },
     ...changes,
   ];
 }
@@ -93,20 +111,23 @@ async function* historyRows(
   { photos, lastEntry }: ExportContent,
 ): AsyncGenerator<CsvRow> {
   if (!lastEntry) return;
-  const paths = new Map(photos.map(photo => [photo.id, photo.path]));
+  const filed = new Map(photos.map(photo => [photo.id, photo]));
   for await (const entry of historyUpTo(context, lastEntry)) {
     const deed = describeDeed(entry);
+    const photo = filed.get(entry.photoId ?? '');
     yield* atLeastOne(changesOf(entry)).map(change => [
       entry.at,
       entry.byName,
       entry.action,
       entry.sentByName ? `${deed} (sent by ${entry.sentByName})` : deed,
       change?.label,
-      change?.from,
-      change?.to,
-      entry.photoId && paths.get(entry.photoId),
+      change && valueCell(change.kind, change.from),
+      change && valueCell(change.kind, change.to),
+      photo?.path,
       entry.photoId,
       entry.sha256,
+      photo?.number,
+      change && withTitle(change),
     ]);
   }
 }

@@ -9,7 +9,7 @@ import {
 } from '@stowshot/data';
 
 import type { MemberContext } from '../../http/handler';
-import { entriesAbout, shipmentsLeftBy } from './queries';
+import { ARRIVALS, entriesAbout, shipmentsLeftBy } from './queries';
 
 type PhotoInShipment = Pick<Photo, 'id' | 'shipmentId'>;
 
@@ -18,12 +18,6 @@ const CHANGED_BY: Partial<Record<string, HistoryAction[]>> = {
   damage: ['damage_marked', 'damage_cleared'],
   stepId: ['photo_moved'],
 };
-
-const ARRIVALS: HistoryAction[] = [
-  'photo_added',
-  'photo_added_late',
-  'photo_moved_in',
-];
 
 /** Where a value that nobody has changed comes from. */
 const GIVEN_BY: typeof CHANGED_BY = {
@@ -38,9 +32,10 @@ function lastToSet(
 ): string | null {
   const isAmong = (actions: typeof CHANGED_BY, entry: HistoryEntry): boolean =>
     !!actions[field]?.some(action => action === entry.action);
+  // A move also lists the values that merely went along.
   const lists = ({ action, changes }: HistoryEntry): boolean =>
-    changes.some(change => change.field === field) &&
-    // A move also lists the tags that merely came along.
+    changes.some(each => each.field === field && each.from !== each.to) &&
+    action !== 'photo_moved_out' &&
     (action !== 'photo_moved_in' || field === 'stepId');
   const entry =
     entries.find(each => lists(each) || isAmong(CHANGED_BY, each)) ??

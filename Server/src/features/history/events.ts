@@ -7,6 +7,7 @@ import {
   type Step,
   type ValueChange,
   valueChange,
+  valuesBroughtBy,
 } from '@stowshot/data';
 
 import type { HistoryEvent } from './record';
@@ -42,6 +43,76 @@ export function photoEvent(
 ): HistoryEvent {
   const subject = steps.find(step => step.id === photo.stepId)?.name;
   return { shipmentId: photo.shipmentId, action, subject, photo, changes };
+}
+
+function valuesLeavingWith(
+  photo: Photo,
+  steps: readonly Step[],
+): ValueChange[] {
+  return valuesBroughtBy(photo, steps).map(value => ({
+    ...value,
+    from: value.to,
+    to: null,
+  }));
+}
+
+export function deletionEvent(
+  photo: Photo,
+  steps: readonly Step[],
+): HistoryEvent {
+  return photoEvent(
+    'photo_deleted',
+    photo,
+    steps,
+    valuesLeavingWith(photo, steps),
+  );
+}
+
+/** A move between shipments is told in the history of both. Each entry gives the step, the tags and the damage. */
+export function moveEvents(
+  photo: Photo,
+  stepId: string,
+  [source, target]: [Shipment, Shipment],
+  steps: readonly Step[],
+): HistoryEvent[] {
+  const [from = null, to = null] = [photo.stepId, stepId].map(
+    id => steps.find(step => step.id === id)?.name,
+  );
+  const step: ValueChange = {
+    field: 'stepId',
+    label: 'Step',
+    kind: 'text',
+    from,
+    to,
+  };
+  const brought = valuesBroughtBy(photo, steps);
+  if (target.id === source.id) {
+    const changes = [
+      step,
+      ...brought.map(kept => ({ ...kept, from: kept.to })),
+    ];
+    // By id, since two steps may have one name.
+    return stepId === photo.stepId
+      ? []
+      : [{ shipmentId: source.id, action: 'photo_moved', photo, changes }];
+  }
+
+  return [
+    {
+      shipmentId: source.id,
+      action: 'photo_moved_out',
+      subject: target.reference,
+      photo,
+      changes: [{ ...step, to: null }, ...valuesLeavingWith(photo, steps)],
+    },
+    {
+      shipmentId: target.id,
+      action: 'photo_moved_in',
+      subject: source.reference,
+      photo,
+      changes: [step, ...brought],
+    },
+  ];
 }
 
 /** For the numbers, if any, that a change to a photo's tags has just filled, replaced or emptied. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import {
+  type HistoryAction,
   type HistoryEntry,
   historyEntrySchema,
   nameInHistory,
@@ -21,6 +22,12 @@ type StoredEntry = HistoryEntry &
 
 const COLUMNS = historyEntrySchema.keyof().options;
 const ENTRIES_AT_ONCE = 500;
+
+export const ARRIVALS: HistoryAction[] = [
+  'photo_added',
+  'photo_added_late',
+  'photo_moved_in',
+];
 
 function selectEntries(db: OrgDatabase) {
   return db
@@ -121,4 +128,20 @@ export async function shipmentsLeftBy(
     .where('photoId', '=', photoId)
     .execute();
   return moves.map(move => move.shipmentId);
+}
+
+/** For each photo, a number that rises in the order in which they last joined the shipment. */
+export async function turnsOfArrival(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<Map<string | null, number>> {
+  const arrivals = await db
+    .selectFrom('history')
+    .select('photoId')
+    .where('shipmentId', '=', shipmentId)
+    .where('action', 'in', [...ARRIVALS, 'photo_retaken'])
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  return new Map(arrivals.map(({ photoId }, index) => [photoId, index + 1]));
 }

@@ -1,6 +1,7 @@
 import {
   crossedDamage,
   type Damage,
+  DAMAGE_NOTE,
   type HistoryAction,
   photoRefusal,
   refuseIf,
@@ -16,8 +17,6 @@ import { findSteps } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
 import { lockPhoto, savePhoto } from './queries';
 import { withChanged } from './reply';
-
-const NOTE = { field: 'damage', label: 'Damage note' };
 
 function actionOf(before: Damage | null, after: Damage | null): HistoryAction {
   if (!after) return 'damage_cleared';
@@ -47,7 +46,7 @@ export async function setDamage(
       actionOf(photo.damage, damage),
       photo,
       await findSteps(db, [photo.stepId]),
-      valueChange(NOTE, photo.damage?.note, damage?.note),
+      valueChange(DAMAGE_NOTE, photo.damage?.note, damage?.note),
     ),
   ]);
   return withChanged(saved, [counted]);

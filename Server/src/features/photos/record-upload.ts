@@ -141,7 +141,7 @@ export async function recordUpload(
   const counted = old
     ? await countSwap(db, shipment, [old, photo], steps, edits)
     : await countIn(db, shipment, photo, steps, edits);
-  const changes = tagChanges(inherited, photo.tags, items);
+  const changes = tagChanges(inherited, photo.tags, steps);
   await recordHistory(context, [
     {
       ...photoEvent(actionOf(photo), photo, steps, changes),

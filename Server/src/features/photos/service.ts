@@ -2,22 +2,17 @@ import {
   crossedByDeletion,
   crossedFields,
   everyItemOf,
-  type Photo,
   photoRefusal,
   refuseIf,
   type Reply,
-  type Shipment,
   shipmentRefusal,
-  type Step,
-  tagChanges,
   tagRefusal,
-  valueChange,
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
 import { refuseCrossedPhoto } from '../history/crossings';
-import { numberEvents, photoEvent } from '../history/events';
-import { type HistoryEvent, recordHistory } from '../history/record';
+import { deletionEvent, moveEvents, numberEvents } from '../history/events';
+import { recordHistory } from '../history/record';
 import { allSteps } from '../masters/step-queries';
 import { holdStepsFor } from '../masters/steps';
 import { lockOrganisation } from '../organisations/queries';
@@ -26,41 +21,6 @@ import { erasePhoto, lockPhoto, savePhoto } from './queries';
 import { withChanged } from './reply';
 import { countIn, countOut, recount } from './summary';
 import { reviewInShipment } from './tag-queries';
-
-/** A move between shipments is told in the history of both. */
-function moveEvents(
-  photo: Photo,
-  stepId: string,
-  [source, target]: [Shipment, Shipment],
-  steps: readonly Step[],
-): HistoryEvent[] {
-  const [from, to] = [photo.stepId, stepId].map(
-    id => steps.find(step => step.id === id)?.name,
-  );
-  const changes = valueChange({ field: 'stepId', label: 'Step' }, from, to);
-  // By id, since two steps may have one name.
-  if (target.id === source.id)
-    return stepId === photo.stepId
-      ? []
-      : [{ shipmentId: source.id, action: 'photo_moved', photo, changes }];
-
-  const tags = tagChanges([], photo.tags, steps.flatMap(everyItemOf));
-  return [
-    {
-      shipmentId: source.id,
-      action: 'photo_moved_out',
-      subject: target.reference,
-      photo,
-    },
-    {
-      shipmentId: target.id,
-      action: 'photo_moved_in',
-      subject: source.reference,
-      photo,
-      changes: [...changes, ...tags],
-    },
-  ];
-}
 
 export async function movePhoto(
   context: Context<'movePhoto'>,
@@ -113,10 +73,8 @@ export async function deletePhoto(
   await refuseCrossedPhoto(context, photo, crossedByDeletion(photo, input.was));
   await erasePhoto(db, photo);
   const left = await countOut(db, shipment, photo);
-  const steps = await allSteps(db);
-  const lost = tagChanges(photo.tags, [], steps.flatMap(everyItemOf));
   await recordHistory(context, [
-    photoEvent('photo_deleted', photo, steps, lost),
+    deletionEvent(photo, await allSteps(db)),
     ...numberEvents(shipment, left),
   ]);
   const deleted = [{ kind: 'photo', id: photo.id } as const];

@@ -95,7 +95,7 @@ export async function updateTags(
       : await recount(db, shipment.id)),
     ...(await numbersAfter(db, shipment, photo, { after: tags, edits }, steps)),
   });
-  const changes = tagChanges(photo.tags, tags, items);
+  const changes = tagChanges(photo.tags, tags, steps);
   await recordHistory(context, [
     ...ifChanged(photoEvent('tags_changed', photo, steps, changes)),
     ...numberEvents(shipment, counted),

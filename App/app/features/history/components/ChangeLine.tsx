@@ -4,6 +4,7 @@ import {
   displayTagValue,
   isMonospaced,
   type ValueChange,
+  withTitle,
 } from '@stowshot/data';
 
 import { NumberText } from '@app/components/NumberText';
@@ -12,15 +13,13 @@ import { Text } from '@app/components/Text';
 interface ChangeLineProps {
   change: ValueChange;
   /** The value went with its photo or shipment, so nobody cleared it. */
-  deleted: boolean;
+  gone: boolean;
 }
 
 /** "Seal number: SL9999, was SL1234". */
-export function ChangeLine({
-  change: { label, kind, from, to },
-  deleted,
-}: ChangeLineProps): ReactElement {
-  const [value, earlier] = deleted ? [from, null] : [to, from];
+export function ChangeLine({ change, gone }: ChangeLineProps): ReactElement {
+  const { kind, from, to } = change;
+  const [value, earlier] = gone || from === to ? [from, null] : [to, from];
   const show = (text: string): ReactElement =>
     isMonospaced(kind) ? (
       <NumberText variant="callout" kind={kind} value={text} />
@@ -29,7 +28,7 @@ export function ChangeLine({
     );
   return (
     <Text variant="callout" color="muted" selectable>
-      {label}: {value ? show(value) : 'cleared'}
+      {withTitle(change)}: {value ? show(value) : 'cleared'}
       {!!earlier && <>, was {show(earlier)}</>}
     </Text>
   );

@@ -44,7 +44,7 @@ export function HistoryRow({
           <ChangeLine
             key={change.field}
             change={change}
-            deleted={entry.action.endsWith('_deleted')}
+            gone={/_(deleted|moved_out)$/.test(entry.action)}
           />
         ))}
         {!mark && (
