@@ -3,7 +3,7 @@ const MEGABYTE = 1024 * 1024;
 /** Each limit lies well above real use; past it, a request is refused at once. */
 export const LIMITS = {
   photoBytes: 50 * MEGABYTE,
-  photoPixels: 110_000_000,
+  photoPixels: 210_000_000,
   photosPerShipment: 2000,
   tagValueLength: 2000,
   tagsPerRequest: 500,

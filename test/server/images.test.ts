@@ -175,11 +175,11 @@ test('anything else is refused by its content', async () => {
 test('too many pixels are refused by the header alone', async () => {
   const bytes = Buffer.from(FILES.JPEG);
   const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));
-  bytes.writeUInt16BE(11_000, frame + 5);
+  bytes.writeUInt16BE(21_000, frame + 5);
   bytes.writeUInt16BE(10_001, frame + 7);
   expect(await refusalOf(upload(bytes))).toMatchObject({
     status: 413,
-    detail: 'A photo may have at most 110 megapixels',
+    detail: 'A photo may have at most 210 megapixels',
   });
 });
 

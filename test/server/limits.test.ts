@@ -92,7 +92,7 @@ test('a small file that claims four gigapixels is neither stored nor read', asyn
     async () => org.upload(await org.draft(), { bytes }),
     () => call('readImage', { image: new Blob([bytes]) }),
   ])
-    expect((await refusalOf(attempt())).detail).toContain('110 megapixels');
+    expect((await refusalOf(attempt())).detail).toContain('210 megapixels');
 });
 
 test.each(

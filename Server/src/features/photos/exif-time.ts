@@ -1,10 +1,19 @@
-import readExif from 'exif-reader';
+import ExifReader from 'exifreader';
 
 import { instantOfClock } from '../../utils/wall-clock';
 
-function readPhotoFields(exif: Buffer): ReturnType<typeof readExif>['Photo'] {
+/** EXIF is a TIFF file. Cameras differ in what they put before it: "Exif", a JPEG marker, both or nothing. */
+const TIFF_START = /II\*\0|MM\0\*/;
+/** The standard asks for colons throughout, but some programs write dashes, slashes or a T. */
+const CLOCK = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d).*/s;
+
+function readFields(exif: Buffer): ExifReader.ExpandedTags['exif'] {
+  const start = exif.toString('latin1', 0, 64).search(TIFF_START);
   try {
-    return readExif(exif).Photo;
+    return ExifReader.load(exif.subarray(start), {
+      expanded: true,
+      includeTags: { exif: ['DateTimeOriginal', 'OffsetTimeOriginal'] },
+    }).exif;
   } catch {
     // Broken metadata is no reason to refuse the picture.
     return undefined;
@@ -13,15 +22,19 @@ function readPhotoFields(exif: Buffer): ReturnType<typeof readExif>['Photo'] {
 
 /** When the camera says that it took the photo, or null. A camera that names no offset is taken to be in `timeZone`. */
 export function exifTime(exif: Buffer, timeZone: string): string | null {
-  const { DateTimeOriginal: shown, OffsetTimeOriginal: offset } =
-    readPhotoFields(exif) ?? {};
-  // A camera whose clock was never set writes zeros, or 1970.
-  const year = shown instanceof Date ? shown.getUTCFullYear() : 0;
-  if (!shown || !(year > 1970 && year < 2999)) return null;
+  const fields = readFields(exif);
+  const written = String(fields?.DateTimeOriginal?.value[0]).trim();
+  const offset = String(fields?.OffsetTimeOriginal?.value[0]).trim();
+  const shown = written.replace(CLOCK, '$1-$2-$3T$4:$5:$6');
 
-  // The library labels the camera's local time as UTC.
-  const exact = Date.parse(shown.toISOString().replace('Z', String(offset)));
-  return /^[+-]\d\d:\d\d$/.test(String(offset)) && !Number.isNaN(exact)
+  // A camera whose clock was never set writes zeros, or 1970.
+  const clock = new Date(`${shown}Z`);
+  const year = clock.getUTCFullYear();
+  if (!(year > 1970 && year < 2999) || clock.toISOString() !== `${shown}.000Z`)
+    return null;
+
+  const exact = Date.parse(shown + offset);
+  return /^[+-]\d\d:\d\d$/.test(offset) && !Number.isNaN(exact)
     ? new Date(exact).toISOString()
-    : instantOfClock(shown.getTime(), timeZone);
+    : instantOfClock(clock.getTime(), timeZone);
 }

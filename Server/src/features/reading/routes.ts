@@ -3,6 +3,7 @@ import { ProblemError } from '@stowshot/data';
 import { readWhole } from '../../files/file-store';
 import type { Handlers } from '../../http/handler';
 import { inspectImage } from '../../images/inspect';
+import { lighten } from '../../images/upright';
 import type { Services } from '../../services';
 import { requirePhotoFile } from '../photos/queries';
 import { createReaderProcess } from './reader-process';
@@ -25,7 +26,7 @@ export function readingRoutes(
       async ownTransaction({ input: { id, kinds }, db, signal }) {
         const { storagePath } = await requirePhotoFile(db, id);
         return reader.readNumbers({
-          openFile: () => openOriginal(storagePath),
+          openFile: () => openOriginal(storagePath).then(lighten),
           kinds,
           signal,
         });
@@ -35,7 +36,7 @@ export function readingRoutes(
       async ownTransaction({ input: { kinds }, image, signal }) {
         await inspectImage(image);
         return reader.readNumbers({
-          openFile: () => Promise.resolve(image.path),
+          openFile: () => lighten(image.path),
           kinds,
           signal,
         });
