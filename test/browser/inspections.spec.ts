@@ -71,9 +71,7 @@ test('damage marked without signal is found at once, and survives a move to a sh
   org,
 }) => {
   const note = 'Damage: Left door dented';
-  const filter = page.getByRole('checkbox', {
-    name: 'Damage or failed checks',
-  });
+  const filter = page.getByRole('checkbox', { name: 'Exceptions' });
   const doomed = await org.draft({ reference: 'Doomed' });
   const other = await (
     await addMaster(org, 'unstuffing')
@@ -113,4 +111,76 @@ test('damage marked without signal is found at once, and survives a move to a sh
   await expect(row(page, 'Sound. Loading')).toBeHidden();
   await button(page, /\. Arrival.*Damage/).click();
   await expect(words(page, note)).toBeVisible();
+});
+
+test('without signal, a wrong seal shows on the form, at Submit, on the card and under Exceptions', async ({
+  page,
+  context,
+  org,
+}) => {
+  const mismatch = 'Expected ML-CN4471902, found ML-CN9990001';
+  const filter = page.getByRole('checkbox', { name: 'Exceptions' });
+  const seal = field(page, 'Seal number');
+  const shipment = await org.draft({
+    reference: 'Swapped',
+    sealNo: 'ML-CN4471902',
+  });
+  await org.upload(shipment, {
+    step: 'Container doors',
+    tags: { 'Container number': 'CSQU3054383' },
+  });
+  await org.upload(shipment, { tags: { Packages: 'many' } });
+  await org.draft({ reference: 'Sound' });
+  await signIn(page, org.operator, `/shipments/${shipment.id}`);
+  await expect(words(page, 'many')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Add a photo to Seal').click();
+  await pickWithoutCamera(page, await picture());
+  await seal.fill('ML-CN9990001');
+  await expect(page.getByRole('alert')).toContainText(mismatch);
+  await seal.fill('ML-CN44');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await seal.fill('ML-CN9990001');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Seal' })).toContainText(
+    new RegExp(`Done, with exceptions.*${mismatch}`),
+  );
+  await expectAccessible(page);
+
+  await button(page, 'Submit').click();
+  await expect(
+    page.getByText(`${mismatch}. Not valid: Packages in “Loading”.`),
+  ).toBeVisible();
+  await button(page, 'Cancel').click();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Repository').click();
+  await filter.click();
+  await expect(row(page, 'Swapped. Loading')).toBeHidden();
+  await expect(button(page, /\. Seal.*Mismatch/)).toBeVisible();
+  await tab(page, 'Shipments').click();
+  await filter.click();
+  await expect(words(page, 'Sound')).toBeHidden();
+  await button(page, /^Swapped.*1 mismatch/).click();
+
+  await button(page, 'Edit').click();
+  await expect(
+    page.getByText('reports will say that you corrected it'),
+  ).toBeVisible();
+  await seal.fill('ML-CN9990001');
+  await button(page, 'Save').click();
+  const corrected = page.getByText(
+    `corrected from ML-CN4471902 to ML-CN9990001 by ${org.operator.displayName}`,
+  );
+  await expect(corrected).toBeVisible();
+  await expect(words(page, mismatch)).toBeHidden();
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => org.admin.call('getShipment', { id: shipment.id }))
+    .toMatchObject({
+      mismatchCount: 0,
+      corrections: [{ by: org.operator.id }],
+    });
 });

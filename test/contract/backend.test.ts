@@ -152,6 +152,28 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     });
   });
 
+  test('a seal that differs from the typed one is an exception until that is corrected', async () => {
+    await operator.call('updateShipment', { id, sealNo: 'SL1234' });
+    await operator.call('createShipment', { reference: 'R2' });
+    await upload('Loading');
+    const photo = await upload('Seal', { 'Seal number': 'SL9999' });
+    const exceptions = () =>
+      Promise.all(
+        ['listShipments', 'listPhotos'].map(list =>
+          idsOf(viewer.call(list, { flagged: 'true' })),
+        ),
+      );
+    expect(await exceptions()).toEqual([[id], [photo.id]]);
+
+    expect(
+      await admin.call('updateShipment', { id, sealNo: null }),
+    ).toMatchObject({
+      mismatchCount: 0,
+      corrections: [{ kind: 'seal', from: 'SL1234', to: null }],
+    });
+    expect(await exceptions()).toEqual([[], []]);
+  });
+
   test('a photo moves to another draft with its tags, unless that would double a seal', async () => {
     const { id: shipmentId } = await operator.call('createShipment', {
       reference: 'R2',

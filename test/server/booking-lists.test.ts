@@ -89,7 +89,7 @@ test('an export holds the filtered list, runs no formula, and imports again as t
 
   expect((await org.exported({ q: 'müller' })).split('\r\n')).toEqual([
     expect.stringMatching(/^\ufeffReference,.*,Created \(Asia\/Tokyo\),/),
-    "'=Müller & Söhne,,,'-1234,Draft,Container stuffing,0,0,0,2027-02-01 05:30,,",
+    "'=Müller & Söhne,,,'-1234,Draft,Container stuffing,0,0,0,2027-02-01 05:30,,,0",
     '',
   ]);
   expect(await org.exported({ flagged: 'true' })).not.toContain('EX-1');

@@ -37,6 +37,17 @@ export function numberRemark(
     : null;
 }
 
+/** For whoever is about to edit a number. */
+export function correctionWarning(
+  mismatches: readonly Mismatch[],
+  kind: NumberKind,
+): string | null {
+  const mismatch = mismatches.find(each => each.kind === kind);
+  return mismatch?.expected
+    ? `${describeMismatch(mismatch)}. If you change this number, reports will say that you corrected it.`
+    : null;
+}
+
 /** Takes the person's name and the time as they are to be read. */
 export function describeCorrection(
   { kind, from, to }: Pick<Correction, 'kind' | 'from' | 'to'>,

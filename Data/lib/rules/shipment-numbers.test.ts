@@ -1,11 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { newShipment } from './new-shipment';
-import {
-  leftBehindWarning,
-  mismatchWarning,
-  shipmentMatches,
-} from './shipment-numbers';
+import { leftBehindWarning, shipmentMatches } from './shipment-numbers';
 
 const draft = fields =>
   newShipment({ id: 'shipment' }, { reference: 'EX-7 Busan', ...fields });
@@ -41,32 +37,6 @@ test.each([
     ).toBe(warning);
   },
 );
-
-test.each([
-  [
-    'container',
-    'CSQU3054300',
-    "This shipment's container is CSQU 305438 3. Are you on the right shipment?",
-  ],
-  ['container', 'csqu 305438 3', null],
-  ['container', 'CSQU30', null],
-  ['booking', 'RTM0002', null],
-  ['seal', 'SL9999', null],
-])('tagging the %s %j warns: %j', (kind, text, warning) => {
-  expect(
-    mismatchWarning(
-      draft({ containerNo: 'CSQU3054383', sealNo: 'SL1234' }),
-      kind,
-      text,
-    ),
-  ).toBe(warning);
-});
-
-test("a booking that differs from the shipment's warns too", () => {
-  expect(
-    mismatchWarning(draft({ bookingNo: 'RTM0001' }), 'booking', 'RTM0002'),
-  ).toBe("This shipment's booking is RTM0001. Are you on the right shipment?");
-});
 
 test('search takes part of any number or of the reference, however it is spaced', () => {
   const shipment = {

@@ -4,28 +4,10 @@ import {
   isNumberKind,
   normaliseNumber,
   NUMBER_FIELDS,
-  numberError,
   type ShipmentNumbers,
 } from '../numbers';
 import { isFoundIn, toSearchText } from '../search';
 import { displayTagValue } from './tag-values';
-
-/** Warns that the operator may be on the wrong shipment. Seals are left out: a container can carry several. */
-export function mismatchWarning(
-  shipment: ShipmentNumbers,
-  kind: TagKind,
-  text: string,
-): string | null {
-  if (kind !== 'container' && kind !== 'booking') return null;
-  const expected = shipment[NUMBER_FIELDS[kind]];
-  if (
-    expected === null ||
-    numberError(kind, text) ||
-    normaliseNumber(kind, text) === expected
-  )
-    return null;
-  return `This shipment's ${kind} is ${displayTagValue(kind, expected)}. Are you on the right shipment?`;
-}
 
 /** For a tag that held the shipment's number and is being changed, when the number will not be what its field says. */
 export function leftBehindWarning(

@@ -18,7 +18,14 @@ export const Empty: Story = {
 export const Valid: Story = { args: { value: 'CSQU3054383', valid: 'Valid' } };
 
 export const Warning: Story = {
-  args: { value: 'CSQU3054300', warning: 'Are you on the right shipment?' },
+  args: { value: 'CSQU3054300', warning: 'Compare it with the photo' },
+};
+
+export const Flagged: Story = {
+  args: {
+    value: 'CSQU3054300',
+    flag: 'Expected CSQU 305438 3, found CSQU 305430 0',
+  },
 };
 
 export const Invalid: Story = {

@@ -23,6 +23,8 @@ import {
 /** Only the gravest of these is shown. */
 interface Verdicts {
   error?: string | null;
+  /** The value is in order and can be saved, but is an exception. */
+  flag?: string | null;
   warning?: string | null;
   valid?: string | null;
   hint?: string | null;
@@ -41,11 +43,13 @@ export interface TextFieldProps
 
 function gravest({
   error,
+  flag,
   warning,
   valid,
   hint,
-}: Verdicts): { tone: Tone; message: string } | null {
+}: Verdicts): { tone: Tone; message: string; icon?: 'flag' } | null {
   if (error) return { tone: 'wrong', message: error };
+  if (flag) return { tone: 'wrong', message: flag, icon: 'flag' };
   if (warning) return { tone: 'waiting', message: warning };
   if (valid) return { tone: 'done', message: valid };
   return hint ? { tone: 'muted', message: hint } : null;
@@ -57,6 +61,7 @@ export function TextField({
   mono,
   trailing,
   error,
+  flag,
   warning,
   valid,
   hint,
@@ -68,7 +73,7 @@ export function TextField({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const verdictId = useId();
-  const verdict = gravest({ error, warning, valid, hint });
+  const verdict = gravest({ error, flag, warning, valid, hint });
 
   return (
     <View style={styles.field}>

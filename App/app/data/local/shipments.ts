@@ -62,7 +62,9 @@ const layOver = weakMapMemoize(
           items,
           shipment,
         );
-    const counted = withMismatchCount({ ...shipment, ...summary });
+    // A record that the device stored may lack them.
+    const { corrections = [] }: Partial<Shipment> = shipment;
+    const counted = withMismatchCount({ ...shipment, ...summary, corrections });
     const last = entries.at(-1);
     if (!last) return counted;
     return {

@@ -71,6 +71,19 @@ const initialState: RecordsState = {
   deletedIds: [],
 };
 
+interface Revised {
+  id: string;
+  revision?: number;
+}
+
+function isNews(row: Revised, stored: Revised | undefined): boolean {
+  if (row.revision === undefined || stored?.revision === undefined) return true;
+  // Replies can overtake each other, so an older revision never replaces a newer one.
+  if (row.revision !== stored.revision) return row.revision > stored.revision;
+  // An earlier version of the app stored only the fields that it knew.
+  return Object.keys(row).some(field => !(field in stored));
+}
+
 function take(state: RecordsState, news: News): void {
   for (const { kind, id } of news.deleted ?? []) {
     const table = lookUp(TABLES_BY_KIND, kind);
@@ -85,14 +98,11 @@ function take(state: RecordsState, news: News): void {
 
   const deleted = new Set(state.deletedIds);
   for (const name of RECORD_TABLES) {
-    const table: Record<string, { id: string; revision?: number }> =
-      state[name];
-    const rows: (typeof table)[string][] = news[name] ?? [];
+    const table: Record<string, Revised> = state[name];
+    const rows: Revised[] = news[name] ?? [];
     for (const row of rows) {
-      // Replies can overtake each other, so an older revision never replaces a newer one.
-      const isNews =
-        (row.revision ?? Infinity) > (table[row.id]?.revision ?? -1);
-      if (isNews && !deleted.has(row.id)) table[row.id] = row;
+      if (isNews(row, table[row.id]) && !deleted.has(row.id))
+        table[row.id] = row;
     }
   }
 

@@ -61,7 +61,7 @@ const KIND_WORDS: Record<KnownTagKind, KindWords> = {
     name: 'Check',
     icon: 'checkbox-marked-outline',
     explanation:
-      'Pass, Fail or Not applicable, in one tap. A fail flags the shipment, and does not stop Submit.',
+      'Pass, Fail or Not applicable, in one tap. A fail is an exception, and does not stop Submit.',
   },
 };
 

@@ -1,36 +1,48 @@
 import {
   countOf,
-  displayTagValue,
-  isNumberKind,
-  mismatchWarning,
-  NUMBER_FIELDS,
+  mismatchesOf,
+  mismatchFlag,
   type Photo,
   type Shipment,
   skippedSteps,
   type Step,
   submitRefusal,
+  type TagItem,
 } from '@stowshot/data';
 
 import type { Question } from '@app/components/Confirm';
 
-import { stepTagLines } from './stepTagLines';
+type Photos = readonly Pick<Photo, 'stepId' | 'tags'>[];
+type Items = ReadonlyMap<string, Pick<TagItem, 'label'>>;
 
-type Photos = readonly Pick<Photo, 'tags'>[];
-
-function mismatchesIn(
-  step: Step,
-  shipment: Shipment,
+/** Where each invalid value is. The values themselves may be too long and too many for a dialog. */
+function invalidPlaces(
+  steps: readonly Step[],
   photos: Photos,
+  items: Items,
 ): string[] {
-  return stepTagLines(step, photos).flatMap(({ item: { kind }, tags }) => {
-    const own = isNumberKind(kind) && shipment[NUMBER_FIELDS[kind]];
-    const others = tags
-      .filter(({ value }) => mismatchWarning(shipment, kind, value))
-      .map(({ value }) => displayTagValue(kind, value));
-    return own && others.length > 0
-      ? `This shipment's ${kind} is ${displayTagValue(kind, own)}, but “${step.name}” has ${others.join(' and ')}.`
-      : [];
-  });
+  return steps.flatMap(step =>
+    photos
+      .filter(({ stepId }) => stepId === step.id)
+      .flatMap(({ tags }) => tags.filter(({ valid }) => !valid))
+      .map(
+        tag =>
+          `${items.get(tag.tagItemId)?.label ?? 'A tag'} in “${step.name}”`,
+      ),
+  );
+}
+
+/** Names the gravest of them. */
+function titleFor(
+  mismatches: number,
+  invalid: number,
+  skipped: number,
+): string {
+  if (mismatches > 0)
+    return `Submit with ${countOf(mismatches, 'mismatch', 'mismatches')}?`;
+  return invalid > 0
+    ? `Submit with ${countOf(invalid, 'invalid value')}?`
+    : `Submit with ${countOf(skipped, 'step')} left out?`;
 }
 
 /** What to ask before a Submit that would freeze a likely mistake. Nothing is asked of one that will be refused. */
@@ -38,18 +50,22 @@ export function submitQuestion(
   shipment: Shipment,
   steps: readonly Step[],
   photos: Photos,
+  items: Items,
 ): Question | null {
   if (submitRefusal(steps, shipment)) return null;
+  const mismatches = mismatchesOf(shipment);
+  const invalid = invalidPlaces(steps, photos, items);
   const skipped = skippedSteps(steps, shipment).map(({ name }) => name);
-  const doubts = steps.flatMap(step => mismatchesIn(step, shipment, photos));
-  const title =
-    doubts.length > 0
-      ? 'Submit with numbers that differ?'
-      : `Submit with ${countOf(skipped.length, 'step')} left out?`;
+
+  const doubts = mismatches.map(
+    mismatch => `${mismatchFlag(mismatch).detail}.`,
+  );
+  if (invalid.length > 0)
+    doubts.push(`Not valid: ${[...new Set(invalid)].join(', ')}.`);
   if (skipped.length > 0) doubts.push(`No photo yet: ${skipped.join(', ')}.`);
   if (doubts.length === 0) return null;
   return {
-    title,
+    title: titleFor(mismatches.length, invalid.length, skipped.length),
     message: [...doubts, 'Only an admin can reopen a submitted shipment.'].join(
       '\n\n',
     ),

@@ -3,13 +3,16 @@ import {
   followTags,
   isNumberKind,
   leftBehindWarning,
-  mismatchWarning,
+  mismatchesOf,
+  mismatchOfTag,
+  normaliseTagValue,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   type NumberKind,
   type RejectedTag,
   reviewTags,
   type ShipmentNumbers,
+  summarisePhotos,
   type TagItem,
 } from '@stowshot/data';
 
@@ -96,6 +99,14 @@ export function reviewDraft(
   const others = otherTags(place);
   const change = { before: photo.tags, after: tags, edits: changes, others };
   const next = followTags(shipment, change, items);
+  // Of photos that are not on the device, only the shipment's summary tells.
+  const unseen = photos.length < shipment.photoCount ? shipment : undefined;
+  const { foundNumbers } = summarisePhotos(
+    [{ ...photo, tags: [...others, ...tags] }],
+    items,
+    unseen,
+  );
+  const mismatches = mismatchesOf({ ...next, foundNumbers });
   const filling = fields.filter(({ id, kind }) => {
     if (!isNumberKind(kind)) return false;
     const number = next[NUMBER_FIELDS[kind]];
@@ -120,13 +131,17 @@ export function reviewDraft(
     },
     remarksOn: ({ id, kind }) => ({
       refusal: rejected.find(({ tagItemId }) => tagItemId === id)?.reason,
-      warning:
-        leftBehindWarning(
-          [shipment, next],
-          kind,
-          photo.tags.find(({ tagItemId }) => tagItemId === id)?.value,
-          values[id] ?? '',
-        ) ?? mismatchWarning(next, kind, values[id] ?? ''),
+      warning: leftBehindWarning(
+        [shipment, next],
+        kind,
+        photo.tags.find(({ tagItemId }) => tagItemId === id)?.value,
+        values[id] ?? '',
+      ),
+      mismatch: mismatchOfTag(
+        mismatches,
+        kind,
+        normaliseTagValue(kind, values[id] ?? ''),
+      ),
       ...(isNumberKind(kind) &&
         filling.some(item => item.id === id) && {
           effect: shipment[NUMBER_FIELDS[kind]] ? 'changes' : 'fills',

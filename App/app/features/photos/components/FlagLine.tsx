@@ -5,7 +5,7 @@ import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { size, space } from '@app/theme';
 
-/** States damage or a failed check. It is a fact on record, so unlike an error it is not announced. */
+/** States an exception. It is a fact on record, so unlike an error it is not announced. */
 export function FlagLine({
   text,
   small,

@@ -7,7 +7,7 @@ interface FlaggedChipProps {
   onChange: (change: { flagged: 'true' | undefined }) => void;
 }
 
-/** Narrows a list to what shows damage or failed a check. */
+/** Narrows a list to what has an exception. */
 export function FlaggedChip({
   flagged,
   onChange,
@@ -16,8 +16,7 @@ export function FlaggedChip({
     <Chip
       role="checkbox"
       icon="flag-outline"
-      label="Damage"
-      accessibilityLabel="Damage or failed checks"
+      label="Exceptions"
       selected={!!flagged}
       onPress={() => onChange({ flagged: flagged ? undefined : 'true' })}
     />

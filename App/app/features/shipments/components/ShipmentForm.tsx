@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 
 import {
+  correctionWarning,
+  type Mismatch,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
@@ -42,6 +44,7 @@ interface ShipmentFormProps {
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
   initial: Required<ShipmentFields> & Fields;
   hasPhotos?: boolean;
+  mismatches?: readonly Mismatch[];
   onSave: (
     fields: Fields,
     changed: ShipmentEdit,
@@ -54,6 +57,7 @@ export function ShipmentForm({
   shipmentId,
   initial,
   hasPhotos,
+  mismatches = [],
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
@@ -136,6 +140,7 @@ export function ShipmentForm({
               enterKeyHint={NUMBER_KINDS[index + 1] ? 'next' : 'done'}
               onSubmitEditing={() => moveTo(NUMBER_KINDS[index + 1])}
               {...verdicts[index]}
+              warning={correctionWarning(mismatches, kind)}
             />
             {kind === 'seal' && (
               <UsedSealWarning sealNo={textOf(kind)} shipmentId={shipmentId} />

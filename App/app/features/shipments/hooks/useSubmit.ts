@@ -11,6 +11,7 @@ import {
   perform,
   selectShipments,
   useOnline,
+  useTagItems,
 } from '@app/data';
 import { useDevice } from '@app/device';
 import { type Thunk, useStoreDispatch } from '@app/redux';
@@ -39,6 +40,7 @@ export function useSubmit(
   const confirm = useConfirm();
   const device = useDevice();
   const online = useOnline();
+  const items = useTagItems();
   const asked = useRef(false);
   const [refusal, setRefusal] = useState<string | null>(null);
   useFocusEffect(useCallback(() => () => setRefusal(null), []));
@@ -58,7 +60,7 @@ export function useSubmit(
 
   async function submit(): Promise<void> {
     setRefusal(null);
-    const question = submitQuestion(shipment, steps, photos);
+    const question = submitQuestion(shipment, steps, photos, items);
     if (question && !(await confirm(question))) return;
     try {
       await dispatch(perform('submitShipment', { shipmentId: shipment.id }));

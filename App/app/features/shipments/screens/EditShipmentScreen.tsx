@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { shipmentRefusal } from '@stowshot/data';
+import { mismatchesOf, shipmentRefusal } from '@stowshot/data';
 
 import { perform, useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -34,6 +34,7 @@ export function EditShipmentScreen({
       shipmentId={id}
       initial={{ masterId, reference, containerNo, bookingNo, sealNo }}
       hasPhotos={shipment.photoCount > 0}
+      mismatches={mismatchesOf(shipment)}
       onSave={async (_all, fields, seen) => {
         await dispatch(
           perform('editShipment', { shipmentId: id, fields, seen }),

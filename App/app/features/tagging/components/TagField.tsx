@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import {
+  describeMismatch,
   isKnownKind,
   isNumberKind,
   type KnownTagKind,
+  type Mismatch,
   type TagItem,
   tagValueError,
+  toNumberKey,
 } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
@@ -19,6 +22,7 @@ export type FormItem = Pick<TagItem, 'id' | 'kind' | 'label' | 'required'>;
 export interface TagRemarks {
   refusal?: string;
   warning?: string | null;
+  mismatch?: Mismatch;
   /** What saving it does to the shipment's number. */
   effect?: 'fills' | 'changes';
 }
@@ -47,6 +51,20 @@ const KEYPADS: Record<
   number: { mono: true, inputMode: 'decimal' },
 };
 
+/** The first few characters of a seal are a valid seal too, so the expected number is not judged half typed. */
+function mismatchVerdict(
+  mismatch: Mismatch,
+  text: string,
+  typing: boolean,
+): Partial<TextFieldProps> {
+  const isUnderWay =
+    typing &&
+    toNumberKey(mismatch.expected ?? '').startsWith(toNumberKey(text));
+  return isUnderWay
+    ? { valid: null }
+    : { flag: `${describeMismatch(mismatch)}. Are you on the right shipment?` };
+}
+
 export function TagField({
   item: { kind, label, required },
   value,
@@ -56,6 +74,7 @@ export function TagField({
   onBlur,
   refusal,
   warning,
+  mismatch,
   effect,
 }: TagFieldProps): ReactElement {
   const [typing, setTyping] = useState(false);
@@ -98,6 +117,7 @@ export function TagField({
         valid: `Valid. Also ${effect} the shipment's ${kind} number.`,
       })}
       warning={warning}
+      {...(mismatch && mismatchVerdict(mismatch, value, typing))}
       onChangeText={onChange}
       onFocus={() => {
         setTyping(true);

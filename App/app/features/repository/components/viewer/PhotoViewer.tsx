@@ -6,7 +6,12 @@ import {
   View,
 } from 'react-native';
 
-import { describeFlag, flagsOf, indexItems } from '@stowshot/data';
+import {
+  describeFlag,
+  flagsOf,
+  indexItems,
+  mismatchesOf,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { IconButton } from '@app/components/IconButton';
@@ -57,7 +62,11 @@ export function PhotoViewer({
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
   const { stepName, verb, time } = usePhotoCaption(photo, steps);
   const taker = usePersonName()(photo.takenBy);
-  const flags = flagsOf(photo, indexItems([...useAllSteps(), ...steps]));
+  const flags = flagsOf(
+    photo,
+    indexItems([...useAllSteps(), ...steps]),
+    shipment ? mismatchesOf(shipment) : [],
+  );
   const stored = record?.receivedAt ? { id: photo.id } : null;
   const texts = useServerData('getPrintedText', stored).data?.texts ?? [];
 

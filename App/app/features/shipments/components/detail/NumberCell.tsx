@@ -18,6 +18,7 @@ const SHORT_LABELS = {
 interface NumberCellProps {
   kind: NumberKind;
   value: string | null;
+  mismatched: boolean;
   /** The label stands above the number, for cells that stand side by side. */
   stacked?: boolean;
 }
@@ -25,6 +26,7 @@ interface NumberCellProps {
 export function NumberCell({
   kind,
   value,
+  mismatched,
   stacked,
 }: NumberCellProps): ReactElement {
   const copy = useCopy();
@@ -42,7 +44,12 @@ export function NumberCell({
           {SHORT_LABELS[kind]}
         </Text>
         {value ? (
-          <NumberText selectable kind={kind} value={value} />
+          <NumberText
+            selectable
+            kind={kind}
+            value={value}
+            color={mismatched ? 'wrong' : 'text'}
+          />
         ) : (
           <Text color="muted">Not set</Text>
         )}

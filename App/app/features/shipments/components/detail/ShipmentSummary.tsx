@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
 import {
-  describeFlags,
   isFlagged,
+  mismatchesOfKind,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   type NumberKind,
@@ -16,7 +16,6 @@ import { Group } from '@app/components/Group';
 import { HeaderAction } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
 import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
-import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
@@ -24,6 +23,7 @@ import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
 import { NumberCell } from './NumberCell';
+import { ShipmentExceptions } from './ShipmentExceptions';
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
 export function ShipmentSummary({
@@ -40,6 +40,15 @@ export function ShipmentSummary({
 
   const numberOf = (kind: NumberKind): string | null =>
     shipment[NUMBER_FIELDS[kind]];
+  const cellOf = (kind: NumberKind): ReactElement => (
+    <NumberCell
+      key={kind}
+      stacked={wide}
+      kind={kind}
+      value={numberOf(kind)}
+      mismatched={mismatchesOfKind(shipment, kind).length > 0}
+    />
+  );
   const deeds = [
     { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
     { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
@@ -103,9 +112,9 @@ export function ShipmentSummary({
           </View>
         )}
       </View>
-      {isFlagged(shipment) && (
-        <View style={styles.status}>
-          <FlagLine text={describeFlags(shipment)} />
+      {(isFlagged(shipment) || shipment.corrections.length > 0) && (
+        <View style={[styles.status, styles.exceptions]}>
+          <ShipmentExceptions shipment={shipment} />
         </View>
       )}
       {wide ? (
@@ -113,15 +122,13 @@ export function ShipmentSummary({
           {NUMBER_KINDS.map((kind, index) => (
             <Fragment key={kind}>
               {index > 0 && <Divider style={styles.upright} />}
-              <NumberCell stacked kind={kind} value={numberOf(kind)} />
+              {cellOf(kind)}
             </Fragment>
           ))}
         </View>
       ) : (
         // Empty rows would only push the checklist down.
-        NUMBER_KINDS.filter(numberOf).map(kind => (
-          <NumberCell key={kind} kind={kind} value={numberOf(kind)} />
-        ))
+        NUMBER_KINDS.filter(numberOf).map(cellOf)
       )}
     </Group>
   );
@@ -133,6 +140,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     gap: space.md,
   },
+  exceptions: { gap: space.xs },
   across: { flexDirection: 'row', alignItems: 'center' },
   history: { flexGrow: 1, flexShrink: 1, gap: space.md },
   fill: { flex: 1 },

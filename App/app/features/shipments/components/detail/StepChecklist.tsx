@@ -8,15 +8,17 @@ import {
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
+  flagsOf,
   holdsUpSubmit,
   isStepDone,
+  mismatchesOf,
   type Shipment,
   type Step,
 } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Text } from '@app/components/Text';
-import type { LocalPhoto } from '@app/data';
+import { type LocalPhoto, useTagItems } from '@app/data';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { duration, space } from '@app/theme';
 
@@ -54,6 +56,7 @@ export function StepChecklist({
 }: StepChecklistProps): ReactElement {
   const list = useRef<FlatList<Step>>(null);
   const refreshControl = useRefreshControl(onRefresh);
+  const items = useTagItems();
   const [refused, setRefused] = useState(false);
   const [unfolded, setUnfolded] = useState<Step | null>(null);
 
@@ -78,7 +81,14 @@ export function StepChecklist({
   function standingOf(step: Step): StepStanding {
     if (refused && blocks(step)) return 'blocking';
     if (step.id === next?.id) return 'next';
-    return isStepDone(step, shipment) ? 'done' : 'open';
+    if (!isStepDone(step, shipment)) return 'open';
+    const mismatches = mismatchesOf(shipment);
+    const hasFlag = photos.some(
+      photo =>
+        photo.stepId === step.id &&
+        flagsOf(photo, items, mismatches).length > 0,
+    );
+    return hasFlag ? 'flagged' : 'done';
   }
 
   return (

@@ -11,6 +11,7 @@ import { describeStepPhotos } from '../../describeStepPhotos';
 
 const STANDINGS = {
   done: { word: 'Done', tone: 'done', icon: 'check' },
+  flagged: { word: 'Done, with exceptions', tone: 'wrong', icon: 'flag' },
   next: { word: 'Next', tone: 'accent', icon: null },
   /** It is why Submit was refused. */
   blocking: {

@@ -48,7 +48,8 @@ export function StepNotes({
   const latest = photos.at(-1);
   const blocking = standing === 'blocking';
 
-  const hint = standing !== 'done' && mayEdit && step.hint;
+  const isDone = standing === 'done' || standing === 'flagged';
+  const hint = !isDone && mayEdit && step.hint;
   const required =
     !shipment.stepPhotoCounts[step.id] &&
     !blocking &&

@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import {
   checkResultOf,
   countOf,
+  describeMismatch,
   isKnownKind,
   isMonospaced,
-  mismatchWarning,
+  mismatchesOf,
+  mismatchOfTag,
   type PhotoTag,
   savedTagError,
   type Shipment,
@@ -18,6 +20,7 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { CheckBadge } from '@app/features/photos/components/CheckBadge';
+import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { size, space, type Tone } from '@app/theme';
 
 import type { TagLine } from '../../stepTagLines';
@@ -124,7 +127,7 @@ function TagValue({
   const result = item.kind === 'check' && checkResultOf(tag.value);
   if (result) return <CheckBadge result={result} />;
   const error = savedTagError(item.kind, tag);
-  const warning = mismatchWarning(shipment, item.kind, tag.value);
+  const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag.value);
   return (
     <View style={item.kind === 'text' ? styles.sentence : styles.value}>
       <NumberText
@@ -132,12 +135,12 @@ function TagValue({
         variant="callout"
         numberOfLines={3}
         mono={isMonospaced(item.kind)}
-        color={error ? 'wrong' : 'text'}
+        color={error || mismatch ? 'wrong' : 'text'}
         kind={item.kind}
         value={tag.value}
       />
       {error !== null && <InlineMessage tone="wrong" message={error} />}
-      {warning !== null && <InlineMessage tone="waiting" message={warning} />}
+      {mismatch && <FlagLine small text={describeMismatch(mismatch)} />}
     </View>
   );
 }

@@ -51,7 +51,7 @@ function NoneFound({
     const sought = [
       filter.status,
       'shipments',
-      filter.flagged && 'with damage or failed checks',
+      filter.flagged && 'with exceptions',
     ].filter(Boolean);
     return (
       <EmptyState

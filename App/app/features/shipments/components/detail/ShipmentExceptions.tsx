@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import {
+  describeCorrection,
+  describeFlags,
+  isFlagged,
+  mismatchesOf,
+  mismatchFlag,
+  type Shipment,
+} from '@stowshot/data';
+
+import { Text } from '@app/components/Text';
+import { useFormatTime, usePersonName } from '@app/data';
+import { FlagLine } from '@app/features/photos/components/FlagLine';
+
+/** Counts a shipment's exceptions, and spells out those that concern its numbers. Its steps show the others. */
+export function ShipmentExceptions({
+  shipment,
+}: {
+  shipment: Shipment;
+}): ReactElement {
+  const formatTime = useFormatTime();
+  const nameOf = usePersonName();
+  const mismatches = mismatchesOf(shipment).map(mismatchFlag);
+  return (
+    <>
+      {isFlagged(shipment) && <FlagLine text={describeFlags(shipment)} />}
+      {mismatches.map(({ detail }) => (
+        <Text key={detail} selectable variant="callout">
+          {detail}
+        </Text>
+      ))}
+      {shipment.corrections.map((correction, index) => (
+        <Text key={index} variant="caption" color="muted">
+          {describeCorrection(
+            correction,
+            nameOf(correction.by),
+            formatTime(correction.at),
+          )}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+
+import {
+  describeCorrection,
+  describeMismatch,
+  numberRemark,
+} from './expectation-wording';
+import { correctionsAfter, mismatchesOf } from './expectations';
+
+const shipment = (foundNumbers, numbersFromTags = []) => ({
+  containerNo: 'CSQU3054383',
+  bookingNo: 'RTM1',
+  sealNo: 'ML-1234',
+  foundNumbers,
+  numbersFromTags,
+});
+
+test.each([
+  [{}, []],
+  [{ container: ['CSQU3054383'], seal: ['CU55', 'ML1234'] }, []],
+  [
+    { container: ['CSQU3054300', 'CSQU3054383'] },
+    ['Expected CSQU 305438 3, found CSQU 305430 0'],
+  ],
+  [
+    { booking: ['RTM2', 'RTM3'] },
+    ['Expected RTM1, found RTM2', 'Expected RTM1, found RTM3'],
+  ],
+  [{ seal: ['CU55', 'ML-9999'] }, ['Expected ML-1234, found CU55 and ML-9999']],
+])('typed numbers and the tags %j mismatch as %j', (found, sentences) => {
+  expect(mismatchesOf(shipment(found)).map(describeMismatch)).toEqual(
+    sentences,
+  );
+});
+
+test('a number that a tag filled is no expectation, but two bookings cannot both be right', () => {
+  const filled = shipment({ booking: ['RTM1', 'RTM2'], seal: ['CU55'] }, [
+    'booking',
+    'seal',
+  ]);
+  expect(mismatchesOf(filled).map(describeMismatch)).toEqual([
+    'The photos disagree: found RTM1 and RTM2',
+  ]);
+  expect(correctionsAfter(filled, { bookingNo: 'RTM2' }, {})).toEqual([]);
+});
+
+test('a number is stated without a remark only if a photo carries it', () => {
+  const seen = shipment({
+    container: ['CSQU3054383'],
+    booking: ['RTM2', 'RTM3'],
+  });
+  expect(
+    ['container', 'booking', 'seal'].map(kind => numberRemark(seen, kind)),
+  ).toEqual([
+    null,
+    { isMismatch: true, text: 'Expected RTM1, found RTM2 and RTM3' },
+    { isMismatch: false, text: 'Expected, not photographed' },
+  ]);
+});
+
+test.each([
+  [
+    { sealNo: 'CU55' },
+    [
+      'Expected seal number corrected from ML-1234 to CU55 by Ann on 9 Jan, after a mismatch',
+    ],
+  ],
+  [
+    { sealNo: null },
+    [
+      'Expected seal number corrected from ML-1234 to none by Ann on 9 Jan, after a mismatch',
+    ],
+  ],
+  [{ sealNo: 'ML1234', bookingNo: 'RTM2' }, []],
+  [{ reference: 'R2' }, []],
+])(
+  'while the seal mismatches, the edit %j is recorded as %j',
+  (edit, sentences) => {
+    expect(
+      correctionsAfter(shipment({ seal: ['CU55'] }), edit, {}).map(correction =>
+        describeCorrection(correction, 'Ann', '9 Jan'),
+      ),
+    ).toEqual(sentences);
+  },
+);
