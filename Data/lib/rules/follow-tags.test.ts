@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { item, step, tag } from '../../../test/support/records';
-import { asTyped, followTags } from './follow-tags';
+import { asTyped, followTags, foundAfter } from './follow-tags';
 import { indexItems } from './shipment-steps';
 
 const ITEMS = indexItems([
@@ -96,4 +96,15 @@ test('an empty number stays empty once submitted, or while only other tags are s
       ITEMS,
     ).sealNo,
   ).toBeNull();
+});
+
+test('a corrected tag leaves the numbers that other photos carry, whether or not the device has those', () => {
+  const shipment = { foundNumbers: { seal: ['ELSEWHERE', 'OLD'] } };
+  const change = { before: [tag('seal', 'OLD')], after: [tag('seal', 'NEW')] };
+  expect(foundAfter(shipment, change, ITEMS)).toEqual({
+    seal: ['ELSEWHERE', 'NEW'],
+  });
+  expect(
+    foundAfter(shipment, { ...change, others: change.before }, ITEMS).seal,
+  ).toContain('OLD');
 });

@@ -5,10 +5,12 @@ import {
   isNumberKind,
   NUMBER_FIELDS,
   NUMBER_KINDS,
+  type NumberKind,
   type ShipmentNumbers,
 } from '../numbers';
 
 type Tag = Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>;
+type Items = ReadonlyMap<string, Pick<TagItem, 'kind'>>;
 type Origins = Pick<Shipment, 'numbersFromTags'>;
 /** A record that a device stored may lack the origins. Its numbers count as typed. */
 type Numbered = ShipmentNumbers & Pick<Shipment, 'status'> & Partial<Origins>;
@@ -21,6 +23,10 @@ export interface TagChange {
   edits?: readonly Pick<TagEdit, 'tagItemId' | 'preferred'>[];
   /** The tags of the shipment's other photos, in their order. They matter only if `before` holds a number. */
   others?: readonly Tag[];
+}
+
+function isValidOf(kind: NumberKind, items: Items): (tag: Tag) => boolean {
+  return tag => tag.valid && items.get(tag.tagItemId)?.kind === kind;
 }
 
 function nextNumber(
@@ -52,7 +58,7 @@ function nextNumber(
 export function followTags(
   shipment: Numbered,
   change: TagChange,
-  items: ReadonlyMap<string, Pick<TagItem, 'kind'>>,
+  items: Items,
 ): ShipmentNumbers & Origins {
   const { containerNo, bookingNo, sealNo, numbersFromTags = [] } = shipment;
   const numbers = { containerNo, bookingNo, sealNo };
@@ -63,16 +69,31 @@ export function followTags(
   );
   for (const kind of following) {
     const field = NUMBER_FIELDS[kind];
-    numbers[field] = nextNumber(
-      numbers[field],
-      change,
-      tag => tag.valid && items.get(tag.tagItemId)?.kind === kind,
-    );
+    numbers[field] = nextNumber(numbers[field], change, isValidOf(kind, items));
   }
   return {
     ...numbers,
     numbersFromTags: following.filter(kind => numbers[NUMBER_FIELDS[kind]]),
   };
+}
+
+/** A shipment's `foundNumbers` after the change, for a device, which may not have all the photos to count again. */
+export function foundAfter(
+  { foundNumbers = {} }: Partial<Pick<Shipment, 'foundNumbers'>>,
+  { before = [], after = [], others = [] }: TagChange,
+  items: Items,
+): Shipment['foundNumbers'] {
+  const byKind = NUMBER_KINDS.map(kind => {
+    const valuesIn = (tags: readonly Tag[]): string[] =>
+      tags.filter(isValidOf(kind, items)).map(tag => tag.value);
+    const gone = valuesIn(before);
+    const kept = (foundNumbers[kind] ?? []).filter(
+      value => !gone.includes(value),
+    );
+    const found = new Set([...kept, ...valuesIn(others), ...valuesIn(after)]);
+    return [kind, [...found].sort()] as const;
+  });
+  return Object.fromEntries(byKind.filter(([, found]) => found.length > 0));
 }
 
 /** What a person's edit changes: a number that it sets no longer follows the tags. */

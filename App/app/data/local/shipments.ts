@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   followTags,
+  foundAfter,
   type Shipment,
   type Step,
   stepsOfShipment,
@@ -46,7 +47,13 @@ const layOver = weakMapMemoize(
       .sort((a, b) => a.position - b.position)
       .reduce((sofar, change) => {
         if (!('kind' in change))
-          return sofar && { ...sofar, ...followTags(sofar, change, items) };
+          return (
+            sofar && {
+              ...sofar,
+              ...followTags(sofar, change, items),
+              foundNumbers: foundAfter(sofar, change, items),
+            }
+          );
         return (
           operationOf(change).showShipment?.(change, sofar, held.has(change)) ??
           sofar

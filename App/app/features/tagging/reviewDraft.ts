@@ -1,6 +1,7 @@
 import {
   displayTagValue,
   followTags,
+  foundAfter,
   isNumberKind,
   leftBehindWarning,
   mismatchesOf,
@@ -12,7 +13,6 @@ import {
   type RejectedTag,
   reviewTags,
   type ShipmentNumbers,
-  summarisePhotos,
   type TagItem,
 } from '@stowshot/data';
 
@@ -99,13 +99,7 @@ export function reviewDraft(
   const others = otherTags(place);
   const change = { before: photo.tags, after: tags, edits: changes, others };
   const next = followTags(shipment, change, items);
-  // Of photos that are not on the device, only the shipment's summary tells.
-  const unseen = photos.length < shipment.photoCount ? shipment : undefined;
-  const { foundNumbers } = summarisePhotos(
-    [{ ...photo, tags: [...others, ...tags] }],
-    items,
-    unseen,
-  );
+  const foundNumbers = foundAfter(shipment, change, items);
   const mismatches = mismatchesOf({ ...next, foundNumbers });
   const filling = fields.filter(({ id, kind }) => {
     if (!isNumberKind(kind)) return false;
