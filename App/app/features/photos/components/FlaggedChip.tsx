@@ -15,7 +15,6 @@ export function FlaggedChip({
   return (
     <Chip
       role="checkbox"
-      icon="flag-outline"
       label="Exceptions"
       selected={!!flagged}
       onPress={() => onChange({ flagged: flagged ? undefined : 'true' })}
