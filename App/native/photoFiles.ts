@@ -4,9 +4,11 @@ import {
   hash,
   mkdir,
   moveFile,
+  readFile,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import { toByteArray } from 'base64-js';
 
 import type { PhotoFiles } from '@app/device';
 
@@ -80,6 +82,8 @@ export const photoFiles: PhotoFiles = {
     const path = pathOf(picture.uri);
     if (!path.startsWith(`${KEPT}/`)) discard(path);
   },
+
+  read: async ({ uri }) => toByteArray(await readFile(pathOf(uri), 'base64')),
 
   sha256: picture => hash(pathOf(picture.uri), 'sha256'),
 

@@ -134,6 +134,8 @@ export const photoFiles: PhotoFiles = {
 
   release,
 
+  read: async picture => new Uint8Array(await blobOf(picture).arrayBuffer()),
+
   async sha256(picture) {
     const bytes = await blobOf(picture).arrayBuffer();
     const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));

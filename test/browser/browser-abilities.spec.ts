@@ -1,8 +1,7 @@
 // Chromium, made to behave as Safari, an iPhone or an old browser does.
 
-import { readFile } from 'node:fs/promises';
-
 import { plainPicture } from '../support/organisation';
+import { readSavedWork } from '../support/read-saved-work';
 import {
   download,
   expect,
@@ -127,12 +126,8 @@ test('Save to device saves every one of a dozen refused photos', async ({
   letUploadsGo();
   await expect(page.getByText(/^12 photos$/)).toBeVisible();
 
-  const saved = [];
-  page.on('download', file => saved.push(file));
-  await button(page, 'Save to device').click();
-
-  await expect.poll(() => saved.length).toBe(12);
-  expect(await readFile(await saved[11].path())).toEqual(photo);
+  const { bytes } = await download(button(page, 'Save to device'));
+  expect(readSavedWork(bytes).photos).toEqual(Array(12).fill(photo));
 });
 
 test('an iPhone set to Japanese opens on its ultra-wide lens, and can change to the main one', async ({

@@ -1,3 +1,4 @@
+import { readSavedWork } from '../support/read-saved-work';
 import { bytesIn, FORMATS, readFixture } from '../upgrade/fixtures';
 import { forkUpgradedSite } from '../upgrade/site-process';
 import { download, expect, signIn, testOnNewDevice } from './fixtures';
@@ -97,7 +98,7 @@ for (const format of FORMATS)
           key.startsWith(sent.refusedPhotoId),
         );
         const { bytes } = await download(button(page, 'Save to device'));
-        expect(bytes).toEqual(bytesIn(format, blob));
+        expect(readSavedWork(bytes).photos).toEqual([bytesIn(format, blob)]);
       });
 
       await test.step("the colleague's photo goes out when they sign in", async () => {

@@ -1,16 +1,13 @@
-import { readFile } from 'node:fs/promises';
-
 import { createOrganisation, plainPicture } from '../support/organisation';
 import {
   expect,
-  expectAccessible,
   goWithinApp,
   pickWithoutCamera,
   signIn,
   test,
   testOnNewDevice,
 } from './fixtures';
-import { button, field, words } from './support/locators';
+import { button, words } from './support/locators';
 import { expectStored } from './support/photos';
 
 async function addFromGallery(page, picture) {
@@ -63,48 +60,6 @@ test.describe(() => {
       expect(uploads).toBe(2);
     },
   );
-});
-
-test('a photo whose shipment a colleague deleted needs attention, and can be saved and moved', async ({
-  page,
-  context,
-  org,
-}) => {
-  const doomed = await org.draft({ reference: 'Doomed' });
-  const picture = await plainPicture().jpeg().toBuffer();
-  await signIn(page, org.operator, `/shipments/${doomed.id}`);
-  await expect(page.getByRole('heading', { name: 'Doomed' })).toBeVisible();
-
-  await context.setOffline(true);
-  await addFromGallery(page, picture);
-  await test.step('a waiting change is queued, just as its photo is', async () => {
-    await button(page, /^Photo 1/).click();
-    await field(page, 'Container number').fill('CSQU3054383');
-    await button(page, 'Save').click();
-    await button(page, 'Uploads').click();
-    await expect(words(page, 'Queued')).toHaveCount(2);
-    await button(page, 'Back').click();
-  });
-  await button(page, 'Back').click();
-  await expect(button(page, 'Uploads: offline, 1 photo waiting')).toBeVisible();
-  await org.admin.call('deleteShipment', { id: doomed.id });
-  const other = await org.draft({ reference: 'Other' });
-  await context.setOffline(false);
-
-  await expect(words(page, 'Other')).toBeVisible();
-  await expect(words(page, 'Doomed')).toBeHidden();
-  await button(page, 'Uploads: 1 upload needing attention').click();
-  await expect(words(page, 'The shipment has been deleted')).toBeVisible();
-  await expectAccessible(page);
-
-  const download = page.waitForEvent('download');
-  await button(page, 'Save to device').click();
-  expect(await readFile(await (await download).path())).toEqual(picture);
-
-  await button(page, 'Move to another shipment').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Other' }).click();
-  await expect(words(page, 'Everything is uploaded')).toBeVisible();
-  await expectStored(org, other).toHaveLength(1);
 });
 
 testOnNewDevice(

@@ -3,6 +3,7 @@ import { cp } from 'node:fs/promises';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { setGenericPassword } from 'react-native-keychain';
 
+import { readSavedWork } from '../support/read-saved-work';
 import { bytesIn, FORMATS, pathIn, readFixture } from '../upgrade/fixtures';
 import { forkUpgradedSite } from '../upgrade/site-process';
 import { savedDocuments } from './modules/RNDocumentPicker';
@@ -61,7 +62,9 @@ describe.each(FORMATS)('after an upgrade from %s', format => {
       path.includes(sent.refusedPhotoId),
     );
     await waitFor(() =>
-      expect([...savedDocuments.values()]).toEqual([bytesIn(format, refused)]),
+      expect([...savedDocuments.values()].map(readSavedWork)).toMatchObject([
+        { photos: [bytesIn(format, refused)] },
+      ]),
     );
 
     // The colleague's photo goes out when they sign in.

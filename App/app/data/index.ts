@@ -27,6 +27,8 @@ export { keepPhoto } from './outbox/keepPhoto';
 export { operationOf } from './outbox/operationOf';
 export { perform } from './outbox/perform';
 export * from './outbox/selectors';
+export { type SavedWork, saveToDevice } from './rescue/saveToDevice';
+export { selectSavableUploads, selectUnsentPhoto } from './rescue/unsentPhotos';
 export { enterOrganisation, signOut, startSession } from './session/actions';
 export { serverChosen } from './session/slice';
 export type { LogLine } from './sync/log';

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { FileLocation } from '@stowshot/data';
 
 import type { DropListener } from './gallery';
+import type { Picture } from './pictures';
 
 /** One of a person's own files, which they have handed to the app. */
 export interface ChosenFile {
@@ -16,6 +17,12 @@ export interface LocalDocument {
   uri: string;
   fileName: string;
 }
+
+/** Adds bytes to the end of a file. Where they are all of a picture, naming it spares a browser a copy in memory. */
+export type Append = (bytes: Uint8Array, allOf?: Picture) => Promise<void>;
+
+/** A browser takes a download over, and never tells the page what became of it. */
+export type Handover = 'saved' | 'cancelled' | 'downloading';
 
 export interface PdfViewProps {
   document: LocalDocument;
@@ -34,6 +41,11 @@ export interface Documents {
   save(document: LocalDocument): Promise<void>;
   /** The same for a file on the server, which may be far larger than memory. */
   saveFromServer(location: FileLocation, fileName: string): Promise<void>;
+  /** The same for a file that is written piece by piece. */
+  saveInPieces(
+    fileName: string,
+    write: (append: Append) => Promise<void>,
+  ): Promise<Handover>;
   /** Opens the system's share sheet, where there is one. Cancelling is no error. */
   share?(document: LocalDocument): Promise<void>;
   /** Asks for one CSV file. Empty if the person cancelled. */

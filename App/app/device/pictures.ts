@@ -22,6 +22,7 @@ export interface PhotoFiles {
   remove(name: string): Promise<void>;
   /** Frees the memory or temporary file behind a picture. It never touches a kept file. */
   release(picture: Picture): void;
+  read(picture: Picture): Promise<Uint8Array>;
   sha256(picture: Picture): Promise<string>;
   forUpload(picture: Picture): Promise<ImageFile>;
 }

@@ -8,7 +8,7 @@ import type { Device } from '@app/device';
 export interface Services {
   device: Pick<
     Device,
-    'photoCache' | 'photoFiles' | 'spoilCookies' | 'windows'
+    'documents' | 'photoCache' | 'photoFiles' | 'spoilCookies' | 'windows'
   >;
   /** The backend of the server that the session names. */
   backend: () => Backend;

@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   copyFile,
   downloadFile,
@@ -12,12 +13,13 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 
 import { ProblemError } from '@stowshot/data';
 
-import type { Documents, LocalDocument } from '@app/device';
+import type { Documents, Handover, LocalDocument } from '@app/device';
 import { isLackOfRoom } from '@app/utils/isLackOfRoom';
 
 import { discard, pathOf, uriOf } from '../files';
@@ -62,7 +64,7 @@ function isCancellation(error: unknown): boolean {
 }
 
 /** Asks where to keep a temporary file, and then removes it. */
-async function handOver(named: LocalDocument): Promise<void> {
+async function handOver(named: LocalDocument): Promise<Handover> {
   try {
     const [saved] = await saveDocuments({
       sourceUris: [named.uri],
@@ -72,8 +74,10 @@ async function handOver(named: LocalDocument): Promise<void> {
       copy: true,
     });
     if (saved.error) throw new Error(saved.error);
+    return 'saved';
   } catch (error) {
     if (!isCancellation(error)) throw error;
+    return 'cancelled';
   } finally {
     release(named);
   }
@@ -117,6 +121,13 @@ export const documents: Documents = {
 
   async saveFromServer(location, fileName) {
     await handOver(await documents.download(location, fileName));
+  },
+
+  async saveInPieces(fileName, write) {
+    const written = await createDocument(fileName, path =>
+      write(bytes => appendFile(path, fromByteArray(bytes), 'base64')),
+    );
+    return handOver(written);
   },
 
   async share({ uri }) {

@@ -8,19 +8,16 @@ import { chooseFiles, watchDroppedFiles } from '../userFiles';
 
 /** Safari reads the file only once the person has answered its question about the download. */
 const DOWNLOAD_LIFE_MS = 5 * 60_000;
-/** Chromium drops all but ten downloads in a second, and in Safari one cancels another that has not begun. */
-const BETWEEN_DOWNLOADS_MS = 400;
 
 function startDownload(href: string, download: string): void {
   Object.assign(document.createElement('a'), { href, download }).click();
 }
 
-async function save(file: LocalDocument): Promise<void> {
-  // An address of its own, since the caller may release the file at once.
-  const copy = pictureOf(blobOf(file));
+/** Gives the file an address of its own, since the caller may release theirs at once. */
+function downloadBlob(blob: Blob, fileName: string): void {
+  const copy = pictureOf(blob);
   setTimeout(() => release(copy), DOWNLOAD_LIFE_MS);
-  startDownload(copy.uri, file.fileName);
-  await new Promise(resolve => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
+  startDownload(copy.uri, fileName);
 }
 
 async function share(file: LocalDocument): Promise<void> {
@@ -53,11 +50,24 @@ export const documents: Documents = {
 
   release,
 
-  save,
+  save: file => Promise.resolve(downloadBlob(blobOf(file), file.fileName)),
 
   // The browser streams it to disk, signed in by its cookie, and shows progress or failure itself.
   saveFromServer: ({ uri }, fileName) =>
     Promise.resolve(startDownload(uri, fileName)),
+
+  async saveInPieces(fileName, write) {
+    const pieces: BlobPart[] = [];
+    await write((bytes, allOf) => {
+      // A kept photo's Blob only points to its file on disk.
+      pieces.push(allOf ? blobOf(allOf) : bytes.slice());
+      return Promise.resolve();
+    });
+    // Without a type, a browser guesses one and may change the name's ending to suit.
+    const type = 'application/octet-stream';
+    downloadBlob(new Blob(pieces, { type }), fileName);
+    return 'downloading';
+  },
 
   share: canShareFiles ? share : undefined,
 

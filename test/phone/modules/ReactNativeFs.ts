@@ -76,6 +76,11 @@ export default {
     })),
   read: async (path, length, position) =>
     (await fs.readFile(path)).toString('base64', position, position + length),
+  readFile: path => fs.readFile(path, 'base64'),
+  async appendFile(path, base64) {
+    requireSpace();
+    await fs.appendFile(path, base64, 'base64');
+  },
   hash: async (path, algorithm) =>
     createHash(algorithm)
       .update(await fs.readFile(path))

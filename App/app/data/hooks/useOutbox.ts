@@ -4,6 +4,7 @@ import { useStoreSelector } from '@app/redux';
 
 import {
   type OutboxCounts,
+  selectFormerWork,
   selectOutboxCounts,
   selectUpload,
 } from '../outbox/selectors';
@@ -13,11 +14,12 @@ export function useOutboxCounts(): OutboxCounts {
   return useStoreSelector(selectOutboxCounts);
 }
 
-/** True also for someone who was made a viewer while their work still waited. */
+/** True also for a viewer whose work from an earlier role or organisation still waits. */
 export function useHasUploads(): boolean {
-  const waiting = useStoreSelector(
-    state => selectOutboxCounts(state).total > 0,
-  );
+  const waiting = useStoreSelector(state => {
+    const { total, notices } = selectOutboxCounts(state);
+    return total + notices + selectFormerWork(state).length > 0;
+  });
   return useHasRole('operator') || waiting;
 }
 

@@ -7,6 +7,7 @@ import type { RootState } from '@app/redux';
 
 import type { Entry, Owner } from '../operation/entry';
 import { isUpload, type Upload } from '../operation/upload';
+import { isRetakeNotice } from '../operations/retakeNotice';
 import { editsOf, isTagging } from '../operations/tagPhoto';
 import { isShown } from './operationOf';
 import { findFirstInLine, findStuck } from './order';
@@ -125,21 +126,27 @@ export const selectFirstInLine = createSelector(
 export interface OutboxCounts {
   /** Photos not yet on the server, refused ones included. */
   photos: number;
-  /** Entries of every kind. */
+  /** Unsent entries of every kind. */
   total: number;
   needAttention: number;
   /** Entries that will go by themselves, given a connection. */
   sendable: number;
+  /** Unread notices about work that has been sent. They count nowhere else. */
+  notices: number;
 }
 
 export const selectOutboxCounts = createSelector(
   [selectEntries, selectStuckIds],
-  (entries, stuck): OutboxCounts => ({
-    photos: entries.filter(isUpload).length,
-    total: entries.length,
-    needAttention: entries.filter(entry => entry.refusal).length,
-    sendable: entries.length - stuck.size,
-  }),
+  (entries, stuck): OutboxCounts => {
+    const unsent = entries.filter(entry => !isRetakeNotice(entry));
+    return {
+      photos: unsent.filter(isUpload).length,
+      total: unsent.length,
+      needAttention: unsent.filter(entry => entry.refusal).length,
+      sendable: unsent.filter(({ id }) => !stuck.has(id)).length,
+      notices: entries.length - unsent.length,
+    };
+  },
 );
 
 export interface OthersWork {
@@ -153,13 +160,23 @@ export const selectOthersWork = createSelector(
   [selectAllEntries, selectOwner],
   (entries, me) => {
     const others: OthersWork[] = [];
-    for (const { owner, kind } of entries) {
-      if (sameOwner(owner, me)) continue;
+    for (const entry of entries) {
+      const { owner } = entry;
+      if (sameOwner(owner, me) || isRetakeNotice(entry)) continue;
       let work = others.find(other => sameOwner(other.owner, owner));
       if (!work) others.push((work = { owner, photos: 0, total: 0 }));
       work.total += 1;
-      if (kind === 'addPhoto') work.photos += 1;
+      if (isUpload(entry)) work.photos += 1;
     }
     return others;
   },
+);
+
+/** The part of that which the signed-in person did for organisations that they no longer belong to. */
+export const selectFormerWork = createSelector(
+  [selectOthersWork, (state: RootState) => state.session],
+  (others, { user, serverUrl }) =>
+    others.filter(
+      ({ owner }) => owner.userId === user?.id && owner.serverUrl === serverUrl,
+    ),
 );

@@ -11,8 +11,11 @@ export function describeAmount({
 }
 
 export function describeOutbox(counts: OutboxCounts): string {
-  const { total, needAttention } = counts;
+  const { total, needAttention, notices } = counts;
   if (needAttention > 0)
     return `${countOf(needAttention, 'upload')} needing attention`;
-  return total > 0 ? `${describeAmount(counts)} waiting` : 'nothing waiting';
+  if (total > 0) return `${describeAmount(counts)} waiting`;
+  return notices > 0
+    ? `${countOf(notices, 'notice')} to read`
+    : 'nothing waiting';
 }

@@ -1,9 +1,11 @@
-import { displayTagValue, SHIPMENT_FIELDS } from '@stowshot/data';
+import { SHIPMENT_FIELDS, type TagKind } from '@stowshot/data';
 
 import type { Names } from '@app/data';
 
 interface FieldWords {
   label: string;
+  /** For a tag, or one of a shipment's numbers. */
+  kind?: TagKind;
   show: (value: string | null | undefined) => string;
 }
 
@@ -36,6 +38,7 @@ export function fieldWords(field: string, names: Names): FieldWords {
   const { label = 'Tag', kind = 'text' } = named ?? names.item(field) ?? {};
   return {
     label,
-    show: value => (value ? displayTagValue(kind, value) : 'Empty'),
+    kind,
+    show: value => value ?? 'Empty',
   };
 }

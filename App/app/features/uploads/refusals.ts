@@ -2,9 +2,16 @@ import { type Entry, isUpload, operationOf } from '@app/data';
 
 /** Entries that one decision settles: a whole shipment's photos refused for one reason, or a single other change. */
 export interface RefusedWork {
+  /** Stays the same while its entries are settled one by one. */
+  key: string;
   first: Entry;
   entries: Entry[];
   reason: string;
+}
+
+export interface RefusedCardProps {
+  work: RefusedWork;
+  place: number;
 }
 
 function reasonOf(entry: Entry): string {
@@ -22,7 +29,7 @@ export function groupRefused(entries: readonly Entry[]): RefusedWork[] {
     if (!entry.refusal) continue;
     const reason = reasonOf(entry);
     const key = isUpload(entry) ? entry.shipmentId + reason : entry.id;
-    const group = groups.get(key) ?? { first: entry, entries: [], reason };
+    const group = groups.get(key) ?? { key, first: entry, entries: [], reason };
     group.entries.push(entry);
     groups.set(key, group);
   }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
@@ -10,13 +10,34 @@ import {
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { FormField } from '@app/components/TextField';
-import { enterOrganisation, signOut, useServerData, useUser } from '@app/data';
-import { useStoreDispatch } from '@app/redux';
+import {
+  enterOrganisation,
+  selectFormerWork,
+  signOut,
+  useServerData,
+  useUser,
+} from '@app/data';
+import { RemovedNotice } from '@app/features/uploads/components/RemovedNotice';
+import { useAppInView } from '@app/hooks/useAppInView';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { AccountForm } from '../components/AccountForm';
 import { AccountFrame } from '../components/AccountFrame';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { ADDRESS_INPUT, ORGANISATION_INPUT } from '../inputs';
+
+const ASK_EVERY_MS = 4000;
+
+/** They may join on another device, or be restored. Without an organisation there is no change feed to tell of it. */
+function useWatchForMembership(): void {
+  const { refresh } = useServerData('getMe', {});
+  const inView = useAppInView();
+  useEffect(() => {
+    if (!inView) return;
+    const timer = setInterval(() => void refresh(), ASK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [inView, refresh]);
+}
 
 function deviceTimeZone(): string {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
@@ -26,8 +47,8 @@ function deviceTimeZone(): string {
 export function EnterOrganisationScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const user = useUser();
-  // They may have joined on another device, or been restored, since this one last asked.
-  useServerData('getMe', {});
+  const wasRemoved = useStoreSelector(selectFormerWork).length > 0;
+  useWatchForMembership();
   const [joining, setJoining] = useState(false);
   const [founding] = useState(() => ({
     id: newId(),
@@ -51,6 +72,7 @@ export function EnterOrganisationScreen(): ReactElement {
       lead={`Shipments and photos belong to an organisation. You are signed in as ${user?.email}.`}
       links={[{ label: 'Sign out', onPress: () => dispatch(signOut()) }]}
     >
+      {wasRemoved && <RemovedNotice />}
       <ChipGroup role="radiogroup" label="Create or join">
         <Chip
           role="radio"

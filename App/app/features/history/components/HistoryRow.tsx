@@ -54,7 +54,7 @@ export function HistoryRow({
           />
         )}
         <Text variant="caption" color="muted">
-          {time}
+          {entry.sentByName ? `${time} · sent by ${entry.sentByName}` : time}
         </Text>
       </View>
       {trailing}

@@ -5,9 +5,17 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
-import { retryRequested, signOut, useOutage, useOutboxCounts } from '@app/data';
+import {
+  isUpload,
+  retryRequested,
+  selectEntries,
+  signOut,
+  useOutage,
+  useOutboxCounts,
+} from '@app/data';
+import { SaveRow } from '@app/features/uploads/components/SaveRow';
 import { describeOutbox } from '@app/features/uploads/describe';
-import { everywhere, useStoreDispatch } from '@app/redux';
+import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 
 /** Offers to finish sending before signing out. */
 export function WaitingWorkSheet({
@@ -19,6 +27,7 @@ export function WaitingWorkSheet({
   const navigation = useNavigation();
   const outage = useOutage();
   const counts = useOutboxCounts();
+  const uploads = useStoreSelector(selectEntries).filter(isUpload);
   const [sending, setSending] = useState(false);
   const allSent = counts.total === 0;
 
@@ -55,7 +64,7 @@ export function WaitingWorkSheet({
       onClose={onClose}
       footer={answers}
     >
-      <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it.">
+      <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it, except an admin on this device.">
         <Row
           icon={outage ? 'cloud-off-outline' : 'cloud-upload-outline'}
           label="Uploads"
@@ -66,6 +75,7 @@ export function WaitingWorkSheet({
             navigation.navigate('Uploads');
           }}
         />
+        {uploads.length > 0 && <SaveRow uploads={uploads} />}
       </Group>
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { type Entry, operationOf, useNames } from '@app/data';
 import { makeStyles, radius, space } from '@app/theme';
 
 import { fieldWords } from '../fieldWording';
+import { ValueText } from './ValueText';
 
 interface CrossedValuesProps {
   entry: Entry;
@@ -20,16 +21,20 @@ export function CrossedValues({
   conflict: { field, stored, byName },
 }: CrossedValuesProps): ReactElement {
   const styles = useStyles();
-  const { label, show } = fieldWords(field, useNames());
+  const { label, kind = 'text', show } = fieldWords(field, useNames());
   const operation = operationOf(entry);
+  const mine = operation.sets(entry)[field];
   const sides = [
-    [byName ? `Theirs (${byName})` : 'Theirs', show(stored)],
-    [
-      'Mine',
-      operation.erases
-        ? 'Delete the photo'
-        : show(operation.sets(entry)[field]),
-    ],
+    {
+      whose: byName ? `Theirs (${byName})` : 'Theirs',
+      value: stored,
+      words: show(stored),
+    },
+    {
+      whose: 'Mine',
+      value: mine,
+      words: operation.erases ? 'Delete the photo' : show(mine),
+    },
   ];
   return (
     <View style={styles.field}>
@@ -37,12 +42,12 @@ export function CrossedValues({
         {label}
       </Text>
       <View style={styles.sides}>
-        {sides.map(([whose, value]) => (
+        {sides.map(({ whose, value, words }) => (
           <View key={whose} style={styles.side}>
             <Text variant="caption" color="muted">
               {whose}
             </Text>
-            <Text selectable>{value}</Text>
+            <ValueText kind={value ? kind : 'text'} value={words} />
           </View>
         ))}
       </View>

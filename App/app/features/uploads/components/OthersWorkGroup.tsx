@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
@@ -5,32 +6,41 @@ import { Group } from '@app/components/Group';
 import { notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import {
+  type OthersWork,
   sameOrganisation,
+  sameOwner,
+  selectFormerWork,
   selectOthersWork,
   selectOwner,
+  selectSavableUploads,
   sendOnBehalfOf,
   useHasRole,
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { describeAmount } from '../describe';
+import { SaveRow } from './SaveRow';
 
-/** What others left unsent on a shared device. */
-export function OthersWorkGroup(): ReactElement | null {
+/** The work on this device that the present sign-in does not send: other people's, and one's own for another organisation. */
+export function OthersWorkGroup(): ReactElement {
   const dispatch = useStoreDispatch();
-  const others = useStoreSelector(selectOthersWork);
+  const former = useStoreSelector(selectFormerWork);
+  const others = useStoreSelector(selectOthersWork).filter(
+    work => !former.includes(work),
+  );
+  const savable = useStoreSelector(selectSavableUploads);
   const me = useStoreSelector(selectOwner);
   const isAdmin = useHasRole('admin');
-  if (others.length === 0) return null;
 
-  return (
-    <Group
-      label="Left on this device by others"
-      footer="Their work is sent when they next sign in here. An admin of their organisation can send it for them; each photo keeps its taker."
-    >
-      {others.map(({ owner, ...amount }) => (
+  function rowsOf({ owner, ...amount }: OthersWork): ReactElement {
+    const uploads = savable.filter(upload => sameOwner(upload.owner, owner));
+    return (
+      <View
+        key={owner.orgId + owner.userId}
+        role="group"
+        aria-label={owner.displayName}
+      >
         <Row
-          key={owner.orgId + owner.userId}
           icon="account-clock-outline"
           label={owner.displayName}
           detail={`${describeAmount(amount)} waiting`}
@@ -48,7 +58,29 @@ export function OthersWorkGroup(): ReactElement | null {
             )
           }
         />
-      ))}
-    </Group>
+        {uploads.length > 0 && <SaveRow uploads={uploads} />}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {former.length > 0 && (
+        <Group
+          label="For an organisation that you have left"
+          footer="It can only be sent there: by one of its admins on this device, or by itself if you become a member again."
+        >
+          {former.map(rowsOf)}
+        </Group>
+      )}
+      {others.length > 0 && (
+        <Group
+          label="Left on this device by others"
+          footer="Their work is sent when they next sign in here. An admin of their organisation can send it for them, and it stays under their name."
+        >
+          {others.map(rowsOf)}
+        </Group>
+      )}
+    </>
   );
 }

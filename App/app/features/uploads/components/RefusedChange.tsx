@@ -9,6 +9,7 @@ import {
   operationOf,
   selectSuccessor,
   sendAgain,
+  useHasRole,
   useLocalPhotos,
 } from '@app/data';
 import {
@@ -17,7 +18,7 @@ import {
   useStoreSelector,
 } from '@app/redux';
 
-import type { RefusedWork } from '../refusals';
+import type { RefusedCardProps } from '../refusals';
 import { AttentionCard, type Way } from './AttentionCard';
 import { CrossedValues } from './CrossedValues';
 import { EntryRow } from './EntryRow';
@@ -34,19 +35,20 @@ const DISCARD_QUESTION = {
 
 /** The card of anything refused but a photo's upload. It opens the photo or shipment that it is about. */
 export function RefusedChange({
-  first: entry,
-  reason,
-}: RefusedWork): ReactElement {
+  work: { first: entry, reason },
+  place,
+}: RefusedCardProps): ReactElement {
   const { shipmentId, photoId = '', refusal } = entry;
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const maySend = useHasRole('operator');
   const { photos, shipments } = useLocalPhotos();
   const successor = useStoreSelector(state =>
     refusal?.code === 'not_found' ? selectSuccessor(state, photoId) : undefined,
   );
   const photo = successor ?? photos.get(photoId);
-  const place = photo && { photoId: photo.id, shipmentId: photo.shipmentId };
+  const route = photo && { photoId: photo.id, shipmentId: photo.shipmentId };
 
   const doing = (work: AsyncThunk) => () =>
     void dispatch(work).catch(notifyOfError);
@@ -58,14 +60,22 @@ export function RefusedChange({
     navigation.navigate('ShipmentDetail', { shipmentId });
 
   function correct(): void {
-    if (place) navigation.navigate('PhotoTagging', place);
+    if (route) navigation.navigate('PhotoTagging', route);
     else if (operationOf(entry).waitsFor) openShipment();
     else navigation.navigate('EditShipment', { shipmentId });
   }
 
+  const discard: Way = {
+    kind: 'destructive',
+    label: 'Discard',
+    onPress: () =>
+      void confirm(DISCARD_QUESTION).then(sure => sure && giveUp()),
+  };
+
   function waysOn(): Way[] {
     if (isRetakeNotice(entry))
       return [{ kind: 'secondary', label: 'Got it', onPress: giveUp }];
+    if (!maySend) return [discard];
     if (refusal?.conflicts)
       return [
         { kind: 'secondary', label: 'Keep theirs', onPress: giveUp },
@@ -77,21 +87,18 @@ export function RefusedChange({
         label: successor ? 'Apply to the new photo' : 'Try again',
         onPress: again,
       },
-      {
-        kind: 'destructive',
-        label: 'Discard',
-        onPress: () =>
-          void confirm(DISCARD_QUESTION).then(sure => sure && giveUp()),
-      },
+      discard,
     ];
     return CORRECTABLE.includes(refusal?.code ?? '')
       ? [{ kind: 'primary', label: 'Correct', onPress: correct }, ...ways]
       : ways;
   }
 
-  const openPhoto = place && (() => navigation.navigate('PhotoViewer', place));
+  const openPhoto = route && (() => navigation.navigate('PhotoViewer', route));
   return (
     <AttentionCard
+      place={place}
+      tone={isRetakeNotice(entry) ? 'muted' : 'wrong'}
       heading={
         <EntryRow
           entry={entry}

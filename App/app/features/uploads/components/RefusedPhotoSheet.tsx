@@ -1,30 +1,59 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { displayTagValue } from '@stowshot/data';
-
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
-import { operationOf, type Upload, useLocalPhotos, useNames } from '@app/data';
+import {
+  operationOf,
+  selectUnsentPhoto,
+  type Upload,
+  useNames,
+} from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
+import { useStoreSelector } from '@app/redux';
 
 import type { Way } from './AttentionCard';
+import { SaveRow } from './SaveRow';
+import { ValueText } from './ValueText';
+
+const ICONS = {
+  primary: 'folder-move-outline',
+  secondary: 'refresh',
+  destructive: 'trash-can-outline',
+} as const;
 
 interface RefusedPhotoSheetProps {
   upload: Upload;
-  ways: Way[];
+  waysOn: Way[];
+  discard: Way;
   onClose: () => void;
 }
 
 /** One refused photo, large and with its tags, and the ways on for it alone. */
 export function RefusedPhotoSheet({
   upload,
-  ways,
+  waysOn,
+  discard,
   onClose,
 }: RefusedPhotoSheetProps): ReactElement {
   const names = useNames();
-  const photo = useLocalPhotos().photos.get(upload.photoId);
+  const { tags, damageNote } = useStoreSelector(state =>
+    selectUnsentPhoto(state, upload),
+  );
+
+  const rowOf = ({ kind, label, onPress }: Way): ReactElement => (
+    <Row
+      key={label}
+      icon={ICONS[kind]}
+      label={label}
+      kind={kind === 'destructive' ? kind : 'action'}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+    />
+  );
   return (
     <Sheet
       visible
@@ -35,32 +64,21 @@ export function RefusedPhotoSheet({
         <View role="img" aria-label="The photo" style={styles.picture}>
           <PhotoImage photoId={upload.photoId} size="preview" />
         </View>
-        {photo?.tags.map(({ tagItemId, value }) => {
-          const { label = 'Tag', kind = 'text' } = names.item(tagItemId) ?? {};
-          return (
-            <Row
-              key={tagItemId}
-              label={label}
-              value={displayTagValue(kind, value)}
-            />
-          );
-        })}
-        {photo?.damage && (
-          <Row label="Damage" value={photo.damage.note || 'Marked'} />
+        {tags.map(({ id, label, kind, value }) => (
+          <Row
+            key={id}
+            label={label}
+            badge={<ValueText kind={kind} value={value} />}
+          />
+        ))}
+        {damageNote !== null && (
+          <Row label="Damage" value={damageNote || 'Marked'} />
         )}
       </Group>
       <Group label="This photo only">
-        {ways.map(({ kind, label, onPress }) => (
-          <Row
-            key={label}
-            label={label}
-            kind={kind === 'destructive' ? kind : 'action'}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
+        {waysOn.map(rowOf)}
+        <SaveRow uploads={[upload]} />
+        {rowOf(discard)}
       </Group>
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';
 import { notifyOfError } from '@app/components/Notice';
 import { PhotoTile } from '@app/components/PhotoTile';
+import { Text } from '@app/components/Text';
 import {
   discardEntry,
   isUpload,
@@ -23,29 +24,31 @@ import { useStoreDispatch } from '@app/redux';
 import { size, space } from '@app/theme';
 
 import { useSaveToDevice } from '../hooks/useSaveToDevice';
-import type { RefusedWork } from '../refusals';
+import type { RefusedCardProps } from '../refusals';
 import { AttentionCard, type Way } from './AttentionCard';
 import { EntryRow } from './EntryRow';
 import { RefusedPhotoSheet } from './RefusedPhotoSheet';
+import { SaveStatus } from './SaveStatus';
 
-const TILES_AT_ONCE = 20;
+/** Few enough for the buttons to fit under them on a phone. */
+const TILES_AT_FIRST = 8;
+const MORE_TILES = 40;
 
 /** The card of a shipment's refused photos. They can be settled together, or each by itself. */
 export function RefusedPhotos({
-  first,
-  entries,
-  reason,
-}: RefusedWork): ReactElement {
+  work: { first, entries, reason },
+  place,
+}: RefusedCardProps): ReactElement {
   const { shipmentId } = first;
   const uploads = entries.filter(isUpload);
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const names = useNames();
-  const saveToDevice = useSaveToDevice();
+  const saving = useSaveToDevice(uploads);
   const maySend = useHasRole('operator');
   const shipment = useLocalShipments().get(shipmentId);
-  const [tiles, setTiles] = useState(TILES_AT_ONCE);
+  const [tiles, setTiles] = useState(TILES_AT_FIRST);
   const [openId, setOpenId] = useState<string>();
   const [moving, setMoving] = useState<Upload[]>();
   const opened = uploads.find(({ id }) => id === openId);
@@ -61,25 +64,26 @@ export function RefusedPhotos({
     for (const upload of chosen) await dispatch(discardEntry(upload));
   }
 
-  function waysFor(chosen: Upload[]): Way[] {
-    const way = (
-      kind: Way['kind'],
-      label: string,
-      act: () => Promise<void> | void,
-    ): Way => ({
-      kind,
-      label,
-      onPress: () => void act()?.catch(notifyOfError),
-    });
-    const onward = [
-      way('primary', 'Move to another shipment', () => setMoving(chosen)),
-      way('secondary', 'Try again', () => dispatch(sendAgain(chosen))),
-    ];
-    return [
-      ...(maySend ? onward : []),
-      way('secondary', 'Save to device', () => saveToDevice(chosen)),
-      way('destructive', 'Discard', () => discard(chosen)),
-    ];
+  const discarding = (chosen: Upload[]): Way => ({
+    kind: 'destructive',
+    label: 'Discard',
+    onPress: () => void discard(chosen).catch(notifyOfError),
+  });
+
+  function waysOnFor(chosen: Upload[]): Way[] {
+    if (!maySend) return [];
+    const move: Way = {
+      kind: 'primary',
+      label: 'Move to another shipment',
+      onPress: () => setMoving(chosen),
+    };
+    const retry: Way = {
+      kind: 'secondary',
+      label: 'Try again',
+      onPress: () => void dispatch(sendAgain(chosen)).catch(notifyOfError),
+    };
+    const isGone = !shipment && first.refusal?.code === 'not_found';
+    return isGone ? [move] : [move, retry];
   }
 
   const heading = (
@@ -93,7 +97,17 @@ export function RefusedPhotos({
     />
   );
   return (
-    <AttentionCard heading={heading} reason={reason} ways={waysFor(uploads)}>
+    <AttentionCard
+      place={place}
+      heading={heading}
+      reason={reason}
+      ways={[
+        ...waysOnFor(uploads),
+        { kind: 'secondary', ...saving.action },
+        discarding(uploads),
+      ]}
+      status={<SaveStatus saving={saving} />}
+    >
       <View style={styles.tiles}>
         {uploads.slice(0, tiles).map(({ id, stepId }, index) => (
           <PhotoTile
@@ -110,13 +124,19 @@ export function RefusedPhotos({
         <Button
           kind="plain"
           label="Show more photos"
-          onPress={() => setTiles(tiles + TILES_AT_ONCE)}
+          onPress={() => setTiles(tiles + MORE_TILES)}
         />
+      )}
+      {uploads.length > 1 && (
+        <Text variant="caption" color="muted">
+          Open a photo to decide for it alone, or decide for all:
+        </Text>
       )}
       {opened && (
         <RefusedPhotoSheet
           upload={opened}
-          ways={waysFor([opened])}
+          waysOn={waysOnFor([opened])}
+          discard={discarding([opened])}
           onClose={() => setOpenId(undefined)}
         />
       )}
@@ -133,5 +153,5 @@ export function RefusedPhotos({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { width: size.primary },
+  tile: { width: size.emblem },
 });

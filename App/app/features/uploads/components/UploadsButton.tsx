@@ -33,12 +33,15 @@ export function UploadsButton(): ReactElement {
   const counts = useOutboxCounts();
   const left = useLeftByOthers();
   const count =
-    left?.count ?? (counts.needAttention || counts.photos || counts.total);
+    left?.count ??
+    (counts.needAttention || counts.photos || counts.total || counts.notices);
 
   let look: { icon: IconName; tone: Tone } = {
     icon: 'cloud-check-outline',
     tone: 'muted',
   };
+  if (counts.notices > 0)
+    look = { icon: 'information-outline', tone: 'waiting' };
   if (counts.total > 0)
     look = { icon: 'cloud-upload-outline', tone: 'waiting' };
   if (pullProblem) look = { icon: 'alert-outline', tone: 'waiting' };

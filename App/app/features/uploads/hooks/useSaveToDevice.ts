@@ -1,24 +1,52 @@
-import { ProblemError, toFileName } from '@stowshot/data';
+import { useEffect, useRef, useState } from 'react';
 
-import type { Upload } from '@app/data';
-import { useDevice } from '@app/device';
+import { notify } from '@app/components/Notice';
+import { saveToDevice, type Upload, useFormatTime } from '@app/data';
+import { useScreenOn } from '@app/hooks/useScreenOn';
+import { useStoreDispatch } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
-/** Hands the person copies of photos that the server would not take. */
-export function useSaveToDevice(): (
-  photos: readonly Upload[],
-) => Promise<void> {
-  const { photoFiles, documents } = useDevice();
-  return async photos => {
-    for (const { fileName, reference, madeAt } of photos) {
-      const picture = await photoFiles.open(fileName);
-      if (!picture)
-        throw new ProblemError('not_found', {
-          detail: "This photo's file is no longer on this device",
-        });
-      const name = toFileName(`${reference} ${madeAt}`);
-      await documents
-        .save({ uri: picture.uri, fileName: `${name}.jpg` })
-        .finally(() => photoFiles.release(picture));
-    }
+import { describeSaved, type Outcome } from '../savedWording';
+
+export interface Saving {
+  action: { label: string; busy: boolean; onPress: () => void };
+  /** From 0 to 1, while it is under way. */
+  progress?: number;
+  outcome?: Outcome;
+}
+
+/** "Save to device" for these photos. `SaveStatus` shows how it goes. */
+export function useSaveToDevice(uploads: readonly Upload[]): Saving {
+  const dispatch = useStoreDispatch();
+  const formatTime = useFormatTime();
+  const [state, setState] = useState<Omit<Saving, 'action'>>({});
+  const busy = state.progress !== undefined;
+  const isShown = useRef(false);
+  useScreenOn(busy);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
+  async function save(): Promise<void> {
+    if (busy) return;
+    setState({ progress: 0 });
+    const outcome = await dispatch(
+      saveToDevice(uploads, progress => setState({ progress })),
+    ).then(
+      saved => describeSaved(saved, formatTime),
+      (error: unknown): Outcome => ({
+        tone: 'wrong',
+        message: problemOf(error).detail,
+      }),
+    );
+    setState({ outcome });
+    if (outcome && !isShown.current) notify(outcome.message, outcome.tone);
+  }
+
+  return {
+    ...state,
+    action: { label: 'Save to device', busy, onPress: () => void save() },
   };
 }

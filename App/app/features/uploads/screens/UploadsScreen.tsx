@@ -9,6 +9,7 @@ import {
   isUpload,
   retryRequested,
   selectEntries,
+  selectFormerWork,
   selectStuckIds,
   useOutage,
   useOutboxCounts,
@@ -25,6 +26,7 @@ import { HeldPhotosWarning } from '../components/HeldPhotosWarning';
 import { OthersWorkGroup } from '../components/OthersWorkGroup';
 import { RefusedChange } from '../components/RefusedChange';
 import { RefusedPhotos } from '../components/RefusedPhotos';
+import { SaveRow } from '../components/SaveRow';
 import { SyncLog } from '../components/SyncLog';
 import { WaitingRow } from '../components/WaitingRow';
 import { describeOutbox } from '../describe';
@@ -45,10 +47,12 @@ export function UploadsScreen(): ReactElement {
   const counts = useOutboxCounts();
   const left = useLeftByOthers();
   const entries = useStoreSelector(selectEntries);
+  const former = useStoreSelector(selectFormerWork);
   const stuck = useStoreSelector(selectStuckIds);
   const setback = useStoreSelector(selectSetback);
   const refused = groupRefused(entries);
   const waiting = entries.filter(entry => !entry.refusal);
+  const waitingPhotos = waiting.filter(isUpload);
   const hidden = waiting.length - ROWS_SHOWN;
 
   return (
@@ -88,22 +92,10 @@ export function UploadsScreen(): ReactElement {
         />
       )}
       <HeldPhotosWarning />
-      {refused.length > 0 && (
-        <Group
-          label="Needs attention"
-          footer="It stays on this device until you decide. Whatever depends on it is on hold."
-        >
-          {refused
-            .slice(0, ROWS_SHOWN)
-            .map(work =>
-              isUpload(work.first) ? (
-                <RefusedPhotos key={work.first.id} {...work} />
-              ) : (
-                <RefusedChange key={work.first.id} {...work} />
-              ),
-            )}
-        </Group>
-      )}
+      {refused.slice(0, ROWS_SHOWN).map((work, index) => {
+        const Card = isUpload(work.first) ? RefusedPhotos : RefusedChange;
+        return <Card key={work.key} place={index} work={work} />;
+      })}
       {waiting.length > 0 && (
         <Group
           label="Waiting"
@@ -113,6 +105,7 @@ export function UploadsScreen(): ReactElement {
               : undefined
           }
         >
+          {waitingPhotos.length > 0 && <SaveRow uploads={waitingPhotos} />}
           {waiting.slice(0, ROWS_SHOWN).map(entry => (
             <WaitingRow
               key={entry.id}
@@ -131,7 +124,7 @@ export function UploadsScreen(): ReactElement {
         />
       )}
       <OthersWorkGroup />
-      {left && (
+      {left && former.length === 0 && (
         <Banner
           inset
           tone="done"

@@ -40,13 +40,27 @@ export function ShipmentSummary({
 
   const numberOf = (kind: NumberKind): string | null =>
     shipment[NUMBER_FIELDS[kind]];
+  const byWhom = (verb: string, userId: string): string =>
+    [verb, nameOf(userId)].filter(Boolean).join(' by ');
   const deeds = [
-    { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
-    { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
-  ].flatMap(({ verb, by, at }) =>
+    {
+      verb: 'Created',
+      by: shipment.createdBy,
+      at: shipment.createdAt,
+      sentBy: shipment.creationSentBy,
+    },
+    {
+      verb: 'Submitted',
+      by: shipment.submittedBy,
+      at: shipment.submittedAt,
+      sentBy: shipment.submissionSentBy,
+    },
+  ].flatMap(({ verb, by, at, sentBy }) =>
     by && at
       ? {
-          who: [verb, nameOf(by)].filter(Boolean).join(' by '),
+          who: sentBy
+            ? `${byWhom(verb, by)}, ${byWhom('sent', sentBy)}`
+            : byWhom(verb, by),
           when: formatTime(at),
         }
       : [],

@@ -1,0 +1,41 @@
+import { stringify } from 'csv-stringify/browser/esm/sync';
+
+import { writeCell } from '@stowshot/data';
+
+import type { UnsentPhoto } from './unsentPhotos';
+
+const asText = (value = ''): string => writeCell(value, true);
+
+/** A row for each tag, and one for a photo that has none. `paths` lacks the photos that are not in the ZIP. */
+export function tagTable(
+  photos: readonly UnsentPhoto[],
+  paths: ReadonlyMap<UnsentPhoto, string>,
+): string {
+  const rows = photos.flatMap(photo => {
+    const { upload, tags, damageNote } = photo;
+    const imported = upload.origin === 'gallery';
+    return (tags.length > 0 ? tags : [undefined]).map(tag => ({
+      File: paths.get(photo) ?? '(not in this ZIP)',
+      Shipment: asText(photo.shipment),
+      Step: asText(photo.step),
+      Taken: imported ? '' : upload.madeAt,
+      Imported: imported ? upload.madeAt : '',
+      By: asText(photo.taker),
+      Tag: asText(tag?.label),
+      Value: asText(tag?.value),
+      'Tag refused': asText(tag?.refusal),
+      Damage: damageNote === null ? 'no' : 'yes',
+      'Damage note': asText(damageNote ?? ''),
+      'Photo id': upload.photoId,
+    }));
+  });
+  return stringify(rows, {
+    // Without the mark, Excel does not read the file as UTF-8.
+    bom: true,
+    header: true,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    // A spreadsheet may split a bare cell at a semicolon or a tab too.
+    quoted: true,
+  });
+}

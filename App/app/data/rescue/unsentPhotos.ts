@@ -1,0 +1,99 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  type FieldValues,
+  hasRole,
+  photoValues,
+  shownName,
+  type TagItem,
+} from '@stowshot/data';
+
+import type { RootState } from '@app/redux';
+
+import { selectPhotos } from '../local/photos';
+import { selectShipments } from '../local/shipments';
+import type { Entry } from '../operation/entry';
+import { isUpload, type Upload } from '../operation/upload';
+import { isTagging } from '../operations/tagPhoto';
+import { operationOf } from '../outbox/operationOf';
+import { selectAllEntries } from '../outbox/selectors';
+import { selectItems } from '../records/selectors';
+
+/** A photo that the server lacks, with all that was recorded about it. A name that the device does not hold is its id. */
+export interface UnsentPhoto {
+  upload: Upload;
+  shipment: string;
+  step: string;
+  taker: string;
+  tags: (Pick<TagItem, 'id' | 'label' | 'kind'> & {
+    value: string;
+    /** Why the server would not take it. */
+    refusal?: string;
+  })[];
+  /** Null unless it is marked as showing damage. */
+  damageNote: string | null;
+}
+
+/** The photos whose files the signed-in person may have: their own for any organisation and, for an admin, their colleagues'. */
+export const selectSavableUploads = createSelector(
+  [selectAllEntries, (state: RootState) => state.session],
+  (entries, { user, serverUrl }): Upload[] =>
+    entries
+      .filter(isUpload)
+      .filter(
+        ({ owner }) =>
+          user &&
+          owner.serverUrl === serverUrl &&
+          (owner.userId === user.id ||
+            (owner.orgId === user.orgId && hasRole(user, 'admin'))),
+      ),
+);
+
+const setBy = (entry: Entry): FieldValues => operationOf(entry).sets(entry);
+
+/** Unlike on other screens, the values that the server refused count too. */
+export const selectUnsentPhoto = createSelector(
+  [
+    (_state: RootState, upload: Upload) => upload,
+    selectAllEntries,
+    selectPhotos,
+    selectShipments,
+    selectItems,
+    (state: RootState) => state.records.steps,
+    (state: RootState) => state.records.people,
+  ],
+  (upload, entries, photos, shipments, items, steps, people): UnsentPhoto => {
+    const { photoId, replaces, owner, takenBy } = upload;
+    const changes = entries.filter(
+      entry =>
+        entry.photoId === photoId ||
+        (isTagging(entry) && entry.photoId === replaces),
+    );
+    // A retake shows the old photo's stored tags, which no entry holds.
+    const shown = photos.get(photoId) ?? { ...upload, tags: [], damage: null };
+    const { shipmentId, stepId, damage, ...tags } = changes.reduce(
+      (values, entry) => ({ ...values, ...setBy(entry) }),
+      photoValues(shown),
+    );
+    const step = stepId ?? upload.stepId;
+    return {
+      upload,
+      shipment:
+        shipments.get(shipmentId ?? '')?.reference ??
+        (upload.reference || upload.shipmentId),
+      step: steps[step]?.name ?? step,
+      taker:
+        takenBy === owner.userId
+          ? owner.displayName
+          : shownName(people[takenBy]),
+      tags: Object.entries(tags).flatMap(([id, value]) => {
+        const { label = id, kind = 'text' } = items.get(id) ?? {};
+        const last = changes.filter(entry => id in setBy(entry)).at(-1);
+        return value
+          ? { id, label, kind, value, refusal: last?.refusal?.detail }
+          : [];
+      }),
+      damageNote: damage ?? null,
+    };
+  },
+);

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import { Button } from '@app/components/Button';
+import { selectFormerWork, selectSavableUploads } from '@app/data';
+import { useStoreSelector } from '@app/redux';
+
+import { describeAmount } from '../describe';
+import { useSaveToDevice } from '../hooks/useSaveToDevice';
+import { SaveStatus } from './SaveStatus';
+
+/** For someone who has no organisation, but whose work for one still waits here. */
+export function RemovedNotice(): ReactElement {
+  const uploads = useStoreSelector(selectSavableUploads);
+  const total = useStoreSelector(selectFormerWork).reduce(
+    (sum, work) => sum + work.total,
+    0,
+  );
+  const amount = describeAmount({ photos: uploads.length, total });
+  const saving = useSaveToDevice(uploads);
+  return (
+    <>
+      <Banner
+        tone="waiting"
+        icon="account-remove-outline"
+        title="You were removed from your organisation"
+        message={`You still have ${amount} waiting on this device. If an admin restores you, your work is sent by itself. They cannot do that once you create or join another organisation.`}
+      />
+      {uploads.length > 0 && (
+        <Button
+          large
+          kind="secondary"
+          icon="tray-arrow-down"
+          {...saving.action}
+        />
+      )}
+      <SaveStatus saving={saving} />
+    </>
+  );
+}
