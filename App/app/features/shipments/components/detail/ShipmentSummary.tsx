@@ -49,13 +49,27 @@ export function ShipmentSummary({
       mismatched={mismatchesOfKind(shipment, kind).length > 0}
     />
   );
+  const byWhom = (verb: string, userId: string): string =>
+    [verb, nameOf(userId)].filter(Boolean).join(' by ');
   const deeds = [
-    { verb: 'Created', by: shipment.createdBy, at: shipment.createdAt },
-    { verb: 'Submitted', by: shipment.submittedBy, at: shipment.submittedAt },
-  ].flatMap(({ verb, by, at }) =>
+    {
+      verb: 'Created',
+      by: shipment.createdBy,
+      at: shipment.createdAt,
+      sentBy: shipment.creationSentBy,
+    },
+    {
+      verb: 'Submitted',
+      by: shipment.submittedBy,
+      at: shipment.submittedAt,
+      sentBy: shipment.submissionSentBy,
+    },
+  ].flatMap(({ verb, by, at, sentBy }) =>
     by && at
       ? {
-          who: [verb, nameOf(by)].filter(Boolean).join(' by '),
+          who: sentBy
+            ? `${byWhom(verb, by)}, ${byWhom('sent', sentBy)}`
+            : byWhom(verb, by),
           when: formatTime(at),
         }
       : [],
