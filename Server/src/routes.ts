@@ -45,7 +45,7 @@ export function createHandlers(
     ...templateRoutes,
     ...reportRoutes(services),
     ...linkRoutes(services),
-    ...sharedRoutes(services),
+    ...sharedRoutes(services, tokens),
     ...changeRoutes(feedEpoch),
   };
 }

@@ -18,6 +18,7 @@ import { linkJobs } from './features/links/jobs';
 import { photoJobs } from './features/photos/jobs';
 import { readBacklog } from './features/reading/text-backlog';
 import { reportJobs } from './features/reports/jobs';
+import { versionOldReports } from './features/reports/old-reports';
 import { createPrinter } from './features/reports/printer';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
@@ -74,6 +75,7 @@ async function assemble(
 
   const db = createDatabase(pool);
   await migrate(db).catch(blameDatabaseUrl);
+  await versionOldReports(db);
   const feedEpoch = await settleEpoch(db);
 
   const printer = createPrinter(files);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 
+import { apiClient } from '../api-client';
 import { SetupError } from '../environment/setup-error';
 import type { LocalSite } from '../local-site';
 import { teamAt } from './accounts';
@@ -35,7 +36,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);
-  await mailLinks(team.operator.call);
+  await mailLinks(team.operator.call, apiClient(site.url));
   await db.query('insert into demo_seeded default values');
 }
 

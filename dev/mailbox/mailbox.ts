@@ -11,6 +11,7 @@ export interface Mail {
   /** The envelope's recipients, in lower case. */
   to: string[];
   from: string;
+  replyTo: string;
   subject: string;
   text: string;
   html: string;
@@ -20,8 +21,22 @@ export interface Mail {
   receivedAt: Date;
 }
 
+interface Refusal {
+  at: 'RCPT' | 'DATA';
+  responseCode: number;
+  message: string;
+}
+
+const NO_SUCH_USER: Refusal = {
+  at: 'RCPT',
+  responseCode: 550,
+  message: 'No such user',
+};
+
 export interface Mailbox {
   smtpUrl: string;
+  /** By address: the mails to refuse, and how. An address that ends in .invalid is always refused. */
+  refusals: Map<string, Refusal>;
   /** Oldest first. */
   mails: readonly Mail[];
   /** The oldest mail to this address that no earlier call returned. Waits for it if need be. */
@@ -30,11 +45,18 @@ export interface Mailbox {
 }
 
 async function readMail(stream: Readable, recipients: string[]): Promise<Mail> {
-  const { from, subject = '', text = '', html } = await simpleParser(stream);
+  const {
+    from,
+    replyTo,
+    subject = '',
+    text = '',
+    html,
+  } = await simpleParser(stream);
   const [link = '', code = ''] = /https?:\S*code=([\w-]+)\S*/.exec(text) ?? [];
   return {
     to: recipients.map(address => address.toLowerCase()),
     from: from?.text ?? '',
+    replyTo: replyTo?.text ?? '',
     subject,
     text,
     html: html || '',
@@ -49,15 +71,26 @@ export async function startMailbox(port = 0): Promise<Mailbox> {
   const mails: Mail[] = [];
   const handedOut = new Set<Mail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
+  const refusals = new Map<string, Refusal>();
+
+  function refusalAt(at: Refusal['at'], address = ''): Error | undefined {
+    const refusal = address.endsWith('.invalid')
+      ? NO_SUCH_USER
+      : refusals.get(address);
+    return refusal?.at === at ? Object.assign(new Error(), refusal) : undefined;
+  }
 
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 1,
+    onRcptTo: ({ address }, _session, done) => done(refusalAt('RCPT', address)),
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       readMail(stream, recipients).then(mail => {
+        const refusal = refusalAt('DATA', mail.to[0]);
+        if (refusal) return done(refusal);
         mails.push(mail);
         arrivals.emit('mail');
         done();
@@ -72,6 +105,7 @@ export async function startMailbox(port = 0): Promise<Mailbox> {
   return {
     smtpUrl: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
     mails,
+    refusals,
     async nextMailTo(address) {
       const signal = AbortSignal.timeout(WAIT_LIMIT_MS);
       for (;;) {

@@ -48,12 +48,15 @@ test('a consignee with no account sees the photos, logo and report through a lin
     await button(page, 'More').click();
     await row(page, 'Send a link').click();
     await page.getByRole('textbox', { name: 'E-mail address' }).fill(consignee);
+    await page.getByRole('textbox', { name: 'Message' }).fill('See photo 2');
     await context.setOffline(true);
     await expect(page.getByText('A link that you mail now')).toBeVisible();
     await button(page, 'Send link').click();
     await expect(page.getByText('Waiting to be mailed')).toBeVisible();
     await context.setOffline(false);
-    [url] = (await site.mailbox.nextMailTo(consignee)).text.match(/http\S+/);
+    const { text } = await site.mailbox.nextMailTo(consignee);
+    expect(text).toContain('See photo 2');
+    [url] = text.match(/http\S+/);
 
     await button(page, `Copy the link for ${consignee}`).click();
     const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
@@ -113,12 +116,37 @@ test('a consignee with no account sees the photos, logo and report through a lin
     );
   });
 
-  await test.step('the sender is told when deleting a photo withholds the report', async () => {
-    const warning = page.getByText('Links show no report');
-    await expect(warning).toBeHidden();
+  await test.step('a refused mail is shown as failed, and goes out once its address is corrected', async () => {
+    const typo = `nobody@${org.id}.invalid`;
+    await page.getByRole('textbox', { name: 'E-mail address' }).fill(typo);
+    await button(page, 'Report: Claim').click();
+    await page.getByRole('radio', { name: 'No report' }).click();
+    await button(page, 'Send link').click();
+    await expect(page.getByText('550 No such user')).toBeVisible();
+    await button(page, `Correct the address ${typo}`).click();
+    await page.getByRole('dialog').getByRole('textbox').fill(consignee);
+    await button(page, 'Send again').click();
+    await site.mailbox.nextMailTo(consignee);
+    await expect(page.getByText('Sent', { exact: true })).toHaveCount(2);
+    const { items } = await org.admin.call('listLinks', { shipmentId: id });
+    expect(items.map(link => link.templateName)).toEqual([
+      null,
+      'Claim',
+      'Claim',
+    ]);
+  });
+
+  await test.step("a colleague's change marks the report out of date, and Update mends it", async () => {
+    await goWithinApp(page, `/shipments/${id}/reports`);
+    await expect(page.getByText('· Run on Submit')).toBeVisible();
+    await expect(page.getByText('Out of date')).toBeHidden();
     await org.admin.call('reopenShipment', { id });
-    await org.admin.call('deletePhoto', { id: dented.id });
-    await expect(warning).toBeVisible();
+    await expect(page.getByText('Out of date')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Update Claim for R1').click();
+    await expect(page.getByRole('document', { name: /^R1/ })).toContainText(
+      'Draft',
+    );
   });
 });
 
@@ -126,13 +154,15 @@ test('a link opens the same page for someone who is signed in and has the app in
   page,
   org,
 }) => {
-  const { url } = await org.operator.call('createLink', {
+  const { url, shipmentId } = await org.operator.call('createLink', {
     shipmentId: (await org.draft()).id,
   });
   await signIn(page, org.viewer);
   await page.goto(url);
   await expect(page.getByRole('banner')).toContainText('Shared by');
   await expect(page.getByText('No photos yet')).toBeVisible();
+  const { items } = await org.admin.call('listLinks', { shipmentId });
+  expect(items).toMatchObject([{ viewCount: 0 }]);
   await page.goto(url.slice(0, -5));
   await expect(page.getByRole('heading')).toHaveText(
     'This link is not quite right',

@@ -10,7 +10,7 @@ import { createMigrator, migrate } from '../../Server/src/db/migrate';
 import { scopeTo } from '../../Server/src/db/scope';
 import { listHistory } from '../../Server/src/features/history/queries';
 import { photosOfShipment } from '../../Server/src/features/photos/queries';
-import { findSharedReport } from '../../Server/src/features/reports/queries';
+import { listReports } from '../../Server/src/features/reports/judge';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
 import { listInvitations } from '../../Server/src/features/users/invitation-queries';
 import { onlyOnce } from '../../Server/src/http/idempotency';
@@ -157,17 +157,18 @@ test('photos keep their order, and nothing counts as retaken or as sent for a co
   ]);
 });
 
-test('a link withholds a report with a photo that has left, then or later, and no other', async () => {
-  const isShared = async ({ id }) =>
-    Boolean(await findSharedReport(scoped, id));
+test('a report has lost a photo if one that it shows has left, then or later', async () => {
+  const isWhole = async ({ id }) =>
+    !(await listReports(scoped, { shipmentId: id, limit: 1 })).items[0]
+      .lostPhoto;
   const erase = id =>
     scoped.deleteFrom('photos').where('id', '=', id).execute();
-  expect(await Promise.all(outdated.map(isShared))).toEqual([false, false]);
+  expect(await Promise.all(outdated.map(isWhole))).toEqual([false, false]);
 
   await erase(intact.laterId);
-  expect(await isShared(intact)).toBe(true);
+  expect(await isWhole(intact)).toBe(true);
   await erase(intact.shownId);
-  expect(await isShared(intact)).toBe(false);
+  expect(await isWhole(intact)).toBe(false);
 });
 
 test('only the invitations of those who are still admins stay open', async () => {

@@ -76,3 +76,26 @@ test('a report that fails does not fail Submit, and is made later unless its sub
   const { items } = await viewer.call('listReports', {});
   expect(await server.storedFiles('/reports/')).toHaveLength(items.length);
 });
+
+test('late photos renew the report, which replaces the last renewal and leaves the one from Submit', async () => {
+  const shipment = await submit(await org.completeDraft());
+  const [first] = await reportsOf(shipment);
+  const list = async filter => (await viewer.call('listReports', filter)).items;
+
+  for (const note of ['Wet carton', 'Bent door']) {
+    const { id } = await org.upload(shipment);
+    await operator.call('markDamage', { id, note });
+    await expect
+      .poll(() => list({ shipmentId: shipment.id }), {
+        timeout: 30_000,
+        interval: 250,
+      })
+      .toMatchObject([
+        { outdated: false, automatic: true },
+        { outdated: true, id: first.id },
+      ]);
+  }
+  await expect
+    .poll(() => server.storedFiles('/reports/'), { timeout: 30_000 })
+    .toHaveLength((await list({})).length);
+});

@@ -135,7 +135,7 @@ test('a viewer downloads the report that an operator generated, with its photo u
   expect(headers.get('content-type')).toBe('application/pdf');
   expect(report).toMatchObject({ pageCount: 1, sizeBytes: bytes.length });
   expect(report.fileName).toMatch(
-    /^東京-PO-7 photo report \d{4}-\d\d-\d\d\.pdf$/,
+    /^東京-PO-7 photo report \d{4}-\d\d-\d\d \d\d-\d\d .+\.pdf$/,
   );
   expect(
     (await viewer.call('listReports', { shipmentId: shipment.id })).items,

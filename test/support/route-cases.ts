@@ -185,11 +185,22 @@ export function routeCases(
     deleteTemplate: ['admin', template],
     generateReport: ['operator', reportOrder],
     listReports: ['viewer'],
+    updateReport: ['operator', report],
     getReport: ['viewer', report],
     getReportPdf: ['viewer', report],
 
     listLinks: ['operator', ofShipment],
     createLink: ['operator', ofShipment],
+    resendLink: [
+      'operator',
+      async () =>
+        idOf(
+          admin.call('createLink', {
+            ...(await ofShipment()),
+            email: newEmail(),
+          }),
+        ),
+    ],
     revokeLink: ['operator', () => idOf(link())],
     getShared: ['anyone', sharedPhoto],
     getSharedThumb: ['anyone', sharedPhoto],

@@ -7,10 +7,10 @@ import {
 } from '@stowshot/data';
 
 import { type AsyncThunk, everywhere } from '@app/redux';
-import { serverCache } from '@app/redux/serverCache';
+import { type CacheTag, serverCache } from '@app/redux/serverCache';
 
 import { newsOfReply } from './records/newsOfReply';
-import { type News, received } from './records/slice';
+import { type News, received, type RecordsState } from './records/slice';
 import { userRefreshed } from './session/slice';
 
 const MEMBERSHIP_CALLS: CallName[] = [
@@ -20,14 +20,28 @@ const MEMBERSHIP_CALLS: CallName[] = [
   'removeUser',
 ];
 
+const LINK_CALLS: CallName[] = ['createLink', 'resendLink', 'revokeLink'];
+const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
+
+/** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
+function outdatedReports(records: RecordsState, news: News = {}): CacheTag[] {
+  const { organisation = records.organisation, shipments = [] } = news;
+  const { reports, deleted, people, steps, templates } = news;
+  const touchesAll =
+    [reports, deleted, people, steps, templates].some(list => list?.length) ||
+    JSON.stringify(organisation) !== JSON.stringify(records.organisation);
+  if (touchesAll) return REPORT_CALLS;
+  return REPORT_CALLS.flatMap(type =>
+    shipments.map(({ id }) => ({ type, id })),
+  );
+}
+
 /** The lists outside the local store that must be fetched again. */
 function outdatedLists(name: CallName, news: News = {}): CallName[] {
   const lists: CallName[] = [];
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
-  if (news.reports?.length || news.deleted?.length || name === 'movePhoto')
-    lists.push('listReports');
-  if (name === 'createLink' || name === 'revokeLink') lists.push('listLinks');
+  if (LINK_CALLS.includes(name)) lists.push('listLinks');
   if (name === 'importShipments') lists.push('listShipments');
   return lists;
 }
@@ -45,10 +59,14 @@ export function callBackend<Name extends CallName>(
     if (getState().session.user?.id !== callerId)
       throw new ProblemError('not_signed_in');
 
-    const news = newsOfReply(name, reply, input, getState().records);
+    const { records } = getState();
+    const news = newsOfReply(name, reply, input, records);
     if (news) dispatch(everywhere(received(news)));
     if (news?.me) dispatch(everywhere(userRefreshed(news.me)));
-    const outdated = outdatedLists(name, news);
+    const outdated = [
+      ...outdatedLists(name, news),
+      ...outdatedReports(records, news),
+    ];
     if (outdated.length > 0)
       dispatch(serverCache.util.invalidateTags(outdated));
     return reply;

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { idSchema } from '../model/fields';
 import { linkFieldsSchema, linkSchema } from '../model/link';
 import { sharedShipmentSchema } from '../model/shared-shipment';
+import { emailSchema } from '../model/user';
 import { byId, chosenId, type Endpoint, pageInput, pageOf } from './endpoint';
 
 const byToken = z.object({ token: z.string() });
@@ -34,6 +35,14 @@ export const linkEndpoints = {
     reply: linkSchema,
     status: 201,
   },
+  resendLink: {
+    method: 'post',
+    path: '/links/:id/resend',
+    access: 'operator',
+    summary: 'Mail a link again, to a corrected address if it has not gone out',
+    input: byId.extend({ email: emailSchema.optional() }),
+    reply: linkSchema,
+  },
   revokeLink: {
     method: 'delete',
     path: '/links/:id',
@@ -45,7 +54,8 @@ export const linkEndpoints = {
     method: 'get',
     path: '/shared/:token',
     access: 'anyone',
-    summary: 'What a link shows. Each call counts as a view.',
+    summary:
+      'What a link shows. A call by anyone but a member counts as a view.',
     input: byToken,
     reply: sharedShipmentSchema,
   },
@@ -68,7 +78,8 @@ export const linkEndpoints = {
     method: 'get',
     path: '/shared/:token/report',
     access: 'anyone',
-    summary: "A shared shipment's latest report",
+    summary:
+      'The report on a shared shipment as it is now, made first if need be',
     input: byToken,
     fileType: 'application/pdf',
   },

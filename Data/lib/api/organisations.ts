@@ -138,8 +138,9 @@ export const organisationEndpoints = {
     method: 'post',
     path: '/invitations/:id/resend',
     access: 'admin',
-    summary: 'Mail an invitation again, with a new code',
-    input: byId,
+    summary:
+      'Mail an invitation again, with a new code and perhaps to a corrected address',
+    input: byId.extend({ email: emailSchema.optional() }),
     reply: invitationSchema,
   },
   withdrawInvitation: {

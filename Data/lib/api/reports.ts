@@ -65,6 +65,15 @@ export const reportEndpoints = {
     reply: reportRunSchema,
     status: 201,
   },
+  updateReport: {
+    method: 'post',
+    path: '/reports/:id/update',
+    access: 'operator',
+    summary:
+      'A current report from the same template, generated if there is none',
+    input: byId,
+    reply: reportRunSchema,
+  },
   getReport: {
     method: 'get',
     path: '/reports/:id',

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { charactersOf, toPlainLine } from '../text';
 import { countSchema, idSchema, instantSchema, textSchema } from './fields';
+import { mailOutcomeSchema } from './mail';
 import { emailSchema } from './user';
 
 export const DEFAULT_LINK_DAYS = 30;
@@ -15,6 +17,17 @@ export const linkFieldsSchema = z.object({
     .transform(text => text.trim() || null)
     .pipe(emailSchema.nullable())
     .nullish(),
+  /** The sender's words for the mail. Of control characters, only line breaks stay. */
+  message: textSchema('Message')
+    .overwrite(text => text.split('\n').map(toPlainLine).join('\n').trim())
+    .refine(
+      text => charactersOf(text).length <= LIMITS.linkMessageLength,
+      `Message may have at most ${LIMITS.linkMessageLength} characters`,
+    )
+    .meta({ maxLength: LIMITS.linkMessageLength })
+    .nullish(),
+  /** Null for no report. Left out, it is the latest report's template, or else the next one's. */
+  templateId: idSchema.nullish(),
 });
 
 /** Lets whoever holds it see one shipment, without an account. */
@@ -23,14 +36,23 @@ export const linkSchema = z
     id: idSchema,
     shipmentId: idSchema,
     url: z.string(),
+    /** For members: a look through it is not counted, even where nobody is signed in. */
+    ownUrl: z.string().optional(),
     token: z.string(),
     /** To whom it was mailed. It works for anyone. */
     email: z.string().nullable(),
+    message: z.string().nullable().default(null),
+    ...mailOutcomeSchema.shape,
+    /** The template whose layout it has copied, which may since have changed or gone. Null for no report. */
+    templateId: idSchema.nullable().default(null),
+    templateName: z.string().nullable().default(null),
+    /** It will take the template of its shipment's next report. */
+    awaitsTemplate: z.boolean().default(false),
     createdBy: idSchema,
     createdAt: instantSchema,
     expiresAt: instantSchema,
     revokedAt: instantSchema.nullable(),
-    /** How often its page was opened. */
+    /** How often its page was opened by people outside the organisation. */
     viewCount: z.int(),
     lastViewedAt: instantSchema.nullable(),
   })
@@ -41,4 +63,11 @@ export function isLinkLive(
   link: Pick<Link, 'expiresAt' | 'revokedAt'>,
 ): boolean {
   return !link.revokedAt && Date.parse(link.expiresAt) > Date.now();
+}
+
+/** Only then may its address be corrected: once a mail may have arrived, the link must go on saying who has it. */
+export function isMailUnsent({
+  mailStatus,
+}: Pick<Link, 'mailStatus'>): boolean {
+  return mailStatus === 'waiting' || mailStatus === 'failed';
 }

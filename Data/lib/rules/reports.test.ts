@@ -60,8 +60,17 @@ test('cells share a row only within one section', () => {
 test.each([
   ['../PO 7: "a"', 'PO-7-a'],
   ['???', 'Shipment'],
-])('the report on %s is named for %s and the local day', (reference, start) => {
-  expect(reportFileName(reference, '2027-01-31T23:30:00Z', 'Europe/Rome')).toBe(
-    `${start} photo report 2027-02-01.pdf`,
-  );
-});
+])(
+  'the report on %s is named for %s, its template and the local time',
+  (reference, start) => {
+    const report = {
+      id: '01-7f3a',
+      reference,
+      generatedAt: '2027-01-31T23:30:00Z',
+      timeZone: 'Europe/Rome',
+    };
+    expect(reportFileName(report, 'Claim/EU')).toBe(
+      `${start} photo report 2027-02-01 00-30 Claim-EU 7F3A.pdf`,
+    );
+  },
+);

@@ -7,6 +7,7 @@ import { pinoHttp } from 'pino-http';
 
 import { ProblemError } from '@stowshot/data';
 
+import { takePass } from '../features/links/own-look';
 import { serialiseError } from '../logger';
 import type { Services } from '../services';
 import { sendProblem } from './problems';
@@ -77,6 +78,7 @@ export function createApp(
     }),
   );
   app.use(['/shared', '/api/shared'], forbidIndexing);
+  app.get('/shared/:token', takePass(settings));
   app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);
   app.use(sendProblem);

@@ -16,6 +16,8 @@ const ALLOWANCES = {
   invitation: { account: 200, address: 1000, counts: 'all' },
   linkMail: { account: 200, address: 1000, counts: 'all' },
   linkGuess: { account: 30, address: 30, counts: 'failures' },
+  // By the version of a shipment, so that visitors cannot have a PDF that fails tried for ever.
+  linkPdf: { account: 5, address: 5, counts: 'failures' },
 } as const;
 
 type Activity = keyof typeof ALLOWANCES;

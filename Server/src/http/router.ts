@@ -40,6 +40,7 @@ const URGENT: EndpointName[] = [
   'readImage',
   'readStoredPhoto',
   'generateReport',
+  'updateReport',
 ];
 
 export function successStatus({ status, reply, fileType }: Endpoint): number {

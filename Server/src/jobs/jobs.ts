@@ -1,4 +1,7 @@
+import type { JobHelpers } from 'graphile-worker';
 import { type QueryExecutorProvider, sql } from 'kysely';
+
+import { secondsFromNow } from '../db/rows';
 
 interface Payloads {
   // A mail's job makes the code itself, so that no code ever lies in the queue.
@@ -11,6 +14,7 @@ interface Payloads {
     submittedAt: string | null;
     order: { id: string; shipmentId: string; templateId: string };
   };
+  renewReport: { orgId: string; shipmentId: string };
   removeFiles: { keys: string[] };
   makeCopies: { storagePath: string };
   freeAbandonedJobs: unknown;
@@ -21,7 +25,10 @@ type JobName = keyof Payloads;
 
 /** A job that throws is tried again, ever more slowly, for about three days. After a crash it may run twice. */
 export type JobHandlers<Name extends JobName = JobName> = {
-  [Each in Name]: (payload: Payloads[Each]) => Promise<void>;
+  [Each in Name]: (
+    payload: Payloads[Each],
+    helpers: JobHelpers,
+  ) => Promise<void>;
 };
 
 // Lower runs first. Someone is waiting for each mail, while a missing copy is made when it is asked for.
@@ -34,16 +41,26 @@ const PRIORITIES: Record<JobName, number> = {
   removeFiles: 1,
   makeCopies: 2,
   reportSubmission: 2,
+  renewReport: 2,
   tidyUp: 3,
 };
+
+interface JobOptions {
+  /** It takes the place of a waiting job with the same name and payload. */
+  replacesTwin?: boolean;
+  afterSeconds?: number;
+}
 
 /** Given a transaction, the job commits or rolls back with it. */
 export async function addJob<Name extends JobName>(
   db: QueryExecutorProvider,
   name: Name,
   payload: Payloads[Name],
+  { replacesTwin, afterSeconds = 0 }: JobOptions = {},
 ): Promise<void> {
+  const json = JSON.stringify(payload);
   await sql`select from graphile_worker.add_job(
-    ${name}, ${JSON.stringify(payload)}, priority => ${PRIORITIES[name]}
+    ${name}, ${json}, priority => ${PRIORITIES[name]}, run_at => ${secondsFromNow(afterSeconds)},
+    job_key => ${replacesTwin ? name + json : null}
   )`.execute(db);
 }

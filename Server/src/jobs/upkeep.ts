@@ -2,12 +2,18 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 import { NOW, secondsFromNow } from '../db/rows';
+import { eraseUnlinkedPdfs } from '../features/links/pdf-queries';
 import type { FileStore } from '../files/file-store';
 import { settleNewFiles } from '../files/new-files';
 import { MINUTE } from '../utils/seconds';
 import type { JobHandlers } from './jobs';
 
-const EXPIRING = ['sessions', 'mailedCodes', 'idempotencyKeys'] as const;
+const EXPIRING = [
+  'sessions',
+  'mailedCodes',
+  'idempotencyKeys',
+  'leases',
+] as const;
 
 // By itself, the queue leaves a dead server's jobs locked for four hours. One that is merely slow runs twice.
 const ABANDONED_AFTER = 3 * MINUTE;
@@ -30,6 +36,7 @@ export function upkeepJobs(
     async tidyUp() {
       for (const table of EXPIRING)
         await db.deleteFrom(table).where('expiresAt', '<', NOW).execute();
+      await eraseUnlinkedPdfs(db);
       await settleNewFiles(db);
       await files.sweep();
     },

@@ -6,10 +6,12 @@ import { BRAND, markSvg } from '@stowshot/data';
 import type { Mail } from './mailer';
 
 /** What a mail says, in plain text. */
-export interface Letter {
+export interface Letter extends Pick<Mail, 'replyTo'> {
   subject: string;
   heading: string;
   body: string;
+  /** The sender's own words. */
+  quote?: string | null;
   action?: { label: string; url: string };
   code?: { caption: string; value: string };
   footnote: string;
@@ -24,10 +26,18 @@ const MONO = `font-family:'IBM Plex Mono',Menlo,Consolas,monospace`;
 const SMALL = 'font-size:14px;line-height:20px;color:#62666D';
 const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
 
-function asText({ heading, body, action, code, footnote }: Letter): string {
+function asText({
+  heading,
+  body,
+  quote,
+  action,
+  code,
+  footnote,
+}: Letter): string {
   return [
     heading,
     body,
+    quote?.replace(/^/gm, '> '),
     action && `${action.label}:\n${action.url}`,
     code && `${code.caption}\n${code.value}`,
     footnote,
@@ -35,6 +45,12 @@ function asText({ heading, body, action, code, footnote }: Letter): string {
   ]
     .filter(Boolean)
     .join('\n\n');
+}
+
+function quoteHtml({ quote }: Letter): string {
+  if (!quote) return '';
+  return `
+<p dir="auto" style="margin:20px 0 0;padding:2px 0 2px 16px;border-left:3px solid ${BRAND.colour};font-size:17px;line-height:25px">${escape(quote).replaceAll('\n', '<br>')}</p>`;
 }
 
 function actionHtml({ action }: Letter): string {
@@ -67,7 +83,7 @@ function asHtml(letter: Letter): string {
 </td></tr>
 <tr><td bgcolor="#FFFFFF" style="padding:28px 24px;border-radius:8px">
 <h1 style="margin:0 0 12px;font-size:24px;line-height:30px;font-weight:600">${escape(letter.heading)}</h1>
-<p style="margin:0;font-size:17px;line-height:25px">${escape(letter.body)}</p>${actionHtml(letter)}${codeHtml(letter)}
+<p style="margin:0;font-size:17px;line-height:25px">${escape(letter.body)}</p>${quoteHtml(letter)}${actionHtml(letter)}${codeHtml(letter)}
 </td></tr>
 <tr><td style="padding:16px 24px 0;${SMALL}">${escape(letter.footnote)}</td></tr>
 </table>
@@ -85,6 +101,7 @@ const mark = await sharp(Buffer.from(markSvg()))
 export function composeMail(to: string, letter: Letter): Mail {
   return {
     to,
+    replyTo: letter.replyTo,
     subject: letter.subject,
     text: asText(letter),
     html: asHtml(letter),

@@ -6,6 +6,7 @@ import type { Settings } from '../settings';
 
 export interface Mail {
   to: string;
+  replyTo?: { name: string; address: string } | undefined;
   subject: string;
   text: string;
   html: string;

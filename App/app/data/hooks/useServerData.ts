@@ -11,7 +11,7 @@ import {
 } from '@stowshot/data';
 
 import type { Dispatch } from '@app/redux';
-import { serverCache } from '@app/redux/serverCache';
+import { type CacheTag, serverCache } from '@app/redux/serverCache';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
@@ -34,11 +34,18 @@ async function ask<Data>(
   }
 }
 
+function tagsOf(type: CallName, records: unknown[] = []): CacheTag[] {
+  const shipmentIds = (
+    records as ({ shipmentId?: string } | undefined)[]
+  ).flatMap(record => record?.shipmentId ?? []);
+  return [type, ...[...new Set(shipmentIds)].map(id => ({ type, id }))];
+}
+
 const { endpoints } = serverCache.injectEndpoints({
   endpoints: build => ({
     reply: build.query<unknown, Request>({
       queryFn: (request, store) => ask(store, request),
-      providesTags: (_reply, _error, { name }) => [name],
+      providesTags: (reply, _error, { name }) => tagsOf(name, [reply]),
     }),
     pages: build.infiniteQuery<Page<unknown>, Request, string | null>({
       async queryFn({ queryArg: { name, input }, pageParam }, store) {
@@ -50,7 +57,11 @@ const { endpoints } = serverCache.injectEndpoints({
           ? { data: compactPage(name, answer.data) }
           : answer;
       },
-      providesTags: (_reply, _error, { name }) => [name],
+      providesTags: (reply, _error, { name }) =>
+        tagsOf(
+          name,
+          reply?.pages.flatMap(page => page.items),
+        ),
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,

@@ -1,3 +1,5 @@
+import { ProblemError } from '@stowshot/data';
+
 import { tolerate } from '../operation/courier';
 import type { Change, Entry } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -6,10 +8,20 @@ export interface MailLink extends Change {
   kind: 'mailLink';
   email: string;
   expiresInDays: number;
+  message?: string | null;
+  /** Null for no report. Left out, the server chooses. */
+  templateId?: string | null;
 }
 
 export const isMail = (entry: Entry): entry is Entry<MailLink> =>
   entry.kind === 'mailLink';
+
+/** Any other "not found" is worded as a deleted shipment. */
+function blameTemplate(error: unknown): never {
+  const detail =
+    error instanceof ProblemError && error.problem.fields?.templateId;
+  throw detail ? new ProblemError('invalid', { detail }) : error;
+}
 
 /** Has the server make a link and mail it, once all that was recorded before has arrived. */
 export const mailLink: Operation<MailLink, Omit<MailLink, 'kind'>> = {
@@ -21,10 +33,12 @@ export const mailLink: Operation<MailLink, Omit<MailLink, 'kind'>> = {
   holdsNobodyUp: true,
   sets: () => ({}),
 
-  async send({ id, shipmentId, email, expiresInDays }, { call }) {
-    await call('createLink', { id, shipmentId, email, expiresInDays }).catch(
-      tolerate('already_deleted'),
-    );
+  async send(mail, { call }) {
+    const { id, shipmentId, email, message, templateId, expiresInDays } = mail;
+    const link = { id, shipmentId, email, message, templateId, expiresInDays };
+    await call('createLink', link)
+      .catch(tolerate('already_deleted'))
+      .catch(blameTemplate);
   },
 
   icon: 'email-outline',

@@ -1,10 +1,13 @@
 import type { Database } from '../../db/database';
 import { NOW } from '../../db/rows';
+import { scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
+import { deliver } from '../../mail/deliver';
 import { composeMail, type Letter } from '../../mail/letter';
 import type { Mailer } from '../../mail/mailer';
 import type { Settings } from '../../settings';
 import { HOUR } from '../../utils/seconds';
+import { noteInvitationMail } from '../users/invitation-queries';
 import { issueCode } from './codes';
 import { admitsStrangers } from './enrolment';
 import {
@@ -89,12 +92,20 @@ export function accountJobs(
       await send(email, resetLetter(origin, code));
     },
 
-    async mailInvitation({ orgId, invitationId }) {
+    async mailInvitation({ orgId, invitationId }, { job }) {
       const invited = await writeInvitation(db, origin, {
         'i.orgId': orgId,
         'i.id': invitationId,
       });
-      if (invited) await send(invited.to, invited.letter);
+      if (!invited) return;
+      const { to: email, letter } = invited;
+      await deliver(mailer, composeMail(email, letter), job, outcome =>
+        noteInvitationMail(
+          scopeTo(db, orgId),
+          { id: invitationId, email },
+          outcome,
+        ),
+      );
     },
   };
 }

@@ -17,7 +17,7 @@ import { findMasters } from '../masters/queries';
 import { findSteps } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findPhotos } from '../photos/queries';
-import { findReports } from '../reports/queries';
+import { findReports } from '../reports/judge';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';

@@ -1,22 +1,16 @@
-import {
-  type Link,
-  linkSchema,
-  type Page,
-  type ParsedInput,
-} from '@stowshot/data';
+import type { Selectable } from 'kysely';
+
+import type { MailOutcome, Page, ParsedInput } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { notFound, NOW, secondsFromNow } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import type { OrgTables } from '../../db/tables';
+import { QUEUED } from '../../mail/deliver';
 import { DAY } from '../../utils/seconds';
 
-export type StoredLink = Omit<Link, 'token' | 'url'> & { selector: string };
-
-const COLUMNS = [
-  ...linkSchema.omit({ token: true, url: true }).keyof().options,
-  'selector',
-] as const;
+export type StoredLink = Selectable<OrgTables['links']>;
 
 export function listLinks(
   db: OrgDatabase,
@@ -24,19 +18,21 @@ export function listLinks(
 ): Promise<Page<StoredLink>> {
   const links = db
     .selectFrom('links')
-    .select(COLUMNS)
+    .selectAll()
     .where('shipmentId', '=', shipmentId);
   return readPage(links, 'createdAt', page);
 }
 
+/** In a transaction, it stays as it is until that ends. */
 export function findLink(
   db: OrgDatabase,
   id: string,
 ): Promise<StoredLink | undefined> {
   return db
     .selectFrom('links')
-    .select(COLUMNS)
+    .selectAll()
     .where('id', '=', id)
+    .forUpdate()
     .executeTakeFirst();
 }
 
@@ -44,7 +40,7 @@ export function findLink(
 export function findLinkBySelector(
   db: Database,
   selector: string,
-): Promise<(StoredLink & { orgId: string }) | undefined> {
+): Promise<StoredLink | undefined> {
   return db
     .selectFrom('links')
     .selectAll()
@@ -56,15 +52,52 @@ export function insertLink(
   db: OrgDatabase,
   link: Pick<
     StoredLink,
-    'id' | 'shipmentId' | 'selector' | 'email' | 'createdBy'
+    | 'id'
+    | 'shipmentId'
+    | 'selector'
+    | 'email'
+    | 'message'
+    | 'createdBy'
+    | 'template'
+    | 'awaitsTemplate'
   >,
   days: number,
 ): Promise<StoredLink> {
   return db
     .insertInto('links')
-    .values({ ...link, expiresAt: secondsFromNow(days * DAY) })
-    .returning(COLUMNS)
+    .values({
+      ...link,
+      ...(link.email !== null && QUEUED),
+      expiresAt: secondsFromNow(days * DAY),
+    })
+    .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function markQueued(
+  db: OrgDatabase,
+  id: string,
+  email: string,
+): Promise<StoredLink> {
+  return db
+    .updateTable('links')
+    .set({ ...QUEUED, email })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Does nothing if the address has been corrected meanwhile. */
+export async function noteLinkMail(
+  db: OrgDatabase,
+  match: { id: string; email: string },
+  outcome: MailOutcome,
+): Promise<void> {
+  await db
+    .updateTable('links')
+    .set(outcome)
+    .where(eb => eb.and(match))
+    .execute();
 }
 
 export function markRevoked(db: OrgDatabase, id: string): Promise<StoredLink> {
@@ -73,7 +106,7 @@ export function markRevoked(db: OrgDatabase, id: string): Promise<StoredLink> {
     .set({ revokedAt: NOW })
     .where('id', '=', id)
     .where('revokedAt', 'is', null)
-    .returning(COLUMNS)
+    .returningAll()
     .executeTakeFirstOrThrow(notFound);
 }
 

@@ -1,41 +1,60 @@
-import type { Link } from '@stowshot/data';
+import { type Link, linkSchema } from '@stowshot/data';
 
-import type { Context, Handlers } from '../../http/handler';
+import type { Handlers, MemberContext } from '../../http/handler';
 import type { Services } from '../../services';
+import { keptTemplate } from '../reports/queries';
 import { requireShipment } from '../shipments/queries';
 import { listLinks, type StoredLink } from './queries';
-import { createLink, revokeLink } from './service';
+import { createLink, resendLink, revokeLink } from './service';
 import { addressOf } from './tokens';
 
 export function linkRoutes({
   settings,
   limits,
   mailer,
-}: Services): Handlers<'listLinks' | 'createLink' | 'revokeLink'> {
-  const withAddress = ({ selector, ...link }: StoredLink): Link => ({
-    ...link,
-    ...addressOf(settings, selector),
-  });
+}: Services): Handlers<
+  'listLinks' | 'createLink' | 'resendLink' | 'revokeLink'
+> {
+  function toReply(link: StoredLink): Link {
+    const template = keptTemplate(link);
+    // Parsing drops the columns that only the server may see.
+    return linkSchema.parse({
+      ...link,
+      ...addressOf(settings, link.selector),
+      templateId: template?.id ?? null,
+      templateName: template?.name ?? null,
+    } satisfies Link);
+  }
 
-  async function create(context: Context<'createLink'>): Promise<Link> {
-    if (context.input.email) {
+  /** These routes take no Idempotency-Key, which would store the reply, token and all. */
+  async function write<Request extends MemberContext>(
+    context: Request,
+    change: (context: Request) => Promise<StoredLink>,
+    { mails }: { mails: boolean },
+  ): Promise<Link> {
+    if (mails) {
       const sender = { account: (context.user.sentBy ?? context.user).email };
       await limits.attempt('linkMail', sender, () => mailer.check());
     }
     const link = await context.db
       .transaction()
-      .execute(db => createLink({ ...context, db }));
-    return withAddress(link);
+      .execute(db => change({ ...context, db }));
+    return toReply(link);
   }
 
   return {
     async listLinks({ db, input }) {
       await requireShipment(db, input.shipmentId);
       const page = await listLinks(db, input);
-      return { ...page, items: page.items.map(withAddress) };
+      return { ...page, items: page.items.map(toReply) };
     },
-    // It must take no Idempotency-Key, which would store the reply, token and all.
-    createLink: { ownTransaction: create },
+    createLink: {
+      ownTransaction: context =>
+        write(context, createLink, { mails: !!context.input.email }),
+    },
+    resendLink: {
+      ownTransaction: context => write(context, resendLink, { mails: true }),
+    },
     revokeLink,
   };
 }

@@ -1,13 +1,56 @@
 import { randomUUID } from 'node:crypto';
 
-import { ProblemError } from '@stowshot/data';
+import {
+  isLinkLive,
+  isMailUnsent,
+  ProblemError,
+  valueChange,
+} from '@stowshot/data';
 
+import { notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
+import { fieldProblem } from '../../utils/field-problem';
+import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
+import { listStoredReports } from '../reports/queries';
 import { lockShipment } from '../shipments/queries';
-import { findLink, insertLink, markRevoked, type StoredLink } from './queries';
+import { findTemplates } from '../templates/queries';
+import {
+  findLink,
+  insertLink,
+  markQueued,
+  markRevoked,
+  type StoredLink,
+} from './queries';
 import { newSelector } from './tokens';
+
+function queueMail(db: OrgDatabase, { orgId, id }: StoredLink): Promise<void> {
+  return addJob(db, 'mailLink', { orgId, linkId: id }, { replacesTwin: true });
+}
+
+/** A sender who names none gets the latest report's template, or else the next one's. */
+async function chooseTemplate({
+  db,
+  input: { shipmentId, templateId },
+}: Context<'createLink'>): Promise<
+  Pick<StoredLink, 'template' | 'awaitsTemplate'>
+> {
+  if (templateId === null) return { template: null, awaitsTemplate: false };
+  if (templateId === undefined) {
+    const latest = await listStoredReports(db, { shipmentId, limit: 1 });
+    const template = latest.items[0]?.template ?? null;
+    return { template, awaitsTemplate: !template };
+  }
+  const [template] = await findTemplates(db, [templateId]);
+  if (template) return { template, awaitsTemplate: false };
+  throw fieldProblem(
+    'templateId',
+    'The report template has been deleted. Send the link with another.',
+    'not_found',
+  );
+}
 
 /** A link changes nothing of its shipment, so a closed one can have it too. */
 export async function createLink(
@@ -27,20 +70,64 @@ export async function createLink(
 
   const link = await insertLink(
     db,
-    { id, shipmentId, email, selector: newSelector(), createdBy: user.id },
+    {
+      id,
+      shipmentId,
+      email,
+      message: (email && input.message) || null,
+      selector: newSelector(),
+      createdBy: user.id,
+      ...(await chooseTemplate(context)),
+    },
     input.expiresInDays,
   );
   await recordHistory(context, [
     { shipmentId, action: 'link_created', subject: email },
   ]);
-  if (email) await addJob(db, 'mailLink', { orgId: user.orgId, linkId: id });
+  if (email) await queueMail(db, link);
   return link;
+}
+
+export async function resendLink(
+  context: Context<'resendLink'>,
+): Promise<StoredLink> {
+  const { db, input } = context;
+  const link = await findLink(db, input.id);
+  if (!link) throw notFound();
+  if (!isLinkLive(link)) throw new ProblemError('link_ended');
+  if (!link.email)
+    throw fieldProblem(
+      'email',
+      'This link was made to be copied. Mail a new one.',
+    );
+  const { email = link.email } = input;
+  if (email !== link.email && !isMailUnsent(link)) {
+    throw fieldProblem(
+      'email',
+      `This link may have reached ${link.email} already. Revoke it and mail a new one.`,
+    );
+  }
+
+  const address = { field: 'email', label: 'E-mail address' };
+  await recordHistory(
+    context,
+    ifChanged({
+      shipmentId: link.shipmentId,
+      action: 'link_readdressed',
+      changes: valueChange(address, link.email, email),
+    }),
+  );
+  await queueMail(db, link);
+  return markQueued(db, link.id, email);
 }
 
 export async function revokeLink(
   context: Context<'revokeLink'>,
 ): Promise<void> {
-  const { shipmentId, email } = await markRevoked(context.db, context.input.id);
+  const link = await markRevoked(context.db, context.input.id);
+  const { shipmentId, email } = link;
+  // Its job notes that the mail will never go, and might not run again for hours.
+  if (link.mailStatus === 'waiting') await queueMail(context.db, link);
   await recordHistory(context, [
     { shipmentId, action: 'link_revoked', subject: email },
   ]);

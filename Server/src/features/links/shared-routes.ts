@@ -5,19 +5,20 @@ import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { Context, FileReply, Handlers } from '../../http/handler';
 import { type CopySize, keyOfSize } from '../../images/stored-photos';
 import type { Services } from '../../services';
+import type { Tokens } from '../accounts/tokens';
 import { serveLogo } from '../logos/service';
 import { requirePhotoFile } from '../photos/queries';
-import { findSharedReport } from '../reports/queries';
+import { isOwnLook } from './own-look';
+import { createPdfSupply } from './pdf';
 import { countView, findLinkBySelector, type StoredLink } from './queries';
 import { readShared } from './shared-shipment';
 import { selectorOf } from './tokens';
 
-/** What the holder of a link can reach. The token alone decides; a sign-in counts for nothing. */
-export function sharedRoutes({
-  settings,
-  limits,
-  files,
-}: Services): Handlers<
+/** What the holder of a link can reach. The token alone decides; a sign-in opens nothing more. */
+export function sharedRoutes(
+  services: Services,
+  tokens: Tokens,
+): Handlers<
   | 'getShared'
   | 'getSharedThumb'
   | 'getSharedMedium'
@@ -25,6 +26,9 @@ export function sharedRoutes({
   | 'getSharedReport'
   | 'getSharedLogo'
 > {
+  const { settings, limits, files } = services;
+  const currentPdf = createPdfSupply(services);
+
   async function follow({
     db,
     request,
@@ -61,7 +65,10 @@ export function sharedRoutes({
     async getShared(context) {
       const { db, link } = await follow(context);
       const shared = await readShared(db, link, context.input.token);
-      if (context.request.method !== 'HEAD') await countView(db, link.id);
+      const isView =
+        context.request.method !== 'HEAD' &&
+        !(await isOwnLook(context, { settings, tokens }, link));
+      if (isView) await countView(db, link.id);
       return shared;
     },
     getSharedThumb: serving('thumb'),
@@ -69,8 +76,9 @@ export function sharedRoutes({
     getSharedPreview: serving('preview'),
     async getSharedReport(context) {
       const { db, link } = await follow(context);
-      const report = await findSharedReport(db, link.shipmentId);
-      if (!report) throw notFound();
+      const report = await currentPdf(db, link);
+      // The link may have been revoked during the wait.
+      await follow(context);
       return {
         key: report.pdfPath,
         mediaType: 'application/pdf',

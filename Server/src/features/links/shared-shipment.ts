@@ -13,8 +13,8 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import { readEvidence } from '../evidence/queries';
 import { currentOrganisation } from '../organisations/queries';
-import { findSharedReport } from '../reports/queries';
 import { findPeople } from '../users/queries';
+import { describeReport } from './pdf';
 import type { StoredLink } from './queries';
 
 function sharePhoto(
@@ -40,11 +40,12 @@ function sharePhoto(
 /** What a link shows now. */
 export async function readShared(
   db: OrgDatabase,
-  { shipmentId, expiresAt }: StoredLink,
+  link: StoredLink,
   token: string,
 ): Promise<SharedShipment> {
+  const { shipmentId, expiresAt } = link;
   const organisation = await currentOrganisation(db);
-  const report = await findSharedReport(db, shipmentId);
+  const report = await describeReport(db, link);
   const evidence = await readEvidence(db, shipmentId);
   const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
   const steps = stepsOfShipment({ ...evidence, masterId: shipment.masterId });
@@ -74,7 +75,7 @@ export async function readShared(
       .flatMap(step => photos.filter(photo => photo.stepId === step.id))
       .map(photo => sharePhoto(photo, columns, token)),
     report: report
-      ? { ...report, ready: true, pdfUrl: urlOf('getSharedReport', { token }) }
+      ? { ...report, pdfUrl: urlOf('getSharedReport', { token }) }
       : null,
     expiresAt,
   } satisfies SharedShipment);

@@ -14,19 +14,27 @@ export function newSelector(): string {
   return randomBytes(HALF_BYTES).toString('base64url');
 }
 
-function tokenOf({ AUTH_SECRET }: Settings, selector: string): string {
-  const signature = createHmac('sha256', AUTH_SECRET)
-    .update(`link ${selector}`)
-    .digest();
-  return selector + signature.toString('base64url', 0, HALF_BYTES);
+function sign({ AUTH_SECRET }: Settings, text: string): string {
+  const signature = createHmac('sha256', AUTH_SECRET).update(text).digest();
+  return signature.toString('base64url', 0, HALF_BYTES);
+}
+
+function tokenOf(settings: Settings, selector: string): string {
+  return selector + sign(settings, `link ${selector}`);
+}
+
+/** Only members are told it. It opens nothing, and only keeps a look from being counted. */
+export function passOf(settings: Settings, selector: string): string {
+  return sign(settings, `own look ${selector}`);
 }
 
 export function addressOf(
   settings: Settings,
   selector: string,
-): Pick<Link, 'token' | 'url'> {
+): Pick<Link, 'token' | 'url' | 'ownUrl'> {
   const token = tokenOf(settings, selector);
-  return { token, url: `${settings.PUBLIC_URL}/shared/${token}` };
+  const url = `${settings.PUBLIC_URL}/shared/${token}`;
+  return { token, url, ownUrl: `${url}?own=${passOf(settings, selector)}` };
 }
 
 /** Null for anything but a token that this server made. */

@@ -1,30 +1,66 @@
+import { type Shipment, templateForSubmit } from '@stowshot/data';
+
 import type { Database } from '../../db/database';
+import { withLease } from '../../db/lease';
 import { scopeTo } from '../../db/scope';
+import type { MemberContext } from '../../http/handler';
 import type { JobHandlers } from '../../jobs/jobs';
-import type { Services } from '../../services';
+import { requireSnapshot } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
-import { findTemplates } from '../templates/queries';
+import { findTemplates, templatesRunOnSubmit } from '../templates/queries';
+import { orderRenewal } from '../templates/renewal';
 import { requireMember } from '../users/queries';
-import { generateReport } from './service';
+import { ensureCurrentReport, generateReport } from './service';
+import type { Printing } from './store-pdf';
 
 export function reportJobs(
   database: Database,
-  services: Pick<Services, 'files' | 'printer'>,
-): JobHandlers<'reportSubmission'> {
+  services: Printing,
+): JobHandlers<'reportSubmission' | 'renewReport'> {
+  /** The shipment and its submitter, unless it has been deleted or reopened meanwhile. */
+  async function findSubmission(
+    orgId: string,
+    shipmentId: string,
+  ): Promise<(MemberContext & { shipment: Shipment }) | undefined> {
+    const db = scopeTo(database, orgId);
+    const [shipment] = await findShipments(db, [shipmentId]);
+    if (!shipment?.submittedBy) return undefined;
+    const submitter = await requireMember(db, shipment.submittedBy);
+    return { db, shipment, user: { ...submitter, orgId } };
+  }
+
   return {
     async reportSubmission({ orgId, submittedAt, order }) {
-      const db = scopeTo(database, orgId);
-      const [template] = await findTemplates(db, [order.templateId]);
-      const [shipment] = await findShipments(db, [order.shipmentId]);
-      // Deleted or reopened meanwhile. A later submission has a job of its own.
-      if (!template || !shipment?.submittedBy) return;
-      if (shipment.submittedAt !== submittedAt) return;
+      const submission = await findSubmission(orgId, order.shipmentId);
+      // A later submission has a job of its own.
+      if (submission?.shipment.submittedAt !== submittedAt) return;
+      const [template] = await findTemplates(submission.db, [order.templateId]);
+      if (template)
+        await generateReport(
+          { ...submission, input: order },
+          services,
+          'submit',
+        );
+    },
 
-      const user = {
-        ...(await requireMember(db, shipment.submittedBy)),
-        orgId,
-      };
-      await generateReport({ db, user, input: order }, services);
+    async renewReport({ orgId, shipmentId }) {
+      const submission = await findSubmission(orgId, shipmentId);
+      const snapshotId = submission?.shipment.stepSnapshotId;
+      if (!snapshotId) return;
+      const { db, shipment } = submission;
+      const { steps } = await requireSnapshot(db, snapshotId);
+      const template = templateForSubmit(await templatesRunOnSubmit(db), steps);
+      if (!template) return;
+
+      // Renewals take turns, or a slow one could replace a later one.
+      const renewed = await withLease(db, `renewal ${shipmentId}`, () =>
+        ensureCurrentReport(submission, services, {
+          shipmentId,
+          template,
+          cause: 'latePhotos',
+        }),
+      );
+      if (!renewed) await orderRenewal(db, shipment);
     },
   };
 }

@@ -1,25 +1,36 @@
-import { sql } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 
 import {
   type Page,
   type ParsedInput,
-  type ReportRun,
-  reportRunSchema,
-  urlOf,
+  type ReportTemplate,
+  reportTemplateSchema,
 } from '@stowshot/data';
 
 import { readPage } from '../../db/paging';
-import { anyOf, notFound } from '../../db/rows';
+import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import type { OrgTables } from '../../db/tables';
+import { addJob } from '../../jobs/jobs';
 
-const COLUMNS = reportRunSchema
-  .omit({ pdfUrl: true, lostPhoto: true })
-  .keyof().options;
+/** Its `outdated` is only the last verdict. judge.ts gives today's. */
+export type StoredReport = Selectable<OrgTables['reportRuns']> & {
+  lostPhoto: boolean;
+};
+
+/** A report's or a link's copy of a template. Fields that templates have gained since take their defaults. */
+export function keptTemplate({
+  template,
+}: {
+  template: object | null;
+}): ReportTemplate | null {
+  return template && reportTemplateSchema.parse(template);
+}
 
 function selectReports(db: OrgDatabase) {
   return db
     .selectFrom('reportRuns')
-    .select(COLUMNS)
+    .selectAll()
     .select(eb => {
       const present = eb
         .selectFrom('photos')
@@ -31,58 +42,84 @@ function selectReports(db: OrgDatabase) {
     });
 }
 
-function withUrl(report: Omit<ReportRun, 'pdfUrl'>): ReportRun {
-  return { ...report, pdfUrl: urlOf('getReportPdf', { id: report.id }) };
-}
-
-export async function listReports(
+export function listStoredReports(
   db: OrgDatabase,
   { shipmentId, ...request }: ParsedInput<'listReports'>,
-): Promise<Page<ReportRun>> {
+): Promise<Page<StoredReport>> {
   let query = selectReports(db);
   if (shipmentId) query = query.where('shipmentId', '=', shipmentId);
-  const page = await readPage(query, 'generatedAt', request);
-  return { ...page, items: page.items.map(withUrl) };
+  return readPage(query, 'generatedAt', request);
 }
 
-/** The latest report, unless it shows a photo that has since left the shipment. */
-export async function findSharedReport(
-  db: OrgDatabase,
-  shipmentId: string,
-): Promise<ReportRun | undefined> {
-  const [latest] = (await listReports(db, { shipmentId, limit: 1 })).items;
-  return latest?.lostPhoto ? undefined : latest;
-}
-
-export async function findReports(
+export function findStoredReports(
   db: OrgDatabase,
   ids: readonly string[],
-): Promise<ReportRun[]> {
-  const reports = await selectReports(db)
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return reports.map(withUrl);
+): Promise<StoredReport[]> {
+  return selectReports(db).where('id', '=', anyOf(ids)).execute();
 }
 
-export async function requireReport(
+/** Oldest first. */
+export function reportsOfVersion(
   db: OrgDatabase,
-  id: string,
-): Promise<ReportRun> {
-  const [report] = await findReports(db, [id]);
-  if (!report) throw notFound();
-  return report;
+  match: { shipmentId: string; version: string },
+): Promise<StoredReport[]> {
+  return selectReports(db)
+    .where(eb => eb.and(match))
+    .orderBy('generatedAt')
+    .orderBy('id')
+    .execute();
 }
 
-/** False, and nothing is done, if the id is in use. */
+/** False, and nothing is done, if the id is in use. The shipment's links that await a template take this one's. */
 export async function insertReport(
   db: OrgDatabase,
-  report: Omit<ReportRun, 'pdfUrl' | 'lostPhoto'> & { photoIds: string[] },
+  report: Insertable<OrgTables['reportRuns']>,
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('reportRuns')
-    .values({ ...report, renewal: false })
+    .values(report)
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
+    .executeTakeFirst();
+  if (!inserted) return false;
+  await db
+    .updateTable('links')
+    .set({ template: report.template, awaitsTemplate: false })
+    .where('shipmentId', '=', report.shipmentId)
+    .where('awaitsTemplate', '=', true)
     .execute();
-  return inserted.length > 0;
+  return true;
+}
+
+export async function saveReport(
+  db: OrgDatabase,
+  id: string,
+  changes: Partial<Pick<StoredReport, 'version' | 'outdated' | 'judgedOn'>>,
+): Promise<void> {
+  await db
+    .updateTable('reportRuns')
+    .set(changes)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The files of records that this transaction has deleted go by a job that commits with it. */
+export async function discardPdfs(
+  db: Parameters<typeof addJob>[0],
+  deleted: readonly { pdfPath: string }[],
+): Promise<void> {
+  const keys = deleted.map(({ pdfPath }) => pdfPath);
+  if (keys.length > 0) await addJob(db, 'removeFiles', { keys });
+}
+
+export async function eraseRenewals(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<void> {
+  const erased = await db
+    .deleteFrom('reportRuns')
+    .where(eb => eb.and({ shipmentId, renewal: true }))
+    .returning('pdfPath')
+    .execute();
+  await discardPdfs(db, erased);
 }

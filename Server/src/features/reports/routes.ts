@@ -1,18 +1,25 @@
 import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
-import { listReports, requireReport } from './queries';
-import { generateReport } from './service';
+import { listReports, requireReport } from './judge';
+import { generateReport, updateReport } from './service';
 
 export function reportRoutes({
   files,
   printer,
 }: Services): Handlers<
-  'listReports' | 'generateReport' | 'getReport' | 'getReportPdf'
+  | 'listReports'
+  | 'generateReport'
+  | 'updateReport'
+  | 'getReport'
+  | 'getReportPdf'
 > {
   return {
     listReports: ({ db, input }) => listReports(db, input),
     generateReport: {
       ownTransaction: context => generateReport(context, { files, printer }),
+    },
+    updateReport: {
+      ownTransaction: context => updateReport(context, { files, printer }),
     },
     getReport: ({ db, input }) => requireReport(db, input.id),
     async getReportPdf({ db, input }) {

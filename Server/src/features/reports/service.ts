@@ -1,66 +1,137 @@
 import { randomUUID } from 'node:crypto';
 
-import { reportFileName, type ReportRun } from '@stowshot/data';
+import {
+  ProblemError,
+  reportFileName,
+  type ReportRun,
+  type ReportTemplate,
+} from '@stowshot/data';
 
-import { noteNewFile } from '../../files/new-files';
-import type { Services } from '../../services';
+import { notFound } from '../../db/rows';
+import type { Context, MemberContext } from '../../http/handler';
 import { recordHistory } from '../history/record';
-import { readContent, type ReportOrder } from './content';
-import { findReports, insertReport, requireReport } from './queries';
+import { findTemplates, requireTemplate } from '../templates/queries';
+import { type Facts, nameOf, readFacts } from './content';
+import { currentReports, findReports, requireReport } from './judge';
+import {
+  eraseRenewals,
+  findStoredReports,
+  insertReport,
+  keptTemplate,
+} from './queries';
+import { type Printing, storePdf } from './store-pdf';
+import { versionOf } from './version';
+
+/** Unless someone asked for it, a report is listed under the submitter, and its PDF names nobody. */
+type Cause = 'request' | 'submit' | 'latePhotos';
+
+interface Order {
+  id: string;
+  facts: Facts;
+  template: ReportTemplate;
+  cause: Cause;
+}
+
+async function makeReport(
+  { db, user }: MemberContext,
+  services: Printing,
+  { id, facts, template, cause }: Order,
+): Promise<ReportRun> {
+  const { reference } = facts.shipment;
+  const generatedBy = cause === 'request' ? user.id : null;
+  const renewal = cause === 'latePhotos';
+  const content = { ...facts, id, template, generatedBy };
+
+  await storePdf(db, services, content, async (trx, pdf) => {
+    const naming = { ...pdf, ...facts.organisation, reference };
+    if (renewal) await eraseRenewals(trx, pdf.shipmentId);
+    const isNew = await insertReport(trx, {
+      ...pdf,
+      templateId: template.id,
+      templateName: template.name,
+      template,
+      shipmentReference: reference,
+      generatedBy: user.id,
+      printedName: generatedBy && nameOf(facts, generatedBy),
+      automatic: !generatedBy,
+      renewal,
+      fileName: reportFileName(naming, template.name),
+      sharedName: reportFileName(naming),
+      photoIds: facts.photos.map(photo => photo.id),
+      version: versionOf(facts, template),
+      outdated: false,
+    });
+    // History tells what people did, and a renewal is nobody's deed.
+    if (!isNew || renewal) return;
+    await recordHistory({ db: trx, user }, [
+      {
+        shipmentId: pdf.shipmentId,
+        action: 'report_generated',
+        subject: template.name,
+      },
+    ]);
+  });
+  return requireReport(db, id);
+}
 
 /** A caller who hangs up does not stop it, so that asking again with the same id finds the report done. */
 export async function generateReport(
-  context: ReportOrder,
-  { files, printer }: Pick<Services, 'files' | 'printer'>,
+  context: Omit<Context<'generateReport'>, 'signal'>,
+  services: Printing,
+  cause: Cause = 'request',
 ): Promise<ReportRun> {
-  const { db, user, input } = context;
+  const { db, input } = context;
   const { id = randomUUID() } = input;
   const [repeated] = await findReports(db, [id]);
   if (repeated) return repeated;
 
-  const content = await readContent(context);
-  const { organisation, template, shipment, generatedAt } = content;
-  // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
-  const pdfPath = `${user.orgId}/reports/${randomUUID()}.pdf`;
-  await noteNewFile(db, id, pdfPath);
-  const { file, pageCount } = await printer.print(content);
-  await file.keep(pdfPath).finally(() => file.discard());
+  const template = await requireTemplate(db, input.templateId);
+  const facts = await readFacts(db, input.shipmentId);
+  return makeReport(context, services, { id, facts, template, cause });
+}
 
-  const report = {
-    id,
-    templateId: template.id,
-    templateName: template.name,
-    shipmentId: shipment.id,
-    shipmentReference: shipment.reference,
-    generatedBy: user.id,
-    generatedAt,
-    pdfPath,
-    fileName: reportFileName(
-      shipment.reference,
-      generatedAt,
-      organisation.timeZone,
-    ),
-    photoIds: content.photos.map(photo => photo.id),
-    outdated: false,
-    automatic: false,
-    pageCount,
-    sizeBytes: file.sizeBytes,
-  };
-  try {
-    await db.transaction().execute(async trx => {
-      if (!(await insertReport(trx, report))) return;
-      await recordHistory({ db: trx, user }, [
-        {
-          shipmentId: shipment.id,
-          action: 'report_generated',
-          subject: template.name,
-        },
-      ]);
+/** The template's report on the shipment as it is now. It is made only if there is none yet. */
+export async function ensureCurrentReport(
+  context: MemberContext,
+  services: Printing,
+  {
+    shipmentId,
+    template,
+    cause,
+  }: Pick<Order, 'template' | 'cause'> & { shipmentId: string },
+): Promise<ReportRun> {
+  const { db } = context;
+  const facts = await readFacts(db, shipmentId);
+  const current = await currentReports(db, facts, versionOf(facts, template));
+  const found = current.find(({ templateId }) => templateId === template.id);
+  return found
+    ? requireReport(db, found.id)
+    : makeReport(context, services, {
+        id: randomUUID(),
+        facts,
+        template,
+        cause,
+      });
+}
+
+export async function updateReport(
+  context: Context<'updateReport'>,
+  services: Printing,
+): Promise<ReportRun> {
+  const [report] = await findStoredReports(context.db, [context.input.id]);
+  if (!report) throw notFound();
+  const [template = keptTemplate(report)] = await findTemplates(context.db, [
+    report.templateId,
+  ]);
+  if (!template) {
+    throw new ProblemError('not_found', {
+      detail: 'Its template has been deleted. Generate a report from another.',
     });
-    return await requireReport(db, id);
-  } finally {
-    // The shipment may have been deleted meanwhile, or a twin may have come first.
-    const [stored] = await findReports(db, [id]);
-    if (stored?.pdfPath !== pdfPath) await files.remove([pdfPath]);
   }
+  const { shipmentId } = report;
+  return ensureCurrentReport(context, services, {
+    shipmentId,
+    template,
+    cause: 'request',
+  });
 }

@@ -13,6 +13,7 @@ import {
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import { orderRenewal } from '../templates/renewal';
 import { markMismatchedPhotos } from './mismatched-photos';
 
 export const COLUMNS = shipmentSchema.keyof().options;
@@ -106,7 +107,7 @@ export async function saveShipment(
   const next = withMismatchCount({ ...shipment, ...changes });
   if (shipment.mismatchCount + next.mismatchCount > 0)
     await markMismatchedPhotos(db, next);
-  return db
+  const saved = await db
     .updateTable('shipments')
     .set({
       ...changes,
@@ -118,6 +119,10 @@ export async function saveShipment(
     .where('id', '=', shipment.id)
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
+  // Only late photos, with their tags and damage, change a shipment that stays submitted.
+  if (shipment.status === 'submitted' && saved.status === 'submitted')
+    await orderRenewal(db, saved);
+  return saved;
 }
 
 export async function markClosed(

@@ -3,11 +3,13 @@ import {
   type Page,
   type Role,
   invitationSchema,
+  type MailOutcome,
 } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';
 import { notFound, secondsFromNow } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import { QUEUED } from '../../mail/deliver';
 import { DAY } from '../../utils/seconds';
 
 export const INVITATION_DAYS = 7;
@@ -44,7 +46,7 @@ export function insertInvitation(
 ): Promise<Invitation | undefined> {
   return db
     .insertInto('invitations')
-    .values({ ...fields, expiresAt })
+    .values({ ...fields, ...QUEUED, expiresAt })
     .onConflict(conflict => conflict.doNothing())
     .returning(COLUMNS)
     .executeTakeFirst();
@@ -57,15 +59,29 @@ async function revokeCodesOf(db: OrgDatabase, id: string): Promise<void> {
 export async function renewInvitation(
   db: OrgDatabase,
   id: string,
+  email: string,
 ): Promise<Invitation> {
   await revokeCodesOf(db, id);
   return db
     .updateTable('invitations')
-    .set({ expiresAt })
+    .set({ ...QUEUED, email, expiresAt })
     .where('id', '=', id)
     .where('status', '=', 'open')
     .returning(COLUMNS)
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** Does nothing if the address has been corrected meanwhile. */
+export async function noteInvitationMail(
+  db: OrgDatabase,
+  match: Pick<Invitation, 'id' | 'email'>,
+  outcome: MailOutcome,
+): Promise<void> {
+  await db
+    .updateTable('invitations')
+    .set(outcome)
+    .where(eb => eb.and(match))
+    .execute();
 }
 
 /** Ends all that match and returns one, or undefined if none was open. */

@@ -6,8 +6,9 @@ import {
   ProblemError,
 } from '@stowshot/data';
 
+import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import type { Context } from '../../http/handler';
+import type { Context, MemberContext } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
 import { fieldProblem } from '../../utils/field-problem';
 import {
@@ -22,7 +23,31 @@ import {
 } from './invitation-queries';
 import { admitMember, findActiveMembers, type Newcomer } from './queries';
 
+function queueMail(
+  { db, user: { orgId } }: MemberContext,
+  invitationId: string,
+): Promise<void> {
+  return addJob(
+    db,
+    'mailInvitation',
+    { orgId, invitationId },
+    { replacesTwin: true },
+  );
+}
+
 /** A second invitation to one address replaces the first. */
+async function freeAddress(db: OrgDatabase, email: string): Promise<void> {
+  const [member] = await findActiveMembers(db, { email });
+  if (member) {
+    throw fieldProblem(
+      'email',
+      'This person is already a member',
+      'already_member',
+    );
+  }
+  await endInvitation(db, { email }, 'withdrawn');
+}
+
 export async function invite({
   db,
   user,
@@ -35,15 +60,7 @@ export async function invite({
   const stored = await findOpenInvitation(db, id);
   if (stored) return stored;
 
-  const [member] = await findActiveMembers(db, { email });
-  if (member) {
-    throw fieldProblem(
-      'email',
-      'This person is already a member',
-      'already_member',
-    );
-  }
-  await endInvitation(db, { email }, 'withdrawn');
+  await freeAddress(db, email);
   const invitation = await insertInvitation(db, {
     id,
     email,
@@ -51,17 +68,21 @@ export async function invite({
     invitedBy: user.id,
   });
   if (!invitation) throw new ProblemError('already_deleted');
-  await addJob(db, 'mailInvitation', { orgId: user.orgId, invitationId: id });
+  await queueMail({ db, user }, id);
   return invitation;
 }
 
 export async function resendInvitation({
   db,
   user,
-  input: { id },
+  input: { id, email },
 }: Context<'resendInvitation'>): Promise<Invitation> {
-  const invitation = await renewInvitation(db, id);
-  await addJob(db, 'mailInvitation', { orgId: user.orgId, invitationId: id });
+  await lockOrganisation(db);
+  const before = await findOpenInvitation(db, id);
+  if (!before) throw notFound();
+  if (email && email !== before.email) await freeAddress(db, email);
+  const invitation = await renewInvitation(db, id, email ?? before.email);
+  await queueMail({ db, user }, id);
   return invitation;
 }
 
@@ -80,7 +101,11 @@ export async function acceptInvitation(
   id: string,
   newcomer: Newcomer,
 ): Promise<void> {
-  const invitation = await endInvitation(db, { id }, 'accepted');
+  const invitation = await endInvitation(
+    db,
+    { id, email: newcomer.email },
+    'accepted',
+  );
   if (!invitation) throw new ProblemError('invalid_code');
   await admitMember(db, newcomer, invitation.role);
 }

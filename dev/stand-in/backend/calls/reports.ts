@@ -4,6 +4,7 @@ import {
   type ReportRun,
   templateColumnsRefusal,
   urlOf,
+  type ParsedInput,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
@@ -31,6 +32,40 @@ export function toReportRun(
     lostPhoto: photoIds.some(id => !present.includes(id)),
     outdated: context.shipments.get(report.shipmentId).revision !== revision,
   };
+}
+
+function generateReport(
+  input: ParsedInput<'generateReport'>,
+  context: MemberContext,
+): ReportRun {
+  const { reports, templates, shipments, world, me, organisation } = context;
+  const report = reports.create(input.id, id => {
+    const { name } = templates.get(input.templateId);
+    const { reference, revision } = shipments.get(input.shipmentId);
+    const pdfUrl = urlOf('getReportPdf', { id });
+    const generatedAt = new Date().toISOString();
+    world.files.set(pdfUrl, FIXED_PDF);
+    return {
+      ...input,
+      id,
+      templateName: name,
+      shipmentReference: reference,
+      generatedBy: me.id,
+      generatedAt,
+      pdfPath: `memory/${id}`,
+      pdfUrl,
+      fileName: reportFileName(
+        { ...organisation, id, reference, generatedAt },
+        name,
+      ),
+      automatic: false,
+      revision,
+      pageCount: 1,
+      sizeBytes: FIXED_PDF.size,
+      photoIds: photoIdsOf(context, input.shipmentId),
+    };
+  });
+  return toReportRun(context, report);
 }
 
 export const reportCalls: Handlers = {
@@ -65,31 +100,9 @@ export const reportCalls: Handlers = {
     ),
   getReport: ({ id }, context) => toReportRun(context, context.reports.get(id)),
 
-  generateReport(input, context) {
-    const { reports, templates, shipments, world, me, organisation } = context;
-    const report = reports.create(input.id, id => {
-      const { name } = templates.get(input.templateId);
-      const { reference, revision } = shipments.get(input.shipmentId);
-      const pdfUrl = urlOf('getReportPdf', { id });
-      const generatedAt = new Date().toISOString();
-      world.files.set(pdfUrl, FIXED_PDF);
-      return {
-        ...input,
-        id,
-        templateName: name,
-        shipmentReference: reference,
-        generatedBy: me.id,
-        generatedAt,
-        pdfPath: `memory/${id}`,
-        pdfUrl,
-        fileName: reportFileName(reference, generatedAt, organisation.timeZone),
-        automatic: false,
-        revision,
-        pageCount: 1,
-        sizeBytes: FIXED_PDF.size,
-        photoIds: photoIdsOf(context, input.shipmentId),
-      };
-    });
-    return toReportRun(context, report);
+  generateReport,
+  updateReport({ id }, context) {
+    const { templateId, shipmentId } = context.reports.get(id);
+    return generateReport({ templateId, shipmentId }, context);
   },
 };

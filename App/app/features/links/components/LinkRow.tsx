@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { countOf, isLinkLive, type Link } from '@stowshot/data';
+import { countOf, isLinkLive, type Link, isMailUnsent } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Row } from '@app/components/Row';
 import { useFormatTime, usePersonName } from '@app/data';
+import { MailBadge } from '@app/features/accounts/components/MailBadge';
+import { explainMail } from '@app/features/accounts/mail';
+import { space } from '@app/theme';
+
+function describeReport({ templateName, awaitsTemplate }: Link): string {
+  if (templateName) return `Report: ${templateName}`;
+  return awaitsTemplate ? 'Report: the next template used' : 'No report';
+}
 
 /** Whom a link is for, who made it, and what has become of it. */
 export function LinkRow({ link }: { link: Link }): ReactElement {
@@ -13,26 +22,35 @@ export function LinkRow({ link }: { link: Link }): ReactElement {
   const nameOf = usePersonName();
   const lines = [
     `${nameOf(createdBy)} · ${formatTime(createdAt)}`,
+    describeReport(link),
     lastViewedAt && `Last opened ${formatTime(lastViewedAt)}`,
     revokedAt
       ? `Revoked ${formatTime(revokedAt)}`
       : `${isLinkLive(link) ? 'Expires' : 'Expired'} ${formatTime(expiresAt)}`,
+    explainMail(link),
   ];
   return (
     <Row
       label={link.email ?? 'Copied link'}
       detail={lines.filter(Boolean).join('\n')}
       badge={
-        link.viewCount > 0 ? (
-          <Badge
-            tone="done"
-            icon="eye-outline"
-            label={countOf(link.viewCount, 'view')}
-          />
-        ) : (
-          <Badge label="Not opened" />
-        )
+        <View style={styles.badges}>
+          <MailBadge status={link.mailStatus} />
+          {link.viewCount > 0 ? (
+            <Badge
+              tone="done"
+              icon="eye-outline"
+              label={countOf(link.viewCount, 'view')}
+            />
+          ) : (
+            !isMailUnsent(link) && <Badge label="Not opened" />
+          )}
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -7,10 +7,12 @@ import {
   DEFAULT_LINK_DAYS,
   LIMITS,
   linkFieldsSchema,
+  type Shipment,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
+import { useDiscardGuard, useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Text } from '@app/components/Text';
@@ -21,35 +23,40 @@ import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useStoreDispatch } from '@app/redux';
 
+import { useLinkTemplate } from '../hooks/useLinkTemplate';
+import { ReportChoice } from './ReportChoice';
+
 const LIFETIMES = [7, DEFAULT_LINK_DAYS, 90, LIMITS.linkDays];
 
 interface NewLinkFormProps {
-  shipmentId: string;
+  shipment: Shipment;
   /** Only the server can make the link's address. A mail can wait for that in the outbox. */
   canCopy: boolean;
 }
 
 export function NewLinkForm({
-  shipmentId,
+  shipment,
   canCopy,
 }: NewLinkFormProps): ReactElement {
   const backend = useBackend();
   const device = useDevice();
   const dispatch = useStoreDispatch();
+  const [template, chooseTemplate] = useLinkTemplate(shipment);
   const form = useServerForm({
     schema: linkFieldsSchema,
-    defaultValues: { email: '', expiresInDays: DEFAULT_LINK_DAYS },
-    async send({ email, expiresInDays }): Promise<void> {
+    defaultValues: { email: '', message: '', expiresInDays: DEFAULT_LINK_DAYS },
+    async send({ email, message, expiresInDays }): Promise<void> {
+      const fields = {
+        shipmentId: shipment.id,
+        templateId: template?.id ?? null,
+        expiresInDays,
+      };
       if (email) {
-        await dispatch(
-          perform('mailLink', { shipmentId, email, expiresInDays }),
-        );
-        form.reset({ email: '', expiresInDays });
+        await dispatch(perform('mailLink', { ...fields, email, message }));
+        form.reset({ email: '', message: '', expiresInDays });
         notify(`A link will be mailed to ${email}`);
       } else if (canCopy) {
-        const url = backend
-          .call('createLink', { shipmentId, expiresInDays })
-          .then(link => link.url);
+        const url = backend.call('createLink', fields).then(link => link.url);
         const copying =
           device.copyComingText?.(url) ??
           url.then(text => device.copyText(text));
@@ -64,9 +71,12 @@ export function NewLinkForm({
       }
     },
   });
+  useDraftForm('fields', form);
   const { control } = form;
   const { field: days } = useController({ control, name: 'expiresInDays' });
   const mailing = !!useWatch({ control, name: 'email' })?.trim() || !canCopy;
+  const hasMessage = !!useWatch({ control, name: 'message' })?.trim();
+  useDiscardGuard(mailing && hasMessage);
   const { isSubmitting } = form.formState;
   const submit = (): void => {
     if (!isSubmitting) form.submit().catch(notifyOfError);
@@ -75,7 +85,11 @@ export function NewLinkForm({
   return (
     <Group
       form
-      footer="Anyone who has the link can see this shipment's photos, tags and latest report, without an account."
+      footer={
+        template
+          ? "Anyone who has the link can see this shipment's photos, tags and report, without an account. The report is kept up to date."
+          : "Anyone who has the link can see this shipment's photos and tags, without an account."
+      }
     >
       <FormField
         {...EMAIL_INPUT}
@@ -86,6 +100,18 @@ export function NewLinkForm({
         returnKeyType="send"
         onSubmitEditing={submit}
       />
+      {mailing && (
+        <FormField
+          control={control}
+          name="message"
+          label="Message"
+          hint="Optional. Replies go to your own address."
+          multiline
+          numberOfLines={3}
+          textAlignVertical="top"
+        />
+      )}
+      <ReportChoice template={template} onChoose={chooseTemplate} />
       <View>
         <Text variant="callout" strong>
           Expires after

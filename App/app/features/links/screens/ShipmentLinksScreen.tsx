@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { useOnline, useServerList, useShipment } from '@app/data';
+import { useMailWatch } from '@app/features/accounts/hooks/useMailWatch';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -10,7 +11,6 @@ import { useStoreSelector } from '@app/redux';
 import { LinkGroups } from '../components/LinkGroups';
 import { NewLinkForm } from '../components/NewLinkForm';
 import { WaitingMails } from '../components/WaitingMails';
-import { WithheldReport } from '../components/WithheldReport';
 
 export function ShipmentLinksScreen({
   route,
@@ -22,6 +22,7 @@ export function ShipmentLinksScreen({
     state => shipmentId in state.records.shipments,
   );
   const links = useServerList('listLinks', onServer ? { shipmentId } : null);
+  useMailWatch(links);
 
   return (
     <Screen
@@ -32,8 +33,7 @@ export function ShipmentLinksScreen({
       {shipment ? (
         <>
           <OutageBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, has to wait." />
-          {onServer && <WithheldReport shipmentId={shipmentId} />}
-          <NewLinkForm shipmentId={shipmentId} canCopy={online && onServer} />
+          <NewLinkForm shipment={shipment} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />
           <LinkGroups links={links} />
         </>

@@ -1,23 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { ReportRun } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
-import { MoreRow, Row } from '@app/components/Row';
+import { MoreRow } from '@app/components/Row';
 import {
   type ServerList,
-  useFormatTime,
   useHasRole,
   useOnline,
-  usePersonName,
   useTemplates,
 } from '@app/data';
 
+import { ReportRow } from './ReportRow';
+import { UpdateSheet } from './UpdateSheet';
+
 interface EarlierReportsProps {
   reports: ServerList<ReportRun>;
-  /** Then the rows need not repeat its reference. */
   ofOneShipment?: boolean;
   openReportId?: string;
 }
@@ -53,48 +52,45 @@ export function EarlierReports({
   ofOneShipment,
   openReportId,
 }: EarlierReportsProps): ReactElement {
-  const navigation = useNavigation();
-  const formatTime = useFormatTime();
-  const nameOf = usePersonName();
+  const mayUpdate = useHasRole('operator');
+  const [updating, setUpdating] = useState<ReportRun>();
   if (reports.items.length === 0) return <NoReports reports={reports} />;
 
+  /** Of a shipment's reports from one template, only the newest offers it. */
+  const offersUpdate = (report: ReportRun): boolean =>
+    mayUpdate &&
+    report.outdated &&
+    report ===
+      reports.items.find(
+        ({ shipmentId, templateId }) =>
+          shipmentId === report.shipmentId && templateId === report.templateId,
+      );
+
   return (
-    <Group
-      label="Earlier reports"
-      footer={
-        reports.problem?.detail ??
-        'A report shows its shipment as it was at that time.'
-      }
-    >
-      {reports.items.map(
-        ({
-          id,
-          shipmentReference,
-          templateName,
-          generatedAt,
-          generatedBy,
-          lostPhoto,
-        }) => {
-          const lines = [
-            !ofOneShipment && templateName,
-            `${formatTime(generatedAt)} · ${nameOf(generatedBy)}`,
-            lostPhoto && 'Has a photo since deleted or moved',
-          ];
-          return (
-            <Row
-              key={id}
-              icon="file-document-outline"
-              label={ofOneShipment ? templateName : shipmentReference}
-              detail={lines.filter(Boolean).join('\n')}
-              selected={id === openReportId}
-              onPress={() =>
-                navigation.navigate('ReportPreview', { reportId: id })
-              }
-            />
-          );
-        },
-      )}
-      {reports.hasMore && <MoreRow label="Show older reports" list={reports} />}
-    </Group>
+    <>
+      <Group
+        label="Earlier reports"
+        footer={
+          reports.problem?.detail ??
+          'A report shows its shipment as it was at that time.'
+        }
+      >
+        {reports.items.map(report => (
+          <ReportRow
+            key={report.id}
+            report={report}
+            ofOneShipment={ofOneShipment}
+            selected={report.id === openReportId}
+            onUpdate={
+              offersUpdate(report) ? () => setUpdating(report) : undefined
+            }
+          />
+        ))}
+        {reports.hasMore && (
+          <MoreRow label="Show older reports" list={reports} />
+        )}
+      </Group>
+      <UpdateSheet report={updating} onClose={() => setUpdating(undefined)} />
+    </>
   );
 }

@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { countOf, type ReportTemplate, type Shipment } from '@stowshot/data';
+import {
+  countOf,
+  type ReportTemplate,
+  type Shipment,
+  type ReportRun,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -12,8 +17,10 @@ import { Generating } from './Generating';
 import { ShipmentChoice } from './ShipmentChoice';
 
 interface GenerateSheetProps {
-  template: ReportTemplate;
-  shipment: Shipment | undefined;
+  template: Pick<ReportTemplate, 'id' | 'name'>;
+  shipment?: Shipment;
+  /** The report to update, in place of a shipment. */
+  outdated?: ReportRun;
   onClose: () => void;
 }
 
@@ -21,20 +28,27 @@ interface GenerateSheetProps {
 export function GenerateSheet({
   template,
   shipment: given,
+  outdated,
   onClose,
 }: GenerateSheetProps): ReactElement {
   const navigation = useNavigation();
   const [shipment, setShipment] = useState(given);
   const [willWait, setWillWait] = useState(true);
-  const waiting = useLocalShipments().get(shipment?.id ?? '')?.waiting;
+  const shipmentId = outdated?.shipmentId ?? shipment?.id ?? '';
+  const waiting = useLocalShipments().get(shipmentId)?.waiting;
+  const job = outdated
+    ? { order: { reportId: outdated.id }, detail: outdated.shipmentReference }
+    : shipment && {
+        order: { templateId: template.id, shipmentId },
+        detail: `${shipment.reference} · ${countOf(shipment.photoCount, 'photo')}`,
+      };
 
   function stage(): ReactElement {
-    if (!shipment) return <ShipmentChoice onChoose={setShipment} />;
+    if (!job) return <ShipmentChoice onChoose={setShipment} />;
     if (!waiting || !willWait)
       return (
         <Generating
-          template={template}
-          shipment={shipment}
+          {...job}
           onReady={({ id }) => {
             onClose();
             navigation.navigate('ReportPreview', { reportId: id });
@@ -68,8 +82,8 @@ export function GenerateSheet({
   return (
     <Sheet
       visible
-      title={shipment ? template.name : 'Choose a shipment'}
-      scroll={!!shipment}
+      title={job ? template.name : 'Choose a shipment'}
+      scroll={!!job}
       onClose={onClose}
     >
       {stage()}

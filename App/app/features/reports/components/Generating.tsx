@@ -1,14 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { v7 as newId } from 'uuid';
 
-import {
-  countOf,
-  isRetryable,
-  type Problem,
-  type ReportRun,
-  type ReportTemplate,
-  type Shipment,
-} from '@stowshot/data';
+import { isRetryable, type Problem, type ReportRun } from '@stowshot/data';
 
 import { ErrorState, OutageState } from '@app/components/EmptyState';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -18,15 +11,16 @@ import { problemOf } from '@app/utils/problemOf';
 import { Underway } from './Underway';
 
 interface GeneratingProps {
-  template: ReportTemplate;
-  shipment: Shipment;
+  /** A new report, or the one to update. */
+  order: { templateId: string; shipmentId: string } | { reportId: string };
+  detail: string;
   onReady: (report: ReportRun) => void;
 }
 
 /** Generates a report on appearing. Whoever stops watching is told the outcome by a notice. */
 export function Generating({
-  template,
-  shipment,
+  order,
+  detail,
   onReady,
 }: GeneratingProps): ReactElement {
   const backend = useBackend();
@@ -34,29 +28,28 @@ export function Generating({
   // One id for every attempt, so that trying again after a lost reply makes no second report.
   const [id] = useState(() => newId());
   const [problem, setProblem] = useState<Problem>();
+  const request = useEffectEvent(() =>
+    'reportId' in order
+      ? backend.call('updateReport', { id: order.reportId })
+      : backend.call('generateReport', { id, ...order }),
+  );
   const finish = useEffectEvent(onReady);
 
   useEffect(() => {
     if (problem) return;
     let watched = true;
-    backend
-      .call('generateReport', {
-        id,
-        templateId: template.id,
-        shipmentId: shipment.id,
-      })
-      .then(
-        report =>
-          watched
-            ? finish(report)
-            : notify(`The report on ${report.shipmentReference} is ready`),
-        (error: unknown) =>
-          watched ? setProblem(problemOf(error)) : notifyOfError(error),
-      );
+    request().then(
+      report =>
+        watched
+          ? finish(report)
+          : notify(`The report on ${report.shipmentReference} is ready`),
+      (error: unknown) =>
+        watched ? setProblem(problemOf(error)) : notifyOfError(error),
+    );
     return () => {
       watched = false;
     };
-  }, [backend, id, template.id, shipment.id, problem]);
+  }, [problem]);
 
   if (outage && !problem)
     return (
@@ -66,12 +59,7 @@ export function Generating({
       />
     );
   if (!problem)
-    return (
-      <Underway
-        label="Generating the report"
-        detail={`${shipment.reference} · ${countOf(shipment.photoCount, 'photo')}`}
-      />
-    );
+    return <Underway label="Generating the report" detail={detail} />;
   const again = (): void => setProblem(undefined);
   if (outage)
     return (

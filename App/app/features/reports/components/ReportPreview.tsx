@@ -13,6 +13,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { describeFile } from '../describe';
 import { useReportFile } from '../hooks/useReportFile';
+import { OutdatedBanner } from './OutdatedBanner';
 import { ReportActions } from './ReportActions';
 import { Underway } from './Underway';
 
@@ -71,7 +72,7 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
         <EmptyState
           icon="file-document-outline"
           title="Report not found"
-          message="A report is deleted together with its shipment."
+          message="It has been deleted with its shipment, or replaced after a late photo."
         />
       );
     if (problem || failed)
@@ -97,6 +98,7 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
       scroll={false}
       {...(onPhone ? { footer: actions } : { actions })}
     >
+      {report?.outdated && <OutdatedBanner report={report} />}
       <Suspense fallback={<LoadingState />}>{content()}</Suspense>
     </Screen>
   );

@@ -8,6 +8,9 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useFormatTime, useOnline } from '@app/data';
+import { AddressSheet } from '@app/features/accounts/components/AddressSheet';
+import { MailBadge } from '@app/features/accounts/components/MailBadge';
+import { explainMail } from '@app/features/accounts/mail';
 import { roleWords } from '@app/features/accounts/roles';
 
 /** An invitation that is not yet accepted, and the sheet of what can be done about it. */
@@ -16,45 +19,78 @@ export function InvitationRow({
 }: {
   invitation: Invitation;
 }): ReactElement {
-  const { id, email, role, expiresAt } = invitation;
+  const { id, email, role, expiresAt, mailStatus } = invitation;
   const backend = useBackend();
   const formatTime = useFormatTime();
   const online = useOnline();
-  const [open, setOpen] = useState(false);
+  const [sheet, setSheet] = useState<'actions' | 'address'>();
+  const close = (): void => setSheet(undefined);
   const expired = Date.parse(expiresAt) < Date.now();
+  const trouble = explainMail(invitation);
+  const lines = [
+    `${roleWords(role).label} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`,
+    trouble,
+  ];
 
-  function send(
-    call: 'resendInvitation' | 'withdrawInvitation',
-    done: string,
-  ): void {
-    setOpen(false);
-    backend.call(call, { id }).then(() => notify(done), notifyOfError);
+  async function resend(to: string): Promise<void> {
+    await backend.call('resendInvitation', { id, email: to });
+    notify(`An invitation will be mailed to ${to}`);
+  }
+
+  async function withdraw(): Promise<void> {
+    await backend.call('withdrawInvitation', { id });
+    notify('Invitation withdrawn');
+  }
+
+  function closeFor(request: Promise<void>): void {
+    close();
+    request.catch(notifyOfError);
   }
 
   return (
     <>
       <Row
-        leading={<Avatar name={email} tone={expired ? 'wrong' : 'waiting'} />}
+        leading={
+          <Avatar
+            name={email}
+            tone={expired || mailStatus === 'failed' ? 'wrong' : 'waiting'}
+          />
+        }
         label={email}
-        detail={`${roleWords(role).label} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`}
-        onPress={online ? () => setOpen(true) : undefined}
+        detail={lines.filter(Boolean).join('\n')}
+        badge={<MailBadge status={mailStatus} />}
+        onPress={online ? () => setSheet('actions') : undefined}
       />
-      <Sheet visible={open} title={email} onClose={() => setOpen(false)}>
-        <Group footer="Either way, the link that was sent before stops working.">
+      <Sheet visible={sheet === 'actions'} title={email} onClose={close}>
+        <Group footer="Each of these stops the earlier mail's link from working.">
           <Row
             kind="action"
             icon="email-outline"
             label="Send again"
-            onPress={() => send('resendInvitation', 'Invitation sent again')}
+            onPress={() => closeFor(resend(email))}
+          />
+          <Row
+            kind="action"
+            icon="pencil-outline"
+            label="Correct the address"
+            onPress={() => setSheet('address')}
           />
           <Row
             kind="destructive"
             icon="close"
             label="Withdraw"
-            onPress={() => send('withdrawInvitation', 'Invitation withdrawn')}
+            onPress={() => closeFor(withdraw())}
           />
         </Group>
       </Sheet>
+      {sheet === 'address' && (
+        <AddressSheet
+          email={email}
+          note={trouble}
+          send={resend}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@stowshot/data';
 
 import { type ServerList, useServerList } from '@app/data';
+import { useMailWatch } from '@app/features/accounts/hooks/useMailWatch';
 
 interface Membership {
   /** Present and removed members, by name. */
@@ -34,6 +35,7 @@ export function useMembership(): Membership {
   const invitations = useEveryPage(
     useServerList('listInvitations', LARGEST_PAGE),
   );
+  useMailWatch(invitations);
   return {
     users: [...users.items].sort((a, b) =>
       a.displayName.localeCompare(b.displayName),

@@ -20,7 +20,7 @@ export function InviteUserScreen(): ReactElement {
     schema: endpoints.inviteUser.input,
     defaultValues: { email: '', role: 'operator' },
     send: values => backend.call('inviteUser', values),
-    notice: ({ email }) => `Invitation sent to ${email}`,
+    notice: ({ email }) => `An invitation will be mailed to ${email}`,
   });
   useDraftForm('fields', form);
   const { field: role } = useController({

@@ -1,0 +1,30 @@
+import { lookUp, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
+
+function whyWaiting(reason: string): string {
+  return reason === MAIL_REASONS.unreachable
+    ? 'The mail server cannot be reached. Stowshot keeps trying.'
+    : `The mail server answered “${reason}”. Stowshot keeps trying.`;
+}
+
+function whyFailed(reason: string): string {
+  if (reason === MAIL_REASONS.ended)
+    return 'The link ended before its mail could go out.';
+  return reason === MAIL_REASONS.unreachable
+    ? 'The mail server could not be reached.'
+    : `The mail server answered “${reason}”.`;
+}
+
+const EXPLANATIONS = {
+  waiting: whyWaiting,
+  failed: whyFailed,
+  sent: undefined,
+};
+
+/** Why a mail has not gone out, if that is known. */
+export function explainMail({
+  mailStatus,
+  mailReason,
+}: MailOutcome): string | undefined {
+  if (!mailStatus || !mailReason) return undefined;
+  return lookUp(EXPLANATIONS, mailStatus)?.(mailReason);
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ReportRun } from '@stowshot/data';
+
+import { Badge } from '@app/components/Badge';
+import { Button } from '@app/components/Button';
+import { Row } from '@app/components/Row';
+import { useFormatTime, useOnline, usePersonName } from '@app/data';
+import { makeStyles, space } from '@app/theme';
+
+interface ReportRowProps {
+  report: ReportRun;
+  /** Then the row need not repeat its reference. */
+  ofOneShipment: boolean | undefined;
+  selected: boolean;
+  onUpdate: (() => void) | undefined;
+}
+
+export function ReportRow({
+  report,
+  ofOneShipment,
+  selected,
+  onUpdate,
+}: ReportRowProps): ReactElement {
+  const { id, shipmentReference, templateName, generatedAt } = report;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const formatTime = useFormatTime();
+  const nameOf = usePersonName();
+  const maker = report.automatic ? 'Run on Submit' : nameOf(report.generatedBy);
+  const lines = [
+    !ofOneShipment && templateName,
+    `${formatTime(generatedAt)} · ${maker}`,
+    report.lostPhoto && 'Has a photo since deleted or moved',
+  ];
+
+  // Update stands beside the row, since one button must not hold another.
+  return (
+    <View style={[styles.line, selected && styles.selected]}>
+      <View style={styles.row}>
+        <Row
+          icon="file-document-outline"
+          label={ofOneShipment ? templateName : shipmentReference}
+          detail={lines.filter(Boolean).join('\n')}
+          badge={
+            report.outdated && (
+              <Badge tone="waiting" icon="history" label="Out of date" />
+            )
+          }
+          selected={selected}
+          onPress={() => navigation.navigate('ReportPreview', { reportId: id })}
+        />
+      </View>
+      {onUpdate && (
+        <Button
+          kind="secondary"
+          label="Update"
+          accessibilityLabel={`Update ${templateName} for ${shipmentReference}`}
+          disabled={!online}
+          onPress={onUpdate}
+          style={styles.update}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.accentSoft },
+  row: { flex: 1 },
+  update: { marginRight: space.lg },
+}));

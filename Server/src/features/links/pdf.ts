@@ -1,0 +1,161 @@
+// The report that a link offers: its shipment as it is now, in the link's own layout.
+
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+
+import {
+  reportFileName,
+  type ReportRun,
+  type ReportTemplate,
+  type SharedShipment,
+} from '@stowshot/data';
+
+import { withLease } from '../../db/lease';
+import { notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import type { Services } from '../../services';
+import { type Facts, readFacts } from '../reports/content';
+import { currentReports } from '../reports/judge';
+import { keptTemplate } from '../reports/queries';
+import { storePdf } from '../reports/store-pdf';
+import { layoutOf, versionOf } from '../reports/version';
+import { findLinkPdfs, replaceLinkPdf } from './pdf-queries';
+import type { StoredLink } from './queries';
+
+type Pdf = Pick<
+  ReportRun,
+  'pdfPath' | 'fileName' | 'generatedAt' | 'pageCount' | 'sizeBytes'
+>;
+
+interface Edition {
+  facts: Facts;
+  version: string;
+  /** The PDFs that show it, in an order that a later one does not upset. */
+  pdfs: Pdf[];
+}
+
+const RETRY_LEASE_MS = 250;
+/** A shipment may change while its PDF is made. After so many tries, a visitor gets the last, or might wait for ever. */
+const MOST_TRIES = 3;
+
+/** A member's report serves too, if it has the same layout and version. */
+async function readEdition(
+  db: OrgDatabase,
+  link: StoredLink,
+): Promise<Edition> {
+  const { shipmentId } = link;
+  const facts = await readFacts(db, shipmentId);
+  const version = versionOf(facts, keptTemplate(link));
+  const reports = await currentReports(db, facts, version);
+  const pdfs = [
+    ...(await findLinkPdfs(db, { shipmentId, version })),
+    ...reports.map(report => ({
+      ...report,
+      fileName: report.sharedName ?? report.fileName,
+    })),
+  ];
+  return { facts, version, pdfs };
+}
+
+/** One that awaits a template can make no PDF, but may still have an old report that outlived its own. */
+const mayHaveReport = (link: StoredLink): boolean =>
+  link.template !== null || link.awaitsTemplate;
+
+function fileNameOf({ facts, version }: Edition, generatedAt: string): string {
+  const { reference } = facts.shipment;
+  return reportFileName({
+    ...facts.organisation,
+    id: version,
+    reference,
+    generatedAt,
+  });
+}
+
+/** What the link's page says of its report. It prints nothing. */
+export async function describeReport(
+  db: OrgDatabase,
+  link: StoredLink,
+): Promise<Omit<NonNullable<SharedShipment['report']>, 'pdfUrl'> | null> {
+  if (!mayHaveReport(link)) return null;
+  const edition = await readEdition(db, link);
+  const [pdf] = edition.pdfs;
+  if (pdf) return { ...pdf, ready: true };
+  if (!link.template) return null;
+  const generatedAt = new Date().toISOString();
+  const fileName = fileNameOf(edition, generatedAt);
+  return { ready: false, fileName, generatedAt, pageCount: 0, sizeBytes: 0 };
+}
+
+/** Gives a function that finds a link's current PDF, and waits for it to be made if need be. */
+export function createPdfSupply({
+  limits,
+  ...printing
+}: Pick<Services, 'files' | 'printer' | 'limits'>): (
+  db: OrgDatabase,
+  link: StoredLink,
+) => Promise<Pdf> {
+  /** By version, so that this server's visitors wait together. */
+  const underWay = new Map<string, Promise<Pdf>>();
+
+  /** A restore may have brought back a record without its file. */
+  async function findStored({ pdfs }: Edition): Promise<Pdf | undefined> {
+    for (const pdf of pdfs)
+      if (await printing.files.has(pdf.pdfPath)) return pdf;
+    return undefined;
+  }
+
+  async function print(
+    db: OrgDatabase,
+    edition: Edition,
+    template: ReportTemplate,
+  ): Promise<Pdf> {
+    const { facts, version } = edition;
+    const place = { shipmentId: facts.shipment.id, layout: layoutOf(template) };
+    const content = { ...facts, id: randomUUID(), template, generatedBy: null };
+    await limits.attempt('linkPdf', { account: version }, () =>
+      storePdf(db, printing, content, (trx, pdf) => {
+        const fileName = fileNameOf(edition, pdf.generatedAt);
+        return replaceLinkPdf(trx, { ...pdf, ...place, version, fileName });
+      }),
+    );
+    const [pdf] = await findLinkPdfs(db, place);
+    if (!pdf) throw notFound();
+    return pdf;
+  }
+
+  /** Whichever server gets the lease first prints, and the others then find its PDF. */
+  async function printInTurn(
+    db: OrgDatabase,
+    link: StoredLink,
+    template: ReportTemplate,
+  ): Promise<Pdf> {
+    const lease = `link PDF ${link.shipmentId} ${layoutOf(template)}`;
+    for (;;) {
+      const pdf = await withLease(db, lease, async () => {
+        const edition = await readEdition(db, link);
+        return (await findStored(edition)) ?? print(db, edition, template);
+      });
+      if (pdf) return pdf;
+      await setTimeout(RETRY_LEASE_MS);
+    }
+  }
+
+  return async (db, link) => {
+    if (!mayHaveReport(link)) throw notFound();
+    const template = keptTemplate(link);
+    for (let tries = 1; ; tries++) {
+      const edition = await readEdition(db, link);
+      const stored = await findStored(edition);
+      if (stored) return stored;
+      if (!template) throw notFound();
+
+      const { version } = edition;
+      const coming =
+        underWay.get(version) ??
+        printInTurn(db, link, template).finally(() => underWay.delete(version));
+      underWay.set(version, coming);
+      const printed = await coming;
+      if (tries === MOST_TRIES) return printed;
+    }
+  };
+}

@@ -1,0 +1,128 @@
+// Reports as the API gives them, each with today's answer to whether it is out of date.
+
+import {
+  type Page,
+  type ParsedInput,
+  type ReportRun,
+  reportRunSchema,
+  urlOf,
+} from '@stowshot/data';
+
+import { notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import { readEvidence } from '../evidence/queries';
+import { allSteps } from '../masters/step-queries';
+import { findShipments } from '../shipments/queries';
+import { findTemplates } from '../templates/queries';
+import { atOneMoment, type Facts, nameOf, readCommonFacts } from './content';
+import {
+  findStoredReports,
+  keptTemplate,
+  listStoredReports,
+  reportsOfVersion,
+  saveReport,
+  type StoredReport,
+} from './queries';
+import { digest, versionOf } from './version';
+
+type Verdict = Pick<StoredReport, 'outdated' | 'judgedOn'>;
+
+function isCurrent(
+  { version, printedName, generatedBy }: StoredReport,
+  facts: Facts,
+  currentVersion: string,
+): boolean {
+  return (
+    version === currentVersion &&
+    (printedName === null || printedName === nameOf(facts, generatedBy))
+  );
+}
+
+/** The shipment's reports that show this version of it, oldest first. */
+export async function currentReports(
+  db: OrgDatabase,
+  facts: Facts,
+  version: string,
+): Promise<StoredReport[]> {
+  const shipmentId = facts.shipment.id;
+  const reports = await reportsOfVersion(db, { shipmentId, version });
+  return reports.filter(report => isCurrent(report, facts, version));
+}
+
+/**
+ * New verdicts, by report id. A stored one stands until the shipment's revision, the template or something that
+ * all reports draw on has changed. So a list seldom has to read any photos.
+ */
+async function judgeAgain(
+  db: OrgDatabase,
+  reports: readonly StoredReport[],
+): Promise<Map<string, Verdict>> {
+  const common = await readCommonFacts(db);
+  const backdrop = digest([common, await allSteps(db)]);
+  const templates = await findTemplates(
+    db,
+    reports.map(report => report.templateId),
+  );
+  const shipments = await findShipments(
+    db,
+    reports.map(report => report.shipmentId),
+  );
+
+  const verdicts = new Map<string, Verdict>();
+  for (const shipment of shipments) {
+    let facts: Facts | undefined;
+    for (const report of reports) {
+      if (report.shipmentId !== shipment.id) continue;
+      const template =
+        templates.find(({ id }) => id === report.templateId) ??
+        keptTemplate(report);
+      const judgedOn = digest([backdrop, shipment, template]);
+      if (judgedOn === report.judgedOn) continue;
+      facts ??= { ...common, ...(await readEvidence(db, shipment.id)) };
+      const outdated = !isCurrent(report, facts, versionOf(facts, template));
+      verdicts.set(report.id, { outdated, judgedOn });
+    }
+  }
+  return verdicts;
+}
+
+async function judge(
+  db: OrgDatabase,
+  reports: readonly StoredReport[],
+): Promise<ReportRun[]> {
+  if (reports.length === 0) return [];
+  const verdicts = await atOneMoment(db, trx => judgeAgain(trx, reports));
+  for (const [id, verdict] of verdicts) await saveReport(db, id, verdict);
+  // Parsing drops the columns that only the server may see.
+  return reports.map(report =>
+    reportRunSchema.parse({
+      ...report,
+      ...verdicts.get(report.id),
+      pdfUrl: urlOf('getReportPdf', { id: report.id }),
+    } satisfies ReportRun),
+  );
+}
+
+export async function listReports(
+  db: OrgDatabase,
+  request: ParsedInput<'listReports'>,
+): Promise<Page<ReportRun>> {
+  const page = await listStoredReports(db, request);
+  return { ...page, items: await judge(db, page.items) };
+}
+
+export async function findReports(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<ReportRun[]> {
+  return judge(db, await findStoredReports(db, ids));
+}
+
+export async function requireReport(
+  db: OrgDatabase,
+  id: string,
+): Promise<ReportRun> {
+  const [report] = await findReports(db, [id]);
+  if (!report) throw notFound();
+  return report;
+}

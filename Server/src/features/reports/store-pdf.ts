@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ReportRun } from '@stowshot/data';
+import type { ReportContent } from '@stowshot/report-pdf';
+
+import type { OrgDatabase } from '../../db/scope';
+import { noteNewFile } from '../../files/new-files';
+import { recordedFiles } from '../../files/recorded-files';
+import type { Services } from '../../services';
+import { lockShipment } from '../shipments/queries';
+
+export type Printing = Pick<Services, 'files' | 'printer'>;
+
+type StoredPdf = Pick<
+  ReportRun,
+  'id' | 'shipmentId' | 'generatedAt' | 'pdfPath' | 'pageCount' | 'sizeBytes'
+>;
+
+/** Prints and stores a PDF, and has `record` write its row with the shipment locked. Without that row, no file stays. */
+export async function storePdf(
+  db: OrgDatabase,
+  { files, printer }: Printing,
+  { id, ...content }: Omit<ReportContent, 'generatedAt'> & { id: string },
+  record: (trx: OrgDatabase, pdf: StoredPdf) => Promise<void>,
+): Promise<void> {
+  const { orgId, id: shipmentId } = content.shipment;
+  const generatedAt = new Date().toISOString();
+  // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
+  const pdfPath = `${orgId}/reports/${randomUUID()}.pdf`;
+  await noteNewFile(db, id, pdfPath);
+  const { file, pageCount } = await printer.print({ ...content, generatedAt });
+  await file.keep(pdfPath).finally(() => file.discard());
+
+  const { sizeBytes } = file;
+  try {
+    await db.transaction().execute(async trx => {
+      await lockShipment(trx, shipmentId);
+      await record(trx, {
+        id,
+        shipmentId,
+        generatedAt,
+        pdfPath,
+        pageCount,
+        sizeBytes,
+      });
+    });
+  } finally {
+    // The shipment may have been deleted meanwhile, or a twin may have come first.
+    const recorded = await db
+      .selectFrom(recordedFiles)
+      .select('id')
+      .where(eb => eb.and({ id, key: pdfPath }))
+      .executeTakeFirst();
+    if (!recorded) await files.remove([pdfPath]);
+  }
+}
