@@ -8,7 +8,7 @@ import {
 } from '@stowshot/data';
 
 import { readPage } from '../../db/paging';
-import { anyOf } from '../../db/rows';
+import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { addJob } from '../../jobs/jobs';
@@ -56,6 +56,15 @@ export function findStoredReports(
   ids: readonly string[],
 ): Promise<StoredReport[]> {
   return selectReports(db).where('id', '=', anyOf(ids)).execute();
+}
+
+export function requireStoredReport(
+  db: OrgDatabase,
+  id: string,
+): Promise<StoredReport> {
+  return selectReports(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
 }
 
 /** Oldest first. */

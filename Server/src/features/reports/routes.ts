@@ -1,6 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
 import { listReports, requireReport } from './judge';
+import { requireStoredReport } from './queries';
 import { generateReport, updateReport } from './service';
 
 export function reportRoutes({
@@ -23,7 +24,7 @@ export function reportRoutes({
     },
     getReport: ({ db, input }) => requireReport(db, input.id),
     async getReportPdf({ db, input }) {
-      const { pdfPath, fileName } = await requireReport(db, input.id);
+      const { pdfPath, fileName } = await requireStoredReport(db, input.id);
       return { key: pdfPath, mediaType: 'application/pdf', fileName };
     },
   };

@@ -7,7 +7,6 @@ import {
   type ReportTemplate,
 } from '@stowshot/data';
 
-import { notFound } from '../../db/rows';
 import type { Context, MemberContext } from '../../http/handler';
 import { recordHistory } from '../history/record';
 import { findTemplates, requireTemplate } from '../templates/queries';
@@ -15,9 +14,9 @@ import { type Facts, nameOf, readFacts } from './content';
 import { currentReports, findReports, requireReport } from './judge';
 import {
   eraseRenewals,
-  findStoredReports,
   insertReport,
   keptTemplate,
+  requireStoredReport,
 } from './queries';
 import { type Printing, storePdf } from './store-pdf';
 import { versionOf } from './version';
@@ -118,8 +117,7 @@ export async function updateReport(
   context: Context<'updateReport'>,
   services: Printing,
 ): Promise<ReportRun> {
-  const [report] = await findStoredReports(context.db, [context.input.id]);
-  if (!report) throw notFound();
+  const report = await requireStoredReport(context.db, context.input.id);
   const [template = keptTemplate(report)] = await findTemplates(context.db, [
     report.templateId,
   ]);
