@@ -242,11 +242,14 @@ describe('recognition', () => {
   test('each code in a photo is given once, and a failed scan holds no memory', async () => {
     const create = { width: 8, height: 8, channels: 3, background: 'white' };
     const label = await pictureOf(await sharp({ create }).png().toBuffer());
+    const code = { format: 'code-39', rawValue: 'A1' };
     scanCodesInImageAsync
-      .mockResolvedValueOnce([{ rawValue: 'A1' }, {}, { rawValue: 'A1' }])
+      .mockResolvedValueOnce([code, { format: 'qr-code' }, code])
       .mockRejectedValueOnce(new Error('Out of memory'));
 
-    expect(await recognition.readCodes(label)).toEqual(['A1']);
+    expect(await recognition.readCodes(label)).toEqual([
+      { symbology: 'linear', gs1: false, text: 'A1' },
+    ]);
     await expect(recognition.readCodes(label)).rejects.toThrow();
     expect(undisposedImages.size).toBe(0);
   });

@@ -7,6 +7,9 @@ export function createFakeRecognition(
 ): Recognition {
   return {
     readText: () => Promise.resolve({ lines }),
-    readCodes: () => Promise.resolve(codes),
+    readCodes: () =>
+      Promise.resolve(
+        codes.map(text => ({ symbology: 'qr', gs1: false, text })),
+      ),
   };
 }

@@ -2,6 +2,7 @@ import { drawCartonLabel, photograph } from '../../dev/pictures';
 import {
   expect,
   expectAccessible,
+  goWithinApp,
   signIn,
   test,
   testOnNewDevice,
@@ -46,6 +47,89 @@ for (const [name, content, parts] of [
     await expectStored(org, shipment).toMatchObject(scanned(...parts));
   });
 }
+
+test("a seal's barcode reaches the seal field whole, and its QR code does so in one tap", async ({
+  page,
+  org,
+}) => {
+  const items = [
+    { kind: 'text', label: 'Remarks' },
+    { kind: 'seal', label: 'Bolt seal' },
+  ];
+  const step = await org.admin.call('createStep', { name: 'Bolt', items });
+  const photoOf = async format =>
+    org.upload(await org.draft(), {
+      stepId: step.id,
+      bytes: await label('ML-CN123456789', format),
+    });
+  const [bars, square] = [await photoOf('Code128'), await photoOf('QRCode')];
+
+  await signIn(page, org.operator, taggingAddress(square));
+  await button(page, 'Scan QR').click();
+  await expect(field(page, 'Remarks')).toHaveValue('ML-CN123456');
+  await button(page, 'Use the whole code').click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expectStored(org, { id: square.shipmentId }).toMatchObject(
+    scanned('ML-CN123456789'),
+  );
+
+  await goWithinApp(page, taggingAddress(bars));
+  await button(page, 'Scan QR').click();
+  await expect(field(page, 'Bolt seal')).toHaveValue('ML-CN123456789');
+  await button(page, 'Save').click();
+  await expectStored(org, { id: bars.shipmentId }).toMatchObject(
+    scanned('ML-CN123456789'),
+  );
+});
+
+for (const [format, content, values] of [
+  ['GS1-128', '(10)L7(00)340123450000000017', ['L7', '340123450000000017']],
+  ['Code39', '165301', ['165301']],
+]) {
+  test(`a ${format} label is read by its own rules`, async ({ page, org }) => {
+    const { shipment, stepId } = await setUp(org);
+    const bytes = await photograph(await drawCartonLabel({ content, format }));
+    await signIn(
+      page,
+      org.operator,
+      taggingAddress(await org.upload(shipment, { stepId, bytes })),
+    );
+
+    await button(page, 'Scan QR').click();
+    await expect(field(page, 'First')).toHaveValue(values[0]);
+    await button(page, 'Save').click();
+    await expectStored(org, shipment).toMatchObject(scanned(...values));
+  });
+}
+
+test('a number is taken as paperwork writes it, and as a hand scanner types it', async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const photo = await org.upload(shipment, { step: 'Container doors' });
+  await signIn(page, org.operator);
+
+  for (const address of [
+    `/shipments/${shipment.id}/edit`,
+    taggingAddress(photo),
+  ]) {
+    await goWithinApp(page, address);
+    const number = field(page, 'Container number');
+    await number.pressSequentially(']C0CSQU3054300');
+    await expect(number).toHaveValue('CSQU3054300');
+    await number.fill('CSQU 305438/3');
+    await expect(page.getByText('not “/”')).toBeVisible();
+    await button(page, 'Use CSQU3054383').click();
+    await expect(number).toHaveValue('CSQU3054383');
+    await button(page, 'Save').click();
+    await expect(number).toBeHidden();
+  }
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [{ value: 'CSQU3054383' }] },
+  ]);
+});
 
 test('a photo with no code opens the live scanner; leftovers are shown and nothing is overwritten unasked', async ({
   page,

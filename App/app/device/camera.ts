@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { ScannedCode } from '@stowshot/data';
+
 import type { Picture } from './pictures';
 
 export type CameraAccess = 'granted' | 'denied' | 'noCamera' | 'oldBrowser';
@@ -40,7 +42,7 @@ export interface CameraViewProps {
   onClosed: () => void;
   onError: (error: Error) => void;
   /** While given, the view looks for the codes that `readCodes` reads. */
-  onCode?: (text: string) => void;
+  onCode?: (code: ScannedCode) => void;
 }
 
 export interface Camera {

@@ -1,3 +1,5 @@
+import type { ScannedCode } from '@stowshot/data';
+
 import type { Picture } from './pictures';
 
 export interface RecognisedText {
@@ -12,6 +14,6 @@ export interface Recognition {
   /** Downloads what reading needs, so that its first use can be offline. Absent on a phone, where the app holds it all. */
   prepare?(): Promise<void>;
   readText(picture: Picture): Promise<RecognisedText>;
-  /** The content of each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
-  readCodes(picture: Picture): Promise<string[]>;
+  /** Each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
+  readCodes(picture: Picture): Promise<ScannedCode[]>;
 }

@@ -20,7 +20,7 @@ import type { CameraViewProps } from '@app/device';
 import { useAppInView } from '@app/hooks/useAppInView';
 
 import { uriOf } from '../files';
-import { CODE_FORMATS, contentsOf } from '../recognition/codes';
+import { CODE_FORMATS, toScannedCodes } from '../recognition/codes';
 import { lensesOf } from './lenses';
 
 // Android rejects a zoom, torch or focus request that a newer one overtakes, or that finds the camera
@@ -64,8 +64,8 @@ export function CameraView({
   const codes = useBarcodeScannerOutput({
     barcodeFormats: CODE_FORMATS,
     onBarcodeScanned(found) {
-      const [text] = contentsOf(found);
-      if (text) onCode?.(text);
+      const [code] = toScannedCodes(found);
+      if (code) onCode?.(code);
     },
     onError,
   });

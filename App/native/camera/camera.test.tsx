@@ -108,7 +108,13 @@ test('codes are looked for only while someone wants them', async () => {
   screen.rerender(<camera.View {...props} onCode={onCode} />);
   showCode(undefined);
   showCode('A1,B2');
-  expect(onCode.mock.calls).toEqual([['A1,B2']]);
+  showCode(']C110LOT', 'code-128');
+  showCode('\x1d10LOT\x1d3712', 'data-matrix');
+  expect(onCode.mock.calls.flat()).toEqual([
+    { symbology: 'qr', gs1: false, text: 'A1,B2' },
+    { symbology: 'linear', gs1: true, text: '10LOT' },
+    { symbology: 'matrix', gs1: true, text: '10LOT\x1d3712' },
+  ]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 import type { Recognition } from '@app/device';
 
 import { discard, pathOf } from '../files';
-import { CODE_FORMATS, contentsOf } from './codes';
+import { CODE_FORMATS, toScannedCodes } from './codes';
 import { uprightCopy } from './uprightCopy';
 
 export const recognition: Recognition = {
@@ -29,7 +29,7 @@ export const recognition: Recognition = {
     const image = await loadImage({ filePath: pathOf(picture.uri) });
     const scanner = createBarcodeScanner({ barcodeFormats: CODE_FORMATS });
     try {
-      return contentsOf(await scanner.scanCodesInImageAsync(image));
+      return toScannedCodes(await scanner.scanCodesInImageAsync(image));
     } finally {
       scanner.dispose();
       image.dispose();

@@ -8,6 +8,8 @@ import {
   useState,
 } from 'react';
 
+import type { ScannedCode } from '@stowshot/data';
+
 import type { CameraViewProps } from '@app/device';
 
 import { pictureOf } from '../pictures';
@@ -40,7 +42,7 @@ export function CameraView({
   const reportReady = useEffectEvent(onReady);
   const reportClosed = useEffectEvent(onClosed);
   const reportError = useEffectEvent(onError);
-  const reportCode = useEffectEvent((text: string) => onCode?.(text));
+  const reportCode = useEffectEvent((code: ScannedCode) => onCode?.(code));
 
   useEffect(() => {
     const video = videoRef.current;

@@ -1,5 +1,7 @@
 import { transfer } from 'comlink';
 
+import type { ScannedCode } from '@stowshot/data';
+
 import { codesIn } from '../recognition/readers';
 import { RemoteWorker } from '../RemoteWorker';
 import type { Encoder } from './encoder.worker';
@@ -50,7 +52,7 @@ export function placeInFrame(
 /** Reports codes in the picture, one frame at a time, until the signal stops it. */
 export async function scanFrames(
   video: HTMLVideoElement,
-  onCode: (text: string) => void,
+  onCode: (code: ScannedCode) => void,
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {

@@ -1,9 +1,12 @@
 import { expose } from 'comlink';
 import {
+  type BarcodeSymbology,
   prepareZXingModule,
   readBarcodes,
   type ReaderOptions,
 } from 'zxing-wasm/reader';
+
+import { distinctCodes, type ScannedCode } from '@stowshot/data';
 
 import { pixelsOf } from './pixels';
 
@@ -16,14 +19,22 @@ const OPTIONS: ReaderOptions = {
     'DataMatrix',
     'PDF417',
     'Code128',
-    'Code39',
+    // Plain 'Code39' guesses at variants, and reads the seal 165301 as the Italian drug code A040012801.
+    'Code39Std',
     'EAN13',
     'ITF',
   ],
-  // The default spells out the separators of GS1 labels, which the split rule needs as they are.
+  // The default spells out the separators by which a label is taken apart.
   textMode: 'Plain',
   tryDenoise: true,
 };
+
+const NOT_LINEAR: Partial<Record<BarcodeSymbology, ScannedCode['symbology']>> =
+  {
+    QRCode: 'qr',
+    DataMatrix: 'matrix',
+    PDF417: 'matrix',
+  };
 
 const reader = {
   async load(wasm: Blob): Promise<void> {
@@ -33,11 +44,17 @@ const reader = {
     });
   },
 
-  async read(image: ImageBitmap): Promise<string[]> {
+  async read(image: ImageBitmap): Promise<ScannedCode[]> {
     const pixels = pixelsOf(image, LONGEST_SIDE);
     image.close();
     const codes = await readBarcodes(pixels, OPTIONS);
-    return [...new Set(codes.map(code => code.text))];
+    return distinctCodes(
+      codes.map(({ symbology, contentType, text }) => ({
+        symbology: NOT_LINEAR[symbology] ?? 'linear',
+        gs1: contentType === 'GS1',
+        text,
+      })),
+    );
   },
 };
 export type CodeReader = typeof reader;

@@ -1,5 +1,7 @@
 import { transfer } from 'comlink';
 
+import type { ScannedCode } from '@stowshot/data';
+
 import type { RecognisedText } from '@app/device';
 
 import { RemoteWorker } from '../RemoteWorker';
@@ -37,7 +39,7 @@ export function startReaders(): void {
 }
 
 /** The image is spent afterwards. */
-export function codesIn(image: ImageBitmap): Promise<string[]> {
+export function codesIn(image: ImageBitmap): Promise<ScannedCode[]> {
   return codeReader.call(reader => reader.read(transfer(image, [image])));
 }
 

@@ -5,7 +5,8 @@ import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 import { type Area, element } from './svg';
 
-export type CodeFormat = 'QRCode' | 'DataMatrix' | 'Code128' | 'Code39';
+export type CodeFormat =
+  'QRCode' | 'DataMatrix' | 'Code128' | 'GS1-128' | 'Code39';
 
 // Left to itself, the library would fetch its WebAssembly from a CDN.
 const wasmFile = createRequire(import.meta.url).resolve(
@@ -21,7 +22,10 @@ export async function barcode(
   format: CodeFormat,
   [x, y, width, height]: Area,
 ): Promise<string> {
-  const { symbol, error } = await writeBarcode(content, { format });
+  const { symbol, error } = await writeBarcode(
+    content,
+    format === 'GS1-128' ? { format: 'Code128', options: 'gs1' } : { format },
+  );
   if (error) throw new Error(`${format} cannot hold "${content}": ${error}`);
   const modules = Array.from(symbol.data, (lightness, index) =>
     lightness === 0

@@ -82,7 +82,7 @@ export function Camera({ ref, device, isActive, outputs, onStarted }) {
   return null;
 }
 
-export function showCode(rawValue) {
+export function showCode(rawValue, format = 'qr-code') {
   for (const output of hardware.outputs)
-    output.onBarcodeScanned?.([{ rawValue }]);
+    output.onBarcodeScanned?.([{ rawValue, format }]);
 }

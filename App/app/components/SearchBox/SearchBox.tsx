@@ -1,6 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { withoutScannerPrefix } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
 import {
@@ -40,7 +42,7 @@ export function SearchBox({
         role="searchbox"
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={text => onChange(withoutScannerPrefix(text))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"

@@ -7,6 +7,8 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { withoutScannerPrefix } from '@stowshot/data';
+
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import {
@@ -72,6 +74,8 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  // A password that is being shown has it too, as false.
+  const isPassword = input.secureTextEntry !== undefined;
   const verdictId = useId();
   const verdict = gravest({ error, flag, warning, valid, hint });
 
@@ -114,6 +118,9 @@ export function TextField({
           // Enter leaves the focus here, for when the form is refused.
           {...(input.onSubmitEditing && { blurOnSubmit: false })}
           {...input}
+          onChangeText={text =>
+            input.onChangeText?.(isPassword ? text : withoutScannerPrefix(text))
+          }
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

@@ -55,7 +55,7 @@ const KIND_WORDS: Record<KnownTagKind, KindWords> = {
   qr: {
     name: 'QR',
     icon: 'qrcode',
-    explanation: 'One part of a scanned QR code or barcode.',
+    explanation: 'A scanned barcode, or one part of a QR code.',
   },
   check: {
     name: 'Check',

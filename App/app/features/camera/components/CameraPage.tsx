@@ -3,6 +3,8 @@ import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import type { ScannedCode } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
 import { LoadingState } from '@app/components/EmptyState';
@@ -35,7 +37,7 @@ export interface CameraPageProps extends ShutterExtras {
   /** Without it there is no shutter and no gallery. */
   onPictures?: (intake: Intake) => unknown;
   /** Looks for codes in the live picture. */
-  onCode?: (text: string) => void;
+  onCode?: (code: ScannedCode) => void;
   /** Whether the gallery may give more than one photo. */
   picksSeveral?: boolean;
   /** Whether the camera stays open after a shot. */

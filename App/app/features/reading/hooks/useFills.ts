@@ -37,6 +37,8 @@ export interface Fills {
   /** Fills the field if it is empty, and otherwise asks. */
   offer: (field: FillField, read: string, source: TagSource) => void;
   offerReading: (reading: Reading) => void;
+  /** Offers a code's values, by field id. Fields that got one of the `withdrawn` values first go back to what they held. */
+  offerCode: (values: Record<string, string>, withdrawn: string[]) => void;
   /** Answers a field's note: with the value to use, or with none to keep what is there. */
   answer: (fieldId: string, value?: string) => void;
   clear: () => void;
@@ -56,9 +58,11 @@ export function useFills(form: FillableForm): Fills {
     { id, kind }: FillField,
     read: string | null,
     source: TagSource,
-    reading?: Reading,
+    {
+      reading,
+      before = latest.current.getValue(id),
+    }: Partial<Pick<Note, 'reading' | 'before'>> = {},
   ): void {
-    const before = latest.current.getValue(id);
     const outcome = fillOutcome(kind, before, read);
     if (read !== null && outcome === 'fill')
       latest.current.setValue(id, read, source);
@@ -82,12 +86,30 @@ export function useFills(form: FillableForm): Fills {
     );
     for (const field of fields) {
       const read = dealt.get(field.id);
-      if (read !== undefined) offer(field, read, 'ai', reading);
+      if (read !== undefined) offer(field, read, 'ai', { reading });
     }
     if ([...dealt.values()].some(read => read !== null))
       device.vibrate('success');
     else notify(NOT_FOUND_IN_PHOTO, 'waiting');
   }
+
+  const offerCode: Fills['offerCode'] = (values, withdrawn) => {
+    const { fields, getValue, setValue } = latest.current;
+    for (const field of fields) {
+      const { id } = field;
+      const note = notes[id];
+      let before = getValue(id);
+      if (note?.read && withdrawn.includes(note.read)) {
+        setNotes(held => ({ ...held, [id]: undefined }));
+        if (before === note.read && before !== note.before) {
+          before = note.before;
+          setValue(id, before, 'manual');
+        }
+      }
+      const read = values[id];
+      if (read !== undefined) offer(field, read, 'qr', { before });
+    }
+  };
 
   function answer(fieldId: string, value?: string): void {
     const note = notes[fieldId];
@@ -96,5 +118,12 @@ export function useFills(form: FillableForm): Fills {
     setNotes(held => ({ ...held, [fieldId]: { ...note, asking: false } }));
   }
 
-  return { notes, offer, offerReading, answer, clear: () => setNotes({}) };
+  return {
+    notes,
+    offer,
+    offerReading,
+    offerCode,
+    answer,
+    clear: () => setNotes({}),
+  };
 }

@@ -54,7 +54,7 @@ function QrSplitForm({ qrSplitLength }: Organisation): ReactElement {
         <>
           <Group
             form
-            footer="A code that holds a comma, semicolon, pipe, tab or line break is split there. Any other code is cut into parts of this length. The parts fill a step's QR and text tags in order."
+            footer="A QR code that holds a comma, semicolon, pipe, tab or line break is split there. Any other is cut into parts of this length. The parts fill a step's QR and text tags in order. A barcode is never cut."
           >
             <FormField
               control={form.control}

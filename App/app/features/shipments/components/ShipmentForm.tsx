@@ -23,6 +23,7 @@ import {
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
 import { FillNote } from '@app/features/reading/components/FillNote';
+import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { ScanFromPhoto } from '@app/features/reading/components/ScanFromPhoto';
 import {
   numberField,
@@ -142,6 +143,12 @@ export function ShipmentForm({
               {...verdicts[index]}
               warning={correctionWarning(mismatches, kind)}
             />
+            {kind === 'container' && (
+              <MendedNumber
+                text={textOf(kind)}
+                onUse={mended => setNumber(kind, mended)}
+              />
+            )}
             {kind === 'seal' && (
               <UsedSealWarning sealNo={textOf(kind)} shipmentId={shipmentId} />
             )}

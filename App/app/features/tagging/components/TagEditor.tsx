@@ -10,6 +10,7 @@ import { Scroller } from '@app/components/Scroller';
 import { DamageField } from '@app/features/photos/components/DamageField';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
+import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { size, space } from '@app/theme';
@@ -20,6 +21,7 @@ import { useSaveOrDelete } from '../hooks/useSaveOrDelete';
 import { useTagging } from '../hooks/useTagging';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
+import { CodeUses } from './CodeUses';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
 import { RetakeCamera } from './RetakeCamera';
@@ -95,6 +97,12 @@ export function TagEditor({
       {!!review.remarksOn(item).refusal && (
         <WayOn tagItemId={item.id} place={place} tagging={tagging} />
       )}
+      {item.kind === 'container' && (
+        <MendedNumber
+          text={draft.values[item.id] ?? ''}
+          onUse={mended => draft.setValue(item.id, mended, 'manual')}
+        />
+      )}
       {item.kind === 'seal' && (
         <UsedSealWarning
           sealNo={draft.values[item.id] ?? ''}
@@ -140,6 +148,7 @@ export function TagEditor({
           <Scroller {...spotlight.scroller} style={styles.fill}>
             {sideBySide ? !toolsPinned && toolsOnTop : photoPane}
             <View {...spotlight.part(TRAY)}>
+              {tools.scanQr && <CodeUses {...tools.scanQr} />}
               <ChipTray tray={tray} fields={fields.filter(takesText)} />
             </View>
             <TagForm

@@ -27,11 +27,13 @@ export function UndecidedCode({
     <ChoiceSheet
       visible
       title="Which code?"
-      choices={undecided.map(code => ({
-        value: code,
-        label: toPlainLine(code),
+      choices={undecided.map(({ text }) => ({
+        value: text,
+        label: toPlainLine(text),
       }))}
-      onChoose={accept}
+      onChoose={chosen =>
+        undecided.filter(({ text }) => text === chosen).forEach(accept)
+      }
       onClose={cancel}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { dealParts, splitCode, type TagItem } from '@stowshot/data';
+import { type CodeUse, type ScannedCode, usesOfCode } from '@stowshot/data';
 
 import { useOrganisation } from '@app/data';
 import { useDevice } from '@app/device';
@@ -9,40 +9,57 @@ import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
 
 import type { Tool } from '../tool';
 import { usePhotoFile } from './usePhotoFile';
+import type { TagDraft } from './useTagDraft';
+
+interface LastCode {
+  photoId: string;
+  uses: CodeUse[];
+  chosen: CodeUse;
+}
 
 export interface QrScan extends Tool {
   /** The photo's codes when it did not hold exactly one: with none the camera scans, with several the person picks. */
-  undecided: string[] | null;
-  accept: (code: string) => void;
+  undecided: ScannedCode[] | null;
+  accept: (code: ScannedCode) => void;
   cancel: () => void;
+  /** The last code that was scanned for this photo. */
+  last: LastCode | null;
+  switchTo: (use: CodeUse) => void;
 }
 
 export function useScanQr(
   photoId: string,
-  fields: readonly TagItem[],
+  { fields, values }: TagDraft,
   fills: Fills,
-  onDealt: (filled: TagItem[], leftovers: string[]) => void,
+  onDealt: (use: CodeUse, hasOtherUses: boolean) => void,
 ): QrScan | null {
   const device = useDevice();
   const organisation = useOrganisation();
   const withFile = usePhotoFile(photoId);
   const { run, ...state } = useReadingTask(photoId);
-  const [undecided, setUndecided] = useState<string[] | null>(null);
+  const [undecided, setUndecided] = useState<ScannedCode[] | null>(null);
+  const [last, setLast] = useState<LastCode | null>(null);
   if (!organisation) return null;
 
-  const accept = (code: string): void => {
-    const { values, leftovers } = dealParts(
-      splitCode(code, organisation.qrSplitLength),
-      fields,
+  function make(chosen: CodeUse, uses: CodeUse[], withdrawn: string[]): void {
+    fills.offerCode(chosen.values, withdrawn);
+    setLast({ photoId, uses, chosen });
+    onDealt(chosen, uses.length > 1);
+  }
+
+  function switchTo(use: CodeUse): void {
+    if (!last || use === last.chosen) return;
+    const { uses, chosen } = last;
+    make(use, uses, [...Object.values(chosen.values), ...chosen.leftovers]);
+  }
+
+  const accept = (code: ScannedCode): void => {
+    const uses = usesOfCode(
+      code,
+      organisation.qrSplitLength,
+      fields.map(field => ({ ...field, value: values[field.id] ?? '' })),
     );
-    for (const field of fields) {
-      const part = values[field.id];
-      if (part !== undefined) fills.offer(field, part, 'qr');
-    }
-    onDealt(
-      fields.filter(({ id }) => id in values),
-      leftovers,
-    );
+    if (uses[0]) make(uses[0], uses, []);
     setUndecided(null);
     device.vibrate('success');
   };
@@ -64,5 +81,7 @@ export function useScanQr(
     undecided,
     accept,
     cancel: () => setUndecided(null),
+    last: last?.photoId === photoId ? last : null,
+    switchTo,
   };
 }

@@ -61,9 +61,9 @@ export function useTagging(
   }
 
   // What a tool has read must be seen before it is saved.
-  function showResult(filled: readonly TagItem[], chips: string[] = []): void {
+  function showResult(filled: readonly TagItem[], inTray = false): void {
     const ids = filled.map(({ id }) => id);
-    spotlight.shineOn(chips.length > 0 ? [TRAY, ...ids] : ids);
+    spotlight.shineOn(inTray ? [TRAY, ...ids] : ids);
   }
   const tools = {
     aiFill: useAiFill(photoId, fields, reading => {
@@ -73,11 +73,14 @@ export function useTagging(
     }),
     readText: useReadText(photoId, lines => {
       tray.show('ocr', lines);
-      showResult(textFields, lines);
+      showResult(textFields, lines.length > 0);
     }),
-    scanQr: useScanQr(photoId, fields, fills, (filled, leftovers) => {
-      tray.show('qr', leftovers);
-      showResult(filled, leftovers);
+    scanQr: useScanQr(photoId, draft, fills, (use, hasOtherUses) => {
+      tray.show('qr', use.leftovers);
+      showResult(
+        fields.filter(({ id }) => id in use.values),
+        hasOtherUses || use.leftovers.length > 0,
+      );
     }),
   };
   const startAiFill = useEffectEvent(() => tools.aiFill?.start());
