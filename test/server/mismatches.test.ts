@@ -51,10 +51,15 @@ test('an imported seal that the photo contradicts is an exception, and editing i
   expect(await csv.text()).toMatch(/,Mismatches\r\nIM-7,.*,1\r\n$/);
 
   const editedFrom = new Date().toISOString();
-  const edited = await org.operator.call('updateShipment', {
-    id,
-    sealNo: 'ML-CN9990001',
-  });
+  const doneAt = '2026-03-01T12:00:00.000Z';
+  const edited = await org.operator.call(
+    'updateShipment',
+    {
+      id,
+      sealNo: 'ML-CN9990001',
+    },
+    { doneAt },
+  );
   expect(edited.mismatchCount).toBe(0);
   expect(await flagged('listPhotos')).toEqual([]);
 
@@ -68,6 +73,7 @@ test('an imported seal that the photo contradicts is an exception, and editing i
       kind: 'seal',
       from: 'ML-CN4471902',
       to: 'ML-CN9990001',
+      doneAt,
       byName: org.operator.displayName,
       at: expect.toSatisfy(at => at >= editedFrom && at <= edited.updatedAt),
     },

@@ -20,5 +20,7 @@ export const correctionSchema = z.object({
   to: z.string().nullable(),
   by: idSchema,
   at: instantSchema,
+  /** When the device says that it was done. Offline, that is well before `at`. */
+  doneAt: instantSchema.nullable(),
 });
 export type Correction = z.infer<typeof correctionSchema>;

@@ -63,7 +63,7 @@ export const sharedShipmentSchema = z
     }),
     corrections: z.array(
       correctionSchema
-        .pick({ kind: true, from: true, to: true, at: true })
+        .pick({ kind: true, from: true, to: true, at: true, doneAt: true })
         .extend({ byName: z.string() }),
     ),
     steps: z.array(stepSchema.pick({ id: true, name: true })),

@@ -80,7 +80,7 @@ export function withMismatchCount<Changed extends Expecting>(
 export function correctionsAfter(
   shipment: Expecting & Partial<Pick<Shipment, 'corrections'>>,
   edit: ShipmentEdit,
-  author: Pick<Correction, 'by' | 'at'>,
+  author: Pick<Correction, 'by' | 'at' | 'doneAt'>,
 ): Correction[] {
   const added = NUMBER_KINDS.flatMap(kind => {
     const from = mismatchesOfKind(shipment, kind)[0]?.expected;

@@ -57,6 +57,7 @@ export const editShipment: Operation<
       corrections: correctionsAfter(shipment, fields, {
         by: authorId ?? owner.userId,
         at: madeAt,
+        doneAt: madeAt,
       }),
     },
 

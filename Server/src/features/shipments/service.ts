@@ -97,6 +97,7 @@ export async function updateShipment(
     corrections: correctionsAfter(before, edit, {
       by: context.user.id,
       at: new Date().toISOString(),
+      doneAt: context.user.doneAt ?? null,
     }),
   });
   const changes = [...shipmentChanges(before, after), ...ofMaster];

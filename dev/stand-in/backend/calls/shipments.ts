@@ -111,6 +111,7 @@ export const shipmentCalls: Handlers = {
       corrections: correctionsAfter(shipment, edit, {
         by: context.me.id,
         at: new Date().toISOString(),
+        doneAt: null,
       }),
     });
   },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   describeCorrection,
   describeFlags,
+  describeWorkTime,
   isFlagged,
   mismatchesOf,
   mismatchFlag,
@@ -10,7 +11,7 @@ import {
 } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
-import { useFormatTime, usePersonName } from '@app/data';
+import { usePersonName, useTimeZone } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 
 /** Counts a shipment's exceptions, and spells out those that concern its numbers. Its steps show the others. */
@@ -19,7 +20,7 @@ export function ShipmentExceptions({
 }: {
   shipment: Shipment;
 }): ReactElement {
-  const formatTime = useFormatTime();
+  const timeZone = useTimeZone();
   const nameOf = usePersonName();
   const mismatches = mismatchesOf(shipment).map(mismatchFlag);
   return (
@@ -35,7 +36,7 @@ export function ShipmentExceptions({
           {describeCorrection(
             correction,
             nameOf(correction.by),
-            formatTime(correction.at),
+            describeWorkTime(correction.at, correction.doneAt, timeZone),
           )}
         </Text>
       ))}
