@@ -3,6 +3,7 @@ import type { ReportTemplate } from '../model/report';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { everyItemOf } from './shipment-steps';
+import { titleOf } from './tag-titles';
 
 /** A tag item as a report shows it. */
 export interface ReportColumn {
@@ -17,42 +18,30 @@ export interface ReportColumn {
 
 /** Every item of a step that can be a column: all but the titles. */
 export function columnsOfStep(step: Step): ReportColumn[] {
-  const columns: ReportColumn[] = [];
-  let title: TagItem | null = null;
-  for (const item of step.items) {
-    if (item.kind === 'title') title = item;
-    columns.push({
+  return everyItemOf(step)
+    .filter(item => item.kind !== 'title')
+    .map(item => ({
       item,
       step,
       label: item.label,
-      title,
-      archived: step.archived,
-    });
-  }
-  for (const item of step.archivedItems) {
-    columns.push({
-      item,
-      step,
-      label: item.label,
-      title: null,
-      archived: true,
-    });
-  }
-  return columns.filter(({ item }) => item.kind !== 'title');
+      title: titleOf(step, item.id),
+      archived: step.archived || step.archivedItems.includes(item),
+    }));
 }
 
-/**
- * A template's columns in its order, less any whose item is gone or has become a title.
- * Where steps repeat, the later wins, so pass a shipment's own steps last.
- */
-export function reportColumns(
-  itemIds: readonly string[],
+/** Every possible column by its item's id. Where steps repeat, the later wins, so pass a shipment's own steps last. */
+export function indexColumns(
   steps: readonly Step[],
-): ReportColumn[] {
-  const known = new Map(
+): Map<string, ReportColumn> {
+  return new Map(
     steps.flatMap(columnsOfStep).map(column => [column.item.id, column]),
   );
-  const columns = itemIds.flatMap(id => known.get(id) ?? []);
+}
+
+/** Adds their steps' names to columns that would otherwise read alike. */
+export function toldApart<Column extends ReportColumn>(
+  columns: readonly Column[],
+): Column[] {
   return columns.map(column => {
     const hasTwin = columns.some(
       other => other.label === column.label && other.step.id !== column.step.id,
@@ -63,55 +52,61 @@ export function reportColumns(
   });
 }
 
-/**
- * A template's column ids for a shipment with these steps, so that one template serves every master.
- * Another master's tag gives way to the shipment's tag of the same kind and label, or else is left out,
- * unless a photo brought a value for it along.
- */
-export function columnIdsFor(
+/** A template's columns in its order, less any whose item is gone or has become a title. */
+export function reportColumns(
   itemIds: readonly string[],
-  items: ReadonlyMap<string, TagItem>,
   steps: readonly Step[],
-  heldIds: ReadonlySet<string>,
-): string[] {
-  const own = steps.flatMap(everyItemOf);
-  const asked = steps.flatMap(step => step.items);
-  const ids = itemIds.flatMap(id => {
-    if (own.some(item => item.id === id)) return id;
-    const foreign = items.get(id);
-    const twin = asked.find(
-      ({ kind, label }) => kind === foreign?.kind && label === foreign.label,
-    );
-    return [...(twin ? [twin.id] : []), ...(heldIds.has(id) ? [id] : [])];
-  });
-  return [...new Set(ids)];
+): ReportColumn[] {
+  const known = indexColumns(steps);
+  return toldApart(itemIds.flatMap(id => known.get(id) ?? []));
 }
 
 /** One row of cells in the table under a photo. */
-export interface CellRow {
+export interface CellRow<Column = ReportColumn> {
   /** The title of the section that this row opens: '' if it only ends the one above, null if it stays in it. */
   header: string | null;
-  columns: ReportColumn[];
+  columns: Column[];
 }
 
-/** Arranges the columns under a photo. A page is four cells wide, which its photos share. */
-export function cellRows(
-  columns: readonly ReportColumn[],
+/** Arranges the columns under a photo: four abreast across a page, else two. A wide one has a row to itself. */
+export function cellRows<Column extends ReportColumn>(
+  columns: readonly Column[],
   photosPerRow: number,
-): CellRow[] {
-  const cellsPerRow = Math.floor(LIMITS.reportPhotosPerRow / photosPerRow);
-  const rows: CellRow[] = [];
+  isWide: (column: Column) => boolean = () => false,
+): CellRow<Column>[] {
+  const cellsPerRow = photosPerRow === 1 ? 4 : 2;
+  const rows: CellRow<Column>[] = [];
   let titleId: string | undefined;
   for (const column of columns) {
     const row = rows.at(-1);
     const header =
       column.title?.id === titleId ? null : (column.title?.label ?? '');
-    if (row && header === null && row.columns.length < cellsPerRow)
-      row.columns.push(column);
+    const hasRoom =
+      row &&
+      header === null &&
+      row.columns.length < cellsPerRow &&
+      ![...row.columns, column].some(isWide);
+    if (hasRoom) row.columns.push(column);
     else rows.push({ header, columns: [column] });
     titleId = column.title?.id;
   }
   return rows;
+}
+
+/** The most photos that a layout sets side by side. A checklist's are always large. */
+export function mostPhotosPerRow(layout?: ReportTemplate['layout']): number {
+  return layout === 'checklist' ? 2 : LIMITS.reportPhotosPerRow;
+}
+
+/** How many photos a template's reports set side by side. */
+export function photosAbreast({
+  layout,
+  photosPerRow,
+}: {
+  layout?: ReportTemplate['layout'] | undefined;
+  photosPerRow: number;
+}): number {
+  return Math.min(photosPerRow, mostPhotosPerRow(layout));
 }
 
 /** Why a template may not have these columns, given all the organisation's steps, or null if it may. */
@@ -125,13 +120,16 @@ export function templateColumnsRefusal(
   return problem('invalid', { detail, fields: { columns: detail } });
 }
 
-/** Of the templates set to run on Submit, the one with most columns in a shipment's steps; of equals, the first. */
+/**
+ * Of the templates set to run on Submit, the one with most columns in a shipment's steps; of equals, the first.
+ * A checklist serves every master, so it ranks between those that have a column there and those that have none.
+ */
 export function templateForSubmit(
   candidates: readonly ReportTemplate[],
   steps: readonly Step[],
 ): ReportTemplate | undefined {
   const fits = candidates.map(
-    ({ columns }) => reportColumns(columns, steps).length,
+    ({ layout, columns }) => layout === 'checklist' ? 0.5 : reportColumns(columns, steps).length,
   );
   return candidates[fits.indexOf(Math.max(...fits))];
 }

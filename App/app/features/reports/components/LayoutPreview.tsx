@@ -2,15 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import {
-  type CellRow,
-  cellRows,
-  countOf,
-  NUMBER_LABELS,
-  reportColumns,
-  reportTitle,
-  type TemplateFields,
-} from '@stowshot/data';
+import { type CellRow, cellRows, countOf, NUMBER_LABELS, reportColumns, reportTitle, type TemplateFields, columnsOfStep, type ReportColumn, type Step, titledLabel } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Icon } from '@app/components/Icon';
@@ -21,6 +13,8 @@ import { Logo } from '@app/features/settings/components/Logo';
 import { lightTheme, makeStyles, size, space } from '@app/theme';
 
 type Layout = Omit<TemplateFields, 'name'>;
+
+const SKETCHED_ANSWERS = 6;
 
 function Cells({
   labels,
@@ -69,17 +63,50 @@ function PhotoCard({ rows }: { rows: CellRow[] }): ReactElement {
   );
 }
 
+/** The first answers of the first master, as a checklist lists them. */
+function Answers({ tags }: { tags: ReportColumn[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.table}>
+      <Cells section labels={['Step', 'Tag', 'Answer, photo']} />
+      {tags.slice(0, SKETCHED_ANSWERS).map(({ step, item }, index) => (
+        <Cells
+          key={item.id}
+          labels={[
+            tags[index - 1]?.step === step ? '' : step.name,
+            titledLabel(step, item),
+            '',
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** In a checklist, a photo has only the tags of its own step. */
+function ownRows(tags: ReportColumn[], step: Step | undefined): CellRow[] {
+  return tags
+    .filter(tag => tag.step === step)
+    .slice(0, SKETCHED_ANSWERS)
+    .map(tag => ({ header: null, columns: [tag] }));
+}
+
 function PageTop({
   header,
+  layout,
   columns: itemIds,
   photosPerRow,
 }: Layout): ReactElement {
   const styles = useStyles();
   const organisation = useOrganisation();
-  const [firstStep] = useMasterSteps();
+  const steps = useMasterSteps();
+  const [firstStep] = steps;
+  const isChecklist = layout === 'checklist';
+  const tags = steps.flatMap(columnsOfStep).filter(tag => !tag.archived);
   const columns = reportColumns(itemIds, useAllSteps());
   const title = reportTitle(header);
-  const labels = columns.map(column => column.label).join(', ');
+  const labels = isChecklist ? 'every tag' : columns.map(column => column.label).join(', ');
+  const rows = isChecklist ? ownRows(tags, firstStep) : cellRows(columns, photosPerRow);
 
   return (
     <View
@@ -110,12 +137,16 @@ function PageTop({
         <Cells labels={['Reference']} />
         <Cells labels={Object.values(NUMBER_LABELS)} />
       </View>
+      <View style={styles.table}>
+        <Cells section labels={['Verdict and exceptions']} />
+      </View>
+      {isChecklist && <Answers tags={tags} />}
       <Text variant="tiny" numberOfLines={1} style={styles.step}>
         {firstStep?.name}
       </Text>
       <View style={styles.row}>
         {Array.from({ length: photosPerRow }, (_, index) => (
-          <PhotoCard key={index} rows={cellRows(columns, photosPerRow)} />
+          <PhotoCard key={index} rows={rows} />
         ))}
       </View>
     </View>
@@ -127,7 +158,7 @@ export function LayoutPreview(layout: Layout): ReactElement {
   return (
     <Group
       label="Preview"
-      footer="Every photo gets these cells. Where it has no value, the cell stays blank."
+      footer={layout.layout === 'checklist' ? 'Page one lists every answer once. Each photo then has only its own values.' : 'Every photo gets these cells. Where it has no value, the cell stays blank.'}
     >
       <ThemeProvider theme={lightTheme}>
         <PageTop {...layout} />

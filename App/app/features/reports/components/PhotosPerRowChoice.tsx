@@ -16,18 +16,20 @@ const COUNTS = Array.from(
 
 interface PhotosPerRowChoiceProps {
   value: number;
+  most: number;
   onChange: (count: number) => void;
 }
 
 export function PhotosPerRowChoice({
   value,
+  most,
   onChange,
 }: PhotosPerRowChoiceProps): ReactElement {
   const styles = useStyles();
   return (
     <Group label={LABEL}>
       <View role="radiogroup" aria-label={LABEL} style={styles.choices}>
-        {COUNTS.map(count => {
+        {COUNTS.slice(0, most).map(count => {
           const chosen = count === value;
           return (
             <Touchable

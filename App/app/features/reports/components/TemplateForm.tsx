@@ -2,16 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
-import {
-  isNumberKind,
-  LIMITS,
-  reportColumns,
-  type ReportTemplate,
-  reportTitle,
-  type Step,
-  type TemplateFields,
-  templateFieldsSchema,
-} from '@stowshot/data';
+import { isNumberKind, LIMITS, reportColumns, type ReportTemplate, reportTitle, type Step, type TemplateFields, templateFieldsSchema, columnsOfStep, mostPhotosPerRow, photosAbreast, PAPER_SIZES, REPORT_LAYOUTS, type ReportLayout, spellOut } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -25,9 +16,11 @@ import {
 import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
 import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
 
+import { LAYOUTS, PAPERS } from '../describe';
 import { ColumnList } from './ColumnList';
 import { LayoutPreview } from './LayoutPreview';
 import { PhotosPerRowChoice } from './PhotosPerRowChoice';
+import { TemplateChoice } from './TemplateChoice';
 
 /** A new template needs only a name: it starts with the numbers that most reports are about. */
 function startingFields(steps: readonly Step[]): TemplateFields {
@@ -37,9 +30,24 @@ function startingFields(steps: readonly Step[]): TemplateFields {
   return {
     name: '',
     header: '',
+    layout: 'columns',
+    paper: 'a4',
     columns: numbers.slice(0, LIMITS.reportColumns).map(item => item.id),
     photosPerRow: 2,
     runOnSubmit: false,
+  };
+}
+
+/** A record that a device stored long ago has no layout or paper. One that this version does not know stays unticked. */
+function fieldsOf({
+  layout = 'columns',
+  paper = 'a4',
+  ...template
+}: ReportTemplate): TemplateFields {
+  return {
+    ...template,
+    layout: REPORT_LAYOUTS.find(known => known === layout),
+    paper: PAPER_SIZES.find(known => known === paper),
   };
 }
 
@@ -47,6 +55,11 @@ function wordingOf(steps: readonly Step[]): FieldWording<TemplateFields> {
   return {
     name: { label: 'Template name' },
     header: { label: 'Header text' },
+    layout: {
+      label: 'Layout',
+      show: (layout = 'columns') => spellOut(layout),
+    },
+    paper: { label: 'Paper', show: (paper = 'a4') => spellOut(paper) },
     columns: {
       label: 'Columns',
       show: ids =>
@@ -71,7 +84,7 @@ export function TemplateForm({
   const [id] = useState(() => template?.id ?? newId());
   const { form, question } = useRecordForm({
     schema: templateFieldsSchema,
-    defaultValues: template ?? startingFields(steps),
+    defaultValues: template ? fieldsOf(template) : startingFields(steps),
     record: template,
     update: edit => backend.call('updateTemplate', { id, ...edit }),
     create: values => backend.call('createTemplate', { id, ...values }),
@@ -85,6 +98,20 @@ export function TemplateForm({
   });
   const { field: perRow } = useController({ control, name: 'photosPerRow' });
   const { field: onSubmit } = useController({ control, name: 'runOnSubmit' });
+  const { field: layout } = useController({ control, name: 'layout' });
+  const { field: paper } = useController({ control, name: 'paper' });
+  const photosPerRow = photosAbreast({
+    layout: layout.value,
+    photosPerRow: perRow.value,
+  });
+
+  function chooseLayout(chosen: ReportLayout): void {
+    layout.onChange(chosen);
+    // A checklist makes no use of columns, but every template must have one.
+    const [first] = allSteps.flatMap(columnsOfStep);
+    if (chosen === 'checklist' && columns.value.length === 0 && first)
+      columns.onChange([first.item.id]);
+  }
 
   return (
     <PreviewEditor
@@ -95,7 +122,8 @@ export function TemplateForm({
         <LayoutPreview
           header={header}
           columns={columns.value}
-          photosPerRow={perRow.value}
+          layout={layout.value}
+          photosPerRow={photosPerRow}
         />
       }
       deletion={{
@@ -124,11 +152,13 @@ export function TemplateForm({
               onSubmitEditing={editor.save}
             />
           </Group>
+          <TemplateChoice label="Layout" values={REPORT_LAYOUTS} wording={LAYOUTS} value={layout.value} onChange={chooseLayout} />
           {!!fieldState.error?.message && (
             <Banner inset tone="wrong" message={fieldState.error.message} />
           )}
-          <ColumnList itemIds={columns.value} onChange={columns.onChange} />
-          <PhotosPerRowChoice value={perRow.value} onChange={perRow.onChange} />
+          {layout.value !== 'checklist' && <ColumnList itemIds={columns.value} onChange={columns.onChange} />}
+          <PhotosPerRowChoice value={photosPerRow} most={mostPhotosPerRow(layout.value)} onChange={perRow.onChange} />
+          <TemplateChoice label="Paper" values={PAPER_SIZES} wording={PAPERS} value={paper.value} onChange={paper.onChange} />
           <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
             <SwitchRow
               label="Run on Submit"

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Group } from '@app/components/Group';
+import { ChoiceRow } from '@app/components/Row';
+
+interface TemplateChoiceProps<Value extends string> {
+  label: string;
+  values: readonly Value[];
+  wording: Record<Value, { label: string; detail: string }>;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One of a template's settings that has a few named values. */
+export function TemplateChoice<Value extends string>({
+  label,
+  values,
+  wording,
+  value,
+  onChange,
+}: TemplateChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <Group label={label}>
+        {values.map(each => (
+          <ChoiceRow
+            key={each}
+            {...wording[each]}
+            selected={each === value}
+            onPress={() => onChange(each)}
+          />
+        ))}
+      </Group>
+    </View>
+  );
+}
