@@ -17,6 +17,7 @@ export async function generateReports(
     (await call('createTemplate', {
       name: 'Loading report',
       header: `${DEMO_ORGANISATION} container report`,
+      layout: 'checklist',
       columns: COLUMNS.map(label => itemIdOf(steps, label)),
       photosPerRow: 2,
       runOnSubmit: true,

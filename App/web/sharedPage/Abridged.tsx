@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
-const SHOWN = 4;
+const SHOWN = 6;
 
 /** The start of a long list, with the rest folded away where the browser's Find still reaches it. */
 export function Abridged({
+  className,
   children,
 }: {
+  className?: string;
   children: ReactElement[];
 }): ReactElement {
   const rest = children.slice(SHOWN);
-  if (rest.length < 2) return <>{children}</>;
+  if (rest.length < 2) return <div className={className}>{children}</div>;
   return (
     <>
-      {children.slice(0, SHOWN)}
+      <div className={className}>{children.slice(0, SHOWN)}</div>
       <details>
         <summary>{rest.length.toLocaleString('en')} more</summary>
-        {rest}
+        <div className={className}>{rest}</div>
       </details>
     </>
   );

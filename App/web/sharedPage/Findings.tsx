@@ -1,49 +1,59 @@
-import { mdiChevronRight, mdiFlag } from '@mdi/js';
+import { mdiAlertCircle, mdiCheckCircle, mdiInformation } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import {
-  describeFlag,
-  describeFlags,
-  type SharedShipment,
-} from '@stowshot/data';
+import { citePhotos, type Summary, type Verdict } from '@stowshot/data';
 
 import { Abridged } from './Abridged';
-import { type Figure, nameOf, type OpenFigure } from './figures';
+import type { Figure, OpenFigure } from './figures';
 import { Glyph } from './Glyph';
 
+const ICONS: Record<Verdict['tone'], string> = {
+  done: mdiCheckCircle,
+  waiting: mdiInformation,
+  wrong: mdiAlertCircle,
+};
+
 interface FindingsProps {
-  shipment: SharedShipment['shipment'];
+  summary: Summary;
   figures: Figure[];
   onOpen: OpenFigure;
 }
 
-/** Damage and failed checks, which is what most visitors have come for. */
+/** The verdict and the exceptions, which is what most visitors have come for. */
 export function Findings({
-  shipment,
+  summary: { verdict, exceptions },
   figures,
   onOpen,
-}: FindingsProps): ReactElement | null {
-  const flagged = figures.filter(figure => figure.flags.length > 0);
-  if (flagged.length === 0) return null;
+}: FindingsProps): ReactElement {
   return (
     <section className="card findings">
-      <h2>
-        <Glyph path={mdiFlag} />
-        {describeFlags(shipment)}
-      </h2>
-      <Abridged>
-        {flagged.map(figure => (
-          <button key={figure.id} onClick={() => onOpen(figure)}>
-            <img loading="lazy" src={figure.thumbUrl} alt="" />
-            <span className="words">
-              {figure.flags.map((flag, index) => (
-                <span key={index}>{describeFlag(flag)}</span>
-              ))}
-              <span className="caption">{nameOf(figure)}</span>
-            </span>
-            <Glyph path={mdiChevronRight} />
-          </button>
-        ))}
+      <header className={verdict.tone}>
+        <Glyph path={ICONS[verdict.tone]} />
+        <div>
+          <h2>{verdict.headline}</h2>
+          <p className="detail">{verdict.detail}</p>
+          {verdict.reservations.map((words, index) => (
+            <p key={index} className="waiting">{words}</p>
+          ))}
+        </div>
+      </header>
+      <Abridged className="exceptions">
+        {exceptions.map(({ title, detail, stepName, photoNumbers }, index) => {
+          const [first = 1] = photoNumbers;
+          return (
+            <button key={index} onClick={() => onOpen(first)}>
+              <img loading="lazy" src={figures[first - 1]?.thumbUrl} alt="" />
+              <span className="words">
+                <span>
+                  <strong className="wrong">{detail ? `${title}:` : title}</strong> <bdi>{detail}</bdi>
+                </span>
+                <span className="caption citation">
+                  {citePhotos(photoNumbers)} · {stepName}
+                </span>
+              </span>
+            </button>
+          );
+        })}
       </Abridged>
     </section>
   );

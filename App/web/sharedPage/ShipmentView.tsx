@@ -2,10 +2,11 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { formatInZone, type SharedShipment, zoneLabel } from '@stowshot/data';
 
+import { Answers } from './Answers';
 import { figuresOf } from './figures';
 import { Findings } from './Findings';
-import { StepCards } from './StepCards';
-import { Summary } from './Summary';
+import { Gallery } from './Gallery';
+import { Identity } from './Identity';
 import { useOpenFigure } from './useOpenFigure';
 import { Viewer } from './Viewer';
 
@@ -14,7 +15,7 @@ export function ShipmentView({
 }: {
   shared: SharedShipment;
 }): ReactElement {
-  const { organisation, shipment, steps, expiresAt } = shared;
+  const { organisation, shipment, summary, expiresAt } = shared;
   const { name, logoUrl, timeZone } = organisation;
   const figures = useMemo(() => figuresOf(shared), [shared]);
   const { opened, open, close } = useOpenFigure();
@@ -37,15 +38,14 @@ export function ShipmentView({
         </p>
       </header>
       <main className="shipment">
-        <Summary {...shared} />
-        <div className="stack">
-          <Findings shipment={shipment} figures={figures} onOpen={open} />
-          <StepCards steps={steps} figures={figures} onOpen={open} />
-          <p className="caption aside">
+        <Identity {...shared} />
+          <Findings summary={summary} figures={figures} onOpen={open} />
+          <Answers steps={summary.steps} onOpen={open} />
+<Gallery figures={figures} onOpen={open} />
+          <p className="caption">
             Times are in the {zoneLabel(timeZone)} time zone. This link works
             until {formatInZone(expiresAt, timeZone)}.
-          </p>
-        </div>
+</p>
       </main>
       {opened && <Viewer figures={figures} first={opened} onClose={close} />}
     </>

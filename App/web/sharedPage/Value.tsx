@@ -1,30 +1,39 @@
+import { mdiCheck, mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import {
-  displayTagValue,
-  isFailedCheck,
-  isMonospaced,
-  isNumberKind,
-  type SharedTag,
-} from '@stowshot/data';
+import { displayTagValue, isMonospaced, isNumberKind, type SharedTag, tagValueError } from '@stowshot/data';
 
-export function Value({
-  kind,
-  value,
-}: Pick<SharedTag, 'kind' | 'value'>): ReactElement {
+import { Glyph } from './Glyph';
+
+type ValueProps = Pick<SharedTag, 'kind' | 'value'> & Partial<Pick<SharedTag, 'valid' | 'flagged'>>;
+
+function Characters({ kind, value, flagged }: ValueProps): ReactElement {
   const shown = displayTagValue(kind, value);
-  if (isFailedCheck(kind, value))
-    return <strong className="wrong">{shown}</strong>;
-  if (!isNumberKind(kind))
+  if (kind === 'check' && (flagged || value === 'pass'))
     return (
-      <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>
+      <strong className={flagged ? 'result' : 'result done'}>
+        <Glyph path={flagged ? mdiClose : mdiCheck} />
+        {shown}
+      </strong>
     );
+  if (!isNumberKind(kind))
+    return <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>;
   // The gaps are margins, so that a number is copied and found without spaces.
   return (
     <span className="mono grouped">
       {shown.split(' ').map((group, index) => (
         <span key={index}>{group}</span>
       ))}
+    </span>
+  );
+}
+
+export function Value(tag: ValueProps): ReactElement {
+  const { kind, value, valid = true, flagged } = tag;
+  return (
+    <span className={flagged || !valid ? 'value wrong' : 'value'}>
+      <Characters {...tag} />
+      {!valid && <span className="caption wrong">{tagValueError(kind, value)}</span>}
     </span>
   );
 }

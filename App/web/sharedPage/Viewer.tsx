@@ -14,8 +14,9 @@ import Zoom from 'yet-another-react-lightbox/plugins/zoom';
 
 import { describeFlag } from '@stowshot/data';
 
-import { type Figure, nameOf, timeOf } from './figures';
+import { type Figure, nameOf } from './figures';
 import { TagList } from './TagList';
+import { TimeLine } from './TimeLine';
 
 declare module 'yet-another-react-lightbox' {
   interface SlideImage {
@@ -24,22 +25,14 @@ declare module 'yet-another-react-lightbox' {
 }
 
 function Facts({ figure }: { figure: Figure }): ReactElement {
-  const { stepName, addedAfterSubmission, damage, tags } = figure;
   return (
     <>
-      <h2>{stepName}</h2>
-      <p className="caption">
-        {timeOf(figure)}
-        {addedAfterSubmission && (
-          <span className="waiting"> · Added after submission</span>
-        )}
-      </p>
-      {damage && (
-        <p className="damage">
-          {describeFlag({ title: 'Damage', detail: damage.note })}
-        </p>
-      )}
-      <TagList key={figure.id} tags={tags} />
+      <h2>{nameOf(figure)}</h2>
+      <TimeLine figure={figure} />
+      {figure.flags.map((flag, index) => (
+        <p key={index} className="exception">{describeFlag(flag)}</p>
+      ))}
+      <TagList tags={figure.tags} />
     </>
   );
 }
@@ -82,7 +75,8 @@ function factsPlugin({ addParent }: PluginProps): void {
 
 interface ViewerProps {
   figures: Figure[];
-  first: Figure;
+  /** The number of the photo to begin with. */
+  first: number;
   onClose: () => void;
 }
 
@@ -100,7 +94,7 @@ export function Viewer({ figures, first, onClose }: ViewerProps): ReactElement {
     <Lightbox
       open
       slides={slides}
-      index={figures.indexOf(first)}
+      index={first - 1}
       close={onClose}
       plugins={[Zoom, factsPlugin]}
       labels={{ Lightbox: 'Photo viewer' }}

@@ -1,41 +1,39 @@
 import {
+  describePhotoTime,
   type Flag,
   flagsOf,
-  formatInZone,
+  mismatchesOf,
+  type PhotoTime,
   type SharedPhoto,
   type SharedShipment,
 } from '@stowshot/data';
 
 /** A photo with all that is said about it. */
 export interface Figure extends SharedPhoto {
-  /** From 1. A reader can cite the photo by it. */
-  number: number;
   stepName: string;
-  timeZone: string;
+  time: PhotoTime;
   flags: Flag[];
 }
 
-export type OpenFigure = (figure: Figure) => void;
+/** Opens the viewer on the photo with this number. */
+export type OpenFigure = (number: number) => void;
 
+/** In the order of their numbers. */
 export function figuresOf({
   organisation: { timeZone },
+  shipment,
   steps,
   photos,
 }: SharedShipment): Figure[] {
-  return photos.map((photo, index) => ({
+  const mismatches = mismatchesOf(shipment);
+  return photos.map(photo => ({
     ...photo,
-    number: index + 1,
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? '',
-    timeZone,
-    flags: flagsOf(photo, new Map(photo.tags.map(tag => [tag.tagItemId, tag]))),
+    time: describePhotoTime(photo, timeZone),
+    flags: flagsOf(photo, new Map(photo.tags.map(tag => [tag.tagItemId, tag])), mismatches),
   }));
 }
 
 export function nameOf({ number, stepName }: Figure): string {
   return `Photo ${number} · ${stepName}`;
-}
-
-/** An import time must never pass for a capture time. */
-export function timeOf({ imported, takenAt, timeZone }: Figure): string {
-  return `${imported ? 'Imported' : 'Taken'} ${formatInZone(takenAt, timeZone)}`;
 }

@@ -4,7 +4,7 @@
 import '../page/fonts';
 import './styles/page.css';
 import './styles/summary.css';
-import './styles/steps.css';
+import './styles/gallery.css';
 
 import { createRoot } from 'react-dom/client';
 

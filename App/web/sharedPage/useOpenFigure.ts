@@ -1,22 +1,22 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { Figure, OpenFigure } from './figures';
+import type { OpenFigure } from './figures';
 
-/** The photo on which the viewer was opened. It takes an entry in the history, so a phone's Back closes it and stays on the page. */
+/** The number of the photo on which the viewer was opened. It takes an entry in the history, so a phone's Back closes it and stays on the page. */
 export function useOpenFigure(): {
-  opened: Figure | null;
+  opened: number | null;
   open: OpenFigure;
   close: () => void;
 } {
-  const [opened, setOpened] = useState<Figure | null>(null);
+  const [opened, setOpened] = useState<number | null>(null);
   useEffect(() => {
     const shut = (): void => setOpened(null);
     addEventListener('popstate', shut);
     return () => removeEventListener('popstate', shut);
   }, []);
-  const open = useCallback((figure: Figure) => {
+  const open = useCallback((number: number) => {
     history.pushState(null, '');
-    setOpened(figure);
+    setOpened(number);
   }, []);
   return {
     opened,

@@ -25,3 +25,22 @@ export function numberPhotos<Shot extends Placed & Pick<Photo, 'stepId'>>(
     )
     .map((entry, index) => ({ ...entry, number: index + 1 }));
 }
+
+const MOST_CITED_RANGES = 6;
+
+/** "Photo 3", or "Photos 3–6, 9". The numbers must be in order. */
+export function citePhotos(numbers: readonly number[]): string {
+  const ranges: { from: number; to: number }[] = [];
+  let uncited = 0;
+  for (const number of numbers) {
+    const last = ranges.at(-1);
+    if (last?.to === number - 1) last.to = number;
+    else if (ranges.length === MOST_CITED_RANGES) uncited++;
+    else ranges.push({ from: number, to: number });
+  }
+  const list = ranges
+    .map(({ from, to }) => (from === to ? from : `${from}–${to}`))
+    .join(', ');
+  if (uncited > 0) return `Photos ${list} and ${uncited} more`;
+  return numbers.length === 1 ? `Photo ${list}` : `Photos ${list}`;
+}

@@ -3,30 +3,29 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import PDFDocument from 'pdfkit';
 
-import {
-  BRAND,
-  columnIdsFor,
-  indexItems,
-  reportColumns,
-  stepsOfShipment,
-} from '@stowshot/data';
+import { BRAND, chaptersOf, columnsFor, lookUp, summarise } from '@stowshot/data';
 
 import type { ReportContent } from './content';
+import { answerList } from './layout/answer-list';
 import type { Canvas } from './layout/boxes';
-import { chaptersOf, figuresOf } from './layout/chapters';
+import { columnTables } from './layout/column-tables';
 import { cover } from './layout/cover';
-import { flagList } from './layout/flag-list';
+import { exceptionList } from './layout/exception-list';
+import { fingerprint } from './layout/fingerprint';
 import { drawFooter } from './layout/footer';
+import { ownValues } from './layout/own-values';
 import { type Block, type Page, paginate } from './layout/paginate';
 import { drawPhoto } from './layout/photo-frames';
 import { photoRows } from './layout/photo-rows';
+import { verdictPanel } from './layout/verdict-panel';
 import { type LoadPhoto, photoFeed } from './photos/fit-photos';
-import { PAGE } from './style';
+import { FOOTER_HEIGHT, MARGIN, PAPERS } from './style';
 import { Typesetter } from './text/typesetter';
 
 function createCanvas(content: ReportContent): Canvas {
+  const [width, height] = lookUp(PAPERS, content.template.paper) ?? PAPERS.a4;
   const doc = new PDFDocument({
-    size: [PAGE.width, PAGE.height],
+    size: [width, height],
     autoFirstPage: false,
     pdfVersion: '1.4',
     displayTitle: true,
@@ -38,36 +37,35 @@ function createCanvas(content: ReportContent): Canvas {
       CreationDate: new Date(content.generatedAt),
     },
   });
-  return { doc, type: new Typesetter(doc), content };
+  const body = { width: width - 2 * MARGIN, height: height - MARGIN - FOOTER_HEIGHT };
+  return { doc, type: new Typesetter(doc), content, body };
+}
+
+function* partsOf(canvas: Canvas): Generator<Block[]> {
+  const { content } = canvas;
+  const chapters = chaptersOf(content);
+  const { verdict, exceptions, steps } = summarise(content, chapters);
+
+  yield cover(canvas);
+  yield verdictPanel(canvas, verdict);
+  yield* exceptionList(canvas, exceptions);
+  if (content.template.layout === 'checklist') {
+    yield* answerList(canvas, steps);
+    yield* photoRows(canvas, chapters, cards => ownValues(canvas, cards));
+  } else {
+    const columns = columnsFor(content.template.columns, content);
+    yield* photoRows(canvas, chapters, cards => columnTables(canvas, cards, columns));
+  }
+  yield fingerprint(canvas);
 }
 
 async function layOutPages(canvas: Canvas): Promise<Page[]> {
-  const { content } = canvas;
-  const { template, shipment, photos, allSteps, frozenSteps = [] } = content;
-  const knownSteps = [...allSteps, ...frozenSteps];
-  const items = indexItems(knownSteps);
-  const steps = stepsOfShipment({ ...content, masterId: shipment.masterId });
-  const heldIds = new Set(
-    photos.flatMap(({ tags }) => tags.map(tag => tag.tagItemId)),
-  );
-  const columns = reportColumns(
-    columnIdsFor(template.columns, items, steps, heldIds),
-    knownSteps,
-  );
-  const chapters = chaptersOf(content, steps);
-  const figures = figuresOf(chapters, items);
-
-  const blocks: Block[] = cover(canvas, chapters);
-  for (const part of [
-    flagList(canvas, figures),
-    photoRows(canvas, figures, columns),
-  ]) {
-    for (const row of part) {
-      blocks.push(...row);
-      await letOthersRun();
-    }
+  const blocks: Block[] = [];
+  for (const part of partsOf(canvas)) {
+    blocks.push(...part);
+    await letOthersRun();
   }
-  return paginate(blocks);
+  return paginate(canvas, blocks);
 }
 
 /** pdfkit never waits for its reader, so a page is drawn only once the one before has been taken. */

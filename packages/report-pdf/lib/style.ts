@@ -1,14 +1,14 @@
-import { BRAND } from '@stowshot/data';
+import { BRAND, type PaperSize } from '@stowshot/data';
 
 import type { TextStyle } from './text/typesetter';
 
-/** A4, in points. */
-export const PAGE = { width: 595.28, height: 841.89, margin: 40, footer: 56 };
-
-export const BODY = {
-  width: PAGE.width - 2 * PAGE.margin,
-  height: PAGE.height - PAGE.margin - PAGE.footer,
+/** In points, as every length here is. */
+export const PAPERS: Record<PaperSize, [width: number, height: number]> = {
+  a4: [595.28, 841.89],
+  letter: [612, 792],
 };
+export const MARGIN = 40;
+export const FOOTER_HEIGHT = 56;
 
 /** Between photos, across and down. */
 export const GUTTER = 10;
@@ -27,6 +27,8 @@ export const COLOUR = {
   wrong: '#BE2420',
   wrongWash: '#FCE9E7',
   done: '#1B7038',
+  doneWash: '#E6F4EA',
+  paper: '#FFFFFF',
 };
 
 export const TEXT = {
@@ -37,8 +39,9 @@ export const TEXT = {
   factNumber: { face: 'number', size: 12, colour: COLOUR.text },
   heading: { face: 'strong', size: 10.5, colour: COLOUR.text },
   body: { face: 'regular', size: 9, colour: COLOUR.text },
+  bodyStrong: { face: 'strong', size: 9, colour: COLOUR.text },
   number: { face: 'number', size: 9, colour: COLOUR.text },
-  pointer: { face: 'regular', size: 9, colour: COLOUR.accent },
+  pointer: { face: 'regular', size: 8, colour: COLOUR.accent },
   small: { face: 'regular', size: 8, colour: COLOUR.secondary },
   smallStrong: { face: 'strong', size: 8, colour: COLOUR.text },
   label: { face: 'regular', size: 7, colour: COLOUR.secondary },

@@ -21,7 +21,7 @@ body {
 #root {
   display: flex;
   flex-direction: column;
-  max-width: 72rem;
+  max-width: 78rem;
   min-height: 100dvh;
   margin-inline: auto;
   padding-inline: var(--space-lg);
@@ -29,6 +29,7 @@ body {
 
 h1,
 h2,
+h3,
 strong {
   font-weight: 600;
 }
@@ -39,7 +40,8 @@ h1 {
   letter-spacing: -0.017em;
 }
 
-h2 {
+h2,
+h3 {
   font-size: inherit;
 }
 
@@ -96,8 +98,18 @@ dt {
   line-height: 1.4;
 }
 
-.unbroken {
-  white-space: nowrap;
+.citation {
+  color: var(--accent);
+}
+
+.value {
+  display: grid;
+  justify-items: start;
+}
+
+.result {
+  display: flex;
+  gap: var(--space-xs);
 }
 
 .muted {
@@ -123,21 +135,15 @@ dt {
   fill: currentColor;
 }
 
-.stack {
-  display: flex;
-  flex-direction: column;
-  gap: var(--space-lg);
-  min-width: 0;
-}
-
 .card {
   overflow: clip;
   border-radius: var(--radius-lg);
   background: var(--card);
 }
 
-.aside {
-  padding-inline: var(--space-lg);
+.part {
+  margin-block: var(--space-md);
+  font-size: 1.25rem;
 }
 
 .action {

@@ -23,18 +23,20 @@
   object-fit: contain;
 }
 
-.shipment {
+.shipment,
+.identity {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-lg);
+}
+
+.shipment {
   flex: 1;
   align-content: start;
-  align-items: start;
-  gap: var(--space-xl);
 }
 
 .status {
-  display: flex;
-  gap: var(--space-sm);
-  margin-top: var(--space-sm);
+  margin-top: var(--space-xs);
   font-size: 0.9375rem;
 }
 
@@ -51,57 +53,129 @@
   text-align: center;
 }
 
-.findings h2 {
-  display: flex;
-  gap: var(--space-sm);
-  padding: var(--space-md) var(--space-lg);
-  background: var(--wrongSoft);
-  color: var(--wrong);
-}
-
-.findings button {
-  display: flex;
-  align-items: center;
-  gap: var(--space-md);
-  width: 100%;
-}
-
-.findings :is(button, summary) {
-  padding: var(--space-md) var(--space-lg);
+.findings,
+.answers {
   font-size: 0.9375rem;
+}
+
+:is(.findings, .answers) :focus-visible {
+  border-radius: var(--radius-lg);
   outline-offset: -2px;
 }
 
-.findings :focus-visible {
-  border-radius: var(--radius-lg);
-}
-
-.findings :is(button + button, details) {
-  border-top: 1px solid var(--separator);
-}
-
-.findings button:hover {
+:is(.findings, .answers) button:hover {
   background: var(--hover);
 }
 
-.findings img {
+:is(.findings, .answers) button:active {
+  background: var(--pressed);
+}
+
+:is(.findings, .answers) summary {
+  padding-inline: var(--space-lg);
+}
+
+.findings header {
+  display: flex;
+  gap: var(--space-md);
+  padding: var(--space-lg);
+  background: var(--waitingSoft);
+}
+
+.findings header.done {
+  background: var(--doneSoft);
+}
+
+.findings header.wrong {
+  background: var(--wrongSoft);
+}
+
+.findings h2,
+.findings header .glyph {
+  font-size: 1.25rem;
+}
+
+.findings header p {
+  margin-top: var(--space-xs);
+}
+
+.findings .detail {
+  color: var(--text);
+}
+
+/* Each tile draws the lines above it and to its left. The card clips those at its edge. */
+.exceptions,
+.answers {
+  display: flex;
+  flex-wrap: wrap;
+}
+
+.exceptions button,
+.answers .step {
+  min-width: 0;
+  box-shadow:
+    0 -1px var(--separator),
+    -1px 0 var(--separator);
+}
+
+.exceptions button {
+  display: flex;
+  flex: 1 1 22rem;
+  align-items: center;
+  gap: var(--space-md);
+  padding: var(--space-md) var(--space-lg);
+}
+
+.exceptions img {
   position: relative;
   flex: none;
-  width: 3.25rem;
-  height: 3.25rem;
+  width: 4rem;
+  height: 4rem;
   border-radius: var(--radius-md);
   background: var(--field);
   object-fit: cover;
 }
 
-.findings .words {
+.exceptions .words {
   display: grid;
-  flex: 1;
   gap: var(--space-xxs);
 }
 
-.findings button .glyph {
-  color: var(--border);
+.answers .step {
+  padding-block: var(--space-md) var(--space-sm);
+}
+
+.answers h3 {
+  padding-inline: var(--space-lg);
+}
+
+.questions {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+}
+
+.answer {
+  display: flex;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: baseline;
+  gap: 0 var(--space-md);
+  width: 100%;
+  min-height: 2.75rem;
+  padding: var(--space-xs) var(--space-lg);
+}
+
+.answer .label {
+  width: 100%;
+}
+
+/* So that a result's word, and not its icon, gives the line its baseline. */
+.answer .result {
+  align-items: baseline;
+}
+
+.answer .glyph {
+  align-self: center;
 }
 
 @media (max-width: 22rem) {
@@ -110,10 +184,20 @@
   }
 }
 
-@media (min-width: 44rem) and (max-width: 63.99rem) {
-  .summary {
-    display: grid;
-    grid-template-columns: 1fr auto;
+@media (max-width: 31.99rem) {
+  .answer {
+    justify-content: space-between;
+  }
+}
+
+@media (min-width: 44rem) {
+  .identity {
+    grid-template-columns: minmax(0, 1fr) auto;
+    row-gap: var(--space-md);
+  }
+
+  .report {
+    min-width: 16rem;
   }
 
   .numbers {
@@ -124,22 +208,7 @@
   .numbers > div {
     display: grid;
     flex: 1;
+    align-content: start;
     border: 0;
-  }
-}
-
-@media (min-width: 64rem) {
-  .sender {
-    margin-bottom: var(--space-xxl);
-  }
-
-  .shipment {
-    grid-template-columns: 21.5rem 1fr;
-    gap: var(--space-xxl);
-  }
-
-  .summary {
-    position: sticky;
-    top: var(--space-xl);
   }
 }

@@ -49,11 +49,16 @@
   overscroll-behavior: contain;
 }
 
-.facts .tags {
+.tags {
   margin-top: var(--space-sm);
+  font-size: 0.9375rem;
 }
 
-.damage {
+.tags > div {
+  padding-block: var(--space-sm);
+}
+
+.exception {
   margin-top: var(--space-md);
   padding: var(--space-sm) var(--space-md);
   border-radius: var(--radius-md);

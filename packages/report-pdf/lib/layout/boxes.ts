@@ -10,6 +10,8 @@ export interface Canvas {
   doc: PDFKit.PDFDocument;
   type: Typesetter;
   content: ReportContent;
+  /** A page less its margins. */
+  body: { width: number; height: number };
 }
 
 /** Something measured now and drawn later, once its page and place are known. */
@@ -59,6 +61,11 @@ export function padded(box: Box, padding: { x: number; y: number }): Box {
     ...shifted(box, padding.x, padding.y),
     height: box.height + 2 * padding.y,
   };
+}
+
+/** With a line along its foot. */
+export function ruled(canvas: Canvas, box: Box, width: number): Box {
+  return stack([box, filled(canvas, gap(RULE), width, COLOUR.rule)]);
 }
 
 export function bordered(

@@ -1,107 +1,88 @@
-import {
-  displayTagValue,
-  isFailedCheck,
-  isMonospaced,
-  isNumberKind,
-  NUMBER_LABELS,
-  type PhotoTag,
-  type ReportColumn,
-  type TagKind,
-} from '@stowshot/data';
+import type { Figure, FigureTag } from '@stowshot/data';
 
 import { sumOf } from '../lists';
-import { BODY, COLOUR, GUTTER, TEXT } from '../style';
+import { COLOUR, GUTTER, TEXT } from '../style';
 import type { Line } from '../text/typesetter';
-import {
-  abreast,
-  type Box,
-  type Canvas,
-  filled,
-  gap,
-  padded,
-  shifted,
-  stack,
-} from './boxes';
-import type { Figure } from './chapters';
+import { abreast, type Box, type Canvas, filled, gap, padded, shifted, stack } from './boxes';
 import type { Block } from './paginate';
+import { valueLines } from './values';
 
-export const CELL_PADDING = { x: 5, y: 2.25 };
+/** The type sizes and the padding of what stands under a photo. */
+export interface Density {
+  label: number;
+  value: number;
+  caption: number;
+  padding: { x: number; y: number };
+}
 
-/** A tag's value, wrapped for a cell this wide. An invalid one says so in words, for reports printed without colour. */
-export function valueLines(
-  { type }: Canvas,
-  kind: TagKind,
-  { value, valid }: PhotoTag,
-  cellWidth: number,
-): Line[] {
-  const width = cellWidth - 2 * CELL_PADDING.x;
-  const style = isMonospaced(kind) ? TEXT.number : TEXT.body;
-  if (valid && kind === 'container')
-    return [type.groupedNumber(displayTagValue(kind, value), style)];
-  const colour = isFailedCheck(kind, value) ? COLOUR.wrong : style.colour;
-  if (valid)
-    return type.paragraph(
-      displayTagValue(kind, value),
-      { ...style, colour },
-      width,
-    );
-  const expected = isNumberKind(kind)
-    ? NUMBER_LABELS[kind].toLowerCase()
-    : kind;
-  return [
-    ...type.paragraph(value, { ...style, colour: COLOUR.wrong }, width),
-    type.line(`Invalid ${expected}`, TEXT.wrong),
-  ];
+export const DENSITIES = {
+  /** In a checklist, whose cells have no sides. */
+  open: { label: 8, value: 9, caption: 8, padding: { x: 0, y: 3 } },
+  table: { label: 7, value: 9, caption: 8, padding: { x: 5, y: 1.5 } },
+  /** At three or four photos to a row. */
+  narrowTable: { label: 6, value: 7.5, caption: 7, padding: { x: 3, y: 0.75 } },
+} satisfies Record<string, Density>;
+
+/** How many lines one photo's values may take beyond their first, before they would dwarf its row. */
+const SPARE_LINES = 9;
+/** Wrapping is slow, so a value of more characters than this is not even tried under its photo. */
+const LONGEST_IN_PLACE = 500;
+const CLEARANCE = 5;
+
+/** Wraps one photo's values to their cells. It gives null for one that is too long to stand there. */
+export function valueFitter(
+  canvas: Canvas,
+  { value, padding }: Density,
+): (tag: FigureTag, cellWidth: number) => Line[] | null {
+  let spareLines = SPARE_LINES;
+  return (tag, cellWidth) => {
+    if (tag.value.length > LONGEST_IN_PLACE) return null;
+    const width = cellWidth - 2 * padding.x;
+    const lines = valueLines(canvas, tag.column.item.kind, tag, width, value);
+    if (lines.length - 1 > spareLines) return null;
+    spareLines -= lines.length - 1;
+    return lines;
+  };
 }
 
 /** A label with its value: at the end of the same line where both fit, else below. Without a value it stays blank. */
 export function cell(
   { type }: Canvas,
+  density: Density,
   label: string,
   value: readonly Line[],
   cellWidth: number,
 ): Box {
-  const width = cellWidth - 2 * CELL_PADDING.x;
-  const labelLines = type.paragraph(label, TEXT.label, width);
-  // Sets the label's baseline level with the value's.
-  const heading = shifted(
-    stack(labelLines),
-    0,
-    TEXT.body.size - TEXT.label.size,
-  );
+  const width = cellWidth - 2 * density.padding.x;
+  const labelLines = type.label(label, { ...TEXT.label, size: density.label }, width);
+  const heading = stack(labelLines);
   const lines = [...labelLines, ...value];
-  const [beside = type.line('', TEXT.body)] = value;
+  const [beside] = value;
   const fitsOneLine =
-    value.length === 0 ||
-    (lines.length === 2 &&
-      sumOf(lines, line => line.width) + CELL_PADDING.x <= width);
+    beside &&
+    lines.length === 2 &&
+    sumOf(lines, line => line.width) + CLEARANCE <= width;
   return padded(
     fitsOneLine
-      ? abreast([heading, shifted(beside, width - beside.width)])
-      : stack([heading, ...value]),
-    CELL_PADDING,
+      ? abreast([
+          // Sets the label's baseline level with the value's.
+          shifted(heading, 0, density.value - density.label),
+          shifted(beside, width - beside.width),
+        ])
+      : stack(lines),
+    density.padding,
   );
 }
 
 /** A value too long to stand under its photo, as a cell across the page that may run on to the next. */
-export function wideCell(
-  canvas: Canvas,
-  figure: Figure,
-  column: ReportColumn,
-  tag: PhotoTag,
-): Block[] {
+export function wideCell(canvas: Canvas, figure: Figure, label: string, tag: FigureTag): Block[] {
+  const width = canvas.body.width - 2 * CLEARANCE;
   const band = (...boxes: Box[]): Box =>
-    filled(canvas, shifted(stack(boxes), CELL_PADDING.x), 1.5, COLOUR.rule);
+    filled(canvas, shifted(stack(boxes), CLEARANCE), 1.5, COLOUR.rule);
   const heading = (suffix: string): Box =>
-    band(
-      ...canvas.type.paragraph(
-        `Photo ${figure.number} · ${column.label}${suffix}`,
-        TEXT.section,
-        BODY.width - 2 * CELL_PADDING.x,
-      ),
-    );
+    band(...canvas.type.paragraph(`Photo ${figure.number} · ${label}${suffix}`, TEXT.section, width));
   const resumption = (): Box => heading(', continued');
-  const lines = valueLines(canvas, column.item.kind, tag, BODY.width);
+  const lines = valueLines(canvas, tag.column.item.kind, tag, width);
   return [
     { ...heading(''), keepWithNext: true },
     ...lines.map((line, index) => ({

@@ -1,9 +1,8 @@
 import { STATUS_LABELS } from '@stowshot/data';
 
-import { BODY, COLOUR, GUTTER, PAGE, TEXT } from '../style';
+import { COLOUR, FOOTER_HEIGHT, GUTTER, MARGIN, TEXT } from '../style';
 import { brandMark, type Canvas, stack } from './boxes';
 
-const TOP = PAGE.height - PAGE.margin + 4;
 const MARK_SIZE = 11;
 const MARK_WIDTH = MARK_SIZE + 5;
 
@@ -15,8 +14,10 @@ export function drawFooter(
 ): void {
   const {
     type,
+    body,
     content: { shipment, organisation },
   } = canvas;
+  const top = body.height + FOOTER_HEIGHT + 4;
   const place = type.line(
     `Times in ${organisation.timeZone} · page ${pageNumber} of ${pageCount}`,
     TEXT.small,
@@ -28,12 +29,12 @@ export function drawFooter(
       colour: COLOUR.warning,
     },
   );
-  const room = BODY.width - MARK_WIDTH - draft.width - place.width - 2 * GUTTER;
+  const room = body.width - MARK_WIDTH - draft.width - place.width - 2 * GUTTER;
   const reference = type.paragraph(shipment.reference, TEXT.smallStrong, room);
   const referenceWidth = Math.max(...reference.map(line => line.width));
 
-  brandMark(canvas, MARK_SIZE).draw(PAGE.margin, TOP);
-  stack(reference).draw(PAGE.margin + MARK_WIDTH, TOP);
-  draft.draw(PAGE.margin + MARK_WIDTH + referenceWidth + GUTTER, TOP);
-  place.draw(PAGE.margin + BODY.width - place.width, TOP);
+  brandMark(canvas, MARK_SIZE).draw(MARGIN, top);
+  stack(reference).draw(MARGIN + MARK_WIDTH, top);
+  draft.draw(MARGIN + MARK_WIDTH + referenceWidth + GUTTER, top);
+  place.draw(MARGIN + body.width - place.width, top);
 }

@@ -1,7 +1,7 @@
 import { BRAND, reportTitle } from '@stowshot/data';
 
 import type { Logo } from '../content';
-import { BODY, TEXT } from '../style';
+import { TEXT } from '../style';
 import {
   abreast,
   type Box,
@@ -49,14 +49,14 @@ function title({ type, content }: Canvas, width: number): Box {
 export function letterhead(canvas: Canvas): Box {
   const { organisation, logo } = canvas.content;
   const emblem = logo ? ownLogo(canvas, logo) : brandName(canvas);
-  const beside = BODY.width - emblem.width - CLEARANCE;
+  const beside = canvas.body.width - emblem.width - CLEARANCE;
   return abreast([
     stack([
       gap(1.5),
       ...canvas.type.paragraph(organisation.name, TEXT.organisation, beside),
       gap(11),
-      title(canvas, logo ? beside : BODY.width),
+      title(canvas, logo ? beside : canvas.body.width),
     ]),
-    shifted(emblem, BODY.width - emblem.width),
+    shifted(emblem, canvas.body.width - emblem.width),
   ]);
 }

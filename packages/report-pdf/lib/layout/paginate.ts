@@ -1,8 +1,8 @@
 import type { Photo } from '@stowshot/data';
 
 import { groupNeighbours, sumOf } from '../lists';
-import { BODY, GUTTER, PAGE } from '../style';
-import type { Box } from './boxes';
+import { GUTTER, MARGIN } from '../style';
+import { type Box, type Canvas, gap } from './boxes';
 
 /** A photo's exact place on its page. */
 export interface PlacedPhoto {
@@ -18,6 +18,8 @@ export interface Block {
   height: number;
   /** How much of its height it can give up so that a page is filled. */
   slack?: number;
+  /** Dropped where the block opens a page. */
+  spaceAbove?: number;
   /** A heading: it moves to the next page rather than end this one. */
   keepWithNext?: boolean;
   /** Goes above the block if that opens a page, to say what is being continued. */
@@ -33,30 +35,30 @@ export interface Page {
 }
 
 // The gutter under a page's last row may reach into the footer's margin.
-const ROOM = BODY.height + GUTTER;
-/** Photos shrink to admit another row only if more than this would otherwise stay empty. */
-const TOLERATED_GAP = BODY.height / 8;
+const roomOn = ({ body }: Canvas): number => body.height + GUTTER;
+/** Photos shrink to admit another row only if more than this share of the page would otherwise stay empty. */
+const TOLERATED_GAP = 1 / 8;
 
 const heightOf = (blocks: readonly Block[]): number =>
   sumOf(blocks, block => block.height);
 const slackOf = (blocks: readonly Block[]): number =>
   sumOf(blocks, block => block.slack ?? 0);
 
-export function fitsOnePage(blocks: readonly Block[]): boolean {
-  return hasRoom([], blocks);
+export function fitsOnePage(canvas: Canvas, blocks: readonly Block[]): boolean {
+  return hasRoom(roomOn(canvas), [], blocks);
 }
 
-function hasRoom(page: readonly Block[], blocks: readonly Block[]): boolean {
-  const free = ROOM - heightOf(page);
+function hasRoom(room: number, page: readonly Block[], blocks: readonly Block[]): boolean {
+  const free = room - heightOf(page);
   const usable =
-    free > TOLERATED_GAP ? free + slackOf(page) + slackOf(blocks) : free;
+    free > TOLERATED_GAP * room ? free + slackOf(page) + slackOf(blocks) : free;
   return heightOf(blocks) <= usable;
 }
 
-function toPage(blocks: readonly Block[]): Page {
-  const excess = heightOf(blocks) - ROOM;
+function toPage(room: number, blocks: readonly Block[]): Page {
+  const excess = heightOf(blocks) - room;
   const squeeze = excess > 0 ? excess / slackOf(blocks) : 0;
-  let bottom = PAGE.margin;
+  let bottom = MARGIN;
   const places = blocks.map(block => {
     const top = bottom;
     bottom += block.height - squeeze * (block.slack ?? 0);
@@ -65,16 +67,17 @@ function toPage(blocks: readonly Block[]): Page {
   return {
     photos: places.flatMap(
       ({ block, top, height }) =>
-        block.photos?.(PAGE.margin, top, height) ?? [],
+        block.photos?.(MARGIN, top, height) ?? [],
     ),
     draw: () =>
       places.forEach(({ block, top, height }) =>
-        block.draw(PAGE.margin, top, height),
+        block.draw(MARGIN, top, height),
       ),
   };
 }
 
-export function paginate(blocks: readonly Block[]): Page[] {
+export function paginate(canvas: Canvas, blocks: readonly Block[]): Page[] {
+  const room = roomOn(canvas);
   const inseparables = groupNeighbours(
     blocks,
     (_block, group) => group.at(-1)?.keepWithNext ?? false,
@@ -82,9 +85,10 @@ export function paginate(blocks: readonly Block[]): Page[] {
   const pages: Block[][] = [];
   for (const group of inseparables) {
     const page = pages.at(-1);
-    const { resumption } = group[0];
-    if (page && hasRoom(page, group)) page.push(...group);
+    const { resumption, spaceAbove = 0 } = group[0];
+    const spaced = [gap(spaceAbove), ...group];
+    if (page && hasRoom(room, page, spaced)) page.push(...spaced);
     else pages.push(resumption ? [resumption(), ...group] : group);
   }
-  return pages.map(toPage);
+  return pages.map(page => toPage(room, page));
 }

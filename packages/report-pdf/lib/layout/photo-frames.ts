@@ -1,8 +1,9 @@
 import type { Photo } from '@stowshot/data';
 
 import { sumOf } from '../lists';
-import { COLOUR, GUTTER, RULE, TEXT } from '../style';
+import { COLOUR, MARGIN, RULE, TEXT } from '../style';
 import type { Canvas } from './boxes';
+import type { Card } from './card';
 import type { Block, PlacedPhoto } from './paginate';
 
 /** A frame's height over its width: from a wide landscape to an upright phone photo. */
@@ -10,7 +11,7 @@ const SHAPE = { flattest: 9 / 16, tallest: 4 / 3 };
 /** To fill a page, a frame may shrink to this share of its height, or to this many points if that is less. */
 const SMALLEST = { share: 0.7, height: 230 };
 
-function shapeOf({ width, height }: Photo): number {
+export function shapeOf({ width, height }: Photo): number {
   return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
 }
 
@@ -31,31 +32,28 @@ function centred({ photo, ...frame }: PlacedPhoto): PlacedPhoto {
   };
 }
 
-/** A row of photos in frames of one size. Portrait and landscape meet half-way, so that neither is lost in an empty frame. */
-export function photoFrames(
-  { doc }: Canvas,
-  photos: readonly Photo[],
-  width: number,
-): Block {
-  const fullHeight = (width * sumOf(photos, shapeOf)) / photos.length;
-  const frames = (left: number, y: number, height: number): PlacedPhoto[] =>
-    photos.map((photo, index) => ({
-      photo,
-      x: left + index * (width + GUTTER),
-      y,
-      width,
-      height,
-    }));
+/** The name by which a citation leads to a photo. */
+export function destinationOf(number: number): string {
+  return `photo-${number}`;
+}
+
+/** A row of photos in frames of one height. Portrait and landscape meet half-way, so that neither is lost in an empty frame. */
+export function photoFrames({ doc }: Canvas, cards: readonly Card[]): Block {
+  const fullHeight =
+    sumOf(cards, ({ figure, width }) => width * shapeOf(figure.photo)) / cards.length;
   return {
     height: fullHeight,
     slack: fullHeight - Math.min(fullHeight * SMALLEST.share, SMALLEST.height),
-    photos: (left, top, height) => frames(left, top, height).map(centred),
-    draw(left, top, height) {
-      for (const { x } of frames(left, top, height))
+    photos: (x, y, height) =>
+      cards.map(({ figure: { photo }, left, width }) => centred({ photo, x: x + left, y, width, height })),
+    draw(x, top, height) {
+      for (const { figure, left, width } of cards) {
+        doc.addNamedDestination(destinationOf(figure.number), 'XYZ', 0, top - MARGIN, 0);
         doc
-          .rect(x, top, width, height)
+          .rect(x + left, top, width, height)
           .lineWidth(RULE)
           .fillAndStroke(COLOUR.wash, COLOUR.rule);
+      }
     },
   };
 }

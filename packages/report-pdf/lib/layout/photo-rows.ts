@@ -1,88 +1,58 @@
-import { cellRows, type ReportColumn } from '@stowshot/data';
+import { type Chapter, type Figure, photosAbreast } from '@stowshot/data';
 
-import { inGroupsOf } from '../lists';
-import { BODY, GUTTER } from '../style';
-import {
-  abreast,
-  bordered,
-  type Box,
-  type Canvas,
-  gap,
-  shifted,
-  stack,
-  tallest,
-} from './boxes';
-import { type Card, layOutCard } from './card';
-import { type Figure, opensChapter } from './chapters';
+import { inGroupsOf, sumOf } from '../lists';
+import { GUTTER } from '../style';
+import { type Box, type Canvas, gap, stack } from './boxes';
+import type { Card, UnderPhotos } from './card';
 import { type Block, fitsOnePage } from './paginate';
-import { photoFrames } from './photo-frames';
+import { photoFrames, shapeOf } from './photo-frames';
 import { stepHeadings } from './step-headings';
 
-/** Some rows of the cards' tables, side by side. Each is as tall as the tallest of its neighbours. */
-function tables(
-  canvas: Canvas,
-  cards: readonly Card[],
-  rowIndexes: readonly number[],
-  width: number,
-): Box {
-  const rowOf = (card: Card, rowIndex: number): Box => {
-    const height = tallest(cards.flatMap(({ rows }) => rows[rowIndex] ?? []));
-    const cells = card.rows[rowIndex] ?? [];
-    const cellWidth = width / cells.length;
-    const row = abreast(
-      cells.map((cell, index) =>
-        shifted(bordered(canvas, cell, cellWidth, height), index * cellWidth),
-      ),
-    );
-    return cells === card.rows.at(-1) ? stack([row, gap(GUTTER)]) : row;
-  };
-  return abreast(
-    cards.map((card, index) =>
-      shifted(
-        stack(rowIndexes.map(rowIndex => rowOf(card, rowIndex))),
-        index * (width + GUTTER),
-      ),
-    ),
-  );
+/** Columns need cards of one width. In a checklist each is as wide as brings the photos to one height. */
+function cardsOf({ body, content: { template } }: Canvas, row: readonly Figure[]): Card[] {
+  const pitch = (body.width + GUTTER) / photosAbreast(template);
+  const room = row.length * (pitch - GUTTER);
+  const weightOf = ({ photo }: Figure): number =>
+    template.layout === 'checklist' ? 1 / shapeOf(photo) : 1;
+  let next = 0;
+  return row.map(figure => {
+    const width = (room * weightOf(figure)) / sumOf(row, weightOf);
+    const left = next;
+    next += width + GUTTER;
+    return { figure, left, width };
+  });
 }
 
-/** The body of a report, a row of photos at a time, each with its headings, tables and long values. */
+/** The body of a report, a row of photos at a time, each with its headings and what the layout sets under it. */
 export function* photoRows(
   canvas: Canvas,
-  figures: readonly Figure[],
-  columns: readonly ReportColumn[],
+  chapters: readonly Chapter[],
+  layOutUnder: (cards: readonly Card[]) => UnderPhotos,
 ): Generator<Block[]> {
-  const { photosPerRow } = canvas.content.template;
-  const width = (BODY.width + GUTTER) / photosPerRow - GUTTER;
-  const cellPlan = cellRows(columns, photosPerRow);
+  const figures = chapters.flatMap(chapter => chapter.figures);
+  const opened = new Map(chapters.map(each => [each.figures[0], each]));
   let above: Figure | undefined;
 
-  for (const row of inGroupsOf(photosPerRow, figures)) {
-    const headings = stepHeadings(canvas, row, width);
-    const needsHeadings =
-      row.some(opensChapter) || above?.chapter !== row[0].chapter;
+  for (const row of inGroupsOf(photosAbreast(canvas.content.template), figures)) {
+    const cards = cardsOf(canvas, row);
+    const headings = stepHeadings(canvas, cards, opened);
+    const needsHeadings = row.some(({ step }) => step !== above?.step);
     const resumption = (): Box => headings;
-    const frames = photoFrames(
-      canvas,
-      row.map(figure => figure.photo),
-      width,
-    );
-    const cards = row.map(figure =>
-      layOutCard(canvas, figure, cellPlan, width),
-    );
+    const frames = photoFrames(canvas, cards);
+    const { bands, overflow } = layOutUnder(cards);
+    bands.push(stack([...bands.splice(-1), gap(GUTTER)]));
 
-    // Tables stay whole under their photos, unless very long labels make them taller than a page.
-    const rowIndexes = [...(cards[0]?.rows.keys() ?? [])];
-    const whole = tables(canvas, cards, rowIndexes, width);
-    const parts = fitsOnePage([headings, frames, whole])
-      ? [whole]
-      : rowIndexes.map(index => tables(canvas, cards, [index], width));
+    // Tables stay whole under their photos, unless they would make the row taller than a page.
+    const whole = stack(bands);
+    const parts = fitsOnePage(canvas, [headings, frames, whole]) ? [whole] : bands;
 
     yield [
-      ...(needsHeadings ? [{ ...headings, keepWithNext: true }] : []),
+      ...(needsHeadings
+        ? [{ ...headings, spaceAbove: above ? 0 : GUTTER, keepWithNext: true }]
+        : []),
       { ...frames, resumption, keepWithNext: true },
       ...parts.map(part => ({ ...part, resumption })),
-      ...cards.flatMap(card => card.overflow),
+      ...overflow,
     ];
     above = row[0];
   }

@@ -1,6 +1,6 @@
-import { countOf } from '@stowshot/data';
+import { type Chapter, countOf, type Figure } from '@stowshot/data';
 
-import { groupNeighbours } from '../lists';
+import { groupNeighbours, sumOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import {
   abreast,
@@ -12,17 +12,17 @@ import {
   stack,
   tallest,
 } from './boxes';
-import { type Figure, opensChapter } from './chapters';
+import type { Card } from './card';
 
-function stepHeading(canvas: Canvas, first: Figure, width: number): Box {
+/** `opened` is the chapter that begins here, if one does. */
+function stepHeading(canvas: Canvas, { step }: Figure, opened: Chapter | undefined, width: number): Box {
   const { doc, type } = canvas;
-  const { chapter } = first;
   const note = type.line(
-    opensChapter(first) ? countOf(chapter.photos.length, 'photo') : 'continued',
+    opened ? countOf(opened.figures.length, 'photo') : 'continued',
     TEXT.label,
   );
   const name = stack(
-    type.paragraph(chapter.name, TEXT.heading, width - note.width - 3),
+    type.paragraph(step.name, TEXT.heading, width - note.width - 3),
   );
   const heading = stack([
     gap(3),
@@ -37,7 +37,7 @@ function stepHeading(canvas: Canvas, first: Figure, width: number): Box {
   return {
     height: heading.height,
     draw(x, top) {
-      if (opensChapter(first)) doc.outline.addItem(chapter.name);
+      if (opened) doc.outline.addItem(step.name);
       heading.draw(x, top);
     },
   };
@@ -49,19 +49,17 @@ function stepHeading(canvas: Canvas, first: Figure, width: number): Box {
  */
 export function stepHeadings(
   canvas: Canvas,
-  row: readonly Figure[],
-  cardWidth: number,
+  cards: readonly Card[],
+  chapterOpenedBy: ReadonlyMap<Figure | undefined, Chapter>,
 ): Box {
-  const pitch = cardWidth + GUTTER;
   const headings = groupNeighbours(
-    row,
-    (figure, [first]) => figure.chapter === first.chapter,
-  ).map(span =>
-    shifted(
-      stepHeading(canvas, span[0], span.length * pitch - GUTTER),
-      row.indexOf(span[0]) * pitch,
-    ),
-  );
+    cards,
+    ({ figure }, [first]) => figure.step === first.figure.step,
+  ).map(span => {
+    const [{ figure, left }] = span;
+    const width = sumOf(span, card => card.width + GUTTER) - GUTTER;
+    return shifted(stepHeading(canvas, figure, chapterOpenedBy.get(figure), width), left);
+  });
   return abreast(
     headings.map(heading =>
       shifted(heading, 0, tallest(headings) - heading.height),

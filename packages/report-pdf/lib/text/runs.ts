@@ -25,7 +25,7 @@ function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
 
 /** Most text is Latin-1, which needs no segmenting, reordering or search for a font. */
 export function isPlain(text: string): boolean {
-  return /^[ -~·À-ÿ]*$/.test(text);
+  return /^[ -~±·–À-ÿ]*$/.test(text);
 }
 
 /** Where a line may begin. Thai and Chinese have no spaces, so this asks the dictionary behind Intl. */

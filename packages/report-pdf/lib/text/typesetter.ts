@@ -31,6 +31,8 @@ export class Typesetter {
   /** In ems, by font and text. */
   private readonly runWidths = new Map<string, number>();
 
+  private readonly labels = new Map<string, Line[]>();
+
   constructor(private readonly doc: PDFKit.PDFDocument) {}
 
   /** Wraps text to a width. Empty text has no lines. */
@@ -55,6 +57,14 @@ export class Typesetter {
       ...line,
       draw: (x, top) => line.draw(x + width - line.width, top),
     }));
+  }
+
+  /** A paragraph that recurs under many photos, and so is set only once. */
+  label(text: string, style: TextStyle, width: number): Line[] {
+    const key = `${style.face} ${style.size} ${style.colour} ${width} ${text}`;
+    const lines = this.labels.get(key) ?? this.paragraph(text, style, width);
+    this.labels.set(key, lines);
+    return lines;
   }
 
   /** One unwrapped line of plain Latin text, which pdfkit sets by itself. */

@@ -1,0 +1,67 @@
+import { mdiFlag } from '@mdi/js';
+import { memo, type ReactElement } from 'react';
+
+import { countOf } from '@stowshot/data';
+
+import { type Figure, nameOf, type OpenFigure } from './figures';
+import { Glyph } from './Glyph';
+import { TimeLine } from './TimeLine';
+
+/** A gallery of more photos than this shows them small, and loads their thumbnails. */
+const MOST_LARGE = 30;
+
+/** Width over height. A photo is shown whole, unless it is longer than a phone takes them. */
+function shapeOf({ width, height }: Figure): number {
+  return Math.min(Math.max(width / height, 3 / 4), 16 / 9);
+}
+
+// Memoised, so that opening the viewer does not draw thousands of tiles again.
+export const Gallery = memo(function Gallery({
+  figures,
+  onOpen,
+}: {
+  figures: Figure[];
+  onOpen: OpenFigure;
+}): ReactElement {
+  if (figures.length === 0)
+    return (
+      <p className="card empty muted">
+        No photos yet. Open this link again once they have been taken.
+      </p>
+    );
+
+  const isDense = figures.length > MOST_LARGE;
+  return (
+    <section>
+      <h2 className="part">{countOf(figures.length, 'photo')}</h2>
+      <div className={isDense ? 'gallery dense' : 'gallery'}>
+        {figures.map(figure => {
+          const shape = shapeOf(figure);
+          const [flag] = figure.flags;
+          // Photos grow in proportion to their shapes, so those in a row come to one height.
+          const flex = `${100 * shape} 1 calc(${shape} * var(--row))`;
+          const maxWidth = `calc(${shape} * var(--highest-row))`;
+          return (
+            <figure key={figure.id} style={{ flex, maxWidth }}>
+              <button style={{ aspectRatio: shape }} onClick={() => onOpen(figure.number)}>
+                <img loading="lazy" src={isDense ? figure.thumbUrl : figure.mediumUrl} alt={nameOf(figure)} />
+                {flag && (
+                  <span className="flag">
+                    <Glyph path={mdiFlag} />
+                    {flag.title}
+                  </span>
+                )}
+              </button>
+              <figcaption>
+                <strong>
+                  <span className="citation">{figure.number}</span> <bdi>{figure.stepName}</bdi>
+                </strong>
+                <TimeLine figure={figure} />
+              </figcaption>
+            </figure>
+          );
+        })}
+      </div>
+    </section>
+  );
+});

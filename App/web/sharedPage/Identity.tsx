@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import {
+  describeWorkTime,
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  NUMBER_LABELS,
+  numberRemark,
+  type SharedShipment,
+} from '@stowshot/data';
+
+import { ReportDownload } from './ReportDownload';
+import { Value } from './Value';
+
+/** Which shipment this is, how far it has come, and its report. */
+export function Identity({
+  organisation: { timeZone },
+  shipment,
+  report,
+}: SharedShipment): ReactElement {
+  const { reference, submittedAt, submissionDoneAt } = shipment;
+  const numbers = NUMBER_KINDS.map(kind => ({
+    kind,
+    value: shipment[NUMBER_FIELDS[kind]] ?? '',
+    remark: numberRemark(shipment, kind),
+  })).filter(({ value, remark }) => value || remark);
+
+  return (
+    <div className="identity">
+      <div>
+        <h1>{reference}</h1>
+        <p className="status muted">
+          {submittedAt
+            ? `Submitted ${describeWorkTime(submittedAt, submissionDoneAt, timeZone)}`
+            : 'Draft, may still change'}
+        </p>
+      </div>
+      {numbers.length > 0 && (
+        <dl className="card numbers">
+          {numbers.map(({ kind, value, remark }) => (
+            <div key={kind}>
+              <dt>{NUMBER_LABELS[kind]}</dt>
+              <dd>
+                {remark?.isMismatch ? (
+                  <strong className="wrong">{remark.text}</strong>
+                ) : (
+                  <>
+                    <Value kind={kind} value={value} />
+                    {remark && <p className="caption waiting">{remark.text}</p>}
+                  </>
+                )}
+              </dd>
+            </div>
+          ))}
+        </dl>
+      )}
+      {report && <ReportDownload report={report} />}
+    </div>
+  );
+}

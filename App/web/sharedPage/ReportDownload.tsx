@@ -1,0 +1,49 @@
+import { mdiTrayArrowDown } from '@mdi/js';
+import { type MouseEvent, type ReactElement, useState } from 'react';
+
+import type { SharedShipment } from '@stowshot/data';
+
+import { describeFile } from '@app/features/reports/describe';
+
+import { Glyph } from './Glyph';
+
+const NOTES = {
+  unmade: 'PDF · prepared when you download it',
+  preparing: 'This can take a minute.',
+  made: 'PDF · ready',
+  failed: 'The report could not be prepared. Try again.',
+  ended: 'This link no longer offers the report.',
+};
+
+/** A report that is not ready is made by asking for it. The page waits for that, since a browser would show nothing meanwhile. */
+export function ReportDownload({
+  report,
+}: {
+  report: NonNullable<SharedShipment['report']>;
+}): ReactElement {
+  const [state, setState] = useState<keyof typeof NOTES>('unmade');
+
+  async function prepareFirst(event: MouseEvent): Promise<void> {
+    if (report.ready || state === 'made') return;
+    event.preventDefault();
+    if (state === 'preparing') return;
+    setState('preparing');
+    const reply = await fetch(report.pdfUrl, { method: 'HEAD' }).catch(() => null);
+    if (!reply?.ok) return setState(reply?.status === 404 ? 'ended' : 'failed');
+    setState('made');
+    Object.assign(document.createElement('a'), { href: report.pdfUrl, download: '' }).click();
+  }
+
+  const hasFailed = state === 'failed' || state === 'ended';
+  return (
+    <div className="report">
+      <a className="action" href={report.pdfUrl} download onClick={event => void prepareFirst(event)}>
+        <Glyph path={mdiTrayArrowDown} />
+        {state === 'preparing' ? 'Preparing the report…' : 'Download report'}
+      </a>
+      <p className={hasFailed ? 'caption wrong' : 'caption'} role="status">
+        {report.ready ? `PDF · ${describeFile(report)}` : NOTES[state]}
+      </p>
+    </div>
+  );
+}

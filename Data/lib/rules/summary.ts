@@ -1,0 +1,70 @@
+import type {
+  Answer,
+  Exception,
+  Question,
+  StepSummary,
+  Summary,
+} from '../model/summary';
+import type { Chapter, Figure } from './figures';
+import { columnsOfStep, type ReportColumn } from './reports';
+import { titledLabel } from './tag-titles';
+import { verdictOf, type VerdictSources } from './verdict';
+
+/** Mismatches first, each once however many photos show it. The others follow photo by photo. */
+function exceptionsOf(figures: readonly Figure[]): Exception[] {
+  const mismatches = new Map<string, Exception>();
+  const others: Exception[] = [];
+  for (const { number, step, flags } of figures) {
+    for (const flag of flags) {
+      const found = { ...flag, stepName: step.name, photoNumbers: [number] };
+      const known = mismatches.get(flag.detail);
+      if (flag.title !== 'Mismatch') others.push(found);
+      else if (known) known.photoNumbers.push(number);
+      else mismatches.set(flag.detail, found);
+    }
+  }
+  return [...mismatches.values(), ...others];
+}
+
+function summariseStep({ step, figures }: Chapter): StepSummary {
+  const asked = new Map<string, [ReportColumn, Map<string, Answer>]>(
+    columnsOfStep(step).map(column => [column.item.id, [column, new Map()]]),
+  );
+  for (const { number, tags } of figures) {
+    for (const { tagItemId, column, value, valid, flagged } of tags) {
+      const answers = asked.get(tagItemId)?.[1] ?? new Map<string, Answer>();
+      asked.set(tagItemId, [column, answers]);
+      const known = answers.get(value);
+      if (known) known.photoNumbers.push(number);
+      else answers.set(value, { value, valid, flagged, photoNumbers: [number] });
+    }
+  }
+  const questions = [...asked.values()].flatMap(
+    ([{ item, step: home, archived }, answers]): Question[] =>
+      answers.size > 0 || (item.kind === 'check' && !archived)
+        ? [
+            {
+              tagItemId: item.id,
+              kind: item.kind,
+              label: titledLabel(home, item),
+              answers: [...answers.values()],
+            },
+          ]
+        : [],
+  );
+  const photoNumbers = figures.map(figure => figure.number);
+  return { id: step.id, name: step.name, photoNumbers, questions };
+}
+
+/** The verdict, the exceptions and every answer once, by step. */
+export function summarise(
+  sources: VerdictSources,
+  chapters: readonly Chapter[],
+): Summary {
+  const figures = chapters.flatMap(chapter => chapter.figures);
+  const findings = {
+    exceptions: exceptionsOf(figures),
+    steps: chapters.map(summariseStep),
+  };
+  return { ...findings, verdict: verdictOf(sources, figures, findings) };
+}

@@ -1,0 +1,117 @@
+// A verdict speaks of the record and never of the cargo: "No exceptions recorded", not "In good order".
+import type { Organisation } from '../model/organisation';
+import type { Shipment } from '../model/shipment';
+import type { Question, Summary, Verdict } from '../model/summary';
+import { type Person, shownName } from '../model/user';
+import { NUMBER_KINDS } from '../numbers';
+import { countOf } from '../text';
+import { formatInZone } from '../time';
+import { describeCorrection, numberRemark } from './expectation-wording';
+import type { Figure } from './figures';
+import { describeFlags } from './flags';
+import { citePhotos } from './photo-numbers';
+import { describePhotoTime } from './time-wording';
+
+export interface VerdictSources {
+  organisation: Pick<Organisation, 'timeZone'>;
+  shipment: Shipment;
+  /** At least those who corrected an expectation. */
+  people: readonly Person[];
+}
+
+type Findings = Omit<Summary, 'verdict'>;
+type Sentences = (string | false)[];
+
+function said(sentences: Sentences): string[] {
+  return sentences.filter(sentence => sentence !== false);
+}
+
+/** A check can be answered on several photos. It has passed only if none of them says otherwise. */
+function hasPassed({ answers }: Question): boolean {
+  return (
+    answers.some(({ value }) => value === 'pass') &&
+    answers.every(({ valid, flagged }) => valid && !flagged)
+  );
+}
+
+function checkTally(checks: readonly Question[]): Sentences {
+  const applicable = checks.filter(
+    ({ answers }) => answers.length !== 1 || answers[0]?.value !== 'n/a',
+  ).length;
+  const passed = checks.filter(hasPassed).length;
+  return [
+    applicable > 0 && `${passed} of ${countOf(applicable, 'check')} passed.`,
+    applicable < checks.length &&
+      `${countOf(checks.length - applicable, 'check')} did not apply.`,
+  ];
+}
+
+function reservationsOf(
+  { shipment, people, organisation }: VerdictSources,
+  figures: readonly Figure[],
+  checks: readonly Question[],
+): string[] {
+  const citing = (words: string, applies: (figure: Figure) => boolean) : string | false => {
+    const numbers = figures.filter(applies).map(figure => figure.number);
+    return numbers.length > 0 && `${citePhotos(numbers)}: ${words}.`;
+  };
+  const open = checks.filter(({ answers }) => answers.length === 0).length;
+  return said([
+    shipment.status === 'draft' &&
+      'Draft. This shipment has not been submitted, so its photos and values may still change.',
+    ...NUMBER_KINDS.map(
+      kind =>
+        numberRemark(shipment, kind)?.isMismatch === false &&
+        `The expected ${kind} number was not photographed.`,
+    ),
+    ...shipment.corrections.map(correction => {
+      const name = shownName(people.find(({ id }) => id === correction.by));
+      const time = formatInZone(correction.at, organisation.timeZone);
+      return `${describeCorrection(correction, name, time)}.`;
+    }),
+    open > 0 && `${countOf(open, 'check')} went unanswered.`,
+    citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),
+    citing('the time is doubtful', ({ photo }) => describePhotoTime(photo, organisation.timeZone).doubtful),
+    citing('added after submission', ({ photo }) => photo.addedAfterSubmission),
+  ]);
+}
+
+export function verdictOf(
+  sources: VerdictSources,
+  figures: readonly Figure[],
+  { exceptions, steps }: Findings,
+): Verdict {
+  const checks = steps
+    .flatMap(step => step.questions)
+    .filter(({ kind }) => kind === 'check');
+  const reservations = reservationsOf(sources, figures, checks);
+  if (figures.length === 0)
+    return {
+      tone: 'waiting',
+      headline: 'Nothing recorded',
+      detail: 'This shipment has no photos.',
+      reservations,
+    };
+
+  const bare = steps.filter(step => step.photoNumbers.length === 0);
+  const detail = said([
+    `${countOf(figures.length, 'photo')}.`,
+    ...checkTally(checks),
+    bare.length > 0 &&
+      `Not photographed: ${bare.map(step => step.name).join(', ')}.`,
+  ]).join(' ');
+  if (exceptions.length === 0) {
+    const tone = reservations.length > 0 ? 'waiting' : 'done';
+    return { tone, headline: 'No exceptions recorded', detail, reservations };
+  }
+
+  // Counted from the list under it, so that the two always agree.
+  const count = (title: Figure['flags'][number]['title']): number =>
+    exceptions.filter(exception => exception.title === title).length;
+  const headline = describeFlags({
+    mismatchCount: count('Mismatch'),
+    damageCount: count('Damage'),
+    failedCheckCount: count('Failed check'),
+  });
+  return { tone: 'wrong', headline, detail, reservations };
+}

@@ -1,0 +1,92 @@
+import type { Answer, Question, StepSummary } from '@stowshot/data';
+
+import { inGroupsOf } from '../lists';
+import { COLOUR, GUTTER, TEXT } from '../style';
+import type { Box, Canvas } from './boxes';
+import { citation, indented, levelled, listing, listRow } from './listing';
+import type { Block } from './paginate';
+import { valueLines } from './values';
+
+const LABEL = { ...TEXT.body, colour: COLOUR.secondary };
+/** Where the columns after the step's name begin. */
+const LEFT = { label: 125, answer: 285 };
+const CITATION_WIDTH = 62;
+/** In characters: a longer value stands under its label, where the line is wider. */
+const LONGEST_BESIDE_LABEL = 70;
+/** More values than this, such as a load's pallet numbers, are set side by side. */
+const MOST_BESIDE_LABEL = 4;
+
+type Cells = Box[][];
+
+/** How many of a question's answers share a row under its label, or 0 if each stands beside it. */
+function answersAbreast({ answers }: Question): number {
+  const longest = Math.max(0, ...answers.map(({ value }) => value.length));
+  if (longest > LONGEST_BESIDE_LABEL) return 1;
+  if (answers.length <= MOST_BESIDE_LABEL) return 0;
+  if (longest > 20) return 1;
+  return longest > 8 ? 2 : 3;
+}
+
+function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
+  const { type, body } = canvas;
+  const answerCells = (answer: Answer, left: number, right: number): Cells => [
+    indented(valueLines(canvas, question.kind, answer, right - left - CITATION_WIDTH), left),
+    citation(canvas, answer.photoNumbers, { right, width: CITATION_WIDTH - 2 }),
+  ];
+  const label = (right: number): Box[] =>
+    indented(type.paragraph(question.label, LABEL, right - LEFT.label), LEFT.label);
+
+  const abreast = answersAbreast(question);
+  if (abreast === 0) {
+    const [first = [], ...others] = question.answers.map(answer =>
+      answerCells(answer, LEFT.answer, body.width),
+    );
+    yield [label(LEFT.answer - GUTTER), ...first];
+    yield* others;
+    return;
+  }
+  const between = 2 * GUTTER;
+  const pitch = (body.width - LEFT.label + between) / abreast;
+  yield [label(body.width)];
+  for (const row of inGroupsOf(abreast, question.answers))
+    yield row.flatMap((answer, index) => {
+      const left = LEFT.label + index * pitch;
+      return answerCells(answer, left, left + pitch - between);
+    });
+}
+
+/** What stands beside a step without answers. */
+function photosOnly(canvas: Canvas, { photoNumbers }: StepSummary): Box[] {
+  const right = canvas.body.width;
+  if (photoNumbers.length > 0)
+    return citation(canvas, photoNumbers, { right, width: right });
+  const note = canvas.type.line('Not photographed', TEXT.small);
+  return [levelled(note, right - note.width)];
+}
+
+function* stepRows(canvas: Canvas, step: StepSummary): Generator<Block[]> {
+  let name = canvas.type.paragraph(step.name, TEXT.bodyStrong, LEFT.label - GUTTER);
+  if (step.questions.length === 0)
+    yield listRow(canvas, [name, photosOnly(canvas, step)]);
+
+  for (const question of step.questions) {
+    // Each row waits for the next, because only a question's last has a rule under it.
+    let waiting: Cells | undefined;
+    for (const cells of questionRows(canvas, question)) {
+      if (waiting) yield listRow(canvas, waiting, null);
+      waiting = [name, ...cells];
+      name = [];
+    }
+    const endsStep = question === step.questions.at(-1);
+    if (waiting) yield listRow(canvas, waiting, endsStep ? 0 : LEFT.label);
+  }
+}
+
+function* rowsOf(canvas: Canvas, steps: readonly StepSummary[]): Generator<Block[]> {
+  for (const step of steps) yield* stepRows(canvas, step);
+}
+
+/** Every answer once, by step, each with the photos that carry it. */
+export function answerList(canvas: Canvas, steps: readonly StepSummary[]): Generator<Block[]> {
+  return listing(canvas, 'Checklist', rowsOf(canvas, steps));
+}
