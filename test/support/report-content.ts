@@ -85,6 +85,8 @@ export function reportContent({
       submittedBy: 'operator',
       submittedAt: '2027-01-31T12:00:00.000Z',
       closedAt: null,
+      numbersFromTags: ['container', 'booking', 'seal'],
+      corrections: [],
       ...shipment,
     },
     allSteps: STEPS,

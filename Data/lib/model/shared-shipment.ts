@@ -8,6 +8,7 @@ import { photoSchema, photoTagSchema } from './photo';
 import { reportRunSchema } from './report';
 import { shipmentSchema } from './shipment';
 import { stepSchema, TAG_KINDS } from './step';
+import { summarySchema } from './summary';
 
 const sharedTagSchema = photoTagSchema
   .pick({ tagItemId: true, value: true, valid: true })
@@ -16,6 +17,8 @@ const sharedTagSchema = photoTagSchema
     label: z.string(),
     /** The title item that it stands under. */
     section: z.string().nullable(),
+    /** It is a failed check, or part of a mismatch. */
+    flagged: z.boolean(),
   });
 export type SharedTag = z.infer<typeof sharedTagSchema>;
 
@@ -36,7 +39,9 @@ const sharedPhotoSchema = photoSchema
     addedAfterSubmission: true,
     damage: true,
   })
-  .extend({ mediumUrl: z.string(), tags: z.array(sharedTagSchema) });
+  .extend({
+/** As in the report and the export. */
+number: z.int(), mediumUrl: z.string(), tags: z.array(sharedTagSchema) });
 export type SharedPhoto = z.infer<typeof sharedPhotoSchema>;
 
 /** All that a link shows. Each field is picked by name, so one that a record gains later stays private. */
@@ -66,6 +71,7 @@ export const sharedShipmentSchema = z
         .pick({ kind: true, from: true, to: true, at: true, doneAt: true })
         .extend({ byName: z.string() }),
     ),
+    summary: summarySchema,
     steps: z.array(stepSchema.pick({ id: true, name: true })),
     /** By step and then by time taken, as in a report. */
     photos: z.array(sharedPhotoSchema),

@@ -1,14 +1,4 @@
-import {
-  columnsOfStep,
-  type Photo,
-  type ReportColumn,
-  type SharedPhoto,
-  type SharedShipment,
-  sharedShipmentSchema,
-  shownName,
-  stepsOfShipment,
-  urlOf,
-} from '@stowshot/data';
+import { type SharedPhoto, type SharedShipment, sharedShipmentSchema, shownName, urlOf, chaptersOf, summarise, type Figure } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import { readEvidence } from '../evidence/queries';
@@ -18,22 +8,17 @@ import { describeReport } from './pdf';
 import type { StoredLink } from './queries';
 
 function sharePhoto(
-  photo: Photo,
-  columns: ReadonlyMap<string, ReportColumn>,
+  { number, photo, tags }: Figure,
   token: string,
 ): SharedPhoto {
   const address = { token, id: photo.id };
   return {
     ...photo,
+    number,
     thumbUrl: urlOf('getSharedThumb', address),
     mediumUrl: urlOf('getSharedMedium', address),
     previewUrl: urlOf('getSharedPreview', address),
-    tags: photo.tags.flatMap(tag => {
-      const column = columns.get(tag.tagItemId);
-      if (!column) return [];
-      const { kind, label } = column.item;
-      return { ...tag, kind, label, section: column.title?.label ?? null };
-    }),
+    tags: tags.map(({ column: { item, title }, ...tag }) => ({ ...tag, kind: item.kind, label: item.label, section: title?.label ?? null })),
   };
 }
 
@@ -47,13 +32,8 @@ export async function readShared(
   const organisation = await currentOrganisation(db);
   const report = await describeReport(db, link);
   const evidence = await readEvidence(db, shipmentId);
-  const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
-  const steps = stepsOfShipment({ ...evidence, masterId: shipment.masterId });
-  const columns = new Map(
-    [...allSteps, ...frozenSteps]
-      .flatMap(columnsOfStep)
-      .map(column => [column.item.id, column]),
-  );
+  const { shipment } = evidence;
+  const chapters = chaptersOf(evidence);
   const correctors = await findPeople(
     db,
     shipment.corrections.map(({ by }) => by),
@@ -70,10 +50,9 @@ export async function readShared(
       ...correction,
       byName: shownName(correctors.find(({ id }) => id === correction.by)),
     })),
-    steps,
-    photos: steps
-      .flatMap(step => photos.filter(photo => photo.stepId === step.id))
-      .map(photo => sharePhoto(photo, columns, token)),
+    summary: summarise({ organisation, shipment, people: correctors }, chapters),
+    steps: chapters.map(chapter => chapter.step),
+    photos: chapters.flatMap(chapter => chapter.figures).map(figure => sharePhoto(figure, token)),
     report: report
       ? { ...report, pdfUrl: urlOf('getSharedReport', { token }) }
       : null,
