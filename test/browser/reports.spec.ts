@@ -46,9 +46,9 @@ test('Acceptance check 9: Report output', async ({ page, org }) => {
   const pdf = await download(button(page, 'Download'));
   const { text } = await readPdf(pdf.bytes);
   expect(pdf.name).toMatch(/^R1 photo report .*\.pdf$/);
-  // Nothing stands between the first two labels, or between the third and the page's footer.
+  // Nothing stands between the first two labels, or between the third and the report's closing note.
   expect(text).toContain(
-    `${org.operator.displayName} Taken 1 Jan 2027, 09:30 Container number Seal number SL1234 Booking number R1`,
+    `${org.operator.displayName} Taken 1 Jan 2027, 09:30 Container number Seal number SL1234 Booking number Fingerprint`,
   );
   expect(text).not.toContain(org.operator.id);
 

@@ -161,8 +161,9 @@ test("page one lists damage and failed checks, and another master's template fin
   );
   expect(pages).toHaveLength(1);
   expect(text).toContain(
-    '1 damage photo, 1 failed check Failed check Seal intact Photo 1 · Seal before cutting Damage Six cartons soaked Photo 2 · Unloading',
+    'Exceptions Failed check Seal intact Photo 1 · Seal before cutting Damage Six cartons soaked Photo 2 · Unloading',
   );
+  expect(text).toContain('1 damage photo, 1 failed check');
   expect(text).toContain('Damage: Six cartons soaked Packages 36');
   expect(text).not.toContain('Order number');
 });

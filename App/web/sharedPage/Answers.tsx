@@ -26,10 +26,16 @@ function Answered({
   return (
     <Abridged>
       {answers.map((answer, index) => (
-        <button key={answer.value} className="answer" onClick={() => onOpen(answer.photoNumbers[0] ?? 1)}>
+        <button
+          key={answer.value}
+          className="answer"
+          onClick={() => onOpen(answer.photoNumbers[0] ?? 1)}
+        >
           {index === 0 && name}
           <Value kind={kind} {...answer} />
-          <span className="caption citation">{citePhotos(answer.photoNumbers)}</span>
+          <span className="caption citation">
+            {citePhotos(answer.photoNumbers)}
+          </span>
         </button>
       ))}
     </Abridged>
@@ -51,7 +57,13 @@ export const Answers = memo(function Answers({
       <h2 className="part">Checklist</h2>
       <div className="card answers">
         {asked.map(({ id, name, questions }) => (
-          <div key={id} className="step" style={{ flex: `${questions.length} 1 ${questions.length * QUESTION_REM}rem` }}>
+          <div
+            key={id}
+            className="step"
+            style={{
+              flex: `${questions.length} 1 ${questions.length * QUESTION_REM}rem`,
+            }}
+          >
             <h3>{name}</h3>
             <div className="questions">
               {questions.map(question => (

@@ -33,7 +33,9 @@ export function Findings({
           <h2>{verdict.headline}</h2>
           <p className="detail">{verdict.detail}</p>
           {verdict.reservations.map((words, index) => (
-            <p key={index} className="waiting">{words}</p>
+            <p key={index} className="waiting">
+              {words}
+            </p>
           ))}
         </div>
       </header>
@@ -45,7 +47,10 @@ export function Findings({
               <img loading="lazy" src={figures[first - 1]?.thumbUrl} alt="" />
               <span className="words">
                 <span>
-                  <strong className="wrong">{detail ? `${title}:` : title}</strong> <bdi>{detail}</bdi>
+                  <strong className="wrong">
+                    {detail ? `${title}:` : title}
+                  </strong>{' '}
+                  <bdi>{detail}</bdi>
                 </span>
                 <span className="caption citation">
                   {citePhotos(photoNumbers)} · {stepName}

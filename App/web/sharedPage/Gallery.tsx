@@ -1,5 +1,5 @@
-import { mdiFlag } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
+import { mdiFlag } from '@mdi/js';
 
 import { countOf } from '@stowshot/data';
 
@@ -43,8 +43,15 @@ export const Gallery = memo(function Gallery({
           const maxWidth = `calc(${shape} * var(--highest-row))`;
           return (
             <figure key={figure.id} style={{ flex, maxWidth }}>
-              <button style={{ aspectRatio: shape }} onClick={() => onOpen(figure.number)}>
-                <img loading="lazy" src={isDense ? figure.thumbUrl : figure.mediumUrl} alt={nameOf(figure)} />
+              <button
+                style={{ aspectRatio: shape }}
+                onClick={() => onOpen(figure.number)}
+              >
+                <img
+                  loading="lazy"
+                  src={isDense ? figure.thumbUrl : figure.mediumUrl}
+                  alt={nameOf(figure)}
+                />
                 {flag && (
                   <span className="flag">
                     <Glyph path={mdiFlag} />
@@ -54,7 +61,8 @@ export const Gallery = memo(function Gallery({
               </button>
               <figcaption>
                 <strong>
-                  <span className="citation">{figure.number}</span> <bdi>{figure.stepName}</bdi>
+                  <span className="citation">{figure.number}</span>{' '}
+                  <bdi>{figure.stepName}</bdi>
                 </strong>
                 <TimeLine figure={figure} />
               </figcaption>

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 
 import {
   describeWorkTime,
-  NUMBER_FIELDS,
-  NUMBER_KINDS,
   NUMBER_LABELS,
-  numberRemark,
   type SharedShipment,
+  statedNumbers,
 } from '@stowshot/data';
 
 import { ReportDownload } from './ReportDownload';
@@ -19,11 +17,7 @@ export function Identity({
   report,
 }: SharedShipment): ReactElement {
   const { reference, submittedAt, submissionDoneAt } = shipment;
-  const numbers = NUMBER_KINDS.map(kind => ({
-    kind,
-    value: shipment[NUMBER_FIELDS[kind]] ?? '',
-    remark: numberRemark(shipment, kind),
-  })).filter(({ value, remark }) => value || remark);
+  const numbers = statedNumbers(shipment);
 
   return (
     <div className="identity">

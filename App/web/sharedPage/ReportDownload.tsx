@@ -1,5 +1,5 @@
-import { mdiTrayArrowDown } from '@mdi/js';
 import { type MouseEvent, type ReactElement, useState } from 'react';
+import { mdiTrayArrowDown } from '@mdi/js';
 
 import type { SharedShipment } from '@stowshot/data';
 
@@ -28,16 +28,26 @@ export function ReportDownload({
     event.preventDefault();
     if (state === 'preparing') return;
     setState('preparing');
-    const reply = await fetch(report.pdfUrl, { method: 'HEAD' }).catch(() => null);
+    const reply = await fetch(report.pdfUrl, { method: 'HEAD' }).catch(
+      () => null,
+    );
     if (!reply?.ok) return setState(reply?.status === 404 ? 'ended' : 'failed');
     setState('made');
-    Object.assign(document.createElement('a'), { href: report.pdfUrl, download: '' }).click();
+    Object.assign(document.createElement('a'), {
+      href: report.pdfUrl,
+      download: '',
+    }).click();
   }
 
   const hasFailed = state === 'failed' || state === 'ended';
   return (
     <div className="report">
-      <a className="action" href={report.pdfUrl} download onClick={event => void prepareFirst(event)}>
+      <a
+        className="action"
+        href={report.pdfUrl}
+        download
+        onClick={event => void prepareFirst(event)}
+      >
         <Glyph path={mdiTrayArrowDown} />
         {state === 'preparing' ? 'Preparing the report…' : 'Download report'}
       </a>

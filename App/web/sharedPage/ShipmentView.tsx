@@ -39,13 +39,13 @@ export function ShipmentView({
       </header>
       <main className="shipment">
         <Identity {...shared} />
-          <Findings summary={summary} figures={figures} onOpen={open} />
-          <Answers steps={summary.steps} onOpen={open} />
-<Gallery figures={figures} onOpen={open} />
-          <p className="caption">
-            Times are in the {zoneLabel(timeZone)} time zone. This link works
-            until {formatInZone(expiresAt, timeZone)}.
-</p>
+        <Findings summary={summary} figures={figures} onOpen={open} />
+        <Answers steps={summary.steps} onOpen={open} />
+        <Gallery figures={figures} onOpen={open} />
+        <p className="caption">
+          Times are in the {zoneLabel(timeZone)} time zone. This link works
+          until {formatInZone(expiresAt, timeZone)}.
+        </p>
       </main>
       {opened && <Viewer figures={figures} first={opened} onClose={close} />}
     </>

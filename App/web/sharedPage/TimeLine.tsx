@@ -12,7 +12,9 @@ export function TimeLine({
     <p className="caption">
       {time.text}
       {time.note && <span className="waiting"> · {time.note}</span>}
-      {addedAfterSubmission && <span className="waiting"> · Added after submission</span>}
+      {addedAfterSubmission && (
+        <span className="waiting"> · Added after submission</span>
+      )}
     </p>
   );
 }

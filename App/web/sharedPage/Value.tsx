@@ -1,11 +1,18 @@
 import { mdiCheck, mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import { displayTagValue, isMonospaced, isNumberKind, type SharedTag, tagValueError } from '@stowshot/data';
+import {
+  displayTagValue,
+  isMonospaced,
+  isNumberKind,
+  type SharedTag,
+  tagValueError,
+} from '@stowshot/data';
 
 import { Glyph } from './Glyph';
 
-type ValueProps = Pick<SharedTag, 'kind' | 'value'> & Partial<Pick<SharedTag, 'valid' | 'flagged'>>;
+type ValueProps = Pick<SharedTag, 'kind' | 'value'> &
+  Partial<Pick<SharedTag, 'valid' | 'flagged'>>;
 
 function Characters({ kind, value, flagged }: ValueProps): ReactElement {
   const shown = displayTagValue(kind, value);
@@ -17,7 +24,9 @@ function Characters({ kind, value, flagged }: ValueProps): ReactElement {
       </strong>
     );
   if (!isNumberKind(kind))
-    return <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>;
+    return (
+      <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>
+    );
   // The gaps are margins, so that a number is copied and found without spaces.
   return (
     <span className="mono grouped">
@@ -33,7 +42,9 @@ export function Value(tag: ValueProps): ReactElement {
   return (
     <span className={flagged || !valid ? 'value wrong' : 'value'}>
       <Characters {...tag} />
-      {!valid && <span className="caption wrong">{tagValueError(kind, value)}</span>}
+      {!valid && (
+        <span className="caption wrong">{tagValueError(kind, value)}</span>
+      )}
     </span>
   );
 }

@@ -30,7 +30,9 @@ function Facts({ figure }: { figure: Figure }): ReactElement {
       <h2>{nameOf(figure)}</h2>
       <TimeLine figure={figure} />
       {figure.flags.map((flag, index) => (
-        <p key={index} className="exception">{describeFlag(flag)}</p>
+        <p key={index} className="exception">
+          {describeFlag(flag)}
+        </p>
       ))}
       <TagList tags={figure.tags} />
     </>

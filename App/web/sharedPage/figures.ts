@@ -30,7 +30,11 @@ export function figuresOf({
     ...photo,
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? '',
     time: describePhotoTime(photo, timeZone),
-    flags: flagsOf(photo, new Map(photo.tags.map(tag => [tag.tagItemId, tag])), mismatches),
+    flags: flagsOf(
+      photo,
+      new Map(photo.tags.map(tag => [tag.tagItemId, tag])),
+      mismatches,
+    ),
   }));
 }
 

@@ -40,8 +40,11 @@ const sharedPhotoSchema = photoSchema
     damage: true,
   })
   .extend({
-/** As in the report and the export. */
-number: z.int(), mediumUrl: z.string(), tags: z.array(sharedTagSchema) });
+    /** As in the report and the export. */
+    number: z.int(),
+    mediumUrl: z.string(),
+    tags: z.array(sharedTagSchema),
+  });
 export type SharedPhoto = z.infer<typeof sharedPhotoSchema>;
 
 /** All that a link shows. Each field is picked by name, so one that a record gains later stays private. */

@@ -88,9 +88,20 @@ export function columnsFor(
       ? [tag]
       : namesakes(tag, among, { ...sources, formerLabels });
 
+  const deleted = [...known.values()].filter(
+    ({ step, archived }) => archived && step.masterId === shipment.masterId,
+  );
+  const heirsOf = (tag: ReportColumn): ReportColumn[] => {
+    const direct = alike(tag, asked);
+    // A tag that was renamed, deleted and added again is found through the deleted one, which had both labels.
+    return direct.length > 0
+      ? direct
+      : alike(tag, deleted).flatMap(old => alike(old, asked));
+  };
+
   const printed = new Set<ReportColumn>();
   const columns = lookUpAll(itemIds).flatMap(chosen => {
-    const heirs = alike(chosen, asked);
+    const heirs = heirsOf(chosen);
     const joins = (stray: ReportColumn): boolean =>
       alike(stray, heirs.length > 0 ? asked : [...asked, chosen]).some(
         heir => heir === chosen || heirs.includes(heir),

@@ -128,8 +128,8 @@ export function templateForSubmit(
   candidates: readonly ReportTemplate[],
   steps: readonly Step[],
 ): ReportTemplate | undefined {
-  const fits = candidates.map(
-    ({ layout, columns }) => layout === 'checklist' ? 0.5 : reportColumns(columns, steps).length,
+  const fits = candidates.map(({ layout, columns }) =>
+    layout === 'checklist' ? 0.5 : reportColumns(columns, steps).length,
   );
   return candidates[fits.indexOf(Math.max(...fits))];
 }

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { photoOf, reportContent, stepOf } from '../../../test/support/report-content';
+import {
+  photoOf,
+  reportContent,
+  stepOf,
+} from '../../../test/support/report-content';
 import { chaptersOf } from './figures';
 import { citePhotos } from './photo-numbers';
 import { summarise } from './summary';
@@ -15,7 +19,9 @@ const DOORS = stepOf('Doors', [
 const PASSED = { Locks: 'pass', Hinges: 'pass' };
 
 function summaryOf(tags, shipment = {}, more = {}) {
-  const photos = tags.map((values, index) => photoOf('Doors', values, { id: String(index), ...more }));
+  const photos = tags.map((values, index) =>
+    photoOf('Doors', values, { id: String(index), ...more }),
+  );
   const content = reportContent({ allSteps: [DOORS], photos, shipment });
   return summarise(content, chaptersOf(content));
 }
@@ -29,7 +35,10 @@ test('each answer is listed once, under its title, with the photos that carry it
 
   expect(steps[0].questions.at(-1)).toMatchObject({
     label: 'Return air · Temperature',
-    answers: [{ value: '-18', photoNumbers: [1, 3] }, { value: '-17', photoNumbers: [2] }],
+    answers: [
+      { value: '-18', photoNumbers: [1, 3] },
+      { value: '-17', photoNumbers: [2] },
+    ],
   });
   expect(verdict).toEqual({
     tone: 'done',
@@ -41,36 +50,72 @@ test('each answer is listed once, under its title, with the photos that carry it
 
 test('a check that failed on one photo has not passed, and a mismatch on two photos is one exception', () => {
   const { verdict, exceptions } = summaryOf(
-    [{ ...PASSED, Seal: 'SL-2' }, { Locks: 'fail', Seal: 'SL-2' }],
-    { sealNo: 'SL-1', numbersFromTags: ['container', 'booking'], foundNumbers: { seal: ['SL-2'] } },
+    [
+      { ...PASSED, Seal: 'SL-2' },
+      { Locks: 'fail', Seal: 'SL-2' },
+    ],
+    {
+      sealNo: 'SL-1',
+      numbersFromTags: ['container', 'booking'],
+      foundNumbers: { seal: ['SL-2'] },
+    },
   );
 
-  expect(verdict).toMatchObject({ tone: 'wrong', headline: '1 mismatch, 1 failed check', detail: '2 photos. 1 of 2 checks passed.' });
+  expect(verdict).toMatchObject({
+    tone: 'wrong',
+    headline: '1 mismatch, 1 failed check',
+    detail: '2 photos. 0 of 1 expected number matched. 1 of 2 checks passed.',
+  });
   expect(exceptions).toMatchObject([
-    { detail: expect.stringContaining('Expected SL-1, found SL-2'), photoNumbers: [1, 2] },
+    {
+      detail: expect.stringContaining('Expected SL-1, found SL-2'),
+      photoNumbers: [1, 2],
+    },
     { detail: 'Locks', photoNumbers: [2] },
   ]);
 });
 
-const CORRECTION = { kind: 'seal', from: 'SL-1', to: 'SL-2', by: 'admin', at: '2027-01-31T11:00:00Z' };
+const CORRECTION = {
+  kind: 'seal',
+  from: 'SL-1',
+  to: 'SL-2',
+  by: 'admin',
+  at: '2027-01-31T11:00:00Z',
+};
 
 test.each([
   ['has not been submitted', PASSED, { status: 'draft' }, {}],
-  ['seal number was not photographed', PASSED, { numbersFromTags: ['container', 'booking'] }, {}],
-  ['by Office Admin on 31 Jan 2027, 12:00', PASSED, { corrections: [CORRECTION] }, {}],
+  [
+    'seal number was not photographed',
+    PASSED,
+    { numbersFromTags: ['container', 'booking'] },
+    {},
+  ],
+  [
+    'by Office Admin on 31 Jan 2027, 12:00',
+    PASSED,
+    { corrections: [CORRECTION] },
+    {},
+  ],
   ['1 check went unanswered', { Locks: 'pass' }, {}, {}],
   ['not valid', { ...PASSED, Seal: '?' }, {}, { invalid: ['Seal'] }],
   ['time is doubtful', PASSED, {}, { clockDoubtful: true }],
   ['added after submission', PASSED, {}, { addedAfterSubmission: true }],
-])('the verdict is not green, and says "%s"', (words, values, shipment, photo) => {
-  expect(summaryOf([values], shipment, photo).verdict).toMatchObject({
-    tone: 'waiting',
-    reservations: [expect.stringContaining(words)],
-  });
-});
+])(
+  'the verdict is not green, and says "%s"',
+  (words, values, shipment, photo) => {
+    expect(summaryOf([values], shipment, photo).verdict).toMatchObject({
+      tone: 'waiting',
+      reservations: [expect.stringContaining(words)],
+    });
+  },
+);
 
 test('a shipment without photos is not said to be free of exceptions', () => {
-  expect(summaryOf([]).verdict).toMatchObject({ tone: 'waiting', headline: 'Nothing recorded' });
+  expect(summaryOf([]).verdict).toMatchObject({
+    tone: 'waiting',
+    headline: 'Nothing recorded',
+  });
 });
 
 test.each([

@@ -5,10 +5,24 @@ import type {
   StepSummary,
   Summary,
 } from '../model/summary';
+import { NUMBER_FIELDS, NUMBER_KINDS, type NumberKind } from '../numbers';
+import { type NumberRemark, numberRemark } from './expectation-wording';
+import type { Expecting } from './expectations';
 import type { Chapter, Figure } from './figures';
 import { columnsOfStep, type ReportColumn } from './reports';
 import { titledLabel } from './tag-titles';
 import { verdictOf, type VerdictSources } from './verdict';
+
+/** Those of a shipment's three numbers of which there is something to say. */
+export function statedNumbers(
+  shipment: Expecting,
+): { kind: NumberKind; value: string; remark: NumberRemark | null }[] {
+  return NUMBER_KINDS.map(kind => ({
+    kind,
+    value: shipment[NUMBER_FIELDS[kind]] ?? '',
+    remark: numberRemark(shipment, kind),
+  })).filter(({ value, remark }) => value || remark);
+}
 
 /** Mismatches first, each once however many photos show it. The others follow photo by photo. */
 function exceptionsOf(figures: readonly Figure[]): Exception[] {
@@ -36,7 +50,8 @@ function summariseStep({ step, figures }: Chapter): StepSummary {
       asked.set(tagItemId, [column, answers]);
       const known = answers.get(value);
       if (known) known.photoNumbers.push(number);
-      else answers.set(value, { value, valid, flagged, photoNumbers: [number] });
+      else
+        answers.set(value, { value, valid, flagged, photoNumbers: [number] });
     }
   }
   const questions = [...asked.values()].flatMap(

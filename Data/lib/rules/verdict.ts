@@ -3,7 +3,7 @@ import type { Organisation } from '../model/organisation';
 import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
 import { type Person, shownName } from '../model/user';
-import { NUMBER_KINDS } from '../numbers';
+import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
 import { countOf } from '../text';
 import { formatInZone } from '../time';
 import { describeCorrection, numberRemark } from './expectation-wording';
@@ -46,12 +46,28 @@ function checkTally(checks: readonly Question[]): Sentences {
   ];
 }
 
+/** A number that a tag filled was never expected, so its photo confirms nothing. */
+function numberTally(shipment: Shipment): string | false {
+  const expected = NUMBER_KINDS.filter(
+    kind =>
+      shipment[NUMBER_FIELDS[kind]] && !shipment.numbersFromTags.includes(kind),
+  );
+  const matched = expected.filter(kind => !numberRemark(shipment, kind));
+  return (
+    expected.length > 0 &&
+    `${matched.length} of ${countOf(expected.length, 'expected number')} matched.`
+  );
+}
+
 function reservationsOf(
   { shipment, people, organisation }: VerdictSources,
   figures: readonly Figure[],
   checks: readonly Question[],
 ): string[] {
-  const citing = (words: string, applies: (figure: Figure) => boolean) : string | false => {
+  const citing = (
+    words: string,
+    applies: (figure: Figure) => boolean,
+  ): string | false => {
     const numbers = figures.filter(applies).map(figure => figure.number);
     return numbers.length > 0 && `${citePhotos(numbers)}: ${words}.`;
   };
@@ -71,7 +87,10 @@ function reservationsOf(
     }),
     open > 0 && `${countOf(open, 'check')} went unanswered.`,
     citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),
-    citing('the time is doubtful', ({ photo }) => describePhotoTime(photo, organisation.timeZone).doubtful),
+    citing(
+      'the time is doubtful',
+      ({ photo }) => describePhotoTime(photo, organisation.timeZone).doubtful,
+    ),
     citing('added after submission', ({ photo }) => photo.addedAfterSubmission),
   ]);
 }
@@ -96,6 +115,7 @@ export function verdictOf(
   const bare = steps.filter(step => step.photoNumbers.length === 0);
   const detail = said([
     `${countOf(figures.length, 'photo')}.`,
+    numberTally(sources.shipment),
     ...checkTally(checks),
     bare.length > 0 &&
       `Not photographed: ${bare.map(step => step.name).join(', ')}.`,

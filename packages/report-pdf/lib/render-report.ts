@@ -3,7 +3,13 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import PDFDocument from 'pdfkit';
 
-import { BRAND, chaptersOf, columnsFor, lookUp, summarise } from '@stowshot/data';
+import {
+  BRAND,
+  chaptersOf,
+  columnsFor,
+  lookUp,
+  summarise,
+} from '@stowshot/data';
 
 import type { ReportContent } from './content';
 import { answerList } from './layout/answer-list';
@@ -37,7 +43,10 @@ function createCanvas(content: ReportContent): Canvas {
       CreationDate: new Date(content.generatedAt),
     },
   });
-  const body = { width: width - 2 * MARGIN, height: height - MARGIN - FOOTER_HEIGHT };
+  const body = {
+    width: width - 2 * MARGIN,
+    height: height - MARGIN - FOOTER_HEIGHT,
+  };
   return { doc, type: new Typesetter(doc), content, body };
 }
 
@@ -54,7 +63,9 @@ function* partsOf(canvas: Canvas): Generator<Block[]> {
     yield* photoRows(canvas, chapters, cards => ownValues(canvas, cards));
   } else {
     const columns = columnsFor(content.template.columns, content);
-    yield* photoRows(canvas, chapters, cards => columnTables(canvas, cards, columns));
+    yield* photoRows(canvas, chapters, cards =>
+      columnTables(canvas, cards, columns),
+    );
   }
   yield fingerprint(canvas);
 }

@@ -1,4 +1,11 @@
-import { countOf, type ReportRun, photosAbreast, type PaperSize, type ReportLayout, type ReportTemplate } from '@stowshot/data';
+import {
+  countOf,
+  type PaperSize,
+  photosAbreast,
+  type ReportLayout,
+  type ReportRun,
+  type ReportTemplate,
+} from '@stowshot/data';
 
 export const ABOUT_TEMPLATES =
   'A template sets the header, the tags and the photo layout of a report.';
@@ -10,7 +17,8 @@ export const LAYOUTS = {
   },
   checklist: {
     label: 'Checklist',
-    detail: 'Every answer on page one, then large photos. It prints every tag of any master.',
+    detail:
+      'Every answer on page one, then large photos. It prints every tag of any master.',
   },
 } satisfies Record<ReportLayout, object>;
 

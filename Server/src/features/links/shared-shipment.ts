@@ -1,4 +1,13 @@
-import { type SharedPhoto, type SharedShipment, sharedShipmentSchema, shownName, urlOf, chaptersOf, summarise, type Figure } from '@stowshot/data';
+import {
+  chaptersOf,
+  type Figure,
+  type SharedPhoto,
+  type SharedShipment,
+  sharedShipmentSchema,
+  shownName,
+  summarise,
+  urlOf,
+} from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import { readEvidence } from '../evidence/queries';
@@ -18,7 +27,12 @@ function sharePhoto(
     thumbUrl: urlOf('getSharedThumb', address),
     mediumUrl: urlOf('getSharedMedium', address),
     previewUrl: urlOf('getSharedPreview', address),
-    tags: tags.map(({ column: { item, title }, ...tag }) => ({ ...tag, kind: item.kind, label: item.label, section: title?.label ?? null })),
+    tags: tags.map(({ column: { item, title }, ...tag }) => ({
+      ...tag,
+      kind: item.kind,
+      label: item.label,
+      section: title?.label ?? null,
+    })),
   };
 }
 
@@ -50,9 +64,14 @@ export async function readShared(
       ...correction,
       byName: shownName(correctors.find(({ id }) => id === correction.by)),
     })),
-    summary: summarise({ organisation, shipment, people: correctors }, chapters),
+    summary: summarise(
+      { organisation, shipment, people: correctors },
+      chapters,
+    ),
     steps: chapters.map(chapter => chapter.step),
-    photos: chapters.flatMap(chapter => chapter.figures).map(figure => sharePhoto(figure, token)),
+    photos: chapters
+      .flatMap(chapter => chapter.figures)
+      .map(figure => sharePhoto(figure, token)),
     report: report
       ? { ...report, pdfUrl: urlOf('getSharedReport', { token }) }
       : null,

@@ -30,11 +30,17 @@ function answersAbreast({ answers }: Question): number {
 function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
   const { type, body } = canvas;
   const answerCells = (answer: Answer, left: number, right: number): Cells => [
-    indented(valueLines(canvas, question.kind, answer, right - left - CITATION_WIDTH), left),
+    indented(
+      valueLines(canvas, question.kind, answer, right - left - CITATION_WIDTH),
+      left,
+    ),
     citation(canvas, answer.photoNumbers, { right, width: CITATION_WIDTH - 2 }),
   ];
   const label = (right: number): Box[] =>
-    indented(type.paragraph(question.label, LABEL, right - LEFT.label), LEFT.label);
+    indented(
+      type.paragraph(question.label, LABEL, right - LEFT.label),
+      LEFT.label,
+    );
 
   const abreast = answersAbreast(question);
   if (abreast === 0) {
@@ -65,7 +71,11 @@ function photosOnly(canvas: Canvas, { photoNumbers }: StepSummary): Box[] {
 }
 
 function* stepRows(canvas: Canvas, step: StepSummary): Generator<Block[]> {
-  let name = canvas.type.paragraph(step.name, TEXT.bodyStrong, LEFT.label - GUTTER);
+  let name = canvas.type.paragraph(
+    step.name,
+    TEXT.bodyStrong,
+    LEFT.label - GUTTER,
+  );
   if (step.questions.length === 0)
     yield listRow(canvas, [name, photosOnly(canvas, step)]);
 
@@ -82,11 +92,17 @@ function* stepRows(canvas: Canvas, step: StepSummary): Generator<Block[]> {
   }
 }
 
-function* rowsOf(canvas: Canvas, steps: readonly StepSummary[]): Generator<Block[]> {
+function* rowsOf(
+  canvas: Canvas,
+  steps: readonly StepSummary[],
+): Generator<Block[]> {
   for (const step of steps) yield* stepRows(canvas, step);
 }
 
 /** Every answer once, by step, each with the photos that carry it. */
-export function answerList(canvas: Canvas, steps: readonly StepSummary[]): Generator<Block[]> {
+export function answerList(
+  canvas: Canvas,
+  steps: readonly StepSummary[],
+): Generator<Block[]> {
   return listing(canvas, 'Checklist', rowsOf(canvas, steps));
 }

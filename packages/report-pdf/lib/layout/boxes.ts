@@ -49,6 +49,14 @@ export function abreast(boxes: readonly Box[]): Box {
   };
 }
 
+/** Lists that stand side by side, as one box for each of their rows, so that a page can break between two. */
+export function rowByRow(lists: readonly Box[][]): Box[] {
+  const length = Math.max(...lists.map(rows => rows.length));
+  return Array.from({ length }, (_, index) =>
+    abreast(lists.flatMap(rows => rows[index] ?? [])),
+  );
+}
+
 export function shifted(box: Box, right: number, down = 0): Box {
   return {
     height: box.height + down,

@@ -1,9 +1,22 @@
-import { describeFlag, type Figure, type Flag, describeLocation, describePhotoTime } from '@stowshot/data';
+import {
+  describeFlag,
+  describeLocation,
+  describePhotoTime,
+  type Figure,
+  type Flag,
+} from '@stowshot/data';
 
 import { nameIn, timeIn } from '../content';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import type { TextStyle } from '../text/typesetter';
-import { abreast, type Box, type Canvas, padded, shifted, stack } from './boxes';
+import {
+  abreast,
+  type Box,
+  type Canvas,
+  padded,
+  shifted,
+  stack,
+} from './boxes';
 import type { Density } from './cells';
 
 /** In lines of its card. Past that a caption only names its flags, which page one has in full. */
@@ -27,14 +40,15 @@ export function caption(
   const strong = { ...TEXT.smallStrong, size };
   const index = type.line(String(number), { ...strong, colour: COLOUR.accent });
   const indent = index.width + GUTTER / 2;
-  const name = type.label(nameIn(content, photo.takenBy), strong, width - indent);
+  const name = type.label(
+    nameIn(content, photo.takenBy),
+    strong,
+    width - indent,
+  );
   const who = abreast([index, shifted(stack(name), indent)]);
   const time = describePhotoTime(photo, content.organisation.timeZone);
   const small = { ...TEXT.small, size };
-  const when = type.paragraph(
-    time.text, small,
-    width,
-  );
+  const when = type.paragraph(time.text, small, width);
   const [beside] = when;
   const fitsOneLine =
     beside &&
@@ -42,21 +56,21 @@ export function caption(
     name.every(line => indent + line.width + GUTTER + beside.width <= width);
 
   const notes = (texts: readonly string[], style: TextStyle): Box[] =>
-    texts.flatMap(text => type.paragraph(text, { ...style, size: size - 0.5 }, width));
-  const warnings = [
-    time.note ?? '',
-    photo.addedAfterSubmission
-      ? `Added after submission, ${timeIn(content, photo.receivedAt)}`
-      : '',
-  ];
+    texts.flatMap(text =>
+      type.paragraph(text, { ...style, size: size - 0.5 }, width),
+    );
+  const lateness = photo.addedAfterSubmission
+    ? [`Added after submission, ${timeIn(content, photo.receivedAt)}`]
+    : [];
   return padded(
     stack([
       fitsOneLine
         ? abreast([who, shifted(beside, width - beside.width)])
         : stack([who, ...when]),
+      ...notes([time.note ?? ''], TEXT.warning),
       ...notes(photo.location ? [describeLocation(photo.location)] : [], small),
       ...notes(flagWords(flags, (2 * width) / size), TEXT.wrong),
-      ...notes(warnings, TEXT.warning),
+      ...notes(lateness, TEXT.warning),
     ]),
     { x: padding.x, y: padding.y + 1 },
   );

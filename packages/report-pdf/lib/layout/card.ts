@@ -12,8 +12,8 @@ export interface Card {
 
 /** What a layout sets under a row of photos. */
 export interface UnderPhotos {
-  /** Each goes across all the cards. A page breaks between them only if it must. */
-  bands: Box[];
+  /** The rows of each card. A page breaks between rows only if it must. */
+  tables: Box[][];
   /** The values that were too long for their cards. */
   overflow: Block[];
 }

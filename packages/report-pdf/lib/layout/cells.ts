@@ -3,7 +3,16 @@ import type { Figure, FigureTag } from '@stowshot/data';
 import { sumOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import type { Line } from '../text/typesetter';
-import { abreast, type Box, type Canvas, filled, gap, padded, shifted, stack } from './boxes';
+import {
+  abreast,
+  type Box,
+  type Canvas,
+  filled,
+  gap,
+  padded,
+  shifted,
+  stack,
+} from './boxes';
 import type { Block } from './paginate';
 import { valueLines } from './values';
 
@@ -54,7 +63,11 @@ export function cell(
   cellWidth: number,
 ): Box {
   const width = cellWidth - 2 * density.padding.x;
-  const labelLines = type.label(label, { ...TEXT.label, size: density.label }, width);
+  const labelLines = type.label(
+    label,
+    { ...TEXT.label, size: density.label },
+    width,
+  );
   const heading = stack(labelLines);
   const lines = [...labelLines, ...value];
   const [beside] = value;
@@ -75,12 +88,23 @@ export function cell(
 }
 
 /** A value too long to stand under its photo, as a cell across the page that may run on to the next. */
-export function wideCell(canvas: Canvas, figure: Figure, label: string, tag: FigureTag): Block[] {
+export function wideCell(
+  canvas: Canvas,
+  figure: Figure,
+  label: string,
+  tag: FigureTag,
+): Block[] {
   const width = canvas.body.width - 2 * CLEARANCE;
   const band = (...boxes: Box[]): Box =>
     filled(canvas, shifted(stack(boxes), CLEARANCE), 1.5, COLOUR.rule);
   const heading = (suffix: string): Box =>
-    band(...canvas.type.paragraph(`Photo ${figure.number} · ${label}${suffix}`, TEXT.section, width));
+    band(
+      ...canvas.type.paragraph(
+        `Photo ${figure.number} · ${label}${suffix}`,
+        TEXT.section,
+        width,
+      ),
+    );
   const resumption = (): Box => heading(', continued');
   const lines = valueLines(canvas, tag.column.item.kind, tag, width);
   return [

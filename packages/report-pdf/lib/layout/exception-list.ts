@@ -9,7 +9,10 @@ const TITLE = { ...TEXT.bodyStrong, colour: COLOUR.wrong };
 const TITLE_WIDTH = 70;
 const PLACE_WIDTH = 125;
 
-function* rowsOf(canvas: Canvas, exceptions: readonly Exception[]): Generator<Block[]> {
+function* rowsOf(
+  canvas: Canvas,
+  exceptions: readonly Exception[],
+): Generator<Block[]> {
   const { type, body } = canvas;
   const width = body.width - TITLE_WIDTH - PLACE_WIDTH - GUTTER;
   const place = { right: body.width, width: PLACE_WIDTH };
@@ -22,6 +25,9 @@ function* rowsOf(canvas: Canvas, exceptions: readonly Exception[]): Generator<Bl
 }
 
 /** Every exception with the photo that shows it, whatever the template's columns. */
-export function exceptionList(canvas: Canvas, exceptions: readonly Exception[]): Generator<Block[]> {
+export function exceptionList(
+  canvas: Canvas,
+  exceptions: readonly Exception[],
+): Generator<Block[]> {
   return listing(canvas, 'Exceptions', rowsOf(canvas, exceptions));
 }

@@ -3,7 +3,17 @@ import { citePhotos } from '@stowshot/data';
 
 import { COLOUR, TEXT } from '../style';
 import type { Line } from '../text/typesetter';
-import { abreast, type Box, type Canvas, filled, gap, ruled, shifted, stack } from './boxes';
+import {
+  abreast,
+  type Box,
+  type Canvas,
+  filled,
+  gap,
+  rowByRow,
+  ruled,
+  shifted,
+  stack,
+} from './boxes';
 import type { Block } from './paginate';
 import { destinationOf } from './photo-frames';
 
@@ -55,14 +65,13 @@ export function listRow(
   const foot =
     ruleFrom === null
       ? gap(0)
-      : shifted(ruled(canvas, gap(PADDING), canvas.body.width - ruleFrom), ruleFrom);
+      : shifted(
+          ruled(canvas, gap(PADDING), canvas.body.width - ruleFrom),
+          ruleFrom,
+        );
   // A short row is drawn cell by cell, which is the order in which it is read out and copied.
   const bands =
-    count <= LONGEST_UNBROKEN
-      ? [abreast(cells.map(stack))]
-      : Array.from({ length: count }, (_, index) =>
-          abreast(cells.flatMap(lines => lines[index] ?? [])),
-        );
+    count <= LONGEST_UNBROKEN ? [abreast(cells.map(stack))] : rowByRow(cells);
   return bands.map((band, index) =>
     stack([
       gap(index === 0 ? PADDING : 0),
@@ -85,7 +94,9 @@ export function* listing(
       filled(canvas, gap(1.2), canvas.body.width, COLOUR.accent),
     ]);
   const resumption = (): Box => heading(`${title}, continued`);
-  let opening: Block[] = [{ ...heading(title), spaceAbove: 14, keepWithNext: true }];
+  let opening: Block[] = [
+    { ...heading(title), spaceAbove: 14, keepWithNext: true },
+  ];
   for (const row of rows) {
     yield [...opening, ...row.map(block => ({ ...block, resumption }))];
     opening = [];

@@ -1,7 +1,7 @@
 import { titledLabel } from '@stowshot/data';
 
 import { COLOUR, RULE, TEXT } from '../style';
-import { abreast, type Box, type Canvas, filled, gap, shifted, stack } from './boxes';
+import { type Box, type Canvas, filled, gap, shifted, stack } from './boxes';
 import { caption } from './caption';
 import type { Card, UnderPhotos } from './card';
 import { cell, DENSITIES, valueFitter } from './cells';
@@ -17,17 +17,12 @@ function rowsOf(canvas: Canvas, { figure, left, width }: Card): Box[] {
       canvas.type.label('Given in full in the checklist', TEXT.pointer, width);
     return stack([rule, cell(canvas, density, label, value, width)]);
   });
-  return [caption(canvas, density, figure, width), ...values].map(row => shifted(row, left));
+  return [caption(canvas, density, figure, width), ...values].map(row =>
+    shifted(row, left),
+  );
 }
 
 /** The Checklist layout: under each photo only the values that it has, so that no cell is blank. */
 export function ownValues(canvas: Canvas, cards: readonly Card[]): UnderPhotos {
-  const lists = cards.map(card => rowsOf(canvas, card));
-  const whole = abreast(lists.map(stack));
-  if (whole.height < canvas.body.height / 3) return { bands: [whole], overflow: [] };
-
-  // Lists this long go row by row, so that a page can break between two.
-  const length = Math.max(...lists.map(rows => rows.length));
-  const bands = Array.from({ length }, (_, index) => abreast(lists.flatMap(rows => rows[index] ?? [])));
-  return { bands, overflow: [] };
+  return { tables: cards.map(card => rowsOf(canvas, card)), overflow: [] };
 }

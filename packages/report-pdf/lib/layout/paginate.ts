@@ -22,6 +22,8 @@ export interface Block {
   spaceAbove?: number;
   /** A heading: it moves to the next page rather than end this one. */
   keepWithNext?: boolean;
+  /** A footnote: it takes the block above along rather than have a page to itself. */
+  keepWithLast?: boolean;
   /** Goes above the block if that opens a page, to say what is being continued. */
   resumption?: () => Box;
   draw(x: number, top: number, height: number): void;
@@ -48,7 +50,11 @@ export function fitsOnePage(canvas: Canvas, blocks: readonly Block[]): boolean {
   return hasRoom(roomOn(canvas), [], blocks);
 }
 
-function hasRoom(room: number, page: readonly Block[], blocks: readonly Block[]): boolean {
+function hasRoom(
+  room: number,
+  page: readonly Block[],
+  blocks: readonly Block[],
+): boolean {
   const free = room - heightOf(page);
   const usable =
     free > TOLERATED_GAP * room ? free + slackOf(page) + slackOf(blocks) : free;
@@ -66,8 +72,7 @@ function toPage(room: number, blocks: readonly Block[]): Page {
   });
   return {
     photos: places.flatMap(
-      ({ block, top, height }) =>
-        block.photos?.(MARGIN, top, height) ?? [],
+      ({ block, top, height }) => block.photos?.(MARGIN, top, height) ?? [],
     ),
     draw: () =>
       places.forEach(({ block, top, height }) =>
@@ -80,7 +85,7 @@ export function paginate(canvas: Canvas, blocks: readonly Block[]): Page[] {
   const room = roomOn(canvas);
   const inseparables = groupNeighbours(
     blocks,
-    (_block, group) => group.at(-1)?.keepWithNext ?? false,
+    (block, group) => block.keepWithLast ?? group.at(-1)?.keepWithNext ?? false,
   );
   const pages: Block[][] = [];
   for (const group of inseparables) {

@@ -10,6 +10,8 @@ import type { Block, PlacedPhoto } from './paginate';
 const SHAPE = { flattest: 9 / 16, tallest: 4 / 3 };
 /** To fill a page, a frame may shrink to this share of its height, or to this many points if that is less. */
 const SMALLEST = { share: 0.7, height: 230 };
+/** A checklist's photos keep their size, unless they are so high that two rows might not share a page. */
+const HIGHEST_KEPT = 270;
 
 export function shapeOf({ width, height }: Photo): number {
   return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
@@ -38,17 +40,33 @@ export function destinationOf(number: number): string {
 }
 
 /** A row of photos in frames of one height. Portrait and landscape meet half-way, so that neither is lost in an empty frame. */
-export function photoFrames({ doc }: Canvas, cards: readonly Card[]): Block {
+export function photoFrames(
+  { doc, content }: Canvas,
+  cards: readonly Card[],
+): Block {
   const fullHeight =
-    sumOf(cards, ({ figure, width }) => width * shapeOf(figure.photo)) / cards.length;
+    sumOf(cards, ({ figure, width }) => width * shapeOf(figure.photo)) /
+    cards.length;
+  const keepsSize =
+    content.template.layout === 'checklist' && fullHeight < HIGHEST_KEPT;
   return {
     height: fullHeight,
-    slack: fullHeight - Math.min(fullHeight * SMALLEST.share, SMALLEST.height),
+    slack: keepsSize
+      ? 0
+      : fullHeight - Math.min(fullHeight * SMALLEST.share, SMALLEST.height),
     photos: (x, y, height) =>
-      cards.map(({ figure: { photo }, left, width }) => centred({ photo, x: x + left, y, width, height })),
+      cards.map(({ figure: { photo }, left, width }) =>
+        centred({ photo, x: x + left, y, width, height }),
+      ),
     draw(x, top, height) {
       for (const { figure, left, width } of cards) {
-        doc.addNamedDestination(destinationOf(figure.number), 'XYZ', 0, top - MARGIN, 0);
+        doc.addNamedDestination(
+          destinationOf(figure.number),
+          'XYZ',
+          0,
+          top - MARGIN,
+          0,
+        );
         doc
           .rect(x + left, top, width, height)
           .lineWidth(RULE)

@@ -2,23 +2,30 @@ import { type Chapter, type Figure, photosAbreast } from '@stowshot/data';
 
 import { inGroupsOf, sumOf } from '../lists';
 import { GUTTER } from '../style';
-import { type Box, type Canvas, gap, stack } from './boxes';
+import { abreast, type Box, type Canvas, gap, rowByRow, stack } from './boxes';
 import type { Card, UnderPhotos } from './card';
 import { type Block, fitsOnePage } from './paginate';
 import { photoFrames, shapeOf } from './photo-frames';
 import { stepHeadings } from './step-headings';
 
+/** A checklist's cards have no borders to hold them apart. */
+function gutterOf({ content }: Canvas): number {
+  return content.template.layout === 'checklist' ? 1.5 * GUTTER : GUTTER;
+}
+
 /** Columns need cards of one width. In a checklist each is as wide as brings the photos to one height. */
-function cardsOf({ body, content: { template } }: Canvas, row: readonly Figure[]): Card[] {
-  const pitch = (body.width + GUTTER) / photosAbreast(template);
-  const room = row.length * (pitch - GUTTER);
+function cardsOf(canvas: Canvas, row: readonly Figure[]): Card[] {
+  const { template } = canvas.content;
+  const gutter = gutterOf(canvas);
+  const pitch = (canvas.body.width + gutter) / photosAbreast(template);
+  const room = row.length * (pitch - gutter);
   const weightOf = ({ photo }: Figure): number =>
     template.layout === 'checklist' ? 1 / shapeOf(photo) : 1;
   let next = 0;
   return row.map(figure => {
     const width = (room * weightOf(figure)) / sumOf(row, weightOf);
     const left = next;
-    next += width + GUTTER;
+    next += width + gutter;
     return { figure, left, width };
   });
 }
@@ -33,18 +40,23 @@ export function* photoRows(
   const opened = new Map(chapters.map(each => [each.figures[0], each]));
   let above: Figure | undefined;
 
-  for (const row of inGroupsOf(photosAbreast(canvas.content.template), figures)) {
+  for (const row of inGroupsOf(
+    photosAbreast(canvas.content.template),
+    figures,
+  )) {
     const cards = cardsOf(canvas, row);
     const headings = stepHeadings(canvas, cards, opened);
     const needsHeadings = row.some(({ step }) => step !== above?.step);
     const resumption = (): Box => headings;
     const frames = photoFrames(canvas, cards);
-    const { bands, overflow } = layOutUnder(cards);
-    bands.push(stack([...bands.splice(-1), gap(GUTTER)]));
+    const { tables, overflow } = layOutUnder(cards);
+    const space = gap(gutterOf(canvas));
 
     // Tables stay whole under their photos, unless they would make the row taller than a page.
-    const whole = stack(bands);
-    const parts = fitsOnePage(canvas, [headings, frames, whole]) ? [whole] : bands;
+    const whole = stack([abreast(tables.map(stack)), space]);
+    const parts = fitsOnePage(canvas, [headings, frames, whole])
+      ? [whole]
+      : [...rowByRow(tables), space];
 
     yield [
       ...(needsHeadings

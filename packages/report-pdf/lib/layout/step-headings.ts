@@ -1,7 +1,7 @@
 import { type Chapter, countOf, type Figure } from '@stowshot/data';
 
-import { groupNeighbours, sumOf } from '../lists';
-import { COLOUR, GUTTER, TEXT } from '../style';
+import { groupNeighbours } from '../lists';
+import { COLOUR, TEXT } from '../style';
 import {
   abreast,
   type Box,
@@ -15,7 +15,12 @@ import {
 import type { Card } from './card';
 
 /** `opened` is the chapter that begins here, if one does. */
-function stepHeading(canvas: Canvas, { step }: Figure, opened: Chapter | undefined, width: number): Box {
+function stepHeading(
+  canvas: Canvas,
+  { step }: Figure,
+  opened: Chapter | undefined,
+  width: number,
+): Box {
   const { doc, type } = canvas;
   const note = type.line(
     opened ? countOf(opened.figures.length, 'photo') : 'continued',
@@ -57,8 +62,11 @@ export function stepHeadings(
     ({ figure }, [first]) => figure.step === first.figure.step,
   ).map(span => {
     const [{ figure, left }] = span;
-    const width = sumOf(span, card => card.width + GUTTER) - GUTTER;
-    return shifted(stepHeading(canvas, figure, chapterOpenedBy.get(figure), width), left);
+    const width = Math.max(...span.map(card => card.left + card.width)) - left;
+    return shifted(
+      stepHeading(canvas, figure, chapterOpenedBy.get(figure), width),
+      left,
+    );
   });
   return abreast(
     headings.map(heading =>

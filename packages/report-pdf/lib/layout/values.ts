@@ -1,4 +1,11 @@
-import { type Answer, displayTagValue, isMonospaced, isNumberKind, NUMBER_LABELS, type TagKind } from '@stowshot/data';
+import {
+  type Answer,
+  displayTagValue,
+  isMonospaced,
+  isNumberKind,
+  NUMBER_LABELS,
+  type TagKind,
+} from '@stowshot/data';
 
 import { COLOUR, TEXT } from '../style';
 import type { Line, TextStyle } from '../text/typesetter';
@@ -8,14 +15,22 @@ import type { Canvas } from './boxes';
 const TICK = 'M0.7 7.2 L3 9.6 L7.3 4.2';
 const CROSS = 'M1.3 4.2 L6.7 9.6 M6.7 4.2 L1.3 9.6';
 
-function withSign({ doc, type }: Canvas, sign: string, text: string, style: TextStyle): Line {
+function withSign(
+  { doc, type }: Canvas,
+  sign: string,
+  text: string,
+  style: TextStyle,
+): Line {
   const word = type.line(text, { ...style, face: 'strong' });
   const indent = 1.2 * style.size;
   return {
     width: indent + word.width,
     height: word.height,
     draw(x, top) {
-      doc.save().translate(x, top).scale(style.size / 10);
+      doc
+        .save()
+        .translate(x, top)
+        .scale(style.size / 10);
       doc.lineWidth(1.4).lineCap('round').lineJoin('round');
       doc.path(sign).stroke(style.colour).restore();
       word.draw(x + indent, top);
@@ -38,7 +53,9 @@ export function valueLines(
     colour: flagged || !valid ? COLOUR.wrong : COLOUR.text,
   };
   if (!valid) {
-    const expected = isNumberKind(kind) ? NUMBER_LABELS[kind].toLowerCase() : kind;
+    const expected = isNumberKind(kind)
+      ? NUMBER_LABELS[kind].toLowerCase()
+      : kind;
     return [
       ...type.paragraph(value, style, width),
       ...type.paragraph(`Invalid ${expected}`, TEXT.wrong, width),
@@ -46,7 +63,8 @@ export function valueLines(
   }
   const text = displayTagValue(kind, value);
   if (kind === 'container') return [type.groupedNumber(text, style)];
-  if (kind === 'check' && flagged) return [withSign(canvas, CROSS, text, style)];
+  if (kind === 'check' && flagged)
+    return [withSign(canvas, CROSS, text, style)];
   if (kind === 'check' && value === 'pass')
     return [withSign(canvas, TICK, text, { ...style, colour: COLOUR.done })];
   return type.paragraph(text, style, width);

@@ -10,9 +10,21 @@ const INDENT = PADDING.x + EMBLEM_SIZE + 9;
 
 /** Each sign is a stroke in the emblem's square, so that a verdict shows without colour too. */
 const TONES = {
-  done: { ink: COLOUR.done, wash: COLOUR.doneWash, sign: 'M5.6 10.4 L8.6 13.4 L14.4 7' },
-  waiting: { ink: COLOUR.warning, wash: COLOUR.warningWash, sign: 'M10 5.5 L10 5.6 M10 9.2 L10 14.6' },
-  wrong: { ink: COLOUR.wrong, wash: COLOUR.wrongWash, sign: 'M10 5.4 L10 10.8 M10 14.4 L10 14.5' },
+  done: {
+    ink: COLOUR.done,
+    wash: COLOUR.doneWash,
+    sign: 'M5.6 10.4 L8.6 13.4 L14.4 7',
+  },
+  waiting: {
+    ink: COLOUR.warning,
+    wash: COLOUR.warningWash,
+    sign: 'M10 5.5 L10 5.6 M10 9.2 L10 14.6',
+  },
+  wrong: {
+    ink: COLOUR.wrong,
+    wash: COLOUR.wrongWash,
+    sign: 'M10 5.4 L10 10.8 M10 14.4 L10 14.5',
+  },
 } satisfies Record<Verdict['tone'], object>;
 
 function emblem({ doc }: Canvas, tone: Verdict['tone']): Box {
@@ -33,7 +45,10 @@ export function verdictPanel(canvas: Canvas, verdict: Verdict): Block[] {
   const { doc, type, body } = canvas;
   const { ink, wash } = TONES[verdict.tone];
   const width = body.width - INDENT - PADDING.x;
-  const headline = type.line(verdict.headline, { ...TEXT.longTitle, colour: ink });
+  const headline = type.line(verdict.headline, {
+    ...TEXT.longTitle,
+    colour: ink,
+  });
   const lines = [
     ...type.paragraph(verdict.detail, TEXT.body, width),
     ...verdict.reservations.flatMap(words => [

@@ -2,7 +2,19 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { type CellRow, cellRows, countOf, NUMBER_LABELS, reportColumns, reportTitle, type TemplateFields, columnsOfStep, type ReportColumn, type Step, titledLabel } from '@stowshot/data';
+import {
+  type CellRow,
+  cellRows,
+  columnsOfStep,
+  countOf,
+  NUMBER_LABELS,
+  type ReportColumn,
+  reportColumns,
+  reportTitle,
+  type Step,
+  type TemplateFields,
+  titledLabel,
+} from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Icon } from '@app/components/Icon';
@@ -105,8 +117,12 @@ function PageTop({
   const tags = steps.flatMap(columnsOfStep).filter(tag => !tag.archived);
   const columns = reportColumns(itemIds, useAllSteps());
   const title = reportTitle(header);
-  const labels = isChecklist ? 'every tag' : columns.map(column => column.label).join(', ');
-  const rows = isChecklist ? ownRows(tags, firstStep) : cellRows(columns, photosPerRow);
+  const labels = isChecklist
+    ? 'every tag'
+    : columns.map(column => column.label).join(', ');
+  const rows = isChecklist
+    ? ownRows(tags, firstStep)
+    : cellRows(columns, photosPerRow);
 
   return (
     <View
@@ -158,7 +174,11 @@ export function LayoutPreview(layout: Layout): ReactElement {
   return (
     <Group
       label="Preview"
-      footer={layout.layout === 'checklist' ? 'Page one lists every answer once. Each photo then has only its own values.' : 'Every photo gets these cells. Where it has no value, the cell stays blank.'}
+      footer={
+        layout.layout === 'checklist'
+          ? 'Page one lists every answer once. Each photo then has only its own values.'
+          : 'Every photo gets these cells. Where it has no value, the cell stays blank.'
+      }
     >
       <ThemeProvider theme={lightTheme}>
         <PageTop {...layout} />

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';

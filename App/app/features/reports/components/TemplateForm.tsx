@@ -2,7 +2,23 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
-import { isNumberKind, LIMITS, reportColumns, type ReportTemplate, reportTitle, type Step, type TemplateFields, templateFieldsSchema, columnsOfStep, mostPhotosPerRow, photosAbreast, PAPER_SIZES, REPORT_LAYOUTS, type ReportLayout, spellOut } from '@stowshot/data';
+import {
+  columnsOfStep,
+  isNumberKind,
+  LIMITS,
+  mostPhotosPerRow,
+  PAPER_SIZES,
+  photosAbreast,
+  REPORT_LAYOUTS,
+  reportColumns,
+  type ReportLayout,
+  type ReportTemplate,
+  reportTitle,
+  spellOut,
+  type Step,
+  type TemplateFields,
+  templateFieldsSchema,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -152,13 +168,31 @@ export function TemplateForm({
               onSubmitEditing={editor.save}
             />
           </Group>
-          <TemplateChoice label="Layout" values={REPORT_LAYOUTS} wording={LAYOUTS} value={layout.value} onChange={chooseLayout} />
+          <TemplateChoice
+            label="Layout"
+            values={REPORT_LAYOUTS}
+            wording={LAYOUTS}
+            value={layout.value}
+            onChange={chooseLayout}
+          />
           {!!fieldState.error?.message && (
             <Banner inset tone="wrong" message={fieldState.error.message} />
           )}
-          {layout.value !== 'checklist' && <ColumnList itemIds={columns.value} onChange={columns.onChange} />}
-          <PhotosPerRowChoice value={photosPerRow} most={mostPhotosPerRow(layout.value)} onChange={perRow.onChange} />
-          <TemplateChoice label="Paper" values={PAPER_SIZES} wording={PAPERS} value={paper.value} onChange={paper.onChange} />
+          {layout.value !== 'checklist' && (
+            <ColumnList itemIds={columns.value} onChange={columns.onChange} />
+          )}
+          <PhotosPerRowChoice
+            value={photosPerRow}
+            most={mostPhotosPerRow(layout.value)}
+            onChange={perRow.onChange}
+          />
+          <TemplateChoice
+            label="Paper"
+            values={PAPER_SIZES}
+            wording={PAPERS}
+            value={paper.value}
+            onChange={paper.onChange}
+          />
           <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
             <SwitchRow
               label="Run on Submit"
