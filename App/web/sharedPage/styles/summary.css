@@ -120,7 +120,7 @@
 
 .exceptions button {
   display: flex;
-  flex: 1 1 22rem;
+  flex: 1 1 28rem;
   align-items: center;
   gap: var(--space-md);
   padding: var(--space-md) var(--space-lg);

@@ -1,10 +1,8 @@
 import {
   describeWorkTime,
   displayTagValue,
-  NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
-  numberRemark,
   statedNumbers,
   statusLabel,
 } from '@stowshot/data';

@@ -6,20 +6,30 @@ export const ON_BASELINE = {
   baseline: 'alphabetic',
 } as const;
 
-/** One glyph for each character. fontkit takes features as switches too, which pdfkit's types leave out. */
-const UNSHAPED = {
-  features: Object.fromEntries(
-    'ccmp locl isol init medi fina rlig liga calt mark mkmk curs kern'
-      .split(' ')
-      .map(feature => [feature, false]),
-  ) as unknown as PDFKit.Mixins.OpenTypeFeatures[],
-};
+interface Shaping {
+  features: PDFKit.Mixins.OpenTypeFeatures[];
+}
+
+/** fontkit takes features as switches too, which pdfkit's types leave out. */
+function without(features: string): Shaping {
+  const switches = features.split(' ').map(name => [name, false] as const);
+  return {
+    features: Object.fromEntries(switches) as unknown as Shaping['features'],
+  };
+}
+
+/** One glyph for each character. */
+const UNSHAPED = without(
+  'ccmp locl isol init medi fina rlig liga calt mark mkmk curs kern',
+);
 
 /** Naming features, even none, keeps long text out of pdfkit's layout cache, which takes hundreds of bytes a letter. */
 const UNCACHED = { features: [] };
 
-/** A long code, as from a QR label, has no use for kerning or ligatures, and finding them takes most of its time. */
-export function shapingOf(text: string): typeof UNSHAPED {
+export function shapingOf(text: string): Shaping {
+  // fontkit would give Bengali vowels their word-opening form in the middle of a word too.
+  if (/\p{sc=Bengali}/u.test(text)) return without('init');
+  // A long code, as from a QR label, has no use for kerning or ligatures, and finding them takes most of its time.
   return /^[!-~]{40,}$/.test(text) ? UNSHAPED : UNCACHED;
 }
 
@@ -40,18 +50,23 @@ export function drawRun(
   baseline: number,
   meaning = run.text,
 ): void {
-  doc.font(run.font.glyphs, size);
+  doc.font(run.font.embedded, size);
   if (meaning === run.text && !losesTextWhenShaped(run)) {
     doc.text(run.text, x, baseline, { ...ON_BASELINE, ...shapingOf(run.text) });
     return;
   }
-  drawOutlines(doc, run, size, x, baseline);
+  const width = drawOutlines(
+    doc,
+    run,
+    shapingOf(run.text).features,
+    size,
+    x,
+    baseline,
+  );
 
   // fontkit would split the Thai vowel AM and move half of it. Split beforehand, it stays in place.
   const hidden = meaning.replaceAll('\u0E33', '\u0E4D\u0E32');
-  const stretch =
-    doc.widthOfString(run.text, UNCACHED) /
-    (doc.widthOfString(hidden, UNSHAPED) || 1);
+  const stretch = width / (doc.widthOfString(hidden, UNSHAPED) || 1);
   const options = {
     ...ON_BASELINE,
     ...UNSHAPED,

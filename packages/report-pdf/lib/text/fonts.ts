@@ -25,10 +25,23 @@ type Family = keyof typeof PACKAGES;
 export interface FontFile {
   family: Family;
   glyphs: Font;
+  /** The font in which the PDF holds the text. */
+  embedded: Font;
 }
 
 const { resolve } = createRequire(import.meta.url);
 const opened = new Map<string, FontFile>();
+
+/**
+ * Bengali and Tamil show some vowels before the consonant that they are typed after, and fontkit moves them there
+ * even with every feature off. Searchable text must stay as it was typed, so it is laid out as if it were Latin.
+ */
+function inTypedOrder(bytes: Buffer): Font {
+  const font = create(bytes) as Font;
+  const layout: Font['layout'] = (text, features) =>
+    font.layout(text, features, 'latn');
+  return Object.create(font, { layout: { value: layout } }) as Font;
+}
 
 /** Reads a font on first use: the three East Asian ones are 6 to 10 MB each, and most reports need none. */
 function openFont(family: Family, face: Face): FontFile {
@@ -37,7 +50,12 @@ function openFont(family: Family, face: Face): FontFile {
   const file = `${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`;
   let font = opened.get(file);
   if (!font) {
-    font = { family, glyphs: create(readFileSync(resolve(file))) as Font };
+    const bytes = readFileSync(resolve(file));
+    const glyphs = create(bytes) as Font;
+    const embedded = /Bengali|Tamil/.test(family)
+      ? inTypedOrder(bytes)
+      : glyphs;
+    font = { family, glyphs, embedded };
     opened.set(file, font);
   }
   return font;

@@ -43,15 +43,16 @@ function pathOf(glyph: Glyph): string {
   return path;
 }
 
-/** Draws a run as shapes, in the current fill colour. It looks like text, but cannot be searched or copied. */
+/** Draws a run as shapes, in the current fill colour, and gives its width. It cannot be searched or copied. */
 export function drawOutlines(
   doc: PDFKit.PDFDocument,
   { text, font }: Run,
+  features: string[],
   size: number,
   x: number,
   baseline: number,
-): void {
-  const { glyphs, positions } = font.glyphs.layout(text);
+): number {
+  const { glyphs, positions } = font.glyphs.layout(text, features);
   const scale = size / font.glyphs.unitsPerEm;
   doc.save().transform(scale, 0, 0, -scale, x, baseline);
   let advance = 0;
@@ -62,4 +63,5 @@ export function drawOutlines(
     advance += xAdvance;
   }
   doc.restore();
+  return advance * scale;
 }

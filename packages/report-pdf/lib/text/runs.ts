@@ -15,7 +15,9 @@ const bidi = bidiFactory();
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const wordSegments = new Intl.Segmenter('en', { granularity: 'word' });
 
-const UNPRINTED = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
+/** Except a joiner in Bengali or Tamil, which chooses between two spellings. */
+const UNPRINTED =
+  /(?!(?<=[\p{sc=Bengali}\p{sc=Tamil}])\p{Join_Control})[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
 const NEVER_STARTS_A_LINE = /^[\s\p{Pe}\p{Pf}\p{Pd}\p{Terminal_Punctuation}]/u;
 const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}]/u;
 
@@ -94,6 +96,8 @@ function canJoin(run: Run, [first]: Group<Run>): boolean {
   if (run.level !== first.level || !goesTheWayOfItsScript(first)) return false;
   // Right-to-left words share a run with the spaces between them, or a search would find them in reverse order.
   if (run.text === ' ' && isRightToLeft(run)) return true;
+  // So do Bengali and Tamil words, or pdf.js would run some of them together.
+  if (run.text === ' ' && /Bengali|Tamil/.test(first.font.family)) return true;
   return run.font === first.font && goesTheWayOfItsScript(run);
 }
 
