@@ -152,12 +152,13 @@
 .questions {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+  row-gap: var(--space-sm);
 }
 
 .answer {
   display: flex;
   flex-wrap: wrap;
-  align-content: center;
+  align-content: end;
   align-items: baseline;
   gap: 0 var(--space-md);
   width: 100%;
@@ -181,6 +182,12 @@
 @media (max-width: 22rem) {
   .numbers > div {
     display: grid;
+  }
+}
+
+@media (min-width: 22.01rem) and (max-width: 43.99rem) {
+  .numbers .value {
+    justify-items: end;
   }
 }
 

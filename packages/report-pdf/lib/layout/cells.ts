@@ -21,15 +21,35 @@ export interface Density {
   label: number;
   value: number;
   caption: number;
+  /** The room above a label that has no value beside it, which keeps it level with its neighbours. */
+  labelTop: number;
   padding: { x: number; y: number };
 }
 
 export const DENSITIES = {
   /** In a checklist, whose cells have no sides. */
-  open: { label: 8, value: 9, caption: 8, padding: { x: 0, y: 3 } },
-  table: { label: 7, value: 9, caption: 8, padding: { x: 5, y: 1.5 } },
+  open: {
+    label: 8,
+    value: 9,
+    caption: 8,
+    labelTop: 1,
+    padding: { x: 0, y: 3 },
+  },
+  table: {
+    label: 7,
+    value: 9,
+    caption: 8,
+    labelTop: 2,
+    padding: { x: 5, y: 1.5 },
+  },
   /** At three or four photos to a row. */
-  narrowTable: { label: 6, value: 7.5, caption: 7, padding: { x: 3, y: 0.75 } },
+  narrowTable: {
+    label: 6,
+    value: 7.5,
+    caption: 7,
+    labelTop: 0,
+    padding: { x: 3, y: 0.75 },
+  },
 } satisfies Record<string, Density>;
 
 /** How many lines one photo's values may take beyond their first, before they would dwarf its row. */
@@ -82,7 +102,7 @@ export function cell(
           shifted(heading, 0, density.value - density.label),
           shifted(beside, width - beside.width),
         ])
-      : stack(lines),
+      : shifted(stack(lines), 0, density.labelTop),
     density.padding,
   );
 }

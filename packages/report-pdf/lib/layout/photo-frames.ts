@@ -10,8 +10,8 @@ import type { Block, PlacedPhoto } from './paginate';
 const SHAPE = { flattest: 9 / 16, tallest: 4 / 3 };
 /** To fill a page, a frame may shrink to this share of its height, or to this many points if that is less. */
 const SMALLEST = { share: 0.7, height: 230 };
-/** A checklist's photos keep their size, unless they are so high that two rows might not share a page. */
-const HIGHEST_KEPT = 270;
+/** A checklist's photos stay large: they keep this share, or else a height at which two rows fit a page. */
+const SMALLEST_IN_CHECKLIST = { share: 0.92, height: 230 };
 
 export function shapeOf({ width, height }: Photo): number {
   return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
@@ -47,13 +47,11 @@ export function photoFrames(
   const fullHeight =
     sumOf(cards, ({ figure, width }) => width * shapeOf(figure.photo)) /
     cards.length;
-  const keepsSize =
-    content.template.layout === 'checklist' && fullHeight < HIGHEST_KEPT;
+  const smallest =
+    content.template.layout === 'checklist' ? SMALLEST_IN_CHECKLIST : SMALLEST;
   return {
     height: fullHeight,
-    slack: keepsSize
-      ? 0
-      : fullHeight - Math.min(fullHeight * SMALLEST.share, SMALLEST.height),
+    slack: fullHeight - Math.min(fullHeight * smallest.share, smallest.height),
     photos: (x, y, height) =>
       cards.map(({ figure: { photo }, left, width }) =>
         centred({ photo, x: x + left, y, width, height }),

@@ -96,8 +96,6 @@ function canJoin(run: Run, [first]: Group<Run>): boolean {
   if (run.level !== first.level || !goesTheWayOfItsScript(first)) return false;
   // Right-to-left words share a run with the spaces between them, or a search would find them in reverse order.
   if (run.text === ' ' && isRightToLeft(run)) return true;
-  // So do Bengali and Tamil words, or pdf.js would run some of them together.
-  if (run.text === ' ' && /Bengali|Tamil/.test(first.font.family)) return true;
   return run.font === first.font && goesTheWayOfItsScript(run);
 }
 
