@@ -20,7 +20,7 @@ function without(features: string): Shaping {
 
 /** One glyph for each character. */
 const UNSHAPED = without(
-  'ccmp locl isol init medi fina rlig liga calt mark mkmk curs kern dist abvm blwm',
+  'ccmp locl isol init medi fina rlig liga calt mark mkmk curs kern',
 );
 
 /** Naming features, even none, keeps long text out of pdfkit's layout cache, which takes hundreds of bytes a letter. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
 
 export type Face = 'regular' | 'strong' | 'number';
 
@@ -38,8 +38,13 @@ const opened = new Map<string, FontFile>();
  */
 function inTypedOrder(bytes: Buffer): Font {
   const font = create(bytes) as Font;
-  const layout: Font['layout'] = (text, features) =>
-    font.layout(text, features, 'latn');
+  const layout = (text: string, features?: string[]): GlyphRun => {
+    const run = font.layout(text, features, 'latn');
+    // Latin gives a mark no width, and a Tamil vowel sign would then cover the space after it.
+    for (const [index, position] of run.positions.entries())
+      position.xAdvance = run.glyphs[index]?.advanceWidth ?? 0;
+    return run;
+  };
   return Object.create(font, { layout: { value: layout } }) as Font;
 }
 
