@@ -64,7 +64,7 @@ export default {
     forbid(
       'operations-know-no-store',
       '^App/app/data/operations?/',
-      '^App/app/(redux/|data/(?!operations?/))',
+      '^App/app/(redux/|data/(?!operations?/|clock/stamp))',
     ),
     ...featuresInOrder('App/app/features', [
       'photos',

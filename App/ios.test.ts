@@ -52,7 +52,7 @@ test.each(readdirSync(at('../native/specs')))(
       `@interface ${className} : NSObject <${path.parse(file).name}Spec>`,
     );
     expect(
-      found(read(`Stowshot/${className}.mm`), /^- \(void\)(\w+)/gm),
+      found(read(`Stowshot/${className}.mm`), /^- \([^)]+\)(\w+)/gm),
     ).toEqual(expect.arrayContaining(found(spec, /^ {2}(\w+)\(/gm)));
   },
 );

@@ -44,13 +44,14 @@ export function toRequest(
 
 /** Calls a server's routes by name, to set up the demo and the tests. An `image` is a Blob. */
 export function apiClient(serverUrl: string, accessToken?: string): Call {
-  return async (name, input, { idempotencyKey, onBehalfOf } = {}) => {
+  return async (name, input, { idempotencyKey, onBehalfOf, doneAt } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     const request = toRequest(serverUrl, endpoint, input);
     if (accessToken)
       request.headers.set('authorization', `Bearer ${accessToken}`);
     if (idempotencyKey) request.headers.set('idempotency-key', idempotencyKey);
     if (onBehalfOf) request.headers.set('on-behalf-of', onBehalfOf);
+    if (doneAt) request.headers.set('done-at', doneAt);
     if (endpoint.repliesOnRequest)
       request.headers.set('prefer', 'return=representation');
     const response = await fetch(request);

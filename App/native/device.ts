@@ -8,12 +8,14 @@ import { network } from '../common/network';
 import { camera } from './camera/camera';
 import { documents } from './documents/documents';
 import { gallery } from './gallery';
+import { locator } from './locator';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
 import { power } from './power';
 import { recognition } from './recognition/recognition';
 import { secrets } from './secrets';
+import { stopwatch } from './stopwatch';
 import { windows } from './windows';
 
 const HAPTICS = {
@@ -26,12 +28,14 @@ export const device: Device = {
   camera,
   documents,
   gallery,
+  locator,
   network,
   photoCache,
   photoFiles,
   power,
   recognition,
   secrets,
+  stopwatch,
   storage: createAsyncStorage('stowshot'),
   windows,
   NoticeHost,

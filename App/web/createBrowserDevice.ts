@@ -8,12 +8,14 @@ import { copyComingText } from './clipboard';
 import { documents } from './documents';
 import { createEvictionWarning } from './eviction/createEvictionWarning';
 import { gallery } from './gallery';
+import { locator } from './locator';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
 import { photoFiles } from './photoFiles';
 import { power } from './power';
 import { recognition } from './recognition';
 import { createScreenFocus } from './screenFocus';
+import { stopwatch } from './stopwatch';
 import { createBrowserStorage } from './storage';
 import { watchKeys } from './watchKeys';
 import { createBrowserWindows } from './windows';
@@ -30,11 +32,13 @@ export function createBrowserDevice(): Device {
     camera: createCamera(),
     documents,
     gallery,
+    locator,
     network,
     photoCache,
     photoFiles,
     power,
     recognition,
+    stopwatch,
     storage: createBrowserStorage(),
     windows: createBrowserWindows(),
     NoticeHost,

@@ -61,12 +61,13 @@ const device = {
 };
 const serverUrl = () => `http://127.0.0.1:${way.address().port}`;
 
-const startApp = () =>
+const startApp = (more = {}) =>
   createHttpBackend({
     serverUrl: serverUrl(),
     currentUserId: () => userId,
     onSessionEnded: sessionEnded,
     device,
+    ...more,
   });
 
 beforeEach(async () => {
@@ -212,6 +213,27 @@ test('an upload that creeps along for an hour is kept, and one that stalls is gi
   expect(upload.signal.aborted).toBe(true);
 });
 
+test("the time is taken from the server's own reply, and not from a login page or a cache", async () => {
+  const onTime = vi.fn();
+  const { call } = startApp({ timeRequest: () => onTime });
+  for (const headers of [
+    {},
+    { Age: 600, 'Server-Time': '2020-01-01T00:00:00Z' },
+  ]) {
+    interfere = (_asked, answer) =>
+      answer.writeHead(200, headers).end('{"status":"ok"}');
+    await call('checkHealth', {});
+  }
+  expect(onTime).not.toHaveBeenCalled();
+
+  interfere = () => {};
+  const before = Date.now();
+  await call('checkHealth', {});
+  expect(onTime.mock.calls).toEqual([
+    [expect.toSatisfy(time => time >= before && time <= Date.now())],
+  ]);
+});
+
 /** A tab that owes the server a sign-out. It shares `stored` with the others, but their messages have yet to reach it. */
 async function openSignedOutTab(stored) {
   const tab = await openStore(
@@ -219,6 +241,7 @@ async function openSignedOutTab(stored) {
       ...device,
       fixedServerUrl: serverUrl(),
       photoCache: { clear: async () => {} },
+      stopwatch: { read: () => 0, run: 'tab', countsSleep: false },
       storage: {
         getAllKeys: async () => Object.keys(stored),
         getMany: async keys =>

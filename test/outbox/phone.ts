@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { Mutex } from 'async-mutex';
@@ -75,6 +75,11 @@ export async function createPhone(
     const locks = {};
     return {
       fixedServerUrl: 'https://stowshot.test',
+      stopwatch: {
+        read: () => performance.now(),
+        run: randomUUID(),
+        countsSleep: false,
+      },
       windows: {
         withLock: (name, work) =>
           (locks[name] ??= new Mutex()).runExclusive(work),

@@ -7,7 +7,7 @@ import type { Readable } from 'node:stream';
 
 import { afterAll, expect, test, vi } from 'vitest';
 
-import { originalsFingerprint } from '@stowshot/data';
+import { formatInZone, originalsFingerprint } from '@stowshot/data';
 
 import { bearerOf, send } from '../support/http';
 import { createOrganisation, plainPicture } from '../support/organisation';
@@ -57,8 +57,8 @@ test('a viewer exports the originals by step, and every file matches its sum', a
 
   const by = org.operator.displayName;
   expect(zip.textOf('tags.csv').split('\r\n').slice(2)).toEqual([
-    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256},2,`,
-    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256},3,Seal number`,
+    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256},2,,"Imported ${formatInZone(picked.takenAt, 'UTC')} UTC",,no,,,,,`,
+    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256},3,Seal number,"Taken ${formatInZone(seal.takenAt, 'UTC')} UTC",,no,,,,,`,
     '',
   ]);
   const history = zip.textOf('history.csv').split('\r\n');

@@ -9,6 +9,7 @@ import { createDatabase, openPool } from '../../Server/src/db/database';
 import { createMigrator, migrate } from '../../Server/src/db/migrate';
 import { scopeTo } from '../../Server/src/db/scope';
 import { listHistory } from '../../Server/src/features/history/queries';
+import { currentOrganisation } from '../../Server/src/features/organisations/queries';
 import { photosOfShipment } from '../../Server/src/features/photos/queries';
 import { listReports } from '../../Server/src/features/reports/judge';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
@@ -155,6 +156,22 @@ test('photos keep their order, and nothing counts as retaken or as sent for a co
   expect((await listHistory(reader, { id, limit: 10 })).items).toMatchObject([
     { byName: 'admin', sentBy: null, sentByName: null, replaced: null },
   ]);
+});
+
+test('stored times stand undoubted, and no location is recorded', async () => {
+  const [{ id }] = outdated;
+  const [photo] = await photosOfShipment(scoped, id);
+  expect(photo).toMatchObject({
+    clockDoubtful: false,
+    notBefore: null,
+    location: null,
+  });
+  expect(await requireShipment(scoped, id)).toMatchObject({
+    creationDoneAt: null,
+  });
+  expect(await currentOrganisation(scoped)).toMatchObject({
+    recordLocation: false,
+  });
 });
 
 test('a report has lost a photo if one that it shows has left, then or later', async () => {

@@ -3,10 +3,12 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Camera } from './camera';
 import type { Documents } from './documents';
 import type { Gallery } from './gallery';
+import type { Locator } from './locator';
 import type { Network } from './network';
 import type { PhotoCache, PhotoFiles } from './pictures';
 import type { Power } from './power';
 import type { Recognition } from './recognition';
+import type { Stopwatch } from './stopwatch';
 import type { KeyValueStorage, Secrets } from './storage';
 import type { Windows } from './windows';
 
@@ -21,11 +23,13 @@ export interface Device {
   camera: Camera;
   documents: Documents;
   gallery: Gallery;
+  locator: Locator;
   network: Network;
   photoCache: PhotoCache;
   photoFiles: PhotoFiles;
   power: Power;
   recognition: Recognition;
+  stopwatch: Stopwatch;
   storage: KeyValueStorage;
   windows: Windows;
   /** Wraps the app, and shows its notices over it. */

@@ -8,6 +8,7 @@ import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import type { Backend } from '@stowshot/data';
 
+import { openClock } from '@app/data/clock/openClock';
 import type { CreateBackend } from '@app/data/connection';
 import { serverChosen, signedOut } from '@app/data/session/slice';
 import { tokenRenewed } from '@app/data/sync/slice';
@@ -21,7 +22,7 @@ import { openSliceStorage, type SliceStorage } from './sliceStorage';
 
 export type AppStore = Store<RootState> & { dispatch: Dispatch };
 type StoreDevice = Services['device'] &
-  Pick<Device, 'fixedServerUrl' | 'secrets' | 'storage'>;
+  Pick<Device, 'fixedServerUrl' | 'secrets' | 'stopwatch' | 'storage'>;
 
 /** Raise this, and give redux-persist a migration, when the shape of a persisted slice changes. */
 const STORED_FORMAT = 1;
@@ -78,10 +79,12 @@ async function buildStore(
       ),
     ),
   );
+  const clock = await openClock(device);
   let connected: { serverUrl: string; backend: Backend } | undefined;
 
   const services: Services = {
     device,
+    clock,
     backend() {
       const { serverUrl } = store.getState().session;
       if (connected?.serverUrl !== serverUrl) {
@@ -89,6 +92,7 @@ async function buildStore(
           serverUrl,
           device,
           currentUserId: () => store.getState().session.user?.id,
+          timeRequest: clock.timeRequest,
           onTokenRenewed: () => store.dispatch(tokenRenewed()),
           onSessionEnded: () => store.dispatch(signedOut('expired')),
         });

@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Backend } from '@stowshot/data';
 
+import type { Clock } from '@app/data/clock/openClock';
 import type { Device } from '@app/device';
 
 /** What thunks reach the world through. */
@@ -10,6 +11,7 @@ export interface Services {
     Device,
     'documents' | 'photoCache' | 'photoFiles' | 'spoilCookies' | 'windows'
   >;
+  clock: Clock;
   /** The backend of the server that the session names. */
   backend: () => Backend;
   /** Drops that backend, and with it the tokens that it holds in memory. */

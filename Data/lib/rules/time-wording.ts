@@ -13,6 +13,8 @@ export interface PhotoTime {
   when: string;
   /** The two together. */
   text: string;
+  /** For a tile under its day's heading. */
+  brief: string;
   doubtful: boolean;
   /** What must be said beside `text`. */
   note: string | null;
@@ -42,6 +44,7 @@ export function describePhotoTime(
       label,
       when,
       text: `${label} ${when}`,
+      brief: 'File date',
       doubtful: false,
       note: null,
     };
@@ -50,24 +53,42 @@ export function describePhotoTime(
   // A photo that was stored before times were judged may claim to be from after its receipt.
   const doubtful = !!photo.clockDoubtful || isWellAfter(takenAt, receivedAt);
   const label = imported ? 'Imported' : 'Taken';
+  const shown = takenAt < receivedAt ? takenAt : receivedAt;
   const when = doubtful
     ? boundsOf(photo, timeZone)
-    : formatInZone(takenAt < receivedAt ? takenAt : receivedAt, timeZone);
+    : formatInZone(shown, timeZone);
   const doubt = doubtful ? 'Device clock doubtful' : null;
   const note = imported ? 'Capture time unknown' : doubt;
-  return { label, when, text: `${label} ${when}`, doubtful, note };
+  const clock = doubtful ? 'Doubtful' : formatInZone(shown, timeZone, 'HH:mm');
+  const brief = imported ? label : clock;
+  return { label, when, text: `${label} ${when}`, brief, doubtful, note };
+}
+
+/** Whoever picks a file from the gallery has not dated it, and may not have taken it. */
+export function withTaker({ label, text }: PhotoTime, name: string): string {
+  return label === 'Dated by the file'
+    ? `${text}, imported by ${name}`
+    : `${text} by ${name}`;
 }
 
 const MINUTE_MS = 60_000;
 
-/** When work was done and, if it waited on a device for a minute or more, when it arrived as well. */
+/** Whether work arrived long enough after it was done for both times to be worth showing. */
+export function hasWaited(
+  arrivedAt: string,
+  doneAt: string | null | undefined,
+): doneAt is string {
+  return !!doneAt && Date.parse(arrivedAt) - Date.parse(doneAt) >= MINUTE_MS;
+}
+
+/** When work was done and, if it waited on a device, when it arrived as well. */
 export function describeWorkTime(
   arrivedAt: string,
   doneAt: string | null | undefined,
   timeZone: string,
 ): string {
   const arrived = formatInZone(arrivedAt, timeZone);
-  return doneAt && Date.parse(arrivedAt) - Date.parse(doneAt) >= MINUTE_MS
+  return hasWaited(arrivedAt, doneAt)
     ? `${formatInZone(doneAt, timeZone)} (arrived ${arrived})`
     : arrived;
 }

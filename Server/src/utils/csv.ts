@@ -16,6 +16,10 @@ export function toCsv(
     columns: header,
     record_delimiter: 'windows',
     escape_formulas: true,
+    // The minus of a southern latitude is no formula.
+    cast: {
+      number: number => ({ value: String(number), escape_formulas: false }),
+    },
     // A spreadsheet may also split at these, which would put the rest of a cell at the start of a new one.
     quoted_match: /[;\t\r\n]/,
   });

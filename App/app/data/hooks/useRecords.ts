@@ -12,7 +12,7 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
-import { useStoreSelector } from '@app/redux';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import {
   selectAllMasters,
@@ -40,7 +40,10 @@ export function useTimeZone(): string {
 
 /** The present day in the organisation's calendar. */
 export function useToday(): string {
-  return dayInZone(new Date().toISOString(), useTimeZone());
+  const now = useStoreDispatch()((_dispatch, _getState, { clock }) =>
+    clock.now(),
+  );
+  return dayInZone(now, useTimeZone());
 }
 
 /** Formats an instant in the organisation's time zone. */

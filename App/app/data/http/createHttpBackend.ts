@@ -14,6 +14,7 @@ import {
 
 import type { Connection } from '../connection';
 import { exchange } from './exchange';
+import { hearServerTime } from './hearServerTime';
 import { createTokenKeeper, type TokenKeeper } from './tokenKeeper';
 
 declare module 'axios' {
@@ -56,9 +57,11 @@ export function createHttpBackend(connection: Connection): Backend {
     baseURL: `${connection.serverUrl}/api`,
     withCredentials: false,
   };
-  const anonymous = axios.create(defaults);
+  const newClient = (): AxiosInstance =>
+    hearServerTime(axios.create(defaults), connection);
+  const anonymous = newClient();
   const tokens = createTokenKeeper(anonymous, connection);
-  const signedIn = authenticate(axios.create(defaults), tokens);
+  const signedIn = authenticate(newClient(), tokens);
 
   function send<Name extends CallName>(
     name: Name,

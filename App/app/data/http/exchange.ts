@@ -42,6 +42,7 @@ export async function exchange<Name extends CallName>(
   {
     idempotencyKey,
     onBehalfOf,
+    doneAt,
     onProgress,
     ...config
   }: CallOptions & AxiosRequestConfig = {},
@@ -67,6 +68,7 @@ export async function exchange<Name extends CallName>(
         ...request.headers,
         'Idempotency-Key': idempotencyKey,
         'On-Behalf-Of': onBehalfOf,
+        'Done-At': doneAt,
       },
       signal: abandon.signal,
       onDownloadProgress: sawProgress,

@@ -4,18 +4,22 @@ import {
   type Photo,
   type ProblemCode,
   ProblemError,
+  type TimeClaim,
 } from '@stowshot/data';
 
 import type { PhotoFiles } from '@app/device';
 
+import type { Stamp } from '../clock/stamp';
 import type { Entry } from './entry';
 
 /** What an operation is handed for sending one entry. */
 export interface Courier {
-  /** In the name of the entry's author. The reply reaches the local store by itself. */
+  /** In the name of the entry's author, and with its time. The reply reaches the local store by itself. */
   call: Backend['call'];
   /** The options that make a request take effect once, however often it is sent. */
   once: CallOptions;
+  /** What can be said of the time of something that was done on this device. */
+  claimOf: (stamp: Stamp) => Promise<TimeClaim>;
   files: PhotoFiles;
   onProgress: (fraction: number) => void;
   /** As the server last gave it, without waiting changes. */

@@ -1,5 +1,7 @@
 import type { FieldValues, Problem, User } from '@stowshot/data';
 
+import type { Stamp } from '../clock/stamp';
+
 /** Something that a person did, which the server has yet to confirm. Each operation adds its own fields. */
 export interface Change {
   kind: string;
@@ -18,19 +20,19 @@ export interface Owner {
 }
 
 /** One record of the outbox. Devices hold these across updates, so a new field must be optional. */
-export type Entry<Own extends Change = Change> = Own & {
-  /** Also its idempotency key. For `addPhoto` it is the photo's id. */
-  id: string;
-  owner: Owner;
-  /** Who did it, once an admin has taken it over. */
-  authorId?: string;
-  /** Orders the outbox, and keeps rising even if the clock is set back. */
-  position: number;
-  madeAt: string;
-  /** For naming the shipment after it has been deleted. */
-  reference: string;
-  /** Set when the server has refused it for good: the entry needs attention. */
-  refusal?: Problem;
-  /** The owner's role at that moment. */
-  refusedAs?: User['role'];
-};
+export type Entry<Own extends Change = Change> = Own &
+  Stamp & {
+    /** Also its idempotency key. For `addPhoto` it is the photo's id. */
+    id: string;
+    owner: Owner;
+    /** Who did it, once an admin has taken it over. */
+    authorId?: string;
+    /** Orders the outbox, and keeps rising even if the clock is set back. */
+    position: number;
+    /** For naming the shipment after it has been deleted. */
+    reference: string;
+    /** Set when the server has refused it for good: the entry needs attention. */
+    refusal?: Problem;
+    /** The owner's role at that moment. */
+    refusedAs?: User['role'];
+  };

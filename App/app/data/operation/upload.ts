@@ -1,5 +1,6 @@
-import type { PhotoOrigin } from '@stowshot/data';
+import type { PhotoLocation, PhotoOrigin } from '@stowshot/data';
 
+import type { Basis } from '../clock/stamp';
 import type { Change, Entry } from './entry';
 
 export interface AddPhoto extends Change {
@@ -13,6 +14,8 @@ export interface AddPhoto extends Change {
   replaces?: string;
   /** When the unsent photo that this one retakes was taken. */
   placeAt?: string;
+  placeBasis?: Basis;
+  location?: PhotoLocation;
   /** The server certainly lacks it. Once an attempt has been made, only the reply may have been lost. */
   untried?: boolean;
 }

@@ -5,6 +5,7 @@ import {
   undoubted,
 } from '@stowshot/data';
 
+import { isSuspect, type Stamp } from '../clock/stamp';
 import { type Courier, tolerate } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import type { LocalPhoto } from '../operation/localRecords';
@@ -14,6 +15,7 @@ import { type AddPhoto, type Upload, uploadAmong } from '../operation/upload';
 import { noticeOf } from './retakeNotice';
 import { submitsWithout } from './submitShipment';
 import { isTagging } from './tagPhoto';
+import { whenAndWhere } from './whenAndWhere';
 
 /** Takes an upload out of the outbox. What waits for its photo goes too, or passes to the photo that stands in. */
 export function withdraw(
@@ -40,7 +42,8 @@ function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
     origin: upload.origin,
     takenBy: upload.takenBy,
     ...undoubted(upload.madeAt),
-    location: null,
+    clockDoubtful: isSuspect(upload.basis),
+    location: upload.location ?? null,
     // The server reads the EXIF time, if there is one.
     imported: upload.origin === 'gallery',
     addedAfterSubmission: isLate,
@@ -84,10 +87,7 @@ async function confirmDelivered(
   if (upload.replaces && !stored.replaces) return noticeOf(upload);
 }
 
-export const addPhoto: Operation<
-  AddPhoto,
-  Omit<AddPhoto, 'kind'> & Pick<Entry, 'madeAt'>
-> = {
+export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
   plan(shot, view) {
     const upload = {
       ...shot,
@@ -107,6 +107,7 @@ export const addPhoto: Operation<
       stepId,
       replaces,
       placeAt,
+      placeBasis: old.placeAt ? old.placeBasis : old.basis,
     };
     const { put = [], remove } = withdraw(old, view, shot.photoId);
     return { put: [{ ...standIn, refusal: undefined }, ...put], remove };
@@ -131,14 +132,7 @@ export const addPhoto: Operation<
   /** Drops the device's copy only for a reply that names the same id and hash. */
   async send(upload, courier) {
     const { call, files, onProgress } = courier;
-    const {
-      photoId: id,
-      shipmentId,
-      stepId,
-      origin,
-      replaces,
-      placeAt,
-    } = upload;
+    const { photoId: id, shipmentId, stepId, origin, replaces } = upload;
     const picture = await files.open(upload.fileName);
     if (!picture) return confirmDelivered(upload, courier);
 
@@ -147,8 +141,8 @@ export const addPhoto: Operation<
       const receipt = await call(
         'uploadPhoto',
         {
-          ...{ id, shipmentId, stepId, origin, replaces, placeAt, sha256 },
-          takenAt: upload.madeAt,
+          ...{ id, shipmentId, stepId, origin, replaces, sha256 },
+          ...(await whenAndWhere(upload, courier)),
           takenBy: upload.takenBy,
           tags: tagsToSendWith(upload, courier.nextInLine()),
           image: await files.forUpload(picture),

@@ -25,14 +25,14 @@ export const isRetakeNotice = (entry: Entry): boolean =>
 
 /** What is left of a retake that the server has added beside the old photo. */
 export function noticeOf(
-  { shipmentId, photoId, owner, position, madeAt, reference }: Entry,
+  { shipmentId, photoId, owner, position, madeAt, basis, reference }: Entry,
   obstacle?: Reply<'uploadPhoto'>['notReplaced'],
 ): Entry {
   const detail =
     (obstacle && lookUp(REASONS, obstacle)) ??
     'The old photo could not be replaced, so yours was added without its tags.';
   return {
-    ...{ shipmentId, photoId, owner, position, madeAt, reference },
+    ...{ shipmentId, photoId, owner, position, madeAt, basis, reference },
     kind: 'retakeNotice',
     id: newId(),
     refusal: problem('changed_meanwhile', { detail }),

@@ -4,6 +4,7 @@ import { ProblemError } from '@stowshot/data';
 
 import type { AsyncThunk, RootState } from '@app/redux';
 
+import type { Stamp } from '../clock/stamp';
 import { selectPhotos, selectPhotosOf } from '../local/photos';
 import { selectShipments, selectStepsOf } from '../local/shipments';
 import type { Entry } from '../operation/entry';
@@ -41,6 +42,7 @@ function settle(
   state: RootState,
   view: View,
   { add = [], put = [], remove = [] }: Plan,
+  now: Stamp,
 ): Record<'put' | 'remove', Entry[]> {
   const untouched = ({ id }: Entry): boolean =>
     ![...add, ...remove].some(entry => entry.id === id);
@@ -70,7 +72,9 @@ function settle(
   const added = [...add, ...submits].map((change, index) => ({
     id: newId(),
     owner: requireOwner(state),
-    madeAt: new Date().toISOString(),
+    ...now,
+    // What comes with a time of its own keeps it.
+    ...('madeAt' in change && { basis: undefined }),
     reference: view.shipments.get(change.shipmentId)?.reference ?? '',
     ...change,
     position: back + index,
@@ -83,9 +87,14 @@ function settle(
 
 /** Changes the outbox by a plan that is made on the spot, and resolves once that is stored. */
 export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { device, clock }) => {
     const view = viewOf(getState());
-    const { put, remove } = settle(getState(), view, makePlan(view));
+    const { put, remove } = settle(
+      getState(),
+      view,
+      makePlan(view),
+      clock.stamp(),
+    );
     await dispatch(updateOutbox({ put, remove: remove.map(({ id }) => id) }));
 
     // Last, so that a crash in between brings a photo back rather than losing one.

@@ -9,17 +9,10 @@ import { selectAllEntries } from './selectors';
 
 function planRecovery(fileNames: string[], view: View): Plan<AddPhoto> {
   const strays = fileNames.flatMap(fileName => {
-    const found = fromPhotoFileName(fileName);
-    if (found?.facts.takenBy !== view.user.id) return [];
-    const id = found.facts.photoId;
-    const madeAt = found.takenAt.toISOString();
-    const upload = {
-      kind: 'addPhoto',
-      ...found.facts,
-      id,
-      fileName,
-      madeAt,
-    } as const;
+    const facts = fromPhotoFileName(fileName);
+    if (facts?.takenBy !== view.user.id) return [];
+    const id = facts.photoId;
+    const upload = { kind: 'addPhoto', ...facts, id, fileName } as const;
     return [upload, ...entriesAbout(view, id)];
   });
   // A Submit that names a stray would otherwise wait for it in front of it, for ever.

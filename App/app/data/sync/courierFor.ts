@@ -1,12 +1,22 @@
-import { photoUrl, ProblemError } from '@stowshot/data';
+import { photoUrl, ProblemError, type TimeClaim } from '@stowshot/data';
 
-import type { Thunk } from '@app/redux';
+import type { AsyncThunk, Thunk } from '@app/redux';
 
 import { callBackend } from '../callBackend';
+import { claimOf, type Stamp } from '../clock/stamp';
 import type { Courier } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import { subjectsOf } from '../outbox/operationOf';
 import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
+
+function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
+  return async (dispatch, _getState, { clock }) => {
+    // Any reply tells the time.
+    if (stamp.basis?.gap && !clock.sureNow())
+      await dispatch(callBackend('getMe', {}));
+    return claimOf(stamp, clock.sureNow());
+  };
+}
 
 export function courierFor(
   entry: Entry,
@@ -14,6 +24,8 @@ export function courierFor(
 ): Thunk<Courier> {
   return (dispatch, getState, { backend, device }) => ({
     async call(name, input, options) {
+      const { takenAt, clockDoubtful } = await dispatch(checkStamp(entry));
+      const doneAt = entry.basis && !clockDoubtful ? takenAt : undefined;
       const { user } = getState().session;
       if (!user || !sameOwner(entry.owner, selectOwner(getState())))
         throw new ProblemError('not_signed_in');
@@ -24,10 +36,15 @@ export function courierFor(
           : user;
       if (me.role === 'viewer') throw new ProblemError('forbidden');
       return dispatch(
-        callBackend(name, input, { ...options, onBehalfOf: entry.authorId }),
+        callBackend(name, input, {
+          ...options,
+          onBehalfOf: entry.authorId,
+          doneAt,
+        }),
       );
     },
     once: { idempotencyKey: entry.id },
+    claimOf: stamp => dispatch(checkStamp(stamp)),
     files: device.photoFiles,
     onProgress,
     storedPhoto: id => getState().records.photos[id],

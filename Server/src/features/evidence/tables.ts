@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 
 import {
   describeDeed,
+  describePhotoTime,
   type HistoryEntry,
   type TagKind,
   type ValueChange,
@@ -33,6 +34,14 @@ const TAG_COLUMNS = [
   'SHA-256',
   'Photo number',
   'Tag with title',
+  'Time in words',
+  'Dated by the file',
+  'Clock doubtful',
+  'Not before',
+  'Device time',
+  'Latitude',
+  'Longitude',
+  'Accuracy in metres',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -47,6 +56,7 @@ const HISTORY_COLUMNS = [
   'SHA-256',
   'Photo number',
   'Field with title',
+  'Done',
 ];
 
 function yesOrNo(answer: boolean): string {
@@ -74,6 +84,7 @@ function* tagRows({
   takerNames,
 }: ExportContent): Generator<CsvRow> {
   for (const photo of photos) {
+    const time = describePhotoTime(photo, 'UTC');
     yield* atLeastOne(photo.tags).map(tag => [
       photo.path,
       photo.stepName,
@@ -82,7 +93,7 @@ function* tagRows({
       tag?.source,
       tag && yesOrNo(tag.valid),
       takerNames.get(photo.takenBy),
-      photo.imported ? null : photo.takenAt,
+      time.label === 'Taken' && !time.doubtful ? photo.takenAt : null,
       photo.receivedAt,
       photo.origin,
       yesOrNo(photo.addedAfterSubmission),
@@ -92,6 +103,14 @@ function* tagRows({
       photo.sha256,
       photo.number,
       tag && items.get(tag.tagItemId)?.fullLabel,
+      `${time.text} UTC`,
+      time.label === 'Dated by the file' ? photo.takenAt : null,
+      yesOrNo(time.doubtful),
+      photo.notBefore,
+      photo.deviceTime,
+      photo.location?.latitude,
+      photo.location?.longitude,
+      photo.location?.accuracy,
     ]);
   }
 }
@@ -128,6 +147,7 @@ async function* historyRows(
       entry.sha256,
       photo?.number,
       change && withTitle(change),
+      entry.doneAt,
     ]);
   }
 }

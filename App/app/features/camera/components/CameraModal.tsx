@@ -8,7 +8,7 @@ import { CameraPage, type CameraPageProps } from './CameraPage';
 
 interface CameraModalProps extends Pick<
   CameraPageProps,
-  'onClose' | 'onPictures' | 'onCode' | 'failures'
+  'onClose' | 'onPictures' | 'onCode' | 'failures' | 'locates'
 > {
   title: string;
   /** What to point the camera at. */

@@ -19,6 +19,7 @@ import { darkTheme, space } from '@app/theme';
 
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useGallery } from '../hooks/useGallery';
+import { useLocation } from '../hooks/useLocation';
 import { useShutter } from '../hooks/useShutter';
 import type { Intake } from '../intake';
 import { CameraBar } from './CameraBar';
@@ -42,6 +43,8 @@ export interface CameraPageProps extends ShutterExtras {
   picksSeveral?: boolean;
   /** Whether the camera stays open after a shot. */
   continuous?: boolean;
+  /** Whether shots are evidence, and so carry a location if the organisation wants one. */
+  locates?: boolean;
   failures?: readonly string[];
   /** Laid over the top of the viewfinder. */
   brief?: ReactNode;
@@ -66,6 +69,7 @@ export function CameraPage({
   onCode,
   picksSeveral = false,
   continuous = false,
+  locates = false,
   failures = [],
   brief,
   tally,
@@ -78,8 +82,15 @@ export function CameraPage({
   const controls = useRef<CameraControls>(null);
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
   const [live, setLive] = useState(false);
+  // Not before the camera is granted: Android refuses one question while it shows another.
+  const whereNow = useLocation(locates && active && status === 'granted');
   const shutter = useShutter(controls, continuous, picture =>
-    onPictures?.({ pictures: [picture], refusals: [], origin: 'camera' }),
+    onPictures?.({
+      pictures: [picture],
+      refusals: [],
+      origin: 'camera',
+      location: whereNow(),
+    }),
   );
   const gallery = useGallery({
     several: picksSeveral,

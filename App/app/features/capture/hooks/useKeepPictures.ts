@@ -25,7 +25,7 @@ export function useKeepPictures(place: {
   const [failures, setFailures] = useState<string[]>([]);
 
   const keep: Keeper['keep'] = async (
-    { pictures, refusals, origin },
+    { pictures, refusals, origin, location },
     retakenId,
   ) => {
     const photoIds: string[] = [];
@@ -33,7 +33,7 @@ export function useKeepPictures(place: {
     try {
       for (const picture of pictures) {
         const replaces = photoIds.length === 0 ? retakenId : undefined;
-        const shot = { ...place, picture, origin, replaces };
+        const shot = { ...place, picture, origin, location, replaces };
         photoIds.push(await dispatch(keepPhoto(shot)));
       }
     } catch (error) {

@@ -80,6 +80,7 @@ export function CaptureScreen({
         />
       }
       active={focused}
+      locates
       picksSeveral
       continuous={several}
       failures={failures}

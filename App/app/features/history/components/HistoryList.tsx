@@ -51,7 +51,7 @@ export function HistoryList({
       </FetchState>
     );
 
-  const note = `Times are when the server received each change (${zoneLabel(timeZone)}). Entries cannot be edited or removed.`;
+  const note = `Changes are listed by when they reached the server (${zoneLabel(timeZone)}). Entries cannot be edited or removed.`;
   return (
     <>
       {days.map(([day, entries], index) => (

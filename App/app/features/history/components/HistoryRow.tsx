@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { describeDeed, type HistoryEntry, lookUp } from '@stowshot/data';
+import {
+  describeDeed,
+  hasWaited,
+  type HistoryEntry,
+  lookUp,
+} from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -25,7 +30,11 @@ export function HistoryRow({
   onPress,
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
-  const time = useFormatTime()(entry.at, 'HH:mm');
+  const formatTime = useFormatTime();
+  const arrived = formatTime(entry.at, 'HH:mm');
+  const time = hasWaited(entry.at, entry.doneAt)
+    ? `Done ${formatTime(entry.doneAt)} · arrived ${arrived}`
+    : arrived;
   const mark = lookUp(MARKS, entry.action);
   const [icon, tone] = mark ?? ['information-outline', 'muted'];
   // The sentence says as much.

@@ -1,12 +1,10 @@
-import type { Step } from '@stowshot/data';
+import { describePhotoTime, type PhotoTime, type Step } from '@stowshot/data';
 
-import { type ListedPhoto, useAllSteps, useFormatTime } from '@app/data';
+import { type ListedPhoto, useAllSteps, useTimeZone } from '@app/data';
 
 interface PhotoCaption {
   stepName: string;
-  /** An import time must never pass for a capture time. */
-  verb: 'Taken' | 'Imported';
-  time: string;
+  time: PhotoTime;
 }
 
 /** What a photo is of, and when. Its shipment's steps, if given, keep the names that they were submitted with. */
@@ -17,7 +15,6 @@ export function usePhotoCaption(
   const steps = [...shipmentSteps, ...useAllSteps()];
   return {
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? 'Photo',
-    verb: photo.imported ? 'Imported' : 'Taken',
-    time: useFormatTime()(photo.takenAt),
+    time: describePhotoTime(photo, useTimeZone()),
   };
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
+import * as z from 'zod';
 
 import {
   type Organisation,
@@ -11,7 +12,7 @@ import {
 import { Banner } from '@app/components/Banner';
 import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
-import { Row } from '@app/components/Row';
+import { Row, SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
@@ -26,9 +27,10 @@ import { timeNowIn } from '../timeZones';
 
 const TITLE = 'Organisation';
 // The server judges the zone, since this device may be too old to know it.
-const schema = organisationFieldsSchema
-  .pick({ name: true })
-  .extend({ timeZone: organisationSchema.shape.timeZone });
+const schema = organisationFieldsSchema.pick({ name: true }).extend({
+  timeZone: organisationSchema.shape.timeZone,
+  recordLocation: z.boolean(),
+});
 
 export function OrganisationSettingsScreen(): ReactElement {
   return (
@@ -43,13 +45,14 @@ export function OrganisationSettingsScreen(): ReactElement {
 function OrganisationForm({
   name,
   timeZone,
+  recordLocation = false,
   logoId,
 }: Organisation): ReactElement {
   const backend = useBackend();
   const [choosing, setChoosing] = useState(false);
   const form = useSettingsForm({
     schema,
-    defaultValues: { name, timeZone },
+    defaultValues: { name, timeZone, recordLocation },
     send: (_values, changed) => backend.call('updateOrganisation', changed),
     notice: 'Organisation saved',
   });
@@ -57,6 +60,10 @@ function OrganisationForm({
   const { field: zone, fieldState } = useController({
     control: form.control,
     name: 'timeZone',
+  });
+  const { field: locating } = useController({
+    control: form.control,
+    name: 'recordLocation',
   });
 
   return (
@@ -85,6 +92,13 @@ function OrganisationForm({
           {!!fieldState.error?.message && (
             <Banner inset tone="wrong" message={fieldState.error.message} />
           )}
+          <Group footer="New camera photos keep their coordinates, which the viewer, reports and exports show. Each person is asked first, and can take photos without.">
+            <SwitchRow
+              label="Record location"
+              value={locating.value}
+              onChange={locating.onChange}
+            />
+          </Group>
           <LogoGroup logoId={logoId} />
           {choosing && (
             <TimeZoneSheet

@@ -33,6 +33,7 @@ export function RetakeCamera({
     <CameraModal
       title="Retake"
       hint="Replaces the photo and keeps its tags"
+      locates
       failures={failures}
       onPictures={take}
       onClose={onClose}

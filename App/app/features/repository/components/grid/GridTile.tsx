@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
-import { type ListedPhoto, useFormatTime } from '@app/data';
+import type { ListedPhoto } from '@app/data';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { TileFlag } from '@app/features/photos/components/TileFlag';
 import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
@@ -27,14 +27,13 @@ export const GridTile = memo(function GridTile({
   showTime,
   onOpen,
 }: GridTileProps): ReactElement {
-  const formatTime = useFormatTime();
-  const { stepName, verb, time } = usePhotoCaption(photo);
+  const { stepName, time } = usePhotoCaption(photo);
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [
     reference,
     stepName,
-    `${verb} ${time}`,
+    time.text,
     flag?.title,
     flawed && 'Invalid tag',
   ];
@@ -64,7 +63,7 @@ export const GridTile = memo(function GridTile({
           </Text>
           {showTime && (
             <Text variant="caption" color="muted">
-              {photo.imported ? verb : formatTime(photo.takenAt, 'HH:mm')}
+              {time.brief}
             </Text>
           )}
         </View>

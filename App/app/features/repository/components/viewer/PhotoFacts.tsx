@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { zoneLabel } from '@stowshot/data';
+import { describeLocation, zoneLabel } from '@stowshot/data';
 
+import { Badge } from '@app/components/Badge';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import {
   type LocalPhoto,
   useFormatTime,
+  useOrganisation,
   usePersonName,
   useTimeZone,
 } from '@app/data';
@@ -21,19 +23,44 @@ const ORIGINS = { camera: 'Camera', gallery: 'Gallery' };
 export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
   const formatTime = useFormatTime();
   const nameOf = usePersonName();
-  const { verb, time } = usePhotoCaption(photo);
-  const { origin, receivedAt, width, height, sha256 } = photo;
+  const { time } = usePhotoCaption(photo);
+  const { origin, deviceTime, receivedAt, location, width, height, sha256 } =
+    photo;
+  const recordsLocation = useOrganisation()?.recordLocation;
   const zoneNote = `Time zone: ${zoneLabel(useTimeZone())}`;
 
   return (
     <Group label="Record" footer={zoneNote}>
-      <Row label={`${verb} by`} value={nameOf(photo.takenBy)} />
+      <Row
+        label={origin === 'gallery' ? 'Imported by' : 'Taken by'}
+        value={nameOf(photo.takenBy)}
+      />
       {photo.imported && <Row label="Taken" value="Not known" />}
-      <Row label={verb} value={time} />
+      {time.doubtful ? (
+        <Row
+          label={time.label}
+          detail={time.when}
+          badge={<Badge tone="waiting" label="Clock doubtful" />}
+        />
+      ) : (
+        <Row label={time.label} value={time.when} />
+      )}
+      {!!deviceTime && (
+        <Row label="The device said" value={formatTime(deviceTime)} />
+      )}
       {receivedAt ? (
         <Row label="Received" value={formatTime(receivedAt)} />
       ) : (
         <Row label="Upload" badge={<UploadBadge photoId={photo.id} />} />
+      )}
+      {location ? (
+        <ValueRow
+          label="Location"
+          kind="text"
+          value={describeLocation(location)}
+        />
+      ) : (
+        recordsLocation && <Row label="Location" value="Not recorded" />
       )}
       {origin !== 'unknown' && <Row label="Source" value={ORIGINS[origin]} />}
       {!!width && <Row label="Size" value={`${width} × ${height}`} />}

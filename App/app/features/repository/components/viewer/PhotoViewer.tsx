@@ -11,6 +11,7 @@ import {
   flagsOf,
   indexItems,
   mismatchesOf,
+  withTaker,
 } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
@@ -60,7 +61,7 @@ export function PhotoViewer({
   const onPhone = useWidthClass() === 'phone';
   const [detailed, setDetailed] = useState(true);
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
-  const { stepName, verb, time } = usePhotoCaption(photo, steps);
+  const { stepName, time } = usePhotoCaption(photo, steps);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(
     photo,
@@ -79,7 +80,7 @@ export function PhotoViewer({
   return (
     <Screen
       title={stepName}
-      subtitle={`${verb} ${time}${onPhone ? '' : ` by ${taker}`}`}
+      subtitle={onPhone ? time.text : withTaker(time, taker)}
       width="full"
       scroll={false}
       actions={
@@ -87,7 +88,7 @@ export function PhotoViewer({
           <DownloadButton
             photoId={photo.id}
             record={record}
-            name={`${shipment?.reference ?? ''} ${stepName} ${verb} ${time}`}
+            name={`${shipment?.reference ?? ''} ${stepName} ${time.text}`}
           />
           <IconButton
             icon="information-outline"

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
 import {
+  describeWorkTime,
   isFlagged,
   mismatchesOfKind,
   NUMBER_FIELDS,
@@ -15,7 +16,12 @@ import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { HeaderAction } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
-import { type LocalShipment, useFormatTime, usePersonName } from '@app/data';
+import {
+  type LocalShipment,
+  useFormatTime,
+  usePersonName,
+  useTimeZone,
+} from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
@@ -34,6 +40,7 @@ export function ShipmentSummary({
   const navigation = useNavigation();
   const wide = useWidthClass() !== 'phone';
   const formatTime = useFormatTime();
+  const timeZone = useTimeZone();
   const nameOf = usePersonName();
   const may = useMay(shipment);
   const { run, running } = useServerActions(shipment);
@@ -56,21 +63,23 @@ export function ShipmentSummary({
       verb: 'Created',
       by: shipment.createdBy,
       at: shipment.createdAt,
+      doneAt: shipment.creationDoneAt,
       sentBy: shipment.creationSentBy,
     },
     {
       verb: 'Submitted',
       by: shipment.submittedBy,
       at: shipment.submittedAt,
+      doneAt: shipment.submissionDoneAt,
       sentBy: shipment.submissionSentBy,
     },
-  ].flatMap(({ verb, by, at, sentBy }) =>
+  ].flatMap(({ verb, by, at, doneAt, sentBy }) =>
     by && at
       ? {
           who: sentBy
             ? `${byWhom(verb, by)}, ${byWhom('sent', sentBy)}`
             : byWhom(verb, by),
-          when: formatTime(at),
+          when: describeWorkTime(at, doneAt, timeZone),
         }
       : [],
   );

@@ -20,6 +20,7 @@ import {
   useMasterName,
   useShipmentSteps,
   useTimeZone,
+  useToday,
 } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
@@ -47,8 +48,7 @@ function hiddenMatch(shipment: Shipment, query: string): string | undefined {
   return tagged && `Tagged ${tagged}`;
 }
 
-function shortTime(instant: string, timeZone: string): string {
-  const today = dayInZone(new Date().toISOString(), timeZone);
+function shortTime(instant: string, timeZone: string, today: string): string {
   return formatInZone(
     instant,
     timeZone,
@@ -64,6 +64,7 @@ export const ShipmentCard = memo(function ShipmentCard({
 }: ShipmentCardProps): ReactElement {
   const styles = useStyles();
   const timeZone = useTimeZone();
+  const today = useToday();
   const steps = useShipmentSteps(shipment);
   const masterName = useMasterName()(shipment.masterId);
   const match = hiddenMatch(shipment, query);
@@ -115,7 +116,7 @@ export const ShipmentCard = memo(function ShipmentCard({
         <StepProgress shipment={shipment} steps={steps} />
         <Text variant="caption" color="muted">
           {countOf(shipment.photoCount, 'photo')} ·{' '}
-          {shortTime(shipment.updatedAt, timeZone)}
+          {shortTime(shipment.updatedAt, timeZone, today)}
         </Text>
       </View>
     </Touchable>

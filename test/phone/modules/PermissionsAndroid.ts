@@ -1,0 +1,8 @@
+import { surroundings } from './RNCGeolocation';
+
+export default {
+  requestMultiplePermissions: async names =>
+    Object.fromEntries(
+      names.map(name => [name, surroundings.isAllowed ? 'granted' : 'denied']),
+    ),
+};
