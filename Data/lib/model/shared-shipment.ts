@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
-import { correctionSchema } from './expectation';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
@@ -69,11 +68,6 @@ export const sharedShipmentSchema = z
       numbersFromTags: true,
       foundNumbers: true,
     }),
-    corrections: z.array(
-      correctionSchema
-        .pick({ kind: true, from: true, to: true, at: true, doneAt: true })
-        .extend({ byName: z.string() }),
-    ),
     summary: summarySchema,
     steps: z.array(stepSchema.pick({ id: true, name: true })),
     /** By step and then by time taken, as in a report. */

@@ -6,6 +6,7 @@ import {
   mismatchesOfKind,
 } from './expectations';
 import { displayTagValue } from './tag-values';
+import { describeWorkTime } from './time-wording';
 
 /** "Expected ML-CN4471902, found ML-CN9990001" */
 export function describeMismatch({ kind, expected, found }: Mismatch): string {
@@ -48,12 +49,12 @@ export function correctionWarning(
     : null;
 }
 
-/** Takes the person's name and the time as they are to be read. */
 export function describeCorrection(
-  { kind, from, to }: Pick<Correction, 'kind' | 'from' | 'to'>,
+  { kind, from, to, at, doneAt }: Correction,
   name: string,
-  time: string,
+  timeZone: string,
 ): string {
+  const time = describeWorkTime(at, doneAt, timeZone);
   const old = displayTagValue(kind, from);
   return to === null
     ? `Expected ${kind} number corrected from ${old} to none by ${name} on ${time}, after a mismatch`

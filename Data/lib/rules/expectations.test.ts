@@ -62,13 +62,13 @@ test.each([
   [
     { sealNo: 'CU55' },
     [
-      'Expected seal number corrected from ML-1234 to CU55 by Ann on 9 Jan, after a mismatch',
+      'Expected seal number corrected from ML-1234 to CU55 by Ann on 9 Jan 2027, 08:00 (arrived 9 Jan 2027, 11:00), after a mismatch',
     ],
   ],
   [
     { sealNo: null },
     [
-      'Expected seal number corrected from ML-1234 to none by Ann on 9 Jan, after a mismatch',
+      'Expected seal number corrected from ML-1234 to none by Ann on 9 Jan 2027, 08:00 (arrived 9 Jan 2027, 11:00), after a mismatch',
     ],
   ],
   [{ sealNo: 'ML1234', bookingNo: 'RTM2' }, []],
@@ -76,9 +76,13 @@ test.each([
 ])(
   'while the seal mismatches, the edit %j is recorded as %j',
   (edit, sentences) => {
+    const offline = {
+      doneAt: '2027-01-09T08:00:00Z',
+      at: '2027-01-09T11:00:00Z',
+    };
     expect(
-      correctionsAfter(shipment({ seal: ['CU55'] }), edit, {}).map(correction =>
-        describeCorrection(correction, 'Ann', '9 Jan'),
+      correctionsAfter(shipment({ seal: ['CU55'] }), edit, offline).map(
+        correction => describeCorrection(correction, 'Ann', 'UTC'),
       ),
     ).toEqual(sentences);
   },

@@ -14,7 +14,10 @@ export type Expecting = ShipmentNumbers &
   Partial<Pick<Shipment, 'numbersFromTags' | 'foundNumbers'>>;
 
 /** A typed or imported number is an expectation. One that a tag filled is not. */
-function expectedNumber(shipment: Expecting, kind: NumberKind): string | null {
+export function expectedNumber(
+  shipment: Expecting,
+  kind: NumberKind,
+): string | null {
   return shipment.numbersFromTags?.includes(kind)
     ? null
     : shipment[NUMBER_FIELDS[kind]];

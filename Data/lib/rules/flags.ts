@@ -45,7 +45,7 @@ export function mismatchFlag(mismatch: Mismatch): Flag {
 export function flagsOf(
   photo: Pick<Photo, 'damage'> & Tagged,
   items: Items,
-  mismatches: readonly Mismatch[] = [],
+  mismatches: readonly Mismatch[],
 ): Flag[] {
   const held = photo.tags.flatMap(({ tagItemId, value }) => {
     const kind = items.get(tagItemId)?.kind;

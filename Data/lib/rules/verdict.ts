@@ -3,10 +3,10 @@ import type { Organisation } from '../model/organisation';
 import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
 import { type Person, shownName } from '../model/user';
-import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
+import { NUMBER_KINDS } from '../numbers';
 import { countOf } from '../text';
-import { formatInZone } from '../time';
 import { describeCorrection, numberRemark } from './expectation-wording';
+import { expectedNumber } from './expectations';
 import type { Figure } from './figures';
 import { describeFlags } from './flags';
 import { citePhotos } from './photo-numbers';
@@ -48,10 +48,7 @@ function checkTally(checks: readonly Question[]): Sentences {
 
 /** A number that a tag filled was never expected, so its photo confirms nothing. */
 function numberTally(shipment: Shipment): string | false {
-  const expected = NUMBER_KINDS.filter(
-    kind =>
-      shipment[NUMBER_FIELDS[kind]] && !shipment.numbersFromTags.includes(kind),
-  );
+  const expected = NUMBER_KINDS.filter(kind => expectedNumber(shipment, kind));
   const matched = expected.filter(kind => !numberRemark(shipment, kind));
   return (
     expected.length > 0 &&
@@ -82,8 +79,7 @@ function reservationsOf(
     ),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
-      const time = formatInZone(correction.at, organisation.timeZone);
-      return `${describeCorrection(correction, name, time)}.`;
+      return `${describeCorrection(correction, name, organisation.timeZone)}.`;
     }),
     open > 0 && `${countOf(open, 'check')} went unanswered.`,
     citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),

@@ -4,7 +4,6 @@ import {
   type SharedPhoto,
   type SharedShipment,
   sharedShipmentSchema,
-  shownName,
   summarise,
   urlOf,
 } from '@stowshot/data';
@@ -60,10 +59,6 @@ export async function readShared(
       logoUrl: organisation.logoId && urlOf('getSharedLogo', { token }),
     },
     shipment,
-    corrections: shipment.corrections.map(correction => ({
-      ...correction,
-      byName: shownName(correctors.find(({ id }) => id === correction.by)),
-    })),
     summary: summarise(
       { organisation, shipment, people: correctors },
       chapters,

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import {
   describeCorrection,
   describeFlags,
-  describeWorkTime,
   isFlagged,
   mismatchesOf,
   mismatchFlag,
@@ -33,11 +32,7 @@ export function ShipmentExceptions({
       ))}
       {shipment.corrections.map((correction, index) => (
         <Text key={index} variant="caption" color="muted">
-          {describeCorrection(
-            correction,
-            nameOf(correction.by),
-            describeWorkTime(correction.at, correction.doneAt, timeZone),
-          )}
+          {describeCorrection(correction, nameOf(correction.by), timeZone)}
         </Text>
       ))}
     </>
