@@ -95,6 +95,9 @@ test(
     expect(new Set(shipments.map(({ status }) => status))).toEqual(
       new Set(['draft', 'submitted', 'closed']),
     );
+    expect(shipments.filter(({ mismatchCount }) => mismatchCount)).toHaveLength(
+      1,
+    );
     const files = [
       ...photos.map(photo => photo.thumbUrl),
       ...reports.map(report => report.pdfUrl),

@@ -12,15 +12,13 @@ import {
 import { apiClient } from '../../dev/api-client';
 import { bearerOf, send } from '../support/http';
 import { createOrganisation } from '../support/organisation';
-import { createTemplate } from '../support/outputs';
-import { readPdf } from '../support/read-pdf';
+import { outputsOf } from '../support/outputs';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
 const { call } = org.admin;
-const { id: templateId } = await createTemplate(org);
 
 const idsOf = records => records.map(({ id }) => id);
 const flagged = async (list, filter = {}) =>
@@ -28,15 +26,11 @@ const flagged = async (list, filter = {}) =>
 
 /** On the first page of a report, and on a link. */
 async function expectPrinted(shipmentId, ...sentences) {
-  const { pdfUrl } = await call('generateReport', { shipmentId, templateId });
-  const pdf = await fetch(server.url + pdfUrl, {
-    headers: bearerOf(org.viewer),
-  });
-  const { pages } = await readPdf(Buffer.from(await pdf.arrayBuffer()));
+  const { pages } = await outputsOf(server, org).reportOf({ id: shipmentId });
   const { token } = await call('createLink', { shipmentId });
   const { summary } = await apiClient(server.url)('getShared', { token });
   for (const sentence of sentences) {
-    expect(pages[0].text).toContain(sentence);
+    expect(pages[0].text.replaceAll('\n', ' ')).toContain(sentence);
     expect(JSON.stringify(summary)).toContain(sentence);
   }
 }
@@ -84,7 +78,7 @@ test('an imported seal that the photo contradicts is an exception, and editing i
   await org.upload({ id });
   await expectPrinted(
     id,
-    'Expected, not photographed',
+    'The expected seal number was not photographed',
     `corrected from ML-CN4471902 to ML-CN9990001 by ${org.operator.displayName} on ${formatInZone(at, 'UTC')}`,
   );
 });
