@@ -165,6 +165,17 @@ test('an admin builds a template beside its preview, changes it and deletes it',
   await button(page, /^Claim.*1 photo per row/).click();
   expect(await stored()).toEqual([{ ...template, photosPerRow: 1 }]);
 
+  await press('Remove Condition');
+  await press('Remove Packages');
+  await radio(page, /^Checklist/).click();
+  await radio(page, /^Letter/).click();
+  await expect(page.getByRole('img', { name: /with every tag/ })).toBeVisible();
+  await press('Save');
+  await button(page, /^Claim.*Checklist.*Letter/).click();
+  expect(await stored()).toMatchObject([
+    { layout: 'checklist', paper: 'letter' },
+  ]);
+
   await press('Delete template');
   await press('Delete');
   await expect(page.getByText('No templates yet')).toBeVisible();

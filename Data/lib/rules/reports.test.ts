@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { stepOf, STEPS } from '../../../test/support/report-content';
 import { reportFileName } from './file-names';
-import { cellRows, reportColumns } from './reports';
+import { cellRows, reportColumns, templateForSubmit } from './reports';
 
 test('columns with the same label are told apart by their steps', () => {
   const steps = ['Before', 'After'].map(name =>
@@ -27,6 +27,15 @@ test('a deleted tag stays a column, under no title', () => {
   expect(reportColumns(['Count', 'old', 'unknown'], [step])).toMatchObject([
     { label: 'Old', title: null, archived: true },
   ]);
+});
+
+test('on Submit, a checklist runs unless another template was made for the master', () => {
+  const own = { columns: ['Seal'] };
+  const foreign = { columns: ['of another master'] };
+  const checklist = { ...foreign, layout: 'checklist' };
+
+  expect(templateForSubmit([foreign, checklist], STEPS)).toBe(checklist);
+  expect(templateForSubmit([checklist, own], STEPS)).toBe(own);
 });
 
 test('cells share a row only within one section', () => {
