@@ -170,3 +170,39 @@ test('a link opens the same page for someone who is signed in and has the app in
   await page.goto('/');
   await expect(row(page, 'R1')).toBeVisible();
 });
+
+test('a visitor opens a photo from its answer, and waits for a report that is made on demand', async ({
+  org,
+  openOtherDevice,
+}) => {
+  const { id: shipmentId } = await org.completeDraft();
+  const { id: templateId } = await org.admin.call('createTemplate', {
+    name: 'Claim',
+    header: '',
+    layout: 'checklist',
+    columns: [org.itemId('Packages')],
+    photosPerRow: 2,
+  });
+  const { url } = await org.operator.call('createLink', {
+    shipmentId,
+    templateId,
+  });
+  const visitor = await openOtherDevice();
+  await visitor.goto(url);
+
+  await button(visitor, /SL1234.*Photo 2/).click();
+  await expect(visitor.getByRole('dialog')).toContainText('Photo 2 · Seal');
+  await visitor.goBack();
+
+  let letThrough;
+  const mayPass = new Promise(resolve => (letThrough = resolve));
+  const link = visitor.getByRole('link', { name: 'Download report' });
+  await visitor.route(`**${await link.getAttribute('href')}`, route =>
+    mayPass.then(() => route.continue()),
+  );
+  const downloading = download(link);
+  await expect(visitor.getByText('Preparing the report…')).toBeVisible();
+  letThrough();
+  const { text } = await readPdf((await downloading).bytes);
+  expect(text).toContain('Seal number SL1234 Photo 2');
+});

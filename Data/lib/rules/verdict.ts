@@ -10,7 +10,7 @@ import { expectedNumber } from './expectations';
 import type { Figure } from './figures';
 import { describeFlags } from './flags';
 import { citePhotos } from './photo-numbers';
-import { describePhotoTime, describeWorkTime } from './time-wording';
+import { describePhotoTime } from './time-wording';
 
 export interface VerdictSources {
   organisation: Pick<Organisation, 'timeZone'>;

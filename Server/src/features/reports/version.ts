@@ -4,6 +4,7 @@
 import { hash } from 'node:crypto';
 
 import {
+  columnsFor,
   type Photo,
   type ReportColumn,
   reportColumns,
@@ -107,10 +108,10 @@ export function versionOf(
       ...allSteps,
       ...frozenSteps,
     ]).map(ofColumn),
-    columns: reportColumns(template?.columns ?? [], [
-      ...allSteps,
-      ...frozenSteps,
-    ]).map(ofColumn),
+    columns: columnsFor(
+      template?.layout === 'columns' ? template.columns : [],
+      facts,
+    ).map(ofColumn),
     layout: template && layoutOf(template),
   };
   const mentioned = new Set(JSON.stringify(printed).match(IDS));
