@@ -3,6 +3,8 @@
 
 import type { Request, RequestHandler } from 'express';
 
+import { LIMITS, urlOf } from '@stowshot/data';
+
 import type { Database } from '../../db/database';
 import type { Settings } from '../../settings';
 import { DAY } from '../../utils/seconds';
@@ -10,7 +12,6 @@ import { recognise } from '../accounts/identify';
 import type { Tokens } from '../accounts/tokens';
 import type { StoredLink } from './queries';
 import { passOf, selectorOf } from './tokens';
-import { LIMITS, urlOf } from '@stowshot/data';
 
 const COOKIE = 'stowshot_own_look';
 

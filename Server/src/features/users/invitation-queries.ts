@@ -1,9 +1,9 @@
 import {
   type Invitation,
-  type Page,
-  type Role,
   invitationSchema,
   type MailOutcome,
+  type Page,
+  type Role,
 } from '@stowshot/data';
 
 import { type PageRequest, readPage } from '../../db/paging';

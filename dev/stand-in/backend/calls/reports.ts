@@ -1,10 +1,10 @@
 import {
+  type ParsedInput,
   refuseIf,
   reportFileName,
   type ReportRun,
   templateColumnsRefusal,
   urlOf,
-  type ParsedInput,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { countOf, isLinkLive, type Link, isMailUnsent } from '@stowshot/data';
+import { countOf, isLinkLive, isMailUnsent, type Link } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Row } from '@app/components/Row';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { type Link, isMailUnsent } from '@stowshot/data';
+import { isMailUnsent, type Link } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import {
   countOf,
+  type ReportRun,
   type ReportTemplate,
   type Shipment,
-  type ReportRun,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ReportRun } from '@stowshot/data';
 
