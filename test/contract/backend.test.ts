@@ -615,6 +615,7 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     expect(await viewer.call('getReport', { id: report.id })).toEqual({
       ...report,
       lostPhoto: true,
+      outdated: true,
     });
   });
 });

@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { type Endpoint, type EndpointName, endpoints } from '@stowshot/data';
 
@@ -21,6 +21,12 @@ const UNKNOWN_ID_STATUS = { enterOrganisation: 409, createTemplate: 422 };
 
 /** Every row that belongs to the organisation, as text, but for the codes that jobs add in their own time. */
 async function everythingStored() {
+  // A mail's job writes its outcome.
+  const mailJobs = `select from graphile_worker.jobs where task_identifier like 'mail%'`;
+  await vi.waitUntil(
+    async () => !(await server.pool.query(mailJobs)).rowCount,
+    30_000,
+  );
   const { rows } = await server.pool.query(
     `select query_to_xml(format('select * from %I t where %I = %L order by t::text', table_name, column_name, $1::text), false, false, '')
      from information_schema.columns
