@@ -283,7 +283,7 @@ describe('documents', () => {
 
       await waitFor(() =>
         expect(onFailure).toHaveBeenCalledWith(
-          expect.stringContaining('Cannot reach the server'),
+          expect.stringContaining('cannot be reached'),
         ),
       );
       await expectNoDownloads();

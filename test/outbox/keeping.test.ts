@@ -5,6 +5,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { callBackend } from '@app/data/callBackend';
 import { selectPhotos, selectPhotosOf } from '@app/data/local/photos';
 import { sendOnBehalfOf } from '@app/data/outbox/attentionActions';
+import { keepPhoto } from '@app/data/outbox/keepPhoto';
 import { selectOthersWork, selectUpload } from '@app/data/outbox/selectors';
 import { updateOutbox } from '@app/data/outbox/updateOutbox';
 import {
@@ -89,6 +90,30 @@ test('a photo whose record came back empty is recovered from its file, with its 
     sha256: sha256('seal'),
     takenAt: madeAt,
   });
+});
+
+test('a retake that is recovered from its file still replaces its photo, and has its location', async () => {
+  await office.call('updateOrganisation', { recordLocation: true });
+  const replaces = await phone.capture(shipmentId, 'blurred');
+  await phone.reconnect();
+  phone.setOnline(false);
+  const location = { latitude: -33.90512, longitude: 18.43, accuracy: 12 };
+  const { stepId, origin } = phone.photo(replaces);
+  const id = await phone.dispatch(
+    keepPhoto({
+      picture: { uri: 'sharp' },
+      shipmentId,
+      stepId,
+      origin,
+      replaces,
+      location,
+    }),
+  );
+  phone.disk.values.delete(`outbox/entries/${id}`);
+
+  await phone.restart();
+  await phone.reconnect();
+  expect(await office.photos()).toMatchObject([{ id, replaces, location }]);
 });
 
 test('files alone bring their photos back, and one whose shipment was lost too waits for attention', async () => {

@@ -14,7 +14,7 @@ import { startTestServer } from '../support/server';
 const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
-const { historyOf, zipOf } = outputsOf(server, org);
+const { historyOf, reportOf, zipOf } = outputsOf(server, org);
 
 const HEARD = '2026-03-01T10:00:00.000Z';
 const inSeconds = seconds =>
@@ -174,4 +174,23 @@ test('a location is stored only once an admin has switched that on, and only who
     expect(
       await refusalOf(org.upload(shipment, { ...place, ...fault })),
     ).toMatchObject({ code: 'invalid' });
+});
+
+test('a report gives the bounds in place of a doubtful time, the location, and when offline work was done', async () => {
+  await org.admin.call('updateOrganisation', { recordLocation: true });
+  const shipment = await org.operator.call(
+    'createShipment',
+    { reference: 'R1' },
+    { doneAt: HEARD },
+  );
+  await org.upload(shipment, {
+    ...{ takenAt: '2131-05-01T00:00:00Z', notBefore: HEARD },
+    ...{ latitude: '51.94961', longitude: '4.1453', accuracy: '11.2' },
+  });
+  const { text } = await reportOf(shipment);
+  expect(text).toContain('Taken between 1 Mar 2026, 10:00 and');
+  expect(text).toContain('Device clock doubtful');
+  expect(text).not.toContain('May 2131');
+  expect(text).toContain('51.94961, 4.14530 (±12 m)');
+  expect(text).toContain('1 Mar 2026, 10:00 (arrived');
 });
