@@ -219,3 +219,23 @@ test('by default, only the first organisation is founded without an invitation',
   const guest = await visitor('confirmSignUp', await signUp('guest@new.test'));
   expect(guest.user.orgId).toBe(first.id);
 });
+
+test('nobody can take the name "Former user", but whoever has it can sign in and change it', async () => {
+  const { operator } = await createOrganisation(server);
+  const displayName = 'former USER';
+  const { code } = await invite();
+  for (const attempt of [
+    () => operator.call('updateMe', { displayName }),
+    () => anyone('confirmSignUp', { code, ...form, displayName }),
+  ])
+    expect((await refusalOf(attempt())).fields).toHaveProperty('displayName');
+
+  await server.pool.query(
+    `update accounts set display_name = 'Former user' where id = $1`,
+    [operator.id],
+  );
+  expect((await anyone('signIn', operator)).user.active).toBe(true);
+  expect(
+    await operator.call('updateMe', { displayName: 'Olga' }),
+  ).toMatchObject({ displayName: 'Olga' });
+});
