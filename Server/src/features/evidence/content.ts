@@ -1,6 +1,8 @@
 import {
   everyItemOf,
   type HistoryEntry,
+  type Mismatch,
+  mismatchesOf,
   nameInHistory,
   type Step,
   stepsOfShipment,
@@ -16,6 +18,7 @@ import { readEvidence } from './queries';
 
 export interface ExportContent {
   reference: string;
+  mismatches: Mismatch[];
   photos: FiledPhoto[];
   /** The same photos, in the order in which they joined the shipment. */
   byArrival: FiledPhoto[];
@@ -61,6 +64,7 @@ export function readContent(
       const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
       return {
         reference: shipment.reference,
+        mismatches: mismatchesOf(shipment),
         photos: filed,
         byArrival: filed.toSorted((a, b) => turnOf(a) - turnOf(b)),
         items: itemsOf([...allSteps, ...frozenSteps]),

@@ -2,8 +2,11 @@ import type { Readable } from 'node:stream';
 
 import {
   describeDeed,
+  describeMismatch,
   describePhotoTime,
   type HistoryEntry,
+  mismatchOfTag,
+  type PhotoTag,
   type TagKind,
   type ValueChange,
   withTitle,
@@ -42,6 +45,7 @@ const TAG_COLUMNS = [
   'Latitude',
   'Longitude',
   'Accuracy in metres',
+  'Mismatch',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -82,7 +86,13 @@ function* tagRows({
   photos,
   items,
   takerNames,
+  mismatches,
 }: ExportContent): Generator<CsvRow> {
+  function mismatchIn({ tagItemId, value }: PhotoTag): string | undefined {
+    const kind = items.get(tagItemId)?.kind ?? 'text';
+    const mismatch = mismatchOfTag(mismatches, kind, value);
+    return mismatch && describeMismatch(mismatch);
+  }
   for (const photo of photos) {
     const time = describePhotoTime(photo, 'UTC');
     yield* atLeastOne(photo.tags).map(tag => [
@@ -111,6 +121,7 @@ function* tagRows({
       photo.location?.latitude,
       photo.location?.longitude,
       photo.location?.accuracy,
+      tag && mismatchIn(tag),
     ]);
   }
 }
