@@ -19,6 +19,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
 const { call } = org.admin;
+const { reportOf, zipOf } = outputsOf(server, org);
 
 const idsOf = records => records.map(({ id }) => id);
 const flagged = async (list, filter = {}) =>
@@ -26,7 +27,7 @@ const flagged = async (list, filter = {}) =>
 
 /** On the first page of a report, and on a link. */
 async function expectPrinted(shipmentId, ...sentences) {
-  const { pages } = await outputsOf(server, org).reportOf({ id: shipmentId });
+  const { pages } = await reportOf({ id: shipmentId });
   const { token } = await call('createLink', { shipmentId });
   const { summary } = await apiClient(server.url)('getShared', { token });
   for (const sentence of sentences) {
@@ -63,7 +64,9 @@ test('an imported seal that the photo contradicts is an exception, and editing i
   );
   expect(await csv.text()).toMatch(/,Mismatches\r\nIM-7,.*,1\r\n$/);
 
-  await expectPrinted(id, 'Expected ML-CN4471902, found ML-CN9990001');
+  const sentence = 'Expected ML-CN4471902, found ML-CN9990001';
+  await expectPrinted(id, sentence);
+  expect((await zipOf({ id })).textOf('tags.csv')).toContain(sentence);
 
   const edited = await org.operator.call('updateShipment', {
     id,

@@ -20,7 +20,9 @@ const photo = (id, time, more = {}) => ({
 });
 const device = (photos, deleted = []) => ({
   photos: new Map(photos.map(each => [each.id, each])),
-  shipments: new Map([['R1', { containerNo: 'CSQU3054383' }]]),
+  shipments: new Map([
+    ['R1', { containerNo: 'CSQU3054383', taggedNumbers: [] }],
+  ]),
   deletedIds: new Set(deleted),
 });
 const idsOf = photos => photos.map(({ id }) => id).join(' ');
