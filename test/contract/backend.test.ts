@@ -309,7 +309,9 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
         shipments: await Promise.all(
           shipmentIds.map(id => viewer.call('getShipment', { id })),
         ),
-        photos: items.map(({ shipmentReference, ...stored }) => stored),
+        photos: items.map(
+          ({ shipmentReference, shipmentMismatches, ...stored }) => stored,
+        ),
         deleted: items.length ? [] : [{ kind: 'photo', id: photo.id }],
       });
     }
