@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { exifTime } from '../../Server/src/features/photos/exif-time';
+import { inspectImage } from '../../Server/src/images/inspect';
 import { GROUND, heicProperty, tiledHeic } from '../support/heic';
 import { bearerOf } from '../support/http';
 import { createOrganisation, plainPicture } from '../support/organisation';

@@ -123,11 +123,11 @@ export const photoEndpoints = {
       stepId: idSchema.optional(),
       tag: optionalLineSchema('Tag value', 100).optional().meta({
         description:
-          "Part of a tag's value, or of the container, booking or seal number of the photo's shipment.",
+          "Part of a tag's value, or of any container, booking or seal number of the photo's shipment, typed or tagged.",
       }),
       q: optionalLineSchema('Search', LIMITS.searchLength).optional().meta({
         description:
-          'Finds all that `tag` does and, given three letters or digits, text printed in the photo.',
+          'Finds all that `tag` does, the photos of a shipment by its reference and, given three letters or digits, text printed in the photo.',
       }),
       takenBy: idSchema.optional(),
       from: daySchema.optional(),
