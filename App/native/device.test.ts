@@ -270,7 +270,7 @@ describe('documents', () => {
     ['can', REPORT.headers],
     ['cannot', {}],
   ])(
-    'a download that breaks off and %s be resumed blames the connection',
+    'a download that breaks off and %s be resumed says so',
     async (_, headers) => {
       intercept(() => ({ ...REPORT, headers, breaksOff: true }));
       const onFailure = jest.fn();
@@ -280,7 +280,7 @@ describe('documents', () => {
 
       await waitFor(() =>
         expect(onFailure).toHaveBeenCalledWith(
-          expect.stringContaining('Cannot reach the server'),
+          expect.stringContaining('The server cannot be reached'),
         ),
       );
       await expectNoDownloads();

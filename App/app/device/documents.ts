@@ -30,7 +30,7 @@ export interface PdfViewProps {
 }
 
 export interface Documents {
-  /** Rejects unless the whole file arrived. Release the document when done with it. */
+  /** Rejects with a ProblemError unless the whole file arrived. Release the document when done with it. */
   download(
     location: FileLocation,
     fileName: string,

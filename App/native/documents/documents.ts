@@ -22,6 +22,7 @@ import { ProblemError } from '@stowshot/data';
 import type { Documents, Handover, LocalDocument } from '@app/device';
 import { isLackOfRoom } from '@app/utils/isLackOfRoom';
 
+import { failedDownload } from '../../common/failedDownload';
 import { discard, pathOf, uriOf } from '../files';
 import { PdfView } from './PdfView';
 
@@ -56,7 +57,7 @@ function downloadFailure(error: unknown): ProblemError {
     ? new ProblemError('storage_full', {
         detail: "This device's storage is full. Free some space and try again.",
       })
-    : new ProblemError('unreachable');
+    : failedDownload();
 }
 
 function isCancellation(error: unknown): boolean {
@@ -103,10 +104,7 @@ export const documents: Documents = {
       ).catch((error: unknown) => {
         throw downloadFailure(error);
       });
-      if (statusCode !== 200)
-        throw new ProblemError('unavailable', {
-          detail: `The file could not be downloaded. The server answered ${statusCode}.`,
-        });
+      if (statusCode !== 200) throw failedDownload(statusCode);
     }),
 
   release,

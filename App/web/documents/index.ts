@@ -1,8 +1,9 @@
 import { lazy } from 'react';
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 
 import type { Documents, LocalDocument } from '@app/device';
 
+import { failedDownload } from '../../common/failedDownload';
 import { blobOf, pictureOf, release } from '../pictures';
 import { chooseFiles, watchDroppedFiles } from '../userFiles';
 
@@ -40,11 +41,15 @@ const canShareFiles = navigator.canShare?.({
 
 export const documents: Documents = {
   async download({ uri, headers }, fileName, onProgress) {
-    const { data } = await axios.get<Blob>(uri, {
-      headers,
-      responseType: 'blob',
-      onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
-    });
+    const { data } = await axios
+      .get<Blob>(uri, {
+        headers,
+        responseType: 'blob',
+        onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      })
+      .catch(({ status }: AxiosError) =>
+        Promise.reject(failedDownload(status)),
+      );
     return { ...pictureOf(data), fileName };
   },
 

@@ -15,7 +15,7 @@ import type { Entry } from '../operation/entry';
 import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
 import { isSubmit } from '../operations/submitShipment';
 import { isShown, operationOf } from '../outbox/operationOf';
-import { selectEntries, selectStuckIds } from '../outbox/selectors';
+import { selectStuckIds, selectUnsent } from '../outbox/selectors';
 import {
   selectAllSteps,
   selectItems,
@@ -77,9 +77,9 @@ const layOver = weakMapMemoize(
   },
 );
 
-const selectEntriesByShipment = byShipment(selectEntries);
+const selectEntriesByShipment = byShipment(selectUnsent);
 const selectStuckByShipment = byShipment(
-  createSelector([selectEntries, selectStuckIds], (entries, stuck) =>
+  createSelector([selectUnsent, selectStuckIds], (entries, stuck) =>
     entries.filter(({ id }) => stuck.has(id)),
   ),
 );

@@ -7,6 +7,8 @@ export interface Change {
   photoId?: string;
   /** What the person saw in the fields that it changes, so that the server can notice a colleague's change. */
   was?: FieldValues;
+  /** The names of its steps and tags, by id. Someone who has been removed can no longer look them up. */
+  labels?: Record<string, string>;
 }
 
 /** An entry is sent only as this person, to this server. */

@@ -1,4 +1,9 @@
-import { ProblemError, type Step, type User } from '@stowshot/data';
+import {
+  everyItemOf,
+  ProblemError,
+  type Step,
+  type User,
+} from '@stowshot/data';
 
 import type { Change, Entry } from './entry';
 import type { LocalPhoto, LocalShipment } from './localRecords';
@@ -34,4 +39,19 @@ export function found<Row>(row: Row | undefined): Row {
 
 export function entriesAbout(view: View, photoId: string): Entry[] {
   return view.entries.filter(entry => entry.photoId === photoId);
+}
+
+export function labelsOf(
+  view: View,
+  ids: readonly string[],
+): Record<string, string> {
+  const named = view.allSteps.flatMap(step => [
+    { id: step.id, label: step.name },
+    ...everyItemOf(step),
+  ]);
+  return Object.fromEntries(
+    named
+      .filter(({ id }) => ids.includes(id))
+      .map(({ id, label }) => [id, label]),
+  );
 }

@@ -4,7 +4,12 @@ import { type Courier, tolerate } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
-import { entriesAbout, type Plan, type View } from '../operation/plan';
+import {
+  entriesAbout,
+  labelsOf,
+  type Plan,
+  type View,
+} from '../operation/plan';
 import { type AddPhoto, type Upload, uploadAmong } from '../operation/upload';
 import { noticeOf } from './retakeNotice';
 import { submitsWithout } from './submitShipment';
@@ -88,6 +93,7 @@ export const addPhoto: Operation<
       kind: 'addPhoto',
       id: shot.photoId,
       untried: true,
+      labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
     if (!old?.untried) return { add: [upload] };

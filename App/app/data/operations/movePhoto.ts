@@ -13,7 +13,13 @@ import {
 import type { Change, Entry } from '../operation/entry';
 import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
-import { entriesAbout, found, type Plan, type View } from '../operation/plan';
+import {
+  entriesAbout,
+  found,
+  labelsOf,
+  type Plan,
+  type View,
+} from '../operation/plan';
 import { isUpload, type Upload, uploadAmong } from '../operation/upload';
 import { submitsWithout } from './submitShipment';
 import { isTagging } from './tagPhoto';
@@ -85,6 +91,7 @@ function readdress(
       };
     const own = isUpload(entry) && {
       id: photoId,
+      labels: { ...entry.labels, ...move.labels },
       replaces,
       stepId: stepId ?? entry.stepId,
     };
@@ -120,6 +127,7 @@ function planMove(
     shipmentId,
     photoId,
     was,
+    labels: labelsOf(view, [to.toStepId]),
   };
   const upload = uploadAmong(view.entries, photoId);
   // A retake that was tried goes on as it is, since only the server knows which of the two photos it holds.

@@ -8,7 +8,7 @@ import {
 
 import type { Change, Entry } from '../operation/entry';
 import type { Operation } from '../operation/operation';
-import { found } from '../operation/plan';
+import { found, labelsOf } from '../operation/plan';
 
 interface TagPhoto extends Change {
   kind: 'tagPhoto';
@@ -44,8 +44,11 @@ export const tagPhoto: Operation<
         value: was ?? shown[tagItemId] ?? '',
       })),
     );
+    const labels = labelsOf(view, Object.keys(was));
     return {
-      add: [{ kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was }],
+      add: [
+        { kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was, labels },
+      ],
     };
   },
 

@@ -57,6 +57,11 @@ export const selectEntries = createSelector(
   (entries, owner) => entries.filter(entry => sameOwner(entry.owner, owner)),
 );
 
+/** All but the notices, which only wait to be read. */
+export const selectUnsent = createSelector([selectEntries], entries =>
+  entries.filter(entry => !isRetakeNotice(entry)),
+);
+
 /** Those that are laid over the server's records. */
 export const selectShownEntries = createSelector([selectEntries], entries =>
   entries.filter(isShown),
@@ -136,17 +141,14 @@ export interface OutboxCounts {
 }
 
 export const selectOutboxCounts = createSelector(
-  [selectEntries, selectStuckIds],
-  (entries, stuck): OutboxCounts => {
-    const unsent = entries.filter(entry => !isRetakeNotice(entry));
-    return {
-      photos: unsent.filter(isUpload).length,
-      total: unsent.length,
-      needAttention: unsent.filter(entry => entry.refusal).length,
-      sendable: unsent.filter(({ id }) => !stuck.has(id)).length,
-      notices: entries.length - unsent.length,
-    };
-  },
+  [selectEntries, selectUnsent, selectStuckIds],
+  (entries, unsent, stuck): OutboxCounts => ({
+    photos: unsent.filter(isUpload).length,
+    total: unsent.length,
+    needAttention: unsent.filter(entry => entry.refusal).length,
+    sendable: unsent.filter(({ id }) => !stuck.has(id)).length,
+    notices: entries.length - unsent.length,
+  }),
 );
 
 export interface OthersWork {

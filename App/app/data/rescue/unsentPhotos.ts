@@ -19,7 +19,7 @@ import { operationOf } from '../outbox/operationOf';
 import { selectAllEntries } from '../outbox/selectors';
 import { selectItems } from '../records/selectors';
 
-/** A photo that the server lacks, with all that was recorded about it. A name that the device does not hold is its id. */
+/** A photo that the server lacks, with all that was recorded about it. */
 export interface UnsentPhoto {
   upload: Upload;
   shipment: string;
@@ -75,19 +75,21 @@ export const selectUnsentPhoto = createSelector(
       (values, entry) => ({ ...values, ...setBy(entry) }),
       photoValues(shown),
     );
+    const labelOf = (id: string): string =>
+      changes.find(({ labels }) => labels?.[id])?.labels?.[id] ?? id;
     const step = stepId ?? upload.stepId;
     return {
       upload,
       shipment:
         shipments.get(shipmentId ?? '')?.reference ??
         (upload.reference || upload.shipmentId),
-      step: steps[step]?.name ?? step,
+      step: steps[step]?.name ?? labelOf(step),
       taker:
         takenBy === owner.userId
           ? owner.displayName
           : shownName(people[takenBy]),
       tags: Object.entries(tags).flatMap(([id, value]) => {
-        const { label = id, kind = 'text' } = items.get(id) ?? {};
+        const { label = labelOf(id), kind = 'text' } = items.get(id) ?? {};
         const last = changes.filter(entry => id in setBy(entry)).at(-1);
         return value
           ? { id, label, kind, value, refusal: last?.refusal?.detail }

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 
-import { photoUrl, ProblemError } from '@stowshot/data';
+import { photoUrl } from '@stowshot/data';
 
 import { selectUpload, useBackend } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
@@ -40,12 +40,10 @@ export function usePhotoFile(
   const withWaitingFile = useWaitingFile(photoId);
 
   async function withStoredCopy<Result>(work: Work<Result>): Promise<Result> {
-    const copy = await documents
-      .download(
-        backend.locateFile(photoUrl(photoId, 'preview')),
-        `${photoId}.jpg`,
-      )
-      .catch(() => Promise.reject(new ProblemError('unreachable')));
+    const copy = await documents.download(
+      backend.locateFile(photoUrl(photoId, 'preview')),
+      `${photoId}.jpg`,
+    );
     try {
       return await work(copy);
     } finally {

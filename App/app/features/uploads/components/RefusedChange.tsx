@@ -24,7 +24,13 @@ import { CrossedValues } from './CrossedValues';
 import { EntryRow } from './EntryRow';
 
 /** The refusals that a change to the values themselves can lift. */
-const CORRECTABLE = ['invalid', 'duplicate_tag', 'incomplete', 'photos_due'];
+const CORRECTABLE = [
+  'invalid',
+  'duplicate_tag',
+  'incomplete',
+  'photos_due',
+  'app_outdated',
+];
 
 const DISCARD_QUESTION = {
   title: 'Discard this change?',

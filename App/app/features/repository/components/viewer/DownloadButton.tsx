@@ -31,9 +31,10 @@ export function DownloadButton({
     if (waiting) return documents.save({ ...waiting, fileName });
     if (!record?.originalUrl) throw new ProblemError('not_found');
 
-    const original = await documents
-      .download(backend.locateFile(record.originalUrl), fileName)
-      .catch(() => Promise.reject(new ProblemError('unreachable')));
+    const original = await documents.download(
+      backend.locateFile(record.originalUrl),
+      fileName,
+    );
     await documents.save(original).finally(() => documents.release(original));
   }
 
