@@ -75,7 +75,7 @@ test('an admin reorders steps by drag and by keyboard', async ({
   await test.step('a move that fails is undone, and says so', async () => {
     await page.context().route('**/steps/order', route => route.abort());
     await row(page, 'Move Seal').press('Home');
-    await expect(page.getByText('Cannot reach the server')).toBeVisible();
+    await expect(page.getByText('The server cannot be reached')).toBeVisible();
     await expect(row(page, '4. Seal')).toBeVisible();
   });
 

@@ -127,7 +127,7 @@ test('AI fill can be retried, and asks before replacing what was typed while it 
 
   await page.route('**/ai-ocr', route => route.abort(), { times: 1 });
   await button(page, 'AI fill').click();
-  await expect(page.getByRole('alert')).toContainText('try again');
+  await expect(page.getByRole('alert')).toContainText('Try again');
   await expect(container).toBeEmpty();
 
   await page.route('**/ai-ocr', async route => {

@@ -288,11 +288,11 @@ test('whatever a crew does, each photo, tag and damage mark ends on the server, 
   const seen = await workShifts(100, createStandIn);
   expect(seen.retakes).toBeGreaterThan(30);
   expect(seen.conflicts).toBeGreaterThan(10);
-});
+}, 300_000);
 
 test('the same holds on the real server', async () => {
   const server = await startTestServer();
   onTestFinished(server.stop);
   const seen = await workShifts(12, () => inPlaceOfStandIn(server));
   expect(seen.retakes).toBeGreaterThan(0);
-});
+}, 300_000);

@@ -33,10 +33,13 @@ test("an offline retake keeps the photo's place, its tags and a colleague's late
 
 test.each([
   ['submitted', () => office.call('submitShipment', { id: x })],
-  ['moved', () => office.call('movePhoto', { id: seal, shipmentId: y })],
+  [
+    'in another step or shipment',
+    () => office.call('movePhoto', { id: seal, shipmentId: y }),
+  ],
   ['deleted', () => office.call('deletePhoto', { id: seal })],
 ])(
-  'the retake of a photo that was %s meanwhile is added beside it, and its author is told',
+  'the retake of a photo that by then is %s is added beside it, and its author is told',
   async (what, deed) => {
     await phone.retake(seal, 'sharper');
     await deed();

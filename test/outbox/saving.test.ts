@@ -7,6 +7,7 @@ import {
   selectUnsentPhoto,
 } from '@app/data/rescue/unsentPhotos';
 import { signOut } from '@app/data/session/actions';
+import { signedIn } from '@app/data/session/slice';
 
 import { atTheDock } from './dock';
 
@@ -43,6 +44,14 @@ test('a photo can be saved by its taker and by an admin, and by nobody else', as
   expect(savable()).toEqual([]);
   await phone.signIn('admin');
   expect(savable()).toHaveLength(1);
+});
+
+test('a photo keeps the names of its step and tags once the device has lost the master', async () => {
+  await phone.tag(await phone.capture(x, 'second', 'Seal'), 'Seal', 'SECOND');
+  phone.dispatch(signedIn(phone.store.getState().session.user));
+  expect(savable()).toMatchObject([
+    { step: 'Seal', tags: [{ label: 'Seal number' }] },
+  ]);
 });
 
 test('any shipment and step give folders that every system can unpack', () => {

@@ -19,6 +19,6 @@ export const Wrong: Story = {
   args: {
     tone: 'wrong',
     title: 'Not saved',
-    message: 'Cannot reach the server.',
+    message: 'The server cannot be reached.',
   },
 };

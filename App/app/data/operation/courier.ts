@@ -8,8 +8,6 @@ import {
 
 import type { PhotoFiles } from '@app/device';
 
-import type { Entry } from './entry';
-
 /** What an operation is handed for sending one entry. */
 export interface Courier {
   /** In the name of the entry's author. The reply reaches the local store by itself. */
@@ -20,8 +18,6 @@ export interface Courier {
   onProgress: (fraction: number) => void;
   /** As the server last gave it, without waiting changes. */
   storedPhoto: (photoId: string) => Photo | undefined;
-  /** The entry that follows this one in its shipment. */
-  nextInLine: () => Entry | undefined;
   cacheThumb: (photoId: string) => void;
 }
 

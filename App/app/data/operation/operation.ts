@@ -6,7 +6,7 @@ import type { Courier } from './courier';
 import type { Change, Entry } from './entry';
 import type { LocalPhoto } from './localRecords';
 import type { Names } from './names';
-import type { Plan, View } from './plan';
+import type { Plan, Sequel, View } from './plan';
 
 /** All that the outbox knows of one kind of change. */
 export interface Operation<Own extends Change = Change, Input = never> {
@@ -42,8 +42,12 @@ export interface Operation<Own extends Change = Change, Input = never> {
   /** It goes on showing once it is refused, since it is the only trace of its shipment or photo. */
   showsWhenRefused?: true;
 
-  /** Makes its request, which is safe to repeat. It may resolve to an entry that takes its place. */
-  send(entry: Entry<Own>, courier: Courier): Promise<Entry | void>;
+  /** The entry as it must be stored before its request goes out. `next` follows it in its shipment. */
+  beforeSending?(entry: Entry<Own>, next: Entry | undefined): Entry<Own>;
+  /** Makes its request, which is safe to repeat. It may resolve to what the reply means for other entries. */
+  send(entry: Entry<Own>, courier: Courier): Promise<Sequel | void>;
+  /** A plan that makes a refusal needless to show, if there is one. */
+  whenRefused?(entry: Entry<Own>, view: View): Plan | undefined;
 
   icon: IconName;
   describe(entry: Entry<Own>, names: Names): string;

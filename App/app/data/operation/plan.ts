@@ -32,6 +32,8 @@ export interface Plan<Own extends Change = Change> {
   remove?: Entry[];
 }
 
+export type Sequel = (view: View) => Omit<Plan, 'add'>;
+
 export function found<Row>(row: Row | undefined): Row {
   if (!row) throw new ProblemError('not_found');
   return row;

@@ -1,4 +1,4 @@
-import type { PhotoOrigin } from '@stowshot/data';
+import type { PhotoOrigin, TagEdit } from '@stowshot/data';
 
 import type { Change, Entry } from './entry';
 
@@ -15,6 +15,8 @@ export interface AddPhoto extends Change {
   placeAt?: string;
   /** The server certainly lacks it. Once an attempt has been made, only the reply may have been lost. */
   untried?: boolean;
+  /** The tags that travel with it in every attempt, and the entry that they are from. */
+  carries?: { entryId: string; tags: TagEdit[] };
 }
 
 /** The entry of a photo whose file is still on this device. */

@@ -4,31 +4,10 @@ import { type Courier, tolerate } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
-import {
-  entriesAbout,
-  labelsOf,
-  type Plan,
-  type View,
-} from '../operation/plan';
+import { labelsOf, type Sequel } from '../operation/plan';
 import { type AddPhoto, type Upload, uploadAmong } from '../operation/upload';
-import { noticeOf } from './retakeNotice';
-import { submitsWithout } from './submitShipment';
+import { afterRetake, afterUpload, retakeOf, takeOver } from './addPhotoPlans';
 import { isTagging } from './tagPhoto';
-
-/** Takes an upload out of the outbox. What waits for its photo goes too, or passes to the photo that stands in. */
-export function withdraw(
-  upload: Upload,
-  view: View,
-  heirId?: string,
-): Plan<never> {
-  const about = entriesAbout(view, upload.photoId);
-  const submits = submitsWithout(view, upload.photoId, heirId);
-  if (!heirId) return { remove: about, put: submits };
-  const handedOn = about
-    .filter(({ id }) => id !== upload.id)
-    .map(entry => ({ ...entry, photoId: heirId }));
-  return { remove: [upload], put: [...handedOn, ...submits] };
-}
 
 function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
   const { photoId: id, placeAt } = upload;
@@ -53,25 +32,11 @@ function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
   };
 }
 
-/**
- * The tags that were saved straight after the shot. They travel with it, and keep their own entry in case they
- * are refused. Those of a retake go alone, since they may cross a colleague's change to the old photo.
- */
-function tagsToSendWith(
-  upload: Upload,
-  next: Entry | undefined,
-): string | undefined {
-  if (upload.replaces || next?.photoId !== upload.photoId) return undefined;
-  return isTagging(next) && !next.refusal
-    ? JSON.stringify(next.tags)
-    : undefined;
-}
-
 /** A file goes just before its entry does, so one that is missing has most likely been delivered. */
 async function confirmDelivered(
   upload: Upload,
   { call }: Courier,
-): Promise<Entry | void> {
+): Promise<Sequel | void> {
   const stored = await call('getPhoto', { id: upload.photoId }).catch(
     tolerate('not_found'),
   );
@@ -80,7 +45,7 @@ async function confirmDelivered(
       detail:
         'This photo is no longer on this device. If it had reached the server, it has been deleted or retaken there.',
     });
-  if (upload.replaces && !stored.replaces) return noticeOf(upload);
+  if (upload.replaces) return afterRetake(upload, stored);
 }
 
 export const addPhoto: Operation<
@@ -96,20 +61,7 @@ export const addPhoto: Operation<
       labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
-    if (!old?.untried) return { add: [upload] };
-
-    // The old photo need never be sent: the new one takes its place in the line.
-    const { shipmentId, stepId, replaces, placeAt = old.madeAt } = old;
-    const standIn = {
-      ...old,
-      ...upload,
-      shipmentId,
-      stepId,
-      replaces,
-      placeAt,
-    };
-    const { put = [], remove } = withdraw(old, view, shot.photoId);
-    return { put: [{ ...standIn, refusal: undefined }, ...put], remove };
+    return old?.untried ? takeOver(old, upload, view) : { add: [upload] };
   },
 
   touches: ({ shipmentId, photoId, replaces }) =>
@@ -126,6 +78,17 @@ export const addPhoto: Operation<
       !retakeObstacle(user, before, photo, { status })
       ? { ...photo, ...inheritedFrom(before, photo.id) }
       : photo;
+  },
+
+  beforeSending(upload, next) {
+    if (!upload.untried) return upload;
+    // The tags of a retake go alone, since they may cross a colleague's change to the old photo.
+    const comesAlong =
+      !upload.replaces && next?.photoId === upload.photoId && isTagging(next);
+    const carries = comesAlong
+      ? { entryId: next.id, tags: next.tags }
+      : undefined;
+    return { ...upload, untried: false, carries };
   },
 
   /** Drops the device's copy only for a reply that names the same id and hash. */
@@ -150,7 +113,7 @@ export const addPhoto: Operation<
           ...{ id, shipmentId, stepId, origin, replaces, placeAt, sha256 },
           takenAt: upload.madeAt,
           takenBy: upload.takenBy,
-          tags: tagsToSendWith(upload, courier.nextInLine()),
+          tags: upload.carries && JSON.stringify(upload.carries.tags),
           image: await files.forUpload(picture),
         },
         { onProgress },
@@ -160,11 +123,15 @@ export const addPhoto: Operation<
       await files.remove(upload.fileName);
       // The signal may be gone too by the time its tile is drawn.
       courier.cacheThumb(id);
-      if (replaces && !receipt.replaces)
-        return noticeOf(upload, receipt.notReplaced);
+      return (replaces ? afterRetake : afterUpload)(upload, receipt);
     } finally {
       files.release(picture);
     }
+  },
+
+  whenRefused(upload, view) {
+    const retake = upload.untried ? retakeOf(upload, view) : undefined;
+    return retake && takeOver(upload, retake, view);
   },
 
   icon: 'camera-outline',

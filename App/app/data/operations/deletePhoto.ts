@@ -1,11 +1,11 @@
-import { photoValues } from '@stowshot/data';
+import { photoValues, type SeenPhoto } from '@stowshot/data';
 
 import { tolerate } from '../operation/courier';
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
 import { found } from '../operation/plan';
 import { uploadAmong } from '../operation/upload';
-import { withdraw } from './addPhoto';
+import { withdraw } from './addPhotoPlans';
 import { submitsWithout } from './submitShipment';
 
 interface DeletePhoto extends Change {
@@ -13,11 +13,15 @@ interface DeletePhoto extends Change {
   photoId: string;
 }
 
-export const deletePhoto: Operation<DeletePhoto, { photoId: string }> = {
-  plan({ photoId }, view) {
+/** `seen` is the photo as it was when the person was asked whether to delete it. */
+export const deletePhoto: Operation<
+  DeletePhoto,
+  { photoId: string; seen?: SeenPhoto }
+> = {
+  plan({ photoId, seen }, view) {
     const photo = found(view.photos.get(photoId));
     const { shipmentId, replaces } = photo;
-    const was = photoValues(photo);
+    const was = photoValues(seen ?? photo);
     const deletion: DeletePhoto = {
       kind: 'deletePhoto',
       shipmentId,

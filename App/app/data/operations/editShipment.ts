@@ -24,7 +24,15 @@ export const editShipment: Operation<
   plan({ shipmentId, fields, seen }, view) {
     if (Object.keys(fields).length === 0) return {};
 
-    // Behind a refused creation the edit would wait for ever, so it corrects the creation itself.
+    const was = only(
+      seen ?? found(view.shipments.get(shipmentId)),
+      Object.keys(fields),
+    );
+    const add: EditShipment[] = [
+      { kind: 'editShipment', shipmentId, fields, was },
+    ];
+
+    // Behind a refused creation the edit would wait for ever, so it corrects the creation too.
     const refused = view.entries
       .filter(isCreation)
       .find(entry => entry.refusal && entry.shipmentId === shipmentId);
@@ -36,14 +44,10 @@ export const editShipment: Operation<
         fields: { ...refused.fields, ...typed },
         refusal: undefined,
       };
-      return { put: [corrected] };
+      return { put: [corrected], add };
     }
 
-    const was = only(
-      seen ?? found(view.shipments.get(shipmentId)),
-      Object.keys(fields),
-    );
-    return { add: [{ kind: 'editShipment', shipmentId, fields, was }] };
+    return { add };
   },
 
   touches: ({ shipmentId }) => [shipmentId],

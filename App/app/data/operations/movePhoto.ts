@@ -1,6 +1,7 @@
 import { v7 as newId } from 'uuid';
 
 import {
+  isRetryable,
   photoRefusal,
   refuseIf,
   reviewTags,
@@ -9,6 +10,8 @@ import {
   taggableItems,
   tagRefusal,
 } from '@stowshot/data';
+
+import { problemOf } from '@app/utils/problemOf';
 
 import type { Change, Entry } from '../operation/entry';
 import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
@@ -31,12 +34,22 @@ interface MovePhoto extends Change {
   toStepId: string;
   /** For naming that shipment after it has been deleted. */
   toReference?: string;
+  /** In place of `was`, for a photo that was still waiting: every shipment and step to which it was addressed. */
+  ownPlaces?: string[];
+  /** It only takes an old photo along with its retake. If it is refused, the retake says so. */
+  implied?: true;
 }
 
 type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
 
 const isMove = (entry: Entry): entry is Entry<MovePhoto> =>
   entry.kind === 'movePhoto';
+
+const placesOf = (move: MovePhoto): string[] => [
+  move.toShipmentId,
+  move.toStepId,
+  ...(move.ownPlaces ?? []),
+];
 
 function refuseAsTheServerWould(
   photo: LocalPhoto,
@@ -71,6 +84,7 @@ function readdress(
   // It arrived once and was deleted with its shipment, and the server never takes an id again.
   const photoId =
     upload.refusal?.code === 'already_deleted' ? newId() : upload.photoId;
+  const targets = [...about.filter(isMove), move].flatMap(placesOf);
   const there = { shipmentId: toShipmentId, reference: toReference };
   // Once tried, the photo may be in any place that it was addressed to. A move then holds up the Submit there.
   const moveAnywhere = {
@@ -78,6 +92,7 @@ function readdress(
     toShipmentId,
     toReference,
     was: undefined,
+    ownPlaces: [...new Set([upload.shipmentId, upload.stepId, ...targets])],
     ...(upload.untried && there),
   };
 
@@ -105,7 +120,12 @@ function readdress(
 
   // A retake takes the old photo along, to replace it there.
   const old = replaces
-    ? planMove(replaces, upload, { ...move, toStepId: upload.stepId }, view)
+    ? planMove(
+        replaces,
+        upload,
+        { ...move, toStepId: upload.stepId, implied: true },
+        view,
+      )
     : {};
   return {
     remove: [upload, ...(old.remove ?? [])],
@@ -117,7 +137,7 @@ function readdress(
 function planMove(
   photoId: string,
   { shipmentId, stepId }: Place,
-  to: Pick<MovePhoto, 'toShipmentId' | 'toStepId' | 'toReference'>,
+  to: Pick<MovePhoto, 'toShipmentId' | 'toStepId' | 'toReference' | 'implied'>,
   view: View,
 ): Plan<MovePhoto> {
   const was = { shipmentId, stepId };
@@ -163,17 +183,25 @@ export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
     photo && { ...photo, shipmentId: toShipmentId, stepId: toStepId },
 
   async send(move, { call, once, storedPhoto }) {
-    const {
-      photoId: id,
-      toShipmentId: shipmentId,
-      toStepId: stepId,
-      was,
-    } = move;
-    const stored = storedPhoto(id);
+    const { photoId: id, toShipmentId: shipmentId, toStepId: stepId } = move;
+    const stored = move.ownPlaces && storedPhoto(id);
     // Its upload has just brought it there.
-    if (!was && stored?.shipmentId === shipmentId && stored.stepId === stepId)
-      return;
-    await call('movePhoto', { id, shipmentId, stepId, was }, once);
+    if (stored?.shipmentId === shipmentId && stored.stepId === stepId) return;
+    // A place to which its author never addressed it is a colleague's doing, and must cross.
+    const ifOwn = (place?: string): string | undefined =>
+      move.ownPlaces?.find(own => own === place);
+    const was = move.ownPlaces
+      ? {
+          shipmentId: ifOwn(stored?.shipmentId) ?? shipmentId,
+          stepId: ifOwn(stored?.stepId) ?? stepId,
+          ...move.was,
+        }
+      : move.was;
+    try {
+      await call('movePhoto', { id, shipmentId, stepId, was }, once);
+    } catch (error) {
+      if (!move.implied || isRetryable(problemOf(error))) throw error;
+    }
   },
 
   icon: 'image-move',

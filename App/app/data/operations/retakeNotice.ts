@@ -13,7 +13,7 @@ import type { Operation } from '../operation/operation';
 const REASONS: Record<RetakeObstacle, string> = {
   gone: 'The old photo had been deleted or retaken meanwhile, so yours was added without its tags.',
   moved:
-    'The old photo had been moved meanwhile. It stays there with its tags, and yours was added as well.',
+    'The old photo is in another step or shipment. It stays there with its tags, and yours was added as well.',
   frozen:
     'The shipment had been submitted meanwhile. The old photo stays with its tags, and yours was added after submission.',
   forbidden:
@@ -25,14 +25,15 @@ export const isRetakeNotice = (entry: Entry): boolean =>
 
 /** What is left of a retake that the server has added beside the old photo. */
 export function noticeOf(
-  { shipmentId, photoId, owner, position, madeAt, reference }: Entry,
+  { shipmentId, photoId, owner, position, madeAt, reference, authorId }: Entry,
   obstacle?: Reply<'uploadPhoto'>['notReplaced'],
 ): Entry {
   const detail =
     (obstacle && lookUp(REASONS, obstacle)) ??
     'The old photo could not be replaced, so yours was added without its tags.';
   return {
-    ...{ shipmentId, photoId, owner, position, madeAt, reference },
+    ...{ shipmentId, photoId, position, madeAt, reference },
+    owner: { ...owner, userId: authorId ?? owner.userId },
     kind: 'retakeNotice',
     id: newId(),
     refusal: problem('changed_meanwhile', { detail }),

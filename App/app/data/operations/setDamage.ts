@@ -10,6 +10,8 @@ interface SetDamage extends Change {
   damage: Damage | null;
 }
 
+export const isMarking = ({ kind }: Change): boolean => kind === 'setDamage';
+
 /** Marks a photo as showing damage or, given null, takes the mark away. `seen` is the mark as the form showed it. */
 export const setDamage: Operation<
   SetDamage,

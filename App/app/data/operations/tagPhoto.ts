@@ -66,17 +66,8 @@ export const tagPhoto: Operation<
       ocrText: ocrText ?? photo.ocrText,
     },
 
-  async send(entry, { call, once, storedPhoto }) {
-    const { photoId: id, tags, ocrText } = entry;
-    const cameWithUpload = tags.every(({ tagItemId, value, source }) =>
-      storedPhoto(id)?.tags.some(
-        tag =>
-          tag.tagItemId === tagItemId &&
-          tag.value === value &&
-          tag.source === source,
-      ),
-    );
-    if (cameWithUpload && ocrText === undefined) return;
+  async send(entry, { call, once }) {
+    const { photoId: id, ocrText } = entry;
     await call('updateTags', { id, tags: editsOf(entry), ocrText }, once);
   },
 

@@ -4,8 +4,8 @@ import type { AsyncThunk } from '@app/redux';
 
 import type { Entry, Owner } from '../operation/entry';
 import { isUpload } from '../operation/upload';
-import { withdraw } from '../operations/addPhoto';
-import { carryOut } from './perform';
+import { retakeOf, takeOver, withdraw } from '../operations/addPhotoPlans';
+import { carryOut, withFilesLocked } from './perform';
 import { insisting } from './refusals';
 import {
   requireOwner,
@@ -34,8 +34,12 @@ export function sendAgain(
 
 /** Gives up an entry on purpose. Only discarding a photo itself loses a photo; the rest of its shipment stays. */
 export function discardEntry(entry: Entry): AsyncThunk {
-  return carryOut(view =>
-    isUpload(entry) ? withdraw(entry, view) : { remove: [entry] },
+  if (!isUpload(entry)) return carryOut(() => ({ remove: [entry] }));
+  return withFilesLocked(
+    carryOut(view => {
+      const retake = retakeOf(entry, view);
+      return retake ? takeOver(entry, retake, view) : withdraw(entry, view);
+    }),
   );
 }
 

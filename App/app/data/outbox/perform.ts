@@ -11,7 +11,7 @@ import type { Plan, View } from '../operation/plan';
 import { isUpload } from '../operation/upload';
 import { selectAllSteps, selectDefaultMasterId } from '../records/selectors';
 import { operationOf, type Operations, subjectsOf } from './operationOf';
-import { remainderOf } from './refusals';
+import { insisting, remainderOf } from './refusals';
 import {
   requireOwner,
   selectAllEntries,
@@ -56,8 +56,20 @@ function settle(
     else if (remainder !== entry) corrected.push(remainder);
   }
 
+  // A move that was refused for a duplicate is tried again, behind the change that may have cured that.
+  const moves = stuck
+    .filter(
+      entry =>
+        entry.refusal?.code === 'duplicate_tag' && operationOf(entry).brings,
+    )
+    .filter(
+      entry =>
+        !superseded.includes(entry) &&
+        add.some(({ photoId }) => photoId === entry.photoId),
+    )
+    .map(insisting);
   // A Submit that waits for a correction must not overtake it.
-  const touched = add.flatMap(subjectsOf);
+  const touched = [...add, ...moves].flatMap(subjectsOf);
   const submits = stuck.filter(
     entry =>
       operationOf(entry).waitsFor === 'everything' &&
@@ -67,7 +79,7 @@ function settle(
     Date.now(),
     (selectAllEntries(state).at(-1)?.position ?? 0) + 1,
   );
-  const added = [...add, ...submits].map((change, index) => ({
+  const added = [...add, ...moves, ...submits].map((change, index) => ({
     id: newId(),
     owner: requireOwner(state),
     madeAt: new Date().toISOString(),
@@ -97,10 +109,18 @@ export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
   };
 }
 
+/** For work that takes out an entry and then its file, which would pass for a stray in between. */
+export function withFilesLocked(work: AsyncThunk): AsyncThunk {
+  return (dispatch, _getState, { device }) =>
+    device.windows.withLock('photo-files', () => dispatch(work));
+}
+
 /** Does something that works offline. It shows at once, and is sent when it can be. */
 export function perform<Kind extends keyof Operations>(
   kind: Kind,
   input: Parameters<Operations[Kind]['plan']>[0],
 ): AsyncThunk {
-  return carryOut(view => operationOf({ kind }).plan(input as never, view));
+  const operation = operationOf({ kind });
+  const work = carryOut(view => operation.plan(input as never, view));
+  return operation.erases ? withFilesLocked(work) : work;
 }

@@ -19,7 +19,13 @@ export function remainderOf(
   refused: Entry,
   later: readonly Change[],
 ): Entry | null {
-  const rivals = later.filter(change => sameRecord(change, refused));
+  const operation = operationOf(refused);
+  const rivals = later
+    .filter(change => sameRecord(change, refused))
+    // What follows a move may need it, as a tag needs its step.
+    .slice(0, operation.brings ? 1 : undefined);
+  if (operation.narrow && rivals.some(change => operationOf(change).erases))
+    return null;
   const fields = fieldsOf(refused);
   const left = fields.filter(
     field =>
@@ -30,7 +36,7 @@ export function remainderOf(
   );
   if (left.length === fields.length) return refused;
   if (left.length === 0) return null;
-  return operationOf(refused).narrow?.(refused, left) ?? refused;
+  return operation.narrow?.(refused, left) ?? refused;
 }
 
 /** Puts an entry back in line. If it crossed a colleague's change, its author has now seen that one. */
@@ -98,10 +104,18 @@ export function setAside(
   const parts = split(entry, refusal).map(part =>
     part.refusal && crossedNobody(part, part.refusal) ? insisting(part) : part,
   );
-  const refused = parts.filter(part => part.refusal);
+  return inViewOf(later, parts);
+}
+
+/** What is left of these entries once later ones supersede their refused values, and those later ones, rebased. */
+export function inViewOf(
+  later: readonly Entry[],
+  entries: readonly Entry[],
+): Entry[] {
+  const refused = entries.filter(entry => entry.refusal);
   return [
-    ...parts.flatMap(part =>
-      part.refusal ? (remainderOf(part, later) ?? []) : part,
+    ...entries.flatMap(entry =>
+      entry.refusal ? (remainderOf(entry, later) ?? []) : entry,
     ),
     ...rebased(refused, later),
   ];

@@ -5,8 +5,7 @@ import type { Thunk } from '@app/redux';
 import { callBackend } from '../callBackend';
 import type { Courier } from '../operation/courier';
 import type { Entry } from '../operation/entry';
-import { subjectsOf } from '../outbox/operationOf';
-import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
+import { sameOwner, selectOwner } from '../outbox/selectors';
 
 export function courierFor(
   entry: Entry,
@@ -31,12 +30,6 @@ export function courierFor(
     files: device.photoFiles,
     onProgress,
     storedPhoto: id => getState().records.photos[id],
-    nextInLine: () =>
-      selectEntries(getState()).find(
-        other =>
-          other.position > entry.position &&
-          subjectsOf(other).includes(entry.shipmentId),
-      ),
     cacheThumb: id =>
       device.photoCache.add(backend().locateFile(photoUrl(id, 'thumb'))),
   });

@@ -1,32 +1,27 @@
 import { isRetryable, type Problem, type ProblemCode } from '@stowshot/data';
 
-import {
-  type AsyncThunk,
-  everywhere,
-  type RootState,
-  type Thunk,
-} from '@app/redux';
+import { type AsyncThunk, everywhere, type Thunk } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
 import type { Entry } from '../operation/entry';
+import type { Plan, Sequel, View } from '../operation/plan';
 import { isUpload } from '../operation/upload';
-import { operationOf } from '../outbox/operationOf';
-import { setAside } from '../outbox/refusals';
+import { operationOf, subjectsOf } from '../outbox/operationOf';
+import { carryOut } from '../outbox/perform';
+import { inViewOf, setAside } from '../outbox/refusals';
 import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
-import { type OutboxUpdate, outboxUpdated } from '../outbox/slice';
-import { updateOutbox } from '../outbox/updateOutbox';
+import { outboxUpdated } from '../outbox/slice';
 import { courierFor } from './courierFor';
 import { logged } from './log';
-import { sendFailed, sendProgressed } from './slice';
+import { sendAbandoned, sendFailed, sendProgressed } from './slice';
 
 /** The refusals that come before the server has looked whether it holds a photo already. */
 const REFUSED_UNSEEN: ProblemCode[] = ['forbidden', 'app_outdated'];
 
 interface Outcome {
   refusal?: Problem;
-  /** Takes the place of an entry that was delivered. */
-  leftover?: Entry | void;
+  sequel?: Sequel | void;
 }
 
 /** Rejects if trying again can help. */
@@ -41,7 +36,7 @@ function attempt(entry: Entry): AsyncThunk<Outcome> {
     onProgress(0);
     try {
       const courier = dispatch(courierFor(entry, onProgress));
-      return { leftover: await operationOf(entry).send(entry, courier) };
+      return { sequel: await operationOf(entry).send(entry, courier) };
     } catch (error) {
       const refusal = problemOf(error);
       // A Submit goes last, so a photo still due is not coming from here: the server has lost it, as in a restore.
@@ -59,21 +54,30 @@ function attempt(entry: Entry): AsyncThunk<Outcome> {
   };
 }
 
-function afterRefusal(
-  state: RootState,
-  entry: Entry,
-  refusal: Problem,
-): OutboxUpdate {
+const behind = (entry: Entry, entries: readonly Entry[]): Entry[] =>
+  entries.filter(({ position }) => position > entry.position);
+
+function afterDelivery(entry: Entry, sequel: Sequel | void, view: View): Plan {
+  const { put = [], remove = [] } = sequel ? sequel(view) : {};
+  return {
+    remove: [entry, ...remove, ...put],
+    put: inViewOf(behind(entry, view.entries), put),
+  };
+}
+
+function afterRefusal(entry: Entry, refusal: Problem, view: View): Plan {
   const refused = {
     ...entry,
-    refusedAs: state.session.user?.role,
+    refusedAs: view.user.role,
     ...(isUpload(entry) &&
       !REFUSED_UNSEEN.includes(refusal.code) && { untried: true }),
   };
-  const later = selectEntries(state).filter(
-    ({ position }) => position > entry.position,
+  return (
+    operationOf(entry).whenRefused?.(refused, view) ?? {
+      remove: [entry],
+      put: setAside(refused, refusal, behind(entry, view.entries)),
+    }
   );
-  return { remove: [entry.id], put: setAside(refused, refusal, later) };
 }
 
 function logOutcome(
@@ -102,23 +106,27 @@ export function sendEntry(entry: Entry): AsyncThunk {
 
     // An entry that cannot be stored is taken back and reported as not saved, so it must not have gone out.
     if (!(await isStillWanted(entry))) return;
-    const tried =
-      isUpload(entry) && entry.untried ? { ...entry, untried: false } : entry;
+    const next = behind(entry, selectEntries(getState())).find(other =>
+      subjectsOf(other).includes(entry.shipmentId),
+    );
+    const tried = operationOf(entry).beforeSending?.(entry, next) ?? entry;
     if (tried !== entry) {
       dispatch(everywhere(outboxUpdated({ put: [tried] })));
       if (!(await isStillWanted(tried))) return;
     }
 
     try {
-      const { refusal, leftover } = await dispatch(attempt(tried));
-      const now = current();
+      const { refusal, sequel } = await dispatch(attempt(tried));
+      // What follows is planned among the owner's entries, so after a sign-out it waits for the next attempt.
+      if (!sameOwner(entry.owner, selectOwner(getState()))) return;
       // A refusal says nothing of an entry that the person has readdressed or discarded meanwhile.
-      const stays = refusal ? now : leftover;
+      if (refusal && current() !== tried)
+        return dispatch(everywhere(sendAbandoned(id)));
       await dispatch(
-        updateOutbox(
-          refusal && now === tried
-            ? afterRefusal(getState(), entry, refusal)
-            : { remove: [id], put: stays ? [stays] : [] },
+        carryOut(view =>
+          refusal
+            ? afterRefusal(entry, refusal, view)
+            : afterDelivery(entry, sequel, view),
         ),
       );
       dispatch(logOutcome(entry, refusal ? 'refused' : 'sent', refusal));

@@ -87,6 +87,9 @@ export const syncSlice = createSlice({
         failures: state.attempts[payload.id]?.failures ?? 0,
       };
     },
+    sendAbandoned(state, { payload: id }: PayloadAction<string>) {
+      delete state.attempts[id];
+    },
     sendFailed(
       state,
       { payload }: PayloadAction<{ id: string; reason: string; at: number }>,
@@ -124,5 +127,6 @@ export const {
   retryRequested,
   senderStarted,
   sendProgressed,
+  sendAbandoned,
   sendFailed,
 } = syncSlice.actions;

@@ -80,7 +80,7 @@ export function useSaveOrDelete(
     });
     if (!sure) return;
     await editor.current?.withoutAsking(() => navigation.goBack());
-    await dispatch(perform('deletePhoto', { photoId }));
+    await dispatch(perform('deletePhoto', { photoId, seen: place.photo }));
   }
 
   return {

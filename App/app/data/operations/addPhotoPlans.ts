@@ -1,0 +1,98 @@
+// What an upload's leaving the outbox means for the entries around it.
+import type { Reply } from '@stowshot/data';
+
+import type { Entry } from '../operation/entry';
+import {
+  entriesAbout,
+  type Plan,
+  type Sequel,
+  type View,
+} from '../operation/plan';
+import { type AddPhoto, isUpload, type Upload } from '../operation/upload';
+import { noticeOf } from './retakeNotice';
+import { isMarking } from './setDamage';
+import { submitsWithout } from './submitShipment';
+import { isTagging } from './tagPhoto';
+
+/** Takes an upload out of the outbox. What waits for its photo goes too, or passes to the photo that stands in. */
+export function withdraw(
+  upload: Upload,
+  view: View,
+  heirId?: string,
+): Plan<never> {
+  const about = entriesAbout(view, upload.photoId);
+  const submits = submitsWithout(view, upload.photoId, heirId);
+  if (!heirId) return { remove: about, put: submits };
+  const handedOn = about
+    .filter(({ id }) => id !== upload.id)
+    .map(entry => ({ ...entry, photoId: heirId }));
+  return { remove: [upload], put: [...handedOn, ...submits] };
+}
+
+/** The server lacks the old photo, which need never be sent: its retake takes its place in the line, and its tags. */
+export function takeOver(
+  old: Upload,
+  retake: AddPhoto & Partial<Entry>,
+  view: View,
+): Plan<never> {
+  const { position, shipmentId, stepId, replaces, placeAt = old.madeAt } = old;
+  const standIn = {
+    ...old,
+    ...retake,
+    ...{ position, shipmentId, stepId, replaces, placeAt },
+    refusal: undefined,
+  };
+  const { put = [], remove } = withdraw(old, view, retake.photoId);
+  return { put: [standIn, ...put], remove };
+}
+
+export function retakeOf({ photoId }: Upload, view: View): Upload | undefined {
+  return view.entries.filter(isUpload).find(each => each.replaces === photoId);
+}
+
+/** A retake that was added beside a frozen or deleted photo can take the changes which that one could not. */
+const CURED_BY_A_NEW_PHOTO = ['shipment_submitted', 'not_found'];
+
+export function afterRetake(
+  upload: Upload,
+  {
+    replaces,
+    notReplaced,
+  }: Pick<Reply<'getPhoto'>, 'replaces'> & Partial<Reply<'uploadPhoto'>>,
+): Sequel {
+  return view => {
+    const handedOn = entriesAbout(view, upload.replaces ?? '')
+      .filter(entry => entry.refusal && !isUpload(entry))
+      .map(entry => ({ ...entry, photoId: upload.photoId }));
+    if (replaces) return { put: handedOn };
+    const cured = handedOn
+      .filter(({ refusal }) =>
+        CURED_BY_A_NEW_PHOTO.includes(refusal?.code ?? ''),
+      )
+      .filter(entry => isTagging(entry) || isMarking(entry))
+      .map(entry => ({ ...entry, refusal: undefined }));
+    return { put: [...cured, noticeOf(upload, notReplaced)] };
+  };
+}
+
+/** The tags that came along are done. Any that the server rejected are sent again alone, to be refused properly. */
+export function afterUpload(
+  { carries }: Upload,
+  { rejectedTags }: Reply<'uploadPhoto'>,
+): Sequel {
+  return view => {
+    const entry = view.entries
+      .filter(isTagging)
+      .find(({ id }) => id === carries?.entryId);
+    if (!entry) return {};
+    const tags = entry.tags.filter(tag =>
+      rejectedTags.some(({ tagItemId }) =>
+        [tag.tagItemId, ''].includes(tagItemId),
+      ),
+    );
+    const rest = { ...entry, tags };
+    return tags.length > 0 || entry.ocrText !== undefined
+      ? { put: [rest] }
+      : { remove: [entry] };
+  };
+}
