@@ -273,7 +273,7 @@ describe('documents', () => {
     ['can', REPORT.headers],
     ['cannot', {}],
   ])(
-    'a download that breaks off and %s be resumed blames the connection',
+    'a download that breaks off and %s be resumed says so',
     async (_, headers) => {
       intercept(() => ({ ...REPORT, headers, breaksOff: true }));
       const onFailure = jest.fn();
@@ -283,7 +283,7 @@ describe('documents', () => {
 
       await waitFor(() =>
         expect(onFailure).toHaveBeenCalledWith(
-          expect.stringContaining('cannot be reached'),
+          expect.stringContaining('The server cannot be reached'),
         ),
       );
       await expectNoDownloads();

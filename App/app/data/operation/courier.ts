@@ -10,7 +10,6 @@ import {
 import type { PhotoFiles } from '@app/device';
 
 import type { Stamp } from '../clock/stamp';
-import type { Entry } from './entry';
 
 /** What an operation is handed for sending one entry. */
 export interface Courier {
@@ -24,8 +23,6 @@ export interface Courier {
   onProgress: (fraction: number) => void;
   /** As the server last gave it, without waiting changes. */
   storedPhoto: (photoId: string) => Photo | undefined;
-  /** The entry that follows this one in its shipment. */
-  nextInLine: () => Entry | undefined;
   cacheThumb: (photoId: string) => void;
 }
 

@@ -1,4 +1,4 @@
-import type { PhotoLocation, PhotoOrigin } from '@stowshot/data';
+import type { PhotoLocation, PhotoOrigin, TagEdit } from '@stowshot/data';
 
 import type { Basis } from '../clock/stamp';
 import type { Change, Entry } from './entry';
@@ -18,6 +18,8 @@ export interface AddPhoto extends Change {
   location?: PhotoLocation;
   /** The server certainly lacks it. Once an attempt has been made, only the reply may have been lost. */
   untried?: boolean;
+  /** The tags that travel with it in every attempt, and the entry that they are from. */
+  carries?: { entryId: string; tags: TagEdit[] };
 }
 
 /** The entry of a photo whose file is still on this device. */

@@ -8,7 +8,7 @@ import {
 
 import type { Change, Entry } from '../operation/entry';
 import type { Operation } from '../operation/operation';
-import { found } from '../operation/plan';
+import { found, labelsOf } from '../operation/plan';
 
 interface TagPhoto extends Change {
   kind: 'tagPhoto';
@@ -44,8 +44,11 @@ export const tagPhoto: Operation<
         value: was ?? shown[tagItemId] ?? '',
       })),
     );
+    const labels = labelsOf(view, Object.keys(was));
     return {
-      add: [{ kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was }],
+      add: [
+        { kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was, labels },
+      ],
     };
   },
 
@@ -63,17 +66,8 @@ export const tagPhoto: Operation<
       ocrText: ocrText ?? photo.ocrText,
     },
 
-  async send(entry, { call, once, storedPhoto }) {
-    const { photoId: id, tags, ocrText } = entry;
-    const cameWithUpload = tags.every(({ tagItemId, value, source }) =>
-      storedPhoto(id)?.tags.some(
-        tag =>
-          tag.tagItemId === tagItemId &&
-          tag.value === value &&
-          tag.source === source,
-      ),
-    );
-    if (cameWithUpload && ocrText === undefined) return;
+  async send(entry, { call, once }) {
+    const { photoId: id, ocrText } = entry;
     await call('updateTags', { id, tags: editsOf(entry), ocrText }, once);
   },
 

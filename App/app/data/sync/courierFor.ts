@@ -6,8 +6,7 @@ import { callBackend } from '../callBackend';
 import { claimOf, type Stamp } from '../clock/stamp';
 import type { Courier } from '../operation/courier';
 import type { Entry } from '../operation/entry';
-import { subjectsOf } from '../outbox/operationOf';
-import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
+import { sameOwner, selectOwner } from '../outbox/selectors';
 
 function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
   return async (dispatch, _getState, { clock }) => {
@@ -48,12 +47,6 @@ export function courierFor(
     files: device.photoFiles,
     onProgress,
     storedPhoto: id => getState().records.photos[id],
-    nextInLine: () =>
-      selectEntries(getState()).find(
-        other =>
-          other.position > entry.position &&
-          subjectsOf(other).includes(entry.shipmentId),
-      ),
     cacheThumb: id =>
       device.photoCache.add(backend().locateFile(photoUrl(id, 'thumb'))),
   });
