@@ -11,6 +11,8 @@ const LABEL = { ...TEXT.body, colour: COLOUR.secondary };
 /** Where the columns after the step's name begin. */
 const LEFT = { label: 125, answer: 285 };
 const CITATION_WIDTH = 62;
+/** That of the monospaced face. */
+const CHARACTER_WIDTH = 0.6 * TEXT.number.size;
 /** In characters: a longer value stands under its label, where the line is wider. */
 const LONGEST_BESIDE_LABEL = 70;
 /** More values than this, such as a load's pallet numbers, are set side by side. */
@@ -18,47 +20,75 @@ const MOST_BESIDE_LABEL = 4;
 
 type Cells = Box[][];
 
+function longestOf({ answers }: Question): number {
+  return Math.max(0, ...answers.map(({ value }) => value.length));
+}
+
 /** How many of a question's answers share a row under its label, or 0 if each stands beside it. */
-function answersAbreast({ answers }: Question): number {
-  const longest = Math.max(0, ...answers.map(({ value }) => value.length));
+function answersAbreast(question: Question): number {
+  const longest = longestOf(question);
   if (longest > LONGEST_BESIDE_LABEL) return 1;
-  if (answers.length <= MOST_BESIDE_LABEL) return 0;
+  if (question.answers.length <= MOST_BESIDE_LABEL) return 0;
   if (longest > 20) return 1;
-  return longest > 8 ? 2 : 3;
+  return longest > 10 ? 2 : 3;
+}
+
+/** Answers side by side. Each citation stands close behind its value, or it would be read as the next one's. */
+function* sideBySide(
+  canvas: Canvas,
+  question: Question,
+  abreast: number,
+): Generator<Cells> {
+  const pitch = (canvas.body.width - LEFT.label) / abreast;
+  const usualWidth = longestOf(question) * CHARACTER_WIDTH;
+  for (const row of inGroupsOf(abreast, question.answers))
+    yield row.flatMap((answer, index) => {
+      const left = LEFT.label + index * pitch;
+      const lines = valueLines(
+        canvas,
+        question.kind,
+        answer,
+        pitch - CITATION_WIDTH,
+      );
+      const used =
+        Math.max(usualWidth, ...lines.map(line => line.width)) + GUTTER / 2;
+      const place = { left: left + used, width: pitch - used - GUTTER };
+      return [
+        indented(lines, left),
+        citation(canvas, answer.photoNumbers, place),
+      ];
+    });
 }
 
 function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
-  const { type, body } = canvas;
-  const answerCells = (answer: Answer, left: number, right: number): Cells => [
+  const right = canvas.body.width;
+  const answerCells = (answer: Answer, left: number): Cells => [
     indented(
       valueLines(canvas, question.kind, answer, right - left - CITATION_WIDTH),
       left,
     ),
     citation(canvas, answer.photoNumbers, { right, width: CITATION_WIDTH - 2 }),
   ];
-  const label = (right: number): Box[] =>
+  const label = (end: number): Box[] =>
     indented(
-      type.paragraph(question.label, LABEL, right - LEFT.label),
+      canvas.type.paragraph(question.label, LABEL, end - LEFT.label),
       LEFT.label,
     );
 
   const abreast = answersAbreast(question);
   if (abreast === 0) {
     const [first = [], ...others] = question.answers.map(answer =>
-      answerCells(answer, LEFT.answer, body.width),
+      answerCells(answer, LEFT.answer),
     );
     yield [label(LEFT.answer - GUTTER), ...first];
     yield* others;
     return;
   }
-  const between = 2 * GUTTER;
-  const pitch = (body.width - LEFT.label + between) / abreast;
-  yield [label(body.width)];
-  for (const row of inGroupsOf(abreast, question.answers))
-    yield row.flatMap((answer, index) => {
-      const left = LEFT.label + index * pitch;
-      return answerCells(answer, left, left + pitch - between);
-    });
+  yield [label(right)];
+  if (abreast > 1) yield* sideBySide(canvas, question, abreast);
+  else
+    for (const answer of question.answers)
+      yield answerCells(answer, LEFT.label);
 }
 
 /** What stands beside a step without answers. */

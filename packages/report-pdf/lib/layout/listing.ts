@@ -30,11 +30,11 @@ export function indented(lines: readonly Box[], left: number): Box[] {
   return lines.map(line => shifted(line, left));
 }
 
-/** "Photo 3", flush right, which leads to that photo when it is clicked. */
+/** "Photo 3", flush with the given edge, which leads to that photo when it is clicked. */
 export function citation(
   { doc, type }: Canvas,
   numbers: readonly number[],
-  { right, width }: { right: number; width: number },
+  place: { width: number } & ({ left: number } | { right: number }),
   stepName?: string,
 ): Box[] {
   const [first] = numbers;
@@ -48,8 +48,17 @@ export function citation(
     },
   });
   return type
-    .paragraph(stepName ? `${cited} · ${stepName}` : cited, TEXT.pointer, width)
-    .map(line => levelled(linked(line), right - line.width));
+    .paragraph(
+      stepName ? `${cited} · ${stepName}` : cited,
+      TEXT.pointer,
+      place.width,
+    )
+    .map(line =>
+      levelled(
+        linked(line),
+        'left' in place ? place.left : place.right - line.width,
+      ),
+    );
 }
 
 /**
