@@ -59,7 +59,9 @@ export function describePhotoTime(
     : formatInZone(shown, timeZone);
   const doubt = doubtful ? 'Device clock doubtful' : null;
   const note = imported ? 'Capture time unknown' : doubt;
-  const clock = doubtful ? 'Doubtful' : formatInZone(shown, timeZone, 'HH:mm');
+  const clock = doubtful
+    ? 'Time doubtful'
+    : formatInZone(shown, timeZone, 'HH:mm');
   const brief = imported ? label : clock;
   return { label, when, text: `${label} ${when}`, brief, doubtful, note };
 }
