@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeDeed, type HistoryEntry } from '@stowshot/data';
@@ -25,11 +25,15 @@ export function ShipmentHistoryScreen({
   const deletion = list.items.find(
     ({ action }) => action === 'shipment_deleted',
   );
+  // A list kept from an earlier visit may not have the deletion yet.
+  const [isFresh, setIsFresh] = useState(false);
   const { shipment, photos, ...lookup } = useShipment(shipmentId, {
-    pull: !list.loading && !deletion,
+    pull: isFresh && !list.loading && !deletion,
   });
   const { refresh } = list;
-  useEffect(() => void refresh(), [refresh, shipment?.revision]);
+  useEffect(() => {
+    void refresh().then(() => setIsFresh(true));
+  }, [refresh, shipment?.revision]);
 
   const stillHere = new Set(photos.map(({ id }) => id));
   function thumbOf(entry: HistoryEntry): ReactNode {
