@@ -34,23 +34,27 @@ update report_runs run set
       -- The feed does not follow organisations, so only the rows themselves tell which was written last.
       and age(organisation.xmin) >= age(run.xmin)
       and not exists (
-        select from changes later
-        where later.org_id = run.org_id and later.xid > made.xid and not later.deleted and (later.kind, later.id) in (
+        select from (
           select 'template', run.template_id
-          union all
+          union
           select 'person', unnest(array[run.generated_by, shipment.created_by, shipment.submitted_by])
-          union all
+          union
           select 'person', taken_by from photos where org_id = run.org_id and shipment_id = shipment.id
-          union all
+          union
           select 'step', id from steps
           where org_id = run.org_id and master_id = shipment.master_id and shipment.status = 'draft'
-          union all
+          union
           select 'step', step_id from photos
           where org_id = run.org_id and shipment_id = shipment.id and not exists (
             select from step_snapshots frozen
             where (frozen.org_id, frozen.id) = (run.org_id, shipment.step_snapshot_id)
               and frozen.steps @> jsonb_build_array(jsonb_build_object('id', step_id))
           )
+        ) printed (kind, id)
+        -- Looked up one by one. As a join, it would read all that was written since, for each report.
+        where made.xid < (
+          select xid from changes
+          where (org_id, kind, id) = (run.org_id, printed.kind, printed.id) and not deleted
         )
       )
       -- Such a report gives the date in a picked file as the time when it was taken.
