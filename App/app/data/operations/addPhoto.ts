@@ -7,7 +7,6 @@ import {
 
 import { isSuspect, type Stamp } from '../clock/stamp';
 import { type Courier, tolerate } from '../operation/courier';
-import type { Entry } from '../operation/entry';
 import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
 import { labelsOf, type Sequel } from '../operation/plan';

@@ -62,7 +62,8 @@ function settle(
   const moves = stuck
     .filter(
       entry =>
-        entry.refusal?.code === 'duplicate_tag' && operationOf(entry).brings,
+        entry.refusal?.code === 'duplicate_tag' &&
+        'brings' in operationOf(entry),
     )
     .filter(
       entry =>
