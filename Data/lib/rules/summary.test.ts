@@ -75,6 +75,25 @@ test('a check that failed on one photo has not passed, and a mismatch on two pho
   ]);
 });
 
+test.each([
+  [{ Hinges: 'pass' }, 'pass', '1 of 2', ['1 check went unanswered.']],
+  [PASSED, 'pass', '2 of 2', []],
+  [PASSED, 'fail', '1 of 2', []],
+])(
+  'beside %j, a check that moved to another step as a %s is still one check',
+  (values, Locks, tally, reservations) => {
+    const content = reportContent({
+      allSteps: [DOORS, stepOf('Roof', [], { order: 1 })],
+      photos: [photoOf('Doors', values), photoOf('Roof', { Locks })],
+    });
+
+    expect(summarise(content, chaptersOf(content)).verdict).toMatchObject({
+      detail: `2 photos. ${tally} checks passed.`,
+      reservations,
+    });
+  },
+);
+
 const CORRECTION = {
   kind: 'seal',
   from: 'SL-1',

@@ -26,6 +26,24 @@ function said(sentences: Sentences): string[] {
   return sentences.filter(sentence => sentence !== false);
 }
 
+/**
+ * Each check once, though a moved photo lists its answer under another step. As for Submit, that does not answer
+ * the check in its own step, but a failure counts wherever it is.
+ */
+function checksOf(steps: Findings['steps']): Question[] {
+  const checks = new Map<string, Question>();
+  for (const check of steps.flatMap(step => step.questions)) {
+    if (check.kind !== 'check') continue;
+    const twin = checks.get(check.tagItemId);
+    const isOpen = [check, twin].some(each => each?.answers.length === 0);
+    const answers = [...(twin?.answers ?? []), ...check.answers].filter(
+      ({ flagged }) => flagged || !isOpen,
+    );
+    checks.set(check.tagItemId, { ...check, answers });
+  }
+  return [...checks.values()];
+}
+
 /** A check can be answered on several photos. It has passed only if none of them says otherwise. */
 function hasPassed({ answers }: Question): boolean {
   return (
@@ -36,7 +54,8 @@ function hasPassed({ answers }: Question): boolean {
 
 function checkTally(checks: readonly Question[]): Sentences {
   const applicable = checks.filter(
-    ({ answers }) => answers.length !== 1 || answers[0]?.value !== 'n/a',
+    ({ answers }) =>
+      answers.length === 0 || answers.some(({ value }) => value !== 'n/a'),
   ).length;
   const passed = checks.filter(hasPassed).length;
   return [
@@ -96,9 +115,7 @@ export function verdictOf(
   figures: readonly Figure[],
   { exceptions, steps }: Findings,
 ): Verdict {
-  const checks = steps
-    .flatMap(step => step.questions)
-    .filter(({ kind }) => kind === 'check');
+  const checks = checksOf(steps);
   const reservations = reservationsOf(sources, figures, checks);
   if (figures.length === 0)
     return {
