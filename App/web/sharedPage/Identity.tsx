@@ -31,7 +31,7 @@ export function Identity({
       </div>
       {numbers.length > 0 && (
         <dl className="card numbers">
-          {numbers.map(({ kind, value, remark }) => (
+          {numbers.map(({ kind, values, more, remark }) => (
             <div key={kind}>
               <dt>{NUMBER_LABELS[kind]}</dt>
               <dd>
@@ -39,7 +39,10 @@ export function Identity({
                   <strong className="wrong">{remark.text}</strong>
                 ) : (
                   <>
-                    <Value kind={kind} value={value} />
+                    {values.map(value => (
+                      <Value key={value} kind={kind} value={value} />
+                    ))}
+                    {more && <p className="caption">{more}</p>}
                     {remark && <p className="caption waiting">{remark.text}</p>}
                   </>
                 )}

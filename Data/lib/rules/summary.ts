@@ -5,7 +5,12 @@ import type {
   StepSummary,
   Summary,
 } from '../model/summary';
-import { NUMBER_FIELDS, NUMBER_KINDS, type NumberKind } from '../numbers';
+import {
+  NUMBER_FIELDS,
+  NUMBER_KINDS,
+  type NumberKind,
+  toNumberKey,
+} from '../numbers';
 import { type NumberRemark, numberRemark } from './expectation-wording';
 import type { Expecting } from './expectations';
 import type { Chapter, Figure } from './figures';
@@ -13,15 +18,34 @@ import { columnsOfStep, type ReportColumn } from './reports';
 import { titledLabel } from './tag-titles';
 import { verdictOf, type VerdictSources } from './verdict';
 
+/** A load of drums can have a hundred seals, which would not fit at the head of a page. */
+const MOST_STATED = 3;
+
+interface StatedNumber {
+  kind: NumberKind;
+  /** The shipment's own, then those that only its photos carry, such as a second seal. */
+  values: string[];
+  /** "and 4 more", or empty. */
+  more: string;
+  remark: NumberRemark | null;
+}
+
 /** Those of a shipment's three numbers of which there is something to say. */
-export function statedNumbers(
-  shipment: Expecting,
-): { kind: NumberKind; value: string; remark: NumberRemark | null }[] {
-  return NUMBER_KINDS.map(kind => ({
-    kind,
-    value: shipment[NUMBER_FIELDS[kind]] ?? '',
-    remark: numberRemark(shipment, kind),
-  })).filter(({ value, remark }) => value || remark);
+export function statedNumbers(shipment: Expecting): StatedNumber[] {
+  return NUMBER_KINDS.map(kind => {
+    const own = shipment[NUMBER_FIELDS[kind]];
+    const others = (shipment.foundNumbers?.[kind] ?? []).filter(
+      value => toNumberKey(value) !== toNumberKey(own ?? ''),
+    );
+    const all = own ? [own, ...others] : others;
+    return {
+      kind,
+      values: all.slice(0, MOST_STATED),
+      more:
+        all.length > MOST_STATED ? `and ${all.length - MOST_STATED} more` : '',
+      remark: numberRemark(shipment, kind),
+    };
+  }).filter(({ values }) => values.length > 0);
 }
 
 /** Mismatches first, each once however many photos show it. The others follow photo by photo. */

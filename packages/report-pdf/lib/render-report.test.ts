@@ -77,6 +77,32 @@ describe('page one', () => {
     expect(text).not.toContain('Draft');
   });
 
+  it('names every seal, and a number that only the photos have', async () => {
+    const { text } = await render({
+      shipment: {
+        bookingNo: null,
+        foundNumbers: { booking: ['BK77'], seal: ['CU-1001', 'SL-884213'] },
+      },
+    });
+
+    expect(text).toContain('Booking number BK77 Seal number SL-884213 CU-1001');
+  });
+
+  it.each([
+    [['SL-884213'], 'SL-884213 DRUM-100 DRUM-101 and 118 more Created by'],
+  ])('has room beside the seals of 120 drums and %j', async (own, words) => {
+    const drums = Array.from({ length: 120 }, (_, at) => `DRUM-${100 + at}`);
+    const { pages, text } = await render({
+      shipment: {
+        numbersFromTags: [],
+        foundNumbers: { seal: [...drums, ...own] },
+      },
+    });
+
+    expect(pages).toHaveLength(1);
+    expect(text).toContain(words);
+  });
+
   it('breaks a long name after its hyphen', async () => {
     const displayName = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
     const { text } = await render({
@@ -267,6 +293,13 @@ describe('an inspection', () => {
     });
     for (const { width } of pages.flatMap(page => page.images))
       expect(width).toBeGreaterThan(220);
+  });
+
+  it('as a checklist says which check was not answered', async () => {
+    const whole = inspection({ layout: 'checklist' });
+    const { text } = await render({ ...whole, photos: whole.photos.slice(1) });
+
+    expect(text).toContain('Doors condition Not answered');
   });
 
   it.each([3, 4])(

@@ -60,6 +60,11 @@ function* sideBySide(
     });
 }
 
+function unanswered({ type }: Canvas): Cells {
+  const style = { ...TEXT.body, colour: COLOUR.warning };
+  return [indented([type.line('Not answered', style)], LEFT.answer)];
+}
+
 function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
   const right = canvas.body.width;
   const answerCells = (answer: Answer, left: number): Cells => [
@@ -77,8 +82,8 @@ function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
 
   const abreast = answersAbreast(question);
   if (abreast === 0) {
-    const [first = [], ...others] = question.answers.map(answer =>
-      answerCells(answer, LEFT.answer),
+    const [first = unanswered(canvas), ...others] = question.answers.map(
+      answer => answerCells(answer, LEFT.answer),
     );
     yield [label(LEFT.answer - GUTTER), ...first];
     yield* others;

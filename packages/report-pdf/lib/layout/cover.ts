@@ -67,7 +67,7 @@ function identityFacts({ type, content }: Canvas): Fact[] {
 
 /** A number that the shipment lacks is left out: an inspection has no seal, and must not look as if one was skipped. */
 function numberFacts({ type, content: { shipment } }: Canvas): Fact[] {
-  return statedNumbers(shipment).map(({ kind, value, remark }) => ({
+  return statedNumbers(shipment).map(({ kind, values, more, remark }) => ({
     label: NUMBER_LABELS[kind],
     share: 1 / NUMBER_KINDS.length,
     value: width =>
@@ -82,7 +82,10 @@ function numberFacts({ type, content: { shipment } }: Canvas): Fact[] {
               ),
             )
         : [
-            type.groupedNumber(displayTagValue(kind, value), TEXT.factNumber),
+            ...values.map(value =>
+              type.groupedNumber(displayTagValue(kind, value), TEXT.factNumber),
+            ),
+            ...type.paragraph(more, TEXT.small, width),
             ...type.paragraph(remark?.text ?? '', TEXT.warning, width),
           ],
   }));
