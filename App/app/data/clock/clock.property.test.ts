@@ -38,7 +38,7 @@ async function play({ countsSleep, wrongBy = 0, drift = 0, events }) {
     sleep: ms => pass(ms, countsSleep),
     jump: ms => (wall += ms),
     mend: () => (wall = time),
-    shoot: () => shots.push({ stamp: clock.stamp(), time }),
+    shoot: () => shots.push({ now: clock.now(), stamp: clock.stamp(), time }),
     async restart(ms) {
       pass(ms);
       steady = 0;
@@ -183,4 +183,13 @@ test('a clock that is set back for one run only is doubted, since earlier work w
     ],
   });
   expect(shots.map(shot => shot.clockDoubtful)).toEqual([false, true]);
+});
+
+test('a device that is five minutes fast knows the day before it hears the server again', async () => {
+  const [{ now, time }] = await play({
+    countsSleep: false,
+    wrongBy: 5 * MINUTE,
+    events: [['restart', 2 * DAY], ['shoot']],
+  });
+  expect(errorOf({ takenAt: now, time })).toBeLessThan(JITTER_MS);
 });

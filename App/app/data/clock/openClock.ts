@@ -140,7 +140,12 @@ export async function openClock({
         : undefined;
     },
 
-    now: () => stampAt(read()).madeAt,
+    now() {
+      const { madeAt, basis } = stampAt(read());
+      // After a gap, `madeAt` may be no more than when the device was last in use.
+      const time = Math.max(Date.parse(madeAt), basis?.time ?? -Infinity);
+      return new Date(time).toISOString();
+    },
 
     stamp() {
       const reading = read();
