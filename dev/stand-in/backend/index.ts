@@ -10,7 +10,9 @@ export { LOGINS } from './world';
 
 export interface StandIn {
   /** One client. All of a stand-in's clients share its records. */
-  createBackend: (connection: Pick<Connection, 'currentUserId'>) => Backend;
+  createBackend: (
+    connection: Pick<Connection, 'currentUserId' | 'timeRequest'>,
+  ) => Backend;
   queue: Queue;
 }
 
@@ -44,14 +46,15 @@ export function createStandIn(measure = anySize): StandIn {
   return {
     queue,
     // The fake token is only the user's id, which the app knows, so a client keeps none.
-    createBackend: ({ currentUserId }) => ({
-      call(name, input, { idempotencyKey, onBehalfOf, onProgress } = {}) {
+    createBackend: ({ currentUserId, timeRequest }) => ({
+      async call(name, input, { idempotencyKey, onBehalfOf, onProgress } = {}) {
         const caller = { userId: currentUserId(), onBehalfOf };
         const deliver = (): Promise<unknown> =>
           answerOnce(caller, name, input, idempotencyKey);
-        return passThrough(queue, name, deliver, onProgress) as Promise<
-          Reply<typeof name>
-        >;
+        const onServerTime = timeRequest?.();
+        const reply = await passThrough(queue, name, deliver, onProgress);
+        onServerTime?.(Date.now());
+        return reply as Reply<typeof name>;
       },
       locateFile(url) {
         const file = world.files.get(url);

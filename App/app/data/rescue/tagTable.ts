@@ -1,7 +1,8 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 
-import { writeCell } from '@stowshot/data';
+import { describeLocation, writeCell } from '@stowshot/data';
 
+import { isSuspect } from '../clock/stamp';
 import type { UnsentPhoto } from './unsentPhotos';
 
 const asText = (value = ''): string => writeCell(value, true);
@@ -14,12 +15,15 @@ export function tagTable(
   const rows = photos.flatMap(photo => {
     const { upload, tags, damageNote } = photo;
     const imported = upload.origin === 'gallery';
+    const time = isSuspect(upload.basis)
+      ? `no earlier than ${upload.madeAt}`
+      : upload.madeAt;
     return (tags.length > 0 ? tags : [undefined]).map(tag => ({
       File: paths.get(photo) ?? '(not in this ZIP)',
       Shipment: asText(photo.shipment),
       Step: asText(photo.step),
-      Taken: imported ? '' : upload.madeAt,
-      Imported: imported ? upload.madeAt : '',
+      Taken: imported ? '' : time,
+      Imported: imported ? time : '',
       By: asText(photo.taker),
       Tag: asText(tag?.label),
       Value: asText(tag?.value),
@@ -27,6 +31,7 @@ export function tagTable(
       Damage: damageNote === null ? 'no' : 'yes',
       'Damage note': asText(damageNote ?? ''),
       'Photo id': upload.photoId,
+      Location: upload.location ? describeLocation(upload.location) : '',
     }));
   });
   return stringify(rows, {

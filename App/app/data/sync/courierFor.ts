@@ -10,9 +10,9 @@ import { sameOwner, selectOwner } from '../outbox/selectors';
 
 function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
   return async (dispatch, _getState, { clock }) => {
+    const isSure = stamp.basis && !stamp.basis.gap;
     // Any reply tells the time.
-    if (stamp.basis?.gap && !clock.sureNow())
-      await dispatch(callBackend('getMe', {}));
+    if (!isSure && !clock.sureNow()) await dispatch(callBackend('getMe', {}));
     return claimOf(stamp, clock.sureNow());
   };
 }
@@ -23,8 +23,8 @@ export function courierFor(
 ): Thunk<Courier> {
   return (dispatch, getState, { backend, device }) => ({
     async call(name, input, options) {
-      const { takenAt, clockDoubtful } = await dispatch(checkStamp(entry));
-      const doneAt = entry.basis && !clockDoubtful ? takenAt : undefined;
+      const claim = entry.basis && (await dispatch(checkStamp(entry)));
+      const doneAt = claim?.clockDoubtful ? undefined : claim?.takenAt;
       const { user } = getState().session;
       if (!user || !sameOwner(entry.owner, selectOwner(getState())))
         throw new ProblemError('not_signed_in');
