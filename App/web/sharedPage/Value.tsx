@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import {
   displayTagValue,
+  invalidValueNote,
   isMonospaced,
   isNumberKind,
   type SharedTag,
-  tagValueError,
 } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
@@ -38,12 +38,12 @@ function Characters({ kind, value, flagged }: ValueProps): ReactElement {
 }
 
 export function Value(tag: ValueProps): ReactElement {
-  const { kind, value, valid = true, flagged } = tag;
+  const { kind, valid = true, flagged } = tag;
   return (
     <span className={flagged || !valid ? 'value wrong' : 'value'}>
       <Characters {...tag} />
       {!valid && (
-        <span className="caption wrong">{tagValueError(kind, value)}</span>
+        <span className="caption wrong">{invalidValueNote(kind)}</span>
       )}
     </span>
   );

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
 import type { TagKind } from '../model/step';
+import { isNumberKind, NUMBER_LABELS } from '../numbers';
 import { charactersOf, isStorable } from '../text';
 import { rulesOf } from './tag-kinds';
 
@@ -42,4 +43,9 @@ export function displayTagValue(kind: TagKind, value: string): string {
 
 export function isMonospaced(kind: TagKind): boolean {
   return rulesOf(kind).monospaced;
+}
+
+/** What a customer is told of an invalid value. Its error speaks to whoever types it. */
+export function invalidValueNote(kind: TagKind): string {
+  return `Invalid ${isNumberKind(kind) ? NUMBER_LABELS[kind].toLowerCase() : kind}`;
 }

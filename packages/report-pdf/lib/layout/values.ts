@@ -1,9 +1,8 @@
 import {
   type Answer,
   displayTagValue,
+  invalidValueNote,
   isMonospaced,
-  isNumberKind,
-  NUMBER_LABELS,
   type TagKind,
 } from '@stowshot/data';
 
@@ -52,15 +51,11 @@ export function valueLines(
     size,
     colour: flagged || !valid ? COLOUR.wrong : COLOUR.text,
   };
-  if (!valid) {
-    const expected = isNumberKind(kind)
-      ? NUMBER_LABELS[kind].toLowerCase()
-      : kind;
+  if (!valid)
     return [
       ...type.paragraph(value, style, width),
-      ...type.paragraph(`Invalid ${expected}`, TEXT.wrong, width),
+      ...type.paragraph(invalidValueNote(kind), TEXT.wrong, width),
     ];
-  }
   const text = displayTagValue(kind, value);
   if (kind === 'container') return [type.groupedNumber(text, style)];
   if (kind === 'check' && flagged)
