@@ -42,7 +42,7 @@ export function Identity({
                     {values.map(value => (
                       <Value key={value} kind={kind} value={value} />
                     ))}
-                    {more && <p className="caption">{more}</p>}
+                    {more && <p className="value caption">and {more}</p>}
                     {remark && <p className="caption waiting">{remark.text}</p>}
                   </>
                 )}

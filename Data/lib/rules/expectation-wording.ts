@@ -8,9 +8,28 @@ import {
 import { displayTagValue } from './tag-values';
 import { describeWorkTime } from './time-wording';
 
+/** A load of drums can have a hundred seals, which would fit neither a form nor the head of a page. */
+const MOST_NAMED = 3;
+
+/** The first few numbers, and "4 more" for the rest if there are any. */
+export function abridgeNumbers(all: readonly string[]): {
+  values: string[];
+  more: string;
+} {
+  const rest = all.length - MOST_NAMED;
+  return {
+    values: all.slice(0, MOST_NAMED),
+    more: rest > 0 ? `${rest} more` : '',
+  };
+}
+
 /** "Expected ML-CN4471902, found ML-CN9990001" */
 export function describeMismatch({ kind, expected, found }: Mismatch): string {
-  const seen = found.map(value => displayTagValue(kind, value)).join(' and ');
+  const { values, more } = abridgeNumbers(found);
+  const seen = values
+    .map(value => displayTagValue(kind, value))
+    .concat(more || [])
+    .join(' and ');
   return expected === null
     ? `The photos disagree: found ${seen}`
     : `Expected ${displayTagValue(kind, expected)}, found ${seen}`;

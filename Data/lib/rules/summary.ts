@@ -11,21 +11,22 @@ import {
   type NumberKind,
   toNumberKey,
 } from '../numbers';
-import { type NumberRemark, numberRemark } from './expectation-wording';
+import {
+  abridgeNumbers,
+  type NumberRemark,
+  numberRemark,
+} from './expectation-wording';
 import type { Expecting } from './expectations';
 import type { Chapter, Figure } from './figures';
 import { columnsOfStep, type ReportColumn } from './reports';
 import { titledLabel } from './tag-titles';
 import { verdictOf, type VerdictSources } from './verdict';
 
-/** A load of drums can have a hundred seals, which would not fit at the head of a page. */
-const MOST_STATED = 3;
-
 interface StatedNumber {
   kind: NumberKind;
   /** The shipment's own, then those that only its photos carry, such as a second seal. */
   values: string[];
-  /** "and 4 more", or empty. */
+  /** "4 more", or empty. */
   more: string;
   remark: NumberRemark | null;
 }
@@ -37,12 +38,9 @@ export function statedNumbers(shipment: Expecting): StatedNumber[] {
     const others = (shipment.foundNumbers?.[kind] ?? []).filter(
       value => toNumberKey(value) !== toNumberKey(own ?? ''),
     );
-    const all = own ? [own, ...others] : others;
     return {
       kind,
-      values: all.slice(0, MOST_STATED),
-      more:
-        all.length > MOST_STATED ? `and ${all.length - MOST_STATED} more` : '',
+      ...abridgeNumbers(own ? [own, ...others] : others),
       remark: numberRemark(shipment, kind),
     };
   }).filter(({ values }) => values.length > 0);

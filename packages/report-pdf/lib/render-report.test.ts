@@ -89,6 +89,7 @@ describe('page one', () => {
   });
 
   it.each([
+    [[], 'found DRUM-100 and DRUM-101 and DRUM-102 and 117 more Created by'],
     [['SL-884213'], 'SL-884213 DRUM-100 DRUM-101 and 118 more Created by'],
   ])('has room beside the seals of 120 drums and %j', async (own, words) => {
     const drums = Array.from({ length: 120 }, (_, at) => `DRUM-${100 + at}`);

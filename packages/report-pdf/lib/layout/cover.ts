@@ -85,7 +85,7 @@ function numberFacts({ type, content: { shipment } }: Canvas): Fact[] {
             ...values.map(value =>
               type.groupedNumber(displayTagValue(kind, value), TEXT.factNumber),
             ),
-            ...type.paragraph(more, TEXT.small, width),
+            ...type.paragraph(more && `and ${more}`, TEXT.small, width),
             ...type.paragraph(remark?.text ?? '', TEXT.warning, width),
           ],
   }));
