@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { pullChanges } from '@app/data/sync/pullChanges';
 
-import { deletePhoto, movePhoto } from './acts';
+import { deletePhoto, editShipment, movePhoto } from './acts';
 import { atTheDock } from './dock';
 
 let phone, office, x, y, seal;
@@ -89,4 +89,17 @@ test('a move that the server would refuse is refused at once', async () => {
   await office.call('submitShipment', { id: x });
   await phone.dispatch(pullChanges());
   await expect(moveTo(x, twin)).rejects.toThrow('has been submitted');
+});
+
+test('a correction is kept though the photo that showed the mismatch is never sent', async () => {
+  await phone.dispatch(editShipment(y, { sealNo: 'EXPECTED' }));
+  const id = await phone.capture(y, 'swapped', 'Seal');
+  await phone.tag(id, 'Seal', 'FOUND');
+  await phone.dispatch(editShipment(y, { sealNo: 'FOUND' }));
+  await phone.dispatch(deletePhoto(id));
+  await phone.reconnect();
+
+  expect(await office.call('getShipment', { id: y })).toMatchObject({
+    corrections: [{ kind: 'seal', from: 'EXPECTED', to: 'FOUND' }],
+  });
 });

@@ -207,3 +207,18 @@ test('after any changes, the count and both filters agree with the rule applied 
   await fc.assert(property, { numRuns: 5 });
   expect(changedTheCount.size).toBeGreaterThan(3);
 });
+
+test('an edit that overtakes the photo of a mismatch is a correction too', async () => {
+  const org = await createOrganisation(server);
+  const { id } = await org.draft({ sealNo: 'SL1111', bookingNo: 'BK1111' });
+  const edit = {
+    id,
+    sealNo: 'SL2222',
+    bookingNo: 'BK2222',
+    mismatched: ['seal'],
+  };
+
+  expect(await org.operator.call('updateShipment', edit)).toMatchObject({
+    corrections: [{ kind: 'seal', from: 'SL1111', to: 'SL2222' }],
+  });
+});

@@ -10,6 +10,7 @@ import {
   shipmentSchema,
   shipmentStatusSchema,
 } from '../model/shipment';
+import { NUMBER_KINDS } from '../numbers';
 import {
   byId,
   chosenId,
@@ -95,6 +96,10 @@ export const shipmentEndpoints = {
     input: shipmentEditSchema.extend({
       ...byId.shape,
       was: seenShipmentSchema.optional(),
+      mismatched: z
+        .array(z.enum(NUMBER_KINDS))
+        .max(NUMBER_KINDS.length)
+        .optional(),
     }),
     reply: shipmentSchema,
   },

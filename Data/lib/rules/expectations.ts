@@ -79,14 +79,20 @@ export function withMismatchCount<Changed extends Expecting>(
   return { ...shipment, mismatchCount: mismatchesOf(shipment).length };
 }
 
-/** A shipment's corrections after a person's edit. Nothing ever removes one. */
+/**
+ * A shipment's corrections after a person's edit. Nothing ever removes one. `mismatched` are the numbers that their
+ * device showed as mismatches, since the photo behind one may arrive after the edit, or never.
+ */
 export function correctionsAfter(
   shipment: Expecting & Partial<Pick<Shipment, 'corrections'>>,
   edit: ShipmentEdit,
   author: Pick<Correction, 'by' | 'at' | 'doneAt'>,
+  mismatched: readonly NumberKind[] = [],
 ): Correction[] {
   const added = NUMBER_KINDS.flatMap(kind => {
-    const from = mismatchesOfKind(shipment, kind)[0]?.expected;
+    const isMismatch =
+      mismatched.includes(kind) || mismatchesOfKind(shipment, kind).length > 0;
+    const from = isMismatch && expectedNumber(shipment, kind);
     const to = edit[NUMBER_FIELDS[kind]];
     if (!from || to === undefined || isSameNumber(from, to ?? '')) return [];
     return { kind, from, to, ...author };

@@ -1,4 +1,11 @@
-import { asTyped, correctionsAfter, type ShipmentEdit } from '@stowshot/data';
+import {
+  asTyped,
+  correctionsAfter,
+  mismatchesOfKind,
+  NUMBER_KINDS,
+  type NumberKind,
+  type ShipmentEdit,
+} from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -8,6 +15,8 @@ import { isCreation } from './createShipment';
 interface EditShipment extends Change {
   kind: 'editShipment';
   fields: ShipmentEdit;
+  /** The numbers that were mismatches on this device when they were edited. */
+  mismatched?: NumberKind[];
 }
 
 function only(values: ShipmentEdit, fields: string[]): ShipmentEdit {
@@ -24,12 +33,19 @@ export const editShipment: Operation<
   plan({ shipmentId, fields, seen }, view) {
     if (Object.keys(fields).length === 0) return {};
 
-    const was = only(
-      seen ?? found(view.shipments.get(shipmentId)),
-      Object.keys(fields),
+    const shipment = view.shipments.get(shipmentId);
+    const was = only(seen ?? found(shipment), Object.keys(fields));
+    const mismatched = NUMBER_KINDS.filter(
+      kind => shipment && mismatchesOfKind(shipment, kind).length > 0,
     );
     const add: EditShipment[] = [
-      { kind: 'editShipment', shipmentId, fields, was },
+      {
+        kind: 'editShipment',
+        shipmentId,
+        fields,
+        was,
+        ...(mismatched.length > 0 && { mismatched }),
+      },
     ];
 
     // Behind a refused creation the edit would wait for ever, so it corrects the creation too.
@@ -54,19 +70,24 @@ export const editShipment: Operation<
   sets: ({ fields }) => fields,
   narrow: (entry, fields) => ({ ...entry, fields: only(entry.fields, fields) }),
 
-  showShipment: ({ fields, owner, authorId, madeAt }, shipment) =>
+  showShipment: ({ fields, owner, authorId, madeAt, mismatched }, shipment) =>
     shipment && {
       ...shipment,
       ...asTyped(shipment, fields),
-      corrections: correctionsAfter(shipment, fields, {
-        by: authorId ?? owner.userId,
-        at: madeAt,
-        doneAt: madeAt,
-      }),
+      corrections: correctionsAfter(
+        shipment,
+        fields,
+        {
+          by: authorId ?? owner.userId,
+          at: madeAt,
+          doneAt: madeAt,
+        },
+        mismatched,
+      ),
     },
 
-  async send({ shipmentId: id, fields, was }, { call, once }) {
-    await call('updateShipment', { id, ...fields, was }, once);
+  async send({ shipmentId: id, fields, was, mismatched }, { call, once }) {
+    await call('updateShipment', { id, ...fields, was, mismatched }, once);
   },
 
   icon: 'pencil-outline',

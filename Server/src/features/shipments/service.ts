@@ -88,17 +88,22 @@ async function masterChange(
 export async function updateShipment(
   context: Context<'updateShipment'>,
 ): Promise<Shipment> {
-  const { id, was, ...edit } = context.input;
+  const { id, was, mismatched, ...edit } = context.input;
   const before = await lockFor('edit', context);
   await refuseCrossedShipment(context, id, crossedFields(before, was, edit));
   const ofMaster = await masterChange(context.db, before, edit.masterId);
   const after = await saveShipment(context.db, before, {
     ...asTyped(before, edit),
-    corrections: correctionsAfter(before, edit, {
-      by: context.user.id,
-      at: new Date().toISOString(),
-      doneAt: context.user.doneAt ?? null,
-    }),
+    corrections: correctionsAfter(
+      before,
+      edit,
+      {
+        by: context.user.id,
+        at: new Date().toISOString(),
+        doneAt: context.user.doneAt ?? null,
+      },
+      mismatched,
+    ),
   });
   const changes = [...shipmentChanges(before, after), ...ofMaster];
   await recordHistory(

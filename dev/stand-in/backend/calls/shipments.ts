@@ -103,16 +103,21 @@ export const shipmentCalls: Handlers = {
         input,
       ),
     ),
-  updateShipment({ id, was, ...edit }, context) {
+  updateShipment({ id, was, mismatched, ...edit }, context) {
     const shipment = shipmentFor(context, 'edit', id);
     refuseCrossed(context, id, crossedFields(shipment, was, edit));
     return revise(context, shipment, {
       ...asTyped(shipment, edit),
-      corrections: correctionsAfter(shipment, edit, {
-        by: context.me.id,
-        at: new Date().toISOString(),
-        doneAt: null,
-      }),
+      corrections: correctionsAfter(
+        shipment,
+        edit,
+        {
+          by: context.me.id,
+          at: new Date().toISOString(),
+          doneAt: null,
+        },
+        mismatched,
+      ),
     });
   },
 
