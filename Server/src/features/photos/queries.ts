@@ -105,7 +105,18 @@ export async function photosOfShipment(
   db: OrgDatabase,
   shipmentId: string,
 ): Promise<Photo[]> {
-  return (await readPhotos(db, 'shipmentId', [shipmentId])).sort(byPlace);
+  return (await photosOfEach(db, [shipmentId])).flat();
+}
+
+/** The same for several shipments, in one statement. */
+export async function photosOfEach(
+  db: OrgDatabase,
+  shipmentIds: readonly string[],
+): Promise<Photo[][]> {
+  const photos = await readPhotos(db, 'shipmentId', shipmentIds);
+  return shipmentIds.map(id =>
+    photos.filter(photo => photo.shipmentId === id).sort(byPlace),
+  );
 }
 
 export async function requirePhoto(

@@ -5,12 +5,13 @@ import {
   type ParsedInput,
   type ReportRun,
   reportRunSchema,
+  type Shipment,
   urlOf,
 } from '@stowshot/data';
 
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { readEvidence } from '../evidence/queries';
+import { evidenceOfEach } from '../evidence/queries';
 import { allSteps } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
@@ -20,12 +21,11 @@ import {
   keptTemplate,
   listStoredReports,
   reportsOfVersion,
-  saveReport,
+  saveVerdicts,
   type StoredReport,
+  type Verdict,
 } from './queries';
 import { digest, versionOf } from './version';
-
-type Verdict = Pick<StoredReport, 'outdated' | 'judgedOn'>;
 
 function isCurrent(
   { version, printedName, generatedBy }: StoredReport,
@@ -56,7 +56,7 @@ export async function currentReports(
 async function judgeAgain(
   db: OrgDatabase,
   reports: readonly StoredReport[],
-): Promise<Map<string, Verdict>> {
+): Promise<Record<string, Verdict>> {
   const common = await readCommonFacts(db);
   const backdrop = digest([common, await allSteps(db)]);
   const templates = await findTemplates(
@@ -68,19 +68,24 @@ async function judgeAgain(
     reports.map(report => report.shipmentId),
   );
 
-  const verdicts = new Map<string, Verdict>();
-  for (const shipment of shipments) {
-    let facts: Facts | undefined;
-    for (const report of reports) {
-      if (report.shipmentId !== shipment.id) continue;
-      const template =
-        templates.find(({ id }) => id === report.templateId) ??
-        keptTemplate(report);
-      const judgedOn = digest([backdrop, shipment, template]);
-      if (judgedOn === report.judgedOn) continue;
-      facts ??= { ...common, ...(await readEvidence(db, shipment.id)) };
+  const due = reports.flatMap(report => {
+    const shipment = shipments.find(({ id }) => id === report.shipmentId);
+    const template =
+      templates.find(({ id }) => id === report.templateId) ??
+      keptTemplate(report);
+    const judgedOn = digest([backdrop, shipment, template]);
+    return judgedOn === report.judgedOn ? [] : { report, template, judgedOn };
+  });
+  const dueFor = ({ id }: Shipment): typeof due =>
+    due.filter(({ report }) => report.shipmentId === id);
+
+  const verdicts: Record<string, Verdict> = {};
+  const changed = shipments.filter(shipment => dueFor(shipment).length > 0);
+  for await (const evidence of evidenceOfEach(db, changed)) {
+    const facts = { ...common, ...evidence };
+    for (const { report, template, judgedOn } of dueFor(facts.shipment)) {
       const outdated = !isCurrent(report, facts, versionOf(facts, template));
-      verdicts.set(report.id, { outdated, judgedOn });
+      verdicts[report.id] = { outdated, judgedOn };
     }
   }
   return verdicts;
@@ -92,12 +97,12 @@ async function judge(
 ): Promise<ReportRun[]> {
   if (reports.length === 0) return [];
   const verdicts = await atOneMoment(db, trx => judgeAgain(trx, reports));
-  for (const [id, verdict] of verdicts) await saveReport(db, id, verdict);
+  if (Object.keys(verdicts).length > 0) await saveVerdicts(db, verdicts);
   // Parsing drops the columns that only the server may see.
   return reports.map(report =>
     reportRunSchema.parse({
       ...report,
-      ...verdicts.get(report.id),
+      ...verdicts[report.id],
       pdfUrl: urlOf('getReportPdf', { id: report.id }),
     } satisfies ReportRun),
   );

@@ -1,8 +1,43 @@
 import type { Database } from '../../db/database';
-import { scopeTo } from '../../db/scope';
-import { readFacts } from './content';
-import { keptTemplate, reportsOfVersion, saveReport } from './queries';
+import { type OrgDatabase, scopeTo } from '../../db/scope';
+import { evidenceOfEach } from '../evidence/queries';
+import { findShipments } from '../shipments/queries';
+import { atOneMoment, readCommonFacts } from './content';
+import { keptTemplate, saveVersions } from './queries';
 import { versionOf } from './version';
+
+const REPORTS_AT_ONCE = 200;
+
+/** By report id. */
+async function nextVersions(
+  db: OrgDatabase,
+): Promise<Record<string, string | null>> {
+  const reports = await db
+    .selectFrom('reportRuns')
+    .select(['id', 'shipmentId', 'template'])
+    .where('version', '=', '')
+    .orderBy('shipmentId')
+    .limit(REPORTS_AT_ONCE)
+    .execute();
+  const common = await readCommonFacts(db);
+  const shipments = await findShipments(
+    db,
+    reports.map(report => report.shipmentId),
+  );
+
+  const versions: Record<string, string | null> = {};
+  for await (const evidence of evidenceOfEach(db, shipments)) {
+    const { id, mismatchCount } = evidence.shipment;
+    for (const report of reports.filter(({ shipmentId }) => shipmentId === id)) {
+      // Reports of that age are silent about a mismatch.
+      versions[report.id] =
+        mismatchCount > 0
+          ? null
+          : versionOf({ ...common, ...evidence }, keptTemplate(report));
+    }
+  }
+  return versions;
+}
 
 /**
  * Gives a version to each report that is older than versions, and that the migration found unchanged. It must run
@@ -11,22 +46,13 @@ import { versionOf } from './version';
 export async function versionOldReports(database: Database): Promise<void> {
   const next = database
     .selectFrom('reportRuns')
-    .select(['orgId', 'shipmentId'])
+    .select('orgId')
     .where('version', '=', '')
+    .orderBy('orgId')
     .limit(1);
   for (let due; (due = await next.executeTakeFirst());) {
-    const { orgId, shipmentId } = due;
-    const db = scopeTo(database, orgId);
-    const facts = await readFacts(db, shipmentId);
-    // Read after the facts, so that none is left if another server has finished and takes requests already.
-    const reports = await reportsOfVersion(db, { shipmentId, version: '' });
-    for (const report of reports) {
-      // Reports of that age are silent about a mismatch.
-      const version =
-        facts.shipment.mismatchCount > 0
-          ? null
-          : versionOf(facts, keptTemplate(report));
-      await saveReport(db, report.id, { version });
-    }
+    const db = scopeTo(database, due.orgId);
+    // At a moment when a report still awaits its version, no other server takes requests either.
+    await saveVersions(db, await atOneMoment(db, nextVersions));
   }
 }

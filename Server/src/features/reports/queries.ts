@@ -100,15 +100,38 @@ export async function insertReport(
   return true;
 }
 
-export async function saveReport(
+/** For notes that can be worked out again: a report that is locked is passed over, so two writers never deadlock. */
+function updateUnlocked(db: OrgDatabase, byId: object) {
+  const unlocked = db
+    .selectFrom('reportRuns')
+    .select('id')
+    .where('id', '=', anyOf(Object.keys(byId)))
+    .forUpdate()
+    .skipLocked();
+  return db.updateTable('reportRuns').where('id', 'in', unlocked);
+}
+
+export type Verdict = Pick<StoredReport, 'outdated' | 'judgedOn'>;
+
+export async function saveVerdicts(
   db: OrgDatabase,
-  id: string,
-  changes: Partial<Pick<StoredReport, 'version' | 'outdated' | 'judgedOn'>>,
+  byId: Record<string, Verdict>,
 ): Promise<void> {
-  await db
-    .updateTable('reportRuns')
-    .set(changes)
-    .where('id', '=', id)
+  const verdict = sql`${JSON.stringify(byId)}::jsonb -> id::text`;
+  await updateUnlocked(db, byId)
+    .set({
+      outdated: sql`(${verdict} -> 'outdated')::boolean`,
+      judgedOn: sql`${verdict} ->> 'judgedOn'`,
+    })
+    .execute();
+}
+
+export async function saveVersions(
+  db: OrgDatabase,
+  byId: Record<string, string | null>,
+): Promise<void> {
+  await updateUnlocked(db, byId)
+    .set({ version: sql`${JSON.stringify(byId)}::jsonb ->> id::text` })
     .execute();
 }
 
