@@ -1,5 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 
+import { templateForSubmit } from '@stowshot/data';
+
 import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
@@ -53,6 +55,19 @@ test('each submission gets one report, from the set template that fits its steps
     await admin.call('reopenShipment', { id: shipment.id });
     expect(await reportsOf(await submit(shipment))).toMatchObject(expected);
   }
+});
+
+test("of equal templates the newest runs, and a device finds the same one for a link", async () => {
+  const equals = [];
+  for (const name of ['A', 'C', 'B']) {
+    equals.push(
+      await createTemplate(name, org.itemId('Packages'), { runOnSubmit: true }),
+    );
+  }
+  const [report] = await reportsOf(await submit(await org.completeDraft()));
+  const { items: steps } = await viewer.call('listSteps', {});
+  expect(report.templateName).toBe('B');
+  expect(templateForSubmit(equals, steps).name).toBe('B');
 });
 
 test('a report that fails does not fail Submit, and is made later unless its submission is gone', async () => {

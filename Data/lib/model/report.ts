@@ -61,6 +61,7 @@ export const reportTemplateSchema = z
     columns: z.array(idSchema),
     photosPerRow: z.int(),
     runOnSubmit: z.boolean(),
+    createdAt: instantSchema.optional(),
   })
   .meta({ id: 'ReportTemplate' });
 export type ReportTemplate = z.infer<typeof reportTemplateSchema>;

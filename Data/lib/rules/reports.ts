@@ -121,17 +121,20 @@ export function templateColumnsRefusal(
 }
 
 /**
- * Of the templates set to run on Submit, the one with most columns in a shipment's steps; of equals, the first.
+ * Of the templates set to run on Submit, the one with most columns in a shipment's steps; of equals, the newest.
  * A checklist serves every master, so it ranks between those that have a column there and those that have none.
  */
 export function templateForSubmit(
   candidates: readonly ReportTemplate[],
   steps: readonly Step[],
 ): ReportTemplate | undefined {
-  const fits = candidates.map(({ layout, columns }) =>
+  const rank = ({ createdAt = '', id }: ReportTemplate): string =>
+    `${createdAt} ${id}`;
+  const newestFirst = [...candidates].sort((a, b) => (rank(a) < rank(b) ? 1 : -1));
+  const fits = newestFirst.map(({ layout, columns }) =>
     layout === 'checklist' ? 0.5 : reportColumns(columns, steps).length,
   );
-  return candidates[fits.indexOf(Math.max(...fits))];
+  return newestFirst[fits.indexOf(Math.max(...fits))];
 }
 
 /** What heads a report's first page. */

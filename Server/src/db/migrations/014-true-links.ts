@@ -65,6 +65,10 @@ update report_runs run set
   );
 create index on report_runs (org_id, shipment_id) where version = '';
 
+-- Devices get these again, with the time of creation that settles which of two runs on Submit.
+update changes set xid = pg_current_xact_id()
+where (org_id, kind, id) in (select org_id, 'template', id from report_templates where run_on_submit);
+
 create domain mail_status as text check (value in ('waiting', 'sent', 'failed'));
 
 -- Null in existing rows, since nobody noted what became of their mails.

@@ -81,6 +81,7 @@ export function layoutOf({
   id,
   name,
   runOnSubmit,
+  createdAt,
   ...printed
 }: ReportTemplate): string {
   return digest(printed);

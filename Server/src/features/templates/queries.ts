@@ -16,19 +16,11 @@ function selectTemplates(db: OrgDatabase) {
   return db.selectFrom('reportTemplates').select(COLUMNS);
 }
 
-export async function listTemplates(
+export function listTemplates(
   db: OrgDatabase,
   request: PageRequest,
 ): Promise<Page<ReportTemplate>> {
-  const page = await readPage(
-    selectTemplates(db).select('createdAt'),
-    'createdAt',
-    request,
-  );
-  return {
-    ...page,
-    items: page.items.map(({ createdAt, ...template }) => template),
-  };
+  return readPage(selectTemplates(db), 'createdAt', request);
 }
 
 export function findTemplates(
@@ -38,13 +30,11 @@ export function findTemplates(
   return selectTemplates(db).where('id', '=', anyOf(ids)).execute();
 }
 
-/** Newest first. */
 export function templatesRunOnSubmit(
   db: OrgDatabase,
 ): Promise<ReportTemplate[]> {
   return selectTemplates(db)
     .where('runOnSubmit', '=', true)
-    .orderBy('createdAt', 'desc')
     .execute();
 }
 

@@ -79,6 +79,7 @@ export const reportCalls: Handlers = {
       ...input,
       id,
       orgId: organisation.id,
+      createdAt: new Date().toISOString(),
     }));
   },
   updateTemplate(input, context) {
