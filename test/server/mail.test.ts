@@ -133,6 +133,19 @@ test('a mailed link carries its message as text, and replies go to its sender', 
   );
 });
 
+test('a link keeps its address while a slow mail server is taking its mail', async () => {
+  let accept;
+  relay = { send: () => new Promise(resolve => (accept = resolve)) };
+  const link = await mailLink({ email: newAddress() });
+  await expect.poll(() => accept, { timeout: 30_000 }).toBeDefined();
+  relay = undefined;
+  const refusal = await refusalOf(
+    operator.call('resendLink', { id: link.id, email: newAddress() }),
+  ).finally(accept);
+  expect(refusal.fields.email).toContain('being sent');
+  await expectIn(listLinks, link, { email: link.email, mailStatus: 'sent' });
+});
+
 test('a link that is revoked while its mail waits stops waiting', async () => {
   const email = newAddress();
   mailbox.refusals.set(email, {

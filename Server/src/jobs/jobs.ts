@@ -51,6 +51,9 @@ interface JobOptions {
   afterSeconds?: number;
 }
 
+const keyOf = (name: JobName, payload: unknown): string =>
+  name + JSON.stringify(payload);
+
 /** Given a transaction, the job commits or rolls back with it. */
 export async function addJob<Name extends JobName>(
   db: QueryExecutorProvider,
@@ -61,6 +64,17 @@ export async function addJob<Name extends JobName>(
   const json = JSON.stringify(payload);
   await sql`select from graphile_worker.add_job(
     ${name}, ${json}, priority => ${PRIORITIES[name]}, run_at => ${secondsFromNow(afterSeconds)},
-    job_key => ${replacesTwin ? name + json : null}
+    job_key => ${replacesTwin ? keyOf(name, payload) : null}
   )`.execute(db);
+}
+
+/** Of a job that was added with `replacesTwin`. */
+export async function isRunning<Name extends JobName>(
+  db: QueryExecutorProvider,
+  name: Name,
+  payload: Payloads[Name],
+): Promise<boolean> {
+  const { rows } = await sql`select id from graphile_worker.jobs
+    where key = ${keyOf(name, payload)} and locked_at is not null`.execute(db);
+  return rows.length > 0;
 }

@@ -10,7 +10,7 @@ import {
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
-import { addJob } from '../../jobs/jobs';
+import { addJob, isRunning } from '../../jobs/jobs';
 import { fieldProblem } from '../../utils/field-problem';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
@@ -26,8 +26,12 @@ import {
 } from './queries';
 import { newSelector } from './tokens';
 
-function queueMail(db: OrgDatabase, { orgId, id }: StoredLink): Promise<void> {
-  return addJob(db, 'mailLink', { orgId, linkId: id }, { replacesTwin: true });
+function mailOf({ orgId, id }: StoredLink): { orgId: string; linkId: string } {
+  return { orgId, linkId: id };
+}
+
+function queueMail(db: OrgDatabase, link: StoredLink): Promise<void> {
+  return addJob(db, 'mailLink', mailOf(link), { replacesTwin: true });
 }
 
 /** A sender who names none gets the latest report's template, or else the next one's. */
@@ -105,6 +109,16 @@ export async function resendLink(
     throw fieldProblem(
       'email',
       `This link may have reached ${link.email} already. Revoke it and mail a new one.`,
+    );
+  }
+  // A job that starts after this waits for the link, which is locked, and reads the new address.
+  const isOnItsWay =
+    link.mailStatus === 'waiting' &&
+    (await isRunning(db, 'mailLink', mailOf(link)));
+  if (email !== link.email && isOnItsWay) {
+    throw fieldProblem(
+      'email',
+      `The mail to ${link.email} is being sent just now. Try again in a moment.`,
     );
   }
 
