@@ -57,7 +57,7 @@ test('each submission gets one report, from the set template that fits its steps
   }
 });
 
-test("of equal templates the newest runs, and a device finds the same one for a link", async () => {
+test('of equal templates the newest runs, and a device finds the same one for a link', async () => {
   const equals = [];
   for (const name of ['A', 'C', 'B']) {
     equals.push(

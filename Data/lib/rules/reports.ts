@@ -130,7 +130,9 @@ export function templateForSubmit(
 ): ReportTemplate | undefined {
   const rank = ({ createdAt = '', id }: ReportTemplate): string =>
     `${createdAt} ${id}`;
-  const newestFirst = [...candidates].sort((a, b) => (rank(a) < rank(b) ? 1 : -1));
+  const newestFirst = [...candidates].sort((a, b) =>
+    rank(a) < rank(b) ? 1 : -1,
+  );
   const fits = newestFirst.map(({ layout, columns }) =>
     layout === 'checklist' ? 0.5 : reportColumns(columns, steps).length,
   );

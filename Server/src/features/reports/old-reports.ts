@@ -28,7 +28,9 @@ async function nextVersions(
   const versions: Record<string, string | null> = {};
   for await (const evidence of evidenceOfEach(db, shipments)) {
     const { id, mismatchCount } = evidence.shipment;
-    for (const report of reports.filter(({ shipmentId }) => shipmentId === id)) {
+    for (const report of reports.filter(
+      ({ shipmentId }) => shipmentId === id,
+    )) {
       // Reports of that age are silent about a mismatch.
       versions[report.id] =
         mismatchCount > 0

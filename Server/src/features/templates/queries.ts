@@ -33,9 +33,7 @@ export function findTemplates(
 export function templatesRunOnSubmit(
   db: OrgDatabase,
 ): Promise<ReportTemplate[]> {
-  return selectTemplates(db)
-    .where('runOnSubmit', '=', true)
-    .execute();
+  return selectTemplates(db).where('runOnSubmit', '=', true).execute();
 }
 
 export function requireTemplate(
