@@ -2,28 +2,11 @@ import { expect, test } from 'vitest';
 
 import { pullChanges } from '@app/data/sync/pullChanges';
 
-import { deletePhoto, editShipment, movePhoto } from './acts';
-import { atTheDock } from './dock';
+import { deletePhoto, editShipment } from './acts';
+import { addToX, atTheDock, moveTo, tryOnce } from './dock';
 
 let phone, office, x, y, seal;
 atTheDock(dock => ({ phone, office, x, y, seal } = dock));
-
-const moveTo = (shipmentId, id, step = 'Seal') =>
-  phone.dispatch(movePhoto(id, { shipmentId, stepId: phone.step(step).id }));
-
-async function addToX() {
-  const id = await phone.capture(x, 'stray', 'Seal');
-  await phone.tag(id, 'Seal', 'SECOND');
-  return id;
-}
-
-async function tryOnce(fault) {
-  phone.standIn.queue.faultFor = () => fault;
-  await phone.reconnect();
-  phone.setOnline(false);
-  phone.standIn.queue.faultFor = () => 'none';
-  await phone.restart();
-}
 
 test.each([
   ['never tried', 'submitShipment'],

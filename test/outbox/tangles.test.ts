@@ -9,36 +9,13 @@ import {
 import { perform } from '@app/data/outbox/perform';
 import { pullChanges } from '@app/data/sync/pullChanges';
 
-import {
-  deletePhoto,
-  editShipment,
-  movePhoto,
-  setDamage,
-  submitShipment,
-} from './acts';
-import { atTheDock } from './dock';
+import { deletePhoto, editShipment, setDamage, submitShipment } from './acts';
+import { addToX, atTheDock, moveTo, tryOnce } from './dock';
 
 let phone, office, x, y, seal;
 atTheDock(dock => ({ phone, office, x, y, seal } = dock));
 
-const moveTo = (shipmentId, id, step = 'Seal') =>
-  phone.dispatch(movePhoto(id, { shipmentId, stepId: phone.step(step).id }));
 const refused = () => phone.entries().filter(entry => entry.refusal);
-
-async function addToX(picture = 'stray') {
-  const id = await phone.capture(x, picture, 'Seal');
-  await phone.tag(id, 'Seal', 'SECOND');
-  return id;
-}
-
-async function tryOnce(fault) {
-  phone.standIn.queue.faultFor = () => fault;
-  await phone.reconnect();
-  phone.setOnline(false);
-  phone.standIn.queue.faultFor = () => 'none';
-  await phone.restart();
-  await phone.settle();
-}
 
 /** An untagged seal photo that the server holds. */
 async function sent(shipmentId, picture) {

@@ -8,8 +8,8 @@ interface BothValuesProps {
   label: string;
   /** The colleague, if known. */
   byName: string | null;
-  theirs: string;
-  mine: string;
+  theirs: ReactElement;
+  mine: ReactElement;
 }
 
 /** A colleague's value beside one's own. */
@@ -23,7 +23,7 @@ export function BothValues({
   const sides = [
     [byName ? `Theirs (${byName})` : 'Theirs', theirs],
     ['Mine', mine],
-  ];
+  ] as const;
   return (
     <View style={styles.field}>
       <Text variant="callout" strong>
@@ -35,7 +35,7 @@ export function BothValues({
             <Text variant="caption" color="muted">
               {whose}
             </Text>
-            <Text selectable>{value}</Text>
+            {value}
           </View>
         ))}
       </View>

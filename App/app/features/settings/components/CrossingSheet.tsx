@@ -7,6 +7,7 @@ import { BothValues } from '@app/components/BothValues';
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
+import { Text } from '@app/components/Text';
 import { space } from '@app/theme';
 
 import type { CrossingQuestion } from '../hooks/useRecordForm';
@@ -70,8 +71,8 @@ export function CrossingSheet({
               key={field}
               label={label}
               byName={byName}
-              theirs={show(theirs) || 'Empty'}
-              mine={show(mine) || 'Empty'}
+              theirs={<Text selectable>{show(theirs) || 'Empty'}</Text>}
+              mine={<Text selectable>{show(mine) || 'Empty'}</Text>}
             />
           );
         })}
