@@ -87,11 +87,13 @@ test('deleting a photo has a reply only on request', async () => {
   expect(parameters.map(({ name }) => name)).toEqual([
     'id',
     'Idempotency-Key',
+    'Done-At',
     'On-Behalf-Of',
     'Prefer',
   ]);
   expect(Object.keys(responses)).toEqual(['200', '204', 'default']);
   expect(paths['/photos'].post.parameters).toMatchObject([
+    { name: 'Done-At' },
     { name: 'On-Behalf-Of' },
   ]);
 });
