@@ -33,13 +33,17 @@ test.each([
   );
 });
 
-test('a number that a tag filled is no expectation, but two bookings cannot both be right', () => {
-  const filled = shipment({ booking: ['RTM1', 'RTM2'], seal: ['CU55'] }, [
-    'booking',
-    'seal',
-  ]);
+test('a number that a tag filled is no expectation, but two containers cannot both be right', () => {
+  const filled = shipment(
+    {
+      container: ['CSQU3054300', 'CSQU3054383'],
+      booking: ['RTM1', 'RTM2'],
+      seal: ['CU55'],
+    },
+    ['container', 'booking', 'seal'],
+  );
   expect(mismatchesOf(filled).map(describeMismatch)).toEqual([
-    'The photos disagree: found RTM1 and RTM2',
+    'The photos disagree: found CSQU 305430 0 and CSQU 305438 3',
   ]);
   expect(correctionsAfter(filled, { bookingNo: 'RTM2' }, {})).toEqual([]);
 });

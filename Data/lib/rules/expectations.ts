@@ -50,7 +50,9 @@ export function mismatchesOfKind(
   // A container can carry several seals, so the expected one need only be among them.
   if (kind === 'seal')
     return found.length > 0 && isUnphotographed(shipment, kind) ? together : [];
-  if (expected === null) return found.length > 1 ? together : [];
+  // A shipment is one container, which may hold the goods of several bookings.
+  if (expected === null)
+    return kind === 'container' && found.length > 1 ? together : [];
   return found
     .filter(value => !isSameNumber(value, expected))
     .map(value => ({ kind, expected, found: [value] }));

@@ -42,7 +42,7 @@ select number_tags.* from number_tags join (
   select org_id, shipment_id, kind from number_tags group by 1, 2, 3
   having case kind
     when 'seal' then not bool_or(is_expected)
-    else coalesce(not bool_and(is_expected), count(distinct value) > 1)
+    else coalesce(not bool_and(is_expected), kind = 'container' and count(distinct value) > 1)
   end
 ) wrong_kinds using (org_id, shipment_id, kind)
 where is_expected is not true;
