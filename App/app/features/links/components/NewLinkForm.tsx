@@ -77,7 +77,7 @@ export function NewLinkForm({
   const mailing = !!useWatch({ control, name: 'email' })?.trim() || !canCopy;
   const hasMessage = !!useWatch({ control, name: 'message' })?.trim();
   useDiscardGuard(mailing && hasMessage);
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, errors } = form.formState;
   const submit = (): void => {
     if (!isSubmitting) form.submit().catch(notifyOfError);
   };
@@ -100,7 +100,7 @@ export function NewLinkForm({
         returnKeyType="send"
         onSubmitEditing={submit}
       />
-      {mailing && (
+      {(mailing || !!errors.message) && (
         <FormField
           control={control}
           name="message"
