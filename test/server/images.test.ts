@@ -225,7 +225,7 @@ test.each([
 );
 
 describe('the time taken', () => {
-  const SENT = '2027-02-01T00:00:00.000Z';
+  const SENT = '2025-02-01T00:00:00.000Z';
   const DateTimeOriginal = '2026:12:24 18:30:00';
 
   test.each([
