@@ -65,7 +65,7 @@ test('an operator records a stuffing, finds its photo again, and hands on the re
   await test.step('find the stored photo, and see it', async () => {
     await tab.press('Back');
     await tab.press('Repository');
-    await tab.type(/^Search by tag/, numbers.containerNo.slice(4));
+    await tab.type(/^Search by reference, tag/, numbers.containerNo.slice(4));
     await tab.press(/Container doors.*Imported/);
     await tab.withElement('[role=img] img[src*=preview]', '', async picture => {
       expect(await picture.getProperty('naturalWidth')).toBeGreaterThan(0);
