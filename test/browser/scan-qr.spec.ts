@@ -67,8 +67,14 @@ test("a seal's barcode reaches the seal field whole, and its QR code does so in 
   await signIn(page, org.operator, taggingAddress(square));
   await button(page, 'Scan QR').click();
   await expect(field(page, 'Remarks')).toHaveValue('ML-CN123456');
-  await button(page, 'Use the whole code').click();
   await expectAccessible(page);
+  // The form scrolls to what was read, and a scroll cancels a press.
+  await expect(async () => {
+    await button(page, /^Use the whole code/).click();
+    await expect(field(page, 'Bolt seal')).toHaveValue('ML-CN123456789', {
+      timeout: 2000,
+    });
+  }).toPass();
   await button(page, 'Save').click();
   await expectStored(org, { id: square.shipmentId }).toMatchObject(
     scanned('ML-CN123456789'),
