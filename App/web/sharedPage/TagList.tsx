@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SharedTag } from '@stowshot/data';
+import { type SharedTag, withTitle } from '@stowshot/data';
 
 import { Value } from './Value';
 
@@ -11,7 +11,7 @@ export function TagList({ tags }: { tags: SharedTag[] }): ReactElement | null {
     <dl className="tags">
       {tags.map(tag => (
         <div key={tag.tagItemId}>
-          <dt>{tag.section ? `${tag.section} · ${tag.label}` : tag.label}</dt>
+          <dt>{withTitle({ label: tag.label, title: tag.section ?? '' })}</dt>
           <dd>
             <Value {...tag} />
           </dd>
