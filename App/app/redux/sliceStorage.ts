@@ -67,17 +67,17 @@ function changedKeys(
   before: Fields,
   after: Fields,
 ): string[] {
-  return [...new Set([...Object.keys(after), ...Object.keys(before)])]
-    .filter(key => before[key] !== after[key])
-    .flatMap(key =>
-      tables.includes(key)
-        ? changedKeys(
-            { name: `${name}/${key}`, tables: [] },
-            before[key] as Fields,
-            after[key] as Fields,
-          )
-        : `${name}/${key}`,
-    );
+  const changed = Object.keys(after).filter(key => before[key] !== after[key]);
+  const gone = Object.keys(before).filter(key => !(key in after));
+  return [...changed, ...gone].flatMap(key =>
+    tables.includes(key)
+      ? changedKeys(
+          { name: `${name}/${key}`, tables: [] },
+          before[key] as Fields,
+          after[key] as Fields,
+        )
+      : `${name}/${key}`,
+  );
 }
 
 /**

@@ -21,14 +21,17 @@ import { selectShownEntries, selectStuckIds } from '../outbox/selectors';
 import { selectAllSteps, selectItems } from '../records/selectors';
 import { byShipment } from './byShipment';
 
-/** The same arguments give the same object, so that an unchanged photo is not drawn again. */
+/**
+ * The same arguments give the same object, so that an unchanged photo is not drawn again. The cache is a tree with a
+ * level for each argument, so the entry comes last: thousands of them then share one branch.
+ */
 const shownPhoto = weakMapMemoize(
   (
-    entry: Entry,
-    before: LocalPhoto | undefined,
     user: User,
     steps: readonly Step[],
     status: Shipment['status'],
+    before: LocalPhoto | undefined,
+    entry: Entry,
   ) => operationOf(entry).showPhoto?.(entry, before, { user, steps, status }),
 );
 
@@ -109,7 +112,7 @@ const selectPlayed = createSelector(
         subjectsOf(entry).find(id => photos.has(id)) ?? '',
       );
       const status = statusOf(entry.shipmentId);
-      play(entry, before, shownPhoto(entry, before, user, steps, status));
+      play(entry, before, shownPhoto(user, steps, status, before, entry));
     }
     return { photos, tagChanges };
   },

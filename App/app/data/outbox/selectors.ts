@@ -136,19 +136,24 @@ export interface OutboxCounts {
   needAttention: number;
   /** Entries that will go by themselves, given a connection. */
   sendable: number;
+  sendablePhotos: number;
   /** Unread notices about work that has been sent. They count nowhere else. */
   notices: number;
 }
 
 export const selectOutboxCounts = createSelector(
   [selectEntries, selectUnsent, selectStuckIds],
-  (entries, unsent, stuck): OutboxCounts => ({
-    photos: unsent.filter(isUpload).length,
-    total: unsent.length,
-    needAttention: unsent.filter(entry => entry.refusal).length,
-    sendable: unsent.filter(({ id }) => !stuck.has(id)).length,
-    notices: entries.length - unsent.length,
-  }),
+  (entries, unsent, stuck): OutboxCounts => {
+    const sendable = unsent.filter(({ id }) => !stuck.has(id));
+    return {
+      photos: unsent.filter(isUpload).length,
+      total: unsent.length,
+      needAttention: unsent.filter(entry => entry.refusal).length,
+      sendable: sendable.length,
+      sendablePhotos: sendable.filter(isUpload).length,
+      notices: entries.length - unsent.length,
+    };
+  },
 );
 
 export interface OthersWork {
@@ -159,9 +164,10 @@ export interface OthersWork {
 
 /** All that one person may learn of another's outbox on a shared device. */
 export const selectOthersWork = createSelector(
-  [selectAllEntries, selectOwner],
-  (entries, me) => {
+  [selectAllEntries, selectEntries, selectOwner],
+  (entries, mine, me) => {
     const others: OthersWork[] = [];
+    if (mine.length === entries.length) return others;
     for (const entry of entries) {
       const { owner } = entry;
       if (sameOwner(owner, me) || isRetakeNotice(entry)) continue;

@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   type RefObject,
   useEffect,
@@ -23,7 +24,7 @@ interface CameraGesturesProps {
 }
 
 /** Lies over the viewfinder: pinch to zoom, tap to focus. */
-export function CameraGestures({
+export const CameraGestures = memo(function CameraGestures({
   controls,
   abilities: { canZoom, canFocus },
 }: CameraGesturesProps): ReactElement {
@@ -63,7 +64,7 @@ export function CameraGestures({
       </GestureDetector>
     </GestureHandlerRootView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   mark: {

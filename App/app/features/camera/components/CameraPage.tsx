@@ -22,6 +22,7 @@ import { useGallery } from '../hooks/useGallery';
 import { useLocation } from '../hooks/useLocation';
 import { useShutter } from '../hooks/useShutter';
 import type { Intake } from '../intake';
+import { Blink } from './Blink';
 import { CameraBar } from './CameraBar';
 import { CameraGestures } from './CameraGestures';
 import { CameraHelp } from './CameraHelp';
@@ -80,11 +81,12 @@ export function CameraPage({
   const { status, ...access } = useCameraAccess();
   const torch = useStoreSelector(state => state.capture.torch);
   const controls = useRef<CameraControls>(null);
+  const blink = useRef<() => void>(null);
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
   const [live, setLive] = useState(false);
   // Not before the camera is granted: Android refuses one question while it shows another.
   const whereNow = useLocation(locates && active && status === 'granted');
-  const shutter = useShutter(controls, continuous, picture =>
+  const shutter = useShutter(controls, blink, continuous, picture =>
     onPictures?.({
       pictures: [picture],
       refusals: [],
@@ -136,9 +138,7 @@ export function CameraPage({
                 <LoadingState label="Starting the camera" />
               </View>
             )}
-            {shutter.blinking && (
-              <View style={[StyleSheet.absoluteFill, styles.blink]} />
-            )}
+            <Blink ref={blink} />
             {abilities && (
               <CameraGestures controls={controls} abilities={abilities} />
             )}
@@ -178,7 +178,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: darkTheme.colors.photoBackdrop },
   sideways: { flexDirection: 'row' },
   fill: { flex: 1, overflow: 'hidden' },
-  blink: { backgroundColor: darkTheme.colors.photoScrim },
   // In one row, clear of the middle of a low picture.
   lowFoot: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useState } from 'react';
+import { memo, type ReactElement, type RefObject, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@app/components/IconButton';
@@ -15,7 +15,7 @@ interface LensSwitchProps {
 }
 
 /** The lenses, between zoom buttons for hands that cannot pinch. */
-export function LensSwitch({
+export const LensSwitch = memo(function LensSwitch({
   controls,
   abilities: { lenses, lensId, canZoom },
 }: LensSwitchProps): ReactElement {
@@ -71,7 +71,7 @@ export function LensSwitch({
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {

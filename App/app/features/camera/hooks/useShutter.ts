@@ -1,42 +1,33 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import { notify } from '@app/components/Notice';
 import { type CameraControls, type Picture, useDevice } from '@app/device';
 
-const BLINK_MS = 120;
 /** Quicker than anyone aims again, and slower than a glove bounces. */
 const BETWEEN_SHOTS_MS = 300;
 
 interface Shutter {
   press: () => void;
-  /** True for a moment after each press, for those who cannot feel the vibration. */
-  blinking: boolean;
   failed: boolean;
 }
 
 /** A double tap takes one picture. Unless `continuous`, so do all taps until that picture has been dealt with. */
 export function useShutter(
   controls: RefObject<CameraControls | null>,
+  blink: RefObject<(() => void) | null>,
   continuous: boolean,
   onPicture: (picture: Picture) => unknown,
 ): Shutter {
   const device = useDevice();
   const busy = useRef(false);
-  const [blinking, setBlinking] = useState(false);
   const [failed, setFailed] = useState(false);
-
-  useEffect(() => {
-    if (!blinking) return;
-    const timer = setTimeout(() => setBlinking(false), BLINK_MS);
-    return () => clearTimeout(timer);
-  }, [blinking]);
 
   async function shoot(): Promise<void> {
     if (!controls.current || (busy.current && !continuous)) return;
     busy.current = true;
     device.vibrate('shutter');
-    setBlinking(true);
+    blink.current?.();
     setFailed(false);
     try {
       await onPicture(await controls.current.takePicture());
@@ -57,5 +48,5 @@ export function useShutter(
   const shootOnce = useThrottledCallback(shoot, BETWEEN_SHOTS_MS, {
     trailing: false,
   });
-  return { press: () => void shootOnce(), blinking, failed };
+  return { press: () => void shootOnce(), failed };
 }

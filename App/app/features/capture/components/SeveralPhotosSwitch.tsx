@@ -1,5 +1,5 @@
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -9,29 +9,31 @@ import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 /** One wide target, since a plain switch is too small for gloves. */
-export function SeveralPhotosSwitch(): ReactElement {
-  const styles = useStyles();
-  const dispatch = useStoreDispatch();
-  const on = useStoreSelector(state => state.capture.severalPhotos);
-  return (
-    <Touchable
-      role="switch"
-      aria-label="Several photos"
-      aria-checked={on}
-      onPress={() => dispatch(severalPhotosSwitched(!on))}
-      style={styles.switch}
-    >
-      <Text variant="callout" strong>
-        Several photos
-      </Text>
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={styles.knob}>
-          {on && <Icon name="check" color="onAccent" size={size.iconSmall} />}
+export const SeveralPhotosSwitch = memo(
+  function SeveralPhotosSwitch(): ReactElement {
+    const styles = useStyles();
+    const dispatch = useStoreDispatch();
+    const on = useStoreSelector(state => state.capture.severalPhotos);
+    return (
+      <Touchable
+        role="switch"
+        aria-label="Several photos"
+        aria-checked={on}
+        onPress={() => dispatch(severalPhotosSwitched(!on))}
+        style={styles.switch}
+      >
+        <Text variant="callout" strong>
+          Several photos
+        </Text>
+        <View style={[styles.track, on && styles.trackOn]}>
+          <View style={styles.knob}>
+            {on && <Icon name="check" color="onAccent" size={size.iconSmall} />}
+          </View>
         </View>
-      </View>
-    </Touchable>
-  );
-}
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = makeStyles(({ colors }) => ({
   switch: {
