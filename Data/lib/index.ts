@@ -58,6 +58,7 @@ export * from './rules/photo-filter';
 export * from './rules/photo-numbers';
 export * from './rules/photo-summary';
 export * from './rules/picked-file';
+export * from './rules/picture-sizes';
 export * from './rules/printed-text';
 export * from './rules/qr-split';
 export * from './rules/ready-made-masters';

@@ -6,6 +6,7 @@ export function createFakeRecognition(
   codes = ['PAL00412877PO-20931'],
 ): Recognition {
   return {
+    copyForReading: () => Promise.resolve(null),
     readText: () => Promise.resolve({ lines }),
     readCodes: () =>
       Promise.resolve(

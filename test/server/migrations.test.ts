@@ -174,6 +174,10 @@ test('stored times stand undoubted, and no location is recorded', async () => {
   });
 });
 
+test("an organisation's camera keeps its full size", async () => {
+  expect((await currentOrganisation(scoped)).photoSize).toBe('full');
+});
+
 test('a report has lost a photo if one that it shows has left, then or later', async () => {
   const isWhole = async ({ id }) =>
     !(await listReports(scoped, { shipmentId: id, limit: 1 })).items[0]

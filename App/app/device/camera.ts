@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { ScannedCode } from '@stowshot/data';
+import type { CameraSize, ScannedCode } from '@stowshot/data';
 
 import type { Picture } from './pictures';
 
@@ -23,7 +23,7 @@ export interface CameraAbilities {
 }
 
 export interface CameraControls {
-  /** A JPEG at the camera's full size. */
+  /** A JPEG of the view's `photoSize`. */
   takePicture(): Promise<Picture>;
   selectLens(lensId: string): void;
   /** Multiplies the present zoom, within the camera's range. */
@@ -37,6 +37,7 @@ export interface CameraViewProps {
   /** False while another screen covers the view. */
   active: boolean;
   torch: boolean;
+  photoSize: CameraSize;
   onReady: (abilities: CameraAbilities) => void;
   /** The camera has stopped, and takes no picture until the next `onReady`. */
   onClosed: () => void;

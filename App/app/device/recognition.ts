@@ -16,4 +16,9 @@ export interface Recognition {
   readText(picture: Picture): Promise<RecognisedText>;
   /** Each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
   readCodes(picture: Picture): Promise<ScannedCode[]>;
+  /**
+   * A small, upright JPEG of the whole picture for the server to read, or null if the file is small already. It rejects
+   * a file that this device cannot decode. Release the copy when done with it.
+   */
+  copyForReading(picture: Picture): Promise<Picture | null>;
 }

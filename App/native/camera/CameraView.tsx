@@ -11,10 +11,13 @@ import { StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraRef,
+  type PhotoOutputOptions,
   useCameraDevices,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+
+import { type CameraSize, STANDARD_PHOTO } from '@stowshot/data';
 
 import type { CameraViewProps } from '@app/device';
 import { useAppInView } from '@app/hooks/useAppInView';
@@ -27,10 +30,24 @@ import { lensesOf } from './lenses';
 // closed. The library's `zoom` and `torchMode` props would report each of those as a failed camera.
 const overtaken = (): void => undefined;
 
+// The camera takes the nearest size that it has. These are constants because a new object would reconfigure it.
+const OUTPUTS: Record<CameraSize, Partial<PhotoOutputOptions>> = {
+  standard: {
+    targetResolution: {
+      width: (STANDARD_PHOTO.longestSide * 3) / 4,
+      height: STANDARD_PHOTO.longestSide,
+    },
+    quality: STANDARD_PHOTO.quality,
+  },
+  // The library's default is 12 megapixels.
+  full: {},
+};
+
 export function CameraView({
   ref,
   active,
   torch,
+  photoSize,
   onReady,
   onClosed,
   onError,
@@ -60,7 +77,10 @@ export function CameraView({
   const [shotsUnderWay, setShotsUnderWay] = useState(0);
 
   // iOS would write HEIC by default.
-  const photos = usePhotoOutput({ containerFormat: 'jpeg' });
+  const photos = usePhotoOutput({
+    ...OUTPUTS[photoSize],
+    containerFormat: 'jpeg',
+  });
   const codes = useBarcodeScannerOutput({
     barcodeFormats: CODE_FORMATS,
     onBarcodeScanned(found) {

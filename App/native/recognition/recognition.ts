@@ -1,12 +1,15 @@
+import { stat } from '@dr.pogodin/react-native-fs';
 import { loadImage } from 'react-native-nitro-image';
 import { createBarcodeScanner } from 'react-native-vision-camera-barcode-scanner';
 import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 
+import { LIGHT_FILE_BYTES, READING_COPY } from '@stowshot/data';
+
 import type { Recognition } from '@app/device';
 
-import { discard, pathOf } from '../files';
+import { discard, pathOf, uriOf } from '../files';
 import { CODE_FORMATS, toScannedCodes } from './codes';
-import { uprightCopy } from './uprightCopy';
+import { reducedCopy, uprightCopy } from './uprightCopy';
 
 export const recognition: Recognition = {
   async readText(picture) {
@@ -34,5 +37,11 @@ export const recognition: Recognition = {
       scanner.dispose();
       image.dispose();
     }
+  },
+
+  async copyForReading(picture) {
+    const path = pathOf(picture.uri);
+    if ((await stat(path)).size <= LIGHT_FILE_BYTES) return null;
+    return { uri: uriOf(await reducedCopy(path, READING_COPY)) };
   },
 };

@@ -5,8 +5,15 @@ import { jpeg } from 'exifreader/formats';
 import { Orientation } from 'exifreader/tags/exif';
 import { type Image, loadImage } from 'react-native-nitro-image';
 
+import { type PictureSize, shrunkTo } from '@stowshot/data';
+
+interface Correction {
+  degrees: number;
+  mirror: boolean;
+}
+
 /** For each EXIF orientation but the upright one: turn clockwise, then perhaps mirror. */
-const CORRECTIONS: Record<number, { degrees: number; mirror: boolean }> = {
+const CORRECTIONS: Record<number, Correction> = {
   2: { degrees: 0, mirror: true },
   3: { degrees: 180, mirror: false },
   4: { degrees: 180, mirror: true },
@@ -34,22 +41,50 @@ function replace(image: Image, next: Promise<Image>): Promise<Image> {
   return next.finally(() => image.dispose());
 }
 
-/**
- * On Android the text recogniser ignores EXIF, so it would see a portrait photo lying on its side.
- * Gives the path of a temporary copy with upright pixels, or null where the file will do as it is.
- */
-export async function uprightCopy(path: string): Promise<string | null> {
-  if (Platform.OS !== 'android') return null;
-  const correction = CORRECTIONS[await exifOrientation(path)];
-  if (!correction) return null;
+/** On Android the image library and the text recogniser ignore EXIF, and see a portrait photo lying on its side. */
+async function correctionFor(path: string): Promise<Correction | undefined> {
+  if (Platform.OS !== 'android') return undefined;
+  return CORRECTIONS[await exifOrientation(path)];
+}
 
+async function saveCopy(
+  path: string,
+  { longestSide, quality }: PictureSize,
+  correction: Correction | undefined,
+): Promise<string> {
   let image = await loadImage({ filePath: path });
-  image = await replace(image, image.rotateAsync(correction.degrees));
-  if (correction.mirror)
+  // By half at most, since Android would skip pixels, and thin strokes with them.
+  for (let side = Math.max(image.width, image.height); side > longestSide;) {
+    side = Math.max(longestSide, Math.floor(side / 2));
+    const { width, height } = shrunkTo(image, side);
+    image = await replace(image, image.resizeAsync(width, height));
+  }
+  if (correction)
+    image = await replace(image, image.rotateAsync(correction.degrees));
+  if (correction?.mirror)
     image = await replace(image, image.mirrorHorizontallyAsync());
   try {
-    return await image.saveToTemporaryFileAsync('jpg', 90);
+    return await image.saveToTemporaryFileAsync(
+      'jpg',
+      Math.round(100 * quality),
+    );
   } finally {
     image.dispose();
   }
+}
+
+/** The path of a temporary copy with upright pixels, or null where the file will do as it is. */
+export async function uprightCopy(path: string): Promise<string | null> {
+  const correction = await correctionFor(path);
+  return correction
+    ? saveCopy(path, { longestSide: Infinity, quality: 0.9 }, correction)
+    : null;
+}
+
+/** The path of a temporary copy of this size, with upright pixels. */
+export async function reducedCopy(
+  path: string,
+  size: PictureSize,
+): Promise<string> {
+  return saveCopy(path, size, await correctionFor(path));
 }

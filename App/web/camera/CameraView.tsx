@@ -30,6 +30,7 @@ export function CameraView({
   ref,
   active,
   torch,
+  photoSize,
   onReady,
   onClosed,
   onError,
@@ -95,7 +96,7 @@ export function CameraView({
       async takePicture() {
         if (!feed || !videoRef.current)
           throw new Error('The camera is not ready');
-        return pictureOf(await photograph(videoRef.current));
+        return pictureOf(await photograph(videoRef.current, photoSize));
       },
       selectLens: lensId =>
         setChosenLens(lenses.current.find(({ id }) => id === lensId)),
@@ -105,7 +106,7 @@ export function CameraView({
           feed?.focusAt(placeInFrame(videoRef.current, point));
       },
     }),
-    [feed],
+    [feed, photoSize],
   );
 
   return (

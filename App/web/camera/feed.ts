@@ -33,7 +33,8 @@ export interface Feed {
   close(): void;
 }
 
-// The browser picks the camera's nearest size, which for nearly all is its largest.
+// The browser picks the camera's nearest size, which for nearly all is its largest. Standard photos are shrunk from
+// that too, because the size nearest to theirs may be far smaller, or cropped.
 const FULL_SIZE = {
   width: { ideal: 4096 },
   height: { ideal: 3072 },

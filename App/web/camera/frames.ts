@@ -1,6 +1,11 @@
 import { transfer } from 'comlink';
 
-import type { ScannedCode } from '@stowshot/data';
+import {
+  type CameraSize,
+  type PictureSize,
+  type ScannedCode,
+  STANDARD_PHOTO,
+} from '@stowshot/data';
 
 import { codesIn } from '../recognition/readers';
 import { RemoteWorker } from '../RemoteWorker';
@@ -8,6 +13,11 @@ import type { Encoder } from './encoder.worker';
 import type { Fractions } from './feed';
 
 const SCAN_PAUSE_MS = 150;
+
+const SIZES: Record<CameraSize, PictureSize> = {
+  standard: STANDARD_PHOTO,
+  full: { longestSide: Infinity, quality: 0.92 },
+};
 
 /** On the page's own thread, a browser encodes only when it has nothing else to do. */
 export const encoder = new RemoteWorker<Encoder>(
@@ -26,9 +36,14 @@ export const shotsEncoded = (): Promise<void> => encoding;
  * The frame on show, as a JPEG. ImageCapture.takePhoto is not used: it takes a second, and many phones
  * put the torch out for it.
  */
-export function photograph(video: HTMLVideoElement): Promise<Blob> {
+export function photograph(
+  video: HTMLVideoElement,
+  size: CameraSize,
+): Promise<Blob> {
   const jpeg = createImageBitmap(video).then(frame =>
-    encoder.call(remote => remote.encode(transfer(frame, [frame]))),
+    encoder.call(remote =>
+      remote.encode(transfer(frame, [frame]), SIZES[size]),
+    ),
   );
   encoding = Promise.allSettled([encoding, jpeg]).then(() => undefined);
   return jpeg;

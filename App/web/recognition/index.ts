@@ -1,6 +1,7 @@
 import type { Picture, Recognition } from '@app/device';
 
 import { blobOf } from '../pictures';
+import { copyForReading } from './copyForReading';
 import { downloadFiles } from './files';
 import { codesIn, startReaders, textIn } from './readers';
 
@@ -16,4 +17,5 @@ export const recognition: Recognition = {
   },
   readText: async picture => textIn(await decode(picture)),
   readCodes: async picture => codesIn(await decode(picture)),
+  copyForReading,
 };

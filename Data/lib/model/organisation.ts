@@ -1,10 +1,14 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { openEnum } from '../open-enum';
 import { isTimeZone } from '../time';
 import { countSchema, idSchema, instantSchema, lineSchema } from './fields';
 
 export const DEFAULT_QR_SPLIT_LENGTH = 11;
+
+export const CAMERA_SIZES = ['standard', 'full'] as const;
+export type CameraSize = (typeof CAMERA_SIZES)[number];
 
 export const organisationFieldsSchema = z.object({
   name: lineSchema('Organisation name', 80),
@@ -18,6 +22,7 @@ export const organisationFieldsSchema = z.object({
 export const organisationEditSchema = organisationFieldsSchema
   .extend({
     recordLocation: z.boolean('Record location must be true or false'),
+    photoSize: z.enum(CAMERA_SIZES, 'Photo size must be standard or full'),
   })
   .partial();
 
@@ -29,6 +34,8 @@ export const organisationSchema = z
     timeZone: z.string(),
     /** Whether photos keep where they were taken. */
     recordLocation: z.boolean().default(false),
+    /** What the app's camera gives. Gallery files are never changed. */
+    photoSize: openEnum(CAMERA_SIZES).default('full'),
     /** New with each upload, and null without a logo. */
     logoId: idSchema.nullable(),
     createdAt: instantSchema,

@@ -18,6 +18,7 @@ import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
 import { mismatches } from './migrations/016-mismatches';
 import { timeAndPlace } from './migrations/017-time-and-place';
+import { photoSize } from './migrations/019-photo-size';
 
 function script(statements: string): Migration {
   return {
@@ -45,6 +46,7 @@ const MIGRATIONS = {
   '015-report-layouts': script(reportLayouts),
   '016-mismatches': script(mismatches),
   '017-time-and-place': script(timeAndPlace),
+  '019-photo-size': script(photoSize),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -1,6 +1,7 @@
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type {
+  CameraSize,
   Damage,
   HistoryEntry,
   MailOutcome,
@@ -46,6 +47,7 @@ export interface OrgTables {
     qrSplitLength: number;
     timeZone: string;
     recordLocation: Generated<boolean>;
+    photoSize: Generated<CameraSize>;
     logoId: string | null;
     createdAt: Generated<Instant>;
   };

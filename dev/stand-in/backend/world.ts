@@ -72,6 +72,7 @@ export function foundOrganisation(
       ...fields,
       qrSplitLength: DEFAULT_QR_SPLIT_LENGTH,
       recordLocation: false,
+      photoSize: 'standard',
       logoId: null,
       createdAt: new Date().toISOString(),
     },

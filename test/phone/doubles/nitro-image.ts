@@ -1,4 +1,5 @@
-// nitro-image as on Android, on real pixels: it ignores EXIF.
+// nitro-image on real pixels. On Android it ignores EXIF.
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 
 import { writeTemporaryFile } from '../system/disk';
@@ -6,16 +7,25 @@ import { writeTemporaryFile } from '../system/disk';
 export const undisposedImages = new Set();
 
 async function imageOf(pipeline) {
-  const pixels = await pipeline.png().toBuffer();
+  const { data, info } = await pipeline
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const pixels = () => sharp(data, { raw: { width, height, channels } });
   const image = {
-    rotateAsync: degrees => imageOf(sharp(pixels).rotate(degrees)),
-    mirrorHorizontallyAsync: () => imageOf(sharp(pixels).flop()),
-    saveToTemporaryFileAsync: async () =>
-      writeTemporaryFile(await sharp(pixels).jpeg().toBuffer()),
+    width,
+    height,
+    resizeAsync: (...sides) =>
+      imageOf(pixels().resize(...sides, { fit: 'fill' })),
+    rotateAsync: degrees => imageOf(pixels().rotate(degrees)),
+    mirrorHorizontallyAsync: () => imageOf(pixels().flop()),
+    saveToTemporaryFileAsync: async (_format, quality = 100) =>
+      writeTemporaryFile(await pixels().jpeg({ quality }).toBuffer()),
     dispose: () => undisposedImages.delete(image),
   };
   undisposedImages.add(image);
   return image;
 }
 
-export const loadImage = ({ filePath }) => imageOf(sharp(filePath));
+export const loadImage = ({ filePath }) =>
+  imageOf(sharp(filePath, { autoOrient: Platform.OS === 'ios' }));

@@ -38,7 +38,11 @@ export const VisionCamera = {
 
 export const useCameraDevices = () => hardware.devices;
 
-export const usePhotoOutput = ({ containerFormat }) => ({
+export const usePhotoOutput = ({
+  containerFormat,
+  targetResolution = { width: 3024, height: 4032 },
+}) => ({
+  targetResolution,
   async capturePhotoToFile() {
     await hardware.exposure;
     if (!hardware.open) throw new Error('Camera is closed.');

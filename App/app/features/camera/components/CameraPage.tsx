@@ -3,11 +3,12 @@ import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import type { ScannedCode } from '@stowshot/data';
+import type { CameraSize, ScannedCode } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
 import { LoadingState } from '@app/components/EmptyState';
+import { useOrganisation } from '@app/data';
 import {
   type CameraAbilities,
   type CameraControls,
@@ -80,6 +81,11 @@ export function CameraPage({
   const { width, height } = useWindowDimensions();
   const { status, ...access } = useCameraAccess();
   const torch = useStoreSelector(state => state.capture.torch);
+  const organisation = useOrganisation();
+  // Fixed while the camera is open, since a phone would drop the shot under way to change it.
+  const [photoSize] = useState<CameraSize>(
+    organisation?.photoSize === 'standard' ? 'standard' : 'full',
+  );
   const controls = useRef<CameraControls>(null);
   const blink = useRef<() => void>(null);
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
@@ -121,6 +127,7 @@ export function CameraPage({
                 ref={controls}
                 active={active}
                 torch={torch}
+                photoSize={photoSize}
                 onCode={onCode}
                 onReady={found => {
                   setAbilities(found);

@@ -7,11 +7,11 @@ import {
   type NumberKind,
 } from '@stowshot/data';
 
-import { useBackend } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
 
 import { type FillField, type Fills, useFills } from './useFills';
 import { type TaskState, useReadingTask } from './useReadingTask';
+import { useReadPicture } from './useReadPicture';
 
 interface NumberFields {
   getValue: (kind: NumberKind) => string;
@@ -31,7 +31,7 @@ export function numberField(kind: NumberKind): FillField {
 
 /** Fills a shipment's three numbers from a picture. */
 export function useScanFromPhoto({ getValue, setValue }: NumberFields): Scan {
-  const backend = useBackend();
+  const readPicture = useReadPicture();
   const { photoFiles } = useDevice();
   const { run, ...state } = useReadingTask();
   const [picture, setPicture] = useState<Picture>();
@@ -49,13 +49,7 @@ export function useScanFromPhoto({ getValue, setValue }: NumberFields): Scan {
   function read(chosen: Picture): void {
     setPicture(chosen);
     fills.clear();
-    run(
-      async () =>
-        backend.call('readImage', {
-          image: await photoFiles.forUpload(chosen),
-        }),
-      fills.offerReading,
-    );
+    run(() => readPicture(chosen), fills.offerReading);
   }
 
   return { ...state, fills, picture, read };

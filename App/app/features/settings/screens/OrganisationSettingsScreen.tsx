@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
+  CAMERA_SIZES,
   type Organisation,
   organisationFieldsSchema,
   organisationSchema,
@@ -18,6 +19,7 @@ import { useBackend } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
 
 import { LogoGroup } from '../components/LogoGroup';
+import { PhotoSizeGroup } from '../components/PhotoSizeGroup';
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
 import { TimeZoneSheet } from '../components/TimeZoneSheet';
@@ -30,6 +32,7 @@ const TITLE = 'Organisation';
 const schema = organisationFieldsSchema.pick({ name: true }).extend({
   timeZone: organisationSchema.shape.timeZone,
   recordLocation: z.boolean(),
+  photoSize: organisationSchema.shape.photoSize.unwrap(),
 });
 
 export function OrganisationSettingsScreen(): ReactElement {
@@ -46,14 +49,19 @@ function OrganisationForm({
   name,
   timeZone,
   recordLocation = false,
+  photoSize = 'full',
   logoId,
 }: Organisation): ReactElement {
   const backend = useBackend();
   const [choosing, setChoosing] = useState(false);
   const form = useSettingsForm({
     schema,
-    defaultValues: { name, timeZone, recordLocation },
-    send: (_values, changed) => backend.call('updateOrganisation', changed),
+    defaultValues: { name, timeZone, recordLocation, photoSize },
+    send: (_values, changed) =>
+      backend.call('updateOrganisation', {
+        ...changed,
+        photoSize: CAMERA_SIZES.find(known => known === changed.photoSize),
+      }),
     notice: 'Organisation saved',
   });
   useDraftForm('fields', form);
@@ -64,6 +72,10 @@ function OrganisationForm({
   const { field: locating } = useController({
     control: form.control,
     name: 'recordLocation',
+  });
+  const { field: size } = useController({
+    control: form.control,
+    name: 'photoSize',
   });
 
   return (
@@ -92,6 +104,7 @@ function OrganisationForm({
           {!!fieldState.error?.message && (
             <Banner inset tone="wrong" message={fieldState.error.message} />
           )}
+          <PhotoSizeGroup value={size.value} onChange={size.onChange} />
           <Group footer="New camera photos keep their coordinates, which the viewer, reports and exports show. Each person is asked first, and can take photos without.">
             <SwitchRow
               label="Record location"

@@ -1,8 +1,8 @@
 import { isNumberKind, type Reading, type TagItem } from '@stowshot/data';
 
 import { useBackend } from '@app/data';
-import { useDevice } from '@app/device';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
+import { useReadPicture } from '@app/features/reading/hooks/useReadPicture';
 
 import type { Tool } from '../tool';
 import { useWaitingFile } from './usePhotoFile';
@@ -14,7 +14,7 @@ export function useAiFill(
   onReading: (reading: Reading) => void,
 ): Tool | null {
   const backend = useBackend();
-  const { photoFiles } = useDevice();
+  const readPicture = useReadPicture();
   const withWaitingFile = useWaitingFile(photoId);
   const { run, ...state } = useReadingTask(photoId);
   const kinds = [
@@ -22,11 +22,8 @@ export function useAiFill(
   ].join();
 
   async function read(): Promise<Reading> {
-    const ofWaitingFile = await withWaitingFile(async picture =>
-      backend.call('readImage', {
-        kinds,
-        image: await photoFiles.forUpload(picture),
-      }),
+    const ofWaitingFile = await withWaitingFile(picture =>
+      readPicture(picture, kinds),
     );
     return (
       ofWaitingFile ?? backend.call('readStoredPhoto', { kinds, id: photoId })

@@ -1,0 +1,21 @@
+import { transfer } from 'comlink';
+
+import { LIGHT_FILE_BYTES, READING_COPY } from '@stowshot/data';
+
+import type { Picture } from '@app/device';
+
+import { encoder } from '../camera/frames';
+import { blobOf, pictureOf } from '../pictures';
+
+export async function copyForReading(
+  picture: Picture,
+): Promise<Picture | null> {
+  const file = blobOf(picture);
+  if (file.size <= LIGHT_FILE_BYTES) return null;
+  const image = await createImageBitmap(file);
+  return pictureOf(
+    await encoder.call(remote =>
+      remote.reduce(transfer(image, [image]), READING_COPY),
+    ),
+  );
+}
