@@ -25,6 +25,8 @@ interface SyncState {
   /** Present while pulls fail, with how many have in a row. */
   pullFailure: { problem: Problem; times: number } | null;
   tokenRenewals: number;
+  /** Names the latest request that a person is waiting for. No photo is sent meanwhile. */
+  linkClaim: string | null;
   /** By outbox entry id. */
   attempts: Record<string, Attempt>;
 }
@@ -35,6 +37,7 @@ const initialState: SyncState = {
   pulledAt: null,
   pullFailure: null,
   tokenRenewals: 0,
+  linkClaim: null,
   attempts: {},
 };
 
@@ -73,6 +76,12 @@ export const syncSlice = createSlice({
     retryRequested(state) {
       endWaits(state);
       state.inDoubt = true;
+    },
+    linkClaimed(state, { payload: claim }: PayloadAction<string>) {
+      state.linkClaim = claim;
+    },
+    linkReleased(state, { payload: claim }: PayloadAction<string>) {
+      if (state.linkClaim === claim) state.linkClaim = null;
     },
     /** The window that was sending before may have closed in mid-upload. */
     senderStarted(state) {
@@ -125,6 +134,8 @@ export const {
   pullFailed,
   tokenRenewed,
   retryRequested,
+  linkClaimed,
+  linkReleased,
   senderStarted,
   sendProgressed,
   sendAbandoned,
