@@ -115,5 +115,5 @@ test('an old template is Columns on A4, and an old tag is known by the labels th
     layout: 'columns',
     paper: 'a4',
   });
-  expect(await formerLabels(scoped)).toEqual({ [id]: ['Packages'] });
+  expect(await formerLabels(scoped, [{ id }])).toEqual({ [id]: ['Packages'] });
 });

@@ -11,7 +11,7 @@ import { indexItems, stepsOfShipment } from './shipment-steps';
 export interface FigureSources {
   shipment: Shipment;
   photos: readonly Photo[];
-  /** Every step of the organisation, archived ones included. */
+  /** At least every step, archived or not, of the masters that the shipment and its photos draw on. */
   allSteps: readonly Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps?: readonly Step[] | undefined;

@@ -109,12 +109,12 @@ export function photosAbreast({
   return Math.min(photosPerRow, mostPhotosPerRow(layout));
 }
 
-/** Why a template may not have these columns, given all the organisation's steps, or null if it may. */
+/** Why a template may not have these columns, given the steps that they may be in, or null if it may. */
 export function templateColumnsRefusal(
   itemIds: readonly string[],
-  allSteps: readonly Step[],
+  steps: readonly Step[],
 ): Problem | null {
-  if (reportColumns(itemIds, allSteps).length === itemIds.length) return null;
+  if (reportColumns(itemIds, steps).length === itemIds.length) return null;
   const detail =
     'Each column must be a tag of the Step/Tag Master, and not a title';
   return problem('invalid', { detail, fields: { columns: detail } });

@@ -14,7 +14,7 @@ export function currentSteps(steps: readonly Step[], masterId: string): Step[] {
 
 interface StepSources {
   masterId: string;
-  /** Every step of the organisation, archived ones included. */
+  /** At least every step, archived or not, of the masters that the shipment and its photos draw on. */
   allSteps: readonly Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps?: readonly Step[] | undefined;

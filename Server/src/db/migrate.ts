@@ -19,6 +19,7 @@ import { reportLayouts } from './migrations/015-report-layouts';
 import { mismatches } from './migrations/016-mismatches';
 import { timeAndPlace } from './migrations/017-time-and-place';
 import { photoSize } from './migrations/019-photo-size';
+import { stepsByMaster } from './migrations/020-steps-by-master';
 
 function script(statements: string): Migration {
   return {
@@ -47,6 +48,7 @@ const MIGRATIONS = {
   '016-mismatches': script(mismatches),
   '017-time-and-place': script(timeAndPlace),
   '019-photo-size': script(photoSize),
+  '020-steps-by-master': script(stepsByMaster),
 };
 
 export function createMigrator(db: Database): Migrator {

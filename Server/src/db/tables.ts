@@ -95,6 +95,7 @@ export interface OrgTables {
     authors: Generated<Authors>;
     position: number;
     archived: Generated<boolean>;
+    revision: Generated<number>;
   };
   tagItems: Owned & {
     stepId: string;

@@ -22,7 +22,7 @@ export interface ReportContent {
   logo?: Logo | undefined;
   template: ReportTemplate;
   shipment: Shipment;
-  /** Every step of the organisation, archived ones included. */
+  /** At least every step, archived or not, of the masters that the shipment, its photos and the columns draw on. */
   allSteps: readonly Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps?: readonly Step[] | undefined;

@@ -1,32 +1,60 @@
 import type { Photo, Shipment, Step } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { allSteps, requireSnapshot } from '../masters/step-queries';
+import {
+  formerLabels,
+  mentionsIn,
+  requireSnapshot,
+  stepsOfMasters,
+} from '../masters/step-queries';
 import { photosOfEach, photosOfShipment } from '../photos/queries';
 import { requireShipment } from '../shipments/queries';
 
-export interface Evidence {
+interface Masters {
+  /** Every step of the masters that the shipment, its photos and the given columns draw on. */
+  allSteps: Step[];
+  formerLabels: Record<string, string[]>;
+}
+
+export interface Evidence extends Masters {
   shipment: Shipment;
   /** In the shipment's order. */
   photos: Photo[];
-  allSteps: Step[];
   /** The snapshot of a submitted or closed shipment. */
   frozenSteps: Step[] | undefined;
 }
 
-/** A shipment with its photos, and the steps that give their tags a meaning. */
+/** Whole masters, because what a column means depends on the other tags of its master. */
+async function readMasters(
+  db: OrgDatabase,
+  shipments: readonly Shipment[],
+  photos: readonly Photo[],
+  columns: readonly string[],
+): Promise<Masters> {
+  const { stepIds, itemIds } = mentionsIn(photos);
+  const allSteps = await stepsOfMasters(
+    db,
+    shipments.map(shipment => shipment.masterId),
+    { stepIds, itemIds: [...itemIds, ...columns] },
+  );
+  return { allSteps, formerLabels: await formerLabels(db, allSteps) };
+}
+
+/** A shipment with its photos, and the steps that give a meaning to their tags and to a template's columns. */
 export async function readEvidence(
   db: OrgDatabase,
   shipmentId: string,
+  columns: readonly string[] = [],
 ): Promise<Evidence> {
   const shipment = await requireShipment(db, shipmentId);
   const snapshot = shipment.stepSnapshotId
     ? await requireSnapshot(db, shipment.stepSnapshotId)
     : undefined;
+  const photos = await photosOfShipment(db, shipmentId);
   return {
     shipment,
-    photos: await photosOfShipment(db, shipmentId),
-    allSteps: await allSteps(db),
+    photos,
+    ...(await readMasters(db, [shipment], photos, columns)),
     frozenSteps: snapshot?.steps,
   };
 }
@@ -49,14 +77,15 @@ function* inBatches(shipments: readonly Shipment[]): Generator<Shipment[]> {
 export async function* evidenceOfEach(
   db: OrgDatabase,
   shipments: readonly Shipment[],
+  columns: readonly string[],
 ): AsyncGenerator<Evidence> {
   const snapshots = new Map<string | null, Step[]>();
   for (const batch of inBatches(shipments)) {
-    const steps = await allSteps(db);
     const photos = await photosOfEach(
       db,
       batch.map(({ id }) => id),
     );
+    const masters = await readMasters(db, batch, photos.flat(), columns);
     for (const [index, shipment] of batch.entries()) {
       const { stepSnapshotId: id } = shipment;
       if (id && !snapshots.has(id))
@@ -64,7 +93,7 @@ export async function* evidenceOfEach(
       yield {
         shipment,
         photos: photos[index] ?? [],
-        allSteps: steps,
+        ...masters,
         frozenSteps: snapshots.get(id),
       };
     }

@@ -44,8 +44,9 @@ async function readEdition(
   link: StoredLink,
 ): Promise<Edition> {
   const { shipmentId } = link;
-  const facts = await readFacts(db, shipmentId);
-  const version = versionOf(facts, keptTemplate(link));
+  const template = keptTemplate(link);
+  const facts = await readFacts(db, shipmentId, template);
+  const version = versionOf(facts, template);
   const reports = await currentReports(db, facts, version);
   const pdfs = [
     ...(await findLinkPdfs(db, { shipmentId, version })),

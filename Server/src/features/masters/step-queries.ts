@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ExpressionBuilder, Insertable, Updateable } from 'kysely';
+import {
+  type ExpressionBuilder,
+  expressionBuilder,
+  type Insertable,
+  type RawBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
+  type PhotoTag,
   ProblemError,
   type Step,
   type StepFields,
@@ -11,7 +19,7 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
-import { anyOf, notFound } from '../../db/rows';
+import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Authors, OrgTables } from '../../db/tables';
 import { fingerprint } from '../../utils/fingerprint';
@@ -53,9 +61,71 @@ function selectSteps(db: OrgDatabase) {
     .orderBy('id');
 }
 
-/** In master order, archived ones included. */
+/** Within the limits this is half a million items, so it is only for a caller who asks for them all. */
 export function allSteps(db: OrgDatabase): Promise<Step[]> {
   return selectSteps(db).execute();
+}
+
+/** Steps, by their own ids or by those of their items. */
+interface Mentions {
+  stepIds?: readonly string[];
+  itemIds?: readonly string[];
+}
+
+/** The steps that photos are in, and those that their tags came from. */
+export function mentionsIn(
+  photos: readonly {
+    stepId: string;
+    tags: readonly Pick<PhotoTag, 'tagItemId'>[];
+  }[],
+): Required<Mentions> {
+  const tags = photos.flatMap(photo => photo.tags);
+  return {
+    stepIds: [...new Set(photos.map(photo => photo.stepId))],
+    itemIds: [...new Set(tags.map(tag => tag.tagItemId))],
+  };
+}
+
+/** As one list, since PostgreSQL answers "this, or one of those" by reading every step. */
+function anyMentioned({
+  stepIds = [],
+  itemIds = [],
+}: Mentions): RawBuilder<string> {
+  const ofItems = expressionBuilder<OrgTables>()
+    .selectFrom('tagItems')
+    .select('stepId')
+    .where('tagItems.id', '=', anyOf(itemIds));
+  return sql`any(${stepIds}::uuid[] || array${ofItems})`;
+}
+
+export function mentionedSteps(
+  db: OrgDatabase,
+  mentions: Mentions,
+): Promise<Step[]> {
+  return selectSteps(db).where('id', '=', anyMentioned(mentions)).execute();
+}
+
+/** Every step of these masters, and of those that the mentioned steps are in. Archived ones are included. */
+export function stepsOfMasters(
+  db: OrgDatabase,
+  masterIds: readonly string[],
+  mentions: Mentions = {},
+): Promise<Step[]> {
+  const others = expressionBuilder<OrgTables>()
+    .selectFrom('steps as mentioned')
+    .select('mentioned.masterId')
+    .where('mentioned.id', '=', anyMentioned(mentions));
+  const anyMaster = sql<string>`any(${masterIds}::uuid[] || array${others})`;
+  return selectSteps(db).where('masterId', '=', anyMaster).execute();
+}
+
+/** Grows with every change to any step or item. */
+export async function revisionOfSteps(db: OrgDatabase): Promise<string | null> {
+  const { total } = await db
+    .selectFrom('steps')
+    .select(eb => eb.fn.sum<string | null>('revision').as('total'))
+    .executeTakeFirstOrThrow();
+  return total;
 }
 
 export function findSteps(
@@ -69,25 +139,15 @@ export function requireStep(db: OrgDatabase, id: string): Promise<Step> {
   return selectSteps(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
-/** A step, and the steps of these items. Their items cannot change until the transaction ends. */
+/** The mentioned steps, whose items cannot change until the transaction ends. */
 export async function holdSteps(
   db: OrgDatabase,
-  stepId: string,
-  itemIds: readonly string[],
+  mentions: Mentions,
 ): Promise<Step[]> {
   const held = await db
     .selectFrom('steps')
     .select('id')
-    .where(eb =>
-      eb('id', '=', stepId).or(
-        'id',
-        'in',
-        eb
-          .selectFrom('tagItems')
-          .select('stepId')
-          .where('tagItems.id', '=', anyOf(itemIds)),
-      ),
-    )
+    .where('id', '=', anyMentioned(mentions))
     .forKeyShare()
     .execute();
   return findSteps(
@@ -122,7 +182,11 @@ export async function saveStep(
   id: string,
   changes: Updateable<OrgTables['steps']>,
 ): Promise<void> {
-  await db.updateTable('steps').set(changes).where('id', '=', id).execute();
+  await db
+    .updateTable('steps')
+    .set({ ...changes, revision: NEXT_REVISION })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** Items left out are archived, never erased: a phone without signal may hold values for them. */
@@ -173,15 +237,16 @@ export async function replaceItems(
   }
 }
 
-/** The labels that renamed items have had, by item id. */
+/** The labels that these steps' renamed items have had, by item id. */
 export async function formerLabels(
   db: OrgDatabase,
+  steps: readonly Pick<Step, 'id'>[],
 ): Promise<Record<string, string[]>> {
   const renamed = await db
     .selectFrom('tagItems')
     .select(['id', 'formerLabels'])
+    .where('stepId', '=', anyOf(steps.map(({ id }) => id)))
     .where(eb => eb(eb.fn('cardinality', ['formerLabels']), '>', 0))
-    .orderBy('id')
     .execute();
   return Object.fromEntries(renamed.map(item => [item.id, item.formerLabels]));
 }

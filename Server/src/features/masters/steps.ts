@@ -20,25 +20,34 @@ import { signEdit } from '../users/authors';
 import { requireMaster } from './queries';
 import {
   allSteps,
+  findSteps,
   holdingValues,
   holdSteps,
   insertStep,
   lockStep,
+  mentionsIn,
   replaceItems,
   requireStep,
   saveStep,
+  stepsOfMasters,
 } from './step-queries';
+
+/** The steps that a draft of this master goes through, in order. */
+export async function stepsInUse(
+  db: OrgDatabase,
+  masterId: string,
+): Promise<Step[]> {
+  return currentSteps(await stepsOfMasters(db, [masterId]), masterId);
+}
 
 export async function listSteps(
   db: OrgDatabase,
   { masterId, include }: ParsedInput<'listSteps'>,
 ): Promise<Step[]> {
   const { id } = await requireMaster(db, masterId);
-  const steps = await allSteps(db);
-  if (include === 'all') return steps;
-  return include
-    ? steps.filter(step => step.masterId === id)
-    : currentSteps(steps, id);
+  if (include === 'all') return allSteps(db);
+  const steps = await stepsOfMasters(db, [id]);
+  return include ? steps : currentSteps(steps, id);
 }
 
 export async function createStep(
@@ -46,13 +55,12 @@ export async function createStep(
   { id = randomUUID(), items, ...fields }: ParsedInput<'createStep'>,
 ): Promise<Step> {
   await lockOrganisation(db);
-  const steps = await allSteps(db);
-  const stored = steps.find(step => step.id === id);
+  const [stored] = await findSteps(db, [id]);
   if (stored?.archived) throw new ProblemError('already_deleted');
   if (stored) return stored;
 
   const { id: masterId } = await requireMaster(db, fields.masterId);
-  const earlier = currentSteps(steps, masterId);
+  const earlier = await stepsInUse(db, masterId);
   if (earlier.length >= LIMITS.stepsPerMaster) {
     throw new ProblemError('limit_reached', {
       detail: `A master may have at most ${LIMITS.stepsPerMaster} steps`,
@@ -94,15 +102,14 @@ export async function orderSteps(
   stepIds: readonly string[],
 ): Promise<Step[]> {
   await lockOrganisation(db);
-  const steps = await allSteps(db);
-  const named = steps.filter(step => stepIds.includes(step.id));
+  const named = await findSteps(db, stepIds);
   if (named.length < stepIds.length) throw new ProblemError('not_found');
 
   const { id: masterId } = await requireMaster(db, named[0]?.masterId);
-  const current = currentSteps(steps, masterId);
+  const current = await stepsInUse(db, masterId);
   if (
     current.length !== named.length ||
-    !current.every(step => named.includes(step))
+    !current.every(step => stepIds.includes(step.id))
   ) {
     throw fieldProblem(
       'stepIds',
@@ -125,11 +132,10 @@ export async function orderSteps(
  */
 export async function holdStepsFor(
   db: OrgDatabase,
-  { stepId, tags }: Pick<Photo, 'stepId' | 'tags'>,
+  photo: Pick<Photo, 'stepId' | 'tags'>,
 ): Promise<Step[]> {
-  const itemIds = tags.map(tag => tag.tagItemId);
-  const steps = await holdSteps(db, stepId, itemIds);
-  if (steps.some(step => step.id === stepId)) return steps;
+  const steps = await holdSteps(db, mentionsIn([photo]));
+  if (steps.some(step => step.id === photo.stepId)) return steps;
   throw new ProblemError('not_found', {
     detail: 'There is no such step',
   });

@@ -13,7 +13,7 @@ import type { Context } from '../../http/handler';
 import { refuseCrossedPhoto } from '../history/crossings';
 import { deletionEvent, moveEvents, numberEvents } from '../history/events';
 import { recordHistory } from '../history/record';
-import { allSteps } from '../masters/step-queries';
+import { mentionedSteps, mentionsIn } from '../masters/step-queries';
 import { holdStepsFor } from '../masters/steps';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
@@ -56,8 +56,9 @@ export async function movePhoto(
     ? await saveShipment(db, source, await recount(db, source.id))
     : await countOut(db, source, photo);
   const joined = stays ? target : await countIn(db, target, placed, steps);
+  const named = await mentionedSteps(db, mentionsIn([photo, placed]));
   await recordHistory(context, [
-    ...moveEvents(photo, stepId, [source, target], await allSteps(db)),
+    ...moveEvents(photo, stepId, [source, target], named),
     ...numberEvents(source, left),
     ...numberEvents(target, joined),
   ]);
@@ -74,7 +75,7 @@ export async function deletePhoto(
   await erasePhoto(db, photo);
   const left = await countOut(db, shipment, photo);
   await recordHistory(context, [
-    deletionEvent(photo, await allSteps(db)),
+    deletionEvent(photo, await mentionedSteps(db, mentionsIn([photo]))),
     ...numberEvents(shipment, left),
   ]);
   const deleted = [{ kind: 'photo', id: photo.id } as const];

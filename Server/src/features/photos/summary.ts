@@ -21,7 +21,7 @@ import {
 
 import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { allSteps } from '../masters/step-queries';
+import { mentionedSteps, mentionsIn } from '../masters/step-queries';
 import { saveShipment } from '../shipments/queries';
 import { photosOfShipment } from './queries';
 
@@ -32,10 +32,11 @@ import { photosOfShipment } from './queries';
 export async function numbersAfter(
   db: OrgDatabase,
   shipment: Shipment,
-  { id, tags: before }: Photo,
+  photo: Photo,
   change: Pick<TagChange, 'after' | 'edits'> = {},
   steps: readonly Step[] = [],
 ): Promise<Partial<Shipment>> {
+  const before = photo.tags;
   const heldOne = shipment.numbersFromTags.some(
     kind =>
       isNumberKind(kind) &&
@@ -43,8 +44,11 @@ export async function numbersAfter(
   );
   if (!heldOne) return followTags(shipment, change, indexItems(steps));
   const photos = await photosOfShipment(db, shipment.id);
-  const others = photos.flatMap(photo => (photo.id === id ? [] : photo.tags));
-  const items = indexItems(await allSteps(db));
+  const others = photos.flatMap(({ id, tags }) =>
+    id === photo.id ? [] : tags,
+  );
+  const theirs = await mentionedSteps(db, mentionsIn([photo, ...photos]));
+  const items = indexItems([...theirs, ...steps]);
   return followTags(shipment, { ...change, before, others }, items);
 }
 
@@ -128,7 +132,8 @@ export async function recount(
       valid,
     })),
   }));
-  return summarisePhotos(photos, indexItems(await allSteps(db)));
+  const steps = await mentionedSteps(db, mentionsIn(photos));
+  return summarisePhotos(photos, indexItems(steps));
 }
 
 /** For the photo's column of that name, which is set whenever its tags are. */

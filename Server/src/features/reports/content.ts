@@ -1,13 +1,12 @@
-import { shownName } from '@stowshot/data';
+import { type ReportTemplate, shownName } from '@stowshot/data';
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import type { OrgDatabase } from '../../db/scope';
 import { type Evidence, readEvidence } from '../evidence/queries';
 import { findLogo } from '../logos/queries';
-import { formerLabels } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
 
-/** All that a report on a shipment can say, whatever its template and whoever asks. */
+/** All that a report on a shipment can say, whoever asks. They suit only the templates that they were read for. */
 export type Facts = Omit<
   ReportContent,
   'template' | 'generatedBy' | 'generatedAt'
@@ -29,7 +28,6 @@ export async function readCommonFacts(db: OrgDatabase): Promise<CommonFacts> {
   return {
     organisation: { name, timeZone },
     logo: await findLogo(db),
-    formerLabels: await formerLabels(db),
     people: await db
       .selectFrom('members')
       .select(['id', 'displayName', 'active'])
@@ -38,9 +36,13 @@ export async function readCommonFacts(db: OrgDatabase): Promise<CommonFacts> {
   };
 }
 
-export function readFacts(db: OrgDatabase, shipmentId: string): Promise<Facts> {
+export function readFacts(
+  db: OrgDatabase,
+  shipmentId: string,
+  template: ReportTemplate | null,
+): Promise<Facts> {
   return atOneMoment(db, async trx => ({
-    ...(await readEvidence(trx, shipmentId)),
+    ...(await readEvidence(trx, shipmentId, template?.columns)),
     ...(await readCommonFacts(trx)),
   }));
 }

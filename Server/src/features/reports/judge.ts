@@ -12,7 +12,7 @@ import {
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { evidenceOfEach } from '../evidence/queries';
-import { allSteps } from '../masters/step-queries';
+import { revisionOfSteps } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
 import { atOneMoment, type Facts, nameOf, readCommonFacts } from './content';
@@ -58,7 +58,7 @@ async function judgeAgain(
   reports: readonly StoredReport[],
 ): Promise<Record<string, Verdict>> {
   const common = await readCommonFacts(db);
-  const backdrop = digest([common, await allSteps(db)]);
+  const backdrop = digest([common, await revisionOfSteps(db)]);
   const templates = await findTemplates(
     db,
     reports.map(report => report.templateId),
@@ -81,7 +81,8 @@ async function judgeAgain(
 
   const verdicts: Record<string, Verdict> = {};
   const changed = shipments.filter(shipment => dueFor(shipment).length > 0);
-  for await (const evidence of evidenceOfEach(db, changed)) {
+  const columns = due.flatMap(({ template }) => template?.columns ?? []);
+  for await (const evidence of evidenceOfEach(db, changed, columns)) {
     const facts = { ...common, ...evidence };
     for (const { report, template, judgedOn } of dueFor(facts.shipment)) {
       const outdated = !isCurrent(report, facts, versionOf(facts, template));

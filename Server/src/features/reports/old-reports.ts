@@ -24,9 +24,10 @@ async function nextVersions(
     db,
     reports.map(report => report.shipmentId),
   );
+  const columns = reports.flatMap(each => keptTemplate(each)?.columns ?? []);
 
   const versions: Record<string, string | null> = {};
-  for await (const evidence of evidenceOfEach(db, shipments)) {
+  for await (const evidence of evidenceOfEach(db, shipments, columns)) {
     const { id, mismatchCount } = evidence.shipment;
     for (const report of reports.filter(
       ({ shipmentId }) => shipmentId === id,

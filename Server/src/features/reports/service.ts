@@ -85,7 +85,7 @@ export async function generateReport(
   if (repeated) return repeated;
 
   const template = await requireTemplate(db, input.templateId);
-  const facts = await readFacts(db, input.shipmentId);
+  const facts = await readFacts(db, input.shipmentId, template);
   return makeReport(context, services, { id, facts, template, cause });
 }
 
@@ -100,7 +100,7 @@ export async function ensureCurrentReport(
   }: Pick<Order, 'template' | 'cause'> & { shipmentId: string },
 ): Promise<ReportRun> {
   const { db } = context;
-  const facts = await readFacts(db, shipmentId);
+  const facts = await readFacts(db, shipmentId, template);
   const current = await currentReports(db, facts, versionOf(facts, template));
   const found = current.find(({ templateId }) => templateId === template.id);
   return found

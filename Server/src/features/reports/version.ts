@@ -92,7 +92,7 @@ export function versionOf(
   facts: Facts,
   template: ReportTemplate | null,
 ): string {
-  // Of the organisation's steps, labels and people, only those count that this report shows.
+  // Of the steps, labels and people, only those count that this report shows.
   const { allSteps, frozenSteps = [], formerLabels, people, ...rest } = facts;
   const { shipment, photos } = facts;
   const taggedIds = new Set(

@@ -4,7 +4,6 @@ import {
   asTyped,
   correctionsAfter,
   crossedFields,
-  currentSteps,
   newShipment,
   ProblemError,
   refuseIf,
@@ -26,7 +25,8 @@ import { refuseCrossedShipment } from '../history/crossings';
 import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
-import { allSteps, takeSnapshot } from '../masters/step-queries';
+import { takeSnapshot } from '../masters/step-queries';
+import { stepsInUse } from '../masters/steps';
 import { orderReportOnSubmit } from '../templates/service';
 import {
   clearLateMarks,
@@ -148,7 +148,7 @@ export async function submitShipment(
   const shipment = await lockFor('submit', context);
   if (!(await haveAllArrived(db, input.photoIds)))
     throw new ProblemError('photos_due');
-  const steps = currentSteps(await allSteps(db), shipment.masterId);
+  const steps = await stepsInUse(db, shipment.masterId);
   refuseIf(submitRefusal(steps, shipment));
 
   await recordHistory(context, [statusEvent(shipment, 'submitted')]);

@@ -12,7 +12,7 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
-import { allSteps } from '../masters/step-queries';
+import { mentionedSteps } from '../masters/step-queries';
 import { signEdit } from '../users/authors';
 import {
   insertTemplate,
@@ -22,12 +22,20 @@ import {
   templatesRunOnSubmit,
 } from './queries';
 
+async function checkColumns(
+  db: OrgDatabase,
+  itemIds: readonly string[],
+): Promise<void> {
+  const steps = await mentionedSteps(db, { itemIds });
+  refuseIf(templateColumnsRefusal(itemIds, steps));
+}
+
 export async function createTemplate({
   db,
   input,
 }: Context<'createTemplate'>): Promise<ReportTemplate> {
   const { id = randomUUID(), columns } = input;
-  refuseIf(templateColumnsRefusal(columns, await allSteps(db)));
+  await checkColumns(db, columns);
   await insertTemplate(db, { ...input, id });
   return requireTemplate(db, id);
 }
@@ -39,7 +47,7 @@ export async function updateTemplate(
   const { was, ...edit } = input;
   const before = await lockTemplate(db, edit.id);
   const authors = await signEdit(context, before, input);
-  refuseIf(templateColumnsRefusal(edit.columns ?? [], await allSteps(db)));
+  await checkColumns(db, edit.columns ?? []);
   return saveTemplate(db, { ...edit, authors });
 }
 
