@@ -14,11 +14,17 @@ interface ChildOptions {
   /** From 0, the usual, to 19, which gets only spare processor time. */
   niceness?: number;
   nodeFlags?: string[];
+  /** It is ended once it has been out of `use` for so long, and so gives its memory back. */
+  idleMs?: number;
 }
 
 export interface Child<Calls extends object> {
   /** The calls of the process, which is started if none is running. If it ends, those under way fail. */
   reach: () => BirpcReturn<Calls, object>;
+  /** The same, for the length of some work, during which the process does not count as idle. */
+  use: <Result>(
+    work: (calls: BirpcReturn<Calls, object>) => Promise<Result>,
+  ) => Promise<Result>;
   /** Kills the process outright, if one is running. */
   end: () => void;
 }
@@ -26,10 +32,18 @@ export interface Child<Calls extends object> {
 /** A process that runs `<name>.child.ts`, which answers through `serveParent`. */
 export function createChild<Calls extends object>(
   name: string,
-  { served = {}, answerMs = -1, niceness, nodeFlags = [] }: ChildOptions,
+  {
+    served = {},
+    answerMs = -1,
+    niceness,
+    nodeFlags = [],
+    idleMs,
+  }: ChildOptions,
 ): Child<Calls> {
   let child: ChildProcess | undefined;
   let calls: BirpcReturn<Calls, object> | undefined;
+  let users = 0;
+  let idleTimer: NodeJS.Timeout | undefined;
 
   function end(reason = 'was ended'): void {
     calls?.$close(new Error(`The ${name} process ${reason}`));
@@ -61,10 +75,22 @@ export function createChild<Calls extends object>(
     return channel;
   }
 
+  function reach(): BirpcReturn<Calls, object> {
+    if (!calls || calls.$closed) calls = start();
+    return calls;
+  }
+
   return {
-    reach() {
-      if (!calls || calls.$closed) calls = start();
-      return calls;
+    reach,
+    async use(work) {
+      clearTimeout(idleTimer);
+      users++;
+      try {
+        return await work(reach());
+      } finally {
+        if (--users === 0 && idleMs)
+          idleTimer = setTimeout(end, idleMs).unref();
+      }
     },
     end: () => end(),
   };

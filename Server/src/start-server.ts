@@ -16,7 +16,7 @@ import { createTokens } from './features/accounts/tokens';
 import { settleEpoch } from './features/changes/epoch';
 import { linkJobs } from './features/links/jobs';
 import { photoJobs } from './features/photos/jobs';
-import { readBacklog } from './features/reading/text-backlog';
+import { startReadingText } from './features/reading/text-backlog';
 import { reportJobs } from './features/reports/jobs';
 import { versionOldReports } from './features/reports/old-reports';
 import { createPrinter } from './features/reports/printer';
@@ -27,7 +27,6 @@ import { serveOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { createRouter } from './http/router';
 import { startJobRunner } from './jobs/job-runner';
-import { createSpareTime } from './jobs/spare-time';
 import { upkeepJobs } from './jobs/upkeep';
 import type { Mailer } from './mail/mailer';
 import { createHandlers } from './routes';
@@ -81,17 +80,15 @@ async function assemble(
   const printer = createPrinter(files);
   onClose(printer.stop);
 
-  const spareTime = createSpareTime(logger);
   if (settings.READ_PHOTO_TEXT === 'on')
-    spareTime.fillWith(signal => readBacklog(db, files, signal));
-  onClose(spareTime.stop);
+    onClose(startReadingText(db, files, logger));
 
   const jobs = await startJobRunner(
     sidePool,
     {
       ...accountJobs(db, mailer, settings),
       ...linkJobs(db, mailer, settings),
-      ...photoJobs(files, spareTime),
+      ...photoJobs(files),
       ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),
     },
@@ -115,7 +112,6 @@ async function assemble(
     db,
     files,
     handlers,
-    spareTime,
     identify: (request, endpoint) => identify(db, tokens, request, endpoint),
   }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);

@@ -1,4 +1,5 @@
 import { subscribe } from 'node:diagnostics_channel';
+import { request } from 'node:http';
 import { syncBuiltinESMExports } from 'node:module';
 import os from 'node:os';
 
@@ -7,6 +8,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { startServer } from '@stowshot/server';
 
 import { drawCartonLabel, photograph } from '../../dev/pictures';
+import { bearerOf } from '../support/http';
 import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
@@ -27,7 +29,7 @@ const found = async (filter, { viewer } = org) =>
 const unread = async () =>
   (await server.pool.query('select attempts from unread_photos')).rows;
 
-test('a carton that nobody tagged is read by whichever server runs next, which gives way to uploads', async ({
+test('a carton that nobody tagged is read by whichever server runs next, while an upload trickles in', async ({
   onTestFinished,
 }) => {
   const shipment = await org.draft();
@@ -44,19 +46,31 @@ test('a carton that nobody tagged is read by whichever server runs next, which g
       if (child.spawnargs.at(-1).includes('text.child')) readers.push(child);
     }),
   );
-  const reading = await startServer({
-    ...server.parts,
-    settings: { ...server.settings, READ_PHOTO_TEXT: 'on' },
-  });
-  onTestFinished(reading.stop);
-  const other = await createOrganisation({ ...server, url: reading.url });
-  const theirs = await other.draft();
+  async function startReading() {
+    const reading = await startServer({
+      ...server.parts,
+      settings: { ...server.settings, READ_PHOTO_TEXT: 'on' },
+    });
+    onTestFinished(reading.stop);
+    return reading;
+  }
 
+  const interrupted = await startReading();
   await expect.poll(() => readers).toHaveLength(1);
   expect(setPriority).toHaveBeenCalledWith(readers[0].pid, 19);
-  await other.upload(theirs);
-  expect(readers[0].killed).toBe(true);
-  await expect.poll(unread).toEqual([{ attempts: 0 }, { attempts: 0 }]);
+  await interrupted.stop();
+  expect(await unread()).toEqual([{ attempts: 0 }]);
+
+  const other = await createOrganisation(server);
+  const trickle = request(`${(await startReading()).url}/api/photos`, {
+    method: 'POST',
+    headers: {
+      ...bearerOf(other.operator),
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  }).on('error', () => undefined);
+  trickle.write('--b');
+  onTestFinished(() => void trickle.destroy());
 
   await expect.poll(unread, { timeout: 90_000 }).toEqual([]);
   await expect.poll(() => readers.at(-1).signalCode).toBe('SIGKILL');

@@ -9,7 +9,7 @@ import { createLogger } from '@stowshot/server';
 import { drawPaperwork } from '../../bench/reader/drawn/paperwork';
 import { drawBookingSheet, drawDoors, photograph } from '../../dev/pictures';
 import { createChance } from '../../dev/pictures/drawing/chance';
-import { createReaderProcess } from '../../Server/src/features/reading/reader-process';
+import { createReaders } from '../../Server/src/features/reading/readers';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
@@ -38,7 +38,7 @@ const scan = (bytes, more = {}) =>
 test('"Scan from photo" reads a sheet, starts the reader only then, and stores nothing', async () => {
   expect(readers()).toEqual([]);
   const sheet = await photograph(drawBookingSheet(numbers), { size: 1000 });
-  expect(await scan(sheet)).toMatchObject(numbers);
+  expect(await scan(sheet, { background: 'true' })).toMatchObject(numbers);
   expect(readers()).toHaveLength(1);
   await expect.poll(() => server.storedFiles('')).toEqual([]);
 });
@@ -55,7 +55,11 @@ test('AI fill reads a stored portrait photo as it is displayed', async () => {
     findings: [{ kind: 'container', turns: 0 }],
   });
   expect(
-    await org.operator.call('readStoredPhoto', { id, kinds: 'booking' }),
+    await org.operator.call('readStoredPhoto', {
+      id,
+      kinds: 'booking',
+      background: true,
+    }),
   ).toMatchObject({ containerNo: null });
 });
 
@@ -74,33 +78,41 @@ test('a file that is no whole photo is refused', async () => {
   );
 });
 
-const requestFor = (
-  openFile = async () => doors,
-  signal = new AbortController().signal,
-) => ({ openFile, kinds: ['container'], signal });
-
-function startReader(limits = {}) {
-  const reader = createReaderProcess(createLogger('silent'), {
-    queued: 2,
+function startReaders(limits = {}) {
+  const { readNumbers, stop } = createReaders(createLogger('silent'), {
+    slots: 1,
+    mostWaiting: 1,
     readingMs: 50_000,
     answerMs: 50_000,
+    idleMs: 1,
     ...limits,
   });
-  onTestFinished(() => reader.stop());
-  return reader;
+  onTestFinished(stop);
+  return ({ signal, ...request } = {}) =>
+    readNumbers(
+      { orgId: org.id, urgency: 'awaited', signal },
+      {
+        picture: crypto.randomUUID(),
+        openFile: async () => doors,
+        kinds: ['container'],
+        ...request,
+      },
+    );
+}
+
+function nextReader() {
+  const before = readers().length;
+  return vi.waitUntil(() => readers()[before], {
+    interval: 1,
+    timeout: 30_000,
+  });
 }
 
 test('a crash fails the photo being read, and the next one is read', async () => {
-  const reader = startReader();
-  const before = readers().length;
-  const crashed = refusalOf(reader.readNumbers(requestFor()));
-  const next = reader.readNumbers(requestFor());
-  (
-    await vi.waitUntil(() => readers()[before], {
-      interval: 1,
-      timeout: 30_000,
-    })
-  ).kill('SIGKILL');
+  const read = startReaders();
+  const crashed = refusalOf(read());
+  const next = read();
+  (await nextReader()).kill('SIGKILL');
 
   expect(await crashed).toMatchObject({
     status: 503,
@@ -110,23 +122,36 @@ test('a crash fails the photo being read, and the next one is read', async () =>
 });
 
 test('a reader that does not answer in time fails the request', async () => {
-  const reader = startReader({ answerMs: 1 });
-  expect((await refusalOf(reader.readNumbers(requestFor()))).code).toBe(
-    'reading_failed',
-  );
+  const read = startReaders({ answerMs: 1 });
+  expect((await refusalOf(read())).code).toBe('reading_failed');
 });
 
-test('a full queue refuses at once, and a caller who hung up is not read for', async () => {
-  const reader = startReader();
-  const abandoned = vi.fn();
-  const outcomes = [1, 2].map(() =>
-    refusalOf(reader.readNumbers(requestFor(abandoned, AbortSignal.abort()))),
-  );
-  const surplus = vi.fn();
-  outcomes.push(refusalOf(reader.readNumbers(requestFor(surplus))));
+test('a full queue refuses at once, and a caller who hangs up is not read for, even once it has begun', async () => {
+  const read = startReaders();
+  const caller = new AbortController();
+  const openFile = vi.fn();
+  const left = [read(caller), read({ signal: caller.signal, openFile })];
+  const begun = nextReader();
+  expect((await refusalOf(read({ openFile }))).code).toBe('reading_failed');
 
-  for (const outcome of outcomes)
-    expect((await outcome).code).toBe('reading_failed');
-  expect(abandoned).not.toHaveBeenCalled();
-  expect(surplus).not.toHaveBeenCalled();
+  await begun;
+  caller.abort(new Error('Hung up'));
+  await Promise.all(left.map(each => expect(each).rejects.toThrow('Hung up')));
+  expect(openFile).not.toHaveBeenCalled();
+  expect((await read()).containerNo).toBe(numbers.containerNo);
+});
+
+test('a second reader starts only for a second picture, and ends when it is idle', async () => {
+  const read = startReaders({ slots: 4 });
+  const before = readers().length;
+  const readings = ['a', 'a', 'b'].map(picture => read({ picture }));
+  for (const reading of await Promise.all(readings))
+    expect(reading.containerNo).toBe(numbers.containerNo);
+  await expect
+    .poll(() =>
+      readers()
+        .slice(before)
+        .map(({ killed }) => killed),
+    )
+    .toEqual([false, true]);
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 
+import { range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
-import { createPrinter } from '../../Server/src/features/reports/printer';
 import { bearerOf } from '../support/http';
 import { addMaster } from '../support/masters';
 import {
@@ -12,7 +12,6 @@ import {
   refusalOf,
 } from '../support/organisation';
 import { readPdf } from '../support/read-pdf';
-import { reportContent } from '../support/report-content';
 import { startTestServer } from '../support/server';
 
 const children = [];
@@ -22,6 +21,8 @@ const printer = () =>
 
 /** Runs once, when the server next reads a photo's copy: that is, in the middle of a report. */
 let interruption;
+let hold;
+const heldPhotos = new Set();
 const server = await startTestServer({}, ({ files }) => ({
   files: {
     ...files,
@@ -30,6 +31,10 @@ const server = await startTestServer({}, ({ files }) => ({
         const interrupt = interruption;
         interruption = undefined;
         await interrupt?.();
+        if (hold && key.startsWith(org.id)) {
+          heldPhotos.add(key);
+          await hold;
+        }
       }
       return files.open(key);
     },
@@ -268,29 +273,72 @@ test.each([
   },
 );
 
-test('four reports print at once, and a fifth waits for one of them to end', async () => {
-  const held = [];
-  const { print, stop } = createPrinter({
-    ...server.files,
-    stage: () => new Promise(release => held.push(release)),
-  });
-  onTestFinished(stop);
-  // Its content is first read when it is sent to the printing process.
-  let fifthBegun = false;
-  const fifth = {
-    ...reportContent(),
-    get photos() {
-      fifthBegun = true;
-      return [];
-    },
-  };
-  const printing = [...Array(4).fill(reportContent()), fifth].map(print);
+/** Stops every report of the first organisation at its first photos, until the function that it gives is called. */
+function holdReports() {
+  let release;
+  hold = new Promise(resolve => (release = resolve));
+  heldPhotos.clear();
+  onTestFinished(release);
+  return release;
+}
+const isHeld = ({ doors }) =>
+  [...heldPhotos].some(key => key.includes(doors.id));
+const reportsOf = async ({ id }) =>
+  (await viewer.call('listReports', { shipmentId: id })).items;
 
-  await expect.poll(() => held.length, { timeout: 30_000 }).toBeGreaterThan(3);
-  expect(fifthBegun).toBe(false);
-  held[0]();
-  await expect.poll(() => held.length, { timeout: 30_000 }).toBe(5);
-  expect(fifthBegun).toBe(true);
-  for (const release of held) release();
-  await Promise.all(printing);
+test("one organisation's reports leave room for another's, and those that nobody waits for are dropped", async () => {
+  const before = await storedPdfs();
+  const shipments = await Promise.all(range(5).map(org.completeDraft));
+  const release = holdReports();
+  const caller = new AbortController();
+  const abandoned = Promise.allSettled(
+    shipments.map(({ id }) =>
+      fetch(`${server.url}/api/reports`, {
+        method: 'POST',
+        headers: { ...bearerOf(operator), 'content-type': 'application/json' },
+        body: JSON.stringify({ shipmentId: id, templateId: template.id }),
+        signal: caller.signal,
+      }),
+    ),
+  );
+  await expect.poll(() => shipments.filter(isHeld)).toHaveLength(3);
+  const neighbour = await createOrganisation(server);
+  const theirs = {
+    templateId: (await createTemplate(neighbour)).id,
+    shipmentId: (await neighbour.completeDraft()).id,
+  };
+  await neighbour.operator.call('generateReport', theirs);
+
+  caller.abort();
+  await abandoned;
+  // By its end, the server has seen the others hang up.
+  await neighbour.operator.call('generateReport', theirs);
+  release();
+  await generate(await org.completeDraft());
+
+  expect(shipments.filter(isHeld)).toHaveLength(3);
+  expect((await Promise.all(shipments.map(reportsOf))).flat()).toEqual([]);
+  expect(await storedPdfs()).toHaveLength(before.length + 1);
+});
+
+test('colleagues who update a report together get the same one, unless it began before a change', async () => {
+  const shipment = await org.completeDraft();
+  const { id } = await generate(shipment);
+  await org.upload(shipment);
+  const update = member => member.call('updateReport', { id });
+  const [first, second] = await Promise.all([operator, admin].map(update));
+  expect(second.id).toBe(first.id);
+
+  await org.upload(shipment);
+  const release = holdReports();
+  const early = update(operator);
+  await expect.poll(() => isHeld(shipment)).toBe(true);
+  const photo = await org.upload(shipment);
+  const late = update(admin);
+  await expect.poll(() => isHeld({ doors: photo })).toBe(true);
+  release();
+  expect([await early, await late]).toMatchObject([
+    { outdated: true },
+    { outdated: false },
+  ]);
 });

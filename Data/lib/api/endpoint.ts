@@ -37,6 +37,12 @@ export const byId = z.object({ id: idSchema });
 /** The sender may choose a new record's id, which makes the request safe to repeat. */
 export const chosenId = { id: idSchema.optional() };
 
+export function switchSchema(
+  name: string,
+): z.ZodDefault<ReturnType<typeof z.stringbool>> {
+  return z.stringbool(`${name} must be true or false`).default(false);
+}
+
 export const flaggedSchema = z
   .literal(
     'true',

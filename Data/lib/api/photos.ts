@@ -30,6 +30,7 @@ import {
   flaggedSchema,
   pageInput,
   pageOf,
+  switchSchema,
 } from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
@@ -57,6 +58,10 @@ const readingInput = z.object({
     )
     .optional(),
 });
+
+const BACKGROUND = {
+  description: 'Nobody is waiting for it yet, so other readings go first.',
+};
 
 export const photoEndpoints = {
   uploadPhoto: {
@@ -259,7 +264,10 @@ export const photoEndpoints = {
     path: '/photos/:id/ai-ocr',
     access: 'operator',
     summary: 'Read the numbers in a stored photo',
-    input: readingInput.extend(byId.shape),
+    input: readingInput.extend({
+      ...byId.shape,
+      background: z.boolean().default(false).meta(BACKGROUND),
+    }),
     reply: readingSchema,
   },
   readImage: {
@@ -268,7 +276,9 @@ export const photoEndpoints = {
     access: 'operator',
     summary: 'Read the numbers in an image, storing nothing',
     takesImage: true,
-    input: readingInput,
+    input: readingInput.extend({
+      background: switchSchema('background').meta(BACKGROUND),
+    }),
     reply: readingSchema,
   },
 } as const satisfies Record<string, Endpoint>;

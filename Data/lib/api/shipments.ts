@@ -18,6 +18,7 @@ import {
   flaggedSchema,
   pageInput,
   pageOf,
+  switchSchema,
 } from './endpoint';
 
 const filter = {
@@ -29,12 +30,6 @@ const filter = {
     .meta({ description: 'Its whole seal number, or a whole seal tag.' }),
   submittedOn: daySchema.optional(),
 };
-
-function switchSchema(
-  name: string,
-): z.ZodDefault<ReturnType<typeof z.stringbool>> {
-  return z.stringbool(`${name} must be true or false`).default(false);
-}
 
 export const shipmentEndpoints = {
   listShipments: {

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream/promises';
-
 import { type Request, type Response, Router } from 'express';
 
 import {
@@ -15,7 +13,6 @@ import type { Database } from '../db/database';
 import { scopeTo } from '../db/scope';
 import { requireAuthor } from '../features/users/delegation';
 import type { FileStore } from '../files/file-store';
-import type { SpareTime } from '../jobs/spare-time';
 import type { Caller, FileReply, Handlers, Member } from './handler';
 import { waitingWorkHeader, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
@@ -26,22 +23,12 @@ interface RouterParts {
   db: Database;
   files: FileStore;
   handlers: Handlers;
-  spareTime: SpareTime;
   /** Refuses a request that is not signed in. */
   identify: (request: Request, endpoint: Endpoint) => Promise<Caller>;
 }
 
 // `Handlers` has already tied each handler to its own endpoint; here they are all alike.
 type Handle = (context: object) => Promise<unknown>;
-
-/** Someone is waiting for these, and they need the processor and the memory. */
-const URGENT: EndpointName[] = [
-  'uploadPhoto',
-  'readImage',
-  'readStoredPhoto',
-  'generateReport',
-  'updateReport',
-];
 
 export function successStatus({ status, reply, fileType }: Endpoint): number {
   return status ?? (reply || fileType ? 200 : 204);
@@ -94,7 +81,6 @@ async function answer(
   const handler = parts.handlers[name] as Handle | { ownTransaction: Handle };
   const signal = hangUpSignal(response);
   const { caller, orgId } = await admit(parts, endpoint, request);
-  if (URGENT.includes(name)) void parts.spareTime.giveWayTo(finished(response));
   const { input, image } = await readInput(
     endpoint,
     request,

@@ -1,15 +1,21 @@
+import { EventEmitter } from 'node:events';
+
 import {
+  type Job,
   Logger as WorkerLogger,
   run,
   type Runner,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import type { JobHandlers } from './jobs';
+import { type JobHandlers, type JobName, SHARES } from './jobs';
 
-const JOBS_AT_ONCE = 3;
+// These are left when one organisation has used up all its shares.
+const FURTHER_WORKERS = 4;
+const WORKERS = Object.values(SHARES).reduce((a, b) => a + b, FURTHER_WORKERS);
 
 const CRONTAB = `
 * * * * * freeAbandonedJobs
@@ -24,16 +30,33 @@ const LEVELS = {
   debug: 'debug',
 } as const;
 
+function usedUpShares(running: readonly Job[]): string[] {
+  return running.flatMap(({ flags, task_identifier: name }) =>
+    Object.keys(flags ?? {}).filter(
+      flag =>
+        running.filter(job => job.flags?.[flag]).length >=
+        (SHARES[name as JobName] ?? Infinity),
+    ),
+  );
+}
+
 export function startJobRunner(
   pool: Pool,
   handlers: JobHandlers,
   logger: Logger,
 ): Promise<Runner> {
+  const running = new Set<Job>();
+  const events: WorkerEvents = new EventEmitter();
+  events.on('job:start', ({ job }) => running.add(job));
+  events.on('job:complete', ({ job }) => running.delete(job));
+
   return run({
     pgPool: pool,
     taskList: handlers as TaskList,
     crontab: CRONTAB,
-    concurrency: JOBS_AT_ONCE,
+    concurrency: WORKERS,
+    events,
+    forbiddenFlags: () => usedUpShares([...running]),
     noHandleSignals: true,
     logger: new WorkerLogger(
       () => (level, message) => logger[LEVELS[level]](message),

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import type { JobHelpers } from 'graphile-worker';
 import { type QueryExecutorProvider, sql } from 'kysely';
 
@@ -21,7 +23,7 @@ interface Payloads {
   tidyUp: unknown;
 }
 
-type JobName = keyof Payloads;
+export type JobName = keyof Payloads;
 
 /** A job that throws is tried again, ever more slowly, for about three days. After a crash it may run twice. */
 export type JobHandlers<Name extends JobName = JobName> = {
@@ -45,6 +47,16 @@ const PRIORITIES: Record<JobName, number> = {
   tidyUp: 3,
 };
 
+/**
+ * How many jobs of a slow kind one organisation may have running on a server. The workers then pass over its others,
+ * so that its backlog keeps no other job from reaching the lanes of turns.ts.
+ */
+export const SHARES: Partial<Record<JobName, number>> = {
+  makeCopies: availableParallelism() + 1,
+  reportSubmission: 3,
+  renewReport: 1,
+};
+
 interface JobOptions {
   /** It takes the place of a waiting job with the same name and payload. */
   replacesTwin?: boolean;
@@ -53,6 +65,12 @@ interface JobOptions {
 
 const keyOf = (name: JobName, payload: unknown): string =>
   name + JSON.stringify(payload);
+
+/** A job's one flag names the share in which it counts. */
+function flagsOf(name: JobName, payload: unknown): string[] | null {
+  if (!SHARES[name]) return null;
+  return [`${name} ${(payload as { orgId: string }).orgId}`];
+}
 
 /** Given a transaction, the job commits or rolls back with it. */
 export async function addJob<Name extends JobName>(
@@ -64,7 +82,7 @@ export async function addJob<Name extends JobName>(
   const json = JSON.stringify(payload);
   await sql`select from graphile_worker.add_job(
     ${name}, ${json}, priority => ${PRIORITIES[name]}, run_at => ${secondsFromNow(afterSeconds)},
-    job_key => ${replacesTwin ? keyOf(name, payload) : null}
+    job_key => ${replacesTwin ? keyOf(name, payload) : null}, flags => ${flagsOf(name, payload)}
   )`.execute(db);
 }
 

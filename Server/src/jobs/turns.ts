@@ -31,11 +31,11 @@ export interface Lane {
    * Does the work when its turn comes. An organisation's orders with the same key share one asker's work and its
    * outcome. An asker who leaves before it starts gets the signal's reason, and one who leaves later its outcome.
    */
-  take<Result>(
+  take: <Result>(
     asker: Asker,
     work: (turn: Turn) => Promise<Result>,
     key?: string,
-  ): Promise<Result>;
+  ) => Promise<Result>;
 }
 
 interface LaneLimits {

@@ -36,6 +36,8 @@ interface TextOptions extends TimeLimit {
 interface NumberOptions extends TimeLimit {
   /** The numbers wanted; all three if left out. */
   kinds?: readonly NumberKind[];
+  /** Makes the reading reject, before it next runs a network. */
+  signal?: AbortSignal;
 }
 
 export interface PhotoReader {
@@ -55,8 +57,10 @@ export async function createPhotoReader({
     alphabet: parseAlphabet(weights.dictionary),
   };
   return {
-    readNumbers: async (pixels, { kinds = NUMBER_KINDS, timeLimitMs } = {}) =>
-      readNumbers(new Scanner(models, pixels, timeLimitMs), kinds),
+    readNumbers: async (
+      pixels,
+      { kinds = NUMBER_KINDS, timeLimitMs, signal } = {},
+    ) => readNumbers(new Scanner(models, pixels, timeLimitMs, signal), kinds),
     readText: async (pixels, { timeLimitMs, onTimeUp } = {}) =>
       readText(new Scanner(models, pixels, timeLimitMs), onTimeUp),
   };

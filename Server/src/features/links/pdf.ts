@@ -13,6 +13,7 @@ import {
 import { withLease } from '../../db/lease';
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import { awaitedBy, type Turn } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { type Facts, readFacts } from '../reports/content';
 import { currentReports } from '../reports/judge';
@@ -94,10 +95,8 @@ export function createPdfSupply({
 }: Pick<Services, 'files' | 'printer' | 'limits'>): (
   db: OrgDatabase,
   link: StoredLink,
+  signal: AbortSignal,
 ) => Promise<Pdf> {
-  /** By version, so that this server's visitors wait together. */
-  const underWay = new Map<string, Promise<Pdf>>();
-
   /** A restore may have brought back a record without its file. */
   async function findStored({ pdfs }: Edition): Promise<Pdf | undefined> {
     for (const pdf of pdfs)
@@ -109,12 +108,13 @@ export function createPdfSupply({
     db: OrgDatabase,
     edition: Edition,
     template: ReportTemplate,
+    turn: Turn,
   ): Promise<Pdf> {
     const { facts, version } = edition;
     const place = { shipmentId: facts.shipment.id, layout: layoutOf(template) };
     const content = { ...facts, id: randomUUID(), template, generatedBy: null };
     await limits.attempt('linkPdf', { account: version }, () =>
-      storePdf(db, printing, content, (trx, pdf) => {
+      storePdf(db, { ...printing, turn }, content, (trx, pdf) => {
         const fileName = fileNameOf(edition, pdf.generatedAt);
         return replaceLinkPdf(trx, { ...pdf, ...place, version, fileName });
       }),
@@ -125,23 +125,27 @@ export function createPdfSupply({
   }
 
   /** Whichever server gets the lease first prints, and the others then find its PDF. */
-  async function printInTurn(
+  async function printOnce(
     db: OrgDatabase,
     link: StoredLink,
     template: ReportTemplate,
+    turn: Turn,
   ): Promise<Pdf> {
     const lease = `link PDF ${link.shipmentId} ${layoutOf(template)}`;
     for (;;) {
       const pdf = await withLease(db, lease, async () => {
         const edition = await readEdition(db, link);
-        return (await findStored(edition)) ?? print(db, edition, template);
+        return (
+          (await findStored(edition)) ?? print(db, edition, template, turn)
+        );
       });
       if (pdf) return pdf;
       await setTimeout(RETRY_LEASE_MS);
+      turn.signal.throwIfAborted();
     }
   }
 
-  return async (db, link) => {
+  return async (db, link, signal) => {
     if (!mayHaveReport(link)) throw notFound();
     const template = keptTemplate(link);
     for (let tries = 1; ; tries++) {
@@ -150,12 +154,11 @@ export function createPdfSupply({
       if (stored) return stored;
       if (!template) throw notFound();
 
-      const { version } = edition;
-      const coming =
-        underWay.get(version) ??
-        printInTurn(db, link, template).finally(() => underWay.delete(version));
-      underWay.set(version, coming);
-      const printed = await coming;
+      const printed = await printing.printer.inTurn(
+        awaitedBy(link.orgId, signal),
+        turn => printOnce(db, link, template, turn),
+        edition.version,
+      );
       if (tries === MOST_TRIES) return printed;
     }
   };

@@ -76,7 +76,7 @@ export function sharedRoutes(
     getSharedPreview: serving('preview'),
     async getSharedReport(context) {
       const { db, link } = await follow(context);
-      const report = await currentPdf(db, link);
+      const report = await currentPdf(db, link, context.signal);
       // The link may have been revoked during the wait.
       await follow(context);
       return {

@@ -1,16 +1,11 @@
-import { availableParallelism } from 'node:os';
-
 import type { NumberKind, Reading } from '@stowshot/data';
 
 import { serveParent } from '../../child-process';
 import { decodePhoto, loadReader } from './node-reader';
+import { THREADS_PER_READER } from './reader-sizes';
 
-/** The networks are too small to gain from more. */
-const MOST_THREADS = 4;
-
-// Its threads spin while they wait, so with one on each core, every other request would queue behind them.
-const cores = Math.ceil(availableParallelism() / 2);
-const reader = await loadReader(Math.min(MOST_THREADS, cores));
+const reader = await loadReader(THREADS_PER_READER);
+let reading: AbortController | undefined;
 
 const calls = {
   /** Null for a file that cannot be decoded. */
@@ -19,9 +14,13 @@ const calls = {
     kinds: NumberKind[] | undefined,
     timeLimitMs: number,
   ): Promise<Reading | null> {
+    reading = new AbortController();
+    const { signal } = reading;
     const pixels = await decodePhoto(file).catch(() => null);
-    return pixels && reader.readNumbers(pixels, { kinds, timeLimitMs });
+    return pixels && reader.readNumbers(pixels, { kinds, timeLimitMs, signal });
   },
+  /** Makes the reading under way fail at its next step. */
+  giveUp: (): void => reading?.abort(),
 };
 
 export type ReaderCalls = typeof calls;

@@ -1,18 +1,28 @@
 import { ProblemError } from '@stowshot/data';
 
 import { readWhole } from '../../files/file-store';
-import type { Handlers } from '../../http/handler';
+import type { Context, Handlers } from '../../http/handler';
 import { inspectImage } from '../../images/inspect';
 import { lighten } from '../../images/upright';
+import type { Asker } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { requirePhotoFile } from '../photos/queries';
-import { createReaderProcess } from './reader-process';
+import { createReaders } from './readers';
+
+function askerOf({
+  user,
+  input,
+  signal,
+}: Omit<Context<'readImage'>, 'image'>): Asker {
+  const urgency = input.background ? 'background' : 'awaited';
+  return { orgId: user.orgId, urgency, signal };
+}
 
 export function readingRoutes(
   services: Services,
 ): Handlers<'readStoredPhoto' | 'readImage'> {
-  const reader = createReaderProcess(services.logger);
-  services.onClose(reader.stop);
+  const readers = createReaders(services.logger);
+  services.onClose(readers.stop);
 
   async function openOriginal(storagePath: string): Promise<Buffer> {
     const bytes = await readWhole(services.files, storagePath);
@@ -23,22 +33,27 @@ export function readingRoutes(
   // Neither writes anything, so neither holds a transaction while it waits.
   return {
     readStoredPhoto: {
-      async ownTransaction({ input: { id, kinds }, db, signal }) {
-        const { storagePath } = await requirePhotoFile(db, id);
-        return reader.readNumbers({
+      async ownTransaction(context) {
+        const { id, kinds } = context.input;
+        const { storagePath } = await requirePhotoFile(context.db, id);
+        return readers.readNumbers(askerOf(context), {
+          picture: storagePath,
           openFile: () => openOriginal(storagePath).then(lighten),
           kinds,
-          signal,
         });
       },
     },
     readImage: {
-      async ownTransaction({ input: { kinds }, image, signal }) {
+      async ownTransaction(context) {
+        const {
+          input: { kinds },
+          image,
+        } = context;
         await inspectImage(image);
-        return reader.readNumbers({
+        return readers.readNumbers(askerOf(context), {
+          picture: image.sha256,
           openFile: () => lighten(image.path),
           kinds,
-          signal,
         });
       },
     },

@@ -1,4 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { sql } from 'kysely';
+import type { Logger } from 'pino';
 
 import { LONGEST_SIDE } from '@stowshot/photo-reader';
 
@@ -8,6 +11,7 @@ import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
+import type { Asker } from '../../jobs/turns';
 import { saveText } from '../photos/text-queries';
 import type { TextCalls } from './text.child';
 
@@ -16,6 +20,8 @@ interface Claim {
   photoId: string;
   storagePath: string;
 }
+
+const LOOK_EVERY_MS = 3000;
 
 /** A minute at first, then four times as long at each attempt, up to eleven days. */
 const NEXT_ATTEMPT = sql<string>`now() + interval '1 minute' * 4 ^ least(attempts, 7)`;
@@ -73,26 +79,28 @@ function markRead(
   });
 }
 
-/** Reads one photo after another until none is due, one fails or the signal fires. The signal also ends the reader. */
-export async function readBacklog(
+/**
+ * Reads the text in each photo that awaits it, one after another. The reader gets only the processor time that
+ * nothing else wants. Gives a function that stops it.
+ */
+export function startReadingText(
   db: Database,
   files: FileStore,
-  signal: AbortSignal,
-): Promise<void> {
-  // It is apart from the reader for AI fill, so that it can be killed at any moment.
+  logger: Logger,
+): () => Promise<void> {
+  const stopped = new AbortController();
+  const { signal } = stopped;
+  // Not one of the readers for AI fill, since a process cannot take back its priority.
   const reader = createChild<TextCalls>('text', {
     answerMs: 10 * 60_000,
     niceness: 19,
   });
-  signal.addEventListener('abort', reader.end);
 
-  while (!signal.aborted) {
-    const claim = await claimNext(db);
-    if (!claim) return;
-    const { orgId, photoId, storagePath } = claim;
+  async function read({ orgId, photoId, storagePath }: Claim): Promise<void> {
+    const asker: Asker = { orgId, urgency: 'spare', signal };
     try {
       const image = await readSmallestCopy(files, storagePath, LONGEST_SIDE);
-      signal.throwIfAborted();
+      asker.signal?.throwIfAborted();
       await markRead(
         scopeTo(db, orgId),
         photoId,
@@ -103,4 +111,24 @@ export async function readBacklog(
       await giveBack(scopeTo(db, orgId), photoId);
     }
   }
+
+  async function keepReading(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await setTimeout(LOOK_EVERY_MS, null, { signal });
+        for (let claim; !signal.aborted && (claim = await claimNext(db));)
+          await read(claim);
+      } catch (err) {
+        if (!signal.aborted) logger.warn({ err }, 'Printed text was not read');
+      }
+      reader.end();
+    }
+  }
+
+  const reading = keepReading();
+  return () => {
+    stopped.abort();
+    reader.end();
+    return reading;
+  };
 }

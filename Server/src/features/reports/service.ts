@@ -8,7 +8,9 @@ import {
 } from '@stowshot/data';
 
 import type { Context, MemberContext } from '../../http/handler';
+import type { Asker } from '../../jobs/turns';
 import { recordHistory } from '../history/record';
+import { requireShipment } from '../shipments/queries';
 import { findTemplates, requireTemplate } from '../templates/queries';
 import { type Facts, nameOf, readFacts } from './content';
 import { currentReports, findReports, requireReport } from './judge';
@@ -18,8 +20,8 @@ import {
   keptTemplate,
   requireStoredReport,
 } from './queries';
-import { type Printing, storePdf } from './store-pdf';
-import { versionOf } from './version';
+import { type Printing, type PrintingTurn, storePdf } from './store-pdf';
+import { digest, versionOf } from './version';
 
 /** Unless someone asked for it, a report is listed under the submitter, and its PDF names nobody. */
 type Cause = 'request' | 'submit' | 'latePhotos';
@@ -31,9 +33,17 @@ interface Order {
   cause: Cause;
 }
 
+/** A job has no signal. */
+type Orderer = MemberContext & { signal?: AbortSignal };
+
+function askerOf({ user, signal }: Orderer, cause: Cause): Asker {
+  const urgency = cause === 'request' ? 'awaited' : 'background';
+  return { orgId: user.orgId, urgency, signal };
+}
+
 async function makeReport(
   { db, user }: MemberContext,
-  services: Printing,
+  services: PrintingTurn,
   { id, facts, template, cause }: Order,
 ): Promise<ReportRun> {
   const { reference } = facts.shipment;
@@ -73,9 +83,8 @@ async function makeReport(
   return requireReport(db, id);
 }
 
-/** A caller who hangs up does not stop it, so that asking again with the same id finds the report done. */
 export async function generateReport(
-  context: Omit<Context<'generateReport'>, 'signal'>,
+  context: Orderer & Pick<Context<'generateReport'>, 'input'>,
   services: Printing,
   cause: Cause = 'request',
 ): Promise<ReportRun> {
@@ -85,13 +94,25 @@ export async function generateReport(
   if (repeated) return repeated;
 
   const template = await requireTemplate(db, input.templateId);
-  const facts = await readFacts(db, input.shipmentId, template);
-  return makeReport(context, services, { id, facts, template, cause });
+  const shipment = await requireShipment(db, input.shipmentId);
+  return services.printer.inTurn(
+    askerOf(context, cause),
+    async turn => {
+      const facts = await readFacts(db, input.shipmentId, template);
+      return makeReport(
+        context,
+        { ...services, turn },
+        { id, facts, template, cause },
+      );
+    },
+    // The shipment has its revision, so nobody is given a report that began before their last change.
+    input.id ?? digest([shipment, template, context.user.id]),
+  );
 }
 
 /** The template's report on the shipment as it is now. It is made only if there is none yet. */
 export async function ensureCurrentReport(
-  context: MemberContext,
+  context: Orderer,
   services: Printing,
   {
     shipmentId,
@@ -100,17 +121,34 @@ export async function ensureCurrentReport(
   }: Pick<Order, 'template' | 'cause'> & { shipmentId: string },
 ): Promise<ReportRun> {
   const { db } = context;
-  const facts = await readFacts(db, shipmentId, template);
-  const current = await currentReports(db, facts, versionOf(facts, template));
-  const found = current.find(({ templateId }) => templateId === template.id);
-  return found
-    ? requireReport(db, found.id)
-    : makeReport(context, services, {
-        id: randomUUID(),
+  const shipment = await requireShipment(db, shipmentId);
+  return services.printer.inTurn(
+    askerOf(context, cause),
+    async turn => {
+      const facts = await readFacts(db, shipmentId, template);
+      const current = await currentReports(
+        db,
         facts,
-        template,
-        cause,
-      });
+        versionOf(facts, template),
+      );
+      const found = current.find(
+        ({ templateId }) => templateId === template.id,
+      );
+      return found
+        ? requireReport(db, found.id)
+        : makeReport(
+            context,
+            { ...services, turn },
+            {
+              id: randomUUID(),
+              facts,
+              template,
+              cause,
+            },
+          );
+    },
+    digest([shipment, template]),
+  );
 }
 
 export async function updateReport(

@@ -6,10 +6,12 @@ import type { ReportContent } from '@stowshot/report-pdf';
 import type { OrgDatabase } from '../../db/scope';
 import { noteNewFile } from '../../files/new-files';
 import { recordedFiles } from '../../files/recorded-files';
+import type { Turn } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { lockShipment } from '../shipments/queries';
 
 export type Printing = Pick<Services, 'files' | 'printer'>;
+export type PrintingTurn = Printing & { turn: Turn };
 
 type StoredPdf = Pick<
   ReportRun,
@@ -19,7 +21,7 @@ type StoredPdf = Pick<
 /** Prints and stores a PDF, and has `record` write its row with the shipment locked. Without that row, no file stays. */
 export async function storePdf(
   db: OrgDatabase,
-  { files, printer }: Printing,
+  { files, printer, turn }: PrintingTurn,
   { id, ...content }: Omit<ReportContent, 'generatedAt'> & { id: string },
   record: (trx: OrgDatabase, pdf: StoredPdf) => Promise<void>,
 ): Promise<void> {
@@ -28,7 +30,10 @@ export async function storePdf(
   // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
   const pdfPath = `${orgId}/reports/${randomUUID()}.pdf`;
   await noteNewFile(db, id, pdfPath);
-  const { file, pageCount } = await printer.print({ ...content, generatedAt });
+  const { file, pageCount } = await printer.print(
+    { ...content, generatedAt },
+    turn,
+  );
   await file.keep(pdfPath).finally(() => file.discard());
 
   const { sizeBytes } = file;

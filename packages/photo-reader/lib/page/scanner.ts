@@ -42,6 +42,7 @@ export class Scanner {
     private readonly models: Models,
     pixels: Pixels,
     timeLimitMs = Infinity,
+    private readonly signal?: AbortSignal,
   ) {
     this.picture = new Picture(pixels);
     this.deadline = Date.now() + timeLimitMs;
@@ -106,6 +107,7 @@ export class Scanner {
   }
 
   private checkTime(): void {
+    this.signal?.throwIfAborted();
     if (Date.now() >= this.deadline) throw new OutOfTimeError();
   }
 }
