@@ -4,11 +4,14 @@ import {
   hash,
   mkdir,
   moveFile,
+  read,
   readFile,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
+
+import type { ByteRange } from '@stowshot/data';
 
 import type { PhotoFiles } from '@app/device';
 
@@ -38,6 +41,15 @@ async function finishArrivals(): Promise<void> {
     if (size === Number(fullSize)) await admit(path, `${KEPT}/${keptName}`);
     else discard(path);
   }
+}
+
+/** React Native cannot send a part of a file. A data address needs no copy, for which a full phone has no room. */
+async function addressOfPart(
+  uri: string,
+  { start, end }: ByteRange,
+): Promise<string> {
+  const base64 = await read(pathOf(uri), end - start, start, 'base64');
+  return `data:application/octet-stream;base64,${base64}`;
 }
 
 export const photoFiles: PhotoFiles = {
@@ -87,7 +99,12 @@ export const photoFiles: PhotoFiles = {
 
   sha256: picture => hash(pathOf(picture.uri), 'sha256'),
 
+  sizeOf: async ({ uri }) => (await stat(pathOf(uri))).size,
+
   // React Native streams the file from its address. The server judges its type by its content.
-  forUpload: ({ uri }) =>
-    Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+  forUpload: async ({ uri }, range) => ({
+    uri: range ? await addressOfPart(uri, range) : uri,
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  }),
 };

@@ -144,5 +144,10 @@ export const photoFiles: PhotoFiles = {
     );
   },
 
-  forUpload: picture => Promise.resolve(picture).then(blobOf),
+  sizeOf: picture => Promise.resolve().then(() => blobOf(picture).size),
+
+  forUpload: (picture, range) =>
+    Promise.resolve(picture)
+      .then(blobOf)
+      .then(blob => (range ? blob.slice(range.start, range.end) : blob)),
 };

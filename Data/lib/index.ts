@@ -8,6 +8,7 @@ export { findHeader, type SheetRow } from './booking-list/columns';
 export * from './booking-list/new-rows';
 export * from './booking-list/read-list';
 export * from './brand';
+export * from './byte-ranges';
 export * from './codes/code-uses';
 export * from './codes/scanned-code';
 export * from './limits';

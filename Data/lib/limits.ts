@@ -5,6 +5,11 @@ export const LIMITS = {
   photoBytes: 50 * MEGABYTE,
   photoPixels: 210_000_000,
   photosPerShipment: 2000,
+  pieceBytes: MEGABYTE,
+  piecesPerPhoto: 5000,
+  /** The photos of one organisation that are arriving in pieces, and their full sizes together. */
+  unfinishedUploads: 500,
+  unfinishedBytes: 2048 * MEGABYTE,
   tagValueLength: 2000,
   tagsPerRequest: 500,
   ocrTextLength: 20_000,

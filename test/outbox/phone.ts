@@ -108,7 +108,9 @@ export async function createPhone(
         remove: io(name => void disk.files.delete(name)),
         release() {},
         sha256: async ({ uri }) => sha256(uri),
-        forUpload: async ({ uri }) => new Blob([bytesOf(uri)]),
+        sizeOf: async ({ uri }) => bytesOf(uri).length,
+        forUpload: async ({ uri }, range) =>
+          new Blob([bytesOf(uri).subarray(range?.start, range?.end)]),
       },
     };
   }

@@ -157,6 +157,17 @@ export function routeCases(
         image: await image(),
       }),
     ],
+    uploadPiece: [
+      'operator',
+      async () => ({
+        ...(await ofShipment()),
+        id: randomUUID(),
+        sha256: '0'.repeat(64),
+        sizeBytes: 1000,
+        offset: 0,
+        image: new Blob(['a piece']),
+      }),
+    ],
     listPhotos: ['viewer', () => ({ tag: 'SL1234' })],
     getPhoto: ['viewer', photo],
     movePhoto: ['operator', photo],

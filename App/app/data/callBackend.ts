@@ -12,6 +12,7 @@ import { type CacheTag, serverCache } from '@app/redux/serverCache';
 import { newsOfReply } from './records/newsOfReply';
 import { type News, received, type RecordsState } from './records/slice';
 import { userRefreshed } from './session/slice';
+import { noteAnswer } from './sync/noteAnswer';
 
 const MEMBERSHIP_CALLS: CallName[] = [
   'inviteUser',
@@ -54,7 +55,9 @@ export function callBackend<Name extends CallName>(
 ): AsyncThunk<Reply<Name>> {
   return async (dispatch, getState, { backend }) => {
     const callerId = getState().session.user?.id;
+    const startedAt = Date.now();
     const reply = await backend().call(name, input, options);
+    dispatch(noteAnswer(Date.now() - startedAt));
     // A reply that outlived its sign-in must not reach the next person's screens.
     if (getState().session.user?.id !== callerId)
       throw new ProblemError('not_signed_in');

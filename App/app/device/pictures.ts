@@ -1,4 +1,4 @@
-import type { FileLocation, ImageFile } from '@stowshot/data';
+import type { ByteRange, FileLocation, ImageFile } from '@stowshot/data';
 
 /** An image on this device: a file address on a phone, an object URL in a browser. */
 export interface Picture {
@@ -24,7 +24,10 @@ export interface PhotoFiles {
   release(picture: Picture): void;
   read(picture: Picture): Promise<Uint8Array>;
   sha256(picture: Picture): Promise<string>;
-  forUpload(picture: Picture): Promise<ImageFile>;
+  /** In bytes. */
+  sizeOf(picture: Picture): Promise<number>;
+  /** The whole file, or only these bytes of it. */
+  forUpload(picture: Picture, range?: ByteRange): Promise<ImageFile>;
 }
 
 /** The device's copies of photos that the server has, for showing them offline. It drops them as it sees fit. */

@@ -24,6 +24,13 @@ export type CallInput<Name extends CallName> = z.input<
     ? { csv: string | ArrayBuffer }
     : unknown);
 
+/** An AbortSignal. This package has no platform's types. */
+interface Signal {
+  aborted: boolean;
+  addEventListener(type: 'abort', listener: () => void): void;
+  removeEventListener(type: 'abort', listener: () => void): void;
+}
+
 export interface CallOptions {
   /** Makes an edit or status change take effect once, however often it is sent. */
   idempotencyKey?: string;
@@ -31,6 +38,8 @@ export interface CallOptions {
   onBehalfOf?: string;
   /** When work that has waited on the device was done. */
   doneAt?: string;
+  /** Gives the call up, which then fails as unreachable. */
+  signal?: Signal;
   /** Reports an image's upload, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { changedSchema } from '../model/changes';
 import { mismatchSchema } from '../model/expectation';
 import {
+  countSchema,
   daySchema,
   idSchema,
   instantSchema,
@@ -42,6 +43,16 @@ const placeSchema = z
   .object({ shipmentId: idSchema, stepId: idSchema }, 'Was must be an object')
   .partial();
 const seenDamage = { was: damageSchema.nullable().optional() };
+
+const sha256Schema = z
+  .string()
+  .toLowerCase()
+  .regex(/^[\da-f]{64}$/, 'The SHA-256 must be 64 hexadecimal digits');
+
+const bytesSchema = (label: string, least: number): z.ZodType<number, number> =>
+  z.coerce
+    .number<number>(`${label} must be a number of bytes`)
+    .pipe(countSchema(label, LIMITS.photoBytes, least));
 
 const readingInput = z.object({
   kinds: z
@@ -96,11 +107,11 @@ export const photoEndpoints = {
         .string()
         .optional()
         .meta({ description: 'JSON: [{ tagItemId, value, source }]' }),
-      sha256: z
-        .string()
-        .toLowerCase()
-        .regex(/^[\da-f]{64}$/, 'The SHA-256 must be 64 hexadecimal digits')
-        .optional(),
+      sha256: sha256Schema.optional(),
+      offset: bytesSchema('Offset', 0).default(0).meta({
+        description:
+          'The photo up to this byte has been sent in pieces, and `image` is the rest. It needs `id` and `sha256`.',
+      }),
       ocrText: ocrTextSchema.optional(),
       replaces: idSchema.optional().meta({
         description:
@@ -117,6 +128,27 @@ export const photoEndpoints = {
       notReplaced: openEnum(RETAKE_OBSTACLES).nullable().default(null),
     }),
     status: 201,
+  },
+  uploadPiece: {
+    method: 'post',
+    path: '/photos/:id/pieces',
+    access: 'operator',
+    summary:
+      'Send a piece of a new photo ahead of POST /photos. Pieces may repeat, overlap and come in any order.',
+    takesImage: true,
+    input: byId.extend({
+      shipmentId: idSchema,
+      sha256: sha256Schema.meta({ description: 'Of the whole photo.' }),
+      sizeBytes: bytesSchema('Size', 1).meta({
+        description: 'Of the whole photo.',
+      }),
+      offset: bytesSchema('Offset', 0),
+    }),
+    reply: z.object({
+      received: z.int().meta({
+        description: 'The server has the photo up to this byte, without a gap.',
+      }),
+    }),
   },
   listPhotos: {
     method: 'get',

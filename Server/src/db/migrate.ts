@@ -18,6 +18,7 @@ import { trueLinks } from './migrations/014-true-links';
 import { reportLayouts } from './migrations/015-report-layouts';
 import { mismatches } from './migrations/016-mismatches';
 import { timeAndPlace } from './migrations/017-time-and-place';
+import { uploadPieces } from './migrations/018-upload-pieces';
 import { photoSize } from './migrations/019-photo-size';
 import { stepsByMaster } from './migrations/020-steps-by-master';
 
@@ -47,6 +48,7 @@ const MIGRATIONS = {
   '015-report-layouts': script(reportLayouts),
   '016-mismatches': script(mismatches),
   '017-time-and-place': script(timeAndPlace),
+  '018-upload-pieces': script(uploadPieces),
   '019-photo-size': script(photoSize),
   '020-steps-by-master': script(stepsByMaster),
 };

@@ -226,6 +226,18 @@ export interface OrgTables {
       | 'pageCount'
       | 'sizeBytes'
     > & { layout: string; version: string };
+  uploads: Owned & {
+    shipmentId: string;
+    sha256: string;
+    sizeBytes: number;
+    expiresAt: Instant;
+  };
+  uploadPieces: {
+    orgId: Generated<string>;
+    uploadId: string;
+    start: number;
+    bytes: Buffer;
+  };
   leases: Owned & { name: string; expiresAt: Instant };
   newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };

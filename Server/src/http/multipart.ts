@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import busboy, { type Busboy } from 'busboy';
@@ -17,7 +16,7 @@ export interface ReceivedFile extends StagedFile {
 const MOST_PARTS = 30;
 const BODY_BYTES = LIMITS.photoBytes + LIMITS.jsonBodyBytes;
 
-const photoTooLarge = (): ProblemError =>
+export const photoTooLarge = (): ProblemError =>
   new ProblemError('too_large', {
     detail: `A photo may be at most ${LIMITS.photoBytes / 2 ** 20} MB`,
   });
@@ -46,15 +45,13 @@ function createParser({ headers }: Request): Busboy {
   }
 }
 
-async function stageHashed(
+export async function stageHashed(
   files: FileStore,
-  source: Readable,
+  chunks: AsyncIterable<Buffer>,
 ): Promise<ReceivedFile> {
   const hash = createHash('sha256');
   async function* hashing(): AsyncGenerator<Buffer> {
-    // Left open if the disk fails, so that the disk is reported and not the upload.
-    const chunks = source.iterator({ destroyOnReturn: false });
-    for await (const chunk of chunks as AsyncIterable<Buffer>) {
+    for await (const chunk of chunks) {
       hash.update(chunk);
       yield chunk;
     }
@@ -88,9 +85,11 @@ export async function receiveUpload(
   parser.on('file', (name, file) => {
     file.on('error', () => fail(new ProblemError('upload_interrupted')));
     file.on('limit', () => fail(photoTooLarge()));
+    // Left open if the disk fails, so that the disk is reported and not the upload.
+    const chunks = file.iterator({ destroyOnReturn: false });
     if (name !== 'image') fail(noImage());
     else if (staging) fail(fieldProblem('image', 'Send one photo at a time'));
-    else staging = stageHashed(files, file).catch(fail);
+    else staging = stageHashed(files, chunks).catch(fail);
   });
   parser.on('partsLimit', () => fail(new ProblemError('too_large')));
   finished(request).catch(() => fail(new ProblemError('upload_interrupted')));

@@ -11,6 +11,7 @@ const BROKEN_CONSTRAINTS: Record<string, Problem> = {
   number_once_in_a_shipment: problem('duplicate_tag'),
   tag_keeps_its_kind: problem('item_in_use'),
   report_needs_its_shipment: problem('not_found'),
+  upload_needs_its_shipment: problem('not_found'),
   organisations_pkey: problem('id_taken'),
   links_pkey: problem('id_taken'),
   photos_pkey: problem('id_taken'),

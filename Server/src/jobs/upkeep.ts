@@ -13,6 +13,7 @@ const EXPIRING = [
   'mailedCodes',
   'idempotencyKeys',
   'leases',
+  'uploads',
 ] as const;
 
 // By itself, the queue leaves a dead server's jobs locked for four hours. One that is merely slow runs twice.

@@ -30,6 +30,7 @@ function contentOf({ string, base64, blob, uri }) {
   if (string !== undefined) return Buffer.from(string);
   if (base64 !== undefined) return Buffer.from(base64, 'base64');
   if (blob) return bytesOf(blob);
+  if (uri?.startsWith('data:')) return Buffer.from(uri.split(',')[1], 'base64');
   return uri && readFileSync(fileURLToPath(uri));
 }
 

@@ -17,6 +17,7 @@ import { toRequest } from './toRequest';
 const SILENCE_MS = 60_000;
 const OTHER_SILENCES_MS: Partial<Record<CallName, number>> = {
   checkHealth: 15_000,
+  uploadPiece: 30_000,
   generateReport: 600_000,
 };
 
@@ -44,8 +45,9 @@ export async function exchange<Name extends CallName>(
     onBehalfOf,
     doneAt,
     onProgress,
+    signal,
     ...config
-  }: CallOptions & AxiosRequestConfig = {},
+  }: CallOptions & Omit<AxiosRequestConfig, 'signal'> = {},
 ): Promise<Reply<Name>> {
   const endpoint: Endpoint = endpoints[name];
   const request = toRequest(endpoint, input);
@@ -58,6 +60,10 @@ export async function exchange<Name extends CallName>(
       OTHER_SILENCES_MS[name] ?? SILENCE_MS,
     );
   };
+
+  const giveUp = (): void => abandon.abort();
+  if (signal?.aborted) giveUp();
+  signal?.addEventListener('abort', giveUp);
 
   sawProgress();
   try {
@@ -82,5 +88,6 @@ export async function exchange<Name extends CallName>(
     throw toProblemError(error);
   } finally {
     clearTimeout(watchdog);
+    signal?.removeEventListener('abort', giveUp);
   }
 }

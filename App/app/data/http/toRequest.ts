@@ -5,7 +5,8 @@ import { type Endpoint, fillPath } from '@stowshot/data';
 function toFormData({ image, ...fields }: Record<string, unknown>): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    if (typeof value === 'string') form.append(name, value);
+    if (typeof value === 'string' || typeof value === 'number')
+      form.append(name, String(value));
   }
   // React Native's FormData takes a file's address where a browser's takes a Blob.
   form.append('image', image as Blob);

@@ -10,6 +10,7 @@ import {
 import type { PhotoFiles } from '@app/device';
 
 import type { Stamp } from '../clock/stamp';
+import type { Uplink } from './uplink';
 
 /** What an operation is handed for sending one entry. */
 export interface Courier {
@@ -20,7 +21,16 @@ export interface Courier {
   /** What can be said of the time of something that was done on this device. */
   claimOf: (stamp: Stamp) => Promise<TimeClaim>;
   files: PhotoFiles;
+  uplink: Uplink;
+  /** For a photo: an attempt has been made before, perhaps before the app was restarted. */
+  isRepeat: boolean;
+  /** How many attempts have failed in a row. */
+  failures: number;
+  /** Throws once the person has discarded the entry, which ends a long attempt. */
+  requireWanted: () => void;
   onProgress: (fraction: number) => void;
+  /** The server has kept a part, so a cut is no reason to wait longer than the first time. */
+  onHeadway: () => void;
   /** As the server last gave it, without waiting changes. */
   storedPhoto: (photoId: string) => Photo | undefined;
   cacheThumb: (photoId: string) => void;

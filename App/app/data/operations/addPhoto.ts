@@ -12,6 +12,7 @@ import type { Operation } from '../operation/operation';
 import { labelsOf, type Sequel } from '../operation/plan';
 import { type AddPhoto, type Upload, uploadAmong } from '../operation/upload';
 import { afterRetake, afterUpload, retakeOf, takeOver } from './addPhotoPlans';
+import { sendPhoto } from './sendPhoto';
 import { isTagging } from './tagPhoto';
 import { whenAndWhere } from './whenAndWhere';
 
@@ -98,24 +99,20 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
 
   /** Drops the device's copy only for a reply that names the same id and hash. */
   async send(upload, courier) {
-    const { call, files, onProgress } = courier;
+    const { files } = courier;
     const { photoId: id, shipmentId, stepId, origin, replaces } = upload;
     const picture = await files.open(upload.fileName);
     if (!picture) return confirmDelivered(upload, courier);
 
     try {
       const sha256 = await files.sha256(picture);
-      const receipt = await call(
-        'uploadPhoto',
-        {
-          ...{ id, shipmentId, stepId, origin, replaces, sha256 },
-          ...(await whenAndWhere(upload, courier)),
-          takenBy: upload.takenBy,
-          tags: upload.carries && JSON.stringify(upload.carries.tags),
-          image: await files.forUpload(picture),
-        },
-        { onProgress },
-      );
+      const fields = {
+        ...{ id, shipmentId, stepId, origin, replaces, sha256 },
+        ...(await whenAndWhere(upload, courier)),
+        takenBy: upload.takenBy,
+        tags: upload.carries && JSON.stringify(upload.carries.tags),
+      };
+      const receipt = await sendPhoto(picture, fields, courier);
       if (receipt.id !== id || receipt.sha256 !== sha256)
         throw new ProblemError('hash_mismatch');
       await files.remove(upload.fileName);

@@ -19,7 +19,7 @@ function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
 
 export function courierFor(
   entry: Entry,
-  onProgress: Courier['onProgress'],
+  attempt: Pick<Courier, 'uplink' | 'isRepeat' | 'onProgress' | 'onHeadway'>,
 ): Thunk<Courier> {
   return (dispatch, getState, { backend, device }) => ({
     async call(name, input, options) {
@@ -45,7 +45,12 @@ export function courierFor(
     once: { idempotencyKey: entry.id },
     claimOf: stamp => dispatch(checkStamp(stamp)),
     files: device.photoFiles,
-    onProgress,
+    ...attempt,
+    failures: getState().sync.attempts[entry.id]?.failures ?? 0,
+    requireWanted() {
+      if (!getState().outbox.entries[entry.id])
+        throw new ProblemError('already_deleted');
+    },
     storedPhoto: id => getState().records.photos[id],
     cacheThumb: id =>
       device.photoCache.add(backend().locateFile(photoUrl(id, 'thumb'))),

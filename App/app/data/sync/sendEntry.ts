@@ -4,8 +4,10 @@ import { type AsyncThunk, everywhere, type Thunk } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
+import type { Courier } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import type { Plan, Sequel, View } from '../operation/plan';
+import { isCut, type Uplink } from '../operation/uplink';
 import { isUpload } from '../operation/upload';
 import { operationOf, subjectsOf } from '../outbox/operationOf';
 import { carryOut } from '../outbox/perform';
@@ -25,7 +27,10 @@ interface Outcome {
 }
 
 /** Rejects if trying again can help. */
-function attempt(entry: Entry): AsyncThunk<Outcome> {
+function attempt(
+  entry: Entry,
+  means: Pick<Courier, 'uplink' | 'isRepeat' | 'onHeadway'>,
+): AsyncThunk<Outcome> {
   return async (dispatch, getState) => {
     let underWay = true;
     const onProgress = (progress: number): void => {
@@ -35,7 +40,7 @@ function attempt(entry: Entry): AsyncThunk<Outcome> {
     };
     onProgress(0);
     try {
-      const courier = dispatch(courierFor(entry, onProgress));
+      const courier = dispatch(courierFor(entry, { ...means, onProgress }));
       return { sequel: await operationOf(entry).send(entry, courier) };
     } catch (error) {
       const refusal = problemOf(error);
@@ -94,7 +99,7 @@ function logOutcome(
 }
 
 /** One attempt at an entry. It ends delivered, set aside for attention, or waiting to be tried again. */
-export function sendEntry(entry: Entry): AsyncThunk {
+export function sendEntry(entry: Entry, uplink: Uplink): AsyncThunk {
   return async (dispatch, getState, { flushOutbox }) => {
     const { id } = entry;
     const current = (): Entry | undefined => getState().outbox.entries[id];
@@ -115,8 +120,14 @@ export function sendEntry(entry: Entry): AsyncThunk {
       if (!(await isStillWanted(tried))) return;
     }
 
+    let madeHeadway = false;
+    const means = {
+      uplink,
+      isRepeat: isUpload(entry) && !entry.untried,
+      onHeadway: () => (madeHeadway = true),
+    };
     try {
-      const { refusal, sequel } = await dispatch(attempt(tried));
+      const { refusal, sequel } = await dispatch(attempt(tried, means));
       // What follows is planned among the owner's entries, so after a sign-out it waits for the next attempt.
       if (!sameOwner(entry.owner, selectOwner(getState()))) return;
       // A refusal says nothing of an entry that the person has readdressed or discarded meanwhile.
@@ -132,9 +143,9 @@ export function sendEntry(entry: Entry): AsyncThunk {
       dispatch(logOutcome(entry, refusal ? 'refused' : 'sent', refusal));
     } catch (error) {
       const problem = problemOf(error);
-      dispatch(
-        everywhere(sendFailed({ id, reason: problem.detail, at: Date.now() })),
-      );
+      const failure = { id, reason: problem.detail, at: Date.now() };
+      const cut = isCut(error) ? { madeHeadway } : undefined;
+      dispatch(everywhere(sendFailed({ ...failure, cut })));
       dispatch(logOutcome(entry, 'sendFailed', problem));
     }
   };

@@ -10,7 +10,20 @@ export interface Attempt {
   progress: number | null;
   failures: number;
   /** Present while the entry waits to be tried again. */
-  setback?: { reason: string; retryAt: number };
+  setback?: {
+    reason: string;
+    retryAt: number;
+    /** When it failed, if that was for want of an answer and no request has had one since. */
+    cutAt?: number;
+  };
+}
+
+interface Failure {
+  id: string;
+  reason: string;
+  at: number;
+  /** Present if no answer came. */
+  cut?: { madeHeadway: boolean };
 }
 
 /** `offline`: the device is on no network. `serverDown`: it is on one, but the server gives no healthy answer. */
@@ -25,6 +38,7 @@ interface SyncState {
   /** Present while pulls fail, with how many have in a row. */
   pullFailure: { problem: Problem; times: number } | null;
   tokenRenewals: number;
+  quickestReplyMs: number | null;
   /** Names the latest request that a person is waiting for. No photo is sent meanwhile. */
   linkClaim: string | null;
   /** By outbox entry id. */
@@ -37,6 +51,7 @@ const initialState: SyncState = {
   pulledAt: null,
   pullFailure: null,
   tokenRenewals: 0,
+  quickestReplyMs: null,
   linkClaim: null,
   attempts: {},
 };
@@ -77,6 +92,18 @@ export const syncSlice = createSlice({
       endWaits(state);
       state.inDoubt = true;
     },
+    quickerReplySeen(state, { payload: tookMs }: PayloadAction<number>) {
+      state.quickestReplyMs = tookMs;
+    },
+    /** What the link failed waits only the shortest delay. What the server failed keeps its own. */
+    linkWorked(state) {
+      if (state.reach === 'serverDown') state.inDoubt = true;
+      for (const { setback } of Object.values(state.attempts)) {
+        if (!setback?.cutAt) continue;
+        setback.retryAt = setback.cutAt + retryDelayMs(1);
+        delete setback.cutAt;
+      }
+    },
     linkClaimed(state, { payload: claim }: PayloadAction<string>) {
       state.linkClaim = claim;
     },
@@ -99,16 +126,13 @@ export const syncSlice = createSlice({
     sendAbandoned(state, { payload: id }: PayloadAction<string>) {
       delete state.attempts[id];
     },
-    sendFailed(
-      state,
-      { payload }: PayloadAction<{ id: string; reason: string; at: number }>,
-    ) {
-      const failures = (state.attempts[payload.id]?.failures ?? 0) + 1;
-      const setback = {
-        reason: payload.reason,
-        retryAt: payload.at + retryDelayMs(failures),
-      };
-      state.attempts[payload.id] = { progress: null, failures, setback };
+    sendFailed(state, { payload }: PayloadAction<Failure>) {
+      const { id, reason, at, cut } = payload;
+      const earlier = cut?.madeHeadway ? 0 : state.attempts[id]?.failures;
+      const failures = (earlier ?? 0) + 1;
+      const retryAt = at + retryDelayMs(failures);
+      const setback = { reason, retryAt, cutAt: cut && at };
+      state.attempts[id] = { progress: null, failures, setback };
       state.inDoubt = true;
     },
   },
@@ -134,6 +158,8 @@ export const {
   pullFailed,
   tokenRenewed,
   retryRequested,
+  quickerReplySeen,
+  linkWorked,
   linkClaimed,
   linkReleased,
   senderStarted,

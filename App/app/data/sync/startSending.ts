@@ -9,6 +9,7 @@ import { recoverStrayPhotos } from '../outbox/recoverStrayPhotos';
 import { insisting } from '../outbox/refusals';
 import { selectFirstInLine, selectRefusedForRole } from '../outbox/selectors';
 import { outboxUpdated } from '../outbox/slice';
+import { openUplink } from './openUplink';
 import { sendEntry } from './sendEntry';
 import { type Attempt, senderStarted } from './slice';
 
@@ -26,6 +27,7 @@ function dueTime(attempt: Attempt | undefined): number {
 function drain(store: AppStore, stop: AbortSignal): Promise<void> {
   return new Promise(resolve => {
     const underWay = new Set<Entry>();
+    const uplink = openUplink(store);
     let alarm: ReturnType<typeof setTimeout> | undefined;
     // Not from inside the listener, because sending dispatches too.
     const lookSoon = (): void => queueMicrotask(look);
@@ -33,7 +35,7 @@ function drain(store: AppStore, stop: AbortSignal): Promise<void> {
 
     function send(entry: Entry): void {
       underWay.add(entry);
-      void store.dispatch(sendEntry(entry)).finally(() => {
+      void store.dispatch(sendEntry(entry, uplink)).finally(() => {
         underWay.delete(entry);
         look();
       });

@@ -6,6 +6,7 @@ import type { Context, FileReply, Handlers } from '../../http/handler';
 import { keyOfSize } from '../../images/stored-photos';
 import type { Services } from '../../services';
 import { setDamage } from './damage';
+import { finishFromPieces, uploadPiece } from './pieces';
 import { requirePhoto, requirePhotoFile } from './queries';
 import { listPhotos } from './search';
 import { deletePhoto, movePhoto } from './service';
@@ -17,6 +18,7 @@ export function photoRoutes({
   files,
 }: Services): Handlers<
   | 'uploadPhoto'
+  | 'uploadPiece'
   | 'listPhotos'
   | 'getPhoto'
   | 'movePhoto'
@@ -43,7 +45,14 @@ export function photoRoutes({
     };
 
   return {
-    uploadPhoto: { ownTransaction: upload => uploadPhoto(upload, files) },
+    uploadPhoto: {
+      ownTransaction: upload =>
+        (upload.input.offset > 0 ? finishFromPieces : uploadPhoto)(
+          upload,
+          files,
+        ),
+    },
+    uploadPiece: { ownTransaction: uploadPiece },
     listPhotos: ({ db, input }) => listPhotos(db, input),
     getPhoto: ({ db, input }) => requirePhoto(db, input.id),
     movePhoto,
