@@ -20,6 +20,10 @@ export interface Operation<Own extends Change = Change, Input = never> {
   /** It waits for its shipment's failing photos, or for those and for all that needs attention too. */
   waitsFor?: 'photos' | 'everything';
   holdsNobodyUp?: true;
+  /** The office wants it soon, so it is sent before the entries that give way, together with all that it must follow. */
+  goesFirst?: true;
+  /** It gives way. Its place in the line matters only to entries that touch, or name here, one of these. */
+  givesWayExcept?(entry: Entry<Own>): string[];
 
   /** The values that it gives its photo, or else its shipment. They supersede refused values for the same fields. */
   sets(change: Own): FieldValues;

@@ -35,3 +35,13 @@ export function uploadAmong(
 ): Upload | undefined {
   return entries.filter(entry => entry.id === photoId).find(isUpload);
 }
+
+/**
+ * What an upload must keep its order with. Photos sort by their time, whenever they arrive. One whose time proves
+ * doubtful sorts by its arrival, so those that may do so stay in order within their step.
+ */
+export function tiesOf(upload: Upload): string[] {
+  const { shipmentId, stepId, photoId, replaces, basis } = upload;
+  const photos = replaces ? [photoId, replaces] : [photoId];
+  return basis && !basis.gap ? photos : [...photos, shipmentId + stepId];
+}

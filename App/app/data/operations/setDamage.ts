@@ -25,6 +25,7 @@ export const setDamage: Operation<
   },
 
   touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
+  goesFirst: true,
   sets: ({ damage }) => ({ damage: damage?.note ?? null }),
 
   showPhoto: ({ damage }, photo) => photo && { ...photo, damage },

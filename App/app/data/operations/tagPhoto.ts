@@ -53,6 +53,7 @@ export const tagPhoto: Operation<
   },
 
   touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
+  goesFirst: true,
   sets: ({ tags }) => tagValues(tags),
   narrow: (entry, fields) => ({
     ...entry,

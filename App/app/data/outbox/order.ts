@@ -53,3 +53,38 @@ export function findFirstInLine(
     return isFirst;
   });
 }
+
+/** The entries that go first, with all that they must follow. That leaves out the photos which give way to them. */
+export function findPressing(
+  entries: readonly Entry[],
+  stuck: ReadonlySet<string>,
+): Entry[] {
+  const pressing: Entry[] = [];
+  const needed = new Set<string>();
+  for (const entry of [...entries].reverse()) {
+    const operation = operationOf(entry);
+    if (stuck.has(entry.id)) continue;
+    if (!operation.goesFirst && needed.size === 0) continue;
+    const ties = operation.givesWayExcept?.(entry) ?? subjectsOf(entry);
+    if (!operation.goesFirst && !ties.some(id => needed.has(id))) continue;
+    pressing.push(entry);
+    for (const id of [...subjectsOf(entry), ...ties]) needed.add(id);
+  }
+  return pressing.reverse();
+}
+
+/**
+ * What to send next, of the first in the whole line and the first among the pressing entries. Either may go without
+ * changing the outcome. So other photos leave the link to the pressing ones, but use it while those wait to be tried again.
+ */
+export function inOrderOfNeed(
+  first: readonly Entry[],
+  firstPressing: readonly Entry[],
+  setBackIds: readonly string[],
+): Entry[] {
+  // Submit and mailed links wait for the photos that gave way too.
+  const ahead = firstPressing.filter(entry => !operationOf(entry).waitsFor);
+  const unyielding = first.filter(entry => !operationOf(entry).givesWayExcept);
+  const isLinkFree = ahead.every(({ id }) => setBackIds.includes(id));
+  return [...new Set([...unyielding, ...ahead, ...(isLinkFree ? first : [])])];
+}

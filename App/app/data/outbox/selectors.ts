@@ -10,7 +10,7 @@ import { isUpload, type Upload } from '../operation/upload';
 import { isRetakeNotice } from '../operations/retakeNotice';
 import { editsOf, isTagging } from '../operations/tagPhoto';
 import { isShown } from './operationOf';
-import { findFirstInLine, findStuck } from './order';
+import { findFirstInLine, findPressing, findStuck, inOrderOfNeed } from './order';
 
 export const selectOwner = createSelector(
   [
@@ -123,9 +123,21 @@ const selectFailingPhotoIds = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+const selectSetBackIds = createSelector(
+  [(state: RootState) => state.sync.attempts],
+  attempts => Object.keys(attempts).filter(id => attempts[id]?.setback),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** What may be sent now, the most needed first. Of two that touch the same thing, only one may be under way. */
 export const selectFirstInLine = createSelector(
-  [selectEntries, selectStuckIds, selectFailingPhotoIds],
-  findFirstInLine,
+  [selectEntries, selectStuckIds, selectFailingPhotoIds, selectSetBackIds],
+  (entries, stuck, failingPhotoIds, setBackIds) =>
+    inOrderOfNeed(
+      findFirstInLine(entries, stuck, failingPhotoIds),
+      findFirstInLine(findPressing(entries, stuck), stuck, failingPhotoIds),
+      setBackIds,
+    ),
 );
 
 export interface OutboxCounts {
