@@ -239,6 +239,26 @@ describe('recognition', () => {
     },
   );
 
+  test('a large photo is sent for reading as a small, upright copy, and a small one as it is', async () => {
+    const raw = { width: 2, height: 2, channels: 1 };
+    const small = await sharp(Buffer.from([0, 80, 160, 240]), { raw })
+      .resize(3600, 900, { kernel: 'nearest', fit: 'fill' })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    const large = Buffer.concat([small, Buffer.alloc(1_000_000)]);
+
+    const { uri } = await recognition.copyForReading(await pictureOf(large));
+
+    const copy = sharp(fileURLToPath(uri));
+    expect(await copy.metadata()).toMatchObject({ width: 400, height: 1600 });
+    expect(await quartersOf(copy)).toEqual(
+      await quartersOf(sharp(small).autoOrient()),
+    );
+    expect(undisposedImages.size).toBe(0);
+    expect(await recognition.copyForReading(await pictureOf(small))).toBeNull();
+  });
+
   test('each code in a photo is given once, and a failed scan holds no memory', async () => {
     const create = { width: 8, height: 8, channels: 3, background: 'white' };
     const label = await pictureOf(await sharp({ create }).png().toBuffer());

@@ -35,6 +35,7 @@ async function openCamera(devices, overrides = {}) {
     ref: createRef(),
     active: true,
     torch: false,
+    photoSize: 'full',
     onReady: jest.fn(),
     onError: jest.fn(),
     ...overrides,
@@ -87,6 +88,14 @@ test('an operator switches lens, pinches, focuses and takes a JPEG', async () =>
 
   const { uri } = await act(() => ref.current.takePicture());
   expect((await sharp(fileURLToPath(uri)).metadata()).format).toBe('jpeg');
+});
+
+test.each([
+  ['standard', { width: 1920, height: 2560 }],
+  ['full', { width: 3024, height: 4032 }],
+])('the camera is asked for the %s size', async (photoSize, size) => {
+  await openCamera([main], { photoSize });
+  expect(hardware.outputs[0].targetResolution).toEqual(size);
 });
 
 test('the torch and zoom come back when the operator returns from tagging', async () => {

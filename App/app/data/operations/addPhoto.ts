@@ -10,7 +10,12 @@ import { type Courier, tolerate } from '../operation/courier';
 import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
 import { labelsOf, type Sequel } from '../operation/plan';
-import { type AddPhoto, type Upload, uploadAmong, tiesOf } from '../operation/upload';
+import {
+  type AddPhoto,
+  tiesOf,
+  type Upload,
+  uploadAmong,
+} from '../operation/upload';
 import { afterRetake, afterUpload, retakeOf, takeOver } from './addPhotoPlans';
 import { sendPhoto } from './sendPhoto';
 import { isTagging } from './tagPhoto';

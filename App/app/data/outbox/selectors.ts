@@ -10,7 +10,12 @@ import { isUpload, type Upload } from '../operation/upload';
 import { isRetakeNotice } from '../operations/retakeNotice';
 import { editsOf, isTagging } from '../operations/tagPhoto';
 import { isShown } from './operationOf';
-import { findFirstInLine, findPressing, findStuck, inOrderOfNeed } from './order';
+import {
+  findFirstInLine,
+  findPressing,
+  findStuck,
+  inOrderOfNeed,
+} from './order';
 
 export const selectOwner = createSelector(
   [
