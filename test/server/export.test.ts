@@ -1,10 +1,12 @@
 import { execSync, spawnSync } from 'node:child_process';
 import { hash, randomBytes } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
+import { once, range } from 'es-toolkit';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { formatInZone, originalsFingerprint } from '@stowshot/data';
@@ -214,7 +216,7 @@ test('a file that goes in mid-export breaks the download', async ({
   await expect(download({ id })).rejects.toThrow(/terminated|fetch failed/);
 });
 
-test('a slow download holds one file open, and one that is dropped holds none', async () => {
+const heavyShipment = once(async () => {
   const shipment = await org.draft();
   // Together far more than a connection buffers.
   const bytes = Buffer.concat([
@@ -227,6 +229,11 @@ test('a slow download holds one file open, and one that is dropped holds none', 
       await send(server, 'getPhotoThumb', { id: photo.id }, bearer)
     ).blob();
   }
+  return shipment;
+});
+
+test('a slow download holds one file open, and one that is dropped holds none', async () => {
+  const shipment = await heavyShipment();
   const open = vi.spyOn(server.files, 'open');
   const streams = (): Readable[] =>
     open.mock.settledResults.flatMap(({ value }) => value?.stream ?? []);
@@ -237,4 +244,24 @@ test('a slow download holds one file open, and one that is dropped holds none', 
   await response.body!.cancel();
   await expect.poll(stillOpen).toHaveLength(0);
   expect(streams().length).toBeLessThan(4);
+});
+
+test("stalled downloads take only their own organisation's places, and are cut off in the end", async () => {
+  const { id } = await heavyShipment();
+  const limited = vi.spyOn(ServerResponse.prototype, 'setTimeout');
+  const stalled = await Promise.all(range(4).map(() => requestExport({ id })));
+  const later = range(17).map(() =>
+    send(server, 'exportShipments', {}, bearer),
+  );
+  expect((await Promise.race(later)).status).toBe(503);
+
+  const other = await createOrganisation(server);
+  await download(await other.completeDraft(), bearerOf(other.viewer));
+
+  // As if their minute were up.
+  for (const response of limited.mock.contexts.slice(0, 4))
+    response.setTimeout(1);
+  expect((await Promise.all(later)).filter(({ ok }) => ok)).toHaveLength(16);
+  for (const response of stalled)
+    await expect(response.blob()).rejects.toThrow('terminated');
 });

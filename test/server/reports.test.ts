@@ -342,3 +342,23 @@ test('colleagues who update a report together get the same one, unless it began 
     { outdated: false },
   ]);
 });
+
+test("one organisation's submissions do not take every worker", async () => {
+  await createTemplate(org, { runOnSubmit: true });
+  const shipments = await Promise.all(range(5).map(org.completeDraft));
+  const release = holdReports();
+  for (const [index, shipment] of shipments.entries()) {
+    await operator.call('submitShipment', { id: shipment.id });
+    if (index < 3) await expect.poll(() => isHeld(shipment)).toBe(true);
+  }
+  // Its mails are jobs too.
+  await createOrganisation(server);
+  const { rowCount } = await server.pool.query(
+    `select from graphile_worker.jobs where task_identifier = 'reportSubmission' and locked_at is null`,
+  );
+  expect(rowCount).toBe(2);
+
+  release();
+  for (const shipment of shipments)
+    await expect.poll(() => reportsOf(shipment)).toHaveLength(1);
+});

@@ -10,7 +10,7 @@ export const GROUND = [200, 70, 50];
 const units = readFileSync(new URL('tiles.hevc', import.meta.url), 'latin1')
   .split('\0\0\x01')
   .map(unit => Buffer.from(unit.replace(/\0$/, ''), 'latin1'));
-const unitsOf = (type: number) => units.filter(unit => unit[0] >> 1 === type);
+const unitsOf = (type: number) => units.filter(unit => unit[0]! >> 1 === type);
 const PARAMETER_SETS = [32, 33, 34];
 const FRAME = 20;
 
@@ -40,19 +40,19 @@ export function tiledHeic(
   height: number,
   ...properties: Buffer[]
 ) {
-  const [columns, rows] = [width, height].map(side => Math.ceil(side / TILE));
+  const [columns, rows] = [Math.ceil(width / TILE), Math.ceil(height / TILE)];
   // Item 1 is the grid.
   const tiles = range(2, 2 + columns * rows);
   const [marked, plain] = unitsOf(FRAME).map(unit => sized(unit));
   const contents = [
     join([0, 0, rows - 1, columns - 1], u16(width, height)),
-    ...tiles.map(id => (id === 2 ? marked : plain)),
+    ...tiles.map(id => (id === 2 ? marked! : plain!)),
   ];
   const codec = box(
     'hvcC',
     Buffer.from('0103700000000000000000005af000fcfdf8f800000f03', 'hex'),
     ...PARAMETER_SETS.map(type => {
-      const [unit] = unitsOf(type);
+      const unit = unitsOf(type)[0]!;
       return join([type], u16(1, unit.length), unit);
     }),
   );

@@ -13,6 +13,8 @@ import type { Database } from '../db/database';
 import { scopeTo } from '../db/scope';
 import { requireAuthor } from '../features/users/delegation';
 import type { FileStore } from '../files/file-store';
+import { awaitedBy } from '../jobs/turns';
+import { EXPORTS, takeExportPlace } from './exports';
 import type { Caller, FileReply, Handlers, Member } from './handler';
 import { waitingWorkHeader, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
@@ -96,6 +98,8 @@ async function answer(
   });
 
   try {
+    if (orgId && EXPORTS.includes(name))
+      await takeExportPlace(awaitedBy(orgId, signal), response);
     if ('ownTransaction' in handler)
       return await handler.ownTransaction(contextOn(parts.db));
     if (endpoint.method === 'get') return await handler(contextOn(parts.db));

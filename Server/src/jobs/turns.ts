@@ -41,6 +41,8 @@ export interface Lane {
 interface LaneLimits {
   /** One organisation gets all but one of them. If there is only one, it is kept for nobody. */
   slots: number;
+  /** Fewer for one organisation, where work lasts so long that two must not fill the lane either. */
+  mostEach?: number;
   /** For each organisation. Less urgent orders do not count against a new one. */
   mostWaiting: number;
   /** What one order too many gets, at once. */
@@ -76,6 +78,7 @@ export function awaitedBy(orgId: string, signal: AbortSignal): Asker {
 
 export function createLane({
   slots,
+  mostEach = slots,
   mostWaiting,
   refusal = 'unavailable',
 }: LaneLimits): Lane {
@@ -88,8 +91,9 @@ export function createLane({
   function mayStart(order: Order): boolean {
     if (running.length === 0) return true;
     const urgency = urgencyOf(order);
-    if (urgency === 'spare') return false;
-    const kept = urgency === 'awaited' && heldBy(order.orgId) === 0 ? 0 : 1;
+    const held = heldBy(order.orgId);
+    if (urgency === 'spare' || held === mostEach) return false;
+    const kept = urgency === 'awaited' && held === 0 ? 0 : 1;
     return running.length + kept < slots;
   }
 

@@ -1,0 +1,29 @@
+import { finished } from 'node:stream/promises';
+
+import type { Response } from 'express';
+
+import type { EndpointName } from '@stowshot/data';
+
+import { type Asker, createLane } from '../jobs/turns';
+
+/** These are made while they are sent, and each holds megabytes until its last byte is taken. */
+export const EXPORTS: EndpointName[] = ['exportEvidence', 'exportShipments'];
+
+const STALL_LIMIT_MS = 60_000;
+const lane = createLane({ slots: 16, mostEach: 4, mostWaiting: 16 });
+
+/** Waits for a place among the exports. The response keeps it until it ends, or is cut off for standing still. */
+export function takeExportPlace(
+  asker: Asker,
+  response: Response,
+): Promise<void> {
+  return new Promise((begin, refuse) => {
+    function hold(): Promise<void> {
+      // Piping a stream to it uses up the usual ten.
+      response.setMaxListeners(response.getMaxListeners() + 1);
+      begin();
+      return finished(response.setTimeout(STALL_LIMIT_MS));
+    }
+    lane.take(asker, hold).catch(refuse);
+  });
+}
