@@ -1,4 +1,4 @@
-import { finished } from 'node:stream/promises';
+import { once } from 'node:events';
 
 import type { Response } from 'express';
 
@@ -18,11 +18,11 @@ export function takeExportPlace(
   response: Response,
 ): Promise<void> {
   return new Promise((begin, refuse) => {
-    function hold(): Promise<void> {
+    function hold(): Promise<unknown> {
       // Piping a stream to it uses up the usual ten.
       response.setMaxListeners(response.getMaxListeners() + 1);
       begin();
-      return finished(response.setTimeout(STALL_LIMIT_MS));
+      return once(response.setTimeout(STALL_LIMIT_MS), 'close');
     }
     lane.take(asker, hold).catch(refuse);
   });
