@@ -24,6 +24,9 @@ export const LIMITS = {
   importPreviewRows: 100,
   jsonBodyBytes: MEGABYTE,
   pageRows: 200,
+  // Proxies commonly give up on a request after a silent minute.
+  feedWaitSeconds: 55,
+  feedBehind: 100_000,
   searchLength: 100,
   qrSplitLength: 50,
   linkDays: 365,

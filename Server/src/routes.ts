@@ -1,6 +1,7 @@
 import { accountRoutes } from './features/accounts/routes';
 import type { Tokens } from './features/accounts/tokens';
 import { bookingListRoutes } from './features/booking-lists/routes';
+import type { Feed } from './features/changes/feed';
 import { changeRoutes } from './features/changes/routes';
 import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
@@ -25,10 +26,10 @@ import type { Services } from './services';
 export function createHandlers(
   services: Services,
   tokens: Tokens,
-  feedEpoch: string,
+  feed: Feed,
 ): Handlers {
   return {
-    ...healthRoutes(services),
+    ...healthRoutes(services, feed.isLive),
     ...accountRoutes(services, tokens),
     ...organisationRoutes,
     ...logoRoutes,
@@ -46,6 +47,6 @@ export function createHandlers(
     ...reportRoutes(services),
     ...linkRoutes(services),
     ...sharedRoutes(services, tokens),
-    ...changeRoutes(feedEpoch),
+    ...changeRoutes(feed),
   };
 }

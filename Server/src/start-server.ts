@@ -13,7 +13,7 @@ import { migrate } from './db/migrate';
 import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
-import { settleEpoch } from './features/changes/epoch';
+import { startFeed } from './features/changes/feed';
 import { linkJobs } from './features/links/jobs';
 import { photoJobs } from './features/photos/jobs';
 import { startReadingText } from './features/reading/text-backlog';
@@ -75,7 +75,8 @@ async function assemble(
   const db = createDatabase(pool);
   await migrate(db).catch(blameDatabaseUrl);
   await versionOldReports(db);
-  const feedEpoch = await settleEpoch(db);
+  const feed = await startFeed(db, settings.DATABASE_URL, logger);
+  onClose(feed.stop);
 
   const printer = createPrinter(files);
   onClose(printer.stop);
@@ -107,7 +108,7 @@ async function assemble(
     onClose,
   };
   const tokens = createTokens(settings.AUTH_SECRET);
-  const handlers = createHandlers(services, tokens, feedEpoch);
+  const handlers = createHandlers(services, tokens, feed);
   const api = createRouter({
     db,
     files,
@@ -115,7 +116,11 @@ async function assemble(
     identify: (request, endpoint) => identify(db, tokens, request, endpoint),
   }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);
-  onClose(listener.drain);
+  onClose(() => {
+    // Or draining would wait for the held requests.
+    feed.stop();
+    return listener.drain();
+  });
   return listener;
 }
 

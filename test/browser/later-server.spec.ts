@@ -94,6 +94,7 @@ test('a status or a role that the app does not know makes things read-only, and 
   await expect(button(page, /^Capture/)).toHaveCount(0);
 
   role = 'shift_lead';
+  await org.admin.call('updateUser', { id: org.operator.id, role: 'admin' });
   await goWithinApp(page, '/settings');
   await expect(page.getByText('Shift lead')).toBeVisible();
   await org.draft({ reference: 'R2' });

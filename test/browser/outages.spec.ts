@@ -87,6 +87,8 @@ test('a failing pull shows on the list, and its log outlives a reload and can be
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, org.viewer);
   await page.route('**/api/changes*', route => route.fulfill(SERVER_ERROR));
+  // This ends the request that the server already holds.
+  await org.draft();
 
   await expect(words(page, 'This device is not up to date')).toBeVisible();
   await button(page, 'Details').click();

@@ -4,6 +4,7 @@ import { createLogger } from '@stowshot/server';
 
 import { openPool } from '../../Server/src/db/database';
 import { isOutage } from '../../Server/src/utils/outage';
+import { holdFeed } from '../support/feed';
 import { createInstallation } from '../support/installation';
 import { createOrganisation } from '../support/organisation';
 import { lacksPgBouncer, startPgBouncer } from '../support/pgbouncer';
@@ -22,7 +23,7 @@ const { runProgram, startServerProcess } = await buildServer();
 const quiet = createLogger('silent');
 
 describe.skipIf(lacksPgBouncer)('behind PgBouncer in session mode', () => {
-  test('the server migrates, mails, stores photos, prints a report on Submit and verifies its files', async () => {
+  test('the server migrates, mails, stores photos, pushes changes, prints a report on Submit and verifies its files', async () => {
     const pooled = {
       ...settings,
       DATABASE_URL: await startPgBouncer(settings.DATABASE_URL),
@@ -36,7 +37,9 @@ describe.skipIf(lacksPgBouncer)('behind PgBouncer in session mode', () => {
       photosPerRow: 2,
       runOnSubmit: true,
     });
+    const { reply } = await holdFeed(org.viewer.call);
     const { id } = await org.completeDraft();
+    expect(await reply).toMatchObject({ shipments: [{ id }], canWait: true });
     await org.operator.call('submitShipment', { id });
 
     await expect

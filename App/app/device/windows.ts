@@ -1,4 +1,6 @@
 type LockName =
+  /** By the one window whose request to the change feed is held. */
+  | 'await-changes'
   /** From a photo file's writing to its entry's, so that nothing takes a photo in mid-save for a stray. */
   | 'photo-files'
   /** By the one window that sends. */

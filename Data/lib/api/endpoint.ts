@@ -54,14 +54,20 @@ export const flaggedSchema = z
       'Only those with an exception: damage, a failed check or a mismatch.',
   });
 
-export const cursorSchema = optionalLineSchema('Cursor', 500).optional();
+/** A whole number in a query, where it arrives as text. */
+export function queryCountSchema(
+  label: string,
+  most: number,
+  least = 1,
+): z.ZodType<number, number> {
+  return z.coerce
+    .number<number>(`${label} must be a whole number from ${least} to ${most}`)
+    .pipe(countSchema(label, most, least));
+}
 
 export const pageInput = z.object({
-  limit: z.coerce
-    .number<number>(`Limit must be a whole number from 1 to ${LIMITS.pageRows}`)
-    .pipe(countSchema('Limit', LIMITS.pageRows))
-    .default(50),
-  cursor: cursorSchema,
+  limit: queryCountSchema('Limit', LIMITS.pageRows).default(50),
+  cursor: optionalLineSchema('Cursor', 500).optional(),
 });
 
 export interface Page<Item> {

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
+import { LIMITS } from '../limits';
 import { changesSchema } from '../model/changes';
+import { optionalLineSchema } from '../model/fields';
 import { openEnum } from '../open-enum';
 import { accountEndpoints } from './accounts';
-import { cursorSchema, type Endpoint, noInput } from './endpoint';
+import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
 import { linkEndpoints } from './links';
 import { masterEndpoints } from './masters';
@@ -21,7 +23,10 @@ export const endpoints = {
     access: 'anyone',
     summary: 'Whether the database and the file store answer',
     input: noInput,
-    reply: z.object({ status: openEnum(['ok']) }),
+    reply: z.object({
+      status: openEnum(['ok']),
+      feed: openEnum(['live', 'lagging']).optional(),
+    }),
   },
   ...accountEndpoints,
   ...organisationEndpoints,
@@ -38,7 +43,25 @@ export const endpoints = {
     access: 'viewer',
     summary:
       'What changed since a cursor. No cursor starts at the beginning; "now" skips the past.',
-    input: z.object({ cursor: cursorSchema }),
+    input: z.object({
+      // It grows by a few characters for each transaction that is open in the database.
+      cursor: optionalLineSchema('Cursor', 6000).optional(),
+      wait: queryCountSchema('Wait', LIMITS.feedWaitSeconds, 0)
+        .optional()
+        .meta({
+          description:
+            'Seconds for which to hold the request until something changes.',
+        }),
+      maxBehind: queryCountSchema(
+        'MaxBehind',
+        LIMITS.feedBehind,
+        LIMITS.pageRows,
+      )
+        .optional()
+        .meta({
+          description: 'Answer 410 if more changes than this are waiting.',
+        }),
+    }),
     reply: changesSchema,
   },
 } as const satisfies Record<string, Endpoint>;

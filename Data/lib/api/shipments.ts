@@ -24,6 +24,15 @@ import {
 const filter = {
   q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
   status: shipmentStatusSchema.optional(),
+  inProgress: z
+    .literal(
+      'true',
+      'InProgress can only be "true". Leave it out to list everything.',
+    )
+    .optional()
+    .meta({
+      description: 'Only drafts that have changed since they were created.',
+    }),
   flagged: flaggedSchema,
   seal: optionalLineSchema('Seal', LIMITS.searchLength)
     .optional()

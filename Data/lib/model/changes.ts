@@ -48,6 +48,10 @@ export const changesSchema = z
     deleted: z.array(deletionSchema),
     nextCursor: z.string(),
     hasMore: z.boolean(),
+    canWait: z.boolean().default(false).meta({
+      description:
+        'Whether the server honours `wait` just now. If not, pause before asking again.',
+    }),
   })
   .meta({ id: 'Changes' });
 export type Changes = z.infer<typeof changesSchema>;

@@ -35,3 +35,8 @@ export function newShipment(
     revision: 0,
   };
 }
+
+/** A draft that somebody has worked on since it was created or imported. */
+export function isInProgress({ status, revision }: Shipment): boolean {
+  return status === 'draft' && revision > 0;
+}

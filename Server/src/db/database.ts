@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { blameSetting } from '../settings';
+import { announceChanges, NOTIFY_LATER, untilAnnounced } from './announcements';
 import type { Tables } from './tables';
 
 /**
@@ -16,7 +17,7 @@ export type Database = Kysely<Tables> & { reach?: 'all' };
 const CONNECT_LIMIT_MS = 20_000;
 // Without probes, a query would wait for ever on a database whose machine has vanished.
 const PROBE_AFTER_MS = 10_000;
-// A server that vanishes in mid-transaction would keep its locks, and stall every change feed, for hours.
+// A server that vanishes in mid-transaction would keep its locks for hours.
 const IDLE_TRANSACTION_LIMIT_MS = 60_000;
 // A new connection takes several times as long as a request, so one is kept from burst to burst.
 const IDLE_CONNECTION_LIMIT_MS = 5 * 60_000;
@@ -25,7 +26,7 @@ const PLANNER = 'set random_page_cost = 1.1; set jit = off';
 
 /** A connection's first query. PgBouncer refuses these settings as start-up parameters. */
 const SET_UP_SESSION = {
-  text: `${PLANNER}; set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_LIMIT_MS}`,
+  text: `${PLANNER}; ${NOTIFY_LATER}; set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_LIMIT_MS}`,
   // A pooler accepts a login at once, and then holds back the first query until it has a connection.
   query_timeout: CONNECT_LIMIT_MS,
 };
@@ -47,23 +48,26 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   // Unheard, a lost connection would end the process. The pool replaces it by itself.
   const noteLoss = (error: Error): void =>
     logger.warn(`Lost a database connection: ${error.message}`);
-  return new pg.Pool({
+  const pool = new pg.Pool({
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_LIMIT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types say void.
+
     onConnect: client => client.query(SET_UP_SESSION),
     types,
   })
     .on('error', noteLoss)
     .on('connect', client => client.on('error', noteLoss));
+  announceChanges(pool, logger);
+  return pool;
 }
 
 /** A pool that ends forgets whoever still waits for a connection, such as the note that a job is done. */
 export async function closePool(pool: pg.Pool): Promise<void> {
+  await untilAnnounced(pool);
   while (pool.waitingCount > 0) await setTimeout(10);
   await pool.end();
 }

@@ -35,7 +35,14 @@ interface Owned {
 export type Authors = Partial<Record<string, string>>;
 
 export type ChangeKind =
-  'person' | 'master' | 'step' | 'template' | 'shipment' | 'photo' | 'report';
+  | 'organisation'
+  | 'person'
+  | 'master'
+  | 'step'
+  | 'template'
+  | 'shipment'
+  | 'photo'
+  | 'report';
 
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 

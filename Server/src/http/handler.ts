@@ -56,7 +56,9 @@ export type Context<Name extends EndpointName> = AccessContext<
     : unknown) &
   (Endpoints[Name] extends { takesCsv: true }
     ? { input: { csv: string } }
-    : unknown);
+    : unknown) &
+  // A request that is held must check its sign-in again.
+  (Name extends 'listChanges' ? Pick<Caller, 'sessionId'> : unknown);
 
 interface NamedFile {
   mediaType: string;

@@ -1,8 +1,10 @@
 import {
+  type Changes,
   CURSOR_NOW,
   isRetryable,
   LIMITS,
   type Photo,
+  type ProblemCode,
   type Shipment,
 } from '@stowshot/data';
 
@@ -16,7 +18,7 @@ import { allPages } from './allPages';
 import { logged } from './log';
 import { fetchPhotos, pullPhotos } from './pullShipment';
 import { pulled, pullFailed, serverDoubted } from './slice';
-import { trimRecords } from './trimRecords';
+import { MOST_IN_PROGRESS, trimRecords } from './trimRecords';
 
 /** Drafts whose photos and tags are fetched unasked, so that they can be carried on offline. */
 const DRAFTS_PREFETCHED = 20;
@@ -24,6 +26,7 @@ const DRAFTS_PREFETCHED = 20;
 const MOST_FEED_PAGES = 20;
 /** A pull that takes longer may be waiting for a server that has hung. */
 const SLOW_PULL_MS = 10_000;
+const CURSOR_REFUSALS: ProblemCode[] = ['cursor_expired', 'invalid'];
 
 /** The shipments that were opened lately or have unsent work, with their photos. */
 function fetchInUse(): AsyncThunk<{ shipments: Shipment[]; photos: Photo[] }> {
@@ -55,11 +58,11 @@ function storedSince<Row extends { id: string }>(
 }
 
 /** Replaces the local store in one step, so that what is on screen is never missing from it. */
-function reload(): AsyncThunk {
+function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
   return async (dispatch, getState) => {
     const before = getState().records;
     // The cursor comes first, so that whatever changes during the loading is in the feed afterwards.
-    const { nextCursor, organisation } = await dispatch(
+    const { nextCursor, organisation, canWait } = await dispatch(
       callBackend('listChanges', { cursor: CURSOR_NOW }),
     );
     const [
@@ -67,13 +70,21 @@ function reload(): AsyncThunk {
       templates,
       { items: masters },
       { items: steps },
-      { items: shipments },
+      { items: latest },
+      inProgress,
     ] = await Promise.all([
       allPages(paging => dispatch(callBackend('listPeople', paging))),
       allPages(paging => dispatch(callBackend('listTemplates', paging))),
       dispatch(callBackend('listMasters', {})),
       dispatch(callBackend('listSteps', { include: 'all' })),
       dispatch(callBackend('listShipments', { limit: LIMITS.pageRows })),
+      allPages(
+        paging =>
+          dispatch(
+            callBackend('listShipments', { ...paging, inProgress: 'true' }),
+          ),
+        MOST_IN_PROGRESS,
+      ),
     ]);
     const inUse = await dispatch(fetchInUse());
 
@@ -87,15 +98,17 @@ function reload(): AsyncThunk {
       steps,
       snapshots: Object.values(now.snapshots),
       shipments: [
-        ...shipments,
+        ...latest,
+        ...inProgress,
         ...inUse.shipments,
         ...storedSince(before.shipments, now.shipments),
       ],
       photos: [...inUse.photos, ...storedSince(before.photos, now.photos)],
     };
     dispatch(everywhere(reloaded({ cursor: nextCursor, news })));
+    dispatch(trimRecords());
 
-    const drafts = shipments.filter(
+    const drafts = inProgress.filter(
       ({ id, status, photoCount }) =>
         status === 'draft' &&
         photoCount > 0 &&
@@ -103,46 +116,77 @@ function reload(): AsyncThunk {
     );
     for (const { id } of drafts.slice(0, DRAFTS_PREFETCHED))
       await dispatch(pullPhotos(id));
+    return { canWait };
   };
 }
 
-function catchUp(): AsyncThunk {
+function turnPage(
+  cursor: string,
+  { wait, signal }: { wait?: number; signal?: AbortSignal } = {},
+): AsyncThunk<Changes> {
+  return async dispatch => {
+    const maxBehind = MOST_FEED_PAGES * LIMITS.pageRows;
+    const page = await dispatch(
+      callBackend('listChanges', { cursor, maxBehind, wait }, { signal }),
+    );
+    dispatch(feedFollowed(page.nextCursor));
+    dispatch(trimRecords());
+    return page;
+  };
+}
+
+function catchUp(): AsyncThunk<Pick<Changes, 'canWait'>> {
   return async (dispatch, getState) => {
     try {
-      for (let page = 0; page < MOST_FEED_PAGES; page++) {
+      for (let turned = 0; turned < MOST_FEED_PAGES; turned++) {
         const { cursor } = getState().records;
         if (cursor === null) break;
-        const { nextCursor, hasMore } = await dispatch(
-          callBackend('listChanges', { cursor }),
-        );
-        dispatch(feedFollowed(nextCursor));
-        dispatch(trimRecords());
-        if (!hasMore) return;
+        const page = await dispatch(turnPage(cursor));
+        if (!page.hasMore) return page;
       }
     } catch (error) {
-      if (problemOf(error).code !== 'cursor_expired') throw error;
+      if (!CURSOR_REFUSALS.includes(problemOf(error).code)) throw error;
     }
-    await dispatch(reload());
+    return dispatch(reload());
   };
 }
 
-/** Catches up with what others have changed. A failure is kept in the store for screens to show, and logged. */
-export function pullChanges(): AsyncThunk {
+/**
+ * Catches up with what others have changed, and tells whether `awaitChanges` may follow. A failure is kept in the
+ * store for screens to show, and logged.
+ */
+export function pullChanges(): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const userId = getState().session.user?.id;
     const slow = setTimeout(() => dispatch(serverDoubted()), SLOW_PULL_MS);
-    const problem = await dispatch(catchUp()).then(() => null, problemOf);
+    const outcome = await dispatch(catchUp()).catch(problemOf);
     clearTimeout(slow);
 
     const { session, sync } = getState();
     // A sign-out, or an outage that is already known, explains it.
-    if (session.user?.id !== userId || sync.reach !== 'online') return;
-    if (problem) {
-      dispatch(pullFailed(problem));
-      dispatch(logged({ what: 'pullFailed', problem }));
-      return;
+    if (session.user?.id !== userId || sync.reach !== 'online') return false;
+    if ('code' in outcome) {
+      dispatch(pullFailed(outcome));
+      dispatch(logged({ what: 'pullFailed', problem: outcome }));
+      return false;
     }
     dispatch(pulled(new Date().toISOString()));
     if (sync.pullFailure) dispatch(logged({ what: 'caughtUp' }));
+    return outcome.canWait;
+  };
+}
+
+/** Has the server hold a request until there is news, and tells whether that may be done again. */
+export function awaitChanges(signal: AbortSignal): AsyncThunk<boolean> {
+  return async (dispatch, getState, { clock }) => {
+    const { cursor } = getState().records;
+    if (cursor === null) return false;
+    const outcome = await dispatch(
+      turnPage(cursor, { wait: LIMITS.feedWaitSeconds, signal }),
+    ).catch(problemOf);
+    if ('code' in outcome) return false;
+    if (!outcome.hasMore) dispatch(pulled(new Date().toISOString()));
+    // A clock that has lost track needs a prompt reply. A held one would set it only to within its wait.
+    return outcome.canWait && clock.sureNow() !== undefined;
   };
 }

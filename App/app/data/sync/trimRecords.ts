@@ -1,4 +1,4 @@
-import type { Shipment } from '@stowshot/data';
+import { isInProgress } from '@stowshot/data';
 
 import type { Thunk } from '@app/redux';
 
@@ -10,8 +10,10 @@ import { evicted } from '../records/slice';
 /** The local store's bound. Search beyond it goes to the server. */
 const MOST_SHIPMENTS = 500;
 const MOST_PHOTOS = 5000;
+/** Less than all, so that abandoned drafts leave room for today's shipments. */
+export const MOST_IN_PROGRESS = 400;
 
-/** Evicts the least recently opened or updated records. A shipment with unsent work always stays. */
+/** Keeps what was opened lately, then work in progress, then the last updated. A shipment with unsent work always stays. */
 export function trimRecords(): Thunk {
   return (dispatch, getState) => {
     const { records } = getState();
@@ -24,14 +26,17 @@ export function trimRecords(): Thunk {
       ...records.openedIds.slice(0, 1),
       ...selectEntries(getState()).flatMap(subjectsOf),
     ]);
-    const rank = ({ id }: Shipment): number =>
-      inUse.has(id) ? 2 : Number(records.openedIds.includes(id));
     // Not localeCompare, for which Android's Hermes builds a collator at every call.
-    shipments.sort(
-      (a, b) =>
-        rank(b) - rank(a) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
-    );
-    const kept = shipments.filter(
+    shipments.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    const ranked = [
+      ...new Set([
+        ...shipments.filter(({ id }) => inUse.has(id)),
+        ...shipments.filter(({ id }) => records.openedIds.includes(id)),
+        ...shipments.filter(isInProgress).slice(0, MOST_IN_PROGRESS),
+        ...shipments,
+      ]),
+    ];
+    const kept = ranked.filter(
       ({ id }, index) => index < MOST_SHIPMENTS || inUse.has(id),
     );
 
@@ -46,7 +51,7 @@ export function trimRecords(): Thunk {
     const snapshotIds = new Set(kept.map(shipment => shipment.stepSnapshotId));
     dispatch(
       evicted({
-        shipments: shipments.slice(kept.length).map(({ id }) => id),
+        shipments: ranked.slice(kept.length).map(({ id }) => id),
         photos: photos
           .filter(photo => !withPhotos.has(photo.shipmentId))
           .map(({ id }) => id),

@@ -3,7 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Role, User } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
-import { NOW } from '../../db/rows';
+import { anyOf, NOW } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 
 type Account = Selectable<Tables['accounts']>;
@@ -74,15 +74,33 @@ export interface LiveSession {
   confirmedAt: string | null;
 }
 
+function selectSignedIn(db: Database) {
+  return selectUsers(db)
+    .innerJoin('sessions', 'sessions.accountId', 'accounts.id')
+    .where('expiresAt', '>', NOW);
+}
+
+/** Whose these sessions are, by their ids, as far as they are live and in this organisation. */
+export async function findSignedInMembers(
+  db: Database,
+  orgId: string,
+  sessionIds: readonly string[],
+): Promise<Map<string, User>> {
+  const rows = await selectSignedIn(db)
+    .select('sessions.id as sessionId')
+    .where('sessions.id', '=', anyOf(sessionIds))
+    .where('members.orgId', '=', orgId)
+    .execute();
+  return new Map(rows.map(({ sessionId, ...user }) => [sessionId, user]));
+}
+
 export async function findLiveSession(
   db: Database,
   sessionId: string,
 ): Promise<LiveSession | undefined> {
-  const row = await selectUsers(db)
-    .innerJoin('sessions', 'sessions.accountId', 'accounts.id')
+  const row = await selectSignedIn(db)
     .select(['generation', 'confirmedAt'])
     .where('sessions.id', '=', sessionId)
-    .where('expiresAt', '>', NOW)
     .executeTakeFirst();
   if (!row) return undefined;
   const { generation, confirmedAt, ...user } = row;

@@ -1,40 +1,96 @@
-import { type Selectable, sql } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
+import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
+import type { Position, Snapshot } from './position';
 
 export type Change = Selectable<OrgTables['changes']>;
-/** A place in the feed: a transaction id, then a kind and id within it. */
-export type Place = readonly [xid: string, kind: string, id: string];
+type ChangeQuery = SelectQueryBuilder<OrgTables, 'changes', Change>;
 
-/** A transaction id before which every transaction has ended. */
-export async function readHorizon(db: OrgDatabase): Promise<string> {
-  const { xid } = await db
-    .selectNoFrom(
-      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('xid'),
-    )
+export async function readSnapshot(db: OrgDatabase): Promise<Snapshot> {
+  const { snapshot } = await db
+    .selectNoFrom(sql<string>`pg_current_snapshot()`.as('snapshot'))
     .executeTakeFirstOrThrow();
-  return xid;
+  // It is written as xmin:xmax:running,running.
+  const [, next = 0n, ...running] = (snapshot.match(/\d+/g) ?? []).map(BigInt);
+  return { next, running };
 }
 
-/**
- * Transactions commit out of order, so a time or a counter as cursor would skip the slow ones. Stopping at
- * the horizon cannot: nothing new will ever appear before it.
- */
-export function changesAfter(
+/** A transaction that has ended since the snapshot is left for the next read, which would otherwise repeat it. */
+function committedBy(
   db: OrgDatabase,
-  place: Place,
-  horizon: string,
-  limit: number,
-): Promise<Change[]> {
+  { next, running }: Snapshot,
+): ChangeQuery {
   return db
     .selectFrom('changes')
     .selectAll()
-    .where(sql<boolean>`(xid, kind, id) > (${sql.join(place)})`)
-    .where('xid', '<', horizon)
-    .orderBy('xid')
-    .orderBy('kind')
-    .orderBy('id')
-    .limit(limit)
-    .execute();
+    .where('xid', '<', String(next))
+    .where(sql<boolean>`xid <> all(${running.map(String)})`);
+}
+
+export function findLastChange(
+  db: OrgDatabase,
+  now: Snapshot,
+): Promise<Change | undefined> {
+  return committedBy(db, now)
+    .orderBy('xid', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** One query for each part of a position. Joined by "or", they would walk the organisation's whole history. */
+function* owed(
+  db: OrgDatabase,
+  { within, passed, next }: Position,
+  now: Snapshot,
+): Generator<ChangeQuery> {
+  const all = committedBy(db, now).orderBy('xid').orderBy('kind').orderBy('id');
+  if (within) {
+    const { xid, kind, id } = within;
+    yield all
+      .where('xid', '=', xid)
+      .where(sql<boolean>`(kind, id) > (${kind}, ${id})`);
+  }
+  const ended = passed
+    .filter(xid => !now.running.includes(xid))
+    .sort((a, b) => Number(a - b))
+    .map(String);
+  if (ended.length > 0) {
+    yield all
+      .where('xid', '=', anyOf(ended))
+      .where(sql<boolean>`xid between ${ended[0]} and ${ended.at(-1)}`);
+  }
+  yield all.where('xid', '>=', String(next));
+}
+
+export async function findOwed(
+  db: OrgDatabase,
+  position: Position,
+  now: Snapshot,
+  limit: number,
+): Promise<Change[]> {
+  const found: Change[] = [];
+  for (const query of owed(db, position, now)) {
+    if (found.length < limit)
+      found.push(...(await query.limit(limit - found.length).execute()));
+  }
+  return found;
+}
+
+export async function isOwedMoreThan(
+  db: OrgDatabase,
+  position: Position,
+  now: Snapshot,
+  most: number,
+): Promise<boolean> {
+  let total = 0;
+  for (const query of owed(db, position, now)) {
+    const { count } = await db
+      .selectFrom(query.limit(most + 1).as('owed'))
+      .select(eb => eb.fn.countAll().as('count'))
+      .executeTakeFirstOrThrow();
+    total += Number(count);
+  }
+  return total > most;
 }

@@ -1,6 +1,6 @@
 import type { Handlers } from '../../http/handler';
-import { listChanges } from './service';
+import type { Feed } from './feed';
 
-export function changeRoutes(epoch: string): Handlers<'listChanges'> {
-  return { listChanges: context => listChanges(context, epoch) };
+export function changeRoutes(feed: Feed): Handlers<'listChanges'> {
+  return { listChanges: feed.list };
 }

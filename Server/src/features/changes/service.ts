@@ -1,18 +1,14 @@
-import * as z from 'zod';
-
 import {
   type Changes,
   CURSOR_NOW,
   type Deletion,
-  idSchema,
   LIMITS,
+  type ParsedInput,
   ProblemError,
 } from '@stowshot/data';
 
-import { readCursor, writeCursor } from '../../db/paging';
 import type { OrgDatabase } from '../../db/scope';
 import type { ChangeKind } from '../../db/tables';
-import type { Context } from '../../http/handler';
 import { findMasters } from '../masters/queries';
 import { findSteps } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
@@ -21,30 +17,39 @@ import { findReports } from '../reports/judge';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';
-import { type Change, changesAfter, type Place, readHorizon } from './queries';
+import {
+  advance,
+  BEGINNING,
+  fromCursor,
+  type Position,
+  type Snapshot,
+  toCursor,
+} from './position';
+import {
+  type Change,
+  findLastChange,
+  findOwed,
+  isOwedMoreThan,
+  readSnapshot,
+} from './queries';
 
-const cursorSchema = z.tuple([
-  z.string(),
-  z.string().regex(/^\d{1,19}$/),
-  z.string().regex(/^[a-z]*$/),
-  idSchema,
-]);
+export type Question = Pick<ParsedInput<'listChanges'>, 'cursor' | 'maxBehind'>;
 
-function placeBefore(xid: string): Place {
-  return [xid, '', '00000000-0000-0000-0000-000000000000'];
+/** A page of the feed, which is the same for every member. */
+export interface FeedPage {
+  content: Omit<Changes, 'me' | 'canWait'>;
+  hasNews: boolean;
 }
 
-function placeOf(
+async function positionOf(
+  db: OrgDatabase,
   cursor: string | undefined,
   epoch: string,
-  horizon: string,
-): Place {
-  if (!cursor) return placeBefore('0');
-  const [issuedIn, ...place] = readCursor(cursorSchema, cursor);
-  // The horizon goes back only when the database does, as with a snapshot of its disk.
-  const isAhead = BigInt(place[0]) > BigInt(horizon);
-  if (issuedIn !== epoch || isAhead) throw new ProblemError('cursor_expired');
-  return place;
+  now: Snapshot,
+): Promise<Position> {
+  if (!cursor) return BEGINNING;
+  if (cursor !== CURSOR_NOW) return fromCursor(cursor, epoch, now);
+  return advance(BEGINNING, now, await findLastChange(db, now));
 }
 
 function deletionOf({ kind, id, deleted }: Change): Deletion[] {
@@ -52,18 +57,25 @@ function deletionOf({ kind, id, deleted }: Change): Deletion[] {
   return deleted && listed ? [{ kind, id }] : [];
 }
 
-export async function listChanges(
-  { db, user, input: { cursor } }: Context<'listChanges'>,
+export async function readFeed(
+  db: OrgDatabase,
+  { cursor, maxBehind }: Question,
   epoch: string,
-): Promise<Changes> {
-  const horizon = await readHorizon(db);
-  const present = placeBefore(horizon);
-  const start =
-    cursor === CURSOR_NOW ? present : placeOf(cursor, epoch, horizon);
-  const found = await changesAfter(db, start, horizon, LIMITS.pageRows + 1);
+): Promise<FeedPage> {
+  const now = await readSnapshot(db);
+  const start = await positionOf(db, cursor, epoch, now);
+  const found = await findOwed(db, start, now, LIMITS.pageRows + 1);
   const changes = found.slice(0, LIMITS.pageRows);
-  const last = found.length > changes.length ? changes.at(-1) : undefined;
-  const end = last ? [last.xid, last.kind, last.id] : present;
+  const hasMore = found.length > changes.length;
+  if (
+    hasMore &&
+    maxBehind &&
+    (await isOwedMoreThan(db, start, now, maxBehind))
+  ) {
+    throw new ProblemError('cursor_expired', {
+      detail: `This cursor is more than ${maxBehind} changes behind. Start again from "${CURSOR_NOW}".`,
+    });
+  }
 
   async function load<Item>(
     kind: ChangeKind,
@@ -75,8 +87,7 @@ export async function listChanges(
     return ids.length > 0 ? find(db, ids) : [];
   }
 
-  return {
-    me: user,
+  const content = {
     organisation: await currentOrganisation(db),
     people: await load('person', findPeople),
     masters: await load('master', findMasters),
@@ -86,7 +97,8 @@ export async function listChanges(
     photos: await load('photo', findPhotos),
     reports: await load('report', findReports),
     deleted: changes.flatMap(deletionOf),
-    nextCursor: writeCursor([epoch, ...end]),
-    hasMore: last !== undefined,
+    nextCursor: toCursor(advance(start, now, changes.at(-1), hasMore), epoch),
+    hasMore,
   };
+  return { content, hasNews: changes.length > 0 };
 }

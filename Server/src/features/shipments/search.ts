@@ -58,10 +58,12 @@ function carriesSeal(key: string | null): Expression<SqlBool> {
 /** The shipments that pass every filter but the search. */
 async function filtered(
   db: OrgDatabase,
-  { status, flagged, seal, submittedOn }: Filter,
+  { status, inProgress, flagged, seal, submittedOn }: Filter,
 ): Promise<ReturnType<typeof selectShipments>> {
   let query = selectShipments(db);
   if (status) query = query.where('status', '=', status);
+  if (inProgress)
+    query = query.where('status', '=', 'draft').where('revision', '>', 0);
   if (flagged) query = query.where('flagged', '=', true);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) {

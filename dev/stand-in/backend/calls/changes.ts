@@ -38,6 +38,8 @@ export const changeCalls: Handlers = {
       ],
       nextCursor: `${world.epoch}:${world.clock.ticks}`,
       hasMore: false,
+      // Polling costs nothing within one page.
+      canWait: false,
     };
   },
 };

@@ -6,6 +6,7 @@ import {
   type FieldValues,
   indexItems,
   isFlagged,
+  isInProgress,
   newShipment,
   type Photo,
   ProblemError,
@@ -75,7 +76,10 @@ export function revise(
 }
 
 export const shipmentCalls: Handlers = {
-  listShipments: ({ q = '', status, flagged, ...page }, { shipments }) =>
+  listShipments: (
+    { q = '', status, inProgress, flagged, ...page },
+    { shipments },
+  ) =>
     pageOf(
       shipments
         .all()
@@ -83,6 +87,7 @@ export const shipmentCalls: Handlers = {
           each =>
             shipmentMatches(each, q) &&
             (!status || each.status === status) &&
+            (!inProgress || isInProgress(each)) &&
             (!flagged || isFlagged(each)),
         ),
       page,

@@ -1,0 +1,57 @@
+// A transaction that notifies holds one lock, shared by the whole cluster, until its commit is on disk. Uploads would
+// commit one at a time. So the triggers only tell the writing connection, and its pool notifies afterwards.
+
+import { setTimeout } from 'node:timers/promises';
+
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Each notification names an organisation in which something may have changed. */
+export const CHANGES_CHANNEL = 'changes';
+/** Without this, as in `psql`, the triggers notify by themselves. */
+export const NOTIFY_LATER = 'set stowshot.notifies_later = on';
+
+/** The code with which `announce_change` tells a connection. */
+const CHANGE_NOTICE = 'SS001';
+const GATHER_MS = 25;
+
+const lastAnnouncements = new WeakMap<pg.Pool, Promise<unknown>>();
+
+/** One that is lost only delays its change, until a held request ends and the next reads the feed. */
+export function announceChanges(pool: pg.Pool, logger: Logger): void {
+  const toldOf = new WeakMap<pg.PoolClient, string[]>();
+  const unannounced = new Set<string>();
+
+  async function announce(): Promise<void> {
+    await Promise.all([lastAnnouncements.get(pool), setTimeout(GATHER_MS)]);
+    const orgIds = [...unannounced];
+    unannounced.clear();
+    await pool
+      .query('select pg_notify($1, unnest($2::text[]))', [
+        CHANGES_CHANNEL,
+        orgIds,
+      ])
+      .catch((error: Error) =>
+        logger.warn(`Could not announce a change: ${error.message}`),
+      );
+  }
+
+  pool.on('connect', client => {
+    const orgIds: string[] = [];
+    toldOf.set(client, orgIds);
+    client.on('notice', ({ code, message }) => {
+      if (code === CHANGE_NOTICE && message) orgIds.push(message);
+    });
+  });
+  // By then its transaction has ended.
+  pool.on('release', (_error, client) => {
+    for (const orgId of toldOf.get(client)?.splice(0) ?? []) {
+      if (unannounced.size === 0) lastAnnouncements.set(pool, announce());
+      unannounced.add(orgId);
+    }
+  });
+}
+
+export async function untilAnnounced(pool: pg.Pool): Promise<void> {
+  await lastAnnouncements.get(pool);
+}
