@@ -89,7 +89,7 @@ async function assemble(
     {
       ...accountJobs(db, mailer, settings),
       ...linkJobs(db, mailer, settings),
-      ...photoJobs(files),
+      ...photoJobs(db, files),
       ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),
     },

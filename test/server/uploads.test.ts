@@ -64,7 +64,7 @@ test('the original comes back byte for byte, and can be cached by its reader alo
 
 test('a deleted photo takes its original and its copies with it', async () => {
   const { id } = await org.upload(await org.draft());
-  await send(server, 'getPhotoThumb', { id }, bearer);
+  await send(server, 'getPhotoPreview', { id }, bearer);
   expect(await server.storedFiles(id)).toHaveLength(4);
 
   await operator.call('deletePhoto', { id });

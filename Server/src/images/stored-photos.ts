@@ -1,21 +1,21 @@
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
-
 import { isRetryable, type PhotoSize, ProblemError } from '@stowshot/data';
+import type { WantedEdge } from '@stowshot/report-pdf';
 
 import { type FileStore, readWhole } from '../files/file-store';
-import { openUpright } from './upright';
+import type { Asker } from '../jobs/turns';
+import { type CopySize, encodeCopies, LONG_EDGES } from './copies';
+import { DECODING, type Weight } from './lanes';
+import { toLightPng, weightOf } from './upright';
 
-// The print copy lets a long report embed its photos as they are, instead of shrinking each preview.
-const LONG_EDGES = { preview: 1600, print: 800, thumb: 400 };
-export type CopySize = keyof typeof LONG_EDGES;
-// The thumbnail is written last, so a job that finds it has nothing to do.
-const COPY_SIZES: CopySize[] = ['preview', 'print', 'thumb'];
-const JPEG_QUALITY = 80;
+/** Copies that are made together, from one decoding of the original. */
+const BATCHES = {
+  all: ['preview', 'print', 'thumb'],
+  small: ['print', 'thumb'],
+} satisfies Record<string, CopySize[]>;
+type Batch = keyof typeof BATCHES;
 
-// Resizing shares Node's I/O threads with uploads, which must not wait for it.
-const inTurn = pLimit(2);
-const underWay = new Map<string, Promise<void>>();
+/** What a heavy file is first shrunk to. The margin over the preview keeps that sharp. */
+const LIGHTENED_EDGE = 1.5 * LONG_EDGES.preview;
 
 function copyKey(storagePath: string, size: CopySize): string {
   return storagePath.replace(/\.\w+$/, `.${size}.jpg`);
@@ -23,65 +23,79 @@ function copyKey(storagePath: string, size: CopySize): string {
 
 /** All of a photo's files. Remove them in this order, and a copy being made meanwhile is not left behind. */
 export function keysOfPhoto(storagePath: string): string[] {
-  return [storagePath, ...COPY_SIZES.map(size => copyKey(storagePath, size))];
+  return [storagePath, ...BATCHES.all.map(size => copyKey(storagePath, size))];
 }
 
-function shrink(image: Sharp, size: CopySize): Promise<Buffer> {
-  const edge = LONG_EDGES[size];
-  return image
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
+async function missingOf(
+  files: FileStore,
+  storagePath: string,
+  batch: Batch,
+): Promise<CopySize[]> {
+  const exists = await Promise.all(
+    BATCHES[batch].map(size => files.has(copyKey(storagePath, size))),
+  );
+  return BATCHES[batch].filter((_, at) => !exists[at]);
 }
 
+/** Within a turn in `lane`. If the file belongs in another, nothing is written, and that lane is given. */
 async function writeCopies(
   files: FileStore,
   storagePath: string,
-): Promise<void> {
+  batch: Batch,
+  lane: Weight,
+): Promise<Weight | null> {
+  const sizes = await missingOf(files, storagePath, batch);
+  if (sizes.length === 0) return null;
   // By its path, a photo is decoded without ever being in memory whole.
   const original =
     files.pathOf?.(storagePath) ?? (await readWhole(files, storagePath));
-  if (!original) return;
-  // Decoding the original is most of the work, so the smaller copies are made from the preview.
-  const upright = await openUpright(original);
-  const preview = await shrink(upright, 'preview').catch(() => {
-    throw new ProblemError('damaged_image');
-  });
+  if (!original) return null;
+  const weight = await weightOf(original);
+  if (weight !== lane) return weight;
 
-  for (const size of COPY_SIZES) {
-    const copy = await files.stage(
-      size === 'preview' ? preview : await shrink(sharp(preview), size),
-    );
-    await copy.keep(copyKey(storagePath, size)).finally(() => copy.discard());
-  }
+  const light =
+    weight === 'light' ? original : await toLightPng(original, LIGHTENED_EDGE);
+  const writes = (await encodeCopies(light, sizes)).map(
+    async ({ size, jpeg }) => {
+      const copy = await files.stage(jpeg);
+      await copy.keep(copyKey(storagePath, size)).finally(() => copy.discard());
+    },
+  );
+  // Even if one fails, the others must end before the caller looks for a deletion.
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+  return null;
 }
 
 /** A photo can be deleted at any moment of the work. That is no fault, and what was written by then goes too. */
-async function writeUnlessDeleted(
-  files: FileStore,
-  storagePath: string,
-): Promise<void> {
-  if (!(await files.has(storagePath))) return;
-  const [outcome] = await Promise.allSettled([writeCopies(files, storagePath)]);
-  const deletedMeanwhile = !(await files.has(storagePath));
-  if (deletedMeanwhile) await files.remove(keysOfPhoto(storagePath));
-  else if (outcome.status === 'rejected') throw outcome.reason;
-}
+const writeUnlessDeleted: typeof writeCopies = async (
+  files,
+  storagePath,
+  ...rest
+) => {
+  const writing = writeCopies(files, storagePath, ...rest);
+  await Promise.allSettled([writing]);
+  if (await files.has(storagePath)) return writing;
+  await files.remove(keysOfPhoto(storagePath));
+  return null;
+};
 
-/** Makes a photo's smaller copies unless the wanted one exists. Callers that overlap share the work. */
-async function ensureCopy(
+/** Callers that overlap share the work. No original is fetched before its turn, or held while it waits for another. */
+async function writeInTurn(
   files: FileStore,
   storagePath: string,
-  wanted: CopySize,
+  wanted: Batch,
+  asker: Asker,
 ): Promise<void> {
-  if (await files.has(copyKey(storagePath, wanted))) return;
-  const work =
-    underWay.get(storagePath) ??
-    inTurn(writeUnlessDeleted, files, storagePath).finally(() =>
-      underWay.delete(storagePath),
+  const writeIn = (lane: Weight, batch: Batch): Promise<Weight | null> =>
+    DECODING[lane].take(
+      asker,
+      () => writeUnlessDeleted(files, storagePath, batch, lane),
+      `${batch} ${storagePath}`,
     );
-  underWay.set(storagePath, work);
-  await work;
+  const slowerLane = await writeIn('light', wanted);
+  // Such a file is too slow to decode again for its preview.
+  if (slowerLane) await writeIn(slowerLane, 'all');
 }
 
 function unlessDamaged(error: unknown): void {
@@ -89,36 +103,50 @@ function unlessDamaged(error: unknown): void {
     throw error;
 }
 
-/** The job that follows an upload. Trying again cannot help a photo that does not decode. */
-export function makeCopies(
+/** For the jobs that follow an upload. Trying again cannot help a photo that does not decode. */
+export async function makeCopies(
   files: FileStore,
   storagePath: string,
+  batch: Batch,
+  asker: Asker,
 ): Promise<void> {
-  return ensureCopy(files, storagePath, 'thumb').catch(unlessDamaged);
+  if ((await missingOf(files, storagePath, batch)).length === 0) return;
+  await writeInTurn(files, storagePath, batch, asker).catch(unlessDamaged);
 }
 
-/** The key of one size of a photo. A copy that is missing, or that the job has not reached yet, is made now. */
+/** The key of one size of a photo. A copy that is missing, or that no job has reached yet, is made now. */
 export async function keyOfSize(
   files: FileStore,
   storagePath: string,
   size: PhotoSize | CopySize,
+  asker: Asker,
 ): Promise<string> {
   if (size === 'original') return storagePath;
-  await ensureCopy(files, storagePath, size);
-  return copyKey(storagePath, size);
+  const key = copyKey(storagePath, size);
+  const batch = size === 'preview' ? 'all' : 'small';
+  if (!(await files.has(key)))
+    await writeInTurn(files, storagePath, batch, asker);
+  return key;
 }
 
-/** The smallest copy with an edge this long, or else the largest. Null if the original is gone or cannot be decoded. */
+const smallestWith = (longEdge: number): CopySize =>
+  BATCHES.all.findLast(size => LONG_EDGES[size] >= longEdge) ?? 'preview';
+
+/**
+ * The smallest copy with the best edge, or else the largest. A preview is not made for this if the print copy has the
+ * least edge. Null if the original is gone or cannot be decoded.
+ */
 export async function readSmallestCopy(
   files: FileStore,
   storagePath: string,
-  longEdge: number,
+  { best, least }: WantedEdge,
+  asker: Asker,
 ): Promise<Buffer | null> {
-  const size =
-    COPY_SIZES.findLast(each => LONG_EDGES[each] >= longEdge) ?? 'preview';
-  const key = copyKey(storagePath, size);
-  const ready = await readWhole(files, key);
+  const ideal = smallestWith(best);
+  const ready = await readWhole(files, copyKey(storagePath, ideal));
   if (ready) return ready;
-  await ensureCopy(files, storagePath, size).catch(unlessDamaged);
-  return readWhole(files, key);
+  const size =
+    ideal === 'preview' && least <= LONG_EDGES.print ? 'print' : ideal;
+  await keyOfSize(files, storagePath, size, asker).catch(unlessDamaged);
+  return readWhole(files, copyKey(storagePath, size));
 }

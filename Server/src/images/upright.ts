@@ -1,27 +1,27 @@
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { LIMITS, ProblemError } from '@stowshot/data';
 
-import { formatOf } from './formats';
+import type { Asker } from '../jobs/turns';
 import { heicToPng } from './heic';
+import type { ImageFacts } from './inspect';
+import { DECODING, type Weight } from './lanes';
 
 // No image is worked on twice, so the cache would only hold memory.
 sharp.cache(false);
-// Photos are resized side by side, and must leave cores for requests.
+// Photos are resized side by side, which wastes less than sharing one between cores.
 sharp.concurrency(1);
 
 /** Twice what the largest copy and the reader need. A 12-megapixel photo fits as it is. */
 const WORKING_EDGE = 4096;
 
-// Each may hold all of a picture's pixels, so this is what bounds the server's memory.
-const inTurn = pLimit(1);
+/** The most that phones write unless they are told otherwise. */
+const USUAL_HEIC_PIXELS = 51_000_000;
 
-function open(file: string | Buffer): Sharp {
+/** A light file the right way up and in sRGB, ready to resize and encode. What comes out carries no metadata. */
+export function openWithAlpha(file: string | Buffer): Sharp {
   // Some phones write slightly malformed files. Cut-off ones were refused on arrival.
   return sharp(file, {
     failOn: 'none',
@@ -34,42 +34,57 @@ function refuse(): never {
   throw new ProblemError('damaged_image');
 }
 
-/** The file itself if sharp reads it truly and in little memory, and otherwise an upright PNG that it does. */
-export async function lighten(file: string | Buffer): Promise<string | Buffer> {
-  const isPath = typeof file === 'string';
-  const head = isPath
-    ? await buffer(createReadStream(file, { end: 255 }))
-    : file;
-  if (formatOf(head)?.mediaType === 'image/heic')
-    return inTurn(async () =>
-      heicToPng(isPath ? await readFile(file) : file, WORKING_EDGE),
-    );
+function headerOf(file: string | Buffer): Promise<Metadata> {
+  return openWithAlpha(file).metadata().catch(refuse);
+}
 
-  const image = open(file);
-  const { format, isProgressive, width, height } = await image
-    .metadata()
-    .catch(refuse);
+/** Whether decoding it takes far longer than all the rest of making its copies. */
+export function isSlowToDecode({
+  mediaType,
+  width,
+  height,
+}: Pick<ImageFacts, 'mediaType' | 'width' | 'height'>): boolean {
+  return mediaType === 'image/heic' || width * height > WORKING_EDGE ** 2;
+}
+
+/** A file is light if sharp reads it truly and in little memory. */
+export async function weightOf(file: string | Buffer): Promise<Weight> {
+  const { format, isProgressive, width, height } = await headerOf(file);
+  if (format === 'heif')
+    return width * height <= USUAL_HEIC_PIXELS ? 'heic' : 'huge';
   // An ordinary JPEG is shrunk while it is read, whatever its size.
-  const isLight =
-    (format === 'jpeg' && !isProgressive) ||
-    width * height <= WORKING_EDGE ** 2;
-  if (isLight) return file;
-
-  image
-    .resize(WORKING_EDGE, WORKING_EDGE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .png({ compressionLevel: 0 });
-  return inTurn(() => image.toBuffer().catch(refuse));
+  if (format === 'jpeg' && !isProgressive) return 'light';
+  return width * height <= WORKING_EDGE ** 2 ? 'light' : 'huge';
 }
 
-/** An image the right way up and in sRGB, ready to resize and encode. What comes out carries no metadata. */
-export async function openWithAlpha(file: string | Buffer): Promise<Sharp> {
-  return open(await lighten(file));
+/** Any other file as a light, upright PNG. The caller must hold a turn in that file's lane. */
+export async function toLightPng(
+  file: string | Buffer,
+  longEdge: number,
+): Promise<Buffer> {
+  if ((await headerOf(file)).format === 'heif')
+    return heicToPng(
+      typeof file === 'string' ? await readFile(file) : file,
+      longEdge,
+    );
+  return openWithAlpha(file)
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .png({ compressionLevel: 0 })
+    .toBuffer()
+    .catch(refuse);
 }
 
-/** A photo as it is meant to be seen: upright, and white where it is transparent. */
-export async function openUpright(file: string | Buffer): Promise<Sharp> {
-  return (await openWithAlpha(file)).flatten({ background: 'white' });
+/** The file itself if it is light, and otherwise a PNG that is. */
+export async function lighten(
+  file: string | Buffer,
+  asker: Asker,
+): Promise<string | Buffer> {
+  const weight = await weightOf(file);
+  if (weight === 'light') return file;
+  return DECODING[weight].take(asker, () => toLightPng(file, WORKING_EDGE));
+}
+
+/** A light file as it is meant to be seen: upright, and white where it is transparent. */
+export function openUpright(file: string | Buffer): Sharp {
+  return openWithAlpha(file).flatten({ background: 'white' });
 }

@@ -5,6 +5,11 @@ import { type QueryExecutorProvider, sql } from 'kysely';
 
 import { secondsFromNow } from '../db/rows';
 
+interface StoredPhoto {
+  orgId: string;
+  storagePath: string;
+}
+
 interface Payloads {
   // A mail's job makes the code itself, so that no code ever lies in the queue.
   mailSignUp: { email: string };
@@ -18,7 +23,11 @@ interface Payloads {
   };
   renewReport: { orgId: string; shipmentId: string };
   removeFiles: { keys: string[] };
-  makeCopies: { storagePath: string };
+  /** The thumbnail and the print copy. */
+  makeCopies: StoredPhoto;
+  /** All three copies of a file that is slow to decode. With a share of their own, these hold up no other photo. */
+  makeSlowCopies: StoredPhoto;
+  makePreview: StoredPhoto;
   freeAbandonedJobs: unknown;
   tidyUp: unknown;
 }
@@ -41,10 +50,12 @@ const PRIORITIES: Record<JobName, number> = {
   mailLink: 0,
   freeAbandonedJobs: 0,
   removeFiles: 1,
-  makeCopies: 2,
   reportSubmission: 2,
   renewReport: 2,
+  makeCopies: 3,
+  makeSlowCopies: 3,
   tidyUp: 3,
+  makePreview: 4,
 };
 
 /**
@@ -53,6 +64,8 @@ const PRIORITIES: Record<JobName, number> = {
  */
 export const SHARES: Partial<Record<JobName, number>> = {
   makeCopies: availableParallelism() + 1,
+  makeSlowCopies: 1,
+  makePreview: 1,
   reportSubmission: 3,
   renewReport: 1,
 };

@@ -1,3 +1,3 @@
 export type { Logo, ReportContent } from './content';
-export type { LoadPhoto } from './photos/fit-photos';
+export type { LoadPhoto, WantedEdge } from './photos/fit-photos';
 export { renderReport } from './render-report';

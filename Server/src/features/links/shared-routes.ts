@@ -3,7 +3,9 @@ import { isLinkLive, ProblemError } from '@stowshot/data';
 import { notFound } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { Context, FileReply, Handlers } from '../../http/handler';
-import { type CopySize, keyOfSize } from '../../images/stored-photos';
+import type { CopySize } from '../../images/copies';
+import { keyOfSize } from '../../images/stored-photos';
+import { awaitedBy } from '../../jobs/turns';
 import type { Services } from '../../services';
 import type { Tokens } from '../accounts/tokens';
 import { serveLogo } from '../logos/service';
@@ -53,8 +55,9 @@ export function sharedRoutes(
       const { db, link } = await follow(context);
       const photo = await requirePhotoFile(db, id);
       if (photo.shipmentId !== link.shipmentId) throw notFound();
+      const asker = awaitedBy(link.orgId, context.signal);
       return {
-        key: await keyOfSize(files, photo.storagePath, size),
+        key: await keyOfSize(files, photo.storagePath, size, asker),
         mediaType: 'image/jpeg',
         fileName: `${id}.jpg`,
         revocable: true,

@@ -28,11 +28,9 @@ function vanishesOnPaper(pixels: Buffer): boolean {
   return count.pale > count.dark && count.clear > count.pale / 2;
 }
 
-/** Makes an uploaded image small and opaque, without its empty margins or its metadata. */
-export async function prepareLogo(path: string): Promise<Logo> {
-  const { data, info } = await (
-    await openWithAlpha(path)
-  )
+/** Makes a lightened image small and opaque, without its empty margins or its metadata. */
+export async function prepareLogo(file: string | Buffer): Promise<Logo> {
+  const { data, info } = await openWithAlpha(file)
     .resize(WORKING_EDGE, WORKING_EDGE, INSIDE)
     .ensureAlpha()
     .raw()

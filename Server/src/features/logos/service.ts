@@ -6,15 +6,20 @@ import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, FileReply } from '../../http/handler';
 import { inspectImage } from '../../images/inspect';
+import { lighten } from '../../images/upright';
+import { awaitedBy } from '../../jobs/turns';
 import { prepareLogo } from './prepare';
 import { findLogo, replaceLogo } from './queries';
 
 export async function setLogo({
   db,
+  user,
   image,
+  signal,
 }: Context<'setLogo'>): Promise<Organisation> {
   await inspectImage(image);
-  const logo = await prepareLogo(image.path);
+  const file = await lighten(image.path, awaitedBy(user.orgId, signal));
+  const logo = await prepareLogo(file);
   return db.transaction().execute(trx => replaceLogo(trx, logo));
 }
 

@@ -1,11 +1,45 @@
+import type { Database } from '../../db/database';
 import type { FileStore } from '../../files/file-store';
 import { makeCopies } from '../../images/stored-photos';
-import type { JobHandlers } from '../../jobs/jobs';
-import { untilLull } from '../../jobs/lull';
+import { addJob, type JobHandlers } from '../../jobs/jobs';
 
-export function photoJobs(files: FileStore): JobHandlers<'makeCopies'> {
+/** A preview that finds no quiet moment in this time frees its worker, and comes back later. */
+const PATIENCE_MS = 2000;
+const COME_BACK_SECONDS = 10;
+
+export function photoJobs(
+  db: Database,
+  files: FileStore,
+): JobHandlers<'makeCopies' | 'makeSlowCopies' | 'makePreview'> {
   return {
-    makeCopies: ({ storagePath }) =>
-      untilLull().then(() => makeCopies(files, storagePath)),
+    async makeCopies({ storagePath }) {
+      // A job from an earlier release names no organisation, but every key begins with it.
+      const [orgId = ''] = storagePath.split('/');
+      await makeCopies(files, storagePath, 'small', {
+        orgId,
+        urgency: 'background',
+      });
+      await addJob(db, 'makePreview', { orgId, storagePath });
+    },
+
+    makeSlowCopies: ({ orgId, storagePath }) =>
+      makeCopies(files, storagePath, 'all', { orgId, urgency: 'background' }),
+
+    async makePreview(photo) {
+      const { orgId, storagePath } = photo;
+      const signal = AbortSignal.timeout(PATIENCE_MS);
+      try {
+        await makeCopies(files, storagePath, 'all', {
+          orgId,
+          urgency: 'spare',
+          signal,
+        });
+      } catch (error) {
+        if (error !== signal.reason) throw error;
+        await addJob(db, 'makePreview', photo, {
+          afterSeconds: COME_BACK_SECONDS,
+        });
+      }
+    },
   };
 }

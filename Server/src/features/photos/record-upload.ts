@@ -21,6 +21,7 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import type { ImageFacts } from '../../images/inspect';
+import { isSlowToDecode } from '../../images/upright';
 import { addJob } from '../../jobs/jobs';
 import { numberEvents, photoEvent } from '../history/events';
 import { recordHistory } from '../history/record';
@@ -149,6 +150,9 @@ export async function recordUpload(
     },
     ...numberEvents(shipment, counted),
   ]);
-  await addJob(db, 'makeCopies', { storagePath: photo.storagePath });
+  await addJob(db, isSlowToDecode(stored) ? 'makeSlowCopies' : 'makeCopies', {
+    orgId: photo.orgId,
+    storagePath: photo.storagePath,
+  });
   return receiptFor(photo, counted, { rejectedTags, notReplaced });
 }

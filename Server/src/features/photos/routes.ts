@@ -4,6 +4,7 @@ import type { PhotoSize } from '@stowshot/data';
 
 import type { Context, FileReply, Handlers } from '../../http/handler';
 import { keyOfSize } from '../../images/stored-photos';
+import { awaitedBy } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { setDamage } from './damage';
 import { finishFromPieces, uploadPiece } from './pieces';
@@ -34,9 +35,15 @@ export function photoRoutes({
 > {
   const serving =
     (size: PhotoSize) =>
-    async ({ db, input }: Context<'getPhoto'>): Promise<FileReply> => {
+    async ({
+      db,
+      user,
+      input,
+      signal,
+    }: Context<'getPhoto'>): Promise<FileReply> => {
       const { storagePath, mediaType } = await requirePhotoFile(db, input.id);
-      const key = await keyOfSize(files, storagePath, size);
+      const asker = awaitedBy(user.orgId, signal);
+      const key = await keyOfSize(files, storagePath, size, asker);
       return {
         key,
         mediaType: size === 'original' ? mediaType : 'image/jpeg',

@@ -24,9 +24,9 @@ export async function loadReader(threads: number): Promise<PhotoReader> {
   return createPhotoReader({ runtime, weights, threads });
 }
 
+/** A HEIC or a huge file must have been through `lighten`. */
 export async function decodePhoto(file: string | Buffer): Promise<Pixels> {
-  const upright = await openUpright(file);
-  const { data, info } = await upright
+  const { data, info } = await openUpright(file)
     .resize(LONGEST_SIDE, LONGEST_SIDE, {
       fit: 'inside',
       withoutEnlargement: true,

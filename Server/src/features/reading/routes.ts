@@ -38,7 +38,8 @@ export function readingRoutes(
         const { storagePath } = await requirePhotoFile(context.db, id);
         return readers.readNumbers(askerOf(context), {
           picture: storagePath,
-          openFile: () => openOriginal(storagePath).then(lighten),
+          openFile: async turn =>
+            lighten(await openOriginal(storagePath), turn),
           kinds,
         });
       },
@@ -52,7 +53,7 @@ export function readingRoutes(
         await inspectImage(image);
         return readers.readNumbers(askerOf(context), {
           picture: image.sha256,
-          openFile: () => lighten(image.path),
+          openFile: turn => lighten(image.path, turn),
           kinds,
         });
       },

@@ -98,9 +98,10 @@ export function startReadingText(
 
   async function read({ orgId, photoId, storagePath }: Claim): Promise<void> {
     const asker: Asker = { orgId, urgency: 'spare', signal };
+    const edge = { best: LONGEST_SIDE, least: LONGEST_SIDE };
     try {
-      const image = await readSmallestCopy(files, storagePath, LONGEST_SIDE);
-      asker.signal?.throwIfAborted();
+      const image = await readSmallestCopy(files, storagePath, edge, asker);
+      signal.throwIfAborted();
       await markRead(
         scopeTo(db, orgId),
         photoId,

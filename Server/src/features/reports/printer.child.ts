@@ -1,4 +1,8 @@
-import { renderReport, type ReportContent } from '@stowshot/report-pdf';
+import {
+  renderReport,
+  type ReportContent,
+  type WantedEdge,
+} from '@stowshot/report-pdf';
 
 import { serveParent } from '../../child-process';
 
@@ -6,7 +10,7 @@ export interface ServerCalls {
   loadPhoto(
     reportId: string,
     storagePath: string,
-    longEdge: number,
+    longEdge: WantedEdge,
   ): Promise<Buffer | null>;
 }
 

@@ -50,7 +50,7 @@ export function createPrinter(files: FileStore): Printer {
     async loadPhoto(id, storagePath, longEdge) {
       const report = underWay.get(id);
       if (!report) return null;
-      return readSmallestCopy(files, storagePath, longEdge).catch(
+      return readSmallestCopy(files, storagePath, longEdge, report.turn).catch(
         (error: Error) => {
           report.fault = error;
           throw error;

@@ -2,19 +2,27 @@ import type { Photo } from '@stowshot/data';
 
 import type { PlacedPhoto } from '../layout/paginate';
 
+/** In pixels along a photo's longer edge: what its frame can show, and what will do if more would mean a wait. */
+export interface WantedEdge {
+  best: number;
+  least: number;
+}
+
 /**
- * Gives the smallest stored JPEG of a photo whose longer edge has this many pixels, or else the largest.
+ * Gives the smallest stored JPEG of a photo that has such an edge, or else the largest.
  * It must be upright. Null says that the photo is beyond reading, which must not cost the report of the others.
  */
 export type LoadPhoto = (
   photo: Photo,
-  longEdge: number,
+  longEdge: WantedEdge,
 ) => Promise<Buffer | null>;
 
 /** Up to sixty photos share this many bytes, which leaves their report under 10 MB and so small enough to mail. */
 const MAILABLE = { photos: 60, bytes: 9_000_000 };
 /** A mailable report is sharp enough to zoom into. A longer one settles for what a screen and an office printer show. */
 const DOTS_PER_INCH = { mailable: 300, long: 170 };
+/** Still clean on paper. A copy of 800 pixels gives this much wherever photos stand side by side. */
+const LEAST_DOTS_PER_INCH = 150;
 /**
  * Encoding takes longer than all the rest of a report, so a stored copy is used as it is unless it is heavy for
  * its frame. A JPEG takes about a quarter of a byte for each pixel, so this admits one that is twice too wide.
@@ -62,12 +70,14 @@ export function photoFeed(
     width,
     height,
   }: PlacedPhoto): Promise<Buffer | null> => {
-    const longEdge = Math.ceil(Math.max(width, height) * pixelsPerPoint);
-    const stored = await loadPhoto(photo, longEdge);
+    const points = Math.max(width, height);
+    const best = Math.ceil(points * pixelsPerPoint);
+    const least = Math.ceil((points * LEAST_DOTS_PER_INCH) / 72);
+    const stored = await loadPhoto(photo, { best, least });
     const tolerated =
       width * height * pixelsPerPoint ** 2 * TOLERATED_BYTES_PER_PIXEL;
     return stored && stored.length > Math.min(tolerated, byteLimit)
-      ? shrink(stored, longEdge, byteLimit)
+      ? shrink(stored, best, byteLimit)
       : stored;
   };
 
