@@ -3,9 +3,14 @@ import sharp from 'sharp';
 /** A picture as a Y4M film of 5 frames a second. Chromium would decode and draw a JPEG 30 times a second. */
 export async function filmOf(picture: Buffer) {
   const size = await sharp(picture).metadata();
-  const [width, height] = [size.width, size.height].map(n => n - (n % 2));
+  const width = size.width - (size.width % 2);
+  const height = size.height - (size.height % 2);
 
-  async function plane(shrink: number, [r, g, b], offset: number) {
+  async function plane(
+    shrink: number,
+    [r, g, b]: [number, number, number],
+    offset: number,
+  ) {
     const rgb = await sharp(picture)
       .resize(width / shrink, height / shrink)
       .toColourspace('srgb')
@@ -13,7 +18,10 @@ export async function filmOf(picture: Buffer) {
       .toBuffer();
     return new Uint8Array(rgb.length / 3).map(
       (_, n) =>
-        offset + r * rgb[3 * n] + g * rgb[3 * n + 1] + b * rgb[3 * n + 2],
+        offset +
+        r * (rgb[3 * n] ?? 0) +
+        g * (rgb[3 * n + 1] ?? 0) +
+        b * (rgb[3 * n + 2] ?? 0),
     );
   }
 
