@@ -13,7 +13,7 @@ const onObjectStore: TestProjectConfiguration = {
   extends: true,
   test: {
     name: 's3',
-    include: ['test/server/{faults,file-store,uploads}.test.ts'],
+    include: ['test/server/{faults,file-store,pieces,uploads}.test.ts'],
     env: { TEST_STORE: 's3' },
   },
 };

@@ -4,11 +4,14 @@ import { utimes } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
-import { afterAll, expect, test, vi } from 'vitest';
+import fc from 'fast-check';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { endpoints, isRetryable } from '@stowshot/data';
 
 import { apiClient, toRequest } from '../../dev/api-client';
+import { createPhone, sha256 } from '../outbox/phone';
+import { inPlaceOfStandIn } from '../outbox/real-server';
 import { layCable } from '../support/cable';
 import { bearerOf, send } from '../support/http';
 import { createInstallation, onObjectStore } from '../support/installation';
@@ -57,8 +60,8 @@ function takePhoto(shipment: { id: string }) {
   };
 }
 
-async function hashOfOriginal({ id }: { id: string }) {
-  const response = await send(server, 'getPhotoOriginal', { id }, bearer);
+async function hashOfOriginal({ id }: { id: string }, as = bearer) {
+  const response = await send(server, 'getPhotoOriginal', { id }, as);
   return hash('sha256', Buffer.from(await response.arrayBuffer()));
 }
 
@@ -282,4 +285,56 @@ test('two servers behave as one, and one that is stopped first finishes its uplo
 
   expect(await hashOfOriginal(last)).toBe(last.sha256);
   expect((await call('getShipment', { id: shipment.id })).photoCount).toBe(2);
+});
+
+test("the app's photos arrive whole, though connections are cut at random bytes and two servers are killed between pieces", async () => {
+  const doomed = await Promise.all([start(), start()]);
+  const link = await layCable(doomed[0].url, 80);
+  const real = await inPlaceOfStandIn({
+    url: new URL(link.url).origin,
+    mailbox,
+  });
+  const office = bearerOf(real.logins.admin);
+  const { id: shipmentId } = await real.logins.draft();
+  const pictures = [1, 2, 3].map(() => randomUUID().repeat(25_000));
+  /** How much the servers have said that they hold of each photo. */
+  const received = new Map<string, number>();
+  let resent = 0;
+
+  function createBackend(connection) {
+    const backend = real.createBackend(connection);
+    async function call(name, input, options) {
+      if (name !== 'uploadPiece') return backend.call(name, input, options);
+      const { id, offset, image, sizeBytes } = input;
+      if (offset < received.get(id) && image.size > 1) resent += 1;
+      const reply = await backend.call(name, input, options);
+      // Half-way through the first photo, and again through the second.
+      if (
+        reply.received > sizeBytes / 2 &&
+        doomed.length + received.size === 3 &&
+        doomed.length > 0
+      ) {
+        const victim = doomed.shift();
+        link.leadTo((doomed[0] ?? server).url);
+        await victim.end('SIGKILL');
+      }
+      received.set(id, Math.max(received.get(id) ?? 0, reply.received));
+      return reply;
+    }
+    return { ...backend, call };
+  }
+  const phone = await createPhone({ ...real, createBackend });
+  onTestFinished(phone.stop);
+
+  link.fray(fc.sample(fc.noBias(fc.integer({ min: 1, max: 300_000 })), 1000));
+  const ids = [];
+  for (const picture of pictures)
+    ids.push(await phone.capture(shipmentId, picture));
+  while (phone.entries().length > phone.refusals().length)
+    await phone.reconnect();
+
+  expect([phone.entries(), doomed, resent]).toEqual([[], [], 0]);
+  for (const [index, id] of ids.entries())
+    expect(await hashOfOriginal({ id }, office)).toBe(sha256(pictures[index]));
+  expect((await pool.query('select from uploads')).rowCount).toBe(0);
 });

@@ -29,7 +29,7 @@ export interface Courier {
   /** Throws once the person has discarded the entry, which ends a long attempt. */
   requireWanted: () => void;
   onProgress: (fraction: number) => void;
-  /** The server has kept a part, so a cut is no reason to wait longer than the first time. */
+  /** The server has kept a part, so the backoff starts over if this attempt fails. */
   onHeadway: () => void;
   /** As the server last gave it, without waiting changes. */
   storedPhoto: (photoId: string) => Photo | undefined;

@@ -143,9 +143,15 @@ export function sendEntry(entry: Entry, uplink: Uplink): AsyncThunk {
       dispatch(logOutcome(entry, refusal ? 'refused' : 'sent', refusal));
     } catch (error) {
       const problem = problemOf(error);
-      const failure = { id, reason: problem.detail, at: Date.now() };
-      const cut = isCut(error) ? { madeHeadway } : undefined;
-      dispatch(everywhere(sendFailed({ ...failure, cut })));
+      const failure = {
+        id,
+        reason: problem.detail,
+        at: Date.now(),
+        wasCut: isCut(error),
+        // A refusal may mean that the server has dropped the pieces.
+        gainedGround: madeHeadway && problem.status >= 500,
+      };
+      dispatch(everywhere(sendFailed(failure)));
       dispatch(logOutcome(entry, 'sendFailed', problem));
     }
   };

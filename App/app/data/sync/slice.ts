@@ -22,8 +22,10 @@ interface Failure {
   id: string;
   reason: string;
   at: number;
-  /** Present if no answer came. */
-  cut?: { madeHeadway: boolean };
+  /** No answer came. */
+  wasCut?: boolean;
+  /** The attempt got somewhere, so the earlier failures no longer count. */
+  gainedGround?: boolean;
 }
 
 /** `offline`: the device is on no network. `serverDown`: it is on one, but the server gives no healthy answer. */
@@ -127,11 +129,11 @@ export const syncSlice = createSlice({
       delete state.attempts[id];
     },
     sendFailed(state, { payload }: PayloadAction<Failure>) {
-      const { id, reason, at, cut } = payload;
-      const earlier = cut?.madeHeadway ? 0 : state.attempts[id]?.failures;
+      const { id, reason, at, wasCut, gainedGround } = payload;
+      const earlier = gainedGround ? 0 : state.attempts[id]?.failures;
       const failures = (earlier ?? 0) + 1;
       const retryAt = at + retryDelayMs(failures);
-      const setback = { reason, retryAt, cutAt: cut && at };
+      const setback = { reason, retryAt, cutAt: wasCut ? at : undefined };
       state.attempts[id] = { progress: null, failures, setback };
       state.inDoubt = true;
     },
