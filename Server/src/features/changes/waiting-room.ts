@@ -102,9 +102,9 @@ export function openWaitingRoom({
     attend();
   }
 
-  function attend(): void {
+  function attend(concerned: Iterable<Waiter> = waiters): void {
     const due: Waiter[] = [];
-    for (const waiter of waiters) {
+    for (const waiter of concerned) {
       const known = quiet.get(waiter.key);
       if (!known) due.push(waiter);
       else if (waiter.isOverdue)
@@ -126,11 +126,11 @@ export function openWaitingRoom({
       const waiter: Waiter = { ...request, key, isOverdue: false, end };
       const timer = setTimeout(() => {
         waiter.isOverdue = true;
-        attend();
+        attend([waiter]);
       }, waitMs);
       function hangUp(): void {
         end(signal.reason as Error);
-        attend();
+        attend([]);
       }
       function end(outcome: Answer | Error): void {
         waiters.delete(waiter);
@@ -141,7 +141,7 @@ export function openWaitingRoom({
       }
       signal.addEventListener('abort', hangUp);
       waiters.add(waiter);
-      attend();
+      attend([waiter]);
     });
   }
 
