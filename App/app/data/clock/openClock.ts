@@ -77,7 +77,7 @@ export async function openClock({
     countsSleep: stopwatch.countsSleep,
   });
 
-  /** The server is heard every few seconds, which is too often to write. */
+  /** The server can be heard several times a second, which is too often to write. */
   function isWorthStoring({ heard, passed }: Knowledge): boolean {
     if (!stored) return true;
     const errorOf = ({ wall, time }: Mark): number => wall - time;
