@@ -70,11 +70,15 @@ function* partsOf(canvas: Canvas): Generator<Block[]> {
   yield fingerprint(canvas);
 }
 
-async function layOutPages(canvas: Canvas): Promise<Page[]> {
+async function layOutPages(
+  canvas: Canvas,
+  signal?: AbortSignal,
+): Promise<Page[]> {
   const blocks: Block[] = [];
   for (const part of partsOf(canvas)) {
     blocks.push(...part);
     await letOthersRun();
+    signal?.throwIfAborted();
   }
   return paginate(canvas, blocks);
 }
@@ -105,14 +109,15 @@ async function* drawPages(
 
 /**
  * Lays a report out, which needs no pixels, and returns its PDF as a stream. Photos are loaded as the stream
- * is read, so only a few are in memory at a time. The stream fails if `loadPhoto` does.
+ * is read, so only a few are in memory at a time. The stream fails if `loadPhoto` does. The signal stops the layout.
  */
 export async function renderReport(
   content: ReportContent,
   loadPhoto: LoadPhoto,
+  signal?: AbortSignal,
 ): Promise<{ pdf: Readable; pageCount: number }> {
   const canvas = createCanvas(content);
-  const pages = await layOutPages(canvas);
+  const pages = await layOutPages(canvas, signal);
   return {
     pdf: Readable.from(drawPages(canvas, pages, loadPhoto), {
       objectMode: false,

@@ -14,22 +14,32 @@ export interface ServerCalls {
   ): Promise<Buffer | null>;
 }
 
-const underWay = new Map<string, AsyncIterator<Buffer, undefined>>();
+interface Report {
+  forgotten: AbortController;
+  parts?: AsyncIterator<Buffer, undefined>;
+}
+
+const underWay = new Map<string, Report>();
 
 const calls = {
   /** Lays a report out, and gives its page count. */
   async begin(id: string, content: ReportContent): Promise<number> {
-    const { pdf, pageCount } = await renderReport(content, (photo, longEdge) =>
-      server.loadPhoto(id, photo.storagePath, longEdge),
+    const report: Report = { forgotten: new AbortController() };
+    underWay.set(id, report);
+    const { pdf, pageCount } = await renderReport(
+      content,
+      (photo, longEdge) => server.loadPhoto(id, photo.storagePath, longEdge),
+      report.forgotten.signal,
     );
-    underWay.set(id, pdf.iterator());
+    report.parts = pdf.iterator();
     return pageCount;
   },
   /** The next part of its PDF, or undefined at the end. */
   async read(id: string): Promise<Buffer | undefined> {
-    return (await underWay.get(id)?.next())?.value;
+    return (await underWay.get(id)?.parts?.next())?.value;
   },
   forget(id: string): void {
+    underWay.get(id)?.forgotten.abort(new Error('Forgotten'));
     underWay.delete(id);
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ReportContent } from '@stowshot/report-pdf';
 
-import { createChild } from '../../child-process';
+import { type Child, createChild } from '../../child-process';
 import type { FileStore, StagedFile } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
 import { createLane, type Lane, type Turn } from '../../jobs/turns';
@@ -26,20 +26,21 @@ const REPORTS_AT_ONCE = 4;
 const MOST_WAITING = 100;
 // Short requests get the processor first. No lower than this, because someone is waiting for the report too.
 const NICENESS = 5;
+// A report with more photos keeps its process's one thread busy for seconds, so the others have a process apart.
+const LONG_ABOVE_PHOTOS = 200;
 
 async function* partsOf(
   printer: Pick<PrinterCalls, 'read'>,
   id: string,
   signal: AbortSignal,
 ): AsyncGenerator<Buffer> {
-  for (let part; (part = await printer.read(id));) {
-    signal.throwIfAborted();
-    yield part;
-  }
+  for (let part; (part = await printer.read(id));) yield part;
+  // A report that is forgotten ends early, and must not pass for whole.
+  signal.throwIfAborted();
 }
 
 /**
- * Makes PDFs in a child process, so that no request waits for a page to be drawn. The process starts when it is
+ * Makes PDFs in child processes, so that no request waits for a page to be drawn. Each starts when it is
  * needed, and gives its memory back after a minute without work.
  */
 export function createPrinter(files: FileStore): Printer {
@@ -58,34 +59,49 @@ export function createPrinter(files: FileStore): Printer {
       );
     },
   };
-  const child = createChild<PrinterCalls>('printer', {
-    served,
-    niceness: NICENESS,
-    nodeFlags: HEAP_LIMITS,
-    idleMs: IDLE_LIMIT_MS,
-  });
+  const createProcess = (): Child<PrinterCalls> =>
+    createChild('printer', {
+      served,
+      niceness: NICENESS,
+      nodeFlags: HEAP_LIMITS,
+      idleMs: IDLE_LIMIT_MS,
+    });
+  const [short, long] = [createProcess(), createProcess()];
 
   const print: Printer['print'] = (content, turn) =>
-    child.use(async printer => {
-      turn.signal.throwIfAborted();
-      const id = randomUUID();
-      underWay.set(id, { turn });
-      try {
-        const pageCount = await printer.begin(id, content);
-        const file = await files.stage(partsOf(printer, id, turn.signal));
-        return { pageCount, file };
-      } catch (error) {
-        throw underWay.get(id)?.fault ?? error;
-      } finally {
-        underWay.delete(id);
+    (content.photos.length > LONG_ABOVE_PHOTOS ? long : short).use(
+      async printer => {
+        turn.signal.throwIfAborted();
+        const id = randomUUID();
+        underWay.set(id, { turn });
         // A process that has ended has forgotten it too.
-        await printer.forget(id).catch(() => undefined);
-      }
-    });
+        const forget = (): Promise<void> =>
+          printer.forget(id).catch(() => undefined);
+        turn.signal.addEventListener('abort', () => void forget());
+        try {
+          const pageCount = await printer.begin(id, content);
+          const file = await files.stage(partsOf(printer, id, turn.signal));
+          return { pageCount, file };
+        } catch (error) {
+          turn.signal.throwIfAborted();
+          throw underWay.get(id)?.fault ?? error;
+        } finally {
+          underWay.delete(id);
+          await forget();
+        }
+      },
+    );
 
   const lane = createLane({
     slots: REPORTS_AT_ONCE,
     mostWaiting: MOST_WAITING,
   });
-  return { inTurn: lane.take, print, stop: child.end };
+  return {
+    inTurn: lane.take,
+    print,
+    stop() {
+      short.end();
+      long.end();
+    },
+  };
 }
