@@ -7,6 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { decodePhoto } from '../../Server/src/features/reading/node-reader';
 import {
+  keysOfPhoto,
   makeCopies,
   readSmallestCopy,
 } from '../../Server/src/images/stored-photos';
@@ -200,6 +201,18 @@ test('smaller copies are made unasked, carry no metadata, and are made again if 
   expect((await (await download(photo.previewUrl)).metadata()).width).toBe(
     1600,
   );
+});
+
+test('a photo whose original has been lost keeps the copies that it has', async () => {
+  const { files } = server;
+  const name = randomUUID();
+  const [original, preview] = keysOfPhoto(`${org.id}/${name}.jpg`);
+  await (await files.stage(FILES.JPEG)).keep(original);
+  await makeCopies(files, original, 'all', asker);
+  await files.remove([original, preview]);
+
+  await makeCopies(files, original, 'all', asker);
+  expect(await server.storedFiles(name)).toHaveLength(2);
 });
 
 test.each([

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
 
+import { createDatabase } from '../../Server/src/db/database';
+import { scopeTo } from '../../Server/src/db/scope';
+import { readEvidence } from '../../Server/src/features/evidence/queries';
 import { addMaster } from '../support/masters';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
@@ -109,4 +112,32 @@ test("a photo that waited while a colleague changed the draft's master is kept, 
     org.operator.call('submitShipment', { id }),
   );
   expect(missing[0].stepId).toBe(steps[0].id);
+});
+
+test('a report reads only the masters that its shipment, photos and columns draw on', async () => {
+  const org = await createOrganisation(server);
+  const inspection = await addMaster(org, 'inspection');
+  const unstuffing = await addMaster(org, 'unstuffing');
+  const { id, masterId } = await org.draft();
+  async function mastersRead(columns: string[] = []) {
+    const db = scopeTo(createDatabase(server.pool), org.id);
+    const { allSteps } = await readEvidence(db, id, columns);
+    return new Set(allSteps.map(step => step.masterId));
+  }
+
+  expect(await mastersRead()).toEqual(new Set([masterId]));
+  const [column] = inspection.steps.flatMap(step => step.items);
+  expect(await mastersRead([column.id])).toEqual(
+    new Set([masterId, inspection.id]),
+  );
+
+  const photo = await unstuffing.upload(await unstuffing.draft(), 'Unloading', {
+    Packages: '36',
+  });
+  await org.operator.call('movePhoto', {
+    id: photo.id,
+    shipmentId: id,
+    stepId: org.stepId('Loading'),
+  });
+  expect(await mastersRead()).toEqual(new Set([masterId, unstuffing.id]));
 });

@@ -44,10 +44,11 @@ test('a column keeps its value when its tag is renamed in either master, or dele
       ),
     });
   async function reportText() {
-    const { pdfUrl } = await call('generateReport', {
+    const { pdfUrl, outdated } = await call('generateReport', {
       templateId,
       shipmentId: shipment.id,
     });
+    expect(outdated).toBe(false);
     const response = await fetch(server.url + pdfUrl, {
       headers: bearerOf(org.admin),
     });

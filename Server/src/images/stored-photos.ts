@@ -73,6 +73,8 @@ const writeUnlessDeleted: typeof writeCopies = async (
   storagePath,
   ...rest
 ) => {
+  // If it was gone already, it may have been lost and not deleted. Its copies are then all that is left.
+  if (!(await files.has(storagePath))) return null;
   const writing = writeCopies(files, storagePath, ...rest);
   await Promise.allSettled([writing]);
   if (await files.has(storagePath)) return writing;
