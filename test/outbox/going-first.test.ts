@@ -39,15 +39,30 @@ describe('at the dock', () => {
     await phone.tag(await phone.capture(x, 'last', 'Seal'), 'Seal', 'SECOND');
     await phone.dispatch(submitShipment(x));
 
-    const [first, second, ...rest] = await sentOf('elsewhere', 'plain', 'dent', 'last', 'submitShipment');
+    const [first, second, ...rest] = await sentOf(
+      'elsewhere',
+      'plain',
+      'dent',
+      'last',
+      'submitShipment',
+    );
     expect([first, second]).toEqual(['dent', 'last']);
-    expect(rest.filter(name => name !== 'elsewhere')).toEqual(['plain', 'submitShipment']);
+    expect(rest.filter(name => name !== 'elsewhere')).toEqual([
+      'plain',
+      'submitShipment',
+    ]);
     expect(phone.entries()).toEqual([]);
   });
 
   test('a correction to a sent photo does not wait for the queue, and a mailed link does', async () => {
     await phone.capture(x, 'plain');
-    await phone.dispatch(mailLink({ shipmentId: x, email: 'desk@customer.test', expiresInDays: 7 }));
+    await phone.dispatch(
+      mailLink({
+        shipmentId: x,
+        email: 'desk@customer.test',
+        expiresInDays: 7,
+      }),
+    );
     await phone.tag(seal, 'Seal', 'RIGHT');
     await expectOrder('updateTags', 'plain', 'createLink');
   });
@@ -71,7 +86,8 @@ describe('at the dock', () => {
   test('a tag that keeps failing holds up no earlier photo', async () => {
     await phone.capture(x, 'plain');
     await phone.tag(seal, 'Seal', 'RIGHT');
-    phone.standIn.queue.faultFor = name => (name === 'updateTags' ? 'fail' : 'none');
+    phone.standIn.queue.faultFor = name =>
+      name === 'updateTags' ? 'fail' : 'none';
     await phone.reconnect();
     expect(await office.photoOf('plain')).toBeDefined();
   });
@@ -100,13 +116,23 @@ async function work(deeds) {
     const shown = ids.filter(phone.photo);
     const id = shown[n % shown.length];
     const acts = {
-      capture: async () => ids.push(await phone.capture(shipmentId, `${index}`, n % 4 ? 'Seal' : 'Loading')),
+      capture: async () =>
+        ids.push(
+          await phone.capture(
+            shipmentId,
+            `${index}`,
+            n % 4 ? 'Seal' : 'Loading',
+          ),
+        ),
       retake: async () => id && ids.push(await phone.retake(id, `${index}`)),
       tag: () => phone.tag(id, 'Seal', ['', 'SL01', 'SL02', 'SL03'][m % 4]),
       mark: () => phone.dispatch(setDamage(id, m % 3 ? 'Dent' : null)),
       move: () => phone.dispatch(movePhoto(id, { shipmentId, stepId })),
       delete: () => phone.dispatch(deletePhoto(id)),
-      type: () => phone.dispatch(editShipment(shipmentId, { sealNo: n % 2 ? 'SL01' : null })),
+      type: () =>
+        phone.dispatch(
+          editShipment(shipmentId, { sealNo: n % 2 ? 'SL01' : null }),
+        ),
       submit: () => phone.dispatch(submitShipment(shipmentId)),
       send: () => phone.reconnect().then(() => phone.setOnline(false)),
     };
@@ -117,19 +143,28 @@ async function work(deeds) {
   await phone.reconnect();
   phone.stop();
 
-  const shipments = await Promise.all(drafts.map(id => office.call('getShipment', { id })));
+  const shipments = await Promise.all(
+    drafts.map(id => office.call('getShipment', { id })),
+  );
   return {
     order: calls.mock.calls.flatMap(([, input]) => input.sha256 ?? []).join(),
     outcome: {
-      shipments: shipments.map(each => [each.status, each.sealNo, each.numbersFromTags, each.foundNumbers]),
-      photos: (await office.photos()).sort(byPlace).map(photo => [
-        photo.sha256,
-        drafts.indexOf(photo.shipmentId),
-        photo.stepId === phone.step('Seal').id,
-        photo.tags.map(tag => tag.value),
-        photo.damage?.note,
-        photo.addedAfterSubmission,
+      shipments: shipments.map(each => [
+        each.status,
+        each.sealNo,
+        each.numbersFromTags,
+        each.foundNumbers,
       ]),
+      photos: (await office.photos())
+        .sort(byPlace)
+        .map(photo => [
+          photo.sha256,
+          drafts.indexOf(photo.shipmentId),
+          photo.stepId === phone.step('Seal').id,
+          photo.tags.map(tag => tag.value),
+          photo.damage?.note,
+          photo.addedAfterSubmission,
+        ]),
       left: phone.entries().map(({ kind, refusal }) => [kind, refusal?.code]),
     },
   };
@@ -137,17 +172,26 @@ async function work(deeds) {
 
 test('whatever goes first, the outcome is that of sending everything in its order', async () => {
   const deed = fc.constantFrom(
-    ...'capture capture capture capture capture capture tag tag tag tag mark retake retake move delete type submit send'.split(' '),
+    ...'capture capture capture capture capture capture tag tag tag tag mark retake retake move delete type submit send'.split(
+      ' ',
+    ),
   );
-  const deeds = fc.array(fc.record({ deed, n: fc.nat(23), m: fc.nat(23) }), { minLength: 8, maxLength: 30, size: 'max' });
+  const deeds = fc.array(fc.record({ deed, n: fc.nat(23), m: fc.nat(23) }), {
+    minLength: 8,
+    maxLength: 30,
+    size: 'max',
+  });
   let reordered = 0;
   await fc.assert(
     fc.asyncProperty(deeds, async script => {
       const hurried = await work(script);
-      const switches = [operations.tagPhoto, operations.setDamage].map(operation =>
-        vi.spyOn(operation, 'goesFirst', 'get').mockReturnValue(undefined),
+      const switches = [operations.tagPhoto, operations.setDamage].map(
+        operation =>
+          vi.spyOn(operation, 'goesFirst', 'get').mockReturnValue(undefined),
       );
-      const inOrder = await work(script).finally(() => switches.forEach(each => each.mockRestore()));
+      const inOrder = await work(script).finally(() =>
+        switches.forEach(each => each.mockRestore()),
+      );
       expect(hurried.outcome).toEqual(inOrder.outcome);
       if (hurried.order !== inOrder.order) reordered += 1;
     }),
