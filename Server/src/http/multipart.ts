@@ -7,6 +7,7 @@ import type { Request } from 'express';
 import { LIMITS, ProblemError } from '@stowshot/data';
 
 import type { FileStore, StagedFile } from '../files/file-store';
+import { keepUploadPace } from '../jobs/upload-pace';
 import { fieldProblem } from '../utils/field-problem';
 
 export interface ReceivedFile extends StagedFile {
@@ -52,6 +53,7 @@ export async function stageHashed(
   const hash = createHash('sha256');
   async function* hashing(): AsyncGenerator<Buffer> {
     for await (const chunk of chunks) {
+      await keepUploadPace(chunk.length);
       hash.update(chunk);
       yield chunk;
     }

@@ -6,6 +6,7 @@ import { type Child, createChild } from '../../child-process';
 import type { FileStore, StagedFile } from '../../files/file-store';
 import { readSmallestCopy } from '../../images/stored-photos';
 import { createLane, type Lane, type Turn } from '../../jobs/turns';
+import { aheadOfUploads } from '../../jobs/upload-pace';
 import type { PrinterCalls, ServerCalls } from './printer.child';
 
 export interface Printer {
@@ -97,7 +98,10 @@ export function createPrinter(files: FileStore): Printer {
     mostWaiting: MOST_WAITING,
   });
   return {
-    inTurn: lane.take,
+    inTurn(asker, work, key) {
+      const report = lane.take(asker, work, key);
+      return asker.urgency === 'awaited' ? aheadOfUploads(report) : report;
+    },
     print,
     stop() {
       short.end();
