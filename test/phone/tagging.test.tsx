@@ -13,7 +13,6 @@ import {
   press,
   queryRole,
   queryText,
-  setAppState,
   signIn,
   type,
   waitFor,
@@ -34,12 +33,6 @@ async function startTagging(options = {}) {
   await signIn(org.operator);
   await openTags(photo);
   return { org, shipment, photo };
-}
-
-/** Spares the wait for the next poll. */
-function catchUp() {
-  setAppState('inactive');
-  setAppState('active');
 }
 
 const expectField = (label, text) =>
@@ -139,7 +132,6 @@ test('a duplicate, here or in the other shipment, stops a move and loses nothing
   const sealed = value => ({ step: 'Seal', tags: { 'Seal number': value } });
   await org.upload(shipment, sealed('SL1111'));
   await org.upload(await org.draft({ reference: 'R2' }), sealed('SL2222'));
-  catchUp();
 
   await type('Seal number', 'SL1111');
   await findText('Already tagged in this shipment');
@@ -174,12 +166,10 @@ test('typed values stay while a colleague deletes their tag, retakes the photo a
   const retake = await org.upload(shipment, {
     replaces: photo.id,
   });
-  catchUp();
   await findText('Cargo');
   await expectField('Packages', '12');
 
   await colleagueMoves(org, retake, 'Seal');
-  catchUp();
   await findText(/^The photo was moved meanwhile/);
   await expectField('Order number', 'PO-1');
   await moveTo('Cargo');
@@ -194,7 +184,6 @@ test('a form whose photo a colleague deletes says so, and still shows what was t
   const { org, photo } = await startTagging();
   await noteDamage('Dent');
   await org.admin.call('deletePhoto', { id: photo.id });
-  catchUp();
   await findText('This photo is no longer here');
   await expectField('Damage note', 'Dent');
   expect(queryRole('button', 'Save').props.accessibilityState.disabled).toBe(
@@ -215,7 +204,6 @@ test("a colleague's change that arrives while a form is open is not overwritten 
       { tagItemId: org.itemId('Packages'), value: '20' },
     ],
   });
-  catchUp();
   await expectField('Order number', 'PO-2');
   await press('Save');
 
@@ -225,7 +213,6 @@ test("a colleague's change that arrives while a form is open is not overwritten 
     id: shipment.id,
     sealNo: 'THEIRS1',
   });
-  catchUp();
   await waitFor(() =>
     expect(storedRows.get(`records/shipments/${shipment.id}`)).toContain(
       'THEIRS1',
@@ -316,7 +303,6 @@ test('after a sign-in ends, its owner and nobody else is back in the half-typed 
     currentPassword: org.operator.password,
     password,
   });
-  catchUp();
   async function signInAgain(account) {
     await type('E-mail address', account.email);
     await type('Password', account.password);
@@ -352,7 +338,6 @@ test("an ended sign-in keeps a half-edited step, and a colleague's change to its
     password,
   });
   await org.admin.call('updateStep', { id, hint: 'Theirs' });
-  catchUp();
 
   await type('E-mail address', org.admin.email);
   await type('Password', password);

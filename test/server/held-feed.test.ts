@@ -85,6 +85,16 @@ test('someone who is signed out, demoted or removed meanwhile is told that, and 
   });
 });
 
+test('held requests stay out of the log', async () => {
+  const lines = () => server.log.filter(line => line.includes('/api/changes'));
+  const before = lines().length;
+  const { reply } = await holdFeed(org.viewer.call);
+  await org.draft();
+  await reply;
+  // The one that fetched the cursor.
+  expect(lines()).toHaveLength(before + 1);
+});
+
 test('a server that stops answers its held requests, and says not to wait again', async () => {
   const { call, stop } = await startSecondServer();
   const { reply } = await holdFeed(call);

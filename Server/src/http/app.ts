@@ -1,8 +1,18 @@
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import express, { type Express, type RequestHandler } from 'express';
+import express, {
+  type Express,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import helmet, { contentSecurityPolicy } from 'helmet';
-import type { Logger, SerializedRequest, SerializedResponse } from 'pino';
+import type {
+  Level,
+  Logger,
+  SerializedRequest,
+  SerializedResponse,
+} from 'pino';
 import { pinoHttp } from 'pino-http';
 
 import { ProblemError } from '@stowshot/data';
@@ -21,11 +31,19 @@ const apiPolicy = contentSecurityPolicy({
   directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
 });
 
+function logLevelOf(request: Request, { statusCode }: Response): Level {
+  if (statusCode >= 500) return 'error';
+  // Every device in use has a request held by the change feed, all day long.
+  const wasHeld =
+    request.originalUrl.startsWith('/api/changes?') &&
+    Number(request.query.wait) > 0;
+  return wasHeld && statusCode === 200 ? 'debug' : 'info';
+}
+
 function logRequests(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
-    customLogLevel: (_request, { statusCode }) =>
-      statusCode >= 500 ? 'error' : 'info',
+    customLogLevel: logLevelOf,
     // Headers hold tokens, and the query of a mailed link holds its code.
     serializers: {
       req: ({ method, url }: SerializedRequest) => ({

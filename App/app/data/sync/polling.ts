@@ -10,8 +10,8 @@ import { retryRequested } from './slice';
 
 /** While no request is held. */
 const PULL_EVERY_MS = 4000;
-/** So that a stream of changes comes in batches. */
-const HOLD_AT_MOST_EVERY_MS = 250;
+/** Lets the server answer the other devices first, and a stream of changes come in batches. */
+const HOLD_AGAIN_AFTER_MS = 250;
 const SIGN_OUT_EVERY_MS = 10_000;
 
 /** Makes a function that starts the work, or joins it if it is under way. */
@@ -61,10 +61,8 @@ async function follow(
     const nextPull = pause(PULL_EVERY_MS, signal);
     let canWait = await pull();
     while (canWait && hasTurn && !signal.aborted) {
-      [canWait] = await Promise.all([
-        dispatch(awaitChanges(signal)),
-        pause(HOLD_AT_MOST_EVERY_MS, signal),
-      ]);
+      canWait = await dispatch(awaitChanges(signal));
+      if (canWait) await pause(HOLD_AGAIN_AFTER_MS, signal);
     }
     await nextPull;
   }

@@ -5,7 +5,7 @@ import { ProblemError, type User } from '@stowshot/data';
 import type { FeedPage, Question } from './service';
 
 /** Those who are answered ask again at once, so a room rests for this long for each of them. */
-const REST_PER_REPLY_MS = 4;
+const REST_PER_REPLY_MS = 6;
 const LONGEST_REST_MS = 4000;
 /** For how long "nothing new" is believed without an announcement, which a server that is killed may still owe. */
 const QUIET_TRUSTED_MS = 30_000;
