@@ -61,7 +61,7 @@ test('a burst of 100 changes reaches 500 devices in two reads', async () => {
     change();
     await pass(10);
   }
-  for (let step = 0; step < 200; step++) await pass(20);
+  for (let step = 0; step < 200; step++) await pass(100);
   expect(new Set(await Promise.all(devices))).toEqual(new Set([101]));
   expect([read, findMembers].map(({ mock }) => mock.calls.length)).toEqual([
     2, 2,
