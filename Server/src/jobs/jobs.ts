@@ -63,7 +63,7 @@ const PRIORITIES: Record<JobName, number> = {
  * so that its backlog keeps no other job from reaching the lanes of turns.ts.
  */
 export const SHARES: Partial<Record<JobName, number>> = {
-  makeCopies: availableParallelism() + 1,
+  makeCopies: availableParallelism() + 2,
   makeSlowCopies: 1,
   makePreview: 1,
   reportSubmission: 3,
