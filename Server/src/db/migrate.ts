@@ -21,7 +21,7 @@ import { timeAndPlace } from './migrations/017-time-and-place';
 import { uploadPieces } from './migrations/018-upload-pieces';
 import { photoSize } from './migrations/019-photo-size';
 import { stepsByMaster } from './migrations/020-steps-by-master';
-import { announcedChanges } from './migrations/022-announced-changes';
+import { announcedChanges } from './migrations/021-announced-changes';
 
 function script(statements: string): Migration {
   return {
@@ -52,7 +52,7 @@ const MIGRATIONS = {
   '018-upload-pieces': script(uploadPieces),
   '019-photo-size': script(photoSize),
   '020-steps-by-master': script(stepsByMaster),
-  '022-announced-changes': script(announcedChanges),
+  '021-announced-changes': script(announcedChanges),
 };
 
 export function createMigrator(db: Database): Migrator {
