@@ -124,12 +124,14 @@ function turnPage(
   cursor: string,
   { wait, signal }: { wait?: number; signal?: AbortSignal } = {},
 ): AsyncThunk<Changes> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const maxBehind = MOST_FEED_PAGES * LIMITS.pageRows;
     const page = await dispatch(
       callBackend('listChanges', { cursor, maxBehind, wait }, { signal }),
     );
-    dispatch(feedFollowed(page.nextCursor));
+    // Another tab may have started afresh meanwhile, and its records need all that follows its cursor.
+    if (getState().records.cursor === cursor)
+      dispatch(feedFollowed(page.nextCursor));
     dispatch(trimRecords());
     return page;
   };
