@@ -17,6 +17,10 @@ import { type JobHandlers, type JobName, SHARES } from './jobs';
 const FURTHER_WORKERS = 4;
 const WORKERS = Object.values(SHARES).reduce((a, b) => a + b, FURTHER_WORKERS);
 
+// A new job is announced, but one that falls due later is found only by looking.
+const LOOK_EVERY_MS = 2000;
+const EACH_WORKER_LOOKS_EVERY_MS = 60_000;
+
 const CRONTAB = `
 * * * * * freeAbandonedJobs
 17 * * * * tidyUp
@@ -49,12 +53,21 @@ export function startJobRunner(
   const events: WorkerEvents = new EventEmitter();
   events.on('job:start', ({ job }) => running.add(job));
   events.on('job:complete', ({ job }) => running.delete(job));
+  events.on('pool:create', ({ workerPool }) => {
+    // While there is nothing to do, one worker looks for all.
+    const timer = setInterval(
+      () => workerPool.nudge(running.size > 0 ? WORKERS : 1),
+      LOOK_EVERY_MS,
+    );
+    events.once('pool:gracefulShutdown', () => clearInterval(timer));
+  });
 
   return run({
     pgPool: pool,
     taskList: handlers as TaskList,
     crontab: CRONTAB,
     concurrency: WORKERS,
+    pollInterval: EACH_WORKER_LOOKS_EVERY_MS,
     events,
     forbiddenFlags: () => usedUpShares([...running]),
     noHandleSignals: true,
