@@ -2,6 +2,7 @@ import { execSync, spawnSync } from 'node:child_process';
 import { hash, randomBytes } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { ServerResponse } from 'node:http';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -9,7 +10,7 @@ import type { Readable } from 'node:stream';
 import { once, range } from 'es-toolkit';
 import { afterAll, expect, test, vi } from 'vitest';
 
-import { formatInZone, originalsFingerprint } from '@stowshot/data';
+import { formatInZone, originalsFingerprint, urlOf } from '@stowshot/data';
 
 import { bearerOf, send } from '../support/http';
 import { createOrganisation, plainPicture } from '../support/organisation';
@@ -264,4 +265,17 @@ test("stalled downloads take only their own organisation's places, and are cut o
   expect((await Promise.all(later)).filter(({ ok }) => ok)).toHaveLength(16);
   for (const response of stalled)
     await expect(response.blob()).rejects.toThrow('terminated');
+});
+
+test('downloads that were asked for in a row on one connection give their places back when it is cut', async () => {
+  const { id } = await heavyShipment();
+  const begun = vi.spyOn(ServerResponse.prototype, 'setTimeout').mockClear();
+  const { hostname, port } = new URL(server.url);
+  const socket = connect(Number(port), hostname);
+  const request = `GET ${urlOf('exportEvidence', { id })} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${org.viewer.accessToken}\r\n\r\n`;
+  socket.write(request.repeat(5));
+  await expect.poll(() => begun.mock.calls).toHaveLength(4);
+  socket.destroy();
+
+  expect((await send(server, 'exportShipments', {}, bearer)).ok).toBe(true);
 });

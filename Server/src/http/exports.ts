@@ -4,7 +4,7 @@ import type { Response } from 'express';
 
 import type { EndpointName } from '@stowshot/data';
 
-import { type Asker, createLane } from '../jobs/turns';
+import { type Asker, createLane, type Turn } from '../jobs/turns';
 
 /** These are made while they are sent, and each holds megabytes until its last byte is taken. */
 export const EXPORTS: EndpointName[] = ['exportEvidence', 'exportShipments'];
@@ -18,11 +18,14 @@ export function takeExportPlace(
   response: Response,
 ): Promise<void> {
   return new Promise((begin, refuse) => {
-    function hold(): Promise<unknown> {
+    function hold({ signal }: Turn): Promise<unknown> {
       // Piping a stream to it uses up the usual ten.
       response.setMaxListeners(response.getMaxListeners() + 1);
       begin();
-      return once(response.setTimeout(STALL_LIMIT_MS), 'close');
+      return Promise.race([
+        once(response.setTimeout(STALL_LIMIT_MS), 'close'),
+        once(signal, 'abort'),
+      ]);
     }
     lane.take(asker, hold).catch(refuse);
   });

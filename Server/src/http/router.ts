@@ -64,12 +64,16 @@ async function admit(
   return { caller: { ...caller, user }, orgId };
 }
 
-function hangUpSignal(response: Response): AbortSignal {
+function hangUpSignal(request: Request, response: Response): AbortSignal {
   const controller = new AbortController();
-  response.on('close', () => {
+  function onClose(): void {
     if (!response.writableFinished)
       controller.abort(new ProblemError('upload_interrupted'));
-  });
+  }
+  response.on('close', onClose);
+  // A response that is queued behind another on its connection never closes.
+  const { socket } = request;
+  request.on('close', () => socket.destroyed && onClose());
   return controller.signal;
 }
 
@@ -81,7 +85,7 @@ async function answer(
 ): Promise<unknown> {
   const endpoint: Endpoint = endpoints[name];
   const handler = parts.handlers[name] as Handle | { ownTransaction: Handle };
-  const signal = hangUpSignal(response);
+  const signal = hangUpSignal(request, response);
   const { caller, orgId } = await admit(parts, endpoint, request);
   const { input, image } = await readInput(
     endpoint,
