@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { bearerOf } from '../support/http';
@@ -286,21 +286,46 @@ const isHeld = ({ doors }) =>
 const reportsOf = async ({ id }) =>
   (await viewer.call('listReports', { shipmentId: id })).items;
 
+/** Orders a report, and gives a function that hangs up. */
+function order(shipment, id?) {
+  const caller = new AbortController();
+  const reply = fetch(`${server.url}/api/reports`, {
+    method: 'POST',
+    headers: { ...bearerOf(operator), 'content-type': 'application/json' },
+    body: JSON.stringify({
+      id,
+      shipmentId: shipment.id,
+      templateId: template.id,
+    }),
+    signal: caller.signal,
+  });
+  return () => {
+    caller.abort();
+    return expect(reply).rejects.toThrow('aborted');
+  };
+}
+
+test('a report whose connection is cut goes on, and trying again does not start it afresh', async () => {
+  const shipment = await org.completeDraft();
+  const id = randomUUID();
+  const release = holdReports();
+  const hangUp = order(shipment, id);
+  await expect.poll(() => isHeld(shipment)).toBe(true);
+  const cutAt = new Date().toISOString();
+  await hangUp();
+  // By its end, the server has seen the cut.
+  await reportsOf(shipment);
+
+  const again = generate(shipment, { id });
+  release();
+  expect((await again).generatedAt <= cutAt).toBe(true);
+});
+
 test("one organisation's reports leave room for another's, and those that nobody waits for are dropped", async () => {
   const before = await storedPdfs();
   const shipments = await Promise.all(range(5).map(org.completeDraft));
   const release = holdReports();
-  const caller = new AbortController();
-  const abandoned = Promise.allSettled(
-    shipments.map(({ id }) =>
-      fetch(`${server.url}/api/reports`, {
-        method: 'POST',
-        headers: { ...bearerOf(operator), 'content-type': 'application/json' },
-        body: JSON.stringify({ shipmentId: id, templateId: template.id }),
-        signal: caller.signal,
-      }),
-    ),
-  );
+  const hangUps = new Map(shipments.map(each => [each, order(each)]));
   await expect.poll(() => shipments.filter(isHeld)).toHaveLength(3);
   const neighbour = await createOrganisation(server);
   const theirs = {
@@ -309,10 +334,11 @@ test("one organisation's reports leave room for another's, and those that nobody
   };
   await neighbour.operator.call('generateReport', theirs);
 
-  caller.abort();
-  await abandoned;
-  // By its end, the server has seen the others hang up.
-  await neighbour.operator.call('generateReport', theirs);
+  for (const leaving of partition(shipments, isHeld)) {
+    for (const shipment of leaving) await hangUps.get(shipment)();
+    // By its end, the server has seen them hang up.
+    await neighbour.operator.call('generateReport', theirs);
+  }
   release();
   await generate(await org.completeDraft());
 
@@ -336,6 +362,24 @@ test('colleagues who update a report together get the same one, unless it began 
   const photo = await org.upload(shipment);
   const late = update(admin);
   await expect.poll(() => isHeld({ doors: photo })).toBe(true);
+  release();
+  expect([await early, await late]).toMatchObject([
+    { outdated: true },
+    { outdated: false },
+  ]);
+});
+
+test('an update after a step is renamed does not get a report that began before', async () => {
+  const shipment = await org.completeDraft();
+  const { id } = await generate(shipment);
+  await org.upload(shipment);
+  const release = holdReports();
+  const early = operator.call('updateReport', { id });
+  await expect.poll(() => isHeld(shipment)).toBe(true);
+  await admin.call('updateStep', { id: shipment.doors.stepId, name: 'Shut' });
+  heldPhotos.clear();
+  const late = admin.call('updateReport', { id });
+  await expect.poll(() => isHeld(shipment)).toBe(true);
   release();
   expect([await early, await late]).toMatchObject([
     { outdated: true },

@@ -1,7 +1,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createLane, type Turn, type Urgency } from './turns';
 
@@ -12,8 +12,8 @@ interface Run {
 }
 
 /** A lane whose work lasts until the test ends it. An order's name begins with its organisation, and is its key. */
-function watchLane(slots: number, mostWaiting = 100) {
-  const lane = createLane({ slots, mostWaiting });
+function watchLane(slots: number, mostWaiting = 100, graceMs = 0) {
+  const lane = createLane({ slots, mostWaiting, graceMs });
   const started: string[] = [];
   const running: Run[] = [];
 
@@ -102,6 +102,27 @@ test('the copies that a report waits for are promoted and dropped with it', asyn
   await Promise.all([expect(report).rejects.toThrow('left'), person.leave()]);
   await copies.finishAll();
   expect(copies.started).toEqual(['a1', 'a3', 'a2']);
+});
+
+test('work that everyone has left goes on until its grace is up, or another order has to wait', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { order, started, running, finishAll } = watchLane(1, 100, 1000);
+  const isStopped = () => running[0]?.turn.signal.aborted;
+  for (let tries = 0; tries < 3; tries++) {
+    await (await order('a1')).leave();
+    vi.advanceTimersByTime(999);
+    expect(isStopped()).toBe(false);
+  }
+  vi.advanceTimersByTime(1);
+  expect(isStopped()).toBe(true);
+  await finishAll();
+
+  await (await order('a2')).leave();
+  await order('b1', 'background');
+  expect(isStopped()).toBe(true);
+  await finishAll();
+  expect(started).toEqual(['a1', 'a2', 'b1']);
 });
 
 const URGENCIES = ['awaited', 'background', 'spare'] as const;

@@ -2,7 +2,7 @@
 // - The more urgent order goes first. Among equals, organisations alternate.
 // - The last free slot is kept for a person whose organisation holds none.
 // - Identical orders are one order, as urgent as the most urgent of those who still want it.
-// - An order that nobody wants any more is dropped.
+// - An order that nobody wants any more is dropped, though a lane may give running work some grace.
 
 import { setMaxListeners } from 'node:events';
 
@@ -47,6 +47,11 @@ interface LaneLimits {
   mostWaiting: number;
   /** What one order too many gets, at once. */
   refusal?: ProblemCode;
+  /**
+   * Running work that everyone has left goes on for so long, or until another order has to wait. So work that
+   * outlasts every connection of a weak link still ends, for an asker who comes back.
+   */
+  graceMs?: number;
 }
 
 interface Wish {
@@ -60,6 +65,7 @@ interface Order {
   key: string | undefined;
   wishes: Wish[];
   abandoned: AbortController;
+  grace?: NodeJS.Timeout;
 }
 
 const isWanted = ({ asker }: Wish): boolean => !asker.signal?.aborted;
@@ -69,6 +75,11 @@ function urgencyOf({ wishes }: Order): Urgency {
     .filter(isWanted)
     .map(({ asker }) => asker.urgency)
     .reduce((most, each) => (RANKS[each] < RANKS[most] ? each : most), 'spare');
+}
+
+function stopIfLeft({ wishes, abandoned }: Order): void {
+  if (!wishes.some(isWanted))
+    abandoned.abort(wishes.at(-1)?.asker.signal?.reason);
 }
 
 /** The person behind a request, who stops waiting by hanging up. */
@@ -81,6 +92,7 @@ export function createLane({
   mostEach = slots,
   mostWaiting,
   refusal = 'unavailable',
+  graceMs,
 }: LaneLimits): Lane {
   let waiting: Order[] = [];
   let running: Order[] = [];
@@ -119,6 +131,7 @@ export function createLane({
     };
     const outcome = Promise.resolve(turn).then(wishes[0]?.work);
     void Promise.allSettled([outcome]).then(() => {
+      clearTimeout(order.grace);
       running = running.filter(other => other !== order);
       for (const { settle } of order.wishes) settle(outcome);
       fillSlots();
@@ -128,6 +141,7 @@ export function createLane({
   function fillSlots(): void {
     for (let ready; (ready = waiting.filter(mayStart)).length > 0;)
       start(ready.reduce((a, b) => (rankOf(b) < rankOf(a) ? b : a)));
+    if (waiting.length > 0) running.forEach(stopIfLeft);
   }
 
   function orderFor({ orgId, urgency }: Asker, key?: string): Order {
@@ -150,15 +164,17 @@ export function createLane({
   }
 
   function withdraw(order: Order, wish: Wish): void {
-    const reason = wish.asker.signal?.reason as Error;
     if (waiting.includes(order)) {
       order.wishes = order.wishes.filter(other => other !== wish);
-      wish.settle(Promise.reject(reason));
+      wish.settle(Promise.reject(wish.asker.signal?.reason as Error));
+      if (order.wishes.length === 0)
+        waiting = waiting.filter(other => other !== order);
+    } else if (graceMs && waiting.length === 0) {
+      clearTimeout(order.grace);
+      order.grace = setTimeout(stopIfLeft, graceMs, order).unref();
+    } else {
+      stopIfLeft(order);
     }
-    if (order.wishes.some(isWanted)) return;
-    order.abandoned.abort(reason);
-    if (order.wishes.length === 0)
-      waiting = waiting.filter(other => other !== order);
   }
 
   return {

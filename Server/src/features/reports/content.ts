@@ -12,7 +12,7 @@ export type Facts = Omit<
   'template' | 'generatedBy' | 'generatedAt'
 >;
 
-type CommonFacts = Omit<Facts, keyof Evidence>;
+export type CommonFacts = Omit<Facts, keyof Evidence>;
 
 /** Reads the database as of one moment, whatever operators do meanwhile. */
 export function atOneMoment<Result>(

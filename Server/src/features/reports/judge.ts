@@ -15,7 +15,13 @@ import { evidenceOfEach } from '../evidence/queries';
 import { revisionOfSteps } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
-import { atOneMoment, type Facts, nameOf, readCommonFacts } from './content';
+import {
+  atOneMoment,
+  type CommonFacts,
+  type Facts,
+  nameOf,
+  readCommonFacts,
+} from './content';
 import {
   findStoredReports,
   keptTemplate,
@@ -49,6 +55,14 @@ export async function currentReports(
   return reports.filter(report => isCurrent(report, facts, version));
 }
 
+/** Changes with anything that all of an organisation's reports draw on. */
+export async function backdropOf(
+  db: OrgDatabase,
+  common: CommonFacts,
+): Promise<string> {
+  return digest([common, await revisionOfSteps(db)]);
+}
+
 /**
  * New verdicts, by report id. A stored one stands until the shipment's revision, the template or something that
  * all reports draw on has changed. So a list seldom has to read any photos.
@@ -58,7 +72,7 @@ async function judgeAgain(
   reports: readonly StoredReport[],
 ): Promise<Record<string, Verdict>> {
   const common = await readCommonFacts(db);
-  const backdrop = digest([common, await revisionOfSteps(db)]);
+  const backdrop = await backdropOf(db, common);
   const templates = await findTemplates(
     db,
     reports.map(report => report.templateId),

@@ -25,6 +25,8 @@ const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=1024'];
 // A report holds all its pages in that heap, and one too many would end them all.
 const REPORTS_AT_ONCE = 4;
 const MOST_WAITING = 100;
+// Time for someone whose connection was cut to try again.
+const GRACE_MS = 60_000;
 // Short requests get the processor first. No lower than this, because someone is waiting for the report too.
 const NICENESS = 5;
 // A report with more photos keeps its process's one thread busy for seconds, so the others have a process apart.
@@ -96,6 +98,7 @@ export function createPrinter(files: FileStore): Printer {
   const lane = createLane({
     slots: REPORTS_AT_ONCE,
     mostWaiting: MOST_WAITING,
+    graceMs: GRACE_MS,
   });
   return {
     inTurn(asker, work, key) {

@@ -7,13 +7,19 @@ import {
   type ReportTemplate,
 } from '@stowshot/data';
 
+import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import type { Asker } from '../../jobs/turns';
 import { recordHistory } from '../history/record';
 import { requireShipment } from '../shipments/queries';
 import { findTemplates, requireTemplate } from '../templates/queries';
-import { type Facts, nameOf, readFacts } from './content';
-import { currentReports, findReports, requireReport } from './judge';
+import { type Facts, nameOf, readCommonFacts, readFacts } from './content';
+import {
+  backdropOf,
+  currentReports,
+  findReports,
+  requireReport,
+} from './judge';
 import {
   eraseRenewals,
   insertReport,
@@ -39,6 +45,17 @@ type Orderer = MemberContext & { signal?: AbortSignal };
 function askerOf({ user, signal }: Orderer, cause: Cause): Asker {
   const urgency = cause === 'request' ? 'awaited' : 'background';
   return { orgId: user.orgId, urgency, signal };
+}
+
+/** Changes with all that a report prints, so that nobody shares one that began before their last change. */
+async function keyOfOrder(
+  db: OrgDatabase,
+  shipmentId: string,
+  template: ReportTemplate,
+): Promise<string> {
+  const shipment = await requireShipment(db, shipmentId);
+  const backdrop = await backdropOf(db, await readCommonFacts(db));
+  return digest([backdrop, shipment, template]);
 }
 
 async function makeReport(
@@ -94,7 +111,7 @@ export async function generateReport(
   if (repeated) return repeated;
 
   const template = await requireTemplate(db, input.templateId);
-  const shipment = await requireShipment(db, input.shipmentId);
+  const key = await keyOfOrder(db, input.shipmentId, template);
   return services.printer.inTurn(
     askerOf(context, cause),
     async turn => {
@@ -105,8 +122,7 @@ export async function generateReport(
         { id, facts, template, cause },
       );
     },
-    // The shipment has its revision, so nobody is given a report that began before their last change.
-    input.id ?? digest([shipment, template, context.user.id]),
+    input.id ?? `${key} ${context.user.id}`,
   );
 }
 
@@ -121,7 +137,7 @@ export async function ensureCurrentReport(
   }: Pick<Order, 'template' | 'cause'> & { shipmentId: string },
 ): Promise<ReportRun> {
   const { db } = context;
-  const shipment = await requireShipment(db, shipmentId);
+  const key = await keyOfOrder(db, shipmentId, template);
   return services.printer.inTurn(
     askerOf(context, cause),
     async turn => {
@@ -147,7 +163,7 @@ export async function ensureCurrentReport(
             },
           );
     },
-    digest([shipment, template]),
+    key,
   );
 }
 
