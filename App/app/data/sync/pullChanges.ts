@@ -182,13 +182,13 @@ export function pullChanges(): AsyncThunk<boolean> {
 export function awaitChanges(signal: AbortSignal): AsyncThunk<boolean> {
   return async (dispatch, getState, { clock }) => {
     const { cursor } = getState().records;
-    if (cursor === null) return false;
+    // A clock that has lost track needs a prompt reply. A held one would set it only to within its wait.
+    if (cursor === null || clock.sureNow() === undefined) return false;
     const outcome = await dispatch(
       turnPage(cursor, { wait: LIMITS.feedWaitSeconds, signal }),
     ).catch(problemOf);
     if ('code' in outcome) return false;
     if (!outcome.hasMore) dispatch(pulled(new Date().toISOString()));
-    // A clock that has lost track needs a prompt reply. A held one would set it only to within its wait.
-    return outcome.canWait && clock.sureNow() !== undefined;
+    return outcome.canWait;
   };
 }

@@ -63,7 +63,10 @@ async function makeReport(
   services: PrintingTurn,
   { id, facts, template, cause }: Order,
 ): Promise<ReportRun> {
-  const { reference } = facts.shipment;
+  const { reference, status } = facts.shipment;
+  // The job is tried again, and then finds nothing to do.
+  if (cause !== 'request' && status === 'draft')
+    throw new Error('The shipment was reopened while its report waited');
   const generatedBy = cause === 'request' ? user.id : null;
   const renewal = cause === 'latePhotos';
   const content = { ...facts, id, template, generatedBy };
