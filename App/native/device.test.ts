@@ -11,6 +11,7 @@ import {
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { Platform } from 'react-native';
 import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 import sharp from 'sharp';
 
@@ -257,6 +258,18 @@ describe('recognition', () => {
     );
     expect(undisposedImages.size).toBe(0);
     expect(await recognition.copyForReading(await pictureOf(small))).toBeNull();
+  });
+
+  test('Android, which would leave a HEIC on its side, makes no copy of one', async () => {
+    const create = { width: 8, height: 4, channels: 3, background: 'white' };
+    const file = await sharp({ create })
+      .heif({ compression: 'av1' })
+      .toBuffer();
+    const picture = await pictureOf(Buffer.concat([file, Buffer.alloc(1e6)]));
+
+    const copy = await recognition.copyForReading(picture).catch(() => null);
+
+    expect(copy === null).toBe(Platform.OS === 'android');
   });
 
   test('each code in a photo is given once, and a failed scan holds no memory', async () => {

@@ -29,7 +29,7 @@ const exifReader = createReader({ formats: [jpeg], tags: [Orientation] });
 
 async function exifOrientation(path: string): Promise<number> {
   const head = await read(path, HEAD_BYTES, 0, 'ascii');
-  // A HEIC holds its rotation outside EXIF, and the decoder applies it.
+  // A HEIC holds its rotation outside EXIF.
   if (!head.startsWith('\xff\xd8')) return 1;
   const bytes = Uint8Array.from(head, byte => byte.charCodeAt(0));
   const { exif } = await exifReader.load(bytes.buffer);
@@ -86,5 +86,8 @@ export async function reducedCopy(
   path: string,
   size: PictureSize,
 ): Promise<string> {
+  // Android's decoder ignores a HEIC's rotation too, and the copy would no longer tell it.
+  if (Platform.OS === 'android' && (await read(path, 4, 4, 'ascii')) === 'ftyp')
+    throw new Error('A HEIC cannot be turned upright on this device');
   return saveCopy(path, size, await correctionFor(path));
 }
