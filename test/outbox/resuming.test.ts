@@ -4,11 +4,13 @@ import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ProblemError } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
+import { sendPieces } from '@app/data/operations/sendPieces';
 import { aheadOfQueue } from '@app/data/sync/aheadOfQueue';
+import { openUplink } from '@app/data/sync/openUplink';
 import { quickerReplySeen } from '@app/data/sync/slice';
 
 import { startTestServer } from '../support/server';
-import { createShipment, deletePhoto } from './acts';
+import { createShipment, deletePhoto, movePhoto } from './acts';
 import { createOffice, createPhone, sha256 } from './phone';
 import { inPlaceOfStandIn } from './real-server';
 
@@ -164,6 +166,53 @@ test('a photo that is deleted between two pieces goes no further', async () => {
   expect(bytesSent()).toBeLessThan(1.3 * SIZE);
   expect(phone.store.getState().sync.attempts).toEqual({});
 });
+
+test('a photo that is moved between two pieces never reaches the shipment that it left', async () => {
+  const other = await phone.dispatch(createShipment({ reference: 'R2' }));
+  const place = { shipmentId: other, stepId: phone.step('Loading').id };
+  link = weakly(async pass => {
+    if (requests.length === 4) await phone.dispatch(movePhoto(await id, place));
+    return pass();
+  });
+  const id = phone.capture(shipmentId, LARGE);
+  await id;
+  await phone.settle();
+
+  const { items } = await admin.call('listHistory', { id: shipmentId });
+  expect(items.map(({ action }) => action)).not.toContain('photo_added');
+  shipmentId = other;
+  await expectDelivered();
+  expect(bytesSent()).toBeLessThan(2.1 * SIZE);
+});
+
+test.each([
+  ['slow server', 3000, 10_000, 40],
+  ['link of 100 kbit/s', 300, 6, 400],
+])(
+  'pieces find their size on a %s',
+  async (_, waitMs, bytesPerMs, mostSeconds) => {
+    stopTime();
+    const courier = {
+      uplink: openUplink(phone.store),
+      files: { forUpload: (_picture, { start, end }) => end - start },
+      call: (_name, { image: bytes }) =>
+        new Promise(answer =>
+          setTimeout(answer, waitMs + bytes / bytesPerMs, { received: 0 }),
+        ),
+      requireWanted() {},
+      onHeadway() {},
+      onProgress() {},
+    };
+    const call = vi.spyOn(courier, 'call');
+    const finish = vi.fn();
+    void sendPieces({}, { sizeBytes: 4 * SIZE }, courier, finish);
+    await vi.advanceTimersByTimeAsync(mostSeconds * 1000);
+
+    expect(finish).toHaveBeenCalled();
+    const [, { image: bytes }] = call.mock.calls.at(-2);
+    expect(bytes / bytesPerMs).toBeLessThan(3000);
+  },
+);
 
 test('a photo under way leaves the link to a request that a person waits for', async () => {
   let answer;

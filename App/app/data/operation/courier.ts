@@ -26,7 +26,7 @@ export interface Courier {
   isRepeat: boolean;
   /** How many attempts have failed in a row. */
   failures: number;
-  /** Throws once the person has discarded the entry, which ends a long attempt. */
+  /** Throws once the person has discarded the entry or moved it to another shipment, which ends a long attempt. */
   requireWanted: () => void;
   onProgress: (fraction: number) => void;
   /** The server has kept a part, so the backoff starts over if this attempt fails. */

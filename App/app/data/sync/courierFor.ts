@@ -48,7 +48,7 @@ export function courierFor(
     ...attempt,
     failures: getState().sync.attempts[entry.id]?.failures ?? 0,
     requireWanted() {
-      if (!getState().outbox.entries[entry.id])
+      if (getState().outbox.entries[entry.id]?.shipmentId !== entry.shipmentId)
         throw new ProblemError('already_deleted');
     },
     storedPhoto: id => getState().records.photos[id],

@@ -1,4 +1,5 @@
 import { Mutex, Semaphore } from 'async-mutex';
+import { clamp } from 'es-toolkit';
 
 import { LIMITS } from '@stowshot/data';
 
@@ -16,6 +17,9 @@ const HEAD_START_MS = 700;
 /** Suits 1 Mbit/s. */
 const FIRST_PIECE_BYTES = 128 * 1024;
 const LEAST_PIECE_BYTES = 16 * 1024;
+/** For a server that is slow to answer, where smaller pieces would only be more of them. */
+const LONGEST_PIECE_MS = 10_000;
+const PROBE_EVERY_MS = 10_000;
 
 /** A request with a whole photo is given up after this many seconds, or after one if a person needs the link. */
 const WHOLE_SECONDS = 4;
@@ -45,15 +49,29 @@ function untilUnclaimed(store: AppStore): Promise<void> {
 export function openUplink(store: AppStore): Uplink {
   const places = new Semaphore(PIECES_AT_ONCE);
   const starting = new Mutex();
-  /** The bytes that a request has been found to carry in `PIECE_MS`. */
+  /** The bytes that a request has been found to carry in `aimMs`. */
   let portion: number | undefined;
+  /** A piece of one byte tells a slow server from a weak link. `waitMs` is what it took. */
+  const probe = { isDue: false, orderedAt: 0, waitMs: 0 };
+
+  const aimMs = (): number =>
+    clamp(2 * probe.waitMs, PIECE_MS, LONGEST_PIECE_MS);
 
   function noteSuccess(bytes: number, tookMs: number): void {
+    probe.waitMs = Math.min(probe.waitMs, tookMs);
     const before = portion ?? FIRST_PIECE_BYTES;
-    const found = Math.round((bytes * PIECE_MS) / Math.max(tookMs, 1));
+    const found = Math.round((bytes * aimMs()) / Math.max(tookMs, 1));
     // A short piece takes mostly the round trip, so only a slow one shows that the link is weaker.
-    const least = tookMs > PIECE_MS ? LEAST_PIECE_BYTES : before;
+    const least = tookMs > aimMs() ? LEAST_PIECE_BYTES : before;
     portion = Math.max(least, Math.min(found, 2 * before));
+
+    const isInDoubt =
+      tookMs > PIECE_MS &&
+      (portion < FIRST_PIECE_BYTES / 2 || aimMs() > PIECE_MS);
+    if (isInDoubt && Date.now() - probe.orderedAt > PROBE_EVERY_MS) {
+      probe.isDue = true;
+      probe.orderedAt = Date.now();
+    }
   }
 
   function noteCut(bytes: number): void {
@@ -62,7 +80,7 @@ export function openUplink(store: AppStore): Uplink {
   }
 
   function seemsTooSlowFor(bytes: number): boolean {
-    if (portion) return (bytes / portion) * PIECE_MS > WHOLE_SECONDS * 1000;
+    if (portion) return (bytes / portion) * aimMs() > WHOLE_SECONDS * 1000;
     return (store.getState().sync.quickestReplyMs ?? 0) > SLOW_REPLY_MS;
   }
 
@@ -96,9 +114,14 @@ export function openUplink(store: AppStore): Uplink {
         await untilUnclaimed(store);
         const timer = setTimeout(letNextStart, HEAD_START_MS);
         const most = Math.min(portion ?? FIRST_PIECE_BYTES, LIMITS.pieceBytes);
+        const isProbe = probe.isDue;
+        probe.isDue = false;
         const startedAt = Date.now();
         try {
-          noteSuccess(await send(most), Date.now() - startedAt);
+          const bytes = await send(isProbe ? 1 : most);
+          if (bytes === 0) return;
+          if (isProbe) probe.waitMs = Date.now() - startedAt;
+          else noteSuccess(bytes, Date.now() - startedAt);
         } catch (error) {
           if (isCut(error)) noteCut(most);
           throw error;
