@@ -10,6 +10,8 @@ interface OverlayProps {
   placement: 'center' | 'bottom';
   /** Called on Escape, on Android's Back and on a press outside. */
   onClose: () => void;
+  /** A press outside does nothing, for what must not be brushed away unread. */
+  insistent?: boolean;
   children: ReactNode;
 }
 
@@ -18,6 +20,7 @@ export function Overlay({
   label,
   placement,
   onClose,
+  insistent,
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +30,7 @@ export function Overlay({
     <Modal transparent label={label} onClose={onClose}>
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={insistent ? undefined : onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView

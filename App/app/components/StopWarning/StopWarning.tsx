@@ -1,0 +1,86 @@
+import { type ReactElement, use, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@app/components/Button';
+import { Icon } from '@app/components/Icon';
+import { Overlay } from '@app/components/Overlay';
+import { TapGuard } from '@app/components/TapGuard';
+import { Text } from '@app/components/Text';
+import { DeviceContext } from '@app/device';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+interface StopWarningProps {
+  /** For each thing that is wrong: what was expected and what to do, then what was found. */
+  warnings: readonly { headline: string; detail: string }[];
+  /** Also called on Escape and on Android's Back. */
+  onCheckAgain: () => void;
+  onRecordAnyway: () => void;
+}
+
+/** Stops an operator who is about to record a mistake. It is read at arm's length, and answered with a glove. */
+export function StopWarning({
+  warnings,
+  onCheckAgain,
+  onRecordAnyway,
+}: StopWarningProps): ReactElement {
+  const styles = useStyles();
+  const device = use(DeviceContext);
+  useEffect(() => {
+    device?.vibrate('error');
+  }, [device]);
+
+  return (
+    <Overlay insistent label="Stop" placement="center" onClose={onCheckAgain}>
+      <View style={styles.dialog}>
+        <ScrollView>
+          <View style={styles.band}>
+            <Icon name="alert-circle" color="card" size={size.iconLarge} />
+            <Text variant="largeTitle" color="card" heading={2}>
+              Stop
+            </Text>
+          </View>
+          <View role="alert" style={styles.warnings}>
+            {warnings.map(({ headline, detail }) => (
+              <View key={headline + detail} style={styles.warning}>
+                <Text variant="title">{headline}</Text>
+                <Text>{detail}</Text>
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+        <View style={styles.answers}>
+          <Button large label="Check again" onPress={onCheckAgain} />
+          <Button
+            large
+            kind="destructive"
+            label="Record anyway"
+            onPress={onRecordAnyway}
+          />
+          <TapGuard fromStart />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.sheet,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    backgroundColor: colors.wrong,
+  },
+  warnings: { padding: space.xl, paddingBottom: space.sm, gap: space.xl },
+  warning: { gap: space.sm },
+  answers: { padding: space.xl, paddingTop: space.lg, gap: space.lg },
+}));
