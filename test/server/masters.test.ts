@@ -17,9 +17,9 @@ test('a call that names no master means the first in use, and an archived one st
   const { call } = org.admin;
   const stuffingId = org.steps[0].masterId;
   const inspection = await addMaster(org, 'inspection');
-  expect(inspection.steps).toHaveLength(7);
+  expect(inspection.steps).toHaveLength(9);
   expect((await call('listSteps', {})).items).toEqual(org.steps);
-  expect((await call('listSteps', { include: 'all' })).items).toHaveLength(12);
+  expect((await call('listSteps', { include: 'all' })).items).toHaveLength(14);
   expect((await org.draft()).masterId).toBe(stuffingId);
 
   await call('updateMaster', { id: stuffingId, archived: true });

@@ -84,6 +84,24 @@ function inspectionPoint(
   };
 }
 
+const INSPECTION_ENDING: StepFields[] = [
+  {
+    name: 'Pests',
+    hint: 'Corners, vents and door sills: insects, nests, seeds and soil.',
+    minPhotos: 1,
+    items: [{ kind: 'check', label: 'Free of pests', required: true }],
+  },
+  {
+    name: 'Seal and signature',
+    hint: 'Pull and twist the seal. With none yet, take the closed doors and answer N/A.',
+    minPhotos: 1,
+    items: [
+      { kind: 'seal', label: 'Seal number', required: false },
+      { kind: 'check', label: 'Seal holds', required: true },
+    ],
+  },
+];
+
 const INSPECTION_STEPS = [
   inspectionPoint(
     'Doors',
@@ -101,7 +119,8 @@ const INSPECTION_STEPS = [
     'Corner blocks and vents should be visible. A false wall hides them.',
   ),
   inspectionPoint('Roof', 'Look for daylight, repairs and a lowered ceiling.'),
-  inspectionPoint('Floor', 'It should be level, dry, clean and free of pests.'),
+  inspectionPoint('Floor', 'It should be level, dry and clean.'),
+  ...INSPECTION_ENDING,
 ];
 
 export const READY_MADE_KEYS = [
