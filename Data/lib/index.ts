@@ -11,6 +11,7 @@ export * from './brand';
 export * from './byte-ranges';
 export * from './codes/code-uses';
 export * from './codes/scanned-code';
+export * from './door';
 export * from './limits';
 export * from './model/changes';
 export * from './model/expectation';

@@ -21,8 +21,7 @@ import {
   RETAKE_OBSTACLES,
   tagEditsSchema,
 } from '../model/photo';
-import { readingSchema } from '../model/reading';
-import { NUMBER_KINDS } from '../numbers';
+import { READING_KINDS, readingSchema } from '../model/reading';
 import { openEnum } from '../open-enum';
 import {
   byId,
@@ -59,12 +58,17 @@ const readingInput = z.object({
     .string()
     .meta({
       description:
-        'The numbers wanted, with commas between: container, booking, seal. All three if left out.',
+        'What is wanted, with commas between: container, booking, seal, door. The three numbers if left out.',
     })
     .transform((list): string[] => list.toLowerCase().match(/[a-z]+/g) ?? [])
     .pipe(
       z
-        .array(z.enum(NUMBER_KINDS, 'Kinds must be container, booking or seal'))
+        .array(
+          z.enum(
+            READING_KINDS,
+            'Kinds must be container, booking, seal or door',
+          ),
+        )
         .min(1, 'Name at least one kind'),
     )
     .optional(),

@@ -1,4 +1,4 @@
-import { NUMBER_KINDS, type NumberKind, type Reading } from '@stowshot/data';
+import { NUMBER_KINDS, type Reading, type ReadingKind } from '@stowshot/data';
 
 import { parseAlphabet } from './models/alphabet';
 import { loadNetwork, type Runtime } from './models/network';
@@ -34,8 +34,8 @@ interface TextOptions extends TimeLimit {
 }
 
 interface NumberOptions extends TimeLimit {
-  /** The numbers wanted; all three if left out. */
-  kinds?: readonly NumberKind[];
+  /** What is wanted; the three numbers if left out. */
+  kinds?: readonly ReadingKind[];
   /** Makes the reading reject, before it next runs a network. */
   signal?: AbortSignal;
 }

@@ -2,9 +2,11 @@ import { uniqBy } from 'es-toolkit';
 
 import {
   type Finding,
+  isNumberKind,
   NUMBER_KINDS,
   type NumberKind,
   type Reading,
+  type ReadingKind,
 } from '@stowshot/data';
 
 import { OutOfTimeError, type Scanner } from './page/scanner';
@@ -13,10 +15,10 @@ import { toFinding } from './sighting';
 
 export async function readNumbers(
   scanner: Scanner,
-  kinds: readonly NumberKind[],
+  kinds: readonly ReadingKind[],
 ): Promise<Reading> {
   const { whole } = scanner.picture;
-  const search = new Search(scanner, kinds);
+  const search = new Search(scanner, kinds.filter(isNumberKind));
   const gather = (): Finding[] =>
     NUMBER_KINDS.filter(kind => kinds.includes(kind)).flatMap(kind =>
       uniqBy(search.found(kind), ({ value }) => value).map(sighting =>

@@ -1,4 +1,4 @@
-import type { NumberKind, Reading } from '@stowshot/data';
+import type { Reading, ReadingKind } from '@stowshot/data';
 
 import { serveParent } from '../../child-process';
 import { decodePhoto, loadReader } from './node-reader';
@@ -11,7 +11,7 @@ const calls = {
   /** Null for a file that cannot be decoded. */
   async readNumbers(
     file: string | Buffer,
-    kinds: NumberKind[] | undefined,
+    kinds: ReadingKind[] | undefined,
     timeLimitMs: number,
   ): Promise<Reading | null> {
     reading = new AbortController();

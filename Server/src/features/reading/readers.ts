@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 
-import { type NumberKind, ProblemError, type Reading } from '@stowshot/data';
+import { ProblemError, type Reading, type ReadingKind } from '@stowshot/data';
 
 import { type Child, createChild } from '../../child-process';
 import { type Asker, createLane, type Turn } from '../../jobs/turns';
@@ -12,7 +12,7 @@ interface ReadingRequest {
   picture: string;
   /** A path or the bytes. Called when its turn comes, so that waiting requests hold no photos. */
   openFile: (turn: Turn) => Promise<string | Buffer>;
-  kinds: NumberKind[] | undefined;
+  kinds: ReadingKind[] | undefined;
 }
 
 interface Readers {

@@ -1,4 +1,4 @@
-import type { Reading } from '@stowshot/data';
+import type { Door, Reading, ReadingKind } from '@stowshot/data';
 
 import type { Handlers } from '../handlers';
 
@@ -11,10 +11,23 @@ const FIXED_READING: Reading = {
   aspectRatio: 4 / 3,
 };
 
+const FIXED_DOOR: Door = {
+  sizeType: '45G1',
+  maxGrossKg: 32_500,
+  tareKg: 3_900,
+  payloadKg: 28_600,
+};
+
+function readingOf(kinds: ReadingKind[] | undefined): Reading {
+  return kinds?.includes('door')
+    ? { ...FIXED_READING, door: FIXED_DOOR, doorFindings: [] }
+    : FIXED_READING;
+}
+
 export const readingCalls: Handlers = {
-  readImage: () => FIXED_READING,
-  readStoredPhoto({ id }, { photos }) {
+  readImage: ({ kinds }) => readingOf(kinds),
+  readStoredPhoto({ id, kinds }, { photos }) {
     photos.get(id);
-    return FIXED_READING;
+    return readingOf(kinds);
   },
 };
