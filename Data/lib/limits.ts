@@ -18,6 +18,9 @@ export const LIMITS = {
   itemsPerStep: 100,
   minPhotosPerStep: 100,
   damageNoteLength: 500,
+  damageCount: 99_999,
+  /** In characters, which is about a thousand points. */
+  drawingLength: 8000,
   referenceLength: 40,
   importRows: 10_000,
   importBytes: 10 * MEGABYTE,
