@@ -1,0 +1,81 @@
+import type { Quantity } from '../model/quantity';
+import { toEnteredLine } from '../text';
+import { isSameUnit, unitSymbol } from './units';
+
+type Unit = string | null | undefined;
+
+const PLAIN = /^[+-]?(\d+|\d*[.,]\d+)$/;
+// 1,250.5 or 1.250,5 or 1 250: the decimal mark must differ from the one between the thousands.
+const GROUPED = /^[+-]?\d{1,3}([ ,.'])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
+// 28.310 or 28,310. Nobody writes thousands after a zero, as in 0.500.
+const EITHER_WAY = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** JavaScript's numbers hold no more exactly. */
+const MOST_DIGITS = 15;
+
+/** The form in which a number is stored. It stays text, so 007 stays 007. */
+export function normaliseNumberText(text: string): string {
+  return toEnteredLine(text.normalize('NFKC').replaceAll('\u2212', '-'));
+}
+
+/** The number in a text and whatever follows it, or null if it does not start with a well-formed number. */
+export function splitNumberText(
+  text: string,
+): { figures: string; suffix: string } | null {
+  const line = normaliseNumberText(text);
+  const figures = /^[+-]?[\d ,.']*/.exec(line)?.[0].trimEnd() ?? '';
+  return PLAIN.test(figures) || GROUPED.test(figures)
+    ? { figures, suffix: line.slice(figures.length).trim() }
+    : null;
+}
+
+function prefersThousands(unit: string | null): boolean {
+  return unit === 'kg' || unit === 'lb';
+}
+
+function amountsOf(figures: string, unit: string | null): number[] {
+  const toAmount = (plain: string): number =>
+    // Adding zero turns -0, which JSON cannot hold, into 0.
+    Number(plain.replace(',', '.')) + 0;
+  const ungrouped = figures.replaceAll(GROUPED.exec(figures)?.[1] ?? ' ', '');
+  if (!EITHER_WAY.test(figures))
+    return [toAmount(PLAIN.test(figures) ? figures : ungrouped)];
+  const both = [toAmount(figures), toAmount(ungrouped)];
+  return prefersThousands(unit) ? both.reverse() : both;
+}
+
+/**
+ * All that a text can mean on a tag with this unit, the likelier first. `28.310` has two meanings. What is no number,
+ * or names another unit, has none.
+ */
+export function meaningsOf(text: string, tagUnit: Unit): Quantity[] {
+  const unit = unitSymbol(tagUnit);
+  const parts = splitNumberText(text);
+  if (!parts || parts.figures.replace(/\D/g, '').length > MOST_DIGITS) return [];
+  if (parts.suffix && !isSameUnit(parts.suffix, unit)) return [];
+  return amountsOf(parts.figures, unit).map(amount => ({ amount, unit }));
+}
+
+/** What a text means unless somebody says otherwise. */
+export function understand(text: string, unit: Unit): Quantity | null {
+  return meaningsOf(text, unit)[0] ?? null;
+}
+
+const UNGROUPED = new Intl.NumberFormat('en', {
+  useGrouping: false,
+  maximumFractionDigits: MOST_DIGITS,
+});
+
+/** Figures that `understand` reads back as the same amount. Three decimals of a weight get a fourth, so as not to pass for thousands. */
+export function writeAmount({ amount, unit }: Quantity): string {
+  const figures = UNGROUPED.format(amount);
+  return EITHER_WAY.test(figures) && prefersThousands(unit)
+    ? `${figures}0`
+    : figures;
+}
+
+/** "28310 kg", "-18 °C" */
+export function writeQuantity(quantity: Quantity): string {
+  const figures = writeAmount(quantity);
+  return quantity.unit ? `${figures} ${quantity.unit}` : figures;
+}
