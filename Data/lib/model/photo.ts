@@ -11,6 +11,7 @@ import {
   textSchema,
 } from './fields';
 import { locationSchema } from './location';
+import { quantitySchema } from './quantity';
 
 const tagSourceSchema = z.enum(
   ['manual', 'ocr', 'ai', 'qr'],
@@ -23,6 +24,8 @@ const tagEditSchema = z.object({
   tagItemId: idSchema,
   /** An empty value clears the tag. */
   value: z.string('A tag value must be text'),
+  /** For a number: which of the value's meanings is meant. */
+  quantity: quantitySchema.optional(),
   source: tagSourceSchema.default('manual'),
   /** Gives the shipment this number even if another tag has filled it. */
   preferred: z.boolean('Preferred must be true or false').optional(),
@@ -47,6 +50,8 @@ export const photoTagSchema = z
     photoId: idSchema,
     tagItemId: idSchema,
     value: z.string(),
+    /** What a valid number was understood to mean when it was entered. Without it, the value is only text. */
+    quantity: quantitySchema.optional(),
     source: orElse(tagSourceSchema, 'manual'),
     valid: z.boolean(),
   })

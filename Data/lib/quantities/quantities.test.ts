@@ -43,7 +43,9 @@ const quantities = fc.record({
 test('a written quantity is understood as itself', () => {
   fc.assert(
     fc.property(quantities, quantity => {
-      expect(understand(writeQuantity(quantity), quantity.unit)).toEqual(quantity);
+      expect(understand(writeQuantity(quantity), quantity.unit)).toEqual(
+        quantity,
+      );
     }),
     { numRuns: 1000 },
   );
@@ -56,7 +58,9 @@ test('a whole weight is understood however its country writes it', () => {
       fc.constantFrom('en', 'de', 'fr', 'es', 'pl'),
       fc.constantFrom('', 'kg', ' KG'),
       (amount, locale, suffix) => {
-        expect(understand(amount.toLocaleString(locale) + suffix, 'kg')).toEqual(kg(amount));
+        expect(
+          understand(amount.toLocaleString(locale) + suffix, 'kg'),
+        ).toEqual(kg(amount));
       },
     ),
   );
@@ -75,8 +79,17 @@ test.each([
 
 test('a range includes its ends', () => {
   const sideOf = (amount: number) =>
-    rangeFault({ unit: 'C', min: -20, max: 0 }, { amount, unit: '°C' }, () => [])?.side;
-  expect([-21, -20, 0, 18].map(sideOf)).toEqual(['min', undefined, undefined, 'max']);
+    rangeFault(
+      { unit: 'C', min: -20, max: 0 },
+      { amount, unit: '°C' },
+      () => [],
+    )?.side;
+  expect([-21, -20, 0, 18].map(sideOf)).toEqual([
+    'min',
+    undefined,
+    undefined,
+    'max',
+  ]);
 });
 
 test('a cargo weight in pounds is held to a payload in kilograms, once there is one', () => {

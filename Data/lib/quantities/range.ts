@@ -37,8 +37,11 @@ export function rangeFault(
       ? [{ amount: bound, unit: unitSymbol(item.unit) }]
       : quantitiesOf(bound.tagItemId);
     const beyond = side === 'min' ? -1 : 1;
-    const limit = limits.find(each => compareQuantities(quantity, each) === beyond);
-    if (limit) return { side, limit, tagItemId: isFixed ? null : bound.tagItemId };
+    const limit = limits.find(
+      each => compareQuantities(quantity, each) === beyond,
+    );
+    if (limit)
+      return { side, limit, tagItemId: isFixed ? null : bound.tagItemId };
   }
   return null;
 }

@@ -51,7 +51,8 @@ function amountsOf(figures: string, unit: string | null): number[] {
 export function meaningsOf(text: string, tagUnit: Unit): Quantity[] {
   const unit = unitSymbol(tagUnit);
   const parts = splitNumberText(text);
-  if (!parts || parts.figures.replace(/\D/g, '').length > MOST_DIGITS) return [];
+  if (!parts || parts.figures.replace(/\D/g, '').length > MOST_DIGITS)
+    return [];
   if (parts.suffix && !isSameUnit(parts.suffix, unit)) return [];
   return amountsOf(parts.figures, unit).map(amount => ({ amount, unit }));
 }

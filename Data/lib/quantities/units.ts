@@ -33,7 +33,10 @@ const KNOWN_UNITS: readonly KnownUnit[] = [
 ];
 
 function fold(unit: string): string {
-  return unit.normalize('NFKC').toLowerCase().replace(/\s|\.$/g, '');
+  return unit
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s|\.$/g, '');
 }
 
 function knownUnit(unit: string | null): KnownUnit | undefined {
@@ -51,11 +54,15 @@ export function isSameUnit(a: string | null, b: string | null): boolean {
 }
 
 /** The quantity's amount in another unit, or null if the two do not measure the same thing. */
-export function amountIn(quantity: Quantity, unit: string | null): number | null {
+export function amountIn(
+  quantity: Quantity,
+  unit: string | null,
+): number | null {
   if (isSameUnit(quantity.unit, unit)) return quantity.amount;
   const [from, to] = [knownUnit(quantity.unit), knownUnit(unit)];
   if (!from || from.measures !== to?.measures) return null;
-  const amount = ((quantity.amount - from.zero) * from.size) / to.size + to.zero;
+  const amount =
+    ((quantity.amount - from.zero) * from.size) / to.size + to.zero;
   // Binary fractions would otherwise put 28.31 t a hair away from 28310 kg.
   return Number(amount.toFixed(6));
 }
