@@ -1,7 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import type { Locator } from '@playwright/test';
-
 import { plainPicture } from '../support/organisation';
 import {
   expect,
@@ -15,22 +13,12 @@ import {
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
+import { doubleTap } from './support/taps';
 
 const jpeg = (width: number, height: number) =>
   plainPicture(width, height).jpeg().toBuffer();
 const sha256 = (bytes: Buffer) =>
   createHash('sha256').update(bytes).digest('hex');
-
-/** Taps a control's right end, and again whatever is drawn there next. From within the page, to be quick on a busy machine. */
-async function doubleTap(control: Locator) {
-  await control.click({ trial: true });
-  await control.evaluate(async (element: HTMLElement) => {
-    const { right, bottom } = element.getBoundingClientRect();
-    element.click();
-    await new Promise(requestAnimationFrame);
-    (document.elementFromPoint(right - 30, bottom - 25) as HTMLElement).click();
-  });
-}
 
 test('Acceptance check 12: Camera permission', async ({
   page,

@@ -127,9 +127,10 @@ export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
     const control = page.getByRole('switch', { name: 'Several photos' });
     await use(control);
     if (testInfo.status !== 'passed') return;
+    const { masterId } = org.steps[0];
     await goWithinApp(
       page,
-      captureAddress(await org.draft(), org.stepId('Seal')),
+      captureAddress(await org.draft({ masterId }), org.stepId('Seal')),
     );
     await control.uncheck();
   },

@@ -9,8 +9,9 @@ import {
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
+import { countTaps } from './support/taps';
 
-test('a stuffing of 30 photos takes at most 45 taps, from the list to submitted', async ({
+test('a stuffing of 30 photos takes 42 taps, from the list to submitted', async ({
   page,
   org,
   aimCamera,
@@ -20,12 +21,7 @@ test('a stuffing of 30 photos takes at most 45 taps, from the list to submitted'
   const seal = await photograph(drawSeal(numbers), { size: 1200 });
   await aimCamera(await photograph(drawDoors(numbers), { size: 1200 }));
   await signIn(page, org.operator);
-  // Counted by the page itself, so that no tap of this test can be left out.
-  const taps = await page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    addEventListener('pointerdown', () => counter.count++, { capture: true });
-    return counter;
-  });
+  const taps = await countTaps(page);
   const tap = (name: string) => button(page, name).click();
   async function shoot(step: string, count: number) {
     await expect(page).toHaveURL(new RegExp(`/capture/${org.stepId(step)}$`));
@@ -64,7 +60,7 @@ test('a stuffing of 30 photos takes at most 45 taps, from the list to submitted'
   await tap('Submit');
   await expect(words(page, 'Shipment submitted')).toBeVisible();
 
-  expect(await taps.jsonValue()).toEqual({ count: 42 });
+  expect(await taps()).toBe(42);
   expect((await org.admin.call('listShipments', {})).items).toMatchObject([
     { ...numbers, status: 'submitted', photoCount: 30 },
   ]);

@@ -46,9 +46,15 @@ export type StackParams = {
   EditShipment: { shipmentId: string };
   /** On a desk the list stays beside it, and so does the list's filter. */
   ShipmentDetail: { shipmentId: string } & ShipmentFilterParams;
-  Capture: { shipmentId: string; stepId: string };
-  /** With `aiFill`, that tool starts at once. */
-  PhotoTagging: { shipmentId: string; photoId: string; aiFill?: string };
+  /** `tagged` tells the camera that the form above it was saved, not cancelled. */
+  Capture: { shipmentId: string; stepId: string; tagged?: string };
+  /** With `aiFill`, that tool starts at once. `answered` means that Pass or Fail has just taken the photo. */
+  PhotoTagging: {
+    shipmentId: string;
+    photoId: string;
+    aiFill?: string;
+    answered?: string;
+  };
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
   PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;

@@ -11,14 +11,11 @@ interface TapGuardProps {
   fromStart?: boolean;
 }
 
-/**
- * Gloves tap twice, and the second tap lands on whatever has taken the first button's place. This covers its parent
- * for a moment after its screen comes back. A cover, because Paper's buttons override a parent's pointerEvents in a browser.
- */
-export function TapGuard({
+/** False for the length of a double tap after the offer changes, or its screen comes back. */
+export function useIsSettled({
   offer = '',
   fromStart,
-}: TapGuardProps): ReactElement | null {
+}: TapGuardProps): boolean {
   const shown = useIsFocused() && offer;
   const [settled, setSettled] = useState(fromStart ? null : shown);
   if (settled !== null && settled !== shown) setSettled(null);
@@ -26,7 +23,14 @@ export function TapGuard({
     const timer = setTimeout(() => setSettled(shown), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [shown]);
+  return settled === shown;
+}
 
-  if (settled === shown) return null;
+/**
+ * Gloves tap twice, and the second tap lands on whatever has taken the first button's place. This covers its parent
+ * for a moment after its screen comes back. A cover, because Paper's buttons override a parent's pointerEvents in a browser.
+ */
+export function TapGuard(props: TapGuardProps): ReactElement | null {
+  if (useIsSettled(props)) return null;
   return <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -7,8 +7,9 @@ import {
 } from '@stowshot/data';
 
 import type { Change, Entry } from '../operation/entry';
+import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
-import { found, labelsOf } from '../operation/plan';
+import { found, labelsOf, type View } from '../operation/plan';
 
 interface TagPhoto extends Change {
   kind: 'tagPhoto';
@@ -25,6 +26,25 @@ export function editsOf({ tags, was }: TagPhoto): TagEdit[] {
   return tags.map(tag => ({ ...tag, was: was && (was[tag.tagItemId] ?? '') }));
 }
 
+/** The entry for edits to a photo that shows these tags now. */
+export function taggingOf(
+  photo: Pick<LocalPhoto, 'id' | 'shipmentId' | 'tags'>,
+  edits: readonly TagEdit[],
+  view: View,
+): TagPhoto {
+  const { id: photoId, shipmentId } = photo;
+  const shown = tagValues(photo.tags);
+  const tags = edits.map(({ was, ...tag }) => tag);
+  const was = tagValues(
+    edits.map(({ tagItemId, was }) => ({
+      tagItemId,
+      value: was ?? shown[tagItemId] ?? '',
+    })),
+  );
+  const labels = labelsOf(view, Object.keys(was));
+  return { kind: 'tagPhoto', shipmentId, photoId, tags, was, labels };
+}
+
 /**
  * Takes only the tags that changed. One without a `was` is taken to replace what the photo shows now.
  * Saving a tag again is also how a refused one is corrected.
@@ -35,21 +55,8 @@ export const tagPhoto: Operation<
 > = {
   plan({ photoId, tags: edits, ocrText }, view) {
     if (edits.length === 0 && ocrText === undefined) return {};
-    const { shipmentId, ...photo } = found(view.photos.get(photoId));
-    const shown = tagValues(photo.tags);
-    const tags = edits.map(({ was, ...tag }) => tag);
-    const was = tagValues(
-      edits.map(({ tagItemId, was }) => ({
-        tagItemId,
-        value: was ?? shown[tagItemId] ?? '',
-      })),
-    );
-    const labels = labelsOf(view, Object.keys(was));
-    return {
-      add: [
-        { kind: 'tagPhoto', shipmentId, photoId, tags, ocrText, was, labels },
-      ],
-    };
+    const photo = found(view.photos.get(photoId));
+    return { add: [{ ...taggingOf(photo, edits, view), ocrText }] };
   },
 
   touches: ({ shipmentId, photoId }) => [shipmentId, photoId],

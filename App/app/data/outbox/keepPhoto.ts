@@ -1,12 +1,15 @@
 import { v7 as newId } from 'uuid';
 
-import type { PhotoLocation } from '@stowshot/data';
+import type { PhotoLocation, TagEdit } from '@stowshot/data';
 
 import type { Picture } from '@app/device';
 import type { AsyncThunk } from '@app/redux';
 
+import type { Plan, View } from '../operation/plan';
+import { addPhoto } from '../operations/addPhoto';
+import { taggingOf } from '../operations/tagPhoto';
 import { notSaved } from './notSaved';
-import { perform } from './perform';
+import { carryOut } from './perform';
 import { toPhotoFileName } from './photoFileName';
 import { requireOwner } from './selectors';
 
@@ -18,10 +21,16 @@ interface Shot {
   /** The photo that it retakes. */
   replaces?: string;
   location?: PhotoLocation;
+  /** Given with the shot. They are stored in the same write as the photo's entry. */
+  tags?: TagEdit[];
 }
 
 /** Resolves to the photo's id once file and entry would both outlive a crash. Until then it does not count as saved. */
-export function keepPhoto({ picture, ...place }: Shot): AsyncThunk<string> {
+export function keepPhoto({
+  picture,
+  tags,
+  ...place
+}: Shot): AsyncThunk<string> {
   return async (dispatch, getState, { device, clock }) => {
     const facts = {
       ...place,
@@ -30,19 +39,24 @@ export function keepPhoto({ picture, ...place }: Shot): AsyncThunk<string> {
       takenBy: requireOwner(getState()).userId,
     };
     const fileName = toPhotoFileName(facts);
+    function plan(view: View): Plan {
+      const { add = [], ...rest } = addPhoto.plan({ ...facts, fileName }, view);
+      const photo = { ...facts, id: facts.photoId, tags: [] };
+      const tagging = tags ? [taggingOf(photo, tags, view)] : [];
+      return { ...rest, add: [...add, ...tagging] };
+    }
+
     await device.windows.withLock('photo-files', async () => {
       await device.photoFiles
         .keep(picture, fileName)
         .catch((error: unknown) => Promise.reject(notSaved(error)));
-      await dispatch(perform('addPhoto', { ...facts, fileName })).catch(
-        async (error: unknown) => {
-          // The person is told to take it again, so it must not come back as a stray. If their sign-in has
-          // just ended, they can be told nothing, and it must.
-          if (getState().session.user)
-            await device.photoFiles.remove(fileName).catch(console.error);
-          throw error;
-        },
-      );
+      await dispatch(carryOut(plan)).catch(async (error: unknown) => {
+        // The person is told to take it again, so it must not come back as a stray. If their sign-in has
+        // just ended, they can be told nothing, and it must.
+        if (getState().session.user)
+          await device.photoFiles.remove(fileName).catch(console.error);
+        throw error;
+      });
     });
     return facts.photoId;
   };

@@ -92,12 +92,13 @@ export function CameraPage({
   const [live, setLive] = useState(false);
   // Not before the camera is granted: Android refuses one question while it shows another.
   const whereNow = useLocation(locates && active && status === 'granted');
-  const shutter = useShutter(controls, blink, continuous, picture =>
+  const shutter = useShutter(controls, blink, continuous, (picture, answer) =>
     onPictures?.({
       pictures: [picture],
       refusals: [],
       origin: 'camera',
       location: whereNow(),
+      answer,
     }),
   );
   const gallery = useGallery({
@@ -170,7 +171,7 @@ export function CameraPage({
           <ShutterPanel
             {...extras}
             sideways={sideways}
-            ready={live && abilities !== null}
+            ready={active && live && abilities !== null}
             onShutter={shutter.press}
             onGallery={gallery.open}
           />

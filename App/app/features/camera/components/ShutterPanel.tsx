@@ -7,6 +7,9 @@ import { ToolButton } from '@app/components/ToolButton';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, opacity, radius, size, space } from '@app/theme';
 
+import type { Answer } from '../intake';
+import { AnswerButton } from './AnswerButton';
+
 export interface Onward extends Required<Action> {
   /** The step that it leads away from. */
   stepId: string;
@@ -17,13 +20,15 @@ export interface ShutterExtras {
   option?: ReactNode;
   /** Across the shutter from Gallery. */
   onward?: Onward;
+  /** Offers Pass and Fail. It stands for what they would answer, and so changes with each answer. */
+  question?: string;
 }
 
 interface ShutterPanelProps extends ShutterExtras {
   /** Beside the viewfinder instead of under it. */
   sideways: boolean;
   ready: boolean;
-  onShutter: () => void;
+  onShutter: (answer?: Answer) => void;
   onGallery: () => void;
 }
 
@@ -34,39 +39,63 @@ export function ShutterPanel({
   onGallery,
   option,
   onward,
+  question,
 }: ShutterPanelProps): ReactElement {
   const styles = useStyles();
+  const asksCheck = question !== undefined;
+  const line = [styles.buttons, sideways ? styles.column : styles.row];
+  const gallery = (
+    <ToolButton
+      icon="image-multiple-outline"
+      label="Gallery"
+      onPress={onGallery}
+      style={[styles.side, styles.narrow]}
+    />
+  );
+  const next = (
+    <View style={styles.side}>
+      {onward && (
+        <>
+          <ToolButton
+            label={onward.label}
+            icon={onward.icon}
+            onPress={onward.onPress}
+            style={[styles.onward, styles.narrow]}
+          />
+          <TapGuard offer={onward.stepId} fromStart />
+        </>
+      )}
+    </View>
+  );
+  const answerButton = (answer: Answer): ReactElement => (
+    <AnswerButton
+      answer={answer}
+      question={ready ? question : undefined}
+      onPress={() => onShutter(answer)}
+    />
+  );
+
+  // Fail and Pass take the places beside the shutter, and what stood there joins the option.
   return (
-    <View style={styles.panel}>
-      {option}
-      <View style={[styles.buttons, sideways ? styles.column : styles.row]}>
-        <ToolButton
-          icon="image-multiple-outline"
-          label="Gallery"
-          onPress={onGallery}
-          style={styles.side}
-        />
+    <View style={[styles.panel, sideways && asksCheck && styles.twoColumns]}>
+      <View style={asksCheck && [line, styles.close]}>
+        {asksCheck && gallery}
+        <View style={[styles.option, sideways && asksCheck && styles.capped]}>
+          {option}
+        </View>
+        {asksCheck && (onward || sideways) && next}
+      </View>
+      <View style={[line, sideways && !asksCheck && styles.fill]}>
+        {asksCheck ? answerButton('fail') : gallery}
         <Touchable
           aria-label="Take photo"
           disabled={!ready}
-          onPress={onShutter}
+          onPress={() => onShutter()}
           style={[styles.shutter, !ready && styles.waiting]}
         >
           <View style={styles.disc} />
         </Touchable>
-        <View style={styles.side}>
-          {onward && (
-            <>
-              <ToolButton
-                label={onward.label}
-                icon={onward.icon}
-                onPress={onward.onPress}
-                style={styles.onward}
-              />
-              <TapGuard offer={onward.stepId} />
-            </>
-          )}
-        </View>
+        {asksCheck ? answerButton('pass') : next}
       </View>
     </View>
   );
@@ -79,6 +108,9 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.lg,
     paddingTop: space.sm,
   },
+  twoColumns: { flexDirection: 'row', paddingLeft: space.xs },
+  option: { flexShrink: 1 },
+  capped: { maxWidth: size.thumbnail + size.touch },
   buttons: { alignItems: 'center' },
   row: {
     flexDirection: 'row',
@@ -87,12 +119,16 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: size.sheet,
   },
-  column: { flex: 1, justifyContent: 'center', gap: space.xl },
+  column: { justifyContent: 'center', gap: space.lg },
+  close: { gap: space.xs },
+  fill: { flex: 1 },
   side: {
     flexShrink: 1,
     width: size.thumbnail,
+    minWidth: size.emblem,
     minHeight: size.primary + space.sm,
   },
+  narrow: { paddingHorizontal: space.xxs },
   onward: { flexGrow: 1 },
   shutter: {
     width: size.shutter,

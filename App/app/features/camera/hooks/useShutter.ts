@@ -4,33 +4,39 @@ import { useThrottledCallback } from 'use-debounce';
 import { notify } from '@app/components/Notice';
 import { type CameraControls, type Picture, useDevice } from '@app/device';
 
+import type { Answer } from '../intake';
+
 /** Quicker than anyone aims again, and slower than a glove bounces. */
 const BETWEEN_SHOTS_MS = 300;
 
 interface Shutter {
-  press: () => void;
+  press: (answer?: Answer) => void;
   failed: boolean;
 }
 
-/** A double tap takes one picture. Unless `continuous`, so do all taps until that picture has been dealt with. */
+/**
+ * A double tap takes one picture. So do all taps until that picture has been dealt with, unless the camera is
+ * `continuous` and the shot answers no check.
+ */
 export function useShutter(
   controls: RefObject<CameraControls | null>,
   blink: RefObject<(() => void) | null>,
   continuous: boolean,
-  onPicture: (picture: Picture) => unknown,
+  onPicture: (picture: Picture, answer?: Answer) => unknown,
 ): Shutter {
   const device = useDevice();
   const busy = useRef(false);
   const [failed, setFailed] = useState(false);
 
-  async function shoot(): Promise<void> {
-    if (!controls.current || (busy.current && !continuous)) return;
-    busy.current = true;
+  async function shoot(answer?: Answer): Promise<void> {
+    if (!controls.current || busy.current) return;
+    const alone = !continuous || !!answer;
+    busy.current = alone;
     device.vibrate('shutter');
     blink.current?.();
     setFailed(false);
     try {
-      await onPicture(await controls.current.takePicture());
+      await onPicture(await controls.current.takePicture(), answer);
     } catch {
       device.vibrate('error');
       setFailed(true);
@@ -41,12 +47,12 @@ export function useShutter(
           'wrong',
         );
     } finally {
-      busy.current = false;
+      if (alone) busy.current = false;
     }
   }
 
   const shootOnce = useThrottledCallback(shoot, BETWEEN_SHOTS_MS, {
     trailing: false,
   });
-  return { press: () => void shootOnce(), failed };
+  return { press: answer => void shootOnce(answer), failed };
 }

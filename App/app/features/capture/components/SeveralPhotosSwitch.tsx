@@ -22,7 +22,7 @@ export const SeveralPhotosSwitch = memo(
         onPress={() => dispatch(severalPhotosSwitched(!on))}
         style={styles.switch}
       >
-        <Text variant="callout" strong>
+        <Text variant="callout" strong style={styles.label}>
           Several photos
         </Text>
         <View style={[styles.track, on && styles.trackOn]}>
@@ -44,6 +44,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.lg,
   },
+  label: { flexShrink: 1 },
   track: {
     width: size.touch,
     padding: space.xxs,

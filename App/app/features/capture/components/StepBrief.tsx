@@ -1,25 +1,46 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { Step } from '@stowshot/data';
+import { failedChecksOf, type Step, type TagItem } from '@stowshot/data';
 
+import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
+import type { LocalPhoto } from '@app/data';
 import { describeStepPhotos } from '@app/features/shipments/describeStepPhotos';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-/** What the step asks for, over the viewfinder: its hint, and its count of photos until there are enough. */
+/** What the step asks for, over the viewfinder: its check, its hint, and its count of photos until there are enough. */
 export function StepBrief({
   step,
-  photoCount,
+  check,
+  photos,
 }: {
   step: Step;
-  photoCount: number;
+  /** What Pass and Fail answer. */
+  check: TagItem | undefined;
+  photos: readonly LocalPhoto[];
 }): ReactElement | null {
   const styles = useStyles();
-  const tooFew = photoCount < step.minPhotos;
-  if (!step.hint && !tooFew) return null;
+  const tooFew = photos.length < step.minPhotos;
+  if (!check && !step.hint && !tooFew) return null;
+
+  const checks = new Map(check && [[check.id, check]]);
+  const failed = photos.some(photo => failedChecksOf(photo, checks).length > 0);
   return (
     <View style={styles.brief}>
+      {check && (
+        <View aria-live="polite">
+          <Text variant="heading" color="onPhoto" centered>
+            {check.label}
+          </Text>
+        </View>
+      )}
+      {failed && (
+        <InlineMessage
+          tone="wrong"
+          message="Failed on an earlier photo. Pass does not undo that."
+        />
+      )}
       {!!step.hint && (
         <Text variant="callout" color="onPhoto" centered>
           {step.hint}
@@ -27,7 +48,7 @@ export function StepBrief({
       )}
       {tooFew && (
         <Text variant="callout" strong color="onPhoto" centered>
-          {describeStepPhotos(step, photoCount)}
+          {describeStepPhotos(step, photos.length)}
         </Text>
       )}
     </View>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { TagEdit } from '@stowshot/data';
+
 import { keepPhoto } from '@app/data';
 import { useDevice } from '@app/device';
 import type { Intake } from '@app/features/camera/intake';
@@ -16,24 +18,29 @@ interface Keeper {
   failures: string[];
 }
 
-export function useKeepPictures(place: {
-  shipmentId: string;
-  stepId: string;
-}): Keeper {
+export function useKeepPictures(
+  place: { shipmentId: string; stepId: string },
+  /** The tag that Pass and Fail answer. */
+  checkId?: string,
+): Keeper {
   const device = useDevice();
   const dispatch = useStoreDispatch();
   const [failures, setFailures] = useState<string[]>([]);
 
   const keep: Keeper['keep'] = async (
-    { pictures, refusals, origin, location },
+    { pictures, refusals, origin, location, answer },
     retakenId,
   ) => {
     const photoIds: string[] = [];
     const reasons = [...refusals];
+    const tags: TagEdit[] | undefined =
+      answer && checkId
+        ? [{ tagItemId: checkId, value: answer, source: 'manual' }]
+        : undefined;
     try {
       for (const picture of pictures) {
         const replaces = photoIds.length === 0 ? retakenId : undefined;
-        const shot = { ...place, picture, origin, location, replaces };
+        const shot = { ...place, picture, origin, location, replaces, tags };
         photoIds.push(await dispatch(keepPhoto(shot)));
       }
     } catch (error) {

@@ -1,33 +1,46 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useThrottledCallback } from 'use-debounce';
 
-import { holdsUpSubmit, isNumberKind, missingItems } from '@stowshot/data';
+import {
+  holdsUpSubmit,
+  isNumberKind,
+  missingItems,
+  type TagItem,
+} from '@stowshot/data';
 
 import type { Action } from '@app/components/Button';
 import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
 import { type OpenShipment, useOnline } from '@app/data';
 import type { Onward } from '@app/features/camera/components/ShutterPanel';
+import type { Answer } from '@app/features/camera/intake';
 import type { ScreenProps } from '@app/navigation/routes';
 
+interface WaysOn {
+  /** The button beside the shutter while the camera stays open. */
+  button: Onward;
+  /** For a photo that has been kept with this answer. It judges the step as it was before that photo. */
+  afterAnswer: (photoId: string, answer: Answer) => void;
+}
+
 /**
- * The button beside the shutter while the camera stays open. A step that lacks a required tag is left by way of its
- * last photo's tags, and saving them moves on. Someone who cancels there is not asked again about that photo.
+ * How the camera leaves a step. One that lacks a required tag is left by way of its last photo's tags, and saving
+ * them moves on. Someone who cancels there is not asked again about that photo.
  */
 export function useOnward(
   { navigation, route }: ScreenProps<'Capture'>,
   { shipment, steps, photos }: OpenShipment,
-): Onward {
-  const { shipmentId, stepId } = route.params;
+): WaysOn {
+  const { shipmentId, stepId, tagged } = route.params;
   const online = useOnline();
-  const focused = useIsFocused();
   const [askedAbout, setAskedAbout] = useState<string>();
 
   const place = steps.findIndex(({ id }) => id === stepId);
   const [step, nextStep] = [steps[place], steps[place + 1]];
-  const photoId = photos.filter(photo => photo.stepId === stepId).at(-1)?.id;
-  const asked = photoId !== undefined && photoId === askedAbout;
-  const missing = step && shipment ? missingItems(step, shipment) : [];
+  const stepPhotos = photos.filter(photo => photo.stepId === stepId);
+  const last = stepPhotos.at(-1);
+  const askedAboutLast = !!last && last.id === askedAbout;
+  const isReadable = (items: TagItem[]): boolean =>
+    online && items.some(({ kind }) => isNumberKind(kind));
 
   function moveOn(): void {
     setAskedAbout(undefined);
@@ -35,32 +48,51 @@ export function useOnward(
     else navigation.goBack();
   }
 
-  const onReturn = useEffectEvent(() => {
-    if (asked && step && shipment && !holdsUpSubmit(step, shipment)) moveOn();
+  const onTagsSaved = useEffectEvent(() => {
+    navigation.setParams({ tagged: undefined });
+    if (askedAboutLast && step && shipment && !holdsUpSubmit(step, shipment))
+      moveOn();
   });
   useEffect(() => {
-    if (focused) onReturn();
-  }, [focused]);
+    if (tagged) onTagsSaved();
+  }, [tagged]);
+
+  function askFor(items: TagItem[], photoId: string, answered?: Answer): void {
+    setAskedAbout(photoId);
+    navigation.navigate('PhotoTagging', {
+      shipmentId,
+      photoId,
+      ...(isReadable(items) && { aiFill: 'true' }),
+      ...(answered && { answered }),
+    });
+  }
+
+  function afterAnswer(photoId: string, answer: Answer): void {
+    if (!step) return;
+    const unfilled = step.items.filter(
+      ({ id, kind }) =>
+        kind !== 'title' &&
+        kind !== 'check' &&
+        !shipment?.coverage[stepId]?.includes(id),
+    );
+    if (answer === 'fail' || unfilled.length > 0)
+      askFor(unfilled, photoId, answer);
+    else if (stepPhotos.length + 1 >= step.minPhotos) moveOn();
+  }
 
   function nextAction(): Required<Action> {
-    if (!photoId || asked || missing.length === 0) {
+    const missing = step && shipment ? missingItems(step, shipment) : [];
+    if (!last || askedAboutLast || missing.length === 0) {
       return nextStep
         ? { label: 'Next step', icon: 'arrow-right', onPress: moveOn }
         : { label: 'Done', icon: 'check', onPress: moveOn };
     }
 
-    const readable = online && missing.some(({ kind }) => isNumberKind(kind));
+    const readable = isReadable(missing);
     return {
       label: readable ? 'AI fill' : 'Add tags',
       icon: readable ? 'creation' : 'tag-outline',
-      onPress() {
-        setAskedAbout(photoId);
-        navigation.navigate('PhotoTagging', {
-          shipmentId,
-          photoId,
-          ...(readable && { aiFill: 'true' }),
-        });
-      },
+      onPress: () => askFor(missing, last.id),
     };
   }
 
@@ -69,5 +101,5 @@ export function useOnward(
   const onPress = useThrottledCallback(action.onPress, DOUBLE_TAP_MS, {
     trailing: false,
   });
-  return { ...action, stepId, onPress };
+  return { button: { ...action, stepId, onPress }, afterAnswer };
 }

@@ -11,6 +11,7 @@ import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 
+import { checkAtShutter } from '../checkAtShutter';
 import { LateWarning } from '../components/LateWarning';
 import { SeveralPhotosSwitch } from '../components/SeveralPhotosSwitch';
 import { ShotCounter } from '../components/ShotCounter';
@@ -29,7 +30,9 @@ export function CaptureScreen({
   const focused = useIsFocused();
   const leave = (): void => navigation.goBack();
   const several = useStoreSelector(state => state.capture.severalPhotos);
-  const { keep, failures } = useKeepPictures({ shipmentId, stepId });
+  const step = opened.steps.find(({ id }) => id === stepId);
+  const check = step && checkAtShutter(step);
+  const { keep, failures } = useKeepPictures({ shipmentId, stepId }, check?.id);
   const onward = useOnward({ navigation, route }, opened);
   const [latest, setLatest] = useState<{
     photoId: string;
@@ -37,7 +40,6 @@ export function CaptureScreen({
   }>();
 
   const { shipment, steps, photos } = opened;
-  const step = steps.find(({ id }) => id === stepId);
   const refusal =
     user && shipment && shipmentRefusal(user, 'addPhoto', shipment);
   if (!shipment || !step || refusal)
@@ -59,7 +61,10 @@ export function CaptureScreen({
     const photoId = photoIds.at(-1);
     if (!photoId || !navigation.isFocused()) return;
 
-    if (several || !complete) setLatest({ photoId, retaking: false });
+    if (intake.answer) {
+      setLatest({ photoId, retaking: false });
+      onward.afterAnswer(photoId, intake.answer);
+    } else if (several || !complete) setLatest({ photoId, retaking: false });
     else if (photoIds.length === 1)
       navigation.replace('PhotoTagging', { shipmentId, photoId });
     else {
@@ -85,13 +90,17 @@ export function CaptureScreen({
       continuous={several}
       failures={failures}
       option={<SeveralPhotosSwitch />}
-      onward={several ? onward : undefined}
+      onward={several ? onward.button : undefined}
+      // A retake keeps the old photo's answer, which a Pass must not overwrite.
+      question={
+        check && !retaken ? `${check.id} ${stepPhotos.length}` : undefined
+      }
       onPictures={take}
       onClose={leave}
       brief={
         <>
           <LateWarning shipment={shipment} />
-          <StepBrief step={step} photoCount={stepPhotos.length} />
+          <StepBrief step={step} check={check} photos={stepPhotos} />
         </>
       }
       tally={

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { RefObject } from 'react';
 
 import {
@@ -68,7 +68,11 @@ export function useSaveOrDelete(
   async function save(): Promise<void> {
     await store(draft.changes, tools.readText.ocrText);
     if (review.notice) notify(review.notice);
-    navigation.goBack();
+    const fromCamera = navigation.getState()?.routes.at(-2)?.name === 'Capture';
+    if (!fromCamera) return navigation.goBack();
+    navigation.dispatch(
+      StackActions.popTo('Capture', { tagged: 'true' }, { merge: true }),
+    );
   }
 
   async function remove(): Promise<void> {

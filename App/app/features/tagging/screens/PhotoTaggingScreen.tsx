@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { photoRefusal } from '@stowshot/data';
 
+import { TapGuard } from '@app/components/TapGuard';
 import { selectPhotos, selectSuccessor, useShipment, useUser } from '@app/data';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import { useRefusalOnEntry } from '@app/features/shipments/hooks/useRefusalOnEntry';
@@ -43,11 +44,15 @@ export function PhotoTaggingScreen({
     return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
 
   return (
-    <TagEditor
-      {...lastPlace}
-      photos={photos}
-      missing={!place && !opened.loading}
-      readAtOnce={params.aiFill === 'true'}
-    />
+    <>
+      <TagEditor
+        {...lastPlace}
+        photos={photos}
+        missing={!place && !opened.loading}
+        readAtOnce={params.aiFill === 'true'}
+      />
+      {/* The second half of a double tap on Fail could land on this form's Pass. */}
+      {!!params.answered && <TapGuard fromStart />}
+    </>
   );
 }
