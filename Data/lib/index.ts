@@ -88,5 +88,18 @@ export * from './rules/uploaded-tags';
 export * from './rules/used-seal';
 export * from './rules/what-to-read';
 export * from './search';
+export type { Presentation, TagValue } from './tag-kinds/kind';
+export {
+  settingErrors,
+  settingsOf,
+  withEverySetting,
+} from './tag-kinds/settings';
+export {
+  isKnownKind,
+  type KindItem,
+  type KnownTagKind,
+  TAG_KINDS,
+  type TagSettings,
+} from './tag-kinds/table';
 export * from './text';
 export * from './time';

@@ -1,7 +1,7 @@
 import type { TagItem } from '../model/step';
 import { NUMBER_KINDS, numberError } from '../numbers';
-import { rulesOf } from '../rules/tag-kinds';
 import { normaliseTagValue } from '../rules/tag-values';
+import { rulesOf } from '../tag-kinds/table';
 
 export type FilledItem = TagItem & { value: string };
 
@@ -29,7 +29,8 @@ export function fieldForWholeCode(
   const holding = (wanted: string): FilledItem[] =>
     suited.filter(
       ({ kind, value: held }) =>
-        normaliseTagValue(kind, held) === normaliseTagValue(kind, wanted),
+        normaliseTagValue({ kind }, held) ===
+        normaliseTagValue({ kind }, wanted),
     );
   const [first, ...others] =
     [holding(value), holding(''), suited].find(some => some.length > 0) ?? [];

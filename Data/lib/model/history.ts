@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
+import { TAG_KINDS } from '../tag-kinds/table';
 import { idSchema, instantSchema } from './fields';
-import { TAG_KINDS } from './step';
 
 const HISTORY_ACTIONS = [
   'shipment_created',

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
+import { TAG_KINDS } from '../tag-kinds/table';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
 import { reportRunSchema } from './report';
 import { shipmentSchema } from './shipment';
-import { stepSchema, TAG_KINDS } from './step';
+import { stepSchema } from './step';
 import { summarySchema } from './summary';
 
 const sharedTagSchema = photoTagSchema

@@ -1,8 +1,19 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
-import { NUMBER_KINDS } from '../numbers';
 import { openEnum } from '../open-enum';
+import {
+  SENT_SETTINGS,
+  settingErrors,
+  settingsOf,
+  withEverySetting,
+} from '../tag-kinds/settings';
+import {
+  isKnownKind,
+  TAG_KINDS,
+  type TagKind,
+  type TagSettings,
+} from '../tag-kinds/table';
 import {
   allDiffer,
   countSchema,
@@ -11,23 +22,10 @@ import {
   optionalLineSchema,
 } from './fields';
 
-export const TAG_KINDS = [
-  'title',
-  'text',
-  'number',
-  ...NUMBER_KINDS,
-  'qr',
-  'check',
-] as const;
-export type KnownTagKind = (typeof TAG_KINDS)[number];
+export type { TagKind };
 
 const NO_KIND = `Kind must be one of ${TAG_KINDS.join(', ')}`;
 const tagKindSchema = openEnum(TAG_KINDS, NO_KIND);
-export type TagKind = z.infer<typeof tagKindSchema>;
-
-export function isKnownKind(kind: TagKind): kind is KnownTagKind {
-  return TAG_KINDS.some(known => known === kind);
-}
 
 const knownOfItemSchema = z.object({
   id: idSchema,
@@ -36,7 +34,7 @@ const knownOfItemSchema = z.object({
   required: z.boolean(),
   order: z.int(),
 });
-export type TagItem = z.infer<typeof knownOfItemSchema>;
+export type TagItem = z.infer<typeof knownOfItemSchema> & TagSettings;
 
 /** It keeps the settings that this version does not know, so that saving the step does not erase them. */
 const tagItemSchema: z.ZodType<TagItem> = knownOfItemSchema
@@ -73,6 +71,7 @@ const itemFields = {
   kind: tagKindSchema,
   label: lineSchema('Label', 80),
   required: z.boolean('Required must be true or false').default(false),
+  ...SENT_SETTINGS,
 };
 
 export const tagItemFieldsSchema = z
@@ -98,7 +97,16 @@ function itemListSchema<Item extends z.ZodType<{ id?: string }>>(
 }
 
 /** For an editor, which sends the whole list: kinds and settings that it does not know go back as they came. */
-export const editedItemsSchema = itemListSchema(z.looseObject(itemFields));
+export const editedItemsSchema = itemListSchema(
+  z
+    .looseObject(itemFields)
+    .superRefine((item, context) => {
+      const errors = settingErrors({ kind: item.kind, ...settingsOf(item) });
+      for (const [name, message] of errors)
+        context.addIssue({ code: 'custom', path: [name], message });
+    })
+    .overwrite(withEverySetting),
+);
 
 export const stepFieldsSchema = z.object({
   name: lineSchema('Step name', 80),
@@ -115,7 +123,8 @@ export type StepFields = z.infer<typeof stepFieldsSchema>;
 const seenItemSchema = knownOfItemSchema
   .omit({ order: true })
   .partial()
-  .required({ id: true });
+  .required({ id: true })
+  .loose();
 
 /** A step as a sender saw it. It is only compared, so it need not be valid. */
 export const seenStepSchema = z

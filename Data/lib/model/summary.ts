@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { openEnum, orElse } from '../open-enum';
+import { TAG_KINDS } from '../tag-kinds/table';
 import { idSchema } from './fields';
-import { TAG_KINDS } from './step';
 
 const photoNumbers = z.array(z.int());
 

@@ -11,16 +11,16 @@ test.each([
   ],
 ])('a check is stored as %s however it is written', (result, wordings) => {
   for (const text of [result, ...wordings]) {
-    expect(normaliseTagValue('check', text), text).toBe(result);
-    expect(tagValueError('check', text)).toBeNull();
+    expect(normaliseTagValue({ kind: 'check' }, text), text).toBe(result);
+    expect(tagValueError({ kind: 'check' }, text)).toBeNull();
   }
 });
 
 test.each(['x', '-', '-1', '0.1', 'not passed', 'pass?', 'pass/fail'])(
   'a check of %j is flagged, not guessed',
   text => {
-    expect(normaliseTagValue('check', text)).toBe(text);
-    expect(tagValueError('check', text)).toBe(
+    expect(normaliseTagValue({ kind: 'check' }, text)).toBe(text);
+    expect(tagValueError({ kind: 'check' }, text)).toBe(
       'Choose Pass, Fail or Not applicable',
     );
   },

@@ -3,7 +3,7 @@ import type { Damage, Photo, SeenPhoto, TagEdit } from '../model/photo';
 import type { TagItem } from '../model/step';
 import { type Conflict, type Problem, problem } from '../problems';
 import { withoutScannerPrefix } from '../text';
-import { normaliseTagValue } from './tag-values';
+import { normaliseTagValue, UNKNOWN_ITEM } from './tag-values';
 
 /** By the name of a field or the id of a tag item. Null is no value; `damage` holds the note, which may be empty. */
 export type FieldValues = Partial<Record<string, string | null>>;
@@ -53,9 +53,9 @@ export function crossedTags(
   const stored = tagValues(photo.tags);
   return edits.flatMap(({ tagItemId, value, was }) => {
     if (was === undefined) return [];
-    const kind = items.find(item => item.id === tagItemId)?.kind ?? 'text';
+    const item = items.find(({ id }) => id === tagItemId) ?? UNKNOWN_ITEM;
     const asStored = (text: string): FieldValues =>
-      tagValues([{ tagItemId, value: normaliseTagValue(kind, text) }]);
+      tagValues([{ tagItemId, value: normaliseTagValue(item, text) }]);
     return crossedFields(stored, asStored(was), asStored(value));
   });
 }

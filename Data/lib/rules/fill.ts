@@ -12,9 +12,9 @@ export function fillOutcome(
   read: string | null,
 ): FillOutcome {
   if (read === null) return 'notFound';
-  const held = normaliseTagValue(kind, current);
+  const held = normaliseTagValue({ kind }, current);
   if (held === '') return 'fill';
-  return held === normaliseTagValue(kind, read) ? 'same' : 'askToReplace';
+  return held === normaliseTagValue({ kind }, read) ? 'same' : 'askToReplace';
 }
 
 const START_OF_CONTAINER_NUMBER = /^([A-Z]{1,3}|[A-Z]{4}\d{0,7})$/;
@@ -31,6 +31,6 @@ export function joinPieces(
   const joined = earlier + piece;
   const fits =
     kind === 'container' &&
-    START_OF_CONTAINER_NUMBER.test(normaliseTagValue(kind, joined));
+    START_OF_CONTAINER_NUMBER.test(normaliseTagValue({ kind }, joined));
   return fits ? joined : null;
 }

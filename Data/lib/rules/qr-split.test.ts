@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { item } from '../../../test/support/records';
-import { TAG_KINDS } from '../model/step';
+import { TAG_KINDS } from '../tag-kinds/table';
 import { dealParts, splitCode } from './qr-split';
 
 const DELIMITERS = [',', ';', '|', '\t', '\n', '\r\n', '\x1d', '\x1e', '\x04'];

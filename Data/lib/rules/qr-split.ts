@@ -1,6 +1,6 @@
 import type { TagItem } from '../model/step';
+import { rulesOf } from '../tag-kinds/table';
 import { charactersOf, toPlainLine } from '../text';
-import { rulesOf } from './tag-kinds';
 
 // GS, RS and EOT separate the fields of GS1 and ISO 15434 labels.
 // eslint-disable-next-line no-control-regex

@@ -11,6 +11,7 @@ import {
   type NumberKind,
   toNumberKey,
 } from '../numbers';
+import { rulesOf } from '../tag-kinds/table';
 import {
   abridgeNumbers,
   type NumberRemark,
@@ -78,7 +79,7 @@ function summariseStep({ step, figures }: Chapter): StepSummary {
   }
   const questions = [...asked.values()].flatMap(
     ([{ item, step: home, archived }, answers]): Question[] =>
-      answers.size > 0 || (item.kind === 'check' && !archived)
+      answers.size > 0 || (rulesOf(item.kind).listedUnanswered && !archived)
         ? [
             {
               tagItemId: item.id,

@@ -7,6 +7,7 @@ import {
   normaliseTagValue,
   tagStorageError,
   tagValueError,
+  UNKNOWN_ITEM,
 } from './tag-values';
 
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
@@ -72,8 +73,8 @@ export function reviewTags(
       rejected.push({ tagItemId, value: text, code, reason });
     };
     const item = items.find(candidate => candidate.id === tagItemId);
-    const value = normaliseTagValue(item?.kind ?? 'text', text);
-    const storageError = item && tagStorageError(item.kind, value);
+    const value = normaliseTagValue(item ?? UNKNOWN_ITEM, text);
+    const storageError = item && tagStorageError(item, value);
 
     if (value === '') tags.delete(tagItemId);
     else if (!item)
@@ -82,7 +83,7 @@ export function reviewTags(
     else if (isDuplicateTag(item, value, photo, shipmentTags))
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
     else {
-      const valid = tagValueError(item.kind, value) === null;
+      const valid = tagValueError(item, value) === null;
       tags.set(tagItemId, {
         photoId: photo.id,
         tagItemId,

@@ -18,13 +18,13 @@ test.each([
   '1 250',
   '',
 ])('%j passes as a number', text => {
-  expect(tagValueError('number', text)).toBeNull();
+  expect(tagValueError({ kind: 'number' }, text)).toBeNull();
 });
 
 test.each(['12 kg', '1.2.3', '1,250,5', '1e3', '-', '12.'])(
   '%j is flagged as no number',
   text => {
-    expect(tagValueError('number', text)).toBe(
+    expect(tagValueError({ kind: 'number' }, text)).toBe(
       'Enter a number, such as 12 or 12.5',
     );
   },
@@ -36,7 +36,7 @@ test.each([
   ['qr', 'lot\x1d9', 'lot 9'],
   ['booking', 'rtm 0042', 'RTM0042'],
 ])('the %s tag %j is stored as %j', (kind, text, stored) => {
-  expect(normaliseTagValue(kind, text)).toBe(stored);
+  expect(normaliseTagValue({ kind }, text)).toBe(stored);
 });
 
 test('only a container tag is shown in groups', () => {

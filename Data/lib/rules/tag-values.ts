@@ -1,48 +1,58 @@
-import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
-import type { TagKind } from '../model/step';
 import { isNumberKind, NUMBER_LABELS } from '../numbers';
+import type { Presentation, TagValue } from '../tag-kinds/kind';
+import { type KindItem, rulesOf, type TagKind } from '../tag-kinds/table';
 import { charactersOf, isStorable } from '../text';
-import { rulesOf } from './tag-kinds';
+
+/** Stands in for an item that is not at hand. */
+export const UNKNOWN_ITEM: KindItem = { kind: 'text' };
 
 /** The form in which a tag's value is checked and stored. */
-export function normaliseTagValue(kind: TagKind, text: string): string {
-  return rulesOf(kind).normalise(text);
+export function normaliseTagValue(item: KindItem, text: string): string {
+  return rulesOf(item.kind).normalise(text, item);
 }
 
-/** Why a value is not valid for its kind, or null. An invalid value is saved, flagged, and does not count for Submit. */
-export function tagValueError(kind: TagKind, text: string): string | null {
-  const value = normaliseTagValue(kind, text);
-  return value === '' ? null : rulesOf(kind).error(value);
+/** Why a value is not valid for its item, or null. An invalid value is saved, flagged, and does not count for Submit. */
+export function tagValueError(item: KindItem, text: string): string | null {
+  const value = normaliseTagValue(item, text);
+  return value === '' ? null : rulesOf(item.kind).error(value, item);
 }
 
 /** The same for a saved tag. Only the server can judge a kind or a rule that this version does not know. */
 export function savedTagError(
-  kind: TagKind,
+  item: KindItem,
   { value, valid }: Pick<PhotoTag, 'value' | 'valid'>,
 ): string | null {
   if (valid) return null;
-  return tagValueError(kind, value) ?? 'Not valid. Update Stowshot to see why.';
+  return tagValueError(item, value) ?? 'Not valid. Update Stowshot to see why.';
 }
 
 /** Why a normalised value cannot be saved at all, or null. */
-export function tagStorageError(kind: TagKind, value: string): string | null {
+export function tagStorageError(
+  { kind }: KindItem,
+  value: string,
+): string | null {
   if (kind === 'title') return 'A title takes no value';
   if (!isStorable(value))
     return 'This value holds a character that cannot be stored';
-  if (charactersOf(value).length > LIMITS.tagValueLength) {
-    return `A tag may have at most ${LIMITS.tagValueLength} characters`;
-  }
+  const { maxLength } = rulesOf(kind);
+  if (charactersOf(value).length > maxLength)
+    return `A tag may have at most ${maxLength} characters`;
   return null;
 }
 
-/** A stored value as people read it. */
+/** The one way in which a value is shown, wherever that is. */
+export function presentTag(item: KindItem, tag: TagValue): Presentation {
+  return rulesOf(item.kind).present(tag, item);
+}
+
+/** The text of a value that belongs to no item, such as a shipment's own number. */
 export function displayTagValue(kind: TagKind, value: string): string {
-  return rulesOf(kind).display(value);
+  return presentTag({ kind }, { value }).text;
 }
 
 export function isMonospaced(kind: TagKind): boolean {
-  return rulesOf(kind).monospaced;
+  return !!presentTag({ kind }, { value: '' }).monospaced;
 }
 
 /** What a customer is told of an invalid value. Its error speaks to whoever types it. */

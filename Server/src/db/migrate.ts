@@ -22,6 +22,7 @@ import { uploadPieces } from './migrations/018-upload-pieces';
 import { photoSize } from './migrations/019-photo-size';
 import { stepsByMaster } from './migrations/020-steps-by-master';
 import { announcedChanges } from './migrations/021-announced-changes';
+import { tagSettings } from './migrations/022-tag-settings';
 
 function script(statements: string): Migration {
   return {
@@ -53,6 +54,7 @@ const MIGRATIONS = {
   '019-photo-size': script(photoSize),
   '020-steps-by-master': script(stepsByMaster),
   '021-announced-changes': script(announcedChanges),
+  '022-tag-settings': script(tagSettings),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -17,6 +17,7 @@ import type {
   Shipment,
   Step,
   TagKind,
+  TagSettings,
   TemplateFields,
   User,
   ValueChange,
@@ -110,6 +111,7 @@ export interface OrgTables {
     label: string;
     formerLabels: Generated<string[]>;
     required: boolean;
+    settings: Generated<TagSettings>;
     position: number;
     archived: Generated<boolean>;
   };

@@ -1,9 +1,11 @@
-import { isKnownKind, type TagItem } from '@stowshot/data';
+import type { TagItem } from '@stowshot/data';
+
+import { partsOf } from './kinds/table';
 
 export function takesInput(item: Pick<TagItem, 'kind'>): boolean {
   return item.kind !== 'title';
 }
 
 export function takesText(item: Pick<TagItem, 'kind'>): boolean {
-  return takesInput(item) && isKnownKind(item.kind) && item.kind !== 'check';
+  return takesInput(item) && !!partsOf(item.kind).typed;
 }

@@ -18,8 +18,8 @@ import {
 
 import type { LocalPhoto, LocalShipment } from '@app/data';
 
-import type { TagRemarks } from './components/TagField';
 import type { TagDraft } from './hooks/useTagDraft';
+import type { TagRemarks } from './kinds/kind';
 
 export interface PhotoInShipment {
   photo: LocalPhoto;
@@ -135,7 +135,7 @@ export function reviewDraft(
       mismatch: mismatchOfTag(
         mismatches,
         kind,
-        normaliseTagValue(kind, values[id] ?? ''),
+        normaliseTagValue(items.get(id) ?? { kind }, values[id] ?? ''),
       ),
       ...(isNumberKind(kind) &&
         filling.some(item => item.id === id) && {

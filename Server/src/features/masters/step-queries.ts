@@ -8,11 +8,11 @@ import {
   sql,
   type Updateable,
 } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
   type PhotoTag,
   ProblemError,
+  settingsOf,
   type Step,
   type StepFields,
   type StepSnapshot,
@@ -24,22 +24,26 @@ import type { OrgDatabase } from '../../db/scope';
 import type { Authors, OrgTables } from '../../db/tables';
 import { fingerprint } from '../../utils/fingerprint';
 
-function itemsOf(eb: ExpressionBuilder<OrgTables, 'steps'>, archived: boolean) {
-  return jsonArrayFrom(
-    eb
-      .selectFrom('tagItems as item')
-      .select([
-        'item.id',
-        'kind',
-        'label',
-        'required',
-        'item.position as order',
-      ])
-      .whereRef('item.stepId', '=', 'steps.id')
-      .where('item.archived', '=', archived)
-      .orderBy('item.position')
-      .orderBy('item.id'),
-  );
+/** An item's settings are stored in one column, and become fields of its own. */
+function itemsOf(
+  eb: ExpressionBuilder<OrgTables, 'steps'>,
+  archived: boolean,
+): RawBuilder<TagItem[]> {
+  const items = eb
+    .selectFrom('tagItems as item')
+    .select([
+      'item.id',
+      'kind',
+      'label',
+      'required',
+      'item.position as order',
+      'settings',
+    ])
+    .whereRef('item.stepId', '=', 'steps.id')
+    .where('item.archived', '=', archived)
+    .orderBy('item.position')
+    .orderBy('item.id');
+  return sql`(select coalesce(json_agg((to_jsonb(item) - 'settings') || item.settings), '[]') from ${items} as item)`;
 }
 
 function selectSteps(db: OrgDatabase) {
@@ -205,9 +209,12 @@ export async function replaceItems(
   const saved = await db
     .insertInto('tagItems')
     .values(
-      items.map(({ id = randomUUID(), ...fields }, position) => ({
-        ...fields,
+      items.map(({ id = randomUUID(), ...item }, position) => ({
         id,
+        kind: item.kind,
+        label: item.label,
+        required: item.required,
+        settings: settingsOf(item),
         stepId,
         position,
       })),
@@ -223,6 +230,7 @@ export async function replaceItems(
             'excluded.label',
           ]),
           required: eb.ref('excluded.required'),
+          settings: eb.ref('excluded.settings'),
           position: eb.ref('excluded.position'),
           archived: false,
         }))

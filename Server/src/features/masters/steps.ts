@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   currentSteps,
+  everyItemOf,
   itemsChangingKind,
   kindChangeRefusal,
   LIMITS,
@@ -9,7 +10,11 @@ import {
   type Photo,
   ProblemError,
   refuseIf,
+  settingErrors,
+  settingsOf,
   type Step,
+  type StepFields,
+  type TagItem,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -50,6 +55,19 @@ export async function listSteps(
   return include ? steps : currentSteps(steps, id);
 }
 
+/** An item keeps the settings that the sender left out, since it may know of none. */
+function withSettings(
+  sent: StepFields['items'],
+  stored: readonly TagItem[] = [],
+): StepFields['items'] {
+  return sent.map((fields, index) => {
+    const item = { ...stored.find(({ id }) => id === fields.id), ...fields };
+    const [fault] = settingErrors({ kind: item.kind, ...settingsOf(item) });
+    if (fault) throw fieldProblem(`items.${index}.${fault[0]}`, fault[1]);
+    return item;
+  });
+}
+
 export async function createStep(
   db: OrgDatabase,
   { id = randomUUID(), items, ...fields }: ParsedInput<'createStep'>,
@@ -68,7 +86,7 @@ export async function createStep(
   }
   const position = (earlier.at(-1)?.order ?? -1) + 1;
   await insertStep(db, { ...fields, id, masterId, position });
-  await replaceItems(db, id, items);
+  await replaceItems(db, id, withSettings(items));
   return requireStep(db, id);
 }
 
@@ -85,7 +103,7 @@ export async function updateStep(
   if (items) {
     const changing = itemsChangingKind(before, items);
     refuseIf(kindChangeRefusal(await holdingValues(db, changing)));
-    await replaceItems(db, id, items);
+    await replaceItems(db, id, withSettings(items, everyItemOf(before)));
   }
   // Written even when only the items changed: the change feed follows this row.
   await saveStep(db, id, { ...fields, authors });

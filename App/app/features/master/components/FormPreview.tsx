@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import type { TagValue } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
-import type { FormItem } from '@app/features/tagging/components/TagField';
 import { TagForm } from '@app/features/tagging/components/TagForm';
+import type { FormItem } from '@app/features/tagging/kinds/kind';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-import { shownLabel } from '../kinds';
+import { shownLabel } from '../shownLabel';
 
 interface FormPreviewProps {
   stepName: string;
@@ -20,7 +22,7 @@ export function FormPreview({
   items,
 }: FormPreviewProps): ReactElement {
   const styles = useStyles();
-  const [values, setValues] = useState<Record<string, string>>({});
+  const [tags, setTags] = useState<Record<string, TagValue>>({});
   return (
     <View role="region" aria-label="Preview" style={styles.preview}>
       <View style={styles.head}>
@@ -36,8 +38,8 @@ export function FormPreview({
       </View>
       <TagForm
         items={items.map(item => ({ ...item, label: shownLabel(item) }))}
-        values={values}
-        onChange={(itemId, text) => setValues({ ...values, [itemId]: text })}
+        tags={tags}
+        onChange={(itemId, tag) => setTags({ ...tags, [itemId]: tag })}
       />
     </View>
   );

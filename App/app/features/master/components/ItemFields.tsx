@@ -9,18 +9,15 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { SwitchRow } from '@app/components/Row';
 import { Reveal } from '@app/components/Scroller';
 import { TextField } from '@app/components/TextField';
-import type { FormItem } from '@app/features/tagging/components/TagField';
 import { takesInput } from '@app/features/tagging/formItems';
+import type { FormItem, SettingsProps } from '@app/features/tagging/kinds/kind';
+import { partsOf } from '@app/features/tagging/kinds/table';
 import { space } from '@app/theme';
 
-import { kindWords } from '../kinds';
+/** By the name of the field or setting. */
+export type ItemErrors = SettingsProps['errors'];
 
-export interface ItemErrors {
-  label: string | undefined;
-  kind: string | undefined;
-}
-
-interface ItemFieldsProps {
+interface ItemFieldsProps extends Pick<SettingsProps, 'items' | 'masterId'> {
   labelRef: Ref<TextInput>;
   item: FormItem;
   savedKind: TagKind | undefined;
@@ -33,14 +30,16 @@ interface ItemFieldsProps {
 const VALUE_KINDS = TAG_KINDS.filter(kind => takesInput({ kind }));
 
 function withKind(item: FormItem, kind: TagKind): FormItem {
-  const typedOwn = !['', kindWords(item.kind).usualLabel].includes(item.label);
-  const label = typedOwn ? item.label : (kindWords(kind).usualLabel ?? '');
+  const typedOwn = !['', partsOf(item.kind).usualLabel].includes(item.label);
+  const label = typedOwn ? item.label : (partsOf(kind).usualLabel ?? '');
   return { ...item, kind, label };
 }
 
 export function ItemFields({
   labelRef,
   item,
+  items,
+  masterId,
   savedKind = item.kind,
   errors,
   onChange,
@@ -48,6 +47,7 @@ export function ItemFields({
   onDelete,
 }: ItemFieldsProps): ReactElement {
   const isTag = takesInput(item);
+  const { Settings } = partsOf(item.kind);
   return (
     <Reveal>
       <View style={styles.fields}>
@@ -65,7 +65,7 @@ export function ItemFields({
               <Chip
                 key={kind}
                 role="radio"
-                label={kindWords(kind).name}
+                label={partsOf(kind).name}
                 selected={kind === item.kind}
                 onPress={() => onChange(withKind(item, kind))}
               />
@@ -74,12 +74,21 @@ export function ItemFields({
         )}
         <InlineMessage
           tone={errors.kind ? 'wrong' : 'muted'}
-          message={errors.kind ?? kindWords(item.kind).explanation}
+          message={errors.kind ?? partsOf(item.kind).explanation}
         />
         {savedKind !== item.kind && (
           <InlineMessage
             tone="waiting"
-            message={`If any photo has a value for this tag, it must stay ${kindWords(savedKind).name}. Then delete it and add a new one.`}
+            message={`If any photo has a value for this tag, it must stay ${partsOf(savedKind).name}. Then delete it and add a new one.`}
+          />
+        )}
+        {Settings && (
+          <Settings
+            item={item}
+            items={items}
+            masterId={masterId}
+            errors={errors}
+            onChange={settings => onChange({ ...item, ...settings })}
           />
         )}
       </View>

@@ -9,14 +9,16 @@ import { Group } from '@app/components/Group';
 import { moved, ReorderList } from '@app/components/ReorderList';
 import { Row } from '@app/components/Row';
 import { useTagItems } from '@app/data';
-import type { FormItem } from '@app/features/tagging/components/TagField';
 import { takesInput } from '@app/features/tagging/formItems';
+import type { FormItem } from '@app/features/tagging/kinds/kind';
+import { partsOf } from '@app/features/tagging/kinds/table';
 
-import { kindWords, shownLabel } from '../kinds';
+import { shownLabel } from '../shownLabel';
 import { type ItemErrors, ItemFields } from './ItemFields';
 
 interface ItemListProps {
   items: FormItem[];
+  masterId: string | undefined;
   onChange: (items: FormItem[]) => void;
   errorsOf: (index: number) => ItemErrors;
   /** Given the field of the first item with an error, so that a refused Save can lead there. */
@@ -26,6 +28,7 @@ interface ItemListProps {
 /** A step's tags and titles. Each unfolds to be edited in place, so that the preview stays in view. */
 export function ItemList({
   items,
+  masterId,
   onChange,
   errorsOf,
   faultRef,
@@ -67,9 +70,11 @@ export function ItemList({
   }
 
   function renderRow(item: FormItem, index: number): ReactElement {
-    const { icon, name, explanation } = kindWords(item.kind);
+    const { icon, name, explanation, describeSettings } = partsOf(item.kind);
     const label = shownLabel(item);
-    const detail = name + (item.required ? ' · Required' : '');
+    const detail = [name, describeSettings?.(item), item.required && 'Required']
+      .filter(Boolean)
+      .join(' · ');
     if (!isKnownKind(item.kind))
       return (
         <Row icon={icon} label={label} detail={`${detail}\n${explanation}`} />
@@ -106,6 +111,8 @@ export function ItemList({
               <ItemFields
                 labelRef={index === faults.indexOf(true) ? faultRef : null}
                 item={item}
+                items={items}
+                masterId={masterId}
                 savedKind={savedItems.get(item.id)?.kind}
                 errors={errorsOf(index)}
                 onChange={change}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { type FieldError, useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
@@ -8,6 +8,7 @@ import {
   type Step,
   type StepFields,
   stepFieldsSchema,
+  withEverySetting,
 } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
@@ -20,10 +21,11 @@ import {
 } from '@app/features/settings/components/CrossingSheet';
 import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
 import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
-import type { FormItem } from '@app/features/tagging/components/TagField';
+import type { FormItem } from '@app/features/tagging/kinds/kind';
+import { partsOf } from '@app/features/tagging/kinds/table';
 
-import { kindWords } from '../kinds';
 import { FormPreview } from './FormPreview';
+import type { ItemErrors } from './ItemFields';
 import { ItemList } from './ItemList';
 
 const schema = stepFieldsSchema.extend({
@@ -44,7 +46,7 @@ const WORDING: FieldWording<StepFields> = {
       items
         .map(
           ({ label, kind, required }) =>
-            `• ${label} (${kindWords(kind).name}${required ? ', required' : ''})`,
+            `• ${label} (${partsOf(kind).name}${required ? ', required' : ''})`,
         )
         .join('\n'),
   },
@@ -52,6 +54,22 @@ const WORDING: FieldWording<StepFields> = {
 
 const WHAT_DELETING_DOES =
   'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.';
+
+/** The route lets an item go without an id, but the list gives one to each. A settled crossing leaves null for unset. */
+function asFormItem(item: object): FormItem {
+  const fields = Object.entries(item).filter(([, value]) => value !== null);
+  return Object.fromEntries(fields) as FormItem;
+}
+
+/** Of a setting that is a list, the first error. */
+function errorsByName(errors: object = {}): ItemErrors {
+  const { id, ...messages }: ItemErrors = Object.fromEntries(
+    Object.entries<FieldError | FieldError[]>({ ...errors }).map(
+      ([name, error]) => [name, [error].flat().find(Boolean)?.message],
+    ),
+  );
+  return { kind: id, ...messages };
+}
 
 interface StepFormProps {
   step: Step | undefined;
@@ -72,15 +90,22 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
       items: step?.items ?? [],
     },
     record: step,
-    update: edit => backend.call('updateStep', { id, ...edit }),
+    update: ({ was, ...edit }) =>
+      backend.call('updateStep', {
+        id,
+        ...edit,
+        was: {
+          ...was,
+          ...(was.items && { items: was.items.map(withEverySetting) }),
+        },
+      }),
     create: values => backend.call('createStep', { id, masterId, ...values }),
     notice: 'Step saved',
   });
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
   const { field } = useController({ control, name: 'items' });
-  // The route lets an item go without an id, but the list gives one to each.
-  const items = field.value as FormItem[];
+  const items = field.value.map(asFormItem);
   const itemErrors = form.formState.errors.items;
 
   return (
@@ -140,11 +165,8 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
             items={items}
             onChange={field.onChange}
             faultRef={field.ref}
-            errorsOf={index => ({
-              label: itemErrors?.[index]?.label?.message,
-              kind: (itemErrors?.[index]?.kind ?? itemErrors?.[index]?.id)
-                ?.message,
-            })}
+            masterId={step?.masterId ?? masterId}
+            errorsOf={index => errorsByName(itemErrors?.[index])}
           />
           {!!itemErrors?.message && (
             <Banner inset tone="wrong" message={itemErrors.message} />

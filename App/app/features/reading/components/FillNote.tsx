@@ -39,7 +39,7 @@ export function FillNote({
   if (!note) return null;
 
   const { read, reading } = note;
-  const held = normaliseTagValue(field.kind, value);
+  const held = normaliseTagValue(field, value);
   const offered = note.asking && read !== held ? read : null;
   const typedInstead = read === null && value !== note.before;
   if (typedInstead || (!reading && offered === null)) return null;

@@ -25,7 +25,7 @@ export function ReplaceQuestion({
   onReplace,
 }: ReplaceQuestionProps): ReactElement {
   const styles = useStyles();
-  const error = tagValueError(field.kind, read);
+  const error = tagValueError(field, read);
   return (
     <View role="status" style={styles.question}>
       <View style={styles.words}>

@@ -19,13 +19,13 @@ import { takesText } from '../formItems';
 import { TRAY } from '../hooks/useChipTray';
 import { useSaveOrDelete } from '../hooks/useSaveOrDelete';
 import { useTagging } from '../hooks/useTagging';
+import type { FormItem } from '../kinds/kind';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { CodeUses } from './CodeUses';
 import { PhotoFillNote } from './PhotoFillNote';
 import { PhotoPane } from './PhotoPane';
 import { RetakeCamera } from './RetakeCamera';
-import type { FormItem } from './TagField';
 import { TagForm } from './TagForm';
 import { ToolBar } from './ToolBar';
 import { UndecidedCode } from './UndecidedCode';
@@ -153,8 +153,8 @@ export function TagEditor({
             </View>
             <TagForm
               items={items}
-              values={draft.values}
-              onChange={(id, text) => draft.setValue(id, text, 'manual')}
+              tags={draft.tags}
+              onChange={(id, tag) => draft.setTag(id, tag, 'manual')}
               onFocus={tray.aimAt}
               onSubmit={() => editor.current?.save()}
               remarksOn={review.remarksOn}

@@ -1,18 +1,21 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
+import type { TagValue } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
 import { space } from '@app/theme';
 
 import { takesInput, takesText } from '../formItems';
 import type { Spotlight } from '../hooks/useSpotlight';
-import { type FormItem, TagField, type TagRemarks } from './TagField';
+import type { FormItem, TagRemarks } from '../kinds/kind';
+import { partsOf } from '../kinds/table';
 
 interface TagFormProps {
   items: readonly FormItem[];
-  values: Record<string, string | undefined>;
-  onChange: (itemId: string, text: string) => void;
+  tags: Record<string, TagValue | undefined>;
+  onChange: (itemId: string, tag: TagValue) => void;
   onFocus?: (itemId: string) => void;
   /** Enter in the last field. In the others it moves on. */
   onSubmit?: () => void;
@@ -39,7 +42,7 @@ function sectionsOf(items: readonly FormItem[]): Section[] {
 /** A step's tags in master order, under its titles, each checked as it is typed. */
 export function TagForm({
   items,
-  values,
+  tags,
   onChange,
   onFocus,
   onSubmit,
@@ -56,13 +59,14 @@ export function TagForm({
 
   function renderField(item: FormItem): ReactElement {
     const next = allFields[allFields.indexOf(item) + 1];
+    const { Control } = partsOf(item.kind);
     return (
       <View key={item.id} {...spotlight?.part(item.id)}>
-        <TagField
+        <Control
           {...remarksOn?.(item)}
           item={item}
-          value={values[item.id] ?? ''}
-          onChange={text => onChange(item.id, text)}
+          tag={tags[item.id] ?? { value: '' }}
+          onChange={tag => onChange(item.id, tag)}
           onFocus={() => {
             spotlight?.shineOn([item.id]);
             onFocus?.(item.id);

@@ -62,9 +62,7 @@ export function useChipTray(
 
     const nextEmpty = fields.slice(fields.indexOf(target) + 1).find(isEmpty);
     const next =
-      nextEmpty && !tagValueError(target.kind, joined ?? chip)
-        ? nextEmpty
-        : target;
+      nextEmpty && !tagValueError(target, joined ?? chip) ? nextEmpty : target;
     setAim({ fieldId: next.id, after: chip });
   }
 

@@ -7,6 +7,7 @@ import {
   taggableItems,
   type TagItem,
   type TagSource,
+  type TagValue,
 } from '@stowshot/data';
 
 import { useDraftState } from '@app/components/Editor';
@@ -24,8 +25,11 @@ export interface TagDraft {
   /** Those of them that can be saved on the photo where it is now. */
   fields: TagItem[];
   /** What each field shows: the saved tag, unless it has been edited here. */
+  tags: ByItem<TagValue>;
+  /** The text of each. */
   values: ByItem<string>;
   edits: ByItem<TagEdit>;
+  setTag: (tagItemId: string, tag: TagValue, source: TagSource) => void;
   setValue: (tagItemId: string, value: string, source: TagSource) => void;
   /** Only what differs from the saved tags, so that a colleague's edits to the others survive. */
   changes: TagEdit[];
@@ -60,6 +64,17 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
     Object.fromEntries(
       Object.entries(held).filter(([id]) => !taggable.has(id)),
     );
+  const setTag: TagDraft['setTag'] = (tagItemId, tag, source) =>
+    setEdits(held => ({
+      ...held,
+      [tagItemId]: {
+        ...tag,
+        tagItemId,
+        source,
+        // As the field stood when typing began: a colleague's later value is hidden under the typed one.
+        was: held[tagItemId]?.was ?? saved[tagItemId]?.value ?? '',
+      },
+    }));
 
   return {
     items,
@@ -68,21 +83,15 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
     values: Object.fromEntries(
       items.map(({ id }) => [id, (edits[id] ?? saved[id])?.value]),
     ),
+    tags: { ...saved, ...edits },
+    setTag,
     setValue: (tagItemId, value, source) =>
-      setEdits(held => ({
-        ...held,
-        [tagItemId]: {
-          tagItemId,
-          value,
-          source,
-          // As the field stood when typing began: a colleague's later value is hidden under the typed one.
-          was: held[tagItemId]?.was ?? saved[tagItemId]?.value ?? '',
-        },
-      })),
-    changes: items.flatMap(({ id, kind }) => {
+      setTag(tagItemId, { value }, source),
+    changes: items.flatMap(item => {
+      const { id } = item;
       const edit = edits[id];
       if (!edit) return [];
-      const value = normaliseTagValue(kind, edit.value);
+      const value = normaliseTagValue(item, edit.value);
       // A refused tag is sent even if it is back as it was: that is what settles the refusal.
       return value !== (saved[id]?.value ?? '') || id in refused
         ? { ...edit, value }

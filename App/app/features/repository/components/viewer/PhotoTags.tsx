@@ -55,7 +55,7 @@ export function PhotoTags({
           label={label}
           kind={kind}
           value={value}
-          error={savedTagError(kind, { value, valid })}
+          error={savedTagError({ kind }, { value, valid })}
         />
       ))}
       {tags.length === 0 && <Row label="No tags on this photo" />}

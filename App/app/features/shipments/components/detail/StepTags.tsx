@@ -126,7 +126,7 @@ function TagValue({
 }): ReactElement {
   const result = item.kind === 'check' && checkResultOf(tag.value);
   if (result) return <CheckBadge result={result} />;
-  const error = savedTagError(item.kind, tag);
+  const error = savedTagError(item, tag);
   const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag.value);
   return (
     <View style={item.kind === 'text' ? styles.sentence : styles.value}>

@@ -1,39 +1,39 @@
+import type { ReactElement } from 'react';
+
 import {
   type KnownTagKind,
   lookUp,
   spellOut,
-  type TagItem,
   type TagKind,
 } from '@stowshot/data';
 
-import type { IconName } from '@app/components/Icon';
+import { TextField } from '@app/components/TextField';
 
-interface KindWords {
-  name: string;
-  icon: IconName;
-  explanation: string;
-  /** Offered until the admin types a label of their own. */
-  usualLabel?: string;
-}
+import { check } from './check';
+import type { ControlProps, KindParts } from './kind';
+import { number } from './number';
+import { typedIn } from './TypedControl';
 
-const KIND_WORDS: Record<KnownTagKind, KindWords> = {
+const WORDS = typedIn({});
+const SERIAL = typedIn({ autoCapitalize: 'characters' });
+
+const KINDS: Record<KnownTagKind, KindParts> = {
   title: {
+    ...WORDS,
     name: 'Title',
     icon: 'format-title',
     explanation: 'A heading in the form and in reports. It takes no value.',
   },
   text: {
+    ...WORDS,
     name: 'Text',
     icon: 'text-short',
     explanation:
       'Any text: typed, read from the photo or taken from a QR code.',
   },
-  number: {
-    name: 'Number',
-    icon: 'numeric',
-    explanation: 'A count, weight or temperature, such as 12 or 12.5.',
-  },
+  number,
   container: {
+    ...SERIAL,
     name: 'Container #',
     icon: 'train-car-container',
     explanation:
@@ -41,44 +41,47 @@ const KIND_WORDS: Record<KnownTagKind, KindWords> = {
     usualLabel: 'Container number',
   },
   booking: {
+    ...SERIAL,
     name: 'Booking #',
     icon: 'ticket-confirmation-outline',
     explanation: '4 to 20 letters or digits. AI fill reads it.',
     usualLabel: 'Booking number',
   },
   seal: {
+    ...SERIAL,
     name: 'Seal #',
     icon: 'lock-outline',
     explanation: '4 to 20 letters, digits or dashes. AI fill reads it.',
     usualLabel: 'Seal number',
   },
   qr: {
+    ...typedIn({ autoCapitalize: 'none' }),
     name: 'QR',
     icon: 'qrcode',
     explanation: 'A scanned barcode, or one part of a QR code.',
   },
-  check: {
-    name: 'Check',
-    icon: 'checkbox-marked-outline',
-    explanation:
-      'Pass, Fail or Not applicable, in one tap. A fail is an exception, and does not stop Submit.',
-  },
+  check,
 };
 
-export function kindWords(kind: TagKind): KindWords {
+function LaterControl({ item, tag }: ControlProps): ReactElement {
   return (
-    lookUp(KIND_WORDS, kind) ?? {
-      name: spellOut(kind),
-      icon: 'lock-outline',
-      explanation: 'Update Stowshot to change this tag',
-    }
+    <TextField
+      readOnly
+      label={item.label}
+      required={item.required}
+      value={tag.value}
+      warning="Update Stowshot to fill in this tag"
+    />
   );
 }
 
-/** An item's label, or what stands for it until one is typed. */
-export function shownLabel({
-  kind,
-  label,
-}: Pick<TagItem, 'kind' | 'label'>): string {
-  return label.trim() || (kind === 'title' ? 'New title' : 'New tag');
+export function partsOf(kind: TagKind): KindParts {
+  return (
+    lookUp(KINDS, kind) ?? {
+      name: spellOut(kind),
+      icon: 'lock-outline',
+      explanation: 'Update Stowshot to change this tag',
+      Control: LaterControl,
+    }
+  );
 }

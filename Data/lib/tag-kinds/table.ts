@@ -1,0 +1,48 @@
+import { lookUp, type OrLater } from '../open-enum';
+import { check } from './check';
+import { type KindRules, PLAIN } from './kind';
+import { number } from './number';
+import { qr } from './qr';
+import { booking, container, seal } from './shipment-number';
+import { text } from './text';
+
+/** In the order in which the step editor offers them. */
+const KINDS = {
+  title: PLAIN,
+  text,
+  number,
+  container,
+  booking,
+  seal,
+  qr,
+  check,
+};
+
+export type KnownTagKind = keyof typeof KINDS;
+export type TagKind = OrLater<KnownTagKind>;
+export const TAG_KINDS = Object.keys(KINDS) as KnownTagKind[];
+
+type TakingSettings<Rules> =
+  Rules extends KindRules<infer Settings>
+    ? (settings: Settings) => void
+    : never;
+
+/** The settings of all kinds together: what suits each of several functions is the intersection of what they take. */
+export type TagSettings =
+  TakingSettings<(typeof KINDS)[KnownTagKind]> extends (
+    settings: infer All,
+  ) => void
+    ? All
+    : never;
+
+/** As much of an item as its kind's rules need. */
+export type KindItem = { kind: TagKind } & TagSettings;
+
+export function isKnownKind(kind: TagKind): kind is KnownTagKind {
+  return Object.hasOwn(KINDS, kind);
+}
+
+/** The values of a kind that this version does not know are shown as plain text. */
+export function rulesOf(kind: TagKind): KindRules {
+  return lookUp<KnownTagKind, KindRules>(KINDS, kind) ?? PLAIN;
+}

@@ -1,0 +1,3 @@
+export const tagSettings = `
+alter table tag_items add settings jsonb not null default '{}';
+`;
