@@ -68,6 +68,7 @@ export default {
     ),
     ...featuresInOrder('App/app/features', [
       'photos',
+      'tagKinds',
       'uploads',
       'accounts',
       'camera',

@@ -44,9 +44,7 @@ export function settingsOf(item: SentItem): TagSettings {
 }
 
 /** For an editor to send: the item with null for each setting that it lacks. */
-export function withEverySetting<Item extends SentItem>(
-  item: Item,
-): Omit<Item, keyof TagSettings> & SentSettings {
+export function withEverySetting<Item extends SentItem>(item: Item): Item {
   return { ...item, ...Object.fromEntries(ownSettings(item)) };
 }
 

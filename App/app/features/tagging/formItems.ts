@@ -1,6 +1,6 @@
 import type { TagItem } from '@stowshot/data';
 
-import { partsOf } from './kinds/table';
+import { partsOf } from '@app/features/tagKinds/table';
 
 export function takesInput(item: Pick<TagItem, 'kind'>): boolean {
   return item.kind !== 'title';

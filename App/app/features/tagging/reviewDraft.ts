@@ -17,9 +17,9 @@ import {
 } from '@stowshot/data';
 
 import type { LocalPhoto, LocalShipment } from '@app/data';
+import type { TagRemarks } from '@app/features/tagKinds/kind';
 
 import type { TagDraft } from './hooks/useTagDraft';
-import type { TagRemarks } from './kinds/kind';
 
 export interface PhotoInShipment {
   photo: LocalPhoto;

@@ -6,7 +6,7 @@ import type { TagValue } from '@stowshot/data';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { TagForm } from '@app/features/tagging/components/TagForm';
-import type { FormItem } from '@app/features/tagging/kinds/kind';
+import type { FormItem } from '@app/features/tagKinds/kind';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { shownLabel } from '../shownLabel';

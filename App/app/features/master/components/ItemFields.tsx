@@ -10,8 +10,8 @@ import { SwitchRow } from '@app/components/Row';
 import { Reveal } from '@app/components/Scroller';
 import { TextField } from '@app/components/TextField';
 import { takesInput } from '@app/features/tagging/formItems';
-import type { FormItem, SettingsProps } from '@app/features/tagging/kinds/kind';
-import { partsOf } from '@app/features/tagging/kinds/table';
+import type { FormItem, SettingsProps } from '@app/features/tagKinds/kind';
+import { partsOf } from '@app/features/tagKinds/table';
 import { space } from '@app/theme';
 
 /** By the name of the field or setting. */

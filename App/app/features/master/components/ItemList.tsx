@@ -10,8 +10,8 @@ import { moved, ReorderList } from '@app/components/ReorderList';
 import { Row } from '@app/components/Row';
 import { useTagItems } from '@app/data';
 import { takesInput } from '@app/features/tagging/formItems';
-import type { FormItem } from '@app/features/tagging/kinds/kind';
-import { partsOf } from '@app/features/tagging/kinds/table';
+import type { FormItem } from '@app/features/tagKinds/kind';
+import { partsOf } from '@app/features/tagKinds/table';
 
 import { shownLabel } from '../shownLabel';
 import { type ItemErrors, ItemFields } from './ItemFields';

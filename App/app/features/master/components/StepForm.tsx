@@ -21,8 +21,8 @@ import {
 } from '@app/features/settings/components/CrossingSheet';
 import { PreviewEditor } from '@app/features/settings/components/PreviewEditor';
 import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
-import type { FormItem } from '@app/features/tagging/kinds/kind';
-import { partsOf } from '@app/features/tagging/kinds/table';
+import type { FormItem } from '@app/features/tagKinds/kind';
+import { partsOf } from '@app/features/tagKinds/table';
 
 import { FormPreview } from './FormPreview';
 import type { ItemErrors } from './ItemFields';

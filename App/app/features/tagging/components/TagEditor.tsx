@@ -12,6 +12,7 @@ import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
 import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
+import type { FormItem } from '@app/features/tagKinds/kind';
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { size, space } from '@app/theme';
 
@@ -19,7 +20,6 @@ import { takesText } from '../formItems';
 import { TRAY } from '../hooks/useChipTray';
 import { useSaveOrDelete } from '../hooks/useSaveOrDelete';
 import { useTagging } from '../hooks/useTagging';
-import type { FormItem } from '../kinds/kind';
 import type { PhotoInShipment } from '../reviewDraft';
 import { ChipTray } from './ChipTray';
 import { CodeUses } from './CodeUses';

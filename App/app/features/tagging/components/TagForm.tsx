@@ -5,12 +5,12 @@ import type { TagValue } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
+import type { FormItem, TagRemarks } from '@app/features/tagKinds/kind';
+import { partsOf } from '@app/features/tagKinds/table';
 import { space } from '@app/theme';
 
 import { takesInput, takesText } from '../formItems';
 import type { Spotlight } from '../hooks/useSpotlight';
-import type { FormItem, TagRemarks } from '../kinds/kind';
-import { partsOf } from '../kinds/table';
 
 interface TagFormProps {
   items: readonly FormItem[];
