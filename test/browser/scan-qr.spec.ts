@@ -137,6 +137,55 @@ test('a number is taken as paperwork writes it, and as a hand scanner types it',
   ]);
 });
 
+test('a hand scanner fills tag after tag, and its CR LF skips none', async ({
+  page,
+  org,
+}) => {
+  const step = await org.admin.call('createStep', {
+    name: 'Pallets',
+    items: [
+      { kind: 'qr', label: 'Pallet', required: false },
+      { kind: 'check', label: 'Wrapped', required: true },
+      { kind: 'text', label: 'Order', required: false },
+      { kind: 'text', label: 'Batch', required: false },
+    ],
+  });
+  const shipment = await org.draft();
+  const photo = await org.upload(shipment, { stepId: step.id });
+  await signIn(page, org.operator, taggingAddress(photo));
+  const devTools = await page.context().newCDPSession(page);
+  // All keys at once, since a scanner does not wait for the page.
+  const scan = (code: string) =>
+    Promise.all(
+      [...`]C0${code}\r\r`].map(text =>
+        devTools.send('Input.dispatchKeyEvent', {
+          type: 'keyDown',
+          key: text === '\r' ? 'Enter' : text,
+          text,
+        }),
+      ),
+    );
+
+  await field(page, 'Order').fill('Mistyped');
+  await field(page, 'Pallet').click();
+  for (const code of ['003401234500000018', 'PO-4471', 'B7']) await scan(code);
+  await expect(field(page, 'Batch')).toHaveValue('B7');
+  // The check has no answer yet, so the last Enter does not save.
+  await expect(field(page, 'Batch')).not.toBeFocused();
+  await page.getByRole('radio', { name: 'Pass' }).click();
+  await field(page, 'Batch').clear();
+  await scan('B8');
+
+  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+  const tags = ['003401234500000018', 'pass', 'PO-4471', 'B8'].map(
+    (value, place) =>
+      expect.objectContaining({ tagItemId: step.items[place].id, value }),
+  );
+  await expectStored(org, shipment).toMatchObject([
+    { tags: expect.arrayContaining(tags) },
+  ]);
+});
+
 test('a photo with no code opens the live scanner; leftovers are shown and nothing is overwritten unasked', async ({
   page,
   org,

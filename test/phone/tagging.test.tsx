@@ -5,6 +5,7 @@ import {
   emit,
   findRole,
   findText,
+  focusedField,
   goBack,
   goOffline,
   goOnline,
@@ -13,10 +14,12 @@ import {
   press,
   queryRole,
   queryText,
+  settle,
   signIn,
   type,
   waitFor,
 } from './support';
+import { enterReturn, enterText } from './views/text-input';
 
 const open = address => emit('url', { url: `stowshot://${address}` });
 
@@ -80,6 +83,46 @@ test('Read text asks before a chip replaces another, and says when it ran out of
   await press('Replace with SL9999');
   await expectField('Seal number', 'SL9999');
   await findText(/^Read text ran out of time/);
+});
+
+test('a hand scanner fills tag after tag, and its CR LF skips none', async () => {
+  const { org, photo } = await startTagging();
+  const codes = ['003401234500000018', 'PO-4471', '12'];
+  await type('Pallet ID', '');
+  for (const code of codes) {
+    // Faster than JavaScript answers.
+    for (const key of `]C0${code}`)
+      enterText(focusedField, focusedField.text + key);
+    enterReturn(focusedField);
+    enterReturn(focusedField);
+    await settle();
+  }
+  await expectStored(org, photo, { tags: codes.map(value => ({ value })) });
+});
+
+test('Pass takes the photo and moves on, and Fail opens its tags', async () => {
+  const org = await createOrganisation();
+  const addPoint = name =>
+    org.admin.call('createStep', {
+      name,
+      items: [{ kind: 'check', label: `${name} sound`, required: true }],
+    });
+  const [roof, floor] = [await addPoint('Roof'), await addPoint('Floor')];
+  const { id: shipmentId } = await org.draft();
+  await signIn(org.operator);
+  open(`shipments/${shipmentId}/capture/${roof.id}`);
+  await press('Pass');
+  await findText('Floor sound');
+  await press('Fail');
+  await noteDamage('Oil');
+  await press('Save');
+  await findRole('button', 'Submit');
+  await waitFor(async () =>
+    expect((await org.admin.call('listPhotos', {})).items).toMatchObject([
+      { stepId: floor.id, tags: [{ value: 'fail' }], damage: { note: 'Oil' } },
+      { stepId: roof.id, tags: [{ value: 'pass' }] },
+    ]),
+  );
 });
 
 test('what is typed goes along when the photo is moved to another step or shipment', async () => {

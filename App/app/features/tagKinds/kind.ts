@@ -21,7 +21,14 @@ export interface ControlProps extends TagRemarks {
   /** Its value is empty until one is given. */
   tag: TagValue;
   onChange: (tag: TagValue) => void;
-  input: Pick<TextFieldProps, 'ref' | 'enterKeyHint' | 'onSubmitEditing'>;
+  input: Pick<
+    TextFieldProps,
+    | 'ref'
+    | 'enterKeyHint'
+    | 'onSubmitEditing'
+    | 'selection'
+    | 'onSelectionChange'
+  >;
   onFocus: () => void;
   onBlur?: () => void;
 }

@@ -83,7 +83,7 @@ export function ShutterPanel({
         <View style={[styles.option, sideways && asksCheck && styles.capped]}>
           {option}
         </View>
-        {asksCheck && (onward || sideways) && next}
+        {asksCheck && next}
       </View>
       <View style={[line, sideways && !asksCheck && styles.fill]}>
         {asksCheck ? answerButton('fail') : gallery}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { failedChecksOf, type Step, type TagItem } from '@stowshot/data';
 
-import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
 import { describeStepPhotos } from '@app/features/shipments/describeStepPhotos';
@@ -21,7 +20,9 @@ export function StepBrief({
   photos: readonly LocalPhoto[];
 }): ReactElement | null {
   const styles = useStyles();
-  const tooFew = photos.length < step.minPhotos;
+  // Pass and Fail always take one photo, so only a greater need is worth the room.
+  const tooFew =
+    photos.length < step.minPhotos && (!check || step.minPhotos > 1);
   if (!check && !step.hint && !tooFew) return null;
 
   const checks = new Map(check && [[check.id, check]]);
@@ -36,12 +37,11 @@ export function StepBrief({
         </View>
       )}
       {failed && (
-        <InlineMessage
-          tone="wrong"
-          message="Failed on an earlier photo. Pass does not undo that."
-        />
+        <Text variant="callout" color="wrong" centered style={styles.failed}>
+          Failed on an earlier photo. Pass does not undo that.
+        </Text>
       )}
-      {!!step.hint && (
+      {!!step.hint && !failed && (
         <Text variant="callout" color="onPhoto" centered>
           {step.hint}
         </Text>
@@ -66,5 +66,12 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.photoScrim,
     pointerEvents: 'none',
+  },
+  // Solid, since red cannot be read over a bright picture.
+  failed: {
+    marginVertical: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.wrongSoft,
   },
 }));

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { TagValue } from '@stowshot/data';
 
@@ -9,7 +9,8 @@ import type { FormItem, TagRemarks } from '@app/features/tagKinds/kind';
 import { partsOf } from '@app/features/tagKinds/table';
 import { space } from '@app/theme';
 
-import { takesInput, takesText } from '../formItems';
+import { takesInput } from '../formItems';
+import { useEnterKey } from '../hooks/useEnterKey';
 import type { Spotlight } from '../hooks/useSpotlight';
 
 interface TagFormProps {
@@ -17,7 +18,7 @@ interface TagFormProps {
   tags: Record<string, TagValue | undefined>;
   onChange: (itemId: string, tag: TagValue) => void;
   onFocus?: (itemId: string) => void;
-  /** Enter in the last field. In the others it moves on. */
+  /** Enter in the last text field, unless a tag that takes no typing is still empty. */
   onSubmit?: () => void;
   remarksOn?: (item: FormItem) => TagRemarks;
   renderBelow?: (item: FormItem) => ReactNode;
@@ -50,15 +51,18 @@ export function TagForm({
   renderBelow,
   spotlight,
 }: TagFormProps): ReactElement {
-  const inputs = useRef<Record<string, TextInput | null>>({});
   const allFields = items.filter(takesInput);
-
-  /** Before a tag that takes no typing, Enter only puts the keyboard away. */
-  const moveTo = (item: FormItem): (() => void) | undefined =>
-    takesText(item) ? () => inputs.current[item.id]?.focus() : undefined;
+  const inputOf = useEnterKey({
+    fields: allFields,
+    valueOf: id => tags[id]?.value ?? '',
+    onEnd(unanswered) {
+      if (unanswered.length === 0 && onSubmit) return onSubmit();
+      Keyboard.dismiss();
+      spotlight?.shineOn(unanswered.map(({ id }) => id));
+    },
+  });
 
   function renderField(item: FormItem): ReactElement {
-    const next = allFields[allFields.indexOf(item) + 1];
     const { Control } = partsOf(item.kind);
     return (
       <View key={item.id} {...spotlight?.part(item.id)}>
@@ -72,11 +76,7 @@ export function TagForm({
             onFocus?.(item.id);
           }}
           onBlur={() => spotlight?.shineOn([])}
-          input={{
-            ref: input => void (inputs.current[item.id] = input),
-            enterKeyHint: next ? 'next' : 'done',
-            onSubmitEditing: next ? moveTo(next) : onSubmit,
-          }}
+          input={inputOf(item)}
         />
         {renderBelow?.(item)}
       </View>
