@@ -1,5 +1,7 @@
 import type { Recognition } from '@app/device';
 
+import { FIXED_READING } from './backend/calls/reading';
+
 /** A recogniser that sees the same lines and codes in every picture. */
 export function createFakeRecognition(
   lines = ['CSQU 305438 3', '22G1', 'SEAL SL4820917', 'Clean and dry'],
@@ -8,6 +10,7 @@ export function createFakeRecognition(
   return {
     copyForReading: () => Promise.resolve(null),
     readText: () => Promise.resolve({ lines }),
+    readNumbers: () => Promise.resolve(FIXED_READING),
     readCodes: () =>
       Promise.resolve(
         codes.map(text => ({ symbology: 'qr', gs1: false, text })),

@@ -35,6 +35,7 @@ const VISITS = {
   Settings: ['Administration'],
 
   NewShipment: ['Scan from photo', 'Scan from photo'],
+  FindShipment: ["The number on the container's door"],
   ImportShipments: ['Choose a CSV file'],
   CloseDay: ['Close 1 shipment'],
   ShipmentDetail: ['Wet carton', 'More'],

@@ -10,6 +10,7 @@ import {
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored } from './support/photos';
+import { untilReaderIsDownloaded } from './support/recognition';
 
 const RECOGNITION_FILE = /\.(onnx|wasm|txt)$/;
 
@@ -76,12 +77,7 @@ testOnNewDevice(
     });
 
     await signIn(page, org.operator);
-    const cachedFiles = () =>
-      page.evaluate(
-        async () =>
-          (await (await caches.open('stowshot-recognition')).keys()).length,
-      );
-    await expect.poll(cachedFiles).toBe(5);
+    await untilReaderIsDownloaded(page);
     await context.setOffline(true);
 
     await page.goto(captureAddress(shipment, org.stepId('Seal')));
@@ -97,6 +93,8 @@ testOnNewDevice(
     await expect(page).toHaveURL(/tags$/);
     expect(await storage.jsonValue()).toEqual({ askedToPersist: true });
     await page.reload();
+    await expect(button(page, 'SL482913')).toBeVisible();
+    await button(page, 'Dismiss').click();
     await button(page, 'Read text').click();
     await button(page, /^SL ?482913$/).click();
     await button(page, 'Save').click();

@@ -116,6 +116,10 @@ test('AI fill can be retried, and asks before replacing what was typed while it 
   const bytes = await photograph(
     drawDoors({ containerNo: 'CSQU3054383', view: 'upperHalf' }),
   );
+  await page.route('**/ai-ocr', route => route.abort());
+  const unasked = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/ai-ocr'),
+  );
   await signIn(
     page,
     org.operator,
@@ -125,7 +129,8 @@ test('AI fill can be retried, and asks before replacing what was typed while it 
   );
   const container = field(page, 'Container number');
 
-  await page.route('**/ai-ocr', route => route.abort(), { times: 1 });
+  await unasked;
+  await expect(page.getByRole('alert')).toBeHidden();
   await button(page, 'AI fill').click();
   await expect(page.getByRole('alert')).toContainText('Try again');
   await expect(container).toBeEmpty();
@@ -138,6 +143,7 @@ test('AI fill can be retried, and asks before replacing what was typed while it 
     await route.continue();
   });
   await button(page, 'Retry').click();
+  await button(page, 'Check again').click();
   await expect(words(page, 'Replace?')).toBeVisible();
   await expect(container).toHaveValue('CSQU3054300');
 

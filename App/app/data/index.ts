@@ -1,4 +1,5 @@
 // All that features may use of this layer.
+export type { Stamp } from './clock/stamp';
 export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
 export * from './hooks/useBackend';
@@ -15,7 +16,7 @@ export * from './hooks/useShipment';
 export * from './hooks/useShipmentList';
 export * from './hooks/useShipmentSteps';
 export { selectPhotos, selectPhotosOf, selectSuccessor } from './local/photos';
-export { selectShipments } from './local/shipments';
+export { selectShipments, selectStepsOf } from './local/shipments';
 export type { Entry, Owner } from './operation/entry';
 export type { LocalPhoto, LocalShipment } from './operation/localRecords';
 export type { Names } from './operation/names';

@@ -1,4 +1,4 @@
-import type { ScannedCode } from '@stowshot/data';
+import type { NumberKind, Reading, ScannedCode } from '@stowshot/data';
 
 import type { Picture } from './pictures';
 
@@ -14,6 +14,8 @@ export interface Recognition {
   /** Downloads what reading needs, so that its first use can be offline. Absent on a phone, where the app holds it all. */
   prepare?(): Promise<void>;
   readText(picture: Picture): Promise<RecognisedText>;
+  /** Whole numbers, with their places. A phone finds only container numbers. */
+  readNumbers(picture: Picture, kinds: readonly NumberKind[]): Promise<Reading>;
   /** Each QR, Data Matrix, PDF417, Code 128, Code 39, EAN-13 and ITF code. */
   readCodes(picture: Picture): Promise<ScannedCode[]>;
   /**

@@ -41,6 +41,7 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewShipment: undefined;
+  FindShipment: undefined;
   ImportShipments: undefined;
   CloseDay: undefined;
   EditShipment: { shipmentId: string };

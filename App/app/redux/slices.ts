@@ -11,6 +11,7 @@ import { sessionSlice } from '@app/data/session/slice';
 import { syncLogSlice } from '@app/data/sync/log';
 import { syncSlice } from '@app/data/sync/slice';
 import { captureSlice } from '@app/features/camera/slice';
+import { wrongBoxesSlice } from '@app/features/reading/slice';
 
 import { serverCache } from './serverCache';
 import type { Services } from './services';
@@ -23,6 +24,7 @@ export const reducers = {
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
   syncLog: syncLogSlice.reducer,
+  wrongBoxes: wrongBoxesSlice.reducer,
 };
 
 /** The slices that outlive a restart. */

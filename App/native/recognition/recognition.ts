@@ -9,6 +9,7 @@ import type { Recognition } from '@app/device';
 
 import { discard, pathOf, uriOf } from '../files';
 import { CODE_FORMATS, toScannedCodes } from './codes';
+import { readNumbers } from './readNumbers';
 import { reducedCopy, uprightCopy } from './uprightCopy';
 
 export const recognition: Recognition = {
@@ -27,6 +28,8 @@ export const recognition: Recognition = {
       if (copy) discard(copy);
     }
   },
+
+  readNumbers,
 
   async readCodes(picture) {
     const image = await loadImage({ filePath: pathOf(picture.uri) });

@@ -20,12 +20,15 @@ const SIZES: Record<CameraSize, PictureSize> = {
 };
 
 /** On the page's own thread, a browser encodes only when it has nothing else to do. */
-export const encoder = new RemoteWorker<Encoder>(
-  () =>
-    new Worker(new URL('./encoder.worker.ts', import.meta.url), {
-      type: 'module',
-    }),
-);
+export const createEncoder = (): RemoteWorker<Encoder> =>
+  new RemoteWorker(
+    () =>
+      new Worker(new URL('./encoder.worker.ts', import.meta.url), {
+        type: 'module',
+      }),
+  );
+
+export const encoder = createEncoder();
 
 let encoding: Promise<void> = Promise.resolve();
 

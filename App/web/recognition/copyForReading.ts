@@ -4,8 +4,11 @@ import { LIGHT_FILE_BYTES, READING_COPY } from '@stowshot/data';
 
 import type { Picture } from '@app/device';
 
-import { encoder } from '../camera/frames';
+import { createEncoder } from '../camera/frames';
 import { blobOf, pictureOf } from '../pictures';
+
+/** Not the camera's own, or the next shot would wait for the last one's copy. */
+const encoder = createEncoder();
 
 export async function copyForReading(
   picture: Picture,

@@ -3,7 +3,7 @@ import type { Picture, Recognition } from '@app/device';
 import { blobOf } from '../pictures';
 import { copyForReading } from './copyForReading';
 import { downloadFiles } from './files';
-import { codesIn, startReaders, textIn } from './readers';
+import { codesIn, numbersIn, startReaders, textIn } from './readers';
 
 /** Upright, whatever the EXIF orientation. */
 function decode(picture: Picture): Promise<ImageBitmap> {
@@ -16,6 +16,7 @@ export const recognition: Recognition = {
     await downloadFiles();
   },
   readText: async picture => textIn(await decode(picture)),
+  readNumbers: async (picture, kinds) => numbersIn(blobOf(picture), kinds),
   readCodes: async picture => codesIn(await decode(picture)),
   copyForReading,
 };

@@ -1,6 +1,7 @@
+import { Mutex } from 'async-mutex';
 import { transfer } from 'comlink';
 
-import type { ScannedCode } from '@stowshot/data';
+import type { NumberKind, Reading, ScannedCode } from '@stowshot/data';
 
 import type { RecognisedText } from '@app/device';
 
@@ -33,6 +34,9 @@ const textReader = new RemoteWorker<TextReader>(
     }),
 );
 
+/** Two readings at once would use up each other's time limit. */
+const textReaderTurn = new Mutex();
+
 export function startReaders(): void {
   codeReader.start();
   textReader.start();
@@ -45,5 +49,16 @@ export function codesIn(image: ImageBitmap): Promise<ScannedCode[]> {
 
 /** The image is spent afterwards. */
 export function textIn(image: ImageBitmap): Promise<RecognisedText> {
-  return textReader.call(reader => reader.read(transfer(image, [image])));
+  return textReaderTurn.runExclusive(() =>
+    textReader.call(reader => reader.read(transfer(image, [image]))),
+  );
+}
+
+export function numbersIn(
+  file: Blob,
+  kinds: readonly NumberKind[],
+): Promise<Reading> {
+  return textReaderTurn.runExclusive(() =>
+    textReader.call(reader => reader.readNumbers(file, kinds)),
+  );
 }

@@ -1,6 +1,7 @@
 import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 
+import type { NumberKind, Reading } from '@stowshot/data';
 import {
   createPhotoReader,
   LONGEST_SIDE,
@@ -48,6 +49,20 @@ const reader = {
       onTimeUp: () => (cutShort = true),
     });
     return { lines, cutShort };
+  },
+
+  /** It decodes the file itself, since the page may be showing the camera. */
+  async readNumbers(
+    file: Blob,
+    kinds: readonly NumberKind[],
+  ): Promise<Reading> {
+    const image = await createImageBitmap(file);
+    const pixels = pixelsOf(image, LONGEST_SIDE);
+    image.close();
+    return photoReader.readNumbers(pixels, {
+      kinds,
+      timeLimitMs: TIME_LIMIT_MS,
+    });
   },
 };
 export type TextReader = typeof reader;

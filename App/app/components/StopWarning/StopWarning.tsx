@@ -1,4 +1,4 @@
-import { type ReactElement, use, useEffect } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
@@ -15,6 +15,8 @@ interface StopWarningProps {
   /** Also called on Escape and on Android's Back. */
   onCheckAgain: () => void;
   onRecordAnyway: () => void;
+  /** The evidence, such as a crop of the photo. */
+  children?: ReactNode;
 }
 
 /** Stops an operator who is about to record a mistake. It is read at arm's length, and answered with a glove. */
@@ -22,6 +24,7 @@ export function StopWarning({
   warnings,
   onCheckAgain,
   onRecordAnyway,
+  children,
 }: StopWarningProps): ReactElement {
   const styles = useStyles();
   const device = use(DeviceContext);
@@ -46,6 +49,7 @@ export function StopWarning({
                 <Text>{detail}</Text>
               </View>
             ))}
+            {children}
           </View>
         </ScrollView>
         <View style={styles.answers}>

@@ -5,6 +5,7 @@ import type { PhotoLocation, TagEdit } from '@stowshot/data';
 import type { Picture } from '@app/device';
 import type { AsyncThunk } from '@app/redux';
 
+import type { Stamp } from '../clock/stamp';
 import type { Plan, View } from '../operation/plan';
 import { addPhoto } from '../operations/addPhoto';
 import { taggingOf } from '../operations/tagPhoto';
@@ -21,6 +22,8 @@ interface Shot {
   /** The photo that it retakes. */
   replaces?: string;
   location?: PhotoLocation;
+  /** When it was taken, if not just now. */
+  stamp?: Stamp;
   /** Given with the shot. They are stored in the same write as the photo's entry. */
   tags?: TagEdit[];
 }
@@ -28,13 +31,14 @@ interface Shot {
 /** Resolves to the photo's id once file and entry would both outlive a crash. Until then it does not count as saved. */
 export function keepPhoto({
   picture,
+  stamp,
   tags,
   ...place
 }: Shot): AsyncThunk<string> {
   return async (dispatch, getState, { device, clock }) => {
     const facts = {
       ...place,
-      ...clock.stamp(),
+      ...(stamp ?? clock.stamp()),
       photoId: newId(),
       takenBy: requireOwner(getState()).userId,
     };

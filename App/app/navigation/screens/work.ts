@@ -14,6 +14,17 @@ export const WORK_SCREENS = {
           .NewShipmentScreen,
     ),
   },
+  FindShipment: {
+    path: 'shipments/find',
+    title: 'Find by photo',
+    audience: 'operator',
+    parent: 'Shipments',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/shipments/screens/FindShipmentScreen'))
+          .FindShipmentScreen,
+    ),
+  },
   ImportShipments: {
     path: 'shipments/import',
     title: 'Import a booking list',

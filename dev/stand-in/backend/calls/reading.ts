@@ -3,11 +3,18 @@ import type { Door, Reading, ReadingKind } from '@stowshot/data';
 import type { Handlers } from '../handlers';
 
 /** The booking number is left out, so that "Not found in photo" can be seen too. */
-const FIXED_READING: Reading = {
+export const FIXED_READING: Reading = {
   containerNo: 'CSQU3054383',
   bookingNo: null,
   sealNo: 'SL4820917',
-  findings: [],
+  findings: [
+    {
+      kind: 'container',
+      value: 'CSQU3054383',
+      region: { x: 0.25, y: 0.45, width: 0.5, height: 0.1 },
+      turns: 0,
+    },
+  ],
   aspectRatio: 4 / 3,
 };
 

@@ -7,6 +7,8 @@ import { notify } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
 import { CameraPage } from '@app/features/camera/components/CameraPage';
 import type { Intake } from '@app/features/camera/intake';
+import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
+import { useReadShots } from '@app/features/reading/hooks/useReadShots';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
@@ -33,6 +35,7 @@ export function CaptureScreen({
   const step = opened.steps.find(({ id }) => id === stepId);
   const check = step && checkAtShutter(step);
   const { keep, failures } = useKeepPictures({ shipmentId, stepId }, check?.id);
+  const readShots = useReadShots(opened.shipment, step);
   const onward = useOnward({ navigation, route }, opened);
   const [latest, setLatest] = useState<{
     photoId: string;
@@ -60,6 +63,7 @@ export function CaptureScreen({
     const { photoIds, complete } = await keep(intake, retaken?.id);
     const photoId = photoIds.at(-1);
     if (!photoId || !navigation.isFocused()) return;
+    readShots(photoIds);
 
     if (intake.answer) {
       setLatest({ photoId, retaking: false });
@@ -99,6 +103,7 @@ export function CaptureScreen({
       onClose={leave}
       brief={
         <>
+          <WrongBoxWarning shipment={shipment} photos={photos} />
           <LateWarning shipment={shipment} />
           <StepBrief step={step} check={check} photos={stepPhotos} />
         </>

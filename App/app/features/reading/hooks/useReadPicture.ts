@@ -22,7 +22,13 @@ async function despiteCuts(request: () => Promise<Reading>): Promise<Reading> {
   }
 }
 
-type ReadPicture = (picture: Picture, kinds?: string) => Promise<Reading>;
+interface Options {
+  kinds?: string;
+  /** Nobody is waiting yet, so it is tried once, and photos go on uploading beside it. */
+  background?: boolean;
+}
+
+type ReadPicture = (picture: Picture, options?: Options) => Promise<Reading>;
 
 /**
  * Has the server read a picture that only this device holds, from a small copy that goes ahead of the queue. A reading
@@ -33,17 +39,20 @@ export function useReadPicture(): ReadPicture {
   const dispatch = useStoreDispatch();
   const { photoFiles, recognition } = useDevice();
 
-  const read: ReadPicture = async (picture, kinds) => {
+  const read: ReadPicture = async (picture, { kinds, background } = {}) => {
     // The server decodes what this device may not, such as a HEIC in most browsers.
     const copy = await recognition.copyForReading(picture).catch(() => null);
     try {
       const image = await photoFiles.forUpload(copy ?? picture);
-      return await despiteCuts(() =>
-        backend.call('readImage', { kinds, image }),
-      );
+      return await (background
+        ? backend.call('readImage', { kinds, image, background: 'true' })
+        : despiteCuts(() => backend.call('readImage', { kinds, image })));
     } finally {
       if (copy) photoFiles.release(copy);
     }
   };
-  return (picture, kinds) => dispatch(aheadOfQueue(() => read(picture, kinds)));
+  return (picture, options) =>
+    options?.background
+      ? read(picture, options)
+      : dispatch(aheadOfQueue(() => read(picture, options)));
 }

@@ -13,6 +13,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import type { Tray } from '../hooks/useChipTray';
+import { NumberChips } from './NumberChips';
 
 const TITLES = { ocr: 'Text in the photo', qr: 'Left over from the code' };
 
@@ -22,15 +23,17 @@ const ROWS_SHOWN = { phone: 3.5, tablet: 4.5, desk: 6.5 };
 export function ChipTray({
   tray,
   fields,
+  photoId,
 }: {
   tray: Tray;
+  photoId: string;
   fields: readonly TagItem[];
 }): ReactElement | null {
   const styles = useStyles();
   const rows = ROWS_SHOWN[useWidthClass()];
   const [aiming, setAiming] = useState(false);
-  const { source, values, target } = tray;
-  if (values.length === 0) return null;
+  const { source, numbers, values, target } = tray;
+  if (numbers.length + values.length === 0) return null;
 
   return (
     <View role="status" style={styles.tray}>
@@ -52,7 +55,15 @@ export function ChipTray({
         onPress={tray.close}
         style={styles.close}
       />
-      {target && (
+      {numbers.length > 0 && (
+        <>
+          <Text variant="caption" color="muted">
+            Compare it with the photo, then tap to fill
+          </Text>
+          <NumberChips tray={tray} photoId={photoId} />
+        </>
+      )}
+      {target && values.length > 0 && (
         <View style={styles.aim}>
           <Text variant="caption" color="muted">
             {fields.length > 1
@@ -71,18 +82,20 @@ export function ChipTray({
           )}
         </View>
       )}
-      <ScrollView
-        nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: rows * size.touch }}
-      >
-        <ValueChips
-          label={TITLES[source]}
-          values={values}
-          used={tray.used}
-          onChoose={tray.drop}
-        />
-      </ScrollView>
+      {values.length > 0 && (
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: rows * size.touch }}
+        >
+          <ValueChips
+            label={TITLES[source]}
+            values={values}
+            used={tray.used}
+            onChoose={tray.drop}
+          />
+        </ScrollView>
+      )}
       <ChoiceSheet
         title="Field to fill"
         visible={aiming}

@@ -11,6 +11,7 @@ import { DamageField } from '@app/features/photos/components/DamageField';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
 import { MendedNumber } from '@app/features/reading/components/MendedNumber';
+import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
 import type { FormItem } from '@app/features/tagKinds/kind';
 import { useIsSideways } from '@app/hooks/useIsSideways';
@@ -149,7 +150,11 @@ export function TagEditor({
             {sideBySide ? !toolsPinned && toolsOnTop : photoPane}
             <View {...spotlight.part(TRAY)}>
               {tools.scanQr && <CodeUses {...tools.scanQr} />}
-              <ChipTray tray={tray} fields={fields.filter(takesText)} />
+              <ChipTray
+                tray={tray}
+                photoId={photo.id}
+                fields={fields.filter(takesText)}
+              />
             </View>
             <TagForm
               items={items}
@@ -179,6 +184,18 @@ export function TagEditor({
           photos={[photo]}
           beforeMove={saveBeforeMove}
           onClose={stop}
+        />
+      )}
+      {!doing && (
+        <WrongBoxWarning
+          shipment={shipment}
+          photos={place.photos}
+          typed={draft.changes.flatMap(({ source, value }) =>
+            source === 'manual' ? value : [],
+          )}
+          onRecorded={(photoId, tagItemId) =>
+            photoId === photo.id && draft.forget(tagItemId)
+          }
         />
       )}
       {/* Not in the tool bar, which turning the device moves. */}

@@ -1,34 +1,18 @@
-import { isNumberKind, type Reading, type TagItem } from '@stowshot/data';
+import type { Reading } from '@stowshot/data';
 
-import { useBackend } from '@app/data';
+import { usePhotoReadings } from '@app/features/reading/hooks/usePhotoReadings';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
-import { useReadPicture } from '@app/features/reading/hooks/useReadPicture';
+import type { Subject } from '@app/features/reading/keptReadings';
 
 import type { Tool } from '../tool';
-import { useWaitingFile } from './usePhotoFile';
 
-/** Null for a step that has no container, booking or seal tag. */
+/** Null for a step that has no tag for the reader to fill. */
 export function useAiFill(
-  photoId: string,
-  fields: readonly TagItem[],
+  subject: Subject,
   onReading: (reading: Reading) => void,
 ): Tool | null {
-  const backend = useBackend();
-  const readPicture = useReadPicture();
-  const withWaitingFile = useWaitingFile(photoId);
-  const { run, ...state } = useReadingTask(photoId);
-  const kinds = [
-    ...new Set(fields.map(({ kind }) => kind).filter(isNumberKind)),
-  ].join();
-
-  async function read(): Promise<Reading> {
-    const ofWaitingFile = await withWaitingFile(picture =>
-      readPicture(picture, kinds),
-    );
-    return (
-      ofWaitingFile ?? backend.call('readStoredPhoto', { kinds, id: photoId })
-    );
-  }
-
-  return kinds ? { ...state, start: () => run(read, onReading) } : null;
+  const { askServer } = usePhotoReadings();
+  const { run, ...state } = useReadingTask(subject.photoId);
+  if (subject.kinds.length === 0) return null;
+  return { ...state, start: () => run(() => askServer(subject), onReading) };
 }

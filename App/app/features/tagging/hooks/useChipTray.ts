@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { joinPieces, type TagItem, tagValueError } from '@stowshot/data';
+import {
+  checkedNumbers,
+  type Finding,
+  joinPieces,
+  type Reading,
+  type TagItem,
+  tagValueError,
+  toNumberKey,
+} from '@stowshot/data';
 
 import type { Fills } from '@app/features/reading/hooks/useFills';
 
@@ -10,16 +18,24 @@ import type { TagDraft } from './useTagDraft';
 interface Chips {
   source: 'ocr' | 'qr';
   values: string[];
+  /** The device's reading of the photo's numbers. */
+  reading?: Reading;
 }
 
 export interface Tray extends Chips {
   /** Where a tapped chip goes: the field last chosen, or else the first empty one. */
   target: TagItem | undefined;
+  /** Whole, valid numbers, which come before the other chips. */
+  numbers: Finding[];
   /** The chips that a field now holds. */
   used: string[];
   aimAt: (fieldId: string) => void;
-  show: (source: Chips['source'], values: string[]) => void;
+  show: (source: Chips['source'], values: string[], reading?: Reading) => void;
+  /** Shows a reading that nobody asked for, if the tray is free and a field still lacks one of its numbers. */
+  suggest: (reading: Reading) => void;
   drop: (value: string) => void;
+  /** A number goes to a field of its kind, wherever the aim is. */
+  dropNumber: (number: Finding) => void;
   close: () => void;
 }
 
@@ -66,15 +82,44 @@ export function useChipTray(
     setAim({ fieldId: next.id, after: chip });
   }
 
+  function dropNumber({ kind, value }: Finding): void {
+    const takers = fields.filter(field => field.kind === kind);
+    if (takers.some(({ id }) => draft.values[id] === value)) return;
+    const taker =
+      takers.find(field => field === target) ??
+      takers.find(isEmpty) ??
+      takers[0];
+    if (!taker) return;
+    fills.offer(taker, value, 'ocr');
+    setAim(undefined);
+  }
+
+  function suggest(reading: Reading): void {
+    const isWanted = checkedNumbers(reading).some(({ kind }) =>
+      fields.some(field => field.kind === kind && isEmpty(field)),
+    );
+    if (isWanted && chips.values.length === 0)
+      setChips({ ...NO_CHIPS, reading });
+  }
+
+  const numbers = chips.reading ? checkedNumbers(chips.reading) : [];
+  const wholes = numbers.map(({ value }) => value);
+  const values = chips.values.filter(
+    line => !wholes.some(whole => toNumberKey(whole) === toNumberKey(line)),
+  );
   return {
     ...chips,
+    values,
+    numbers,
     target,
-    used: chips.values.filter(chip =>
+    used: [...wholes, ...values].filter(chip =>
       Object.values(draft.values).includes(chip),
     ),
     aimAt: fieldId => setAim({ fieldId }),
     drop,
-    show: (source, values) => setChips({ source, values }),
+    dropNumber,
+    suggest,
+    show: (source, values, reading) => setChips({ source, values, reading }),
     close: () => setChips(NO_CHIPS),
   };
 }

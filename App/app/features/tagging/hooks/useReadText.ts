@@ -1,13 +1,22 @@
 import { useState } from 'react';
 
-import { LIMITS, ProblemError, toPlainLine } from '@stowshot/data';
+import {
+  checkedNumbers,
+  isNumberKind,
+  LIMITS,
+  ProblemError,
+  type Reading,
+  toPlainLine,
+} from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { type Picture, type RecognisedText, useDevice } from '@app/device';
+import { usePhotoFile } from '@app/features/reading/hooks/usePhotoFile';
+import { usePhotoReadings } from '@app/features/reading/hooks/usePhotoReadings';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
+import type { Subject } from '@app/features/reading/keptReadings';
 
 import type { Tool } from '../tool';
-import { usePhotoFile } from './usePhotoFile';
 
 /** As many whole lines as the server keeps. */
 function toOcrText(lines: readonly string[]): string {
@@ -22,30 +31,42 @@ export interface TextReading extends Tool {
 }
 
 export function useReadText(
-  photoId: string,
-  onLines: (lines: string[]) => void,
+  subject: Subject,
+  onText: (lines: string[], numbers: Reading | undefined) => void,
 ): TextReading {
+  const { photoId } = subject;
+  const { askDevice } = usePhotoReadings();
   const { recognition } = useDevice();
-  const withFile = usePhotoFile(photoId);
+  const withFile = usePhotoFile();
   const { run, ...state } = useReadingTask(photoId);
   const [found, setFound] = useState<RecognisedText & { photoId: string }>();
 
-  const read = (picture: Picture): Promise<RecognisedText> =>
+  const readLines = (picture: Picture): Promise<RecognisedText> =>
     recognition
       .readText(picture)
       .catch(() => Promise.reject(new ProblemError('reading_failed')));
 
-  function show({ lines: rawLines, cutShort }: RecognisedText): void {
+  async function read(): Promise<[RecognisedText, Reading?]> {
+    const text = await withFile(photoId, readLines);
+    if (!subject.kinds.some(isNumberKind)) return [text];
+    return [text, await askDevice(subject).catch(() => undefined)];
+  }
+
+  function show([{ lines: rawLines, cutShort }, numbers]: [
+    RecognisedText,
+    Reading?,
+  ]): void {
     const lines = rawLines.map(toPlainLine).filter(Boolean);
     setFound({ photoId, lines, cutShort });
-    if (lines.length > 0) onLines([...new Set(lines)]);
+    if (lines.length > 0 || (numbers && checkedNumbers(numbers).length > 0))
+      onText([...new Set(lines)], numbers);
     else if (!cutShort) notify('No text found in photo', 'waiting');
   }
 
   const text = found?.photoId === photoId ? found : undefined;
   return {
     ...state,
-    start: () => run(() => withFile(read), show),
+    start: () => run(read, show),
     ocrText: text?.lines.length ? toOcrText(text.lines) : undefined,
     cutShort: text?.cutShort && !state.busy,
   };

@@ -5,10 +5,10 @@ import { type CodeUse, type ScannedCode, usesOfCode } from '@stowshot/data';
 import { useOrganisation } from '@app/data';
 import { useDevice } from '@app/device';
 import type { Fills } from '@app/features/reading/hooks/useFills';
+import { usePhotoFile } from '@app/features/reading/hooks/usePhotoFile';
 import { useReadingTask } from '@app/features/reading/hooks/useReadingTask';
 
 import type { Tool } from '../tool';
-import { usePhotoFile } from './usePhotoFile';
 import type { TagDraft } from './useTagDraft';
 
 interface LastCode {
@@ -35,7 +35,7 @@ export function useScanQr(
 ): QrScan | null {
   const device = useDevice();
   const organisation = useOrganisation();
-  const withFile = usePhotoFile(photoId);
+  const withFile = usePhotoFile();
   const { run, ...state } = useReadingTask(photoId);
   const [undecided, setUndecided] = useState<ScannedCode[] | null>(null);
   const [last, setLast] = useState<LastCode | null>(null);
@@ -68,9 +68,9 @@ export function useScanQr(
     run(
       // The label is still there to be scanned when its photo cannot be fetched or read.
       () =>
-        withFile(picture => device.recognition.readCodes(picture)).catch(
-          () => [],
-        ),
+        withFile(photoId, picture =>
+          device.recognition.readCodes(picture),
+        ).catch(() => []),
       codes =>
         codes.length === 1 ? codes.forEach(accept) : setUndecided(codes),
     );

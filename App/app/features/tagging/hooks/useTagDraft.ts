@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { useStore } from 'react-redux';
 
 import {
@@ -33,6 +34,8 @@ export interface TagDraft {
   setValue: (tagItemId: string, value: string, source: TagSource) => void;
   /** Only what differs from the saved tags, so that a colleague's edits to the others survive. */
   changes: TagEdit[];
+  /** Starts one field afresh from its saved tag. */
+  forget: (tagItemId: string) => void;
   /** Starts `fields` afresh from the saved tags. */
   reset: () => void;
 }
@@ -97,6 +100,7 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
         ? { ...edit, value }
         : [];
     }),
+    forget: tagItemId => setEdits(held => omit(held, [tagItemId])),
     reset() {
       setRefused(unsavable);
       setEdits(unsavable);

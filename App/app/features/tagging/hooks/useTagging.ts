@@ -1,9 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Step, TagItem } from '@stowshot/data';
+import {
+  awaitsReading,
+  kindsToRead,
+  type Step,
+  type TagItem,
+} from '@stowshot/data';
 
 import { useTagItems } from '@app/data';
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
+import { useReadUnasked } from '@app/features/reading/hooks/useReadUnasked';
 
 import { takesText } from '../formItems';
 import {
@@ -58,7 +64,14 @@ export function useTagging(
   if (readId !== photoId) {
     setReadId(photoId);
     fills.clear();
+    if (tray.reading) tray.close();
   }
+
+  const subject = { photoId, kinds: kindsToRead(fields) };
+  useReadUnasked(
+    awaitsReading(step, place.shipment) ? [subject] : [],
+    tray.suggest,
+  );
 
   // What a tool has read must be seen before it is saved.
   function showResult(filled: readonly TagItem[], inTray = false): void {
@@ -66,14 +79,14 @@ export function useTagging(
     spotlight.shineOn(inTray ? [TRAY, ...ids] : ids);
   }
   const tools = {
-    aiFill: useAiFill(photoId, fields, reading => {
+    aiFill: useAiFill(subject, reading => {
       fills.offerReading(reading);
       const found = new Set<string>(reading.findings.map(({ kind }) => kind));
       showResult(fields.filter(({ kind }) => found.has(kind)));
     }),
-    readText: useReadText(photoId, lines => {
-      tray.show('ocr', lines);
-      showResult(textFields, lines.length > 0);
+    readText: useReadText(subject, (lines, numbers) => {
+      tray.show('ocr', lines, numbers);
+      showResult(textFields, true);
     }),
     scanQr: useScanQr(photoId, draft, fills, (use, hasOtherUses) => {
       tray.show('qr', use.leftovers);

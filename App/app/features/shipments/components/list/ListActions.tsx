@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { IconButton } from '@app/components/IconButton';
 import { useHasRole } from '@app/data';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { useListExport } from '../../hooks/useListExport';
 import type { ShipmentFilter } from '../../shipmentFilter';
@@ -15,13 +16,22 @@ export function ListActions({
   filter: ShipmentFilter;
 }): ReactElement {
   const navigation = useNavigation();
-  const mayImport = useHasRole('operator');
+  const isOperator = useHasRole('operator');
   const mayClose = useHasRole('admin');
+  const onDesk = useWidthClass() === 'desk';
   const exportList = useListExport(filter);
   const [open, setOpen] = useState(false);
 
   const offers: Offer[] = [
-    mayImport && {
+    // Narrower screens have it under the thumb.
+    isOperator &&
+      onDesk && {
+        icon: 'camera-outline',
+        label: 'Find by photo',
+        detail: "Open the draft for a container's door",
+        onPress: () => navigation.navigate('FindShipment'),
+      },
+    isOperator && {
       icon: 'file-table-outline',
       label: 'Import a booking list',
       detail: 'From a CSV file or pasted rows',

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
@@ -6,6 +7,7 @@ import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
 import { Button } from '@app/components/Button';
 import { Chip, ChipRow, ChipTrack } from '@app/components/Chip';
 import { LoadingState } from '@app/components/EmptyState';
+import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import {
   type LocalShipment,
@@ -44,6 +46,7 @@ export function ShipmentList({
   onCreate,
 }: ShipmentListProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const width = useWidthClass();
   const mayCreate = useHasRole('operator');
   const hasUploads = useHasUploads();
@@ -98,7 +101,21 @@ export function ShipmentList({
       {/* Before the endless list, or the Tab key would never reach it. */}
       {mayCreate && width !== 'desk' && (
         <View style={styles.floating}>
-          <Button large icon="plus" label="New shipment" onPress={onCreate} />
+          <IconButton
+            large
+            icon="camera-outline"
+            label="Find by photo"
+            fill="card"
+            onPress={() => navigation.navigate('FindShipment')}
+            style={styles.raised}
+          />
+          <Button
+            large
+            icon="plus"
+            label="New shipment"
+            onPress={onCreate}
+            style={styles.raised}
+          />
         </View>
       )}
       <FlatList
@@ -167,6 +184,10 @@ const useStyles = makeStyles(({ colors }) => ({
     zIndex: 1,
     right: space.lg,
     bottom: space.lg,
+    flexDirection: 'row',
+    gap: space.sm,
+  },
+  raised: {
     borderRadius: radius.lg,
     boxShadow: `0 ${space.xs}px ${space.lg}px ${colors.shadow}`,
   },

@@ -9,13 +9,14 @@ import type { RootState } from '@app/redux';
 type Work<Result> = (picture: Picture) => Promise<Result>;
 
 /** Lends out a photo's file while it waits on this device. The answer is null once only the server has it. */
-export function useWaitingFile(
+export function useWaitingFile(): <Result>(
   photoId: string,
-): <Result>(work: Work<Result>) => Promise<Result | null> {
+  work: Work<Result>,
+) => Promise<Result | null> {
   const { photoFiles } = useDevice();
   const store = useStore<RootState>();
 
-  return async work => {
+  return async (photoId, work) => {
     const entry = selectUpload(store.getState(), photoId);
     const picture = entry && (await photoFiles.open(entry.fileName));
     if (!picture) return null;
@@ -32,14 +33,18 @@ export function useWaitingFile(
 }
 
 /** Lends out a photo for reading on this device: its waiting file, or else the server's screen-sized copy. */
-export function usePhotoFile(
+export function usePhotoFile(): <Result>(
   photoId: string,
-): <Result>(work: Work<Result>) => Promise<Result> {
+  work: Work<Result>,
+) => Promise<Result> {
   const backend = useBackend();
   const { documents } = useDevice();
-  const withWaitingFile = useWaitingFile(photoId);
+  const withWaitingFile = useWaitingFile();
 
-  async function withStoredCopy<Result>(work: Work<Result>): Promise<Result> {
+  async function withStoredCopy<Result>(
+    photoId: string,
+    work: Work<Result>,
+  ): Promise<Result> {
     const copy = await documents.download(
       backend.locateFile(photoUrl(photoId, 'preview')),
       `${photoId}.jpg`,
@@ -51,5 +56,6 @@ export function usePhotoFile(
     }
   }
 
-  return async work => (await withWaitingFile(work)) ?? withStoredCopy(work);
+  return async (photoId, work) =>
+    (await withWaitingFile(photoId, work)) ?? withStoredCopy(photoId, work);
 }

@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import {
+  groupContainerNumber,
+  normaliseNumber,
+  type Shipment,
+} from '@stowshot/data';
+
+import { notify, notifyOfError } from '@app/components/Notice';
+import { StopWarning } from '@app/components/StopWarning';
+import {
+  type LocalPhoto,
+  perform,
+  usePhotoSource,
+  useShipmentSteps,
+} from '@app/data';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+import { type WrongBox, wrongBoxAnswered } from '../slice';
+import { FindingCrop } from './FindingCrop';
+
+interface WrongBoxWarningProps {
+  shipment: Shipment;
+  photos: readonly LocalPhoto[];
+  /** What the person has typed into an open form. Saving it will stop them, so it is not announced. */
+  typed?: readonly string[];
+  onRecorded?: (photoId: string, tagItemId: string) => void;
+}
+
+/** Stops the operator once a photo is read as a container that is neither the expected one nor on record. */
+export function WrongBoxWarning(
+  props: WrongBoxWarningProps,
+): ReactElement | null {
+  const { shipment, photos, typed = [] } = props;
+  const focused = useIsFocused();
+  const known = [
+    ...shipment.taggedNumbers,
+    ...typed.map(text => normaliseNumber('container', text)),
+  ];
+  const box = useStoreSelector(({ session, wrongBoxes }) =>
+    wrongBoxes.find(
+      ({ answered, userId, expected, finding, photoId }) =>
+        !answered &&
+        userId === session.user?.id &&
+        expected === shipment.containerNo &&
+        !known.includes(finding.value) &&
+        photos.some(({ id }) => id === photoId),
+    ),
+  );
+  return box && focused ? (
+    <Warning key={box.finding.value} {...props} box={box} />
+  ) : null;
+}
+
+function Warning({
+  box,
+  shipment,
+  photos,
+  onRecorded,
+}: WrongBoxWarningProps & { box: WrongBox }): ReactElement {
+  const { photoId, expected, finding, aspectRatio, source } = box;
+  const { value } = finding;
+  const dispatch = useStoreDispatch();
+  const image = usePhotoSource(photoId, 'preview');
+  const stepId = photos.find(({ id }) => id === photoId)?.stepId;
+  const tagItemId = useShipmentSteps(shipment)
+    .find(({ id }) => id === stepId)
+    ?.items.find(({ kind }) => kind === 'container')?.id;
+  const close = (): void => void dispatch(wrongBoxAnswered(box));
+
+  async function record(): Promise<void> {
+    close();
+    if (!tagItemId)
+      return notify(
+        "Not recorded: the photo's step has no container number.",
+        'wrong',
+      );
+    await dispatch(
+      perform('tagPhoto', { photoId, tags: [{ tagItemId, value, source }] }),
+    );
+    onRecorded?.(photoId, tagItemId);
+    notify('Recorded as an exception', 'waiting');
+  }
+
+  return (
+    <StopWarning
+      warnings={[
+        {
+          headline: `Expected container ${groupContainerNumber(expected)}. Do not load or open it.`,
+          detail: `This container is ${groupContainerNumber(value)}.`,
+        },
+      ]}
+      onCheckAgain={close}
+      onRecordAnyway={() => void record().catch(notifyOfError)}
+    >
+      {image && (
+        <FindingCrop
+          image={image}
+          finding={finding}
+          aspectRatio={aspectRatio}
+        />
+      )}
+    </StopWarning>
+  );
+}

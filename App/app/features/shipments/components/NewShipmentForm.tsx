@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { v7 as newId } from 'uuid';
+
+import { perform } from '@app/data';
+import { useStoreDispatch } from '@app/redux';
+
+import { ShipmentForm } from './ShipmentForm';
+
+const BLANK = {
+  reference: '',
+  containerNo: null,
+  bookingNo: null,
+  sealNo: null,
+};
+
+export function NewShipmentForm({
+  onCreated,
+}: {
+  onCreated: (shipmentId: string) => unknown;
+}): ReactElement {
+  const dispatch = useStoreDispatch();
+  return (
+    <ShipmentForm
+      title="New shipment"
+      initial={BLANK}
+      onSave={async ({ masterId, ...fields }) => {
+        const shipmentId = newId();
+        await dispatch(
+          perform('createShipment', { shipmentId, fields, masterId }),
+        );
+        await onCreated(shipmentId);
+      }}
+    />
+  );
+}

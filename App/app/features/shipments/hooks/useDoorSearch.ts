@@ -1,0 +1,196 @@
+import { useEffect, useRef, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { v7 as newKey } from 'uuid';
+
+import {
+  awaitsReading,
+  type Finding,
+  photographedBox,
+  type PhotoLocation,
+  ProblemError,
+  type Reading,
+  stepForDoor,
+} from '@stowshot/data';
+
+import { notify, notifyOfError } from '@app/components/Notice';
+import {
+  keepPhoto,
+  pullShipment,
+  selectShipments,
+  selectStepsOf,
+  type Stamp,
+  useOnline,
+} from '@app/data';
+import { type Picture, useDevice } from '@app/device';
+import type { Intake } from '@app/features/camera/intake';
+import {
+  type TaskState,
+  useReadingTask,
+} from '@app/features/reading/hooks/useReadingTask';
+import { useReadPicture } from '@app/features/reading/hooks/useReadPicture';
+import { keepReading, type Reader } from '@app/features/reading/keptReadings';
+import type { StackParams } from '@app/navigation/routes';
+import { type AsyncThunk, useStoreDispatch } from '@app/redux';
+
+import { findDrafts, type FoundDrafts } from '../findDrafts';
+
+const KINDS = ['container'] as const;
+
+interface Shot {
+  picture: Picture;
+  origin: Intake['origin'];
+  location: PhotoLocation | undefined;
+  /** It was taken before its shipment was chosen. */
+  stamp: Stamp;
+}
+
+export interface SearchedDoor extends FoundDrafts {
+  shot: Shot;
+  reader: Reader;
+  reading: Reading;
+  box: Finding;
+}
+
+interface DoorSearch extends TaskState {
+  /** Present while the person has to choose a draft, or start one. */
+  door: SearchedDoor | undefined;
+  search: (picture: Picture, intake: Intake) => void;
+  /** Adds the door's photo to a shipment, and opens its tags. */
+  addTo: (shipmentId: string) => Promise<void>;
+  startOver: () => void;
+}
+
+/** Resolves to the form in which the person confirms the number. */
+function keepDoor(
+  { shot, reader, reading, box }: SearchedDoor,
+  shipmentId: string,
+): AsyncThunk<StackParams['PhotoTagging']> {
+  return async (dispatch, getState) => {
+    if (!selectShipments(getState()).has(shipmentId))
+      await dispatch(pullShipment(shipmentId));
+    const shipment = selectShipments(getState()).get(shipmentId);
+    if (!shipment) throw new ProblemError('not_found');
+    const step = stepForDoor(selectStepsOf(getState(), shipmentId));
+    if (!step)
+      throw new ProblemError('invalid', {
+        detail: `${shipment.reference} has no step to add the photo to.`,
+      });
+
+    const photoId = await dispatch(
+      keepPhoto({ ...shot, shipmentId, stepId: step.id }),
+    );
+    keepReading(
+      reader,
+      { photoId, kinds: KINDS },
+      { answer: Promise.resolve(reading), asked: false },
+    );
+    notify(`Photo added to ${shipment.reference}`);
+    // A number that is tagged already would be refused as a duplicate.
+    const fills =
+      reader === 'server' &&
+      awaitsReading(step, shipment) &&
+      !shipment.taggedNumbers.includes(box.value);
+    return { shipmentId, photoId, ...(fills && { aiFill: 'true' }) };
+  };
+}
+
+/** Reads a door's container number, finds its drafts, and hands the photo to one of them. */
+export function useDoorSearch(): DoorSearch {
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const online = useOnline();
+  const { photoFiles, recognition } = useDevice();
+  const readPicture = useReadPicture();
+  const { run, busy, failure } = useReadingTask();
+  const [door, setDoor] = useState<SearchedDoor>();
+  const [held, setHeld] = useState<Picture>();
+  const [opening, setOpening] = useState(false);
+  /** Gloves tap twice, and a picture can be kept only once. */
+  const keeping = useRef<Promise<unknown>>(null);
+
+  useEffect(() => {
+    if (!held) return;
+    const release = (): void => photoFiles.release(held);
+    return () => void Promise.resolve(keeping.current).then(release, release);
+  }, [photoFiles, held]);
+
+  async function look(shot: Shot): Promise<SearchedDoor> {
+    const byServer = online
+      ? await readPicture(shot.picture, { kinds: KINDS.join() }).catch(
+          () => null,
+        )
+      : null;
+    const reading: Reading =
+      byServer ??
+      (await recognition
+        .readNumbers(shot.picture, KINDS)
+        .catch(() => Promise.reject(new ProblemError('reading_failed'))));
+    const box = photographedBox(reading);
+    if (!box)
+      throw new ProblemError('invalid', {
+        detail:
+          'No whole container number could be read. Move closer and try again.',
+      });
+    const found = await dispatch(findDrafts(box.value));
+    return {
+      ...found,
+      shot,
+      reading,
+      box,
+      reader: byServer ? 'server' : 'device',
+    };
+  }
+
+  async function add(
+    searched: SearchedDoor,
+    shipmentId: string,
+  ): Promise<void> {
+    if (keeping.current) return;
+    const kept = dispatch(keepDoor(searched, shipmentId));
+    keeping.current = kept;
+    const params = await kept.catch((error: unknown) => {
+      keeping.current = null;
+      throw error;
+    });
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(state => {
+      const routes = [
+        ...state.routes.slice(0, -1),
+        { key: newKey(), name: 'ShipmentDetail', params: { shipmentId } },
+        { key: newKey(), name: 'PhotoTagging', params },
+      ];
+      return CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1,
+      });
+    });
+  }
+
+  function follow(searched: SearchedDoor): void {
+    const [only, other] = searched.drafts;
+    if (!only || other) return setDoor(searched);
+    setOpening(true);
+    add(searched, only.id).catch((error: unknown) => {
+      notifyOfError(error);
+      setOpening(false);
+      setDoor(searched);
+    });
+  }
+
+  return {
+    busy: busy || opening,
+    failure,
+    door,
+    search(picture, { origin, location }) {
+      if (keeping.current) return photoFiles.release(picture);
+      const stamp = dispatch((_dispatch, _getState, { clock }) =>
+        clock.stamp(),
+      );
+      setHeld(picture);
+      run(() => look({ picture, origin, location, stamp }), follow);
+    },
+    addTo: async shipmentId => door && add(door, shipmentId),
+    startOver: () => setDoor(undefined),
+  };
+}
