@@ -37,6 +37,7 @@ export * from './model/user';
 export * from './numbers';
 export { lookUp, spellOut } from './open-enum';
 export * from './problems';
+export * from './quantities/bounds';
 export * from './quantities/range';
 export * from './quantities/understand';
 export * from './rules/backoff';

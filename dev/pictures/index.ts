@@ -3,6 +3,8 @@ export { drawBookingSheet } from './scenes/booking-sheet';
 export type { Cargo } from './scenes/cargo';
 export { drawCartonLabel } from './scenes/carton-label';
 export type { Paint } from './scenes/container';
+export { drawDisplay } from './scenes/display';
 export { drawDoors } from './scenes/doors';
 export { drawInterior } from './scenes/interior';
 export { drawSeal } from './scenes/seal';
+export { drawTrailer } from './scenes/trailer';

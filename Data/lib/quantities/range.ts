@@ -7,14 +7,17 @@ export function compareQuantities(a: Quantity, b: Quantity): number | null {
   return other === null ? null : Math.sign(a.amount - other);
 }
 
-export interface NumberSettings {
+export const SIDES = ['min', 'max'] as const;
+export type Side = (typeof SIDES)[number];
+
+interface Range {
   unit?: string | null;
   min?: Bound | null;
   max?: Bound | null;
 }
 
 export interface RangeFault {
-  side: 'min' | 'max';
+  side: Side;
   limit: Quantity;
   /** The tag that gave the limit, or null for a fixed one. */
   tagItemId: string | null;
@@ -25,11 +28,11 @@ export interface RangeFault {
  * those is a limit, so a tag that nobody has filled sets none.
  */
 export function rangeFault(
-  item: NumberSettings,
+  item: Range,
   quantity: Quantity,
   quantitiesOf: (tagItemId: string) => readonly Quantity[],
 ): RangeFault | null {
-  for (const side of ['min', 'max'] as const) {
+  for (const side of SIDES) {
     const bound = item[side];
     if (bound === undefined || bound === null) continue;
     const isFixed = typeof bound === 'number';

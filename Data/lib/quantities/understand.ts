@@ -11,7 +11,7 @@ const GROUPED = /^[+-]?\d{1,3}([ ,.'])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
 const EITHER_WAY = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** JavaScript's numbers hold no more exactly. */
-const MOST_DIGITS = 15;
+export const MOST_DIGITS = 15;
 
 /** The form in which a number is stored. It stays text, so 007 stays 007. */
 export function normaliseNumberText(text: string): string {
@@ -29,10 +29,6 @@ export function splitNumberText(
     : null;
 }
 
-function prefersThousands(unit: string | null): boolean {
-  return unit === 'kg' || unit === 'lb';
-}
-
 function amountsOf(figures: string, unit: string | null): number[] {
   const toAmount = (plain: string): number =>
     // Adding zero turns -0, which JSON cannot hold, into 0.
@@ -41,7 +37,7 @@ function amountsOf(figures: string, unit: string | null): number[] {
   if (!EITHER_WAY.test(figures))
     return [toAmount(PLAIN.test(figures) ? figures : ungrouped)];
   const both = [toAmount(figures), toAmount(ungrouped)];
-  return prefersThousands(unit) ? both.reverse() : both;
+  return unit === 'kg' || unit === 'lb' ? both.reverse() : both;
 }
 
 /**
@@ -67,16 +63,22 @@ const UNGROUPED = new Intl.NumberFormat('en', {
   maximumFractionDigits: MOST_DIGITS,
 });
 
-/** Figures that `understand` reads back as the same amount. Three decimals of a weight get a fourth, so as not to pass for thousands. */
-export function writeAmount({ amount, unit }: Quantity): string {
+/** Figures with one meaning in every country: no thousands are marked, and three decimals get a fourth. */
+export function writeAmount(amount: number): string {
   const figures = UNGROUPED.format(amount);
-  return EITHER_WAY.test(figures) && prefersThousands(unit)
-    ? `${figures}0`
-    : figures;
+  return EITHER_WAY.test(figures) ? `${figures}0` : figures;
 }
 
 /** "28310 kg", "-18 °C" */
-export function writeQuantity(quantity: Quantity): string {
-  const figures = writeAmount(quantity);
-  return quantity.unit ? `${figures} ${quantity.unit}` : figures;
+export function writeQuantity({ amount, unit }: Quantity): string {
+  return unit ? `${writeAmount(amount)} ${unit}` : writeAmount(amount);
+}
+
+/**
+ * A tag's value with its meaning written out, so that two differ whenever their quantities do. A number without a unit
+ * may be a code such as 007, and stays as typed unless its author chose the other meaning.
+ */
+export function statedValue({ value, quantity }: { value: string; quantity?: Quantity }): string {
+  const isAsTyped = !quantity || (!quantity.unit && understand(value, null)?.amount === quantity.amount);
+  return isAsTyped ? value : writeQuantity(quantity);
 }

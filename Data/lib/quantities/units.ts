@@ -66,3 +66,7 @@ export function amountIn(
   // Binary fractions would otherwise put 28.31 t a hair away from 28310 kg.
   return Number(amount.toFixed(6));
 }
+
+export function measureAlike(a: string | undefined, b: string | undefined): boolean {
+  return amountIn({ amount: 0, unit: a ?? null }, b ?? null) !== null;
+}

@@ -1,4 +1,5 @@
 // Two people's changes cross when one is made without having seen the other. A sender says in `was` what it last saw.
+import { statedValue } from '../quantities/understand';
 import type { Damage, Photo, SeenPhoto, TagEdit } from '../model/photo';
 import type { TagItem } from '../model/step';
 import { type Conflict, type Problem, problem } from '../problems';
@@ -8,11 +9,11 @@ import { normaliseTagValue, UNKNOWN_ITEM } from './tag-values';
 /** By the name of a field or the id of a tag item. Null is no value; `damage` holds the note, which may be empty. */
 export type FieldValues = Partial<Record<string, string | null>>;
 
-type Tags = readonly Pick<TagEdit, 'tagItemId' | 'value'>[];
+type Tags = readonly Pick<TagEdit, 'tagItemId' | 'value' | 'quantity'>[];
 
 export function tagValues(tags: Tags): FieldValues {
   return Object.fromEntries(
-    tags.map(tag => [tag.tagItemId, tag.value || null]),
+    tags.map(tag => [tag.tagItemId, statedValue(tag) || null]),
   );
 }
 
@@ -50,13 +51,17 @@ export function crossedTags(
   edits: readonly TagEdit[],
   items: readonly TagItem[],
 ): Crossing[] {
-  const stored = tagValues(photo.tags);
-  return edits.flatMap(({ tagItemId, value, was }) => {
+  return edits.flatMap(edit => {
+    const { tagItemId: field, was } = edit;
     if (was === undefined) return [];
-    const item = items.find(({ id }) => id === tagItemId) ?? UNKNOWN_ITEM;
-    const asStored = (text: string): FieldValues =>
-      tagValues([{ tagItemId, value: normaliseTagValue(item, text) }]);
-    return crossedFields(stored, asStored(was), asStored(value));
+    const item = items.find(({ id }) => id === field) ?? UNKNOWN_ITEM;
+    const held = photo.tags.find(tag => tag.tagItemId === field) ?? { value: '' };
+    const normalise = (text: string): string => normaliseTagValue(item, text);
+    // A sender that knows of no quantities names a number by its text alone.
+    const spellings = [held.value, statedValue(held)].map(normalise);
+    return [was, statedValue(edit)].some(text => spellings.includes(normalise(text)))
+      ? []
+      : { field, stored: statedValue(held) || null };
   });
 }
 
@@ -78,8 +83,10 @@ export function crossedByDeletion(
   was: FieldValues | undefined,
 ): Crossing[] {
   if (!was) return [];
+  const seenAsTyped = (field: string): boolean =>
+    photo.tags.some(tag => tag.tagItemId === field && tag.value === was[field]);
   return Object.entries(photoValues(photo)).flatMap(([field, stored = null]) =>
-    stored === null || stored === was[field] ? [] : { field, stored },
+    stored === null || stored === was[field] || seenAsTyped(field) ? [] : { field, stored },
   );
 }
 

@@ -1,14 +1,10 @@
+import { meaningsOf } from '../quantities/understand';
 import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
 import type { Step, TagItem } from '../model/step';
 import { isNumberKind, toNumberKey } from '../numbers';
 import { type Problem, problem, PROBLEMS } from '../problems';
 import { everyItemOf } from './shipment-steps';
-import {
-  normaliseTagValue,
-  tagStorageError,
-  tagValueError,
-  UNKNOWN_ITEM,
-} from './tag-values';
+import { normaliseTagValue, tagStorageError, tagValueError, UNKNOWN_ITEM, typedTag } from './tag-values';
 
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
 
@@ -52,6 +48,25 @@ export function taggableItems(
   );
 }
 
+type Judged = Pick<PhotoTag, 'value' | 'quantity' | 'valid'>;
+
+/** Null if the edit names a quantity that its value cannot mean. */
+function judge(
+  item: TagItem,
+  value: string,
+  meant: TagEdit['quantity'],
+  held: PhotoTag | undefined,
+): Judged | null {
+  if (item.kind === 'number' && meant) {
+    // In the unit that its author saw, which an admin may have changed while the edit waited on a phone.
+    const quantity = meaningsOf(value, meant.unit).find(({ amount }) => amount === meant.amount);
+    return quantity ? { value, quantity, valid: true } : null;
+  }
+  // A program that sends back all that it has read must not give an old number a new meaning.
+  if (item.kind === 'number' && held?.valid && held.value === value) return held;
+  return { ...typedTag(item, value), valid: tagValueError(item, value) === null };
+}
+
 export interface TagReview {
   /** All of the photo's tags once the acceptable edits are made, in master order. */
   tags: PhotoTag[];
@@ -68,7 +83,7 @@ export function reviewTags(
   const tags = new Map(photo.tags.map(tag => [tag.tagItemId, tag]));
   const rejected: RejectedTag[] = [];
 
-  for (const { tagItemId, value: text, source } of edits) {
+  for (const { tagItemId, value: text, quantity, source } of edits) {
     const reject = (code: RejectedTag['code'], reason: string): void => {
       rejected.push({ tagItemId, value: text, code, reason });
     };
@@ -83,14 +98,9 @@ export function reviewTags(
     else if (isDuplicateTag(item, value, photo, shipmentTags))
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
     else {
-      const valid = tagValueError(item, value) === null;
-      tags.set(tagItemId, {
-        photoId: photo.id,
-        tagItemId,
-        value,
-        source,
-        valid,
-      });
+      const judged = judge(item, value, quantity, tags.get(tagItemId));
+      if (judged) tags.set(tagItemId, { photoId: photo.id, tagItemId, ...judged, source });
+      else reject('invalid', 'The value cannot mean this quantity');
     }
   }
 

@@ -12,6 +12,12 @@ export function normaliseTagValue(item: KindItem, text: string): string {
   return rulesOf(item.kind).normalise(text, item);
 }
 
+/** A text that has just been entered, with what it most likely means. */
+export function typedTag(item: KindItem, value: string): TagValue {
+  const [quantity] = rulesOf(item.kind).meanings(value, item);
+  return quantity ? { value, quantity } : { value };
+}
+
 /** Why a value is not valid for its item, or null. An invalid value is saved, flagged, and does not count for Submit. */
 export function tagValueError(item: KindItem, text: string): string | null {
   const value = normaliseTagValue(item, text);

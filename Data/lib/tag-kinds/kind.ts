@@ -1,3 +1,4 @@
+import { type Quantity } from '../model/quantity';
 import type * as z from 'zod';
 
 import { LIMITS } from '../limits';
@@ -6,7 +7,7 @@ import type { CheckResult } from '../rules/checks';
 import { toEnteredLine } from '../text';
 
 /** What was recorded for a tag. */
-export type TagValue = Pick<PhotoTag, 'value'>;
+export type TagValue = Pick<PhotoTag, 'value' | 'quantity'>;
 
 /** A value as people see it. Screens, the link's page, the PDF, History and the CSV all draw from this. */
 export interface Presentation {
@@ -30,6 +31,8 @@ export interface KindRules<Settings = object> {
   settingErrors(item: Settings): Partial<Record<string, string>>;
   /** The form in which a value is checked and stored. */
   normalise(text: string, item: Settings): string;
+  /** The quantities that a value can stand for, the likeliest first. One is stored with it. */
+  meanings(value: string, item: Settings): Quantity[];
   /** Why a normalised value is not valid, or null. */
   error(value: string, item: Settings): string | null;
   /** The value may be invalid, or older than the item's settings. */
@@ -47,6 +50,7 @@ export const PLAIN: KindRules = {
   settings: {},
   settingErrors: () => ({}),
   normalise: toEnteredLine,
+  meanings: () => [],
   error: () => null,
   present: ({ value }) => ({ text: value }),
   maxLength: LIMITS.tagValueLength,

@@ -1,18 +1,43 @@
-import { toEnteredLine } from '../text';
+import * as z from 'zod';
+
+import { DOOR_WEIGHTS, type DoorWeight } from '../door';
+import { type Bound, boundSchema, unitSchema } from '../model/quantity';
+import { meaningsOf, MOST_DIGITS, normaliseNumberText, splitNumberText, statedValue, understand } from '../quantities/understand';
+import { isSameUnit, measureAlike } from '../quantities/units';
 import { type KindRules, PLAIN, presentAsCode } from './kind';
 
-const PLAIN_NUMBER = /^[+-]?(\d+|\d*[.,]\d+)$/;
-// 1,250.5 or 1.250,5 or 1 250: the decimal mark must differ from the one between the thousands.
-const GROUPED_NUMBER = /^[+-]?\d{1,3}([ ,.'])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
+type NumberSettings = Partial<{
+  unit: string;
+  min: Bound;
+  max: Bound;
+  /** AI fill reads this weight from the container's door. */
+  doorWeight: DoorWeight;
+}>;
 
-export const number: KindRules = {
+function error(value: string, { unit, min, max }: NumberSettings): string | null {
+  if (understand(value, unit)) return null;
+  const parts = splitNumberText(value);
+  if (!parts || (parts.suffix && !isSameUnit(parts.suffix, unit ?? null)))
+    return unit ? `Enter a number in ${unit}, such as 12 or 12.5` : 'Enter a number, such as 12 or 12.5';
+  // Only a serial number is this long, and that needs no quantity.
+  return (unit ?? min ?? max) === undefined ? null : `Enter at most ${MOST_DIGITS} digits`;
+}
+
+export const number: KindRules<NumberSettings> = {
   ...PLAIN,
-  // It stays text, so 007 stays 007.
-  normalise: text =>
-    toEnteredLine(text.normalize('NFKC').replaceAll('\u2212', '-')),
-  error: value =>
-    PLAIN_NUMBER.test(value) || GROUPED_NUMBER.test(value)
-      ? null
-      : 'Enter a number, such as 12 or 12.5',
-  present: presentAsCode,
+  settings: {
+    unit: unitSchema,
+    min: boundSchema('Minimum'),
+    max: boundSchema('Maximum'),
+    doorWeight: z.enum(DOOR_WEIGHTS, `Door weight must be one of ${DOOR_WEIGHTS.join(', ')}`),
+  },
+  settingErrors: ({ unit, min, max, doorWeight }) => ({
+    ...(unit && !understand(`1 ${unit}`, unit) && { unit: 'A unit cannot begin like a number' }),
+    ...(doorWeight && !measureAlike(unit, 'kg') && { unit: 'A weight from the door needs the unit kg, lb or t' }),
+    ...(typeof min === 'number' && typeof max === 'number' && min > max && { max: 'The maximum cannot be below the minimum' }),
+  }),
+  normalise: normaliseNumberText,
+  meanings: (value, { unit }) => meaningsOf(value, unit),
+  error,
+  present: tag => presentAsCode({ value: statedValue(tag) }),
 };

@@ -1,3 +1,17 @@
+import * as z from 'zod';
+
+import { describeSizeType } from '../door';
 import { type KindRules, PLAIN } from './kind';
 
-export const text: KindRules = { ...PLAIN, takesCodePart: true };
+export const text: KindRules<{
+  /** AI fill reads the size-and-type code from the container's door. */
+  doorSizeType?: boolean;
+}> = {
+  ...PLAIN,
+  settings: { doorSizeType: z.boolean('Door size and type must be true or false') },
+  present({ value }, { doorSizeType }) {
+    const name = doorSizeType && describeSizeType(value);
+    return { text: name ? `${name} (${value})` : value };
+  },
+  takesCodePart: true,
+};

@@ -23,6 +23,7 @@ import { photoSize } from './migrations/019-photo-size';
 import { stepsByMaster } from './migrations/020-steps-by-master';
 import { announcedChanges } from './migrations/021-announced-changes';
 import { tagSettings } from './migrations/022-tag-settings';
+import { quantities } from './migrations/023-quantities';
 
 function script(statements: string): Migration {
   return {
@@ -55,6 +56,7 @@ const MIGRATIONS = {
   '020-steps-by-master': script(stepsByMaster),
   '021-announced-changes': script(announcedChanges),
   '022-tag-settings': script(tagSettings),
+  '023-quantities': script(quantities),
 };
 
 export function createMigrator(db: Database): Migrator {

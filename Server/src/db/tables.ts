@@ -9,6 +9,7 @@ import type {
   Photo,
   PhotoOrigin,
   PhotoTag,
+  Quantity,
   RejectedTag,
   ReportLayout,
   ReportRun,
@@ -156,7 +157,8 @@ export interface OrgTables {
     rejectedTags: JSONColumnType<RejectedTag[]>;
     revision: Generated<number>;
   };
-  photoTags: PhotoTag & {
+  photoTags: Omit<PhotoTag, 'quantity'> & {
+    quantity: Quantity | null;
     orgId: Generated<string>;
     shipmentId: string;
     takenAt: Instant;

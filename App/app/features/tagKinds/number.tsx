@@ -1,35 +1,84 @@
 import type { ReactElement } from 'react';
 
+import { meaningsOf, type TagSettings, typedTag, writeAmount, writeQuantity } from '@stowshot/data';
+
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { IconButton } from '@app/components/IconButton';
+import { Text } from '@app/components/Text';
 
 import type { ControlProps, KindParts } from './kind';
+import { NumberSettings } from './NumberSettings';
 import { TypedControl } from './TypedControl';
 
 function NumberControl(props: ControlProps): ReactElement {
-  const { value } = props.tag;
-  const opposite = value.startsWith('-') ? value.slice(1) : `-${value}`;
+  const { item, onChange } = props;
+  const { value, quantity } = props.tag;
+  const type = (text: string): void => onChange(typedTag(item, text));
+  // A value keeps the unit that it was entered in, until somebody enters it again.
+  const unit = quantity?.unit ?? item.unit;
+  const meanings = meaningsOf(value, unit);
+  const predatesUnit = !!unit && !quantity?.unit && meanings.length > 0;
+
+  function changeSign(): void {
+    const opposite = value.startsWith('-') ? value.slice(1) : value.replace(/^\+?/, '-');
+    if (quantity) onChange({ value: opposite, quantity: { ...quantity, amount: 0 - quantity.amount } });
+    else type(opposite);
+  }
+
   return (
-    <TypedControl
-      {...props}
-      field={{
-        inputMode: 'decimal',
-        // An iPhone's number pad has no minus, and reefers run below zero.
-        trailing: (
-          <IconButton
-            icon="plus-minus-variant"
-            label="Change sign"
-            onPress={() => props.onChange({ value: opposite })}
-          />
-        ),
-      }}
-    />
+    <>
+      <TypedControl
+        {...props}
+        item={{ ...item, unit }}
+        onChange={tag => type(tag.value)}
+        field={{
+          inputMode: 'decimal',
+          hint: predatesUnit ? 'This was entered without a unit. Choose what it means.' : null,
+          trailing: (
+            <>
+              {!!unit && !predatesUnit && <Text color="muted">{unit}</Text>}
+              {/* An iPhone's number pad has no minus, and reefers run below zero. */}
+              <IconButton icon="plus-minus-variant" label="Change sign" onPress={changeSign} />
+            </>
+          ),
+        }}
+      />
+      {(meanings.length > 1 || predatesUnit) && (
+        <ChipGroup role="radiogroup" label={`What ${value} means`}>
+          {meanings.map(meaning => (
+            <Chip
+              key={meaning.amount}
+              mono
+              role="radio"
+              label={writeQuantity(meaning)}
+              selected={!predatesUnit && meaning.amount === quantity?.amount}
+              onPress={() => onChange({ value, quantity: meaning })}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </>
   );
+}
+
+function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
+  return [
+    unit,
+    Number.isFinite(min) && `At least ${writeAmount(Number(min))}`,
+    Number.isFinite(max) && `At most ${writeAmount(Number(max))}`,
+    [min, max].some(bound => typeof bound === 'object') && 'Held to another tag',
+    doorWeight && 'From the door',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export const number: KindParts = {
   name: 'Number',
   icon: 'numeric',
-  explanation: 'A count, weight or temperature, such as 12 or 12.5.',
+  explanation: 'A count, weight or temperature, such as 12 or 12.5. One out of range is an exception, and does not stop Submit.',
   Control: NumberControl,
   typed: true,
+  Settings: NumberSettings,
+  describeSettings,
 };

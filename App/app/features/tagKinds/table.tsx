@@ -12,25 +12,19 @@ import { TextField } from '@app/components/TextField';
 import { check } from './check';
 import type { ControlProps, KindParts } from './kind';
 import { number } from './number';
+import { text } from './text';
 import { typedIn } from './TypedControl';
 
-const WORDS = typedIn({});
 const SERIAL = typedIn({ autoCapitalize: 'characters' });
 
 const KINDS: Record<KnownTagKind, KindParts> = {
   title: {
-    ...WORDS,
+    ...typedIn({}),
     name: 'Title',
     icon: 'format-title',
     explanation: 'A heading in the form and in reports. It takes no value.',
   },
-  text: {
-    ...WORDS,
-    name: 'Text',
-    icon: 'text-short',
-    explanation:
-      'Any text: typed, read from the photo or taken from a QR code.',
-  },
+  text,
   number,
   container: {
     ...SERIAL,

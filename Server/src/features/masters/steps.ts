@@ -1,21 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  currentSteps,
-  everyItemOf,
-  itemsChangingKind,
-  kindChangeRefusal,
-  LIMITS,
-  type ParsedInput,
-  type Photo,
-  ProblemError,
-  refuseIf,
-  settingErrors,
-  settingsOf,
-  type Step,
-  type StepFields,
-  type TagItem,
-} from '@stowshot/data';
+import { currentSteps, everyItemOf, itemsChangingKind, kindChangeRefusal, LIMITS, type ParsedInput, type Photo, ProblemError, refuseIf, settingErrors, settingsOf, type Step, type StepFields, type TagItem, boundRefusal, newBounds } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
@@ -68,6 +53,15 @@ function withSettings(
   });
 }
 
+/** The step that has just been written. A refusal rolls that back. */
+async function checkedStep(db: OrgDatabase, id: string, before?: Step): Promise<Step> {
+  const step = await requireStep(db, id);
+  const bounds = newBounds(step, before);
+  if (bounds.length > 0)
+    refuseIf(boundRefusal(bounds, [step, ...(await stepsInUse(db, step.masterId))]));
+  return step;
+}
+
 export async function createStep(
   db: OrgDatabase,
   { id = randomUUID(), items, ...fields }: ParsedInput<'createStep'>,
@@ -87,7 +81,7 @@ export async function createStep(
   const position = (earlier.at(-1)?.order ?? -1) + 1;
   await insertStep(db, { ...fields, id, masterId, position });
   await replaceItems(db, id, withSettings(items));
-  return requireStep(db, id);
+  return checkedStep(db, id);
 }
 
 export async function updateStep(
@@ -107,7 +101,7 @@ export async function updateStep(
   }
   // Written even when only the items changed: the change feed follows this row.
   await saveStep(db, id, { ...fields, authors });
-  return requireStep(db, id);
+  return checkedStep(db, id, before);
 }
 
 export async function archiveStep(db: OrgDatabase, id: string): Promise<void> {

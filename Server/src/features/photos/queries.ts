@@ -65,7 +65,7 @@ async function readPhotos(
           .selectFrom('photoTags as tag')
           .innerJoin('tagItems as item', 'item.id', 'tag.tagItemId')
           .innerJoin('steps', 'steps.id', 'item.stepId')
-          .select(['item.id', 'tag.value', 'tag.source', 'tag.valid'])
+          .select(['item.id', 'tag.value', 'tag.quantity', 'tag.source', 'tag.valid'])
           .whereRef('tag.photoId', '=', 'photos.id')
           .orderBy('steps.position')
           .orderBy('item.archived')
@@ -81,10 +81,11 @@ async function readPhotos(
   return rows.map(row =>
     toPhoto(
       row,
-      row.tags.map(({ id, value, source, valid }) => ({
+      row.tags.map(({ id, value, quantity, source, valid }) => ({
         photoId: row.id,
         tagItemId: id,
         value,
+        ...(quantity && { quantity }),
         source,
         valid,
       })),

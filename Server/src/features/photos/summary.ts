@@ -118,7 +118,7 @@ export async function recount(
       jsonArrayFrom(
         eb
           .selectFrom('photoTags')
-          .select(['tagItemId as item', 'value', 'valid'])
+          .select(['tagItemId as item', 'value', 'quantity', 'valid'])
           .whereRef('photoId', '=', 'photos.id'),
       ).as('tags'),
     )
@@ -126,9 +126,10 @@ export async function recount(
     .execute();
   const photos = rows.map(row => ({
     ...row,
-    tags: row.tags.map(({ item, value, valid }) => ({
+    tags: row.tags.map(({ item, value, quantity, valid }) => ({
       tagItemId: item,
       value,
+      ...(quantity && { quantity }),
       valid,
     })),
   }));

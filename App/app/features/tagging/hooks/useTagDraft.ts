@@ -1,15 +1,7 @@
 import { omit } from 'es-toolkit';
 import { useStore } from 'react-redux';
 
-import {
-  normaliseTagValue,
-  type Step,
-  type TagEdit,
-  taggableItems,
-  type TagItem,
-  type TagSource,
-  type TagValue,
-} from '@stowshot/data';
+import { normaliseTagValue, type Step, type TagEdit, taggableItems, type TagItem, type TagSource, type TagValue, statedValue, typedTag, UNKNOWN_ITEM } from '@stowshot/data';
 
 import { useDraftState } from '@app/components/Editor';
 import { type LocalPhoto, selectRefusedTags, useAllSteps } from '@app/data';
@@ -55,6 +47,7 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
   );
   const [edits, setEdits] = useDraftState('tags', refused);
   const saved = byItem(photo.tags);
+  const savedTag = (id: string): TagValue => saved[id] ?? { value: '' };
   const items = withCarriedItems(
     step,
     allSteps,
@@ -75,7 +68,7 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
         tagItemId,
         source,
         // As the field stood when typing began: a colleague's later value is hidden under the typed one.
-        was: held[tagItemId]?.was ?? saved[tagItemId]?.value ?? '',
+        was: held[tagItemId]?.was ?? statedValue(savedTag(tagItemId)),
       },
     }));
 
@@ -88,17 +81,18 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
     ),
     tags: { ...saved, ...edits },
     setTag,
-    setValue: (tagItemId, value, source) =>
-      setTag(tagItemId, { value }, source),
+    setValue(tagItemId, value, source) {
+      const item = items.find(({ id }) => id === tagItemId) ?? UNKNOWN_ITEM;
+      setTag(tagItemId, typedTag(item, value), source);
+    },
     changes: items.flatMap(item => {
       const { id } = item;
       const edit = edits[id];
       if (!edit) return [];
-      const value = normaliseTagValue(item, edit.value);
+      const tag = { ...edit, value: normaliseTagValue(item, edit.value) };
+      const isSame = tag.value === savedTag(id).value && statedValue(tag) === statedValue(savedTag(id));
       // A refused tag is sent even if it is back as it was: that is what settles the refusal.
-      return value !== (saved[id]?.value ?? '') || id in refused
-        ? { ...edit, value }
-        : [];
+      return !isSame || id in refused ? tag : [];
     }),
     forget: tagItemId => setEdits(held => omit(held, [tagItemId])),
     reset() {

@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+
+import { canLimit, currentSteps, type DoorWeight, limitingTagId, type Side, SIDES, understand, writeAmount, writeQuantity } from '@stowshot/data';
+
+import { InlineMessage } from '@app/components/InlineMessage';
+import { TextField } from '@app/components/TextField';
+import { useAllSteps } from '@app/data';
+
+import type { FormItem, SettingsProps } from './kind';
+import { SettingChoice } from './SettingChoice';
+
+const DOOR_OPTIONS: [DoorWeight | undefined, string][] = [
+  [undefined, 'Nothing'],
+  ['maxGrossKg', 'Maximum gross'],
+  ['tareKg', 'Tare'],
+  ['payloadKg', 'Payload'],
+];
+
+const SIDE_WORDS = {
+  min: { label: 'Minimum', source: 'The minimum comes from' },
+  max: { label: 'Maximum', source: 'The maximum comes from' },
+};
+
+/** The master's tags: this step's as they are being edited, and the others' under their step's name. */
+function useMasterItems({ items, masterId }: SettingsProps): FormItem[] {
+  const allSteps = useAllSteps();
+  const elsewhere = currentSteps(allSteps, masterId ?? '')
+    .filter(step => !step.items.some(({ id }) => items.some(item => item.id === id)))
+    .flatMap(step => step.items.map(item => ({ ...item, label: `${step.name} · ${item.label}` })));
+  return [...items, ...elsewhere];
+}
+
+function BoundFields({ side, others, item, errors, onChange }: SettingsProps & { side: Side; others: FormItem[] }): ReactElement {
+  const bound = item[side];
+  const tagId = limitingTagId(bound);
+  const amount = Number.isFinite(bound) ? Number(bound) : null;
+  // Kept apart from the amount, which "-" and "2." cannot be written back from.
+  const [typed, setTyped] = useState(amount === null ? '' : writeAmount(amount));
+
+  function type(text: string): void {
+    setTyped(text);
+    // NaN makes Save refuse it, where no value would drop the limit unseen.
+    onChange({ [side]: text.trim() ? (understand(text, item.unit)?.amount ?? NaN) : undefined });
+  }
+
+  return (
+    <>
+      {(others.length > 0 || !!tagId) && (
+        <SettingChoice
+          label={SIDE_WORDS[side].source}
+          options={[[undefined, 'A fixed value'], ...others.map(({ id, label }) => [id, label] as const)]}
+          value={tagId}
+          onChange={tagItemId => tagItemId ? onChange({ [side]: { tagItemId } }) : type(typed)}
+        />
+      )}
+      {!tagId && (
+        <TextField
+          mono
+          label={SIDE_WORDS[side].label}
+          placeholder="None"
+          keyboardType="numbers-and-punctuation"
+          value={typed}
+          error={errors[side]}
+          hint={amount === null ? null : writeQuantity({ amount, unit: item.unit ?? null })}
+          onChangeText={type}
+        />
+      )}
+      {!!tagId && !others.some(({ id }) => id === tagId) && (
+        <InlineMessage tone="waiting" message="The tag that set this limit has been deleted, or measures something else. Choose another." />
+      )}
+    </>
+  );
+}
+
+export function NumberSettings(props: SettingsProps): ReactElement {
+  const { item, errors, onChange } = props;
+  const masterItems = useMasterItems(props);
+  const others = masterItems.filter(other => canLimit(other, item));
+  const held = others.find(other => SIDES.some(side => limitingTagId(other[side]) === item.id));
+  return (
+    <>
+      <TextField
+        label="Unit"
+        placeholder="Such as kg, lb or °C"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={item.unit ?? ''}
+        error={errors.unit}
+        onChangeText={unit => onChange({ unit: unit.trimStart() || undefined })}
+      />
+      {SIDES.map(side => (
+        <BoundFields key={side} {...props} side={side} others={others} />
+      ))}
+      <SettingChoice
+        label="AI fill reads from the door"
+        options={DOOR_OPTIONS}
+        value={item.doorWeight}
+        onChange={doorWeight => onChange({ doorWeight, unit: item.unit ?? (doorWeight && 'kg') })}
+      />
+      {held && <InlineMessage tone="muted" message={`“${held.label}” is held to this tag, and loses that limit if you delete it.`} />}
+    </>
+  );
+}
