@@ -11,7 +11,12 @@ const org = await createOrganisation(server);
 const { call } = org.admin;
 
 const kg = (amount: number) => ({ amount, unit: 'kg' });
-const number = (settings = {}) => ({ id: randomUUID(), kind: 'number', label: 'Weight', ...settings });
+const number = (settings = {}) => ({
+  id: randomUUID(),
+  kind: 'number',
+  label: 'Weight',
+  ...settings,
+});
 const tagOf = async ({ id }) => (await call('getPhoto', { id })).tags[0];
 
 /** A draft, and a step with one number tag. */
@@ -24,15 +29,24 @@ async function weighing(settings = {}) {
     item,
     step,
     shipment,
-    change: changed => call('updateStep', { id: step.id, items: [{ ...item, ...changed }] }),
-    upload: edit => org.upload(shipment, { stepId: step.id, tags: JSON.stringify(edits(edit)) }),
+    change: changed =>
+      call('updateStep', { id: step.id, items: [{ ...item, ...changed }] }),
+    upload: edit =>
+      org.upload(shipment, {
+        stepId: step.id,
+        tags: JSON.stringify(edits(edit)),
+      }),
     tag: ({ id }, edit) => call('updateTags', { id, tags: edits(edit) }),
   };
 }
 
 test('a weight is stored as typed and as understood, and another unit is not taken for it', async () => {
   const { upload } = await weighing({ unit: 'kg', max: 100 });
-  expect(await tagOf(await upload({ value: '28.310kg' }))).toMatchObject({ value: '28.310kg', quantity: kg(28_310), valid: true });
+  expect(await tagOf(await upload({ value: '28.310kg' }))).toMatchObject({
+    value: '28.310kg',
+    quantity: kg(28_310),
+    valid: true,
+  });
   const inPounds = await tagOf(await upload({ value: '2180 lb' }));
   expect([inPounds.valid, inPounds.quantity]).toEqual([false, undefined]);
 });
@@ -41,8 +55,15 @@ test('the other meaning comes with an upload, and outlasts a retake and a move',
   const { upload, shipment, step } = await weighing({ unit: 'kg' });
   const meant = { value: '28.310', quantity: kg(28.31) };
   const old = await upload(meant);
-  const { id } = await org.upload(shipment, { stepId: step.id, replaces: old.id });
-  await call('movePhoto', { id, shipmentId: (await org.draft()).id, stepId: org.stepId('Seal') });
+  const { id } = await org.upload(shipment, {
+    stepId: step.id,
+    replaces: old.id,
+  });
+  await call('movePhoto', {
+    id,
+    shipmentId: (await org.draft()).id,
+    stepId: org.stepId('Seal'),
+  });
   expect(await tagOf({ id })).toMatchObject(meant);
 });
 
@@ -73,7 +94,10 @@ test('two meanings of one text cross, but a program may name the text alone', as
 test('a change of unit reinterprets nothing that is stored, sent back or still on a phone', async () => {
   const { upload, tag, change } = await weighing();
   const beforeUpgrade = await upload({ value: '28.310' });
-  await server.pool.query('update photo_tags set quantity = null where photo_id = $1', [beforeUpgrade.id]);
+  await server.pool.query(
+    'update photo_tags set quantity = null where photo_id = $1',
+    [beforeUpgrade.id],
+  );
   await change({ unit: 'kg' });
   const inKilograms = await upload({ value: '2180 kg' });
   await change({ unit: 'lb' });
@@ -94,15 +118,27 @@ test('a limit is a number, or a like tag of the same master, and outlasts that t
   const max = { tagItemId: payload.item.id };
   const { id: masterId } = await call('createMaster', { name: 'Copy' });
   const refusal = async (settings, more = {}) =>
-    (await refusalOf(call('createStep', { name: 'Cargo', items: [number(settings)], ...more }))).detail;
+    (
+      await refusalOf(
+        call('createStep', {
+          name: 'Cargo',
+          items: [number(settings)],
+          ...more,
+        }),
+      )
+    ).detail;
 
   expect(await refusal({ min: 5, max: 4 })).toMatch('below the minimum');
   expect(await refusal({ max: '4' })).toMatch('must be a number');
   expect(await refusal({ doorWeight: 'tareKg' })).toMatch('needs the unit');
   expect(await refusal({ unit: '°C', max })).toMatch('can only be held');
-  expect(await refusal({ unit: 'kg', max }, { masterId })).toMatch('can only be held');
+  expect(await refusal({ unit: 'kg', max }, { masterId })).toMatch(
+    'can only be held',
+  );
 
   const cargo = await weighing({ unit: 'lb', min: 0, max });
   await call('deleteStep', { id: payload.step.id });
-  expect((await cargo.change({ label: 'Cargo' })).items).toMatchObject([{ label: 'Cargo', min: 0, max }]);
+  expect((await cargo.change({ label: 'Cargo' })).items).toMatchObject([
+    { label: 'Cargo', min: 0, max },
+  ]);
 });

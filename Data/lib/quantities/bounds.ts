@@ -9,13 +9,19 @@ import { measureAlike } from './units';
 type NumberItem = Omit<TagItem, 'order' | 'required'>;
 
 /** The tag that a bound names, if it is no plain number. */
-export function limitingTagId(bound: Bound | null | undefined): string | undefined {
+export function limitingTagId(
+  bound: Bound | null | undefined,
+): string | undefined {
   return typeof bound === 'number' ? undefined : bound?.tagItemId;
 }
 
 /** Whether `other` can be this item's minimum or maximum. */
 export function canLimit(other: NumberItem, item: NumberItem): boolean {
-  return other.id !== item.id && other.kind === 'number' && measureAlike(other.unit, item.unit);
+  return (
+    other.id !== item.id &&
+    other.kind === 'number' &&
+    measureAlike(other.unit, item.unit)
+  );
 }
 
 interface HeldItem {
@@ -29,15 +35,23 @@ export function newBounds(step: Step, before: Step | undefined): HeldItem[] {
   return step.items.flatMap(item =>
     SIDES.flatMap(side => {
       const limitId = limitingTagId(item[side]);
-      return limitId && limitId !== limitingTagId(old.get(item.id)?.[side]) ? { item, limitId } : [];
+      return limitId && limitId !== limitingTagId(old.get(item.id)?.[side])
+        ? { item, limitId }
+        : [];
     }),
   );
 }
 
 /** Why these bounds may not be set among their master's steps, or null if they may. */
-export function boundRefusal(bounds: readonly HeldItem[], steps: readonly Step[]): Problem | null {
+export function boundRefusal(
+  bounds: readonly HeldItem[],
+  steps: readonly Step[],
+): Problem | null {
   const others = steps.flatMap(({ items }) => items);
-  const faulty = bounds.find(({ item, limitId }) => !others.some(other => other.id === limitId && canLimit(other, item)));
+  const faulty = bounds.find(
+    ({ item, limitId }) =>
+      !others.some(other => other.id === limitId && canLimit(other, item)),
+  );
   if (!faulty) return null;
   const detail = `“${faulty.item.label}” can only be held to another number tag of this master that measures the same thing`;
   return problem('invalid', { detail, fields: { items: detail } });

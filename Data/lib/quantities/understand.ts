@@ -78,7 +78,15 @@ export function writeQuantity({ amount, unit }: Quantity): string {
  * A tag's value with its meaning written out, so that two differ whenever their quantities do. A number without a unit
  * may be a code such as 007, and stays as typed unless its author chose the other meaning.
  */
-export function statedValue({ value, quantity }: { value: string; quantity?: Quantity }): string {
-  const isAsTyped = !quantity || (!quantity.unit && understand(value, null)?.amount === quantity.amount);
+export function statedValue({
+  value,
+  quantity,
+}: {
+  value: string;
+  quantity?: Quantity;
+}): string {
+  const isAsTyped =
+    !quantity ||
+    (!quantity.unit && understand(value, null)?.amount === quantity.amount);
   return isAsTyped ? value : writeQuantity(quantity);
 }

@@ -67,6 +67,9 @@ export function amountIn(
   return Number(amount.toFixed(6));
 }
 
-export function measureAlike(a: string | undefined, b: string | undefined): boolean {
+export function measureAlike(
+  a: string | undefined,
+  b: string | undefined,
+): boolean {
   return amountIn({ amount: 0, unit: a ?? null }, b ?? null) !== null;
 }

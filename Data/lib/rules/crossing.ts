@@ -55,11 +55,15 @@ export function crossedTags(
     const { tagItemId: field, was } = edit;
     if (was === undefined) return [];
     const item = items.find(({ id }) => id === field) ?? UNKNOWN_ITEM;
-    const held = photo.tags.find(tag => tag.tagItemId === field) ?? { value: '' };
+    const held = photo.tags.find(tag => tag.tagItemId === field) ?? {
+      value: '',
+    };
     const normalise = (text: string): string => normaliseTagValue(item, text);
     // A sender that knows of no quantities names a number by its text alone.
     const spellings = [held.value, statedValue(held)].map(normalise);
-    return [was, statedValue(edit)].some(text => spellings.includes(normalise(text)))
+    return [was, statedValue(edit)].some(text =>
+      spellings.includes(normalise(text)),
+    )
       ? []
       : { field, stored: statedValue(held) || null };
   });
@@ -86,7 +90,9 @@ export function crossedByDeletion(
   const seenAsTyped = (field: string): boolean =>
     photo.tags.some(tag => tag.tagItemId === field && tag.value === was[field]);
   return Object.entries(photoValues(photo)).flatMap(([field, stored = null]) =>
-    stored === null || stored === was[field] || seenAsTyped(field) ? [] : { field, stored },
+    stored === null || stored === was[field] || seenAsTyped(field)
+      ? []
+      : { field, stored },
   );
 }
 

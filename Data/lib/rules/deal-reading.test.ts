@@ -48,3 +48,21 @@ test('an empty field is served before one that would have to be replaced', () =>
 test('nothing is filled when the reader names no number', () => {
   expect(deal(['SL1234'], [''], null)).toEqual([null]);
 });
+
+test.each([
+  [{ kind: 'text', doorSizeType: true }, '45G1'],
+  [{ doorWeight: 'payloadKg', unit: 'kg' }, '28600'],
+  [{ doorWeight: 'payloadKg', unit: 'lbs' }, '63052'],
+  [{ doorWeight: 'tareKg', unit: 't' }, '3.9050'],
+  [{ doorWeight: 'maxGrossKg', unit: 'kg' }, null],
+  [{ unit: 'kg' }, undefined],
+])('a door gives %j the value %j', (settings, value) => {
+  const door = {
+    sizeType: '45G1',
+    maxGrossKg: null,
+    tareKg: 3905,
+    payloadKg: 28_600,
+  };
+  const field = { id: 'tag', kind: 'number', value: '', ...settings };
+  expect(dealReading({ findings: [], door }, [field]).get('tag')).toBe(value);
+});

@@ -1,4 +1,7 @@
-import type { Reading } from '../model/reading';
+import { type KindItem } from '../tag-kinds/table';
+import { type TagValue } from '../tag-kinds/kind';
+import { doorFieldOf, doorValue } from './door-tags';
+import { type Reading, type Finding } from '../model/reading';
 import {
   normaliseNumber,
   NUMBER_FIELDS,
@@ -6,11 +9,7 @@ import {
   type NumberKind,
 } from '../numbers';
 
-interface FormField {
-  id: string;
-  kind: string;
-  value: string;
-}
+type FormField = { id: string } & KindItem & TagValue;
 
 /** Most prominent first. Where the reader would name none, its other findings are no answer either. */
 function numbersRead(reading: Reading, kind: NumberKind): string[] {
@@ -21,7 +20,7 @@ function numbersRead(reading: Reading, kind: NumberKind): string[] {
 }
 
 /**
- * The number that AI fill has for each container, booking and seal field, by field id, or null for none.
+ * What AI fill has for each container, booking, seal and door field, by field id, or null for none.
  * A number goes to one field only, so one seal never fills both "Carrier seal" and "Customs seal".
  */
 export function dealReading(
@@ -45,5 +44,20 @@ export function dealReading(
       dealt.set(id, read.includes(held) ? held : (spare.shift() ?? null));
     }
   }
+  for (const field of fields.filter(doorFieldOf))
+    dealt.set(field.id, doorValue(reading.door, field));
   return dealt;
+}
+
+/** Where in the photo an item's values were read, each as the item would hold it. */
+export function findingsFor(
+  reading: Reading,
+  item: KindItem,
+): Omit<Finding, 'kind'>[] {
+  const doorField = doorFieldOf(item);
+  if (!doorField)
+    return reading.findings.filter(({ kind }) => kind === item.kind);
+  const found = reading.doorFindings?.find(({ kind }) => kind === doorField);
+  const value = doorValue(reading.door, { ...item, value: '' });
+  return found && value ? [{ ...found, value }] : [];
 }

@@ -4,7 +4,13 @@ import type { Step, TagItem } from '../model/step';
 import { isNumberKind, toNumberKey } from '../numbers';
 import { type Problem, problem, PROBLEMS } from '../problems';
 import { everyItemOf } from './shipment-steps';
-import { normaliseTagValue, tagStorageError, tagValueError, UNKNOWN_ITEM, typedTag } from './tag-values';
+import {
+  normaliseTagValue,
+  tagStorageError,
+  tagValueError,
+  UNKNOWN_ITEM,
+  typedTag,
+} from './tag-values';
 
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
 
@@ -59,12 +65,18 @@ function judge(
 ): Judged | null {
   if (item.kind === 'number' && meant) {
     // In the unit that its author saw, which an admin may have changed while the edit waited on a phone.
-    const quantity = meaningsOf(value, meant.unit).find(({ amount }) => amount === meant.amount);
+    const quantity = meaningsOf(value, meant.unit).find(
+      ({ amount }) => amount === meant.amount,
+    );
     return quantity ? { value, quantity, valid: true } : null;
   }
   // A program that sends back all that it has read must not give an old number a new meaning.
-  if (item.kind === 'number' && held?.valid && held.value === value) return held;
-  return { ...typedTag(item, value), valid: tagValueError(item, value) === null };
+  if (item.kind === 'number' && held?.valid && held.value === value)
+    return held;
+  return {
+    ...typedTag(item, value),
+    valid: tagValueError(item, value) === null,
+  };
 }
 
 export interface TagReview {
@@ -99,7 +111,13 @@ export function reviewTags(
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
     else {
       const judged = judge(item, value, quantity, tags.get(tagItemId));
-      if (judged) tags.set(tagItemId, { photoId: photo.id, tagItemId, ...judged, source });
+      if (judged)
+        tags.set(tagItemId, {
+          photoId: photo.id,
+          tagItemId,
+          ...judged,
+          source,
+        });
       else reject('invalid', 'The value cannot mean this quantity');
     }
   }

@@ -1,3 +1,4 @@
+import { doorFieldOf } from './door-tags';
 import type { ReadingKind } from '../model/reading';
 import type { PhotoSummary } from '../model/shipment';
 import type { Step, TagItem } from '../model/step';
@@ -5,7 +6,10 @@ import { NUMBER_KINDS } from '../numbers';
 
 /** What the reader is asked for, to fill these items. It is never told what is expected. */
 export function kindsToRead(items: readonly TagItem[]): ReadingKind[] {
-  return NUMBER_KINDS.filter(kind => items.some(item => item.kind === kind));
+  const numbers = NUMBER_KINDS.filter(kind =>
+    items.some(item => item.kind === kind),
+  );
+  return items.some(doorFieldOf) ? [...numbers, 'door'] : numbers;
 }
 
 /** Whether the step lacks a value that the reader could find. Its photos are then read unasked. */

@@ -2,7 +2,14 @@ import * as z from 'zod';
 
 import { DOOR_WEIGHTS, type DoorWeight } from '../door';
 import { type Bound, boundSchema, unitSchema } from '../model/quantity';
-import { meaningsOf, MOST_DIGITS, normaliseNumberText, splitNumberText, statedValue, understand } from '../quantities/understand';
+import {
+  meaningsOf,
+  MOST_DIGITS,
+  normaliseNumberText,
+  splitNumberText,
+  statedValue,
+  understand,
+} from '../quantities/understand';
 import { isSameUnit, measureAlike } from '../quantities/units';
 import { type KindRules, PLAIN, presentAsCode } from './kind';
 
@@ -14,13 +21,20 @@ type NumberSettings = Partial<{
   doorWeight: DoorWeight;
 }>;
 
-function error(value: string, { unit, min, max }: NumberSettings): string | null {
+function error(
+  value: string,
+  { unit, min, max }: NumberSettings,
+): string | null {
   if (understand(value, unit)) return null;
   const parts = splitNumberText(value);
   if (!parts || (parts.suffix && !isSameUnit(parts.suffix, unit ?? null)))
-    return unit ? `Enter a number in ${unit}, such as 12 or 12.5` : 'Enter a number, such as 12 or 12.5';
+    return unit
+      ? `Enter a number in ${unit}, such as 12 or 12.5`
+      : 'Enter a number, such as 12 or 12.5';
   // Only a serial number is this long, and that needs no quantity.
-  return (unit ?? min ?? max) === undefined ? null : `Enter at most ${MOST_DIGITS} digits`;
+  return (unit ?? min ?? max) === undefined
+    ? null
+    : `Enter at most ${MOST_DIGITS} digits`;
 }
 
 export const number: KindRules<NumberSettings> = {
@@ -29,12 +43,23 @@ export const number: KindRules<NumberSettings> = {
     unit: unitSchema,
     min: boundSchema('Minimum'),
     max: boundSchema('Maximum'),
-    doorWeight: z.enum(DOOR_WEIGHTS, `Door weight must be one of ${DOOR_WEIGHTS.join(', ')}`),
+    doorWeight: z.enum(
+      DOOR_WEIGHTS,
+      `Door weight must be one of ${DOOR_WEIGHTS.join(', ')}`,
+    ),
   },
   settingErrors: ({ unit, min, max, doorWeight }) => ({
-    ...(unit && !understand(`1 ${unit}`, unit) && { unit: 'A unit cannot begin like a number' }),
-    ...(doorWeight && !measureAlike(unit, 'kg') && { unit: 'A weight from the door needs the unit kg, lb or t' }),
-    ...(typeof min === 'number' && typeof max === 'number' && min > max && { max: 'The maximum cannot be below the minimum' }),
+    ...(unit &&
+      !understand(`1 ${unit}`, unit) && {
+        unit: 'A unit cannot begin like a number',
+      }),
+    ...(doorWeight &&
+      !measureAlike(unit, 'kg') && {
+        unit: 'A weight from the door needs the unit kg, lb or t',
+      }),
+    ...(typeof min === 'number' &&
+      typeof max === 'number' &&
+      min > max && { max: 'The maximum cannot be below the minimum' }),
   }),
   normalise: normaliseNumberText,
   meanings: (value, { unit }) => meaningsOf(value, unit),

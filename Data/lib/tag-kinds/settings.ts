@@ -29,7 +29,7 @@ export const SENT_SETTINGS = Object.fromEntries(
     name,
     schema.nullish(),
   ]),
-) as SentSchemas;
+) as object as SentSchemas;
 
 function ownSettings(item: SentItem): [string, unknown][] {
   const fields: Record<string, unknown> = { ...item };

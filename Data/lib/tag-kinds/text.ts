@@ -8,7 +8,9 @@ export const text: KindRules<{
   doorSizeType?: boolean;
 }> = {
   ...PLAIN,
-  settings: { doorSizeType: z.boolean('Door size and type must be true or false') },
+  settings: {
+    doorSizeType: z.boolean('Door size and type must be true or false'),
+  },
   present({ value }, { doorSizeType }) {
     const name = doorSizeType && describeSizeType(value);
     return { text: name ? `${name} (${value})` : value };

@@ -32,11 +32,19 @@ export function drawDisplay({ title, readouts, seed = 1 }: Display): string {
         text(label, [x, 480], { ...PRINT, size: 48 }) +
         rect([x, 510, pitch - 40, 240], '#b5c4a1', { rx: 10 }) +
         wash([x, 510, pitch - 40, 60], gradient('shadeDown'), 0.4) +
-        text(value, [x + pitch - 80, 690], { size: 160, face: 'narrowBold', align: 'right' })
+        text(value, [x + pitch - 80, 690], {
+          size: 160,
+          face: 'narrowBold',
+          align: 'right',
+        })
       );
     }),
     repeat(5, key =>
-      rect([260 + key * 224, 830, 184, 120], key === 4 ? '#b8402f' : '#8794a1', { rx: 16 }),
+      rect(
+        [260 + key * 224, 830, 184, 120],
+        key === 4 ? '#b8402f' : '#8794a1',
+        { rx: 16 },
+      ),
     ),
     wash([300, 200, 900, 400], gradient('glow'), 0.14),
   );

@@ -11,7 +11,13 @@ const DECK = 1000;
 const SCALE = END.height / (END.height + DECK);
 
 /** The rear of a box trailer in a yard, with its plate. */
-export function drawTrailer({ plate, seed = 1 }: { plate: string; seed?: number }): string {
+export function drawTrailer({
+  plate,
+  seed = 1,
+}: {
+  plate: string;
+  seed?: number;
+}): string {
   const chance = createChance(seed);
   const [middle, floor] = [END.width / 2, END.height];
   const onBothSides = (drawing: string): string =>
@@ -22,16 +28,26 @@ export function drawTrailer({ plate, seed = 1 }: { plate: string; seed?: number 
     transformed(
       `translate(${middle * (1 - SCALE)} 0) scale(${SCALE})`,
       rect([400, floor, END.width - 800, 620], '#17181a'),
-      onBothSides(rect([50, floor + 60, 400, DECK - 60], '#1e1f21', { rx: 70 })),
+      onBothSides(
+        rect([50, floor + 60, 400, DECK - 60], '#1e1f21', { rx: 70 }),
+      ),
       rect([0, floor, END.width, 300], '#33363a'),
       rect([60, floor + 500, END.width - 120, 120], GALVANISED),
       onBothSides(
         repeat(3, lamp =>
-          rect([80 + lamp * 160, floor + 85, 140, 130], lamp ? '#b3261e' : '#e09a26', { rx: 24 }),
+          rect(
+            [80 + lamp * 160, floor + 85, 140, 130],
+            lamp ? '#b3261e' : '#e09a26',
+            { rx: 24 },
+          ),
         ),
       ),
       rect([middle - 400, floor + 55, 800, 190], '#f0c930', { rx: 16 }),
-      text(plate, [middle, floor + 208], fitted(plate, 720, { size: 165, face: 'narrowBold', align: 'centre' })),
+      text(
+        plate,
+        [middle, floor + 208],
+        fitted(plate, 720, { size: 165, face: 'narrowBold', align: 'centre' }),
+      ),
       doorEnd(chance, '#dfe1de'),
     ),
   );

@@ -1,6 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { canLimit, currentSteps, type DoorWeight, limitingTagId, type Side, SIDES, understand, writeAmount, writeQuantity } from '@stowshot/data';
+import {
+  canLimit,
+  currentSteps,
+  type DoorWeight,
+  limitingTagId,
+  type Side,
+  SIDES,
+  understand,
+  writeAmount,
+  writeQuantity,
+} from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
 import { TextField } from '@app/components/TextField';
@@ -25,22 +35,41 @@ const SIDE_WORDS = {
 function useMasterItems({ items, masterId }: SettingsProps): FormItem[] {
   const allSteps = useAllSteps();
   const elsewhere = currentSteps(allSteps, masterId ?? '')
-    .filter(step => !step.items.some(({ id }) => items.some(item => item.id === id)))
-    .flatMap(step => step.items.map(item => ({ ...item, label: `${step.name} · ${item.label}` })));
+    .filter(
+      step => !step.items.some(({ id }) => items.some(item => item.id === id)),
+    )
+    .flatMap(step =>
+      step.items.map(item => ({
+        ...item,
+        label: `${step.name} · ${item.label}`,
+      })),
+    );
   return [...items, ...elsewhere];
 }
 
-function BoundFields({ side, others, item, errors, onChange }: SettingsProps & { side: Side; others: FormItem[] }): ReactElement {
+function BoundFields({
+  side,
+  others,
+  item,
+  errors,
+  onChange,
+}: SettingsProps & { side: Side; others: FormItem[] }): ReactElement {
   const bound = item[side];
   const tagId = limitingTagId(bound);
   const amount = Number.isFinite(bound) ? Number(bound) : null;
   // Kept apart from the amount, which "-" and "2." cannot be written back from.
-  const [typed, setTyped] = useState(amount === null ? '' : writeAmount(amount));
+  const [typed, setTyped] = useState(
+    amount === null ? '' : writeAmount(amount),
+  );
 
   function type(text: string): void {
     setTyped(text);
     // NaN makes Save refuse it, where no value would drop the limit unseen.
-    onChange({ [side]: text.trim() ? (understand(text, item.unit)?.amount ?? NaN) : undefined });
+    onChange({
+      [side]: text.trim()
+        ? (understand(text, item.unit)?.amount ?? NaN)
+        : undefined,
+    });
   }
 
   return (
@@ -48,9 +77,14 @@ function BoundFields({ side, others, item, errors, onChange }: SettingsProps & {
       {(others.length > 0 || !!tagId) && (
         <SettingChoice
           label={SIDE_WORDS[side].source}
-          options={[[undefined, 'A fixed value'], ...others.map(({ id, label }) => [id, label] as const)]}
+          options={[
+            [undefined, 'A fixed value'],
+            ...others.map(({ id, label }) => [id, label] as const),
+          ]}
           value={tagId}
-          onChange={tagItemId => tagItemId ? onChange({ [side]: { tagItemId } }) : type(typed)}
+          onChange={tagItemId =>
+            tagItemId ? onChange({ [side]: { tagItemId } }) : type(typed)
+          }
         />
       )}
       {!tagId && (
@@ -61,12 +95,19 @@ function BoundFields({ side, others, item, errors, onChange }: SettingsProps & {
           keyboardType="numbers-and-punctuation"
           value={typed}
           error={errors[side]}
-          hint={amount === null ? null : writeQuantity({ amount, unit: item.unit ?? null })}
+          hint={
+            amount === null
+              ? null
+              : writeQuantity({ amount, unit: item.unit ?? null })
+          }
           onChangeText={type}
         />
       )}
       {!!tagId && !others.some(({ id }) => id === tagId) && (
-        <InlineMessage tone="waiting" message="The tag that set this limit has been deleted, or measures something else. Choose another." />
+        <InlineMessage
+          tone="waiting"
+          message="The tag that set this limit has been deleted, or measures something else. Choose another."
+        />
       )}
     </>
   );
@@ -76,7 +117,9 @@ export function NumberSettings(props: SettingsProps): ReactElement {
   const { item, errors, onChange } = props;
   const masterItems = useMasterItems(props);
   const others = masterItems.filter(other => canLimit(other, item));
-  const held = others.find(other => SIDES.some(side => limitingTagId(other[side]) === item.id));
+  const held = others.find(other =>
+    SIDES.some(side => limitingTagId(other[side]) === item.id),
+  );
   return (
     <>
       <TextField
@@ -95,9 +138,16 @@ export function NumberSettings(props: SettingsProps): ReactElement {
         label="AI fill reads from the door"
         options={DOOR_OPTIONS}
         value={item.doorWeight}
-        onChange={doorWeight => onChange({ doorWeight, unit: item.unit ?? (doorWeight && 'kg') })}
+        onChange={doorWeight =>
+          onChange({ doorWeight, unit: item.unit ?? (doorWeight && 'kg') })
+        }
       />
-      {held && <InlineMessage tone="muted" message={`“${held.label}” is held to this tag, and loses that limit if you delete it.`} />}
+      {held && (
+        <InlineMessage
+          tone="muted"
+          message={`“${held.label}” is held to this tag, and loses that limit if you delete it.`}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,12 @@ interface SettingChoiceProps<Value> {
 }
 
 /** A tag's setting that is one of a few. */
-export function SettingChoice<Value extends string | boolean | undefined>({ label, options, value, onChange }: SettingChoiceProps<Value>): ReactElement {
+export function SettingChoice<Value extends string | boolean | undefined>({
+  label,
+  options,
+  value,
+  onChange,
+}: SettingChoiceProps<Value>): ReactElement {
   return (
     <View>
       <Text aria-hidden variant="callout" strong>
@@ -20,7 +25,13 @@ export function SettingChoice<Value extends string | boolean | undefined>({ labe
       </Text>
       <ChipGroup role="radiogroup" label={label}>
         {options.map(([option, name]) => (
-          <Chip key={String(option)} role="radio" label={name} selected={option === value} onPress={() => option !== value && onChange(option)} />
+          <Chip
+            key={String(option)}
+            role="radio"
+            label={name}
+            selected={option === value}
+            onPress={() => option !== value && onChange(option)}
+          />
         ))}
       </ChipGroup>
     </View>

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { meaningsOf, type TagSettings, typedTag, writeAmount, writeQuantity } from '@stowshot/data';
+import {
+  meaningsOf,
+  type TagSettings,
+  typedTag,
+  writeAmount,
+  writeQuantity,
+} from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { IconButton } from '@app/components/IconButton';
@@ -20,8 +26,14 @@ function NumberControl(props: ControlProps): ReactElement {
   const predatesUnit = !!unit && !quantity?.unit && meanings.length > 0;
 
   function changeSign(): void {
-    const opposite = value.startsWith('-') ? value.slice(1) : value.replace(/^\+?/, '-');
-    if (quantity) onChange({ value: opposite, quantity: { ...quantity, amount: 0 - quantity.amount } });
+    const opposite = value.startsWith('-')
+      ? value.slice(1)
+      : value.replace(/^\+?/, '-');
+    if (quantity)
+      onChange({
+        value: opposite,
+        quantity: { ...quantity, amount: 0 - quantity.amount },
+      });
     else type(opposite);
   }
 
@@ -33,12 +45,18 @@ function NumberControl(props: ControlProps): ReactElement {
         onChange={tag => type(tag.value)}
         field={{
           inputMode: 'decimal',
-          hint: predatesUnit ? 'This was entered without a unit. Choose what it means.' : null,
+          hint: predatesUnit
+            ? 'This was entered without a unit. Choose what it means.'
+            : null,
           trailing: (
             <>
               {!!unit && !predatesUnit && <Text color="muted">{unit}</Text>}
               {/* An iPhone's number pad has no minus, and reefers run below zero. */}
-              <IconButton icon="plus-minus-variant" label="Change sign" onPress={changeSign} />
+              <IconButton
+                icon="plus-minus-variant"
+                label="Change sign"
+                onPress={changeSign}
+              />
             </>
           ),
         }}
@@ -66,7 +84,8 @@ function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
     unit,
     Number.isFinite(min) && `At least ${writeAmount(Number(min))}`,
     Number.isFinite(max) && `At most ${writeAmount(Number(max))}`,
-    [min, max].some(bound => typeof bound === 'object') && 'Held to another tag',
+    [min, max].some(bound => typeof bound === 'object') &&
+      'Held to another tag',
     doorWeight && 'From the door',
   ]
     .filter(Boolean)
@@ -76,7 +95,8 @@ function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
 export const number: KindParts = {
   name: 'Number',
   icon: 'numeric',
-  explanation: 'A count, weight or temperature, such as 12 or 12.5. One out of range is an exception, and does not stop Submit.',
+  explanation:
+    'A count, weight or temperature, such as 12 or 12.5. One out of range is an exception, and does not stop Submit.',
   Control: NumberControl,
   typed: true,
   Settings: NumberSettings,

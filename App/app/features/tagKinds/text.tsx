@@ -9,7 +9,10 @@ function TextSettings({ item, onChange }: SettingsProps): ReactElement {
   return (
     <SettingChoice
       label="AI fill reads from the door"
-      options={[[undefined, 'Nothing'], [true, 'Size and type']]}
+      options={[
+        [undefined, 'Nothing'],
+        [true, 'Size and type'],
+      ]}
       value={item.doorSizeType || undefined}
       onChange={doorSizeType => onChange({ doorSizeType })}
     />
@@ -21,7 +24,16 @@ export const text: KindParts = {
   icon: 'text-short',
   explanation: 'Any text: typed, read from the photo or taken from a QR code.',
   Control: props => (
-    <TypedControl {...props} field={{ ...(props.item.doorSizeType && { mono: true, autoCapitalize: 'characters', hint: describeSizeType(props.tag.value) }) }} />
+    <TypedControl
+      {...props}
+      field={{
+        ...(props.item.doorSizeType && {
+          mono: true,
+          autoCapitalize: 'characters',
+          hint: describeSizeType(props.tag.value),
+        }),
+      }}
+    />
   ),
   typed: true,
   Settings: TextSettings,

@@ -1,6 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-import { currentSteps, everyItemOf, itemsChangingKind, kindChangeRefusal, LIMITS, type ParsedInput, type Photo, ProblemError, refuseIf, settingErrors, settingsOf, type Step, type StepFields, type TagItem, boundRefusal, newBounds } from '@stowshot/data';
+import {
+  currentSteps,
+  everyItemOf,
+  itemsChangingKind,
+  kindChangeRefusal,
+  LIMITS,
+  type ParsedInput,
+  type Photo,
+  ProblemError,
+  refuseIf,
+  settingErrors,
+  settingsOf,
+  type Step,
+  type StepFields,
+  type TagItem,
+  boundRefusal,
+  newBounds,
+} from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
@@ -54,11 +71,17 @@ function withSettings(
 }
 
 /** The step that has just been written. A refusal rolls that back. */
-async function checkedStep(db: OrgDatabase, id: string, before?: Step): Promise<Step> {
+async function checkedStep(
+  db: OrgDatabase,
+  id: string,
+  before?: Step,
+): Promise<Step> {
   const step = await requireStep(db, id);
   const bounds = newBounds(step, before);
   if (bounds.length > 0)
-    refuseIf(boundRefusal(bounds, [step, ...(await stepsInUse(db, step.masterId))]));
+    refuseIf(
+      boundRefusal(bounds, [step, ...(await stepsInUse(db, step.masterId))]),
+    );
   return step;
 }
 

@@ -65,7 +65,13 @@ async function readPhotos(
           .selectFrom('photoTags as tag')
           .innerJoin('tagItems as item', 'item.id', 'tag.tagItemId')
           .innerJoin('steps', 'steps.id', 'item.stepId')
-          .select(['item.id', 'tag.value', 'tag.quantity', 'tag.source', 'tag.valid'])
+          .select([
+            'item.id',
+            'tag.value',
+            'tag.quantity',
+            'tag.source',
+            'tag.valid',
+          ])
           .whereRef('tag.photoId', '=', 'photos.id')
           .orderBy('steps.position')
           .orderBy('item.archived')

@@ -5,6 +5,7 @@ import {
   type FileLocation,
   normaliseTagValue,
   NOT_FOUND_IN_PHOTO,
+  findingsFor,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -44,14 +45,18 @@ export function FillNote({
   const typedInstead = read === null && value !== note.before;
   if (typedInstead || (!reading && offered === null)) return null;
 
-  const findings =
-    reading?.findings.filter(({ kind }) => kind === field.kind) ?? [];
+  const findings = reading ? findingsFor(reading, field) : [];
   // The crop stays while the person corrects a misread character against it.
   const shown =
     findings.find(finding => finding.value === (offered ?? held)) ??
-    findings.find(finding => finding.value === read);
+    findings.find(finding => finding.value === read) ??
+    // A weight that was typed as 28.310 agrees with the 28310 that was read.
+    (read === null ? undefined : findings[0]);
   const others = [...new Set(findings.map(finding => finding.value))].filter(
-    other => other !== held && other !== offered,
+    other =>
+      other !== held &&
+      other !== offered &&
+      (read !== held || other !== shown?.value),
   );
 
   return (

@@ -16,7 +16,7 @@ const SHORTEST_LINE = 1.5;
 
 interface FindingCropProps {
   image: FileLocation;
-  finding: Finding;
+  finding: Omit<Finding, 'kind'>;
   aspectRatio: number;
 }
 

@@ -7,16 +7,19 @@ import {
   type Reading,
   type TagItem,
   type TagSource,
+  type Quantity,
+  type TagSettings,
 } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { useDevice } from '@app/device';
 
-export type FillField = Pick<TagItem, 'id' | 'kind' | 'label'>;
+export type FillField = Pick<TagItem, 'id' | 'kind' | 'label'> & TagSettings;
 
 interface FillableForm {
   fields: readonly FillField[];
   getValue: (fieldId: string) => string;
+  getQuantity?: (fieldId: string) => Quantity | undefined;
   setValue: (fieldId: string, value: string, source: TagSource) => void;
 }
 
@@ -79,10 +82,14 @@ export function useFills(form: FillableForm): Fills {
   }
 
   function offerReading(reading: Reading): void {
-    const { fields, getValue } = latest.current;
+    const { fields, getValue, getQuantity } = latest.current;
     const dealt = dealReading(
       reading,
-      fields.map(field => ({ ...field, value: getValue(field.id) })),
+      fields.map(field => ({
+        ...field,
+        value: getValue(field.id),
+        quantity: getQuantity?.(field.id),
+      })),
     );
     for (const field of fields) {
       const read = dealt.get(field.id);

@@ -1,7 +1,18 @@
 import { omit } from 'es-toolkit';
 import { useStore } from 'react-redux';
 
-import { normaliseTagValue, type Step, type TagEdit, taggableItems, type TagItem, type TagSource, type TagValue, statedValue, typedTag, UNKNOWN_ITEM } from '@stowshot/data';
+import {
+  normaliseTagValue,
+  type Step,
+  type TagEdit,
+  taggableItems,
+  type TagItem,
+  type TagSource,
+  type TagValue,
+  statedValue,
+  typedTag,
+  UNKNOWN_ITEM,
+} from '@stowshot/data';
 
 import { useDraftState } from '@app/components/Editor';
 import { type LocalPhoto, selectRefusedTags, useAllSteps } from '@app/data';
@@ -90,7 +101,9 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
       const edit = edits[id];
       if (!edit) return [];
       const tag = { ...edit, value: normaliseTagValue(item, edit.value) };
-      const isSame = tag.value === savedTag(id).value && statedValue(tag) === statedValue(savedTag(id));
+      const isSame =
+        tag.value === savedTag(id).value &&
+        statedValue(tag) === statedValue(savedTag(id));
       // A refused tag is sent even if it is back as it was: that is what settles the refusal.
       return !isSame || id in refused ? tag : [];
     }),

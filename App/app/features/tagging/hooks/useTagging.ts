@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
   awaitsReading,
+  findingsFor,
   kindsToRead,
   type Step,
   type TagItem,
@@ -53,6 +54,7 @@ export function useTagging(
   const fills = useFills({
     fields,
     getValue: id => draft.values[id] ?? '',
+    getQuantity: id => draft.tags[id]?.quantity,
     setValue: draft.setValue,
   });
   const textFields = fields.filter(takesText);
@@ -81,8 +83,9 @@ export function useTagging(
   const tools = {
     aiFill: useAiFill(subject, reading => {
       fills.offerReading(reading);
-      const found = new Set<string>(reading.findings.map(({ kind }) => kind));
-      showResult(fields.filter(({ kind }) => found.has(kind)));
+      showResult(
+        fields.filter(field => findingsFor(reading, field).length > 0),
+      );
     }),
     readText: useReadText(subject, (lines, numbers) => {
       tray.show('ocr', lines, numbers);
