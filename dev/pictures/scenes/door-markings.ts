@@ -12,13 +12,16 @@ import {
 
 export type NumberLayout = 'oneLine' | 'twoLines' | 'stacked';
 
-const SIZE_AND_TYPE = '22G1';
-const WEIGHTS = [
+/** A label, and its figure in metric and imperial units. */
+export type WeightRow = [label: string, metric: string, imperial: string];
+
+/** Those of a 20-foot box. They add up, and the pounds repeat the kilograms. */
+const WEIGHTS: WeightRow[] = [
   ['MAX. GROSS', '30,480 KG', '67,200 LB'],
   ['TARE', '2,180 KG', '4,810 LB'],
   ['NET', '28,300 KG', '62,390 LB'],
   ['CU. CAP.', '33.2 CU.M', '1,172 CU.FT'],
-] as const;
+];
 
 function boxedDigit(
   digit: string,
@@ -35,6 +38,7 @@ function boxedDigit(
 /** The number on the right door, placed between the lock rods as a painter would. */
 export function numberMarking(
   containerNo: string,
+  sizeType: string,
   layout: NumberLayout,
   colour: string,
 ): string {
@@ -58,14 +62,14 @@ export function numberMarking(
         between(owner, [1450, 410], 290) +
         between(serial, [1850, 410], 360) +
         boxedDigit(digit, [2278, 410], lettering) +
-        text(SIZE_AND_TYPE, [1850, 545], lettering)
+        text(sizeType, [1850, 545], lettering)
       );
     case 'twoLines':
       return (
         text(owner, [1850, 400], lettering) +
         between(serial, [1850, 540], 360) +
         boxedDigit(digit, [2278, 540], lettering) +
-        text(SIZE_AND_TYPE, [1460, 540], { ...lettering, size: 100 })
+        text(sizeType, [1460, 540], { ...lettering, size: 100 })
       );
     case 'stacked': {
       const place = (index: number): Point => [
@@ -80,22 +84,24 @@ export function numberMarking(
           }),
         ) +
         boxedDigit(digit, place(10), lettering) +
-        text(SIZE_AND_TYPE, [1460, 410], lettering)
+        text(sizeType, [1460, 410], lettering)
       );
     }
   }
 }
 
-export function weightsPanel(colour: string): string {
+export function weightsPanel(colour: string, rows = WEIGHTS): string {
   const lettering = { size: 56, face: 'narrow', colour } as const;
-  return WEIGHTS.map(([label, metric, imperial], row) => {
-    const y = 930 + row * 128;
-    return (
-      text(label, [1450, y], lettering) +
-      text(metric, [2120, y], { ...lettering, align: 'right' }) +
-      text(imperial, [2120, y + 56], { ...lettering, align: 'right' })
-    );
-  }).join('');
+  return rows
+    .map(([label, metric, imperial], row) => {
+      const y = 930 + row * 128;
+      return (
+        text(label, [1450, y], lettering) +
+        text(metric, [2120, y], { ...lettering, align: 'right' }) +
+        text(imperial, [2120, y + 56], { ...lettering, align: 'right' })
+      );
+    })
+    .join('');
 }
 
 /** The emblem of a shipping line that does not exist. */

@@ -7,6 +7,7 @@ import {
   type NumberLayout,
   numberMarking,
   plates,
+  type WeightRow,
   weightsPanel,
 } from './door-markings';
 import { yard } from './yard';
@@ -20,6 +21,8 @@ const VIEWS = {
 export interface Doors {
   /** Painted as given, so a wrong check digit can be drawn too. With ten characters the box stays empty. */
   containerNo: string;
+  sizeType?: string;
+  weights?: WeightRow[];
   paint?: Paint;
   layout?: NumberLayout;
   view?: keyof typeof VIEWS;
@@ -29,6 +32,8 @@ export interface Doors {
 /** The closed doors of a container in a yard. */
 export function drawDoors({
   containerNo,
+  sizeType = '22G1',
+  weights,
   paint,
   layout = 'oneLine',
   view = 'whole',
@@ -37,8 +42,8 @@ export function drawDoors({
   const chance = createChance(seed);
   const { body, ink } = PAINTS[paint ?? chance.pick(PAINT_NAMES)];
   const markings =
-    numberMarking(containerNo, layout, ink) +
-    weightsPanel(ink) +
+    numberMarking(containerNo, sizeType, layout, ink) +
+    weightsPanel(ink, weights) +
     emblem(chance, ink) +
     plates(chance);
   return scene(VIEWS[view], yard(chance), doorEnd(chance, body, markings));

@@ -2,13 +2,13 @@ import { uniqBy } from 'es-toolkit';
 
 import {
   type Finding,
-  isNumberKind,
   NUMBER_KINDS,
   type NumberKind,
   type Reading,
   type ReadingKind,
 } from '@stowshot/data';
 
+import { DoorSearch } from './door/door-search';
 import { OutOfTimeError, type Scanner } from './page/scanner';
 import { Search } from './search';
 import { toFinding } from './sighting';
@@ -18,7 +18,12 @@ export async function readNumbers(
   kinds: readonly ReadingKind[],
 ): Promise<Reading> {
   const { whole } = scanner.picture;
-  const search = new Search(scanner, kinds.filter(isNumberKind));
+  // A door is found by its number.
+  const search = new Search(
+    scanner,
+    kinds.map(kind => (kind === 'door' ? 'container' : kind)),
+  );
+  const door = kinds.includes('door') ? new DoorSearch(scanner) : undefined;
   const gather = (): Finding[] =>
     NUMBER_KINDS.filter(kind => kinds.includes(kind)).flatMap(kind =>
       uniqBy(search.found(kind), ({ value }) => value).map(sighting =>
@@ -28,10 +33,11 @@ export async function readNumbers(
 
   try {
     await search.run();
+    await door?.run(search.found('container')[0]);
   } catch (error) {
+    const isEmpty = gather().length === 0 && !door?.found().doorFindings.length;
     // With nothing to show, "not found" would be untrue: the search was cut short.
-    if (!(error instanceof OutOfTimeError) || gather().length === 0)
-      throw error;
+    if (!(error instanceof OutOfTimeError) || isEmpty) throw error;
   }
 
   const findings = gather();
@@ -42,6 +48,7 @@ export async function readNumbers(
     bookingNo: best('booking'),
     sealNo: best('seal'),
     findings,
+    ...door?.found(),
     aspectRatio: whole.width / whole.height,
   };
 }

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import type { Finding, NumberKind } from '@stowshot/data';
+import type { Finding } from '@stowshot/data';
 
 import { type Box, enclose, QUARTER_TURN } from './picture/box';
 
@@ -16,11 +16,11 @@ export interface Sighting extends Place {
   value: string;
 }
 
-export function toFinding(
-  kind: NumberKind,
+export function toFinding<Kind>(
+  kind: Kind,
   { value, box }: Sighting,
   photo: Box,
-): Finding {
+): Omit<Finding, 'kind'> & { kind: Kind } {
   const { x, y, width, height } = enclose([box], 0);
   const left = clamp((x - width / 2) / photo.width, 0, 1);
   const right = clamp((x + width / 2) / photo.width, 0, 1);
