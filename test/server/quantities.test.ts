@@ -1,3 +1,4 @@
+import { addMaster } from '../support/masters';
 import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
@@ -141,4 +142,14 @@ test('a limit is a number, or a like tag of the same master, and outlasts that t
   expect((await cargo.change({ label: 'Cargo' })).items).toMatchObject([
     { label: 'Cargo', min: 0, max },
   ]);
+});
+
+test('each copy of a ready-made job holds the cargo to its own payload', async () => {
+  for (const name of ['Dock 1', 'Dock 2']) {
+    const { steps } = await addMaster(org, 'reefer', name);
+    const [payload, cargo] = ['Payload', 'Cargo weight'].map(label =>
+      steps.flatMap(step => step.items).find(item => item.label === label),
+    );
+    expect(cargo.max).toEqual({ tagItemId: payload.id });
+  }
 });

@@ -1,33 +1,11 @@
+import { limitingTagId } from '../quantities/bounds';
+import { type Bound } from '../model/quantity';
 import type { StepFields } from '../model/step';
-
-const STUFFING_STEPS: StepFields[] = [
-  {
-    name: 'Container doors',
-    items: [{ kind: 'container', label: 'Container number', required: true }],
-  },
-  {
-    name: 'Empty container',
-    items: [{ kind: 'text', label: 'Condition', required: false }],
-  },
-  {
-    name: 'Loading',
-    items: [
-      { kind: 'title', label: 'Cargo label', required: false },
-      { kind: 'qr', label: 'Pallet ID', required: false },
-      { kind: 'text', label: 'Order number', required: false },
-      { kind: 'title', label: 'Count', required: false },
-      { kind: 'number', label: 'Packages', required: false },
-    ],
-  },
-  {
-    name: 'Seal',
-    items: [{ kind: 'seal', label: 'Seal number', required: true }],
-  },
-  {
-    name: 'Paperwork',
-    items: [{ kind: 'booking', label: 'Booking number', required: false }],
-  },
-];
+import {
+  REEFER_STEPS,
+  STUFFING_STEPS,
+  WEIGHED_STUFFING_STEPS,
+} from './ready-made-loading';
 
 const UNSTUFFING_STEPS: StepFields[] = [
   {
@@ -125,6 +103,8 @@ const INSPECTION_STEPS = [
 
 export const READY_MADE_KEYS = [
   'stuffing',
+  'stuffingWithWeights',
+  'reefer',
   'unstuffing',
   'inspection',
 ] as const;
@@ -136,6 +116,33 @@ export const READY_MADE_MASTERS: Record<
   { name: string; steps: StepFields[] }
 > = {
   stuffing: { name: 'Container stuffing', steps: STUFFING_STEPS },
+  stuffingWithWeights: {
+    name: 'Stuffing with weights',
+    steps: WEIGHED_STUFFING_STEPS,
+  },
+  reefer: { name: 'Reefer loading', steps: REEFER_STEPS },
   unstuffing: { name: 'Container unstuffing', steps: UNSTUFFING_STEPS },
   inspection: { name: 'Seven-point inspection', steps: INSPECTION_STEPS },
 };
+
+/** A new master's copy of the steps. Tags that name each other get fresh ids, since no two masters may share one. */
+export function copyOfSteps(
+  key: ReadyMadeKey,
+  newId: () => string,
+): StepFields[] {
+  const ids: Partial<Record<string, string>> = {};
+  const idFor = (name: string): string => (ids[name] ??= newId());
+  const copyOf = (bound?: Bound | null): Bound | null | undefined => {
+    const name = limitingTagId(bound);
+    return name ? { tagItemId: idFor(name) } : bound;
+  };
+  return READY_MADE_MASTERS[key].steps.map(step => ({
+    ...step,
+    items: step.items.map(item => ({
+      ...item,
+      id: item.id && idFor(item.id),
+      min: copyOf(item.min),
+      max: copyOf(item.max),
+    })),
+  }));
+}

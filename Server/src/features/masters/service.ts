@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  copyOfSteps,
   type Master,
   masterRefusal,
   type ParsedInput,
-  READY_MADE_MASTERS,
   refuseIf,
 } from '@stowshot/data';
 
@@ -24,7 +24,7 @@ export async function createMaster(
   refuseIf(masterRefusal({ id, name, archived: false }, masters));
 
   const master = await insertMaster(db, { id, name });
-  const steps = readyMade ? READY_MADE_MASTERS[readyMade].steps : [];
+  const steps = readyMade ? copyOfSteps(readyMade, randomUUID) : [];
   for (const [position, { items, ...fields }] of steps.entries()) {
     const stepId = randomUUID();
     await insertStep(db, { ...fields, id: stepId, masterId: id, position });
