@@ -12,6 +12,8 @@ export const LIMITS = {
   unfinishedBytes: 2048 * MEGABYTE,
   tagValueLength: 2000,
   tagsPerRequest: 500,
+  expectedValues: 100,
+  expectedValueLength: 500,
   ocrTextLength: 20_000,
   mastersInUse: 50,
   stepsPerMaster: 100,

@@ -1,3 +1,4 @@
+import { shipmentJobs } from './features/shipments/jobs';
 import type { Server } from 'node:http';
 
 import type { RequestHandler } from 'express';
@@ -89,6 +90,7 @@ async function assemble(
     {
       ...accountJobs(db, mailer, settings),
       ...linkJobs(db, mailer, settings),
+      ...shipmentJobs(db),
       ...photoJobs(db, files),
       ...reportJobs(db, { files, printer }),
       ...upkeepJobs(db, files),

@@ -143,6 +143,7 @@ test('without signal, a wrong seal shows on the form, at Submit, on the card and
   await expect(page.getByRole('alert')).toBeHidden();
   await seal.fill('ML-CN9990001');
   await button(page, 'Save').click();
+  await button(page, 'Record anyway').click();
   await expect(page.getByRole('group', { name: 'Seal' })).toContainText(
     new RegExp(`Done, with exceptions.*${mismatch}`),
   );

@@ -86,6 +86,8 @@ export function reportContent({
       submittedAt: '2027-01-31T12:00:00.000Z',
       closedAt: null,
       numbersFromTags: ['container', 'booking', 'seal'],
+      expected: [],
+      coverage: {},
       corrections: [],
       ...shipment,
     },

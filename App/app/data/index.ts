@@ -16,7 +16,11 @@ export * from './hooks/useShipment';
 export * from './hooks/useShipmentList';
 export * from './hooks/useShipmentSteps';
 export { selectPhotos, selectPhotosOf, selectSuccessor } from './local/photos';
-export { selectShipments, selectStepsOf } from './local/shipments';
+export {
+  selectFrozenSteps,
+  selectShipments,
+  selectStepsOf,
+} from './local/shipments';
 export type { Entry, Owner } from './operation/entry';
 export type { LocalPhoto, LocalShipment } from './operation/localRecords';
 export type { Names } from './operation/names';

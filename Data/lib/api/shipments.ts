@@ -101,8 +101,8 @@ export const shipmentEndpoints = {
       ...byId.shape,
       was: seenShipmentSchema.optional(),
       mismatched: z
-        .array(z.enum(NUMBER_KINDS))
-        .max(NUMBER_KINDS.length)
+        .array(z.union([z.enum(NUMBER_KINDS), idSchema]))
+        .max(NUMBER_KINDS.length + LIMITS.expectedValues)
         .optional(),
     }),
     reply: shipmentSchema,

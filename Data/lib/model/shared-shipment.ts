@@ -68,6 +68,7 @@ export const sharedShipmentSchema = z
       mismatchCount: true,
       numbersFromTags: true,
       foundNumbers: true,
+      tagMismatches: true,
     }),
     summary: summarySchema,
     steps: z.array(stepSchema.pick({ id: true, name: true })),

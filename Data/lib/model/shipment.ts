@@ -9,7 +9,12 @@ import {
   type NumberKind,
 } from '../numbers';
 import { lookUp, openEnum, spellOut } from '../open-enum';
-import { correctionSchema } from './expectation';
+import {
+  correctionSchema,
+  expectedValueSchema,
+  mismatchSchema,
+  sentExpectedSchema,
+} from './expectation';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
@@ -48,6 +53,7 @@ export const shipmentFieldsSchema = z.object({
   containerNo: numberFieldSchema('container').optional(),
   bookingNo: numberFieldSchema('booking').optional(),
   sealNo: numberFieldSchema('seal').optional(),
+  expected: sentExpectedSchema.optional(),
 });
 export type ShipmentFields = z.infer<typeof shipmentFieldsSchema>;
 
@@ -72,6 +78,7 @@ export const seenShipmentSchema = z
       containerNo: seenNumberSchema('container'),
       bookingNo: seenNumberSchema('booking'),
       sealNo: seenNumberSchema('seal'),
+      expected: sentExpectedSchema,
       masterId: idSchema,
     },
     'Was must be an object',
@@ -126,6 +133,10 @@ export const shipmentSchema = z
     /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */
     revision: z.int(),
     ...photoSummarySchema.shape,
+    expected: z.array(expectedValueSchema).default([]),
+    /** The values that are not as `expected`, or are out of their range. */
+    tagMismatches: z.array(mismatchSchema).default([]),
+    /** Those, and the mismatches of its three numbers. */
     mismatchCount: z.int().default(0),
     /** Oldest first. */
     corrections: z.array(correctionSchema).default([]),

@@ -1,3 +1,6 @@
+import { amountIn } from '../quantities/units';
+import { writeQuantity } from '../quantities/understand';
+import type { Quantity } from '../model/quantity';
 import type { Correction, Mismatch } from '../model/expectation';
 import type { NumberKind } from '../numbers';
 import {
@@ -23,16 +26,51 @@ export function abridgeNumbers(all: readonly string[]): {
   };
 }
 
-/** "Expected ML-CN4471902, found ML-CN9990001" */
-export function describeMismatch({ kind, expected, found }: Mismatch): string {
+export function isTemperature(quantity: Quantity): boolean {
+  return amountIn(quantity, '°C') !== null;
+}
+
+/** A temperature above zero shows its sign, which may be all that is wrong with it. */
+function showQuantity(quantity: Quantity): string {
+  const sign = isTemperature(quantity) && quantity.amount > 0 ? '+' : '';
+  return sign + writeQuantity(quantity);
+}
+
+/** Both sides of a mismatch as they are shown. `wanted` is null where the photos only contradict each other. */
+export function mismatchSides({
+  kind,
+  expected,
+  found,
+  quantities,
+}: Mismatch): {
+  wanted: string | null;
+  seen: string;
+} {
+  if (quantities)
+    return {
+      wanted: showQuantity(quantities.wanted),
+      seen: showQuantity(quantities.found),
+    };
   const { values, more } = abridgeNumbers(found);
-  const seen = values
-    .map(value => displayTagValue(kind, value))
-    .concat(more || [])
-    .join(' and ');
-  return expected === null
-    ? `The photos disagree: found ${seen}`
-    : `Expected ${displayTagValue(kind, expected)}, found ${seen}`;
+  return {
+    wanted: expected && displayTagValue(kind, expected),
+    seen: values
+      .map(value => displayTagValue(kind, value))
+      .concat(more || [])
+      .join(' and '),
+  };
+}
+
+/** "Expected ML-CN4471902, found ML-CN9990001" */
+export function describeMismatch(mismatch: Mismatch): string {
+  const { wanted, seen } = mismatchSides(mismatch);
+  const { limit } = mismatch;
+  if (wanted === null) return `The photos disagree: found ${seen}`;
+  if (!limit) return `Expected ${wanted}, found ${seen}`;
+  const bound = limit.tag ? `${wanted} (${limit.tag.label})` : wanted;
+  return limit.side === 'min'
+    ? `Expected at least ${bound}, found ${seen}`
+    : `Expected at most ${bound}, found ${seen}`;
 }
 
 export interface NumberRemark {
@@ -57,24 +95,31 @@ export function numberRemark(
     : null;
 }
 
-/** For whoever is about to edit a number. */
+/** For whoever is about to edit an expectation, which is named by its number's kind or its tag's id. */
 export function correctionWarning(
   mismatches: readonly Mismatch[],
-  kind: NumberKind,
+  name: string,
 ): string | null {
-  const mismatch = mismatches.find(each => each.kind === kind);
-  return mismatch?.expected
-    ? `${describeMismatch(mismatch)}. If you change this number, reports will say that you corrected it.`
-    : null;
+  const mismatch = mismatches.find(
+    ({ kind, tag }) => (tag?.id ?? kind) === name,
+  );
+  if (!mismatch?.expected) return null;
+  return mismatch.tag
+    ? `${describeMismatch(mismatch)}. If you change this value, reports will say that you corrected it.`
+    : `${describeMismatch(mismatch)}. If you change this number, reports will say that you corrected it.`;
 }
 
 export function describeCorrection(
-  { kind, from, to, at, doneAt }: Correction,
+  { kind, tag, from, to, at, doneAt }: Correction,
   name: string,
   timeZone: string,
 ): string {
   const time = describeWorkTime(at, doneAt, timeZone);
   const old = displayTagValue(kind, from);
+  if (tag)
+    return to === null
+      ? `Expected value of “${tag.label}” corrected from ${old} to none by ${name} on ${time}, after a mismatch`
+      : `Expected value of “${tag.label}” corrected from ${old} to ${displayTagValue(kind, to)} by ${name} on ${time}, after a mismatch`;
   return to === null
     ? `Expected ${kind} number corrected from ${old} to none by ${name} on ${time}, after a mismatch`
     : `Expected ${kind} number corrected from ${old} to ${displayTagValue(kind, to)} by ${name} on ${time}, after a mismatch`;

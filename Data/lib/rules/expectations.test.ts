@@ -1,3 +1,4 @@
+import { correctionsAfter } from './corrections';
 import { expect, test } from 'vitest';
 
 import {
@@ -5,7 +6,7 @@ import {
   describeMismatch,
   numberRemark,
 } from './expectation-wording';
-import { correctionsAfter, mismatchesOf } from './expectations';
+import { mismatchesOf } from './expectations';
 
 const shipment = (foundNumbers, numbersFromTags = []) => ({
   containerNo: 'CSQU3054383',

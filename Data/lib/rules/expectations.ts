@@ -1,5 +1,6 @@
-import type { Correction, Mismatch } from '../model/expectation';
-import type { Shipment, ShipmentEdit } from '../model/shipment';
+import type { PhotoTag } from '../model/photo';
+import type { Mismatch } from '../model/expectation';
+import type { Shipment } from '../model/shipment';
 import type { TagKind } from '../model/step';
 import {
   NUMBER_FIELDS,
@@ -11,7 +12,7 @@ import {
 
 /** A record that a device stored may lack all but the numbers. */
 export type Expecting = ShipmentNumbers &
-  Partial<Pick<Shipment, 'numbersFromTags' | 'foundNumbers'>>;
+  Partial<Pick<Shipment, 'numbersFromTags' | 'foundNumbers' | 'tagMismatches'>>;
 
 /** A typed or imported number is an expectation. One that a tag filled is not. */
 export function expectedNumber(
@@ -24,7 +25,7 @@ export function expectedNumber(
 }
 
 /** A booking list and the seal itself often differ in a dash alone. */
-function isSameNumber(a: string, b: string): boolean {
+export function isSameNumber(a: string, b: string): boolean {
   return toNumberKey(a) === toNumberKey(b);
 }
 
@@ -58,20 +59,46 @@ export function mismatchesOfKind(
     .map(value => ({ kind, expected, found: [value] }));
 }
 
-/** Where a shipment's valid tags contradict what was expected, or each other. */
+/** Where a shipment's valid tags contradict what was expected or each other, or are out of their range. */
 export function mismatchesOf(shipment: Expecting): Mismatch[] {
-  return NUMBER_KINDS.flatMap(kind => mismatchesOfKind(shipment, kind));
+  const ofNumbers = NUMBER_KINDS.flatMap(kind =>
+    mismatchesOfKind(shipment, kind),
+  );
+  // A number that both the shipment and one of its tags expect is still one mistake.
+  const isRepeat = ({ kind, expected }: Mismatch): boolean =>
+    ofNumbers.some(
+      own =>
+        own.kind === kind && isSameNumber(own.expected ?? '', expected ?? ''),
+    );
+  const { tagMismatches = [] } = shipment;
+  return [...ofNumbers, ...tagMismatches.filter(each => !isRepeat(each))];
 }
 
-/** The mismatch that a tag is part of. */
+export type JudgedTag = Pick<PhotoTag, 'tagItemId' | 'value' | 'quantity'>;
+
+export function isPartOf(
+  mismatch: Mismatch,
+  kind: TagKind,
+  tag: JudgedTag,
+): boolean {
+  if (mismatch.kind !== kind || !mismatch.found.includes(tag.value))
+    return false;
+  // The same text can stand for two amounts, as 28.310 does.
+  const amount = mismatch.quantities?.found.amount;
+  return (
+    !mismatch.tag ||
+    (mismatch.tag.id === tag.tagItemId &&
+      (amount === undefined || amount === (tag.quantity?.amount ?? amount)))
+  );
+}
+
+/** The first mismatch that a tag is part of. */
 export function mismatchOfTag(
   mismatches: readonly Mismatch[],
   kind: TagKind,
-  value: string,
+  tag: JudgedTag,
 ): Mismatch | undefined {
-  return mismatches.find(
-    mismatch => mismatch.kind === kind && mismatch.found.includes(value),
-  );
+  return mismatches.find(mismatch => isPartOf(mismatch, kind, tag));
 }
 
 /** For a shipment whose numbers or tags may have changed. */
@@ -79,25 +106,4 @@ export function withMismatchCount<Changed extends Expecting>(
   shipment: Changed,
 ): Changed & Pick<Shipment, 'mismatchCount'> {
   return { ...shipment, mismatchCount: mismatchesOf(shipment).length };
-}
-
-/**
- * A shipment's corrections after a person's edit. Nothing ever removes one. `mismatched` are the numbers that their
- * device showed as mismatches, since the photo behind one may arrive after the edit, or never.
- */
-export function correctionsAfter(
-  shipment: Expecting & Partial<Pick<Shipment, 'corrections'>>,
-  edit: ShipmentEdit,
-  author: Pick<Correction, 'by' | 'at' | 'doneAt'>,
-  mismatched: readonly NumberKind[] = [],
-): Correction[] {
-  const added = NUMBER_KINDS.flatMap(kind => {
-    const isMismatch =
-      mismatched.includes(kind) || mismatchesOfKind(shipment, kind).length > 0;
-    const from = isMismatch && expectedNumber(shipment, kind);
-    const to = edit[NUMBER_FIELDS[kind]];
-    if (!from || to === undefined || isSameNumber(from, to ?? '')) return [];
-    return { kind, from, to, ...author };
-  });
-  return [...(shipment.corrections ?? []), ...added];
 }

@@ -49,7 +49,7 @@ export function chaptersOf(sources: FigureSources): Chapter[] {
     const { kind } = column.item;
     const flagged =
       isFailedCheck(kind, tag.value) ||
-      mismatchOfTag(mismatches, kind, tag.value) !== undefined;
+      mismatchOfTag(mismatches, kind, tag) !== undefined;
     return [{ ...tag, column, flagged }];
   };
   const steps = stepsOfShipment({ ...sources, masterId: shipment.masterId });

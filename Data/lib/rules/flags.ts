@@ -1,19 +1,18 @@
 import type { Mismatch } from '../model/expectation';
-import type { Photo, PhotoTag } from '../model/photo';
+import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { TagItem, TagKind } from '../model/step';
-import { NUMBER_LABELS } from '../numbers';
-import { lookUp } from '../open-enum';
+import { NUMBER_LABELS, isNumberKind } from '../numbers';
 import { countOf } from '../text';
 import { describeMismatch } from './expectation-wording';
-import { mismatchOfTag } from './expectations';
+import { isPartOf, type JudgedTag } from './expectations';
 
-// A flag marks what people call an exception: damage, a failed check or a mismatch.
+// A flag marks what people call an exception: damage, a failed check or a mismatch, which a value out of range is too.
 // A shipment is flagged if any of its photos is.
 
 type Item = Pick<TagItem, 'kind' | 'label'>;
 type Items = ReadonlyMap<string, Item>;
-type Tagged = { tags: readonly Pick<PhotoTag, 'tagItemId' | 'value'>[] };
+type Tagged = { tags: readonly JudgedTag[] };
 /** A record that a device stored may lack the count of mismatches. */
 type FlagCounts = Pick<Shipment, 'damageCount' | 'failedCheckCount'> &
   Partial<Pick<Shipment, 'mismatchCount'>>;
@@ -33,12 +32,19 @@ export interface Flag {
   title: 'Mismatch' | 'Damage' | 'Failed check';
   /** What was expected and found, the damage note, which may be empty, or the check's label. */
   detail: string;
+  /** Tells apart the mismatches of two tags that have the same label. */
+  tagItemId?: string;
 }
 
 export function mismatchFlag(mismatch: Mismatch): Flag {
-  const label = lookUp(NUMBER_LABELS, mismatch.kind);
+  const { kind, tag } = mismatch;
+  const label = tag?.label ?? (isNumberKind(kind) && NUMBER_LABELS[kind]);
   const words = describeMismatch(mismatch);
-  return { title: 'Mismatch', detail: label ? `${label}. ${words}` : words };
+  return {
+    title: 'Mismatch',
+    detail: label ? `${label}. ${words}` : words,
+    ...(tag && { tagItemId: tag.id }),
+  };
 }
 
 /** What a photo is flagged for, damage first. The mismatches are its shipment's. */
@@ -47,9 +53,9 @@ export function flagsOf(
   items: Items,
   mismatches: readonly Mismatch[],
 ): Flag[] {
-  const held = photo.tags.flatMap(({ tagItemId, value }) => {
-    const kind = items.get(tagItemId)?.kind;
-    return (kind && mismatchOfTag(mismatches, kind, value)) ?? [];
+  const held = photo.tags.flatMap(tag => {
+    const kind = items.get(tag.tagItemId)?.kind;
+    return kind ? mismatches.filter(each => isPartOf(each, kind, tag)) : [];
   });
   const ofTags = [
     ...[...new Set(held)].map(mismatchFlag),

@@ -9,7 +9,7 @@ import {
   type NumberField,
 } from '../numbers';
 import { everyItemOf } from './shipment-steps';
-import { titleOf } from './tag-titles';
+import { titleOf, withTitle } from './tag-titles';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
@@ -60,6 +60,19 @@ export function tagChanges(
       ),
     ),
   );
+}
+
+/** Titled, so that nobody takes one for a value that was seen. */
+export function expectedChanges(
+  before: Tags,
+  after: Tags,
+  steps: readonly Step[],
+): ValueChange[] {
+  return tagChanges(before, after, steps).map(change => ({
+    ...change,
+    title: 'Expected',
+    label: withTitle(change),
+  }));
 }
 
 export const DAMAGE_NOTE = { field: 'damage', label: 'Damage note' };

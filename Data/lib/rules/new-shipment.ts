@@ -22,6 +22,8 @@ export function newShipment(
     bookingNo: fields.bookingNo ?? null,
     sealNo: fields.sealNo ?? null,
     numbersFromTags: [],
+    expected: fields.expected ?? [],
+    tagMismatches: [],
     mismatchCount: 0,
     corrections: [],
     status: 'draft',

@@ -52,12 +52,12 @@ function exceptionsOf(figures: readonly Figure[]): Exception[] {
   const mismatches = new Map<string, Exception>();
   const others: Exception[] = [];
   for (const { number, step, flags } of figures) {
-    for (const flag of flags) {
+    for (const { tagItemId = '', ...flag } of flags) {
       const found = { ...flag, stepName: step.name, photoNumbers: [number] };
-      const known = mismatches.get(flag.detail);
+      const known = mismatches.get(tagItemId + flag.detail);
       if (flag.title !== 'Mismatch') others.push(found);
       else if (known) known.photoNumbers.push(number);
-      else mismatches.set(flag.detail, found);
+      else mismatches.set(tagItemId + flag.detail, found);
     }
   }
   return [...mismatches.values(), ...others];
@@ -104,5 +104,5 @@ export function summarise(
     exceptions: exceptionsOf(figures),
     steps: chapters.map(summariseStep),
   };
-  return { ...findings, verdict: verdictOf(sources, figures, findings) };
+  return { ...findings, verdict: verdictOf(sources, chapters, findings) };
 }

@@ -1,4 +1,6 @@
 // A verdict speaks of the record and never of the cargo: "No exceptions recorded", not "In good order".
+import { contradicted } from './corrections';
+import { titledLabel } from './tag-titles';
 import type { Organisation } from '../model/organisation';
 import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
@@ -7,7 +9,7 @@ import { NUMBER_KINDS } from '../numbers';
 import { countOf } from '../text';
 import { describeCorrection, numberRemark } from './expectation-wording';
 import { expectedNumber } from './expectations';
-import type { Figure } from './figures';
+import type { Figure, Chapter } from './figures';
 import { describeFlags } from './flags';
 import { citePhotos } from './photo-numbers';
 import { describePhotoTime } from './time-wording';
@@ -75,11 +77,43 @@ function numberTally(shipment: Shipment): string | false {
   );
 }
 
+/** The tags that have an expected value, and no valid one on any photo. */
+function unrecordedIds({ expected, coverage }: Shipment): string[] {
+  const recorded = new Set(Object.values(coverage).flat());
+  return expected.map(each => each.tagItemId).filter(id => !recorded.has(id));
+}
+
+function valueTally(shipment: Shipment): string | false {
+  const { expected } = shipment;
+  const failed = [...unrecordedIds(shipment), ...contradicted(shipment)];
+  const matched = expected.filter(each => !failed.includes(each.tagItemId));
+  return (
+    expected.length > 0 &&
+    `${matched.length} of ${countOf(expected.length, 'expected value')} matched.`
+  );
+}
+
+function unrecordedValues(
+  shipment: Shipment,
+  chapters: readonly Chapter[],
+): string | false {
+  const ids = unrecordedIds(shipment);
+  const labels = chapters.flatMap(({ step }) =>
+    step.items
+      .filter(({ id }) => ids.includes(id))
+      .map(item => titledLabel(step, item)),
+  );
+  return (
+    labels.length > 0 && `Expected, but not recorded: ${labels.join(', ')}.`
+  );
+}
+
 function reservationsOf(
   { shipment, people, organisation }: VerdictSources,
-  figures: readonly Figure[],
+  chapters: readonly Chapter[],
   checks: readonly Question[],
 ): string[] {
+  const figures = chapters.flatMap(chapter => chapter.figures);
   const citing = (
     words: string,
     applies: (figure: Figure) => boolean,
@@ -96,6 +130,7 @@ function reservationsOf(
         numberRemark(shipment, kind)?.isMismatch === false &&
         `The expected ${kind} number was not photographed.`,
     ),
+    unrecordedValues(shipment, chapters),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
       return `${describeCorrection(correction, name, organisation.timeZone)}.`;
@@ -112,11 +147,12 @@ function reservationsOf(
 
 export function verdictOf(
   sources: VerdictSources,
-  figures: readonly Figure[],
+  chapters: readonly Chapter[],
   { exceptions, steps }: Findings,
 ): Verdict {
+  const figures = chapters.flatMap(chapter => chapter.figures);
   const checks = checksOf(steps);
-  const reservations = reservationsOf(sources, figures, checks);
+  const reservations = reservationsOf(sources, chapters, checks);
   if (figures.length === 0)
     return {
       tone: 'waiting',
@@ -129,6 +165,7 @@ export function verdictOf(
   const detail = said([
     `${countOf(figures.length, 'photo')}.`,
     numberTally(sources.shipment),
+    valueTally(sources.shipment),
     ...checkTally(checks),
     bare.length > 0 &&
       `Not photographed: ${bare.map(step => step.name).join(', ')}.`,

@@ -24,6 +24,7 @@ import { stepsByMaster } from './migrations/020-steps-by-master';
 import { announcedChanges } from './migrations/021-announced-changes';
 import { tagSettings } from './migrations/022-tag-settings';
 import { quantities } from './migrations/023-quantities';
+import { expectedValues } from './migrations/024-expected-values';
 
 function script(statements: string): Migration {
   return {
@@ -57,6 +58,7 @@ const MIGRATIONS = {
   '021-announced-changes': script(announcedChanges),
   '022-tag-settings': script(tagSettings),
   '023-quantities': script(quantities),
+  '024-expected-values': script(expectedValues),
 };
 
 export function createMigrator(db: Database): Migrator {

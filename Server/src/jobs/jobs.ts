@@ -22,6 +22,8 @@ interface Payloads {
     order: { id: string; shipmentId: string; templateId: string };
   };
   renewReport: { orgId: string; shipmentId: string };
+  /** Holds drafts to a step's changed limits. */
+  judgeDrafts: { orgId: string; stepId: string };
   removeFiles: { keys: string[] };
   /** The thumbnail and the print copy. */
   makeCopies: StoredPhoto;
@@ -49,6 +51,7 @@ const PRIORITIES: Record<JobName, number> = {
   mailInvitation: 0,
   mailLink: 0,
   freeAbandonedJobs: 0,
+  judgeDrafts: 0,
   removeFiles: 1,
   reportSubmission: 2,
   renewReport: 2,

@@ -9,6 +9,9 @@ import {
   summarisePhotos,
   type TagItem,
   withMismatchCount,
+  type Mismatch,
+  tagMismatchesOf,
+  isPartOf,
 } from '@stowshot/data';
 
 import type { RootState } from '@app/redux';
@@ -31,6 +34,37 @@ import {
   type WaitingTagChange,
 } from './photos';
 
+/** Where the device lacks some of the photos, the stored mismatches stand too, unless waiting work has changed their tag. */
+function judge(
+  shipment: Shipment,
+  photos: readonly LocalPhoto[],
+  tagChanges: readonly WaitingTagChange[],
+  steps: readonly Step[],
+  hasAllPhotos: boolean,
+): Mismatch[] {
+  const tags = photos.flatMap(photo => photo.tags);
+  const judged = tagMismatchesOf(shipment, tags, steps);
+  if (hasAllPhotos) return judged;
+  const settled = [
+    ...tags.filter(tag => judged.some(each => isPartOf(each, each.kind, tag))),
+    ...tagChanges.flatMap(({ before = [], after = [] }) =>
+      before.filter(
+        old =>
+          !after.some(
+            tag => tag.tagItemId === old.tagItemId && tag.value === old.value,
+          ),
+      ),
+    ),
+  ];
+  const { tagMismatches: stored = [] }: Partial<Shipment> = shipment;
+  return [
+    ...stored.filter(
+      each => !settled.some(tag => isPartOf(each, each.kind, tag)),
+    ),
+    ...judged,
+  ];
+}
+
 const layOver = weakMapMemoize(
   (
     stored: Shipment | undefined,
@@ -40,6 +74,8 @@ const layOver = weakMapMemoize(
     photos: readonly LocalPhoto[] = [],
     items: ReadonlyMap<string, TagItem>,
     hasAllPhotos: boolean,
+    allSteps: readonly Step[],
+    frozenSteps: readonly Step[] = [],
   ): LocalShipment | undefined => {
     const shown = entries.filter(isShown);
     const held = new Set(stuck);
@@ -55,8 +91,12 @@ const layOver = weakMapMemoize(
             }
           );
         return (
-          operationOf(change).showShipment?.(change, sofar, held.has(change)) ??
-          sofar
+          operationOf(change).showShipment?.(
+            change,
+            sofar,
+            held.has(change),
+            allSteps,
+          ) ?? sofar
         );
       }, stored);
     if (!shipment) return undefined;
@@ -70,8 +110,27 @@ const layOver = weakMapMemoize(
           shipment,
         );
     // A record that the device stored may lack them.
-    const { corrections = [] }: Partial<Shipment> = shipment;
-    const counted = withMismatchCount({ ...shipment, ...summary, corrections });
+    const {
+      corrections = [],
+      expected = [],
+      tagMismatches = [],
+    }: Partial<Shipment> = shipment;
+    const counted = withMismatchCount({
+      ...shipment,
+      ...summary,
+      corrections,
+      expected,
+      tagMismatches:
+        shown.length + tagChanges.length > 0
+          ? judge(
+              shipment,
+              photos,
+              tagChanges,
+              [...allSteps, ...frozenSteps],
+              hasAllPhotos,
+            )
+          : tagMismatches,
+    });
     const last = entries.at(-1);
     if (!last) return counted;
     return {
@@ -105,6 +164,8 @@ export const selectShipments = createSelector(
     selectStoredPhotoCounts,
     selectItems,
     selectStuckByShipment,
+    selectAllSteps,
+    (state: RootState) => state.records.snapshots,
   ],
   (
     stored,
@@ -114,6 +175,8 @@ export const selectShipments = createSelector(
     storedCounts,
     items,
     stuckOf,
+    allSteps,
+    snapshots,
   ): ReadonlyMap<string, LocalShipment> => {
     const shipments = new Map<string, LocalShipment>();
     for (const id of new Set([...Object.keys(stored), ...entriesOf.keys()])) {
@@ -127,6 +190,8 @@ export const selectShipments = createSelector(
         photosOf.get(id),
         items,
         hasAllPhotos,
+        allSteps,
+        snapshots[stored[id]?.stepSnapshotId ?? '']?.steps,
       );
       if (shipment) shipments.set(id, shipment);
     }
@@ -134,7 +199,7 @@ export const selectShipments = createSelector(
   },
 );
 
-function selectFrozenSteps(
+export function selectFrozenSteps(
   state: RootState,
   shipmentId: string,
 ): Step[] | undefined {

@@ -42,6 +42,7 @@ export interface Operation<Own extends Change = Change, Input = never> {
     entry: Entry<Own>,
     before: Shipment | undefined,
     isStuck: boolean,
+    steps: readonly Step[],
   ): Shipment | undefined;
   /** It goes on showing once it is refused, since it is the only trace of its shipment or photo. */
   showsWhenRefused?: true;

@@ -1,10 +1,15 @@
 import {
   asTyped,
+  changedExpected,
+  contradicted,
   correctionsAfter,
-  mismatchesOfKind,
-  NUMBER_KINDS,
-  type NumberKind,
+  expectedAfter,
+  type ExpectedValue,
+  type FieldValues,
+  indexItems,
+  type Shipment,
   type ShipmentEdit,
+  type Step,
 } from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
@@ -14,15 +19,45 @@ import { isCreation } from './createShipment';
 
 interface EditShipment extends Change {
   kind: 'editShipment';
-  fields: ShipmentEdit;
-  /** The numbers that were mismatches on this device when they were edited. */
-  mismatched?: NumberKind[];
+  fields: Omit<ShipmentEdit, 'expected'>;
+  /** The expected values that it changes, by tag. Each can cross a colleague's change, and is then decided alone. */
+  expected?: FieldValues;
+  /** The expectations that the photos on this device contradicted when they were edited. */
+  mismatched?: string[];
 }
 
-function only(values: ShipmentEdit, fields: string[]): ShipmentEdit {
+function only(values: FieldValues, fields: string[]): FieldValues {
   return Object.fromEntries(
     Object.entries(values).filter(([field]) => fields.includes(field)),
   );
+}
+
+/** The changed expected values as the API takes them, and the same tags as the person saw them. */
+function listsOf({
+  expected,
+  was,
+}: EditShipment): Partial<Record<'wanted' | 'seen', ExpectedValue[]>> {
+  if (!expected) return {};
+  const listed = (values: FieldValues = {}): ExpectedValue[] =>
+    Object.keys(expected).flatMap(tagItemId => {
+      const value = values[tagItemId];
+      return value ? { tagItemId, value } : [];
+    });
+  return { wanted: listed(expected), seen: listed(was) };
+}
+
+/** The edit with the whole list of expected values that it leaves. */
+function inFull(
+  change: EditShipment,
+  shipment: Pick<Shipment, 'masterId'> & ShipmentEdit,
+  steps: readonly Step[],
+): ShipmentEdit {
+  const { wanted, seen } = listsOf(change);
+  const edit = { ...change.fields, expected: wanted };
+  return {
+    ...edit,
+    expected: expectedAfter(shipment, edit, seen, indexItems(steps)),
+  };
 }
 
 /** Takes only the fields that the person changed. `seen` is the shipment as their form showed it. */
@@ -30,69 +65,92 @@ export const editShipment: Operation<
   EditShipment,
   { shipmentId: string; fields: ShipmentEdit; seen?: ShipmentEdit }
 > = {
-  plan({ shipmentId, fields, seen }, view) {
-    if (Object.keys(fields).length === 0) return {};
+  plan({ shipmentId, fields: { expected, ...fields }, seen }, view) {
+    if (!expected && Object.keys(fields).length === 0) return {};
 
     const shipment = view.shipments.get(shipmentId);
-    const was = only(seen ?? found(shipment), Object.keys(fields));
-    const mismatched = NUMBER_KINDS.filter(
-      kind => shipment && mismatchesOfKind(shipment, kind).length > 0,
-    );
-    const add: EditShipment[] = [
-      {
-        kind: 'editShipment',
-        shipmentId,
-        fields,
-        was,
-        ...(mismatched.length > 0 && { mismatched }),
+    const { expected: before = [], ...shown }: ShipmentEdit =
+      seen ?? found(shipment);
+    const mismatched = shipment ? contradicted(shipment) : [];
+    const change: EditShipment = {
+      kind: 'editShipment',
+      shipmentId,
+      fields,
+      was: {
+        ...only(shown, Object.keys(fields)),
+        ...changedExpected(expected ?? before, before),
       },
-    ];
+      ...(expected && { expected: changedExpected(before, expected) }),
+      ...(mismatched.length > 0 && { mismatched }),
+    };
 
     // Behind a refused creation the edit would wait for ever, so it corrects the creation too.
     const refused = view.entries
       .filter(isCreation)
       .find(entry => entry.refusal && entry.shipmentId === shipmentId);
     if (refused) {
-      const { masterId = refused.masterId, ...typed } = fields;
+      const created = { ...refused.fields, masterId: refused.masterId };
+      const { masterId, ...typed } = {
+        ...created,
+        ...inFull(change, created, view.allSteps),
+      };
       const corrected = {
         ...refused,
         masterId,
-        fields: { ...refused.fields, ...typed },
+        fields: typed,
         refusal: undefined,
       };
-      return { put: [corrected], add };
+      return { put: [corrected], add: [change] };
     }
 
-    return { add };
+    return { add: [change] };
   },
 
   touches: ({ shipmentId }) => [shipmentId],
-  sets: ({ fields }) => fields,
-  narrow: (entry, fields) => ({ ...entry, fields: only(entry.fields, fields) }),
+  sets: ({ fields, expected }) => ({ ...fields, ...expected }),
+  narrow: (entry, fields) => ({
+    ...entry,
+    fields: only(entry.fields, fields),
+    ...(entry.expected && { expected: only(entry.expected, fields) }),
+  }),
 
-  showShipment: ({ fields, owner, authorId, madeAt, mismatched }, shipment) =>
-    shipment && {
+  showShipment(entry, shipment, _isStuck, steps) {
+    if (!shipment) return undefined;
+    const { owner, authorId, madeAt, mismatched } = entry;
+    const edit = inFull(entry, shipment, steps);
+    return {
       ...shipment,
-      ...asTyped(shipment, fields),
+      ...asTyped(shipment, edit),
       corrections: correctionsAfter(
-        shipment,
-        fields,
-        {
-          by: authorId ?? owner.userId,
-          at: madeAt,
-          doneAt: madeAt,
-        },
+        // The stored ones may be older than waiting tags. `mismatched` has them as they stood.
+        { ...shipment, tagMismatches: [] },
+        edit,
+        { by: authorId ?? owner.userId, at: madeAt, doneAt: madeAt },
         mismatched,
+        steps,
       ),
-    },
+    };
+  },
 
-  async send({ shipmentId: id, fields, was, mismatched }, { call, once }) {
-    await call('updateShipment', { id, ...fields, was, mismatched }, once);
+  async send(entry, { call, once }) {
+    const { shipmentId: id, fields, mismatched } = entry;
+    const { wanted: expected, seen } = listsOf(entry);
+    const was = entry.was && {
+      ...only(entry.was, Object.keys(fields)),
+      expected: seen,
+    };
+    await call(
+      'updateShipment',
+      { id, ...fields, expected, was, mismatched },
+      once,
+    );
   },
 
   icon: 'pencil-outline',
-  describe({ fields: { masterId, ...typed } }, names) {
-    const values = Object.values(typed).map(value => value ?? 'cleared');
+  describe({ fields: { masterId, ...typed }, expected }, names) {
+    const values = Object.values({ ...typed, ...expected }).map(
+      value => value ?? 'cleared',
+    );
     if (masterId) values.push(names.master(masterId) ?? 'another kind of job');
     return `Shipment details: ${values.join(', ')}`;
   },

@@ -6,7 +6,7 @@ import {
   type Mismatch,
   presentTag,
   tagValueError,
-  toNumberKey,
+  toSearchKey,
 } from '@stowshot/data';
 
 import { TextField, type TextFieldProps } from '@app/components/TextField';
@@ -16,7 +16,7 @@ import type { ControlProps, KindParts } from './kind';
 
 type FieldProps = Partial<TextFieldProps>;
 
-/** The first few characters of a seal are a valid seal too, so the expected number is not judged half typed. */
+/** The first few characters of a seal or a weight are valid too, so a value that more typing can put right is not judged. */
 function mismatchVerdict(
   mismatch: Mismatch,
   text: string,
@@ -24,10 +24,14 @@ function mismatchVerdict(
 ): FieldProps {
   const isUnderWay =
     typing &&
-    toNumberKey(mismatch.expected ?? '').startsWith(toNumberKey(text));
-  return isUnderWay
-    ? { valid: null }
-    : { flag: `${describeMismatch(mismatch)}. Are you on the right shipment?` };
+    (!!mismatch.limit ||
+      toSearchKey(mismatch.expected ?? '').startsWith(toSearchKey(text)));
+  if (isUnderWay) return { valid: null };
+  return {
+    flag: isNumberKind(mismatch.kind)
+      ? `${describeMismatch(mismatch)}. Are you on the right shipment?`
+      : describeMismatch(mismatch),
+  };
 }
 
 /** A text field that is checked as it is typed. `field` gives its keypad, hint and buttons. */

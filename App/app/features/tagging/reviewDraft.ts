@@ -4,9 +4,6 @@ import {
   foundAfter,
   isNumberKind,
   leftBehindWarning,
-  mismatchesOf,
-  mismatchOfTag,
-  normaliseTagValue,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   type NumberKind,
@@ -14,6 +11,11 @@ import {
   reviewTags,
   type ShipmentNumbers,
   type TagItem,
+  mismatchToTell,
+  type Step,
+  type Stop,
+  stopsOf,
+  tagMismatchesOf,
 } from '@stowshot/data';
 
 import type { LocalPhoto, LocalShipment } from '@app/data';
@@ -33,6 +35,8 @@ export interface DraftReview {
   canSave: boolean;
   /** To be said once it is saved: what became of the shipment's numbers. Empty if they stay. */
   notice: string;
+  /** The mistakes that saving would add. */
+  stops: Stop[];
   remarksOn: (item: Pick<TagItem, 'id' | 'kind'>) => TagRemarks;
   /** The other photo that makes a field's value a duplicate. */
   holderOf: (tagItemId: string) => LocalPhoto | undefined;
@@ -89,6 +93,8 @@ export function reviewDraft(
   place: PhotoInShipment,
   { fields, values, changes }: TagDraft,
   items: ReadonlyMap<string, TagItem>,
+  /** Every step, then those that the shipment was submitted under. */
+  steps: readonly Step[],
 ): DraftReview {
   const { photo, shipment, photos } = place;
   const { tags, rejected } = reviewTags(
@@ -101,7 +107,16 @@ export function reviewDraft(
   const change = { before: photo.tags, after: tags, edits: changes, others };
   const next = followTags(shipment, change, items);
   const foundNumbers = foundAfter(shipment, change, items);
-  const mismatches = mismatchesOf({ ...next, foundNumbers });
+  const tagMismatches = tagMismatchesOf(shipment, [...others, ...tags], steps);
+  const after = { ...shipment, ...next, foundNumbers, tagMismatches };
+  const changed = tags.filter(tag =>
+    changes.some(({ tagItemId }) => tagItemId === tag.tagItemId),
+  );
+  function mismatchOn(id: string): TagRemarks['mismatch'] {
+    const item = items.get(id);
+    const tag = tags.find(({ tagItemId }) => tagItemId === id);
+    return item && tag && mismatchToTell(after, item, tag);
+  }
   const filling = fields.filter(({ id, kind }) => {
     if (!isNumberKind(kind)) return false;
     const number = next[NUMBER_FIELDS[kind]];
@@ -114,6 +129,7 @@ export function reviewDraft(
   return {
     canSave: rejected.length === 0,
     notice: noticeOf(shipment, next, filling),
+    stops: stopsOf([shipment, after], changed, items),
     holderOf(id) {
       const isDuplicate = (tag: RejectedTag): boolean =>
         tag.tagItemId === id && tag.code === 'duplicate_tag';
@@ -132,11 +148,7 @@ export function reviewDraft(
         photo.tags.find(({ tagItemId }) => tagItemId === id)?.value,
         values[id] ?? '',
       ),
-      mismatch: mismatchOfTag(
-        mismatches,
-        kind,
-        normaliseTagValue(items.get(id) ?? { kind }, values[id] ?? ''),
-      ),
+      mismatch: mismatchOn(id),
       ...(isNumberKind(kind) &&
         filling.some(item => item.id === id) && {
           effect: shipment[NUMBER_FIELDS[kind]] ? 'changes' : 'fills',

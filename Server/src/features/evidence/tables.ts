@@ -88,9 +88,9 @@ function* tagRows({
   takerNames,
   mismatches,
 }: ExportContent): Generator<CsvRow> {
-  function mismatchIn({ tagItemId, value }: PhotoTag): string | undefined {
-    const kind = items.get(tagItemId)?.kind ?? 'text';
-    const mismatch = mismatchOfTag(mismatches, kind, value);
+  function mismatchIn(tag: PhotoTag): string | undefined {
+    const kind = items.get(tag.tagItemId)?.kind ?? 'text';
+    const mismatch = mismatchOfTag(mismatches, kind, tag);
     return mismatch && describeMismatch(mismatch);
   }
   for (const photo of photos) {

@@ -1,3 +1,4 @@
+import { addJob } from '../../jobs/jobs';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -121,6 +122,8 @@ export async function updateStep(
     const changing = itemsChangingKind(before, items);
     refuseIf(kindChangeRefusal(await holdingValues(db, changing)));
     await replaceItems(db, id, withSettings(items, everyItemOf(before)));
+    // A job, since an upload locks its shipment and then the step: locking drafts here could deadlock.
+    await addJob(db, 'judgeDrafts', { orgId: before.orgId, stepId: id });
   }
   // Written even when only the items changed: the change feed follows this row.
   await saveStep(db, id, { ...fields, authors });

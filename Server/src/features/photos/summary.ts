@@ -68,14 +68,19 @@ export async function countIn(
     .where('id', '=', anyOf([...shipment.coverPhotoIds, photo.id]))
     .execute();
   const items = indexItems(steps);
-  return saveShipment(db, shipment, {
-    ...summarisePhotos([photo], items, shipment),
-    coverPhotoIds: covers
-      .sort(byPlace)
-      .slice(0, COVER_PHOTO_COUNT)
-      .map(({ id }) => id),
-    ...followTags(shipment, { after: photo.tags, edits }, items),
-  });
+  return saveShipment(
+    db,
+    shipment,
+    {
+      ...summarisePhotos([photo], items, shipment),
+      coverPhotoIds: covers
+        .sort(byPlace)
+        .slice(0, COVER_PHOTO_COUNT)
+        .map(({ id }) => id),
+      ...followTags(shipment, { after: photo.tags, edits }, items),
+    },
+    photo.tags,
+  );
 }
 
 /** For a photo that has just left a locked shipment. */

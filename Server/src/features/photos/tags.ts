@@ -89,12 +89,23 @@ export async function updateTags(
   );
   if (ocrText !== undefined) await saveText(db, photo, 'device', ocrText);
 
-  const counted = await saveShipment(db, shipment, {
-    ...(onlyAdds(photo, tags, steps)
-      ? withAddedTags(shipment, photo, tags, steps)
-      : await recount(db, shipment.id)),
-    ...(await numbersAfter(db, shipment, photo, { after: tags, edits }, steps)),
-  });
+  const counted = await saveShipment(
+    db,
+    shipment,
+    {
+      ...(onlyAdds(photo, tags, steps)
+        ? withAddedTags(shipment, photo, tags, steps)
+        : await recount(db, shipment.id)),
+      ...(await numbersAfter(
+        db,
+        shipment,
+        photo,
+        { after: tags, edits },
+        steps,
+      )),
+    },
+    [...photo.tags, ...tags],
+  );
   const changes = tagChanges(photo.tags, tags, steps);
   await recordHistory(context, [
     ...ifChanged(photoEvent('tags_changed', photo, steps, changes)),

@@ -1,3 +1,4 @@
+import { canMismatch, judgeTags } from './tag-mismatches';
 import type { SelectQueryBuilder } from 'kysely';
 
 import {
@@ -8,6 +9,7 @@ import {
   shipmentSchema,
   shipmentSearchText,
   withMismatchCount,
+  type PhotoTag,
 } from '@stowshot/data';
 
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
@@ -40,7 +42,13 @@ export async function factsForPhotos(
 > {
   const rows = await db
     .selectFrom('shipments')
-    .select(['id', 'reference', 'numbersFromTags', 'foundNumbers'])
+    .select([
+      'id',
+      'reference',
+      'numbersFromTags',
+      'foundNumbers',
+      'tagMismatches',
+    ])
     .select(Object.values(NUMBER_FIELDS))
     .where('id', '=', anyOf(ids))
     .execute();
@@ -98,19 +106,27 @@ export async function insertShipment(
   return inserted.length > 0;
 }
 
-/** Changes a locked shipment, once its photos and tags are as they will stay. Its mismatches follow from that. */
+/**
+ * Changes a locked shipment, once its photos and tags are as they will stay. Its mismatches follow from that. A caller
+ * that has changed nothing but a few tags names them in `onlyTags`, old and new, which mostly spares reading the others.
+ */
 export async function saveShipment(
   db: OrgDatabase,
   shipment: Shipment,
   changes: Partial<Omit<Shipment, 'id' | 'orgId'>>,
+  onlyTags?: readonly PhotoTag[],
 ): Promise<Shipment> {
-  const next = withMismatchCount({ ...shipment, ...changes });
+  const changed = { ...shipment, ...changes };
+  if (!onlyTags || canMismatch(changed, onlyTags))
+    changed.tagMismatches = await judgeTags(db, changed);
+  const next = withMismatchCount(changed);
   if (shipment.mismatchCount + next.mismatchCount > 0)
     await markMismatchedPhotos(db, next);
   const saved = await db
     .updateTable('shipments')
     .set({
       ...changes,
+      tagMismatches: next.tagMismatches,
       mismatchCount: next.mismatchCount,
       searchText: shipmentSearchText(next),
       updatedAt: new Date().toISOString(),

@@ -15,6 +15,12 @@ import {
   submitRefusal,
   type ValueChange,
   valueChange,
+  crossedExpected,
+  expectedAfter,
+  expectedChanges,
+  expectedRefusal,
+  indexItems,
+  normaliseExpected,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -25,7 +31,7 @@ import { refuseCrossedShipment } from '../history/crossings';
 import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
-import { takeSnapshot } from '../masters/step-queries';
+import { takeSnapshot, stepsOfMasters } from '../masters/step-queries';
 import { stepsInUse } from '../masters/steps';
 import { orderReportOnSubmit } from '../templates/service';
 import {
@@ -61,8 +67,18 @@ export async function createShipment({
     createdAt: new Date().toISOString(),
     creationDoneAt: user.doneAt ?? null,
   };
-  if (await insertShipment(db, newShipment(identity, input))) {
-    const changes = shipmentChanges({}, input);
+  const steps = input.expected?.length
+    ? await stepsOfMasters(db, [identity.masterId])
+    : [];
+  const items = indexItems(steps);
+  const expected = normaliseExpected(input.expected ?? [], items);
+  if (await insertShipment(db, newShipment(identity, { ...input, expected }))) {
+    // Only here, so that a repeat gets its shipment although the master has changed since.
+    refuseIf(expectedRefusal([], expected, items));
+    const changes = [
+      ...shipmentChanges({}, input),
+      ...expectedChanges([], expected, steps),
+    ];
     await recordHistory({ db, user }, [
       { shipmentId: identity.id, action: 'shipment_created', changes },
     ]);
@@ -88,10 +104,30 @@ async function masterChange(
 export async function updateShipment(
   context: Context<'updateShipment'>,
 ): Promise<Shipment> {
-  const { id, was, mismatched, ...edit } = context.input;
+  const { id, was, mismatched, ...sent } = context.input;
+  const { expected: sentExpected, ...fields } = sent;
   const before = await lockFor('edit', context);
-  await refuseCrossedShipment(context, id, crossedFields(before, was, edit));
-  const ofMaster = await masterChange(context.db, before, edit.masterId);
+  const { masterId = before.masterId } = fields;
+  const isExpecting = before.expected.length > 0 || !!sentExpected?.length;
+  const steps = isExpecting
+    ? await stepsOfMasters(context.db, [before.masterId, masterId])
+    : [];
+  const items = indexItems(steps.filter(step => step.masterId === masterId));
+  await refuseCrossedShipment(context, id, [
+    ...crossedFields(before, was, fields),
+    ...crossedExpected(before, sent, was?.expected, items),
+  ]);
+  const ofMaster = await masterChange(context.db, before, fields.masterId);
+  const expected = expectedAfter(before, sent, was?.expected, items);
+  refuseIf(
+    expectedRefusal(
+      masterId === before.masterId ? before.expected : [],
+      expected,
+      items,
+    ),
+  );
+
+  const edit = { ...fields, expected };
   const after = await saveShipment(context.db, before, {
     ...asTyped(before, edit),
     corrections: correctionsAfter(
@@ -103,9 +139,14 @@ export async function updateShipment(
         doneAt: context.user.doneAt ?? null,
       },
       mismatched,
+      steps,
     ),
   });
-  const changes = [...shipmentChanges(before, after), ...ofMaster];
+  const changes = [
+    ...shipmentChanges(before, after),
+    ...ofMaster,
+    ...expectedChanges(before.expected, expected, steps),
+  ];
   await recordHistory(
     context,
     ifChanged({ shipmentId: id, action: 'shipment_edited', changes }),

@@ -19,6 +19,8 @@ import {
   submitRefusal,
   summarisePhotos,
   withMismatchCount,
+  expectedAfter,
+  tagMismatchesOf,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
@@ -61,13 +63,17 @@ export function revise(
     valuesOf(shipment),
     valuesOf({ ...shipment, ...fields }),
   );
+  const photos = photosOf(context, shipment.id);
+  const steps = context.steps.all();
   return context.shipments.put(
     withMismatchCount({
       ...shipment,
       ...fields,
-      ...summarisePhotos(
-        photosOf(context, shipment.id),
-        indexItems(context.steps.all()),
+      ...summarisePhotos(photos, indexItems(steps)),
+      tagMismatches: tagMismatchesOf(
+        { ...shipment, ...fields },
+        photos.flatMap(photo => photo.tags),
+        steps,
       ),
       updatedAt: new Date().toISOString(),
       revision: shipment.revision + 1,
@@ -110,7 +116,15 @@ export const shipmentCalls: Handlers = {
     ),
   updateShipment({ id, was, mismatched, ...edit }, context) {
     const shipment = shipmentFor(context, 'edit', id);
-    refuseCrossed(context, id, crossedFields(shipment, was, edit));
+    const { expected, ...fields } = edit;
+    refuseCrossed(context, id, crossedFields(shipment, was, fields));
+    const steps = context.steps.all();
+    edit.expected = expectedAfter(
+      shipment,
+      edit,
+      was?.expected,
+      indexItems(steps),
+    );
     return revise(context, shipment, {
       ...asTyped(shipment, edit),
       corrections: correctionsAfter(
@@ -122,6 +136,7 @@ export const shipmentCalls: Handlers = {
           doneAt: null,
         },
         mismatched,
+        steps,
       ),
     });
   },

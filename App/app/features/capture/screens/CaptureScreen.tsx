@@ -33,7 +33,7 @@ export function CaptureScreen({
   const leave = (): void => navigation.goBack();
   const several = useStoreSelector(state => state.capture.severalPhotos);
   const step = opened.steps.find(({ id }) => id === stepId);
-  const check = step && checkAtShutter(step);
+  const check = step && checkAtShutter(step, opened.shipment?.expected);
   const { keep, failures } = useKeepPictures({ shipmentId, stepId }, check?.id);
   const readShots = useReadShots(opened.shipment, step);
   const onward = useOnward({ navigation, route }, opened);

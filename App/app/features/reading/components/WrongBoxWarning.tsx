@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import {
-  groupContainerNumber,
-  normaliseNumber,
-  type Shipment,
-} from '@stowshot/data';
+import { normaliseNumber, type Shipment, warningOf } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { StopWarning } from '@app/components/StopWarning';
@@ -85,12 +81,7 @@ function Warning({
 
   return (
     <StopWarning
-      warnings={[
-        {
-          headline: `Expected container ${groupContainerNumber(expected)}. Do not load or open it.`,
-          detail: `This container is ${groupContainerNumber(value)}.`,
-        },
-      ]}
+      warnings={[warningOf({ kind: 'container', expected, found: [value] })]}
       onCheckAgain={close}
       onRecordAnyway={() => void record().catch(notifyOfError)}
     >

@@ -1,3 +1,5 @@
+import { useTagItems, useAllSteps } from '@app/data';
+import { ExpectedValues } from './ExpectedValues';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
@@ -12,6 +14,9 @@ import {
   type ShipmentEdit,
   shipmentEditSchema,
   type ShipmentFields,
+  expectedRefusal,
+  normaliseExpected,
+  indexItems,
 } from '@stowshot/data';
 
 import {
@@ -43,7 +48,7 @@ interface ShipmentFormProps {
   /** Absent for a new shipment. */
   shipmentId?: string;
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
-  initial: Required<ShipmentFields> & Fields;
+  initial: Required<Omit<ShipmentFields, 'expected'>> & Fields;
   hasPhotos?: boolean;
   mismatches?: readonly Mismatch[];
   onSave: (
@@ -63,16 +68,34 @@ export function ShipmentForm({
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
   const [seen] = useDraftState(`seen ${shipmentId}`, initial);
+  const steps = useAllSteps();
+  const items = useTagItems();
+  const tidied = <Edit extends ShipmentEdit>(edit: Edit): Edit =>
+    edit.expected
+      ? { ...edit, expected: normaliseExpected(edit.expected, items) }
+      : edit;
   const form = useServerForm({
     schema,
     mode: 'onChange',
     defaultValues: seen,
-    send: (fields, changed) => onSave(fields, changed, seen),
+    send: (fields, changed) => onSave(tidied(fields), tidied(changed), seen),
   });
   useDraftForm(`fields ${shipmentId}`, form);
   const { control, formState } = form;
   const { isDirty, isSubmitted, touchedFields, errors } = formState;
   const typed = useWatch({ control });
+  const expected = useWatch({ control, name: 'expected' }) ?? [];
+  const setExpected = (values: Fields['expected']): void =>
+    form.setValue('expected', values, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+
+  function chooseMaster(masterId: string): void {
+    form.setValue('masterId', masterId, { shouldDirty: true });
+    const own = indexItems(steps.filter(step => step.masterId === masterId));
+    setExpected(expected.filter(({ tagItemId }) => own.has(tagItemId)));
+  }
 
   const textOf = (kind: NumberKind): string => typed[NUMBER_FIELDS[kind]] ?? '';
   const verdicts = NUMBER_KINDS.map(kind =>
@@ -103,7 +126,11 @@ export function ShipmentForm({
       ref={editor}
       title={title}
       dirty={isDirty}
-      canSave={!errors.reference && verdicts.every(({ error }) => !error)}
+      canSave={
+        !errors.reference &&
+        verdicts.every(({ error }) => !error) &&
+        !expectedRefusal(seen.expected ?? [], expected, items)
+      }
       onSave={form.submit}
     >
       <Group form>
@@ -122,7 +149,7 @@ export function ShipmentForm({
       <MasterChoice
         masterId={typed.masterId}
         settled={hasPhotos}
-        onChoose={id => form.setValue('masterId', id, { shouldDirty: true })}
+        onChoose={chooseMaster}
       />
       <Group
         form
@@ -161,6 +188,13 @@ export function ShipmentForm({
           </View>
         ))}
       </Group>
+      <ExpectedValues
+        masterId={typed.masterId}
+        expected={expected}
+        mismatches={mismatches}
+        refusalAt={index => errors.expected?.[index]?.value?.message}
+        onChange={setExpected}
+      />
     </Editor>
   );
 }

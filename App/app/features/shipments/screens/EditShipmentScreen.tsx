@@ -32,7 +32,14 @@ export function EditShipmentScreen({
       key={id}
       title={TITLE}
       shipmentId={id}
-      initial={{ masterId, reference, containerNo, bookingNo, sealNo }}
+      initial={{
+        masterId,
+        reference,
+        containerNo,
+        bookingNo,
+        sealNo,
+        expected: shipment.expected,
+      }}
       hasPhotos={shipment.photoCount > 0}
       mismatches={mismatchesOf(shipment)}
       onSave={async (_all, fields, seen) => {

@@ -1,3 +1,5 @@
+import { useStop } from '../hooks/useStop';
+import { StopWarning } from '@app/components/StopWarning';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
@@ -70,6 +72,10 @@ export function TagEditor({
     damage,
     editor,
   );
+  const { stops, warning } = useStop(review.stops, spotlight.shineOn);
+  const pressSave = (): void => editor.current?.save();
+  // A move saves what was typed, too.
+  const startMove = (): void => setDoing('move');
   const photoHeight = Math.max(height * PHOTO_SHARE, height - FORM_ROOM);
   // Not simply width > height, which an upright tablet becomes when its keyboard opens.
   const sideBySide = useIsSideways() || width >= 2 * size.sheet;
@@ -85,7 +91,7 @@ export function TagEditor({
       shipment={shipment}
       onDelete={askToDelete}
       onRetake={() => setDoing('retake')}
-      onMove={() => setDoing('move')}
+      onMove={() => stops(startMove) || startMove()}
       height={sideBySide ? undefined : photoHeight}
     />
   );
@@ -128,7 +134,7 @@ export function TagEditor({
       subtitle={shipment.reference}
       dirty={draft.changes.length > 0 || damage.changed}
       canSave={review.canSave && !gone}
-      onSave={save}
+      onSave={() => stops(pressSave) || save()}
       saveAtBottom={!sideBySide}
       footer={!sideBySide && toolBar}
       width={sideBySide ? 'full' : 'readable'}
@@ -161,7 +167,7 @@ export function TagEditor({
               tags={draft.tags}
               onChange={(id, tag) => draft.setTag(id, tag, 'manual')}
               onFocus={tray.aimAt}
-              onSubmit={() => editor.current?.save()}
+              onSubmit={pressSave}
               remarksOn={review.remarksOn}
               renderBelow={notesOn}
               spotlight={spotlight}
@@ -176,6 +182,7 @@ export function TagEditor({
           </Scroller>
         </View>
       </View>
+      {warning && <StopWarning {...warning} />}
       {doing === 'retake' && (
         <RetakeCamera photo={photo} onRetaken={followRetake} onClose={stop} />
       )}

@@ -1,3 +1,4 @@
+import { useStoreSelector } from '@app/redux';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
@@ -8,7 +9,7 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
-import { useTagItems } from '@app/data';
+import { useTagItems, selectFrozenSteps, useAllSteps } from '@app/data';
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
 import { useReadUnasked } from '@app/features/reading/hooks/useReadUnasked';
 
@@ -104,6 +105,10 @@ export function useTagging(
     if (readAtOnce) startAiFill();
   }, [readAtOnce]);
 
-  const review = reviewDraft(place, draft, useTagItems());
+  const frozenSteps = useStoreSelector(state =>
+    selectFrozenSteps(state, place.shipment.id),
+  );
+  const steps = [...useAllSteps(), ...(frozenSteps ?? [])];
+  const review = reviewDraft(place, draft, useTagItems(), steps);
   return { draft, review, fills, tray, tools, spotlight };
 }

@@ -13,7 +13,7 @@ import { Text } from '@app/components/Text';
 import { usePersonName, useTimeZone } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 
-/** Counts a shipment's exceptions, and spells out those that concern its numbers. Its steps show the others. */
+/** Counts a shipment's exceptions, and spells out its mismatches. Its steps show the others. */
 export function ShipmentExceptions({
   shipment,
 }: {
@@ -25,8 +25,8 @@ export function ShipmentExceptions({
   return (
     <>
       {isFlagged(shipment) && <FlagLine text={describeFlags(shipment)} />}
-      {mismatches.map(({ detail }) => (
-        <Text key={detail} selectable variant="callout">
+      {mismatches.map(({ detail }, index) => (
+        <Text key={index} selectable variant="callout">
           {detail}
         </Text>
       ))}

@@ -127,7 +127,7 @@ function TagValue({
   const result = item.kind === 'check' && checkResultOf(tag.value);
   if (result) return <CheckBadge result={result} />;
   const error = savedTagError(item, tag);
-  const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag.value);
+  const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag);
   return (
     <View style={item.kind === 'text' ? styles.sentence : styles.value}>
       <NumberText

@@ -1,0 +1,183 @@
+import { InlineMessage } from '@app/components/InlineMessage';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  columnsOfStep,
+  correctionWarning,
+  currentSteps,
+  type ExpectedValue,
+  indexColumns,
+  isKnownKind,
+  LIMITS,
+  type Mismatch,
+  type ReportColumn,
+  type TagValue,
+  titledLabel,
+  writeAmount,
+  typedTag,
+} from '@stowshot/data';
+
+import { ChoiceSheet } from '@app/components/ChoiceSheet';
+import { Group } from '@app/components/Group';
+import { IconButton } from '@app/components/IconButton';
+import { Row } from '@app/components/Row';
+import { Text } from '@app/components/Text';
+import { useAllSteps, useMastersInUse } from '@app/data';
+import { partsOf } from '@app/features/tagKinds/table';
+import { space } from '@app/theme';
+
+interface ExpectedFieldProps {
+  column: ReportColumn;
+  value: string;
+  refusal: string | undefined;
+  warning: string | null;
+  onChange: (value: string) => void;
+  onRemove: () => void;
+}
+
+function ExpectedField({
+  column: { step, item },
+  value,
+  refusal,
+  warning,
+  onChange,
+  onRemove,
+}: ExpectedFieldProps): ReactElement {
+  const { Control } = partsOf(item.kind);
+  const label = titledLabel(step, item);
+
+  /** Only text is kept, so the rarer meaning of 28.310 is written in a way that has no other. */
+  function change({ value: text, quantity }: TagValue): void {
+    const isUsual = quantity?.amount === typedTag(item, text).quantity?.amount;
+    onChange(!quantity || isUsual ? text : writeAmount(quantity.amount));
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.heading}>
+        <Text variant="groupLabel" color="muted" style={styles.step}>
+          {step.name}
+        </Text>
+        <IconButton
+          icon="close"
+          label={`Do not expect ${label}`}
+          onPress={onRemove}
+        />
+      </View>
+      <Control
+        item={{ ...item, label, required: false }}
+        tag={typedTag(item, value)}
+        refusal={refusal}
+        onChange={change}
+        onFocus={() => undefined}
+        input={{}}
+      />
+      {warning !== null && <InlineMessage tone="waiting" message={warning} />}
+    </View>
+  );
+}
+
+interface ExpectedValuesProps {
+  /** Until one is chosen, it is the first in use. */
+  masterId: string | undefined;
+  expected: readonly ExpectedValue[];
+  mismatches: readonly Mismatch[];
+  /** Why the value at this place cannot be saved. */
+  refusalAt: (index: number) => string | undefined;
+  onChange: (expected: ExpectedValue[]) => void;
+}
+
+/** What the order says that tags should hold. Until somebody uses it, it is one row. */
+export function ExpectedValues({
+  masterId,
+  expected,
+  mismatches,
+  refusalAt,
+  onChange,
+}: ExpectedValuesProps): ReactElement {
+  const allSteps = useAllSteps();
+  const [firstMaster] = useMastersInUse();
+  const [choosing, setChoosing] = useState(false);
+  const columns = indexColumns(allSteps);
+  const onOffer = currentSteps(allSteps, masterId ?? firstMaster?.id ?? '')
+    .flatMap(columnsOfStep)
+    .filter(
+      ({ item, archived }) =>
+        !archived &&
+        isKnownKind(item.kind) &&
+        !expected.some(({ tagItemId }) => tagItemId === item.id),
+    );
+
+  return (
+    <>
+      {expected.length > 0 && (
+        <Group
+          form
+          label="Expected values"
+          footer="Whoever records another value is stopped and warned. These never fill a tag."
+        >
+          {expected.map((own, index) => {
+            const column = columns.get(own.tagItemId);
+            return (
+              column && (
+                <ExpectedField
+                  key={own.tagItemId}
+                  column={column}
+                  value={own.value}
+                  refusal={refusalAt(index)}
+                  warning={correctionWarning(mismatches, own.tagItemId)}
+                  onChange={value =>
+                    onChange(
+                      expected.map(each =>
+                        each === own ? { ...own, value } : each,
+                      ),
+                    )
+                  }
+                  onRemove={() =>
+                    onChange(expected.filter(each => each !== own))
+                  }
+                />
+              )
+            );
+          })}
+        </Group>
+      )}
+      {onOffer.length > 0 && expected.length < LIMITS.expectedValues && (
+        <Group>
+          <Row
+            kind="action"
+            icon="plus"
+            label="Expect a value"
+            onPress={() => setChoosing(true)}
+          />
+        </Group>
+      )}
+      <ChoiceSheet
+        visible={choosing}
+        title="Expect a value"
+        choices={onOffer.map(({ step, item }) => ({
+          value: item.id,
+          label: titledLabel(step, item),
+          detail: step.name,
+          icon: partsOf(item.kind).icon,
+        }))}
+        onChoose={tagItemId =>
+          onChange([...expected, { tagItemId, value: '' }])
+        }
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -space.sm,
+    marginRight: -space.md,
+  },
+  step: { flex: 1 },
+});

@@ -1,0 +1,128 @@
+import { type ExpectedValue, TOO_MANY_EXPECTED } from '../model/expectation';
+import type { Shipment, ShipmentEdit } from '../model/shipment';
+import type { TagItem } from '../model/step';
+import { type Problem, problem } from '../problems';
+import { LIMITS } from '../limits';
+import {
+  crossedFields,
+  type Crossing,
+  type FieldValues,
+  tagValues,
+} from './crossing';
+import {
+  normaliseTagValue,
+  tagStorageError,
+  tagValueError,
+} from './tag-values';
+
+type Expected = readonly ExpectedValue[];
+type Items = ReadonlyMap<string, TagItem>;
+/** A record that a device stored may lack its expected values. */
+type Expecting = Pick<Shipment, 'masterId'> &
+  Partial<Pick<Shipment, 'expected'>>;
+
+/** In the form in which they are stored, and without the empty ones. */
+export function normaliseExpected(
+  expected: Expected,
+  items: Items,
+): ExpectedValue[] {
+  return expected.flatMap(({ tagItemId, value: text }) => {
+    const value = normaliseTagValue(
+      items.get(tagItemId) ?? { kind: 'text' },
+      text,
+    );
+    return value ? { tagItemId, value } : [];
+  });
+}
+
+/** The values that differ from one list to the next, by tag. Null is one that was taken away. */
+export function changedExpected(
+  before: Expected,
+  after: Expected,
+): FieldValues {
+  const [old, current] = [tagValues(before), tagValues(after)];
+  return Object.fromEntries(
+    Object.keys({ ...old, ...current })
+      .map(id => [id, current[id] ?? null] as const)
+      .filter(([id, value]) => value !== (old[id] ?? null)),
+  );
+}
+
+/**
+ * A shipment's expected values after an edit. The edit's list takes the place of the stored one, unless its sender
+ * says what it had `seen`: then only the differences count, so that a colleague's other values survive.
+ * Another master has other tags, so a change of master drops them all.
+ */
+export function expectedAfter(
+  { masterId, expected = [] }: Expecting,
+  edit: ShipmentEdit,
+  seen: Expected | undefined,
+  items: Items,
+): ExpectedValue[] {
+  const kept = (edit.masterId ?? masterId) === masterId ? expected : [];
+  if (!edit.expected) return kept;
+  const wanted = normaliseExpected(edit.expected, items);
+  if (!seen) return wanted;
+  const changed = changedExpected(normaliseExpected(seen, items), wanted);
+  return Object.entries({ ...tagValues(kept), ...changed }).flatMap(
+    ([tagItemId, value]) => (value ? { tagItemId, value } : []),
+  );
+}
+
+export function crossedExpected(
+  { expected = [] }: Expecting,
+  edit: ShipmentEdit,
+  seen: Expected | undefined,
+  items: Items,
+): Crossing[] {
+  if (!edit.expected || !seen) return [];
+  const before = normaliseExpected(seen, items);
+  const wanted = normaliseExpected(edit.expected, items);
+  return crossedFields(
+    tagValues(expected),
+    changedExpected(wanted, before),
+    changedExpected(before, wanted),
+  );
+}
+
+/** Why a tag cannot be expected to hold this, or null. */
+export function expectedValueError(item: TagItem, text: string): string | null {
+  return tagStorageError(item, text) ?? tagValueError(item, text);
+}
+
+/** Why these cannot be a shipment's expected values, or null. `items` are its master's. Those that stay are not judged again. */
+export function expectedRefusal(
+  before: Expected,
+  after: Expected,
+  items: Items,
+): Problem | null {
+  if (after.length > LIMITS.expectedValues)
+    return problem('limit_reached', { detail: TOO_MANY_EXPECTED });
+  const stored = tagValues(before);
+  const faults = after.flatMap(({ tagItemId, value }): [string, string][] => {
+    if (value === stored[tagItemId]) return [];
+    const item = items.get(tagItemId);
+    if (!item)
+      return [
+        [
+          tagItemId,
+          'An expected value names a tag that this kind of job does not have',
+        ],
+      ];
+    const error = expectedValueError(item, value);
+    return error
+      ? [
+          [
+            tagItemId,
+            `The expected value of “${item.label}” is not valid. ${error}`,
+          ],
+        ]
+      : [];
+  });
+  return faults[0]
+    ? problem('invalid', {
+        detail: faults[0][1],
+        fields: Object.fromEntries(faults),
+      })
+    : null;
+}

@@ -1,0 +1,131 @@
+import type { Mismatch } from '../model/expectation';
+import type { Shipment } from '../model/shipment';
+import type { TagItem } from '../model/step';
+import { amountIn } from '../quantities/units';
+import { tagValues } from './crossing';
+import { isTemperature, mismatchSides } from './expectation-wording';
+import {
+  type Expecting,
+  isPartOf,
+  type JudgedTag,
+  mismatchesOf,
+  mismatchOfTag,
+} from './expectations';
+import { isAsExpected } from './tag-mismatches';
+
+type Judged = Expecting & Partial<Pick<Shipment, 'expected'>>;
+
+/**
+ * The mismatch that whoever types this value is told of, its own tag's first. A second seal that its own tag expects is no mistake, though
+ * the shipment's seal has yet to be photographed.
+ */
+export function mismatchToTell(
+  shipment: Judged,
+  item: TagItem,
+  tag: JudgedTag,
+): Mismatch | undefined {
+  const own = tagValues(shipment.expected ?? [])[item.id];
+  const isExcused = item.kind === 'seal' && own && isAsExpected(item, own, tag);
+  const mismatches = [
+    ...(shipment.tagMismatches ?? []),
+    ...mismatchesOf(shipment),
+  ];
+  return isExcused ? undefined : mismatchOfTag(mismatches, item.kind, tag);
+}
+
+export interface Stop {
+  /** The changed tag that brings it about. */
+  tagItemId: string;
+  mismatch: Mismatch;
+}
+
+/**
+ * What stops a Save that changes these tags: a value that is wrong, or one that is a limit and puts another out of
+ * range. A mistake that the shipment already holds has been told once, and stops nobody again.
+ */
+export function stopsOf(
+  [before, after]: [Judged, Judged],
+  changed: readonly JudgedTag[],
+  items: ReadonlyMap<string, TagItem>,
+): Stop[] {
+  const known = mismatchesOf(before);
+  const stops = changed.flatMap((tag): Stop[] => {
+    const { tagItemId, value } = tag;
+    const item = items.get(tagItemId);
+    if (!item) return [];
+    const own = mismatchToTell(after, item, tag);
+    if (own && !known.some(each => isPartOf(each, item.kind, tag))) {
+      const mismatch = own.kind === 'seal' ? { ...own, found: [value] } : own;
+      return [{ tagItemId, mismatch }];
+    }
+    const limited = after.tagMismatches?.find(
+      ({ limit, tag: other, found }) =>
+        limit?.tag?.id === tagItemId &&
+        !known.some(
+          each =>
+            each.tag?.id === other?.id &&
+            each.found[0] === found[0] &&
+            each.limit,
+        ),
+    );
+    return limited ? [{ tagItemId, mismatch: limited }] : [];
+  });
+  // A weight and its limit, saved together, are one mistake.
+  return [...new Map(stops.map(stop => [stop.mismatch, stop])).values()];
+}
+
+export interface Warning {
+  /** What was expected, and what to do. */
+  headline: string;
+  /** What was found. */
+  detail: string;
+}
+
+function headlineOf({ quantities, limit }: Mismatch, wanted: string): string {
+  const isLow = limit?.side === 'min';
+  if (quantities && isTemperature(quantities.found)) {
+    if (!limit)
+      return `Expected ${wanted}. Check the temperature before you go on.`;
+    return isLow
+      ? `Too cold: the limit is ${wanted}. Check the temperature before you go on.`
+      : `Too warm: the limit is ${wanted}. Check the temperature before you go on.`;
+  }
+  if (!limit) return `Expected ${wanted}. Check before you go on.`;
+  if (isLow) return `Expected at least ${wanted}. Check before you go on.`;
+  return quantities && amountIn(quantities.found, 'kg') !== null
+    ? `Overweight: the limit is ${wanted}. Do not let it leave.`
+    : `Expected at most ${wanted}. Check before you go on.`;
+}
+
+export function warningOf(mismatch: Mismatch): Warning {
+  const { kind, tag, limit } = mismatch;
+  const { wanted, seen } = mismatchSides(mismatch);
+  if (wanted === null)
+    return {
+      headline:
+        'The photos show different containers. Are you on the right shipment?',
+      detail: `They show ${seen}.`,
+    };
+  if (kind === 'container')
+    return {
+      headline: `Expected container ${wanted}. Do not load or open it.`,
+      detail: `This container is ${seen}.`,
+    };
+  if (kind === 'booking')
+    return {
+      headline: `Expected booking ${wanted}. Check the paperwork.`,
+      detail: `This booking is ${seen}.`,
+    };
+  if (kind === 'seal')
+    return {
+      headline: `Expected seal ${wanted}. Do not cut it.`,
+      detail: `This seal is ${seen}. If there are several, photograph each.`,
+    };
+  const label = tag?.label ?? '';
+  return {
+    headline: headlineOf(mismatch, wanted),
+    detail: limit?.tag
+      ? `“${label}” is ${seen}. The limit comes from “${limit.tag.label}”.`
+      : `“${label}” is ${seen}.`,
+  };
+}

@@ -1,0 +1,163 @@
+// The one rule for whether a tag's value is as expected and within its range. The form, the device and the server share it.
+import { tagValues } from './crossing';
+import { everyItemOf } from './shipment-steps';
+import type { ExpectedValue, Mismatch } from '../model/expectation';
+import type { PhotoTag } from '../model/photo';
+import type { Quantity } from '../model/quantity';
+import type { Step, TagItem } from '../model/step';
+import { compareQuantities, rangeFault } from '../quantities/range';
+import { understand } from '../quantities/understand';
+import { toSearchKey } from '../search';
+import { indexColumns, type ReportColumn } from './reports';
+import { titledLabel } from './tag-titles';
+
+type Value = Pick<PhotoTag, 'value' | 'quantity'>;
+type Tag = Value & Pick<PhotoTag, 'tagItemId' | 'valid'>;
+type Fault = Omit<Mismatch, 'kind' | 'tag'>;
+
+export function hasLimits({ min, max }: TagItem): boolean {
+  return min !== undefined || max !== undefined;
+}
+
+/** The tags whose values decide a shipment's mismatches: those that are expected, have a limit or give one. */
+export function decidingTagIds(
+  expected: readonly ExpectedValue[],
+  items: readonly TagItem[],
+): string[] {
+  const limited = items.filter(hasLimits);
+  return [
+    ...expected.map(({ tagItemId }) => tagItemId),
+    ...limited.map(({ id }) => id),
+    ...limited
+      .flatMap(({ min, max }) => [min, max])
+      .flatMap(bound => (typeof bound === 'object' ? bound.tagItemId : [])),
+  ];
+}
+
+export function nameTag({
+  step,
+  item,
+}: ReportColumn): NonNullable<Mismatch['tag']> {
+  return { id: item.id, label: titledLabel(step, item) };
+}
+
+/** An expected number is read in the unit of the value, so that a later change of the tag's unit cannot part the two. */
+function quantitiesOf(
+  item: TagItem,
+  expected: string,
+  { value, quantity }: Value,
+): Mismatch['quantities'] {
+  if (item.kind !== 'number') return undefined;
+  const found = quantity ?? understand(value, item.unit);
+  const wanted =
+    found &&
+    (understand(expected, found.unit) ?? understand(expected, item.unit));
+  return wanted ? { found, wanted } : undefined;
+}
+
+/** Numbers are compared as quantities, since a search ignores their sign. Other values are compared as a search does. */
+export function isAsExpected(
+  item: TagItem,
+  expected: string,
+  found: Value,
+): boolean {
+  if (expected === found.value) return true;
+  const quantities = quantitiesOf(item, expected, found);
+  if (quantities)
+    return compareQuantities(quantities.found, quantities.wanted) === 0;
+  const key = item.kind === 'number' ? '' : toSearchKey(expected);
+  return key !== '' && key === toSearchKey(found.value);
+}
+
+function unexpected(item: TagItem, expected: string, tag: Value): Fault | null {
+  if (isAsExpected(item, expected, tag)) return null;
+  // A value that was stored without a quantity is quoted as it stands.
+  const quantities = tag.quantity && quantitiesOf(item, expected, tag);
+  return { expected, found: [tag.value], ...(quantities && { quantities }) };
+}
+
+/** Each tag's distinct valid values, in an order that does not depend on that of the photos. */
+function valuesByTag(
+  tags: readonly Tag[],
+  ids: ReadonlySet<string>,
+): Map<string, Value[]> {
+  const distinct = new Map(
+    tags
+      .filter(tag => tag.valid && ids.has(tag.tagItemId))
+      .map(tag => [
+        [
+          tag.tagItemId,
+          tag.value,
+          tag.quantity?.amount,
+          tag.quantity?.unit,
+        ].join(' '),
+        tag,
+      ]),
+  );
+  const values = new Map<string, Value[]>();
+  for (const [, tag] of [...distinct].sort(([a], [b]) => (a < b ? -1 : 1))) {
+    const own = values.get(tag.tagItemId);
+    if (own) own.push(tag);
+    else values.set(tag.tagItemId, [tag]);
+  }
+  return values;
+}
+
+/**
+ * One mismatch for each distinct value that is not the expected one, or is out of its range. `tags` are those of
+ * all the shipment's photos. Where steps repeat the later wins, so pass a submitted shipment's own steps last.
+ */
+export function tagMismatchesOf(
+  { expected = [] }: { expected?: readonly ExpectedValue[] },
+  tags: readonly Tag[],
+  steps: readonly Step[],
+): Mismatch[] {
+  const deciding = decidingTagIds(expected, steps.flatMap(everyItemOf));
+  const valuesOf = valuesByTag(tags, new Set(deciding));
+  if (valuesOf.size === 0) return [];
+  const columns = indexColumns(steps);
+  const wantedOf = tagValues(expected);
+  const quantitiesIn = (id: string): Quantity[] =>
+    valuesOf.get(id)?.flatMap(({ quantity }) => quantity ?? []) ?? [];
+
+  function outOfRange(item: TagItem, { value, quantity }: Value): Fault | null {
+    const fault = quantity && rangeFault(item, quantity, quantitiesIn);
+    if (!fault) return null;
+    const giver = columns.get(fault.tagItemId ?? '');
+    return {
+      expected: null,
+      found: [value],
+      quantities: { found: quantity, wanted: fault.limit },
+      limit: { side: fault.side, tag: giver ? nameTag(giver) : null },
+    };
+  }
+
+  function faultsOf(item: TagItem): Fault[] {
+    const values = valuesOf.get(item.id) ?? [];
+    const wanted = wantedOf[item.id];
+    // A container can carry several seals, so the expected one need only be among them.
+    if (wanted && item.kind === 'seal')
+      return values.some(tag => isAsExpected(item, wanted, tag))
+        ? []
+        : [{ expected: wanted, found: values.map(({ value }) => value) }];
+    return values.flatMap(tag => {
+      const beyond = outOfRange(item, tag);
+      const differing = wanted ? unexpected(item, wanted, tag) : null;
+      // The order says more than a fixed range does, but a load above its payload is graver than either.
+      if (beyond?.limit?.tag)
+        return { ...beyond, expected: differing?.expected ?? null };
+      return differing ?? beyond ?? [];
+    });
+  }
+
+  return [...valuesOf.keys()]
+    .flatMap(id => columns.get(id) ?? [])
+    .sort((a, b) => a.step.order - b.step.order || a.item.order - b.item.order)
+    .flatMap(column =>
+      faultsOf(column.item).map(fault => ({
+        kind: column.item.kind,
+        tag: nameTag(column),
+        ...fault,
+      })),
+    );
+}
