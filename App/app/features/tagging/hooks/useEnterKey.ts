@@ -61,11 +61,13 @@ export function useEnterKey({
       ref: input => void (inputs.current[id] = input),
       enterKeyHint: next ? 'next' : 'done',
       onSubmitEditing: event => enter(id, next, event),
-      ...(selected?.id === id &&
-        selected.text === valueOf(id) && {
-          selection: { start: 0, end: selected.text.length },
-        }),
-      onSelectionChange: () => setSelected(undefined),
+      ...(selected?.id === id && {
+        selection:
+          selected.text === valueOf(id)
+            ? { start: 0, end: selected.text.length }
+            : undefined,
+        onSelectionChange: () => setSelected(undefined),
+      }),
     };
   };
 }
