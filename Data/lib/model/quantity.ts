@@ -19,7 +19,7 @@ export type Bound = number | { tagItemId: string };
 
 export function boundSchema(label: string): z.ZodType<Bound, Bound> {
   return z.union(
-    [z.number(), z.object({ tagItemId: idSchema })],
+    [z.number(`${label} must be a number`), z.object({ tagItemId: idSchema })],
     `${label} must be a number or another tag`,
   );
 }
