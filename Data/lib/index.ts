@@ -26,6 +26,7 @@ export * from './model/mail';
 export * from './model/master';
 export * from './model/organisation';
 export * from './model/photo';
+export type { Presentation } from './model/presentation';
 export * from './model/quantity';
 export * from './model/reading';
 export * from './model/report';
@@ -72,6 +73,7 @@ export * from './rules/photo-numbers';
 export * from './rules/photo-summary';
 export * from './rules/picked-file';
 export * from './rules/picture-sizes';
+export * from './rules/plates';
 export * from './rules/printed-text';
 export * from './rules/qr-split';
 export * from './rules/ready-made-masters';
@@ -93,7 +95,7 @@ export * from './rules/uploaded-tags';
 export * from './rules/used-seal';
 export * from './rules/what-to-read';
 export * from './search';
-export type { Presentation, TagValue } from './tag-kinds/kind';
+export type { TagValue } from './tag-kinds/kind';
 export {
   settingErrors,
   settingsOf,

@@ -18,6 +18,8 @@ export const LIMITS = {
   mastersInUse: 50,
   stepsPerMaster: 100,
   itemsPerStep: 100,
+  optionsPerChoice: 50,
+  optionLength: 60,
   minPhotosPerStep: 100,
   damageNoteLength: 500,
   damageCount: 99_999,

@@ -30,6 +30,13 @@ export function isNumberKind(kind: string): kind is NumberKind {
   return NUMBER_KINDS.some(known => known === kind);
 }
 
+/** The kinds of tag whose values a shipment is known and found by. */
+export const IDENTIFYING_KINDS = [...NUMBER_KINDS, 'plate'] as const;
+
+export function isIdentifying(kind: string): boolean {
+  return IDENTIFYING_KINDS.some(known => known === kind);
+}
+
 /**
  * Upper case, full-width forms folded, nothing invisible, and one kind of dash.
  * Removing a character can bring a letter and an accent together, so it normalises again at the end.

@@ -1,7 +1,7 @@
 // The pages of an endless list stay in memory, so they are made as small as they can be.
 import {
   type CallName,
-  isFailedCheck,
+  checkResultOf,
   type Page,
   type Photo,
   type Reply,
@@ -67,7 +67,7 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     tags: photo.tags.filter(
       tag =>
         !tag.valid ||
-        isFailedCheck('check', tag.value) ||
+        checkResultOf(tag.value) === 'fail' ||
         photo.shipmentMismatches.some(({ found }) => found.includes(tag.value)),
     ),
     width: photo.width,

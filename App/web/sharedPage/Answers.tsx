@@ -27,7 +27,7 @@ function Answered({
     <Abridged>
       {answers.map((answer, index) => (
         <button
-          key={answer.value}
+          key={answer.photoNumbers[0]}
           className="answer"
           onClick={() => onOpen(answer.photoNumbers[0] ?? 1)}
         >

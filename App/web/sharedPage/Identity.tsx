@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  describeWorkTime,
-  NUMBER_LABELS,
-  type SharedShipment,
-  statedNumbers,
-} from '@stowshot/data';
+import { describeWorkTime, type SharedShipment } from '@stowshot/data';
 
 import { ReportDownload } from './ReportDownload';
 import { Value } from './Value';
@@ -14,10 +9,10 @@ import { Value } from './Value';
 export function Identity({
   organisation: { timeZone },
   shipment,
+  numbers,
   report,
 }: SharedShipment): ReactElement {
   const { reference, submittedAt, submissionDoneAt } = shipment;
-  const numbers = statedNumbers(shipment);
 
   return (
     <div className="identity">
@@ -31,16 +26,16 @@ export function Identity({
       </div>
       {numbers.length > 0 && (
         <dl className="card numbers">
-          {numbers.map(({ kind, values, more, remark }) => (
+          {numbers.map(({ kind, label, values, more, remark }) => (
             <div key={kind}>
-              <dt>{NUMBER_LABELS[kind]}</dt>
+              <dt>{label}</dt>
               <dd>
                 {remark?.isMismatch ? (
                   <strong className="wrong">{remark.text}</strong>
                 ) : (
                   <>
-                    {values.map(value => (
-                      <Value key={value} kind={kind} value={value} />
+                    {values.map(shown => (
+                      <Value key={shown.text} kind={kind} shown={shown} />
                     ))}
                     {more && <p className="value caption">and {more}</p>}
                     {remark && <p className="caption waiting">{remark.text}</p>}

@@ -2,46 +2,50 @@ import { mdiCheck, mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
 
 import {
-  displayTagValue,
   invalidValueNote,
-  isMonospaced,
-  isNumberKind,
+  type Presentation,
   type SharedTag,
 } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
 
-type ValueProps = Pick<SharedTag, 'kind' | 'value'> &
+type ValueProps = Pick<SharedTag, 'kind' | 'shown'> &
   Partial<Pick<SharedTag, 'valid' | 'flagged'>>;
 
-function Characters({ kind, value, flagged }: ValueProps): ReactElement {
-  const shown = displayTagValue(kind, value);
-  if (kind === 'check' && (flagged || value === 'pass'))
+function Characters({
+  text,
+  monospaced,
+  grouped,
+  result,
+}: Presentation): ReactElement {
+  if (result === 'pass' || result === 'fail')
     return (
-      <strong className={flagged ? 'result' : 'result done'}>
-        <Glyph path={flagged ? mdiClose : mdiCheck} />
-        {shown}
+      <strong className={result === 'pass' ? 'result done' : 'result'}>
+        <Glyph path={result === 'pass' ? mdiCheck : mdiClose} />
+        {text}
       </strong>
     );
-  if (!isNumberKind(kind))
-    return (
-      <bdi className={isMonospaced(kind) ? 'mono' : undefined}>{shown}</bdi>
-    );
+  if (!grouped)
+    return <bdi className={monospaced ? 'mono' : undefined}>{text}</bdi>;
   // The gaps are margins, so that a number is copied and found without spaces.
   return (
     <span className="mono grouped">
-      {shown.split(' ').map((group, index) => (
+      {text.split(' ').map((group, index) => (
         <span key={index}>{group}</span>
       ))}
     </span>
   );
 }
 
-export function Value(tag: ValueProps): ReactElement {
-  const { kind, valid = true, flagged } = tag;
+export function Value({
+  kind,
+  shown,
+  valid = true,
+  flagged,
+}: ValueProps): ReactElement {
   return (
     <span className={flagged || !valid ? 'value wrong' : 'value'}>
-      <Characters {...tag} />
+      <Characters {...shown} />
       {!valid && (
         <span className="caption wrong">{invalidValueNote(kind)}</span>
       )}

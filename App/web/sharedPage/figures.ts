@@ -1,8 +1,5 @@
 import {
   describePhotoTime,
-  type Flag,
-  flagsOf,
-  mismatchesOf,
   type PhotoTime,
   type SharedPhoto,
   type SharedShipment,
@@ -12,7 +9,6 @@ import {
 export interface Figure extends SharedPhoto {
   stepName: string;
   time: PhotoTime;
-  flags: Flag[];
 }
 
 /** Opens the viewer on the photo with this number. */
@@ -21,20 +17,13 @@ export type OpenFigure = (number: number) => void;
 /** In the order of their numbers. */
 export function figuresOf({
   organisation: { timeZone },
-  shipment,
   steps,
   photos,
 }: SharedShipment): Figure[] {
-  const mismatches = mismatchesOf(shipment);
   return photos.map(photo => ({
     ...photo,
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? '',
     time: describePhotoTime(photo, timeZone),
-    flags: flagsOf(
-      photo,
-      new Map(photo.tags.map(tag => [tag.tagItemId, tag])),
-      mismatches,
-    ),
   }));
 }
 

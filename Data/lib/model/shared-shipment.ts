@@ -5,16 +5,18 @@ import { TAG_KINDS } from '../tag-kinds/table';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
+import { presentationSchema } from './presentation';
 import { reportRunSchema } from './report';
 import { shipmentSchema } from './shipment';
 import { stepSchema } from './step';
-import { summarySchema } from './summary';
+import { flagSchema, statedNumberSchema, summarySchema } from './summary';
 
 const sharedTagSchema = photoTagSchema
   .pick({ tagItemId: true, value: true, valid: true })
   .extend({
     kind: openEnum(TAG_KINDS),
     label: z.string(),
+    shown: presentationSchema,
     /** The title item that it stands under. */
     section: z.string().nullable(),
     /** It is a failed check, or part of a mismatch. */
@@ -44,6 +46,7 @@ const sharedPhotoSchema = photoSchema
     number: z.int(),
     mediumUrl: z.string(),
     tags: z.array(sharedTagSchema),
+    flags: z.array(flagSchema),
   });
 export type SharedPhoto = z.infer<typeof sharedPhotoSchema>;
 
@@ -70,6 +73,7 @@ export const sharedShipmentSchema = z
       foundNumbers: true,
       tagMismatches: true,
     }),
+    numbers: z.array(statedNumberSchema),
     summary: summarySchema,
     steps: z.array(stepSchema.pick({ id: true, name: true })),
     /** By step and then by time taken, as in a report. */

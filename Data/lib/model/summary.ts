@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { openEnum, orElse } from '../open-enum';
 import { TAG_KINDS } from '../tag-kinds/table';
 import { idSchema } from './fields';
+import { presentationSchema } from './presentation';
 
 const photoNumbers = z.array(z.int());
 
@@ -17,9 +18,9 @@ const verdictSchema = z.object({
 });
 export type Verdict = z.infer<typeof verdictSchema>;
 
-const exceptionSchema = z.object({
-  title: z.string(),
-  detail: z.string(),
+export const flagSchema = z.object({ title: z.string(), detail: z.string() });
+
+const exceptionSchema = flagSchema.extend({
   /** The step of the first photo that shows it. */
   stepName: z.string(),
   photoNumbers,
@@ -28,6 +29,7 @@ export type Exception = z.infer<typeof exceptionSchema>;
 
 const answerSchema = z.object({
   value: z.string(),
+  shown: presentationSchema,
   valid: z.boolean(),
   /** It is a failed check, or part of a mismatch. */
   flagged: z.boolean(),
@@ -44,6 +46,17 @@ const questionSchema = z.object({
   answers: z.array(answerSchema),
 });
 export type Question = z.infer<typeof questionSchema>;
+
+export const statedNumberSchema = z.object({
+  kind: openEnum(TAG_KINDS),
+  label: z.string(),
+  /** The shipment's own, then those that only its photos carry, such as a second seal. */
+  values: z.array(presentationSchema),
+  /** "4 more", or empty. */
+  more: z.string(),
+  remark: z.object({ text: z.string(), isMismatch: z.boolean() }).nullable(),
+});
+export type StatedNumber = z.infer<typeof statedNumberSchema>;
 
 const stepSummarySchema = z.object({
   id: idSchema,

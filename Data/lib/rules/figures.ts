@@ -1,11 +1,13 @@
 import type { Photo, PhotoTag } from '../model/photo';
+import type { Presentation } from '../model/presentation';
 import type { Shipment } from '../model/shipment';
 import type { Step } from '../model/step';
 import { mismatchesOf, mismatchOfTag } from './expectations';
-import { type Flag, flagsOf, isFailedCheck } from './flags';
+import { type Flag, flagsOf } from './flags';
 import { type NumberedPhoto, numberPhotos } from './photo-numbers';
 import { indexColumns, type ReportColumn } from './reports';
 import { indexItems, stepsOfShipment } from './shipment-steps';
+import { presentTag } from './tag-values';
 
 /** A shipment with its photos, and the steps that give their tags a meaning. */
 export interface FigureSources {
@@ -19,6 +21,7 @@ export interface FigureSources {
 
 export interface FigureTag extends PhotoTag {
   column: ReportColumn;
+  shown: Presentation;
   /** It is a failed check, or part of a mismatch. */
   flagged: boolean;
 }
@@ -47,10 +50,11 @@ export function chaptersOf(sources: FigureSources): Chapter[] {
     const column = columns.get(tag.tagItemId);
     if (!column) return [];
     const { kind } = column.item;
+    const shown = presentTag(column.item, tag);
     const flagged =
-      isFailedCheck(kind, tag.value) ||
+      shown.result === 'fail' ||
       mismatchOfTag(mismatches, kind, tag) !== undefined;
-    return [{ ...tag, column, flagged }];
+    return [{ ...tag, column, shown, flagged }];
   };
   const steps = stepsOfShipment({ ...sources, masterId: shipment.masterId });
   const figures = numberPhotos(steps, photos).map(numbered => ({

@@ -1,11 +1,12 @@
 import type { Mismatch } from '../model/expectation';
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
-import type { TagItem, TagKind } from '../model/step';
+import type { TagItem } from '../model/step';
 import { NUMBER_LABELS, isNumberKind } from '../numbers';
 import { countOf } from '../text';
 import { describeMismatch } from './expectation-wording';
 import { isPartOf, type JudgedTag } from './expectations';
+import { presentTag } from './tag-values';
 
 // A flag marks what people call an exception: damage, a failed check or a mismatch, which a value out of range is too.
 // A shipment is flagged if any of its photos is.
@@ -17,14 +18,10 @@ type Tagged = { tags: readonly JudgedTag[] };
 type FlagCounts = Pick<Shipment, 'damageCount' | 'failedCheckCount'> &
   Partial<Pick<Shipment, 'mismatchCount'>>;
 
-export function isFailedCheck(kind: TagKind, value: string): boolean {
-  return kind === 'check' && value === 'fail';
-}
-
 export function failedChecksOf(photo: Tagged, items: Items): Item[] {
   return photo.tags.flatMap(({ tagItemId, value }) => {
     const item = items.get(tagItemId);
-    return item && isFailedCheck(item.kind, value) ? item : [];
+    return item && presentTag(item, { value }).result === 'fail' ? item : [];
   });
 }
 
@@ -70,7 +67,10 @@ export function flagsOf(
 }
 
 /** "Failed check: Floor", or just "Damage" where there is no note. */
-export function describeFlag({ title, detail }: Flag): string {
+export function describeFlag({
+  title,
+  detail,
+}: Record<'title' | 'detail', string>): string {
   return detail ? `${title}: ${detail}` : title;
 }
 

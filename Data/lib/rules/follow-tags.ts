@@ -1,11 +1,11 @@
 import type { PhotoTag, TagEdit } from '../model/photo';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
-import type { TagItem } from '../model/step';
+import type { TagItem, TagKind } from '../model/step';
 import {
+  IDENTIFYING_KINDS,
   isNumberKind,
   NUMBER_FIELDS,
   NUMBER_KINDS,
-  type NumberKind,
   type ShipmentNumbers,
 } from '../numbers';
 
@@ -25,7 +25,7 @@ export interface TagChange {
   others?: readonly Tag[];
 }
 
-function isValidOf(kind: NumberKind, items: Items): (tag: Tag) => boolean {
+function isValidOf(kind: TagKind, items: Items): (tag: Tag) => boolean {
   return tag => tag.valid && items.get(tag.tagItemId)?.kind === kind;
 }
 
@@ -83,7 +83,7 @@ export function foundAfter(
   { before = [], after = [], others = [] }: TagChange,
   items: Items,
 ): Shipment['foundNumbers'] {
-  const byKind = NUMBER_KINDS.map(kind => {
+  const byKind = IDENTIFYING_KINDS.map(kind => {
     const valuesIn = (tags: readonly Tag[]): string[] =>
       tags.filter(isValidOf(kind, items)).map(tag => tag.value);
     const gone = valuesIn(before);

@@ -1,19 +1,21 @@
 import type { ValueChange } from '../model/history';
 import type { Photo, PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
-import type { Step } from '../model/step';
+import type { Step, TagItem } from '../model/step';
 import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
   type NumberField,
 } from '../numbers';
+import type { TagValue } from '../tag-kinds/kind';
 import { everyItemOf } from './shipment-steps';
 import { titleOf, withTitle } from './tag-titles';
+import { presentTag } from './tag-values';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
-type Tags = readonly Pick<PhotoTag, 'tagItemId' | 'value'>[];
+type Tags = readonly Pick<PhotoTag, 'tagItemId' | keyof TagValue>[];
 
 export const SHIPMENT_FIELDS = [
   { field: 'reference', label: 'Reference', kind: 'text' } as const,
@@ -44,20 +46,27 @@ export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
   );
 }
 
+/** An entry keeps no quantity, so a number is written out with its meaning. */
+function recordedValue(item: TagItem, tag: TagValue | undefined): Value {
+  return tag?.quantity ? presentTag(item, tag).text : tag?.value;
+}
+
 /** In the order of the steps' items. */
 export function tagChanges(
   before: Tags,
   after: Tags,
   steps: readonly Step[],
 ): ValueChange[] {
-  const valuesOf = (tags: Tags): Map<string, string> =>
-    new Map(tags.map(tag => [tag.tagItemId, tag.value]));
-  const [old, current] = [valuesOf(before), valuesOf(after)];
+  const byItem = (tags: Tags): Map<string, TagValue> =>
+    new Map(tags.map(tag => [tag.tagItemId, tag]));
+  const [old, current] = [byItem(before), byItem(after)];
   return steps.flatMap(step =>
-    everyItemOf(step).flatMap(({ id, label, kind }) =>
-      valueChange({ field: id, label, kind }, old.get(id), current.get(id)).map(
-        change => ({ ...change, title: titleOf(step, id)?.label }),
-      ),
+    everyItemOf(step).flatMap(item =>
+      valueChange(
+        { field: item.id, label: item.label, kind: item.kind },
+        recordedValue(item, old.get(item.id)),
+        recordedValue(item, current.get(item.id)),
+      ).map(change => ({ ...change, title: titleOf(step, item.id)?.label })),
     ),
   );
 }

@@ -7,6 +7,7 @@ import { type Expecting, mismatchesOf } from './expectations';
 import { flagsOf } from './flags';
 import { findInPrint } from './printed-text';
 import { everyNumberOf, type SearchableShipment } from './shipment-numbers';
+import { plainTagValue } from './tag-values';
 
 export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
 
@@ -39,7 +40,9 @@ export function photoMatches(
 
   const { tag = '', q = '' } = filter;
   const values = [
-    ...photo.tags.map(({ value }) => value),
+    ...photo.tags.map(({ tagItemId, value }) =>
+      plainTagValue(items.get(tagItemId)?.kind ?? 'text', value),
+    ),
     ...(shipment ? everyNumberOf(shipment) : []),
   ];
   return (

@@ -7,7 +7,7 @@ import {
 } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { TagItem } from '../model/step';
-import { isNumberKind } from '../numbers';
+import { isIdentifying, isNumberKind } from '../numbers';
 import { type Problem, problem } from '../problems';
 import { failedChecksOf } from './flags';
 
@@ -59,8 +59,8 @@ export function summarisePhotos(
     for (const tag of photo.tags.filter(({ valid }) => valid)) {
       covered.add(tag.tagItemId);
       const kind = items.get(tag.tagItemId)?.kind ?? 'text';
-      if (!isNumberKind(kind)) continue;
-      numbers.add(tag.value);
+      if (!isIdentifying(kind)) continue;
+      if (isNumberKind(kind)) numbers.add(tag.value);
       const found = foundNumbers[kind] ?? [];
       if (!found.includes(tag.value))
         foundNumbers[kind] = [...found, tag.value].sort();

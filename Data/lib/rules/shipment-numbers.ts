@@ -7,6 +7,7 @@ import {
   type ShipmentNumbers,
 } from '../numbers';
 import { isFoundIn, toSearchText } from '../search';
+import { type Plated, platesOf } from './plates';
 import { displayTagValue } from './tag-values';
 
 /** For a tag that held the shipment's number and is being changed, when the number will not be what its field says. */
@@ -27,12 +28,19 @@ export function leftBehindWarning(
 }
 
 export type SearchableShipment = ShipmentNumbers &
+  Plated &
   Pick<Shipment, 'reference' | 'taggedNumbers'>;
 
-/** Its own three numbers, and those that its photos are tagged with. */
+/** Its own three numbers, and the numbers and plates that its photos are tagged with. */
 export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
   const { containerNo, bookingNo, sealNo, taggedNumbers } = shipment;
-  return [containerNo, bookingNo, sealNo, ...taggedNumbers];
+  return [
+    containerNo,
+    bookingNo,
+    sealNo,
+    ...taggedNumbers,
+    ...platesOf(shipment),
+  ];
 }
 
 /** All that a shipment is found by. */

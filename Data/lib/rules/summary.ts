@@ -2,49 +2,58 @@ import type {
   Answer,
   Exception,
   Question,
+  StatedNumber,
   StepSummary,
   Summary,
 } from '../model/summary';
 import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
-  type NumberKind,
+  NUMBER_LABELS,
   toNumberKey,
 } from '../numbers';
-import { rulesOf } from '../tag-kinds/table';
-import {
-  abridgeNumbers,
-  type NumberRemark,
-  numberRemark,
-} from './expectation-wording';
+import { rulesOf, type TagKind } from '../tag-kinds/table';
+import { abridgeNumbers, numberRemark } from './expectation-wording';
 import type { Expecting } from './expectations';
 import type { Chapter, Figure } from './figures';
+import { PLATE_LABEL, platesOf } from './plates';
 import { columnsOfStep, type ReportColumn } from './reports';
 import { titledLabel } from './tag-titles';
+import { presentTag } from './tag-values';
 import { verdictOf, type VerdictSources } from './verdict';
 
-interface StatedNumber {
-  kind: NumberKind;
-  /** The shipment's own, then those that only its photos carry, such as a second seal. */
-  values: string[];
-  /** "4 more", or empty. */
-  more: string;
-  remark: NumberRemark | null;
+function stated(
+  kind: TagKind,
+  found: string[],
+): Pick<StatedNumber, 'kind' | 'values' | 'more'> {
+  const { values, more } = abridgeNumbers(found);
+  return {
+    kind,
+    more,
+    values: values.map(value => presentTag({ kind }, { value })),
+  };
 }
 
-/** Those of a shipment's three numbers of which there is something to say. */
+/** Those of a shipment's three numbers of which there is something to say. Without a container, its plates lead. */
 export function statedNumbers(shipment: Expecting): StatedNumber[] {
-  return NUMBER_KINDS.map(kind => {
+  const numbers = NUMBER_KINDS.map(kind => {
     const own = shipment[NUMBER_FIELDS[kind]];
     const others = (shipment.foundNumbers?.[kind] ?? []).filter(
       value => toNumberKey(value) !== toNumberKey(own ?? ''),
     );
     return {
-      kind,
-      ...abridgeNumbers(own ? [own, ...others] : others),
+      ...stated(kind, own ? [own, ...others] : others),
+      label: NUMBER_LABELS[kind],
       remark: numberRemark(shipment, kind),
     };
   }).filter(({ values }) => values.length > 0);
+  const plates = platesOf(shipment);
+  return plates.length === 0 || numbers[0]?.kind === 'container'
+    ? numbers
+    : [
+        { ...stated('plate', plates), label: PLATE_LABEL, remark: null },
+        ...numbers,
+      ];
 }
 
 /** Mismatches first, each once however many photos show it. The others follow photo by photo. */
@@ -68,18 +77,26 @@ function summariseStep({ step, figures }: Chapter): StepSummary {
     columnsOfStep(step).map(column => [column.item.id, [column, new Map()]]),
   );
   for (const { number, tags } of figures) {
-    for (const { tagItemId, column, value, valid, flagged } of tags) {
+    for (const { tagItemId, column, value, shown, valid, flagged } of tags) {
       const answers = asked.get(tagItemId)?.[1] ?? new Map<string, Answer>();
       asked.set(tagItemId, [column, answers]);
-      const known = answers.get(value);
+      // The same characters can mean two quantities, and the same name can stand under two signatures.
+      const key = JSON.stringify([shown, valid, flagged]);
+      const known = answers.get(key);
       if (known) known.photoNumbers.push(number);
       else
-        answers.set(value, { value, valid, flagged, photoNumbers: [number] });
+        answers.set(key, {
+          value,
+          shown,
+          valid,
+          flagged,
+          photoNumbers: [number],
+        });
     }
   }
   const questions = [...asked.values()].flatMap(
     ([{ item, step: home, archived }, answers]): Question[] =>
-      answers.size > 0 || (rulesOf(item.kind).listedUnanswered && !archived)
+      answers.size > 0 || (rulesOf(item.kind).tallied && !archived)
         ? [
             {
               tagItemId: item.id,

@@ -70,8 +70,9 @@ function judge(
     );
     return quantity ? { value, quantity, valid: true } : null;
   }
-  // A program that sends back all that it has read must not give an old number a new meaning.
-  if (item.kind === 'number' && held?.valid && held.value === value)
+  // A program that sends back all that it has read must not give an old number a new meaning,
+  // nor spoil an answer whose option has since been removed.
+  if (held?.valid && held.value === value)
     return held;
   return {
     ...typedTag(item, value),

@@ -1,6 +1,7 @@
 import type { PhotoTag } from '../model/photo';
+import type { Presentation } from '../model/presentation';
 import { isNumberKind, NUMBER_LABELS } from '../numbers';
-import type { Presentation, TagValue } from '../tag-kinds/kind';
+import type { TagValue } from '../tag-kinds/kind';
 import { type KindItem, rulesOf, type TagKind } from '../tag-kinds/table';
 import { charactersOf, isStorable } from '../text';
 
@@ -57,8 +58,10 @@ export function displayTagValue(kind: TagKind, value: string): string {
   return presentTag({ kind }, { value }).text;
 }
 
-export function isMonospaced(kind: TagKind): boolean {
-  return !!presentTag({ kind }, { value: '' }).monospaced;
+/** A value as searches and spreadsheets get it: as it is stored, less the strokes of a drawing. */
+export function plainTagValue(kind: TagKind, value: string): string {
+  const { text, drawing } = presentTag({ kind }, { value });
+  return drawing ? text : value;
 }
 
 /** What a customer is told of an invalid value. Its error speaks to whoever types it. */

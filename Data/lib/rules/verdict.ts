@@ -6,6 +6,7 @@ import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
 import { type Person, shownName } from '../model/user';
 import { NUMBER_KINDS } from '../numbers';
+import { rulesOf } from '../tag-kinds/table';
 import { countOf } from '../text';
 import { describeCorrection, numberRemark } from './expectation-wording';
 import { expectedNumber } from './expectations';
@@ -35,7 +36,7 @@ function said(sentences: Sentences): string[] {
 function checksOf(steps: Findings['steps']): Question[] {
   const checks = new Map<string, Question>();
   for (const check of steps.flatMap(step => step.questions)) {
-    if (check.kind !== 'check') continue;
+    if (!rulesOf(check.kind).tallied) continue;
     const twin = checks.get(check.tagItemId);
     const isOpen = [check, twin].some(each => each?.answers.length === 0);
     const answers = [...(twin?.answers ?? []), ...check.answers].filter(
@@ -49,7 +50,7 @@ function checksOf(steps: Findings['steps']): Question[] {
 /** A check can be answered on several photos. It has passed only if none of them says otherwise. */
 function hasPassed({ answers }: Question): boolean {
   return (
-    answers.some(({ value }) => value === 'pass') &&
+    answers.some(({ shown }) => shown.result === 'pass') &&
     answers.every(({ valid, flagged }) => valid && !flagged)
   );
 }
@@ -57,7 +58,8 @@ function hasPassed({ answers }: Question): boolean {
 function checkTally(checks: readonly Question[]): Sentences {
   const applicable = checks.filter(
     ({ answers }) =>
-      answers.length === 0 || answers.some(({ value }) => value !== 'n/a'),
+      answers.length === 0 ||
+      answers.some(({ shown }) => shown.result !== 'n/a'),
   ).length;
   const passed = checks.filter(hasPassed).length;
   return [

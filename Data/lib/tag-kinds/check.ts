@@ -11,5 +11,5 @@ export const check: KindRules = {
     const result = checkResultOf(value);
     return result ? { text: CHECK_LABELS[result], result } : { text: value };
   },
-  listedUnanswered: true,
+  tallied: true,
 };

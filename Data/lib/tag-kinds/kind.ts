@@ -3,23 +3,11 @@ import type * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
-import type { CheckResult } from '../rules/checks';
+import type { Presentation } from '../model/presentation';
 import { toEnteredLine } from '../text';
 
 /** What was recorded for a tag. */
 export type TagValue = Pick<PhotoTag, 'value' | 'quantity'>;
-
-/** A value as people see it. Screens, the link's page, the PDF, History and the CSV all draw from this. */
-export interface Presentation {
-  /** One line that says it all, since some places can show nothing else. */
-  text: string;
-  /** It is read character by character, so it is set in the face where 0 and O differ. */
-  monospaced?: boolean;
-  /** It is shown with this result's mark and colour. A fail is an exception. */
-  result?: CheckResult;
-  /** Lines to draw above the text: an SVG path, in a box of this size. */
-  drawing?: { path: string; width: number; height: number };
-}
 
 /** All that makes a kind of tag. Its rules are handed the item, of which `Settings` are optional fields. */
 export interface KindRules<Settings = object> {
@@ -41,8 +29,8 @@ export interface KindRules<Settings = object> {
   maxLength: number;
   /** Scan QR deals the parts of a code to it. */
   takesCodePart: boolean;
-  /** A summary lists it even where nobody answered it. */
-  listedUnanswered: boolean;
+  /** Its answers are results: a verdict counts them, and a summary says where one is missing. */
+  tallied: boolean;
 }
 
 /** Any line of text. Each kind starts from this, and says how it differs. */
@@ -55,7 +43,7 @@ export const PLAIN: KindRules = {
   present: ({ value }) => ({ text: value }),
   maxLength: LIMITS.tagValueLength,
   takesCodePart: false,
-  listedUnanswered: false,
+  tallied: false,
 };
 
 export function presentAsCode({ value }: TagValue): Presentation {

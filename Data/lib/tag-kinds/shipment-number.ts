@@ -17,7 +17,11 @@ function shipmentNumber(kind: NumberKind): KindRules {
 
 export const container: KindRules = {
   ...shipmentNumber('container'),
-  present: ({ value }) => presentAsCode({ value: groupContainerNumber(value) }),
+  present: ({ value }) => ({
+    text: groupContainerNumber(value),
+    monospaced: true,
+    grouped: true,
+  }),
 };
 export const booking = shipmentNumber('booking');
 export const seal = shipmentNumber('seal');

@@ -1,7 +1,9 @@
 import { lookUp, type OrLater } from '../open-enum';
 import { check } from './check';
+import { choice } from './choice';
 import { type KindRules, PLAIN } from './kind';
 import { number } from './number';
+import { plate } from './plate';
 import { qr } from './qr';
 import { booking, container, seal } from './shipment-number';
 import { text } from './text';
@@ -14,8 +16,10 @@ const KINDS = {
   container,
   booking,
   seal,
+  plate,
   qr,
   check,
+  choice,
 };
 
 export type KnownTagKind = keyof typeof KINDS;

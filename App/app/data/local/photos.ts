@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   byPlace,
-  isNumberKind,
+  isIdentifying,
   type PhotoTag,
   type Shipment,
   type Step,
@@ -75,7 +75,7 @@ const selectPlayed = createSelector(
     const statusOf = (id: string): Shipment['status'] =>
       submitted.has(id) ? 'submitted' : (shipments[id]?.status ?? 'draft');
     const isNumber = (tag: PhotoTag): boolean =>
-      isNumberKind(items.get(tag.tagItemId)?.kind ?? 'text');
+      isIdentifying(items.get(tag.tagItemId)?.kind ?? 'text');
 
     function note(
       entry: Entry,

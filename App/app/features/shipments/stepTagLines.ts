@@ -15,7 +15,9 @@ export function stepTagLines(
     step.items.map(item => [item.id, new Map<string, PhotoTag>()]),
   );
   for (const tag of photos.flatMap(photo => photo.tags))
-    valuesOf.get(tag.tagItemId)?.set(tag.value, tag);
+    valuesOf
+      .get(tag.tagItemId)
+      ?.set(JSON.stringify([tag.value, tag.quantity, tag.valid]), tag);
 
   return step.items
     .map(item => ({

@@ -1,21 +1,21 @@
-import { tagValueError } from '@stowshot/data';
+import { CHECK_LABELS, CHECK_RESULTS } from '@stowshot/data';
 
-import { CheckField } from '@app/features/photos/components/CheckField';
+import { CHECK_LOOKS } from '@app/features/photos/checkLooks';
 
 import type { KindParts } from './kind';
+import { OptionControl } from './OptionControl';
+
+const OPTIONS = CHECK_RESULTS.map(value => ({
+  value,
+  label: CHECK_LABELS[value],
+  ...CHECK_LOOKS[value],
+  ...(value === 'n/a' && { label: 'N/A', spokenLabel: 'N/A, not applicable' }),
+}));
 
 export const check: KindParts = {
   name: 'Check',
   icon: 'checkbox-marked-outline',
   explanation:
     'Pass, Fail or Not applicable, in one tap. A fail is an exception, and does not stop Submit.',
-  Control: ({ item, tag, refusal, onChange }) => (
-    <CheckField
-      label={item.label}
-      required={item.required}
-      value={tag.value}
-      error={refusal ?? tagValueError(item, tag.value)}
-      onChange={value => onChange({ value })}
-    />
-  ),
+  Control: props => <OptionControl {...props} options={OPTIONS} />,
 };

@@ -18,8 +18,8 @@ export interface TagRemarks {
 
 export interface ControlProps extends TagRemarks {
   item: FormItem;
-  /** Its value is empty until one is given. */
-  tag: TagValue;
+  /** Its value is empty until one is given. Only a saved one says whether it is valid. */
+  tag: TagValue & { valid?: boolean };
   onChange: (tag: TagValue) => void;
   input: Pick<
     TextFieldProps,

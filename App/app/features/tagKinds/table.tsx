@@ -10,6 +10,7 @@ import {
 import { TextField } from '@app/components/TextField';
 
 import { check } from './check';
+import { choice } from './choice';
 import type { ControlProps, KindParts } from './kind';
 import { number } from './number';
 import { text } from './text';
@@ -48,6 +49,14 @@ const KINDS: Record<KnownTagKind, KindParts> = {
     explanation: '4 to 20 letters, digits or dashes. AI fill reads it.',
     usualLabel: 'Seal number',
   },
+  plate: {
+    ...SERIAL,
+    name: 'Plate',
+    icon: 'truck-outline',
+    explanation:
+      'Of a trailer, truck, wagon or swap body, from any country. It names a shipment that has no container.',
+    usualLabel: 'Plate',
+  },
   qr: {
     ...typedIn({ autoCapitalize: 'none' }),
     name: 'QR',
@@ -55,6 +64,7 @@ const KINDS: Record<KnownTagKind, KindParts> = {
     explanation: 'A scanned barcode, or one part of a QR code.',
   },
   check,
+  choice,
 };
 
 function LaterControl({ item, tag }: ControlProps): ReactElement {

@@ -1,10 +1,10 @@
 import type { Photo, Shipment, Step } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { requireSnapshot } from '../masters/snapshot-queries';
 import {
   formerLabels,
   mentionsIn,
-  requireSnapshot,
   stepsOfMasters,
 } from '../masters/step-queries';
 import { photosOfEach, photosOfShipment } from '../photos/queries';

@@ -7,7 +7,10 @@ import {
   type HistoryEntry,
   mismatchOfTag,
   type PhotoTag,
+  plainTagValue,
+  presentTag,
   type TagKind,
+  UNKNOWN_ITEM,
   type ValueChange,
   withTitle,
   writeCell,
@@ -46,6 +49,7 @@ const TAG_COLUMNS = [
   'Longitude',
   'Accuracy in metres',
   'Mismatch',
+  'Value as shown',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -74,7 +78,13 @@ function valueCell(
   kind: TagKind | undefined,
   value: string | null,
 ): string | null {
-  return value && writeCell(value, kind !== 'number' || !AMOUNT.test(value));
+  return (
+    value &&
+    writeCell(
+      plainTagValue(kind ?? 'text', value),
+      kind !== 'number' || !AMOUNT.test(value),
+    )
+  );
 }
 
 /** A photo without tags, or an entry without changes, still gets a row. */
@@ -122,6 +132,11 @@ function* tagRows({
       photo.location?.longitude,
       photo.location?.accuracy,
       tag && mismatchIn(tag),
+      tag &&
+        valueCell(
+          'text',
+          presentTag(items.get(tag.tagItemId) ?? UNKNOWN_ITEM, tag).text,
+        ),
     ]);
   }
 }

@@ -4,6 +4,7 @@ import {
   type SharedPhoto,
   type SharedShipment,
   sharedShipmentSchema,
+  statedNumbers,
   summarise,
   urlOf,
 } from '@stowshot/data';
@@ -16,13 +17,14 @@ import { describeReport } from './pdf';
 import type { StoredLink } from './queries';
 
 function sharePhoto(
-  { number, photo, tags }: Figure,
+  { number, photo, tags, flags }: Figure,
   token: string,
 ): SharedPhoto {
   const address = { token, id: photo.id };
   return {
     ...photo,
     number,
+    flags,
     thumbUrl: urlOf('getSharedThumb', address),
     mediumUrl: urlOf('getSharedMedium', address),
     previewUrl: urlOf('getSharedPreview', address),
@@ -59,6 +61,7 @@ export async function readShared(
       logoUrl: organisation.logoId && urlOf('getSharedLogo', { token }),
     },
     shipment,
+    numbers: statedNumbers(shipment),
     summary: summarise(
       { organisation, shipment, people: correctors },
       chapters,

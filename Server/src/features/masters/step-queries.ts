@@ -15,14 +15,12 @@ import {
   settingsOf,
   type Step,
   type StepFields,
-  type StepSnapshot,
   type TagItem,
 } from '@stowshot/data';
 
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Authors, OrgTables } from '../../db/tables';
-import { fingerprint } from '../../utils/fingerprint';
 
 /** An item's settings are stored in one column, and become fields of its own. */
 function itemsOf(
@@ -257,36 +255,6 @@ export async function formerLabels(
     .where(eb => eb(eb.fn('cardinality', ['formerLabels']), '>', 0))
     .execute();
   return Object.fromEntries(renamed.map(item => [item.id, item.formerLabels]));
-}
-
-export function requireSnapshot(
-  db: OrgDatabase,
-  id: string,
-): Promise<StepSnapshot> {
-  return db
-    .selectFrom('stepSnapshots')
-    .select(['id', 'steps'])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
-}
-
-/** Returns the snapshot's id. Shipments submitted under the same steps share one. */
-export async function takeSnapshot(
-  db: OrgDatabase,
-  steps: readonly Step[],
-): Promise<string> {
-  const hash = fingerprint(steps);
-  await db
-    .insertInto('stepSnapshots')
-    .values({ hash, steps: JSON.stringify(steps) })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  const { id } = await db
-    .selectFrom('stepSnapshots')
-    .select('id')
-    .where('hash', '=', hash)
-    .executeTakeFirstOrThrow();
-  return id;
 }
 
 /** Those of these items for which some photo has a value. */

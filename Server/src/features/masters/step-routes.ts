@@ -1,5 +1,5 @@
 import type { Handlers } from '../../http/handler';
-import { requireSnapshot } from './step-queries';
+import { requireSnapshot } from './snapshot-queries';
 import {
   archiveStep,
   createStep,

@@ -6,6 +6,7 @@ import {
   NUMBER_KINDS,
   type Photo,
   type PhotoTag,
+  plainTagValue,
   reviewTags,
   type TagEdit,
   type TagItem,
@@ -69,7 +70,7 @@ export async function insertTags(
         shipmentId,
         takenAt,
         kind,
-        searchKey: toSearchKey(tag.value),
+        searchKey: toSearchKey(plainTagValue(kind, tag.value)),
       })),
   );
   if (rows.length > 0) await db.insertInto('photoTags').values(rows).execute();

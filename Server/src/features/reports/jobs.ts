@@ -5,7 +5,7 @@ import { withLease } from '../../db/lease';
 import { scopeTo } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import type { JobHandlers } from '../../jobs/jobs';
-import { requireSnapshot } from '../masters/step-queries';
+import { requireSnapshot } from '../masters/snapshot-queries';
 import { findShipments } from '../shipments/queries';
 import { findTemplates, templatesRunOnSubmit } from '../templates/queries';
 import { orderRenewal } from '../templates/renewal';

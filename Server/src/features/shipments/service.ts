@@ -31,7 +31,8 @@ import { refuseCrossedShipment } from '../history/crossings';
 import { ifChanged, statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
-import { takeSnapshot, stepsOfMasters } from '../masters/step-queries';
+import { takeSnapshot } from '../masters/snapshot-queries';
+import { stepsOfMasters } from '../masters/step-queries';
 import { stepsInUse } from '../masters/steps';
 import { orderReportOnSubmit } from '../templates/service';
 import {

@@ -9,7 +9,8 @@ import {
 
 import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { mentionedSteps, requireSnapshot } from '../masters/step-queries';
+import { mentionedSteps } from '../masters/step-queries';
+import { requireSnapshot } from '../masters/snapshot-queries';
 
 /** What a shipment's photos hold for these tags. It starts from the photos, since tags have no index by shipment. */
 export async function valuesOfTags(

@@ -21,7 +21,7 @@ const MOST_BESIDE_LABEL = 4;
 type Cells = Box[][];
 
 function longestOf({ answers }: Question): number {
-  return Math.max(0, ...answers.map(({ value }) => value.length));
+  return Math.max(0, ...answers.map(({ shown }) => shown.text.length));
 }
 
 /** How many of a question's answers share a row under its label, or 0 if each stands beside it. */

@@ -65,7 +65,7 @@ export function valueFitter(
 ): (tag: FigureTag, cellWidth: number) => Line[] | null {
   let spareLines = SPARE_LINES;
   return (tag, cellWidth) => {
-    if (tag.value.length > LONGEST_IN_PLACE) return null;
+    if (tag.shown.text.length > LONGEST_IN_PLACE) return null;
     const width = cellWidth - 2 * padding.x;
     const lines = valueLines(canvas, tag.column.item.kind, tag, width, value);
     if (lines.length - 1 > spareLines) return null;

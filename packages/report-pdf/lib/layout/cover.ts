@@ -1,8 +1,7 @@
 import {
   describeWorkTime,
-  displayTagValue,
+  isNumberKind,
   NUMBER_KINDS,
-  NUMBER_LABELS,
   statedNumbers,
   statusLabel,
 } from '@stowshot/data';
@@ -67,28 +66,32 @@ function identityFacts({ type, content }: Canvas): Fact[] {
 
 /** A number that the shipment lacks is left out: an inspection has no seal, and must not look as if one was skipped. */
 function numberFacts({ type, content: { shipment } }: Canvas): Fact[] {
-  return statedNumbers(shipment).map(({ kind, values, more, remark }) => ({
-    label: NUMBER_LABELS[kind],
-    share: 1 / NUMBER_KINDS.length,
-    value: width =>
-      remark?.isMismatch
-        ? remark.text
-            .split(/(?<=,) /)
-            .flatMap(clause =>
-              type.paragraph(
-                clause,
-                { ...TEXT.heading, colour: COLOUR.wrong },
-                width,
+  return statedNumbers(shipment).map(
+    ({ kind, label, values, more, remark }) => ({
+      label,
+      share: 1 / NUMBER_KINDS.length,
+      value: width =>
+        remark?.isMismatch
+          ? remark.text
+              .split(/(?<=,) /)
+              .flatMap(clause =>
+                type.paragraph(
+                  clause,
+                  { ...TEXT.heading, colour: COLOUR.wrong },
+                  width,
+                ),
+              )
+          : [
+              ...values.flatMap(({ text }) =>
+                isNumberKind(kind)
+                  ? type.groupedNumber(text, TEXT.factNumber)
+                  : type.paragraph(text, TEXT.factNumber, width),
               ),
-            )
-        : [
-            ...values.map(value =>
-              type.groupedNumber(displayTagValue(kind, value), TEXT.factNumber),
-            ),
-            ...type.paragraph(more && `and ${more}`, TEXT.small, width),
-            ...type.paragraph(remark?.text ?? '', TEXT.warning, width),
-          ],
-  }));
+              ...type.paragraph(more && `and ${more}`, TEXT.small, width),
+              ...type.paragraph(remark?.text ?? '', TEXT.warning, width),
+            ],
+    }),
+  );
 }
 
 function historyFacts({ type, content }: Canvas): Fact[] {

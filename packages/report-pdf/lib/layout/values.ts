@@ -1,10 +1,4 @@
-import {
-  type Answer,
-  displayTagValue,
-  invalidValueNote,
-  isMonospaced,
-  type TagKind,
-} from '@stowshot/data';
+import { type Answer, invalidValueNote, type TagKind } from '@stowshot/data';
 
 import { COLOUR, TEXT } from '../style';
 import type { Line, TextStyle } from '../text/typesetter';
@@ -41,26 +35,25 @@ function withSign(
 export function valueLines(
   canvas: Canvas,
   kind: TagKind,
-  { value, valid, flagged }: Omit<Answer, 'photoNumbers'>,
+  { shown, valid, flagged }: Omit<Answer, 'photoNumbers'>,
   width: number,
   size = TEXT.body.size,
 ): Line[] {
   const { type } = canvas;
+  const { text, monospaced, grouped, result } = shown;
   const style = {
-    ...(isMonospaced(kind) ? TEXT.number : TEXT.body),
+    ...(monospaced ? TEXT.number : TEXT.body),
     size,
     colour: flagged || !valid ? COLOUR.wrong : COLOUR.text,
   };
   if (!valid)
     return [
-      ...type.paragraph(value, style, width),
+      ...type.paragraph(text, style, width),
       ...type.paragraph(invalidValueNote(kind), TEXT.wrong, width),
     ];
-  const text = displayTagValue(kind, value);
-  if (kind === 'container') return [type.groupedNumber(text, style)];
-  if (kind === 'check' && flagged)
-    return [withSign(canvas, CROSS, text, style)];
-  if (kind === 'check' && value === 'pass')
+  if (grouped) return [type.groupedNumber(text, style)];
+  if (result === 'fail') return [withSign(canvas, CROSS, text, style)];
+  if (result === 'pass' && !flagged)
     return [withSign(canvas, TICK, text, { ...style, colour: COLOUR.done })];
   return type.paragraph(text, style, width);
 }

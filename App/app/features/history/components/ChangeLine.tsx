@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 
-import {
-  displayTagValue,
-  isMonospaced,
-  type ValueChange,
-  withTitle,
-} from '@stowshot/data';
+import { type ValueChange, withTitle } from '@stowshot/data';
 
-import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
+import { TagText } from '@app/features/tagKinds/PresentedTag';
 
 interface ChangeLineProps {
   change: ValueChange;
@@ -20,12 +15,9 @@ interface ChangeLineProps {
 export function ChangeLine({ change, gone }: ChangeLineProps): ReactElement {
   const { kind, from, to } = change;
   const [value, earlier] = gone || from === to ? [from, null] : [to, from];
-  const show = (text: string): ReactElement =>
-    isMonospaced(kind) ? (
-      <NumberText variant="callout" kind={kind} value={text} />
-    ) : (
-      <Text variant="callout">{displayTagValue(kind, text)}</Text>
-    );
+  const show = (text: string): ReactElement => (
+    <TagText variant="callout" item={{ kind }} tag={{ value: text }} />
+  );
   return (
     <Text variant="callout" color="muted" selectable>
       {withTitle(change)}: {value ? show(value) : 'cleared'}

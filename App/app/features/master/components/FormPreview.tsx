@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { TagValue } from '@stowshot/data';
+import { settingsOf, type TagValue } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -22,7 +22,17 @@ export function FormPreview({
   items,
 }: FormPreviewProps): ReactElement {
   const styles = useStyles();
-  const [tags, setTags] = useState<Record<string, TagValue>>({});
+  const [tried, setTried] = useState<Record<string, TagValue>>({});
+  // What was tried under another kind or other settings would only show as wrong.
+  const keys = Object.fromEntries(
+    items.map(item => [
+      item.id,
+      JSON.stringify([item.id, item.kind, settingsOf(item)]),
+    ]),
+  );
+  const tags = Object.fromEntries(
+    Object.entries(keys).map(([id, key]) => [id, tried[key]]),
+  );
   return (
     <View role="region" aria-label="Preview" style={styles.preview}>
       <View style={styles.head}>
@@ -39,7 +49,9 @@ export function FormPreview({
       <TagForm
         items={items.map(item => ({ ...item, label: shownLabel(item) }))}
         tags={tags}
-        onChange={(itemId, tag) => setTags({ ...tags, [itemId]: tag })}
+        onChange={(itemId, tag) =>
+          setTried({ ...tried, [keys[itemId] ?? '']: tag })
+        }
       />
     </View>
   );

@@ -1,7 +1,12 @@
+import { type ReactElement, type Ref, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import type { ReactElement, Ref } from 'react';
 
-import { TAG_KINDS, type TagKind } from '@stowshot/data';
+import {
+  settingsOf,
+  TAG_KINDS,
+  type TagKind,
+  type TagSettings,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -29,10 +34,14 @@ interface ItemFieldsProps extends Pick<SettingsProps, 'items' | 'masterId'> {
 
 const VALUE_KINDS = TAG_KINDS.filter(kind => takesInput({ kind }));
 
-function withKind(item: FormItem, kind: TagKind): FormItem {
+function withKind(
+  item: FormItem,
+  kind: TagKind,
+  settings: TagSettings = {},
+): FormItem {
   const typedOwn = !['', partsOf(item.kind).usualLabel].includes(item.label);
   const label = typedOwn ? item.label : (partsOf(kind).usualLabel ?? '');
-  return { ...item, kind, label };
+  return { id: item.id, required: item.required, kind, label, ...settings };
 }
 
 export function ItemFields({
@@ -48,6 +57,15 @@ export function ItemFields({
 }: ItemFieldsProps): ReactElement {
   const isTag = takesInput(item);
   const { Settings } = partsOf(item.kind);
+  // So that a slip onto another kind does not cost a typed list of options.
+  const settingsByKind = useRef(new Map<TagKind, TagSettings>());
+
+  function changeKind(kind: TagKind): void {
+    if (kind === item.kind) return;
+    settingsByKind.current.set(item.kind, settingsOf(item));
+    onChange(withKind(item, kind, settingsByKind.current.get(kind)));
+  }
+
   return (
     <Reveal>
       <View style={styles.fields}>
@@ -67,7 +85,7 @@ export function ItemFields({
                 role="radio"
                 label={partsOf(kind).name}
                 selected={kind === item.kind}
-                onPress={() => onChange(withKind(item, kind))}
+                onPress={() => changeKind(kind)}
               />
             ))}
           </ChipGroup>

@@ -2,7 +2,12 @@ import { type ReactElement, type Ref, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { v7 as newId } from 'uuid';
 
-import { isKnownKind, LIMITS, type TagKind } from '@stowshot/data';
+import {
+  charactersOf,
+  isKnownKind,
+  LIMITS,
+  type TagKind,
+} from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -23,6 +28,15 @@ interface ItemListProps {
   errorsOf: (index: number) => ItemErrors;
   /** Given the field of the first item with an error, so that a refused Save can lead there. */
   faultRef: Ref<TextInput>;
+}
+
+const LONGEST_DETAIL = 50;
+
+function abridged(text: string): string {
+  const characters = charactersOf(text);
+  return characters.length > LONGEST_DETAIL
+    ? `${characters.slice(0, LONGEST_DETAIL).join('')}…`
+    : text;
 }
 
 /** A step's tags and titles. Each unfolds to be edited in place, so that the preview stays in view. */
@@ -72,7 +86,11 @@ export function ItemList({
   function renderRow(item: FormItem, index: number): ReactElement {
     const { icon, name, explanation, describeSettings } = partsOf(item.kind);
     const label = shownLabel(item);
-    const detail = [name, describeSettings?.(item), item.required && 'Required']
+    const detail = [
+      name,
+      abridged(describeSettings?.(item) ?? ''),
+      item.required && 'Required',
+    ]
       .filter(Boolean)
       .join(' · ');
     if (!isKnownKind(item.kind))

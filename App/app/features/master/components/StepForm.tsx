@@ -36,19 +36,19 @@ const schema = stepFieldsSchema.extend({
   items: editedItemsSchema,
 });
 
+function describeItem(item: FormItem): string {
+  const { name, describeSettings } = partsOf(item.kind);
+  const kind = [name, describeSettings?.(item)].filter(Boolean).join(': ');
+  return `• ${item.label} (${kind}${item.required ? ', required' : ''})`;
+}
+
 const WORDING: FieldWording<StepFields> = {
   name: { label: 'Step name' },
   hint: { label: 'Hint' },
   minPhotos: { label: 'Minimum photos' },
   items: {
     label: 'Tags and titles',
-    show: items =>
-      items
-        .map(
-          ({ label, kind, required }) =>
-            `• ${label} (${partsOf(kind).name}${required ? ', required' : ''})`,
-        )
-        .join('\n'),
+    show: items => items.map(asFormItem).map(describeItem).join('\n'),
   },
 };
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupContainerNumber, type Shipment } from '@stowshot/data';
+import { type Shipment, transportUnitOf } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
@@ -148,10 +148,7 @@ export function MovePhotoSheet({
           <Row
             key={draft.id}
             label={draft.reference}
-            detail={[
-              groupContainerNumber(draft.containerNo ?? ''),
-              masterNameOf(draft.masterId),
-            ]
+            detail={[transportUnitOf(draft), masterNameOf(draft.masterId)]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => choose(draft)}

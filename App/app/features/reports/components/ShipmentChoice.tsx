@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, groupContainerNumber, type Shipment } from '@stowshot/data';
+import { countOf, type Shipment, transportUnitOf } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -12,11 +12,10 @@ import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
 /** The most recent; the search box reaches the rest. */
 const SHIPMENTS_SHOWN = 20;
 
-function describeShipment({ containerNo, photoCount }: Shipment): string {
-  const photos = countOf(photoCount, 'photo');
-  return containerNo
-    ? `${groupContainerNumber(containerNo)} · ${photos}`
-    : photos;
+function describeShipment(shipment: Shipment): string {
+  return [transportUnitOf(shipment), countOf(shipment.photoCount, 'photo')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function ShipmentChoice({

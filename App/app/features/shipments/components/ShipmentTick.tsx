@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import {
   countOf,
   describeFlags,
-  groupContainerNumber,
   isFlagged,
   type Shipment,
+  transportUnitOf,
 } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
@@ -27,10 +27,10 @@ export function ShipmentTick({
   onToggle,
 }: ShipmentTickProps): ReactElement {
   const formatTime = useFormatTime();
-  const { reference, containerNo, photoCount, submittedAt } = shipment;
+  const { reference, photoCount, submittedAt } = shipment;
   const flagged = isFlagged(shipment);
   const facts = [
-    containerNo && groupContainerNumber(containerNo),
+    transportUnitOf(shipment),
     countOf(photoCount, 'photo'),
     submittedAt && formatTime(submittedAt, 'HH:mm'),
   ];

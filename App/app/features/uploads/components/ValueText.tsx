@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { displayTagValue, isMonospaced, type TagKind } from '@stowshot/data';
+import type { TagKind } from '@stowshot/data';
 
-import { Text } from '@app/components/Text';
+import { TagText } from '@app/features/tagKinds/PresentedTag';
 
 export function ValueText({
   kind,
@@ -13,9 +13,7 @@ export function ValueText({
   value: string;
 }): ReactElement {
   return (
-    <Text selectable mono={isMonospaced(kind)} style={styles.wraps}>
-      {displayTagValue(kind, value)}
-    </Text>
+    <TagText selectable item={{ kind }} tag={{ value }} style={styles.wraps} />
   );
 }
 

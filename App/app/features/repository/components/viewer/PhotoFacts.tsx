@@ -56,15 +56,17 @@ export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
       {location ? (
         <ValueRow
           label="Location"
-          kind="text"
-          value={describeLocation(location)}
+          item={{ kind: 'text' }}
+          tag={{ value: describeLocation(location) }}
         />
       ) : (
         recordsLocation && <Row label="Location" value="Not recorded" />
       )}
       {origin !== 'unknown' && <Row label="Source" value={ORIGINS[origin]} />}
       {!!width && <Row label="Size" value={`${width} × ${height}`} />}
-      {!!sha256 && <ValueRow label="SHA-256 of the original" value={sha256} />}
+      {!!sha256 && (
+        <ValueRow label="SHA-256 of the original" tag={{ value: sha256 }} />
+      )}
     </Group>
   );
 }

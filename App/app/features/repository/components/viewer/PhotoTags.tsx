@@ -34,11 +34,11 @@ export function PhotoTags({
   const user = useUser();
   const items = indexItems([...useAllSteps(), ...steps]);
   const tags = photo.tags
-    .flatMap(({ tagItemId, value, valid }) => {
-      const item = items.get(tagItemId);
-      return item ? { ...item, value, valid } : [];
+    .flatMap(tag => {
+      const item = items.get(tag.tagItemId);
+      return item ? { item, tag } : [];
     })
-    .sort((a, b) => a.order - b.order);
+    .sort((a, b) => a.item.order - b.item.order);
 
   // A form that is open underneath may hold unsaved values, which a second one would not know of.
   const formIsOpen = useNavigationState(({ routes }) =>
@@ -49,13 +49,13 @@ export function PhotoTags({
 
   return (
     <Group label="Tags">
-      {tags.map(({ id, label, kind, value, valid }) => (
+      {tags.map(({ item, tag }) => (
         <ValueRow
-          key={id}
-          label={label}
-          kind={kind}
-          value={value}
-          error={savedTagError({ kind }, { value, valid })}
+          key={item.id}
+          label={item.label}
+          item={item}
+          tag={tag}
+          error={savedTagError(item, tag)}
         />
       ))}
       {tags.length === 0 && <Row label="No tags on this photo" />}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { groupContainerNumber } from '@stowshot/data';
+import { transportUnitOf } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -25,7 +25,7 @@ export function ShipmentLink({
         icon="truck-outline"
         label={shipment?.reference ?? 'Shipment'}
         accessibilityLabel={`Open shipment ${shipment?.reference ?? ''}`}
-        detail={groupContainerNumber(shipment?.containerNo ?? '')}
+        detail={shipment && transportUnitOf(shipment)}
         badge={shipment && <StatusBadge shipment={shipment} />}
         // Returns to the shipment if the photo was opened from there.
         onPress={() =>

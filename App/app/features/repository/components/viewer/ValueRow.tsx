@@ -1,34 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { checkResultOf, isMonospaced, type TagKind } from '@stowshot/data';
+import {
+  type KindItem,
+  presentTag,
+  type TagValue,
+  UNKNOWN_ITEM,
+} from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
-import { NumberText } from '@app/components/NumberText';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import { CheckBadge } from '@app/features/photos/components/CheckBadge';
+import { PresentedTag } from '@app/features/tagKinds/PresentedTag';
 import { useCopy } from '@app/hooks/useCopy';
 import { space } from '@app/theme';
 
 interface ValueRowProps {
   label: string;
-  value: string;
-  kind?: TagKind;
+  /** Absent for a fact about the photo, such as its fingerprint. */
+  item?: KindItem;
+  tag: TagValue;
   error?: string | null;
 }
 
 /** A value of any length, ready to be copied into a claim. */
 export function ValueRow({
   label,
-  value,
-  kind,
+  item,
+  tag,
   error,
 }: ValueRowProps): ReactElement {
   const copy = useCopy();
 
-  const result = kind === 'check' && checkResultOf(value);
+  const { text, grouped, result } = presentTag(item ?? UNKNOWN_ITEM, tag);
   if (result)
     return <Row label={label} badge={<CheckBadge result={result} />} />;
   return (
@@ -37,21 +43,25 @@ export function ValueRow({
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <NumberText
-          selectable
-          variant={kind ? 'body' : 'caption'}
-          mono={!kind || isMonospaced(kind)}
-          color={error ? 'wrong' : 'text'}
-          kind={kind}
-          value={value}
-        />
+        {item ? (
+          <PresentedTag
+            selectable
+            color={error ? 'wrong' : 'text'}
+            item={item}
+            tag={tag}
+          />
+        ) : (
+          <Text selectable mono variant="caption">
+            {text}
+          </Text>
+        )}
         {!!error && <InlineMessage tone="wrong" message={error} />}
       </View>
       <IconButton
         small
         icon="content-copy"
         label={`Copy ${label}`}
-        onPress={() => copy(label, value)}
+        onPress={() => copy(label, grouped ? tag.value : text)}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { NUMBER_LABELS, type NumberKind } from '@stowshot/data';
+import { NUMBER_LABELS, PLATE_LABEL } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { NumberText } from '@app/components/NumberText';
@@ -13,10 +13,14 @@ const SHORT_LABELS = {
   container: 'Container',
   booking: 'Booking',
   seal: 'Seal',
+  plate: PLATE_LABEL,
 };
+const FULL_LABELS = { ...NUMBER_LABELS, plate: PLATE_LABEL };
+
+export type CellKind = keyof typeof SHORT_LABELS;
 
 interface NumberCellProps {
-  kind: NumberKind;
+  kind: CellKind;
   value: string | null;
   mismatched: boolean;
   /** The label stands above the number, for cells that stand side by side. */
@@ -60,7 +64,7 @@ export function NumberCell({
           icon="content-copy"
           label={`Copy ${kind}`}
           color="muted"
-          onPress={() => copy(NUMBER_LABELS[kind], value)}
+          onPress={() => copy(FULL_LABELS[kind], value)}
         />
       )}
     </View>

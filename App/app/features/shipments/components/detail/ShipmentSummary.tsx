@@ -6,10 +6,10 @@ import { Divider } from 'react-native-paper';
 import {
   describeWorkTime,
   isFlagged,
-  mismatchesOfKind,
+  mismatchesOf,
   NUMBER_FIELDS,
   NUMBER_KINDS,
-  type NumberKind,
+  transportUnitOf,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
@@ -28,7 +28,7 @@ import { size, space } from '@app/theme';
 import { useMay } from '../../hooks/useMay';
 import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
-import { NumberCell } from './NumberCell';
+import { type CellKind, NumberCell } from './NumberCell';
 import { ShipmentExceptions } from './ShipmentExceptions';
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
@@ -45,15 +45,19 @@ export function ShipmentSummary({
   const may = useMay(shipment);
   const { run, running } = useServerActions(shipment);
 
-  const numberOf = (kind: NumberKind): string | null =>
-    shipment[NUMBER_FIELDS[kind]];
-  const cellOf = (kind: NumberKind): ReactElement => (
+  const plates = shipment.containerNo ? '' : transportUnitOf(shipment);
+  const kinds = NUMBER_KINDS.map(kind =>
+    kind === 'container' && plates ? 'plate' : kind,
+  );
+  const numberOf = (kind: CellKind): string | null =>
+    kind === 'plate' ? plates : shipment[NUMBER_FIELDS[kind]];
+  const cellOf = (kind: CellKind): ReactElement => (
     <NumberCell
       key={kind}
       stacked={wide}
       kind={kind}
       value={numberOf(kind)}
-      mismatched={mismatchesOfKind(shipment, kind).length > 0}
+      mismatched={mismatchesOf(shipment).some(each => each.kind === kind)}
     />
   );
   const byWhom = (verb: string, userId: string): string =>
@@ -142,7 +146,7 @@ export function ShipmentSummary({
       )}
       {wide ? (
         <View style={styles.numbers}>
-          {NUMBER_KINDS.map((kind, index) => (
+          {kinds.map((kind, index) => (
             <Fragment key={kind}>
               {index > 0 && <Divider style={styles.upright} />}
               {cellOf(kind)}
@@ -151,7 +155,7 @@ export function ShipmentSummary({
         </View>
       ) : (
         // Empty rows would only push the checklist down.
-        NUMBER_KINDS.filter(numberOf).map(cellOf)
+        kinds.filter(numberOf).map(cellOf)
       )}
     </Group>
   );

@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
-  checkResultOf,
   countOf,
   describeMismatch,
   isKnownKind,
-  isMonospaced,
   mismatchesOf,
   mismatchOfTag,
   type PhotoTag,
+  presentTag,
   savedTagError,
   type Shipment,
   type TagItem,
@@ -17,10 +16,9 @@ import {
 
 import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
-import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
-import { CheckBadge } from '@app/features/photos/components/CheckBadge';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
+import { PresentedTag } from '@app/features/tagKinds/PresentedTag';
 import { size, space, type Tone } from '@app/theme';
 
 import type { TagLine } from '../../stepTagLines';
@@ -82,7 +80,7 @@ export function StepTags({
           <View style={styles.list}>
             {tags.slice(0, MOST_VALUES).map(tag => (
               <TagValue
-                key={tag.value}
+                key={tag.photoId}
                 shipment={shipment}
                 item={item}
                 tag={tag}
@@ -124,20 +122,18 @@ function TagValue({
   item: TagItem;
   tag: PhotoTag;
 }): ReactElement {
-  const result = item.kind === 'check' && checkResultOf(tag.value);
-  if (result) return <CheckBadge result={result} />;
+  const { monospaced, result } = presentTag(item, tag);
   const error = savedTagError(item, tag);
   const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag);
   return (
-    <View style={item.kind === 'text' ? styles.sentence : styles.value}>
-      <NumberText
+    <View style={monospaced || result ? styles.value : styles.sentence}>
+      <PresentedTag
         selectable
         variant="callout"
         numberOfLines={3}
-        mono={isMonospaced(item.kind)}
         color={error || mismatch ? 'wrong' : 'text'}
-        kind={item.kind}
-        value={tag.value}
+        item={item}
+        tag={tag}
       />
       {error !== null && <InlineMessage tone="wrong" message={error} />}
       {mismatch && <FlagLine small text={describeMismatch(mismatch)} />}

@@ -5,10 +5,12 @@ import {
   countOf,
   dayInZone,
   describeFlags,
+  everyNumberOf,
   formatInZone,
   isFlagged,
   isFoundIn,
   type Shipment,
+  transportUnitOf,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -40,12 +42,12 @@ interface ShipmentCardProps {
 /** Why a search found this shipment, when nothing else on its card would say. */
 function hiddenMatch(shipment: Shipment, query: string): string | undefined {
   const matches = (text: string | null): boolean => isFoundIn([text], query);
-  if (matches(shipment.reference) || matches(shipment.containerNo))
+  if (matches(shipment.reference) || matches(transportUnitOf(shipment)))
     return undefined;
   if (matches(shipment.bookingNo)) return `Booking ${shipment.bookingNo}`;
   if (matches(shipment.sealNo)) return `Seal ${shipment.sealNo}`;
-  const tagged = shipment.taggedNumbers.find(matches);
-  return tagged && `Tagged ${tagged}`;
+  const tagged = everyNumberOf(shipment).find(matches);
+  return tagged ? `Tagged ${tagged}` : undefined;
 }
 
 function shortTime(instant: string, timeZone: string, today: string): string {
@@ -67,6 +69,7 @@ export const ShipmentCard = memo(function ShipmentCard({
   const today = useToday();
   const steps = useShipmentSteps(shipment);
   const masterName = useMasterName()(shipment.masterId);
+  const unit = transportUnitOf(shipment);
   const match = hiddenMatch(shipment, query);
   const waiting = describeWaiting(shipment);
 
@@ -82,10 +85,11 @@ export const ShipmentCard = memo(function ShipmentCard({
           <Text variant="heading" numberOfLines={2}>
             {shipment.reference}
           </Text>
-          {shipment.containerNo ? (
+          {unit ? (
             <NumberText
-              kind="container"
-              value={shipment.containerNo}
+              kind={shipment.containerNo ? 'container' : 'plate'}
+              value={unit}
+              numberOfLines={2}
               variant="callout"
             />
           ) : (
