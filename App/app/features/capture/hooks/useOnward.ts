@@ -15,6 +15,14 @@ import type { Onward } from '@app/features/camera/components/ShutterPanel';
 import type { Answer } from '@app/features/camera/intake';
 import type { ScreenProps } from '@app/navigation/routes';
 
+/** The photo whose tags were opened on the way out of a step. */
+interface Asked {
+  stepId: string;
+  photoId: string;
+  /** Of the step's photos. A retake in the form changes the id, but not this. */
+  count: number;
+}
+
 interface WaysOn {
   /** The button beside the shutter while the camera stays open. */
   button: Onward;
@@ -32,33 +40,33 @@ export function useOnward(
 ): WaysOn {
   const { shipmentId, stepId, tagged } = route.params;
   const online = useOnline();
-  const [askedAbout, setAskedAbout] = useState<string>();
+  const [asked, setAsked] = useState<Asked>();
 
   const place = steps.findIndex(({ id }) => id === stepId);
   const [step, nextStep] = [steps[place], steps[place + 1]];
   const stepPhotos = photos.filter(photo => photo.stepId === stepId);
   const last = stepPhotos.at(-1);
-  const askedAboutLast = !!last && last.id === askedAbout;
   const isReadable = (items: TagItem[]): boolean =>
     online && items.some(({ kind }) => isNumberKind(kind));
 
   function moveOn(): void {
-    setAskedAbout(undefined);
+    setAsked(undefined);
     if (nextStep) navigation.setParams({ stepId: nextStep.id });
     else navigation.goBack();
   }
 
   const onTagsSaved = useEffectEvent(() => {
     navigation.setParams({ tagged: undefined });
-    if (askedAboutLast && step && shipment && !holdsUpSubmit(step, shipment))
-      moveOn();
+    if (asked?.stepId !== stepId || asked.count !== stepPhotos.length) return;
+    if (step && shipment && !holdsUpSubmit(step, shipment)) moveOn();
   });
   useEffect(() => {
     if (tagged) onTagsSaved();
   }, [tagged]);
 
   function askFor(items: TagItem[], photoId: string, answered?: Answer): void {
-    setAskedAbout(photoId);
+    const count = stepPhotos.length + (answered ? 1 : 0);
+    setAsked({ stepId, photoId, count });
     navigation.navigate('PhotoTagging', {
       shipmentId,
       photoId,
@@ -82,7 +90,7 @@ export function useOnward(
 
   function nextAction(): Required<Action> {
     const missing = step && shipment ? missingItems(step, shipment) : [];
-    if (!last || askedAboutLast || missing.length === 0) {
+    if (!last || last.id === asked?.photoId || missing.length === 0) {
       return nextStep
         ? { label: 'Next step', icon: 'arrow-right', onPress: moveOn }
         : { label: 'Done', icon: 'check', onPress: moveOn };
