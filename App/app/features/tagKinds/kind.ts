@@ -26,6 +26,7 @@ export interface ControlProps extends TagRemarks {
     | 'ref'
     | 'enterKeyHint'
     | 'onSubmitEditing'
+    | 'onKeyPress'
     | 'selection'
     | 'onSelectionChange'
   >;

@@ -1,8 +1,13 @@
 import { useRef, useState } from 'react';
-import type { TextInput, TextInputSubmitEditingEvent } from 'react-native';
+import type {
+  TextInput,
+  TextInputKeyPressEvent,
+  TextInputSubmitEditingEvent,
+} from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
+import type { KeyPress } from '@app/components/Touchable';
 import type { ControlProps, FormItem } from '@app/features/tagKinds/kind';
 
 import { takesText } from '../formItems';
@@ -15,6 +20,12 @@ interface Form {
   valueOf: (fieldId: string) => string;
   /** Enter in the last text field, with the tags that take no typing and are still empty. */
   onEnd: (unanswered: FormItem[]) => void;
+}
+
+/** Some scanners type LF as Ctrl+J, with which a browser opens its downloads and takes the focus. */
+function ignoreLineFeed(event: TextInputKeyPressEvent): void {
+  const { key, ctrlKey }: Partial<KeyPress> = event.nativeEvent;
+  if (ctrlKey && key?.toLowerCase() === 'j') event.preventDefault();
 }
 
 /** The props with which Enter leads from one text field to the next, for a person and for a hand scanner that types. */
@@ -61,6 +72,7 @@ export function useEnterKey({
       ref: input => void (inputs.current[id] = input),
       enterKeyHint: next ? 'next' : 'done',
       onSubmitEditing: event => enter(id, next, event),
+      onKeyPress: ignoreLineFeed,
       ...(selected?.id === id && {
         selection:
           selected.text === valueOf(id)
