@@ -177,6 +177,11 @@ export function routeCases(
     updateTags: ['operator', async () => ({ ...(await photo()), tags: [] })],
     markDamage: ['operator', photo],
     clearDamage: ['operator', photo],
+    setDrawing: [
+      'operator',
+      async () => ({ ...(await photo()), drawing: '64x48;L1,1 2,2' }),
+    ],
+    clearDrawing: ['operator', photo],
     getPhotoThumb: ['viewer', photo],
     getPhotoPreview: ['viewer', photo],
     getPhotoOriginal: ['viewer', photo],

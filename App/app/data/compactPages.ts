@@ -28,6 +28,7 @@ export type ListedPhoto = Pick<
     Pick<
       FoundPhoto,
       | 'shipmentMismatches'
+      | 'drawing'
       | 'width'
       | 'height'
       | 'shipmentReference'
@@ -64,6 +65,7 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     ...doubtAbout(photo),
     addedAfterSubmission: photo.addedAfterSubmission,
     damage: photo.damage,
+    ...(photo.drawing && { drawing: photo.drawing }),
     tags: photo.tags.filter(
       tag =>
         !tag.valid ||

@@ -24,9 +24,10 @@ export {
 export type { Entry, Owner } from './operation/entry';
 export type { LocalPhoto, LocalShipment } from './operation/localRecords';
 export type { Names } from './operation/names';
-export { isUpload, type Upload } from './operation/upload';
+export { isUpload, type Retake, type Upload } from './operation/upload';
 export { isMail, type MailLink } from './operations/mailLink';
 export { isRetakeNotice } from './operations/retakeNotice';
+export { isDrawing } from './operations/setDrawing';
 export * from './outbox/attentionActions';
 export { keepPhoto } from './outbox/keepPhoto';
 export { operationOf } from './outbox/operationOf';

@@ -56,6 +56,7 @@ export type StackParams = {
     aiFill?: string;
     answered?: string;
   };
+  DrawOnPhoto: { shipmentId: string; photoId: string };
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
   PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { mdiFlag } from '@mdi/js';
 
-import { countOf } from '@stowshot/data';
+import { countOf, readDrawing } from '@stowshot/data';
 
 import { type Figure, nameOf, type OpenFigure } from './figures';
 import { Glyph } from './Glyph';
+import { Ink } from './Ink';
 import { TimeLine } from './TimeLine';
 
 /** A gallery of more photos than this shows them small, and loads their thumbnails. */
@@ -51,6 +52,11 @@ export const Gallery = memo(function Gallery({
                   loading="lazy"
                   src={isDense ? figure.thumbUrl : figure.mediumUrl}
                   alt={nameOf(figure)}
+                />
+                <Ink
+                  drawing={readDrawing(figure.drawing)}
+                  pen="marker"
+                  preserveAspectRatio="xMidYMid slice"
                 />
                 {flag && (
                   <span className="flag">

@@ -5,16 +5,24 @@ import { type ReactElement, useMemo } from 'react';
 import {
   type ComponentProps,
   createModule,
+  ImageSlide,
   Lightbox,
   MODULE_CONTROLLER,
   type PluginProps,
+  type RenderSlideProps,
   useLightboxState,
 } from 'yet-another-react-lightbox';
 import Zoom from 'yet-another-react-lightbox/plugins/zoom';
 
-import { describeFlag } from '@stowshot/data';
+import {
+  describeFlag,
+  PREVIEW_SIDE,
+  readDrawing,
+  shrunkTo,
+} from '@stowshot/data';
 
 import { type Figure, nameOf } from './figures';
+import { Ink } from './Ink';
 import { TagList } from './TagList';
 import { TimeLine } from './TimeLine';
 
@@ -71,6 +79,20 @@ function NotLoaded(): ReactElement {
   );
 }
 
+/** What the lightbox zooms in place of its own picture, which it keeps for a photo without a drawing. */
+function drawnSlide(props: RenderSlideProps): ReactElement | null {
+  const { figure, width: maxWidth, height: maxHeight } = props.slide;
+  const drawing = readDrawing(figure.drawing);
+  return (
+    drawing && (
+      <>
+        <ImageSlide {...props} render={{ iconError: NotLoaded }} />
+        <Ink drawing={drawing} pen="marker" style={{ maxWidth, maxHeight }} />
+      </>
+    )
+  );
+}
+
 function factsPlugin({ addParent }: PluginProps): void {
   addParent(MODULE_CONTROLLER, createModule('facts', WithFacts));
 }
@@ -88,6 +110,7 @@ export function Viewer({ figures, first, onClose }: ViewerProps): ReactElement {
       figures.map(figure => ({
         src: figure.previewUrl,
         alt: nameOf(figure),
+        ...shrunkTo(figure, PREVIEW_SIDE),
         figure,
       })),
     [figures],
@@ -100,7 +123,7 @@ export function Viewer({ figures, first, onClose }: ViewerProps): ReactElement {
       close={onClose}
       plugins={[Zoom, factsPlugin]}
       labels={{ Lightbox: 'Photo viewer' }}
-      render={{ iconError: NotLoaded }}
+      render={{ iconError: NotLoaded, slide: drawnSlide }}
       carousel={{ finite: true, preload: 1, padding: 0 }}
       controller={{ closeOnPullDown: true }}
       zoom={{ maxZoomPixelRatio: 3, scrollToZoom: true }}

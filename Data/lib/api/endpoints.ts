@@ -8,6 +8,7 @@ import { accountEndpoints } from './accounts';
 import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
 import { linkEndpoints } from './links';
+import { markEndpoints } from './marks';
 import { masterEndpoints } from './masters';
 import { organisationEndpoints } from './organisations';
 import { photoEndpoints } from './photos';
@@ -35,6 +36,7 @@ export const endpoints = {
   ...shipmentEndpoints,
   ...historyEndpoints,
   ...photoEndpoints,
+  ...markEndpoints,
   ...reportEndpoints,
   ...linkEndpoints,
   listChanges: {

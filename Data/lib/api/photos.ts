@@ -12,7 +12,6 @@ import {
 } from '../model/fields';
 import { locationFieldsSchema } from '../model/location';
 import {
-  damageSchema,
   ocrTextSchema,
   photoOriginSchema,
   photoSchema,
@@ -36,12 +35,11 @@ import {
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
 
 const withChanged = { changed: changedSchema };
-const photoReply = photoSchema.extend(withChanged);
+export const photoReply = photoSchema.extend(withChanged);
 
 const placeSchema = z
   .object({ shipmentId: idSchema, stepId: idSchema }, 'Was must be an object')
   .partial();
-const seenDamage = { was: damageSchema.nullable().optional() };
 
 const sha256Schema = z
   .string()
@@ -120,6 +118,10 @@ export const photoEndpoints = {
       replaces: idSchema.optional().meta({
         description:
           'The photo that this one retakes. It takes over its place, tags and damage mark.',
+      }),
+      dropsDrawing: z.string().optional().meta({
+        description:
+          'The drawing of the photo that is retaken, which goes with it. A photo with any other drawing is not replaced.',
       }),
       placeAt: instantSchema.optional().meta({
         description:
@@ -216,7 +218,7 @@ export const photoEndpoints = {
         .optional()
         .meta({
           description:
-            'All that the sender saw: shipmentId, stepId, damage (its note, or null), and each tag by its item id.',
+            'All that the sender saw: shipmentId, stepId, damage (its note, or null), drawing, and each tag by its item id. damageType and damageCount are compared if they are given.',
         }),
     }),
     reply: z.object(withChanged),
@@ -251,25 +253,6 @@ export const photoEndpoints = {
       'The text printed in a photo: as the server read it, if it has yet, and as a device did, if one sent it',
     input: byId,
     reply: z.object({ texts: z.array(z.string()) }),
-  },
-  markDamage: {
-    method: 'put',
-    path: '/photos/:id/damage',
-    access: 'operator',
-    forColleagues: true,
-    summary:
-      'Mark a photo as showing damage, or change the note; for whoever may tag it',
-    input: damageSchema.extend({ ...byId.shape, ...seenDamage }),
-    reply: photoReply,
-  },
-  clearDamage: {
-    method: 'delete',
-    path: '/photos/:id/damage',
-    access: 'operator',
-    forColleagues: true,
-    summary: "Take a photo's damage mark away",
-    input: byId.extend(seenDamage),
-    reply: photoReply,
   },
   getPhotoThumb: {
     method: 'get',

@@ -84,3 +84,7 @@ export function withStroke(drawing: Drawing, stroke: Stroke): Drawing | null {
   const next = { ...drawing, strokes: [...drawing.strokes, stroke] };
   return (writeDrawing(next) ?? '').length > LIMITS.drawingLength ? null : next;
 }
+
+export function withoutLastStroke(drawing: Drawing): Drawing {
+  return { ...drawing, strokes: drawing.strokes.slice(0, -1) };
+}

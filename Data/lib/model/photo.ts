@@ -3,13 +3,8 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { orElse } from '../open-enum';
 import { problemSchema } from '../problems';
-import {
-  allDiffer,
-  idSchema,
-  instantSchema,
-  optionalLineSchema,
-  textSchema,
-} from './fields';
+import { damageSchema } from './damage';
+import { allDiffer, idSchema, instantSchema, textSchema } from './fields';
 import { locationSchema } from './location';
 import { quantitySchema } from './quantity';
 
@@ -79,12 +74,6 @@ export const photoOriginSchema = z.enum(
 );
 export type PhotoOrigin = z.infer<typeof photoOriginSchema>;
 
-/** A person's word that a photo shows damage. */
-export const damageSchema = z.object({
-  note: optionalLineSchema('Damage note', LIMITS.damageNoteLength).default(''),
-});
-export type Damage = z.infer<typeof damageSchema>;
-
 export const photoSchema = z
   .object({
     id: idSchema,
@@ -118,7 +107,9 @@ export const photoSchema = z
     ),
     ocrText: z.string().nullable(),
     tags: z.array(photoTagSchema),
-    damage: z.object({ note: z.string() }).nullable(),
+    damage: damageSchema.nullable(),
+    /** Arrows, rings and lines over the upright photo, for `readDrawing`. */
+    drawing: z.string().nullable().default(null),
     /** The photo that this one has replaced, as its retake. */
     replaces: idSchema.nullable().default(null),
     /** For a retake: the first photo of the series, whose place in the step it keeps. */
@@ -134,15 +125,19 @@ export type UploadState = Photo['uploadState'];
 
 export type SeenPhoto = Pick<
   Photo,
-  'shipmentId' | 'stepId' | 'tags' | 'damage'
+  'shipmentId' | 'stepId' | 'tags' | 'damage' | 'drawing'
 >;
 
-/** The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, or is not the sender's to delete. */
+/**
+ * The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, is not the sender's to delete, or has a
+ * drawing that the sender did not agree to drop.
+ */
 export const RETAKE_OBSTACLES = [
   'gone',
   'moved',
   'frozen',
   'forbidden',
+  'drawn',
 ] as const;
 export type RetakeObstacle = (typeof RETAKE_OBSTACLES)[number];
 

@@ -40,6 +40,7 @@ const sharedPhotoSchema = photoSchema
     receivedAt: true,
     addedAfterSubmission: true,
     damage: true,
+    drawing: true,
   })
   .extend({
     /** As in the report and the export. */

@@ -1,9 +1,11 @@
 // Two people's changes cross when one is made without having seen the other. A sender says in `was` what it last saw.
+import type { DamageEdit } from '../model/damage';
+import type { Photo, SeenPhoto, TagEdit } from '../model/photo';
 import { statedValue } from '../quantities/understand';
-import type { Damage, Photo, SeenPhoto, TagEdit } from '../model/photo';
 import type { TagItem } from '../model/step';
 import { type Conflict, type Problem, problem } from '../problems';
 import { withoutScannerPrefix } from '../text';
+import { damageValues, storedDamageValues } from './damage';
 import { normaliseTagValue, UNKNOWN_ITEM } from './tag-values';
 
 /** By the name of a field or the id of a tag item. Null is no value; `damage` holds the note, which may be empty. */
@@ -22,7 +24,8 @@ export function photoValues(photo: SeenPhoto): FieldValues {
   return {
     shipmentId: photo.shipmentId,
     stepId: photo.stepId,
-    damage: photo.damage?.note ?? null,
+    ...storedDamageValues(photo.damage),
+    drawing: photo.drawing ?? null,
     ...tagValues(photo.tags),
   };
 }
@@ -71,26 +74,41 @@ export function crossedTags(
 
 export function crossedDamage(
   photo: Pick<Photo, 'damage'>,
-  was: Damage | null | undefined,
-  wanted: Damage | null,
+  was: DamageEdit | null | undefined,
+  wanted: DamageEdit | null,
 ): Crossing[] {
   if (was === undefined) return [];
-  const valueOf = (mark: Damage | null): FieldValues => ({
-    damage: mark?.note ?? null,
-  });
-  return crossedFields(valueOf(photo.damage), valueOf(was), valueOf(wanted));
+  return crossedFields(
+    storedDamageValues(photo.damage),
+    damageValues(was),
+    damageValues(wanted),
+  );
 }
 
-/** What a deletion would erase unseen. A field that `was` leaves out was seen as empty. */
+export function crossedDrawing(
+  photo: Pick<Photo, 'drawing'>,
+  was: string | null | undefined,
+  drawing: string | null,
+): Crossing[] {
+  return crossedFields(photo, { drawing: was }, { drawing });
+}
+
+/**
+ * What a deletion would erase unseen. A field that `was` leaves out was seen as empty, except that the note is enough
+ * to show that a damage mark was seen.
+ */
 export function crossedByDeletion(
   photo: SeenPhoto,
   was: FieldValues | undefined,
 ): Crossing[] {
   if (!was) return [];
+  const values = photoValues(photo);
+  const { damageType, damageCount } = values;
+  const seen: FieldValues = { damageType, damageCount, ...was };
   const seenAsTyped = (field: string): boolean =>
     photo.tags.some(tag => tag.tagItemId === field && tag.value === was[field]);
-  return Object.entries(photoValues(photo)).flatMap(([field, stored = null]) =>
-    stored === null || stored === was[field] || seenAsTyped(field)
+  return Object.entries(values).flatMap(([field, stored = null]) =>
+    stored === null || stored === seen[field] || seenAsTyped(field)
       ? []
       : { field, stored },
   );

@@ -1,9 +1,11 @@
+import type { DamageEdit } from '../model/damage';
 import type { Mismatch } from '../model/expectation';
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { NUMBER_LABELS, isNumberKind } from '../numbers';
 import { countOf } from '../text';
+import { describeDamage } from './damage';
 import { describeMismatch } from './expectation-wording';
 import { isPartOf, type JudgedTag } from './expectations';
 import { presentTag } from './tag-values';
@@ -27,7 +29,7 @@ export function failedChecksOf(photo: Tagged, items: Items): Item[] {
 
 export interface Flag {
   title: 'Mismatch' | 'Damage' | 'Failed check';
-  /** What was expected and found, the damage note, which may be empty, or the check's label. */
+  /** What was expected and found, what was said of the damage, if anything, or the check's label. */
   detail: string;
   /** Tells apart the mismatches of two tags that have the same label. */
   tagItemId?: string;
@@ -42,6 +44,10 @@ export function mismatchFlag(mismatch: Mismatch): Flag {
     detail: label ? `${label}. ${words}` : words,
     ...(tag && { tagItemId: tag.id }),
   };
+}
+
+export function damageFlag(damage: DamageEdit): Flag {
+  return { title: 'Damage', detail: describeDamage(damage) };
 }
 
 /** What a photo is flagged for, damage first. The mismatches are its shipment's. */
@@ -61,9 +67,7 @@ export function flagsOf(
       detail: label,
     })),
   ];
-  return photo.damage
-    ? [{ title: 'Damage', detail: photo.damage.note }, ...ofTags]
-    : ofTags;
+  return photo.damage ? [damageFlag(photo.damage), ...ofTags] : ofTags;
 }
 
 /** "Failed check: Floor", or just "Damage" where there is no note. */

@@ -1,3 +1,4 @@
+import { describeDrawing } from '../drawing/on-photo';
 import type { ValueChange } from '../model/history';
 import type { Photo, PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
@@ -9,6 +10,7 @@ import {
   type NumberField,
 } from '../numbers';
 import type { TagValue } from '../tag-kinds/kind';
+import { DAMAGE_LABELS, nameOfDamageType, storedDamageValues } from './damage';
 import { everyItemOf } from './shipment-steps';
 import { titleOf, withTitle } from './tag-titles';
 import { presentTag } from './tag-values';
@@ -84,21 +86,52 @@ export function expectedChanges(
   }));
 }
 
-export const DAMAGE_NOTE = { field: 'damage', label: 'Damage note' };
+export function damageChanges(
+  before: Photo['damage'],
+  after: Photo['damage'],
+): ValueChange[] {
+  const [old, current] = [before, after].map<Record<string, Value>>(
+    storedDamageValues,
+  );
+  return Object.entries(DAMAGE_LABELS).flatMap(([field, label]) =>
+    valueChange({ field, label }, old?.[field], current?.[field]),
+  );
+}
 
-/** A photo's tags and damage, as the values that it brings along when it arrives somewhere. */
+export function drawingChanges(before: Value, after: Value): ValueChange[] {
+  return valueChange({ field: 'drawing', label: 'Drawing' }, before, after);
+}
+
+/** A field's value for people to read: a damage type is stored as a code, and a drawing as its strokes. */
+export function valueInWords(field: string, value: string): string {
+  if (field === 'drawing') return describeDrawing(value);
+  return field === 'damageType' ? nameOfDamageType(value) : value;
+}
+
+export function changeInWords(change: ValueChange): ValueChange {
+  const { field, from, to } = change;
+  return {
+    ...change,
+    from: from && valueInWords(field, from),
+    to: to && valueInWords(field, to),
+  };
+}
+
+/** A photo's tags, damage and drawing, as the values that it brings along when it arrives somewhere. */
 export function valuesBroughtBy(
-  { tags, damage }: Pick<Photo, 'tags' | 'damage'>,
+  { tags, damage, drawing }: Pick<Photo, 'tags' | 'damage' | 'drawing'>,
   steps: readonly Step[],
 ): ValueChange[] {
+  const ofDamage = damageChanges(null, damage);
   return [
     ...tagChanges([], tags, steps),
-    ...(damage?.note
-      ? valueChange(DAMAGE_NOTE, null, damage.note)
+    ...(ofDamage.length > 0
+      ? ofDamage
       : valueChange(
           { field: 'damaged', label: 'Damage' },
           null,
           damage && 'yes',
         )),
+    ...drawingChanges(null, drawing),
   ];
 }

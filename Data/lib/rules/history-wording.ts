@@ -23,7 +23,10 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   tags_changed: step => `tagged a photo in ${step}`,
   damage_marked: step => `marked damage on a photo in ${step}`,
   damage_reworded: step => `changed the damage note of a photo in ${step}`,
+  damage_changed: step => `changed the damage mark of a photo in ${step}`,
   damage_cleared: step => `took the damage mark off a photo in ${step}`,
+  drawing_changed: step => `drew on a photo in ${step}`,
+  drawing_cleared: step => `took the drawing off a photo in ${step}`,
   report_generated: template => `generated a report from ${template}`,
   link_created: email =>
     email ? `made a link for ${email}` : 'made a link to the shipment',

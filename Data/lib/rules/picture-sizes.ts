@@ -11,6 +11,9 @@ export const STANDARD_PHOTO: PictureSize = { longestSide: 2560, quality: 0.85 };
 /** What AI fill sends of a photo that the server lacks: little more than a second at 1 Mbit/s. */
 export const READING_COPY: PictureSize = { longestSide: 1600, quality: 0.65 };
 
+/** The longest side of the copy that viewers show. */
+export const PREVIEW_SIDE = 1600;
+
 /** A file of up to this size is sent for reading as it is. */
 export const LIGHT_FILE_BYTES = 200_000;
 

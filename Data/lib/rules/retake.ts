@@ -6,17 +6,27 @@ import { type Actor, photoRefusal } from './permissions';
 
 type Place = Pick<Photo, 'shipmentId' | 'stepId'>;
 
+/** A drawing fits only its own picture, so a retake drops it. That takes the word of someone who has seen it. */
+export function dropsUnseenDrawing(
+  old: Pick<Photo, 'drawing'> | undefined,
+  seen: string | undefined,
+): boolean {
+  return !!old?.drawing && old.drawing !== seen;
+}
+
 /** Why a new photo for this place and shipment cannot replace the old one, and is added beside it; or null if it can. */
 export function retakeObstacle(
   actor: Actor,
-  old: (Place & Pick<Photo, 'takenBy' | 'addedAfterSubmission'>) | undefined,
-  { shipmentId, stepId }: Place,
+  old:
+    | (Place & Pick<Photo, 'takenBy' | 'addedAfterSubmission' | 'drawing'>)
+    | undefined,
+  { shipmentId, stepId, dropsDrawing }: Place & { dropsDrawing?: string },
   shipment: Pick<Shipment, 'status'>,
 ): RetakeObstacle | null {
   if (!old) return 'gone';
   if (old.shipmentId !== shipmentId || old.stepId !== stepId) return 'moved';
   const refusal = photoRefusal(actor, 'delete', old, shipment);
-  if (!refusal) return null;
+  if (!refusal) return dropsUnseenDrawing(old, dropsDrawing) ? 'drawn' : null;
   return refusal.code === 'forbidden' ? 'forbidden' : 'frozen';
 }
 

@@ -25,6 +25,7 @@ import { announcedChanges } from './migrations/021-announced-changes';
 import { tagSettings } from './migrations/022-tag-settings';
 import { quantities } from './migrations/023-quantities';
 import { expectedValues } from './migrations/024-expected-values';
+import { drawings } from './migrations/025-drawings';
 
 function script(statements: string): Migration {
   return {
@@ -59,6 +60,7 @@ const MIGRATIONS = {
   '022-tag-settings': script(tagSettings),
   '023-quantities': script(quantities),
   '024-expected-values': script(expectedValues),
+  '025-drawings': script(drawings),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -148,6 +148,7 @@ export interface OrgTables {
     addedAfterSubmission: boolean;
     ocrText: string | null;
     damage: Damage | null;
+    drawing: string | null;
     replaces: string | null;
     inPlaceOf: Photo['inPlaceOf'];
     notReplaced: RetakeObstacle | null;

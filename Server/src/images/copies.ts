@@ -1,4 +1,4 @@
-import { ProblemError } from '@stowshot/data';
+import { PREVIEW_SIDE, ProblemError } from '@stowshot/data';
 
 import { openUpright } from './upright';
 
@@ -6,7 +6,7 @@ import { openUpright } from './upright';
  * The print copy is what most reports embed. sharp decodes a JPEG at a quarter of its size only if it is to shrink
  * five times or more, so with a 12-megapixel photo a slightly larger one would cost a fifth more.
  */
-export const LONG_EDGES = { preview: 1600, print: 800, thumb: 400 };
+export const LONG_EDGES = { preview: PREVIEW_SIDE, print: 800, thumb: 400 };
 export type CopySize = keyof typeof LONG_EDGES;
 
 const JPEG_QUALITY = 80;

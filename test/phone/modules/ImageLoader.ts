@@ -1,3 +1,3 @@
 import { loadImage } from '../system/images';
 
-export default { getSizeWithHeaders: loadImage };
+export default { getSize: loadImage, getSizeWithHeaders: loadImage };

@@ -15,6 +15,7 @@ export const ICON_NAMES = [
   'arrow-down',
   'arrow-left',
   'arrow-right',
+  'arrow-top-right',
   'arrow-up',
   'camera',
   'camera-off-outline',
@@ -48,6 +49,7 @@ export const ICON_NAMES = [
   'dots-horizontal',
   'download',
   'drag-horizontal-variant',
+  'draw',
   'email-outline',
   'exclamation-thick',
   'eye-off-outline',
@@ -65,6 +67,7 @@ export const ICON_NAMES = [
   'format-list-bulleted',
   'format-list-checks',
   'format-title',
+  'gesture',
   'history',
   'image-move',
   'image-multiple',
@@ -102,6 +105,7 @@ export const ICON_NAMES = [
   'tray-arrow-down',
   'truck',
   'truck-outline',
+  'undo',
   'view-grid-outline',
 ] as const;
 

@@ -35,3 +35,17 @@ export function Image({ source, onError, ...props }: ImageProps): ReactElement {
     />
   );
 }
+
+/** The size of a file on the device. Every platform gives it after EXIF orientation, as the server does. */
+export function measureImage(
+  uri: string,
+): Promise<{ width: number; height: number }> {
+  // react-native-web returns no promise.
+  return new Promise((resolve, reject) =>
+    NativeImage.getSize(
+      uri,
+      (width, height) => resolve({ width, height }),
+      reject,
+    ),
+  );
+}

@@ -15,6 +15,8 @@ interface ToolButtonProps extends Required<Action> {
   disabled?: boolean;
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
+  /** Given for one of a set, of which one is chosen. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,18 +27,26 @@ export function ToolButton({
   onPress,
   disabled,
   busy,
+  selected,
   style,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const ink = disabled ? 'border' : 'accent';
+  const ink = selected ? 'onAccent' : disabled ? 'border' : 'accent';
   return (
     <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[styles.button, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        selected && styles.selected,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator
@@ -64,6 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.accentSoft,
   },
+  selected: { backgroundColor: colors.accent },
   disabled: { backgroundColor: colors.fill },
   spinner: { height: size.icon },
 }));

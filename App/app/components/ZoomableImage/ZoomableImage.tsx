@@ -49,6 +49,8 @@ interface ZoomableImageProps {
   onSwipe?: (step: 1 | -1) => void;
   /** The picture, which should fit itself into its parent. */
   children: ReactNode;
+  /** Lies over the picture and its sharper copy, and zooms with them. */
+  overlay?: ReactNode;
 }
 
 const FOCUSABLE = { tabIndex: 0, dataSet: { picture: true } } as const;
@@ -62,6 +64,7 @@ export function ZoomableImage({
   original,
   onSwipe,
   children,
+  overlay,
 }: ZoomableImageProps): ReactElement {
   const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
   const fit = fitInto(frame, pixels);
@@ -143,6 +146,7 @@ export function ZoomableImage({
                   style={sharpLayout(fit)}
                 />
               )}
+              {overlay}
             </Animated.View>
           </View>
         </GestureDetector>

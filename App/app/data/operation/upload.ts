@@ -12,6 +12,8 @@ export interface AddPhoto extends Change {
   takenBy: string;
   /** The photo that this one retakes. */
   replaces?: string;
+  /** That photo's drawing, which the person has agreed to lose. */
+  dropsDrawing?: string;
   /** When the unsent photo that this one retakes was taken. */
   placeAt?: string;
   placeBasis?: Basis;
@@ -21,6 +23,8 @@ export interface AddPhoto extends Change {
   /** The tags that travel with it in every attempt, and the entry that they are from. */
   carries?: { entryId: string; tags: TagEdit[] };
 }
+
+export type Retake = Pick<AddPhoto, 'replaces' | 'dropsDrawing'>;
 
 /** The entry of a photo whose file is still on this device. */
 export type Upload = Entry<AddPhoto>;

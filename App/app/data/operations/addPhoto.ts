@@ -1,4 +1,5 @@
 import {
+  dropsUnseenDrawing,
   inheritedFrom,
   ProblemError,
   retakeObstacle,
@@ -40,6 +41,7 @@ function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
     ocrText: null,
     tags: [],
     damage: null,
+    drawing: null,
     replaces: null,
     inPlaceOf: placeAt ? { id, takenAt: placeAt } : null,
     revision: 0,
@@ -72,7 +74,10 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
       labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
-    return old?.untried ? takeOver(old, upload, view) : { add: [upload] };
+    return old?.untried &&
+      !dropsUnseenDrawing(view.photos.get(old.photoId), shot.dropsDrawing)
+      ? takeOver(old, upload, view)
+      : { add: [upload] };
   },
 
   touches: ({ shipmentId, photoId, replaces }) =>
@@ -87,7 +92,7 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
     const photo = waitingPhoto(upload, status !== 'draft');
     return before &&
       !upload.refusal &&
-      !retakeObstacle(user, before, photo, { status })
+      !retakeObstacle(user, before, upload, { status })
       ? { ...photo, ...inheritedFrom(before, photo.id) }
       : photo;
   },
@@ -116,6 +121,7 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
         ...{ id, shipmentId, stepId, origin, replaces, sha256 },
         ...(await whenAndWhere(upload, courier)),
         takenBy: upload.takenBy,
+        dropsDrawing: upload.dropsDrawing,
         tags: upload.carries && JSON.stringify(upload.carries.tags),
       };
       const receipt = await sendPhoto(picture, fields, courier);

@@ -11,6 +11,7 @@ import {
 import { type AddPhoto, isUpload, type Upload } from '../operation/upload';
 import { noticeOf } from './retakeNotice';
 import { isMarking } from './setDamage';
+import { isDrawing } from './setDrawing';
 import { submitsWithout } from './submitShipment';
 import { isTagging } from './tagPhoto';
 
@@ -24,9 +25,12 @@ export function withdraw(
   const submits = submitsWithout(view, upload.photoId, heirId);
   if (!heirId) return { remove: about, put: submits };
   const handedOn = about
-    .filter(({ id }) => id !== upload.id)
+    .filter(entry => entry.id !== upload.id && !isDrawing(entry))
     .map(entry => ({ ...entry, photoId: heirId }));
-  return { remove: [upload], put: [...handedOn, ...submits] };
+  return {
+    remove: [upload, ...about.filter(isDrawing)],
+    put: [...handedOn, ...submits],
+  };
 }
 
 /** The server lacks the old photo, which need never be sent: its retake takes its place in the line, and its tags. */
@@ -40,6 +44,7 @@ export function takeOver(
     ...old,
     ...retake,
     ...{ position, shipmentId, stepId, replaces, placeAt },
+    dropsDrawing: old.dropsDrawing,
     placeBasis: old.placeAt ? old.placeBasis : old.basis,
     // What the retake lacks of these is not the old photo's to give.
     basis: retake.basis,
@@ -65,10 +70,13 @@ export function afterRetake(
   }: Pick<Reply<'getPhoto'>, 'replaces'> & Partial<Reply<'uploadPhoto'>>,
 ): Sequel {
   return view => {
-    const handedOn = entriesAbout(view, upload.replaces ?? '')
-      .filter(entry => entry.refusal && !isUpload(entry))
+    const refused = entriesAbout(view, upload.replaces ?? '').filter(
+      entry => entry.refusal && !isUpload(entry),
+    );
+    const handedOn = refused
+      .filter(entry => !isDrawing(entry))
       .map(entry => ({ ...entry, photoId: upload.photoId }));
-    if (replaces) return { put: handedOn };
+    if (replaces) return { put: handedOn, remove: refused.filter(isDrawing) };
     const cured = handedOn
       .filter(({ refusal }) =>
         CURED_BY_A_NEW_PHOTO.includes(refusal?.code ?? ''),

@@ -34,7 +34,13 @@ export const deletePhoto: Operation<
     if (upload?.untried && replaces)
       return {
         ...withdraw(upload, view, replaces),
-        add: [{ ...deletion, photoId: replaces }],
+        add: [
+          {
+            ...deletion,
+            photoId: replaces,
+            was: { ...was, drawing: upload.dropsDrawing ?? null },
+          },
+        ],
       };
     // A retake that was tried goes on, since only the server knows which of the two photos it holds.
     if (!upload || replaces) return { add: [deletion] };

@@ -7,5 +7,6 @@ export { mailLink } from './mailLink';
 export { movePhoto } from './movePhoto';
 export { retakeNotice } from './retakeNotice';
 export { setDamage } from './setDamage';
+export { setDrawing } from './setDrawing';
 export { submitShipment } from './submitShipment';
 export { tagPhoto } from './tagPhoto';

@@ -16,6 +16,8 @@ const REASONS: Record<RetakeObstacle, string> = {
     'The old photo is in another step or shipment. It stays there with its tags, and yours was added as well.',
   frozen:
     'The shipment had been submitted meanwhile. The old photo stays with its tags, and yours was added after submission.',
+  drawn:
+    'The old photo had been drawn on meanwhile. It stays with its drawing and tags, and yours was added as well.',
   forbidden:
     'You may no longer delete the old photo. It stays with its tags, and yours was added as well.',
 };

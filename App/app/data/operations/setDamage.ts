@@ -1,4 +1,13 @@
-import { type Damage, describeFlag } from '@stowshot/data';
+import {
+  type Damage,
+  damageAfter,
+  type DamageEdit,
+  damageFlag,
+  damageFrom,
+  damageValues,
+  describeFlag,
+  storedDamageValues,
+} from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -7,7 +16,7 @@ import { found } from '../operation/plan';
 interface SetDamage extends Change {
   kind: 'setDamage';
   photoId: string;
-  damage: Damage | null;
+  damage: DamageEdit | null;
 }
 
 export const isMarking = ({ kind }: Change): boolean => kind === 'setDamage';
@@ -15,24 +24,25 @@ export const isMarking = ({ kind }: Change): boolean => kind === 'setDamage';
 /** Marks a photo as showing damage or, given null, takes the mark away. `seen` is the mark as the form showed it. */
 export const setDamage: Operation<
   SetDamage,
-  { photoId: string; damage: Damage | null; seen?: Damage | null }
+  { photoId: string; damage: DamageEdit | null; seen?: Damage | null }
 > = {
-  plan({ photoId, damage, ...form }, view) {
+  plan({ photoId, ...form }, view) {
     const { shipmentId, ...photo } = found(view.photos.get(photoId));
     const { seen = photo.damage } = form;
-    const was = { damage: seen?.note ?? null };
+    const was = storedDamageValues(seen);
+    const damage = form.damage && { type: null, count: null, ...form.damage };
     return { add: [{ kind: 'setDamage', shipmentId, photoId, damage, was }] };
   },
 
   touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
   goesFirst: true,
-  sets: ({ damage }) => ({ damage: damage?.note ?? null }),
+  sets: ({ damage }) => damageValues(damage),
 
-  showPhoto: ({ damage }, photo) => photo && { ...photo, damage },
+  showPhoto: ({ damage }, photo) =>
+    photo && { ...photo, damage: damageAfter(photo.damage, damage) },
 
   async send({ photoId: id, damage, ...entry }, { call, once }) {
-    const note = entry.was?.damage;
-    const was = typeof note === 'string' ? { note } : note;
+    const was = damageFrom(entry.was ?? {});
     await (damage
       ? call('markDamage', { id, ...damage, was }, once)
       : call('clearDamage', { id, was }, once));
@@ -40,8 +50,6 @@ export const setDamage: Operation<
 
   icon: 'flag-outline',
   describe: ({ damage }) =>
-    damage
-      ? describeFlag({ title: 'Damage', detail: damage.note })
-      : 'Remove damage mark',
+    damage ? describeFlag(damageFlag(damage)) : 'Remove damage mark',
   whenGone: 'The photo has been deleted',
 };

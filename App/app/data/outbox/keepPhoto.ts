@@ -9,18 +9,17 @@ import type { Stamp } from '../clock/stamp';
 import type { Plan, View } from '../operation/plan';
 import { addPhoto } from '../operations/addPhoto';
 import { taggingOf } from '../operations/tagPhoto';
+import type { Retake } from '../operation/upload';
 import { notSaved } from './notSaved';
 import { carryOut } from './perform';
 import { toPhotoFileName } from './photoFileName';
 import { requireOwner } from './selectors';
 
-interface Shot {
+interface Shot extends Retake {
   picture: Picture;
   shipmentId: string;
   stepId: string;
   origin: 'camera' | 'gallery';
-  /** The photo that it retakes. */
-  replaces?: string;
   location?: PhotoLocation;
   /** When it was taken, if not just now. */
   stamp?: Stamp;

@@ -57,6 +57,8 @@ const READERS: Readers = {
   movePhoto: ofChanged,
   markDamage: ofChanged,
   clearDamage: ofChanged,
+  setDrawing: ofChanged,
+  clearDrawing: ofChanged,
   deletePhoto: ofChanged,
   createTemplate: template => ({ templates: [template] }),
   updateTemplate: template => ({ templates: [template] }),

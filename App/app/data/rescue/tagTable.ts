@@ -1,6 +1,11 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 
-import { describeLocation, writeCell } from '@stowshot/data';
+import {
+  describeDrawing,
+  describeLocation,
+  nameOfDamageType,
+  writeCell,
+} from '@stowshot/data';
 
 import { isSuspect } from '../clock/stamp';
 import type { UnsentPhoto } from './unsentPhotos';
@@ -13,7 +18,7 @@ export function tagTable(
   paths: ReadonlyMap<UnsentPhoto, string>,
 ): string {
   const rows = photos.flatMap(photo => {
-    const { upload, tags, damageNote } = photo;
+    const { upload, tags, damage, drawing } = photo;
     const imported = upload.origin === 'gallery';
     const time = isSuspect(upload.basis)
       ? `no earlier than ${upload.madeAt}`
@@ -28,10 +33,13 @@ export function tagTable(
       Tag: asText(tag?.label),
       Value: asText(tag?.value),
       'Tag refused': asText(tag?.refusal),
-      Damage: damageNote === null ? 'no' : 'yes',
-      'Damage note': asText(damageNote ?? ''),
+      Damage: damage ? 'yes' : 'no',
+      'Damage note': asText(damage?.note),
       'Photo id': upload.photoId,
       Location: upload.location ? describeLocation(upload.location) : '',
+      'Damage type': damage?.type ? nameOfDamageType(damage.type) : '',
+      'Damage count': damage?.count ?? '',
+      Drawing: drawing ? describeDrawing(drawing) : '',
     }));
   });
   return stringify(rows, {

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
+  type DamageEdit,
+  damageFrom,
   type FieldValues,
   hasRole,
   photoValues,
@@ -31,7 +33,8 @@ export interface UnsentPhoto {
     refusal?: string;
   })[];
   /** Null unless it is marked as showing damage. */
-  damageNote: string | null;
+  damage: DamageEdit | null;
+  drawing: string | null;
 }
 
 /** The photos whose files the signed-in person may have: their own for any organisation and, for an admin, their colleagues'. */
@@ -70,11 +73,25 @@ export const selectUnsentPhoto = createSelector(
         (isTagging(entry) && entry.photoId === replaces),
     );
     // A retake shows the old photo's stored tags, which no entry holds.
-    const shown = photos.get(photoId) ?? { ...upload, tags: [], damage: null };
-    const { shipmentId, stepId, damage, ...tags } = changes.reduce(
-      (values, entry) => ({ ...values, ...setBy(entry) }),
+    const shown = photos.get(photoId) ?? {
+      ...upload,
+      tags: [],
+      damage: null,
+      drawing: null,
+    };
+    const values = changes.reduce(
+      (earlier, entry) => ({ ...earlier, ...setBy(entry) }),
       photoValues(shown),
     );
+    const {
+      shipmentId,
+      stepId,
+      damage,
+      damageType,
+      damageCount,
+      drawing = null,
+      ...tags
+    } = values;
     const labelOf = (id: string): string =>
       changes.find(({ labels }) => labels?.[id])?.labels?.[id] ?? id;
     const step = stepId ?? upload.stepId;
@@ -95,7 +112,8 @@ export const selectUnsentPhoto = createSelector(
           ? { id, label, kind, value, refusal: last?.refusal?.detail }
           : [];
       }),
-      damageNote: damage ?? null,
+      damage: damageFrom(values) ?? null,
+      drawing,
     };
   },
 );

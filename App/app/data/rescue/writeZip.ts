@@ -1,5 +1,7 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
+import { svgFilesOf } from '@stowshot/data';
+
 import type { Append, PhotoFiles, Picture } from '@app/device';
 
 import { pathOf } from './paths';
@@ -41,6 +43,8 @@ export async function writeZip(
         const path = pathOf(photo, paths.size + 1, bytes);
         await add(path, bytes, picture);
         paths.set(photo, path);
+        for (const svg of svgFilesOf(path, photo.drawing, []))
+          await add(svg.path, strToU8(svg.text));
       }
       onPhoto(photo, !!bytes);
     } finally {

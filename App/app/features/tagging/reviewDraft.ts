@@ -83,6 +83,7 @@ export function deletionWarning(
       ? []
       : `The shipment's ${kind} number becomes ${shownNumber(next, kind)}.`,
   );
+  if (photo.drawing) effects.unshift('It has been drawn on.');
   if (photo.damage) effects.unshift('It is marked as showing damage.');
   if (photo.tags.length > 0) effects.unshift('Its tags go with it.');
   return [...effects, 'This cannot be undone.'].join(' ');

@@ -1,4 +1,9 @@
-import { SHIPMENT_FIELDS, type TagKind } from '@stowshot/data';
+import {
+  DAMAGE_LABELS,
+  SHIPMENT_FIELDS,
+  type TagKind,
+  valueInWords,
+} from '@stowshot/data';
 
 import type { Names } from '@app/data';
 
@@ -17,6 +22,13 @@ export function fieldWords(field: string, names: Names): FieldWords {
         label: 'Damage',
         show: note =>
           note === '' ? 'Marked, with no note' : (note ?? 'Not marked'),
+      };
+    case 'damageType':
+    case 'damageCount':
+    case 'drawing':
+      return {
+        label: field === 'drawing' ? 'Drawing' : DAMAGE_LABELS[field],
+        show: value => (value ? valueInWords(field, value) : 'None'),
       };
     case 'shipmentId':
       return {

@@ -91,6 +91,17 @@ export const WORK_SCREENS = {
           .PhotoTaggingScreen,
     ),
   },
+  DrawOnPhoto: {
+    path: 'shipments/:shipmentId/photos/:photoId/drawing',
+    title: 'Draw on photo',
+    audience: 'operator',
+    parent: 'ShipmentDetail',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/tagging/screens/DrawOnPhotoScreen'))
+          .DrawOnPhotoScreen,
+    ),
+  },
   Uploads: {
     path: 'uploads',
     title: 'Uploads',

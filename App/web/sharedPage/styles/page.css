@@ -219,3 +219,18 @@ dt {
   width: 1.25rem;
   height: 1.25rem;
 }
+
+.ink {
+  fill: none;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.ink.marker {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  margin: auto;
+  pointer-events: none;
+}

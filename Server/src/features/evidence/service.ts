@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import pLimit from 'p-limit';
 
-import { evidenceFileName, ORIGINALS_LIST } from '@stowshot/data';
+import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
@@ -30,7 +30,10 @@ function original(files: FileStore, photo: FiledPhoto): SummedEntry {
   };
 }
 
-function table(path: string, write: () => AsyncIterable<Buffer>): SummedEntry {
+function written(
+  path: string,
+  write: () => AsyncIterable<Buffer> | Buffer[],
+): SummedEntry {
   const hash = createHash('sha256');
   return {
     path,
@@ -74,9 +77,12 @@ export async function exportEvidence(
   const content = await readContent(context, context.input.id);
   const lost = await lostAmong(files, content.photos);
   const listed = [
-    table('tags.csv', () => tagTable(content)),
-    table('history.csv', () => historyTable(context, content)),
+    written('tags.csv', () => tagTable(content)),
+    written('history.csv', () => historyTable(context, content)),
     ...content.photos.map(photo => original(files, photo)),
+    ...content.photos
+      .flatMap(photo => svgFilesOf(photo.path, photo.drawing, []))
+      .map(({ path, text }) => written(path, () => [Buffer.from(text)])),
   ];
   const entries = [
     ...listed.filter(({ path }) => !lost.has(path)),

@@ -1,11 +1,14 @@
 import type { Readable } from 'node:stream';
 
 import {
+  changeInWords,
   describeDeed,
+  describeDrawing,
   describeMismatch,
   describePhotoTime,
   type HistoryEntry,
   mismatchOfTag,
+  nameOfDamageType,
   type PhotoTag,
   plainTagValue,
   presentTag,
@@ -50,6 +53,9 @@ const TAG_COLUMNS = [
   'Accuracy in metres',
   'Mismatch',
   'Value as shown',
+  'Damage type',
+  'Damage count',
+  'Drawing',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -137,12 +143,16 @@ function* tagRows({
           'text',
           presentTag(items.get(tag.tagItemId) ?? UNKNOWN_ITEM, tag).text,
         ),
+      photo.damage?.type && nameOfDamageType(photo.damage.type),
+      photo.damage?.count,
+      photo.drawing && describeDrawing(photo.drawing),
     ]);
   }
 }
 
 function changesOf(entry: HistoryEntry): Omit<ValueChange, 'field'>[] {
-  const { replaced, changes } = entry;
+  const { replaced } = entry;
+  const changes = entry.changes.map(changeInWords);
   if (!replaced) return changes;
   return [
     { label: 'Photo id', kind: 'text', from: replaced.id, to: entry.photoId },

@@ -1,12 +1,13 @@
 import {
   crossedDamage,
   type Damage,
-  DAMAGE_NOTE,
+  damageAfter,
+  damageChanges,
+  type DamageEdit,
   type HistoryAction,
   photoRefusal,
   refuseIf,
   type Reply,
-  valueChange,
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
@@ -20,20 +21,25 @@ import { withChanged } from './reply';
 
 function actionOf(before: Damage | null, after: Damage | null): HistoryAction {
   if (!after) return 'damage_cleared';
-  return before ? 'damage_reworded' : 'damage_marked';
+  if (!before) return 'damage_marked';
+  return before.type === after.type && before.count === after.count
+    ? 'damage_reworded'
+    : 'damage_changed';
 }
 
 /** Marks a photo as showing damage or, given null, takes the mark away. */
 export async function setDamage(
   context: Context<'clearDamage'>,
-  damage: Damage | null,
+  edit: DamageEdit | null,
 ): Promise<Reply<'markDamage'>> {
   const { db, user, input } = context;
   const { photo, shipment } = await lockPhoto(db, input.id);
   refuseIf(photoRefusal(user, 'tag', photo, shipment));
-  const crossed = crossedDamage(photo, input.was, damage);
+  const crossed = crossedDamage(photo, input.was, edit);
   await refuseCrossedPhoto(context, photo, crossed);
-  if (damage?.note === photo.damage?.note)
+  const damage = damageAfter(photo.damage, edit);
+  const changes = damageChanges(photo.damage, damage);
+  if (changes.length === 0 && !damage === !photo.damage)
     return withChanged(photo, [shipment]);
 
   const saved = await savePhoto(db, photo, { damage });
@@ -46,7 +52,7 @@ export async function setDamage(
       actionOf(photo.damage, damage),
       photo,
       await findSteps(db, [photo.stepId]),
-      valueChange(DAMAGE_NOTE, photo.damage?.note, damage?.note),
+      changes,
     ),
   ]);
   return withChanged(saved, [counted]);

@@ -38,6 +38,7 @@ const COLUMNS = [
   'addedAfterSubmission',
   'ocrText',
   'damage',
+  'drawing',
   'replaces',
   'inPlaceOf',
   'revision',

@@ -1,5 +1,6 @@
 import {
   type Circumstances,
+  drawingChanges,
   type HistoryAction,
   inheritedFrom,
   type ParsedInput,
@@ -142,7 +143,10 @@ export async function recordUpload(
   const counted = old
     ? await countSwap(db, shipment, [old, photo], steps, edits)
     : await countIn(db, shipment, photo, steps, edits);
-  const changes = tagChanges(inherited, photo.tags, steps);
+  const changes = [
+    ...tagChanges(inherited, photo.tags, steps),
+    ...drawingChanges(old?.drawing, null),
+  ];
   await recordHistory(context, [
     {
       ...photoEvent(actionOf(photo), photo, steps, changes),

@@ -7,6 +7,7 @@ import { keyOfSize } from '../../images/stored-photos';
 import { awaitedBy } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { setDamage } from './damage';
+import { setDrawing } from './drawing';
 import { finishFromPieces, uploadPiece } from './pieces';
 import { requirePhoto, requirePhotoFile } from './queries';
 import { listPhotos } from './search';
@@ -29,6 +30,8 @@ export function photoRoutes({
   | 'getPrintedText'
   | 'markDamage'
   | 'clearDamage'
+  | 'setDrawing'
+  | 'clearDrawing'
   | 'getPhotoThumb'
   | 'getPhotoPreview'
   | 'getPhotoOriginal'
@@ -73,8 +76,10 @@ export function photoRoutes({
       await requirePhotoFile(db, input.id);
       return { texts: await textsOf(db, input.id) };
     },
-    markDamage: context => setDamage(context, { note: context.input.note }),
+    markDamage: context => setDamage(context, context.input),
     clearDamage: context => setDamage(context, null),
+    setDrawing: context => setDrawing(context, context.input.drawing),
+    clearDrawing: context => setDrawing(context, null),
     getPhotoThumb: serving('thumb'),
     getPhotoPreview: serving('preview'),
     getPhotoOriginal: serving('original'),

@@ -2,8 +2,11 @@ import {
   byTimeTaken,
   crossedByDeletion,
   crossedDamage,
+  crossedDrawing,
   crossedFields,
-  type Damage,
+  damageAfter,
+  type DamageEdit,
+  drawingRefusal,
   indexItems,
   mismatchesOf,
   type ParsedInput,
@@ -35,11 +38,23 @@ function photoFor(
 function setDamage(
   context: MemberContext,
   { id, was }: ParsedInput<'clearDamage'>,
-  damage: Damage | null,
+  edit: DamageEdit | null,
 ): Reply<'clearDamage'> {
   const photo = photoFor(context, 'tag', id);
-  refuseCrossed(context, id, crossedDamage(photo, was, damage));
+  refuseCrossed(context, id, crossedDamage(photo, was, edit));
+  const damage = damageAfter(photo.damage, edit);
   return savePhoto(context, { ...photo, damage }, {});
+}
+
+function setDrawing(
+  context: MemberContext,
+  { id, was }: ParsedInput<'clearDrawing'>,
+  drawing: string | null,
+): Reply<'clearDrawing'> {
+  const photo = photoFor(context, 'tag', id);
+  refuseIf(drawingRefusal(photo, drawing));
+  refuseCrossed(context, id, crossedDrawing(photo, was, drawing));
+  return savePhoto(context, { ...photo, drawing }, {});
 }
 
 export const photoCalls: Handlers = {
@@ -102,7 +117,8 @@ export const photoCalls: Handlers = {
     };
   },
 
-  markDamage: ({ note, ...input }, context) =>
-    setDamage(context, input, { note }),
+  markDamage: (input, context) => setDamage(context, input, input),
   clearDamage: (input, context) => setDamage(context, input, null),
+  setDrawing: (input, context) => setDrawing(context, input, input.drawing),
+  clearDrawing: (input, context) => setDrawing(context, input, null),
 };

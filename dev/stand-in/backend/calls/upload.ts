@@ -71,7 +71,7 @@ function store(
   const circumstances = circumstancesOf(input, context.organisation, null);
   const old = photos.find(input.replaces ?? '');
   const obstacle = input.replaces
-    ? retakeObstacle(me, old, place, shipment)
+    ? retakeObstacle(me, old, input, shipment)
     : null;
   const inherited = old && !obstacle ? inheritedFrom(old, id) : undefined;
   if (inherited?.replaces) {
@@ -100,6 +100,7 @@ function store(
       uploadState: 'uploaded',
       ocrText: input.ocrText ?? null,
       damage: null,
+      drawing: null,
       replaces: null,
       inPlaceOf: placedAt({ id, ...circumstances }, input.placeAt),
       ...inherited,

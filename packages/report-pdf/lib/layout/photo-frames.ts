@@ -1,9 +1,10 @@
-import type { Photo } from '@stowshot/data';
+import { type Photo, readDrawing } from '@stowshot/data';
 
 import { sumOf } from '../lists';
 import { COLOUR, MARGIN, RULE, TEXT } from '../style';
 import type { Canvas } from './boxes';
 import type { Card } from './card';
+import { ink } from './ink';
 import type { Block, PlacedPhoto } from './paginate';
 
 /** A frame's height over its width: from a wide landscape to an upright phone photo. */
@@ -75,12 +76,15 @@ export function photoFrames(
 }
 
 export function drawPhoto(
-  { doc, type }: Canvas,
-  { x, y, width, height }: PlacedPhoto,
+  canvas: Canvas,
+  { photo, x, y, width, height }: PlacedPhoto,
   jpeg: Buffer | null,
 ): void {
+  const { doc, type } = canvas;
   if (jpeg) {
     doc.image(jpeg, x, y, { width, height });
+    const drawing = readDrawing(photo.drawing);
+    if (drawing) ink(canvas, drawing, 'marker', width).draw(x, y);
     return;
   }
   const note = type.line('This photo could not be read', TEXT.wrong);

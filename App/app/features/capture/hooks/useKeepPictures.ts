@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { TagEdit } from '@stowshot/data';
 
-import { keepPhoto } from '@app/data';
+import { keepPhoto, type Retake } from '@app/data';
 import { useDevice } from '@app/device';
 import type { Intake } from '@app/features/camera/intake';
 import { useStoreDispatch } from '@app/redux';
@@ -12,7 +12,7 @@ interface Keeper {
   /** Resolves to the ids of the photos that are now safe in the queue. The first may be the retake of another. */
   keep: (
     intake: Intake,
-    retakenId?: string,
+    retake?: Retake,
   ) => Promise<{ photoIds: string[]; complete: boolean }>;
   /** What the last call could not keep, and why. */
   failures: string[];
@@ -29,7 +29,7 @@ export function useKeepPictures(
 
   const keep: Keeper['keep'] = async (
     { pictures, refusals, origin, location, answer },
-    retakenId,
+    retake,
   ) => {
     const photoIds: string[] = [];
     const reasons = [...refusals];
@@ -39,8 +39,8 @@ export function useKeepPictures(
         : undefined;
     try {
       for (const picture of pictures) {
-        const replaces = photoIds.length === 0 ? retakenId : undefined;
-        const shot = { ...place, picture, origin, location, replaces, tags };
+        const asRetake = photoIds.length === 0 ? retake : undefined;
+        const shot = { ...place, picture, origin, location, tags, ...asRetake };
         photoIds.push(await dispatch(keepPhoto(shot)));
       }
     } catch (error) {

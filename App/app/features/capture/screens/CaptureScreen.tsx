@@ -7,6 +7,7 @@ import { notify } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
 import { CameraPage } from '@app/features/camera/components/CameraPage';
 import type { Intake } from '@app/features/camera/intake';
+import { useRetakeQuestion } from '@app/features/photos/hooks/useRetakeQuestion';
 import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
 import { useReadShots } from '@app/features/reading/hooks/useReadShots';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
@@ -37,6 +38,7 @@ export function CaptureScreen({
   const { keep, failures } = useKeepPictures({ shipmentId, stepId }, check?.id);
   const readShots = useReadShots(opened.shipment, step);
   const onward = useOnward({ navigation, route }, opened);
+  const { askToRetake, dropsDrawing } = useRetakeQuestion();
   const [latest, setLatest] = useState<{
     photoId: string;
     retaking: boolean;
@@ -60,7 +62,10 @@ export function CaptureScreen({
   async function take(intake: Intake): Promise<void> {
     // At once, so that a second quick shot does not also count as the retake.
     if (retaken) setLatest(undefined);
-    const { photoIds, complete } = await keep(intake, retaken?.id);
+    const { photoIds, complete } = await keep(
+      intake,
+      retaken && { replaces: retaken.id, dropsDrawing },
+    );
     const photoId = photoIds.at(-1);
     if (!photoId || !navigation.isFocused()) return;
     readShots(photoIds);
@@ -124,7 +129,11 @@ export function CaptureScreen({
               replaceable && {
                 on: !!retaken,
                 toggle: () =>
-                  setLatest({ photoId: replaceable.id, retaking: !retaken }),
+                  retaken
+                    ? setLatest({ photoId: replaceable.id, retaking: false })
+                    : askToRetake(replaceable, () =>
+                        setLatest({ photoId: replaceable.id, retaking: true }),
+                      ),
               }
             }
           />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type ValueChange, withTitle } from '@stowshot/data';
+import { changeInWords, type ValueChange, withTitle } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { TagText } from '@app/features/tagKinds/PresentedTag';
@@ -13,7 +13,7 @@ interface ChangeLineProps {
 
 /** "Seal number: SL9999, was SL1234". */
 export function ChangeLine({ change, gone }: ChangeLineProps): ReactElement {
-  const { kind, from, to } = change;
+  const { kind, from, to } = changeInWords(change);
   const [value, earlier] = gone || from === to ? [from, null] : [to, from];
   const show = (text: string): ReactElement => (
     <TagText variant="callout" item={{ kind }} tag={{ value: text }} />

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { damageSchema } from '@stowshot/data';
+import { DAMAGE_LABELS, DAMAGE_TYPES, nameOfDamageType } from '@stowshot/data';
 
+import { Button } from '@app/components/Button';
+import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -13,15 +15,18 @@ import { size, space } from '@app/theme';
 import type { DamageDraft } from '../hooks/useDamageDraft';
 
 interface DamageFieldProps extends DamageDraft {
+  onDraw: () => void;
   onFocus: () => void;
   onBlur: () => void;
 }
 
 export function DamageField({
   value,
+  errors,
   changed,
   setMarked,
-  setNote,
+  setFields,
+  onDraw,
   onFocus,
   onBlur,
 }: DamageFieldProps): ReactElement {
@@ -47,18 +52,46 @@ export function DamageField({
         </Text>
       </Touchable>
       {marked && (
-        <View style={styles.note}>
+        <View style={styles.details}>
+          <ChipGroup label={DAMAGE_LABELS.damageType} role="radiogroup">
+            {DAMAGE_TYPES.map(type => (
+              <Chip
+                key={type}
+                role="radio"
+                label={nameOfDamageType(type)}
+                selected={type === value.type}
+                onPress={() =>
+                  setFields({ type: type === value.type ? undefined : type })
+                }
+              />
+            ))}
+          </ChipGroup>
           <TextField
-            label="Damage note"
+            label={DAMAGE_LABELS.damage}
             hint="What is damaged, where, and how badly."
             multiline
             numberOfLines={4}
             autoFocus={changed}
             value={value.note}
-            error={damageSchema.safeParse(value).error?.issues[0]?.message}
-            onChangeText={setNote}
+            error={errors.note}
+            onChangeText={note => setFields({ note })}
             onFocus={onFocus}
             onBlur={onBlur}
+          />
+          <TextField
+            label={DAMAGE_LABELS.damageCount}
+            hint="How many packages or pieces are affected."
+            inputMode="numeric"
+            mono
+            value={value.count}
+            error={errors.count}
+            onChangeText={count => setFields({ count })}
+          />
+          <Button
+            kind="secondary"
+            icon="draw"
+            label="Point at the damage"
+            onPress={onDraw}
           />
         </View>
       )}
@@ -77,5 +110,5 @@ const styles = StyleSheet.create({
     outlineOffset: -size.ring,
   },
   label: { flex: 1 },
-  note: { padding: space.lg },
+  details: { gap: space.md, padding: space.lg, paddingTop: space.md },
 });

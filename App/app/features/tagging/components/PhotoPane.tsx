@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 import { photoRefusal } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
+import { IconButton } from '@app/components/IconButton';
 import { Touchable } from '@app/components/Touchable';
 import { ZoomableImage } from '@app/components/ZoomableImage';
 import { type LocalPhoto, type LocalShipment, useUser } from '@app/data';
+import { PhotoDrawing } from '@app/features/photos/components/PhotoDrawing';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
@@ -16,6 +18,7 @@ import { makeStyles, radius, space } from '@app/theme';
 interface PhotoPaneProps {
   photo: LocalPhoto;
   shipment: LocalShipment;
+  onDraw: () => void;
   onRetake: () => void;
   onMove: () => void;
   onDelete: () => void;
@@ -27,6 +30,7 @@ interface PhotoPaneProps {
 export function PhotoPane({
   photo,
   shipment,
+  onDraw,
   onRetake,
   onMove,
   onDelete,
@@ -43,12 +47,18 @@ export function PhotoPane({
       shipmentId: shipment.id,
     });
   const image = <PhotoImage photoId={photo.id} size="preview" />;
+  const drawing = <PhotoDrawing drawing={photo.drawing} />;
 
   return (
     <View style={[styles.pane, beside ? styles.beside : { height }]}>
       <View style={styles.picture}>
         {beside ? (
-          <ZoomableImage key={photo.id} ref={zoom} label="Photo">
+          <ZoomableImage
+            key={photo.id}
+            ref={zoom}
+            label="Photo"
+            overlay={drawing}
+          >
             {image}
           </ZoomableImage>
         ) : (
@@ -59,8 +69,17 @@ export function PhotoPane({
             style={StyleSheet.absoluteFill}
           >
             {image}
+            {drawing}
           </Touchable>
         )}
+        <IconButton
+          icon="draw"
+          label="Draw on the photo"
+          color="onPhoto"
+          fill="photoScrim"
+          onPress={onDraw}
+          style={styles.draw}
+        />
         <View style={styles.badge}>
           <UploadBadge key={photo.id} photoId={photo.id} />
         </View>
@@ -101,6 +120,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   beside: { flex: 1, marginRight: 0 },
   picture: { flex: 1, backgroundColor: colors.fill },
+  draw: { position: 'absolute', top: space.sm, right: space.sm },
   badge: {
     position: 'absolute',
     left: space.sm,

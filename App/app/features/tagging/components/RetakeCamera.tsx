@@ -7,6 +7,7 @@ import { useKeepPictures } from '@app/features/capture/hooks/useKeepPictures';
 
 interface RetakeCameraProps {
   photo: LocalPhoto;
+  dropsDrawing: string | undefined;
   onRetaken: (newPhotoId: string) => void;
   onClose: () => void;
 }
@@ -14,6 +15,7 @@ interface RetakeCameraProps {
 /** The old photo stays until its replacement is safe, so closing the camera loses nothing. */
 export function RetakeCamera({
   photo,
+  dropsDrawing,
   onRetaken,
   onClose,
 }: RetakeCameraProps): ReactElement {
@@ -23,7 +25,8 @@ export function RetakeCamera({
   });
 
   async function take(intake: Intake): Promise<void> {
-    const [photoId] = (await keep(intake, photo.id)).photoIds;
+    const retake = { replaces: photo.id, dropsDrawing };
+    const [photoId] = (await keep(intake, retake)).photoIds;
     if (!photoId) return;
     onRetaken(photoId);
     onClose();

@@ -12,6 +12,7 @@ import { Scroller } from '@app/components/Scroller';
 import { DamageField } from '@app/features/photos/components/DamageField';
 import { MovePhotoSheet } from '@app/features/photos/components/MovePhotoSheet';
 import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
+import { useRetakeQuestion } from '@app/features/photos/hooks/useRetakeQuestion';
 import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
 import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
@@ -60,6 +61,7 @@ export function TagEditor({
   // Held here, because turning the device moves the photo's pane, and must not close the camera.
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const stop = (): void => setDoing(null);
+  const { askToRetake, dropsDrawing } = useRetakeQuestion();
   // The person's own retake removes the old photo a moment before the form follows the new one.
   const gone = missing && doing !== 'retake';
   const tagging = useTagging(place, step, readAtOnce);
@@ -85,12 +87,19 @@ export function TagEditor({
     navigation.dispatch(CommonActions.setParams({ photoId }));
   }
 
+  const draw = (): void =>
+    navigation.navigate('DrawOnPhoto', {
+      shipmentId: shipment.id,
+      photoId: photo.id,
+    });
+
   const photoPane = !gone && (
     <PhotoPane
       photo={photo}
       shipment={shipment}
       onDelete={askToDelete}
-      onRetake={() => setDoing('retake')}
+      onDraw={draw}
+      onRetake={() => askToRetake(photo, () => setDoing('retake'))}
       onMove={() => stops(startMove) || startMove()}
       height={sideBySide ? undefined : photoHeight}
     />
@@ -175,6 +184,7 @@ export function TagEditor({
             <View {...spotlight.part(DAMAGE)}>
               <DamageField
                 {...damage}
+                onDraw={draw}
                 onFocus={() => spotlight.shineOn([DAMAGE])}
                 onBlur={() => spotlight.shineOn([])}
               />
@@ -184,7 +194,12 @@ export function TagEditor({
       </View>
       {warning && <StopWarning {...warning} />}
       {doing === 'retake' && (
-        <RetakeCamera photo={photo} onRetaken={followRetake} onClose={stop} />
+        <RetakeCamera
+          photo={photo}
+          dropsDrawing={dropsDrawing}
+          onRetaken={followRetake}
+          onClose={stop}
+        />
       )}
       {doing === 'move' && (
         <MovePhotoSheet

@@ -1,12 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { RefObject } from 'react';
 
-import {
-  damageSchema,
-  parseOrRefuse,
-  ProblemError,
-  type TagEdit,
-} from '@stowshot/data';
+import { ProblemError, type TagEdit } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
@@ -39,7 +34,7 @@ export function useSaveOrDelete(
   const tagItems = useTagItems();
 
   async function store(tags: TagEdit[], ocrText?: string): Promise<void> {
-    const mark = damage.value && parseOrRefuse(damageSchema, damage.value);
+    const mark = damage.toMark();
     await dispatch(perform('tagPhoto', { photoId, tags, ocrText }));
     if (damage.changed)
       await dispatch(

@@ -5,6 +5,7 @@ import { useConfirm } from '@app/components/Confirm';
 import { notifyOfError } from '@app/components/Notice';
 import {
   discardEntry,
+  isDrawing,
   isRetakeNotice,
   operationOf,
   selectSuccessor,
@@ -82,6 +83,15 @@ export function RefusedChange({
     if (isRetakeNotice(entry))
       return [{ kind: 'secondary', label: 'Got it', onPress: giveUp }];
     if (!maySend) return [discard];
+    if (successor && route && isDrawing(entry))
+      return [
+        {
+          kind: 'primary',
+          label: 'Draw on the new photo',
+          onPress: () => navigation.navigate('DrawOnPhoto', route),
+        },
+        discard,
+      ];
     if (refusal?.conflicts)
       return [
         { kind: 'secondary', label: 'Keep theirs', onPress: giveUp },

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { describeDamage } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
@@ -10,6 +12,7 @@ import {
   type Upload,
   useNames,
 } from '@app/data';
+import { PhotoDrawing } from '@app/features/photos/components/PhotoDrawing';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { useStoreSelector } from '@app/redux';
 
@@ -38,7 +41,7 @@ export function RefusedPhotoSheet({
   onClose,
 }: RefusedPhotoSheetProps): ReactElement {
   const names = useNames();
-  const { tags, damageNote } = useStoreSelector(state =>
+  const { tags, damage, drawing } = useStoreSelector(state =>
     selectUnsentPhoto(state, upload),
   );
 
@@ -63,6 +66,7 @@ export function RefusedPhotoSheet({
       <Group>
         <View role="img" aria-label="The photo" style={styles.picture}>
           <PhotoImage photoId={upload.photoId} size="preview" />
+          <PhotoDrawing drawing={drawing} />
         </View>
         {tags.map(({ id, label, kind, value }) => (
           <Row
@@ -71,8 +75,8 @@ export function RefusedPhotoSheet({
             badge={<ValueText kind={kind} value={value} />}
           />
         ))}
-        {damageNote !== null && (
-          <Row label="Damage" value={damageNote || 'Marked'} />
+        {damage && (
+          <Row label="Damage" value={describeDamage(damage) || 'Marked'} />
         )}
       </Group>
       <Group label="This photo only">

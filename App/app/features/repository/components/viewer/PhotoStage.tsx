@@ -1,12 +1,14 @@
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
+import { IconButton } from '@app/components/IconButton';
 import { Image } from '@app/components/Image';
 import { CornerButtons, ZoomableImage } from '@app/components/ZoomableImage';
 import { type ListedPhoto, usePhotoSource } from '@app/data';
+import { PhotoDrawing } from '@app/features/photos/components/PhotoDrawing';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { useZoomKeys } from '@app/features/photos/hooks/useZoomKeys';
-import { makeStyles } from '@app/theme';
+import { makeStyles, space } from '@app/theme';
 
 interface PhotoStageProps {
   photo: ListedPhoto;
@@ -18,7 +20,7 @@ interface PhotoStageProps {
 
 /** The photo itself, and every way to zoom it or leaf to its neighbours. */
 export function PhotoStage({
-  photo: { id, width, height },
+  photo: { id, width, height, drawing },
   label,
   previous,
   next,
@@ -29,6 +31,8 @@ export function PhotoStage({
   const thumb = usePhotoSource(id, 'thumb');
   const original = usePhotoSource(id, 'original');
   const pixels = width && height ? { width, height } : undefined;
+  const [bareId, setBareId] = useState<string>();
+  const bare = bareId === id;
 
   const leaf = (step: 1 | -1): void => {
     const neighbour = step > 0 ? next : previous;
@@ -49,6 +53,7 @@ export function PhotoStage({
         pixels={pixels}
         original={original}
         onSwipe={leaf}
+        overlay={!bare && <PhotoDrawing drawing={drawing} />}
       >
         {/* The grid has fetched this small copy already, so something shows at once. */}
         {pixels && thumb && (
@@ -60,6 +65,16 @@ export function PhotoStage({
         )}
         <PhotoImage photoId={id} size="preview" />
       </ZoomableImage>
+      {!!drawing && (
+        <IconButton
+          icon={bare ? 'draw' : 'eye-off-outline'}
+          label={bare ? 'Show the drawing' : 'Hide the drawing'}
+          color="onPhoto"
+          fill="photoScrim"
+          onPress={() => setBareId(bare ? undefined : id)}
+          style={styles.toggle}
+        />
+      )}
       <CornerButtons
         side="left"
         actions={[
@@ -84,4 +99,5 @@ export function PhotoStage({
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1, backgroundColor: colors.photoBackdrop },
   preloading: { opacity: 0 },
+  toggle: { position: 'absolute', top: space.sm, right: space.sm },
 }));

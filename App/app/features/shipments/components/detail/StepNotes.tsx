@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import {
   countOf,
+  describeDamage,
   type PhotoTag,
   type Shipment,
   type Step,
@@ -56,7 +57,9 @@ export function StepNotes({
     step.items.flatMap(item => (item.required ? item.label : [])).join(', ');
   // Until its photos have loaded, a step's tags are not known to be missing.
   const showsTags = lines.length > 0 && (!!latest || blocking);
-  const damageNotes = photos.flatMap(photo => photo.damage?.note ?? []);
+  const damageNotes = photos.flatMap(({ damage }) =>
+    damage ? describeDamage(damage) : [],
+  );
   const addedLate = photos.filter(photo => photo.addedAfterSubmission).length;
   if (![hint, required, showsTags, damageNotes.length, addedLate].some(Boolean))
     return null;

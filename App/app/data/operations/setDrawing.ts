@@ -1,0 +1,44 @@
+import { describeDrawing } from '@stowshot/data';
+
+import type { Change } from '../operation/entry';
+import type { Operation } from '../operation/operation';
+import { found } from '../operation/plan';
+
+interface SetDrawing extends Change {
+  kind: 'setDrawing';
+  photoId: string;
+  drawing: string | null;
+}
+
+/** A drawing fits only the picture that it was made on, so such a change never passes to a retake. */
+export const isDrawing = ({ kind }: Change): boolean => kind === 'setDrawing';
+
+/** Lays a drawing over a photo or, given null, takes it away. `seen` is the drawing that the person began with. */
+export const setDrawing: Operation<
+  SetDrawing,
+  { photoId: string; drawing: string | null; seen: string | null }
+> = {
+  plan({ photoId, drawing, seen }, view) {
+    const { shipmentId } = found(view.photos.get(photoId));
+    const was = { drawing: seen };
+    return { add: [{ kind: 'setDrawing', shipmentId, photoId, drawing, was }] };
+  },
+
+  touches: ({ shipmentId, photoId }) => [shipmentId, photoId],
+  goesFirst: true,
+  sets: ({ drawing }) => ({ drawing }),
+
+  showPhoto: ({ drawing }, photo) => photo && { ...photo, drawing },
+
+  async send({ photoId: id, drawing, ...entry }, { call, once }) {
+    const was = entry.was?.drawing;
+    await (drawing
+      ? call('setDrawing', { id, drawing, was }, once)
+      : call('clearDrawing', { id, was }, once));
+  },
+
+  icon: 'draw',
+  describe: ({ drawing }) =>
+    drawing ? `Drawing: ${describeDrawing(drawing)}` : 'Remove drawing',
+  whenGone: 'The photo has been deleted',
+};

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { STROKE_SHAPES, type StrokeShape } from '@stowshot/data';
+
+import type { IconName } from '@app/components/Icon';
+import { ToolButton } from '@app/components/ToolButton';
+import { size, space } from '@app/theme';
+
+const TOOLS: Record<StrokeShape, { label: string; icon: IconName }> = {
+  arrow: { label: 'Arrow', icon: 'arrow-top-right' },
+  ring: { label: 'Ring', icon: 'circle-outline' },
+  line: { label: 'Pen', icon: 'gesture' },
+};
+
+interface DrawingToolsProps {
+  shape: StrokeShape;
+  onShape: (shape: StrokeShape) => void;
+  canUndo: boolean;
+  onUndo: () => void;
+}
+
+export function DrawingTools({
+  shape,
+  onShape,
+  canUndo,
+  onUndo,
+}: DrawingToolsProps): ReactElement {
+  return (
+    <View style={[styles.row, styles.bar]}>
+      <View
+        role="radiogroup"
+        aria-label="What to draw"
+        style={[styles.row, styles.shapes]}
+      >
+        {STROKE_SHAPES.map(each => (
+          <ToolButton
+            key={each}
+            {...TOOLS[each]}
+            selected={each === shape}
+            onPress={() => onShape(each)}
+            style={styles.tool}
+          />
+        ))}
+      </View>
+      <View style={styles.tool}>
+        <ToolButton
+          icon="undo"
+          label="Undo"
+          disabled={!canUndo}
+          onPress={onUndo}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  bar: { alignSelf: 'center', width: '100%', maxWidth: size.sheet },
+  shapes: { flex: 3 },
+  tool: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { type Drawing, readDrawing } from './drawing';
+import { inkOf, type Pen } from './ink';
+
+export interface SvgFile {
+  path: string;
+  text: string;
+}
+
+function svgOf(drawing: Drawing, pen: Pen, ground: string): string {
+  const { path, layers } = inkOf(drawing, pen);
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${drawing.width} ${drawing.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">`,
+    `<${ground} width="100%" height="100%"/>`,
+    ...layers.map(
+      ({ stroke, strokeWidth }) =>
+        `<path d="${path}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
+    ),
+    '</svg>\n',
+  ].join('\n');
+}
+
+/**
+ * The files that go beside a photo in a ZIP: its drawing, which a browser shows over that photo, and the signatures
+ * among its tags.
+ */
+export function svgFilesOf(
+  photoPath: string,
+  drawn: string | null,
+  signatures: readonly Drawing[],
+): SvgFile[] {
+  const stem = photoPath.slice(0, photoPath.lastIndexOf('.'));
+  const name = photoPath.slice(photoPath.lastIndexOf('/') + 1);
+  const files = signatures.map((signature, index) => ({
+    path: `${stem}-signature-${index + 1}.svg`,
+    text: svgOf(signature, 'ballpoint', 'rect fill="white"'),
+  }));
+  const drawing = readDrawing(drawn);
+  if (!drawing) return files;
+  const photo = `image href="${encodeURIComponent(name)}"`;
+  const text = svgOf(drawing, 'marker', photo);
+  return [{ path: `${stem}-drawing.svg`, text }, ...files];
+}

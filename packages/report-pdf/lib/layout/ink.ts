@@ -1,0 +1,24 @@
+import { type Drawing, inkOf, type Pen } from '@stowshot/data';
+
+import type { Box, Canvas } from './boxes';
+
+/** A drawing at this width, as vectors. */
+export function ink(
+  { doc }: Canvas,
+  drawing: Drawing,
+  pen: Pen,
+  width: number,
+): Box {
+  const { path, layers } = inkOf(drawing, pen);
+  const scale = width / drawing.width;
+  return {
+    height: drawing.height * scale,
+    draw(x, top) {
+      doc.save().translate(x, top).scale(scale);
+      doc.lineCap('round').lineJoin('round');
+      for (const { stroke, strokeWidth } of layers)
+        doc.lineWidth(strokeWidth).path(path).stroke(stroke);
+      doc.restore();
+    },
+  };
+}
