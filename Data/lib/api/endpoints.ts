@@ -1,3 +1,4 @@
+import { readingEndpoints } from './reading';
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
@@ -37,6 +38,7 @@ export const endpoints = {
   ...historyEndpoints,
   ...photoEndpoints,
   ...markEndpoints,
+  ...readingEndpoints,
   ...reportEndpoints,
   ...linkEndpoints,
   listChanges: {

@@ -20,17 +20,8 @@ import {
   RETAKE_OBSTACLES,
   tagEditsSchema,
 } from '../model/photo';
-import { READING_KINDS, readingSchema } from '../model/reading';
 import { openEnum } from '../open-enum';
-import {
-  byId,
-  chosenId,
-  type Endpoint,
-  flaggedSchema,
-  pageInput,
-  pageOf,
-  switchSchema,
-} from './endpoint';
+import { byId, chosenId, type Endpoint, flaggedSchema, pageInput, pageOf } from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
 
@@ -50,31 +41,6 @@ const bytesSchema = (label: string, least: number): z.ZodType<number, number> =>
   z.coerce
     .number<number>(`${label} must be a number of bytes`)
     .pipe(countSchema(label, LIMITS.photoBytes, least));
-
-const readingInput = z.object({
-  kinds: z
-    .string()
-    .meta({
-      description:
-        'What is wanted, with commas between: container, booking, seal, door. The three numbers if left out.',
-    })
-    .transform((list): string[] => list.toLowerCase().match(/[a-z]+/g) ?? [])
-    .pipe(
-      z
-        .array(
-          z.enum(
-            READING_KINDS,
-            'Kinds must be container, booking, seal or door',
-          ),
-        )
-        .min(1, 'Name at least one kind'),
-    )
-    .optional(),
-});
-
-const BACKGROUND = {
-  description: 'Nobody is waiting for it yet, so other readings go first.',
-};
 
 export const photoEndpoints = {
   uploadPhoto: {
@@ -277,27 +243,5 @@ export const photoEndpoints = {
     summary: 'The original, byte for byte',
     input: byId,
     fileType: 'image/*',
-  },
-  readStoredPhoto: {
-    method: 'post',
-    path: '/photos/:id/ai-ocr',
-    access: 'operator',
-    summary: 'Read the numbers in a stored photo',
-    input: readingInput.extend({
-      ...byId.shape,
-      background: z.boolean().default(false).meta(BACKGROUND),
-    }),
-    reply: readingSchema,
-  },
-  readImage: {
-    method: 'post',
-    path: '/ai-ocr',
-    access: 'operator',
-    summary: 'Read the numbers in an image, storing nothing',
-    takesImage: true,
-    input: readingInput.extend({
-      background: switchSchema('background').meta(BACKGROUND),
-    }),
-    reply: readingSchema,
   },
 } as const satisfies Record<string, Endpoint>;

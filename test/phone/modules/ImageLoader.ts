@@ -1,3 +1,10 @@
 import { loadImage } from '../system/images';
+import { isAndroid } from '../system/platform';
 
-export default { getSize: loadImage, getSizeWithHeaders: loadImage };
+export default {
+  async getSize(uri) {
+    const size = await loadImage(uri);
+    return isAndroid ? size : [size.width, size.height];
+  },
+  getSizeWithHeaders: loadImage,
+};

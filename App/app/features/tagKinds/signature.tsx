@@ -1,0 +1,156 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  type Drawing,
+  readSignature,
+  type Signature,
+  tagValueError,
+  withoutLastStroke,
+  writeSignature,
+} from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { DrawingSurface } from '@app/components/DrawingSurface';
+import { Group } from '@app/components/Group';
+import { Ink } from '@app/components/Ink';
+import { SwitchRow } from '@app/components/Row';
+import { Text } from '@app/components/Text';
+import { TextField } from '@app/components/TextField';
+import { useUser } from '@app/data';
+import { makeStyles, radius, size, space } from '@app/theme';
+
+import type { ControlProps, KindParts } from './kind';
+
+const BLANK: Drawing = { width: 1000, height: 500, strokes: [] };
+
+function SignatureControl({
+  item: { label, required, ...item },
+  tag: { value },
+  refusal,
+  onChange,
+  onFocus,
+  onBlur,
+}: ControlProps): ReactElement {
+  const styles = useStyles();
+  const user = useUser();
+  const [offeredName, setOfferedName] = useState(
+    (item.ownName && user?.displayName) || '',
+  );
+  // A signature that was there already takes no strokes, or a finger that scrolls the form would add to it.
+  const [signing, setSigning] = useState(false);
+  const held = readSignature(value || offeredName);
+  const drawing = held.drawing ?? BLANK;
+  const signed = drawing.strokes.length > 0;
+
+  function change(part: Partial<Signature>): void {
+    const next = writeSignature({ ...held, ...part });
+    // A name that was only offered is no value.
+    onChange({ value: next === offeredName ? '' : next });
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labels}>
+        <Text variant="callout" strong style={styles.label}>
+          {label}
+        </Text>
+        {signed && signing && (
+          <Button
+            kind="plain"
+            label="Undo"
+            onPress={() => change({ drawing: withoutLastStroke(drawing) })}
+          />
+        )}
+        {value !== '' && (
+          <Button
+            kind="plain"
+            label="Clear"
+            accessibilityLabel={`Clear ${label}`}
+            onPress={() => onChange({ value: '' })}
+            style={styles.clear}
+          />
+        )}
+        {value === '' && required && (
+          <Text variant="caption" color="muted">
+            Required
+          </Text>
+        )}
+      </View>
+      {signed && !signing ? (
+        <View role="img" aria-label={`${label}: signed`} style={styles.pad}>
+          <Ink drawing={drawing} pen="ballpoint" />
+        </View>
+      ) : (
+        <DrawingSurface
+          label={`${label}: sign here`}
+          drawing={drawing}
+          pen="ballpoint"
+          shape="line"
+          onChange={next => {
+            setSigning(true);
+            change({ drawing: next });
+          }}
+          style={styles.pad}
+        >
+          <View style={styles.line} />
+        </DrawingSurface>
+      )}
+      <TextField
+        label="Signer's name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={held.name}
+        error={refusal ?? tagValueError(item, value)}
+        onChangeText={name => {
+          setOfferedName('');
+          change({ name });
+        }}
+        onFocus={onFocus}
+        onBlur={onBlur}
+      />
+    </View>
+  );
+}
+
+export const signature: KindParts = {
+  name: 'Signature',
+  icon: 'draw',
+  explanation: "Signed on the screen. It is valid with both the strokes and the signer's name.",
+  usualLabel: 'Signature',
+  Control: SignatureControl,
+  Settings: ({ item, onChange }) => (
+    <Group footer="Their name is then filled in. Leave this off for a driver or a customer.">
+      <SwitchRow
+        label="The operator signs"
+        value={!!item.ownName}
+        onChange={on => onChange({ ownName: on || undefined })}
+      />
+    </Group>
+  ),
+  describeSettings: ({ ownName }) => (ownName ? 'by the operator' : ''),
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  field: { marginTop: -space.md, gap: space.xxs },
+  labels: { flexDirection: 'row', alignItems: 'center', minHeight: size.touch },
+  label: { flex: 1 },
+  clear: { marginRight: -space.lg },
+  pad: {
+    aspectRatio: BLANK.width / BLANK.height,
+    width: '100%',
+    maxWidth: size.sheet,
+    marginBottom: space.md,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.paper,
+  },
+  line: {
+    height: '75%',
+    marginHorizontal: space.xl,
+    borderBottomWidth: size.border,
+    borderColor: colors.border,
+  },
+}));

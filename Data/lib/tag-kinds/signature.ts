@@ -1,0 +1,67 @@
+// A signature's value is the signer's name, a bar and a drawing: "Ann Lee|1000x500;L120,300 180,140 240,310".
+import { inkOf } from '../drawing/ink';
+import * as z from 'zod';
+
+import {
+  type Drawing,
+  drawingSchema,
+  readDrawing,
+  writeDrawing,
+} from '../drawing/drawing';
+import { LIMITS } from '../limits';
+import { charactersOf, toEnteredLine } from '../text';
+import { type KindRules, PLAIN } from './kind';
+
+const NAME_LENGTH = 100;
+
+export interface Signature {
+  name: string;
+  drawing: Drawing | null;
+}
+
+interface SignatureSettings {
+  /** Whoever tags the photo signs, so the form offers their name. */
+  ownName?: boolean;
+}
+
+/** A bar that no drawing follows is part of the name. */
+function split(value: string): [name: string, drawn?: string] {
+  const bar = value.lastIndexOf('|');
+  const drawn = value.slice(bar + 1);
+  return bar >= 0 && readDrawing(drawn) ? [value.slice(0, bar), drawn] : [value];
+}
+
+function join(name: string, drawn: string | null | undefined): string {
+  return drawn ? `${name}|${drawn}` : name;
+}
+
+export function readSignature(value: string): Signature {
+  const [name, drawn] = split(value);
+  return { name, drawing: readDrawing(drawn) };
+}
+
+export function writeSignature({ name, drawing }: Signature): string {
+  return join(name, drawing && writeDrawing(drawing));
+}
+
+export const signature: KindRules<SignatureSettings> = {
+  ...PLAIN,
+  settings: { ownName: z.boolean('Own name must be true or false') },
+  normalise(text) {
+    const [name, drawn] = split(toEnteredLine(text));
+    return join(name.trim(), drawn);
+  },
+  error(value) {
+    const [name, drawn] = split(value);
+    if (!drawn) return 'Sign in the box';
+    if (!name) return "Enter the signer's name";
+    if (charactersOf(name).length > NAME_LENGTH)
+      return `A name may have at most ${NAME_LENGTH} characters`;
+    return drawingSchema.safeParse(drawn).error?.issues[0]?.message ?? null;
+  },
+  present({ value }) {
+    const { name, drawing } = readSignature(value);
+    return drawing ? { text: name || 'No name given', drawing: { ...drawing, ...inkOf(drawing, 'ballpoint') } } : { text: name };
+  },
+  maxLength: NAME_LENGTH + 1 + LIMITS.drawingLength,
+};
