@@ -106,6 +106,11 @@ export {
   withEverySetting,
 } from './tag-kinds/settings';
 export {
+  readSignature,
+  type Signature,
+  writeSignature,
+} from './tag-kinds/signature';
+export {
   isKnownKind,
   type KindItem,
   type KnownTagKind,

@@ -42,6 +42,7 @@ const VISITS = {
   EditShipment: ['Scan from photo'],
   Capture: ['Several photos'],
   PhotoTagging: ['Damage note', 'Move', 'Delete'],
+  DrawOnPhoto: ['Ring'],
   Uploads: ['Everything is uploaded'],
   PhotoViewer: ['SHA-256'],
   ShipmentLinks: ['Active links'],

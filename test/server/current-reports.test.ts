@@ -77,6 +77,8 @@ test('a report is out of date after each change to what it prints, and Update gi
     seal: () => operator.call('updateShipment', { id, sealNo: 'SL9999' }),
     tag: () => org.tag(doors, { 'Container number': 'MSKU9070323' }),
     damage: () => operator.call('markDamage', { id: doors.id }),
+    drawing: () =>
+      operator.call('setDrawing', { id: doors.id, drawing: '4x3;L1,1' }),
     label: () => relabel('Loading', 'Packages', 'Cartons'),
     taker: () => operator.call('updateMe', { displayName: 'Olga' }),
     generator: () => admin.call('updateMe', { displayName: 'Ada' }),

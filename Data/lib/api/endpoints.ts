@@ -1,4 +1,3 @@
-import { readingEndpoints } from './reading';
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
@@ -13,6 +12,7 @@ import { markEndpoints } from './marks';
 import { masterEndpoints } from './masters';
 import { organisationEndpoints } from './organisations';
 import { photoEndpoints } from './photos';
+import { readingEndpoints } from './reading';
 import { reportEndpoints } from './reports';
 import { shipmentEndpoints } from './shipments';
 import { stepEndpoints } from './steps';

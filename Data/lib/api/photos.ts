@@ -21,7 +21,14 @@ import {
   tagEditsSchema,
 } from '../model/photo';
 import { openEnum } from '../open-enum';
-import { byId, chosenId, type Endpoint, flaggedSchema, pageInput, pageOf } from './endpoint';
+import {
+  byId,
+  chosenId,
+  type Endpoint,
+  flaggedSchema,
+  pageInput,
+  pageOf,
+} from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
 

@@ -1,9 +1,9 @@
 // Two people's changes cross when one is made without having seen the other. A sender says in `was` what it last saw.
 import type { DamageEdit } from '../model/damage';
 import type { Photo, SeenPhoto, TagEdit } from '../model/photo';
-import { statedValue } from '../quantities/understand';
 import type { TagItem } from '../model/step';
 import { type Conflict, type Problem, problem } from '../problems';
+import { statedValue } from '../quantities/understand';
 import { withoutScannerPrefix } from '../text';
 import { damageValues, storedDamageValues } from './damage';
 import { normaliseTagValue, UNKNOWN_ITEM } from './tag-values';
@@ -78,11 +78,14 @@ export function crossedDamage(
   wanted: DamageEdit | null,
 ): Crossing[] {
   if (was === undefined) return [];
-  return crossedFields(
-    storedDamageValues(photo.damage),
-    damageValues(was),
-    damageValues(wanted),
-  );
+  const stored = storedDamageValues(photo.damage);
+  // A sender that saw no mark, and sets only a note, may know nothing of the other parts.
+  const onlyNote =
+    wanted && wanted.type === undefined && wanted.count === undefined;
+  const seen = !was && onlyNote ? { damage: null } : damageValues(was);
+  const crosses = crossedFields(stored, seen, damageValues(wanted)).length > 0;
+  // To insist, the sender must name the whole mark as seen. So it is told every part that has changed.
+  return crosses ? crossedFields(stored, seen, seen) : [];
 }
 
 export function crossedDrawing(

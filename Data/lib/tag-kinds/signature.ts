@@ -1,5 +1,4 @@
 // A signature's value is the signer's name, a bar and a drawing: "Ann Lee|1000x500;L120,300 180,140 240,310".
-import { inkOf } from '../drawing/ink';
 import * as z from 'zod';
 
 import {
@@ -8,6 +7,7 @@ import {
   readDrawing,
   writeDrawing,
 } from '../drawing/drawing';
+import { inkOf } from '../drawing/ink';
 import { LIMITS } from '../limits';
 import { charactersOf, toEnteredLine } from '../text';
 import { type KindRules, PLAIN } from './kind';
@@ -19,16 +19,18 @@ export interface Signature {
   drawing: Drawing | null;
 }
 
-interface SignatureSettings {
+type SignatureSettings = {
   /** Whoever tags the photo signs, so the form offers their name. */
   ownName?: boolean;
-}
+};
 
 /** A bar that no drawing follows is part of the name. */
 function split(value: string): [name: string, drawn?: string] {
   const bar = value.lastIndexOf('|');
   const drawn = value.slice(bar + 1);
-  return bar >= 0 && readDrawing(drawn) ? [value.slice(0, bar), drawn] : [value];
+  return bar >= 0 && readDrawing(drawn)
+    ? [value.slice(0, bar), drawn]
+    : [value];
 }
 
 function join(name: string, drawn: string | null | undefined): string {
@@ -61,7 +63,12 @@ export const signature: KindRules<SignatureSettings> = {
   },
   present({ value }) {
     const { name, drawing } = readSignature(value);
-    return drawing ? { text: name || 'No name given', drawing: { ...drawing, ...inkOf(drawing, 'ballpoint') } } : { text: name };
+    return drawing
+      ? {
+          text: name || 'No name given',
+          drawing: { ...drawing, ...inkOf(drawing, 'ballpoint') },
+        }
+      : { text: name };
   },
   maxLength: NAME_LENGTH + 1 + LIMITS.drawingLength,
 };

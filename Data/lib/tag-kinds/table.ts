@@ -6,6 +6,7 @@ import { number } from './number';
 import { plate } from './plate';
 import { qr } from './qr';
 import { booking, container, seal } from './shipment-number';
+import { signature } from './signature';
 import { text } from './text';
 
 /** In the order in which the step editor offers them. */
@@ -20,6 +21,7 @@ const KINDS = {
   qr,
   check,
   choice,
+  signature,
 };
 
 export type KnownTagKind = keyof typeof KINDS;

@@ -7,9 +7,9 @@ import type { AsyncThunk } from '@app/redux';
 
 import type { Stamp } from '../clock/stamp';
 import type { Plan, View } from '../operation/plan';
+import type { Retake } from '../operation/upload';
 import { addPhoto } from '../operations/addPhoto';
 import { taggingOf } from '../operations/tagPhoto';
-import type { Retake } from '../operation/upload';
 import { notSaved } from './notSaved';
 import { carryOut } from './perform';
 import { toPhotoFileName } from './photoFileName';

@@ -12,7 +12,6 @@ import {
 
 import { Button } from '@app/components/Button';
 import { DrawingSurface } from '@app/components/DrawingSurface';
-import { Group } from '@app/components/Group';
 import { Ink } from '@app/components/Ink';
 import { SwitchRow } from '@app/components/Row';
 import { Text } from '@app/components/Text';
@@ -116,17 +115,17 @@ function SignatureControl({
 export const signature: KindParts = {
   name: 'Signature',
   icon: 'draw',
-  explanation: "Signed on the screen. It is valid with both the strokes and the signer's name.",
+  explanation:
+    "Signed on the screen. It is valid with both the strokes and the signer's name.",
   usualLabel: 'Signature',
   Control: SignatureControl,
   Settings: ({ item, onChange }) => (
-    <Group footer="Their name is then filled in. Leave this off for a driver or a customer.">
-      <SwitchRow
-        label="The operator signs"
-        value={!!item.ownName}
-        onChange={on => onChange({ ownName: on || undefined })}
-      />
-    </Group>
+    <SwitchRow
+      label="The operator signs"
+      detail="Their name is then filled in. Leave this off for a driver or a customer."
+      value={!!item.ownName}
+      onChange={on => onChange({ ownName: on || undefined })}
+    />
   ),
   describeSettings: ({ ownName }) => (ownName ? 'by the operator' : ''),
 };

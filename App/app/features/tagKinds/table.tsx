@@ -13,6 +13,7 @@ import { check } from './check';
 import { choice } from './choice';
 import type { ControlProps, KindParts } from './kind';
 import { number } from './number';
+import { signature } from './signature';
 import { text } from './text';
 import { typedIn } from './TypedControl';
 
@@ -65,6 +66,7 @@ const KINDS: Record<KnownTagKind, KindParts> = {
   },
   check,
   choice,
+  signature,
 };
 
 function LaterControl({ item, tag }: ControlProps): ReactElement {

@@ -17,10 +17,11 @@ interface CrossedValuesProps {
 export function CrossedValues({
   entry,
   conflict: { field, stored, byName },
-}: CrossedValuesProps): ReactElement {
+}: CrossedValuesProps): ReactElement | null {
   const { label, kind = 'text', show } = fieldWords(field, useNames());
   const operation = operationOf(entry);
   const mine = operation.sets(entry)[field];
+  if (mine === stored) return null;
   return (
     <BothValues
       label={label}
