@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import {
   invalidValueNote,
   type Presentation,
+  readDrawing,
   type SharedTag,
 } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
+import { Ink } from './Ink';
 
 type ValueProps = Pick<SharedTag, 'kind' | 'shown'> &
   Partial<Pick<SharedTag, 'valid' | 'flagged'>>;
@@ -45,6 +47,7 @@ export function Value({
 }: ValueProps): ReactElement {
   return (
     <span className={flagged || !valid ? 'value wrong' : 'value'}>
+      <Ink drawing={readDrawing(shown.drawing)} pen="ballpoint" />
       <Characters {...shown} />
       {!valid && (
         <span className="caption wrong">{invalidValueNote(kind)}</span>

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { drawingSchema } from '../drawing/drawing';
+import { drawingSchema } from '../drawing/schema';
 import { damageEditSchema } from '../model/damage';
 import { byId, type Endpoint } from './endpoint';
 import { photoReply } from './photos';

@@ -1,8 +1,5 @@
 // A drawing is stored and sent as one line of text, so that it is compared and queued like any other value:
 // its frame and then its strokes, as in "1000x750;A120,80 400,300;R380,280 520,400;L10,10 20,14 35,12".
-import * as z from 'zod';
-
-import { LIMITS } from '../limits';
 
 export interface DrawingFrame {
   width: number;
@@ -57,19 +54,3 @@ export function readDrawing(text: string | null | undefined): Drawing | null {
     strokes: strokes.flatMap(stroke => readStroke(stroke, frame)),
   };
 }
-
-function readsWhole(text: string): boolean {
-  const drawing = readDrawing(text);
-  return drawing !== null && writeDrawing(drawing) === text;
-}
-
-export const drawingSchema = z
-  .string('A drawing must be text')
-  .max(LIMITS.drawingLength, {
-    error: `A drawing may have at most ${LIMITS.drawingLength} characters`,
-    abort: true,
-  })
-  .refine(
-    readsWhole,
-    'Give a frame and strokes inside it, such as 1000x750;A120,80 400,300',
-  );

@@ -3,7 +3,7 @@ import type { Mismatch } from '../model/expectation';
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
-import { NUMBER_LABELS, isNumberKind } from '../numbers';
+import { isNumberKind, NUMBER_LABELS } from '../numbers';
 import { countOf } from '../text';
 import { describeDamage } from './damage';
 import { describeMismatch } from './expectation-wording';

@@ -1,13 +1,8 @@
 // A signature's value is the signer's name, a bar and a drawing: "Ann Lee|1000x500;L120,300 180,140 240,310".
 import * as z from 'zod';
 
-import {
-  type Drawing,
-  drawingSchema,
-  readDrawing,
-  writeDrawing,
-} from '../drawing/drawing';
-import { inkOf } from '../drawing/ink';
+import { type Drawing, readDrawing, writeDrawing } from '../drawing/drawing';
+import { drawingSchema } from '../drawing/schema';
 import { LIMITS } from '../limits';
 import { charactersOf, toEnteredLine } from '../text';
 import { type KindRules, PLAIN } from './kind';
@@ -62,12 +57,9 @@ export const signature: KindRules<SignatureSettings> = {
     return drawingSchema.safeParse(drawn).error?.issues[0]?.message ?? null;
   },
   present({ value }) {
-    const { name, drawing } = readSignature(value);
+    const [name, drawing] = split(value);
     return drawing
-      ? {
-          text: name || 'No name given',
-          drawing: { ...drawing, ...inkOf(drawing, 'ballpoint') },
-        }
+      ? { text: name || 'No name given', drawing }
       : { text: name };
   },
   maxLength: NAME_LENGTH + 1 + LIMITS.drawingLength,

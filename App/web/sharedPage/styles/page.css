@@ -234,3 +234,12 @@ dt {
   margin: auto;
   pointer-events: none;
 }
+
+.ink.ballpoint {
+  display: block;
+  width: 10rem;
+  height: 5rem;
+  margin-block: var(--space-xs);
+  border-radius: var(--radius-md);
+  background: var(--paper);
+}

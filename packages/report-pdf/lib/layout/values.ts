@@ -1,8 +1,14 @@
-import { type Answer, invalidValueNote, type TagKind } from '@stowshot/data';
+import {
+  type Answer,
+  invalidValueNote,
+  readDrawing,
+  type TagKind,
+} from '@stowshot/data';
 
 import { COLOUR, TEXT } from '../style';
 import type { Line, TextStyle } from '../text/typesetter';
 import type { Canvas } from './boxes';
+import { ink } from './ink';
 
 /** Strokes in a square as high as a line of 10-point text. */
 const TICK = 'M0.7 7.2 L3 9.6 L7.3 4.2';
@@ -31,6 +37,20 @@ function withSign(
   };
 }
 
+const SIGNATURE = { width: 130, height: 65 };
+
+function signatureLines(
+  canvas: Canvas,
+  drawn: string | undefined,
+  room: number,
+): Line[] {
+  const drawing = readDrawing(drawn);
+  if (!drawing) return [];
+  const atFullHeight = (SIGNATURE.height * drawing.width) / drawing.height;
+  const width = Math.min(room, SIGNATURE.width, atFullHeight);
+  return [{ ...ink(canvas, drawing, 'ballpoint', width), width }];
+}
+
 /** A tag's value, wrapped to a width. An invalid one says so in words, for reports printed without colour. */
 export function valueLines(
   canvas: Canvas,
@@ -46,8 +66,10 @@ export function valueLines(
     size,
     colour: flagged || !valid ? COLOUR.wrong : COLOUR.text,
   };
+  const signed = signatureLines(canvas, shown.drawing, width);
   if (!valid)
     return [
+      ...signed,
       ...type.paragraph(text, style, width),
       ...type.paragraph(invalidValueNote(kind), TEXT.wrong, width),
     ];
@@ -55,5 +77,5 @@ export function valueLines(
   if (result === 'fail') return [withSign(canvas, CROSS, text, style)];
   if (result === 'pass' && !flagged)
     return [withSign(canvas, TICK, text, { ...style, colour: COLOUR.done })];
-  return type.paragraph(text, style, width);
+  return [...signed, ...type.paragraph(text, style, width)];
 }
