@@ -90,13 +90,13 @@ test(
       ),
     );
     expect([shipments.length, photos.length, reports.length]).toEqual([
-      16, 76, 3,
+      19, 90, 3,
     ]);
     expect(new Set(shipments.map(({ status }) => status))).toEqual(
       new Set(['draft', 'submitted', 'closed']),
     );
     expect(shipments.filter(({ mismatchCount }) => mismatchCount)).toHaveLength(
-      1,
+      2,
     );
     const files = [
       ...photos.map(photo => photo.thumbUrl),

@@ -1,5 +1,3 @@
-import type { TagSource } from '@stowshot/data';
-
 import {
   drawBookingSheet,
   drawCartonLabel,
@@ -8,16 +6,14 @@ import {
   drawSeal,
   photograph,
 } from '../pictures';
+import {
+  inspection,
+  reefer,
+  stuffingWithWeights,
+  trailerInspection,
+} from './further-jobs';
 import { demoId, type DemoShipment } from './shipments';
-
-interface Subject {
-  /** A step of the shipment's master, by name. */
-  step: string;
-  draw: () => string | Promise<string>;
-  /** By the item's label. */
-  tags: Record<string, [value: string, source: TagSource]>;
-  damageNote?: string;
-}
+import type { Subject } from './subject';
 
 export interface DemoPhoto extends Omit<Subject, 'draw'> {
   id: string;
@@ -135,21 +131,14 @@ function unstuffing(shipment: DemoShipment): Subject[] {
   ];
 }
 
-/** Only its first point. */
-function inspection(shipment: DemoShipment): Subject[] {
-  return [
-    {
-      step: 'Doors',
-      draw: () => drawDoors(shipment),
-      tags: {
-        'Container number': [shipment.containerNo, 'ai'],
-        'Doors condition': ['pass', 'manual'],
-      },
-    },
-  ];
-}
-
-const FULL_RECORDS = { stuffing, unstuffing, inspection };
+const FULL_RECORDS = {
+  stuffing,
+  stuffingWithWeights,
+  reefer,
+  unstuffing,
+  inspection,
+  trailerInspection,
+};
 
 /** A shipment's photos in the order they were taken. Each comes out the same every time. */
 export function demoPhotos(shipment: DemoShipment): DemoPhoto[] {

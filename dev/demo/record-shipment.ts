@@ -36,6 +36,10 @@ export async function recordShipment(
     reference,
     bookingNo,
     sealNo: shipment.expectedSealNo,
+    expected: Object.entries(shipment.expected).map(([label, value]) => ({
+      tagItemId: itemIdOf(steps, label),
+      value,
+    })),
   });
 
   if (status === 'draft') {

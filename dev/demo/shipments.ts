@@ -23,6 +23,8 @@ export interface DemoShipment {
   sealNo: string;
   /** The seal that the office has typed, where that is not the one on the door. */
   expectedSealNo: string | null;
+  /** What the order says of other tags, by their labels. */
+  expected: Record<string, string>;
   destination: string;
   goods: string;
   cargo: Cargo;
@@ -60,7 +62,10 @@ const ROWS: [
   ['draft', 2.6, 8, 'Jebel Ali', 'Bearings', 'largeCartons', 'maroon'],
   ['draft', 1.2, 6, 'Melbourne', 'Coffee', 'brownCartons', 'blue'],
   ['submitted', 5.6, 6, 'Colombo', 'Tea', 'brownCartons', 'grey', 'unstuffing'],
-  ['draft', 9.4, 1, 'Oakland', 'Cheese', 'whiteCartons', 'teal', 'inspection'],
+  ['draft', 9.4, 4, 'Oakland', 'Cheese', 'whiteCartons', 'teal', 'inspection'],
+  ['submitted', 75, 4, 'Tema', 'Resin', 'drums', 'blue', 'stuffingWithWeights'],
+  ['draft', 3.4, 3, 'Bergen', 'Frozen peas', 'whiteCartons', 'grey', 'reefer'],
+  ['draft', 7.1, 4, 'Lyon', 'Paint', 'drums', 'grey', 'trailerInspection'],
 ];
 const OWNER_CODES = ['DEMU', 'STWU', 'TSTU'];
 
@@ -91,6 +96,7 @@ export const DEMO_SHIPMENTS = ROWS.map(
     bookingNo: `RTM${4_471_902 + index * 3_119}`,
     sealNo: `SL${4_820_917 + index * 13}`,
     expectedSealNo: master === 'unstuffing' ? 'SL4817706' : null,
+    expected: master === 'reefer' ? { 'Set point': '-18' } : {},
     destination,
     goods,
     cargo,

@@ -80,6 +80,16 @@ const INSPECTION_ENDING: StepFields[] = [
   },
 ];
 
+const SIDES = [
+  inspectionPoint('Right side', 'Look for holes, patches and fresh paint.'),
+  inspectionPoint('Left side', 'Look for holes, patches and fresh paint.'),
+];
+
+const ROOF_AND_FLOOR = [
+  inspectionPoint('Roof', 'Look for daylight, repairs and a lowered ceiling.'),
+  inspectionPoint('Floor', 'It should be level, dry and clean.'),
+];
+
 const INSPECTION_STEPS = [
   inspectionPoint(
     'Doors',
@@ -90,14 +100,40 @@ const INSPECTION_STEPS = [
     'Undercarriage',
     'Cross members should be visible, with nothing plated over or attached.',
   ),
-  inspectionPoint('Right side', 'Look for holes, patches and fresh paint.'),
-  inspectionPoint('Left side', 'Look for holes, patches and fresh paint.'),
+  ...SIDES,
   inspectionPoint(
     'Front wall',
     'Corner blocks and vents should be visible. A false wall hides them.',
   ),
-  inspectionPoint('Roof', 'Look for daylight, repairs and a lowered ceiling.'),
-  inspectionPoint('Floor', 'It should be level, dry and clean.'),
+  ...ROOF_AND_FLOOR,
+  ...INSPECTION_ENDING,
+];
+
+const TRAILER_STEPS: StepFields[] = [
+  {
+    name: 'Plates',
+    hint: 'The rear of the trailer, with its plate in view.',
+    minPhotos: 1,
+    items: [
+      { kind: 'plate', label: 'Trailer plate', required: true },
+      { kind: 'plate', label: 'Truck plate', required: false },
+    ],
+  },
+  inspectionPoint('Doors', 'Inside and out: locks, hinges and gaskets.'),
+  inspectionPoint(
+    'Fifth wheel',
+    'The skid plate and the hollows round the kingpin should be empty.',
+  ),
+  inspectionPoint(
+    'Undercarriage',
+    'Tyres, spare wheel, lockers and rear bumper, with nothing attached.',
+  ),
+  ...SIDES,
+  inspectionPoint(
+    'Front wall',
+    'A false wall makes the inside shorter than the outside.',
+  ),
+  ...ROOF_AND_FLOOR,
   ...INSPECTION_ENDING,
 ];
 
@@ -107,6 +143,7 @@ export const READY_MADE_KEYS = [
   'reefer',
   'unstuffing',
   'inspection',
+  'trailerInspection',
 ] as const;
 export type ReadyMadeKey = (typeof READY_MADE_KEYS)[number];
 
@@ -123,6 +160,7 @@ export const READY_MADE_MASTERS: Record<
   reefer: { name: 'Reefer loading', steps: REEFER_STEPS },
   unstuffing: { name: 'Container unstuffing', steps: UNSTUFFING_STEPS },
   inspection: { name: 'Seven-point inspection', steps: INSPECTION_STEPS },
+  trailerInspection: { name: 'Trailer inspection', steps: TRAILER_STEPS },
 };
 
 /** A new master's copy of the steps. Tags that name each other get fresh ids, since no two masters may share one. */

@@ -4,6 +4,7 @@ import {
   displayTagValue,
   normaliseTagValue,
   tagValueError,
+  savedTagError,
 } from './tag-values';
 
 test.each([
@@ -42,4 +43,13 @@ test.each([
 test('only a container tag is shown in groups', () => {
   expect(displayTagValue('container', 'CSQU3054383')).toBe('CSQU 305438 3');
   expect(displayTagValue('booking', 'CSQU3054383')).toBe('CSQU3054383');
+});
+
+test('a value that only a later unit allows does not ask for an update', () => {
+  expect(
+    savedTagError(
+      { kind: 'number', unit: 'kg' },
+      { value: '12 kg', valid: false },
+    ),
+  ).toBe('Not valid when it was entered. Enter it again.');
 });

@@ -1,3 +1,4 @@
+import { settingsOf } from '../tag-kinds/settings';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
 import { isNumberKind, NUMBER_LABELS } from '../numbers';
@@ -31,7 +32,12 @@ export function savedTagError(
   { value, valid }: Pick<PhotoTag, 'value' | 'valid'>,
 ): string | null {
   if (valid) return null;
-  return tagValueError(item, value) ?? 'Not valid. Update Stowshot to see why.';
+  // Such as "12 kg", entered before the tag had that unit.
+  const unexplained =
+    Object.keys(settingsOf(item)).length > 0
+      ? 'Not valid when it was entered. Enter it again.'
+      : 'Not valid. Update Stowshot to see why.';
+  return tagValueError(item, value) ?? unexplained;
 }
 
 /** Why a normalised value cannot be saved at all, or null. */
