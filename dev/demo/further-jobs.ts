@@ -81,6 +81,9 @@ export function reefer(shipment: DemoShipment): Subject[] {
   ];
 }
 
+const SIGNATURE =
+  'Demo Operator|1000x500;L200,130 190,350;L150,140 290,130 350,220 300,330 160,355;L500,150 420,220 430,340 520,320 550,200 490,150 570,330 620,250 650,330 700,260 740,325 870,270';
+
 /** The last points of both inspections. No scene shows the outer sides or the underside. */
 function insideAndSeal(shipment: DemoShipment): Subject[] {
   return [
@@ -100,6 +103,7 @@ function insideAndSeal(shipment: DemoShipment): Subject[] {
       tags: {
         'Seal number': [shipment.sealNo, 'ai'],
         'Seal holds': PASS,
+        Inspector: [SIGNATURE, 'manual'],
       },
     },
   ];

@@ -79,8 +79,14 @@ test('a seven-point inspection with pests, seal and signature takes 16 taps', as
   await pass('Undercarriage', 'Right side', 'Left side', 'Front wall');
   await pass('Roof', 'Floor', 'Pests', 'Seal and signature');
   await expectRead('Seal number', numbers.sealNo);
+  const pad = page.getByRole('img', { name: 'Inspector: sign here' });
+  await pad.hover({ position: { x: 40, y: 100 } });
+  await page.mouse.down();
+  for (const x of [80, 120, 160, 200])
+    await pad.hover({ position: { x, y: 40 + (x % 80) } });
+  await page.mouse.up();
   await tap('Save');
-  expect(await submit(9)).toBeLessThanOrEqual(16);
+  expect(await submit(9)).toBe(16);
 });
 
 test('an unstuffing of six photos takes 15 taps', async ({

@@ -76,6 +76,7 @@ const INSPECTION_ENDING: StepFields[] = [
     items: [
       { kind: 'seal', label: 'Seal number', required: false },
       { kind: 'check', label: 'Seal holds', required: true },
+      { kind: 'signature', label: 'Inspector', required: true, ownName: true },
     ],
   },
 ];
