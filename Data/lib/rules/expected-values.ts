@@ -86,7 +86,7 @@ export function crossedExpected(
 }
 
 /** Why a tag cannot be expected to hold this, or null. */
-export function expectedValueError(item: TagItem, text: string): string | null {
+function expectedValueError(item: TagItem, text: string): string | null {
   return tagStorageError(item, text) ?? tagValueError(item, text);
 }
 

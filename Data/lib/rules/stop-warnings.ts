@@ -74,7 +74,7 @@ export function stopsOf(
   return [...new Map(stops.map(stop => [stop.mismatch, stop])).values()];
 }
 
-export interface Warning {
+interface Warning {
   /** What was expected, and what to do. */
   headline: string;
   /** What was found. */

@@ -120,7 +120,7 @@ export async function saveShipment(
   if (!onlyTags || canMismatch(changed, onlyTags))
     changed.tagMismatches = await judgeTags(db, changed);
   const next = withMismatchCount(changed);
-  if (shipment.mismatchCount + next.mismatchCount > 0)
+  if (shipment.mismatchCount + next.mismatchCount > 0 && onlyTags?.length !== 0)
     await markMismatchedPhotos(db, next);
   const saved = await db
     .updateTable('shipments')
