@@ -1,4 +1,10 @@
-import { expect, expectAccessible, goWithinApp, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  goWithinApp,
+  signIn,
+  test,
+} from './fixtures';
 import { button, field, radio } from './support/locators';
 import { taggingAddress } from './support/photos';
 
@@ -12,7 +18,8 @@ test("a value expected in the shipment's editor stops another, and editing it aw
   });
   const setPoint = field(page, 'Set point');
   const stop = page.getByRole('dialog', { name: 'Stop' });
-  const stored = async () => (await org.admin.call('listShipments', {})).items[0];
+  const stored = async () =>
+    (await org.admin.call('listShipments', {})).items[0];
 
   await signIn(page, org.operator, '/shipments/new');
   await field(page, 'Reference').fill('Frozen peas');
@@ -25,7 +32,10 @@ test("a value expected in the shipment's editor stops another, and editing it aw
   await expect.poll(stored).toMatchObject({ expected: [{ value: '-18' }] });
 
   const shipment = await stored();
-  await goWithinApp(page, taggingAddress(await org.upload(shipment, { stepId: step.id })));
+  await goWithinApp(
+    page,
+    taggingAddress(await org.upload(shipment, { stepId: step.id })),
+  );
   await expect(setPoint).toBeEmpty();
   await setPoint.fill('18');
   // Gloves tap twice.
@@ -41,7 +51,9 @@ test("a value expected in the shipment's editor stops another, and editing it aw
   await expect.poll(stored).toMatchObject({ mismatchCount: 1 });
 
   await goWithinApp(page, `/shipments/${shipment.id}/edit`);
-  await expect(page.getByText('reports will say that you corrected it')).toBeVisible();
+  await expect(
+    page.getByText('reports will say that you corrected it'),
+  ).toBeVisible();
   await button(page, 'Do not expect Set point').click();
   await button(page, 'Save').click();
   await expect.poll(stored).toMatchObject({

@@ -1,3 +1,4 @@
+import { rulesOf } from '../tag-kinds/table';
 import { type ExpectedValue, TOO_MANY_EXPECTED } from '../model/expectation';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { TagItem } from '../model/step';
@@ -85,9 +86,9 @@ export function crossedExpected(
   );
 }
 
-/** Why a tag cannot be expected to hold this, or null. */
-function expectedValueError(item: TagItem, text: string): string | null {
-  return tagStorageError(item, text) ?? tagValueError(item, text);
+/** The item by whose rules a tag's expected value is entered and checked. */
+export function asExpected(item: TagItem): TagItem {
+  return rulesOf(item.kind).expectedAsText ? { ...item, kind: 'text' } : item;
 }
 
 /** Why these cannot be a shipment's expected values, or null. `items` are its master's. Those that stay are not judged again. */
@@ -109,7 +110,8 @@ export function expectedRefusal(
           'An expected value names a tag that this kind of job does not have',
         ],
       ];
-    const error = expectedValueError(item, value);
+    const rules = asExpected(item);
+    const error = tagStorageError(rules, value) ?? tagValueError(rules, value);
     return error
       ? [
           [

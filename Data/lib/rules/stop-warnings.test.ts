@@ -1,3 +1,4 @@
+import { expectedRefusal } from './expected-values';
 import { expect, test } from 'vitest';
 
 import { understand } from '../quantities/understand';
@@ -26,6 +27,7 @@ const steps = [
       { id: 'Air', kind: 'number', unit: '°C', min: -25, max: -15 },
       { id: 'Pallets', kind: 'number', min: 1 },
       { id: 'Goods', kind: 'text' },
+      { id: 'Driver', kind: 'signature' },
     ].map((item, order) => ({ ...item, label: item.id, order })),
   },
 ];
@@ -137,6 +139,16 @@ test('a further seal is no mistake once the expected one is there, or if its own
   expect(
     said(both, { Seal: 'SL1234', Customs: 'C555' }, { Customs: 'C556' }),
   ).toBe('');
+});
+
+test("a signature is held to its signer's name", () => {
+  const expected = { Driver: 'Ann Lee' };
+  const signed = name => ({ Driver: `${name}|1000x500;L120,300 180,140` });
+  expect(expectedRefusal([], tagsOf(expected), items)).toBeNull();
+  expect(said({ expected }, signed('ann lee'))).toBe('');
+  expect(said({ expected }, signed('Bo'))).toBe(
+    'Expected Ann Lee. Check before you go on. “Driver” is Bo.',
+  );
 });
 
 test('a seal that the shipment and its tag both expect is one mistake', () => {

@@ -1,4 +1,5 @@
 // The one rule for whether a tag's value is as expected and within its range. The form, the device and the server share it.
+import { plainTagValue } from './tag-values';
 import { tagValues } from './crossing';
 import { everyItemOf } from './shipment-steps';
 import type { ExpectedValue, Mismatch } from '../model/expectation';
@@ -66,7 +67,9 @@ export function isAsExpected(
   if (quantities)
     return compareQuantities(quantities.found, quantities.wanted) === 0;
   const key = item.kind === 'number' ? '' : toSearchKey(expected);
-  return key !== '' && key === toSearchKey(found.value);
+  return (
+    key !== '' && key === toSearchKey(plainTagValue(item.kind, found.value))
+  );
 }
 
 function unexpected(item: TagItem, expected: string, tag: Value): Fault | null {

@@ -31,6 +31,8 @@ export interface KindRules<Settings = object> {
   takesCodePart: boolean;
   /** Its answers are results: a verdict counts them, and a summary says where one is missing. */
   tallied: boolean;
+  /** No order can foresee its drawing, so a shipment expects only its text. */
+  expectedAsText?: true;
 }
 
 /** Any line of text. Each kind starts from this, and says how it differs. */

@@ -62,5 +62,6 @@ export const signature: KindRules<SignatureSettings> = {
       ? { text: name || 'No name given', drawing }
       : { text: name };
   },
+  expectedAsText: true,
   maxLength: NAME_LENGTH + 1 + LIMITS.drawingLength,
 };

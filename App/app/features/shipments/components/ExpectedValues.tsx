@@ -16,6 +16,7 @@ import {
   titledLabel,
   writeAmount,
   typedTag,
+  asExpected,
 } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
@@ -37,13 +38,15 @@ interface ExpectedFieldProps {
 }
 
 function ExpectedField({
-  column: { step, item },
+  column,
   value,
   refusal,
   warning,
   onChange,
   onRemove,
 }: ExpectedFieldProps): ReactElement {
+  const { step } = column;
+  const item = asExpected(column.item);
   const { Control } = partsOf(item.kind);
   const label = titledLabel(step, item);
 
