@@ -1,6 +1,6 @@
 import type { Recognition } from '@app/device';
 
-import { FIXED_READING } from './backend/calls/reading';
+import { readingOf } from './backend/calls/reading';
 
 /** A recogniser that sees the same lines and codes in every picture. */
 export function createFakeRecognition(
@@ -10,7 +10,7 @@ export function createFakeRecognition(
   return {
     copyForReading: () => Promise.resolve(null),
     readText: () => Promise.resolve({ lines }),
-    readNumbers: () => Promise.resolve(FIXED_READING),
+    readNumbers: (_picture, kinds) => Promise.resolve(readingOf(kinds)),
     readCodes: () =>
       Promise.resolve(
         codes.map(text => ({ symbology: 'qr', gs1: false, text })),

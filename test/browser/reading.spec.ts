@@ -101,9 +101,15 @@ test("a door finds its draft, or a choice of them, and the photo goes to the con
   page,
   org,
 }) => {
-  const waiting = await org.draft({ reference: 'EX-1', containerNo: BOX });
   await org.draft({ reference: 'EX-2', containerNo: OTHER_BOX });
-  await signIn(page, org.operator);
+  // The device hears of no later draft, so only the server can find it.
+  const changeFeed = /\/changes\?.*wait=/;
+  await page.route(changeFeed, () => undefined);
+  await Promise.all([
+    page.waitForRequest(changeFeed),
+    signIn(page, org.operator),
+  ]);
+  const waiting = await org.draft({ reference: 'EX-1', containerNo: BOX });
 
   await button(page, 'Find by photo').click();
   await pickWithoutCamera(page, await plainPicture().jpeg().toBuffer());

@@ -1,5 +1,8 @@
 import type { Finding, Reading } from '../model/reading';
+import type { Shipment } from '../model/shipment';
+import type { Step } from '../model/step';
 import { isNumberKind, NUMBER_FIELDS, numberError } from '../numbers';
+import { type Expecting, expectedNumber } from './expectations';
 
 /** The numbers of a reading that are whole and valid. For a container, that includes its check digit. */
 export function checkedNumbers(reading: Reading): Finding[] {
@@ -18,17 +21,35 @@ export function photographedBox(reading: Reading): Finding | undefined {
   );
 }
 
+/** The containers that a step's photos should show: those expected of its tags, then the shipment's own. */
+export function expectedBoxes(
+  shipment: Expecting & Partial<Pick<Shipment, 'expected'>>,
+  step: Step | undefined,
+): string[] {
+  const ofTags = (shipment.expected ?? [])
+    .filter(({ tagItemId }) =>
+      step?.items.some(
+        ({ id, kind }) => id === tagItemId && kind === 'container',
+      ),
+    )
+    .map(({ value }) => value);
+  return ofTags.concat(expectedNumber(shipment, 'container') ?? []);
+}
+
 /**
- * The photographed container, unless the expected one is anywhere in view. Only the digits are compared: the check
+ * The photographed container, unless an expected one is anywhere in view. Only the digits are compared: the check
  * digit cannot tell G from Q, and two boxes on one dock do not share seven digits.
  */
 export function unexpectedBox(
   reading: Reading,
-  expected: string,
+  expected: readonly string[],
 ): Finding | undefined {
   const isInView = reading.findings.some(
     ({ kind, value }) =>
-      kind === 'container' && value.slice(4) === expected.slice(4),
+      kind === 'container' &&
+      expected.some(box => box.slice(4) === value.slice(4)),
   );
-  return isInView ? undefined : photographedBox(reading);
+  return isInView || expected.length === 0
+    ? undefined
+    : photographedBox(reading);
 }

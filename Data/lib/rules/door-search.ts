@@ -6,8 +6,12 @@ export function draftsForBox<Found extends Shipment>(
   containerNo: string,
   shipments: readonly Found[],
 ): Found[] {
+  // A record that a device stored may lack its expected values.
+  const isFor = ({ expected = [], ...numbers }: Partial<Shipment>): boolean =>
+    numbers.containerNo === containerNo ||
+    expected.some(({ value }) => value === containerNo);
   return shipments
-    .filter(each => each.status === 'draft' && each.containerNo === containerNo)
+    .filter(each => each.status === 'draft' && isFor(each))
     .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 

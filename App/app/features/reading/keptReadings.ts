@@ -1,4 +1,4 @@
-import type { Reading, ReadingKind } from '@stowshot/data';
+import { isNumberKind, type Reading, type ReadingKind } from '@stowshot/data';
 
 /** The server reads for AI fill. The device reads for Read text, and while there is no connection. */
 export type Reader = 'server' | 'device';
@@ -19,8 +19,13 @@ const MOST_KEPT = 32;
 /** A photo's picture never changes, so its reading can pass from the camera to the form. */
 const kept = new Map<string, KeptReading>();
 
+/** A device reads only the three numbers, whatever else is wanted. */
 const keyOf = (reader: Reader, { photoId, kinds }: Subject): string =>
-  [reader, photoId, ...kinds].join();
+  [
+    reader,
+    photoId,
+    ...(reader === 'device' ? kinds.filter(isNumberKind) : kinds),
+  ].join();
 
 /** A reading that is under way, or has ended, well or not. */
 export function keptReading(

@@ -3,7 +3,7 @@ import type { Door, Reading, ReadingKind } from '@stowshot/data';
 import type { Handlers } from '../handlers';
 
 /** The booking number is left out, so that "Not found in photo" can be seen too. */
-export const FIXED_READING: Reading = {
+const FIXED_READING: Reading = {
   containerNo: 'CSQU3054383',
   bookingNo: null,
   sealNo: 'SL4820917',
@@ -25,10 +25,13 @@ const FIXED_DOOR: Door = {
   payloadKg: 28_600,
 };
 
-function readingOf(kinds: ReadingKind[] | undefined): Reading {
+export function readingOf(kinds: readonly ReadingKind[] | undefined): Reading {
+  const findings = FIXED_READING.findings.filter(
+    finding => kinds?.some(kind => kind === finding.kind) ?? true,
+  );
   return kinds?.includes('door')
-    ? { ...FIXED_READING, door: FIXED_DOOR, doorFindings: [] }
-    : FIXED_READING;
+    ? { ...FIXED_READING, findings, door: FIXED_DOOR, doorFindings: [] }
+    : { ...FIXED_READING, findings };
 }
 
 export const readingCalls: Handlers = {

@@ -13,6 +13,7 @@ import {
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
+import { selectExpectedBoxes } from '../selectExpectedBoxes';
 import { type WrongBox, wrongBoxAnswered } from '../slice';
 import { FindingCrop } from './FindingCrop';
 
@@ -34,14 +35,14 @@ export function WrongBoxWarning(
     ...shipment.taggedNumbers,
     ...typed.map(text => normaliseNumber('container', text)),
   ];
-  const box = useStoreSelector(({ session, wrongBoxes }) =>
-    wrongBoxes.find(
+  const box = useStoreSelector(state =>
+    state.wrongBoxes.find(
       ({ answered, userId, expected, finding, photoId }) =>
         !answered &&
-        userId === session.user?.id &&
-        expected === shipment.containerNo &&
+        userId === state.session.user?.id &&
         !known.includes(finding.value) &&
-        photos.some(({ id }) => id === photoId),
+        photos.some(({ id }) => id === photoId) &&
+        selectExpectedBoxes(state, photoId).includes(expected),
     ),
   );
   return box && focused ? (

@@ -1,19 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { once } from 'es-toolkit';
 
-import {
-  expectedNumber,
-  isNumberKind,
-  type Reading,
-  unexpectedBox,
-} from '@stowshot/data';
+import { isNumberKind, type Reading, unexpectedBox } from '@stowshot/data';
 
-import {
-  aheadOfQueue,
-  selectPhotos,
-  selectShipments,
-  useBackend,
-} from '@app/data';
+import { aheadOfQueue, selectPhotos, useBackend } from '@app/data';
 import { useDevice } from '@app/device';
 import { type Thunk, useStoreDispatch } from '@app/redux';
 
@@ -23,6 +13,7 @@ import {
   type Reader,
   type Subject,
 } from '../keptReadings';
+import { selectExpectedBoxes } from '../selectExpectedBoxes';
 import { wrongBoxSeen } from '../slice';
 import { usePhotoFile, useWaitingFile } from './usePhotoFile';
 import { useReadPicture } from './useReadPicture';
@@ -55,12 +46,12 @@ function noteWrongBox(
 ): Thunk {
   return (dispatch, getState) => {
     const state = getState();
-    const shipmentId = selectPhotos(state).get(photoId)?.shipmentId ?? '';
-    const shipment = selectShipments(state).get(shipmentId);
-    const expected = shipment && expectedNumber(shipment, 'container');
-    const finding = expected && unexpectedBox(reading, expected);
+    const shipmentId = selectPhotos(state).get(photoId)?.shipmentId;
     const userId = state.session.user?.id;
-    if (!finding || !userId) return;
+    const boxes = selectExpectedBoxes(state, photoId);
+    const [expected] = boxes;
+    const finding = unexpectedBox(reading, boxes);
+    if (!finding || !expected || !shipmentId || !userId) return;
     const { aspectRatio } = reading;
     const source = reader === 'server' ? 'ai' : 'ocr';
     dispatch(

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Reading } from '@stowshot/data';
+import { isNumberKind, type Reading } from '@stowshot/data';
 
 import { useOnline } from '@app/data';
 
@@ -27,6 +27,7 @@ export function useReadUnasked(
   );
   const readAll = useEffectEvent(async (unwanted: AbortSignal) => {
     for (const subject of subjects) {
+      if (reader === 'device' && !subject.kinds.some(isNumberKind)) continue;
       const reading = await unasked(reader, subject, unwanted);
       if (unwanted.aborted) return;
       if (reading && reader === 'device') deliver(reading);

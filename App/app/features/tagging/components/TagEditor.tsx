@@ -208,7 +208,7 @@ export function TagEditor({
           onClose={stop}
         />
       )}
-      {!doing && (
+      {!doing && !warning && (
         <WrongBoxWarning
           shipment={shipment}
           photos={place.photos}

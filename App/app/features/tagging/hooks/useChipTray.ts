@@ -31,7 +31,7 @@ export interface Tray extends Chips {
   used: string[];
   aimAt: (fieldId: string) => void;
   show: (source: Chips['source'], values: string[], reading?: Reading) => void;
-  /** Shows a reading that nobody asked for, if the tray is free and a field still lacks one of its numbers. */
+  /** Shows a reading that nobody asked for, if the form is untouched and a field lacks one of its numbers. */
   suggest: (reading: Reading) => void;
   drop: (value: string) => void;
   /** A number goes to a field of its kind, wherever the aim is. */
@@ -48,6 +48,7 @@ export function useChipTray(
   fields: readonly TagItem[],
   draft: TagDraft,
   fills: Fills,
+  showFields: (ids: string[]) => void,
 ): Tray {
   const [chips, setChips] = useState(NO_CHIPS);
   /** `after` is the chip that moved the aim on, if the person did not choose the field. */
@@ -92,14 +93,16 @@ export function useChipTray(
     if (!taker) return;
     fills.offer(taker, value, 'ocr');
     setAim(undefined);
+    showFields([TRAY, taker.id]);
   }
 
   function suggest(reading: Reading): void {
     const isWanted = checkedNumbers(reading).some(({ kind }) =>
       fields.some(field => field.kind === kind && isEmpty(field)),
     );
-    if (isWanted && chips.values.length === 0)
-      setChips({ ...NO_CHIPS, reading });
+    // The tray would push the field that is being typed in under the keyboard.
+    const isUntouched = draft.changes.length === 0 && chips.values.length === 0;
+    if (isWanted && isUntouched) setChips({ ...NO_CHIPS, reading });
   }
 
   const numbers = chips.reading ? checkedNumbers(chips.reading) : [];

@@ -59,8 +59,8 @@ export function useTagging(
     setValue: draft.setValue,
   });
   const textFields = fields.filter(takesText);
-  const tray = useChipTray(textFields, draft, fills);
   const spotlight = useSpotlight();
+  const tray = useChipTray(textFields, draft, fills, spotlight.shineOn);
 
   // After a retake, anyone's, a crop would be cut from a picture that was never read.
   const [readId, setReadId] = useState(photoId);

@@ -105,7 +105,7 @@ export function ShipmentList({
             large
             icon="camera-outline"
             label="Find by photo"
-            fill="card"
+            fill="accentSoft"
             onPress={() => navigation.navigate('FindShipment')}
             style={styles.raised}
           />
