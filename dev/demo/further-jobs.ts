@@ -126,9 +126,9 @@ export function inspection(shipment: DemoShipment): Subject[] {
 export function trailerInspection(shipment: DemoShipment): Subject[] {
   return [
     {
-      step: 'Doors',
+      step: 'Plates',
       draw: () => drawTrailer({ ...shipment, plate: PLATE }),
-      tags: { 'Trailer plate': [PLATE, 'manual'], 'Doors condition': PASS },
+      tags: { 'Trailer plate': [PLATE, 'manual'] },
     },
     ...insideAndSeal(shipment),
   ];

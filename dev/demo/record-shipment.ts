@@ -53,7 +53,7 @@ export async function recordShipment(
             source,
           }),
         );
-        await call('uploadPhoto', {
+        const { rejectedTags } = await call('uploadPhoto', {
           id: photo.id,
           shipmentId: id,
           stepId: stepIdOf(steps, photo.step),
@@ -62,6 +62,7 @@ export async function recordShipment(
           tags: JSON.stringify(tags),
           image: new Blob([await photo.take()]),
         });
+        if (rejectedTags[0]) throw new Error(rejectedTags[0].reason);
         if (photo.damageNote)
           await call('markDamage', { id: photo.id, note: photo.damageNote });
       }),
