@@ -91,7 +91,7 @@ export const DEMO_SHIPMENTS = ROWS.map(
     begunAt: new Date(Date.now() - hoursAgo * 3_600_000),
     photoCount,
     containerNo: withCheckDigit(
-      `${OWNER_CODES[index % OWNER_CODES.length]}${214_863 + index * 58_417}`,
+      `${OWNER_CODES[index % OWNER_CODES.length]}${100_000 + ((114_863 + index * 58_417) % 900_000)}`,
     ),
     bookingNo: `RTM${4_471_902 + index * 3_119}`,
     sealNo: `SL${4_820_917 + index * 13}`,
