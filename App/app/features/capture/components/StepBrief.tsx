@@ -1,7 +1,13 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { failedChecksOf, type Step, type TagItem } from '@stowshot/data';
+import {
+  failedChecksOf,
+  missingItems,
+  type Shipment,
+  type Step,
+  type TagItem,
+} from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import type { LocalPhoto } from '@app/data';
@@ -13,11 +19,13 @@ export function StepBrief({
   step,
   check,
   photos,
+  shipment,
 }: {
   step: Step;
   /** What Pass and Fail answer. */
   check: TagItem | undefined;
   photos: readonly LocalPhoto[];
+  shipment: Shipment;
 }): ReactElement | null {
   const styles = useStyles();
   // Pass and Fail always take one photo, so only a greater need is worth the room.
@@ -27,6 +35,9 @@ export function StepBrief({
 
   const checks = new Map(check && [[check.id, check]]);
   const failed = photos.some(photo => failedChecksOf(photo, checks).length > 0);
+  // Says why an answer has not moved the camera on.
+  const [missing] =
+    check && photos.length > 0 ? missingItems(step, shipment) : [];
   return (
     <View style={styles.brief}>
       {check && (
@@ -44,6 +55,11 @@ export function StepBrief({
       {!!step.hint && !failed && (
         <Text variant="callout" color="onPhoto" centered>
           {step.hint}
+        </Text>
+      )}
+      {missing && (
+        <Text variant="callout" strong color="onPhoto" centered>
+          Still needed: {missing.label}
         </Text>
       )}
       {tooFew && (

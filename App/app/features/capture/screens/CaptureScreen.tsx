@@ -110,7 +110,12 @@ export function CaptureScreen({
         <>
           <WrongBoxWarning shipment={shipment} photos={photos} />
           <LateWarning shipment={shipment} />
-          <StepBrief step={step} check={check} photos={stepPhotos} />
+          <StepBrief
+            step={step}
+            check={check}
+            photos={stepPhotos}
+            shipment={shipment}
+          />
         </>
       }
       tally={
