@@ -103,19 +103,9 @@ export type { TagValue } from './tag-kinds/kind';
 export {
   settingErrors,
   settingsOf,
+  settledItem,
   withEverySetting,
 } from './tag-kinds/settings';
-export {
-  readSignature,
-  type Signature,
-  writeSignature,
-} from './tag-kinds/signature';
-export {
-  isKnownKind,
-  type KindItem,
-  type KnownTagKind,
-  TAG_KINDS,
-  type TagSettings,
-} from './tag-kinds/table';
+export * from './tag-kinds/table';
 export * from './text';
 export * from './time';

@@ -13,12 +13,12 @@ export function outputsOf(site: { url: string }, org: TestOrganisation) {
   return {
     historyOf: async ({ id }) => (await call('listHistory', { id })).items,
     zipOf: async ({ id }) => readZip(await download('exportEvidence', id)),
-    /** A new report, whose one column is the seal. */
-    async reportOf({ id: shipmentId }) {
+    /** A new report, whose one column is the seal unless another tag is given. */
+    async reportOf({ id: shipmentId }, column = org.itemId('Seal number')) {
       const { id: templateId } = await call('createTemplate', {
         name: 'Seals',
         header: '',
-        columns: [org.itemId('Seal number')],
+        columns: [column],
         photosPerRow: 2,
       });
       const { id } = await call('generateReport', { templateId, shipmentId });

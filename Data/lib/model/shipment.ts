@@ -137,6 +137,8 @@ export const shipmentSchema = z
     /** The values that are not as `expected`, or are out of their range. */
     tagMismatches: z.array(mismatchSchema).default([]),
     /** Those, and the mismatches of its three numbers. */
+    /** Those of its expected values that are plates, by which a waiting draft is found. */
+    expectedPlates: z.array(z.string()).default([]),
     mismatchCount: z.int().default(0),
     /** Oldest first. */
     corrections: z.array(correctionSchema).default([]),

@@ -24,6 +24,7 @@ export function newShipment(
     numbersFromTags: [],
     expected: fields.expected ?? [],
     tagMismatches: [],
+    expectedPlates: [],
     mismatchCount: 0,
     corrections: [],
     status: 'draft',

@@ -1,9 +1,10 @@
 import type { Shipment } from '../model/shipment';
+import type { TagItem } from '../model/step';
 import { groupContainerNumber } from '../numbers';
 import { toSearchKey } from '../search';
 
-/** A record that a device stored may lack what was found. */
-export type Plated = Partial<Pick<Shipment, 'foundNumbers'>>;
+/** A record that a device stored may lack them. */
+export type Plated = Partial<Pick<Shipment, 'foundNumbers' | 'expectedPlates'>>;
 
 export const PLATE_LABEL = 'Plate';
 
@@ -16,11 +17,20 @@ export function platesOf({ foundNumbers }: Plated): string[] {
   );
 }
 
-/** What carries a shipment, on one line: its container or, without one, its plates. Empty if it has neither. */
+export function expectedPlatesOf(
+  { expected = [] }: Partial<Pick<Shipment, 'expected'>>,
+  items: ReadonlyMap<string, TagItem>,
+): string[] {
+  return expected
+    .filter(({ tagItemId }) => items.get(tagItemId)?.kind === 'plate')
+    .map(({ value }) => value);
+}
+
+/** What carries a shipment, on one line: its container, or else its plates, or else those that are expected. It may be empty. */
 export function transportUnitOf(
   shipment: Plated & Pick<Shipment, 'containerNo'>,
 ): string {
-  return shipment.containerNo
-    ? groupContainerNumber(shipment.containerNo)
-    : platesOf(shipment).join(', ');
+  const { containerNo, expectedPlates = [] } = shipment;
+  if (containerNo) return groupContainerNumber(containerNo);
+  return platesOf(shipment).join(', ') || expectedPlates.join(', ');
 }

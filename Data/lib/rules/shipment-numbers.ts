@@ -31,7 +31,7 @@ export type SearchableShipment = ShipmentNumbers &
   Plated &
   Pick<Shipment, 'reference' | 'taggedNumbers'>;
 
-/** Its own three numbers, and the numbers and plates that its photos are tagged with. */
+/** Its own three numbers and expected plates, and the numbers and plates that its photos are tagged with. */
 export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
   const { containerNo, bookingNo, sealNo, taggedNumbers } = shipment;
   return [
@@ -40,6 +40,7 @@ export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
     sealNo,
     ...taggedNumbers,
     ...platesOf(shipment),
+    ...(shipment.expectedPlates ?? []),
   ];
 }
 

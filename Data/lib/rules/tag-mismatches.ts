@@ -1,16 +1,16 @@
 // The one rule for whether a tag's value is as expected and within its range. The form, the device and the server share it.
-import { plainTagValue } from './tag-values';
-import { tagValues } from './crossing';
-import { everyItemOf } from './shipment-steps';
 import type { ExpectedValue, Mismatch } from '../model/expectation';
 import type { PhotoTag } from '../model/photo';
 import type { Quantity } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
 import { compareQuantities, rangeFault } from '../quantities/range';
 import { understand } from '../quantities/understand';
-import { toSearchKey } from '../search';
+import { rulesOf } from '../tag-kinds/table';
+import { tagValues } from './crossing';
 import { indexColumns, type ReportColumn } from './reports';
+import { everyItemOf } from './shipment-steps';
 import { titledLabel } from './tag-titles';
+import { plainTagValue } from './tag-values';
 
 type Value = Pick<PhotoTag, 'value' | 'quantity'>;
 type Tag = Value & Pick<PhotoTag, 'tagItemId' | 'valid'>;
@@ -56,7 +56,7 @@ function quantitiesOf(
   return wanted ? { found, wanted } : undefined;
 }
 
-/** Numbers are compared as quantities, since a search ignores their sign. Other values are compared as a search does. */
+/** Numbers are compared as quantities, since a search ignores their sign. Other values are compared by their kind's key. */
 export function isAsExpected(
   item: TagItem,
   expected: string,
@@ -66,9 +66,10 @@ export function isAsExpected(
   const quantities = quantitiesOf(item, expected, found);
   if (quantities)
     return compareQuantities(quantities.found, quantities.wanted) === 0;
-  const key = item.kind === 'number' ? '' : toSearchKey(expected);
+  const rules = rulesOf(item.kind);
+  const key = item.kind === 'number' ? '' : rules.keyOf(expected);
   return (
-    key !== '' && key === toSearchKey(plainTagValue(item.kind, found.value))
+    key !== '' && key === rules.keyOf(plainTagValue(item.kind, found.value))
   );
 }
 

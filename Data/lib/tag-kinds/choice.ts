@@ -34,6 +34,7 @@ export const choice: KindRules<{ options?: string[] }> = {
       ),
   },
   settingErrors: ({ options = [] }) => ({ options: optionsError(options) }),
+  keyOf,
   normalise(text, { options }) {
     const line = toEnteredLine(text);
     return options?.find(option => keyOf(option) === keyOf(line)) ?? line;

@@ -1,9 +1,10 @@
-import { type Quantity } from '../model/quantity';
 import type * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
+import { type Quantity } from '../model/quantity';
+import { toSearchKey } from '../search';
 import { toEnteredLine } from '../text';
 
 /** What was recorded for a tag. */
@@ -23,6 +24,8 @@ export interface KindRules<Settings = object> {
   meanings(value: string, item: Settings): Quantity[];
   /** Why a normalised value is not valid, or null. */
   error(value: string, item: Settings): string | null;
+  /** Two values with the same key say the same, as when one is held to what was expected. */
+  keyOf(value: string): string;
   /** The value may be invalid, or older than the item's settings. */
   present(tag: TagValue, item: Settings): Presentation;
   /** The most characters that a value may have. */
@@ -42,6 +45,7 @@ export const PLAIN: KindRules = {
   normalise: toEnteredLine,
   meanings: () => [],
   error: () => null,
+  keyOf: toSearchKey,
   present: ({ value }) => ({ text: value }),
   maxLength: LIMITS.tagValueLength,
   takesCodePart: false,

@@ -14,6 +14,13 @@ type SentSettings = {
 };
 type SentItem = { kind: TagKind } & SentSettings;
 
+interface ItemFields<Kind> {
+  id?: string;
+  kind: Kind;
+  label: string;
+  required: boolean;
+}
+
 type SentSchemas = {
   [Name in keyof SentSettings]-?: z.ZodOptional<
     z.ZodType<SentSettings[Name], SentSettings[Name]>
@@ -41,6 +48,16 @@ export function settingsOf(item: SentItem): TagSettings {
   return Object.fromEntries(
     ownSettings(item).filter(([, value]) => value !== null),
   );
+}
+
+/** An item as it is to be stored. It keeps the settings that the sender left out, since it may know of none. */
+export function settledItem<Kind extends TagKind>(
+  sent: SentSettings & ItemFields<Kind>,
+  stored: readonly (KindItem & { id: string })[] = [],
+): TagSettings & ItemFields<Kind> {
+  const { id, kind, label, required } = sent;
+  const old = stored.find(item => item.id === id);
+  return { id, kind, label, required, ...settingsOf({ ...old, ...sent }) };
 }
 
 /** For an editor to send: the item with null for each setting that it lacks. */

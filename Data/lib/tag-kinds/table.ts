@@ -9,6 +9,9 @@ import { booking, container, seal } from './shipment-number';
 import { signature } from './signature';
 import { text } from './text';
 
+// What a kind's own control needs of it.
+export { readSignature, type Signature, writeSignature } from './signature';
+
 /** In the order in which the step editor offers them. */
 const KINDS = {
   title: PLAIN,

@@ -10,6 +10,7 @@ import {
   type ReportRun,
   type ReportTemplate,
   ROLES,
+  settledItem,
   type Shipment,
   type Step,
   type StepSnapshot,
@@ -95,7 +96,7 @@ export function foundOrganisation(
       minPhotos: 0,
       order,
       items: items.map((item, place) => ({
-        ...item,
+        ...settledItem(item),
         id: seededId(orgId, name, item.label),
         order: place,
       })),

@@ -1,17 +1,18 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
+  expectedPlatesOf,
   followTags,
   foundAfter,
+  isPartOf,
+  type Mismatch,
   type Shipment,
   type Step,
   stepsOfShipment,
   summarisePhotos,
   type TagItem,
-  withMismatchCount,
-  type Mismatch,
   tagMismatchesOf,
-  isPartOf,
+  withMismatchCount,
 } from '@stowshot/data';
 
 import type { RootState } from '@app/redux';
@@ -118,6 +119,7 @@ const layOver = weakMapMemoize(
     const counted = withMismatchCount({
       ...shipment,
       ...summary,
+      expectedPlates: expectedPlatesOf(shipment, items),
       corrections,
       expected,
       tagMismatches:

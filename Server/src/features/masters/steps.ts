@@ -1,27 +1,27 @@
-import { addJob } from '../../jobs/jobs';
 import { randomUUID } from 'node:crypto';
 
 import {
+  boundRefusal,
   currentSteps,
   everyItemOf,
   itemsChangingKind,
   kindChangeRefusal,
   LIMITS,
+  newBounds,
   type ParsedInput,
   type Photo,
   ProblemError,
   refuseIf,
   settingErrors,
-  settingsOf,
+  settledItem,
   type Step,
   type StepFields,
   type TagItem,
-  boundRefusal,
-  newBounds,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
+import { addJob } from '../../jobs/jobs';
 import { fieldProblem } from '../../utils/field-problem';
 import { lockOrganisation } from '../organisations/queries';
 import { signEdit } from '../users/authors';
@@ -58,14 +58,14 @@ export async function listSteps(
   return include ? steps : currentSteps(steps, id);
 }
 
-/** An item keeps the settings that the sender left out, since it may know of none. */
+/** Settings are judged together only here, where those that the sender left out are known. */
 function withSettings(
   sent: StepFields['items'],
   stored: readonly TagItem[] = [],
 ): StepFields['items'] {
   return sent.map((fields, index) => {
-    const item = { ...stored.find(({ id }) => id === fields.id), ...fields };
-    const [fault] = settingErrors({ kind: item.kind, ...settingsOf(item) });
+    const item = settledItem(fields, stored);
+    const [fault] = settingErrors(item);
     if (fault) throw fieldProblem(`items.${index}.${fault[0]}`, fault[1]);
     return item;
   });

@@ -3,8 +3,15 @@ import { randomUUID } from 'node:crypto';
 import {
   asTyped,
   correctionsAfter,
+  crossedExpected,
   crossedFields,
+  expectedAfter,
+  expectedChanges,
+  expectedPlatesOf,
+  expectedRefusal,
+  indexItems,
   newShipment,
+  normaliseExpected,
   ProblemError,
   refuseIf,
   type Shipment,
@@ -15,12 +22,6 @@ import {
   submitRefusal,
   type ValueChange,
   valueChange,
-  crossedExpected,
-  expectedAfter,
-  expectedChanges,
-  expectedRefusal,
-  indexItems,
-  normaliseExpected,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -73,7 +74,11 @@ export async function createShipment({
     : [];
   const items = indexItems(steps);
   const expected = normaliseExpected(input.expected ?? [], items);
-  if (await insertShipment(db, newShipment(identity, { ...input, expected }))) {
+  const shipment = {
+    ...newShipment(identity, { ...input, expected }),
+    expectedPlates: expectedPlatesOf({ expected }, items),
+  };
+  if (await insertShipment(db, shipment)) {
     // Only here, so that a repeat gets its shipment although the master has changed since.
     refuseIf(expectedRefusal([], expected, items));
     const changes = [
@@ -131,6 +136,7 @@ export async function updateShipment(
   const edit = { ...fields, expected };
   const after = await saveShipment(context.db, before, {
     ...asTyped(before, edit),
+    expectedPlates: expectedPlatesOf(edit, items),
     corrections: correctionsAfter(
       before,
       edit,

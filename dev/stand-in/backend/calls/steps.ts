@@ -6,6 +6,7 @@ import {
   type Page,
   READY_MADE_MASTERS,
   refuseIf,
+  settledItem,
   type Step,
   type StepFields,
   type TagItem,
@@ -14,9 +15,12 @@ import {
 import type { Handlers, MemberContext } from '../handlers';
 import { signEdit } from './authors';
 
-function toItems(fields: StepFields['items']): TagItem[] {
+function toItems(
+  fields: StepFields['items'],
+  stored: TagItem[] = [],
+): TagItem[] {
   return fields.map((item, order) => ({
-    ...item,
+    ...settledItem(item, stored),
     id: item.id ?? crypto.randomUUID(),
     order,
   }));
@@ -72,7 +76,9 @@ export const stepCalls: Handlers = {
   updateStep(input, context) {
     const { id, was, items, ...fields } = input;
     const step = context.steps.get(id);
-    const next = items ? withItems(context, step, toItems(items)) : step;
+    const next = items
+      ? withItems(context, step, toItems(items, everyItemOf(step)))
+      : step;
     signEdit(context, step, input);
     return context.steps.put({ ...next, ...fields });
   },
