@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy, partition, sortBy } from 'es-toolkit';
 
 import { DOOR_FIELDS, type Reading } from '@stowshot/data';
 
@@ -6,9 +6,9 @@ import { lettersAndDigits } from '../models/glyphs';
 import type { Line } from '../page/line';
 import { lookAnyWayUp, lookAt, type Page } from '../page/page';
 import type { Scanner } from '../page/scanner';
-import { type Box, contains, enclose, offsetOf, pad } from '../picture/box';
+import { type Box, contains, offsetOf, pad } from '../picture/box';
 import { type Place, toFinding } from '../sighting';
-import { aroundNumber, halvesOf, tableOf } from './places';
+import { aroundNumber, halvesOf, isWord, stripsOf, tableOf } from './places';
 import { chooseSizeType, mayBeSizeType } from './size-type';
 import { figuresIn, labelledWeights, weightsThatAddUp } from './weights';
 
@@ -20,7 +20,7 @@ const PIXELS = {
   sizeType: 384 * 192,
 };
 const MOST_PIECES = 40;
-const TABLE_MARGIN = 0.15;
+const VOLUME = /CU|FT/;
 /** Two lines that are read as one leave some character less certain than this. */
 const CLEAR = 0.9;
 
@@ -55,13 +55,14 @@ export class DoorSearch {
       ? await lookAt(scanner, aroundNumber(number, 'door'), PIXELS.door)
       : await lookAnyWayUp(scanner, scanner.picture.whole, PIXELS.photo);
     const pieces = await this.readDown(page, weightsThatAddUp);
-    await this.readAgain(pieces.filter(mayBeSizeType), chooseSizeType);
-    if (!weightsThatAddUp(this.lines)) {
-      const others = pieces.filter(
-        ({ box }) => !number || !contains(number.box, box),
-      );
-      await this.readTable(tableOf(page, others), page.view.angle);
-    }
+    const [codes, others] = partition(pieces, mayBeSizeType);
+    await this.readAgain(codes, chooseSizeType);
+
+    const table = tableOf(
+      page,
+      others.filter(({ box }) => !number || !contains(number.box, box)),
+    );
+    if (table && !weightsThatAddUp(this.lines)) await this.readTable(table);
     if (number && !chooseSizeType(this.lines)) await this.readUnder(number);
   }
 
@@ -86,17 +87,23 @@ export class DoorSearch {
     };
   }
 
-  private async readTable(boxes: Box[], angle: number): Promise<void> {
-    if (boxes.length === 0) return;
-    const view = pad(enclose(boxes, angle), TABLE_MARGIN, TABLE_MARGIN);
+  /** The detector runs tightly set lines together, so each step relies on it less. */
+  private async readTable(view: Box): Promise<void> {
     const page = await lookAt(this.scanner, view, PIXELS.table);
-    const pieces = await this.readDown(page, weightsThatAddUp);
+    const pieces = (await this.readDown(page, weightsThatAddUp)).filter(
+      line => !isWord(line) && !VOLUME.test(line.compact),
+    );
     const halves = await this.readUntil(
       pieces.filter(isMuddled).flatMap(({ box }) => halvesOf(box)),
       weightsThatAddUp,
     );
+    const lines = [...halves, ...pieces];
+    const figures = lines.filter(line => !isMuddled(line)).flatMap(figuresIn);
+    const gauge = minBy(figures, ({ box }) => box.height);
+    if (gauge)
+      await this.readUntil(stripsOf(view, gauge.box), weightsThatAddUp);
     await this.readAgain(
-      [...halves, ...pieces].filter(({ compact }) => /\d{3}/.test(compact)),
+      lines.filter(({ compact }) => /\d{3}/.test(compact)),
       weightsThatAddUp,
     );
   }

@@ -69,13 +69,16 @@ function fitting(field: DoorWeight, weights: Weight[]): Weight[] {
 
 /**
  * A sum alone proves little: the pounds add up too, as do a weighbridge ticket and, by chance, doubtful readings.
- * So two of its weights must be repeated in pounds, or one if all three are clear.
+ * So its tare or payload must be repeated in pounds, and a second weight too unless all three are clear.
  */
 function isConfirmed(sum: Weights): boolean {
   const weights = Object.values(sum);
   const areClear = weights.every(({ votes }) => votes >= CLEAR_VOTES);
   const repeated = weights.filter(({ inPounds }) => inPounds > 0);
-  return repeated.length >= (areClear ? 1 : 2);
+  return (
+    repeated.some(weight => weight !== sum.maxGrossKg) &&
+    (areClear || repeated.length > 1)
+  );
 }
 
 /** Three weights that were each read, and add up. */
