@@ -1,7 +1,8 @@
+import { drawingSchema } from './schema';
 import { expect, test } from 'vitest';
 
 import { LIMITS } from '../limits';
-import { drawingSchema, readDrawing, writeDrawing } from './drawing';
+import { readDrawing, writeDrawing } from './drawing';
 import { strokeOf, withStroke } from './strokes';
 
 const FRAME = { width: 1000, height: 750 };

@@ -1,3 +1,5 @@
+import type { TagKind } from '../tag-kinds/table';
+import { presentTag } from '../rules/tag-values';
 import { type Drawing, readDrawing } from './drawing';
 import { inkOf, type Pen } from './ink';
 
@@ -26,10 +28,11 @@ function svgOf(drawing: Drawing, pen: Pen, ground: string): string {
 export function svgFilesOf(
   photoPath: string,
   drawn: string | null,
-  signatures: readonly Drawing[],
+  tags: readonly { kind: TagKind; value: string }[],
 ): SvgFile[] {
   const stem = photoPath.slice(0, photoPath.lastIndexOf('.'));
   const name = photoPath.slice(photoPath.lastIndexOf('/') + 1);
+  const signatures = tags.flatMap(tag => readDrawing(presentTag(tag, tag).drawing) ?? []);
   const files = signatures.map((signature, index) => ({
     path: `${stem}-signature-${index + 1}.svg`,
     text: svgOf(signature, 'ballpoint', 'rect fill="white"'),

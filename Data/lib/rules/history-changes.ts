@@ -13,7 +13,7 @@ import type { TagValue } from '../tag-kinds/kind';
 import { DAMAGE_LABELS, nameOfDamageType, storedDamageValues } from './damage';
 import { everyItemOf } from './shipment-steps';
 import { titleOf, withTitle } from './tag-titles';
-import { presentTag } from './tag-values';
+import { presentTag, plainTagValue } from './tag-values';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
@@ -42,6 +42,11 @@ export function valueChange(
   return from === to ? [] : [{ field, label, kind, from, to }];
 }
 
+function reworded(change: ValueChange, word: (value: string) => string): ValueChange {
+  const { from, to } = change;
+  return { ...change, from: from && word(from), to: to && word(to) };
+}
+
 export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
   return SHIPMENT_FIELDS.flatMap(named =>
     valueChange(named, before[named.field], after[named.field]),
@@ -51,6 +56,11 @@ export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
 /** An entry keeps no quantity, so a number is written out with its meaning. */
 function recordedValue(item: TagItem, tag: TagValue | undefined): Value {
   return tag?.quantity ? presentTag(item, tag).text : tag?.value;
+}
+
+/** Someone who signs again makes a change from their name to their name. */
+function withoutStrokes(change: ValueChange): ValueChange {
+  return reworded(change, value => plainTagValue(change.kind, value));
 }
 
 /** In the order of the steps' items. */
@@ -68,7 +78,7 @@ export function tagChanges(
         { field: item.id, label: item.label, kind: item.kind },
         recordedValue(item, old.get(item.id)),
         recordedValue(item, current.get(item.id)),
-      ).map(change => ({ ...change, title: titleOf(step, item.id)?.label })),
+      ).map(change => ({ ...withoutStrokes(change), title: titleOf(step, item.id)?.label })),
     ),
   );
 }
@@ -109,12 +119,7 @@ export function valueInWords(field: string, value: string): string {
 }
 
 export function changeInWords(change: ValueChange): ValueChange {
-  const { field, from, to } = change;
-  return {
-    ...change,
-    from: from && valueInWords(field, from),
-    to: to && valueInWords(field, to),
-  };
+  return reworded(change, value => valueInWords(change.field, value));
 }
 
 /** A photo's tags, damage and drawing, as the values that it brings along when it arrives somewhere. */

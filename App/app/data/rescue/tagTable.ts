@@ -1,11 +1,6 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 
-import {
-  describeDrawing,
-  describeLocation,
-  nameOfDamageType,
-  writeCell,
-} from '@stowshot/data';
+import { describeDrawing, describeLocation, nameOfDamageType, writeCell, plainTagValue } from '@stowshot/data';
 
 import { isSuspect } from '../clock/stamp';
 import type { UnsentPhoto } from './unsentPhotos';
@@ -31,7 +26,7 @@ export function tagTable(
       Imported: imported ? time : '',
       By: asText(photo.taker),
       Tag: asText(tag?.label),
-      Value: asText(tag?.value),
+      Value: asText(tag && plainTagValue(tag.kind, tag.value)),
       'Tag refused': asText(tag?.refusal),
       Damage: damage ? 'yes' : 'no',
       'Damage note': asText(damage?.note),

@@ -43,7 +43,7 @@ export async function writeZip(
         const path = pathOf(photo, paths.size + 1, bytes);
         await add(path, bytes, picture);
         paths.set(photo, path);
-        for (const svg of svgFilesOf(path, photo.drawing, []))
+        for (const svg of svgFilesOf(path, photo.drawing, photo.tags))
           await add(svg.path, strToU8(svg.text));
       }
       onPhoto(photo, !!bytes);

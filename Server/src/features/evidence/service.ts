@@ -6,7 +6,7 @@ import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
-import { readContent } from './content';
+import { readContent, type ExportContent } from './content';
 import type { FiledPhoto } from './paths';
 import { historyTable, tagTable } from './tables';
 import { toZip, type ZipEntry } from './zip';
@@ -48,6 +48,14 @@ function written(
   };
 }
 
+function drawn({ photos, items }: ExportContent): SummedEntry[] {
+  return photos
+    .flatMap(({ path, drawing, tags }) =>
+      svgFilesOf(path, drawing, tags.map(({ tagItemId, value }) => ({ kind: items.get(tagItemId)?.kind ?? 'text', value }))),
+    )
+    .map(({ path, text }) => written(path, () => [Buffer.from(text)]));
+}
+
 function textFile(path: string, lines: () => string[]): ZipEntry {
   return {
     path,
@@ -80,9 +88,7 @@ export async function exportEvidence(
     written('tags.csv', () => tagTable(content)),
     written('history.csv', () => historyTable(context, content)),
     ...content.photos.map(photo => original(files, photo)),
-    ...content.photos
-      .flatMap(photo => svgFilesOf(photo.path, photo.drawing, []))
-      .map(({ path, text }) => written(path, () => [Buffer.from(text)])),
+    ...drawn(content),
   ];
   const entries = [
     ...listed.filter(({ path }) => !lost.has(path)),
