@@ -30,19 +30,29 @@ test.each([
   [`|${STROKES}`, false],
   ['Bo|1000x500', false],
   ['Bo|1000x500;L2000,1', false],
-])('a signature is valid only with a name and strokes: case %#', async (value, valid) => {
-  expect((await signed(value)).photo.tags).toMatchObject([{ value, valid }]);
-});
+])(
+  'a signature is valid only with a name and strokes: case %#',
+  async (value, valid) => {
+    expect((await signed(value)).photo.tags).toMatchObject([{ value, valid }]);
+  },
+);
 
 test('search, the history and the tables get the name, and the export has the strokes as a picture', async () => {
   const { shipment, photo } = await signed(`Ann Lee|${STROKES}`);
   const found = async q => (await call('listPhotos', { q })).items;
-  expect([await found('ann lee'), await found('123,377')]).toMatchObject([[{ id: photo.id }], []]);
-  expect((await historyOf(shipment))[0].changes).toMatchObject([{ to: 'Ann Lee' }]);
+  expect([await found('ann lee'), await found('123,377')]).toMatchObject([
+    [{ id: photo.id }],
+    [],
+  ]);
+  expect((await historyOf(shipment))[0].changes).toMatchObject([
+    { to: 'Ann Lee' },
+  ]);
 
   const zip = await zipOf(shipment);
   expect(zip.textOf('tags.csv')).toContain('Ann Lee');
-  const withStrokes = Object.keys(zip.files).filter(path => zip.textOf(path).includes('123,377'));
+  const withStrokes = Object.keys(zip.files).filter(path =>
+    zip.textOf(path).includes('123,377'),
+  );
   expect(withStrokes).toEqual([expect.stringMatching(/-signature-1\.svg$/)]);
 });
 
@@ -51,6 +61,8 @@ test('signing again under the same name is noticed by whoever had not seen it', 
   const { id } = (await signed(was)).photo;
   const edit = value => ({ id, tags: [{ tagItemId, value, was }] });
   await call('updateTags', edit('Cy|1000x500;L1,1 9,9'));
-  const { conflicts } = await refusalOf(org.operator.call('updateTags', edit('')));
+  const { conflicts } = await refusalOf(
+    org.operator.call('updateTags', edit('')),
+  );
   expect(conflicts).toMatchObject([{ byName: 'Demo Admin' }]);
 });

@@ -32,7 +32,9 @@ export function svgFilesOf(
 ): SvgFile[] {
   const stem = photoPath.slice(0, photoPath.lastIndexOf('.'));
   const name = photoPath.slice(photoPath.lastIndexOf('/') + 1);
-  const signatures = tags.flatMap(tag => readDrawing(presentTag(tag, tag).drawing) ?? []);
+  const signatures = tags.flatMap(
+    tag => readDrawing(presentTag(tag, tag).drawing) ?? [],
+  );
   const files = signatures.map((signature, index) => ({
     path: `${stem}-signature-${index + 1}.svg`,
     text: svgOf(signature, 'ballpoint', 'rect fill="white"'),

@@ -42,7 +42,10 @@ export function valueChange(
   return from === to ? [] : [{ field, label, kind, from, to }];
 }
 
-function reworded(change: ValueChange, word: (value: string) => string): ValueChange {
+function reworded(
+  change: ValueChange,
+  word: (value: string) => string,
+): ValueChange {
   const { from, to } = change;
   return { ...change, from: from && word(from), to: to && word(to) };
 }
@@ -78,7 +81,10 @@ export function tagChanges(
         { field: item.id, label: item.label, kind: item.kind },
         recordedValue(item, old.get(item.id)),
         recordedValue(item, current.get(item.id)),
-      ).map(change => ({ ...withoutStrokes(change), title: titleOf(step, item.id)?.label })),
+      ).map(change => ({
+        ...withoutStrokes(change),
+        title: titleOf(step, item.id)?.label,
+      })),
     ),
   );
 }

@@ -1,6 +1,12 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 
-import { describeDrawing, describeLocation, nameOfDamageType, writeCell, plainTagValue } from '@stowshot/data';
+import {
+  describeDrawing,
+  describeLocation,
+  nameOfDamageType,
+  writeCell,
+  plainTagValue,
+} from '@stowshot/data';
 
 import { isSuspect } from '../clock/stamp';
 import type { UnsentPhoto } from './unsentPhotos';

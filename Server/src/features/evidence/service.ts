@@ -51,7 +51,14 @@ function written(
 function drawn({ photos, items }: ExportContent): SummedEntry[] {
   return photos
     .flatMap(({ path, drawing, tags }) =>
-      svgFilesOf(path, drawing, tags.map(({ tagItemId, value }) => ({ kind: items.get(tagItemId)?.kind ?? 'text', value }))),
+      svgFilesOf(
+        path,
+        drawing,
+        tags.map(({ tagItemId, value }) => ({
+          kind: items.get(tagItemId)?.kind ?? 'text',
+          value,
+        })),
+      ),
     )
     .map(({ path, text }) => written(path, () => [Buffer.from(text)]));
 }

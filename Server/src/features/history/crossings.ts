@@ -34,7 +34,11 @@ function lastToSet(
     !!actions[field]?.some(action => action === entry.action);
   // A move also lists the values that merely went along.
   const lists = ({ action, changes }: HistoryEntry): boolean =>
-    changes.some(each => each.field === field && (each.from !== each.to || action === 'tags_changed')) &&
+    changes.some(
+      each =>
+        each.field === field &&
+        (each.from !== each.to || action === 'tags_changed'),
+    ) &&
     action !== 'photo_moved_out' &&
     (action !== 'photo_moved_in' || field === 'stepId');
   const entry =
