@@ -1,13 +1,13 @@
 import { expose } from 'comlink';
 import {
   type BarcodeSymbology,
-  prepareZXingModule,
   readBarcodes,
   type ReaderOptions,
 } from 'zxing-wasm/reader';
 
 import { distinctCodes, type ScannedCode } from '@stowshot/data';
 
+import { loadCodeReader } from './loadCodeReader';
 import { pixelsOf } from './pixels';
 
 /** Keeps a small label in a whole-pallet photo sharp, and bounds the memory that a huge file takes. */
@@ -37,12 +37,7 @@ const NOT_LINEAR: Partial<Record<BarcodeSymbology, ScannedCode['symbology']>> =
   };
 
 const reader = {
-  async load(wasm: Blob): Promise<void> {
-    await prepareZXingModule({
-      overrides: { wasmBinary: await wasm.arrayBuffer() },
-      fireImmediately: true,
-    });
-  },
+  load: loadCodeReader,
 
   async read(image: ImageBitmap): Promise<ScannedCode[]> {
     const pixels = pixelsOf(image, LONGEST_SIDE);

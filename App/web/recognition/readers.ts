@@ -28,6 +28,7 @@ const textReader = new RemoteWorker<TextReader>(
   async reader =>
     reader.load({
       runtime: await loadFile('runtime'),
+      codeReader: await loadFile('codeReader'),
       detector: await loadFile('detector'),
       recogniser: await loadFile('recogniser'),
       dictionary: await loadFile('dictionary'),

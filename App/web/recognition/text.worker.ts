@@ -1,5 +1,6 @@
 import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
+import * as barcodes from 'zxing-wasm/reader';
 
 import type { NumberKind, Reading } from '@stowshot/data';
 import {
@@ -10,10 +11,11 @@ import {
 
 import type { RecognisedText } from '@app/device';
 
+import { loadCodeReader } from './loadCodeReader';
 import { pixelsOf } from './pixels';
 
 type TextFiles = Record<
-  'runtime' | 'detector' | 'recogniser' | 'dictionary',
+  'runtime' | 'codeReader' | 'detector' | 'recogniser' | 'dictionary',
   Blob
 >;
 
@@ -30,8 +32,10 @@ const reader = {
     ort.env.wasm.wasmBinary = await files.runtime.arrayBuffer();
     // More threads need a cross-origin isolated page.
     ort.env.wasm.numThreads = 1;
+    await loadCodeReader(files.codeReader);
     photoReader = await createPhotoReader({
       runtime: ort,
+      barcodes,
       weights: {
         detector: await bytesOf(files.detector),
         recogniser: await bytesOf(files.recogniser),

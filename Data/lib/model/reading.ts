@@ -44,6 +44,8 @@ export const readingSchema = z
     sealNo: z.string().nullable(),
     /** Every number read, the most prominent of each kind first. */
     findings: z.array(findingSchema),
+    /** The kinds of number that seem to be in the photo, but could not be read with confidence. */
+    unsure: z.array(openEnum(NUMBER_KINDS)).optional(),
     /** Only if `door` was asked for. */
     door: doorSchema.optional(),
     /** Where each value of `door` was read. */

@@ -2,6 +2,7 @@ import type { TagKind } from '../model/step';
 import { normaliseTagValue } from './tag-values';
 
 export const NOT_FOUND_IN_PHOTO = 'Not found in photo';
+export const MOVE_CLOSER = 'Move closer';
 
 export type FillOutcome = 'notFound' | 'fill' | 'same' | 'askToReplace';
 

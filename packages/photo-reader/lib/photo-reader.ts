@@ -1,6 +1,7 @@
 import { NUMBER_KINDS, type Reading, type ReadingKind } from '@stowshot/data';
 
 import { parseAlphabet } from './models/alphabet';
+import type { BarcodeDecoder } from './models/barcodes';
 import { loadNetwork, type Runtime } from './models/network';
 import { type Models, Scanner } from './page/scanner';
 import type { Pixels } from './picture/picture';
@@ -19,6 +20,7 @@ interface Weights {
 
 interface Setup {
   runtime: Runtime;
+  barcodes: BarcodeDecoder;
   weights: Weights;
   threads?: number;
 }
@@ -48,6 +50,7 @@ export interface PhotoReader {
 
 export async function createPhotoReader({
   runtime,
+  barcodes,
   weights,
   threads = 1,
 }: Setup): Promise<PhotoReader> {
@@ -55,6 +58,7 @@ export async function createPhotoReader({
     detector: await loadNetwork(runtime, weights.detector, threads),
     recogniser: await loadNetwork(runtime, weights.recogniser, threads),
     alphabet: parseAlphabet(weights.dictionary),
+    barcodes,
   };
   return {
     readNumbers: async (

@@ -49,6 +49,7 @@ export async function readNumbers(
     sealNo: best('seal'),
     findings,
     ...door?.found(),
+    unsure: search.unsure(),
     aspectRatio: whole.width / whole.height,
   };
 }

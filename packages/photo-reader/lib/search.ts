@@ -1,7 +1,12 @@
 import type { NumberKind } from '@stowshot/data';
 
 import { Ballot } from './containers/ballot';
-import { leadsAmong, showsDoorMarkings, skim } from './containers/skim';
+import {
+  belongsToContainer,
+  leadsAmong,
+  showsDoorMarkings,
+  skim,
+} from './containers/skim';
 import { columnLeads, readStacked } from './containers/stacked';
 import {
   isTall,
@@ -21,8 +26,8 @@ import {
 } from './paperwork/numbers';
 import { isPaperwork, readSheet } from './paperwork/sheet';
 import { areaOf, coincide, turn } from './picture/box';
-import { readSeals } from './seals/close-up';
 import { speaksOfOtherThings } from './seals/evidence';
+import { SealSearch } from './seals/seal-search';
 import type { Sighting } from './sighting';
 
 /** The sizes at which the photo is seen. Most photos need only the first. */
@@ -46,8 +51,10 @@ export class Search {
     booking: [],
     seal: [],
   };
+  private readonly doubted = new Set<NumberKind>();
   private fields: Field[] = [];
   private hasReadSheet = false;
+  private showsDoor = false;
   private isCrowded = false;
 
   constructor(
@@ -58,11 +65,12 @@ export class Search {
   async run(): Promise<void> {
     const { whole } = this.scanner.picture;
     let page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
+    // A stacked number, or a name painted up a wall, can make an upright photo seem to lie on its side.
+    const asTaken = turnedBack(page);
+    if (asTaken) await this.readColumns(asTaken);
     await this.readLines(page);
     if (this.fields.length > 0 && this.hasFound()) return;
-    await this.readColumns(page);
-    // A name painted up a wall can make an upright photo seem to lie on its side.
-    const asTaken = turnedBack(page);
+    if (!asTaken) await this.readColumns(page);
     if (asTaken && this.isOpen())
       await skim(this.scanner, this.ballot, asTaken);
 
@@ -70,7 +78,7 @@ export class Search {
       page = await this.lookSideways(page);
     await this.readSeal(page);
     const hasMoreToShow =
-      this.isCrowded || areaOf(whole) > UNSEEN_DETAIL * PIXELS.glance;
+      this.showsDoor || areaOf(whole) > UNSEEN_DETAIL * PIXELS.glance;
     if (hasMoreToShow && this.isOpen()) await this.lookCloser(page);
   }
 
@@ -78,6 +86,11 @@ export class Search {
   found(kind: NumberKind): Sighting[] {
     if (kind !== 'container') return this.serials[kind];
     return arrangeOnSheet(this.ballot.winners(), this.fields);
+  }
+
+  /** The kinds of number that seem to be there, but could not be read with confidence. */
+  unsure(): NumberKind[] {
+    return [...this.doubted].filter(kind => this.found(kind).length === 0);
   }
 
   private atMost(pixels: number): number {
@@ -120,8 +133,8 @@ export class Search {
   private async readLines(page: Page): Promise<void> {
     const { scanner, ballot } = this;
     const peeks = await skim(scanner, ballot, page);
-    this.isCrowded ||=
-      showsDoorMarkings(peeks) || peeks.some(speaksOfOtherThings);
+    this.showsDoor ||= showsDoorMarkings(peeks);
+    this.isCrowded ||= this.showsDoor || peeks.some(speaksOfOtherThings);
     if (await isPaperwork(scanner, page, peeks)) await this.readPaperwork(page);
     if (this.fields.length > 0 || !this.kinds.includes('container')) return;
     for (const lead of leadsAmong(peeks).slice(0, MOST_LEADS)) {
@@ -168,11 +181,14 @@ export class Search {
     const boxes = page.boxes.filter(
       box => !containers.some(number => coincide(number.box, box)),
     );
-    const seals = await readSeals(this.scanner, boxes, {
+    const search = new SealSearch(this.scanner, {
       isSealStep: this.kinds.every(kind => kind === 'seal'),
       isCrowded: this.isCrowded || containers.length > 0,
+      belongsToContainer: serial =>
+        belongsToContainer(this.scanner, this.ballot, serial, PIXELS.lead),
     });
     // A sheet that was legible only once turned may have given one already.
-    this.serials.seal.push(...seals);
+    this.serials.seal.push(...(await search.run(boxes)));
+    if (search.suspectsSeal()) this.doubted.add('seal');
   }
 }

@@ -1,8 +1,11 @@
-import { nextInRow } from '../page/layout';
+import { sortBy } from 'es-toolkit';
+
+import { boxesUnder, nextInRow } from '../page/layout';
 import type { Line } from '../page/line';
-import { isTall, type Page } from '../page/page';
+import { isTall, lookAt, type Page } from '../page/page';
 import type { Scanner } from '../page/scanner';
-import { type Box, contains, grow } from '../picture/box';
+import { type Box, contains, grow, pad } from '../picture/box';
+import type { Sighting } from '../sighting';
 import type { Ballot } from './ballot';
 import { OWNER_CODE, PIECE_REACH, readFromOwnerCode } from './in-lines';
 
@@ -18,6 +21,10 @@ const SERIAL_START = /^\d{3} ?\d{2}|^\d{3}$/;
 const WEIGHTS_TABLE = { left: 7, right: 7, top: 6, bottom: 9 };
 /** No entry in that table is longer than this, in heights. A label with its value is. */
 const WEIGHT_LENGTH = 5;
+/** An owner code is at least this long in heights, and so is a whole number. */
+const LENGTH = { owner: 1.2, number: 3.6 };
+/** A number under this share of the largest one's size belongs to a box far behind. */
+const FAR_BEHIND = 0.5;
 /** Where the whole number must lie, seen from its owner code or its serial. */
 const AROUND_OWNER = { left: 1.5, right: 10, top: 2, bottom: 3 };
 const AROUND_SERIAL = { left: 7, right: 4.5, top: 2.5, bottom: 2 };
@@ -39,6 +46,21 @@ async function followMisreadOwners(
   }
 }
 
+/** Whether a piece is large enough beside the number already read, and long enough or followed, to start another. */
+function mayStartAnother(box: Box, boxes: Box[], [first]: Sighting[]): boolean {
+  const length = box.width / box.height;
+  if (length < LENGTH.owner || box.height < FAR_BEHIND * (first?.size ?? 0))
+    return false;
+  const followers = [
+    nextInRow(box, boxes, PIECE_REACH),
+    ...boxesUnder(pad(box, 1, 0), boxes, 1.2),
+  ];
+  return (
+    length >= LENGTH.number ||
+    followers.some(next => next && next.width > 0.7 * box.width)
+  );
+}
+
 /** Peeks at a page's text, largest first, and reads the number wherever an owner code shows. */
 export async function skim(
   scanner: Scanner,
@@ -48,18 +70,29 @@ export async function skim(
   const boxes = page.boxes.filter(box => !isTall(box));
   const peeks: Line[] = [];
   const tables: Box[] = [];
-  for (const box of boxes.slice(0, MOST_PEEKS)) {
+  const stubbyLast = sortBy(boxes.slice(0, MOST_PEEKS), [
+    box => box.width < LENGTH.owner * box.height,
+  ]);
+  for (const box of stubbyLast) {
     // Most of a door's text is its weights, which are of no use once its number is known.
     const isWeight =
-      ballot.isSettled() &&
       box.width < WEIGHT_LENGTH * box.height &&
       tables.some(table => contains(table, box));
-    if (isWeight || ballot.isSettled(box)) continue;
+    if (
+      ballot.isSettled() &&
+      (isWeight ||
+        ballot.isSettled(box) ||
+        !mayStartAnother(box, boxes, ballot.winners()))
+    )
+      continue;
     const peek = await scanner.peek(box);
     peeks.push(peek);
     if (WEIGHT.test(peek.text)) tables.push(grow(box, WEIGHTS_TABLE));
-    if (OWNER_CODE.test(peek.compact))
-      await readFromOwnerCode(scanner, ballot, await scanner.read(box), boxes);
+    if (!OWNER_CODE.test(peek.compact)) continue;
+    // The start of a word such as COLOUR passes for an owner code.
+    const line = await scanner.read(box);
+    if (!/^[A-Z]{8}/.test(line.compact))
+      await readFromOwnerCode(scanner, ballot, line, boxes);
   }
   await followMisreadOwners(scanner, ballot, peeks, boxes);
   return peeks;
@@ -68,6 +101,30 @@ export async function skim(
 export function showsDoorMarkings(peeks: Line[]): boolean {
   return peeks.some(
     ({ text, compact }) => WEIGHT.test(text) || SIZE_CODE_ALONE.test(compact),
+  );
+}
+
+/** Whether a serial is the rest of a container's number: one that was read, or one whose owner code or size code is beside it. */
+export async function belongsToContainer(
+  scanner: Scanner,
+  ballot: Ballot,
+  { compact, box }: Line,
+  pixels: number,
+): Promise<boolean> {
+  const digits = /^[A-Z]{0,4}(\d{5})\d{0,3}$/.exec(compact)?.[1];
+  if (!digits) return false;
+  const isKnown = (): boolean =>
+    ballot.winners().some(({ value }) => value.includes(digits));
+  if (isKnown()) return true;
+  if (!/^([A-Z]{0,2}U)?\d{5,7}$/.test(compact)) return false;
+  const around = await lookAt(scanner, grow(box, AROUND_SERIAL), pixels);
+  const peeks = await skim(scanner, ballot, around);
+  return (
+    isKnown() ||
+    peeks.some(
+      peek =>
+        OWNER_CODE.test(peek.compact) || SIZE_CODE_ALONE.test(peek.compact),
+    )
   );
 }
 

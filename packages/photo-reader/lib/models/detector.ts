@@ -9,7 +9,6 @@ import {
   pointAt,
 } from '../picture/box';
 import type { Picture } from '../picture/picture';
-import { raiseContrast } from '../picture/tile';
 import type { Network } from './network';
 
 /** The network takes only sides that are multiples of this. */
@@ -62,12 +61,14 @@ export async function detectText(
   picture: Picture,
   view: Box,
   pixels: number,
+  subject?: Box,
 ): Promise<Box[]> {
   const scale = Math.sqrt(pixels / areaOf(view));
   const side = (length: number): number =>
     Math.max(1, Math.round((length * scale) / SIDE_STEP)) * SIDE_STEP;
-  const tile = picture.cut(view, side(view.width), side(view.height));
-  const map = await network(raiseContrast(tile));
+  const map = await network(
+    picture.cutClear(view, side(view.width), side(view.height), subject),
+  );
 
   const inPhoto = (x: number, y: number): Point =>
     pointAt(

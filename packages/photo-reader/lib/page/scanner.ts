@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import type { Alphabet } from '../models/alphabet';
+import { type BarcodeDecoder, readCodes } from '../models/barcodes';
 import { detectText } from '../models/detector';
 import { decodeGlyphs, decodePrint, type Glyph } from '../models/glyphs';
 import type { Network } from '../models/network';
@@ -14,6 +15,7 @@ export interface Models {
   detector: Network;
   recogniser: Network;
   alphabet: Alphabet;
+  barcodes: BarcodeDecoder;
 }
 
 /** The recogniser takes lines of this height, and answers for slices of this width. */
@@ -48,13 +50,23 @@ export class Scanner {
     this.deadline = Date.now() + timeLimitMs;
   }
 
-  detect(view: Box, pixels: number): Promise<Box[]> {
+  detect(view: Box, pixels: number, subject?: Box): Promise<Box[]> {
     this.checkTime();
-    return detectText(this.models.detector, this.picture, view, pixels);
+    return detectText(
+      this.models.detector,
+      this.picture,
+      view,
+      pixels,
+      subject,
+    );
+  }
+
+  readCodes(view: Box): Promise<string[]> {
+    return readCodes(this.models.barcodes, this.picture, view);
   }
 
   /** A line read with a `stretch` is widened, which gives a second opinion and parts narrow characters. */
-  async read(box: Box, stretch = 1): Promise<Line> {
+  async read(box: Box, stretch = 1, subject?: Box): Promise<Line> {
     const key = [
       box.x,
       box.y,
@@ -63,15 +75,23 @@ export class Scanner {
       Math.cos(box.angle),
       Math.sin(box.angle),
       stretch,
+      subject?.width ?? 0,
     ]
       .map(measure => Math.round(measure * 100))
       .join();
     const known = this.lines.get(key);
     if (known) return { ...known, box };
-    const glyphs = await this.readTile(this.cutLine(box, stretch));
+    const glyphs = decodeGlyphs(
+      await this.recognise(this.cutLine(box, stretch, subject)),
+      this.models.alphabet,
+    );
     const line = lineOf(box, withSpaces(box, glyphs));
     this.lines.set(key, line);
     return line;
+  }
+
+  linesRead(): Line[] {
+    return [...this.lines.values()];
   }
 
   /** Reads the start of a line, which mostly tells whether the rest is worth the time. */
@@ -85,7 +105,10 @@ export class Scanner {
   }
 
   async readTile(tile: Tile): Promise<Glyph[]> {
-    return decodeGlyphs(await this.recognise(tile), this.models.alphabet);
+    return decodeGlyphs(
+      await this.recognise(raiseContrast(tile)),
+      this.models.alphabet,
+    );
   }
 
   async readPrint(box: Box): Promise<ReturnType<typeof decodePrint>> {
@@ -95,15 +118,20 @@ export class Scanner {
     );
   }
 
-  private cutLine(box: Box, stretch: number): Tile {
+  private cutLine(box: Box, stretch: number, subject?: Box): Tile {
     const width = (LINE_HEIGHT * stretch * box.width) / box.height;
     const frames = clamp(Math.round(width / FRAME_WIDTH), 2, MOST_FRAMES);
-    return this.picture.cut(box, frames * FRAME_WIDTH, LINE_HEIGHT);
+    return this.picture.cutClear(
+      box,
+      frames * FRAME_WIDTH,
+      LINE_HEIGHT,
+      subject,
+    );
   }
 
   private recognise(tile: Tile): Promise<Field> {
     this.checkTime();
-    return this.models.recogniser(raiseContrast(tile));
+    return this.models.recogniser(tile);
   }
 
   private checkTime(): void {

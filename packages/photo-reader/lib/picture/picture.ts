@@ -1,5 +1,5 @@
-import { type Box, pointAt } from './box';
-import { emptyTile, type Tile } from './tile';
+import { type Box, type Point, pointAt } from './box';
+import { emptyTile, inGrey, raiseContrast, type Tile } from './tile';
 
 /** An upright photo, four bytes a pixel in RGBA order. A browser's ImageData fits. */
 export interface Pixels {
@@ -9,7 +9,8 @@ export interface Pixels {
 }
 
 interface Level {
-  pixels: DataView;
+  /** One number for each pixel, with red in its lowest byte. */
+  pixels: Int32Array;
   width: number;
   height: number;
 }
@@ -17,75 +18,80 @@ interface Level {
 /** Shrinking by more than this skips pixels and breaks thin strokes, so a halved copy is used. */
 const MOST_SHRINKING = 1.75;
 
+/** At this size a subject's fine print keeps its contrast. */
+const SUBJECT_SIDE = 64;
+
 // Red and blue lie two bytes apart in a pixel, so one sum works on both at once.
 const RED_BLUE = 0xff00ff;
 const GREEN = 0x00ff00;
+
+/** Each byte as the networks take it. */
+const LEVELS = Float32Array.from(
+  { length: 256 },
+  (_, byte) => byte / 127.5 - 1,
+);
 
 /** Mixes two pixels; `share` is the second's part in 256. */
 function mix(first: number, second: number, share: number): number {
   const rest = 256 - share;
   const redBlue =
     Math.imul(first & RED_BLUE, rest) + Math.imul(second & RED_BLUE, share);
-  const green = (first & GREEN) * rest + (second & GREEN) * share;
+  const green =
+    Math.imul(first & GREEN, rest) + Math.imul(second & GREEN, share);
   return (
     (((redBlue + 0x800080) >>> 8) & RED_BLUE) |
     (((green + 0x8000) >>> 8) & GREEN)
   );
 }
 
-/** The colour between four pixels. Beyond the edge, the edge goes on. */
-function colourAt(
+/** Mixes two pixels evenly, all bytes at once. */
+function average(first: number, second: number): number {
+  return ((first | second) - (((first ^ second) >> 1) & 0x7f7f7f)) & 0xffffff;
+}
+
+/** Fills `row` with the colours at even steps from a point, each mixed from four pixels. Beyond the edge, the edge goes on. */
+function sampleRow(
   { pixels, width, height }: Level,
-  x: number,
-  y: number,
-): number {
-  const column = Math.max(0, Math.min((x * 256) | 0, (width - 1) << 8));
-  const row = Math.max(0, Math.min((y * 256) | 0, (height - 1) << 8));
-  const across = column & 255;
-  const down = row & 255;
-  const upper = ((row >> 8) * width + (column >> 8)) * 4;
-  const lower = down ? upper + width * 4 : upper;
-  const next = across ? 4 : 0;
-  return mix(
-    mix(
-      pixels.getInt32(upper, true),
-      pixels.getInt32(upper + next, true),
-      across,
-    ),
-    mix(
-      pixels.getInt32(lower, true),
-      pixels.getInt32(lower + next, true),
-      across,
-    ),
-    down,
-  );
+  { x, y }: Point,
+  { x: stepX, y: stepY }: Point,
+  row: Int32Array,
+): void {
+  const lastColumn = (width - 1) << 8;
+  const lastLine = (height - 1) << 8;
+  for (let at = 0; at < row.length; at++) {
+    const column = Math.max(
+      0,
+      Math.min(((x + at * stepX) * 256) | 0, lastColumn),
+    );
+    const line = Math.max(0, Math.min(((y + at * stepY) * 256) | 0, lastLine));
+    const across = column & 255;
+    const down = line & 255;
+    const upper = Math.imul(line >> 8, width) + (column >> 8);
+    const lower = down ? upper + width : upper;
+    const next = across ? 1 : 0;
+    row[at] = mix(
+      mix(pixels[upper] ?? 0, pixels[upper + next] ?? 0, across),
+      mix(pixels[lower] ?? 0, pixels[lower + next] ?? 0, across),
+      down,
+    );
+  }
 }
 
 function halve(level: Level): Level {
   const width = Math.ceil(level.width / 2);
   const height = Math.ceil(level.height / 2);
-  const pixels = new DataView(new ArrayBuffer(width * height * 4));
+  const pixels = new Int32Array(width * height);
   const source = level.pixels;
   for (let y = 0; y < height; y++) {
-    const upper = 2 * y * level.width * 4;
-    const lower = Math.min(2 * y + 1, level.height - 1) * level.width * 4;
+    const upper = 2 * y * level.width;
+    const lower = Math.min(2 * y + 1, level.height - 1) * level.width;
     for (let x = 0; x < width; x++) {
-      const left = 2 * x * 4;
-      const right = Math.min(2 * x + 1, level.width - 1) * 4;
-      const colour = mix(
-        mix(
-          source.getInt32(upper + left, true),
-          source.getInt32(upper + right, true),
-          128,
-        ),
-        mix(
-          source.getInt32(lower + left, true),
-          source.getInt32(lower + right, true),
-          128,
-        ),
-        128,
+      const left = 2 * x;
+      const right = Math.min(left + 1, level.width - 1);
+      pixels[y * width + x] = average(
+        average(source[upper + left] ?? 0, source[upper + right] ?? 0),
+        average(source[lower + left] ?? 0, source[lower + right] ?? 0),
       );
-      pixels.setInt32((y * width + x) * 4, colour, true);
     }
   }
   return { pixels, width, height };
@@ -100,9 +106,25 @@ export class Picture {
   constructor({ data, width, height }: Pixels) {
     if (data.length === 0 || data.length !== width * height * 4)
       throw new RangeError('Pixels must be RGBA, four bytes each');
-    const pixels = new DataView(data.buffer, data.byteOffset, data.length);
+    const aligned = data.byteOffset % 4 === 0 ? data : new Uint8Array(data);
+    const pixels = new Int32Array(
+      aligned.buffer,
+      aligned.byteOffset,
+      width * height,
+    );
     this.original = { pixels, width, height };
     this.whole = { x: width / 2, y: height / 2, angle: 0, width, height };
+  }
+
+  /** Cuts with all the contrast there is. Faint print shows best if `subject` says what it is printed on. */
+  cutClear(box: Box, width: number, height: number, subject?: Box): Tile {
+    const tile = this.cut(box, width, height);
+    return subject
+      ? raiseContrast(
+          inGrey(tile),
+          inGrey(this.cut(subject, SUBJECT_SIDE, SUBJECT_SIDE)),
+        )
+      : raiseContrast(tile);
   }
 
   cut(box: Box, width: number, height: number): Tile {
@@ -118,18 +140,25 @@ export class Picture {
     const { planes } = tile;
     const size = width * height;
     const pitch = box.width / width;
-    const stepX = Math.cos(box.angle) * pitch * scale;
-    const stepY = Math.sin(box.angle) * pitch * scale;
+    const step = {
+      x: Math.cos(box.angle) * pitch * scale,
+      y: Math.sin(box.angle) * pitch * scale,
+    };
+    const colours = new Int32Array(width);
     for (let row = 0, at = 0; row < height; row++) {
       const down = ((row + 0.5) / height - 0.5) * box.height;
-      const start = pointAt(box, (pitch - box.width) / 2, down);
-      const x = start.x * scale - 0.5;
-      const y = start.y * scale - 0.5;
+      const { x, y } = pointAt(box, (pitch - box.width) / 2, down);
+      sampleRow(
+        level,
+        { x: x * scale - 0.5, y: y * scale - 0.5 },
+        step,
+        colours,
+      );
       for (let column = 0; column < width; column++, at++) {
-        const colour = colourAt(level, x + column * stepX, y + column * stepY);
-        planes[at] = (colour >> 16) / 127.5 - 1;
-        planes[size + at] = ((colour >> 8) & 255) / 127.5 - 1;
-        planes[2 * size + at] = (colour & 255) / 127.5 - 1;
+        const colour = colours[column] ?? 0;
+        planes[at] = LEVELS[colour >> 16] ?? 0;
+        planes[size + at] = LEVELS[(colour >> 8) & 255] ?? 0;
+        planes[2 * size + at] = LEVELS[colour & 255] ?? 0;
       }
     }
     return tile;

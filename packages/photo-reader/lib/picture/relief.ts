@@ -1,11 +1,15 @@
 import type { Field } from './blobs';
 import { brightnessOf, type Tile } from './tile';
 
-/** The surroundings of a pixel reach this far: wider than a stroke, narrower than a shadow. */
-const RADIUS = 18;
+/** The surroundings of a pixel are this wide: wider than a stroke, narrower than a shadow. */
+const SURROUNDINGS = 36;
 
 /** How much lighter or darker each pixel is than its surroundings. Uneven light drops out. */
-export function reliefOf(tile: Tile): Field {
+export function reliefOf(
+  tile: Tile,
+  across = SURROUNDINGS,
+  down = across,
+): Field {
   const { width, height } = tile;
   const values = brightnessOf(tile);
 
@@ -20,11 +24,11 @@ export function reliefOf(tile: Tile): Field {
   }
 
   for (let y = 0; y < height; y++) {
-    const top = Math.max(0, y - RADIUS);
-    const bottom = Math.min(height, y + RADIUS);
+    const top = Math.max(0, y - (down >> 1));
+    const bottom = Math.min(height, y + ((down + 1) >> 1));
     for (let x = 0; x < width; x++) {
-      const left = Math.max(0, x - RADIUS);
-      const right = Math.min(width, x + RADIUS);
+      const left = Math.max(0, x - (across >> 1));
+      const right = Math.min(width, x + ((across + 1) >> 1));
       const sum =
         (sums[bottom * stride + right] ?? 0) -
         (sums[bottom * stride + left] ?? 0) -

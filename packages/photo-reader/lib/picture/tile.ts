@@ -47,6 +47,20 @@ export function brightnessOf({ planes, width, height }: Tile): Float32Array {
   return brightness;
 }
 
+/** A JPEG keeps this mix of the colours sharp, and blurs the rest. In place. */
+export function inGrey(tile: Tile): Tile {
+  const { planes } = tile;
+  const size = tile.width * tile.height;
+  for (let at = 0; at < size; at++) {
+    planes[at] =
+      0.114 * (planes[at] ?? 0) +
+      0.587 * (planes[size + at] ?? 0) +
+      0.299 * (planes[2 * size + at] ?? 0);
+  }
+  planes.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
+  return tile;
+}
+
 function extremesOf(plane: Float32Array): {
   darkest: number;
   lightest: number;
@@ -63,12 +77,20 @@ function extremesOf(plane: Float32Array): {
   };
 }
 
-/** Spreads a dim or hazy tile over the whole range, and takes out the colour of its ground. In place. */
-export function raiseContrast(tile: Tile): Tile {
+function planeOf({ planes, width, height }: Tile, index: number): Float32Array {
+  return planes.subarray(index * width * height, (index + 1) * width * height);
+}
+
+/**
+ * Spreads a dim or hazy tile over the whole range, and takes out the colour of its ground. In place.
+ * With a `subject`, that part gets the whole range, and whatever is lighter or darker is lost.
+ */
+export function raiseContrast(tile: Tile, subject = tile): Tile {
   const size = tile.width * tile.height;
-  const planes = [0, 1, 2]
-    .map(index => tile.planes.subarray(index * size, (index + 1) * size))
-    .map(plane => ({ plane, ...extremesOf(plane) }));
+  const planes = [0, 1, 2].map(index => ({
+    plane: planeOf(tile, index),
+    ...extremesOf(planeOf(subject, index)),
+  }));
   const gain = Math.min(
     MOST_GAIN,
     ...planes.map(({ darkest, lightest }) => 2 / (lightest - darkest)),

@@ -2,41 +2,29 @@ import { orderBy, sumBy } from 'es-toolkit';
 
 import { lettersAndDigits } from '../models/glyphs';
 import { boxesUnder, nextInRow } from '../page/layout';
-import { type Line, partOf } from '../page/line';
+import type { Line } from '../page/line';
 import type { Scanner } from '../page/scanner';
 import {
   type Box,
-  coincide,
+  contains,
   distance,
-  enclose,
   lengthwise,
-  pad,
+  offsetOf,
   turn,
   turnTowards,
 } from '../picture/box';
-import { confirmSerial } from '../serials/confirm';
-import { findSerials } from '../serials/serials';
-import type { Sighting } from '../sighting';
-import { bodyUnder } from './body';
-import {
-  hasSealShape,
-  isSealNumber,
-  isWording,
-  type Setting,
-} from './evidence';
+import { isWording } from './evidence';
 
 const MOST_LINES = 5;
 /** Seals are printed narrow, and doubled characters run together unless they are widened. */
 const STRETCH = 1.25;
 /** So many clear characters are not upside down, so the other way need not be tried. */
-const PLAINLY_UPRIGHT = /\w{8}|[A-Z]{4}/;
-/** The detector often misses a serial's first or last characters. Look this many heights further. */
-const LOOK_FURTHER = 1.8;
+const PLAINLY_UPRIGHT = /\w{8}|[A-Z]{4}|([23457].*){3}/;
 const CERTAIN = 0.8;
-/** How retail barcodes are printed, and seals are not. */
-const DIGIT_GROUPS = /\d{2} +\d{5}|\d{5} +\d{3}/;
 /** In heights. Letters further from a serial are a brand name. */
 const PREFIX_REACH = { before: 1.5, above: 0.35 };
+/** Smaller print, in pixels, cannot be read. A piece that is shorter for its height is a logo or a QR code. */
+const LEAST = { width: 24, height: 7, length: 1.6 };
 
 const clarityOf = ({ glyphs }: Line): number =>
   sumBy(lettersAndDigits(glyphs), ({ certainty }) => certainty ** 4);
@@ -44,41 +32,65 @@ const clarityOf = ({ glyphs }: Line): number =>
 const isCertain = ({ glyphs }: Line): boolean =>
   lettersAndDigits(glyphs).every(({ certainty }) => certainty >= CERTAIN);
 
+const isPlain = (line: Line): boolean =>
+  PLAINLY_UPRIGHT.test(line.compact) && isCertain(line);
+
+/** Whether a box shows nothing but a line that was read before. An unclear one is worth reading from another crop. */
+function repeats(box: Box, line: Line): boolean {
+  const { along, down } = offsetOf(line.box, box);
+  return (
+    Math.abs(down) < line.box.height / 4 &&
+    Math.abs(along) + box.width / 2 < (line.box.width + line.box.height) / 2 &&
+    isPlain(line)
+  );
+}
+
+/** Tries first the way that the nearest plain print runs. */
 async function readEitherWayUp(scanner: Scanner, box: Box): Promise<Line> {
-  const line = await scanner.read(box, STRETCH);
-  if (PLAINLY_UPRIGHT.test(line.compact) && isCertain(line)) return line;
-  const turned = await scanner.read(turn(box, 2), STRETCH);
+  const neighbour = scanner
+    .linesRead()
+    .find(
+      line => isPlain(line) && distance(line.box, box) < line.box.width / 2,
+    );
+  const agreement = neighbour ? Math.cos(neighbour.box.angle - box.angle) : 0;
+  const likelier = agreement < 0 ? turn(box, 2) : box;
+  const line = await scanner.read(likelier, STRETCH);
+  if (isPlain(line) || (Math.abs(agreement) > 0.9 && !/\d\d/.test(line.text)))
+    return line;
+  const turned = await scanner.read(turn(likelier, 2), STRETCH);
   return clarityOf(turned) > clarityOf(line) ? turned : line;
 }
 
-/** A line's serial, if it has just one. */
-function serialIn(line: Line): Line | undefined {
-  const [only, other] = findSerials(line.text);
-  return only && !other ? partOf(line, only.start, only.end) : undefined;
-}
-
-async function wholeSerial(
+/** Reads the longest of some pieces of text that may lie any way up, and gives the clearest first. */
+export async function readPrint(
   scanner: Scanner,
-  serial: Line,
-): Promise<Line | undefined> {
-  const wider = await scanner.read(
-    pad(serial.box, LOOK_FURTHER, 0.05),
-    STRETCH,
-  );
-  if (DIGIT_GROUPS.test(wider.text)) return undefined;
-  const longer = serialIn(wider);
-  return longer && clarityOf(longer) > clarityOf(serial) + 0.5
-    ? wholeSerial(scanner, longer)
-    : serial;
+  boxes: Box[],
+): Promise<Line[]> {
+  const legible = boxes
+    .map(lengthwise)
+    .filter(
+      box =>
+        box.height >= LEAST.height &&
+        box.width >= Math.max(LEAST.width, LEAST.length * box.height) &&
+        contains(scanner.picture.whole, box),
+    );
+  const lines = new Set<Line>();
+  for (const box of orderBy(legible, ['width'], ['desc'])) {
+    if (lines.size === MOST_LINES) break;
+    lines.add(
+      scanner.linesRead().find(line => repeats(box, line)) ??
+        (await readEitherWayUp(scanner, box)),
+    );
+  }
+  return orderBy([...lines], [clarityOf], ['desc']);
 }
 
 /** Letters that stand apart from a serial of digits, before it or above it. */
-async function prefixOf(
+export async function prefixOf(
   scanner: Scanner,
   serial: Line,
   boxes: Box[],
 ): Promise<Line | undefined> {
-  if (!/^\d/.test(serial.compact)) return undefined;
   for (const found of boxes) {
     const box = turnTowards(found, serial.box.angle);
     if (
@@ -98,50 +110,4 @@ async function prefixOf(
       return line;
   }
   return undefined;
-}
-
-/** Reads the seal numbers among some pieces of text that may lie any way up. */
-export async function readSealPrint(
-  scanner: Scanner,
-  boxes: Box[],
-  setting: Setting,
-): Promise<Sighting[]> {
-  const lines: Line[] = [];
-  for (const box of orderBy(boxes.map(lengthwise), ['width'], ['desc']).slice(
-    0,
-    MOST_LINES,
-  ))
-    lines.push(await readEitherWayUp(scanner, box));
-
-  const seals: Sighting[] = [];
-  for (const part of orderBy(
-    lines.flatMap(line => serialIn(line) ?? []),
-    [clarityOf],
-    ['desc'],
-  )) {
-    if (
-      seals.some(({ box }) => coincide(box, part.box)) ||
-      !/\d{3}/.test(part.compact)
-    )
-      continue;
-    const serial = await wholeSerial(scanner, part);
-    if (!serial) continue;
-    const { box } = serial;
-    const print = lines.filter(line => distance(line.box, box) < box.width);
-    const body = bodyUnder(scanner.picture, box);
-    const isSeal = (value: string): boolean =>
-      hasSealShape(value) && isSealNumber(value, body, print, setting);
-    if (!findSerials(serial.text).some(({ value }) => isSeal(value))) continue;
-    const confirmed = await confirmSerial(scanner, serial);
-    if (!confirmed || !isSeal(confirmed)) continue;
-    const prefix = await prefixOf(scanner, serial, boxes);
-    const value = (prefix?.text.replaceAll(' ', '') ?? '') + confirmed;
-    if (hasSealShape(value))
-      seals.push({
-        value,
-        box: enclose([box, prefix?.box ?? box], box.angle),
-        size: box.height,
-      });
-  }
-  return orderBy(seals, ['size'], ['desc']);
 }

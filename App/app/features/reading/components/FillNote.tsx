@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import {
   type FileLocation,
+  findingsFor,
+  MOVE_CLOSER,
   normaliseTagValue,
   NOT_FOUND_IN_PHOTO,
-  findingsFor,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -63,6 +64,13 @@ export function FillNote({
     <View style={styles.note}>
       {read === null && (
         <InlineMessage tone="waiting" message={NOT_FOUND_IN_PHOTO} />
+      )}
+      {read === null && reading?.unsure?.some(kind => kind === field.kind) && (
+        <InlineMessage
+          tone="waiting"
+          icon="camera-outline"
+          message={MOVE_CLOSER}
+        />
       )}
       {reading && shown && image && (
         <FindingCrop

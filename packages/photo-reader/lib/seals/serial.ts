@@ -1,0 +1,107 @@
+import { maxBy } from 'es-toolkit';
+
+import { type Glyph, lettersAndDigits, oddsWithTwin } from '../models/glyphs';
+import { type Line, lineOf, partOf } from '../page/line';
+import { LINE_HEIGHT, type Scanner } from '../page/scanner';
+import { grow, offsetOf, pointAt, slice } from '../picture/box';
+import { findSerials } from '../serials/serials';
+
+/** One reading of a seal's serial. */
+export interface Serial extends Line {
+  value: string;
+  /** The odds of each letter and digit. */
+  odds: number[];
+  /** All that its crop showed. */
+  context: string;
+}
+
+/** Readings of one serial. The first shows all of it. */
+export type Readings = [Serial, ...Serial[]];
+
+/** A way to cut out a serial: characters beyond each end, heights above and below, and pixels for each character. */
+export interface Crop {
+  ends: number;
+  top: number;
+  bottom: number;
+  pitch: number;
+}
+
+/** The edge of a seal reads as a further character, with less certainty than this. */
+const EDGE = 0.55;
+/** The share of a box's height that its print fills. */
+const INK = 0.7;
+const WIDE: Crop = { ends: 3, top: 0.04, bottom: 0.04, pitch: 22 };
+/** Enough to grow from three characters to the longest serial. */
+const MOST_WIDENINGS = 5;
+/** A series and a year may stand apart from the running number, as in "A4 24 1061521". */
+const SERIES = /^[A-Z]{1,3}\d{1,3}( \d{1,2})? (?=\d{5})/;
+
+const oddsOf = (glyph: Glyph): number => oddsWithTwin(glyph, glyph.symbol);
+
+function withoutEdges(line: Line): Line {
+  const isClear = line.glyphs.map(
+    glyph => /\w/.test(glyph.symbol) && oddsOf(glyph) >= EDGE,
+  );
+  return partOf(
+    line,
+    Math.max(0, isClear.indexOf(true)),
+    isClear.lastIndexOf(true) + 1,
+  );
+}
+
+function withSeriesJoined(line: Line): Line {
+  const end = SERIES.exec(line.text)?.[0].length ?? 0;
+  return lineOf(
+    line.box,
+    line.glyphs.filter(({ symbol }, at) => symbol !== ' ' || at >= end),
+  );
+}
+
+/** The longest serial in a line. */
+export function serialIn(read: Line): Serial | undefined {
+  const line = withSeriesJoined(withoutEdges(read));
+  const found = maxBy(findSerials(line.text), ({ value }) => value.length);
+  if (!found) return undefined;
+  const part = partOf(line, found.start, found.end);
+  const odds = lettersAndDigits(part.glyphs).map(oddsOf);
+  return { ...part, value: found.value, odds, context: read.text };
+}
+
+/** Reads a serial again from another crop. The box of the result keeps to the same line. */
+export async function readAgain(
+  scanner: Scanner,
+  { box, glyphs }: Serial,
+  { ends, top, bottom, pitch }: Crop,
+): Promise<Serial | undefined> {
+  const first = glyphs.at(0)?.at ?? 0;
+  const last = glyphs.at(-1)?.at ?? 1;
+  const step = (last - first) / (glyphs.length - 1);
+  const reach = (ends + 0.5) * step;
+  const crop = grow(slice(box, first - reach, last + reach), { top, bottom });
+  const naturalPitch = (LINE_HEIGHT * step * box.width) / crop.height;
+  const ink = { ...slice(box, first, last), height: INK * box.height };
+  const again = serialIn(await scanner.read(crop, pitch / naturalPitch, ink));
+  return (
+    again && {
+      ...again,
+      box: {
+        ...box,
+        ...pointAt(box, offsetOf(box, again.box).along, 0),
+        width: again.box.width,
+      },
+    }
+  );
+}
+
+/** The detector often finds only part of a serial. Widens the crop until it shows no further character. */
+export async function widen(scanner: Scanner, part: Serial): Promise<Readings> {
+  let whole = part;
+  for (let round = 0; round < MOST_WIDENINGS; round++) {
+    const wider = await readAgain(scanner, whole, WIDE);
+    if (!wider) break;
+    if (wider.compact.length <= whole.compact.length) return [whole, wider];
+    // What cut off its ends has mostly cut it too low as well.
+    whole = { ...wider, box: grow(wider.box, WIDE) };
+  }
+  return [whole];
+}
