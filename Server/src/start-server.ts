@@ -1,4 +1,3 @@
-import { shipmentJobs } from './features/shipments/jobs';
 import type { Server } from 'node:http';
 
 import type { RequestHandler } from 'express';
@@ -21,6 +20,7 @@ import { startReadingText } from './features/reading/text-backlog';
 import { reportJobs } from './features/reports/jobs';
 import { versionOldReports } from './features/reports/old-reports';
 import { createPrinter } from './features/reports/printer';
+import { shipmentJobs } from './features/shipments/jobs';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';

@@ -72,7 +72,6 @@ export const sharedShipmentSchema = z
       mismatchCount: true,
       numbersFromTags: true,
       foundNumbers: true,
-      tagMismatches: true,
     }),
     numbers: z.array(statedNumberSchema),
     summary: summarySchema,

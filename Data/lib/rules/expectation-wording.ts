@@ -1,8 +1,8 @@
-import { amountIn } from '../quantities/units';
-import { writeQuantity } from '../quantities/understand';
-import type { Quantity } from '../model/quantity';
 import type { Correction, Mismatch } from '../model/expectation';
+import type { Quantity } from '../model/quantity';
 import type { NumberKind } from '../numbers';
+import { writeQuantity } from '../quantities/understand';
+import { amountIn } from '../quantities/units';
 import {
   type Expecting,
   isUnphotographed,

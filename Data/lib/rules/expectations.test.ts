@@ -1,6 +1,6 @@
-import { correctionsAfter } from './corrections';
 import { expect, test } from 'vitest';
 
+import { correctionsAfter } from './corrections';
 import {
   describeCorrection,
   describeMismatch,

@@ -1,5 +1,5 @@
-import type { PhotoTag } from '../model/photo';
 import type { Mismatch } from '../model/expectation';
+import type { PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { TagKind } from '../model/step';
 import {

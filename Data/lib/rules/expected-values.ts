@@ -1,9 +1,9 @@
-import { rulesOf } from '../tag-kinds/table';
+import { LIMITS } from '../limits';
 import { type ExpectedValue, TOO_MANY_EXPECTED } from '../model/expectation';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
-import { LIMITS } from '../limits';
+import { rulesOf } from '../tag-kinds/table';
 import {
   crossedFields,
   type Crossing,

@@ -1,8 +1,8 @@
-import { expectedRefusal } from './expected-values';
 import { expect, test } from 'vitest';
 
 import { understand } from '../quantities/understand';
 import { mismatchesOf, mismatchOfTag } from './expectations';
+import { expectedRefusal } from './expected-values';
 import { mismatchFlag } from './flags';
 import { summarisePhotos } from './photo-summary';
 import { indexItems } from './shipment-steps';

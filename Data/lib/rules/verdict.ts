@@ -1,6 +1,4 @@
 // A verdict speaks of the record and never of the cargo: "No exceptions recorded", not "In good order".
-import { contradicted } from './corrections';
-import { titledLabel } from './tag-titles';
 import type { Organisation } from '../model/organisation';
 import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
@@ -8,11 +6,13 @@ import { type Person, shownName } from '../model/user';
 import { NUMBER_KINDS } from '../numbers';
 import { rulesOf } from '../tag-kinds/table';
 import { countOf } from '../text';
+import { contradicted } from './corrections';
 import { describeCorrection, numberRemark } from './expectation-wording';
 import { expectedNumber } from './expectations';
-import type { Figure, Chapter } from './figures';
+import type { Chapter, Figure } from './figures';
 import { describeFlags } from './flags';
 import { citePhotos } from './photo-numbers';
+import { titledLabel } from './tag-titles';
 import { describePhotoTime } from './time-wording';
 
 export interface VerdictSources {

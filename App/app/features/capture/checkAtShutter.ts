@@ -1,8 +1,8 @@
 import {
+  type ExpectedValue,
   isNumberKind,
   type Step,
   type TagItem,
-  type ExpectedValue,
 } from '@stowshot/data';
 
 /**

@@ -1,15 +1,14 @@
-import { canMismatch, judgeTags } from './tag-mismatches';
 import type { SelectQueryBuilder } from 'kysely';
 
 import {
   type Mismatch,
   mismatchesOf,
   NUMBER_FIELDS,
+  type PhotoTag,
   type Shipment,
   shipmentSchema,
   shipmentSearchText,
   withMismatchCount,
-  type PhotoTag,
 } from '@stowshot/data';
 
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
@@ -17,6 +16,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { orderRenewal } from '../templates/renewal';
 import { markMismatchedPhotos } from './mismatched-photos';
+import { canMismatch, judgeTags } from './tag-mismatches';
 
 export const COLUMNS = shipmentSchema.keyof().options;
 

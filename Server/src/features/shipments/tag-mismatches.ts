@@ -9,8 +9,8 @@ import {
 
 import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { mentionedSteps } from '../masters/step-queries';
 import { requireSnapshot } from '../masters/snapshot-queries';
+import { mentionedSteps } from '../masters/step-queries';
 
 /** What a shipment's photos hold for these tags. It starts from the photos, since tags have no index by shipment. */
 export async function valuesOfTags(

@@ -3,6 +3,7 @@ import {
   correctionsAfter,
   crossedFields,
   currentSteps,
+  expectedAfter,
   type FieldValues,
   indexItems,
   isFlagged,
@@ -18,9 +19,8 @@ import {
   shipmentRefusal,
   submitRefusal,
   summarisePhotos,
-  withMismatchCount,
-  expectedAfter,
   tagMismatchesOf,
+  withMismatchCount,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';

@@ -1,8 +1,8 @@
-import { InlineMessage } from '@app/components/InlineMessage';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  asExpected,
   columnsOfStep,
   correctionWarning,
   currentSteps,
@@ -14,14 +14,14 @@ import {
   type ReportColumn,
   type TagValue,
   titledLabel,
-  writeAmount,
   typedTag,
-  asExpected,
+  writeAmount,
 } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
+import { InlineMessage } from '@app/components/InlineMessage';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import { useAllSteps, useMastersInUse } from '@app/data';

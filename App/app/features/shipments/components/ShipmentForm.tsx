@@ -1,12 +1,13 @@
-import { useTagItems, useAllSteps } from '@app/data';
-import { ExpectedValues } from './ExpectedValues';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 
 import {
   correctionWarning,
+  expectedRefusal,
+  indexItems,
   type Mismatch,
+  normaliseExpected,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
@@ -14,9 +15,6 @@ import {
   type ShipmentEdit,
   shipmentEditSchema,
   type ShipmentFields,
-  expectedRefusal,
-  normaliseExpected,
-  indexItems,
 } from '@stowshot/data';
 
 import {
@@ -27,6 +25,7 @@ import {
 } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
+import { useAllSteps, useTagItems } from '@app/data';
 import { FillNote } from '@app/features/reading/components/FillNote';
 import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { ScanFromPhoto } from '@app/features/reading/components/ScanFromPhoto';
@@ -37,6 +36,7 @@ import {
 import { useServerForm } from '@app/hooks/useServerForm';
 import { numberVerdict } from '@app/utils/numberVerdict';
 
+import { ExpectedValues } from './ExpectedValues';
 import { MasterChoice } from './MasterChoice';
 import { UsedSealWarning } from './UsedSealWarning';
 

@@ -1,4 +1,3 @@
-import { useStoreSelector } from '@app/redux';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
@@ -9,9 +8,10 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
-import { useTagItems, selectFrozenSteps, useAllSteps } from '@app/data';
+import { selectFrozenSteps, useAllSteps, useTagItems } from '@app/data';
 import { type Fills, useFills } from '@app/features/reading/hooks/useFills';
 import { useReadUnasked } from '@app/features/reading/hooks/useReadUnasked';
+import { useStoreSelector } from '@app/redux';
 
 import { takesText } from '../formItems';
 import {
