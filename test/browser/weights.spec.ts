@@ -1,17 +1,28 @@
 import { drawDoors, photograph } from '../../dev/pictures';
 import { addMaster } from '../support/masters';
-import { expect, expectAccessible, goWithinApp, signIn, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  goWithinApp,
+  signIn,
+  test,
+} from './fixtures';
 import { button, field, radio, row, words } from './support/locators';
 import { expectStored, taggingAddress } from './support/photos';
 
 const kg = (amount: number) => ({ amount, unit: 'kg' });
 
-test('one photo fills the tags of the door, and asks before replacing a weight', async ({ page, org }) => {
+test('one photo fills the tags of the door, and asks before replacing a weight', async ({
+  page,
+  org,
+}) => {
   const master = await addMaster(org, 'stuffingWithWeights');
   const shipment = await master.draft();
   const photo = await org.upload(shipment, {
     stepId: master.steps[0].id,
-    bytes: await photograph(drawDoors({ containerNo: 'CSQU3054383', view: 'rightDoor' })),
+    bytes: await photograph(
+      drawDoors({ containerNo: 'CSQU3054383', view: 'rightDoor' }),
+    ),
   });
   await signIn(page, org.operator, taggingAddress(photo));
   await field(page, 'Maximum gross').fill('30.480 kg');
@@ -20,7 +31,9 @@ test('one photo fills the tags of the door, and asks before replacing a weight',
 
   await expect(field(page, 'Payload')).toHaveValue('28300');
   await expect(words(page, "20' general purpose")).toBeVisible();
-  await expect(page.getByRole('img', { name: '28300 in the photo' })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: '28300 in the photo' }),
+  ).toBeVisible();
   await expect(words(page, 'Replace?')).toHaveCount(1);
   await button(page, 'Replace with 2180').click();
   await button(page, 'Save').click();
@@ -37,8 +50,15 @@ test('one photo fills the tags of the door, and asks before replacing a weight',
   ]);
 });
 
-test('an admin gives a number a unit and limits, and one tap says what a value means', async ({ page, context, org }) => {
-  const gate = await org.admin.call('createStep', { name: 'Gate', items: [{ kind: 'number', label: 'Road limit', unit: 'lb' }] });
+test('an admin gives a number a unit and limits, and one tap says what a value means', async ({
+  page,
+  context,
+  org,
+}) => {
+  const gate = await org.admin.call('createStep', {
+    name: 'Gate',
+    items: [{ kind: 'number', label: 'Road limit', unit: 'lb' }],
+  });
   const shipment = await org.draft();
   const photo = await org.upload(shipment, { tags: { Packages: '12' } });
   await signIn(page, org.admin, '/settings/master');
@@ -46,7 +66,10 @@ test('an admin gives a number a unit and limits, and one tap says what a value m
   await row(page, '3. Loading').click();
   await row(page, 'Packages').click();
   await field(page, 'Unit').fill('kg');
-  await page.getByRole('radiogroup', { name: 'The maximum comes from' }).getByRole('radio', { name: 'Gate · Road limit' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'The maximum comes from' })
+    .getByRole('radio', { name: 'Gate · Road limit' })
+    .click();
   await field(page, 'Minimum').fill('ten');
   await button(page, 'Save').click();
   await expect(words(page, 'Minimum must be a number')).toBeVisible();
@@ -55,7 +78,11 @@ test('an admin gives a number a unit and limits, and one tap says what a value m
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/settings/master');
   const { items: steps } = await org.admin.call('listSteps', {});
-  expect(steps[2].items.at(-1)).toMatchObject({ unit: 'kg', min: 2.5, max: { tagItemId: gate.items[0].id } });
+  expect(steps[2].items.at(-1)).toMatchObject({
+    unit: 'kg',
+    min: 2.5,
+    max: { tagItemId: gate.items[0].id },
+  });
 
   await goWithinApp(page, taggingAddress(photo));
   await expect(radio(page, '12 kg')).not.toBeChecked();
@@ -69,5 +96,7 @@ test('an admin gives a number a unit and limits, and one tap says what a value m
   await radio(page, '28.31 kg').click();
   await button(page, 'Save').click();
   await context.setOffline(false);
-  await expectStored(org, shipment).toMatchObject([{ tags: [{ value: '28.310', quantity: kg(28.31) }] }]);
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [{ value: '28.310', quantity: kg(28.31) }] },
+  ]);
 });

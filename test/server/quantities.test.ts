@@ -1,8 +1,8 @@
-import { addMaster } from '../support/masters';
 import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
 
+import { addMaster } from '../support/masters';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
 

@@ -1,13 +1,13 @@
-import { type KindItem } from '../tag-kinds/table';
-import { type TagValue } from '../tag-kinds/kind';
-import { doorFieldOf, doorValue } from './door-tags';
-import { type Reading, type Finding } from '../model/reading';
+import type { Finding, Reading } from '../model/reading';
 import {
   normaliseNumber,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   type NumberKind,
 } from '../numbers';
+import type { TagValue } from '../tag-kinds/kind';
+import type { KindItem } from '../tag-kinds/table';
+import { doorFieldOf, doorValue } from './door-tags';
 
 type FormField = { id: string } & KindItem & TagValue;
 

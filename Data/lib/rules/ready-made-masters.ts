@@ -1,6 +1,6 @@
-import { limitingTagId } from '../quantities/bounds';
-import { type Bound } from '../model/quantity';
+import type { Bound } from '../model/quantity';
 import type { StepFields } from '../model/step';
+import { limitingTagId } from '../quantities/bounds';
 import {
   REEFER_STEPS,
   STUFFING_STEPS,

@@ -1,15 +1,15 @@
-import { meaningsOf } from '../quantities/understand';
 import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
 import type { Step, TagItem } from '../model/step';
 import { isNumberKind, toNumberKey } from '../numbers';
 import { type Problem, problem, PROBLEMS } from '../problems';
+import { meaningsOf } from '../quantities/understand';
 import { everyItemOf } from './shipment-steps';
 import {
   normaliseTagValue,
   tagStorageError,
   tagValueError,
-  UNKNOWN_ITEM,
   typedTag,
+  UNKNOWN_ITEM,
 } from './tag-values';
 
 type PlacedValue = Pick<PhotoTag, 'photoId' | 'tagItemId' | 'value'>;
@@ -72,8 +72,7 @@ function judge(
   }
   // A program that sends back all that it has read must not give an old number a new meaning,
   // nor spoil an answer whose option has since been removed.
-  if (held?.valid && held.value === value)
-    return held;
+  if (held?.valid && held.value === value) return held;
   return {
     ...typedTag(item, value),
     valid: tagValueError(item, value) === null,

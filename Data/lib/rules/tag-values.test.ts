@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import {
   displayTagValue,
   normaliseTagValue,
-  tagValueError,
   savedTagError,
+  tagValueError,
 } from './tag-values';
 
 test.each([

@@ -1,8 +1,8 @@
-import { settingsOf } from '../tag-kinds/settings';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
 import { isNumberKind, NUMBER_LABELS } from '../numbers';
 import type { TagValue } from '../tag-kinds/kind';
+import { settingsOf } from '../tag-kinds/settings';
 import { type KindItem, rulesOf, type TagKind } from '../tag-kinds/table';
 import { charactersOf, isStorable } from '../text';
 

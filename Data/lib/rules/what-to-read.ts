@@ -1,8 +1,8 @@
-import { doorFieldOf } from './door-tags';
 import type { ReadingKind } from '../model/reading';
 import type { PhotoSummary } from '../model/shipment';
 import type { Step, TagItem } from '../model/step';
 import { NUMBER_KINDS } from '../numbers';
+import { doorFieldOf } from './door-tags';
 
 /** What the reader is asked for, to fill these items. It is never told what is expected. */
 export function kindsToRead(items: readonly TagItem[]): ReadingKind[] {

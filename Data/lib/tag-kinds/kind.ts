@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
-import { type Quantity } from '../model/quantity';
+import type { Quantity } from '../model/quantity';
 import { toSearchKey } from '../search';
 import { toEnteredLine } from '../text';
 

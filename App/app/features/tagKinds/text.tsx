@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { SettingChoice } from './SettingChoice';
-import type { KindParts, SettingsProps } from './kind';
-import { TypedControl } from './TypedControl';
 import { describeSizeType } from '@stowshot/data';
+
+import type { KindParts, SettingsProps } from './kind';
+import { SettingChoice } from './SettingChoice';
+import { TypedControl } from './TypedControl';
 
 function TextSettings({ item, onChange }: SettingsProps): ReactElement {
   return (

@@ -93,6 +93,16 @@ export function MasterSheet({
         </>
       }
     >
+      <Group form>
+        <FormField
+          control={form.control}
+          name="name"
+          label="Master name"
+          hint="The kind of job. Operators choose by this name."
+          autoFocus={!!master}
+          onSubmitEditing={save}
+        />
+      </Group>
       {!master && (
         <View role="radiogroup" aria-label="Start from">
           <Group label="Start from">
@@ -108,16 +118,6 @@ export function MasterSheet({
           </Group>
         </View>
       )}
-      <Group form>
-        <FormField
-          control={form.control}
-          name="name"
-          label="Master name"
-          hint="The kind of job. Operators choose by this name."
-          autoFocus={!!master}
-          onSubmitEditing={save}
-        />
-      </Group>
     </Sheet>
   );
 }

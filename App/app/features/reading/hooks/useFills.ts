@@ -4,11 +4,11 @@ import {
   dealReading,
   fillOutcome,
   NOT_FOUND_IN_PHOTO,
+  type Quantity,
   type Reading,
   type TagItem,
-  type TagSource,
-  type Quantity,
   type TagSettings,
+  type TagSource,
 } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';

@@ -3,13 +3,13 @@ import { useStore } from 'react-redux';
 
 import {
   normaliseTagValue,
+  statedValue,
   type Step,
   type TagEdit,
   taggableItems,
   type TagItem,
   type TagSource,
   type TagValue,
-  statedValue,
   typedTag,
   UNKNOWN_ITEM,
 } from '@stowshot/data';
