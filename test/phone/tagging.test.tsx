@@ -399,3 +399,22 @@ test("an ended sign-in keeps a half-edited step, and a colleague's change to its
     }),
   );
 });
+
+test('without a signal, a wrong seal stops Save until it is recorded anyway', async () => {
+  const org = await createOrganisation();
+  const shipment = await org.draft({ sealNo: 'SL1234' });
+  const photo = await org.upload(shipment, { step: 'Seal' });
+  await signIn(org.operator);
+  await openTags(photo);
+  const vibrate = jest.spyOn(device, 'vibrate');
+  await goOffline();
+  await type('Seal number', 'SL9999');
+  await press('Save');
+  await findText('Expected seal SL1234. Do not cut it.');
+  expect(vibrate).toHaveBeenCalledWith('error');
+  await press('Check again');
+  await press('Save');
+  await press('Record anyway');
+  await goOnline();
+  await expectStored(org, photo, { tags: [{ value: 'SL9999' }] });
+});
