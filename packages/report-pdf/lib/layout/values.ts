@@ -55,7 +55,7 @@ function signatureLines(
 export function valueLines(
   canvas: Canvas,
   kind: TagKind,
-  { shown, valid, flagged }: Omit<Answer, 'photoNumbers'>,
+  { value, shown, valid, flagged }: Omit<Answer, 'photoNumbers'>,
   width: number,
   size = TEXT.body.size,
 ): Line[] {
@@ -70,7 +70,7 @@ export function valueLines(
   if (!valid)
     return [
       ...signed,
-      ...type.paragraph(text, style, width),
+      ...type.paragraph(grouped ? value : text, style, width),
       ...type.paragraph(invalidValueNote(kind), TEXT.wrong, width),
     ];
   if (grouped) return [type.groupedNumber(text, style)];
