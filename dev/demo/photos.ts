@@ -116,7 +116,12 @@ function unstuffing(shipment: DemoShipment): Subject[] {
       step: 'Unloading',
       draw: holding(6),
       tags: { Packages: ['144', 'manual'] },
-      damageNote: 'Top two layers soaked on every right-hand pallet',
+      damage: {
+        type: 'wet',
+        count: 30,
+        note: 'Top two layers soaked on every right-hand pallet',
+      },
+      drawing: '1000x750;R485,160 795,370;A330,70 490,190',
     },
     {
       step: 'Unloading',

@@ -63,8 +63,9 @@ export async function recordShipment(
           image: new Blob([await photo.take()]),
         });
         if (rejectedTags[0]) throw new Error(rejectedTags[0].reason);
-        if (photo.damageNote)
-          await call('markDamage', { id: photo.id, note: photo.damageNote });
+        const { damage, drawing } = photo;
+        if (damage) await call('markDamage', { id: photo.id, ...damage });
+        if (drawing) await call('setDrawing', { id: photo.id, drawing });
       }),
     );
     if (shipment.status !== 'draft') await call('submitShipment', { id });

@@ -1,4 +1,4 @@
-import type { TagSource } from '@stowshot/data';
+import type { TagSource, Damage } from '@stowshot/data';
 
 /** One photo of the demo, and what is recorded on it. */
 export interface Subject {
@@ -7,5 +7,7 @@ export interface Subject {
   draw: () => string | Promise<string>;
   /** By the item's label. */
   tags: Record<string, [value: string, source: TagSource]>;
-  damageNote?: string;
+  damage?: Damage;
+  /** Over the photo. */
+  drawing?: string;
 }

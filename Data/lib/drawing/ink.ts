@@ -44,7 +44,7 @@ function pathOf({ shape, points }: Stroke, side: number): string {
   return `M${points.join(' L')}${points.length === 1 ? ' l0.1,0' : ''}`;
 }
 
-export interface Ink {
+interface Ink {
   /** An SVG path in the drawing's frame, to be stroked once for each layer, with round ends and corners. */
   path: string;
   layers: { stroke: string; strokeWidth: number }[];

@@ -3,7 +3,7 @@ import { presentTag } from '../rules/tag-values';
 import { type Drawing, readDrawing } from './drawing';
 import { inkOf, type Pen } from './ink';
 
-export interface SvgFile {
+interface SvgFile {
   path: string;
   text: string;
 }

@@ -50,7 +50,7 @@ export const signature: KindRules<SignatureSettings> = {
   },
   error(value) {
     const [name, drawn] = split(value);
-    if (!drawn) return 'Sign in the box';
+    if (!drawn) return 'The signature is missing';
     if (!name) return "Enter the signer's name";
     if (charactersOf(name).length > NAME_LENGTH)
       return `A name may have at most ${NAME_LENGTH} characters`;

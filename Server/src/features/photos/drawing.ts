@@ -41,5 +41,5 @@ export async function setDrawing(
     ),
   ]);
   // The shipment's new revision has its reports judged again.
-  return withChanged(saved, [await saveShipment(db, shipment, {})]);
+  return withChanged(saved, [await saveShipment(db, shipment, {}, [])]);
 }
