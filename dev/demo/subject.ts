@@ -1,4 +1,4 @@
-import type { TagSource, Damage } from '@stowshot/data';
+import type { Damage, TagSource } from '@stowshot/data';
 
 /** One photo of the demo, and what is recorded on it. */
 export interface Subject {

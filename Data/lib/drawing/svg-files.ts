@@ -1,5 +1,5 @@
-import type { TagKind } from '../tag-kinds/table';
 import { presentTag } from '../rules/tag-values';
+import type { TagKind } from '../tag-kinds/table';
 import { type Drawing, readDrawing } from './drawing';
 import { inkOf, type Pen } from './ink';
 
