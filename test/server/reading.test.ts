@@ -63,6 +63,21 @@ test('AI fill reads a stored portrait photo as it is displayed', async () => {
   ).toMatchObject({ containerNo: null });
 });
 
+test('both routes give the whole door, but only when asked', async () => {
+  const { id } = await org.upload(await org.draft(), { bytes: doors });
+  const door = {
+    sizeType: '22G1',
+    maxGrossKg: 30_480,
+    tareKg: 2_180,
+    payloadKg: 28_300,
+  };
+  expect(
+    await org.operator.call('readStoredPhoto', { id, kinds: 'container,door' }),
+  ).toMatchObject({ containerNo: numbers.containerNo, door });
+  expect((await scan(doors, { kinds: 'door' })).door).toEqual(door);
+  expect(await scan(doors, { kinds: 'container' })).not.toHaveProperty('door');
+});
+
 test('a seal is read from a letter that is legible only once it is turned', async () => {
   const seal = { containerNo: null, bookingNo: null, sealNo: 'SL7306152' };
   const letter = drawPaperwork(createChance(3), seal, 'letter', 90);
