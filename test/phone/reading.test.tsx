@@ -2,6 +2,7 @@ import { PhotoRecognizer } from 'react-native-vision-camera-ocr-plus';
 
 import { device } from '../../App/native/device';
 import { undisposedImages } from './doubles/nitro-image';
+import { storedRows } from './modules/RNAsyncStorage';
 import {
   createOrganisation,
   findRole,
@@ -41,7 +42,9 @@ async function standAtDoor(containerNo) {
   const org = await createOrganisation();
   const { id } = await org.draft({ reference: 'EX-7', containerNo });
   await signIn(org.operator);
-  await findRole('button', /^EX-7/);
+  await waitFor(() =>
+    expect(storedRows.has(`records/shipments/${id}`)).toBe(true),
+  );
   goOffline();
   await findText(/^You are offline/);
   return fields =>
