@@ -6,7 +6,7 @@ import { problemSchema } from '../problems';
 import { damageSchema } from './damage';
 import { allDiffer, idSchema, instantSchema, textSchema } from './fields';
 import { locationSchema } from './location';
-import { quantitySchema } from './quantity';
+import { quantitySchema, unitSchema } from './quantity';
 
 const tagSourceSchema = z.enum(
   ['manual', 'ocr', 'ai', 'qr'],
@@ -20,7 +20,7 @@ const tagEditSchema = z.object({
   /** An empty value clears the tag. */
   value: z.string('A tag value must be text'),
   /** For a number: which of the value's meanings is meant. */
-  quantity: quantitySchema.optional(),
+  quantity: quantitySchema.extend({ unit: unitSchema.nullable() }).optional(),
   source: tagSourceSchema.default('manual'),
   /** Gives the shipment this number even if another tag has filled it. */
   preferred: z.boolean('Preferred must be true or false').optional(),

@@ -8,7 +8,7 @@ export const unitSchema = lineSchema('Unit', 12);
 export const quantitySchema = z.object(
   {
     amount: z.number('Amount must be a number'),
-    unit: unitSchema.nullable(),
+    unit: z.string().nullable(),
   },
   'Quantity must be an amount and a unit',
 );
