@@ -449,7 +449,7 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     const asKnown = theirs.items.map(({ id, label }) => ({
       id,
       label,
-      unit: 'kg',
+      colour: 'red',
     }));
     expect(await save(admin, { items }, { items: asKnown })).toMatchObject({
       name: 'Doors',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { orElse } from '../open-enum';
 import { CHECK_RESULTS } from '../rules/checks';
 
 /** A tag's value as people see it. Screens, the link's page, the PDF, History and the CSV all draw from this. */
@@ -12,7 +13,7 @@ export const presentationSchema = z
     /** Its spaces are only for the eye: it is copied and found without them. */
     grouped: z.boolean().optional(),
     /** It is shown with this result's mark and colour. A fail is an exception. */
-    result: z.enum(CHECK_RESULTS).optional(),
+    result: orElse(z.enum(CHECK_RESULTS), 'n/a').optional(),
     /** Strokes to show above the text, as `readDrawing` reads them. */
     drawing: z.string().optional(),
   })

@@ -124,7 +124,7 @@ const seenItemSchema = knownOfItemSchema
   .omit({ order: true })
   .partial()
   .required({ id: true })
-  .loose();
+  .extend(SENT_SETTINGS);
 
 /** A step as a sender saw it. It is only compared, so it need not be valid. */
 export const seenStepSchema = z

@@ -62,10 +62,10 @@ export function isAsExpected(
   expected: string,
   found: Value,
 ): boolean {
-  if (expected === found.value) return true;
   const quantities = quantitiesOf(item, expected, found);
   if (quantities)
     return compareQuantities(quantities.found, quantities.wanted) === 0;
+  if (expected === found.value) return true;
   const rules = rulesOf(item.kind);
   const key = item.kind === 'number' ? '' : rules.keyOf(expected);
   return (
