@@ -3,7 +3,7 @@ import { lookUp, spellOut } from '../open-enum';
 
 const WORDS: Record<
   (typeof DAMAGE_TYPES)[number],
-  { name: string; counted: (count: string) => string }
+  { name: string; counted: (count: number) => string }
 > = {
   crushed: { name: 'Crushed', counted: count => `${count} crushed` },
   wet: { name: 'Wet', counted: count => `${count} wet` },
@@ -18,8 +18,8 @@ export function nameOfDamageType(type: string): string {
 
 function extentOf({ type, count }: DamageEdit): string {
   if (!count) return type ? nameOfDamageType(type) : '';
-  const number = count.toLocaleString('en');
-  return (type && lookUp(WORDS, type)?.counted(number)) ?? `${number} damaged`;
+  // Thousands are not marked, since much of the world reads 1,200 as a decimal.
+  return (type && lookUp(WORDS, type)?.counted(count)) ?? `${count} damaged`;
 }
 
 /** "6 wet. Top layer soaked", or as much of that as was said, which may be nothing. */

@@ -15,6 +15,8 @@ export function ink(
     height: drawing.height * scale,
     draw(x, top) {
       doc.save().translate(x, top).scale(scale);
+      // An arrow at the edge would otherwise strike through the caption.
+      doc.rect(0, 0, drawing.width, drawing.height).clip();
       doc.lineCap('round').lineJoin('round');
       for (const { stroke, strokeWidth } of layers)
         doc.lineWidth(strokeWidth).path(path).stroke(stroke);
