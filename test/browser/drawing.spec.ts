@@ -207,4 +207,8 @@ test('a signature is written with a finger, and needs a name', async ({
   await expect(page.getByTestId('ink').filter({ visible: true })).toHaveCount(
     1,
   );
+  await goWithinApp(page, taggingAddress(photo));
+  await expect(field(page, "Signer's name")).not.toBeEditable();
+  await button(page, 'Clear Driver').click();
+  await expect(field(page, "Signer's name")).toBeEditable();
 });

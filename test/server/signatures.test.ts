@@ -25,7 +25,7 @@ async function signed(value) {
 
 test.each([
   [`Bo | Co|${STROKES}`, true],
-  [`Bo|1000x500${';L1,1 2,2'.repeat(800)}`, true],
+  [`Bo|1000x500${';L1,1 99,2'.repeat(790)}`, true],
   ['Bo', false],
   [`|${STROKES}`, false],
   ['Bo|1000x500', false],

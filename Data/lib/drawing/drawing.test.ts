@@ -1,8 +1,8 @@
-import { drawingSchema } from './schema';
 import { expect, test } from 'vitest';
 
 import { LIMITS } from '../limits';
 import { readDrawing, writeDrawing } from './drawing';
+import { drawingSchema } from './schema';
 import { strokeOf, withStroke } from './strokes';
 
 const FRAME = { width: 1000, height: 750 };
@@ -40,6 +40,20 @@ test('a gloved tap rings its spot, or points at it', () => {
     '1000x750;R120,120 280,280',
   );
   expect(drawn('arrow', [900, 100])).toBe('1000x750;A740,260 900,100');
+});
+
+test('a ring goes round what a finger has circled, and shrinks with one that is dragged back', () => {
+  const circling = [
+    [400, 200],
+    [500, 300],
+    [400, 400],
+    [300, 300],
+    [395, 205],
+  ];
+  expect(drawn('ring', ...circling)).toBe('1000x750;R300,200 500,400');
+  expect(drawn('ring', [100, 100], [500, 480], [300, 300])).toBe(
+    '1000x750;R100,100 300,300',
+  );
 });
 
 test('a line keeps its corners, also where it closes, and drops the points between them', () => {

@@ -18,6 +18,8 @@ const TOLERANCE = 0.0015;
 const TAP_SLIDE = 0.03;
 /** The width of a ring or an arrow that is placed by a tap. */
 const TAPPED_SIZE = 0.16;
+/** A trail that encloses this share of the box round it has circled something. A drag encloses next to nothing. */
+const CIRCLED = 0.4;
 
 /** The frame for drawing on a picture of this size, as it is shown upright. */
 export function frameFor({ width, height }: DrawingFrame): DrawingFrame {
@@ -51,6 +53,44 @@ function thinned(points: DrawnPoint[], tolerance: number): DrawnPoint[] {
   ];
 }
 
+function segmentsOf(points: readonly DrawnPoint[]): [DrawnPoint, DrawnPoint][] {
+  return points.slice(1).map((to, index) => [points[index] ?? to, to]);
+}
+
+function boxRound(points: readonly DrawnPoint[]): [DrawnPoint, DrawnPoint] {
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  return [
+    [Math.min(...xs), Math.min(...ys)],
+    [Math.max(...xs), Math.max(...ys)],
+  ];
+}
+
+function circles(points: readonly DrawnPoint[], side: number): boolean {
+  const [[left, top], [right, bottom]] = boxRound(points);
+  const [across, down] = [right - left, bottom - top];
+  // The shoelace formula.
+  const area = segmentsOf([...points, ...points.slice(0, 1)]).reduce(
+    (sum, [[x1, y1], [x2, y2]]) => sum + (x1 * y2 - x2 * y1) / 2,
+    0,
+  );
+  return (
+    Math.min(across, down) > TAP_SLIDE * side &&
+    Math.abs(area) > CIRCLED * across * down
+  );
+}
+
+/** False if every stroke could be a tap, or a finger that tried to scroll the form: such a stroke hardly goes sideways. */
+export function hasWriting({ width, height, strokes }: Drawing): boolean {
+  return strokes.some(({ points }) => {
+    const [[, top], [, bottom]] = boxRound(points);
+    const sideways = segmentsOf(points)
+      // Along these edges, the finger had left the frame.
+      .filter(([[, y1], [, y2]]) => y1 !== y2 || (y1 > 0 && y1 < height))
+      .reduce((sum, [[x1], [x2]]) => sum + Math.abs(x2 - x1), 0);
+    return sideways > Math.max(2 * TAP_SLIDE * width, (bottom - top) / 2);
+  });
+}
+
 /** The trail is in the frame's units, and may leave it. A tap rings its spot, or points at it from the middle. */
 export function strokeOf(
   shape: StrokeShape,
@@ -65,6 +105,8 @@ export function strokeOf(
   const points = trail.map(inside);
   if (shape === 'line')
     return { shape, points: thinned(points, TOLERANCE * side) };
+  if (shape === 'ring' && circles(points, side))
+    return { shape, points: boxRound(points) };
 
   const [start = [0, 0]] = points;
   const end = points.at(-1) ?? start;

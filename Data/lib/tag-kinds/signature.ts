@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { type Drawing, readDrawing, writeDrawing } from '../drawing/drawing';
 import { drawingSchema } from '../drawing/schema';
+import { hasWriting } from '../drawing/strokes';
 import { LIMITS } from '../limits';
 import { charactersOf, toEnteredLine } from '../text';
 import { type KindRules, PLAIN } from './kind';
@@ -50,11 +51,16 @@ export const signature: KindRules<SignatureSettings> = {
   },
   error(value) {
     const [name, drawn] = split(value);
-    if (!drawn) return 'The signature is missing';
+    const drawing = readDrawing(drawn);
+    if (!drawing) return 'The signature is missing';
+    const fault = drawingSchema.safeParse(drawn).error?.issues[0];
+    if (fault) return fault.message;
+    if (!hasWriting(drawing))
+      return 'That is too little for a signature. Go on signing, or clear it.';
     if (!name) return "Enter the signer's name";
     if (charactersOf(name).length > NAME_LENGTH)
       return `A name may have at most ${NAME_LENGTH} characters`;
-    return drawingSchema.safeParse(drawn).error?.issues[0]?.message ?? null;
+    return null;
   },
   present({ value }) {
     const [name, drawing] = split(value);

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import {
+  describeMismatch,
   type Drawing,
   readSignature,
   type Signature,
@@ -25,8 +26,9 @@ const BLANK: Drawing = { width: 1000, height: 500, strokes: [] };
 
 function SignatureControl({
   item: { label, required, ...item },
-  tag: { value },
+  tag: { value, valid },
   refusal,
+  mismatch,
   onChange,
   onFocus,
   onBlur,
@@ -99,8 +101,16 @@ function SignatureControl({
         label="Signer's name"
         autoCapitalize="words"
         autoCorrect={false}
+        // Nobody puts another name under saved strokes.
+        readOnly={!!valid}
         value={held.name}
         error={refusal ?? tagValueError(item, value)}
+        flag={mismatch && describeMismatch(mismatch)}
+        hint={
+          valid
+            ? 'To change the name, clear the signature and sign again.'
+            : null
+        }
         onChangeText={name => {
           setOfferedName('');
           change({ name });
