@@ -55,7 +55,7 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
     idleTimeoutMillis: IDLE_CONNECTION_LIMIT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
-
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types say void.
     onConnect: client => client.query(SET_UP_SESSION),
     types,
   })

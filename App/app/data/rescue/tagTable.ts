@@ -4,8 +4,8 @@ import {
   describeDrawing,
   describeLocation,
   nameOfDamageType,
-  writeCell,
   plainTagValue,
+  writeCell,
 } from '@stowshot/data';
 
 import { isSuspect } from '../clock/stamp';

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { TagValue } from '@stowshot/data';
 
