@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import type { Step } from '@stowshot/data';
@@ -87,11 +87,14 @@ export function TagEditor({
     navigation.dispatch(CommonActions.setParams({ photoId }));
   }
 
-  const draw = (): void =>
+  function draw(): void {
+    // It would cover the photo.
+    Keyboard.dismiss();
     navigation.navigate('DrawOnPhoto', {
       shipmentId: shipment.id,
       photoId: photo.id,
     });
+  }
 
   const photoPane = !gone && (
     <PhotoPane
