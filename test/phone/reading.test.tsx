@@ -35,7 +35,11 @@ function line(text, left, width) {
 
 /** An operator without a signal, before a door whose number is recognised in three pieces. Photos are 40 by 30. */
 async function standAtDoor(containerNo) {
-  const lines = [line('[3]', 30, 2), line('CSQU', 4, 8), line('305438', 16, 12)];
+  const lines = [
+    line('[3]', 30, 2),
+    line('CSQU', 4, 8),
+    line('305438', 16, 12),
+  ];
   PhotoRecognizer.mockResolvedValue({
     blocks: lines.map(each => ({ blockFrame: each.lineFrame, lines: [each] })),
   });

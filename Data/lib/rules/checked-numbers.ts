@@ -2,7 +2,7 @@ import type { Finding, Reading } from '../model/reading';
 import type { Shipment } from '../model/shipment';
 import type { Step } from '../model/step';
 import { isNumberKind, NUMBER_FIELDS, numberError } from '../numbers';
-import { expectedNumber,type Expecting } from './expectations';
+import { expectedNumber, type Expecting } from './expectations';
 
 /** The numbers of a reading that are whole and valid. For a container, that includes its check digit. */
 export function checkedNumbers(reading: Reading): Finding[] {

@@ -13,7 +13,7 @@ import type { TagValue } from '../tag-kinds/kind';
 import { DAMAGE_LABELS, nameOfDamageType, storedDamageValues } from './damage';
 import { everyItemOf } from './shipment-steps';
 import { titleOf, withTitle } from './tag-titles';
-import { plainTagValue,presentTag } from './tag-values';
+import { plainTagValue, presentTag } from './tag-values';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
