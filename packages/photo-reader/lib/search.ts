@@ -104,9 +104,10 @@ export class Search {
     return this.kinds.some(kind => this.found(kind).length > 0);
   }
 
-  /** Whether another look could still bring something. A sheet has been seen closely already. */
+  /** Whether another look could still bring something. A sheet has been seen closely already, and a door has only its own number. */
   private isOpen(): boolean {
-    return !this.hasFound() && !this.hasReadSheet;
+    const hasReadDoor = this.showsDoor && this.ballot.isSettled();
+    return !this.hasFound() && !this.hasReadSheet && !hasReadDoor;
   }
 
   /** Gives whichever reads better: the page, or the photo turned on its side. */

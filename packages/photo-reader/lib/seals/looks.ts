@@ -19,7 +19,7 @@ import { postureOf, type Setting, SPREAD } from './evidence';
 const ZOOM_PIXELS = 256 * 256;
 const DIAGONAL_PIXELS = 416 * 416;
 const MOST_SPOTS = 2;
-const MOST_BANDS = 3;
+const MOST_BANDS = 2;
 /** High enough to find the thin gap between a barcode and its serial. */
 const BAND_EDGE = 0.55;
 /** A photo with more pieces of text than this is no close-up of a seal that went unseen. */
@@ -174,7 +174,9 @@ export async function* lastLooks(
   [patch, nextPatch]: Box[],
   { isSealStep, isCrowded }: Setting,
 ): AsyncGenerator<Box[]> {
-  if (!isSealStep && (isCrowded || boxes.length > FEW_PIECES)) return;
+  const isFullOfText = boxes.length > FEW_PIECES;
+  if (isSealStep ? isCrowded && isFullOfText : isCrowded || isFullOfText)
+    return;
   if (patch) yield* lookAtPatch(scanner, patch, [], PATCH_VIEWS.close);
   if (nextPatch) yield* lookAtPatch(scanner, nextPatch, boxes);
   const { whole } = scanner.picture;
