@@ -131,7 +131,7 @@ export function isSealNumber(
     [body.isVivid, 1],
     [body.isStickerOnCarton, -1],
     [isCrowded, -1],
-    [isDistant && !isOnPatch, -2],
+    [isDistant && !isOnPatch && (isCrowded || !body.isVivid), -2],
     [
       (isDistant ? DISTANT_PLATE_SHAPE : PLATE_SHAPE).test(serial) &&
         (isSmall || !hangs),

@@ -57,13 +57,7 @@ function bandsBeside(picture: Picture, boxes: Box[]): Box[] {
   if (!longest) return [];
   const { spread, isPlastic } = bodyUnder(picture, longest);
   if (!isPlastic || spread > SPREAD.bounded) return [];
-  return bandsOn(picture, {
-    ...longest,
-    height: FACE_PER_LINE * lineLength(longest),
-  });
-}
-
-function bandsOn(picture: Picture, face: Box): Box[] {
+  const face = { ...longest, height: FACE_PER_LINE * lineLength(longest) };
   return findBands(picture, face, BAND_EDGE)
     .filter(couldBeSerial)
     .slice(0, MOST_BANDS)
