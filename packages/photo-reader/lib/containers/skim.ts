@@ -4,10 +4,11 @@ import { boxesUnder, nextInRow } from '../page/layout';
 import type { Line } from '../page/line';
 import { isTall, lookAt, type Page } from '../page/page';
 import type { Scanner } from '../page/scanner';
-import { type Box, contains, grow, pad } from '../picture/box';
+import { type Box, contains, grow, pad, turn } from '../picture/box';
 import type { Sighting } from '../sighting';
 import type { Ballot } from './ballot';
 import { OWNER_CODE, PIECE_REACH, readFromOwnerCode } from './in-lines';
+import { columnLeads, readStacked } from './stacked';
 
 /** Smaller text than the largest so many pieces is not what the photo was taken for. */
 const MOST_PEEKS = 24;
@@ -116,7 +117,10 @@ export async function belongsToContainer(
   const isKnown = (): boolean =>
     ballot.winners().some(({ value }) => value.includes(digits));
   if (isKnown()) return true;
-  if (!/^([A-Z]{0,2}U)?\d{5,7}$/.test(compact)) return false;
+  if (!/^([A-Z]{0,3}U)?\d{5,7}$/.test(compact)) return false;
+  // A stacked number can be read as a line on its side.
+  for (const lead of columnLeads([turn(box, -1)]))
+    await readStacked(scanner, ballot, lead, pixels);
   const around = await lookAt(scanner, grow(box, AROUND_SERIAL), pixels);
   const peeks = await skim(scanner, ballot, around);
   return (
