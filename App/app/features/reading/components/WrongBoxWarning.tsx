@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { normaliseNumber, type Shipment, warningOf } from '@stowshot/data';
+import {
+  normaliseNumber,
+  photoRefusal,
+  type Shipment,
+  warningOf,
+} from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { StopWarning } from '@app/components/StopWarning';
@@ -10,6 +15,7 @@ import {
   perform,
   usePhotoSource,
   useShipmentSteps,
+  useUser,
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
@@ -60,14 +66,17 @@ function Warning({
   const { value } = finding;
   const dispatch = useStoreDispatch();
   const image = usePhotoSource(photoId, 'preview');
-  const stepId = photos.find(({ id }) => id === photoId)?.stepId;
+  const user = useUser();
+  const photo = photos.find(({ id }) => id === photoId);
   const tagItemId = useShipmentSteps(shipment)
-    .find(({ id }) => id === stepId)
+    .find(({ id }) => id === photo?.stepId)
     ?.items.find(({ kind }) => kind === 'container')?.id;
   const close = (): void => void dispatch(wrongBoxAnswered(box));
 
   async function record(): Promise<void> {
     close();
+    const refusal = user && photo && photoRefusal(user, 'tag', photo, shipment);
+    if (refusal) return notify(refusal.detail, 'wrong');
     if (!tagItemId)
       return notify(
         "Not recorded: the photo's step has no container number.",

@@ -21,6 +21,9 @@ import { useReadPicture } from './useReadPicture';
 /** An unasked reading that takes longer is behind other people's. Asking again makes the server promote it. */
 const JOIN_MS = 2500;
 
+/** A link can pass for working and yet carry no photo. After this long, the device looks for a wrong box itself. */
+const SERVER_PATIENCE_MS = 6000;
+
 /** A request that hangs must not hold up the device. */
 const UNASKED_TURNS: Record<Reader, Mutex> = {
   server: new Mutex(),
@@ -28,7 +31,10 @@ const UNASKED_TURNS: Record<Reader, Mutex> = {
 };
 
 interface PhotoReadings {
-  /** Reads one photo at a time, and none twice. Null if that failed, or was `unwanted` before its turn. */
+  /**
+   * Reads one photo at a time, and none twice. Null if that failed, or was `unwanted` before its turn. A photo that
+   * could show a wrong box is read even so.
+   */
   unasked: (
     reader: Reader,
     subject: Subject,
@@ -68,13 +74,15 @@ function noteWrongBox(
   };
 }
 
-function join(
-  underWay: Promise<Reading>,
-  afresh: () => Promise<Reading>,
-): Promise<Reading> {
+/** Waits for a reading under way, and starts another if it fails or takes too long. */
+function join<Answer>(
+  underWay: Promise<Answer>,
+  afresh: () => Promise<Answer>,
+  patienceMs = JOIN_MS,
+): Promise<Answer> {
   return new Promise((resolve, reject) => {
     const askAgain = once(() => void afresh().then(resolve, reject));
-    const timer = setTimeout(askAgain, JOIN_MS);
+    const timer = setTimeout(askAgain, patienceMs);
     void underWay.then(resolve, askAgain).finally(() => clearTimeout(timer));
   });
 }
@@ -120,16 +128,30 @@ export function usePhotoReadings(): PhotoReadings {
     return answer;
   }
 
+  const mayShowWrongBox = ({ photoId, kinds }: Subject): boolean =>
+    kinds.includes('container') &&
+    dispatch((_dispatch, getState) => selectExpectedBoxes(getState(), photoId))
+      .length > 0;
+
+  const inTurn: PhotoReadings['unasked'] = (reader, subject, unwanted) =>
+    UNASKED_TURNS[reader].runExclusive<Reading | null>(() =>
+      unwanted.aborted && !mayShowWrongBox(subject)
+        ? null
+        : (keptReading(reader, subject)?.answer ??
+          start(reader, subject, false)),
+    );
+
   return {
-    unasked: (reader, subject, unwanted) =>
-      UNASKED_TURNS[reader]
-        .runExclusive<Reading | null>(() =>
-          unwanted.aborted
-            ? null
-            : (keptReading(reader, subject)?.answer ??
-              start(reader, subject, false)),
-        )
-        .catch(() => null),
+    unasked(reader, subject, unwanted) {
+      const reading = inTurn(reader, subject, unwanted);
+      if (reader === 'server' && mayShowWrongBox(subject))
+        join(
+          reading,
+          () => inTurn('device', subject, unwanted),
+          SERVER_PATIENCE_MS,
+        ).catch(() => null);
+      return reading.catch(() => null);
+    },
 
     askServer(subject) {
       const afresh = (): Promise<Reading> => start('server', subject, true);

@@ -25,26 +25,21 @@ export function useReadUnasked(
   const deliver = useEffectEvent((reading: Reading) =>
     onDeviceReading?.(reading),
   );
-  const readAll = useEffectEvent(async (unwanted: AbortSignal) => {
-    for (const subject of subjects) {
-      if (reader === 'device' && !subject.kinds.some(isNumberKind)) continue;
+  const readAll = useEffectEvent((unwanted: AbortSignal) => {
+    async function read(subject: Subject): Promise<void> {
+      if (reader === 'device' && !subject.kinds.some(isNumberKind)) return;
       const reading = await unasked(reader, subject, unwanted);
-      if (unwanted.aborted) return;
-      if (reading && reader === 'device') deliver(reading);
+      if (reading && reader === 'device' && !unwanted.aborted) deliver(reading);
     }
+    requestAnimationFrame(() =>
+      setTimeout(() => void Promise.all(subjects.map(read)), HEAD_START_MS),
+    );
   });
 
   useEffect(() => {
     if (!wanted) return;
     const unwanted = new AbortController();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => void readAll(unwanted.signal), HEAD_START_MS);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-      unwanted.abort();
-    };
+    readAll(unwanted.signal);
+    return () => unwanted.abort();
   }, [wanted, reader]);
 }

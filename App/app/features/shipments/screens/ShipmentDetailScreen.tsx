@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import { useShipment } from '@app/data';
+import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { ShipmentDetail } from '../components/detail/ShipmentDetail';
@@ -18,9 +19,15 @@ export function ShipmentDetailScreen({
   }, [navigation, title]);
 
   return (
-    <ShipmentDetail
-      {...open}
-      onDeleted={() => navigation.isFocused() && navigation.popToTop()}
-    />
+    <>
+      <ShipmentDetail
+        {...open}
+        onDeleted={() => navigation.isFocused() && navigation.popToTop()}
+      />
+      {/* A reading may end after the camera and the form have closed. */}
+      {open.shipment && (
+        <WrongBoxWarning shipment={open.shipment} photos={open.photos} />
+      )}
+    </>
   );
 }
