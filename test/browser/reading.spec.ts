@@ -97,6 +97,54 @@ test('the open camera announces a wrong box once, and reads only the first few o
   await expect(stop(page)).toBeHidden();
 });
 
+test('a wrong box is announced to someone who left the form before it was read', async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.draft({ containerNo: OTHER_BOX });
+  const slow = [];
+  await page.route('**/ai-ocr', route => void slow.push(route));
+  await signIn(
+    page,
+    org.operator,
+    captureAddress(shipment, org.stepId('Container doors')),
+  );
+  // The door's reading waits behind the wall's.
+  await pickWithoutCamera(page, await plainPicture().jpeg().toBuffer());
+  await expect.poll(() => slow.length).toBe(1);
+  await button(page, 'Cancel').click();
+  await button(page, 'Capture').click();
+  await pickWithoutCamera(page, await doors());
+  await button(page, 'Cancel').click();
+  await expect(page).toHaveURL(`/shipments/${shipment.id}`);
+
+  await page.route('**/ai-ocr', route => route.continue());
+  await slow[0].continue();
+  await button(stop(page), 'Record anyway').click();
+  await expectStored(org, shipment).toMatchObject([
+    { tags: [] },
+    { tags: [{ value: BOX }] },
+  ]);
+});
+
+test("a door's photo stays out of a draft that was submitted meanwhile, and is not dropped from the new form unasked", async ({
+  page,
+  org,
+}) => {
+  const drafts = [await org.completeDraft(), await org.completeDraft()];
+  await signIn(page, org.operator, '/shipments/find');
+  await pickWithoutCamera(page, await doors());
+  await expect(row(page, 'R1')).toHaveCount(2);
+
+  for (const { id } of drafts) await org.admin.call('submitShipment', { id });
+  await button(page, 'Start a new shipment').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
+  await page.getByRole('textbox', { name: /^Reference/ }).fill('Walk-in');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Photo added to Walk-in')).toBeVisible();
+});
+
 test("a door finds its draft, or a choice of them, and the photo goes to the container's step", async ({
   page,
   org,
@@ -130,6 +178,25 @@ test("a door finds its draft, or a choice of them, and the photo goes to the con
   await expectAccessible(page);
   await row(page, 'EX-3').click();
   await expectStored(org, second).toMatchObject([{ stepId }]);
+});
+
+testOnNewDevice.describe('on a connection that carries no photo', () => {
+  testOnNewDevice.use({ readsText: true });
+
+  testOnNewDevice(
+    'the browser announces a wrong box',
+    async ({ page, org }) => {
+      const shipment = await org.draft({ containerNo: OTHER_BOX });
+      await page.route('**/ai-ocr', () => undefined);
+      await signIn(
+        page,
+        org.operator,
+        captureAddress(shipment, org.stepId('Container doors')),
+      );
+      await pickWithoutCamera(page, await doors());
+      await expect(crop(stop(page))).toBeVisible({ timeout: 60_000 });
+    },
+  );
 });
 
 testOnNewDevice.describe('without a connection', () => {

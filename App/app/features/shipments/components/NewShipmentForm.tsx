@@ -14,8 +14,10 @@ const BLANK = {
 };
 
 export function NewShipmentForm({
+  holdsPhoto,
   onCreated,
 }: {
+  holdsPhoto?: boolean;
   onCreated: (shipmentId: string) => unknown;
 }): ReactElement {
   const dispatch = useStoreDispatch();
@@ -23,6 +25,7 @@ export function NewShipmentForm({
     <ShipmentForm
       title="New shipment"
       initial={BLANK}
+      holdsPhoto={holdsPhoto}
       onSave={async ({ masterId, ...fields }) => {
         const shipmentId = newId();
         await dispatch(

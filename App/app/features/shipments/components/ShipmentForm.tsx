@@ -50,6 +50,8 @@ interface ShipmentFormProps {
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
   initial: Required<Omit<ShipmentFields, 'expected'>> & Fields;
   hasPhotos?: boolean;
+  /** A photo is kept only if this form is saved, so leaving asks first. */
+  holdsPhoto?: boolean;
   mismatches?: readonly Mismatch[];
   onSave: (
     fields: Fields,
@@ -63,6 +65,7 @@ export function ShipmentForm({
   shipmentId,
   initial,
   hasPhotos,
+  holdsPhoto = false,
   mismatches = [],
   onSave,
 }: ShipmentFormProps): ReactElement {
@@ -125,7 +128,7 @@ export function ShipmentForm({
     <Editor
       ref={editor}
       title={title}
-      dirty={isDirty}
+      dirty={isDirty || holdsPhoto}
       canSave={
         !errors.reference &&
         verdicts.every(({ error }) => !error) &&

@@ -4,6 +4,7 @@ import { v7 as newKey } from 'uuid';
 
 import {
   awaitsReading,
+  draftsForBox,
   type Finding,
   photographedBox,
   type PhotoLocation,
@@ -30,7 +31,11 @@ import {
 import { useReadPicture } from '@app/features/reading/hooks/useReadPicture';
 import { keepReading, type Reader } from '@app/features/reading/keptReadings';
 import type { StackParams } from '@app/navigation/routes';
-import { type AsyncThunk, useStoreDispatch } from '@app/redux';
+import {
+  type AsyncThunk,
+  useStoreDispatch,
+  useStoreSelector,
+} from '@app/redux';
 
 import { findDrafts, type FoundDrafts } from '../findDrafts';
 
@@ -103,6 +108,7 @@ export function useDoorSearch(): DoorSearch {
   const readPicture = useReadPicture();
   const { run, busy, failure } = useReadingTask();
   const [door, setDoor] = useState<SearchedDoor>();
+  const shipments = useStoreSelector(selectShipments);
   const [held, setHeld] = useState<Picture>();
   const [opening, setOpening] = useState(false);
   /** Gloves tap twice, and a picture can be kept only once. */
@@ -181,7 +187,14 @@ export function useDoorSearch(): DoorSearch {
   return {
     busy: busy || opening,
     failure,
-    door,
+    door: door && {
+      ...door,
+      // A colleague may submit one while the person chooses.
+      drafts: draftsForBox(
+        door.box.value,
+        door.drafts.map(found => shipments.get(found.id) ?? found),
+      ),
+    },
     search(picture, { origin, location }) {
       if (keeping.current) return photoFiles.release(picture);
       const stamp = dispatch((_dispatch, _getState, { clock }) =>

@@ -28,6 +28,7 @@ export function FindShipmentScreen({
   if (creating)
     return (
       <NewShipmentForm
+        holdsPhoto
         onCreated={shipmentId =>
           addTo(shipmentId).catch((error: unknown) => {
             notifyOfError(error);
