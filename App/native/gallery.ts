@@ -3,6 +3,7 @@ import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
 import { pickedFileError, ProblemError } from '@stowshot/data';
 
+import { holdModals } from '@app/components/Modal';
 import type { Gallery, GalleryPick } from '@app/device';
 
 import { discard, pathOf } from './files';
@@ -26,13 +27,15 @@ function refusalOf({
 
 export const gallery: Gallery = {
   async pick({ several }) {
+    // A warning may come unasked while the person chooses.
+    const release = holdModals();
     const { assets = [], errorCode } = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: several ? 0 : 1,
       // A JPEG arrives byte for byte. iOS turns HEIC into JPEG and keeps its EXIF; Android's conversion
       // would drop the time taken, so there HEIC stays as it is.
       assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
-    });
+    }).finally(() => setTimeout(release, PICKER_LEAVING_MS));
     if (errorCode)
       throw new ProblemError('unavailable', {
         detail: 'The gallery could not be read. Try again.',

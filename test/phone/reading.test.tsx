@@ -9,11 +9,13 @@ import {
   findText,
   goOffline,
   goOnline,
+  nativeModule,
   press,
   queryRole,
   signIn,
   waitFor,
 } from './support';
+import { dismissPicker, presentPicker } from './views/modal';
 
 /** A line of one word, framed as the plugin does it, whose `x` and `y` are no corner of the word. */
 function line(text, left, width) {
@@ -90,4 +92,32 @@ test('offline, the open camera announces a wrong box, which can be recorded', as
 
   goOnline();
   await expectStored({ taggedNumbers: ['CSQU3054383'], mismatchCount: 1 });
+});
+
+test('a wrong box that is read while the gallery is open is announced once that has closed', async () => {
+  await standAtDoor('MSKU9070323');
+  const recognised = await PhotoRecognizer();
+  const vibrate = jest.spyOn(device, 'vibrate');
+  let closeGallery;
+  PhotoRecognizer.mockReturnValue(
+    new Promise(resolve =>
+      nativeModule('ImagePicker').launchImageLibrary.mockImplementation(
+        (_, answer) => {
+          presentPicker();
+          closeGallery = answer;
+          resolve(recognised);
+        },
+      ),
+    ),
+  );
+  await press(/^EX-7/);
+  await press('Capture');
+  await press('Several photos', 'switch');
+  await press('Take photo');
+  await press('Gallery');
+  await waitFor(() => expect(vibrate).toHaveBeenCalledWith('error'));
+
+  dismissPicker();
+  closeGallery({ didCancel: true });
+  await findText(/^Expected container MSKU.907032.3/);
 });

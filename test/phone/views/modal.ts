@@ -7,10 +7,14 @@ import { isAndroid } from '../system/platform';
 const SLIDE_MS = 500;
 
 let presented;
+let isPickerOpen = false;
 let isPickerLeaving = false;
+
+export const presentPicker = () => (isPickerOpen = true);
 
 /** The photo picker has answered, and begins to slide away. */
 export function dismissPicker() {
+  isPickerOpen = false;
   isPickerLeaving = true;
   setTimeout(() => (isPickerLeaving = false), SLIDE_MS);
 }
@@ -18,7 +22,8 @@ export function dismissPicker() {
 if (!isAndroid)
   addNativeView('RCTModalHostView', {
     mount(view) {
-      if (presented) console.error('iOS refused a modal: another is presented');
+      if (presented || isPickerOpen || isPickerLeaving)
+        console.error('iOS refused a modal: another is presented');
       else presented = view;
     },
     unmount(view) {

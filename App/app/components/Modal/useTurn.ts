@@ -10,10 +10,11 @@ type SetTurn = (hasTurn: boolean) => void;
 const open: SetTurn[] = [];
 let presented: SetTurn | undefined;
 let dismissing = false;
+let holds = 0;
 
 function presentNewest(): void {
   const newest = open.at(-1);
-  if (dismissing || presented === newest) return;
+  if (dismissing || holds > 0 || presented === newest) return;
   if (!presented) {
     presented = newest;
     presented?.(true);
@@ -29,6 +30,15 @@ function presentNewest(): void {
       presentNewest();
     }, DISMISSAL_MS),
   );
+}
+
+/** For a screen of the system's own, which takes a modal's place on iOS. Modals wait until the result is called. */
+export function holdModals(): () => void {
+  holds++;
+  return () => {
+    holds--;
+    presentNewest();
+  };
 }
 
 /**
