@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, use, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@app/components/Button';
 import { Icon } from '@app/components/Icon';
@@ -7,6 +7,7 @@ import { Overlay } from '@app/components/Overlay';
 import { TapGuard } from '@app/components/TapGuard';
 import { Text } from '@app/components/Text';
 import { DeviceContext } from '@app/device';
+import { useIsSideways } from '@app/hooks/useIsSideways';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 interface StopWarningProps {
@@ -28,6 +29,10 @@ export function StopWarning({
 }: StopWarningProps): ReactElement {
   const styles = useStyles();
   const device = use(DeviceContext);
+  // Sideways or above a keyboard, the band and the buttons would leave no room for the words.
+  const isLow = useWindowDimensions().height < size.sheet;
+  const isSideways = useIsSideways();
+  const answerStyle = isSideways && styles.answerBeside;
   useEffect(() => {
     device?.vibrate('error');
   }, [device]);
@@ -36,13 +41,24 @@ export function StopWarning({
     <Overlay insistent label="Stop" placement="center" onClose={onCheckAgain}>
       <View style={styles.dialog}>
         <ScrollView>
-          <View style={styles.band}>
-            <Icon name="alert-circle" color="card" size={size.iconLarge} />
-            <Text variant="largeTitle" color="card" heading={2}>
+          <View style={[styles.band, isLow && styles.lowBand]}>
+            <Icon
+              name="alert-circle"
+              color="card"
+              size={isLow ? size.icon : size.iconLarge}
+            />
+            <Text
+              variant={isLow ? 'title' : 'largeTitle'}
+              color="card"
+              heading={2}
+            >
               Stop
             </Text>
           </View>
-          <View role="alert" style={styles.warnings}>
+          <View
+            role="alert"
+            style={[styles.warnings, isLow && styles.lowWarnings]}
+          >
             {warnings.map(({ headline, detail }) => (
               <View key={headline + detail} style={styles.warning}>
                 <Text variant="title">{headline}</Text>
@@ -52,13 +68,25 @@ export function StopWarning({
             {children}
           </View>
         </ScrollView>
-        <View style={styles.answers}>
-          <Button large label="Check again" onPress={onCheckAgain} />
+        <View
+          style={[
+            styles.answers,
+            isLow && styles.lowAnswers,
+            isSideways && styles.answersBeside,
+          ]}
+        >
+          <Button
+            large
+            label="Check again"
+            onPress={onCheckAgain}
+            style={answerStyle}
+          />
           <Button
             large
             kind="destructive"
             label="Record anyway"
             onPress={onRecordAnyway}
+            style={answerStyle}
           />
           <TapGuard fromStart />
         </View>
@@ -87,4 +115,13 @@ const useStyles = makeStyles(({ colors }) => ({
   warnings: { padding: space.xl, paddingBottom: space.sm, gap: space.xl },
   warning: { gap: space.sm },
   answers: { padding: space.xl, paddingTop: space.lg, gap: space.lg },
+  lowBand: { paddingVertical: space.xs },
+  lowWarnings: { paddingTop: space.sm },
+  lowAnswers: {
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    rowGap: space.sm,
+  },
+  answersBeside: { flexDirection: 'row' },
+  answerBeside: { flex: 1 },
 }));
