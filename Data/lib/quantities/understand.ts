@@ -1,6 +1,6 @@
 import type { Quantity } from '../model/quantity';
 import { toEnteredLine } from '../text';
-import { isSameUnit, unitSymbol } from './units';
+import { namesUnit, unitSymbol } from './units';
 
 type Unit = string | null | undefined;
 
@@ -15,7 +15,11 @@ export const MOST_DIGITS = 15;
 
 /** The form in which a number is stored. It stays text, so 007 stays 007. */
 export function normaliseNumberText(text: string): string {
-  return toEnteredLine(text.normalize('NFKC').replaceAll('\u2212', '-'));
+  // Word processors and phone keyboards put in their own dashes and apostrophes.
+  return toEnteredLine(text.normalize('NFKC'))
+    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .replaceAll('\u2019', "'")
+    .replace(/^([+-]) +/, '$1');
 }
 
 /** The number in a text and whatever follows it, or null if it does not start with a well-formed number. */
@@ -49,7 +53,7 @@ export function meaningsOf(text: string, tagUnit: Unit): Quantity[] {
   const parts = splitNumberText(text);
   if (!parts || parts.figures.replace(/\D/g, '').length > MOST_DIGITS)
     return [];
-  if (parts.suffix && !isSameUnit(parts.suffix, unit)) return [];
+  if (parts.suffix && !namesUnit(parts.suffix, unit)) return [];
   return amountsOf(parts.figures, unit).map(amount => ({ amount, unit }));
 }
 

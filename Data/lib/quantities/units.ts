@@ -49,8 +49,16 @@ export function unitSymbol(unit: string | null | undefined): string | null {
   return unit ? (knownUnit(unit)?.symbol ?? unit) : null;
 }
 
-export function isSameUnit(a: string | null, b: string | null): boolean {
+function isSameUnit(a: string | null, b: string | null): boolean {
   return fold(unitSymbol(a) ?? '') === fold(unitSymbol(b) ?? '');
+}
+
+/** Whether what follows a number stands for this unit. A degree sign alone does for either scale. */
+export function namesUnit(suffix: string, unit: string | null): boolean {
+  return (
+    isSameUnit(suffix, unit) ||
+    (suffix === '°' && knownUnit(unit)?.measures === 'temperature')
+  );
 }
 
 /** The quantity's amount in another unit, or null if the two do not measure the same thing. */

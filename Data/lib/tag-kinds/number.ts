@@ -10,7 +10,7 @@ import {
   statedValue,
   understand,
 } from '../quantities/understand';
-import { isSameUnit, measureAlike } from '../quantities/units';
+import { measureAlike, namesUnit } from '../quantities/units';
 import { type KindRules, PLAIN, presentAsCode } from './kind';
 
 type NumberSettings = Partial<{
@@ -27,7 +27,7 @@ function error(
 ): string | null {
   if (understand(value, unit)) return null;
   const parts = splitNumberText(value);
-  if (!parts || (parts.suffix && !isSameUnit(parts.suffix, unit ?? null)))
+  if (!parts || (parts.suffix && !namesUnit(parts.suffix, unit ?? null)))
     return unit
       ? `Enter a number in ${unit}, such as 12 or 12.5`
       : 'Enter a number, such as 12 or 12.5';

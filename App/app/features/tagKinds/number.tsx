@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import {
   meaningsOf,
+  normaliseNumberText,
   type TagSettings,
   typedTag,
   writeAmount,
@@ -26,9 +27,10 @@ function NumberControl(props: ControlProps): ReactElement {
   const predatesUnit = !!unit && !quantity?.unit && meanings.length > 0;
 
   function changeSign(): void {
-    const opposite = value.startsWith('-')
-      ? value.slice(1)
-      : value.replace(/^\+?/, '-');
+    const text = normaliseNumberText(value);
+    const opposite = text.startsWith('-')
+      ? text.slice(1)
+      : text.replace(/^\+?/, '-');
     if (quantity)
       onChange({
         value: opposite,
