@@ -4,6 +4,7 @@ import type { Mismatch, TagItem, TagSettings, TagValue } from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import type { TextFieldProps } from '@app/components/TextField';
+import type { EnterProps } from '@app/hooks/useEnterKey';
 
 export type FormItem = Omit<TagItem, 'order'>;
 
@@ -21,15 +22,7 @@ export interface ControlProps extends TagRemarks {
   /** Its value is empty until one is given. Only a saved one says whether it is valid. */
   tag: TagValue & { valid?: boolean };
   onChange: (tag: TagValue) => void;
-  input: Pick<
-    TextFieldProps,
-    | 'ref'
-    | 'enterKeyHint'
-    | 'onSubmitEditing'
-    | 'onKeyPress'
-    | 'selection'
-    | 'onSelectionChange'
-  >;
+  input: EnterProps & Pick<TextFieldProps, 'ref'>;
   onFocus: () => void;
   onBlur?: () => void;
 }

@@ -1,16 +1,17 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import type { TagValue } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
+import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
 import { Text } from '@app/components/Text';
 import type { FormItem, TagRemarks } from '@app/features/tagKinds/kind';
 import { partsOf } from '@app/features/tagKinds/table';
+import { useEnterKey } from '@app/hooks/useEnterKey';
 import { space } from '@app/theme';
 
-import { takesInput } from '../formItems';
-import { useEnterKey } from '../hooks/useEnterKey';
+import { takesInput, takesText } from '../formItems';
 import type { Spotlight } from '../hooks/useSpotlight';
 
 interface TagFormProps {
@@ -52,10 +53,16 @@ export function TagForm({
   spotlight,
 }: TagFormProps): ReactElement {
   const allFields = items.filter(takesInput);
-  const inputOf = useEnterKey({
-    fields: allFields,
+  const inputs = useRef<Record<string, TextInput | null>>({});
+  const enterIn = useEnterKey({
+    ids: allFields.filter(takesText).map(({ id }) => id),
     valueOf: id => tags[id]?.value ?? '',
-    onEnd(unanswered) {
+    focus: id => inputs.current[id]?.focus(),
+    repeatMs: DOUBLE_TAP_MS,
+    onEnd() {
+      const unanswered = allFields.filter(
+        field => !takesText(field) && !tags[field.id]?.value,
+      );
       if (unanswered.length === 0 && onSubmit) return onSubmit();
       Keyboard.dismiss();
       spotlight?.shineOn(unanswered.map(({ id }) => id));
@@ -76,7 +83,14 @@ export function TagForm({
             onFocus?.(item.id);
           }}
           onBlur={() => spotlight?.shineOn([])}
-          input={inputOf(item)}
+          input={
+            takesText(item)
+              ? {
+                  ...enterIn(item.id),
+                  ref: input => void (inputs.current[item.id] = input),
+                }
+              : {}
+          }
         />
         {renderBelow?.(item)}
       </View>

@@ -1,26 +1,35 @@
 import { useRef, useState } from 'react';
 import type {
-  TextInput,
   TextInputKeyPressEvent,
+  TextInputProps,
   TextInputSubmitEditingEvent,
 } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
 import type { KeyPress } from '@app/components/Touchable';
-import type { ControlProps, FormItem } from '@app/features/tagKinds/kind';
-
-import { takesText } from '../formItems';
 
 /** Longer than a hand scanner pauses between two keys. */
 const END_OF_SCAN_MS = 150;
 
-interface Form {
-  fields: readonly FormItem[];
-  valueOf: (fieldId: string) => string;
-  /** Enter in the last text field, with the tags that take no typing and are still empty. */
-  onEnd: (unanswered: FormItem[]) => void;
+interface Form<Id> {
+  /** The text fields, in order. */
+  ids: readonly Id[];
+  valueOf: (id: Id) => string;
+  focus: (id: Id) => void;
+  /** Enter in the last of them. */
+  onEnd: () => void;
+  /** A second Enter within this time is ignored. By default, that is only a scanner's. */
+  repeatMs?: number;
 }
+
+export type EnterProps = Pick<
+  TextInputProps,
+  | 'enterKeyHint'
+  | 'onSubmitEditing'
+  | 'onKeyPress'
+  | 'selection'
+  | 'onSelectionChange'
+>;
 
 /** Some scanners type LF as Ctrl+J, with which a browser opens its downloads and takes the focus. */
 function ignoreLineFeed(event: TextInputKeyPressEvent): void {
@@ -29,47 +38,43 @@ function ignoreLineFeed(event: TextInputKeyPressEvent): void {
 }
 
 /** The props with which Enter leads from one text field to the next, for a person and for a hand scanner that types. */
-export function useEnterKey({
-  fields,
+export function useEnterKey<Id extends string>({
+  ids,
   valueOf,
+  focus,
   onEnd,
-}: Form): (field: FormItem) => ControlProps['input'] {
-  const inputs = useRef<Record<string, TextInput | null>>({});
+  repeatMs = END_OF_SCAN_MS,
+}: Form<Id>): (id: Id) => EnterProps {
   const arrival = useRef<{ id: string; text: string; time: number }>(null);
   // What Enter finds in a field is selected, so that a scan replaces it rather than running on from it.
   const [selected, setSelected] = useState<{ id: string; text: string }>();
-  const typed = fields.filter(takesText);
 
   // It waits, or the LF of a CR LF would press a button on whatever follows the form.
-  const end = useDebouncedCallback((id: string, entered: string) => {
+  const end = useDebouncedCallback((id: Id, entered: string) => {
     const typingWentOn = !entered.endsWith(valueOf(id));
-    if (!typingWentOn)
-      onEnd(fields.filter(field => !takesText(field) && !valueOf(field.id)));
+    if (!typingWentOn) onEnd();
   }, END_OF_SCAN_MS);
 
   function enter(
-    id: string,
-    next: FormItem | undefined,
+    id: Id,
+    next: Id | undefined,
     { nativeEvent: { text }, timeStamp: time }: TextInputSubmitEditingEvent,
   ): void {
     const last = arrival.current;
     const isRepeat =
-      last?.id === id && last.text === text && time - last.time < DOUBLE_TAP_MS;
+      last?.id === id && last.text === text && time - last.time < repeatMs;
     if (isRepeat || end.isPending()) return;
     if (!next) return end(id, text);
 
-    const found = { id: next.id, text: valueOf(next.id) };
+    const found = { id: next, text: valueOf(next) };
     arrival.current = { ...found, time };
-    inputs.current[next.id]?.focus();
+    focus(next);
     if (found.text) setSelected(found);
   }
 
-  return field => {
-    if (!takesText(field)) return {};
-    const { id } = field;
-    const next = typed[typed.indexOf(field) + 1];
+  return id => {
+    const next = ids[ids.indexOf(id) + 1];
     return {
-      ref: input => void (inputs.current[id] = input),
       enterKeyHint: next ? 'next' : 'done',
       onSubmitEditing: event => enter(id, next, event),
       onKeyPress: ignoreLineFeed,
