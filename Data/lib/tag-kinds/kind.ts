@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
 import type { Quantity } from '../model/quantity';
+import { normaliseNumberText } from '../quantities/understand';
 import { toSearchKey } from '../search';
 import { toEnteredLine } from '../text';
 
@@ -51,6 +52,16 @@ export const PLAIN: KindRules = {
   takesCodePart: false,
   tallied: false,
 };
+
+/** For free text, which may hold a temperature, a weight or a grade. To a search, -18 is +18 and 12.5 is 125. */
+export function keyWithSigns(value: string): string {
+  return toSearchKey(
+    normaliseNumberText(value)
+      .replace(/(^|[^\p{L}\p{N}])-(?=\d)/gu, '$1minus')
+      .replace(/(\d)[.,](?=\d)/g, '$1point')
+      .replace(/\+(?!\d)/g, 'plus'),
+  );
+}
 
 export function presentAsCode({ value }: TagValue): Presentation {
   return { text: value, monospaced: true };

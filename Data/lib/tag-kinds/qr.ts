@@ -1,7 +1,8 @@
-import { type KindRules, PLAIN, presentAsCode } from './kind';
+import { keyWithSigns, type KindRules, PLAIN, presentAsCode } from './kind';
 
 export const qr: KindRules = {
   ...PLAIN,
+  keyOf: keyWithSigns,
   present: presentAsCode,
   takesCodePart: true,
 };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { describeSizeType } from '../door';
-import { type KindRules, PLAIN } from './kind';
+import { keyWithSigns, type KindRules, PLAIN } from './kind';
 
 export const text: KindRules<{
   /** AI fill reads the size-and-type code from the container's door. */
@@ -11,6 +11,7 @@ export const text: KindRules<{
   settings: {
     doorSizeType: z.boolean('Door size and type must be true or false'),
   },
+  keyOf: keyWithSigns,
   present({ value }, { doorSizeType }) {
     const name = doorSizeType && describeSizeType(value);
     return { text: name ? `${name} (${value})` : value };
