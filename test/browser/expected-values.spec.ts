@@ -61,3 +61,37 @@ test("a value expected in the shipment's editor stops another, and editing it aw
     corrections: [{ from: '-18', to: null }],
   });
 });
+
+test("a hand scanner's CR LF skips no field of the shipment's editor", async ({
+  page,
+  org,
+}) => {
+  const scanned = {
+    reference: 'PO-4471',
+    containerNo: 'CSQU3054383',
+    bookingNo: 'BK123456',
+    sealNo: 'SL4471902',
+  };
+  await signIn(page, org.operator, '/shipments/new');
+  await field(page, 'Reference').click();
+  const devTools = await page.context().newCDPSession(page);
+  const following = ['Container number', 'Booking number', 'Seal number'];
+  for (const [place, code] of Object.values(scanned).entries()) {
+    // Both keys bear one time, however long the page takes to move the focus between them.
+    const timestamp = Date.now() / 1000;
+    const enter = () =>
+      devTools.send('Input.dispatchKeyEvent', {
+        type: 'keyDown',
+        key: 'Enter',
+        timestamp,
+      });
+    await page.keyboard.type(code);
+    await enter();
+    if (!following[place]) break;
+    await expect(field(page, following[place])).toBeFocused();
+    await enter();
+  }
+  await expect
+    .poll(async () => (await org.admin.call('listShipments', {})).items)
+    .toMatchObject([scanned]);
+});

@@ -53,7 +53,9 @@ testOnNewDevice(
         ['Seal number', 'SL1234!'],
       ]) {
         await expect(named('textbox', label)).toBeFocused();
-        await keyboard.type(`${text}\n`);
+        await keyboard.type(text);
+        // At a person's pace. Two at once are a scanner's CR LF.
+        await keyboard.press('Enter', { delay: 200 });
       }
       // That seal was refused, and typing carries on in its field.
       await expect(page.getByRole('alert')).toContainText('Seal number');

@@ -178,3 +178,41 @@ test('an expected value must suit a tag of the job, and goes with the job', asyn
   );
   expect(await edited({ masterId: org.steps[0].masterId })).toEqual([]);
 });
+
+test('an expected number keeps its meaning when the unit of its tag changes', async () => {
+  const { draft, record, load, setPoint } = await reeferJob();
+  const [early, late] = [await draft({ [setPoint]: '-20' }), await draft()];
+  await record(late, setPoint, '-20');
+  await call('updateStep', {
+    id: load.id,
+    items: load.items.map(item =>
+      item.id === setPoint ? { ...item, unit: '°F' } : item,
+    ),
+  });
+
+  await call('updateShipment', { id: early.id, expected: early.expected });
+  await record(early, setPoint, '-4');
+  const colder = await record(early, setPoint, '-20');
+  expect(await mismatchesIn(early)).toEqual([1, colder.id]);
+
+  const expected = listOf({ [setPoint]: '-4' });
+  await call('updateShipment', { id: late.id, expected });
+  expect(await mismatchesIn(late)).toEqual([0]);
+});
+
+test('a verdict owns up to an expected value whose tag was deleted, and the export keeps 28.310 kg from becoming 28.31', async () => {
+  const { draft, record, load, payload, goods } = await reeferJob();
+  const shipment = await draft({ [goods]: 'Fish' });
+  await record(shipment, payload, '28.310');
+  await call('updateStep', { id: load.id, items: [] });
+  await call('submitShipment', { id: shipment.id });
+
+  const { token } = await call('createLink', { shipmentId: shipment.id });
+  const { summary } = await apiClient(server.url)('getShared', { token });
+  expect
+    .soft(summary.verdict.reservations)
+    .toContain(
+      'Expected, but not recorded: 1 value whose tag has been deleted.',
+    );
+  expect((await zipOf(shipment)).textOf('tags.csv')).toContain("'28.310");
+});

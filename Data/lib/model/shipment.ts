@@ -16,6 +16,7 @@ import {
   sentExpectedSchema,
 } from './expectation';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+import { quantitySchema } from './quantity';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
 export const shipmentStatusSchema = z.enum(
@@ -134,11 +135,15 @@ export const shipmentSchema = z
     revision: z.int(),
     ...photoSummarySchema.shape,
     expected: z.array(expectedValueSchema).default([]),
+    /** What its expected numbers meant when they were entered, which a later change of unit must not alter. */
+    expectedQuantities: z
+      .array(expectedValueSchema.extend({ quantity: quantitySchema }))
+      .default([]),
     /** The values that are not as `expected`, or are out of their range. */
     tagMismatches: z.array(mismatchSchema).default([]),
-    /** Those, and the mismatches of its three numbers. */
     /** Those of its expected values that are plates, by which a waiting draft is found. */
     expectedPlates: z.array(z.string()).default([]),
+    /** Of `tagMismatches`, and the mismatches of its three numbers. */
     mismatchCount: z.int().default(0),
     /** Oldest first. */
     corrections: z.array(correctionSchema).default([]),

@@ -2,6 +2,7 @@ import type { Correction } from '../model/expectation';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { Step } from '../model/step';
 import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
+import type { TagValue } from '../tag-kinds/kind';
 import { tagValues } from './crossing';
 import {
   expectedNumber,
@@ -9,6 +10,7 @@ import {
   isSameNumber,
   mismatchesOf,
 } from './expectations';
+import { expectedTag, type Understood } from './expected-values';
 import { indexColumns } from './reports';
 import { isAsExpected, nameTag } from './tag-mismatches';
 
@@ -25,7 +27,9 @@ export function contradicted(shipment: Expecting): string[] {
  * `mismatched` is what their device showed as contradicted, since the photo behind that may arrive after the edit, or never.
  */
 export function correctionsAfter(
-  shipment: Expecting & Partial<Pick<Shipment, 'corrections' | 'expected'>>,
+  shipment: Expecting &
+    Understood &
+    Partial<Pick<Shipment, 'corrections' | 'expected'>>,
   edit: ShipmentEdit,
   author: Pick<Correction, 'by' | 'at' | 'doneAt'>,
   mismatched: readonly string[] = [],
@@ -45,10 +49,12 @@ export function correctionsAfter(
   const ofTags = expected.flatMap(({ tagItemId, value: from }) => {
     const column = wrong.has(tagItemId) && columns.get(tagItemId);
     const to = next[tagItemId] ?? null;
-    if (!column || (to && isAsExpected(column.item, from, { value: to })))
-      return [];
+    if (!column) return [];
+    const { item } = column;
+    const meant = (text: string): TagValue => expectedTag(shipment, item, text);
+    if (to && isAsExpected(item, meant(from), meant(to))) return [];
     return {
-      kind: column.item.kind,
+      kind: item.kind,
       tag: nameTag(column),
       from,
       to,

@@ -3,6 +3,7 @@ import { type ExpectedValue, TOO_MANY_EXPECTED } from '../model/expectation';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
+import type { TagValue } from '../tag-kinds/kind';
 import { rulesOf } from '../tag-kinds/table';
 import {
   crossedFields,
@@ -10,10 +11,12 @@ import {
   type FieldValues,
   tagValues,
 } from './crossing';
+import { expectedPlatesOf } from './plates';
 import {
   normaliseTagValue,
   tagStorageError,
   tagValueError,
+  typedTag,
 } from './tag-values';
 
 type Expected = readonly ExpectedValue[];
@@ -34,6 +37,37 @@ export function normaliseExpected(
     );
     return value ? { tagItemId, value } : [];
   });
+}
+
+export type Understood = Partial<Pick<Shipment, 'expectedQuantities'>>;
+
+/** An expected value with what it means: as it was understood if it is the stored one, and otherwise by today's unit. */
+export function expectedTag(
+  { expectedQuantities = [] }: Understood,
+  item: TagItem,
+  value: string,
+): TagValue {
+  return (
+    expectedQuantities.find(
+      each => each.tagItemId === item.id && each.value === value,
+    ) ?? typedTag(item, value)
+  );
+}
+
+/** What a shipment stores beside this list of expected values. */
+export function followExpected(
+  before: Understood,
+  expected: ExpectedValue[],
+  items: Items,
+): Pick<Shipment, 'expectedPlates' | 'expectedQuantities'> {
+  return {
+    expectedPlates: expectedPlatesOf({ expected }, items),
+    expectedQuantities: expected.flatMap(({ tagItemId, value }) => {
+      const item = items.get(tagItemId);
+      const quantity = item && expectedTag(before, item, value).quantity;
+      return quantity ? { tagItemId, value, quantity } : [];
+    }),
+  };
 }
 
 /** The values that differ from one list to the next, by tag. Null is one that was taken away. */

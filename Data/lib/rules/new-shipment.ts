@@ -23,6 +23,7 @@ export function newShipment(
     sealNo: fields.sealNo ?? null,
     numbersFromTags: [],
     expected: fields.expected ?? [],
+    expectedQuantities: [],
     tagMismatches: [],
     expectedPlates: [],
     mismatchCount: 0,

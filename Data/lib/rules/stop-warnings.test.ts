@@ -87,6 +87,9 @@ test.each([
     { Goods: 'Meat' },
     'Expected Fish. Check before you go on. “Goods” is Meat.',
   ],
+  [{ expected: { Goods: '-18 C' } }, { Goods: '+18 C' }, 'Expected -18 C.'],
+  [{ expected: { Goods: '12.5 t' } }, { Goods: '125 t' }, 'Expected 12.5 t.'],
+  [{ expected: { Goods: 'A+' } }, { Goods: 'A-' }, 'Expected A+.'],
 ])('an order of %j stops %j', (order, photo, words) => {
   expect(said(order, photo)).toContain(words);
   expect(mismatchesOf(shipmentWith(order, tagsOf(photo)))).toHaveLength(1);
@@ -103,6 +106,12 @@ test('the same value in another spelling, or on its limit, stops nobody', () => 
     Goods: 'CREME-BRULEE',
   };
   expect(said({ expected }, photo)).toBe('');
+  expect(
+    said(
+      { expected: { Goods: 'PO-12, +2.5 to -1' } },
+      { Goods: 'po 12, 2,5 to \u20131' },
+    ),
+  ).toBe('');
 });
 
 test('an overweight load stops once, whichever weight is recorded first', () => {
@@ -167,4 +176,13 @@ test('a value is judged by the quantity that it was saved with, and not at all w
   ).toEqual([true, false]);
   const old = { ...heavy, quantity: undefined };
   expect(tagMismatchesOf({}, [payload, old], steps)).toEqual([]);
+
+  const differs = (value, tag) =>
+    tagMismatchesOf(
+      { expected: [{ tagItemId: 'Weight', value }] },
+      [tag],
+      steps,
+    ).length;
+  expect([differs('28.310', light), differs('28310', old)]).toEqual([1, 1]);
+  expect(differs('28.310', old)).toBe(0);
 });

@@ -25,7 +25,8 @@ export function mismatchToTell(
   tag: JudgedTag,
 ): Mismatch | undefined {
   const own = tagValues(shipment.expected ?? [])[item.id];
-  const isExcused = item.kind === 'seal' && own && isAsExpected(item, own, tag);
+  const isExcused =
+    item.kind === 'seal' && own && isAsExpected(item, { value: own }, tag);
   const mismatches = [
     ...(shipment.tagMismatches ?? []),
     ...mismatchesOf(shipment),

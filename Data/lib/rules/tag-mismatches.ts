@@ -4,9 +4,10 @@ import type { PhotoTag } from '../model/photo';
 import type { Quantity } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
 import { compareQuantities, rangeFault } from '../quantities/range';
-import { understand } from '../quantities/understand';
+import { meaningsOf } from '../quantities/understand';
 import { rulesOf } from '../tag-kinds/table';
 import { tagValues } from './crossing';
+import { expectedTag, type Understood } from './expected-values';
 import { indexColumns, type ReportColumn } from './reports';
 import { everyItemOf } from './shipment-steps';
 import { titledLabel } from './tag-titles';
@@ -42,42 +43,37 @@ export function nameTag({
   return { id: item.id, label: titledLabel(step, item) };
 }
 
-/** An expected number is read in the unit of the value, so that a later change of the tag's unit cannot part the two. */
-function quantitiesOf(
-  item: TagItem,
-  expected: string,
-  { value, quantity }: Value,
-): Mismatch['quantities'] {
-  if (item.kind !== 'number') return undefined;
-  const found = quantity ?? understand(value, item.unit);
-  const wanted =
-    found &&
-    (understand(expected, found.unit) ?? understand(expected, item.unit));
-  return wanted ? { found, wanted } : undefined;
-}
-
-/** Numbers are compared as quantities, since a search ignores their sign. Other values are compared by their kind's key. */
+/** Numbers are compared as quantities, and other values by their kind's key. */
 export function isAsExpected(
-  item: TagItem,
-  expected: string,
-  found: Value,
+  { kind }: TagItem,
+  { value: expected, quantity: wanted }: Value,
+  { value, quantity }: Value,
 ): boolean {
-  const quantities = quantitiesOf(item, expected, found);
-  if (quantities)
-    return compareQuantities(quantities.found, quantities.wanted) === 0;
-  if (expected === found.value) return true;
-  const rules = rulesOf(item.kind);
-  const key = item.kind === 'number' ? '' : rules.keyOf(expected);
-  return (
-    key !== '' && key === rules.keyOf(plainTagValue(item.kind, found.value))
-  );
+  // One of the two may be older than the tag's unit.
+  if (wanted && quantity)
+    return wanted.unit && quantity.unit
+      ? compareQuantities(quantity, wanted) === 0
+      : quantity.amount === wanted.amount;
+  if (expected === value) return true;
+  // Nobody knows what an old 28.310 meant.
+  if (kind === 'number') {
+    const [meaning, another] = meaningsOf(value, null);
+    return !!meaning && !another && meaning.amount === wanted?.amount;
+  }
+  const rules = rulesOf(kind);
+  const key = rules.keyOf(expected);
+  return key !== '' && key === rules.keyOf(plainTagValue(kind, value));
 }
 
-function unexpected(item: TagItem, expected: string, tag: Value): Fault | null {
+function unexpected(item: TagItem, expected: Value, tag: Value): Fault | null {
   if (isAsExpected(item, expected, tag)) return null;
-  // A value that was stored without a quantity is quoted as it stands.
-  const quantities = tag.quantity && quantitiesOf(item, expected, tag);
-  return { expected, found: [tag.value], ...(quantities && { quantities }) };
+  const [found, wanted] = [tag.quantity, expected.quantity];
+  return {
+    expected: expected.value,
+    found: [tag.value],
+    // A value that was stored without a quantity is quoted as it stands.
+    ...(found && wanted && { quantities: { found, wanted } }),
+  };
 }
 
 /** Each tag's distinct valid values, in an order that does not depend on that of the photos. */
@@ -112,10 +108,11 @@ function valuesByTag(
  * all the shipment's photos. Where steps repeat the later wins, so pass a submitted shipment's own steps last.
  */
 export function tagMismatchesOf(
-  { expected = [] }: { expected?: readonly ExpectedValue[] },
+  shipment: Understood & { expected?: readonly ExpectedValue[] },
   tags: readonly Tag[],
   steps: readonly Step[],
 ): Mismatch[] {
+  const { expected = [] } = shipment;
   const deciding = decidingTagIds(expected, steps.flatMap(everyItemOf));
   const valuesOf = valuesByTag(tags, new Set(deciding));
   if (valuesOf.size === 0) return [];
@@ -138,12 +135,13 @@ export function tagMismatchesOf(
 
   function faultsOf(item: TagItem): Fault[] {
     const values = valuesOf.get(item.id) ?? [];
-    const wanted = wantedOf[item.id];
+    const text = wantedOf[item.id];
+    const wanted = text ? expectedTag(shipment, item, text) : null;
     // A container can carry several seals, so the expected one need only be among them.
     if (wanted && item.kind === 'seal')
       return values.some(tag => isAsExpected(item, wanted, tag))
         ? []
-        : [{ expected: wanted, found: values.map(({ value }) => value) }];
+        : [{ expected: wanted.value, found: values.map(({ value }) => value) }];
     return values.flatMap(tag => {
       const beyond = outOfRange(item, tag);
       const differing = wanted ? unexpected(item, wanted, tag) : null;

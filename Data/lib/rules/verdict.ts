@@ -98,16 +98,21 @@ function valueTally(shipment: Shipment): string | false {
 function unrecordedValues(
   shipment: Shipment,
   chapters: readonly Chapter[],
-): string | false {
+): Sentences {
   const ids = unrecordedIds(shipment);
   const labels = chapters.flatMap(({ step }) =>
     step.items
       .filter(({ id }) => ids.includes(id))
       .map(item => titledLabel(step, item)),
   );
-  return (
-    labels.length > 0 && `Expected, but not recorded: ${labels.join(', ')}.`
-  );
+  const deleted = ids.length - labels.length;
+  return [
+    labels.length > 0 && `Expected, but not recorded: ${labels.join(', ')}.`,
+    deleted === 1 &&
+      'Expected, but not recorded: 1 value whose tag has been deleted.',
+    deleted > 1 &&
+      `Expected, but not recorded: ${deleted} values whose tags have been deleted.`,
+  ];
 }
 
 function reservationsOf(
@@ -132,7 +137,7 @@ function reservationsOf(
         numberRemark(shipment, kind)?.isMismatch === false &&
         `The expected ${kind} number was not photographed.`,
     ),
-    unrecordedValues(shipment, chapters),
+    ...unrecordedValues(shipment, chapters),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
       return `${describeCorrection(correction, name, organisation.timeZone)}.`;

@@ -2,5 +2,6 @@
 export const expectedValues = `
 alter table shipments
   add expected jsonb[] not null default '{}',
+  add expected_quantities jsonb[] not null default '{}',
   add tag_mismatches jsonb[] not null default '{}';
 `;

@@ -93,6 +93,11 @@ function valueCell(
   );
 }
 
+/** To a spreadsheet, a payload of 28.310 would be 28.31. */
+function marksThousands({ value, quantity }: PhotoTag): boolean {
+  return !!quantity && quantity.amount !== Number(value.replace(',', '.'));
+}
+
 /** A photo without tags, or an entry without changes, still gets a row. */
 function atLeastOne<Item>(items: Item[]): (Item | undefined)[] {
   return items.length > 0 ? items : [undefined];
@@ -115,7 +120,11 @@ function* tagRows({
       photo.path,
       photo.stepName,
       tag && items.get(tag.tagItemId)?.label,
-      tag && valueCell(items.get(tag.tagItemId)?.kind, tag.value),
+      tag &&
+        valueCell(
+          marksThousands(tag) ? 'text' : items.get(tag.tagItemId)?.kind,
+          tag.value,
+        ),
       tag?.source,
       tag && yesOrNo(tag.valid),
       takerNames.get(photo.takenBy),

@@ -7,8 +7,8 @@ import {
   crossedFields,
   expectedAfter,
   expectedChanges,
-  expectedPlatesOf,
   expectedRefusal,
+  followExpected,
   indexItems,
   newShipment,
   normaliseExpected,
@@ -76,7 +76,7 @@ export async function createShipment({
   const expected = normaliseExpected(input.expected ?? [], items);
   const shipment = {
     ...newShipment(identity, { ...input, expected }),
-    expectedPlates: expectedPlatesOf({ expected }, items),
+    ...followExpected({}, expected, items),
   };
   if (await insertShipment(db, shipment)) {
     // Only here, so that a repeat gets its shipment although the master has changed since.
@@ -136,7 +136,7 @@ export async function updateShipment(
   const edit = { ...fields, expected };
   const after = await saveShipment(context.db, before, {
     ...asTyped(before, edit),
-    expectedPlates: expectedPlatesOf(edit, items),
+    ...followExpected(before, expected, items),
     corrections: correctionsAfter(
       before,
       edit,

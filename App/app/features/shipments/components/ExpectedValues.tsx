@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isEqual } from 'es-toolkit';
 
 import {
   asExpected,
   columnsOfStep,
   correctionWarning,
   currentSteps,
+  expectedTag,
   type ExpectedValue,
   indexColumns,
   isKnownKind,
@@ -14,8 +16,9 @@ import {
   type ReportColumn,
   type TagValue,
   titledLabel,
-  typedTag,
+  type Understood,
   writeAmount,
+  writeQuantity,
 } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
@@ -29,6 +32,7 @@ import { partsOf } from '@app/features/tagKinds/table';
 import { space } from '@app/theme';
 
 interface ExpectedFieldProps {
+  shipment: Understood;
   column: ReportColumn;
   value: string;
   refusal: string | undefined;
@@ -38,6 +42,7 @@ interface ExpectedFieldProps {
 }
 
 function ExpectedField({
+  shipment,
   column,
   value,
   refusal,
@@ -50,10 +55,13 @@ function ExpectedField({
   const { Control } = partsOf(item.kind);
   const label = titledLabel(step, item);
 
-  /** Only text is kept, so the rarer meaning of 28.310 is written in a way that has no other. */
+  /** Only text is sent, so the rarer meaning of 28.310 is written in a way that has no other. */
   function change({ value: text, quantity }: TagValue): void {
-    const isUsual = quantity?.amount === typedTag(item, text).quantity?.amount;
-    onChange(!quantity || isUsual ? text : writeAmount(quantity.amount));
+    const usual = expectedTag(shipment, item, text).quantity;
+    if (!quantity || isEqual(quantity, usual)) onChange(text);
+    else if (quantity.unit === usual?.unit)
+      onChange(writeAmount(quantity.amount));
+    else onChange(writeQuantity(quantity));
   }
 
   return (
@@ -70,18 +78,26 @@ function ExpectedField({
       </View>
       <Control
         item={{ ...item, label, required: false }}
-        tag={typedTag(item, value)}
+        tag={expectedTag(shipment, item, value)}
         refusal={refusal}
         onChange={change}
         onFocus={() => undefined}
         input={{}}
       />
+      {column.archived && (
+        <InlineMessage
+          tone="waiting"
+          message="This tag has been deleted, so nobody is asked to record it."
+        />
+      )}
       {warning !== null && <InlineMessage tone="waiting" message={warning} />}
     </View>
   );
 }
 
 interface ExpectedValuesProps {
+  /** As it is stored. */
+  shipment: Understood;
   /** Until one is chosen, it is the first in use. */
   masterId: string | undefined;
   expected: readonly ExpectedValue[];
@@ -93,6 +109,7 @@ interface ExpectedValuesProps {
 
 /** What the order says that tags should hold. Until somebody uses it, it is one row. */
 export function ExpectedValues({
+  shipment,
   masterId,
   expected,
   mismatches,
@@ -126,6 +143,7 @@ export function ExpectedValues({
               column && (
                 <ExpectedField
                   key={own.tagItemId}
+                  shipment={shipment}
                   column={column}
                   value={own.value}
                   refusal={refusalAt(index)}

@@ -15,6 +15,7 @@ import {
   type ShipmentEdit,
   shipmentEditSchema,
   type ShipmentFields,
+  type Understood,
 } from '@stowshot/data';
 
 import {
@@ -33,6 +34,7 @@ import {
   numberField,
   useScanFromPhoto,
 } from '@app/features/reading/hooks/useScanFromPhoto';
+import { useEnterKey } from '@app/hooks/useEnterKey';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { numberVerdict } from '@app/utils/numberVerdict';
 
@@ -43,7 +45,12 @@ import { UsedSealWarning } from './UsedSealWarning';
 const schema = shipmentEditSchema.required({ reference: true });
 type Fields = ShipmentFields & ShipmentEdit;
 
-interface ShipmentFormProps {
+const TEXT_FIELDS = [
+  'reference' as const,
+  ...NUMBER_KINDS.map(kind => NUMBER_FIELDS[kind]),
+];
+
+interface ShipmentFormProps extends Understood {
   title: string;
   /** Absent for a new shipment. */
   shipmentId?: string;
@@ -67,6 +74,7 @@ export function ShipmentForm({
   hasPhotos,
   holdsPhoto = false,
   mismatches = [],
+  expectedQuantities,
   onSave,
 }: ShipmentFormProps): ReactElement {
   const editor = useRef<EditorControls>(null);
@@ -119,10 +127,12 @@ export function ShipmentForm({
     setValue: setNumber,
   });
 
-  function moveTo(kind: NumberKind | undefined): void {
-    if (kind) form.setFocus(NUMBER_FIELDS[kind]);
-    else editor.current?.save();
-  }
+  const enterIn = useEnterKey({
+    ids: TEXT_FIELDS,
+    valueOf: name => form.getValues(name) ?? '',
+    focus: name => form.setFocus(name),
+    onEnd: () => editor.current?.save(),
+  });
 
   return (
     <Editor
@@ -145,8 +155,7 @@ export function ShipmentForm({
           hint="Your order or job number"
           autoFocus={!initial.reference}
           autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => moveTo('container')}
+          {...enterIn('reference')}
         />
       </Group>
       <MasterChoice
@@ -168,8 +177,7 @@ export function ShipmentForm({
               label={NUMBER_LABELS[kind]}
               mono
               autoCapitalize="characters"
-              enterKeyHint={NUMBER_KINDS[index + 1] ? 'next' : 'done'}
-              onSubmitEditing={() => moveTo(NUMBER_KINDS[index + 1])}
+              {...enterIn(NUMBER_FIELDS[kind])}
               {...verdicts[index]}
               warning={correctionWarning(mismatches, kind)}
             />
@@ -192,6 +200,7 @@ export function ShipmentForm({
         ))}
       </Group>
       <ExpectedValues
+        shipment={{ expectedQuantities }}
         masterId={typed.masterId}
         expected={expected}
         mismatches={mismatches}

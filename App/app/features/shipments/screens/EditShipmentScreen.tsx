@@ -41,6 +41,7 @@ export function EditShipmentScreen({
         expected: shipment.expected,
       }}
       hasPhotos={shipment.photoCount > 0}
+      expectedQuantities={shipment.expectedQuantities}
       mismatches={mismatchesOf(shipment)}
       onSave={async (_all, fields, seen) => {
         await dispatch(
