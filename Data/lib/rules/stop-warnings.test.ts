@@ -127,6 +127,14 @@ test('an overweight load stops once, whichever weight is recorded first', () => 
   );
 });
 
+test('one weight in two spellings is one mistake', () => {
+  const tags = [{ Weight: '28,310' }, { Weight: '28310 kg' }].flatMap(tagsOf);
+  const order = { expected: { Weight: '27000' } };
+  expect(mismatchesOf(shipmentWith(order, tags))).toMatchObject([
+    { found: ['28,310', '28310 kg'] },
+  ]);
+});
+
 test('a load that is as ordered can still be overweight', () => {
   const order = { expected: { Weight: '29000' } };
   expect(said(order, { Payload: '28310', Weight: '29000' })).toBe(OVERWEIGHT);

@@ -4,7 +4,7 @@ import type { PhotoTag } from '../model/photo';
 import type { Quantity } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
 import { compareQuantities, rangeFault } from '../quantities/range';
-import { meaningsOf } from '../quantities/understand';
+import { meaningsOf, writeQuantity } from '../quantities/understand';
 import { rulesOf } from '../tag-kinds/table';
 import { tagValues } from './crossing';
 import { expectedTag, type Understood } from './expected-values';
@@ -74,6 +74,18 @@ function unexpected(item: TagItem, expected: Value, tag: Value): Fault | null {
     // A value that was stored without a quantity is quoted as it stands.
     ...(found && wanted && { quantities: { found, wanted } }),
   };
+}
+
+/** One quantity is one mistake, however it was spelt. */
+function joinSpellings(faults: readonly Fault[]): Fault[] {
+  const joined = new Map<string, Fault>();
+  for (const fault of faults) {
+    const { found, quantities } = fault;
+    const key = quantities ? writeQuantity(quantities.found) : found.join();
+    const earlier = joined.get(key)?.found ?? [];
+    joined.set(key, { ...fault, found: [...new Set([...earlier, ...found])] });
+  }
+  return [...joined.values()];
 }
 
 /** Each tag's distinct valid values, in an order that does not depend on that of the photos. */
@@ -156,7 +168,7 @@ export function tagMismatchesOf(
     .flatMap(id => columns.get(id) ?? [])
     .sort((a, b) => a.step.order - b.step.order || a.item.order - b.item.order)
     .flatMap(column =>
-      faultsOf(column.item).map(fault => ({
+      joinSpellings(faultsOf(column.item)).map(fault => ({
         kind: column.item.kind,
         tag: nameTag(column),
         ...fault,
