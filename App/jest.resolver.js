@@ -1,8 +1,11 @@
 const resolve = require('react-native-reanimated/jest/resolver');
 
-/** Like Metro, takes the source of a package with native views. Their props are generated from the types there. */
+/**
+ * Like Metro, takes the source of a package with native views. Their props are generated from the types there.
+ * A manifest without a name is a package's further entry, which must share its modules.
+ */
 const preferSource = manifest =>
-  manifest.codegenConfig && manifest['react-native']
+  (manifest.codegenConfig || !manifest.name) && manifest['react-native']
     ? { ...manifest, main: manifest['react-native'] }
     : manifest;
 

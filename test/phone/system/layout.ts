@@ -22,9 +22,12 @@ export function layOut(root) {
     const { props } = view;
     const isWindow = view === root || view.name === 'RCTModalHostView';
     const width = points(props.width) ?? (isWindow ? SCREEN : room).width;
+    const ownHeight = props.aspectRatio
+      ? width / props.aspectRatio
+      : points(props.height);
     const fixedHeight = isWindow
       ? SCREEN.height
-      : (points(props.height) ?? (fillsParent(view) ? room.height : undefined));
+      : (ownHeight ?? (fillsParent(view) ? room.height : undefined));
 
     let content = view.name === 'RCTRawText' ? LINE_HEIGHT : 0;
     for (const child of view.children) {

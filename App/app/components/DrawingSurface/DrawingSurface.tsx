@@ -67,6 +67,7 @@ export function DrawingSurface({
   }
 
   const pan = Gesture.Pan()
+    .withTestId(label)
     .runOnJS(true)
     // At once, so that a form round the surface does not scroll.
     .minDistance(0)

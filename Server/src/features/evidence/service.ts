@@ -6,7 +6,7 @@ import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
-import { type ExportContent,readContent } from './content';
+import { type ExportContent, readContent } from './content';
 import type { FiledPhoto } from './paths';
 import { historyTable, tagTable } from './tables';
 import { toZip, type ZipEntry } from './zip';
