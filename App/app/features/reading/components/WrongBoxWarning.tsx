@@ -68,9 +68,16 @@ function Warning({
   const image = usePhotoSource(photoId, 'preview');
   const user = useUser();
   const photo = photos.find(({ id }) => id === photoId);
-  const tagItemId = useShipmentSteps(shipment)
-    .find(({ id }) => id === photo?.stepId)
-    ?.items.find(({ kind }) => kind === 'container')?.id;
+  const step = useShipmentSteps(shipment).find(
+    ({ id }) => id === photo?.stepId,
+  );
+  const tagItemIds = (step?.items ?? [])
+    .filter(({ kind }) => kind === 'container')
+    .map(({ id }) => id);
+  // Where a step asks for two containers, one that is tagged already stays.
+  const tagItemId =
+    tagItemIds.find(id => !photo?.tags.some(tag => tag.tagItemId === id)) ??
+    tagItemIds[0];
   const close = (): void => void dispatch(wrongBoxAnswered(box));
 
   async function record(): Promise<void> {
