@@ -26,6 +26,7 @@ export default {
         'pdfjs-dist',
         'react',
         'react-native',
+        'react-native-gesture-handler',
         'react-native-vision-camera-ocr-plus',
         'react-native-keychain',
         'zod',
