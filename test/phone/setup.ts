@@ -1,6 +1,7 @@
 // Puts a double in place of the phone's native side. React Native, the libraries and the app run as they are.
 import { format } from 'node:util';
 
+import { abortRequests } from './modules/Networking';
 import { stopApp } from './support/app';
 import { collectWarnings, takeUnexpectedWarnings } from './support/warnings';
 import { boot } from './system/boot';
@@ -42,4 +43,5 @@ afterEach(async () => {
   resetNativeModules();
   expect(takeUnexpectedWarnings()).toEqual([]);
 });
+afterAll(abortRequests);
 afterAll(clearTimers);

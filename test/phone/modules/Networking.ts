@@ -103,12 +103,19 @@ function sendOnIos(request, onNamed) {
   void exchange(id, request);
 }
 
+function abortRequest(id) {
+  underWay.get(id)?.abort();
+  underWay.delete(id);
+}
+
+/** A reply that came after its test file had ended would crash Jest. */
+export function abortRequests() {
+  for (const id of underWay.keys()) abortRequest(id);
+}
+
 export default {
   sendRequest: isAndroid ? sendOnAndroid : sendOnIos,
-  abortRequest(id) {
-    underWay.get(id)?.abort();
-    underWay.delete(id);
-  },
+  abortRequest,
   addListener() {},
   removeListeners() {},
 };

@@ -23,6 +23,7 @@ const device = (photos, deleted = []) => ({
   shipments: new Map([
     ['R1', { containerNo: 'CSQU3054383', taggedNumbers: [] }],
   ]),
+  items: new Map(),
   deletedIds: new Set(deleted),
 });
 const idsOf = photos => photos.map(({ id }) => id).join(' ');
