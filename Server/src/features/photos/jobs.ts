@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
 import type { FileStore } from '../../files/file-store';
 import { makeCopies } from '../../images/stored-photos';
-import { easingOff } from '../../jobs/ease-off';
+import { yieldToRequests } from '../../jobs/ease-off';
 import { addJob, type JobHandlers } from '../../jobs/jobs';
 
 /** A preview that finds no quiet moment in this time frees its worker, and comes back later. */
@@ -16,12 +16,11 @@ export function photoJobs(
     async makeCopies({ storagePath }) {
       // A job from an earlier release names no organisation, but every key begins with it.
       const [orgId = ''] = storagePath.split('/');
-      await easingOff(() =>
-        makeCopies(files, storagePath, 'small', {
-          orgId,
-          urgency: 'background',
-        }),
-      );
+      await yieldToRequests();
+      await makeCopies(files, storagePath, 'small', {
+        orgId,
+        urgency: 'background',
+      });
       await addJob(db, 'makePreview', { orgId, storagePath });
     },
 
