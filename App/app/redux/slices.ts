@@ -37,6 +37,7 @@ export const PERSISTED: readonly {
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },
   { name: 'syncLog', tables: [] },
+  { name: 'wrongBoxes', tables: [] },
 ];
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

@@ -21,16 +21,25 @@ const isSameMistake = (a: WrongBox, b: WrongBox): boolean =>
   a.expected === b.expected &&
   a.finding.value === b.finding.value;
 
-/** Each mistake is announced once, however many photos show it. */
+/** One that has ceased to be true is never answered, so the oldest must make room. */
+const BOXES_KEPT = 100;
+
+const initialState: { boxes: WrongBox[] } = { boxes: [] };
+
+/** Each mistake is announced until it is answered, and then no more, however many photos show it. */
 export const wrongBoxesSlice = createSlice({
   name: 'wrongBoxes',
-  initialState: [] as WrongBox[],
+  initialState,
   reducers: {
-    wrongBoxSeen(boxes, { payload: box }: PayloadAction<WrongBox>) {
-      if (!boxes.some(seen => seen.answered && isSameMistake(seen, box)))
-        boxes.push(box);
+    wrongBoxSeen(state, { payload: box }: PayloadAction<WrongBox>) {
+      const isKnown = state.boxes.some(
+        seen =>
+          isSameMistake(seen, box) &&
+          (seen.photoId === box.photoId || seen.answered),
+      );
+      if (!isKnown) state.boxes = [...state.boxes, box].slice(-BOXES_KEPT);
     },
-    wrongBoxAnswered(boxes, { payload: box }: PayloadAction<WrongBox>) {
+    wrongBoxAnswered({ boxes }, { payload: box }: PayloadAction<WrongBox>) {
       for (const seen of boxes) seen.answered ||= isSameMistake(seen, box);
     },
   },

@@ -17,7 +17,7 @@ import {
   useShipmentSteps,
   useUser,
 } from '@app/data';
-import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { selectExpectedBoxes } from '../selectExpectedBoxes';
 import { type WrongBox, wrongBoxAnswered } from '../slice';
@@ -42,7 +42,7 @@ export function WrongBoxWarning(
     ...typed.map(text => normaliseNumber('container', text)),
   ];
   const box = useStoreSelector(state =>
-    state.wrongBoxes.find(
+    state.wrongBoxes.boxes.find(
       ({ answered, userId, expected, finding, photoId }) =>
         !answered &&
         userId === state.session.user?.id &&
@@ -78,7 +78,7 @@ function Warning({
   const tagItemId =
     tagItemIds.find(id => !photo?.tags.some(tag => tag.tagItemId === id)) ??
     tagItemIds[0];
-  const close = (): void => void dispatch(wrongBoxAnswered(box));
+  const close = (): void => void dispatch(everywhere(wrongBoxAnswered(box)));
 
   async function record(): Promise<void> {
     close();

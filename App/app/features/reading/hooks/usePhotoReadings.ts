@@ -5,7 +5,7 @@ import { isNumberKind, type Reading, unexpectedBox } from '@stowshot/data';
 
 import { aheadOfQueue, selectPhotos, useBackend } from '@app/data';
 import { useDevice } from '@app/device';
-import { type Thunk, useStoreDispatch } from '@app/redux';
+import { everywhere, type Thunk, useStoreDispatch } from '@app/redux';
 
 import {
   keepReading,
@@ -61,15 +61,17 @@ function noteWrongBox(
     const { aspectRatio } = reading;
     const source = reader === 'server' ? 'ai' : 'ocr';
     dispatch(
-      wrongBoxSeen({
-        userId,
-        shipmentId,
-        photoId,
-        expected,
-        finding,
-        aspectRatio,
-        source,
-      }),
+      everywhere(
+        wrongBoxSeen({
+          userId,
+          shipmentId,
+          photoId,
+          expected,
+          finding,
+          aspectRatio,
+          source,
+        }),
+      ),
     );
   };
 }
