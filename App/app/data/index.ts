@@ -21,6 +21,7 @@ export {
   selectShipments,
   selectStepsOf,
 } from './local/shipments';
+export { selectSignatures } from './local/signatures';
 export type { Entry, Owner } from './operation/entry';
 export type { LocalPhoto, LocalShipment } from './operation/localRecords';
 export type { Names } from './operation/names';
@@ -28,6 +29,7 @@ export { isUpload, type Retake, type Upload } from './operation/upload';
 export { isMail, type MailLink } from './operations/mailLink';
 export { isRetakeNotice } from './operations/retakeNotice';
 export { isDrawing } from './operations/setDrawing';
+export { isSigning } from './operations/tagPhoto';
 export * from './outbox/attentionActions';
 export { keepPhoto } from './outbox/keepPhoto';
 export { operationOf } from './outbox/operationOf';

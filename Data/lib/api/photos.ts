@@ -39,6 +39,22 @@ const placeSchema = z
   .object({ shipmentId: idSchema, stepId: idSchema }, 'Was must be an object')
   .partial();
 
+const NOT_SIGNATURES = 'The signatures to drop must be values by tag item id';
+const signaturesSchema = z.record(
+  z.string(),
+  z.string(NOT_SIGNATURES),
+  NOT_SIGNATURES,
+);
+
+/** What is not JSON stays text, for the next schema to refuse. */
+const jsonSchema = z.string().transform((text): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+});
+
 const sha256Schema = z
   .string()
   .toLowerCase()
@@ -95,6 +111,10 @@ export const photoEndpoints = {
       dropsDrawing: z.string().optional().meta({
         description:
           'The drawing of the photo that is retaken, which goes with it. A photo with any other drawing is not replaced.',
+      }),
+      dropsSignatures: jsonSchema.pipe(signaturesSchema).optional().meta({
+        description:
+          'JSON: { tagItemId: value }. The signatures of the photo that is retaken, which go with it. A photo with any other is not replaced.',
       }),
       placeAt: instantSchema.optional().meta({
         description:
@@ -172,7 +192,14 @@ export const photoEndpoints = {
     forColleagues: true,
     summary:
       'Move a photo, with its tags, to another step or draft; for its taker or an admin',
-    input: byId.extend({ ...placeSchema.shape, was: placeSchema.optional() }),
+    input: byId.extend({
+      ...placeSchema.shape,
+      was: placeSchema.optional(),
+      dropsSignatures: signaturesSchema.optional().meta({
+        description:
+          "The photo's signatures by tag item id. A move to another shipment drops them, and is refused if there is any other.",
+      }),
+    }),
     reply: photoReply,
   },
   deletePhoto: {
@@ -192,6 +219,13 @@ export const photoEndpoints = {
         .meta({
           description:
             'All that the sender saw: shipmentId, stepId, damage (its note, or null), drawing, and each tag by its item id. damageType and damageCount are compared if they are given.',
+        }),
+      cancelsUpload: z
+        .boolean('Cancels upload must be true or false')
+        .optional()
+        .meta({
+          description:
+            'If the photo has not arrived, it is refused when it does.',
         }),
     }),
     reply: z.object(withChanged),

@@ -130,7 +130,7 @@ export type SeenPhoto = Pick<
 
 /**
  * The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, is not the sender's to delete, or has a
- * drawing that the sender did not agree to drop.
+ * drawing or a signature that the sender did not agree to drop.
  */
 export const RETAKE_OBSTACLES = [
   'gone',
@@ -138,6 +138,7 @@ export const RETAKE_OBSTACLES = [
   'frozen',
   'forbidden',
   'drawn',
+  'signed',
 ] as const;
 export type RetakeObstacle = (typeof RETAKE_OBSTACLES)[number];
 

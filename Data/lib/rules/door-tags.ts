@@ -31,3 +31,12 @@ export function doorValue(
     ? value
     : writeAmount(amount);
 }
+
+/** What was read on the door, if the tag's value is only worked out from it. */
+export function convertedFrom(
+  door: Door | undefined,
+  { doorWeight, unit }: TagSettings,
+): string | null {
+  const read = doorWeight && door?.[doorWeight];
+  return read && unitSymbol(unit) !== 'kg' ? `${writeAmount(read)} kg` : null;
+}

@@ -18,6 +18,8 @@ const REASONS: Record<RetakeObstacle, string> = {
     'The shipment had been submitted meanwhile. The old photo stays with its tags, and yours was added after submission.',
   drawn:
     'The old photo had been drawn on meanwhile. It stays with its drawing and tags, and yours was added as well.',
+  signed:
+    'The old photo had been signed meanwhile. It stays with its signature and tags, and yours was added as well.',
   forbidden:
     'You may no longer delete the old photo. It stays with its tags, and yours was added as well.',
 };

@@ -1,5 +1,6 @@
 import {
   displayTagValue,
+  isSigned,
   reviewTags,
   type TagEdit,
   taggableItems,
@@ -20,6 +21,9 @@ interface TagPhoto extends Change {
 
 export const isTagging = (entry: Entry): entry is Entry<TagPhoto> =>
   entry.kind === 'tagPhoto';
+
+export const isSigning = (entry: Entry): boolean =>
+  isTagging(entry) && entry.tags.some(isSigned);
 
 /** An entry's tags, each with what the person saw before it. */
 export function editsOf({ tags, was }: TagPhoto): TagEdit[] {

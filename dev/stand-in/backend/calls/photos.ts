@@ -16,7 +16,9 @@ import {
   photoRefusal,
   refuseIf,
   type Reply,
+  signedMoveRefusal,
   tagRefusal,
+  withoutSignatures,
 } from '@stowshot/data';
 
 import type { Handlers, MemberContext } from '../handlers';
@@ -82,7 +84,7 @@ export const photoCalls: Handlers = {
   },
   getPhoto: ({ id }, { photos }) => photos.get(id),
 
-  movePhoto({ id, shipmentId, stepId, was }, context) {
+  movePhoto({ id, shipmentId, stepId, was, dropsSignatures }, context) {
     const photo = photoFor(context, 'move', id);
     refuseCrossed(
       context,
@@ -97,8 +99,10 @@ export const photoCalls: Handlers = {
     };
     if (moved.shipmentId === photo.shipmentId)
       return savePhoto(context, moved, {});
+    refuseIf(signedMoveRefusal(photo.tags, dropsSignatures));
+    moved.tags = withoutSignatures(photo.tags);
     refuseIf(tagRefusal(review(context, moved, moved.tags, []).rejected));
-    const saved = savePhoto(context, moved, { after: photo.tags });
+    const saved = savePhoto(context, moved, { after: moved.tags });
     saved.changed.shipments.push(
       reviseShipmentOf(context, photo, { before: photo.tags }),
     );
