@@ -89,6 +89,7 @@ export default {
       'health',
       'organisations',
       'logos',
+      'directory',
       'users',
       'masters',
       'accounts',

@@ -16,6 +16,9 @@ export const LIMITS = {
   expectedValueLength: 500,
   ocrTextLength: 20_000,
   mastersInUse: 50,
+  customersInUse: 2000,
+  contactsPerCustomer: 20,
+  sitesInUse: 200,
   stepsPerMaster: 100,
   itemsPerStep: 100,
   optionsPerChoice: 50,
@@ -31,6 +34,8 @@ export const LIMITS = {
   importPreviewRows: 100,
   jsonBodyBytes: MEGABYTE,
   pageRows: 200,
+  /** Shipments are counted no further, so that counting takes no longer as the years go by. */
+  counted: 1000,
   // Proxies commonly give up on a request after a silent minute.
   feedWaitSeconds: 55,
   feedBehind: 100_000,

@@ -43,6 +43,7 @@ export const PROBLEMS = {
   last_master: final(409, 'An organisation needs at least one master in use'),
   already_member: final(409, 'You already belong to an organisation'),
   item_in_use: final(409, 'A tag that holds values cannot change its kind'),
+  in_use: final(409, 'This is in use, so it can only be archived'),
   cursor_expired: final(
     410,
     'This cursor is no longer valid. Start again without one.',

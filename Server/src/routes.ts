@@ -3,6 +3,7 @@ import type { Tokens } from './features/accounts/tokens';
 import { bookingListRoutes } from './features/booking-lists/routes';
 import type { Feed } from './features/changes/feed';
 import { changeRoutes } from './features/changes/routes';
+import { directoryRoutes } from './features/directory/routes';
 import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
 import { linkRoutes } from './features/links/routes';
@@ -33,6 +34,7 @@ export function createHandlers(
     ...accountRoutes(services, tokens),
     ...organisationRoutes,
     ...logoRoutes,
+    ...directoryRoutes,
     ...userRoutes,
     ...invitationRoutes(services),
     ...masterRoutes,

@@ -32,6 +32,10 @@ export function routeCases(
     photosPerRow: 2,
   };
 
+  const customer = () =>
+    idOf(admin.call('createCustomer', { name: randomUUID() }));
+  const siteFields = () => ({ name: randomUUID(), timeZone: 'Asia/Singapore' });
+  const warehouse = () => idOf(admin.call('createSite', siteFields()));
   const shipment = () => idOf(org.draft());
   const photo = async () => idOf(org.upload(await shipment()));
   const step = () => idOf(admin.call('createStep', { name: 'Extra' }));
@@ -108,6 +112,17 @@ export function routeCases(
     resendInvitation: ['admin', invitation],
     withdrawInvitation: ['admin', invitation],
 
+    listCustomers: ['viewer'],
+    createCustomer: ['admin', () => ({ name: randomUUID() })],
+    getCustomer: ['viewer', customer],
+    updateCustomer: ['admin', customer],
+    deleteCustomer: ['admin', customer],
+    listSites: ['viewer'],
+    createSite: ['admin', siteFields],
+    getSite: ['viewer', warehouse],
+    updateSite: ['admin', warehouse],
+    deleteSite: ['admin', warehouse],
+
     listMasters: ['viewer'],
     createMaster: ['admin', () => ({ name: randomUUID() })],
     updateMaster: [
@@ -129,6 +144,7 @@ export function routeCases(
       async () => ({ id: (await submitted()).stepSnapshotId }),
     ],
 
+    countShipments: ['viewer'],
     listShipments: ['viewer'],
     exportShipments: ['viewer', () => ({ q: 'SL1234' })],
     importShipments: [

@@ -5,6 +5,7 @@ import { changesSchema } from '../model/changes';
 import { optionalLineSchema } from '../model/fields';
 import { openEnum } from '../open-enum';
 import { accountEndpoints } from './accounts';
+import { customerEndpoints } from './customers';
 import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
 import { linkEndpoints } from './links';
@@ -15,6 +16,7 @@ import { photoEndpoints } from './photos';
 import { readingEndpoints } from './reading';
 import { reportEndpoints } from './reports';
 import { shipmentEndpoints } from './shipments';
+import { siteEndpoints } from './sites';
 import { stepEndpoints } from './steps';
 
 /** Every route. Order matters: a fixed path such as /users/me must precede /users/:id. */
@@ -32,6 +34,8 @@ export const endpoints = {
   },
   ...accountEndpoints,
   ...organisationEndpoints,
+  ...customerEndpoints,
+  ...siteEndpoints,
   ...masterEndpoints,
   ...stepEndpoints,
   ...shipmentEndpoints,

@@ -11,6 +11,8 @@ import {
   shipmentStatusSchema,
 } from '../model/shipment';
 import { NUMBER_KINDS } from '../numbers';
+import { STAGES } from '../rules/shipment-filter';
+import { SHIPMENT_SORTS } from '../rules/shipment-order';
 import {
   byId,
   chosenId,
@@ -21,7 +23,10 @@ import {
   switchSchema,
 } from './endpoint';
 
+const filing = { customerId: idSchema.optional(), siteId: idSchema.optional() };
+
 const filter = {
+  ...filing,
   q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
   status: shipmentStatusSchema.optional(),
   inProgress: z
@@ -32,6 +37,13 @@ const filter = {
     .optional()
     .meta({
       description: 'Only drafts that have changed since they were created.',
+    }),
+  stage: z
+    .enum(STAGES, `Stage must be one of ${STAGES.join(', ')}`)
+    .optional()
+    .meta({
+      description:
+        'Only drafts that are past their due time, have no photo, or have one.',
     }),
   flagged: flaggedSchema,
   seal: optionalLineSchema('Seal', LIMITS.searchLength)
@@ -46,9 +58,34 @@ export const shipmentEndpoints = {
     path: '/shipments',
     access: 'viewer',
     summary:
-      'Search shipments by part of a reference or number; last updated first',
-    input: pageInput.extend(filter),
+      'Search shipments by part of a reference or number; last updated first, unless sorted',
+    input: pageInput.extend({
+      ...filter,
+      sort: z
+        .enum(
+          SHIPMENT_SORTS,
+          `Sort must be one of ${SHIPMENT_SORTS.join(', ')}`,
+        )
+        .optional(),
+      order: z.enum(['asc', 'desc'], 'Order must be asc or desc').optional(),
+    }),
     reply: pageOf(shipmentSchema),
+  },
+  countShipments: {
+    method: 'get',
+    path: '/shipments/counts',
+    access: 'viewer',
+    summary: `How many shipments each status, stage and \`flagged\` would list; ${LIMITS.counted} means that many or more`,
+    input: z.object(filing),
+    reply: z.object({
+      draft: z.int(),
+      submitted: z.int(),
+      closed: z.int(),
+      late: z.int(),
+      notStarted: z.int(),
+      started: z.int(),
+      flagged: z.int(),
+    }),
   },
   exportShipments: {
     method: 'get',

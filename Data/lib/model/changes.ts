@@ -1,21 +1,31 @@
 import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
+import { customerSchema } from './customer';
 import { idSchema } from './fields';
 import { masterSchema } from './master';
 import { organisationSchema } from './organisation';
 import { photoSchema } from './photo';
 import { reportRunSchema, reportTemplateSchema } from './report';
 import { shipmentSchema } from './shipment';
+import { siteSchema } from './site';
 import { stepSchema } from './step';
 import { personSchema, userSchema } from './user';
 
 /** Asks the feed for no history, only for the cursor from which to follow it. */
 export const CURSOR_NOW = 'now';
 
+export const DELETABLE_KINDS = [
+  'shipment',
+  'photo',
+  'template',
+  'customer',
+  'site',
+] as const;
+
 /** A deleted shipment takes its photos and reports with it, whether or not they are listed. */
 const deletionSchema = z.object({
-  kind: openEnum(['shipment', 'photo', 'template']),
+  kind: openEnum(DELETABLE_KINDS),
   id: idSchema,
 });
 export type Deletion = z.infer<typeof deletionSchema>;
@@ -39,6 +49,8 @@ export const changesSchema = z
     me: userSchema,
     organisation: organisationSchema,
     people: z.array(personSchema),
+    customers: z.array(customerSchema).default([]),
+    sites: z.array(siteSchema).default([]),
     masters: z.array(masterSchema),
     steps: z.array(stepSchema),
     templates: z.array(reportTemplateSchema),

@@ -23,6 +23,7 @@ export const organisationEditSchema = organisationFieldsSchema
   .extend({
     recordLocation: z.boolean('Record location must be true or false'),
     photoSize: z.enum(CAMERA_SIZES, 'Photo size must be standard or full'),
+    customerTemplateId: idSchema.nullable(),
   })
   .partial();
 
@@ -36,6 +37,8 @@ export const organisationSchema = z
     recordLocation: z.boolean().default(false),
     /** What the app's camera gives. Gallery files are never changed. */
     photoSize: openEnum(CAMERA_SIZES).default('full'),
+    /** The one template whose reports customers get. */
+    customerTemplateId: idSchema.nullable().default(null),
     /** New with each upload, and null without a logo. */
     logoId: idSchema.nullable(),
     createdAt: instantSchema,

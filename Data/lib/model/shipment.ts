@@ -49,12 +49,20 @@ function numberFieldSchema(
     .nullable();
 }
 
+/** Spelt as it is stored, so that two spellings of one time compare as equal. */
+const dueSchema = instantSchema
+  .transform(time => new Date(time).toISOString())
+  .nullable();
+
 export const shipmentFieldsSchema = z.object({
   reference: lineSchema('Reference', LIMITS.referenceLength),
   containerNo: numberFieldSchema('container').optional(),
   bookingNo: numberFieldSchema('booking').optional(),
   sealNo: numberFieldSchema('seal').optional(),
   expected: sentExpectedSchema.optional(),
+  customerId: idSchema.nullable().optional(),
+  siteId: idSchema.nullable().optional(),
+  dueAt: dueSchema.optional(),
 });
 export type ShipmentFields = z.infer<typeof shipmentFieldsSchema>;
 
@@ -81,6 +89,9 @@ export const seenShipmentSchema = z
       sealNo: seenNumberSchema('seal'),
       expected: sentExpectedSchema,
       masterId: idSchema,
+      customerId: idSchema.nullable(),
+      siteId: idSchema.nullable(),
+      dueAt: dueSchema,
     },
     'Was must be an object',
   )
@@ -110,6 +121,9 @@ export const shipmentSchema = z
     id: idSchema,
     orgId: idSchema,
     masterId: idSchema,
+    customerId: idSchema.nullable().default(null),
+    siteId: idSchema.nullable().default(null),
+    dueAt: instantSchema.nullable().default(null),
     reference: z.string(),
     containerNo: z.string().nullable(),
     bookingNo: z.string().nullable(),

@@ -40,6 +40,14 @@ export const mailedCodeSchema = lineSchema('Code', 2000).overwrite(
   text => /code=([\w-]+)/.exec(text)?.[1] ?? text,
 );
 
+/** What comes with an invitation, beside the role. */
+const placeSchema = z.object({
+  /** A viewer with a customer sees only that customer's submitted and closed shipments. */
+  customerId: idSchema.nullable().default(null),
+  /** Where their new shipments start, and their list opens. */
+  homeSiteId: idSchema.nullable().default(null),
+});
+
 export const userSchema = z
   .object({
     id: idSchema,
@@ -49,6 +57,9 @@ export const userSchema = z
     email: z.string(),
     role: openEnum(ROLES),
     active: z.boolean(),
+    ...placeSchema.shape,
+    /** Whether this admin is mailed when a shipment at their home site gets an exception. */
+    mailOnException: z.boolean().default(false),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
@@ -80,6 +91,7 @@ export const invitationSchema = z
     id: idSchema,
     email: z.string(),
     role: openEnum(ROLES),
+    ...placeSchema.shape,
     createdAt: instantSchema,
     expiresAt: instantSchema,
     ...mailOutcomeSchema.shape,

@@ -1,29 +1,18 @@
-import { LIMITS } from '../limits';
-import type { Master } from '../model/master';
 import type { Step, TagItem, TagKind } from '../model/step';
 import { type Problem, problem } from '../problems';
+import { type NamedChoice, namedChoiceRefusal } from './named-choices';
 import { everyItemOf } from './shipment-steps';
-
-type MasterState = Pick<Master, 'id' | 'name' | 'archived'>;
 
 /** Why a master may not be added, or changed to this, given all the organisation's masters; or null if it may. */
 export function masterRefusal(
-  { id, name, archived }: MasterState,
-  masters: readonly MasterState[],
+  master: NamedChoice,
+  masters: readonly NamedChoice[],
 ): Problem | null {
-  const others = masters.filter(other => other.id !== id && !other.archived);
-  if (archived) return others.length > 0 ? null : problem('last_master');
-  if (others.length >= LIMITS.mastersInUse) {
-    return problem('limit_reached', {
-      detail: `At most ${LIMITS.mastersInUse} masters can be in use. Archive one first.`,
-    });
-  }
-  // Operators choose by name alone.
-  if (others.some(other => other.name.toLowerCase() === name.toLowerCase())) {
-    const detail = 'Another master has this name';
-    return problem('invalid', { detail, fields: { name: detail } });
-  }
-  return null;
+  const isLast = masters.every(
+    other => other.id === master.id || other.archived,
+  );
+  if (master.archived && isLast) return problem('last_master');
+  return namedChoiceRefusal('masters', master, masters);
 }
 
 /** The items of a step to which an edit would give another kind. */

@@ -26,6 +26,7 @@ import { tagSettings } from './migrations/022-tag-settings';
 import { quantities } from './migrations/023-quantities';
 import { expectedValues } from './migrations/024-expected-values';
 import { drawings } from './migrations/025-drawings';
+import { customersAndSites } from './migrations/026-customers-and-sites';
 
 function script(statements: string): Migration {
   return {
@@ -61,6 +62,7 @@ const MIGRATIONS = {
   '023-quantities': script(quantities),
   '024-expected-values': script(expectedValues),
   '025-drawings': script(drawings),
+  '026-customers-and-sites': script(customersAndSites),
 };
 
 export function createMigrator(db: Database): Migrator {

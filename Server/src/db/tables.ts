@@ -33,12 +33,20 @@ interface Owned {
   id: string;
 }
 
+interface Named extends Owned {
+  name: string;
+  archived: Generated<boolean>;
+  createdAt: Generated<Instant>;
+}
+
 /** For each field that has been changed, the id of the member who last did so. */
 export type Authors = Partial<Record<string, string>>;
 
 export type ChangeKind =
   | 'organisation'
   | 'person'
+  | 'customer'
+  | 'site'
   | 'master'
   | 'step'
   | 'template'
@@ -57,6 +65,7 @@ export interface OrgTables {
     timeZone: string;
     recordLocation: Generated<boolean>;
     photoSize: Generated<CameraSize>;
+    customerTemplateId: string | null;
     logoId: string | null;
     createdAt: Generated<Instant>;
   };
@@ -71,12 +80,17 @@ export interface OrgTables {
     displayName: string;
     role: User['role'];
     active: Generated<boolean>;
+    customerId: string | null;
+    homeSiteId: string | null;
+    mailOnException: Generated<boolean>;
     createdAt: Generated<Instant>;
   };
   invitations: Owned &
     MailOutcome & {
       email: string;
       role: Role;
+      customerId: string | null;
+      homeSiteId: string | null;
       status: Generated<'open' | 'accepted' | 'withdrawn'>;
       invitedBy: string;
       createdAt: Generated<Instant>;
@@ -91,11 +105,12 @@ export interface OrgTables {
     invitationId: string | null;
     expiresAt: Instant;
   };
-  masters: Owned & {
-    name: string;
-    archived: Generated<boolean>;
-    createdAt: Generated<Instant>;
+  customers: Named & {
+    contacts: Generated<string[]>;
+    mailOnSubmit: Generated<boolean>;
   };
+  sites: Named & { timeZone: string };
+  masters: Named;
   steps: Owned & {
     masterId: string;
     name: string;

@@ -12,6 +12,13 @@ const BROKEN_CONSTRAINTS: Record<string, Problem> = {
   tag_keeps_its_kind: problem('item_in_use'),
   report_needs_its_shipment: problem('not_found'),
   upload_needs_its_shipment: problem('not_found'),
+  needs_its_customer: problem('not_found', {
+    detail: 'This customer does not exist, or has been deleted',
+  }),
+  needs_its_site: problem('not_found', {
+    detail: 'This site does not exist, or has been deleted',
+  }),
+  needs_its_template: problem('not_found'),
   organisations_pkey: problem('id_taken'),
   links_pkey: problem('id_taken'),
   photos_pkey: problem('id_taken'),

@@ -74,6 +74,7 @@ export function foundOrganisation(
       qrSplitLength: DEFAULT_QR_SPLIT_LENGTH,
       recordLocation: false,
       photoSize: 'standard',
+      customerTemplateId: null,
       logoId: null,
       createdAt: new Date().toISOString(),
     },
@@ -124,20 +125,26 @@ export function createWorld(measure: World['measure']): World {
     name: DEMO_ORGANISATION,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
+  const plain = {
+    active: true,
+    customerId: null,
+    homeSiteId: null,
+    mailOnException: false,
+  };
   for (const role of ROLES)
     world.users.put({
       ...LOGINS[role],
       id: seededId(role),
       orgId,
       role,
-      active: true,
+      ...plain,
     });
   world.users.put({
     ...LOGINS.newcomer,
     id: seededId('newcomer'),
     orgId: null,
     role: 'viewer',
-    active: true,
+    ...plain,
   });
   return world;
 }

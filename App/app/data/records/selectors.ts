@@ -44,10 +44,30 @@ export const selectMasterSteps = createSelector(
   (steps, masterId) => (masterId ? currentSteps(steps, masterId) : []),
 );
 
+// One collator, because Android's Hermes builds a new one for every call of localeCompare.
+const collator = new Intl.Collator();
+
+function byName<Row extends { name: string }>(
+  rows: Record<string, Row>,
+): Row[] {
+  return Object.values(rows).sort((a, b) => collator.compare(a.name, b.name));
+}
+
 export const selectTemplates = createSelector(
   [(state: RootState) => state.records.templates],
-  templates =>
-    Object.values(templates).sort((a, b) => a.name.localeCompare(b.name)),
+  templates => byName(templates),
+);
+
+/** Archived ones included. */
+export const selectCustomers = createSelector(
+  [(state: RootState) => state.records.customers],
+  customers => byName(customers),
+);
+
+/** Archived ones included. */
+export const selectSites = createSelector(
+  [(state: RootState) => state.records.sites],
+  sites => byName(sites),
 );
 
 export const selectDeletedIds = createSelector(

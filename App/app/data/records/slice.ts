@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
   type Changes,
+  type Customer,
   lookUp,
   type Master,
   type Organisation,
@@ -9,6 +10,7 @@ import {
   type Photo,
   type ReportTemplate,
   type Shipment,
+  type Site,
   type Step,
   type StepSnapshot,
 } from '@stowshot/data';
@@ -21,6 +23,8 @@ export interface RecordsState {
   cursor: string | null;
   organisation: Organisation | null;
   people: Record<string, Person>;
+  customers: Record<string, Customer>;
+  sites: Record<string, Site>;
   masters: Record<string, Master>;
   steps: Record<string, Step>;
   snapshots: Record<string, StepSnapshot>;
@@ -35,6 +39,8 @@ export interface RecordsState {
 
 export const RECORD_TABLES = [
   'people',
+  'customers',
+  'sites',
   'masters',
   'steps',
   'snapshots',
@@ -47,6 +53,8 @@ const TABLES_BY_KIND = {
   shipment: 'shipments',
   photo: 'photos',
   template: 'templates',
+  customer: 'customers',
+  site: 'sites',
 } as const;
 
 export type News = Partial<Omit<Changes, 'nextCursor' | 'hasMore'>> & {
@@ -61,6 +69,8 @@ const initialState: RecordsState = {
   cursor: null,
   organisation: null,
   people: {},
+  customers: {},
+  sites: {},
   masters: {},
   steps: {},
   snapshots: {},

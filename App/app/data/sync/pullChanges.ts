@@ -68,6 +68,8 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
     const [
       people,
       templates,
+      { items: customers },
+      { items: sites },
       { items: masters },
       { items: steps },
       { items: latest },
@@ -75,6 +77,8 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
     ] = await Promise.all([
       allPages(paging => dispatch(callBackend('listPeople', paging))),
       allPages(paging => dispatch(callBackend('listTemplates', paging))),
+      dispatch(callBackend('listCustomers', {})),
+      dispatch(callBackend('listSites', {})),
       dispatch(callBackend('listMasters', {})),
       dispatch(callBackend('listSteps', { include: 'all' })),
       dispatch(callBackend('listShipments', { limit: LIMITS.pageRows })),
@@ -94,6 +98,8 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
       organisation,
       people,
       templates,
+      customers,
+      sites,
       masters,
       steps,
       snapshots: Object.values(now.snapshots),

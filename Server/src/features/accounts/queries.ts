@@ -59,6 +59,11 @@ function selectUsers(db: Database) {
       'accounts.email',
       eb.fn.coalesce('members.role', eb.val<Role>('viewer')).as('role'),
       eb.lit(true).as('active'),
+      'members.customerId',
+      'members.homeSiteId',
+      eb.fn
+        .coalesce('members.mailOnException', eb.lit(false))
+        .as('mailOnException'),
     ]);
 }
 

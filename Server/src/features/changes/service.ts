@@ -1,6 +1,7 @@
 import {
   type Changes,
   CURSOR_NOW,
+  DELETABLE_KINDS,
   type Deletion,
   LIMITS,
   type ParsedInput,
@@ -9,6 +10,7 @@ import {
 
 import type { OrgDatabase } from '../../db/scope';
 import type { ChangeKind } from '../../db/tables';
+import { customers, sites } from '../directory/directory';
 import { findMasters } from '../masters/queries';
 import { findSteps } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
@@ -53,8 +55,8 @@ async function positionOf(
 }
 
 function deletionOf({ kind, id, deleted }: Change): Deletion[] {
-  const listed = kind === 'shipment' || kind === 'photo' || kind === 'template';
-  return deleted && listed ? [{ kind, id }] : [];
+  const listed = DELETABLE_KINDS.find(each => each === kind);
+  return deleted && listed ? [{ kind: listed, id }] : [];
 }
 
 export async function readFeed(
@@ -90,6 +92,8 @@ export async function readFeed(
   const content = {
     organisation: await currentOrganisation(db),
     people: await load('person', findPeople),
+    customers: await load('customer', customers.find),
+    sites: await load('site', sites.find),
     masters: await load('master', findMasters),
     steps: await load('step', findSteps),
     templates: await load('template', findTemplates),

@@ -1,5 +1,6 @@
 import type { Handlers } from '../../http/handler';
 import { closeShipment, closeShipments } from './close';
+import { countShipments } from './counts';
 import { requireShipment } from './queries';
 import { listShipments } from './search';
 import {
@@ -12,6 +13,7 @@ import {
 
 export const shipmentRoutes: Handlers<
   | 'listShipments'
+  | 'countShipments'
   | 'getShipment'
   | 'createShipment'
   | 'updateShipment'
@@ -22,6 +24,7 @@ export const shipmentRoutes: Handlers<
   | 'reopenShipment'
 > = {
   listShipments: ({ db, input }) => listShipments(db, input),
+  countShipments: ({ db, input }) => countShipments(db, input),
   getShipment: ({ db, input }) => requireShipment(db, input.id),
   createShipment,
   updateShipment,

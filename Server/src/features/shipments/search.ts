@@ -13,6 +13,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
+import { CONDITIONS } from './counts';
 import { COLUMNS, selectShipments } from './queries';
 
 type Filter = Omit<ParsedInput<'listShipments'>, keyof PageRequest>;
@@ -58,13 +59,25 @@ function carriesSeal(key: string | null): Expression<SqlBool> {
 /** The shipments that pass every filter but the search. */
 async function filtered(
   db: OrgDatabase,
-  { status, inProgress, flagged, seal, submittedOn }: Filter,
+  {
+    customerId,
+    siteId,
+    status,
+    stage,
+    inProgress,
+    flagged,
+    seal,
+    submittedOn,
+  }: Filter,
 ): Promise<ReturnType<typeof selectShipments>> {
   let query = selectShipments(db);
-  if (status) query = query.where('status', '=', status);
+  if (customerId) query = query.where('customerId', '=', customerId);
+  if (siteId) query = query.where('siteId', '=', siteId);
+  if (status) query = query.where(CONDITIONS[status]);
+  if (stage) query = query.where(CONDITIONS[stage]);
   if (inProgress)
     query = query.where('status', '=', 'draft').where('revision', '>', 0);
-  if (flagged) query = query.where('flagged', '=', true);
+  if (flagged) query = query.where(CONDITIONS.flagged);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) {
     const { timeZone } = await currentOrganisation(db);

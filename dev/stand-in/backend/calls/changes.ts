@@ -14,6 +14,10 @@ function tickOf(cursor: string | undefined, world: World): number {
 }
 
 export const changeCalls: Handlers = {
+  // A device that starts afresh asks for these.
+  listCustomers: () => ({ items: [], nextCursor: null }),
+  listSites: () => ({ items: [], nextCursor: null }),
+
   listChanges({ cursor }, context) {
     const { world, me, organisation } = context;
     const since = tickOf(cursor, world);
@@ -23,6 +27,8 @@ export const changeCalls: Handlers = {
       me,
       organisation,
       people: membersOf(context, since),
+      customers: [],
+      sites: [],
       masters: [],
       steps: context.steps.all(since),
       templates: context.templates.all(since),

@@ -48,6 +48,8 @@ export const memberCalls: Handlers = {
       id,
       orgId: organisation.id,
       invitedBy: me.id,
+      customerId: null,
+      homeSiteId: null,
       mailStatus: null,
       mailReason: null,
       createdAt: new Date().toISOString(),

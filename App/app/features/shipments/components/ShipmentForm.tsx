@@ -55,7 +55,8 @@ interface ShipmentFormProps extends Understood {
   /** Absent for a new shipment. */
   shipmentId?: string;
   /** Read once, so that a colleague's change cannot overwrite what is being typed. */
-  initial: Required<Omit<ShipmentFields, 'expected'>> & Fields;
+  initial: Required<Pick<ShipmentFields, (typeof TEXT_FIELDS)[number]>> &
+    Fields;
   hasPhotos?: boolean;
   /** A photo is kept only if this form is saved, so leaving asks first. */
   holdsPhoto?: boolean;

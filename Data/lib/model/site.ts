@@ -1,0 +1,25 @@
+import * as z from 'zod';
+
+import { idSchema, instantSchema, lineSchema } from './fields';
+import { organisationFieldsSchema } from './organisation';
+
+export const siteFieldsSchema = z.object({
+  name: lineSchema('Site name', 80),
+  timeZone: organisationFieldsSchema.shape.timeZone,
+  archived: z.boolean('Archived must be true or false').optional(),
+});
+
+/** Where a shipment is worked. */
+export const siteSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    name: z.string(),
+    /** In which its shipments' times are shown. */
+    timeZone: z.string(),
+    /** No longer offered. Its shipments stay there. */
+    archived: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Site' });
+export type Site = z.infer<typeof siteSchema>;

@@ -1,0 +1,46 @@
+// Masters, customers and sites are all chosen by their names alone, and archived once they are no longer wanted.
+import { LIMITS } from '../limits';
+import { type Problem, problem } from '../problems';
+
+export interface NamedChoice {
+  id: string;
+  name: string;
+  archived: boolean;
+}
+
+const KINDS = {
+  masters: {
+    most: LIMITS.mastersInUse,
+    tooMany: `At most ${LIMITS.mastersInUse} masters can be in use. Archive one first.`,
+    nameTaken: 'Another master has this name',
+  },
+  customers: {
+    most: LIMITS.customersInUse,
+    tooMany: `At most ${LIMITS.customersInUse} customers can be in use. Archive one first.`,
+    nameTaken: 'Another customer has this name',
+  },
+  sites: {
+    most: LIMITS.sitesInUse,
+    tooMany: `At most ${LIMITS.sitesInUse} sites can be in use. Archive one first.`,
+    nameTaken: 'Another site has this name',
+  },
+};
+
+/** Why one may not be added, or changed to this, given all of its kind; or null if it may. */
+export function namedChoiceRefusal(
+  kind: keyof typeof KINDS,
+  { id, name, archived }: NamedChoice,
+  all: readonly NamedChoice[],
+): Problem | null {
+  if (archived) return null;
+  const { most, tooMany, nameTaken } = KINDS[kind];
+  const others = all.filter(other => other.id !== id && !other.archived);
+  if (others.length >= most)
+    return problem('limit_reached', { detail: tooMany });
+  if (others.some(other => other.name.toLowerCase() === name.toLowerCase()))
+    return problem('invalid', {
+      detail: nameTaken,
+      fields: { name: nameTaken },
+    });
+  return null;
+}

@@ -1,0 +1,113 @@
+// Customers and sites are kept alike, and differ only in their fields.
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Customer,
+  customerSchema,
+  namedChoiceRefusal,
+  ProblemError,
+  refuseIf,
+  type Site,
+  siteSchema,
+} from '@stowshot/data';
+
+import { anyOf, notFound } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import { lockOrganisation } from '../organisations/queries';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export interface Directory<Entry extends Customer | Site> {
+  /** Archived ones included, by name. */
+  all: (db: OrgDatabase) => Promise<Entry[]>;
+  find: (db: OrgDatabase, ids: readonly string[]) => Promise<Entry[]>;
+  require: (db: OrgDatabase, id: string) => Promise<Entry>;
+  add: (
+    db: OrgDatabase,
+    fields: Partial<Entry> & { name: string },
+  ) => Promise<Entry>;
+  change: (
+    db: OrgDatabase,
+    changes: Partial<Entry> & { id: string },
+  ) => Promise<Entry>;
+  remove: (db: OrgDatabase, id: string) => Promise<void>;
+}
+
+function directoryOf<Entry extends Customer | Site>(
+  table: 'customers' | 'sites',
+  columns: (keyof Customer | keyof Site)[],
+  inUse: string,
+): Directory<Entry> {
+  const select = (db: OrgDatabase) =>
+    db
+      .selectFrom(table)
+      .select(columns)
+      .orderBy('name')
+      .orderBy('id')
+      .$castTo<Entry>();
+  const all = (db: OrgDatabase): Promise<Entry[]> =>
+    select(db).execute() as Promise<Entry[]>;
+  const find = (db: OrgDatabase, ids: readonly string[]): Promise<Entry[]> =>
+    select(db).where('id', '=', anyOf(ids)).execute() as Promise<Entry[]>;
+
+  async function require(db: OrgDatabase, id: string): Promise<Entry> {
+    const [entry] = await find(db, [id]);
+    if (!entry) throw notFound();
+    return entry;
+  }
+
+  return {
+    all,
+    find,
+    require,
+
+    async add(db, fields) {
+      const { id = randomUUID(), archived = false } = fields;
+      // Or two admins could each add the same name.
+      await lockOrganisation(db);
+      const entries = await all(db);
+      if (!entries.some(entry => entry.id === id)) {
+        const entry = { ...fields, id, archived };
+        refuseIf(namedChoiceRefusal(table, entry, entries));
+        await db.insertInto(table).values(entry).execute();
+      }
+      return require(db, id);
+    },
+
+    async change(db, changes) {
+      await lockOrganisation(db);
+      const entry = { ...(await require(db, changes.id)), ...changes };
+      refuseIf(namedChoiceRefusal(table, entry, await all(db)));
+      await db
+        .updateTable(table)
+        .set(changes)
+        .where('id', '=', entry.id)
+        .execute();
+      return entry;
+    },
+
+    async remove(db, id) {
+      await require(db, id);
+      await db
+        .deleteFrom(table)
+        .where('id', '=', id)
+        .execute()
+        .catch((error: Error & { code?: string }) => {
+          if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
+          throw new ProblemError('in_use', { detail: inUse });
+        });
+    },
+  };
+}
+
+export const customers = directoryOf<Customer>(
+  'customers',
+  customerSchema.keyof().options,
+  'This customer is in use, so it can only be archived',
+);
+
+export const sites = directoryOf<Site>(
+  'sites',
+  siteSchema.keyof().options,
+  'This site is in use, so it can only be archived',
+);
