@@ -94,6 +94,7 @@ export * from './rules/shipment-numbers';
 export * from './rules/shipment-order';
 export * from './rules/shipment-steps';
 export * from './rules/signatures';
+export * from './rules/site-time';
 export * from './rules/stop-warnings';
 export * from './rules/submit';
 export * from './rules/summary';
@@ -116,3 +117,4 @@ export {
 export * from './tag-kinds/table';
 export * from './text';
 export * from './time';
+export * from './wall-clock';

@@ -3,6 +3,7 @@ export type { Stamp } from './clock/stamp';
 export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
 export * from './hooks/useBackend';
+export * from './hooks/useClocks';
 export * from './hooks/useDirectory';
 export * from './hooks/useImageAttempt';
 export * from './hooks/useNames';

@@ -1,8 +1,6 @@
 import { useCallback } from 'react';
 
 import {
-  dayInZone,
-  formatInZone,
   type Master,
   type Organisation,
   type Person,
@@ -12,7 +10,7 @@ import {
   type TagItem,
 } from '@stowshot/data';
 
-import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { useStoreSelector } from '@app/redux';
 
 import {
   selectAllMasters,
@@ -30,29 +28,6 @@ export function useRecordsLoaded(): boolean {
 
 export function useOrganisation(): Organisation | null {
   return useStoreSelector(state => state.records.organisation);
-}
-
-export function useTimeZone(): string {
-  return useStoreSelector(
-    state => state.records.organisation?.timeZone ?? 'UTC',
-  );
-}
-
-/** The present day in the organisation's calendar. */
-export function useToday(): string {
-  const now = useStoreDispatch()((_dispatch, _getState, { clock }) =>
-    clock.now(),
-  );
-  return dayInZone(now, useTimeZone());
-}
-
-/** Formats an instant in the organisation's time zone. */
-export function useFormatTime(): (instant: string, pattern?: string) => string {
-  const timeZone = useTimeZone();
-  return useCallback(
-    (instant, pattern) => formatInZone(instant, timeZone, pattern),
-    [timeZone],
-  );
 }
 
 export function usePeople(): Record<string, Person> {

@@ -1,6 +1,6 @@
 import ExifReader from 'exifreader';
 
-import { instantOfClock } from '../../utils/wall-clock';
+import { instantOfClock } from '@stowshot/data';
 
 /** EXIF is a TIFF file. Cameras differ in what they put before it: "Exif", a JPEG marker, both or nothing. */
 const TIFF_START = /II\*\0|MM\0\*/;
@@ -36,5 +36,5 @@ export function exifTime(exif: Buffer, timeZone: string): string | null {
   const exact = Date.parse(shown + offset);
   return /^[+-]\d\d:\d\d$/.test(offset) && !Number.isNaN(exact)
     ? new Date(exact).toISOString()
-    : instantOfClock(clock.getTime(), timeZone);
+    : instantOfClock(shown, timeZone);
 }

@@ -3,6 +3,8 @@ import { expressionBuilder, sql } from 'kysely';
 import {
   type ParsedInput,
   type Reply,
+  startOfDay,
+  startOfNextDay,
   toPrintedQuery,
   toSearchQuery,
 } from '@stowshot/data';
@@ -11,7 +13,6 @@ import { newestFirst, readPage, searchPage } from '../../db/paging';
 import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
-import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
 import { currentOrganisation } from '../organisations/queries';
 import { factsForPhotos } from '../shipments/queries';
 import { findPhotos } from './queries';

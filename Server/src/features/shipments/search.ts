@@ -11,10 +11,9 @@ import { type PageRequest, readPage, searchPage } from '../../db/paging';
 import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
-import { startOfDay, startOfNextDay } from '../../utils/wall-clock';
-import { currentOrganisation } from '../organisations/queries';
 import { CONDITIONS } from './counts';
 import { COLUMNS, selectShipments } from './queries';
+import { wasSubmittedOn } from './submitted-on';
 
 type Filter = Omit<ParsedInput<'listShipments'>, keyof PageRequest>;
 
@@ -79,12 +78,7 @@ async function filtered(
     query = query.where('status', '=', 'draft').where('revision', '>', 0);
   if (flagged) query = query.where(CONDITIONS.flagged);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
-  if (submittedOn) {
-    const { timeZone } = await currentOrganisation(db);
-    query = query
-      .where('submittedAt', '>=', startOfDay(submittedOn, timeZone))
-      .where('submittedAt', '<', startOfNextDay(submittedOn, timeZone));
-  }
+  if (submittedOn) query = query.where(await wasSubmittedOn(db, submittedOn));
   return query;
 }
 

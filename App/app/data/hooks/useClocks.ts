@@ -1,0 +1,80 @@
+import { useCallback } from 'react';
+
+import { dayInZone, formatInZone, zoneNote, zoneOf } from '@stowshot/data';
+
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+/** A stored record may lack it. */
+type SiteId = string | null | undefined;
+
+/** How the times of a shipment at one site are shown. */
+export interface SiteClock {
+  timeZone: string;
+  /** The present day there. */
+  today: () => string;
+  /** Formats an instant, and names the zone if the reader's own clock read otherwise. */
+  format: (instant: string, pattern?: string) => string;
+  /** Names the zone in the same way, after words that hold times in it. */
+  named: (words: string, instant: string) => string;
+}
+
+function useZoneAt(): (siteId: SiteId) => string {
+  const sites = useStoreSelector(state => state.records.sites);
+  const timeZone = useStoreSelector(
+    state => state.records.organisation?.timeZone ?? 'UTC',
+  );
+  return useCallback(
+    siteId => zoneOf({ site: sites[siteId ?? ''], organisation: { timeZone } }),
+    [sites, timeZone],
+  );
+}
+
+function useHomeSiteId(): SiteId {
+  return useStoreSelector(state => state.session.user?.homeSiteId);
+}
+
+/** The zone that the reader takes for granted: their home site's, or else the organisation's. */
+export function useTimeZone(): string {
+  return useZoneAt()(useHomeSiteId());
+}
+
+/** For a list, whose shipments may be at several sites. */
+export function useSiteClocks(): (siteId: SiteId) => SiteClock {
+  const dispatch = useStoreDispatch();
+  const zoneAt = useZoneAt();
+  const usualZone = useTimeZone();
+  return useCallback(
+    siteId => {
+      const timeZone = zoneAt(siteId);
+      const named: SiteClock['named'] = (words, instant) => {
+        const note = zoneNote(instant, timeZone, usualZone);
+        return note ? `${words} ${note}` : words;
+      };
+      return {
+        timeZone,
+        named,
+        format: (instant, pattern) =>
+          named(formatInZone(instant, timeZone, pattern), instant),
+        today: () =>
+          dispatch((_dispatch, _getState, { clock }) =>
+            dayInZone(clock.now(), timeZone),
+          ),
+      };
+    },
+    [dispatch, zoneAt, usualZone],
+  );
+}
+
+export function useSiteClock(siteId: SiteId): SiteClock {
+  return useSiteClocks()(siteId);
+}
+
+/** The present day in the reader's usual zone. */
+export function useToday(): string {
+  return useSiteClock(useHomeSiteId()).today();
+}
+
+/** Formats a time that belongs to no shipment, in the reader's usual zone. */
+export function useFormatTime(): SiteClock['format'] {
+  return useSiteClock(useHomeSiteId()).format;
+}
