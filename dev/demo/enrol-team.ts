@@ -1,4 +1,9 @@
-import { ProblemError, type Role, type Session } from '@stowshot/data';
+import {
+  type Place,
+  ProblemError,
+  type Role,
+  type Session,
+} from '@stowshot/data';
 
 import { apiClient, type Call } from '../api-client';
 import type { Mailbox } from '../mailbox/mailbox';
@@ -53,6 +58,19 @@ async function enrol(
   };
 }
 
+/** Has an admin invite someone, who accepts. */
+export function enrolInvited(
+  site: Site,
+  admin: Member,
+  account: Account,
+  standing: { role: Role } & Partial<Place>,
+  { isNew = false } = {},
+): Promise<Member> {
+  return enrol(site, account, isNew, () =>
+    admin.call('inviteUser', { email: account.email, ...standing }),
+  );
+}
+
 /** An organisation with a member in each role. Unless it is new, this carries on from wherever an earlier run stopped. */
 export async function enrolTeam(
   site: Site,
@@ -71,9 +89,7 @@ export async function enrolTeam(
     });
 
   const invite = (role: Role): Promise<Member> =>
-    enrol(site, team[role], isNew, () =>
-      admin.call('inviteUser', { email: team[role].email, role }),
-    );
+    enrolInvited(site, admin, team[role], { role }, { isNew });
   const [operator, viewer] = await Promise.all([
     invite('operator'),
     invite('viewer'),

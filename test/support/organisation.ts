@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { type Problem, ProblemError } from '@stowshot/data';
 
 import { type Team, teamAt } from '../../dev/demo/accounts';
-import { enrolTeam, type Site } from '../../dev/demo/enrol-team';
+import { enrolInvited, enrolTeam, type Site } from '../../dev/demo/enrol-team';
 
 export type TestOrganisation = Awaited<ReturnType<typeof createOrganisation>>;
 
@@ -70,6 +70,18 @@ export async function createOrganisation(
     draft,
     tag: (photo: { id: string }, tags: Record<string, string>) =>
       team.operator.call('updateTags', { id: photo.id, tags: edits(tags) }),
+    /** A new viewer who sees only this customer's shipments. */
+    customersViewer: (customer: { id: string }) =>
+      enrolInvited(
+        site,
+        team.admin,
+        {
+          ...teamAt(`${randomUUID()}.test`).viewer,
+          displayName: 'Cleo Consignee',
+        },
+        { role: 'viewer', customerId: customer.id },
+        { isNew: true },
+      ),
     /** A draft with all that Submit requires. */
     async completeDraft() {
       const { id } = await draft();

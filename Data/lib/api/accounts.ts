@@ -8,6 +8,7 @@ import {
   mailedCodeSchema,
   newPasswordSchema,
   passwordSchema,
+  placeEditSchema,
   sessionSchema,
   userSchema,
 } from '../model/user';
@@ -99,8 +100,14 @@ export const accountEndpoints = {
     method: 'patch',
     path: '/users/me',
     access: 'account',
-    summary: 'Change your display name',
-    input: z.object({ displayName: displayNameSchema }),
+    summary: 'Change your display name, home site or exception mail',
+    input: z.object({
+      displayName: displayNameSchema.optional(),
+      homeSiteId: placeEditSchema.shape.homeSiteId,
+      mailOnException: z
+        .boolean('Mail on exception must be true or false')
+        .optional(),
+    }),
     reply: userSchema,
   },
   changePassword: {

@@ -10,6 +10,7 @@ import {
   invitationSchema,
   mailedCodeSchema,
   personSchema,
+  placeEditSchema,
   roleSchema,
   userSchema,
 } from '../model/user';
@@ -104,7 +105,12 @@ export const organisationEndpoints = {
     path: '/users',
     access: 'admin',
     summary: 'Mail an invitation',
-    input: z.object({ ...chosenId, email: emailSchema, role: roleSchema }),
+    input: z.object({
+      ...chosenId,
+      email: emailSchema,
+      role: roleSchema,
+      ...placeEditSchema.shape,
+    }),
     reply: invitationSchema,
     status: 201,
   },
@@ -112,10 +118,12 @@ export const organisationEndpoints = {
     method: 'patch',
     path: '/users/:id',
     access: 'admin',
-    summary: 'Change a role, or remove or restore a member',
+    summary:
+      'Change a role, customer or home site, or remove or restore a member',
     input: byId.extend({
       role: roleSchema.optional(),
       active: z.boolean('Active must be true or false').optional(),
+      ...placeEditSchema.shape,
     }),
     reply: userSchema,
   },

@@ -47,6 +47,13 @@ const placeSchema = z.object({
   /** Where their new shipments start, and their list opens. */
   homeSiteId: idSchema.nullable().default(null),
 });
+export type Place = z.infer<typeof placeSchema>;
+
+/** One that is left out stays as it was. */
+export const placeEditSchema = z.object({
+  customerId: idSchema.nullable().optional(),
+  homeSiteId: idSchema.nullable().optional(),
+});
 
 export const userSchema = z
   .object({

@@ -22,7 +22,7 @@ export async function foundOrganisation(
     .returningAll()
     .executeTakeFirstOrThrow();
   const db = scopeTo(trx, organisation.id);
-  await admitMember(db, founder, 'admin');
+  await admitMember(db, founder, { role: 'admin' });
   await createMaster(db, {
     name: READY_MADE_MASTERS.stuffing.name,
     readyMade: 'stuffing',

@@ -1,10 +1,12 @@
 import type { Response } from 'express';
 
-import type { Session } from '@stowshot/data';
+import { ProblemError, type Session } from '@stowshot/data';
 
+import { scopeTo } from '../../db/scope';
 import type { Context, Handlers } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
 import type { Services } from '../../services';
+import { updateOwnChoices } from '../users/service';
 import {
   clearSessionCookie,
   readSessionCookie,
@@ -105,7 +107,12 @@ export function accountRoutes(
     getMe: ({ user }) => Promise.resolve(user),
 
     async updateMe({ db, user, input }) {
-      await updateAccount(db, user.email, input);
+      const { displayName, ...choices } = input;
+      if (Object.keys(choices).length > 0) {
+        if (!user.orgId) throw new ProblemError('forbidden');
+        await updateOwnChoices(scopeTo(db, user.orgId), user.id, choices);
+      }
+      if (displayName) await updateAccount(db, user.email, { displayName });
       return { ...user, ...input };
     },
 

@@ -5,6 +5,7 @@ import {
   type Customer,
   customerSchema,
   namedChoiceRefusal,
+  type Place,
   ProblemError,
   refuseIf,
   type Site,
@@ -36,6 +37,7 @@ export interface Directory<Entry extends Customer | Site> {
 function directoryOf<Entry extends Customer | Site>(
   table: 'customers' | 'sites',
   columns: (keyof Customer | keyof Site)[],
+  inInvitations: keyof Place,
   inUse: string,
 ): Directory<Entry> {
   const select = (db: OrgDatabase) =>
@@ -87,7 +89,15 @@ function directoryOf<Entry extends Customer | Site>(
     },
 
     async remove(db, id) {
+      await lockOrganisation(db);
       await require(db, id);
+      // An invitation that has ended does not count as a use.
+      await db
+        .updateTable('invitations')
+        .set(inInvitations, null)
+        .where(inInvitations, '=', id)
+        .where('status', '!=', 'open')
+        .execute();
       await db
         .deleteFrom(table)
         .where('id', '=', id)
@@ -103,11 +113,13 @@ function directoryOf<Entry extends Customer | Site>(
 export const customers = directoryOf<Customer>(
   'customers',
   customerSchema.keyof().options,
-  'This customer is in use, so it can only be archived',
+  'customerId',
+  'This customer has shipments or viewers, so it can only be archived',
 );
 
 export const sites = directoryOf<Site>(
   'sites',
   siteSchema.keyof().options,
-  'This site is in use, so it can only be archived',
+  'homeSiteId',
+  'This site has shipments or people, so it can only be archived',
 );

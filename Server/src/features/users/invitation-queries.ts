@@ -3,6 +3,7 @@ import {
   invitationSchema,
   type MailOutcome,
   type Page,
+  type Place,
   type Role,
 } from '@stowshot/data';
 
@@ -39,10 +40,23 @@ export function findOpenInvitation(
   return selectOpen(db).where('id', '=', id).executeTakeFirst();
 }
 
+export function findLastInvitation(
+  db: OrgDatabase,
+  match: { email: string; status: 'open' | 'withdrawn' },
+): Promise<Invitation | undefined> {
+  return db
+    .selectFrom('invitations')
+    .select(COLUMNS)
+    .where(eb => eb.and(match))
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+}
+
 /** Undefined if the id has been used before. */
 export function insertInvitation(
   db: OrgDatabase,
-  fields: Pick<Invitation, 'id' | 'email'> & { role: Role; invitedBy: string },
+  fields: Pick<Invitation, 'id' | 'email'> &
+    Place & { role: Role; invitedBy: string },
 ): Promise<Invitation | undefined> {
   return db
     .insertInto('invitations')
@@ -59,12 +73,12 @@ async function revokeCodesOf(db: OrgDatabase, id: string): Promise<void> {
 export async function renewInvitation(
   db: OrgDatabase,
   id: string,
-  email: string,
+  fields: Pick<Invitation, 'email' | 'customerId'>,
 ): Promise<Invitation> {
   await revokeCodesOf(db, id);
   return db
     .updateTable('invitations')
-    .set({ ...QUEUED, email, expiresAt })
+    .set({ ...QUEUED, ...fields, expiresAt })
     .where('id', '=', id)
     .where('status', '=', 'open')
     .returning(COLUMNS)

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type CodeDetails,
   type Invitation,
+  type Place,
   ProblemError,
 } from '@stowshot/data';
 
@@ -17,11 +18,18 @@ import {
 } from '../organisations/queries';
 import {
   endInvitation,
+  findLastInvitation,
   findOpenInvitation,
   insertInvitation,
   renewInvitation,
 } from './invitation-queries';
-import { admitMember, findActiveMembers, type Newcomer } from './queries';
+import { placeAfter } from './place';
+import {
+  admitMember,
+  findActiveMembers,
+  findFormerMember,
+  type Newcomer,
+} from './queries';
 
 function queueMail(
   { db, user: { orgId } }: MemberContext,
@@ -48,11 +56,24 @@ async function freeAddress(db: OrgDatabase, email: string): Promise<void> {
   await endInvitation(db, { email }, 'withdrawn');
 }
 
+/** What this address was given before, which holds until an invitation says otherwise. */
+async function earlierPlace(
+  db: OrgDatabase,
+  email: string,
+): Promise<Place | undefined> {
+  return (
+    (await findLastInvitation(db, { email, status: 'open' })) ??
+    (await findFormerMember(db, email)) ??
+    findLastInvitation(db, { email, status: 'withdrawn' })
+  );
+}
+
 export async function invite({
   db,
   user,
-  input: { id = randomUUID(), email, role },
+  input,
 }: Context<'inviteUser'>): Promise<Invitation> {
+  const { id = randomUUID(), email, role } = input;
   await lockOrganisation(db);
   // The sender may have been removed while this request waited.
   const [sender] = await findActiveMembers(db, { email: user.email });
@@ -60,11 +81,13 @@ export async function invite({
   const stored = await findOpenInvitation(db, id);
   if (stored) return stored;
 
+  const before = await earlierPlace(db, email);
   await freeAddress(db, email);
   const invitation = await insertInvitation(db, {
     id,
     email,
     role,
+    ...placeAfter(before, input),
     invitedBy: user.id,
   });
   if (!invitation) throw new ProblemError('already_deleted');
@@ -80,8 +103,16 @@ export async function resendInvitation({
   await lockOrganisation(db);
   const before = await findOpenInvitation(db, id);
   if (!before) throw notFound();
-  if (email && email !== before.email) await freeAddress(db, email);
-  const invitation = await renewInvitation(db, id, email ?? before.email);
+  let { customerId } = before;
+  if (email && email !== before.email) {
+    const earlier = await earlierPlace(db, email);
+    await freeAddress(db, email);
+    customerId ??= placeAfter(earlier, { role: before.role }).customerId;
+  }
+  const invitation = await renewInvitation(db, id, {
+    email: email ?? before.email,
+    customerId,
+  });
   await queueMail({ db, user }, id);
   return invitation;
 }
@@ -107,5 +138,6 @@ export async function acceptInvitation(
     'accepted',
   );
   if (!invitation) throw new ProblemError('invalid_code');
-  await admitMember(db, newcomer, invitation.role);
+  const { role, customerId, homeSiteId } = invitation;
+  await admitMember(db, newcomer, { role, customerId, homeSiteId });
 }

@@ -1,6 +1,7 @@
 import {
   type Page,
   type Person,
+  type Place,
   shownName,
   type User,
   userSchema,
@@ -17,8 +18,10 @@ export function toPerson(member: User): Person {
   return { id, active, displayName: shownName(member) };
 }
 
+const COLUMNS = userSchema.keyof().options;
+
 function selectMembers(db: OrgDatabase) {
-  return db.selectFrom('members').select(userSchema.keyof().options);
+  return db.selectFrom('members').select(COLUMNS);
 }
 
 export async function listMembers(
@@ -35,6 +38,15 @@ export function requireMember(db: OrgDatabase, id: string): Promise<User> {
   return selectMembers(db)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
+}
+
+export function findFormerMember(
+  db: OrgDatabase,
+  email: string,
+): Promise<User | undefined> {
+  return selectMembers(db)
+    .where(eb => eb.and({ email, active: false }))
+    .executeTakeFirst();
 }
 
 export function findActiveMembers(
@@ -65,24 +77,28 @@ export async function findPeople(
 export async function admitMember(
   db: OrgDatabase,
   { id, email, displayName }: Newcomer,
-  role: User['role'],
+  standing: Pick<User, 'role'> & Partial<Place>,
 ): Promise<void> {
   await db
     .insertInto('members')
-    .values({ id, email, displayName, role })
+    .values({ id, email, displayName, ...standing })
     .onConflict(conflict =>
-      conflict.columns(['orgId', 'id']).doUpdateSet({ role, active: true }),
+      conflict
+        .columns(['orgId', 'id'])
+        .doUpdateSet({ ...standing, active: true, mailOnException: false }),
     )
     .execute();
 }
 
-export async function saveMember(
+export function saveMember(
   db: OrgDatabase,
-  { id, role, active }: User,
-): Promise<void> {
-  await db
+  id: string,
+  changes: Partial<Place & Pick<User, 'role' | 'active' | 'mailOnException'>>,
+): Promise<User> {
+  return db
     .updateTable('members')
-    .set({ role, active })
+    .set(changes)
     .where('id', '=', id)
-    .execute();
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow(notFound);
 }

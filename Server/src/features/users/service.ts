@@ -3,6 +3,7 @@ import { type ParsedInput, ProblemError, type User } from '@stowshot/data';
 import type { OrgDatabase } from '../../db/scope';
 import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from './invitation-queries';
+import { placeAfter } from './place';
 import { findActiveMembers, requireMember, saveMember } from './queries';
 
 /** The database signs a removed member out, and refuses to restore one who now works elsewhere. */
@@ -13,8 +14,13 @@ export async function updateMember(
   // Or two admins could each demote the other.
   await lockOrganisation(db);
   const before = await requireMember(db, changes.id);
-  const member = { ...before, ...changes };
-  await saveMember(db, member);
+  const { role = before.role, active = before.active } = changes;
+  const member = await saveMember(db, before.id, {
+    role,
+    active,
+    ...placeAfter(before, { ...changes, role }),
+    mailOnException: before.mailOnException && role === 'admin',
+  });
 
   const admins = await findActiveMembers(db, { role: 'admin' });
   if (admins.length === 0) throw new ProblemError('last_admin');
@@ -25,4 +31,21 @@ export async function updateMember(
   if (!admins.some(({ id }) => id === member.id))
     await endInvitation(db, { invitedBy: member.id }, 'withdrawn');
   return member;
+}
+
+/** What members choose for themselves. */
+export async function updateOwnChoices(
+  db: OrgDatabase,
+  id: string,
+  choices: Omit<ParsedInput<'updateMe'>, 'displayName'>,
+): Promise<void> {
+  // Or an admin's change to the same member could undo this one.
+  await lockOrganisation(db);
+  const { role, customerId } = await requireMember(db, id);
+  if (
+    (choices.mailOnException && role !== 'admin') ||
+    (choices.homeSiteId && customerId)
+  )
+    throw new ProblemError('forbidden');
+  await saveMember(db, id, choices);
 }

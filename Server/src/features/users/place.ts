@@ -1,0 +1,23 @@
+import type { Place, User } from '@stowshot/data';
+
+import { fieldProblem } from '../../utils/field-problem';
+
+/** A person's customer and home site after a change. Only `customerId: null` lifts the tie to a customer. */
+export function placeAfter(
+  before: Place | undefined,
+  change: Partial<Place> & Pick<User, 'role'>,
+): Place {
+  const {
+    customerId = before?.customerId ?? null,
+    homeSiteId = before?.homeSiteId ?? null,
+  } = change;
+  if (customerId && change.role !== 'viewer') {
+    throw fieldProblem(
+      'customerId',
+      change.customerId
+        ? 'Only a viewer can be tied to a customer'
+        : 'This person is tied to a customer, and can only be a viewer until that tie is lifted',
+    );
+  }
+  return { customerId, homeSiteId };
+}
