@@ -11,6 +11,11 @@ export function useHasRole(least: Role): boolean {
   return user !== null && hasRole(user, least);
 }
 
+/** Such a person sees one customer's submitted and closed shipments, without their history. */
+export function useIsCustomersViewer(): boolean {
+  return useStoreSelector(state => !!state.session.user?.customerId);
+}
+
 /** Whether our server can be reached. */
 export function useOnline(): boolean {
   return useStoreSelector(state => state.sync.reach === 'online');
