@@ -7,6 +7,7 @@ export { writeCell } from './booking-list/cells';
 export { findHeader, type SheetRow } from './booking-list/columns';
 export * from './booking-list/new-rows';
 export * from './booking-list/read-list';
+export * from './booking-list/sheet';
 export * from './brand';
 export * from './byte-ranges';
 export * from './codes/code-uses';

@@ -147,6 +147,7 @@ export function routeCases(
     countShipments: ['viewer'],
     listShipments: ['viewer'],
     exportShipments: ['viewer', () => ({ q: 'SL1234' })],
+    exportWorkbook: ['viewer', () => ({ q: 'SL1234' })],
     importShipments: [
       'operator',
       () => ({ csv: `Reference\n${randomUUID()}` }),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { WORKBOOK_TYPE } from '../booking-list/sheet';
 import { LIMITS } from '../limits';
 import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
 import {
@@ -52,6 +53,23 @@ const filter = {
   submittedOn: daySchema.optional(),
 };
 
+const exported = z.object({
+  ...filter,
+  ids: z
+    .string('Ids must be separated by commas')
+    .transform(ids => ids.split(','))
+    .pipe(
+      z
+        .array(idSchema)
+        .max(
+          LIMITS.pageRows,
+          `At most ${LIMITS.pageRows} shipments can be named at once`,
+        ),
+    )
+    .optional()
+    .meta({ description: 'Only these shipments, separated by commas.' }),
+});
+
 export const shipmentEndpoints = {
   listShipments: {
     method: 'get',
@@ -92,8 +110,16 @@ export const shipmentEndpoints = {
     path: '/shipments.csv',
     access: 'viewer',
     summary: 'Every matching shipment as CSV; last created first',
-    input: z.object({ ...filter, keepDigits: switchSchema('keepDigits') }),
+    input: exported.extend({ keepDigits: switchSchema('keepDigits') }),
     fileType: 'text/csv',
+  },
+  exportWorkbook: {
+    method: 'get',
+    path: '/shipments.xlsx',
+    access: 'viewer',
+    summary: 'Every matching shipment as a workbook; last created first',
+    input: exported,
+    fileType: WORKBOOK_TYPE,
   },
   importShipments: {
     method: 'post',

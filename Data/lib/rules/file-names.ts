@@ -37,6 +37,10 @@ export function evidenceFileName(reference: string): string {
   return `${stemOf(reference)} evidence.zip`;
 }
 
-export function exportFileName(now: string, timeZone: string): string {
-  return `Shipments ${dayInZone(now, timeZone)}.csv`;
+export function exportFileName(
+  now: string,
+  timeZone: string,
+  format: 'csv' | 'xlsx' = 'csv',
+): string {
+  return `Shipments ${dayInZone(now, timeZone)}.${format}`;
 }

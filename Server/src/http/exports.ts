@@ -7,7 +7,11 @@ import type { EndpointName } from '@stowshot/data';
 import { type Asker, createLane, type Turn } from '../jobs/turns';
 
 /** These are made while they are sent, and each holds megabytes until its last byte is taken. */
-export const EXPORTS: EndpointName[] = ['exportEvidence', 'exportShipments'];
+export const EXPORTS: EndpointName[] = [
+  'exportEvidence',
+  'exportShipments',
+  'exportWorkbook',
+];
 
 const STALL_LIMIT_MS = 60_000;
 const lane = createLane({ slots: 16, mostEach: 4, mostWaiting: 16 });

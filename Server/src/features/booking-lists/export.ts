@@ -3,68 +3,152 @@ import {
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
+  type ParsedInput,
+  PLATE_LABEL,
+  platesOf,
   statusLabel,
+  WORKBOOK_TYPE,
   writeCell,
 } from '@stowshot/data';
 
+import type { OrgDatabase } from '../../db/scope';
 import type { Context, StreamReply } from '../../http/handler';
-import { type CsvRow, toCsv } from '../../utils/csv';
+import { toCsv } from '../../utils/csv';
+import {
+  toWorkbook,
+  type WorkbookCell,
+  type WorkbookColumn,
+} from '../../workbooks/write-workbook';
+import { customers, sites } from '../directory/directory';
 import { allMasters } from '../masters/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { everyShipment, type ShipmentOutline } from '../shipments/search';
+import { usesDueTimes, usesPlates } from './queries';
 
-type Column = [
+interface Column extends WorkbookColumn {
+  cell: (shipment: ShipmentOutline) => WorkbookCell;
+}
+
+function text(heading: string, cell: Column['cell'], width = 20): Column {
+  return { heading, cell, width, isText: true };
+}
+
+function count(heading: string, cell: Column['cell']): Column {
+  return { heading, cell, width: heading.length + 2 };
+}
+
+function name(
   heading: string,
-  cell: (shipment: ShipmentOutline) => CsvRow[number],
-];
+  field: 'masterId' | 'customerId' | 'siteId',
+  choices: readonly { id: string; name: string }[],
+): Column {
+  const names = new Map(choices.map(({ id, name }) => [id, name]));
+  return text(heading, shipment => names.get(shipment[field] ?? '') ?? null);
+}
+
+async function columnsOf(db: OrgDatabase, orgZone: string): Promise<Column[]> {
+  const everyCustomer = await customers.all(db);
+  const everySite = await sites.all(db);
+  const hasSites = everySite.length > 0;
+  const zones = new Map(everySite.map(site => [site.id, site.timeZone]));
+  const zoneOf = ({ siteId }: ShipmentOutline): string =>
+    zones.get(siteId ?? '') ?? orgZone;
+  const clocks = new Map(
+    [...new Set([orgZone, ...zones.values()])].map(timeZone => [
+      timeZone,
+      // Sweden writes 2027-01-31 09:30, which spreadsheets read alike in every country.
+      new Intl.DateTimeFormat('sv-SE', {
+        dateStyle: 'short',
+        timeStyle: 'short',
+        timeZone,
+      }),
+    ]),
+  );
+  const time = (
+    label: string,
+    field: 'createdAt' | 'submittedAt' | 'closedAt' | 'dueAt',
+  ): Column => ({
+    heading: `${label} (${hasSites ? 'site time' : orgZone})`,
+    width: 28,
+    cell(shipment) {
+      const instant = shipment[field];
+      const clock = clocks.get(zoneOf(shipment));
+      return instant && clock
+        ? { clock: clock.format(new Date(instant)) }
+        : null;
+    },
+  });
+
+  return [
+    text('Reference', ({ reference }) => reference, 28),
+    ...NUMBER_KINDS.map(kind =>
+      text(NUMBER_LABELS[kind], shipment => shipment[NUMBER_FIELDS[kind]]),
+    ),
+    text('Status', ({ status }) => statusLabel(status), 12),
+    name('Kind of job', 'masterId', await allMasters(db)),
+    count('Photos', ({ photoCount }) => photoCount),
+    count('Photos of damage', ({ damageCount }) => damageCount),
+    count('Failed checks', ({ failedCheckCount }) => failedCheckCount),
+    time('Created', 'createdAt'),
+    time('Submitted', 'submittedAt'),
+    time('Closed', 'closedAt'),
+    // A new column goes last, for programs that read the others by position.
+    count('Mismatches', ({ mismatchCount }) => mismatchCount),
+    everyCustomer.length > 0 && name('Customer', 'customerId', everyCustomer),
+    hasSites && name('Site', 'siteId', everySite),
+    hasSites && text('Time zone', zoneOf),
+    (await usesDueTimes(db)) && time('Due', 'dueAt'),
+    (await usesPlates(db)) &&
+      text(
+        PLATE_LABEL,
+        shipment =>
+          platesOf(shipment).join(', ') || shipment.expectedPlates.join(', '),
+      ),
+  ].filter(column => column !== false);
+}
+
+async function* rowsOf<Cell>(
+  db: OrgDatabase,
+  filter: ParsedInput<'exportWorkbook'>,
+  columns: readonly Column[],
+  write: (cell: WorkbookCell) => Cell,
+): AsyncGenerator<Cell[]> {
+  for await (const shipment of everyShipment(db, filter))
+    yield columns.map(({ cell }) => write(cell(shipment)));
+}
 
 export async function exportShipments({
   db,
   input: { keepDigits, ...filter },
 }: Context<'exportShipments'>): Promise<StreamReply> {
   const { timeZone } = await currentOrganisation(db);
-  const masters = await allMasters(db);
-  const masterNames = new Map(masters.map(({ id, name }) => [id, name]));
-  const text = (value: string | null): string =>
-    writeCell(value ?? '', keepDigits);
-  // Sweden writes 2027-01-31 09:30, which spreadsheets read alike in every country.
-  const clock = new Intl.DateTimeFormat('sv-SE', {
-    dateStyle: 'short',
-    timeStyle: 'short',
-    timeZone,
+  const columns = await columnsOf(db, timeZone);
+  const rows = rowsOf(db, filter, columns, cell => {
+    if (typeof cell === 'string') return writeCell(cell, keepDigits);
+    return typeof cell === 'number' ? cell : cell?.clock;
   });
-  const time = (instant: string | null): string | null =>
-    instant && clock.format(new Date(instant));
-
-  const columns: Column[] = [
-    ['Reference', ({ reference }) => text(reference)],
-    ...NUMBER_KINDS.map((kind): Column => [
-      NUMBER_LABELS[kind],
-      shipment => text(shipment[NUMBER_FIELDS[kind]]),
-    ]),
-    ['Status', ({ status }) => statusLabel(status)],
-    ['Kind of job', ({ masterId }) => masterNames.get(masterId)],
-    ['Photos', ({ photoCount }) => photoCount],
-    ['Photos of damage', ({ damageCount }) => damageCount],
-    ['Failed checks', ({ failedCheckCount }) => failedCheckCount],
-    [`Created (${timeZone})`, ({ createdAt }) => time(createdAt)],
-    [`Submitted (${timeZone})`, ({ submittedAt }) => time(submittedAt)],
-    [`Closed (${timeZone})`, ({ closedAt }) => time(closedAt)],
-    // A new column goes last, for programs that read the others by position.
-    ['Mismatches', ({ mismatchCount }) => mismatchCount],
-  ];
-
-  async function* rows(): AsyncGenerator<CsvRow> {
-    for await (const shipment of everyShipment(db, filter))
-      yield columns.map(([, cell]) => cell(shipment));
-  }
-
   return {
     stream: toCsv(
-      columns.map(([heading]) => heading),
-      rows(),
+      columns.map(({ heading }) => heading),
+      rows,
     ),
     mediaType: 'text/csv',
-    fileName: exportFileName(new Date().toISOString(), timeZone),
+    fileName: exportFileName(new Date().toISOString(), timeZone, 'csv'),
+  };
+}
+
+export async function exportWorkbook({
+  db,
+  input,
+}: Context<'exportWorkbook'>): Promise<StreamReply> {
+  const { timeZone } = await currentOrganisation(db);
+  const columns = await columnsOf(db, timeZone);
+  return {
+    stream: toWorkbook(
+      columns,
+      rowsOf(db, input, columns, cell => cell),
+    ),
+    mediaType: WORKBOOK_TYPE,
+    fileName: exportFileName(new Date().toISOString(), timeZone, 'xlsx'),
   };
 }

@@ -51,3 +51,13 @@ export async function insertImported(
     await db.insertInto('shipments').values(rows).execute();
   }
 }
+
+export async function usesDueTimes(db: OrgDatabase): Promise<boolean> {
+  const due = db.selectFrom('shipments').where('dueAt', 'is not', null);
+  return !!(await due.select('id').limit(1).executeTakeFirst());
+}
+
+export async function usesPlates(db: OrgDatabase): Promise<boolean> {
+  const plates = db.selectFrom('tagItems').where('kind', '=', 'plate');
+  return !!(await plates.select('id').limit(1).executeTakeFirst());
+}

@@ -1,7 +1,7 @@
 import type { Handlers } from '../../http/handler';
-import { exportShipments } from './export';
+import { exportShipments, exportWorkbook } from './export';
 import { importShipments } from './import';
 
 export const bookingListRoutes: Handlers<
-  'importShipments' | 'exportShipments'
-> = { importShipments, exportShipments };
+  'importShipments' | 'exportShipments' | 'exportWorkbook'
+> = { importShipments, exportShipments, exportWorkbook };

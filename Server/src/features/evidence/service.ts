@@ -6,10 +6,10 @@ import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
+import { toZip, type ZipEntry } from '../../utils/zip';
 import { type ExportContent, readContent } from './content';
 import type { FiledPhoto } from './paths';
 import { historyTable, tagTable } from './tables';
-import { toZip, type ZipEntry } from './zip';
 
 /** `sum` is asked for only after the entry has been read. */
 type SummedEntry = ZipEntry & { sum: () => string };

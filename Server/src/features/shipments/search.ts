@@ -8,7 +8,7 @@ import {
 } from '@stowshot/data';
 
 import { type PageRequest, readPage, searchPage } from '../../db/paging';
-import { contains } from '../../db/rows';
+import { anyOf, contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { CONDITIONS } from './counts';
@@ -33,6 +33,11 @@ const OUTLINE = [
   'createdAt',
   'submittedAt',
   'closedAt',
+  'customerId',
+  'siteId',
+  'dueAt',
+  'foundNumbers',
+  'expectedPlates',
 ] as const;
 export type ShipmentOutline = Pick<Shipment, (typeof OUTLINE)[number]>;
 
@@ -107,10 +112,11 @@ export async function listShipments(
 /** Last created first. In the list's own order, one that is updated meanwhile would be missed. */
 export async function* everyShipment(
   db: OrgDatabase,
-  filter: Filter,
+  { ids, ...filter }: ParsedInput<'exportWorkbook'>,
 ): AsyncGenerator<ShipmentOutline> {
   const key = toSearchQuery(filter.q ?? '');
   let query = (await filtered(db, filter)).clearSelect().select(OUTLINE);
+  if (ids) query = query.where('id', '=', anyOf(ids));
   if (key !== '') query = query.where(contains('searchText', key));
 
   let cursor: string | undefined;

@@ -5,11 +5,13 @@ import { ZipFile } from 'yazl';
 export interface ZipEntry {
   path: string;
   modifiedAt: Date;
+  /** Off unless asked for, since photos do not shrink. */
+  compress?: boolean;
   /** Called when its turn comes, so that one file is open at a time. */
   read: () => AsyncIterable<Buffer> | string;
 }
 
-/** Photos do not shrink, so nothing is compressed. If an entry fails, so does the stream, and the ZIP gets no directory. */
+/** If an entry fails, so does the stream, and the ZIP gets no directory. */
 export function toZip(entries: readonly ZipEntry[]): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
@@ -19,8 +21,8 @@ export function toZip(entries: readonly ZipEntry[]): Readable {
   zip.on('error', fail);
   output.on('close', () => current?.destroy());
 
-  for (const { path, modifiedAt, read } of entries) {
-    const options = { mtime: modifiedAt, compress: false };
+  for (const { path, modifiedAt, compress = false, read } of entries) {
+    const options = { mtime: modifiedAt, compress };
     zip.addReadStreamLazy(path, options, give => {
       if (output.destroyed) return;
       current = Readable.from(read(), { objectMode: false }).on('error', fail);
