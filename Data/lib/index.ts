@@ -64,6 +64,7 @@ export * from './rules/expectations';
 export * from './rules/expected-values';
 export * from './rules/figures';
 export * from './rules/file-names';
+export * from './rules/filing';
 export * from './rules/fill';
 export * from './rules/flags';
 export * from './rules/follow-tags';

@@ -159,6 +159,13 @@ export function routeCases(
     submitShipment: ['operator', () => idOf(org.completeDraft())],
     closeShipment: ['admin', () => idOf(submitted())],
     closeShipments: ['admin', async () => ({ ids: [(await submitted()).id] })],
+    fileShipments: [
+      'admin',
+      async () => ({
+        ids: [(await submitted()).id],
+        siteId: (await warehouse()).id,
+      }),
+    ],
     reopenShipment: ['admin', () => idOf(submitted())],
 
     listHistory: ['viewer', shipment],

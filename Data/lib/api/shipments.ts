@@ -159,7 +159,8 @@ export const shipmentEndpoints = {
     path: '/shipments/:id',
     access: 'operator',
     forColleagues: true,
-    summary: 'Change the given fields of a draft',
+    summary:
+      'Change the given fields of a draft; an admin can change the customer and site in any status',
     input: shipmentEditSchema.extend({
       ...byId.shape,
       was: seenShipmentSchema.optional(),
@@ -216,6 +217,24 @@ export const shipmentEndpoints = {
           `At most ${LIMITS.pageRows} shipments can be closed at once`,
         ),
     }),
+    reply: z.object({ items: z.array(shipmentSchema) }),
+  },
+  fileShipments: {
+    method: 'post',
+    path: '/shipments/file',
+    access: 'admin',
+    summary:
+      'Set the customer or site of several shipments, in any status; all or none',
+    input: shipmentFieldsSchema
+      .pick({ customerId: true, siteId: true })
+      .extend({
+        ids: z
+          .array(idSchema, 'Ids must be a list')
+          .max(
+            LIMITS.pageRows,
+            `At most ${LIMITS.pageRows} shipments can be filed at once`,
+          ),
+      }),
     reply: z.object({ items: z.array(shipmentSchema) }),
   },
   reopenShipment: {

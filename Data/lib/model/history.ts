@@ -8,10 +8,13 @@ const HISTORY_ACTIONS = [
   'shipment_created',
   'shipment_imported',
   'shipment_edited',
+  'shipment_filed',
   'shipment_submitted',
   'shipment_reopened',
   'shipment_closed',
   'shipment_deleted',
+  'customer_left_out',
+  'site_left_out',
   'numbers_filled',
   'numbers_followed',
   'photo_added',
@@ -32,6 +35,8 @@ const HISTORY_ACTIONS = [
   'link_created',
   'link_readdressed',
   'link_revoked',
+  'automatic_link_created',
+  'automatic_link_revoked',
 ] as const;
 export type HistoryAction = (typeof HISTORY_ACTIONS)[number];
 
@@ -56,6 +61,7 @@ export const historyEntrySchema = z
     at: instantSchema,
     /** When it was done, if its sender said so. */
     doneAt: instantSchema.nullable().default(null),
+    /** For what Stowshot did by itself, the person who set it off. `byName` is then Stowshot's. */
     by: idSchema,
     byName: z.string(),
     /** The admin who sent it from its author's outbox, if the author did not. */

@@ -16,7 +16,7 @@ import { titleOf, withTitle } from './tag-titles';
 import { plainTagValue, presentTag } from './tag-values';
 
 type Value = string | null | undefined;
-type Fields = Partial<Pick<Shipment, 'reference' | NumberField>>;
+type Fields = Partial<Pick<Shipment, 'reference' | NumberField | 'dueAt'>>;
 type Tags = readonly Pick<PhotoTag, 'tagItemId' | keyof TagValue>[];
 
 export const SHIPMENT_FIELDS = [
@@ -27,6 +27,9 @@ export const SHIPMENT_FIELDS = [
     kind,
   })),
 ];
+
+/** Recorded as an instant, which a screen shows in the shipment's zone. */
+const DUE = { field: 'dueAt', label: 'Due' } as const;
 
 /** One change, or none if the value stayed. An empty value counts as no value. */
 export function valueChange(
@@ -51,7 +54,7 @@ function reworded(
 }
 
 export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
-  return SHIPMENT_FIELDS.flatMap(named =>
+  return [...SHIPMENT_FIELDS, DUE].flatMap(named =>
     valueChange(named, before[named.field], after[named.field]),
   );
 }

@@ -7,10 +7,14 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   shipment_created: () => 'created the shipment',
   shipment_imported: () => 'imported the shipment from a booking list',
   shipment_edited: () => 'edited the shipment',
+  shipment_filed: () => 'filed the shipment',
   shipment_submitted: () => 'submitted the shipment',
   shipment_reopened: () => 'reopened the shipment',
   shipment_closed: () => 'closed the shipment',
   shipment_deleted: reference => `deleted the shipment ${reference}`,
+  customer_left_out: () =>
+    'left out the chosen customer, which no longer existed',
+  site_left_out: () => 'left out the chosen site, which no longer existed',
   numbers_filled: () => "filled in the shipment from a photo's tags",
   numbers_followed: () => "updated the shipment to match its photos' tags",
   photo_added: step => `added a photo to ${step}`,
@@ -33,7 +37,22 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   link_readdressed: () => "corrected a link's e-mail address",
   link_revoked: email =>
     email ? `revoked the link for ${email}` : 'revoked a link',
+  automatic_link_created: email =>
+    `made a link for ${email}, because the customer has Mail on Submit`,
+  automatic_link_revoked: email => `revoked the automatic link for ${email}`,
 };
+
+const AUTOMATIC: HistoryEntry['action'][] = [
+  'customer_left_out',
+  'site_left_out',
+  'automatic_link_created',
+  'automatic_link_revoked',
+];
+
+/** Whether Stowshot did it by itself. */
+export function isAutomatic({ action }: Pick<HistoryEntry, 'action'>): boolean {
+  return AUTOMATIC.includes(action);
+}
 
 /** What was done, worded to follow the name of whoever did it. */
 export function describeDeed({

@@ -43,7 +43,8 @@ export function newShipment(
   };
 }
 
-/** A draft that somebody has worked on since it was created or imported. */
-export function isInProgress({ status, revision }: Shipment): boolean {
-  return status === 'draft' && revision > 0;
+/** A draft that somebody has worked on since it was created or imported. Filing is no such work. */
+export function isInProgress(shipment: Shipment): boolean {
+  const { status, revision, createdAt, updatedAt } = shipment;
+  return status === 'draft' && revision > 0 && updatedAt !== createdAt;
 }

@@ -19,13 +19,14 @@ function ownsOrAdministers(actor: Actor, ownerId: string): boolean {
 
 type Status = Shipment['status'];
 
-/** Who may do each thing to a shipment, and in which statuses. A closed shipment allows nothing. */
+/** Who may do each thing to a shipment, and in which statuses. A closed shipment can only be filed. */
 const SHIPMENT_ACTIONS = {
   edit: { by: 'operator', in: ['draft'] },
   addPhoto: { by: 'operator', in: ['draft', 'submitted'] },
   submit: { by: 'operator', in: ['draft'] },
   close: { by: 'admin', in: ['submitted'] },
   reopen: { by: 'admin', in: ['submitted'] },
+  file: { by: 'admin', in: ['draft', 'submitted', 'closed'] },
   delete: { by: 'creator', in: ['draft', 'submitted'] },
 } satisfies Record<string, { by: Role | 'creator'; in: Status[] }>;
 export type ShipmentAction = keyof typeof SHIPMENT_ACTIONS;

@@ -24,14 +24,8 @@ import type {
   ValueChange,
 } from '@stowshot/data';
 
-/** ISO 8601 in UTC, as the API gives it. */
-type Instant = string;
-
-/** The organisation's scope fills in `orgId`. */
-interface Owned {
-  orgId: Generated<string>;
-  id: string;
-}
+import type { Instant, Owned } from './columns';
+import type { OutgoingTables } from './outgoing-tables';
 
 interface Named extends Owned {
   name: string;
@@ -57,7 +51,7 @@ export type ChangeKind =
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
 /** The tables that an organisation's queries can name. */
-export interface OrgTables {
+export interface OrgTables extends OutgoingTables {
   organisations: {
     id: string;
     name: string;
@@ -226,33 +220,6 @@ export interface OrgTables {
     dueAt: Instant;
     attempts: number;
   };
-  links: Owned &
-    MailOutcome & {
-      shipmentId: string;
-      selector: string;
-      email: string | null;
-      createdBy: string;
-      createdAt: Generated<Instant>;
-      expiresAt: Instant;
-      revokedAt: Instant | null;
-      viewCount: Generated<number>;
-      lastViewedAt: Instant | null;
-      message: string | null;
-      /** A copy. Null for no report. */
-      template: object | null;
-      /** It will take the template of its shipment's next report. */
-      awaitsTemplate: Generated<boolean>;
-    };
-  linkPdfs: Owned &
-    Pick<
-      ReportRun,
-      | 'shipmentId'
-      | 'generatedAt'
-      | 'pdfPath'
-      | 'fileName'
-      | 'pageCount'
-      | 'sizeBytes'
-    > & { layout: string; version: string };
   uploads: Owned & {
     shipmentId: string;
     sha256: string;

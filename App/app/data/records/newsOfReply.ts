@@ -55,6 +55,7 @@ const READERS: Readers = {
   submitShipment: ofShipment,
   closeShipment: ofShipment,
   closeShipments: ({ items }) => ({ shipments: items }),
+  fileShipments: ({ items }) => ({ shipments: items }),
   reopenShipment: ofShipment,
   deleteShipment: ofDeleted('shipment'),
   uploadPhoto: ofChanged,

@@ -15,12 +15,13 @@ export interface RefusedCardProps {
 }
 
 function reasonOf(entry: Entry): string {
-  const { code, detail = '' } = entry.refusal ?? {};
+  const { code, detail = '', fields } = entry.refusal ?? {};
   if (code === 'forbidden' && entry.refusedAs === 'viewer')
     return `${detail}: an admin has made you a viewer. This is sent by itself if you get your role back.`;
   if (code === 'already_deleted' && isUpload(entry))
     return 'This reached the server, but has been deleted there since';
-  return code === 'not_found' ? operationOf(entry).whenGone : detail;
+  // One that names a field says for itself what is missing.
+  return code === 'not_found' && !fields ? operationOf(entry).whenGone : detail;
 }
 
 export function groupRefused(entries: readonly Entry[]): RefusedWork[] {

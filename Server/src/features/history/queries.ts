@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 
 import {
+  BRAND,
   type HistoryAction,
   type HistoryEntry,
   historyEntrySchema,
+  isAutomatic,
   nameInHistory,
   type Page,
   type ParsedInput,
@@ -50,7 +52,7 @@ function shownTo(
     nameInHistory({ displayName, active: !!isActive }, reader);
   return {
     ...entry,
-    byName: shown(entry.byName, active),
+    byName: isAutomatic(entry) ? BRAND.name : shown(entry.byName, active),
     sentByName: entry.sentByName && shown(entry.sentByName, senderActive),
   };
 }

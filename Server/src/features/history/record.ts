@@ -1,6 +1,12 @@
 import { v7 as risingId } from 'uuid';
 
-import type { HistoryAction, Photo, ValueChange } from '@stowshot/data';
+import {
+  BRAND,
+  type HistoryAction,
+  isAutomatic,
+  type Photo,
+  type ValueChange,
+} from '@stowshot/data';
 
 import { inBatches } from '../../db/rows';
 import type { MemberContext } from '../../http/handler';
@@ -20,15 +26,18 @@ export async function recordHistory(
   { db, user }: MemberContext,
   events: readonly HistoryEvent[],
 ): Promise<void> {
+  const doer = {
+    byName: user.displayName,
+    doneAt: user.doneAt,
+    sentBy: user.sentBy?.id,
+    sentByName: user.sentBy?.displayName,
+  };
   const rows = events.map(({ photo, changes = [], ...event }) => ({
     ...event,
     // Keeps the order of entries made in the same millisecond.
     id: risingId(),
-    doneAt: user.doneAt,
     by: user.id,
-    byName: user.displayName,
-    sentBy: user.sentBy?.id,
-    sentByName: user.sentBy?.displayName,
+    ...(isAutomatic(event) ? { byName: BRAND.name } : doer),
     photoId: photo?.id,
     sha256: photo?.sha256,
     changes: JSON.stringify(changes),

@@ -10,7 +10,7 @@ import { statusEvent } from '../history/events';
 import { recordHistory } from '../history/record';
 import {
   findShipments,
-  lockShipments,
+  lockEvery,
   markClosed,
   requireShipment,
 } from './queries';
@@ -42,10 +42,7 @@ export async function closeShipments(
   context: Context<'closeShipments'>,
 ): Promise<Reply<'closeShipments'>> {
   const { db, user, input } = context;
-  const shipments = await lockShipments(db, input.ids);
-  if (shipments.length < new Set(input.ids).size)
-    throw new ProblemError('not_found');
-
+  const shipments = await lockEvery(db, input.ids);
   const open = shipments.filter(({ status }) => status !== 'closed');
   for (const shipment of open) {
     const refusal = shipmentRefusal(user, 'close', shipment);

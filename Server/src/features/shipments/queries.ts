@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import {
+  type Filing,
   type Mismatch,
   mismatchesOf,
   NUMBER_FIELDS,
@@ -92,6 +93,16 @@ export function lockShipments(
     .execute();
 }
 
+/** The same, but refuses unless all of them exist. */
+export async function lockEvery(
+  db: OrgDatabase,
+  ids: readonly string[],
+): Promise<Shipment[]> {
+  const shipments = await lockShipments(db, ids);
+  if (shipments.length < new Set(ids).size) throw notFound();
+  return shipments;
+}
+
 /** False, and nothing is done, if the id is in use. */
 export async function insertShipment(
   db: OrgDatabase,
@@ -154,6 +165,19 @@ export async function markClosed(
       updatedAt: now,
       revision: NEXT_REVISION,
     })
+    .where('id', '=', anyOf(ids))
+    .execute();
+}
+
+/** `updatedAt` stays, and with it their place in the list. Devices take the news by its revision. */
+export async function markFiled(
+  db: OrgDatabase,
+  ids: readonly string[],
+  { customerId, siteId }: Filing,
+): Promise<void> {
+  await db
+    .updateTable('shipments')
+    .set({ customerId, siteId, revision: NEXT_REVISION })
     .where('id', '=', anyOf(ids))
     .execute();
 }

@@ -1,6 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { closeShipment, closeShipments } from './close';
 import { countShipments } from './counts';
+import { fileShipments } from './filing';
 import { requireShipment } from './queries';
 import { listShipments } from './search';
 import {
@@ -21,6 +22,7 @@ export const shipmentRoutes: Handlers<
   | 'submitShipment'
   | 'closeShipment'
   | 'closeShipments'
+  | 'fileShipments'
   | 'reopenShipment'
 > = {
   listShipments: ({ db, input }) => listShipments(db, input),
@@ -32,5 +34,6 @@ export const shipmentRoutes: Handlers<
   submitShipment,
   closeShipment,
   closeShipments,
+  fileShipments,
   reopenShipment,
 };

@@ -80,7 +80,10 @@ async function filtered(
   if (status) query = query.where(CONDITIONS[status]);
   if (stage) query = query.where(CONDITIONS[stage]);
   if (inProgress)
-    query = query.where('status', '=', 'draft').where('revision', '>', 0);
+    query = query
+      .where('status', '=', 'draft')
+      .where('revision', '>', 0)
+      .whereRef('updatedAt', '!=', 'createdAt');
   if (flagged) query = query.where(CONDITIONS.flagged);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) query = query.where(await wasSubmittedOn(db, submittedOn));

@@ -8,8 +8,10 @@ import {
   expectedAfter,
   expectedChanges,
   expectedRefusal,
+  filingChanges,
   followExpected,
   indexItems,
+  isFiling,
   newShipment,
   normaliseExpected,
   ProblemError,
@@ -36,6 +38,13 @@ import { takeSnapshot } from '../masters/snapshot-queries';
 import { stepsOfMasters } from '../masters/step-queries';
 import { stepsInUse } from '../masters/steps';
 import { orderReportOnSubmit } from '../templates/service';
+import {
+  fileLocked,
+  holdChoices,
+  requireChoices,
+  revokeFormerCustomersLinks,
+  startingFiling,
+} from './filing';
 import {
   clearLateMarks,
   eraseShipment,
@@ -74,8 +83,9 @@ export async function createShipment({
     : [];
   const items = indexItems(steps);
   const expected = normaliseExpected(input.expected ?? [], items);
+  const start = await startingFiling({ db, user }, input);
   const shipment = {
-    ...newShipment(identity, { ...input, expected }),
+    ...newShipment(identity, { ...input, ...start.filing, expected }),
     ...followExpected({}, expected, items),
   };
   if (await insertShipment(db, shipment)) {
@@ -83,10 +93,12 @@ export async function createShipment({
     refuseIf(expectedRefusal([], expected, items));
     const changes = [
       ...shipmentChanges({}, input),
+      ...start.changes,
       ...expectedChanges([], expected, steps),
     ];
     await recordHistory({ db, user }, [
       { shipmentId: identity.id, action: 'shipment_created', changes },
+      ...start.leftOut.map(action => ({ shipmentId: identity.id, action })),
     ]);
   }
   return requireShipment(db, identity.id);
@@ -108,11 +120,22 @@ async function masterChange(
 }
 
 export async function updateShipment(
-  context: Context<'updateShipment'>,
+  context: MemberContext & Pick<Context<'updateShipment'>, 'input'>,
 ): Promise<Shipment> {
   const { id, was, mismatched, ...sent } = context.input;
   const { expected: sentExpected, ...fields } = sent;
-  const before = await lockFor('edit', context);
+  const before = await lockShipment(context.db, id);
+  if (isFiling(context.user, before, sent)) {
+    await refuseCrossedShipment(
+      context,
+      id,
+      crossedFields(before, was, fields),
+    );
+    await fileLocked(context, [before], fields);
+    return requireShipment(context.db, id);
+  }
+
+  refuseIf(shipmentRefusal(context.user, 'edit', before));
   const { masterId = before.masterId } = fields;
   const isExpecting = before.expected.length > 0 || !!sentExpected?.length;
   const steps = isExpecting
@@ -124,6 +147,7 @@ export async function updateShipment(
     ...crossedExpected(before, sent, was?.expected, items),
   ]);
   const ofMaster = await masterChange(context.db, before, fields.masterId);
+  const choices = await requireChoices(context.db, [before], fields);
   const expected = expectedAfter(before, sent, was?.expected, items);
   refuseIf(
     expectedRefusal(
@@ -151,6 +175,7 @@ export async function updateShipment(
   });
   const changes = [
     ...shipmentChanges(before, after),
+    ...filingChanges(before, after, choices),
     ...ofMaster,
     ...expectedChanges(before.expected, expected, steps),
   ];
@@ -158,6 +183,7 @@ export async function updateShipment(
     context,
     ifChanged({ shipmentId: id, action: 'shipment_edited', changes }),
   );
+  await revokeFormerCustomersLinks(context, [before], after);
   return after;
 }
 
@@ -167,6 +193,7 @@ export async function deleteShipment(
 ): Promise<void> {
   const shipment = await lockFor('delete', context);
   const { id, reference, photoCount } = shipment;
+  const choices = await holdChoices(context.db, [shipment]);
   const { photoPaths, reportPaths } = await eraseShipment(context.db, id);
   await recordHistory(context, [
     {
@@ -175,6 +202,7 @@ export async function deleteShipment(
       subject: reference,
       changes: [
         ...shipmentChanges(shipment, { reference }),
+        ...filingChanges(shipment, { customerId: null, siteId: null }, choices),
         ...valueChange(
           { field: 'photoCount', label: 'Photos' },
           String(photoCount),

@@ -1,0 +1,45 @@
+import type { Generated } from 'kysely';
+
+import type { MailOutcome, ReportRun } from '@stowshot/data';
+
+import type { Instant, Owned } from './columns';
+
+/** The tables of what an organisation sends out about its shipments. */
+export interface OutgoingTables {
+  links: Owned &
+    MailOutcome & {
+      shipmentId: string;
+      selector: string;
+      email: string | null;
+      createdBy: string;
+      createdAt: Generated<Instant>;
+      expiresAt: Instant;
+      revokedAt: Instant | null;
+      viewCount: Generated<number>;
+      lastViewedAt: Instant | null;
+      message: string | null;
+      /** A copy. Null for no report. */
+      template: object | null;
+      /** It will take the template of its shipment's next report. */
+      awaitsTemplate: Generated<boolean>;
+      /** Mail on Submit made it. */
+      automatic: Generated<boolean>;
+      /** The customer's contact who has had their link with this one. Null again once Stowshot itself revokes it. */
+      contact: string | null;
+    };
+  exceptionMails: MailOutcome & {
+    orgId: Generated<string>;
+    shipmentId: string;
+    memberId: string;
+  };
+  linkPdfs: Owned &
+    Pick<
+      ReportRun,
+      | 'shipmentId'
+      | 'generatedAt'
+      | 'pdfPath'
+      | 'fileName'
+      | 'pageCount'
+      | 'sizeBytes'
+    > & { layout: string; version: string };
+}
