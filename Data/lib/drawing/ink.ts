@@ -44,10 +44,17 @@ function pathOf({ shape, points }: Stroke, side: number): string {
   return `M${points.join(' L')}${points.length === 1 ? ' l0.1,0' : ''}`;
 }
 
+const LINE = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
 interface Ink {
-  /** An SVG path in the drawing's frame, to be stroked once for each layer, with round ends and corners. */
+  /** An SVG path in the drawing's frame, to be stroked once for each layer. */
   path: string;
-  layers: { stroke: string; strokeWidth: number }[];
+  /** The path's SVG attributes, as React names them. */
+  layers: (typeof LINE & { stroke: string; strokeWidth: number })[];
 }
 
 export function inkOf({ width, height, strokes }: Drawing, pen: Pen): Ink {
@@ -55,6 +62,7 @@ export function inkOf({ width, height, strokes }: Drawing, pen: Pen): Ink {
   return {
     path: strokes.map(stroke => pathOf(stroke, side)).join(' '),
     layers: PENS[pen].map(([stroke, thousandths]) => ({
+      ...LINE,
       stroke,
       strokeWidth: (thousandths * side) / 1000,
     })),

@@ -8,15 +8,22 @@ interface SvgFile {
   text: string;
 }
 
+/** `strokeWidth: 7` becomes `stroke-width="7"`. */
+function attributesOf(layer: Record<string, string | number>): string {
+  return Object.entries(layer)
+    .map(
+      ([name, value]) =>
+        `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
+    )
+    .join(' ');
+}
+
 function svgOf(drawing: Drawing, pen: Pen, ground: string): string {
   const { path, layers } = inkOf(drawing, pen);
   return [
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${drawing.width} ${drawing.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">`,
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${drawing.width} ${drawing.height}">`,
     `<${ground} width="100%" height="100%"/>`,
-    ...layers.map(
-      ({ stroke, strokeWidth }) =>
-        `<path d="${path}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
-    ),
+    ...layers.map(layer => `<path d="${path}" ${attributesOf(layer)}/>`),
     '</svg>\n',
   ].join('\n');
 }

@@ -3,6 +3,7 @@ import type { ExpectedValue, Mismatch } from '../model/expectation';
 import type { PhotoTag } from '../model/photo';
 import type { Quantity } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
+import { limitingTagId } from '../quantities/bounds';
 import { compareQuantities, rangeFault } from '../quantities/range';
 import { meaningsOf, writeQuantity } from '../quantities/understand';
 import { rulesOf } from '../tag-kinds/table';
@@ -32,7 +33,7 @@ export function decidingTagIds(
     ...limited.map(({ id }) => id),
     ...limited
       .flatMap(({ min, max }) => [min, max])
-      .flatMap(bound => (typeof bound === 'object' ? bound.tagItemId : [])),
+      .flatMap(bound => limitingTagId(bound) ?? []),
   ];
 }
 

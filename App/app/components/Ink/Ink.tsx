@@ -25,14 +25,7 @@ export function Ink({
         viewBox={`0 0 ${drawing.width} ${drawing.height}`}
       >
         {layers.map(layer => (
-          <Path
-            key={layer.stroke}
-            d={path}
-            fill="none"
-            strokeLinecap="round"
-            strokeLinejoin="round"
-            {...layer}
-          />
+          <Path key={layer.stroke} d={path} {...layer} />
         ))}
       </Svg>
     </View>

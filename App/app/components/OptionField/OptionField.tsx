@@ -1,9 +1,8 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@app/components/Button';
-import { Text } from '@app/components/Text';
-import { size, space } from '@app/theme';
+import { AnswerField } from '@app/components/AnswerField';
+import { space } from '@app/theme';
 
 import { OptionSheet, type OptionsProps } from './OptionSheet';
 import { type Option, OptionTile } from './OptionTile';
@@ -34,26 +33,12 @@ export function OptionField({
 }: OptionFieldProps): ReactElement {
   const { label, options, value, onChange } = props;
   return (
-    <View style={styles.field}>
-      <View style={styles.labels}>
-        <Text variant="callout" strong style={styles.label}>
-          {label}
-        </Text>
-        {value !== '' && (
-          <Button
-            kind="plain"
-            label="Clear"
-            accessibilityLabel={`Clear ${label}`}
-            onPress={() => onChange('')}
-            style={styles.clear}
-          />
-        )}
-        {value === '' && required && (
-          <Text variant="caption" color="muted">
-            Required
-          </Text>
-        )}
-      </View>
+    <AnswerField
+      label={label}
+      required={required}
+      answered={value !== ''}
+      onClear={() => onChange('')}
+    >
       {options.length > MOST_IN_PLACE ? (
         <OptionSheet {...props} />
       ) : (
@@ -70,21 +55,11 @@ export function OptionField({
         </View>
       )}
       {children}
-    </View>
+    </AnswerField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: -space.md, gap: space.xxs },
-  // As high with Clear as without, so that the options do not move under the thumb.
-  labels: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: size.touch,
-  },
-  label: { flex: 1 },
-  clear: { marginRight: -space.lg },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   abreast: { flex: 1 },
   paired: { flexGrow: 1, flexBasis: '40%' },

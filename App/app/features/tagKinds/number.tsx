@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import {
+  limitingTagId,
   meaningsOf,
   normaliseNumberText,
   type TagSettings,
@@ -86,8 +87,7 @@ function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
     unit,
     Number.isFinite(min) && `At least ${writeAmount(Number(min))}`,
     Number.isFinite(max) && `At most ${writeAmount(Number(max))}`,
-    [min, max].some(bound => typeof bound === 'object') &&
-      'Held to another tag',
+    [min, max].some(limitingTagId) && 'Held to another tag',
     doorWeight && 'From the door',
   ]
     .filter(Boolean)

@@ -11,11 +11,11 @@ import {
   writeSignature,
 } from '@stowshot/data';
 
+import { AnswerField } from '@app/components/AnswerField';
 import { Button } from '@app/components/Button';
 import { DrawingSurface } from '@app/components/DrawingSurface';
 import { Ink } from '@app/components/Ink';
 import { SwitchRow } from '@app/components/Row';
-import { Text } from '@app/components/Text';
 import { TextField } from '@app/components/TextField';
 import { useUser } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
@@ -51,33 +51,22 @@ function SignatureControl({
   }
 
   return (
-    <View style={styles.field}>
-      <View style={styles.labels}>
-        <Text variant="callout" strong style={styles.label}>
-          {label}
-        </Text>
-        {signed && signing && (
+    <AnswerField
+      label={label}
+      required={required}
+      answered={value !== ''}
+      onClear={() => onChange({ value: '' })}
+      action={
+        signed &&
+        signing && (
           <Button
             kind="plain"
             label="Undo"
             onPress={() => change({ drawing: withoutLastStroke(drawing) })}
           />
-        )}
-        {value !== '' && (
-          <Button
-            kind="plain"
-            label="Clear"
-            accessibilityLabel={`Clear ${label}`}
-            onPress={() => onChange({ value: '' })}
-            style={styles.clear}
-          />
-        )}
-        {value === '' && required && (
-          <Text variant="caption" color="muted">
-            Required
-          </Text>
-        )}
-      </View>
+        )
+      }
+    >
       {signed && !signing ? (
         <View role="img" aria-label={`${label}: signed`} style={styles.pad}>
           <Ink drawing={drawing} pen="ballpoint" />
@@ -118,7 +107,7 @@ function SignatureControl({
         onFocus={onFocus}
         onBlur={onBlur}
       />
-    </View>
+    </AnswerField>
   );
 }
 
@@ -141,10 +130,6 @@ export const signature: KindParts = {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  field: { marginTop: -space.md, gap: space.xxs },
-  labels: { flexDirection: 'row', alignItems: 'center', minHeight: size.touch },
-  label: { flex: 1 },
-  clear: { marginRight: -space.lg },
   pad: {
     aspectRatio: BLANK.width / BLANK.height,
     width: '100%',

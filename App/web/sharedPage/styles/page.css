@@ -220,12 +220,6 @@ dt {
   height: 1.25rem;
 }
 
-.ink {
-  fill: none;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-
 .ink.marker {
   position: absolute;
   inset: 0;

@@ -17,9 +17,18 @@ export function ink(
       doc.save().translate(x, top).scale(scale);
       // An arrow at the edge would otherwise strike through the caption.
       doc.rect(0, 0, drawing.width, drawing.height).clip();
-      doc.lineCap('round').lineJoin('round');
-      for (const { stroke, strokeWidth } of layers)
-        doc.lineWidth(strokeWidth).path(path).stroke(stroke);
+      for (const {
+        stroke,
+        strokeWidth,
+        strokeLinecap,
+        strokeLinejoin,
+      } of layers)
+        doc
+          .lineCap(strokeLinecap)
+          .lineJoin(strokeLinejoin)
+          .lineWidth(strokeWidth)
+          .path(path)
+          .stroke(stroke);
       doc.restore();
     },
   };

@@ -1,0 +1,1 @@
+export { AnswerField } from './AnswerField';
