@@ -7,12 +7,15 @@ import {
   createOrganisation,
   findRole,
   findText,
+  goBack,
   goOffline,
   goOnline,
   nativeModule,
   press,
   queryRole,
   signIn,
+  startApp,
+  stopApp,
   waitFor,
 } from './support';
 import { dismissPicker, presentPicker } from './views/modal';
@@ -120,4 +123,31 @@ test('a wrong box that is read while the gallery is open is announced once that 
   dismissPicker();
   closeGallery({ didCancel: true });
   await findText(/^Expected container MSKU.907032.3/);
+});
+
+test('a wrong box that nobody has answered is announced again after a restart', async () => {
+  await standAtDoor('MSKU9070323');
+  await press(/^EX-7/);
+  await press('Capture');
+  await press('Several photos', 'switch');
+  await press('Take photo');
+  await findText(/^Expected container MSKU.907032.3/);
+
+  await stopApp();
+  await startApp();
+  await press(/^EX-7/);
+  await findText(/^Expected container MSKU.907032.3/);
+});
+
+test('Back asks before it drops the photo of a door that has no draft', async () => {
+  await standAtDoor('MSKU9070323');
+  await press('Find by photo');
+  await press('Take photo');
+  await findRole('button', 'Start a new shipment');
+  await goBack();
+  await press('Keep it');
+  await findRole('button', 'Start a new shipment');
+  await goBack();
+  await press('Discard');
+  await findRole('button', 'Find by photo');
 });

@@ -1,14 +1,25 @@
 import { use, useCallback, useEffect, useRef } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { useConfirm } from '@app/components/Confirm';
+import { type Question, useConfirm } from '@app/components/Confirm';
 import { DeviceContext } from '@app/device';
 
 /** Runs work, such as saving, that may leave the screen without the question. */
 export type WithoutAsking = (work: () => unknown) => Promise<void>;
 
+const UNSAVED_CHANGES: Question = {
+  title: 'Discard changes?',
+  message: 'What you changed here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /** While `dirty`, asks before the screen is left: by a button, a gesture, Back or closing the tab. */
-export function useDiscardGuard(dirty: boolean): WithoutAsking {
+export function useDiscardGuard(
+  dirty: boolean,
+  question: Question = UNSAVED_CHANGES,
+): WithoutAsking {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const device = use(DeviceContext);
@@ -16,13 +27,9 @@ export function useDiscardGuard(dirty: boolean): WithoutAsking {
 
   usePreventRemove(dirty, ({ data }) => {
     if (excused.current) return navigation.dispatch(data.action);
-    void confirm({
-      title: 'Discard changes?',
-      message: 'What you changed here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    }).then(discard => discard && navigation.dispatch(data.action));
+    void confirm(question).then(
+      discard => discard && navigation.dispatch(data.action),
+    );
   });
 
   useEffect(

@@ -13,6 +13,7 @@ import {
   stepForDoor,
 } from '@stowshot/data';
 
+import { useDiscardGuard } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import {
   keepPhoto,
@@ -40,6 +41,14 @@ import {
 import { findDrafts, type FoundDrafts } from '../findDrafts';
 
 const KINDS = ['container'] as const;
+
+const DISCARD_QUESTION = {
+  title: 'Discard the photo?',
+  message: 'It has not been added to a shipment yet.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep it',
+  destructive: true,
+};
 
 interface Shot {
   picture: Picture;
@@ -99,8 +108,8 @@ function keepDoor(
   };
 }
 
-/** Reads a door's container number, finds its drafts, and hands the photo to one of them. */
-export function useDoorSearch(): DoorSearch {
+/** Reads a door's container number, finds its drafts, and hands the photo to one of them. Leaving before that asks, unless an open form does. */
+export function useDoorSearch(formIsOpen: boolean): DoorSearch {
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const online = useOnline();
@@ -113,6 +122,10 @@ export function useDoorSearch(): DoorSearch {
   const [opening, setOpening] = useState(false);
   /** Gloves tap twice, and a picture can be kept only once. */
   const keeping = useRef<Promise<unknown>>(null);
+  const withoutAsking = useDiscardGuard(
+    !formIsOpen && (busy || !!door),
+    DISCARD_QUESTION,
+  );
 
   useEffect(() => {
     if (!held) return;
@@ -159,18 +172,20 @@ export function useDoorSearch(): DoorSearch {
       throw error;
     });
     if (!navigation.isFocused()) return;
-    navigation.dispatch(state => {
-      const routes = [
-        ...state.routes.slice(0, -1),
-        { key: newKey(), name: 'ShipmentDetail', params: { shipmentId } },
-        { key: newKey(), name: 'PhotoTagging', params },
-      ];
-      return CommonActions.reset({
-        ...state,
-        routes,
-        index: routes.length - 1,
-      });
-    });
+    await withoutAsking(() =>
+      navigation.dispatch(state => {
+        const routes = [
+          ...state.routes.slice(0, -1),
+          { key: newKey(), name: 'ShipmentDetail', params: { shipmentId } },
+          { key: newKey(), name: 'PhotoTagging', params },
+        ];
+        return CommonActions.reset({
+          ...state,
+          routes,
+          index: routes.length - 1,
+        });
+      }),
+    );
   }
 
   function follow(searched: SearchedDoor): void {

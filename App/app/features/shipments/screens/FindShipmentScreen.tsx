@@ -15,8 +15,9 @@ import { useDoorSearch } from '../hooks/useDoorSearch';
 export function FindShipmentScreen({
   navigation,
 }: ScreenProps<'FindShipment'>): ReactElement {
-  const { door, busy, failure, search, addTo, startOver } = useDoorSearch();
   const [creating, setCreating] = useState(false);
+  const { door, busy, failure, search, addTo, startOver } =
+    useDoorSearch(creating);
   const [refusals, setRefusals] = useState<string[]>([]);
 
   function take(intake: Intake): void {
