@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
+  convertedFrom,
   type FileLocation,
   findingsFor,
   MOVE_CLOSER,
@@ -18,8 +19,6 @@ import type { FillField, Fills } from '../hooks/useFills';
 import { FindingCrop } from './FindingCrop';
 import { ReplaceQuestion } from './ReplaceQuestion';
 import { ValueChips } from './ValueChips';
-
-const OTHERS = 'Also in the photo';
 
 interface FillNoteProps {
   fills: Fills;
@@ -59,6 +58,10 @@ export function FillNote({
       other !== offered &&
       (read !== held || other !== shown?.value),
   );
+  const original = convertedFrom(reading?.door, field);
+  const othersLabel = original
+    ? 'Converted from the door'
+    : 'Also in the photo';
 
   return (
     <View style={styles.note}>
@@ -75,9 +78,14 @@ export function FillNote({
       {reading && shown && image && (
         <FindingCrop
           image={image}
-          finding={shown}
+          finding={{ ...shown, value: original ?? shown.value }}
           aspectRatio={reading.aspectRatio}
         />
+      )}
+      {original && read !== null && (
+        <Text variant="caption" color="muted">
+          {`Read as ${original} and converted. A figure painted in ${field.unit} may differ.`}
+        </Text>
       )}
       {offered !== null && (
         <Reveal>
@@ -92,10 +100,10 @@ export function FillNote({
       {others.length > 0 && (
         <View>
           <Text aria-hidden variant="caption" color="muted">
-            {OTHERS}
+            {othersLabel}
           </Text>
           <ValueChips
-            label={OTHERS}
+            label={othersLabel}
             kind={field.kind}
             values={others}
             onChoose={other => fills.answer(field.id, other)}
