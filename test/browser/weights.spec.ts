@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   goWithinApp,
+  pickWithoutCamera,
   signIn,
   test,
 } from './fixtures';
@@ -98,5 +99,50 @@ test('an admin gives a number a unit and limits, and one tap says what a value m
   await context.setOffline(false);
   await expectStored(org, shipment).toMatchObject([
     { tags: [{ value: '28.310', quantity: kg(28.31) }] },
+  ]);
+});
+
+test('pounds are shown as converted, and neither Move nor Retake takes a signature along', async ({
+  page,
+  org,
+}) => {
+  const step = await org.admin.call('createStep', {
+    name: 'Weighing',
+    items: [
+      { kind: 'number', label: 'Tare', unit: 'lb', doorWeight: 'tareKg' },
+      { kind: 'signature', label: 'Driver' },
+    ],
+  });
+  const shipment = await org.draft();
+  await org.draft({ reference: 'EX-2' });
+  const bytes = await photograph(
+    drawDoors({ containerNo: 'CSQU3054383', view: 'rightDoor' }),
+  );
+  const value = 'Ann Lee|1000x500;L123,377 180,140 240,310;L300,200 420,260';
+  const tags = JSON.stringify([{ tagItemId: step.items[1].id, value }]);
+  const photo = await org.upload(shipment, { stepId: step.id, bytes, tags });
+  await signIn(page, org.admin, taggingAddress(photo));
+  await button(page, 'AI fill').click();
+  await expect(field(page, 'Tare')).toHaveValue('4806');
+  await expect(page.getByText('Read as 2180 kg and converted')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: '2180 kg in the photo' }),
+  ).toBeVisible();
+
+  await button(page, 'Move').click();
+  await page.getByRole('button', { name: /^EX-2/ }).last().click();
+  const question = page.getByRole('dialog', { name: 'drop the signature?' });
+  await expect(question).toContainText('Move and drop the signature?');
+  await button(question, 'Cancel').click();
+
+  await button(page, 'Retake').click();
+  await expect(question).toContainText('Retake and drop the signature?');
+  await button(question, 'Retake').click();
+  await pickWithoutCamera(page, bytes);
+  await expect(
+    page.getByRole('img', { name: 'Driver: sign here' }),
+  ).toBeVisible();
+  await expectStored(org, shipment).toMatchObject([
+    { replaces: photo.id, tags: [{ value: '4806' }] },
   ]);
 });

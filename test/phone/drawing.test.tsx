@@ -55,7 +55,7 @@ test('a photo is drawn on and signed offline, and neither Back nor Retake drops 
   await press('Keep editing');
   await press('Save');
   await press('Retake');
-  await findRole('heading', 'Retake and drop the drawing?');
+  await findRole('heading', 'Retake and drop the drawing and the signature?');
   await press('Cancel');
   await press('Save');
   goOnline();

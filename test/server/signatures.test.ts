@@ -66,3 +66,52 @@ test('signing again under the same name is noticed by whoever had not seen it', 
   );
   expect(conflicts).toMatchObject([{ byName: 'Demo Admin' }]);
 });
+
+test('a retake drops a signature that its sender has seen, and replaces no photo with another', async () => {
+  const value = `Di|${STROKES}`;
+  const { shipment, photo } = await signed(value);
+  const retake = dropsSignatures =>
+    org.upload(shipment, {
+      stepId: step.id,
+      replaces: photo.id,
+      dropsSignatures,
+    });
+  expect((await refusalOf(retake('{'))).code).toBe('invalid');
+  for (const seen of [
+    undefined,
+    JSON.stringify({ [tagItemId]: `Al|${STROKES}` }),
+  ])
+    expect(await retake(seen)).toMatchObject({
+      notReplaced: 'signed',
+      tags: [],
+    });
+  expect(await retake(JSON.stringify({ [tagItemId]: value }))).toMatchObject({
+    replaces: photo.id,
+    tags: [],
+  });
+  expect((await historyOf(shipment))[0]).toMatchObject({
+    action: 'photo_retaken',
+    changes: [{ from: 'Di', to: null }],
+  });
+});
+
+test('a signed photo leaves its shipment only by agreement, and without the signature', async () => {
+  const value = `Ed|${STROKES}`;
+  const { shipment, photo } = await signed(value);
+  const other = await org.draft();
+  const move = { id: photo.id, shipmentId: other.id };
+  expect((await refusalOf(call('movePhoto', move))).detail).toMatch(
+    /has a signature/,
+  );
+  await call('movePhoto', { ...move, dropsSignatures: { [tagItemId]: value } });
+  expect(await call('getPhoto', { id: photo.id })).toMatchObject({
+    shipmentId: other.id,
+    tags: [],
+  });
+  expect((await historyOf(shipment))[0].changes).toContainEqual(
+    expect.objectContaining({ from: 'Ed' }),
+  );
+  expect((await historyOf(other))[0].changes).toMatchObject([
+    { field: 'stepId' },
+  ]);
+});

@@ -3,30 +3,43 @@ import type { Photo, RetakeObstacle } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import { judgeDoneAt } from './claimed-time';
 import { type Actor, photoRefusal } from './permissions';
+import {
+  hasUnseenSignature,
+  type Signatures,
+  withoutSignatures,
+} from './signatures';
 
 type Place = Pick<Photo, 'shipmentId' | 'stepId'>;
 
-/** A drawing fits only its own picture, so a retake drops it. That takes the word of someone who has seen it. */
-export function dropsUnseenDrawing(
-  old: Pick<Photo, 'drawing'> | undefined,
-  seen: string | undefined,
-): boolean {
-  return !!old?.drawing && old.drawing !== seen;
+/** What of the old photo the person has seen, and agreed to lose. */
+export interface AgreedLosses {
+  dropsDrawing?: string;
+  dropsSignatures?: Signatures;
+}
+
+/** A drawing or a signature fits only its own picture, so a retake drops it. That takes the word of someone who has seen it. */
+export function unseenLoss(
+  old: Pick<Photo, 'drawing' | 'tags'> | undefined,
+  { dropsDrawing, dropsSignatures }: AgreedLosses,
+): 'drawn' | 'signed' | null {
+  if (old?.drawing && old.drawing !== dropsDrawing) return 'drawn';
+  return old && hasUnseenSignature(old.tags, dropsSignatures) ? 'signed' : null;
 }
 
 /** Why a new photo for this place and shipment cannot replace the old one, and is added beside it; or null if it can. */
 export function retakeObstacle(
   actor: Actor,
   old:
-    | (Place & Pick<Photo, 'takenBy' | 'addedAfterSubmission' | 'drawing'>)
+    | (Place &
+        Pick<Photo, 'takenBy' | 'addedAfterSubmission' | 'drawing' | 'tags'>)
     | undefined,
-  { shipmentId, stepId, dropsDrawing }: Place & { dropsDrawing?: string },
+  { shipmentId, stepId, ...agreed }: Place & AgreedLosses,
   shipment: Pick<Shipment, 'status'>,
 ): RetakeObstacle | null {
   if (!old) return 'gone';
   if (old.shipmentId !== shipmentId || old.stepId !== stepId) return 'moved';
   const refusal = photoRefusal(actor, 'delete', old, shipment);
-  if (!refusal) return dropsUnseenDrawing(old, dropsDrawing) ? 'drawn' : null;
+  if (!refusal) return unseenLoss(old, agreed);
   return refusal.code === 'forbidden' ? 'forbidden' : 'frozen';
 }
 
@@ -40,7 +53,7 @@ export function inheritedFrom(
   return {
     replaces: old.id,
     inPlaceOf: old.inPlaceOf ?? { id: old.id, takenAt: old.takenAt },
-    tags: old.tags.map(tag => ({ ...tag, photoId })),
+    tags: withoutSignatures(old.tags).map(tag => ({ ...tag, photoId })),
     damage: old.damage,
   };
 }

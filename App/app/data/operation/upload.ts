@@ -1,9 +1,14 @@
-import type { PhotoLocation, PhotoOrigin, TagEdit } from '@stowshot/data';
+import type {
+  AgreedLosses,
+  PhotoLocation,
+  PhotoOrigin,
+  TagEdit,
+} from '@stowshot/data';
 
 import type { Basis } from '../clock/stamp';
 import type { Change, Entry } from './entry';
 
-export interface AddPhoto extends Change {
+export interface AddPhoto extends Change, AgreedLosses {
   kind: 'addPhoto';
   photoId: string;
   stepId: string;
@@ -12,8 +17,6 @@ export interface AddPhoto extends Change {
   takenBy: string;
   /** The photo that this one retakes. */
   replaces?: string;
-  /** That photo's drawing, which the person has agreed to lose. */
-  dropsDrawing?: string;
   /** When the unsent photo that this one retakes was taken. */
   placeAt?: string;
   placeBasis?: Basis;
@@ -24,7 +27,7 @@ export interface AddPhoto extends Change {
   carries?: { entryId: string; tags: TagEdit[] };
 }
 
-export type Retake = Pick<AddPhoto, 'replaces' | 'dropsDrawing'>;
+export type Retake = Pick<AddPhoto, 'replaces'> & AgreedLosses;
 
 /** The entry of a photo whose file is still on this device. */
 export type Upload = Entry<AddPhoto>;

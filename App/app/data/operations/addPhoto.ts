@@ -1,9 +1,9 @@
 import {
-  dropsUnseenDrawing,
   inheritedFrom,
   ProblemError,
   retakeObstacle,
   undoubted,
+  unseenLoss,
 } from '@stowshot/data';
 
 import { isSuspect, type Stamp } from '../clock/stamp';
@@ -74,8 +74,7 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
       labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
-    return old?.untried &&
-      !dropsUnseenDrawing(view.photos.get(old.photoId), shot.dropsDrawing)
+    return old?.untried && !unseenLoss(view.photos.get(old.photoId), shot)
       ? takeOver(old, upload, view)
       : { add: [upload] };
   },
@@ -122,6 +121,8 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
         ...(await whenAndWhere(upload, courier)),
         takenBy: upload.takenBy,
         dropsDrawing: upload.dropsDrawing,
+        dropsSignatures:
+          upload.dropsSignatures && JSON.stringify(upload.dropsSignatures),
         tags: upload.carries && JSON.stringify(upload.carries.tags),
       };
       const receipt = await sendPhoto(picture, fields, courier);

@@ -13,7 +13,7 @@ import { noticeOf } from './retakeNotice';
 import { isMarking } from './setDamage';
 import { isDrawing } from './setDrawing';
 import { submitsWithout } from './submitShipment';
-import { isTagging } from './tagPhoto';
+import { isSigning, isTagging, unsigned } from './tagPhoto';
 
 /** Takes an upload out of the outbox. What waits for its photo goes too, or passes to the photo that stands in. */
 export function withdraw(
@@ -26,9 +26,10 @@ export function withdraw(
   if (!heirId) return { remove: about, put: submits };
   const handedOn = about
     .filter(entry => entry.id !== upload.id && !isDrawing(entry))
+    .flatMap(unsigned)
     .map(entry => ({ ...entry, photoId: heirId }));
   return {
-    remove: [upload, ...about.filter(isDrawing)],
+    remove: [upload, ...about.filter(isDrawing), ...about.filter(isSigning)],
     put: [...handedOn, ...submits],
   };
 }
@@ -45,6 +46,7 @@ export function takeOver(
     ...retake,
     ...{ position, shipmentId, stepId, replaces, placeAt },
     dropsDrawing: old.dropsDrawing,
+    dropsSignatures: old.dropsSignatures,
     placeBasis: old.placeAt ? old.placeBasis : old.basis,
     // What the retake lacks of these is not the old photo's to give.
     basis: retake.basis,
@@ -70,8 +72,9 @@ export function afterRetake(
   }: Pick<Reply<'getPhoto'>, 'replaces'> & Partial<Reply<'uploadPhoto'>>,
 ): Sequel {
   return view => {
+    // A refused signature stays where it is, for its author to decide on.
     const refused = entriesAbout(view, upload.replaces ?? '').filter(
-      entry => entry.refusal && !isUpload(entry),
+      entry => entry.refusal && !isUpload(entry) && !isSigning(entry),
     );
     const handedOn = refused
       .filter(entry => !isDrawing(entry))

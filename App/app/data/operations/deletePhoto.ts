@@ -11,6 +11,8 @@ import { submitsWithout } from './submitShipment';
 interface DeletePhoto extends Change {
   kind: 'deletePhoto';
   photoId: string;
+  /** The server may still be at work on an attempt that this device has given up. */
+  cancelsUpload?: true;
 }
 
 /** `seen` is the photo as it was when the person was asked whether to delete it. */
@@ -38,7 +40,11 @@ export const deletePhoto: Operation<
           {
             ...deletion,
             photoId: replaces,
-            was: { ...was, drawing: upload.dropsDrawing ?? null },
+            was: {
+              ...was,
+              ...upload.dropsSignatures,
+              drawing: upload.dropsDrawing ?? null,
+            },
           },
         ],
       };
@@ -46,7 +52,7 @@ export const deletePhoto: Operation<
     if (!upload || replaces) return { add: [deletion] };
     // The photo may have arrived, and only the reply been lost.
     return {
-      add: [deletion],
+      add: [{ ...deletion, cancelsUpload: true }],
       remove: [upload],
       put: submitsWithout(view, photoId),
     };
@@ -58,8 +64,10 @@ export const deletePhoto: Operation<
 
   showPhoto: () => undefined,
 
-  async send({ photoId: id, was }, { call, once }) {
-    await call('deletePhoto', { id, was }, once).catch(tolerate('not_found'));
+  async send({ photoId: id, was, cancelsUpload }, { call, once }) {
+    await call('deletePhoto', { id, was, cancelsUpload }, once).catch(
+      tolerate('not_found'),
+    );
   },
 
   icon: 'trash-can-outline',

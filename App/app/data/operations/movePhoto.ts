@@ -7,8 +7,11 @@ import {
   reviewTags,
   roomRefusal,
   shipmentRefusal,
+  type Signatures,
+  signedMoveRefusal,
   taggableItems,
   tagRefusal,
+  withoutSignatures,
 } from '@stowshot/data';
 
 import { problemOf } from '@app/utils/problemOf';
@@ -25,7 +28,7 @@ import {
 } from '../operation/plan';
 import { isUpload, type Upload, uploadAmong } from '../operation/upload';
 import { submitsWithout } from './submitShipment';
-import { isTagging } from './tagPhoto';
+import { isSigning, isTagging, unsigned } from './tagPhoto';
 
 interface MovePhoto extends Change {
   kind: 'movePhoto';
@@ -38,6 +41,8 @@ interface MovePhoto extends Change {
   ownPlaces?: string[];
   /** It only takes an old photo along with its retake. If it is refused, the retake says so. */
   implied?: true;
+  /** Those that the person has agreed to lose by a move to another shipment. */
+  dropsSignatures?: Signatures;
 }
 
 type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
@@ -54,6 +59,7 @@ const placesOf = (move: MovePhoto): string[] => [
 function refuseAsTheServerWould(
   photo: LocalPhoto,
   target: LocalShipment,
+  dropsSignatures: Signatures | undefined,
   view: View,
 ): void {
   const source = view.shipments.get(photo.shipmentId);
@@ -61,6 +67,7 @@ function refuseAsTheServerWould(
     refuseIf(photoRefusal(view.user, 'move', photo, source));
   if (target === source) return;
   refuseIf(roomRefusal(target));
+  refuseIf(signedMoveRefusal(photo.tags, dropsSignatures));
   const items = taggableItems(photo, view.allSteps);
   const rivals = view.photosOf(target.id).flatMap(({ tags }) => tags);
   const arriving = { id: photo.id, tags: [] };
@@ -76,7 +83,9 @@ function readdress(
   view: View,
 ): Plan<MovePhoto> {
   const { toShipmentId, toReference = '' } = move;
-  const about = entriesAbout(view, upload.photoId);
+  const stays = toShipmentId === upload.shipmentId;
+  const all = entriesAbout(view, upload.photoId);
+  const about = stays ? all : all.flatMap(unsigned);
   // A retake that will be added beside the old photo is an ordinary photo elsewhere.
   const replaces = view.photos.get(upload.photoId)?.replaces ?? undefined;
   // The server takes tags only in their own step, so a tagged photo changes step after it has arrived.
@@ -84,7 +93,8 @@ function readdress(
   // It arrived once and was deleted with its shipment, and the server never takes an id again.
   const photoId =
     upload.refusal?.code === 'already_deleted' ? newId() : upload.photoId;
-  const targets = [...about.filter(isMove), move].flatMap(placesOf);
+  const moves = [...about.filter(isMove), move];
+  const targets = moves.flatMap(placesOf);
   const there = { shipmentId: toShipmentId, reference: toReference };
   // Once tried, the photo may be in any place that it was addressed to. A move then holds up the Submit there.
   const moveAnywhere = {
@@ -92,6 +102,9 @@ function readdress(
     toShipmentId,
     toReference,
     was: undefined,
+    dropsSignatures: Object.fromEntries(
+      moves.flatMap(each => Object.entries(each.dropsSignatures ?? {})),
+    ),
     ownPlaces: [...new Set([upload.shipmentId, upload.stepId, ...targets])],
     ...(upload.untried && there),
   };
@@ -109,26 +122,32 @@ function readdress(
       labels: { ...entry.labels, ...move.labels },
       replaces,
       stepId: stepId ?? entry.stepId,
+      // In another shipment its tags go alone, since those that it carried may be signed.
+      ...(!stays && all.some(isSigning) && { carries: undefined }),
     };
     return { ...again, ...there, ...own };
   });
   const isThere =
     upload.untried && (stepId ?? move.was?.stepId) === move.toStepId;
   const rest = isThere ? [] : [{ ...move, ...moveAnywhere }];
-  if (toShipmentId === upload.shipmentId)
-    return { remove: [upload], put: entries, add: rest };
+  if (stays) return { remove: [upload], put: entries, add: rest };
 
   // A retake takes the old photo along, to replace it there.
   const old = replaces
     ? planMove(
         replaces,
         upload,
-        { ...move, toStepId: upload.stepId, implied: true },
+        {
+          ...move,
+          toStepId: upload.stepId,
+          implied: true,
+          dropsSignatures: upload.dropsSignatures,
+        },
         view,
       )
     : {};
   return {
-    remove: [upload, ...(old.remove ?? [])],
+    remove: [upload, ...all.filter(isSigning), ...(old.remove ?? [])],
     put: submitsWithout(view, upload.photoId),
     add: [...(old.add ?? []), ...entries, ...rest],
   };
@@ -137,7 +156,10 @@ function readdress(
 function planMove(
   photoId: string,
   { shipmentId, stepId }: Place,
-  to: Pick<MovePhoto, 'toShipmentId' | 'toStepId' | 'toReference' | 'implied'>,
+  to: Pick<
+    MovePhoto,
+    'toShipmentId' | 'toStepId' | 'toReference' | 'implied' | 'dropsSignatures'
+  >,
   view: View,
 ): Plan<MovePhoto> {
   const was = { shipmentId, stepId };
@@ -156,12 +178,23 @@ function planMove(
     : { add: [move] };
 }
 
-/** Moves a photo, with its tags, to another step or another draft. */
-export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
-  plan({ photoId, shipmentId: toShipmentId, stepId: toStepId }, view) {
+/** Moves a photo, with its tags, to another step or, without its signatures, to another draft. */
+export const movePhoto: Operation<
+  MovePhoto,
+  Place & Pick<MovePhoto, 'photoId' | 'dropsSignatures'>
+> = {
+  plan(
+    { photoId, shipmentId: toShipmentId, stepId: toStepId, dropsSignatures },
+    view,
+  ) {
     const target = found(view.shipments.get(toShipmentId));
     refuseIf(shipmentRefusal(view.user, 'edit', target));
-    const to = { toShipmentId, toStepId, toReference: target.reference };
+    const to = {
+      toShipmentId,
+      toStepId,
+      toReference: target.reference,
+      dropsSignatures,
+    };
     const photo = view.photos.get(photoId);
     // A photo that is being rescued must get out, even if one of its tags will then need attention.
     if (view.stuck.has(photoId))
@@ -171,7 +204,7 @@ export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
         to,
         view,
       );
-    refuseAsTheServerWould(found(photo), target, view);
+    refuseAsTheServerWould(found(photo), target, dropsSignatures, view);
     return planMove(photoId, found(photo), to, view);
   },
 
@@ -180,7 +213,15 @@ export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
   sets: move => ({ shipmentId: move.toShipmentId, stepId: move.toStepId }),
 
   showPhoto: ({ toShipmentId, toStepId }, photo) =>
-    photo && { ...photo, shipmentId: toShipmentId, stepId: toStepId },
+    photo && {
+      ...photo,
+      shipmentId: toShipmentId,
+      stepId: toStepId,
+      tags:
+        toShipmentId === photo.shipmentId
+          ? photo.tags
+          : withoutSignatures(photo.tags),
+    },
 
   async send(move, { call, once, storedPhoto }) {
     const { photoId: id, toShipmentId: shipmentId, toStepId: stepId } = move;
@@ -198,7 +239,11 @@ export const movePhoto: Operation<MovePhoto, Place & { photoId: string }> = {
         }
       : move.was;
     try {
-      await call('movePhoto', { id, shipmentId, stepId, was }, once);
+      await call(
+        'movePhoto',
+        { id, shipmentId, stepId, was, dropsSignatures: move.dropsSignatures },
+        once,
+      );
     } catch (error) {
       if (!move.implied || isRetryable(problemOf(error))) throw error;
     }

@@ -5,6 +5,7 @@ import {
   type TagEdit,
   taggableItems,
   tagValues,
+  withoutSignatures,
 } from '@stowshot/data';
 
 import type { Change, Entry } from '../operation/entry';
@@ -24,6 +25,13 @@ export const isTagging = (entry: Entry): entry is Entry<TagPhoto> =>
 
 export const isSigning = (entry: Entry): boolean =>
   isTagging(entry) && entry.tags.some(isSigned);
+
+/** What is left of an entry without its signatures, if anything. */
+export function unsigned(entry: Entry): Entry[] {
+  if (!isTagging(entry)) return [entry];
+  const rest = { ...entry, tags: withoutSignatures(entry.tags) };
+  return rest.tags.length > 0 || rest.ocrText !== undefined ? [rest] : [];
+}
 
 /** An entry's tags, each with what the person saw before it. */
 export function editsOf({ tags, was }: TagPhoto): TagEdit[] {

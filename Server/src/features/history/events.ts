@@ -8,6 +8,7 @@ import {
   type ValueChange,
   valueChange,
   valuesBroughtBy,
+  withoutSignatures,
 } from '@stowshot/data';
 
 import type { HistoryEvent } from './record';
@@ -85,11 +86,13 @@ export function moveEvents(
     from,
     to,
   };
-  const brought = valuesBroughtBy(photo, steps);
   if (target.id === source.id) {
     const changes = [
       step,
-      ...brought.map(kept => ({ ...kept, from: kept.to })),
+      ...valuesBroughtBy(photo, steps).map(kept => ({
+        ...kept,
+        from: kept.to,
+      })),
     ];
     // By id, since two steps may have one name.
     return stepId === photo.stepId
@@ -97,6 +100,7 @@ export function moveEvents(
       : [{ shipmentId: source.id, action: 'photo_moved', photo, changes }];
   }
 
+  const unsigned = { ...photo, tags: withoutSignatures(photo.tags) };
   return [
     {
       shipmentId: source.id,
@@ -110,7 +114,7 @@ export function moveEvents(
       action: 'photo_moved_in',
       subject: source.reference,
       photo,
-      changes: [step, ...brought],
+      changes: [step, ...valuesBroughtBy(unsigned, steps)],
     },
   ];
 }

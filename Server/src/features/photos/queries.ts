@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import {
@@ -199,6 +199,22 @@ export async function savePhoto(
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
   return toPhoto(row, tags);
+}
+
+/** Notes a photo that has never arrived as deleted, so that it never can. It waits for an upload that is being recorded, and is then false. */
+export async function barPhoto(db: OrgDatabase, id: string): Promise<boolean> {
+  const barred = await db
+    .insertInto('changes')
+    .values({
+      kind: 'photo',
+      id,
+      deleted: true,
+      xid: sql`pg_current_xact_id()`,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return barred.length > 0;
 }
 
 /** Its files go by a job that commits with the deletion. */

@@ -118,7 +118,8 @@ export async function recordUpload(
     : { tags: [], inPlaceOf: placedAt(stored, input.placeAt) };
 
   const arriving = { ...stored, shipmentId, stepId, tags: inherited };
-  const steps = await holdStepsFor(db, arriving);
+  const oldTags = old?.tags ?? [];
+  const steps = await holdStepsFor(db, { ...arriving, tags: oldTags });
   const items = taggableItems(arriving, steps);
   const { edits, rejected } = parseUploadedTags(input.tags);
   const review = await reviewInShipment(db, arriving, edits, items);
@@ -144,7 +145,7 @@ export async function recordUpload(
     ? await countSwap(db, shipment, [old, photo], steps, edits)
     : await countIn(db, shipment, photo, steps, edits);
   const changes = [
-    ...tagChanges(inherited, photo.tags, steps),
+    ...tagChanges(oldTags, photo.tags, steps),
     ...drawingChanges(old?.drawing, null),
   ];
   await recordHistory(context, [

@@ -6,7 +6,9 @@ import {
   refuseIf,
   type Reply,
   shipmentRefusal,
+  signedMoveRefusal,
   tagRefusal,
+  withoutSignatures,
 } from '@stowshot/data';
 
 import type { Context } from '../../http/handler';
@@ -17,16 +19,16 @@ import { mentionedSteps, mentionsIn } from '../masters/step-queries';
 import { holdStepsFor } from '../masters/steps';
 import { lockOrganisation } from '../organisations/queries';
 import { lockShipment, saveShipment } from '../shipments/queries';
-import { erasePhoto, lockPhoto, savePhoto } from './queries';
+import { barPhoto, erasePhoto, lockPhoto, savePhoto } from './queries';
 import { withChanged } from './reply';
 import { countIn, countOut, recount } from './summary';
-import { reviewInShipment } from './tag-queries';
+import { eraseTags, insertTags, reviewInShipment } from './tag-queries';
 
 export async function movePhoto(
   context: Context<'movePhoto'>,
 ): Promise<Reply<'movePhoto'>> {
   const { db, user, input } = context;
-  const { id, was, ...place } = input;
+  const { id, was, dropsSignatures, ...place } = input;
   // Only a move locks two shipments. Moves take turns, so that opposite ones cannot wait for each other.
   await lockOrganisation(db);
   const { photo, shipment: source } = await lockPhoto(db, id);
@@ -36,18 +38,24 @@ export async function movePhoto(
   const { shipmentId = source.id, stepId = photo.stepId } = place;
   const target = await lockShipment(db, shipmentId);
   refuseIf(shipmentRefusal(user, 'edit', target));
-  const placed = { ...photo, shipmentId, stepId };
-  const steps = await holdStepsFor(db, placed);
   const stays = target.id === source.id;
+  const tags = stays ? photo.tags : withoutSignatures(photo.tags);
+  const placed = { ...photo, shipmentId, stepId, tags };
+  const steps = await holdStepsFor(db, placed);
   if (!stays) {
+    refuseIf(signedMoveRefusal(photo.tags, dropsSignatures));
     const arriving = { ...placed, tags: [] };
     const items = steps.flatMap(everyItemOf);
-    const review = await reviewInShipment(db, arriving, photo.tags, items);
+    const review = await reviewInShipment(db, arriving, tags, items);
     refuseIf(tagRefusal(review.rejected));
+    if (tags.length < photo.tags.length) {
+      await eraseTags(db, id);
+      await insertTags(db, photo, tags, items);
+    }
   }
 
   // Saving its shipment marks it again, if it is a mismatch there.
-  const saved = await savePhoto(db, photo, {
+  const saved = await savePhoto(db, placed, {
     shipmentId,
     stepId,
     hasMismatch: false,
@@ -69,6 +77,10 @@ export async function deletePhoto(
   context: Context<'deletePhoto'>,
 ): Promise<Reply<'deletePhoto'>> {
   const { db, user, input } = context;
+  const deleted = [{ kind: 'photo', id: input.id } as const];
+  if (input.cancelsUpload && (await barPhoto(db, input.id)))
+    return { changed: { shipments: [], photos: [], deleted } };
+
   const { photo, shipment } = await lockPhoto(db, input.id);
   refuseIf(photoRefusal(user, 'delete', photo, shipment));
   await refuseCrossedPhoto(context, photo, crossedByDeletion(photo, input.was));
@@ -78,6 +90,5 @@ export async function deletePhoto(
     deletionEvent(photo, await mentionedSteps(db, mentionsIn([photo]))),
     ...numberEvents(shipment, left),
   ]);
-  const deleted = [{ kind: 'photo', id: photo.id } as const];
   return { changed: { shipments: [left], photos: [], deleted } };
 }

@@ -38,7 +38,7 @@ export function CaptureScreen({
   const { keep, failures } = useKeepPictures({ shipmentId, stepId }, check?.id);
   const readShots = useReadShots(opened.shipment, step);
   const onward = useOnward({ navigation, route }, opened);
-  const { askToRetake, dropsDrawing } = useRetakeQuestion();
+  const { askToRetake, agreed } = useRetakeQuestion();
   const [latest, setLatest] = useState<{
     photoId: string;
     retaking: boolean;
@@ -64,7 +64,7 @@ export function CaptureScreen({
     if (retaken) setLatest(undefined);
     const { photoIds, complete } = await keep(
       intake,
-      retaken && { replaces: retaken.id, dropsDrawing },
+      retaken && { replaces: retaken.id, ...agreed },
     );
     const photoId = photoIds.at(-1);
     if (!photoId || !navigation.isFocused()) return;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Shipment, transportUnitOf } from '@stowshot/data';
 
+import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
@@ -13,6 +14,7 @@ import {
   perform,
   pullShipment,
   selectShipments,
+  selectSignatures,
   useAllSteps,
   useMasterName,
   useMasterSteps,
@@ -25,6 +27,14 @@ import { problemOf } from '@app/utils/problemOf';
 
 /** The most recent; the search box reaches the rest. */
 const DRAFTS_SHOWN = 8;
+
+const SIGNATURE_QUESTION = {
+  title: 'Move and drop the signature?',
+  message:
+    'A signature holds only for the shipment that it was given for, so it must be given again. All else that was entered moves along.',
+  confirmLabel: 'Move',
+  destructive: true,
+};
 
 type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
 
@@ -45,6 +55,7 @@ export function MovePhotoSheet({
   onClose,
 }: MovePhotoSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
+  const confirm = useConfirm();
   const online = useOnline();
   const [q, setQ] = useState('');
   /** A chosen draft that follows another master, so that a step must be chosen too. */
@@ -60,21 +71,36 @@ export function MovePhotoSheet({
   const list = useShipmentList({ q, status: 'draft' });
   const drafts = list.items.filter(({ id }) => id !== photos[0]?.shipmentId);
 
-  async function moveAll(change: Partial<Place>): Promise<void> {
+  /** False if the person would rather keep a signature. */
+  async function moveAll(change: Partial<Place>): Promise<boolean> {
     await beforeMove?.();
+    const dropped = change.shipmentId
+      ? dispatch((_dispatch, getState) =>
+          photos.map(({ id }) => selectSignatures(getState(), id)),
+        )
+      : [];
+    const dropsAny = dropped.some(each => Object.keys(each).length > 0);
+    if (dropsAny && !(await confirm(SIGNATURE_QUESTION))) return false;
     // With the other draft's photos at hand, a number that it holds already is noticed at once.
     if (online && change.shipmentId)
       await dispatch(pullShipment(change.shipmentId)).catch(problemOf);
-    for (const { id: photoId, shipmentId, stepId } of photos)
+    for (const [index, { id: photoId, shipmentId, stepId }] of photos.entries())
       await dispatch(
-        perform('movePhoto', { photoId, shipmentId, stepId, ...change }),
+        perform('movePhoto', {
+          photoId,
+          shipmentId,
+          stepId,
+          ...change,
+          dropsSignatures: dropped[index],
+        }),
       );
+    return true;
   }
 
   function move(name: string, change: Partial<Place>): void {
     onClose();
     moveAll(change).then(
-      () => notify(`Moved to ${name}`),
+      moved => moved && notify(`Moved to ${name}`),
       (error: unknown) =>
         notify(`Not moved to ${name}. ${problemOf(error).detail}`, 'wrong'),
     );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { AgreedLosses } from '@stowshot/data';
+
 import type { LocalPhoto } from '@app/data';
 import { CameraModal } from '@app/features/camera/components/CameraModal';
 import type { Intake } from '@app/features/camera/intake';
@@ -7,7 +9,7 @@ import { useKeepPictures } from '@app/features/capture/hooks/useKeepPictures';
 
 interface RetakeCameraProps {
   photo: LocalPhoto;
-  dropsDrawing: string | undefined;
+  agreed: AgreedLosses;
   onRetaken: (newPhotoId: string) => void;
   onClose: () => void;
 }
@@ -15,7 +17,7 @@ interface RetakeCameraProps {
 /** The old photo stays until its replacement is safe, so closing the camera loses nothing. */
 export function RetakeCamera({
   photo,
-  dropsDrawing,
+  agreed,
   onRetaken,
   onClose,
 }: RetakeCameraProps): ReactElement {
@@ -25,7 +27,7 @@ export function RetakeCamera({
   });
 
   async function take(intake: Intake): Promise<void> {
-    const retake = { replaces: photo.id, dropsDrawing };
+    const retake = { replaces: photo.id, ...agreed };
     const [photoId] = (await keep(intake, retake)).photoIds;
     if (!photoId) return;
     onRetaken(photoId);

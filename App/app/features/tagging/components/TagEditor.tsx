@@ -61,7 +61,7 @@ export function TagEditor({
   // Held here, because turning the device moves the photo's pane, and must not close the camera.
   const [doing, setDoing] = useState<'retake' | 'move' | null>(null);
   const stop = (): void => setDoing(null);
-  const { askToRetake, dropsDrawing } = useRetakeQuestion();
+  const { askToRetake, agreed } = useRetakeQuestion();
   // The person's own retake removes the old photo a moment before the form follows the new one.
   const gone = missing && doing !== 'retake';
   const tagging = useTagging(place, step, readAtOnce);
@@ -84,6 +84,7 @@ export function TagEditor({
 
   function followRetake(photoId: string): void {
     tray.close();
+    draft.forgetSignatures();
     navigation.dispatch(CommonActions.setParams({ photoId }));
   }
 
@@ -102,7 +103,9 @@ export function TagEditor({
       shipment={shipment}
       onDelete={askToDelete}
       onDraw={draw}
-      onRetake={() => askToRetake(photo, () => setDoing('retake'))}
+      onRetake={() =>
+        askToRetake(photo, () => setDoing('retake'), draft.changes)
+      }
       onMove={() => stops(startMove) || startMove()}
       height={sideBySide ? undefined : photoHeight}
     />
@@ -199,7 +202,7 @@ export function TagEditor({
       {doing === 'retake' && (
         <RetakeCamera
           photo={photo}
-          dropsDrawing={dropsDrawing}
+          agreed={agreed}
           onRetaken={followRetake}
           onClose={stop}
         />

@@ -1,7 +1,8 @@
-import { omit } from 'es-toolkit';
+import { omit, omitBy } from 'es-toolkit';
 import { useStore } from 'react-redux';
 
 import {
+  isSigned,
   normaliseTagValue,
   statedValue,
   type Step,
@@ -39,6 +40,8 @@ export interface TagDraft {
   changes: TagEdit[];
   /** Starts one field afresh from its saved tag. */
   forget: (tagItemId: string) => void;
+  /** The same for each field that holds a signature, or did when typing began. */
+  forgetSignatures: () => void;
   /** Starts `fields` afresh from the saved tags. */
   reset: () => void;
 }
@@ -108,6 +111,12 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
       return !isSame || id in refused ? tag : [];
     }),
     forget: tagItemId => setEdits(held => omit(held, [tagItemId])),
+    forgetSignatures: () =>
+      setEdits(held =>
+        omitBy(held, edit =>
+          [edit?.value, edit?.was].some(value => value && isSigned({ value })),
+        ),
+      ),
     reset() {
       setRefused(unsavable);
       setEdits(unsavable);

@@ -7,6 +7,7 @@ import {
   discardEntry,
   isDrawing,
   isRetakeNotice,
+  isSigning,
   operationOf,
   selectSuccessor,
   sendAgain,
@@ -90,6 +91,11 @@ export function RefusedChange({
           label: 'Draw on the new photo',
           onPress: () => navigation.navigate('DrawOnPhoto', route),
         },
+        discard,
+      ];
+    if (successor && isSigning(entry))
+      return [
+        { kind: 'primary', label: 'Sign the new photo', onPress: correct },
         discard,
       ];
     if (refusal?.conflicts)
