@@ -62,6 +62,10 @@ const VISITS = {
   EditTemplate: ['Delete template'],
   Users: ['Invited', 'Demo Viewer'],
   InviteUser: ['Invite someone'],
+  Customers: ['Acme', 'Report for customers'],
+  CustomerEditor: ['Delete customer'],
+  Sites: ['Bergen'],
+  SiteEditor: ['Delete site'],
   DeletedShipments: ['deleted the shipment'],
 };
 
@@ -105,6 +109,13 @@ async function fillOrganisation(org, site) {
       photoId: photo.id,
       stepId: photo.stepId,
       reportId: report.id,
+      customerId: (await admin.call('createCustomer', { name: 'Acme' })).id,
+      siteId: (
+        await admin.call('createSite', {
+          name: 'Bergen',
+          timeZone: 'Europe/Oslo',
+        })
+      ).id,
     },
     queries: {
       SignUpConfirm: await mailedCode(guest, 'signUp', {

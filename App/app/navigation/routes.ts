@@ -77,7 +77,13 @@ export type StackParams = {
   NewTemplate: undefined;
   EditTemplate: { templateId: string };
   Users: undefined;
-  InviteUser: undefined;
+  /** With a `customerId`, it starts as an invitation to that customer's viewer. */
+  InviteUser: { customerId?: string } | undefined;
+  Customers: undefined;
+  /** An id of `new`, here and for a site, adds one. */
+  CustomerEditor: { customerId: string };
+  Sites: undefined;
+  SiteEditor: { siteId: string };
   DeletedShipments: undefined;
 
   NotFound: undefined;

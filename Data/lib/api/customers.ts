@@ -32,7 +32,15 @@ export const customerEndpoints = {
     path: '/customers/:id',
     access: 'admin',
     summary: 'Change, archive or restore a customer',
-    input: customerFieldsSchema.partial().extend(byId.shape),
+    input: customerFieldsSchema
+      .partial()
+      .extend({
+        ...byId.shape,
+        was: customerSchema
+          .pick({ name: true, contacts: true, mailOnSubmit: true })
+          .partial()
+          .optional(),
+      }),
     reply: customerSchema,
   },
   deleteCustomer: {

@@ -102,8 +102,9 @@ export interface OrgTables extends OutgoingTables {
   customers: Named & {
     contacts: Generated<string[]>;
     mailOnSubmit: Generated<boolean>;
+    authors: Generated<Authors>;
   };
-  sites: Named & { timeZone: string };
+  sites: Named & { timeZone: string; authors: Generated<Authors> };
   masters: Named;
   steps: Owned & {
     masterId: string;

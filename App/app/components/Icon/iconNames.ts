@@ -17,6 +17,7 @@ export const ICON_NAMES = [
   'arrow-right',
   'arrow-top-right',
   'arrow-up',
+  'briefcase-outline',
   'camera',
   'camera-off-outline',
   'camera-outline',
@@ -107,6 +108,7 @@ export const ICON_NAMES = [
   'truck-outline',
   'undo',
   'view-grid-outline',
+  'warehouse',
 ] as const;
 
 export type IconName = (typeof ICON_NAMES)[number];

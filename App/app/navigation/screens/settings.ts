@@ -123,6 +123,53 @@ export const SETTINGS_SCREENS = {
           .InviteUserScreen,
     ),
   },
+  Customers: {
+    path: 'settings/customers',
+    title: 'Customers',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/directorySettings/screens/CustomersScreen')
+        ).CustomersScreen,
+    ),
+  },
+  CustomerEditor: {
+    path: 'settings/customers/:customerId',
+    title: 'Customer',
+    audience: 'admin',
+    parent: 'Customers',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/directorySettings/screens/CustomerEditorScreen')
+        ).CustomerEditorScreen,
+    ),
+  },
+  Sites: {
+    path: 'settings/sites',
+    title: 'Sites',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/directorySettings/screens/SitesScreen'))
+          .SitesScreen,
+    ),
+  },
+  SiteEditor: {
+    path: 'settings/sites/:siteId',
+    title: 'Site',
+    audience: 'admin',
+    parent: 'Sites',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/directorySettings/screens/SiteEditorScreen')
+        ).SiteEditorScreen,
+    ),
+  },
   DeletedShipments: {
     path: 'settings/deleted-shipments',
     title: 'Deleted shipments',

@@ -7,6 +7,7 @@ create table customers (
   contacts text[] not null default '{}',
   mail_on_submit boolean not null default false,
   archived boolean not null default false,
+  authors jsonb not null default '{}',
   created_at instant not null default now(),
   primary key (org_id, id)
 );
@@ -19,6 +20,7 @@ create table sites (
   name text not null,
   time_zone text not null,
   archived boolean not null default false,
+  authors jsonb not null default '{}',
   created_at instant not null default now(),
   primary key (org_id, id)
 );

@@ -14,7 +14,9 @@ import {
 
 import { anyOf, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import type { MemberContext } from '../../http/handler';
 import { lockOrganisation } from '../organisations/queries';
+import { signEdit } from '../users/authors';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -28,8 +30,9 @@ export interface Directory<Entry extends Customer | Site> {
     fields: Partial<Entry> & { name: string },
   ) => Promise<Entry>;
   change: (
-    db: OrgDatabase,
+    context: MemberContext,
     changes: Partial<Entry> & { id: string },
+    was: Partial<Entry> | undefined,
   ) => Promise<Entry>;
   remove: (db: OrgDatabase, id: string) => Promise<void>;
 }
@@ -76,13 +79,25 @@ function directoryOf<Entry extends Customer | Site>(
       return require(db, id);
     },
 
-    async change(db, changes) {
+    async change(context, changes, was) {
+      const { db } = context;
       await lockOrganisation(db);
-      const entry = { ...(await require(db, changes.id)), ...changes };
+      const before = await require(db, changes.id);
+      const signed = await db
+        .selectFrom(table)
+        .select('authors')
+        .where('id', '=', before.id)
+        .executeTakeFirstOrThrow();
+      const authors = await signEdit(
+        context,
+        { ...before, ...signed },
+        { ...changes, was },
+      );
+      const entry = { ...before, ...changes };
       refuseIf(namedChoiceRefusal(table, entry, await all(db)));
       await db
         .updateTable(table)
-        .set(changes)
+        .set({ ...changes, authors })
         .where('id', '=', entry.id)
         .execute();
       return entry;

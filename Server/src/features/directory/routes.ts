@@ -12,7 +12,8 @@ export const directoryRoutes: Handlers<
   }),
   createCustomer: ({ db, input }) => customers.add(db, input),
   getCustomer: ({ db, input }) => customers.require(db, input.id),
-  updateCustomer: ({ db, input }) => customers.change(db, input),
+  updateCustomer: ({ input: { was, ...changes }, ...context }) =>
+    customers.change(context, changes, was),
   deleteCustomer: ({ db, input }) => customers.remove(db, input.id),
 
   listSites: async ({ db }) => ({
@@ -21,6 +22,7 @@ export const directoryRoutes: Handlers<
   }),
   createSite: ({ db, input }) => sites.add(db, input),
   getSite: ({ db, input }) => sites.require(db, input.id),
-  updateSite: ({ db, input }) => sites.change(db, input),
+  updateSite: ({ input: { was, ...changes }, ...context }) =>
+    sites.change(context, changes, was),
   deleteSite: ({ db, input }) => sites.remove(db, input.id),
 };

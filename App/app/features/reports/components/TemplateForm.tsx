@@ -24,7 +24,12 @@ import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
-import { useAllSteps, useBackend, useMasterSteps } from '@app/data';
+import {
+  useAllSteps,
+  useBackend,
+  useMasterSteps,
+  useOrganisation,
+} from '@app/data';
 import {
   CrossingSheet,
   type FieldWording,
@@ -98,6 +103,7 @@ export function TemplateForm({
   const steps = useMasterSteps();
   const allSteps = useAllSteps();
   const [id] = useState(() => template?.id ?? newId());
+  const isForCustomers = useOrganisation()?.customerTemplateId === id;
   const { form, question } = useRecordForm({
     schema: templateFieldsSchema,
     defaultValues: template ? fieldsOf(template) : startingFields(steps),
@@ -143,7 +149,9 @@ export function TemplateForm({
         />
       }
       deletion={{
-        message: 'Reports already generated from it stay.',
+        message: isForCustomers
+          ? 'This is the template for customers, who will get no reports until you choose another in Customers. Reports already generated from it stay for your own people.'
+          : 'Reports already generated from it stay.',
         send: () => backend.call('deleteTemplate', { id }),
       }}
     >

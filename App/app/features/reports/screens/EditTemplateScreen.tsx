@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { EmptyState } from '@app/components/EmptyState';
-import { Screen } from '@app/components/Screen';
 import { useTemplates } from '@app/data';
-import { WhenLoaded } from '@app/features/settings/components/WhenLoaded';
+import { WithRecord } from '@app/features/settings/components/WithRecord';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { TemplateForm } from '../components/TemplateForm';
@@ -11,28 +9,15 @@ import { TemplateForm } from '../components/TemplateForm';
 export function EditTemplateScreen({
   route,
 }: ScreenProps<'EditTemplate'>): ReactElement {
-  const stored = useTemplates().find(
-    ({ id }) => id === route.params.templateId,
-  );
-  // Outlives the record: if a colleague deletes it, what was typed here must not vanish.
-  const [template, setTemplate] = useState(stored);
-  if (stored && stored !== template) setTemplate(stored);
-
+  const templates = useTemplates();
   return (
-    <WhenLoaded title="Template">
-      {() =>
-        template ? (
-          <TemplateForm key={template.id} template={template} />
-        ) : (
-          <Screen title="Template">
-            <EmptyState
-              icon="magnify"
-              title="Template not found"
-              message="It may have been deleted. Go back to see the others."
-            />
-          </Screen>
-        )
-      }
-    </WhenLoaded>
+    <WithRecord
+      title="Template"
+      notFound="Template not found"
+      id={route.params.templateId}
+      records={templates}
+    >
+      {template => <TemplateForm template={template} />}
+    </WithRecord>
   );
 }

@@ -4,13 +4,14 @@ import type { User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { useOrganisation } from '@app/data';
+import { useCustomer, useOrganisation } from '@app/data';
 import { useServerChoice } from '@app/features/accounts/hooks/useServerChoice';
 import { roleWords } from '@app/features/accounts/roles';
 
 /** What a person cannot change about their own account. */
 export function AccountFacts({ user }: { user: User }): ReactElement {
   const organisation = useOrganisation();
+  const customer = useCustomer(user.customerId);
   const server = useServerChoice();
   const role = roleWords(user.role);
   return (
@@ -19,7 +20,11 @@ export function AccountFacts({ user }: { user: User }): ReactElement {
       {organisation && (
         <Row
           label={`${role.label} at ${organisation.name}`}
-          detail={role.detail}
+          detail={
+            customer
+              ? `Sees the submitted and closed shipments of ${customer.name}`
+              : role.detail
+          }
         />
       )}
       {!server.fixed && <Row label={server.serverUrl} detail="Your server" />}

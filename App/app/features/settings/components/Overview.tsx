@@ -39,7 +39,7 @@ export function Overview(): ReactElement | null {
         />
       </Group>
       <AccountFacts user={user} />
-      {master && <StepList master={master} />}
+      {master && !user.customerId && <StepList master={master} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import {
+  useCustomers,
   useHasRole,
   useHasUploads,
   useMastersInUse,
@@ -16,6 +17,7 @@ import {
   useOrganisation,
   useOutboxCounts,
   useRecordsLoaded,
+  useSites,
   useTemplates,
   useUser,
 } from '@app/data';
@@ -34,6 +36,8 @@ export type SettingsPageName =
   | 'QrSplit'
   | 'Templates'
   | 'Users'
+  | 'Customers'
+  | 'Sites'
   | 'DeletedShipments';
 
 export function SettingsList({
@@ -53,6 +57,10 @@ export function SettingsList({
       ? countOf(masters.length, 'master')
       : countOf(steps.length, 'step');
   const templates = useTemplates();
+  const customers = useCustomers().filter(({ archived }) => !archived);
+  const sites = useSites().filter(({ archived }) => !archived);
+  const sizeOf = (list: unknown[]): string =>
+    loaded ? String(list.length || 'None') : '';
   const outbox = useOutboxCounts();
   const left = useLeftByOthers();
   const isAdmin = useHasRole('admin');
@@ -134,13 +142,25 @@ export function SettingsList({
           <Row
             leading={<IconTile name="file-document-outline" />}
             label="Report templates"
-            value={loaded ? String(templates.length || 'None') : ''}
+            value={sizeOf(templates)}
             {...linkTo('Templates')}
           />
           <Row
             leading={<IconTile name="account-multiple-outline" />}
             label="Users"
             {...linkTo('Users')}
+          />
+          <Row
+            leading={<IconTile name="briefcase-outline" />}
+            label="Customers"
+            value={sizeOf(customers)}
+            {...linkTo('Customers')}
+          />
+          <Row
+            leading={<IconTile name="warehouse" />}
+            label="Sites"
+            value={sizeOf(sites)}
+            {...linkTo('Sites')}
           />
           <Row
             leading={<IconTile name="trash-can-outline" />}

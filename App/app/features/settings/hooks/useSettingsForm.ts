@@ -12,19 +12,21 @@ import {
 export function useSettingsForm<
   Values extends FieldValues,
   Parsed extends FieldValues,
+  Reply,
 >({
   notice,
   send,
   ...options
-}: ServerFormOptions<Values, Parsed> & {
-  notice: string | ((values: Parsed) => string);
+}: Omit<ServerFormOptions<Values, Parsed>, 'send'> & {
+  send: (values: Parsed, changed: Partial<Parsed>) => Promise<Reply>;
+  notice: string | ((reply: Reply) => string);
 }): ServerForm<Values, Parsed> {
   const navigation = useNavigation();
   return useServerForm({
     ...options,
     async send(values, changed) {
-      await send(values, changed);
-      notify(typeof notice === 'string' ? notice : notice(values));
+      const reply = await send(values, changed);
+      notify(typeof notice === 'string' ? notice : notice(reply));
       navigation.goBack();
     },
   });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -7,25 +7,22 @@ import {
   type Organisation,
   organisationFieldsSchema,
   organisationSchema,
-  zoneLabel,
 } from '@stowshot/data';
 
-import { Banner } from '@app/components/Banner';
 import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
-import { Row, SwitchRow } from '@app/components/Row';
+import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
-import { useBackend } from '@app/data';
+import { useBackend, useSites } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
 
 import { LogoGroup } from '../components/LogoGroup';
 import { PhotoSizeGroup } from '../components/PhotoSizeGroup';
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
-import { TimeZoneSheet } from '../components/TimeZoneSheet';
+import { TimeZoneGroup } from '../components/TimeZoneGroup';
 import { WhenLoaded } from '../components/WhenLoaded';
 import { useSettingsForm } from '../hooks/useSettingsForm';
-import { timeNowIn } from '../timeZones';
 
 const TITLE = 'Organisation';
 // The server judges the zone, since this device may be too old to know it.
@@ -53,7 +50,7 @@ function OrganisationForm({
   logoId,
 }: Organisation): ReactElement {
   const backend = useBackend();
-  const [choosing, setChoosing] = useState(false);
+  const hasSites = useSites().length > 0;
   const form = useSettingsForm({
     schema,
     defaultValues: { name, timeZone, recordLocation, photoSize },
@@ -93,17 +90,16 @@ function OrganisationForm({
               onSubmitEditing={editor.save}
             />
           </Group>
-          <Group footer="Photo times, date filters and reports all use this zone, wherever the reader is.">
-            <Row
-              label="Time zone"
-              detail={`Now ${timeNowIn(zone.value)}`}
-              value={zoneLabel(zone.value)}
-              onPress={() => setChoosing(true)}
-            />
-          </Group>
-          {!!fieldState.error?.message && (
-            <Banner inset tone="wrong" message={fieldState.error.message} />
-          )}
+          <TimeZoneGroup
+            value={zone.value}
+            error={fieldState.error?.message}
+            onChange={zone.onChange}
+            footer={
+              hasSites
+                ? 'Shipments without a site use this zone for their photo times and reports, wherever the reader is.'
+                : 'Photo times, date filters and reports all use this zone, wherever the reader is.'
+            }
+          />
           <PhotoSizeGroup value={size.value} onChange={size.onChange} />
           <Group footer="New camera photos keep their coordinates, which the viewer, reports and exports show. Each person is asked first, and can take photos without.">
             <SwitchRow
@@ -113,13 +109,6 @@ function OrganisationForm({
             />
           </Group>
           <LogoGroup logoId={logoId} />
-          {choosing && (
-            <TimeZoneSheet
-              value={zone.value}
-              onChoose={zone.onChange}
-              onClose={() => setChoosing(false)}
-            />
-          )}
         </>
       )}
     </SettingsEditor>

@@ -11,7 +11,8 @@ import { useBackend, useFormatTime, useOnline } from '@app/data';
 import { AddressSheet } from '@app/features/accounts/components/AddressSheet';
 import { MailBadge } from '@app/features/accounts/components/MailBadge';
 import { explainMail } from '@app/features/accounts/mail';
-import { roleWords } from '@app/features/accounts/roles';
+
+import { useStanding } from '../hooks/useStanding';
 
 /** An invitation that is not yet accepted, and the sheet of what can be done about it. */
 export function InvitationRow({
@@ -19,16 +20,17 @@ export function InvitationRow({
 }: {
   invitation: Invitation;
 }): ReactElement {
-  const { id, email, role, expiresAt, mailStatus } = invitation;
+  const { id, email, expiresAt, mailStatus } = invitation;
   const backend = useBackend();
   const formatTime = useFormatTime();
+  const standingOf = useStanding();
   const online = useOnline();
   const [sheet, setSheet] = useState<'actions' | 'address'>();
   const close = (): void => setSheet(undefined);
   const expired = Date.parse(expiresAt) < Date.now();
   const trouble = explainMail(invitation);
   const lines = [
-    `${roleWords(role).label} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`,
+    `${standingOf(invitation).join(' · ')} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`,
     trouble,
   ];
 

@@ -11,6 +11,7 @@ import {
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 
+import { useStanding } from '../hooks/useStanding';
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';
 
@@ -25,11 +26,14 @@ export function MemberGroups({
   invitations,
   query,
 }: MemberGroupsProps): ReactElement {
+  const standingOf = useStanding();
   const matches = (...texts: string[]): boolean => isFoundIn(texts, query);
   const found = users.filter(user =>
-    matches(user.displayName, user.email, user.role),
+    matches(user.displayName, user.email, ...standingOf(user)),
   );
-  const invited = invitations.filter(({ email, role }) => matches(email, role));
+  const invited = invitations.filter(each =>
+    matches(each.email, ...standingOf(each)),
+  );
   const present = found.filter(user => user.active);
   const removed = found.filter(user => !user.active);
   const admins = users.filter(user => user.active && hasRole(user, 'admin'));

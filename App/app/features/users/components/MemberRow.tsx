@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { PROBLEMS, type Role, type User } from '@stowshot/data';
+import { type Place, PROBLEMS, type Role, type User } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { useConfirm } from '@app/components/Confirm';
@@ -9,8 +9,10 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
-import { roleWords } from '@app/features/accounts/roles';
 
+import { useStanding } from '../hooks/useStanding';
+import { liftingQuestion } from '../liftingQuestion';
+import { PlaceGroups, PlaceSheet } from './PlaceGroups';
 import { RoleChoice } from './RoleChoice';
 
 const STEP_DOWN = {
@@ -35,17 +37,36 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
   const confirm = useConfirm();
   const online = useOnline();
   const isMe = useUser()?.id === id;
-  const [open, setOpen] = useState(false);
+  const standingOf = useStanding();
+  const [sheet, setSheet] = useState<'actions' | keyof Place>();
+  const close = (): void => setSheet(undefined);
 
   function closeFor(work: Promise<void>): void {
-    setOpen(false);
+    close();
     work.catch(notifyOfError);
   }
 
   async function changeRole(role: Role): Promise<void> {
     if (isMe && !(await confirm(STEP_DOWN))) return;
-    await backend.call('updateUser', { id, role });
+    // A tie is lifted only after asking. The server refuses if a colleague has made one meanwhile.
+    if (member.customerId && !(await confirm(liftingQuestion(displayName))))
+      return;
+    const customerId = member.customerId ? null : undefined;
+    await backend.call('updateUser', { id, role, customerId });
     notify(`${displayName} now has the ${role} role`);
+  }
+
+  async function changePlace(
+    field: keyof Place,
+    chosenId: string | null,
+  ): Promise<void> {
+    if (chosenId === member[field]) return;
+    const lifts = field === 'customerId' && !chosenId;
+    if (lifts && !(await confirm(liftingQuestion(displayName)))) return;
+    await backend.call('updateUser', { id, [field]: chosenId });
+    if (field === 'homeSiteId') notify('Home site saved');
+    else if (lifts) notify(`${displayName} now sees everything`);
+    else notify(`${displayName} now sees only this customer’s shipments`);
   }
 
   async function remove(): Promise<void> {
@@ -73,10 +94,10 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
           <Avatar name={displayName} tone={active ? 'accent' : 'muted'} />
         }
         label={isMe ? `${displayName} (you)` : displayName}
-        detail={`${roleWords(member.role).label} · ${email}`}
-        onPress={online ? () => setOpen(true) : undefined}
+        detail={[...standingOf(member), email].join(' · ')}
+        onPress={online ? () => setSheet('actions') : undefined}
       />
-      <Sheet visible={open} title={displayName} onClose={() => setOpen(false)}>
+      <Sheet visible={sheet === 'actions'} title={displayName} onClose={close}>
         {active && (
           <RoleChoice
             value={member.role}
@@ -84,6 +105,7 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
             lockedBecause={onlyAdmin ? ONLY_ADMIN : undefined}
           />
         )}
+        <PlaceGroups person={member} onOpen={setSheet} />
         {active && !isMe && (
           <Group>
             <Row
@@ -107,6 +129,14 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
           </Group>
         )}
       </Sheet>
+      {sheet && sheet !== 'actions' && (
+        <PlaceSheet
+          field={sheet}
+          person={member}
+          onChoose={chosenId => closeFor(changePlace(sheet, chosenId))}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

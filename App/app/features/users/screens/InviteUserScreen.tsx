@@ -1,32 +1,81 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 
-import { endpoints } from '@stowshot/data';
+import {
+  type CallInput,
+  endpoints,
+  idSchema,
+  type Invitation,
+  type Place,
+  ProblemError,
+  type Role,
+} from '@stowshot/data';
 
+import { useConfirm } from '@app/components/Confirm';
 import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
-import { useBackend } from '@app/data';
+import { useBackend, useCustomers } from '@app/data';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
+import type { ScreenProps } from '@app/navigation/routes';
 
+import { PlaceGroups, PlaceSheet } from '../components/PlaceGroups';
 import { RoleChoice } from '../components/RoleChoice';
+import { liftingQuestion } from '../liftingQuestion';
 
-export function InviteUserScreen(): ReactElement {
+/** The form keeps its customer while another role is tried, but only a viewer has one. */
+function asShown<Values extends Partial<Place> & { role: Role }>(
+  values: Values,
+): Values {
+  return values.role === 'viewer'
+    ? values
+    : { ...values, customerId: undefined };
+}
+
+export function InviteUserScreen({
+  route,
+}: ScreenProps<'InviteUser'>): ReactElement {
   const backend = useBackend();
+  const confirm = useConfirm();
+  const customers = useCustomers();
+  const [choosing, setChoosing] = useState<keyof Place>();
+  const customerId = idSchema.safeParse(route.params?.customerId).data;
+
+  // While no customer is named, an address that has been tied to one stays so, and can only be a viewer.
+  async function send(values: CallInput<'inviteUser'>): Promise<Invitation> {
+    try {
+      return await backend.call('inviteUser', values);
+    } catch (error) {
+      const isTied =
+        error instanceof ProblemError && error.problem.fields?.customerId;
+      if (!isTied || !(await confirm(liftingQuestion(values.email))))
+        throw error;
+      return backend.call('inviteUser', { ...values, customerId: null });
+    }
+  }
+
   const form = useSettingsForm({
     schema: endpoints.inviteUser.input,
-    defaultValues: { email: '', role: 'operator' },
-    send: values => backend.call('inviteUser', values),
-    notice: ({ email }) => `An invitation will be mailed to ${email}`,
+    defaultValues: {
+      email: '',
+      homeSiteId: null,
+      ...(customerId ? { role: 'viewer', customerId } : { role: 'operator' }),
+    },
+    send: values => send(asShown(values)),
+    notice({ email, customerId: tiedTo }) {
+      const customer = customers.find(({ id }) => id === tiedTo);
+      return customer
+        ? `An invitation to see the shipments of ${customer.name} will be mailed to ${email}`
+        : `An invitation will be mailed to ${email}`;
+    },
   });
   useDraftForm('fields', form);
-  const { field: role } = useController({
-    control: form.control,
-    name: 'role',
-  });
+  const { control } = form;
+  const { field: role } = useController({ control, name: 'role' });
+  const person = asShown({ ...useWatch({ control }), role: role.value });
 
   return (
     <SettingsPage name="Users">
@@ -38,12 +87,23 @@ export function InviteUserScreen(): ReactElement {
                 {...EMAIL_INPUT}
                 autoComplete="off"
                 autoFocus
-                control={form.control}
+                control={control}
                 name="email"
                 onSubmitEditing={editor.save}
               />
             </Group>
             <RoleChoice value={role.value} onChange={role.onChange} />
+            <PlaceGroups person={person} onOpen={setChoosing} />
+            {choosing && (
+              <PlaceSheet
+                field={choosing}
+                person={person}
+                onChoose={id =>
+                  form.setValue(choosing, id, { shouldDirty: true })
+                }
+                onClose={() => setChoosing(undefined)}
+              />
+            )}
           </>
         )}
       </SettingsEditor>

@@ -1,0 +1,129 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useWatch } from 'react-hook-form';
+import { v7 as newId } from 'uuid';
+
+import { type Customer, customerFieldsSchema } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Row, SwitchRow } from '@app/components/Row';
+import { FormField } from '@app/components/TextField';
+import { useBackend, useCustomer } from '@app/data';
+import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
+import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
+import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
+
+import { contactsSchema } from '../contacts';
+import { usePeopleOf } from '../hooks/usePeopleOf';
+import { EntryActions } from './EntryActions';
+import { EntryPeople } from './EntryPeople';
+
+const schema = customerFieldsSchema
+  .pick({ name: true, mailOnSubmit: true })
+  .extend({ contacts: contactsSchema });
+
+const WORDING = {
+  name: { label: 'Customer name' },
+  contacts: { label: 'Contacts', show: (all: string[]) => all.join('\n') },
+};
+
+/** Edits a customer or, given none, adds one. */
+export function CustomerForm({
+  customer,
+}: {
+  customer?: Customer;
+}): ReactElement {
+  const navigation = useNavigation();
+  const backend = useBackend();
+  const [id] = useState(() => customer?.id ?? newId());
+  const { name = '', contacts = [], mailOnSubmit = false } = customer ?? {};
+  const { form, question } = useRecordForm({
+    schema,
+    defaultValues: { name, mailOnSubmit, contacts: contacts.join('\n') },
+    record: useCustomer(id),
+    update: edit => backend.call('updateCustomer', { id, ...edit }),
+    create: values => backend.call('createCustomer', { id, ...values }),
+    notice: 'Customer saved',
+  });
+  const { control } = form;
+  const typed = useWatch({ control, name: 'contacts' });
+  const { field: mailing } = useController({ control, name: 'mailOnSubmit' });
+  const viewers = usePeopleOf('customerId', id);
+
+  return (
+    <SettingsEditor
+      title={customer ? 'Edit customer' : 'New customer'}
+      form={form}
+    >
+      {editor => (
+        <>
+          <Group form>
+            <FormField
+              control={control}
+              name="name"
+              label="Customer name"
+              required
+              autoFocus={!customer}
+              autoCapitalize="words"
+              returnKeyType="next"
+              onSubmitEditing={() => form.setFocus('contacts')}
+            />
+            <FormField
+              {...EMAIL_INPUT}
+              control={control}
+              name="contacts"
+              label="Contacts"
+              hint="E-mail addresses, one on each line. You can paste them from a mail or a spreadsheet."
+              autoComplete="off"
+              multiline
+              numberOfLines={Math.max(3, typed.split('\n').length)}
+            />
+          </Group>
+          <Group
+            footer={
+              mailing.value && !typed.trim()
+                ? 'Nobody is mailed until you add a contact.'
+                : 'Each contact gets their own link to every shipment that is submitted from now on, once its last photo has arrived.'
+            }
+          >
+            <SwitchRow
+              label="Mail on Submit"
+              value={!!mailing.value}
+              onChange={mailing.onChange}
+            />
+          </Group>
+          {customer && (
+            <>
+              <EntryPeople
+                label="Viewers"
+                footer="They sign in, and see only this customer’s submitted and closed shipments."
+                people={viewers}
+              >
+                <Row
+                  kind="action"
+                  icon="account-plus-outline"
+                  label="Invite a viewer"
+                  onPress={() =>
+                    navigation.navigate('InviteUser', { customerId: id })
+                  }
+                />
+              </EntryPeople>
+              <EntryActions
+                kind="Customer"
+                entry={customer}
+                hasNobody={viewers.hasNobody}
+                editor={editor}
+              />
+            </>
+          )}
+          <CrossingSheet
+            question={question}
+            wording={WORDING}
+            onSave={editor.save}
+          />
+        </>
+      )}
+    </SettingsEditor>
+  );
+}

@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { v7 as newId } from 'uuid';
+
+import { type Site, siteFieldsSchema, siteSchema } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { FormField } from '@app/components/TextField';
+import { useBackend, useOrganisation, useSite } from '@app/data';
+import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
+import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
+import { TimeZoneGroup } from '@app/features/settings/components/TimeZoneGroup';
+import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
+
+import { usePeopleOf } from '../hooks/usePeopleOf';
+import { EntryActions } from './EntryActions';
+import { EntryPeople } from './EntryPeople';
+
+// The server judges the zone, since this device may be too old to know it.
+const schema = siteFieldsSchema
+  .pick({ name: true })
+  .extend({ timeZone: siteSchema.shape.timeZone });
+
+const WORDING = {
+  name: { label: 'Site name' },
+  timeZone: { label: 'Time zone' },
+};
+
+/** Edits a site or, given none, adds one. */
+export function SiteForm({ site }: { site?: Site }): ReactElement {
+  const backend = useBackend();
+  const usualZone = useOrganisation()?.timeZone ?? 'UTC';
+  const [id] = useState(() => site?.id ?? newId());
+  const { name = '', timeZone = usualZone } = site ?? {};
+  const { form, question } = useRecordForm({
+    schema,
+    defaultValues: { name, timeZone },
+    record: useSite(id),
+    update: edit => backend.call('updateSite', { id, ...edit }),
+    create: values => backend.call('createSite', { id, ...values }),
+    notice: 'Site saved',
+  });
+  const { control } = form;
+  const zone = useController({ control, name: 'timeZone' });
+  const people = usePeopleOf('homeSiteId', id);
+
+  return (
+    <SettingsEditor title={site ? 'Edit site' : 'New site'} form={form}>
+      {editor => (
+        <>
+          <Group form>
+            <FormField
+              control={control}
+              name="name"
+              label="Site name"
+              required
+              autoFocus={!site}
+              autoCapitalize="words"
+              onSubmitEditing={editor.save}
+            />
+          </Group>
+          <TimeZoneGroup
+            value={zone.field.value}
+            error={zone.fieldState.error?.message}
+            onChange={zone.field.onChange}
+            footer="This site’s shipments use this zone for their times and reports, wherever the reader is."
+          />
+          <EntryPeople
+            label="At home here"
+            footer="People choose their home site in Profile, or you can in Users."
+            people={people}
+          />
+          {site && (
+            <EntryActions
+              kind="Site"
+              entry={site}
+              hasNobody={people.hasNobody}
+              editor={editor}
+            />
+          )}
+          <CrossingSheet
+            question={question}
+            wording={WORDING}
+            onSave={editor.save}
+          />
+        </>
+      )}
+    </SettingsEditor>
+  );
+}

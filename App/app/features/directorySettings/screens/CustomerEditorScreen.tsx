@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useCustomers } from '@app/data';
+import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { WithRecord } from '@app/features/settings/components/WithRecord';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { CustomerForm } from '../components/CustomerForm';
+
+export function CustomerEditorScreen({
+  route,
+}: ScreenProps<'CustomerEditor'>): ReactElement {
+  const customers = useCustomers();
+  return (
+    <SettingsPage name="Customers">
+      <WithRecord
+        title="Customer"
+        notFound="Customer not found"
+        id={route.params.customerId}
+        records={customers}
+      >
+        {customer => <CustomerForm customer={customer} />}
+      </WithRecord>
+    </SettingsPage>
+  );
+}
