@@ -72,6 +72,7 @@ export * from './rules/history-changes';
 export * from './rules/history-wording';
 export * from './rules/location';
 export * from './rules/masters';
+export * from './rules/milestones';
 export * from './rules/named-choices';
 export * from './rules/new-shipment';
 export * from './rules/next-container';

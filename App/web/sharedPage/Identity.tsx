@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { describeWorkTime, type SharedShipment } from '@stowshot/data';
+import { describeWorkTime, type SharedShipment, zoneOf } from '@stowshot/data';
 
 import { ReportDownload } from './ReportDownload';
 import { Value } from './Value';
 
 /** Which shipment this is, how far it has come, and its report. */
 export function Identity({
-  organisation: { timeZone },
+  organisation,
+  customer,
+  site,
   shipment,
   numbers,
   report,
 }: SharedShipment): ReactElement {
   const { reference, submittedAt, submissionDoneAt } = shipment;
+  const timeZone = zoneOf({ site, organisation });
 
   return (
     <div className="identity">
@@ -23,6 +26,19 @@ export function Identity({
             ? `Submitted ${describeWorkTime(submittedAt, submissionDoneAt, timeZone)}`
             : 'Draft, may still change'}
         </p>
+        {(customer ?? site) && (
+          <dl className="filing">
+            {Object.entries({ Customer: customer, Site: site }).map(
+              ([label, entry]) =>
+                entry && (
+                  <div key={label}>
+                    <dt>{label}</dt>
+                    <dd>{entry.name}</dd>
+                  </div>
+                ),
+            )}
+          </dl>
+        )}
       </div>
       {numbers.length > 0 && (
         <dl className="card numbers">

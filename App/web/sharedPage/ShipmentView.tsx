@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { formatInZone, type SharedShipment, zoneLabel } from '@stowshot/data';
+import {
+  formatInZone,
+  type SharedShipment,
+  zoneLabel,
+  zoneOf,
+} from '@stowshot/data';
 
 import { Answers } from './Answers';
 import { figuresOf } from './figures';
@@ -16,7 +21,8 @@ export function ShipmentView({
   shared: SharedShipment;
 }): ReactElement {
   const { organisation, shipment, summary, expiresAt } = shared;
-  const { name, logoUrl, timeZone } = organisation;
+  const { name, logoUrl } = organisation;
+  const timeZone = zoneOf(shared);
   const figures = useMemo(() => figuresOf(shared), [shared]);
   const { opened, open, close } = useOpenFigure();
   useEffect(() => {

@@ -3,6 +3,7 @@ import {
   type PhotoTime,
   type SharedPhoto,
   type SharedShipment,
+  zoneOf,
 } from '@stowshot/data';
 
 /** A photo with all that is said about it. */
@@ -16,14 +17,15 @@ export type OpenFigure = (number: number) => void;
 
 /** In the order of their numbers. */
 export function figuresOf({
-  organisation: { timeZone },
+  organisation,
+  site,
   steps,
   photos,
 }: SharedShipment): Figure[] {
   return photos.map(photo => ({
     ...photo,
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? '',
-    time: describePhotoTime(photo, timeZone),
+    time: describePhotoTime(photo, zoneOf({ site, organisation })),
   }));
 }
 

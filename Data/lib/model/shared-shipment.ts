@@ -2,12 +2,14 @@ import * as z from 'zod';
 
 import { openEnum } from '../open-enum';
 import { TAG_KINDS } from '../tag-kinds/table';
+import { customerSchema } from './customer';
 import { instantSchema } from './fields';
 import { organisationSchema } from './organisation';
 import { photoSchema, photoTagSchema } from './photo';
 import { presentationSchema } from './presentation';
 import { reportRunSchema } from './report';
 import { shipmentSchema } from './shipment';
+import { siteSchema } from './site';
 import { stepSchema } from './step';
 import { flagSchema, statedNumberSchema, summarySchema } from './summary';
 
@@ -57,6 +59,11 @@ export const sharedShipmentSchema = z
     organisation: organisationSchema
       .pick({ name: true, timeZone: true })
       .extend({ logoUrl: z.string().nullable() }),
+    customer: customerSchema.pick({ name: true }).nullable().default(null),
+    site: siteSchema
+      .pick({ name: true, timeZone: true })
+      .nullable()
+      .default(null),
     shipment: shipmentSchema.pick({
       id: true,
       reference: true,

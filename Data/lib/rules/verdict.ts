@@ -1,5 +1,4 @@
 // A verdict speaks of the record and never of the cargo: "No exceptions recorded", not "In good order".
-import type { Organisation } from '../model/organisation';
 import type { Shipment } from '../model/shipment';
 import type { Question, Summary, Verdict } from '../model/summary';
 import { type Person, shownName } from '../model/user';
@@ -12,11 +11,11 @@ import { expectedNumber } from './expectations';
 import type { Chapter, Figure } from './figures';
 import { describeFlags } from './flags';
 import { citePhotos } from './photo-numbers';
+import { type Whereabouts, zoneOf } from './site-time';
 import { titledLabel } from './tag-titles';
 import { describePhotoTime } from './time-wording';
 
-export interface VerdictSources {
-  organisation: Pick<Organisation, 'timeZone'>;
+export interface VerdictSources extends Whereabouts {
   shipment: Shipment;
   /** At least those who corrected an expectation. */
   people: readonly Person[];
@@ -140,13 +139,14 @@ function reservationsOf(
     ...unrecordedValues(shipment, chapters),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
-      return `${describeCorrection(correction, name, organisation.timeZone)}.`;
+      return `${describeCorrection(correction, name, zoneOf({ site, organisation }))}.`;
     }),
     open > 0 && `${countOf(open, 'check')} went unanswered.`,
     citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),
     citing(
       'the time is doubtful',
-      ({ photo }) => describePhotoTime(photo, organisation.timeZone).doubtful,
+      ({ photo }) =>
+        describePhotoTime(photo, zoneOf({ site, organisation })).doubtful,
     ),
     citing('added after submission', ({ photo }) => photo.addedAfterSubmission),
   ]);

@@ -1,4 +1,5 @@
 import {
+  type Customer,
   formatInZone,
   type Organisation,
   type Person,
@@ -6,7 +7,9 @@ import {
   type ReportTemplate,
   type Shipment,
   shownName,
+  type Site,
   type Step,
+  zoneOf,
 } from '@stowshot/data';
 
 /** An opaque PNG, with its size in pixels. */
@@ -19,6 +22,8 @@ export interface Logo {
 /** All that a report says. The photos' pixels are loaded later, as their pages come up. */
 export interface ReportContent {
   organisation: Pick<Organisation, 'name' | 'timeZone'>;
+  customer?: Pick<Customer, 'name'> | null;
+  site?: Pick<Site, 'name' | 'timeZone'> | null;
   logo?: Logo | undefined;
   template: ReportTemplate;
   shipment: Shipment;
@@ -39,9 +44,6 @@ export function nameIn({ people }: ReportContent, userId: string): string {
   return shownName(people.find(person => person.id === userId));
 }
 
-export function timeIn(
-  { organisation }: ReportContent,
-  instant: string,
-): string {
-  return formatInZone(instant, organisation.timeZone);
+export function timeIn(content: ReportContent, instant: string): string {
+  return formatInZone(instant, zoneOf(content));
 }

@@ -40,6 +40,19 @@
   font-size: 0.9375rem;
 }
 
+.filing {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-xxs) var(--space-xl);
+  margin-top: var(--space-sm);
+}
+
+.filing > div {
+  justify-content: start;
+  column-gap: var(--space-sm);
+  border: 0;
+}
+
 .numbers {
   padding-left: var(--space-lg);
 }

@@ -11,6 +11,7 @@ import {
 } from '@stowshot/data';
 
 import type { MemberContext } from '../../http/handler';
+import { zoneAt } from '../directory/zones';
 import { listHistory, turnsOfArrival } from '../history/queries';
 import { findMembers } from '../users/queries';
 import { fileByStep, type FiledPhoto } from './paths';
@@ -18,6 +19,7 @@ import { readEvidence } from './queries';
 
 export interface ExportContent {
   reference: string;
+  timeZone: string;
   mismatches: Mismatch[];
   photos: FiledPhoto[];
   /** The same photos, in the order in which they joined the shipment. */
@@ -64,6 +66,7 @@ export function readContent(
       const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
       return {
         reference: shipment.reference,
+        timeZone: await zoneAt(trx, shipment.siteId),
         mismatches: mismatchesOf(shipment),
         photos: filed,
         byArrival: filed.toSorted((a, b) => turnOf(a) - turnOf(b)),

@@ -1,6 +1,7 @@
 import type { Photo, Shipment, Step } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import { type Filing, readFilings } from '../directory/filings';
 import { requireSnapshot } from '../masters/snapshot-queries';
 import {
   formerLabels,
@@ -16,7 +17,7 @@ interface Masters {
   formerLabels: Record<string, string[]>;
 }
 
-export interface Evidence extends Masters {
+export interface Evidence extends Masters, Filing {
   shipment: Shipment;
   /** In the shipment's order. */
   photos: Photo[];
@@ -51,8 +52,10 @@ export async function readEvidence(
     ? await requireSnapshot(db, shipment.stepSnapshotId)
     : undefined;
   const photos = await photosOfShipment(db, shipmentId);
+  const filingOf = await readFilings(db, [shipment]);
   return {
     shipment,
+    ...filingOf(shipment),
     photos,
     ...(await readMasters(db, [shipment], photos, columns)),
     frozenSteps: snapshot?.steps,
@@ -80,6 +83,7 @@ export async function* evidenceOfEach(
   columns: readonly string[],
 ): AsyncGenerator<Evidence> {
   const snapshots = new Map<string | null, Step[]>();
+  const filingOf = await readFilings(db, shipments);
   for (const batch of inBatches(shipments)) {
     const photos = await photosOfEach(
       db,
@@ -92,6 +96,7 @@ export async function* evidenceOfEach(
         snapshots.set(id, (await requireSnapshot(db, id)).steps);
       yield {
         shipment,
+        ...filingOf(shipment),
         photos: photos[index] ?? [],
         ...masters,
         frozenSteps: snapshots.get(id),

@@ -6,6 +6,7 @@ import {
   describeDrawing,
   describeMismatch,
   describePhotoTime,
+  formatInZone,
   type HistoryEntry,
   mismatchOfTag,
   nameOfDamageType,
@@ -56,6 +57,7 @@ const TAG_COLUMNS = [
   'Damage type',
   'Damage count',
   'Drawing',
+  'Local time',
 ];
 const HISTORY_COLUMNS = [
   'Time',
@@ -71,6 +73,7 @@ const HISTORY_COLUMNS = [
   'Photo number',
   'Field with title',
   'Done',
+  'Local time',
 ];
 
 function yesOrNo(answer: boolean): string {
@@ -108,6 +111,7 @@ function* tagRows({
   items,
   takerNames,
   mismatches,
+  timeZone,
 }: ExportContent): Generator<CsvRow> {
   function mismatchIn(tag: PhotoTag): string | undefined {
     const kind = items.get(tag.tagItemId)?.kind ?? 'text';
@@ -116,6 +120,7 @@ function* tagRows({
   }
   for (const photo of photos) {
     const time = describePhotoTime(photo, 'UTC');
+    const localTime = `${describePhotoTime(photo, timeZone).text} ${timeZone}`;
     yield* atLeastOne(photo.tags).map(tag => [
       photo.path,
       photo.stepName,
@@ -155,6 +160,7 @@ function* tagRows({
       photo.damage?.type && nameOfDamageType(photo.damage.type),
       photo.damage?.count,
       photo.drawing && describeDrawing(photo.drawing),
+      localTime,
     ]);
   }
 }
@@ -172,7 +178,7 @@ function changesOf(entry: HistoryEntry): Omit<ValueChange, 'field'>[] {
 
 async function* historyRows(
   context: MemberContext,
-  { photos, lastEntry }: ExportContent,
+  { photos, lastEntry, timeZone }: ExportContent,
 ): AsyncGenerator<CsvRow> {
   if (!lastEntry) return;
   const filed = new Map(photos.map(photo => [photo.id, photo]));
@@ -193,6 +199,7 @@ async function* historyRows(
       photo?.number,
       change && withTitle(change),
       entry.doneAt,
+      `${formatInZone(entry.at, timeZone)} ${timeZone}`,
     ]);
   }
 }

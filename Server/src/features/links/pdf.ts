@@ -8,6 +8,7 @@ import {
   type ReportRun,
   type ReportTemplate,
   type SharedShipment,
+  zoneOf,
 } from '@stowshot/data';
 
 import { withLease } from '../../db/lease';
@@ -66,7 +67,7 @@ const mayHaveReport = (link: StoredLink): boolean =>
 function fileNameOf({ facts, version }: Edition, generatedAt: string): string {
   const { reference } = facts.shipment;
   return reportFileName({
-    ...facts.organisation,
+    timeZone: zoneOf(facts),
     id: version,
     reference,
     generatedAt,

@@ -47,7 +47,7 @@ export async function readShared(
   const organisation = await currentOrganisation(db);
   const report = await describeReport(db, link);
   const evidence = await readEvidence(db, shipmentId);
-  const { shipment } = evidence;
+  const { shipment, customer, site } = evidence;
   const chapters = chaptersOf(evidence);
   const correctors = await findPeople(
     db,
@@ -60,10 +60,12 @@ export async function readShared(
       ...organisation,
       logoUrl: organisation.logoId && urlOf('getSharedLogo', { token }),
     },
+    customer,
+    site,
     shipment,
     numbers: statedNumbers(shipment),
     summary: summarise(
-      { organisation, shipment, people: correctors },
+      { organisation, site, shipment, people: correctors },
       chapters,
     ),
     steps: chapters.map(chapter => chapter.step),

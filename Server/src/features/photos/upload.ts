@@ -10,7 +10,9 @@ import type { FileStore } from '../../files/file-store';
 import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { inspectImage } from '../../images/inspect';
+import { zoneAt } from '../directory/zones';
 import { currentOrganisation } from '../organisations/queries';
+import { findShipments } from '../shipments/queries';
 import { requireAuthor } from '../users/delegation';
 import { exifTime } from './exif-time';
 import {
@@ -27,10 +29,10 @@ async function readCircumstances(
   exif: Buffer | undefined,
 ): Promise<Circumstances> {
   const organisation = await currentOrganisation(db);
-  const fileTime =
-    exif && input.origin === 'gallery'
-      ? exifTime(exif, organisation.timeZone)
-      : null;
+  if (!exif || input.origin !== 'gallery')
+    return circumstancesOf(input, organisation, null);
+  const [shipment] = await findShipments(db, [input.shipmentId]);
+  const fileTime = exifTime(exif, await zoneAt(db, shipment?.siteId));
   return circumstancesOf(input, organisation, fileTime);
 }
 

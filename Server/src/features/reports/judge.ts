@@ -5,12 +5,14 @@ import {
   type ParsedInput,
   type ReportRun,
   reportRunSchema,
+  type ReportTemplate,
   type Shipment,
   urlOf,
 } from '@stowshot/data';
 
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
+import { readFilings } from '../directory/filings';
 import { evidenceOfEach } from '../evidence/queries';
 import { revisionOfSteps } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
@@ -55,24 +57,30 @@ export async function currentReports(
   return reports.filter(report => isCurrent(report, facts, version));
 }
 
-/** Changes with anything that all of an organisation's reports draw on. */
-export async function backdropOf(
+/** Gives a function whose answer changes with all that a report on one of these shipments prints. It reads no photos. */
+export async function readFingerprints(
   db: OrgDatabase,
   common: CommonFacts,
-): Promise<string> {
-  return digest([common, await revisionOfSteps(db)]);
+  shipments: readonly Shipment[],
+): Promise<(shipmentId: string, template: ReportTemplate | null) => string> {
+  const backdrop = digest([common, await revisionOfSteps(db)]);
+  const filingOf = await readFilings(db, shipments);
+  return (shipmentId, template) => {
+    const shipment = shipments.find(({ id }) => id === shipmentId);
+    const filed = shipment && { ...shipment, ...filingOf(shipment) };
+    return digest([backdrop, filed, template]);
+  };
 }
 
 /**
- * New verdicts, by report id. A stored one stands until the shipment's revision, the template or something that
- * all reports draw on has changed. So a list seldom has to read any photos.
+ * New verdicts, by report id. A stored one stands until the shipment, its customer or site, the template or something
+ * that all reports draw on has changed. So a list seldom has to read any photos.
  */
 async function judgeAgain(
   db: OrgDatabase,
   reports: readonly StoredReport[],
 ): Promise<Record<string, Verdict>> {
   const common = await readCommonFacts(db);
-  const backdrop = await backdropOf(db, common);
   const templates = await findTemplates(
     db,
     reports.map(report => report.templateId),
@@ -81,13 +89,13 @@ async function judgeAgain(
     db,
     reports.map(report => report.shipmentId),
   );
+  const fingerprintOf = await readFingerprints(db, common, shipments);
 
   const due = reports.flatMap(report => {
-    const shipment = shipments.find(({ id }) => id === report.shipmentId);
     const template =
       templates.find(({ id }) => id === report.templateId) ??
       keptTemplate(report);
-    const judgedOn = digest([backdrop, shipment, template]);
+    const judgedOn = fingerprintOf(report.shipmentId, template);
     return judgedOn === report.judgedOn ? [] : { report, template, judgedOn };
   });
   const dueFor = ({ id }: Shipment): typeof due =>

@@ -5,6 +5,7 @@ import {
   reportFileName,
   type ReportRun,
   type ReportTemplate,
+  zoneOf,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -15,9 +16,9 @@ import { requireShipment } from '../shipments/queries';
 import { findTemplates, requireTemplate } from '../templates/queries';
 import { type Facts, nameOf, readCommonFacts, readFacts } from './content';
 import {
-  backdropOf,
   currentReports,
   findReports,
+  readFingerprints,
   requireReport,
 } from './judge';
 import {
@@ -27,7 +28,7 @@ import {
   requireStoredReport,
 } from './queries';
 import { type Printing, type PrintingTurn, storePdf } from './store-pdf';
-import { digest, versionOf } from './version';
+import { versionOf } from './version';
 
 /** Unless someone asked for it, a report is listed under the submitter, and its PDF names nobody. */
 type Cause = 'request' | 'submit' | 'latePhotos';
@@ -54,8 +55,9 @@ async function keyOfOrder(
   template: ReportTemplate,
 ): Promise<string> {
   const shipment = await requireShipment(db, shipmentId);
-  const backdrop = await backdropOf(db, await readCommonFacts(db));
-  return digest([backdrop, shipment, template]);
+  const common = await readCommonFacts(db);
+  const fingerprintOf = await readFingerprints(db, common, [shipment]);
+  return fingerprintOf(shipmentId, template);
 }
 
 async function makeReport(
@@ -72,7 +74,7 @@ async function makeReport(
   const content = { ...facts, id, template, generatedBy };
 
   await storePdf(db, services, content, async (trx, pdf) => {
-    const naming = { ...pdf, ...facts.organisation, reference };
+    const naming = { ...pdf, timeZone: zoneOf(facts), reference };
     if (renewal) await eraseRenewals(trx, pdf.shipmentId);
     const isNew = await insertReport(trx, {
       ...pdf,

@@ -14,6 +14,7 @@ import {
   type Step,
   stepsOfShipment,
   type TagItem,
+  zoneOf,
 } from '@stowshot/data';
 
 import { fingerprint } from '../../utils/fingerprint';
@@ -40,6 +41,9 @@ const ofShipment = ({
   revision,
   updatedAt,
   coverPhotoIds,
+  customerId,
+  siteId,
+  dueAt,
   ...printed
 }: Shipment): object => printed;
 
@@ -100,6 +104,7 @@ export function versionOf(
   );
   const printed = {
     ...rest,
+    organisation: { ...facts.organisation, timeZone: zoneOf(facts) },
     shipment: ofShipment(shipment),
     photos: photos.map(ofPhoto),
     steps: stepsOfShipment({ ...facts, masterId: shipment.masterId }).map(

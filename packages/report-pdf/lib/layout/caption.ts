@@ -4,6 +4,7 @@ import {
   describePhotoTime,
   type Figure,
   type Flag,
+  zoneOf,
 } from '@stowshot/data';
 
 import { nameIn, timeIn } from '../content';
@@ -46,7 +47,7 @@ export function caption(
     width - indent,
   );
   const who = abreast([index, shifted(stack(name), indent)]);
-  const time = describePhotoTime(photo, content.organisation.timeZone);
+  const time = describePhotoTime(photo, zoneOf(content));
   const small = { ...TEXT.small, size };
   const when = type.paragraph(time.text, small, width);
   const [beside] = when;

@@ -1,4 +1,4 @@
-import { STATUS_LABELS } from '@stowshot/data';
+import { STATUS_LABELS, zoneOf } from '@stowshot/data';
 
 import { COLOUR, FOOTER_HEIGHT, GUTTER, MARGIN, TEXT } from '../style';
 import { brandMark, type Canvas, stack } from './boxes';
@@ -12,14 +12,11 @@ export function drawFooter(
   pageNumber: number,
   pageCount: number,
 ): void {
-  const {
-    type,
-    body,
-    content: { shipment, organisation },
-  } = canvas;
+  const { type, body, content } = canvas;
+  const { shipment } = content;
   const top = body.height + FOOTER_HEIGHT + 4;
   const place = type.line(
-    `Times in ${organisation.timeZone} · page ${pageNumber} of ${pageCount}`,
+    `Times in ${zoneOf(content)} · page ${pageNumber} of ${pageCount}`,
     TEXT.small,
   );
   const draft = type.line(
