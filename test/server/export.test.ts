@@ -60,8 +60,8 @@ test('a viewer exports the originals by step, and every file matches its sum', a
 
   const by = org.operator.displayName;
   expect(zip.textOf('tags.csv').split('\r\n').slice(2)).toEqual([
-    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256},2,,"Imported ${formatInZone(picked.takenAt, 'UTC')} UTC",,no,,,,,,,,,,`,
-    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256},3,Seal number,"Taken ${formatInZone(seal.takenAt, 'UTC')} UTC",,no,,,,,,,SL9999,,,`,
+    `${pickedPath},Loading,,,,,${by},,${picked.receivedAt},gallery,no,yes,"Wet, torn",${picked.id},${picked.sha256},2,,"Imported ${formatInZone(picked.takenAt, 'UTC')} UTC",,no,,,,,,,,,,,"Imported ${formatInZone(picked.takenAt, 'UTC')} UTC"`,
+    `${sealPath},Seal,Seal number,SL9999,manual,yes,${by},${seal.takenAt},${seal.receivedAt},unknown,no,no,,${seal.id},${seal.sha256},3,Seal number,"Taken ${formatInZone(seal.takenAt, 'UTC')} UTC",,no,,,,,,,SL9999,,,,"Taken ${formatInZone(seal.takenAt, 'UTC')} UTC"`,
     '',
   ]);
   const history = zip.textOf('history.csv').split('\r\n');

@@ -115,10 +115,11 @@ function unrecordedValues(
 }
 
 function reservationsOf(
-  { shipment, people, organisation }: VerdictSources,
+  { shipment, people, ...whereabouts }: VerdictSources,
   chapters: readonly Chapter[],
   checks: readonly Question[],
 ): string[] {
+  const timeZone = zoneOf(whereabouts);
   const figures = chapters.flatMap(chapter => chapter.figures);
   const citing = (
     words: string,
@@ -139,14 +140,13 @@ function reservationsOf(
     ...unrecordedValues(shipment, chapters),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
-      return `${describeCorrection(correction, name, zoneOf({ site, organisation }))}.`;
+      return `${describeCorrection(correction, name, timeZone)}.`;
     }),
     open > 0 && `${countOf(open, 'check')} went unanswered.`,
     citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),
     citing(
       'the time is doubtful',
-      ({ photo }) =>
-        describePhotoTime(photo, zoneOf({ site, organisation })).doubtful,
+      ({ photo }) => describePhotoTime(photo, timeZone).doubtful,
     ),
     citing('added after submission', ({ photo }) => photo.addedAfterSubmission),
   ]);

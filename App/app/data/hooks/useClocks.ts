@@ -4,6 +4,8 @@ import { dayInZone, formatInZone, zoneNote, zoneOf } from '@stowshot/data';
 
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
+import { selectShipments } from '../local/shipments';
+
 /** A stored record may lack it. */
 type SiteId = string | null | undefined;
 
@@ -67,6 +69,15 @@ export function useSiteClocks(): (siteId: SiteId) => SiteClock {
 
 export function useSiteClock(siteId: SiteId): SiteClock {
   return useSiteClocks()(siteId);
+}
+
+/** Of a shipment that this device does not hold, it is the organisation's. */
+export function useShipmentClock(shipmentId: string | undefined): SiteClock {
+  return useSiteClock(
+    useStoreSelector(
+      state => selectShipments(state).get(shipmentId ?? '')?.siteId,
+    ),
+  );
 }
 
 /** The present day in the reader's usual zone. */

@@ -6,4 +6,8 @@ export interface Names {
   item: (id: string) => TagItem | undefined;
   master: (id: string) => string | undefined;
   shipment: (id: string) => string | undefined;
+  customer: (id: string) => string | undefined;
+  site: (id: string) => string | undefined;
+  /** By the clock of that shipment's site. */
+  time: (instant: string, shipmentId: string) => string;
 }

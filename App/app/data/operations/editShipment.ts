@@ -13,6 +13,7 @@ import {
 } from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
+import type { Names } from '../operation/names';
 import type { Operation } from '../operation/operation';
 import { found } from '../operation/plan';
 import { isCreation } from './createShipment';
@@ -58,6 +59,28 @@ function inFull(
     ...edit,
     expected: expectedAfter(shipment, edit, seen, indexItems(steps)),
   };
+}
+
+function valueInWords(
+  field: string,
+  value: string | null | undefined,
+  shipmentId: string,
+  names: Names,
+): string {
+  switch (field) {
+    case 'masterId':
+      return names.master(value ?? '') ?? 'another kind of job';
+    case 'customerId':
+      return value
+        ? (names.customer(value) ?? 'a deleted customer')
+        : 'no customer';
+    case 'siteId':
+      return value ? (names.site(value) ?? 'a deleted site') : 'no site';
+    case 'dueAt':
+      return value ? `due ${names.time(value, shipmentId)}` : 'no due time';
+    default:
+      return value ?? 'cleared';
+  }
 }
 
 /** Takes only the fields that the person changed. `seen` is the shipment as their form showed it. */
@@ -147,11 +170,10 @@ export const editShipment: Operation<
   },
 
   icon: 'pencil-outline',
-  describe({ fields: { masterId, ...typed }, expected }, names) {
-    const values = Object.values({ ...typed, ...expected }).map(
-      value => value ?? 'cleared',
+  describe({ shipmentId, fields, expected }, names) {
+    const values = Object.entries({ ...fields, ...expected }).map(
+      ([field, value]) => valueInWords(field, value, shipmentId, names),
     );
-    if (masterId) values.push(names.master(masterId) ?? 'another kind of job');
     return `Shipment details: ${values.join(', ')}`;
   },
   whenGone: 'The shipment has been deleted',

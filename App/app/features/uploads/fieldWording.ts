@@ -15,7 +15,11 @@ interface FieldWords {
 }
 
 /** How one of the fields that two people can both change is named, and how its values read. */
-export function fieldWords(field: string, names: Names): FieldWords {
+export function fieldWords(
+  field: string,
+  shipmentId: string,
+  names: Names,
+): FieldWords {
   switch (field) {
     case 'damage':
       return {
@@ -44,6 +48,21 @@ export function fieldWords(field: string, names: Names): FieldWords {
       return {
         label: 'Kind of job',
         show: id => names.master(id ?? '') ?? 'Another kind',
+      };
+    case 'customerId':
+      return {
+        label: 'Customer',
+        show: id => (id ? (names.customer(id) ?? 'Another customer') : 'None'),
+      };
+    case 'siteId':
+      return {
+        label: 'Site',
+        show: id => (id ? (names.site(id) ?? 'Another site') : 'None'),
+      };
+    case 'dueAt':
+      return {
+        label: 'Due',
+        show: time => (time ? names.time(time, shipmentId) : 'None'),
       };
   }
   const named = SHIPMENT_FIELDS.find(each => each.field === field);

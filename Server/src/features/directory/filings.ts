@@ -6,13 +6,13 @@ import { customers, sites } from './directory';
 type Filed = Pick<Shipment, 'customerId' | 'siteId'>;
 
 /** Whose a shipment is and where it is worked, as far as a report or a link's page tells. */
-export type Filing = Pick<SharedShipment, 'customer' | 'site'>;
+export type PrintedFiling = Pick<SharedShipment, 'customer' | 'site'>;
 
 /** Gives a function that answers for any of these shipments. */
 export async function readFilings(
   db: OrgDatabase,
   shipments: readonly Filed[],
-): Promise<(shipment: Filed) => Filing> {
+): Promise<(shipment: Filed) => PrintedFiling> {
   const customerIds = shipments.flatMap(({ customerId }) => customerId ?? []);
   const siteIds = shipments.flatMap(({ siteId }) => siteId ?? []);
   const theirCustomers =

@@ -1,7 +1,7 @@
 import type { Photo, Shipment, Step } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { type Filing, readFilings } from '../directory/filings';
+import { type PrintedFiling, readFilings } from '../directory/filings';
 import { requireSnapshot } from '../masters/snapshot-queries';
 import {
   formerLabels,
@@ -17,7 +17,7 @@ interface Masters {
   formerLabels: Record<string, string[]>;
 }
 
-export interface Evidence extends Masters, Filing {
+export interface Evidence extends Masters, PrintedFiling {
   shipment: Shipment;
   /** In the shipment's order. */
   photos: Photo[];

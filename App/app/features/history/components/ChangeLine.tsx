@@ -9,14 +9,23 @@ interface ChangeLineProps {
   change: ValueChange;
   /** The value went with its photo or shipment, so nobody cleared it. */
   gone: boolean;
+  formatTime: (instant: string) => string;
 }
 
 /** "Seal number: SL9999, was SL1234". */
-export function ChangeLine({ change, gone }: ChangeLineProps): ReactElement {
+export function ChangeLine({
+  change,
+  gone,
+  formatTime,
+}: ChangeLineProps): ReactElement {
   const { kind, from, to } = changeInWords(change);
   const [value, earlier] = gone || from === to ? [from, null] : [to, from];
   const show = (text: string): ReactElement => (
-    <TagText variant="callout" item={{ kind }} tag={{ value: text }} />
+    <TagText
+      variant="callout"
+      item={{ kind }}
+      tag={{ value: change.field === 'dueAt' ? formatTime(text) : text }}
+    />
   );
   return (
     <Text variant="callout" color="muted" selectable>

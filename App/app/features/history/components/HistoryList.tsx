@@ -5,7 +5,7 @@ import { dayInZone, type HistoryEntry, zoneLabel } from '@stowshot/data';
 import { FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { MoreRow } from '@app/components/Row';
-import { type ServerList, useOutage, useTimeZone, useToday } from '@app/data';
+import { type ServerList, useOutage, useShipmentClock } from '@app/data';
 import { dayHeading } from '@app/utils/days';
 
 interface HistoryListProps {
@@ -35,8 +35,7 @@ export function HistoryList({
   renderRow,
   empty,
 }: HistoryListProps): ReactElement {
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const { timeZone, today } = useShipmentClock(list.items[0]?.shipmentId);
   const outage = useOutage();
   const days = byDay(list.items, timeZone);
   if (days.length === 0)
@@ -57,7 +56,7 @@ export function HistoryList({
       {days.map(([day, entries], index) => (
         <Group
           key={day}
-          label={dayHeading(day, today)}
+          label={dayHeading(day, today())}
           footer={index === days.length - 1 ? note : undefined}
         >
           {entries.map(renderRow)}

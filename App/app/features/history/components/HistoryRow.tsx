@@ -12,7 +12,7 @@ import { Icon } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { useFormatTime } from '@app/data';
+import { useShipmentClock } from '@app/data';
 import { radius, size, space, useTheme } from '@app/theme';
 
 import { MARKS } from '../marks';
@@ -30,7 +30,7 @@ export function HistoryRow({
   onPress,
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
-  const formatTime = useFormatTime();
+  const formatTime = useShipmentClock(entry.shipmentId).format;
   const arrived = formatTime(entry.at, 'HH:mm');
   const time = hasWaited(entry.at, entry.doneAt)
     ? `Done ${formatTime(entry.doneAt)} · arrived ${arrived}`
@@ -53,6 +53,7 @@ export function HistoryRow({
           <ChangeLine
             key={change.field}
             change={change}
+            formatTime={formatTime}
             gone={/_(deleted|moved_out)$/.test(entry.action)}
           />
         ))}

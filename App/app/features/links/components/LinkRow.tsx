@@ -5,7 +5,7 @@ import { countOf, isLinkLive, isMailUnsent, type Link } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Row } from '@app/components/Row';
-import { useFormatTime, usePersonName } from '@app/data';
+import { usePersonName, useShipmentClock } from '@app/data';
 import { MailBadge } from '@app/features/accounts/components/MailBadge';
 import { explainMail } from '@app/features/accounts/mail';
 import { space } from '@app/theme';
@@ -18,7 +18,7 @@ function describeReport({ templateName, awaitsTemplate }: Link): string {
 /** Whom a link is for, who made it, and what has become of it. */
 export function LinkRow({ link }: { link: Link }): ReactElement {
   const { createdBy, createdAt, expiresAt, revokedAt, lastViewedAt } = link;
-  const formatTime = useFormatTime();
+  const formatTime = useShipmentClock(link.shipmentId).format;
   const nameOf = usePersonName();
   const lines = [
     `${nameOf(createdBy)} · ${formatTime(createdAt)}`,

@@ -7,7 +7,7 @@ import {
   OutageState,
 } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useFormatTime, useOutage, useServerData } from '@app/data';
+import { useOutage, useServerData, useShipmentClock } from '@app/data';
 import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
@@ -41,10 +41,10 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
   const { PdfView } = useDevice().documents;
   const outage = useOutage();
   const onPhone = useWidthClass() === 'phone';
-  const formatTime = useFormatTime();
   const { data: report, problem } = useServerData('getReport', {
     id: reportId,
   });
+  const formatTime = useShipmentClock(report?.shipmentId).format;
   const { document, progress = 0, failed } = useReportFile(report);
   const [unreadable, setUnreadable] = useState(false);
 

@@ -7,7 +7,7 @@ import type { ReportRun } from '@stowshot/data';
 import { Badge } from '@app/components/Badge';
 import { Button } from '@app/components/Button';
 import { Row } from '@app/components/Row';
-import { useFormatTime, useOnline, usePersonName } from '@app/data';
+import { useOnline, usePersonName, useShipmentClock } from '@app/data';
 import { makeStyles, space } from '@app/theme';
 
 interface ReportRowProps {
@@ -28,7 +28,7 @@ export function ReportRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const online = useOnline();
-  const formatTime = useFormatTime();
+  const formatTime = useShipmentClock(report.shipmentId).format;
   const nameOf = usePersonName();
   const maker = report.automatic ? 'Run on Submit' : nameOf(report.generatedBy);
   const lines = [

@@ -18,7 +18,11 @@ export function CrossedValues({
   entry,
   conflict: { field, stored, byName },
 }: CrossedValuesProps): ReactElement | null {
-  const { label, kind = 'text', show } = fieldWords(field, useNames());
+  const {
+    label,
+    kind = 'text',
+    show,
+  } = fieldWords(field, entry.shipmentId, useNames());
   const operation = operationOf(entry);
   const mine = operation.sets(entry)[field];
   if (mine === stored) return null;

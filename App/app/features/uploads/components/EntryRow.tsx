@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { type Entry, operationOf, useFormatTime, useNames } from '@app/data';
+import { type Entry, operationOf, useNames, useShipmentClock } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { makeStyles, radius, size } from '@app/theme';
 
@@ -24,7 +24,7 @@ export function EntryRow({
   ...row
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
-  const formatTime = useFormatTime();
+  const formatTime = useShipmentClock(entry.shipmentId).format;
   const names = useNames();
   const operation = operationOf(entry);
   return (

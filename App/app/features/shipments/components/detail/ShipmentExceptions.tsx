@@ -10,7 +10,7 @@ import {
 } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
-import { usePersonName, useTimeZone } from '@app/data';
+import { usePersonName, useSiteClock } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 
 /** Counts a shipment's exceptions, and spells out its mismatches. Its steps show the others. */
@@ -19,7 +19,7 @@ export function ShipmentExceptions({
 }: {
   shipment: Shipment;
 }): ReactElement {
-  const timeZone = useTimeZone();
+  const { timeZone } = useSiteClock(shipment.siteId);
   const nameOf = usePersonName();
   const mismatches = mismatchesOf(shipment).map(mismatchFlag);
   return (
