@@ -7,6 +7,7 @@ export * from './hooks/useClocks';
 export * from './hooks/useDirectory';
 export * from './hooks/useImageAttempt';
 export * from './hooks/useNames';
+export * from './hooks/useNow';
 export * from './hooks/useOutage';
 export * from './hooks/useOutbox';
 export * from './hooks/usePhotos';

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { type Dispatch, useStoreDispatch } from '@app/redux';
+
+const MINUTE_MS = 60_000;
+/** So that the server's minute has turned too. */
+const MARGIN_MS = 1000;
+
+function readerOf(dispatch: Dispatch): () => string {
+  return () => dispatch((_dispatch, _getState, { clock }) => clock.now());
+}
+
+/** Gives the function that tells the time. While `ticking` it is a new one each minute, so what uses it is redone. */
+export function useNow(ticking: boolean): () => string {
+  const dispatch = useStoreDispatch();
+  const [now, setNow] = useState(() => readerOf(dispatch));
+  useEffect(() => {
+    if (!ticking) return;
+    const timer = setTimeout(
+      () => setNow(() => readerOf(dispatch)),
+      MINUTE_MS - (Date.parse(now()) % MINUTE_MS) + MARGIN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, now, ticking]);
+  return now;
+}
