@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 /** ISO 8601 in UTC, as the API gives it. */
 export type Instant = string;
 
