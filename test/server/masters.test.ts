@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 
 import { createDatabase } from '../../Server/src/db/database';
+import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { readEvidence } from '../../Server/src/features/evidence/queries';
 import { addMaster } from '../support/masters';
@@ -120,7 +121,7 @@ test('a report reads only the masters that its shipment, photos and columns draw
   const unstuffing = await addMaster(org, 'unstuffing');
   const { id, masterId } = await org.draft();
   async function mastersRead(columns: string[] = []) {
-    const db = scopeTo(createDatabase(server.pool), org.id);
+    const db = scopeTo(createDatabase(server.pool), asServer(org.id));
     const { allSteps } = await readEvidence(db, id, columns);
     return new Set(allSteps.map(step => step.masterId));
   }

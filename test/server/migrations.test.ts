@@ -7,6 +7,7 @@ import { createLogger } from '@stowshot/server';
 
 import { createDatabase, openPool } from '../../Server/src/db/database';
 import { createMigrator, migrate } from '../../Server/src/db/migrate';
+import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { listHistory } from '../../Server/src/features/history/queries';
 import { currentOrganisation } from '../../Server/src/features/organisations/queries';
@@ -25,7 +26,7 @@ afterAll(() => db.destroy().then(database.drop));
 await createMigrator(db).migrateTo('007-printed-text');
 
 const orgId = randomUUID();
-const scoped = scopeTo(db, orgId);
+const scoped = scopeTo(db, asServer(orgId));
 const onDay = (day: number) => `2026-03-0${day}T12:00:00.000Z`;
 
 async function insert(table: string, fields: object, into = scoped) {

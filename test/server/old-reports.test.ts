@@ -4,6 +4,7 @@ import { createLogger } from '@stowshot/server';
 
 import { createDatabase, openPool } from '../../Server/src/db/database';
 import { migrate } from '../../Server/src/db/migrate';
+import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { describeReport } from '../../Server/src/features/links/pdf';
 import { listLinks } from '../../Server/src/features/links/queries';
@@ -31,7 +32,7 @@ async function upgradeAfter(statement: string) {
     .selectFrom('organisations')
     .select('id')
     .executeTakeFirst();
-  const scoped = scopeTo(db, id);
+  const scoped = scopeTo(db, asServer(id));
   async function look() {
     const [{ outdated, shipmentId }] = (await listReports(scoped, { limit: 1 }))
       .items;

@@ -6,6 +6,7 @@ import { createLogger } from '@stowshot/server';
 
 import { createDatabase, openPool } from '../../Server/src/db/database';
 import { createMigrator, migrate } from '../../Server/src/db/migrate';
+import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { formerLabels } from '../../Server/src/features/masters/step-queries';
 import { requireTemplate } from '../../Server/src/features/templates/queries';
@@ -79,7 +80,7 @@ test('an old template is Columns on A4, and an old tag is known by the labels th
   onTestFinished(() => db.destroy().then(database.drop));
   await createMigrator(db).migrateTo('012-crossing-work');
   const id = randomUUID();
-  const scoped = scopeTo(db, id);
+  const scoped = scopeTo(db, asServer(id));
   const insert = (table, fields, into = scoped) =>
     into
       .insertInto(table)

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
 import { createDatabase } from '../../Server/src/db/database';
+import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
@@ -14,7 +15,7 @@ const [org, other] = [
   await createOrganisation(server),
   await createOrganisation(server),
 ];
-const db = scopeTo(createDatabase(server.pool), org.id);
+const db = scopeTo(createDatabase(server.pool), asServer(org.id));
 
 // Both have a shipment of one id, so only the scope can tell them apart.
 const id = randomUUID();

@@ -226,6 +226,17 @@ export function routeCases(
     generateReport: ['operator', reportOrder],
     listReports: ['viewer'],
     updateReport: ['operator', report],
+    prepareCustomerReport: [
+      'viewer',
+      async () => {
+        const { customerTemplateId } = await admin.call('getOrganisation', {});
+        if (!customerTemplateId) {
+          const { id } = await template();
+          await admin.call('updateOrganisation', { customerTemplateId: id });
+        }
+        return idOf(submitted());
+      },
+    ],
     getReport: ['viewer', report],
     getReportPdf: ['viewer', report],
 

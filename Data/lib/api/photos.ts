@@ -155,6 +155,8 @@ export const photoEndpoints = {
     access: 'viewer',
     summary: 'Photos with their tags, last taken first',
     input: pageInput.extend({
+      customerId: idSchema.optional(),
+      siteId: idSchema.optional(),
       shipmentId: idSchema.optional(),
       stepId: idSchema.optional(),
       tag: optionalLineSchema('Tag value', 100).optional().meta({

@@ -74,6 +74,15 @@ export const reportEndpoints = {
     input: byId,
     reply: reportRunSchema,
   },
+  prepareCustomerReport: {
+    method: 'post',
+    path: '/shipments/:id/customer-report',
+    access: 'viewer',
+    summary:
+      'A current report from the template that is chosen for customers, generated if there is none',
+    input: byId,
+    reply: reportRunSchema,
+  },
   getReport: {
     method: 'get',
     path: '/reports/:id',

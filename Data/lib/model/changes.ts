@@ -58,6 +58,10 @@ export const changesSchema = z
     photos: z.array(photoSchema),
     reports: z.array(reportRunSchema),
     deleted: z.array(deletionSchema),
+    withdrawn: z.array(idSchema).default([]).meta({
+      description:
+        "Those ids in `deleted` that have only left a customer's reach, and may come back.",
+    }),
     nextCursor: z.string(),
     hasMore: z.boolean(),
     canWait: z.boolean().default(false).meta({

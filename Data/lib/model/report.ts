@@ -85,7 +85,7 @@ export const reportRunSchema = z
     lostPhoto: z.boolean(),
     /** Something that it prints has changed since. */
     outdated: z.boolean().default(false),
-    /** Run on Submit made it, and `generatedBy` is the submitter. */
+    /** It was made by Run on Submit or for a customer, and `generatedBy` is the submitter. */
     automatic: z.boolean().default(false),
   })
   .meta({ id: 'ReportRun' });

@@ -1,5 +1,6 @@
 import type { ParsedInput } from '../api/endpoints';
 import type { Photo } from '../model/photo';
+import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { isFoundIn } from '../search';
 import { dayInZone } from '../time';
@@ -12,6 +13,8 @@ import { plainTagValue } from './tag-values';
 export type PhotoFilter = Omit<ParsedInput<'listPhotos'>, 'limit' | 'cursor'>;
 
 const EXACT = ['shipmentId', 'stepId', 'takenBy'] as const;
+const FILING = ['customerId', 'siteId'] as const;
+type Filed = Partial<Pick<Shipment, (typeof FILING)[number]>>;
 
 /** Whether a photo belongs in a filtered list. Any number of a shipment finds all its photos, and so does its reference in `q`. */
 export function photoMatches(
@@ -19,7 +22,7 @@ export function photoMatches(
     Photo,
     (typeof EXACT)[number] | 'takenAt' | 'tags' | 'damage' | 'ocrText'
   >,
-  shipment: (SearchableShipment & Expecting) | undefined,
+  shipment: (SearchableShipment & Expecting & Filed) | undefined,
   filter: PhotoFilter,
   timeZone: string,
   items: ReadonlyMap<string, TagItem>,
@@ -30,6 +33,10 @@ export function photoMatches(
   )
     return false;
   if (EXACT.some(field => filter[field] && filter[field] !== photo[field]))
+    return false;
+  if (
+    FILING.some(field => filter[field] && filter[field] !== shipment?.[field])
+  )
     return false;
 
   if (filter.from || filter.to) {

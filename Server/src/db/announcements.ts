@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
-/** Each notification names an organisation in which something may have changed. */
+/** Each notification names an audience for which something may have changed. */
 export const CHANGES_CHANNEL = 'changes';
 /** Without this, as in `psql`, the triggers notify by themselves. */
 export const NOTIFY_LATER = 'set stowshot.notifies_later = on';
@@ -17,6 +17,11 @@ const GATHER_MS = 25;
 
 const lastAnnouncements = new WeakMap<pg.Pool, Promise<unknown>>();
 
+/** Those who share a change feed, as `announce_change` names them: one customer's viewers, or all other members. */
+export function audienceOf(orgId: string, customerId: string | null): string {
+  return customerId ? `${orgId} ${customerId}` : orgId;
+}
+
 /** One that is lost only delays its change, until a held request ends and the next reads the feed. */
 export function announceChanges(pool: pg.Pool, logger: Logger): void {
   const toldOf = new WeakMap<pg.PoolClient, string[]>();
@@ -24,12 +29,12 @@ export function announceChanges(pool: pg.Pool, logger: Logger): void {
 
   async function announce(): Promise<void> {
     await Promise.all([lastAnnouncements.get(pool), setTimeout(GATHER_MS)]);
-    const orgIds = [...unannounced];
+    const audiences = [...unannounced];
     unannounced.clear();
     await pool
       .query('select pg_notify($1, unnest($2::text[]))', [
         CHANGES_CHANNEL,
-        orgIds,
+        audiences,
       ])
       .catch((error: Error) =>
         logger.warn(`Could not announce a change: ${error.message}`),
@@ -37,17 +42,17 @@ export function announceChanges(pool: pg.Pool, logger: Logger): void {
   }
 
   pool.on('connect', client => {
-    const orgIds: string[] = [];
-    toldOf.set(client, orgIds);
+    const audiences: string[] = [];
+    toldOf.set(client, audiences);
     client.on('notice', ({ code, message }) => {
-      if (code === CHANGE_NOTICE && message) orgIds.push(message);
+      if (code === CHANGE_NOTICE && message) audiences.push(message);
     });
   });
   // By then its transaction has ended.
   pool.on('release', (_error, client) => {
-    for (const orgId of toldOf.get(client)?.splice(0) ?? []) {
+    for (const audience of toldOf.get(client)?.splice(0) ?? []) {
       if (unannounced.size === 0) lastAnnouncements.set(pool, announce());
-      unannounced.add(orgId);
+      unannounced.add(audience);
     }
   });
 }

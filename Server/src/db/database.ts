@@ -72,9 +72,13 @@ export async function closePool(pool: pg.Pool): Promise<void> {
   await pool.end();
 }
 
+export const CAMEL_CASE = new CamelCasePlugin({
+  maintainNestedObjectKeys: true,
+});
+
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [CAMEL_CASE],
   });
 }

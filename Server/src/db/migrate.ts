@@ -27,6 +27,7 @@ import { quantities } from './migrations/023-quantities';
 import { expectedValues } from './migrations/024-expected-values';
 import { drawings } from './migrations/025-drawings';
 import { customersAndSites } from './migrations/026-customers-and-sites';
+import { customersReach } from './migrations/027-customers-reach';
 import { automaticMails } from './migrations/028-automatic-mails';
 
 function script(statements: string): Migration {
@@ -64,6 +65,7 @@ const MIGRATIONS = {
   '024-expected-values': script(expectedValues),
   '025-drawings': script(drawings),
   '026-customers-and-sites': script(customersAndSites),
+  '027-customers-reach': script(customersReach),
   '028-automatic-mails': script(automaticMails),
 };
 

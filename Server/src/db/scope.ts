@@ -7,9 +7,12 @@ import {
   JoinNode,
   type Kysely,
   type OperationNode,
+  type OperationNodeSource,
   OperationNodeTransformer,
   ParensNode,
   PrimitiveValueListNode,
+  type RawBuilder,
+  RawNode,
   type SelectQueryNode,
   sql,
   TableNode,
@@ -20,38 +23,74 @@ import {
   WhereNode,
 } from 'kysely';
 
-import type { Database } from './database';
-import type { OrgTables } from './tables';
+import { CAMEL_CASE, type Database } from './database';
+import { maskSelection } from './masks';
+import { requirePolicy } from './policies';
+import { asServer, mayWrite, type Principal } from './principal';
+import type { OrgTables, Tables } from './tables';
 
 /**
- * The database as one organisation sees it. Every table that a query built on it reads, joins, updates or
- * deletes from is filtered by the organisation, and every inserted row is given to it. A table without
- * `org_id` makes the query fail. The scope cannot see into raw SQL, so never name a table there.
+ * The database as one principal sees it. Every table that a query built on it reads, joins, updates or
+ * deletes from is filtered by the organisation and, for a narrower reach, by the table's policy. Every inserted row
+ * is given to the organisation. A table without `org_id` makes the query fail. The scope cannot see into raw SQL, so
+ * never name a table there.
  */
 export type OrgDatabase = Kysely<OrgTables> & { reach?: 'one' };
 
-export function scopeTo(db: Database, orgId: string): OrgDatabase {
+/** A principal with its handle. */
+export interface Scoped {
+  principal: Principal;
+  db: OrgDatabase;
+}
+
+export function scopeTo(db: Database, principal: Principal): OrgDatabase {
+  const orgId = ValueNode.create(principal.orgId);
   return db.withPlugin({
-    transformQuery: ({ node }) => new OrgScope(orgId).transformNode(node),
+    transformQuery: ({ node }) =>
+      new Scope(principal, orgId).transformNode(node),
     transformResult: ({ result }) => Promise.resolve(result),
   });
 }
 
+/**
+ * The server's own handle, on the same connection. It is for work that must come out alike whoever asks, such as
+ * printing a report, and only on a record that the asker's handle has found.
+ */
+export function widened({ db, principal }: Scoped): OrgDatabase {
+  const unscoped: unknown = db.withoutPlugins().withPlugin(CAMEL_CASE);
+  return scopeTo(unscoped as Database, asServer(principal.orgId));
+}
+
+interface Table {
+  name: string;
+  /** What the query calls it. */
+  row: RawBuilder<unknown>;
+}
+
+const asSql = (node: OperationNode): OperationNodeSource => ({
+  toOperationNode: () => node,
+});
+
 // It runs after the camel-case plugin, so it sees the database's own names.
-class OrgScope extends OperationNodeTransformer {
-  constructor(private readonly orgId: string) {
+class Scope extends OperationNodeTransformer {
+  constructor(
+    private readonly principal: Principal,
+    private readonly orgId: ValueNode,
+  ) {
     super();
   }
 
   protected override transformSelectQuery(
     node: SelectQueryNode,
   ): SelectQueryNode {
-    return this.filtered(super.transformSelectQuery(node), node.from?.froms);
+    const query = this.masked(super.transformSelectQuery(node));
+    return this.filtered(query, node.from?.froms);
   }
 
   protected override transformUpdateQuery(
     node: UpdateQueryNode,
   ): UpdateQueryNode {
+    this.refuseReaders();
     return this.filtered(super.transformUpdateQuery(node), [
       ...(node.table ? [node.table] : []),
       ...(node.from?.froms ?? []),
@@ -61,6 +100,7 @@ class OrgScope extends OperationNodeTransformer {
   protected override transformDeleteQuery(
     node: DeleteQueryNode,
   ): DeleteQueryNode {
+    this.refuseReaders();
     return this.filtered(super.transformDeleteQuery(node), [
       ...node.from.froms,
       ...(node.using?.tables ?? []),
@@ -79,6 +119,7 @@ class OrgScope extends OperationNodeTransformer {
   protected override transformInsertQuery(
     node: InsertQueryNode,
   ): InsertQueryNode {
+    this.refuseReaders();
     const insert = super.transformInsertQuery(node);
     const { columns = [], values } = insert;
     if (!values || !ValuesNode.is(values))
@@ -89,11 +130,8 @@ class OrgScope extends OperationNodeTransformer {
       values: ValuesNode.create(
         values.values.map(row =>
           PrimitiveValueListNode.is(row)
-            ? PrimitiveValueListNode.create([...row.values, this.orgId])
-            : ValueListNode.create([
-                ...row.values,
-                ValueNode.create(this.orgId),
-              ]),
+            ? PrimitiveValueListNode.create([...row.values, this.orgId.value])
+            : ValueListNode.create([...row.values, this.orgId]),
         ),
       ),
     };
@@ -101,6 +139,27 @@ class OrgScope extends OperationNodeTransformer {
 
   protected override transformMergeQuery(): never {
     throw new Error('A merge cannot be scoped');
+  }
+
+  private refuseReaders(): void {
+    if (!mayWrite(this.principal))
+      throw new Error("A viewer's handle cannot write");
+  }
+
+  private masked(query: SelectQueryNode): SelectQueryNode {
+    if (this.principal.reach.of === 'organisation') return query;
+    const joined = query.joins?.map(join => join.table) ?? [];
+    const masks = new Map(
+      this.tablesAmong([...(query.from?.froms ?? []), ...joined]).flatMap(
+        ({ name, row }) =>
+          Object.entries(requirePolicy(name).masks?.(row) ?? {}),
+      ),
+    );
+    if (masks.size === 0) return query;
+    const selections = query.selections?.map(each =>
+      maskSelection(each, masks),
+    );
+    return { ...query, selections };
   }
 
   private filtered<Query extends { where?: WhereNode }>(
@@ -115,26 +174,40 @@ class OrgScope extends OperationNodeTransformer {
     condition: OperationNode | undefined,
     sources: readonly OperationNode[],
   ): OperationNode | undefined {
-    return sources
-      .flatMap(source => this.filterFor(source) ?? [])
+    if (condition && this.isNarrowed(condition)) return condition;
+    return this.tablesAmong(sources)
+      .map(table => this.filterFor(table))
       .reduce<OperationNode | undefined>(
         (all, filter) => (all ? AndNode.create(all, filter) : filter),
         condition && ParensNode.create(condition),
       );
   }
 
-  /** A subquery or common table expression needs no filter: the tables inside it have theirs. */
-  private filterFor(source: OperationNode): OperationNode | undefined {
-    const table = AliasNode.is(source) ? source.node : source;
-    if (!TableNode.is(table)) return undefined;
-    const { name } = table.table.identifier;
-    if (this.isCommonTable(name)) return undefined;
+  /** A subquery that is built on the handle comes by twice, and a second filter would double a policy's look-ups. */
+  private isNarrowed(condition: OperationNode): boolean {
+    const last = AndNode.is(condition) ? condition.right : condition;
+    return RawNode.is(last) && last.parameters.includes(this.orgId);
+  }
 
-    const knownAs = {
-      toOperationNode: () => (AliasNode.is(source) ? source.alias : table),
-    };
+  private filterFor({ name, row }: Table): OperationNode {
+    const { orgId, reach } = this.principal;
     const column = sql.id(name === 'organisations' ? 'id' : 'org_id');
-    return sql`${knownAs}.${column} = ${this.orgId}`.toOperationNode();
+    const byPolicy =
+      reach.of === 'organisation'
+        ? sql``
+        : sql` and (${requirePolicy(name).rows(row, { ...reach, orgId })})`;
+    return sql`${row}.${column} = ${asSql(this.orgId)}${byPolicy}`.toOperationNode();
+  }
+
+  /** A subquery or common table expression needs no filter: the tables inside it have theirs. */
+  private tablesAmong(sources: readonly OperationNode[]): Table[] {
+    return sources.flatMap(source => {
+      const table = AliasNode.is(source) ? source.node : source;
+      if (!TableNode.is(table)) return [];
+      const { name } = table.table.identifier;
+      const knownAs = asSql(AliasNode.is(source) ? source.alias : table);
+      return this.isCommonTable(name) ? [] : { name, row: sql`${knownAs}` };
+    });
   }
 
   /** Inside a common table's own definition, only those before it are known by their names. */

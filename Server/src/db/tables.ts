@@ -48,9 +48,11 @@ export type ChangeKind =
   | 'photo'
   | 'report';
 
+export type MentionKind = 'person' | 'site' | 'master' | 'step' | 'snapshot';
+
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
-/** The tables that an organisation's queries can name. */
+/** The tables that an organisation's queries can name. Each states in policies.ts what outsiders reach of it. */
 export interface OrgTables extends OutgoingTables {
   organisations: {
     id: string;
@@ -140,6 +142,9 @@ export interface OrgTables extends OutgoingTables {
     };
   photos: Owned & {
     shipmentId: string;
+    /** Triggers copy these two from the shipment. */
+    customerId: GeneratedAlways<string | null>;
+    siteId: GeneratedAlways<string | null>;
     stepId: string;
     storagePath: string;
     sha256: string;
@@ -236,6 +241,9 @@ export interface OrgTables extends OutgoingTables {
   leases: Owned & { name: string; expiresAt: Instant };
   newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
+  customerChanges: OrgTables['changes'];
+  /** What the shipments that customers reach name. Triggers keep it. */
+  mentions: Owned & { shipmentId: string; kind: MentionKind };
 }
 
 export interface Tables extends OrgTables {

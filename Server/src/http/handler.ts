@@ -11,7 +11,7 @@ import type {
 } from '@stowshot/data';
 
 import type { Database } from '../db/database';
-import type { OrgDatabase } from '../db/scope';
+import type { OrgDatabase, Scoped } from '../db/scope';
 import type { ReceivedFile } from './multipart';
 
 export type Member = User & {
@@ -43,7 +43,7 @@ type AccessContext<Access> = Access extends 'anyone'
   ? OpenContext
   : Access extends 'account'
     ? OpenContext & Caller
-    : MemberContext;
+    : MemberContext & Scoped;
 
 export type Context<Name extends EndpointName> = AccessContext<
   Endpoints[Name]['access']

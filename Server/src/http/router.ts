@@ -10,6 +10,7 @@ import {
 } from '@stowshot/data';
 
 import type { Database } from '../db/database';
+import { asMember, mayWrite, type Principal } from '../db/principal';
 import { scopeTo } from '../db/scope';
 import { requireAuthor } from '../features/users/delegation';
 import type { FileStore } from '../files/file-store';
@@ -36,21 +37,23 @@ export function successStatus({ status, reply, fileType }: Endpoint): number {
   return status ?? (reply || fileType ? 200 : 204);
 }
 
-/** Whose request it is and, on a member's route, the organisation to which the request is confined. */
+/** Whose request it is and, on a member's route, the principal to whose reach the request is confined. */
 async function admit(
   { db, identify }: RouterParts,
   endpoint: Endpoint,
   request: Request,
-): Promise<{ caller?: Caller; orgId?: string }> {
+): Promise<{ caller?: Caller; principal?: Principal }> {
   const { access } = endpoint;
   if (access === 'anyone') return {};
   const caller = await identify(request, endpoint);
   if (access === 'account') return { caller };
   const { orgId } = caller.user;
-  if (!orgId || !hasRole(caller.user, access))
-    throw new ProblemError('forbidden');
-  if (!endpoint.forColleagues) return { caller, orgId };
-  const sender = { db: scopeTo(db, orgId), user: { ...caller.user, orgId } };
+  if (!orgId) throw new ProblemError('forbidden');
+  const member = { ...caller.user, orgId };
+  const principal = asMember(member);
+  if (!hasRole(principal, access)) throw new ProblemError('forbidden');
+  if (!endpoint.forColleagues) return { caller, principal };
+  const sender = { db: scopeTo(db, principal), user: member };
   const user: Member = {
     ...(await requireAuthor(
       sender,
@@ -61,7 +64,7 @@ async function admit(
       new Date().toISOString(),
     ),
   };
-  return { caller: { ...caller, user }, orgId };
+  return { caller: { ...caller, user }, principal };
 }
 
 function hangUpSignal(request: Request, response: Response): AbortSignal {
@@ -86,7 +89,7 @@ async function answer(
   const endpoint: Endpoint = endpoints[name];
   const handler = parts.handlers[name] as Handle | { ownTransaction: Handle };
   const signal = hangUpSignal(request, response);
-  const { caller, orgId } = await admit(parts, endpoint, request);
+  const { caller, principal } = await admit(parts, endpoint, request);
   const { input, image } = await readInput(
     endpoint,
     request,
@@ -95,15 +98,17 @@ async function answer(
   );
   const contextOn = (db: Database): object => ({
     ...caller,
-    ...(orgId ? { db: scopeTo(db, orgId) } : { db, request, response }),
+    ...(principal
+      ? { principal, db: scopeTo(db, principal) }
+      : { db, request, response }),
     input,
     image,
     signal,
   });
 
   try {
-    if (orgId && EXPORTS.includes(name))
-      await takeExportPlace(awaitedBy(orgId, signal), response);
+    if (principal && EXPORTS.includes(name))
+      await takeExportPlace(awaitedBy(principal.orgId, signal), response);
     if ('ownTransaction' in handler)
       return await handler.ownTransaction(contextOn(parts.db));
     if (endpoint.method === 'get') return await handler(contextOn(parts.db));
@@ -112,7 +117,9 @@ async function answer(
       const work = (): Promise<unknown> => handler(contextOn(trx));
       const key = request.get('Idempotency-Key');
       if (!key || !caller) return work();
-      const route = `${orgId} ${request.method} ${request.path}`;
+      // A viewer changes nothing, and a remembered reply might show what has since left their reach.
+      if (principal && !mayWrite(principal)) return work();
+      const route = `${principal?.orgId} ${request.method} ${request.path}`;
       return onlyOnce(trx, { key, userId: caller.user.id, route, input }, work);
     });
   } finally {

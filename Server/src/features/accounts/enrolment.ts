@@ -11,6 +11,7 @@ import {
 } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import type { Settings } from '../../settings';
@@ -59,7 +60,7 @@ export async function describeCode(
     hasAccount: (await findAccount(db, email)) !== undefined,
     invitedTo:
       orgId && invitationId
-        ? await describeInvitation(scopeTo(db, orgId), invitationId)
+        ? await describeInvitation(scopeTo(db, asServer(orgId)), invitationId)
         : null,
   };
 }
@@ -87,7 +88,11 @@ export async function confirmSignUp(
       });
     }
     if (orgId && invitationId)
-      await acceptInvitation(scopeTo(trx, orgId), invitationId, account);
+      await acceptInvitation(
+        scopeTo(trx, asServer(orgId)),
+        invitationId,
+        account,
+      );
     else await refuseStrangers(trx, settings);
     await revokeCodes(trx, 'signUp', email);
     return startSession(trx, tokens, account.id);
@@ -99,7 +104,7 @@ export async function enterOrganisation(
   settings: Settings,
 ): Promise<Organisation> {
   const { id = randomUUID(), name, timeZone = 'UTC', inviteCode = '' } = input;
-  if (user.orgId === id) return currentOrganisation(scopeTo(db, id));
+  if (user.orgId === id) return currentOrganisation(scopeTo(db, asServer(id)));
   if (user.orgId) throw new ProblemError('already_member');
 
   if (name) {
@@ -114,7 +119,7 @@ export async function enterOrganisation(
     });
   }
   await useUpCode(db, code);
-  const joined = scopeTo(db, code.orgId);
+  const joined = scopeTo(db, asServer(code.orgId));
   await acceptInvitation(joined, code.invitationId, user);
   return currentOrganisation(joined);
 }

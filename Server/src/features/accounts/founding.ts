@@ -6,6 +6,7 @@ import {
 } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import { createMaster } from '../masters/service';
 import { admitMember } from '../users/queries';
@@ -21,7 +22,7 @@ export async function foundOrganisation(
     .values({ ...fields, qrSplitLength: DEFAULT_QR_SPLIT_LENGTH })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const db = scopeTo(trx, organisation.id);
+  const db = scopeTo(trx, asServer(organisation.id));
   await admitMember(db, founder, { role: 'admin' });
   await createMaster(db, {
     name: READY_MADE_MASTERS.stuffing.name,

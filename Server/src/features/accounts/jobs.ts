@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { NOW } from '../../db/rows';
 import { scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
@@ -101,7 +102,7 @@ export function accountJobs(
       const { to: email, letter } = invited;
       await deliver(mailer, composeMail(email, letter), job, outcome =>
         noteInvitationMail(
-          scopeTo(db, orgId),
+          scopeTo(db, asServer(orgId)),
           { id: invitationId, email },
           outcome,
         ),

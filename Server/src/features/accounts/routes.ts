@@ -2,6 +2,7 @@ import type { Response } from 'express';
 
 import { ProblemError, type Session } from '@stowshot/data';
 
+import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { Context, Handlers } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
@@ -110,7 +111,11 @@ export function accountRoutes(
       const { displayName, ...choices } = input;
       if (Object.keys(choices).length > 0) {
         if (!user.orgId) throw new ProblemError('forbidden');
-        await updateOwnChoices(scopeTo(db, user.orgId), user.id, choices);
+        await updateOwnChoices(
+          scopeTo(db, asServer(user.orgId)),
+          user.id,
+          choices,
+        );
       }
       if (displayName) await updateAccount(db, user.email, { displayName });
       return { ...user, ...input };

@@ -32,6 +32,7 @@ export function settleEpoch(db: Database): Promise<string> {
     if (epoch !== present) {
       await trx.updateTable('feedEpoch').set({ epoch: present }).execute();
       await trx.updateTable('changes').set({ xid: '0' }).execute();
+      await trx.updateTable('customerChanges').set({ xid: '0' }).execute();
       // An upload that the backup caught half-way may well have been completed, so its file must stay.
       await trx.deleteFrom('newFiles').execute();
     }

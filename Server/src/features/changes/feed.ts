@@ -2,13 +2,15 @@ import type { Logger } from 'pino';
 
 import { type Changes, CURSOR_NOW } from '@stowshot/data';
 
+import { audienceOf } from '../../db/announcements';
 import type { Database } from '../../db/database';
+import { asMember } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
-import type { Context } from '../../http/handler';
+import type { Context, Member } from '../../http/handler';
 import { findSignedInMembers } from '../accounts/queries';
 import { settleEpoch } from './epoch';
 import { listenForChanges } from './listener';
-import { readFeed } from './service';
+import { type FeedPage, type Question, readFeed } from './service';
 import { type Answer, openWaitingRoom, type WaitingRoom } from './waiting-room';
 
 /** Beyond this, a request is answered at once, and its device polls. */
@@ -34,7 +36,7 @@ export async function startFeed(
   const canWait = (): boolean => isLive && held < MOST_HELD;
 
   const stop = await listenForChanges(databaseUrl, logger, {
-    onChange: orgId => rooms.get(orgId)?.wake(),
+    onChange: audience => rooms.get(audience)?.wake(),
     onListening(isListening) {
       isLive = isListening;
       if (isLive) return;
@@ -43,15 +45,26 @@ export async function startFeed(
     },
   });
 
-  function roomOf(orgId: string): WaitingRoom {
+  /** As any viewer of the member's audience, so that the page can be given to all of it. */
+  function readFor(
+    { orgId, customerId }: Member,
+    question: Question,
+  ): Promise<FeedPage> {
+    const principal = asMember({ orgId, customerId, role: 'viewer' });
+    return readFeed({ principal, db: scopeTo(db, principal) }, question, epoch);
+  }
+
+  function roomOf(member: Member): WaitingRoom {
+    const { orgId, customerId } = member;
+    const audience = audienceOf(orgId, customerId);
     const room: WaitingRoom =
-      rooms.get(orgId) ??
+      rooms.get(audience) ??
       openWaitingRoom({
-        read: question => readFeed(scopeTo(db, orgId), question, epoch),
+        read: question => readFor(member, question),
         findMembers: sessionIds => findSignedInMembers(db, orgId, sessionIds),
-        onEmpty: () => rooms.get(orgId) === room && rooms.delete(orgId),
+        onEmpty: () => rooms.get(audience) === room && rooms.delete(audience),
       });
-    rooms.set(orgId, room);
+    rooms.set(audience, room);
     return room;
   }
 
@@ -59,11 +72,11 @@ export async function startFeed(
     const { user: me, sessionId, signal } = context;
     const { wait, ...question } = context.input;
     if (!wait || !canWait() || question.cursor === CURSOR_NOW)
-      return { page: await readFeed(context.db, question, epoch), me };
+      return { page: await readFor(me, question), me };
 
     signal.throwIfAborted();
     held++;
-    return roomOf(me.orgId)
+    return roomOf(me)
       .hold({ question, sessionId, me, waitMs: wait * 1000, signal })
       .finally(() => held--);
   }

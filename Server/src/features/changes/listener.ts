@@ -13,8 +13,8 @@ const LISTEN = {
   query_timeout: CHECK_EVERY_MS,
 };
 
-interface Audience {
-  onChange: (orgId: string) => void;
+interface Reactions {
+  onChange: (audience: string) => void;
   /** What is announced while this is false is never heard. */
   onListening: (isListening: boolean) => void;
 }
@@ -26,7 +26,7 @@ interface Audience {
 export async function listenForChanges(
   databaseUrl: string,
   logger: Logger,
-  { onChange, onListening }: Audience,
+  { onChange, onListening }: Reactions,
 ): Promise<() => void> {
   const pool = openPool(databaseUrl, 1, logger);
   let isStopped = false;

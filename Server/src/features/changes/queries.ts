@@ -1,12 +1,18 @@
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import type { Position, Snapshot } from './position';
 
-export type Change = Selectable<OrgTables['changes']>;
-type ChangeQuery = SelectQueryBuilder<OrgTables, 'changes', Change>;
+/** Where an audience's changes are noted. */
+export interface Log {
+  db: OrgDatabase;
+  table: 'changes' | 'customerChanges';
+}
+
+export type Change = Omit<OrgTables['changes'], 'orgId'>;
+type ChangeQuery = SelectQueryBuilder<OrgTables, Log['table'], Change>;
 
 export async function readSnapshot(db: OrgDatabase): Promise<Snapshot> {
   const { snapshot } = await db
@@ -19,21 +25,21 @@ export async function readSnapshot(db: OrgDatabase): Promise<Snapshot> {
 
 /** A transaction that has ended since the snapshot is left for the next read, which would otherwise repeat it. */
 function committedBy(
-  db: OrgDatabase,
+  { db, table }: Log,
   { next, running }: Snapshot,
 ): ChangeQuery {
   return db
-    .selectFrom('changes')
-    .selectAll()
+    .selectFrom(table)
+    .select(['xid', 'kind', 'id', 'deleted'])
     .where('xid', '<', String(next))
     .where(sql<boolean>`xid <> all(${running.map(String)})`);
 }
 
 export function findLastChange(
-  db: OrgDatabase,
+  log: Log,
   now: Snapshot,
 ): Promise<Change | undefined> {
-  return committedBy(db, now)
+  return committedBy(log, now)
     .orderBy('xid', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -41,11 +47,14 @@ export function findLastChange(
 
 /** One query for each part of a position. Joined by "or", they would walk the organisation's whole history. */
 function* owed(
-  db: OrgDatabase,
+  log: Log,
   { within, passed, next }: Position,
   now: Snapshot,
 ): Generator<ChangeQuery> {
-  const all = committedBy(db, now).orderBy('xid').orderBy('kind').orderBy('id');
+  const all = committedBy(log, now)
+    .orderBy('xid')
+    .orderBy('kind')
+    .orderBy('id');
   if (within) {
     const { xid, kind, id } = within;
     yield all
@@ -65,13 +74,13 @@ function* owed(
 }
 
 export async function findOwed(
-  db: OrgDatabase,
+  log: Log,
   position: Position,
   now: Snapshot,
   limit: number,
 ): Promise<Change[]> {
   const found: Change[] = [];
-  for (const query of owed(db, position, now)) {
+  for (const query of owed(log, position, now)) {
     if (found.length < limit)
       found.push(...(await query.limit(limit - found.length).execute()));
   }
@@ -79,18 +88,50 @@ export async function findOwed(
 }
 
 export async function isOwedMoreThan(
-  db: OrgDatabase,
+  log: Log,
   position: Position,
   now: Snapshot,
   most: number,
 ): Promise<boolean> {
   let total = 0;
-  for (const query of owed(db, position, now)) {
-    const { count } = await db
+  for (const query of owed(log, position, now)) {
+    const { count } = await log.db
       .selectFrom(query.limit(most + 1).as('owed'))
       .select(eb => eb.fn.countAll().as('count'))
       .executeTakeFirstOrThrow();
     total += Number(count);
   }
   return total > most;
+}
+
+export interface Named {
+  kind: string;
+  id: string;
+}
+
+/** The people, sites, masters and steps that come into a customer's reach with these shipments and reports. */
+export async function findMentioned(
+  db: OrgDatabase,
+  { shipmentIds, reportIds }: Record<'shipmentIds' | 'reportIds', string[]>,
+): Promise<Named[]> {
+  if (shipmentIds.length + reportIds.length === 0) return [];
+  const mentions = db
+    .selectFrom('mentions')
+    .where('shipmentId', '=', anyOf(shipmentIds));
+  const steps = db
+    .selectFrom('steps')
+    .select([sql<string>`'step'`.as('kind'), 'id'])
+    .where(
+      'masterId',
+      'in',
+      mentions.select('id').where('kind', '=', 'master'),
+    );
+  const authors = db
+    .selectFrom('reportRuns')
+    .select([sql<string>`'person'`.as('kind'), 'generatedBy as id'])
+    .where('id', '=', anyOf(reportIds));
+  return steps
+    .union(authors)
+    .union(mentions.select(['kind', 'id']))
+    .execute();
 }

@@ -8,14 +8,14 @@ import {
   ProblemError,
 } from '@stowshot/data';
 
-import type { OrgDatabase } from '../../db/scope';
+import type { OrgDatabase, Scoped } from '../../db/scope';
 import type { ChangeKind } from '../../db/tables';
 import { customers, sites } from '../directory/directory';
 import { findMasters } from '../masters/queries';
 import { findSteps } from '../masters/step-queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findPhotos } from '../photos/queries';
-import { findReports } from '../reports/judge';
+import { findShownReports } from '../reports/shown';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
 import { findPeople } from '../users/queries';
@@ -30,28 +30,31 @@ import {
 import {
   type Change,
   findLastChange,
+  findMentioned,
   findOwed,
   isOwedMoreThan,
+  type Log,
+  type Named,
   readSnapshot,
 } from './queries';
 
 export type Question = Pick<ParsedInput<'listChanges'>, 'cursor' | 'maxBehind'>;
 
-/** A page of the feed, which is the same for every member. */
+/** A page of the feed, which is the same for all of an audience. */
 export interface FeedPage {
   content: Omit<Changes, 'me' | 'canWait'>;
   hasNews: boolean;
 }
 
 async function positionOf(
-  db: OrgDatabase,
+  log: Log,
   cursor: string | undefined,
   epoch: string,
   now: Snapshot,
 ): Promise<Position> {
   if (!cursor) return BEGINNING;
   if (cursor !== CURSOR_NOW) return fromCursor(cursor, epoch, now);
-  return advance(BEGINNING, now, await findLastChange(db, now));
+  return advance(BEGINNING, now, await findLastChange(log, now));
 }
 
 function deletionOf({ kind, id, deleted }: Change): Deletion[] {
@@ -59,38 +62,53 @@ function deletionOf({ kind, id, deleted }: Change): Deletion[] {
   return deleted && listed ? [{ kind: listed, id }] : [];
 }
 
-export async function readFeed(
-  db: OrgDatabase,
+async function turnPage(
+  log: Log,
   { cursor, maxBehind }: Question,
   epoch: string,
-): Promise<FeedPage> {
-  const now = await readSnapshot(db);
-  const start = await positionOf(db, cursor, epoch, now);
-  const found = await findOwed(db, start, now, LIMITS.pageRows + 1);
+): Promise<Pick<Changes, 'nextCursor' | 'hasMore'> & { changes: Change[] }> {
+  const now = await readSnapshot(log.db);
+  const start = await positionOf(log, cursor, epoch, now);
+  const found = await findOwed(log, start, now, LIMITS.pageRows + 1);
   const changes = found.slice(0, LIMITS.pageRows);
   const hasMore = found.length > changes.length;
   if (
     hasMore &&
     maxBehind &&
-    (await isOwedMoreThan(db, start, now, maxBehind))
+    (await isOwedMoreThan(log, start, now, maxBehind))
   ) {
     throw new ProblemError('cursor_expired', {
       detail: `This cursor is more than ${maxBehind} changes behind. Start again from "${CURSOR_NOW}".`,
     });
   }
+  const end = advance(start, now, changes.at(-1), hasMore);
+  return { changes, nextCursor: toCursor(end, epoch), hasMore };
+}
 
+type Records = Omit<
+  FeedPage['content'],
+  'deleted' | 'withdrawn' | 'nextCursor' | 'hasMore'
+>;
+
+function idsOf(kind: ChangeKind, named: readonly Named[]): string[] {
+  return named.filter(each => each.kind === kind).map(({ id }) => id);
+}
+
+/** Those of the named records that the reader reaches, as they are now. */
+async function loadRecords(
+  reader: Scoped,
+  named: readonly Named[],
+): Promise<Records> {
   async function load<Item>(
     kind: ChangeKind,
     find: (db: OrgDatabase, ids: string[]) => Promise<Item[]>,
   ): Promise<Item[]> {
-    const ids = changes
-      .filter(change => change.kind === kind && !change.deleted)
-      .map(change => change.id);
-    return ids.length > 0 ? find(db, ids) : [];
+    const ids = idsOf(kind, named);
+    return ids.length > 0 ? find(reader.db, ids) : [];
   }
 
-  const content = {
-    organisation: await currentOrganisation(db),
+  return {
+    organisation: await currentOrganisation(reader.db),
     people: await load('person', findPeople),
     customers: await load('customer', customers.find),
     sites: await load('site', sites.find),
@@ -99,10 +117,51 @@ export async function readFeed(
     templates: await load('template', findTemplates),
     shipments: await load('shipment', findShipments),
     photos: await load('photo', findPhotos),
-    reports: await load('report', findReports),
-    deleted: changes.flatMap(deletionOf),
-    nextCursor: toCursor(advance(start, now, changes.at(-1), hasMore), epoch),
-    hasMore,
+    reports: await load('report', (_db, ids) => findShownReports(reader, ids)),
   };
-  return { content, hasNews: changes.length > 0 };
+}
+
+/** A customer's feed tells what enters and leaves their reach. Its cursors are void for anybody else. */
+async function readCustomersFeed(
+  reader: Scoped,
+  question: Question,
+  epoch: string,
+): Promise<FeedPage> {
+  const { db } = reader;
+  const log: Log = { db, table: 'customerChanges' };
+  const { changes, ...place } = await turnPage(log, question, epoch);
+  const present = changes.filter(change => !change.deleted);
+  const mentioned = await findMentioned(db, {
+    shipmentIds: idsOf('shipment', present),
+    reportIds: idsOf('report', present),
+  });
+  const records = await loadRecords(reader, [...present, ...mentioned]);
+  // Whoever starts at the beginning holds nothing, and need not learn of what was once filed here by mistake.
+  const deleted = question.cursor ? changes.flatMap(deletionOf) : [];
+  // All of them, since whether something was deleted or went to a neighbour is not the customer's to know.
+  const withdrawn = deleted.map(({ id }) => id);
+  return {
+    content: { ...records, deleted, withdrawn, ...place },
+    hasNews: changes.length > 0,
+  };
+}
+
+export async function readFeed(
+  reader: Scoped,
+  question: Question,
+  epoch: string,
+): Promise<FeedPage> {
+  const { reach } = reader.principal;
+  if (reach.of === 'customer')
+    return readCustomersFeed(reader, question, `${epoch}/${reach.customerId}`);
+
+  const log: Log = { db: reader.db, table: 'changes' };
+  const { changes, ...place } = await turnPage(log, question, epoch);
+  const present = changes.filter(change => !change.deleted);
+  const records = await loadRecords(reader, present);
+  const deleted = changes.flatMap(deletionOf);
+  return {
+    content: { ...records, deleted, withdrawn: [], ...place },
+    hasNews: changes.length > 0,
+  };
 }

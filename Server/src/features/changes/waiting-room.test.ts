@@ -24,7 +24,13 @@ function openRoom() {
   const room = openWaitingRoom({ read, findMembers, onEmpty });
   const hold = (cursor, signal = new AbortController().signal) =>
     room
-      .hold({ question: { cursor }, sessionId: 'a', waitMs: 55_000, signal })
+      .hold({
+        question: { cursor },
+        sessionId: 'a',
+        me: {},
+        waitMs: 55_000,
+        signal,
+      })
       .then(({ page }) => page.content);
   function change() {
     feed.count++;

@@ -37,7 +37,7 @@ interface RoomParts {
   onEmpty: () => void;
 }
 
-/** One organisation's held requests. */
+/** One audience's held requests. */
 export interface WaitingRoom {
   /** Resolves once there is news, or the time is up. */
   hold(request: HeldRequest): Promise<Answer>;
@@ -66,13 +66,15 @@ export function openWaitingRoom({
     const quietAtStart = quiet;
     try {
       const page = await read(question);
-      // After the read, so that nobody is given what was committed after their sign-out.
+      // After the read, so that nobody is given what was committed after their sign-out or change of customer.
       const members = await findMembers(
         alike.map(({ sessionId }) => sessionId),
       );
       for (const waiter of alike) {
         const me = members.get(waiter.sessionId);
         if (!me) waiter.end(new ProblemError('not_signed_in'));
+        else if (me.customerId !== waiter.me.customerId)
+          waiter.end(new ProblemError('cursor_expired'));
         else if (page.hasNews || waiter.isOverdue) waiter.end({ page, me });
         // Other requests get their turn between the replies.
         await setImmediate();

@@ -10,6 +10,8 @@ import {
   titledLabel,
 } from '@stowshot/data';
 
+import { maySeeThePast } from '../../db/principal';
+import { type Scoped, widened } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import { zoneAt } from '../directory/zones';
 import { listHistory, turnsOfArrival } from '../history/queries';
@@ -43,7 +45,7 @@ function itemsOf(steps: readonly Step[]): ExportContent['items'] {
 
 /** All that an export says, as of one moment, whatever operators do meanwhile. */
 export function readContent(
-  { db, user }: MemberContext,
+  { db, user, principal }: MemberContext & Scoped,
   id: string,
 ): Promise<ExportContent> {
   return db
@@ -60,9 +62,12 @@ export function readContent(
         trx,
         photos.map(photo => photo.takenBy),
       );
-      const newest = await listHistory({ db: trx, user }, { id, limit: 1 });
+      const newest = maySeeThePast(principal)
+        ? await listHistory({ db: trx, user }, { id, limit: 1 })
+        : undefined;
       const filed = fileByStep(photos, steps);
-      const turns = await turnsOfArrival(trx, id);
+      // A report's fingerprint is checked against this order, so it is the same for every reader.
+      const turns = await turnsOfArrival(widened({ db: trx, principal }), id);
       const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
       return {
         reference: shipment.reference,
@@ -74,7 +79,7 @@ export function readContent(
         takerNames: new Map(
           takers.map(taker => [taker.id, nameInHistory(taker, user)]),
         ),
-        lastEntry: newest.items[0],
+        lastEntry: newest?.items[0],
       };
     });
 }

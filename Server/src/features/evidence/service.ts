@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
 
+import { maySeeThePast } from '../../db/principal';
 import type { FileStore } from '../../files/file-store';
 import type { Context, StreamReply } from '../../http/handler';
 import { toZip, type ZipEntry } from '../../utils/zip';
@@ -93,7 +94,9 @@ export async function exportEvidence(
   const lost = await lostAmong(files, content.photos);
   const listed = [
     written('tags.csv', () => tagTable(content)),
-    written('history.csv', () => historyTable(context, content)),
+    ...(maySeeThePast(context.principal)
+      ? [written('history.csv', () => historyTable(context, content))]
+      : []),
     ...content.photos.map(photo => original(files, photo)),
     ...drawn(content),
   ];

@@ -7,6 +7,7 @@ import {
 } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
 import { deliver } from '../../mail/deliver';
@@ -52,7 +53,7 @@ export function linkJobs(
 ): JobHandlers<'mailLink'> {
   return {
     async mailLink({ orgId, linkId }, { job }) {
-      const db = scopeTo(database, orgId);
+      const db = scopeTo(database, asServer(orgId));
       const link = await findLink(db, linkId);
       if (!link?.email) return;
       const { email } = link;

@@ -1,7 +1,7 @@
 import { isLinkLive, ProblemError } from '@stowshot/data';
 
-import { notFound } from '../../db/rows';
-import { type OrgDatabase, scopeTo } from '../../db/scope';
+import { asVisitor } from '../../db/principal';
+import { type Scoped, scopeTo, widened } from '../../db/scope';
 import type { Context, FileReply, Handlers } from '../../http/handler';
 import type { CopySize } from '../../images/copies';
 import { keyOfSize } from '../../images/stored-photos';
@@ -35,7 +35,7 @@ export function sharedRoutes(
     db,
     request,
     input,
-  }: Context<'getShared'>): Promise<{ db: OrgDatabase; link: StoredLink }> {
+  }: Context<'getShared'>): Promise<Scoped & { link: StoredLink }> {
     const selector = selectorOf(settings, input.token);
     // Only forgeries count, so neither a long page nor a guesser at the same address holds up a real link.
     if (!selector) {
@@ -45,7 +45,8 @@ export function sharedRoutes(
     }
     const link = await findLinkBySelector(db, selector);
     if (!link || !isLinkLive(link)) throw new ProblemError('link_ended');
-    return { db: scopeTo(db, link.orgId), link };
+    const principal = asVisitor(link);
+    return { principal, db: scopeTo(db, principal), link };
   }
 
   const serving =
@@ -54,7 +55,6 @@ export function sharedRoutes(
       const { id } = context.input;
       const { db, link } = await follow(context);
       const photo = await requirePhotoFile(db, id);
-      if (photo.shipmentId !== link.shipmentId) throw notFound();
       const asker = awaitedBy(link.orgId, context.signal);
       return {
         key: await keyOfSize(files, photo.storagePath, size, asker),
@@ -66,20 +66,20 @@ export function sharedRoutes(
 
   return {
     async getShared(context) {
-      const { db, link } = await follow(context);
-      const shared = await readShared(db, link, context.input.token);
+      const { link, ...visitor } = await follow(context);
+      const shared = await readShared(visitor, link, context.input.token);
       const isView =
         context.request.method !== 'HEAD' &&
         !(await isOwnLook(context, { settings, tokens }, link));
-      if (isView) await countView(db, link.id);
+      if (isView) await countView(widened(visitor), link.id);
       return shared;
     },
     getSharedThumb: serving('thumb'),
     getSharedMedium: serving('print'),
     getSharedPreview: serving('preview'),
     async getSharedReport(context) {
-      const { db, link } = await follow(context);
-      const report = await currentPdf(db, link, context.signal);
+      const { link, ...visitor } = await follow(context);
+      const report = await currentPdf(widened(visitor), link, context.signal);
       // The link may have been revoked during the wait.
       await follow(context);
       return {

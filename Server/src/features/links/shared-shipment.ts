@@ -9,7 +9,7 @@ import {
   urlOf,
 } from '@stowshot/data';
 
-import type { OrgDatabase } from '../../db/scope';
+import { type Scoped, widened } from '../../db/scope';
 import { readEvidence } from '../evidence/queries';
 import { currentOrganisation } from '../organisations/queries';
 import { findPeople } from '../users/queries';
@@ -39,13 +39,14 @@ function sharePhoto(
 
 /** What a link shows now. */
 export async function readShared(
-  db: OrgDatabase,
+  visitor: Scoped,
   link: StoredLink,
   token: string,
 ): Promise<SharedShipment> {
+  const { db } = visitor;
   const { shipmentId, expiresAt } = link;
   const organisation = await currentOrganisation(db);
-  const report = await describeReport(db, link);
+  const report = await describeReport(widened(visitor), link);
   const evidence = await readEvidence(db, shipmentId);
   const { shipment, customer, site } = evidence;
   const chapters = chaptersOf(evidence);

@@ -52,6 +52,8 @@ export async function listSteps(
   db: OrgDatabase,
   { masterId, include }: ParsedInput<'listSteps'>,
 ): Promise<Step[]> {
+  // A customer's viewer may reach no master at all.
+  if (include === 'all' && !masterId) return allSteps(db);
   const { id } = await requireMaster(db, masterId);
   if (include === 'all') return allSteps(db);
   const steps = await stepsOfMasters(db, [id]);

@@ -32,8 +32,11 @@ const eb = expressionBuilder<OrgTables>();
 
 /** The photos that pass every filter but the searches. */
 function gridOf(db: OrgDatabase, filters: Filters, timeZone: string) {
-  const { shipmentId, stepId, takenBy, from, to, flagged } = filters;
+  const { customerId, siteId, shipmentId, stepId, takenBy, from, to, flagged } =
+    filters;
   let grid = db.selectFrom('photos').select(['id', 'takenAt', 'shipmentId']);
+  if (customerId) grid = grid.where('customerId', '=', customerId);
+  if (siteId) grid = grid.where('siteId', '=', siteId);
   if (shipmentId) grid = grid.where('shipmentId', '=', shipmentId);
   if (stepId) grid = grid.where('stepId', '=', stepId);
   if (takenBy) grid = grid.where('takenBy', '=', takenBy);
@@ -55,12 +58,14 @@ function shipmentsFound({ key, byReference }: Wanted) {
   return byReference ? found : found.where(contains(NUMBER_KEYS, key));
 }
 
-/** Of the photo `next`. Unlike `exists`, this cannot be planned as one search through the whole table. */
+/** Of the photo `next`. Unlike `exists` and a bare condition, this cannot be planned as a search through the whole table. */
 function hasRowWith(table: Searched, key: string | null) {
   return eb
     .selectFrom(table)
-    .select(sql<boolean>`bool_or(${contains('searchKey', key)})`.as('found'))
-    .where('photoId', '=', sql.ref<string>('next.id'));
+    .select(sql<boolean>`true`.as('found'))
+    .where('photoId', '=', sql.ref<string>('next.id'))
+    .where(sql<boolean>`coalesce(${contains('searchKey', key)}, false)`)
+    .limit(1);
 }
 
 /** Looks at a few photos one by one, which fills the page if the value is common among them. */

@@ -7,6 +7,7 @@ import { LONGEST_SIDE } from '@stowshot/photo-reader';
 
 import { createChild } from '../../child-process';
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
@@ -103,13 +104,13 @@ export function startReadingText(
       const image = await readSmallestCopy(files, storagePath, edge, asker);
       signal.throwIfAborted();
       await markRead(
-        scopeTo(db, orgId),
+        scopeTo(db, asServer(orgId)),
         photoId,
         image && (await reader.reach().readText(image)),
       );
     } catch (error) {
       if (!signal.aborted) throw error;
-      await giveBack(scopeTo(db, orgId), photoId);
+      await giveBack(scopeTo(db, asServer(orgId)), photoId);
     }
   }
 

@@ -2,6 +2,7 @@ import { type Shipment, templateForSubmit } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { withLease } from '../../db/lease';
+import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import type { JobHandlers } from '../../jobs/jobs';
@@ -22,7 +23,7 @@ export function reportJobs(
     orgId: string,
     shipmentId: string,
   ): Promise<(MemberContext & { shipment: Shipment }) | undefined> {
-    const db = scopeTo(database, orgId);
+    const db = scopeTo(database, asServer(orgId));
     const [shipment] = await findShipments(db, [shipmentId]);
     if (!shipment?.submittedBy) return undefined;
     const submitter = await requireMember(db, shipment.submittedBy);

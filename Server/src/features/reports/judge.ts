@@ -1,8 +1,6 @@
 // Reports as the API gives them, each with today's answer to whether it is out of date.
 
 import {
-  type Page,
-  type ParsedInput,
   type ReportRun,
   reportRunSchema,
   type ReportTemplate,
@@ -27,7 +25,6 @@ import {
 import {
   findStoredReports,
   keptTemplate,
-  listStoredReports,
   reportsOfVersion,
   saveVerdicts,
   type StoredReport,
@@ -114,7 +111,8 @@ async function judgeAgain(
   return verdicts;
 }
 
-async function judge(
+/** `db` must reach the whole organisation, as it did when the reports were printed. */
+export async function judge(
   db: OrgDatabase,
   reports: readonly StoredReport[],
 ): Promise<ReportRun[]> {
@@ -129,14 +127,6 @@ async function judge(
       pdfUrl: urlOf('getReportPdf', { id: report.id }),
     } satisfies ReportRun),
   );
-}
-
-export async function listReports(
-  db: OrgDatabase,
-  request: ParsedInput<'listReports'>,
-): Promise<Page<ReportRun>> {
-  const page = await listStoredReports(db, request);
-  return { ...page, items: await judge(db, page.items) };
 }
 
 export async function findReports(

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import { evidenceOfEach } from '../evidence/queries';
 import { findShipments } from '../shipments/queries';
@@ -54,7 +55,7 @@ export async function versionOldReports(database: Database): Promise<void> {
     .orderBy('orgId')
     .limit(1);
   for (let due; (due = await next.executeTakeFirst());) {
-    const db = scopeTo(database, due.orgId);
+    const db = scopeTo(database, asServer(due.orgId));
     // At a moment when a report still awaits its version, no other server takes requests either.
     await saveVersions(db, await atOneMoment(db, nextVersions));
   }

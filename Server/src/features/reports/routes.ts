@@ -1,8 +1,8 @@
 import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
-import { listReports, requireReport } from './judge';
-import { requireStoredReport } from './queries';
+import { prepareCustomerReport } from './for-customers';
 import { generateReport, updateReport } from './service';
+import { listShownReports, requireShownPdf, requireShownReport } from './shown';
 
 export function reportRoutes({
   files,
@@ -11,20 +11,28 @@ export function reportRoutes({
   | 'listReports'
   | 'generateReport'
   | 'updateReport'
+  | 'prepareCustomerReport'
   | 'getReport'
   | 'getReportPdf'
 > {
   return {
-    listReports: ({ db, input }) => listReports(db, input),
+    listReports: context => listShownReports(context, context.input),
     generateReport: {
       ownTransaction: context => generateReport(context, { files, printer }),
     },
     updateReport: {
       ownTransaction: context => updateReport(context, { files, printer }),
     },
-    getReport: ({ db, input }) => requireReport(db, input.id),
-    async getReportPdf({ db, input }) {
-      const { pdfPath, fileName } = await requireStoredReport(db, input.id);
+    prepareCustomerReport: {
+      ownTransaction: context =>
+        prepareCustomerReport(context, { files, printer }),
+    },
+    getReport: context => requireShownReport(context, context.input.id),
+    async getReportPdf(context) {
+      const { pdfPath, fileName } = await requireShownPdf(
+        context,
+        context.input.id,
+      );
       return { key: pdfPath, mediaType: 'application/pdf', fileName };
     },
   };

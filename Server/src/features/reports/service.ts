@@ -8,6 +8,7 @@ import {
   zoneOf,
 } from '@stowshot/data';
 
+import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import type { Asker } from '../../jobs/turns';
@@ -30,8 +31,8 @@ import {
 import { type Printing, type PrintingTurn, storePdf } from './store-pdf';
 import { versionOf } from './version';
 
-/** Unless someone asked for it, a report is listed under the submitter, and its PDF names nobody. */
-type Cause = 'request' | 'submit' | 'latePhotos';
+/** Unless a colleague requested it, a report is listed under the submitter, and its PDF names nobody. */
+type Cause = 'request' | 'customer' | 'submit' | 'latePhotos';
 
 interface Order {
   id: string;
@@ -44,7 +45,8 @@ interface Order {
 type Orderer = MemberContext & { signal?: AbortSignal };
 
 function askerOf({ user, signal }: Orderer, cause: Cause): Asker {
-  const urgency = cause === 'request' ? 'awaited' : 'background';
+  const isAwaited = cause === 'request' || cause === 'customer';
+  const urgency = isAwaited ? 'awaited' : 'background';
   return { orgId: user.orgId, urgency, signal };
 }
 
@@ -66,6 +68,7 @@ async function makeReport(
   { id, facts, template, cause }: Order,
 ): Promise<ReportRun> {
   const { reference, status } = facts.shipment;
+  if (cause === 'customer' && status === 'draft') throw notFound();
   // The job is tried again, and then finds nothing to do.
   if (cause !== 'request' && status === 'draft')
     throw new Error('The shipment was reopened while its report waited');
@@ -92,8 +95,8 @@ async function makeReport(
       version: versionOf(facts, template),
       outdated: false,
     });
-    // History tells what people did, and a renewal is nobody's deed.
-    if (!isNew || renewal) return;
+    // History tells what people did, and neither a renewal nor a customer's copy is the submitter's deed.
+    if (!isNew || renewal || cause === 'customer') return;
     await recordHistory({ db: trx, user }, [
       {
         shipmentId: pdf.shipmentId,

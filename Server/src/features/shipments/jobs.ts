@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { everyItemOf, hasLimits } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
+import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
 import { findSteps } from '../masters/step-queries';
@@ -36,7 +37,7 @@ async function draftsJudgedBy(
 export function shipmentJobs(db: Database): JobHandlers<'judgeDrafts'> {
   return {
     async judgeDrafts({ orgId, stepId }) {
-      const orgDb = scopeTo(db, orgId);
+      const orgDb = scopeTo(db, asServer(orgId));
       for (const { id } of await draftsJudgedBy(orgDb, stepId))
         await orgDb.transaction().execute(async trx => {
           const [shipment] = await lockShipments(trx, [id]);

@@ -42,6 +42,7 @@ export const changeCalls: Handlers = {
         ...deleted('photo'),
         ...deleted('template'),
       ],
+      withdrawn: [],
       nextCursor: `${world.epoch}:${world.clock.ticks}`,
       hasMore: false,
       // Polling costs nothing within one page.

@@ -1,0 +1,148 @@
+// What a customer's viewer and a link's visitor reach of each table. The scope adds these conditions after it has
+// done its own work, so they use the database's names and must match the organisation themselves.
+
+import { type RawBuilder, sql } from 'kysely';
+
+import type { NarrowReach } from './principal';
+import { notFound } from './rows';
+import type { MentionKind, OrgTables } from './tables';
+
+type Sql = RawBuilder<unknown>;
+type Rule = (row: Sql, reach: NarrowReach & { orgId: string }) => Sql;
+
+interface Policy {
+  rows: Rule;
+  /** By column, what is selected in its place. */
+  masks?: (row: Sql) => Record<string, Sql>;
+}
+
+/** A query that names such a table is answered with 404. */
+const CLOSED = null;
+const OPEN: Policy = { rows: () => sql`true` };
+const EMPTY: Policy = { rows: () => sql`false` };
+
+const isShipmentReached: Rule = (row, reach) =>
+  reach.of === 'shipment'
+    ? sql`${row}.id = ${reach.shipmentId}`
+    : sql`${row}.customer_id = ${reach.customerId} and ${row}.status in ('submitted', 'closed')`;
+
+/** Reached if the record that a column names is. Unlike `exists`, this is one look-up a row, and changes no plan. */
+function through(column: string, table: string, rule: Rule): Rule {
+  const owner = sql.id(`reached_${table}`);
+  return (row, reach) => sql`(
+    select ${rule(owner, reach)} from ${sql.id(table)} ${owner}
+    where ${owner}.org_id = ${row}.org_id and ${owner}.id = ${row}.${sql.id(column)}
+  )`;
+}
+
+const isInShipment = through('shipment_id', 'shipments', isShipmentReached);
+
+/** For a table that repeats its shipment's customer, by whose index a customer's list is then read. */
+const isFiled: Rule = (row, reach) =>
+  reach.of === 'shipment'
+    ? sql`${row}.shipment_id = ${reach.shipmentId}`
+    : sql`${row}.customer_id = ${reach.customerId} and ${isInShipment(row, reach)}`;
+
+/** Reached if a shipment in reach, or one of its photos, names it. */
+function mentionedAs(kind: MentionKind, column = 'id'): Rule {
+  return (row, reach) => {
+    const id = sql`${row}.${sql.id(column)}`;
+    return reach.of === 'shipment'
+      ? sql`${id} = any(array(
+          select mention.id from mentions_of(${reach.orgId}, ${reach.shipmentId}) mention where mention.kind = ${kind}
+        ))`
+      : sql`(
+          select true from mentions mention
+          where (mention.org_id, mention.customer_id, mention.kind, mention.id)
+            = (${row}.org_id, ${reach.customerId}, ${kind}, ${id})
+          limit 1
+        )`;
+  };
+}
+
+const isStepReached: Rule = (row, reach) =>
+  sql`${mentionedAs('master', 'master_id')(row, reach)} or ${mentionedAs('step')(row, reach)}`;
+
+/** Whether it is also current is more than SQL can tell: see reports/shown.ts. A link has a PDF of its own. */
+const isReportReached: Rule = (row, reach) =>
+  reach.of === 'shipment'
+    ? sql`false`
+    : sql`${isFiled(row, reach)} and ${row}.template_id = (
+        select chooser.customer_template_id from organisations chooser where chooser.id = ${reach.orgId}
+      )`;
+
+const isPersonReached: Rule = (row, reach) => {
+  const hasWorked = mentionedAs('person')(row, reach);
+  if (reach.of === 'shipment') return hasWorked;
+  return sql`${row}.id = ${reach.viewerId} or ${hasWorked} or (
+    select true from report_runs theirs
+    where theirs.org_id = ${row}.org_id and theirs.generated_by = ${row}.id and ${isReportReached(sql`theirs`, reach)}
+    limit 1
+  )`;
+};
+
+const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
+  organisations: OPEN,
+  logos: OPEN,
+  members: { rows: isPersonReached, masks: () => ({ email: sql`''` }) },
+  customers: {
+    rows: (row, reach) =>
+      reach.of === 'customer'
+        ? sql`${row}.id = ${reach.customerId}`
+        : sql`${row}.id = (
+            select linked.customer_id from shipments linked
+            where linked.org_id = ${reach.orgId} and linked.id = ${reach.shipmentId}
+          )`,
+    masks: () => ({ contacts: sql`'{}'::text[]` }),
+  },
+  sites: { rows: mentionedAs('site') },
+  masters: { rows: mentionedAs('master') },
+  steps: { rows: isStepReached },
+  tagItems: { rows: through('step_id', 'steps', isStepReached) },
+  stepSnapshots: { rows: mentionedAs('snapshot') },
+  shipments: { rows: isShipmentReached },
+  photos: {
+    rows: isFiled,
+    // The photo that a retake replaced may have been in another shipment. The start of its id is kept, because it
+    // settles the order of photos of the same time.
+    masks: row => ({
+      replaces: sql`null::uuid`,
+      in_place_of: sql`${row}.in_place_of || jsonb_build_object(
+        'id', left(${row}.in_place_of ->> 'id', 6) || '00-0000-4000-8000-000000000000'
+      )`,
+    }),
+  },
+  photoTags: { rows: isInShipment },
+  photoTexts: { rows: through('photo_id', 'photos', isFiled) },
+  reportRuns: { rows: isReportReached },
+  // Every device lists them when it starts.
+  reportTemplates: EMPTY,
+  mentions: { rows: isFiled },
+  customerChanges: {
+    rows: (row, reach) =>
+      reach.of === 'customer'
+        ? sql`${row}.customer_id = ${reach.customerId}`
+        : sql`false`,
+  },
+
+  changes: CLOSED,
+  exceptionMails: CLOSED,
+  history: CLOSED,
+  invitations: CLOSED,
+  leases: CLOSED,
+  linkPdfs: CLOSED,
+  links: CLOSED,
+  mailedCodes: CLOSED,
+  newFiles: CLOSED,
+  unreadPhotos: CLOSED,
+  uploadPieces: CLOSED,
+  uploads: CLOSED,
+};
+
+/** By the table's name in the database. */
+export function requirePolicy(table: string): Policy {
+  const name = table.replace(/_(.)/g, (_, next: string) => next.toUpperCase());
+  const policy = POLICIES[name as keyof OrgTables];
+  if (!policy) throw notFound();
+  return policy;
+}
