@@ -27,10 +27,19 @@ export function readCursor<Place>(
 }
 
 // PostgreSQL knows no year 0.
-const placeSchema = z.tuple([
-  z.iso.datetime({ precision: 3 }).regex(/^[1-9]/),
-  idSchema,
-]);
+export const timeSchema = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
+const placeSchema = z.tuple([timeSchema, idSchema]);
+
+/** Takes one row more than the limit, which tells that there is another page. */
+export function toPage<Row>(
+  rows: readonly Row[],
+  limit: number,
+  placeOf: (last: Row) => string[],
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? writeCursor(placeOf(last)) : null };
+}
 
 /** The rows after the cursor, newest first. The query must have one column named `id` and one named `time`. */
 export function newestFirst<Tables, From extends keyof Tables, Row>(
@@ -60,12 +69,7 @@ export async function readPage<
   const rows = (await newestFirst(query, time, cursor)
     .limit(limit + 1)
     .execute()) as Row[];
-  const items = rows.slice(0, limit);
-  const last = rows.length > limit ? items.at(-1) : undefined;
-  return {
-    items,
-    nextCursor: last ? writeCursor([last[time], last.id]) : null,
-  };
+  return toPage(rows, limit, last => [last[time], last.id]);
 }
 
 /**

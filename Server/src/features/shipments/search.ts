@@ -4,7 +4,9 @@ import {
   type Page,
   type ParsedInput,
   type Shipment,
+  type ShipmentOrder,
   toSearchQuery,
+  usualOrderOf,
 } from '@stowshot/data';
 
 import { type PageRequest, readPage, searchPage } from '../../db/paging';
@@ -13,9 +15,13 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { CONDITIONS } from './counts';
 import { COLUMNS, selectShipments } from './queries';
+import { readSortedPage } from './sorted-page';
 import { wasSubmittedOn } from './submitted-on';
 
-type Filter = Omit<ParsedInput<'listShipments'>, keyof PageRequest>;
+type Filter = Omit<
+  ParsedInput<'listShipments'>,
+  keyof PageRequest | keyof ShipmentOrder
+>;
 
 /** What an export needs. The rest of a row is slow to read. */
 const OUTLINE = [
@@ -92,15 +98,26 @@ async function filtered(
 
 export async function listShipments(
   db: OrgDatabase,
-  { q = '', limit, cursor, ...filter }: ParsedInput<'listShipments'>,
+  {
+    q = '',
+    sort = 'updatedAt',
+    order = usualOrderOf(sort),
+    limit,
+    cursor,
+    ...filter
+  }: ParsedInput<'listShipments'>,
 ): Promise<Page<Shipment>> {
   const key = toSearchQuery(q);
   const page = { limit, cursor };
   const query = await filtered(db, filter);
+  const isMatch = contains('searchText', key);
+  if (sort !== 'updatedAt' || order !== 'desc') {
+    const matches = key === '' ? query : query.where(isMatch);
+    return readSortedPage(db, matches, { sort, order, ...page });
+  }
   if (key === '') return readPage(query, 'updatedAt', page);
 
   const list = query.select('searchText');
-  const isMatch = contains('searchText', key);
   function pageOf(candidates: typeof list): Promise<Page<Shipment>> {
     const rows = db.selectFrom(candidates.as('candidate')).select(COLUMNS);
     return readPage(rows.where(isMatch), 'updatedAt', page);
