@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { v7 as newId } from 'uuid';
 
-import { perform } from '@app/data';
+import { startingSiteId } from '@stowshot/data';
+
+import { perform, useSites, useUser } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { ShipmentForm } from './ShipmentForm';
@@ -11,6 +13,8 @@ const BLANK = {
   containerNo: null,
   bookingNo: null,
   sealNo: null,
+  customerId: null,
+  dueAt: null,
 };
 
 export function NewShipmentForm({
@@ -21,10 +25,12 @@ export function NewShipmentForm({
   onCreated: (shipmentId: string) => unknown;
 }): ReactElement {
   const dispatch = useStoreDispatch();
+  const user = useUser();
+  const sites = useSites();
   return (
     <ShipmentForm
       title="New shipment"
-      initial={BLANK}
+      initial={{ ...BLANK, siteId: user && startingSiteId(user, sites) }}
       holdsPhoto={holdsPhoto}
       onSave={async ({ masterId, ...fields }) => {
         const shipmentId = newId();

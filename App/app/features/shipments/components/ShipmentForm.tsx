@@ -39,6 +39,7 @@ import { useServerForm } from '@app/hooks/useServerForm';
 import { numberVerdict } from '@app/utils/numberVerdict';
 
 import { ExpectedValues } from './ExpectedValues';
+import { FilingFields } from './FilingFields';
 import { MasterChoice } from './MasterChoice';
 import { UsedSealWarning } from './UsedSealWarning';
 
@@ -200,6 +201,13 @@ export function ShipmentForm({
           </View>
         ))}
       </Group>
+      <FilingFields
+        seen={seen}
+        values={typed}
+        onChange={(field, value) =>
+          form.setValue(field, value, { shouldDirty: true })
+        }
+      />
       <ExpectedValues
         shipment={{ expectedQuantities }}
         masterId={typed.masterId}

@@ -12,7 +12,7 @@ import { type AsyncThunk, useStoreDispatch } from '@app/redux';
 /** Resolves to the id of the booking's next shipment, which it creates unless one is waiting. */
 function startNext(current: Shipment): AsyncThunk<string> {
   return async (dispatch, getState) => {
-    const { bookingNo, masterId } = current;
+    const { bookingNo, masterId, customerId, siteId } = current;
     const shipments = [...selectShipments(getState()).values()];
     const waiting = waitingOnBooking(current, shipments);
     if (waiting) {
@@ -22,7 +22,7 @@ function startNext(current: Shipment): AsyncThunk<string> {
     const taken = shipments.map(({ reference }) => reference);
     const reference = nextReference(current.reference, taken);
     const shipmentId = newId();
-    const fields = { reference, bookingNo };
+    const fields = { reference, bookingNo, customerId, siteId: siteId ?? null };
     await dispatch(perform('createShipment', { shipmentId, fields, masterId }));
     notify(`New shipment on booking ${bookingNo}`);
     return shipmentId;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { mismatchesOf, shipmentRefusal } from '@stowshot/data';
+import { mismatchesOf, type Shipment, shipmentRefusal } from '@stowshot/data';
 
 import { perform, useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -27,6 +27,12 @@ export function EditShipmentScreen({
     return <Unavailable title={TITLE} opened={opened} refusal={refusal} />;
 
   const { id, masterId, reference, containerNo, bookingNo, sealNo } = shipment;
+  // A record that the device stored may lack them.
+  const {
+    customerId = null,
+    siteId = null,
+    dueAt = null,
+  }: Partial<Shipment> = shipment;
   return (
     <ShipmentForm
       key={id}
@@ -38,6 +44,9 @@ export function EditShipmentScreen({
         containerNo,
         bookingNo,
         sealNo,
+        customerId,
+        siteId,
+        dueAt,
         expected: shipment.expected,
       }}
       hasPhotos={shipment.photoCount > 0}

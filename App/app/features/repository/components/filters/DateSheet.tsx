@@ -2,14 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@app/components/Button';
+import { Calendar } from '@app/components/Calendar';
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
 import { useToday } from '@app/data';
 import { space } from '@app/theme';
 import { type DayRange, describeRange, presetRanges } from '@app/utils/days';
-
-import { Calendar } from './Calendar';
 
 interface DateSheetProps {
   range: DayRange;
@@ -72,7 +71,7 @@ export function DateSheet({
         }
         style={styles.calendar}
       >
-        <Calendar range={draft} today={today} onPick={pick} />
+        <Calendar range={draft} today={today} latest={today} onPick={pick} />
       </Group>
     </Sheet>
   );

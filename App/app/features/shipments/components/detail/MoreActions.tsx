@@ -2,13 +2,22 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
+import { notifyOfError } from '@app/components/Notice';
 import { HeaderAction } from '@app/components/Screen';
-import { type LocalShipment, useHasRole } from '@app/data';
+import {
+  type LocalShipment,
+  perform,
+  useHasRole,
+  useIsCustomersViewer,
+  useSiteClock,
+} from '@app/data';
+import { useStoreDispatch } from '@app/redux';
 
 import { useEvidenceExport } from '../../hooks/useEvidenceExport';
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
 import { useServerActions } from '../../hooks/useServerActions';
+import { DueSheet } from '../DueSheet';
 
 /** The header's "More" button, and the sheet with a shipment's further actions. */
 export function MoreActions({
@@ -20,15 +29,32 @@ export function MoreActions({
 }): ReactElement {
   const navigation = useNavigation();
   const mayShare = useHasRole('operator');
+  const hasHistory = !useIsCustomersViewer();
   const may = useMay(shipment);
   const { run } = useServerActions(shipment);
   const exportEvidence = useEvidenceExport(shipment.id);
   const nextContainer = useNextContainer(shipment);
+  const dispatch = useStoreDispatch();
+  const clock = useSiteClock(shipment.siteId);
   const [open, setOpen] = useState(false);
+  const [choosingDue, setChoosingDue] = useState(false);
+
+  function setDue(dueAt: string | null): void {
+    const edit = { fields: { dueAt }, seen: { dueAt: null } };
+    dispatch(
+      perform('editShipment', { shipmentId: shipment.id, ...edit }),
+    ).catch(notifyOfError);
+  }
 
   const offers: Offer[] = [
     // A submitted shipment has it under the thumb.
     shipment.status !== 'submitted' && nextContainer,
+    may('edit') &&
+      !shipment.dueAt && {
+        icon: 'clock-outline',
+        label: 'Set a due time',
+        onPress: () => setChoosingDue(true),
+      },
     mayShare && {
       icon: 'link-variant',
       label: 'Send a link',
@@ -36,7 +62,7 @@ export function MoreActions({
       onPress: () =>
         navigation.navigate('ShipmentLinks', { shipmentId: shipment.id }),
     },
-    {
+    hasHistory && {
       icon: 'history',
       label: 'History',
       detail: 'Who did what, and when',
@@ -73,6 +99,14 @@ export function MoreActions({
         offers={offers}
         onClose={() => setOpen(false)}
       />
+      {choosingDue && (
+        <DueSheet
+          dueAt={null}
+          clock={clock}
+          onChoose={setDue}
+          onClose={() => setChoosingDue(false)}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,6 @@ import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { TapGuard } from '@app/components/TapGuard';
 import { Text } from '@app/components/Text';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space, typography } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
@@ -18,6 +17,7 @@ interface ShipmentActionsProps {
   shipment: Shipment;
   steps: Step[];
   next: Step | undefined;
+  wide: boolean;
   /** Why Submit has just failed. */
   refusal: string | null;
   onSubmit: () => void;
@@ -29,6 +29,7 @@ export function ShipmentActions({
   shipment,
   steps,
   next,
+  wide,
   refusal,
   onSubmit,
   onReport,
@@ -36,7 +37,6 @@ export function ShipmentActions({
   const navigation = useNavigation();
   const may = useMay(shipment);
   const nextContainer = useNextContainer(shipment);
-  const wide = useWidthClass() !== 'phone';
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const style = wide ? styles.roomy : styles.fill;
 

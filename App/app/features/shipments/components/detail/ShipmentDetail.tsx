@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { nextStep } from '@stowshot/data';
@@ -11,8 +11,9 @@ import {
   useMasterName,
   useStepsPending,
 } from '@app/data';
+import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { space } from '@app/theme';
+import { size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -23,6 +24,9 @@ import { ShipmentSummary } from './ShipmentSummary';
 import { type ChecklistControls, StepChecklist } from './StepChecklist';
 import { SyncBanners } from './SyncBanners';
 
+/** Room for a step's name beside its camera button. */
+const LEAST_COLUMN = 300;
+
 interface ShipmentDetailProps extends OpenShipment {
   onDeleted?: () => void;
 }
@@ -32,22 +36,43 @@ export function ShipmentDetail({
   ...open
 }: ShipmentDetailProps): ReactElement {
   const besideList = useWidthClass() === 'desk';
-  if (shipment)
-    return <FoundShipment key={shipment.id} {...open} shipment={shipment} />;
+  const windowWidth = useWindowDimensions().width;
+  const [measured, onLayout] = useMeasuredWidth();
+  // A guess for the first frame, which is right except beside the table.
+  const width =
+    measured || windowWidth - (besideList ? size.rail + size.listPane : 0);
   return (
-    <Screen title="Shipment" width="wide" back={!besideList}>
-      <MissingShipment {...open} />
-    </Screen>
+    <View onLayout={onLayout} style={styles.pane}>
+      {shipment ? (
+        <FoundShipment
+          key={shipment.id}
+          {...open}
+          shipment={shipment}
+          width={width}
+        />
+      ) : (
+        <Screen title="Shipment" width="full" back={!besideList}>
+          <MissingShipment {...open} />
+        </Screen>
+      )}
+    </View>
   );
 }
 
 function FoundShipment({
   onDeleted,
+  width,
   ...open
-}: ShipmentDetailProps & { shipment: LocalShipment }): ReactElement {
+}: ShipmentDetailProps & {
+  shipment: LocalShipment;
+  width: number;
+}): ReactElement {
   const { shipment, steps, photos, refresh } = open;
   const navigation = useNavigation();
-  const besideList = useWidthClass() === 'desk';
+  const widthClass = useWidthClass();
+  const columns =
+    widthClass === 'phone' ? 1 : Math.max(1, Math.floor(width / LEAST_COLUMN));
+  const wide = columns > 1;
   const may = useMay(shipment);
   const masterName = useMasterName()(shipment.masterId);
   const checklist = useRef<ChecklistControls>(null);
@@ -68,9 +93,9 @@ function FoundShipment({
     <Screen
       title={shipment.reference}
       subtitle={masterName}
-      width="wide"
+      width="full"
       scroll={false}
-      back={!besideList}
+      back={widthClass !== 'desk'}
       actions={
         <View style={styles.actions}>
           {may('submit') && (
@@ -88,6 +113,7 @@ function FoundShipment({
           shipment={shipment}
           steps={steps}
           next={next}
+          wide={wide}
           refusal={refusal}
           onSubmit={() => void submit()}
           onReport={openReports}
@@ -100,11 +126,13 @@ function FoundShipment({
         steps={certainSteps}
         photos={photos}
         next={next}
+        width={width}
+        columns={columns}
         onRefresh={refresh}
         header={
           <>
             <SyncBanners {...open} />
-            <ShipmentSummary shipment={shipment} />
+            <ShipmentSummary shipment={shipment} wide={wide} />
           </>
         }
       />
@@ -113,5 +141,6 @@ function FoundShipment({
 }
 
 const styles = StyleSheet.create({
+  pane: { flex: 1 },
   actions: { flexDirection: 'row', marginRight: -space.sm },
 });

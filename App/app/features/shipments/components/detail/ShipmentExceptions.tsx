@@ -7,10 +7,11 @@ import {
   mismatchesOf,
   mismatchFlag,
   type Shipment,
+  zoneNote,
 } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
-import { usePersonName, useSiteClock } from '@app/data';
+import { usePersonName, useSiteClock, useTimeZone } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 
 /** Counts a shipment's exceptions, and spells out its mismatches. Its steps show the others. */
@@ -20,6 +21,7 @@ export function ShipmentExceptions({
   shipment: Shipment;
 }): ReactElement {
   const { timeZone } = useSiteClock(shipment.siteId);
+  const usualZone = useTimeZone();
   const nameOf = usePersonName();
   const mismatches = mismatchesOf(shipment).map(mismatchFlag);
   return (
@@ -32,7 +34,12 @@ export function ShipmentExceptions({
       ))}
       {shipment.corrections.map((correction, index) => (
         <Text key={index} variant="caption" color="muted">
-          {describeCorrection(correction, nameOf(correction.by), timeZone)}
+          {[
+            describeCorrection(correction, nameOf(correction.by), timeZone),
+            zoneNote(correction.at, timeZone, usualZone),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       ))}
     </>

@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import {
   describeWorkTime,
   isFlagged,
+  milestonesOf,
   mismatchesOf,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -18,11 +19,11 @@ import { HeaderAction } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
 import {
   type LocalShipment,
-  useFormatTime,
+  useCustomers,
   usePersonName,
-  useTimeZone,
+  useSiteClock,
+  useSites,
 } from '@app/data';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
@@ -30,20 +31,27 @@ import { useServerActions } from '../../hooks/useServerActions';
 import { StatusBadge } from '../StatusBadge';
 import { type CellKind, NumberCell } from './NumberCell';
 import { ShipmentExceptions } from './ShipmentExceptions';
+import { ShipmentFiling } from './ShipmentFiling';
 
-/** The status, who did what and when, Edit or an admin's Reopen and Close, and the three numbers. */
+const VERBS = { created: 'Created', submitted: 'Submitted' };
+
+/** The status, who did what and when, Edit or an admin's Reopen and Close, its filing and the three numbers. */
 export function ShipmentSummary({
   shipment,
+  wide,
 }: {
   shipment: LocalShipment;
+  wide: boolean;
 }): ReactElement {
   const navigation = useNavigation();
-  const wide = useWidthClass() !== 'phone';
-  const formatTime = useFormatTime();
-  const timeZone = useTimeZone();
+  const clock = useSiteClock(shipment.siteId);
+  const choiceCount = useCustomers().length + useSites().length;
   const nameOf = usePersonName();
   const may = useMay(shipment);
   const { run, running } = useServerActions(shipment);
+  const mayAssign =
+    may('file') && !may('edit') && !shipment.waiting?.submit && choiceCount > 0;
+  const isFiled = !!(shipment.customerId ?? shipment.siteId ?? shipment.dueAt);
 
   const plates = shipment.containerNo ? '' : transportUnitOf(shipment);
   const kinds = NUMBER_KINDS.map(kind =>
@@ -62,33 +70,19 @@ export function ShipmentSummary({
   );
   const byWhom = (verb: string, userId: string): string =>
     [verb, nameOf(userId)].filter(Boolean).join(' by ');
-  const deeds = [
-    {
-      verb: 'Created',
-      by: shipment.createdBy,
-      at: shipment.createdAt,
-      doneAt: shipment.creationDoneAt,
-      sentBy: shipment.creationSentBy,
-    },
-    {
-      verb: 'Submitted',
-      by: shipment.submittedBy,
-      at: shipment.submittedAt,
-      doneAt: shipment.submissionDoneAt,
-      sentBy: shipment.submissionSentBy,
-    },
-  ].flatMap(({ verb, by, at, doneAt, sentBy }) =>
-    by && at
-      ? {
-          who: sentBy
-            ? `${byWhom(verb, by)}, ${byWhom('sent', sentBy)}`
-            : byWhom(verb, by),
-          when: describeWorkTime(at, doneAt, timeZone),
-        }
-      : [],
+  const deeds = milestonesOf(shipment).flatMap(
+    ({ kind, by, at, doneAt, sentBy }) =>
+      by && at
+        ? {
+            who: sentBy
+              ? `${byWhom(VERBS[kind], by)}, ${byWhom('sent', sentBy)}`
+              : byWhom(VERBS[kind], by),
+            when: clock.named(describeWorkTime(at, doneAt, clock.timeZone), at),
+          }
+        : [],
   );
   const closing =
-    shipment.closedAt && `Closed ${formatTime(shipment.closedAt)}`;
+    shipment.closedAt && `Closed ${clock.format(shipment.closedAt)}`;
   // A phone has room for the last person and the last time.
   const history = wide
     ? [...deeds.map(({ who, when }) => `${who} · ${when}`), closing]
@@ -143,6 +137,9 @@ export function ShipmentSummary({
         <View style={[styles.status, styles.exceptions]}>
           <ShipmentExceptions shipment={shipment} />
         </View>
+      )}
+      {(isFiled || mayAssign) && (
+        <ShipmentFiling shipment={shipment} mayAssign={mayAssign} />
       )}
       {wide ? (
         <View style={styles.numbers}>

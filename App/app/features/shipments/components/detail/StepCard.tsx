@@ -8,10 +8,10 @@ import { IconButton } from '@app/components/IconButton';
 import type { LocalPhoto } from '@app/data';
 import { OtherPhotoLink } from '@app/features/photos/components/OtherPhotoLink';
 import { useOpenPhoto } from '@app/features/photos/hooks/useOpenPhoto';
-import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
+import { NoPhoto, RoomyStep } from './RoomyStep';
 import { StepHeading, type StepStanding } from './StepHeading';
 import { StepNotes } from './StepNotes';
 import { LatestPhotos } from './StepPhotos';
@@ -23,23 +23,28 @@ interface StepCardProps {
   step: Step;
   position: number;
   standing: StepStanding;
+  /** Given where cards can stand side by side. */
+  width: number | undefined;
+  /** A card in its row has photos. */
+  besidePhotos: boolean;
   onShowAll: () => void;
 }
 
-/** One line of the checklist. Where there is room, the photos stand beside the tags. */
+/** One step of the checklist, with its photos and what they record. */
 export function StepCard({
   shipment,
   photos: allPhotos,
   step,
   position,
   standing,
+  width,
+  besidePhotos,
   onShowAll,
 }: StepCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const may = useMay(shipment);
   const openPhoto = useOpenPhoto(shipment);
-  const wide = useWidthClass() !== 'phone';
   const photos = useMemo(
     () => allPhotos.filter(photo => photo.stepId === step.id),
     [allPhotos, step.id],
@@ -47,8 +52,6 @@ export function StepCard({
   // Known before the photos have loaded, so the card does not jump when they do.
   const count = shipment.stepPhotoCounts[step.id] ?? 0;
   const shipmentId = shipment.id;
-  // On a phone, a lone photo leaves room for its tags beside it.
-  const lone = count === 1;
 
   const heading = (
     <StepHeading
@@ -68,26 +71,58 @@ export function StepCard({
       }
     />
   );
-  const grid = (columns: number): ReactElement | false =>
-    count > 0 && (
-      <LatestPhotos
-        shipment={shipment}
-        stepName={step.name}
-        photos={photos}
-        count={count}
-        columns={columns}
-        onShowAll={onShowAll}
-      />
-    );
+  const grid = (columns: number): ReactElement => (
+    <LatestPhotos
+      shipment={shipment}
+      stepName={step.name}
+      photos={photos}
+      count={count}
+      columns={columns}
+      onShowAll={onShowAll}
+    />
+  );
   const notes = (
     <StepNotes
       shipment={shipment}
       step={step}
       photos={photos}
       standing={standing}
-      style={[styles.stack, (wide || count === 0) && styles.underName]}
+      style={[styles.stack, !width && count === 0 && styles.underName]}
     />
   );
+
+  function body(): ReactElement {
+    if (count === 0)
+      return (
+        <>
+          {besidePhotos && <NoPhoto />}
+          {notes}
+        </>
+      );
+    if (width)
+      return (
+        <RoomyStep
+          width={width - space.xxxl}
+          photoCount={count}
+          grid={grid}
+          notes={notes}
+        />
+      );
+    // On a phone, a lone photo leaves room for its tags beside it.
+    if (count === 1)
+      return (
+        <View style={styles.across}>
+          <View style={styles.onePart}>{grid(1)}</View>
+          <View style={styles.twoParts}>{notes}</View>
+        </View>
+      );
+    return (
+      <>
+        {grid(3)}
+        {notes}
+      </>
+    );
+  }
 
   return (
     <View
@@ -99,34 +134,11 @@ export function StepCard({
         standing === 'blocking' && styles.blocking,
       ]}
     >
-      {wide ? (
-        <View style={styles.across}>
-          <View style={[styles.stack, styles.twoParts]}>
-            {heading}
-            {notes}
-          </View>
-          {count > 0 && <View style={styles.threeParts}>{grid(4)}</View>}
-          {camera}
-        </View>
-      ) : (
-        <View style={styles.stack}>
-          <View style={styles.across}>
-            <View style={styles.onePart}>{heading}</View>
-            {camera}
-          </View>
-          {lone ? (
-            <View style={styles.across}>
-              <View style={styles.onePart}>{grid(1)}</View>
-              <View style={styles.twoParts}>{notes}</View>
-            </View>
-          ) : (
-            <>
-              {grid(3)}
-              {notes}
-            </>
-          )}
-        </View>
-      )}
+      <View style={[styles.across, !!width && styles.tight]}>
+        <View style={styles.onePart}>{heading}</View>
+        {camera}
+      </View>
+      {body()}
       {strayedItems(step, shipment, allPhotos).map(({ item, photo }) => (
         <OtherPhotoLink
           key={item.id}
@@ -143,8 +155,7 @@ export function StepCard({
 const useStyles = makeStyles(({ colors }) => ({
   card: {
     gap: space.md,
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
+    flexGrow: 1,
     paddingHorizontal: space.lg - size.ring,
     paddingVertical: space.md,
     borderRadius: radius.md,
@@ -155,9 +166,9 @@ const useStyles = makeStyles(({ colors }) => ({
   next: { borderColor: colors.accent },
   blocking: { borderColor: colors.wrong },
   across: { flexDirection: 'row', gap: space.lg },
+  tight: { gap: space.xs },
   onePart: { flex: 1 },
   twoParts: { flex: 2 },
-  threeParts: { flex: 3 },
   stack: { gap: space.md },
   underName: { marginLeft: size.marker + space.md },
 }));

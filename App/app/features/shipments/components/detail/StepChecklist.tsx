@@ -23,6 +23,7 @@ import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { duration, space } from '@app/theme';
 
 import { useReturnWithPhoto } from '../../hooks/useReturnWithPhoto';
+import { type Place, stepRows } from '../../stepRows';
 import { StepProgress } from '../StepProgress';
 import { StepCard } from './StepCard';
 import type { StepStanding } from './StepHeading';
@@ -40,6 +41,9 @@ interface StepChecklistProps {
   steps: Step[];
   photos: LocalPhoto[];
   next: Step | undefined;
+  /** Of the whole list, and how many cards may stand side by side in it. */
+  width: number;
+  columns: number;
   /** Scrolls away above the steps. */
   header: ReactElement;
   onRefresh: () => Promise<void>;
@@ -51,29 +55,36 @@ export function StepChecklist({
   steps,
   photos,
   next,
+  width,
+  columns,
   header,
   onRefresh,
 }: StepChecklistProps): ReactElement {
-  const list = useRef<FlatList<Step>>(null);
+  const list = useRef<FlatList<Place<Step>[]>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const items = useTagItems();
   const [refused, setRefused] = useState(false);
   const [unfolded, setUnfolded] = useState<Step | null>(null);
 
+  const photoCountOf = ({ id }: Step): number =>
+    shipment.stepPhotoCounts[id] ?? 0;
+  const rows = stepRows(steps, photoCountOf, columns);
+  const rowWith = (matches: (step: Step) => boolean): number =>
+    rows.findIndex(row => row.some(({ step }) => matches(step)));
   const blocks = (step: Step): boolean => holdsUpSubmit(step, shipment);
   const scrollTo = (index: number): void =>
     list.current?.scrollToIndex({ index, viewOffset: space.xxxl });
 
   // After Capture, shows where the photo went and the step after it, once a browser has laid the list out again.
   useReturnWithPhoto(shipment.id, ({ stepId }) => {
-    const index = steps.findIndex(step => step.id === stepId);
+    const index = rowWith(step => step.id === stepId);
     if (index > 0) setTimeout(() => scrollTo(index), duration.slide);
   });
 
   useImperativeHandle(ref, () => ({
     showWhatIsMissing() {
       setRefused(true);
-      if (steps.some(blocks)) scrollTo(steps.findIndex(blocks));
+      if (steps.some(blocks)) scrollTo(rowWith(blocks));
     },
     showStatus: () => list.current?.scrollToOffset({ offset: 0 }),
   }));
@@ -95,16 +106,28 @@ export function StepChecklist({
     <>
       <FlatList
         ref={list}
-        data={steps}
-        renderItem={({ item, index }) => (
-          <StepCard
-            shipment={shipment}
-            photos={photos}
-            step={item}
-            position={index + 1}
-            standing={standingOf(item)}
-            onShowAll={() => setUnfolded(item)}
-          />
+        data={rows}
+        keyExtractor={row => row[0]?.step.id ?? ''}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.map(({ step, position, span }) => (
+              <View
+                key={step.id}
+                style={[styles.cell, { width: `${(100 * span) / columns}%` }]}
+              >
+                <StepCard
+                  shipment={shipment}
+                  photos={photos}
+                  step={step}
+                  position={position}
+                  standing={standingOf(step)}
+                  width={columns > 1 ? (width * span) / columns : undefined}
+                  besidePhotos={row.some(other => photoCountOf(other.step) > 0)}
+                  onShowAll={() => setUnfolded(step)}
+                />
+              </View>
+            ))}
+          </View>
         )}
         ListHeaderComponent={
           <>
@@ -145,6 +168,12 @@ export function StepChecklist({
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: space.lg - space.md / 2,
+    marginBottom: space.md,
+  },
+  cell: { paddingHorizontal: space.md / 2 },
   content: { paddingVertical: space.xs },
   label: {
     flexDirection: 'row',

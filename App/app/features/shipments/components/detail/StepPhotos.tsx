@@ -11,8 +11,8 @@ import { makeStyles, radius, space } from '@app/theme';
 
 import { StepPhoto } from './StepPhoto';
 
-/** Fills whole rows of three and of four. */
-const MOST_TILES = 12;
+/** A card shows about so many, in whole rows. */
+const USUAL_TILES = 12;
 const SHEET_COLUMNS = 3;
 
 interface StepPhotosProps {
@@ -42,9 +42,9 @@ export function LatestPhotos({
   ...step
 }: LatestPhotosProps): ReactElement {
   const styles = useStyles();
-  const earlier =
-    photos.length > MOST_TILES ? photos.length - MOST_TILES + 1 : 0;
-  const blanks = Math.min(count, MOST_TILES) - photos.length;
+  const most = Math.ceil(USUAL_TILES / columns) * columns;
+  const earlier = photos.length > most ? photos.length - most + 1 : 0;
+  const blanks = Math.min(count, most) - photos.length;
 
   return (
     <View style={styles.grid}>

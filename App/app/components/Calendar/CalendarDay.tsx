@@ -7,7 +7,7 @@ import { type DayRange, formatDay } from '@app/utils/days';
 
 interface CalendarDayProps extends Pick<
   TouchableProps,
-  'ref' | 'tabIndex' | 'onPress'
+  'ref' | 'tabIndex' | 'disabled' | 'onPress'
 > {
   day: string;
   range: DayRange;
@@ -28,13 +28,12 @@ export function CalendarDay({
       role="checkbox"
       aria-label={formatDay(day, 'D MMMM YYYY')}
       aria-checked={isEnd || isBetween}
-      disabled={day > today}
       {...props}
       style={[
         styles.day,
         isEnd && styles.end,
         isBetween && styles.between,
-        day > today && styles.future,
+        props.disabled && styles.disabled,
       ]}
     >
       <Text color={isEnd ? 'onAccent' : 'text'} strong={isEnd || day === today}>
@@ -58,5 +57,5 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineOffset: -size.track,
   },
   between: { backgroundColor: colors.accentSoft, borderRadius: 0 },
-  future: { opacity: opacity.disabled },
+  disabled: { opacity: opacity.disabled },
 }));

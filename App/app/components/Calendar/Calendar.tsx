@@ -29,8 +29,9 @@ const KEY_STEPS: Partial<Record<string, [count: number, unit?: 'month']>> = {
 
 interface CalendarProps {
   range: DayRange;
-  /** The last day that can be picked. */
   today: string;
+  /** The last day that can be picked. */
+  latest?: string;
   onPick: (day: string) => void;
 }
 
@@ -38,11 +39,12 @@ interface CalendarProps {
 export function Calendar({
   range,
   today,
+  latest = '2998-12-31',
   onPick,
 }: CalendarProps): ReactElement {
   const [wanted, setShown] = useState(range.to ?? range.from ?? today);
-  const shown = wanted < today ? wanted : today;
-  const atLatest = formatDay(shown, 'YYYY-MM') >= formatDay(today, 'YYYY-MM');
+  const shown = wanted < latest ? wanted : latest;
+  const atLatest = formatDay(shown, 'YYYY-MM') >= formatDay(latest, 'YYYY-MM');
   const shift = (count: number, unit?: 'month'): void =>
     setShown(shiftDay(shown, count, unit));
 
@@ -113,6 +115,7 @@ export function Calendar({
                     day={day}
                     range={range}
                     today={today}
+                    disabled={day > latest}
                     onPress={() => {
                       setShown(day);
                       onPick(day);

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+
+import { formatInZone, instantOfClock, type Shipment } from '@stowshot/data';
+
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import {
+  selectShipments,
+  useCustomers,
+  useSiteClocks,
+  useSites,
+} from '@app/data';
+import {
+  CustomerRow,
+  SiteRow,
+} from '@app/features/directory/components/DirectoryRow';
+import { useStoreSelector } from '@app/redux';
+
+import { DUE_PATTERN, DueSheet } from './DueSheet';
+
+type Values = Partial<Pick<Shipment, 'customerId' | 'siteId' | 'dueAt'>>;
+
+interface FilingFieldsProps {
+  /** As the form opened. */
+  seen: Values;
+  values: Values;
+  onChange: (field: keyof Values, value: string | null) => void;
+}
+
+/** Customer, Site and Due, each for a team that uses it. Any other sets its first due time from a shipment's More. */
+export function FilingFields({
+  seen,
+  values: { customerId = null, siteId = null, dueAt = null },
+  onChange,
+}: FilingFieldsProps): ReactElement | null {
+  const hasCustomers = useCustomers().some(
+    ({ id, archived }) => !archived || id === seen.customerId,
+  );
+  const hasSites = useSites().some(
+    ({ id, archived }) => !archived || id === seen.siteId,
+  );
+  const usesDue = useStoreSelector(state =>
+    [...selectShipments(state).values()].some(shipment => shipment.dueAt),
+  );
+  const clockAt = useSiteClocks();
+  const [choosingDue, setChoosingDue] = useState(false);
+  if (!hasCustomers && !hasSites && !usesDue && !dueAt) return null;
+  const clock = clockAt(siteId);
+
+  function chooseSite(id: string | null): void {
+    onChange('siteId', id);
+    // Whoever has just entered 17:00 means 17:00 at the site, in whichever order they fill the two in.
+    if (!dueAt || dueAt === seen.dueAt) return;
+    const shown = formatInZone(dueAt, clock.timeZone, 'YYYY-MM-DDTHH:mm');
+    onChange('dueAt', instantOfClock(shown.slice(0, 16), clockAt(id).timeZone));
+  }
+
+  return (
+    <>
+      <Group>
+        {hasCustomers && (
+          <CustomerRow
+            value={customerId}
+            onChange={id => onChange('customerId', id)}
+          />
+        )}
+        {hasSites && <SiteRow value={siteId} onChange={chooseSite} />}
+        <Row
+          label="Due"
+          value={dueAt ? clock.format(dueAt, DUE_PATTERN) : 'None'}
+          onPress={() => setChoosingDue(true)}
+        />
+      </Group>
+      {choosingDue && (
+        <DueSheet
+          dueAt={dueAt}
+          clock={clock}
+          onChoose={value => onChange('dueAt', value)}
+          onClose={() => setChoosingDue(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isAtStage } from '@stowshot/data';
+
+import { Badge } from '@app/components/Badge';
+import { HeaderAction } from '@app/components/Screen';
+import { Text } from '@app/components/Text';
+import {
+  type LocalShipment,
+  useCustomer,
+  useNow,
+  useSite,
+  useSiteClock,
+} from '@app/data';
+import { size, space } from '@app/theme';
+
+import { DUE_PATTERN } from '../DueSheet';
+import { FilingSheet } from '../FilingSheet';
+
+function Fact({
+  label,
+  value,
+  badge,
+}: {
+  label: string;
+  value: string;
+  badge?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Text selectable variant="callout" style={styles.words}>
+        <Text variant="callout" color="muted">
+          {label}
+        </Text>{' '}
+        {value}
+      </Text>
+      {badge}
+    </View>
+  );
+}
+
+interface ShipmentFilingProps {
+  shipment: LocalShipment;
+  /** An admin may, once Edit is gone. */
+  mayAssign: boolean;
+}
+
+/** Whose a shipment is, where it is worked and by when. */
+export function ShipmentFiling({
+  shipment,
+  mayAssign,
+}: ShipmentFilingProps): ReactElement {
+  const { dueAt } = shipment;
+  const customer = useCustomer(shipment.customerId);
+  const site = useSite(shipment.siteId);
+  const clock = useSiteClock(shipment.siteId);
+  const now = useNow(!!dueAt && shipment.status === 'draft');
+  const [assigning, setAssigning] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.facts}>
+        {customer && <Fact label="Customer" value={customer.name} />}
+        {site && <Fact label="Site" value={site.name} />}
+        {mayAssign && !customer && !site && (
+          <Text variant="callout" color="muted">
+            Not assigned
+          </Text>
+        )}
+        {!!dueAt && (
+          <Fact
+            label="Due"
+            value={clock.format(dueAt, DUE_PATTERN)}
+            badge={
+              isAtStage(shipment, 'late', now()) && (
+                <Badge tone="wrong" icon="clock-outline" label="Late" />
+              )
+            }
+          />
+        )}
+      </View>
+      {mayAssign && (
+        <HeaderAction
+          icon="folder-move-outline"
+          label="Assign"
+          onPress={() => setAssigning(true)}
+        />
+      )}
+      {assigning && (
+        <FilingSheet
+          shipments={[shipment]}
+          onClose={() => setAssigning(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xl,
+    rowGap: space.xs,
+    paddingVertical: space.md,
+  },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  words: { flexShrink: 1 },
+});
