@@ -17,6 +17,8 @@ type PhotoFilterParams = {
   q?: string;
   stepId?: string;
   takenBy?: string;
+  customerId?: string;
+  siteId?: string;
   from?: string;
   to?: string;
   flagged?: 'true';

@@ -1,4 +1,4 @@
-// Days are YYYY-MM-DD in the organisation's calendar, so nothing here depends on a time zone.
+// Days are YYYY-MM-DD in one zone's calendar, so nothing here depends on a time zone.
 import dayjs from 'dayjs';
 
 import type { PhotoFilter } from '@stowshot/data';

@@ -13,7 +13,7 @@ import { newestFirst, readPage, searchPage } from '../../db/paging';
 import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
-import { currentOrganisation } from '../organisations/queries';
+import { zoneAt } from '../directory/zones';
 import { factsForPhotos } from '../shipments/queries';
 import { findPhotos } from './queries';
 
@@ -138,7 +138,7 @@ export async function listPhotos(
   db: OrgDatabase,
   filters: Filters,
 ): Promise<Reply<'listPhotos'>> {
-  const { timeZone } = await currentOrganisation(db);
+  const timeZone = await zoneAt(db, filters.siteId);
   const [wanted, alsoWanted] = searchesIn(filters);
   let grid = gridOf(db, filters, timeZone);
   if (alsoWanted) {

@@ -1,6 +1,6 @@
 import { describePhotoTime, type PhotoTime, type Step } from '@stowshot/data';
 
-import { type ListedPhoto, useAllSteps, useTimeZone } from '@app/data';
+import { type ListedPhoto, type SiteClock, useAllSteps } from '@app/data';
 
 interface PhotoCaption {
   stepName: string;
@@ -10,11 +10,13 @@ interface PhotoCaption {
 /** What a photo is of, and when. Its shipment's steps, if given, keep the names that they were submitted with. */
 export function usePhotoCaption(
   photo: ListedPhoto,
+  clock: SiteClock,
   shipmentSteps: Step[] = [],
 ): PhotoCaption {
   const steps = [...shipmentSteps, ...useAllSteps()];
+  const time = describePhotoTime(photo, clock.timeZone);
   return {
     stepName: steps.find(({ id }) => id === photo.stepId)?.name ?? 'Photo',
-    time: describePhotoTime(photo, useTimeZone()),
+    time: { ...time, text: clock.named(time.text, photo.takenAt) },
   };
 }

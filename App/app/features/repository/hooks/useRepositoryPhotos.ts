@@ -5,7 +5,7 @@ import {
   type ServerList,
   useLocalPhotos,
   useServerList,
-  useTimeZone,
+  useSiteClock,
 } from '@app/data';
 
 import { mergePhotos } from '../mergePhotos';
@@ -19,7 +19,7 @@ export function useRepositoryPhotos(
   options?: Parameters<typeof useServerList>[2],
 ): ServerList<ListedPhoto> {
   const local = useLocalPhotos();
-  const timeZone = useTimeZone();
+  const { timeZone } = useSiteClock(filter?.siteId);
   const input = filter && { ...filter, limit: PAGE_PHOTOS };
   const server = useServerList('listPhotos', input, options);
   const { items, hasMore } = server;

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { ThemeProvider } from 'react-native-paper';
@@ -12,8 +12,8 @@ import { darkTheme } from '@app/theme';
 
 import { MissingPhoto } from '../components/viewer/MissingPhoto';
 import { PhotoViewer } from '../components/viewer/PhotoViewer';
+import { useAddressedFilter } from '../hooks/useAddressedFilter';
 import { useRepositoryPhotos } from '../hooks/useRepositoryPhotos';
-import { parseFilter } from '../repositoryFilter';
 
 const PHOTOS_AHEAD = 10;
 
@@ -28,15 +28,9 @@ export function PhotoViewerScreen({
     return device.watchKeys?.(key => key === 'Escape' && navigation.goBack());
   }, [device, navigation, onTop]);
 
-  const { photoId, shipmentId, q, stepId, takenBy, from, to, flagged } =
-    route.params;
-  const filter = useMemo(
-    () =>
-      shipmentId
-        ? null
-        : parseFilter({ q, stepId, takenBy, from, to, flagged }),
-    [shipmentId, q, stepId, takenBy, from, to, flagged],
-  );
+  const { photoId, shipmentId, q } = route.params;
+  const addressed = useAddressedFilter(route.params);
+  const filter = shipmentId ? null : addressed;
   // Asking afresh would cut the grid underneath back to its first page.
   const { items, loadMore, problem } = useRepositoryPhotos(filter, {
     fresh: false,

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '@stowshot/data';
@@ -14,28 +14,18 @@ import { space } from '@app/theme';
 import { FilterBar } from '../components/filters/FilterBar';
 import { NoPhotos } from '../components/grid/NoPhotos';
 import { PhotoGrid } from '../components/grid/PhotoGrid';
+import { useAddressedFilter } from '../hooks/useAddressedFilter';
 import { useRepositoryPhotos } from '../hooks/useRepositoryPhotos';
-import { isFiltered, NO_FILTER, parseFilter } from '../repositoryFilter';
+import { isFiltered, NO_FILTER } from '../repositoryFilter';
 
 export function RepositoryScreen({
   navigation,
   route,
 }: TabScreenProps<'Repository'>): ReactElement {
   const hasUploads = useHasUploads();
-  const {
-    q: typed = '',
-    stepId,
-    takenBy,
-    from,
-    to,
-    flagged,
-  } = route.params ?? {};
+  const typed = route.params?.q ?? '';
   const settled = useSettled(typed);
-  const q = typed && settled;
-  const filter = useMemo(
-    () => parseFilter({ q, stepId, takenBy, from, to, flagged }),
-    [q, stepId, takenBy, from, to, flagged],
-  );
+  const filter = useAddressedFilter({ ...route.params, q: typed && settled });
   const list = useRepositoryPhotos(filter);
 
   const open = useCallback(
@@ -72,6 +62,7 @@ export function RepositoryScreen({
         // Another filter starts again from the top.
         key={JSON.stringify(filter)}
         list={list}
+        siteId={filter.siteId}
         empty={
           <NoPhotos
             list={list}

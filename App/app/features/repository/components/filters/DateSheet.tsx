@@ -6,22 +6,25 @@ import { Calendar } from '@app/components/Calendar';
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
-import { useToday } from '@app/data';
 import { space } from '@app/theme';
 import { type DayRange, describeRange, presetRanges } from '@app/utils/days';
 
+import { useCalendar } from '../../hooks/useCalendar';
+
 interface DateSheetProps {
   range: DayRange;
+  siteId: string | undefined;
   onChoose: (range: DayRange) => void;
   onClose: () => void;
 }
 
 export function DateSheet({
   range,
+  siteId,
   onChoose,
   onClose,
 }: DateSheetProps): ReactElement {
-  const today = useToday();
+  const { today } = useCalendar(siteId);
   const [draft, setDraft] = useState(range);
   const [firstPick, setFirstPick] = useState<string | null>(null);
   const presets: Record<string, DayRange> = {

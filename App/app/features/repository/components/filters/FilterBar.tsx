@@ -1,20 +1,29 @@
 import { type ReactElement, useState } from 'react';
 
+import type { NamedChoice } from '@stowshot/data';
+
 import { Chip, ChipRow } from '@app/components/Chip';
 import { type Choice, ChoiceSheet } from '@app/components/ChoiceSheet';
 import {
   useAllSteps,
+  useCustomers,
+  useIsCustomersViewer,
   useMasterName,
   usePeople,
   usePersonName,
+  useSites,
 } from '@app/data';
+import {
+  CustomerSheet,
+  SiteSheet,
+} from '@app/features/directory/components/DirectorySheet';
 import { FlaggedChip } from '@app/features/photos/components/FlaggedChip';
 import { describeRange } from '@app/utils/days';
 
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';
 import { DateSheet } from './DateSheet';
 
-type FilterName = 'Step' | 'User' | 'Date';
+type FilterName = 'Customer' | 'Site' | 'Step' | 'User' | 'Date';
 
 interface FilterBarProps {
   filter: RepositoryFilter;
@@ -24,6 +33,9 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const steps = useAllSteps();
   const masterNameOf = useMasterName();
+  const customers = useCustomers();
+  const sites = useSites();
+  const isCustomersViewer = useIsCustomersViewer();
   const people = usePeople();
   const nameOf = usePersonName();
   const [open, setOpen] = useState<FilterName | null>(null);
@@ -56,6 +68,12 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
     ['User', labelIn(userChoices, filter.takenBy)],
     ['Date', describeRange(filter)],
   ];
+  const nameIn = (entries: NamedChoice[], id?: string): string | undefined =>
+    id && (entries.find(entry => entry.id === id)?.name ?? 'Unknown');
+  if (sites.length > 0 || filter.siteId)
+    chips.unshift(['Site', nameIn(sites, filter.siteId)]);
+  if ((customers.length > 0 && !isCustomersViewer) || filter.customerId)
+    chips.unshift(['Customer', nameIn(customers, filter.customerId)]);
   return (
     <>
       <ChipRow label="Filters">
@@ -79,6 +97,22 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           />
         )}
       </ChipRow>
+      <CustomerSheet
+        visible={open === 'Customer'}
+        withArchived
+        noneLabel="Any customer"
+        value={filter.customerId ?? null}
+        onChoose={id => onChange({ customerId: id ?? undefined })}
+        onClose={close}
+      />
+      <SiteSheet
+        visible={open === 'Site'}
+        withArchived
+        noneLabel="Any site"
+        value={filter.siteId ?? null}
+        onChoose={id => onChange({ siteId: id ?? undefined })}
+        onClose={close}
+      />
       <ChoiceSheet
         visible={open === 'Step'}
         title="Step"
@@ -96,7 +130,12 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         onClose={close}
       />
       {open === 'Date' && (
-        <DateSheet range={filter} onChoose={onChange} onClose={close} />
+        <DateSheet
+          range={filter}
+          siteId={filter.siteId}
+          onChoose={onChange}
+          onClose={close}
+        />
       )}
     </>
   );

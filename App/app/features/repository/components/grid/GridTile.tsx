@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
-import type { ListedPhoto } from '@app/data';
+import { type ListedPhoto, useSiteClock } from '@app/data';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { TileFlag } from '@app/features/photos/components/TileFlag';
 import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
@@ -15,6 +15,8 @@ interface GridTileProps {
   photo: ListedPhoto;
   /** Of its shipment. */
   reference: string | undefined;
+  /** The site that the grid is filtered by. A tile's time is in the zone of the day above it. */
+  siteId: string | undefined;
   width: number;
   showTime: boolean;
   onOpen: (photoId: string) => void;
@@ -23,11 +25,12 @@ interface GridTileProps {
 export const GridTile = memo(function GridTile({
   photo,
   reference,
+  siteId,
   width,
   showTime,
   onOpen,
 }: GridTileProps): ReactElement {
-  const { stepName, time } = usePhotoCaption(photo);
+  const { stepName, time } = usePhotoCaption(photo, useSiteClock(siteId));
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [

@@ -7,8 +7,6 @@ import {
   type ListedPhoto,
   type ServerList,
   useLocalShipments,
-  useTimeZone,
-  useToday,
 } from '@app/data';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
@@ -17,6 +15,7 @@ import { makeStyles, size, space, typography } from '@app/theme';
 import { dayHeading } from '@app/utils/days';
 
 import { type GridRow, gridRows, isHeading } from '../../gridRows';
+import { useCalendar } from '../../hooks/useCalendar';
 import { GridTile } from './GridTile';
 
 const DENSITY = {
@@ -27,6 +26,8 @@ const DENSITY = {
 
 interface PhotoGridProps {
   list: ServerList<ListedPhoto>;
+  /** The site that the list is filtered by. */
+  siteId: string | undefined;
   empty: ReactElement;
   onOpen: (photoId: string) => void;
 }
@@ -34,13 +35,13 @@ interface PhotoGridProps {
 /** An endless grid under day headings. Only the rows near the window exist. */
 export function PhotoGrid({
   list,
+  siteId,
   empty,
   onOpen,
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
-  const timeZone = useTimeZone();
+  const { timeZone, today, zoneNote } = useCalendar(siteId);
   const shipments = useLocalShipments();
-  const today = useToday();
   const refreshControl = useRefreshControl(list.refresh);
   const { fontScale } = useWindowDimensions();
   const widthClass = useWidthClass();
@@ -77,6 +78,7 @@ export function PhotoGrid({
             shipments.get(photo.shipmentId)?.reference ??
             photo.shipmentReference
           }
+          siteId={siteId}
           width={tileWidth}
           showTime={widthClass !== 'phone'}
           onOpen={onOpen}
@@ -90,6 +92,16 @@ export function PhotoGrid({
           style={styles.day}
         >
           {dayHeading(row.day, today)}
+        </Text>
+      )}
+      {isHeading(row) && !!zoneNote && (
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          style={styles.day}
+        >
+          {zoneNote}
         </Text>
       )}
     </View>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { describeLocation, zoneLabel } from '@stowshot/data';
+import { describeLocation, formatInZone, zoneLabel } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import {
   type LocalPhoto,
-  useFormatTime,
   useOrganisation,
   usePersonName,
-  useTimeZone,
+  useShipmentClock,
 } from '@app/data';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 
@@ -21,13 +20,15 @@ const ORIGINS = { camera: 'Camera', gallery: 'Gallery' };
 
 /** Who, when and from where: what makes the photo evidence. */
 export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
-  const formatTime = useFormatTime();
+  const clock = useShipmentClock(photo.shipmentId);
+  const formatTime = (instant: string): string =>
+    formatInZone(instant, clock.timeZone);
   const nameOf = usePersonName();
-  const { time } = usePhotoCaption(photo);
+  const { time } = usePhotoCaption(photo, clock);
   const { origin, deviceTime, receivedAt, location, width, height, sha256 } =
     photo;
   const recordsLocation = useOrganisation()?.recordLocation;
-  const zoneNote = `Time zone: ${zoneLabel(useTimeZone())}`;
+  const zoneNote = `Time zone: ${zoneLabel(clock.timeZone)}`;
 
   return (
     <Group label="Record" footer={zoneNote}>

@@ -24,6 +24,7 @@ import {
   usePersonName,
   useServerData,
   useShipment,
+  useSiteClock,
 } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
@@ -61,7 +62,8 @@ export function PhotoViewer({
   const onPhone = useWidthClass() === 'phone';
   const [detailed, setDetailed] = useState(true);
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
-  const { stepName, time } = usePhotoCaption(photo, steps);
+  const clock = useSiteClock(shipment?.siteId);
+  const { stepName, time } = usePhotoCaption(photo, clock, steps);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(
     photo,
