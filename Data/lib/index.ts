@@ -47,6 +47,7 @@ export * from './problems';
 export * from './quantities/bounds';
 export * from './quantities/range';
 export * from './quantities/understand';
+export * from './rules/automatic-mails';
 export * from './rules/backoff';
 export * from './rules/checked-numbers';
 export * from './rules/checks';

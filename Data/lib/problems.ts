@@ -28,6 +28,10 @@ export const PROBLEMS = {
   not_found: final(404, 'This does not exist, or has been deleted'),
   link_unknown: final(404, 'This link is incomplete or mistyped'),
   link_ended: final(404, 'This link has expired or has been withdrawn'),
+  link_paused: final(
+    404,
+    'This link is paused until its shipment is submitted again',
+  ),
   already_deleted: final(409, 'This has been deleted'),
   id_taken: final(409, 'This id already belongs to something else'),
   duplicate_tag: final(409, 'Already tagged in this shipment'),

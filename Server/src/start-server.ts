@@ -14,6 +14,7 @@ import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
 import { startFeed } from './features/changes/feed';
+import { exceptionMailJobs } from './features/exception-mail/jobs';
 import { linkJobs } from './features/links/jobs';
 import { photoJobs } from './features/photos/jobs';
 import { startReadingText } from './features/reading/text-backlog';
@@ -90,6 +91,7 @@ async function assemble(
     {
       ...accountJobs(db, mailer, settings),
       ...linkJobs(db, mailer, settings),
+      ...exceptionMailJobs(db, mailer, settings),
       ...shipmentJobs(db),
       ...photoJobs(db, files),
       ...reportJobs(db, { files, printer }),

@@ -1,4 +1,9 @@
-import { mdiCloudOffOutline, mdiLinkVariant, mdiLinkVariantOff } from '@mdi/js';
+import {
+  mdiClockOutline,
+  mdiCloudOffOutline,
+  mdiLinkVariant,
+  mdiLinkVariantOff,
+} from '@mdi/js';
 import type { ReactElement } from 'react';
 
 import { Glyph } from './Glyph';
@@ -10,6 +15,12 @@ const NOTICES = {
     title: 'This link no longer works',
     advice:
       'It has expired, or has been withdrawn. If you still need the photos, ask the person who sent it for a new one.',
+  },
+  paused: {
+    icon: mdiClockOutline,
+    title: 'This shipment has been reopened',
+    advice:
+      'Keep this link. It shows the photos again once the shipment has been submitted anew.',
   },
   mistyped: {
     icon: mdiLinkVariant,

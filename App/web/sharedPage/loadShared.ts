@@ -1,6 +1,6 @@
 import type { Problem, SharedShipment } from '@stowshot/data';
 
-export type Failure = 'ended' | 'mistyped' | 'unreachable';
+export type Failure = 'ended' | 'paused' | 'mistyped' | 'unreachable';
 
 /** What the link at this path shows. Each call counts as a view. */
 export async function loadShared(
@@ -11,6 +11,7 @@ export async function loadShared(
     if (response.ok) return (await response.json()) as SharedShipment;
     if (response.status >= 500) return 'unreachable';
     const { code } = (await response.json()) as Problem;
+    if (code === 'link_paused') return 'paused';
     return code === 'link_ended' ? 'ended' : 'mistyped';
   } catch {
     return 'unreachable';

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { charactersOf, toPlainLine } from '../text';
 import { countSchema, idSchema, instantSchema, textSchema } from './fields';
 import { mailOutcomeSchema } from './mail';
+import type { Shipment } from './shipment';
 import { emailSchema } from './user';
 
 export const DEFAULT_LINK_DAYS = 30;
@@ -48,6 +49,8 @@ export const linkSchema = z
     templateName: z.string().nullable().default(null),
     /** It will take the template of its shipment's next report. */
     awaitsTemplate: z.boolean().default(false),
+    /** Mail on Submit made it, and `createdBy` is the submitter. */
+    automatic: z.boolean().default(false),
     createdBy: idSchema,
     createdAt: instantSchema,
     expiresAt: instantSchema,
@@ -63,6 +66,14 @@ export function isLinkLive(
   link: Pick<Link, 'expiresAt' | 'revokedAt'>,
 ): boolean {
   return !link.revokedAt && Date.parse(link.expiresAt) > Date.now();
+}
+
+/** Nobody chose to show the customer a draft, so an automatic link rests while its shipment is one. */
+export function isLinkPaused(
+  { automatic }: Pick<Link, 'automatic'>,
+  { status }: Pick<Shipment, 'status'>,
+): boolean {
+  return automatic && status === 'draft';
 }
 
 /** Only then may its address be corrected: once a mail may have arrived, the link must go on saying who has it. */

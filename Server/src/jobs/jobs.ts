@@ -16,6 +16,14 @@ interface Payloads {
   mailReset: { email: string };
   mailInvitation: { orgId: string; invitationId: string };
   mailLink: { orgId: string; linkId: string };
+  /** Mail on Submit, for the customer that the shipment had at that submission. */
+  linkContacts: {
+    orgId: string;
+    shipmentId: string;
+    customerId: string;
+    submittedAt: string;
+  };
+  mailException: { orgId: string; shipmentId: string; memberId: string };
   reportSubmission: {
     orgId: string;
     submittedAt: string | null;
@@ -50,6 +58,8 @@ const PRIORITIES: Record<JobName, number> = {
   mailReset: 0,
   mailInvitation: 0,
   mailLink: 0,
+  linkContacts: 0,
+  mailException: 0,
   freeAbandonedJobs: 0,
   judgeDrafts: 0,
   removeFiles: 1,
@@ -72,6 +82,9 @@ export const SHARES: Partial<Record<JobName, number>> = {
   reportSubmission: 3,
   renewReport: 1,
 };
+
+/** How long a job waits for the rest of a burst of changes to a shipment. */
+export const QUIET_SECONDS = 3;
 
 interface JobOptions {
   /** It takes the place of a waiting job with the same name and payload. */

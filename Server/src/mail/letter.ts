@@ -5,6 +5,12 @@ import { BRAND, markSvg } from '@stowshot/data';
 
 import type { Mail } from './mailer';
 
+export interface Fact {
+  label: string;
+  value: string;
+  note?: string | undefined;
+}
+
 /** What a mail says, in plain text. */
 export interface Letter extends Pick<Mail, 'replyTo'> {
   subject: string;
@@ -12,6 +18,9 @@ export interface Letter extends Pick<Mail, 'replyTo'> {
   body: string;
   /** The sender's own words. */
   quote?: string | null;
+  /** What is wrong, each in a box. `more` says how many are left out. */
+  findings?: { items: Fact[]; more?: string | undefined };
+  facts?: Fact[];
   action?: { label: string; url: string };
   code?: { caption: string; value: string };
   footnote: string;
@@ -26,10 +35,17 @@ const MONO = `font-family:'IBM Plex Mono',Menlo,Consolas,monospace`;
 const SMALL = 'font-size:14px;line-height:20px;color:#62666D';
 const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
 
+function factText({ label, value, note }: Fact): string {
+  const line = value ? `${label}: ${value}` : label;
+  return note ? `${line}\n  ${note}` : line;
+}
+
 function asText({
   heading,
   body,
   quote,
+  findings,
+  facts,
   action,
   code,
   footnote,
@@ -38,6 +54,9 @@ function asText({
     heading,
     body,
     quote?.replace(/^/gm, '> '),
+    ...(findings?.items.map(factText) ?? []),
+    findings?.more,
+    facts?.map(factText).join('\n'),
     action && `${action.label}:\n${action.url}`,
     code && `${code.caption}\n${code.value}`,
     footnote,
@@ -51,6 +70,34 @@ function quoteHtml({ quote }: Letter): string {
   if (!quote) return '';
   return `
 <p dir="auto" style="margin:20px 0 0;padding:2px 0 2px 16px;border-left:3px solid ${BRAND.colour};font-size:17px;line-height:25px">${escape(quote).replaceAll('\n', '<br>')}</p>`;
+}
+
+function noteHtml(note: string | undefined): string {
+  return note
+    ? `<div style="padding-top:2px;${SMALL}">${escape(note)}</div>`
+    : '';
+}
+
+function findingsHtml({ findings }: Letter): string {
+  if (!findings) return '';
+  const boxes = findings.items.map(
+    ({ label, value, note }) => `
+<div style="margin:0 0 8px;padding:12px 16px;border-radius:8px;background:#FCE9E7;font-size:16px;line-height:23px">
+<div style="font-weight:600;color:#BE2420">${escape(label)}</div><div dir="auto">${escape(value)}</div>${noteHtml(note)}</div>`,
+  );
+  return `<div style="margin-top:20px">${boxes.join('')}${noteHtml(findings.more)}</div>`;
+}
+
+function factsHtml({ facts = [] }: Letter): string {
+  if (facts.length === 0) return '';
+  const cell =
+    'valign="top" style="padding:10px 0;border-top:1px solid #E0E0E5;font-size:15px;line-height:22px"';
+  const rows = facts.map(
+    ({ label, value, note }) => `
+<tr><td width="42%" ${cell}><div style="padding-right:8px;color:#62666D">${escape(label)}</div></td><td ${cell}><div style="font-weight:600">${escape(value)}</div>${noteHtml(note)}</td></tr>`,
+  );
+  return `
+<table ${TABLE} width="100%" style="margin-top:20px;table-layout:fixed">${rows.join('')}</table>`;
 }
 
 function actionHtml({ action }: Letter): string {
@@ -83,7 +130,7 @@ function asHtml(letter: Letter): string {
 </td></tr>
 <tr><td bgcolor="#FFFFFF" style="padding:28px 24px;border-radius:8px">
 <h1 style="margin:0 0 12px;font-size:24px;line-height:30px;font-weight:600">${escape(letter.heading)}</h1>
-<p style="margin:0;font-size:17px;line-height:25px">${escape(letter.body)}</p>${quoteHtml(letter)}${actionHtml(letter)}${codeHtml(letter)}
+<p style="margin:0;font-size:17px;line-height:25px">${escape(letter.body)}</p>${quoteHtml(letter)}${findingsHtml(letter)}${factsHtml(letter)}${actionHtml(letter)}${codeHtml(letter)}
 </td></tr>
 <tr><td style="padding:16px 24px 0;${SMALL}">${escape(letter.footnote)}</td></tr>
 </table>

@@ -3,10 +3,16 @@ import { createTransport } from 'nodemailer';
 import { ProblemError } from '@stowshot/data';
 
 import type { Settings } from '../settings';
+import { fingerprint } from '../utils/fingerprint';
 
 export interface Mail {
   to: string;
   replyTo?: { name: string; address: string } | undefined;
+  /**
+   * What its Message-ID is made from. A server that is killed just after sending sends again, and mail programs
+   * that see the same id keep one copy.
+   */
+  identity?: unknown[] | undefined;
   subject: string;
   text: string;
   html: string;
@@ -25,7 +31,7 @@ const CONNECT_LIMIT_MS = 10_000;
 const SILENCE_LIMIT_MS = 20_000;
 
 export function createSmtpMailer(
-  settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>,
+  settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM' | 'PUBLIC_URL'>,
 ): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
@@ -33,10 +39,12 @@ export function createSmtpMailer(
     greetingTimeout: SILENCE_LIMIT_MS,
     socketTimeout: SILENCE_LIMIT_MS,
   });
+  const { hostname } = new URL(settings.PUBLIC_URL);
   return {
-    async send({ to, ...mail }) {
+    async send({ to, identity, ...mail }) {
       await transport.sendMail({
         ...mail,
+        messageId: identity && `<${fingerprint([to, identity])}@${hostname}>`,
         from: settings.MAIL_FROM,
         to: { name: '', address: to },
       });

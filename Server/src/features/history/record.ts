@@ -10,6 +10,7 @@ import {
 
 import { inBatches } from '../../db/rows';
 import type { MemberContext } from '../../http/handler';
+import { followHistory } from '../events/consequences';
 
 export interface HistoryEvent {
   shipmentId: string;
@@ -21,7 +22,10 @@ export interface HistoryEvent {
   searchText?: string;
 }
 
-/** Adds to the history. `db` must be the transaction that makes the change, so that both are kept or neither. */
+/**
+ * Adds to the history, and orders what follows from it. `db` must be the transaction that has just made the change,
+ * so that all are kept or none.
+ */
 export async function recordHistory(
   { db, user }: MemberContext,
   events: readonly HistoryEvent[],
@@ -44,4 +48,5 @@ export async function recordHistory(
   }));
   for (const batch of inBatches(rows))
     await db.insertInto('history').values(batch).execute();
+  await followHistory(db, events);
 }

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 
 import type { MailOutcome, Page, ParsedInput } from '@stowshot/data';
 
@@ -50,24 +50,14 @@ export function findLinkBySelector(
 
 export function insertLink(
   db: OrgDatabase,
-  link: Pick<
-    StoredLink,
-    | 'id'
-    | 'shipmentId'
-    | 'selector'
-    | 'email'
-    | 'message'
-    | 'createdBy'
-    | 'template'
-    | 'awaitsTemplate'
-  >,
+  link: Omit<Insertable<OrgTables['links']>, 'expiresAt'>,
   days: number,
 ): Promise<StoredLink> {
   return db
     .insertInto('links')
     .values({
       ...link,
-      ...(link.email !== null && QUEUED),
+      ...(link.email && QUEUED),
       expiresAt: secondsFromNow(days * DAY),
     })
     .returningAll()

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   isLinkLive,
+  isLinkPaused,
   isMailUnsent,
   ProblemError,
   valueChange,
@@ -15,7 +16,7 @@ import { fieldProblem } from '../../utils/field-problem';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
 import { listStoredReports } from '../reports/queries';
-import { lockShipment } from '../shipments/queries';
+import { lockShipment, requireShipment } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
 import {
   findLink,
@@ -30,8 +31,19 @@ function mailOf({ orgId, id }: StoredLink): { orgId: string; linkId: string } {
   return { orgId, linkId: id };
 }
 
-function queueMail(db: OrgDatabase, link: StoredLink): Promise<void> {
+export function queueMail(db: OrgDatabase, link: StoredLink): Promise<void> {
   return addJob(db, 'mailLink', mailOf(link), { replacesTwin: true });
+}
+
+export async function refuseIfPaused(
+  db: OrgDatabase,
+  link: StoredLink,
+): Promise<void> {
+  if (
+    link.automatic &&
+    isLinkPaused(link, await requireShipment(db, link.shipmentId))
+  )
+    throw new ProblemError('link_paused');
 }
 
 /** A sender who names none gets the latest report's template, or else the next one's. */
@@ -99,6 +111,7 @@ export async function resendLink(
   const link = await findLink(db, input.id);
   if (!link) throw notFound();
   if (!isLinkLive(link)) throw new ProblemError('link_ended');
+  await refuseIfPaused(db, link);
   if (!link.email)
     throw fieldProblem(
       'email',

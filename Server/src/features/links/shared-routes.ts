@@ -13,6 +13,7 @@ import { requirePhotoFile } from '../photos/queries';
 import { isOwnLook } from './own-look';
 import { createPdfSupply } from './pdf';
 import { countView, findLinkBySelector, type StoredLink } from './queries';
+import { refuseIfPaused } from './service';
 import { readShared } from './shared-shipment';
 import { selectorOf } from './tokens';
 
@@ -46,7 +47,9 @@ export function sharedRoutes(
     const link = await findLinkBySelector(db, selector);
     if (!link || !isLinkLive(link)) throw new ProblemError('link_ended');
     const principal = asVisitor(link);
-    return { principal, db: scopeTo(db, principal), link };
+    const visitor = { principal, db: scopeTo(db, principal) };
+    await refuseIfPaused(visitor.db, link);
+    return { ...visitor, link };
   }
 
   const serving =

@@ -4,7 +4,7 @@ import { type ByteRange, LIMITS } from '@stowshot/data';
 
 import { anyOf, secondsFromNow } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { DAY } from '../../utils/seconds';
+import { DAY, MINUTE } from '../../utils/seconds';
 
 /** A photo that is arriving in pieces. */
 interface Upload {
@@ -15,6 +15,7 @@ interface Upload {
 }
 
 const BYTES_PER_QUERY = 2 ** 21;
+const KEPT_FOR = DAY;
 
 /** Locks an upload, and keeps it for another day. One that was begun with another file starts afresh. */
 export async function renewUpload(
@@ -27,7 +28,7 @@ export async function renewUpload(
     .where('id', '=', id)
     .where(eb => eb.not(eb.and({ sha256, sizeBytes })))
     .execute();
-  const expiresAt = secondsFromNow(DAY);
+  const expiresAt = secondsFromNow(KEPT_FOR);
   await db
     .insertInto('uploads')
     .values({ ...upload, expiresAt })
@@ -35,6 +36,20 @@ export async function renewUpload(
       conflict.columns(['orgId', 'id']).doUpdateSet({ shipmentId, expiresAt }),
     )
     .execute();
+}
+
+/** Whether a piece of an unfinished photo has come for the shipment within the last minute. */
+export async function hasRecentPiece(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<boolean> {
+  const upload = await db
+    .selectFrom('uploads')
+    .select('id')
+    .where('shipmentId', '=', shipmentId)
+    .where('expiresAt', '>', secondsFromNow(KEPT_FOR - MINUTE))
+    .executeTakeFirst();
+  return !!upload;
 }
 
 /** With their pieces. */

@@ -1,4 +1,4 @@
-import { type Shipment, templateForSubmit } from '@stowshot/data';
+import type { Shipment } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { withLease } from '../../db/lease';
@@ -6,10 +6,10 @@ import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import type { JobHandlers } from '../../jobs/jobs';
-import { requireSnapshot } from '../masters/snapshot-queries';
 import { findShipments } from '../shipments/queries';
-import { findTemplates, templatesRunOnSubmit } from '../templates/queries';
+import { findTemplates } from '../templates/queries';
 import { orderRenewal } from '../templates/renewal';
+import { findSubmitTemplate } from '../templates/service';
 import { requireMember } from '../users/queries';
 import { ensureCurrentReport, generateReport } from './service';
 import type { Printing } from './store-pdf';
@@ -46,11 +46,9 @@ export function reportJobs(
 
     async renewReport({ orgId, shipmentId }) {
       const submission = await findSubmission(orgId, shipmentId);
-      const snapshotId = submission?.shipment.stepSnapshotId;
-      if (!snapshotId) return;
+      if (!submission) return;
       const { db, shipment } = submission;
-      const { steps } = await requireSnapshot(db, snapshotId);
-      const template = templateForSubmit(await templatesRunOnSubmit(db), steps);
+      const template = await findSubmitTemplate(db, shipment.stepSnapshotId);
       if (!template) return;
 
       // Renewals take turns, or a slow one could replace a later one.

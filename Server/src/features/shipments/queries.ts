@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import {
   type Filing,
+  isFlagged,
   type Mismatch,
   mismatchesOf,
   NUMBER_FIELDS,
@@ -15,7 +16,7 @@ import {
 import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
-import { orderRenewal } from '../templates/renewal';
+import { followEvent } from '../events/consequences';
 import { markMismatchedPhotos } from './mismatched-photos';
 import { canMismatch, judgeTags } from './tag-mismatches';
 
@@ -146,9 +147,10 @@ export async function saveShipment(
     .where('id', '=', shipment.id)
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
-  // Only late photos, with their tags and damage, change a shipment that stays submitted.
+  if (isFlagged(saved) && !isFlagged(shipment))
+    await followEvent(db, 'shipment_flagged', saved);
   if (shipment.status === 'submitted' && saved.status === 'submitted')
-    await orderRenewal(db, saved);
+    await followEvent(db, 'submission_amended', saved);
   return saved;
 }
 

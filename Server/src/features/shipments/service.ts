@@ -37,7 +37,6 @@ import { requireMaster } from '../masters/queries';
 import { takeSnapshot } from '../masters/snapshot-queries';
 import { stepsOfMasters } from '../masters/step-queries';
 import { stepsInUse } from '../masters/steps';
-import { orderReportOnSubmit } from '../templates/service';
 import {
   fileLocked,
   holdChoices,
@@ -227,7 +226,6 @@ export async function submitShipment(
   const steps = await stepsInUse(db, shipment.masterId);
   refuseIf(submitRefusal(steps, shipment));
 
-  await recordHistory(context, [statusEvent(shipment, 'submitted')]);
   const submitted = await saveShipment(db, shipment, {
     status: 'submitted',
     stepSnapshotId: await takeSnapshot(db, steps),
@@ -236,7 +234,7 @@ export async function submitShipment(
     submittedAt: new Date().toISOString(),
     submissionDoneAt: user.doneAt ?? null,
   });
-  await orderReportOnSubmit(db, submitted, steps);
+  await recordHistory(context, [statusEvent(shipment, 'submitted')]);
   return submitted;
 }
 
@@ -246,8 +244,7 @@ export async function reopenShipment(
   const shipment = await lockFor('reopen', context);
   // The next submission covers, and freezes, the photos that came after this one.
   await clearLateMarks(context.db, shipment.id);
-  await recordHistory(context, [statusEvent(shipment, 'draft')]);
-  return saveShipment(context.db, shipment, {
+  const reopened = await saveShipment(context.db, shipment, {
     status: 'draft',
     stepSnapshotId: null,
     submittedBy: null,
@@ -255,4 +252,6 @@ export async function reopenShipment(
     submittedAt: null,
     submissionDoneAt: null,
   });
+  await recordHistory(context, [statusEvent(shipment, 'draft')]);
+  return reopened;
 }

@@ -1,9 +1,7 @@
 import type { Shipment } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { addJob } from '../../jobs/jobs';
-
-const QUIET_SECONDS = 3;
+import { addJob, QUIET_SECONDS } from '../../jobs/jobs';
 
 /** Has Run on Submit make its report again. Each order postpones the last, so a burst of late photos gets one. */
 export function orderRenewal(

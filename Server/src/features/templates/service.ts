@@ -4,7 +4,6 @@ import {
   refuseIf,
   type ReportTemplate,
   type Shipment,
-  type Step,
   templateColumnsRefusal,
   templateForSubmit,
 } from '@stowshot/data';
@@ -12,6 +11,7 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
+import { requireSnapshot } from '../masters/snapshot-queries';
 import { mentionedSteps } from '../masters/step-queries';
 import { signEdit } from '../users/authors';
 import {
@@ -51,13 +51,23 @@ export async function updateTemplate(
   return saveTemplate(db, { ...edit, authors });
 }
 
+/** The template that runs on Submit for a shipment with these frozen steps. */
+export async function findSubmitTemplate(
+  db: OrgDatabase,
+  snapshotId: string | null,
+): Promise<ReportTemplate | undefined> {
+  const templates = await templatesRunOnSubmit(db);
+  if (!snapshotId || templates.length === 0) return undefined;
+  const { steps } = await requireSnapshot(db, snapshotId);
+  return templateForSubmit(templates, steps);
+}
+
 /** The job commits with the submission and names the report's id, so however often it runs, there is one report. */
 export async function orderReportOnSubmit(
   db: OrgDatabase,
-  { orgId, id: shipmentId, submittedAt }: Shipment,
-  steps: readonly Step[],
+  { orgId, id: shipmentId, submittedAt, stepSnapshotId }: Shipment,
 ): Promise<void> {
-  const template = templateForSubmit(await templatesRunOnSubmit(db), steps);
+  const template = await findSubmitTemplate(db, stepSnapshotId);
   if (!template) return;
   await addJob(db, 'reportSubmission', {
     orgId,
