@@ -17,12 +17,12 @@ test("a held request skips nothing that another tab's fresh start has undone", a
   const shipment = await org.draft();
   const { dispatch, store, stop } = await createPhone(backend);
   onTestFinished(stop);
-  const { cursor } = store.getState().records;
+  const { cursor, loadKey } = store.getState().records;
   await org.admin.call('deleteShipment', { id: shipment.id });
   await dispatch(pullChanges());
 
   const held = dispatch(awaitChanges(signal));
-  dispatch(reloaded({ cursor, news: { shipments: [shipment] } }));
+  dispatch(reloaded({ cursor, loadKey, news: { shipments: [shipment] } }));
   const { id } = await org.draft();
   await held;
   await dispatch(pullChanges());

@@ -11,7 +11,7 @@ import { type CacheTag, serverCache } from '@app/redux/serverCache';
 
 import { newsOfReply } from './records/newsOfReply';
 import { type News, received, type RecordsState } from './records/slice';
-import { userRefreshed } from './session/slice';
+import { userRefreshed, readerOf, tieChanged } from './session/slice';
 import { noteAnswer } from './sync/noteAnswer';
 
 const MEMBERSHIP_CALLS: CallName[] = [
@@ -44,6 +44,8 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
     lists.push('listUsers', 'listInvitations');
   if (LINK_CALLS.includes(name)) lists.push('listLinks');
   if (name === 'importShipments') lists.push('listShipments');
+  // One that has come back into a customer's reach may be on screen as not found.
+  if (news.me?.customerId && news.shipments?.length) lists.push(...REPORT_CALLS);
   return lists;
 }
 
@@ -54,18 +56,23 @@ export function callBackend<Name extends CallName>(
   options?: CallOptions,
 ): AsyncThunk<Reply<Name>> {
   return async (dispatch, getState, { backend }) => {
-    const callerId = getState().session.user?.id;
+    const reader = readerOf(getState().session.user);
     const startedAt = Date.now();
     const reply = await backend().call(name, input, options);
     dispatch(noteAnswer(Date.now() - startedAt));
+    const { records, session } = getState();
     // A reply that outlived its sign-in must not reach the next person's screens.
-    if (getState().session.user?.id !== callerId)
+    if (readerOf(session.user) !== reader)
       throw new ProblemError('not_signed_in');
 
-    const { records } = getState();
     const news = newsOfReply(name, reply, input, records);
+    const me = news?.me?.id === session.user?.id ? news?.me : undefined;
+    if (me && readerOf(me) !== reader) {
+      dispatch(everywhere(tieChanged(me)));
+      return reply;
+    }
     if (news) dispatch(everywhere(received(news)));
-    if (news?.me) dispatch(everywhere(userRefreshed(news.me)));
+    if (me) dispatch(everywhere(userRefreshed(me)));
     const outdated = [
       ...outdatedLists(name, news),
       ...outdatedReports(records, news),

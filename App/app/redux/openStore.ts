@@ -14,7 +14,7 @@ import { serverChosen, signedOut } from '@app/data/session/slice';
 import { tokenRenewed } from '@app/data/sync/slice';
 import type { Device } from '@app/device';
 
-import { forgetLastUser } from './forgetLastUser';
+import { forgetUnreachable } from './forgetUnreachable';
 import { serverCache } from './serverCache';
 import type { Services } from './services';
 import { type Dispatch, PERSISTED, reducers, type RootState } from './slices';
@@ -134,7 +134,7 @@ async function buildStore(
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverCache.middleware, forgetLastUser(services)),
+      }).concat(serverCache.middleware, forgetUnreachable(services)),
   });
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>

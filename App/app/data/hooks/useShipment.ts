@@ -1,3 +1,4 @@
+import { selectDeletedIds } from '../records/selectors';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Problem, Step } from '@stowshot/data';
@@ -57,10 +58,12 @@ export function useShipment(
   // The change feed keeps a shipment that is here whole up to date.
   const isWhole =
     shipment !== undefined && photos.length >= shipment.photoCount;
+  const isGone = useStoreSelector(state => selectDeletedIds(state).has(shipmentId));
+  const isWanted = pull && !isWhole && !isGone;
   useEffect(() => {
     dispatch(everywhere(shipmentOpened(shipmentId)));
-    if (pull && online && recordsLoaded && !isWhole) void refresh();
-  }, [dispatch, shipmentId, pull, online, recordsLoaded, isWhole, refresh]);
+    if (isWanted && online && recordsLoaded) void refresh();
+  }, [dispatch, shipmentId, isWanted, online, recordsLoaded, refresh]);
 
   const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
   // It is asked for only after the first load, so a failure of that is its own too.
@@ -69,7 +72,7 @@ export function useShipment(
     shipment,
     photos,
     steps,
-    loading: !shipment && online && !answer && !heldUpBy,
+    loading: !shipment && !isGone && online && !answer && !heldUpBy,
     problem: answer?.problem ?? heldUpBy,
     refresh,
   };

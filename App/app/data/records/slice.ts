@@ -15,12 +15,14 @@ import {
   type StepSnapshot,
 } from '@stowshot/data';
 
-import { signedIn, signedOut } from '../session/slice';
+import { signedIn, signedOut, tieChanged } from '../session/slice';
 
 /** The server's records as this device last saw them. Waiting changes are laid over them, never written in. */
 export interface RecordsState {
   /** Where the change feed goes on. Null until the first load is complete. */
   cursor: string | null;
+  /** What `loadKeyOf` gave at that load. */
+  loadKey: string | null;
   organisation: Organisation | null;
   people: Record<string, Person>;
   customers: Record<string, Customer>;
@@ -67,6 +69,7 @@ const DELETIONS_KEPT = 1000;
 
 const initialState: RecordsState = {
   cursor: null,
+  loadKey: null,
   organisation: null,
   people: {},
   customers: {},
@@ -84,6 +87,7 @@ const initialState: RecordsState = {
 interface Revised {
   id: string;
   revision?: number;
+  shipmentId?: string;
 }
 
 function isNews(row: Revised, stored: Revised | undefined): boolean {
@@ -94,7 +98,7 @@ function isNews(row: Revised, stored: Revised | undefined): boolean {
   return Object.keys(row).some(field => !(field in stored));
 }
 
-function take(state: RecordsState, news: News): void {
+function takeDeletions(state: RecordsState, news: News): void {
   for (const { kind, id } of news.deleted ?? []) {
     const table = lookUp(TABLES_BY_KIND, kind);
     if (!table) continue;
@@ -106,12 +110,25 @@ function take(state: RecordsState, news: News): void {
     }
   }
 
-  const deleted = new Set(state.deletedIds);
+  // To a customer's viewer, what leaves their reach looks deleted. It is back once their feed lists it again.
+  if (!news.me?.customerId) return;
+  const { shipments = [], photos = [] } = news;
+  const listed = new Set([
+    ...shipments.map(({ id }) => id),
+    ...photos.flatMap(({ id, shipmentId }) => [id, shipmentId]),
+  ]);
+  if (listed.size > 0) state.deletedIds = state.deletedIds.filter(id => !listed.has(id));
+}
+
+function take(state: RecordsState, news: News): void {
+  takeDeletions(state, news);
+  const deleted = new Set<string | undefined>(state.deletedIds);
   for (const name of RECORD_TABLES) {
     const table: Record<string, Revised> = state[name];
     const rows: Revised[] = news[name] ?? [];
     for (const row of rows) {
-      if (isNews(row, table[row.id]) && !deleted.has(row.id))
+      if (deleted.has(row.id) || deleted.has(row.shipmentId)) continue;
+      if (isNews(row, table[row.id]))
         table[row.id] = row;
     }
   }
@@ -137,10 +154,11 @@ export const recordsSlice = createSlice({
     /** Replaces everything, since what was deleted in the meantime is unknown. */
     reloaded(
       state,
-      { payload }: PayloadAction<{ news: News; cursor: string }>,
+      { payload }: PayloadAction<{ news: News; cursor: string; loadKey: string }>,
     ) {
       for (const name of RECORD_TABLES) state[name] = {};
       state.cursor = payload.cursor;
+      state.loadKey = payload.loadKey;
       state.deletedIds = [];
       take(state, payload.news);
     },
@@ -157,7 +175,7 @@ export const recordsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
+    builder.addMatcher(isAnyOf(signedIn, signedOut, tieChanged), () => initialState),
 });
 
 export const { received, feedFollowed, reloaded, shipmentOpened, evicted } =

@@ -31,6 +31,10 @@ export const sessionSlice = createSlice({
       // Field by field, so that an unchanged user stays the same object and nothing redraws.
       if (state.user?.id === payload.id) Object.assign(state.user, payload);
     },
+    /** The user's tie to a customer has been set, changed or lifted, so nothing that was loaded can be kept. */
+    tieChanged(state, { payload }: PayloadAction<User>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
     signedOut(state, { payload }: PayloadAction<Ending>) {
       state.user = null;
       state.ending = payload;
@@ -45,6 +49,12 @@ export const {
   serverChosen,
   signedIn,
   userRefreshed,
+  tieChanged,
   signedOut,
   signOutDelivered,
 } = sessionSlice.actions;
+
+/** Who is reading, and whose shipments they may see. What was fetched for one reader is never shown to another. */
+export function readerOf(user: User | null): string {
+  return [user?.id, user?.customerId].join();
+}

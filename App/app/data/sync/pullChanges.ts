@@ -1,14 +1,7 @@
-import {
-  type Changes,
-  CURSOR_NOW,
-  isRetryable,
-  LIMITS,
-  type Photo,
-  type ProblemCode,
-  type Shipment,
-} from '@stowshot/data';
+import { fetchWork, rankWork } from './keptWork';
+import { type Changes, CURSOR_NOW, isRetryable, LIMITS, type Photo, type ProblemCode, type Shipment, type User } from '@stowshot/data';
 
-import { type AsyncThunk, everywhere } from '@app/redux';
+import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
@@ -18,7 +11,7 @@ import { allPages } from './allPages';
 import { logged } from './log';
 import { fetchPhotos, pullPhotos } from './pullShipment';
 import { pulled, pullFailed, serverDoubted } from './slice';
-import { MOST_IN_PROGRESS, trimRecords } from './trimRecords';
+import { trimRecords } from './trimRecords';
 
 /** Drafts whose photos and tags are fetched unasked, so that they can be carried on offline. */
 const DRAFTS_PREFETCHED = 20;
@@ -27,6 +20,18 @@ const MOST_FEED_PAGES = 20;
 /** A pull that takes longer may be waiting for a server that has hung. */
 const SLOW_PULL_MS = 10_000;
 const CURSOR_REFUSALS: ProblemCode[] = ['cursor_expired', 'invalid'];
+
+/** Raise this when the app keeps a new table or field that the feed may already have passed. */
+const RECORDS_VERSION = 2;
+
+/** All that decides what a load brings. Once it differs, the device loads afresh. */
+function loadKeyOf(user: User | null): string {
+  return [RECORDS_VERSION, user?.customerId, user?.homeSiteId].join();
+}
+
+function usableCursor({ records, session }: RootState): string | null {
+  return records.loadKey === loadKeyOf(session.user) ? records.cursor : null;
+}
 
 /** The shipments that were opened lately or have unsent work, with their photos. */
 function fetchInUse(): AsyncThunk<{ shipments: Shipment[]; photos: Photo[] }> {
@@ -62,9 +67,10 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
   return async (dispatch, getState) => {
     const before = getState().records;
     // The cursor comes first, so that whatever changes during the loading is in the feed afterwards.
-    const { nextCursor, organisation, canWait } = await dispatch(
+    const { nextCursor, me, organisation, canWait } = await dispatch(
       callBackend('listChanges', { cursor: CURSOR_NOW }),
     );
+    const homeSiteId = me.homeSiteId ?? undefined;
     const [
       people,
       templates,
@@ -73,7 +79,7 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
       { items: masters },
       { items: steps },
       { items: latest },
-      inProgress,
+      work,
     ] = await Promise.all([
       allPages(paging => dispatch(callBackend('listPeople', paging))),
       allPages(paging => dispatch(callBackend('listTemplates', paging))),
@@ -82,13 +88,7 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
       dispatch(callBackend('listMasters', {})),
       dispatch(callBackend('listSteps', { include: 'all' })),
       dispatch(callBackend('listShipments', { limit: LIMITS.pageRows })),
-      allPages(
-        paging =>
-          dispatch(
-            callBackend('listShipments', { ...paging, inProgress: 'true' }),
-          ),
-        MOST_IN_PROGRESS,
-      ),
+      dispatch(fetchWork(homeSiteId)),
     ]);
     const inUse = await dispatch(fetchInUse());
 
@@ -105,18 +105,17 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
       snapshots: Object.values(now.snapshots),
       shipments: [
         ...latest,
-        ...inProgress,
+        ...work,
         ...inUse.shipments,
         ...storedSince(before.shipments, now.shipments),
       ],
       photos: [...inUse.photos, ...storedSince(before.photos, now.photos)],
     };
-    dispatch(everywhere(reloaded({ cursor: nextCursor, news })));
+    dispatch(everywhere(reloaded({ cursor: nextCursor, loadKey: loadKeyOf(me), news })));
     dispatch(trimRecords());
 
-    const drafts = inProgress.filter(
-      ({ id, status, photoCount }) =>
-        status === 'draft' &&
+    const drafts = rankWork(work, homeSiteId).filter(
+      ({ id, photoCount }) =>
         photoCount > 0 &&
         !inUse.shipments.some(whole => whole.id === id),
     );
@@ -147,10 +146,10 @@ function catchUp(): AsyncThunk<Pick<Changes, 'canWait'>> {
   return async (dispatch, getState) => {
     try {
       for (let turned = 0; turned < MOST_FEED_PAGES; turned++) {
-        const { cursor } = getState().records;
+        const cursor = usableCursor(getState());
         if (cursor === null) break;
         const page = await dispatch(turnPage(cursor));
-        if (!page.hasMore) return page;
+        if (!page.hasMore && usableCursor(getState())) return page;
       }
     } catch (error) {
       if (!CURSOR_REFUSALS.includes(problemOf(error).code)) throw error;
@@ -187,7 +186,7 @@ export function pullChanges(): AsyncThunk<boolean> {
 /** Has the server hold a request until there is news, and tells whether that may be done again. */
 export function awaitChanges(signal: AbortSignal): AsyncThunk<boolean> {
   return async (dispatch, getState, { clock }) => {
-    const { cursor } = getState().records;
+    const cursor = usableCursor(getState());
     // A clock that has lost track needs a prompt reply. A held one would set it only to within its wait.
     if (cursor === null || clock.sureNow() === undefined) return false;
     const outcome = await dispatch(

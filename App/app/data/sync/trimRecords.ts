@@ -1,5 +1,5 @@
-import { isInProgress } from '@stowshot/data';
 
+import { rankWork } from './keptWork';
 import type { Thunk } from '@app/redux';
 
 import { subjectsOf } from '../outbox/operationOf';
@@ -10,13 +10,13 @@ import { evicted } from '../records/slice';
 /** The local store's bound. Search beyond it goes to the server. */
 const MOST_SHIPMENTS = 500;
 const MOST_PHOTOS = 5000;
-/** Less than all, so that abandoned drafts leave room for today's shipments. */
-export const MOST_IN_PROGRESS = 400;
+/** Another site's import must not push out what was submitted here today. */
+const LATEST_AT_HOME = 50;
 
-/** Keeps what was opened lately, then work in progress, then the last updated. A shipment with unsent work always stays. */
+/** Keeps what was opened lately, then the work at hand, then the last updated. A shipment with unsent work always stays. */
 export function trimRecords(): Thunk {
   return (dispatch, getState) => {
-    const { records } = getState();
+    const { records, session } = getState();
     const shipments = Object.values(records.shipments);
     const photos = Object.values(records.photos);
     if (shipments.length <= MOST_SHIPMENTS && photos.length <= MOST_PHOTOS)
@@ -28,11 +28,14 @@ export function trimRecords(): Thunk {
     ]);
     // Not localeCompare, for which Android's Hermes builds a collator at every call.
     shipments.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    const homeSiteId = session.user?.homeSiteId ?? undefined;
+    const doneAtHome = shipments.filter(({ siteId, status }) => siteId && siteId === homeSiteId && status !== 'draft');
     const ranked = [
       ...new Set([
         ...shipments.filter(({ id }) => inUse.has(id)),
         ...shipments.filter(({ id }) => records.openedIds.includes(id)),
-        ...shipments.filter(isInProgress).slice(0, MOST_IN_PROGRESS),
+        ...rankWork(shipments, homeSiteId),
+...doneAtHome.slice(0, LATEST_AT_HOME),
         ...shipments,
       ]),
     ];

@@ -19,5 +19,7 @@ export function placeAfter(
         : 'This person is tied to a customer, and can only be a viewer until that tie is lifted',
     );
   }
-  return { customerId, homeSiteId };
+  if (customerId && change.homeSiteId)
+    throw fieldProblem('homeSiteId', 'A customer’s viewer has no home site');
+  return { customerId, homeSiteId: customerId ? null : homeSiteId };
 }

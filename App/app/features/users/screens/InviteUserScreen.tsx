@@ -1,15 +1,8 @@
+import { problemOf } from '@app/utils/problemOf';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import {
-  type CallInput,
-  endpoints,
-  idSchema,
-  type Invitation,
-  type Place,
-  ProblemError,
-  type Role,
-} from '@stowshot/data';
+import { type CallInput, endpoints, idSchema, type Invitation, type Place, type Role } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { useDraftForm } from '@app/components/Editor';
@@ -26,13 +19,12 @@ import { PlaceGroups, PlaceSheet } from '../components/PlaceGroups';
 import { RoleChoice } from '../components/RoleChoice';
 import { liftingQuestion } from '../liftingQuestion';
 
-/** The form keeps its customer while another role is tried, but only a viewer has one. */
+/** The form keeps a choice while its row is hidden. Only a viewer has a customer, and then no home site. */
 function asShown<Values extends Partial<Place> & { role: Role }>(
   values: Values,
 ): Values {
-  return values.role === 'viewer'
-    ? values
-    : { ...values, customerId: undefined };
+  if (values.role !== 'viewer') return { ...values, customerId: undefined };
+  return values.customerId ? { ...values, homeSiteId: null } : values;
 }
 
 export function InviteUserScreen({
@@ -44,13 +36,13 @@ export function InviteUserScreen({
   const [choosing, setChoosing] = useState<keyof Place>();
   const customerId = idSchema.safeParse(route.params?.customerId).data;
 
-  // While no customer is named, an address that has been tied to one stays so, and can only be a viewer.
+  // While no customer is named, an address that has been tied to one stays so, and is refused another role or a home site.
   async function send(values: CallInput<'inviteUser'>): Promise<Invitation> {
     try {
       return await backend.call('inviteUser', values);
     } catch (error) {
-      const isTied =
-        error instanceof ProblemError && error.problem.fields?.customerId;
+      const { fields } = problemOf(error);
+const isTied = fields?.customerId ?? fields?.homeSiteId;
       if (!isTied || !(await confirm(liftingQuestion(values.email))))
         throw error;
       return backend.call('inviteUser', { ...values, customerId: null });
