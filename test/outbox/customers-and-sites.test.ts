@@ -46,20 +46,34 @@ test("a shipment that leaves a customer's reach leaves their device, and can com
   const { shipments, photos } = phone.store.getState().records;
 
   for (const [leave, comeBack] of [
-    [() => call('reopenShipment', { id }), () => call('submitShipment', { id })],
-    [() => call('updateShipment', { id, customerId: null }), () => call('updateShipment', { id, customerId })],
+    [
+      () => call('reopenShipment', { id }),
+      () => call('submitShipment', { id }),
+    ],
+    [
+      () => call('updateShipment', { id, customerId: null }),
+      () => call('updateShipment', { id, customerId }),
+    ],
   ]) {
     phone.disk.cached.add('thumbnail');
     await leave();
     await phone.pull();
     // As a reply would that was already on its way.
-    phone.dispatch(received({ shipments: Object.values(shipments), photos: Object.values(photos) }));
+    phone.dispatch(
+      received({
+        shipments: Object.values(shipments),
+        photos: Object.values(photos),
+      }),
+    );
     expect([phone.ids('shipments'), phone.ids('photos')]).toEqual([[], []]);
     await vi.waitFor(() => expect(phone.disk.cached.size).toBe(0));
 
     await comeBack();
     await phone.pull();
-    expect([phone.ids('shipments'), phone.ids('photos')]).toEqual([[id], photoIds]);
+    expect([phone.ids('shipments'), phone.ids('photos')]).toEqual([
+      [id],
+      photoIds,
+    ]);
   }
 });
 
@@ -75,7 +89,9 @@ test('a device starts afresh when its viewer is tied, tied elsewhere or untied',
     await call('updateUser', { id: org.viewer.id, customerId });
     await phone.pull();
     expect(phone.ids('shipments')).toEqual(seen.map(each => each.id).sort());
-    expect(phone.ids('customers')).toEqual(seen.map(each => each.customerId).sort());
+    expect(phone.ids('customers')).toEqual(
+      seen.map(each => each.customerId).sort(),
+    );
     await vi.waitFor(() => expect(phone.disk.cached.size).toBe(0));
   }
 
@@ -87,7 +103,10 @@ test('a device starts afresh when its viewer is tied, tied elsewhere or untied',
 
 test('an app that is updated after customers and sites were made still gets them', async () => {
   const { call, openPhone, submitFor } = await setUp();
-  const site = await call('createSite', { name: 'Oslo', timeZone: 'Europe/Oslo' });
+  const site = await call('createSite', {
+    name: 'Oslo',
+    timeZone: 'Europe/Oslo',
+  });
   const { id, customerId } = await submitFor('Acme');
   const phone = await openPhone('operator');
   const { values } = phone.disk;
@@ -97,7 +116,10 @@ test('an app that is updated after customers and sites were made still gets them
   for (const key of values.keys())
     if (/^records.(customers|sites|loadKey)/.test(key)) values.delete(key);
   const key = `records/shipments/${id}`;
-  values.set(key, JSON.stringify({ ...JSON.parse(values.get(key)), customerId: undefined }));
+  values.set(
+    key,
+    JSON.stringify({ ...JSON.parse(values.get(key)), customerId: undefined }),
+  );
 
   await phone.restart();
   expect(phone.ids('shipments')).toEqual([id]);
@@ -111,7 +133,11 @@ test('an app that is updated after customers and sites were made still gets them
 
 test("edits to 600 drafts leave the home site's waiting work, and a colleague's half-done draft, on every device", async () => {
   const { org, call, openPhone } = await setUp();
-  const [quiet, busy] = await Promise.all(['Quiet', 'Busy'].map(name => call('createSite', { name, timeZone: 'UTC' })));
+  const [quiet, busy] = await Promise.all(
+    ['Quiet', 'Busy'].map(name =>
+      call('createSite', { name, timeZone: 'UTC' }),
+    ),
+  );
   const waiting = await org.draft({ siteId: quiet.id });
   const photo = await org.upload(await org.draft());
   await org.operator.call('updateMe', { homeSiteId: quiet.id });
@@ -119,8 +145,10 @@ test("edits to 600 drafts leave the home site's waiting work, and a colleague's 
   const roles = ['operator', 'admin', 'viewer'];
   const earlier = await Promise.all(roles.map(openPhone));
 
-  const rows = Array.from({ length: 600 }, (_, row) => `B-${row},BK${row}`);
-  await call('importShipments', { csv: ['Reference,Booking', ...rows].join('\n') });
+  const rows = Array.from({ length: 600 }, (_, row) => `B-${row}`);
+  await call('importShipments', {
+    csv: ['Reference', ...rows].join('\n'),
+  });
   await server.pool.query(
     `update shipments set site_id = $1, revision = revision + 1, updated_at = now() where org_id = $2 and reference like 'B-%'`,
     [busy.id, org.id],
@@ -133,7 +161,9 @@ test("edits to 600 drafts leave the home site's waiting work, and a colleague's 
     expect(phone.ids('photos')).toEqual([photo.id]);
   }
   for (const phones of [earlier, fresh])
-    expect(phones.map(phone => phone.ids('shipments').includes(waiting.id))).toEqual([true, false, false]);
+    expect(
+      phones.map(phone => phone.ids('shipments').includes(waiting.id)),
+    ).toEqual([true, false, false]);
 
   await call('updateMe', { homeSiteId: quiet.id });
   await fresh[1].pull();

@@ -17,28 +17,34 @@ const newCustomer = () => call('createCustomer', { name: randomUUID() });
 const newSite = () =>
   call('createSite', { name: randomUUID(), timeZone: 'Europe/Oslo' });
 
-test.each([['customerId', newCustomer], ['homeSiteId', newSite]])('%s comes with the invitation, however often it is sent', async (field, create) => {
-  const place = { [field]: (await create()).id };
-  const email = newAddress();
-  const sent = async request => ({
-    ...(await request),
-    ...(await server.mailbox.nextMailTo(email)),
-  });
-  const invite = (fields = {}) =>
-    sent(call('inviteUser', { email, role: 'viewer', ...fields }));
+test.each([
+  ['customerId', newCustomer],
+  ['homeSiteId', newSite],
+])(
+  '%s comes with the invitation, however often it is sent',
+  async (field, create) => {
+    const place = { [field]: (await create()).id };
+    const email = newAddress();
+    const sent = async request => ({
+      ...(await request),
+      ...(await server.mailbox.nextMailTo(email)),
+    });
+    const invite = (fields = {}) =>
+      sent(call('inviteUser', { email, role: 'viewer', ...fields }));
 
-  await invite(place);
-  await call('withdrawInvitation', { id: (await invite()).id });
-  const { id } = await invite();
-  const { code } = await sent(call('resendInvitation', { id }));
+    await invite(place);
+    await call('withdrawInvitation', { id: (await invite()).id });
+    const { id } = await invite();
+    const { code } = await sent(call('resendInvitation', { id }));
 
-  const { user } = await anyone('confirmSignUp', {
-    code,
-    password: 'a long password',
-    displayName: 'Newcomer',
-  });
-  expect(user).toMatchObject({ role: 'viewer', ...place });
-});
+    const { user } = await anyone('confirmSignUp', {
+      code,
+      password: 'a long password',
+      displayName: 'Newcomer',
+    });
+    expect(user).toMatchObject({ role: 'viewer', ...place });
+  },
+);
 
 test('an invitation that is readdressed to a customer’s viewer keeps their tie', async () => {
   const { id: customerId } = await newCustomer();
@@ -116,7 +122,10 @@ test('a customer and site can be deleted once their invitation has ended', async
   const [customer, site] = [await newCustomer(), await newSite()];
   const viewer = { email: newAddress(), role: 'viewer' };
   await call('inviteUser', { ...viewer, homeSiteId: site.id });
-  const { id, homeSiteId } = await call('inviteUser', { ...viewer, customerId: customer.id });
+  const { id, homeSiteId } = await call('inviteUser', {
+    ...viewer,
+    customerId: customer.id,
+  });
   expect(homeSiteId).toBeNull();
   expect(
     (await refusalOf(call('deleteCustomer', { id: customer.id }))).code,

@@ -11,7 +11,7 @@ import { type CacheTag, serverCache } from '@app/redux/serverCache';
 
 import { newsOfReply } from './records/newsOfReply';
 import { type News, received, type RecordsState } from './records/slice';
-import { userRefreshed, readerOf, tieChanged } from './session/slice';
+import { readerOf, tieChanged, userRefreshed } from './session/slice';
 import { noteAnswer } from './sync/noteAnswer';
 
 const MEMBERSHIP_CALLS: CallName[] = [
@@ -45,7 +45,8 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (LINK_CALLS.includes(name)) lists.push('listLinks');
   if (name === 'importShipments') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
-  if (news.me?.customerId && news.shipments?.length) lists.push(...REPORT_CALLS);
+  if (news.me?.customerId && news.shipments?.length)
+    lists.push(...REPORT_CALLS);
   return lists;
 }
 

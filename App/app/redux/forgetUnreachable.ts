@@ -11,7 +11,10 @@ import type { RootState } from './slices';
 const changesReader = isAnyOf(signedOut, signedIn, tieChanged);
 
 /** A device that starts afresh is not told what has gone meanwhile. */
-function takesFromCustomer(action: unknown, { session, records }: RootState): boolean {
+function takesFromCustomer(
+  action: unknown,
+  { session, records }: RootState,
+): boolean {
   if (!session.user?.customerId) return false;
   if (reloaded.match(action)) return records.cursor !== null;
   return received.match(action) && !!action.payload.deleted?.length;
@@ -21,13 +24,20 @@ function takesFromCustomer(action: unknown, { session, records }: RootState): bo
  * The next person on a shared device must not find the last one's tokens, lists, photos or reports. Nor may a
  * customer's viewer keep those of a shipment that has left their reach.
  */
-export function forgetUnreachable({ device, disconnect }: Services): Middleware<object, RootState> {
+export function forgetUnreachable({
+  device,
+  disconnect,
+}: Services): Middleware<object, RootState> {
   const { windows, photoCache } = device;
   // A shot that is being saved is still a temporary picture.
-  const dropFiles = (): Promise<void> => windows.withLock('photo-files', () => photoCache.clear()).catch(console.error);
+  const dropFiles = (): Promise<void> =>
+    windows
+      .withLock('photo-files', () => photoCache.clear())
+      .catch(console.error);
 
   return store => next => action => {
-    const dropReplies = (): unknown => store.dispatch(serverCache.util.resetApiState());
+    const dropReplies = (): unknown =>
+      store.dispatch(serverCache.util.resetApiState());
     if (signedOut.match(action)) disconnect();
     const isTaken = takesFromCustomer(action, store.getState());
     const result = next(action);

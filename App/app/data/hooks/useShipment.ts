@@ -1,4 +1,3 @@
-import { selectDeletedIds } from '../records/selectors';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Problem, Step } from '@stowshot/data';
@@ -9,6 +8,7 @@ import { problemOf } from '@app/utils/problemOf';
 import { selectPhotosOf } from '../local/photos';
 import { selectShipments } from '../local/shipments';
 import type { LocalPhoto, LocalShipment } from '../operation/localRecords';
+import { selectDeletedIds } from '../records/selectors';
 import { shipmentOpened } from '../records/slice';
 import { pullShipment } from '../sync/pullShipment';
 import { usePullProblem } from './useOutage';
@@ -58,7 +58,9 @@ export function useShipment(
   // The change feed keeps a shipment that is here whole up to date.
   const isWhole =
     shipment !== undefined && photos.length >= shipment.photoCount;
-  const isGone = useStoreSelector(state => selectDeletedIds(state).has(shipmentId));
+  const isGone = useStoreSelector(state =>
+    selectDeletedIds(state).has(shipmentId),
+  );
   const isWanted = pull && !isWhole && !isGone;
   useEffect(() => {
     dispatch(everywhere(shipmentOpened(shipmentId)));

@@ -71,6 +71,7 @@ const READERS: Readers = {
   updateTemplate: template => ({ templates: [template] }),
   deleteTemplate: ofDeleted('template'),
   generateReport: report => ({ reports: [report] }),
+  prepareCustomerReport: report => ({ reports: [report] }),
   listChanges: changes => changes,
 };
 

@@ -117,7 +117,8 @@ function takeDeletions(state: RecordsState, news: News): void {
     ...shipments.map(({ id }) => id),
     ...photos.flatMap(({ id, shipmentId }) => [id, shipmentId]),
   ]);
-  if (listed.size > 0) state.deletedIds = state.deletedIds.filter(id => !listed.has(id));
+  if (listed.size > 0)
+    state.deletedIds = state.deletedIds.filter(id => !listed.has(id));
 }
 
 function take(state: RecordsState, news: News): void {
@@ -128,8 +129,7 @@ function take(state: RecordsState, news: News): void {
     const rows: Revised[] = news[name] ?? [];
     for (const row of rows) {
       if (deleted.has(row.id) || deleted.has(row.shipmentId)) continue;
-      if (isNews(row, table[row.id]))
-        table[row.id] = row;
+      if (isNews(row, table[row.id])) table[row.id] = row;
     }
   }
 
@@ -154,7 +154,9 @@ export const recordsSlice = createSlice({
     /** Replaces everything, since what was deleted in the meantime is unknown. */
     reloaded(
       state,
-      { payload }: PayloadAction<{ news: News; cursor: string; loadKey: string }>,
+      {
+        payload,
+      }: PayloadAction<{ news: News; cursor: string; loadKey: string }>,
     ) {
       for (const name of RECORD_TABLES) state[name] = {};
       state.cursor = payload.cursor;
@@ -175,7 +177,10 @@ export const recordsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut, tieChanged), () => initialState),
+    builder.addMatcher(
+      isAnyOf(signedIn, signedOut, tieChanged),
+      () => initialState,
+    ),
 });
 
 export const { received, feedFollowed, reloaded, shipmentOpened, evicted } =

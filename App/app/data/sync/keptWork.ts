@@ -1,7 +1,14 @@
-import { allPages } from './allPages';
-import { callBackend } from '../callBackend';
+import {
+  type CallInput,
+  inOrder,
+  isInProgress,
+  type Shipment,
+} from '@stowshot/data';
+
 import type { AsyncThunk } from '@app/redux';
-import { inOrder, isInProgress, type Shipment, type CallInput } from '@stowshot/data';
+
+import { callBackend } from '../callBackend';
+import { allPages } from './allPages';
 
 /** Less than the local store holds, so that abandoned drafts leave room for today's shipments. */
 export const MOST_WORK = 400;
@@ -13,8 +20,12 @@ const DUE_FIRST = { sort: 'dueAt', order: 'asc' } as const;
  * The drafts that a device keeps for use offline, most needed first, from shipments that come last updated first.
  * Only a photo proves that somebody is at work, since an import can edit hundreds of drafts at once.
  */
-export function rankWork(shipments: readonly Shipment[], homeSiteId: string | undefined): Shipment[] {
-  const isAtHome = ({ siteId }: Shipment): boolean => !!siteId && siteId === homeSiteId;
+export function rankWork(
+  shipments: readonly Shipment[],
+  homeSiteId: string | undefined,
+): Shipment[] {
+  const isAtHome = ({ siteId }: Shipment): boolean =>
+    !!siteId && siteId === homeSiteId;
   const drafts = shipments.filter(({ status }) => status === 'draft');
   const started = drafts.filter(({ photoCount }) => photoCount > 0);
   const ranked = new Set([
@@ -31,7 +42,11 @@ export function rankWork(shipments: readonly Shipment[], homeSiteId: string | un
 export function fetchWork(siteId: string | undefined): AsyncThunk<Shipment[]> {
   return async dispatch => {
     const list = (filter: CallInput<'listShipments'>): Promise<Shipment[]> =>
-      allPages(paging => dispatch(callBackend('listShipments', { ...filter, ...paging })), MOST_WORK);
+      allPages(
+        paging =>
+          dispatch(callBackend('listShipments', { ...filter, ...paging })),
+        MOST_WORK,
+      );
     const [inProgress, waiting] = await Promise.all([
       list({ inProgress: 'true' }),
       siteId ? list({ siteId, stage: 'notStarted', ...DUE_FIRST }) : [],

@@ -1,5 +1,13 @@
-import { fetchWork, rankWork } from './keptWork';
-import { type Changes, CURSOR_NOW, isRetryable, LIMITS, type Photo, type ProblemCode, type Shipment, type User } from '@stowshot/data';
+import {
+  type Changes,
+  CURSOR_NOW,
+  isRetryable,
+  LIMITS,
+  type Photo,
+  type ProblemCode,
+  type Shipment,
+  type User,
+} from '@stowshot/data';
 
 import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
@@ -8,6 +16,7 @@ import { callBackend } from '../callBackend';
 import { selectEntries } from '../outbox/selectors';
 import { feedFollowed, reloaded } from '../records/slice';
 import { allPages } from './allPages';
+import { fetchWork, rankWork } from './keptWork';
 import { logged } from './log';
 import { fetchPhotos, pullPhotos } from './pullShipment';
 import { pulled, pullFailed, serverDoubted } from './slice';
@@ -111,13 +120,16 @@ function reload(): AsyncThunk<Pick<Changes, 'canWait'>> {
       ],
       photos: [...inUse.photos, ...storedSince(before.photos, now.photos)],
     };
-    dispatch(everywhere(reloaded({ cursor: nextCursor, loadKey: loadKeyOf(me), news })));
+    dispatch(
+      everywhere(
+        reloaded({ cursor: nextCursor, loadKey: loadKeyOf(me), news }),
+      ),
+    );
     dispatch(trimRecords());
 
     const drafts = rankWork(work, homeSiteId).filter(
       ({ id, photoCount }) =>
-        photoCount > 0 &&
-        !inUse.shipments.some(whole => whole.id === id),
+        photoCount > 0 && !inUse.shipments.some(whole => whole.id === id),
     );
     for (const { id } of drafts.slice(0, DRAFTS_PREFETCHED))
       await dispatch(pullPhotos(id));

@@ -1,11 +1,10 @@
-
-import { rankWork } from './keptWork';
 import type { Thunk } from '@app/redux';
 
 import { subjectsOf } from '../outbox/operationOf';
 import { selectEntries } from '../outbox/selectors';
 import { selectStoredPhotoCounts } from '../records/selectors';
 import { evicted } from '../records/slice';
+import { rankWork } from './keptWork';
 
 /** The local store's bound. Search beyond it goes to the server. */
 const MOST_SHIPMENTS = 500;
@@ -29,13 +28,16 @@ export function trimRecords(): Thunk {
     // Not localeCompare, for which Android's Hermes builds a collator at every call.
     shipments.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
     const homeSiteId = session.user?.homeSiteId ?? undefined;
-    const doneAtHome = shipments.filter(({ siteId, status }) => siteId && siteId === homeSiteId && status !== 'draft');
+    const doneAtHome = shipments.filter(
+      ({ siteId, status }) =>
+        siteId && siteId === homeSiteId && status !== 'draft',
+    );
     const ranked = [
       ...new Set([
         ...shipments.filter(({ id }) => inUse.has(id)),
         ...shipments.filter(({ id }) => records.openedIds.includes(id)),
         ...rankWork(shipments, homeSiteId),
-...doneAtHome.slice(0, LATEST_AT_HOME),
+        ...doneAtHome.slice(0, LATEST_AT_HOME),
         ...shipments,
       ]),
     ];

@@ -7,7 +7,7 @@ import { Banner } from '@app/components/Banner';
 import { EmptyState } from '@app/components/EmptyState';
 import { PhotoTile } from '@app/components/PhotoTile';
 import { Screen } from '@app/components/Screen';
-import { useServerList, useShipment } from '@app/data';
+import { useIsCustomersViewer, useServerList, useShipment } from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -16,7 +16,22 @@ import { size } from '@app/theme';
 import { HistoryList } from '../components/HistoryList';
 import { HistoryRow } from '../components/HistoryRow';
 
-export function ShipmentHistoryScreen({
+export function ShipmentHistoryScreen(
+  props: ScreenProps<'ShipmentHistory'>,
+): ReactElement {
+  if (!useIsCustomersViewer()) return <ShipmentHistory {...props} />;
+  return (
+    <Screen title="History">
+      <EmptyState
+        icon="lock-outline"
+        title="History is not shared with customers"
+        message="Go back to see the shipment."
+      />
+    </Screen>
+  );
+}
+
+function ShipmentHistory({
   navigation,
   route,
 }: ScreenProps<'ShipmentHistory'>): ReactElement {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ReportRun } from '@stowshot/data';
+import type { ReportRun, Shipment } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -8,31 +8,38 @@ import { MoreRow } from '@app/components/Row';
 import {
   type ServerList,
   useHasRole,
+  useIsCustomersViewer,
   useOnline,
   useTemplates,
 } from '@app/data';
 
+import { NoCustomerReports } from './NoCustomerReports';
 import { ReportRow } from './ReportRow';
 import { UpdateSheet } from './UpdateSheet';
 
 interface EarlierReportsProps {
   reports: ServerList<ReportRun>;
   ofOneShipment?: boolean;
+  /** That one, once it is on this device. */
+  shipment?: Shipment;
   openReportId?: string;
 }
 
 function NoReports({
   reports,
-}: Pick<EarlierReportsProps, 'reports'>): ReactElement | null {
+  shipment,
+}: Pick<EarlierReportsProps, 'reports' | 'shipment'>): ReactElement | null {
   const online = useOnline();
   const mayGenerate = useHasRole('operator');
+  const isCustomer = useIsCustomersViewer();
   const hasTemplates = useTemplates().length > 0;
 
   // An outage and having no template are both explained further up the screen.
   if (!online) return null;
   return (
     <FetchState {...reports} loadingLabel="Loading reports">
-      {(hasTemplates || !mayGenerate) && (
+      {isCustomer && <NoCustomerReports shipment={shipment} />}
+      {!isCustomer && (hasTemplates || !mayGenerate) && (
         <EmptyState
           icon="file-document-outline"
           title="No reports yet"
@@ -50,11 +57,14 @@ function NoReports({
 export function EarlierReports({
   reports,
   ofOneShipment,
+  shipment,
   openReportId,
 }: EarlierReportsProps): ReactElement {
   const mayUpdate = useHasRole('operator');
+  const isCustomer = useIsCustomersViewer();
   const [updating, setUpdating] = useState<ReportRun>();
-  if (reports.items.length === 0) return <NoReports reports={reports} />;
+  if (reports.items.length === 0)
+    return <NoReports reports={reports} shipment={shipment} />;
 
   /** Of a shipment's reports from one template, only the newest offers it. */
   const offersUpdate = (report: ReportRun): boolean =>
@@ -69,10 +79,12 @@ export function EarlierReports({
   return (
     <>
       <Group
-        label="Earlier reports"
+        label={isCustomer ? 'Current reports' : 'Earlier reports'}
         footer={
           reports.problem?.detail ??
-          'A report shows its shipment as it was at that time.'
+          (isCustomer && !ofOneShipment
+            ? 'For another shipment’s report, open that shipment and choose Report.'
+            : 'A report shows its shipment as it was at that time.')
         }
       >
         {reports.items.map(report => (

@@ -11,8 +11,11 @@ import { problemOf } from '@app/utils/problemOf';
 import { Underway } from './Underway';
 
 interface GeneratingProps {
-  /** A new report, or the one to update. */
-  order: { templateId: string; shipmentId: string } | { reportId: string };
+  /** A new report, the one to update, or the one that customers get. */
+  order:
+    | { templateId: string; shipmentId: string }
+    | { reportId: string }
+    | { customersShipmentId: string };
   detail: string;
   onReady: (report: ReportRun) => void;
 }
@@ -28,11 +31,15 @@ export function Generating({
   // One id for every attempt, so that trying again after a lost reply makes no second report.
   const [id] = useState(() => newId());
   const [problem, setProblem] = useState<Problem>();
-  const request = useEffectEvent(() =>
-    'reportId' in order
-      ? backend.call('updateReport', { id: order.reportId })
-      : backend.call('generateReport', { id, ...order }),
-  );
+  const request = useEffectEvent(() => {
+    if ('reportId' in order)
+      return backend.call('updateReport', { id: order.reportId });
+    if ('customersShipmentId' in order)
+      return backend.call('prepareCustomerReport', {
+        id: order.customersShipmentId,
+      });
+    return backend.call('generateReport', { id, ...order });
+  });
   const finish = useEffectEvent(onReady);
 
   useEffect(() => {

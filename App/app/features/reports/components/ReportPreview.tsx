@@ -7,7 +7,12 @@ import {
   OutageState,
 } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useOutage, useServerData, useShipmentClock } from '@app/data';
+import {
+  useIsCustomersViewer,
+  useOutage,
+  useServerData,
+  useShipmentClock,
+} from '@app/data';
 import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
@@ -41,9 +46,12 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
   const { PdfView } = useDevice().documents;
   const outage = useOutage();
   const onPhone = useWidthClass() === 'phone';
-  const { data: report, problem } = useServerData('getReport', {
+  const isCustomer = useIsCustomersViewer();
+  const { data, problem } = useServerData('getReport', {
     id: reportId,
   });
+  const isGone = problem?.code === 'not_found' || problem?.code === 'invalid';
+  const report = isGone ? undefined : data;
   const formatTime = useShipmentClock(report?.shipmentId).format;
   const { document, progress = 0, failed } = useReportFile(report);
   const [unreadable, setUnreadable] = useState(false);
@@ -67,12 +75,16 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
           message="The report will open once the server can be reached."
         />
       );
-    if (problem?.code === 'not_found' || problem?.code === 'invalid')
+    if (isGone)
       return (
         <EmptyState
           icon="file-document-outline"
           title="Report not found"
-          message="It has been deleted with its shipment, or replaced after a late photo."
+          message={
+            isCustomer
+              ? 'Its shipment has changed since, or is no longer shared with you. Look for the current report in the shipment.'
+              : 'It has been deleted with its shipment, or replaced after a late photo.'
+          }
         />
       );
     if (problem || failed)

@@ -33,6 +33,7 @@ export function useReportFile(report: ReportRun | undefined): ReportFile {
     void downloading.then(document => show({ document, failed: !document }));
     return () => {
       wanted = false;
+      setFile({});
       void downloading.then(
         document => document && documents.release(document),
       );

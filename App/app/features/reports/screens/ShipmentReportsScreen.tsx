@@ -23,7 +23,7 @@ export function ShipmentReportsScreen({
     >
       <OutageBanner message="Reports have to wait." />
       {shipment && <GenerateGroup shipment={shipment} />}
-      <EarlierReports reports={reports} ofOneShipment />
+      <EarlierReports reports={reports} ofOneShipment shipment={shipment} />
     </Screen>
   );
 }

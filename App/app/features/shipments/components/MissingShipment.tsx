@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
-import { type OpenShipment, useOutage } from '@app/data';
+import { type OpenShipment, useIsCustomersViewer, useOutage } from '@app/data';
 
 /** Says why a shipment that was asked for cannot be shown. */
 export function MissingShipment(
   lookup: Pick<OpenShipment, 'loading' | 'problem' | 'refresh'>,
 ): ReactElement {
+  const isCustomer = useIsCustomersViewer();
   const outage = useOutage();
   return (
     <FetchState
@@ -17,7 +18,11 @@ export function MissingShipment(
       <EmptyState
         icon="magnify"
         title="Shipment not found"
-        message="It may have been deleted, or belong to another organisation."
+        message={
+          isCustomer
+            ? 'It is not shared with you just now. If it is being corrected, it comes back once it is submitted again.'
+            : 'It may have been deleted, or belong to another organisation.'
+        }
       />
     </FetchState>
   );

@@ -1,8 +1,14 @@
-import { problemOf } from '@app/utils/problemOf';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { type CallInput, endpoints, idSchema, type Invitation, type Place, type Role } from '@stowshot/data';
+import {
+  type CallInput,
+  endpoints,
+  idSchema,
+  type Invitation,
+  type Place,
+  type Role,
+} from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { useDraftForm } from '@app/components/Editor';
@@ -14,6 +20,7 @@ import { SettingsEditor } from '@app/features/settings/components/SettingsEditor
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
 import type { ScreenProps } from '@app/navigation/routes';
+import { problemOf } from '@app/utils/problemOf';
 
 import { PlaceGroups, PlaceSheet } from '../components/PlaceGroups';
 import { RoleChoice } from '../components/RoleChoice';
@@ -42,7 +49,7 @@ export function InviteUserScreen({
       return await backend.call('inviteUser', values);
     } catch (error) {
       const { fields } = problemOf(error);
-const isTied = fields?.customerId ?? fields?.homeSiteId;
+      const isTied = fields?.customerId ?? fields?.homeSiteId;
       if (!isTied || !(await confirm(liftingQuestion(values.email))))
         throw error;
       return backend.call('inviteUser', { ...values, customerId: null });

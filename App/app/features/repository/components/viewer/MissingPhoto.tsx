@@ -4,7 +4,7 @@ import type { Problem } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useOutage } from '@app/data';
+import { useIsCustomersViewer, useOutage } from '@app/data';
 
 export interface Lookup {
   loading: boolean;
@@ -21,6 +21,7 @@ export function MissingPhoto(lookup: Lookup): ReactElement {
 }
 
 export function WhyMissing(lookup: Lookup): ReactElement {
+  const isCustomer = useIsCustomersViewer();
   const outage = useOutage();
   return (
     <FetchState
@@ -32,7 +33,11 @@ export function WhyMissing(lookup: Lookup): ReactElement {
       <EmptyState
         icon="image-off-outline"
         title="Photo not found"
-        message="It may have been deleted, or belong to another organisation."
+        message={
+          isCustomer
+            ? 'It is not shared with you just now.'
+            : 'It may have been deleted, or belong to another organisation.'
+        }
       />
     </FetchState>
   );
