@@ -31,7 +31,12 @@ export const LIMITS = {
   referenceLength: 40,
   importRows: 10_000,
   importBytes: 10 * MEGABYTE,
+  importColumns: 256,
+  /** Unpacked. */
+  workbookBytes: 50 * MEGABYTE,
   importPreviewRows: 100,
+  /** Of drafts, in one request from the app, so that it ends well within a proxy's minute. */
+  importUpdates: 1000,
   jsonBodyBytes: MEGABYTE,
   pageRows: 200,
   /** Shipments are counted no further, so that counting takes no longer as the years go by. */

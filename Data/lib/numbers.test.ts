@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   containerCheckDigit,
   groupContainerNumber,
-  mendedContainerNumber,
+  mendedNumber,
   normaliseNumber,
   NUMBER_KINDS,
   numberError,
@@ -43,7 +43,7 @@ describe('a container number', () => {
     ['CSQU 305438/4', '/', null],
   ])('%s is refused for its “%s”, and mended to %s', (text, stray, mended) => {
     expect(numberError('container', text)).toContain(`not “${stray}”`);
-    expect(mendedContainerNumber(text)).toBe(mended);
+    expect(mendedNumber('container', text)).toBe(mended);
   });
 
   test('passes with one check digit only: the one that ISO 6346 gives', () => {
@@ -125,4 +125,14 @@ test('a number that the app has normalised is not changed again by the server', 
     ),
     { numRuns: 1000 },
   );
+});
+
+test.each([
+  ['ham-100200', 'HAM100200'],
+  ['HAM/100.200', 'HAM100200'],
+  ['HÄM-100200', null],
+  ['H-1', null],
+])('the booking %s is refused, and mended to %s', (text, mended) => {
+  expect(numberError('booking', text)).toContain('only letters and digits');
+  expect(mendedNumber('booking', text)).toBe(mended);
 });

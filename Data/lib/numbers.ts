@@ -104,11 +104,14 @@ export function numberError(kind: NumberKind, text: string): string | null {
   return kind === 'container' ? containerError(value) : null;
 }
 
-/** Paperwork writes CSQU 305438/3. Gives the number without its stray characters, if they are all that is wrong. */
-export function mendedContainerNumber(text: string): string | null {
-  const value = normaliseNumber('container', text);
-  const mended = value.replace(NOT_IN_CONTAINER_NUMBER, '');
-  return mended === value || numberError('container', mended) ? null : mended;
+/** Paperwork writes CSQU 305438/3 and HAM-100200. Gives the number without its stray characters, if they are all that is wrong. */
+export function mendedNumber(kind: string, text: string): string | null {
+  if (kind !== 'container' && kind !== 'booking') return null;
+  const value = normaliseNumber(kind, text);
+  // A booking has no check digit to show that a letter was lost.
+  const strays = kind === 'container' ? NOT_IN_CONTAINER_NUMBER : /[-./_]/g;
+  const mended = value.replace(strays, '');
+  return mended === value || numberError(kind, mended) ? null : mended;
 }
 
 /** Groups a container number as it is painted on the door: CSQU 305438 3. Other text is left alone. */

@@ -67,8 +67,9 @@ test('a bad row, another encoding or a mistyped dryRun imports nothing', async (
   const org = await office();
   for (const [attempt, reason] of [
     [() => org.load(`${LIST}\nEX-9,CSQU3054384`), /Row 5.*check digit/],
-    [() => org.load(Buffer.from(LIST, 'latin1')), /not UTF-8/],
+    [() => org.load(Buffer.from(LIST, 'latin1')), /not UTF-8.*workbook/],
     [() => org.load(Buffer.from(`\ufeff${LIST}`, 'utf16le')), /not UTF-8/],
+    [() => org.load(`Reference${'\nR1'.repeat(10_001)}`), /at most 10,000/],
     [() => org.load(LIST, { dryRun: '' }), /dryRun must be true or false/],
   ] as const) {
     expect(await refusalOf(attempt())).toMatchObject({
@@ -77,6 +78,16 @@ test('a bad row, another encoding or a mistyped dryRun imports nothing', async (
     });
   }
   expect(await org.shipments()).toEqual([]);
+});
+
+test('columns that were not meant for Stowshot are ignored where it uses no customers or sites', async () => {
+  const org = await office();
+  const unread = ['Customer', 'Site', 'Job type', 'Due', 'Pallet ID'];
+  expect(
+    await org.load(
+      `Reference,${unread.join()}\nEX-1,Acme,Dock 4,FCL,01/02/2027,P1`,
+    ),
+  ).toMatchObject({ created: 1, columnsIgnored: unread });
 });
 
 test('an export holds the filtered list, runs no formula, and imports again as the same shipments', async () => {

@@ -152,6 +152,8 @@ export function routeCases(
       'operator',
       () => ({ csv: `Reference\n${randomUUID()}` }),
     ],
+    previewList: ['operator', () => ({ text: 'Reference\nR1' })],
+    importList: ['operator', () => ({ text: 'Reference\nR1', rows: [] })],
     createShipment: ['operator', () => ({ reference: 'R1' })],
     getShipment: ['viewer', shipment],
     updateShipment: ['operator', shipment],

@@ -18,8 +18,10 @@ export interface Endpoint {
   input: z.ZodObject;
   /** The body is multipart, with the file in the field `image`. */
   takesImage?: true;
-  /** The body is the file in the field `csv`, and the input goes in the query. */
+  /** The body is the file in the field `csv`, which may be a workbook, and the input goes in the query. */
   takesCsv?: true;
+  /** Where its JSON may be larger than usual. */
+  bodyBytes?: number;
   /** The reply's JSON. Without this or `fileType`, the reply has no body. */
   reply?: z.ZodType;
   /** The reply is sent only for `Prefer: return=representation`. Others get 204. */

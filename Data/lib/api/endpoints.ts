@@ -5,6 +5,7 @@ import { changesSchema } from '../model/changes';
 import { optionalLineSchema } from '../model/fields';
 import { openEnum } from '../open-enum';
 import { accountEndpoints } from './accounts';
+import { bookingListEndpoints } from './booking-lists';
 import { customerEndpoints } from './customers';
 import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
@@ -38,6 +39,7 @@ export const endpoints = {
   ...siteEndpoints,
   ...masterEndpoints,
   ...stepEndpoints,
+  ...bookingListEndpoints,
   ...shipmentEndpoints,
   ...historyEndpoints,
   ...photoEndpoints,

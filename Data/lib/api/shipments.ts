@@ -4,7 +4,6 @@ import { WORKBOOK_TYPE } from '../booking-list/sheet';
 import { LIMITS } from '../limits';
 import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
 import {
-  importOutcomeSchema,
   seenShipmentSchema,
   shipmentEditSchema,
   shipmentFieldsSchema,
@@ -120,18 +119,6 @@ export const shipmentEndpoints = {
     summary: 'Every matching shipment as a workbook; last created first',
     input: exported,
     fileType: WORKBOOK_TYPE,
-  },
-  importShipments: {
-    method: 'post',
-    path: '/shipments/import',
-    access: 'operator',
-    summary: 'Create a draft for each new row of a booking list; all or none',
-    input: z.object({
-      dryRun: switchSchema('dryRun'),
-      masterId: idSchema.optional(),
-    }),
-    takesCsv: true,
-    reply: importOutcomeSchema,
   },
   createShipment: {
     method: 'post',

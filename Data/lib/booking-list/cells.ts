@@ -1,38 +1,63 @@
-import { NUMBER_LABELS } from '../numbers';
-import type { ListColumn } from './columns';
+import type { NumberField } from '../numbers';
+import { LIST_FIELDS } from './fields';
+
+/** Stands for a workbook's formula that no spreadsheet has calculated. */
+export const UNCALCULATED = '#FORMULA';
 
 /** An apostrophe that only keeps a spreadsheet from taking the cell for a formula or a number. */
 const GUARDED = /^'+[\d#=+\-@＝＋－＠]/;
 /** How other programs keep leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const EXPONENT = /^\d([.,]\d+E\+?|E\+)\d+$/i;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#{2,})$/;
+const FORMULA_ERROR =
+  /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|#{2,})$/;
 /** A number or date, other than the short whole numbers that a spreadsheet shows as they are. */
 const REWRITTEN = /^(?![1-9]\d{0,10}$)\d[\d .,:/E+%-]*$/i;
 const NOT_YET_KNOWN =
-  /^(\p{Pd}{1,3}|n\/?a|tb[acdn]|to be (advised|confirmed)|pending|unknown|none|nil|null)$/iu;
+  /^(\p{Pd}{1,3}|\?+|n[/.]?a\.?|t\.?b\.?[acdn]\.?|to be (advised|confirmed)|pending|unknown|none|nil|null)$/iu;
 /** A number loses its spaces, which would join two into one that looks valid. */
 const TWO_NUMBERS = /[\r\n]|\S{6}\s+\S{6}|\d{5}\s+\d{5}/;
 /** A remark would be joined to it in the same way, or pass for a number by itself. */
 const REMARK = /(^|\s)([A-Z]*[a-z][A-Za-z]*|TB[ACDN])(\s|$)/;
+/** A range of two numbers, or a date, which a spreadsheet may have made of a number. */
+const DASH_MATTERS =
+  /\d{5}\s*\p{Pd}\s*[a-z]*\d{5}|^\d{4}-\d\d-\d\d$|^\d\d?-[a-z]{3}\b/iu;
 
-/** What happened to this cell in the spreadsheet, if it no longer holds one true value. */
-export function cellError(column: ListColumn, cell: string): string | null {
-  const label = column === 'reference' ? 'Reference' : NUMBER_LABELS[column];
+export function isBlank(cell: string): boolean {
+  return cell === '' || NOT_YET_KNOWN.test(cell);
+}
+
+/** What happened to this cell in the spreadsheet, if it no longer holds its true value. */
+export function cellError(label: string, cell: string): string | null {
   if (EXPONENT.test(cell))
     return `${label} was turned into scientific notation by a spreadsheet, which loses digits. Format the column as text and type the number again`;
-  if (FORMULA_ERROR.test(cell)) return `${label} is a spreadsheet error`;
-  if (column === 'reference' || NOT_YET_KNOWN.test(cell)) return null;
+  if (cell === UNCALCULATED)
+    return `${label} is a formula without a result. Open the workbook in a spreadsheet and save it again`;
+  return FORMULA_ERROR.test(cell) ? `${label} is a spreadsheet error` : null;
+}
+
+/** Why this is not one number, although it might pass for one once its spaces are gone. */
+export function numberCellError(
+  field: NumberField,
+  cell: string,
+): string | null {
+  const label = LIST_FIELDS[field];
   if (TWO_NUMBERS.test(cell)) return `${label} must be one number, on one line`;
   // A container number's shape leaves no room for one.
-  if (column !== 'container' && REMARK.test(cell))
+  if (field !== 'containerNo' && REMARK.test(cell))
     return `${label} has a word in it. Remove the word, or write it in capitals if it is part of the number`;
   return null;
 }
 
+/** Carriers print a booking as HAM-100200, and a booking number holds no dash. */
+export function hasStrayDash(field: NumberField, cell: string): boolean {
+  return (
+    field === 'bookingNo' && /\p{Pd}/u.test(cell) && !DASH_MATTERS.test(cell)
+  );
+}
+
 /** The value that a cell stands for. */
-export function readCell(column: ListColumn, cell: string): string {
-  if (column !== 'reference' && NOT_YET_KNOWN.test(cell)) return '';
+export function readCell(cell: string): string {
   const value = GUARDED.test(cell)
     ? cell.slice(1)
     : cell.replace(TEXT_FORMULA, '$1');

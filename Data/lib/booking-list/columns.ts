@@ -1,89 +1,173 @@
+// Finds a list's header, and the field of each column. Where a person sees a preview (`asking`), it guesses more boldly.
+import { numberError } from '../numbers';
 import { ProblemError } from '../problems';
+import { isBlank } from './cells';
+import {
+  IDENTITY,
+  LIST_FIELDS,
+  type ListLayout,
+  NAMED_FIELDS,
+  nameFinder,
+  type Office,
+} from './fields';
+import {
+  headingKey,
+  refuseRivalHeadings,
+  tagFieldsOf,
+  wordedPlaces,
+} from './headings';
+import { filledCount, HEADER_WITHIN_ROWS, type SheetRow } from './sheet';
 
-/** A row of the user's sheet, under the number that their spreadsheet shows beside it. */
-export interface SheetRow {
-  number: number;
-  cells: string[];
+/** What a layout is remembered by. Without a header, that is only the number of columns. */
+export function headingsOf({ number, cells }: SheetRow): string[] {
+  const keys = cells.map(headingKey);
+  while (number > 0 && keys.at(-1) === '') keys.pop();
+  return keys;
 }
 
-const LIST_COLUMNS = ['reference', 'container', 'booking', 'seal'] as const;
-export type ListColumn = (typeof LIST_COLUMNS)[number];
-
-/** Where each column stands, counting from 0. */
-export type ColumnPlaces = Partial<Record<ListColumn, number>>;
-
-const NO = '(n|no|nr|num|nbr|number|id)s?';
-const REF = '(ref|reference)';
-const CONTAINER = '(container|cntr|ctnr|cont)';
-const ORDER = '(order|salesorder|purchaseorder|po|job|file|load|delivery)';
-
-const heading = (words: string): RegExp =>
-  new RegExp(`^(${NO})?(${words})(${NO})?$`);
-
-/** Plainest first: beside "Reference", a column "Order No." is just one more column. */
-const WORDINGS: Record<ListColumn, RegExp[]> = {
-  reference: [
-    REF,
-    `(shipment|consignment)${REF}?|our${REF}`,
-    `${ORDER}${REF}?|(your|customer|shippers?|export)${REF}`,
-  ].map(heading),
-  container: [CONTAINER, `${CONTAINER}(${NO})?\\d|equipment${NO}`].map(heading),
-  booking: [`(carrier)?(booking|bkg)${REF}?`].map(heading),
-  seal: [
-    'seal',
-    `(carrier|line|container|bolt)seal|seal(${NO})?1`,
-    '(shippers?|customs)seal',
-  ].map(heading),
-};
-
-/** Only the letters and digits count, so "CONTAINER #" and "container_no" are plain wordings too. */
-function keyOf(cell: string): string {
-  return cell
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\((optional|required)\)|[^\p{L}\p{N}]/gu, '');
+export function layoutOf(
+  header: SheetRow,
+  { layouts }: Office,
+): ListLayout | undefined {
+  const headings = headingsOf(header).join();
+  return layouts.find(layout => layout.headings.join() === headings);
 }
 
-/** For each column, the places of the cells that name it in the plainest wording that this row has. */
-function candidatesIn({ cells }: SheetRow): [ListColumn, number[]][] {
-  const named = cells.flatMap((cell, place) =>
-    cell ? { place, key: keyOf(cell) } : [],
-  );
-  return LIST_COLUMNS.map(column => [
-    column,
-    WORDINGS[column]
-      .map(wording => named.filter(({ key }) => wording.test(key)))
-      .find(found => found.length > 0)
-      ?.map(({ place }) => place) ?? [],
-  ]);
-}
-
-/** The first row that names the most columns. A title above it, such as "Booking No:", names fewer. */
-export function findHeader<Row extends SheetRow>(rows: readonly Row[]): Row {
-  const counts = rows.map(
-    row => candidatesIn(row).filter(([, places]) => places.length > 0).length,
-  );
-  const header = rows[counts.indexOf(Math.max(1, ...counts))];
-  if (header) return header;
-  throw new ProblemError('invalid', {
-    detail:
-      'No header row was found. Above the shipments, put a row that names the columns: Reference, Container, Booking and Seal.',
+/** What each heading was last chosen as, in any list. */
+function rememberedFields(header: SheetRow, { layouts }: Office): string[] {
+  return headingsOf(header).map(key => {
+    const layout = layouts.find(
+      ({ headings }) => key && headings.includes(key),
+    );
+    return layout?.fields[layout.headings.indexOf(key)] ?? '';
   });
 }
 
-/** Refuses a header that leaves any doubt. */
-export function placeColumns(header: SheetRow): ColumnPlaces {
-  const places: ColumnPlaces = {};
-  for (const [column, [place, rival]] of candidatesIn(header)) {
-    if (place !== undefined && rival !== undefined) {
-      throw new ProblemError('invalid', {
-        detail: `In row ${header.number}, both “${header.cells[place]}” and “${header.cells[rival]}” could be the ${column} column. Rename or remove one of them.`,
-      });
-    }
-    places[column] = place;
+/** How many fields a row names. A title above the header, such as "Booking No:", names fewer. */
+function headerScore(row: SheetRow, office: Office): number {
+  const fields = new Set(
+    [...wordedPlaces(row).keys(), ...rememberedFields(row, office)].filter(
+      Boolean,
+    ),
+  );
+  return IDENTITY.some(field => fields.has(field)) ? fields.size : 0;
+}
+
+/** The first of those that score highest, if any scores at all. */
+function best<Item>(
+  items: readonly Item[],
+  score: (item: Item) => number,
+): Item | undefined {
+  const scores = items.map(score);
+  return items[scores.indexOf(Math.max(1, ...scores))];
+}
+
+/** Of a workbook's sheets, or of a text under each separator, the one whose first rows look most like a list. */
+export function likeliestTable<Table extends { rows: readonly SheetRow[] }>(
+  tables: readonly Table[],
+  office: Office,
+): Table | undefined {
+  const score = (row: SheetRow): number => {
+    const fields = headerScore(row, office);
+    // "Bookings" alone may be a title.
+    return fields > 1 || wordedPlaces(row).has('reference') ? fields : 0;
+  };
+  return (
+    best(tables, ({ rows }) => Math.max(0, ...rows.map(score))) ??
+    best(
+      tables,
+      ({ rows }) => rows.filter(row => filledCount(row) > 1).length,
+    ) ??
+    best(tables, ({ rows }) => rows.length)
+  );
+}
+
+/** Undefined for a list that starts with its shipments. */
+export function findHeader(
+  rows: readonly SheetRow[],
+  office: Office,
+  asking: boolean,
+): SheetRow | undefined {
+  const top = rows.slice(0, HEADER_WITHIN_ROWS);
+  const named = best(top, row => headerScore(row, office));
+  if (!named && !asking) {
+    throw new ProblemError('invalid', {
+      detail:
+        'No header row was found. Above the shipments, put a row that names the columns: Reference, Container, Booking and Seal.',
+    });
   }
-  if (places.reference !== undefined) return places;
-  throw new ProblemError('invalid', {
-    detail: `The header in row ${header.number} has no Reference column. Give that name to the column with your order or job numbers.`,
-  });
+  const widest = Math.max(0, ...top.map(filledCount));
+  const isWide = (row: SheetRow): boolean => filledCount(row) > widest / 2;
+  if (named && (!asking || isWide(named) || headerScore(named, office) > 1))
+    return named;
+  // In any language, a header is the first full row, and has no long numbers.
+  const first = top.find(isWide);
+  return first?.cells.some(cell => /\d{3}/.test(cell)) ? undefined : first;
+}
+
+/** The fields that a column can be known as by its cells alone. */
+function fieldsByContent(
+  office: Office,
+): [string, (cell: string) => unknown][] {
+  return [
+    ['containerNo', cell => !numberError('container', cell)],
+    ...Object.entries(NAMED_FIELDS).map(
+      ([field, among]): [string, (cell: string) => unknown] => [
+        field,
+        nameFinder(office[among]),
+      ],
+    ),
+  ];
+}
+
+/** The field of each column, or '' for one that is left out. No field has two columns. */
+export function chooseFields(
+  header: SheetRow,
+  body: readonly SheetRow[],
+  office: Office,
+  { asking, columns }: { asking: boolean; columns?: readonly string[] },
+): string[] {
+  const fields = header.cells.map(() => '');
+  function place(field: string, at: number): void {
+    const exists = Object.hasOwn(LIST_FIELDS, field) || office.tags.has(field);
+    if (exists && fields[at] === '' && !fields.includes(field))
+      fields[at] = field;
+  }
+  function placeWhereMost(
+    field: string,
+    fits: (cell: string) => unknown,
+  ): void {
+    const sample = body.slice(0, HEADER_WITHIN_ROWS);
+    fields.forEach((_, at) => {
+      const cells = sample
+        .map(row => row.cells[at] ?? '')
+        .filter(cell => !isBlank(cell));
+      if (cells.filter(fits).length > cells.length / 2) place(field, at);
+    });
+  }
+
+  const chosen = columns ?? layoutOf(header, office)?.fields;
+  if (chosen) {
+    chosen.forEach(place);
+    return fields;
+  }
+
+  if (!asking) refuseRivalHeadings(header);
+  const unused = [
+    office.customers.length === 0 && 'customerId',
+    office.sites.length === 0 && 'siteId',
+  ];
+  for (const [field, [at = -1, rival]] of wordedPlaces(header))
+    if (!unused.includes(field) && (asking || !rival)) place(field, at);
+  rememberedFields(header, office).forEach(place);
+  tagFieldsOf(header, office, asking).forEach(place);
+  if (!asking) return fields;
+
+  const isUnderstood =
+    fields.includes('reference') || fields.includes('bookingNo');
+  for (const [field, fits] of fieldsByContent(office))
+    placeWhereMost(field, fits);
+  if (!isUnderstood)
+    placeWhereMost('reference', cell => /^\p{L}+\W?\d/u.test(cell));
+  return fields;
 }

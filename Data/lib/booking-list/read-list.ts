@@ -1,141 +1,115 @@
-import { LIMITS } from '../limits';
-import { type ListedShipment, shipmentFieldsSchema } from '../model/shipment';
-import { NUMBER_FIELDS, NUMBER_KINDS } from '../numbers';
-import { type Problem, problem, ProblemError } from '../problems';
-import { charactersOf, toPlainLine } from '../text';
-import { cellError, readCell } from './cells';
-import {
-  type ColumnPlaces,
-  type ListColumn,
-  placeColumns,
-  type SheetRow,
-} from './columns';
+import type { DateOrder, ListPreview } from '../model/booking-list';
+import { ProblemError } from '../problems';
+import { isTimeZone } from '../time';
+import { readCell } from './cells';
+import { chooseFields, findHeader, layoutOf } from './columns';
+import { judgeDates } from './due';
+import type { Office } from './fields';
+import { splitHeading } from './headings';
+import { strayFinder } from './notes';
+import { type ListRow, rowReader } from './read-row';
+import type { SheetRow } from './sheet';
 
-const FIELDS = { reference: 'reference', ...NUMBER_FIELDS } as const;
-const TOTAL = /^(sub|grand)?[ -]?totals?(:.*)?$/i;
-const QUOTED_CHARACTERS = 45;
 const ROWS_IN_SUMMARY = 5;
 
-export interface BookingList {
-  shipments: (ListedShipment & { row: number })[];
-  /** The headings, as the user wrote them. */
-  columnsRead: string[];
-  columnsIgnored: string[];
+/** The filled rows of a text, or of one of a workbook's sheets. */
+export interface Table {
+  rows: SheetRow[];
+  sheet: string | null;
+  sheets: string[];
 }
 
-export function listSizeRefusal(bytes: number): Problem | null {
-  return bytes > LIMITS.importBytes
-    ? problem('too_large', {
-        detail: `A list may be at most ${LIMITS.importBytes / 2 ** 20} MB. Import it in parts.`,
-      })
-    : null;
+/** What is left open here is remembered or guessed. */
+export interface ListChoices {
+  /** A person sees a preview, and can be asked. */
+  asking: boolean;
+  headerRow?: number;
+  columns?: readonly string[];
+  dateOrder?: DateOrder;
 }
 
-export function tooManyRows(): ProblemError {
-  return new ProblemError('limit_reached', {
-    detail: `A list may have at most ${LIMITS.importRows.toLocaleString('en')} rows. Import it in parts.`,
-  });
+export interface OpenList {
+  /** Row 0, of empty cells, if the list has none. */
+  header: SheetRow;
+  fields: string[];
+  dateOrder: DateOrder | null;
+  ambiguousDate: ListPreview['ambiguousDate'];
+  body: SheetRow[];
+  read: (row: SheetRow) => ListRow;
 }
 
-function cellAt({ cells }: SheetRow, place = -1): string {
-  return cells[place] ?? '';
+function headerOf(
+  { rows, sheet }: Table,
+  office: Office,
+  { headerRow, asking }: ListChoices,
+): SheetRow {
+  const found =
+    headerRow === undefined
+      ? findHeader(rows, office, asking)
+      : rows.find(({ number }) => number === headerRow);
+  if (found && sheet === null) return found;
+  // A workbook's cells cannot slip, so there a column may simply lack a heading.
+  const length = Math.max(0, ...rows.map(({ cells }) => cells.length));
+  const cells = Array.from({ length }, (_, at) => found?.cells[at] ?? '');
+  return { number: found?.number ?? 0, cells };
 }
 
-function isTotal(row: SheetRow, places: ColumnPlaces): boolean {
-  const reference = cellAt(row, places.reference);
-  return (
-    (reference ? [reference] : row.cells).some(cell => TOTAL.test(cell)) &&
-    // Under the numbers it has nothing, or sums.
-    NUMBER_KINDS.map(kind => cellAt(row, places[kind])).every(
-      cell => TOTAL.test(cell) || !/\p{L}/u.test(cell),
-    )
+/** Settles how a table is read. Its rows are then read one by one, so that a server can do other work in between. */
+export function openList(
+  table: Table,
+  office: Office,
+  choices: ListChoices,
+): OpenList {
+  if (table.rows.length === 0)
+    throw new ProblemError('invalid', { detail: 'This list is empty' });
+  const header = headerOf(table, office, choices);
+  const below = table.rows.filter(({ number }) => number > header.number);
+  const fields = chooseFields(header, below, office, choices);
+  // A report of several pages repeats its header on each.
+  const places = fields.flatMap((field, at) => (field ? at : []));
+  const isHeader = ({ cells }: SheetRow): boolean =>
+    header.number > 0 &&
+    places.length > 0 &&
+    places.every(at => (cells[at] ?? '') === header.cells[at]);
+  const body = below.filter(row => !isHeader(row));
+
+  const dueAt = fields.indexOf('dueAt');
+  const { order, ambiguous } = judgeDates(
+    dueAt < 0 ? [] : body.map(({ cells }) => readCell(cells[dueAt] ?? '')),
+    office.today,
   );
+  const dateOrder =
+    order ?? choices.dateOrder ?? layoutOf(header, office)?.dateOrder ?? null;
+  // Only a full name: "BST" and "IST" each stand for several zones.
+  const [, aside] = splitHeading(header.cells[dueAt] ?? '');
+  const namesZone = /^(UTC|GMT)$|\//.test(aside) && isTimeZone(aside);
+  const read = rowReader(office, {
+    fields,
+    dateOrder,
+    timeZone: namesZone ? aside : undefined,
+    isStray: choices.asking ? strayFinder(body) : () => false,
+  });
+  return { header, fields, dateOrder, ambiguousDate: ambiguous, body, read };
 }
 
-function quoting(cell: string, error: string): string {
-  const characters = charactersOf(toPlainLine(cell));
-  const shown = characters.slice(0, QUOTED_CHARACTERS).join('');
-  const cut = characters.length > QUOTED_CHARACTERS ? '…' : '';
-  return shown ? `“${shown}${cut}”: ${error}.` : `${error}.`;
-}
-
-/** Checks a row as the Shipment Editor checks what is typed. */
-function readRow(
-  row: SheetRow,
-  places: ColumnPlaces,
-  width: number,
-): { shipment: ListedShipment; errors: string[] } {
-  const errors: string[] = [];
-  function valueOf(column: ListColumn): string | null {
-    const cell = cellAt(row, places[column]);
-    const schema = shipmentFieldsSchema.shape[FIELDS[column]];
-    const checked = schema.safeParse(readCell(column, cell));
-    const error = cellError(column, cell) ?? checked.error?.issues[0]?.message;
-    if (error) errors.push(quoting(cell, error));
-    return checked.data ?? null;
-  }
-
-  // A separator in an unquoted cell moves every later value into its neighbour's column.
-  if (row.cells.slice(width).some(Boolean))
-    errors.push('This row has more cells than the header.');
-  const shipment = {
-    reference: valueOf('reference') ?? '',
-    containerNo: valueOf('container'),
-    bookingNo: valueOf('booking'),
-    sealNo: valueOf('seal'),
-  };
-  return { shipment, errors };
-}
-
-/** `fields` names every bad row, with a line for each fault, and `detail` the first few. */
-function badRows(faults: [row: string, errors: string[]][]): ProblemError {
-  const named = faults
+/** For a program, one bad row refuses them all. `fields` names each, with a line for each fault, and `detail` the first few. */
+export function refuseBadRows(
+  rows: readonly { row: number; faults: string[] }[],
+): void {
+  const bad = rows.filter(({ faults }) => faults.length > 0);
+  if (bad.length === 0) return;
+  const named = bad
     .slice(0, ROWS_IN_SUMMARY)
-    .map(([row, errors]) => `${row}: ${errors.join(' ')}`);
-  const others = faults.length - named.length;
-  return new ProblemError('invalid', {
+    .map(({ row, faults }) => `Row ${row}: ${faults.join(' ')}`);
+  const others = bad.length - named.length;
+  throw new ProblemError('invalid', {
     detail: [
       'Nothing was imported.',
       ...named,
       ...(others > 0 ? [`And ${others} more.`] : []),
     ].join(' '),
     fields: Object.fromEntries(
-      faults.map(([row, errors]) => [row, errors.join('\n')]),
+      bad.map(({ row, faults }) => [`Row ${row}`, faults.join('\n')]),
     ),
   });
-}
-
-/** The shipments under a sheet's header. One bad row refuses them all. */
-export function readBookingList(
-  header: SheetRow,
-  sheet: readonly SheetRow[],
-): BookingList {
-  const places = placeColumns(header);
-  // A report of several pages repeats its header on each.
-  const headings = header.cells.join();
-  const rows = sheet.filter(
-    row =>
-      row.number > header.number &&
-      row.cells.join() !== headings &&
-      !isTotal(row, places),
-  );
-  if (rows.length > LIMITS.importRows) throw tooManyRows();
-
-  const faults: [string, string[]][] = [];
-  const shipments = rows.map(row => {
-    const { shipment, errors } = readRow(row, places, header.cells.length);
-    if (errors.length > 0) faults.push([`Row ${row.number}`, errors]);
-    return { row: row.number, ...shipment };
-  });
-  if (faults.length > 0) throw badRows(faults);
-
-  const columns = (read: boolean): string[] =>
-    header.cells.filter(
-      (cell, place) => cell && Object.values(places).includes(place) === read,
-    );
-  return {
-    shipments,
-    columnsRead: columns(true),
-    columnsIgnored: columns(false),
-  };
 }

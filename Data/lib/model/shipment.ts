@@ -164,25 +164,3 @@ export const shipmentSchema = z
   })
   .meta({ id: 'Shipment' });
 export type Shipment = z.infer<typeof shipmentSchema>;
-
-/** What a row of a booking list says. */
-const listedShipmentSchema = shipmentSchema.pick({
-  reference: true,
-  containerNo: true,
-  bookingNo: true,
-  sealNo: true,
-});
-export type ListedShipment = z.infer<typeof listedShipmentSchema>;
-
-/** What an import did or, in a dry run, would do. */
-export const importOutcomeSchema = z.object({
-  created: z.int(),
-  skipped: z.int(),
-  columnsRead: z.array(z.string()),
-  columnsIgnored: z.array(z.string()),
-  /** The first rows, as they were understood. */
-  rows: z.array(
-    listedShipmentSchema.extend({ row: z.int(), skipped: z.boolean() }),
-  ),
-});
-export type ImportOutcome = z.infer<typeof importOutcomeSchema>;

@@ -29,6 +29,7 @@ import { drawings } from './migrations/025-drawings';
 import { customersAndSites } from './migrations/026-customers-and-sites';
 import { customersReach } from './migrations/027-customers-reach';
 import { automaticMails } from './migrations/028-automatic-mails';
+import { listImports } from './migrations/029-list-imports';
 import { shipmentSorts } from './migrations/030-shipment-sorts';
 
 function script(statements: string): Migration {
@@ -68,6 +69,7 @@ const MIGRATIONS = {
   '026-customers-and-sites': script(customersAndSites),
   '027-customers-reach': script(customersReach),
   '028-automatic-mails': script(automaticMails),
+  '029-list-imports': script(listImports),
   '030-shipment-sorts': script(shipmentSorts),
 };
 

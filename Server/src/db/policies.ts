@@ -132,6 +132,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   leases: CLOSED,
   linkPdfs: CLOSED,
   links: CLOSED,
+  listLayouts: CLOSED,
   mailedCodes: CLOSED,
   newFiles: CLOSED,
   unreadPhotos: CLOSED,

@@ -4,6 +4,8 @@ import type {
   CameraSize,
   Damage,
   HistoryEntry,
+  ListLayout,
+  ListValues,
   MailOutcome,
   PaperSize,
   Photo,
@@ -138,8 +140,14 @@ export interface OrgTables extends OutgoingTables {
     Omit<Shipment, 'orgId'> & {
       searchText: string;
       importedAs: string | null;
+      importedValues: ListValues | null;
       flagged: GeneratedAlways<boolean>;
     };
+  listLayouts: ListLayout & {
+    orgId: Generated<string>;
+    hash: string;
+    chosenAt: Generated<Instant>;
+  };
   photos: Owned & {
     shipmentId: string;
     /** Triggers copy these two from the shipment. */

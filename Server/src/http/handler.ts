@@ -12,6 +12,7 @@ import type {
 
 import type { Database } from '../db/database';
 import type { OrgDatabase, Scoped } from '../db/scope';
+import type { ListBody } from './list-body';
 import type { ReceivedFile } from './multipart';
 
 export type Member = User & {
@@ -54,9 +55,7 @@ export type Context<Name extends EndpointName> = AccessContext<
 } & (Endpoints[Name] extends { takesImage: true }
     ? { image: ReceivedFile }
     : unknown) &
-  (Endpoints[Name] extends { takesCsv: true }
-    ? { input: { csv: string } }
-    : unknown) &
+  (Endpoints[Name] extends { takesCsv: true } ? { input: ListBody } : unknown) &
   // A request that is held must check its sign-in again.
   (Name extends 'listChanges' ? Pick<Caller, 'sessionId'> : unknown);
 

@@ -11,22 +11,23 @@ import {
 } from '@stowshot/data';
 
 import type { FileStore } from '../files/file-store';
-import { readCsvBody } from './csv-body';
+import { readListBody } from './list-body';
 import { type ReceivedFile, receiveUpload } from './multipart';
 
-const parseJson = promisify(
-  express.json({ limit: LIMITS.jsonBodyBytes, type: ['json', '+json'] }),
-);
-
-async function readJson(request: Request, response: Response): Promise<object> {
+async function readJson(
+  { bodyBytes: limit = LIMITS.jsonBodyBytes }: Endpoint,
+  request: Request,
+  response: Response,
+): Promise<object> {
   const length = Number(request.get('content-length'));
   // The parser refuses this too, but only after the whole body has arrived.
-  if (length > LIMITS.jsonBodyBytes) {
+  if (length > limit) {
     throw new ProblemError('too_large', {
-      detail: `A JSON body may be at most ${LIMITS.jsonBodyBytes / 2 ** 20} MB`,
+      detail: `A JSON body may be at most ${limit / 2 ** 20} MB`,
     });
   }
-  await parseJson(request, response);
+  const parse = express.json({ limit, type: ['json', '+json'] });
+  await promisify(parse)(request, response);
   const body: unknown = request.body;
   if (body === undefined && length > 0) {
     throw new ProblemError('malformed_request', {
@@ -64,10 +65,10 @@ export async function readInput(
   if (endpoint.takesCsv) {
     // Blanks are not dropped here: a bare `?dryRun` must not pass for a real import.
     const query = parse(request.query);
-    return { input: { ...query, csv: await readCsvBody(request, response) } };
+    return { input: { ...query, ...(await readListBody(request, response)) } };
   }
   if (!endpoint.takesImage)
-    return { input: parse(await readJson(request, response)) };
+    return { input: parse(await readJson(endpoint, request, response)) };
 
   const { fields, image } = await receiveUpload(request, files);
   try {

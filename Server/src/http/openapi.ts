@@ -14,6 +14,7 @@ import {
   type EndpointName,
   endpoints,
   problemSchema,
+  WORKBOOK_TYPE,
 } from '@stowshot/data';
 
 import { version } from '../../package.json';
@@ -55,7 +56,10 @@ function requestOf(
     ...(endpoint.repliesOnRequest && preferHeader.shape),
   });
   if (endpoint.takesCsv) {
-    const content = { 'text/csv': { schema: z.string() } };
+    const content = {
+      'text/csv': { schema: z.string() },
+      [WORKBOOK_TYPE]: { schema: binary },
+    };
     return { params, headers, query: rest, body: { required: true, content } };
   }
   if (endpoint.takesImage) {

@@ -5,8 +5,8 @@ import escapeXml from 'escape-html';
 
 import { columnLetters } from '@stowshot/data';
 
-import { DAY } from '../utils/seconds';
 import { toZip } from '../utils/zip';
+import { serialOfClock } from './serial-dates';
 
 /** A workbook's times have no zone: `clock` is YYYY-MM-DD HH:mm. */
 export type WorkbookCell = string | number | { clock: string } | null;
@@ -27,8 +27,6 @@ const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** Places in `cellXfs` below. */
 const STYLE = { text: 1, time: 2, heading: 3 };
-/** 1 January 1970, as workbooks count days. */
-const UNIX_EPOCH = 25_569;
 const CHUNK_LENGTH = 65_536;
 
 const relations = (...links: [type: string, target: string][]): string =>
@@ -86,8 +84,7 @@ function cellXml(cell: WorkbookCell, at: string, textStyle: number): string {
   if (typeof cell === 'number') return `<c r="${at}"><v>${cell}</v></c>`;
   if (typeof cell === 'string')
     return `<c r="${at}" s="${textStyle}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
-  const days = Date.parse(`${cell.clock}Z`) / 1000 / DAY + UNIX_EPOCH;
-  return `<c r="${at}" s="${STYLE.time}"><v>${days}</v></c>`;
+  return `<c r="${at}" s="${STYLE.time}"><v>${serialOfClock(cell.clock)}</v></c>`;
 }
 
 function rowXml(cells: readonly WorkbookCell[], row: number): string {

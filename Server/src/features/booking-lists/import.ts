@@ -1,68 +1,145 @@
-import { v7 as risingId } from 'uuid';
-
+// A program's import. Nobody can be asked, so it is all or none, and leaves alone whatever is in doubt.
 import {
+  IDENTITY,
   type ImportOutcome,
   LIMITS,
-  type ListedShipment,
-  newRows,
-  newShipment,
-  shipmentChanges,
+  type Office,
+  ProblemError,
+  refuseBadRows,
+  type Table,
 } from '@stowshot/data';
 
-import type { Context, MemberContext } from '../../http/handler';
-import { recordHistory } from '../history/record';
-import { requireMaster } from '../masters/queries';
+import type { Context } from '../../http/handler';
 import { lockOrganisation } from '../organisations/queries';
-import { parseBookingList } from './parse-list';
-import { findKnownShipments, insertImported } from './queries';
+import { applyTargets } from './apply';
+import { loadOffice, loadTable, type ReadList, readList } from './open';
+import { planAndLock, planRows, type RowPlan } from './plan';
 
-async function createDrafts(
-  { db, user }: MemberContext,
-  rows: readonly ListedShipment[],
-  masterId: string,
-): Promise<void> {
-  const shared = {
-    orgId: user.orgId,
-    masterId,
-    createdBy: user.id,
-    createdAt: new Date().toISOString(),
-  };
-  // Lists put the highest id first among equal times, so they show these in the order of the sheet.
-  const drafts = rows
-    .toReversed()
-    .map(row => newShipment({ ...shared, id: risingId() }, row));
-  await insertImported(db, drafts);
-  await recordHistory(
-    { db, user },
-    drafts.map(draft => ({
-      shipmentId: draft.id,
-      action: 'shipment_imported',
-      changes: shipmentChanges({}, draft),
-    })),
+type Input = Context<'importShipments'>['input'];
+
+/**
+ * A plain CSV import, in an organisation without customers and sites, may have a column such as "Due" or "Job type"
+ * that is not meant for Stowshot. Such a column is ignored unless all of it can be read, and a tag's column unless its
+ * heading says "Expected" or somebody has chosen it.
+ */
+function fieldsToIgnore(
+  list: ReadList,
+  input: Input,
+  office: Office,
+): Set<string> {
+  const isPlain =
+    'csv' in input &&
+    !input.update &&
+    !input.dateOrder &&
+    office.customers.length + office.sites.length === 0;
+  if (!isPlain) return new Set();
+  const unreadable = list.rows
+    .flatMap(({ faults, leftOut }) => (leftOut ? [] : faults))
+    .map(({ field }) => field)
+    .filter(field => !IDENTITY.includes(field));
+  const unasked = list.fields.filter(
+    (field, at) =>
+      (field === 'dueAt' && !list.dateOrder) ||
+      (field === 'masterId' && input.masterId) ||
+      (office.tags.has(field) &&
+        !/expected/i.test(list.header.cells[at] ?? '') &&
+        !office.layouts.some(({ fields }) => fields.includes(field))),
   );
+  return new Set([...unreadable, ...unasked]);
+}
+
+async function readForProgram(
+  table: Table,
+  input: Input,
+  office: Office,
+): Promise<ReadList> {
+  const choices = { asking: false, dateOrder: input.dateOrder };
+  let list = await readList(table, office, choices);
+  const ignored = fieldsToIgnore(list, input, office);
+  if (ignored.size > 0) {
+    const columns = list.fields.map(field => (ignored.has(field) ? '' : field));
+    list = await readList(table, office, { ...choices, columns });
+  }
+
+  if (
+    !['reference', 'bookingNo', 'containerNo'].some(field =>
+      list.fields.includes(field),
+    )
+  ) {
+    throw new ProblemError('invalid', {
+      detail: `The header in row ${list.header.number} has no Reference column. Give that name to the column with your order or job numbers.`,
+    });
+  }
+  if (!list.dateOrder) {
+    throw new ProblemError('invalid', {
+      detail: `In the due date “${list.ambiguousDate?.text}”, day and month could be swapped. Send dateOrder=dayFirst or dateOrder=monthFirst, or write dates as 2027-01-31.`,
+    });
+  }
+  return list;
 }
 
 export async function importShipments(
   context: Context<'importShipments'>,
 ): Promise<ImportOutcome> {
   const { db, input } = context;
-  const { shipments, ...columns } = parseBookingList(input.csv);
-  const master = await requireMaster(db, input.masterId);
+  const { dryRun, update = false } = input;
+  const office = await loadOffice(context, input.masterId);
+  const table = await loadTable(context, input, office);
+  const { header, fields, rows } = await readForProgram(table, input, office);
 
   // Or two imports of one list would each find all of its rows new.
-  if (!input.dryRun) await lockOrganisation(db);
-  const fresh = newRows(shipments, await findKnownShipments(db, shipments));
-  if (!input.dryRun) {
-    const inSheetOrder = shipments.filter(row => fresh.has(row));
-    await createDrafts(context, inSheetOrder, master.id);
+  if (!dryRun) await lockOrganisation(db);
+  const plan = dryRun ? planRows : planAndLock;
+  const everyRow = await plan(db, rows, office, update ? 'update' : 'add');
+  const plans = everyRow.filter(({ leftOut }) => !leftOut);
+  refuseBadRows(plans);
+
+  const changesOf = ({
+    action,
+    targets,
+  }: RowPlan): RowPlan['targets'][number]['changes'] =>
+    (update && action === 'update' && targets[0]?.changes) || [];
+  const isNew = ({ action }: RowPlan): boolean => action === 'new';
+  const isUpdated = (row: RowPlan): boolean =>
+    changesOf(row).some(({ edited }) => !edited);
+  const isUndecided = (row: RowPlan): boolean =>
+    row.action === 'choose' || changesOf(row).some(({ edited }) => edited);
+  if (!dryRun) {
+    const settled = plans.filter(row =>
+      update ? row.action !== 'choose' : isNew(row),
+    );
+    await applyTargets(
+      context,
+      settled.flatMap(({ targets }) => targets.slice(0, 1)),
+      office,
+    );
   }
 
+  const created = plans.filter(isNew).length;
+  const updated = plans.filter(isUpdated).length;
+  const headings = (read: boolean): string[] =>
+    header.cells.filter((cell, at) => cell && !!fields[at] === read);
   return {
-    created: fresh.size,
-    skipped: shipments.length - fresh.size,
-    ...columns,
-    rows: shipments
-      .slice(0, LIMITS.importPreviewRows)
-      .map(row => ({ ...row, skipped: !fresh.has(row) })),
+    created,
+    updated,
+    skipped: plans.length - created - updated,
+    undecided: plans.filter(isUndecided).map(({ row }) => row),
+    leftOut: everyRow.filter(({ leftOut }) => leftOut).map(({ row }) => row),
+    columnsRead: headings(true),
+    columnsIgnored: headings(false),
+    sheetsIgnored: table.sheets.filter(name => name !== table.sheet),
+    rows: plans.slice(0, LIMITS.importPreviewRows).map(each => ({
+      row: each.row,
+      reference: each.title,
+      containerNo: each.values.containerNo ?? null,
+      bookingNo: each.values.bookingNo ?? null,
+      sealNo: each.values.sealNo ?? null,
+      customerId: each.values.customerId ?? null,
+      siteId: each.values.siteId ?? null,
+      dueAt: each.values.dueAt ?? null,
+      skipped: !isNew(each) && !isUpdated(each),
+      changes: changesOf(each),
+      remarks: [...each.remarks, ...(each.targets[0]?.remarks ?? [])],
+    })),
   };
 }

@@ -1,23 +1,25 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { mendedContainerNumber } from '@stowshot/data';
+import { mendedNumber } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Reveal } from '@app/components/Scroller';
 import { space } from '@app/theme';
 
 interface MendedNumberProps {
+  kind: string;
   text: string;
-  onUse: (containerNo: string) => void;
+  onUse: (number: string) => void;
 }
 
-/** Goes under a container number, and offers it without its stray characters. */
+/** Goes under a container or booking number, and offers it without its stray characters. */
 export function MendedNumber({
+  kind,
   text,
   onUse,
 }: MendedNumberProps): ReactElement | null {
-  const mended = mendedContainerNumber(text);
+  const mended = mendedNumber(kind, text);
   if (!mended) return null;
   return (
     <Reveal>

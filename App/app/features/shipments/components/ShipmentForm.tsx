@@ -183,12 +183,11 @@ export function ShipmentForm({
               {...verdicts[index]}
               warning={correctionWarning(mismatches, kind)}
             />
-            {kind === 'container' && (
-              <MendedNumber
-                text={textOf(kind)}
-                onUse={mended => setNumber(kind, mended)}
-              />
-            )}
+            <MendedNumber
+              kind={kind}
+              text={textOf(kind)}
+              onUse={mended => setNumber(kind, mended)}
+            />
             {kind === 'seal' && (
               <UsedSealWarning sealNo={textOf(kind)} shipmentId={shipmentId} />
             )}

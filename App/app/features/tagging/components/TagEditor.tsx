@@ -119,12 +119,11 @@ export function TagEditor({
       {!!review.remarksOn(item).refusal && (
         <WayOn tagItemId={item.id} place={place} tagging={tagging} />
       )}
-      {item.kind === 'container' && (
-        <MendedNumber
-          text={draft.values[item.id] ?? ''}
-          onUse={mended => draft.setValue(item.id, mended, 'manual')}
-        />
-      )}
+      <MendedNumber
+        kind={item.kind}
+        text={draft.values[item.id] ?? ''}
+        onUse={mended => draft.setValue(item.id, mended, 'manual')}
+      />
       {item.kind === 'seal' && (
         <UsedSealWarning
           sealNo={draft.values[item.id] ?? ''}

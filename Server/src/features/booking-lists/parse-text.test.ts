@@ -3,10 +3,42 @@ import { text } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { type Problem, type ProblemError, writeCell } from '@stowshot/data';
+import {
+  openList,
+  type Problem,
+  type ProblemError,
+  refuseBadRows,
+  writeCell,
+} from '@stowshot/data';
 
 import { toCsv } from '../../utils/csv';
-import { parseBookingList } from './parse-list';
+import { parseText } from './parse-text';
+
+const OFFICE = {
+  timeZone: 'UTC',
+  today: '2027-01-09',
+  customers: [],
+  sites: [],
+  masters: [],
+  tags: new Map(),
+  layouts: [],
+  masterId: '',
+  siteId: null,
+};
+
+/** As a program's import reads it. */
+function shipmentsIn(csv: string) {
+  const table = { rows: parseText(csv, OFFICE), sheet: null, sheets: [] };
+  const { body, read } = openList(table, OFFICE, { asking: false });
+  const rows = body.map(read).filter(row => !row.leftOut);
+  refuseBadRows(
+    rows.map(({ row, faults }) => ({
+      row,
+      faults: faults.map(fault => fault.message),
+    })),
+  );
+  return rows.map(row => row.values);
+}
 
 const HEADER = 'Reference,Container,Booking,Seal';
 const ROWS = 'São Paulo 1,CSQU3054383,0012345,000123\n007,,RTM4471902,\n';
@@ -20,9 +52,7 @@ const SHIPMENTS = [
   },
   {
     reference: '007',
-    containerNo: null,
     bookingNo: 'RTM4471902',
-    sealNo: null,
   },
 ];
 
@@ -34,7 +64,7 @@ const eachLine = (change: (cells: string[], line: number) => string[]) =>
 
 function refusalOf(csv: string): Problem {
   try {
-    parseBookingList(csv);
+    shipmentsIn(csv);
   } catch (error) {
     return (error as ProblemError).problem;
   }
@@ -60,6 +90,9 @@ test.each(
     'a title with commas above semicolons': `Week 2, Rotterdam, export\nBooking No:;RTM1\n\n${LIST.replaceAll(',', ';')}`,
     'empty rows and rules': LIST.replaceAll('\n', '\n\n , ,,\n---,---\n'),
     'a repeated header and a total': `${LIST}${HEADER}\nTotal,2,12345,123\n`,
+    'a week and a footer': `${HEADER}\nWeek 3\n${ROWS}Printed by Anna, 9 Jan,,Page 1 of 1`,
+    'German headings': `Referenz,Containernummer,Buchungs-Nr.,Plombe\n${ROWS}`,
+    'a dash in a booking': LIST.replace('RTM', 'RTM-'),
     'numbers as people type them': LIST.replace('CSQU3054383', 'csqu 305438-3'),
     'a container still to be named': LIST.replace('007,', '007,TBA'),
     'a seal still to be named': LIST.replace(
@@ -76,7 +109,7 @@ test.each(
     ),
   }),
 )('a list with %s gives the same shipments', (_, csv) => {
-  expect(parseBookingList(csv).shipments).toMatchObject(SHIPMENTS);
+  expect(shipmentsIn(csv)).toEqual(SHIPMENTS);
 });
 
 test('each bad row is named by the number that the spreadsheet shows', () => {
@@ -89,7 +122,7 @@ test('each bad row is named by the number that the spreadsheet shows', () => {
       'R1;;;;"two\n\nlines"',
       'R2;CSQU3054384',
       '',
-      ';CSQU3054383',
+      ';;;SL9999',
       'R3;;1,23E+11;1E+15',
       '#REF!',
       'R4;;;"SL1234\nSL5678"',
@@ -99,7 +132,7 @@ test('each bad row is named by the number that the spreadsheet shows', () => {
   );
   expect(fields).toEqual({
     'Row 5': '“CSQU3054384”: Container number check digit does not match.',
-    'Row 7': 'Reference is required.',
+    'Row 7': 'A row needs a reference, a booking or a container.',
     'Row 8': expect.stringMatching(/1,23E\+11.*spreadsheet.*\n“1E\+15/),
     'Row 9': '“#REF!”: Reference is a spreadsheet error.',
     'Row 10': '“SL1234 SL5678”: Seal number must be one number, on one line.',
@@ -111,7 +144,11 @@ test('each bad row is named by the number that the spreadsheet shows', () => {
 test.each([
   ['nothing', ' \n', /is empty/],
   ['no header', ROWS, /No header row/],
-  ['no reference', 'Title\nContainer,Seal\n', /row 2 has no Reference column/],
+  [
+    'a range of bookings',
+    'Ref,Booking\nR1,2547001-2547002',
+    /only letters and digits/,
+  ],
   ['two references', 'Order No,Job,Seal\n1,2,', /“Order No” and “Job”/],
   ['two containers', 'Ref,Container 1,Container 2', /the container column/],
   ['a reference cut short', 'Reference\n1.23E+11', /Row 2.*scientific/],
@@ -125,7 +162,6 @@ test.each([
     'Reference,Notes\nR1,"dry\nR2,\nR3,"wet"',
     /^Row 2 has a quotation mark/,
   ],
-  ['10,001 rows', `Reference\n${'R1\n'.repeat(10_001)}`, /at most 10,000/],
 ])('a list with %s is refused, and told why', (_, csv, reason) => {
   expect(refusalOf(csv).detail).toMatch(reason);
 });
@@ -142,7 +178,7 @@ test('whatever reference is exported is imported again as it was', async () => {
       async (references, keepDigits) => {
         const rows = references.map(r => [writeCell(r, keepDigits), 'Draft']);
         const csv = await text(toCsv(['Reference', 'Status'], rows));
-        const { shipments } = parseBookingList(csv);
+        const shipments = shipmentsIn(csv);
         expect(shipments.map(row => row.reference)).toEqual(references);
       },
     ),

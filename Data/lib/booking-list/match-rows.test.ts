@@ -1,7 +1,25 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { newRows, rowKey } from './new-rows';
+import { knownShipments, rowKey } from './known-shipment';
+import { matchRows } from './match-rows';
+
+/** The rows that an import without updates would add. */
+function newRows(rows, stored) {
+  const listed = rows.map((values, index) => ({
+    row: index + 1,
+    values: Object.fromEntries(
+      Object.entries(values).filter(([, value]) => value),
+    ),
+  }));
+  const drafts = stored.map(each => ({
+    ...each,
+    status: 'draft',
+    expected: [],
+  }));
+  const matches = matchRows(listed, knownShipments(drafts, new Map()), 'add');
+  return new Set(rows.filter((_, index) => !matches.has(index + 1)));
+}
 
 const row = (
   reference,

@@ -1,11 +1,13 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
 import {
-  type BookingList,
-  findHeader,
+  HEADER_WITHIN_ROWS,
+  isFilled,
+  likeliestTable,
   LIMITS,
+  MOST_FILLED_ROWS,
+  type Office,
   ProblemError,
-  readBookingList,
   type SheetRow,
   tooManyRows,
 } from '@stowshot/data';
@@ -14,11 +16,8 @@ import {
 const SEPARATORS = ['\t', ';', ','];
 // Excel obeys this line and hides it, so it has no row number.
 const SEPARATOR_LINE = /^"?sep=([\t;,|])"?(\r\n|\r|\n)/i;
-const HEADER_WITHIN_ROWS = 50;
 // Leaves room for the formatted but empty rows that a spreadsheet saves too.
 const MOST_ROWS = LIMITS.importRows * 10;
-// Leaves room for titles, repeated headers and totals.
-const MOST_FILLED_ROWS = LIMITS.importRows * 1.5;
 // As many as a spreadsheet has.
 const MOST_COLUMNS = 16_384;
 
@@ -48,7 +47,7 @@ function readSheet(text: string, separator: string, upToRow?: number): Sheet {
       on_record(cells, { records, empty_lines }) {
         const number = records + empty_lines;
         if (cells.some(swallowsRows)) sheet.brokenAt ??= number;
-        if (cells.some(cell => /[\p{L}\p{N}]/u.test(cell)))
+        if (cells.some(isFilled))
           sheet.rows.push({ number, cells: cells.map(cell => cell.trim()) });
         if (records > MOST_ROWS || sheet.rows.length > MOST_FILLED_ROWS)
           throw tooManyRows();
@@ -62,26 +61,22 @@ function readSheet(text: string, separator: string, upToRow?: number): Sheet {
   return sheet;
 }
 
-/** Reads a CSV file, or rows copied from a spreadsheet. The separator is the one under which a header appears. */
-export function parseBookingList(csv: string): BookingList {
+/** Reads a CSV file, or rows copied from a spreadsheet. The separator is the one under which it looks most like a list. */
+export function parseText(csv: string, office: Office): SheetRow[] {
   const [firstLine = '', declared] = SEPARATOR_LINE.exec(csv) ?? [];
   const text = csv.slice(firstLine.length);
-  if (!text.trim())
-    throw new ProblemError('invalid', { detail: 'This list is empty' });
-
-  const header = findHeader(
-    (declared ? [declared] : SEPARATORS).flatMap(separator =>
-      readSheet(text, separator, HEADER_WITHIN_ROWS).rows.map(row => ({
-        ...row,
-        separator,
-      })),
-    ),
+  const likeliest = likeliestTable(
+    (declared ? [declared] : SEPARATORS).map(separator => ({
+      separator,
+      ...readSheet(text, separator, HEADER_WITHIN_ROWS),
+    })),
+    office,
   );
-  const sheet = readSheet(text, header.separator);
+  const sheet = readSheet(text, likeliest?.separator ?? ',');
   if (sheet.brokenAt) {
     throw new ProblemError('invalid', {
       detail: `Row ${sheet.brokenAt} has a quotation mark that is not closed, or has text after it. Remove the mark.`,
     });
   }
-  return readBookingList(header, sheet.rows);
+  return sheet.rows;
 }

@@ -1,0 +1,133 @@
+// What each row of a list would do to the shipments as they are.
+import {
+  effectOn,
+  effectOnNew,
+  FILING_FIELDS,
+  type ImportMode,
+  type KnownShipment,
+  knownShipments,
+  type ListRow,
+  matchRows,
+  type Office,
+  type PlannedRow,
+  type RowEffect,
+  type RowMatch,
+} from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { mapInTurns } from './open';
+import { findKnownShipments, lockRevisions } from './queries';
+
+export type Target = RowEffect & { shipment: KnownShipment | null };
+export type RowPlan = Omit<PlannedRow, 'targets'> & { targets: Target[] };
+
+const ARCHIVED = {
+  customerId: 'This row’s customer is archived.',
+  siteId: 'This row’s site is archived.',
+};
+
+function archivedFaults(
+  { shipment, values, changes }: Target,
+  archived: ReadonlySet<string>,
+): string[] {
+  return FILING_FIELDS.filter(
+    ({ field }) =>
+      archived.has(values[field] ?? '') &&
+      (!shipment || changes.some(change => change.field === field)),
+  ).map(({ field }) => ARCHIVED[field]);
+}
+
+function actionOf(
+  [first]: Target[],
+  match: RowMatch | undefined,
+): RowPlan['action'] {
+  if (!match) return 'new';
+  if (match.inDoubt) return 'choose';
+  if (!first?.changes.length) return 'same';
+  return first.shipment?.status === 'draft' ? 'update' : 'locked';
+}
+
+function planRow(
+  listed: ListRow,
+  match: RowMatch | undefined,
+  office: Office,
+  archived: ReadonlySet<string>,
+): RowPlan {
+  const { row, title, values, leftOut, isNote } = listed;
+  const remarks = match?.repeats
+    ? [...listed.remarks, `This repeats row ${match.repeats}.`]
+    : listed.remarks;
+  const shared = { row, title, values, remarks, leftOut };
+  const targets: Target[] = (match?.shipments ?? []).map(shipment => ({
+    shipment,
+    ...effectOn(shipment, listed, office),
+  }));
+  if (!match || match.mayBeNew)
+    targets.push({ shipment: null, ...effectOnNew(listed, office) });
+
+  const faults = [
+    ...listed.faults.map(({ message }) => message),
+    ...new Set(targets.flatMap(target => archivedFaults(target, archived))),
+  ];
+  if (isNote) {
+    const canBeTicked = !match && faults.length === 0;
+    return {
+      ...shared,
+      action: 'note',
+      faults: [],
+      targets: canBeTicked ? targets : [],
+    };
+  }
+  return faults.length > 0
+    ? { ...shared, action: 'bad', faults, targets: [] }
+    : { ...shared, action: actionOf(targets, match), faults, targets };
+}
+
+export async function planRows(
+  db: OrgDatabase,
+  rows: readonly ListRow[],
+  office: Office,
+  mode: ImportMode,
+): Promise<RowPlan[]> {
+  // A bad or hidden row still holds on to its shipment, or another row would be taken for its correction.
+  const named = rows
+    .filter(({ values }) => values.reference)
+    .sort((a, b) => Number(isIdle(a)) - Number(isIdle(b)));
+  const stored = await findKnownShipments(db, named, mode);
+  const matches = matchRows(named, knownShipments(stored, office.tags), mode);
+  const archived = new Set(
+    [...office.customers, ...office.sites].flatMap(each =>
+      each.archived ? each.id : [],
+    ),
+  );
+  return mapInTurns(rows, row =>
+    planRow(row, matches.get(row.row), office, archived),
+  );
+}
+
+function isIdle({ leftOut, faults }: ListRow): boolean {
+  return leftOut || faults.length > 0;
+}
+
+/** The same, for an import: the drafts that it may change stay as planned until the transaction ends. */
+export async function planAndLock(
+  db: OrgDatabase,
+  rows: readonly ListRow[],
+  office: Office,
+  mode: ImportMode,
+): Promise<RowPlan[]> {
+  const plans = await planRows(db, rows, office, mode);
+  if (mode === 'add') return plans;
+  const drafts = plans
+    .flatMap(({ targets }) => targets)
+    .flatMap(({ shipment, changes }) =>
+      shipment?.status === 'draft' && changes.length > 0 ? shipment : [],
+    );
+  const revisions = await lockRevisions(
+    db,
+    drafts.map(({ id }) => id),
+  );
+  return drafts.every(({ id, revision }) => revisions.get(id) === revision)
+    ? plans
+    : planAndLock(db, rows, office, mode);
+}
