@@ -22,6 +22,8 @@ export const size = {
   iconLarge: 32,
   marker: 28,
   chip: 34,
+  /** Only on a desk, where a pointer does the pressing. */
+  tableRow: 38,
   /** The least that a thumb can hit. */
   touch: 44,
   row: 50,
@@ -34,6 +36,8 @@ export const size = {
   dialog: 400,
   listPane: 400,
   sheet: 480,
+  /** What the narrowest desk leaves beside its list. */
+  detailPane: 604,
   /** The widest column that still reads well. */
   readable: 680,
   wide: 1120,
@@ -95,6 +99,8 @@ export const typography = {
     textTransform: 'uppercase',
   },
   tiny: { ...fonts.strong, fontSize: 12, lineHeight: 16 },
+  /** Only as the second line of a table's cell. */
+  note: { ...fonts.regular, fontSize: 11, lineHeight: 13 },
   /** Only inside a picture of a page. */
   miniature: { ...fonts.regular, fontSize: 10, lineHeight: 14 },
 } as const;

@@ -32,7 +32,10 @@ export function createScreenFocus(): (screen: FrontScreen) => void {
 
   function settle(): void {
     if (!adrift || !front) return;
-    const taken = shown(':is(input, textarea, [aria-modal] *):focus');
+    // A table keeps it while a row opens beside it, so that the keys go on to the next row.
+    const taken = shown(
+      ':is(input, textarea, [role=grid], [aria-modal] *):focus',
+    );
     if (taken.length > 0) adrift = false;
     else startOf(front)?.focus({ preventScroll: true });
   }

@@ -29,7 +29,7 @@ export * from './model/changes';
 export * from './model/customer';
 export * from './model/damage';
 export * from './model/expectation';
-export { idSchema, instantSchema } from './model/fields';
+export { daySchema, idSchema, instantSchema } from './model/fields';
 export * from './model/history';
 export * from './model/link';
 export * from './model/location';

@@ -37,7 +37,6 @@ const VISITS = {
   NewShipment: ['Scan from photo', 'Scan from photo'],
   FindShipment: ["The number on the container's door"],
   ImportShipments: ['Choose a CSV file'],
-  CloseDay: ['Close 1 shipment'],
   ShipmentDetail: ['Wet carton', 'More'],
   EditShipment: ['Scan from photo'],
   Capture: ['Several photos'],

@@ -81,7 +81,7 @@ test('an office corrects a booking list, imports it once, and exports what it fi
       .fill('4471');
     await expect(button(page, /^EX-/)).toHaveCount(1);
     await button(page, 'List actions').click();
-    const { name, bytes } = await download(row(page, 'Export this list'));
+    const { name, bytes } = await download(row(page, 'Export as CSV'));
     expect(name).toMatch(/^Shipments [\d-]+\.csv$/);
     const lines = String(bytes).split('\r\n');
     expect(lines.slice(1)).toEqual([

@@ -94,7 +94,7 @@ testOnNewDevice(
       await tabTo(named('radio', 'All'));
       await keyboard.press('ArrowRight');
       await keyboard.press('Space');
-      await expect(named('radio', 'Draft')).toBeChecked();
+      await expect(named('radio', 'Draft 1')).toBeChecked();
     });
 
     await test.step('generate the report and download it', async () => {

@@ -102,6 +102,22 @@ describe('lists', () => {
 });
 
 describe('modals', () => {
+  test("an admin ticks a row of a tablet's table, and closes it after turning the tablet", async () => {
+    const { id } = await org.completeDraft();
+    await org.operator.call('updateShipment', { id, reference: 'Done' });
+    await org.operator.call('submitShipment', { id });
+    await resize({ width: 1180, height: 820 });
+    await press('Table', 'radio');
+    await press('Submitted 1', 'radio');
+    await press('Done', 'checkbox');
+    await press('Close 1 shipment');
+    await resize({ width: 820, height: 1180 });
+    await press('Close for good');
+
+    await findText('No submitted shipments');
+    await findRole('radio', 'Closed 1');
+  });
+
   test('an admin deletes a shipment from its menu, after backing out once', async () => {
     await tap(card);
     await press('More');

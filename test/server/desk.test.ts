@@ -142,7 +142,9 @@ test('each chip counts what it lists, at one site or at all', async () => {
     flagged: 2,
   });
   const counts = await call('countShipments', { siteId: site.id });
+  const flagged = await call('countShipments', { flagged: 'true' });
   for (const [name, filter, passes] of chips) {
+    expect(flagged[name]).toBe(all.filter(isFlagged).filter(passes).length);
     const expected = idsOf(all.filter(each => each.siteId && passes(each)));
     expect(await pagedIds({ ...filter, siteId: site.id })).toEqual(expected);
     expect(counts[name]).toBe(expected.length);

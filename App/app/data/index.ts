@@ -16,6 +16,7 @@ export * from './hooks/useRecords';
 export * from './hooks/useServerData';
 export * from './hooks/useSession';
 export * from './hooks/useShipment';
+export * from './hooks/useShipmentCounts';
 export * from './hooks/useShipmentList';
 export * from './hooks/useShipmentSteps';
 export { selectPhotos, selectPhotosOf, selectSuccessor } from './local/photos';

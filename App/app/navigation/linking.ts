@@ -5,6 +5,8 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
+import { parseFilter } from '@app/features/shipments/shipmentFilter';
+
 import type { StackParams } from './routes';
 import { SCREEN_NAMES, type ScreenName, SCREENS } from './screens';
 import { isTabName, TAB_NAMES, TABS } from './tabs';
@@ -16,8 +18,13 @@ function withParents(route: Route): Route[] {
   const parent =
     route.name !== 'Tabs' && SCREENS[route.name as ScreenName].parent;
   if (!parent) return [route];
-  if (isTabName(parent))
-    return [{ name: 'Tabs', state: { routes: [{ name: parent }] } }, route];
+  if (isTabName(parent)) {
+    // A shipment's address also holds the filter of the list beside it.
+    const params =
+      route.name === 'ShipmentDetail' ? parseFilter(route.params) : undefined;
+    const tab = { name: parent, params };
+    return [{ name: 'Tabs', state: { routes: [tab] } }, route];
+  }
 
   const needed = Object.entries(route.params ?? {}).filter(([name]) =>
     SCREENS[parent].path.split('/').includes(`:${name}`),

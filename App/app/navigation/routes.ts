@@ -10,7 +10,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type ShipmentFilterParams = {
   q?: string;
   status?: string;
+  stage?: string;
   flagged?: string;
+  customerId?: string;
+  siteId?: string;
+  submittedOn?: string;
+  sort?: string;
+  order?: string;
 };
 
 type PhotoFilterParams = {
@@ -45,7 +51,6 @@ export type StackParams = {
   NewShipment: undefined;
   FindShipment: undefined;
   ImportShipments: undefined;
-  CloseDay: undefined;
   EditShipment: { shipmentId: string };
   /** On a desk the list stays beside it, and so does the list's filter. */
   ShipmentDetail: { shipmentId: string } & ShipmentFilterParams;

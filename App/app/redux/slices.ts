@@ -12,6 +12,7 @@ import { syncLogSlice } from '@app/data/sync/log';
 import { syncSlice } from '@app/data/sync/slice';
 import { captureSlice } from '@app/features/camera/slice';
 import { wrongBoxesSlice } from '@app/features/reading/slice';
+import { shipmentListSlice } from '@app/features/shipments/slice';
 
 import { serverCache } from './serverCache';
 import type { Services } from './services';
@@ -22,6 +23,7 @@ export const reducers = {
   records: recordsSlice.reducer,
   serverCache: serverCache.reducer,
   session: sessionSlice.reducer,
+  shipmentList: shipmentListSlice.reducer,
   sync: syncSlice.reducer,
   syncLog: syncLogSlice.reducer,
   wrongBoxes: wrongBoxesSlice.reducer,
@@ -36,6 +38,7 @@ export const PERSISTED: readonly {
   { name: 'outbox', tables: ['entries'] },
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },
+  { name: 'shipmentList', tables: [] },
   { name: 'syncLog', tables: [] },
   { name: 'wrongBoxes', tables: [] },
 ];

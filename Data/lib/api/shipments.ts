@@ -93,7 +93,7 @@ export const shipmentEndpoints = {
     path: '/shipments/counts',
     access: 'viewer',
     summary: `How many shipments each status, stage and \`flagged\` would list; ${LIMITS.counted} means that many or more`,
-    input: z.object(filing),
+    input: z.object({ ...filing, flagged: flaggedSchema }),
     reply: z.object({
       draft: z.int(),
       submitted: z.int(),

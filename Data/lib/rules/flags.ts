@@ -86,8 +86,12 @@ function countsOf(shipment: FlagCounts): Parameters<typeof countOf>[] {
   ];
 }
 
+export function countFlags(shipment: FlagCounts): number {
+  return countsOf(shipment).reduce((sum, [count = 0]) => sum + count, 0);
+}
+
 export function isFlagged(shipment: FlagCounts): boolean {
-  return countsOf(shipment).some(([count]) => count > 0);
+  return countFlags(shipment) > 0;
 }
 
 /** "1 mismatch, 2 damage photos, 1 failed check", or nothing for a shipment without exceptions. */

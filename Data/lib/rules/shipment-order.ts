@@ -1,5 +1,6 @@
 // The server orders its pages in the same way, so a device can merge its own shipments into them.
 import { type Shipment, SHIPMENT_STATUSES } from '../model/shipment';
+import { countFlags } from './flags';
 
 export const SHIPMENT_SORTS = [
   'updatedAt',
@@ -56,11 +57,7 @@ function keyOf(
       return id ? groupKeyOf({ id, name: nameOf(id) ?? '' }) : null;
     }
     case 'exceptions':
-      return (
-        shipment.damageCount +
-        shipment.failedCheckCount +
-        (shipment.mismatchCount ?? 0)
-      );
+      return countFlags(shipment);
     default:
       return shipment[sort] ?? null;
   }

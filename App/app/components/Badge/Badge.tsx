@@ -9,6 +9,8 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Without its pill, which would be too loud all down a table. */
+  plain?: boolean;
 }
 
 /** A state, in a word and a colour. */
@@ -16,10 +18,16 @@ export function Badge({
   label,
   tone = 'muted',
   icon,
+  plain,
 }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
+    <View
+      style={[
+        styles.badge,
+        !plain && [styles.pill, { backgroundColor: colors[`${tone}Soft`] }],
+      ]}
+    >
       {icon && <Icon name={icon} color={tone} size={size.iconSmall} />}
       <Text variant="tiny" color={tone} numberOfLines={1}>
         {label}
@@ -33,6 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+  },
+  pill: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.round,

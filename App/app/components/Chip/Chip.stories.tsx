@@ -43,3 +43,14 @@ export const Joined: Story = {
     </ChipRow>
   ),
 };
+
+export const Counted: Story = {
+  render: args => (
+    <ChipRow label="Filters">
+      <Chip {...args} count="96" />
+      <Chip {...args} stacked alarming label="Late" count="3" />
+      <Chip {...args} stacked selected label="Not started" count="40" />
+      <Chip {...args} stacked label="In progress" />
+    </ChipRow>
+  ),
+};

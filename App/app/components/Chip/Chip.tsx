@@ -15,6 +15,12 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   mono?: boolean;
+  /** How many it would show. Empty keeps the room for a count that is on its way. */
+  count?: string;
+  /** The count is of things that are wrong. */
+  alarming?: boolean;
+  /** Puts the count over the label, so that four fit across a phone. */
+  stacked?: boolean;
   /** Inside a ChipTrack, which draws one outline round all its chips. */
   joined?: boolean;
   disabled?: boolean;
@@ -28,12 +34,17 @@ export function Chip({
   icon,
   trailingIcon,
   mono,
+  count,
+  alarming,
+  stacked,
   joined,
   accessibilityLabel,
   ...props
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onAccent' : 'text';
+  const calm = stacked && count ? 'text' : 'muted';
+  const countInk = alarming ? 'wrong' : calm;
   return (
     <Touchable
       role={role}
@@ -42,6 +53,7 @@ export function Chip({
       style={[
         styles.chip,
         joined && styles.joined,
+        stacked && styles.stacked,
         selected && styles.selected,
         props.disabled && styles.disabled,
       ]}
@@ -50,7 +62,7 @@ export function Chip({
       <View style={styles.reach} />
       {icon && <Icon name={icon} color={ink} size={size.iconSmall} />}
       <Text
-        variant="callout"
+        variant={stacked ? 'caption' : 'callout'}
         color={ink}
         mono={mono}
         numberOfLines={1}
@@ -58,6 +70,18 @@ export function Chip({
       >
         {label}
       </Text>
+      {(stacked || count !== undefined) && (
+        <Text
+          aria-hidden={!count}
+          variant={stacked ? 'heading' : 'caption'}
+          strong
+          color={selected ? ink : countInk}
+          centered
+          style={stacked ? styles.countAbove : styles.count}
+        >
+          {stacked ? count || '–' : count}
+        </Text>
+      )}
       {trailingIcon && (
         <Icon name={trailingIcon} color={ink} size={size.iconSmall} />
       )}
@@ -83,7 +107,20 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.separator,
     backgroundColor: colors.card,
   },
+  stacked: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    gap: 0,
+    alignSelf: 'stretch',
+    minWidth: size.emblem + space.sm,
+    marginVertical: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+  },
+  count: { minWidth: space.sm },
+  countAbove: { marginTop: -space.xxs, marginBottom: -space.xs },
   joined: {
+    flexGrow: 1,
     minWidth: size.touch,
     paddingHorizontal: space.sm,
     borderColor: colors.transparent,

@@ -1,4 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { space } from '@app/theme';
@@ -6,6 +11,7 @@ import { space } from '@app/theme';
 interface ChipRowProps {
   label: string;
   role?: 'group' | 'radiogroup';
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -13,6 +19,7 @@ interface ChipRowProps {
 export function ChipRow({
   label,
   role = 'group',
+  style,
   children,
 }: ChipRowProps): ReactElement {
   return (
@@ -22,7 +29,7 @@ export function ChipRow({
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
+      style={[styles.row, style]}
       contentContainerStyle={styles.chips}
     >
       {children}
@@ -32,5 +39,10 @@ export function ChipRow({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  chips: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
 });

@@ -5,14 +5,24 @@ import { makeStyles, radius, size } from '@app/theme';
 
 interface ChipTrackProps {
   label: string;
+  /** Takes the whole of its row. */
+  fill?: boolean;
   children: ReactNode;
 }
 
 /** A few `joined` chips of which one is chosen, drawn as a single control. */
-export function ChipTrack({ label, children }: ChipTrackProps): ReactElement {
+export function ChipTrack({
+  label,
+  fill,
+  children,
+}: ChipTrackProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, fill && styles.fill]}
+    >
       <View style={styles.track} />
       {children}
     </View>
@@ -21,6 +31,7 @@ export function ChipTrack({ label, children }: ChipTrackProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   chips: { flexDirection: 'row' },
+  fill: { flexGrow: 1 },
   track: {
     position: 'absolute',
     inset: 0,

@@ -11,6 +11,8 @@ interface InlineMessageProps {
   message: string;
   icon?: IconName;
   id?: string;
+  /** For a standing fact, which unlike an error is not announced. */
+  silent?: boolean;
 }
 
 /** A short verdict under the thing that it is about. */
@@ -19,8 +21,10 @@ export function InlineMessage({
   message,
   icon = tone === 'muted' ? undefined : TONE_ICONS[tone],
   id,
+  silent,
 }: InlineMessageProps): ReactElement {
-  useAlert(tone === 'wrong' && message);
+  const isError = tone === 'wrong' && !silent;
+  useAlert(isError && message);
   return (
     <View style={styles.line}>
       {icon && (
@@ -32,7 +36,7 @@ export function InlineMessage({
         id={id}
         variant="caption"
         color={tone}
-        role={tone === 'wrong' ? 'alert' : undefined}
+        role={isError ? 'alert' : undefined}
         style={styles.words}
       >
         {message}

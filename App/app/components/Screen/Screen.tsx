@@ -4,12 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Frame, type FrameProps } from '@app/components/Frame';
 import { SearchBox, type SearchBoxProps } from '@app/components/SearchBox';
 import { useIsSideways } from '@app/hooks/useIsSideways';
-import { space } from '@app/theme';
+import { size, space } from '@app/theme';
 
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenProps extends FrameProps, TitleBarProps {
   search?: SearchBoxProps;
+  besideSearch?: ReactNode;
   /** Stays under the search box: a row of chips, or a banner. */
   toolbar?: ReactNode;
 }
@@ -21,6 +22,7 @@ export function Screen({
   back,
   actions,
   search,
+  besideSearch,
   toolbar,
   ...frame
 }: ScreenProps): ReactElement {
@@ -31,7 +33,10 @@ export function Screen({
       <View style={inOneRow && styles.row}>
         {search && (
           <View style={[styles.line, styles.search, inOneRow && styles.fill]}>
-            <SearchBox {...search} />
+            <View style={styles.box}>
+              <SearchBox {...search} />
+            </View>
+            {besideSearch}
           </View>
         )}
         {toolbar && (
@@ -47,7 +52,14 @@ export function Screen({
 
 const styles = StyleSheet.create({
   line: { marginBottom: space.xs, gap: space.xs },
-  search: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
+  search: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxs,
+  },
+  box: { flexGrow: 1, flexBasis: size.listPane / 2 },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   beside: { maxWidth: '60%', marginLeft: -space.lg },

@@ -18,3 +18,5 @@ type Story = StoryObj<typeof meta>;
 export const ListBesideDetail: Story = {};
 
 export const ListAloneWhenNarrow: Story = { args: { main: 'list' } };
+
+export const WideList: Story = { args: { wideList: true } };

@@ -10,6 +10,10 @@ interface SplitViewProps {
   main?: 'list' | 'detail';
   /** Gives the detail the whole width, while the list keeps its scroll position. */
   listHidden?: boolean;
+  /** For a table: on a desk, the list takes the larger share. */
+  wideList?: boolean;
+  /** Gives a wide list the whole width. */
+  detailHidden?: boolean;
   children: ReactNode;
 }
 
@@ -18,6 +22,8 @@ export function SplitView({
   list,
   main = 'detail',
   listHidden,
+  wideList,
+  detailHidden,
   children,
 }: SplitViewProps): ReactElement {
   const styles = useStyles();
@@ -38,13 +44,25 @@ export function SplitView({
           aria-hidden={hidden}
           style={[
             listAlone ? styles.fill : styles.list,
+            wideList && styles.wide,
             hidden && styles.hidden,
           ]}
         >
           {list}
         </View>
       )}
-      {!listAlone && <View style={styles.fill}>{children}</View>}
+      {!listAlone && (
+        <View
+          aria-hidden={detailHidden}
+          style={[
+            styles.fill,
+            wideList && styles.besideWide,
+            detailHidden && styles.hidden,
+          ]}
+        >
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -56,6 +74,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRightWidth: size.hairline,
     borderColor: colors.separator,
   },
+  wide: { flex: 1.25 },
+  besideWide: { minWidth: size.detailPane },
   hidden: Platform.select({
     web: { display: 'none' },
     // What is not displayed loses its size on Android, and its views on iOS.

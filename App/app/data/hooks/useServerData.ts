@@ -21,6 +21,7 @@ import { useOnline } from './useSession';
 interface Request {
   name: CallName;
   input: object;
+  version?: string;
 }
 
 async function ask<Data>(
@@ -117,8 +118,10 @@ function useFetching(
 export function useServerData<Name extends CallName>(
   name: Name,
   input: CallInput<Name> | null,
+  /** A new `version` asks again. */
+  { version }: { version?: string } = {},
 ): Fetching & { data: Reply<Name> | undefined } {
-  const request = input ? { name, input } : skipToken;
+  const request = input ? { name, input, version } : skipToken;
   const query = endpoints.reply.useQuery(request, { skip: !useOnline() });
   // Read apart from the query, which forgets its data while it is skipped.
   const data = endpoints.reply.useQueryState(request).currentData as

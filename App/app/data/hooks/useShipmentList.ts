@@ -1,81 +1,133 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import {
-  isFlagged,
-  shipmentMatches,
-  type ShipmentStatus,
+  inOrder,
+  type ListFilter,
+  passesFilter,
+  type Shipment,
+  type ShipmentOrder,
+  usualOrderOf,
 } from '@stowshot/data';
 
 import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { serverCache } from '@app/redux/serverCache';
 
 import { selectShipments } from '../local/shipments';
 import type { LocalShipment } from '../operation/localRecords';
 import { selectDeletedIds } from '../records/selectors';
 import { pullChanges } from '../sync/pullChanges';
+import { useSiteClocks } from './useClocks';
+import { useNow } from './useNow';
 import { type ServerList, useServerList } from './useServerData';
 import { useOnline } from './useSession';
+
+export type ShipmentQuery = ListFilter & Partial<ShipmentOrder>;
 
 /** The shipments that the device holds or has yet to send, by id. */
 export function useLocalShipments(): ReadonlyMap<string, LocalShipment> {
   return useStoreSelector(selectShipments);
 }
 
-/** Matching shipments, last updated first: the device's own at once, then the server's beyond them. */
-export function useShipmentList({
-  q = '',
-  status,
-  flagged,
-}: {
-  q?: string;
-  status?: ShipmentStatus;
-  flagged?: 'true';
-}): ServerList<LocalShipment> {
+/** The shipment that was last opened, if this person has created it since the caller came on screen. */
+export function useJustCreated(): LocalShipment | undefined {
+  const [since] = useState(useNow(false));
+  return useStoreSelector(state => {
+    const opened = selectShipments(state).get(state.records.openedIds[0] ?? '');
+    const isOwn = opened?.createdBy === state.session.user?.id;
+    return opened && isOwn && opened.createdAt > since ? opened : undefined;
+  });
+}
+
+/** The names by which shipments are sorted under a customer, a site or a kind of job. */
+function useNameOf(): (id: string) => string | undefined {
+  const customers = useStoreSelector(state => state.records.customers);
+  const sites = useStoreSelector(state => state.records.sites);
+  const masters = useStoreSelector(state => state.records.masters);
+  return useCallback(
+    id => (customers[id] ?? sites[id] ?? masters[id])?.name,
+    [customers, sites, masters],
+  );
+}
+
+/** Matching shipments, last updated first unless sorted: the device's own at once, then the server's beyond them. */
+export function useShipmentList(
+  wanted: ShipmentQuery,
+  /** These are listed while they match, even beyond the pages that have been loaded. */
+  kept?: ReadonlyMap<string, Shipment>,
+): ServerList<LocalShipment> {
+  const steady = useRef(wanted);
+  if (!shallowEqual(steady.current, wanted)) steady.current = wanted;
+  const query = steady.current;
+
   const dispatch = useStoreDispatch();
   const online = useOnline();
   const local = useLocalShipments();
   const deletedIds = useStoreSelector(selectDeletedIds);
-  const asked = useSettled(q);
-  const server = useServerList('listShipments', {
-    q: asked || undefined,
-    status,
-    flagged,
-  });
+  const nameOf = useNameOf();
+  const clockAt = useSiteClocks();
+  const now = useNow(query.stage === 'late');
+  const typed = query.q || undefined;
+  const asked = useSettled(typed);
+  const server = useServerList('listShipments', { ...query, q: asked });
+  const lastLoaded =
+    asked === typed && server.hasMore ? server.items.at(-1) : undefined;
+
+  // A change to an old shipment reaches the device, which may soon drop it again. The loaded pages still hold it unchanged.
+  const newer = useRef(new WeakMap<Shipment, Shipment>()).current;
 
   const items = useMemo(() => {
-    const beyond = server.items.filter(
-      ({ id }) => !local.has(id) && !deletedIds.has(id),
+    const known = new Map<string, LocalShipment>(kept);
+    for (const loaded of server.items) {
+      const held = local.get(loaded.id);
+      if (held && !held.waiting && held.revision > loaded.revision)
+        newer.set(loaded, held);
+      known.set(loaded.id, newer.get(loaded) ?? loaded);
+    }
+    for (const id of deletedIds) known.delete(id);
+    for (const [id, shipment] of local) known.set(id, shipment);
+    const time = now();
+    const matching = [...known.values()].filter(each =>
+      passesFilter(each, query, time, clockAt(each.siteId).timeZone),
     );
+    const { sort = 'updatedAt', order = usualOrderOf(sort) } = query;
+    if (!lastLoaded) return inOrder(matching, { sort, order }, nameOf);
+
     // The list ends where the server's pages do, so that reaching its end always brings more.
-    const oldest =
-      (asked === q && server.hasMore && server.items.at(-1)?.updatedAt) || '';
-    const all: LocalShipment[] = [...local.values(), ...beyond];
-    return all
-      .filter(shipment => shipment.updatedAt >= oldest || shipment.waiting)
-      .filter(
-        shipment =>
-          (!status || shipment.status === status) &&
-          (!flagged || isFlagged(shipment)) &&
-          (!q || shipmentMatches(shipment, q)),
-      )
-      .sort((a, b) => (a.updatedAt + a.id < b.updatedAt + b.id ? 1 : -1));
+    const marker: LocalShipment = { ...lastLoaded };
+    const sorted = inOrder([...matching, marker], { sort, order }, nameOf);
+    const end = sorted.indexOf(marker);
+    return sorted.filter(
+      ({ id, waiting }, index) =>
+        index < end || (index > end && (waiting || kept?.has(id))),
+    );
   }, [
     local,
+    kept,
+    newer,
     server.items,
-    server.hasMore,
+    lastLoaded,
     deletedIds,
-    q,
-    asked,
-    status,
-    flagged,
+    query,
+    now,
+    clockAt,
+    nameOf,
   ]);
 
-  const refreshServer = server.refresh;
+  // All that was loaded may have left the filter, as when a page of submitted shipments is closed.
+  const ranDry = items.length === 0 && server.hasMore && !server.problem;
+  const { loadMore, refresh: refreshServer } = server;
+  useEffect(() => {
+    if (ranDry) loadMore();
+  }, [ranDry, loadMore]);
+
   const refresh = useCallback(async () => {
+    dispatch(serverCache.util.invalidateTags(['countShipments']));
     await Promise.all([refreshServer(), dispatch(pullChanges())]);
   }, [dispatch, refreshServer]);
 
-  const searching = server.loading || (online && asked !== q);
+  const searching = server.loading || ranDry || (online && asked !== typed);
   return {
     ...server,
     items,

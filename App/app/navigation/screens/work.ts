@@ -36,17 +36,6 @@ export const WORK_SCREENS = {
           .ImportScreen,
     ),
   },
-  CloseDay: {
-    path: 'shipments/close',
-    title: 'Close a day',
-    audience: 'admin',
-    parent: 'Shipments',
-    component: lazyScreen(
-      async () =>
-        (await import('@app/features/shipments/screens/CloseDayScreen'))
-          .CloseDayScreen,
-    ),
-  },
   ShipmentDetail: {
     path: 'shipments/:shipmentId',
     title: 'Shipment',

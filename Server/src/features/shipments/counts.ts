@@ -24,12 +24,13 @@ export const CONDITIONS: Record<keyof Counts, Expression<SqlBool>> = {
 
 export function countShipments(
   db: OrgDatabase,
-  filing: ParsedInput<'countShipments'>,
+  { flagged, ...filing }: ParsedInput<'countShipments'>,
 ): Promise<Counts> {
   const filed = db
     .selectFrom('shipments')
     .select(eb.lit(1).as('one'))
     .where(eb.and(filing))
+    .$if(!!flagged, query => query.where(CONDITIONS.flagged))
     .limit(LIMITS.counted);
   const counts = Object.entries(CONDITIONS).map(([name, condition]) =>
     db

@@ -6,20 +6,20 @@ import {
   expectedAfter,
   type FieldValues,
   indexItems,
-  isFlagged,
   isInProgress,
   newShipment,
+  passesFilter,
   type Photo,
   ProblemError,
   refuseIf,
   type Shipment,
   SHIPMENT_FIELDS,
   type ShipmentAction,
-  shipmentMatches,
   shipmentRefusal,
   submitRefusal,
   summarisePhotos,
   tagMismatchesOf,
+  tallyShipments,
   withMismatchCount,
 } from '@stowshot/data';
 
@@ -82,22 +82,19 @@ export function revise(
 }
 
 export const shipmentCalls: Handlers = {
-  listShipments: (
-    { q = '', status, inProgress, flagged, ...page },
-    { shipments },
-  ) =>
+  listShipments: ({ inProgress, ...query }, { shipments }) =>
     pageOf(
       shipments
         .all()
         .filter(
           each =>
-            shipmentMatches(each, q) &&
-            (!status || each.status === status) &&
-            (!inProgress || isInProgress(each)) &&
-            (!flagged || isFlagged(each)),
+            passesFilter(each, query, new Date().toISOString()) &&
+            (!inProgress || isInProgress(each)),
         ),
-      page,
+      query,
     ),
+  countShipments: (filter, { shipments }) =>
+    tallyShipments(shipments.all(), filter, new Date().toISOString()),
   getShipment: ({ id }, { shipments }) => shipments.get(id),
 
   createShipment: (input, { shipments, organisation, masterId, me, sentBy }) =>

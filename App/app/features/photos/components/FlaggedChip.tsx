@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Chip } from '@app/components/Chip';
 
-interface FlaggedChipProps {
+interface FlaggedChipProps extends Pick<
+  ComponentProps<typeof Chip>,
+  'count' | 'alarming' | 'stacked'
+> {
   flagged: 'true' | undefined;
   onChange: (change: { flagged: 'true' | undefined }) => void;
 }
@@ -11,9 +14,11 @@ interface FlaggedChipProps {
 export function FlaggedChip({
   flagged,
   onChange,
+  ...look
 }: FlaggedChipProps): ReactElement {
   return (
     <Chip
+      {...look}
       role="checkbox"
       label="Exceptions"
       selected={!!flagged}

@@ -13,11 +13,26 @@ const LOOKS = {
 
 export function StatusBadge({
   shipment: { status, waiting },
+  plain,
 }: {
   shipment: LocalShipment;
+  plain?: boolean;
 }): ReactElement {
   // Nothing looks submitted until the server holds every photo.
   if (waiting?.submit)
-    return <Badge label="Submit waiting" tone="waiting" icon="clock-outline" />;
-  return <Badge label={statusLabel(status)} {...lookUp(LOOKS, status)} />;
+    return (
+      <Badge
+        plain={plain}
+        label="Submit waiting"
+        tone="waiting"
+        icon="clock-outline"
+      />
+    );
+  return (
+    <Badge
+      plain={plain}
+      label={statusLabel(status)}
+      {...lookUp(LOOKS, status)}
+    />
+  );
 }

@@ -1,40 +1,59 @@
-import { endpoints, exportFileName } from '@stowshot/data';
+import { endpoints, exportFileName, type ListFilter } from '@stowshot/data';
 
+import type { Offer } from '@app/components/ActionSheet';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useTimeZone } from '@app/data';
 import { useDevice } from '@app/device';
 
-import type { ShipmentFilter } from '../shipmentFilter';
+const FORMATS = {
+  xlsx: { path: endpoints.exportWorkbook.path, options: {} },
+  csv: {
+    path: endpoints.exportShipments.path,
+    options: { keepDigits: 'true' },
+  },
+};
 
-/** Gives the function that downloads every shipment that passes the filter, as a file for spreadsheets. */
-export function useListExport(filter: ShipmentFilter): () => void {
+/** A menu's offers to download every shipment that passes the filter, or else those with these ids. */
+export function useListExport(
+  { ids, ...filter }: ListFilter & { ids?: string[] },
+  detail?: string,
+): Offer[] {
   const backend = useBackend();
   const timeZone = useTimeZone();
   const { documents } = useDevice();
 
-  async function download(): Promise<void> {
+  async function download(format: keyof typeof FORMATS): Promise<void> {
     // Also renews a lapsed token, which a download cannot.
     const { items } = await backend.call('listShipments', {
       ...filter,
       limit: 1,
     });
-    if (items.length === 0)
+    if (items.length === 0 || ids?.length === 0)
       return notify('There are no shipments to export', 'waiting');
 
-    const { q = '', status = '', flagged = '' } = filter;
-    const query = new URLSearchParams({
-      q,
-      status,
-      flagged,
-      keepDigits: 'true',
-    });
+    const { path, options } = FORMATS[format];
+    const query = new URLSearchParams(options);
+    for (const [name, value] of Object.entries({ ...filter, ids: ids?.join() }))
+      if (value) query.append(name, value);
     notify('Downloading the list', 'accent');
     await documents.saveFromServer(
-      backend.locateFile(
-        `/api${endpoints.exportShipments.path}?${query.toString()}`,
-      ),
-      exportFileName(new Date().toISOString(), timeZone),
+      backend.locateFile(`/api${path}?${query.toString()}`),
+      exportFileName(new Date().toISOString(), timeZone, format),
     );
   }
-  return () => void download().catch(notifyOfError);
+
+  return [
+    {
+      icon: 'download',
+      label: 'Export to Excel',
+      detail,
+      onPress: () => void download('xlsx').catch(notifyOfError),
+    },
+    {
+      icon: 'download',
+      label: 'Export as CSV',
+      detail,
+      onPress: () => void download('csv').catch(notifyOfError),
+    },
+  ];
 }

@@ -1,7 +1,7 @@
-import { type ReactElement, use, useCallback } from 'react';
+import { type ReactElement, use } from 'react';
 
 import { SplitView } from '@app/components/SplitView';
-import { useShipment, useShipmentList } from '@app/data';
+import { useShipment } from '@app/data';
 import type { TabScreenProps } from '@app/navigation/routes';
 
 import { ShipmentDetail } from '../components/detail/ShipmentDetail';
@@ -26,19 +26,13 @@ function OwnList({
   navigation,
   route,
 }: TabScreenProps<'Shipments'>): ReactElement {
-  const filter = parseFilter(route.params);
-  const list = useShipmentList(filter);
-  const open = useCallback(
-    (shipmentId: string) =>
-      navigation.navigate('ShipmentDetail', { shipmentId }),
-    [navigation],
-  );
   return (
     <ShipmentList
-      list={list}
-      filter={filter}
+      filter={parseFilter(route.params)}
       onFilter={change => navigation.setParams(change)}
-      onOpen={open}
+      onOpen={shipmentId =>
+        navigation.navigate('ShipmentDetail', { shipmentId })
+      }
       onCreate={() => navigation.navigate('NewShipment')}
     />
   );

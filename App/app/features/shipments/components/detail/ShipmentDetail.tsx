@@ -16,6 +16,7 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
 import { useMay } from '../../hooks/useMay';
+import { useShowsTable } from '../../hooks/useShowsTable';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MissingShipment } from '../MissingShipment';
 import { MoreActions } from './MoreActions';
@@ -31,11 +32,18 @@ interface ShipmentDetailProps extends OpenShipment {
   onDeleted?: () => void;
 }
 
+/** Beside the cards there is always a shipment, and so nothing to go back to. */
+function useHasWayBack(): boolean {
+  const onDesk = useWidthClass() === 'desk';
+  return useShowsTable() || !onDesk;
+}
+
 export function ShipmentDetail({
   shipment,
   ...open
 }: ShipmentDetailProps): ReactElement {
   const besideList = useWidthClass() === 'desk';
+  const back = useHasWayBack();
   const windowWidth = useWindowDimensions().width;
   const [measured, onLayout] = useMeasuredWidth();
   // A guess for the first frame, which is right except beside the table.
@@ -51,7 +59,7 @@ export function ShipmentDetail({
           width={width}
         />
       ) : (
-        <Screen title="Shipment" width="full" back={!besideList}>
+        <Screen title="Shipment" width="full" back={back}>
           <MissingShipment {...open} />
         </Screen>
       )}
@@ -70,6 +78,7 @@ function FoundShipment({
   const { shipment, steps, photos, refresh } = open;
   const navigation = useNavigation();
   const widthClass = useWidthClass();
+  const back = useHasWayBack();
   const columns =
     widthClass === 'phone' ? 1 : Math.max(1, Math.floor(width / LEAST_COLUMN));
   const wide = columns > 1;
@@ -95,7 +104,7 @@ function FoundShipment({
       subtitle={masterName}
       width="full"
       scroll={false}
-      back={widthClass !== 'desk'}
+      back={back}
       actions={
         <View style={styles.actions}>
           {may('submit') && (

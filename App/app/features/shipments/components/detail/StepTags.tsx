@@ -19,7 +19,7 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { PresentedTag } from '@app/features/tagKinds/PresentedTag';
-import { size, space, type Tone } from '@app/theme';
+import { radius, size, space, type Tone, useTheme } from '@app/theme';
 
 import type { TagLine } from '../../stepTagLines';
 
@@ -84,6 +84,7 @@ export function StepTags({
                 shipment={shipment}
                 item={item}
                 tag={tag}
+                oneOfSeveral={tags.length > 1}
               />
             ))}
             {tags.length > MOST_VALUES && (
@@ -117,16 +118,26 @@ function TagValue({
   shipment,
   item,
   tag,
+  oneOfSeveral,
 }: {
   shipment: Shipment;
   item: TagItem;
   tag: PhotoTag;
+  oneOfSeveral: boolean;
 }): ReactElement {
+  const { colors } = useTheme();
   const { monospaced, result } = presentTag(item, tag);
   const error = savedTagError(item, tag);
   const mismatch = mismatchOfTag(mismatchesOf(shipment), item.kind, tag);
   return (
-    <View style={monospaced || result ? styles.value : styles.sentence}>
+    <View
+      style={[
+        monospaced || result ? styles.value : styles.sentence,
+        // With only a gap between them, 12 and 3 would read as one number.
+        monospaced &&
+          oneOfSeveral && [styles.boxed, { borderColor: colors.border }],
+      ]}
+    >
       <PresentedTag
         selectable
         variant="callout"
@@ -164,9 +175,16 @@ const styles = StyleSheet.create({
   list: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.lg,
-    rowGap: space.xxs,
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
   },
   value: { maxWidth: '100%' },
+  boxed: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.sm,
+    borderWidth: size.hairline,
+  },
   sentence: { width: '100%' },
 });

@@ -3,23 +3,30 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { IconButton } from '@app/components/IconButton';
-import { useHasRole } from '@app/data';
+import { type ShipmentQuery, useHasRole } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { useListExport } from '../../hooks/useListExport';
-import type { ShipmentFilter } from '../../shipmentFilter';
+
+interface ListActionsProps {
+  query: ShipmentQuery;
+  /** Absent where every row has a tick already. */
+  onTick: (() => void) | undefined;
+}
 
 /** The header's button for what is done to many shipments at once. */
 export function ListActions({
-  filter,
-}: {
-  filter: ShipmentFilter;
-}): ReactElement {
+  query: { sort, order, ...filter },
+  onTick,
+}: ListActionsProps): ReactElement {
   const navigation = useNavigation();
   const isOperator = useHasRole('operator');
-  const mayClose = useHasRole('admin');
+  const isAdmin = useHasRole('admin');
   const onDesk = useWidthClass() === 'desk';
-  const exportList = useListExport(filter);
+  const exports = useListExport(
+    filter,
+    Object.values(filter).some(Boolean) ? 'All that match' : 'All shipments',
+  );
   const [open, setOpen] = useState(false);
 
   const offers: Offer[] = [
@@ -37,20 +44,15 @@ export function ListActions({
       detail: 'From a CSV file or pasted rows',
       onPress: () => navigation.navigate('ImportShipments'),
     },
-    {
-      icon: 'download',
-      label: 'Export this list',
-      detail: Object.values(filter).some(Boolean)
-        ? 'All that match, as a CSV file'
-        : 'All shipments, as a CSV file',
-      onPress: exportList,
+    !!onTick && {
+      icon: 'checkbox-marked-outline',
+      label: 'Tick shipments',
+      detail: isAdmin
+        ? 'To close or export several at once'
+        : 'To export only those',
+      onPress: onTick,
     },
-    mayClose && {
-      icon: 'lock-outline',
-      label: 'Close a day',
-      detail: 'Lock all that was submitted that day',
-      onPress: () => navigation.navigate('CloseDay'),
-    },
+    ...exports,
   ];
 
   return (

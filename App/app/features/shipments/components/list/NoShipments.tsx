@@ -1,28 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import type { Counted } from '@stowshot/data';
+
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import {
   type ServerList,
   useHasRole,
+  useIsCustomersViewer,
+  useLocalShipments,
   useOutage,
   useRecordsLoaded,
 } from '@app/data';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
-import type { ShipmentFilter } from '../../shipmentFilter';
+import type { Filtering } from '../../hooks/useFiltering';
+import { useShowsTable } from '../../hooks/useShowsTable';
+import { parseFilter } from '../../shipmentFilter';
 import { FirstSteps } from './FirstSteps';
 
-interface NoShipmentsProps {
+const NONE_OF: Record<Counted, string> = {
+  draft: 'No draft shipments',
+  submitted: 'No submitted shipments',
+  closed: 'No closed shipments',
+  late: 'No shipment is late',
+  notStarted: 'No shipment is waiting to start',
+  started: 'No shipment is in progress',
+  flagged: 'No shipments with exceptions',
+};
+
+interface NoShipmentsProps extends Filtering {
   list: ServerList<unknown>;
-  filter: ShipmentFilter;
-  onShowAll: () => void;
 }
 
 /** Says why the list is empty, and what to do about it. */
 export function NoShipments({
   list,
-  ...search
+  ...filtering
 }: NoShipmentsProps): ReactElement {
   const outage = useOutage();
   const synced = useRecordsLoaded();
@@ -35,33 +49,56 @@ export function NoShipments({
       // Without the server, what the device holds is the answer.
       problem={outage ? undefined : list.problem}
     >
-      <NoneFound {...search} />
+      <NoneFound {...filtering} />
     </FetchState>
   );
 }
 
-function NoneFound({
-  filter,
-  onShowAll,
-}: Omit<NoShipmentsProps, 'list'>): ReactElement {
+function NoneFound({ query, onChange }: Filtering): ReactElement {
   const onDesk = useWidthClass() === 'desk';
+  const asTable = useShowsTable();
   const mayCreate = useHasRole('operator');
+  const isCustomers = useIsCustomersViewer();
+  const hasAny = useLocalShipments().size > 0;
+  const { q, status, stage, flagged, siteId, sort, order } = query;
 
-  if (filter.q || filter.status || filter.flagged) {
-    const sought = [
-      filter.status,
-      'shipments',
-      filter.flagged && 'with exceptions',
-    ].filter(Boolean);
+  const [chip, ...otherChips] = [
+    status,
+    stage,
+    flagged && ('flagged' as const),
+  ].filter(Boolean);
+  const sought = q || query.customerId || query.submittedOn;
+  const title =
+    chip && otherChips.length === 0 && !sought
+      ? NONE_OF[chip]
+      : 'No shipments match';
+
+  if (siteId && hasAny) {
     return (
       <EmptyState
         icon="magnify"
-        title={filter.q ? 'No shipments match' : `No ${sought.join(' ')}`}
+        title={chip || sought ? title : 'No shipments here yet'}
+        message="Only one site is shown."
+        action={{
+          label: q ? 'Search all sites' : 'Show all sites',
+          onPress: () => onChange({ siteId: undefined }),
+        }}
+      />
+    );
+  }
+  if (chip || sought) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={title}
         message={
-          filter.q &&
+          q &&
           'Try a part of the reference, or of the container, booking or seal number.'
         }
-        action={{ label: 'Show all shipments', onPress: onShowAll }}
+        action={{
+          label: 'Show all shipments',
+          onPress: () => onChange({ ...parseFilter(), sort, order }),
+        }}
       />
     );
   }
@@ -72,13 +109,17 @@ function NoneFound({
         title="No shipments yet — create one"
         message="A shipment holds the photos and numbers of one container, step by step."
       />
-      {!onDesk && <FirstSteps />}
+      {(!onDesk || asTable) && <FirstSteps />}
     </View>
   ) : (
     <EmptyState
       icon="truck-outline"
       title="No shipments yet"
-      message="They appear here as soon as an operator creates them."
+      message={
+        isCustomers
+          ? 'Your shipments appear here once they have been photographed and submitted.'
+          : 'They appear here as soon as an operator creates them.'
+      }
     />
   );
 }

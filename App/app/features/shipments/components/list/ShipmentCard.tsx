@@ -7,27 +7,34 @@ import {
   describeFlags,
   everyNumberOf,
   formatInZone,
+  isAtStage,
   isFlagged,
   isFoundIn,
   type Shipment,
   transportUnitOf,
 } from '@stowshot/data';
 
+import { Icon } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { NumberText } from '@app/components/NumberText';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import {
   type LocalShipment,
+  type SiteClock,
+  useCustomer,
+  useIsCustomersViewer,
   useMasterName,
+  useNow,
   useShipmentSteps,
-  useTimeZone,
-  useToday,
+  useSite,
+  useSiteClock,
 } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { describeWaiting } from '../../describeWaiting';
+import { shortDue } from '../../listTimes';
 import { StatusBadge } from '../StatusBadge';
 import { StepProgress } from '../StepProgress';
 import { PhotoStrip } from './PhotoStrip';
@@ -36,7 +43,9 @@ interface ShipmentCardProps {
   shipment: LocalShipment;
   query: string;
   selected: boolean;
-  onOpen: (shipmentId: string) => void;
+  /** Undefined unless shipments are being ticked. */
+  ticked: boolean | undefined;
+  onPress: (shipmentId: string) => void;
 }
 
 /** Why a search found this shipment, when nothing else on its card would say. */
@@ -50,11 +59,26 @@ function hiddenMatch(shipment: Shipment, query: string): string | undefined {
   return tagged ? `Tagged ${tagged}` : undefined;
 }
 
-function shortTime(instant: string, timeZone: string, today: string): string {
-  return formatInZone(
-    instant,
-    timeZone,
-    dayInZone(instant, timeZone) === today ? '[Today] HH:mm' : 'D MMM YYYY',
+function shortTime(instant: string, clock: SiteClock): string {
+  return dayInZone(instant, clock.timeZone) === clock.today()
+    ? clock.format(instant, '[Today] HH:mm')
+    : formatInZone(instant, clock.timeZone, 'D MMM YYYY');
+}
+
+function Due({ shipment }: { shipment: Shipment }): ReactElement | null {
+  const { dueAt, siteId } = shipment;
+  const clock = useSiteClock(siteId);
+  const now = useNow(!!dueAt);
+  if (!dueAt) return null;
+  const due = clock.named(shortDue(dueAt, clock.timeZone, now()), dueAt);
+  const isLate = isAtStage(shipment, 'late', now());
+  return (
+    <InlineMessage
+      silent
+      tone={isLate ? 'wrong' : 'muted'}
+      icon={isLate ? 'clock-alert-outline' : 'clock-outline'}
+      message={isLate ? `Late. Due: ${due}` : `Due: ${due}`}
+    />
   );
 }
 
@@ -62,25 +86,41 @@ export const ShipmentCard = memo(function ShipmentCard({
   shipment,
   query,
   selected,
-  onOpen,
+  ticked,
+  onPress,
 }: ShipmentCardProps): ReactElement {
   const styles = useStyles();
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const clock = useSiteClock(shipment.siteId);
+  const customer = useCustomer(shipment.customerId);
+  const site = useSite(shipment.siteId);
+  const isCustomers = useIsCustomersViewer();
   const steps = useShipmentSteps(shipment);
   const masterName = useMasterName()(shipment.masterId);
   const unit = transportUnitOf(shipment);
   const match = hiddenMatch(shipment, query);
   const waiting = describeWaiting(shipment);
+  const filedUnder = [!isCustomers && customer?.name, site?.name, masterName]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable
       aria-current={selected}
       accessibilityState={{ selected }}
-      onPress={() => onOpen(shipment.id)}
-      style={[styles.card, selected && styles.selected]}
+      {...(ticked !== undefined && {
+        role: 'checkbox',
+        'aria-checked': ticked,
+      })}
+      onPress={() => onPress(shipment.id)}
+      style={[styles.card, (ticked ?? selected) && styles.selected]}
     >
       <View style={styles.top}>
+        {ticked !== undefined && (
+          <Icon
+            name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={ticked ? 'accent' : 'border'}
+          />
+        )}
         <View style={styles.names}>
           <Text variant="heading" numberOfLines={2}>
             {shipment.reference}
@@ -97,14 +137,20 @@ export const ShipmentCard = memo(function ShipmentCard({
               No container number
             </Text>
           )}
-          {!!masterName && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {masterName}
-            </Text>
-          )}
         </View>
         <StatusBadge shipment={shipment} />
       </View>
+      {!!filedUnder && (
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          style={styles.filedUnder}
+        >
+          {filedUnder}
+        </Text>
+      )}
+      <Due shipment={shipment} />
       {!!match && (
         <InlineMessage tone="accent" icon="magnify" message={match} />
       )}
@@ -120,7 +166,7 @@ export const ShipmentCard = memo(function ShipmentCard({
         <StepProgress shipment={shipment} steps={steps} />
         <Text variant="caption" color="muted">
           {countOf(shipment.photoCount, 'photo')} ·{' '}
-          {shortTime(shipment.updatedAt, timeZone, today)}
+          {shortTime(shipment.updatedAt, clock)}
         </Text>
       </View>
     </Touchable>
@@ -145,6 +191,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
   },
   names: { flex: 1, gap: space.xxs },
+  filedUnder: { marginTop: -space.sm },
   facts: {
     marginTop: 'auto',
     flexDirection: 'row',

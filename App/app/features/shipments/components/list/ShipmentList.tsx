@@ -1,58 +1,103 @@
-import { FlatList, View } from 'react-native';
+import {
+  lazy,
+  type ReactElement,
+  Suspense,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
-import { LIMITS, SHIPMENT_STATUSES, STATUS_LABELS } from '@stowshot/data';
+import { LIMITS, type Shipment } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
-import { Chip, ChipRow, ChipTrack } from '@app/components/Chip';
 import { LoadingState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
-import {
-  type LocalShipment,
-  type ServerList,
-  useHasRole,
-  useHasUploads,
-} from '@app/data';
-import { FlaggedChip } from '@app/features/photos/components/FlaggedChip';
-import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
+import { useHasRole, useHasUploads } from '@app/data';
+import { useDevice } from '@app/device';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
-import { useRefreshControl } from '@app/hooks/useRefreshControl';
+import { useIsSideways } from '@app/hooks/useIsSideways';
+import { useSteady } from '@app/hooks/useSteady';
 import { useWidthClass } from '@app/hooks/useWidthClass';
-import { makeStyles, radius, size, space } from '@app/theme';
+import { makeStyles, radius, space } from '@app/theme';
 
+import { useFiltering } from '../../hooks/useFiltering';
+import { useTickedList } from '../../hooks/useTickedList';
 import type { ShipmentFilter } from '../../shipmentFilter';
+import { CountedChips } from './CountedChips';
 import { ListActions } from './ListActions';
-import { NoShipments } from './NoShipments';
-import { ShipmentCard } from './ShipmentCard';
+import type { Listing } from './listing';
+import { PickerChips } from './PickerChips';
+import { ShipmentCards } from './ShipmentCards';
+import { ViewSwitch } from './ViewSwitch';
 
-export interface ShipmentListProps {
-  list: ServerList<LocalShipment>;
+const ShipmentTable = lazy(async () => ({
+  default: (await import('../table/ShipmentTable')).ShipmentTable,
+}));
+const TickBar = lazy(async () => ({
+  default: (await import('./TickBar')).TickBar,
+}));
+
+interface ShipmentListProps extends Pick<Listing, 'selectedId' | 'onOpen'> {
   filter: ShipmentFilter;
-  selectedId?: string;
+  /** Makes it a table, which has the desk to itself or shares it with what is open. */
+  table?: 'alone' | 'beside';
   onFilter: (change: ShipmentFilter) => void;
-  onOpen: (shipmentId: string) => void;
   onCreate: () => void;
+  onListed?: (shipments: readonly Shipment[]) => void;
 }
 
 /** The Shipments tab of a phone or tablet, and the list pane of a desk. */
 export function ShipmentList({
-  list,
   filter,
-  selectedId,
+  table,
   onFilter,
-  onOpen,
   onCreate,
+  onListed,
+  ...opening
 }: ShipmentListProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const device = useDevice();
   const width = useWidthClass();
+  const sideways = useIsSideways();
   const mayCreate = useHasRole('operator');
   const hasUploads = useHasUploads();
-  const refreshControl = useRefreshControl(list.refresh);
-  const columns = width === 'tablet' ? 2 : 1;
-  const query = filter.q ?? '';
+  // Cards have no headings that could show a sort or undo it.
+  const filtering = useFiltering(
+    table ? filter : { ...filter, sort: undefined, order: undefined },
+    onFilter,
+  );
+  const { list, ticks } = useTickedList(filtering.query);
+  const listing: Listing = { list, filtering, ticks, ...opening };
+  useLayoutEffect(() => onListed?.(list.items), [list.items, onListed]);
+
+  const [askedToTick, setAskedToTick] = useState(false);
+  const ticking = askedToTick || ticks.shipments.length > 0;
+  const stopTicking = useSteady(() => {
+    setAskedToTick(false);
+    ticks.clear();
+  });
+  useEffect(() => {
+    if (!ticking || table !== 'alone') return;
+    return device.watchKeys?.(key => key === 'Escape' && stopTicking());
+  }, [device, ticking, table, stopTicking]);
+
+  const onDesk = width === 'desk';
+  const narrow = !table && !sideways && width !== 'tablet';
+  const narrowFilters = (
+    <View>
+      <CountedChips {...filtering} shape="twoRows" />
+      <PickerChips {...filtering} style={styles.pickers} />
+    </View>
+  );
+  const wideFilters = (
+    <CountedChips {...filtering} shape={table === 'beside' ? 'tiles' : 'row'}>
+      {sideways && <PickerChips {...filtering} />}
+    </CountedChips>
+  );
 
   return (
     <Screen
@@ -62,8 +107,11 @@ export function ShipmentList({
       actions={
         <>
           {hasUploads && <UploadsButton />}
-          <ListActions filter={filter} />
-          {mayCreate && width === 'desk' && (
+          <ListActions
+            query={filtering.query}
+            onTick={table ? undefined : () => setAskedToTick(true)}
+          />
+          {mayCreate && onDesk && (
             <Button
               icon="plus"
               label="New"
@@ -75,110 +123,71 @@ export function ShipmentList({
       }
       search={{
         label: 'Search shipments',
-        placeholder: 'Reference, container, booking or seal',
+        placeholder:
+          onDesk && table !== 'alone'
+            ? 'Reference or number'
+            : 'Reference, container, booking or seal',
         maxLength: LIMITS.searchLength,
-        value: query,
+        value: filter.q ?? '',
         onChange: text => onFilter({ q: text || undefined }),
       }}
-      toolbar={
-        <ChipRow label="Filters">
-          <ChipTrack label="Status">
-            {[undefined, ...SHIPMENT_STATUSES].map(status => (
-              <Chip
-                key={status ?? 'all'}
-                joined
-                role="radio"
-                label={status ? STATUS_LABELS[status] : 'All'}
-                selected={status === filter.status}
-                onPress={() => onFilter({ status })}
-              />
-            ))}
-          </ChipTrack>
-          <FlaggedChip flagged={filter.flagged} onChange={onFilter} />
-        </ChipRow>
+      besideSearch={
+        <>
+          {!narrow && !sideways && (
+            <PickerChips {...filtering} style={styles.shrink} />
+          )}
+          {onDesk && <ViewSwitch asTable={!!table} />}
+        </>
       }
+      // On a phone they scroll away with the cards, which need the height.
+      toolbar={narrow ? onDesk && narrowFilters : wideFilters}
     >
-      {/* Before the endless list, or the Tab key would never reach it. */}
-      {mayCreate && width !== 'desk' && (
-        <View style={styles.floating}>
-          <IconButton
-            large
-            icon="camera-outline"
-            label="Find by photo"
-            fill="accentSoft"
-            onPress={() => navigation.navigate('FindShipment')}
-            style={styles.raised}
-          />
-          <Button
-            large
-            icon="plus"
-            label="New shipment"
-            onPress={onCreate}
-            style={styles.raised}
-          />
-        </View>
-      )}
-      <FlatList
-        key={columns}
-        numColumns={columns}
-        data={list.items}
-        renderItem={({ item }) => (
-          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <ShipmentCard
-              shipment={item}
-              query={query}
-              selected={item.id === selectedId}
-              onOpen={onOpen}
+      {/* What stands at the foot comes before the endless list, or the Tab key would never reach it. */}
+      <View style={styles.bottomUp}>
+        {ticking && (
+          <Suspense>
+            <TickBar ticks={ticks} narrow={narrow} onDone={stopTicking} />
+          </Suspense>
+        )}
+        {mayCreate && !onDesk && !ticking && (
+          <View style={styles.floating}>
+            <IconButton
+              large
+              icon="camera-outline"
+              label="Find by photo"
+              fill="accentSoft"
+              onPress={() => navigation.navigate('FindShipment')}
+              style={styles.raised}
+            />
+            <Button
+              large
+              icon="plus"
+              label="New shipment"
+              onPress={onCreate}
+              style={styles.raised}
             />
           </View>
         )}
-        ListHeaderComponent={
-          <LocalOnlyBanner list={list} style={styles.banner} />
-        }
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <NoShipments
-              list={list}
-              filter={filter}
-              onShowAll={() =>
-                onFilter({
-                  q: undefined,
-                  status: undefined,
-                  flagged: undefined,
-                })
-              }
-            />
-          </View>
-        }
-        ListFooterComponent={
-          list.loadingMore ? (
-            <LoadingState label="Loading more shipments" />
-          ) : null
-        }
-        onEndReached={list.loadMore}
-        initialNumToRender={4}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.cards}
-      />
+        {table ? (
+          <Suspense fallback={<LoadingState label="Loading shipments" />}>
+            <ShipmentTable {...listing} />
+          </Suspense>
+        ) : (
+          <ShipmentCards
+            {...listing}
+            ticking={ticking}
+            header={narrow && !onDesk && narrowFilters}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
 
-const HALF_GAP = space.md / 2;
-
 const useStyles = makeStyles(({ colors }) => ({
-  // The last card scrolls clear of the floating button.
-  cards: {
-    flexGrow: 1,
-    paddingHorizontal: space.lg - HALF_GAP,
-    paddingBottom: size.primary + space.xxl,
-  },
-  empty: { flexGrow: 1, marginHorizontal: HALF_GAP - space.lg },
-  cell: { padding: HALF_GAP },
-  banner: { margin: HALF_GAP },
+  bottomUp: { flex: 1, flexDirection: 'column-reverse' },
+  pickers: { marginHorizontal: space.lg },
+  shrink: { flexShrink: 1 },
   floating: {
     position: 'absolute',
     zIndex: 1,

@@ -2,25 +2,34 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useLayoutEffect,
+  use,
+  useCallback,
+  useEffect,
   useState,
 } from 'react';
 import {
   CommonActions,
   getFocusedRouteNameFromRoute,
+  NavigationContainerRefContext,
   type NavigationState,
-  useNavigation,
+  StackActions,
 } from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
 import { v7 as newKey } from 'uuid';
 
+import type { Shipment } from '@stowshot/data';
+
+import { ErrorBoundary } from '@app/components/ErrorBoundary';
 import { SplitView } from '@app/components/SplitView';
-import { useShipmentList } from '@app/data';
+import { useDevice } from '@app/device';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { StackParams } from '@app/navigation/routes';
 
-import { parseFilter } from '../../shipmentFilter';
-import { ShipmentList, type ShipmentListProps } from './ShipmentList';
+import { useShowsTable } from '../../hooks/useShowsTable';
+import { parseFilter, type ShipmentFilter } from '../../shipmentFilter';
+import { ShipmentList } from './ShipmentList';
 
-/** The shipment that a desk shows beside the list until one is chosen. */
+/** The shipment that a desk shows beside the cards until one is chosen. */
 export const PreviewIdContext = createContext<string | undefined>(undefined);
 
 const BESIDE_THE_LIST: (keyof StackParams)[] = [
@@ -32,7 +41,6 @@ const BESIDE_THE_LIST: (keyof StackParams)[] = [
   'ShipmentLinks',
   'ShipmentReports',
   'ImportShipments',
-  'CloseDay',
   'Uploads',
 ];
 
@@ -42,21 +50,28 @@ interface ShipmentsDeskProps {
   children: ReactNode;
 }
 
+const isListTab = ({ name }: { name: string }): boolean => name === 'Shipments';
+
 /** On a desk the list stands outside the navigator, so that it keeps its place while shipments open beside it. */
 export function ShipmentsDesk({
   state,
   children,
 }: ShipmentsDeskProps): ReactElement {
-  const navigation = useNavigation();
+  const navigation = use(NavigationContainerRefContext);
+  const device = useDevice();
+  const onDesk = useWidthClass() === 'desk';
   const [previewId, setPreviewId] = useState<string>();
 
   const [tabs] = state.routes;
-  const detail = state.routes
-    .filter(route => route.name === 'ShipmentDetail')
-    .at(-1);
-  const addressed =
-    detail ?? tabs?.state?.routes.find(route => route.name === 'Shipments');
-  const filter = parseFilter(addressed?.params);
+  const top = state.routes[state.index];
+  const hasList =
+    tabs?.name === 'Tabs' &&
+    (getFocusedRouteNameFromRoute(tabs) ?? 'Shipments') === 'Shipments';
+  const asTable = useShowsTable() && hasList;
+  const table = state.index === 0 ? 'alone' : 'beside';
+  // The tab holds the filter. An open shipment has a copy, so that its address tells of the list beside it too.
+  const filter = parseFilter(tabs?.state?.routes.find(isListTab)?.params);
+  const detail = top?.name === 'ShipmentDetail' ? top : undefined;
   // History, Report and Edit can open straight from the preview, with no Shipment Detail under them.
   const openId = state.routes
     .flatMap(
@@ -65,59 +80,73 @@ export function ShipmentsDesk({
     )
     .at(-1);
 
+  function changeFilter(change: ShipmentFilter): void {
+    const setParams = CommonActions.setParams({ ...filter, ...change });
+    // Until they first change, the tabs have their keys only here.
+    const tabsState = navigation?.getRootState()?.routes[0]?.state;
+    navigation?.dispatch({
+      ...setParams,
+      target: tabsState?.key,
+      source: tabsState?.routes.find(isListTab)?.key,
+    });
+    if (detail) navigation?.dispatch({ ...setParams, source: detail.key });
+  }
+
+  useEffect(() => {
+    if (!onDesk || !hasList || !detail || !navigation?.isReady()) return;
+    if (!shallowEqual(parseFilter(detail.params), filter)) changeFilter({});
+  });
+
+  const closesOnEscape = asTable && !!detail;
+  useEffect(() => {
+    if (!closesOnEscape) return;
+    return device.watchKeys?.(key => {
+      if (key === 'Escape') navigation?.dispatch(StackActions.popToTop());
+    });
+  }, [closesOnEscape, device, navigation]);
+
+  // It stays on one shipment while that is listed: a colleague's upload must not change what is being read.
+  const preview = useCallback((listed: readonly Shipment[]) => {
+    setPreviewId(shown =>
+      listed.some(({ id }) => id === shown) ? shown : listed[0]?.id,
+    );
+  }, []);
+  const shownId = asTable ? undefined : previewId;
+
   /** Takes the place of whatever is open, so that an editor there asks before it is discarded. */
   function show(name: keyof StackParams, shown?: object): void {
     const routes = [
       ...state.routes.slice(0, 1),
       { key: newKey(), name, params: shown },
     ];
-    navigation.dispatch({
+    navigation?.dispatch({
       ...CommonActions.reset({ ...state, routes, index: 1 }),
       target: state.key,
     });
   }
 
-  const list = tabs?.name === 'Tabs' &&
-    (getFocusedRouteNameFromRoute(tabs) ?? 'Shipments') === 'Shipments' && (
-      <DeskList
+  const list = hasList && (
+    <ErrorBoundary>
+      <ShipmentList
         filter={filter}
-        selectedId={openId ?? (state.index === 0 ? previewId : undefined)}
-        onPreview={setPreviewId}
-        onFilter={change =>
-          navigation.dispatch({
-            ...CommonActions.setParams(change),
-            source: addressed?.key,
-          })
-        }
+        table={asTable ? table : undefined}
+        selectedId={openId ?? (state.index === 0 ? shownId : undefined)}
+        onListed={preview}
+        onFilter={changeFilter}
         onOpen={shipmentId => show('ShipmentDetail', { shipmentId, ...filter })}
         onCreate={() => show('NewShipment')}
       />
-    );
-  const top = state.routes[state.index]?.name;
+    </ErrorBoundary>
+  );
 
   return (
     <SplitView
       list={list}
-      listHidden={!BESIDE_THE_LIST.some(name => name === top)}
+      wideList={asTable}
+      detailHidden={asTable && table === 'alone'}
+      listHidden={!BESIDE_THE_LIST.some(name => name === top?.name)}
     >
-      <PreviewIdContext value={previewId}>{children}</PreviewIdContext>
+      <PreviewIdContext value={shownId}>{children}</PreviewIdContext>
     </SplitView>
   );
-}
-
-interface DeskListProps extends Omit<ShipmentListProps, 'list'> {
-  onPreview: (
-    update: (previewId: string | undefined) => string | undefined,
-  ) => void;
-}
-
-function DeskList({ onPreview, ...props }: DeskListProps): ReactElement {
-  const list = useShipmentList(props.filter);
-  // It stays on one shipment while that is listed: a colleague's upload must not change what is being read.
-  useLayoutEffect(() => {
-    onPreview(shown =>
-      list.items.some(({ id }) => id === shown) ? shown : list.items[0]?.id,
-    );
-  }, [list.items, onPreview]);
-  return <ShipmentList list={list} {...props} />;
 }

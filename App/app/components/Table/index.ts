@@ -1,0 +1,2 @@
+export { type Column, fittingColumns } from './columns';
+export { Table } from './Table';
