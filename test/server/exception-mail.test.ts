@@ -10,7 +10,7 @@ afterAll(server.stop);
 const org = await createOrganisation(server);
 const { admin, operator, viewer } = org;
 const unstuffing = await addMaster(org, 'unstuffing');
-const { mailsTo, soon, whilePutOff } = mailQueueOf(server);
+const { mailsTo, runAgain, soon, whilePutOff } = mailQueueOf(server);
 const home = await admin.call('createSite', {
   name: 'Tuas',
   timeZone: 'Asia/Singapore',
@@ -43,7 +43,11 @@ test('an admin gets one mail for a shipment, which says what is wrong and leads 
 
   await first.clear();
   await damage(shipment);
-  await damage(shipment);
+  await runAgain('mailException', {
+    orgId: org.id,
+    shipmentId: shipment.id,
+    memberId: admin.id,
+  });
   expect(await mailsAbout(shipment)).toHaveLength(1);
 });
 

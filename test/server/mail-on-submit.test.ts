@@ -20,7 +20,7 @@ afterAll(() => second.stop().then(server.stop));
 const org = await createOrganisation(server);
 const { admin, operator } = org;
 const anyone = apiClient(server.url);
-const { mailsTo, soon, whilePutOff } = mailQueueOf(server);
+const { mailsTo, runAgain, soon, whilePutOff } = mailQueueOf(server);
 
 const newAddress = () => `${randomUUID()}@customer.test`;
 const newCustomer = (contacts, fields = {}) =>
@@ -100,6 +100,29 @@ test('each contact gets a link of their own, once, which rests while the shipmen
     email: newcomer,
     templateId: template.id,
   });
+});
+
+test('the mail tells of exceptions, and jobs that run twice send it once', async () => {
+  const contact = newAddress();
+  const draft = await draftFor(await newCustomer([contact]), {
+    sealNo: 'SL9999',
+  });
+  const {
+    orgId,
+    id: shipmentId,
+    customerId,
+    submittedAt,
+  } = await submit(draft);
+  await runAgain('linkContacts', {
+    orgId,
+    shipmentId,
+    customerId,
+    submittedAt,
+  });
+  const [mail] = await mailsTo(contact);
+  expect(mail.text).toContain('Exceptions: 1 mismatch');
+  await runAgain('mailLink', { orgId, linkId: (await linksOf(draft))[0].id });
+  expect(await mailsTo(contact)).toHaveLength(1);
 });
 
 test('the mail waits for a colleague’s photo that is still coming in', async () => {

@@ -23,6 +23,9 @@ export function mailQueueOf({
   return {
     /** Like `expect.poll`, while the jobs run. */
     soon: read => expect.poll(() => hurry().then(read), { timeout: 30_000 }),
+    /** As after a server was killed before it could mark the job as done. */
+    runAgain: (name: string, payload: object) =>
+      pool.query('select graphile_worker.add_job($1, $2)', [name, payload]),
     /** All that this address has been sent, once nothing more is to come. */
     async mailsTo(address: string) {
       await expect.poll(hurry, { timeout: 30_000 }).toBe(0);

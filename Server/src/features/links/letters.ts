@@ -1,4 +1,5 @@
 import {
+  describeFlags,
   describeWorkTime,
   formatInZone,
   groupContainerNumber,
@@ -35,9 +36,11 @@ export async function writeLetter(
   };
 
   if (link.automatic) {
-    const submission = submittedAt && {
+    const submission = {
       label: 'Submitted',
-      value: describeWorkTime(submittedAt, submissionDoneAt, timeZone),
+      value: submittedAt
+        ? describeWorkTime(submittedAt, submissionDoneAt, timeZone)
+        : '',
       note: zoneName(timeZone),
     };
     return {
@@ -49,8 +52,9 @@ export async function writeLetter(
         ...numberFacts(shipment),
         ...namedFact('Customer', customer),
         ...namedFact('Site', site),
-        ...(submission ? [submission] : []),
-      ],
+        submission,
+        { label: 'Exceptions', value: describeFlags(shipment) },
+      ].filter(({ value }) => value !== ''),
       footnote: `${common.footnote} This mail was sent automatically. Tell ${name} if you want no more of them.`,
     };
   }
