@@ -9,7 +9,9 @@ import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createTestDatabase } from '../test/support/database';
-import { teamAt } from './demo/accounts';
+import { apiClient } from './api-client';
+import { accountOf, teamAt } from './demo/accounts';
+import { addCustomersAndSites } from './demo/customers';
 import { enrolTeam } from './demo/enrol-team';
 import { recordShipment } from './demo/record-shipment';
 import { DEMO_SHIPMENTS } from './demo/shipments';
@@ -75,6 +77,7 @@ test(
       mediaDir: path.join(folder, 'lost'),
     });
     const team = await enrolTeam(first, teamAt(), 'UTC');
+    await addCustomersAndSites(team.admin.call);
     const begun = DEMO_SHIPMENTS.find(({ status }) => status === 'closed');
     await recordShipment(team, { ...begun, status: 'draft', photoCount: 2 });
     await first.stop();
@@ -98,6 +101,15 @@ test(
     expect(shipments.filter(({ mismatchCount }) => mismatchCount)).toHaveLength(
       2,
     );
+    const customer = await apiClient(url)('signIn', accountOf('Customer'));
+    const theirs = shipments.filter(
+      ({ customerId, status }) =>
+        customerId === customer.user.customerId && status !== 'draft',
+    );
+    expect(theirs.length).toBeGreaterThan(1);
+    expect(
+      await apiClient(url, customer.accessToken)('listShipments', {}),
+    ).toMatchObject({ items: theirs });
     const files = [
       ...photos.map(photo => photo.thumbUrl),
       ...reports.map(report => report.pdfUrl),

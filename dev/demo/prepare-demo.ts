@@ -6,6 +6,7 @@ import type { LocalSite } from '../local-site';
 import { teamAt } from './accounts';
 import { backdate } from './backdate';
 import { importBookingList } from './booking-list';
+import { addCustomersAndSites, openToCustomers } from './customers';
 import { enrolTeam } from './enrol-team';
 import { mailLinks } from './links';
 import { drawLogo } from './logo';
@@ -30,6 +31,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
   if (!isSeeded) {
     console.log('Drawing the demo shipments. This happens once.');
     await team.admin.call('setLogo', { image: new Blob([await drawLogo()]) });
+    await addCustomersAndSites(team.admin.call);
     for (const shipment of DEMO_SHIPMENTS) await recordShipment(team, shipment);
     await recordMishaps(team, steps);
     await importBookingList(team.admin.call);
@@ -37,6 +39,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
   }
   await generateReports(team.admin.call, steps);
   await mailLinks(team.operator.call, apiClient(site.url));
+  if (!isSeeded) await openToCustomers(site, team.admin);
   await db.query('insert into demo_seeded default values');
 }
 

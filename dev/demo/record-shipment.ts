@@ -4,6 +4,7 @@ import {
   type Role,
 } from '@stowshot/data';
 
+import { filingOf } from './customers';
 import type { Member } from './enrol-team';
 import { itemIdOf, stepIdOf } from './master';
 import { demoPhotos } from './photos';
@@ -21,6 +22,12 @@ async function masterIdOf(
   return (await call('createMaster', { id: demoId(name), name, readyMade })).id;
 }
 
+function dueAfter(begunAt: Date): string {
+  const due = new Date(begunAt);
+  due.setHours(due.getHours() + 8, 0, 0, 0);
+  return due.toISOString();
+}
+
 /** Takes a shipment as far as the demo wants it. It carries on from wherever an earlier run stopped. */
 export async function recordShipment(
   { admin, operator }: Record<Role, Member>,
@@ -34,6 +41,8 @@ export async function recordShipment(
     id,
     masterId,
     reference,
+    ...filingOf(shipment),
+    dueAt: dueAfter(begunAt),
     bookingNo,
     sealNo: shipment.expectedSealNo,
     expected: Object.entries(shipment.expected).map(([label, value]) => ({
