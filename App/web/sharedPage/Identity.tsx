@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { describeWorkTime, type SharedShipment, zoneOf } from '@stowshot/data';
+import {
+  describeWorkTime,
+  type SharedShipment,
+  zoneName,
+  zoneOf,
+} from '@stowshot/data';
 
 import { ReportDownload } from './ReportDownload';
 import { Value } from './Value';
@@ -25,6 +30,7 @@ export function Identity({
           {submittedAt
             ? `Submitted ${describeWorkTime(submittedAt, submissionDoneAt, timeZone)}`
             : 'Draft, may still change'}
+          {submittedAt && site && ` ${zoneName(timeZone)}`}
         </p>
         {(customer ?? site) && (
           <dl className="filing">

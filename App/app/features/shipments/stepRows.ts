@@ -1,44 +1,36 @@
-// Where there is room, a shipment's steps stand side by side in their order, each as wide as its photos deserve.
-
 export interface Place<Item> {
   step: Item;
-  /** Counted from 1. */
-  position: number;
-  /** How many columns it takes. */
-  span: number;
+  /** Of its row's width. */
+  share: number;
 }
 
-/** The first photo widens nothing, so most cards stay where they are while a draft is worked. */
-function spanOf(photoCount: number): number {
-  return Math.max(1, Math.ceil((photoCount * 2) / 3));
-}
-
-/** Columns that a row has left over go, one by one, to the step whose photos are the most crowded. */
+/**
+ * Sets steps side by side in their order, each as wide as its photos need to come out about as high as its neighbours'.
+ * `room` is how many of the narrowest cards a row could hold, and need not be whole.
+ */
 export function stepRows<Item>(
   steps: readonly Item[],
   photoCountOf: (step: Item) => number,
-  columns: number,
+  room: number,
 ): Place<Item>[][] {
-  const roomIn = (row: readonly Place<Item>[]): number =>
-    row.reduce((room, { span }) => room - span, columns);
-  const crowding = ({ step, span }: Place<Item>): number =>
-    photoCountOf(step) / span;
+  // The first photo widens nothing, so most cards stay where they are while a draft is worked.
+  const needOf = (step: Item): number =>
+    Math.max(1, (photoCountOf(step) * 2) / 3);
+  const needOfAll = (row: readonly Item[]): number =>
+    row.reduce((sum, step) => sum + needOf(step), 0);
 
-  const rows: Place<Item>[][] = [];
-  steps.forEach((step, index) => {
-    const wanted = spanOf(photoCountOf(step));
-    const position = index + 1;
+  const rows: Item[][] = [];
+  for (const step of steps) {
     const row = rows.at(-1);
-    // It may take a second line of photos rather than leave a gap.
-    if (row && roomIn(row) * 2 >= wanted)
-      row.push({ step, position, span: Math.min(wanted, roomIn(row)) });
-    else rows.push([{ step, position, span: Math.min(wanted, columns) }]);
+    if (row && needOfAll([...row, step]) <= room) row.push(step);
+    else rows.push([step]);
+  }
+  return rows.map(row => {
+    // Like the last line of a paragraph, the last row is not stretched.
+    const whole = Math.max(
+      needOfAll(row),
+      row === rows.at(-1) ? Math.floor(room) : 0,
+    );
+    return row.map(step => ({ step, share: needOf(step) / whole }));
   });
-
-  for (const row of rows.slice(0, -1))
-    while (roomIn(row) > 0)
-      row.reduce((most, each) =>
-        crowding(each) > crowding(most) ? each : most,
-      ).span++;
-  return rows;
 }

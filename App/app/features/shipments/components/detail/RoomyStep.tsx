@@ -4,9 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from '@app/components/Icon';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-const LEAST_TILE = 170;
+const LEAST_TILE = 160;
 /** Beyond this, a thumbnail would blur. */
-const LARGEST_TILE = 330;
+const HIGHEST_TILE = 320;
+const WIDEST_SHAPE = 4 / 3;
 /** As wide as a container number with its button. */
 const LEAST_NOTES = 220;
 
@@ -14,11 +15,11 @@ interface RoomyStepProps {
   /** Roughly, of the card's inside. */
   width: number;
   photoCount: number;
-  grid: (columns: number) => ReactNode;
+  grid: (columns: number, aspectRatio: number) => ReactNode;
   notes: ReactNode;
 }
 
-/** A step's photos, as large as its card allows. Its notes stand beside them if that leaves room, and else below. */
+/** A step's photos, as large as its card allows. Its notes stand beside them if that leaves room. */
 export function RoomyStep({
   width,
   photoCount,
@@ -26,17 +27,28 @@ export function RoomyStep({
   notes,
 }: RoomyStepProps): ReactElement {
   const styles = useStyles();
-  const largest = Math.min(LARGEST_TILE, useWindowDimensions().height * 0.45);
+  const highest = Math.min(HIGHEST_TILE, useWindowDimensions().height * 0.45);
   const most = Math.max(2, Math.floor(width / LEAST_TILE));
   const across = Math.min(photoCount, most);
-  const photosWidth = across * largest;
-  const beside = width - photosWidth >= LEAST_NOTES;
-  return (
-    <View style={beside ? styles.across : styles.stack}>
-      <View style={beside ? { width: photosWidth } : { maxWidth: photosWidth }}>
-        {grid(across)}
+  const beside = width - across * highest >= LEAST_NOTES;
+  const widest = across * highest * WIDEST_SHAPE;
+  const photosWidth = Math.min(widest, beside ? width - LEAST_NOTES : width);
+  const photos = grid(across, Math.max(1, photosWidth / across / highest));
+  if (beside)
+    return (
+      <View style={styles.across}>
+        <View style={{ width: photosWidth }}>{photos}</View>
+        <View style={styles.fill}>{notes}</View>
       </View>
-      {beside ? <View style={styles.fill}>{notes}</View> : notes}
+    );
+
+  // Under several lines of photos, the notes would be out of sight.
+  const notesFirst = photoCount > across;
+  return (
+    <View style={styles.stack}>
+      {notesFirst && notes}
+      <View style={{ maxWidth: widest }}>{photos}</View>
+      {!notesFirst && notes}
     </View>
   );
 }

@@ -26,7 +26,9 @@ import { type ChecklistControls, StepChecklist } from './StepChecklist';
 import { SyncBanners } from './SyncBanners';
 
 /** Room for a step's name beside its camera button. */
-const LEAST_COLUMN = 300;
+const LEAST_CARD = 280;
+/** Room for three buttons in one line. */
+const LEAST_ACTION_BAR = 760;
 
 interface ShipmentDetailProps extends OpenShipment {
   onDeleted?: () => void;
@@ -79,9 +81,7 @@ function FoundShipment({
   const navigation = useNavigation();
   const widthClass = useWidthClass();
   const back = useHasWayBack();
-  const columns =
-    widthClass === 'phone' ? 1 : Math.max(1, Math.floor(width / LEAST_COLUMN));
-  const wide = columns > 1;
+  const wide = widthClass !== 'phone' && width >= 2 * LEAST_CARD;
   const may = useMay(shipment);
   const masterName = useMasterName()(shipment.masterId);
   const checklist = useRef<ChecklistControls>(null);
@@ -122,7 +122,7 @@ function FoundShipment({
           shipment={shipment}
           steps={steps}
           next={next}
-          wide={wide}
+          wide={width >= LEAST_ACTION_BAR}
           refusal={refusal}
           onSubmit={() => void submit()}
           onReport={openReports}
@@ -136,7 +136,7 @@ function FoundShipment({
         photos={photos}
         next={next}
         width={width}
-        columns={columns}
+        room={wide ? width / LEAST_CARD : 1}
         onRefresh={refresh}
         header={
           <>

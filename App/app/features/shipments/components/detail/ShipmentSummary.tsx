@@ -90,8 +90,8 @@ export function ShipmentSummary({
 
   return (
     <Group>
-      <View style={[styles.status, wide && styles.across]}>
-        <View style={[styles.across, styles.history]}>
+      <View style={[styles.status, wide && styles.wrapping]}>
+        <View style={[styles.across, wide && styles.history]}>
           <StatusBadge shipment={shipment} />
           <Text variant="caption" color="muted" style={styles.fill}>
             {history.filter(Boolean).join('\n')}
@@ -165,8 +165,10 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   exceptions: { gap: space.xs },
-  across: { flexDirection: 'row', alignItems: 'center' },
-  history: { flexGrow: 1, flexShrink: 1, gap: space.md },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // In a narrow pane the buttons go underneath, rather than break every line.
+  history: { flexGrow: 99, flexShrink: 1, flexBasis: size.dialog },
   fill: { flex: 1 },
   edit: { margin: -space.sm, marginLeft: 0 },
   decisions: { flexDirection: 'row', gap: space.sm },

@@ -71,13 +71,14 @@ export function StepCard({
       }
     />
   );
-  const grid = (columns: number): ReactElement => (
+  const grid = (columns: number, aspectRatio = 1): ReactElement => (
     <LatestPhotos
       shipment={shipment}
       stepName={step.name}
       photos={photos}
       count={count}
       columns={columns}
+      aspectRatio={aspectRatio}
       onShowAll={onShowAll}
     />
   );

@@ -41,9 +41,9 @@ interface StepChecklistProps {
   steps: Step[];
   photos: LocalPhoto[];
   next: Step | undefined;
-  /** Of the whole list, and how many cards may stand side by side in it. */
+  /** Of the whole list, in pixels and in narrowest cards. */
   width: number;
-  columns: number;
+  room: number;
   /** Scrolls away above the steps. */
   header: ReactElement;
   onRefresh: () => Promise<void>;
@@ -56,7 +56,7 @@ export function StepChecklist({
   photos,
   next,
   width,
-  columns,
+  room,
   header,
   onRefresh,
 }: StepChecklistProps): ReactElement {
@@ -68,7 +68,7 @@ export function StepChecklist({
 
   const photoCountOf = ({ id }: Step): number =>
     shipment.stepPhotoCounts[id] ?? 0;
-  const rows = stepRows(steps, photoCountOf, columns);
+  const rows = stepRows(steps, photoCountOf, room);
   const rowWith = (matches: (step: Step) => boolean): number =>
     rows.findIndex(row => row.some(({ step }) => matches(step)));
   const blocks = (step: Step): boolean => holdsUpSubmit(step, shipment);
@@ -110,18 +110,18 @@ export function StepChecklist({
         keyExtractor={row => row[0]?.step.id ?? ''}
         renderItem={({ item: row }) => (
           <View style={styles.row}>
-            {row.map(({ step, position, span }) => (
+            {row.map(({ step, share }) => (
               <View
                 key={step.id}
-                style={[styles.cell, { width: `${(100 * span) / columns}%` }]}
+                style={[styles.cell, { width: `${100 * share}%` }]}
               >
                 <StepCard
                   shipment={shipment}
                   photos={photos}
                   step={step}
-                  position={position}
+                  position={steps.indexOf(step) + 1}
                   standing={standingOf(step)}
-                  width={columns > 1 ? (width * span) / columns : undefined}
+                  width={room > 1 ? width * share : undefined}
                   besidePhotos={row.some(other => photoCountOf(other.step) > 0)}
                   onShowAll={() => setUnfolded(step)}
                 />

@@ -16,6 +16,7 @@ interface StepPhotoProps {
   stepName: string;
   photo: LocalPhoto;
   index: number;
+  aspectRatio?: number;
   onOpen?: () => void;
 }
 
@@ -24,6 +25,7 @@ export function StepPhoto({
   stepName,
   photo,
   index,
+  aspectRatio = 1,
   onOpen,
 }: StepPhotoProps): ReactElement {
   const styles = useStyles();
@@ -48,6 +50,7 @@ export function StepPhoto({
         late={photo.addedAfterSubmission}
         label={label.filter(Boolean).join(', ')}
         onPress={open}
+        style={{ aspectRatio }}
       />
       {flag && <TileFlag flag={flag} />}
       {flawed && (

@@ -30,6 +30,7 @@ interface LatestPhotosProps extends StepPhotosProps {
   /** Of all its photos. Those that the device lacks, which are the oldest, stand as blank tiles. */
   count: number;
   columns: number;
+  aspectRatio: number;
   onShowAll: () => void;
 }
 
@@ -38,6 +39,7 @@ export function LatestPhotos({
   photos,
   count,
   columns,
+  aspectRatio,
   onShowAll,
   ...step
 }: LatestPhotosProps): ReactElement {
@@ -50,7 +52,7 @@ export function LatestPhotos({
     <View style={styles.grid}>
       {Array.from({ length: blanks }, (_, index) => (
         <View key={index} style={cell(columns)}>
-          <View style={styles.blank} />
+          <View style={[styles.blank, { aspectRatio }]} />
         </View>
       ))}
       {earlier > 0 && (
@@ -58,6 +60,7 @@ export function LatestPhotos({
           <PhotoTile
             label={`Show all ${countOf(photos.length, 'photo')} of ${step.stepName}`}
             onPress={onShowAll}
+            style={{ aspectRatio }}
           >
             <View style={[StyleSheet.absoluteFill, styles.more]}>
               <Text variant="title" color="accent">
@@ -72,7 +75,12 @@ export function LatestPhotos({
       )}
       {photos.slice(earlier).map((photo, index) => (
         <View key={photo.id} style={cell(columns)}>
-          <StepPhoto {...step} photo={photo} index={earlier + index} />
+          <StepPhoto
+            {...step}
+            photo={photo}
+            index={earlier + index}
+            aspectRatio={aspectRatio}
+          />
         </View>
       ))}
     </View>
@@ -106,7 +114,6 @@ export function AllPhotosSheet({
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xxs },
   blank: {
-    aspectRatio: 1,
     borderRadius: radius.sm,
     backgroundColor: colors.fill,
   },
