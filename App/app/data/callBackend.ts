@@ -27,10 +27,11 @@ const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
 /** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
 function outdatedReports(records: RecordsState, news: News = {}): CacheTag[] {
   const { organisation = records.organisation, shipments = [] } = news;
-  const { reports, deleted, people, steps, templates } = news;
+  const { reports, deleted, people, steps, templates, customers, sites } = news;
   const touchesAll =
-    [reports, deleted, people, steps, templates].some(list => list?.length) ||
-    JSON.stringify(organisation) !== JSON.stringify(records.organisation);
+    [reports, deleted, people, steps, templates, customers, sites].some(
+      list => list?.length,
+    ) || JSON.stringify(organisation) !== JSON.stringify(records.organisation);
   if (touchesAll) return REPORT_CALLS;
   return REPORT_CALLS.flatMap(type =>
     shipments.map(({ id }) => ({ type, id })),
