@@ -48,8 +48,9 @@ export function filingEffects(
   if (changingHands.some(({ customerId }) => customerId))
     effects.push(
       isOne
-        ? 'Its former customer will no longer see it, and the links mailed to them on Submit stop working.'
-        : 'A former customer will no longer see a shipment, and the links mailed to them on Submit stop working.',
+        ? 'Its former customer will no longer see it.'
+        : 'A former customer will no longer see a shipment that was theirs.',
+      'Links mailed to them on Submit stop working. Links made by hand stay open.',
     );
   if (site && changesSite)
     effects.push(
