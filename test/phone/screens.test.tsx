@@ -118,6 +118,23 @@ describe('modals', () => {
     await findRole('radio', 'Closed 1');
   });
 
+  test('an admin adds a customer, and ties a viewer to it from their sheet', async () => {
+    await press('Settings', 'link');
+    await press(/^Customers/);
+    await press('New customer');
+    await type('Customer name', 'Acme');
+    await press('Save');
+    await findRole('button', /^Acme/);
+    await press('Back');
+
+    await press(/^Users/);
+    await press(/Demo Viewer/);
+    await press(/^Customer\b/);
+    await press('Acme', 'radio');
+
+    await findText(/^Viewer · Acme/);
+  });
+
   test('an admin deletes a shipment from its menu, after backing out once', async () => {
     await tap(card);
     await press('More');

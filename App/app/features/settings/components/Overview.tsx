@@ -5,7 +5,7 @@ import { zoneLabel } from '@stowshot/data';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
-import { useMastersInUse, useOrganisation, useUser } from '@app/data';
+import { useMastersInUse, useOrganisation, useSites, useUser } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { AccountFacts } from './AccountFacts';
@@ -17,6 +17,7 @@ export function Overview(): ReactElement | null {
   const styles = useStyles();
   const user = useUser();
   const organisation = useOrganisation();
+  const hasSites = useSites().length > 0;
   const [master] = useMastersInUse();
   if (!user || !organisation) return null;
 
@@ -26,7 +27,11 @@ export function Overview(): ReactElement | null {
       <Group>
         <Row
           label={name}
-          detail={`Times are shown in ${zoneLabel(timeZone)}`}
+          detail={
+            hasSites
+              ? 'Times are shown in the zone of each shipment’s site'
+              : `Times are shown in ${zoneLabel(timeZone)}`
+          }
           trailing={
             !!logoId && (
               <Logo

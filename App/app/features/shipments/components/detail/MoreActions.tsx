@@ -46,6 +46,9 @@ export function MoreActions({
     ).catch(notifyOfError);
   }
 
+  const contents = hasHistory
+    ? 'A ZIP of originals, tags and history'
+    : 'A ZIP of originals and tags';
   const offers: Offer[] = [
     // A submitted shipment has it under the thumb.
     shipment.status !== 'submitted' && nextContainer,
@@ -74,7 +77,7 @@ export function MoreActions({
       label: 'Export evidence',
       detail: shipment.waiting
         ? 'Without what this device has yet to send'
-        : 'A ZIP of originals, tags and history',
+        : contents,
       onPress: exportEvidence,
     },
     may('delete') && {
