@@ -51,6 +51,14 @@ export function CustomerForm({
   const { field: mailing } = useController({ control, name: 'mailOnSubmit' });
   const viewers = usePeopleOf('customerId', id);
 
+  function aboutMailing(): string {
+    if (customer?.archived)
+      return 'Nobody is mailed while this customer is archived.';
+    if (mailing.value && !typed.trim())
+      return 'Nobody is mailed until you add a contact.';
+    return 'Each contact gets their own link to every shipment that is submitted from now on, once its last photo has arrived.';
+  }
+
   return (
     <SettingsEditor
       title={customer ? 'Edit customer' : 'New customer'}
@@ -80,13 +88,7 @@ export function CustomerForm({
               numberOfLines={Math.max(3, typed.split('\n').length)}
             />
           </Group>
-          <Group
-            footer={
-              mailing.value && !typed.trim()
-                ? 'Nobody is mailed until you add a contact.'
-                : 'Each contact gets their own link to every shipment that is submitted from now on, once its last photo has arrived.'
-            }
-          >
+          <Group footer={aboutMailing()}>
             <SwitchRow
               label="Mail on Submit"
               value={!!mailing.value}

@@ -15,13 +15,13 @@ const KINDS = {
     archive: {
       label: 'Archive customer',
       footer:
-        'An archived customer is no longer offered. Its shipments stay its own, and its viewers go on seeing them.',
+        'An archived customer is no longer offered or mailed. Its shipments stay its own, and its viewers go on seeing them.',
       notice: 'Customer archived',
     },
     restore: {
       label: 'Restore customer',
       footer:
-        'This customer is archived, and no longer offered. Its viewers still see its shipments.',
+        'This customer is archived, and no longer offered or mailed. Its viewers still see its shipments.',
       notice: 'Customer restored',
     },
     deletion:

@@ -29,12 +29,14 @@ export function CustomersScreen({
         words={WORDS}
         icon="briefcase-outline"
         entries={customers}
-        describe={({ contacts, mailOnSubmit }) => ({
+        describe={({ contacts, mailOnSubmit, archived }) => ({
           detail:
             contacts.length > 0
               ? countOf(contacts.length, 'contact')
               : 'No contacts',
-          badge: mailOnSubmit && <Badge tone="accent" label="Mail on Submit" />,
+          badge: mailOnSubmit && !archived && (
+            <Badge tone="accent" label="Mail on Submit" />
+          ),
         })}
         onOpen={customerId =>
           navigation.navigate('CustomerEditor', { customerId })
