@@ -1,4 +1,5 @@
 import {
+  type ContextType,
   createContext,
   type ReactElement,
   type ReactNode,
@@ -6,16 +7,17 @@ import {
   useCallback,
   useState,
 } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 
-import {
-  ConfirmDialog,
-  type ConfirmDialogProps,
-  type Question,
-} from './ConfirmDialog';
+import { ConfirmDialog, type Question } from './ConfirmDialog';
 
 type Confirm = (question: Question) => Promise<boolean>;
+type Ask = (
+  question: Question,
+  navigation: ContextType<typeof NavigationContainerRefContext>,
+) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmContext = createContext<Ask | null>(null);
 
 /** Shows the questions that its descendants ask. `Alert` would do nothing in a browser. */
 export function ConfirmProvider({
@@ -23,32 +25,38 @@ export function ConfirmProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
-  const confirm = useCallback<Confirm>(
-    question =>
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
+  const ask = useCallback<Ask>(
+    (question, navigation) =>
       new Promise(resolve => {
-        setDialog({
-          ...question,
-          onAnswer(confirmed) {
-            setDialog(null);
-            resolve(confirmed);
-          },
-        });
+        setDialog(
+          // The dialog is drawn outside the navigation, which it needs in order to close with its screen.
+          <NavigationContainerRefContext value={navigation}>
+            <ConfirmDialog
+              {...question}
+              onAnswer={confirmed => {
+                setDialog(null);
+                resolve(confirmed);
+              }}
+            />
+          </NavigationContainerRefContext>,
+        );
       }),
     [],
   );
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={ask}>
       {children}
-      {dialog && <ConfirmDialog {...dialog} />}
+      {dialog}
     </ConfirmContext>
   );
 }
 
 /** `if (await confirm({ title, message, confirmLabel })) …` */
 export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('Questions need a ConfirmProvider above them');
-  return confirm;
+  const ask = use(ConfirmContext);
+  const navigation = use(NavigationContainerRefContext);
+  if (!ask) throw new Error('Questions need a ConfirmProvider above them');
+  return useCallback(question => ask(question, navigation), [ask, navigation]);
 }

@@ -15,7 +15,7 @@ export interface Question {
   destructive?: boolean;
 }
 
-export interface ConfirmDialogProps extends Question {
+interface ConfirmDialogProps extends Question {
   onAnswer: (confirmed: boolean) => void;
 }
 

@@ -9,12 +9,13 @@ import { Keyboard, Modal as NativeModal, Platform } from 'react-native';
 
 import { DeviceContext } from '@app/device';
 
+import { useScreenChange } from './useScreenChange';
 import { useTurn } from './useTurn';
 
 interface ModalProps {
   label: string;
   transparent?: boolean;
-  /** Called on Escape and on Android's Back. */
+  /** Called on Escape, on Android's Back, and when the screen underneath changes, as by a browser's Back. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -28,6 +29,7 @@ export function Modal({
 }: ModalProps): ReactElement | null {
   const device = use(DeviceContext);
   const hasTurn = useTurn();
+  useScreenChange(onClose);
   // A field left focused underneath would keep its keyboard over the modal, and cost the first tap in it.
   useLayoutEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
