@@ -42,7 +42,7 @@ export * from './outbox/selectors';
 export { type SavedWork, saveToDevice } from './rescue/saveToDevice';
 export { selectSavableUploads, selectUnsentPhoto } from './rescue/unsentPhotos';
 export { enterOrganisation, signOut, startSession } from './session/actions';
-export { serverChosen } from './session/slice';
+export { resetBegun, serverChosen } from './session/slice';
 export { aheadOfQueue } from './sync/aheadOfQueue';
 export type { LogLine } from './sync/log';
 export { pullShipment } from './sync/pullShipment';

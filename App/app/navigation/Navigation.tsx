@@ -20,7 +20,6 @@ import { useUser } from '@app/data';
 import { useDevice } from '@app/device';
 import { useTheme } from '@app/theme';
 
-import { linking } from './linking';
 import { ScreenBoundary } from './ScreenBoundary';
 import {
   type Audience,
@@ -32,6 +31,7 @@ import { Shell } from './Shell';
 import { isTabName, TABS } from './tabs';
 import { TabsScreen } from './TabsScreen';
 import { useInterruptedWork } from './useInterruptedWork';
+import { useWantedAddress } from './useWantedAddress';
 
 const Stack = createNativeStackNavigator();
 
@@ -97,6 +97,7 @@ export function Navigation(): ReactElement {
   const device = useDevice();
   const container = useNavigationContainerRef();
   const work = useInterruptedWork(container);
+  const wanted = useWantedAddress(container);
   const user = useUser();
   const isMember = !!user?.orgId;
   const { dark, colors } = useTheme();
@@ -129,21 +130,22 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer
       ref={container}
-      onReady={moveFocus}
+      onReady={() => {
+        wanted.onReady();
+        moveFocus();
+      }}
       onStateChange={() => {
-        work.onStateChange();
+        wanted.onStateChange(work.onStateChange());
         moveFocus();
       }}
       theme={theme}
-      linking={linking}
+      linking={wanted.linking}
       documentTitle={{
         formatter: options =>
           options?.title ? `${options.title} · ${BRAND.name}` : BRAND.name,
       }}
     >
       <Stack.Navigator
-        // An address opened while signed out is where signing in then leads.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{
           headerShown: false,
           // From iOS 26, any swipe to the right would go back, even one that pans or leafs through photos.

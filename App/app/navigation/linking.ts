@@ -5,7 +5,8 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
-import { parseFilter } from '@app/features/shipments/shipmentFilter';
+import { parseFilter as photoFilter } from '@app/features/repository/repositoryFilter';
+import { parseFilter as shipmentFilter } from '@app/features/shipments/shipmentFilter';
 
 import type { StackParams } from './routes';
 import { SCREEN_NAMES, type ScreenName, SCREENS } from './screens';
@@ -13,16 +14,19 @@ import { isTabName, TAB_NAMES, TABS } from './tabs';
 
 type Route = PartialState<NavigationState>['routes'][number];
 
+/** These screens' addresses also hold the filter of the list that they were opened from. */
+const FILTERS: Partial<Record<string, (params?: object) => object>> = {
+  PhotoViewer: photoFilter,
+  ShipmentDetail: shipmentFilter,
+};
+
 /** The route on top of the screens that lead to it, each with the params that its own address needs. */
 function withParents(route: Route): Route[] {
   const parent =
     route.name !== 'Tabs' && SCREENS[route.name as ScreenName].parent;
   if (!parent) return [route];
   if (isTabName(parent)) {
-    // A shipment's address also holds the filter of the list beside it.
-    const params =
-      route.name === 'ShipmentDetail' ? parseFilter(route.params) : undefined;
-    const tab = { name: parent, params };
+    const tab = { name: parent, params: FILTERS[route.name]?.(route.params) };
     return [{ name: 'Tabs', state: { routes: [tab] } }, route];
   }
 
@@ -49,10 +53,14 @@ export const linking: LinkingOptions<StackParams> = {
       ),
     },
   },
-  getStateFromPath(path, config) {
-    const route = getStateFromPath(path, config)?.routes[0];
-    if (!route) return undefined;
-    const routes = withParents(route);
-    return { routes, index: routes.length - 1 };
-  },
 };
+
+/** The screens that an address opens. */
+export function stateAt(
+  path: string,
+): PartialState<NavigationState> | undefined {
+  const route = getStateFromPath(path, linking.config)?.routes[0];
+  if (!route) return undefined;
+  const routes = withParents(route);
+  return { routes, index: routes.length - 1 };
+}

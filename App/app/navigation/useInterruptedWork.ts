@@ -8,16 +8,12 @@ import { useStore } from 'react-redux';
 import type { Drafts } from '@app/components/Editor';
 import { type RootState, useStoreSelector } from '@app/redux';
 
+import { selectPerson } from './selectPerson';
+
 interface Work {
   drafts: Drafts;
   /** The screens that were open when the sign-in ended. */
   interrupted?: NavigationState;
-}
-
-function selectPerson({
-  session: { serverUrl, user },
-}: RootState): string | undefined {
-  return user?.orgId ? `${serverUrl} ${user.orgId} ${user.id}` : undefined;
 }
 
 function createShelf(): (person: string | undefined) => Work | undefined {
@@ -32,7 +28,11 @@ function createShelf(): (person: string | undefined) => Work | undefined {
  */
 export function useInterruptedWork(
   container: NavigationContainerRef<ReactNavigation.RootParamList>,
-): { drafts: Drafts | undefined; onStateChange: () => void } {
+): {
+  drafts: Drafts | undefined;
+  /** Tells whether it has put the screens back. */
+  onStateChange: () => boolean;
+} {
   const store = useStore<RootState>();
   const [workOf] = useState(createShelf);
   const person = useStoreSelector(selectPerson);
@@ -50,16 +50,20 @@ export function useInterruptedWork(
     return stop;
   }, [store, container, workOf, person]);
 
-  function onStateChange(): void {
+  function onStateChange(): boolean {
     const work = workOf(selectPerson(store.getState()));
     const routes = container.getRootState()?.routes ?? [];
-    if (!work || !routes.some(({ name }) => name === 'Tabs')) return;
+    if (!work || !routes.some(({ name }) => name === 'Tabs')) return false;
     const { drafts, interrupted } = work;
     work.interrupted = undefined;
-    if (interrupted) return container.resetRoot(interrupted);
+    if (interrupted) {
+      container.resetRoot(interrupted);
+      return true;
+    }
     for (const key of drafts.keys()) {
       if (!routes.some(route => route.key === key)) drafts.delete(key);
     }
+    return false;
   }
 
   return { drafts: workOf(person)?.drafts, onStateChange };

@@ -10,6 +10,8 @@ interface SessionState {
   serverUrl: string;
   user: User | null;
   ending: Ending | null;
+  /** Where a new password leads. It is stored because the mailed link opens a page of its own. */
+  addressAfterReset?: string;
 }
 
 const initialState: SessionState = { serverUrl: '', user: null, ending: null };
@@ -26,6 +28,10 @@ export const sessionSlice = createSlice({
     signedIn(state, { payload }: PayloadAction<User>) {
       state.user = payload;
       state.ending = null;
+      delete state.addressAfterReset;
+    },
+    resetBegun(state, { payload }: PayloadAction<string>) {
+      state.addressAfterReset = payload;
     },
     userRefreshed(state, { payload }: PayloadAction<User>) {
       // Field by field, so that an unchanged user stays the same object and nothing redraws.
@@ -48,6 +54,7 @@ export const sessionSlice = createSlice({
 export const {
   serverChosen,
   signedIn,
+  resetBegun,
   userRefreshed,
   tieChanged,
   signedOut,
