@@ -114,6 +114,7 @@ export * from './rules/tag-titles';
 export * from './rules/tag-values';
 export * from './rules/time-wording';
 export * from './rules/uploaded-tags';
+export * from './rules/used-reference';
 export * from './rules/used-seal';
 export * from './rules/what-to-read';
 export * from './search';

@@ -113,3 +113,39 @@ for (const online of [true, false])
       values.filter(value => value !== '28.310'),
     );
   });
+
+test('a repeated reference is warned of, also offline, and saved all the same', async ({
+  page,
+  context,
+  org,
+}) => {
+  await org.draft({ reference: 'EX-2050', containerNo: 'CSQU3054383' });
+  await signIn(page, org.operator);
+  // Opening it makes sure that it is on the device.
+  await page.getByText('EX-2050').click();
+  await expect(button(page, 'Add a photo to Seal')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'New shipment').click();
+  const reference = field(page, 'Reference');
+  await expect(reference).toBeVisible();
+
+  await context.setOffline(true);
+  const warning = page.getByText(
+    'The shipment of container CSQU3054383 already has this reference.',
+  );
+  await reference.fill('ex-2050 ');
+  await expect(warning).toBeVisible();
+  await reference.fill('EX-205');
+  await expect(warning).toBeHidden();
+
+  await context.setOffline(false);
+  await reference.fill('Ex-2050');
+  await expect(warning).toBeVisible();
+  await button(page, 'Save').click();
+  await org.draft({ reference: 'EX-20501' });
+  await expect
+    .poll(() => org.viewer.call('listShipments', { reference: 'ex-2050' }))
+    .toMatchObject({
+      items: [{ reference: 'Ex-2050' }, { reference: 'EX-2050' }],
+    });
+});

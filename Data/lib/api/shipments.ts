@@ -46,6 +46,9 @@ const filter = {
         'Only drafts that are past their due time, have no photo, or have one.',
     }),
   flagged: flaggedSchema,
+  reference: optionalLineSchema('Reference', LIMITS.referenceLength)
+    .optional()
+    .meta({ description: 'Its whole reference, in any case.' }),
   seal: optionalLineSchema('Seal', LIMITS.searchLength)
     .optional()
     .meta({ description: 'Its whole seal number, or a whole seal tag.' }),

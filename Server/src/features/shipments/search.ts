@@ -76,6 +76,7 @@ async function filtered(
     stage,
     inProgress,
     flagged,
+    reference,
     seal,
     submittedOn,
   }: Filter,
@@ -91,6 +92,8 @@ async function filtered(
       .where('revision', '>', 0)
       .whereRef('updatedAt', '!=', 'createdAt');
   if (flagged) query = query.where(CONDITIONS.flagged);
+  if (reference)
+    query = query.where(sql`lower(reference)`, '=', sql`lower(${reference})`);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) query = query.where(await wasSubmittedOn(db, submittedOn));
   return query;

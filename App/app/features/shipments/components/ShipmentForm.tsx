@@ -41,7 +41,7 @@ import { numberVerdict } from '@app/utils/numberVerdict';
 import { ExpectedValues } from './ExpectedValues';
 import { FilingFields } from './FilingFields';
 import { MasterChoice } from './MasterChoice';
-import { UsedSealWarning } from './UsedSealWarning';
+import { UsedWarning } from './UsedWarning';
 
 const schema = shipmentEditSchema.required({ reference: true });
 type Fields = ShipmentFields & ShipmentEdit;
@@ -110,6 +110,11 @@ export function ShipmentForm({
     setExpected(expected.filter(({ tagItemId }) => own.has(tagItemId)));
   }
 
+  // While it is saved, a new shipment would find itself.
+  const isNewReference =
+    !formState.isSubmitting &&
+    !formState.isSubmitSuccessful &&
+    (!shipmentId || typed.reference !== seen.reference);
   const textOf = (kind: NumberKind): string => typed[NUMBER_FIELDS[kind]] ?? '';
   const verdicts = NUMBER_KINDS.map(kind =>
     numberVerdict(
@@ -149,16 +154,25 @@ export function ShipmentForm({
       onSave={form.submit}
     >
       <Group form>
-        <FormField
-          control={control}
-          name="reference"
-          label="Reference"
-          required
-          hint="Your order or job number"
-          autoFocus={!initial.reference}
-          autoCorrect={false}
-          {...enterIn('reference')}
-        />
+        <View>
+          <FormField
+            control={control}
+            name="reference"
+            label="Reference"
+            required
+            hint="Your order or job number"
+            autoFocus={!initial.reference}
+            autoCorrect={false}
+            {...enterIn('reference')}
+          />
+          {isNewReference && (
+            <UsedWarning
+              of="reference"
+              text={typed.reference ?? ''}
+              shipmentId={shipmentId}
+            />
+          )}
+        </View>
       </Group>
       <MasterChoice
         masterId={typed.masterId}
@@ -189,7 +203,11 @@ export function ShipmentForm({
               onUse={mended => setNumber(kind, mended)}
             />
             {kind === 'seal' && (
-              <UsedSealWarning sealNo={textOf(kind)} shipmentId={shipmentId} />
+              <UsedWarning
+                of="seal"
+                text={textOf(kind)}
+                shipmentId={shipmentId}
+              />
             )}
             <FillNote
               fills={scan.fills}

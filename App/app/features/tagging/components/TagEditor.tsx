@@ -14,7 +14,7 @@ import { useDamageDraft } from '@app/features/photos/hooks/useDamageDraft';
 import { useRetakeQuestion } from '@app/features/photos/hooks/useRetakeQuestion';
 import { MendedNumber } from '@app/features/reading/components/MendedNumber';
 import { WrongBoxWarning } from '@app/features/reading/components/WrongBoxWarning';
-import { UsedSealWarning } from '@app/features/shipments/components/UsedSealWarning';
+import { UsedWarning } from '@app/features/shipments/components/UsedWarning';
 import type { FormItem } from '@app/features/tagKinds/kind';
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { size, space } from '@app/theme';
@@ -125,8 +125,9 @@ export function TagEditor({
         onUse={mended => draft.setValue(item.id, mended, 'manual')}
       />
       {item.kind === 'seal' && (
-        <UsedSealWarning
-          sealNo={draft.values[item.id] ?? ''}
+        <UsedWarning
+          of="seal"
+          text={draft.values[item.id] ?? ''}
           shipmentId={shipment.id}
         />
       )}
