@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { problem } from '@stowshot/data';
+
 import { plainPicture } from '../support/organisation';
 import {
   download,
@@ -202,4 +204,114 @@ test('the office finds a carton by a number that nobody tagged, and copies its h
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(carton.sha256);
+});
+
+/** Makes the server's pages two photos long. While `failing`, it refuses all but the first. */
+async function shortenPages(page: Page) {
+  const later = { failing: false, refused: 0 };
+  await page.route(/\/api\/.*photos\?.*limit=120/, route => {
+    const url = route.request().url().replace('limit=120', 'limit=2');
+    if (!later.failing || !url.includes('cursor='))
+      return route.continue({ url });
+    later.refused++;
+    const json = problem('invalid');
+    return route.fulfill({ status: json.status, json });
+  });
+  return later;
+}
+
+/** Newest first, as Repository lists them. */
+async function uploadDays(org, shipments) {
+  const photos = [];
+  for (const [index, shipment] of shipments.entries())
+    photos.push(
+      await org.upload(shipment, {
+        takenAt: `2025-03-${20 - index}T09:00:00Z`,
+      }),
+    );
+  return photos;
+}
+
+testOnNewDevice(
+  "a photo's address keeps its search, also beyond the first page",
+  async ({ page, org }) => {
+    const [first, second, other] = await Promise.all(
+      ['OSLO-1', 'OSLO-2', 'BERGEN'].map(reference => org.draft({ reference })),
+    );
+    const order = [first, first, first, other, second, first];
+    const photos = await uploadDays(org, order);
+    await shortenPages(page);
+
+    await Promise.all([
+      page.waitForResponse(/\/api\/.*q=oslo/),
+      signIn(page, org.viewer, `/photos/${photos[2].id}?q=oslo`),
+    ]);
+    await expect(button(page, 'Open shipment OSLO-1')).toBeVisible();
+    await button(page, 'Next photo').click();
+    await expect(page).toHaveURL(`/photos/${photos[4].id}?q=oslo`);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('searchbox')).toHaveValue('oslo');
+    await expect(tilesOf(page)).toHaveCount(5);
+  },
+);
+
+testOnNewDevice(
+  'a next page that fails is asked for again only by Try again',
+  async ({ page, org }) => {
+    await uploadDays(org, Array(3).fill(await org.draft()));
+    const later = await shortenPages(page);
+    later.failing = true;
+
+    await page.setViewportSize({ width: 390, height: 400 });
+    await signIn(page, org.viewer, '/repository');
+    await tilesOf(page).first().hover();
+    await page.mouse.wheel(0, 1000);
+    await expect
+      .soft(page.getByText('The rest of the list could not be fetched.'))
+      .toBeVisible();
+    await expectAccessible(page);
+    expect(later.refused).toBe(1);
+    later.failing = false;
+    await button(page, 'Try again').click();
+    await expect(tilesOf(page)).toHaveCount(3);
+  },
+);
+
+test('an open search lets go of photos that a colleague moves, retags or deletes', async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const other = await org.draft({ reference: 'R2' });
+  const [moved, deleted] = await uploadDays(org, Array(3).fill(shipment));
+  const seal = await org.upload(shipment, {
+    step: 'Seal',
+    tags: { 'Seal number': 'SL1234' },
+  });
+  await signIn(page, org.viewer, '/repository?q=SL1234');
+  const tiles = tilesOf(page);
+  await expect(tiles).toHaveCount(4);
+
+  await org.operator.call('deletePhoto', { id: deleted.id });
+  await expect(tiles).toHaveCount(3);
+  await org.operator.call('movePhoto', { id: moved.id, shipmentId: other.id });
+  await expect(tiles).toHaveCount(2);
+  // The shipment's seal number follows the tag, so its last photo goes too.
+  await org.tag(seal, { 'Seal number': 'SL9999' });
+  await expect(page.getByText('No photos match')).toBeVisible();
+});
+
+test("a submitted shipment's photos keep their step's name when it is renamed", async ({
+  page,
+  org,
+}) => {
+  const { id } = await org.completeDraft();
+  await org.operator.call('submitShipment', { id });
+  await org.upload(await org.draft({ reference: 'R2' }), { step: 'Seal' });
+  const step = org.steps.find(({ name }) => name === 'Seal');
+  await org.admin.call('updateStep', { ...step, name: 'Bolt' });
+
+  await signIn(page, org.viewer, `/repository?stepId=${step.id}`);
+  await expect(tilesOf(page).first()).toHaveAccessibleName(/^R2\. Bolt\./);
+  await expect(tilesOf(page).last()).toHaveAccessibleName(/^R1\. Seal\./);
 });

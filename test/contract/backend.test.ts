@@ -310,7 +310,12 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
           shipmentIds.map(id => viewer.call('getShipment', { id })),
         ),
         photos: items.map(
-          ({ shipmentReference, shipmentMismatches, ...stored }) => stored,
+          ({
+            shipmentReference,
+            shipmentMismatches,
+            stepSnapshotId,
+            ...stored
+          }) => stored,
         ),
         deleted: items.length ? [] : [{ kind: 'photo', id: photo.id }],
       });

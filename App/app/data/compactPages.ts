@@ -10,7 +10,7 @@ import {
 
 type FoundPhoto = Reply<'listPhotos'>['items'][number];
 
-/** What a tile needs of a photo. Its `tags` may be only those that mark the tile. */
+/** What a tile needs of a photo. Unless it was searched for, its `tags` may be only those that mark the tile. */
 export type ListedPhoto = Pick<
   Photo,
   | 'id'
@@ -32,6 +32,8 @@ export type ListedPhoto = Pick<
       | 'width'
       | 'height'
       | 'shipmentReference'
+      | 'stepSnapshotId'
+      | 'foundInPrint'
       | 'clockDoubtful'
       | 'notBefore'
       | 'receivedAt'
@@ -50,7 +52,7 @@ function doubtAbout(photo: FoundPhoto): Partial<ListedPhoto> {
   return takenAt < receivedAt ? {} : { clockDoubtful, notBefore, receivedAt };
 }
 
-function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
+function compactPhotos(photos: FoundPhoto[], searched: boolean): ListedPhoto[] {
   const oneCopyOf = sharing();
   return photos.map(photo => ({
     id: photo.id,
@@ -58,6 +60,8 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     shipmentReference: oneCopyOf(photo.shipmentReference),
     shipmentMismatches: oneCopyOf(photo.shipmentMismatches),
     stepId: oneCopyOf(photo.stepId),
+    stepSnapshotId: oneCopyOf(photo.stepSnapshotId),
+    ...(searched && { foundInPrint: photo.foundInPrint }),
     takenBy: oneCopyOf(photo.takenBy),
     takenAt: photo.takenAt,
     origin: photo.origin,
@@ -68,6 +72,7 @@ function compactPhotos(photos: FoundPhoto[]): ListedPhoto[] {
     ...(photo.drawing && { drawing: photo.drawing }),
     tags: photo.tags.filter(
       tag =>
+        searched ||
         !tag.valid ||
         checkResultOf(tag.value) === 'fail' ||
         photo.shipmentMismatches.some(({ found }) => found.includes(tag.value)),
@@ -91,10 +96,11 @@ function compactShipments(shipments: Shipment[]): Shipment[] {
 
 export function compactPage(
   name: CallName,
+  { q }: { q?: string },
   page: Page<unknown>,
 ): Page<unknown> {
   if (name === 'listPhotos')
-    return { ...page, items: compactPhotos(page.items as FoundPhoto[]) };
+    return { ...page, items: compactPhotos(page.items as FoundPhoto[], !!q) };
   if (name === 'listShipments')
     return { ...page, items: compactShipments(page.items as Shipment[]) };
   return page;

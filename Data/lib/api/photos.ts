@@ -176,6 +176,12 @@ export const photoEndpoints = {
       photoSchema.extend({
         shipmentReference: z.string(),
         shipmentMismatches: z.array(mismatchSchema).default([]),
+        stepSnapshotId: idSchema.nullable().default(null).meta({
+          description: 'The steps that its shipment was submitted with.',
+        }),
+        foundInPrint: z.boolean().optional().meta({
+          description: 'With `q`, whether text printed in the photo matches.',
+        }),
       }),
     ),
   },

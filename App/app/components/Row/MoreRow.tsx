@@ -4,7 +4,7 @@ import { Row } from './Row';
 
 interface MoreRowProps {
   label: string;
-  list: { loadingMore: boolean; loadMore: () => void };
+  list: { loadingMore: boolean; askForMore: () => void };
 }
 
 /** Fetches a list's next page. */
@@ -13,7 +13,7 @@ export function MoreRow({ label, list }: MoreRowProps): ReactElement {
     <Row
       kind="action"
       label={list.loadingMore ? 'Loading…' : label}
-      onPress={list.loadMore}
+      onPress={list.askForMore}
     />
   );
 }

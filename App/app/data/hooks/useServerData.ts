@@ -55,7 +55,7 @@ const { endpoints } = serverCache.injectEndpoints({
           input: { ...input, cursor: pageParam ?? undefined },
         });
         return 'data' in answer
-          ? { data: compactPage(name, answer.data) }
+          ? { data: compactPage(name, input, answer.data) }
           : answer;
       },
       providesTags: (reply, _error, { name }) =>
@@ -143,7 +143,11 @@ export interface ServerList<Item> extends Fetching {
   items: Item[];
   hasMore: boolean;
   loadingMore: boolean;
+  moreFailed: boolean;
+  /** For nearing the list's end. It rests while `moreFailed`, since each failure would be followed by another request. */
   loadMore: () => void;
+  /** For a button. */
+  askForMore: () => void;
 }
 
 /** As useServerData, for a list that is read page by page. */
@@ -166,17 +170,23 @@ export function useServerList<Name extends ListName>(
     [pages],
   ) as ItemOf<Name>[];
 
-  const { isFetching, fetchNextPage } = query;
+  const { isFetching, isFetchNextPageError, fetchNextPage } = query;
   const hasMore = online && !!pages?.at(-1)?.nextCursor;
-  const loadMore = useCallback(() => {
+  const moreFailed = hasMore && isFetchNextPageError;
+  const askForMore = useCallback(() => {
     if (hasMore && !isFetching) void fetchNextPage();
   }, [hasMore, isFetching, fetchNextPage]);
+  const loadMore = useCallback(() => {
+    if (!moreFailed) askForMore();
+  }, [moreFailed, askForMore]);
 
   return {
     ...useFetching(input !== null, pages !== undefined, query),
     items,
     hasMore,
     loadingMore: query.isFetchingNextPage,
+    moreFailed,
     loadMore,
+    askForMore,
   };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Shipment, Step } from '@stowshot/data';
+import type { Shipment, Step, StepSnapshot } from '@stowshot/data';
 
 import { useStoreSelector } from '@app/redux';
 
@@ -21,6 +21,23 @@ function useSnapshot(id: string | null | undefined): {
     id && !steps ? { id } : null,
   );
   return { steps, loading };
+}
+
+/** The snapshots that a long list names, fetched one by one. They are held here, since the local store evicts them. */
+export function useSnapshots(ids: readonly string[]): {
+  snapshots: Partial<Record<string, StepSnapshot>>;
+  loading: boolean;
+} {
+  const stored = useStoreSelector(state => state.records.snapshots);
+  const [snapshots, hold] = useState(stored);
+  const id = ids.find(each => !snapshots[each]);
+  const { data, loading } = useServerData(
+    'getStepSnapshot',
+    id && !stored[id] ? { id } : null,
+  );
+  const arrived = id && (stored[id] ?? data);
+  if (arrived) hold({ ...snapshots, ...stored, [arrived.id]: arrived });
+  return { snapshots, loading };
 }
 
 /** The steps that a shipment was submitted with or, for a draft, its master's. It need not be in the local store. */

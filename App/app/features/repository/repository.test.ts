@@ -77,6 +77,21 @@ test("the device's news corrects the server's pages, and does not run past their
   );
 });
 
+test('a search lets go of a photo that was moved, unless its printed text was found', () => {
+  const items = [
+    photo('moved', '09T12:00', { shipmentId: 'R2', foundInPrint: false }),
+    photo('printed', '08T12:00', { shipmentId: 'R2', foundInPrint: true }),
+    photo('beyond', '07T12:00', { shipmentId: 'R2', foundInPrint: false }),
+  ];
+  const local = device([
+    photo('moved', '09T12:00'),
+    photo('printed', '08T12:00'),
+  ]);
+  expect(
+    idsOf(mergePhotos({ items, hasMore: false }, local, { q: 'SL12' }, 'UTC')),
+  ).toBe('printed beyond');
+});
+
 test.each([
   [{ q: 'csqu 305438-3' }, 'untagged'],
   [{ q: 'l12' }, 'sealed'],

@@ -10,7 +10,7 @@ import {
 } from '@stowshot/data';
 
 import { newestFirst, readPage, searchPage } from '../../db/paging';
-import { contains } from '../../db/rows';
+import { anyOf, contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { zoneAt } from '../directory/zones';
@@ -134,6 +134,26 @@ function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
   ].filter(({ key }) => key !== '');
 }
 
+/** Which of these photos a search finds by their printed text. A device cannot tell, since it lacks what the server has read. */
+async function foundByPrint(
+  db: OrgDatabase,
+  ids: readonly string[],
+  q = '',
+): Promise<Set<string>> {
+  const printed = toPrintedQuery(q);
+  if (!printed) return new Set();
+  // Selected and not a condition, so that it cannot be planned as a search through the whole table.
+  const rows = await db
+    .selectFrom('photoTexts')
+    .select([
+      'photoId',
+      sql<boolean>`${contains('searchKey', printed)}`.as('found'),
+    ])
+    .where('photoId', '=', anyOf(ids))
+    .execute();
+  return new Set(rows.flatMap(row => (row.found ? row.photoId : [])));
+}
+
 export async function listPhotos(
   db: OrgDatabase,
   filters: Filters,
@@ -159,11 +179,13 @@ export async function listPhotos(
     db,
     photos.map(photo => photo.shipmentId),
   );
+  const inPrint = await foundByPrint(db, ids, filters.q);
   return {
     items: photos.flatMap(photo => {
       // Missing if the shipment has just been deleted.
       const facts = shipments.get(photo.shipmentId);
-      return facts ? { ...photo, ...facts } : [];
+      const foundInPrint = filters.q ? inPrint.has(photo.id) : undefined;
+      return facts ? { ...photo, ...facts, foundInPrint } : [];
     }),
     nextCursor,
   };

@@ -35,18 +35,22 @@ export function findShipments(
   return selectShipments(db).where('id', '=', anyOf(ids)).execute();
 }
 
+interface PhotoFacts extends Pick<Shipment, 'stepSnapshotId'> {
+  shipmentReference: string;
+  shipmentMismatches: Mismatch[];
+}
+
 /** What a listed photo tells of its shipment, by shipment id. */
 export async function factsForPhotos(
   db: OrgDatabase,
   ids: readonly string[],
-): Promise<
-  Map<string, { shipmentReference: string; shipmentMismatches: Mismatch[] }>
-> {
+): Promise<Map<string, PhotoFacts>> {
   const rows = await db
     .selectFrom('shipments')
     .select([
       'id',
       'reference',
+      'stepSnapshotId',
       'numbersFromTags',
       'foundNumbers',
       'tagMismatches',
@@ -60,6 +64,7 @@ export async function factsForPhotos(
       {
         shipmentReference: row.reference,
         shipmentMismatches: mismatchesOf(row),
+        stepSnapshotId: row.stepSnapshotId,
       },
     ]),
   );

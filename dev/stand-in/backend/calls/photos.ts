@@ -7,6 +7,7 @@ import {
   damageAfter,
   type DamageEdit,
   drawingRefusal,
+  findInPrint,
   indexItems,
   mismatchesOf,
   type ParsedInput,
@@ -73,13 +74,18 @@ export const photoCalls: Handlers = {
           items,
         ),
       )
-      .map(photo => ({
-        ...photo,
-        shipmentReference: context.shipments.get(photo.shipmentId).reference,
-        shipmentMismatches: mismatchesOf(
-          context.shipments.get(photo.shipmentId),
-        ),
-      }));
+      .map(photo => {
+        const shipment = context.shipments.get(photo.shipmentId);
+        return {
+          ...photo,
+          shipmentReference: shipment.reference,
+          shipmentMismatches: mismatchesOf(shipment),
+          stepSnapshotId: shipment.stepSnapshotId,
+          foundInPrint: filter.q
+            ? !!findInPrint(photo.ocrText ?? '', filter.q)
+            : undefined,
+        };
+      });
     return pageOf(photos.sort(byTimeTaken).reverse(), filter);
   },
   getPhoto: ({ id }, { photos }) => photos.get(id),

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { type LocalPhoto, useAllSteps } from '@app/data';
+import { type LocalPhoto, selectStepsOf } from '@app/data';
+import { useStoreSelector } from '@app/redux';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { PhotoImage } from './PhotoImage';
@@ -25,7 +26,9 @@ export function OtherPhotoLink({
   onOpen,
 }: OtherPhotoLinkProps): ReactElement {
   const styles = useStyles();
-  const step = useAllSteps().find(({ id }) => id === photo.stepId);
+  const step = useStoreSelector(state =>
+    selectStepsOf(state, photo.shipmentId),
+  ).find(({ id }) => id === photo.stepId);
   return (
     <Touchable onPress={() => onOpen(photo)} style={styles.link}>
       <View style={styles.thumb}>

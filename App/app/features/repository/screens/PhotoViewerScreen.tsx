@@ -3,19 +3,20 @@ import { StatusBar } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { idSchema } from '@stowshot/data';
+import { dayInZone, idSchema } from '@stowshot/data';
 
-import { useLocalPhotos, useServerData } from '@app/data';
+import { useLocalPhotos, useServerData, useSiteClock } from '@app/data';
 import { useDevice } from '@app/device';
+import { MoreFailedBanner } from '@app/features/uploads/components/MoreFailedBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import { darkTheme } from '@app/theme';
 
 import { MissingPhoto } from '../components/viewer/MissingPhoto';
 import { PhotoViewer } from '../components/viewer/PhotoViewer';
 import { useAddressedFilter } from '../hooks/useAddressedFilter';
+import { useNeighbours } from '../hooks/useNeighbours';
 import { useRepositoryPhotos } from '../hooks/useRepositoryPhotos';
-
-const PHOTOS_AHEAD = 10;
+import { isFiltered } from '../repositoryFilter';
 
 export function PhotoViewerScreen({
   navigation,
@@ -32,14 +33,7 @@ export function PhotoViewerScreen({
   const addressed = useAddressedFilter(route.params);
   const filter = shipmentId ? null : addressed;
   // Asking afresh would cut the grid underneath back to its first page.
-  const { items, loadMore, problem } = useRepositoryPhotos(filter, {
-    fresh: false,
-  });
-  const place = items.findIndex(({ id }) => id === photoId);
-  const nearEnd = place >= 0 && place + PHOTOS_AHEAD >= items.length;
-  useEffect(() => {
-    if (nearEnd && !problem) loadMore();
-  }, [nearEnd, problem, loadMore]);
+  const list = useRepositoryPhotos(filter, { fresh: false });
 
   const { photos, deletedIds } = useLocalPhotos();
   const known = photos.get(photoId);
@@ -50,7 +44,16 @@ export function PhotoViewerScreen({
     !known && mayExist ? { id: photoId } : null,
   );
   const record = known ?? (lookup.problem ? undefined : lookup.data);
-  const photo = record ?? items[place];
+  const photo = record ?? list.items.find(({ id }) => id === photoId);
+
+  const filtered = !!filter && isFiltered(filter);
+  const { among, tooFar } = useNeighbours(list, photo, filtered);
+  // Leaving out the later days brings such a photo near the top of its search.
+  const { timeZone } = useSiteClock(filter?.siteId);
+  const to = tooFar && photo && dayInZone(photo.takenAt, timeZone);
+  useEffect(() => {
+    if (to) navigation.setParams({ to });
+  }, [navigation, to]);
 
   return (
     <ThemeProvider theme={darkTheme}>
@@ -61,11 +64,12 @@ export function PhotoViewerScreen({
           record={record}
           lookup={lookup}
           query={q}
-          among={place >= 0 ? items : undefined}
+          among={among}
+          notice={among && <MoreFailedBanner inset list={list} />}
           onShow={next =>
             navigation.setParams({
               photoId: next.id,
-              shipmentId: place >= 0 ? undefined : next.shipmentId,
+              shipmentId: among ? undefined : next.shipmentId,
             })
           }
         />

@@ -4,6 +4,7 @@ import { Banner } from '@app/components/Banner';
 import { type ServerList, useOutage } from '@app/data';
 
 import { BehindBanner } from './BehindBanner';
+import { MoreFailedBanner } from './MoreFailedBanner';
 
 interface LocalOnlyBannerProps extends Pick<
   ComponentProps<typeof Banner>,
@@ -18,6 +19,8 @@ export function LocalOnlyBanner({
   style,
 }: LocalOnlyBannerProps): ReactElement | null {
   const outage = useOutage();
+  if (!outage && list.moreFailed)
+    return <MoreFailedBanner list={list} style={style} />;
   if (!outage && !(list.problem && list.items.length > 0))
     return <BehindBanner style={style} />;
   return (

@@ -9,12 +9,13 @@ import { TileFlag } from '@app/features/photos/components/TileFlag';
 import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
 import { space } from '@app/theme';
 
-import { usePhotoCaption } from '../../hooks/usePhotoCaption';
+import { photoTime } from '../../photoTime';
 
 interface GridTileProps {
   photo: ListedPhoto;
   /** Of its shipment. */
   reference: string | undefined;
+  stepName: string;
   /** The site that the grid is filtered by. A tile's time is in the zone of the day above it. */
   siteId: string | undefined;
   width: number;
@@ -25,12 +26,13 @@ interface GridTileProps {
 export const GridTile = memo(function GridTile({
   photo,
   reference,
+  stepName,
   siteId,
   width,
   showTime,
   onOpen,
 }: GridTileProps): ReactElement {
-  const { stepName, time } = usePhotoCaption(photo, useSiteClock(siteId));
+  const time = photoTime(photo, useSiteClock(siteId));
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [

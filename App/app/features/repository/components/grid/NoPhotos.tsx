@@ -23,6 +23,7 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
   return (
     <FetchState
       {...list}
+      loading={list.loading || list.loadingMore}
       loadingLabel="Loading photos"
       outage={outage}
       duringOutage={

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { LoadingState } from '@app/components/EmptyState';
@@ -16,6 +16,7 @@ import { dayHeading } from '@app/utils/days';
 
 import { type GridRow, gridRows, isHeading } from '../../gridRows';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useStepNames } from '../../hooks/useStepNames';
 import { GridTile } from './GridTile';
 
 const DENSITY = {
@@ -42,8 +43,9 @@ export function PhotoGrid({
   const styles = useStyles();
   const { timeZone, today, zoneNote } = useCalendar(siteId);
   const shipments = useLocalShipments();
+  const stepNameOf = useStepNames(list.items);
   const refreshControl = useRefreshControl(list.refresh);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const widthClass = useWidthClass();
   const [width, onLayout] = useMeasuredWidth();
 
@@ -62,6 +64,14 @@ export function PhotoGrid({
     });
   }, [list.items, timeZone, columns, tileWidth, fontScale]);
 
+  // A list that does not scroll never reports its end, as when a page's photos have been moved away.
+  const { offset: lastRowAt = 0 } = rows.at(-1) ?? {};
+  const isShort = width > 0 && lastRowAt < height;
+  const { loadMore } = list;
+  useEffect(() => {
+    if (isShort) loadMore();
+  }, [isShort, rows, loadMore]);
+
   // The list counts its own header among its children.
   const headings = useMemo(
     () => rows.flatMap((row, index) => (isHeading(row) ? index + 1 : [])),
@@ -78,6 +88,7 @@ export function PhotoGrid({
             shipments.get(photo.shipmentId)?.reference ??
             photo.shipmentReference
           }
+          stepName={stepNameOf(photo)}
           siteId={siteId}
           width={tileWidth}
           showTime={widthClass !== 'phone'}

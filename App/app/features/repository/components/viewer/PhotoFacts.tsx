@@ -13,7 +13,7 @@ import {
 } from '@app/data';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 
-import { usePhotoCaption } from '../../hooks/usePhotoCaption';
+import { photoTime } from '../../photoTime';
 import { ValueRow } from './ValueRow';
 
 const ORIGINS = { camera: 'Camera', gallery: 'Gallery' };
@@ -24,7 +24,7 @@ export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
   const formatTime = (instant: string): string =>
     formatInZone(instant, clock.timeZone);
   const nameOf = usePersonName();
-  const { time } = usePhotoCaption(photo, clock);
+  const time = photoTime(photo, clock);
   const { origin, deviceTime, receivedAt, location, width, height, sha256 } =
     photo;
   const recordsLocation = useOrganisation()?.recordLocation;

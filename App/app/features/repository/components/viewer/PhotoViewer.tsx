@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -29,7 +29,8 @@ import {
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
 
-import { usePhotoCaption } from '../../hooks/usePhotoCaption';
+import { useStepNames } from '../../hooks/useStepNames';
+import { photoTime } from '../../photoTime';
 import { DownloadButton } from './DownloadButton';
 import { type Lookup, WhyMissing } from './MissingPhoto';
 import { PhotoFacts } from './PhotoFacts';
@@ -47,6 +48,8 @@ interface PhotoViewerProps {
   query: string | undefined;
   /** The list to leaf through. Without one it is the photo's shipment, step by step. */
   among: ListedPhoto[] | undefined;
+  /** About that list. */
+  notice: ReactNode;
   onShow: (photo: ListedPhoto) => void;
 }
 
@@ -56,6 +59,7 @@ export function PhotoViewer({
   lookup,
   query = '',
   among,
+  notice,
   onShow,
 }: PhotoViewerProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -63,7 +67,8 @@ export function PhotoViewer({
   const [detailed, setDetailed] = useState(true);
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
   const clock = useSiteClock(shipment?.siteId);
-  const { stepName, time } = usePhotoCaption(photo, clock, steps);
+  const stepName = useStepNames([photo])(photo) || 'Photo';
+  const time = photoTime(photo, clock);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(
     photo,
@@ -113,6 +118,7 @@ export function PhotoViewer({
         {detailed && (
           <View style={beside ? styles.aside : styles.below}>
             <ScrollView>
+              {notice}
               {flags.length > 0 && (
                 <Banner
                   inset

@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Banner } from '@app/components/Banner';
+import type { ServerList } from '@app/data';
+
+interface MoreFailedBannerProps extends Pick<
+  ComponentProps<typeof Banner>,
+  'inset' | 'style'
+> {
+  list: ServerList<unknown>;
+}
+
+/** Says so while a list stops short because its next page has failed. */
+export function MoreFailedBanner({
+  list,
+  ...placing
+}: MoreFailedBannerProps): ReactElement | null {
+  if (!list.moreFailed) return null;
+  return (
+    <Banner
+      tone="waiting"
+      icon="cloud-off-outline"
+      message="The rest of the list could not be fetched."
+      action={{ label: 'Try again', onPress: list.askForMore }}
+      {...placing}
+    />
+  );
+}
