@@ -39,6 +39,8 @@ export function useNeighbours(
   }, [wantsMore, items, loadMore]);
 
   if (!belongs) return { among: undefined, tooFar };
+  // Until the server answers, Next would skip the results that the device lacks.
+  if (filtered && loading) return { among: [photo], tooFar };
   if (isListed) return { among: items, tooFar };
   const newer = unreached ? [] : items.slice(0, items.length - older.length);
   return { among: [...newer, photo, ...older], tooFar };

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { LoadingState } from '@app/components/EmptyState';
 import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
+import { MoreFailedBanner } from '@app/features/uploads/components/MoreFailedBanner';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { useSteady } from '@app/hooks/useSteady';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -66,7 +67,9 @@ export function ShipmentCards({
       ListFooterComponent={
         list.loadingMore ? (
           <LoadingState label="Loading more shipments" />
-        ) : null
+        ) : (
+          <MoreFailedBanner list={list} style={styles.banner} />
+        )
       }
       onEndReached={list.loadMore}
       initialNumToRender={4}
