@@ -36,7 +36,7 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
         <EmptyState
           icon="image-search-outline"
           title="No photos match"
-          message="Try part of a number, or fewer filters. To find a reference, search in Shipments."
+          message="Try part of a reference or number, or fewer filters."
           action={{ label: 'Show all photos', onPress: onShowAll }}
         />
       ) : (
