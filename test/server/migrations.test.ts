@@ -12,7 +12,7 @@ import { scopeTo } from '../../Server/src/db/scope';
 import { listHistory } from '../../Server/src/features/history/queries';
 import { currentOrganisation } from '../../Server/src/features/organisations/queries';
 import { photosOfShipment } from '../../Server/src/features/photos/queries';
-import { listReports } from '../../Server/src/features/reports/judge';
+import { listShownReports } from '../../Server/src/features/reports/shown';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
 import { listInvitations } from '../../Server/src/features/users/invitation-queries';
 import { onlyOnce } from '../../Server/src/http/idempotency';
@@ -181,8 +181,12 @@ test("an organisation's camera keeps its full size", async () => {
 
 test('a report has lost a photo if one that it shows has left, then or later', async () => {
   const isWhole = async ({ id }) =>
-    !(await listReports(scoped, { shipmentId: id, limit: 1 })).items[0]
-      .lostPhoto;
+    !(
+      await listShownReports(
+        { db: scoped, principal: asServer(orgId) },
+        { shipmentId: id, limit: 1 },
+      )
+    ).items[0].lostPhoto;
   const erase = id =>
     scoped.deleteFrom('photos').where('id', '=', id).execute();
   expect(await Promise.all(outdated.map(isWhole))).toEqual([false, false]);

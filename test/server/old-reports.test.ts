@@ -8,7 +8,7 @@ import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { describeReport } from '../../Server/src/features/links/pdf';
 import { listLinks } from '../../Server/src/features/links/queries';
-import { listReports } from '../../Server/src/features/reports/judge';
+import { listShownReports } from '../../Server/src/features/reports/shown';
 import { versionOldReports } from '../../Server/src/features/reports/old-reports';
 import { createTestDatabase } from '../support/database';
 import { bytesIn } from '../upgrade/fixtures';
@@ -34,8 +34,12 @@ async function upgradeAfter(statement: string) {
     .executeTakeFirst();
   const scoped = scopeTo(db, asServer(id));
   async function look() {
-    const [{ outdated, shipmentId }] = (await listReports(scoped, { limit: 1 }))
-      .items;
+    const [{ outdated, shipmentId }] = (
+      await listShownReports(
+        { db: scoped, principal: asServer(id) },
+        { limit: 1 },
+      )
+    ).items;
     const [link] = (await listLinks(scoped, { shipmentId, limit: 1 })).items;
     return { outdated, link, offer: await describeReport(scoped, link) };
   }

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
 import { createDatabase } from '../../Server/src/db/database';
-import { asServer } from '../../Server/src/db/principal';
+import { asServer, asVisitor } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
-import { createOrganisation } from '../support/organisation';
+import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -73,6 +73,34 @@ test('tables that belong to no organisation cannot be read', async () => {
       .selectAll()
       .execute(),
   ).rejects.toThrow('org_id');
+});
+
+test("a link's visitor reaches only its shipment, and can change nothing", async () => {
+  const third = await createOrganisation(server);
+  const shown = await third.upload(await third.draft(), {
+    tags: { Packages: '1' },
+  });
+  await third.upload(await third.draft(), {
+    by: third.admin,
+    tags: { Packages: '2' },
+  });
+  const visitor = scopeTo(createDatabase(server.pool), asVisitor(shown));
+  const read = (table, ...columns) =>
+    visitor.selectFrom(table).select(columns).execute();
+
+  expect(await read('shipments', 'id')).toEqual([{ id: shown.shipmentId }]);
+  expect(await read('photos', 'id')).toEqual([{ id: shown.id }]);
+  expect(await read('photoTags', 'value')).toEqual([{ value: '1' }]);
+  expect(await read('members as m', 'id', 'm.email as address')).toEqual([
+    { id: third.operator.id, address: '' },
+  ]);
+  expect((await refusalOf(read('history', 'id'))).status).toBe(404);
+  await expect(
+    visitor.selectFrom('members').selectAll().execute(),
+  ).rejects.toThrow('masks');
+  await expect(visitor.deleteFrom('photos').execute()).rejects.toThrow(
+    'cannot write',
+  );
 });
 
 test('careless writes, also in a transaction, leave other organisations alone', async () => {

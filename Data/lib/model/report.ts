@@ -87,6 +87,7 @@ export const reportRunSchema = z
     outdated: z.boolean().default(false),
     /** It was made by Run on Submit or for a customer, and `generatedBy` is the submitter. */
     automatic: z.boolean().default(false),
+    forCustomer: z.boolean().default(false),
   })
   .meta({ id: 'ReportRun' });
 export type ReportRun = z.infer<typeof reportRunSchema>;

@@ -24,7 +24,7 @@ const EMPTY: Policy = { rows: () => sql`false` };
 const isShipmentReached: Rule = (row, reach) =>
   reach.of === 'shipment'
     ? sql`${row}.id = ${reach.shipmentId}`
-    : sql`${row}.customer_id = ${reach.customerId} and ${row}.status in ('submitted', 'closed')`;
+    : sql`${row}.customer_id = ${reach.customerId} and ${row}.status <> 'draft'`;
 
 /** Reached if the record that a column names is. Unlike `exists`, this is one look-up a row, and changes no plan. */
 function through(column: string, table: string, rule: Rule): Rule {
@@ -35,28 +35,48 @@ function through(column: string, table: string, rule: Rule): Rule {
   )`;
 }
 
-const isInShipment = through('shipment_id', 'shipments', isShipmentReached);
-
 /** For a table that repeats its shipment's customer, by whose index a customer's list is then read. */
 const isFiled: Rule = (row, reach) =>
   reach.of === 'shipment'
     ? sql`${row}.shipment_id = ${reach.shipmentId}`
-    : sql`${row}.customer_id = ${reach.customerId} and ${isInShipment(row, reach)}`;
+    : sql`${row}.customer_id = ${reach.customerId} and ${row}.shipment_id not in (
+        select draft.id from shipments draft
+        where draft.org_id = ${reach.orgId} and draft.customer_id = ${reach.customerId} and draft.status = 'draft'
+      )`;
+
+const COLUMN_THAT_NAMES: Partial<Record<MentionKind, string>> = {
+  master: 'master_id',
+  site: 'site_id',
+  snapshot: 'step_snapshot_id',
+};
+
+function ofLinkedShipment(
+  column: string,
+  { orgId, shipmentId }: { orgId: string; shipmentId: string },
+): Sql {
+  return sql`(
+    select linked.${sql.id(column)} from shipments linked where linked.org_id = ${orgId} and linked.id = ${shipmentId}
+  )`;
+}
 
 /** Reached if a shipment in reach, or one of its photos, names it. */
 function mentionedAs(kind: MentionKind, column = 'id'): Rule {
   return (row, reach) => {
     const id = sql`${row}.${sql.id(column)}`;
-    return reach.of === 'shipment'
-      ? sql`${id} = any(array(
-          select mention.id from mentions_of(${reach.orgId}, ${reach.shipmentId}) mention where mention.kind = ${kind}
-        ))`
-      : sql`(
-          select true from mentions mention
-          where (mention.org_id, mention.customer_id, mention.kind, mention.id)
-            = (${row}.org_id, ${reach.customerId}, ${kind}, ${id})
-          limit 1
-        )`;
+    if (reach.of === 'customer') {
+      return sql`(
+        select true from mentions mention
+        where (mention.org_id, mention.customer_id, mention.kind, mention.id)
+          = (${row}.org_id, ${reach.customerId}, ${kind}, ${id})
+        limit 1
+      )`;
+    }
+    // `mentions_of` knows these too, but reads all the shipment's photos.
+    const naming = COLUMN_THAT_NAMES[kind];
+    if (naming) return sql`${id} = ${ofLinkedShipment(naming, reach)}`;
+    return sql`${id} = any(array(
+      select mention.id from mentions_of(${reach.orgId}, ${reach.shipmentId}) mention where mention.kind = ${kind}
+    ))`;
   };
 }
 
@@ -89,10 +109,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
     rows: (row, reach) =>
       reach.of === 'customer'
         ? sql`${row}.id = ${reach.customerId}`
-        : sql`${row}.id = (
-            select linked.customer_id from shipments linked
-            where linked.org_id = ${reach.orgId} and linked.id = ${reach.shipmentId}
-          )`,
+        : sql`${row}.id = ${ofLinkedShipment('customer_id', reach)}`,
     masks: () => ({ contacts: sql`'{}'::text[]` }),
   },
   sites: { rows: mentionedAs('site') },
@@ -112,7 +129,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
       )`,
     }),
   },
-  photoTags: { rows: isInShipment },
+  photoTags: { rows: through('shipment_id', 'shipments', isShipmentReached) },
   photoTexts: { rows: through('photo_id', 'photos', isFiled) },
   reportRuns: { rows: isReportReached },
   // Every device lists them when it starts.

@@ -5,16 +5,20 @@ alter table photos add customer_id uuid, add site_id uuid;
 create index on photos (org_id, customer_id, taken_at, id) where customer_id is not null;
 create index on photos (org_id, site_id, taken_at, id) where site_id is not null;
 
-alter table report_runs add customer_id uuid;
-create index on report_runs (org_id, customer_id, template_id, generated_at, id) where customer_id is not null;
+alter table report_runs add customer_id uuid, add for_customer boolean not null default false;
+create index on report_runs (org_id, customer_id, template_id, generated_at, id)
+  where customer_id is not null and not outdated;
 create index on report_runs (org_id, customer_id, template_id, generated_by) where customer_id is not null;
 
+create index on shipments (org_id, customer_id) where status = 'draft' and customer_id is not null;
+
+-- The lock keeps the shipment from being filed elsewhere before the new row can be seen, and follow it.
 create function copy_filing() returns trigger language plpgsql as $$
 declare
   site uuid;
 begin
   select customer_id, site_id into new.customer_id, site
-  from shipments where org_id = new.org_id and id = new.shipment_id;
+  from shipments where org_id = new.org_id and id = new.shipment_id for share;
   if tg_table_name = 'photos' then
     new.site_id = site;
   end if;
@@ -29,7 +33,9 @@ create function pass_on_filing() returns trigger language plpgsql as $$
 begin
   update photos set customer_id = new.customer_id, site_id = new.site_id
   where org_id = new.org_id and shipment_id = new.id;
-  update report_runs set customer_id = new.customer_id where org_id = new.org_id and shipment_id = new.id;
+  -- A report that was out of date while its shipment was filed elsewhere may be current again.
+  update report_runs set customer_id = new.customer_id, outdated = false, judged_on = null
+  where org_id = new.org_id and shipment_id = new.id;
   return null;
 end $$;
 create trigger pass_on_filing after update of customer_id, site_id on shipments

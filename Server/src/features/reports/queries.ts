@@ -45,9 +45,11 @@ function selectReports(db: OrgDatabase) {
 export function listStoredReports(
   db: OrgDatabase,
   { shipmentId, ...request }: ParsedInput<'listReports'>,
+  { skipsOutdated = false } = {},
 ): Promise<Page<StoredReport>> {
   let query = selectReports(db);
   if (shipmentId) query = query.where('shipmentId', '=', shipmentId);
+  if (skipsOutdated) query = query.where('outdated', '=', false);
   return readPage(query, 'generatedAt', request);
 }
 

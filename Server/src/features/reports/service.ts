@@ -88,6 +88,7 @@ async function makeReport(
       generatedBy: user.id,
       printedName: generatedBy && nameOf(facts, generatedBy),
       automatic: !generatedBy,
+      forCustomer: cause === 'customer',
       renewal,
       fileName: reportFileName(naming, template.name),
       sharedName: reportFileName(naming),

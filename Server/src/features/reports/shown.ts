@@ -23,19 +23,27 @@ async function shownTo(
   );
 }
 
-/** A page may be short, but is empty only at the end. */
+/** After a new logo, thousands are out of date and not yet known to be. One request reads only so many pages of them. */
+const MOST_EMPTY_PAGES = 4;
+
 export async function listShownReports(
   reader: Scoped,
   request: ParsedInput<'listReports'>,
 ): Promise<Page<ReportRun>> {
-  const { items: stored, nextCursor } = await listStoredReports(
-    reader.db,
-    request,
-  );
-  const items = await shownTo(reader, stored);
-  return items.length === 0 && nextCursor
-    ? listShownReports(reader, { ...request, cursor: nextCursor })
-    : { items, nextCursor };
+  // One shipment's few are all judged again, since a change may have been undone.
+  const skipsOutdated = !maySeeThePast(reader.principal) && !request.shipmentId;
+  let { cursor } = request;
+  for (let pages = 1; ; pages++) {
+    const { items: stored, nextCursor } = await listStoredReports(
+      reader.db,
+      { ...request, cursor },
+      { skipsOutdated },
+    );
+    const items = await shownTo(reader, stored);
+    if (items.length > 0 || !nextCursor || pages === MOST_EMPTY_PAGES)
+      return { items, nextCursor };
+    cursor = nextCursor;
+  }
 }
 
 export async function findShownReports(

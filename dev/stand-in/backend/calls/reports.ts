@@ -59,6 +59,7 @@ function generateReport(
         name,
       ),
       automatic: false,
+      forCustomer: false,
       revision,
       pageCount: 1,
       sizeBytes: FIXED_PDF.size,

@@ -30,7 +30,8 @@ export function ReportRow({
   const online = useOnline();
   const formatTime = useShipmentClock(report.shipmentId).format;
   const nameOf = usePersonName();
-  const maker = report.automatic ? 'Run on Submit' : nameOf(report.generatedBy);
+  const cause = report.forCustomer ? 'Prepared on request' : 'Run on Submit';
+  const maker = report.automatic ? cause : nameOf(report.generatedBy);
   const lines = [
     !ofOneShipment && templateName,
     `${formatTime(generatedAt)} · ${maker}`,
