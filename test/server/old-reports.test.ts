@@ -8,8 +8,8 @@ import { asServer } from '../../Server/src/db/principal';
 import { scopeTo } from '../../Server/src/db/scope';
 import { describeReport } from '../../Server/src/features/links/pdf';
 import { listLinks } from '../../Server/src/features/links/queries';
-import { listShownReports } from '../../Server/src/features/reports/shown';
 import { versionOldReports } from '../../Server/src/features/reports/old-reports';
+import { listShownReports } from '../../Server/src/features/reports/shown';
 import { createTestDatabase } from '../support/database';
 import { bytesIn } from '../upgrade/fixtures';
 
