@@ -74,7 +74,7 @@ export function ShipmentFiling({
             value={clock.format(dueAt, DUE_PATTERN)}
             badge={
               isAtStage(shipment, 'late', now()) && (
-                <Badge tone="wrong" icon="clock-outline" label="Late" />
+                <Badge tone="wrong" icon="clock-alert-outline" label="Late" />
               )
             }
           />
