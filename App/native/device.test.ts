@@ -399,10 +399,10 @@ describe('documents', () => {
       { uri, name: 'week 2.csv', size: 3, type: 'text/csv' },
     ]);
 
-    const [file] = await documents.pickCsv();
+    const [file] = await documents.pickList();
     expect(file).toMatchObject({ name: 'week 2.csv', size: 3 });
     expect(String(Buffer.from(await file.arrayBuffer()))).toBe('R1;');
-    expect(await documents.pickCsv()).toEqual([]);
+    expect(await documents.pickList()).toEqual([]);
   });
 });
 

@@ -36,7 +36,7 @@ const VISITS = {
 
   NewShipment: ['Scan from photo', 'Scan from photo'],
   FindShipment: ["The number on the container's door"],
-  ImportShipments: ['Choose a CSV file'],
+  ImportShipments: ['Choose a workbook or CSV file'],
   ShipmentDetail: ['Wet carton', 'More'],
   EditShipment: ['Scan from photo'],
   Capture: ['Several photos'],

@@ -1,5 +1,6 @@
+import { workbookOf } from '../support/workbook';
 import { download, expect, expectAccessible, signIn, test } from './fixtures';
-import { button, field, row, words } from './support/locators';
+import { button, field, radio, row, words } from './support/locators';
 
 const LIST = [
   'Bookings, week 2',
@@ -30,14 +31,14 @@ test('an office corrects a booking list, imports it once, and exports what it fi
   });
   await row(page, 'Import a booking list').click();
 
-  await test.step('pasted rows with faults are named, and cannot be imported', async () => {
+  await test.step('pasted rows with faults are named, and do not stop the others', async () => {
     await field(page, 'Or paste rows from a spreadsheet').fill(
       LIST.replace('RTM4472;', '1.23E+11;7').replaceAll(';', '\t'),
     );
     await expect(words(page, 'Row 4')).toBeVisible();
     await expect(page.getByText(/^“1.23E\+11”.*spreadsheet/)).toBeVisible();
     await expect(page.getByText(/^“7”: Seal number/)).toBeVisible();
-    await expect(button(page, 'Import')).toBeDisabled();
+    await expect(button(page, 'Import 1 and update 1')).toBeEnabled();
     await expectAccessible(page);
   });
 
@@ -65,12 +66,13 @@ test('an office corrects a booking list, imports it once, and exports what it fi
       buffer: Buffer.from(`\ufeff${LIST}`),
     });
     await expect(page.getByRole('group', { name: /^Row/ })).toHaveText([
+      /EX-3 Durban.*Changed.*Booking number: empty → RTM4473/,
       /EX-1 São Paulo.*New.*CSQU3054383.*RTM4471.*000123/,
       /EX-2 Busan.*New/,
-      /EX-3 Durban.*Already here/,
     ]);
     await expectAccessible(page);
     expect((await org.admin.call('listShipments', {})).items).toHaveLength(1);
+    await page.getByRole('checkbox', { name: 'Import row 5' }).click();
     await button(page, 'Import 2 shipments').click();
     await expect(button(page, /^EX-/)).toHaveText([/^EX-1/, /^EX-2/, /^EX-3/]);
   });
@@ -88,5 +90,102 @@ test('an office corrects a booking list, imports it once, and exports what it fi
       expect.stringMatching(/^EX-1 São Paulo,CSQU3054383,RTM4471,'000123,/),
       '',
     ]);
+  });
+});
+
+test('an admin teaches Stowshot their workbook once, and a corrected one then shows each change first', async ({
+  page,
+  org,
+}) => {
+  await org.admin.call('createCustomer', { name: 'Acme' });
+  const rows = Array.from({ length: 60 }, (_, at) => [
+    `EX-${100 + at}`,
+    'TBA',
+    `HAM-${100_200 + at}`,
+    at % 2 ? 'Acme' : 'Bergen Fisk',
+    'Rauma',
+    '01/02/2030',
+  ]);
+  const listed = (number: number) =>
+    page.getByRole('group', { name: `Row ${number}`, exact: true });
+  const shipment = async (q: string) =>
+    (await org.admin.call('listShipments', { q })).items[0];
+  async function chooseWorkbook() {
+    await button(page, 'List actions').click();
+    await row(page, 'Import a booking list').click();
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      row(page, 'Choose a workbook').click(),
+    ]);
+    const header = [
+      'Viite',
+      'Kontti',
+      'Varaus',
+      'Client',
+      'Depot',
+      'Määräaika',
+    ];
+    const buffer = workbookOf([header, ['Viikko 5'], ...rows]);
+    await chooser.setFiles({ name: 'viikko 5.xlsx', mimeType: '', buffer });
+  }
+  await signIn(page, org.admin);
+
+  await test.step('columns, dates and missing names are settled in the preview', async () => {
+    await chooseWorkbook();
+    for (const [heading, name] of Object.entries({
+      Kontti: /^Container number$/,
+      Varaus: /^Booking number$/,
+      Depot: /^Site$/,
+      Määräaika: /^Due$/,
+    })) {
+      await row(page, heading).click();
+      await radio(page, name).click();
+    }
+    await expect(button(page, 'Say first which day is meant')).toBeDisabled();
+    await radio(page, '1 February 2030').click();
+    await expect(listed(3)).toContainText(
+      '“Bergen Fisk”: No customer has this name.',
+    );
+    await button(page, 'Add 2 names').click();
+    await expect(listed(3)).toContainText(
+      'HAM-100200 is imported without its dash',
+    );
+    await expect(listed(2)).toContainText('Set aside');
+    await button(page, 'Show the next rows').click();
+    await listed(62).getByRole('checkbox').click();
+    await button(page, 'Import 59 shipments').click();
+    await expect(words(page, '59 shipments imported')).toBeVisible();
+  });
+
+  await test.step('typed at the dock, such a booking is refused, and mended with one tap', async () => {
+    await page.goto(`/shipments/${(await shipment('EX-101')).id}/edit`);
+    await field(page, 'Booking number').fill('HAM-555555');
+    await expect(button(page, 'Save')).toBeDisabled();
+    await expect(
+      words(page, 'Booking number may hold only letters and digits'),
+    ).toBeVisible();
+    await button(page, 'Use HAM555555').click();
+    await button(page, 'Save').click();
+    await expect.poll(() => shipment('HAM555555')).toBeDefined();
+    await page.goto('/shipments');
+  });
+
+  await test.step('the corrected workbook is read the same way, and asks about that edit', async () => {
+    rows[0][1] = 'CSQU3054383';
+    rows[1][2] = 'HAM-777777';
+    await chooseWorkbook();
+    await expect(listed(3)).toContainText(
+      'Container number: empty → CSQU3054383',
+    );
+    await expect(listed(4)).toContainText('HAM555555 → HAM777777');
+    await radio(listed(4), 'Use the list’s').click();
+    await expectAccessible(page);
+    await button(page, 'Import 1 and update 2').click();
+    await expect
+      .poll(() => shipment('HAM777777'))
+      .toMatchObject({
+        reference: 'EX-101',
+        dueAt: '2030-02-01T23:59:00.000Z',
+      });
   });
 });

@@ -5,6 +5,7 @@ import { Dimensions } from 'react-native';
 
 import { notify } from '@app/components/Notice';
 
+import { workbookOf } from '../support/workbook';
 import { scanCodesInImageAsync } from './doubles/barcode-scanner';
 import { hardware, showCode } from './doubles/vision-camera';
 import {
@@ -77,6 +78,23 @@ describe('lists', () => {
 
     await findText('Today');
     await findRole('button', /^R1\. Loading/);
+  });
+
+  test("a workbook from the phone's files is imported without its unticked row", async () => {
+    const file = workbookOf([['Reference'], ['EX-1'], ['EX-2']]);
+    const uri = pathToFileURL(await writeTemporaryFile(file)).href;
+    nativeModule('RNDocumentPicker').pick.mockResolvedValueOnce([
+      { uri, name: 'week 2.xlsx', size: file.length, type: 'application/zip' },
+    ]);
+
+    await press('List actions');
+    await press(/^Import a booking list/);
+    await press(/^Choose a workbook/);
+    await press('Import row 3', 'checkbox');
+    await press('Import 1 shipment');
+
+    await findRole('button', /^EX-1/);
+    expect((await org.admin.call('listShipments', {})).items).toHaveLength(2);
   });
 
   test('the list stays in place under a shipment, and only a swipe from the edge leads back to it', async () => {

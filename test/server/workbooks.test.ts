@@ -164,6 +164,12 @@ test.each([
     /Row 2.*loses digits/,
   ],
   [
+    'a date formatted as a number',
+    () => withCell('Due', 46_419),
+    /Row 2.*Format the column as dates/,
+  ],
+  ['no bytes', () => Buffer.alloc(0), /is no workbook/],
+  [
     'an error',
     () => withCell('Seal', { t: 'e', v: 42 }),
     /Row 2.*spreadsheet error/,

@@ -44,7 +44,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
   if (LINK_CALLS.includes(name)) lists.push('listLinks');
-  if (name === 'importShipments') lists.push('listShipments');
+  if (name === 'importList') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
   if (news.me?.customerId && news.shipments?.length)
     lists.push(...REPORT_CALLS);

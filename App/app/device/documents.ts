@@ -48,8 +48,8 @@ export interface Documents {
   ): Promise<Handover>;
   /** Opens the system's share sheet, where there is one. Cancelling is no error. */
   share?(document: LocalDocument): Promise<void>;
-  /** Asks for one CSV file. Empty if the person cancelled. */
-  pickCsv(): Promise<ChosenFile[]>;
+  /** Asks for one workbook or CSV file. Empty if the person cancelled. */
+  pickList(): Promise<ChosenFile[]>;
   /** Where files can be dropped on the window: listens until the returned function is called. */
   watchDrops?(listener: DropListener<ChosenFile[]>): () => void;
   /** Fills its parent. */

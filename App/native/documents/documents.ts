@@ -132,9 +132,11 @@ export const documents: Documents = {
     await Share.open({ url: uri, failOnCancel: false });
   },
 
-  async pickCsv() {
+  async pickList() {
     try {
-      const files = await pick({ type: [types.csv, types.plainText].flat() });
+      const files = await pick({
+        type: [types.xlsx, types.xls, types.csv, types.plainText].flat(),
+      });
       return files.map(({ uri, name, size }) => ({
         name: name ?? 'The chosen file',
         size: size ?? 0,

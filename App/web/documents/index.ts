@@ -76,7 +76,12 @@ export const documents: Documents = {
 
   share: canShareFiles ? share : undefined,
 
-  pickCsv: () => chooseFiles(['text/*', '.csv', '.tsv', '.txt'], false),
+  // An .xls or .ods file can be chosen too, so that its owner is told what to do.
+  pickList: () =>
+    chooseFiles(
+      ['.xlsx', '.xlsm', '.xls', '.ods', 'text/*', '.csv', '.tsv', '.txt'],
+      false,
+    ),
 
   watchDrops: watchDroppedFiles,
 

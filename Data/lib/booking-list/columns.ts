@@ -19,7 +19,7 @@ import {
 import { filledCount, HEADER_WITHIN_ROWS, type SheetRow } from './sheet';
 
 /** What a layout is remembered by. Without a header, that is only the number of columns. */
-export function headingsOf({ number, cells }: SheetRow): string[] {
+function headingsOf({ number, cells }: SheetRow): string[] {
   const keys = cells.map(headingKey);
   while (number > 0 && keys.at(-1) === '') keys.pop();
   return keys;
@@ -31,6 +31,27 @@ export function layoutOf(
 ): ListLayout | undefined {
   const headings = headingsOf(header).join();
   return layouts.find(layout => layout.headings.join() === headings);
+}
+
+function unusedFields({ customers, sites }: Office): string[] {
+  return [
+    ...(customers.length === 0 ? ['customerId'] : []),
+    ...(sites.length === 0 ? ['siteId'] : []),
+  ];
+}
+
+/** What to remember of a choice. A Customer or Site column that had nothing to name is read once there are some. */
+export function layoutFor(
+  header: SheetRow,
+  chosen: readonly string[],
+  office: Office,
+): Omit<ListLayout, 'dateOrder'> {
+  const fields = [...chosen];
+  for (const field of unusedFields(office)) {
+    const [at = -1] = wordedPlaces(header).get(field) ?? [];
+    if (fields[at] === '') fields[at] = field;
+  }
+  return { headings: headingsOf(header), fields };
 }
 
 /** What each heading was last chosen as, in any list. */
@@ -146,20 +167,23 @@ export function chooseFields(
     });
   }
 
-  const chosen = columns ?? layoutOf(header, office)?.fields;
+  const unused = unusedFields(office);
+  const chosen =
+    columns ??
+    layoutOf(header, office)?.fields.map(field =>
+      unused.includes(field) ? '' : field,
+    );
   if (chosen) {
     chosen.forEach(place);
     return fields;
   }
 
   if (!asking) refuseRivalHeadings(header);
-  const unused = [
-    office.customers.length === 0 && 'customerId',
-    office.sites.length === 0 && 'siteId',
-  ];
   for (const [field, [at = -1, rival]] of wordedPlaces(header))
     if (!unused.includes(field) && (asking || !rival)) place(field, at);
-  rememberedFields(header, office).forEach(place);
+  rememberedFields(header, office).forEach((field, at) => {
+    if (!unused.includes(field)) place(field, at);
+  });
   tagFieldsOf(header, office, asking).forEach(place);
   if (!asking) return fields;
 

@@ -29,6 +29,11 @@ export const IDENTITY: readonly string[] = [
   'sealNo',
 ];
 
+/** Whether a column can give a shipment its reference. */
+export function canName(field: string): boolean {
+  return IDENTITY.includes(field) && field !== 'sealNo';
+}
+
 /** The fields whose cells hold a name, and where it is looked up. */
 export const NAMED_FIELDS = {
   customerId: 'customers',

@@ -45,7 +45,7 @@ export function rowKey(values: ListValues): string {
 function filled(entries: [string | undefined, string | null][]): ListValues {
   return Object.fromEntries(
     entries.flatMap(([field, value]) =>
-      field && value ? [[field, value]] : [],
+      field && value ? [[field, value] as const] : [],
     ),
   );
 }

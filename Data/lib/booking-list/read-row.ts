@@ -155,7 +155,9 @@ function ownReaders(
       dateOrder
         ? orElse(
             readDue(text, dateOrder, office.today, dueTime),
-            'Due must be a date such as 2027-01-31 14:30, with day and month in the same order in every row',
+            /^\d{5}([.,]\d+)?$/.test(text)
+              ? 'Due is a count of days, as a spreadsheet stores dates. Format the column as dates'
+              : 'Due must be a date such as 2027-01-31 14:30, with day and month in the same order in every row',
           )
         : {},
   };

@@ -111,7 +111,8 @@ export const listPreviewSchema = z.object({
   columns: z.array(
     z.object({
       heading: z.string(),
-      samples: z.array(z.string()),
+      /** Its first cell under the header. */
+      sample: z.string(),
       /** Empty if the column is left out. */
       field: z.string(),
     }),

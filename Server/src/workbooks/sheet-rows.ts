@@ -72,7 +72,7 @@ function fillMerged(sheet: WorkSheet, rows: readonly SheetRow[]): void {
 export function rowsOf(sheet: WorkSheet, is1904: boolean): SheetRow[] {
   const rows: SheetRow[] = [];
   // The arrays have holes, which forEach skips.
-  (sheet['!data'] as CellObject[][] | undefined)?.forEach((stored, index) => {
+  sheet['!data']?.forEach((stored, index) => {
     const texts: string[] = [];
     stored.forEach((cell, place) => {
       const text = textOf(cell, is1904);
@@ -80,7 +80,7 @@ export function rowsOf(sheet: WorkSheet, is1904: boolean): SheetRow[] {
       if (text) texts[Math.min(place, LIMITS.importColumns)] = text;
     });
     if (!texts.some(isFilled)) return;
-    const cells = Array.from(texts, (text = '') => text);
+    const cells = Array.from(texts, (text?: string) => text ?? '');
     const { hidden } = sheet['!rows']?.[index] ?? {};
     if (rows.push({ number: index + 1, cells, hidden }) > MOST_FILLED_ROWS)
       throw tooManyRows();

@@ -1,2 +1,3 @@
 export { type Column, fittingColumns } from './columns';
 export { Table } from './Table';
+export { TickBox } from './TickBox';

@@ -1,5 +1,6 @@
 // A program's import. Nobody can be asked, so it is all or none, and leaves alone whatever is in doubt.
 import {
+  canName,
   IDENTITY,
   type ImportOutcome,
   LIMITS,
@@ -61,11 +62,7 @@ async function readForProgram(
     list = await readList(table, office, { ...choices, columns });
   }
 
-  if (
-    !['reference', 'bookingNo', 'containerNo'].some(field =>
-      list.fields.includes(field),
-    )
-  ) {
+  if (!list.fields.some(canName)) {
     throw new ProblemError('invalid', {
       detail: `The header in row ${list.header.number} has no Reference column. Give that name to the column with your order or job numbers.`,
     });

@@ -143,6 +143,7 @@ test('each bad row is named by the number that the spreadsheet shows', () => {
 
 test.each([
   ['nothing', ' \n', /is empty/],
+  ['a zero byte', 'Ref\nR\x001', /Row 2.*cannot be stored/],
   ['no header', ROWS, /No header row/],
   [
     'a range of bookings',

@@ -1,7 +1,7 @@
 // A person's import: they see what each row would do, and only that is then done.
 import {
   HEADER_WITHIN_ROWS,
-  headingsOf,
+  layoutFor,
   LIMITS,
   type ListPreview,
   listSizeRefusal,
@@ -30,8 +30,6 @@ import {
 } from './open';
 import { planAndLock, planRows, type RowPlan, type Target } from './plan';
 import { saveLayout } from './queries';
-
-const SAMPLES = 3;
 
 async function open(
   context: Context<'previewList'>,
@@ -116,9 +114,9 @@ export async function previewList(
       })),
     columns: list.fields.map((field, at) => ({
       heading: shortened(list.header.cells[at] ?? ''),
-      samples: [...new Set(firstRows.flatMap(({ cells }) => cells[at] || []))]
-        .slice(0, SAMPLES)
-        .map(shortened),
+      sample: shortened(
+        firstRows.map(({ cells }) => cells[at]).find(Boolean) ?? '',
+      ),
       field,
     })),
     ambiguousDate: list.ambiguousDate,
@@ -183,8 +181,7 @@ export async function importList(
 
     if (input.columns ?? input.dateOrder) {
       await saveLayout(db, {
-        headings: headingsOf(list.header),
-        fields: list.fields,
+        ...layoutFor(list.header, list.fields, office),
         dateOrder: list.ambiguousDate && list.dateOrder,
       });
     }

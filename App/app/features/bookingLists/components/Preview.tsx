@@ -1,96 +1,86 @@
 import type { ReactElement } from 'react';
 
-import { countOf, type ImportOutcome, isRetryable } from '@stowshot/data';
+import { canName, countOf, type DateOrder, isRetryable } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
-import { Group } from '@app/components/Group';
 
-import type { ListPreview } from '../hooks/useListPreview';
-import { FaultyRow } from './FaultyRow';
-import { PreviewRow } from './PreviewRow';
+import type { PreviewState } from '../hooks/useListPreview';
+import type { Picks, Tally } from '../picks';
+import { DateQuestion } from './DateQuestion';
+import { MissingNames } from './MissingNames';
+import { PreviewRows } from './PreviewRows';
 
-const MOST_BAD_ROWS = 100;
-
-function andMore(count: number): string | undefined {
-  return count > 0 ? `And ${countOf(count, 'more row')}.` : undefined;
+interface PreviewProps extends PreviewState {
+  tally: Tally;
+  picks: Picks;
+  dateOrder: DateOrder | undefined;
+  onPicks: (picks: Picks) => void;
+  onDateOrder: (order: DateOrder) => void;
 }
 
-/** What importing would do, or what must be put right first. */
+/** What importing would do, and what must be answered or put right for that. */
 export function Preview({
-  outcome,
+  preview,
   problem,
-  retry,
-}: ListPreview): ReactElement {
-  if (outcome) return <GoodRows {...outcome} />;
-  if (!problem) return <LoadingState label="Checking the list" />;
-  if (problem.fields)
-    return <BadRows faults={Object.entries(problem.fields)} />;
-  return (
-    <Banner
-      inset
-      tone="wrong"
-      message={problem.detail}
-      action={
-        isRetryable(problem)
-          ? { label: 'Try again', onPress: retry }
-          : undefined
-      }
-    />
-  );
-}
-
-function GoodRows({
-  created,
-  skipped,
-  columnsRead,
-  columnsIgnored,
-  rows,
-}: ImportOutcome): ReactElement {
-  const counts = [
-    created > 0 ? countOf(created, 'new shipment') : 'Nothing new',
-    skipped > 0 && `${countOf(skipped, 'row')} already here`,
-  ];
-  const columns = [
-    `Columns read: ${columnsRead.join(', ')}`,
-    columnsIgnored.length > 0 && `Left out: ${columnsIgnored.join(', ')}`,
-  ];
-  return (
-    <>
-      <Banner
-        inset
-        tone={created > 0 ? 'done' : 'accent'}
-        title={counts.filter(Boolean).join(' · ')}
-        message={columns.filter(Boolean).join('\n')}
-      />
-      {rows.length > 0 && (
-        <Group
-          label="Preview"
-          footer={andMore(created + skipped - rows.length)}
-        >
-          {rows.map(listed => (
-            <PreviewRow key={listed.row} listed={listed} />
-          ))}
-        </Group>
-      )}
-    </>
-  );
-}
-
-function BadRows({ faults }: { faults: [string, string][] }): ReactElement {
-  return (
-    <>
+  refresh,
+  tally,
+  picks,
+  dateOrder,
+  onPicks,
+  onDateOrder,
+}: PreviewProps): ReactElement {
+  if (problem) {
+    const retry = { label: 'Try again', onPress: refresh };
+    return (
       <Banner
         inset
         tone="wrong"
-        title={`${countOf(faults.length, 'row')} must be corrected`}
-        message="Nothing is imported until every row is right. The row numbers are those of your sheet."
+        message={problem.detail}
+        action={isRetryable(problem) ? retry : undefined}
       />
-      <Group footer={andMore(faults.length - MOST_BAD_ROWS)}>
-        {faults.slice(0, MOST_BAD_ROWS).map(([row, lines]) => (
-          <FaultyRow key={row} name={row} faults={lines.split('\n')} />
-        ))}
-      </Group>
+    );
+  }
+  if (!preview) return <LoadingState label="Checking the list" />;
+
+  const { ambiguousDate, columns, missing, rows } = preview;
+  if (rows.length === 0)
+    return (
+      <Banner
+        inset
+        tone="waiting"
+        message="There are no rows under the header. If the list has no header, say so under Columns."
+      />
+    );
+  if (!columns.some(({ field }) => canName(field)))
+    return (
+      <Banner
+        inset
+        tone="waiting"
+        message="Under Columns, choose the one that holds the reference, the booking or the container."
+      />
+    );
+
+  const cautions = [
+    tally.bad > 0 &&
+      `${countOf(tally.bad, 'row')} with a fault will be left out. You can correct the list and import it again.`,
+    tally.open > 0 &&
+      `There are questions about ${countOf(tally.open, 'row')}. What you do not answer stays as it is.`,
+  ].filter(Boolean);
+  return (
+    <>
+      {ambiguousDate && (
+        <DateQuestion
+          date={ambiguousDate}
+          answer={dateOrder ?? preview.dateOrder}
+          onAnswer={onDateOrder}
+        />
+      )}
+      <MissingNames missing={missing} onAdded={refresh} />
+      {cautions.length > 0 && (
+        <Banner inset tone="waiting" message={cautions.join('\n')} />
+      )}
+      <PreviewRows rows={rows} picks={picks} onChange={onPicks} />
     </>
   );
 }

@@ -1,68 +1,157 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import {
-  type ImportOutcome,
-  NUMBER_FIELDS,
-  NUMBER_KINDS,
-} from '@stowshot/data';
+import { LISTED_FIELDS, type PlannedRow } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
-import { NumberText } from '@app/components/NumberText';
+import { Icon } from '@app/components/Icon';
+import { InlineMessage } from '@app/components/InlineMessage';
+import { TickBox } from '@app/components/Table';
 import { Text } from '@app/components/Text';
-import { space } from '@app/theme';
+import { size, space } from '@app/theme';
 
-/** One row of a list, as the server understood it. */
+import type { ListWords } from '../hooks/useListWords';
+import { answersOf, canTick, isTicked, type RowPick, targetOf } from '../picks';
+import { kindOf, ROW_KINDS } from '../rowKinds';
+import { ListValue, numberKindOf } from './ListValue';
+import { RowChanges } from './RowChanges';
+import { TargetChoice } from './TargetChoice';
+
+interface PreviewRowProps {
+  row: PlannedRow;
+  pick: RowPick | undefined;
+  words: ListWords;
+  onPick: (pick: RowPick) => void;
+}
+
+/** One row of a list: how the server understood it, and what importing it would do. */
 export function PreviewRow({
-  listed,
-}: {
-  listed: ImportOutcome['rows'][number];
-}): ReactElement {
-  const color = listed.skipped ? 'muted' : 'text';
+  row,
+  pick,
+  words,
+  onPick,
+}: PreviewRowProps): ReactElement {
+  const { values } = row;
+  const target = targetOf(row, pick);
+  const ticked = isTicked(row, pick);
+  const color = ticked || row.action === 'choose' ? 'text' : 'muted';
+  const { badge, tone } =
+    ROW_KINDS[ticked && !target?.shipment ? 'new' : kindOf(row)];
+  const shownElsewhere = [
+    'reference',
+    ...(target?.changes ?? []).map(({ field }) => field),
+  ];
+  const facts = [
+    ...LISTED_FIELDS,
+    ...Object.keys(values).filter(field => words.tags.has(field)),
+  ]
+    .filter(field => !shownElsewhere.includes(field))
+    .map(field => ({
+      field,
+      text: values[field] && words.textOf(field, values[field], values.siteId),
+    }));
+
   return (
-    <View role="group" aria-label={`Row ${listed.row}`} style={styles.row}>
-      <View style={styles.line}>
-        <Text color={color} style={styles.reference}>
-          {listed.reference}
-        </Text>
-        {listed.skipped ? (
-          <Badge label="Already here" />
-        ) : (
-          <Badge label="New" tone="accent" />
+    <View role="group" aria-label={`Row ${row.row}`} style={styles.row}>
+      <View style={styles.tick}>
+        {canTick(row, pick) && (
+          <TickBox
+            label={`Import row ${row.row}`}
+            ticked={ticked}
+            onPress={() => onPick({ ticked: !ticked })}
+          />
+        )}
+        {row.faults.length > 0 && (
+          <Icon
+            name="alert-circle-outline"
+            color="wrong"
+            size={size.iconMedium}
+          />
         )}
       </View>
-      <View style={[styles.line, styles.numbers]}>
-        {NUMBER_KINDS.map(kind => {
-          const value = listed[NUMBER_FIELDS[kind]];
-          return (
-            value !== null && (
-              <Text key={kind} variant="caption" color="muted">
-                <Text variant="caption" color="muted" style={styles.kind}>
-                  {kind}
-                </Text>{' '}
-                <NumberText
-                  variant="caption"
-                  color={color}
-                  kind={kind}
-                  value={value}
-                />
-              </Text>
-            )
-          );
-        })}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text color={color} style={styles.title}>
+            {row.title}
+          </Text>
+          <Text variant="caption" color="muted">
+            Row {row.row}
+          </Text>
+          <Badge label={badge} tone={tone} />
+        </View>
+        {(ticked || row.action !== 'note') && (
+          <View style={styles.facts}>
+            {facts.map(
+              ({ field, text }) =>
+                !!text && (
+                  <Text key={field} variant="caption" color="muted">
+                    <Text
+                      variant="caption"
+                      color="muted"
+                      style={numberKindOf(field) && styles.kind}
+                    >
+                      {numberKindOf(field) ?? words.labelOf(field)}
+                    </Text>{' '}
+                    <ListValue
+                      variant="caption"
+                      color={color}
+                      field={field}
+                      text={text}
+                    />
+                  </Text>
+                ),
+            )}
+          </View>
+        )}
+        {row.faults.map(fault => (
+          <Text key={fault} variant="callout" color="wrong">
+            {fault}
+          </Text>
+        ))}
+        {target && (
+          <RowChanges
+            target={target}
+            siteId={values.siteId}
+            words={words}
+            answers={ticked ? answersOf(target, pick) : undefined}
+            onAnswer={(field, replace) => {
+              const byField = { ...answersOf(target, pick), [field]: replace };
+              onPick({ answers: { seen: target.seen, byField } });
+            }}
+          />
+        )}
+        {[...row.remarks, ...(target?.remarks ?? [])].map((remark, index) => (
+          <InlineMessage
+            key={index}
+            tone="muted"
+            icon="information-outline"
+            message={remark}
+          />
+        ))}
+        {row.targets.length > 1 && row.action !== 'same' && (
+          <TargetChoice
+            row={row}
+            target={target}
+            words={words}
+            onChoose={shipmentId => onPick({ shipmentId })}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    gap: space.xxs,
+  row: { flexDirection: 'row', paddingLeft: space.xs, paddingRight: space.lg },
+  tick: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.lg },
-  reference: { flex: 1 },
-  numbers: { flexWrap: 'wrap' },
+  words: { flex: 1, paddingVertical: space.md, gap: space.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   kind: { textTransform: 'capitalize' },
 });

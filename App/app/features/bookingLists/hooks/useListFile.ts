@@ -1,3 +1,5 @@
+import { fromByteArray } from 'base64-js';
+
 import { listSizeRefusal } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
@@ -7,10 +9,10 @@ import { useDrops } from '@app/hooks/useDrops';
 export interface ListFile {
   name: string;
   /** Read once, so that what is imported is what was previewed. */
-  bytes: ArrayBuffer;
+  base64: string;
 }
 
-/** A CSV file from the device: chosen in its picker or, in a browser, dropped on the window. */
+/** A workbook or CSV file from the device: chosen in its picker or, in a browser, dropped on the window. */
 export function useListFile(onFile: (file: ListFile) => void): {
   choose: () => void;
   takesDrops: boolean;
@@ -23,14 +25,15 @@ export function useListFile(onFile: (file: ListFile) => void): {
     const refusal = another
       ? 'Drop one file at a time'
       : listSizeRefusal(file.size)?.detail;
-    if (refusal) notify(refusal, 'wrong');
-    else onFile({ name: file.name, bytes: await file.arrayBuffer() });
+    if (refusal) return notify(refusal, 'wrong');
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    onFile({ name: file.name, base64: fromByteArray(bytes) });
   }
   const failed = (): void => notify('The file could not be opened', 'wrong');
   const hovering = useDrops(documents, files => void read(files).catch(failed));
 
   return {
-    choose: () => void documents.pickCsv().then(read).catch(failed),
+    choose: () => void documents.pickList().then(read).catch(failed),
     takesDrops: 'watchDrops' in documents,
     hovering,
   };

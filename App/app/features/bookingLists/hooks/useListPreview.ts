@@ -1,45 +1,64 @@
 import { useEffect, useState } from 'react';
 
-import type { CallInput, ImportOutcome, Problem } from '@stowshot/data';
+import type { CallInput, ListPreview, Problem } from '@stowshot/data';
 
 import { useBackend, useOnline } from '@app/data';
 import { useSettled } from '@app/hooks/useSettled';
 import { problemOf } from '@app/utils/problemOf';
 
-type Csv = CallInput<'importShipments'>['csv'];
+export type ListRequest = CallInput<'previewList'>;
 
-/** Has neither an outcome nor a problem until the server has answered. */
-export interface ListPreview {
-  outcome?: ImportOutcome;
+export interface PreviewState {
+  /** The last one of this list. It stays while another way to read the list is tried. */
+  preview?: ListPreview;
+  /** Whether the preview answers the request as it is now. */
+  isCurrent: boolean;
   problem?: Problem;
-  retry: () => void;
+  refresh: () => void;
 }
 
 /** What importing this very list would do. `useServerData` would put the whole file in the store. */
-export function useListPreview(csv: Csv): ListPreview {
+export function useListPreview(request: ListRequest | undefined): PreviewState {
   const backend = useBackend();
   const online = useOnline();
-  const asked = useSettled(csv);
-  const [answer, setAnswer] = useState<Partial<ListPreview> & { to: Csv }>();
+  const asked = useSettled(request);
+  const [answer, setAnswer] = useState<{
+    to: ListRequest;
+    problem?: Problem;
+  }>();
+  const [last, setLast] = useState<{ of: ListRequest; preview: ListPreview }>();
+  // A reply that is under way at a refresh may be out of date too.
+  const [round, setRound] = useState(0);
   const answered = answer?.to === asked;
 
   useEffect(() => {
     if (!asked || !online || answered) return;
-    let wanted = true;
-    void backend
-      .call('importShipments', { csv: asked, dryRun: 'true' })
-      .then(
-        outcome => ({ outcome }),
-        (error: unknown) => ({ problem: problemOf(error) }),
-      )
-      .then(result => wanted && setAnswer({ ...result, to: asked }));
-    return () => {
-      wanted = false;
-    };
-  }, [backend, online, asked, answered]);
+    const wish = new AbortController();
+    const { signal } = wish;
+    backend.call('previewList', asked, { signal }).then(
+      preview => {
+        if (signal.aborted) return;
+        setLast({ of: asked, preview });
+        setAnswer({ to: asked });
+      },
+      (error: unknown) => {
+        if (!signal.aborted)
+          setAnswer({ to: asked, problem: problemOf(error) });
+      },
+    );
+    return () => wish.abort();
+  }, [backend, online, asked, answered, round]);
 
+  const current = answer?.to === request ? answer : undefined;
+  const isSameList =
+    last?.of.file === request?.file && last?.of.text === request?.text;
   return {
-    ...(answer?.to === csv && answer),
-    retry: () => setAnswer(undefined),
+    preview: isSameList ? last?.preview : undefined,
+    isCurrent: !!current && !current.problem,
+    problem: current?.problem,
+    refresh() {
+      setAnswer(undefined);
+      setRound(count => count + 1);
+    },
   };
 }

@@ -1,113 +1,190 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@stowshot/data';
 
+import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
 import { Editor, useDraftState } from '@app/components/Editor';
-import { Group } from '@app/components/Group';
-import { IconButton } from '@app/components/IconButton';
-import { notify } from '@app/components/Notice';
-import { Row } from '@app/components/Row';
-import { TextField } from '@app/components/TextField';
-import { useBackend, useOnline } from '@app/data';
+import { useOnline, useSites } from '@app/data';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
+import { ALL_SITES } from '@app/features/shipments/shipmentFilter';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
+import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
+import { size } from '@app/theme';
 
+import { ListColumns, type Reading } from '../components/ListColumns';
+import { ListSource } from '../components/ListSource';
 import { Preview } from '../components/Preview';
 import { type ListFile, useListFile } from '../hooks/useListFile';
-import { useListPreview } from '../hooks/useListPreview';
+import { useListImport } from '../hooks/useListImport';
+import { type PreviewState, useListPreview } from '../hooks/useListPreview';
+import { type Picks, type Tally, tallyOf } from '../picks';
+
+interface Source {
+  file?: ListFile;
+  pasted: string;
+}
+
+function saveLabel(
+  { preview, isCurrent, problem }: PreviewState,
+  { created, updated, decisions }: Tally,
+): string {
+  if (!preview || problem) return 'Import';
+  if (!isCurrent) return 'Checking the list…';
+  if (!preview.dateOrder) return 'Say first which day is meant';
+  if (created > 0 && updated > 0)
+    return `Import ${created.toLocaleString('en')} and update ${updated.toLocaleString('en')}`;
+  if (created > 0) return `Import ${countOf(created, 'shipment')}`;
+  if (updated > 0) return `Update ${countOf(updated, 'draft')}`;
+  return decisions.length > 0 ? 'Save the answers' : 'Nothing to import';
+}
 
 export function ImportScreen({
   navigation,
 }: ScreenProps<'ImportShipments'>): ReactElement {
-  const backend = useBackend();
   const online = useOnline();
-  const [pasted, setPasted] = useDraftState('pasted', '');
-  const [file, setFile] = useDraftState<ListFile | undefined>(
-    'file',
-    undefined,
-  );
+  const hasSites = useSites().length > 0;
+  const [source, setSource] = useDraftState<Source>('source', { pasted: '' });
+  const [reading, setReading] = useDraftState<Reading>('reading', {});
+  const [picks, setPicks] = useDraftState<Picks>('picks', {});
   const [masterId, setMasterId] = useDraftState<string | undefined>(
     'master',
     undefined,
   );
-  const { choose, takesDrops, hovering } = useListFile(setFile);
-  const csv = file?.bytes ?? pasted;
-  const preview = useListPreview(csv);
-  const newCount = preview.outcome?.created ?? 0;
+  const [overtaken, setOvertaken] = useState(0);
+  const { file, pasted } = source;
+
+  const request = useMemo(() => {
+    if (!file && !pasted) return undefined;
+    return {
+      ...(file ? { file: file.base64 } : { text: pasted }),
+      ...reading,
+      masterId,
+    };
+  }, [file, pasted, reading, masterId]);
+  const state = useListPreview(request);
+  const { preview } = state;
+  const tally = useMemo(
+    () => tallyOf(preview?.rows ?? [], picks),
+    [preview, picks],
+  );
+  const importer = useListImport();
+  const sideBySide = useWidthClass() === 'desk' && !!request;
+
+  /** Choices go by the numbers of rows and columns, which mean nothing in another list. */
+  function changeSource(change: Partial<Source>): void {
+    setSource(last => ({ ...last, ...change }));
+    setReading({});
+    setPicks({});
+    setOvertaken(0);
+  }
+  function changeReading(next: Reading): void {
+    if (next.sheet !== (preview?.sheet ?? undefined)) setPicks({});
+    setReading(next);
+  }
+  const { choose, takesDrops, hovering } = useListFile(chosen =>
+    changeSource({ file: chosen }),
+  );
 
   async function importList(): Promise<void> {
-    const { created } = await backend.call('importShipments', {
-      csv,
-      masterId,
-    });
-    notify(`${countOf(created, 'shipment')} imported`);
-    navigation.goBack();
+    if (!request) return;
+    setOvertaken(0);
+    const left = await importer
+      .run(request, tally.decisions)
+      .catch((error: unknown) => {
+        // Some or all of it may have been done, with only the reply lost.
+        state.refresh();
+        throw error;
+      });
+    setOvertaken(left.length);
+    if (left.length > 0) state.refresh();
+    else if (hasSites)
+      navigation.popTo('Tabs', {
+        screen: 'Shipments',
+        params: { siteId: ALL_SITES },
+      });
+    else navigation.goBack();
   }
 
   return (
     <>
       <Editor
         title="Booking list"
-        dirty={!file && pasted !== ''}
-        canSave={online && newCount > 0}
-        saveLabel={
-          newCount > 0 ? `Import ${countOf(newCount, 'shipment')}` : 'Import'
+        width={sideBySide ? 'wide' : 'readable'}
+        dirty={
+          (!file && pasted !== '') ||
+          !!reading.columns ||
+          Object.keys(picks).length > 0
         }
+        canSave={
+          online &&
+          state.isCurrent &&
+          !!preview?.dateOrder &&
+          tally.decisions.length > 0
+        }
+        saveLabel={saveLabel(state, tally)}
         saveAtBottom
         onSave={importList}
+        footer={
+          <>
+            {importer.remaining > 0 && (
+              <Banner
+                message={`${countOf(importer.remaining, 'draft')} still to update`}
+              />
+            )}
+            {overtaken > 0 && (
+              <Banner
+                tone="waiting"
+                title={`${countOf(overtaken, 'row')} not imported`}
+                message="Their shipments have changed meanwhile. The preview shows what the list would do now."
+              />
+            )}
+          </>
+        }
       >
         <OutageBanner message="Nothing can be imported meanwhile." />
-        <Group>
-          {file && (
-            <Row
-              icon="file-table-outline"
-              label={file.name}
-              trailing={
-                <IconButton
-                  icon="close"
-                  color="muted"
-                  label="Remove the file"
-                  onPress={() => setFile(undefined)}
-                />
-              }
+        <View style={sideBySide && styles.panes}>
+          <View style={sideBySide && styles.side}>
+            <ListSource
+              file={file}
+              pasted={pasted}
+              takesDrops={takesDrops}
+              onChoose={choose}
+              onRemove={() => changeSource({ file: undefined })}
+              onPaste={text => changeSource({ pasted: text })}
             />
-          )}
-          <Row
-            kind="action"
-            icon="folder-open-outline"
-            label={file ? 'Choose another file' : 'Choose a CSV file'}
-            detail={
-              takesDrops && !file ? 'You can also drop it here' : undefined
-            }
-            onPress={choose}
-          />
-        </Group>
-        {!file && (
-          <Group
-            form
-            footer={
-              pasted
-                ? undefined
-                : 'Each row becomes a draft. A Reference column is needed; Container, Booking and Seal are read too, and other columns are left out. You see a preview first.'
-            }
-          >
-            <TextField
-              label="Or paste rows from a spreadsheet"
-              hint="Copy the header row along with them"
-              mono
-              multiline
-              numberOfLines={5}
-              value={pasted}
-              onChangeText={setPasted}
-            />
-          </Group>
-        )}
-        <MasterChoice masterId={masterId} onChoose={setMasterId} />
-        {online && csv !== '' && <Preview {...preview} />}
+            <MasterChoice masterId={masterId} onChoose={setMasterId} />
+            {preview && (
+              <ListColumns
+                preview={preview}
+                reading={reading}
+                onChange={changeReading}
+              />
+            )}
+          </View>
+          <View style={sideBySide && styles.fill}>
+            {request && (online || preview) && (
+              <Preview
+                {...state}
+                tally={tally}
+                picks={picks}
+                dateOrder={reading.dateOrder}
+                onPicks={setPicks}
+                onDateOrder={dateOrder => setReading({ ...reading, dateOrder })}
+              />
+            )}
+          </View>
+        </View>
       </Editor>
       {hovering && <DropCue message="Drop to preview" />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  side: { width: size.listPane },
+  fill: { flex: 1 },
+});

@@ -40,7 +40,6 @@ const BESIDE_THE_LIST: (keyof StackParams)[] = [
   'ShipmentHistory',
   'ShipmentLinks',
   'ShipmentReports',
-  'ImportShipments',
   'Uploads',
 ];
 
