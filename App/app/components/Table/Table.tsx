@@ -1,4 +1,11 @@
-import { type ReactElement, useEffect, useId, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  useMemo,
+} from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
 
 import type { KeyPress } from '@app/components/Touchable';
@@ -47,6 +54,8 @@ export function Table<Row extends { id: string }, Key extends string>(
   const cursor = useRowCursor(props);
   const [cursorRow, setCursorRow] = useState<View | null>(null);
   const [byKeys, setByKeys] = useState(false);
+
+  const head = useMemo(() => <TableHead {...props} />, [props]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -124,7 +133,7 @@ export function Table<Row extends { id: string }, Key extends string>(
             onPress={onPress}
           />
         )}
-        ListHeaderComponent={<TableHead {...props} />}
+        ListHeaderComponent={head}
         stickyHeaderIndices={HEAD_STAYS}
         getItemLayout={(_rows, index) => ({
           index,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, type ReactElement, type Ref, useMemo } from 'react';
 import { Platform, type Role, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@app/components/Touchable';
@@ -36,6 +36,19 @@ function PlainRow<Row>({
   ...identity
 }: TableRowProps<Row>): ReactElement {
   const styles = useStyles();
+  const cells = useMemo(
+    () =>
+      columns.map(column => (
+        <View
+          key={column.key}
+          role={CELL}
+          style={[styles.cell, placeOf(column)]}
+        >
+          {column.render(row)}
+        </View>
+      )),
+    [columns, row, styles],
+  );
   return (
     <Touchable
       {...identity}
@@ -57,15 +70,7 @@ function PlainRow<Row>({
           onPress={() => onPress(index, 'tick')}
         />
       </View>
-      {columns.map(column => (
-        <View
-          key={column.key}
-          role={CELL}
-          style={[styles.cell, placeOf(column)]}
-        >
-          {column.render(row)}
-        </View>
-      ))}
+      {cells}
       {open && <View style={styles.bar} />}
       {ringed && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
     </Touchable>

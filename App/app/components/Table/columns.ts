@@ -35,7 +35,11 @@ export function fittingColumns<Row, Key extends string>(
   );
   const kept = [...narrowed]
     .sort((a, b) => ranking.indexOf(a.key) - ranking.indexOf(b.key))
-    .filter(column => (room -= column.width) >= 0);
+    .filter(column => {
+      const fits = column.width <= room;
+      if (fits) room -= column.width;
+      return fits;
+    });
   return narrowed.filter(column => kept.includes(column));
 }
 

@@ -25,6 +25,9 @@ import { useOnline } from './useSession';
 
 export type ShipmentQuery = ListFilter & Partial<ShipmentOrder>;
 
+/** As many as the server gives when it is not told. */
+const FIRST_PAGE_ROWS = 50;
+
 /** The shipments that the device holds or has yet to send, by id. */
 export function useLocalShipments(): ReadonlyMap<string, LocalShipment> {
   return useStoreSelector(selectShipments);
@@ -32,7 +35,8 @@ export function useLocalShipments(): ReadonlyMap<string, LocalShipment> {
 
 /** The shipment that was last opened, if this person has created it since the caller came on screen. */
 export function useJustCreated(): LocalShipment | undefined {
-  const [since] = useState(useNow(false));
+  const now = useNow(false);
+  const [since] = useState(() => now());
   return useStoreSelector(state => {
     const opened = selectShipments(state).get(state.records.openedIds[0] ?? '');
     const isOwn = opened?.createdBy === state.session.user?.id;
@@ -121,6 +125,14 @@ export function useShipmentList(
   useEffect(() => {
     if (ranDry) loadMore();
   }, [ranDry, loadMore]);
+
+  // No news tells that a draft beyond the device has turned late. Asking again would drop any further pages.
+  const judgedBy = useRef(now);
+  useEffect(() => {
+    if (judgedBy.current !== now && server.items.length <= FIRST_PAGE_ROWS)
+      void refreshServer();
+    judgedBy.current = now;
+  });
 
   const refresh = useCallback(async () => {
     dispatch(serverCache.util.invalidateTags(['countShipments']));

@@ -149,6 +149,6 @@ export function CountedChips({
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: size.primary + space.xxs },
+  tall: { minHeight: size.row + space.xs, marginVertical: space.xxs },
   inset: { marginHorizontal: space.lg },
 });
