@@ -17,7 +17,9 @@ function newRows(rows, stored) {
     status: 'draft',
     expected: [],
   }));
-  const matches = matchRows(listed, knownShipments(drafts, new Map()), 'add');
+  const matches = [
+    ...matchRows(listed, knownShipments(drafts, new Map()), 'add'),
+  ].at(-1);
   return new Set(rows.filter((_, index) => !matches.has(index + 1)));
 }
 

@@ -264,12 +264,15 @@ function runSearch(
   }
 }
 
-/** By row number. A row without a match is new. Of equal shipments, the earlier rows get the earlier ones. */
-export function matchRows(
+/**
+ * By row number. A row without a match is new. Of equal shipments, the earlier rows get the earlier ones.
+ * It yields before each search, so that a server can do other work in between, and the last map is complete.
+ */
+export function* matchRows(
   rows: readonly Row[],
   known: readonly KnownShipment[],
   mode: ImportMode,
-): Map<number, RowMatch> {
+): Generator<Map<number, RowMatch>> {
   const matches = new Map<number, RowMatch>();
   // Equal rows with a container or seal say one thing twice. Without, each is a container yet to be named.
   const firstRows = new Map<string, number>();
@@ -291,10 +294,11 @@ export function matchRows(
   const free = new Set([...known].sort((a, b) => turnOf(a) - turnOf(b)));
 
   for (const search of SEARCHES) {
+    yield matches;
     const left = rows.filter(({ row }) => !matches.has(row));
     if (left.length === 0 || free.size === 0) break;
     if (search.modes?.includes(mode) ?? true)
       runSearch(search, left, free, matches, mode);
   }
-  return matches;
+  yield matches;
 }

@@ -1,4 +1,6 @@
 // What each row of a list would do to the shipments as they are.
+import { setImmediate } from 'node:timers/promises';
+
 import {
   effectOn,
   effectOnNew,
@@ -94,7 +96,10 @@ export async function planRows(
     .filter(({ values }) => values.reference)
     .sort((a, b) => Number(isIdle(a)) - Number(isIdle(b)));
   const stored = await findKnownShipments(db, named, mode);
-  const matches = matchRows(named, knownShipments(stored, office.tags), mode);
+  const known = knownShipments(stored, office.tags);
+  await setImmediate();
+  let matches = new Map<number, RowMatch>();
+  for (matches of matchRows(named, known, mode)) await setImmediate();
   const archived = new Set(
     [...office.customers, ...office.sites].flatMap(each =>
       each.archived ? each.id : [],
