@@ -31,7 +31,7 @@ export function usualOrderOf(sort: ShipmentSort): ShipmentOrder['order'] {
 }
 
 /** Without case, and with its numbers padded, so that job 9 comes before job 10. */
-export function toSortKey(text: string): string {
+function toSortKey(text: string): string {
   return text
     .toLowerCase()
     .replace(/0*(\d+)/g, (_all, digits: string) => digits.padStart(12, '0'));

@@ -11,7 +11,7 @@ import { callBackend } from '../callBackend';
 import { allPages } from './allPages';
 
 /** Less than the local store holds, so that abandoned drafts leave room for today's shipments. */
-export const MOST_WORK = 400;
+const MOST_WORK = 400;
 /** So many drafts with photos stay, however much waits at the home site. */
 const STARTED_ELSEWHERE = 100;
 const DUE_FIRST = { sort: 'dueAt', order: 'asc' } as const;
