@@ -285,6 +285,7 @@ test.each(names.filter(name => !viewersRoutes.includes(name)))(
     );
     expectNoTrace(reply);
     if (least === 'account') expect(reply.ok).toBe(true);
-    else if (least !== 'anyone') expect(reply.status).toBe(403);
+    else if (least !== 'anyone')
+      expect(reply.status).toBe(endpoints[name].method === 'get' ? 404 : 403);
   },
 );

@@ -37,6 +37,15 @@ export function successStatus({ status, reply, fileType }: Endpoint): number {
   return status ?? (reply || fileType ? 200 : 204);
 }
 
+/** To a customer's viewer, what they may not read does not exist. No record is looked up, so every id gets the same. */
+function refusalOfRole(
+  { reach }: Principal,
+  { method }: Endpoint,
+): ProblemError {
+  const isHidden = reach.of !== 'organisation' && method === 'get';
+  return new ProblemError(isHidden ? 'not_found' : 'forbidden');
+}
+
 /** Whose request it is and, on a member's route, the principal to whose reach the request is confined. */
 async function admit(
   { db, identify }: RouterParts,
@@ -51,7 +60,7 @@ async function admit(
   if (!orgId) throw new ProblemError('forbidden');
   const member = { ...caller.user, orgId };
   const principal = asMember(member);
-  if (!hasRole(principal, access)) throw new ProblemError('forbidden');
+  if (!hasRole(principal, access)) throw refusalOfRole(principal, endpoint);
   if (!endpoint.forColleagues) return { caller, principal };
   const sender = { db: scopeTo(db, principal), user: member };
   const user: Member = {
