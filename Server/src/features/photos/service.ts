@@ -29,7 +29,7 @@ export async function movePhoto(
 ): Promise<Reply<'movePhoto'>> {
   const { db, user, input } = context;
   const { id, was, dropsSignatures, ...place } = input;
-  // Only a move locks two shipments. Moves take turns, so that opposite ones cannot wait for each other.
+  // All who lock several shipments take turns, so that none can hold what another waits for.
   await lockOrganisation(db);
   const { photo, shipment: source } = await lockPhoto(db, id);
   refuseIf(photoRefusal(user, 'move', photo, source));

@@ -17,6 +17,7 @@ import { anyOf, NEXT_REVISION, notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { followEvent } from '../events/consequences';
+import { lockOrganisation } from '../organisations/queries';
 import { markMismatchedPhotos } from './mismatched-photos';
 import { canMismatch, judgeTags } from './tag-mismatches';
 
@@ -104,6 +105,8 @@ export async function lockEvery(
   db: OrgDatabase,
   ids: readonly string[],
 ): Promise<Shipment[]> {
+  // A photo's move locks its two shipments in any order, and holds this lock meanwhile.
+  await lockOrganisation(db);
   const shipments = await lockShipments(db, ids);
   if (shipments.length < new Set(ids).size) throw notFound();
   return shipments;
