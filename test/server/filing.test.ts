@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
 
+import { send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
+import { readPdf } from '../support/read-pdf';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -149,4 +151,58 @@ test('many shipments are filed at once, or none, and a draft does not become wor
   expect(items).toContainEqual({ ...draft, customerId: bolt.id, revision: 1 });
   const inProgress = await admin.call('listShipments', { inProgress: 'true' });
   expect(inProgress.items.map(({ id }) => id)).not.toContain(draft.id);
+});
+
+test('a link made by hand outlives filing, and never names a later customer', async () => {
+  const { id } = await org.draft({ customerId: acme.id });
+  const { id: templateId } = await admin.call('createTemplate', {
+    name: 'Seals',
+    header: '',
+    columns: [org.itemId('Seal number')],
+    photosPerRow: 2,
+  });
+  const order = { shipmentId: id, templateId };
+  async function namedBy({ token }) {
+    const page = await send(server, 'getShared', { token });
+    const pdf = await send(server, 'getSharedReport', { token });
+    const { text } = await readPdf(new Uint8Array(await pdf.arrayBuffer()));
+    return [(await page.json()).customer?.name, /Acme|Bolt/.exec(text)?.[0]];
+  }
+  const acmes = await admin.call('createLink', order);
+  expect(await namedBy(acmes)).toEqual(['Acme', 'Acme']);
+
+  await admin.call('fileShipments', { ids: [id], customerId: bolt.id });
+  const bolts = await admin.call('createLink', order);
+  expect(await namedBy(bolts)).toEqual(['Bolt', 'Bolt']);
+  expect(await namedBy(acmes)).toEqual([undefined, undefined]);
+  const page = await send(server, 'getShared', { token: bolts.token });
+  expect((await page.json()).report.ready).toBe(true);
+});
+
+test('shipments are filed while a photo moves between them', async () => {
+  const ids = [(await org.draft()).id, (await org.draft()).id].sort();
+  const photo = await org.upload({ id: ids[1] });
+  const waiting = async () => {
+    const { rowCount } = await server.pool.query(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount;
+  };
+
+  // As a slow upload would, this lines both up behind the photo's shipment.
+  const upload = await server.pool.connect();
+  await upload.query('begin');
+  await upload.query('select from shipments where id = $1 for update', [
+    ids[1],
+  ]);
+  const move = admin.call('movePhoto', { id: photo.id, shipmentId: ids[0] });
+  await expect.poll(waiting, { timeout: 30_000 }).toBe(1);
+  const filing = admin.call('fileShipments', { ids, customerId: acme.id });
+  await expect.poll(waiting, { timeout: 30_000 }).toBe(2);
+  await upload.query('commit');
+  upload.release();
+
+  const [moved, { items }] = await Promise.all([move, filing]);
+  expect(moved.shipmentId).toBe(ids[0]);
+  expect(items.map(each => each.customerId)).toEqual([acme.id, acme.id]);
 });

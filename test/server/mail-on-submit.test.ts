@@ -5,6 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { startServer } from '@stowshot/server';
 
 import { apiClient } from '../../dev/api-client';
+import { layCable } from '../support/cable';
 import { mailQueueOf } from '../support/mail-queue';
 import {
   createOrganisation,
@@ -13,7 +14,11 @@ import {
 } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
-const server = await startTestServer();
+let smtp;
+const server = await startTestServer({}, undefined, async ({ settings }) => {
+  smtp = await layCable(settings.SMTP_URL, 25);
+  settings.SMTP_URL = smtp.url;
+});
 // It competes for every job.
 const second = await startServer(server.parts);
 afterAll(() => second.stop().then(server.stop));
@@ -257,4 +262,35 @@ test('a mistyped contact whose link is corrected gets no second one', async () =
   expect(await mailsTo(right)).toHaveLength(1);
   await submit(await reopen(shipment));
   expect(await mailsTo(right)).toHaveLength(1);
+});
+
+test('a link that a person sends again goes out, although Mail on Submit is off by then', async () => {
+  const contact = newAddress();
+  const shipment = await submit(await draftFor(await newCustomer([contact])));
+  await mailsTo(contact);
+  await changeCustomer({ mailOnSubmit: false })(shipment);
+  await admin.call('resendLink', { id: (await linksOf(shipment))[0].id });
+  expect(await mailsTo(contact)).toHaveLength(2);
+  expect(await linksOf(shipment)).toMatchObject([{ revokedAt: null }]);
+});
+
+test('Submit works while the mail server is down, and admins are shown what has not gone out', async () => {
+  const [good, bad] = [newAddress(), 'bob@customer.invalid'];
+  const draft = await draftFor(await newCustomer([good, bad]));
+  const unsent = async () => (await admin.call('listUnsentLinks', {})).items;
+
+  smtp.cut();
+  await submit(draft);
+  const waiting = { mailStatus: 'waiting', mailReason: 'unreachable' };
+  await soon(() => linksOf(draft)).toMatchObject([waiting, waiting]);
+  expect(await unsent()).toMatchObject([waiting, waiting]);
+
+  smtp.mend();
+  expect(await mailsTo(good)).toHaveLength(1);
+  const left = await unsent();
+  expect(left).toMatchObject([
+    { email: bad, mailStatus: 'failed', shipmentReference: 'R1' },
+  ]);
+  await admin.call('revokeLink', { id: left[0].id });
+  expect(await unsent()).toEqual([]);
 });

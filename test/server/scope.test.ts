@@ -84,7 +84,10 @@ test("a link's visitor reaches only its shipment, and can change nothing", async
     by: third.admin,
     tags: { Packages: '2' },
   });
-  const visitor = scopeTo(createDatabase(server.pool), asVisitor(shown));
+  const visitor = scopeTo(
+    createDatabase(server.pool),
+    asVisitor({ ...shown, customerId: null }),
+  );
   const read = (table, ...columns) =>
     visitor.selectFrom(table).select(columns).execute();
 

@@ -243,6 +243,7 @@ export function routeCases(
     getReportPdf: ['viewer', report],
 
     listLinks: ['operator', ofShipment],
+    listUnsentLinks: ['admin'],
     createLink: ['operator', ofShipment],
     resendLink: [
       'operator',

@@ -24,6 +24,26 @@ export const linkEndpoints = {
     input: pageInput.extend({ shipmentId: idSchema }),
     reply: pageOf(linkSchema),
   },
+  listUnsentLinks: {
+    method: 'get',
+    path: '/unsent-links',
+    access: 'admin',
+    summary:
+      'The live automatic links whose mail was tried and has not gone out',
+    input: pageInput,
+    reply: pageOf(
+      linkSchema
+        .pick({
+          id: true,
+          shipmentId: true,
+          email: true,
+          mailStatus: true,
+          mailReason: true,
+          createdAt: true,
+        })
+        .extend({ shipmentReference: z.string() }),
+    ),
+  },
   createLink: {
     method: 'post',
     path: '/shipments/:shipmentId/links',

@@ -31,6 +31,7 @@ import { customersReach } from './migrations/027-customers-reach';
 import { automaticMails } from './migrations/028-automatic-mails';
 import { listImports } from './migrations/029-list-imports';
 import { shipmentSorts } from './migrations/030-shipment-sorts';
+import { linksCustomer } from './migrations/031-links-customer';
 
 function script(statements: string): Migration {
   return {
@@ -71,6 +72,7 @@ const MIGRATIONS = {
   '028-automatic-mails': script(automaticMails),
   '029-list-imports': script(listImports),
   '030-shipment-sorts': script(shipmentSorts),
+  '031-links-customer': script(linksCustomer),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -26,6 +26,10 @@ export interface OutgoingTables {
       automatic: Generated<boolean>;
       /** The customer's contact who has had their link with this one. Null again once Stowshot itself revokes it. */
       contact: string | null;
+      /** Its shipment's customer when it was made. It names no other, since its holder may be a former customer. */
+      customerId: string | null;
+      /** A person has asked for its mail to be sent again. */
+      resent: Generated<boolean>;
     };
   exceptionMails: MailOutcome & {
     orgId: Generated<string>;

@@ -106,10 +106,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   logos: OPEN,
   members: { rows: isPersonReached, masks: () => ({ email: sql`''` }) },
   customers: {
-    rows: (row, reach) =>
-      reach.of === 'customer'
-        ? sql`${row}.id = ${reach.customerId}`
-        : sql`${row}.id = ${ofLinkedShipment('customer_id', reach)}`,
+    rows: (row, reach) => sql`${row}.id = ${reach.customerId}`,
     masks: () => ({ contacts: sql`'{}'::text[]` }),
   },
   sites: { rows: mentionedAs('site') },

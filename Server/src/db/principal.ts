@@ -3,7 +3,7 @@ import { hasRole, type User } from '@stowshot/data';
 /** The part of an organisation that someone outside it can see. policies.ts says what that means for each table. */
 export type NarrowReach =
   | { of: 'customer'; customerId: string; viewerId: string | null }
-  | { of: 'shipment'; shipmentId: string };
+  | { of: 'shipment'; shipmentId: string; customerId: string | null };
 
 /** Who is asking. Every handle on an organisation's data is scoped from one. */
 export interface Principal {
@@ -36,9 +36,14 @@ export function asMember({
 export function asVisitor(link: {
   orgId: string;
   shipmentId: string;
+  customerId: string | null;
 }): Principal {
-  const { orgId, shipmentId } = link;
-  return { orgId, role: 'viewer', reach: { of: 'shipment', shipmentId } };
+  const { orgId, shipmentId, customerId } = link;
+  return {
+    orgId,
+    role: 'viewer',
+    reach: { of: 'shipment', shipmentId, customerId },
+  };
 }
 
 /** A job, or any other work that the server does on its own account. */

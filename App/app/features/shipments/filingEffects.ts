@@ -50,7 +50,7 @@ export function filingEffects(
       isOne
         ? 'Its former customer will no longer see it.'
         : 'A former customer will no longer see a shipment that was theirs.',
-      'Links mailed to them on Submit stop working. Links made by hand stay open.',
+      'Links mailed to them on Submit stop working. Links made by hand stay open, and name no new customer.',
     );
   if (site && changesSite)
     effects.push(

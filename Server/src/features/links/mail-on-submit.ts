@@ -89,6 +89,7 @@ export async function linkContacts(
       {
         id: randomUUID(),
         shipmentId,
+        customerId,
         email: contact,
         message: null,
         selector: newSelector(),
@@ -115,11 +116,10 @@ export async function revokeUnlessDue(
   // Under the lock, or a new Submit could count on a link that is about to go.
   const [shipment] = await lockShipments(db, [link.shipmentId]);
   if (!shipment || !link.contact) return;
-  // An address that a person has corrected need not be a contact's.
-  const isDue =
-    link.email === link.contact
-      ? (await findContactsToMail(db, shipment)).includes(link.contact)
-      : shipment.status !== 'draft';
+  // A mail that a person has asked for goes whatever the customer's settings are.
+  const isDue = link.resent
+    ? shipment.status !== 'draft'
+    : (await findContactsToMail(db, shipment)).includes(link.contact);
   if (!isDue)
     await revokeAutomaticLinks(await onBehalfOf(db, link), 'id', [link.id]);
 }

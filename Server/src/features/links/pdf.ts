@@ -31,6 +31,8 @@ type Pdf = Pick<
 
 interface Edition {
   facts: Facts;
+  /** The shipment has another customer than when the link was made, and `facts` leaves that one out. */
+  hidesCustomer: boolean;
   version: string;
   /** The PDFs that show it, in an order that a later one does not upset. */
   pdfs: Pdf[];
@@ -47,7 +49,10 @@ async function readEdition(
 ): Promise<Edition> {
   const { shipmentId } = link;
   const template = keptTemplate(link);
-  const facts = await readFacts(db, shipmentId, template);
+  const all = await readFacts(db, shipmentId, template);
+  const hidesCustomer =
+    !!all.customer && all.shipment.customerId !== link.customerId;
+  const facts = hidesCustomer ? { ...all, customer: null } : all;
   const version = versionOf(facts, template);
   const reports = await currentReports(db, facts, version);
   const pdfs = [
@@ -57,7 +62,7 @@ async function readEdition(
       fileName: report.sharedName ?? report.fileName,
     })),
   ];
-  return { facts, version, pdfs };
+  return { facts, hidesCustomer, version, pdfs };
 }
 
 /** One that awaits a template can make no PDF, but may still have an old report that outlived its own. */
@@ -111,8 +116,10 @@ export function createPdfSupply({
     template: ReportTemplate,
     turn: Turn,
   ): Promise<Pdf> {
-    const { facts, version } = edition;
-    const place = { shipmentId: facts.shipment.id, layout: layoutOf(template) };
+    const { facts, hidesCustomer, version } = edition;
+    // Or an older and a newer link would keep replacing each other's PDF.
+    const layout = layoutOf(template) + (hidesCustomer ? ' unnamed' : '');
+    const place = { shipmentId: facts.shipment.id, layout };
     const content = { ...facts, id: randomUUID(), template, generatedBy: null };
     await limits.attempt('linkPdf', { account: version }, () =>
       storePdf(db, { ...printing, turn }, content, (trx, pdf) => {

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
 
-import type { MailOutcome, Page, ParsedInput } from '@stowshot/data';
+import type { MailOutcome, Page, ParsedInput, Reply } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
@@ -20,6 +20,36 @@ export function listLinks(
     .selectFrom('links')
     .selectAll()
     .where('shipmentId', '=', shipmentId);
+  return readPage(links, 'createdAt', page);
+}
+
+export function listUnsentLinks(
+  db: OrgDatabase,
+  page: ParsedInput<'listUnsentLinks'>,
+): Promise<Reply<'listUnsentLinks'>> {
+  const links = db
+    .selectFrom('links')
+    .select([
+      'id',
+      'shipmentId',
+      'email',
+      'mailStatus',
+      'mailReason',
+      'createdAt',
+    ])
+    .select(eb =>
+      eb
+        .selectFrom('shipments')
+        .select('reference')
+        .whereRef('shipments.id', '=', 'links.shipmentId')
+        .$asScalar()
+        .$notNull()
+        .as('shipmentReference'),
+    )
+    .where('automatic', '=', true)
+    .where('mailReason', 'is not', null)
+    .where('revokedAt', 'is', null)
+    .where('expiresAt', '>', NOW);
   return readPage(links, 'createdAt', page);
 }
 
@@ -71,7 +101,7 @@ export function markQueued(
 ): Promise<StoredLink> {
   return db
     .updateTable('links')
-    .set({ ...QUEUED, email })
+    .set({ ...QUEUED, email, resent: true })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

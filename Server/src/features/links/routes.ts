@@ -4,7 +4,7 @@ import type { Handlers, MemberContext } from '../../http/handler';
 import type { Services } from '../../services';
 import { keptTemplate } from '../reports/queries';
 import { requireShipment } from '../shipments/queries';
-import { listLinks, type StoredLink } from './queries';
+import { listLinks, listUnsentLinks, type StoredLink } from './queries';
 import { createLink, resendLink, revokeLink } from './service';
 import { addressOf } from './tokens';
 
@@ -13,7 +13,7 @@ export function linkRoutes({
   limits,
   mailer,
 }: Services): Handlers<
-  'listLinks' | 'createLink' | 'resendLink' | 'revokeLink'
+  'listLinks' | 'listUnsentLinks' | 'createLink' | 'resendLink' | 'revokeLink'
 > {
   function toReply(link: StoredLink): Link {
     const template = keptTemplate(link);
@@ -48,6 +48,7 @@ export function linkRoutes({
       const page = await listLinks(db, input);
       return { ...page, items: page.items.map(toReply) };
     },
+    listUnsentLinks: ({ db, input }) => listUnsentLinks(db, input),
     createLink: {
       ownTransaction: context =>
         write(context, createLink, { mails: !!context.input.email }),

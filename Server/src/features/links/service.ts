@@ -74,7 +74,7 @@ export async function createLink(
 ): Promise<StoredLink> {
   const { db, user, input } = context;
   const { id = randomUUID(), shipmentId, email = null } = input;
-  await lockShipment(db, shipmentId);
+  const { customerId } = await lockShipment(db, shipmentId);
 
   const repeated = await findLink(db, id);
   if (repeated) {
@@ -89,6 +89,7 @@ export async function createLink(
     {
       id,
       shipmentId,
+      customerId,
       email,
       message: (email && input.message) || null,
       selector: newSelector(),
