@@ -5,7 +5,7 @@ export type { Access, Endpoint, Page } from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/urls';
 export { UNCALCULATED, writeCell } from './booking-list/cells';
-export { layoutFor, likeliestTable } from './booking-list/columns';
+export { layoutFor, layoutOf, likeliestTable } from './booking-list/columns';
 export * from './booking-list/fields';
 export * from './booking-list/known-shipment';
 export * from './booking-list/match-rows';

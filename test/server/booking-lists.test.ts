@@ -90,6 +90,26 @@ test('columns that were not meant for Stowshot are ignored where it uses no cust
   ).toMatchObject({ created: 1, columnsIgnored: unread });
 });
 
+test("a program's list is read as before, after a site is added and another list's columns are chosen", async () => {
+  const org = await office();
+  await org.admin.call('createSite', { name: 'Rauma', timeZone: 'UTC' });
+  await org.admin.call('importList', {
+    text: 'Viite,No.\nEX-1,SL01',
+    columns: ['reference', 'sealNo'],
+    rows: [],
+  });
+  expect(
+    await org.load('No.,Reference,Job type,Due\n1001,EX-2,FCL,ASAP'),
+  ).toMatchObject({ created: 1, columnsRead: ['Reference'] });
+});
+
+test('one mistyped date does not overrule the order that a program has stated', async () => {
+  const org = await office();
+  const csv = 'Reference,Due\nEX-1,02/01/2027\nEX-2,22/01/2027';
+  const refusal = await refusalOf(org.load(csv, { dateOrder: 'monthFirst' }));
+  expect(Object.keys(refusal.fields)).toEqual(['Row 3']);
+});
+
 test('an export holds the filtered list, runs no formula, and imports again as the same shipments', async () => {
   const org = await office('Asia/Tokyo');
   await org.load(LIST);

@@ -125,6 +125,49 @@ test('containers are dealt to drafts that are alike, and a row that fits differe
   expect((await org.one(C3)).dueAt).toMatch(/^2027-02-02/);
 });
 
+test('a row that shares only its reference with another job does not take that draft over', async () => {
+  const org = await office();
+  for (const name of ['Acme', 'Baltic'])
+    await org.admin.call('createCustomer', { name });
+  const load = (...rows: string[]) =>
+    org.load(['Reference,Container,Booking,Customer', ...rows].join('\n'));
+  await load('PO-1,TBA,,Acme', `PO-2,${C2},BK02,Acme`, 'PO-3,TBA,BK03,Acme');
+  expect(
+    await load(
+      `PO-1,${C1},BK01,Baltic`,
+      `PO-2,${C3},BK09,Acme`,
+      `PO-3,${C1},BK03,Baltic`,
+    ),
+  ).toMatchObject({ created: 0, updated: 1, undecided: [2, 3] });
+
+  const shared = [`,${C3},BK04,Acme`, `,${C3},BK04,Baltic`];
+  expect(await load(...shared)).toMatchObject({ created: 2 });
+  expect(await load(...shared.reverse())).toMatchObject({ skipped: 2 });
+});
+
+test("an archived customer's draft can still be corrected", async () => {
+  const org = await office();
+  const { id } = await org.admin.call('createCustomer', { name: 'Acme' });
+  const load = (container: string) =>
+    org.load(`Reference,Container,Customer\nEX-1,${container},Acme`);
+  await load(C1);
+  await org.admin.call('updateCustomer', { id, archived: true });
+  expect(await load(C2)).toMatchObject({ updated: 1 });
+});
+
+test('a row that differs from a submitted shipment can be imported as a new one', async () => {
+  const org = await office();
+  await org.call('submitShipment', { id: (await org.completeDraft()).id });
+  const text = list('R1,TBA,BK02');
+  const [{ action, targets }] = (await org.preview(text)).rows;
+  expect(action).toBe('locked');
+  const rows = [{ row: 2, seen: targets.at(-1).seen }];
+  for (const created of [1, 0])
+    expect(await org.call('importList', { text, rows })).toMatchObject({
+      created,
+    });
+});
+
 test('a changed number or expected value is judged against the photos, like any edit', async () => {
   const org = await office();
   const withPallet = (pallet: string) =>

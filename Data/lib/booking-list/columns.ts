@@ -64,14 +64,24 @@ function rememberedFields(header: SheetRow, { layouts }: Office): string[] {
   });
 }
 
-/** How many fields a row names. A title above the header, such as "Booking No:", names fewer. */
-function headerScore(row: SheetRow, office: Office): number {
-  const fields = new Set(
+function fieldsNamedBy(row: SheetRow, office: Office): Set<string> {
+  return new Set(
     [...wordedPlaces(row).keys(), ...rememberedFields(row, office)].filter(
       Boolean,
     ),
   );
+}
+
+/** How many fields a row names. A title above the header, such as "Booking No:", names fewer. */
+function headerScore(row: SheetRow, office: Office): number {
+  const fields = fieldsNamedBy(row, office);
   return IDENTITY.some(field => fields.has(field)) ? fields.size : 0;
+}
+
+/** Where nobody checks the guess, only the reference and numbers count: a title may well name a customer and a day. */
+function cautiousScore(row: SheetRow, office: Office): number {
+  const fields = fieldsNamedBy(row, office);
+  return IDENTITY.filter(field => fields.has(field)).length;
 }
 
 /** The first of those that score highest, if any scores at all. */
@@ -110,7 +120,8 @@ export function findHeader(
   asking: boolean,
 ): SheetRow | undefined {
   const top = rows.slice(0, HEADER_WITHIN_ROWS);
-  const named = best(top, row => headerScore(row, office));
+  const score = asking ? headerScore : cautiousScore;
+  const named = best(top, row => score(row, office));
   if (!named && !asking) {
     throw new ProblemError('invalid', {
       detail:
@@ -181,8 +192,9 @@ export function chooseFields(
   if (!asking) refuseRivalHeadings(header);
   for (const [field, [at = -1, rival]] of wordedPlaces(header))
     if (!unused.includes(field) && (asking || !rival)) place(field, at);
+  // What a heading meant in another list is only a guess.
   rememberedFields(header, office).forEach((field, at) => {
-    if (!unused.includes(field)) place(field, at);
+    if (asking && !unused.includes(field)) place(field, at);
   });
   tagFieldsOf(header, office, asking).forEach(place);
   if (!asking) return fields;

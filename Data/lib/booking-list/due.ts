@@ -9,6 +9,11 @@ const FILLERS = 'st nd rd th of at de er r ngày tháng năm 年 月 日'.split(
 const TIME =
   /(?:^|[\s,@])(\d{1,2})(?:[:.h](\d\d)(?::\d\d(?:\.\d+)?)?|(?= ?(?:[ap]\.?m|h|uhr))) ?(?:([ap])\.?m\.?|h|hrs?|uhr)? ?(z|utc|gmt|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
 
+/** A slot such as 08:00-10:00, whose end would pass for an offset. */
+const TIME_RANGE = /(^|[\s,@])\d\d?[:.h]\d\d ?-\d\d:\d\d$/;
+/** Beside a month's name, as in 27-28 Jan, the second day would pass for a year. */
+const DAY_RANGE = /\b\d\d?\.? ?[\p{Pd}/&+] ?\d\d\b/u;
+
 const pad = (number: number): string => String(number).padStart(2, '0');
 const wordsIn = (text: string): string[] => text.match(/\p{L}+/gu) ?? [];
 
@@ -42,7 +47,7 @@ function split(cell: string): { day: string; time: RegExpExecArray | null } {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/(\d)t(?=\d)|\s+/g, '$1 ');
-  const time = TIME.exec(text);
+  const time = TIME_RANGE.test(cell) ? null : TIME.exec(text);
   return { day: text.slice(0, time?.index), time };
 }
 
@@ -68,7 +73,7 @@ function partsOf(text: string, order: DateOrder): (string | undefined)[] {
   // The last, since "mar" is also a Spanish Tuesday.
   const named = third ? undefined : months.filter(Boolean).at(-1)?.toString();
   if (first.length === 4) return named ? [first, named, second] : figures;
-  if (named) return [second, named, first];
+  if (named) return DAY_RANGE.test(text) ? [] : [second, named, first];
   return order === 'dayFirst' ? [third, second, first] : [third, first, second];
 }
 

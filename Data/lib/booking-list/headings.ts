@@ -5,7 +5,7 @@ import { IDENTITY, type Office, type OwnField } from './fields';
 import type { SheetRow } from './sheet';
 
 const NO =
-  '((n|no|nr|num|nbr|number|id)s?|numm?er|(n|no|numero)(d[eiou]|del)?|so)';
+  '((n|no|nr|num|nbr|number|id)s?|numm?er|(n|no|numero)(d[eiou]|del)?)';
 const REF = '(ref|reference)';
 const CONTAINER = '(container|cntr|ctnr|cont)';
 const ORDER = '(order|salesorder|purchaseorder|po|job|file|load|delivery)';
@@ -16,23 +16,23 @@ const WORDINGS: Record<OwnField, string[]> = {
     REF,
     `(shipment|consignment)${REF}?|our${REF}`,
     `${ORDER}${REF}?|(your|customer|shippers?|export)${REF}`,
-    'referen(z|za|cia|tie|cja|cyjny|s)|thamchieu|参考号',
+    'referen(z|za|cia|tie|cja|cyjny|s)|(so)?thamchieu|参考号',
     'auftrags?|pedido|commande|dossier|zleceni[ea]|订单号',
   ],
   containerNo: [
     CONTAINER,
     `${CONTAINER}(${NO})?\\d|equipment${NO}`,
-    'contenedor|conteneur|contentor|kontenera?|(集装)?箱号|柜号',
+    'contenedor|conteneur|contentor|kontenera?|socont(ainer)?|(集装)?箱号|柜号',
   ],
   bookingNo: [
     `(carrier)?(booking|bkg)${REF}?`,
-    'buchungs?|boekings?|reserva(tion)?|prenotazione|rezerwacj[ai]|bookingu|订舱号',
+    'buchungs?|boekings?|reserva(tion)?|prenotazione|rezerwacj[ai]|bookingu|sobooking|订舱号',
   ],
   sealNo: [
     'seal',
     `(carrier|line|container|bolt)seal|seal(${NO})?1`,
     '(shippers?|customs)seal',
-    'siegel|zegel|plomb(en?|a|y)?|precinto|sello|scelle|sigillo|lacre|铅?封条?号',
+    'siegel|zegel|plomb(en?|a|y)?|precinto|sello|scelle|sigillo|lacre|soseal|铅?封条?号',
   ],
   customerId: [
     '(customer|client)(name)?',

@@ -1,6 +1,12 @@
 // Which shipment each row of a list stands for. A shipment stands for one row at most.
 import type { ListValues } from './fields';
 import { isNamedByNumber, type KnownShipment, rowKey } from './known-shipment';
+import {
+  agreement,
+  areAlike,
+  comparedFields,
+  mayBeAnotherJob,
+} from './likeness';
 import type { ListRow } from './read-row';
 
 /** A program adds rows, or also updates drafts. A person can be asked as well. */
@@ -159,29 +165,6 @@ const SEARCHES: Search[] = [
   },
 ];
 
-/** How many of a row's values the shipment has, or had from the last import. */
-function agreement({ values }: Row, { now, last }: KnownShipment): number {
-  return comparedFields(values).filter(
-    field => now[field] === values[field] || last[field] === values[field],
-  ).length;
-}
-
-function comparedFields(values: ListValues): string[] {
-  return Object.keys(values).filter(
-    field => field !== 'dueClock' && field !== 'timeZone',
-  );
-}
-
-/** Drafts that nothing tells apart, so that any will do. */
-function areAlike([first, ...others]: KnownShipment[]): boolean {
-  return others.every(
-    other =>
-      !first?.photoCount &&
-      !other.photoCount &&
-      JSON.stringify(other.now) === JSON.stringify(first?.now),
-  );
-}
-
 /** Looks up the shipments that fit a row and are still free. */
 function finder(
   search: Search,
@@ -248,7 +231,10 @@ function runSearch(
     const inDoubt =
       search.loose &&
       mode !== 'add' &&
-      (isContested || search.doubts?.(first, row) || !areAlike(closest));
+      (isContested ||
+        mayBeAnotherJob(first, row) ||
+        search.doubts?.(first, row) ||
+        !areAlike(closest));
     if (!inDoubt) claim(row, first);
     return inDoubt;
   });
@@ -278,9 +264,11 @@ export function* matchRows(
   const firstRows = new Map<string, number>();
   for (const { row, values } of rows) {
     if (!(values.containerNo ?? values.sealNo)) continue;
-    const repeats = firstRows.get(rowKey(values));
+    // Two customers or sites that share a container each have a job of their own.
+    const key = [rowKey(values), values.customerId, values.siteId].join('\t');
+    const repeats = firstRows.get(key);
     if (repeats) matches.set(row, { shipments: [], repeats });
-    else firstRows.set(rowKey(values), row);
+    else firstRows.set(key, row);
   }
 
   // A row that is still "TBA" takes a job that has been begun, unless another row names that job's container.

@@ -15,7 +15,9 @@ export function isNote({ cells }: SheetRow, values: ListValues): boolean {
   const first = (cells.find(isFilled) ?? '').replace(/^[\s*=-]+/, '');
   const numbers = [containerNo, bookingNo, sealNo].flatMap(each => each ?? []);
   const isAlone = cells.filter(isFilled).length === 1;
-  if (FOOTER.test(first)) return !containerNo;
+  // A shipment's row may start with a remark such as "Updated 5 Jan".
+  const isBooked = !!bookingNo && !!reference && reference !== first;
+  if (FOOTER.test(first)) return !containerNo && !isBooked;
   if (WEEK.test(reference ?? first))
     return isAlone || numbers.length + Object.keys(others).length === 0;
   return (

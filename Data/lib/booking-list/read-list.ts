@@ -78,8 +78,10 @@ export function openList(
     dueAt < 0 ? [] : body.map(({ cells }) => readCell(cells[dueAt] ?? '')),
     office.today,
   );
+  // A person's answer counts only while its question is shown. A program's always does.
+  const stated = choices.asking && order ? undefined : choices.dateOrder;
   const dateOrder =
-    order ?? choices.dateOrder ?? layoutOf(header, office)?.dateOrder ?? null;
+    stated ?? order ?? layoutOf(header, office)?.dateOrder ?? null;
   // Only a full name: "BST" and "IST" each stand for several zones.
   const [, aside] = splitHeading(header.cells[dueAt] ?? '');
   const namesZone = /^(UTC|GMT)$|\//.test(aside) && isTimeZone(aside);

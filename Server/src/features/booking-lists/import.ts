@@ -1,8 +1,10 @@
 // A program's import. Nobody can be asked, so it is all or none, and leaves alone whatever is in doubt.
 import {
   canName,
+  FILING_FIELDS,
   IDENTITY,
   type ImportOutcome,
+  layoutOf,
   LIMITS,
   type Office,
   ProblemError,
@@ -19,9 +21,9 @@ import { planAndLock, planRows, type RowPlan } from './plan';
 type Input = Context<'importShipments'>['input'];
 
 /**
- * A plain CSV import, in an organisation without customers and sites, may have a column such as "Due" or "Job type"
- * that is not meant for Stowshot. Such a column is ignored unless all of it can be read, and a tag's column unless its
- * heading says "Expected" or somebody has chosen it.
+ * A plain CSV import, which names no customer or site, may have a column such as "Due" or "Job type" that is not meant
+ * for Stowshot. Such a column is ignored unless all of it can be read, and a tag's column unless its heading says
+ * "Expected" or somebody has chosen it.
  */
 function fieldsToIgnore(
   list: ReadList,
@@ -32,7 +34,7 @@ function fieldsToIgnore(
     'csv' in input &&
     !input.update &&
     !input.dateOrder &&
-    office.customers.length + office.sites.length === 0;
+    !FILING_FIELDS.some(({ field }) => list.fields.includes(field));
   if (!isPlain) return new Set();
   const unreadable = list.rows
     .flatMap(({ faults, leftOut }) => (leftOut ? [] : faults))
@@ -44,7 +46,7 @@ function fieldsToIgnore(
       (field === 'masterId' && input.masterId) ||
       (office.tags.has(field) &&
         !/expected/i.test(list.header.cells[at] ?? '') &&
-        !office.layouts.some(({ fields }) => fields.includes(field))),
+        !layoutOf(list.header, office)),
   );
   return new Set([...unreadable, ...unasked]);
 }

@@ -92,6 +92,16 @@ test.each(
     'a repeated header and a total': `${LIST}${HEADER}\nTotal,2,12345,123\n`,
     'a week and a footer': `${HEADER}\nWeek 3\n${ROWS}Printed by Anna, 9 Jan,,Page 1 of 1`,
     'German headings': `Referenz,Containernummer,Buchungs-Nr.,Plombe\n${ROWS}`,
+    'Vietnamese headings': `Số tham chiếu,Số container,Số booking,Số seal\n${ROWS}`,
+    "a sales order's reference too": eachLine((cells, line) => [
+      line ? '4711' : 'SO Ref',
+      ...cells,
+    ]),
+    'a title that names customer, site and dates': `Customer:,Acme,Job type:,FCL,Order:,4711,Due:,1 Feb\n${LIST}`,
+    'remarks that start like a footer': eachLine((cells, line) => [
+      line ? 'Updated 5 Jan' : 'Remarks',
+      ...cells,
+    ]),
     'a dash in a booking': LIST.replace('RTM', 'RTM-'),
     'numbers as people type them': LIST.replace('CSQU3054383', 'csqu 305438-3'),
     'a container still to be named': LIST.replace('007,', '007,TBA'),

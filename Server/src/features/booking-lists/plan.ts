@@ -64,13 +64,18 @@ function planRow(
     shipment,
     ...effectOn(shipment, listed, office),
   }));
-  if (!match || match.mayBeNew)
+  const action = actionOf(targets, match);
+  // A job that comes every week has the reference of one that is long done.
+  if (!match || match.mayBeNew || action === 'locked')
     targets.push({ shipment: null, ...effectOnNew(listed, office) });
 
   const faults = [
     ...listed.faults.map(({ message }) => message),
-    ...new Set(targets.flatMap(target => archivedFaults(target, archived))),
+    ...(targets[0] ? archivedFaults(targets[0], archived) : []),
   ];
+  const offered = targets.filter(
+    target => archivedFaults(target, archived).length === 0,
+  );
   if (isNote) {
     const canBeTicked = !match && faults.length === 0;
     return {
@@ -82,7 +87,7 @@ function planRow(
   }
   return faults.length > 0
     ? { ...shared, action: 'bad', faults, targets: [] }
-    : { ...shared, action: actionOf(targets, match), faults, targets };
+    : { ...shared, action, faults, targets: offered };
 }
 
 export async function planRows(
