@@ -29,6 +29,16 @@ export function answersOf(
   return answers?.seen === target.seen ? answers.byField : {};
 }
 
+export function withAnswer(
+  target: RowTarget,
+  pick: RowPick | undefined,
+  field: string,
+  replace: boolean,
+): RowPick {
+  const byField = { ...answersOf(target, pick), [field]: replace };
+  return { answers: { seen: target.seen, byField } };
+}
+
 /** Whether importing the row would do anything. */
 export function canTick(row: PlannedRow, pick?: RowPick): boolean {
   const target = targetOf(row, pick);

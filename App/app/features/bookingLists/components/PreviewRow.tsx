@@ -11,7 +11,14 @@ import { Text } from '@app/components/Text';
 import { size, space } from '@app/theme';
 
 import type { ListWords } from '../hooks/useListWords';
-import { answersOf, canTick, isTicked, type RowPick, targetOf } from '../picks';
+import {
+  answersOf,
+  canTick,
+  isTicked,
+  type RowPick,
+  targetOf,
+  withAnswer,
+} from '../picks';
 import { kindOf, ROW_KINDS } from '../rowKinds';
 import { ListValue, numberKindOf } from './ListValue';
 import { RowChanges } from './RowChanges';
@@ -114,10 +121,9 @@ export function PreviewRow({
             siteId={values.siteId}
             words={words}
             answers={ticked ? answersOf(target, pick) : undefined}
-            onAnswer={(field, replace) => {
-              const byField = { ...answersOf(target, pick), [field]: replace };
-              onPick({ answers: { seen: target.seen, byField } });
-            }}
+            onAnswer={(field, replace) =>
+              onPick(withAnswer(target, pick, field, replace))
+            }
           />
         )}
         {[...row.remarks, ...(target?.remarks ?? [])].map((remark, index) => (

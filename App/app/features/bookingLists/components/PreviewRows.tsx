@@ -18,6 +18,7 @@ import { size, space } from '@app/theme';
 import { useListWords } from '../hooks/useListWords';
 import { canTick, isTicked, type Picks, type RowPick } from '../picks';
 import { kindOf, ROW_KINDS, type RowKind } from '../rowKinds';
+import { AnswersForAll } from './AnswersForAll';
 import { PreviewRow } from './PreviewRow';
 
 /** Rows are shown a page at a time, so that a list of thousands is as quick as a short one. */
@@ -73,9 +74,9 @@ export function PreviewRows({
   );
   const anyTicked = tickable.some(row => isTicked(row, picks[row.row]));
 
-  function pickEach(picked: readonly PlannedRow[], pick: RowPick): void {
+  function pickEach(picked: [row: number, pick: RowPick][]): void {
     const next = { ...picks };
-    for (const { row } of picked) next[row] = { ...picks[row], ...pick };
+    for (const [row, pick] of picked) next[row] = { ...picks[row], ...pick };
     onChange(next);
   }
   function chip(kind: RowKind | undefined, count: number): ReactElement {
@@ -117,6 +118,12 @@ export function PreviewRows({
             {groups.map(group => chip(group.kind, group.rows.length))}
           </ChipGroup>
         )}
+        <AnswersForAll
+          rows={found}
+          picks={picks}
+          words={words}
+          onPick={pickEach}
+        />
       </View>
       <Group>
         <View style={styles.bar}>
@@ -127,7 +134,11 @@ export function PreviewRows({
             <Button
               kind="plain"
               label={anyTicked ? 'Untick all' : 'Tick all'}
-              onPress={() => pickEach(tickable, { ticked: !anyTicked })}
+              onPress={() =>
+                pickEach(
+                  tickable.map(({ row }) => [row, { ticked: !anyTicked }]),
+                )
+              }
             />
           )}
           {found.length > PAGE_ROWS && (
@@ -153,7 +164,7 @@ export function PreviewRows({
             row={row}
             pick={picks[row.row]}
             words={words}
-            onPick={pick => pickEach([row], pick)}
+            onPick={pick => pickEach([[row.row, pick]])}
           />
         ))}
         {to < found.length && (
