@@ -1,3 +1,5 @@
+import { uniqWith } from 'es-toolkit';
+
 import type { NumberKind } from '@stowshot/data';
 
 import { Ballot } from './containers/ballot';
@@ -25,7 +27,7 @@ import {
   readPrintedContainers,
 } from './paperwork/numbers';
 import { isPaperwork, readSheet } from './paperwork/sheet';
-import { areaOf, coincide, turn } from './picture/box';
+import { areaOf, type Box, coincide, turn } from './picture/box';
 import { speaksOfOtherThings } from './seals/evidence';
 import { SealSearch } from './seals/seal-search';
 import type { Sighting } from './sighting';
@@ -67,12 +69,14 @@ export class Search {
     let page = await lookAnyWayUp(this.scanner, whole, PIXELS.glance);
     // A stacked number, or a name painted up a wall, can make an upright photo seem to lie on its side.
     const asTaken = turnedBack(page);
-    if (asTaken) await this.readColumns(asTaken);
+    if (asTaken) {
+      await this.readColumns(asTaken);
+      if (this.isOpen()) await skim(this.scanner, this.ballot, asTaken);
+      if (this.hasUprightNumber()) page = { ...asTaken, legibility: 0 };
+    }
     await this.readLines(page);
     if (this.fields.length > 0 && this.hasFound()) return;
     if (!asTaken) await this.readColumns(page);
-    if (asTaken && this.isOpen())
-      await skim(this.scanner, this.ballot, asTaken);
 
     if (this.isOpen() && mayLieSideways(page))
       page = await this.lookSideways(page);
@@ -104,6 +108,15 @@ export class Search {
     return this.kinds.some(kind => this.found(kind).length > 0);
   }
 
+  private hasUprightNumber(): boolean {
+    return this.ballot
+      .winners()
+      .some(
+        ({ box }) =>
+          Math.cos(box.angle) > Math.SQRT1_2 && this.ballot.isSettled(box),
+      );
+  }
+
   /** Whether another look could still bring something. A sheet has been seen closely already, and a door has only its own number. */
   private isOpen(): boolean {
     const hasReadDoor = this.showsDoor && this.ballot.isSettled();
@@ -125,16 +138,13 @@ export class Search {
       this.atMost(PIXELS.closeLook),
     );
     await this.readLines(closer);
-    for (const lead of columnLeads(closer.boxes).slice(0, MOST_LEADS)) {
-      if (this.hasFound()) return;
-      await readStacked(this.scanner, this.ballot, lead, PIXELS.lead);
-    }
+    if (!this.hasFound()) await this.readColumnsAt(closer.boxes);
   }
 
   private async readLines(page: Page): Promise<void> {
     const { scanner, ballot } = this;
     const peeks = await skim(scanner, ballot, page);
-    this.showsDoor ||= showsDoorMarkings(peeks);
+    this.showsDoor ||= showsDoorMarkings(scanner, page);
     this.isCrowded ||= this.showsDoor || peeks.some(speaksOfOtherThings);
     if (await isPaperwork(scanner, page, peeks)) await this.readPaperwork(page);
     if (this.fields.length > 0 || !this.kinds.includes('container')) return;
@@ -164,16 +174,27 @@ export class Search {
   private async readColumns({ boxes }: Page): Promise<void> {
     if (!this.kinds.includes('container')) return;
     const [best] = this.ballot.winners();
-    const mayBeNearer = boxes.some(
-      box => isTall(box) && box.width > (best?.size ?? 0),
+    const mayBeNearer = (box: Box): boolean =>
+      isTall(box) && box.width > (best?.size ?? 0);
+    await this.readColumnsAt(
+      this.ballot.isSettled() ? boxes.filter(mayBeNearer) : boxes,
     );
-    if (this.ballot.isSettled() && !mayBeNearer) return;
+    if (this.ballot.isSettled()) return;
     await readStacked(
       this.scanner,
       this.ballot,
       this.scanner.picture.whole,
       this.atMost(PIXELS.columns),
     );
+  }
+
+  /** Where the detector saw part of a column, the rest of the photo need not be searched. */
+  private async readColumnsAt(boxes: Box[]): Promise<void> {
+    const leads = uniqWith(columnLeads(boxes), coincide);
+    for (const lead of leads.slice(0, MOST_LEADS)) {
+      await readStacked(this.scanner, this.ballot, lead, PIXELS.lead);
+      if (this.ballot.isSettled(lead)) return;
+    }
   }
 
   private async readSeal(page: Page): Promise<void> {

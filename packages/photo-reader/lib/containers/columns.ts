@@ -139,7 +139,7 @@ export function* findColumns(
 ): Generator<Box[]> {
   const scale = Math.sqrt(pixels / areaOf(view));
   const relief = reliefOf(
-    picture.cut(
+    picture.cutBrightness(
       view,
       Math.ceil(view.width * scale),
       Math.ceil(view.height * scale),
@@ -147,7 +147,7 @@ export function* findColumns(
   );
   const incomplete: Box[][] = [];
   for (const level of LEVELS) {
-    const blobs = findBlobs(relief, level);
+    const blobs = findBlobs(relief, level, LEAST_HEIGHT);
     for (const isSideways of [false, true]) {
       for (const chain of chainsOf(marksOf(blobs, isSideways))) {
         const column = toBoxes(chain, isSideways, view, relief);

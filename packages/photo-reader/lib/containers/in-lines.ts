@@ -52,7 +52,7 @@ async function readRow(
   const row: Draft['row'] = [first];
   for (const box of restOfRow(first.box, boxes, PIECE_REACH)) {
     if (lengthOf(row) >= length) break;
-    row.push(await scanner.read(box));
+    row.push(await scanner.readQuickly(box));
   }
   return row;
 }
@@ -64,7 +64,7 @@ async function draftsUnder(
 ): Promise<Draft[]> {
   const drafts: Draft[] = [];
   for (const box of boxesUnder(pad(owner.box, 1, 0), boxes, 1.2).slice(0, 2)) {
-    const line = await scanner.read(box);
+    const line = await scanner.readQuickly(box);
     const isSizeCode =
       line.compact.length === 4 && SIZE_CODE.test(line.compact);
     if (/\d\d/.test(line.compact) && !isSizeCode)

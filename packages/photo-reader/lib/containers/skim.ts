@@ -20,10 +20,11 @@ const SERIAL_START = /^\d{3} ?\d{2}|^\d{3}$/;
 
 /** How far a door's table of weights may reach from any one of its entries, in that entry's heights. */
 const WEIGHTS_TABLE = { left: 7, right: 7, top: 6, bottom: 9 };
+const UNDER_SIZE_CODE = { left: 2, right: 2, bottom: 8 };
 /** No entry in that table is longer than this, in heights. A label with its value is. */
 const WEIGHT_LENGTH = 5;
-/** An owner code is at least this long in heights, and so is a whole number. */
-const LENGTH = { owner: 1.2, number: 3.6 };
+/** The least lengths, in heights, of anything worth a peek, of an owner code and of a whole number. */
+const LENGTH = { word: 0.9, owner: 1.2, number: 3.6 };
 /** A number under this share of the largest one's size belongs to a box far behind. */
 const FAR_BEHIND = 0.5;
 /** Where the whole number must lie, seen from its owner code or its serial. */
@@ -62,6 +63,12 @@ function mayStartAnother(box: Box, boxes: Box[], [first]: Sighting[]): boolean {
   );
 }
 
+/** Where a line shows a door's table of weights to be, if it does. */
+function weightsNear({ text, compact, box }: Line): Box[] {
+  if (WEIGHT.test(text)) return [grow(box, WEIGHTS_TABLE)];
+  return SIZE_CODE_ALONE.test(compact) ? [grow(box, UNDER_SIZE_CODE)] : [];
+}
+
 /** Peeks at a page's text, largest first, and reads the number wherever an owner code shows. */
 export async function skim(
   scanner: Scanner,
@@ -70,15 +77,18 @@ export async function skim(
 ): Promise<Line[]> {
   const boxes = page.boxes.filter(box => !isTall(box));
   const peeks: Line[] = [];
-  const tables: Box[] = [];
-  const stubbyLast = sortBy(boxes.slice(0, MOST_PEEKS), [
+  const lines = boxes.filter(box => box.width > LENGTH.word * box.height);
+  const stubbyLast = sortBy(lines.slice(0, MOST_PEEKS), [
     box => box.width < LENGTH.owner * box.height,
   ]);
   for (const box of stubbyLast) {
     // Most of a door's text is its weights, which are of no use once its number is known.
     const isWeight =
       box.width < WEIGHT_LENGTH * box.height &&
-      tables.some(table => contains(table, box));
+      scanner
+        .linesRead()
+        .flatMap(weightsNear)
+        .some(table => contains(table, box));
     if (
       ballot.isSettled() &&
       (isWeight ||
@@ -88,10 +98,9 @@ export async function skim(
       continue;
     const peek = await scanner.peek(box);
     peeks.push(peek);
-    if (WEIGHT.test(peek.text)) tables.push(grow(box, WEIGHTS_TABLE));
     if (!OWNER_CODE.test(peek.compact)) continue;
     // The start of a word such as COLOUR passes for an owner code.
-    const line = await scanner.read(box);
+    const line = await scanner.readQuickly(box);
     if (!/^[A-Z]{8}/.test(line.compact))
       await readFromOwnerCode(scanner, ballot, line, boxes);
   }
@@ -99,10 +108,14 @@ export async function skim(
   return peeks;
 }
 
-export function showsDoorMarkings(peeks: Line[]): boolean {
-  return peeks.some(
-    ({ text, compact }) => WEIGHT.test(text) || SIZE_CODE_ALONE.test(compact),
-  );
+export function showsDoorMarkings(scanner: Scanner, { boxes }: Page): boolean {
+  return scanner
+    .linesRead()
+    .some(
+      line =>
+        weightsNear(line).length > 0 &&
+        boxes.some(box => contains(box, line.box)),
+    );
 }
 
 /** Whether a serial is the rest of a container's number: one that was read, or one whose owner code or size code is beside it. */

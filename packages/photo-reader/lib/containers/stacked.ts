@@ -4,6 +4,7 @@ import { lettersAndDigits, textOf } from '../models/glyphs';
 import { LINE_HEIGHT, type Scanner } from '../page/scanner';
 import {
   type Box,
+  contains,
   distance,
   enclose,
   pad,
@@ -38,6 +39,10 @@ const ROOM_FOR_ONE = 1.8;
 /** What a first reading shows if the column is worth more, and if it is surely the right way up. */
 const PROMISING = /[A-Z]\w*\d{4}|\d{6}/;
 const RIGHT_WAY_UP = /U\d{4}/;
+/** A name painted down a wall. It shows at several levels, and is read only once. */
+const WORD = /^[A-Z]{9,}$/;
+/** A piece of text this much taller than wide may be two characters of a column. */
+const TWO_STACKED = 1.3;
 
 /** Lays a column's characters side by side, reads them as a line and casts that. */
 async function readColumn(
@@ -110,8 +115,12 @@ export async function readStacked(
   view: Box,
   pixels: number,
 ): Promise<void> {
+  const letters: Box[] = [];
   for (const found of findColumns(scanner.picture, view, pixels)) {
+    if (found.every(box => letters.some(letter => contains(letter, box))))
+      continue;
     const isSettled = (): boolean => found.some(box => ballot.isSettled(box));
+    const texts: string[] = [];
     for (const column of [found, found.map(box => turn(box, 2)).reverse()]) {
       const text = await readColumn(scanner, ballot, column, CUTS.usual);
       if (
@@ -128,14 +137,17 @@ export async function readStacked(
           CUTS.wide,
         );
       if (isSettled()) return;
+      texts.push(text);
       if (RIGHT_WAY_UP.test(text)) break;
     }
+    if (texts.some(text => WORD.test(text)) && !PROMISING.test(texts.join()))
+      letters.push(...found);
   }
 }
 
 /** Views round the tallest pieces of text, each high enough for a whole column of which it is part. */
 export function columnLeads(boxes: Box[]): Box[] {
-  const tall = boxes.filter(box => box.height > 3 * box.width);
+  const tall = boxes.filter(box => box.height > TWO_STACKED * box.width);
   return orderBy(tall, ['height'], ['desc']).map(box => ({
     ...box,
     width: 5 * box.width,

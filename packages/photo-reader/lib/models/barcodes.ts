@@ -1,7 +1,7 @@
 import type { Box } from '../picture/box';
 import type { Picture } from '../picture/picture';
 import { reliefOf } from '../picture/relief';
-import { inGrey } from '../picture/tile';
+import { SHARP } from '../picture/tile';
 
 type Format = 'Code128' | 'Code39Std' | 'ITF' | 'QRCode' | 'DataMatrix';
 
@@ -53,9 +53,9 @@ export async function readCodes(
   face: Box,
 ): Promise<string[]> {
   for (const { formats, isLinear, width, height } of SCANS) {
-    const tile = inGrey(picture.cut(face, width, height));
+    const grey = picture.cutBrightness(face, width, height, SHARP);
     const relief = (side: number): Float32Array =>
-      reliefOf(tile, side, isLinear ? 1 : side).values;
+      reliefOf(grey, side, isLinear ? 1 : side).values;
     const bars = relief(SURROUNDINGS.lighting);
     const edges = relief(SURROUNDINGS.blur);
     const data = new Uint8ClampedArray(4 * bars.length).fill(255);

@@ -5,6 +5,7 @@ import {
   areaOf,
   type Box,
   boxAround,
+  DEGREE,
   type Point,
   pointAt,
 } from '../picture/box';
@@ -23,10 +24,8 @@ const OBLONG = 1.6;
 /** The network marks only the core of a line. This grows it back to the whole, with a margin. */
 const REGROWTH = 1.6;
 
-const DEGREE = Math.PI / 180;
-
 function meanOf({ values, width }: Field, { runs, area }: Blob): number {
-  const total = sumBy(runs, ({ row, left, right }) =>
+  const total = sumBy(runs(), ({ row, left, right }) =>
     values
       .subarray(row * width + left, row * width + right)
       .reduce((sum, value) => sum + value, 0),
@@ -77,15 +76,13 @@ export async function detectText(
       (y / map.height - 0.5) * view.height,
     );
   const outlineOf = ({ runs }: Blob): Point[] =>
-    runs.flatMap(({ row, left, right }) => [
+    runs().flatMap(({ row, left, right }) => [
       inPhoto(left, row),
       inPhoto(right, row),
       inPhoto(left, row + 1),
       inPhoto(right, row + 1),
     ]);
-  return findBlobs(map, TEXT_PIXEL)
-    .filter(
-      blob => blob.area >= FEWEST_PIXELS && meanOf(map, blob) >= TEXT_PATCH,
-    )
+  return findBlobs(map, TEXT_PIXEL, FEWEST_PIXELS)
+    .filter(blob => meanOf(map, blob) >= TEXT_PATCH)
     .map(blob => regrow(fitBox(outlineOf(blob), view.angle)));
 }

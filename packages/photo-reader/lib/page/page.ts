@@ -1,4 +1,4 @@
-import { maxBy, median, orderBy, sumBy } from 'es-toolkit';
+import { median, orderBy, sumBy } from 'es-toolkit';
 
 import { lettersAndDigits } from '../models/glyphs';
 import {
@@ -96,7 +96,7 @@ export async function lookAnyWayUp(
   const boxes = await scanner.detect(view, pixels);
   const level = boxes.filter(box => box.width > OBLONG * box.height);
   const standing = boxes.filter(box => box.height > OBLONG * box.width);
-  const ways: { quarters: number; score: number }[] = [];
+  let best = { quarters: 0, score: -1 };
   for (const quarters of standing.length > level.length ? [1, 3, 0] : [0, 2]) {
     const lines = (quarters % 2 ? standing : level).map(box =>
       turn(box, quarters),
@@ -105,13 +105,12 @@ export async function lookAnyWayUp(
       scanner,
       byPromise(turn(view, quarters), lines),
     );
-    ways.push({
-      quarters,
-      score: quarters === 0 ? score + UPRIGHT_HEAD_START : score,
-    });
+    const lead = quarters === 0 ? UPRIGHT_HEAD_START : 0;
+    if (score >= CONVINCING || score + lead > best.score)
+      best = { quarters, score: score + lead };
     if (score >= CONVINCING) break;
   }
-  const { quarters = 0, score = 0 } = maxBy(ways, way => way.score) ?? {};
+  const { quarters, score } = best;
   return { ...turnPage({ view, boxes, pixels }, quarters), legibility: score };
 }
 

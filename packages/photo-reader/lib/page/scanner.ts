@@ -24,6 +24,8 @@ const FRAME_WIDTH = 8;
 const MOST_FRAMES = 200;
 /** A peek covers this many heights of a line: about six characters. */
 const PEEK_LENGTH = 2.6;
+/** Time grows with a line's width, and most lettering reads as well when narrowed to this. */
+const NARROWED = 0.8;
 /** Rather than this share of a line, all of it is read. */
 const MOST_OF_LINE = 0.72;
 
@@ -90,6 +92,10 @@ export class Scanner {
     return line;
   }
 
+  readQuickly(box: Box): Promise<Line> {
+    return this.read(box, NARROWED);
+  }
+
   linesRead(): Line[] {
     return [...this.lines.values()];
   }
@@ -97,8 +103,8 @@ export class Scanner {
   /** Reads the start of a line, which mostly tells whether the rest is worth the time. */
   async peek(box: Box, length = PEEK_LENGTH): Promise<Line> {
     const share = (length * box.height) / box.width;
-    if (share >= MOST_OF_LINE) return this.read(box);
-    const start = await this.read(slice(box, 0, share));
+    if (share >= MOST_OF_LINE) return this.readQuickly(box);
+    const start = await this.readQuickly(slice(box, 0, share));
     const isWideLettering =
       length === PEEK_LENGTH && /^[A-Z]\w{1,3}$/.test(start.compact);
     return isWideLettering ? this.peek(box, 2 * length) : start;

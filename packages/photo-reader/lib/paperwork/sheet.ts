@@ -14,7 +14,7 @@ import { findLabels } from './labels';
 const PHRASE_LENGTH = 6.5;
 const FEWEST_PHRASES = { anywhere: 4, onDoor: 8 };
 /** How our labels start, and other words of shipping papers, as far as a peek shows. */
-const LABEL_START = /B[O0]{2}K|^BKN?G|SEAL(?!E)|[订封箱]/;
+const LABEL_START = /B[O0]{2}K|^BKN?G|SEAL(?!E)|订舱|[封箱][条号]|铅封/;
 const PAPER_WORD =
   /^(CONT|CNTR|VESS|VOY|SHIPP|CONSI|CARRI|DATE|B\/L|PORT|ORDER|TRUCK|DRIVE)/;
 const FEWEST_PAPER_WORDS = 2;
@@ -35,10 +35,11 @@ const SMALL_PRINT_LENGTH = 55;
 
 export async function isPaperwork(
   scanner: Scanner,
-  { boxes }: Page,
+  page: Page,
   peeks: Line[],
 ): Promise<boolean> {
-  const isDoor = showsDoorMarkings(peeks);
+  const { boxes } = page;
+  const isDoor = showsDoorMarkings(scanner, page);
   const phrases = boxes.filter(box => box.width > PHRASE_LENGTH * box.height);
   if (
     phrases.length >= (isDoor ? FEWEST_PHRASES.onDoor : FEWEST_PHRASES.anywhere)
@@ -53,11 +54,12 @@ export async function isPaperwork(
   if (isDoor) return false;
 
   // A short note may have its label or number in the middle of a line.
-  for (const box of orderBy(boxes, ['width'], ['desc']).slice(
+  const lines = boxes.filter(box => box.width > box.height);
+  for (const box of orderBy(lines, ['width'], ['desc']).slice(
     0,
     FEWEST_PHRASES.anywhere,
   )) {
-    const { text, compact } = await scanner.read(box);
+    const { text, compact } = await scanner.readQuickly(box);
     const kinds = findLabels(text).flatMap(label => label.kinds);
     if (
       kinds.includes('booking') ||

@@ -2,7 +2,6 @@ import { range, sumBy } from 'es-toolkit';
 
 import { type Box, pointAt } from './box';
 import type { Picture } from './picture';
-import { brightnessOf } from './tile';
 
 const ROWS = 64;
 const MOST_COLUMNS = 320;
@@ -12,7 +11,7 @@ const FAINTEST = 0.2;
 /** How much each row of a view changes along its length: much in print, little between lines. */
 function strokesPerRow(picture: Picture, view: Box): number[] {
   const width = Math.min(MOST_COLUMNS, Math.ceil(view.width) + 1);
-  const brightness = brightnessOf(picture.cut(view, width, ROWS));
+  const brightness = picture.cutBrightness(view, width, ROWS).values;
   const strokes = range(ROWS).map(row =>
     sumBy(range(row * width + 1, (row + 1) * width), at =>
       Math.abs((brightness[at] ?? 0) - (brightness[at - 1] ?? 0)),

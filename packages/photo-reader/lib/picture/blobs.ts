@@ -3,9 +3,6 @@ interface Run {
   row: number;
   left: number;
   right: number;
-  /** An earlier run of the same blob. */
-  parent: Run | null;
-  blob: Blob | null;
 }
 
 /** A patch of touching pixels. `right` and `bottom` lie just outside it. */
@@ -15,7 +12,7 @@ export interface Blob {
   right: number;
   bottom: number;
   area: number;
-  runs: Run[];
+  runs: () => Run[];
 }
 
 /** One number for each pixel. */
@@ -25,70 +22,93 @@ export interface Field {
   height: number;
 }
 
-function rootOf(run: Run): Run {
-  let root = run;
-  while (root.parent) root = root.parent;
-  if (root !== run) run.parent = root;
-  return root;
+/** Where each run starts and ends among a field's values. Gravel gives too many for an object each. */
+interface Runs {
+  starts: number[];
+  ends: number[];
 }
 
-function runsInRow(
-  { values, width }: Field,
-  row: number,
-  level: number,
-): Run[] {
+function findRuns({ values, width }: Field, level: number): Runs {
   const sign = Math.sign(level);
   const least = Math.abs(level);
-  const start = row * width;
-  const runs: Run[] = [];
-  for (let x = 0; x < width; x++) {
-    const left = x;
-    while (x < width && sign * (values[start + x] ?? 0) > least) x++;
-    if (x > left) runs.push({ row, left, right: x, parent: null, blob: null });
+  const starts: number[] = [];
+  const ends: number[] = [];
+  for (let rowEnd = width; rowEnd <= values.length; rowEnd += width) {
+    for (let at = rowEnd - width; at < rowEnd; at++) {
+      if (sign * (values[at] ?? 0) <= least) continue;
+      starts.push(at);
+      while (at < rowEnd && sign * (values[at] ?? 0) > least) at++;
+      ends.push(at);
+    }
   }
-  return runs;
+  return { starts, ends };
 }
 
-function linkRows(upper: Run[], lower: Run[]): void {
-  for (let above = 0, below = 0; ;) {
-    const one = upper[above];
-    const other = lower[below];
-    if (!one || !other) return;
-    if (one.left < other.right && other.left < one.right) {
-      const kept = rootOf(one);
-      const merged = rootOf(other);
-      if (kept !== merged) merged.parent = kept;
+/** For each run, the first run of its blob. */
+function linkRuns({ starts, ends }: Runs, width: number): Int32Array {
+  const roots = new Int32Array(starts.length);
+  const rootOf = (run: number): number => {
+    let root = run;
+    while (roots[root] !== root) root = roots[root] ?? 0;
+    return (roots[run] = root);
+  };
+  for (let run = 0, first = 0; run < roots.length; run++) {
+    roots[run] = run;
+    const from = (starts[run] ?? 0) - width;
+    const to = (ends[run] ?? 0) - width;
+    while ((ends[first] ?? 0) <= from) first++;
+    for (let above = first; (starts[above] ?? 0) < to; above++) {
+      const one = rootOf(above);
+      const other = rootOf(run);
+      roots[Math.max(one, other)] = Math.min(one, other);
     }
-    if (one.right < other.right) above++;
-    else below++;
   }
+  for (let run = 0; run < roots.length; run++) rootOf(run);
+  return roots;
 }
 
 /** The patches above a positive `level`, or below a negative one, topmost first. */
-export function findBlobs(field: Field, level: number): Blob[] {
-  const rows: Run[][] = [];
-  for (let row = 0; row < field.height; row++) {
-    const runs = runsInRow(field, row, level);
-    linkRows(rows.at(-1) ?? [], runs);
-    rows.push(runs);
+export function findBlobs(field: Field, level: number, leastArea = 1): Blob[] {
+  const { width } = field;
+  const { starts, ends } = findRuns(field, level);
+  const roots = linkRuns({ starts, ends }, width);
+
+  // The runs of a blob form a chain from its first, which 0 ends.
+  const next = new Int32Array(roots.length);
+  const areas = new Int32Array(roots.length);
+  for (let run = roots.length - 1; run >= 0; run--) {
+    const root = roots[run] ?? 0;
+    areas[root] = (areas[root] ?? 0) + (ends[run] ?? 0) - (starts[run] ?? 0);
+    if (run === root) continue;
+    next[run] = next[root] ?? 0;
+    next[root] = run;
   }
+  const runsFrom = (root: number): Run[] => {
+    const runs: Run[] = [];
+    let run = root;
+    do {
+      const start = starts[run] ?? 0;
+      const row = (start / width) | 0;
+      const right = (ends[run] ?? 0) - row * width;
+      runs.push({ row, left: start - row * width, right });
+      run = next[run] ?? 0;
+    } while (run > 0);
+    return runs;
+  };
 
   const blobs: Blob[] = [];
-  for (const runs of rows) {
-    for (const run of runs) {
-      const { row, left, right } = run;
-      const root = rootOf(run);
-      if (!root.blob) {
-        root.blob = { left, right, top: row, bottom: row, area: 0, runs: [] };
-        blobs.push(root.blob);
-      }
-      const { blob } = root;
+  for (let root = 0; root < roots.length; root++) {
+    const area = areas[root] ?? 0;
+    if (area < leastArea) continue;
+    const runs = (): Run[] => runsFrom(root);
+    const top = ((starts[root] ?? 0) / width) | 0;
+    const blob = { left: width, right: 0, top, bottom: 0, area, runs };
+    for (const { row, left, right } of runs()) {
       blob.left = Math.min(blob.left, left);
       blob.right = Math.max(blob.right, right);
       blob.bottom = row + 1;
-      blob.area += right - left;
-      blob.runs.push(run);
     }
+    blobs.push(blob);
   }
   return blobs;
 }

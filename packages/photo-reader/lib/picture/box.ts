@@ -22,6 +22,7 @@ interface Offset {
 type Margins = Partial<Record<'left' | 'right' | 'top' | 'bottom', number>>;
 
 export const QUARTER_TURN = Math.PI / 2;
+export const DEGREE = Math.PI / 180;
 
 export function pointAt(box: Box, along: number, down: number): Point {
   const cos = Math.cos(box.angle);

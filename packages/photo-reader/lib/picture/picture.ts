@@ -1,5 +1,6 @@
+import type { Field } from './blobs';
 import { type Box, type Point, pointAt } from './box';
-import { emptyTile, inGrey, raiseContrast, type Tile } from './tile';
+import { inGrey, type Mix, raiseContrast, type Tile } from './tile';
 
 /** An upright photo, four bytes a pixel in RGBA order. A browser's ImageData fits. */
 export interface Pixels {
@@ -21,26 +22,19 @@ const MOST_SHRINKING = 1.75;
 /** At this size a subject's fine print keeps its contrast. */
 const SUBJECT_SIDE = 64;
 
-// Red and blue lie two bytes apart in a pixel, so one sum works on both at once.
-const RED_BLUE = 0xff00ff;
-const GREEN = 0x00ff00;
+/** Paint of any colour stands out in this mix. */
+const EVEN: Mix = { blue: 0.3, green: 0.5, red: 0.2 };
 
-/** Each byte as the networks take it. */
-const LEVELS = Float32Array.from(
-  { length: 256 },
-  (_, byte) => byte / 127.5 - 1,
-);
-
-/** Mixes two pixels; `share` is the second's part in 256. */
-function mix(first: number, second: number, share: number): number {
+/** Mixes two pixels; `share` is the second's part in 256. Red and blue lie two bytes apart, so one sum works on both. */
+function blend(first: number, second: number, share: number): number {
   const rest = 256 - share;
   const redBlue =
-    Math.imul(first & RED_BLUE, rest) + Math.imul(second & RED_BLUE, share);
+    Math.imul(first & 0xff00ff, rest) + Math.imul(second & 0xff00ff, share);
   const green =
-    Math.imul(first & GREEN, rest) + Math.imul(second & GREEN, share);
+    Math.imul(first & 0xff00, rest) + Math.imul(second & 0xff00, share);
   return (
-    (((redBlue + 0x800080) >>> 8) & RED_BLUE) |
-    (((green + 0x8000) >>> 8) & GREEN)
+    (((redBlue + 0x800080) >>> 8) & 0xff00ff) |
+    (((green + 0x8000) >>> 8) & 0xff00)
   );
 }
 
@@ -69,9 +63,9 @@ function sampleRow(
     const upper = Math.imul(line >> 8, width) + (column >> 8);
     const lower = down ? upper + width : upper;
     const next = across ? 1 : 0;
-    row[at] = mix(
-      mix(pixels[upper] ?? 0, pixels[upper + next] ?? 0, across),
-      mix(pixels[lower] ?? 0, pixels[lower + next] ?? 0, across),
+    row[at] = blend(
+      blend(pixels[upper] ?? 0, pixels[upper + next] ?? 0, across),
+      blend(pixels[lower] ?? 0, pixels[lower + next] ?? 0, across),
       down,
     );
   }
@@ -95,6 +89,34 @@ function halve(level: Level): Level {
     }
   }
   return { pixels, width, height };
+}
+
+function toTile({ pixels, width, height }: Level): Tile {
+  const size = pixels.length;
+  const planes = new Float32Array(3 * size);
+  for (let at = 0; at < size; at++) {
+    const colour = pixels[at] ?? 0;
+    planes[at] = (colour >> 16) * (2 / 255) - 1;
+    planes[size + at] = ((colour >> 8) & 255) * (2 / 255) - 1;
+    planes[2 * size + at] = (colour & 255) * (2 / 255) - 1;
+  }
+  return { planes, width, height };
+}
+
+function toBrightness(
+  { pixels, width, height }: Level,
+  { blue, green, red }: Mix,
+): Field {
+  const values = new Float32Array(pixels.length);
+  for (let at = 0; at < values.length; at++) {
+    const colour = pixels[at] ?? 0;
+    const byte =
+      blue * (colour >> 16) +
+      green * ((colour >> 8) & 255) +
+      red * (colour & 255);
+    values[at] = byte * (2 / 255) - 1;
+  }
+  return { values, width, height };
 }
 
 /** A photo from which any rectangle can be cut at any size. */
@@ -128,6 +150,15 @@ export class Picture {
   }
 
   cut(box: Box, width: number, height: number): Tile {
+    return toTile(this.sample(box, width, height));
+  }
+
+  /** Each pixel's brightness, from -1 to 1. */
+  cutBrightness(box: Box, width: number, height: number, mix = EVEN): Field {
+    return toBrightness(this.sample(box, width, height), mix);
+  }
+
+  private sample(box: Box, width: number, height: number): Level {
     const shrinking = Math.min(box.width / width, box.height / height);
     let level = this.original;
     let scale = 1;
@@ -136,31 +167,22 @@ export class Picture {
       scale /= 2;
     }
 
-    const tile = emptyTile(width, height);
-    const { planes } = tile;
-    const size = width * height;
     const pitch = box.width / width;
     const step = {
       x: Math.cos(box.angle) * pitch * scale,
       y: Math.sin(box.angle) * pitch * scale,
     };
-    const colours = new Int32Array(width);
-    for (let row = 0, at = 0; row < height; row++) {
+    const pixels = new Int32Array(width * height);
+    for (let row = 0; row < height; row++) {
       const down = ((row + 0.5) / height - 0.5) * box.height;
       const { x, y } = pointAt(box, (pitch - box.width) / 2, down);
       sampleRow(
         level,
         { x: x * scale - 0.5, y: y * scale - 0.5 },
         step,
-        colours,
+        pixels.subarray(row * width, (row + 1) * width),
       );
-      for (let column = 0; column < width; column++, at++) {
-        const colour = colours[column] ?? 0;
-        planes[at] = LEVELS[colour >> 16] ?? 0;
-        planes[size + at] = LEVELS[(colour >> 8) & 255] ?? 0;
-        planes[2 * size + at] = LEVELS[colour & 255] ?? 0;
-      }
     }
-    return tile;
+    return { pixels, width, height };
   }
 }

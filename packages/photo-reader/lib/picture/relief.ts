@@ -1,42 +1,38 @@
 import type { Field } from './blobs';
-import { brightnessOf, type Tile } from './tile';
 
 /** The surroundings of a pixel are this wide: wider than a stroke, narrower than a shadow. */
 const SURROUNDINGS = 36;
 
+function addRow(
+  sums: Float64Array,
+  { values, width }: Field,
+  row: number,
+  sign: number,
+): void {
+  for (let x = 0, at = row * width; x < width; x++, at++)
+    sums[x] = (sums[x] ?? 0) + sign * (values[at] ?? 0);
+}
+
 /** How much lighter or darker each pixel is than its surroundings. Uneven light drops out. */
 export function reliefOf(
-  tile: Tile,
+  brightness: Field,
   across = SURROUNDINGS,
   down = across,
 ): Field {
-  const { width, height } = tile;
-  const values = brightnessOf(tile);
-
-  // Each entry is the sum of all pixels above it and to its left.
-  const stride = width + 1;
-  const sums = new Float64Array(stride * (height + 1));
-  for (let y = 0; y < height; y++) {
-    for (let x = 0, rowSum = 0; x < width; x++) {
-      rowSum += values[y * width + x] ?? 0;
-      sums[(y + 1) * stride + x + 1] = (sums[y * stride + x + 1] ?? 0) + rowSum;
+  const { values, width, height } = brightness;
+  const relief = new Float32Array(values.length);
+  // The surroundings slide over the field. This holds the sum of each of their columns.
+  const sums = new Float64Array(width);
+  for (let y = 0, top = 0, bottom = 0, at = 0; y < height; y++) {
+    while (bottom < height && bottom < y + ((down + 1) >> 1))
+      addRow(sums, brightness, bottom++, 1);
+    if (top < y - (down >> 1)) addRow(sums, brightness, top++, -1);
+    for (let x = 0, left = 0, right = 0, sum = 0; x < width; x++, at++) {
+      while (right < width && right < x + ((across + 1) >> 1))
+        sum += sums[right++] ?? 0;
+      if (left < x - (across >> 1)) sum -= sums[left++] ?? 0;
+      relief[at] = (values[at] ?? 0) - sum / ((right - left) * (bottom - top));
     }
   }
-
-  for (let y = 0; y < height; y++) {
-    const top = Math.max(0, y - (down >> 1));
-    const bottom = Math.min(height, y + ((down + 1) >> 1));
-    for (let x = 0; x < width; x++) {
-      const left = Math.max(0, x - (across >> 1));
-      const right = Math.min(width, x + ((across + 1) >> 1));
-      const sum =
-        (sums[bottom * stride + right] ?? 0) -
-        (sums[bottom * stride + left] ?? 0) -
-        (sums[top * stride + right] ?? 0) +
-        (sums[top * stride + left] ?? 0);
-      const mean = sum / ((right - left) * (bottom - top));
-      values[y * width + x] = (values[y * width + x] ?? 0) - mean;
-    }
-  }
-  return { values, width, height };
+  return { values: relief, width, height };
 }

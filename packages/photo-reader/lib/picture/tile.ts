@@ -7,13 +7,19 @@ export interface Tile {
   height: number;
 }
 
+/** The share of each colour in a grey. */
+export type Mix = Record<'blue' | 'green' | 'red', number>;
+
+/** A JPEG keeps this mix sharp, and blurs the rest. */
+export const SHARP: Mix = { blue: 0.114, green: 0.587, red: 0.299 };
+
 /** More gain than this turns a bare wall's noise into strokes. */
 const MOST_GAIN = 5;
 /** The share of pixels at each end, glints and specks, that may be clipped. */
 const CLIPPED = 0.005;
 const CONTRAST_SAMPLES = 600;
 
-export function emptyTile(width: number, height: number): Tile {
+function emptyTile(width: number, height: number): Tile {
   return { planes: new Float32Array(3 * width * height), width, height };
 }
 
@@ -34,28 +40,16 @@ export function joinTiles(tiles: Tile[]): Tile {
   return joined;
 }
 
-/** Each pixel's brightness, from -1 to 1. */
-export function brightnessOf({ planes, width, height }: Tile): Float32Array {
-  const size = width * height;
-  const brightness = new Float32Array(size);
-  for (let at = 0; at < size; at++) {
-    brightness[at] =
-      0.3 * (planes[at] ?? 0) +
-      0.5 * (planes[size + at] ?? 0) +
-      0.2 * (planes[2 * size + at] ?? 0);
-  }
-  return brightness;
-}
-
-/** A JPEG keeps this mix of the colours sharp, and blurs the rest. In place. */
+/** In place. */
 export function inGrey(tile: Tile): Tile {
   const { planes } = tile;
+  const { blue, green, red } = SHARP;
   const size = tile.width * tile.height;
   for (let at = 0; at < size; at++) {
     planes[at] =
-      0.114 * (planes[at] ?? 0) +
-      0.587 * (planes[size + at] ?? 0) +
-      0.299 * (planes[2 * size + at] ?? 0);
+      blue * (planes[at] ?? 0) +
+      green * (planes[size + at] ?? 0) +
+      red * (planes[2 * size + at] ?? 0);
   }
   planes.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
   return tile;
