@@ -83,6 +83,23 @@ test('print too small to tell O from Q is not guessed, and is read from closer',
   expect(await read(seal)).toMatchObject({ sealNo: 'KTAO551208', unsure: [] });
 });
 
+test('a serial that runs off the photo is not given without its start', async () => {
+  const { data, width, height } = await pixelsOf(
+    hanging(print('EU40551273', [0, 20], 42)),
+    { size: 800 },
+  );
+  const lostRows = 322;
+  const rest = {
+    data: data.subarray(4 * width * lostRows),
+    width,
+    height: height - lostRows,
+  };
+  expect(await reader.readNumbers(rest, SEAL_STEP)).toMatchObject({
+    sealNo: null,
+    unsure: ['seal'],
+  });
+});
+
 test.each(['71-4820', '714820', 'AB 48207'])(
   'a truck’s plate %s is no seal, even where the step asks for one',
   async plate => {

@@ -18,6 +18,13 @@ export interface Models {
   barcodes: BarcodeDecoder;
 }
 
+interface Toning {
+  /** What the line is printed on. See `cutClear`. */
+  subject?: Box;
+  /** With light and dark swapped, the network makes other mistakes. */
+  isNegative?: boolean;
+}
+
 /** The recogniser takes lines of this height, and answers for slices of this width. */
 export const LINE_HEIGHT = 48;
 const FRAME_WIDTH = 8;
@@ -68,7 +75,7 @@ export class Scanner {
   }
 
   /** A line read with a `stretch` is widened, which gives a second opinion and parts narrow characters. */
-  async read(box: Box, stretch = 1, subject?: Box): Promise<Line> {
+  async read(box: Box, stretch = 1, toning: Toning = {}): Promise<Line> {
     const key = [
       box.x,
       box.y,
@@ -77,14 +84,15 @@ export class Scanner {
       Math.cos(box.angle),
       Math.sin(box.angle),
       stretch,
-      subject?.width ?? 0,
+      toning.subject?.width ?? 0,
+      toning.isNegative ? 1 : 0,
     ]
       .map(measure => Math.round(measure * 100))
       .join();
     const known = this.lines.get(key);
     if (known) return { ...known, box };
     const glyphs = decodeGlyphs(
-      await this.recognise(this.cutLine(box, stretch, subject)),
+      await this.recognise(this.cutLine(box, stretch, toning)),
       this.models.alphabet,
     );
     const line = lineOf(box, withSpaces(box, glyphs));
@@ -124,15 +132,22 @@ export class Scanner {
     );
   }
 
-  private cutLine(box: Box, stretch: number, subject?: Box): Tile {
+  private cutLine(
+    box: Box,
+    stretch: number,
+    { subject, isNegative }: Toning = {},
+  ): Tile {
     const width = (LINE_HEIGHT * stretch * box.width) / box.height;
     const frames = clamp(Math.round(width / FRAME_WIDTH), 2, MOST_FRAMES);
-    return this.picture.cutClear(
+    const tile = this.picture.cutClear(
       box,
       frames * FRAME_WIDTH,
       LINE_HEIGHT,
       subject,
     );
+    return isNegative
+      ? { ...tile, planes: tile.planes.map(level => -level) }
+      : tile;
   }
 
   private recognise(tile: Tile): Promise<Field> {

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { alongPrint } from './bands';
 import { findBlobs } from './blobs';
-import { turn } from './box';
+import { DEGREE, offsetOf, turn } from './box';
 import { Picture } from './picture';
 
 const redsOf = ({ planes, width, height }) =>
@@ -40,3 +41,34 @@ test('the arms of a U make one blob, and a speck another', () => {
     { left: 4, right: 5, top: 0, bottom: 1, area: 1 },
   ]);
 });
+
+test('the end of one row does not touch the start of the next', () => {
+  const values = Float32Array.from([0, 0, 1, 1, 0, 0]);
+  expect(findBlobs({ values, width: 3, height: 2 }, 0.5)).toHaveLength(2);
+});
+
+test.each([-20, 7, 65])(
+  'a view is turned along print at %i degrees',
+  degrees => {
+    const line = {
+      x: 50,
+      y: 50,
+      width: 70,
+      height: 14,
+      angle: degrees * DEGREE,
+    };
+    const data = new Uint8Array(4 * 100 * 100).map((_, byte) => {
+      const at = byte >> 2;
+      const { along, down } = offsetOf(line, {
+        x: at % 100,
+        y: Math.floor(at / 100),
+      });
+      return Math.abs(along) < 35 && Math.abs(down) < 7 && Math.sin(along) > 0
+        ? 0
+        : 255;
+    });
+    const label = new Picture({ data, width: 100, height: 100 });
+    const { angle } = alongPrint(label, label.whole, 90);
+    expect(Math.abs(angle / DEGREE - degrees)).toBeLessThan(2);
+  },
+);

@@ -1,7 +1,7 @@
 import { inRange, maxBy, orderBy } from 'es-toolkit';
 
 import type { Scanner } from '../page/scanner';
-import { findBands } from '../picture/bands';
+import { alongPrint, findBands } from '../picture/bands';
 import {
   areaOf,
   type Box,
@@ -37,6 +37,8 @@ const DOOR_TEXT = /^[A-Z .]{5}|\d[.,]\d/;
 /** How far across a seal its lines are sought, and how long for its height a serial is. */
 const FACE_PER_LINE = 1.5;
 const SERIAL_LENGTH = { from: 2, to: 11 };
+/** How many degrees a seal's print may lie off a line found on it, and off a logo or a patch. */
+const TILT = { ofLine: 12, any: 90 };
 /** What the detector would have left round a band, in its heights. */
 const BAND_MARGIN = { ends: 0.6, sides: 0.25 };
 
@@ -51,6 +53,13 @@ export function squareAround(box: Box, side: number): Box {
   return { ...box, width: side, height: side };
 }
 
+function bandsOn(picture: Picture, face: Box): Box[] {
+  return findBands(picture, face, BAND_EDGE)
+    .filter(couldBeSerial)
+    .slice(0, MOST_BANDS)
+    .map(band => pad(band, BAND_MARGIN.ends, BAND_MARGIN.sides));
+}
+
 /** The lines on whatever small thing some text is on. The detector takes a serial just under a barcode for part of it. */
 function bandsBeside(picture: Picture, boxes: Box[]): Box[] {
   const longest = maxBy(boxes.map(lengthwise), box => box.width);
@@ -58,10 +67,8 @@ function bandsBeside(picture: Picture, boxes: Box[]): Box[] {
   const { spread, isPlastic } = bodyUnder(picture, longest);
   if (!isPlastic || spread > SPREAD.bounded) return [];
   const face = { ...longest, height: FACE_PER_LINE * lineLength(longest) };
-  return findBands(picture, face, BAND_EDGE)
-    .filter(couldBeSerial)
-    .slice(0, MOST_BANDS)
-    .map(band => pad(band, BAND_MARGIN.ends, BAND_MARGIN.sides));
+  const tilt = couldBeSerial(longest) ? TILT.ofLine : TILT.any;
+  return bandsOn(picture, alongPrint(picture, face, tilt));
 }
 
 /** The text in a view that holds the whole of the seal that a line is on. */
@@ -116,8 +123,8 @@ async function* lookAtPatch(
   scanner: Scanner,
   patch: Box,
   known: Box[],
-  { reach, pixels } = PATCH_VIEWS.whole,
 ): AsyncGenerator<Box[]> {
+  const { reach, pixels } = PATCH_VIEWS.whole;
   const view = squareAround(patch, reach * patch.width);
   const face = squareAround(patch, patch.width / 2);
   const boxes = known
@@ -133,6 +140,21 @@ async function* lookAtPatch(
     yield [...found, ...boxes];
   }
   yield bandsBeside(scanner.picture, all);
+}
+
+/** A seal that hangs askew is seen best from the direction of its own print. */
+async function* lookAlongPrint(
+  scanner: Scanner,
+  patch: Box,
+): AsyncGenerator<Box[]> {
+  const { reach, pixels } = PATCH_VIEWS.close;
+  const face = alongPrint(scanner.picture, patch, TILT.any);
+  yield await scanner.detect(
+    squareAround(face, reach * face.width),
+    pixels,
+    squareAround(face, face.width / 2),
+  );
+  yield bandsOn(scanner.picture, face);
 }
 
 /** The looks that find most seals. Each gives the pieces of text that it found. */
@@ -171,7 +193,7 @@ export async function* lastLooks(
   const isFullOfText = boxes.length > FEW_PIECES;
   if (isSealStep ? isCrowded && isFullOfText : isCrowded || isFullOfText)
     return;
-  if (patch) yield* lookAtPatch(scanner, patch, [], PATCH_VIEWS.close);
+  if (patch) yield* lookAlongPrint(scanner, patch);
   if (nextPatch) yield* lookAtPatch(scanner, nextPatch, boxes);
   const { whole } = scanner.picture;
   const diagonal = await scanner.detect(

@@ -26,7 +26,7 @@ const PREFIX_REACH = { before: 1.5, above: 0.35 };
 /** Smaller print, in pixels, cannot be read. A piece that is shorter for its height is a logo or a QR code. */
 const LEAST = { width: 24, height: 7, length: 1.6 };
 
-const clarityOf = ({ glyphs }: Line): number =>
+export const clarityOf = ({ glyphs }: Line): number =>
   sumBy(lettersAndDigits(glyphs), ({ certainty }) => certainty ** 4);
 
 const isCertain = ({ glyphs }: Line): boolean =>
@@ -85,7 +85,7 @@ export async function readPrint(
   return orderBy([...lines], [clarityOf], ['desc']);
 }
 
-/** Letters that stand apart from a serial of digits, before it or above it. */
+/** Letters that stand apart from a serial of digits, before it or above it. They fill their box, unlike a scrap of a logo. */
 export async function prefixOf(
   scanner: Scanner,
   serial: Line,
@@ -104,6 +104,7 @@ export async function prefixOf(
     );
     if (
       /^[A-Z]{1,5}(-[A-Z]{0,3})?$/.test(line.text.replaceAll(' ', '')) &&
+      line.box.width < (line.compact.length + 1) * line.box.height &&
       isCertain(line) &&
       !isWording(line)
     )

@@ -12,7 +12,7 @@ import {
 import { firstLooks, lastLooks, squareAround, textAround } from './looks';
 import { findPatches } from './patches';
 import { prefixOf, readPrint } from './print';
-import { type Serial, serialIn, widen } from './serial';
+import { runsOffPhoto, type Serial, serialIn, widen } from './serial';
 import { vote } from './vote';
 
 /** So much of a serial is worth following to its ends. */
@@ -118,18 +118,28 @@ export class SealSearch {
     readings.push(
       ...this.doubts.flat().filter(earlier => coincide(earlier.box, box)),
     );
-    const serial = await vote(scanner, readings, codes);
+    const serial = runsOffPhoto(scanner.picture, whole)
+      ? null
+      : await vote(scanner, readings, codes);
     if (!serial) {
       this.doubts.push(readings);
       return;
     }
+    const standsApart = readings.some(({ text }) => /^[A-Z]+ \d/.test(text));
+    const isBare = /^\d/.test(serial);
     // The look that found the digits may have cut through the letters.
-    const prefix = /^\d/.test(serial)
-      ? await prefixOf(scanner, whole, [
-          ...(await textAround(scanner, box)),
-          ...boxes,
-        ])
-      : undefined;
+    const prefix =
+      isBare || standsApart
+        ? await prefixOf(scanner, whole, [
+            ...(await textAround(scanner, box)),
+            ...boxes,
+          ])
+        : undefined;
+    // With letters both before the digits and above them, either may be a logo.
+    if (prefix && !isBare && !serial.startsWith(prefix.compact)) {
+      this.doubts.push(readings);
+      return;
+    }
     const value = (prefix?.text.replaceAll(' ', '') ?? '') + serial;
     if (
       hasSealShape(value) &&
@@ -140,5 +150,7 @@ export class SealSearch {
         box: enclose([box, prefix?.box ?? box], box.angle),
         size: box.height,
       });
+    // A later look may miss the owner code that gave these digits away.
+    else if (prefix) this.refused.push(whole);
   }
 }

@@ -5,12 +5,13 @@ import { type Crop, readAgain, type Readings, type Serial } from './serial';
 
 type Ballot = Pick<Serial, 'value' | 'odds'>;
 
+/** Each has room for a whole further character, or for none. In half the room, a seal's edge reads as a 0 or a 1. */
 const CROPS: Crop[] = [
-  { ends: 0.6, top: -0.12, bottom: -0.12, pitch: 24 },
+  { ends: 0.3, top: -0.06, bottom: -0.06, pitch: 20, isNegative: true },
   { ends: 1.2, top: 0, bottom: 0, pitch: 26 },
-  { ends: 0.6, top: -0.16, bottom: 0.04, pitch: 22 },
-  { ends: 0.6, top: 0.04, bottom: -0.16, pitch: 22 },
-  { ends: 1, top: -0.06, bottom: -0.06, pitch: 17 },
+  { ends: 0.3, top: -0.16, bottom: 0.04, pitch: 22 },
+  { ends: 0.3, top: 0.04, bottom: -0.16, pitch: 22 },
+  { ends: 1.2, top: -0.06, bottom: -0.06, pitch: 17 },
 ];
 /** The first readings can agree and yet all lack one of a doubled letter. */
 const FEWEST_CROPS = 2;
@@ -27,8 +28,8 @@ const WITH_GAP = 0.4;
 /** Over all readings of a number, each of its characters needs these odds. */
 const CLEAR = 0.7;
 /** A reading with worse odds than this disputes nothing. */
-const LEGIBLE = 0.5;
-/** In pixels for each character. Below the first, E and F blur together, and below the second, O and Q, or 5 and 6. */
+const LEGIBLE = 0.4;
+/** In pixels for each character. Below the first, E and F blur together, and below the second, O and Q. */
 const PITCH = { tiny: 6, small: 12 };
 /** A code with more characters unlike the print's holds something else. */
 const MOST_DIFFERENCES = 2;
@@ -100,8 +101,8 @@ function differsByADigit(one: string, other: string): boolean {
   return one.length === other.length && /^\d\d$/.test(pairs.join(''));
 }
 
-/** Blur misleads every crop of small print in the same way, so there a majority is not enough. */
-function isTooSmall(
+/** Blur and wear mislead most crops in the same way, so a majority is not always enough. */
+function isDoubtful(
   value: string,
   isSettled: boolean,
   readings: Readings,
@@ -112,7 +113,7 @@ function isTooSmall(
     other =>
       differsByADigit(value, other.value) && Math.min(...other.odds) >= LEGIBLE,
   );
-  return pitch < PITCH.small && (isDisputed || /O\d/.test(value));
+  return isDisputed || (pitch < PITCH.small && /O\d/.test(value));
 }
 
 /**
@@ -144,5 +145,5 @@ export async function vote(
       ) ?? null
     );
   const [corrected] = codes.flatMap(code => byCode(value, code) ?? []);
-  return corrected ?? (isTooSmall(value, isSettled, readings) ? null : value);
+  return corrected ?? (isDoubtful(value, isSettled, readings) ? null : value);
 }
