@@ -50,13 +50,17 @@ const { endpoints } = serverCache.injectEndpoints({
     }),
     pages: build.infiniteQuery<Page<unknown>, Request, string | null>({
       async queryFn({ queryArg: { name, input }, pageParam }, store) {
-        const answer = await ask<Page<unknown>>(store, {
-          name,
-          input: { ...input, cursor: pageParam ?? undefined },
-        });
-        return 'data' in answer
-          ? { data: compactPage(name, input, answer.data) }
-          : answer;
+        // A customer's reports can have an empty page before the end, which must not pass for an empty list.
+        for (let cursor = pageParam; ;) {
+          const answer = await ask<Page<unknown>>(store, {
+            name,
+            input: { ...input, cursor: cursor ?? undefined },
+          });
+          if (!('data' in answer)) return answer;
+          cursor = answer.data.nextCursor;
+          if (answer.data.items.length > 0 || !cursor)
+            return { data: compactPage(name, input, answer.data) };
+        }
       },
       providesTags: (reply, _error, { name }) =>
         tagsOf(
