@@ -190,8 +190,56 @@ test("a customer's viewer gets the report but no history, and an open shipment l
 
   await call('updateShipment', { id, customerId: customer.id });
   await expect(thumb.first()).toBeAttached();
+
+  // As when the first few hundred of their reports turn out to be out of date.
+  const nextCursor = Buffer.from(`9999-01-01T00:00:00.000Z ${id}`).toString(
+    'base64url',
+  );
+  await page.route(
+    url => url.pathname === '/api/reports' && !url.searchParams.has('cursor'),
+    route => route.fulfill({ json: { items: [], nextCursor } }),
+  );
+  await page.goto('/reports');
+  await expect(words(page, 'Current reports')).toBeVisible();
   await goWithinApp(page, `/shipments/${id}/history`);
   await expect(
     words(page, 'History is not shared with customers'),
   ).toBeVisible();
+});
+
+test('an admin is told of a Mail on Submit that failed, and sends it or gives it up', async ({
+  page,
+  org,
+}) => {
+  const { call } = org.admin;
+  const { id: customerId } = await call('createCustomer', {
+    name: 'Acme',
+    contacts: ['ann@acme.invalid', 'bob@acme.invalid'],
+    mailOnSubmit: true,
+  });
+  const { id } = await org.completeDraft();
+  await call('updateShipment', { id, customerId });
+  await call('submitShipment', { id });
+  await expect
+    .poll(async () => (await call('listUnsentLinks', {})).items, {
+      timeout: 30_000,
+    })
+    .toHaveLength(2);
+
+  await signIn(page, org.admin);
+  await button(page, 'Show').click();
+  await button(page, /^R1.*ann@acme.invalid/).click();
+  await button(page, 'Correct the address ann@acme.invalid').click();
+  const dialog = page.getByRole('dialog');
+  await field(dialog, 'E-mail address').fill(`ann@${org.id}.test`);
+  await field(dialog, 'E-mail address').press('Enter');
+  await expect(dialog).toBeHidden();
+
+  await goWithinApp(page, '/shipments');
+  const banner = words(page, 'A mail to a customer has not gone out.');
+  await expect(banner).toBeVisible();
+  await button(page, 'Show').click();
+  await button(page, 'Revoke the failed links').click();
+  await button(page, 'Revoke').click();
+  await expect(banner).toBeHidden();
 });

@@ -43,7 +43,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   const lists: CallName[] = [];
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
-  if (LINK_CALLS.includes(name)) lists.push('listLinks');
+  if (LINK_CALLS.includes(name)) lists.push('listLinks', 'listUnsentLinks');
   if (name === 'importList') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
   if (news.me?.customerId && news.shipments?.length)

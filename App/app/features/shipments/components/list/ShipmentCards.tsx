@@ -12,6 +12,7 @@ import { size, space } from '@app/theme';
 import type { Listing } from './listing';
 import { NoShipments } from './NoShipments';
 import { ShipmentCard } from './ShipmentCard';
+import { UnsentMailBanner } from './UnsentMailBanner';
 
 interface ShipmentCardsProps extends Listing {
   /** A press ticks a card instead of opening it. */
@@ -57,6 +58,7 @@ export function ShipmentCards({
         <>
           <View style={styles.toTheEdges}>{header}</View>
           <LocalOnlyBanner list={list} style={styles.banner} />
+          <UnsentMailBanner style={styles.banner} />
         </>
       }
       ListEmptyComponent={

@@ -11,6 +11,7 @@ import { space } from '@app/theme';
 
 import type { Listing } from '../list/listing';
 import { NoShipments } from '../list/NoShipments';
+import { UnsentMailBanner } from '../list/UnsentMailBanner';
 import { useShipmentColumns } from './useShipmentColumns';
 
 const OPPOSITE = { asc: 'desc', desc: 'asc' } as const;
@@ -39,6 +40,7 @@ export function ShipmentTable({
   return (
     <View onLayout={onLayout} style={styles.pane}>
       <LocalOnlyBanner list={list} style={styles.banner} />
+      <UnsentMailBanner style={styles.banner} />
       {isEmpty && <NoShipments list={list} {...filtering} />}
       {!isEmpty && width > 0 && (
         <Table
