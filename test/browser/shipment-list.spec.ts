@@ -149,6 +149,37 @@ test("an admin closes a day's shipments that they saw ticked, and no other", asy
   expect(closed.items).toHaveLength(2);
 });
 
+test('a search that the server has yet to answer fetches no more of the whole list, and Tick all ticks all that match', async ({
+  page,
+  context,
+  org,
+}) => {
+  // A device starts with the first 200.
+  const references = Array.from({ length: 210 }, (_, index) => `EX-${index}`);
+  await org.admin.call('importShipments', {
+    csv: ['Reference,Booking', ...references.map(each => `${each},B001`)].join(
+      '\n',
+    ),
+  });
+  await signIn(page, org.admin);
+  await expect(radio(page, 'Draft 210')).toBeVisible();
+  await button(page, 'List actions').click();
+  await row(page, 'Tick shipments').click();
+  const furtherPages = [];
+  await context.route(/api\/shipments\?cursor=/, route => {
+    furtherPages.push(route.request().url());
+    return route.continue();
+  });
+  await context.route('**/api/shipments?q=EX-20', () => {});
+
+  await page.getByRole('searchbox').fill('EX-209');
+  await expect(checkbox(page, /^EX-209/)).toBeVisible();
+  await page.getByRole('searchbox').fill('EX-20');
+  await button(page, 'Tick all that match').click();
+  await expect(words(page, '11 ticked')).toBeVisible();
+  expect(furtherPages).toEqual([]);
+});
+
 test.describe('on a desk', () => {
   test.use({ viewport: { width: 1440, height: 900 } });
 

@@ -75,8 +75,9 @@ export function useShipmentList(
   const typed = query.q || undefined;
   const asked = useSettled(typed);
   const server = useServerList('listShipments', { ...query, q: asked });
-  const lastLoaded =
-    asked === typed && server.hasMore ? server.items.at(-1) : undefined;
+  // Until the typing pauses, the loaded pages are those of another search.
+  const hasMore = asked === typed && server.hasMore;
+  const lastLoaded = hasMore ? server.items.at(-1) : undefined;
 
   // A change to an old shipment reaches the device, which may soon drop it again. The loaded pages still hold it unchanged.
   const newer = useRef(new WeakMap<Shipment, Shipment>()).current;
@@ -119,9 +120,13 @@ export function useShipmentList(
     nameOf,
   ]);
 
+  const { loadMore: loadNextPage, refresh: refreshServer } = server;
+  const loadMore = useCallback(() => {
+    if (hasMore) loadNextPage();
+  }, [hasMore, loadNextPage]);
+
   // All that was loaded may have left the filter, as when a page of submitted shipments is closed.
-  const ranDry = items.length === 0 && server.hasMore && !server.problem;
-  const { loadMore, refresh: refreshServer } = server;
+  const ranDry = items.length === 0 && hasMore && !server.problem;
   useEffect(() => {
     if (ranDry) loadMore();
   }, [ranDry, loadMore]);
@@ -143,6 +148,8 @@ export function useShipmentList(
   return {
     ...server,
     items,
+    hasMore,
+    loadMore,
     refresh,
     loading: items.length === 0 && searching,
   };

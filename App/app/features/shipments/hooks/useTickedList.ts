@@ -8,6 +8,7 @@ import {
   type ServerList,
   type ShipmentQuery,
   useBackend,
+  useOnline,
   useShipmentList,
 } from '@app/data';
 
@@ -37,6 +38,7 @@ export function useTickedList(query: ShipmentQuery): {
   ticks: Ticks;
 } {
   const backend = useBackend();
+  const online = useOnline();
   const [ticked, setTicked] = useState(NONE);
   const latest = useRef(ticked);
   const list = useShipmentList(query, ticked);
@@ -63,7 +65,9 @@ export function useTickedList(query: ShipmentQuery): {
   }
 
   async function tickAll(): Promise<void> {
-    if (!list.hasMore) return set(list.items, true);
+    set(list.items, true);
+    if (!online) return;
+    // Even a short list may be only the device's part, with the server's still on its way.
     const before = latest.current;
     const { items, nextCursor } = await backend.call('listShipments', {
       ...query,
@@ -71,7 +75,7 @@ export function useTickedList(query: ShipmentQuery): {
     });
     // The person has ticked otherwise meanwhile, or has stopped.
     if (latest.current !== before) return;
-    set([...list.items, ...items], true);
+    set(items, true);
     if (nextCursor) sayThatMoreMatch();
   }
 
