@@ -20,8 +20,8 @@ import { useRecordsLoaded } from './useRecords';
 import { useServerData } from './useServerData';
 import { useOnline } from './useSession';
 
-/** However busy the dock is, a device asks no more often than this. */
-const RECOUNT_MS = 3000;
+/** However busy the dock is, a device asks no more often than this. For as long, a count can disagree with the list. */
+const RECOUNT_MS = 1000;
 
 /** Changes only with what is counted, which a shipment's second photo or a tag seldom touches. */
 const selectCountVersion = createSelector(
