@@ -43,7 +43,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onAccent' : 'text';
-  const calm = stacked && count ? 'text' : 'muted';
+  const calm = stacked && count && count !== '0' ? 'text' : 'muted';
   const countInk = alarming ? 'wrong' : calm;
   return (
     <Touchable

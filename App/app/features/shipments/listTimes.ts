@@ -3,6 +3,8 @@ import { dayInZone, formatInZone } from '@stowshot/data';
 import { shiftDay } from '@app/utils/days';
 
 const MINUTE_MS = 60_000;
+/** So close to today, a date needs no year, even across New Year. */
+const NEAR_DAYS = 60;
 
 /** A due time on its site's clock, in as few words as leave no doubt. */
 export function shortDue(dueAt: string, timeZone: string, now: string): string {
@@ -12,11 +14,13 @@ export function shortDue(dueAt: string, timeZone: string, now: string): string {
     [today]: '[Today] HH:mm',
     [shiftDay(today, 1)]: '[Tomorrow] HH:mm',
   };
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const needsYear =
+    day.slice(0, 4) !== today.slice(0, 4) &&
+    (day < shiftDay(today, -NEAR_DAYS) || day > shiftDay(today, NEAR_DAYS));
   return formatInZone(
     dueAt,
     timeZone,
-    near[day] ?? (isThisYear ? 'D MMM HH:mm' : 'D MMM YYYY'),
+    near[day] ?? (needsYear ? 'D MMM YYYY' : 'D MMM HH:mm'),
   );
 }
 

@@ -5,16 +5,16 @@ import { formatInZone, instantOfClock, type Shipment } from '@stowshot/data';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import {
-  selectShipments,
   useCustomers,
   useSiteClocks,
   useSites,
+  useUsesDueTimes,
 } from '@app/data';
 import {
   CustomerRow,
   SiteRow,
 } from '@app/features/directory/components/DirectoryRow';
-import { useStoreSelector } from '@app/redux';
+import { hasChoice } from '@app/features/directory/hasChoice';
 
 import { DUE_PATTERN, DueSheet } from './DueSheet';
 
@@ -33,15 +33,9 @@ export function FilingFields({
   values: { customerId = null, siteId = null, dueAt = null },
   onChange,
 }: FilingFieldsProps): ReactElement | null {
-  const hasCustomers = useCustomers().some(
-    ({ id, archived }) => !archived || id === seen.customerId,
-  );
-  const hasSites = useSites().some(
-    ({ id, archived }) => !archived || id === seen.siteId,
-  );
-  const usesDue = useStoreSelector(state =>
-    [...selectShipments(state).values()].some(shipment => shipment.dueAt),
-  );
+  const hasCustomers = hasChoice(useCustomers(), seen.customerId);
+  const hasSites = hasChoice(useSites(), seen.siteId);
+  const usesDue = useUsesDueTimes();
   const clockAt = useSiteClocks();
   const [choosingDue, setChoosingDue] = useState(false);
   if (!hasCustomers && !hasSites && !usesDue && !dueAt) return null;

@@ -41,7 +41,7 @@ export function ListActions({
     isOperator && {
       icon: 'file-table-outline',
       label: 'Import a booking list',
-      detail: 'From a CSV file or pasted rows',
+      detail: 'From a workbook, a CSV file or pasted rows',
       onPress: () => navigation.navigate('ImportShipments'),
     },
     !!onTick && {

@@ -150,7 +150,7 @@ export const ShipmentCard = memo(function ShipmentCard({
           {filedUnder}
         </Text>
       )}
-      <Due shipment={shipment} />
+      {shipment.status === 'draft' && <Due shipment={shipment} />}
       {!!match && (
         <InlineMessage tone="accent" icon="magnify" message={match} />
       )}

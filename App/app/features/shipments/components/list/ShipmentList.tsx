@@ -6,7 +6,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { LIMITS, type Shipment } from '@stowshot/data';
@@ -40,6 +40,9 @@ const TickBar = lazy(async () => ({
   default: (await import('./TickBar')).TickBar,
 }));
 
+/** In a narrower window, a table that shares the desk has no room for the chips in one line. */
+const WIDE_DESK = 1700;
+
 interface ShipmentListProps extends Pick<Listing, 'selectedId' | 'onOpen'> {
   filter: ShipmentFilter;
   /** Makes it a table, which has the desk to itself or shares it with what is open. */
@@ -63,6 +66,8 @@ export function ShipmentList({
   const device = useDevice();
   const width = useWidthClass();
   const sideways = useIsSideways();
+  const squeezed =
+    useWindowDimensions().width < WIDE_DESK && table === 'beside';
   const mayCreate = useHasRole('operator');
   const hasUploads = useHasUploads();
   // Cards have no headings that could show a sort or undo it.
@@ -94,7 +99,7 @@ export function ShipmentList({
     </View>
   );
   const wideFilters = (
-    <CountedChips {...filtering} shape={table === 'beside' ? 'tiles' : 'row'}>
+    <CountedChips {...filtering} shape={squeezed ? 'tiles' : 'row'}>
       {sideways && <PickerChips {...filtering} />}
     </CountedChips>
   );
