@@ -206,6 +206,34 @@ test.describe('on a desk', () => {
   });
 
   testOnNewDevice(
+    'rows that move under the pointer neither stay shaded nor take the second half of a double click',
+    async ({ page, org }) => {
+      const dueAt = '2020-01-31T08:00:00Z';
+      const oldest = await org.draft({ reference: 'EX-1', dueAt });
+      for (const reference of ['EX-2', 'EX-3']) await org.draft({ reference });
+      // Here the chips need a second line once a shipment is open.
+      await page.setViewportSize({ width: 1280, height: 720 });
+      await signIn(page, org.viewer);
+      await radio(page, 'Table').click();
+      const rows = page.getByRole('row', { name: /EX-/ });
+      const shaded = () =>
+        rows.evaluateAll(all =>
+          all.map(({ lastElementChild }) => !lastElementChild.role),
+        );
+
+      const { x, y } = await rows.nth(1).boundingBox();
+      await page.mouse.move(x + 100, y + 20);
+      await expect.poll(shaded).toEqual([false, true, false]);
+      await org.upload(oldest);
+      await expect(rows).toHaveText([/EX-1/, /EX-3/, /EX-2/]);
+      await expect.poll(shaded).toEqual([false, true, false]);
+
+      await rows.nth(1).getByText('EX-3').dblclick();
+      await expect(page).toHaveTitle('EX-3 · Stowshot');
+    },
+  );
+
+  testOnNewDevice(
     'the table is sorted, opened, ticked and exported by keyboard, and sorts offline',
     async ({ page, context, org }) => {
       const { keyboard } = page;

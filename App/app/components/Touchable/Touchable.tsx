@@ -43,6 +43,15 @@ function pressOnSpace(onPress: () => void): object {
   };
 }
 
+let endLastHover: (() => void) | undefined;
+
+/** A browser reports no leaving to an element that is moved from under the pointer, as in a list that is reordered. */
+function beginHover(setHovered: (hovered: boolean) => void): void {
+  endLastHover?.();
+  endLastHover = () => setHovered(false);
+  setHovered(true);
+}
+
 /** Anything that can be pressed. It is shaded while hovered or pressed, whatever its own colours. */
 export function Touchable({
   role = 'button',
@@ -60,7 +69,7 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={() => onPress?.()}
-      onHoverIn={() => setHovered(true)}
+      onHoverIn={() => beginHover(setHovered)}
       onHoverOut={() => setHovered(false)}
       {...(enabled &&
         onPress &&

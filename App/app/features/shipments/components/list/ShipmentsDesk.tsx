@@ -21,6 +21,7 @@ import type { Shipment } from '@stowshot/data';
 
 import { ErrorBoundary } from '@app/components/ErrorBoundary';
 import { SplitView } from '@app/components/SplitView';
+import { TapGuard } from '@app/components/TapGuard';
 import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { StackParams } from '@app/navigation/routes';
@@ -139,13 +140,17 @@ export function ShipmentsDesk({
   );
 
   return (
-    <SplitView
-      list={list}
-      wideList={asTable}
-      detailHidden={asTable && table === 'alone'}
-      listHidden={!BESIDE_THE_LIST.some(name => name === top?.name)}
-    >
-      <PreviewIdContext value={shownId}>{children}</PreviewIdContext>
-    </SplitView>
+    <>
+      <SplitView
+        list={list}
+        wideList={asTable}
+        detailHidden={asTable && table === 'alone'}
+        listHidden={!BESIDE_THE_LIST.some(name => name === top?.name)}
+      >
+        <PreviewIdContext value={shownId}>{children}</PreviewIdContext>
+      </SplitView>
+      {/* The table makes room for what opens, so the second half of a double click would land on something else. */}
+      {asTable && <TapGuard offer={table} />}
+    </>
   );
 }
