@@ -169,6 +169,7 @@ test('a link made by hand outlives filing, and never names a later customer', as
     return [(await page.json()).customer?.name, /Acme|Bolt/.exec(text)?.[0]];
   }
   const acmes = await admin.call('createLink', order);
+  const awaiting = await admin.call('createLink', { shipmentId: id });
   expect(await namedBy(acmes)).toEqual(['Acme', 'Acme']);
 
   await admin.call('fileShipments', { ids: [id], customerId: bolt.id });
@@ -177,6 +178,10 @@ test('a link made by hand outlives filing, and never names a later customer', as
   expect(await namedBy(acmes)).toEqual([undefined, undefined]);
   const page = await send(server, 'getShared', { token: bolts.token });
   expect((await page.json()).report.ready).toBe(true);
+
+  await admin.call('generateReport', order);
+  const { items } = await admin.call('listLinks', { shipmentId: id });
+  expect(items.find(link => link.id === awaiting.id).templateId).toBeNull();
 });
 
 test('shipments are filed while a photo moves between them', async () => {

@@ -124,7 +124,7 @@ export async function startingFiling(
 }
 
 /** For locked shipments, as they were before they got this customer. */
-export function revokeFormerCustomersLinks(
+export async function revokeFormerCustomersLinks(
   context: MemberContext,
   shipments: readonly Shipment[],
   { customerId }: Filing,
@@ -134,7 +134,15 @@ export function revokeFormerCustomersLinks(
       former && customerId !== undefined && customerId !== former,
   );
   const ids = left.map(({ id }) => id);
-  return revokeAutomaticLinks(context, 'shipmentId', ids);
+  if (ids.length === 0) return;
+  await revokeAutomaticLinks(context, 'shipmentId', ids);
+  // The next report's template may have the new customer's name in its header.
+  await context.db
+    .updateTable('links')
+    .set({ awaitsTemplate: false })
+    .where('shipmentId', '=', anyOf(ids))
+    .where('awaitsTemplate', '=', true)
+    .execute();
 }
 
 export async function fileLocked(
