@@ -315,3 +315,23 @@ test("a submitted shipment's photos keep their step's name when it is renamed", 
   await expect(tilesOf(page).first()).toHaveAccessibleName(/^R2\. Bolt\./);
   await expect(tilesOf(page).last()).toHaveAccessibleName(/^R1\. Seal\./);
 });
+
+testOnNewDevice(
+  'on a slow link, a thumbnail stops loading once its tile has left the grid',
+  async ({ page, org }) => {
+    const { id } = await org.upload(await org.draft());
+    const thumbnail = new RegExp(`/${id}/thumb`);
+    await page.route(thumbnail, () => undefined);
+    await Promise.all([
+      page.waitForRequest(thumbnail),
+      signIn(page, org.viewer, '/repository'),
+    ]);
+
+    const givenUp = page.waitForEvent('requestfailed', request =>
+      thumbnail.test(request.url()),
+    );
+    await page.getByRole('searchbox').fill('nothing like it');
+    await expect(tilesOf(page)).toHaveCount(0);
+    expect((await givenUp).failure().errorText).toBe('net::ERR_ABORTED');
+  },
+);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
-import { Image } from '@app/components/Image';
+import { Image, Thumbnail } from '@app/components/Image';
 import { Text } from '@app/components/Text';
 import { useImageAttempt, useOnline, usePhotoSources } from '@app/data';
 import { space } from '@app/theme';
@@ -44,16 +44,19 @@ export function PhotoImage({
       )}
       {layers.map(
         (layer, depth) =>
-          layer && (
+          layer &&
+          (size === 'thumb' ? (
+            <Thumbnail key={depth} {...layer} />
+          ) : (
             <Image
               key={depth}
               {...layer}
-              resizeMode={size === 'thumb' ? 'cover' : 'contain'}
+              resizeMode="contain"
               // Without this, Android decodes a waiting photo at full size.
               resizeMethod="resize"
               style={StyleSheet.absoluteFill}
             />
-          ),
+          )),
       )}
     </View>
   );
