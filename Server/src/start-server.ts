@@ -28,6 +28,7 @@ import { listen, type Listener } from './http/listen';
 import { serveOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { createRouter } from './http/router';
+import { REQUEST_CONNECTIONS } from './http/transactions';
 import { startJobRunner } from './jobs/job-runner';
 import { upkeepJobs } from './jobs/upkeep';
 import type { Mailer } from './mail/mailer';
@@ -51,7 +52,6 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-const REQUEST_CONNECTIONS = 10;
 const SIDE_CONNECTIONS = 4;
 
 /** A full disk does not stop the start, since people must get in to make room. */

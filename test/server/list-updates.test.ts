@@ -274,3 +274,32 @@ test('columns and the order of dates that one person chose serve the whole organ
   });
   await expect((await office()).load(csv)).rejects.toThrow(/No header row/);
 });
+
+test("a dock that waits for an import's drafts does not hold up another organisation", async () => {
+  const [org, other] = await Promise.all([office(), office()]);
+  const { id } = await org.draft();
+  const longImport = await server.pool.connect();
+  await longImport.query('begin');
+  await longImport.query('select from shipments where id = $1 for update', [
+    id,
+  ]);
+  const dock = Array.from({ length: 12 }).flatMap(() => [
+    org.call('updateShipment', { id, sealNo: 'DOCK1' }),
+    org.upload({ id }),
+  ]);
+  try {
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect
+      .poll(async () => (await server.pool.query(waiting)).rowCount, {
+        timeout: 30_000,
+      })
+      .toBeGreaterThanOrEqual(8);
+    await other.upload(await other.draft());
+    expect(await other.shipments()).toMatchObject([{ photoCount: 1 }]);
+  } finally {
+    await longImport.query('commit');
+    longImport.release();
+  }
+  await Promise.all(dock);
+  expect(await org.shipments()).toMatchObject([{ photoCount: 12 }]);
+});

@@ -21,6 +21,7 @@ import { waitingWorkHeader, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
 import { readInput } from './input';
 import { sendFile } from './send-file';
+import { withinShare } from './transactions';
 
 interface RouterParts {
   db: Database;
@@ -122,15 +123,23 @@ async function answer(
       return await handler.ownTransaction(contextOn(parts.db));
     if (endpoint.method === 'get') return await handler(contextOn(parts.db));
 
-    return await parts.db.transaction().execute(trx => {
-      const work = (): Promise<unknown> => handler(contextOn(trx));
-      const key = request.get('Idempotency-Key');
-      if (!key || !caller) return work();
-      // A viewer changes nothing, and a remembered reply might show what has since left their reach.
-      if (principal && !mayWrite(principal)) return work();
-      const route = `${principal?.orgId} ${request.method} ${request.path}`;
-      return onlyOnce(trx, { key, userId: caller.user.id, route, input }, work);
-    });
+    const transact = (): Promise<unknown> =>
+      parts.db.transaction().execute(trx => {
+        const work = (): Promise<unknown> => handler(contextOn(trx));
+        const key = request.get('Idempotency-Key');
+        if (!key || !caller) return work();
+        // A viewer changes nothing, and a remembered reply might show what has since left their reach.
+        if (principal && !mayWrite(principal)) return work();
+        const route = `${principal?.orgId} ${request.method} ${request.path}`;
+        return onlyOnce(
+          trx,
+          { key, userId: caller.user.id, route, input },
+          work,
+        );
+      });
+    return await (principal
+      ? withinShare(principal.orgId, transact)
+      : transact());
   } finally {
     await image?.discard();
   }

@@ -15,8 +15,10 @@ import {
   toSearchKey,
 } from '@stowshot/data';
 
+import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { decodeList } from '../../http/list-body';
+import { withinShare } from '../../http/transactions';
 import { fingerprint } from '../../utils/fingerprint';
 import { lockOrganisation } from '../organisations/queries';
 import { applyTargets, type ChosenTarget } from './apply';
@@ -151,7 +153,7 @@ export async function importList(
   }
   const decisions = new Map(input.rows.map(each => [each.row, each]));
 
-  return context.db.transaction().execute(async db => {
+  async function apply(db: OrgDatabase): Promise<Reply<'importList'>> {
     // Or two imports of one list would each find all of its rows new.
     await lockOrganisation(db);
     const chosen: ChosenTarget[] = [];
@@ -187,5 +189,8 @@ export async function importList(
     }
     const done = await applyTargets({ ...context, db }, chosen, office);
     return { ...done, overtaken, remaining };
-  });
+  }
+  return withinShare(context.user.orgId, () =>
+    context.db.transaction().execute(apply),
+  );
 }

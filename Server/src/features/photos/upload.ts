@@ -9,6 +9,7 @@ import {
 import type { FileStore } from '../../files/file-store';
 import { noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
+import { withinShare } from '../../http/transactions';
 import { inspectImage } from '../../images/inspect';
 import { zoneAt } from '../directory/zones';
 import { currentOrganisation } from '../organisations/queries';
@@ -66,11 +67,13 @@ export async function uploadPhoto(
   // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
   let inUse = false;
   try {
-    return await db.transaction().execute(async trx => {
-      const receipt = await recordUpload({ db: trx, user }, input, stored);
-      inUse = receipt.storagePath === storagePath;
-      return receipt;
-    });
+    return await withinShare(user.orgId, () =>
+      db.transaction().execute(async trx => {
+        const receipt = await recordUpload({ db: trx, user }, input, stored);
+        inUse = receipt.storagePath === storagePath;
+        return receipt;
+      }),
+    );
   } finally {
     if (!inUse) await files.remove([storagePath]);
   }
