@@ -1,5 +1,5 @@
-import { workbookOf } from '../support/workbook';
 import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import { previewWorkbook } from './support/booking-lists';
 import { button, field, radio, row, words } from './support/locators';
 
 const LIST = [
@@ -110,24 +110,9 @@ test('an admin teaches Stowshot their workbook once, and a corrected one then sh
     page.getByRole('group', { name: `Row ${number}`, exact: true });
   const shipment = async (q: string) =>
     (await org.admin.call('listShipments', { q })).items[0];
-  async function chooseWorkbook() {
-    await button(page, 'List actions').click();
-    await row(page, 'Import a booking list').click();
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      row(page, 'Choose a workbook').click(),
-    ]);
-    const header = [
-      'Viite',
-      'Kontti',
-      'Varaus',
-      'Client',
-      'Depot',
-      'Määräaika',
-    ];
-    const buffer = workbookOf([header, ['Viikko 5'], ...rows]);
-    await chooser.setFiles({ name: 'viikko 5.xlsx', mimeType: '', buffer });
-  }
+  const header = ['Viite', 'Kontti', 'Varaus', 'Client', 'Depot', 'Määräaika'];
+  const chooseWorkbook = () =>
+    previewWorkbook(page, [header, ['Viikko 5'], ...rows]);
   await signIn(page, org.admin);
 
   await test.step('columns, dates and missing names are settled in the preview', async () => {

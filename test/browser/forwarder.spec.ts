@@ -1,6 +1,7 @@
 import { plainPicture } from '../support/organisation';
-import { dateCell, workbookOf } from '../support/workbook';
+import { dateCell } from '../support/workbook';
 import { expect, pickWithoutCamera, signIn, signOut, test } from './fixtures';
+import { previewWorkbook } from './support/booking-lists';
 import { button, field, radio, row, tab, words } from './support/locators';
 
 const SITES = [
@@ -43,21 +44,13 @@ test('a workbook of 150 jobs is imported, corrected and worked, and each custome
     page.getByRole('group', { name: /^Row/ }).filter({ hasText: reference });
   const shipment = async (reference: string) =>
     (await call('listShipments', { reference })).items[0];
-  async function chooseWorkbook() {
-    await button(page, 'List actions').click();
-    await row(page, 'Import a booking list').click();
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      row(page, 'Choose a workbook').click(),
-    ]);
-    const buffer = workbookOf([
+  const chooseWorkbook = () =>
+    previewWorkbook(page, [
       Object.keys(jobs[0]),
       ['Week 5'],
       ...jobs.map(Object.values),
       ['Printed by Anna'],
     ]);
-    await chooser.setFiles({ name: 'Week 5.xlsx', mimeType: '', buffer });
-  }
   const phone = page.viewportSize();
   await page.setViewportSize({ width: 1440, height: 900 });
   await signIn(page, org.admin);

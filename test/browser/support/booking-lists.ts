@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { workbookOf } from '../../support/workbook';
+import { button, row } from './locators';
+
+/** From Shipments, opens the preview of a workbook with these rows. */
+export async function previewWorkbook(page: Page, rows: unknown[][]) {
+  await button(page, 'List actions').click();
+  await row(page, 'Import a booking list').click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    row(page, 'Choose a workbook').click(),
+  ]);
+  const buffer = workbookOf(rows);
+  await chooser.setFiles({ name: 'Week 5.xlsx', mimeType: '', buffer });
+}
