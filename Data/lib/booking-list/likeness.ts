@@ -7,7 +7,10 @@ import type { ListRow } from './read-row';
 type Row = Pick<ListRow, 'values'>;
 
 /** How many of a row's values the shipment has, or had from the last import. */
-export function agreement({ values }: Row, { now, last }: KnownShipment): number {
+export function agreement(
+  { values }: Row,
+  { now, last }: KnownShipment,
+): number {
   return comparedFields(values).filter(
     field => now[field] === values[field] || last[field] === values[field],
   ).length;

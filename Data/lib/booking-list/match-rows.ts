@@ -192,14 +192,15 @@ function finder(
   };
 }
 
-function runSearch(
+function* runSearch(
   search: Search,
   rows: readonly Row[],
   free: Set<KnownShipment>,
   matches: Map<number, RowMatch>,
   mode: ImportMode,
-): void {
+): Generator<typeof matches> {
   const find = finder(search, free);
+  yield matches;
   function claim({ row }: Row, shipment: KnownShipment): void {
     free.delete(shipment);
     matches.set(row, { shipments: [shipment], mayBeNew: search.mayBeNew });
@@ -218,6 +219,7 @@ function runSearch(
     return !equal && fitting.length > 0;
   });
 
+  yield matches;
   const doubtful = changed.filter(row => {
     const fitting = find(row);
     const drafts = fitting.filter(isDraft);
@@ -252,7 +254,7 @@ function runSearch(
 
 /**
  * By row number. A row without a match is new. Of equal shipments, the earlier rows get the earlier ones.
- * It yields before each search, so that a server can do other work in between, and the last map is complete.
+ * It yields after each pass, so that a server can do other work in between, and the last map is complete.
  */
 export function* matchRows(
   rows: readonly Row[],
@@ -286,7 +288,7 @@ export function* matchRows(
     const left = rows.filter(({ row }) => !matches.has(row));
     if (left.length === 0 || free.size === 0) break;
     if (search.modes?.includes(mode) ?? true)
-      runSearch(search, left, free, matches, mode);
+      yield* runSearch(search, left, free, matches, mode);
   }
   yield matches;
 }
