@@ -126,6 +126,19 @@ test.each(['oneLine', 'twoLines'])(
   },
 );
 
+test('nor are they where half its owner code is hidden, beside its carrier’s name', async () => {
+  const pixels = await pixelsOf(
+    scene(
+      VIEW,
+      rect(VIEW, '#c9c8b8'),
+      print('OOLU 305438', [-100, -500], 60),
+      print('LU3054383', [0, 100], 70),
+      print('OOCL', [-100, 260], 90, '#b3202a'),
+    ),
+  );
+  expect((await reader.readNumbers(pixels, SEAL_STEP)).sealNo).toBeNull();
+});
+
 test.each(Object.entries(LOOK_ALIKES))(
   'no number is taken from a look-alike: %s',
   async (_, draw) => {

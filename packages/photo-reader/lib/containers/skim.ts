@@ -131,6 +131,12 @@ export async function belongsToContainer(
     ballot.winners().some(({ value }) => value.includes(digits));
   if (isKnown()) return true;
   if (!/^([A-Z]{0,3}U)?\d{5,7}$/.test(compact)) return false;
+  const followsOwnerCode = scanner
+    .linesRead()
+    .some(
+      line => OWNER_CODE.test(line.compact) && line.compact.includes(digits),
+    );
+  if (followsOwnerCode) return true;
   // A stacked number can be read as a line on its side.
   for (const lead of columnLeads([turn(box, -1)]))
     await readStacked(scanner, ballot, lead, pixels);

@@ -3,7 +3,7 @@ import { partition, sum } from 'es-toolkit';
 import type { Line } from '../page/line';
 import type { Scanner } from '../page/scanner';
 import { findLabels } from '../paperwork/labels';
-import { areaOf, type Box, contains, distance, pad } from '../picture/box';
+import { areaOf, type Box, contains, distance } from '../picture/box';
 import type { Picture } from '../picture/picture';
 import { type Body, bodyUnder } from './body';
 
@@ -52,8 +52,6 @@ const RETAIL_GROUPS = /(?<![A-Z]\d ?)\d{2} +\d{5}|\d{5} +\d{3}/;
 /** A serial is level within this angle, and small under this share of the photo's side. */
 const LEVEL = Math.PI / 6;
 const SMALL = 0.16;
-/** A patch often covers only a seal's code. Its serial may lie this share of its side beyond it. */
-const PATCH_RIM = 0.25;
 
 /** Up to these shares of its surroundings, a body is a small thing, or at least has edges. */
 export const SPREAD = { small: 0.3, bounded: 0.55 };
@@ -104,9 +102,7 @@ export function surroundingsOf(
     body: bodyUnder(picture, serial),
     print,
     elsewhere,
-    isOnPatch: patches.some(patch =>
-      contains(pad(patch, PATCH_RIM, PATCH_RIM), serial),
-    ),
+    isOnPatch: patches.some(patch => contains(patch, serial)),
     ...postureOf(picture, serial),
   };
 }
@@ -129,16 +125,8 @@ export function isSealNumber(
     [markings.some(({ compact }) => SEAL_WORDS.test(compact)), 3],
     [markings.some(({ compact }) => CARRIERS.test(compact)), 2],
     [isSealStep && !isDistant && (isOnPatch || !isCrowded), 2],
-    // A bolt and its lock carry the same number, whose end the door's hasp may hide.
-    [
-      !isLevel &&
-        elsewhere.some(
-          ({ compact }) =>
-            compact.length >= Math.min(6, serial.length) &&
-            serial.startsWith(compact),
-        ),
-      2,
-    ],
+    // A bolt and its lock carry the same number.
+    [!isLevel && elsewhere.some(({ compact }) => compact === serial), 2],
     [body.spread < SPREAD.bounded && (body.isPlastic || hangs), 2],
     [body.isVivid, 1],
     [body.isStickerOnCarton, -1],
