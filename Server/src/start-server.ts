@@ -71,6 +71,7 @@ async function assemble(
   const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
   // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.
   const sidePool = openPool(settings.DATABASE_URL, SIDE_CONNECTIONS, logger);
+  const limits = createRateLimits(sidePool);
   onClose(() => closePool(pool));
   onClose(() => closePool(sidePool));
 
@@ -90,7 +91,7 @@ async function assemble(
     sidePool,
     {
       ...accountJobs(db, mailer, settings),
-      ...linkJobs(db, mailer, settings),
+      ...linkJobs(db, mailer, settings, limits),
       ...exceptionMailJobs(db, mailer, settings),
       ...shipmentJobs(db),
       ...photoJobs(db, files),
@@ -101,7 +102,6 @@ async function assemble(
   );
   onClose(() => jobs.stop());
 
-  const limits = createRateLimits(sidePool);
   const services: Services = {
     settings,
     files,

@@ -294,3 +294,22 @@ test('Submit works while the mail server is down, and admins are shown what has 
   await admin.call('revokeLink', { id: left[0].id });
   expect(await unsent()).toEqual([]);
 });
+
+test('past the organisation’s allowance a mail waits, says why, and then goes once', async () => {
+  const key = `mailOnSubmit-account:${hash('sha256', JSON.stringify(org.id))}`;
+  const forget = () =>
+    server.pool.query('delete from rate_limits where key = $1', [key]);
+  await forget();
+  await server.pool.query('insert into rate_limits values ($1, 1000, $2)', [
+    key,
+    Date.now() + 600_000,
+  ]);
+  const ann = newAddress();
+  const shipment = await submit(await draftFor(await newCustomer([ann])));
+  await soon(() => linksOf(shipment)).toMatchObject([
+    { mailStatus: 'waiting', mailReason: 'too_many' },
+  ]);
+
+  await forget();
+  expect(await mailsTo(ann)).toHaveLength(1);
+});

@@ -12,6 +12,8 @@ export const mailOutcomeSchema = z.object({
 export type MailOutcome = z.infer<typeof mailOutcomeSchema>;
 
 export const MAIL_REASONS = {
+  /** The organisation has used up its allowance of automatic mails for the moment. */
+  tooMany: 'too_many',
   /** The mail server gave no reply. */
   unreachable: 'unreachable',
   /** The link or invitation ended before its mail could go. */

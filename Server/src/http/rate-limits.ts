@@ -15,6 +15,8 @@ const ALLOWANCES = {
   mail: { account: 5, address: 300, counts: 'all' },
   invitation: { account: 200, address: 1000, counts: 'all' },
   linkMail: { account: 200, address: 1000, counts: 'all' },
+  // By organisation.
+  mailOnSubmit: { account: 1000, address: 1000, counts: 'all' },
   linkGuess: { account: 30, address: 30, counts: 'failures' },
   // By the version of a shipment, so that visitors cannot have a PDF that fails tried for ever.
   linkPdf: { account: 5, address: 5, counts: 'failures' },

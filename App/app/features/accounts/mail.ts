@@ -1,6 +1,8 @@
 import { lookUp, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
 
 function whyWaiting(reason: string): string {
+  if (reason === MAIL_REASONS.tooMany)
+    return 'Very many mails have just gone out. Stowshot will send this one later.';
   return reason === MAIL_REASONS.unreachable
     ? 'The mail server cannot be reached. Stowshot keeps trying.'
     : `The mail server answered “${reason}”. Stowshot keeps trying.`;

@@ -50,10 +50,9 @@ function directoryOf<Entry extends Customer | Site>(
       .orderBy('name')
       .orderBy('id')
       .$castTo<Entry>();
-  const all = (db: OrgDatabase): Promise<Entry[]> =>
-    select(db).execute() as Promise<Entry[]>;
+  const all = (db: OrgDatabase): Promise<Entry[]> => select(db).execute();
   const find = (db: OrgDatabase, ids: readonly string[]): Promise<Entry[]> =>
-    select(db).where('id', '=', anyOf(ids)).execute() as Promise<Entry[]>;
+    select(db).where('id', '=', anyOf(ids)).execute();
 
   async function require(db: OrgDatabase, id: string): Promise<Entry> {
     const [entry] = await find(db, [id]);

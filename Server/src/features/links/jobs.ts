@@ -3,6 +3,7 @@ import { isLinkLive, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
+import { type RateLimits, TooOftenError } from '../../http/rate-limits';
 import type { JobHandlers } from '../../jobs/jobs';
 import { deliver } from '../../mail/deliver';
 import { composeMail } from '../../mail/letter';
@@ -31,6 +32,7 @@ export function linkJobs(
   database: Database,
   mailer: Mailer,
   settings: Settings,
+  limits: RateLimits,
 ): JobHandlers<'linkContacts' | 'mailLink'> {
   return {
     linkContacts: ({ orgId, ...submission }) =>
@@ -53,12 +55,20 @@ export function linkJobs(
       const { url } = addressOf(settings, link.selector);
       const letter = await writeLetter(db, link, url);
       const identity = [linkId, job.id];
-      await deliver(
-        mailer,
-        { ...composeMail(email, letter), identity },
-        job,
-        note,
-      );
+      const mail = { ...composeMail(email, letter), identity };
+      const send = (): Promise<void> => deliver(mailer, mail, job, note);
+      // A mail that a person asked for was counted with their request.
+      if (!link.automatic || link.resent) return send();
+      try {
+        await limits.attempt('mailOnSubmit', { account: orgId }, send);
+      } catch (error) {
+        if (error instanceof TooOftenError)
+          await note({
+            mailStatus: 'waiting',
+            mailReason: MAIL_REASONS.tooMany,
+          });
+        throw error;
+      }
     },
   };
 }
