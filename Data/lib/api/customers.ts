@@ -32,15 +32,13 @@ export const customerEndpoints = {
     path: '/customers/:id',
     access: 'admin',
     summary: 'Change, archive or restore a customer',
-    input: customerFieldsSchema
-      .partial()
-      .extend({
-        ...byId.shape,
-        was: customerSchema
-          .pick({ name: true, contacts: true, mailOnSubmit: true })
-          .partial()
-          .optional(),
-      }),
+    input: customerFieldsSchema.partial().extend({
+      ...byId.shape,
+      was: customerSchema
+        .pick({ name: true, contacts: true, mailOnSubmit: true })
+        .partial()
+        .optional(),
+    }),
     reply: customerSchema,
   },
   deleteCustomer: {

@@ -32,15 +32,10 @@ export const siteEndpoints = {
     path: '/sites/:id',
     access: 'admin',
     summary: 'Change, archive or restore a site',
-    input: siteFieldsSchema
-      .partial()
-      .extend({
-        ...byId.shape,
-        was: siteSchema
-          .pick({ name: true, timeZone: true })
-          .partial()
-          .optional(),
-      }),
+    input: siteFieldsSchema.partial().extend({
+      ...byId.shape,
+      was: siteSchema.pick({ name: true, timeZone: true }).partial().optional(),
+    }),
     reply: siteSchema,
   },
   deleteSite: {

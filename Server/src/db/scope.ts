@@ -27,7 +27,7 @@ import { CAMEL_CASE, type Database } from './database';
 import { maskSelection } from './masks';
 import { requirePolicy } from './policies';
 import { asServer, mayWrite, type Principal } from './principal';
-import type { OrgTables, Tables } from './tables';
+import type { OrgTables } from './tables';
 
 /**
  * The database as one principal sees it. Every table that a query built on it reads, joins, updates or

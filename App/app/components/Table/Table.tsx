@@ -2,9 +2,9 @@ import {
   type ReactElement,
   useEffect,
   useId,
+  useMemo,
   useRef,
   useState,
-  useMemo,
 } from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
 

@@ -140,13 +140,11 @@ export async function saveLayout(
     .insertInto('listLayouts')
     .values({ ...layout, hash: fingerprint(headings) })
     .onConflict(conflict =>
-      conflict
-        .columns(['orgId', 'hash'])
-        .doUpdateSet({
-          fields,
-          dateOrder: dateOrder ?? undefined,
-          chosenAt: NOW,
-        }),
+      conflict.columns(['orgId', 'hash']).doUpdateSet({
+        fields,
+        dateOrder: dateOrder ?? undefined,
+        chosenAt: NOW,
+      }),
     )
     .execute();
   await db

@@ -35,13 +35,11 @@ export function MissingNames({
   const [failure, setFailure] = useState<{ title: string; message: string }>();
   const zoneOf = (site: string): string => zones.get(site) ?? usualZone;
   const names = (['customers', 'sites'] as const).flatMap(kind =>
-    missing[kind]
-      .slice(0, MOST_NAMES)
-      .map(name => ({
-        name,
-        isSite: kind === 'sites',
-        key: `${kind} ${name}`,
-      })),
+    missing[kind].slice(0, MOST_NAMES).map(name => ({
+      name,
+      isSite: kind === 'sites',
+      key: `${kind} ${name}`,
+    })),
   );
   const ticked = names.filter(({ key }) => !unticked[key]);
 
