@@ -57,9 +57,18 @@ test('a large file is read from a small copy despite a cut, and a HEIC as it is'
     const replied = page.waitForResponse('**/api/ai-ocr');
     await pickPhotos(button(page, 'Gallery'), file);
     const reply = await replied;
-    const sent = await reply.request().headerValue('content-length');
-    return { sent: Number(sent), ...(await reply.json()) };
+    const sent = await page.evaluate(() => window.sentBytes);
+    return { sent, ...(await reply.json()) };
   }
+  // Playwright reports no Content-Length for a request that it has intercepted.
+  await page.addInitScript(() => {
+    window.XMLHttpRequest = class extends XMLHttpRequest {
+      send(body) {
+        if (body instanceof FormData) window.sentBytes = body.get('image').size;
+        super.send(body);
+      }
+    };
+  });
   const doors = drawDoors({ containerNo: 'CSQU3054383', view: 'upperHalf' });
   const onItsSide = await sharp(await photograph(doors, { size: 2400 }))
     .rotate(270)
