@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { Semaphore } from 'es-toolkit';
 
 import type { FileLocation } from '@stowshot/data';
 
@@ -20,22 +21,54 @@ const COVER = {
   pointerEvents: 'none',
 } as const;
 
+const LOADING_AT_ONCE = 16;
+/** Requests that hang must not hold up the pictures that are cached. */
+const LONGEST_TURN_MS = 3000;
+const turns = new Semaphore(LOADING_AT_ONCE);
+
 /**
- * react-native-web lets an image load on after it has left the page. Where a list scrolls faster than its pictures
- * come, those on screen would wait behind all that went before, each of which keeps its row in memory.
+ * A service worker cannot be told to give up a request. So a list that scrolls faster than its pictures come must not
+ * ask for them all, or those on screen, and its next page, would wait behind thousands that have gone by.
  */
+async function loadInTurn(
+  image: HTMLImageElement,
+  uri: string,
+  gone: AbortSignal,
+): Promise<void> {
+  await turns.acquire();
+  if (!gone.aborted) {
+    await new Promise(endTurn => {
+      image.onload = image.onerror = endTurn;
+      setTimeout(endTurn, LONGEST_TURN_MS);
+      image.src = uri;
+    });
+  }
+  turns.release();
+}
+
+/** Not react-native-web's Image, which starts loading at once and keeps its row in memory until that ends. */
 function BrowserThumbnail({
   source: { uri },
   onError,
 }: ThumbnailProps): ReactElement {
   const loadWhileShown = useCallback(
     (image: HTMLImageElement) => {
-      image.src = uri;
-      return () => image.removeAttribute('src');
+      const shown = new AbortController();
+      if (uri.startsWith('blob:')) image.src = uri;
+      else void loadInTurn(image, uri, shown.signal);
+      return () => shown.abort();
     },
     [uri],
   );
-  return <img ref={loadWhileShown} alt="" onError={onError} style={COVER} />;
+  return (
+    <img
+      key={uri}
+      ref={loadWhileShown}
+      alt=""
+      onError={onError}
+      style={COVER}
+    />
+  );
 }
 
 /** Covers its parent with one of a list's many small pictures. The parent names it for screen readers. */
