@@ -60,15 +60,6 @@ test('a large file is read from a small copy despite a cut, and a HEIC as it is'
     const sent = await page.evaluate(() => window.sentBytes);
     return { sent, ...(await reply.json()) };
   }
-  // Playwright reports no Content-Length for a request that it has intercepted.
-  await page.addInitScript(() => {
-    window.XMLHttpRequest = class extends XMLHttpRequest {
-      send(body) {
-        if (body instanceof FormData) window.sentBytes = body.get('image').size;
-        super.send(body);
-      }
-    };
-  });
   const doors = drawDoors({ containerNo: 'CSQU3054383', view: 'upperHalf' });
   const onItsSide = await sharp(await photograph(doors, { size: 2400 }))
     .rotate(270)
@@ -79,6 +70,15 @@ test('a large file is read from a small copy despite a cut, and a HEIC as it is'
   });
   await signIn(page, org.operator, '/shipments/new');
 
+  // Playwright reports no Content-Length for a request that it has intercepted.
+  await page.evaluate(() => {
+    window.XMLHttpRequest = class extends XMLHttpRequest {
+      send(body) {
+        if (body instanceof FormData) window.sentBytes = body.get('image').size;
+        super.send(body);
+      }
+    };
+  });
   await page.route('**/api/ai-ocr', route => route.abort(), { times: 1 });
   const copy = await scan(heavy(onItsSide));
   await expect(field(page, 'Container number')).toHaveValue('CSQU3054383');
