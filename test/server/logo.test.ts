@@ -22,10 +22,10 @@ const download = ({ logoId }) =>
   send(server, 'getLogo', { id: logoId }, viewer);
 
 /** Two bars, 300 by 100 together, far from the edges of a transparent picture. */
-const bars = ink =>
+const bars = (left, right = left, over = '') =>
   sharp(
     Buffer.from(
-      `<svg width="900" height="900"><path fill="${ink}" d="M300 400h100v100h-100zM500 400h100v100h-100z"/></svg>`,
+      `<svg width="900" height="900"><path fill="${left}" d="M300 400h100v100h-100z"/><path fill="${right}" d="M500 400h100v100h-100z"/>${over}</svg>`,
     ),
   );
 
@@ -36,6 +36,48 @@ test.each([
     bars('white').png(),
     356,
     17,
+  ],
+  [
+    'white and red ink get the dark plate too',
+    bars('white', 'red').png(),
+    356,
+    17,
+  ],
+  [
+    'navy and white ink get a grey plate',
+    bars('navy', 'white').png(),
+    356,
+    138,
+  ],
+  [
+    'so does a little white beside much navy',
+    bars('navy', 'navy', '<path fill="white" d="M410 400h20v20h-20z"/>').png(),
+    356,
+    138,
+  ],
+  [
+    'so does a little navy beside much white',
+    bars('white', 'white', '<path fill="navy" d="M410 400h20v20h-20z"/>').png(),
+    356,
+    138,
+  ],
+  [
+    'with grey ink as well, the plate is lighter',
+    bars('navy', 'white', '<path fill="#666" d="M410 400h20v99h-20z"/>').png(),
+    356,
+    176,
+  ],
+  [
+    'white within navy needs no plate',
+    bars('navy', 'navy', '<path fill="white" d="M310 410h80v80h-80z"/>').png(),
+    300,
+    255,
+  ],
+  [
+    'nor does a white fringe',
+    bars('navy', 'navy', '<path fill="white" d="M400 400h2v100h-2z"/>').png(),
+    300,
+    255,
   ],
   ['16-bit grey', bars('black').toColourspace('grey16').png(), 300, 255],
   [
