@@ -47,6 +47,8 @@ export function offline(): Plugin[] {
     workbox: {
       // Not the recognition files, which web/recognition/files.ts fetches for those who take photos.
       globPatterns: ['**/*.{html,js,mjs,css,woff2,svg}'],
+      // Only an admin who chooses a time zone needs the world's cities.
+      globIgnores: ['assets/cities-*.js'],
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
       navigateFallbackDenylist: [/^\/(api|shared)\//],
       clientsClaim: true,

@@ -1,18 +1,61 @@
 import { expect, test } from 'vitest';
 
+import { loadPlaces } from './places';
 import { findZones } from './timeZones';
 
+const places = await loadPlaces();
+const found = query => findZones(places, query).map(({ zone }) => zone.name);
+
 test.each([
-  ['rotterdam', 'Europe/Amsterdam'],
+  ['UK', 'Europe/London'],
+  ['U.A.E.', 'Asia/Dubai'],
+  ['India', 'Asia/Kolkata'],
+  ['indi', 'Asia/Kolkata'],
+  ['China', 'Asia/Shanghai'],
+  ['Korea', 'Asia/Seoul'],
   ['Singapore', 'Asia/Singapore'],
+  ['Shenzhen', 'Asia/Shanghai'],
+  ['Chennai', 'Asia/Kolkata'],
+  ['Miami', 'America/New_York'],
+  ['rotterdam', 'Europe/Amsterdam'],
+  ['Gothenburg', 'Europe/Stockholm'],
+  ['Gdańsk', 'Europe/Warsaw'],
+  ['Hải Phòng', 'Asia/Ho_Chi_Minh'],
   ['são paulo', 'America/Sao_Paulo'],
   [' los  angeles ', 'America/Los_Angeles'],
+  ['Portland', 'America/Los_Angeles'],
+  ['Portland, Maine', 'America/New_York'],
+  ['mexico manzanillo', 'America/Mexico_City'],
+  ['Texas', 'America/Chicago'],
   ['Asia/Calcutta', 'Asia/Kolkata'],
+  ['Pacific/Pitcairn', 'Pacific/Pitcairn'],
   ['utc', 'UTC'],
-])('searching for %j finds %s', (query, name) => {
-  expect(findZones(query).map(zone => zone.name)).toContain(name);
+])('searching for %j finds %s first', (query, name) => {
+  expect(found(query)[0]).toBe(name);
 });
 
-test('a place that does not exist finds nothing', () => {
-  expect(findZones('Atlantis Harbour')).toEqual([]);
+test('a country lists its zones by how many live there, and nothing that merely holds its letters', () => {
+  expect(found('USA').slice(0, 3)).toEqual([
+    'America/New_York',
+    'America/Chicago',
+    'America/Los_Angeles',
+  ]);
+  expect(found('USA')).not.toContain('Africa/Lusaka');
+});
+
+test('a zone names the place that it was found by', () => {
+  expect(findZones(places, 'Miami')[0].label).toBe(
+    'Miami, Florida, United States',
+  );
+});
+
+test.each([
+  ['Zhanjiang', 'Asia/Shanghai'],
+  ['Punta Arenas', 'America/Punta_Arenas'],
+])('%s is not offered the zone that it once was in', (city, name) => {
+  expect(found(city)).toEqual([name]);
+});
+
+test.each(['Atlantis Harbour', '?!'])('%j finds nothing', query => {
+  expect(found(query)).toEqual([]);
 });

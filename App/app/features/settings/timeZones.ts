@@ -1,27 +1,8 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import { uniqBy } from 'es-toolkit';
 
-import { formatInZone, isFoundIn, toSearchKey } from '@stowshot/data';
+import { formatInZone } from '@stowshot/data';
 
-export interface Zone {
-  name: string;
-  /** Its country and largest cities. */
-  places: string;
-  /** Every name, old or new, by which a device may know it. */
-  aliases: string[];
-}
-
-const ZONES: Zone[] = [
-  {
-    name: 'UTC',
-    places: 'Coordinated Universal Time',
-    aliases: ['UTC', 'Etc/UTC', 'GMT'],
-  },
-  ...rawTimeZones.map(({ name, countryName, mainCities, group }) => ({
-    name,
-    places: `${countryName}: ${mainCities.join(', ')}`,
-    aliases: group,
-  })),
-];
+import { type Place, wordsOf } from './places';
 
 const MOST_SHOWN = 30;
 
@@ -29,12 +10,21 @@ export function timeNowIn(name: string): string {
   return formatInZone(new Date().toISOString(), name, 'HH:mm');
 }
 
-/** The zones of a country or city. The query's words may come in any order. */
-export function findZones(query: string): Zone[] {
-  const words = query.split(/\s+/).filter(toSearchKey);
-  const wanted = words.length > 0 ? words : [query];
-  return ZONES.filter(({ places, aliases }) => {
-    const names = [...places.split(/[:,]/), ...aliases];
-    return wanted.every(word => isFoundIn(names, word));
-  }).slice(0, MOST_SHOWN);
+/** The place that best fits a search in each zone: the closest fit first, and of equals the most populous. */
+export function findZones(places: readonly Place[], query: string): Place[] {
+  const typed = wordsOf(query);
+  if (typed.length === 0) return [];
+  const whole = typed.join('');
+  // None looks inside a word, or USA would find Lusaka.
+  const fits: ((place: Place) => boolean)[] = [
+    ({ keys }) => keys.includes(whole),
+    ({ words }) => typed.every(word => words.includes(word)),
+    ({ keys }) => keys.some(key => key.startsWith(whole)),
+    ({ words }) =>
+      typed.every(start => words.some(word => word.startsWith(start))),
+  ];
+  const found = fits.flatMap(fit =>
+    places.filter(fit).sort((a, b) => b.population - a.population),
+  );
+  return uniqBy(found, place => place.zone).slice(0, MOST_SHOWN);
 }

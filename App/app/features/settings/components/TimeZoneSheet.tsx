@@ -1,13 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { zoneLabel } from '@stowshot/data';
 
-import { EmptyState } from '@app/components/EmptyState';
+import { EmptyState, LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
 import { Sheet, SheetSearch } from '@app/components/Sheet';
 
+import { loadPlaces, type Place } from '../places';
 import { findZones, timeNowIn } from '../timeZones';
 
 interface TimeZoneSheetProps {
@@ -22,7 +23,9 @@ export function TimeZoneSheet({
   onClose,
 }: TimeZoneSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const zones = findZones(query.trim() || value);
+  const [places, setPlaces] = useState<Place[]>();
+  useEffect(() => void loadPlaces().then(setPlaces), []);
+  const found = places && findZones(places, query.trim() || value);
 
   return (
     <Sheet visible title="Time zone" scroll={false} onClose={onClose}>
@@ -32,23 +35,25 @@ export function TimeZoneSheet({
         value={query}
         onChange={setQuery}
       >
-        {zones.length === 0 ? (
+        {!found && <LoadingState />}
+        {found?.length === 0 && (
           <EmptyState
             icon="magnify"
-            title="No such place"
+            title="This place is not listed"
             message="Try the country, or the nearest large city."
           />
-        ) : (
+        )}
+        {!!found?.length && (
           <View role="radiogroup" aria-label="Time zones">
             <Group
               footer={query ? undefined : 'Search to choose another zone.'}
             >
-              {zones.map(({ name, places, aliases }) => (
+              {found.map(({ zone: { name, group }, label }) => (
                 <ChoiceRow
                   key={name}
                   label={zoneLabel(name)}
-                  detail={`${timeNowIn(name)} · ${places}`}
-                  selected={aliases.includes(value)}
+                  detail={`${timeNowIn(name)} · ${label}`}
+                  selected={group.includes(value)}
                   onPress={() => {
                     onClose();
                     onChoose(name);
