@@ -1,3 +1,4 @@
+import { addMaster } from '../support/masters';
 import {
   expect,
   expectAccessible,
@@ -136,6 +137,121 @@ test('an admin changes and deletes a step, and what was recorded stays', async (
 
   await goWithinApp(page, `/shipments/${shipment.id}`);
   await expect(page.getByRole('group', { name: 'Stowing' })).toContainText(
-    '007',
+    /This step has been deleted from the master.*007/,
   );
+});
+
+test('a deleted tag is set apart from its namesake, and is not asked of other photos', async ({
+  page,
+  org,
+}) => {
+  const shipment = await org.draft();
+  const tagged = await org.upload(shipment, { tags: { Packages: '007' } });
+  const bare = await org.upload(shipment);
+  const { id, items } = org.steps.find(({ name }) => name === 'Loading');
+  await org.admin.call('updateStep', {
+    id,
+    items: [
+      ...items.filter(({ label }) => label !== 'Packages'),
+      { kind: 'text', label: 'Packages', required: true },
+    ],
+  });
+  const heading = page.getByRole('heading', {
+    name: 'Deleted from the master',
+  });
+  await signIn(page, org.operator, `/shipments/${shipment.id}`);
+  await expect(page.getByRole('group', { name: 'Loading' })).toContainText(
+    /Packages.*Required tag is missing.*Deleted from the masterPackages007/,
+  );
+
+  await goWithinApp(page, taggingAddress(bare));
+  await expect(field(page, 'Packages')).toHaveValue('');
+  await expect(heading).toBeHidden();
+
+  await goWithinApp(page, `/photos/${tagged.id}`);
+  await expect(heading).toBeVisible();
+  await button(page, 'Edit tags').click();
+  await expect(field(page, 'Packages').nth(1)).toHaveValue('007');
+  await expect(heading).toBeVisible();
+});
+
+test('the editors refuse new namesakes, and still save those that a program made', async ({
+  page,
+  org,
+}) => {
+  const note = { kind: 'text', label: 'Note' } as const;
+  const step = await org.admin.call('createStep', {
+    name: 'Seal',
+    items: [note, note],
+  });
+  const claim = {
+    name: 'Claim',
+    header: '',
+    columns: [org.itemId('Packages')],
+    photosPerRow: 2,
+  };
+  await org.admin.call('createTemplate', claim);
+  const template = await org.admin.call('createTemplate', claim);
+  const twinTag = page.getByText('Another tag has this label');
+  await signIn(page, org.admin, `/settings/master/${step.id}`);
+
+  await field(page, 'Step name').fill('loading');
+  await button(page, 'Add tag').click();
+  await field(page, 'Label').fill('note ');
+  await button(page, 'Save').click();
+  await expect(
+    words(page, 'Another step of this master has this name'),
+  ).toBeVisible();
+  await expect(twinTag).toBeVisible();
+  await field(page, 'Label').fill('Colour');
+  await expect(twinTag).toBeHidden();
+  await field(page, 'Step name').fill('Seal');
+  await button(page, 'Save').click();
+  await expect(row(page, '6. Seal')).toContainText('Note, Note, Colour');
+
+  await goWithinApp(page, `/settings/templates/${template.id}`);
+  await field(page, 'Header text').fill('Cargo claim');
+  await button(page, 'Save').click();
+  await button(page, 'New template').click();
+  await field(page, 'Template name').fill('claim ');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Another template has this name')).toBeVisible();
+});
+
+test('a step that is opened by its address leads back to its own master', async ({
+  page,
+  org,
+}) => {
+  const { id, steps } = await addMaster(org, 'inspection', 'Inspection');
+  await signIn(page, org.admin, `/settings/master/${steps[0].id}`);
+  await expect(field(page, 'Step name')).toBeVisible();
+  await page.reload();
+  await field(page, 'Step name').fill('Both doors');
+  await button(page, 'Save').click();
+  await expect(row(page, '1. Both doors')).toBeVisible();
+  await expect(page).toHaveURL(`/settings/master?masterId=${id}`);
+
+  await button(page, 'Add step').click();
+  await expect(page).toHaveURL(/new/);
+  await page.reload();
+  await button(page, 'Cancel').click();
+  await expect(radio(page, 'Inspection')).toBeChecked();
+});
+
+test('a master without steps is not offered, and its draft is not ready to submit', async ({
+  page,
+  org,
+}) => {
+  const stranded = await org.draft();
+  await addMaster(org, 'inspection');
+  for (const { id } of org.steps) await org.admin.call('deleteStep', { id });
+  await signIn(page, org.operator, `/shipments/${stranded.id}`);
+  await expect(words(page, 'Container stuffing')).toBeVisible();
+  await expect(words(page, 'Nothing to submit yet')).toBeVisible();
+
+  await goWithinApp(page, '/shipments/new');
+  await field(page, 'Reference').fill('IN-1');
+  await expect(row(page, 'Kind of job')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(words(page, 'Next: Doors')).toBeVisible();
 });

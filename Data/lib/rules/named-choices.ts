@@ -26,6 +26,24 @@ const KINDS = {
   },
 };
 
+const isSameName = (a: string, b: string): boolean =>
+  a.toLowerCase() === b.toLowerCase();
+
+/**
+ * Whether an editor may give a step or a template this name. The API takes namesakes, so one that is stored with
+ * another's name may keep it.
+ */
+export function isNameFree(
+  name: string,
+  stored: { id: string; name?: string },
+  all: readonly { id: string; name: string }[],
+): boolean {
+  return (
+    isSameName(stored.name ?? '', name) ||
+    !all.some(other => other.id !== stored.id && isSameName(other.name, name))
+  );
+}
+
 /** Why one may not be added, or changed to this, given all of its kind; or null if it may. */
 export function namedChoiceRefusal(
   kind: keyof typeof KINDS,
@@ -37,7 +55,7 @@ export function namedChoiceRefusal(
   const others = all.filter(other => other.id !== id && !other.archived);
   if (others.length >= most)
     return problem('limit_reached', { detail: tooMany });
-  if (others.some(other => other.name.toLowerCase() === name.toLowerCase()))
+  if (others.some(other => isSameName(other.name, name)))
     return problem('invalid', {
       detail: nameTaken,
       fields: { name: nameTaken },

@@ -21,11 +21,13 @@ interface StepSources {
   photos: readonly Pick<Photo, 'stepId' | 'tags'>[];
 }
 
+const optional = (item: TagItem): TagItem => ({ ...item, required: false });
+
 /**
- * The steps to show for one shipment: those that it follows, then any other step or item under which
- * something was recorded. The latter come back among `items`, and are never required.
+ * A shipment's checklist: the steps that it follows, then any other that has a photo, and requires nothing. Each
+ * step's `items` are what the shipment asks for, and its `archivedItems` are all others that it has or has had.
  */
-export function stepsOfShipment({
+export function checklistOf({
   masterId,
   allSteps,
   frozenSteps,
@@ -33,11 +35,6 @@ export function stepsOfShipment({
 }: StepSources): Step[] {
   const followed = frozenSteps ?? currentSteps(allSteps, masterId);
   const photographed = new Set(photos.map(photo => photo.stepId));
-  const tagged = new Set(
-    photos.flatMap(photo => photo.tags.map(tag => tag.tagItemId)),
-  );
-  const optional = (item: TagItem): TagItem => ({ ...item, required: false });
-
   const others = allSteps
     .filter(
       step =>
@@ -47,18 +44,34 @@ export function stepsOfShipment({
 
   return [...followed, ...others].map(step => {
     const latest = allSteps.find(({ id }) => id === step.id) ?? step;
-    const unlisted = everyItemOf(latest).filter(
+    const archivedItems = everyItemOf(latest).filter(
       item => !step.items.some(({ id }) => id === item.id),
     );
-    return {
-      ...step,
-      items: [
-        ...step.items,
-        ...unlisted.filter(item => tagged.has(item.id)).map(optional),
-      ],
-      archivedItems: unlisted.filter(item => !tagged.has(item.id)),
-    };
+    return { ...step, archivedItems };
   });
+}
+
+/** The items of a checklist's step that were deleted from its master, unless the shipment had been submitted by then. */
+export function deletedItems(step: Step, allSteps: readonly Step[]): TagItem[] {
+  const latest = allSteps.find(({ id }) => id === step.id);
+  return step.archivedItems.filter(
+    item => !latest?.items.some(({ id }) => id === item.id),
+  );
+}
+
+/** The checklist as reports and exports show it: any other item that holds a value comes back among `items`. */
+export function stepsOfShipment(sources: StepSources): Step[] {
+  const tagged = new Set(
+    sources.photos.flatMap(photo => photo.tags.map(tag => tag.tagItemId)),
+  );
+  return checklistOf(sources).map(step => ({
+    ...step,
+    items: [
+      ...step.items,
+      ...step.archivedItems.filter(({ id }) => tagged.has(id)).map(optional),
+    ],
+    archivedItems: step.archivedItems.filter(({ id }) => !tagged.has(id)),
+  }));
 }
 
 /** Every item by its id. Where steps repeat, the later wins, so pass a shipment's own steps last. */

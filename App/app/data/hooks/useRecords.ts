@@ -15,8 +15,10 @@ import { useStoreSelector } from '@app/redux';
 import {
   selectAllMasters,
   selectAllSteps,
+  selectDefaultMasterId,
   selectItems,
   selectMastersInUse,
+  selectMastersOnOffer,
   selectMasterSteps,
   selectTemplates,
 } from '../records/selectors';
@@ -48,9 +50,19 @@ export function useAllMasters(): Master[] {
   return useStoreSelector(selectAllMasters);
 }
 
-/** Those that a new shipment can follow, oldest first. */
+/** Those that are not archived, oldest first. */
 export function useMastersInUse(): Master[] {
   return useStoreSelector(selectMastersInUse);
+}
+
+/** Those of them that have a step, and so can be chosen for a shipment. */
+export function useMastersOnOffer(): Master[] {
+  return useStoreSelector(selectMastersOnOffer);
+}
+
+/** What a new shipment follows unless another is chosen. */
+export function useDefaultMasterId(): string | undefined {
+  return useStoreSelector(selectDefaultMasterId);
 }
 
 /** A master's name, unless it is the only one in use: then it goes without saying. */
@@ -63,7 +75,7 @@ export function useMasterName(): (masterId: string) => string | undefined {
       : undefined;
 }
 
-/** The present steps of the named master, or else of the first in use, in order. */
+/** The present steps of the named master, or else of the default one, in order. */
 export function useMasterSteps(masterId?: string): Step[] {
   return useStoreSelector(state => selectMasterSteps(state, masterId));
 }

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
+  checklistOf,
   expectedPlatesOf,
   followTags,
   foundAfter,
@@ -8,7 +9,6 @@ import {
   type Mismatch,
   type Shipment,
   type Step,
-  stepsOfShipment,
   summarisePhotos,
   type TagItem,
   tagMismatchesOf,
@@ -219,7 +219,5 @@ export const selectStepsOf = createSelector(
     selectPhotosOf,
   ],
   (masterId, allSteps, frozenSteps, photos): Step[] =>
-    masterId
-      ? stepsOfShipment({ masterId, allSteps, frozenSteps, photos })
-      : [],
+    masterId ? checklistOf({ masterId, allSteps, frozenSteps, photos }) : [],
 );

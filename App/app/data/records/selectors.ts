@@ -31,10 +31,18 @@ export const selectAllSteps = createSelector(
 
 export const selectItems = createSelector([selectAllSteps], indexItems);
 
-export const selectDefaultMasterId = (state: RootState): string | undefined =>
-  selectMastersInUse(state)[0]?.id;
+/** Those in use that have a step. No photo could be taken under any other. */
+export const selectMastersOnOffer = createSelector(
+  [selectMastersInUse, selectAllSteps],
+  (masters, steps) =>
+    masters.filter(({ id }) => currentSteps(steps, id).length > 0),
+);
 
-/** The present steps of the named master, or else of the first in use. */
+/** What a new shipment follows unless another is chosen. With none on offer, a draft can still wait for its steps. */
+export const selectDefaultMasterId = (state: RootState): string | undefined =>
+  (selectMastersOnOffer(state)[0] ?? selectMastersInUse(state)[0])?.id;
+
+/** The present steps of the named master, or else of the default one. */
 export const selectMasterSteps = createSelector(
   [
     selectAllSteps,

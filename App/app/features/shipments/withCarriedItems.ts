@@ -1,16 +1,26 @@
-import { everyItemOf, type Step, type TagItem } from '@stowshot/data';
+import { difference } from 'es-toolkit';
 
-const CARRIED_TITLE: TagItem = {
-  id: 'carried',
-  kind: 'title',
-  label: 'From another step',
-  required: false,
-  order: 0,
-};
+import {
+  deletedItems,
+  everyItemOf,
+  type Step,
+  type TagItem,
+} from '@stowshot/data';
+
+function underTitle(label: string, items: TagItem[]): TagItem[] {
+  const title: TagItem = {
+    id: label,
+    kind: 'title',
+    label,
+    required: false,
+    order: 0,
+  };
+  return items.length > 0 ? [title, ...items] : [];
+}
 
 /**
- * A step's items, and those others that are in use on its photos: deleted ones, then under a title those that a moved
- * photo brought along. Only the step's own are required here.
+ * A step's items, and those others that are in use on its photos: any added since Submit, then under titles the
+ * deleted ones and those that a moved photo brought along. Only the step's own are required here.
  */
 export function withCarriedItems(
   step: Step,
@@ -21,12 +31,14 @@ export function withCarriedItems(
     items
       .filter(({ id }) => inUse.has(id))
       .map(item => ({ ...item, required: false }));
-  const carried = used(
-    allSteps.filter(({ id }) => id !== step.id).flatMap(everyItemOf),
-  );
+  const deleted = deletedItems(step, allSteps);
+  const foreign = allSteps
+    .filter(({ id }) => id !== step.id)
+    .flatMap(everyItemOf);
   return [
     ...step.items,
-    ...used(step.archivedItems),
-    ...(carried.length > 0 ? [CARRIED_TITLE, ...carried] : []),
+    ...used(difference(step.archivedItems, deleted)),
+    ...underTitle('Deleted from the master', used(deleted)),
+    ...underTitle('From another step', used(foreign)),
   ];
 }

@@ -6,7 +6,7 @@ import { countOf } from '@stowshot/data';
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
 import { Editor, useDraftState } from '@app/components/Editor';
-import { useOnline, useSites } from '@app/data';
+import { useDefaultMasterId, useOnline, useSites } from '@app/data';
 import { MasterChoice } from '@app/features/shipments/components/MasterChoice';
 import { ALL_SITES } from '@app/features/shipments/shipmentFilter';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
@@ -49,10 +49,13 @@ export function ImportScreen({
   const [source, setSource] = useDraftState<Source>('source', { pasted: '' });
   const [reading, setReading] = useDraftState<Reading>('reading', {});
   const [picks, setPicks] = useDraftState<Picks>('picks', {});
-  const [masterId, setMasterId] = useDraftState<string | undefined>(
+  const [chosenMasterId, setMasterId] = useDraftState<string | undefined>(
     'master',
     undefined,
   );
+  // Always sent, since the server's own default can be a master without steps.
+  const defaultMasterId = useDefaultMasterId();
+  const masterId = chosenMasterId ?? defaultMasterId;
   const [overtaken, setOvertaken] = useState(0);
   const { file, pasted } = source;
 

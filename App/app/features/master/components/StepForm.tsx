@@ -1,10 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type FieldError, useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
 import {
   editedItemsSchema,
+  isNameFree,
+  newTwins,
   type Step,
   type StepFields,
   stepFieldsSchema,
@@ -14,7 +16,7 @@ import {
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
 import { FormField } from '@app/components/TextField';
-import { useBackend } from '@app/data';
+import { useBackend, useMasterSteps } from '@app/data';
 import {
   CrossingSheet,
   type FieldWording,
@@ -28,13 +30,36 @@ import { FormPreview } from './FormPreview';
 import type { ItemErrors } from './ItemFields';
 import { ItemList } from './ItemList';
 
-const schema = stepFieldsSchema.extend({
+const fieldsSchema = stepFieldsSchema.extend({
   minPhotos: z
     .string()
     .transform(Number)
     .pipe(stepFieldsSchema.shape.minPhotos.unwrap()),
   items: editedItemsSchema,
 });
+
+/** Operators go by names alone, so the editor refuses namesakes that the API would take. */
+function schemaOf(
+  stored: Pick<Step, 'id'> & Partial<Step>,
+  masterSteps: readonly Step[],
+): typeof fieldsSchema {
+  const { name, items } = fieldsSchema.shape;
+  return fieldsSchema.extend({
+    name: name.refine(
+      typed => isNameFree(typed, stored, masterSteps),
+      'Another step of this master has this name',
+    ),
+    items: items.superRefine((edited, context) => {
+      for (const index of newTwins(edited, stored.items ?? []))
+        context.addIssue({
+          code: 'custom',
+          path: [index, 'label'],
+          message:
+            'Another tag has this label. Change it, or put the two under different titles.',
+        });
+    }),
+  });
+}
 
 function describeItem(item: FormItem): string {
   const { name, describeSettings } = partsOf(item.kind);
@@ -80,6 +105,11 @@ interface StepFormProps {
 export function StepForm({ step, masterId }: StepFormProps): ReactElement {
   const backend = useBackend();
   const [id] = useState(() => step?.id ?? newId());
+  const masterSteps = useMasterSteps(masterId);
+  const schema = useMemo(
+    () => schemaOf(step ?? { id }, masterSteps),
+    [step, id, masterSteps],
+  );
 
   const { form, question } = useRecordForm({
     schema,
@@ -165,7 +195,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
             items={items}
             onChange={field.onChange}
             faultRef={field.ref}
-            masterId={step?.masterId ?? masterId}
+            masterId={masterId}
             errorsOf={index => errorsByName(itemErrors?.[index])}
           />
           {!!itemErrors?.message && (

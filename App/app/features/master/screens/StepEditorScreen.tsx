@@ -4,18 +4,22 @@ import { PROBLEMS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useAllSteps } from '@app/data';
+import { useAllSteps, useMastersInUse } from '@app/data';
 import { WhenLoaded } from '@app/features/settings/components/WhenLoaded';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { StepForm } from '../components/StepForm';
+import { useMasterBeneath } from '../hooks/useMasterBeneath';
 
 export function StepEditorScreen({
   route,
 }: ScreenProps<'StepEditor'>): ReactElement {
-  const { stepId, masterId } = route.params;
+  const { stepId } = route.params;
   // Archived steps too: if a colleague deletes this one, what was typed here must not vanish.
   const step = useAllSteps().find(({ id }) => id === stepId);
+  const firstId = useMastersInUse()[0]?.id;
+  const masterId = step?.masterId ?? route.params.masterId ?? firstId;
+  useMasterBeneath(masterId === firstId ? undefined : masterId);
 
   return (
     <WhenLoaded title="Step">

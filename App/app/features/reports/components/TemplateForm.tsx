@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
 import {
   columnsOfStep,
+  isNameFree,
   isNumberKind,
   LIMITS,
   mostPhotosPerRow,
@@ -29,6 +30,7 @@ import {
   useBackend,
   useMasterSteps,
   useOrganisation,
+  useTemplates,
 } from '@app/data';
 import {
   CrossingSheet,
@@ -104,8 +106,19 @@ export function TemplateForm({
   const allSteps = useAllSteps();
   const [id] = useState(() => template?.id ?? newId());
   const isForCustomers = useOrganisation()?.customerTemplateId === id;
+  const templates = useTemplates();
+  const schema = useMemo(
+    () =>
+      templateFieldsSchema.extend({
+        name: templateFieldsSchema.shape.name.refine(
+          name => isNameFree(name, template ?? { id }, templates),
+          'Another template has this name',
+        ),
+      }),
+    [template, id, templates],
+  );
   const { form, question } = useRecordForm({
-    schema: templateFieldsSchema,
+    schema,
     defaultValues: template ? fieldsOf(template) : startingFields(steps),
     record: template,
     update: edit => backend.call('updateTemplate', { id, ...edit }),

@@ -50,7 +50,7 @@ export function StepList({ master }: { master: Master }): ReactElement {
       footer={
         steps.length > 0
           ? 'Operators photograph these steps in this order. Changes apply to drafts and new shipments; a submitted shipment keeps the steps it had.'
-          : 'No steps yet. Every photo belongs to a step, so operators need at least one.'
+          : 'No steps yet. Every photo belongs to a step, so operators cannot use this master until it has one.'
       }
     >
       {steps.length > 0 && (

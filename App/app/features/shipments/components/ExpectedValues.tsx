@@ -6,7 +6,6 @@ import {
   asExpected,
   columnsOfStep,
   correctionWarning,
-  currentSteps,
   expectedTag,
   type ExpectedValue,
   indexColumns,
@@ -27,7 +26,7 @@ import { IconButton } from '@app/components/IconButton';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import { useAllSteps, useMastersInUse } from '@app/data';
+import { useAllSteps, useMasterSteps } from '@app/data';
 import { partsOf } from '@app/features/tagKinds/table';
 import { space } from '@app/theme';
 
@@ -117,10 +116,10 @@ export function ExpectedValues({
   onChange,
 }: ExpectedValuesProps): ReactElement {
   const allSteps = useAllSteps();
-  const [firstMaster] = useMastersInUse();
+  const masterSteps = useMasterSteps(masterId);
   const [choosing, setChoosing] = useState(false);
   const columns = indexColumns(allSteps);
-  const onOffer = currentSteps(allSteps, masterId ?? firstMaster?.id ?? '')
+  const onOffer = masterSteps
     .flatMap(columnsOfStep)
     .filter(
       ({ item, archived }) =>

@@ -5,30 +5,36 @@ import { countOf, currentSteps } from '@stowshot/data';
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { useAllSteps, useMasterName, useMastersInUse } from '@app/data';
+import {
+  useAllSteps,
+  useDefaultMasterId,
+  useMasterName,
+  useMastersOnOffer,
+} from '@app/data';
 
 const LABEL = 'Kind of job';
 
 interface MasterChoiceProps {
-  /** Until one is chosen, it is the first in use. */
+  /** Until one is chosen, it is the default one. */
   masterId: string | undefined;
   /** Photos have been taken under this master's steps. */
   settled?: boolean;
   onChoose: (masterId: string) => void;
 }
 
-/** Which master a shipment follows. Where there is only one, nobody is asked. */
+/** Which master a shipment follows. Where no other has a step, nobody is asked. */
 export function MasterChoice({
   masterId,
   settled,
   onChoose,
 }: MasterChoiceProps): ReactElement | null {
-  const masters = useMastersInUse();
+  const masters = useMastersOnOffer();
+  const defaultId = useDefaultMasterId();
   const steps = useAllSteps();
-  const chosenId = masterId ?? masters[0]?.id ?? '';
+  const chosenId = masterId ?? defaultId ?? '';
   const chosenName = useMasterName()(chosenId);
   const [choosing, setChoosing] = useState(false);
-  if (!chosenName) return null;
+  if (!chosenName || masters.every(({ id }) => id === chosenId)) return null;
 
   return (
     <>

@@ -29,7 +29,7 @@ export interface QrScan extends Tool {
 
 export function useScanQr(
   photoId: string,
-  { fields, values }: TagDraft,
+  { liveFields, values }: TagDraft,
   fills: Fills,
   onDealt: (use: CodeUse, hasOtherUses: boolean) => void,
 ): QrScan | null {
@@ -57,7 +57,7 @@ export function useScanQr(
     const uses = usesOfCode(
       code,
       organisation.qrSplitLength,
-      fields.map(field => ({ ...field, value: values[field.id] ?? '' })),
+      liveFields.map(field => ({ ...field, value: values[field.id] ?? '' })),
     );
     if (uses[0]) make(uses[0], uses, []);
     setUndecided(null);

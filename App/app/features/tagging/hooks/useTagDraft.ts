@@ -2,6 +2,7 @@ import { omit, omitBy } from 'es-toolkit';
 import { useStore } from 'react-redux';
 
 import {
+  deletedItems,
   isSigned,
   normaliseTagValue,
   statedValue,
@@ -29,6 +30,8 @@ export interface TagDraft {
   items: TagItem[];
   /** Those of them that can be saved on the photo where it is now. */
   fields: TagItem[];
+  /** Those of the fields that AI fill and Scan QR fill: a deleted tag must not take the value of its namesake. */
+  liveFields: TagItem[];
   /** What each field shows: the saved tag, unless it has been edited here. */
   tags: ByItem<TagValue>;
   /** The text of each. */
@@ -70,6 +73,10 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
   const taggable = new Set(
     taggableItems(photo, [step, ...allSteps]).map(({ id }) => id),
   );
+  const fields = items.filter(
+    item => takesInput(item) && taggable.has(item.id),
+  );
+  const deleted = new Set(deletedItems(step, allSteps).map(({ id }) => id));
   const unsavable = (held: ByItem<TagEdit>): ByItem<TagEdit> =>
     Object.fromEntries(
       Object.entries(held).filter(([id]) => !taggable.has(id)),
@@ -88,7 +95,8 @@ export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
 
   return {
     items,
-    fields: items.filter(item => takesInput(item) && taggable.has(item.id)),
+    fields,
+    liveFields: fields.filter(({ id }) => !deleted.has(id)),
     edits,
     values: Object.fromEntries(
       items.map(({ id }) => [id, (edits[id] ?? saved[id])?.value]),

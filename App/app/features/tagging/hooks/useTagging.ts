@@ -51,14 +51,14 @@ export function useTagging(
 ): Tagging {
   const photoId = place.photo.id;
   const draft = useTagDraft(place.photo, step);
-  const { fields } = draft;
+  const fields = draft.liveFields;
   const fills = useFills({
     fields,
     getValue: id => draft.values[id] ?? '',
     getQuantity: id => draft.tags[id]?.quantity,
     setValue: draft.setValue,
   });
-  const textFields = fields.filter(takesText);
+  const textFields = draft.fields.filter(takesText);
   const spotlight = useSpotlight();
   const tray = useChipTray(textFields, draft, fills, spotlight.shineOn);
 

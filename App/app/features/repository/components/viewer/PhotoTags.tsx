@@ -1,7 +1,9 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import {
+  deletedItems,
   indexItems,
   photoRefusal,
   savedTagError,
@@ -32,13 +34,29 @@ export function PhotoTags({
 }: PhotoTagsProps): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
-  const items = indexItems([...useAllSteps(), ...steps]);
+  const allSteps = useAllSteps();
+  const items = indexItems([...allSteps, ...steps]);
   const tags = photo.tags
     .flatMap(tag => {
       const item = items.get(tag.tagItemId);
       return item ? { item, tag } : [];
     })
     .sort((a, b) => a.item.order - b.item.order);
+  const deletedIds = steps
+    .flatMap(step => deletedItems(step, allSteps))
+    .map(({ id }) => id);
+  const [deleted, live] = partition(tags, ({ item }) =>
+    deletedIds.includes(item.id),
+  );
+  const renderTag = ({ item, tag }: (typeof tags)[number]): ReactElement => (
+    <ValueRow
+      key={item.id}
+      label={item.label}
+      item={item}
+      tag={tag}
+      error={savedTagError(item, tag)}
+    />
+  );
 
   // A form that is open underneath may hold unsaved values, which a second one would not know of.
   const formIsOpen = useNavigationState(({ routes }) =>
@@ -48,30 +66,27 @@ export function PhotoTags({
     user && shipment && !photoRefusal(user, 'tag', photo, shipment);
 
   return (
-    <Group label="Tags">
-      {tags.map(({ item, tag }) => (
-        <ValueRow
-          key={item.id}
-          label={item.label}
-          item={item}
-          tag={tag}
-          error={savedTagError(item, tag)}
-        />
-      ))}
-      {tags.length === 0 && <Row label="No tags on this photo" />}
-      {mayTag && !formIsOpen && (
-        <Row
-          kind="action"
-          icon="pencil-outline"
-          label="Edit tags"
-          onPress={() =>
-            navigation.navigate('PhotoTagging', {
-              shipmentId: photo.shipmentId,
-              photoId: photo.id,
-            })
-          }
-        />
+    <>
+      <Group label="Tags">
+        {live.map(renderTag)}
+        {tags.length === 0 && <Row label="No tags on this photo" />}
+        {mayTag && !formIsOpen && (
+          <Row
+            kind="action"
+            icon="pencil-outline"
+            label="Edit tags"
+            onPress={() =>
+              navigation.navigate('PhotoTagging', {
+                shipmentId: photo.shipmentId,
+                photoId: photo.id,
+              })
+            }
+          />
+        )}
+      </Group>
+      {deleted.length > 0 && (
+        <Group label="Deleted from the master">{deleted.map(renderTag)}</Group>
       )}
-    </Group>
+    </>
   );
 }

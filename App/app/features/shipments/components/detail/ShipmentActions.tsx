@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Shipment, Step } from '@stowshot/data';
+import { type Shipment, type Step, submitRefusal } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -38,6 +38,8 @@ export function ShipmentActions({
   const may = useMay(shipment);
   const nextContainer = useNextContainer(shipment);
   const target = next ?? steps.filter(step => !step.archived).at(-1);
+  const isReady = !next && !submitRefusal(steps, shipment);
+  const standing = isReady ? 'Ready to submit' : 'Nothing to submit yet';
   const style = wide ? styles.roomy : styles.fill;
 
   return (
@@ -48,7 +50,7 @@ export function ShipmentActions({
             <InlineMessage tone="wrong" message={refusal} />
           ) : (
             <Text variant="callout" color="muted" numberOfLines={1}>
-              {next ? `Next: ${next.name}` : 'Ready to submit'}
+              {next ? `Next: ${next.name}` : standing}
             </Text>
           )}
         </View>
@@ -75,7 +77,7 @@ export function ShipmentActions({
         {may('submit') ? (
           <Button
             large
-            kind={next ? 'secondary' : 'primary'}
+            kind={isReady ? 'primary' : 'secondary'}
             icon="send-outline"
             label="Submit"
             onPress={onSubmit}

@@ -77,6 +77,11 @@ export function StepHeading({
           )}
           {describeStepPhotos(step, photoCount)}
         </Text>
+        {step.archived && (
+          <Text variant="caption" color="muted">
+            This step has been deleted from the master.
+          </Text>
+        )}
       </View>
     </View>
   );
