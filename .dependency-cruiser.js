@@ -95,6 +95,7 @@ export default {
       'directory',
       'masters',
       'accounts',
+      'shared-devices',
       'templates',
       'events',
       'history',

@@ -19,6 +19,9 @@ export const LIMITS = {
   customersInUse: 2000,
   contactsPerCustomer: 20,
   sitesInUse: 200,
+  /** Every shared device lists them all. */
+  workers: 5000,
+  workersAtOnce: 200,
   stepsPerMaster: 100,
   itemsPerStep: 100,
   optionsPerChoice: 50,

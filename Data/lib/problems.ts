@@ -23,8 +23,19 @@ export const PROBLEMS = {
   malformed_request: final(400, 'The request could not be understood'),
   upload_interrupted: passing(400, 'The upload was interrupted'),
   not_signed_in: passing(401, 'Sign in to continue'),
+  /** Its work waits, as after any ended sign-in. */
+  device_revoked: passing(401, 'An admin has revoked this device'),
   wrong_credentials: final(401, 'Wrong e-mail address or password'),
   forbidden: final(403, "You don't have permission"),
+  wrong_pin: final(403, 'Wrong PIN'),
+  worker_unknown: final(
+    403,
+    'The person whose work this is must first enter their PIN on this device',
+  ),
+  worker_left: final(
+    403,
+    'This person can no longer work on shared devices. An admin can send or save their work.',
+  ),
   not_found: final(404, 'This does not exist, or has been deleted'),
   link_unknown: final(404, 'This link is incomplete or mistyped'),
   link_ended: final(404, 'This link has expired or has been withdrawn'),
@@ -64,6 +75,10 @@ export const PROBLEMS = {
   limit_reached: final(422, 'A limit has been reached'),
   incomplete: final(422, 'Some required tags are missing or not valid'),
   too_often: passing(429, 'Too many attempts. Wait a little and try again.'),
+  pin_delayed: passing(
+    429,
+    'Too many wrong PINs. Wait a little and try again.',
+  ),
   server_error: passing(500, 'Something went wrong on the server. Try again.'),
   reading_failed: passing(
     503,
@@ -126,6 +141,9 @@ export const problemSchema = z
       .array(z.object({ stepId: z.string(), count: z.int() }))
       .optional(),
     conflicts: z.array(conflictSchema).optional(),
+    /** A person's wrong PINs in a row on this device, and how long they must wait before the next try. */
+    wrongTries: z.int().optional(),
+    waitSeconds: z.int().optional(),
   })
   .meta({ id: 'Problem' });
 export type Problem = z.infer<typeof problemSchema>;

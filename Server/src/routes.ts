@@ -15,6 +15,7 @@ import { organisationRoutes } from './features/organisations/routes';
 import { photoRoutes } from './features/photos/routes';
 import { readingRoutes } from './features/reading/routes';
 import { reportRoutes } from './features/reports/routes';
+import { sharedDeviceRoutes } from './features/shared-devices/routes';
 import { historyRoutes } from './features/shipments/history-routes';
 import { shipmentRoutes } from './features/shipments/routes';
 import { templateRoutes } from './features/templates/routes';
@@ -37,6 +38,7 @@ export function createHandlers(
     ...directoryRoutes,
     ...userRoutes,
     ...invitationRoutes(services),
+    ...sharedDeviceRoutes(services, tokens),
     ...masterRoutes,
     ...stepRoutes,
     ...shipmentRoutes,

@@ -14,6 +14,7 @@ import { recordMishaps } from './mishaps';
 import { recordShipment } from './record-shipment';
 import { generateReports } from './reports';
 import { forgetLostReports, redrawLostPhotos } from './restore-media';
+import { addCrew } from './shared-device';
 import { DEMO_SHIPMENTS } from './shipments';
 
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -35,6 +36,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
     for (const shipment of DEMO_SHIPMENTS) await recordShipment(team, shipment);
     await recordMishaps(team, steps);
     await importBookingList(team.admin.call);
+    await addCrew(site.url, team.admin.call);
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);

@@ -5,6 +5,7 @@ import type { Access, EndpointName } from '@stowshot/data';
 import { apiClient } from '../../dev/api-client';
 import type { Site } from '../../dev/demo/enrol-team';
 import { plainPicture, type TestOrganisation } from './organisation';
+import { addWorkers, deviceCode } from './shared-devices';
 
 type Input = Record<string, unknown>;
 type RouteCase = [least: Access, input?: () => Input | Promise<Input>];
@@ -36,6 +37,8 @@ export function routeCases(
     idOf(admin.call('createCustomer', { name: randomUUID() }));
   const siteFields = () => ({ name: randomUUID(), timeZone: 'Asia/Singapore' });
   const warehouse = () => idOf(admin.call('createSite', siteFields()));
+  const device = async () => ({ id: (await deviceCode(org)).device.id });
+  const worker = async () => (await addWorkers(org, [randomUUID()]))[0]!;
   const shipment = () => idOf(org.draft());
   const photo = async () => idOf(org.upload(await shipment()));
   const step = () => idOf(admin.call('createStep', { name: 'Extra' }));
@@ -111,6 +114,27 @@ export function routeCases(
     listInvitations: ['admin'],
     resendInvitation: ['admin', invitation],
     withdrawInvitation: ['admin', invitation],
+
+    listDevices: ['admin'],
+    createDevice: ['admin', () => ({ name: 'Handheld' })],
+    updateDevice: ['admin', device],
+    revokeDevice: ['admin', device],
+    enrolDevice: [
+      'anyone',
+      async () => ({
+        code: (await deviceCode(org)).code,
+        attemptId: randomUUID(),
+      }),
+    ],
+    checkIn: ['device', () => ({ photosHeld: 0 })],
+    unlockDevice: [
+      'device',
+      () => worker().then(({ id, pin }) => ({ personId: id, pin })),
+    ],
+    addWorkers: ['admin', () => ({ names: [randomUUID()] })],
+    resetPin: ['admin', () => idOf(worker())],
+    removePin: ['admin', () => idOf(worker())],
+    getPinSlips: ['admin', async () => ({ ids: (await worker()).id })],
 
     listCustomers: ['viewer'],
     createCustomer: ['admin', () => ({ name: randomUUID() })],

@@ -4,8 +4,11 @@ import { LIMITS } from '../limits';
 import { countSchema, idSchema, optionalLineSchema } from '../model/fields';
 import type { Role } from '../model/user';
 
-/** `anyone` needs no sign-in and `account` no organisation. A role admits active members of that rank or higher. */
-export type Access = 'anyone' | 'account' | Role;
+/**
+ * `anyone` needs no sign-in and `account` no organisation. A role admits active members of that rank or higher. A shared
+ * device ranks as an operator, and `device` admits nobody else.
+ */
+export type Access = 'anyone' | 'account' | 'device' | Role;
 
 /** One HTTP route. The server's router, the app's client and the OpenAPI document are all built from these. */
 export interface Endpoint {
@@ -28,6 +31,8 @@ export interface Endpoint {
   repliesOnRequest?: true;
   /** It can wait on a device. The header `Done-At` says since when, and `On-Behalf-Of` whose work an admin is sending. */
   forColleagues?: true;
+  /** A shared device may leave out `On-Behalf-Of`, which its other writes need. */
+  workerOptional?: true;
   /** The media type of the file that the route serves. */
   fileType?: string;
   /** Where success is not 200, or 204 for no body. */
@@ -65,6 +70,14 @@ export function queryCountSchema(
   return z.coerce
     .number<number>(`${label} must be a whole number from ${least} to ${most}`)
     .pipe(countSchema(label, most, least));
+}
+
+/** Up to a page of ids in a query, separated by commas. */
+export function queryIdsSchema(tooMany: string): z.ZodType<string[], string> {
+  return z
+    .string('Ids must be separated by commas')
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idSchema).max(LIMITS.pageRows, tooMany));
 }
 
 export const pageInput = z.object({

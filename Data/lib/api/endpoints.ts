@@ -16,6 +16,7 @@ import { organisationEndpoints } from './organisations';
 import { photoEndpoints } from './photos';
 import { readingEndpoints } from './reading';
 import { reportEndpoints } from './reports';
+import { sharedDeviceEndpoints } from './shared-devices';
 import { shipmentEndpoints } from './shipments';
 import { siteEndpoints } from './sites';
 import { stepEndpoints } from './steps';
@@ -35,6 +36,7 @@ export const endpoints = {
   },
   ...accountEndpoints,
   ...organisationEndpoints,
+  ...sharedDeviceEndpoints,
   ...customerEndpoints,
   ...siteEndpoints,
   ...masterEndpoints,

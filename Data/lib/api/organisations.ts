@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
+import { daySchema } from '../model/fields';
 import {
   organisationEditSchema,
   organisationFieldsSchema,
   organisationSchema,
 } from '../model/organisation';
 import {
+  displayNameSchema,
   emailSchema,
   invitationSchema,
   mailedCodeSchema,
@@ -119,11 +121,14 @@ export const organisationEndpoints = {
     path: '/users/:id',
     access: 'admin',
     summary:
-      'Change a role, customer or home site, or remove or restore a member',
+      'Change a role, customer, home site, name or last day, or remove or restore a member',
     input: byId.extend({
       role: roleSchema.optional(),
       active: z.boolean('Active must be true or false').optional(),
       ...placeEditSchema.shape,
+      // Only for people without e-mail.
+      displayName: displayNameSchema.optional(),
+      lastDay: daySchema.nullable().optional(),
     }),
     reply: userSchema,
   },

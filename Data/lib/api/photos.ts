@@ -71,6 +71,7 @@ export const photoEndpoints = {
     path: '/photos',
     access: 'operator',
     forColleagues: true,
+    workerOptional: true,
     summary: 'Store a photo. A tag that is refused never refuses the photo.',
     takesImage: true,
     input: z.object({
@@ -92,7 +93,8 @@ export const photoEndpoints = {
           'For "gallery", the EXIF time replaces takenAt; without one the photo is marked as imported.',
       }),
       takenBy: idSchema.optional().meta({
-        description: "For an admin who sends a colleague's waiting photos.",
+        description:
+          "For a shared device, and an admin who sends a colleague's waiting photos.",
       }),
       tags: z
         .string()
@@ -132,6 +134,7 @@ export const photoEndpoints = {
     method: 'post',
     path: '/photos/:id/pieces',
     access: 'operator',
+    workerOptional: true,
     summary:
       'Send a piece of a new photo ahead of POST /photos. Pieces may repeat, overlap and come in any order.',
     takesImage: true,

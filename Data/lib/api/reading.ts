@@ -33,6 +33,7 @@ export const readingEndpoints = {
     method: 'post',
     path: '/photos/:id/ai-ocr',
     access: 'operator',
+    workerOptional: true,
     summary: 'Read the numbers in a stored photo',
     input: readingInput.extend({
       ...byId.shape,
@@ -44,6 +45,7 @@ export const readingEndpoints = {
     method: 'post',
     path: '/ai-ocr',
     access: 'operator',
+    workerOptional: true,
     summary: 'Read the numbers in an image, storing nothing',
     takesImage: true,
     input: readingInput.extend({

@@ -20,6 +20,7 @@ import {
   flaggedSchema,
   pageInput,
   pageOf,
+  queryIdsSchema,
   switchSchema,
 } from './endpoint';
 
@@ -57,17 +58,9 @@ const filter = {
 
 const exported = z.object({
   ...filter,
-  ids: z
-    .string('Ids must be separated by commas')
-    .transform(ids => ids.split(','))
-    .pipe(
-      z
-        .array(idSchema)
-        .max(
-          LIMITS.pageRows,
-          `At most ${LIMITS.pageRows} shipments can be named at once`,
-        ),
-    )
+  ids: queryIdsSchema(
+    `At most ${LIMITS.pageRows} shipments can be named at once`,
+  )
     .optional()
     .meta({ description: 'Only these shipments, separated by commas.' }),
 });

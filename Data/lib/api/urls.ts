@@ -50,3 +50,11 @@ export function logoUrl(logoId: string): string {
 export function evidenceUrl(shipmentId: string): string {
   return urlOf('exportEvidence', { id: shipmentId });
 }
+
+export const PIN_SLIPS_FILE_NAME = 'First-PINs.pdf';
+
+/** Without ids, of everyone who has a first PIN. */
+export function pinSlipsUrl(ids?: readonly string[]): string {
+  const url = urlOf('getPinSlips', {});
+  return ids ? `${url}?ids=${ids.join(',')}` : url;
+}

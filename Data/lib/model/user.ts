@@ -61,12 +61,19 @@ export const userSchema = z
     /** Null until the user founds or joins an organisation. */
     orgId: idSchema.nullable(),
     displayName: z.string(),
+    /** Empty for someone who has none, and works only on shared devices. */
     email: z.string(),
     role: openEnum(ROLES),
     active: z.boolean(),
     ...placeSchema.shape,
     /** Whether this admin is mailed when a shipment at their home site gets an exception. */
     mailOnException: z.boolean().default(false),
+    /** After this day they cannot work, but stay `active`, so that their work keeps their name. */
+    lastDay: z.string().nullable().default(null),
+    /** A `first` PIN came from an admin, and must be changed before they can work. */
+    pinState: openEnum(['none', 'first', 'chosen']).default('none'),
+    /** True for the session of a shared device, which is no person. The id and name are then the device's. */
+    isDevice: z.boolean().optional(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;

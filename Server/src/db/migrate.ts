@@ -32,6 +32,7 @@ import { automaticMails } from './migrations/028-automatic-mails';
 import { listImports } from './migrations/029-list-imports';
 import { shipmentSorts } from './migrations/030-shipment-sorts';
 import { linksCustomer } from './migrations/031-links-customer';
+import { sharedDevices } from './migrations/032-shared-devices';
 
 function script(statements: string): Migration {
   return {
@@ -73,6 +74,7 @@ const MIGRATIONS = {
   '029-list-imports': script(listImports),
   '030-shipment-sorts': script(shipmentSorts),
   '031-links-customer': script(linksCustomer),
+  '032-shared-devices': script(sharedDevices),
 };
 
 export function createMigrator(db: Database): Migrator {

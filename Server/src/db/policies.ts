@@ -140,6 +140,8 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   },
 
   changes: CLOSED,
+  devices: CLOSED,
+  deviceWorkers: CLOSED,
   exceptionMails: CLOSED,
   history: CLOSED,
   invitations: CLOSED,
@@ -149,6 +151,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   listLayouts: CLOSED,
   mailedCodes: CLOSED,
   newFiles: CLOSED,
+  pins: CLOSED,
   unreadPhotos: CLOSED,
   uploadPieces: CLOSED,
   uploads: CLOSED,

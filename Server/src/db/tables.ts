@@ -27,6 +27,7 @@ import type {
 } from '@stowshot/data';
 
 import type { Instant, Owned } from './columns';
+import type { DeviceTables } from './device-tables';
 import type { OutgoingTables } from './outgoing-tables';
 
 interface Named extends Owned {
@@ -55,7 +56,7 @@ export type MentionKind = 'person' | 'site' | 'master' | 'step' | 'snapshot';
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
 /** The tables that an organisation's queries can name. Each states in policies.ts what outsiders reach of it. */
-export interface OrgTables extends OutgoingTables {
+export interface OrgTables extends DeviceTables, OutgoingTables {
   organisations: {
     id: string;
     name: string;
@@ -81,6 +82,8 @@ export interface OrgTables extends OutgoingTables {
     customerId: string | null;
     homeSiteId: string | null;
     mailOnException: Generated<boolean>;
+    lastDay: string | null;
+    pinState: Generated<User['pinState']>;
     createdAt: Generated<Instant>;
   };
   invitations: Owned &
@@ -263,7 +266,8 @@ export interface Tables extends OrgTables {
   };
   sessions: {
     id: Generated<string>;
-    accountId: string;
+    /** Null for a shared device's. */
+    accountId: string | null;
     /** How often the tokens have been replaced. */
     generation: Generated<number>;
     /** When the device first showed that it holds the newest tokens. */

@@ -19,6 +19,8 @@ export type Member = User & {
   orgId: string;
   /** The admin who is sending this member's work. `role` is then the admin's. */
   sentBy?: Member;
+  /** The shared device on which they are working. `role` and `homeSiteId` are then the device's. */
+  onDevice?: Member;
   /** When they did the work that is being sent, if their device says so. */
   doneAt?: string | null;
 };

@@ -16,7 +16,7 @@ export const waitingWorkHeaders = z.object({
   }),
   'On-Behalf-Of': idSchema.optional().meta({
     description:
-      'For admins: the id of the present or former member whose work this is.',
+      'For admins and shared devices: the id of the member whose work this is.',
   }),
 });
 

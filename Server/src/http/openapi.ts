@@ -25,6 +25,7 @@ import { successStatus } from './router';
 const ADMITTED: Record<Access, string> = {
   anyone: 'Needs no sign-in.',
   account: 'For anyone signed in, with or without an organisation.',
+  device: 'For shared devices.',
   viewer: 'For every member.',
   operator: 'For operators and admins.',
   admin: 'For admins.',

@@ -12,6 +12,8 @@ const WINDOW = 15 * MINUTE;
 const ALLOWANCES = {
   password: { account: 10, address: 100, counts: 'failures' },
   code: { account: 10, address: 50, counts: 'failures' },
+  // By the device, so that nobody tries a few PINs under every name. Each person also has a delay of their own.
+  pin: { account: 100, address: 100, counts: 'failures' },
   mail: { account: 5, address: 300, counts: 'all' },
   invitation: { account: 200, address: 1000, counts: 'all' },
   linkMail: { account: 200, address: 1000, counts: 'all' },

@@ -12,11 +12,17 @@ import {
 import type { Database } from '../db/database';
 import { asMember, mayWrite, type Principal } from '../db/principal';
 import { scopeTo } from '../db/scope';
-import { requireAuthor } from '../features/users/delegation';
+import { requireDoer } from '../features/shared-devices/doer';
 import type { FileStore } from '../files/file-store';
 import { awaitedBy } from '../jobs/turns';
 import { EXPORTS, takeExportPlace } from './exports';
-import type { Caller, FileReply, Handlers, Member } from './handler';
+import type {
+  Caller,
+  FileReply,
+  Handlers,
+  Member,
+  MemberContext,
+} from './handler';
 import { waitingWorkHeader, wantsReply } from './headers';
 import { onlyOnce } from './idempotency';
 import { readInput } from './input';
@@ -47,6 +53,30 @@ function refusalOfRole(
   return new ProblemError(isHidden ? 'not_found' : 'forbidden');
 }
 
+/** Whether the request is on behalf of whoever `On-Behalf-Of` names. A shared device's writes must be. */
+function isForAnother(
+  { isDevice }: Member,
+  endpoint: Endpoint,
+  request: Request,
+): boolean {
+  if (!isDevice) return !!endpoint.forColleagues;
+  if (endpoint.method === 'get' || endpoint.access === 'device') return false;
+  return !endpoint.workerOptional || !!request.get('On-Behalf-Of');
+}
+
+async function doerOf(
+  sender: MemberContext,
+  endpoint: Endpoint,
+  request: Request,
+): Promise<Member> {
+  const doer = isForAnother(sender.user, endpoint, request)
+    ? await requireDoer(sender, waitingWorkHeader(request, 'On-Behalf-Of'))
+    : sender.user;
+  if (!endpoint.forColleagues) return doer;
+  const claimed = waitingWorkHeader(request, 'Done-At');
+  return { ...doer, doneAt: judgeDoneAt(claimed, new Date().toISOString()) };
+}
+
 /** Whose request it is and, on a member's route, the principal to whose reach the request is confined. */
 async function admit(
   { db, identify }: RouterParts,
@@ -56,24 +86,21 @@ async function admit(
   const { access } = endpoint;
   if (access === 'anyone') return {};
   const caller = await identify(request, endpoint);
-  if (access === 'account') return { caller };
-  const { orgId } = caller.user;
+  const { orgId, isDevice } = caller.user;
+  if (access === 'account') {
+    // A shared device has no account to change.
+    if (isDevice && endpoint !== endpoints.getMe)
+      throw new ProblemError('forbidden');
+    return { caller };
+  }
   if (!orgId) throw new ProblemError('forbidden');
   const member = { ...caller.user, orgId };
   const principal = asMember(member);
-  if (!hasRole(principal, access)) throw refusalOfRole(principal, endpoint);
-  if (!endpoint.forColleagues) return { caller, principal };
+  const isAdmitted =
+    access === 'device' ? isDevice : hasRole(principal, access);
+  if (!isAdmitted) throw refusalOfRole(principal, endpoint);
   const sender = { db: scopeTo(db, principal), user: member };
-  const user: Member = {
-    ...(await requireAuthor(
-      sender,
-      waitingWorkHeader(request, 'On-Behalf-Of'),
-    )),
-    doneAt: judgeDoneAt(
-      waitingWorkHeader(request, 'Done-At'),
-      new Date().toISOString(),
-    ),
-  };
+  const user = await doerOf(sender, endpoint, request);
   return { caller: { ...caller, user }, principal };
 }
 

@@ -37,6 +37,11 @@ export function upkeepJobs(
     async tidyUp() {
       for (const table of EXPIRING)
         await db.deleteFrom(table).where('expiresAt', '<', NOW).execute();
+      await db
+        .deleteFrom('devices')
+        .where('sessionId', 'is', null)
+        .where('codeExpiresAt', '<', NOW)
+        .execute();
       await eraseUnlinkedPdfs(db);
       await settleNewFiles(db);
       await files.sweep();

@@ -56,7 +56,8 @@ function admit(
   if (!me?.active) throw new ProblemError('not_signed_in');
   if (access === 'account') return { world, me };
   const records = world.organisations.get(me.orgId ?? '');
-  if (!records || !hasRole(me, access)) throw new ProblemError('forbidden');
+  if (!records || access === 'device' || !hasRole(me, access))
+    throw new ProblemError('forbidden');
   if (!forColleagues || !onBehalfOf || onBehalfOf === me.id)
     return { ...records, world, me, sentBy: null };
   if (!hasRole(me, 'admin')) throw new ProblemError('forbidden');

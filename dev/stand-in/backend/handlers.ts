@@ -17,7 +17,7 @@ export interface MemberContext extends Records {
   sentBy: string | null;
 }
 
-interface ContextByAccess extends Record<Role, MemberContext> {
+interface ContextByAccess extends Record<Role | 'device', MemberContext> {
   anyone: Pick<MemberContext, 'world'>;
   account: Pick<MemberContext, 'world' | 'me'>;
 }

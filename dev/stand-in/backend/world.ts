@@ -130,6 +130,8 @@ export function createWorld(measure: World['measure']): World {
     customerId: null,
     homeSiteId: null,
     mailOnException: false,
+    lastDay: null,
+    pinState: 'none' as const,
   };
   for (const role of ROLES)
     world.users.put({

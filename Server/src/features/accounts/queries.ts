@@ -5,6 +5,7 @@ import type { Role, User } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { anyOf, NOW } from '../../db/rows';
 import type { Tables } from '../../db/tables';
+import { findDeviceSessions, type LiveSession } from './device-sessions';
 
 type Account = Selectable<Tables['accounts']>;
 
@@ -64,19 +65,11 @@ function selectUsers(db: Database) {
       eb.fn
         .coalesce('members.mailOnException', eb.lit(false))
         .as('mailOnException'),
+      'members.lastDay',
+      eb.fn
+        .coalesce('members.pinState', eb.val<User['pinState']>('none'))
+        .as('pinState'),
     ]);
-}
-
-export function requireUser(db: Database, accountId: string): Promise<User> {
-  return selectUsers(db)
-    .where('accounts.id', '=', accountId)
-    .executeTakeFirstOrThrow();
-}
-
-export interface LiveSession {
-  user: User;
-  generation: number;
-  confirmedAt: string | null;
 }
 
 function selectSignedIn(db: Database) {
@@ -96,7 +89,13 @@ export async function findSignedInMembers(
     .where('sessions.id', '=', anyOf(sessionIds))
     .where('members.orgId', '=', orgId)
     .execute();
-  return new Map(rows.map(({ sessionId, ...user }) => [sessionId, user]));
+  const users = new Map<string, User>(
+    rows.map(({ sessionId, ...user }) => [sessionId, user]),
+  );
+  const others = sessionIds.filter(id => !users.has(id));
+  for (const [id, { user }] of await findDeviceSessions(db, others))
+    if (user.orgId === orgId) users.set(id, user);
+  return users;
 }
 
 export async function findLiveSession(
@@ -107,7 +106,7 @@ export async function findLiveSession(
     .select(['generation', 'confirmedAt'])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
-  if (!row) return undefined;
+  if (!row) return (await findDeviceSessions(db, [sessionId])).get(sessionId);
   const { generation, confirmedAt, ...user } = row;
   return { user, generation, confirmedAt };
 }

@@ -3,7 +3,8 @@ import { ProblemError, type Session, type User } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { secondsFromNow } from '../../db/rows';
 import { DAY } from '../../utils/seconds';
-import { findLiveSession, type LiveSession, requireUser } from './queries';
+import { endedSession, type LiveSession } from './device-sessions';
+import { findLiveSession } from './queries';
 import {
   type Claims,
   sessionNamedBy,
@@ -29,17 +30,40 @@ async function issue(
   };
 }
 
+/** Without an account, it is for a shared device. */
+export async function insertSession(
+  db: Database,
+  accountId: string | null,
+): Promise<string> {
+  const { id } = await db
+    .insertInto('sessions')
+    .values({ accountId, expiresAt: secondsFromNow(SESSION_LIFETIME) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+async function requireSession(db: Database, id: string): Promise<LiveSession> {
+  const session = await findLiveSession(db, id);
+  if (!session) throw await endedSession(db, id);
+  return session;
+}
+
+export async function issueTokensOf(
+  db: Database,
+  tokens: Tokens,
+  sessionId: string,
+): Promise<Session> {
+  const { generation, user } = await requireSession(db, sessionId);
+  return issue(tokens, { sessionId, generation }, user);
+}
+
 export async function startSession(
   db: Database,
   tokens: Tokens,
   accountId: string,
 ): Promise<Session> {
-  const claims = await db
-    .insertInto('sessions')
-    .values({ accountId, expiresAt: secondsFromNow(SESSION_LIFETIME) })
-    .returning(['id as sessionId', 'generation'])
-    .executeTakeFirstOrThrow();
-  return issue(tokens, claims, await requireUser(db, accountId));
+  return issueTokensOf(db, tokens, await insertSession(db, accountId));
 }
 
 /**
@@ -65,8 +89,9 @@ export async function resumeSession(
   token: string | undefined,
 ): Promise<Claims & { user: User }> {
   const claims = await tokens.read(kind, token);
-  const session = claims && (await findLiveSession(db, claims.sessionId));
-  if (!session || (kind === 'refresh' && !honoursRefreshToken(session, claims)))
+  if (!claims) throw new ProblemError('not_signed_in');
+  const session = await requireSession(db, claims.sessionId);
+  if (kind === 'refresh' && !honoursRefreshToken(session, claims))
     throw new ProblemError('not_signed_in');
 
   const { sessionId, generation } = claims;

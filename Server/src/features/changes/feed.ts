@@ -1,12 +1,13 @@
 import type { Logger } from 'pino';
 
-import { type Changes, CURSOR_NOW } from '@stowshot/data';
+import { type Changes, CURSOR_NOW, ProblemError } from '@stowshot/data';
 
 import { audienceOf } from '../../db/announcements';
 import type { Database } from '../../db/database';
 import { asMember } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { Context, Member } from '../../http/handler';
+import { endedSession } from '../accounts/device-sessions';
 import { findSignedInMembers } from '../accounts/queries';
 import { settleEpoch } from './epoch';
 import { listenForChanges } from './listener';
@@ -78,7 +79,14 @@ export async function startFeed(
     held++;
     return roomOf(me)
       .hold({ question, sessionId, me, waitMs: wait * 1000, signal })
-      .finally(() => held--);
+      .finally(() => held--)
+      .catch(async (error: unknown) => {
+        // The room knows that a session has ended, but not why.
+        const hasEnded =
+          error instanceof ProblemError &&
+          error.problem.code === 'not_signed_in';
+        throw hasEnded ? await endedSession(db, sessionId) : error;
+      });
   }
 
   return {

@@ -68,8 +68,9 @@ export async function writeLetter(
     ...common,
     body: `${sender} has shared the photos of ${cargo} with you. You need no account to see them.`,
     quote: link.message,
-    replyTo: author.active
-      ? { name: author.displayName, address: author.email }
-      : undefined,
+    replyTo:
+      author.active && author.email
+        ? { name: author.displayName, address: author.email }
+        : undefined,
   };
 }

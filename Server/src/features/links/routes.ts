@@ -33,7 +33,7 @@ export function linkRoutes({
     { mails }: { mails: boolean },
   ): Promise<Link> {
     if (mails) {
-      const sender = { account: (context.user.sentBy ?? context.user).email };
+      const sender = { account: (context.user.sentBy ?? context.user).id };
       await limits.attempt('linkMail', sender, () => mailer.check());
     }
     const link = await context.db

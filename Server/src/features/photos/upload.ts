@@ -13,8 +13,8 @@ import { withinShare } from '../../http/transactions';
 import { inspectImage } from '../../images/inspect';
 import { zoneAt } from '../directory/zones';
 import { currentOrganisation } from '../organisations/queries';
+import { requireDoer } from '../shared-devices/doer';
 import { findShipments } from '../shipments/queries';
-import { requireAuthor } from '../users/delegation';
 import { exifTime } from './exif-time';
 import {
   earlierReceipt,
@@ -50,7 +50,7 @@ export async function uploadPhoto(
   if (repeated) return repeated;
 
   const { exif, extension, ...facts } = await inspectImage(image);
-  const author = await requireAuthor(upload, input.takenBy);
+  const author = await requireDoer(upload, input.takenBy);
   const user = { ...author, doneAt: upload.user.doneAt };
   // Each attempt has a file of its own, so one that fails can never remove what its twin stored.
   const attempt = randomUUID().slice(0, 8);

@@ -1,5 +1,6 @@
 import {
   renderReport,
+  renderSlips,
   type ReportContent,
   type WantedEdge,
 } from '@stowshot/report-pdf';
@@ -42,6 +43,7 @@ const calls = {
     underWay.get(id)?.forgotten.abort(new Error('Forgotten'));
     underWay.delete(id);
   },
+  renderSlips,
 };
 
 export type PrinterCalls = typeof calls;

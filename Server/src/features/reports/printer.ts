@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ReportContent } from '@stowshot/report-pdf';
+import type { ReportContent, SlipsContent } from '@stowshot/report-pdf';
 
 import { type Child, createChild } from '../../child-process';
 import type { FileStore, StagedFile } from '../../files/file-store';
@@ -16,6 +16,7 @@ export interface Printer {
     content: ReportContent,
     turn: Turn,
   ): Promise<{ file: StagedFile; pageCount: number }>;
+  printSlips(content: SlipsContent): Promise<Buffer>;
   stop: () => void;
 }
 
@@ -106,6 +107,7 @@ export function createPrinter(files: FileStore): Printer {
       return asker.urgency === 'awaited' ? aheadOfUploads(report) : report;
     },
     print,
+    printSlips: content => short.use(printer => printer.renderSlips(content)),
     stop() {
       short.end();
       long.end();

@@ -18,7 +18,7 @@ export function toPerson(member: User): Person {
   return { id, active, displayName: shownName(member) };
 }
 
-const COLUMNS = userSchema.keyof().options;
+const COLUMNS = userSchema.omit({ isDevice: true }).keyof().options;
 
 function selectMembers(db: OrgDatabase) {
   return db.selectFrom('members').select(COLUMNS);
@@ -93,7 +93,7 @@ export async function admitMember(
 export function saveMember(
   db: OrgDatabase,
   id: string,
-  changes: Partial<Place & Pick<User, 'role' | 'active' | 'mailOnException'>>,
+  changes: Partial<Omit<User, 'id' | 'orgId' | 'email' | 'isDevice'>>,
 ): Promise<User> {
   return db
     .updateTable('members')

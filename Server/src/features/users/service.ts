@@ -5,6 +5,7 @@ import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from './invitation-queries';
 import { placeAfter } from './place';
 import { findActiveMembers, requireMember, saveMember } from './queries';
+import { refuseUnfitChanges } from './without-email';
 
 /** The database signs a removed member out, and refuses to restore one who now works elsewhere. */
 export async function updateMember(
@@ -14,10 +15,13 @@ export async function updateMember(
   // Or two admins could each demote the other.
   await lockOrganisation(db);
   const before = await requireMember(db, changes.id);
+  await refuseUnfitChanges(db, before, changes);
   const { role = before.role, active = before.active } = changes;
   const member = await saveMember(db, before.id, {
     role,
     active,
+    displayName: changes.displayName,
+    lastDay: changes.lastDay,
     ...placeAfter(before, { ...changes, role }),
     mailOnException: before.mailOnException && role === 'admin',
   });

@@ -1,0 +1,84 @@
+import type { OrgDatabase } from '../../db/scope';
+import type { Handlers, MemberContext } from '../../http/handler';
+import { withinShare } from '../../http/transactions';
+import type { Services } from '../../services';
+import { setSessionCookie } from '../accounts/cookie';
+import type { Tokens } from '../accounts/tokens';
+import {
+  createDevice,
+  enrolDevice,
+  listDevices,
+  revokeDevice,
+  saveDevice,
+} from './devices';
+import { addWorkers, removePin, resetPin } from './first-pins';
+import { checkIn } from './roster';
+import { printSlips } from './slips';
+import { unlock } from './unlock';
+
+function transact<Result>(
+  { db, user }: MemberContext,
+  work: (trx: OrgDatabase) => Promise<Result>,
+): Promise<Result> {
+  return withinShare(user.orgId, () => db.transaction().execute(work));
+}
+
+/** Routes that take or give a PIN or a code have their own transaction, so that no Idempotency-Key can store it. */
+export function sharedDeviceRoutes(
+  services: Services,
+  tokens: Tokens,
+): Handlers<
+  | 'listDevices'
+  | 'createDevice'
+  | 'updateDevice'
+  | 'revokeDevice'
+  | 'enrolDevice'
+  | 'checkIn'
+  | 'unlockDevice'
+  | 'addWorkers'
+  | 'resetPin'
+  | 'removePin'
+  | 'getPinSlips'
+> {
+  const { settings, limits } = services;
+  return {
+    listDevices: async ({ db }) => ({ items: await listDevices(db) }),
+    createDevice: {
+      ownTransaction: ({ db, input }) => createDevice(db, settings, input),
+    },
+    updateDevice: ({ db, input }) => saveDevice(db, input.id, input),
+    revokeDevice: ({ db, input }) => revokeDevice(db, input.id),
+
+    async enrolDevice({ db, input, request, response }) {
+      const session = await limits.attempt(
+        'code',
+        { address: request.ip },
+        () => enrolDevice(db, tokens, input),
+      );
+      setSessionCookie(response, settings, session.refreshToken);
+      return session;
+    },
+    checkIn,
+    unlockDevice: {
+      ownTransaction(context) {
+        const { orgId, id } = context.user;
+        return limits.attempt('pin', { account: `${orgId} ${id}` }, () =>
+          unlock(context, settings),
+        );
+      },
+    },
+
+    addWorkers: {
+      ownTransaction: context =>
+        transact(context, async trx => ({
+          items: await addWorkers(trx, settings, context.input),
+        })),
+    },
+    resetPin: {
+      ownTransaction: context =>
+        transact(context, trx => resetPin(trx, settings, context.input.id)),
+    },
+    removePin: ({ db, input }) => removePin(db, input.id),
+    getPinSlips: context => printSlips(context, services),
+  };
+}

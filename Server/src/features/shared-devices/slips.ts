@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+
+import { PIN_SLIPS_FILE_NAME, ProblemError, zoneOf } from '@stowshot/data';
+
+import type { Context, FileReply } from '../../http/handler';
+import { awaitedBy } from '../../jobs/turns';
+import type { Services } from '../../services';
+import { sites } from '../directory/directory';
+import { currentOrganisation } from '../organisations/queries';
+import { firstPinOf } from './pin-secrets';
+import { findPinHolders, mayWork, type PinHolder } from './roster';
+
+/** The PDF is never stored. */
+export async function printSlips(
+  { db, user, input, signal }: Context<'getPinSlips'>,
+  { settings, printer }: Services,
+): Promise<FileReply> {
+  const organisation = await currentOrganisation(db);
+  const everySite = await sites.all(db);
+  function needsSlip(holder: PinHolder): boolean {
+    const site = everySite.find(({ id }) => id === holder.homeSiteId);
+    return !holder.hash && mayWork(holder, zoneOf({ site, organisation }));
+  }
+
+  const slips = (await findPinHolders(db, input.ids))
+    .filter(needsSlip)
+    .map(({ displayName, lastDay, version }) => ({
+      displayName,
+      lastDay,
+      pin: firstPinOf(settings, version),
+    }));
+  if (slips.length === 0) {
+    throw new ProblemError('not_found', {
+      detail: 'There is no first PIN to print',
+    });
+  }
+  const pdf = await printer.inTurn(awaitedBy(user.orgId, signal), () =>
+    printer.printSlips({ organisationName: organisation.name, slips }),
+  );
+  return {
+    stream: Readable.from(pdf),
+    mediaType: 'application/pdf',
+    fileName: PIN_SLIPS_FILE_NAME,
+  };
+}

@@ -1,0 +1,52 @@
+import { nameErrors, type ParsedInput, type User } from '@stowshot/data';
+
+import type { OrgDatabase } from '../../db/scope';
+import { fieldProblem } from '../../utils/field-problem';
+
+/** The names of all present members but these. The organisation must be locked, or one could be taken meanwhile. */
+export async function namesTaken(
+  db: OrgDatabase,
+  exceptIds: readonly string[],
+): Promise<string[]> {
+  const members = await db
+    .selectFrom('members')
+    .select('displayName')
+    .where('active', '=', true)
+    .where('id', 'not in', exceptIds)
+    .execute();
+  return members.map(({ displayName }) => displayName);
+}
+
+/** Someone without e-mail stays an operator. Only for them does an admin set the name and a last day. */
+export async function refuseUnfitChanges(
+  db: OrgDatabase,
+  before: User,
+  { role, active, displayName, lastDay }: ParsedInput<'updateUser'>,
+): Promise<void> {
+  const name = displayName ?? before.displayName;
+  const isRenamed = name !== before.displayName;
+  if (before.email) {
+    if (isRenamed) {
+      throw fieldProblem(
+        'displayName',
+        'People with an e-mail address choose their own name',
+      );
+    }
+    if (!lastDay) return;
+    throw fieldProblem(
+      'lastDay',
+      'Only people without an e-mail address have a last day',
+    );
+  }
+
+  if (role && role !== 'operator') {
+    throw fieldProblem(
+      'role',
+      'People without an e-mail address can only be operators',
+    );
+  }
+  if (isRenamed || (active && !before.active)) {
+    const [error] = nameErrors([name], await namesTaken(db, [before.id]));
+    if (error) throw fieldProblem('displayName', error);
+  }
+}
