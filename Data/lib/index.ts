@@ -31,6 +31,7 @@ export * from './model/damage';
 export * from './model/expectation';
 export { daySchema, idSchema, instantSchema } from './model/fields';
 export * from './model/history';
+export type { JoinOptions } from './model/join-options';
 export * from './model/link';
 export * from './model/location';
 export * from './model/mail';

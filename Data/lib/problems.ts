@@ -133,6 +133,8 @@ export const problemSchema = z
     code: z.enum(PROBLEM_CODES),
     /** A message for each field at fault, by its dotted path; for tags, by tag item id; for an import, by row. */
     fields: z.record(z.string(), z.string()).optional(),
+    /** Set if a code is refused because its invitation has been accepted. */
+    accepted: z.boolean().optional(),
     missing: z
       .array(z.object({ stepId: z.string(), tagItemId: z.string() }))
       .optional(),

@@ -10,7 +10,7 @@ import {
   test,
   testOnNewDevice,
 } from './fixtures';
-import { button, field, row, words } from './support/locators';
+import { button, field, radio, row, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
 const jpeg = await plainPicture().jpeg().toBuffer();
@@ -235,9 +235,7 @@ test('someone who is demoted and then removed is told why, and their photo goes 
   await expect(words(page, '1 photo waiting for Demo Operator')).toBeVisible();
   await expect(saveControl(page)).toBeHidden();
   await signIn(page, org.operator);
-  await expect(
-    words(page, 'You were removed from your organisation'),
-  ).toBeVisible();
+  await expect(words(page, 'You were removed from Demo Freight')).toBeVisible();
   await expect(page.getByText('You still have 1 photo waiting')).toBeVisible();
   expect(await saveFrom(page)).toMatchObject({
     photos: [jpeg],
@@ -257,6 +255,7 @@ testOnNewDevice(
     await holdPhoto(page, org, await org.draft());
     await org.admin.call('updateUser', { id: org.operator.id, active: false });
     await signIn(page, org.operator);
+    await radio(page, 'Create a new one').click();
     await field(page, 'Organisation name').fill('New Freight');
     await button(page, 'Create organisation').click();
     await expect(button(page, 'Create organisation')).toBeHidden();

@@ -100,6 +100,9 @@ export function routeCases(
       () => ({ currentPassword: password, password }),
     ],
     enterOrganisation: ['account', () => ({ id: org.id, name: 'Repeated' })],
+    getJoinOptions: ['account'],
+    // As a repeat, since nobody can leave this organisation.
+    leaveOrganisation: ['account', () => ({ id: randomUUID() })],
 
     getOrganisation: ['viewer'],
     updateOrganisation: ['admin', () => ({ name: randomUUID() })],

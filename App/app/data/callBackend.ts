@@ -69,7 +69,8 @@ export function callBackend<Name extends CallName>(
 
     const news = newsOfReply(name, reply, input, records);
     const me = news?.me?.id === session.user?.id ? news?.me : undefined;
-    if (me && readerOf(me) !== reader) {
+    const hasLeft = session.user?.orgId && session.user.orgId !== me?.orgId;
+    if (me && (hasLeft || readerOf(me) !== reader)) {
       dispatch(everywhere(tieChanged(me)));
       return reply;
     }

@@ -44,6 +44,7 @@ export { selectSavableUploads, selectUnsentPhoto } from './rescue/unsentPhotos';
 export { enterOrganisation, signOut, startSession } from './session/actions';
 export { resetBegun, serverChosen } from './session/slice';
 export { aheadOfQueue } from './sync/aheadOfQueue';
+export { allPages } from './sync/allPages';
 export type { LogLine } from './sync/log';
 export { pullShipment } from './sync/pullShipment';
 export { retryRequested } from './sync/slice';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { daySchema } from '../model/fields';
+import { daySchema, idSchema } from '../model/fields';
+import { joinOptionsSchema } from '../model/join-options';
 import {
   organisationEditSchema,
   organisationFieldsSchema,
@@ -26,22 +27,42 @@ import {
 } from './endpoint';
 
 export const organisationEndpoints = {
+  getJoinOptions: {
+    method: 'get',
+    path: '/users/me/options',
+    access: 'account',
+    summary: 'Your invitations, and whether you may found or leave',
+    input: noInput,
+    reply: joinOptionsSchema,
+  },
   enterOrganisation: {
     method: 'post',
     path: '/orgs',
     access: 'account',
-    summary: 'Found an organisation by name, or join one by invite code',
+    summary: 'Found an organisation by name, or join one that invited you',
     input: organisationFieldsSchema
       .pick({ name: true, timeZone: true })
-      .extend({ ...chosenId, inviteCode: mailedCodeSchema })
+      .extend({
+        ...chosenId,
+        inviteCode: mailedCodeSchema,
+        invitingOrgId: idSchema,
+      })
       .partial()
       .refine(
-        input =>
-          (input.name === undefined) !== (input.inviteCode === undefined),
-        'Give either a name or an invite code',
+        ({ name, inviteCode, invitingOrgId }) =>
+          [name, inviteCode, invitingOrgId].filter(way => way !== undefined)
+            .length === 1,
+        'Give either a name, an invite code or an inviting organisation',
       ),
     reply: organisationSchema,
     status: 201,
+  },
+  leaveOrganisation: {
+    method: 'delete',
+    path: '/orgs/:id/membership',
+    access: 'account',
+    summary: 'Leave an organisation without shipments or other members',
+    input: byId,
   },
   getOrganisation: {
     method: 'get',

@@ -106,6 +106,8 @@ export const invitationSchema = z
     email: z.string(),
     role: openEnum(ROLES),
     ...placeSchema.shape,
+    /** The admin who last sent it. It is withdrawn when they stop being one. */
+    invitedBy: idSchema.nullable().default(null),
     createdAt: instantSchema,
     expiresAt: instantSchema,
     ...mailOutcomeSchema.shape,

@@ -23,7 +23,8 @@ const BROKEN_CONSTRAINTS: Record<string, Problem> = {
   links_pkey: problem('id_taken'),
   photos_pkey: problem('id_taken'),
   one_organisation_at_a_time: problem('already_member', {
-    detail: 'This person now belongs to another organisation',
+    detail:
+      'This person now belongs to another organisation. Invite them again, and the invitation tells them how to leave it.',
   }),
 };
 

@@ -37,7 +37,7 @@ export const sessionSlice = createSlice({
       // Field by field, so that an unchanged user stays the same object and nothing redraws.
       if (state.user?.id === payload.id) Object.assign(state.user, payload);
     },
-    /** The user's tie to a customer has been set, changed or lifted, so nothing that was loaded can be kept. */
+    /** The user has left their organisation, or their tie to a customer has changed, so nothing that was loaded can be kept. */
     tieChanged(state, { payload }: PayloadAction<User>) {
       if (state.user?.id === payload.id) state.user = payload;
     },

@@ -187,6 +187,9 @@ export function pullChanges(): AsyncThunk<boolean> {
     if ('code' in outcome) {
       dispatch(pullFailed(outcome));
       dispatch(logged({ what: 'pullFailed', problem: outcome }));
+      // They may have left the organisation without the reply arriving.
+      if (outcome.code === 'forbidden')
+        await dispatch(callBackend('getMe', {})).catch(problemOf);
       return false;
     }
     dispatch(pulled(new Date().toISOString()));

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import {
   type CodeDetails,
   type Organisation,
@@ -19,42 +17,24 @@ import { currentOrganisation } from '../organisations/queries';
 import { acceptInvitation, describeInvitation } from '../users/invitations';
 import { requireCode, revokeCodes, useUpCode } from './codes';
 import { foundOrganisation } from './founding';
+import { findOffers } from './offers';
 import { hashPassword } from './passwords';
 import { findAccount, insertAccount } from './queries';
 import { startSession } from './sessions';
+import { refuseStrangers } from './strangers';
 import type { Tokens } from './tokens';
-
-/** Whether someone without an invitation may get an account and found an organisation. */
-export async function admitsStrangers(
-  db: Database,
-  { SIGN_UP }: Settings,
-): Promise<boolean> {
-  if (SIGN_UP === 'open') return true;
-  const first = db.selectFrom('organisations').select('id').limit(1);
-  return !(await first.executeTakeFirst());
-}
-
-async function refuseStrangers(
-  trx: Database,
-  settings: Settings,
-): Promise<void> {
-  // Or two people could each found the first organisation.
-  await sql`select pg_advisory_xact_lock(hashtext('founding'))`.execute(trx);
-  if (await admitsStrangers(trx, settings)) return;
-  throw new ProblemError('forbidden', {
-    detail: 'This server is by invitation only. Ask an admin to invite you.',
-  });
-}
 
 export async function describeCode(
   db: Database,
+  settings: Settings,
   code: string,
 ): Promise<CodeDetails> {
-  const { email, orgId, invitationId } = await requireCode(db, code, [
+  const { purpose, email, orgId, invitationId } = await requireCode(db, code, [
     'signUp',
     'reset',
     'invitation',
   ]);
+  if (purpose === 'signUp') await refuseStrangers(db, settings);
   return {
     email,
     hasAccount: (await findAccount(db, email)) !== undefined,
@@ -76,7 +56,7 @@ export async function confirmSignUp(
   const passwordHash = await hashPassword(input.password);
 
   return db.transaction().execute(async trx => {
-    await useUpCode(trx, code);
+    if (!invitationId) await useUpCode(trx, code);
     const account = await insertAccount(trx, {
       email,
       displayName,
@@ -99,12 +79,42 @@ export async function confirmSignUp(
   });
 }
 
+/** Signing up has proved the account's address, so an invitation to it can be accepted without its code. */
+async function requireInvitation({
+  db,
+  user: { email },
+  input: { inviteCode, invitingOrgId },
+}: Context<'enterOrganisation'>): Promise<{
+  orgId: string;
+  invitationId: string;
+}> {
+  if (inviteCode === undefined) {
+    const offer = (await findOffers(db, { 'i.email': email })).find(
+      ({ orgId, expired }) => orgId === invitingOrgId && !expired,
+    );
+    if (offer) return offer;
+    throw new ProblemError('invalid_code', {
+      detail: 'This invitation has expired or has been withdrawn',
+    });
+  }
+
+  const code = await requireCode(db, inviteCode, ['invitation']);
+  const { orgId, invitationId } = code;
+  if (code.email === email && orgId && invitationId)
+    return { orgId, invitationId };
+  throw new ProblemError('invalid_code', {
+    detail: 'This invitation was sent to another e-mail address',
+  });
+}
+
 export async function enterOrganisation(
-  { db, user, input }: Context<'enterOrganisation'>,
+  context: Context<'enterOrganisation'>,
   settings: Settings,
 ): Promise<Organisation> {
-  const { id = randomUUID(), name, timeZone = 'UTC', inviteCode = '' } = input;
-  if (user.orgId === id) return currentOrganisation(scopeTo(db, asServer(id)));
+  const { db, user, input } = context;
+  const { id = randomUUID(), name, timeZone = 'UTC', invitingOrgId } = input;
+  if (user.orgId === (invitingOrgId ?? id))
+    return currentOrganisation(scopeTo(db, asServer(user.orgId)));
   if (user.orgId) throw new ProblemError('already_member');
 
   if (name) {
@@ -112,14 +122,8 @@ export async function enterOrganisation(
     return foundOrganisation(db, { id, name, timeZone }, user);
   }
 
-  const code = await requireCode(db, inviteCode, ['invitation']);
-  if (code.email !== user.email || !code.orgId || !code.invitationId) {
-    throw new ProblemError('invalid_code', {
-      detail: 'This invitation was sent to another e-mail address',
-    });
-  }
-  await useUpCode(db, code);
-  const joined = scopeTo(db, asServer(code.orgId));
-  await acceptInvitation(joined, code.invitationId, user);
+  const { orgId, invitationId } = await requireInvitation(context);
+  const joined = scopeTo(db, asServer(orgId));
+  await acceptInvitation(joined, invitationId, user);
   return currentOrganisation(joined);
 }

@@ -1,6 +1,5 @@
 import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
-import { NOW } from '../../db/rows';
 import { scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
 import { deliver } from '../../mail/deliver';
@@ -10,7 +9,6 @@ import type { Settings } from '../../settings';
 import { HOUR } from '../../utils/seconds';
 import { noteInvitationMail } from '../users/invitation-queries';
 import { issueCode } from './codes';
-import { admitsStrangers } from './enrolment';
 import {
   alreadySignedUpLetter,
   invitationLetter,
@@ -20,7 +18,9 @@ import {
   SIGN_UP_HOURS,
   signUpLetter,
 } from './letters';
+import { findOffers, type OfferMatch } from './offers';
 import { findAccount } from './queries';
+import { admitsStrangers } from './strangers';
 
 function inHours(hours: number): string {
   return new Date(Date.now() + hours * HOUR * 1000).toISOString();
@@ -30,26 +30,9 @@ function inHours(hours: number): string {
 async function writeInvitation(
   db: Database,
   origin: string,
-  match: { 'i.email': string } | { 'i.orgId': string; 'i.id': string },
+  match: OfferMatch,
 ): Promise<{ to: string; letter: Letter } | undefined> {
-  const found = await db
-    .selectFrom('invitations as i')
-    .innerJoin('organisations', 'organisations.id', 'i.orgId')
-    .innerJoin('accounts', 'accounts.id', 'i.invitedBy')
-    .select([
-      'i.orgId',
-      'i.id as invitationId',
-      'i.email',
-      'i.role',
-      'i.expiresAt',
-      'organisations.name as organisationName',
-      'accounts.displayName as inviterName',
-    ])
-    .where(eb => eb.and(match))
-    .where('i.status', '=', 'open')
-    .where('i.expiresAt', '>', NOW)
-    .orderBy('i.createdAt', 'desc')
-    .executeTakeFirst();
+  const found = (await findOffers(db, match)).find(({ expired }) => !expired);
   if (!found) return undefined;
 
   const { orgId, invitationId, email, expiresAt } = found;

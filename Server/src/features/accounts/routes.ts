@@ -15,6 +15,8 @@ import {
 } from './cookie';
 import { changePassword, confirmReset, signIn } from './credentials';
 import { confirmSignUp, describeCode, enterOrganisation } from './enrolment';
+import { joinOptionsOf } from './join-options';
+import { leaveOrganisation } from './leaving';
 import { updateAccount } from './queries';
 import { endSession, refreshSession } from './sessions';
 import type { Tokens } from './tokens';
@@ -34,7 +36,9 @@ export function accountRoutes(
   | 'getMe'
   | 'updateMe'
   | 'changePassword'
+  | 'getJoinOptions'
   | 'enterOrganisation'
+  | 'leaveOrganisation'
 > {
   function withCookie(response: Response, session: Session): Session {
     setSessionCookie(response, settings, session.refreshToken);
@@ -57,7 +61,7 @@ export function accountRoutes(
 
     describeCode: ({ db, input, request }) =>
       limits.attempt('code', { address: request.ip }, () =>
-        describeCode(db, input.code),
+        describeCode(db, settings, input.code),
       ),
 
     confirmSignUp: {
@@ -128,11 +132,15 @@ export function accountRoutes(
         ),
     },
 
+    getJoinOptions: ({ db, user }) => joinOptionsOf(db, settings, user),
+
     enterOrganisation: context =>
       limits.attempt(
         'code',
         { account: context.user.email, address: context.request.ip },
         () => enterOrganisation(context, settings),
       ),
+
+    leaveOrganisation: context => leaveOrganisation(context, settings),
   };
 }

@@ -42,7 +42,9 @@ export function findOpenInvitation(
 
 export function findLastInvitation(
   db: OrgDatabase,
-  match: { email: string; status: 'open' | 'withdrawn' },
+  match:
+    | { email: string; status: 'open' | 'withdrawn' }
+    | { id: string; status: 'accepted' },
 ): Promise<Invitation | undefined> {
   return db
     .selectFrom('invitations')
@@ -73,7 +75,7 @@ async function revokeCodesOf(db: OrgDatabase, id: string): Promise<void> {
 export async function renewInvitation(
   db: OrgDatabase,
   id: string,
-  fields: Pick<Invitation, 'email' | 'customerId'>,
+  fields: Pick<Invitation, 'email' | 'customerId'> & { invitedBy: string },
 ): Promise<Invitation> {
   await revokeCodesOf(db, id);
   return db
@@ -111,6 +113,8 @@ export async function endInvitation(
     .where(eb => eb.and({ ...match, status: 'open' }))
     .returning(COLUMNS)
     .execute();
-  for (const { id } of ended) await revokeCodesOf(db, id);
+  // An accepted invitation keeps its codes, so that its link can say that it has been accepted.
+  if (status === 'withdrawn')
+    for (const { id } of ended) await revokeCodesOf(db, id);
   return ended[0];
 }

@@ -68,16 +68,20 @@ async function earlierPlace(
   );
 }
 
+/** The sender may have been demoted or removed while this request waited for the lock. */
+async function lockAsAdmin({ db, user }: MemberContext): Promise<void> {
+  await lockOrganisation(db);
+  const [sender] = await findActiveMembers(db, { email: user.email });
+  if (sender?.role !== 'admin') throw new ProblemError('forbidden');
+}
+
 export async function invite({
   db,
   user,
   input,
 }: Context<'inviteUser'>): Promise<Invitation> {
   const { id = randomUUID(), email, role } = input;
-  await lockOrganisation(db);
-  // The sender may have been removed while this request waited.
-  const [sender] = await findActiveMembers(db, { email: user.email });
-  if (sender?.role !== 'admin') throw new ProblemError('forbidden');
+  await lockAsAdmin({ db, user });
   const stored = await findOpenInvitation(db, id);
   if (stored) return stored;
 
@@ -95,12 +99,13 @@ export async function invite({
   return invitation;
 }
 
+/** It becomes this admin's invitation, and so outlasts the one who sent it before. */
 export async function resendInvitation({
   db,
   user,
   input: { id, email },
 }: Context<'resendInvitation'>): Promise<Invitation> {
-  await lockOrganisation(db);
+  await lockAsAdmin({ db, user });
   const before = await findOpenInvitation(db, id);
   if (!before) throw notFound();
   let { customerId } = before;
@@ -112,9 +117,24 @@ export async function resendInvitation({
   const invitation = await renewInvitation(db, id, {
     email: email ?? before.email,
     customerId,
+    invitedBy: user.id,
   });
   await queueMail({ db, user }, id);
   return invitation;
+}
+
+async function noLongerOpen(
+  db: OrgDatabase,
+  id: string,
+): Promise<ProblemError> {
+  const accepted = await findLastInvitation(db, { id, status: 'accepted' });
+  return new ProblemError(
+    'invalid_code',
+    accepted && {
+      detail: 'This invitation has already been accepted',
+      accepted: true,
+    },
+  );
 }
 
 export async function describeInvitation(
@@ -122,7 +142,7 @@ export async function describeInvitation(
   id: string,
 ): Promise<CodeDetails['invitedTo']> {
   const invitation = await findOpenInvitation(db, id);
-  if (!invitation) throw new ProblemError('invalid_code');
+  if (!invitation) throw await noLongerOpen(db, id);
   const { name } = await currentOrganisation(db);
   return { organisationName: name, role: invitation.role };
 }
@@ -137,7 +157,7 @@ export async function acceptInvitation(
     { id, email: newcomer.email },
     'accepted',
   );
-  if (!invitation) throw new ProblemError('invalid_code');
+  if (!invitation) throw await noLongerOpen(db, id);
   const { role, customerId, homeSiteId } = invitation;
   await admitMember(db, newcomer, { role, customerId, homeSiteId });
 }

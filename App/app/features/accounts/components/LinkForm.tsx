@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@app/components/Banner';
+import type { Action } from '@app/components/Button';
 import { TextField } from '@app/components/TextField';
 import { useUser } from '@app/data';
 
@@ -21,6 +22,7 @@ export interface LinkPage {
 interface LinkFormProps extends LinkPage {
   form: Submission;
   submitLabel: string;
+  links?: Action[];
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function LinkForm({
   link: { email },
   form,
   submitLabel,
+  links = [],
   children,
   ...words
 }: LinkFormProps): ReactElement {
@@ -36,7 +39,7 @@ export function LinkForm({
   const server = useServerChoice();
   const wayHome = useWayHome();
   return (
-    <AccountFrame {...words} links={[wayHome]}>
+    <AccountFrame {...words} links={[...links, wayHome]}>
       {user && user.email !== email && (
         <Banner
           tone="waiting"

@@ -19,6 +19,14 @@ interface MailedLinkProps {
   children: (link: CheckedLink) => ReactElement;
 }
 
+const WHY_ENDED = {
+  Invitation:
+    'If you have already accepted this invitation, sign in. If not, it has expired or was withdrawn or replaced: ask your admin to send it again.',
+  SignUp:
+    'It has expired, or has already been used. If you have made your account with it, sign in.',
+  Reset: 'It has expired, or has already been used.',
+};
+
 /** Checks a link's code first, so that nobody fills in a form that cannot be sent. */
 export function MailedLink({
   code,
@@ -28,13 +36,16 @@ export function MailedLink({
   const navigation = useNavigation();
   const user = useUser();
   const outage = useOutage();
-  const links = [useWayHome()];
+  const wayHome = useWayHome();
+  const links = [wayHome];
   const { data, loading, problem, refresh } = useServerData(
     'describeCode',
     code ? { code } : null,
   );
 
-  if (code && data) return children({ ...data, code });
+  // The reply from an earlier look is still at hand when the code has been used since.
+  const hasEnded = problem && !isRetryable(problem);
+  if (code && data && !hasEnded) return children({ ...data, code });
 
   if (loading)
     return (
@@ -43,7 +54,7 @@ export function MailedLink({
       </AccountFrame>
     );
 
-  if (problem && isRetryable(problem))
+  if (problem && !hasEnded)
     return (
       <AccountFrame
         title="Your link could not be checked"
@@ -61,14 +72,29 @@ export function MailedLink({
       </AccountFrame>
     );
 
-  const advice = renewAt ? '' : ' Ask your admin to send the invitation again.';
+  if (problem?.accepted)
+    return (
+      <AccountFrame
+        title="This invitation has been accepted"
+        lead={
+          user
+            ? `You are signed in as ${user.email}.`
+            : 'Sign in with the address that it was sent to.'
+        }
+      >
+        <Button large {...wayHome} label={user ? wayHome.label : 'Sign in'} />
+      </AccountFrame>
+    );
+
+  // A sign-up link from before the server's first organisation was founded. A new one would not help.
+  const isBarred = problem?.code === 'forbidden';
   return (
     <AccountFrame
       title="This link no longer works"
-      lead={`It has expired, or has already been used.${advice}`}
+      lead={isBarred ? problem.detail : WHY_ENDED[renewAt ?? 'Invitation']}
       links={links}
     >
-      {renewAt && !user && (
+      {renewAt && !user && !isBarred && (
         <Button
           large
           label="Get a new link"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
+import * as z from 'zod';
 
 import type { FormFieldProps } from '@app/components/TextField';
 import {
@@ -64,4 +65,9 @@ export function useAccountForm<
       };
     },
   };
+}
+
+/** For a form that is only its button. */
+export function useFieldlessForm(send: () => unknown): Submission {
+  return useAccountForm({ schema: z.object({}), defaultValues: {}, send });
 }

@@ -1,20 +1,25 @@
-import type { ReactElement } from 'react';
-import * as z from 'zod';
+import { type ReactElement, use } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 
-import { endpoints, PROBLEMS } from '@stowshot/data';
+import { endpoints } from '@stowshot/data';
 
-import { notifyOfError } from '@app/components/Notice';
+import { notify, notifyOfError } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
-import { enterOrganisation, startSession, useUser } from '@app/data';
+import {
+  enterOrganisation,
+  startSession,
+  useBackend,
+  useUser,
+} from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
 
-import { AccountFrame } from '../components/AccountFrame';
 import { LinkForm, type LinkPage } from '../components/LinkForm';
 import { type CheckedLink, MailedLink } from '../components/MailedLink';
+import { MemberElsewhere } from '../components/MemberElsewhere';
 import { NewAccountForm } from '../components/NewAccountForm';
-import { useAccountForm } from '../hooks/useAccountForm';
-import { useWayHome } from '../hooks/useWayHome';
+import { useAccountForm, useFieldlessForm } from '../hooks/useAccountForm';
 import { roleWords } from '../roles';
 
 export function InvitationScreen({
@@ -29,7 +34,6 @@ export function InvitationScreen({
 
 function Invitation({ link }: { link: CheckedLink }): ReactElement {
   const user = useUser();
-  const wayHome = useWayHome();
   const name = link.invitedTo?.organisationName ?? 'the organisation';
   const page = {
     link,
@@ -40,32 +44,53 @@ function Invitation({ link }: { link: CheckedLink }): ReactElement {
   if (!link.hasAccount) return <NewAccountForm {...page} />;
   if (user?.email !== link.email) return <SignInAndJoin {...page} />;
   if (user.orgId === null) return <Join {...page} />;
-  return (
-    <AccountFrame
-      title={PROBLEMS.already_member.message}
-      lead={`An account is in one organisation at a time. To join ${name}, have an admin remove you from your present one, or ask for an invitation to another address.`}
-      links={[wayHome]}
-    />
-  );
+  return <MemberElsewhere code={link.code} organisationName={name} />;
 }
 
 function SignInAndJoin(page: LinkPage): ReactElement {
   const { email, code } = page.link;
+  const backend = useBackend();
   const dispatch = useStoreDispatch();
+  const someoneElse = useUser();
+  // Not this screen's own navigation, since signing in closes the screen.
+  const navigation = use(NavigationContainerRefContext);
+
+  function explainRefusal(error: unknown): void {
+    if (problemOf(error).code === 'already_member')
+      navigation?.navigate('Invitation', { code });
+    else notifyOfError(error);
+  }
+
   const form = useAccountForm({
     schema: endpoints.signIn.input.omit({ email: true }),
     defaultValues: { password: '' },
     async send({ password }) {
       await dispatch(startSession('signIn', { email, password }));
-      // Signing in has closed this screen, so a refusal must come as a notice.
       await dispatch(enterOrganisation({ inviteCode: code })).catch(
-        notifyOfError,
+        explainRefusal,
       );
     },
   });
 
+  async function resetPassword(): Promise<void> {
+    // That screen exists only while nobody is signed in.
+    if (!someoneElse) return navigation?.navigate('Reset', { email });
+    await backend.call('requestReset', { email });
+    notify(`A link for choosing a new password is on its way to ${email}`);
+  }
+
   return (
-    <LinkForm {...page} form={form} submitLabel="Sign in and join">
+    <LinkForm
+      {...page}
+      form={form}
+      submitLabel="Sign in and join"
+      links={[
+        {
+          label: 'Forgot password?',
+          onPress: () => void resetPassword().catch(notifyOfError),
+        },
+      ]}
+    >
       <PasswordField
         {...form.field('password')}
         label="Password"
@@ -77,10 +102,8 @@ function SignInAndJoin(page: LinkPage): ReactElement {
 
 function Join(page: LinkPage): ReactElement {
   const dispatch = useStoreDispatch();
-  const form = useAccountForm({
-    schema: z.object({}),
-    defaultValues: {},
-    send: () => dispatch(enterOrganisation({ inviteCode: page.link.code })),
-  });
+  const form = useFieldlessForm(() =>
+    dispatch(enterOrganisation({ inviteCode: page.link.code })),
+  );
   return <LinkForm {...page} form={form} submitLabel="Join" />;
 }

@@ -16,6 +16,7 @@ import { FormField } from '@app/components/TextField';
 import { useBackend, useSites } from '@app/data';
 import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
 
+import { LeaveGroup } from '../components/LeaveGroup';
 import { LogoGroup } from '../components/LogoGroup';
 import { PhotoSizeGroup } from '../components/PhotoSizeGroup';
 import { SettingsEditor } from '../components/SettingsEditor';
@@ -109,6 +110,7 @@ function OrganisationForm({
             />
           </Group>
           <LogoGroup logoId={logoId} />
+          <LeaveGroup />
         </>
       )}
     </SettingsEditor>

@@ -10,6 +10,7 @@ import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
 
+import { useAdminQuestion } from '../hooks/useAdminQuestion';
 import { useStanding } from '../hooks/useStanding';
 import { liftingQuestion } from '../liftingQuestion';
 import { PlaceGroups, PlaceSheet } from './PlaceGroups';
@@ -35,6 +36,7 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
   const { id, displayName, email, active } = member;
   const backend = useBackend();
   const confirm = useConfirm();
+  const confirmLoss = useAdminQuestion(member);
   const online = useOnline();
   const isMe = useUser()?.id === id;
   const standingOf = useStanding();
@@ -47,7 +49,7 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
   }
 
   async function changeRole(role: Role): Promise<void> {
-    if (isMe && !(await confirm(STEP_DOWN))) return;
+    if (!(await confirmLoss(isMe ? STEP_DOWN : undefined))) return;
     // A tie is lifted only after asking. The server refuses if a colleague has made one meanwhile.
     if (member.customerId && !(await confirm(liftingQuestion(displayName))))
       return;
@@ -70,10 +72,10 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await confirm({
+    const confirmed = await confirmLoss({
       title: `Remove ${displayName}?`,
       message:
-        'They are signed out at once, and invitations that they sent are withdrawn. Their photos stay, under “Former user”. You can restore them later.',
+        'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.',
       confirmLabel: 'Remove',
       destructive: true,
     });

@@ -10,7 +10,7 @@ import { useSaveToDevice } from '../hooks/useSaveToDevice';
 import { SaveStatus } from './SaveStatus';
 
 /** For someone who has no organisation, but whose work for one still waits here. */
-export function RemovedNotice(): ReactElement {
+export function FormerWorkNotice(): ReactElement {
   const uploads = useStoreSelector(selectSavableUploads);
   const total = useStoreSelector(selectFormerWork).reduce(
     (sum, work) => sum + work.total,
@@ -22,9 +22,8 @@ export function RemovedNotice(): ReactElement {
     <>
       <Banner
         tone="waiting"
-        icon="account-remove-outline"
-        title="You were removed from your organisation"
-        message={`You still have ${amount} waiting on this device. If an admin restores you, your work is sent by itself. They cannot do that once you create or join another organisation.`}
+        icon="cloud-upload-outline"
+        message={`You still have ${amount} waiting on this device, for an organisation that you no longer belong to.`}
       />
       {uploads.length > 0 && (
         <Button

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { PROBLEMS } from '@stowshot/data';
+
+import { Banner } from '@app/components/Banner';
+import { LoadingState } from '@app/components/EmptyState';
+import { notifyOfError } from '@app/components/Notice';
+import { Text } from '@app/components/Text';
+import { enterOrganisation, useHasRole, useServerData } from '@app/data';
+import { useStoreDispatch } from '@app/redux';
+
+import { useFieldlessForm } from '../hooks/useAccountForm';
+import { useLeaving } from '../hooks/useLeaving';
+import { useWayHome } from '../hooks/useWayHome';
+import { AccountForm } from './AccountForm';
+import { AccountFrame } from './AccountFrame';
+
+interface Invited {
+  code: string;
+  organisationName: string;
+}
+
+/** An invitation's page for someone who belongs to another organisation. */
+export function MemberElsewhere(invited: Invited): ReactElement {
+  return (
+    <AccountFrame
+      title={PROBLEMS.already_member.message}
+      lead={`You are invited to ${invited.organisationName}, but an account is in one organisation at a time.`}
+      links={[useWayHome()]}
+    >
+      <WayOut {...invited} />
+    </AccountFrame>
+  );
+}
+
+function WayOut({ code, organisationName }: Invited): ReactElement {
+  const dispatch = useStoreDispatch();
+  const isAdmin = useHasRole('admin');
+  const { data, problem, refresh } = useServerData('getJoinOptions', {});
+  const { obstacle, leave } = useLeaving();
+  const form = useFieldlessForm(async () => {
+    if (!(await leave())) return;
+    // Leaving has closed this screen, so a refusal must come as a notice.
+    await dispatch(enterOrganisation({ inviteCode: code })).catch(
+      notifyOfError,
+    );
+  });
+
+  if (problem)
+    return (
+      <Banner
+        tone="wrong"
+        message={problem.detail}
+        action={{ label: 'Try again', onPress: () => void refresh() }}
+      />
+    );
+  if (!data) return <LoadingState />;
+  if (!data.mayLeave)
+    return (
+      <Text variant="callout">
+        {isAdmin
+          ? 'You can leave yours once it has no shipments and no other members. Otherwise, have another admin remove you, or ask for an invitation to another address.'
+          : 'Have an admin remove you from your present one, or ask for an invitation to another address.'}
+      </Text>
+    );
+  if (obstacle) return <Banner tone="waiting" message={obstacle} />;
+  return (
+    <AccountForm form={form} submitLabel={`Leave and join ${organisationName}`}>
+      <Text variant="callout">
+        Yours has no shipments and no other members, so you can leave it.
+      </Text>
+    </AccountForm>
+  );
+}
