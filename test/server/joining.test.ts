@@ -5,6 +5,7 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../dev/api-client';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
+import { addWorkers, enrolDevice } from '../support/shared-devices';
 import { signUp } from '../support/sign-up';
 
 const server = await startTestServer();
@@ -122,6 +123,23 @@ describe('leaving', () => {
 
     await founder.call('deleteShipment', shipment);
     expect((await optionsOf(founder)).mayLeave).toBe(true);
+  });
+
+  test('waits for people without e-mail, for shared devices, and for the photos on a revoked one', async () => {
+    const admin = await signUp(server);
+    await found(admin);
+    const mayLeave = async () => (await optionsOf(admin)).mayLeave;
+    const [worker] = await addWorkers({ admin }, ['Loader']);
+    expect(await mayLeave()).toBe(false);
+    await admin.call('removeUser', worker);
+
+    for (const photosHeld of [0, 1]) {
+      const device = await enrolDevice(server, { admin });
+      await device.call('checkIn', { photosHeld });
+      expect(await mayLeave()).toBe(false);
+      await admin.call('revokeDevice', { id: device.id });
+      expect(await mayLeave()).toBe(photosHeld === 0);
+    }
   });
 });
 

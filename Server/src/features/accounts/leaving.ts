@@ -2,13 +2,30 @@ import { ProblemError } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
-import { scopeTo } from '../../db/scope';
+import { NOW } from '../../db/rows';
+import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import type { Settings } from '../../settings';
 import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from '../users/invitation-queries';
 import { saveMember } from '../users/queries';
 import { admitsStrangers, lockFounding } from './strangers';
+
+/** One that has ended counts while it holds photos, since only an admin can send or save those. */
+async function hasSharedDevices(db: OrgDatabase): Promise<boolean> {
+  const device = await db
+    .selectFrom('devices')
+    .select('id')
+    .where(eb =>
+      eb.or([
+        eb('status', '=', 'enrolled'),
+        eb('status', '=', 'waiting').and('codeExpiresAt', '>', NOW),
+        eb('photosHeld', '>', 0),
+      ]),
+    )
+    .executeTakeFirst();
+  return device !== undefined;
+}
 
 /** Why this member cannot leave, if they cannot. Nobody can open an organisation once its only member has left. */
 export async function obstacleToLeaving(
@@ -30,6 +47,8 @@ export async function obstacleToLeaving(
     await own.selectFrom('shipments').select('id').limit(1).executeTakeFirst()
   )
     return 'You cannot leave an organisation that has shipments';
+  if (await hasSharedDevices(own))
+    return 'You cannot leave an organisation that has shared devices';
   if (await admitsStrangers(db, settings)) return undefined;
   return (await someoneElse.executeTakeFirst())
     ? undefined

@@ -59,7 +59,7 @@ function WayOut({ code, organisationName }: Invited): ReactElement {
     return (
       <Text variant="callout">
         {isAdmin
-          ? 'You can leave yours once it has no shipments and no other members. Otherwise, have another admin remove you, or ask for an invitation to another address.'
+          ? 'You can leave yours once it has no shipments, shared devices or other members. Otherwise, have another admin remove you, or ask for an invitation to another address.'
           : 'Have an admin remove you from your present one, or ask for an invitation to another address.'}
       </Text>
     );
