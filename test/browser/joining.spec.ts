@@ -54,7 +54,7 @@ test('someone who founded an organisation by mistake follows their invitation ou
   await expect(button(page, 'Sign in and join')).toBeVisible();
   await password(page).fill(founder.password);
   await button(page, 'Sign in and join').click();
-  await button(page, 'Leave and join Demo Freight').click();
+  await button(page, 'Leave and join').click();
   await button(page, 'Leave').click();
   await expect(words(page, 'OURS')).toBeVisible();
 });

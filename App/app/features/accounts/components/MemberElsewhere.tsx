@@ -15,25 +15,28 @@ import { useWayHome } from '../hooks/useWayHome';
 import { AccountForm } from './AccountForm';
 import { AccountFrame } from './AccountFrame';
 
-interface Invited {
+interface MemberElsewhereProps {
   code: string;
   organisationName: string;
 }
 
 /** An invitation's page for someone who belongs to another organisation. */
-export function MemberElsewhere(invited: Invited): ReactElement {
+export function MemberElsewhere({
+  code,
+  organisationName,
+}: MemberElsewhereProps): ReactElement {
   return (
     <AccountFrame
       title={PROBLEMS.already_member.message}
-      lead={`You are invited to ${invited.organisationName}, but an account is in one organisation at a time.`}
+      lead={`You are invited to ${organisationName}, but an account is in one organisation at a time.`}
       links={[useWayHome()]}
     >
-      <WayOut {...invited} />
+      <WayOut code={code} />
     </AccountFrame>
   );
 }
 
-function WayOut({ code, organisationName }: Invited): ReactElement {
+function WayOut({ code }: { code: string }): ReactElement {
   const dispatch = useStoreDispatch();
   const isAdmin = useHasRole('admin');
   const { data, problem, refresh } = useServerData('getJoinOptions', {});
@@ -65,7 +68,7 @@ function WayOut({ code, organisationName }: Invited): ReactElement {
     );
   if (obstacle) return <Banner tone="waiting" message={obstacle} />;
   return (
-    <AccountForm form={form} submitLabel={`Leave and join ${organisationName}`}>
+    <AccountForm form={form} submitLabel="Leave and join">
       <Text variant="callout">
         Yours has no shipments and no other members, so you can leave it.
       </Text>
