@@ -9,6 +9,7 @@ import {
   signOut,
   test,
 } from './fixtures';
+import { loseNextReply } from './support/actions';
 import { button, radio } from './support/locators';
 
 const createTemplate = org =>
@@ -81,11 +82,7 @@ test('a report waits for the photo that is still on its way, and survives a lost
     .route('**/api/photos', route =>
       uploadMayPass.then(() => route.continue()),
     );
-  await page
-    .context()
-    .route('**/api/reports', route => route.fetch().then(() => route.abort()), {
-      times: 1,
-    });
+  await loseNextReply(page, '**/api/reports');
   await signIn(
     page,
     org.operator,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { apiClient } from '../../dev/api-client';
 import { expect, expectAccessible, signIn, test } from './fixtures';
+import { loseNextReply } from './support/actions';
 import {
   button,
   field,
@@ -78,6 +79,39 @@ test('an admin invites, removes, restores and hands over', async ({
     ).toBeDisabled();
     await expect(words(page, 'Administration')).toBeHidden();
   });
+});
+
+test('of several pasted addresses the bad ones stay, and a lost reply invites nobody twice', async ({
+  page,
+  org,
+}) => {
+  const addresses = field(page, 'E-mail address');
+  const at = name => `${name}@${org.id}.test`;
+  const invited = async () =>
+    (await org.admin.call('listInvitations', {})).items;
+  await signIn(page, org.admin, '/settings/users/invite');
+  await addresses.fill(
+    `Doe, Jane <${at('Jane')}>; ${org.viewer.email}\nBob\t${at('bob')}\n${at('cleo ray')}, ${at('jane')}`,
+  );
+  await loseNextReply(page, '**/api/users');
+  await button(page, 'Send').click();
+  await expect(words(page, 'Not saved')).toBeVisible();
+  const [first] = await invited();
+
+  await button(page, 'Send').click();
+  await expect(addresses).toHaveValue(`${org.viewer.email}\n${at('cleo ray')}`);
+  await expect(addresses).toHaveAccessibleDescription(
+    `${org.viewer.email}: This person is already a member “${at('cleo ray')}” is not an e-mail address`,
+  );
+  await expectAccessible(page);
+  expect(await invited()).toMatchObject([
+    { email: at('bob') },
+    { email: at('jane'), id: first.id },
+  ]);
+
+  await addresses.fill(`${at('cleo')}, ${at('dan')}`);
+  await page.keyboard.press('Enter');
+  await expect(row(page, '(jane|bob|cleo|dan)@')).toHaveCount(4);
 });
 
 test('an admin changes each setting beside the list, given a connection', async ({

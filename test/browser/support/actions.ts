@@ -41,6 +41,13 @@ export async function signOut(page: Page) {
   await page.removeLocatorHandler(goAhead);
 }
 
+/** The next such request reaches the server, but its reply does not come back. */
+export function loseNextReply(page: Page, url: string) {
+  return page
+    .context()
+    .route(url, route => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 /** Presses a control that downloads a file. */
 export async function download(control: Locator) {
   const [file] = await Promise.all([

@@ -6,6 +6,7 @@ test.each([
   'jane@acme.test\r\n\r\nBob@acme.test\njane@acme.test',
   'jane@acme.test, bob@acme.test;',
   'jane@acme.test bob@acme.test',
+  '"jane@acme.test","bob@acme.test",',
   "Doe, Jane (Sales) <jane@acme.test>; 'bob@acme.test'",
   'jane@acme.test, "Bob @ Acme; Claims" <bob@acme.test>',
   'Jane Doe\tjane@acme.test\t+47 1234\nBob\tbob@acme.test',
@@ -19,7 +20,8 @@ test.each([
 
 test.each([
   ['jane@acme.test, bob.acme.test', 'bob.acme.test'],
-  ['jane doe@acme.test', 'jane'],
+  ['jane doe@acme.test', 'jane doe@acme.test'],
+  ['bob@acme.test; jane,doe@acme.test', 'jane,doe@acme.test'],
   ['Jane <jane@@acme.test>', 'jane@@acme.test'],
 ])('the slip in %j is named', (text, slip) => {
   expect(contactsSchema.safeParse(text).error.issues).toMatchObject([

@@ -1,30 +1,41 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import * as z from 'zod';
 
 import {
-  type CallInput,
+  emailSchema,
   endpoints,
   idSchema,
   type Invitation,
+  parseOrRefuse,
   type Place,
+  refuseIf,
   type Role,
 } from '@stowshot/data';
 
-import { useConfirm } from '@app/components/Confirm';
+import { Banner } from '@app/components/Banner';
 import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
+import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
-import { useBackend, useCustomers } from '@app/data';
+import { useCustomers } from '@app/data';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
-import { useSettingsForm } from '@app/features/settings/hooks/useSettingsForm';
+import { useServerForm } from '@app/hooks/useServerForm';
 import type { ScreenProps } from '@app/navigation/routes';
-import { problemOf } from '@app/utils/problemOf';
 
+import { addressesIn } from '../addressesIn';
 import { PlaceGroups, PlaceSheet } from '../components/PlaceGroups';
 import { RoleChoice } from '../components/RoleChoice';
-import { liftingQuestion } from '../liftingQuestion';
+import { type InvitingOutcome, useInviting } from '../hooks/useInviting';
+import { listInput } from '../listInput';
+
+// Each address is checked by itself when it is sent, so that a bad one holds no other back.
+const schema = endpoints.inviteUser.input
+  .omit({ id: true })
+  .extend({ email: z.string().transform(addressesIn) });
+const oneAddressSchema = z.object({ email: emailSchema });
 
 /** The form keeps a choice while its row is hidden. Only a viewer has a customer, and then no home site. */
 function asShown<Values extends Partial<Place> & { role: Role }>(
@@ -35,59 +46,98 @@ function asShown<Values extends Partial<Place> & { role: Role }>(
 }
 
 export function InviteUserScreen({
+  navigation,
   route,
 }: ScreenProps<'InviteUser'>): ReactElement {
-  const backend = useBackend();
-  const confirm = useConfirm();
   const customers = useCustomers();
+  const { inviteOne, inviteEach } = useInviting();
   const [choosing, setChoosing] = useState<keyof Place>();
+  const [outcome, setOutcome] = useState<InvitingOutcome>();
   const customerId = idSchema.safeParse(route.params?.customerId).data;
 
-  // While no customer is named, an address that has been tied to one stays so, and is refused another role or a home site.
-  async function send(values: CallInput<'inviteUser'>): Promise<Invitation> {
-    try {
-      return await backend.call('inviteUser', values);
-    } catch (error) {
-      const { fields } = problemOf(error);
-      const isTied = fields?.customerId ?? fields?.homeSiteId;
-      if (!isTied || !(await confirm(liftingQuestion(values.email))))
-        throw error;
-      return backend.call('inviteUser', { ...values, customerId: null });
-    }
+  function describe(invited: Invitation[]): string {
+    const [{ email, customerId: tiedTo } = {}, another] = invited;
+    if (another)
+      return `Invitations will be mailed to ${invited.length} addresses`;
+    const customer = customers.find(({ id }) => id === tiedTo);
+    return customer
+      ? `An invitation to see the shipments of ${customer.name} will be mailed to ${email}`
+      : `An invitation will be mailed to ${email}`;
   }
 
-  const form = useSettingsForm({
-    schema: endpoints.inviteUser.input,
+  function finish(invited: Invitation[]): void {
+    notify(describe(invited));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function send({
+    email: addresses,
+    ...terms
+  }: z.output<typeof schema>): Promise<void> {
+    setOutcome(undefined);
+    if (addresses.length <= 1) {
+      const { email } = parseOrRefuse(oneAddressSchema, {
+        email: addresses[0] ?? '',
+      });
+      return finish([await inviteOne(email, terms)]);
+    }
+    const result = await inviteEach(addresses, terms);
+    if (result.left.length === 0) return finish(result.invited);
+    setOutcome(result);
+    form.setValue('email', result.left.map(each => each.address).join('\n'));
+    refuseIf(result.problem ?? null);
+  }
+
+  const form = useServerForm({
+    schema,
     defaultValues: {
       email: '',
       homeSiteId: null,
       ...(customerId ? { role: 'viewer', customerId } : { role: 'operator' }),
     },
     send: values => send(asShown(values)),
-    notice({ email, customerId: tiedTo }) {
-      const customer = customers.find(({ id }) => id === tiedTo);
-      return customer
-        ? `An invitation to see the shipments of ${customer.name} will be mailed to ${email}`
-        : `An invitation will be mailed to ${email}`;
-    },
   });
   useDraftForm('fields', form);
   const { control } = form;
+  const { isSubmitting } = form.formState;
   const { field: role } = useController({ control, name: 'role' });
-  const person = asShown({ ...useWatch({ control }), role: role.value });
+  const { email: typed = '', ...person } = asShown({
+    ...useWatch({ control }),
+    role: role.value,
+  });
+  const addresses = addressesIn(typed);
+  const lines = typed.split('\n').length;
+  const faults = outcome?.left
+    .filter(({ address }) => addresses.includes(address))
+    .flatMap(({ fault }) => fault ?? [])
+    .join('\n');
 
   return (
     <SettingsPage name="Users">
       <SettingsEditor title="Invite someone" saveLabel="Send" form={form}>
         {editor => (
           <>
+            {!!outcome?.invited.length && (
+              <Banner
+                inset
+                tone="done"
+                title={describe(outcome.invited)}
+                message="The others stay in the field."
+              />
+            )}
             <Group form footer="They join by following a link in an e-mail.">
               <FormField
                 {...EMAIL_INPUT}
-                autoComplete="off"
+                {...listInput(Math.max(2, lines, addresses.length))}
+                {...(faults && { error: faults })}
+                hint="For several people, paste their addresses or put commas between them."
                 autoFocus
                 control={control}
                 name="email"
+                editable={!isSubmitting || addresses.length <= 1}
+                // Enter sends, until the field holds several lines. A browser goes by `blurOnSubmit`.
+                submitBehavior={lines > 1 ? 'newline' : 'submit'}
+                blurOnSubmit={lines === 1}
                 onSubmitEditing={editor.save}
               />
             </Group>
