@@ -86,6 +86,7 @@ export default {
       'reports',
       'users',
       'directorySettings',
+      'deviceSettings',
     ]),
     ...featuresInOrder('Server/src/features', [
       'health',

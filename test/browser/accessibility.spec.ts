@@ -59,8 +59,11 @@ const VISITS = {
   Templates: ['Claim'],
   NewTemplate: ['Choose columns', 'Choose columns'],
   EditTemplate: ['Delete template'],
-  Users: ['Invited', 'Demo Viewer'],
+  Users: ['Invited', 'Demo Viewer', 'Ana Ruiz'],
   InviteUser: ['Invite someone'],
+  AddPeople: ['One on each line', 'Last day'],
+  SharedDevices: ['Not scanned yet', 'Handheld'],
+  NewDevice: ['Device name'],
   Customers: ['Acme', 'Report for customers'],
   CustomerEditor: ['Delete customer'],
   Sites: ['Bergen'],
@@ -95,6 +98,8 @@ async function fillOrganisation(org, site) {
   const report = await admin.call('generateReport', ids);
   const link = await admin.call('createLink', { shipmentId: shipment.id });
   await admin.call('removeUser', { id: org.operator.id });
+  await admin.call('addWorkers', { names: ['Ana Ruiz'] });
+  await admin.call('createDevice', { name: 'Handheld' });
 
   async function mailedCode(call, name, input) {
     await call(name, input);

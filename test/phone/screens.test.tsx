@@ -153,6 +153,36 @@ describe('modals', () => {
     await findText(/^Viewer · Acme/);
   });
 
+  test('an admin adds a shared device and people, then resets a PIN and prints it', async () => {
+    await press('Settings', 'link');
+    await press(/^Shared devices/);
+    await press('Add a device');
+    await type('Device name', 'Dock 4');
+    await press('Next');
+    await findText(/^Waiting to be scanned/);
+    await press('Back');
+
+    await findRole('button', /^Dock 4/);
+    await press('Add people without e-mail');
+    await type('Names', 'Ana Ruiz\nBen Li');
+    await press('Add');
+    await findText('2 people added');
+    await press('Done');
+    await press('Back');
+
+    await press(/^Users/);
+    await press(/Ben Li/);
+    await press('Reset PIN');
+    await press('Reset');
+    await press('Print a slip');
+
+    await waitFor(() =>
+      expect(nativeModule('RNShare').open).toHaveBeenCalledWith(
+        expect.objectContaining({ url: expect.stringMatching(/PINs\.pdf$/) }),
+      ),
+    );
+  });
+
   test('an admin deletes a shipment from its menu, after backing out once', async () => {
     await tap(card);
     await press('More');

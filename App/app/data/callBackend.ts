@@ -19,9 +19,16 @@ const MEMBERSHIP_CALLS: CallName[] = [
   'resendInvitation',
   'withdrawInvitation',
   'removeUser',
+  'resetPin',
+  'removePin',
 ];
 
 const LINK_CALLS: CallName[] = ['createLink', 'resendLink', 'revokeLink'];
+const DEVICE_CALLS: CallName[] = [
+  'createDevice',
+  'updateDevice',
+  'revokeDevice',
+];
 const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
 
 /** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
@@ -44,6 +51,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
     lists.push('listUsers', 'listInvitations');
   if (LINK_CALLS.includes(name)) lists.push('listLinks', 'listUnsentLinks');
+  if (DEVICE_CALLS.includes(name)) lists.push('listDevices');
   if (name === 'importList') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
   if (news.me?.customerId && news.shipments?.length)

@@ -86,6 +86,9 @@ export type StackParams = {
   Users: undefined;
   /** With a `customerId`, it starts as an invitation to that customer's viewer. */
   InviteUser: { customerId?: string } | undefined;
+  AddPeople: undefined;
+  SharedDevices: undefined;
+  NewDevice: undefined;
   Customers: undefined;
   /** An id of `new`, here and for a site, adds one. */
   CustomerEditor: { customerId: string };

@@ -30,7 +30,8 @@ const KEY_STEPS: Partial<Record<string, [count: number, unit?: 'month']>> = {
 interface CalendarProps {
   range: DayRange;
   today: string;
-  /** The last day that can be picked. */
+  /** The first and the last day that can be picked. */
+  earliest?: string;
   latest?: string;
   onPick: (day: string) => void;
 }
@@ -39,11 +40,14 @@ interface CalendarProps {
 export function Calendar({
   range,
   today,
+  earliest = '',
   latest = '2998-12-31',
   onPick,
 }: CalendarProps): ReactElement {
   const [wanted, setShown] = useState(range.to ?? range.from ?? today);
-  const shown = wanted < latest ? wanted : latest;
+  const capped = wanted < latest ? wanted : latest;
+  const shown = capped > earliest ? capped : earliest;
+  const atEarliest = earliest.startsWith(formatDay(shown, 'YYYY-MM'));
   const atLatest = formatDay(shown, 'YYYY-MM') >= formatDay(latest, 'YYYY-MM');
   const shift = (count: number, unit?: 'month'): void =>
     setShown(shiftDay(shown, count, unit));
@@ -71,7 +75,7 @@ export function Calendar({
     <IconButton
       icon={icon}
       label={label}
-      disabled={months > 0 && atLatest}
+      disabled={months > 0 ? atLatest : atEarliest}
       onPress={() => {
         movedByKey.current = false;
         shift(months, 'month');
@@ -115,7 +119,7 @@ export function Calendar({
                     day={day}
                     range={range}
                     today={today}
-                    disabled={day > latest}
+                    disabled={day < earliest || day > latest}
                     onPress={() => {
                       setShown(day);
                       onPick(day);

@@ -30,6 +30,7 @@ const READERS: Readers = {
   updateMe: me => ({ me, people: [me] }),
   // The session takes `me` only if it is the signed-in user.
   updateUser: user => ({ me: user, people: [user] }),
+  addWorkers: ({ items }) => ({ people: items.map(({ user }) => user) }),
   updateOrganisation: organisation => ({ organisation }),
   setLogo: organisation => ({ organisation }),
   removeLogo: organisation => ({ organisation }),

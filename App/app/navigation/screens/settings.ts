@@ -123,6 +123,40 @@ export const SETTINGS_SCREENS = {
           .InviteUserScreen,
     ),
   },
+  AddPeople: {
+    path: 'settings/users/add',
+    title: 'Add people',
+    audience: 'admin',
+    parent: 'Users',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/users/screens/AddPeopleScreen'))
+          .AddPeopleScreen,
+    ),
+  },
+  SharedDevices: {
+    path: 'settings/devices',
+    title: 'Shared devices',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (
+          await import('@app/features/deviceSettings/screens/SharedDevicesScreen')
+        ).SharedDevicesScreen,
+    ),
+  },
+  NewDevice: {
+    path: 'settings/devices/new',
+    title: 'Add a device',
+    audience: 'admin',
+    parent: 'SharedDevices',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/deviceSettings/screens/NewDeviceScreen'))
+          .NewDeviceScreen,
+    ),
+  },
   Customers: {
     path: 'settings/customers',
     title: 'Customers',

@@ -44,7 +44,7 @@ export function LinkForm({
         <Banner
           tone="waiting"
           title="This link is for someone else"
-          message={`Going on signs ${user.email} out. Any work that waits to be sent stays on this device.`}
+          message={`Going on signs ${user.email || user.displayName} out. Any work that waits to be sent stays on this device.`}
         />
       )}
       <AccountForm form={form} submitLabel={submitLabel}>

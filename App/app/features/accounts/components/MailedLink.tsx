@@ -78,7 +78,7 @@ export function MailedLink({
         title="This invitation has been accepted"
         lead={
           user
-            ? `You are signed in as ${user.email}.`
+            ? `You are signed in as ${user.email || user.displayName}.`
             : 'Sign in with the address that it was sent to.'
         }
       >

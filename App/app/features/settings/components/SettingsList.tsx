@@ -36,6 +36,7 @@ export type SettingsPageName =
   | 'QrSplit'
   | 'Templates'
   | 'Users'
+  | 'SharedDevices'
   | 'Customers'
   | 'Sites'
   | 'DeletedShipments';
@@ -149,6 +150,11 @@ export function SettingsList({
             leading={<IconTile name="account-multiple-outline" />}
             label="Users"
             {...linkTo('Users')}
+          />
+          <Row
+            leading={<IconTile name="cellphone" />}
+            label="Shared devices"
+            {...linkTo('SharedDevices')}
           />
           <Row
             leading={<IconTile name="briefcase-outline" />}

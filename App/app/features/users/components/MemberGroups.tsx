@@ -10,10 +10,13 @@ import {
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
+import { useServerData } from '@app/data';
 
+import { useIsPast } from '../hooks/useIsPast';
 import { useStanding } from '../hooks/useStanding';
 import { InvitationRow } from './InvitationRow';
-import { MemberRow } from './MemberRow';
+import { MemberGroup } from './MemberGroup';
+import { PinActions } from './PinActions';
 
 interface MemberGroupsProps {
   users: User[];
@@ -27,6 +30,11 @@ export function MemberGroups({
   query,
 }: MemberGroupsProps): ReactElement {
   const standingOf = useStanding();
+  const isPast = useIsPast();
+  const devices = useServerData('listDevices', {}).data?.items ?? [];
+  const usesPins =
+    devices.some(({ endedAt }) => !endedAt) ||
+    users.some(user => user.active && user.pinState !== 'none');
   const matches = (...texts: string[]): boolean => isFoundIn(texts, query);
   const found = users.filter(user =>
     matches(user.displayName, user.email, ...standingOf(user)),
@@ -35,7 +43,9 @@ export function MemberGroups({
     matches(each.email, ...standingOf(each)),
   );
   const present = found.filter(user => user.active);
-  const removed = found.filter(user => !user.active);
+  const past = new Set(present.filter(isPast));
+  const withEmail = present.filter(user => user.email);
+  const withoutEmail = present.filter(user => !user.email && !past.has(user));
   const admins = users.filter(user => user.active && hasRole(user, 'admin'));
   const alone = users.length + invitations.length === 1;
 
@@ -50,24 +60,18 @@ export function MemberGroups({
 
   return (
     <>
-      {present.length > 0 && (
-        <Group
-          label={countOf(present.length, 'member')}
-          footer={
-            alone
-              ? 'It is only you so far. Invite operators for the dock and viewers for the office.'
-              : undefined
-          }
-        >
-          {present.map(member => (
-            <MemberRow
-              key={member.id}
-              member={member}
-              onlyAdmin={admins.length === 1 && admins[0] === member}
-            />
-          ))}
-        </Group>
-      )}
+      {usesPins && !query && <PinActions users={users} />}
+      <MemberGroup
+        label={countOf(withEmail.length, 'member')}
+        footer={
+          alone
+            ? 'It is only you so far. Invite operators for the dock and viewers for the office.'
+            : undefined
+        }
+        members={withEmail}
+        onlyAdminId={admins.length === 1 ? admins[0]?.id : undefined}
+        offersPins={usesPins}
+      />
       {invited.length > 0 && (
         <Group label="Invited">
           {invited.map(invitation => (
@@ -75,16 +79,20 @@ export function MemberGroups({
           ))}
         </Group>
       )}
-      {removed.length > 0 && (
-        <Group
-          label="Removed"
-          footer="They have no access. Their photos stay, under “Former user”."
-        >
-          {removed.map(member => (
-            <MemberRow key={member.id} member={member} />
-          ))}
-        </Group>
-      )}
+      <MemberGroup
+        label={`${countOf(withoutEmail.length, 'person', 'people')} without e-mail`}
+        members={withoutEmail}
+      />
+      <MemberGroup
+        label="Past their last day"
+        footer="They cannot work, and their photos keep their name. A later last day lets them work again."
+        members={[...past]}
+      />
+      <MemberGroup
+        label="Removed"
+        footer="They have no access. Their photos stay, under “Former user”."
+        members={found.filter(user => !user.active)}
+      />
     </>
   );
 }

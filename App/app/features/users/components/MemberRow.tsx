@@ -1,18 +1,34 @@
 import { type ReactElement, useState } from 'react';
 
-import { type Place, PROBLEMS, type Role, type User } from '@stowshot/data';
+import {
+  type CallInput,
+  displayNameSchema,
+  type FirstPin,
+  hasRole,
+  type Place,
+  PROBLEMS,
+  type Role,
+  type User,
+} from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { useConfirm } from '@app/components/Confirm';
+import { FieldSheet } from '@app/components/FieldSheet';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
+import { formatDay } from '@app/utils/days';
 
 import { useAdminQuestion } from '../hooks/useAdminQuestion';
+import { useIsPast } from '../hooks/useIsPast';
 import { useStanding } from '../hooks/useStanding';
 import { liftingQuestion } from '../liftingQuestion';
+import { FirstPins, PrintButton } from './FirstPins';
+import { ABOUT_LAST_DAY, LastDayRow, LastDaySheet } from './LastDay';
+import { MemberBadge } from './MemberBadge';
+import { PinGroup } from './PinGroup';
 import { PlaceGroups, PlaceSheet } from './PlaceGroups';
 import { RoleChoice } from './RoleChoice';
 
@@ -29,18 +45,29 @@ const ONLY_ADMIN = `${PROBLEMS.last_admin.message}. Make someone else an admin f
 interface MemberRowProps {
   member: User;
   onlyAdmin?: boolean;
+  /** Whether someone who has e-mail and no PIN is offered one. */
+  offersPin?: boolean;
 }
 
 /** A present or removed member, and the sheet of what can be done about them. */
-export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
-  const { id, displayName, email, active } = member;
+export function MemberRow({
+  member,
+  onlyAdmin,
+  offersPin,
+}: MemberRowProps): ReactElement {
+  const { id, displayName, email, active, lastDay, pinState } = member;
   const backend = useBackend();
   const confirm = useConfirm();
   const confirmLoss = useAdminQuestion(member);
   const online = useOnline();
   const isMe = useUser()?.id === id;
   const standingOf = useStanding();
-  const [sheet, setSheet] = useState<'actions' | keyof Place>();
+  const isPast = useIsPast()(member);
+  const mayWork = active && hasRole(member, 'operator') && !isPast;
+  const [sheet, setSheet] = useState<
+    'actions' | 'name' | 'lastDay' | keyof Place
+  >();
+  const [firstPin, setFirstPin] = useState<FirstPin>();
   const close = (): void => setSheet(undefined);
 
   function closeFor(work: Promise<void>): void {
@@ -71,11 +98,20 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
     else notify(`${displayName} now sees only this customer’s shipments`);
   }
 
+  async function update(
+    fields: Omit<CallInput<'updateUser'>, 'id'>,
+    notice: string,
+  ): Promise<void> {
+    await backend.call('updateUser', { id, ...fields });
+    notify(notice);
+  }
+
   async function remove(): Promise<void> {
     const confirmed = await confirmLoss({
       title: `Remove ${displayName}?`,
-      message:
-        'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.',
+      message: email
+        ? 'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.'
+        : 'Their PIN stops working on each shared device at its next contact, and their unsent work stays there for an admin to send or save.\n\nTheir photos stay, under “Former user”. To keep their name on them, set a last day instead.',
       confirmLabel: 'Remove',
       destructive: true,
     });
@@ -86,21 +122,44 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
 
   async function restore(): Promise<void> {
     await backend.call('updateUser', { id, active: true });
-    notify(`${displayName} can sign in again`);
+    notify(
+      email
+        ? `${displayName} can sign in again`
+        : `${displayName} was restored`,
+    );
   }
+
+  const lines = [
+    [...standingOf(member), email || 'No e-mail'].join(' · '),
+    lastDay && `Last day ${formatDay(lastDay)}`,
+  ];
 
   return (
     <>
       <Row
         leading={
-          <Avatar name={displayName} tone={active ? 'accent' : 'muted'} />
+          <Avatar
+            name={displayName}
+            tone={active && !isPast ? 'accent' : 'muted'}
+          />
         }
         label={isMe ? `${displayName} (you)` : displayName}
-        detail={[...standingOf(member), email].join(' · ')}
+        detail={lines.filter(Boolean).join('\n')}
+        badge={<MemberBadge member={member} isPast={isPast} />}
         onPress={online ? () => setSheet('actions') : undefined}
       />
       <Sheet visible={sheet === 'actions'} title={displayName} onClose={close}>
-        {active && (
+        {!email && (
+          <Group footer={active ? ABOUT_LAST_DAY : undefined}>
+            <Row
+              label="Name"
+              value={displayName}
+              onPress={() => setSheet('name')}
+            />
+            <LastDayRow lastDay={lastDay} onPress={() => setSheet('lastDay')} />
+          </Group>
+        )}
+        {active && !!email && (
           <RoleChoice
             value={member.role}
             onChange={role => closeFor(changeRole(role))}
@@ -108,6 +167,13 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
           />
         )}
         <PlaceGroups person={member} onOpen={setSheet} />
+        {mayWork && (offersPin || !email || pinState !== 'none') && (
+          <PinGroup
+            member={member}
+            closeFor={closeFor}
+            onFirstPin={setFirstPin}
+          />
+        )}
         {active && !isMe && (
           <Group>
             <Row
@@ -131,7 +197,35 @@ export function MemberRow({ member, onlyAdmin }: MemberRowProps): ReactElement {
           </Group>
         )}
       </Sheet>
-      {sheet && sheet !== 'actions' && (
+      {sheet === 'name' && (
+        <FieldSheet
+          title="Rename"
+          input={{ label: 'Name', autoCapitalize: 'words', autoCorrect: false }}
+          value={displayName}
+          schema={displayNameSchema}
+          note="Their earlier photos take the new name too. For someone else, add a new person."
+          send={name => update({ displayName: name }, 'Name saved')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'lastDay' && (
+        <LastDaySheet
+          person={member}
+          onChoose={day => closeFor(update({ lastDay: day }, 'Last day saved'))}
+          onClose={close}
+        />
+      )}
+      {firstPin && (
+        <Sheet
+          visible
+          title="First PIN"
+          footer={<PrintButton pins={[firstPin]} />}
+          onClose={() => setFirstPin(undefined)}
+        >
+          <FirstPins pins={[firstPin]} />
+        </Sheet>
+      )}
+      {(sheet === 'customerId' || sheet === 'homeSiteId') && (
         <PlaceSheet
           field={sheet}
           person={member}

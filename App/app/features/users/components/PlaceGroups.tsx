@@ -11,14 +11,17 @@ import {
 } from '@app/features/directory/components/DirectorySheet';
 import { hasChoice } from '@app/features/directory/hasChoice';
 
+export const ABOUT_WORKERS_HOME =
+  'They can still work on the shared devices of every site.';
+
 interface PlaceGroupsProps {
-  person: Partial<Place> & Pick<User, 'role'>;
+  person: Partial<User> & Pick<User, 'role'>;
   onOpen: (field: keyof Place) => void;
 }
 
 /** A person's customer and home site, where there are any. The rows may stand in a sheet, so `PlaceSheet` is apart. */
 export function PlaceGroups({
-  person: { role, customerId, homeSiteId },
+  person: { role, email, customerId, homeSiteId },
   onOpen,
 }: PlaceGroupsProps): ReactElement {
   const customer = useCustomer(customerId);
@@ -44,7 +47,13 @@ export function PlaceGroups({
         </Group>
       )}
       {offersSite && (
-        <Group footer="Their list opens there, and their new shipments start there. They can still see every site.">
+        <Group
+          footer={
+            email === ''
+              ? ABOUT_WORKERS_HOME
+              : 'Their list opens there, and their new shipments start there. They can still see every site.'
+          }
+        >
           <Row
             label="Home site"
             value={site?.name ?? 'None'}

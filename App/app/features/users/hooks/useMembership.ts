@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   type Invitation,
@@ -21,13 +21,16 @@ interface Membership {
 
 const LARGEST_PAGE = { limit: LIMITS.pageRows };
 
-/** Sorting and searching need the whole list, which is short. */
+/** Sorting and searching need the whole list. */
 function useEveryPage<Item>(list: ServerList<Item>): ServerList<Item> {
-  const { loadMore, problem } = list;
+  const { items, hasMore, loadMore, problem } = list;
   useEffect(() => {
     if (!problem) loadMore();
   }, [loadMore, problem]);
-  return list;
+  // Fetching again starts with one page. The other rows must stay meanwhile, or their open sheets would close.
+  const [whole, setWhole] = useState<Item[]>([]);
+  if (!hasMore && items !== whole) setWhole(items);
+  return { ...list, items: hasMore && whole.length > 0 ? whole : items };
 }
 
 export function useMembership(): Membership {
@@ -36,10 +39,15 @@ export function useMembership(): Membership {
     useServerList('listInvitations', LARGEST_PAGE),
   );
   useMailWatch(invitations);
+  const sorted = useMemo(
+    () =>
+      [...users.items].sort((a, b) =>
+        a.displayName.localeCompare(b.displayName),
+      ),
+    [users.items],
+  );
   return {
-    users: [...users.items].sort((a, b) =>
-      a.displayName.localeCompare(b.displayName),
-    ),
+    users: sorted,
     invitations: invitations.items,
     loading: users.loading || invitations.loading,
     problem: users.problem ?? invitations.problem,

@@ -1,0 +1,126 @@
+import { type ReactElement, useState } from 'react';
+
+import {
+  type CallInput,
+  type DeviceCode,
+  deviceFieldsSchema,
+  type SharedDevice,
+} from '@stowshot/data';
+
+import { useConfirm } from '@app/components/Confirm';
+import { FieldSheet } from '@app/components/FieldSheet';
+import { Group } from '@app/components/Group';
+import { notify, notifyOfError } from '@app/components/Notice';
+import { Row } from '@app/components/Row';
+import { Sheet } from '@app/components/Sheet';
+import { useBackend, useFormatTime, useSite, useSites } from '@app/data';
+import { SiteSheet } from '@app/features/directory/components/DirectorySheet';
+import { hasChoice } from '@app/features/directory/hasChoice';
+
+import { ABOUT_SITE, DEVICE_NAME_INPUT, revokingQuestion } from '../wording';
+
+interface DeviceSheetProps {
+  device: SharedDevice;
+  onCode: (code: DeviceCode) => void;
+  onClose: () => void;
+}
+
+/** What can be done about a device that is shared, or whose code waits to be scanned. */
+export function DeviceSheet({
+  device,
+  onCode,
+  onClose,
+}: DeviceSheetProps): ReactElement {
+  const { id, name, siteId } = device;
+  const backend = useBackend();
+  const confirm = useConfirm();
+  const formatTime = useFormatTime();
+  const site = useSite(siteId);
+  const offersSite = hasChoice(useSites(), siteId);
+  const [editing, setEditing] = useState<'name' | 'site'>();
+  const isWaiting = device.status === 'waiting';
+
+  function closeFor(work: Promise<void>): void {
+    onClose();
+    work.catch(notifyOfError);
+  }
+
+  async function update(
+    fields: Omit<CallInput<'updateDevice'>, 'id'>,
+  ): Promise<void> {
+    await backend.call('updateDevice', { id, ...fields });
+    notify('Device saved');
+  }
+
+  async function renew(): Promise<void> {
+    onCode(await backend.call('createDevice', { id, name, siteId }));
+  }
+
+  async function revoke(): Promise<void> {
+    // Since the list was drawn, it may have been scanned, or have told of more photos.
+    const { items } = await backend.call('listDevices', {});
+    const latest = items.find(each => each.id === id) ?? device;
+    const isShared = latest.status !== 'waiting';
+    if (isShared && !(await confirm(revokingQuestion(latest, formatTime))))
+      return;
+    await backend.call('revokeDevice', { id });
+    notify(isShared ? 'Device revoked' : 'Code withdrawn');
+  }
+
+  if (editing === 'name')
+    return (
+      <FieldSheet
+        title="Rename"
+        input={DEVICE_NAME_INPUT}
+        value={name}
+        schema={deviceFieldsSchema.shape.name}
+        send={typed => update({ name: typed })}
+        onClose={onClose}
+      />
+    );
+  if (editing === 'site')
+    return (
+      <SiteSheet
+        value={siteId}
+        onChoose={chosenId => closeFor(update({ siteId: chosenId }))}
+        onClose={onClose}
+      />
+    );
+  return (
+    <Sheet visible title={name} onClose={onClose}>
+      <Group>
+        {isWaiting && (
+          <Row
+            kind="action"
+            icon="qrcode"
+            label="Show a new code"
+            onPress={() => closeFor(renew())}
+          />
+        )}
+        <Row
+          kind="action"
+          icon="pencil-outline"
+          label="Rename"
+          onPress={() => setEditing('name')}
+        />
+      </Group>
+      {offersSite && (
+        <Group footer={ABOUT_SITE}>
+          <Row
+            label="Site"
+            value={site?.name ?? 'None'}
+            onPress={() => setEditing('site')}
+          />
+        </Group>
+      )}
+      <Group>
+        <Row
+          kind="destructive"
+          icon="close"
+          label={isWaiting ? 'Withdraw the code' : 'Revoke this device'}
+          onPress={() => closeFor(revoke())}
+        />
+      </Group>
+    </Sheet>
+  );
+}

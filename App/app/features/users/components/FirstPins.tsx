@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import type { FirstPin } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
+import { Text } from '@app/components/Text';
+import { useOnline } from '@app/data';
+
+import { usePinSlips } from '../hooks/usePinSlips';
+
+interface FirstPinsProps {
+  pins: FirstPin[];
+}
+
+export function FirstPins({ pins }: FirstPinsProps): ReactElement {
+  return (
+    <Group footer="With it, they choose a PIN of their own, on a shared device that has a connection. Until then, you can print it again in Users.">
+      {pins.map(({ user, pin }) => (
+        <Row
+          key={user.id}
+          label={user.displayName}
+          value={pin ? undefined : 'Already changed'}
+          trailing={
+            !!pin && (
+              <Text selectable mono variant="title">
+                {pin}
+              </Text>
+            )
+          }
+        />
+      ))}
+    </Group>
+  );
+}
+
+export function PrintButton({ pins }: FirstPinsProps): ReactElement {
+  const online = useOnline();
+  const { busy, print } = usePinSlips(pins.map(({ user }) => user.id));
+  return (
+    <Button
+      large
+      icon="printer-outline"
+      label={pins.length > 1 ? 'Print a slip for each' : 'Print a slip'}
+      disabled={!online}
+      busy={busy}
+      onPress={print}
+    />
+  );
+}
