@@ -143,8 +143,9 @@ export const problemSchema = z
       .array(z.object({ stepId: z.string(), count: z.int() }))
       .optional(),
     conflicts: z.array(conflictSchema).optional(),
-    /** A person's wrong PINs in a row on this device, and how long they must wait before the next try. */
+    /** A person's wrong PINs in a row on this device. */
     wrongTries: z.int().optional(),
+    /** Before the next try. */
     waitSeconds: z.int().optional(),
   })
   .meta({ id: 'Problem' });

@@ -6,6 +6,7 @@ import { bearerOf, send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { routeCases } from '../support/route-cases';
 import { startTestServer } from '../support/server';
+import { enrolDevice } from '../support/shared-devices';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -18,6 +19,15 @@ const stranger = bearerOf(other.admin);
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 // What these answer, in place of 404, for an id that is not the caller's.
 const UNKNOWN_ID_STATUS = { enterOrganisation: 409, createTemplate: 422 };
+
+const device = await enrolDevice(server, org);
+for (const { id } of [org.operator, org.admin])
+  await device.unlock({ id, ...(await org.admin.call('resetPin', { id })) });
+const onDevice = ({ id }) => ({ ...bearerOf(device), 'on-behalf-of': id });
+const revoked = await enrolDevice(server, org);
+await org.admin.call('revokeDevice', { id: revoked.id });
+// The writes that record nobody's name.
+const NAMELESS = ['uploadPiece', 'readImage', 'readStoredPhoto'];
 
 /** Every row that belongs to the organisation, as text, but for the codes that jobs add in their own time. */
 async function everythingStored() {
@@ -68,9 +78,9 @@ test("another organisation's ids reach nothing, wherever they are given", async 
 });
 
 test.each(Object.keys(cases) as EndpointName[])(
-  '%s, as nobody, another organisation, a viewer, an operator and an admin',
+  '%s, as nobody, another organisation, a viewer, an operator, an admin and a shared device',
   async name => {
-    const { reply }: Endpoint = endpoints[name];
+    const { reply, method }: Endpoint = endpoints[name];
     const [least, makeInput = () => ({})] = cases[name];
     async function expectSuccess(headers = {}) {
       const response = await send(server, name, await makeInput(), {
@@ -87,6 +97,22 @@ test.each(Object.keys(cases) as EndpointName[])(
     const input = await makeInput();
     const before = await everythingStored();
     expect((await send(server, name, input)).status).toBe(401);
+
+    const refusalTo = async headers =>
+      (await (await send(server, name, input, headers)).json()).code;
+    expect(await refusalTo(bearerOf(revoked))).toBe('device_revoked');
+    if (least === 'device') {
+      for (const person of [stranger, ...members])
+        expect(await refusalTo(person)).toBe('forbidden');
+      expect(await everythingStored()).toBe(before);
+      return expectSuccess(bearerOf(device));
+    }
+    const admitsDevice =
+      ['viewer', 'operator'].includes(least) || name === 'getMe';
+    if (!admitsDevice)
+      expect(await refusalTo(onDevice(org.admin))).toBe('forbidden');
+    else if (method !== 'get' && !NAMELESS.includes(name))
+      expect(await refusalTo(bearerOf(device))).toBe('worker_unknown');
 
     const foreign = await send(server, name, input, stranger);
     const isOurs = (id: string) => before.includes(id);
@@ -107,5 +133,16 @@ test.each(Object.keys(cases) as EndpointName[])(
     expect(await everythingStored()).toBe(before);
     for (const member of members.slice(firstAllowed))
       await expectSuccess(member);
+    if (admitsDevice) await expectSuccess(onDevice(org.operator));
   },
 );
+
+test("an admin on a shared device has no say over a colleague's work", async () => {
+  const { id, shipmentId } = await org.upload(await org.draft());
+  const asAdmin = { onBehalfOf: org.admin.id };
+  for (const attempt of [
+    () => device.call('deletePhoto', { id }, asAdmin),
+    () => device.call('deleteShipment', { id: shipmentId }, asAdmin),
+  ])
+    expect((await refusalOf(attempt())).code).toBe('forbidden');
+});

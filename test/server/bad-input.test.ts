@@ -14,11 +14,13 @@ import { oddFields, oddMessage, runsFor } from '../support/odd-input';
 import { createOrganisation } from '../support/organisation';
 import { routeCases } from '../support/route-cases';
 import { startTestServer } from '../support/server';
+import { enrolDevice } from '../support/shared-devices';
 
 const server = await startTestServer();
 afterAll(server.stop);
 const org = await createOrganisation(server);
 const bearer = bearerOf(org.admin);
+const asDevice = bearerOf(await enrolDevice(server, org));
 const cases = routeCases(server, org);
 beforeEach(() => server.pool.query('delete from rate_limits'));
 
@@ -47,6 +49,7 @@ test.each(names)(
   '%s meets malformed input with success or a refusal, never a fault',
   async name => {
     const endpoint: Endpoint = endpoints[name];
+    const caller = endpoint.access === 'device' ? asDevice : bearer;
     const valid = validInputs[name] ?? {};
     const { url, method, headers } = toRequest(server.url, endpoint, valid);
     const isJson = headers.get('content-type') === 'application/json';
@@ -60,7 +63,7 @@ test.each(names)(
       };
       const property = fc.asyncProperty(values.map(encode), async value =>
         expectNoFault(
-          await send(server, name, { ...valid, [field]: value }, bearer),
+          await send(server, name, { ...valid, [field]: value }, caller),
         ),
       );
       await fc.assert(property, runsFor(`${name} ${field}`, isInPath ? 2 : 5));
@@ -70,7 +73,7 @@ test.each(names)(
       expectNoFault(
         await fetch(url, {
           method,
-          headers: { ...message.headers, ...bearer },
+          headers: { ...message.headers, ...caller },
           body: method === 'GET' ? undefined : message.body,
         }),
       ),

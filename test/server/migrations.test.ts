@@ -15,6 +15,7 @@ import { photosOfShipment } from '../../Server/src/features/photos/queries';
 import { listShownReports } from '../../Server/src/features/reports/shown';
 import { requireShipment } from '../../Server/src/features/shipments/queries';
 import { listInvitations } from '../../Server/src/features/users/invitation-queries';
+import { requireMember } from '../../Server/src/features/users/queries';
 import { onlyOnce } from '../../Server/src/http/idempotency';
 import { createTestDatabase } from '../support/database';
 
@@ -206,4 +207,16 @@ test('only the invitations of those who are still admins stay open', async () =>
 test('a device that lost a reply before the upgrade accepts it when it asks again', async () => {
   expect(shipmentSchema.parse(await replyTo('edit')).sealNo).toBe('SL1234');
   expect(await replyTo('other')).toEqual(OTHER_REPLY);
+});
+
+test("an old member has no PIN, and their name still follows their account's", async () => {
+  await db
+    .updateTable('accounts')
+    .set({ displayName: 'Renamed' })
+    .where('id', '=', adminId)
+    .execute();
+  expect(await requireMember(scoped, adminId)).toMatchObject({
+    displayName: 'Renamed',
+    pinState: 'none',
+  });
 });

@@ -3,7 +3,6 @@ import type { ErrorRequestHandler } from 'express';
 import { type Problem, problem, ProblemError } from '@stowshot/data';
 
 import { isOutage } from '../utils/outage';
-import { TooOftenError } from './rate-limits';
 
 /** Rules that the database enforces, by the name of the constraint. */
 const BROKEN_CONSTRAINTS: Record<string, Problem> = {
@@ -59,8 +58,8 @@ export const sendProblem: ErrorRequestHandler = (
   const described = describe(error);
   if (described.status >= 500) response.err = error;
   if (described.status === 401) response.set('WWW-Authenticate', 'Bearer');
-  if (error instanceof TooOftenError)
-    response.set('Retry-After', String(error.waitSeconds));
+  if (described.waitSeconds)
+    response.set('Retry-After', String(described.waitSeconds));
   response
     .status(described.status)
     .set('Cache-Control', 'no-store')

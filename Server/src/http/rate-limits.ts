@@ -38,19 +38,14 @@ export interface RateLimits {
   forgive(activity: Activity, account: string): Promise<void>;
 }
 
-export class TooOftenError extends ProblemError {
-  constructor(readonly waitSeconds: number) {
-    const minutes = Math.ceil(waitSeconds / MINUTE);
-    super('too_often', {
-      detail: `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
-    });
-  }
-}
-
 function refuse(outcome: unknown): never {
-  if (outcome instanceof RateLimiterRes)
-    throw new TooOftenError(Math.ceil(outcome.msBeforeNext / 1000));
-  throw outcome;
+  if (!(outcome instanceof RateLimiterRes)) throw outcome;
+  const waitSeconds = Math.ceil(outcome.msBeforeNext / 1000);
+  const minutes = Math.ceil(waitSeconds / MINUTE);
+  throw new ProblemError('too_often', {
+    detail: `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
+    waitSeconds,
+  });
 }
 
 /** Counts in PostgreSQL, so that several servers share one allowance. */
