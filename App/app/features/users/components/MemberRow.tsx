@@ -53,7 +53,7 @@ interface MemberRowProps {
 export function MemberRow({
   member,
   onlyAdmin,
-  offersPin,
+  offersPin = false,
 }: MemberRowProps): ReactElement {
   const { id, displayName, email, active, lastDay, pinState } = member;
   const backend = useBackend();
