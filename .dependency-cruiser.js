@@ -59,7 +59,7 @@ export default {
     forbid(
       'screens-use-data-by-its-index',
       '^App/app/(features|navigation)/',
-      '^App/app/data/(?!index)',
+      '^App/app/data/(?!(crew/)?index)',
     ),
     forbid(
       'operations-know-no-store',
@@ -73,6 +73,7 @@ export default {
       'uploads',
       'accounts',
       'camera',
+      'whoIsWorking',
       'reading',
       'shipments',
       'links',

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
 import { ErrorBoundary } from '@app/components/ErrorBoundary';
 import { LaunchScreen } from '@app/components/Mark';
 import { UiProvider } from '@app/components/UiProvider';
-import { type CreateBackend, SyncManager } from '@app/data';
+import { type CreateBackend, SyncManager, useIsShared } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
 import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
 import { PowerManager } from '@app/features/uploads/PowerManager';
@@ -13,6 +13,14 @@ import { StoreProvider } from '@app/redux/StoreProvider';
 interface AppProps {
   device: Device;
   createBackend: CreateBackend;
+}
+
+const CrewManager = lazy(async () => ({
+  default: (await import('@app/features/whoIsWorking/CrewManager')).CrewManager,
+}));
+
+function CrewManagerIfShared(): ReactElement {
+  return <Suspense>{useIsShared() && <CrewManager />}</Suspense>;
 }
 
 export function App({ device, createBackend }: AppProps): ReactElement {
@@ -28,6 +36,7 @@ export function App({ device, createBackend }: AppProps): ReactElement {
               <SyncManager />
               <PowerManager />
               <RecognitionDownloader />
+              <CrewManagerIfShared />
               <Navigation />
             </StoreProvider>
           </ErrorBoundary>

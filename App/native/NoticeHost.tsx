@@ -14,13 +14,15 @@ export function NoticeHost({ children }: PropsWithChildren): ReactElement {
   const notifier = useRef<NotifierRoot>(null);
   useEffect(
     () =>
-      watchNotices(({ milliseconds, ...notice }) =>
+      watchNotices(posted => {
+        if (!posted) return notifier.current?.clearQueue(true);
+        const { milliseconds, ...notice } = posted;
         notifier.current?.showNotification({
           Component: Notice,
           componentProps: notice,
           duration: milliseconds,
-        }),
-      ),
+        });
+      }),
     [],
   );
   return (

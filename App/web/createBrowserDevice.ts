@@ -17,6 +17,7 @@ import { recognition } from './recognition';
 import { createScreenFocus } from './screenFocus';
 import { stopwatch } from './stopwatch';
 import { createBrowserStorage } from './storage';
+import { watchActivity } from './watchActivity';
 import { watchKeys } from './watchKeys';
 import { createBrowserWindows } from './windows';
 
@@ -54,6 +55,7 @@ export function createBrowserDevice(): Device {
       return () => removeEventListener('beforeunload', ask);
     },
     watchKeys,
+    watchActivity,
     focusScreen: createScreenFocus(),
     copyText: text => navigator.clipboard.writeText(text),
     copyComingText,

@@ -4,6 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { apiClient } from '../../dev/api-client';
 import {
+  addWorkersWithPins,
+  deviceCode,
+  OWN_PIN,
+} from '../support/shared-devices';
+import {
   expect,
   expectAccessible,
   goWithinApp,
@@ -11,7 +16,7 @@ import {
   test,
   testOnNewDevice,
 } from './fixtures';
-import { button } from './support/locators';
+import { button, field } from './support/locators';
 
 // Playwright loads the app's files as CommonJS.
 const require = createRequire(import.meta.url);
@@ -28,6 +33,12 @@ const VISITS = {
   ResetConfirm: ['Choose a new password'],
   Invitation: ['Display name'],
   EnterOrganisation: ['Join with a code'],
+
+  Enrol: ['Or paste its link'],
+  WhoIsWorking: ['Ben Li'],
+  EnterPin: ['Enter your PIN'],
+  AdminVisit: ['when it next locks'],
+  ChangePin: ['Enter your current PIN'],
 
   Shipments: ['EX-2', 'List actions'],
   Repository: ['Today', 'Step', 'Date'],
@@ -100,6 +111,7 @@ async function fillOrganisation(org, site) {
   await admin.call('removeUser', { id: org.operator.id });
   await admin.call('addWorkers', { names: ['Ana Ruiz'] });
   await admin.call('createDevice', { name: 'Handheld' });
+  const [worker] = await addWorkersWithPins(site, org, ['Ben Li']);
 
   async function mailedCode(call, name, input) {
     await call(name, input);
@@ -113,6 +125,7 @@ async function fillOrganisation(org, site) {
       photoId: photo.id,
       stepId: photo.stepId,
       reportId: report.id,
+      workerId: worker.id,
       customerId: (await admin.call('createCustomer', { name: 'Acme' })).id,
       siteId: (
         await admin.call('createSite', {
@@ -191,7 +204,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
         await visit(screensFor('guest', 'anyone'));
         await goWithinApp(page, '/sign-in');
         await signIn(page, org.admin);
-        await visit(screensFor('viewer', 'operator', 'admin'));
+        await visit(screensFor('viewer', 'operator', 'admin', 'accountHolder'));
+        await goWithinApp(page, `/enrol?code=${(await deviceCode(org)).code}`);
+        await checkScreen(page, ['Going on signs']);
+        await button(page, 'Share this device').click();
+        await expect(page).toHaveURL('/who');
+        await visit(screensFor('locked'));
+        await goWithinApp(page, `/who/${params.workerId}/pin`);
+        await field(page, 'Enter your PIN').fill(OWN_PIN);
+        await expect(page).toHaveURL('/shipments');
+        await checkScreen(page, ['Change worker']);
+        await visit(screensFor('worker'));
         expect([...unvisited]).toEqual([]);
 
         await test.step('the page that a link opens', async () => {

@@ -8,18 +8,33 @@ export async function inPlaceOfStandIn(server) {
   const queue = { faultFor: () => 'none', delayMs: 0 };
   /** By user, so that a sign-in outlives a restart. */
   const signedIn = new Map();
+  const onEnded = new Map();
 
-  function createBackend({ currentUserId }) {
+  function createBackend({ currentUserId, onSessionEnded }) {
     async function send(name, input, options) {
-      if (name !== 'signIn')
+      onEnded.set(currentUserId(), onSessionEnded);
+      if (name !== 'signIn' && name !== 'enrolDevice')
         return signedIn.get(currentUserId()).call(name, input, options);
+      let keychain;
       const backend = createHttpBackend({
         serverUrl: server.url,
-        device: { windows: { withLock: (_name, work) => work() } },
+        device: {
+          windows: { withLock: (_name, work) => work() },
+          secrets: {
+            loadRefreshToken: async () => keychain,
+            saveRefreshToken: async token => void (keychain = token),
+          },
+        },
         currentUserId: () => session.user.id,
+        onSessionEnded: why => onEnded.get(session.user.id)(why),
       });
-      const { email, password } = input;
-      const session = await backend.call(name, { email, password });
+      const { email, password, code, attemptId } = input;
+      const session = await backend.call(name, {
+        email,
+        password,
+        code,
+        attemptId,
+      });
       signedIn.set(session.user.id, backend);
       return session;
     }

@@ -9,6 +9,7 @@ import {
 import { type AsyncThunk, everywhere } from '@app/redux';
 import { type CacheTag, serverCache } from '@app/redux/serverCache';
 
+import { callAsActor } from './callAsActor';
 import { newsOfReply } from './records/newsOfReply';
 import { type News, received, type RecordsState } from './records/slice';
 import { readerOf, tieChanged, userRefreshed } from './session/slice';
@@ -65,10 +66,10 @@ export function callBackend<Name extends CallName>(
   input: CallInput<Name>,
   options?: CallOptions,
 ): AsyncThunk<Reply<Name>> {
-  return async (dispatch, getState, { backend }) => {
+  return async (dispatch, getState) => {
     const reader = readerOf(getState().session.user);
     const startedAt = Date.now();
-    const reply = await backend().call(name, input, options);
+    const reply = await dispatch(callAsActor())(name, input, options);
     dispatch(noteAnswer(Date.now() - startedAt));
     const { records, session } = getState();
     // A reply that outlived its sign-in must not reach the next person's screens.

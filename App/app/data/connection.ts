@@ -14,7 +14,9 @@ export interface Connection {
   /** What `locateFile` returned earlier may have stopped working. */
   onTokenRenewed?: () => void;
   /** The server has refused the sign-in for good. */
-  onSessionEnded: () => void;
+  onSessionEnded: (why: 'expired' | 'revoked') => void;
+  /** For a second sign-in in a browser, which must neither use nor replace the cookies of the first. */
+  sparesCookies?: boolean;
 }
 
 /** An entry point hands the app one of these. */

@@ -2,6 +2,9 @@
 export type { Stamp } from './clock/stamp';
 export type { ListedPhoto } from './compactPages';
 export type { Connection, CreateBackend } from './connection';
+export { actingAs } from './crew/actingAs';
+export { lock, noteActivity } from './crew/lock';
+export { selectIsLocked, selectUser } from './crew/selectors';
 export * from './hooks/useBackend';
 export * from './hooks/useClocks';
 export * from './hooks/useDirectory';
@@ -26,7 +29,7 @@ export {
   selectStepsOf,
 } from './local/shipments';
 export { selectSignatures } from './local/signatures';
-export type { Entry, Owner } from './operation/entry';
+export { authorOf, type Entry, type Owner } from './operation/entry';
 export type { LocalPhoto, LocalShipment } from './operation/localRecords';
 export type { Names } from './operation/names';
 export { isUpload, type Retake, type Upload } from './operation/upload';

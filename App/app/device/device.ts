@@ -48,6 +48,8 @@ export interface Device {
   askBeforeClosing?(): () => void;
   /** In a browser, reports each key that types nothing and that no field or sheet takes, until the returned function is called. */
   watchKeys?(onKey: (key: string) => void): () => void;
+  /** In a browser, reports each press, key and turn of the wheel, until the returned function is called. */
+  watchActivity?(onActivity: () => void): () => void;
   /** In a browser, has the keyboard's focus follow navigation. A phone's own navigator does that. */
   focusScreen?(screen: FrontScreen): void;
   copyText(text: string): Promise<void>;

@@ -16,8 +16,9 @@ import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
 import { DraftsContext } from '@app/components/Editor';
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
-import { useUser } from '@app/data';
+import { useIsShared, useUser } from '@app/data';
 import { useDevice } from '@app/device';
+import { useStoreSelector } from '@app/redux';
 import { useTheme } from '@app/theme';
 
 import { ScreenBoundary } from './ScreenBoundary';
@@ -32,6 +33,7 @@ import { isTabName, TABS } from './tabs';
 import { TabsScreen } from './TabsScreen';
 import { useInterruptedWork } from './useInterruptedWork';
 import { useWantedAddress } from './useWantedAddress';
+import { WorkersTurn } from './WorkersTurn';
 
 const Stack = createNativeStackNavigator();
 
@@ -39,21 +41,32 @@ const Stack = createNativeStackNavigator();
 const HEAD_START_MS = 1000;
 
 type Standing = Pick<User, 'orgId' | 'role'>;
+type Access = 'open' | 'refused' | 'absent';
 
 function accessOf(
   user: Standing | null,
+  isShared: boolean,
   audience: Audience,
-): 'open' | 'refused' | 'absent' {
-  if (audience === 'anyone') return 'open';
-  if (audience === 'guest') return user ? 'absent' : 'open';
-  if (audience === 'newcomer') return user?.orgId === null ? 'open' : 'absent';
+): Access {
+  const openIf = (fits: boolean): Access => (fits ? 'open' : 'absent');
+  // A mailed link signs its reader in, which would end a shared device's enrolment.
+  if (audience === 'anyone') return openIf(!isShared);
+  if (audience === 'guest') return openIf(!user && !isShared);
+  if (audience === 'locked') return openIf(!user && isShared);
+  if (audience === 'newcomer') return openIf(user?.orgId === null);
   if (!user?.orgId) return 'absent';
+  if (audience === 'worker') return openIf(isShared);
+  if (audience === 'accountHolder') return openIf(!isShared);
   return hasRole(user, audience) ? 'open' : 'refused';
 }
 
-function stackScreen(name: ScreenName, user: User | null): ReactElement | null {
+function stackScreen(
+  name: ScreenName,
+  user: User | null,
+  isShared: boolean,
+): ReactElement | null {
   const { title, audience, component } = SCREENS[name];
-  const access = accessOf(user, audience);
+  const access = accessOf(user, isShared, audience);
   if (access === 'absent') return null;
   return (
     <Stack.Screen
@@ -85,11 +98,15 @@ function Refusal({ title }: { title: string }): ReactElement {
 }
 
 /** Fetches a role's screens while there is signal; one at a time, so that the screen being opened never waits long. */
-async function preloadScreens(member: Standing): Promise<void> {
+async function preloadScreens(
+  member: Standing,
+  isShared: boolean,
+): Promise<void> {
   const open = Object.values(SCREENS).filter(
-    ({ audience }) => accessOf(member, audience) === 'open',
+    ({ audience }) => accessOf(member, isShared, audience) === 'open',
   );
-  const entries = [...Object.values(TABS), ...open, SCREENS.SignIn];
+  const locks = isShared ? [SCREENS.WhoIsWorking, SCREENS.EnterPin] : [];
+  const entries = [...locks, ...Object.values(TABS), ...open, SCREENS.SignIn];
   for (const { component } of entries) await component.preload();
 }
 
@@ -99,6 +116,7 @@ export function Navigation(): ReactElement {
   const work = useInterruptedWork(container);
   const wanted = useWantedAddress(container);
   const user = useUser();
+  const isShared = useIsShared();
   const isMember = !!user?.orgId;
   const { dark, colors } = useTheme();
   const theme = useMemo(
@@ -110,16 +128,17 @@ export function Navigation(): ReactElement {
     [dark, colors],
   );
 
-  const { orgId, role } = user ?? {};
+  // A shared device has its workers' role, and so is ready for them while it is still locked.
+  const { orgId, role } = useStoreSelector(state => state.session.user) ?? {};
   useEffect(() => {
     if (!orgId || !role) return;
     // A screen that cannot be fetched says so when it is opened.
     const timer = setTimeout(
-      () => void preloadScreens({ orgId, role }).catch(() => {}),
+      () => void preloadScreens({ orgId, role }, isShared).catch(() => {}),
       HEAD_START_MS,
     );
     return () => clearTimeout(timer);
-  }, [orgId, role]);
+  }, [orgId, role, isShared]);
 
   function moveFocus(): void {
     const route = container.getCurrentRoute();
@@ -153,14 +172,16 @@ export function Navigation(): ReactElement {
         }}
         layout={({ state, children }) => (
           <DraftsContext value={work.drafts}>
-            <Shell state={state}>{children}</Shell>
+            <WorkersTurn>
+              <Shell state={state}>{children}</Shell>
+            </WorkersTurn>
           </DraftsContext>
         )}
       >
-        {/* Signing in, joining or signing out closes every open screen. */}
+        {/* Signing in, joining, locking or signing out closes every open screen. */}
         <Stack.Group navigationKey={`${user?.id} ${user?.orgId}`}>
           {isMember && <Stack.Screen name="Tabs" component={TabsScreen} />}
-          {SCREEN_NAMES.map(name => stackScreen(name, user))}
+          {SCREEN_NAMES.map(name => stackScreen(name, user, isShared))}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

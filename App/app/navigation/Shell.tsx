@@ -7,9 +7,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Mark } from '@app/components/Mark';
+import { noteActivity } from '@app/data';
 import { useDevice } from '@app/device';
 import { ShipmentsDesk } from '@app/features/shipments/components/list/ShipmentsDesk';
 import { useWidthClass } from '@app/hooks/useWidthClass';
+import { useStoreDispatch } from '@app/redux';
 import { makeStyles, size, space } from '@app/theme';
 
 import type { StackParams } from './routes';
@@ -30,6 +32,7 @@ interface ShellProps {
 /** What stays in place on a desk while screens come and go. */
 export function Shell({ state, children }: ShellProps): ReactElement {
   const styles = useStyles();
+  const dispatch = useStoreDispatch();
   const onDesk = useWidthClass() === 'desk';
   const tabs = state.routes.find(route => route.name === 'Tabs');
   const { NewVersionOffer } = useDevice();
@@ -38,7 +41,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
   );
 
   return (
-    <View style={styles.shell}>
+    <View style={styles.shell} onTouchStart={() => dispatch(noteActivity())}>
       {onDesk && tabs && (
         <SafeAreaView
           role="navigation"

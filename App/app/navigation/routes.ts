@@ -47,6 +47,12 @@ export type StackParams = {
   Invitation: { code?: string } | undefined;
   EnterOrganisation: undefined;
 
+  Enrol: { code?: string } | undefined;
+  WhoIsWorking: undefined;
+  EnterPin: { workerId: string };
+  AdminVisit: undefined;
+  ChangePin: undefined;
+
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewShipment: undefined;
   FindShipment: undefined;

@@ -23,7 +23,7 @@ function createShelf(): (person: string | undefined) => Work | undefined {
 }
 
 /**
- * Takes someone whose sign-in ended in a form back to it when they sign in again. Each person has their own drafts,
+ * Takes someone whose sign-in or turn ended in a form back to it when they return. Each person has their own drafts,
  * because a browser's Back button can lead the next one to the very same screens.
  */
 export function useInterruptedWork(

@@ -6,7 +6,7 @@ import {
 import type { Store } from '@reduxjs/toolkit';
 import { useStore } from 'react-redux';
 
-import { resetBegun } from '@app/data';
+import { resetBegun, selectIsLocked } from '@app/data';
 import type { RootState } from '@app/redux';
 
 import { linking, stateAt } from './linking';
@@ -99,10 +99,13 @@ function keepWantedAddress(
         const last = before;
         before = store.getState();
         const { ending } = before.session;
-        if (ending === last.session.ending) return;
+        const hasLocked = selectIsLocked(before) && !selectIsLocked(last);
+        if (ending === last.session.ending && !hasLocked) return;
         const owner = selectPerson(last);
         if (ending === 'requested') wanted = undefined;
-        if (ending === 'expired' && owner) noteExpiry(owner);
+        // A worker's place is theirs alone, however they came to it.
+        if (hasLocked) openedOn = undefined;
+        if ((ending === 'expired' || hasLocked) && owner) noteExpiry(owner);
       });
     },
 
@@ -123,8 +126,8 @@ function keepWantedAddress(
 }
 
 /**
- * Has signing in lead to the address that was opened, or that was on screen when the sign-in ended. Until then the
- * address bar carries it as `next`, so that it outlasts a reload and each browser tab has its own.
+ * Has signing in or unlocking lead to the address that was opened, or that was on screen when the sign-in ended or the
+ * device locked. Until then the address bar carries it as `next`, so that it outlasts a reload and each browser tab has its own.
  */
 export function useWantedAddress(container: Container): WantedAddress {
   const store = useStore<RootState>();

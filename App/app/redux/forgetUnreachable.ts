@@ -21,12 +21,13 @@ function takesFromCustomer(
 }
 
 /**
- * The next person on a shared device must not find the last one's tokens, lists, photos or reports. Nor may a
+ * The next person to sign in must not find the last one's tokens, lists, photos or reports. Nor may a
  * customer's viewer keep those of a shipment that has left their reach.
  */
 export function forgetUnreachable({
   device,
   disconnect,
+  visitor,
 }: Services): Middleware<object, RootState> {
   const { windows, photoCache } = device;
   // A shot that is being saved is still a temporary picture.
@@ -40,7 +41,9 @@ export function forgetUnreachable({
       store.dispatch(serverCache.util.resetApiState());
     if (signedOut.match(action)) disconnect();
     const isTaken = takesFromCustomer(action, store.getState());
+    const { admin } = store.getState().visit;
     const result = next(action);
+    if (admin && !store.getState().visit.admin) visitor.dismiss();
     if (changesReader(action)) {
       dropReplies();
       void dropFiles();

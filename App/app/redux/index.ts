@@ -1,3 +1,3 @@
 export { everywhere } from './everywhere';
-export { useStoreDispatch, useStoreSelector } from './hooks';
+export { ActorContext, useStoreDispatch, useStoreSelector } from './hooks';
 export type { AsyncThunk, Dispatch, RootState, Thunk } from './slices';

@@ -10,10 +10,15 @@ import type { Backend } from '@stowshot/data';
 
 import { openClock } from '@app/data/clock/openClock';
 import type { CreateBackend } from '@app/data/connection';
+import { connectVisitor } from '@app/data/crew/connectVisitor';
+import { lockAtStart } from '@app/data/crew/lock';
+import { selectUser } from '@app/data/crew/selectors';
+import { visitEnded } from '@app/data/crew/visitSlice';
 import { serverChosen, signedOut } from '@app/data/session/slice';
 import { tokenRenewed } from '@app/data/sync/slice';
 import type { Device } from '@app/device';
 
+import { everywhere } from './everywhere';
 import { forgetUnreachable } from './forgetUnreachable';
 import { serverCache } from './serverCache';
 import type { Services } from './services';
@@ -85,6 +90,7 @@ async function buildStore(
   const services: Services = {
     device,
     clock,
+    actor: () => selectUser(store.getState()),
     backend() {
       const { serverUrl } = store.getState().session;
       if (connected?.serverUrl !== serverUrl) {
@@ -94,7 +100,10 @@ async function buildStore(
           currentUserId: () => store.getState().session.user?.id,
           timeRequest: clock.timeRequest,
           onTokenRenewed: () => store.dispatch(tokenRenewed()),
-          onSessionEnded: () => store.dispatch(signedOut('expired')),
+          onSessionEnded(why) {
+            if (why === 'revoked') store.dispatch(everywhere(signedOut(why)));
+            else store.dispatch(signedOut(why));
+          },
         });
         connected = { serverUrl, backend };
       }
@@ -103,6 +112,12 @@ async function buildStore(
     disconnect() {
       connected = undefined;
     },
+    visitor: connectVisitor(createBackend, () => ({
+      serverUrl: store.getState().session.serverUrl,
+      device,
+      currentUserId: () => store.getState().visit.admin?.id,
+      onSessionEnded: () => store.dispatch(visitEnded()),
+    })),
     async storeAhead(action) {
       // What still waits for its timer is older, and must not land on top.
       void persistor.flush();
@@ -144,5 +159,6 @@ async function buildStore(
 
   if (device.fixedServerUrl !== undefined)
     store.dispatch(serverChosen(device.fixedServerUrl));
+  store.dispatch(lockAtStart());
   return store;
 }

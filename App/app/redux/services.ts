@@ -1,8 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import type { Backend } from '@stowshot/data';
+import type { Backend, User } from '@stowshot/data';
 
 import type { Clock } from '@app/data/clock/openClock';
+import type { Visitor } from '@app/data/crew/connectVisitor';
 import type { Device } from '@app/device';
 
 /** What thunks reach the world through. */
@@ -12,10 +13,13 @@ export interface Services {
     'documents' | 'photoCache' | 'photoFiles' | 'spoilCookies' | 'windows'
   >;
   clock: Clock;
+  /** The person whose work a thunk does. */
+  actor: () => User | null;
   /** The backend of the server that the session names. */
   backend: () => Backend;
   /** Drops that backend, and with it the tokens that it holds in memory. */
   disconnect: () => void;
+  visitor: Visitor;
   /** Stores the state that an action is about to bring, without dispatching it. */
   storeAhead: (action: UnknownAction) => Promise<void>;
   /** Whether a window has stored a sign-in, of which this one may not have heard yet. */

@@ -5,6 +5,8 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { crewSlice } from '@app/data/crew/slice';
+import { visitSlice } from '@app/data/crew/visitSlice';
 import { outboxSlice } from '@app/data/outbox/slice';
 import { RECORD_TABLES, recordsSlice } from '@app/data/records/slice';
 import { sessionSlice } from '@app/data/session/slice';
@@ -19,6 +21,7 @@ import type { Services } from './services';
 
 export const reducers = {
   capture: captureSlice.reducer,
+  crew: crewSlice.reducer,
   outbox: outboxSlice.reducer,
   records: recordsSlice.reducer,
   serverCache: serverCache.reducer,
@@ -26,6 +29,7 @@ export const reducers = {
   shipmentList: shipmentListSlice.reducer,
   sync: syncSlice.reducer,
   syncLog: syncLogSlice.reducer,
+  visit: visitSlice.reducer,
   wrongBoxes: wrongBoxesSlice.reducer,
 };
 
@@ -35,6 +39,7 @@ export const PERSISTED: readonly {
   tables: readonly string[];
 }[] = [
   { name: 'capture', tables: [] },
+  { name: 'crew', tables: ['passes'] },
   { name: 'outbox', tables: ['entries'] },
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },

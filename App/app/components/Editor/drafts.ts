@@ -26,15 +26,17 @@ function useDraft<Value>(
   ];
 }
 
-/** As useState, but the value is back when its screen is, after a sign-in has ended. `name` is unique in the screen. */
+/** As useState, but the value is back when its screen is, after a sign-in or a turn has ended. `name` is unique in the screen. */
 export function useDraftState<Value>(
   name: string,
   initial: Value | (() => Value),
+  /** With false, it is only useState. */
+  isKept = true,
 ): [Value, Dispatch<SetStateAction<Value>>] {
   const [kept = initial, keep] = useDraft<Value>(name);
   const [value, setValue] = useState(kept);
   useEffect(() => {
-    keep(value);
+    if (isKept) keep(value);
   });
   return [value, setValue];
 }

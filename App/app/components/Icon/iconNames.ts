@@ -17,6 +17,7 @@ export const ICON_NAMES = [
   'arrow-right',
   'arrow-top-right',
   'arrow-up',
+  'backspace-outline',
   'briefcase-outline',
   'camera',
   'camera-off-outline',

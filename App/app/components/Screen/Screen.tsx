@@ -9,6 +9,7 @@ import { size, space } from '@app/theme';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenProps extends FrameProps, TitleBarProps {
+  aboveTitle?: ReactNode;
   search?: SearchBoxProps;
   besideSearch?: ReactNode;
   /** Stays under the search box: a row of chips, or a banner. */
@@ -21,6 +22,7 @@ export function Screen({
   subtitle,
   back,
   actions,
+  aboveTitle,
   search,
   besideSearch,
   toolbar,
@@ -29,6 +31,7 @@ export function Screen({
   const inOneRow = useIsSideways() && !!search;
   const header = (
     <>
+      {aboveTitle}
       <TitleBar {...{ title, subtitle, back, actions }} />
       <View style={inOneRow && styles.row}>
         {search && (

@@ -4,6 +4,7 @@ import { dayInZone, formatInZone, zoneNote, zoneOf } from '@stowshot/data';
 
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
+import { selectUser } from '../crew/selectors';
 import { selectShipments } from '../local/shipments';
 
 /** A stored record may lack it. */
@@ -32,7 +33,7 @@ function useZoneAt(): (siteId: SiteId) => string {
 }
 
 function useHomeSiteId(): SiteId {
-  return useStoreSelector(state => state.session.user?.homeSiteId);
+  return useStoreSelector(state => selectUser(state)?.homeSiteId);
 }
 
 /** The zone that the reader takes for granted: their home site's, or else the organisation's. */

@@ -2,8 +2,15 @@ import { hasRole, type Role, type User } from '@stowshot/data';
 
 import { useStoreSelector } from '@app/redux';
 
+import { selectIsShared, selectUser } from '../crew/selectors';
+
 export function useUser(): User | null {
-  return useStoreSelector(state => state.session.user);
+  return useStoreSelector(selectUser);
+}
+
+/** Whether people take turns on this device, each with a PIN. */
+export function useIsShared(): boolean {
+  return useStoreSelector(selectIsShared);
 }
 
 export function useHasRole(least: Role): boolean {

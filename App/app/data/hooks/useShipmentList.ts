@@ -14,6 +14,7 @@ import { useSettled } from '@app/hooks/useSettled';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { serverCache } from '@app/redux/serverCache';
 
+import { selectUser } from '../crew/selectors';
 import { selectShipments } from '../local/shipments';
 import type { LocalShipment } from '../operation/localRecords';
 import { selectDeletedIds } from '../records/selectors';
@@ -39,7 +40,7 @@ export function useJustCreated(): LocalShipment | undefined {
   const [since] = useState(() => now());
   return useStoreSelector(state => {
     const opened = selectShipments(state).get(state.records.openedIds[0] ?? '');
-    const isOwn = opened?.createdBy === state.session.user?.id;
+    const isOwn = opened?.createdBy === selectUser(state)?.id;
     return opened && isOwn && opened.createdAt > since ? opened : undefined;
   });
 }

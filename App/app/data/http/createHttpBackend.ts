@@ -50,6 +50,15 @@ function authenticate(
   return client;
 }
 
+/** Only `fetch` can leave the cookies of a page's own origin alone. It reports an upload's progress only over HTTP/2. */
+function spareCookies(client: AxiosInstance): void {
+  client.interceptors.request.use(config => ({
+    ...config,
+    adapter: 'fetch',
+    onUploadProgress: undefined,
+  }));
+}
+
 export function createHttpBackend(connection: Connection): Backend {
   // By default React Native would keep the server's cookie, and with it the refresh token, outside the keychain.
   // A browser sends its own origin's cookies either way.
@@ -60,6 +69,7 @@ export function createHttpBackend(connection: Connection): Backend {
   const newClient = (): AxiosInstance =>
     hearServerTime(axios.create(defaults), connection);
   const anonymous = newClient();
+  if (connection.sparesCookies) spareCookies(anonymous);
   const tokens = createTokenKeeper(anonymous, connection);
   const signedIn = authenticate(newClient(), tokens);
 

@@ -21,6 +21,7 @@ export function createTokenKeeper(
 ): TokenKeeper {
   const { secrets, windows } = connection.device;
   let held: Session | undefined;
+  let isRevoked = false;
 
   // A refresh replaces the token that all windows share, so they take turns.
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
@@ -43,6 +44,7 @@ export function createTokenKeeper(
       // A network error never signs anyone out.
       if (!(error instanceof ProblemError && error.problem.status === 401))
         throw error;
+      isRevoked ||= error.problem.code === 'device_revoked';
       await keep(undefined);
     }
   }
@@ -63,7 +65,7 @@ export function createTokenKeeper(
         }));
       if (token) return token;
       if (userId && userId === connection.currentUserId())
-        connection.onSessionEnded();
+        connection.onSessionEnded(isRevoked ? 'revoked' : 'expired');
       throw new ProblemError('not_signed_in');
     },
 

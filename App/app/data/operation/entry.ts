@@ -19,6 +19,8 @@ export interface Owner {
   orgId: string;
   userId: string;
   displayName: string;
+  /** Set if they worked on a shared device, where people see and build on each other's waiting work. */
+  deviceId?: string;
 }
 
 /** One record of the outbox. Devices hold these across updates, so a new field must be optional. */
@@ -38,3 +40,8 @@ export type Entry<Own extends Change = Change> = Own &
     /** The owner's role at that moment. */
     refusedAs?: User['role'];
   };
+
+/** The id of the person whose work it is, whoever sends it. */
+export function authorOf({ authorId, owner }: Entry): string {
+  return authorId ?? owner.userId;
+}

@@ -1,5 +1,6 @@
 import {
   everyItemOf,
+  hasRole,
   ProblemError,
   type Step,
   type User,
@@ -11,7 +12,7 @@ import type { LocalPhoto, LocalShipment } from './localRecords';
 /** What the device knows at the moment that a person acts. */
 export interface View {
   user: User;
-  /** The person's own, oldest first. */
+  /** Oldest first: the person's own and, on a shared device, their colleagues'. */
   entries: readonly Entry[];
   /** The ids of those that were refused, or wait for one that was. */
   stuck: ReadonlySet<string>;
@@ -37,6 +38,16 @@ export type Sequel = (view: View) => Omit<Plan, 'add'>;
 export function found<Row>(row: Row | undefined): Row {
   if (!row) throw new ProblemError('not_found');
   return row;
+}
+
+export function isOwn(entry: Entry, { user }: View): boolean {
+  return entry.owner.userId === user.id;
+}
+
+/** The server never hears of what is done to an unsent entry, so the device must keep a colleague's hands off it. */
+export function requireSayOver(entry: Entry | undefined, view: View): void {
+  if (entry && !isOwn(entry, view) && !hasRole(view.user, 'admin'))
+    throw new ProblemError('forbidden');
 }
 
 export function entriesAbout(view: View, photoId: string): Entry[] {

@@ -8,6 +8,7 @@ import {
 
 import { isSuspect, type Stamp } from '../clock/stamp';
 import { type Courier, tolerate } from '../operation/courier';
+import { authorOf } from '../operation/entry';
 import type { LocalPhoto } from '../operation/localRecords';
 import type { Operation } from '../operation/operation';
 import { labelsOf, type Sequel } from '../operation/plan';
@@ -74,7 +75,9 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
       labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
-    return old?.untried && !unseenLoss(view.photos.get(old.photoId), shot)
+    return old?.untried &&
+      old.takenBy === shot.takenBy &&
+      !unseenLoss(view.photos.get(old.photoId), shot)
       ? takeOver(old, upload, view)
       : { add: [upload] };
   },
@@ -89,18 +92,23 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
   showPhoto(upload, before, { user, status }) {
     if (before?.id === upload.photoId) return before;
     const photo = waitingPhoto(upload, status !== 'draft');
+    const taker = { id: upload.takenBy, role: user.role };
     return before &&
       !upload.refusal &&
-      !retakeObstacle(user, before, upload, { status })
+      !retakeObstacle(taker, before, upload, { status })
       ? { ...photo, ...inheritedFrom(before, photo.id) }
       : photo;
   },
 
   beforeSending(upload, next) {
     if (!upload.untried) return upload;
-    // The tags of a retake go alone, since they may cross a colleague's change to the old photo.
+    // The tags of a retake go alone, since they may cross a colleague's change to the old photo. So do someone
+    // else's, which would be recorded as the taker's.
     const comesAlong =
-      !upload.replaces && next?.photoId === upload.photoId && isTagging(next);
+      !upload.replaces &&
+      next?.photoId === upload.photoId &&
+      authorOf(next) === upload.takenBy &&
+      isTagging(next);
     const carries = comesAlong
       ? { entryId: next.id, tags: next.tags }
       : undefined;

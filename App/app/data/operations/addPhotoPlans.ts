@@ -57,8 +57,14 @@ export function takeOver(
   return { put: [standIn, ...put], remove };
 }
 
-export function retakeOf({ photoId }: Upload, view: View): Upload | undefined {
-  return view.entries.filter(isUpload).find(each => each.replaces === photoId);
+/** The same person's retake of a waiting photo. Someone else's cannot stand in for it, or it would take on its author. */
+export function retakeOf(
+  { photoId, takenBy }: Upload,
+  view: View,
+): Upload | undefined {
+  return view.entries
+    .filter(isUpload)
+    .find(each => each.replaces === photoId && each.takenBy === takenBy);
 }
 
 /** A retake that was added beside a frozen or deleted photo can take the changes which that one could not. */

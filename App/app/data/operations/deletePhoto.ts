@@ -3,7 +3,7 @@ import { photoValues, type SeenPhoto } from '@stowshot/data';
 import { tolerate } from '../operation/courier';
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
-import { found } from '../operation/plan';
+import { found, requireSayOver } from '../operation/plan';
 import { uploadAmong } from '../operation/upload';
 import { withdraw } from './addPhotoPlans';
 import { submitsWithout } from './submitShipment';
@@ -31,6 +31,7 @@ export const deletePhoto: Operation<
       was,
     };
     const upload = uploadAmong(view.entries, photoId);
+    requireSayOver(upload, view);
 
     if (upload?.untried && !replaces) return withdraw(upload, view);
     if (upload?.untried && replaces)

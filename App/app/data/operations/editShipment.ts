@@ -12,10 +12,10 @@ import {
   type Step,
 } from '@stowshot/data';
 
-import type { Change } from '../operation/entry';
+import { authorOf, type Change } from '../operation/entry';
 import type { Names } from '../operation/names';
 import type { Operation } from '../operation/operation';
-import { found } from '../operation/plan';
+import { found, isOwn } from '../operation/plan';
 import { isCreation } from './createShipment';
 
 interface EditShipment extends Change {
@@ -107,9 +107,10 @@ export const editShipment: Operation<
       ...(mismatched.length > 0 && { mismatched }),
     };
 
-    // Behind a refused creation the edit would wait for ever, so it corrects the creation too.
+    // Behind their own refused creation the edit would wait for ever, so it corrects the creation too.
     const refused = view.entries
       .filter(isCreation)
+      .filter(entry => isOwn(entry, view))
       .find(entry => entry.refusal && entry.shipmentId === shipmentId);
     if (refused) {
       const created = { ...refused.fields, masterId: refused.masterId };
@@ -139,7 +140,7 @@ export const editShipment: Operation<
 
   showShipment(entry, shipment, _isStuck, steps) {
     if (!shipment) return undefined;
-    const { owner, authorId, madeAt, mismatched } = entry;
+    const { madeAt, mismatched } = entry;
     const edit = inFull(entry, shipment, steps);
     return {
       ...shipment,
@@ -148,7 +149,7 @@ export const editShipment: Operation<
         // The stored ones may be older than waiting tags. `mismatched` has them as they stood.
         { ...shipment, tagMismatches: [] },
         edit,
-        { by: authorId ?? owner.userId, at: madeAt, doneAt: madeAt },
+        { by: authorOf(entry), at: madeAt, doneAt: madeAt },
         mismatched,
         steps,
       ),

@@ -24,6 +24,7 @@ import {
   found,
   labelsOf,
   type Plan,
+  requireSayOver,
   type View,
 } from '../operation/plan';
 import { isUpload, type Upload, uploadAmong } from '../operation/upload';
@@ -172,6 +173,7 @@ function planMove(
     labels: labelsOf(view, [to.toStepId]),
   };
   const upload = uploadAmong(view.entries, photoId);
+  requireSayOver(upload, view);
   // A retake that was tried goes on as it is, since only the server knows which of the two photos it holds.
   return upload && (upload.untried || !upload.replaces)
     ? readdress(upload, move, view)

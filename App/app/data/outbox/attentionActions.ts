@@ -2,9 +2,10 @@ import { hasRole } from '@stowshot/data';
 
 import type { AsyncThunk } from '@app/redux';
 
-import type { Entry, Owner } from '../operation/entry';
+import { authorOf, type Entry, type Owner } from '../operation/entry';
 import { isUpload } from '../operation/upload';
 import { retakeOf, takeOver, withdraw } from '../operations/addPhotoPlans';
+import { subjectsOf } from './operationOf';
 import { carryOut, withFilesLocked } from './perform';
 import { insisting } from './refusals';
 import {
@@ -43,16 +44,30 @@ export function discardEntry(entry: Entry): AsyncThunk {
   );
 }
 
+/** Someone's entries, with all that went before them in the same shipments on a shared device, since they may build on it. */
+function workOf(person: Owner, entries: readonly Entry[]): Entry[] {
+  const builtOn = new Set<string>();
+  return [...entries].reverse().filter(entry => {
+    const subjects = entry.owner.deviceId ? subjectsOf(entry) : [];
+    const isTaken =
+      sameOwner(entry.owner, person) || subjects.some(id => builtOn.has(id));
+    if (isTaken) for (const id of subjects) builtOn.add(id);
+    return isTaken;
+  });
+}
+
 /** An admin takes over what a colleague left on this device. It stays the colleague's work, "sent by" the admin. */
 export function sendOnBehalfOf(colleague: Owner): AsyncThunk {
-  return async (dispatch, getState) => {
-    const owner = requireOwner(getState());
-    const { user } = getState().session;
+  return async (dispatch, getState, { actor }) => {
+    const user = actor();
+    const owner = requireOwner(getState(), user);
     const isAdmin = user && hasRole(user, 'admin');
     if (!isAdmin || !sameOrganisation(colleague, owner)) return;
-    const put = selectAllEntries(getState())
-      .filter(entry => sameOwner(entry.owner, colleague))
-      .map(entry => ({ authorId: colleague.userId, ...entry, owner }));
+    const put = workOf(colleague, selectAllEntries(getState())).map(entry => ({
+      ...entry,
+      authorId: authorOf(entry),
+      owner,
+    }));
     await dispatch(updateOutbox({ put }));
   };
 }

@@ -6,6 +6,7 @@ import type { Picture } from '@app/device';
 import type { AsyncThunk } from '@app/redux';
 
 import type { Stamp } from '../clock/stamp';
+import { selectUser } from '../crew/selectors';
 import type { Plan, View } from '../operation/plan';
 import type { Retake } from '../operation/upload';
 import { addPhoto } from '../operations/addPhoto';
@@ -34,12 +35,12 @@ export function keepPhoto({
   tags,
   ...place
 }: Shot): AsyncThunk<string> {
-  return async (dispatch, getState, { device, clock }) => {
+  return async (dispatch, getState, { actor, device, clock }) => {
     const facts = {
       ...place,
       ...(stamp ?? clock.stamp()),
       photoId: newId(),
-      takenBy: requireOwner(getState()).userId,
+      takenBy: requireOwner(getState(), actor()).userId,
     };
     const fileName = toPhotoFileName(facts);
     function plan(view: View): Plan {
@@ -54,9 +55,9 @@ export function keepPhoto({
         .keep(picture, fileName)
         .catch((error: unknown) => Promise.reject(notSaved(error)));
       await dispatch(carryOut(plan)).catch(async (error: unknown) => {
-        // The person is told to take it again, so it must not come back as a stray. If their sign-in has
-        // just ended, they can be told nothing, and it must.
-        if (getState().session.user)
+        // The person is told to take it again, so it must not come back as a stray. If their sign-in or
+        // their turn has just ended, they can be told nothing, and it must.
+        if (selectUser(getState())?.id === facts.takenBy)
           await device.photoFiles.remove(fileName).catch(console.error);
         throw error;
       });

@@ -1,12 +1,17 @@
 import type { Entry } from '../operation/entry';
-import { operationOf, subjectsOf } from './operationOf';
+import { isShown, operationOf, subjectsOf } from './operationOf';
 
-/** The entries that were refused, and those that cannot go until a refused one does. */
-export function findStuck(entries: readonly Entry[]): Set<string> {
+/** The entries that were refused or are held for an admin, and those that cannot go until one of these does. */
+export function findStuck(
+  entries: readonly Entry[],
+  isHeld: (entry: Entry) => boolean,
+): Set<string> {
   const stuck = new Set<string>();
   /** Shipments and photos that are not where later entries expect them. */
   const absent = new Set<string>();
   const unfinishedShipments = new Set<string>();
+  /** A refused change that no longer shows holds up only its owner, since nobody else has relied on it or can settle it. */
+  const forOwner = ({ owner }: Entry, id: string): string => owner.userId + id;
 
   for (const entry of entries) {
     const operation = operationOf(entry);
@@ -14,12 +19,16 @@ export function findStuck(entries: readonly Entry[]): Set<string> {
       stuck.size > 0 &&
       (subjectsOf(entry).some(id => absent.has(id)) ||
         (operation.waitsFor === 'everything' &&
-          unfinishedShipments.has(entry.shipmentId)));
-    if (!entry.refusal && !waits) continue;
+          (unfinishedShipments.has(entry.shipmentId) ||
+            unfinishedShipments.has(forOwner(entry, entry.shipmentId)))));
+    const held = !entry.refusal && isHeld(entry);
+    if (!entry.refusal && !held && !waits) continue;
 
     stuck.add(entry.id);
     if (operation.holdsNobodyUp) continue;
-    for (const id of subjectsOf(entry)) unfinishedShipments.add(id);
+    for (const id of subjectsOf(entry))
+      unfinishedShipments.add(isShown(entry) ? id : forOwner(entry, id));
+    if (held && entry.photoId) absent.add(entry.photoId);
     if (operation.brings) absent.add(operation.brings(entry));
   }
   return stuck;

@@ -1,6 +1,6 @@
 import { v7 as newId } from 'uuid';
 
-import { ProblemError } from '@stowshot/data';
+import { ProblemError, type User } from '@stowshot/data';
 
 import type { AsyncThunk, RootState } from '@app/redux';
 
@@ -8,7 +8,7 @@ import type { Stamp } from '../clock/stamp';
 import { selectPhotos, selectPhotosOf } from '../local/photos';
 import { selectShipments, selectStepsOf } from '../local/shipments';
 import type { Entry } from '../operation/entry';
-import type { Plan, View } from '../operation/plan';
+import { isOwn, type Plan, type View } from '../operation/plan';
 import { isUpload } from '../operation/upload';
 import { selectAllSteps, selectDefaultMasterId } from '../records/selectors';
 import { operationOf, type Operations, subjectsOf } from './operationOf';
@@ -21,8 +21,7 @@ import {
 } from './selectors';
 import { updateOutbox } from './updateOutbox';
 
-function viewOf(state: RootState): View {
-  const { user } = state.session;
+function viewOf(state: RootState, user: User | null): View {
   if (!user) throw new ProblemError('not_signed_in');
   return {
     user,
@@ -52,7 +51,8 @@ function settle(
 
   const corrected: Entry[] = [];
   const superseded: Entry[] = [];
-  for (const entry of stuck.filter(({ refusal }) => refusal)) {
+  // A colleague's refused value was never shown to this person, so it stays for its author to decide on.
+  for (const entry of stuck.filter(each => each.refusal && isOwn(each, view))) {
     const remainder = remainderOf(entry, add);
     if (!remainder) superseded.push(entry);
     else if (remainder !== entry) corrected.push(remainder);
@@ -84,7 +84,7 @@ function settle(
   );
   const added = [...add, ...moves, ...submits].map((change, index) => ({
     id: newId(),
-    owner: requireOwner(state),
+    owner: requireOwner(state, view.user),
     ...now,
     // What comes with a time of its own keeps it.
     ...('madeAt' in change && { basis: undefined }),
@@ -100,8 +100,8 @@ function settle(
 
 /** Changes the outbox by a plan that is made on the spot, and resolves once that is stored. */
 export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
-  return async (dispatch, getState, { device, clock }) => {
-    const view = viewOf(getState());
+  return async (dispatch, getState, { actor, device, clock }) => {
+    const view = viewOf(getState(), actor());
     const { put, remove } = settle(
       getState(),
       view,

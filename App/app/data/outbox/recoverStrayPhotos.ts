@@ -1,5 +1,9 @@
-import type { AsyncThunk } from '@app/redux';
+import type { User } from '@stowshot/data';
 
+import type { AsyncThunk, RootState } from '@app/redux';
+
+import { actingAs } from '../crew/actingAs';
+import { asWorker } from '../crew/selectors';
 import { entriesAbout, type Plan, type View } from '../operation/plan';
 import { type AddPhoto, isUpload } from '../operation/upload';
 import { isSubmit } from '../operations/submitShipment';
@@ -22,7 +26,15 @@ function planRecovery(fileNames: string[], view: View): Plan<AddPhoto> {
   return { add: [...strays, ...submits] };
 }
 
-/** Queues the signed-in person's photo files that have no entry, as a crash just after the shutter leaves them. */
+/** Those in whose name photos can be sent: the signed-in person, or everyone who has worked on a shared device. */
+function takersOf({ session: { user }, crew }: RootState): User[] {
+  if (!user?.isDevice) return user ? [user] : [];
+  return Object.entries(crew.passes).flatMap(([id, { displayName, usedAt }]) =>
+    usedAt ? asWorker(user, id, displayName) : [],
+  );
+}
+
+/** Queues the photo files that have no entry, as a crash just after the shutter leaves them, each as its taker's. */
 export function recoverStrayPhotos(): AsyncThunk {
   return (dispatch, getState, { device }) =>
     device.windows.withLock('photo-files', async () => {
@@ -30,7 +42,10 @@ export function recoverStrayPhotos(): AsyncThunk {
       const uploads = selectAllEntries(getState()).filter(isUpload);
       const queued = new Set(uploads.map(upload => upload.fileName));
       const strays = fileNames.filter(name => !queued.has(name)).sort();
-      if (strays.length > 0 && getState().session.user)
-        await dispatch(carryOut(view => planRecovery(strays, view)));
+      if (strays.length === 0) return;
+      const recovery = carryOut(view => planRecovery(strays, view));
+      await Promise.all(
+        takersOf(getState()).map(taker => dispatch(actingAs(taker))(recovery)),
+      );
     });
 }

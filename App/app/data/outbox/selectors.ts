@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { ProblemError, type TagEdit } from '@stowshot/data';
+import { ProblemError, type TagEdit, type User } from '@stowshot/data';
 
 import type { RootState } from '@app/redux';
 
-import type { Entry, Owner } from '../operation/entry';
+import { selectCrewIds, selectIsShared, selectUser } from '../crew/selectors';
+import { authorOf, type Entry, type Owner } from '../operation/entry';
 import { isUpload, type Upload } from '../operation/upload';
 import { isRetakeNotice } from '../operations/retakeNotice';
 import { editsOf, isTagging } from '../operations/tagPhoto';
@@ -17,24 +18,31 @@ import {
   inOrderOfNeed,
 } from './order';
 
-export const selectOwner = createSelector(
-  [
-    (state: RootState) => state.session.serverUrl,
-    (state: RootState) => state.session.user,
-  ],
-  (serverUrl, user): Owner | null =>
-    user?.orgId
-      ? {
-          serverUrl,
-          orgId: user.orgId,
-          userId: user.id,
-          displayName: user.displayName,
-        }
-      : null,
+function ownerOf(
+  { serverUrl, user: holder }: RootState['session'],
+  user: User | null,
+): Owner | null {
+  if (!user?.orgId) return null;
+  const { orgId, id: userId, displayName } = user;
+  const owner = { serverUrl, orgId, userId, displayName };
+  return holder?.isDevice ? { ...owner, deviceId: holder.id } : owner;
+}
+
+const selectSession = (state: RootState): RootState['session'] => state.session;
+
+const selectVisitorId = (state: RootState): string | undefined =>
+  state.visit.admin?.id;
+
+/** The person who is using the app. */
+export const selectOwner = createSelector([selectSession, selectUser], ownerOf);
+
+/** Whoever holds the sign-in: that person, or a shared device. */
+export const selectSessionOwner = createSelector([selectSession], session =>
+  ownerOf(session, session.user),
 );
 
-export function requireOwner(state: RootState): Owner {
-  const owner = selectOwner(state);
+export function requireOwner(state: RootState, user: User | null): Owner {
+  const owner = ownerOf(state.session, user);
   if (!owner) throw new ProblemError('not_signed_in');
   return owner;
 }
@@ -56,9 +64,41 @@ export const selectAllEntries = createSelector(
     ),
 );
 
-/** The signed-in person's entries, oldest first. */
+/** Tells whose work is shown and sent: the signed-in person's, or that of everyone who works on a shared device. */
+export const selectIsInLine = createSelector(
+  [selectSessionOwner, selectCrewIds, selectVisitorId],
+  (holder, crewIds, visitorId) => {
+    const ids = new Set([holder?.userId, visitorId, ...crewIds]);
+    return (owner: Owner): boolean =>
+      sameOrganisation(owner, holder) &&
+      (ids.has(owner.userId) || !!(owner.deviceId && holder?.deviceId));
+  },
+);
+
+/** Tells which of those entries a shared device cannot send: their author has left, or has not entered a PIN since it was enrolled. */
+const selectIsHeld = createSelector(
+  [
+    selectIsShared,
+    selectCrewIds,
+    (state: RootState) => state.crew.leftIds,
+    selectVisitorId,
+  ],
+  (isShared, crewIds, leftIds, visitorId) => {
+    const ids = new Set(crewIds.filter(id => !leftIds.includes(id)));
+    return (entry: Entry): boolean =>
+      isShared && !ids.has(authorOf(entry)) && entry.owner.userId !== visitorId;
+  },
+);
+
+/** The entries in line, oldest first. */
 export const selectEntries = createSelector(
-  [selectAllEntries, selectOwner],
+  [selectAllEntries, selectIsInLine],
+  (entries, isInLine) => entries.filter(entry => isInLine(entry.owner)),
+);
+
+/** Those that the person at the device may settle, correct or discard. */
+export const selectOwnEntries = createSelector(
+  [selectEntries, selectOwner],
   (entries, owner) => entries.filter(entry => sameOwner(entry.owner, owner)),
 );
 
@@ -72,12 +112,12 @@ export const selectShownEntries = createSelector([selectEntries], entries =>
   entries.filter(isShown),
 );
 
-/** The tags of a photo that the server would not take as they are. One that crossed a colleague's is not among them. */
+/** The person's tags of a photo that the server would not take as they are. One that crossed a colleague's is not among them. */
 export function selectRefusedTags(
   state: RootState,
   photoId: string,
 ): TagEdit[] {
-  return selectEntries(state)
+  return selectOwnEntries(state)
     .filter(isTagging)
     .filter(({ refusal }) => refusal && !refusal.conflicts)
     .filter(entry => entry.photoId === photoId)
@@ -94,18 +134,21 @@ export const selectRefusedForRole = createSelector(
     ),
 );
 
-/** The entry of a photo that the signed-in person has yet to send. A colleague's stays hidden. */
+/** The entry of a photo that is in line. Anyone else's stays hidden. */
 export function selectUpload(
   state: RootState,
   photoId: string,
 ): Upload | undefined {
   const entry = state.outbox.entries[photoId];
-  return isUpload(entry) && sameOwner(entry.owner, selectOwner(state))
+  return isUpload(entry) && selectIsInLine(state)(entry.owner)
     ? entry
     : undefined;
 }
 
-export const selectStuckIds = createSelector([selectEntries], findStuck);
+export const selectStuckIds = createSelector(
+  [selectEntries, selectIsHeld],
+  findStuck,
+);
 
 const FAILURES_BEFORE_OVERTAKING = 3;
 /** When more fail than this, the fault is not theirs, and sending the rest would only use up mobile data. */
@@ -150,6 +193,7 @@ export interface OutboxCounts {
   photos: number;
   /** Unsent entries of every kind. */
   total: number;
+  /** The person's own. */
   needAttention: number;
   /** Entries that will go by themselves, given a connection. */
   sendable: number;
@@ -159,16 +203,17 @@ export interface OutboxCounts {
 }
 
 export const selectOutboxCounts = createSelector(
-  [selectEntries, selectUnsent, selectStuckIds],
-  (entries, unsent, stuck): OutboxCounts => {
+  [selectOwnEntries, selectUnsent, selectStuckIds],
+  (own, unsent, stuck): OutboxCounts => {
+    const notices = own.filter(isRetakeNotice).length;
     const sendable = unsent.filter(({ id }) => !stuck.has(id));
     return {
       photos: unsent.filter(isUpload).length,
       total: unsent.length,
-      needAttention: unsent.filter(entry => entry.refusal).length,
+      needAttention: own.filter(entry => entry.refusal).length - notices,
       sendable: sendable.length,
       sendablePhotos: sendable.filter(isUpload).length,
-      notices: entries.length - unsent.length,
+      notices,
     };
   },
 );
@@ -179,28 +224,42 @@ export interface OthersWork {
   total: number;
 }
 
-/** All that one person may learn of another's outbox on a shared device. */
-export const selectOthersWork = createSelector(
-  [selectAllEntries, selectEntries, selectOwner],
-  (entries, mine, me) => {
-    const others: OthersWork[] = [];
-    if (mine.length === entries.length) return others;
-    for (const entry of entries) {
-      const { owner } = entry;
-      if (sameOwner(owner, me) || isRetakeNotice(entry)) continue;
-      let work = others.find(other => sameOwner(other.owner, owner));
-      if (!work) others.push((work = { owner, photos: 0, total: 0 }));
-      work.total += 1;
-      if (isUpload(entry)) work.photos += 1;
-    }
-    return others;
-  },
+function countByOwner(entries: readonly Entry[]): OthersWork[] {
+  const counts: OthersWork[] = [];
+  for (const entry of entries) {
+    const { owner } = entry;
+    if (isRetakeNotice(entry)) continue;
+    let work = counts.find(other => sameOwner(other.owner, owner));
+    if (!work) counts.push((work = { owner, photos: 0, total: 0 }));
+    work.total += 1;
+    if (isUpload(entry)) work.photos += 1;
+  }
+  return counts;
+}
+
+/** How much each person has waiting on this device. */
+export const selectEveryonesWork = createSelector(
+  [selectAllEntries],
+  countByOwner,
 );
 
-/** The part of that which the signed-in person did for organisations that they no longer belong to. */
+/** The same for other people's work that will not go by itself. */
+export const selectOthersWork = createSelector(
+  [selectAllEntries, selectOwner, selectIsInLine, selectIsHeld],
+  (entries, me, isInLine, isHeld) =>
+    countByOwner(
+      entries.filter(
+        entry =>
+          !sameOwner(entry.owner, me) &&
+          (!isInLine(entry.owner) || !!entry.refusal || isHeld(entry)),
+      ),
+    ),
+);
+
+/** The part of that which the person at the device did for organisations that they no longer belong to. */
 export const selectFormerWork = createSelector(
-  [selectOthersWork, (state: RootState) => state.session],
-  (others, { user, serverUrl }) =>
+  [selectOthersWork, selectSession, selectUser],
+  (others, { serverUrl }, user) =>
     others.filter(
       ({ owner }) => owner.userId === user?.id && owner.serverUrl === serverUrl,
     ),

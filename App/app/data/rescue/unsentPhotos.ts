@@ -12,6 +12,7 @@ import {
 
 import type { RootState } from '@app/redux';
 
+import { selectUser } from '../crew/selectors';
 import { selectPhotos } from '../local/photos';
 import { selectShipments } from '../local/shipments';
 import type { Entry } from '../operation/entry';
@@ -39,8 +40,8 @@ export interface UnsentPhoto {
 
 /** The photos whose files the signed-in person may have: their own for any organisation and, for an admin, their colleagues'. */
 export const selectSavableUploads = createSelector(
-  [selectAllEntries, (state: RootState) => state.session],
-  (entries, { user, serverUrl }): Upload[] =>
+  [selectAllEntries, selectUser, (state: RootState) => state.session.serverUrl],
+  (entries, user, serverUrl): Upload[] =>
     entries
       .filter(isUpload)
       .filter(

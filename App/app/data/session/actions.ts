@@ -7,10 +7,10 @@ import { type AsyncThunk, everywhere, type Thunk } from '@app/redux';
 import { callBackend } from '../callBackend';
 import { signedIn, signedOut, signOutDelivered } from './slice';
 
-type SessionCall = 'signIn' | 'confirmSignUp' | 'confirmReset';
+type SessionCall = 'signIn' | 'confirmSignUp' | 'confirmReset' | 'enrolDevice';
 
-/** Shows a sign-in or sign-out only once it is stored, since the page may be reloaded or closed the next moment. */
-function changeSession(action: UnknownAction): AsyncThunk {
+/** Shows a sign-in, a sign-out or a PIN's outcome only once it is stored, since the page may be reloaded or closed the next moment. */
+export function changeSession(action: UnknownAction): AsyncThunk {
   return async (dispatch, _getState, { storeAhead }) => {
     // A full device must still let people in: sending its photos is what makes room.
     await storeAhead(action).catch(console.error);

@@ -2,12 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '@stowshot/data';
 
-/** `requested` lasts until the server has been told, which may have to wait for a connection. */
-type Ending = 'requested' | 'expired';
+/**
+ * `requested` lasts until the server has been told, which may have to wait for a connection. A shared device is
+ * `revoked` by an admin, and has `lapsed` where a person's sign-in would have `expired`.
+ */
+type Ending = 'requested' | 'expired' | 'revoked' | 'lapsed';
 
 interface SessionState {
   /** Without a trailing slash. Empty on a phone that has never signed in. */
   serverUrl: string;
+  /** A person, or a shared device. Screens ask `selectUser` instead. */
   user: User | null;
   ending: Ending | null;
   /** Where a new password leads. It is stored because the mailed link opens a page of its own. */
@@ -42,8 +46,9 @@ export const sessionSlice = createSlice({
       if (state.user?.id === payload.id) state.user = payload;
     },
     signedOut(state, { payload }: PayloadAction<Ending>) {
+      const hasLapsed = state.user?.isDevice && payload === 'expired';
       state.user = null;
-      state.ending = payload;
+      state.ending = hasLapsed ? 'lapsed' : payload;
     },
     signOutDelivered(state) {
       if (state.ending === 'requested') state.ending = null;

@@ -1,12 +1,19 @@
-import { photoUrl, ProblemError, type TimeClaim } from '@stowshot/data';
+import {
+  photoUrl,
+  ProblemError,
+  type TimeClaim,
+  type User,
+} from '@stowshot/data';
 
-import type { AsyncThunk, Thunk } from '@app/redux';
+import type { AsyncThunk, RootState, Thunk } from '@app/redux';
 
 import { callBackend } from '../callBackend';
 import { claimOf, type Stamp } from '../clock/stamp';
+import { actingAs } from '../crew/actingAs';
+import { asWorker } from '../crew/selectors';
 import type { Courier } from '../operation/courier';
 import type { Entry } from '../operation/entry';
-import { sameOwner, selectOwner } from '../outbox/selectors';
+import { selectIsInLine } from '../outbox/selectors';
 
 function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
   return async (dispatch, _getState, { clock }) => {
@@ -17,6 +24,15 @@ function checkStamp(stamp: Stamp): AsyncThunk<TimeClaim> {
   };
 }
 
+/** An entry's owner as the server knows them through this device, whoever is using it. Null if it cannot send for them. */
+function senderOf({ owner }: Entry, state: RootState): User | null {
+  const { user } = state.session;
+  const { admin } = state.visit;
+  if (!user || !selectIsInLine(state)(owner)) return null;
+  if (owner.userId === admin?.id) return admin;
+  return user.isDevice ? asWorker(user, owner.userId, owner.displayName) : user;
+}
+
 export function courierFor(
   entry: Entry,
   attempt: Pick<Courier, 'uplink' | 'isRepeat' | 'onProgress' | 'onHeadway'>,
@@ -25,16 +41,15 @@ export function courierFor(
     async call(name, input, options) {
       const claim = entry.basis && (await dispatch(checkStamp(entry)));
       const doneAt = claim?.clockDoubtful ? undefined : claim?.takenAt;
-      const { user } = getState().session;
-      if (!user || !sameOwner(entry.owner, selectOwner(getState())))
-        throw new ProblemError('not_signed_in');
+      const user = senderOf(entry, getState());
+      if (!user) throw new ProblemError('not_signed_in');
       // Spares sending megabytes that are sure to be refused.
       const me =
         user.role === 'viewer'
           ? await dispatch(callBackend('getMe', {}))
           : user;
       if (me.role === 'viewer') throw new ProblemError('forbidden');
-      return dispatch(
+      return dispatch(actingAs(user))(
         callBackend(name, input, {
           ...options,
           onBehalfOf: entry.authorId,

@@ -4,15 +4,17 @@ import { type AsyncThunk, everywhere, type Thunk } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
+import { actingAs } from '../crew/actingAs';
+import { workerLeft } from '../crew/slice';
 import type { Courier } from '../operation/courier';
-import type { Entry } from '../operation/entry';
+import { authorOf, type Entry } from '../operation/entry';
 import type { Plan, Sequel, View } from '../operation/plan';
 import { isCut, type Uplink } from '../operation/uplink';
 import { isUpload } from '../operation/upload';
 import { operationOf, subjectsOf } from '../outbox/operationOf';
 import { carryOut } from '../outbox/perform';
 import { inViewOf, setAside } from '../outbox/refusals';
-import { sameOwner, selectEntries, selectOwner } from '../outbox/selectors';
+import { selectEntries, selectIsInLine } from '../outbox/selectors';
 import { outboxUpdated } from '../outbox/slice';
 import { courierFor } from './courierFor';
 import { logged } from './log';
@@ -92,7 +94,7 @@ function logOutcome(
 ): Thunk {
   return (dispatch, getState) => {
     // After a sign-out, the log is the next person's.
-    if (!sameOwner(owner, selectOwner(getState()))) return;
+    if (!selectIsInLine(getState())(owner)) return;
     const fault = problem && { change: kind, problem };
     dispatch(everywhere(logged({ what, reference, ...fault })));
   };
@@ -129,11 +131,19 @@ export function sendEntry(entry: Entry, uplink: Uplink): AsyncThunk {
     try {
       const { refusal, sequel } = await dispatch(attempt(tried, means));
       // What follows is planned among the owner's entries, so after a sign-out it waits for the next attempt.
-      if (!sameOwner(entry.owner, selectOwner(getState()))) return;
+      const holder = getState().session.user;
+      if (!holder || !selectIsInLine(getState())(entry.owner)) return;
+      // Nothing is wrong with the entry. It is held as it is, with all of its author's, until an admin sends them.
+      if (refusal?.code === 'worker_left') {
+        dispatch(everywhere(workerLeft(authorOf(entry))));
+        dispatch(logOutcome(entry, 'refused', refusal));
+        return dispatch(everywhere(sendAbandoned(id)));
+      }
       // A refusal says nothing of an entry that the person has readdressed or discarded meanwhile.
       if (refusal && current() !== tried)
         return dispatch(everywhere(sendAbandoned(id)));
-      await dispatch(
+      // A shared device goes on while it is locked, with nobody to act as but itself.
+      await dispatch(actingAs(holder))(
         carryOut(view =>
           refusal
             ? afterRefusal(entry, refusal, view)

@@ -89,7 +89,7 @@ function watchForSilence(store: AppStore, onSilence: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Drains the signed-in person's outbox until the returned function is called. One window sends at a time. */
+/** Sends the entries in line until the returned function is called. One window sends at a time. */
 export function startSending(store: AppStore): () => void {
   let wanted = true;
   /** Present while this window is the one that sends. */

@@ -1,5 +1,6 @@
 import { ACCOUNT_SCREENS } from './accounts';
 import { SETTINGS_SCREENS } from './settings';
+import { SHARED_DEVICE_SCREENS } from './sharedDevice';
 import type { ScreenName, ScreenTable } from './table';
 import { WORK_SCREENS } from './work';
 
@@ -10,6 +11,7 @@ export const SCREENS: ScreenTable = {
   ...ACCOUNT_SCREENS,
   ...WORK_SCREENS,
   ...SETTINGS_SCREENS,
+  ...SHARED_DEVICE_SCREENS,
 };
 
 export const SCREEN_NAMES = Object.keys(SCREENS) as ScreenName[];

@@ -5,7 +5,7 @@ export const SETTINGS_SCREENS = {
   Profile: {
     path: 'settings/profile',
     title: 'Profile',
-    audience: 'viewer',
+    audience: 'accountHolder',
     parent: 'Settings',
     component: lazyScreen(
       async () =>
@@ -16,7 +16,7 @@ export const SETTINGS_SCREENS = {
   Password: {
     path: 'settings/password',
     title: 'Password',
-    audience: 'viewer',
+    audience: 'accountHolder',
     parent: 'Settings',
     component: lazyScreen(
       async () =>

@@ -5,8 +5,18 @@ import type { ScreenProps, StackParams, TabParams } from '../routes';
 
 export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
 
-/** A guest is signed out; a newcomer has no organisation; a role stands for members with at least that role. */
-export type Audience = 'anyone' | 'guest' | 'newcomer' | Role;
+/**
+ * A role stands for members with at least that role. A shared device is `locked`, or has a `worker`. The rest are on
+ * other devices: a guest is signed out, a newcomer has no organisation, and an account holder has one.
+ */
+export type Audience =
+  | Role
+  | 'locked'
+  | 'worker'
+  | 'anyone'
+  | 'guest'
+  | 'newcomer'
+  | 'accountHolder';
 
 interface ScreenEntry<Name extends ScreenName> {
   path: string;

@@ -6,7 +6,7 @@ import { Banner } from '@app/components/Banner';
 import { PasswordField } from '@app/components/PasswordField';
 import { FormField } from '@app/components/TextField';
 import { selectOthersWork, startSession } from '@app/data';
-import { describeAmount } from '@app/features/uploads/describe';
+import { WaitingWorkBanners } from '@app/features/uploads/components/WaitingWorkBanners';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
@@ -20,12 +20,20 @@ import { EMAIL_INPUT } from '../inputs';
 
 const schema = endpoints.signIn.input.extend({ serverUrl: serverUrlSchema });
 
+const ENDINGS = {
+  expired: 'Your sign-in has ended. Sign in again to go on.',
+  revoked:
+    'An admin has revoked this shared device. Its shipments, names and PINs have been removed from it.',
+  lapsed:
+    'This device is no longer shared. An admin can set it up again with a new QR code.',
+};
+
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const dispatch = useStoreDispatch();
   const server = useServerChoice();
-  const expired = useStoreSelector(state => state.session.ending === 'expired');
+  const ending = useStoreSelector(state => state.session.ending);
   const waitingWork = useStoreSelector(selectOthersWork);
   const form = useAccountForm({
     schema,
@@ -53,20 +61,14 @@ export function SignInScreen({
           label: 'Use a link from an e-mail',
           onPress: () => navigation.navigate('PasteLink'),
         },
+        {
+          label: 'Set up a shared device',
+          onPress: () => navigation.navigate('Enrol'),
+        },
       ]}
     >
-      {expired && (
-        <Banner message="Your sign-in has ended. Sign in again to go on." />
-      )}
-      {waitingWork.map(work => (
-        <Banner
-          key={`${work.owner.orgId} ${work.owner.userId}`}
-          tone="waiting"
-          icon="cloud-upload-outline"
-          title={`${describeAmount(work)} waiting for ${work.owner.displayName}`}
-          message="Safe on this device, and sent at their next sign-in."
-        />
-      ))}
+      {ending && ending !== 'requested' && <Banner message={ENDINGS[ending]} />}
+      <WaitingWorkBanners work={waitingWork} />
       <AccountForm form={form} submitLabel="Sign in">
         <ServerField {...form.field('serverUrl')} />
         <FormField {...EMAIL_INPUT} {...form.field('email')} />

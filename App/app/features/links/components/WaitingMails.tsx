@@ -9,7 +9,7 @@ import {
   type Entry,
   isMail,
   type MailLink,
-  selectEntries,
+  selectOwnEntries,
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
@@ -39,7 +39,7 @@ export function WaitingMails({
 }: {
   shipmentId: string;
 }): ReactElement | null {
-  const mails = useStoreSelector(selectEntries)
+  const mails = useStoreSelector(selectOwnEntries)
     .filter(isMail)
     .filter(mail => mail.shipmentId === shipmentId);
   if (mails.length === 0) return null;

@@ -13,6 +13,7 @@ import { StopWarning } from '@app/components/StopWarning';
 import {
   type LocalPhoto,
   perform,
+  selectUser,
   usePhotoSource,
   useShipmentSteps,
   useUser,
@@ -45,7 +46,7 @@ export function WrongBoxWarning(
     state.wrongBoxes.boxes.find(
       ({ answered, userId, expected, finding, photoId }) =>
         !answered &&
-        userId === state.session.user?.id &&
+        userId === selectUser(state)?.id &&
         !known.includes(finding.value) &&
         photos.some(({ id }) => id === photoId) &&
         selectExpectedBoxes(state, photoId).includes(expected),

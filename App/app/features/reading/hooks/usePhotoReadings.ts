@@ -50,10 +50,10 @@ function noteWrongBox(
   photoId: string,
   reading: Reading,
 ): Thunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { actor }) => {
     const state = getState();
     const shipmentId = selectPhotos(state).get(photoId)?.shipmentId;
-    const userId = state.session.user?.id;
+    const userId = actor()?.id;
     const boxes = selectExpectedBoxes(state, photoId);
     const [expected] = boxes;
     const finding = unexpectedBox(reading, boxes);

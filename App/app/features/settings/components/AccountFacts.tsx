@@ -16,7 +16,9 @@ export function AccountFacts({ user }: { user: User }): ReactElement {
   const role = roleWords(user.role);
   return (
     <Group label="Account">
-      <Row label={user.email} detail="You sign in with this address" />
+      {!!user.email && (
+        <Row label={user.email} detail="You sign in with this address" />
+      )}
       {organisation && (
         <Row
           label={`${role.label} at ${organisation.name}`}

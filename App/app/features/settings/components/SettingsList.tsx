@@ -12,6 +12,7 @@ import {
   useCustomers,
   useHasRole,
   useHasUploads,
+  useIsShared,
   useMastersInUse,
   useMasterSteps,
   useOrganisation,
@@ -25,12 +26,15 @@ import { roleWords } from '@app/features/accounts/roles';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
+import { DeviceGroup } from '@app/features/whoIsWorking/components/DeviceGroup';
+import { WorkerBar } from '@app/features/whoIsWorking/components/WorkerBar';
 
 import { SignOutRow } from './SignOutRow';
 
 export type SettingsPageName =
   | 'Profile'
   | 'Password'
+  | 'ChangePin'
   | 'OrganisationSettings'
   | 'Master'
   | 'QrSplit'
@@ -66,6 +70,7 @@ export function SettingsList({
   const left = useLeftByOthers();
   const isAdmin = useHasRole('admin');
   const hasUploads = useHasUploads();
+  const isShared = useIsShared();
   if (!user) return null;
 
   function open(name: SettingsPageName): void {
@@ -91,22 +96,28 @@ export function SettingsList({
       title="Settings"
       width="wide"
       back={false}
+      aboveTitle={<WorkerBar />}
       actions={hasUploads && <UploadsButton />}
     >
+      {!isShared && (
+        <Group>
+          <Row
+            leading={<Avatar name={user.displayName} />}
+            label="Profile"
+            detail={`${user.displayName} · ${roleWords(user.role).label}`}
+            {...linkTo('Profile')}
+          />
+        </Group>
+      )}
       <Group>
-        <Row
-          leading={<Avatar name={user.displayName} />}
-          label="Profile"
-          detail={`${user.displayName} · ${roleWords(user.role).label}`}
-          {...linkTo('Profile')}
-        />
-      </Group>
-      <Group>
-        <Row
-          leading={<IconTile name="key-outline" />}
-          label="Change password"
-          {...linkTo('Password')}
-        />
+        {/* An admin who visits a shared device has given a password, and may have no PIN. */}
+        {!(isShared && isAdmin) && (
+          <Row
+            leading={<IconTile name="key-outline" />}
+            label={isShared ? 'Change PIN' : 'Change password'}
+            {...linkTo(isShared ? 'ChangePin' : 'Password')}
+          />
+        )}
         {hasUploads && (
           <Row
             leading={<IconTile name="cloud-upload-outline" />}
@@ -120,7 +131,7 @@ export function SettingsList({
           />
         )}
       </Group>
-      {isAdmin && (
+      {isAdmin && !isShared && (
         <Group label="Administration">
           <Row
             leading={<IconTile name="domain" />}
@@ -189,9 +200,13 @@ export function SettingsList({
           value="Coming later"
         />
       </Group>
-      <Group>
-        <SignOutRow />
-      </Group>
+      {isShared ? (
+        <DeviceGroup />
+      ) : (
+        <Group>
+          <SignOutRow />
+        </Group>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
 import { v7 as newKey } from 'uuid';
 
 import {
@@ -13,15 +14,18 @@ import {
   stepForDoor,
 } from '@stowshot/data';
 
-import { useDiscardGuard } from '@app/components/Editor';
+import { useDiscardGuard, useDraftState } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import {
   keepPhoto,
   pullShipment,
   selectShipments,
   selectStepsOf,
+  selectUser,
   type Stamp,
+  useIsShared,
   useOnline,
+  useUser,
 } from '@app/data';
 import { type Picture, useDevice } from '@app/device';
 import type { Intake } from '@app/features/camera/intake';
@@ -34,6 +38,7 @@ import { keepReading, type Reader } from '@app/features/reading/keptReadings';
 import type { StackParams } from '@app/navigation/routes';
 import {
   type AsyncThunk,
+  type RootState,
   useStoreDispatch,
   useStoreSelector,
 } from '@app/redux';
@@ -116,9 +121,17 @@ export function useDoorSearch(formIsOpen: boolean): DoorSearch {
   const { photoFiles, recognition } = useDevice();
   const readPicture = useReadPicture();
   const { run, busy, failure } = useReadingTask();
-  const [door, setDoor] = useState<SearchedDoor>();
+  const store = useStore<RootState>();
+  const userId = useUser()?.id;
+  // The photo waits for its taker while a shared device is locked. A sign-out deletes a phone's temporary pictures.
+  const isShared = useIsShared();
+  const [door, setDoor] = useDraftState<SearchedDoor | undefined>(
+    'door',
+    undefined,
+    isShared,
+  );
   const shipments = useStoreSelector(selectShipments);
-  const [held, setHeld] = useState<Picture>();
+  const [held, setHeld] = useState(door?.shot.picture);
   const [opening, setOpening] = useState(false);
   /** Gloves tap twice, and a picture can be kept only once. */
   const keeping = useRef<Promise<unknown>>(null);
@@ -130,8 +143,11 @@ export function useDoorSearch(formIsOpen: boolean): DoorSearch {
   useEffect(() => {
     if (!held) return;
     const release = (): void => photoFiles.release(held);
-    return () => void Promise.resolve(keeping.current).then(release, release);
-  }, [photoFiles, held]);
+    return () => {
+      if (isShared && selectUser(store.getState())?.id !== userId) return;
+      void Promise.resolve(keeping.current).then(release, release);
+    };
+  }, [photoFiles, held, isShared, store, userId]);
 
   async function look(shot: Shot): Promise<SearchedDoor> {
     const byServer = online

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@app/components/Banner';
+import { useDraftState } from '@app/components/Editor';
 import { notifyOfError } from '@app/components/Notice';
+import { useIsShared } from '@app/data';
 import { CameraPage } from '@app/features/camera/components/CameraPage';
 import { CameraTitle } from '@app/features/camera/components/CameraTitle';
 import type { Intake } from '@app/features/camera/intake';
@@ -15,7 +17,11 @@ import { useDoorSearch } from '../hooks/useDoorSearch';
 export function FindShipmentScreen({
   navigation,
 }: ScreenProps<'FindShipment'>): ReactElement {
-  const [creating, setCreating] = useState(false);
+  const [creating, setCreating] = useDraftState(
+    'creating',
+    false,
+    useIsShared(),
+  );
   const { door, busy, failure, search, addTo, startOver } =
     useDoorSearch(creating);
   const [refusals, setRefusals] = useState<string[]>([]);

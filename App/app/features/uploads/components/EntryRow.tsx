@@ -3,7 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { type Entry, operationOf, useNames, useShipmentClock } from '@app/data';
+import {
+  authorOf,
+  type Entry,
+  operationOf,
+  useNames,
+  usePersonName,
+  useShipmentClock,
+} from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { makeStyles, radius, size } from '@app/theme';
 
@@ -26,12 +33,18 @@ export function EntryRow({
   const styles = useStyles();
   const formatTime = useShipmentClock(entry.shipmentId).format;
   const names = useNames();
+  const nameOf = usePersonName();
+  const author = entry.owner.deviceId && nameOf(authorOf(entry));
   const operation = operationOf(entry);
   return (
     <Row
       {...row}
       label={label ?? operation.describe(entry, names)}
-      detail={[entry.reference, formatTime(entry.madeAt, 'D MMM, HH:mm')]
+      detail={[
+        entry.reference,
+        author,
+        formatTime(entry.madeAt, 'D MMM, HH:mm'),
+      ]
         .filter(Boolean)
         .join('\n')}
       leading={

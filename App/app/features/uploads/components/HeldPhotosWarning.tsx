@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import {
   isUpload,
-  sameOwner,
   selectAllEntries,
-  selectOwner,
+  selectIsInLine,
   selectStuckIds,
   useOnline,
 } from '@app/data';
@@ -17,11 +16,11 @@ function holdsPhotos(state: RootState, online: boolean): boolean {
     online &&
     !Object.values(state.sync.attempts).some(({ failures }) => failures > 0);
   const stuck = selectStuckIds(state);
-  const me = selectOwner(state);
+  const isInLine = selectIsInLine(state);
   return selectAllEntries(state).some(
     entry =>
       isUpload(entry) &&
-      (!sending || stuck.has(entry.id) || !sameOwner(entry.owner, me)),
+      (!sending || stuck.has(entry.id) || !isInLine(entry.owner)),
   );
 }
 

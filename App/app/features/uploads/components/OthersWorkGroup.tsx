@@ -15,11 +15,17 @@ import {
   selectSavableUploads,
   sendOnBehalfOf,
   useHasRole,
+  useIsShared,
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { describeAmount } from '../describe';
 import { SaveRow } from './SaveRow';
+
+const ON_A_SHARED_DEVICE =
+  'Their work waits for them, or for an admin who signs in from “Who is working?” to send or save it. It stays under their name.';
+const ON_ANY_OTHER =
+  'Their work is sent when they next sign in here. An admin of their organisation can send it for them, and it stays under their name.';
 
 /** The work on this device that the present sign-in does not send: other people's, and one's own for another organisation. */
 export function OthersWorkGroup(): ReactElement {
@@ -31,6 +37,7 @@ export function OthersWorkGroup(): ReactElement {
   const savable = useStoreSelector(selectSavableUploads);
   const me = useStoreSelector(selectOwner);
   const isAdmin = useHasRole('admin');
+  const isShared = useIsShared();
 
   function rowsOf({ owner, ...amount }: OthersWork): ReactElement {
     const uploads = savable.filter(upload => sameOwner(upload.owner, owner));
@@ -76,7 +83,7 @@ export function OthersWorkGroup(): ReactElement {
       {others.length > 0 && (
         <Group
           label="Left on this device by others"
-          footer="Their work is sent when they next sign in here. An admin of their organisation can send it for them, and it stays under their name."
+          footer={isShared ? ON_A_SHARED_DEVICE : ON_ANY_OTHER}
         >
           {others.map(rowsOf)}
         </Group>

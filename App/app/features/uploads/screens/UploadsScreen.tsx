@@ -10,6 +10,8 @@ import {
   retryRequested,
   selectEntries,
   selectFormerWork,
+  selectOwnEntries,
+  selectSavableUploads,
   selectStuckIds,
   useOutage,
   useOutboxCounts,
@@ -50,9 +52,12 @@ export function UploadsScreen(): ReactElement {
   const former = useStoreSelector(selectFormerWork);
   const stuck = useStoreSelector(selectStuckIds);
   const setback = useStoreSelector(selectSetback);
-  const refused = groupRefused(entries);
+  const refused = groupRefused(useStoreSelector(selectOwnEntries));
   const waiting = entries.filter(entry => !entry.refusal);
-  const waitingPhotos = waiting.filter(isUpload);
+  const savable = new Set(useStoreSelector(selectSavableUploads));
+  const waitingPhotos = waiting
+    .filter(isUpload)
+    .filter(upload => savable.has(upload));
   const hidden = waiting.length - ROWS_SHOWN;
 
   return (

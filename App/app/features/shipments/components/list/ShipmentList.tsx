@@ -18,6 +18,7 @@ import { Screen } from '@app/components/Screen';
 import { useHasRole, useHasUploads } from '@app/data';
 import { useDevice } from '@app/device';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
+import { WorkerBar } from '@app/features/whoIsWorking/components/WorkerBar';
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useSteady } from '@app/hooks/useSteady';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -109,6 +110,7 @@ export function ShipmentList({
       title="Shipments"
       width="full"
       scroll={false}
+      aboveTitle={<WorkerBar />}
       actions={
         <>
           {hasUploads && <UploadsButton />}

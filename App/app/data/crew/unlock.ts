@@ -1,0 +1,129 @@
+import { delay } from 'es-toolkit';
+
+import {
+  pinDelayMs,
+  pinRefusal,
+  type Problem,
+  ProblemError,
+  refuseIf,
+  type Worker,
+} from '@stowshot/data';
+
+import { type AsyncThunk, everywhere } from '@app/redux';
+import { problemOf } from '@app/utils/problemOf';
+
+import { callBackend } from '../callBackend';
+import { changeSession } from '../session/actions';
+import { obstacleFor, pinWaitOf } from './limits';
+import { fitsHash, hashPin } from './pinHash';
+import {
+  listedWorker,
+  type PinHash,
+  triesCounted,
+  unlocked,
+  type Unlocking,
+  workerLeft,
+} from './slice';
+
+/** On a link that passes for working and carries nothing, the device's own hash answers after this long. */
+const SERVER_PATIENCE_MS = 4000;
+
+const NEEDS_SERVER =
+  'The server cannot be reached. This device needs it the first time that you enter a PIN here, and to change one.';
+
+interface Attempt {
+  personId: string;
+  pin: string;
+  /** Replaces `pin`. */
+  newPin?: string;
+}
+
+function letIn(who: Omit<Unlocking, 'at'>): AsyncThunk {
+  return (dispatch, _getState, { clock }) =>
+    dispatch(changeSession(unlocked({ ...who, at: Date.parse(clock.now()) })));
+}
+
+/** Rejects once the try is stored, so that a restart cannot undo it. The server's count lacks the tries made offline. */
+function refuseTry(
+  id: string,
+  told: Pick<Problem, 'code' | 'wrongTries' | 'waitSeconds'>,
+): AsyncThunk {
+  return async (dispatch, getState, { clock }) => {
+    const own = getState().crew.passes[id]?.wrongTries ?? 0;
+    const { wrongTries: counted = 0, waitSeconds = 0 } = told;
+    const isWrong = told.code === 'wrong_pin';
+    const wrongTries = Math.max(counted, isWrong ? own + 1 : own);
+    const delayMs = pinDelayMs(wrongTries);
+    const waitMs = isWrong ? delayMs : waitSeconds * 1000;
+    const lastWrongAt = Date.parse(clock.now()) - (delayMs - waitMs);
+    await dispatch(
+      changeSession(triesCounted({ id, wrongTries, lastWrongAt })),
+    );
+    refuseIf(
+      pinRefusal(isWrong ? 'wrong_pin' : 'pin_delayed', wrongTries, waitMs),
+    );
+  };
+}
+
+/** Undefined if the server gives no verdict. */
+function askServer(
+  attempt: Attempt,
+  canDoWithout: boolean,
+): AsyncThunk<Worker | void> {
+  return async (dispatch, getState) => {
+    const { reach } = getState().sync;
+    if (reach === 'offline' || (canDoWithout && reach !== 'online')) return;
+    try {
+      const asking = dispatch(callBackend('unlockDevice', attempt));
+      return await (canDoWithout
+        ? Promise.race([asking, delay(SERVER_PATIENCE_MS)])
+        : asking);
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem.code === 'wrong_pin' || problem.code === 'pin_delayed')
+        return dispatch(refuseTry(attempt.personId, problem));
+      if (problem.code === 'worker_left')
+        dispatch(everywhere(workerLeft(attempt.personId)));
+      if (problem.status < 500) throw error;
+    }
+  };
+}
+
+function unlockAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
+  return async (dispatch, getState) => {
+    const obstacle = dispatch(obstacleFor(personId));
+    if (obstacle) throw new ProblemError('forbidden', { detail: obstacle });
+    const fits = await fitsHash(pin, hash);
+    const { crew } = getState();
+    const worker = listedWorker(crew, personId);
+    if (!worker) throw new ProblemError('worker_left');
+    // News of a reset may have come meanwhile.
+    return fits && crew.passes[personId]?.hash?.hex === hash.hex
+      ? dispatch(letIn({ worker, hash, byServer: false }))
+      : dispatch(refuseTry(personId, { code: 'wrong_pin' }));
+  };
+}
+
+/** Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets them choose another. */
+export function unlock(
+  attempt: Attempt,
+): AsyncThunk<'unlocked' | 'mustChangePin'> {
+  return async (dispatch, getState) => {
+    const { personId, pin, newPin } = attempt;
+    const waitMs = dispatch(pinWaitOf(personId));
+    const pass = getState().crew.passes[personId];
+    if (pass && waitMs > 0)
+      refuseIf(pinRefusal('pin_delayed', pass.wrongTries, waitMs));
+
+    const hash = newPin ? undefined : pass?.hash;
+    const worker = await dispatch(askServer(attempt, !!hash));
+    if (worker) {
+      if (worker.mustChangePin) return 'mustChangePin';
+      const kept = worker.pinVersion === pass?.pinVersion ? hash : undefined;
+      const current = kept ?? (await hashPin(newPin ?? pin));
+      await dispatch(letIn({ worker, hash: current, byServer: true }));
+    } else if (hash) await dispatch(unlockAlone(attempt, hash));
+    else throw new ProblemError('unreachable', { detail: NEEDS_SERVER });
+    return 'unlocked';
+  };
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { type Question, useConfirm } from '@app/components/Confirm';
+import { Group } from '@app/components/Group';
+import { IconTile } from '@app/components/Icon';
+import { Row } from '@app/components/Row';
+import { signOut, useHasRole } from '@app/data';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
+
+const STOP_SHARING: Question = {
+  title: 'Stop sharing this device?',
+  message:
+    'No PIN will work on it until it scans a new code. Waiting work stays on it, for an admin who signs in here to send or save.',
+  confirmLabel: 'Stop sharing',
+  destructive: true,
+};
+
+/** What Settings says of a shared device, in place of Sign out. Only an admin can end its enrolment. */
+export function DeviceGroup(): ReactElement | null {
+  const dispatch = useStoreDispatch();
+  const confirm = useConfirm();
+  const isAdmin = useHasRole('admin');
+  const roster = useStoreSelector(state => state.crew.roster);
+  if (!roster) return null;
+
+  async function stopSharing(): Promise<void> {
+    if (await confirm(STOP_SHARING)) dispatch(signOut());
+  }
+
+  return (
+    <Group
+      label="This shared device"
+      footer="It locks by itself when nobody uses it, and goes on sending everyone's work."
+    >
+      <Row
+        label={roster.device.name}
+        detail={roster.siteName ?? roster.organisationName}
+      />
+      {isAdmin && (
+        <Row
+          kind="destructive"
+          leading={<IconTile name="logout" color="wrong" />}
+          label="Stop sharing this device"
+          onPress={() => void stopSharing()}
+        />
+      )}
+    </Group>
+  );
+}

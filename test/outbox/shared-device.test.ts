@@ -1,0 +1,312 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { IDLE_LOCK_MS } from '@stowshot/data';
+
+import { callBackend } from '@app/data/callBackend';
+import { beginVisit, checkIn, lockIfDue, unlock } from '@app/data/crew';
+import { actingAs } from '@app/data/crew/actingAs';
+import { lock } from '@app/data/crew/lock';
+import { selectUser } from '@app/data/crew/selectors';
+import {
+  discardEntry,
+  sendOnBehalfOf,
+} from '@app/data/outbox/attentionActions';
+import { keepPhoto } from '@app/data/outbox/keepPhoto';
+import {
+  selectAllEntries,
+  selectOthersWork,
+  selectOutboxCounts,
+} from '@app/data/outbox/selectors';
+import { selectSavableUploads } from '@app/data/rescue/unsentPhotos';
+import { startSession } from '@app/data/session/actions';
+import { pullChanges } from '@app/data/sync/pullChanges';
+import { pullShipment } from '@app/data/sync/pullShipment';
+
+import { startTestServer } from '../support/server';
+import { addWorkers, deviceCode, OWN_PIN } from '../support/shared-devices';
+import {
+  createShipment,
+  deletePhoto,
+  editShipment,
+  movePhoto,
+  submitShipment,
+} from './acts';
+import { createPhone, sha256 } from './phone';
+import { inPlaceOfStandIn } from './real-server';
+
+const DAY_MS = 24 * 3_600_000;
+const WRONG_PIN = '905172';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+let phone, org, deviceId, ana, ben;
+const select = selector => selector(phone.store.getState());
+const stored = () => [...phone.disk.values].join();
+const storedPhotos = async () => (await org.admin.call('listPhotos', {})).items;
+const takerOf = async picture =>
+  (await storedPhotos()).find(photo => photo.sha256 === sha256(picture))
+    ?.takenBy;
+const workOf = person =>
+  select(selectOthersWork).find(({ owner }) => owner.userId === person.id);
+
+async function enrol() {
+  const { code, device } = await deviceCode(org);
+  deviceId = device.id;
+  const attemptId = randomUUID();
+  await phone.dispatch(startSession('enrolDevice', { code, attemptId }));
+  await phone.dispatch(checkIn());
+  await phone.dispatch(pullChanges());
+}
+
+function handTo({ id: personId }, pin = OWN_PIN, newPin?) {
+  phone.dispatch(lock());
+  return phone.dispatch(unlock({ personId, pin, newPin }));
+}
+
+/** Sets the device's clock, and starts the app again. */
+async function restartAfter(milliseconds) {
+  await phone.dispatch((_dispatch, _getState, { flushOutbox }) =>
+    flushOutbox(),
+  );
+  await phone.settle();
+  vi.setSystemTime(Date.now() + milliseconds);
+  await phone.restart();
+}
+
+beforeEach(async () => {
+  const real = await inPlaceOfStandIn(server);
+  org = real.logins;
+  phone = await createPhone(real);
+  [ana, ben] = await addWorkers(org, ['Ana Ruiz', 'Ben Li']);
+  await enrol();
+  for (const worker of [ben, ana]) await handTo(worker, worker.pin, OWN_PIN);
+  phone.setOnline(false);
+});
+afterEach(() => {
+  phone.stop();
+  vi.useRealTimers();
+});
+
+/** Ana starts a shipment and photographs its seal. Ben tags her photo and adds his own. */
+async function workInTurn() {
+  const id = await phone.dispatch(createShipment({ reference: 'X' }));
+  const seal = await phone.capture(id, 'seal', 'Seal');
+  await handTo(ben);
+  await phone.tag(seal, 'Seal', 'SL1');
+  await phone.capture(id, 'pallet');
+  return { id, seal };
+}
+
+async function expectEachUnderTheirName(id) {
+  expect(select(selectAllEntries)).toEqual([]);
+  expect([await takerOf('seal'), await takerOf('pallet')]).toEqual([
+    ana.id,
+    ben.id,
+  ]);
+  const { items } = await org.admin.call('listHistory', { id });
+  const doneBy = action =>
+    items.filter(item => item.action === action).map(({ by }) => by);
+  expect(doneBy('shipment_created')).toEqual([ana.id]);
+  expect(doneBy('tags_changed')).toEqual([ben.id]);
+}
+
+test("workers build on each other's waiting work, and a locked device sends each part under its author's name", async () => {
+  const { id, seal } = await workInTurn();
+  const elsewhere = { shipmentId: id, stepId: phone.step('Loading').id };
+  for (const act of [deletePhoto(seal), movePhoto(seal, elsewhere)])
+    await expect(phone.dispatch(act)).rejects.toThrow('permission');
+  expect(select(selectSavableUploads)).toMatchObject([{ takenBy: ben.id }]);
+  await phone.retake(seal, 'his seal');
+
+  phone.dispatch(lock());
+  await phone.restart();
+  await phone.reconnect();
+  expect(await takerOf('his seal')).toBe(ben.id);
+  const [notice] = phone.entries();
+  expect(notice).toMatchObject({
+    kind: 'retakeNotice',
+    owner: { userId: ben.id },
+  });
+
+  await handTo(ben);
+  await phone.dispatch(discardEntry(notice));
+  await expectEachUnderTheirName(id);
+  const deleting = callBackend('deleteShipment', { id });
+  await expect(phone.dispatch(deleting)).rejects.toThrow('permission');
+  await handTo(ana);
+  await phone.dispatch(deleting);
+});
+
+test("a photo stays its taker's if it is saved after the change of worker, loses its entry, or is resumed", async () => {
+  const shipmentId = await phone.dispatch(createShipment({ reference: 'X' }));
+  await phone.reconnect();
+  const large = 'large.'.repeat(100_000);
+  const { queue } = phone.standIn;
+  queue.faultFor = name => (name === 'uploadPhoto' ? 'fail' : 'none');
+  await phone.capture(shipmentId, large);
+  await phone.settle();
+  phone.setOnline(false);
+  queue.faultFor = () => 'none';
+  const stray = await phone.capture(shipmentId, 'stray');
+  const hers = phone.dispatch(actingAs(select(selectUser)));
+
+  await handTo(ben);
+  const stepId = phone.step('Loading').id;
+  const picture = { uri: 'late' };
+  await hers(keepPhoto({ picture, shipmentId, stepId, origin: 'gallery' }));
+  phone.disk.values.delete(`outbox/entries/${stray}`);
+  await phone.restart();
+  await vi.waitFor(() => expect(phone.entries()).toHaveLength(3));
+  await phone.reconnect();
+
+  for (const each of [large, 'stray', 'late'])
+    expect(await takerOf(each)).toBe(ana.id);
+});
+
+test("an edit that crosses the office's waits for its author, and holds up no colleague's Submit", async () => {
+  const { id } = await org.completeDraft();
+  await phone.dispatch(pullShipment(id));
+  await phone.dispatch(editShipment(id, { reference: 'Hers' }));
+  await org.admin.call('updateShipment', { id, reference: 'Theirs' });
+  await handTo(ben);
+  await phone.reconnect();
+  await phone.dispatch(pullChanges());
+  expect(select(selectOutboxCounts).needAttention).toBe(0);
+
+  await phone.dispatch(editShipment(id, { reference: 'His' }));
+  await phone.dispatch(submitShipment(id));
+  await phone.settle();
+  expect(await org.admin.call('getShipment', { id })).toMatchObject({
+    reference: 'His',
+    submittedBy: ben.id,
+  });
+  await handTo(ana);
+  expect(select(selectOutboxCounts).needAttention).toBe(1);
+});
+
+test('the work of someone who has left waits, with what builds on it, for an admin who visits', async () => {
+  const { id } = await workInTurn();
+  await org.admin.call('removeUser', { id: ana.id });
+  await phone.reconnect();
+  expect(phone.refusals()).toEqual([]);
+  expect(phone.entries()).toHaveLength(4);
+  await expect(handTo(ana)).rejects.toThrow('no longer work');
+
+  await expect(phone.dispatch(beginVisit(org.operator))).rejects.toThrow(
+    'Only an admin',
+  );
+  await phone.dispatch(beginVisit(org.admin));
+  expect(select(selectSavableUploads)).toHaveLength(2);
+  await phone.dispatch(sendOnBehalfOf(workOf(ana).owner));
+  await handTo(ben);
+  await phone.settle();
+  await expectEachUnderTheirName(id);
+  await expect(
+    phone.dispatch(callBackend('listUsers', {})),
+  ).rejects.toMatchObject({ problem: { status: 403 } });
+});
+
+test.each(['an admin signs in', 'it is enrolled again'])(
+  'a revoked device forgets all but the waiting work, which goes once %s',
+  async way => {
+    const { id } = await workInTurn();
+    await org.admin.call('revokeDevice', { id: deviceId });
+    await phone.reconnect();
+    expect(select(state => state.session)).toMatchObject({
+      user: null,
+      ending: 'revoked',
+    });
+    await vi.waitFor(() =>
+      expect(stored()).not.toMatch(/pinVersion|records\/(steps|people)\//),
+    );
+    expect(phone.disk.files.size).toBe(2);
+
+    if (way === 'an admin signs in') {
+      await phone.signIn('admin');
+      await phone.dispatch(sendOnBehalfOf(workOf(ben).owner));
+    } else {
+      await enrol();
+      await handTo(ben);
+      await phone.reconnect();
+      await handTo(ana);
+    }
+    await phone.reconnect();
+    await expectEachUnderTheirName(id);
+  },
+);
+
+test('work from before the enrolment goes once its author enters a PIN', async () => {
+  await phone.signIn('operator');
+  await phone.capture(
+    await phone.dispatch(createShipment({ reference: 'X' })),
+    'earlier',
+  );
+  const { pin } = await org.admin.call('resetPin', { id: org.operator.id });
+  await enrol();
+  await phone.reconnect();
+  expect(workOf(org.operator)).toMatchObject({ photos: 1 });
+
+  expect(await handTo(org.operator, pin)).toBe('mustChangePin');
+  expect(select(selectUser)).toBeNull();
+  await handTo(org.operator, pin, OWN_PIN);
+  await phone.settle();
+  expect(await takerOf('earlier')).toBe(org.operator.id);
+});
+
+test('wrong PINs offline delay only that person, through a restart and a clock set back, and stop no sending', async () => {
+  await phone.capture(
+    await phone.dispatch(createShipment({ reference: 'X' })),
+    'pallet',
+  );
+  expect(stored()).not.toContain(`"${OWN_PIN}"`);
+  // The clock stands still from here.
+  await restartAfter(0);
+  for (let tries = 0; tries < 4; tries++)
+    await expect(handTo(ana, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  await expect(handTo(ana, WRONG_PIN)).rejects.toThrow('in 30 seconds');
+
+  await restartAfter(-3_600_000);
+  await expect(handTo(ana)).rejects.toThrow('in 30 seconds');
+  await handTo(ben);
+  await phone.reconnect();
+  expect(await takerOf('pallet')).toBe(ana.id);
+  await expect(handTo(ana)).rejects.toThrow('in 30 seconds');
+
+  phone.setOnline(false);
+  await restartAfter(30_000);
+  await handTo(ana);
+});
+
+test('a PIN that has been reset no longer works offline', async () => {
+  await org.admin.call('resetPin', { id: ben.id });
+  await phone.dispatch(checkIn());
+  await expect(handTo(ben)).rejects.toThrow('cannot be reached');
+});
+
+test('offline, nobody works past their last day or the seventh day, even with the clock set back again', async () => {
+  const lastDay = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
+  await org.admin.call('updateUser', { id: ben.id, lastDay });
+  await phone.dispatch(checkIn());
+
+  await restartAfter(6 * DAY_MS);
+  await handTo(ana);
+  await restartAfter(-6 * DAY_MS);
+  await expect(handTo(ben)).rejects.toThrow('last day');
+  await restartAfter(8 * DAY_MS);
+  phone.dispatch(lockIfDue());
+  await restartAfter(-8 * DAY_MS);
+  await expect(handTo(ana)).rejects.toThrow('7 days');
+
+  await phone.dispatch(checkIn());
+  await handTo(ana);
+});
+
+test('a restart keeps the worker only within the idle time', async () => {
+  await restartAfter(1000);
+  expect(select(selectUser)).toMatchObject({ id: ana.id, role: 'operator' });
+  await restartAfter(IDLE_LOCK_MS);
+  expect(select(selectUser)).toBeNull();
+});
