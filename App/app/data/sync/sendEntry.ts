@@ -21,7 +21,11 @@ import { logged } from './log';
 import { sendAbandoned, sendFailed, sendProgressed } from './slice';
 
 /** The refusals that come before the server has looked whether it holds a photo already. */
-const REFUSED_UNSEEN: ProblemCode[] = ['forbidden', 'app_outdated'];
+const REFUSED_UNSEEN: ProblemCode[] = [
+  'forbidden',
+  'worker_unknown',
+  'app_outdated',
+];
 
 interface Outcome {
   refusal?: Problem;
