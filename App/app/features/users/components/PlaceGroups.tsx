@@ -12,7 +12,7 @@ import {
 import { hasChoice } from '@app/features/directory/hasChoice';
 
 export const ABOUT_WORKERS_HOME =
-  'They can still work on the shared devices of every site.';
+  'They can work on every shared device. On one without a site, their new shipments start at their home site.';
 
 interface PlaceGroupsProps {
   person: Partial<User> & Pick<User, 'role'>;
