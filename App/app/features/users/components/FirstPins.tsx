@@ -16,7 +16,7 @@ interface FirstPinsProps {
 
 export function FirstPins({ pins }: FirstPinsProps): ReactElement {
   return (
-    <Group footer="With it, they choose a PIN of their own, on a shared device that has a connection. Until then, you can print it again in Users.">
+    <Group footer="A first PIN lets its owner choose their own, on a shared device that has a connection. Until then, you can print it again in Users.">
       {pins.map(({ user, pin }) => (
         <Row
           key={user.id}

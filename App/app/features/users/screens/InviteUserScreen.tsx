@@ -128,7 +128,7 @@ export function InviteUserScreen({
             <Group form footer="They join by following a link in an e-mail.">
               <FormField
                 {...EMAIL_INPUT}
-                {...listInput(Math.max(2, lines, addresses.length))}
+                {...listInput(Math.max(lines, addresses.length) + 1)}
                 {...(faults && { error: faults })}
                 hint="For several people, paste their addresses or put commas between them."
                 autoFocus
