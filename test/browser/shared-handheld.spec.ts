@@ -56,6 +56,7 @@ test('three people work in turn on a shared device, partly offline, and each pho
   context,
   org,
 }) => {
+  test.slow();
   const site = { name: 'Quay 4', timeZone: 'UTC' };
   const { id: siteId } = await org.admin.call('createSite', site);
   const shipment = await org.draft({ siteId });

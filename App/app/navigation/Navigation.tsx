@@ -105,7 +105,9 @@ async function preloadScreens(
   const open = Object.values(SCREENS).filter(
     ({ audience }) => accessOf(member, isShared, audience) === 'open',
   );
-  const locks = isShared ? [SCREENS.WhoIsWorking, SCREENS.EnterPin] : [];
+  const locks = Object.values(SCREENS).filter(
+    ({ audience }) => isShared && audience === 'locked',
+  );
   const entries = [...locks, ...Object.values(TABS), ...open, SCREENS.SignIn];
   for (const { component } of entries) await component.preload();
 }
