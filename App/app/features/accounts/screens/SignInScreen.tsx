@@ -23,7 +23,7 @@ const schema = endpoints.signIn.input.extend({ serverUrl: serverUrlSchema });
 const ENDINGS = {
   expired: 'Your sign-in has ended. Sign in again to go on.',
   revoked:
-    'An admin has revoked this shared device. Its shipments, names and PINs have been removed from it.',
+    'An admin has revoked this shared device. It has forgotten its shipments and PINs.',
   lapsed:
     'This device is no longer shared. An admin can set it up again with a new QR code.',
 };
