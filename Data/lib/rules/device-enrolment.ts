@@ -2,7 +2,7 @@
 export const ENROLMENT_MINUTES = 15;
 
 /** The website's address that a code leads to, so that any camera app can open it too. */
-export const ENROL_PATH = '/enrol';
+const ENROL_PATH = '/enrol';
 
 export interface Enrolment {
   serverUrl: string;
