@@ -32,3 +32,8 @@ test('namesakes must be told apart, though an accent is enough', () => {
     expect.stringContaining('Choose another name'),
   ]);
 });
+
+test('invisible characters make no name', () => {
+  expect(namesIn('Ana Ruiz\n\u200b\nBen Li')).toEqual(['Ana Ruiz', 'Ben Li']);
+  expect(nameErrors(['\u200b'], [])).toEqual(['Name is required']);
+});

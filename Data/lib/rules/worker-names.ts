@@ -21,9 +21,10 @@ export function namesIn(text: string): string[] {
   const lines = text.split(LINE_END).filter(line => line.trim());
   const parts = lines
     .flatMap(line => line.replace(LIST_MARK, '').split(SEPARATOR))
-    .filter(tidied);
+    // A mail's empty lines often hold an invisible character.
+    .filter(part => nameKey(tidied(part)));
   return parts.flatMap(part => {
-    const pieces = part.split(COMMA).map(tidied).filter(Boolean);
+    const pieces = part.split(COMMA).map(tidied).filter(nameKey);
     // Where something else already separates the names, one comma stands between a family name and a given name.
     return parts.length > 1 && pieces.length === 2 ? pieces.join(', ') : pieces;
   });
@@ -45,7 +46,7 @@ export function nameErrors(
   const taken = new Set(takenNames.map(nameKey));
   const keys = names.map(nameKey);
   return names.map((name, index) => {
-    const { error } = displayNameSchema.safeParse(name);
+    const { error } = displayNameSchema.safeParse(nameKey(name) ? name : '');
     if (error) return error.issues[0]?.message;
     if (taken.has(nameKey(name)))
       return `${name} is already a member. If this is someone else, add an initial or a number.`;
