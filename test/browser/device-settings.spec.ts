@@ -144,6 +144,11 @@ test('among 200 people, one is found, renamed, given a PIN and a last day, and r
     await button(dialog, 'Give a PIN').click();
     await device.unlock({ id: org.operator.id, pin: await shownPin() });
     await button(dialog, 'Dismiss').click();
+    await expect(row(page, 'Demo Operator')).toContainText('PIN');
+    await row(page, 'Demo Operator').click();
+    await button(dialog, 'Remove from organisation').click();
+    await expect(page.getByText('Their PIN stops working')).toBeVisible();
+    await button(dialog, 'Cancel').click();
     await row(page, 'Demo Viewer').click();
     await expect(dialog).not.toContainText('PIN');
     await button(dialog, 'Dismiss').click();

@@ -42,6 +42,18 @@ const STEP_DOWN = {
 
 const ONLY_ADMIN = `${PROBLEMS.last_admin.message}. Make someone else an admin first.`;
 
+function aboutRemoval({ email, pinState }: User): string {
+  return [
+    email
+      ? 'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.'
+      : 'Their photos stay, under “Former user”. To keep their name on them, set a last day instead.',
+    pinState !== 'none' &&
+      'Their PIN stops working on each shared device at its next contact, and their unsent work stays there for an admin to send or save.',
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 interface MemberRowProps {
   member: User;
   onlyAdmin?: boolean;
@@ -109,9 +121,7 @@ export function MemberRow({
   async function remove(): Promise<void> {
     const confirmed = await confirmLoss({
       title: `Remove ${displayName}?`,
-      message: email
-        ? 'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.'
-        : 'Their PIN stops working on each shared device at its next contact, and their unsent work stays there for an admin to send or save.\n\nTheir photos stay, under “Former user”. To keep their name on them, set a last day instead.',
+      message: aboutRemoval(member),
       confirmLabel: 'Remove',
       destructive: true,
     });
