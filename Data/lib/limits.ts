@@ -19,7 +19,7 @@ export const LIMITS = {
   customersInUse: 2000,
   contactsPerCustomer: 20,
   sitesInUse: 200,
-  /** Every shared device lists them all. */
+  /** Members who are not past their last day. Every shared device may list them all. */
   workers: 5000,
   workersAtOnce: 200,
   stepsPerMaster: 100,

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-import { dayInZone } from '@stowshot/data';
+import { dayInZone, LIMITS } from '@stowshot/data';
 
 import { apiClient } from '../../dev/api-client';
 import { pinMatches } from '../../Server/src/features/shared-devices/pin-secrets';
@@ -205,6 +205,36 @@ describe('people without e-mail', () => {
     await by.call('createLink', { shipmentId: (await org.draft()).id, email });
     expect((await server.mailbox.nextMailTo(email)).replyTo).toBeFalsy();
   });
+
+  test('share one allowance of mails, however many are added', async () => {
+    const { id: shipmentId } = await org.draft();
+    const mail = ({ call }) =>
+      call('createLink', { shipmentId, email: 'claims@consignee.test' });
+    const newcomer = async () => (await newDevice()).unlock(await newWorker());
+    await mail(await newcomer());
+    await server.pool.query(
+      `update rate_limits set points = 200 where key like 'linkMail%'`,
+    );
+    expect(await codeOf(mail(await newcomer()))).toBe('too_often');
+    await mail(org.operator);
+    await server.pool.query('delete from rate_limits');
+  });
+
+  test('make room for others once their last day has passed', async () => {
+    const full = await createOrganisation(server);
+    await server.pool.query(
+      `insert into members (org_id, id, email, display_name, role)
+       select $1, gen_random_uuid(), '', 'Temp ' || n, 'operator' from generate_series(1, $2::int) n`,
+      [full.id, LIMITS.workers],
+    );
+    const add = () => addWorkers(full, ['Ana Ruiz']);
+    expect(await codeOf(add())).toBe('limit_reached');
+    await server.pool.query(
+      `update members set last_day = '2020-01-01' where org_id = $1 and display_name like 'Temp _'`,
+      [full.id],
+    );
+    expect(await add()).toHaveLength(1);
+  });
 });
 
 describe('a PIN', () => {
@@ -345,6 +375,18 @@ describe('work on a device', () => {
         expect(await codeOf(org.upload(shipment, { by, takenBy }))).toBe(
           'worker_unknown',
         );
+  });
+
+  test("starts at the worker's home site if the device has none", async () => {
+    const site = await admin.call('createSite', {
+      name: 'Yard',
+      timeZone: 'UTC',
+    });
+    const worker = await newWorker({ homeSiteId: site.id });
+    const { call } = await (await newDevice()).unlock(worker);
+    expect(await call('createShipment', { reference: 'R3' })).toMatchObject({
+      siteId: site.id,
+    });
   });
 
   test("ends with the last day at the device's site or with removal, and an admin can still send it", async () => {

@@ -19,7 +19,7 @@ export type Member = User & {
   orgId: string;
   /** The admin who is sending this member's work. `role` is then the admin's. */
   sentBy?: Member;
-  /** The shared device on which they are working. `role` and `homeSiteId` are then the device's. */
+  /** The shared device on which they are working. `role` is then the device's, as is any site that it has. */
   onDevice?: Member;
   /** When they did the work that is being sent, if their device says so. */
   doneAt?: string | null;

@@ -7,7 +7,7 @@ import { requireAuthor } from '../users/delegation';
 import { requireMember } from '../users/queries';
 import { mayWork } from './roster';
 
-/** Whoever they are elsewhere, on a shared device they have its rights and its site. */
+/** Whoever they are elsewhere, on a shared device they have its rights, and its site if it has one. */
 async function requireWorker(
   db: OrgDatabase,
   device: Member,
@@ -19,9 +19,10 @@ async function requireWorker(
     .where(eb => eb.and({ memberId, deviceId: device.id, hasUnlocked: true }))
     .executeTakeFirstOrThrow(() => new ProblemError('worker_unknown'));
   const worker = await requireMember(db, memberId);
-  const { orgId, role, homeSiteId } = device;
-  if (!mayWork(worker, await zoneAt(db, homeSiteId)))
+  if (!mayWork(worker, await zoneAt(db, device.homeSiteId)))
     throw new ProblemError('worker_left');
+  const { orgId, role } = device;
+  const homeSiteId = device.homeSiteId ?? worker.homeSiteId;
   return { ...worker, orgId, role, homeSiteId, onDevice: device };
 }
 

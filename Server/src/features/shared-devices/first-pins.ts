@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { v5 as derivedId } from 'uuid';
 
 import {
+  dayInZone,
   type FirstPin,
   hasRole,
   isPastLastDay,
@@ -25,12 +26,26 @@ import { namesTaken } from '../users/without-email';
 import { firstPinOf } from './pin-secrets';
 import { findPinHolders } from './roster';
 
+/** Nobody counts after their last day, since removing them would take their name off their photos. */
+async function refuseTooMany(
+  db: OrgDatabase,
+  newIds: string[],
+  today: string,
+): Promise<void> {
+  const others = await db
+    .selectFrom('members')
+    .select('id')
+    .where('active', '=', true)
+    .where('id', 'not in', newIds)
+    .where(eb => eb('lastDay', 'is', null).or('lastDay', '>=', today))
+    .execute();
+  if (others.length + newIds.length <= LIMITS.workers) return;
+  throw new ProblemError('limit_reached', {
+    detail: `People without e-mail can be added only up to ${LIMITS.workers} members. Set the last day of those who have left.`,
+  });
+}
+
 function refuseUnfitNames(names: string[], taken: string[]): void {
-  if (taken.length + names.length > LIMITS.workers) {
-    throw new ProblemError('limit_reached', {
-      detail: `People without e-mail can be added only up to ${LIMITS.workers} members. Remove those who have left.`,
-    });
-  }
   const errors = nameErrors(names, taken).flatMap((error, index) =>
     error ? [[`names.${index}`, error] as const] : [],
   );
@@ -58,8 +73,10 @@ export async function addWorkers(
   const ids = people.map(({ id }) => id);
   refuseUnfitNames(names, await namesTaken(db, ids));
   const timeZone = await zoneAt(db, homeSiteId);
-  if (isPastLastDay(input, new Date().toISOString(), timeZone))
+  const now = new Date().toISOString();
+  if (isPastLastDay(input, now, timeZone))
     throw fieldProblem('lastDay', 'This day has already passed');
+  await refuseTooMany(db, ids, dayInZone(now, timeZone));
 
   const terms = { lastDay, homeSiteId };
   const standing = { email: '', role: 'operator', pinState: 'first' } as const;
