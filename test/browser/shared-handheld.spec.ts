@@ -3,9 +3,14 @@ import type { Page } from '@playwright/test';
 import { IDLE_LOCK_MS } from '@stowshot/data';
 
 import { plainPicture } from '../support/organisation';
-import { addWorkers, deviceCode, OWN_PIN } from '../support/shared-devices';
+import {
+  addWorkers,
+  addWorkersWithPins,
+  deviceCode,
+  OWN_PIN,
+} from '../support/shared-devices';
 import { download, expect, signIn, testOnNewDevice as test } from './fixtures';
-import { button, field, row, tab, words } from './support/locators';
+import { button, field, password, row, tab, words } from './support/locators';
 import { expectStored } from './support/photos';
 
 const OTHER_PIN = '905172';
@@ -131,6 +136,41 @@ test('three people work in turn on a shared device, partly offline, and each pho
     { takenBy: ben.id, stepId: org.stepId('Loading') },
     { takenBy: cy.id, stepId: org.stepId('Container doors') },
   ]);
+});
+
+test('two people give up on a slow server and hand the device on, and its late answers do not give the third their names', async ({
+  page,
+  org,
+  site,
+}) => {
+  await addWorkersWithPins(site, org, ['Ana Ruiz', 'Ben Li']);
+  await page.goto((await deviceCode(org)).url);
+  await button(page, 'Share this device').click();
+  const slow = [];
+  await page.route(
+    '**/api/{auth/sign-in,device/unlock}',
+    route => void slow.push(route),
+  );
+
+  await button(page, 'Admin sign-in').click();
+  await field(page, 'E-mail address').fill(org.admin.email);
+  await password(page).fill(org.admin.password);
+  await button(page, 'Sign in').click();
+  for (const name of ['Ana Ruiz', 'Ben Li']) {
+    await button(page, 'Back').click();
+    await unlock(page, name);
+  }
+  await expect.poll(() => slow.length).toBe(3);
+
+  const [admins, ...workers] = slow;
+  for (const route of workers)
+    await route.fulfill({ response: await route.fetch() });
+  await expect(button(page, 'Ben Li Change worker')).toBeVisible();
+  await Promise.all([
+    page.waitForRequest('**/auth/sign-out'),
+    admins.continue(),
+  ]);
+  await expect(button(page, 'Ben Li Change worker')).toBeVisible();
 });
 
 test('an admin saves and sends the work of someone who has left, and the device stays shared until it is revoked', async ({

@@ -63,8 +63,10 @@ async function enrol() {
 
 function handTo({ id: personId }, pin = OWN_PIN, newPin?) {
   phone.dispatch(lock());
-  return phone.dispatch(unlock({ personId, pin, newPin }));
+  return phone.dispatch(unlock({ personId, pin, newPin }, () => true));
 }
+
+const visitAs = person => phone.dispatch(beginVisit(person, () => true));
 
 /** Sets the device's clock, and starts the app again. */
 async function restartAfter(milliseconds) {
@@ -195,10 +197,8 @@ test('the work of someone who has left waits, with what builds on it, for an adm
   expect(phone.entries()).toHaveLength(4);
   await expect(handTo(ana)).rejects.toThrow('no longer work');
 
-  await expect(phone.dispatch(beginVisit(org.operator))).rejects.toThrow(
-    'Only an admin',
-  );
-  await phone.dispatch(beginVisit(org.admin));
+  await expect(visitAs(org.operator)).rejects.toThrow('Only an admin');
+  await visitAs(org.admin);
   expect(select(selectSavableUploads)).toHaveLength(2);
   await phone.dispatch(sendOnBehalfOf(workOf(ana).owner));
   await handTo(ben);

@@ -27,7 +27,7 @@ interface Pass extends WrongTries {
   usedAt?: number;
 }
 
-export interface Unlocking {
+export interface AcceptedPin {
   worker: Worker;
   hash: PinHash;
   at: number;
@@ -109,10 +109,10 @@ export const crewSlice = createSlice({
       const worker = listedWorker(state, id);
       if (!worker) return;
       const { displayName, pinVersion } = worker;
-      const pass = state.passes[id] ?? { displayName, pinVersion };
+      const pass = { ...state.passes[id], displayName, pinVersion };
       state.passes[id] = { ...pass, ...tries };
     },
-    unlocked(state, { payload }: PayloadAction<Unlocking>) {
+    pinAccepted(state, { payload }: PayloadAction<AcceptedPin>) {
       const { worker, hash, at, byServer } = payload;
       const { id, displayName, pinVersion } = worker;
       const listed = listedWorker(state, id);
@@ -124,8 +124,12 @@ export const crewSlice = createSlice({
         ...NO_TRIES,
       };
       if (byServer) state.heardAt = state.seenAt = at;
-      // An answer that comes late must not take the device from whoever has unlocked it since.
-      state.workerId ??= id;
+    },
+    unlocked(state, { payload }: PayloadAction<{ id: string; at: number }>) {
+      const { id, at } = payload;
+      // Someone may have unlocked it in another window meanwhile.
+      if (state.workerId || !listedWorker(state, id)) return;
+      state.workerId = id;
       state.activeAt = at;
     },
     locked(state) {
@@ -146,6 +150,7 @@ export const {
   rosterReceived,
   workerLeft,
   triesCounted,
+  pinAccepted,
   unlocked,
   locked,
   touched,

@@ -17,11 +17,12 @@ import { changeSession } from '../session/actions';
 import { obstacleFor, pinWaitOf } from './limits';
 import { fitsHash, hashPin } from './pinHash';
 import {
+  type AcceptedPin,
   listedWorker,
+  pinAccepted,
   type PinHash,
   triesCounted,
   unlocked,
-  type Unlocking,
   workerLeft,
 } from './slice';
 
@@ -38,9 +39,11 @@ interface Attempt {
   newPin?: string;
 }
 
-function letIn(who: Omit<Unlocking, 'at'>): AsyncThunk {
+function accept(pin: Omit<AcceptedPin, 'at'>): AsyncThunk {
   return (dispatch, _getState, { clock }) =>
-    dispatch(changeSession(unlocked({ ...who, at: Date.parse(clock.now()) })));
+    dispatch(
+      changeSession(pinAccepted({ ...pin, at: Date.parse(clock.now()) })),
+    );
 }
 
 /** Rejects once the try is stored, so that a restart cannot undo it. The server's count lacks the tries made offline. */
@@ -99,7 +102,7 @@ function unlockAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
     if (!worker) throw new ProblemError('worker_left');
     // News of a reset may have come meanwhile.
     return fits && crew.passes[personId]?.hash?.hex === hash.hex
-      ? dispatch(letIn({ worker, hash, byServer: false }))
+      ? dispatch(accept({ worker, hash, byServer: false }))
       : dispatch(refuseTry(personId, { code: 'wrong_pin' }));
   };
 }
@@ -107,8 +110,10 @@ function unlockAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
 /** Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets them choose another. */
 export function unlock(
   attempt: Attempt,
-): AsyncThunk<'unlocked' | 'mustChangePin'> {
-  return async (dispatch, getState) => {
+  /** False once they have left the pad. A slow answer must not open the device for whoever holds it by then. */
+  isAwaited: () => boolean,
+): AsyncThunk<'accepted' | 'mustChangePin'> {
+  return async (dispatch, getState, { clock }) => {
     const { personId, pin, newPin } = attempt;
     const waitMs = dispatch(pinWaitOf(personId));
     const pass = getState().crew.passes[personId];
@@ -121,9 +126,13 @@ export function unlock(
       if (worker.mustChangePin) return 'mustChangePin';
       const kept = worker.pinVersion === pass?.pinVersion ? hash : undefined;
       const current = kept ?? (await hashPin(newPin ?? pin));
-      await dispatch(letIn({ worker, hash: current, byServer: true }));
+      await dispatch(accept({ worker, hash: current, byServer: true }));
     } else if (hash) await dispatch(unlockAlone(attempt, hash));
     else throw new ProblemError('unreachable', { detail: NEEDS_SERVER });
-    return 'unlocked';
+
+    const at = Date.parse(clock.now());
+    if (isAwaited())
+      await dispatch(changeSession(unlocked({ id: personId, at })));
+    return 'accepted';
   };
 }

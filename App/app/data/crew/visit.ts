@@ -7,10 +7,15 @@ import { touched } from './slice';
 import { visitBegun, visitEnded } from './visitSlice';
 
 /** Signs an admin in on a shared device, which stays enrolled. */
-export function beginVisit(credentials: CallInput<'signIn'>): AsyncThunk {
+export function beginVisit(
+  credentials: CallInput<'signIn'>,
+  /** False once they have left the form. A slow answer must not give their name and rights to a worker. */
+  isAwaited: () => boolean,
+): AsyncThunk {
   return async (dispatch, getState, { clock, visitor }) => {
     dispatch(visitEnded());
     const { user } = await visitor.backend().call('signIn', credentials);
+    if (!isAwaited()) return visitor.dismiss();
     const isOurs = user.orgId === getState().session.user?.orgId;
     if (!isOurs || !hasRole(user, 'admin')) {
       visitor.dismiss();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { newPinSchema, PROBLEMS } from '@stowshot/data';
 
@@ -42,6 +43,7 @@ function faultOf(newPin: string, old: string): string | undefined {
 export function usePinEntry({ workerId, onChanged }: PinTask): PinEntry {
   const dispatch = useStoreDispatch();
   const device = useDevice();
+  const navigation = useNavigation();
   const [entered, setEntered] = useState<Entered>({});
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -56,7 +58,10 @@ export function usePinEntry({ workerId, onChanged }: PinTask): PinEntry {
     setBusy(true);
     try {
       const attempt = { personId: workerId, pin, newPin };
-      if ((await dispatch(unlock(attempt))) === 'unlocked') onChanged?.();
+      const outcome = await dispatch(
+        unlock(attempt, () => navigation.isFocused()),
+      );
+      if (outcome === 'accepted') onChanged?.();
       else setEntered({ pin });
     } catch (error) {
       const { code, detail, fields, status } = problemOf(error);

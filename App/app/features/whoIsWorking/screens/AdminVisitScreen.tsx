@@ -10,16 +10,20 @@ import { beginVisit } from '@app/data/crew';
 import { AccountForm } from '@app/features/accounts/components/AccountForm';
 import { useAccountForm } from '@app/features/accounts/hooks/useAccountForm';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
 import { useLeaveWhenIdle } from '../hooks/useLeaveWhenIdle';
 
-export function AdminVisitScreen(): ReactElement {
+export function AdminVisitScreen({
+  navigation,
+}: ScreenProps<'AdminVisit'>): ReactElement {
   const dispatch = useStoreDispatch();
   const form = useAccountForm({
     schema: endpoints.signIn.input,
     defaultValues: { email: '', password: '' },
-    send: credentials => dispatch(beginVisit(credentials)),
+    send: credentials =>
+      dispatch(beginVisit(credentials, () => navigation.isFocused())),
   });
   useLeaveWhenIdle();
 
