@@ -11,6 +11,7 @@ import { lock } from '@app/data/crew/lock';
 import { selectUser } from '@app/data/crew/selectors';
 import {
   discardEntry,
+  sendAgain,
   sendOnBehalfOf,
 } from '@app/data/outbox/attentionActions';
 import { keepPhoto } from '@app/data/outbox/keepPhoto';
@@ -187,6 +188,26 @@ test("an edit that crosses the office's waits for its author, and holds up no co
   });
   await handTo(ana);
   expect(select(selectOutboxCounts).needAttention).toBe(1);
+});
+
+test("a Submit waits for a colleague's refused edit if that still showed when it was made", async () => {
+  const { id } = await org.completeDraft();
+  const onServer = () => org.admin.call('getShipment', { id });
+  await phone.dispatch(pullShipment(id));
+  await phone.dispatch(editShipment(id, { reference: 'Hers' }));
+  await org.admin.call('updateShipment', { id, reference: 'Theirs' });
+  await handTo(ben);
+  await phone.dispatch(submitShipment(id));
+  await phone.reconnect();
+  expect(await onServer()).toMatchObject({ status: 'draft' });
+
+  await handTo(ana);
+  await phone.dispatch(sendAgain(phone.entries()));
+  await phone.settle();
+  expect(await onServer()).toMatchObject({
+    reference: 'Hers',
+    submittedBy: ben.id,
+  });
 });
 
 test('the work of someone who has left waits, with what builds on it, for an admin who visits', async () => {

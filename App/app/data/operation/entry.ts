@@ -39,6 +39,8 @@ export type Entry<Own extends Change = Change> = Own &
     refusal?: Problem;
     /** The owner's role at that moment. */
     refusedAs?: User['role'];
+    /** The ids of the Submits that were made while it still showed. */
+    reliedOnBy?: string[];
   };
 
 /** The id of the person whose work it is, whoever sends it. */

@@ -10,7 +10,8 @@ export function findStuck(
   /** Shipments and photos that are not where later entries expect them. */
   const absent = new Set<string>();
   const unfinishedShipments = new Set<string>();
-  /** A refused change that no longer shows holds up only its owner, since nobody else has relied on it or can settle it. */
+  const misledSubmits = new Set<string>();
+  /** A refused change no longer shows, and only its owner can settle it, so a colleague may submit without it. */
   const forOwner = ({ owner }: Entry, id: string): string => owner.userId + id;
 
   for (const entry of entries) {
@@ -18,6 +19,7 @@ export function findStuck(
     const waits =
       stuck.size > 0 &&
       (subjectsOf(entry).some(id => absent.has(id)) ||
+        misledSubmits.has(entry.id) ||
         (operation.waitsFor === 'everything' &&
           (unfinishedShipments.has(entry.shipmentId) ||
             unfinishedShipments.has(forOwner(entry, entry.shipmentId)))));
@@ -28,6 +30,7 @@ export function findStuck(
     if (operation.holdsNobodyUp) continue;
     for (const id of subjectsOf(entry))
       unfinishedShipments.add(isShown(entry) ? id : forOwner(entry, id));
+    if (entry.refusal) entry.reliedOnBy?.forEach(id => misledSubmits.add(id));
     if (held && entry.photoId) absent.add(entry.photoId);
     if (operation.brings) absent.add(operation.brings(entry));
   }

@@ -11,6 +11,7 @@ import { authorOf, type Entry } from '../operation/entry';
 import type { Plan, Sequel, View } from '../operation/plan';
 import { isCut, type Uplink } from '../operation/uplink';
 import { isUpload } from '../operation/upload';
+import { isSubmit } from '../operations/submitShipment';
 import { operationOf, subjectsOf } from '../outbox/operationOf';
 import { carryOut } from '../outbox/perform';
 import { inViewOf, setAside } from '../outbox/refusals';
@@ -77,16 +78,21 @@ function afterDelivery(entry: Entry, sequel: Sequel | void, view: View): Plan {
 }
 
 function afterRefusal(entry: Entry, refusal: Problem, view: View): Plan {
+  const later = behind(entry, view.entries);
   const refused = {
     ...entry,
     refusedAs: view.user.role,
+    reliedOnBy: later
+      .filter(isSubmit)
+      .filter(({ shipmentId }) => subjectsOf(entry).includes(shipmentId))
+      .map(({ id }) => id),
     ...(isUpload(entry) &&
       !REFUSED_UNSEEN.includes(refusal.code) && { untried: true }),
   };
   return (
     operationOf(entry).whenRefused?.(refused, view) ?? {
       remove: [entry],
-      put: setAside(refused, refusal, behind(entry, view.entries)),
+      put: setAside(refused, refusal, later),
     }
   );
 }

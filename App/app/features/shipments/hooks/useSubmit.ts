@@ -9,6 +9,7 @@ import {
   type LocalShipment,
   type OpenShipment,
   perform,
+  selectOutboxCounts,
   selectShipments,
   useOnline,
   useTagItems,
@@ -26,9 +27,14 @@ interface Submitting {
 }
 
 /** A waiting Submit leaves the shipment a draft only while it cannot go by itself. */
-function isHeldUp(shipmentId: string): Thunk<boolean> {
-  return (_dispatch, getState) =>
-    selectShipments(getState()).get(shipmentId)?.status === 'draft';
+function describeHoldUp(shipmentId: string): Thunk<string | undefined> {
+  return (_dispatch, getState) => {
+    const state = getState();
+    if (selectShipments(state).get(shipmentId)?.status !== 'draft') return;
+    return selectOutboxCounts(state).needAttention > 0
+      ? 'Submit is on hold until you settle what needs attention in Uploads'
+      : 'Submit is on hold until the work that others left on this device is sent';
+  };
 }
 
 /** Submits through the outbox, and reports success only once the server has. */
@@ -67,11 +73,8 @@ export function useSubmit(
       asked.current = true;
       device.vibrate('success');
       onAccepted();
-      if (dispatch(isHeldUp(shipment.id)))
-        notify(
-          'Submit is on hold until you settle what needs attention in Uploads',
-          'waiting',
-        );
+      const holdUp = dispatch(describeHoldUp(shipment.id));
+      if (holdUp) notify(holdUp, 'waiting');
       else if (!online || shipment.waiting)
         notify(
           'Submit will finish by itself once everything is uploaded',
