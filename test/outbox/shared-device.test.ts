@@ -259,6 +259,27 @@ test.each(['an admin signs in', 'it is enrolled again'])(
   },
 );
 
+test("after a revocation, someone who signs in by e-mail waits for the colleague's work on which theirs builds", async () => {
+  const { pin } = await org.admin.call('resetPin', { id: org.admin.id });
+  await phone.dispatch(checkIn());
+  phone.setOnline(true);
+  await handTo(org.admin, pin, OWN_PIN);
+  phone.setOnline(false);
+  await handTo(ana);
+  const id = await phone.dispatch(createShipment({ reference: 'X' }));
+  await handTo(org.admin);
+  await phone.capture(id, 'pallet');
+  await org.admin.call('revokeDevice', { id: deviceId });
+  await phone.reconnect();
+
+  await phone.signIn('admin');
+  await phone.reconnect();
+  expect(phone.refusals()).toEqual([]);
+  await phone.dispatch(sendOnBehalfOf(workOf(ana).owner));
+  await phone.reconnect();
+  expect(await takerOf('pallet')).toBe(org.admin.id);
+});
+
 test('work from before the enrolment goes once its author enters a PIN', async () => {
   await phone.signIn('operator');
   await phone.capture(

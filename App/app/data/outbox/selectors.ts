@@ -145,9 +145,20 @@ export function selectUpload(
     : undefined;
 }
 
+/** What someone did while the device was shared may build on their colleagues' work, which their own sign-in does not send. */
 export const selectStuckIds = createSelector(
-  [selectEntries, selectIsHeld],
-  findStuck,
+  [selectAllEntries, selectEntries, selectIsInLine, selectIsHeld],
+  (all, inLine, isInLine, isHeld) => {
+    const sharedUntil =
+      inLine.filter(({ owner }) => owner.deviceId).at(-1)?.position ?? 0;
+    return findStuck(
+      all.filter(
+        ({ owner, position }) =>
+          isInLine(owner) || (owner.deviceId && position < sharedUntil),
+      ),
+      entry => !isInLine(entry.owner) || isHeld(entry),
+    );
+  },
 );
 
 const FAILURES_BEFORE_OVERTAKING = 3;
