@@ -176,11 +176,11 @@ describe('modals', () => {
     await press('Reset');
     await press('Print a slip');
 
-    await waitFor(() =>
-      expect(nativeModule('RNShare').open).toHaveBeenCalledWith(
-        expect.objectContaining({ url: expect.stringMatching(/PINs\.pdf$/) }),
-      ),
-    );
+    const { open } = nativeModule('RNShare');
+    await waitFor(() => expect(open).toHaveBeenCalled());
+    // On iOS, the library hands over a list.
+    const [{ url, urls = [url] }] = open.mock.lastCall;
+    expect(urls).toEqual([expect.stringMatching(/First-PINs\.pdf$/)]);
   });
 
   test('an admin deletes a shipment from its menu, after backing out once', async () => {
