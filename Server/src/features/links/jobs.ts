@@ -1,9 +1,14 @@
-import { isLinkLive, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
+import {
+  isLinkLive,
+  MAIL_REASONS,
+  type MailOutcome,
+  ProblemError,
+} from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
-import { type RateLimits, TooOftenError } from '../../http/rate-limits';
+import type { RateLimits } from '../../http/rate-limits';
 import type { JobHandlers } from '../../jobs/jobs';
 import { deliver } from '../../mail/deliver';
 import { composeMail } from '../../mail/letter';
@@ -62,7 +67,7 @@ export function linkJobs(
       try {
         await limits.attempt('mailOnSubmit', { account: orgId }, send);
       } catch (error) {
-        if (error instanceof TooOftenError)
+        if (error instanceof ProblemError && error.problem.code === 'too_often')
           await note({
             mailStatus: 'waiting',
             mailReason: MAIL_REASONS.tooMany,
