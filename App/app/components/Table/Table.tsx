@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
 
+import { ListEnd } from '@app/components/ListEnd';
 import type { KeyPress } from '@app/components/Touchable';
 import { useSteady } from '@app/hooks/useSteady';
 import { makeStyles, radius, size } from '@app/theme';
@@ -23,7 +24,8 @@ interface TableProps<Row, Key extends string>
   extends
     TableHeadProps<Row, Key>,
     RowActions<Row>,
-    Pick<FlatListProps<Row>, 'onEndReached' | 'refreshControl'> {
+    Pick<FlatListProps<Row>, 'refreshControl'> {
+  onEndReached?: () => void;
   label: string;
   /** What a row's tick is called. */
   nameOf: (row: Row) => string;
@@ -120,18 +122,23 @@ export function Table<Row extends { id: string }, Key extends string>(
         }}
         data={rows}
         renderItem={({ item, index }) => (
-          <TableRow
-            ref={index === cursor.index ? setCursorRow : undefined}
-            id={`${prefix}${item.id}`}
-            row={item}
-            name={props.nameOf(item)}
-            index={index}
-            columns={columns}
-            open={item.id === props.openId}
-            ticked={tickedIds.has(item.id)}
-            ringed={byKeys && index === cursor.index}
-            onPress={onPress}
-          />
+          <>
+            <TableRow
+              ref={index === cursor.index ? setCursorRow : undefined}
+              id={`${prefix}${item.id}`}
+              row={item}
+              name={props.nameOf(item)}
+              index={index}
+              columns={columns}
+              open={item.id === props.openId}
+              ticked={tickedIds.has(item.id)}
+              ringed={byKeys && index === cursor.index}
+              onPress={onPress}
+            />
+            {index === rows.length - 1 &&
+              view.top > 0 &&
+              props.onEndReached && <ListEnd onDrawn={props.onEndReached} />}
+          </>
         )}
         ListHeaderComponent={head}
         stickyHeaderIndices={HEAD_STAYS}

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { LoadingState } from '@app/components/EmptyState';
+import { ListEnd } from '@app/components/ListEnd';
 import { Text } from '@app/components/Text';
 import {
   type ListedPhoto,
@@ -45,7 +46,7 @@ export function PhotoGrid({
   const shipments = useLocalShipments();
   const stepNameOf = useStepNames(list.items);
   const refreshControl = useRefreshControl(list.refresh);
-  const { fontScale, height } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const widthClass = useWidthClass();
   const [width, onLayout] = useMeasuredWidth();
 
@@ -63,14 +64,6 @@ export function PhotoGrid({
       ),
     });
   }, [list.items, timeZone, columns, tileWidth, fontScale]);
-
-  // A list that does not scroll never reports its end, as when a page's photos have been moved away.
-  const { offset: lastRowAt = 0 } = rows.at(-1) ?? {};
-  const isShort = width > 0 && lastRowAt < height;
-  const { loadMore } = list;
-  useEffect(() => {
-    if (isShort) loadMore();
-  }, [isShort, rows, loadMore]);
 
   // The list counts its own header among its children.
   const headings = useMemo(
@@ -95,6 +88,7 @@ export function PhotoGrid({
           onOpen={onOpen}
         />
       ))}
+      {row === rows.at(-1) && <ListEnd onDrawn={list.loadMore} />}
       {isHeading(row) && (
         <Text
           variant="heading"
@@ -135,7 +129,6 @@ export function PhotoGrid({
       stickyHeaderIndices={headings}
       // Android's default would be switched off as the first heading arrives, and that switch crashes the app.
       removeClippedSubviews={false}
-      onEndReached={list.loadMore}
       initialNumToRender={6}
       windowSize={5}
       refreshControl={refreshControl}
