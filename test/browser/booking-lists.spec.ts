@@ -166,6 +166,7 @@ test('an admin teaches Stowshot their workbook once, and a corrected one then sh
     await radio(listed(4), 'Use the list’s').click();
     await expectAccessible(page);
     await button(page, 'Import 1 and update 2').click();
+    await expect(page).toHaveURL(/\/shipments\?siteId=/);
     await expect
       .poll(() => shipment('HAM777777'))
       .toMatchObject({

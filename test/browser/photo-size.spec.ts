@@ -79,7 +79,11 @@ test('a large file is read from a small copy despite a cut, and a HEIC as it is'
       }
     };
   });
-  await page.route('**/api/ai-ocr', route => route.abort(), { times: 1 });
+  // Not `times: 1`: a request that is sent while Playwright removes the route can hang.
+  let tries = 0;
+  await page.route('**/api/ai-ocr', route =>
+    tries++ ? route.continue() : route.abort(),
+  );
   const copy = await scan(heavy(onItsSide));
   await expect(field(page, 'Container number')).toHaveValue('CSQU3054383');
   expect(copy.sent).toBeGreaterThan(0);
