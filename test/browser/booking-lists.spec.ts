@@ -131,6 +131,7 @@ test('an admin teaches Stowshot their workbook once, and a corrected one then sh
     await expect(listed(3)).toContainText(
       '“Bergen Fisk”: No customer has this name.',
     );
+    await expect(button(page, 'Nothing to import')).toBeVisible();
     await button(page, 'Add 2 names').click();
     await expect(listed(3)).toContainText(
       'HAM-100200 is imported without its dash',

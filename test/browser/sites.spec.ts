@@ -21,8 +21,13 @@ test('a shipment made offline starts at home, and the next container keeps its c
   const site = await addSite(org, 'Jurong', 'Asia/Singapore');
   const customer = await addCustomer(org, 'Halden Paper');
   await org.operator.call('updateMe', { homeSiteId: site.id });
+  await page.route('**/api/sites', async route => {
+    await field(page, 'Reference').waitFor();
+    await route.continue();
+  });
   await signIn(page, org.operator, '/shipments/new');
   await expect(button(page, 'Site Jurong')).toBeVisible();
+  await page.unrouteAll();
 
   await context.setOffline(true);
   await field(page, 'Reference').fill('SG-1');

@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 
 import { startingSiteId } from '@stowshot/data';
 
-import { perform, useSites, useUser } from '@app/data';
+import { perform, useRecordsLoaded, useSites, useUser } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { ShipmentForm } from './ShipmentForm';
@@ -27,10 +27,14 @@ export function NewShipmentForm({
   const dispatch = useStoreDispatch();
   const user = useUser();
   const sites = useSites();
+  const loaded = useRecordsLoaded();
+  // The form reads this once, and after a sign-in may do so before the sites have come.
+  const siteId =
+    user && (loaded ? startingSiteId(user, sites) : (user.homeSiteId ?? null));
   return (
     <ShipmentForm
       title="New shipment"
-      initial={{ ...BLANK, siteId: user && startingSiteId(user, sites) }}
+      initial={{ ...BLANK, siteId }}
       holdsPhoto={holdsPhoto}
       onSave={async ({ masterId, ...fields }) => {
         const shipmentId = newId();
