@@ -23,6 +23,14 @@ export * from './drawing/ink';
 export * from './drawing/on-photo';
 export * from './drawing/strokes';
 export * from './drawing/svg-files';
+export {
+  type Catalogue,
+  i18n,
+  takeLanguageFrom,
+  type Words,
+} from './language/i18n';
+export * from './language/languages';
+export * from './language/load-language';
 export * from './limits';
 export * from './model/booking-list';
 export * from './model/changes';

@@ -31,6 +31,7 @@ import { createRouter } from './http/router';
 import { REQUEST_CONNECTIONS } from './http/transactions';
 import { startJobRunner } from './jobs/job-runner';
 import { upkeepJobs } from './jobs/upkeep';
+import { loadLanguages } from './language';
 import type { Mailer } from './mail/mailer';
 import { createHandlers } from './routes';
 import type { Services } from './services';
@@ -67,6 +68,7 @@ async function assemble(
   onClose: Services['onClose'],
 ): Promise<Listener> {
   await requireWriteAccess(files);
+  await loadLanguages();
 
   const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
   // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.

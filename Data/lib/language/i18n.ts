@@ -1,0 +1,65 @@
+import { type I18n, setupI18n } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+import { mapValues, memoize } from 'es-toolkit';
+
+import type { Language } from './languages';
+
+/** A message that is put into words when it is shown, so that a table or a schema need not know the language. */
+export type Words = () => string;
+
+/** Translations by their English. */
+export type Catalogue = Record<string, string>;
+
+type Values = Record<string, string | number>;
+
+/** For English that needs two translations: `{ id: 'Close [a shipment]', message: 'Close' }`. */
+interface Homonym {
+  id: string;
+  message: string;
+}
+
+const compile = memoize((message: string) => compileMessage(message));
+
+function speakerOf(locale: Language, catalogue: Catalogue): I18n {
+  const messages = { [locale]: catalogue };
+  return setupI18n({ locale, messages }).setMessagesCompiler(compile);
+}
+
+const english = speakerOf('en', {});
+const speakers = new Map<Language, I18n>([['en', english]]);
+let wanted = (): Language => 'en';
+
+const speaker = (): I18n => speakers.get(wanted()) ?? english;
+
+export function learnLanguage(language: Language, catalogue: Catalogue): void {
+  speakers.set(language, speakerOf(language, catalogue));
+}
+
+/** An entry point says where the language comes from: the app has one at a time, the server one for each request. */
+export function takeLanguageFrom(source: () => Language): void {
+  wanted = source;
+}
+
+// Lingui decodes \x41 and the like in the finished sentence, which would alter a name that somebody typed.
+const asTyped = (value: string | number): string | number =>
+  typeof value === 'string' ? value.replaceAll('\\', '\\x5c') : value;
+
+/** Lingui, in the present language. Its extractor finds messages by the name `i18n.t`. */
+export const i18n = {
+  /** English stands in for a language that has not been loaded. */
+  get language(): Language {
+    return speaker().locale as Language;
+  },
+
+  /** Translates an ICU message: `i18n.t('{count, plural, one {# photo} other {# photos}}', { count })`. */
+  t(english: string | Homonym, values: Values = {}): string {
+    const { id, message } =
+      typeof english === 'string' ? { id: english, message: english } : english;
+    return speaker().t(id, mapValues(values, asTyped), { message });
+  },
+
+  /** 2,000 in English, 2.000 in Vietnamese. */
+  number(value: number, format?: Intl.NumberFormatOptions): string {
+    return speaker().number(value, format);
+  },
+};

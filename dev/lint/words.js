@@ -1,0 +1,46 @@
+import lingui from 'eslint-plugin-lingui';
+
+import { wholeMessages } from './whole-messages.js';
+
+/** Refuses a bare string wherever a person could come to read it. */
+export const words = {
+  files: ['{App,Data,Server,packages/report-pdf}/**/*.{ts,tsx}'],
+  ignores: [
+    '**/*.{test,stories}.{ts,tsx}',
+    'App/.storybook/**',
+    'Data/lib/language/languages.ts',
+    'Server/src/db/migrations/**',
+    // For whoever runs the server, or writes a program against it.
+    'Server/src/{main,settings,verify}.ts',
+    'Server/src/verify/**',
+    'Server/src/http/openapi.ts',
+  ],
+  plugins: { lingui, stowshot: { rules: { 'whole-messages': wholeMessages } } },
+  rules: {
+    'stowshot/whole-messages': 'error',
+    'lingui/no-unlocalized-strings': [
+      'error',
+      {
+        // Codes, keys, paths and the names of headers and screens: no spaces, and not simply a capitalised word.
+        ignore: ['^(?![A-Z][a-z]+[.:?!…]?$)\\S*$', '^[^A-Za-z]*$'],
+        ignoreNames: ['className', 'summary', 'fontFamily', 'd', 'transform'],
+        ignoreFunctions: [
+          'i18n.t',
+          'Error',
+          '*.meta',
+          '*.navigate',
+          'console.*',
+          'logger.*',
+          '*.logger.*',
+          'log.*',
+          '*.select',
+          '*.selectFrom',
+          '*.innerJoin',
+          '*.leftJoin',
+          '*.where',
+          '*.as',
+        ],
+      },
+    ],
+  },
+};
