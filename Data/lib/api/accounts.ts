@@ -92,6 +92,7 @@ export const accountEndpoints = {
     method: 'get',
     path: '/users/me',
     access: 'account',
+    forDevices: true,
     summary: 'The signed-in user',
     input: noInput,
     reply: userSchema,

@@ -31,6 +31,8 @@ export interface Endpoint {
   repliesOnRequest?: true;
   /** It can wait on a device. The header `Done-At` says since when, and `On-Behalf-Of` whose work an admin is sending. */
   forColleagues?: true;
+  /** An `account` route that also admits a shared device, which has no account to change. */
+  forDevices?: true;
   /** A shared device may leave out `On-Behalf-Of`, which its other writes need. */
   workerOptional?: true;
   /** The media type of the file that the route serves. */

@@ -88,9 +88,7 @@ async function admit(
   const caller = await identify(request, endpoint);
   const { orgId, isDevice } = caller.user;
   if (access === 'account') {
-    // A shared device has no account to change.
-    if (isDevice && endpoint !== endpoints.getMe)
-      throw new ProblemError('forbidden');
+    if (isDevice && !endpoint.forDevices) throw new ProblemError('forbidden');
     return { caller };
   }
   if (!orgId) throw new ProblemError('forbidden');
