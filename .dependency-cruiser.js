@@ -88,6 +88,7 @@ export default {
       'users',
       'directorySettings',
       'deviceSettings',
+      'integrations',
     ]),
     ...featuresInOrder('Server/src/features', [
       'health',

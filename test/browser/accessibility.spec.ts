@@ -75,6 +75,7 @@ const VISITS = {
   AddPeople: ['One on each line', 'Last day'],
   SharedDevices: ['Not scanned yet', 'Handheld'],
   NewDevice: ['Device name'],
+  OtherSystems: ['Other systems'],
   Customers: ['Acme', 'Report for customers'],
   CustomerEditor: ['Delete customer'],
   Sites: ['Bergen'],

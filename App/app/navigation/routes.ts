@@ -95,6 +95,7 @@ export type StackParams = {
   AddPeople: undefined;
   SharedDevices: undefined;
   NewDevice: undefined;
+  OtherSystems: undefined;
   Customers: undefined;
   /** An id of `new`, here and for a site, adds one. */
   CustomerEditor: { customerId: string };

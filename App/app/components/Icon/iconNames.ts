@@ -96,6 +96,7 @@ export const ICON_NAMES = [
   'pencil-outline',
   'plus',
   'plus-minus-variant',
+  'power-plug-outline',
   'printer-outline',
   'qrcode',
   'qrcode-scan',

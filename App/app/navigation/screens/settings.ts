@@ -157,6 +157,17 @@ export const SETTINGS_SCREENS = {
           .NewDeviceScreen,
     ),
   },
+  OtherSystems: {
+    path: 'settings/other-systems',
+    title: 'Other systems',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/integrations/screens/OtherSystemsScreen'))
+          .OtherSystemsScreen,
+    ),
+  },
   Customers: {
     path: 'settings/customers',
     title: 'Customers',

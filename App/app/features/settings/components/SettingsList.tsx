@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { countOf, i18n } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
@@ -41,6 +41,7 @@ export type SettingsPageName =
   | 'Templates'
   | 'Users'
   | 'SharedDevices'
+  | 'OtherSystems'
   | 'Customers'
   | 'Sites'
   | 'DeletedShipments';
@@ -178,6 +179,11 @@ export function SettingsList({
             label="Sites"
             value={sizeOf(sites)}
             {...linkTo('Sites')}
+          />
+          <Row
+            leading={<IconTile name="power-plug-outline" />}
+            label={i18n.t('Other systems')}
+            {...linkTo('OtherSystems')}
           />
           <Row
             leading={<IconTile name="trash-can-outline" />}
