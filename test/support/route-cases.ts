@@ -134,6 +134,10 @@ export function routeCases(
       'device',
       () => worker().then(({ id, pin }) => ({ personId: id, pin })),
     ],
+    setWorkerLanguage: [
+      'device',
+      () => ({ personId: org.operator.id, language: 'pl' }),
+    ],
     addWorkers: ['admin', () => ({ names: [randomUUID()] })],
     resetPin: ['admin', () => idOf(worker())],
     removePin: ['admin', () => idOf(worker())],

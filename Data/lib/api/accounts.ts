@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { lineSchema } from '../model/fields';
+import { ownLanguageSchema } from '../model/language';
 import {
   codeDetailsSchema,
   displayNameSchema,
@@ -101,9 +102,10 @@ export const accountEndpoints = {
     method: 'patch',
     path: '/users/me',
     access: 'account',
-    summary: 'Change your display name, home site or exception mail',
+    summary: 'Change your display name, language, home site or exception mail',
     input: z.object({
       displayName: displayNameSchema.optional(),
+      language: ownLanguageSchema.optional(),
       homeSiteId: placeEditSchema.shape.homeSiteId,
       mailOnException: z
         .boolean('Mail on exception must be true or false')

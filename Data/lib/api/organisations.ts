@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { daySchema, idSchema } from '../model/fields';
 import { joinOptionsSchema } from '../model/join-options';
+import { ownLanguageSchema } from '../model/language';
 import {
   organisationEditSchema,
   organisationFieldsSchema,
@@ -142,7 +143,7 @@ export const organisationEndpoints = {
     path: '/users/:id',
     access: 'admin',
     summary:
-      'Change a role, customer, home site, name or last day, or remove or restore a member',
+      'Change a role, customer, home site, name, last day or language, or remove or restore a member',
     input: byId.extend({
       role: roleSchema.optional(),
       active: z.boolean('Active must be true or false').optional(),
@@ -150,6 +151,7 @@ export const organisationEndpoints = {
       // Only for people without e-mail.
       displayName: displayNameSchema.optional(),
       lastDay: daySchema.nullable().optional(),
+      language: ownLanguageSchema.optional(),
     }),
     reply: userSchema,
   },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { countSchema, daySchema, idSchema } from '../model/fields';
+import { ownLanguageSchema } from '../model/language';
 import {
   deviceCodeSchema,
   deviceFieldsSchema,
@@ -97,6 +98,14 @@ export const sharedDeviceEndpoints = {
       }),
     reply: workerSchema,
   },
+  setWorkerLanguage: {
+    method: 'put',
+    path: '/device/language',
+    access: 'device',
+    summary: 'Change the language of a worker who has unlocked this device',
+    input: z.object({ personId: idSchema, language: ownLanguageSchema }),
+    reply: userSchema.pick({ language: true }),
+  },
   addWorkers: {
     method: 'post',
     path: '/workers',
@@ -112,6 +121,7 @@ export const sharedDeviceEndpoints = {
           `At most ${LIMITS.workersAtOnce} people can be added at once`,
         ),
       lastDay: daySchema.nullable().optional(),
+      language: ownLanguageSchema.optional(),
       homeSiteId: placeEditSchema.shape.homeSiteId,
     }),
     reply: z.object({ items: z.array(firstPinSchema) }),

@@ -16,7 +16,17 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 /** The first of a device's wishes, such as `pl-PL`, that Stowshot speaks. */
 export function matchLanguage(tags: readonly string[]): Language {
   const codes = tags.map(tag => tag.toLowerCase().split(/[-_]/)[0]);
-  return (
-    codes.flatMap(code => LANGUAGES.filter(known => known === code))[0] ?? 'en'
-  );
+  return codes.map(knownLanguage).find(Boolean) ?? 'en';
+}
+
+/** Undefined for none, and for one that a later version has added. */
+export function knownLanguage(
+  code: string | null | undefined,
+): Language | undefined {
+  return LANGUAGES.find(known => known === code);
+}
+
+/** For `lang` and `Content-Language`. Chinese names its script, by which a browser picks the font. */
+export function languageTag(language: Language): string {
+  return language === 'zh' ? 'zh-Hans' : language;
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { LANGUAGES } from '../language/languages';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import {
@@ -10,6 +11,7 @@ import {
   lineSchema,
   optionalLineSchema,
 } from './fields';
+import { languageSchema } from './language';
 
 export const REPORT_LAYOUTS = ['columns', 'checklist'] as const;
 export type ReportLayout = (typeof REPORT_LAYOUTS)[number];
@@ -24,6 +26,7 @@ export const templateFieldsSchema = z.object({
     .enum(REPORT_LAYOUTS, 'Layout must be columns or checklist')
     .optional(),
   paper: z.enum(PAPER_SIZES, 'Paper must be a4 or letter').optional(),
+  language: languageSchema.optional(),
   columns: z
     .array(idSchema, 'Columns must be a list of tag item ids')
     .min(1, 'Choose at least one column')
@@ -42,6 +45,7 @@ export const seenTemplateSchema = z
       header: z.string().nullable(),
       layout: z.string(),
       paper: z.string(),
+      language: z.string(),
       columns: z.array(idSchema),
       photosPerRow: z.int(),
       runOnSubmit: z.boolean(),
@@ -58,6 +62,8 @@ export const reportTemplateSchema = z
     header: z.string(),
     layout: openEnum(REPORT_LAYOUTS).default('columns'),
     paper: openEnum(PAPER_SIZES).default('a4'),
+    /** Of its reports, and of the mails that carry them to customers. */
+    language: openEnum(LANGUAGES).default('en'),
     columns: z.array(idSchema),
     photosPerRow: z.int(),
     runOnSubmit: z.boolean(),

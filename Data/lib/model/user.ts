@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { LANGUAGES } from '../language/languages';
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 import { FORMER_USER, passesForFormerUser } from './former-user';
@@ -72,6 +73,8 @@ export const userSchema = z
     lastDay: z.string().nullable().default(null),
     /** A `first` PIN came from an admin, and must be changed before they can work. */
     pinState: openEnum(['none', 'first', 'chosen']).default('none'),
+    /** Null for the language of the device that they are using. */
+    language: openEnum(LANGUAGES).nullable().default(null),
     /** True for the session of a shared device, which is no person. The id and name are then the device's. */
     isDevice: z.boolean().optional(),
   })

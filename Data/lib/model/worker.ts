@@ -36,6 +36,7 @@ export const workerSchema = z
     displayName: z.string(),
     lastDay: z.string().nullable(),
     homeSiteId: idSchema.nullable(),
+    language: userSchema.shape.language,
     /** Changes whenever the PIN does, and tells nothing about it. */
     pinVersion: z.string(),
     /** They have only the first PIN that an admin gave them. */

@@ -33,6 +33,7 @@ import { listImports } from './migrations/029-list-imports';
 import { shipmentSorts } from './migrations/030-shipment-sorts';
 import { linksCustomer } from './migrations/031-links-customer';
 import { sharedDevices } from './migrations/032-shared-devices';
+import { languages } from './migrations/033-languages';
 
 function script(statements: string): Migration {
   return {
@@ -75,6 +76,7 @@ const MIGRATIONS = {
   '030-shipment-sorts': script(shipmentSorts),
   '031-links-customer': script(linksCustomer),
   '032-shared-devices': script(sharedDevices),
+  '033-languages': script(languages),
 };
 
 export function createMigrator(db: Database): Migrator {

@@ -4,6 +4,7 @@ import type {
   CameraSize,
   Damage,
   HistoryEntry,
+  Language,
   ListLayout,
   ListValues,
   MailOutcome,
@@ -83,6 +84,7 @@ export interface OrgTables extends DeviceTables, OutgoingTables {
     homeSiteId: string | null;
     mailOnException: Generated<boolean>;
     lastDay: string | null;
+    language: User['language'];
     pinState: Generated<User['pinState']>;
     createdAt: Generated<Instant>;
   };
@@ -193,9 +195,10 @@ export interface OrgTables extends DeviceTables, OutgoingTables {
     searchKey: string;
   };
   reportTemplates: Owned &
-    Omit<TemplateFields, 'layout' | 'paper' | 'runOnSubmit'> & {
+    Omit<TemplateFields, 'layout' | 'paper' | 'language' | 'runOnSubmit'> & {
       layout: Generated<ReportLayout>;
       paper: Generated<PaperSize>;
+      language: Generated<Language>;
       runOnSubmit: Generated<boolean>;
       authors: Generated<Authors>;
       createdAt: Generated<Instant>;
@@ -263,6 +266,8 @@ export interface Tables extends OrgTables {
     email: string;
     displayName: string;
     passwordHash: string;
+    /** While they are a member, it is changed there, and a trigger copies it here. */
+    language: Language | null;
   };
   sessions: {
     id: Generated<string>;

@@ -20,6 +20,7 @@ import { ProblemError } from '@stowshot/data';
 import { takePass } from '../features/links/own-look';
 import { serialiseError } from '../logger';
 import type { Services } from '../services';
+import { speakCallersLanguage } from './language';
 import { sendProblem } from './problems';
 
 // A share link's token, and the code of a mailed link whose "?" a mail program has escaped.
@@ -97,6 +98,7 @@ export function createApp(
   );
   app.use(['/shared', '/api/shared'], forbidIndexing);
   app.get('/shared/:token', takePass(settings));
+  app.use('/api', speakCallersLanguage);
   app.use('/api', apiPolicy, cookieParser(), api, noSuchRoute);
   app.use(website, noSuchRoute);
   app.use(sendProblem);

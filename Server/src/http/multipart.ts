@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import busboy, { type Busboy } from 'busboy';
@@ -8,6 +9,7 @@ import { LIMITS, ProblemError } from '@stowshot/data';
 
 import type { FileStore, StagedFile } from '../files/file-store';
 import { keepUploadPace } from '../jobs/upload-pace';
+import { keepLanguage } from '../language';
 import { fieldProblem } from '../utils/field-problem';
 
 export interface ReceivedFile extends StagedFile {
@@ -84,15 +86,19 @@ export async function receiveUpload(
       fail(new ProblemError('too_large'));
     else fields.set(name, value);
   });
-  parser.on('file', (name, file) => {
+  const onFile = (name: string, file: Readable): void => {
     file.on('error', () => fail(new ProblemError('upload_interrupted')));
-    file.on('limit', () => fail(photoTooLarge()));
+    file.on(
+      'limit',
+      keepLanguage(() => fail(photoTooLarge())),
+    );
     // Left open if the disk fails, so that the disk is reported and not the upload.
     const chunks = file.iterator({ destroyOnReturn: false });
     if (name !== 'image') fail(noImage());
     else if (staging) fail(fieldProblem('image', 'Send one photo at a time'));
     else staging = stageHashed(files, chunks).catch(fail);
-  });
+  };
+  parser.on('file', keepLanguage(onFile));
   parser.on('partsLimit', () => fail(new ProblemError('too_large')));
   finished(request).catch(() => fail(new ProblemError('upload_interrupted')));
 

@@ -5,12 +5,15 @@ import {
   Logger as WorkerLogger,
   run,
   type Runner,
-  type TaskList,
+  type Task,
   type WorkerEvents,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import { knownLanguage } from '@stowshot/data';
+
+import { inLanguage } from '../language';
 import { type JobHandlers, type JobName, SHARES } from './jobs';
 
 // These are left when one organisation has used up all its shares.
@@ -44,6 +47,15 @@ function usedUpShares(running: readonly Job[]): string[] {
   );
 }
 
+function inOrderedLanguage(task: Task): Task {
+  return (stored, helpers) => {
+    const { language, ...payload } = stored as { language?: string };
+    return inLanguage(knownLanguage(language) ?? 'en', () =>
+      task(payload, helpers),
+    );
+  };
+}
+
 export function startJobRunner(
   pool: Pool,
   handlers: JobHandlers,
@@ -64,7 +76,12 @@ export function startJobRunner(
 
   return run({
     pgPool: pool,
-    taskList: handlers as TaskList,
+    taskList: Object.fromEntries(
+      Object.entries(handlers).map(([name, task]) => [
+        name,
+        inOrderedLanguage(task as Task),
+      ]),
+    ),
     crontab: CRONTAB,
     concurrency: WORKERS,
     pollInterval: EACH_WORKER_LOOKS_EVERY_MS,

@@ -3,6 +3,8 @@ import { availableParallelism } from 'node:os';
 import type { JobHelpers } from 'graphile-worker';
 import { type QueryExecutorProvider, sql } from 'kysely';
 
+import { i18n } from '@stowshot/data';
+
 import { secondsFromNow } from '../db/rows';
 
 interface StoredPhoto {
@@ -83,6 +85,15 @@ export const SHARES: Partial<Record<JobName, number>> = {
   renewReport: 1,
 };
 
+/** These run in the language of the request that ordered them, and all others in English. */
+const SPEAKING: readonly JobName[] = [
+  'mailSignUp',
+  'mailReset',
+  'mailInvitation',
+  'mailLink',
+  'mailException',
+];
+
 /** How long a job waits for the rest of a burst of changes to a shipment. */
 export const QUIET_SECONDS = 3;
 
@@ -108,7 +119,13 @@ export async function addJob<Name extends JobName>(
   payload: Payloads[Name],
   { replacesTwin, afterSeconds = 0 }: JobOptions = {},
 ): Promise<void> {
-  const json = JSON.stringify(payload);
+  const { language } = i18n;
+  // The runner takes the language out again. It is no part of the key, so a twin in another language is still a twin.
+  const json = JSON.stringify(
+    language !== 'en' && SPEAKING.includes(name)
+      ? { ...(payload as object), language }
+      : payload,
+  );
   await sql`select from graphile_worker.add_job(
     ${name}, ${json}, priority => ${PRIORITIES[name]}, run_at => ${secondsFromNow(afterSeconds)},
     job_key => ${replacesTwin ? keyOf(name, payload) : null}, flags => ${flagsOf(name, payload)}

@@ -8,6 +8,8 @@ import { setMaxListeners } from 'node:events';
 
 import { type ProblemCode, ProblemError } from '@stowshot/data';
 
+import { keepLanguage } from '../language';
+
 /** A person waits for it; it is due, but nobody waits; or it starts only when its lane has nothing else to do. */
 const RANKS = { awaited: 0, background: 1, spare: 2 };
 export type Urgency = keyof typeof RANKS;
@@ -183,7 +185,7 @@ export function createLane({
       const order = orderFor(asker, key);
       let leave = (): void => undefined;
       const outcome = new Promise(settle => {
-        const wish = { asker, work, settle };
+        const wish = { asker, work: keepLanguage(work), settle };
         order.wishes.push(wish);
         leave = () => withdraw(order, wish);
       });

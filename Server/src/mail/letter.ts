@@ -1,7 +1,7 @@
 import escape from 'escape-html';
 import sharp from 'sharp';
 
-import { BRAND, markSvg } from '@stowshot/data';
+import { BRAND, i18n, languageTag, markSvg } from '@stowshot/data';
 
 import type { Mail } from './mailer';
 
@@ -120,7 +120,7 @@ function codeHtml({ code }: Letter): string {
 
 function asHtml(letter: Letter): string {
   return `<!doctype html>
-<html lang="en">
+<html lang="${languageTag(i18n.language)}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escape(letter.subject)}</title></head>
 <body style="margin:0;background:#F2F2F6">
 <table ${TABLE} width="100%" bgcolor="#F2F2F6"><tr><td align="center" style="padding:32px 16px">
@@ -149,6 +149,7 @@ export function composeMail(to: string, letter: Letter): Mail {
   return {
     to,
     replyTo: letter.replyTo,
+    headers: { 'Content-Language': languageTag(i18n.language) },
     subject: letter.subject,
     text: asText(letter),
     html: asHtml(letter),

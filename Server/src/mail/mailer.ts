@@ -13,6 +13,7 @@ export interface Mail {
    * that see the same id keep one copy.
    */
   identity?: unknown[] | undefined;
+  headers: { 'Content-Language': string };
   subject: string;
   text: string;
   html: string;

@@ -131,6 +131,7 @@ export function createWorld(measure: World['measure']): World {
     homeSiteId: null,
     mailOnException: false,
     lastDay: null,
+    language: null,
     pinState: 'none' as const,
   };
   for (const role of ROLES)

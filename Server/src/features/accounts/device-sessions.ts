@@ -18,6 +18,7 @@ const AS_A_USER = {
   customerId: null,
   mailOnException: false,
   lastDay: null,
+  language: null,
   pinState: 'none',
 } satisfies Partial<User>;
 

@@ -2,6 +2,7 @@ import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
+import { inLanguageOf } from '../../language';
 import { deliver } from '../../mail/deliver';
 import { composeMail, type Letter } from '../../mail/letter';
 import type { Mailer } from '../../mail/mailer';
@@ -31,7 +32,7 @@ async function writeInvitation(
   db: Database,
   origin: string,
   match: OfferMatch,
-): Promise<{ to: string; letter: Letter } | undefined> {
+): Promise<{ to: string; write: () => Letter } | undefined> {
   const found = (await findOffers(db, match)).find(({ expired }) => !expired);
   if (!found) return undefined;
 
@@ -43,7 +44,7 @@ async function writeInvitation(
     email,
     expiresAt,
   });
-  return { to: email, letter: invitationLetter(origin, code, found) };
+  return { to: email, write: () => invitationLetter(origin, code, found) };
 }
 
 export function accountJobs(
@@ -59,7 +60,7 @@ export function accountJobs(
     if (await findAccount(db, email)) return alreadySignedUpLetter(origin);
     if (!(await admitsStrangers(db, settings))) {
       const invited = await writeInvitation(db, origin, { 'i.email': email });
-      return invited?.letter ?? invitationNeededLetter();
+      return invited?.write() ?? invitationNeededLetter();
     }
     const expiresAt = inHours(SIGN_UP_HOURS);
     const code = await issueCode(db, { purpose: 'signUp', email, expiresAt });
@@ -67,13 +68,17 @@ export function accountJobs(
   }
 
   return {
-    mailSignUp: async ({ email }) => send(email, await answerSignUp(email)),
+    mailSignUp: async ({ email }) =>
+      inLanguageOf(await findAccount(db, email), async () =>
+        send(email, await answerSignUp(email)),
+      ),
 
     async mailReset({ email }) {
-      if (!(await findAccount(db, email))) return;
+      const account = await findAccount(db, email);
+      if (!account) return;
       const expiresAt = inHours(RESET_HOURS);
       const code = await issueCode(db, { purpose: 'reset', email, expiresAt });
-      await send(email, resetLetter(origin, code));
+      await inLanguageOf(account, () => send(email, resetLetter(origin, code)));
     },
 
     async mailInvitation({ orgId, invitationId }, { job }) {
@@ -82,8 +87,11 @@ export function accountJobs(
         'i.id': invitationId,
       });
       if (!invited) return;
-      const { to: email, letter } = invited;
-      await deliver(mailer, composeMail(email, letter), job, outcome =>
+      const { to: email, write } = invited;
+      const mail = inLanguageOf(await findAccount(db, email), () =>
+        composeMail(email, write()),
+      );
+      await deliver(mailer, mail, job, outcome =>
         noteInvitationMail(
           scopeTo(db, asServer(orgId)),
           { id: invitationId, email },

@@ -36,7 +36,7 @@ export function insertAccount(
 export function updateAccount(
   db: Database,
   email: string,
-  changes: Partial<Pick<Account, 'displayName' | 'passwordHash'>>,
+  changes: Partial<Pick<Account, 'displayName' | 'passwordHash' | 'language'>>,
 ): Promise<Account> {
   return db
     .updateTable('accounts')
@@ -58,6 +58,7 @@ function selectUsers(db: Database) {
       'members.orgId',
       'accounts.displayName',
       'accounts.email',
+      'accounts.language',
       eb.fn.coalesce('members.role', eb.val<Role>('viewer')).as('role'),
       eb.lit(true).as('active'),
       'members.customerId',

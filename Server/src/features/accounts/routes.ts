@@ -113,8 +113,13 @@ export function accountRoutes(
 
     async updateMe({ db, user, input }) {
       const { displayName, ...choices } = input;
-      if (Object.keys(choices).length > 0) {
-        if (!user.orgId) throw new ProblemError('forbidden');
+      const { language, ...ofMembers } = choices;
+      if (!user.orgId) {
+        if (Object.keys(ofMembers).length > 0)
+          throw new ProblemError('forbidden');
+        if (language !== undefined)
+          await updateAccount(db, user.email, { language });
+      } else if (Object.keys(choices).length > 0) {
         await updateOwnChoices(
           scopeTo(db, asServer(user.orgId)),
           user.id,

@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import { asMember } from '../../db/principal';
 import { scopeTo } from '../../db/scope';
 import type { Context, Member } from '../../http/handler';
+import { inLanguage } from '../../language';
 import { endedSession } from '../accounts/device-sessions';
 import { findSignedInMembers } from '../accounts/queries';
 import { settleEpoch } from './epoch';
@@ -61,7 +62,8 @@ export async function startFeed(
     const room: WaitingRoom =
       rooms.get(audience) ??
       openWaitingRoom({
-        read: question => readFor(member, question),
+        // One page goes to all who wait, whatever they speak.
+        read: question => inLanguage('en', () => readFor(member, question)),
         findMembers: sessionIds => findSignedInMembers(db, orgId, sessionIds),
         onEmpty: () => rooms.get(audience) === room && rooms.delete(audience),
       });

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { JobHandlers } from '../../jobs/jobs';
+import { inLanguageOf } from '../../language';
 import { deliver } from '../../mail/deliver';
 import { composeMail } from '../../mail/letter';
 import type { Mailer } from '../../mail/mailer';
@@ -65,8 +66,13 @@ export function exceptionMailJobs(
       if (!wantsExceptionMail(admin, facts.shipment))
         throw new Error('The shipment changed while its mail was written');
 
-      const letter = exceptionLetter(facts, settings.PUBLIC_URL);
-      const mail = { ...composeMail(admin.email, letter), identity: [order] };
+      const mail = inLanguageOf(admin, () => ({
+        ...composeMail(
+          admin.email,
+          exceptionLetter(facts, settings.PUBLIC_URL),
+        ),
+        identity: [order],
+      }));
       await deliver(mailer, mail, job, outcome =>
         noteOutcome(db, order, outcome),
       );

@@ -10,10 +10,12 @@ import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { RateLimits } from '../../http/rate-limits';
 import type { JobHandlers } from '../../jobs/jobs';
+import { inLanguageOf } from '../../language';
 import { deliver } from '../../mail/deliver';
 import { composeMail } from '../../mail/letter';
 import type { Mailer } from '../../mail/mailer';
 import type { Settings } from '../../settings';
+import { keptTemplate } from '../reports/queries';
 import { writeLetter } from './letters';
 import { linkContacts, revokeUnlessDue } from './mail-on-submit';
 import { findLink, noteLinkMail, type StoredLink } from './queries';
@@ -58,9 +60,10 @@ export function linkJobs(
         return;
       }
       const { url } = addressOf(settings, link.selector);
-      const letter = await writeLetter(db, link, url);
-      const identity = [linkId, job.id];
-      const mail = { ...composeMail(email, letter), identity };
+      const mail = await inLanguageOf(keptTemplate(link), async () => ({
+        ...composeMail(email, await writeLetter(db, link, url)),
+        identity: [linkId, job.id],
+      }));
       const send = (): Promise<void> => deliver(mailer, mail, job, note);
       // A mail that a person asked for was counted with their request.
       if (!link.automatic || link.resent) return send();

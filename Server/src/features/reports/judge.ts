@@ -19,7 +19,6 @@ import {
   atOneMoment,
   type CommonFacts,
   type Facts,
-  nameOf,
   readCommonFacts,
 } from './content';
 import {
@@ -30,7 +29,7 @@ import {
   type StoredReport,
   type Verdict,
 } from './queries';
-import { digest, versionOf } from './version';
+import { digest, printedNameOf, versionOf } from './version';
 
 function isCurrent(
   { version, printedName, generatedBy }: StoredReport,
@@ -39,7 +38,7 @@ function isCurrent(
 ): boolean {
   return (
     version === currentVersion &&
-    (printedName === null || printedName === nameOf(facts, generatedBy))
+    (printedName === null || printedName === printedNameOf(facts, generatedBy))
   );
 }
 

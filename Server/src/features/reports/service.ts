@@ -15,7 +15,7 @@ import type { Asker } from '../../jobs/turns';
 import { recordHistory } from '../history/record';
 import { requireShipment } from '../shipments/queries';
 import { findTemplates, requireTemplate } from '../templates/queries';
-import { type Facts, nameOf, readCommonFacts, readFacts } from './content';
+import { type Facts, readCommonFacts, readFacts } from './content';
 import {
   currentReports,
   findReports,
@@ -29,7 +29,7 @@ import {
   requireStoredReport,
 } from './queries';
 import { type Printing, type PrintingTurn, storePdf } from './store-pdf';
-import { versionOf } from './version';
+import { printedNameOf, versionOf } from './version';
 
 /** Unless a colleague requested it, a report is listed under the submitter, and its PDF names nobody. */
 type Cause = 'request' | 'customer' | 'submit' | 'latePhotos';
@@ -86,7 +86,7 @@ async function makeReport(
       template,
       shipmentReference: reference,
       generatedBy: user.id,
-      printedName: generatedBy && nameOf(facts, generatedBy),
+      printedName: generatedBy && printedNameOf(facts, generatedBy),
       automatic: !generatedBy,
       forCustomer: cause === 'customer',
       renewal,

@@ -17,8 +17,9 @@ import {
   zoneOf,
 } from '@stowshot/data';
 
+import { inLanguage } from '../../language';
 import { fingerprint } from '../../utils/fingerprint';
-import type { Facts } from './content';
+import { type Facts, nameOf } from './content';
 
 const IDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -86,16 +87,14 @@ export function layoutOf({
   name,
   runOnSubmit,
   createdAt,
+  language,
   ...printed
 }: ReportTemplate): string {
-  return digest(printed);
+  // English is left out, as it is in the versions of reports that are older than languages.
+  return digest({ ...printed, language: language !== 'en' && language });
 }
 
-/** The template is null for an old report that has outlived its own. */
-export function versionOf(
-  facts: Facts,
-  template: ReportTemplate | null,
-): string {
+function digestPrinted(facts: Facts, template: ReportTemplate | null): string {
   // Of the steps, labels and people, only those count that this report shows.
   const { allSteps, frozenSteps = [], formerLabels, people, ...rest } = facts;
   const { shipment, photos } = facts;
@@ -123,4 +122,17 @@ export function versionOf(
   const mentioned = new Set(JSON.stringify(printed).match(IDS));
   const names = people.filter(({ id }) => mentioned.has(id)).map(shownName);
   return digest([printed, names]);
+}
+
+/** The same in whatever language it is asked for. The template is null for an old report that has outlived its own. */
+export function versionOf(
+  facts: Facts,
+  template: ReportTemplate | null,
+): string {
+  return inLanguage('en', () => digestPrinted(facts, template));
+}
+
+/** Whom a report names as having generated it. This is stored and compared, so "Former user" stays English. */
+export function printedNameOf(facts: Facts, userId: string): string {
+  return inLanguage('en', () => nameOf(facts, userId));
 }

@@ -63,7 +63,7 @@ export async function addWorkers(
   input: ParsedInput<'addWorkers'>,
 ): Promise<FirstPin[]> {
   const { id: listId = randomUUID(), names } = input;
-  const { lastDay = null, homeSiteId = null } = input;
+  const { lastDay = null, homeSiteId = null, language = null } = input;
   const { id: orgId } = await lockOrganisation(db);
   // A repeat finds the same people, even if its list was edited. No account has an id of this kind.
   const people = names.map(displayName => ({
@@ -78,7 +78,7 @@ export async function addWorkers(
     throw fieldProblem('lastDay', 'This day has already passed');
   await refuseTooMany(db, ids, dayInZone(now, timeZone));
 
-  const terms = { lastDay, homeSiteId };
+  const terms = { lastDay, homeSiteId, language };
   const standing = { email: '', role: 'operator', pinState: 'first' } as const;
   const added = await db
     .insertInto('members')

@@ -17,7 +17,7 @@ import { saveDevice } from './devices';
 type Standing = Pick<User, 'active' | 'role' | 'lastDay'>;
 
 export type PinHolder = Standing &
-  Pick<User, 'id' | 'displayName' | 'homeSiteId'> & {
+  Pick<User, 'id' | 'displayName' | 'homeSiteId' | 'language'> & {
     version: string;
     hash: string | null;
     setAt: string;
@@ -41,18 +41,19 @@ export async function findPinHolders(
     .selectFrom('members')
     .innerJoin('pins', 'pins.memberId', 'members.id')
     .select(['id', 'displayName', 'homeSiteId', 'active', 'role', 'lastDay'])
-    .select(['version', 'hash', 'setAt']);
+    .select(['language', 'version', 'hash', 'setAt']);
   const found = await (ids ? all.where('id', '=', anyOf(ids)) : all).execute();
   return found.sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
 
 export function toWorker(holder: PinHolder): Worker {
-  const { id, displayName, lastDay, homeSiteId } = holder;
+  const { id, displayName, lastDay, homeSiteId, language } = holder;
   return {
     id,
     displayName,
     lastDay,
     homeSiteId,
+    language,
     pinVersion: holder.version,
     mustChangePin: !holder.hash,
   };

@@ -4,6 +4,7 @@ import { withinShare } from '../../http/transactions';
 import type { Services } from '../../services';
 import { setSessionCookie } from '../accounts/cookie';
 import type { Tokens } from '../accounts/tokens';
+import { saveMember } from '../users/queries';
 import {
   createDevice,
   enrolDevice,
@@ -11,6 +12,7 @@ import {
   revokeDevice,
   saveDevice,
 } from './devices';
+import { requireDoer } from './doer';
 import { addWorkers, removePin, resetPin } from './first-pins';
 import { checkIn } from './roster';
 import { printSlips } from './slips';
@@ -35,6 +37,7 @@ export function sharedDeviceRoutes(
   | 'enrolDevice'
   | 'checkIn'
   | 'unlockDevice'
+  | 'setWorkerLanguage'
   | 'addWorkers'
   | 'resetPin'
   | 'removePin'
@@ -66,6 +69,12 @@ export function sharedDeviceRoutes(
           unlock(context, settings),
         );
       },
+    },
+    async setWorkerLanguage(context) {
+      const { personId, language } = context.input;
+      const worker = await requireDoer(context, personId);
+      await saveMember(context.db, worker.id, { language });
+      return { language };
     },
 
     addWorkers: {

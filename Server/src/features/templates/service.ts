@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  i18n,
+  knownLanguage,
   refuseIf,
   type ReportTemplate,
   type Shipment,
@@ -32,11 +34,14 @@ async function checkColumns(
 
 export async function createTemplate({
   db,
+  user,
   input,
 }: Context<'createTemplate'>): Promise<ReportTemplate> {
   const { id = randomUUID(), columns } = input;
   await checkColumns(db, columns);
-  await insertTemplate(db, { ...input, id });
+  const language =
+    input.language ?? knownLanguage(user.language) ?? i18n.language;
+  await insertTemplate(db, { ...input, id, language });
   return requireTemplate(db, id);
 }
 

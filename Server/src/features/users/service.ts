@@ -22,6 +22,8 @@ export async function updateMember(
     active,
     displayName: changes.displayName,
     lastDay: changes.lastDay,
+    // Someone with an account may have changed theirs since they left.
+    language: before.email ? undefined : changes.language,
     ...placeAfter(before, { ...changes, role }),
     mailOnException: before.mailOnException && role === 'admin',
   });

@@ -1,4 +1,4 @@
-import { nameErrors, type ParsedInput, type User } from '@stowshot/data';
+import { i18n, nameErrors, type ParsedInput, type User } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import { fieldProblem } from '../../utils/field-problem';
@@ -17,11 +17,11 @@ export async function namesTaken(
   return members.map(({ displayName }) => displayName);
 }
 
-/** Someone without e-mail stays an operator. Only for them does an admin set the name and a last day. */
+/** Someone without e-mail stays an operator. Only for them does an admin set the name, the language and a last day. */
 export async function refuseUnfitChanges(
   db: OrgDatabase,
   before: User,
-  { role, active, displayName, lastDay }: ParsedInput<'updateUser'>,
+  { role, active, displayName, lastDay, language }: ParsedInput<'updateUser'>,
 ): Promise<void> {
   const name = displayName ?? before.displayName;
   const isRenamed = name !== before.displayName;
@@ -30,6 +30,12 @@ export async function refuseUnfitChanges(
       throw fieldProblem(
         'displayName',
         'People with an e-mail address choose their own name',
+      );
+    }
+    if (language !== undefined && language !== before.language) {
+      throw fieldProblem(
+        'language',
+        i18n.t('People with an e-mail address choose their own language'),
       );
     }
     if (!lastDay) return;

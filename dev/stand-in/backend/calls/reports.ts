@@ -1,4 +1,5 @@
 import {
+  i18n,
   type ParsedInput,
   refuseIf,
   reportFileName,
@@ -71,11 +72,12 @@ function generateReport(
 
 export const reportCalls: Handlers = {
   listTemplates: (page, { templates }) => pageOf(templates.all(), page),
-  createTemplate(input, { templates, steps, organisation }) {
+  createTemplate(input, { templates, steps, organisation, me }) {
     refuseIf(templateColumnsRefusal(input.columns, steps.all()));
     return templates.create(input.id, id => ({
       layout: 'columns',
       paper: 'a4',
+      language: me.language ?? i18n.language,
       runOnSubmit: false,
       ...input,
       id,
