@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { defineConfig, normalizePath } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
+import { brotli } from './vite/brotli.mts';
 import { iconFont } from './vite/icon-font.mts';
 import { licences } from './vite/licences.mts';
 import { offline } from './vite/offline.mts';
@@ -29,6 +30,7 @@ export default defineConfig({
     offline(),
     oldBrowsers(),
     licences(),
+    brotli(),
   ],
   resolve: { alias: { '@app': APP } },
   server: {

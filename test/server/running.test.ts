@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
@@ -16,6 +17,7 @@ import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
 const site = await mkdtemp(join(tmpdir(), 'stowshot-site-'));
+await mkdir(join(site, 'assets'));
 const server = await startTestServer(
   { PUBLIC_URL: 'https://stowshot.test' },
   () => ({
@@ -34,7 +36,6 @@ const startWith = (settings: object) =>
   startServer({ ...parts, settings: { ...parts.settings, ...settings } });
 
 test('the website has its page at every address, under a policy, and its assets cached', async () => {
-  await mkdir(join(site, 'assets'));
   await writeFile(join(site, 'index.html'), 'page');
   await writeFile(join(site, 'assets/app-1a2b.js'), 'script');
 
@@ -48,6 +49,33 @@ test('the website has its page at every address, under a policy, and its assets 
     (await get('/assets/app-1a2b.js')).headers.get('cache-control'),
   ).toContain('immutable');
   expect((await get('/assets/app-old.js')).status).toBe(404);
+});
+
+test("an asset's Brotli copy goes only to a browser that can read it", async () => {
+  await writeFile(join(site, 'assets/big-3c4d.js'), 'plain');
+  await writeFile(
+    join(site, 'assets/big-3c4d.js.br'),
+    brotliCompressSync('copy'),
+  );
+  const ask = (encodings: string, others = {}) =>
+    fetch(`${server.url}/assets/big-3c4d.js`, {
+      headers: { 'accept-encoding': encodings, ...others },
+    });
+
+  const copy = await ask('gzip, br');
+  expect(await copy.text()).toBe('copy');
+  expect(Object.fromEntries(copy.headers)).toMatchObject({
+    'content-type': 'text/javascript; charset=utf-8',
+    'cache-control': expect.stringContaining('immutable'),
+    vary: 'Accept-Encoding',
+  });
+  for (const encodings of ['gzip', 'gzip, br;q=0'])
+    expect(await (await ask(encodings)).text()).toBe('plain');
+  const refused = await ask('br', { 'if-match': '"another"' });
+  expect(await refused.json()).toMatchObject({ code: 'malformed_request' });
+
+  await rm(join(site, 'assets/big-3c4d.js.br'));
+  expect(await (await ask('br')).text()).toBe('plain');
 });
 
 test('behind HTTPS, the browser is told to keep to it', async () => {

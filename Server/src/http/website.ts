@@ -18,19 +18,36 @@ const POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** An asset's name holds a hash of its content. */
+const KEEP_FOR_GOOD = { immutable: true, maxAge: '1y' };
+
+/** Sends the Brotli copy that the build made of an asset, if there is one. */
+function brotliCopies(root: string): RequestHandler<{ name: string }> {
+  return (request, response, next) => {
+    if (!request.acceptsEncodings('br')) return next();
+    const { name } = request.params;
+    const headers = { 'Content-Encoding': 'br' };
+    response
+      .vary('Accept-Encoding')
+      .type(extname(name))
+      .sendFile(`${name}.br`, { ...KEEP_FOR_GOOD, root, headers }, error => {
+        if (!error || response.headersSent) return;
+        response.removeHeader('Content-Encoding');
+        next();
+      });
+  };
+}
+
 /** Serves the website's built files, the page that a link opens, and the app's page at the address of every screen. */
 export function builtWebsite(folder: string): RequestHandler {
   const root = resolve(folder);
+  const assets = join(root, 'assets');
   return Router()
     .use(contentSecurityPolicy({ useDefaults: false, directives: POLICY }))
+    .get('/assets/:name', brotliCopies(assets))
     .use(
       '/assets',
-      // These names hold a hash of their content.
-      express.static(join(root, 'assets'), {
-        immutable: true,
-        maxAge: '1y',
-        fallthrough: false,
-      }),
+      express.static(assets, { ...KEEP_FOR_GOOD, fallthrough: false }),
     )
     .use(express.static(root, { index: false }))
     .get('/shared/{*token}', (_request, response) => {

@@ -1,5 +1,6 @@
 // Builds the website and serves it from the real server, on a free port and a throw-away database.
 
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Router } from 'express';
@@ -19,8 +20,9 @@ const website = Router()
     response.json(await site.mailbox.nextMailTo(request.params.address));
   })
   .use('/assets', (request, _response, next) => {
-    // Every new device downloads the website afresh, and on loopback compressing it only costs time.
-    delete request.headers['accept-encoding'];
+    // Every new device downloads the website afresh, and on loopback compressing it for each only costs time.
+    if (!existsSync(join(built, 'assets', `${request.path}.br`)))
+      delete request.headers['accept-encoding'];
     next();
   })
   .use(builtWebsite(built));
