@@ -1,5 +1,6 @@
 import {
   type ReactElement,
+  useCallback,
   useEffect,
   useId,
   useMemo,
@@ -8,7 +9,6 @@ import {
 } from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
 
-import { ListEnd } from '@app/components/ListEnd';
 import type { KeyPress } from '@app/components/Touchable';
 import { useSteady } from '@app/hooks/useSteady';
 import { makeStyles, radius, size } from '@app/theme';
@@ -25,6 +25,7 @@ interface TableProps<Row, Key extends string>
     TableHeadProps<Row, Key>,
     RowActions<Row>,
     Pick<FlatListProps<Row>, 'refreshControl'> {
+  /** Called, perhaps repeatedly, while the last row is within a screen of the view. */
   onEndReached?: () => void;
   label: string;
   /** What a row's tick is called. */
@@ -47,7 +48,7 @@ interface GridKey extends KeyPress {
 export function Table<Row extends { id: string }, Key extends string>(
   props: TableProps<Row, Key>,
 ): ReactElement {
-  const { rows, columns, listKey, tickedIds } = props;
+  const { rows, columns, listKey, tickedIds, onEndReached } = props;
   const styles = useStyles();
   const prefix = useId();
   const list = useRef<FlatList<Row>>(null);
@@ -60,8 +61,15 @@ export function Table<Row extends { id: string }, Key extends string>(
   const head = useMemo(() => <TableHead {...props} />, [props]);
 
   useEffect(() => {
+    view.top = 0;
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listKey]);
+  }, [listKey, view]);
+
+  // On the website, FlatList's own `onEndReached` misses an end that is reached before its row is drawn.
+  const watchEnd = useCallback(() => {
+    if (view.top + 2 * view.height >= rows.length * ROW) onEndReached?.();
+  }, [view, rows.length, onEndReached]);
+  useEffect(watchEnd, [watchEnd]);
 
   function takeFocus(withRing: boolean): void {
     (list.current?.getNativeScrollRef() as View | undefined)?.focus();
@@ -116,29 +124,26 @@ export function Table<Row extends { id: string }, Key extends string>(
         onBlur={() => setByKeys(false)}
         onScroll={({ nativeEvent }) => {
           view.top = nativeEvent.contentOffset.y;
+          watchEnd();
         }}
         onLayout={({ nativeEvent }) => {
           view.height = nativeEvent.layout.height;
+          watchEnd();
         }}
         data={rows}
         renderItem={({ item, index }) => (
-          <>
-            <TableRow
-              ref={index === cursor.index ? setCursorRow : undefined}
-              id={`${prefix}${item.id}`}
-              row={item}
-              name={props.nameOf(item)}
-              index={index}
-              columns={columns}
-              open={item.id === props.openId}
-              ticked={tickedIds.has(item.id)}
-              ringed={byKeys && index === cursor.index}
-              onPress={onPress}
-            />
-            {index === rows.length - 1 &&
-              view.top > 0 &&
-              props.onEndReached && <ListEnd onDrawn={props.onEndReached} />}
-          </>
+          <TableRow
+            ref={index === cursor.index ? setCursorRow : undefined}
+            id={`${prefix}${item.id}`}
+            row={item}
+            name={props.nameOf(item)}
+            index={index}
+            columns={columns}
+            open={item.id === props.openId}
+            ticked={tickedIds.has(item.id)}
+            ringed={byKeys && index === cursor.index}
+            onPress={onPress}
+          />
         )}
         ListHeaderComponent={head}
         stickyHeaderIndices={HEAD_STAYS}
@@ -151,8 +156,6 @@ export function Table<Row extends { id: string }, Key extends string>(
         maxToRenderPerBatch={20}
         windowSize={5}
         scrollEventThrottle={16}
-        onEndReached={props.onEndReached}
-        onEndReachedThreshold={1}
         refreshControl={props.refreshControl}
         keyboardShouldPersistTaps="handled"
         style={styles.grid}
