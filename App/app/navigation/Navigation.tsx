@@ -1,9 +1,4 @@
-import {
-  type ComponentType,
-  type ReactElement,
-  useEffect,
-  useMemo,
-} from 'react';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -11,54 +6,26 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { BRAND, hasRole, PROBLEMS, type User } from '@stowshot/data';
+import { BRAND, PROBLEMS, type User } from '@stowshot/data';
 
 import { DraftsContext } from '@app/components/Editor';
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useIsShared, useUser } from '@app/data';
 import { useDevice } from '@app/device';
-import { useStoreSelector } from '@app/redux';
 import { useTheme } from '@app/theme';
 
+import { accessOf } from './access';
 import { ScreenBoundary } from './ScreenBoundary';
-import {
-  type Audience,
-  SCREEN_NAMES,
-  type ScreenName,
-  SCREENS,
-} from './screens';
+import { SCREEN_NAMES, type ScreenName, SCREENS } from './screens';
 import { Shell } from './Shell';
-import { isTabName, TABS } from './tabs';
+import { isTabName } from './tabs';
 import { TabsScreen } from './TabsScreen';
 import { useInterruptedWork } from './useInterruptedWork';
 import { useWantedAddress } from './useWantedAddress';
 import { WorkersTurn } from './WorkersTurn';
 
 const Stack = createNativeStackNavigator();
-
-/** Leaves the connection to the first screen's own code and data. */
-const HEAD_START_MS = 1000;
-
-type Standing = Pick<User, 'orgId' | 'role'>;
-type Access = 'open' | 'refused' | 'absent';
-
-function accessOf(
-  user: Standing | null,
-  isShared: boolean,
-  audience: Audience,
-): Access {
-  const openIf = (fits: boolean): Access => (fits ? 'open' : 'absent');
-  // A mailed link signs its reader in, which would end a shared device's enrolment.
-  if (audience === 'anyone') return openIf(!isShared);
-  if (audience === 'guest') return openIf(!user && !isShared);
-  if (audience === 'locked') return openIf(!user && isShared);
-  if (audience === 'newcomer') return openIf(user?.orgId === null);
-  if (!user?.orgId) return 'absent';
-  if (audience === 'worker') return openIf(isShared);
-  if (audience === 'accountHolder') return openIf(!isShared);
-  return hasRole(user, audience) ? 'open' : 'refused';
-}
 
 function stackScreen(
   name: ScreenName,
@@ -97,21 +64,6 @@ function Refusal({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Fetches a role's screens while there is signal; one at a time, so that the screen being opened never waits long. */
-async function preloadScreens(
-  member: Standing,
-  isShared: boolean,
-): Promise<void> {
-  const open = Object.values(SCREENS).filter(
-    ({ audience }) => accessOf(member, isShared, audience) === 'open',
-  );
-  const locks = Object.values(SCREENS).filter(
-    ({ audience }) => isShared && audience === 'locked',
-  );
-  const entries = [...locks, ...Object.values(TABS), ...open, SCREENS.SignIn];
-  for (const { component } of entries) await component.preload();
-}
-
 export function Navigation(): ReactElement {
   const device = useDevice();
   const container = useNavigationContainerRef();
@@ -129,18 +81,6 @@ export function Navigation(): ReactElement {
     }),
     [dark, colors],
   );
-
-  // A shared device has its workers' role, and so is ready for them while it is still locked.
-  const { orgId, role } = useStoreSelector(state => state.session.user) ?? {};
-  useEffect(() => {
-    if (!orgId || !role) return;
-    // A screen that cannot be fetched says so when it is opened.
-    const timer = setTimeout(
-      () => void preloadScreens({ orgId, role }, isShared).catch(() => {}),
-      HEAD_START_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [orgId, role, isShared]);
 
   function moveFocus(): void {
     const route = container.getCurrentRoute();

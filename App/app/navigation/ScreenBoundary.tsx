@@ -4,6 +4,7 @@ import { LoadingState } from '@app/components/EmptyState';
 import { ErrorBoundary } from '@app/components/ErrorBoundary';
 
 import { RestWhileCovered } from './RestWhileCovered';
+import { ScreenPreloader } from './ScreenPreloader';
 
 /** Keeps one screen's loading or crash from taking the navigation with it. */
 export function ScreenBoundary({
@@ -14,7 +15,10 @@ export function ScreenBoundary({
   return (
     <ErrorBoundary>
       <RestWhileCovered>
-        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+        <Suspense fallback={<LoadingState />}>
+          {children}
+          <ScreenPreloader />
+        </Suspense>
       </RestWhileCovered>
     </ErrorBoundary>
   );

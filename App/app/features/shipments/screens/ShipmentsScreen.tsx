@@ -1,14 +1,19 @@
-import { type ReactElement, use } from 'react';
+import { lazy, type ReactElement, Suspense, use } from 'react';
 
+import { LoadingState } from '@app/components/EmptyState';
 import { SplitView } from '@app/components/SplitView';
 import { useShipment } from '@app/data';
 import type { TabScreenProps } from '@app/navigation/routes';
 
-import { ShipmentDetail } from '../components/detail/ShipmentDetail';
 import { ShipmentList } from '../components/list/ShipmentList';
 import { PreviewIdContext } from '../components/list/ShipmentsDesk';
 import { Welcome } from '../components/list/Welcome';
 import { parseFilter } from '../shipmentFilter';
+
+// Only a desk shows it here. With its forms, it would add a tenth to a phone's first load.
+const ShipmentDetail = lazy(async () => ({
+  default: (await import('../components/detail/ShipmentDetail')).ShipmentDetail,
+}));
 
 export function ShipmentsScreen(
   props: TabScreenProps<'Shipments'>,
@@ -39,5 +44,10 @@ function OwnList({
 }
 
 function Preview({ shipmentId }: { shipmentId: string }): ReactElement {
-  return <ShipmentDetail {...useShipment(shipmentId)} />;
+  const open = useShipment(shipmentId);
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <ShipmentDetail {...open} />
+    </Suspense>
+  );
 }

@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import { expect, signIn, testOnNewDevice } from './fixtures';
+import { row } from './support/locators';
+
+/** In English. Another language may add 100 KB of words and letters, and the target is 650 KB. */
+const FIRST_SCREEN_KB = 550;
+const LINK_PAGE_KB = 200;
+
+/** All that the page has fetched, as it was sent. */
+function kilobytesOf(page: Page) {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
+    return ['navigation', 'resource']
+      .flatMap(type => performance.getEntriesByType(type))
+      .reduce((sum, { transferSize }) => sum + transferSize / 1000, 0);
+  });
+}
+
+testOnNewDevice(
+  "Shipments and a link's page stay light, and other screens follow the records",
+  async ({ page, org }) => {
+    const { id } = await org.draft({ reference: 'EX-1' });
+    // Other screens are fetched only after the records, so holding those back keeps timing out of the count.
+    // A route also turns the browser's cache off.
+    let release;
+    const released = new Promise(resolve => (release = resolve));
+    await page.route('**/api/people?*', route =>
+      released.then(() => route.continue()),
+    );
+    await signIn(page, org.operator);
+    await page.reload();
+    await expect(row(page, 'EX-1')).toBeVisible();
+    expect(await kilobytesOf(page)).toBeLessThan(FIRST_SCREEN_KB);
+
+    await Promise.all([page.waitForRequest(/CaptureScreen/), release()]);
+
+    const link = await org.operator.call('createLink', { shipmentId: id });
+    await page.goto(link.url);
+    await expect(page.getByRole('heading', { name: 'EX-1' })).toBeVisible();
+    expect(await kilobytesOf(page)).toBeLessThan(LINK_PAGE_KB);
+  },
+);
