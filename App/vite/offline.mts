@@ -30,7 +30,7 @@ export function offline(): Plugin[] {
     manifest: {
       name: BRAND.name,
       short_name: BRAND.name,
-      description: BRAND.tagline,
+      description: BRAND.tagline(),
       theme_color: BRAND.colour,
       background_color: BRAND.colour,
       icons: [

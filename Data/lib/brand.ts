@@ -1,6 +1,9 @@
+import { i18n } from './language/i18n';
+
+/* eslint-disable lingui/no-unlocalized-strings -- a name and a picture */
 export const BRAND = {
   name: 'Stowshot',
-  tagline: 'Photo evidence of every shipment',
+  tagline: () => i18n.t('Photo evidence of every shipment'),
   /** Harbour teal. */
   colour: '#0B6470',
   onColour: '#FFFFFF',

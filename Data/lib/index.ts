@@ -26,9 +26,11 @@ export * from './drawing/svg-files';
 export {
   type Catalogue,
   i18n,
+  inEnglish,
   takeLanguageFrom,
   type Words,
 } from './language/i18n';
+export * from './language/joining';
 export * from './language/languages';
 export * from './language/load-language';
 export * from './limits';
@@ -81,6 +83,7 @@ export { convertedFrom } from './rules/door-tags';
 export * from './rules/expectation-wording';
 export * from './rules/expectations';
 export * from './rules/expected-values';
+export * from './rules/field-labels';
 export * from './rules/figures';
 export * from './rules/file-names';
 export * from './rules/filing';

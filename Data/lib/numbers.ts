@@ -1,3 +1,4 @@
+import { i18n, type Words } from './language/i18n';
 import { withoutScannerPrefix } from './text';
 
 /** The three numbers that identify a shipment, and the field that holds each. */
@@ -13,10 +14,10 @@ export type ShipmentNumbers = Record<NumberField, string | null>;
 
 export const NUMBER_KINDS = ['container', 'booking', 'seal'] as const;
 
-export const NUMBER_LABELS: Record<NumberKind, string> = {
-  container: 'Container number',
-  booking: 'Booking number',
-  seal: 'Seal number',
+export const NUMBER_LABELS: Record<NumberKind, Words> = {
+  container: () => i18n.t('Container number'),
+  booking: () => i18n.t('Booking number'),
+  seal: () => i18n.t('Seal number'),
 };
 
 /** In characters, once normalised. */
@@ -76,11 +77,11 @@ export function containerCheckDigit(containerNo: string): number {
 
 function containerError(value: string): string | null {
   if (!/^[A-Z]{4}\d{7}$/.test(value))
-    return 'Container number must be 4 letters followed by 7 digits';
+    return i18n.t('Container number must be 4 letters followed by 7 digits');
   if (!/^...[UJZ]/.test(value))
-    return 'Container number must have U, J or Z as its fourth letter';
+    return i18n.t('Container number must have U, J or Z as its fourth letter');
   if (containerCheckDigit(value) !== Number(value.charAt(10)))
-    return 'Container number check digit does not match';
+    return i18n.t('Container number check digit does not match');
   return null;
 }
 
@@ -91,15 +92,24 @@ export function numberError(kind: NumberKind, text: string): string | null {
   const value = normaliseNumber(kind, text);
   const [stray] = value.match(NOT_IN_CONTAINER_NUMBER) ?? [];
   if (kind === 'container' && stray)
-    return `Container number may hold only A to Z and digits, not “${stray}”`;
+    return i18n.t(
+      'Container number may hold only A to Z and digits, not “{character}”',
+      { character: stray },
+    );
   if (kind === 'booking' && /[^A-Z\d]/.test(value))
-    return 'Booking number may hold only letters and digits';
+    return i18n.t('Booking number may hold only letters and digits');
   if (kind === 'seal' && /[^A-Z\d-]/.test(value))
-    return 'Seal number may hold only letters, digits and dashes';
+    return i18n.t('Seal number may hold only letters, digits and dashes');
   const { least, most } = NUMBER_LENGTHS[kind];
   if (value.length < least || value.length > most) {
-    const allowed = least === most ? least : `${least} to ${most}`;
-    return `${NUMBER_LABELS[kind]} must have ${allowed} characters`;
+    const label = NUMBER_LABELS[kind]();
+    return least === most
+      ? i18n.t('{label} must have {most} characters', { label, most })
+      : i18n.t('{label} must have {least} to {most} characters', {
+          label,
+          least,
+          most,
+        });
   }
   return kind === 'container' ? containerError(value) : null;
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { Words } from './language/i18n';
+
 /**
  * 'added later' never occurs as a value. It stands for all those that a later server may send, so that the
  * compiler asks each table and switch what to do with them.
@@ -9,9 +11,9 @@ export type OrLater<Known extends string> = Known | 'added later';
 /** An enum in a reply. Phones update later than servers, so it also passes values that this version does not know. */
 export function openEnum<const Known extends string>(
   known: readonly Known[],
-  error?: string,
+  error?: Words,
 ): z.ZodType<OrLater<Known>, OrLater<Known>> {
-  const text: z.ZodType = z.string(error).meta({ enum: known });
+  const text: z.ZodType = z.string({ error }).meta({ enum: known });
   return text as z.ZodType<OrLater<Known>, OrLater<Known>>;
 }
 

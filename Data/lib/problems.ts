@@ -1,112 +1,147 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from './language/i18n';
+
 interface ProblemKind {
   status: number;
   /** Whether sending the very same request later can succeed. */
   retryable: boolean;
   /** What the user reads, unless the refusal has something more exact to say. */
-  message: string;
+  message: Words;
 }
 
-const final = (status: number, message: string): ProblemKind => ({
+const final = (status: number, message: Words): ProblemKind => ({
   status,
   message,
   retryable: false,
 });
-const passing = (status: number, message: string): ProblemKind => ({
+const passing = (status: number, message: Words): ProblemKind => ({
   status,
   message,
   retryable: true,
 });
 
 export const PROBLEMS = {
-  malformed_request: final(400, 'The request could not be understood'),
-  upload_interrupted: passing(400, 'The upload was interrupted'),
-  not_signed_in: passing(401, 'Sign in to continue'),
+  malformed_request: final(400, () =>
+    i18n.t('The request could not be understood'),
+  ),
+  upload_interrupted: passing(400, () => i18n.t('The upload was interrupted')),
+  not_signed_in: passing(401, () => i18n.t('Sign in to continue')),
   /** Its work waits, as after any ended sign-in. */
-  device_revoked: passing(401, 'An admin has revoked this device'),
-  wrong_credentials: final(401, 'Wrong e-mail address or password'),
-  forbidden: final(403, "You don't have permission"),
-  wrong_pin: final(403, 'Wrong PIN'),
-  worker_unknown: final(
-    403,
-    'The person whose work this is must first enter their PIN on this device',
+  device_revoked: passing(401, () =>
+    i18n.t('An admin has revoked this device'),
   ),
-  worker_left: final(
-    403,
-    'This person can no longer work on shared devices. An admin can send or save their work.',
+  wrong_credentials: final(401, () =>
+    i18n.t('Wrong e-mail address or password'),
   ),
-  not_found: final(404, 'This does not exist, or has been deleted'),
-  link_unknown: final(404, 'This link is incomplete or mistyped'),
-  link_ended: final(404, 'This link has expired or has been withdrawn'),
-  link_paused: final(
-    404,
-    'This link is paused until its shipment is submitted again',
+  forbidden: final(403, () => i18n.t("You don't have permission")),
+  wrong_pin: final(403, () => i18n.t('Wrong PIN')),
+  worker_unknown: final(403, () =>
+    i18n.t(
+      'The person whose work this is must first enter their PIN on this device',
+    ),
   ),
-  already_deleted: final(409, 'This has been deleted'),
-  id_taken: final(409, 'This id already belongs to something else'),
-  duplicate_tag: final(409, 'Already tagged in this shipment'),
-  shipment_submitted: final(
-    409,
-    'This shipment has been submitted. An admin can reopen it.',
+  worker_left: final(403, () =>
+    i18n.t(
+      'This person can no longer work on shared devices. An admin can send or save their work.',
+    ),
   ),
-  shipment_closed: final(409, 'This shipment is closed and cannot be changed'),
-  shipment_not_submitted: final(409, 'This shipment has not been submitted'),
-  photos_due: passing(409, 'Some photos have not been uploaded yet'),
-  changed_meanwhile: final(409, 'Someone else has changed this meanwhile'),
-  last_admin: final(409, 'An organisation needs at least one admin'),
-  last_master: final(409, 'An organisation needs at least one master in use'),
-  already_member: final(409, 'You already belong to an organisation'),
-  item_in_use: final(409, 'A tag that holds values cannot change its kind'),
-  in_use: final(409, 'This is in use, so it can only be archived'),
-  cursor_expired: final(
-    410,
-    'This cursor is no longer valid. Start again without one.',
+  not_found: final(404, () =>
+    i18n.t('This does not exist, or has been deleted'),
   ),
-  too_large: final(413, 'This is too large to send'),
-  not_an_image: final(415, 'This file is not a JPEG, PNG, WebP or HEIC photo'),
-  invalid: final(422, 'Some values are not valid'),
-  invalid_code: final(
-    422,
-    'This link or code has expired or has already been used',
+  link_unknown: final(404, () => i18n.t('This link is incomplete or mistyped')),
+  link_ended: final(404, () =>
+    i18n.t('This link has expired or has been withdrawn'),
   ),
-  damaged_image: final(422, 'This photo is damaged or cut off'),
-  hash_mismatch: passing(422, 'The photo was damaged on its way to the server'),
-  limit_reached: final(422, 'A limit has been reached'),
-  incomplete: final(422, 'Some required tags are missing or not valid'),
-  too_often: passing(429, 'Too many attempts. Wait a little and try again.'),
-  pin_delayed: passing(
-    429,
-    'Too many wrong PINs. Wait a little and try again.',
+  link_paused: final(404, () =>
+    i18n.t('This link is paused until its shipment is submitted again'),
   ),
-  server_error: passing(500, 'Something went wrong on the server. Try again.'),
-  reading_failed: passing(
-    503,
-    'The photo could not be read just now. Try again.',
+  already_deleted: final(409, () => i18n.t('This has been deleted')),
+  id_taken: final(409, () =>
+    i18n.t('This id already belongs to something else'),
   ),
-  unavailable: passing(
-    503,
-    'The server is busy or being repaired. Try again shortly.',
+  duplicate_tag: final(409, () => i18n.t('Already tagged in this shipment')),
+  shipment_submitted: final(409, () =>
+    i18n.t('This shipment has been submitted. An admin can reopen it.'),
   ),
-  mail_unavailable: passing(
-    503,
-    'Mail cannot be sent just now. Try again shortly, or tell your administrator.',
+  shipment_closed: final(409, () =>
+    i18n.t('This shipment is closed and cannot be changed'),
+  ),
+  shipment_not_submitted: final(409, () =>
+    i18n.t('This shipment has not been submitted'),
+  ),
+  photos_due: passing(409, () =>
+    i18n.t('Some photos have not been uploaded yet'),
+  ),
+  changed_meanwhile: final(409, () =>
+    i18n.t('Someone else has changed this meanwhile'),
+  ),
+  last_admin: final(409, () =>
+    i18n.t('An organisation needs at least one admin'),
+  ),
+  last_master: final(409, () =>
+    i18n.t('An organisation needs at least one master in use'),
+  ),
+  already_member: final(409, () =>
+    i18n.t('You already belong to an organisation'),
+  ),
+  item_in_use: final(409, () =>
+    i18n.t('A tag that holds values cannot change its kind'),
+  ),
+  in_use: final(409, () =>
+    i18n.t('This is in use, so it can only be archived'),
+  ),
+  cursor_expired: final(410, () =>
+    i18n.t('This cursor is no longer valid. Start again without one.'),
+  ),
+  too_large: final(413, () => i18n.t('This is too large to send')),
+  not_an_image: final(415, () =>
+    i18n.t('This file is not a JPEG, PNG, WebP or HEIC photo'),
+  ),
+  invalid: final(422, () => i18n.t('Some values are not valid')),
+  invalid_code: final(422, () =>
+    i18n.t('This link or code has expired or has already been used'),
+  ),
+  damaged_image: final(422, () => i18n.t('This photo is damaged or cut off')),
+  hash_mismatch: passing(422, () =>
+    i18n.t('The photo was damaged on its way to the server'),
+  ),
+  limit_reached: final(422, () => i18n.t('A limit has been reached')),
+  incomplete: final(422, () =>
+    i18n.t('Some required tags are missing or not valid'),
+  ),
+  too_often: passing(429, () =>
+    i18n.t('Too many attempts. Wait a little and try again.'),
+  ),
+  pin_delayed: passing(429, () =>
+    i18n.t('Too many wrong PINs. Wait a little and try again.'),
+  ),
+  server_error: passing(500, () =>
+    i18n.t('Something went wrong on the server. Try again.'),
+  ),
+  reading_failed: passing(503, () =>
+    i18n.t('The photo could not be read just now. Try again.'),
+  ),
+  unavailable: passing(503, () =>
+    i18n.t('The server is busy or being repaired. Try again shortly.'),
+  ),
+  mail_unavailable: passing(503, () =>
+    i18n.t(
+      'Mail cannot be sent just now. Try again shortly, or tell your administrator.',
+    ),
   ),
   /** Made by a client when no reply came, or one that is not our server's. */
-  unreachable: passing(
-    503,
-    'The server cannot be reached just now. Try again.',
+  unreachable: passing(503, () =>
+    i18n.t('The server cannot be reached just now. Try again.'),
   ),
   /** Made by a client for a refusal, or a shipment's status, that a later version of the server has added. */
-  app_outdated: final(409, 'Update Stowshot to do this'),
+  app_outdated: final(409, () => i18n.t('Update Stowshot to do this')),
   /** Made by a client for JSON that lacks what the route promises. */
-  reply_unreadable: passing(
-    502,
-    "The server's reply could not be read. Update Stowshot.",
+  reply_unreadable: passing(502, () =>
+    i18n.t("The server's reply could not be read. Update Stowshot."),
   ),
-  storage_full: passing(
-    507,
-    'The server has run out of storage. Tell your administrator.',
+  storage_full: passing(507, () =>
+    i18n.t('The server has run out of storage. Tell your administrator.'),
   ),
 } satisfies Record<string, ProblemKind>;
 
@@ -158,12 +193,13 @@ export function problem(
   particulars: Particulars = {},
 ): Problem {
   const { status, message } = PROBLEMS[code];
+  const title = message();
   return {
     ...particulars,
     status,
     code,
-    title: message,
-    detail: particulars.detail ?? message,
+    title,
+    detail: particulars.detail ?? title,
   };
 }
 

@@ -57,7 +57,7 @@ function Refusal({ title }: { title: string }): ReactElement {
     <Screen title={title}>
       <EmptyState
         icon="lock-outline"
-        title={PROBLEMS.forbidden.message}
+        title={PROBLEMS.forbidden.message()}
         message="An admin of your organisation can change your role."
       />
     </Screen>

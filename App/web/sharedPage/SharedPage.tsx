@@ -31,7 +31,7 @@ export function SharedPage({
       <footer className="colophon caption">
         <img src="/favicon.svg" alt="" />
         <p>
-          <strong>{BRAND.name}</strong> · {BRAND.tagline}
+          <strong>{BRAND.name}</strong> · {BRAND.tagline()}
         </p>
       </footer>
     </>

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { lineSchema } from '../model/fields';
 import { ownLanguageSchema } from '../model/language';
 import {
@@ -18,7 +19,7 @@ import { type Endpoint, noInput } from './endpoint';
 const byEmail = z.object({ email: emailSchema });
 // The website leaves the token out: its copy travels in an HttpOnly cookie.
 const byRefreshToken = z.object({
-  refreshToken: lineSchema('Refresh token', 500).optional(),
+  refreshToken: lineSchema(() => i18n.t('Refresh token'), 500).optional(),
 });
 
 export const accountEndpoints = {
@@ -108,7 +109,9 @@ export const accountEndpoints = {
       language: ownLanguageSchema.optional(),
       homeSiteId: placeEditSchema.shape.homeSiteId,
       mailOnException: z
-        .boolean('Mail on exception must be true or false')
+        .boolean({
+          error: () => i18n.t('Mail on exception must be true or false'),
+        })
         .optional(),
     }),
     reply: userSchema,

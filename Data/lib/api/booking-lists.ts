@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { HEADER_WITHIN_ROWS } from '../booking-list/sheet';
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import {
   dateOrderSchema,
@@ -17,41 +18,50 @@ import { type Endpoint, switchSchema } from './endpoint';
 
 const reading = {
   masterId: idSchema.optional(),
-  sheet: textSchema('Sheet').optional(),
+  sheet: textSchema(() =>
+    i18n.t({ id: 'Sheet [of a workbook]', message: 'Sheet' }),
+  ).optional(),
   dateOrder: dateOrderSchema.optional(),
 };
 
 const shownList = z.object({
-  text: z.string('Text must be text').optional(),
+  text: z.string({ error: () => i18n.t('Text must be text') }).optional(),
   file: z
-    .string('File must be text')
+    .string({ error: () => i18n.t('File must be text') })
     .optional()
     .meta({ description: 'In base64. It takes the place of `text`.' }),
   ...reading,
-  headerRow: countSchema('HeaderRow', HEADER_WITHIN_ROWS, 0).optional(),
+  headerRow: countSchema(() => 'HeaderRow', HEADER_WITHIN_ROWS, 0).optional(),
   columns: z
-    .array(optionalLineSchema('A column', 500), 'Columns must be a list')
-    .max(
-      LIMITS.importColumns,
-      `A list may have at most ${LIMITS.importColumns} columns`,
+    .array(
+      optionalLineSchema(() => i18n.t('A column'), 500),
+      { error: () => i18n.t('Columns must be a list') },
     )
+    .max(LIMITS.importColumns, {
+      error: () =>
+        i18n.t('A list may have at most {most} columns', {
+          most: LIMITS.importColumns,
+        }),
+    })
     .optional(),
 });
 
 const decisionSchema = z.object(
   {
-    row: z.int('Row must be a whole number'),
-    seen: textSchema('Seen'),
+    row: z.int({ error: () => i18n.t('Row must be a whole number') }),
+    seen: textSchema(() =>
+      i18n.t({ id: 'Seen [what a preview showed]', message: 'Seen' }),
+    ),
     /** For each edited field that was asked about, whether the list's value replaces it. */
     answers: z
       .record(
         z.string(),
-        z.boolean('An answer must be true or false'),
-        'Answers must be an object',
+        z.boolean({ error: () => i18n.t('An answer must be true or false') }),
+        { error: () => i18n.t('Answers must be an object') },
       )
       .optional(),
   },
-  'Each row needs its number, and what was seen',
+  { error: () => i18n.t('Each row needs its number, and what was seen') },
 );
 export type RowDecision = z.infer<typeof decisionSchema>;
 
@@ -90,11 +100,13 @@ export const bookingListEndpoints = {
     summary: 'Import the chosen rows of a preview, where it is still true',
     input: shownList.extend({
       rows: z
-        .array(decisionSchema, 'Rows must be a list')
-        .max(
-          LIMITS.importRows,
-          `At most ${LIMITS.importRows} rows can be imported at once`,
-        ),
+        .array(decisionSchema, { error: () => i18n.t('Rows must be a list') })
+        .max(LIMITS.importRows, {
+          error: () =>
+            i18n.t('At most {most} rows can be imported at once', {
+              most: LIMITS.importRows,
+            }),
+        }),
     }),
     bodyBytes,
     reply: z.object({

@@ -1,7 +1,13 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
-import { countSchema, idSchema, optionalLineSchema } from '../model/fields';
+import {
+  countSchema,
+  idSchema,
+  notACount,
+  optionalLineSchema,
+} from '../model/fields';
 import type { Role } from '../model/user';
 
 /**
@@ -49,14 +55,18 @@ export const chosenId = { id: idSchema.optional() };
 export function switchSchema(
   name: string,
 ): z.ZodDefault<ReturnType<typeof z.stringbool>> {
-  return z.stringbool(`${name} must be true or false`).default(false);
+  return z
+    .stringbool({
+      error: () => i18n.t('{name} must be true or false', { name }),
+    })
+    .default(false);
 }
 
 export const flaggedSchema = z
-  .literal(
-    'true',
-    'Flagged can only be "true". Leave it out to list everything.',
-  )
+  .literal('true', {
+    error: () =>
+      i18n.t('Flagged can only be "true". Leave it out to list everything.'),
+  })
   .optional()
   .meta({
     description:
@@ -65,26 +75,32 @@ export const flaggedSchema = z
 
 /** A whole number in a query, where it arrives as text. */
 export function queryCountSchema(
-  label: string,
+  label: Words,
   most: number,
   least = 1,
 ): z.ZodType<number, number> {
   return z.coerce
-    .number<number>(`${label} must be a whole number from ${least} to ${most}`)
+    .number<number>({ error: notACount(label, most, least) })
     .pipe(countSchema(label, most, least));
 }
 
 /** Up to a page of ids in a query, separated by commas. */
-export function queryIdsSchema(tooMany: string): z.ZodType<string[], string> {
+export function queryIdsSchema(tooMany: Words): z.ZodType<string[], string> {
   return z
-    .string('Ids must be separated by commas')
+    .string({ error: () => i18n.t('Ids must be separated by commas') })
     .transform(ids => ids.split(','))
-    .pipe(z.array(idSchema).max(LIMITS.pageRows, tooMany));
+    .pipe(z.array(idSchema).max(LIMITS.pageRows, { error: tooMany }));
 }
 
 export const pageInput = z.object({
-  limit: queryCountSchema('Limit', LIMITS.pageRows).default(50),
-  cursor: optionalLineSchema('Cursor', 500).optional(),
+  limit: queryCountSchema(
+    () => i18n.t({ id: 'Limit [rows on a page]', message: 'Limit' }),
+    LIMITS.pageRows,
+  ).default(50),
+  cursor: optionalLineSchema(
+    () => i18n.t({ id: 'Cursor [a place in a list]', message: 'Cursor' }),
+    500,
+  ).optional(),
 });
 
 export interface Page<Item> {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { changesSchema } from '../model/changes';
 import { optionalLineSchema } from '../model/fields';
@@ -57,15 +58,22 @@ export const endpoints = {
       'What changed since a cursor. No cursor starts at the beginning; "now" skips the past.',
     input: z.object({
       // It grows by a few characters for each transaction that is open in the database.
-      cursor: optionalLineSchema('Cursor', 6000).optional(),
-      wait: queryCountSchema('Wait', LIMITS.feedWaitSeconds, 0)
+      cursor: optionalLineSchema(
+        () => i18n.t({ id: 'Cursor [a place in a list]', message: 'Cursor' }),
+        6000,
+      ).optional(),
+      wait: queryCountSchema(
+        () => i18n.t({ id: 'Wait [seconds to wait]', message: 'Wait' }),
+        LIMITS.feedWaitSeconds,
+        0,
+      )
         .optional()
         .meta({
           description:
             'Seconds for which to hold the request until something changes.',
         }),
       maxBehind: queryCountSchema(
-        'MaxBehind',
+        () => 'MaxBehind',
         LIMITS.feedBehind,
         LIMITS.pageRows,
       )

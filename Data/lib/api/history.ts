@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { optionalLineSchema } from '../model/fields';
 import { historyEntrySchema } from '../model/history';
@@ -20,7 +21,11 @@ export const historyEndpoints = {
     summary:
       'The history entries that tell of a deleted shipment, by part of its reference or a number',
     input: pageInput.extend({
-      q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
+      q: optionalLineSchema(
+        () =>
+          i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
+        LIMITS.searchLength,
+      ).optional(),
     }),
     reply: pageOf(historyEntrySchema),
   },

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
 import { drawingSchema } from '../drawing/schema';
+import { i18n } from '../language/i18n';
 import { damageEditSchema } from '../model/damage';
 import { byId, type Endpoint } from './endpoint';
 import { photoReply } from './photos';
 
 const seenDamage = { was: damageEditSchema.nullable().optional() };
-const seenDrawing = { was: z.string('Was must be text or null').nullish() };
+const seenDrawing = {
+  was: z.string({ error: () => i18n.t('Was must be text or null') }).nullish(),
+};
 
 /** A photo's damage mark and its drawing. */
 export const markEndpoints = {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { masterFieldsSchema, masterSchema } from '../model/master';
 import { READY_MADE_KEYS } from '../rules/ready-made-masters';
 import { byId, chosenId, type Endpoint, noInput, pageOf } from './endpoint';
@@ -22,10 +23,12 @@ export const masterEndpoints = {
     input: masterFieldsSchema.extend({
       ...chosenId,
       readyMade: z
-        .enum(
-          READY_MADE_KEYS,
-          `Ready-made must be one of ${READY_MADE_KEYS.join(', ')}`,
-        )
+        .enum(READY_MADE_KEYS, {
+          error: () =>
+            i18n.t('Ready-made must be one of {codes}', {
+              codes: READY_MADE_KEYS.join(', '),
+            }),
+        })
         .optional(),
     }),
     reply: masterSchema,
@@ -38,7 +41,9 @@ export const masterEndpoints = {
     summary: 'Rename, archive or restore a master',
     input: masterFieldsSchema.partial().extend({
       ...byId.shape,
-      archived: z.boolean('Archived must be true or false').optional(),
+      archived: z
+        .boolean({ error: () => i18n.t('Archived must be true or false') })
+        .optional(),
     }),
     reply: masterSchema,
   },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { daySchema, idSchema } from '../model/fields';
 import { joinOptionsSchema } from '../model/join-options';
 import { ownLanguageSchema } from '../model/language';
@@ -53,7 +54,12 @@ export const organisationEndpoints = {
         ({ name, inviteCode, invitingOrgId }) =>
           [name, inviteCode, invitingOrgId].filter(way => way !== undefined)
             .length === 1,
-        'Give either a name, an invite code or an inviting organisation',
+        {
+          error: () =>
+            i18n.t(
+              'Give either a name, an invite code or an inviting organisation',
+            ),
+        },
       ),
     reply: organisationSchema,
     status: 201,
@@ -146,7 +152,9 @@ export const organisationEndpoints = {
       'Change a role, customer, home site, name, last day or language, or remove or restore a member',
     input: byId.extend({
       role: roleSchema.optional(),
-      active: z.boolean('Active must be true or false').optional(),
+      active: z
+        .boolean({ error: () => i18n.t('Active must be true or false') })
+        .optional(),
       ...placeEditSchema.shape,
       // Only for people without e-mail.
       displayName: displayNameSchema.optional(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { changedSchema } from '../model/changes';
 import { mismatchSchema } from '../model/expectation';
@@ -36,10 +37,15 @@ const withChanged = { changed: changedSchema };
 export const photoReply = photoSchema.extend(withChanged);
 
 const placeSchema = z
-  .object({ shipmentId: idSchema, stepId: idSchema }, 'Was must be an object')
+  .object(
+    { shipmentId: idSchema, stepId: idSchema },
+    { error: () => i18n.t('Was must be an object') },
+  )
   .partial();
 
-const NOT_SIGNATURES = 'The signatures to drop must be values by tag item id';
+const NOT_SIGNATURES = {
+  error: () => i18n.t('The signatures to drop must be values by tag item id'),
+};
 const signaturesSchema = z.record(
   z.string(),
   z.string(NOT_SIGNATURES),
@@ -58,11 +64,16 @@ const jsonSchema = z.string().transform((text): unknown => {
 const sha256Schema = z
   .string()
   .toLowerCase()
-  .regex(/^[\da-f]{64}$/, 'The SHA-256 must be 64 hexadecimal digits');
+  .regex(/^[\da-f]{64}$/, {
+    error: () => i18n.t('The SHA-256 must be 64 hexadecimal digits'),
+  });
 
-const bytesSchema = (label: string, least: number): z.ZodType<number, number> =>
+const bytesSchema = (label: Words, least: number): z.ZodType<number, number> =>
   z.coerce
-    .number<number>(`${label} must be a number of bytes`)
+    .number<number>({
+      error: () =>
+        i18n.t('{label} must be a number of bytes', { label: label() }),
+    })
     .pipe(countSchema(label, LIMITS.photoBytes, least));
 
 export const photoEndpoints = {
@@ -84,7 +95,9 @@ export const photoEndpoints = {
           'The last time that the device heard from the server before the shot.',
       }),
       clockDoubtful: z
-        .stringbool('Clock doubtful must be true or false')
+        .stringbool({
+          error: () => i18n.t('Clock doubtful must be true or false'),
+        })
         .optional()
         .meta({ description: 'The device itself does not trust takenAt.' }),
       ...locationFieldsSchema.partial().shape,
@@ -101,10 +114,15 @@ export const photoEndpoints = {
         .optional()
         .meta({ description: 'JSON: [{ tagItemId, value, source }]' }),
       sha256: sha256Schema.optional(),
-      offset: bytesSchema('Offset', 0).default(0).meta({
-        description:
-          'The photo up to this byte has been sent in pieces, and `image` is the rest. It needs `id` and `sha256`.',
-      }),
+      offset: bytesSchema(
+        () => i18n.t({ id: 'Offset [in bytes]', message: 'Offset' }),
+        0,
+      )
+        .default(0)
+        .meta({
+          description:
+            'The photo up to this byte has been sent in pieces, and `image` is the rest. It needs `id` and `sha256`.',
+        }),
       ocrText: ocrTextSchema.optional(),
       replaces: idSchema.optional().meta({
         description:
@@ -141,10 +159,16 @@ export const photoEndpoints = {
     input: byId.extend({
       shipmentId: idSchema,
       sha256: sha256Schema.meta({ description: 'Of the whole photo.' }),
-      sizeBytes: bytesSchema('Size', 1).meta({
+      sizeBytes: bytesSchema(
+        () => i18n.t({ id: 'Size [in bytes]', message: 'Size' }),
+        1,
+      ).meta({
         description: 'Of the whole photo.',
       }),
-      offset: bytesSchema('Offset', 0),
+      offset: bytesSchema(
+        () => i18n.t({ id: 'Offset [in bytes]', message: 'Offset' }),
+        0,
+      ),
     }),
     reply: z.object({
       received: z.int().meta({
@@ -162,14 +186,22 @@ export const photoEndpoints = {
       siteId: idSchema.optional(),
       shipmentId: idSchema.optional(),
       stepId: idSchema.optional(),
-      tag: optionalLineSchema('Tag value', 100).optional().meta({
-        description:
-          "Part of a tag's value, or of any container, booking or seal number of the photo's shipment, typed or tagged.",
-      }),
-      q: optionalLineSchema('Search', LIMITS.searchLength).optional().meta({
-        description:
-          'Finds all that `tag` does, the photos of a shipment by its reference and, given three letters or digits, text printed in the photo.',
-      }),
+      tag: optionalLineSchema(() => i18n.t('Tag value'), 100)
+        .optional()
+        .meta({
+          description:
+            "Part of a tag's value, or of any container, booking or seal number of the photo's shipment, typed or tagged.",
+        }),
+      q: optionalLineSchema(
+        () =>
+          i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
+        LIMITS.searchLength,
+      )
+        .optional()
+        .meta({
+          description:
+            'Finds all that `tag` does, the photos of a shipment by its reference and, given three letters or digits, text printed in the photo.',
+        }),
       takenBy: idSchema.optional(),
       from: daySchema.optional(),
       to: daySchema.optional(),
@@ -223,8 +255,10 @@ export const photoEndpoints = {
       was: z
         .record(
           z.string(),
-          z.string('Each value must be text or null').nullish(),
-          'Was must be an object',
+          z
+            .string({ error: () => i18n.t('Each value must be text or null') })
+            .nullish(),
+          { error: () => i18n.t('Was must be an object') },
         )
         .optional()
         .meta({
@@ -232,7 +266,9 @@ export const photoEndpoints = {
             'All that the sender saw: shipmentId, stepId, damage (its note, or null), drawing, and each tag by its item id. damageType and damageCount are compared if they are given.',
         }),
       cancelsUpload: z
-        .boolean('Cancels upload must be true or false')
+        .boolean({
+          error: () => i18n.t('Cancels upload must be true or false'),
+        })
         .optional()
         .meta({
           description:

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { READING_KINDS, readingSchema } from '../model/reading';
 import { byId, type Endpoint, switchSchema } from './endpoint';
 
@@ -14,19 +15,20 @@ const readingInput = z.object({
     .pipe(
       z
         .array(
-          z.enum(
-            READING_KINDS,
-            'Kinds must be container, booking, seal or door',
-          ),
+          z.enum(READING_KINDS, {
+            error: () =>
+              i18n.t('Kinds must be container, booking, seal or door'),
+          }),
         )
-        .min(1, 'Name at least one kind'),
+        .min(1, { error: () => i18n.t('Name at least one kind') }),
     )
     .optional(),
 });
 
-const BACKGROUND = {
-  description: 'Nobody is waiting for it yet, so other readings go first.',
-};
+const asBackground = <Schema extends z.ZodType>(schema: Schema): Schema =>
+  schema.meta({
+    description: 'Nobody is waiting for it yet, so other readings go first.',
+  });
 
 export const readingEndpoints = {
   readStoredPhoto: {
@@ -37,7 +39,7 @@ export const readingEndpoints = {
     summary: 'Read the numbers in a stored photo',
     input: readingInput.extend({
       ...byId.shape,
-      background: z.boolean().default(false).meta(BACKGROUND),
+      background: asBackground(z.boolean().default(false)),
     }),
     reply: readingSchema,
   },
@@ -49,7 +51,7 @@ export const readingEndpoints = {
     summary: 'Read the numbers in an image, storing nothing',
     takesImage: true,
     input: readingInput.extend({
-      background: switchSchema('background').meta(BACKGROUND),
+      background: asBackground(switchSchema('background')),
     }),
     reply: readingSchema,
   },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { countSchema, daySchema, idSchema } from '../model/fields';
 import { ownLanguageSchema } from '../model/language';
@@ -78,7 +79,9 @@ export const sharedDeviceEndpoints = {
     path: '/device/check-in',
     access: 'device',
     summary: 'Say how many photos wait, and learn who may work',
-    input: z.object({ photosHeld: countSchema('Photos held', 1_000_000, 0) }),
+    input: z.object({
+      photosHeld: countSchema(() => i18n.t('Photos held'), 1_000_000, 0),
+    }),
     reply: rosterSchema,
   },
   unlockDevice: {
@@ -94,7 +97,7 @@ export const sharedDeviceEndpoints = {
       })
       .refine(({ pin, newPin }) => pin !== newPin, {
         path: ['newPin'],
-        error: 'The new PIN must differ from the old one',
+        error: () => i18n.t('The new PIN must differ from the old one'),
       }),
     reply: workerSchema,
   },
@@ -114,12 +117,16 @@ export const sharedDeviceEndpoints = {
     input: z.object({
       ...chosenId,
       names: z
-        .array(displayNameSchema, 'Names must be a list')
-        .min(1, 'Enter at least one name')
-        .max(
-          LIMITS.workersAtOnce,
-          `At most ${LIMITS.workersAtOnce} people can be added at once`,
-        ),
+        .array(displayNameSchema, {
+          error: () => i18n.t('Names must be a list'),
+        })
+        .min(1, { error: () => i18n.t('Enter at least one name') })
+        .max(LIMITS.workersAtOnce, {
+          error: () =>
+            i18n.t('At most {most} people can be added at once', {
+              most: LIMITS.workersAtOnce,
+            }),
+        }),
       lastDay: daySchema.nullable().optional(),
       language: ownLanguageSchema.optional(),
       homeSiteId: placeEditSchema.shape.homeSiteId,
@@ -149,8 +156,10 @@ export const sharedDeviceEndpoints = {
     access: 'admin',
     summary: 'The first PINs that are not yet changed, as slips to cut out',
     input: z.object({
-      ids: queryIdsSchema(
-        `At most ${LIMITS.pageRows} people can be named at once`,
+      ids: queryIdsSchema(() =>
+        i18n.t('At most {most} people can be named at once', {
+          most: LIMITS.pageRows,
+        }),
       ).optional(),
     }),
     fileType: 'application/pdf',

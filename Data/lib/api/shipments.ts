@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { WORKBOOK_TYPE } from '../booking-list/sheet';
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
 import {
@@ -28,29 +29,43 @@ const filing = { customerId: idSchema.optional(), siteId: idSchema.optional() };
 
 const filter = {
   ...filing,
-  q: optionalLineSchema('Search', LIMITS.searchLength).optional(),
+  q: optionalLineSchema(
+    () => i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
+    LIMITS.searchLength,
+  ).optional(),
   status: shipmentStatusSchema.optional(),
   inProgress: z
-    .literal(
-      'true',
-      'InProgress can only be "true". Leave it out to list everything.',
-    )
+    .literal('true', {
+      error: () =>
+        i18n.t(
+          'InProgress can only be "true". Leave it out to list everything.',
+        ),
+    })
     .optional()
     .meta({
       description: 'Only drafts that have changed since they were created.',
     }),
   stage: z
-    .enum(STAGES, `Stage must be one of ${STAGES.join(', ')}`)
+    .enum(STAGES, {
+      error: () =>
+        i18n.t('Stage must be one of {codes}', { codes: STAGES.join(', ') }),
+    })
     .optional()
     .meta({
       description:
         'Only drafts that are past their due time, have no photo, or have one.',
     }),
   flagged: flaggedSchema,
-  reference: optionalLineSchema('Reference', LIMITS.referenceLength)
+  reference: optionalLineSchema(
+    () => i18n.t('Reference'),
+    LIMITS.referenceLength,
+  )
     .optional()
     .meta({ description: 'Its whole reference, in any case.' }),
-  seal: optionalLineSchema('Seal', LIMITS.searchLength)
+  seal: optionalLineSchema(
+    () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    LIMITS.searchLength,
+  )
     .optional()
     .meta({ description: 'Its whole seal number, or a whole seal tag.' }),
   submittedOn: daySchema.optional(),
@@ -58,12 +73,20 @@ const filter = {
 
 const exported = z.object({
   ...filter,
-  ids: queryIdsSchema(
-    `At most ${LIMITS.pageRows} shipments can be named at once`,
+  ids: queryIdsSchema(() =>
+    i18n.t('At most {most} shipments can be named at once', {
+      most: LIMITS.pageRows,
+    }),
   )
     .optional()
     .meta({ description: 'Only these shipments, separated by commas.' }),
 });
+
+function idsSchema(tooMany: Words): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema, { error: () => i18n.t('Ids must be a list') })
+    .max(LIMITS.pageRows, { error: tooMany });
+}
 
 export const shipmentEndpoints = {
   listShipments: {
@@ -75,12 +98,18 @@ export const shipmentEndpoints = {
     input: pageInput.extend({
       ...filter,
       sort: z
-        .enum(
-          SHIPMENT_SORTS,
-          `Sort must be one of ${SHIPMENT_SORTS.join(', ')}`,
-        )
+        .enum(SHIPMENT_SORTS, {
+          error: () =>
+            i18n.t('Sort must be one of {codes}', {
+              codes: SHIPMENT_SORTS.join(', '),
+            }),
+        })
         .optional(),
-      order: z.enum(['asc', 'desc'], 'Order must be asc or desc').optional(),
+      order: z
+        .enum(['asc', 'desc'], {
+          error: () => i18n.t('Order must be asc or desc'),
+        })
+        .optional(),
     }),
     reply: pageOf(shipmentSchema),
   },
@@ -170,11 +199,13 @@ export const shipmentEndpoints = {
     summary: 'Submit a draft, once the named photos are all stored',
     input: byId.extend({
       photoIds: z
-        .array(idSchema, 'Photo ids must be a list')
-        .max(
-          LIMITS.photosPerShipment,
-          `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
-        )
+        .array(idSchema, { error: () => i18n.t('Photo ids must be a list') })
+        .max(LIMITS.photosPerShipment, {
+          error: () =>
+            i18n.t('A shipment may have at most {most} photos', {
+              most: LIMITS.photosPerShipment,
+            }),
+        })
         .default([]),
     }),
     reply: shipmentSchema,
@@ -193,12 +224,11 @@ export const shipmentEndpoints = {
     access: 'admin',
     summary: 'Close several submitted shipments for good; all or none',
     input: z.object({
-      ids: z
-        .array(idSchema, 'Ids must be a list')
-        .max(
-          LIMITS.pageRows,
-          `At most ${LIMITS.pageRows} shipments can be closed at once`,
-        ),
+      ids: idsSchema(() =>
+        i18n.t('At most {most} shipments can be closed at once', {
+          most: LIMITS.pageRows,
+        }),
+      ),
     }),
     reply: z.object({ items: z.array(shipmentSchema) }),
   },
@@ -211,12 +241,11 @@ export const shipmentEndpoints = {
     input: shipmentFieldsSchema
       .pick({ customerId: true, siteId: true })
       .extend({
-        ids: z
-          .array(idSchema, 'Ids must be a list')
-          .max(
-            LIMITS.pageRows,
-            `At most ${LIMITS.pageRows} shipments can be filed at once`,
-          ),
+        ids: idsSchema(() =>
+          i18n.t('At most {most} shipments can be filed at once', {
+            most: LIMITS.pageRows,
+          }),
+        ),
       }),
     reply: z.object({ items: z.array(shipmentSchema) }),
   },

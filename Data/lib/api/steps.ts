@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { allDiffer, idSchema } from '../model/fields';
 import {
@@ -19,7 +20,9 @@ export const stepEndpoints = {
     input: z.object({
       masterId: idSchema.optional(),
       include: z
-        .enum(['archived', 'all'], 'Include must be "archived" or "all"')
+        .enum(['archived', 'all'], {
+          error: () => i18n.t('Include must be "archived" or "all"'),
+        })
         .optional()
         .meta({
           description:
@@ -48,12 +51,14 @@ export const stepEndpoints = {
     summary: "Put a master's steps in a new order",
     input: z.object({
       stepIds: z
-        .array(idSchema, 'Step ids must be a list')
-        .max(
-          LIMITS.stepsPerMaster,
-          `A master may have at most ${LIMITS.stepsPerMaster} steps`,
-        )
-        .refine(allDiffer, 'A step is listed twice'),
+        .array(idSchema, { error: () => i18n.t('Step ids must be a list') })
+        .max(LIMITS.stepsPerMaster, {
+          error: () =>
+            i18n.t('A master may have at most {most} steps', {
+              most: LIMITS.stepsPerMaster,
+            }),
+        })
+        .refine(allDiffer, { error: () => i18n.t('A step is listed twice') }),
     }),
     reply: pageOf(stepSchema),
   },

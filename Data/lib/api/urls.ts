@@ -1,3 +1,4 @@
+import { i18n, type Words } from '../language/i18n';
 import type { Photo, PhotoSize } from '../model/photo';
 import { type EndpointName, endpoints, type ParsedInput } from './endpoints';
 
@@ -51,7 +52,8 @@ export function evidenceUrl(shipmentId: string): string {
   return urlOf('exportEvidence', { id: shipmentId });
 }
 
-export const PIN_SLIPS_FILE_NAME = 'First-PINs.pdf';
+export const PIN_SLIPS_FILE_NAME: Words = () =>
+  `${i18n.t({ id: 'First-PINs [the name of a file]', message: 'First-PINs' })}.pdf`;
 
 /** Without ids, of everyone who has a first PIN. */
 export function pinSlipsUrl(ids?: readonly string[]): string {

@@ -41,7 +41,7 @@ export function numberCellError(
   field: NumberField,
   cell: string,
 ): string | null {
-  const label = LIST_FIELDS[field];
+  const label = LIST_FIELDS[field]();
   if (TWO_NUMBERS.test(cell)) return `${label} must be one number, on one line`;
   // A container number's shape leaves no room for one.
   if (field !== 'containerNo' && REMARK.test(cell))

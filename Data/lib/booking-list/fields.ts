@@ -1,25 +1,29 @@
 // A column of a list is read as one field: one of a shipment's own, or the expected value of a tag.
+import { i18n, type Words } from '../language/i18n';
 import type { DateOrder } from '../model/booking-list';
 import type { Step, TagItem } from '../model/step';
-import { NUMBER_LABELS } from '../numbers';
 import { asExpected } from '../rules/expected-values';
+import { FIELD_LABELS } from '../rules/field-labels';
 import type { NamedChoice } from '../rules/named-choices';
 import { titledLabel } from '../rules/tag-titles';
 import { toSearchKey } from '../search';
 
 export const LIST_FIELDS = {
-  reference: 'Reference',
-  containerNo: NUMBER_LABELS.container,
-  bookingNo: NUMBER_LABELS.booking,
-  sealNo: NUMBER_LABELS.seal,
-  customerId: 'Customer',
-  siteId: 'Site',
-  masterId: 'Kind of job',
-  dueAt: 'Due',
-  dueTime: 'Due time of day',
-  timeZone: 'Time zone',
-} as const;
+  reference: FIELD_LABELS.reference,
+  containerNo: FIELD_LABELS.containerNo,
+  bookingNo: FIELD_LABELS.bookingNo,
+  sealNo: FIELD_LABELS.sealNo,
+  customerId: FIELD_LABELS.customerId,
+  siteId: FIELD_LABELS.siteId,
+  masterId: () => i18n.t('Kind of job'),
+  dueAt: FIELD_LABELS.dueAt,
+  dueTime: () => i18n.t('Due time of day'),
+  timeZone: () => i18n.t('Time zone'),
+} satisfies Record<string, Words>;
 export type OwnField = keyof typeof LIST_FIELDS;
+
+/** A column of Stowshot's own export, by which the import knows one. */
+export const DAMAGE_PHOTOS_HEADING: Words = () => i18n.t('Photos of damage');
 
 /** The fields by which a row finds its shipment. */
 export const IDENTITY: readonly string[] = [

@@ -1,3 +1,4 @@
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import type { DateOrder } from '../model/booking-list';
 import { optionalLineSchema } from '../model/fields';
@@ -77,8 +78,9 @@ export function shortened(cell: string): string {
   return characters.slice(0, QUOTED_CHARACTERS).join('') + cut;
 }
 
+const EXPECTED_VALUE: Words = () => i18n.t('An expected value');
 const expectedSchema = optionalLineSchema(
-  'An expected value',
+  EXPECTED_VALUE,
   LIMITS.expectedValueLength,
 );
 
@@ -195,8 +197,9 @@ export function rowReader(
       const cell = cellOf(field);
       const text = readCell(cell);
       if (field === 'reference' ? !text : isBlank(text)) continue;
-      const label =
-        lookUp<string, string>(LIST_FIELDS, field) ?? 'An expected value';
+      const label = (
+        lookUp<string, Words>(LIST_FIELDS, field) ?? EXPECTED_VALUE
+      )();
       const damage = cellError(label, cell);
       const { value, error, missing }: Read = damage
         ? { error: damage }

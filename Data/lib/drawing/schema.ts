@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { readDrawing, writeDrawing } from './drawing';
 
@@ -9,12 +10,17 @@ function readsWhole(text: string): boolean {
 }
 
 export const drawingSchema = z
-  .string('A drawing must be text')
+  .string({ error: () => i18n.t('A drawing must be text') })
   .max(LIMITS.drawingLength, {
-    error: `A drawing may have at most ${LIMITS.drawingLength} characters`,
+    error: () =>
+      i18n.t('A drawing may have at most {most} characters', {
+        most: LIMITS.drawingLength,
+      }),
     abort: true,
   })
-  .refine(
-    readsWhole,
-    'Give a frame and strokes inside it, such as 1000x750;A120,80 400,300',
-  );
+  .refine(readsWhole, {
+    error: () =>
+      i18n.t(
+        'Give a frame and strokes inside it, such as 1000x750;A120,80 400,300',
+      ),
+  });

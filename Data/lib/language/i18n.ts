@@ -28,8 +28,9 @@ function speakerOf(locale: Language, catalogue: Catalogue): I18n {
 const english = speakerOf('en', {});
 const speakers = new Map<Language, I18n>([['en', english]]);
 let wanted = (): Language => 'en';
+let borrowed: I18n | undefined;
 
-const speaker = (): I18n => speakers.get(wanted()) ?? english;
+const speaker = (): I18n => borrowed ?? speakers.get(wanted()) ?? english;
 
 export function learnLanguage(language: Language, catalogue: Catalogue): void {
   speakers.set(language, speakerOf(language, catalogue));
@@ -38,6 +39,26 @@ export function learnLanguage(language: Language, catalogue: Catalogue): void {
 /** An entry point says where the language comes from: the app has one at a time, the server one for each request. */
 export function takeLanguageFrom(source: () => Language): void {
   wanted = source;
+}
+
+function saidBy<Said>(other: I18n, say: () => Said): Said {
+  const before = borrowed;
+  borrowed = other;
+  try {
+    return say();
+  } finally {
+    borrowed = before;
+  }
+}
+
+/** For what is stored or hashed, and so must not depend on who asks. `say` must not wait for anything. */
+export function inEnglish<Said>(say: () => Said): Said {
+  return saidBy(english, say);
+}
+
+/** For recognising Stowshot's own words. The server knows every language, and a device those that it has loaded. */
+export function inEveryLanguage(words: Words): string[] {
+  return [...speakers.values()].map(each => saidBy(each, words));
 }
 
 // Lingui decodes \x41 and the like in the finished sentence, which would alter a name that somebody typed.

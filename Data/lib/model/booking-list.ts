@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { openEnum } from '../open-enum';
 import { shipmentSchema } from './shipment';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export const dateOrderSchema = z.enum(
-  DATE_ORDERS,
-  'DateOrder must be dayFirst or monthFirst',
-);
+export const dateOrderSchema = z.enum(DATE_ORDERS, {
+  error: () => i18n.t('DateOrder must be dayFirst or monthFirst'),
+});
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
 const identitySchema = shipmentSchema.pick({

@@ -1,21 +1,30 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { idSchema, instantSchema, lineSchema } from './fields';
 import { emailSchema } from './user';
 
 export const customerFieldsSchema = z.object({
-  name: lineSchema('Customer name', 80),
+  name: lineSchema(() => i18n.t('Customer name'), 80),
   contacts: z
-    .array(emailSchema, 'Contacts must be a list of e-mail addresses')
-    .max(
-      LIMITS.contactsPerCustomer,
-      `A customer may have at most ${LIMITS.contactsPerCustomer} contacts`,
-    )
+    .array(emailSchema, {
+      error: () => i18n.t('Contacts must be a list of e-mail addresses'),
+    })
+    .max(LIMITS.contactsPerCustomer, {
+      error: () =>
+        i18n.t('A customer may have at most {most} contacts', {
+          most: LIMITS.contactsPerCustomer,
+        }),
+    })
     .overwrite(addresses => [...new Set(addresses)])
     .optional(),
-  mailOnSubmit: z.boolean('Mail on Submit must be true or false').optional(),
-  archived: z.boolean('Archived must be true or false').optional(),
+  mailOnSubmit: z
+    .boolean({ error: () => i18n.t('Mail on Submit must be true or false') })
+    .optional(),
+  archived: z
+    .boolean({ error: () => i18n.t('Archived must be true or false') })
+    .optional(),
 });
 
 /** Whose cargo a shipment is. */

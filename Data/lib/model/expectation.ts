@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import { TAG_KINDS } from '../tag-kinds/table';
@@ -18,7 +19,10 @@ export const expectedValueSchema = z.object({
 });
 export type ExpectedValue = z.infer<typeof expectedValueSchema>;
 
-export const TOO_MANY_EXPECTED = `A shipment may have at most ${LIMITS.expectedValues} expected values`;
+export const TOO_MANY_EXPECTED: Words = () =>
+  i18n.t('A shipment may have at most {most} expected values', {
+    most: LIMITS.expectedValues,
+  });
 
 /** As a sender gives them. An empty value expects nothing. */
 export const sentExpectedSchema = z
@@ -27,19 +31,20 @@ export const sentExpectedSchema = z
       {
         tagItemId: idSchema,
         value: optionalLineSchema(
-          'An expected value',
+          () => i18n.t('An expected value'),
           LIMITS.expectedValueLength,
         ),
       },
-      'An expected value needs a tagItemId and a value',
+      {
+        error: () => i18n.t('An expected value needs a tagItemId and a value'),
+      },
     ),
-    'Expected must be a list',
+    { error: () => i18n.t('Expected must be a list') },
   )
-  .max(LIMITS.expectedValues, TOO_MANY_EXPECTED)
-  .refine(
-    list => allDiffer(list.map(({ tagItemId }) => tagItemId)),
-    'A tag can have only one expected value',
-  );
+  .max(LIMITS.expectedValues, { error: TOO_MANY_EXPECTED })
+  .refine(list => allDiffer(list.map(({ tagItemId }) => tagItemId)), {
+    error: () => i18n.t('A tag can have only one expected value'),
+  });
 
 const namedTagSchema = z.object({ id: idSchema, label: z.string() });
 

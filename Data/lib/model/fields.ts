@@ -1,8 +1,15 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { charactersOf, isStorable, toEnteredLine } from '../text';
 
-export const idSchema = z.guid('This is not a valid id').toLowerCase();
+export const idSchema = z
+  .guid({ error: () => i18n.t('This is not a valid id') })
+  .toLowerCase();
+
+const IMPLAUSIBLE = {
+  error: () => i18n.t('The year must be from 1900 to 2999'),
+};
 
 // Judged in UTC, the zone in which a time comes back in replies.
 function isPlausible(time: string): boolean {
@@ -13,47 +20,70 @@ function isPlausible(time: string): boolean {
 export const instantSchema = z.iso
   .datetime({
     offset: true,
-    error:
-      'Give the time as ISO 8601 with a zone, such as 2027-01-31T09:30:00Z',
+    error: () =>
+      i18n.t(
+        'Give the time as ISO 8601 with a zone, such as 2027-01-31T09:30:00Z',
+      ),
   })
-  .refine(isPlausible, 'The year must be from 1900 to 2999');
+  .refine(isPlausible, IMPLAUSIBLE);
 
 export const daySchema = z.iso
-  .date('Give the day as YYYY-MM-DD')
-  .refine(isPlausible, 'The year must be from 1900 to 2999');
+  .date({ error: () => i18n.t('Give the day as YYYY-MM-DD') })
+  .refine(isPlausible, IMPLAUSIBLE);
 
-export function textSchema(label: string): z.ZodString {
+export function textSchema(label: Words): z.ZodString {
   return z
     .string({
       error: issue =>
         issue.input === undefined
-          ? `${label} is required`
-          : `${label} must be text`,
+          ? i18n.t('{label} is required', { label: label() })
+          : i18n.t('{label} must be text', { label: label() }),
     })
-    .refine(isStorable, `${label} holds a character that cannot be stored`);
+    .refine(isStorable, {
+      error: () =>
+        i18n.t('{label} holds a character that cannot be stored', {
+          label: label(),
+        }),
+    });
 }
 
 /** One line that a person typed, which may be empty. */
 export function optionalLineSchema(
-  label: string,
+  label: Words,
   maxLength: number,
 ): z.ZodString {
   return textSchema(label)
     .overwrite(toEnteredLine)
-    .refine(
-      text => charactersOf(text).length <= maxLength,
-      `${label} may have at most ${maxLength} characters`,
-    )
+    .refine(text => charactersOf(text).length <= maxLength, {
+      error: () =>
+        i18n.t('{label} may have at most {most} characters', {
+          label: label(),
+          most: maxLength,
+        }),
+    })
     .meta({ maxLength });
 }
 
-export function lineSchema(label: string, maxLength: number): z.ZodString {
-  return optionalLineSchema(label, maxLength).min(1, `${label} is required`);
+export function lineSchema(label: Words, maxLength: number): z.ZodString {
+  return optionalLineSchema(label, maxLength).min(1, {
+    error: () => i18n.t('{label} is required', { label: label() }),
+  });
 }
 
-export function countSchema(label: string, most: number, least = 1): z.ZodInt {
-  const message = `${label} must be a whole number from ${least} to ${most}`;
-  return z.int(message).min(least, message).max(most, message);
+export function notACount(label: Words, most: number, least: number): Words {
+  return () =>
+    i18n.t('{label} must be a whole number from {least} to {most}', {
+      label: label(),
+      least,
+      most,
+    });
+}
+
+export function countSchema(label: Words, most: number, least = 1): z.ZodInt {
+  return z
+    .int({ error: notACount(label, most, least) })
+    .min(least)
+    .max(most);
 }
 
 export function allDiffer(values: readonly unknown[]): boolean {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { charactersOf, toPlainLine } from '../text';
 import { countSchema, idSchema, instantSchema, textSchema } from './fields';
@@ -10,21 +11,24 @@ import { emailSchema } from './user';
 export const DEFAULT_LINK_DAYS = 30;
 
 export const linkFieldsSchema = z.object({
-  expiresInDays: countSchema('The number of days', LIMITS.linkDays).default(
-    DEFAULT_LINK_DAYS,
-  ),
+  expiresInDays: countSchema(
+    () => i18n.t('The number of days'),
+    LIMITS.linkDays,
+  ).default(DEFAULT_LINK_DAYS),
   /** Left empty, the link is mailed to nobody. */
-  email: textSchema('E-mail address')
+  email: textSchema(() => i18n.t('E-mail address'))
     .transform(text => text.trim() || null)
     .pipe(emailSchema.nullable())
     .nullish(),
   /** The sender's words for the mail. Of control characters, only line breaks stay. */
-  message: textSchema('Message')
+  message: textSchema(() => i18n.t('Message'))
     .overwrite(text => text.split('\n').map(toPlainLine).join('\n').trim())
-    .refine(
-      text => charactersOf(text).length <= LIMITS.linkMessageLength,
-      `Message may have at most ${LIMITS.linkMessageLength} characters`,
-    )
+    .refine(text => charactersOf(text).length <= LIMITS.linkMessageLength, {
+      error: () =>
+        i18n.t('Message may have at most {most} characters', {
+          most: LIMITS.linkMessageLength,
+        }),
+    })
     .meta({ maxLength: LIMITS.linkMessageLength })
     .nullish(),
   /** Null for no report. Left out, it is the latest report's template, or else the next one's. */

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { idSchema, instantSchema, lineSchema } from './fields';
 
 export const masterFieldsSchema = z.object({
-  name: lineSchema('Master name', 80),
+  name: lineSchema(() => i18n.t('Master name'), 80),
 });
 
 /** The procedure for one kind of job. Each step belongs to a master, and each shipment follows one. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import { isTimeZone } from '../time';
@@ -11,18 +12,27 @@ export const CAMERA_SIZES = ['standard', 'full'] as const;
 export type CameraSize = (typeof CAMERA_SIZES)[number];
 
 export const organisationFieldsSchema = z.object({
-  name: lineSchema('Organisation name', 80),
-  qrSplitLength: countSchema('QR split length', LIMITS.qrSplitLength),
-  timeZone: lineSchema('Time zone', 64).refine(
-    isTimeZone,
-    'Name the time zone by its region and city, such as Europe/Amsterdam',
+  name: lineSchema(() => i18n.t('Organisation name'), 80),
+  qrSplitLength: countSchema(
+    () => i18n.t('QR split length'),
+    LIMITS.qrSplitLength,
   ),
+  timeZone: lineSchema(() => i18n.t('Time zone'), 64).refine(isTimeZone, {
+    error: () =>
+      i18n.t(
+        'Name the time zone by its region and city, such as Europe/Amsterdam',
+      ),
+  }),
 });
 
 export const organisationEditSchema = organisationFieldsSchema
   .extend({
-    recordLocation: z.boolean('Record location must be true or false'),
-    photoSize: z.enum(CAMERA_SIZES, 'Photo size must be standard or full'),
+    recordLocation: z.boolean({
+      error: () => i18n.t('Record location must be true or false'),
+    }),
+    photoSize: z.enum(CAMERA_SIZES, {
+      error: () => i18n.t('Photo size must be standard or full'),
+    }),
     customerTemplateId: idSchema.nullable(),
   })
   .partial();

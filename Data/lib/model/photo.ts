@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { orElse } from '../open-enum';
 import { problemSchema } from '../problems';
@@ -8,37 +9,39 @@ import { allDiffer, idSchema, instantSchema, textSchema } from './fields';
 import { locationSchema } from './location';
 import { quantitySchema, unitSchema } from './quantity';
 
-const tagSourceSchema = z.enum(
-  ['manual', 'ocr', 'ai', 'qr'],
-  'Source must be manual, ocr, ai or qr',
-);
+const tagSourceSchema = z.enum(['manual', 'ocr', 'ai', 'qr'], {
+  error: () => i18n.t('Source must be manual, ocr, ai or qr'),
+});
 export type TagSource = z.infer<typeof tagSourceSchema>;
 
 // The value is judged by reviewTags and not here, so that one bad tag cannot refuse a photo.
 const tagEditSchema = z.object({
   tagItemId: idSchema,
   /** An empty value clears the tag. */
-  value: z.string('A tag value must be text'),
+  value: z.string({ error: () => i18n.t('A tag value must be text') }),
   /** For a number: which of the value's meanings is meant. */
   quantity: quantitySchema.extend({ unit: unitSchema.nullable() }).optional(),
   source: tagSourceSchema.default('manual'),
   /** Gives the shipment this number even if another tag has filled it. */
-  preferred: z.boolean('Preferred must be true or false').optional(),
+  preferred: z
+    .boolean({ error: () => i18n.t('Preferred must be true or false') })
+    .optional(),
   /** The value that the sender last saw; empty for none. */
-  was: z.string('Was must be text').optional(),
+  was: z.string({ error: () => i18n.t('Was must be text') }).optional(),
 });
 export type TagEdit = z.infer<typeof tagEditSchema>;
 
 export const tagEditsSchema = z
-  .array(tagEditSchema, 'Tags must be a list')
-  .max(
-    LIMITS.tagsPerRequest,
-    `At most ${LIMITS.tagsPerRequest} tags can be sent at once`,
-  )
-  .refine(
-    tags => allDiffer(tags.map(tag => tag.tagItemId)),
-    'A tag is listed twice',
-  );
+  .array(tagEditSchema, { error: () => i18n.t('Tags must be a list') })
+  .max(LIMITS.tagsPerRequest, {
+    error: () =>
+      i18n.t('At most {most} tags can be sent at once', {
+        most: LIMITS.tagsPerRequest,
+      }),
+  })
+  .refine(tags => allDiffer(tags.map(tag => tag.tagItemId)), {
+    error: () => i18n.t('A tag is listed twice'),
+  });
 
 export const photoTagSchema = z
   .object({
@@ -63,15 +66,19 @@ export const rejectedTagSchema = z
   .meta({ id: 'RejectedTag' });
 export type RejectedTag = z.infer<typeof rejectedTagSchema>;
 
-export const ocrTextSchema = textSchema('Recognised text').max(
+export const ocrTextSchema = textSchema(() => i18n.t('Recognised text')).max(
   LIMITS.ocrTextLength,
-  `Recognised text may have at most ${LIMITS.ocrTextLength} characters`,
+  {
+    error: () =>
+      i18n.t('Recognised text may have at most {most} characters', {
+        most: LIMITS.ocrTextLength,
+      }),
+  },
 );
 
-export const photoOriginSchema = z.enum(
-  ['camera', 'gallery', 'unknown'],
-  'Origin must be camera, gallery or unknown',
-);
+export const photoOriginSchema = z.enum(['camera', 'gallery', 'unknown'], {
+  error: () => i18n.t('Origin must be camera, gallery or unknown'),
+});
 export type PhotoOrigin = z.infer<typeof photoOriginSchema>;
 
 export const photoSchema = z

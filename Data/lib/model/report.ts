@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LANGUAGES } from '../language/languages';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
@@ -20,20 +21,34 @@ export const PAPER_SIZES = ['a4', 'letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
 export const templateFieldsSchema = z.object({
-  name: lineSchema('Template name', 80),
-  header: optionalLineSchema('Header text', 300),
+  name: lineSchema(() => i18n.t('Template name'), 80),
+  header: optionalLineSchema(() => i18n.t('Header text'), 300),
   layout: z
-    .enum(REPORT_LAYOUTS, 'Layout must be columns or checklist')
+    .enum(REPORT_LAYOUTS, {
+      error: () => i18n.t('Layout must be columns or checklist'),
+    })
     .optional(),
-  paper: z.enum(PAPER_SIZES, 'Paper must be a4 or letter').optional(),
+  paper: z
+    .enum(PAPER_SIZES, { error: () => i18n.t('Paper must be a4 or letter') })
+    .optional(),
   language: languageSchema.optional(),
   columns: z
-    .array(idSchema, 'Columns must be a list of tag item ids')
-    .min(1, 'Choose at least one column')
-    .max(LIMITS.reportColumns, `Choose at most ${LIMITS.reportColumns} columns`)
-    .refine(allDiffer, 'A column is listed twice'),
-  photosPerRow: countSchema('Photos per row', LIMITS.reportPhotosPerRow),
-  runOnSubmit: z.boolean('Run on Submit must be true or false').optional(),
+    .array(idSchema, {
+      error: () => i18n.t('Columns must be a list of tag item ids'),
+    })
+    .min(1, { error: () => i18n.t('Choose at least one column') })
+    .max(LIMITS.reportColumns, {
+      error: () =>
+        i18n.t('Choose at most {most} columns', { most: LIMITS.reportColumns }),
+    })
+    .refine(allDiffer, { error: () => i18n.t('A column is listed twice') }),
+  photosPerRow: countSchema(
+    () => i18n.t('Photos per row'),
+    LIMITS.reportPhotosPerRow,
+  ),
+  runOnSubmit: z
+    .boolean({ error: () => i18n.t('Run on Submit must be true or false') })
+    .optional(),
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
@@ -50,7 +65,7 @@ export const seenTemplateSchema = z
       photosPerRow: z.int(),
       runOnSubmit: z.boolean(),
     },
-    'Was must be an object',
+    { error: () => i18n.t('Was must be an object') },
   )
   .partial();
 

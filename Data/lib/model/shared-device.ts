@@ -1,11 +1,12 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema } from './fields';
 import { workerSchema } from './worker';
 
 export const deviceFieldsSchema = z.object({
-  name: lineSchema('Device name', 60),
+  name: lineSchema(() => i18n.t('Device name'), 60),
   siteId: idSchema.nullable().optional(),
 });
 

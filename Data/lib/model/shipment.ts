@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import {
   normaliseNumber,
@@ -19,20 +20,19 @@ import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 import { quantitySchema } from './quantity';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
-export const shipmentStatusSchema = z.enum(
-  SHIPMENT_STATUSES,
-  'Status must be draft, submitted or closed',
-);
+export const shipmentStatusSchema = z.enum(SHIPMENT_STATUSES, {
+  error: () => i18n.t('Status must be draft, submitted or closed'),
+});
 export type ShipmentStatus = z.infer<typeof shipmentStatusSchema>;
 
-export const STATUS_LABELS: Record<ShipmentStatus, string> = {
-  draft: 'Draft',
-  submitted: 'Submitted',
-  closed: 'Closed',
+export const STATUS_LABELS: Record<ShipmentStatus, Words> = {
+  draft: () => i18n.t({ id: 'Draft [a status]', message: 'Draft' }),
+  submitted: () => i18n.t({ id: 'Submitted [a status]', message: 'Submitted' }),
+  closed: () => i18n.t({ id: 'Closed [a status]', message: 'Closed' }),
 };
 
 export function statusLabel(status: Shipment['status']): string {
-  return lookUp(STATUS_LABELS, status) ?? spellOut(status);
+  return lookUp(STATUS_LABELS, status)?.() ?? spellOut(status);
 }
 
 /** A number as it was typed. Left empty, it becomes null. */
@@ -55,7 +55,7 @@ const dueSchema = instantSchema
   .nullable();
 
 export const shipmentFieldsSchema = z.object({
-  reference: lineSchema('Reference', LIMITS.referenceLength),
+  reference: lineSchema(() => i18n.t('Reference'), LIMITS.referenceLength),
   containerNo: numberFieldSchema('container').optional(),
   bookingNo: numberFieldSchema('booking').optional(),
   sealNo: numberFieldSchema('seal').optional(),
@@ -83,7 +83,7 @@ function seenNumberSchema(
 export const seenShipmentSchema = z
   .object(
     {
-      reference: textSchema('Reference').nullable(),
+      reference: textSchema(() => i18n.t('Reference')).nullable(),
       containerNo: seenNumberSchema('container'),
       bookingNo: seenNumberSchema('booking'),
       sealNo: seenNumberSchema('seal'),
@@ -93,7 +93,7 @@ export const seenShipmentSchema = z
       siteId: idSchema.nullable(),
       dueAt: dueSchema,
     },
-    'Was must be an object',
+    { error: () => i18n.t('Was must be an object') },
   )
   .partial();
 

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { idSchema, instantSchema, lineSchema } from './fields';
 import { organisationFieldsSchema } from './organisation';
 
 export const siteFieldsSchema = z.object({
-  name: lineSchema('Site name', 80),
+  name: lineSchema(() => i18n.t('Site name'), 80),
   timeZone: organisationFieldsSchema.shape.timeZone,
-  archived: z.boolean('Archived must be true or false').optional(),
+  archived: z
+    .boolean({ error: () => i18n.t('Archived must be true or false') })
+    .optional(),
 });
 
 /** Where a shipment is worked. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import {
@@ -24,7 +25,8 @@ import {
 
 export type { TagKind };
 
-const NO_KIND = `Kind must be one of ${TAG_KINDS.join(', ')}`;
+const NO_KIND: Words = () =>
+  i18n.t('Kind must be one of {codes}', { codes: TAG_KINDS.join(', ') });
 const tagKindSchema = openEnum(TAG_KINDS, NO_KIND);
 
 const knownOfItemSchema = z.object({
@@ -69,13 +71,21 @@ export type StepSnapshot = z.infer<typeof stepSnapshotSchema>;
 const itemFields = {
   id: idSchema.optional(),
   kind: tagKindSchema,
-  label: lineSchema('Label', 80),
-  required: z.boolean('Required must be true or false').default(false),
+  label: lineSchema(
+    () => i18n.t({ id: 'Label [the name of a tag]', message: 'Label' }),
+    80,
+  ),
+  required: z
+    .boolean({ error: () => i18n.t('Required must be true or false') })
+    .default(false),
   ...SENT_SETTINGS,
 };
 
 export const tagItemFieldsSchema = z
-  .object({ ...itemFields, kind: tagKindSchema.refine(isKnownKind, NO_KIND) })
+  .object({
+    ...itemFields,
+    kind: tagKindSchema.refine(isKnownKind, { error: NO_KIND }),
+  })
   .overwrite(item => ({
     ...item,
     required: item.required && item.kind !== 'title',
@@ -85,15 +95,16 @@ function itemListSchema<Item extends z.ZodType<{ id?: string }>>(
   item: Item,
 ): z.ZodArray<Item> {
   return z
-    .array(item, 'Items must be a list')
-    .max(
-      LIMITS.itemsPerStep,
-      `A step may have at most ${LIMITS.itemsPerStep} items`,
-    )
-    .refine(
-      items => allDiffer(items.flatMap(({ id }) => id ?? [])),
-      'An item is listed twice',
-    );
+    .array(item, { error: () => i18n.t('Items must be a list') })
+    .max(LIMITS.itemsPerStep, {
+      error: () =>
+        i18n.t('A step may have at most {most} items', {
+          most: LIMITS.itemsPerStep,
+        }),
+    })
+    .refine(items => allDiffer(items.flatMap(({ id }) => id ?? [])), {
+      error: () => i18n.t('An item is listed twice'),
+    });
 }
 
 /** For an editor, which sends the whole list: kinds and settings that it does not know go back as they came. */
@@ -109,10 +120,10 @@ export const editedItemsSchema = itemListSchema(
 );
 
 export const stepFieldsSchema = z.object({
-  name: lineSchema('Step name', 80),
-  hint: optionalLineSchema('Hint', 200).optional(),
+  name: lineSchema(() => i18n.t('Step name'), 80),
+  hint: optionalLineSchema(() => i18n.t('Hint'), 200).optional(),
   minPhotos: countSchema(
-    'Minimum photos',
+    () => i18n.t('Minimum photos'),
     LIMITS.minPhotosPerStep,
     0,
   ).optional(),
@@ -135,6 +146,6 @@ export const seenStepSchema = z
       minPhotos: z.int(),
       items: z.array(seenItemSchema),
     },
-    'Was must be an object',
+    { error: () => i18n.t('Was must be an object') },
   )
   .partial();

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LANGUAGES } from '../language/languages';
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
@@ -7,39 +8,48 @@ import { FORMER_USER, passesForFormerUser } from './former-user';
 import { mailOutcomeSchema } from './mail';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
-export const roleSchema = z.enum(
-  ROLES,
-  'Role must be admin, operator or viewer',
-);
+export const roleSchema = z.enum(ROLES, {
+  error: () => i18n.t('Role must be admin, operator or viewer'),
+});
 export type Role = z.infer<typeof roleSchema>;
 
-export const emailSchema = lineSchema('E-mail address', 254)
+export const emailSchema = lineSchema(() => i18n.t('E-mail address'), 254)
   .toLowerCase()
-  .regex(
-    z.regexes.html5Email,
-    'Enter an e-mail address such as name@company.com',
-  );
+  .regex(z.regexes.html5Email, {
+    error: () => i18n.t('Enter an e-mail address such as name@company.com'),
+  });
 
-export const displayNameSchema = lineSchema('Name', 60).refine(
+export const displayNameSchema = lineSchema(() => i18n.t('Name'), 60).refine(
   name => !passesForFormerUser(name),
-  `“${FORMER_USER}” stands for someone who has been removed. Choose another name`,
+  {
+    error: () =>
+      i18n.t(
+        '“{formerUser}” stands for someone who has been removed. Choose another name',
+        { formerUser: FORMER_USER() },
+      ),
+  },
 );
 
-export const passwordSchema = textSchema('Password')
-  .min(1, 'Password is required')
-  .max(200, 'Password may have at most 200 characters');
+export const passwordSchema = textSchema(() => i18n.t('Password'))
+  .min(1, { error: () => i18n.t('Password is required') })
+  .max(200, {
+    error: () => i18n.t('Password may have at most 200 characters'),
+  });
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const newPasswordSchema = passwordSchema.min(
-  MIN_PASSWORD_LENGTH,
-  `Password must have at least ${MIN_PASSWORD_LENGTH} characters`,
-);
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, {
+  error: () =>
+    i18n.t('Password must have at least {least} characters', {
+      least: MIN_PASSWORD_LENGTH,
+    }),
+});
 
 /** A mailed code. People paste the whole link as often as the code, so both work. */
-export const mailedCodeSchema = lineSchema('Code', 2000).overwrite(
-  text => /code=([\w-]+)/.exec(text)?.[1] ?? text,
-);
+export const mailedCodeSchema = lineSchema(
+  () => i18n.t({ id: 'Code [from a mail]', message: 'Code' }),
+  2000,
+).overwrite(text => /code=([\w-]+)/.exec(text)?.[1] ?? text);
 
 /** What comes with an invitation, beside the role. */
 const placeSchema = z.object({
@@ -91,7 +101,7 @@ export type Person = z.infer<typeof personSchema>;
 export function shownName(
   person: Pick<Person, 'displayName' | 'active'> | undefined,
 ): string {
-  return person?.active ? person.displayName : FORMER_USER;
+  return person?.active ? person.displayName : FORMER_USER();
 }
 
 export const sessionSchema = z

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { idSchema } from './fields';
 import { userSchema } from './user';
 
@@ -18,16 +19,15 @@ function isGuessable(pin: string): boolean {
   );
 }
 
-const NOT_A_PIN = 'A PIN has six digits';
+const NOT_A_PIN = { error: () => i18n.t('A PIN has six digits') };
 
 export const pinSchema = z
   .string(NOT_A_PIN)
   .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), NOT_A_PIN);
 
-export const newPinSchema = pinSchema.refine(
-  pin => !isGuessable(pin),
-  'This PIN is too easy to guess. Choose another',
-);
+export const newPinSchema = pinSchema.refine(pin => !isGuessable(pin), {
+  error: () => i18n.t('This PIN is too easy to guess. Choose another'),
+});
 
 /** Someone who may unlock the organisation's shared devices. */
 export const workerSchema = z

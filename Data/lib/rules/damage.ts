@@ -1,30 +1,60 @@
+import { i18n, type Words } from '../language/i18n';
+import { asSentence, joinSentences } from '../language/joining';
 import type { Damage, DAMAGE_TYPES, DamageEdit } from '../model/damage';
 import { lookUp, spellOut } from '../open-enum';
 
 const WORDS: Record<
   (typeof DAMAGE_TYPES)[number],
-  { name: string; counted: (count: number) => string }
+  { name: Words; counted: (count: number) => string }
 > = {
-  crushed: { name: 'Crushed', counted: count => `${count} crushed` },
-  wet: { name: 'Wet', counted: count => `${count} wet` },
-  torn: { name: 'Torn', counted: count => `${count} torn` },
-  missing: { name: 'Missing', counted: count => `${count} missing` },
-  other: { name: 'Other', counted: count => `${count} with other damage` },
+  crushed: {
+    name: () =>
+      i18n.t({ id: 'Crushed [a type of damage]', message: 'Crushed' }),
+    counted: count => i18n.t('{count} crushed', { count }),
+  },
+  wet: {
+    name: () => i18n.t({ id: 'Wet [a type of damage]', message: 'Wet' }),
+    counted: count => i18n.t('{count} wet', { count }),
+  },
+  torn: {
+    name: () => i18n.t({ id: 'Torn [a type of damage]', message: 'Torn' }),
+    counted: count => i18n.t('{count} torn', { count }),
+  },
+  missing: {
+    name: () =>
+      i18n.t({ id: 'Missing [a type of damage]', message: 'Missing' }),
+    counted: count =>
+      i18n.t(
+        { id: '{count} missing [packages]', message: '{count} missing' },
+        { count },
+      ),
+  },
+  other: {
+    name: () => i18n.t({ id: 'Other [a type of damage]', message: 'Other' }),
+    counted: count => i18n.t('{count} with other damage', { count }),
+  },
 };
 
 export function nameOfDamageType(type: string): string {
-  return lookUp(WORDS, type as keyof typeof WORDS)?.name ?? spellOut(type);
+  return lookUp(WORDS, type as keyof typeof WORDS)?.name() ?? spellOut(type);
 }
 
 function extentOf({ type, count }: DamageEdit): string {
   if (!count) return type ? nameOfDamageType(type) : '';
   // Thousands are not marked, since much of the world reads 1,200 as a decimal.
-  return (type && lookUp(WORDS, type)?.counted(count)) ?? `${count} damaged`;
+  return (
+    (type && lookUp(WORDS, type)?.counted(count)) ??
+    i18n.t('{count} damaged', { count })
+  );
 }
 
 /** "6 wet. Top layer soaked", or as much of that as was said, which may be nothing. */
 export function describeDamage(damage: DamageEdit): string {
-  return [extentOf(damage), damage.note].filter(Boolean).join('. ');
+  const { note } = damage;
+  const extent = extentOf(damage);
+  return extent && note
+    ? joinSentences([asSentence(extent), note])
+    : extent || note;
 }
 
 /** The mark that an edit leaves. Null is no mark. */
@@ -38,13 +68,11 @@ export function damageAfter(
 }
 
 /** The parts of a mark, by the names that they have in conflicts and in the history. */
-export const DAMAGE_LABELS = {
-  damage: 'Damage note',
-  damageType: 'Damage type',
-  damageCount: 'Damage count',
-} as const;
+export const DAMAGE_FIELDS = ['damage', 'damageType', 'damageCount'] as const;
 
-type DamageValues = Partial<Record<keyof typeof DAMAGE_LABELS, string | null>>;
+type DamageValues = Partial<
+  Record<(typeof DAMAGE_FIELDS)[number], string | null>
+>;
 
 /** Each part as text. It is undefined where the mark leaves it out, and null where there is none. */
 export function damageValues(mark: DamageEdit | null): DamageValues {

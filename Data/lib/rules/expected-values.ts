@@ -132,7 +132,7 @@ export function expectedRefusal(
   items: Items,
 ): Problem | null {
   if (after.length > LIMITS.expectedValues)
-    return problem('limit_reached', { detail: TOO_MANY_EXPECTED });
+    return problem('limit_reached', { detail: TOO_MANY_EXPECTED() });
   const stored = tagValues(before);
   const faults = after.flatMap(({ tagItemId, value }): [string, string][] => {
     if (value === stored[tagItemId]) return [];

@@ -2,6 +2,7 @@
 import type { ValueChange } from '../model/history';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
 import type { User } from '../model/user';
+import { FIELD_LABELS, ownField } from './field-labels';
 import type { NamedChoice } from './named-choices';
 import { type Actor, shipmentRefusal } from './permissions';
 
@@ -14,8 +15,8 @@ export type FilingChoices = Record<
 >;
 
 export const FILING_FIELDS = [
-  { field: 'customerId', label: 'Customer', among: 'customers' },
-  { field: 'siteId', label: 'Site', among: 'sites' },
+  { field: 'customerId', label: FIELD_LABELS.customerId, among: 'customers' },
+  { field: 'siteId', label: FIELD_LABELS.siteId, among: 'sites' },
 ] as const;
 
 /** Whether an edit files a shipment that can no longer be edited. */
@@ -48,14 +49,12 @@ export function filingChanges(
   after: Filing,
   choices: FilingChoices,
 ): ValueChange[] {
-  return FILING_FIELDS.flatMap(({ field, label, among }): ValueChange[] => {
+  return FILING_FIELDS.flatMap(({ field, among }): ValueChange[] => {
     // By id, since an archived one may have the name of one in use.
     const [old, wanted] = [before[field] ?? null, after[field]];
     if (wanted === undefined || wanted === old) return [];
     const nameOf = (id: string | null): string | null =>
       choices[among].find(choice => choice.id === id)?.name ?? null;
-    return [
-      { field, label, kind: 'text', from: nameOf(old), to: nameOf(wanted) },
-    ];
+    return [{ ...ownField(field), from: nameOf(old), to: nameOf(wanted) }];
   });
 }

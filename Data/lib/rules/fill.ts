@@ -1,8 +1,9 @@
+import { i18n, type Words } from '../language/i18n';
 import type { TagKind } from '../model/step';
 import { normaliseTagValue } from './tag-values';
 
-export const NOT_FOUND_IN_PHOTO = 'Not found in photo';
-export const MOVE_CLOSER = 'Move closer';
+export const NOT_FOUND_IN_PHOTO: Words = () => i18n.t('Not found in photo');
+export const MOVE_CLOSER: Words = () => i18n.t('Move closer');
 
 export type FillOutcome = 'notFound' | 'fill' | 'same' | 'askToReplace';
 

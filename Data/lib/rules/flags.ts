@@ -1,13 +1,15 @@
+import { i18n } from '../language/i18n';
+import { asSentence, joinSentences, joinWithCommas } from '../language/joining';
 import type { DamageEdit } from '../model/damage';
 import type { Mismatch } from '../model/expectation';
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { isNumberKind, NUMBER_LABELS } from '../numbers';
-import { countOf } from '../text';
 import { describeDamage } from './damage';
 import { describeMismatch } from './expectation-wording';
 import { isPartOf, type JudgedTag } from './expectations';
+import { FIELD_LABELS } from './field-labels';
 import { presentTag } from './tag-values';
 
 // A flag marks what people call an exception: damage, a failed check or a mismatch, which a value out of range is too.
@@ -28,7 +30,9 @@ export function failedChecksOf(photo: Tagged, items: Items): Item[] {
 }
 
 export interface Flag {
-  title: 'Mismatch' | 'Damage' | 'Failed check';
+  kind: 'mismatch' | 'damage' | 'failedCheck';
+  /** The kind, in words. */
+  title: string;
   /** What was expected and found, what was said of the damage, if anything, or the check's label. */
   detail: string;
   /** Tells apart the mismatches of two tags that have the same label. */
@@ -37,17 +41,22 @@ export interface Flag {
 
 export function mismatchFlag(mismatch: Mismatch): Flag {
   const { kind, tag } = mismatch;
-  const label = tag?.label ?? (isNumberKind(kind) && NUMBER_LABELS[kind]);
+  const label = tag?.label ?? (isNumberKind(kind) && NUMBER_LABELS[kind]());
   const words = describeMismatch(mismatch);
   return {
-    title: 'Mismatch',
-    detail: label ? `${label}. ${words}` : words,
+    kind: 'mismatch',
+    title: i18n.t('Mismatch'),
+    detail: joinSentences([label && asSentence(label), words]),
     ...(tag && { tagItemId: tag.id }),
   };
 }
 
 export function damageFlag(damage: DamageEdit): Flag {
-  return { title: 'Damage', detail: describeDamage(damage) };
+  return {
+    kind: 'damage',
+    title: FIELD_LABELS.damaged(),
+    detail: describeDamage(damage),
+  };
 }
 
 /** What a photo is flagged for, damage first. The mismatches are its shipment's. */
@@ -63,7 +72,8 @@ export function flagsOf(
   const ofTags = [
     ...[...new Set(held)].map(mismatchFlag),
     ...failedChecksOf(photo, items).map(({ label }): Flag => ({
-      title: 'Failed check',
+      kind: 'failedCheck',
+      title: i18n.t('Failed check'),
       detail: label,
     })),
   ];
@@ -75,19 +85,15 @@ export function describeFlag({
   title,
   detail,
 }: Record<'title' | 'detail', string>): string {
-  return detail ? `${title}: ${detail}` : title;
+  return detail ? i18n.t('{title}: {detail}', { title, detail }) : title;
 }
 
-function countsOf(shipment: FlagCounts): Parameters<typeof countOf>[] {
-  return [
-    [shipment.mismatchCount ?? 0, 'mismatch', 'mismatches'],
-    [shipment.damageCount, 'damage photo'],
-    [shipment.failedCheckCount, 'failed check'],
-  ];
-}
-
-export function countFlags(shipment: FlagCounts): number {
-  return countsOf(shipment).reduce((sum, [count = 0]) => sum + count, 0);
+export function countFlags({
+  mismatchCount = 0,
+  damageCount,
+  failedCheckCount,
+}: FlagCounts): number {
+  return mismatchCount + damageCount + failedCheckCount;
 }
 
 export function isFlagged(shipment: FlagCounts): boolean {
@@ -95,9 +101,24 @@ export function isFlagged(shipment: FlagCounts): boolean {
 }
 
 /** "1 mismatch, 2 damage photos, 1 failed check", or nothing for a shipment without exceptions. */
-export function describeFlags(shipment: FlagCounts): string {
-  return countsOf(shipment)
-    .filter(([count]) => count > 0)
-    .map(counted => countOf(...counted))
-    .join(', ');
+export function describeFlags({
+  mismatchCount = 0,
+  damageCount,
+  failedCheckCount,
+}: FlagCounts): string {
+  const counts = [
+    mismatchCount > 0 &&
+      i18n.t('{count, plural, one {# mismatch} other {# mismatches}}', {
+        count: mismatchCount,
+      }),
+    damageCount > 0 &&
+      i18n.t('{count, plural, one {# damage photo} other {# damage photos}}', {
+        count: damageCount,
+      }),
+    failedCheckCount > 0 &&
+      i18n.t('{count, plural, one {# failed check} other {# failed checks}}', {
+        count: failedCheckCount,
+      }),
+  ];
+  return joinWithCommas(counts.filter(count => count !== false));
 }

@@ -1,35 +1,41 @@
 import { describeDrawing } from '../drawing/on-photo';
-import type { ValueChange } from '../model/history';
+import { i18n, inEnglish, type Words } from '../language/i18n';
+import type { HistoryEntry, ValueChange } from '../model/history';
 import type { Photo, PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
-import type { Step, TagItem } from '../model/step';
-import {
-  NUMBER_FIELDS,
-  NUMBER_KINDS,
-  NUMBER_LABELS,
-  type NumberField,
-} from '../numbers';
+import type { Step } from '../model/step';
+import { NUMBER_FIELDS, NUMBER_KINDS, type NumberField } from '../numbers';
+import { lookUp } from '../open-enum';
+import { statedValue } from '../quantities/understand';
 import type { TagValue } from '../tag-kinds/kind';
-import { DAMAGE_LABELS, nameOfDamageType, storedDamageValues } from './damage';
+import { NO_NAME } from '../tag-kinds/signature';
+import { DAMAGE_FIELDS, nameOfDamageType, storedDamageValues } from './damage';
+import { FIELD_LABELS, ownField } from './field-labels';
 import { everyItemOf } from './shipment-steps';
 import { titleOf, withTitle } from './tag-titles';
-import { plainTagValue, presentTag } from './tag-values';
+import { plainTagValue } from './tag-values';
 
 type Value = string | null | undefined;
 type Fields = Partial<Pick<Shipment, 'reference' | NumberField | 'dueAt'>>;
 type Tags = readonly Pick<PhotoTag, 'tagItemId' | keyof TagValue>[];
 
 export const SHIPMENT_FIELDS = [
-  { field: 'reference', label: 'Reference', kind: 'text' } as const,
+  { field: 'reference', kind: 'text' } as const,
   ...NUMBER_KINDS.map(kind => ({
     field: NUMBER_FIELDS[kind],
-    label: NUMBER_LABELS[kind],
+
     kind,
   })),
 ];
 
 /** Recorded as an instant, which a screen shows in the shipment's zone. */
-const DUE = { field: 'dueAt', label: 'Due' } as const;
+const DUE = { field: 'dueAt', kind: 'text' } as const;
+
+// Stored in English like the labels, since programs read them.
+const EXPECTED: Words = () =>
+  i18n.t({ id: 'Expected [a value]', message: 'Expected' });
+const MARKED: Words = () =>
+  i18n.t({ id: 'yes [the photo shows damage]', message: 'yes' });
 
 /** One change, or none if the value stayed. An empty value counts as no value. */
 export function valueChange(
@@ -54,14 +60,14 @@ function reworded(
 }
 
 export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
-  return [...SHIPMENT_FIELDS, DUE].flatMap(named =>
-    valueChange(named, before[named.field], after[named.field]),
+  return [...SHIPMENT_FIELDS, DUE].flatMap(({ field, kind }) =>
+    valueChange(ownField(field, kind), before[field], after[field]),
   );
 }
 
 /** An entry keeps no quantity, so a number is written out with its meaning. */
-function recordedValue(item: TagItem, tag: TagValue | undefined): Value {
-  return tag?.quantity ? presentTag(item, tag).text : tag?.value;
+function recordedValue(tag: TagValue | undefined): Value {
+  return tag && statedValue(tag);
 }
 
 /** Someone who signs again makes a change from their name to their name. */
@@ -82,8 +88,8 @@ export function tagChanges(
     everyItemOf(step).flatMap(item =>
       valueChange(
         { field: item.id, label: item.label, kind: item.kind },
-        recordedValue(item, old.get(item.id)),
-        recordedValue(item, current.get(item.id)),
+        recordedValue(old.get(item.id)),
+        recordedValue(current.get(item.id)),
       ).map(change => ({
         ...withoutStrokes(change),
         title: titleOf(step, item.id)?.label,
@@ -100,7 +106,7 @@ export function expectedChanges(
 ): ValueChange[] {
   return tagChanges(before, after, steps).map(change => ({
     ...change,
-    title: 'Expected',
+    title: inEnglish(EXPECTED),
     label: withTitle(change),
   }));
 }
@@ -109,26 +115,45 @@ export function damageChanges(
   before: Photo['damage'],
   after: Photo['damage'],
 ): ValueChange[] {
-  const [old, current] = [before, after].map<Record<string, Value>>(
-    storedDamageValues,
-  );
-  return Object.entries(DAMAGE_LABELS).flatMap(([field, label]) =>
-    valueChange({ field, label }, old?.[field], current?.[field]),
+  const [old, current] = [
+    storedDamageValues(before),
+    storedDamageValues(after),
+  ];
+  return DAMAGE_FIELDS.flatMap(field =>
+    valueChange(ownField(field), old[field], current[field]),
   );
 }
 
 export function drawingChanges(before: Value, after: Value): ValueChange[] {
-  return valueChange({ field: 'drawing', label: 'Drawing' }, before, after);
+  return valueChange(ownField('drawing'), before, after);
 }
 
 /** A field's value for people to read: a damage type is stored as a code, and a drawing as its strokes. */
 export function valueInWords(field: string, value: string): string {
   if (field === 'drawing') return describeDrawing(value);
+  if (field === 'damaged') return MARKED();
   return field === 'damageType' ? nameOfDamageType(value) : value;
 }
 
-export function changeInWords(change: ValueChange): ValueChange {
-  return reworded(change, value => valueInWords(change.field, value));
+/** An entry's changes in the reader's language. What people named or typed stays as it was. */
+export function changesInWords({
+  changes,
+  photoId,
+}: Pick<HistoryEntry, 'changes' | 'photoId'>): ValueChange[] {
+  return changes.map(change => {
+    const { field, kind, label, title } = change;
+    const inWords = reworded(change, value =>
+      kind === 'signature' && value === inEnglish(NO_NAME)
+        ? NO_NAME()
+        : valueInWords(field, value),
+    );
+    // Without a photo, a tag's value can only be an expected one.
+    if (title && !photoId) return { ...inWords, title: EXPECTED() };
+    return {
+      ...inWords,
+      label: lookUp<string, Words>(FIELD_LABELS, field)?.() ?? label,
+    };
+  });
 }
 
 /** A photo's tags, damage and drawing, as the values that it brings along when it arrives somewhere. */
@@ -141,11 +166,7 @@ export function valuesBroughtBy(
     ...tagChanges([], tags, steps),
     ...(ofDamage.length > 0
       ? ofDamage
-      : valueChange(
-          { field: 'damaged', label: 'Damage' },
-          null,
-          damage && 'yes',
-        )),
+      : valueChange(ownField('damaged'), null, damage && inEnglish(MARKED))),
     ...drawingChanges(null, drawing),
   ];
 }

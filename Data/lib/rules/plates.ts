@@ -1,3 +1,5 @@
+import { i18n, type Words } from '../language/i18n';
+import { joinWithCommas } from '../language/joining';
 import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { groupContainerNumber } from '../numbers';
@@ -6,7 +8,8 @@ import { toSearchKey } from '../search';
 /** A record that a device stored may lack them. */
 export type Plated = Partial<Pick<Shipment, 'foundNumbers' | 'expectedPlates'>>;
 
-export const PLATE_LABEL = 'Plate';
+export const PLATE_LABEL: Words = () =>
+  i18n.t({ id: 'Plate [of a vehicle]', message: 'Plate' });
 
 /** The plates that a shipment's photos carry, such as a truck's and its trailer's. Each is named once, however it was spaced. */
 export function platesOf({ foundNumbers }: Plated): string[] {
@@ -32,5 +35,5 @@ export function transportUnitOf(
 ): string {
   const { containerNo, expectedPlates = [] } = shipment;
   if (containerNo) return groupContainerNumber(containerNo);
-  return platesOf(shipment).join(', ') || expectedPlates.join(', ');
+  return joinWithCommas(platesOf(shipment)) || joinWithCommas(expectedPlates);
 }

@@ -1,6 +1,5 @@
 import type {
   Answer,
-  Exception,
   Question,
   StatedNumber,
   StepSummary,
@@ -20,7 +19,11 @@ import { PLATE_LABEL, platesOf } from './plates';
 import { columnsOfStep, type ReportColumn } from './reports';
 import { titledLabel } from './tag-titles';
 import { presentTag } from './tag-values';
-import { verdictOf, type VerdictSources } from './verdict';
+import {
+  type FlaggedException,
+  verdictOf,
+  type VerdictSources,
+} from './verdict';
 
 function stated(
   kind: TagKind,
@@ -43,7 +46,7 @@ export function statedNumbers(shipment: Expecting): StatedNumber[] {
     );
     return {
       ...stated(kind, own ? [own, ...others] : others),
-      label: NUMBER_LABELS[kind],
+      label: NUMBER_LABELS[kind](),
       remark: numberRemark(shipment, kind),
     };
   }).filter(({ values }) => values.length > 0);
@@ -51,20 +54,20 @@ export function statedNumbers(shipment: Expecting): StatedNumber[] {
   return plates.length === 0 || numbers[0]?.kind === 'container'
     ? numbers
     : [
-        { ...stated('plate', plates), label: PLATE_LABEL, remark: null },
+        { ...stated('plate', plates), label: PLATE_LABEL(), remark: null },
         ...numbers,
       ];
 }
 
 /** Mismatches first, each once however many photos show it. The others follow photo by photo. */
-function exceptionsOf(figures: readonly Figure[]): Exception[] {
-  const mismatches = new Map<string, Exception>();
-  const others: Exception[] = [];
+function exceptionsOf(figures: readonly Figure[]): FlaggedException[] {
+  const mismatches = new Map<string, FlaggedException>();
+  const others: FlaggedException[] = [];
   for (const { number, step, flags } of figures) {
     for (const { tagItemId = '', ...flag } of flags) {
       const found = { ...flag, stepName: step.name, photoNumbers: [number] };
       const known = mismatches.get(tagItemId + flag.detail);
-      if (flag.title !== 'Mismatch') others.push(found);
+      if (flag.kind !== 'mismatch') others.push(found);
       else if (known) known.photoNumbers.push(number);
       else mismatches.set(tagItemId + flag.detail, found);
     }
@@ -117,9 +120,11 @@ export function summarise(
   chapters: readonly Chapter[],
 ): Summary {
   const figures = chapters.flatMap(chapter => chapter.figures);
-  const findings = {
-    exceptions: exceptionsOf(figures),
-    steps: chapters.map(summariseStep),
+  const exceptions = exceptionsOf(figures);
+  const steps = chapters.map(summariseStep);
+  return {
+    exceptions: exceptions.map(({ kind, ...exception }) => exception),
+    steps,
+    verdict: verdictOf(sources, chapters, exceptions, steps),
   };
-  return { ...findings, verdict: verdictOf(sources, chapters, findings) };
 }

@@ -108,7 +108,7 @@ export function reviewTags(
       reject('invalid', "This tag does not belong to the photo's step");
     else if (storageError) reject('invalid', storageError);
     else if (isDuplicateTag(item, value, photo, shipmentTags))
-      reject('duplicate_tag', PROBLEMS.duplicate_tag.message);
+      reject('duplicate_tag', PROBLEMS.duplicate_tag.message());
     else {
       const judged = judge(item, value, quantity, tags.get(tagItemId));
       if (judged)

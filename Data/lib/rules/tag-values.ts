@@ -1,9 +1,15 @@
+import { i18n, inEnglish, type Words } from '../language/i18n';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
-import { isNumberKind, NUMBER_LABELS } from '../numbers';
+import { lookUp } from '../open-enum';
 import type { TagValue } from '../tag-kinds/kind';
 import { settingsOf } from '../tag-kinds/settings';
-import { type KindItem, rulesOf, type TagKind } from '../tag-kinds/table';
+import {
+  type KindItem,
+  type KnownTagKind,
+  rulesOf,
+  type TagKind,
+} from '../tag-kinds/table';
 import { charactersOf, isStorable } from '../text';
 
 /** Stands in for an item that is not at hand. */
@@ -35,8 +41,8 @@ export function savedTagError(
   // Such as "12 kg", entered before the tag had that unit.
   const unexplained =
     Object.keys(settingsOf(item)).length > 0
-      ? 'Not valid when it was entered. Enter it again.'
-      : 'Not valid. Update Stowshot to see why.';
+      ? i18n.t('Not valid when it was entered. Enter it again.')
+      : i18n.t('Not valid. Update Stowshot to see why.');
   return tagValueError(item, value) ?? unexplained;
 }
 
@@ -45,12 +51,14 @@ export function tagStorageError(
   { kind }: KindItem,
   value: string,
 ): string | null {
-  if (kind === 'title') return 'A title takes no value';
+  if (kind === 'title') return i18n.t('A title takes no value');
   if (!isStorable(value))
-    return 'This value holds a character that cannot be stored';
+    return i18n.t('This value holds a character that cannot be stored');
   const { maxLength } = rulesOf(kind);
   if (charactersOf(value).length > maxLength)
-    return `A tag may have at most ${maxLength} characters`;
+    return i18n.t('A tag may have at most {most} characters', {
+      most: maxLength,
+    });
   return null;
 }
 
@@ -66,11 +74,27 @@ export function displayTagValue(kind: TagKind, value: string): string {
 
 /** A value as searches and spreadsheets get it: as it is stored, less the strokes of a drawing. */
 export function plainTagValue(kind: TagKind, value: string): string {
-  const { text, drawing } = presentTag({ kind }, { value });
+  const { text, drawing } = inEnglish(() => presentTag({ kind }, { value }));
   return drawing ? text : value;
 }
 
+const INVALID: Record<Exclude<KnownTagKind, 'title'>, Words> = {
+  text: () => i18n.t('Invalid text'),
+  number: () => i18n.t('Invalid number'),
+  container: () => i18n.t('Invalid container number'),
+  booking: () => i18n.t('Invalid booking number'),
+  seal: () => i18n.t('Invalid seal number'),
+  plate: () => i18n.t('Invalid plate'),
+  qr: () => i18n.t('Invalid QR code'),
+  check: () => i18n.t('Invalid check'),
+  choice: () => i18n.t('Invalid choice'),
+  signature: () => i18n.t('Invalid signature'),
+};
+
 /** What a customer is told of an invalid value. Its error speaks to whoever types it. */
 export function invalidValueNote(kind: TagKind): string {
-  return `Invalid ${isNumberKind(kind) ? NUMBER_LABELS[kind].toLowerCase() : kind}`;
+  return (
+    lookUp<string, Words>(INVALID, kind)?.() ??
+    i18n.t('Invalid {kind}', { kind })
+  );
 }

@@ -1,15 +1,21 @@
 // A verdict speaks of the record and never of the cargo: "No exceptions recorded", not "In good order".
+import { i18n, type Words } from '../language/i18n';
+import { asSentence, joinSentences, joinWithCommas } from '../language/joining';
 import type { Shipment } from '../model/shipment';
-import type { Question, Summary, Verdict } from '../model/summary';
+import type {
+  Exception,
+  Question,
+  StepSummary,
+  Verdict,
+} from '../model/summary';
 import { type Person, shownName } from '../model/user';
-import { NUMBER_KINDS } from '../numbers';
+import { NUMBER_KINDS, type NumberKind } from '../numbers';
 import { rulesOf } from '../tag-kinds/table';
-import { countOf } from '../text';
 import { contradicted } from './corrections';
 import { describeCorrection, numberRemark } from './expectation-wording';
 import { expectedNumber } from './expectations';
 import type { Chapter, Figure } from './figures';
-import { describeFlags } from './flags';
+import { describeFlags, type Flag } from './flags';
 import { citePhotos } from './photo-numbers';
 import { type Whereabouts, zoneOf } from './site-time';
 import { titledLabel } from './tag-titles';
@@ -21,8 +27,15 @@ export interface VerdictSources extends Whereabouts {
   people: readonly Person[];
 }
 
-type Findings = Omit<Summary, 'verdict'>;
+export type FlaggedException = Exception & Pick<Flag, 'kind'>;
 type Sentences = (string | false)[];
+
+const UNPHOTOGRAPHED: Record<NumberKind, Words> = {
+  container: () =>
+    i18n.t('The expected container number was not photographed.'),
+  booking: () => i18n.t('The expected booking number was not photographed.'),
+  seal: () => i18n.t('The expected seal number was not photographed.'),
+};
 
 function said(sentences: Sentences): string[] {
   return sentences.filter(sentence => sentence !== false);
@@ -32,7 +45,7 @@ function said(sentences: Sentences): string[] {
  * Each check once, though a moved photo lists its answer under another step. As for Submit, that does not answer
  * the check in its own step, but a failure counts wherever it is.
  */
-function checksOf(steps: Findings['steps']): Question[] {
+function checksOf(steps: readonly StepSummary[]): Question[] {
   const checks = new Map<string, Question>();
   for (const check of steps.flatMap(step => step.questions)) {
     if (!rulesOf(check.kind).tallied) continue;
@@ -62,9 +75,15 @@ function checkTally(checks: readonly Question[]): Sentences {
   ).length;
   const passed = checks.filter(hasPassed).length;
   return [
-    applicable > 0 && `${passed} of ${countOf(applicable, 'check')} passed.`,
+    applicable > 0 &&
+      i18n.t(
+        '{passed} of {count, plural, one {# check} other {# checks}} passed.',
+        { passed, count: applicable },
+      ),
     applicable < checks.length &&
-      `${countOf(checks.length - applicable, 'check')} did not apply.`,
+      i18n.t('{count, plural, one {# check} other {# checks}} did not apply.', {
+        count: checks.length - applicable,
+      }),
   ];
 }
 
@@ -74,7 +93,10 @@ function numberTally(shipment: Shipment): string | false {
   const matched = expected.filter(kind => !numberRemark(shipment, kind));
   return (
     expected.length > 0 &&
-    `${matched.length} of ${countOf(expected.length, 'expected number')} matched.`
+    i18n.t(
+      '{matched} of {count, plural, one {# expected number} other {# expected numbers}} matched.',
+      { matched: matched.length, count: expected.length },
+    )
   );
 }
 
@@ -90,7 +112,10 @@ function valueTally(shipment: Shipment): string | false {
   const matched = expected.filter(each => !failed.includes(each.tagItemId));
   return (
     expected.length > 0 &&
-    `${matched.length} of ${countOf(expected.length, 'expected value')} matched.`
+    i18n.t(
+      '{matched} of {count, plural, one {# expected value} other {# expected values}} matched.',
+      { matched: matched.length, count: expected.length },
+    )
   );
 }
 
@@ -106,11 +131,15 @@ function unrecordedValues(
   );
   const deleted = ids.length - labels.length;
   return [
-    labels.length > 0 && `Expected, but not recorded: ${labels.join(', ')}.`,
-    deleted === 1 &&
-      'Expected, but not recorded: 1 value whose tag has been deleted.',
-    deleted > 1 &&
-      `Expected, but not recorded: ${deleted} values whose tags have been deleted.`,
+    labels.length > 0 &&
+      i18n.t('Expected, but not recorded: {labels}.', {
+        labels: joinWithCommas(labels),
+      }),
+    deleted > 0 &&
+      i18n.t(
+        'Expected, but not recorded: {count, plural, one {# value whose tag has} other {# values whose tags have}} been deleted.',
+        { count: deleted },
+      ),
   ];
 }
 
@@ -122,40 +151,53 @@ function reservationsOf(
   const timeZone = zoneOf(whereabouts);
   const figures = chapters.flatMap(chapter => chapter.figures);
   const citing = (
-    words: string,
     applies: (figure: Figure) => boolean,
+    say: (photos: string) => string,
   ): string | false => {
     const numbers = figures.filter(applies).map(figure => figure.number);
-    return numbers.length > 0 && `${citePhotos(numbers)}: ${words}.`;
+    return numbers.length > 0 && say(citePhotos(numbers));
   };
   const open = checks.filter(({ answers }) => answers.length === 0).length;
   return said([
     shipment.status === 'draft' &&
-      'Draft. This shipment has not been submitted, so its photos and values may still change.',
+      i18n.t(
+        'Draft. This shipment has not been submitted, so its photos and values may still change.',
+      ),
     ...NUMBER_KINDS.map(
       kind =>
         numberRemark(shipment, kind)?.isMismatch === false &&
-        `The expected ${kind} number was not photographed.`,
+        UNPHOTOGRAPHED[kind](),
     ),
     ...unrecordedValues(shipment, chapters),
     ...shipment.corrections.map(correction => {
       const name = shownName(people.find(({ id }) => id === correction.by));
-      return `${describeCorrection(correction, name, timeZone)}.`;
+      return asSentence(describeCorrection(correction, name, timeZone));
     }),
-    open > 0 && `${countOf(open, 'check')} went unanswered.`,
-    citing('a value is not valid', ({ tags }) => tags.some(tag => !tag.valid)),
+    open > 0 &&
+      i18n.t(
+        '{count, plural, one {# check} other {# checks}} went unanswered.',
+        { count: open },
+      ),
     citing(
-      'the time is doubtful',
-      ({ photo }) => describePhotoTime(photo, timeZone).doubtful,
+      ({ tags }) => tags.some(tag => !tag.valid),
+      photos => i18n.t('{photos}: a value is not valid.', { photos }),
     ),
-    citing('added after submission', ({ photo }) => photo.addedAfterSubmission),
+    citing(
+      ({ photo }) => describePhotoTime(photo, timeZone).doubtful,
+      photos => i18n.t('{photos}: the time is doubtful.', { photos }),
+    ),
+    citing(
+      ({ photo }) => photo.addedAfterSubmission,
+      photos => i18n.t('{photos}: added after submission.', { photos }),
+    ),
   ]);
 }
 
 export function verdictOf(
   sources: VerdictSources,
   chapters: readonly Chapter[],
-  { exceptions, steps }: Findings,
+  exceptions: readonly FlaggedException[],
+  steps: readonly StepSummary[],
 ): Verdict {
   const figures = chapters.flatMap(chapter => chapter.figures);
   const checks = checksOf(steps);
@@ -163,32 +205,41 @@ export function verdictOf(
   if (figures.length === 0)
     return {
       tone: 'waiting',
-      headline: 'Nothing recorded',
-      detail: 'This shipment has no photos.',
+      headline: i18n.t('Nothing recorded'),
+      detail: i18n.t('This shipment has no photos.'),
       reservations,
     };
 
   const bare = steps.filter(step => step.photoNumbers.length === 0);
-  const detail = said([
-    `${countOf(figures.length, 'photo')}.`,
+  const detail = joinSentences([
+    i18n.t('{count, plural, one {# photo} other {# photos}}.', {
+      count: figures.length,
+    }),
     numberTally(sources.shipment),
     valueTally(sources.shipment),
     ...checkTally(checks),
     bare.length > 0 &&
-      `Not photographed: ${bare.map(step => step.name).join(', ')}.`,
-  ]).join(' ');
+      i18n.t('Not photographed: {steps}.', {
+        steps: joinWithCommas(bare.map(step => step.name)),
+      }),
+  ]);
   if (exceptions.length === 0) {
     const tone = reservations.length > 0 ? 'waiting' : 'done';
-    return { tone, headline: 'No exceptions recorded', detail, reservations };
+    return {
+      tone,
+      headline: i18n.t('No exceptions recorded'),
+      detail,
+      reservations,
+    };
   }
 
   // Counted from the list under it, so that the two always agree.
-  const count = (title: Figure['flags'][number]['title']): number =>
-    exceptions.filter(exception => exception.title === title).length;
+  const count = (kind: Flag['kind']): number =>
+    exceptions.filter(exception => exception.kind === kind).length;
   const headline = describeFlags({
-    mismatchCount: count('Mismatch'),
-    damageCount: count('Damage'),
-    failedCheckCount: count('Failed check'),
+    mismatchCount: count('mismatch'),
+    damageCount: count('damage'),
+    failedCheckCount: count('failedCheck'),
   });
   return { tone: 'wrong', headline, detail, reservations };
 }

@@ -1,15 +1,23 @@
-import { CHECK_LABELS, checkResultOf } from '../rules/checks';
+import { i18n } from '../language/i18n';
+import {
+  CHECK_LABELS,
+  checkResultOf,
+  translatedResultOf,
+} from '../rules/checks';
 import { toEnteredLine } from '../text';
 import { type KindRules, PLAIN } from './kind';
 
 export const check: KindRules = {
   ...PLAIN,
-  normalise: text => checkResultOf(toEnteredLine(text)) ?? toEnteredLine(text),
+  normalise(text) {
+    const line = toEnteredLine(text);
+    return checkResultOf(line) ?? translatedResultOf(line) ?? line;
+  },
   error: value =>
-    checkResultOf(value) ? null : 'Choose Pass, Fail or Not applicable',
+    checkResultOf(value) ? null : i18n.t('Choose Pass, Fail or Not applicable'),
   present({ value }) {
     const result = checkResultOf(value);
-    return result ? { text: CHECK_LABELS[result], result } : { text: value };
+    return result ? { text: CHECK_LABELS[result](), result } : { text: value };
   },
   tallied: true,
 };

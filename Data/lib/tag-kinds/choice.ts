@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { lineSchema } from '../model/fields';
 import { toEnteredLine } from '../text';
@@ -11,12 +12,12 @@ function keyOf(text: string): string {
 }
 
 function optionsError(options: readonly string[]): string | undefined {
-  if (options.length === 0) return 'A choice needs at least one option';
+  if (options.length === 0) return i18n.t('A choice needs at least one option');
   const keys = options.map(keyOf);
   const repeated = options.find(
     (option, index) => keys.indexOf(keyOf(option)) < index,
   );
-  return repeated && `“${repeated}” is listed twice`;
+  return repeated && i18n.t('“{option}” is listed twice', { option: repeated });
 }
 
 /** A value is the option's own text, so it reads the same after the option has been renamed or removed. */
@@ -25,13 +26,15 @@ export const choice: KindRules<{ options?: string[] }> = {
   settings: {
     options: z
       .array(
-        lineSchema('An option', LIMITS.optionLength),
-        'Options must be a list',
+        lineSchema(() => i18n.t('An option'), LIMITS.optionLength),
+        { error: () => i18n.t('Options must be a list') },
       )
-      .max(
-        LIMITS.optionsPerChoice,
-        `A choice may have at most ${LIMITS.optionsPerChoice} options`,
-      ),
+      .max(LIMITS.optionsPerChoice, {
+        error: () =>
+          i18n.t('A choice may have at most {most} options', {
+            most: LIMITS.optionsPerChoice,
+          }),
+      }),
   },
   settingErrors: ({ options = [] }) => ({ options: optionsError(options) }),
   keyOf,
@@ -40,5 +43,5 @@ export const choice: KindRules<{ options?: string[] }> = {
     return options?.find(option => keyOf(option) === keyOf(line)) ?? line;
   },
   error: (value, { options }) =>
-    options?.includes(value) ? null : 'Choose one of the options',
+    options?.includes(value) ? null : i18n.t('Choose one of the options'),
 };

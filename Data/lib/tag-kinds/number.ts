@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { DOOR_WEIGHTS, type DoorWeight } from '../door';
+import { i18n } from '../language/i18n';
 import { type Bound, boundSchema, unitSchema } from '../model/quantity';
 import {
   meaningsOf,
@@ -29,37 +30,39 @@ function error(
   const parts = splitNumberText(value);
   if (!parts || (parts.suffix && !namesUnit(parts.suffix, unit ?? null)))
     return unit
-      ? `Enter a number in ${unit}, such as 12 or 12.5`
-      : 'Enter a number, such as 12 or 12.5';
+      ? i18n.t('Enter a number in {unit}, such as 12 or 12.5', { unit })
+      : i18n.t('Enter a number, such as 12 or 12.5');
   // Only a serial number is this long, and that needs no quantity.
   return (unit ?? min ?? max) === undefined
     ? null
-    : `Enter at most ${MOST_DIGITS} digits`;
+    : i18n.t('Enter at most {most} digits', { most: MOST_DIGITS });
 }
 
 export const number: KindRules<NumberSettings> = {
   ...PLAIN,
   settings: {
     unit: unitSchema,
-    min: boundSchema('Minimum'),
-    max: boundSchema('Maximum'),
-    doorWeight: z.enum(
-      DOOR_WEIGHTS,
-      `Door weight must be one of ${DOOR_WEIGHTS.join(', ')}`,
-    ),
+    min: boundSchema(() => i18n.t('Minimum')),
+    max: boundSchema(() => i18n.t('Maximum')),
+    doorWeight: z.enum(DOOR_WEIGHTS, {
+      error: () =>
+        i18n.t('Door weight must be one of {codes}', {
+          codes: DOOR_WEIGHTS.join(', '),
+        }),
+    }),
   },
   settingErrors: ({ unit, min, max, doorWeight }) => ({
     ...(unit &&
       !understand(`1 ${unit}`, unit) && {
-        unit: 'A unit cannot begin like a number',
+        unit: i18n.t('A unit cannot begin like a number'),
       }),
     ...(doorWeight &&
       !measureAlike(unit, 'kg') && {
-        unit: 'A weight from the door needs the unit kg, lb or t',
+        unit: i18n.t('A weight from the door needs the unit kg, lb or t'),
       }),
     ...(typeof min === 'number' &&
       typeof max === 'number' &&
-      min > max && { max: 'The maximum cannot be below the minimum' }),
+      min > max && { max: i18n.t('The maximum cannot be below the minimum') }),
   }),
   normalise: normaliseNumberText,
   meanings: (value, { unit }) => meaningsOf(value, unit),

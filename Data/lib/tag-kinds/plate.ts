@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { charactersOf, toEnteredLine } from '../text';
 import { type KindRules, PLAIN, presentAsCode } from './kind';
 
@@ -23,12 +24,15 @@ export const plate: KindRules = {
       .normalize(),
   error(value) {
     const [stray] = NOT_ON_A_PLATE.exec(value) ?? [];
-    if (stray) return `A plate cannot hold “${stray}”`;
+    if (stray)
+      return i18n.t('A plate cannot hold “{character}”', { character: stray });
     if (charactersOf(value).length > MOST_CHARACTERS)
-      return `A plate may have at most ${MOST_CHARACTERS} characters`;
+      return i18n.t('A plate may have at most {most} characters', {
+        most: MOST_CHARACTERS,
+      });
     return /[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(value)
       ? null
-      : 'A plate needs at least 2 letters or digits';
+      : i18n.t('A plate needs at least 2 letters or digits');
   },
   present: presentAsCode,
 };

@@ -4,11 +4,14 @@ import * as z from 'zod';
 import { type Drawing, readDrawing, writeDrawing } from '../drawing/drawing';
 import { drawingSchema } from '../drawing/schema';
 import { hasWriting } from '../drawing/strokes';
+import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { charactersOf, toEnteredLine } from '../text';
 import { type KindRules, PLAIN } from './kind';
 
 const NAME_LENGTH = 100;
+
+export const NO_NAME: Words = () => i18n.t('No name given');
 
 export interface Signature {
   name: string;
@@ -44,7 +47,11 @@ export function writeSignature({ name, drawing }: Signature): string {
 
 export const signature: KindRules<SignatureSettings> = {
   ...PLAIN,
-  settings: { ownName: z.boolean('Own name must be true or false') },
+  settings: {
+    ownName: z.boolean({
+      error: () => i18n.t('Own name must be true or false'),
+    }),
+  },
   normalise(text) {
     const [name, drawn] = split(toEnteredLine(text));
     return join(name.trim(), drawn);
@@ -52,21 +59,23 @@ export const signature: KindRules<SignatureSettings> = {
   error(value) {
     const [name, drawn] = split(value);
     const drawing = readDrawing(drawn);
-    if (!drawing) return 'The signature is missing';
+    if (!drawing) return i18n.t('The signature is missing');
     const fault = drawingSchema.safeParse(drawn).error?.issues[0];
     if (fault) return fault.message;
     if (!hasWriting(drawing))
-      return 'That is too little for a signature. Go on signing, or clear it.';
-    if (!name) return "Enter the signer's name";
+      return i18n.t(
+        'That is too little for a signature. Go on signing, or clear it.',
+      );
+    if (!name) return i18n.t("Enter the signer's name");
     if (charactersOf(name).length > NAME_LENGTH)
-      return `A name may have at most ${NAME_LENGTH} characters`;
+      return i18n.t('A name may have at most {most} characters', {
+        most: NAME_LENGTH,
+      });
     return null;
   },
   present({ value }) {
     const [name, drawing] = split(value);
-    return drawing
-      ? { text: name || 'No name given', drawing }
-      : { text: name };
+    return drawing ? { text: name || NO_NAME(), drawing } : { text: name };
   },
   expectedAsText: true,
   maxLength: NAME_LENGTH + 1 + LIMITS.drawingLength,

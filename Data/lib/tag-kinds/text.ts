@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { describeSizeType } from '../door';
+import { i18n } from '../language/i18n';
 import { keyWithSigns, type KindRules, PLAIN } from './kind';
 
 export const text: KindRules<{
@@ -9,7 +10,9 @@ export const text: KindRules<{
 }> = {
   ...PLAIN,
   settings: {
-    doorSizeType: z.boolean('Door size and type must be true or false'),
+    doorSizeType: z.boolean({
+      error: () => i18n.t('Door size and type must be true or false'),
+    }),
   },
   keyOf: keyWithSigns,
   present({ value }, { doorSizeType }) {

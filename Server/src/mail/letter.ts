@@ -60,7 +60,7 @@ function asText({
     action && `${action.label}:\n${action.url}`,
     code && `${code.caption}\n${code.value}`,
     footnote,
-    `-- \n${BRAND.name}. ${BRAND.tagline}.`,
+    `-- \n${BRAND.name}. ${BRAND.tagline()}.`,
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -76,8 +76,6 @@ const { endpoints } = serverCache.injectEndpoints({
   }),
 });
 
-const OFFLINE = problem('unreachable');
-
 interface Fetching {
   /** Nothing to show yet. */
   loading: boolean;
@@ -108,7 +106,7 @@ function useFetching(
   if (!online)
     return {
       loading: false,
-      problem: wanted && !hasData ? OFFLINE : undefined,
+      problem: wanted && !hasData ? problem('unreachable') : undefined,
       refresh,
     };
   return {

@@ -1,5 +1,5 @@
 import {
-  DAMAGE_LABELS,
+  FIELD_LABELS,
   SHIPMENT_FIELDS,
   type TagKind,
   valueInWords,
@@ -31,7 +31,7 @@ export function fieldWords(
     case 'damageCount':
     case 'drawing':
       return {
-        label: field === 'drawing' ? 'Drawing' : DAMAGE_LABELS[field],
+        label: FIELD_LABELS[field](),
         show: value => (value ? valueInWords(field, value) : 'None'),
       };
     case 'shipmentId':
@@ -65,7 +65,8 @@ export function fieldWords(
         show: time => (time ? names.time(time, shipmentId) : 'None'),
       };
   }
-  const named = SHIPMENT_FIELDS.find(each => each.field === field);
+  const own = SHIPMENT_FIELDS.find(each => each.field === field);
+  const named = own && { ...own, label: FIELD_LABELS[own.field]() };
   const { label = 'Tag', kind = 'text' } = named ?? names.item(field) ?? {};
   return {
     label,

@@ -1,5 +1,7 @@
 import {
+  DAMAGE_PHOTOS_HEADING,
   exportFileName,
+  LIST_FIELDS,
   NUMBER_FIELDS,
   NUMBER_KINDS,
   NUMBER_LABELS,
@@ -80,27 +82,28 @@ async function columnsOf(db: OrgDatabase, orgZone: string): Promise<Column[]> {
   });
 
   return [
-    text('Reference', ({ reference }) => reference, 28),
+    text(LIST_FIELDS.reference(), ({ reference }) => reference, 28),
     ...NUMBER_KINDS.map(kind =>
-      text(NUMBER_LABELS[kind], shipment => shipment[NUMBER_FIELDS[kind]]),
+      text(NUMBER_LABELS[kind](), shipment => shipment[NUMBER_FIELDS[kind]]),
     ),
     text('Status', ({ status }) => statusLabel(status), 12),
-    name('Kind of job', 'masterId', await allMasters(db)),
+    name(LIST_FIELDS.masterId(), 'masterId', await allMasters(db)),
     count('Photos', ({ photoCount }) => photoCount),
-    count('Photos of damage', ({ damageCount }) => damageCount),
+    count(DAMAGE_PHOTOS_HEADING(), ({ damageCount }) => damageCount),
     count('Failed checks', ({ failedCheckCount }) => failedCheckCount),
     time('Created', 'createdAt'),
     time('Submitted', 'submittedAt'),
     time('Closed', 'closedAt'),
     // A new column goes last, for programs that read the others by position.
     count('Mismatches', ({ mismatchCount }) => mismatchCount),
-    everyCustomer.length > 0 && name('Customer', 'customerId', everyCustomer),
-    hasSites && name('Site', 'siteId', everySite),
-    hasSites && text('Time zone', zoneOf),
-    (await usesDueTimes(db)) && time('Due', 'dueAt'),
+    everyCustomer.length > 0 &&
+      name(LIST_FIELDS.customerId(), 'customerId', everyCustomer),
+    hasSites && name(LIST_FIELDS.siteId(), 'siteId', everySite),
+    hasSites && text(LIST_FIELDS.timeZone(), zoneOf),
+    (await usesDueTimes(db)) && time(LIST_FIELDS.dueAt(), 'dueAt'),
     (await usesPlates(db)) &&
       text(
-        PLATE_LABEL,
+        PLATE_LABEL(),
         shipment =>
           platesOf(shipment).join(', ') || shipment.expectedPlates.join(', '),
       ),

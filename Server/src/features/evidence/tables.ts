@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 import {
-  changeInWords,
+  changesInWords,
   describeDeed,
   describeDrawing,
   describeMismatch,
@@ -167,7 +167,7 @@ function* tagRows({
 
 function changesOf(entry: HistoryEntry): Omit<ValueChange, 'field'>[] {
   const { replaced } = entry;
-  const changes = entry.changes.map(changeInWords);
+  const changes = changesInWords(entry);
   if (!replaced) return changes;
   return [
     { label: 'Photo id', kind: 'text', from: replaced.id, to: entry.photoId },

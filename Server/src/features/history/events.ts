@@ -1,5 +1,6 @@
 import {
   type HistoryAction,
+  ownField,
   type Photo,
   type Shipment,
   shipmentChanges,
@@ -31,7 +32,7 @@ export function statusEvent(
   return {
     shipmentId: id,
     action: ACTION_LEADING_TO[next],
-    changes: valueChange({ field: 'status', label: 'Status' }, status, next),
+    changes: valueChange(ownField('status'), status, next),
   };
 }
 
@@ -80,9 +81,7 @@ export function moveEvents(
     id => steps.find(step => step.id === id)?.name,
   );
   const step: ValueChange = {
-    field: 'stepId',
-    label: 'Step',
-    kind: 'text',
+    ...ownField('stepId'),
     from,
     to,
   };

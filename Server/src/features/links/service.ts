@@ -4,6 +4,7 @@ import {
   isLinkLive,
   isLinkPaused,
   isMailUnsent,
+  ownField,
   ProblemError,
   valueChange,
 } from '@stowshot/data';
@@ -136,13 +137,12 @@ export async function resendLink(
     );
   }
 
-  const address = { field: 'email', label: 'E-mail address' };
   await recordHistory(
     context,
     ifChanged({
       shipmentId: link.shipmentId,
       action: 'link_readdressed',
-      changes: valueChange(address, link.email, email),
+      changes: valueChange(ownField('email'), link.email, email),
     }),
   );
   await queueMail(db, link);

@@ -5,6 +5,7 @@ import { hash } from 'node:crypto';
 
 import {
   columnsFor,
+  inEnglish,
   type Photo,
   type ReportColumn,
   reportColumns,
@@ -120,7 +121,9 @@ function digestPrinted(facts: Facts, template: ReportTemplate | null): string {
     layout: template && layoutOf(template),
   };
   const mentioned = new Set(JSON.stringify(printed).match(IDS));
-  const names = people.filter(({ id }) => mentioned.has(id)).map(shownName);
+  const names = inEnglish(() =>
+    people.filter(({ id }) => mentioned.has(id)).map(shownName),
+  );
   return digest([printed, names]);
 }
 

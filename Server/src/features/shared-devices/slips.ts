@@ -40,6 +40,6 @@ export async function printSlips(
   return {
     stream: Readable.from(pdf),
     mediaType: 'application/pdf',
-    fileName: PIN_SLIPS_FILE_NAME,
+    fileName: PIN_SLIPS_FILE_NAME(),
   };
 }

@@ -14,6 +14,7 @@ import {
   isFiling,
   newShipment,
   normaliseExpected,
+  ownField,
   ProblemError,
   refuseIf,
   type Shipment,
@@ -111,11 +112,7 @@ async function masterChange(
   if (!masterId) return [];
   const before = await requireMaster(db, shipment.masterId);
   const after = await requireMaster(db, masterId);
-  return valueChange(
-    { field: 'masterId', label: 'Master' },
-    before.name,
-    after.name,
-  );
+  return valueChange(ownField('masterId'), before.name, after.name);
 }
 
 export async function updateShipment(
@@ -202,11 +199,7 @@ export async function deleteShipment(
       changes: [
         ...shipmentChanges(shipment, { reference }),
         ...filingChanges(shipment, { customerId: null, siteId: null }, choices),
-        ...valueChange(
-          { field: 'photoCount', label: 'Photos' },
-          String(photoCount),
-          null,
-        ),
+        ...valueChange(ownField('photoCount'), String(photoCount), null),
       ],
       searchText: shipmentSearchText(shipment),
     },

@@ -20,7 +20,7 @@ export function drawFooter(
     TEXT.small,
   );
   const draft = type.line(
-    shipment.status === 'draft' ? STATUS_LABELS.draft : '',
+    shipment.status === 'draft' ? STATUS_LABELS.draft() : '',
     {
       ...TEXT.smallStrong,
       colour: COLOUR.warning,

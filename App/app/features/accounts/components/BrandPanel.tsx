@@ -25,7 +25,7 @@ export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
             </Text>
             {onPhone && (
               <Text variant="callout" color="onPhoto">
-                {BRAND.tagline}
+                {BRAND.tagline()}
               </Text>
             )}
           </View>
@@ -33,7 +33,7 @@ export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
         {!onPhone && (
           <View style={styles.pitch}>
             <Text variant="display" color="onPhoto">
-              {BRAND.tagline}
+              {BRAND.tagline()}
             </Text>
             <Text color="onPhoto">
               Photograph each step, with or without a signal. Find any photo

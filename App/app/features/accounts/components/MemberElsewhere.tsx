@@ -27,7 +27,7 @@ export function MemberElsewhere({
 }: MemberElsewhereProps): ReactElement {
   return (
     <AccountFrame
-      title={PROBLEMS.already_member.message}
+      title={PROBLEMS.already_member.message()}
       lead={`You are invited to ${organisationName}, but an account is in one organisation at a time.`}
       links={[useWayHome()]}
     >

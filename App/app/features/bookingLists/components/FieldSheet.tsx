@@ -36,7 +36,7 @@ export function FieldSheet({
   ];
   const own = Object.entries(LIST_FIELDS)
     .filter(([field]) => field === chosen || !unused.includes(field))
-    .map(([value, label]) => ({ value, label }));
+    .map(([value, label]) => ({ value, label: label() }));
   const tags = [...useListWords().tags.values()].flatMap(alike => {
     const tag = alike.find(({ step }) =>
       masters.some(({ id }) => id === step.masterId),

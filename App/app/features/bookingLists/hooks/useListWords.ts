@@ -8,6 +8,7 @@ import {
   NAMED_FIELDS,
   presentTag,
   typedTag,
+  type Words,
 } from '@stowshot/data';
 
 import {
@@ -36,7 +37,7 @@ export function useListWords(): ListWords {
   return {
     tags,
     labelOf: field =>
-      lookUp<string, string>(LIST_FIELDS, field) ??
+      lookUp<string, Words>(LIST_FIELDS, field)?.() ??
       tags.get(field)?.[0]?.label ??
       'Expected value',
     textOf(field, value, siteId) {

@@ -34,7 +34,7 @@ export function AnswerButton({
   const { tone, icon } = CHECK_LOOKS[answer];
   return (
     <Touchable
-      aria-label={CHECK_LABELS[answer]}
+      aria-label={CHECK_LABELS[answer]()}
       accessibilityHint="Takes the photo"
       disabled={disabled}
       onPress={onPress}
@@ -46,7 +46,7 @@ export function AnswerButton({
     >
       <Icon name={icon} color="card" size={size.iconLarge} />
       <Text variant="heading" color="card">
-        {CHECK_LABELS[answer]}
+        {CHECK_LABELS[answer]()}
       </Text>
     </Touchable>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { changeInWords, type ValueChange, withTitle } from '@stowshot/data';
+import { type ValueChange, withTitle } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { TagText } from '@app/features/tagKinds/PresentedTag';
 
 interface ChangeLineProps {
+  /** One of `changesInWords`. */
   change: ValueChange;
   /** The value went with its photo or shipment, so nobody cleared it. */
   gone: boolean;
@@ -18,7 +19,7 @@ export function ChangeLine({
   gone,
   formatTime,
 }: ChangeLineProps): ReactElement {
-  const { kind, from, to } = changeInWords(change);
+  const { kind, from, to } = change;
   const [value, earlier] = gone || from === to ? [from, null] : [to, from];
   const show = (text: string): ReactElement => (
     <TagText

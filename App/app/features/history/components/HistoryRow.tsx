@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import {
+  changesInWords,
   describeDeed,
   hasWaited,
   type HistoryEntry,
@@ -38,7 +39,9 @@ export function HistoryRow({
   const mark = lookUp(MARKS, entry.action);
   const [icon, tone] = mark ?? ['information-outline', 'muted'];
   // The sentence says as much.
-  const changes = entry.changes.filter(({ field }) => field !== 'status');
+  const changes = changesInWords(entry).filter(
+    ({ field }) => field !== 'status',
+  );
 
   const content = (
     <>

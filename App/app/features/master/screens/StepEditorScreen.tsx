@@ -30,7 +30,7 @@ export function StepEditorScreen({
           <Screen title="Step">
             <EmptyState
               icon="magnify"
-              title={PROBLEMS.not_found.message}
+              title={PROBLEMS.not_found.message()}
               message="Go back to see the steps that there are."
             />
           </Screen>

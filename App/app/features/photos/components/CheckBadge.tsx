@@ -7,5 +7,5 @@ import { Badge } from '@app/components/Badge';
 import { CHECK_LOOKS } from '../checkLooks';
 
 export function CheckBadge({ result }: { result: CheckResult }): ReactElement {
-  return <Badge label={CHECK_LABELS[result]} {...CHECK_LOOKS[result]} />;
+  return <Badge label={CHECK_LABELS[result]()} {...CHECK_LOOKS[result]} />;
 }

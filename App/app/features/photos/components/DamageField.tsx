@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { DAMAGE_LABELS, DAMAGE_TYPES, nameOfDamageType } from '@stowshot/data';
+import { DAMAGE_TYPES, FIELD_LABELS, nameOfDamageType } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -53,7 +53,7 @@ export function DamageField({
       </Touchable>
       {marked && (
         <View style={styles.details}>
-          <ChipGroup label={DAMAGE_LABELS.damageType} role="radiogroup">
+          <ChipGroup label={FIELD_LABELS.damageType()} role="radiogroup">
             {DAMAGE_TYPES.map(type => (
               <Chip
                 key={type}
@@ -67,7 +67,7 @@ export function DamageField({
             ))}
           </ChipGroup>
           <TextField
-            label={DAMAGE_LABELS.damage}
+            label={FIELD_LABELS.damage()}
             hint="What is damaged, where, and how badly."
             multiline
             numberOfLines={4}
@@ -79,7 +79,7 @@ export function DamageField({
             onBlur={onBlur}
           />
           <TextField
-            label={DAMAGE_LABELS.damageCount}
+            label={FIELD_LABELS.damageCount()}
             hint="How many packages or pieces are affected."
             inputMode="numeric"
             mono

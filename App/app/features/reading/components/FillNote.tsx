@@ -66,13 +66,13 @@ export function FillNote({
   return (
     <View style={styles.note}>
       {read === null && (
-        <InlineMessage tone="waiting" message={NOT_FOUND_IN_PHOTO} />
+        <InlineMessage tone="waiting" message={NOT_FOUND_IN_PHOTO()} />
       )}
       {read === null && reading?.unsure?.some(kind => kind === field.kind) && (
         <InlineMessage
           tone="waiting"
           icon="camera-outline"
-          message={MOVE_CLOSER}
+          message={MOVE_CLOSER()}
         />
       )}
       {reading && shown && image && (

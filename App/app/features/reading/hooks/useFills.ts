@@ -97,7 +97,7 @@ export function useFills(form: FillableForm): Fills {
     }
     if ([...dealt.values()].some(read => read !== null))
       device.vibrate('success');
-    else notify(NOT_FOUND_IN_PHOTO, 'waiting');
+    else notify(NOT_FOUND_IN_PHOTO(), 'waiting');
   }
 
   const offerCode: Fills['offerCode'] = (values, withdrawn) => {

@@ -26,7 +26,7 @@ export interface Scan extends TaskState {
 }
 
 export function numberField(kind: NumberKind): FillField {
-  return { id: kind, kind, label: NUMBER_LABELS[kind] };
+  return { id: kind, kind, label: NUMBER_LABELS[kind]() };
 }
 
 /** Fills a shipment's three numbers from a picture. */

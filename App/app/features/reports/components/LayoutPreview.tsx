@@ -151,7 +151,7 @@ function PageTop({
       </Text>
       <View style={styles.table}>
         <Cells labels={['Reference']} />
-        <Cells labels={Object.values(NUMBER_LABELS)} />
+        <Cells labels={Object.values(NUMBER_LABELS).map(label => label())} />
       </View>
       <View style={styles.table}>
         <Cells section labels={['Verdict and exceptions']} />

@@ -126,7 +126,7 @@ export function FilingSheet({
             choices[among].length > 0 && (
               <Row
                 key={field}
-                label={label}
+                label={label()}
                 value={name ?? (value === null ? 'None' : 'Leave as they are')}
                 onPress={() => setChoosing(field)}
               />

@@ -190,7 +190,7 @@ export function ShipmentForm({
             <FormField
               control={control}
               name={NUMBER_FIELDS[kind]}
-              label={NUMBER_LABELS[kind]}
+              label={NUMBER_LABELS[kind]()}
               mono
               autoCapitalize="characters"
               {...enterIn(NUMBER_FIELDS[kind])}

@@ -31,7 +31,10 @@ export function Unavailable({
     if (photos.length < shipment.photoCount)
       return <MissingShipment {...opened} loading={online && !problem} />;
     return (
-      <EmptyState icon="image-off-outline" title={PROBLEMS.not_found.message} />
+      <EmptyState
+        icon="image-off-outline"
+        title={PROBLEMS.not_found.message()}
+      />
     );
   }
   return <Screen title={title}>{reason()}</Screen>;

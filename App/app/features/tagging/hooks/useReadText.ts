@@ -62,7 +62,7 @@ export function useReadText(
     if (lines.length > 0 || (numbers && checkedNumbers(numbers).length > 0))
       onText([...new Set(lines)], numbers);
     else if (!cutShort) notify('No text found in photo', 'waiting');
-    if (numbers?.unsure?.length) notify(MOVE_CLOSER, 'waiting');
+    if (numbers?.unsure?.length) notify(MOVE_CLOSER(), 'waiting');
   }
 
   const text = found?.photoId === photoId ? found : undefined;

@@ -40,7 +40,8 @@ const STEP_DOWN = {
   destructive: true,
 };
 
-const ONLY_ADMIN = `${PROBLEMS.last_admin.message}. Make someone else an admin first.`;
+const ONLY_ADMIN = (): string =>
+  `${PROBLEMS.last_admin.message()}. Make someone else an admin first.`;
 
 function aboutRemoval({ email, pinState }: User): string {
   return [
@@ -173,7 +174,7 @@ export function MemberRow({
           <RoleChoice
             value={member.role}
             onChange={role => closeFor(changeRole(role))}
-            lockedBecause={onlyAdmin ? ONLY_ADMIN : undefined}
+            lockedBecause={onlyAdmin ? ONLY_ADMIN() : undefined}
           />
         )}
         <PlaceGroups person={member} onOpen={setSheet} />

@@ -22,7 +22,7 @@ export function usePinSlips(ids?: string[]): {
     await backend.call('getMe', {});
     const pdf = await documents.download(
       backend.locateFile(pinSlipsUrl(ids)),
-      PIN_SLIPS_FILE_NAME,
+      PIN_SLIPS_FILE_NAME(),
     );
     // A phone prints from its share sheet. The chosen app reads the file later, so it stays in the cache until sign-out.
     if (Platform.OS !== 'web') return documents.share?.(pdf);

@@ -68,7 +68,7 @@ export function usePinEntry({ workerId, onChanged }: PinTask): PinEntry {
       if (fields?.newPin) fail(fields.newPin, { pin });
       // A delay is shown as it counts down.
       else if (code === 'pin_delayed') fail(undefined, {});
-      else if (code === 'wrong_pin') fail(PROBLEMS.wrong_pin.message, {});
+      else if (code === 'wrong_pin') fail(PROBLEMS.wrong_pin.message(), {});
       // Only the reply may have been lost, and the same change can be repeated.
       else fail(detail, status >= 500 ? entered : {});
     } finally {

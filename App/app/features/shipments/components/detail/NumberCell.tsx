@@ -10,9 +10,9 @@ import { useCopy } from '@app/hooks/useCopy';
 import { size, space } from '@app/theme';
 
 const SHORT_LABELS = {
-  container: 'Container',
-  booking: 'Booking',
-  seal: 'Seal',
+  container: () => 'Container',
+  booking: () => 'Booking',
+  seal: () => 'Seal',
   plate: PLATE_LABEL,
 };
 const FULL_LABELS = { ...NUMBER_LABELS, plate: PLATE_LABEL };
@@ -45,7 +45,7 @@ export function NumberCell({
     >
       <View style={stacked ? styles.stacked : styles.inline}>
         <Text variant={stacked ? 'caption' : 'callout'} color="muted">
-          {SHORT_LABELS[kind]}
+          {SHORT_LABELS[kind]()}
         </Text>
         {value ? (
           <NumberText
@@ -64,7 +64,7 @@ export function NumberCell({
           icon="content-copy"
           label={`Copy ${kind}`}
           color="muted"
-          onPress={() => copy(FULL_LABELS[kind], value)}
+          onPress={() => copy(FULL_LABELS[kind](), value)}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf, describeFlag } from '@stowshot/data';
+import { countOf, damageFlag, describeFlag } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
@@ -17,10 +17,7 @@ export function StepDamage({
   return (
     <>
       {distinct.slice(0, MOST_NOTES).map(note => (
-        <FlagLine
-          key={note}
-          text={describeFlag({ title: 'Damage', detail: note })}
-        />
+        <FlagLine key={note} text={describeFlag(damageFlag({ note }))} />
       ))}
       {distinct.length > MOST_NOTES && (
         <Text variant="callout" color="muted">

@@ -105,7 +105,7 @@ export function CountedChips({
             key={each ?? 'all'}
             joined
             role="radio"
-            label={each ? STATUS_LABELS[each] : 'All'}
+            label={each ? STATUS_LABELS[each]() : 'All'}
             count={each && spell(counts?.[each])}
             selected={each === status && !stage}
             onPress={() =>

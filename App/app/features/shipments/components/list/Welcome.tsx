@@ -20,7 +20,7 @@ export function Welcome(): ReactElement {
         <Text variant="title" centered style={styles.name}>
           {organisation?.name ?? BRAND.name}
         </Text>
-        <Text color="muted">{BRAND.tagline}</Text>
+        <Text color="muted">{BRAND.tagline()}</Text>
       </View>
       <FirstSteps />
     </View>
