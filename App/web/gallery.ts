@@ -1,4 +1,4 @@
-import { fileTypeFromBlob } from 'file-type';
+import type { fileTypeFromBlob } from 'file-type';
 
 import { PHOTO_TYPES, pickedFileError } from '@stowshot/data';
 
@@ -7,10 +7,16 @@ import type { Gallery, GalleryPick } from '@app/device';
 import { pictureOf } from './pictures';
 import { chooseFiles, watchDroppedFiles } from './userFiles';
 
+/** Kept out of the first load, to which it would add 16 KB. */
+async function loadTypeFinder(): Promise<typeof fileTypeFromBlob> {
+  return (await import('file-type')).fileTypeFromBlob;
+}
+
 /** The file's bytes under their true type, or why it is refused. Its name and claimed type count for nothing. */
 async function examine(file: File): Promise<Blob | string> {
   try {
-    const type = (await fileTypeFromBlob(file))?.mime ?? '';
+    const findType = await loadTypeFinder();
+    const type = (await findType(file))?.mime ?? '';
     return (
       pickedFileError(file.name, file.size, type) ?? new Blob([file], { type })
     );
@@ -32,6 +38,7 @@ async function sortOut(files: File[]): Promise<GalleryPick> {
 const ACCEPTED = [...PHOTO_TYPES, '.heic', '.heif'];
 
 export const gallery: Gallery = {
+  prepare: loadTypeFinder,
   pick: async ({ several }) => sortOut(await chooseFiles(ACCEPTED, several)),
   watchDrops: listener =>
     watchDroppedFiles({

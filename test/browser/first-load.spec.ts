@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, signIn, testOnNewDevice } from './fixtures';
 import { row } from './support/locators';
 
-/** In English. Another language may add 100 KB of words and letters, and the target is 650 KB. */
-const FIRST_SCREEN_KB = 550;
+/** The target of 650 KB, less 80 for a large organisation's records and 95 for another language's words and fonts. */
+const FIRST_SCREEN_KB = 475;
 const LINK_PAGE_KB = 200;
 
 /** All that the page has fetched, as it was sent. */
