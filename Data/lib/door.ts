@@ -1,4 +1,5 @@
 // What a container's door says besides its number.
+import { i18n } from './language/i18n';
 
 export const DOOR_WEIGHTS = ['maxGrossKg', 'tareKg', 'payloadKg'] as const;
 export type DoorWeight = (typeof DOOR_WEIGHTS)[number];
@@ -25,16 +26,28 @@ type Names = (feet: number) => [ordinary: string, highCube?: string];
 
 /** By type and variant, or else by type. */
 const NAMES: Record<string, Names> = {
-  G: feet => [`${feet}' general purpose`, `${feet}' high cube`],
-  R: feet => [`${feet}' reefer`, `${feet}' high cube reefer`],
-  U: feet => [`${feet}' open top`, `${feet}' high cube open top`],
-  P: feet => [`${feet}' flat rack`, `${feet}' high cube flat rack`],
-  P0: feet => [`${feet}' platform`],
-  H: feet => [`${feet}' insulated`],
-  V: feet => [`${feet}' ventilated`],
-  B: feet => [`${feet}' dry bulk`],
-  T: feet => [`${feet}' tank`],
-  K: feet => [`${feet}' tank`],
+  G: feet => [
+    i18n.t("{feet}' general purpose", { feet }),
+    i18n.t("{feet}' high cube", { feet }),
+  ],
+  R: feet => [
+    i18n.t("{feet}' reefer", { feet }),
+    i18n.t("{feet}' high cube reefer", { feet }),
+  ],
+  U: feet => [
+    i18n.t("{feet}' open top", { feet }),
+    i18n.t("{feet}' high cube open top", { feet }),
+  ],
+  P: feet => [
+    i18n.t("{feet}' flat rack", { feet }),
+    i18n.t("{feet}' high cube flat rack", { feet }),
+  ],
+  P0: feet => [i18n.t("{feet}' platform", { feet })],
+  H: feet => [i18n.t("{feet}' insulated", { feet })],
+  V: feet => [i18n.t("{feet}' ventilated", { feet })],
+  B: feet => [i18n.t("{feet}' dry bulk", { feet })],
+  T: feet => [i18n.t("{feet}' tank", { feet })],
+  K: feet => [i18n.t("{feet}' tank", { feet })],
 };
 
 /** "40' high cube" for 45G1. Null for anything that is no known code. */

@@ -33,6 +33,7 @@ export {
 export * from './language/joining';
 export * from './language/languages';
 export * from './language/load-language';
+export type { TimeStyle } from './language/time-styles';
 export * from './limits';
 export * from './model/booking-list';
 export * from './model/changes';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { i18n, type Words } from './language/i18n';
+import { i18n, inEveryLanguage, type Words } from './language/i18n';
 
 interface ProblemKind {
   status: number;
@@ -201,6 +201,18 @@ export function problem(
     title,
     detail: particulars.detail ?? title,
   };
+}
+
+/** The detail of a problem that a device has kept, perhaps from someone with another language. An exact one stays as it came. */
+export function detailInWords({
+  code,
+  title,
+  detail,
+}: Pick<Problem, 'code' | 'detail'> & { title?: string }): string {
+  const { message } = PROBLEMS[code];
+  return [title, ...inEveryLanguage(message)].includes(detail)
+    ? message()
+    : detail;
 }
 
 export function isRetryable({ code }: Problem): boolean {

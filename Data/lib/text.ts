@@ -28,7 +28,7 @@ export function toFileName(text: string): string {
   return text.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
 }
 
-/** "1 photo", "2,000 photos". */
+/** "1 photo", "2,000 photos". It knows only English, so a message counts with an ICU plural instead. */
 export function countOf(
   count: number,
   noun: string,

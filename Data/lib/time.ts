@@ -1,6 +1,9 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
+import { i18n } from './language/i18n';
+import { TIME_STYLES, type TimeStyle } from './language/time-styles';
+
 dayjs.extend(utc);
 
 /** Zones that were named after Android 8 came out, each with an older name under which the clocks read the same. */
@@ -31,19 +34,30 @@ function buildClock(zone: string): Intl.DateTimeFormat | undefined {
   });
 }
 
+function format(time: string | number, pattern: string): string {
+  return dayjs.utc(time).locale(i18n.language).format(pattern);
+}
+
+/** Formats a calendar day, given as YYYY-MM-DD, in the present language. */
+export function formatDay(day: string, style: TimeStyle = 'day'): string {
+  return format(day, TIME_STYLES[style]());
+}
+
 /**
- * Formats an instant, with a dayjs pattern, as a wall clock in that zone shows it. A device that does not know
+ * Formats an instant, in the present language, as a wall clock in that zone shows it. A device that does not know
  * the zone gives the time in UTC, and says so.
  */
 export function formatInZone(
   instant: string,
   timeZone: string,
-  pattern = 'D MMM YYYY, HH:mm',
+  style: TimeStyle = 'moment',
 ): string {
+  const pattern = TIME_STYLES[style]();
   if (!clocks.has(timeZone)) clocks.set(timeZone, buildClock(timeZone));
   const clock = clocks.get(timeZone);
   if (!clock)
-    return dayjs.utc(instant).format(pattern.replace(/mm(:ss)?/, '$& [UTC]'));
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- the same in every language
+    return format(instant, pattern.replace(/mm(:ss)?/, '$& [UTC]'));
 
   const parts = clock.formatToParts(new Date(instant));
   const part = (type: Intl.DateTimeFormatPartTypes): number =>
@@ -57,12 +71,12 @@ export function formatInZone(
     part('minute'),
     part('second'),
   );
-  return dayjs.utc(wallClock).format(pattern);
+  return format(wallClock, pattern);
 }
 
 /** The calendar day, as YYYY-MM-DD, on which an instant falls in that zone. */
 export function dayInZone(instant: string, timeZone: string): string {
-  return formatInZone(instant, timeZone, 'YYYY-MM-DD');
+  return formatInZone(instant, timeZone, 'isoDay');
 }
 
 /** Whether this names a zone, such as Europe/Rome. A bare offset knows no summer time, so it does not. */

@@ -5,7 +5,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 function clockAt(time: number, timeZone: string): number {
   const instant = new Date(time).toISOString();
   // Cut short, because a device that does not know the zone adds "UTC".
-  const shown = formatInZone(instant, timeZone, 'YYYY-MM-DDTHH:mm:ss');
+  const shown = formatInZone(instant, timeZone, 'isoMoment');
   return Date.parse(`${shown.slice(0, 19)}Z`);
 }
 

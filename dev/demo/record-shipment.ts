@@ -18,7 +18,7 @@ async function masterIdOf(
   readyMade: ReadyMadeKey,
 ): Promise<string | undefined> {
   if (readyMade === 'stuffing') return undefined;
-  const { name } = READY_MADE_MASTERS[readyMade];
+  const name = READY_MADE_MASTERS[readyMade].name();
   return (await call('createMaster', { id: demoId(name), name, readyMade })).id;
 }
 

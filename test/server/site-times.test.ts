@@ -42,7 +42,7 @@ test("a report, a link's page and the export give the site's time", async () => 
     expect(report.text).toContain(words);
   const { fileName, generatedAt } = await call('getReport', { id: report.id });
   expect(fileName).toContain(
-    formatInZone(generatedAt, SINGAPORE, 'YYYY-MM-DD HH-mm'),
+    formatInZone(generatedAt, SINGAPORE, 'fileMoment'),
   );
 
   const { token } = await call('createLink', { shipmentId: shipment.id });

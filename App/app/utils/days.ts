@@ -1,16 +1,12 @@
 // Days are YYYY-MM-DD in one zone's calendar, so nothing here depends on a time zone.
 import dayjs from 'dayjs';
 
-import type { PhotoFilter } from '@stowshot/data';
+import { type PhotoFilter, formatDay } from '@stowshot/data';
 
 /** Both ends are included. */
 export type DayRange = Pick<PhotoFilter, 'from' | 'to'>;
 
 const DAY = 'YYYY-MM-DD';
-
-export function formatDay(day: string, pattern = 'D MMM YYYY'): string {
-  return dayjs(day).format(pattern);
-}
 
 export function shiftDay(
   day: string,
@@ -23,7 +19,7 @@ export function shiftDay(
 export function dayHeading(day: string, today: string): string {
   if (day === today) return 'Today';
   if (day === shiftDay(today, -1)) return 'Yesterday';
-  return formatDay(day, 'ddd D MMMM YYYY');
+  return formatDay(day, 'longWeekday');
 }
 
 export function presetRanges(today: string): Record<string, DayRange> {
@@ -46,8 +42,8 @@ export function describeRange({ from, to }: DayRange): string | undefined {
   if (!from) return to && `Until ${formatDay(to)}`;
   if (!to) return `From ${formatDay(from)}`;
   if (from === to) return formatDay(to);
-  const pattern = dayjs(from).isSame(to, 'year') ? 'D MMM' : undefined;
-  return `${formatDay(from, pattern)} – ${formatDay(to)}`;
+  const style = dayjs(from).isSame(to, 'year') ? 'shortDay' : undefined;
+  return `${formatDay(from, style)} – ${formatDay(to)}`;
 }
 
 /** The weeks, from Monday, of the month that holds this day. Days of other months are null. */

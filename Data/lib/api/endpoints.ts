@@ -21,6 +21,7 @@ import { sharedDeviceEndpoints } from './shared-devices';
 import { shipmentEndpoints } from './shipments';
 import { siteEndpoints } from './sites';
 import { stepEndpoints } from './steps';
+import { uploadEndpoints } from './uploads';
 
 /** Every route. Order matters: a fixed path such as /users/me must precede /users/:id. */
 export const endpoints = {
@@ -45,6 +46,7 @@ export const endpoints = {
   ...bookingListEndpoints,
   ...shipmentEndpoints,
   ...historyEndpoints,
+  ...uploadEndpoints,
   ...photoEndpoints,
   ...markEndpoints,
   ...readingEndpoints,

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { NumberField } from '../numbers';
 import { LIST_FIELDS } from './fields';
 
@@ -30,10 +31,18 @@ export function isBlank(cell: string): boolean {
 /** What happened to this cell in the spreadsheet, if it no longer holds its true value. */
 export function cellError(label: string, cell: string): string | null {
   if (EXPONENT.test(cell))
-    return `${label} was turned into scientific notation by a spreadsheet, which loses digits. Format the column as text and type the number again`;
+    return i18n.t(
+      '{label} was turned into scientific notation by a spreadsheet, which loses digits. Format the column as text and type the number again',
+      { label },
+    );
   if (cell === UNCALCULATED)
-    return `${label} is a formula without a result. Open the workbook in a spreadsheet and save it again`;
-  return FORMULA_ERROR.test(cell) ? `${label} is a spreadsheet error` : null;
+    return i18n.t(
+      '{label} is a formula without a result. Open the workbook in a spreadsheet and save it again',
+      { label },
+    );
+  return FORMULA_ERROR.test(cell)
+    ? i18n.t('{label} is a spreadsheet error', { label })
+    : null;
 }
 
 /** Why this is not one number, although it might pass for one once its spaces are gone. */
@@ -42,10 +51,14 @@ export function numberCellError(
   cell: string,
 ): string | null {
   const label = LIST_FIELDS[field]();
-  if (TWO_NUMBERS.test(cell)) return `${label} must be one number, on one line`;
+  if (TWO_NUMBERS.test(cell))
+    return i18n.t('{label} must be one number, on one line', { label });
   // A container number's shape leaves no room for one.
   if (field !== 'containerNo' && REMARK.test(cell))
-    return `${label} has a word in it. Remove the word, or write it in capitals if it is part of the number`;
+    return i18n.t(
+      '{label} has a word in it. Remove the word, or write it in capitals if it is part of the number',
+      { label },
+    );
   return null;
 }
 

@@ -1,4 +1,5 @@
 // Finds a list's header, and the field of each column. Where a person sees a preview (`asking`), it guesses more boldly.
+import { i18n } from '../language/i18n';
 import { numberError } from '../numbers';
 import { ProblemError } from '../problems';
 import { isBlank } from './cells';
@@ -124,8 +125,9 @@ export function findHeader(
   const named = best(top, row => score(row, office));
   if (!named && !asking) {
     throw new ProblemError('invalid', {
-      detail:
+      detail: i18n.t(
         'No header row was found. Above the shipments, put a row that names the columns: Reference, Container, Booking and Seal.',
+      ),
     });
   }
   const widest = Math.max(0, ...top.map(filledCount));

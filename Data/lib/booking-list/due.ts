@@ -3,6 +3,7 @@ import type { DateOrder, ListPreview } from '../model/booking-list';
 
 const END_OF_DAY = '23:59';
 const LANGUAGES = ['en', 'en-GB', 'de', 'nl', 'fr', 'es', 'it', 'pt', 'pl'];
+// eslint-disable-next-line lingui/no-unlocalized-strings -- words that are read, not shown
 const FILLERS = 'st nd rd th of at de er r ngày tháng năm 年 月 日'.split(' ');
 
 /** At the end of a text: 14:30, 14.30, 14h30, 2:30 pm or 2pm, perhaps with seconds and an offset. */

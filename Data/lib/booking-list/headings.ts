@@ -1,7 +1,14 @@
 // What a heading most likely means.
+import { i18n, inEveryLanguage } from '../language/i18n';
 import { ProblemError } from '../problems';
 import { namesUnit, unitSymbol } from '../quantities/units';
-import { IDENTITY, type Office, type OwnField } from './fields';
+import {
+  DAMAGE_PHOTOS_HEADING,
+  IDENTITY,
+  LIST_FIELDS,
+  type Office,
+  type OwnField,
+} from './fields';
 import type { SheetRow } from './sheet';
 
 const NO =
@@ -60,7 +67,7 @@ const PATTERNS = Object.entries(WORDINGS).map(([field, wordings]) => {
   const ranks = wordings.map(
     words => new RegExp(`^${number}(${words})${number}$`),
   );
-  return { field, ranks };
+  return { field, ranks, label: LIST_FIELDS[field as OwnField] };
 });
 
 /** Only the letters and digits count, so "CONTAINER #" and "container_no" are plain wordings too. */
@@ -73,7 +80,7 @@ export function headingKey(cell: string): string {
 
 /** "Gross weight (kg)" gives its name and "kg". */
 export function splitHeading(cell: string): [name: string, aside: string] {
-  const aside = /[([]([^()[\]]*)[)\]]$/.exec(cell);
+  const aside = /[(（[]([^()（）[\]]*)[)）\]]$/.exec(cell);
   return [cell.slice(0, aside?.index), aside?.[1] ?? ''];
 }
 
@@ -89,8 +96,10 @@ export function wordedPlaces({ cells }: SheetRow): Map<string, number[]> {
       : [],
   );
   const places = new Map<string, number[]>();
-  for (const { field, ranks } of PATTERNS) {
-    const found = ranks
+  for (const { field, ranks, label } of PATTERNS) {
+    // Last comes the heading of Stowshot's own export, however it has been translated.
+    const own = inEveryLanguage(label).map(headingKey);
+    const found = [...ranks, { test: (key: string) => own.includes(key) }]
       .map(rank =>
         named.filter(({ key, bare }) =>
           rank.test(field === 'dueAt' ? bare : key),
@@ -110,15 +119,43 @@ export function wordedPlaces({ cells }: SheetRow): Map<string, number[]> {
   return places;
 }
 
+const RIVALS: Partial<
+  Record<string, (row: number, first: string, second: string) => string>
+> = {
+  reference: (row, first, second) =>
+    i18n.t(
+      'In row {row}, both “{first}” and “{second}” could be the reference column. Rename or remove one of them.',
+      { row, first, second },
+    ),
+  containerNo: (row, first, second) =>
+    i18n.t(
+      'In row {row}, both “{first}” and “{second}” could be the container column. Rename or remove one of them.',
+      { row, first, second },
+    ),
+  bookingNo: (row, first, second) =>
+    i18n.t(
+      'In row {row}, both “{first}” and “{second}” could be the booking column. Rename or remove one of them.',
+      { row, first, second },
+    ),
+  sealNo: (row, first, second) =>
+    i18n.t(
+      'In row {row}, both “{first}” and “{second}” could be the seal column. Rename or remove one of them.',
+      { row, first, second },
+    ),
+};
+
 /** For a program, which sees no preview. */
 export function refuseRivalHeadings(header: SheetRow): void {
-  for (const [field, [place = 0, rival]] of wordedPlaces(header)) {
-    if (rival === undefined || !IDENTITY.includes(field)) continue;
-    throw new ProblemError('invalid', {
-      detail: `In row ${header.number}, both “${header.cells[place]}” and “${header.cells[rival]}” could be the ${field.replace(/No$/, '')} column. Rename or remove one of them.`,
-    });
+  for (const [field, places] of wordedPlaces(header)) {
+    const [first, second] = places.map(place => header.cells[place]);
+    const detail =
+      first && second && RIVALS[field]?.(header.number, first, second);
+    if (detail) throw new ProblemError('invalid', { detail });
   }
 }
+
+const EXPECTED =
+  /[(（]?(\b(expected|esperad[oa]|previst[oa]|oczekiwan[aey]|dự kiến)\b|预期|预计)[)）]?/i;
 
 /** For each heading, the field of the tag that it names, or ''. */
 export function tagFieldsOf(
@@ -127,7 +164,8 @@ export function tagFieldsOf(
   asking: boolean,
 ): string[] {
   // In Stowshot's own export, Plate is what the photos show, and no order.
-  if (cells.includes('Photos of damage')) return [];
+  const marks = inEveryLanguage(DAMAGE_PHOTOS_HEADING);
+  if (cells.some(cell => marks.includes(cell))) return [];
   const byName = new Map(
     [...tags.values()]
       .flat()
@@ -139,7 +177,7 @@ export function tagFieldsOf(
       ),
   );
   return cells.map(cell => {
-    const plain = cell.replace(/\(?\bexpected\b\)?/i, '').trim();
+    const plain = cell.replace(EXPECTED, '').trim();
     const [name, unit] = splitHeading(plain);
     const whole = byName.get(headingKey(plain));
     const tag = whole ?? byName.get(headingKey(name));

@@ -1,3 +1,5 @@
+import { i18n } from '../language/i18n';
+import { joinSentences } from '../language/joining';
 import type { DateOrder, ListPreview } from '../model/booking-list';
 import { ProblemError } from '../problems';
 import { isTimeZone } from '../time';
@@ -61,7 +63,7 @@ export function openList(
   choices: ListChoices,
 ): OpenList {
   if (table.rows.length === 0)
-    throw new ProblemError('invalid', { detail: 'This list is empty' });
+    throw new ProblemError('invalid', { detail: i18n.t('This list is empty') });
   const header = headerOf(table, office, choices);
   const below = table.rows.filter(({ number }) => number > header.number);
   const fields = chooseFields(header, below, office, choices);
@@ -102,15 +104,25 @@ export function refuseBadRows(
   if (bad.length === 0) return;
   const named = bad
     .slice(0, ROWS_IN_SUMMARY)
-    .map(({ row, faults }) => `Row ${row}: ${faults.join(' ')}`);
+    .map(({ row, faults }) =>
+      i18n.t('Row {row}: {faults}', { row, faults: joinSentences(faults) }),
+    );
   const others = bad.length - named.length;
   throw new ProblemError('invalid', {
-    detail: [
-      'Nothing was imported.',
+    detail: joinSentences([
+      i18n.t('Nothing was imported.'),
       ...named,
-      ...(others > 0 ? [`And ${others} more.`] : []),
-    ].join(' '),
+      others > 0 &&
+        i18n.t(
+          {
+            id: 'And {count} more. [rows with a fault]',
+            message: 'And {count} more.',
+          },
+          { count: others },
+        ),
+    ]),
     fields: Object.fromEntries(
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- programs read these keys
       bad.map(({ row, faults }) => [`Row ${row}`, faults.join('\n')]),
     ),
   });

@@ -6,6 +6,7 @@ import { shipmentFieldsSchema } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { mendedNumber, type NumberField } from '../numbers';
 import { lookUp } from '../open-enum';
+import { invalidExpectation } from '../rules/expected-values';
 import {
   normaliseTagValue,
   tagStorageError,
@@ -35,9 +36,9 @@ import { isFilled, type SheetRow } from './sheet';
 const QUOTED_CHARACTERS = 45;
 
 const NOT_FOUND = {
-  customerId: 'No customer has this name',
-  siteId: 'No site has this name',
-  masterId: 'No kind of job has this name',
+  customerId: () => i18n.t('No customer has this name'),
+  siteId: () => i18n.t('No site has this name'),
+  masterId: () => i18n.t('No kind of job has this name'),
 };
 
 interface Fault {
@@ -128,7 +129,7 @@ function ownReaders(
       const value = find(text)?.id;
       return value
         ? { value }
-        : { error: NOT_FOUND[field], missing: toPlainLine(text) };
+        : { error: NOT_FOUND[field](), missing: toPlainLine(text) };
     };
   }
   const orElse = (value: string | null, error: string): Read =>
@@ -148,18 +149,25 @@ function ownReaders(
       if (!zones.has(text)) zones.set(text, isTimeZone(text) ? text : null);
       return orElse(
         zones.get(text) ?? null,
-        'Time zone must be a name such as Europe/Rome',
+        i18n.t('Time zone must be a name such as Europe/Rome'),
       );
     },
     dueTime: text =>
-      orElse(readTimeOfDay(text), 'The due time must be a time such as 14:30'),
+      orElse(
+        readTimeOfDay(text),
+        i18n.t('The due time must be a time such as 14:30'),
+      ),
     dueAt: (text, { dueTime }) =>
       dateOrder
         ? orElse(
             readDue(text, dateOrder, office.today, dueTime),
             /^\d{5}([.,]\d+)?$/.test(text)
-              ? 'Due is a count of days, as a spreadsheet stores dates. Format the column as dates'
-              : 'Due must be a date such as 2027-01-31 14:30, with day and month in the same order in every row',
+              ? i18n.t(
+                  'Due is a count of days, as a spreadsheet stores dates. Format the column as dates',
+                )
+              : i18n.t(
+                  'Due must be a date such as 2027-01-31 14:30, with day and month in the same order in every row',
+                ),
           )
         : {},
   };
@@ -181,9 +189,7 @@ export function rowReader(
       const { value, error } = readExpected(tag.item, text);
       return {
         value,
-        error:
-          error &&
-          `The expected value of “${tag.label}” is not valid. ${error}`,
+        error: error && invalidExpectation(tag.label, error),
       };
     });
   }
@@ -205,7 +211,10 @@ export function rowReader(
         ? { error: damage }
         : reader(text, values);
       if (error) {
-        const message = `“${shortened(cell)}”: ${error.replace(/\.$/, '')}.`;
+        const message = i18n.t('“{cell}”: {fault}.', {
+          cell: shortened(cell),
+          fault: error.replace(/[.。]$/, ''),
+        });
         faults.push({ field, message, missing });
       } else if (value) values[field] = value;
     }
@@ -220,11 +229,14 @@ export function rowReader(
     const { bookingNo, containerNo } = values;
     const note = isNote(row, read) || (!containerNo && isStray(row));
     const remarks = [
-      note && 'This looks like a heading, a total or a footer.',
-      row.hidden && 'This row is hidden in the workbook.',
+      note && i18n.t('This looks like a heading, a total or a footer.'),
+      row.hidden && i18n.t('This row is hidden in the workbook.'),
       bookingNo &&
         hasStrayDash('bookingNo', cellOf('bookingNo')) &&
-        `Booking ${shortened(cellOf('bookingNo'))} is imported without its dash, as ${bookingNo}.`,
+        i18n.t('Booking {cell} is imported without its dash, as {bookingNo}.', {
+          cell: shortened(cellOf('bookingNo')),
+          bookingNo,
+        }),
     ].flatMap(remark => remark || []);
 
     if (dueClock) {
@@ -236,12 +248,14 @@ export function rowReader(
     const standIn = isBlank(referenceCell) && (bookingNo ?? containerNo);
     if (standIn) values.reference = standIn;
     if (!values.reference && faults.length === 0) {
-      const message = 'A row needs a reference, a booking or a container.';
+      const message = i18n.t(
+        'A row needs a reference, a booking or a container.',
+      );
       faults.push({ field: 'reference', message });
     }
     // A separator in an unquoted cell moves every later value into its neighbour's column.
     if (row.cells.slice(fields.length).some(Boolean)) {
-      const message = 'This row has more cells than the header.';
+      const message = i18n.t('This row has more cells than the header.');
       faults.unshift({ field: 'reference', message });
     }
 

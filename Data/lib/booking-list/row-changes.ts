@@ -1,4 +1,5 @@
 // What a row does to its shipment. Only a cell that differs from the last import counts, and an empty one never does.
+import { i18n } from '../language/i18n';
 import type { ListChange } from '../model/booking-list';
 import type { ExpectedValue } from '../model/expectation';
 import type { ShipmentEdit } from '../model/shipment';
@@ -48,7 +49,9 @@ function within(
     const [tag] = office.tags.get(field) ?? [];
     if (tag && !expected.has(field))
       effect.remarks.push(
-        `This kind of job has no such tag, so “${tag.label}” is left out.`,
+        i18n.t('This kind of job has no such tag, so “{label}” is left out.', {
+          label: tag.label,
+        }),
       );
     else effect.values[field] = value;
   }
@@ -91,10 +94,12 @@ function masterObstacle(
   office: Office,
 ): string | null {
   if (shipment.photoCount > 0)
-    return 'The kind of job stays, because the shipment has photos.';
+    return i18n.t('The kind of job stays, because the shipment has photos.');
   return expectedIn(shipment.now, masterId, office).size <
     shipment.expected.length
-    ? 'The kind of job stays, because changing it would clear expected values.'
+    ? i18n.t(
+        'The kind of job stays, because changing it would clear expected values.',
+      )
     : null;
 }
 

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { type Problem, problem, ProblemError } from '../problems';
 
@@ -34,19 +35,28 @@ export function columnLetters(place: number): string {
 export function listSizeRefusal(bytes: number): Problem | null {
   return bytes > LIMITS.importBytes
     ? problem('too_large', {
-        detail: `A list may be at most ${LIMITS.importBytes / 2 ** 20} MB. Import it in parts.`,
+        detail: i18n.t(
+          'A list may be at most {megabytes} MB. Import it in parts.',
+          { megabytes: LIMITS.importBytes / 2 ** 20 },
+        ),
       })
     : null;
 }
 
 export function tooManyRows(): ProblemError {
   return new ProblemError('limit_reached', {
-    detail: `A list may have at most ${LIMITS.importRows.toLocaleString('en')} rows. Import it in parts.`,
+    detail: i18n.t(
+      'A list may have at most {most, number} rows. Import it in parts.',
+      { most: LIMITS.importRows },
+    ),
   });
 }
 
 export function tooManyColumns(): ProblemError {
   return new ProblemError('limit_reached', {
-    detail: `A list may have at most ${LIMITS.importColumns} columns. Remove those that are not needed.`,
+    detail: i18n.t(
+      'A list may have at most {most} columns. Remove those that are not needed.',
+      { most: LIMITS.importColumns },
+    ),
   });
 }

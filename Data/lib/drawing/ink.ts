@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- SVG */
 // How a drawing looks. The app, the link's page, the PDF and the exports all stroke this one path.
 import type { Drawing, DrawnPoint, Stroke } from './drawing';
 

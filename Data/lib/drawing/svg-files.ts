@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- SVG */
 import { presentTag } from '../rules/tag-values';
 import type { TagKind } from '../tag-kinds/table';
 import { type Drawing, readDrawing } from './drawing';

@@ -1,4 +1,5 @@
 // A number's minimum or maximum can be another tag, which may later be deleted or changed.
+import { i18n } from '../language/i18n';
 import type { Bound } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
 import { type Problem, problem } from '../problems';
@@ -53,6 +54,9 @@ export function boundRefusal(
       !others.some(other => other.id === limitId && canLimit(other, item)),
   );
   if (!faulty) return null;
-  const detail = `“${faulty.item.label}” can only be held to another number tag of this master that measures the same thing`;
+  const detail = i18n.t(
+    '“{label}” can only be held to another number tag of this master that measures the same thing',
+    { label: faulty.item.label },
+  );
   return problem('invalid', { detail, fields: { items: detail } });
 }

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Quantity } from '../model/quantity';
 import { toEnteredLine } from '../text';
 import { namesUnit, unitSymbol } from './units';
@@ -73,7 +74,17 @@ export function writeAmount(amount: number): string {
   return EITHER_WAY.test(figures) ? `${figures}0` : figures;
 }
 
-/** "28310 kg", "-18 °C" */
+/** For people: the same figures with their language's decimal mark. Typed in again, they mean the same. */
+export function showAmount(amount: number): string {
+  return writeAmount(amount).replace('.', () => i18n.number(0.5).charAt(1));
+}
+
+/** "28310 kg", and in Polish "-18,5 °C". */
+export function showQuantity({ amount, unit }: Quantity): string {
+  return unit ? `${showAmount(amount)} ${unit}` : showAmount(amount);
+}
+
+/** The same in every language, for what is stored, compared or sent. */
 export function writeQuantity({ amount, unit }: Quantity): string {
   return unit ? `${writeAmount(amount)} ${unit}` : writeAmount(amount);
 }
@@ -82,15 +93,12 @@ export function writeQuantity({ amount, unit }: Quantity): string {
  * A tag's value with its meaning written out, so that two differ whenever their quantities do. A number without a unit
  * may be a code such as 007, and stays as typed unless its author chose the other meaning.
  */
-export function statedValue({
-  value,
-  quantity,
-}: {
-  value: string;
-  quantity?: Quantity;
-}): string {
+export function statedValue(
+  { value, quantity }: { value: string; quantity?: Quantity },
+  write = writeQuantity,
+): string {
   const isAsTyped =
     !quantity ||
     (!quantity.unit && understand(value, null)?.amount === quantity.amount);
-  return isAsTyped ? value : writeQuantity(quantity);
+  return isAsTyped ? value : write(quantity);
 }

@@ -1,8 +1,9 @@
 // Two people's changes cross when one is made without having seen the other. A sender says in `was` what it last saw.
+import { i18n } from '../language/i18n';
 import type { DamageEdit } from '../model/damage';
 import type { Photo, SeenPhoto, TagEdit } from '../model/photo';
 import type { TagItem } from '../model/step';
-import { type Conflict, type Problem, problem } from '../problems';
+import { type Conflict, type Problem, problem, PROBLEMS } from '../problems';
 import { statedValue } from '../quantities/understand';
 import { withoutScannerPrefix } from '../text';
 import { damageValues, storedDamageValues } from './damage';
@@ -122,7 +123,9 @@ export function crossingRefusal(conflicts: Conflict[]): Problem | null {
   const [first] = conflicts;
   if (!first) return null;
   const blame = ({ byName }: Conflict): string =>
-    `${byName ?? 'Someone else'} has changed this meanwhile`;
+    byName === null
+      ? PROBLEMS.changed_meanwhile.message()
+      : i18n.t('{name} has changed this meanwhile', { name: byName });
   return problem('changed_meanwhile', {
     detail: blame(first),
     fields: Object.fromEntries(

@@ -1,7 +1,7 @@
 // The tags that ask for something on a container's door.
 import type { DoorField } from '../door';
 import type { Door } from '../model/reading';
-import { writeAmount } from '../quantities/understand';
+import { showQuantity, writeAmount } from '../quantities/understand';
 import { amountIn, unitSymbol } from '../quantities/units';
 import type { TagValue } from '../tag-kinds/kind';
 import type { TagSettings } from '../tag-kinds/table';
@@ -38,5 +38,7 @@ export function convertedFrom(
   { doorWeight, unit }: TagSettings,
 ): string | null {
   const read = doorWeight && door?.[doorWeight];
-  return read && unitSymbol(unit) !== 'kg' ? `${writeAmount(read)} kg` : null;
+  return read && unitSymbol(unit) !== 'kg'
+    ? showQuantity({ amount: read, unit: 'kg' })
+    : null;
 }

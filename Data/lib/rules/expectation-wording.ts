@@ -1,7 +1,9 @@
+import { i18n } from '../language/i18n';
+import { asSentence, joinSentences, joinWithAnd } from '../language/joining';
 import type { Correction, Mismatch } from '../model/expectation';
 import type { Quantity } from '../model/quantity';
 import type { NumberKind } from '../numbers';
-import { writeQuantity } from '../quantities/understand';
+import { showQuantity } from '../quantities/understand';
 import { amountIn } from '../quantities/units';
 import {
   type Expecting,
@@ -22,7 +24,16 @@ export function abridgeNumbers(all: readonly string[]): {
   const rest = all.length - MOST_NAMED;
   return {
     values: all.slice(0, MOST_NAMED),
-    more: rest > 0 ? `${rest} more` : '',
+    more:
+      rest > 0
+        ? i18n.t(
+            {
+              id: '{count, number} more [values that are not listed]',
+              message: '{count, number} more',
+            },
+            { count: rest },
+          )
+        : '',
   };
 }
 
@@ -31,9 +42,9 @@ export function isTemperature(quantity: Quantity): boolean {
 }
 
 /** A temperature above zero shows its sign, which may be all that is wrong with it. */
-function showQuantity(quantity: Quantity): string {
+function withSign(quantity: Quantity): string {
   const sign = isTemperature(quantity) && quantity.amount > 0 ? '+' : '';
-  return sign + writeQuantity(quantity);
+  return sign + showQuantity(quantity);
 }
 
 /** Both sides of a mismatch as they are shown. `wanted` is null where the photos only contradict each other. */
@@ -48,16 +59,16 @@ export function mismatchSides({
 } {
   if (quantities)
     return {
-      wanted: showQuantity(quantities.wanted),
-      seen: showQuantity(quantities.found),
+      wanted: withSign(quantities.wanted),
+      seen: withSign(quantities.found),
     };
   const { values, more } = abridgeNumbers(found);
+  const [first = '', ...others] = values
+    .map(value => displayTagValue(kind, value))
+    .concat(more || []);
   return {
     wanted: expected && displayTagValue(kind, expected),
-    seen: values
-      .map(value => displayTagValue(kind, value))
-      .concat(more || [])
-      .join(' and '),
+    seen: others.reduce((all, next) => joinWithAnd([all, next]), first),
   };
 }
 
@@ -65,12 +76,23 @@ export function mismatchSides({
 export function describeMismatch(mismatch: Mismatch): string {
   const { wanted, seen } = mismatchSides(mismatch);
   const { limit } = mismatch;
-  if (wanted === null) return `The photos disagree: found ${seen}`;
-  if (!limit) return `Expected ${wanted}, found ${seen}`;
+  if (wanted === null)
+    return i18n.t('The photos disagree: found {found}', { found: seen });
+  if (!limit)
+    return i18n.t('Expected {expected}, found {found}', {
+      expected: wanted,
+      found: seen,
+    });
   const bound = limit.tag ? `${wanted} (${limit.tag.label})` : wanted;
   return limit.side === 'min'
-    ? `Expected at least ${bound}, found ${seen}`
-    : `Expected at most ${bound}, found ${seen}`;
+    ? i18n.t('Expected at least {limit}, found {found}', {
+        limit: bound,
+        found: seen,
+      })
+    : i18n.t('Expected at most {limit}, found {found}', {
+        limit: bound,
+        found: seen,
+      });
 }
 
 export interface NumberRemark {
@@ -91,7 +113,7 @@ export function numberRemark(
     return { isMismatch: true, text };
   }
   return isUnphotographed(shipment, kind)
-    ? { isMismatch: false, text: 'Expected, not photographed' }
+    ? { isMismatch: false, text: i18n.t('Expected, not photographed') }
     : null;
 }
 
@@ -104,9 +126,16 @@ export function correctionWarning(
     ({ kind, tag }) => (tag?.id ?? kind) === name,
   );
   if (!mismatch?.expected) return null;
-  return mismatch.tag
-    ? `${describeMismatch(mismatch)}. If you change this value, reports will say that you corrected it.`
-    : `${describeMismatch(mismatch)}. If you change this number, reports will say that you corrected it.`;
+  return joinSentences([
+    asSentence(describeMismatch(mismatch)),
+    mismatch.tag
+      ? i18n.t(
+          'If you change this value, reports will say that you corrected it.',
+        )
+      : i18n.t(
+          'If you change this number, reports will say that you corrected it.',
+        ),
+  ]);
 }
 
 export function describeCorrection(
@@ -115,12 +144,48 @@ export function describeCorrection(
   timeZone: string,
 ): string {
   const time = describeWorkTime(at, doneAt, timeZone);
-  const old = displayTagValue(kind, from);
-  if (tag)
-    return to === null
-      ? `Expected value of “${tag.label}” corrected from ${old} to none by ${name} on ${time}, after a mismatch`
-      : `Expected value of “${tag.label}” corrected from ${old} to ${displayTagValue(kind, to)} by ${name} on ${time}, after a mismatch`;
-  return to === null
-    ? `Expected ${kind} number corrected from ${old} to none by ${name} on ${time}, after a mismatch`
-    : `Expected ${kind} number corrected from ${old} to ${displayTagValue(kind, to)} by ${name} on ${time}, after a mismatch`;
+  const was = displayTagValue(kind, from);
+  const label = tag?.label ?? kind;
+  const own = tag ? undefined : kind;
+  if (to === null) {
+    if (own === 'container')
+      return i18n.t(
+        'Expected container number corrected from {was} to none by {name} on {time}, after a mismatch',
+        { was, name, time },
+      );
+    if (own === 'booking')
+      return i18n.t(
+        'Expected booking number corrected from {was} to none by {name} on {time}, after a mismatch',
+        { was, name, time },
+      );
+    if (own === 'seal')
+      return i18n.t(
+        'Expected seal number corrected from {was} to none by {name} on {time}, after a mismatch',
+        { was, name, time },
+      );
+    return i18n.t(
+      'Expected value of “{label}” corrected from {was} to none by {name} on {time}, after a mismatch',
+      { label, was, name, time },
+    );
+  }
+  const now = displayTagValue(kind, to);
+  if (own === 'container')
+    return i18n.t(
+      'Expected container number corrected from {was} to {now} by {name} on {time}, after a mismatch',
+      { was, now, name, time },
+    );
+  if (own === 'booking')
+    return i18n.t(
+      'Expected booking number corrected from {was} to {now} by {name} on {time}, after a mismatch',
+      { was, now, name, time },
+    );
+  if (own === 'seal')
+    return i18n.t(
+      'Expected seal number corrected from {was} to {now} by {name} on {time}, after a mismatch',
+      { was, now, name, time },
+    );
+  return i18n.t(
+    'Expected value of “{label}” corrected from {was} to {now} by {name} on {time}, after a mismatch',
+    { label, was, now, name, time },
+  );
 }

@@ -1,3 +1,5 @@
+import { i18n } from '../language/i18n';
+import { joinSentences } from '../language/joining';
 import { LIMITS } from '../limits';
 import { type ExpectedValue, TOO_MANY_EXPECTED } from '../model/expectation';
 import type { Shipment, ShipmentEdit } from '../model/shipment';
@@ -125,6 +127,13 @@ export function asExpected(item: TagItem): TagItem {
   return rulesOf(item.kind).expectedAsText ? { ...item, kind: 'text' } : item;
 }
 
+export function invalidExpectation(label: string, error: string): string {
+  return joinSentences([
+    i18n.t('The expected value of “{label}” is not valid.', { label }),
+    error,
+  ]);
+}
+
 /** Why these cannot be a shipment's expected values, or null. `items` are its master's. Those that stay are not judged again. */
 export function expectedRefusal(
   before: Expected,
@@ -141,19 +150,14 @@ export function expectedRefusal(
       return [
         [
           tagItemId,
-          'An expected value names a tag that this kind of job does not have',
+          i18n.t(
+            'An expected value names a tag that this kind of job does not have',
+          ),
         ],
       ];
     const rules = asExpected(item);
     const error = tagStorageError(rules, value) ?? tagValueError(rules, value);
-    return error
-      ? [
-          [
-            tagItemId,
-            `The expected value of “${item.label}” is not valid. ${error}`,
-          ],
-        ]
-      : [];
+    return error ? [[tagItemId, invalidExpectation(item.label, error)]] : [];
   });
   return faults[0]
     ? problem('invalid', {

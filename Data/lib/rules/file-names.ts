@@ -1,10 +1,14 @@
 // What downloads are called.
 
+import { i18n } from '../language/i18n';
 import { toFileName } from '../text';
 import { dayInZone, formatInZone } from '../time';
 
 function stemOf(reference: string): string {
-  return toFileName(reference) || 'Shipment';
+  return (
+    toFileName(reference) ||
+    i18n.t({ id: 'Shipment [the name of a file]', message: 'Shipment' })
+  );
 }
 
 interface NamedReport {
@@ -22,19 +26,23 @@ export function reportFileName(
   { id, reference, generatedAt, timeZone }: NamedReport,
   templateName = '',
 ): string {
+  const kind = i18n.t({
+    id: 'photo report [in the name of a file]',
+    message: 'photo report',
+  });
   // Cut so that a name in any script stays within the 255 bytes that file systems take.
   const parts = [
     stemOf(reference.slice(0, 40)),
-    'photo report',
-    formatInZone(generatedAt, timeZone, 'YYYY-MM-DD HH-mm'),
-    toFileName(templateName.slice(0, 30)),
+    kind,
+    formatInZone(generatedAt, timeZone, 'fileMoment'),
+    toFileName(templateName.slice(0, Math.min(30, 42 - kind.length))),
     id.slice(-4).toUpperCase(),
   ];
   return `${parts.filter(Boolean).join(' ')}.pdf`;
 }
 
 export function evidenceFileName(reference: string): string {
-  return `${stemOf(reference)} evidence.zip`;
+  return `${i18n.t({ id: '{reference} evidence [the name of a file]', message: '{reference} evidence' }, { reference: stemOf(reference) })}.zip`;
 }
 
 export function exportFileName(
@@ -42,5 +50,5 @@ export function exportFileName(
   timeZone: string,
   format: 'csv' | 'xlsx' = 'csv',
 ): string {
-  return `Shipments ${dayInZone(now, timeZone)}.${format}`;
+  return `${i18n.t({ id: 'Shipments {day} [the name of a file]', message: 'Shipments {day}' }, { day: dayInZone(now, timeZone) })}.${format}`;
 }

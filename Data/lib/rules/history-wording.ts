@@ -1,45 +1,66 @@
+import { i18n } from '../language/i18n';
 import type { HistoryAction, HistoryEntry } from '../model/history';
 import { type Person, shownName, type User } from '../model/user';
 import { lookUp, spellOut } from '../open-enum';
 import { hasRole } from './permissions';
 
 const DEEDS: Record<HistoryAction, (subject: string) => string> = {
-  shipment_created: () => 'created the shipment',
-  shipment_imported: () => 'imported the shipment from a booking list',
-  shipment_edited: () => 'edited the shipment',
-  shipment_filed: () => 'filed the shipment',
-  shipment_submitted: () => 'submitted the shipment',
-  shipment_reopened: () => 'reopened the shipment',
-  shipment_closed: () => 'closed the shipment',
-  shipment_deleted: reference => `deleted the shipment ${reference}`,
+  shipment_created: () => i18n.t('created the shipment'),
+  shipment_imported: () => i18n.t('imported the shipment from a booking list'),
+  shipment_edited: () => i18n.t('edited the shipment'),
+  shipment_filed: () => i18n.t('filed the shipment'),
+  shipment_submitted: () => i18n.t('submitted the shipment'),
+  shipment_reopened: () => i18n.t('reopened the shipment'),
+  shipment_closed: () => i18n.t('closed the shipment'),
+  shipment_deleted: reference =>
+    i18n.t('deleted the shipment “{reference}”', { reference }),
   customer_left_out: () =>
-    'left out the chosen customer, which no longer existed',
-  site_left_out: () => 'left out the chosen site, which no longer existed',
-  numbers_filled: () => "filled in the shipment from a photo's tags",
-  numbers_followed: () => "updated the shipment to match its photos' tags",
-  photo_added: step => `added a photo to ${step}`,
-  photo_added_late: step => `added a photo to ${step} after submission`,
-  photo_retaken: step => `retook a photo in ${step}`,
-  photo_moved: () => 'moved a photo to another step',
-  photo_moved_in: reference => `moved a photo here from ${reference}`,
-  photo_moved_out: reference => `moved a photo to the shipment ${reference}`,
-  photo_deleted: step => `deleted a photo from ${step}`,
-  tags_changed: step => `tagged a photo in ${step}`,
-  damage_marked: step => `marked damage on a photo in ${step}`,
-  damage_reworded: step => `changed the damage note of a photo in ${step}`,
-  damage_changed: step => `changed the damage mark of a photo in ${step}`,
-  damage_cleared: step => `took the damage mark off a photo in ${step}`,
-  drawing_changed: step => `drew on a photo in ${step}`,
-  drawing_cleared: step => `took the drawing off a photo in ${step}`,
-  report_generated: template => `generated a report from ${template}`,
+    i18n.t('left out the chosen customer, which no longer existed'),
+  site_left_out: () =>
+    i18n.t('left out the chosen site, which no longer existed'),
+  numbers_filled: () => i18n.t("filled in the shipment from a photo's tags"),
+  numbers_followed: () =>
+    i18n.t("updated the shipment to match its photos' tags"),
+  photo_added: step => i18n.t('added a photo to “{step}”', { step }),
+  photo_added_late: step =>
+    i18n.t('added a photo to “{step}” after submission', { step }),
+  photo_retaken: step => i18n.t('retook a photo in “{step}”', { step }),
+  photo_moved: () => i18n.t('moved a photo to another step'),
+  photo_moved_in: reference =>
+    i18n.t('moved a photo here from “{reference}”', { reference }),
+  photo_moved_out: reference =>
+    i18n.t('moved a photo to the shipment “{reference}”', { reference }),
+  photo_deleted: step => i18n.t('deleted a photo from “{step}”', { step }),
+  tags_changed: step => i18n.t('tagged a photo in “{step}”', { step }),
+  damage_marked: step =>
+    i18n.t('marked damage on a photo in “{step}”', { step }),
+  damage_reworded: step =>
+    i18n.t('changed the damage note of a photo in “{step}”', { step }),
+  damage_changed: step =>
+    i18n.t('changed the damage mark of a photo in “{step}”', { step }),
+  damage_cleared: step =>
+    i18n.t('took the damage mark off a photo in “{step}”', { step }),
+  drawing_changed: step => i18n.t('drew on a photo in “{step}”', { step }),
+  drawing_cleared: step =>
+    i18n.t('took the drawing off a photo in “{step}”', { step }),
+  report_generated: template =>
+    i18n.t('generated a report from “{template}”', { template }),
   link_created: email =>
-    email ? `made a link for ${email}` : 'made a link to the shipment',
-  link_readdressed: () => "corrected a link's e-mail address",
+    email
+      ? i18n.t('made a link for “{email}”', { email })
+      : i18n.t('made a link to the shipment'),
+  link_readdressed: () => i18n.t("corrected a link's e-mail address"),
   link_revoked: email =>
-    email ? `revoked the link for ${email}` : 'revoked a link',
+    email
+      ? i18n.t('revoked the link for “{email}”', { email })
+      : i18n.t('revoked a link'),
   automatic_link_created: email =>
-    `made a link for ${email}, because the customer has Mail on Submit`,
-  automatic_link_revoked: email => `revoked the automatic link for ${email}`,
+    i18n.t(
+      'made a link for “{email}”, because the customer has Mail on Submit',
+      { email },
+    ),
+  automatic_link_revoked: email =>
+    i18n.t('revoked the automatic link for “{email}”', { email }),
 };
 
 const AUTOMATIC: HistoryEntry['action'][] = [
@@ -60,10 +81,11 @@ export function describeDeed({
   subject,
 }: Pick<HistoryEntry, 'action' | 'subject'>): string {
   const describe = lookUp(DEEDS, action);
-  if (describe) return describe(subject ? `“${subject}”` : '');
+  if (describe) return describe(subject ?? '');
+  const change = spellOut(action);
   return subject
-    ? `made a change to “${subject}”: ${spellOut(action)}`
-    : `made a change: ${spellOut(action)}`;
+    ? i18n.t('made a change to “{subject}”: {change}', { subject, change })
+    : i18n.t('made a change: {change}', { change });
 }
 
 /** Leaving does not hide who did what from an admin, who can see removed users anyway. */

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { PhotoLocation } from '../model/location';
 import type { Organisation } from '../model/organisation';
 import { ProblemError } from '../problems';
@@ -15,7 +16,7 @@ export function locationToStore(
     accuracy === undefined
   )
     throw new ProblemError('invalid', {
-      detail: 'Send latitude, longitude and accuracy together',
+      detail: i18n.t('Send latitude, longitude and accuracy together'),
     });
   return { latitude, longitude, accuracy };
 }
@@ -28,5 +29,6 @@ export function describeLocation({
 }: PhotoLocation): string {
   // Five decimals are good to about a metre.
   const metres = Math.max(1, Math.ceil(accuracy));
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- figures and a unit
   return `${latitude.toFixed(5)}, ${longitude.toFixed(5)} (±${metres} m)`;
 }

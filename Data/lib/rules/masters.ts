@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Step, TagItem, TagKind } from '../model/step';
 import { type Problem, problem } from '../problems';
 import { type NamedChoice, namedChoiceRefusal } from './named-choices';
@@ -30,6 +31,9 @@ export function kindChangeRefusal(inUse: readonly TagItem[]): Problem | null {
   const [item] = inUse;
   if (!item) return null;
   return problem('item_in_use', {
-    detail: `“${item.label}” holds values, so it cannot change its kind. Delete it and add a new tag.`,
+    detail: i18n.t(
+      '“{label}” holds values, so it cannot change its kind. Delete it and add a new tag.',
+      { label: item.label },
+    ),
   });
 }

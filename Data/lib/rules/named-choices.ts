@@ -1,4 +1,5 @@
 // Masters, customers and sites are all chosen by their names alone, and archived once they are no longer wanted.
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { type Problem, problem } from '../problems';
 
@@ -11,18 +12,27 @@ export interface NamedChoice {
 const KINDS = {
   masters: {
     most: LIMITS.mastersInUse,
-    tooMany: `At most ${LIMITS.mastersInUse} masters can be in use. Archive one first.`,
-    nameTaken: 'Another master has this name',
+    tooMany: () =>
+      i18n.t('At most {most} masters can be in use. Archive one first.', {
+        most: LIMITS.mastersInUse,
+      }),
+    nameTaken: () => i18n.t('Another master has this name'),
   },
   customers: {
     most: LIMITS.customersInUse,
-    tooMany: `At most ${LIMITS.customersInUse} customers can be in use. Archive one first.`,
-    nameTaken: 'Another customer has this name',
+    tooMany: () =>
+      i18n.t('At most {most} customers can be in use. Archive one first.', {
+        most: LIMITS.customersInUse,
+      }),
+    nameTaken: () => i18n.t('Another customer has this name'),
   },
   sites: {
     most: LIMITS.sitesInUse,
-    tooMany: `At most ${LIMITS.sitesInUse} sites can be in use. Archive one first.`,
-    nameTaken: 'Another site has this name',
+    tooMany: () =>
+      i18n.t('At most {most} sites can be in use. Archive one first.', {
+        most: LIMITS.sitesInUse,
+      }),
+    nameTaken: () => i18n.t('Another site has this name'),
   },
 };
 
@@ -54,11 +64,11 @@ export function namedChoiceRefusal(
   const { most, tooMany, nameTaken } = KINDS[kind];
   const others = all.filter(other => other.id !== id && !other.archived);
   if (others.length >= most)
-    return problem('limit_reached', { detail: tooMany });
+    return problem('limit_reached', { detail: tooMany() });
   if (others.some(other => isSameName(other.name, name)))
     return problem('invalid', {
-      detail: nameTaken,
-      fields: { name: nameTaken },
+      detail: nameTaken(),
+      fields: { name: nameTaken() },
     });
   return null;
 }

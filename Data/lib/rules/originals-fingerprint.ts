@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Photo } from '../model/photo';
 
 /**
@@ -23,13 +24,15 @@ export function originalsFingerprint(
   if (photos.length === 0) return null;
   const lines = photos.map(photo => `${photo.sha256}\n`).sort();
   return {
-    heading:
-      photos.length === 1
-        ? 'Fingerprint of the original photo'
-        : `Fingerprint of the ${photos.length} original photos`,
+    heading: i18n.t(
+      '{count, plural, one {Fingerprint of the original photo} other {Fingerprint of the {count} original photos}}',
+      { count: photos.length },
+    ),
     value: sha256(lines.join('')),
-    explanation:
+    explanation: i18n.t(
       "To check that no photo has been changed, unpack this shipment's evidence export and run this line in it. It prints the same fingerprint.",
+    ),
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- for a shell
     command: `head -n ${photos.length} ${ORIGINALS_LIST} | xargs sha256sum | cut -c-64 | LC_ALL=C sort | sha256sum`,
   };
 }

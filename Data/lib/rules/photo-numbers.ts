@@ -1,3 +1,5 @@
+import { i18n } from '../language/i18n';
+import { joinWithCommas } from '../language/joining';
 import { byPlace, type Photo, type Placed } from '../model/photo';
 import type { Step } from '../model/step';
 
@@ -38,9 +40,15 @@ export function citePhotos(numbers: readonly number[]): string {
     else if (ranges.length === MOST_CITED_RANGES) uncited++;
     else ranges.push({ from: number, to: number });
   }
-  const list = ranges
-    .map(({ from, to }) => (from === to ? from : `${from}–${to}`))
-    .join(', ');
-  if (uncited > 0) return `Photos ${list} and ${uncited} more`;
-  return numbers.length === 1 ? `Photo ${list}` : `Photos ${list}`;
+  const list = joinWithCommas(
+    ranges.map(({ from, to }) => (from === to ? `${from}` : `${from}–${to}`)),
+  );
+  if (uncited > 0)
+    return i18n.t('Photos {numbers} and {count} more', {
+      numbers: list,
+      count: uncited,
+    });
+  return numbers.length === 1
+    ? i18n.t('Photo {number}', { number: list })
+    : i18n.t('Photos {numbers}', { numbers: list });
 }

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import {
   byPlace,
@@ -32,7 +33,9 @@ interface Counted extends Placed, Pick<Photo, 'stepId' | 'damage'> {
 export function roomRefusal({ photoCount }: PhotoSummary): Problem | null {
   if (photoCount < LIMITS.photosPerShipment) return null;
   return problem('limit_reached', {
-    detail: `A shipment may have at most ${LIMITS.photosPerShipment} photos`,
+    detail: i18n.t('A shipment may have at most {most} photos', {
+      most: LIMITS.photosPerShipment,
+    }),
   });
 }
 

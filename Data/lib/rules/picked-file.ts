@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 
 export const PHOTO_TYPES = [
@@ -15,8 +16,11 @@ export function pickedFileError(
   type: string,
 ): string | null {
   if (bytes > LIMITS.photoBytes)
-    return `${name} is larger than ${LIMITS.photoBytes / 2 ** 20} MB`;
+    return i18n.t('{name} is larger than {megabytes} MB', {
+      name,
+      megabytes: LIMITS.photoBytes / 2 ** 20,
+    });
   if (!PHOTO_TYPES.includes(type))
-    return `${name} is not a JPEG, PNG, WebP or HEIC photo`;
+    return i18n.t('{name} is not a JPEG, PNG, WebP or HEIC photo', { name });
   return null;
 }

@@ -1,11 +1,12 @@
 // The ready-made jobs in which a container is loaded.
+import { i18n } from '../language/i18n';
 import type { StepFields } from '../model/step';
 
-const CONTAINER = {
+const containerTag = (): StepFields['items'][number] => ({
   kind: 'container',
-  label: 'Container number',
+  label: i18n.t('Container number'),
   required: true,
-} as const;
+});
 const WEIGHT = { kind: 'number', unit: 'kg', required: false } as const;
 /** The range of an ordinary reefer. What one cargo needs is that shipment's expected value. */
 const TEMPERATURE = {
@@ -16,105 +17,133 @@ const TEMPERATURE = {
   required: false,
 } as const;
 
-const EMPTY: StepFields = {
-  name: 'Empty container',
-  items: [{ kind: 'text', label: 'Condition', required: false }],
-};
-
-const LOADING: StepFields = {
-  name: 'Loading',
+const empty = (): StepFields => ({
+  name: i18n.t('Empty container'),
   items: [
-    { kind: 'title', label: 'Cargo label', required: false },
-    { kind: 'qr', label: 'Pallet ID', required: false },
-    { kind: 'text', label: 'Order number', required: false },
-    { kind: 'title', label: 'Count', required: false },
-    { kind: 'number', label: 'Packages', required: false },
+    {
+      kind: 'text',
+      label: i18n.t({
+        id: 'Condition [the state of something]',
+        message: 'Condition',
+      }),
+      required: false,
+    },
   ],
-};
+});
 
-const CLOSING: StepFields[] = [
+const loading = (): StepFields => ({
+  name: i18n.t({ id: 'Loading [of cargo]', message: 'Loading' }),
+  items: [
+    { kind: 'title', label: i18n.t('Cargo label'), required: false },
+    { kind: 'qr', label: i18n.t('Pallet ID'), required: false },
+    { kind: 'text', label: i18n.t('Order number'), required: false },
+    {
+      kind: 'title',
+      label: i18n.t({ id: 'Count [how many]', message: 'Count' }),
+      required: false,
+    },
+    {
+      kind: 'number',
+      label: i18n.t({ id: 'Packages [how many]', message: 'Packages' }),
+      required: false,
+    },
+  ],
+});
+
+const closing = (): StepFields[] => [
   {
-    name: 'Seal',
-    items: [{ kind: 'seal', label: 'Seal number', required: true }],
+    name: i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    items: [{ kind: 'seal', label: i18n.t('Seal number'), required: true }],
   },
   {
-    name: 'Paperwork',
-    items: [{ kind: 'booking', label: 'Booking number', required: false }],
+    name: i18n.t('Paperwork'),
+    items: [
+      { kind: 'booking', label: i18n.t('Booking number'), required: false },
+    ],
   },
 ];
 
-const WHOLE_DOOR: StepFields = {
-  name: 'Container doors',
-  hint: 'The right-hand door, with the number and the weights in view.',
+const wholeDoor = (): StepFields => ({
+  name: i18n.t('Container doors'),
+  hint: i18n.t('The right-hand door, with the number and the weights in view.'),
   items: [
-    CONTAINER,
+    containerTag(),
     {
       kind: 'text',
-      label: 'Size and type',
+      label: i18n.t('Size and type'),
       required: false,
       doorSizeType: true,
     },
-    { ...WEIGHT, label: 'Maximum gross', doorWeight: 'maxGrossKg' },
-    { ...WEIGHT, label: 'Tare', doorWeight: 'tareKg' },
+    { ...WEIGHT, label: i18n.t('Maximum gross'), doorWeight: 'maxGrossKg' },
+    { ...WEIGHT, label: i18n.t('Tare'), doorWeight: 'tareKg' },
     {
       ...WEIGHT,
       id: 'payload',
-      label: 'Payload',
+      label: i18n.t({
+        id: 'Payload [on a container door]',
+        message: 'Payload',
+      }),
       required: true,
       doorWeight: 'payloadKg',
     },
   ],
-};
+});
 
-const WEIGHING: StepFields = {
-  name: 'Weighing',
-  hint: 'The scale, ticket or packing list. Count pallets and dunnage, but not the container.',
+const weighing = (): StepFields => ({
+  name: i18n.t('Weighing'),
+  hint: i18n.t(
+    'The scale, ticket or packing list. Count pallets and dunnage, but not the container.',
+  ),
   items: [
     {
       ...WEIGHT,
-      label: 'Cargo weight',
+      label: i18n.t('Cargo weight'),
       required: true,
       min: 0,
       max: { tagItemId: 'payload' },
     },
   ],
-};
+});
 
 /** Every organisation starts with these. */
-export const STUFFING_STEPS: StepFields[] = [
-  { name: 'Container doors', items: [CONTAINER] },
-  EMPTY,
-  LOADING,
-  ...CLOSING,
+export const stuffingSteps = (): StepFields[] => [
+  { name: i18n.t('Container doors'), items: [containerTag()] },
+  empty(),
+  loading(),
+  ...closing(),
 ];
 
-export const WEIGHED_STUFFING_STEPS = [
-  WHOLE_DOOR,
-  EMPTY,
-  LOADING,
-  WEIGHING,
-  ...CLOSING,
+export const weighedStuffingSteps = (): StepFields[] => [
+  wholeDoor(),
+  empty(),
+  loading(),
+  weighing(),
+  ...closing(),
 ];
 
-export const REEFER_STEPS: StepFields[] = [
-  WHOLE_DOOR,
+export const reeferSteps = (): StepFields[] => [
+  wholeDoor(),
   {
-    name: 'Empty container',
-    hint: 'The floor channels, the drains and the baffle plate.',
+    name: i18n.t('Empty container'),
+    hint: i18n.t('The floor channels, the drains and the baffle plate.'),
     items: [
-      { kind: 'check', label: 'Clean, dry and odourless', required: true },
+      {
+        kind: 'check',
+        label: i18n.t('Clean, dry and odourless'),
+        required: true,
+      },
     ],
   },
   {
-    name: 'Temperature',
-    hint: "The controller's display, close enough to see a minus sign.",
+    name: i18n.t('Temperature'),
+    hint: i18n.t("The controller's display, close enough to see a minus sign."),
     items: [
-      { ...TEMPERATURE, label: 'Set point', required: true },
+      { ...TEMPERATURE, label: i18n.t('Set point'), required: true },
       // Until the unit has pulled down, the air is as warm as the yard.
-      { ...TEMPERATURE, label: 'Supply air', max: undefined },
+      { ...TEMPERATURE, label: i18n.t('Supply air'), max: undefined },
       {
         kind: 'number',
-        label: 'Fresh-air vent',
+        label: i18n.t('Fresh-air vent'),
         unit: 'm³/h',
         min: 0,
         required: false,
@@ -122,18 +151,24 @@ export const REEFER_STEPS: StepFields[] = [
     ],
   },
   {
-    ...LOADING,
+    ...loading(),
     items: [
-      ...LOADING.items,
-      { kind: 'title', label: 'Probe', required: false },
-      { ...TEMPERATURE, label: 'Cargo temperature' },
+      ...loading().items,
+      {
+        kind: 'title',
+        label: i18n.t({ id: 'Probe [a thermometer]', message: 'Probe' }),
+        required: false,
+      },
+      { ...TEMPERATURE, label: i18n.t('Cargo temperature') },
     ],
   },
   {
-    name: 'Last row',
-    hint: 'The top of the load, with the red load line in view.',
-    items: [{ kind: 'check', label: 'Below the load line', required: true }],
+    name: i18n.t('Last row'),
+    hint: i18n.t('The top of the load, with the red load line in view.'),
+    items: [
+      { kind: 'check', label: i18n.t('Below the load line'), required: true },
+    ],
   },
-  WEIGHING,
-  ...CLOSING,
+  weighing(),
+  ...closing(),
 ];

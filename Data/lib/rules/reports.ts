@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import type { ReportTemplate } from '../model/report';
 import type { Step, TagItem } from '../model/step';
@@ -115,8 +116,9 @@ export function templateColumnsRefusal(
   steps: readonly Step[],
 ): Problem | null {
   if (reportColumns(itemIds, steps).length === itemIds.length) return null;
-  const detail =
-    'Each column must be a tag of the Step/Tag Master, and not a title';
+  const detail = i18n.t(
+    'Each column must be a tag of the Step/Tag Master, and not a title',
+  );
   return problem('invalid', { detail, fields: { columns: detail } });
 }
 
@@ -141,5 +143,5 @@ export function templateForSubmit(
 
 /** What heads a report's first page. */
 export function reportTitle(header: string): string {
-  return header.trim() || 'Photo report';
+  return header.trim() || i18n.t('Photo report');
 }

@@ -1,14 +1,69 @@
+import { i18n, type Words } from '../language/i18n';
 import type { Shipment } from '../model/shipment';
 import type { TagKind } from '../model/step';
 import {
   isNumberKind,
   normaliseNumber,
   NUMBER_FIELDS,
+  type NumberKind,
   type ShipmentNumbers,
 } from '../numbers';
 import { isFoundIn, toSearchText } from '../search';
 import { type Plated, platesOf } from './plates';
 import { displayTagValue } from './tag-values';
+
+const LEFT_BEHIND: Record<
+  NumberKind,
+  { emptied: Words } & Record<'kept' | 'replaced', (number: string) => string>
+> = {
+  container: {
+    emptied: () =>
+      i18n.t(
+        "The shipment's container number came from this tag, and becomes empty.",
+      ),
+    kept: number =>
+      i18n.t(
+        "The shipment's container number stays {number}. If that is wrong too, edit the shipment.",
+        { number },
+      ),
+    replaced: number =>
+      i18n.t(
+        "The shipment's container number becomes {number}, from another tag.",
+        { number },
+      ),
+  },
+  booking: {
+    emptied: () =>
+      i18n.t(
+        "The shipment's booking number came from this tag, and becomes empty.",
+      ),
+    kept: number =>
+      i18n.t(
+        "The shipment's booking number stays {number}. If that is wrong too, edit the shipment.",
+        { number },
+      ),
+    replaced: number =>
+      i18n.t(
+        "The shipment's booking number becomes {number}, from another tag.",
+        { number },
+      ),
+  },
+  seal: {
+    emptied: () =>
+      i18n.t(
+        "The shipment's seal number came from this tag, and becomes empty.",
+      ),
+    kept: number =>
+      i18n.t(
+        "The shipment's seal number stays {number}. If that is wrong too, edit the shipment.",
+        { number },
+      ),
+    replaced: number =>
+      i18n.t("The shipment's seal number becomes {number}, from another tag.", {
+        number,
+      }),
+  },
+};
 
 /** For a tag that held the shipment's number and is being changed, when the number will not be what its field says. */
 export function leftBehindWarning(
@@ -20,11 +75,10 @@ export function leftBehindWarning(
   if (!isNumberKind(kind) || before[NUMBER_FIELDS[kind]] !== saved) return null;
   const next = after[NUMBER_FIELDS[kind]];
   if (next === normaliseNumber(kind, text)) return null;
-  const subject = `The shipment's ${kind} number`;
-  if (next === null) return `${subject} came from this tag, and becomes empty.`;
-  return next === saved
-    ? `${subject} stays ${displayTagValue(kind, next)}. If that is wrong too, edit the shipment.`
-    : `${subject} becomes ${displayTagValue(kind, next)}, from another tag.`;
+  const words = LEFT_BEHIND[kind];
+  if (next === null) return words.emptied();
+  const number = displayTagValue(kind, next);
+  return next === saved ? words.kept(number) : words.replaced(number);
 }
 
 export type SearchableShipment = ShipmentNumbers &

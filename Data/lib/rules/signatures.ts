@@ -1,5 +1,6 @@
 // A signature is given for one picture in one shipment. A retake, or a move to another shipment, therefore drops it,
 // and that takes the word of someone who has seen it.
+import { i18n } from '../language/i18n';
 import type { PhotoTag } from '../model/photo';
 import { type Problem, problem } from '../problems';
 import { readSignature } from '../tag-kinds/signature';
@@ -38,7 +39,8 @@ export function signedMoveRefusal(
 ): Problem | null {
   if (!hasUnseenSignature(tags, dropsSignatures)) return null;
   return problem('invalid', {
-    detail:
+    detail: i18n.t(
       'This photo has a signature, which holds only for its shipment. Clear it, or agree to drop it, and move the photo again.',
+    ),
   });
 }

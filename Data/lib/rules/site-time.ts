@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { formatInZone, zoneLabel } from '../time';
 
 interface Zoned {
@@ -17,7 +18,7 @@ export function zoneOf({ site, organisation }: Whereabouts): string {
 /** "New York time". A zone without a town keeps its whole name: "GMT+5" would turn the sign of Etc/GMT+5 round. */
 export function zoneName(timeZone: string): string {
   const town = /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1];
-  return town ? `${zoneLabel(town)} time` : timeZone;
+  return town ? i18n.t('{town} time', { town: zoneLabel(town) }) : timeZone;
 }
 
 /** What must stand beside a time for a reader who assumes `usualZone`. Nothing, while the two clocks agree. */

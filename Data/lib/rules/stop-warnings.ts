@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Mismatch } from '../model/expectation';
 import type { Shipment } from '../model/shipment';
 import type { TagItem } from '../model/step';
@@ -86,16 +87,35 @@ function headlineOf({ quantities, limit }: Mismatch, wanted: string): string {
   const isLow = limit?.side === 'min';
   if (quantities && isTemperature(quantities.found)) {
     if (!limit)
-      return `Expected ${wanted}. Check the temperature before you go on.`;
+      return i18n.t(
+        'Expected {expected}. Check the temperature before you go on.',
+        { expected: wanted },
+      );
     return isLow
-      ? `Too cold: the limit is ${wanted}. Check the temperature before you go on.`
-      : `Too warm: the limit is ${wanted}. Check the temperature before you go on.`;
+      ? i18n.t(
+          'Too cold: the limit is {expected}. Check the temperature before you go on.',
+          { expected: wanted },
+        )
+      : i18n.t(
+          'Too warm: the limit is {expected}. Check the temperature before you go on.',
+          { expected: wanted },
+        );
   }
-  if (!limit) return `Expected ${wanted}. Check before you go on.`;
-  if (isLow) return `Expected at least ${wanted}. Check before you go on.`;
+  if (!limit)
+    return i18n.t('Expected {expected}. Check before you go on.', {
+      expected: wanted,
+    });
+  if (isLow)
+    return i18n.t('Expected at least {expected}. Check before you go on.', {
+      expected: wanted,
+    });
   return quantities && amountIn(quantities.found, 'kg') !== null
-    ? `Overweight: the limit is ${wanted}. Do not let it leave.`
-    : `Expected at most ${wanted}. Check before you go on.`;
+    ? i18n.t('Overweight: the limit is {expected}. Do not let it leave.', {
+        expected: wanted,
+      })
+    : i18n.t('Expected at most {expected}. Check before you go on.', {
+        expected: wanted,
+      });
 }
 
 export function warningOf(mismatch: Mismatch): Warning {
@@ -103,30 +123,45 @@ export function warningOf(mismatch: Mismatch): Warning {
   const { wanted, seen } = mismatchSides(mismatch);
   if (wanted === null)
     return {
-      headline:
+      headline: i18n.t(
         'The photos show different containers. Are you on the right shipment?',
-      detail: `They show ${seen}.`,
+      ),
+      detail: i18n.t('They show {found}.', { found: seen }),
     };
   if (kind === 'container')
     return {
-      headline: `Expected container ${wanted}. Do not load or open it.`,
-      detail: `This container is ${seen}.`,
+      headline: i18n.t(
+        'Expected container {expected}. Do not load or open it.',
+        { expected: wanted },
+      ),
+      detail: i18n.t('This container is {found}.', { found: seen }),
     };
   if (kind === 'booking')
     return {
-      headline: `Expected booking ${wanted}. Check the paperwork.`,
-      detail: `This booking is ${seen}.`,
+      headline: i18n.t('Expected booking {expected}. Check the paperwork.', {
+        expected: wanted,
+      }),
+      detail: i18n.t('This booking is {found}.', { found: seen }),
     };
   if (kind === 'seal')
     return {
-      headline: `Expected seal ${wanted}. Do not cut it.`,
-      detail: `This seal is ${seen}. If there are several, photograph each.`,
+      headline: i18n.t('Expected seal {expected}. Do not cut it.', {
+        expected: wanted,
+      }),
+      detail: i18n.t(
+        'This seal is {found}. If there are several, photograph each.',
+        { found: seen },
+      ),
     };
   const label = tag?.label ?? '';
   return {
     headline: headlineOf(mismatch, wanted),
     detail: limit?.tag
-      ? `“${label}” is ${seen}. The limit comes from “${limit.tag.label}”.`
-      : `“${label}” is ${seen}.`,
+      ? i18n.t('“{label}” is {found}. The limit comes from “{limitLabel}”.', {
+          label,
+          found: seen,
+          limitLabel: limit.tag.label,
+        })
+      : i18n.t('“{label}” is {found}.', { label, found: seen }),
   };
 }

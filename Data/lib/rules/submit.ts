@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Photo } from '../model/photo';
 import type { PhotoSummary } from '../model/shipment';
 import type { Step, TagItem } from '../model/step';
@@ -64,10 +65,10 @@ export function submitRefusal(
     problem('incomplete', { detail, missing, missingPhotos });
 
   if (progress.photoCount === 0)
-    return incomplete('Add at least one photo before submitting');
+    return incomplete(i18n.t('Add at least one photo before submitting'));
   if (missing.length > 0) return incomplete();
   return missingPhotos.length > 0
-    ? incomplete('Some steps need more photos')
+    ? incomplete(i18n.t('Some steps need more photos'))
     : null;
 }
 

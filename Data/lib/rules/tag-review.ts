@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { PhotoTag, RejectedTag, TagEdit } from '../model/photo';
 import type { Step, TagItem } from '../model/step';
 import { isNumberKind, toNumberKey } from '../numbers';
@@ -105,7 +106,7 @@ export function reviewTags(
 
     if (value === '') tags.delete(tagItemId);
     else if (!item)
-      reject('invalid', "This tag does not belong to the photo's step");
+      reject('invalid', i18n.t("This tag does not belong to the photo's step"));
     else if (storageError) reject('invalid', storageError);
     else if (isDuplicateTag(item, value, photo, shipmentTags))
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message());
@@ -118,7 +119,7 @@ export function reviewTags(
           ...judged,
           source,
         });
-      else reject('invalid', 'The value cannot mean this quantity');
+      else reject('invalid', i18n.t('The value cannot mean this quantity'));
     }
   }
 

@@ -1,3 +1,4 @@
+import { i18n, type Words } from '../language/i18n';
 import type { Photo } from '../model/photo';
 import { formatInZone } from '../time';
 import { isWellAfter } from './claimed-time';
@@ -8,7 +9,9 @@ type TimedPhoto = Pick<Photo, 'takenAt' | 'origin' | 'imported'> &
 
 export interface PhotoTime {
   /** What the time is the time of. */
-  label: 'Taken' | 'Dated by the file' | 'Imported';
+  kind: 'taken' | 'fileDated' | 'imported';
+  /** The kind, in words. */
+  label: string;
   /** "9 Jan 2027, 14:05" or, in doubt, the bounds: "between … and …". */
   when: string;
   /** The two together. */
@@ -20,31 +23,68 @@ export interface PhotoTime {
   note: string | null;
 }
 
+const WORDS: Record<
+  PhotoTime['kind'],
+  {
+    label: Words;
+    text: (when: string) => string;
+    by: (when: string, name: string) => string;
+  }
+> = {
+  taken: {
+    label: () => i18n.t({ id: 'Taken [a photo, at a time]', message: 'Taken' }),
+    text: when => i18n.t('Taken {when}', { when }),
+    by: (when, name) => i18n.t('Taken {when} by {name}', { when, name }),
+  },
+  imported: {
+    label: () =>
+      i18n.t({ id: 'Imported [a photo, at a time]', message: 'Imported' }),
+    text: when => i18n.t('Imported {when}', { when }),
+    by: (when, name) => i18n.t('Imported {when} by {name}', { when, name }),
+  },
+  fileDated: {
+    label: () => i18n.t('Dated by the file'),
+    text: when => i18n.t('Dated by the file {when}', { when }),
+    // Whoever picks a file from the gallery has not dated it, and may not have taken it.
+    by: (when, name) =>
+      i18n.t('Dated by the file {when}, imported by {name}', { when, name }),
+  },
+};
+
+function worded(
+  kind: PhotoTime['kind'],
+  when: string,
+): Pick<PhotoTime, 'kind' | 'label' | 'when' | 'text'> {
+  return {
+    kind,
+    when,
+    label: WORDS[kind].label(),
+    text: WORDS[kind].text(when),
+  };
+}
+
 function boundsOf(photo: TimedPhoto, timeZone: string): string {
   const { takenAt, notBefore, receivedAt } = photo;
   const earliest = formatInZone(notBefore ?? takenAt, timeZone);
-  if (!receivedAt) return `no earlier than ${earliest}`;
+  if (!receivedAt) return i18n.t('no earlier than {earliest}', { earliest });
   const latest = formatInZone(receivedAt, timeZone);
-  if (!notBefore) return `no later than ${latest}`;
+  if (!notBefore) return i18n.t('no later than {latest}', { latest });
   return earliest === latest || notBefore > receivedAt
     ? latest
-    : `between ${earliest} and ${latest}`;
+    : i18n.t('between {earliest} and {latest}', { earliest, latest });
 }
 
-/** A photo's time, as every screen, report, link and export words it. */
+/** A photo's time, as every screen, report, link and export words it. `withZone` may add the zone's name to the time. */
 export function describePhotoTime(
   photo: TimedPhoto,
   timeZone: string,
+  withZone = (when: string): string => when,
 ): PhotoTime {
   const { takenAt, imported, receivedAt = takenAt } = photo;
   if (photo.origin === 'gallery' && !imported) {
-    const label = 'Dated by the file';
-    const when = formatInZone(takenAt, timeZone);
     return {
-      label,
-      when,
-      text: `${label} ${when}`,
-      brief: 'File date',
+      ...worded('fileDated', withZone(formatInZone(takenAt, timeZone))),
+      brief: i18n.t('File date'),
       doubtful: false,
       note: null,
     };
@@ -52,25 +92,22 @@ export function describePhotoTime(
 
   // A photo that was stored before times were judged may claim to be from after its receipt.
   const doubtful = !!photo.clockDoubtful || isWellAfter(takenAt, receivedAt);
-  const label = imported ? 'Imported' : 'Taken';
+
   const shown = takenAt < receivedAt ? takenAt : receivedAt;
   const when = doubtful
     ? boundsOf(photo, timeZone)
     : formatInZone(shown, timeZone);
-  const doubt = doubtful ? 'Device clock doubtful' : null;
-  const note = imported ? 'Capture time unknown' : doubt;
+  const doubt = doubtful ? i18n.t('Device clock doubtful') : null;
+  const note = imported ? i18n.t('Capture time unknown') : doubt;
   const clock = doubtful
-    ? 'Time doubtful'
-    : formatInZone(shown, timeZone, 'HH:mm');
-  const brief = imported ? label : clock;
-  return { label, when, text: `${label} ${when}`, brief, doubtful, note };
+    ? i18n.t('Time doubtful')
+    : formatInZone(shown, timeZone, 'clock');
+  const time = worded(imported ? 'imported' : 'taken', withZone(when));
+  return { ...time, brief: imported ? time.label : clock, doubtful, note };
 }
 
-/** Whoever picks a file from the gallery has not dated it, and may not have taken it. */
-export function withTaker({ label, text }: PhotoTime, name: string): string {
-  return label === 'Dated by the file'
-    ? `${text}, imported by ${name}`
-    : `${text} by ${name}`;
+export function withTaker({ kind, when }: PhotoTime, name: string): string {
+  return WORDS[kind].by(when, name);
 }
 
 const MINUTE_MS = 60_000;
@@ -91,6 +128,9 @@ export function describeWorkTime(
 ): string {
   const arrived = formatInZone(arrivedAt, timeZone);
   return hasWaited(arrivedAt, doneAt)
-    ? `${formatInZone(doneAt, timeZone)} (arrived ${arrived})`
+    ? i18n.t('{done} (arrived {arrived})', {
+        done: formatInZone(doneAt, timeZone),
+        arrived,
+      })
     : arrived;
 }

@@ -1,4 +1,5 @@
 // Who may unlock a shared device, and when. The server applies these rules, and so does a device that is offline.
+import { i18n } from '../language/i18n';
 import { type Problem, problem } from '../problems';
 import { dayInZone } from '../time';
 
@@ -32,10 +33,15 @@ export function pinWaitMs(
 
 function describeWait(seconds: number): string | undefined {
   if (seconds === 0) return undefined;
-  if (seconds === 1) return 'Too many wrong PINs. Try again in a second.';
   return seconds <= 60
-    ? `Too many wrong PINs. Try again in ${seconds} seconds.`
-    : `Too many wrong PINs. Try again in ${Math.ceil(seconds / 60)} minutes.`;
+    ? i18n.t(
+        'Too many wrong PINs. Try again in {seconds, plural, one {a second} other {# seconds}}.',
+        { seconds },
+      )
+    : i18n.t(
+        'Too many wrong PINs. Try again in {minutes, plural, one {a minute} other {# minutes}}.',
+        { minutes: Math.ceil(seconds / 60) },
+      );
 }
 
 export function pinRefusal(

@@ -1,3 +1,5 @@
+import { i18n } from '../language/i18n';
+import { asSentence, joinSentences } from '../language/joining';
 import { LIMITS } from '../limits';
 import { type RejectedTag, type TagEdit, tagEditsSchema } from '../model/photo';
 
@@ -25,14 +27,21 @@ export function parseUploadedTags(json: string | undefined): {
 
   const list = json ? parseList(json) : [];
   if (!list)
-    reject('', `Tags must be a JSON list of at most ${LIMITS.tagsPerRequest}`);
+    reject(
+      '',
+      i18n.t('Tags must be a JSON list of at most {most}', {
+        most: LIMITS.tagsPerRequest,
+      }),
+    );
   for (const candidate of list ?? []) {
     const result = tagEditsSchema.element.safeParse(candidate);
     if (result.success) edits.push(result.data);
     else
       reject(
         JSON.stringify(candidate),
-        result.error.issues.map(issue => issue.message).join('. '),
+        result.error.issues
+          .map(issue => issue.message)
+          .reduce((all, next) => joinSentences([asSentence(all), next])),
       );
   }
   return { edits, rejected };

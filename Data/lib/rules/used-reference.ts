@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Shipment } from '../model/shipment';
 
 const keyOf = (reference: string): string => reference.trim().toLowerCase();
@@ -11,8 +12,11 @@ export function usedReferenceWarning(
     shipment => keyOf(shipment.reference) === keyOf(reference),
   );
   if (!first) return null;
-  if (second) return 'Several shipments already have this reference.';
+  if (second) return i18n.t('Several shipments already have this reference.');
   return first.containerNo
-    ? `The shipment of container ${first.containerNo} already has this reference.`
-    : 'Another shipment already has this reference.';
+    ? i18n.t(
+        'The shipment of container {containerNo} already has this reference.',
+        { containerNo: first.containerNo },
+      )
+    : i18n.t('Another shipment already has this reference.');
 }

@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import type { Shipment } from '../model/shipment';
 import { type ShipmentNumbers, toNumberKey } from '../numbers';
 
@@ -21,6 +22,18 @@ export function usedSealWarning(
     sealsOf(shipment).some(seal => toNumberKey(seal) === key),
   );
   if (!first) return null;
-  const more = second ? ` and ${third ? 'others' : second.reference}` : '';
-  return `This seal is already used on ${first.reference}${more}. Check the number.`;
+  const { reference } = first;
+  if (third)
+    return i18n.t(
+      'This seal is already used on {reference} and others. Check the number.',
+      { reference },
+    );
+  return second
+    ? i18n.t(
+        'This seal is already used on {reference} and {other}. Check the number.',
+        { reference, other: second.reference },
+      )
+    : i18n.t('This seal is already used on {reference}. Check the number.', {
+        reference,
+      });
 }

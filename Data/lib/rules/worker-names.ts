@@ -1,3 +1,4 @@
+import { i18n } from '../language/i18n';
 import { displayNameSchema } from '../model/user';
 
 const LINE_END = /[\r\n\u2028\u2029]+/;
@@ -49,9 +50,15 @@ export function nameErrors(
     const { error } = displayNameSchema.safeParse(nameKey(name) ? name : '');
     if (error) return error.issues[0]?.message;
     if (taken.has(nameKey(name)))
-      return `${name} is already a member. If this is someone else, add an initial or a number.`;
+      return i18n.t(
+        '{name} is already a member. If this is someone else, add an initial or a number.',
+        { name },
+      );
     return keys.indexOf(nameKey(name)) < index
-      ? `${name} is in this list twice. If they are two people, add an initial or a number.`
+      ? i18n.t(
+          '{name} is in this list twice. If they are two people, add an initial or a number.',
+          { name },
+        )
       : undefined;
   });
 }

@@ -7,6 +7,7 @@ import {
   meaningsOf,
   MOST_DIGITS,
   normaliseNumberText,
+  showQuantity,
   splitNumberText,
   statedValue,
   understand,
@@ -67,5 +68,5 @@ export const number: KindRules<NumberSettings> = {
   normalise: normaliseNumberText,
   meanings: (value, { unit }) => meaningsOf(value, unit),
   error,
-  present: tag => presentAsCode({ value: statedValue(tag) }),
+  present: tag => presentAsCode({ value: statedValue(tag, showQuantity) }),
 };

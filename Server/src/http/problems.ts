@@ -5,11 +5,17 @@ import {
   type Problem,
   problem,
   ProblemError,
+  i18n,
 } from '@stowshot/data';
 
 import { inLanguage } from '../language';
 import { isOutage } from '../utils/outage';
 import { languageOf } from './language';
+
+export const NO_SUCH_CHOICE = {
+  customerId: () => i18n.t('This customer does not exist, or has been deleted'),
+  siteId: () => i18n.t('This site does not exist, or has been deleted'),
+};
 
 /** Rules that the database enforces, by the name of the constraint. */
 const BROKEN_CONSTRAINTS: Record<string, () => Problem> = {
@@ -19,13 +25,9 @@ const BROKEN_CONSTRAINTS: Record<string, () => Problem> = {
   report_needs_its_shipment: () => problem('not_found'),
   upload_needs_its_shipment: () => problem('not_found'),
   needs_its_customer: () =>
-    problem('not_found', {
-      detail: 'This customer does not exist, or has been deleted',
-    }),
+    problem('not_found', { detail: NO_SUCH_CHOICE.customerId() }),
   needs_its_site: () =>
-    problem('not_found', {
-      detail: 'This site does not exist, or has been deleted',
-    }),
+    problem('not_found', { detail: NO_SUCH_CHOICE.siteId() }),
   needs_its_template: () => problem('not_found'),
   organisations_pkey: () => problem('id_taken'),
   links_pkey: () => problem('id_taken'),

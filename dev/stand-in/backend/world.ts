@@ -78,7 +78,7 @@ export function foundOrganisation(
       logoId: null,
       createdAt: new Date().toISOString(),
     },
-    masterId: seededId(orgId, READY_MADE_MASTERS.stuffing.name),
+    masterId: seededId(orgId, READY_MADE_MASTERS.stuffing.name()),
     steps: new Table(clock),
     snapshots: new Table(clock),
     shipments: new Table(clock),
@@ -87,7 +87,7 @@ export function foundOrganisation(
     reports: new Table(clock),
     authors: new Map(),
   };
-  READY_MADE_MASTERS.stuffing.steps.forEach(({ name, items }, order) =>
+  READY_MADE_MASTERS.stuffing.steps().forEach(({ name, items }, order) =>
     records.steps.put({
       id: seededId(orgId, name),
       orgId,

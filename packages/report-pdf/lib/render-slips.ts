@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
-import { BRAND, formatInZone } from '@stowshot/data';
+import { BRAND, formatDay } from '@stowshot/data';
 
 import { type Box, gap, padded, stack, tallest } from './layout/boxes';
 import { COLOUR, MARGIN, PAPERS, RULE, TEXT } from './style';
@@ -33,7 +33,7 @@ function slipBox(
 ): Box {
   const text = (words: string, style: TextStyle): Box =>
     stack(type.paragraph(words, style, WIDTH - 2 * PADDING.x));
-  const day = lastDay && formatInZone(lastDay, 'UTC', 'D MMMM YYYY');
+  const day = lastDay && formatDay(lastDay, 'longDay');
   return padded(
     stack([
       text(`${BRAND.name} · ${organisationName}`, TEXT.pointer),

@@ -1,3 +1,4 @@
+import { formatDay } from '@stowshot/data';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,16 +7,12 @@ import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import type { KeyPress } from '@app/components/Touchable';
 import { size, space } from '@app/theme';
-import {
-  type DayRange,
-  formatDay,
-  shiftDay,
-  weeksOfMonth,
-} from '@app/utils/days';
+import { type DayRange, shiftDay, weeksOfMonth } from '@app/utils/days';
 
 import { CalendarDay } from './CalendarDay';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+/** Any week will do to name the days, and this one starts on a Monday. */
+const A_WEEK = Array.from({ length: 7 }, (_, day) => `2024-01-0${day + 1}`);
 const MOST_WEEKS = 6;
 
 const KEY_STEPS: Partial<Record<string, [count: number, unit?: 'month']>> = {
@@ -47,8 +44,9 @@ export function Calendar({
   const [wanted, setShown] = useState(range.to ?? range.from ?? today);
   const capped = wanted < latest ? wanted : latest;
   const shown = capped > earliest ? capped : earliest;
-  const atEarliest = earliest.startsWith(formatDay(shown, 'YYYY-MM'));
-  const atLatest = formatDay(shown, 'YYYY-MM') >= formatDay(latest, 'YYYY-MM');
+  const atEarliest = earliest.startsWith(formatDay(shown, 'isoMonth'));
+  const atLatest =
+    formatDay(shown, 'isoMonth') >= formatDay(latest, 'isoMonth');
   const shift = (count: number, unit?: 'month'): void =>
     setShown(shiftDay(shown, count, unit));
 
@@ -89,13 +87,13 @@ export function Calendar({
         {turner(-12, 'Previous year', 'chevron-double-left')}
         {turner(-1, 'Previous month', 'chevron-left')}
         <Text variant="heading" centered aria-live="polite" style={styles.cell}>
-          {formatDay(shown, 'MMMM YYYY')}
+          {formatDay(shown, 'month')}
         </Text>
         {turner(1, 'Next month', 'chevron-right')}
         {turner(12, 'Next year', 'chevron-double-right')}
       </View>
       <View aria-hidden style={styles.row}>
-        {WEEKDAYS.map(name => (
+        {A_WEEK.map(day => formatDay(day, 'weekdayName')).map(name => (
           <Text
             key={name}
             variant="caption"

@@ -1,9 +1,10 @@
+import { formatDay } from '@stowshot/data';
 import type { ReactElement } from 'react';
 
 import { Text } from '@app/components/Text';
 import { Touchable, type TouchableProps } from '@app/components/Touchable';
 import { makeStyles, opacity, radius, size } from '@app/theme';
-import { type DayRange, formatDay } from '@app/utils/days';
+import type { DayRange } from '@app/utils/days';
 
 interface CalendarDayProps extends Pick<
   TouchableProps,
@@ -26,7 +27,7 @@ export function CalendarDay({
   return (
     <Touchable
       role="checkbox"
-      aria-label={formatDay(day, 'D MMMM YYYY')}
+      aria-label={formatDay(day, 'longDay')}
       aria-checked={isEnd || isBetween}
       {...props}
       style={[
@@ -37,7 +38,7 @@ export function CalendarDay({
       ]}
     >
       <Text color={isEnd ? 'onAccent' : 'text'} strong={isEnd || day === today}>
-        {formatDay(day, 'D')}
+        {formatDay(day, 'dayNumber')}
       </Text>
     </Touchable>
   );

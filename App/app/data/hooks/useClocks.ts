@@ -1,6 +1,12 @@
 import { useCallback } from 'react';
 
-import { dayInZone, formatInZone, zoneNote, zoneOf } from '@stowshot/data';
+import {
+  dayInZone,
+  formatInZone,
+  zoneNote,
+  zoneOf,
+  type TimeStyle,
+} from '@stowshot/data';
 
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
@@ -16,7 +22,7 @@ export interface SiteClock {
   /** The present day there. */
   today: () => string;
   /** Formats an instant, and names the zone if the reader's own clock read otherwise. */
-  format: (instant: string, pattern?: string) => string;
+  format: (instant: string, style?: TimeStyle) => string;
   /** Names the zone in the same way, after words that hold times in it. */
   named: (words: string, instant: string) => string;
 }
@@ -56,8 +62,8 @@ export function useSiteClocks(): (siteId: SiteId) => SiteClock {
       return {
         timeZone,
         named,
-        format: (instant, pattern) =>
-          named(formatInZone(instant, timeZone, pattern), instant),
+        format: (instant, style) =>
+          named(formatInZone(instant, timeZone, style), instant),
         today: () =>
           dispatch((_dispatch, _getState, { clock }) =>
             dayInZone(clock.now(), timeZone),

@@ -7,7 +7,7 @@ import { type Place, wordsOf } from './places';
 const MOST_SHOWN = 30;
 
 export function timeNowIn(name: string): string {
-  return formatInZone(new Date().toISOString(), name, 'HH:mm');
+  return formatInZone(new Date().toISOString(), name, 'clock');
 }
 
 /** The place that best fits a search in each zone: the closest fit first, and of equals the most populous. */

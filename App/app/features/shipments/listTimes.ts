@@ -1,4 +1,4 @@
-import { dayInZone, formatInZone } from '@stowshot/data';
+import { dayInZone, formatInZone, i18n } from '@stowshot/data';
 
 import { shiftDay } from '@app/utils/days';
 
@@ -10,18 +10,14 @@ const NEAR_DAYS = 60;
 export function shortDue(dueAt: string, timeZone: string, now: string): string {
   const today = dayInZone(now, timeZone);
   const day = dayInZone(dueAt, timeZone);
-  const near: Partial<Record<string, string>> = {
-    [today]: '[Today] HH:mm',
-    [shiftDay(today, 1)]: '[Tomorrow] HH:mm',
-  };
+  const clock = formatInZone(dueAt, timeZone, 'clock');
+  if (day === today) return i18n.t('Today {time}', { time: clock });
+  if (day === shiftDay(today, 1))
+    return i18n.t('Tomorrow {time}', { time: clock });
   const needsYear =
     day.slice(0, 4) !== today.slice(0, 4) &&
     (day < shiftDay(today, -NEAR_DAYS) || day > shiftDay(today, NEAR_DAYS));
-  return formatInZone(
-    dueAt,
-    timeZone,
-    near[day] ?? (needsYear ? 'D MMM YYYY' : 'D MMM HH:mm'),
-  );
+  return formatInZone(dueAt, timeZone, needsYear ? 'day' : 'tightMoment');
 }
 
 /** How long ago, which reads the same down a column of several sites. From a day on, it is the date. */
@@ -34,5 +30,5 @@ export function shortAge(
   if (minutes < 1) return 'Just now';
   if (minutes < 60) return `${Math.floor(minutes)} min ago`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
-  return formatInZone(instant, timeZone, 'D MMM YYYY');
+  return formatInZone(instant, timeZone, 'day');
 }

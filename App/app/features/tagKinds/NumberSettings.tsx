@@ -9,7 +9,7 @@ import {
   SIDES,
   understand,
   writeAmount,
-  writeQuantity,
+  showQuantity,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -98,7 +98,7 @@ function BoundFields({
           hint={
             amount === null
               ? null
-              : writeQuantity({ amount, unit: item.unit ?? null })
+              : showQuantity({ amount, unit: item.unit ?? null })
           }
           onChangeText={type}
         />

@@ -6,8 +6,8 @@ import {
   normaliseNumberText,
   type TagSettings,
   typedTag,
-  writeAmount,
-  writeQuantity,
+  showAmount,
+  showQuantity,
 } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -71,7 +71,7 @@ function NumberControl(props: ControlProps): ReactElement {
               key={meaning.amount}
               mono
               role="radio"
-              label={writeQuantity(meaning)}
+              label={showQuantity(meaning)}
               selected={!predatesUnit && meaning.amount === quantity?.amount}
               onPress={() => onChange({ value, quantity: meaning })}
             />
@@ -85,8 +85,8 @@ function NumberControl(props: ControlProps): ReactElement {
 function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
   return [
     unit,
-    Number.isFinite(min) && `At least ${writeAmount(Number(min))}`,
-    Number.isFinite(max) && `At most ${writeAmount(Number(max))}`,
+    Number.isFinite(min) && `At least ${showAmount(Number(min))}`,
+    Number.isFinite(max) && `At most ${showAmount(Number(max))}`,
     [min, max].some(limitingTagId) && 'Held to another tag',
     doorWeight && 'From the door',
   ]

@@ -1,3 +1,4 @@
+import { detailInWords } from '@stowshot/data';
 import { type Entry, isUpload, operationOf } from '@app/data';
 
 /** Entries that one decision settles: a whole shipment's photos refused for one reason, or a single other change. */
@@ -15,7 +16,8 @@ export interface RefusedCardProps {
 }
 
 function reasonOf(entry: Entry): string {
-  const { code, detail = '', fields } = entry.refusal ?? {};
+  const { code, fields } = entry.refusal ?? {};
+  const detail = entry.refusal ? detailInWords(entry.refusal) : '';
   if (code === 'forbidden' && entry.refusedAs === 'viewer')
     return `${detail}: an admin has made you a viewer. This is sent by itself if you get your role back.`;
   if (code === 'already_deleted' && isUpload(entry))

@@ -34,7 +34,7 @@ export function describeSaved(
         .slice(0, MISSING_NAMED)
         .map(
           ({ shipment, step, upload }) =>
-            `${shipment} · ${step} · ${formatTime(upload.madeAt, 'D MMM, HH:mm:ss')}`,
+            `${shipment} · ${step} · ${formatTime(upload.madeAt, 'exactMoment')}`,
         ),
     );
   if (missing.length > MISSING_NAMED)

@@ -25,7 +25,7 @@ export async function foundOrganisation(
   const db = scopeTo(trx, asServer(organisation.id));
   await admitMember(db, founder, { role: 'admin' });
   await createMaster(db, {
-    name: READY_MADE_MASTERS.stuffing.name,
+    name: READY_MADE_MASTERS.stuffing.name(),
     readyMade: 'stuffing',
   });
   return organisation;

@@ -27,7 +27,7 @@ export async function writeLetter(
   const { name } = organisation;
   const { reference, containerNo, submittedAt, submissionDoneAt } = shipment;
   const timeZone = zoneOf({ site, organisation });
-  const lastDay = formatInZone(link.expiresAt, timeZone, 'D MMMM YYYY');
+  const lastDay = formatInZone(link.expiresAt, timeZone, 'longDay');
   const common = {
     subject: `Photos of shipment ${reference} from ${name}`,
     heading: `Shipment ${reference}`,

@@ -15,6 +15,7 @@ import {
 import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
+import { NO_SUCH_CHOICE } from '../../http/problems';
 import { fieldProblem } from '../../utils/field-problem';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
@@ -22,16 +23,8 @@ import { revokeAutomaticLinks } from './automatic-links';
 import { findShipments, lockEvery, markFiled } from './queries';
 
 const WHEN_MISSING = {
-  customerId: {
-    kind: 'customer',
-    action: 'customer_left_out',
-    message: 'This customer does not exist, or has been deleted',
-  },
-  siteId: {
-    kind: 'site',
-    action: 'site_left_out',
-    message: 'This site does not exist, or has been deleted',
-  },
+  customerId: { kind: 'customer', action: 'customer_left_out' },
+  siteId: { kind: 'site', action: 'site_left_out' },
 } as const;
 
 interface Missing {
@@ -67,7 +60,7 @@ function missingFrom(choices: FilingChoices, wanted: Filing): Missing[] {
 }
 
 function refusalOf({ field }: Missing): ProblemError {
-  return fieldProblem(field, WHEN_MISSING[field].message, 'not_found');
+  return fieldProblem(field, NO_SUCH_CHOICE[field](), 'not_found');
 }
 
 /** The same for shipments that are about to be filed like this. It refuses a customer or site that does not exist. */

@@ -50,7 +50,7 @@ function withItems(
 export const stepCalls: Handlers = {
   listMasters(_input, { masterId: id, organisation }) {
     const { id: orgId, createdAt } = organisation;
-    const { name } = READY_MADE_MASTERS.stuffing;
+    const name = READY_MADE_MASTERS.stuffing.name();
     return {
       items: [{ id, orgId, name, archived: false, createdAt }],
       nextCursor: null,

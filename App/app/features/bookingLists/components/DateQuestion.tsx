@@ -32,11 +32,7 @@ export function DateQuestion({
         {ORDERS.map(({ order, detail }) => (
           <ChoiceRow
             key={order}
-            label={formatInZone(
-              `${date[order]}T12:00:00Z`,
-              'UTC',
-              'D MMMM YYYY',
-            )}
+            label={formatInZone(`${date[order]}T12:00:00Z`, 'UTC', 'longDay')}
             detail={detail}
             selected={order === answer}
             onPress={() => onAnswer(order)}

@@ -97,7 +97,7 @@ export function Enrolment({
         <InlineMessage
           tone="waiting"
           icon="clock-outline"
-          message={`Waiting to be scanned. It works once, until ${formatTime(expiresAt, 'HH:mm')}.`}
+          message={`Waiting to be scanned. It works once, until ${formatTime(expiresAt, 'clock')}.`}
         />
       </Group>
       <Group

@@ -32,7 +32,7 @@ export function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
   const formatTime = useShipmentClock(entry.shipmentId).format;
-  const arrived = formatTime(entry.at, 'HH:mm');
+  const arrived = formatTime(entry.at, 'clock');
   const time = hasWaited(entry.at, entry.doneAt)
     ? `Done ${formatTime(entry.doneAt)} · arrived ${arrived}`
     : arrived;

@@ -8,6 +8,7 @@ import {
   READY_MADE_KEYS,
   READY_MADE_MASTERS,
   type ReadyMadeKey,
+  joinWithCommas,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
@@ -21,11 +22,21 @@ import { useBackend } from '@app/data';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { problemOf } from '@app/utils/problemOf';
 
-const STARTS = [
-  { key: undefined, name: '', detail: 'Add your own steps' },
+interface Start {
+  key?: ReadyMadeKey;
+  name: string;
+  detail: string;
+}
+
+const starts = (): Start[] => [
+  { name: '', detail: 'Add your own steps' },
   ...READY_MADE_KEYS.map(key => {
     const { name, steps } = READY_MADE_MASTERS[key];
-    return { key, name, detail: steps.map(step => step.name).join(', ') };
+    return {
+      key,
+      name: name(),
+      detail: joinWithCommas(steps().map(step => step.name)),
+    };
   }),
 ];
 
@@ -67,9 +78,9 @@ export function MasterSheet({
         form.setError('root', { message: problemOf(error).detail }),
       );
 
-  function startFrom({ key, name }: (typeof STARTS)[number]): void {
+  function startFrom({ key, name }: Start): void {
     setReadyMade(key);
-    const typedOwn = STARTS.every(
+    const typedOwn = starts().every(
       start => start.name !== form.getValues('name'),
     );
     if (!typedOwn) form.reset({ name });
@@ -106,7 +117,7 @@ export function MasterSheet({
       {!master && (
         <View role="radiogroup" aria-label="Start from">
           <Group label="Start from">
-            {STARTS.map(start => (
+            {starts().map(start => (
               <ChoiceRow
                 key={start.name}
                 label={start.name || 'Blank'}

@@ -18,7 +18,6 @@ import { space } from '@app/theme';
 
 import { readTimeOfDay } from '../timeOfDay';
 
-export const DUE_PATTERN = 'ddd D MMM YYYY, HH:mm';
 const END_OF_SHIFT = '17:00';
 
 interface DueSheetProps {
@@ -37,7 +36,7 @@ export function DueSheet({
   onClose,
 }: DueSheetProps): ReactElement {
   const timeOf = (instant: string): string =>
-    formatInZone(instant, timeZone, 'HH:mm');
+    formatInZone(instant, timeZone, 'clock');
   const [day, setDay] = useState(dueAt ? dayInZone(dueAt, timeZone) : today());
   const [typed, setTyped] = useState(dueAt ? timeOf(dueAt) : END_OF_SHIFT);
   const [refused, setRefused] = useState(false);
@@ -94,7 +93,7 @@ export function DueSheet({
             <Button
               label={
                 chosen
-                  ? `Set ${formatInZone(chosen, timeZone, 'ddd D MMM, HH:mm')}`
+                  ? `Set ${formatInZone(chosen, timeZone, 'shortWeekdayMoment')}`
                   : 'Set'
               }
               onPress={confirm}

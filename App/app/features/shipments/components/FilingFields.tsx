@@ -16,7 +16,7 @@ import {
 } from '@app/features/directory/components/DirectoryRow';
 import { hasChoice } from '@app/features/directory/hasChoice';
 
-import { DUE_PATTERN, DueSheet } from './DueSheet';
+import { DueSheet } from './DueSheet';
 
 type Values = Partial<Pick<Shipment, 'customerId' | 'siteId' | 'dueAt'>>;
 
@@ -45,7 +45,7 @@ export function FilingFields({
     onChange('siteId', id);
     // Whoever has just entered 17:00 means 17:00 at the site, in whichever order they fill the two in.
     if (!dueAt || dueAt === seen.dueAt) return;
-    const shown = formatInZone(dueAt, clock.timeZone, 'YYYY-MM-DDTHH:mm');
+    const shown = formatInZone(dueAt, clock.timeZone, 'isoMoment');
     onChange('dueAt', instantOfClock(shown.slice(0, 16), clockAt(id).timeZone));
   }
 
@@ -61,7 +61,7 @@ export function FilingFields({
         {hasSites && <SiteRow value={siteId} onChange={chooseSite} />}
         <Row
           label="Due"
-          value={dueAt ? clock.format(dueAt, DUE_PATTERN) : 'None'}
+          value={dueAt ? clock.format(dueAt, 'weekdayMoment') : 'None'}
           onPress={() => setChoosingDue(true)}
         />
       </Group>

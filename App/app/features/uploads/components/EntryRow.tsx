@@ -40,11 +40,7 @@ export function EntryRow({
     <Row
       {...row}
       label={label ?? operation.describe(entry, names)}
-      detail={[
-        entry.reference,
-        author,
-        formatTime(entry.madeAt, 'D MMM, HH:mm'),
-      ]
+      detail={[entry.reference, author, formatTime(entry.madeAt, 'shortMoment')]
         .filter(Boolean)
         .join('\n')}
       leading={

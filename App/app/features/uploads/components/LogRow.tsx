@@ -1,3 +1,4 @@
+import { detailInWords } from '@stowshot/data';
 import type { ReactElement } from 'react';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';
@@ -9,13 +10,13 @@ import { EVENTS } from '../logWording';
 export function LogRow({ line }: { line: LogLine }): ReactElement {
   const { what, reference, problem } = line.event;
   const { tone, describe } = EVENTS[what];
-  const time = useFormatTime()(line.at, 'D MMM, HH:mm:ss');
+  const time = useFormatTime()(line.at, 'exactMoment');
   const place = reference ? `${time} · ${reference}` : time;
   return (
     <Row
       leading={<Icon name={TONE_ICONS[tone]} color={tone} />}
       label={describe(line.times)}
-      detail={problem ? `${problem.detail}\n${place}` : place}
+      detail={problem ? `${detailInWords(problem)}\n${place}` : place}
     />
   );
 }

@@ -18,7 +18,7 @@ export function SyncLog(): ReactElement {
   const lines = useStoreSelector(state => state.syncLog.lines);
   const upToDate = useStoreSelector(({ sync: { pulledAt } }) =>
     pulledAt
-      ? `Last up to date: ${formatTime(pulledAt, 'D MMM, HH:mm')}`
+      ? `Last up to date: ${formatTime(pulledAt, 'shortMoment')}`
       : undefined,
   );
 

@@ -30,7 +30,7 @@ export function InvitationRow({
   const expired = Date.parse(expiresAt) < Date.now();
   const trouble = explainMail(invitation);
   const lines = [
-    `${standingOf(invitation).join(' · ')} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'D MMM')}`,
+    `${standingOf(invitation).join(' · ')} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'shortDay')}`,
     trouble,
   ];
 

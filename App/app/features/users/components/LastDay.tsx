@@ -1,3 +1,4 @@
+import { formatDay } from '@stowshot/data';
 import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
@@ -6,7 +7,6 @@ import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useSiteClock } from '@app/data';
-import { formatDay } from '@app/utils/days';
 
 export const ABOUT_LAST_DAY =
   'After their last day they cannot work, and their photos keep their name.';
@@ -24,7 +24,7 @@ export function LastDayRow({
   return (
     <Row
       label="Last day"
-      value={lastDay ? formatDay(lastDay, 'ddd D MMM YYYY') : 'None'}
+      value={lastDay ? formatDay(lastDay, 'weekday') : 'None'}
       onPress={onPress}
     />
   );

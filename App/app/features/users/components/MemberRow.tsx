@@ -9,6 +9,7 @@ import {
   PROBLEMS,
   type Role,
   type User,
+  formatDay,
 } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
@@ -19,7 +20,6 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
-import { formatDay } from '@app/utils/days';
 
 import { useAdminQuestion } from '../hooks/useAdminQuestion';
 import { useIsPast } from '../hooks/useIsPast';

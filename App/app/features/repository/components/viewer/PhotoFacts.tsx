@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { describeLocation, formatInZone, zoneLabel } from '@stowshot/data';
+import {
+  describeLocation,
+  formatInZone,
+  zoneLabel,
+  describePhotoTime,
+} from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Group } from '@app/components/Group';
@@ -13,7 +18,6 @@ import {
 } from '@app/data';
 import { UploadBadge } from '@app/features/photos/components/UploadBadge';
 
-import { photoTime } from '../../photoTime';
 import { ValueRow } from './ValueRow';
 
 const ORIGINS = { camera: 'Camera', gallery: 'Gallery' };
@@ -24,7 +28,7 @@ export function PhotoFacts({ photo }: { photo: LocalPhoto }): ReactElement {
   const formatTime = (instant: string): string =>
     formatInZone(instant, clock.timeZone);
   const nameOf = usePersonName();
-  const time = photoTime(photo, clock);
+  const time = describePhotoTime(photo, clock.timeZone);
   const { origin, deviceTime, receivedAt, location, width, height, sha256 } =
     photo;
   const recordsLocation = useOrganisation()?.recordLocation;

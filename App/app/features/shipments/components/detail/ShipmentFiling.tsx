@@ -15,7 +15,6 @@ import {
 } from '@app/data';
 import { size, space } from '@app/theme';
 
-import { DUE_PATTERN } from '../DueSheet';
 import { FilingSheet } from '../FilingSheet';
 
 function Fact({
@@ -71,7 +70,7 @@ export function ShipmentFiling({
         {!!dueAt && (
           <Fact
             label="Due"
-            value={clock.format(dueAt, DUE_PATTERN)}
+            value={clock.format(dueAt, 'weekdayMoment')}
             badge={
               isAtStage(shipment, 'late', now()) && (
                 <Badge tone="wrong" icon="clock-alert-outline" label="Late" />

@@ -1,3 +1,4 @@
+import { formatDay } from '@stowshot/data';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -7,7 +8,6 @@ import {
   CustomerSheet,
   SiteSheet,
 } from '@app/features/directory/components/DirectorySheet';
-import { formatDay } from '@app/utils/days';
 
 import type { Filtering } from '../../hooks/useFiltering';
 

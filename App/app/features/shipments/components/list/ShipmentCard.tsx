@@ -12,6 +12,7 @@ import {
   isFoundIn,
   type Shipment,
   transportUnitOf,
+  i18n,
 } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
@@ -61,8 +62,8 @@ function hiddenMatch(shipment: Shipment, query: string): string | undefined {
 
 function shortTime(instant: string, clock: SiteClock): string {
   return dayInZone(instant, clock.timeZone) === clock.today()
-    ? clock.format(instant, '[Today] HH:mm')
-    : formatInZone(instant, clock.timeZone, 'D MMM YYYY');
+    ? i18n.t('Today {time}', { time: clock.format(instant, 'clock') })
+    : formatInZone(instant, clock.timeZone, 'day');
 }
 
 function Due({ shipment }: { shipment: Shipment }): ReactElement | null {
