@@ -23,6 +23,8 @@ export * from './drawing/ink';
 export * from './drawing/on-photo';
 export * from './drawing/strokes';
 export * from './drawing/svg-files';
+export * from './jobs/read-job';
+export * from './jobs/settle-job';
 export {
   type Catalogue,
   i18n,
@@ -35,6 +37,7 @@ export * from './language/languages';
 export * from './language/load-language';
 export type { TimeStyle } from './language/time-styles';
 export * from './limits';
+export * from './model/api-key';
 export * from './model/booking-list';
 export * from './model/changes';
 export * from './model/customer';
@@ -42,7 +45,9 @@ export * from './model/damage';
 export * from './model/expectation';
 export { daySchema, idSchema, instantSchema } from './model/fields';
 export * from './model/history';
+export type { Job } from './model/job';
 export type { JoinOptions } from './model/join-options';
+export * from './model/key-name';
 export * from './model/link';
 export * from './model/location';
 export * from './model/mail';

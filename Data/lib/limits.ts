@@ -22,6 +22,10 @@ export const LIMITS = {
   /** Members who are not past their last day. Every shared device may list them all. */
   workers: 5000,
   workersAtOnce: 200,
+  /** In use, in one organisation. */
+  apiKeys: 20,
+  /** For each key. */
+  keyRequestsPerMinute: 600,
   stepsPerMaster: 100,
   itemsPerStep: 100,
   optionsPerChoice: 50,

@@ -31,6 +31,10 @@ export const PROBLEMS = {
   device_revoked: passing(401, () =>
     i18n.t('An admin has revoked this device'),
   ),
+  key_unknown: final(401, () =>
+    i18n.t('This API key is incomplete or mistyped'),
+  ),
+  key_revoked: final(401, () => i18n.t('An admin has revoked this API key')),
   wrong_credentials: final(401, () =>
     i18n.t('Wrong e-mail address or password'),
   ),
@@ -75,6 +79,15 @@ export const PROBLEMS = {
   ),
   changed_meanwhile: final(409, () =>
     i18n.t('Someone else has changed this meanwhile'),
+  ),
+  job_ambiguous: final(409, () =>
+    i18n.t(
+      'Several shipments have this job number as their reference. Give the id of one as shipmentId.',
+    ),
+  ),
+  job_taken: final(409, () => i18n.t('Another shipment has this job number')),
+  job_started: final(409, () =>
+    i18n.t('The kind of job cannot change, because the shipment has photos'),
   ),
   last_admin: final(409, () =>
     i18n.t('An organisation needs at least one admin'),
@@ -150,7 +163,7 @@ export type ProblemCode = keyof typeof PROBLEMS;
 export const PROBLEM_CODES = Object.keys(PROBLEMS) as ProblemCode[];
 
 /** A value that a change would have replaced without its sender having seen it. */
-const conflictSchema = z.object({
+export const conflictSchema = z.object({
   /** The name of a field, or the id of a tag item. */
   field: z.string(),
   stored: z.string().nullable(),

@@ -1,11 +1,13 @@
 import { accountRoutes } from './features/accounts/routes';
 import type { Tokens } from './features/accounts/tokens';
+import { apiKeyRoutes } from './features/api-keys/routes';
 import { bookingListRoutes } from './features/booking-lists/routes';
 import type { Feed } from './features/changes/feed';
 import { changeRoutes } from './features/changes/routes';
 import { directoryRoutes } from './features/directory/routes';
 import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
+import { jobRoutes } from './features/job-numbers/routes';
 import { linkRoutes } from './features/links/routes';
 import { sharedRoutes } from './features/links/shared-routes';
 import { logoRoutes } from './features/logos/routes';
@@ -39,10 +41,12 @@ export function createHandlers(
     ...userRoutes,
     ...invitationRoutes(services),
     ...sharedDeviceRoutes(services, tokens),
+    ...apiKeyRoutes,
     ...masterRoutes,
     ...stepRoutes,
     ...shipmentRoutes,
     ...bookingListRoutes,
+    ...jobRoutes(services),
     ...photoRoutes(services),
     ...historyRoutes,
     ...evidenceRoutes(services),

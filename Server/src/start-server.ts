@@ -119,7 +119,8 @@ async function assemble(
     db,
     files,
     handlers,
-    identify: (request, endpoint) => identify(db, tokens, request, endpoint),
+    identify: (request, endpoint) =>
+      identify({ db, tokens, limits }, request, endpoint),
   }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);
   onClose(() => {

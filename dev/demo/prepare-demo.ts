@@ -4,6 +4,7 @@ import { apiClient } from '../api-client';
 import { SetupError } from '../environment/setup-error';
 import type { LocalSite } from '../local-site';
 import { teamAt } from './accounts';
+import { addDemoKey } from './api-key';
 import { backdate } from './backdate';
 import { importBookingList } from './booking-list';
 import { addCustomersAndSites, openToCustomers } from './customers';
@@ -37,6 +38,7 @@ async function completeDemo(site: LocalSite, db: pg.Client): Promise<void> {
     await recordMishaps(team, steps);
     await importBookingList(team.admin.call);
     await addCrew(site.url, team.admin.call);
+    await addDemoKey(db, team.admin.call);
     await backdate(db);
   }
   await generateReports(team.admin.call, steps);

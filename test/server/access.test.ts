@@ -2,6 +2,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 
 import { type Endpoint, type EndpointName, endpoints } from '@stowshot/data';
 
+import { addKey } from '../support/api-keys';
 import { bearerOf, send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { routeCases } from '../support/route-cases';
@@ -26,6 +27,17 @@ for (const { id } of [org.operator, org.admin])
 const onDevice = ({ id }) => ({ ...bearerOf(device), 'on-behalf-of': id });
 const revoked = await enrolDevice(server, org);
 await org.admin.call('revokeDevice', { id: revoked.id });
+const keys = {
+  viewer: bearerOf(await addKey(server, org, { role: 'viewer' })),
+  operator: bearerOf(await addKey(server, org)),
+};
+const strangersKey = bearerOf(await addKey(server, other));
+const revokedKey = await addKey(server, org);
+await org.admin.call('revokeApiKey', { id: revokedKey.id });
+// Or the note of a key's last use would count as a change.
+await server.pool.query(`update api_keys set last_used_at = '2999-01-01'`);
+// Like any operator, a key may do these only to its own work.
+const AUTHORS_ONLY = ['deleteShipment', 'movePhoto', 'deletePhoto'];
 // The writes that record nobody's name.
 const NAMELESS = ['uploadPiece', 'readImage', 'readStoredPhoto'];
 
@@ -78,7 +90,7 @@ test("another organisation's ids reach nothing, wherever they are given", async 
 });
 
 test.each(Object.keys(cases) as EndpointName[])(
-  '%s, as nobody, another organisation, a viewer, an operator, an admin and a shared device',
+  '%s, as nobody, another organisation, a viewer, an operator, an admin, a shared device and a key',
   async name => {
     const { reply, method }: Endpoint = endpoints[name];
     const [least, makeInput = () => ({})] = cases[name];
@@ -101,6 +113,11 @@ test.each(Object.keys(cases) as EndpointName[])(
     const refusalTo = async headers =>
       (await (await send(server, name, input, headers)).json()).code;
     expect(await refusalTo(bearerOf(revoked))).toBe('device_revoked');
+    expect(await refusalTo(bearerOf(revokedKey))).toBe('key_revoked');
+    const leastKey = AUTHORS_ONLY.includes(name) ? undefined : keys[least];
+    if (least !== 'viewer')
+      expect(await refusalTo(keys.viewer)).toBe('forbidden');
+    if (!leastKey) expect(await refusalTo(keys.operator)).toBe('forbidden');
     if (least === 'device') {
       for (const person of [stranger, ...members])
         expect(await refusalTo(person)).toBe('forbidden');
@@ -114,12 +131,16 @@ test.each(Object.keys(cases) as EndpointName[])(
     else if (method !== 'get' && !NAMELESS.includes(name))
       expect(await refusalTo(bearerOf(device))).toBe('worker_unknown');
 
-    const foreign = await send(server, name, input, stranger);
     const isOurs = (id: string) => before.includes(id);
-    if (JSON.stringify(input).match(UUID)?.some(isOurs))
-      expect(foreign.status).toBe(UNKNOWN_ID_STATUS[name] ?? 404);
-    else expect(foreign.ok).toBe(true);
-    expect((await foreign.text()).match(UUID)?.find(isOurs)).toBeUndefined();
+    for (const outsider of keys[least]
+      ? [stranger, strangersKey]
+      : [stranger]) {
+      const foreign = await send(server, name, input, outsider);
+      if (JSON.stringify(input).match(UUID)?.some(isOurs))
+        expect(foreign.status).toBe(UNKNOWN_ID_STATUS[name] ?? 404);
+      else expect(foreign.ok).toBe(true);
+      expect((await foreign.text()).match(UUID)?.find(isOurs)).toBeUndefined();
+    }
 
     const firstAllowed = least === 'account' ? 0 : RANKS.indexOf(least);
     for (const member of members.slice(0, firstAllowed)) {
@@ -134,6 +155,7 @@ test.each(Object.keys(cases) as EndpointName[])(
     for (const member of members.slice(firstAllowed))
       await expectSuccess(member);
     if (admitsDevice) await expectSuccess(onDevice(org.operator));
+    if (leastKey) await expectSuccess(leastKey);
   },
 );
 

@@ -4,6 +4,7 @@ import type { Access, EndpointName } from '@stowshot/data';
 
 import { apiClient } from '../../dev/api-client';
 import type { Site } from '../../dev/demo/enrol-team';
+import { keyCases } from './api-keys';
 import { plainPicture, type TestOrganisation } from './organisation';
 import { addWorkers, deviceCode } from './shared-devices';
 
@@ -142,6 +143,8 @@ export function routeCases(
     resetPin: ['admin', () => idOf(worker())],
     removePin: ['admin', () => idOf(worker())],
     getPinSlips: ['admin', async () => ({ ids: (await worker()).id })],
+
+    ...keyCases(org),
 
     listCustomers: ['viewer'],
     createCustomer: ['admin', () => ({ name: randomUUID() })],

@@ -12,7 +12,7 @@ import type { Role } from '../model/user';
 
 /**
  * `anyone` needs no sign-in and `account` no organisation. A role admits active members of that rank or higher. A shared
- * device ranks as an operator, and `device` admits nobody else.
+ * device ranks as an operator, and `device` admits nobody else. An API key ranks as its role, and has no account.
  */
 export type Access = 'anyone' | 'account' | 'device' | Role;
 

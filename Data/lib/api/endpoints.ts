@@ -6,10 +6,12 @@ import { changesSchema } from '../model/changes';
 import { optionalLineSchema } from '../model/fields';
 import { openEnum } from '../open-enum';
 import { accountEndpoints } from './accounts';
+import { apiKeyEndpoints } from './api-keys';
 import { bookingListEndpoints } from './booking-lists';
 import { customerEndpoints } from './customers';
 import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
+import { jobEndpoints } from './jobs';
 import { linkEndpoints } from './links';
 import { markEndpoints } from './marks';
 import { masterEndpoints } from './masters';
@@ -39,12 +41,14 @@ export const endpoints = {
   ...accountEndpoints,
   ...organisationEndpoints,
   ...sharedDeviceEndpoints,
+  ...apiKeyEndpoints,
   ...customerEndpoints,
   ...siteEndpoints,
   ...masterEndpoints,
   ...stepEndpoints,
   ...bookingListEndpoints,
   ...shipmentEndpoints,
+  ...jobEndpoints,
   ...historyEndpoints,
   ...uploadEndpoints,
   ...photoEndpoints,

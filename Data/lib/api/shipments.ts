@@ -4,6 +4,7 @@ import { WORKBOOK_TYPE } from '../booking-list/sheet';
 import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
+import { jobNoSchema } from '../model/job';
 import {
   seenShipmentSchema,
   shipmentEditSchema,
@@ -62,6 +63,9 @@ const filter = {
   )
     .optional()
     .meta({ description: 'Its whole reference, in any case.' }),
+  jobNo: jobNoSchema
+    .optional()
+    .meta({ description: 'Its whole job number, exactly.' }),
   seal: optionalLineSchema(
     () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
     LIMITS.searchLength,

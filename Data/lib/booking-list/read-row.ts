@@ -35,7 +35,7 @@ import { isFilled, type SheetRow } from './sheet';
 
 const QUOTED_CHARACTERS = 45;
 
-const NOT_FOUND = {
+export const NOT_FOUND: Record<keyof typeof NAMED_FIELDS, Words> = {
   customerId: () => i18n.t('No customer has this name'),
   siteId: () => i18n.t('No site has this name'),
   masterId: () => i18n.t('No kind of job has this name'),

@@ -125,6 +125,8 @@ export const shipmentSchema = z
     siteId: idSchema.nullable().default(null),
     dueAt: instantSchema.nullable().default(null),
     reference: z.string(),
+    /** The number by which another system knows it. Unlike a reference, no two shipments share one. */
+    jobNo: z.string().nullable().default(null),
     containerNo: z.string().nullable(),
     bookingNo: z.string().nullable(),
     sealNo: z.string().nullable(),

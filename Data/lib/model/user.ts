@@ -5,6 +5,7 @@ import { LANGUAGES } from '../language/languages';
 import { openEnum } from '../open-enum';
 import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
 import { FORMER_USER, passesForFormerUser } from './former-user';
+import { isNameOfKey } from './key-name';
 import { mailOutcomeSchema } from './mail';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
@@ -19,16 +20,20 @@ export const emailSchema = lineSchema(() => i18n.t('E-mail address'), 254)
     error: () => i18n.t('Enter an e-mail address such as name@company.com'),
   });
 
-export const displayNameSchema = lineSchema(() => i18n.t('Name'), 60).refine(
-  name => !passesForFormerUser(name),
-  {
+export const displayNameSchema = lineSchema(() => i18n.t('Name'), 60)
+  .refine(name => !passesForFormerUser(name), {
     error: () =>
       i18n.t(
         '“{formerUser}” stands for someone who has been removed. Choose another name',
         { formerUser: FORMER_USER() },
       ),
-  },
-);
+  })
+  .refine(name => !isNameOfKey(name), {
+    error: () =>
+      i18n.t(
+        'A name that starts with “API:” stands for an API key. Choose another name',
+      ),
+  });
 
 export const passwordSchema = textSchema(() => i18n.t('Password'))
   .min(1, { error: () => i18n.t('Password is required') })
@@ -87,6 +92,8 @@ export const userSchema = z
     language: openEnum(LANGUAGES).nullable().default(null),
     /** True for the session of a shared device, which is no person. The id and name are then the device's. */
     isDevice: z.boolean().optional(),
+    /** True for an API key, which is no person either. */
+    isKey: z.boolean().optional(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;

@@ -12,6 +12,7 @@ export const FIELD_LABELS = {
   siteId: () => i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' }),
   masterId: () =>
     i18n.t({ id: 'Master [the steps of a kind of job]', message: 'Master' }),
+  jobNo: () => i18n.t('Job number'),
   dueAt: () => i18n.t({ id: 'Due [when a job is due]', message: 'Due' }),
   status: () => i18n.t('Status'),
   photoCount: () => i18n.t('Photos'),

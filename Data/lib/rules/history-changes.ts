@@ -16,7 +16,9 @@ import { titleOf, withTitle } from './tag-titles';
 import { plainTagValue } from './tag-values';
 
 type Value = string | null | undefined;
-type Fields = Partial<Pick<Shipment, 'reference' | NumberField | 'dueAt'>>;
+type Fields = Partial<
+  Pick<Shipment, 'reference' | 'jobNo' | NumberField | 'dueAt'>
+>;
 type Tags = readonly Pick<PhotoTag, 'tagItemId' | keyof TagValue>[];
 
 export const SHIPMENT_FIELDS = [
@@ -30,6 +32,7 @@ export const SHIPMENT_FIELDS = [
 
 /** Recorded as an instant, which a screen shows in the shipment's zone. */
 const DUE = { field: 'dueAt', kind: 'text' } as const;
+const JOB_NO = { field: 'jobNo', kind: 'text' } as const;
 
 // Stored in English like the labels, since programs read them.
 const EXPECTED: Words = () =>
@@ -60,7 +63,7 @@ function reworded(
 }
 
 export function shipmentChanges(before: Fields, after: Fields): ValueChange[] {
-  return [...SHIPMENT_FIELDS, DUE].flatMap(({ field, kind }) =>
+  return [...SHIPMENT_FIELDS, DUE, JOB_NO].flatMap(({ field, kind }) =>
     valueChange(ownField(field, kind), before[field], after[field]),
   );
 }

@@ -10,7 +10,7 @@ type Identity = Pick<
 /** A shipment as it starts out: an empty draft. */
 export function newShipment(
   identity: Identity,
-  fields: ShipmentFields,
+  fields: ShipmentFields & Partial<Pick<Shipment, 'jobNo'>>,
 ): Shipment {
   return {
     creationSentBy: null,
@@ -21,6 +21,7 @@ export function newShipment(
     siteId: fields.siteId ?? null,
     dueAt: fields.dueAt ?? null,
     reference: fields.reference,
+    jobNo: fields.jobNo ?? null,
     containerNo: fields.containerNo ?? null,
     bookingNo: fields.bookingNo ?? null,
     sealNo: fields.sealNo ?? null,

@@ -83,7 +83,8 @@ export function leftBehindWarning(
 
 export type SearchableShipment = ShipmentNumbers &
   Plated &
-  Pick<Shipment, 'reference' | 'taggedNumbers'>;
+  Pick<Shipment, 'reference' | 'taggedNumbers'> &
+  Partial<Pick<Shipment, 'jobNo'>>;
 
 /** Its own three numbers and expected plates, and the numbers and plates that its photos are tagged with. */
 export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
@@ -99,13 +100,18 @@ export function everyNumberOf(shipment: SearchableShipment): (string | null)[] {
 }
 
 /** All that a shipment is found by. */
+function searchTerms(shipment: SearchableShipment): (string | null)[] {
+  const { reference, jobNo = null } = shipment;
+  return [reference, jobNo, ...everyNumberOf(shipment)];
+}
+
 export function shipmentSearchText(shipment: SearchableShipment): string {
-  return toSearchText([shipment.reference, ...everyNumberOf(shipment)]);
+  return toSearchText(searchTerms(shipment));
 }
 
 export function shipmentMatches(
   shipment: SearchableShipment,
   query: string,
 ): boolean {
-  return isFoundIn([shipment.reference, ...everyNumberOf(shipment)], query);
+  return isFoundIn(searchTerms(shipment), query);
 }

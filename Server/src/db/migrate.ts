@@ -34,6 +34,7 @@ import { shipmentSorts } from './migrations/030-shipment-sorts';
 import { linksCustomer } from './migrations/031-links-customer';
 import { sharedDevices } from './migrations/032-shared-devices';
 import { languages } from './migrations/033-languages';
+import { apiKeys } from './migrations/035-api-keys';
 
 function script(statements: string): Migration {
   return {
@@ -77,6 +78,7 @@ const MIGRATIONS = {
   '031-links-customer': script(linksCustomer),
   '032-shared-devices': script(sharedDevices),
   '033-languages': script(languages),
+  '035-api-keys': script(apiKeys),
 };
 
 export function createMigrator(db: Database): Migrator {

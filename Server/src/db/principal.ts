@@ -32,6 +32,14 @@ export function asMember({
   };
 }
 
+/** Another system. Its key belongs to the organisation, so nothing that happens to a member changes its rights. */
+export function asKey({
+  orgId,
+  role,
+}: Pick<User, 'role'> & { orgId: string }): Principal {
+  return { orgId, role, reach: { of: 'organisation' } };
+}
+
 /** Whoever holds a link to this shipment. */
 export function asVisitor(link: {
   orgId: string;

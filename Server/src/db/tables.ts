@@ -3,6 +3,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type {
   CameraSize,
   Damage,
+  FieldValues,
   HistoryEntry,
   Language,
   ListLayout,
@@ -29,6 +30,7 @@ import type {
 
 import type { Instant, Owned } from './columns';
 import type { DeviceTables } from './device-tables';
+import type { KeyTables } from './key-tables';
 import type { OutgoingTables } from './outgoing-tables';
 
 interface Named extends Owned {
@@ -57,7 +59,7 @@ export type MentionKind = 'person' | 'site' | 'master' | 'step' | 'snapshot';
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
 /** The tables that an organisation's queries can name. Each states in policies.ts what outsiders reach of it. */
-export interface OrgTables extends DeviceTables, OutgoingTables {
+export interface OrgTables extends DeviceTables, KeyTables, OutgoingTables {
   organisations: {
     id: string;
     name: string;
@@ -86,6 +88,8 @@ export interface OrgTables extends DeviceTables, OutgoingTables {
     lastDay: string | null;
     language: User['language'];
     pinState: Generated<User['pinState']>;
+    /** Only there to name an API key's work. Whatever lists or counts colleagues must leave it out. */
+    isKey: Generated<boolean>;
     createdAt: Generated<Instant>;
   };
   invitations: Owned &
@@ -146,6 +150,7 @@ export interface OrgTables extends DeviceTables, OutgoingTables {
       searchText: string;
       importedAs: string | null;
       importedValues: ListValues | null;
+      jobValues: FieldValues | null;
       flagged: GeneratedAlways<boolean>;
     };
   listLayouts: ListLayout & {

@@ -27,6 +27,7 @@ export type Member = User & {
 
 export interface Caller {
   user: User;
+  /** For an API key, its own id. */
   sessionId: string;
 }
 

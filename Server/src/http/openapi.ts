@@ -24,10 +24,10 @@ import { successStatus } from './router';
 
 const ADMITTED: Record<Access, string> = {
   anyone: 'Needs no sign-in.',
-  account: 'For anyone signed in, with or without an organisation.',
+  account: 'For any person who is signed in, with or without an organisation.',
   device: 'For shared devices.',
-  viewer: 'For every member.',
-  operator: 'For operators and admins.',
+  viewer: 'For every member and API key.',
+  operator: 'For operators, admins and API keys with an operator’s rights.',
   admin: 'For admins.',
 };
 
@@ -92,6 +92,7 @@ function describeApi(handlers: Handlers): object {
   registry.registerComponent('securitySchemes', 'accessToken', {
     type: 'http',
     scheme: 'bearer',
+    description: 'An access token from signing in, or an API key.',
   });
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
     registry.registerPath({

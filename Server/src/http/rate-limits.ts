@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { isRetryable, ProblemError } from '@stowshot/data';
+import { i18n, isRetryable, LIMITS, ProblemError } from '@stowshot/data';
 
 import { fingerprint } from '../utils/fingerprint';
 import { MINUTE } from '../utils/seconds';
@@ -36,11 +36,27 @@ export interface RateLimits {
   ): Promise<Result>;
   /** Forgets an account's attempts. */
   forgive(activity: Activity, account: string): Promise<void>;
+  /** Counts a request of an API key, and refuses one too many. */
+  countKeyRequest(keyId: string): Promise<void>;
+}
+
+/** A limiter rejects with the time that is left, or with the database's error. */
+function secondsToWait(outcome: unknown): number {
+  if (!(outcome instanceof RateLimiterRes)) throw outcome;
+  return Math.max(1, Math.ceil(outcome.msBeforeNext / 1000));
+}
+
+function refuseKey(outcome: unknown): never {
+  throw new ProblemError('too_often', {
+    waitSeconds: secondsToWait(outcome),
+    detail: i18n.t('An API key can make {most, number} requests a minute', {
+      most: LIMITS.keyRequestsPerMinute,
+    }),
+  });
 }
 
 function refuse(outcome: unknown): never {
-  if (!(outcome instanceof RateLimiterRes)) throw outcome;
-  const waitSeconds = Math.ceil(outcome.msBeforeNext / 1000);
+  const waitSeconds = secondsToWait(outcome);
   const minutes = Math.ceil(waitSeconds / MINUTE);
   throw new ProblemError('too_often', {
     detail: `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
@@ -51,6 +67,20 @@ function refuse(outcome: unknown): never {
 /** Counts in PostgreSQL, so that several servers share one allowance. */
 export function createRateLimits(pool: Pool): RateLimits {
   const limiters = new Map<string, RateLimiterPostgres>();
+  const store = {
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+  };
+  const ofKeys = new RateLimiterPostgres({
+    ...store,
+    keyPrefix: 'apiKey',
+    points: LIMITS.keyRequestsPerMinute,
+    duration: MINUTE,
+    // A program that does not stop at the limit then causes no more writes.
+    inMemoryBlockOnConsumed: LIMITS.keyRequestsPerMinute,
+  });
 
   function limiterOf(
     activity: Activity,
@@ -60,10 +90,7 @@ export function createRateLimits(pool: Pool): RateLimits {
     const limiter =
       limiters.get(keyPrefix) ??
       new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
+        ...store,
         keyPrefix,
         points: ALLOWANCES[activity][by],
         duration: WINDOW,
@@ -98,6 +125,10 @@ export function createRateLimits(pool: Pool): RateLimits {
 
     async forgive(activity, account) {
       await limiterOf(activity, 'account').delete(fingerprint(account));
+    },
+
+    async countKeyRequest(keyId) {
+      await ofKeys.consume(keyId).catch(refuseKey);
     },
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '@stowshot/data';
 
 import type { Database } from '../db/database';
-import { asMember, mayWrite, type Principal } from '../db/principal';
+import { asKey, asMember, mayWrite, type Principal } from '../db/principal';
 import { scopeTo } from '../db/scope';
 import { requireDoer } from '../features/shared-devices/doer';
 import type { FileStore } from '../files/file-store';
@@ -86,14 +86,15 @@ async function admit(
   const { access } = endpoint;
   if (access === 'anyone') return {};
   const caller = await identify(request, endpoint);
-  const { orgId, isDevice } = caller.user;
+  const { orgId, isDevice, isKey } = caller.user;
   if (access === 'account') {
-    if (isDevice && !endpoint.forDevices) throw new ProblemError('forbidden');
+    if (isKey || (isDevice && !endpoint.forDevices))
+      throw new ProblemError('forbidden');
     return { caller };
   }
   if (!orgId) throw new ProblemError('forbidden');
   const member = { ...caller.user, orgId };
-  const principal = asMember(member);
+  const principal = isKey ? asKey(member) : asMember(member);
   const isAdmitted =
     access === 'device' ? isDevice : hasRole(principal, access);
   if (!isAdmitted) throw refusalOfRole(principal, endpoint);

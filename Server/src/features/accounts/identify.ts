@@ -4,6 +4,9 @@ import { type Endpoint, ProblemError, type User } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import type { Caller } from '../../http/handler';
+import type { RateLimits } from '../../http/rate-limits';
+import { requireKey } from '../api-keys/callers';
+import { looksLikeKey } from '../api-keys/secrets';
 import { readSessionCookie } from './cookie';
 import { resumeSession } from './sessions';
 import type { Tokens } from './tokens';
@@ -12,27 +15,29 @@ function readBearer(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 }
 
-function resumeByEither(
+function findCaller(
   db: Database,
   tokens: Tokens,
   request: Request,
+  { takesCookie }: { takesCookie: boolean },
 ): Promise<Caller> {
   const bearer = readBearer(request);
-  return bearer
+  if (bearer && looksLikeKey(bearer)) return requireKey(db, bearer);
+  return bearer || !takesCookie
     ? resumeSession(db, tokens, 'access', bearer)
     : resumeSession(db, tokens, 'refresh', readSessionCookie(request));
 }
 
 /** The cookie counts only for downloads, so no other site can make a browser change anything. */
-export function identify(
-  db: Database,
-  tokens: Tokens,
+export async function identify(
+  { db, tokens, limits }: { db: Database; tokens: Tokens; limits: RateLimits },
   request: Request,
   endpoint: Endpoint,
 ): Promise<Caller> {
-  return endpoint.fileType
-    ? resumeByEither(db, tokens, request)
-    : resumeSession(db, tokens, 'access', readBearer(request));
+  const takesCookie = !!endpoint.fileType;
+  const caller = await findCaller(db, tokens, request, { takesCookie });
+  if (caller.user.isKey) await limits.countKeyRequest(caller.user.id);
+  return caller;
 }
 
 /** For a route that is open to anyone: who is signed in, if anybody is. */
@@ -42,7 +47,7 @@ export async function recognise(
   request: Request,
 ): Promise<User | undefined> {
   try {
-    return (await resumeByEither(db, tokens, request)).user;
+    return (await findCaller(db, tokens, request, { takesCookie: true })).user;
   } catch (error) {
     if (error instanceof ProblemError) return undefined;
     throw error;

@@ -24,7 +24,8 @@ function findRemovals(
             .selectFrom('members')
             .select('members.id')
             .whereRef('members.orgId', '=', 'former.orgId')
-            .where('members.active', '=', true),
+            .where('members.active', '=', true)
+            .where('members.isKey', '=', false),
         ),
       )
       .orderBy('former.createdAt', 'desc')

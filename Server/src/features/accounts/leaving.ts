@@ -1,4 +1,4 @@
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import { asServer } from '../../db/principal';
@@ -6,6 +6,7 @@ import { NOW } from '../../db/rows';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import type { Settings } from '../../settings';
+import { countKeysInUse } from '../api-keys/keys';
 import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from '../users/invitation-queries';
 import { saveMember } from '../users/queries';
@@ -37,7 +38,7 @@ export async function obstacleToLeaving(
   const someoneElse = db
     .selectFrom('members')
     .select('id')
-    .where('active', '=', true)
+    .where(eb => eb.and({ active: true, isKey: false }))
     .where('id', '<>', id)
     .limit(1);
 
@@ -49,6 +50,8 @@ export async function obstacleToLeaving(
     return 'You cannot leave an organisation that has shipments';
   if (await hasSharedDevices(own))
     return 'You cannot leave an organisation that has shared devices';
+  if ((await countKeysInUse(own)) > 0)
+    return i18n.t('You cannot leave an organisation that has API keys');
   if (await admitsStrangers(db, settings)) return undefined;
   return (await someoneElse.executeTakeFirst())
     ? undefined

@@ -5,6 +5,7 @@ import type { Role, User } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { anyOf, NOW } from '../../db/rows';
 import type { Tables } from '../../db/tables';
+import { findKeysInUse } from '../api-keys/callers';
 import { findDeviceSessions, type LiveSession } from './device-sessions';
 
 type Account = Selectable<Tables['accounts']>;
@@ -96,6 +97,9 @@ export async function findSignedInMembers(
   const others = sessionIds.filter(id => !users.has(id));
   for (const [id, { user }] of await findDeviceSessions(db, others))
     if (user.orgId === orgId) users.set(id, user);
+  const rest = others.filter(id => !users.has(id));
+  for (const key of await findKeysInUse(db, orgId, rest))
+    users.set(key.id, key);
   return users;
 }
 

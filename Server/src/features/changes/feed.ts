@@ -87,7 +87,10 @@ export async function startFeed(
         const hasEnded =
           error instanceof ProblemError &&
           error.problem.code === 'not_signed_in';
-        throw hasEnded ? await endedSession(db, sessionId) : error;
+        if (!hasEnded) throw error;
+        throw me.isKey
+          ? new ProblemError('key_revoked')
+          : await endedSession(db, sessionId);
       });
   }
 

@@ -1,5 +1,6 @@
 // Refuses a change that has crossed somebody else's, and finds out from the history whose that was.
 import {
+  type Conflict,
   type Crossing,
   crossingRefusal,
   type HistoryAction,
@@ -47,18 +48,14 @@ function lastToSet(
   return entry?.byName ?? null;
 }
 
-function refuse(
+function blame(
   crossed: readonly Crossing[],
   entries: readonly HistoryEntry[],
-): void {
-  refuseIf(
-    crossingRefusal(
-      crossed.map(each => ({
-        ...each,
-        byName: lastToSet(each.field, entries),
-      })),
-    ),
-  );
+): Conflict[] {
+  return crossed.map(each => ({
+    ...each,
+    byName: lastToSet(each.field, entries),
+  }));
 }
 
 /** Newest first, back through the shipments that it has left and the photos that it has replaced. */
@@ -74,13 +71,24 @@ async function lifeOf(
   return [...entries, ...(await lifeOf(context, old))];
 }
 
+/** Adds who last set each of these values. */
+export async function blameInShipment(
+  context: MemberContext,
+  shipmentId: string,
+  values: readonly Crossing[],
+): Promise<Conflict[]> {
+  if (values.length === 0) return [];
+  return blame(values, await entriesAbout(context, [shipmentId], null));
+}
+
 export async function refuseCrossedShipment(
   context: MemberContext,
   shipmentId: string,
   crossed: readonly Crossing[],
 ): Promise<void> {
-  if (crossed.length > 0)
-    refuse(crossed, await entriesAbout(context, [shipmentId], null));
+  refuseIf(
+    crossingRefusal(await blameInShipment(context, shipmentId, crossed)),
+  );
 }
 
 export async function refuseCrossedPhoto(
@@ -88,5 +96,6 @@ export async function refuseCrossedPhoto(
   photo: PhotoInShipment,
   crossed: readonly Crossing[],
 ): Promise<void> {
-  if (crossed.length > 0) refuse(crossed, await lifeOf(context, photo));
+  if (crossed.length > 0)
+    refuseIf(crossingRefusal(blame(crossed, await lifeOf(context, photo))));
 }

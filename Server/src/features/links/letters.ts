@@ -3,6 +3,7 @@ import {
   describeWorkTime,
   formatInZone,
   groupContainerNumber,
+  isNameOfKey,
   zoneName,
   zoneOf,
 } from '@stowshot/data';
@@ -60,7 +61,8 @@ export async function writeLetter(
   }
 
   const author = await requireMember(db, link.createdBy);
-  const sender = author.active ? `${author.displayName} of ${name}` : name;
+  const isPerson = author.active && !isNameOfKey(author.displayName);
+  const sender = isPerson ? `${author.displayName} of ${name}` : name;
   const cargo = containerNo
     ? `container ${groupContainerNumber(containerNo)}`
     : 'this shipment';

@@ -33,9 +33,12 @@ export function linkRoutes({
     { mails }: { mails: boolean },
   ): Promise<Link> {
     if (mails) {
-      const { id, orgId, onDevice } = context.user.sentBy ?? context.user;
-      // Workers and devices need no mailbox, so an allowance for each would let any admin mail without limit.
-      const sender = { account: onDevice ? `devices of ${orgId}` : id };
+      const { id, orgId, onDevice, isKey } =
+        context.user.sentBy ?? context.user;
+      // Workers, devices and API keys need no mailbox, so an allowance for each would let any admin mail without limit.
+      const sender = {
+        account: onDevice || isKey ? `devices of ${orgId}` : id,
+      };
       await limits.attempt('linkMail', sender, () => mailer.check());
     }
     const link = await context.db

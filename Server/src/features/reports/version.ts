@@ -46,6 +46,7 @@ const ofShipment = ({
   customerId,
   siteId,
   dueAt,
+  jobNo,
   ...printed
 }: Shipment): object => printed;
 

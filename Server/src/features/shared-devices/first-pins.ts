@@ -35,7 +35,7 @@ async function refuseTooMany(
   const others = await db
     .selectFrom('members')
     .select('id')
-    .where('active', '=', true)
+    .where(eb => eb.and({ active: true, isKey: false }))
     .where('id', 'not in', newIds)
     .where(eb => eb('lastDay', 'is', null).or('lastDay', '>=', today))
     .execute();

@@ -77,6 +77,7 @@ async function filtered(
     inProgress,
     flagged,
     reference,
+    jobNo,
     seal,
     submittedOn,
   }: Filter,
@@ -94,6 +95,7 @@ async function filtered(
   if (flagged) query = query.where(CONDITIONS.flagged);
   if (reference)
     query = query.where(sql`lower(reference)`, '=', sql`lower(${reference})`);
+  if (jobNo) query = query.where('jobNo', '=', jobNo);
   if (seal) query = query.where(carriesSeal(toSearchQuery(seal)));
   if (submittedOn) query = query.where(await wasSubmittedOn(db, submittedOn));
   return query;

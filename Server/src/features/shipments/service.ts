@@ -15,6 +15,7 @@ import {
   newShipment,
   normaliseExpected,
   ownField,
+  type ParsedInput,
   ProblemError,
   refuseIf,
   type Shipment,
@@ -55,6 +56,12 @@ import {
   saveShipment,
 } from './queries';
 
+/** A request to create or edit. Only one that comes by a job number gives the shipment that number. */
+type Writing<Name extends 'createShipment' | 'updateShipment'> =
+  MemberContext & {
+    input: ParsedInput<Name> & { jobNo?: string };
+  };
+
 export async function lockFor(
   action: ShipmentAction,
   { db, user, input }: MemberContext & { input: { id: string } },
@@ -68,7 +75,7 @@ export async function createShipment({
   db,
   user,
   input,
-}: Context<'createShipment'>): Promise<Shipment> {
+}: Writing<'createShipment'>): Promise<Shipment> {
   const identity = {
     id: input.id ?? randomUUID(),
     orgId: user.orgId,
@@ -116,7 +123,7 @@ async function masterChange(
 }
 
 export async function updateShipment(
-  context: MemberContext & Pick<Context<'updateShipment'>, 'input'>,
+  context: Writing<'updateShipment'>,
 ): Promise<Shipment> {
   const { id, was, mismatched, ...sent } = context.input;
   const { expected: sentExpected, ...fields } = sent;

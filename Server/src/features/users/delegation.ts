@@ -1,7 +1,7 @@
 import { hasRole, ProblemError } from '@stowshot/data';
 
 import type { Member, MemberContext } from '../../http/handler';
-import { findMembers } from './queries';
+import { findColleague } from './queries';
 
 /** Whose work a request is: its sender's, or that of a present or former colleague whom an admin names. */
 export async function requireAuthor(
@@ -12,7 +12,7 @@ export async function requireAuthor(
   const sender = user.sentBy ?? user;
   if (authorId === sender.id) return sender;
   if (!hasRole(sender, 'admin')) throw new ProblemError('forbidden');
-  const [author] = await findMembers(db, [authorId]);
+  const author = await findColleague(db, authorId);
   if (!author)
     throw new ProblemError('not_found', {
       detail: 'There is no such colleague',

@@ -18,26 +18,44 @@ export function toPerson(member: User): Person {
   return { id, active, displayName: shownName(member) };
 }
 
-const COLUMNS = userSchema.omit({ isDevice: true }).keyof().options;
+const COLUMNS = userSchema
+  .omit({ isDevice: true, isKey: true })
+  .keyof().options;
 
+/** All whom a record can name: members and API keys. */
 function selectMembers(db: OrgDatabase) {
   return db.selectFrom('members').select(COLUMNS);
+}
+
+function selectColleagues(db: OrgDatabase) {
+  return selectMembers(db).where('isKey', '=', false);
 }
 
 export async function listMembers(
   db: OrgDatabase,
   page: PageRequest,
+  { withKeys = false } = {},
 ): Promise<Page<User>> {
-  const members = selectMembers(db).select('createdAt');
+  const members = (withKeys ? selectMembers : selectColleagues)(db).select(
+    'createdAt',
+  );
   const { items, nextCursor } = await readPage(members, 'createdAt', page);
   return { items: items.map(({ createdAt, ...user }) => user), nextCursor };
 }
 
-/** Present or former. */
+/** Present or former, or an API key. */
 export function requireMember(db: OrgDatabase, id: string): Promise<User> {
   return selectMembers(db)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** Present or former, but never an API key. */
+export function findColleague(
+  db: OrgDatabase,
+  id: string,
+): Promise<User | undefined> {
+  return selectColleagues(db).where('id', '=', id).executeTakeFirst();
 }
 
 export function findFormerMember(
@@ -53,7 +71,7 @@ export function findActiveMembers(
   db: OrgDatabase,
   match: Pick<User, 'email'> | Pick<User, 'role'>,
 ): Promise<User[]> {
-  return selectMembers(db)
+  return selectColleagues(db)
     .where(eb => eb.and({ ...match, active: true }))
     .execute();
 }
@@ -93,12 +111,12 @@ export async function admitMember(
 export function saveMember(
   db: OrgDatabase,
   id: string,
-  changes: Partial<Omit<User, 'id' | 'orgId' | 'email' | 'isDevice'>>,
+  changes: Partial<Omit<User, 'id' | 'orgId' | 'email' | 'isDevice' | 'isKey'>>,
 ): Promise<User> {
   return db
     .updateTable('members')
     .set(changes)
-    .where('id', '=', id)
+    .where(eb => eb.and({ id, isKey: false }))
     .returning(COLUMNS)
     .executeTakeFirstOrThrow(notFound);
 }

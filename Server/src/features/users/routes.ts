@@ -6,7 +6,7 @@ export const userRoutes: Handlers<
   'listPeople' | 'listUsers' | 'updateUser' | 'removeUser'
 > = {
   async listPeople({ db, input }) {
-    const page = await listMembers(db, input);
+    const page = await listMembers(db, input, { withKeys: true });
     return { ...page, items: page.items.map(toPerson) };
   },
   listUsers: ({ db, input }) => listMembers(db, input),

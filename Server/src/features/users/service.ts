@@ -1,10 +1,16 @@
 import { type ParsedInput, ProblemError, type User } from '@stowshot/data';
 
+import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from './invitation-queries';
 import { placeAfter } from './place';
-import { findActiveMembers, requireMember, saveMember } from './queries';
+import {
+  findActiveMembers,
+  findColleague,
+  requireMember,
+  saveMember,
+} from './queries';
 import { refuseUnfitChanges } from './without-email';
 
 /** The database signs a removed member out, and refuses to restore one who now works elsewhere. */
@@ -14,7 +20,8 @@ export async function updateMember(
 ): Promise<User> {
   // Or two admins could each demote the other.
   await lockOrganisation(db);
-  const before = await requireMember(db, changes.id);
+  const before = await findColleague(db, changes.id);
+  if (!before) throw notFound();
   await refuseUnfitChanges(db, before, changes);
   const { role = before.role, active = before.active } = changes;
   const member = await saveMember(db, before.id, {

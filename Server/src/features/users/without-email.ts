@@ -11,7 +11,7 @@ export async function namesTaken(
   const members = await db
     .selectFrom('members')
     .select('displayName')
-    .where('active', '=', true)
+    .where(eb => eb.and({ active: true, isKey: false }))
     .where('id', 'not in', exceptIds)
     .execute();
   return members.map(({ displayName }) => displayName);
