@@ -1,7 +1,7 @@
 // Days are YYYY-MM-DD in one zone's calendar, so nothing here depends on a time zone.
 import dayjs from 'dayjs';
 
-import { type PhotoFilter, formatDay } from '@stowshot/data';
+import { formatDay, type PhotoFilter } from '@stowshot/data';
 
 /** Both ends are included. */
 export type DayRange = Pick<PhotoFilter, 'from' | 'to'>;

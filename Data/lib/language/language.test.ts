@@ -10,7 +10,8 @@ const PHOTOS = '{count, plural, one {# photo} other {# photos}}';
 const own = {
   pl: async () => ({
     default: {
-      [PHOTOS]: '{count, plural, one {# zdjęcie} few {# zdjęcia} other {# zdjęć}}',
+      [PHOTOS]:
+        '{count, plural, one {# zdjęcie} few {# zdjęcia} other {# zdjęć}}',
       'D MMMM YYYY [a dayjs pattern]': 'D MMMM YYYY',
     },
   }),
@@ -31,7 +32,10 @@ afterEach(() => speak('en'));
 
 test.each([
   ['en', ['1 photo', '3 photos', '5 photos', '22 photos', '12,000 photos']],
-  ['pl', ['1 zdjęcie', '3 zdjęcia', '5 zdjęć', '22 zdjęcia', '12\u00a0000 zdjęć']],
+  [
+    'pl',
+    ['1 zdjęcie', '3 zdjęcia', '5 zdjęć', '22 zdjęcia', '12\u00a0000 zdjęć'],
+  ],
 ])('%s has its own plurals and thousands', (language, counted) => {
   speak(language);
   const counts = [1, 3, 5, 22, 12_000];
@@ -43,13 +47,18 @@ test.each(['\\x41', '\\u0041', 'C:\\', '{name}', "O'{Neil}", '#1', '$&'])(
   name => {
     const message = '{count, plural, other {# by {name}}}';
     expect(i18n.t(message, { count: 2, name })).toBe(`2 by ${name}`);
-    expect(joinWithAnd([name, name, name])).toBe(`${name}, ${name} and ${name}`);
+    expect(joinWithAnd([name, name, name])).toBe(
+      `${name}, ${name} and ${name}`,
+    );
   },
 );
 
 test('a language that is not loaded gives way to English', () => {
   speak('vi');
-  expect([i18n.language, i18n.t(PHOTOS, { count: 2 })]).toEqual(['en', '2 photos']);
+  expect([i18n.language, i18n.t(PHOTOS, { count: 2 })]).toEqual([
+    'en',
+    '2 photos',
+  ]);
 });
 
 test('English is borrowed only for the moment, even if that fails', () => {

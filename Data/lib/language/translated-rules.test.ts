@@ -7,7 +7,12 @@ import { passesForFormerUser } from '../model/former-user';
 import { shipmentFieldsSchema } from '../model/shipment';
 import { detailInWords, problem } from '../problems';
 import { meaningsOf, showQuantity } from '../quantities/understand';
-import { changesInWords, expectedChanges, shipmentChanges, tagChanges } from '../rules/history-changes';
+import {
+  changesInWords,
+  expectedChanges,
+  shipmentChanges,
+  tagChanges,
+} from '../rules/history-changes';
 import { copyOfSteps } from '../rules/ready-made-masters';
 import { normaliseTagValue, presentTag, typedTag } from '../rules/tag-values';
 import { learnLanguage, takeLanguageFrom } from './i18n';
@@ -31,7 +36,8 @@ const speak = language => takeLanguageFrom(() => language);
 beforeEach(() => speak('pl'));
 
 test('a schema complains in the language of the moment', () => {
-  const complaint = () => shipmentFieldsSchema.safeParse({ reference: '' }).error.issues[0].message;
+  const complaint = () =>
+    shipmentFieldsSchema.safeParse({ reference: '' }).error.issues[0].message;
   expect(complaint()).toBe('Znak sprawy: to pole jest wymagane');
   speak('en');
   expect(complaint()).toBe('Reference is required');
@@ -59,7 +65,11 @@ test('History leaves alone the titles and labels that an admin wrote', () => {
     { id: 'title', kind: 'title', label: 'Expected' },
     { id: 'tag', kind: 'text', label: 'Reference' },
   ];
-  const changes = tagChanges([], [{ tagItemId: 'tag', value: 'yes' }], [{ items, archivedItems: [] }]);
+  const changes = tagChanges(
+    [],
+    [{ tagItemId: 'tag', value: 'yes' }],
+    [{ items, archivedItems: [] }],
+  );
   expect(changesInWords({ changes, photoId: 'photo' })).toEqual(changes);
 });
 
@@ -84,10 +94,13 @@ test.each([
   ['前 用户', true],
   ['Bylina', false],
   ['钱勇', false],
-])('whatever the language in use, “%s” passes for a removed person: %s', (name, passes) => {
-  speak('en');
-  expect(passesForFormerUser(name)).toBe(passes);
-});
+])(
+  'whatever the language in use, “%s” passes for a removed person: %s',
+  (name, passes) => {
+    speak('en');
+    expect(passesForFormerUser(name)).toBe(passes);
+  },
+);
 
 test.each([
   ['Tak', 'pass'],
@@ -114,11 +127,16 @@ test('the headings of an export are known again in any language', () => {
 
 test('a ready-made master is made in the present language, and still reads the door', () => {
   const items = copyOfSteps('reefer', () => 'id').flatMap(step => step.items);
-  expect(items.find(item => item.doorWeight === 'payloadKg').label).toBe('Ładowność');
+  expect(items.find(item => item.doorWeight === 'payloadKg').label).toBe(
+    'Ładowność',
+  );
 });
 
 test('a kept problem is worded afresh, unless it says something more exact', () => {
-  const kept = [problem('wrong_pin'), problem('wrong_pin', { detail: 'Za 5 s' })];
+  const kept = [
+    problem('wrong_pin'),
+    problem('wrong_pin', { detail: 'Za 5 s' }),
+  ];
   speak('en');
   expect(kept.map(detailInWords)).toEqual(['Wrong PIN', 'Za 5 s']);
 });

@@ -1,18 +1,12 @@
 import type { ErrorRequestHandler } from 'express';
 
-import {
-  languageTag,
-  type Problem,
-  problem,
-  ProblemError,
-  i18n,
-} from '@stowshot/data';
+import { i18n, languageTag, type Problem, problem, ProblemError, type Filing, type Words } from '@stowshot/data';
 
 import { inLanguage } from '../language';
 import { isOutage } from '../utils/outage';
 import { languageOf } from './language';
 
-export const NO_SUCH_CHOICE = {
+export const NO_SUCH_CHOICE: Record<keyof Filing, Words> = {
   customerId: () => i18n.t('This customer does not exist, or has been deleted'),
   siteId: () => i18n.t('This site does not exist, or has been deleted'),
 };

@@ -1,6 +1,7 @@
-import { formatDay } from '@stowshot/data';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { formatDay } from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';

@@ -1,5 +1,6 @@
-import { formatDay } from '@stowshot/data';
 import type { ReactElement } from 'react';
+
+import { formatDay } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { Touchable, type TouchableProps } from '@app/components/Touchable';

@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import {
   dayInZone,
   formatInZone,
+  type TimeStyle,
   zoneNote,
   zoneOf,
-  type TimeStyle,
 } from '@stowshot/data';
 
 import { useStoreDispatch, useStoreSelector } from '@app/redux';

@@ -5,11 +5,11 @@ import {
   currentSteps,
   type DoorWeight,
   limitingTagId,
+  showQuantity,
   type Side,
   SIDES,
   understand,
   writeAmount,
-  showQuantity,
 } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';

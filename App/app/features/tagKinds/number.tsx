@@ -4,10 +4,10 @@ import {
   limitingTagId,
   meaningsOf,
   normaliseNumberText,
-  type TagSettings,
-  typedTag,
   showAmount,
   showQuantity,
+  type TagSettings,
+  typedTag,
 } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';

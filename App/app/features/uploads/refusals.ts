@@ -1,4 +1,5 @@
 import { detailInWords } from '@stowshot/data';
+
 import { type Entry, isUpload, operationOf } from '@app/data';
 
 /** Entries that one decision settles: a whole shipment's photos refused for one reason, or a single other change. */

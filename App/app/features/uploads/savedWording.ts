@@ -1,4 +1,4 @@
-import { countOf } from '@stowshot/data';
+import { countOf, type TimeStyle } from '@stowshot/data';
 
 import type { SavedWork } from '@app/data';
 
@@ -13,7 +13,7 @@ const MISSING_NAMED = 10;
 /** What "Save to device" has done. There is nothing to say if the person cancelled it. */
 export function describeSaved(
   { fileName, handover, packed, uploaded, missing }: SavedWork,
-  formatTime: (instant: string, pattern: string) => string,
+  formatTime: (instant: string, style: TimeStyle) => string,
 ): Outcome | undefined {
   if (handover === 'cancelled') return undefined;
   const content = `${countOf(packed, 'photo')} and a list of tags`;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { v7 as newId } from 'uuid';
 
 import {
+  joinWithCommas,
   type Master,
   masterFieldsSchema,
   READY_MADE_KEYS,
   READY_MADE_MASTERS,
   type ReadyMadeKey,
-  joinWithCommas,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';

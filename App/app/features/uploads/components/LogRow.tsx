@@ -1,5 +1,6 @@
-import { detailInWords } from '@stowshot/data';
 import type { ReactElement } from 'react';
+
+import { detailInWords } from '@stowshot/data';
 
 import { Icon, TONE_ICONS } from '@app/components/Icon';
 import { Row } from '@app/components/Row';

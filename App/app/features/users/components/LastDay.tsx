@@ -1,5 +1,6 @@
-import { formatDay } from '@stowshot/data';
 import type { ReactElement } from 'react';
+
+import { formatDay } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Calendar } from '@app/components/Calendar';

@@ -4,12 +4,12 @@ import {
   type CallInput,
   displayNameSchema,
   type FirstPin,
+  formatDay,
   hasRole,
   type Place,
   PROBLEMS,
   type Role,
   type User,
-  formatDay,
 } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import {
   describeLocation,
+  describePhotoTime,
   formatInZone,
   zoneLabel,
-  describePhotoTime,
 } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';

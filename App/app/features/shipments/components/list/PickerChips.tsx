@@ -1,6 +1,7 @@
-import { formatDay } from '@stowshot/data';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
+import { formatDay } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { useCustomers, useIsCustomersViewer, useSites } from '@app/data';

@@ -7,12 +7,12 @@ import {
   describeFlags,
   everyNumberOf,
   formatInZone,
+  i18n,
   isAtStage,
   isFlagged,
   isFoundIn,
   type Shipment,
   transportUnitOf,
-  i18n,
 } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
