@@ -101,6 +101,7 @@ export default {
       'accounts',
       'shared-devices',
       'templates',
+      'webhooks',
       'events',
       'history',
       'shipments',

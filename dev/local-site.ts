@@ -42,6 +42,7 @@ export async function startLocalSite(
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Stowshot <stowshot@demo.test>',
     SIGN_UP: 'open',
+    WEBHOOK_ALLOW: LOOPBACK,
   });
   const files = await openFolderStore(place.mediaDir);
   const server = await startServer({

@@ -57,4 +57,11 @@ export const LIMITS = {
   linkMessageLength: 1000,
   reportColumns: 8,
   reportPhotosPerRow: 4,
+  webhooks: 10,
+  webhookUrlLength: 2000,
+  /** From the start of a try to the status of its reply. */
+  webhookReplySeconds: 10,
+  webhookRetryDays: 3,
+  /** A delivery is stored for so long after its last try. */
+  webhookKeptDays: 30,
 } as const;

@@ -23,6 +23,7 @@ import { shipmentRoutes } from './features/shipments/routes';
 import { templateRoutes } from './features/templates/routes';
 import { invitationRoutes } from './features/users/invitation-routes';
 import { userRoutes } from './features/users/routes';
+import { webhookRoutes } from './features/webhooks/routes';
 import type { Handlers } from './http/handler';
 import type { Services } from './services';
 
@@ -55,6 +56,7 @@ export function createHandlers(
     ...reportRoutes(services),
     ...linkRoutes(services),
     ...sharedRoutes(services, tokens),
+    ...webhookRoutes(services),
     ...changeRoutes(feed),
   };
 }

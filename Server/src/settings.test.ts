@@ -19,7 +19,18 @@ test('the defaults are the safe ones', () => {
     PORT: 3000,
     SIGN_UP: 'invite',
     TRUST_PROXY: 0,
+    WEBHOOK_ALLOW: [],
   });
+});
+
+test('webhooks can be allowed addresses and ranges of both families', () => {
+  const WEBHOOK_ALLOW = '127.0.0.1, 127.0.1.0/24,0:0::1 ,::1/127';
+  expect(readSettings({ ...REQUIRED, WEBHOOK_ALLOW }).WEBHOOK_ALLOW).toEqual([
+    '127.0.0.1/32',
+    '127.0.1.0/24',
+    '0:0::1/128',
+    '::1/127',
+  ]);
 });
 
 test.each(Object.keys(REQUIRED))('a missing %s is named', name => {
@@ -52,6 +63,9 @@ test.each([
   ['SIGN_UP', 'yes'],
   ['READ_PHOTO_TEXT', 'true'],
   ['TRUST_PROXY', 'true'],
+  ['WEBHOOK_ALLOW', 'localhost'],
+  ['WEBHOOK_ALLOW', '127.0.0.1:4000'],
+  ['WEBHOOK_ALLOW', '127.0.0.1,127.0.0.0/33,*'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() =>
     readSettings({ ...REQUIRED, ...S3_KEYS, [name]: value }),

@@ -13,6 +13,20 @@ function wholeNumber(most: number, fallback: number): z.ZodType<number> {
     .default(fallback);
 }
 
+const NOT_ADDRESSES =
+  'must be IP addresses or ranges separated by commas, such as 10.0.0.5,192.168.1.0/24';
+
+/** A lone address becomes a range, because the guard would compare it as text and IPv6 has many spellings. */
+const addressRange = z.union(
+  [
+    z.cidrv4(NOT_ADDRESSES),
+    z.cidrv6(NOT_ADDRESSES),
+    z.ipv4(NOT_ADDRESSES).transform(address => `${address}/32`),
+    z.ipv6(NOT_ADDRESSES).transform(address => `${address}/128`),
+  ],
+  NOT_ADDRESSES,
+);
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string(required('an address such as postgres://user:password@host/name'))
@@ -45,6 +59,11 @@ const settingsSchema = z.object({
     .default('invite'),
   READ_PHOTO_TEXT: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
   TRUST_PROXY: wholeNumber(10, 0),
+  WEBHOOK_ALLOW: z
+    .string()
+    .transform(list => list.split(',').map(entry => entry.trim()))
+    .pipe(z.array(addressRange))
+    .default([]),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -79,7 +98,7 @@ export function readSettings(
   );
   if (result.success) return result.data;
   const faults = result.error.issues.map(
-    ({ path, message }) => `${path.join('.')} ${message}.`,
+    ({ path, message }) => `${String(path[0])} ${message}.`,
   );
   throw new SettingError([...new Set(faults)].join('\n'));
 }

@@ -22,6 +22,7 @@ import { reportJobs } from './features/reports/jobs';
 import { versionOldReports } from './features/reports/old-reports';
 import { createPrinter } from './features/reports/printer';
 import { shipmentJobs } from './features/shipments/jobs';
+import { createWebhookSender } from './features/webhooks/sender';
 import type { FileStore } from './files/file-store';
 import { createApp } from './http/app';
 import { listen, type Listener } from './http/listen';
@@ -89,6 +90,9 @@ async function assemble(
   if (settings.READ_PHOTO_TEXT === 'on')
     onClose(startReadingText(db, files, logger));
 
+  const webhooks = createWebhookSender(db, settings, logger);
+  onClose(webhooks.stop);
+
   const jobs = await startJobRunner(
     sidePool,
     {
@@ -98,6 +102,7 @@ async function assemble(
       ...shipmentJobs(db),
       ...photoJobs(db, files),
       ...reportJobs(db, { files, printer }),
+      ...webhooks.jobs,
       ...upkeepJobs(db, files),
     },
     logger,

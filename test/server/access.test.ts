@@ -43,10 +43,11 @@ const NAMELESS = ['uploadPiece', 'readImage', 'readStoredPhoto'];
 
 /** Every row that belongs to the organisation, as text, but for the codes that jobs add in their own time. */
 async function everythingStored() {
-  // A mail's job writes its outcome.
-  const mailJobs = `select from graphile_worker.jobs where task_identifier like 'mail%'`;
+  // A mail's job writes its outcome, and so does a webhook's.
+  const outgoing = `select from graphile_worker.jobs where task_identifier like 'mail%'
+    union all select from webhook_deliveries where status = 'waiting'`;
   await vi.waitUntil(
-    async () => !(await server.pool.query(mailJobs)).rowCount,
+    async () => !(await server.pool.query(outgoing)).rowCount,
     30_000,
   );
   const { rows } = await server.pool.query(

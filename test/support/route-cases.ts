@@ -7,9 +7,10 @@ import type { Site } from '../../dev/demo/enrol-team';
 import { keyCases } from './api-keys';
 import { plainPicture, type TestOrganisation } from './organisation';
 import { addWorkers, deviceCode } from './shared-devices';
+import { webhookCases } from './webhook-cases';
 
 type Input = Record<string, unknown>;
-type RouteCase = [least: Access, input?: () => Input | Promise<Input>];
+type RouteCase = readonly [least: Access, input?: () => Input | Promise<Input>];
 
 /**
  * For every route: who may use it, and an input that succeeds in this organisation. The rights are written
@@ -301,6 +302,7 @@ export function routeCases(
     ],
     getSharedLogo: ['anyone', () => logo().then(ofShipment).then(tokenFor)],
 
+    ...webhookCases(site, org),
     listChanges: ['viewer'],
   };
 }

@@ -24,6 +24,7 @@ import { shipmentEndpoints } from './shipments';
 import { siteEndpoints } from './sites';
 import { stepEndpoints } from './steps';
 import { uploadEndpoints } from './uploads';
+import { webhookEndpoints } from './webhooks';
 
 /** Every route. Order matters: a fixed path such as /users/me must precede /users/:id. */
 export const endpoints = {
@@ -56,6 +57,7 @@ export const endpoints = {
   ...readingEndpoints,
   ...reportEndpoints,
   ...linkEndpoints,
+  ...webhookEndpoints,
   listChanges: {
     method: 'get',
     path: '/changes',

@@ -35,6 +35,7 @@ import { linksCustomer } from './migrations/031-links-customer';
 import { sharedDevices } from './migrations/032-shared-devices';
 import { languages } from './migrations/033-languages';
 import { apiKeys } from './migrations/035-api-keys';
+import { webhooks } from './migrations/036-webhooks';
 
 function script(statements: string): Migration {
   return {
@@ -79,6 +80,7 @@ const MIGRATIONS = {
   '032-shared-devices': script(sharedDevices),
   '033-languages': script(languages),
   '035-api-keys': script(apiKeys),
+  '036-webhooks': script(webhooks),
 };
 
 export function createMigrator(db: Database): Migrator {

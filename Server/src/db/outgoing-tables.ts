@@ -1,6 +1,11 @@
 import type { Generated } from 'kysely';
 
-import type { MailOutcome, ReportRun } from '@stowshot/data';
+import type {
+  MailOutcome,
+  ReportRun,
+  Webhook,
+  WebhookDelivery,
+} from '@stowshot/data';
 
 import type { Instant, Owned } from './columns';
 
@@ -46,4 +51,28 @@ export interface OutgoingTables {
       | 'pageCount'
       | 'sizeBytes'
     > & { layout: string; version: string };
+  webhooks: Owned &
+    Pick<Webhook, 'url' | 'events'> & {
+      /** Not the secret: see webhooks/secrets.ts. */
+      secretSeed: Generated<string>;
+      createdAt: Generated<Instant>;
+    };
+  webhookDeliveries: Owned &
+    Omit<WebhookDelivery, 'createdAt' | 'status' | 'tries'> & {
+      /** The very text that every try sends. */
+      body: string;
+      createdAt: Generated<Instant>;
+      /** When it was made, or last sent again. Its days of tries count from here. */
+      queuedAt: Generated<Instant>;
+      status: Generated<WebhookDelivery['status']>;
+      tries: Generated<number>;
+      /** Null while it waits. */
+      expiresAt: Instant | null;
+    };
+  /** The exceptions that webhooks have told of, each by the hash of its key. */
+  announcedExceptions: {
+    orgId: Generated<string>;
+    shipmentId: string;
+    hash: string;
+  };
 }

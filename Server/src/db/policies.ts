@@ -140,6 +140,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   },
 
   apiKeys: CLOSED,
+  announcedExceptions: CLOSED,
   changes: CLOSED,
   devices: CLOSED,
   deviceWorkers: CLOSED,
@@ -157,6 +158,8 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   unreadPhotos: CLOSED,
   uploadPieces: CLOSED,
   uploads: CLOSED,
+  webhookDeliveries: CLOSED,
+  webhooks: CLOSED,
 };
 
 /** By the table's name in the database. */

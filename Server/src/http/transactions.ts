@@ -1,4 +1,6 @@
+import type { OrgDatabase } from '../db/scope';
 import { createLane } from '../jobs/turns';
+import type { MemberContext } from './handler';
 
 export const REQUEST_CONNECTIONS = 10;
 
@@ -15,7 +17,15 @@ const lane = createLane({
  */
 export function withinShare<Result>(
   orgId: string,
-  transact: () => Promise<Result>,
+  work: () => Promise<Result>,
 ): Promise<Result> {
-  return lane.take({ orgId, urgency: 'awaited' }, transact);
+  return lane.take({ orgId, urgency: 'awaited' }, work);
+}
+
+/** For a handler that opens its own transaction. */
+export function transact<Result>(
+  { db, user }: MemberContext,
+  work: (trx: OrgDatabase) => Promise<Result>,
+): Promise<Result> {
+  return withinShare(user.orgId, () => db.transaction().execute(work));
 }

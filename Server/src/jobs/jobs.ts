@@ -26,6 +26,8 @@ interface Payloads {
     submittedAt: string;
   };
   mailException: { orgId: string; shipmentId: string; memberId: string };
+  /** Starts on a webhook's due deliveries. It does not wait for the receiver. */
+  sendDeliveries: { orgId: string; webhookId: string };
   reportSubmission: {
     orgId: string;
     submittedAt: string | null;
@@ -62,6 +64,7 @@ const PRIORITIES: Record<JobName, number> = {
   mailLink: 0,
   linkContacts: 0,
   mailException: 0,
+  sendDeliveries: 0,
   freeAbandonedJobs: 0,
   judgeDrafts: 0,
   removeFiles: 1,

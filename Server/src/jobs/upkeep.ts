@@ -14,6 +14,7 @@ const EXPIRING = [
   'idempotencyKeys',
   'leases',
   'uploads',
+  'webhookDeliveries',
 ] as const;
 
 // By itself, the queue leaves a dead server's jobs locked for four hours. One that is merely slow runs twice.

@@ -5,6 +5,7 @@ import {
   type HistoryAction,
   isAutomatic,
   type Photo,
+  type Shipment,
   type ValueChange,
 } from '@stowshot/data';
 
@@ -20,6 +21,8 @@ export interface HistoryEvent {
   replaced?: Pick<Photo, 'id' | 'sha256'>;
   changes?: ValueChange[];
   searchText?: string;
+  /** A deleted shipment as it last stood, for what follows the entry. It is not stored. */
+  shipment?: Shipment;
 }
 
 /**
@@ -36,7 +39,7 @@ export async function recordHistory(
     sentBy: user.sentBy?.id,
     sentByName: user.sentBy?.displayName,
   };
-  const rows = events.map(({ photo, changes = [], ...event }) => ({
+  const rows = events.map(({ photo, shipment, changes = [], ...event }) => ({
     ...event,
     // Keeps the order of entries made in the same millisecond.
     id: risingId(),

@@ -12,6 +12,7 @@ import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import type { Asker } from '../../jobs/turns';
+import { followReport } from '../events/consequences';
 import { recordHistory } from '../history/record';
 import { requireShipment } from '../shipments/queries';
 import { findTemplates, requireTemplate } from '../templates/queries';
@@ -76,10 +77,10 @@ async function makeReport(
   const renewal = cause === 'latePhotos';
   const content = { ...facts, id, template, generatedBy };
 
-  await storePdf(db, services, content, async (trx, pdf) => {
+  await storePdf(db, services, content, async (trx, pdf, locked) => {
     const naming = { ...pdf, timeZone: zoneOf(facts), reference };
     if (renewal) await eraseRenewals(trx, pdf.shipmentId);
-    const isNew = await insertReport(trx, {
+    const report = {
       ...pdf,
       templateId: template.id,
       templateName: template.name,
@@ -95,9 +96,11 @@ async function makeReport(
       photoIds: facts.photos.map(photo => photo.id),
       version: versionOf(facts, template),
       outdated: false,
-    });
+    };
+    if (!(await insertReport(trx, report))) return;
+    await followReport(trx, locked, report);
     // History tells what people did, and neither a renewal nor a customer's copy is the submitter's deed.
-    if (!isNew || renewal || cause === 'customer') return;
+    if (renewal || cause === 'customer') return;
     await recordHistory({ db: trx, user }, [
       {
         shipmentId: pdf.shipmentId,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ReportRun } from '@stowshot/data';
+import type { ReportRun, Shipment } from '@stowshot/data';
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import type { OrgDatabase } from '../../db/scope';
@@ -23,7 +23,7 @@ export async function storePdf(
   db: OrgDatabase,
   { files, printer, turn }: PrintingTurn,
   { id, ...content }: Omit<ReportContent, 'generatedAt'> & { id: string },
-  record: (trx: OrgDatabase, pdf: StoredPdf) => Promise<void>,
+  record: (trx: OrgDatabase, pdf: StoredPdf, locked: Shipment) => Promise<void>,
 ): Promise<void> {
   const { orgId, id: shipmentId } = content.shipment;
   const generatedAt = new Date().toISOString();
@@ -39,15 +39,15 @@ export async function storePdf(
   const { sizeBytes } = file;
   try {
     await db.transaction().execute(async trx => {
-      await lockShipment(trx, shipmentId);
-      await record(trx, {
+      const pdf = {
         id,
         shipmentId,
         generatedAt,
         pdfPath,
         pageCount,
         sizeBytes,
-      });
+      };
+      await record(trx, pdf, await lockShipment(trx, shipmentId));
     });
   } finally {
     // The shipment may have been deleted meanwhile, or a twin may have come first.

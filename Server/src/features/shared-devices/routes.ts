@@ -1,6 +1,5 @@
-import type { OrgDatabase } from '../../db/scope';
-import type { Handlers, MemberContext } from '../../http/handler';
-import { withinShare } from '../../http/transactions';
+import type { Handlers } from '../../http/handler';
+import { transact } from '../../http/transactions';
 import type { Services } from '../../services';
 import { setSessionCookie } from '../accounts/cookie';
 import type { Tokens } from '../accounts/tokens';
@@ -17,13 +16,6 @@ import { addWorkers, removePin, resetPin } from './first-pins';
 import { checkIn } from './roster';
 import { printSlips } from './slips';
 import { unlock } from './unlock';
-
-function transact<Result>(
-  { db, user }: MemberContext,
-  work: (trx: OrgDatabase) => Promise<Result>,
-): Promise<Result> {
-  return withinShare(user.orgId, () => db.transaction().execute(work));
-}
 
 /** Routes that take or give a PIN or a code have their own transaction, so that no Idempotency-Key can store it. */
 export function sharedDeviceRoutes(

@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import {
   type Filing,
   isFlagged,
+  mayHaveNewException,
   type Mismatch,
   mismatchesOf,
   NUMBER_FIELDS,
@@ -157,6 +158,8 @@ export async function saveShipment(
     .executeTakeFirstOrThrow();
   if (isFlagged(saved) && !isFlagged(shipment))
     await followEvent(db, 'shipment_flagged', saved);
+  if (mayHaveNewException(shipment, saved))
+    await followEvent(db, 'exception_suspected', saved);
   if (shipment.status === 'submitted' && saved.status === 'submitted')
     await followEvent(db, 'submission_amended', saved);
   return saved;

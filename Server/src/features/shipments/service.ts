@@ -209,6 +209,7 @@ export async function deleteShipment(
         ...valueChange(ownField('photoCount'), String(photoCount), null),
       ],
       searchText: shipmentSearchText(shipment),
+      shipment,
     },
   ]);
   await addJob(context.db, 'removeFiles', {
