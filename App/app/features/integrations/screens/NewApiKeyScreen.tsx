@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+
+import { i18n, type NewApiKey } from '@stowshot/data';
+
+import { Button } from '@app/components/Button';
+import { Screen } from '@app/components/Screen';
+import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import type { ScreenProps } from '@app/navigation/routes';
+
+import { NewApiKeyForm } from '../components/NewApiKeyForm';
+import { SecretOnce } from '../components/SecretOnce';
+
+export function NewApiKeyScreen({
+  navigation,
+}: ScreenProps<'NewApiKey'>): ReactElement {
+  const [made, setMade] = useState<NewApiKey>();
+  return (
+    <SettingsPage name="OtherSystems">
+      {made ? (
+        <Screen
+          title={made.name}
+          back={false}
+          actions={
+            <Button
+              kind="plain"
+              label={i18n.t('Done')}
+              onPress={() => navigation.goBack()}
+            />
+          }
+        >
+          <SecretOnce
+            label={i18n.t('API key')}
+            secret={made.key}
+            note={i18n.t(
+              'The system sends it as a bearer token. Whoever has it can read all your organisation’s shipments, so keep it as you would a password.',
+            )}
+          />
+        </Screen>
+      ) : (
+        <NewApiKeyForm onMade={setMade} />
+      )}
+    </SettingsPage>
+  );
+}
