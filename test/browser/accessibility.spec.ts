@@ -75,7 +75,8 @@ const VISITS = {
   AddPeople: ['One on each line', 'Last day'],
   SharedDevices: ['Not scanned yet', 'Handheld'],
   NewDevice: ['Device name'],
-  OtherSystems: ['Other systems'],
+  OtherSystems: ['Never used', 'Warehouse system'],
+  NewApiKey: ['The system that will use the key'],
   Customers: ['Acme', 'Report for customers'],
   CustomerEditor: ['Delete customer'],
   Sites: ['Bergen'],
@@ -112,6 +113,10 @@ async function fillOrganisation(org, site) {
   await admin.call('removeUser', { id: org.operator.id });
   await admin.call('addWorkers', { names: ['Ana Ruiz'] });
   await admin.call('createDevice', { name: 'Handheld' });
+  await admin.call('createApiKey', {
+    name: 'Warehouse system',
+    role: 'viewer',
+  });
   const [worker] = await addWorkersWithPins(site, org, ['Ben Li']);
 
   async function mailedCode(call, name, input) {

@@ -30,6 +30,7 @@ const DEVICE_CALLS: CallName[] = [
   'updateDevice',
   'revokeDevice',
 ];
+const KEY_CALLS: CallName[] = ['createApiKey', 'revokeApiKey'];
 const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
 
 /** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
@@ -53,6 +54,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
     lists.push('listUsers', 'listInvitations');
   if (LINK_CALLS.includes(name)) lists.push('listLinks', 'listUnsentLinks');
   if (DEVICE_CALLS.includes(name)) lists.push('listDevices');
+  if (KEY_CALLS.includes(name)) lists.push('listApiKeys');
   if (name === 'importList') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
   if (news.me?.customerId && news.shipments?.length)

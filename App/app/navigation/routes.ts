@@ -96,6 +96,7 @@ export type StackParams = {
   SharedDevices: undefined;
   NewDevice: undefined;
   OtherSystems: undefined;
+  NewApiKey: undefined;
   Customers: undefined;
   /** An id of `new`, here and for a site, adds one. */
   CustomerEditor: { customerId: string };

@@ -168,6 +168,17 @@ export const SETTINGS_SCREENS = {
           .OtherSystemsScreen,
     ),
   },
+  NewApiKey: {
+    path: 'settings/other-systems/new-key',
+    title: 'New API key',
+    audience: 'admin',
+    parent: 'OtherSystems',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/integrations/screens/NewApiKeyScreen'))
+          .NewApiKeyScreen,
+    ),
+  },
   Customers: {
     path: 'settings/customers',
     title: 'Customers',

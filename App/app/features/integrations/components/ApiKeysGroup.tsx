@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { type ApiKey, i18n, LIMITS } from '@stowshot/data';
 

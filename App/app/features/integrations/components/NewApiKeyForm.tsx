@@ -46,9 +46,12 @@ export function NewApiKeyForm({
         <>
           <Group
             form
-            footer={i18n.t('History and reports will show its work as “{name}”.', {
-              name: nameOfKey(name || '…'),
-            })}
+            footer={i18n.t(
+              'History and reports will show its work as “{name}”.',
+              {
+                name: nameOfKey(name || '…'),
+              },
+            )}
           >
             <FormField
               label={i18n.t('Name')}
