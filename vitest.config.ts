@@ -25,7 +25,7 @@ export default defineConfig({
   test: {
     // Jest runs whatever needs React Native: *.test.tsx and App/native.
     exclude: ['**/node_modules', 'App/native'],
-    setupFiles: ['test/support/seed-properties.ts'],
+    setupFiles: ['test/support/set-up-vitest.ts'],
     // Loading the server takes longer than most files' tests, so a worker loads it once for all its files.
     isolate: false,
     // Each holds up to 20 connections, as does the browser tests' server, and PostgreSQL allows 100 by default.

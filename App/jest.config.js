@@ -2,6 +2,8 @@
 const projectFor = platform => ({
   displayName: platform,
   globals: { __DEV__: true, PHONE_PLATFORM: platform },
+  // Every use of a global is a slow call out of Jest's sandbox, and React's renderer uses these all the time.
+  sandboxInjectedGlobals: ['__DEV__', 'Array', 'Error', 'Math', 'Object'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   rootDir: require('node:path').resolve(__dirname, '..'),
   roots: ['App/app', 'App/native', 'test/phone'],
@@ -33,7 +35,8 @@ const projectFor = platform => ({
 module.exports = {
   rootDir: '..',
   projects: ['android', 'ios'].map(projectFor),
-  // Workers would each translate React Native for themselves.
-  maxWorkers: 1,
+  globalSetup: '<rootDir>/test/phone/start-server.mjs',
+  // One for each platform. Every further one would translate React Native for itself.
+  maxWorkers: 2,
   testTimeout: 180_000,
 };

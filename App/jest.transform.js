@@ -6,6 +6,10 @@ const esbuild = require('esbuild');
 const WORKLETS = /react-native-(reanimated|worklets)|'worklet'/;
 // react-native-get-random-values has a variable named `module`, which only Babel renames.
 const NEEDS_METRO = /codegenNativeComponent<|^let module\b/m;
+// These call `require` at every use of an export. Metro answers from a table, but Jest would look for the file again.
+const LAZY_INDEXES =
+  /react-native\/(index|.*\/ReactNativePrivateInterface)\.js$/;
+const REMEMBER_REQUIRES = `require = ((load, loaded = {}) => id => loaded[id] ??= load(id))(require);`;
 const AS_METRO = { configFile: require.resolve('./babel.config.js') };
 const WITHOUT_FLOW = {
   configFile: false,
@@ -40,6 +44,7 @@ function translate(source, filename) {
     supported: { 'dynamic-import': false },
     sourcefile: filename,
     sourcemap: isOurs,
+    banner: LAZY_INDEXES.test(filename) ? REMEMBER_REQUIRES : '',
   });
 }
 

@@ -33,7 +33,7 @@ const VITEST = {
 const JEST = {
   command: 'jest',
   args: [
-    '--config=App/jest.config.js',
+    '--config=App/jest.together.config.js',
     '--json',
     `--outputFile=${reportOf('jest')}`,
   ],

@@ -47,13 +47,13 @@ const storedKeys = table =>
 const findStoredImage = (photo, size) =>
   findImage(SERVER + photoUrl(photo.id, size));
 
-/** Work can go on offline only once the first load has brought the master. */
-async function loseSignal() {
-  await waitFor(() =>
+/** Work can begin only once the first load has brought the master. */
+const untilLoaded = () =>
+  waitFor(() =>
     expect(JSON.parse(storedRows.get('records/cursor'))).not.toBeNull(),
   );
-  goOffline();
-}
+
+const loseSignal = () => untilLoaded().then(goOffline);
 
 async function photograph(scene) {
   hardware.scene = scene;
@@ -71,6 +71,7 @@ test('an operator photographs a container, has its number read, submits, sees th
   });
   const doors = await photoOf('drawDoors', { containerNo: 'CSQU3054383' });
   await signIn(org.operator);
+  await untilLoaded();
 
   await press('New shipment');
   await type(/^Reference/, 'EX-2 Busan');

@@ -5,7 +5,6 @@ import { ProblemError } from '@stowshot/data';
 import { isScreenHeld } from './modules/ReactNativeKCKeepAwake';
 import { grant, runOutOfTime } from './modules/StowshotBackground';
 import {
-  addNativeModule,
   createOrganisation,
   findRole,
   findText,
@@ -208,11 +207,9 @@ test('photos are sent although the system refuses to keep the app running', asyn
 
 if (isAndroid)
   test('Android 13 asks about the notice on arrival, never at the camera, and a refusal stops nothing', async () => {
-    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
-    undo.push(() => version.mockRestore());
-    const { requestPermission } = addNativeModule('PermissionsAndroid', {
-      requestPermission: async () => 'denied',
-    });
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+    const { requestPermission } = nativeModule('PermissionsAndroid');
+    requestPermission.mockResolvedValue('denied');
 
     await photographOffline(1);
     expect(requestPermission.mock.calls).toEqual([

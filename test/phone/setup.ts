@@ -1,14 +1,18 @@
 // Puts a double in place of the phone's native side. React Native, the libraries and the app run as they are.
 import { format } from 'node:util';
 
+import { sameBytes } from '../support/same-bytes';
+import { scanCodesInImageAsync } from './doubles/barcode-scanner';
+import { resetCamera } from './doubles/vision-camera';
 import { abortRequests } from './modules/Networking';
 import { stopApp } from './support/app';
 import { collectWarnings, takeUnexpectedWarnings } from './support/warnings';
 import { boot } from './system/boot';
 import { eraseDisk } from './system/disk';
 import { clearTimers, resetLifeCycle } from './system/life-cycle';
-import { resetNativeModules } from './system/modules';
+import { emit, resetNativeModules } from './system/modules';
 import { resetNetwork } from './system/network';
+import { DIMENSIONS } from './system/platform';
 
 // These libraries hand out C++ objects, not native modules, so their doubles stand in for the whole library.
 jest.mock('react-native-vision-camera', () =>
@@ -25,6 +29,9 @@ jest.mock('react-native-vision-camera-ocr-plus', () => ({
 }));
 
 boot();
+// React records a stack for every element that it makes, and Jest has each go a hundred calls deep.
+Error.stackTraceLimit = 5;
+expect.addEqualityTesters([sameBytes]);
 // Without it, the renderer of React Native Testing Library calls itself deprecated.
 globalThis.IS_REACT_NATIVE_TEST_ENVIRONMENT = true;
 
@@ -41,6 +48,13 @@ afterEach(async () => {
   resetNetwork();
   await eraseDisk();
   resetNativeModules();
+  resetCamera();
+  emit('didUpdateDimensions', DIMENSIONS);
+  scanCodesInImageAsync.mockReset();
+  jest
+    .requireMock('react-native-vision-camera-ocr-plus')
+    .PhotoRecognizer.mockReset();
+  jest.restoreAllMocks();
   expect(takeUnexpectedWarnings()).toEqual([]);
 });
 afterAll(abortRequests);

@@ -19,8 +19,7 @@ export function cameraDevice(traits = {}) {
   };
 }
 
-/** What a test sets up, and the state that the app has put the camera in. */
-export const hardware = {
+const newHardware = () => ({
   devices: [cameraDevice()],
   open: null,
   outputs: [],
@@ -28,7 +27,12 @@ export const hardware = {
   scene: undefined,
   /** A shot lasts until this promise resolves. */
   exposure: undefined,
-};
+});
+
+/** What a test sets up, and the state that the app has put the camera in. */
+export const hardware = newHardware();
+
+export const resetCamera = () => Object.assign(hardware, newHardware());
 
 export const VisionCamera = {
   cameraPermissionStatus: 'authorized',

@@ -2,7 +2,7 @@ export * from '../system/disk';
 export { addNativeView, fire } from '../system/fabric';
 export * from '../system/keyboard';
 export { setAppState } from '../system/life-cycle';
-export { addNativeModule, emit, nativeModule } from '../system/modules';
+export { emit, nativeModule } from '../system/modules';
 export {
   changeConnection,
   goOffline,

@@ -23,24 +23,28 @@ export async function waitFor(check) {
   }
 }
 
-/** Every view, shown or covered. */
-export const allViews = (view = root) => [
-  view,
-  ...view.children.flatMap(child => allViews(child)),
-];
-
-function uncovered(view) {
-  const { name, props, children } = view;
-  if (props.display === 'none' || props.activityState === 0) return [];
-  const shown = name === 'RNSScreenStack' ? children.slice(-1) : children;
-  return [view, ...shown.flatMap(uncovered)];
+/** A view and, in order, all that `childrenOf` finds under it. */
+function gather(view, childrenOf, views = []) {
+  views.push(view);
+  for (const child of childrenOf(view)) gather(child, childrenOf, views);
+  return views;
 }
+
+/** Every view, shown or covered. */
+export const allViews = (view = root) =>
+  gather(view, ({ children }) => children);
+
+const isShown = ({ props }) =>
+  props.display !== 'none' && props.activityState !== 0;
+
+const uncoveredChildren = ({ name, children }) =>
+  (name === 'RNSScreenStack' ? children.slice(-1) : children).filter(isShown);
 
 export const topModal = () =>
   allViews().findLast(({ name }) => name === 'RCTModalHostView');
 
 /** The views of the screen in front, or of the modal that covers it. */
-export const shownViews = () => uncovered(topModal() ?? root);
+export const shownViews = () => gather(topModal() ?? root, uncoveredChildren);
 
 const textOf = view =>
   view.name === 'RCTRawText'

@@ -1,16 +1,13 @@
 import { hosts, nodeFetch } from '../system/network';
 
-const { load, serverUrl } = globalThis.outside;
+const { load, serverUrl: url } = globalThis.outside;
 
 /** The real server, as the phone knows it. */
 export const SERVER = 'https://stowshot.example';
 
 /** An organisation of its own on the real server. See test/support/organisation.ts. */
 export async function createOrganisation() {
-  const [url, organisations] = await Promise.all([
-    serverUrl(),
-    load('test/support/organisation.ts'),
-  ]);
+  const organisations = await load('test/support/organisation.ts');
   hosts.set(SERVER, url);
   const mailbox = {
     nextMailTo: async address =>

@@ -10,7 +10,7 @@ const modules = new Map();
 const resets = [];
 
 /** Each method becomes a `jest.fn`, so a test can see its calls, or change it until the test ends. */
-export function addNativeModule(name, double, reset = () => {}) {
+function addNativeModule(name, double, reset = () => {}) {
   const spied = { ...double };
   for (const [key, method] of Object.entries(double)) {
     if (typeof method !== 'function') continue;

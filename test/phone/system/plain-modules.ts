@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { CACHES } from './disk';
-import { INSETS, isAndroid, SCREEN } from './platform';
+import { DIMENSIONS, INSETS, isAndroid, SCREEN } from './platform';
 
 const noting = (...methods) =>
   Object.fromEntries(methods.map(method => [method, () => {}]));
@@ -10,7 +10,6 @@ const constants = values => ({ getConstants: () => values });
 const answerNo = answer => answer(false);
 
 const emitter = noting('addListener', 'removeListeners');
-const display = { ...SCREEN, scale: 3, fontScale: 1 };
 const links = {
   getInitialURL: async () => null,
   canOpenURL: async () => true,
@@ -80,7 +79,7 @@ const IOS = {
 export const PLAIN_MODULES = {
   ...(isAndroid ? ANDROID : IOS),
   Appearance: { ...emitter, getColorScheme: () => 'light' },
-  DeviceInfo: constants({ Dimensions: { window: display, screen: display } }),
+  DeviceInfo: constants({ Dimensions: DIMENSIONS }),
   DevSettings: emitter,
   ExceptionsManager: noting('reportException'),
   NativeMicrotasksCxx: { queueMicrotask },
