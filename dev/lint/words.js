@@ -29,6 +29,7 @@ export const words = {
           'Error',
           '*.meta',
           '*.navigate',
+          'navigation.replace',
           'console.*',
           'logger.*',
           '*.logger.*',

@@ -77,6 +77,9 @@ const VISITS = {
   NewDevice: ['Device name'],
   OtherSystems: ['Never used', 'Warehouse system'],
   NewApiKey: ['The system that will use the key'],
+  NewWebhook: ['shipment.exception'],
+  Webhook: ['status 404', 'Test delivery', 'Delete webhook'],
+  EditWebhook: ['shipment.exception'],
   Customers: ['Acme', 'Report for customers'],
   CustomerEditor: ['Delete customer'],
   Sites: ['Bergen'],
@@ -117,6 +120,11 @@ async function fillOrganisation(org, site) {
     name: 'Warehouse system',
     role: 'viewer',
   });
+  const webhook = await admin.call('createWebhook', {
+    url: `${site.url}/api/nowhere`,
+    events: ['shipment.closed'],
+  });
+  await admin.call('testWebhook', webhook);
   const [worker] = await addWorkersWithPins(site, org, ['Ben Li']);
 
   async function mailedCode(call, name, input) {
@@ -132,6 +140,7 @@ async function fillOrganisation(org, site) {
       stepId: photo.stepId,
       reportId: report.id,
       workerId: worker.id,
+      webhookId: webhook.id,
       customerId: (await admin.call('createCustomer', { name: 'Acme' })).id,
       siteId: (
         await admin.call('createSite', {

@@ -25,7 +25,7 @@ test('an admin adds a webhook, sees why a test failed, sends it again and delete
   const dialog = page.getByRole('dialog');
   await signIn(page, org.admin, '/settings/other-systems');
 
-  await row(page, 'Add a webhook').click();
+  await row(page, 'New webhook').click();
   await field(page, 'Receiver’s address').fill(host);
   await button(page, 'Save').click();
   await expect(words(page, /^Enter an address that starts/)).toBeVisible();
@@ -54,7 +54,7 @@ test('an admin adds a webhook, sees why a test failed, sends it again and delete
 
   await row(page, 'Delete webhook').click();
   await button(dialog, 'Delete').click();
-  await expect(row(page, 'Add a webhook')).toBeVisible();
+  await expect(row(page, 'New webhook')).toBeVisible();
   await expect(row(page, host)).toBeHidden();
   receiver.close();
 });

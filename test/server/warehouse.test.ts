@@ -28,7 +28,10 @@ test('a warehouse system orders a job, and hears of a wrong seal and the report,
     runOnSubmit: true,
   });
   const key = await addKey(site, org);
-  const warehouse = await subscribe(org, ['shipment.exception', 'report.ready']);
+  const warehouse = await subscribe(org, [
+    'shipment.exception',
+    'report.ready',
+  ]);
 
   const job = { jobNo: 'WH-1042', sealNo: 'SL1111' };
   const { shipment } = await key.call('putJob', job);

@@ -31,6 +31,16 @@ const DEVICE_CALLS: CallName[] = [
   'revokeDevice',
 ];
 const KEY_CALLS: CallName[] = ['createApiKey', 'revokeApiKey'];
+const WEBHOOK_CALLS: CallName[] = [
+  'createWebhook',
+  'updateWebhook',
+  'deleteWebhook',
+];
+const DELIVERY_CALLS: CallName[] = [
+  'updateWebhook',
+  'testWebhook',
+  'resendDelivery',
+];
 const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
 
 /** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
@@ -55,6 +65,8 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (LINK_CALLS.includes(name)) lists.push('listLinks', 'listUnsentLinks');
   if (DEVICE_CALLS.includes(name)) lists.push('listDevices');
   if (KEY_CALLS.includes(name)) lists.push('listApiKeys');
+  if (WEBHOOK_CALLS.includes(name)) lists.push('listWebhooks');
+  if (DELIVERY_CALLS.includes(name)) lists.push('listDeliveries');
   if (name === 'importList') lists.push('listShipments');
   // One that has come back into a customer's reach may be on screen as not found.
   if (news.me?.customerId && news.shipments?.length)

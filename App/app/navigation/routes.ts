@@ -97,6 +97,9 @@ export type StackParams = {
   NewDevice: undefined;
   OtherSystems: undefined;
   NewApiKey: undefined;
+  NewWebhook: undefined;
+  Webhook: { webhookId: string };
+  EditWebhook: { webhookId: string };
   Customers: undefined;
   /** An id of `new`, here and for a site, adds one. */
   CustomerEditor: { customerId: string };

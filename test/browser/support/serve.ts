@@ -28,7 +28,11 @@ const website = Router()
   .use(builtWebsite(built));
 const port = await getPort({ host: '127.0.0.1' });
 const site = await startTestServer(
-  { PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` },
+  {
+    PORT: String(port),
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    WEBHOOK_ALLOW: '127.0.0.1',
+  },
   () => ({
     website,
     logger: createLogger('error', process.stderr),

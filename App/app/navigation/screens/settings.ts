@@ -179,6 +179,39 @@ export const SETTINGS_SCREENS = {
           .NewApiKeyScreen,
     ),
   },
+  NewWebhook: {
+    path: 'settings/other-systems/new-webhook',
+    title: 'New webhook',
+    audience: 'admin',
+    parent: 'OtherSystems',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/integrations/screens/NewWebhookScreen'))
+          .NewWebhookScreen,
+    ),
+  },
+  Webhook: {
+    path: 'settings/other-systems/webhooks/:webhookId',
+    title: 'Webhook',
+    audience: 'admin',
+    parent: 'OtherSystems',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/integrations/screens/WebhookScreen'))
+          .WebhookScreen,
+    ),
+  },
+  EditWebhook: {
+    path: 'settings/other-systems/webhooks/:webhookId/edit',
+    title: 'Edit webhook',
+    audience: 'admin',
+    parent: 'OtherSystems',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/integrations/screens/EditWebhookScreen'))
+          .EditWebhookScreen,
+    ),
+  },
   Customers: {
     path: 'settings/customers',
     title: 'Customers',

@@ -45,7 +45,7 @@ function receiversOf(db: OrgDatabase, type: WebhookEvent): Promise<Receiver[]> {
     .execute();
 }
 
-/** Returns the deliveries' ids. */
+/** One for each receiver and piece of news. Returns their ids. */
 export async function queueDeliveries(
   db: OrgDatabase,
   receivers: readonly Receiver[],

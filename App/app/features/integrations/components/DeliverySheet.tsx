@@ -7,7 +7,6 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useFormatTime, useOnline } from '@app/data';
-import { useCopy } from '@app/hooks/useCopy';
 
 import { DeliveryRow } from './DeliveryRow';
 
@@ -23,7 +22,6 @@ export function DeliverySheet({
   const { id, tries, lastTriedAt, nextTryAt } = delivery;
   const backend = useBackend();
   const online = useOnline();
-  const copy = useCopy();
   const formatTime = useFormatTime();
 
   async function sendAgain(): Promise<void> {
@@ -49,13 +47,7 @@ export function DeliverySheet({
           'It keeps its ID, so a receiver that already has it can ignore the repeat.',
         )}
       >
-        <Row
-          kind="action"
-          icon="content-copy"
-          label={i18n.t('Copy its ID')}
-          detail={id}
-          onPress={() => copy(i18n.t('Delivery ID'), id)}
-        />
+        <Row label={i18n.t('Delivery ID')} detail={id} />
         <Row
           kind="action"
           icon="send-outline"

@@ -55,7 +55,7 @@ export function WebhookForm({ webhook, send }: WebhookFormProps): ReactElement {
 
   return (
     <SettingsEditor
-      title={webhook ? i18n.t('Edit webhook') : i18n.t('Add a webhook')}
+      title={webhook ? i18n.t('Edit webhook') : i18n.t('New webhook')}
       form={form}
     >
       {editor => (
@@ -89,7 +89,10 @@ export function WebhookForm({ webhook, send }: WebhookFormProps): ReactElement {
             ))}
             {fieldState.error?.message && (
               <View style={styles.error}>
-                <InlineMessage tone="wrong" message={fieldState.error.message} />
+                <InlineMessage
+                  tone="wrong"
+                  message={fieldState.error.message}
+                />
               </View>
             )}
           </Group>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { i18n, type Webhook } from '@stowshot/data';
+import { i18n, LIMITS, type Webhook } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Group } from '@app/components/Group';
@@ -57,7 +57,8 @@ export function WebhooksGroup({
     <Group
       label={i18n.t('Webhooks')}
       footer={i18n.t(
-        'A webhook tells another system at once when a shipment is submitted, has an exception or gets a report.',
+        'A webhook tells another system at once when a shipment is submitted, has an exception or gets a report. You can have {most, number}.',
+        { most: LIMITS.webhooks },
       )}
     >
       {webhooks.map(webhook => (
@@ -75,8 +76,8 @@ export function WebhooksGroup({
       <Row
         kind="action"
         icon="plus"
-        label={i18n.t('Add a webhook')}
-        disabled={!online}
+        label={i18n.t('New webhook')}
+        disabled={!online || webhooks.length >= LIMITS.webhooks}
         onPress={() => navigation.navigate('NewWebhook')}
       />
     </Group>

@@ -33,9 +33,10 @@ export function NewWebhookScreen({
       {secret ? (
         <Screen
           title={i18n.t('Webhook added')}
+          back={false}
           actions={
             <Button
-              kind="secondary"
+              kind="plain"
               label={i18n.t('Done')}
               onPress={() => navigation.replace('Webhook', { webhookId: id })}
             />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { i18n } from '@stowshot/data';
@@ -7,28 +8,45 @@ import { Screen } from '@app/components/Screen';
 import { useOutage, useServerData } from '@app/data';
 import { OfflineNote } from '@app/features/settings/components/OfflineNote';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { useRefreshEvery } from '@app/hooks/useRefreshEvery';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
 import { ApiKeysGroup } from '../components/ApiKeysGroup';
+import { WebhooksGroup } from '../components/WebhooksGroup';
+
+const PAUSE_MS = 15_000;
 
 export function OtherSystemsScreen(): ReactElement {
   const onDesk = useWidthClass() === 'desk';
   const outage = useOutage();
-  const { data: keys, ...fetching } = useServerData('listApiKeys', {});
+  const keys = useServerData('listApiKeys', {});
+  const webhooks = useServerData('listWebhooks', {});
+  const { loading, problem } = keys.data ? webhooks : keys;
+  // The state of the deliveries changes by itself.
+  useRefreshEvery(
+    useIsFocused() && webhooks.data?.items.length ? PAUSE_MS : null,
+    webhooks.refresh,
+  );
+
+  async function refresh(): Promise<void> {
+    await Promise.all([keys.refresh(), webhooks.refresh()]);
+  }
+
   return (
     <SettingsPage name="OtherSystems">
       <Screen
         title={i18n.t('Other systems')}
         back={!onDesk}
-        onRefresh={fetching.refresh}
+        onRefresh={refresh}
       >
-        {keys ? (
+        {keys.data && webhooks.data ? (
           <>
             <OfflineNote />
-            <ApiKeysGroup keys={keys.items} />
+            <ApiKeysGroup keys={keys.data.items} />
+            <WebhooksGroup webhooks={webhooks.data.items} />
           </>
         ) : (
-          <FetchState {...fetching} outage={outage} />
+          <FetchState {...{ outage, loading, problem, refresh }} />
         )}
       </Screen>
     </SettingsPage>
