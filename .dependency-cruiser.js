@@ -67,6 +67,7 @@ export default {
       '^App/app/(redux/|data/(?!operations?/|clock/stamp))',
     ),
     ...featuresInOrder('App/app/features', [
+      'language',
       'directory',
       'photos',
       'tagKinds',

@@ -63,7 +63,10 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/exhaustive-deps': [
+        'error',
+        { additionalHooks: '^useWorded$' },
+      ],
     },
   },
   {
@@ -71,6 +74,7 @@ export default defineConfig(
     ignores: [
       'App/app/components/Image/Image.tsx',
       'App/app/components/Modal/Modal.tsx',
+      'App/app/language/hooks.tsx',
     ],
     rules: {
       'no-restricted-imports': [
@@ -86,6 +90,12 @@ export default defineConfig(
           importNames: ['Modal'],
           message:
             'Use @app/components/Modal. On iOS this one never shows if another is up or leaving.',
+        },
+        {
+          name: 'react',
+          importNames: ['memo'],
+          message:
+            'Use @app/language. This one would keep the words of the last language.',
         },
       ],
     },

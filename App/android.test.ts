@@ -5,6 +5,8 @@ import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { expect, test } from 'vitest';
 
+import { LANGUAGES, languageTag } from '@stowshot/data';
+
 import app from './package.json';
 
 const ROOT = path.resolve(import.meta.dirname, '..');
@@ -122,3 +124,26 @@ test('every resource that the Kotlin names exists', () => {
     expect.arrayContaining(inKotlin(/\bR\.(\w+\.\w+)/g)),
   );
 });
+
+test('the system offers each language for the app', () => {
+  const config = manifest.application.localeConfig.slice(1);
+  expect(found(`${MAIN}/res/${config}.xml`, /android:name="(.+?)"/g)).toEqual(
+    LANGUAGES.map(languageTag),
+  );
+});
+
+test.each(LANGUAGES.filter(language => language !== 'en'))(
+  'every string is translated into %s',
+  language => {
+    const parts = languageTag(language).split('-');
+    const folder = parts.length > 1 ? ['b', ...parts].join('+') : language;
+    const translated = `${MAIN}/res/values-${folder}/strings.xml`;
+    const english = `${MAIN}/res/values/strings.xml`;
+    const translatable = /<string name="(\w+)">/g;
+    expect(found(translated, translatable)).toEqual(
+      found(english, translatable),
+    );
+    for (const text of found(translated, />(.+)<\/string/g))
+      expect(found(english, />(.+)<\/string/g)).not.toContain(text);
+  },
+);

@@ -5,6 +5,8 @@ import path from 'node:path';
 import plist from 'plist';
 import { expect, test } from 'vitest';
 
+import { LANGUAGES, languageTag } from '@stowshot/data';
+
 import app from './package.json';
 
 const at = file => path.join(import.meta.dirname, 'ios', file);
@@ -74,3 +76,28 @@ test('the app and its pods are built for one iOS, which every library supports',
   expect(needs).not.toEqual([]);
   expect(Math.max(...needs)).toBeLessThanOrEqual(Number(oldest));
 });
+
+test.each(LANGUAGES.map(languageTag))(
+  'every permission is explained in %s, in a file that Xcode copies',
+  tag => {
+    const file = `Stowshot/${tag}.lproj/InfoPlist.strings`;
+    const texts = [...read(file).matchAll(/^"(\w+)" = "([^"]+)";$/gm)];
+    expect(texts.map(([, key]) => key)).toEqual(
+      Object.keys(info).filter(key => key.endsWith('UsageDescription')),
+    );
+    for (const [, key, text] of texts)
+      expect(text === info[key], key).toBe(tag === 'en');
+
+    const listAfter = opening =>
+      found(project, new RegExp(`${opening}[^(]+\\(([^)]+)`, 'g'))[0];
+    const idOf = fields => new RegExp(`(\\w+) = {${fields}`).exec(project)[1];
+    const group = idOf('\\s+isa = PBXVariantGroup');
+    expect(listAfter('knownRegions')).toMatch(new RegExp(`\\b${tag}"?,`));
+    expect(listAfter('PBXVariantGroup;')).toContain(
+      idOf(`.* path = "?${file}`),
+    );
+    expect(listAfter('PBXResourcesBuildPhase;')).toContain(
+      idOf(`.* fileRef = ${group}`),
+    );
+  },
+);

@@ -24,7 +24,7 @@ const projectFor = platform => ({
     '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@[^/]+/|@)?react-native|@noble|@react-navigation|@reduxjs|react-redux|csv-stringify|exifreader|immer|uuid)',
+    'node_modules/(?!(@[^/]+/|@)?react-native|@formatjs|@noble|@react-navigation|@reduxjs|react-redux|csv-stringify|exifreader|immer|uuid)',
     // Two megabytes of plain JavaScript.
     'Renderer/implementations',
     // Node loads it as it is.

@@ -7,6 +7,7 @@ import { type CreateBackend, SyncManager, useIsShared } from '@app/data';
 import { type Device, DeviceContext } from '@app/device';
 import { RecognitionDownloader } from '@app/features/reading/RecognitionDownloader';
 import { PowerManager } from '@app/features/uploads/PowerManager';
+import { useLanguage } from '@app/language';
 import { Navigation } from '@app/navigation/Navigation';
 import { StoreProvider } from '@app/redux/StoreProvider';
 
@@ -24,6 +25,7 @@ function CrewManagerIfShared(): ReactElement {
 }
 
 export function App({ device, createBackend }: AppProps): ReactElement {
+  useLanguage();
   return (
     <DeviceContext value={device}>
       <UiProvider>

@@ -8,6 +8,7 @@ import { network } from '../common/network';
 import { camera } from './camera/camera';
 import { documents } from './documents/documents';
 import { gallery } from './gallery';
+import { languages } from './languages';
 import { locator } from './locator';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
@@ -28,6 +29,7 @@ export const device: Device = {
   camera,
   documents,
   gallery,
+  languages,
   locator,
   network,
   photoCache,

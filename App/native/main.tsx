@@ -1,6 +1,7 @@
 // Hermes has no crypto, which ids are made from, and React Native's URL neither checks nor normalises.
 import 'react-native-get-random-values';
 import 'react-native-url-polyfill/auto';
+import './pluralRules';
 
 import { AppRegistry } from 'react-native';
 import type { ReactElement } from 'react';

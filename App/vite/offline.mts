@@ -4,7 +4,14 @@ import { VitePWA } from 'vite-plugin-pwa';
 // By path, because Node loads a config's packages itself and cannot run TypeScript.
 import { BRAND } from '../../Data/lib/brand.ts';
 import { PHOTO_CACHES } from '../web/cachedSizes.mts';
+import { LANGUAGE_CACHE } from '../web/languageFiles.mts';
 import { EARLIER_FILES } from '../web/versions/earlierFilesCache.mts';
+import { KEEPER, languages, ON_DEMAND } from './languages.mts';
+
+/** Offline, a file that was never fetched is no fault of the worker's. */
+const failQuietly = {
+  handlerDidError: () => Promise.resolve(Response.error()),
+};
 
 const MANIFEST_LINK = /<link rel="manifest".*?>/;
 
@@ -24,6 +31,7 @@ const spareVisitors: Plugin = {
  * web/versions starts the service worker, and offers each new version.
  */
 export function offline(): Plugin[] {
+  const { isOnDemand, ...listLanguages } = languages();
   const installable = VitePWA({
     registerType: 'prompt',
     injectRegister: false,
@@ -49,10 +57,19 @@ export function offline(): Plugin[] {
       globPatterns: ['**/*.{html,js,mjs,css,woff2,svg}'],
       // Only an admin who chooses a time zone needs the world's cities.
       globIgnores: ['assets/cities-*.js'],
+      manifestTransforms: [
+        files => ({ manifest: files.filter(({ url }) => !isOnDemand(url)) }),
+      ],
+      importScripts: [KEEPER],
       maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
       navigateFallbackDenylist: [/^\/(api|shared)\//],
       clientsClaim: true,
       runtimeCaching: [
+        {
+          urlPattern: ON_DEMAND,
+          handler: 'CacheFirst',
+          options: { cacheName: LANGUAGE_CACHE, plugins: [failQuietly] },
+        },
         {
           // For a tab that still runs an earlier version. Only switchVersion.ts fills this cache.
           urlPattern: /\/assets\/.+\.(m?js|css|woff2|svg)$/,
@@ -68,14 +85,11 @@ export function offline(): Plugin[] {
           options: {
             cacheName,
             expiration: { maxEntries, purgeOnQuotaError: true },
-            // Offline, a photo that was never shown is no fault of the worker's.
-            plugins: [
-              { handlerDidError: () => Promise.resolve(Response.error()) },
-            ],
+            plugins: [failQuietly],
           },
         })),
       ],
     },
   });
-  return [...installable, spareVisitors];
+  return [listLanguages, ...installable, spareVisitors];
 }

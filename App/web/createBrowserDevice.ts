@@ -8,6 +8,7 @@ import { copyComingText } from './clipboard';
 import { documents } from './documents';
 import { createEvictionWarning } from './eviction/createEvictionWarning';
 import { gallery } from './gallery';
+import { languages } from './languages';
 import { locator } from './locator';
 import { NoticeHost } from './NoticeHost';
 import { photoCache } from './photoCache';
@@ -33,6 +34,7 @@ export function createBrowserDevice(): Device {
     camera: createCamera(),
     documents,
     gallery,
+    languages,
     locator,
     network,
     photoCache,

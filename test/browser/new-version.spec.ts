@@ -33,6 +33,21 @@ const offer = (page: Page) => words(page, 'A new version is ready');
 const versionOf = (page: Page) =>
   page.locator('script[type=module]').getAttribute('src');
 
+/** As a change in the browser's settings would. */
+async function setBrowserLanguage(page: Page, tag: string) {
+  await page.evaluate(
+    value => {
+      Object.defineProperty(navigator, 'languages', {
+        value,
+        configurable: true,
+      });
+      dispatchEvent(new Event('languagechange'));
+    },
+    [tag],
+  );
+  await expect(page.locator('html')).toHaveAttribute('lang', tag);
+}
+
 test('each tab takes a new version when its person chooses, and loses nothing', async ({
   page,
   context,
@@ -46,6 +61,8 @@ test('each tab takes a new version when its person chooses, and loses nothing', 
   await signIn(page, org.operator, `/shipments/${shipment.id}`);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   const oldVersion = await versionOf(page);
+  await setBrowserLanguage(page, 'pl');
+  await setBrowserLanguage(page, 'en');
   const other = await context.newPage();
   await blockTextReader(other);
   await other.goto('/shipments/new');
@@ -123,6 +140,9 @@ test('each tab takes a new version when its person chooses, and loses nothing', 
     await expect(words(other, 'Half typed')).toBeVisible();
     expect(await versionOf(other)).toBe(await versionOf(page));
   });
+
+  await test.step('a language that was used before has come with the new version', () =>
+    setBrowserLanguage(other, 'pl'));
 });
 
 testOnNewDevice.describe(() => {

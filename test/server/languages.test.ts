@@ -45,6 +45,13 @@ test.each([
   expect(headers.get('vary')).toContain('Accept-Language');
 });
 
+test('the address of a download can name the language', async () => {
+  const { headers } = await fetch(`${server.url}/api/nowhere?language=vi`, {
+    headers: { 'accept-language': 'pl' },
+  });
+  expect(headers.get('content-language')).toBe('vi');
+});
+
 test('what a schema and zod itself say follows the request', async () => {
   const fieldsIn = async wish =>
     (

@@ -12,6 +12,7 @@ const SESSION_CALLS: CallName[] = [
   'checkIn',
   'getMe',
   'listChanges',
+  'setWorkerLanguage',
   'unlockDevice',
 ];
 

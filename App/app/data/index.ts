@@ -22,6 +22,12 @@ export * from './hooks/useShipment';
 export * from './hooks/useShipmentCounts';
 export * from './hooks/useShipmentList';
 export * from './hooks/useShipmentSteps';
+export * from './language/selectors';
+export {
+  deviceLanguageChosen,
+  pinAsked,
+  workerLanguagesChosen,
+} from './language/slice';
 export { selectPhotos, selectPhotosOf, selectSuccessor } from './local/photos';
 export {
   selectFrozenSteps,

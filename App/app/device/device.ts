@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Camera } from './camera';
 import type { Documents } from './documents';
 import type { Gallery } from './gallery';
+import type { Languages } from './languages';
 import type { Locator } from './locator';
 import type { Network } from './network';
 import type { PhotoCache, PhotoFiles } from './pictures';
@@ -23,6 +24,7 @@ export interface Device {
   camera: Camera;
   documents: Documents;
   gallery: Gallery;
+  languages: Languages;
   locator: Locator;
   network: Network;
   photoCache: PhotoCache;

@@ -3,6 +3,7 @@ export type * from './device';
 export { DeviceContext, useDevice } from './DeviceContext';
 export type * from './documents';
 export type * from './gallery';
+export type * from './languages';
 export type * from './locator';
 export type * from './network';
 export type * from './pictures';

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type DefaultValues,
@@ -10,6 +11,8 @@ import {
 import type * as z from 'zod';
 
 import { ProblemError } from '@stowshot/data';
+
+import { useLanguage } from '@app/language';
 
 export interface ServerFormOptions<Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
@@ -44,6 +47,15 @@ export function useServerForm<
     mode,
     defaultValues: defaultValues as DefaultValues<Values>,
   });
+
+  // A complaint is kept as words, so the schema makes its own again. The server's have no type, and stay.
+  const language = useLanguage();
+  const { getValues, getFieldState, trigger } = form;
+  useEffect(() => {
+    const names = Object.keys(getValues()) as FieldPath<Values>[];
+    const atFault = names.filter(name => getFieldState(name).error?.type);
+    if (atFault.length > 0) void trigger(atFault);
+  }, [language, getValues, getFieldState, trigger]);
 
   function changedOf(values: Parsed): Partial<Parsed> {
     const before = schema.safeParse(form.formState.defaultValues).data;

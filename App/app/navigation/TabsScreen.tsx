@@ -14,6 +14,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useWidthClass } from '@app/hooks/useWidthClass';
+import { useLanguage } from '@app/language';
 import { makeStyles, size, space } from '@app/theme';
 
 import { ScreenBoundary } from './ScreenBoundary';
@@ -26,6 +27,7 @@ const Tabs = createBottomTabNavigator();
 export function TabsScreen(): ReactElement {
   const onDesk = useWidthClass() === 'desk';
   const currentLink = useRef<View>(null);
+  useLanguage();
   return (
     <>
       {Platform.OS === 'web' && !onDesk && (

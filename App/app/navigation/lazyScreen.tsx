@@ -1,5 +1,7 @@
 import { type ComponentType, lazy, type ReactElement, useState } from 'react';
 
+import { useLanguage } from '@app/language';
+
 export interface LazyScreen<Props> {
   (props: Props): ReactElement;
   preload: () => Promise<unknown>;
@@ -17,6 +19,8 @@ export function lazyScreen<Props extends object>(
   function Screen(props: Props): ReactElement {
     // Chosen once: swapping one for the other would lose the screen's state.
     const [Component] = useState<ComponentType<Props>>(() => loaded ?? Waiting);
+    // The navigator shields a screen from what is redrawn above it.
+    useLanguage();
     return <Component {...props} />;
   }
   return Object.assign(Screen, { preload });

@@ -1,15 +1,19 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { matchLanguage } from '@stowshot/data';
+
 import type { CreateBackend } from '@app/data/connection';
+import { followLanguage } from '@app/data/language/followLanguage';
 import { useDevice } from '@app/device';
+import { speak } from '@app/language';
 
 import { type AppStore, openStore } from './openStore';
 import { serverCache } from './serverCache';
 
 interface Props {
   createBackend: CreateBackend;
-  /** Shown while the device's stored data is read. */
+  /** Shown while the device's stored data is read, and the language fetched. */
   loading: ReactNode;
   children: ReactNode;
 }
@@ -25,19 +29,31 @@ export function StoreProvider({
 
   useEffect(() => {
     const opening = openStore(device, createBackend);
-    opening.then(setOpened, (cause: unknown) =>
-      setOpened(
-        new Error('The data stored on this device could not be read', {
-          cause,
-        }),
-      ),
+    const { languages } = device;
+    const mounted = new AbortController();
+    opening.then(
+      async store => {
+        if (mounted.signal.aborted) return;
+        await followLanguage(store, languages, mounted.signal);
+        setOpened(store);
+      },
+      (cause: unknown) => {
+        void speak(matchLanguage(languages.preferred()), languages);
+        setOpened(
+          new Error('The data stored on this device could not be read', {
+            cause,
+          }),
+        );
+      },
     );
-    // Each reply that no screen shows any more has a timer, which would keep the store alive.
-    return () =>
-      void opening.then(
+    return () => {
+      mounted.abort();
+      // Each reply that no screen shows any more has a timer, which would keep the store alive.
+      opening.then(
         store => store.dispatch(serverCache.util.resetApiState()),
         () => undefined,
       );
+    };
   }, [device, createBackend]);
 
   if (opened instanceof Error) throw opened;

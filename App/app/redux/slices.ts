@@ -7,6 +7,7 @@ import type {
 
 import { crewSlice } from '@app/data/crew/slice';
 import { visitSlice } from '@app/data/crew/visitSlice';
+import { languageSlice, pinAskedSlice } from '@app/data/language/slice';
 import { outboxSlice } from '@app/data/outbox/slice';
 import { RECORD_TABLES, recordsSlice } from '@app/data/records/slice';
 import { sessionSlice } from '@app/data/session/slice';
@@ -22,7 +23,9 @@ import type { Services } from './services';
 export const reducers = {
   capture: captureSlice.reducer,
   crew: crewSlice.reducer,
+  language: languageSlice.reducer,
   outbox: outboxSlice.reducer,
+  pinAsked: pinAskedSlice.reducer,
   records: recordsSlice.reducer,
   serverCache: serverCache.reducer,
   session: sessionSlice.reducer,
@@ -40,6 +43,7 @@ export const PERSISTED: readonly {
 }[] = [
   { name: 'capture', tables: [] },
   { name: 'crew', tables: ['passes'] },
+  { name: 'language', tables: [] },
   { name: 'outbox', tables: ['entries'] },
   { name: 'records', tables: RECORD_TABLES },
   { name: 'session', tables: [] },

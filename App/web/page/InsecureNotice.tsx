@@ -1,9 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+
+import { matchLanguage } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { UiProvider } from '@app/components/UiProvider';
+import { speak, useLanguage } from '@app/language';
+
+import { languages } from '../languages';
 
 export function InsecureNotice(): ReactElement {
+  useLanguage();
+  useEffect(
+    () => void speak(matchLanguage(languages.preferred()), languages),
+    [],
+  );
   return (
     <UiProvider>
       <EmptyState

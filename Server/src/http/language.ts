@@ -4,9 +4,14 @@ import { knownLanguage, type Language, LANGUAGES } from '@stowshot/data';
 
 import { inLanguage } from '../language';
 
-/** By Accept-Language. English is listed first, and so answers a request that has no wish. */
+/** By Accept-Language, where English answers a request that has no wish. A download, which takes no header, adds `?language=`. */
 export function languageOf(request: Request): Language {
-  return knownLanguage(request.acceptsLanguages(...LANGUAGES) || null) ?? 'en';
+  const { language } = request.query;
+  return (
+    LANGUAGES.find(known => known === language) ??
+    knownLanguage(request.acceptsLanguages(...LANGUAGES) || null) ??
+    'en'
+  );
 }
 
 export const speakCallersLanguage: RequestHandler = (

@@ -109,6 +109,7 @@ export const ICON_NAMES = [
   'text-short',
   'ticket-confirmation-outline',
   'train-car-container',
+  'translate',
   'trash-can-outline',
   'tray-arrow-down',
   'truck',

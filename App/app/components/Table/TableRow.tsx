@@ -1,7 +1,8 @@
-import { memo, type ReactElement, type Ref, useMemo } from 'react';
+import { type ReactElement, type Ref, useMemo } from 'react';
 import { Platform, type Role, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@app/components/Touchable';
+import { memo } from '@app/language';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { type Column, placeOf } from './columns';

@@ -6,6 +6,7 @@ import {
   type CallOptions,
   type Endpoint,
   endpoints,
+  i18n,
   ProblemError,
   type Reply,
 } from '@stowshot/data';
@@ -72,6 +73,7 @@ export async function exchange<Name extends CallName>(
       ...request,
       headers: {
         ...request.headers,
+        'Accept-Language': i18n.language,
         'Idempotency-Key': idempotencyKey,
         'On-Behalf-Of': onBehalfOf,
         'Done-At': doneAt,

@@ -7,6 +7,7 @@ import { useAppInView } from '@app/hooks/useAppInView';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { useCheckIns } from './hooks/useCheckIns';
+import { useCrewLanguages } from './hooks/useCrewLanguages';
 
 const LOOK_EVERY_MS = 5000;
 
@@ -17,6 +18,7 @@ export function CrewManager(): null {
   const inView = useAppInView();
   const isVisitOver = useStoreSelector(selectIsVisitOver);
   useCheckIns();
+  useCrewLanguages();
 
   useEffect(
     () => device.watchActivity?.(() => dispatch(noteActivity())),

@@ -11,6 +11,8 @@ import { BrandPanel } from './BrandPanel';
 
 interface AccountFrameProps {
   title: string;
+  /** A small control at the end of the title's line. */
+  besideTitle?: ReactNode;
   lead?: string;
   /** Other ways on, under the form. */
   links?: Action[];
@@ -20,6 +22,7 @@ interface AccountFrameProps {
 /** The frame of every screen that comes before the tabs: the brand, above or beside one short form. */
 export function AccountFrame({
   title,
+  besideTitle,
   lead,
   links = [],
   children,
@@ -42,12 +45,16 @@ export function AccountFrame({
         >
           <View style={[styles.column, sideBySide && styles.narrow]}>
             <View style={styles.words}>
-              <Text
-                variant={width === 'phone' ? 'title' : 'largeTitle'}
-                heading={1}
-              >
-                {title}
-              </Text>
+              <View style={styles.titleLine}>
+                <Text
+                  style={styles.title}
+                  variant={width === 'phone' ? 'title' : 'largeTitle'}
+                  heading={1}
+                >
+                  {title}
+                </Text>
+                {besideTitle}
+              </View>
               {!!lead && (
                 <Text variant="callout" color="muted">
                   {lead}
@@ -92,5 +99,7 @@ const useStyles = makeStyles(({ colors }) => ({
   column: { width: '100%', gap: space.lg },
   narrow: { maxWidth: size.dialog },
   words: { gap: space.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));

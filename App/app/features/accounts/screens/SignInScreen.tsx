@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { endpoints } from '@stowshot/data';
@@ -6,9 +7,12 @@ import { Banner } from '@app/components/Banner';
 import { PasswordField } from '@app/components/PasswordField';
 import { FormField } from '@app/components/TextField';
 import { selectOthersWork, startSession } from '@app/data';
+import { DeviceLanguageButton } from '@app/features/language/DeviceLanguageButton';
+import { MissingLanguageBanner } from '@app/features/language/MissingLanguageBanner';
 import { WaitingWorkBanners } from '@app/features/uploads/components/WaitingWorkBanners';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { space } from '@app/theme';
 
 import { serverUrlSchema } from '../addresses';
 import { AccountForm } from '../components/AccountForm';
@@ -54,6 +58,7 @@ export function SignInScreen({
   return (
     <AccountFrame
       title="Sign in"
+      besideTitle={<DeviceLanguageButton style={styles.language} />}
       links={[
         { label: 'Forgot password?', onPress: () => leaveFor('Reset') },
         { label: 'Create account', onPress: () => leaveFor('SignUp') },
@@ -68,6 +73,7 @@ export function SignInScreen({
       ]}
     >
       {ending && ending !== 'requested' && <Banner message={ENDINGS[ending]} />}
+      <MissingLanguageBanner />
       <WaitingWorkBanners work={waitingWork} />
       <AccountForm form={form} submitLabel="Sign in">
         <ServerField {...form.field('serverUrl')} />
@@ -77,3 +83,8 @@ export function SignInScreen({
     </AccountFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its label lines up with the fields' edge, and its height adds nothing to the title's.
+  language: { marginRight: -space.md, marginVertical: -space.sm },
+});

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { CallInput, ListPreview, Problem } from '@stowshot/data';
+import type { CallInput, Language, ListPreview, Problem } from '@stowshot/data';
 
 import { useBackend, useOnline } from '@app/data';
 import { useSettled } from '@app/hooks/useSettled';
+import { useLanguage } from '@app/language';
 import { problemOf } from '@app/utils/problemOf';
 
 export type ListRequest = CallInput<'previewList'>;
@@ -21,15 +22,18 @@ export interface PreviewState {
 export function useListPreview(request: ListRequest | undefined): PreviewState {
   const backend = useBackend();
   const online = useOnline();
+  const language = useLanguage();
   const asked = useSettled(request);
   const [answer, setAnswer] = useState<{
     to: ListRequest;
+    /** The server words the preview's notes. */
+    language: Language;
     problem?: Problem;
   }>();
   const [last, setLast] = useState<{ of: ListRequest; preview: ListPreview }>();
   // A reply that is under way at a refresh may be out of date too.
   const [round, setRound] = useState(0);
-  const answered = answer?.to === asked;
+  const answered = answer?.to === asked && answer?.language === language;
 
   useEffect(() => {
     if (!asked || !online || answered) return;
@@ -39,15 +43,15 @@ export function useListPreview(request: ListRequest | undefined): PreviewState {
       preview => {
         if (signal.aborted) return;
         setLast({ of: asked, preview });
-        setAnswer({ to: asked });
+        setAnswer({ to: asked, language });
       },
       (error: unknown) => {
         if (!signal.aborted)
-          setAnswer({ to: asked, problem: problemOf(error) });
+          setAnswer({ to: asked, language, problem: problemOf(error) });
       },
     );
     return () => wish.abort();
-  }, [backend, online, asked, answered, round]);
+  }, [backend, online, asked, answered, language, round]);
 
   const current = answer?.to === request ? answer : undefined;
   const isSameList =

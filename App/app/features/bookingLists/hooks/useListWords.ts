@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   LIST_FIELDS,
   type ListTags,
@@ -18,6 +16,7 @@ import {
   useSiteClocks,
   useSites,
 } from '@app/data';
+import { useWorded } from '@app/language';
 
 export interface ListWords {
   tags: ListTags;
@@ -29,7 +28,7 @@ export interface ListWords {
 /** How the fields of a list, and their values, are shown. */
 export function useListWords(): ListWords {
   const steps = useAllSteps();
-  const tags = useMemo(() => listTagsOf(steps), [steps]);
+  const tags = useWorded(() => listTagsOf(steps), [steps]);
   const filings = [...useCustomers(), ...useSites()];
   const masterName = useMasterName();
   const clockAt = useSiteClocks();

@@ -1,5 +1,4 @@
 import {
-  memo,
   type ReactElement,
   type RefObject,
   useEffect,
@@ -14,6 +13,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import type { CameraAbilities, CameraControls } from '@app/device';
+import { memo } from '@app/language';
 import { makeStyles, radius, size } from '@app/theme';
 
 const FOCUS_MARK_MS = 900;

@@ -1,10 +1,11 @@
-import { memo, type ReactElement, type RefObject, useState } from 'react';
+import { type ReactElement, type RefObject, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import type { CameraAbilities, CameraControls } from '@app/device';
+import { memo } from '@app/language';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 const ZOOM_STEP = 1.5;

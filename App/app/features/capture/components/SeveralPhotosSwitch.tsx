@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { severalPhotosSwitched } from '@app/features/camera/slice';
+import { memo } from '@app/language';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { makeStyles, radius, size, space } from '@app/theme';
 

@@ -4,8 +4,11 @@ import { v7 as newId } from 'uuid';
 
 import {
   columnsOfStep,
+  i18n,
   isNameFree,
   isNumberKind,
+  knownLanguage,
+  LANGUAGES,
   LIMITS,
   mostPhotosPerRow,
   PAPER_SIZES,
@@ -32,6 +35,8 @@ import {
   useOrganisation,
   useTemplates,
 } from '@app/data';
+import { LanguageRow } from '@app/features/language/LanguageRow';
+import { nameOfLanguage } from '@app/features/language/LanguageSheet';
 import {
   CrossingSheet,
   type FieldWording,
@@ -55,22 +60,25 @@ function startingFields(steps: readonly Step[]): TemplateFields {
     header: '',
     layout: 'columns',
     paper: 'a4',
+    language: i18n.language,
     columns: numbers.slice(0, LIMITS.reportColumns).map(item => item.id),
     photosPerRow: 2,
     runOnSubmit: false,
   };
 }
 
-/** A record that a device stored long ago has no layout or paper. One that this version does not know stays unticked. */
+/** A record that a device stored long ago has no layout, paper or language. One that this version does not know stays unticked. */
 function fieldsOf({
   layout = 'columns',
   paper = 'a4',
+  language = 'en',
   ...template
 }: ReportTemplate): TemplateFields {
   return {
     ...template,
     layout: REPORT_LAYOUTS.find(known => known === layout),
     paper: PAPER_SIZES.find(known => known === paper),
+    language: knownLanguage(language),
   };
 }
 
@@ -83,6 +91,10 @@ function wordingOf(steps: readonly Step[]): FieldWording<TemplateFields> {
       show: (layout = 'columns') => spellOut(layout),
     },
     paper: { label: 'Paper', show: (paper = 'a4') => spellOut(paper) },
+    language: {
+      label: i18n.t('Language'),
+      show: (language = 'en') => nameOfLanguage(language),
+    },
     columns: {
       label: 'Columns',
       show: ids =>
@@ -135,6 +147,7 @@ export function TemplateForm({
   const { field: onSubmit } = useController({ control, name: 'runOnSubmit' });
   const { field: layout } = useController({ control, name: 'layout' });
   const { field: paper } = useController({ control, name: 'paper' });
+  const { field: language } = useController({ control, name: 'language' });
   const photosPerRow = photosAbreast({
     layout: layout.value,
     photosPerRow: perRow.value,
@@ -187,6 +200,17 @@ export function TemplateForm({
               placeholder={reportTitle('')}
               hint="The title on the first page."
               onSubmitEditing={editor.save}
+            />
+          </Group>
+          <Group
+            footer={i18n.t(
+              'Its reports are in this language, and so are the mails that bring them to customers. Your own step and tag names stay as they are.',
+            )}
+          >
+            <LanguageRow
+              choices={LANGUAGES}
+              value={language.value}
+              onChange={language.onChange}
             />
           </Group>
           <TemplateChoice

@@ -23,6 +23,8 @@ import {
   useUser,
 } from '@app/data';
 import { roleWords } from '@app/features/accounts/roles';
+import { MissingLanguageBanner } from '@app/features/language/MissingLanguageBanner';
+import { WorkerLanguageRow } from '@app/features/language/WorkerLanguageRow';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { describeOutbox } from '@app/features/uploads/describe';
 import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
@@ -100,6 +102,7 @@ export function SettingsList({
       aboveTitle={<WorkerBar />}
       actions={hasUploads && <UploadsButton />}
     >
+      <MissingLanguageBanner inset />
       {!isShared && (
         <Group>
           <Row
@@ -119,6 +122,7 @@ export function SettingsList({
             {...linkTo(isShared ? 'ChangePin' : 'Password')}
           />
         )}
+        {isShared && !isAdmin && <WorkerLanguageRow workerId={user.id} />}
         {hasUploads && (
           <Row
             leading={<IconTile name="cloud-upload-outline" />}

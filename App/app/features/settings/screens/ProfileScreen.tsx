@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n, knownLanguage } from '@stowshot/data';
 
 import { useDraftForm } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
@@ -11,6 +11,8 @@ import { useBackend, useHasRole, useSites, useUser } from '@app/data';
 import { NAME_INPUT } from '@app/features/accounts/inputs';
 import { SiteRow } from '@app/features/directory/components/DirectoryRow';
 import { hasChoice } from '@app/features/directory/hasChoice';
+import { LanguageRow } from '@app/features/language/LanguageRow';
+import { OWN_LANGUAGES } from '@app/features/language/LanguageSheet';
 
 import { AccountFacts } from '../components/AccountFacts';
 import { SettingsEditor } from '../components/SettingsEditor';
@@ -24,6 +26,7 @@ export function ProfileScreen(): ReactElement {
     schema: endpoints.updateMe.input,
     defaultValues: {
       displayName: user?.displayName ?? '',
+      language: knownLanguage(user?.language) ?? null,
       homeSiteId: user?.homeSiteId ?? null,
       mailOnException: user?.mailOnException ?? false,
     },
@@ -32,6 +35,7 @@ export function ProfileScreen(): ReactElement {
   });
   useDraftForm('fields', form);
   const { control } = form;
+  const { field: language } = useController({ control, name: 'language' });
   const { field: site } = useController({ control, name: 'homeSiteId' });
   const { field: mail } = useController({ control, name: 'mailOnException' });
   const offersSite =
@@ -49,6 +53,17 @@ export function ProfileScreen(): ReactElement {
                 control={control}
                 name="displayName"
                 onSubmitEditing={editor.save}
+              />
+            </Group>
+            <Group
+              footer={i18n.t(
+                'Stowshot uses it on every device that you sign in to, and in its mails to you.',
+              )}
+            >
+              <LanguageRow
+                choices={OWN_LANGUAGES}
+                value={language.value}
+                onChange={language.onChange}
               />
             </Group>
             {offersSite && (

@@ -3,6 +3,7 @@ import { countOf, evidenceFileName, evidenceUrl } from '@stowshot/data';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend } from '@app/data';
 import { useDevice } from '@app/device';
+import { withLanguage } from '@app/language';
 
 /** Gives the function that downloads a shipment's ZIP. */
 export function useEvidenceExport(id: string): () => void {
@@ -14,7 +15,7 @@ export function useEvidenceExport(id: string): () => void {
     const { reference, photoCount } = await backend.call('getShipment', { id });
     notify(`Downloading a ZIP with ${countOf(photoCount, 'photo')}`, 'accent');
     await documents.saveFromServer(
-      backend.locateFile(evidenceUrl(id)),
+      backend.locateFile(withLanguage(evidenceUrl(id))),
       evidenceFileName(reference),
     );
   }

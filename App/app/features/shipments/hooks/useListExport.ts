@@ -4,6 +4,7 @@ import type { Offer } from '@app/components/ActionSheet';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useTimeZone } from '@app/data';
 import { useDevice } from '@app/device';
+import { withLanguage } from '@app/language';
 
 const FORMATS = {
   xlsx: { path: endpoints.exportWorkbook.path, options: {} },
@@ -37,7 +38,7 @@ export function useListExport(
       if (value) query.append(name, value);
     notify('Downloading the list', 'accent');
     await documents.saveFromServer(
-      backend.locateFile(`/api${path}?${query.toString()}`),
+      backend.locateFile(withLanguage(`/api${path}?${query.toString()}`)),
       exportFileName(new Date().toISOString(), timeZone, format),
     );
   }

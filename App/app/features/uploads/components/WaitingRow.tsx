@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@app/components/Badge';
 import { type Entry, isUpload } from '@app/data';
@@ -6,6 +6,7 @@ import {
   UPLOAD_BADGES,
   UploadBadge,
 } from '@app/features/photos/components/UploadBadge';
+import { memo } from '@app/language';
 
 import { EntryRow } from './EntryRow';
 

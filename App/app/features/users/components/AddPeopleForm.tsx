@@ -6,6 +6,7 @@ import * as z from 'zod';
 import {
   endpoints,
   type FirstPin,
+  i18n,
   isRetryable,
   LIMITS,
   nameErrors,
@@ -19,6 +20,8 @@ import { FormField } from '@app/components/TextField';
 import { useBackend, usePeople, useSites } from '@app/data';
 import { SiteRow } from '@app/features/directory/components/DirectoryRow';
 import { hasChoice } from '@app/features/directory/hasChoice';
+import { LanguageRow } from '@app/features/language/LanguageRow';
+import { OWN_LANGUAGES } from '@app/features/language/LanguageSheet';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { problemOf } from '@app/utils/problemOf';
@@ -32,7 +35,7 @@ const MOST = LIMITS.workersAtOnce;
 const TOO_MANY = `Add at most ${MOST} people at a time`;
 
 const schema = endpoints.addWorkers.input
-  .pick({ lastDay: true, homeSiteId: true })
+  .pick({ lastDay: true, language: true, homeSiteId: true })
   .extend({
     list: z
       .string()
@@ -80,7 +83,12 @@ export function AddPeopleForm({
 
   const form = useServerForm({
     schema,
-    defaultValues: { list: '', lastDay: null, homeSiteId: null },
+    defaultValues: {
+      list: '',
+      lastDay: null,
+      language: null,
+      homeSiteId: null,
+    },
     send,
   });
   useDraftForm('fields', form);
@@ -90,7 +98,7 @@ export function AddPeopleForm({
   const names = found.slice(0, MOST);
   const preview = { names, faults: nameErrors(names, takenNames) };
   const choose =
-    (field: 'lastDay' | 'homeSiteId') =>
+    (field: 'lastDay' | 'language' | 'homeSiteId') =>
     (value: string | null): void =>
       form.setValue(field, value, { shouldDirty: true });
 
@@ -119,6 +127,17 @@ export function AddPeopleForm({
             <LastDayRow
               lastDay={person.lastDay}
               onPress={() => setChoosingDay(true)}
+            />
+          </Group>
+          <Group
+            footer={i18n.t(
+              'A shared device changes to it when they tap their name. They can choose another themselves.',
+            )}
+          >
+            <LanguageRow
+              choices={OWN_LANGUAGES}
+              value={person.language}
+              onChange={choose('language')}
             />
           </Group>
           {hasChoice(sites, person.homeSiteId) && (

@@ -6,6 +6,7 @@ import {
   type FirstPin,
   formatDay,
   hasRole,
+  i18n,
   type Place,
   PROBLEMS,
   type Role,
@@ -20,6 +21,11 @@ import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useBackend, useOnline, useUser } from '@app/data';
+import {
+  LanguageSheet,
+  nameOfLanguage,
+  OWN_LANGUAGES,
+} from '@app/features/language/LanguageSheet';
 
 import { useAdminQuestion } from '../hooks/useAdminQuestion';
 import { useIsPast } from '../hooks/useIsPast';
@@ -78,7 +84,7 @@ export function MemberRow({
   const isPast = useIsPast()(member);
   const mayWork = active && hasRole(member, 'operator') && !isPast;
   const [sheet, setSheet] = useState<
-    'actions' | 'name' | 'lastDay' | keyof Place
+    'actions' | 'name' | 'language' | 'lastDay' | keyof Place
   >();
   const [firstPin, setFirstPin] = useState<FirstPin>();
   const close = (): void => setSheet(undefined);
@@ -167,6 +173,11 @@ export function MemberRow({
               value={displayName}
               onPress={() => setSheet('name')}
             />
+            <Row
+              label={i18n.t('Language')}
+              value={nameOfLanguage(member.language)}
+              onPress={() => setSheet('language')}
+            />
             <LastDayRow lastDay={lastDay} onPress={() => setSheet('lastDay')} />
           </Group>
         )}
@@ -216,6 +227,17 @@ export function MemberRow({
           schema={displayNameSchema}
           note="Their earlier photos take the new name too. For someone else, add a new person."
           send={name => update({ displayName: name }, 'Name saved')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'language' && (
+        <LanguageSheet
+          visible
+          choices={OWN_LANGUAGES}
+          value={member.language}
+          onChoose={language =>
+            closeFor(update({ language }, i18n.t('Language saved')))
+          }
           onClose={close}
         />
       )}

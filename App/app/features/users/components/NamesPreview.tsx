@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { countOf } from '@stowshot/data';
 
@@ -6,6 +6,7 @@ import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
 import { Icon } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
+import { memo } from '@app/language';
 
 // A keystroke changes one row of up to 200.
 const NameRow = memo(function NameRow({

@@ -6,6 +6,7 @@ import { PIN_SLIPS_FILE_NAME, pinSlipsUrl } from '@stowshot/data';
 import { notify } from '@app/components/Notice';
 import { useBackend } from '@app/data';
 import { useDevice } from '@app/device';
+import { withLanguage } from '@app/language';
 import { problemOf } from '@app/utils/problemOf';
 
 /** Hands over the PDF of these people's first PINs or, without ids, of everyone's. */
@@ -21,7 +22,7 @@ export function usePinSlips(ids?: string[]): {
     // Renews a lapsed token, which a download cannot.
     await backend.call('getMe', {});
     const pdf = await documents.download(
-      backend.locateFile(pinSlipsUrl(ids)),
+      backend.locateFile(withLanguage(pinSlipsUrl(ids))),
       PIN_SLIPS_FILE_NAME(),
     );
     // A phone prints from its share sheet. The chosen app reads the file later, so it stays in the cache until sign-out.

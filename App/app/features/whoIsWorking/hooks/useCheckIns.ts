@@ -18,6 +18,7 @@ export function useCheckIns(): void {
   const sites = useSites();
   const { name, timeZone } = useOrganisation() ?? {};
   const self = useStoreSelector(state => state.session.user);
+  const languages = useStoreSelector(state => state.language.unsent);
   const photos = useStoreSelector(selectPhotosHeld);
   const [settled] = useDebounce(photos, COUNT_SETTLES_MS, {
     maxWait: COUNT_DUE_MS,
@@ -41,5 +42,5 @@ export function useCheckIns(): void {
       round.abort();
       clearTimeout(timer);
     };
-  }, [dispatch, online, people, sites, name, timeZone, self, held]);
+  }, [dispatch, online, people, sites, name, timeZone, self, held, languages]);
 }

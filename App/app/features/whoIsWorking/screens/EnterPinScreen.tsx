@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
+import { pinAsked } from '@app/data';
 import { listedWorker } from '@app/data/crew';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useStoreSelector } from '@app/redux';
+import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
 import { PinForm } from '../components/PinForm';
 import { useLeaveWhenIdle } from '../hooks/useLeaveWhenIdle';
@@ -12,10 +13,16 @@ import { useLeaveWhenIdle } from '../hooks/useLeaveWhenIdle';
 export function EnterPinScreen({
   route,
 }: ScreenProps<'EnterPin'>): ReactElement {
-  const worker = useStoreSelector(state =>
-    listedWorker(state.crew, route.params.workerId),
-  );
+  const { workerId } = route.params;
+  const dispatch = useStoreDispatch();
+  const worker = useStoreSelector(state => listedWorker(state.crew, workerId));
   useLeaveWhenIdle();
+
+  // Changes to the worker's language before anything is painted.
+  useLayoutEffect(() => {
+    dispatch(pinAsked(workerId));
+    return () => void dispatch(pinAsked(null));
+  }, [dispatch, workerId]);
 
   return (
     <Screen title={worker?.displayName ?? 'PIN'}>

@@ -10,6 +10,8 @@ import {
 } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { selectEveryonesWork, useOutage } from '@app/data';
+import { DeviceLanguageButton } from '@app/features/language/DeviceLanguageButton';
+import { MissingLanguageBanner } from '@app/features/language/MissingLanguageBanner';
 import { HeldPhotosWarning } from '@app/features/uploads/components/HeldPhotosWarning';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
 import { WaitingWorkBanners } from '@app/features/uploads/components/WaitingWorkBanners';
@@ -87,6 +89,7 @@ export function WhoIsWorkingScreen({
         .filter(Boolean)
         .join(' · ')}
       width="wide"
+      aboveTitle={<DeviceLanguageButton style={styles.language} />}
       search={
         workers.length > MOST_WITHOUT_SEARCH || typed
           ? {
@@ -101,6 +104,7 @@ export function WhoIsWorkingScreen({
       {roster && (
         <OutageBanner message="Work is kept on this device, and is sent later." />
       )}
+      <MissingLanguageBanner inset />
       <HeldPhotosWarning />
       <WaitingWorkBanners inset work={unlisted} />
       {shown.length === 0 && nobody()}
@@ -133,6 +137,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.lg,
   },
+  language: { alignSelf: 'flex-end', marginRight: space.xs },
   place: { padding: space.xs },
   admin: { alignSelf: 'center', marginTop: 'auto', marginBottom: space.lg },
 });

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
@@ -7,6 +7,7 @@ import { type ListedPhoto, useSiteClock } from '@app/data';
 import { PhotoThumb } from '@app/features/photos/components/PhotoThumb';
 import { TileFlag } from '@app/features/photos/components/TileFlag';
 import { usePhotoFlags } from '@app/features/photos/hooks/usePhotoFlags';
+import { memo } from '@app/language';
 import { space } from '@app/theme';
 
 import { photoTime } from '../../photoTime';

@@ -1,6 +1,6 @@
-import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import {
   countOf,
@@ -13,6 +13,7 @@ import {
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { type LocalPhoto, useAllSteps } from '@app/data';
+import { useWorded } from '@app/language';
 
 import { useMay } from '../../hooks/useMay';
 import { stepTagLines } from '../../stepTagLines';
@@ -41,7 +42,7 @@ export function StepNotes({
   const navigation = useNavigation();
   const mayEdit = useMay(shipment)('edit');
   const allSteps = useAllSteps();
-  const lines = useMemo(() => {
+  const lines = useWorded(() => {
     const held = photos.flatMap(({ tags }) => tags.map(tag => tag.tagItemId));
     const items = withCarriedItems(step, allSteps, new Set(held));
     return stepTagLines({ ...step, items }, photos);

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import {
   countOf,
@@ -32,6 +32,7 @@ import {
   useSiteClock,
 } from '@app/data';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
+import { memo } from '@app/language';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 import { describeWaiting } from '../../describeWaiting';

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   type Shipment,
   type ShipmentSort,
@@ -17,6 +15,7 @@ import {
   useSiteClocks,
   useSites,
 } from '@app/data';
+import { useWorded } from '@app/language';
 
 import { shortAge } from '../../listTimes';
 import { StatusBadge } from '../StatusBadge';
@@ -78,7 +77,7 @@ export function useShipmentColumns(
   // As text, so that the columns, and with them every row, stay the same while shipments change.
   const unused = MOST_TELLING.filter(key => inUse[key] === false).join();
 
-  return useMemo(() => {
+  return useWorded(() => {
     const all: ShipmentColumn[] = [
       {
         key: 'reference',

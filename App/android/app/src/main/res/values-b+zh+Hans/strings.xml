@@ -1,0 +1,3 @@
+<resources>
+    <string name="uploads">上传</string>
+</resources>

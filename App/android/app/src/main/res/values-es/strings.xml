@@ -1,0 +1,3 @@
+<resources>
+    <string name="uploads">Subidas</string>
+</resources>

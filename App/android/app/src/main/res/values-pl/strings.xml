@@ -1,0 +1,3 @@
+<resources>
+    <string name="uploads">Wysyłanie</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="uploads">Tải lên</string>
+</resources>

@@ -1,0 +1,3 @@
+export * from './hooks';
+export { learn, speak } from './speech';
+export { withLanguage } from './withLanguage';
