@@ -3,9 +3,17 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
+const LANGUAGE_TESTS = 'Data/lib/language/*.test.ts';
+
 const everyTest: TestProjectConfiguration = {
   extends: true,
-  test: { name: 'main', include: ['**/*.test.ts'] },
+  test: { name: 'main', include: ['**/*.test.ts'], exclude: [LANGUAGE_TESTS] },
+};
+
+/** These teach Data made-up catalogues and watch it being imported, so each needs a copy of its own. */
+const inIsolation: TestProjectConfiguration = {
+  extends: true,
+  test: { name: 'language', include: [LANGUAGE_TESTS], isolate: true },
 };
 
 /** The tests that concern the file store run once more, on the S3-compatible one. */
@@ -33,6 +41,10 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
-    projects: [everyTest, ...(process.env.S3_URL ? [onObjectStore] : [])],
+    projects: [
+      everyTest,
+      inIsolation,
+      ...(process.env.S3_URL ? [onObjectStore] : []),
+    ],
   },
 });

@@ -38,7 +38,7 @@ export function offline(): Plugin[] {
     manifest: {
       name: BRAND.name,
       short_name: BRAND.name,
-      description: BRAND.tagline(),
+      description: 'Photo evidence of every shipment',
       theme_color: BRAND.colour,
       background_color: BRAND.colour,
       icons: [

@@ -1,9 +1,8 @@
-import { i18n } from './language/i18n';
+// The website's build loads this file by its path, so it imports nothing.
 
 /* eslint-disable lingui/no-unlocalized-strings -- a name and a picture */
 export const BRAND = {
   name: 'Stowshot',
-  tagline: () => i18n.t('Photo evidence of every shipment'),
   /** Harbour teal. */
   colour: '#0B6470',
   onColour: '#FFFFFF',

@@ -151,6 +151,7 @@ export {
   withEverySetting,
 } from './tag-kinds/settings';
 export * from './tag-kinds/table';
+export * from './tagline';
 export * from './text';
 export * from './time';
 export * from './wall-clock';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { BRAND, type SharedShipment } from '@stowshot/data';
+import { BRAND, type SharedShipment, TAGLINE } from '@stowshot/data';
 
 import type { Failure } from './loadShared';
 import { NoShipment } from './NoShipment';
@@ -31,7 +31,7 @@ export function SharedPage({
       <footer className="colophon caption">
         <img src="/favicon.svg" alt="" />
         <p>
-          <strong>{BRAND.name}</strong> · {BRAND.tagline()}
+          <strong>{BRAND.name}</strong> · {TAGLINE()}
         </p>
       </footer>
     </>

@@ -1,6 +1,14 @@
 import type { ErrorRequestHandler } from 'express';
 
-import { i18n, languageTag, type Problem, problem, ProblemError, type Filing, type Words } from '@stowshot/data';
+import {
+  type Filing,
+  i18n,
+  languageTag,
+  type Problem,
+  problem,
+  ProblemError,
+  type Words,
+} from '@stowshot/data';
 
 import { inLanguage } from '../language';
 import { isOutage } from '../utils/outage';

@@ -1,7 +1,7 @@
 import escape from 'escape-html';
 import sharp from 'sharp';
 
-import { BRAND, i18n, languageTag, markSvg } from '@stowshot/data';
+import { BRAND, i18n, languageTag, markSvg, TAGLINE } from '@stowshot/data';
 
 import type { Mail } from './mailer';
 
@@ -60,7 +60,7 @@ function asText({
     action && `${action.label}:\n${action.url}`,
     code && `${code.caption}\n${code.value}`,
     footnote,
-    `-- \n${BRAND.name}. ${BRAND.tagline()}.`,
+    `-- \n${BRAND.name}. ${TAGLINE()}.`,
   ]
     .filter(Boolean)
     .join('\n\n');

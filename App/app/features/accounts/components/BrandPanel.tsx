@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { BRAND } from '@stowshot/data';
+import { BRAND, TAGLINE } from '@stowshot/data';
 
 import { Mark } from '@app/components/Mark';
 import { Text } from '@app/components/Text';
@@ -25,7 +25,7 @@ export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
             </Text>
             {onPhone && (
               <Text variant="callout" color="onPhoto">
-                {BRAND.tagline()}
+                {TAGLINE()}
               </Text>
             )}
           </View>
@@ -33,7 +33,7 @@ export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
         {!onPhone && (
           <View style={styles.pitch}>
             <Text variant="display" color="onPhoto">
-              {BRAND.tagline()}
+              {TAGLINE()}
             </Text>
             <Text color="onPhoto">
               Photograph each step, with or without a signal. Find any photo

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { BRAND } from '@stowshot/data';
+import { BRAND, TAGLINE } from '@stowshot/data';
 
 import { Mark } from '@app/components/Mark';
 import { Text } from '@app/components/Text';
@@ -20,7 +20,7 @@ export function Welcome(): ReactElement {
         <Text variant="title" centered style={styles.name}>
           {organisation?.name ?? BRAND.name}
         </Text>
-        <Text color="muted">{BRAND.tagline()}</Text>
+        <Text color="muted">{TAGLINE()}</Text>
       </View>
       <FirstSteps />
     </View>
