@@ -16,7 +16,7 @@ import {
 const accepts = schema => value => schema.safeParse(value).success;
 
 test('a line is counted in characters, trimmed, and cleared of control characters', () => {
-  const line = lineSchema('Name', 3);
+  const line = lineSchema(() => 'Name', 3);
   expect(line.parse(' 📦📦📦 ')).toBe('📦📦📦');
   expect(line.parse('a\r\nb')).toBe('a b');
   expect(['abcd', ' \t', 'a\0', '\ud83d'].filter(accepts(line))).toEqual([]);
