@@ -49,7 +49,7 @@ export function ApiKeySheet({
         }
       >
         <Row label={i18n.t('Rights')} value={rightsOf(apiKey)} />
-        <Row label={i18n.t('Ends in')} value={lastFour} />
+        <Row label={i18n.t('Last characters')} value={lastFour} />
         <Row label={i18n.t('Made by')} value={nameOf(createdBy)} />
         <Row label={i18n.t('Made on')} value={formatTime(createdAt)} />
       </Group>

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { i18n, type NewApiKey } from '@stowshot/data';
 
-import { Button } from '@app/components/Button';
+import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -17,17 +18,7 @@ export function NewApiKeyScreen({
   return (
     <SettingsPage name="OtherSystems">
       {made ? (
-        <Screen
-          title={made.name}
-          back={false}
-          actions={
-            <Button
-              kind="plain"
-              label={i18n.t('Done')}
-              onPress={() => navigation.goBack()}
-            />
-          }
-        >
+        <Screen title={made.name} back={false}>
           <SecretOnce
             label={i18n.t('API key')}
             secret={made.key}
@@ -35,6 +26,15 @@ export function NewApiKeyScreen({
               'The system sends it as a bearer token. Whoever has it can read all your organisation’s shipments, so keep it as you would a password.',
             )}
           />
+          {/* Not in the title bar, where a second tap on Create would close the key for good. */}
+          <Group>
+            <Row
+              kind="action"
+              icon="check"
+              label={i18n.t('Done')}
+              onPress={() => navigation.goBack()}
+            />
+          </Group>
         </Screen>
       ) : (
         <NewApiKeyForm onMade={setMade} />
