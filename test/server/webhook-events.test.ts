@@ -1,5 +1,9 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { createDatabase } from '../../Server/src/db/database';
+import { asServer } from '../../Server/src/db/principal';
+import { scopeTo } from '../../Server/src/db/scope';
+import { announceErasure } from '../../Server/src/features/webhooks/announce';
 import { bearerOf } from '../support/http';
 import { addMaster } from '../support/masters';
 import { createOrganisation, refusalOf } from '../support/organisation';
@@ -26,7 +30,7 @@ async function listen(...events: string[]) {
   }
   const exceptions = async () =>
     (await news()).map(({ data }) => data.exceptions);
-  return { news, exceptions };
+  return { hook, news, exceptions };
 }
 
 const submitted = async () =>
@@ -87,6 +91,21 @@ test('a delivery is kept or lost with its change, and a repeated request makes n
   await close();
   await close();
   expect(await news()).toHaveLength(1);
+});
+
+test('an erasure takes the stored deliveries, and is told by the id alone', async () => {
+  const { hook, news } = await listen('shipment.submitted', 'shipment.deleted');
+  const [kept, { id }] = [await submitted(), await submitted()];
+  await news();
+  const db = scopeTo(createDatabase(server.pool), asServer(org.id));
+  await db.transaction().execute(trx => announceErasure(trx, { id }));
+
+  await expect.poll(() => hook.requests).toHaveLength(3);
+  expect(hook.verified()[2].data).toEqual({ shipment: { id }, erased: true });
+  expect(await hook.deliveries()).toMatchObject([
+    { type: 'shipment.deleted', shipmentId: id, shipmentReference: null },
+    { type: 'shipment.submitted', shipmentId: kept.id },
+  ]);
 });
 
 test('a mismatch is told once, with what was expected and found, whatever brings it about', async () => {

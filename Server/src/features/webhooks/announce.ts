@@ -79,6 +79,23 @@ export function announce(type: WebhookEvent) {
   };
 }
 
+/** Removes a shipment's stored deliveries, waiting ones too, and tells of it by its id alone. */
+export async function announceErasure(
+  db: OrgDatabase,
+  { id }: Pick<Shipment, 'id'>,
+): Promise<void> {
+  const type = 'shipment.deleted';
+  // First, since deleting a webhook also locks it before its deliveries.
+  const receivers = await receiversOf(db, type);
+  await db
+    .deleteFrom('webhookDeliveries')
+    .where('shipmentId', '=', id)
+    .execute();
+  await queueDeliveries(db, receivers, type, [
+    { shipment: { id }, erased: true },
+  ]);
+}
+
 export async function announceExceptions(
   db: OrgDatabase,
   shipment: Shipment,
