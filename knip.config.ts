@@ -10,6 +10,7 @@ export default {
     '.': {
       entry: [
         'bench/baselines/upload-server.ts',
+        'dev/list-ports.ts',
         'dev/phone/*.ts',
         'test/browser/support/serve.ts',
         'test/other-browsers/playwright.config.ts',
@@ -21,7 +22,9 @@ export default {
         // Tests must use the very copy that the workspace under test uses.
         '@react-native-async-storage/async-storage',
         '@react-native/jest-preset',
+        '@vvo/tzdb',
         'async-mutex',
+        'city-timezones',
         'kysely',
         'pdfjs-dist',
         'react',

@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import type { Plugin } from 'vite';
 
-/** Vite lists only the packages that a page imports, and these go into workers. */
+/** Vite lists only the packages that a page imports, and these go into workers or are kept as copies. */
 const UNLISTED = {
   'reader-weights': 'packages/photo-reader/WEIGHTS-LICENSE.txt',
+  'sea-ports': 'App/assets/PORTS-LICENSE.txt',
   workbox: 'node_modules/workbox-core/LICENSE',
   'es-toolkit': 'node_modules/es-toolkit/LICENSE',
 };

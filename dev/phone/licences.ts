@@ -33,6 +33,11 @@ export function writeLicences(sources: readonly string[]): void {
   const notices = new Set(
     [...folders].map(folder => noticeOf(inCheckout(folder))),
   );
+  const ports = readFileSync(
+    inCheckout('App/assets/PORTS-LICENSE.txt'),
+    'utf8',
+  );
+  notices.add(`## sea-ports (MIT)\n\n${ports.trim()}`);
   writeFileSync(
     inCheckout('App/assets/licences.txt'),
     `${[...notices].sort().join('\n\n')}\n`,

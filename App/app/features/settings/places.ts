@@ -4,7 +4,7 @@ import { difference, groupBy, memoize, sumBy, uniq } from 'es-toolkit';
 
 import { toSearchKey } from '@stowshot/data';
 
-/** A country, a city or a zone's own name: anything by which people look for a time zone. */
+/** A country, a city, a port or a zone's own name: anything by which people look for a time zone. */
 export interface Place {
   zone: {
     name: string;
@@ -23,6 +23,14 @@ type Zone = (typeof rawTimeZones)[number];
 
 const UTC = { name: 'UTC', group: ['UTC', 'Etc/UTC', 'GMT'] };
 const UTC_IN_FULL = 'Coordinated Universal Time';
+
+/** What people call a country or a part of it, though neither list does. */
+const OTHER_NAMES: Partial<Record<string, string[]>> = {
+  /* eslint-disable lingui/no-unlocalized-strings -- Searched for, like the lists' own names, and never shown. */
+  GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Great Britain'],
+  NL: ['Holland'],
+  /* eslint-enable lingui/no-unlocalized-strings */
+};
 
 export function wordsOf(text: string): string[] {
   return text
@@ -51,10 +59,12 @@ function namesOfCountry(zone: Zone, cities: CityData[]): string[] {
   const initials = names
     .map(name => name.replace(/^The |[^A-Z]/g, ''))
     .filter(letters => letters.length > 1);
-  return uniq([...names, ...initials, zone.countryCode, city?.iso3 ?? '']);
+  const codes = [zone.countryCode, city?.iso3 ?? ''];
+  const others = OTHER_NAMES[zone.countryCode] ?? [];
+  return uniq([...names, ...initials, ...codes, ...others]);
 }
 
-function placesIn(zone: Zone, cities: CityData[]): Place[] {
+function placesIn(zone: Zone, cities: CityData[], ports: string[]): Place[] {
   const { countryName, countryCode, mainCities } = zone;
   const country = namesOfCountry(zone, cities);
   const label = `${countryName}: ${mainCities.join(', ')}`;
@@ -71,6 +81,10 @@ function placesIn(zone: Zone, cities: CityData[]): Place[] {
         population: city.pop,
       };
     }),
+    ...ports.map(port => ({
+      label: `${port}, ${countryName}`,
+      ...knownAs([port], country),
+    })),
     // The two lists spell some cities differently, as Antwerp and Antwerpen.
     ...mainCities.map(city => ({ label, ...knownAs([city], country) })),
     {
@@ -112,9 +126,11 @@ function citiesByZone(all: CityData[]): [Zone, CityData[]][] {
 
 export async function loadPlaces(): Promise<Place[]> {
   // The website does not keep the cities for use offline. Each zone's country and main cities are found without them.
-  const { cityMapping } = await import('./cities').catch(() => ({
+  const { cityMapping, ports } = await import('./cities').catch(() => ({
     cityMapping: [],
+    ports: {},
   }));
+  const portsByZone: Partial<Record<string, string>> = ports;
   return [
     {
       zone: UTC,
@@ -123,7 +139,7 @@ export async function loadPlaces(): Promise<Place[]> {
       population: 0,
     },
     ...citiesByZone(cityMapping).flatMap(([zone, cities]) =>
-      placesIn(zone, cities),
+      placesIn(zone, cities, portsByZone[zone.name]?.split('; ') ?? []),
     ),
   ];
 }
