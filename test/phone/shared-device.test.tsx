@@ -50,10 +50,19 @@ test("a handheld is shared by an admin's QR code, locks in a pocket, and opens o
   goOffline();
   await press('Add a photo to Seal');
   await press('Take photo');
-  await type('Seal number', '001234');
+  // Typing touches no view, and still keeps the device open.
+  const { sinceBoot } = nativeModule('StowshotStopwatch');
+  for (const text of ['00', '0012', '001234']) {
+    await type('Seal number', text);
+    sinceBoot.mockReturnValue(sinceBoot() + 0.6 * IDLE_LOCK_MS);
+    setAppState('background');
+    await settle();
+    setAppState('active');
+    await settle();
+    expect(queryText('Who is working?')).toBeFalsy();
+  }
   setAppState('background');
   await settle();
-  const { sinceBoot } = nativeModule('StowshotStopwatch');
   sinceBoot.mockReturnValue(sinceBoot() + IDLE_LOCK_MS);
   setAppState('active');
 

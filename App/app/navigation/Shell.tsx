@@ -1,15 +1,16 @@
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import {
   getFocusedRouteNameFromRoute,
   type NavigationState,
 } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Mark } from '@app/components/Mark';
 import { noteActivity } from '@app/data';
 import { useDevice } from '@app/device';
 import { ShipmentsDesk } from '@app/features/shipments/components/list/ShipmentsDesk';
+import { TypingContext } from '@app/hooks/useTyping';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { useStoreDispatch } from '@app/redux';
 import { makeStyles, size, space } from '@app/theme';
@@ -33,6 +34,7 @@ interface ShellProps {
 export function Shell({ state, children }: ShellProps): ReactElement {
   const styles = useStyles();
   const dispatch = useStoreDispatch();
+  const onActivity = useCallback(() => dispatch(noteActivity()), [dispatch]);
   const onDesk = useWidthClass() === 'desk';
   const tabs = state.routes.find(route => route.name === 'Tabs');
   const { NewVersionOffer } = useDevice();
@@ -41,7 +43,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
   );
 
   return (
-    <View style={styles.shell} onTouchStart={() => dispatch(noteActivity())}>
+    <View style={styles.shell} onTouchStart={onActivity}>
       {onDesk && tabs && (
         <SafeAreaView
           role="navigation"
@@ -62,7 +64,9 @@ export function Shell({ state, children }: ShellProps): ReactElement {
       )}
       <View role="main" style={styles.main}>
         {canReload && NewVersionOffer && <NewVersionOffer />}
-        <ShipmentsDesk state={state}>{children}</ShipmentsDesk>
+        <TypingContext value={onActivity}>
+          <ShipmentsDesk state={state}>{children}</ShipmentsDesk>
+        </TypingContext>
       </View>
     </View>
   );

@@ -12,6 +12,7 @@ import { PIN_LENGTH } from '@stowshot/data';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
+import { useTyping } from '@app/hooks/useTyping';
 import {
   makeStyles,
   opacity,
@@ -46,6 +47,7 @@ export function PinPad({
   children,
 }: PinPadProps): ReactElement {
   const styles = useStyles();
+  const noteTyping = useTyping();
   const input = useRef<TextInput>(null);
   const [digits, setDigits] = useState('');
   const [focused, setFocused] = useState(false);
@@ -92,6 +94,7 @@ export function PinPad({
           ref={input}
           aria-label={label}
           value={digits}
+          onChange={noteTyping}
           onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

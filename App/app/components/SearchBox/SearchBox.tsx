@@ -5,6 +5,7 @@ import { withoutScannerPrefix } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
+import { useTyping } from '@app/hooks/useTyping';
 import {
   fonts,
   makeStyles,
@@ -31,6 +32,7 @@ export function SearchBox({
 }: SearchBoxProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const noteTyping = useTyping();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
 
@@ -42,6 +44,7 @@ export function SearchBox({
         role="searchbox"
         aria-label={label}
         value={value}
+        onChange={noteTyping}
         onChangeText={text => onChange(withoutScannerPrefix(text))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -11,6 +11,7 @@ import { withoutScannerPrefix } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
+import { useTyping } from '@app/hooks/useTyping';
 import {
   fonts,
   makeStyles,
@@ -33,7 +34,7 @@ interface Verdicts {
 }
 
 export interface TextFieldProps
-  extends Omit<TextInputProps, 'style'>, Verdicts {
+  extends Omit<TextInputProps, 'style' | 'onChange'>, Verdicts {
   ref?: Ref<TextInput>;
   label: string;
   required?: boolean;
@@ -76,6 +77,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   // A password that is being shown has it too, as false.
   const isPassword = input.secureTextEntry !== undefined;
+  const noteTyping = useTyping();
   const verdictId = useId();
   const verdict = gravest({ error, flag, warning, valid, hint });
 
@@ -118,6 +120,7 @@ export function TextField({
           // Enter leaves the focus here, for when the form is refused.
           {...(input.onSubmitEditing && { blurOnSubmit: false })}
           {...input}
+          onChange={noteTyping}
           onChangeText={text =>
             input.onChangeText?.(isPassword ? text : withoutScannerPrefix(text))
           }
