@@ -5,7 +5,14 @@ import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { IDLE_LOCK_MS } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
-import { beginVisit, checkIn, lockIfDue, unlock } from '@app/data/crew';
+import {
+  beginVisit,
+  checkIn,
+  countDelaysDown,
+  lockIfDue,
+  rescueEnded,
+  unlock,
+} from '@app/data/crew';
 import { actingAs } from '@app/data/crew/actingAs';
 import { lock } from '@app/data/crew/lock';
 import { selectUser } from '@app/data/crew/selectors';
@@ -91,6 +98,7 @@ beforeEach(async () => {
 afterEach(() => {
   phone.stop();
   vi.useRealTimers();
+  vi.restoreAllMocks();
 });
 
 /** Ana starts a shipment and photographs its seal. Ben tags her photo and adds his own. */
@@ -298,13 +306,15 @@ test('work from before the enrolment goes once its author enters a PIN', async (
   expect(await takerOf('earlier')).toBe(org.operator.id);
 });
 
-test('wrong PINs offline delay only that person, through a restart and a clock set back, and stop no sending', async () => {
+test('wrong PINs offline delay only that person, through a restart and a clock set back or forward, and stop no sending', async () => {
   await phone.capture(
     await phone.dispatch(createShipment({ reference: 'X' })),
     'pallet',
   );
   expect(stored()).not.toContain(`"${OWN_PIN}"`);
-  // The clock stands still from here.
+  // The clock and the stopwatch stand still from here.
+  const began = performance.now();
+  const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(began);
   await restartAfter(0);
   for (let tries = 0; tries < 4; tries++)
     await expect(handTo(ana, WRONG_PIN)).rejects.toThrow('Wrong PIN');
@@ -318,8 +328,56 @@ test('wrong PINs offline delay only that person, through a restart and a clock s
   await expect(handTo(ana)).rejects.toThrow('in 30 seconds');
 
   phone.setOnline(false);
-  await restartAfter(30_000);
+  vi.setSystemTime(Date.now() + 2 * 3_600_000);
+  await expect(handTo(ana)).rejects.toThrow('in 30 seconds');
+  stopwatch.mockReturnValue(began + 20_000);
+  phone.dispatch(countDelaysDown());
+  await restartAfter(3_600_000);
+  await expect(handTo(ana)).rejects.toThrow('in 10 seconds');
+  stopwatch.mockReturnValue(began + 30_000);
   await handTo(ana);
+});
+
+test('a delay that ran out while the app was closed ends once the server tells the time', async () => {
+  for (let tries = 0; tries < 5; tries++)
+    await expect(handTo(ana, WRONG_PIN)).rejects.toThrow(/wrong PIN/i);
+  await restartAfter(DAY_MS);
+  await expect(handTo(ana)).rejects.toThrow('Too many wrong PINs');
+  phone.dispatch((_dispatch, _getState, { clock }) =>
+    clock.timeRequest()(Date.now()),
+  );
+  await handTo(ana);
+});
+
+test('wrong PINs under many names keep out nobody whom the device knows', async () => {
+  phone.setOnline(true);
+  await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  await server.pool.query(
+    `update rate_limits set points = 100 where key like 'pin-%'`,
+  );
+  await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  expect(await handTo(ben)).toBe('accepted');
+});
+
+test("after seven days without its server, a PIN saves everyone's waiting photos and opens nothing else", async () => {
+  const lastDay = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
+  await org.admin.call('updateUser', { id: ben.id, lastDay });
+  await phone.dispatch(checkIn());
+  await workInTurn();
+  await restartAfter(4 * DAY_MS);
+  await expect(handTo(ben)).rejects.toThrow('last day');
+  await restartAfter(4 * DAY_MS);
+  await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  expect(select(selectSavableUploads)).toEqual([]);
+
+  expect(await handTo(ben)).toBe('mayOnlySave');
+  expect(select(selectUser)).toBeNull();
+  expect(select(selectSavableUploads)).toMatchObject([
+    { takenBy: ana.id },
+    { takenBy: ben.id },
+  ]);
+  phone.dispatch(rescueEnded());
+  expect(select(selectSavableUploads)).toEqual([]);
 });
 
 test('a PIN that has been reset no longer works offline', async () => {

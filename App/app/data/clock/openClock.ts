@@ -40,6 +40,7 @@ type Knowledge = z.infer<typeof knowledgeSchema>;
 export interface Clock {
   /** Call this as a request leaves, and what it returns with the server's time in the reply. */
   timeRequest: () => (serverTime: number) => void;
+  read(): Reading;
   /** The present, if the stopwatch has kept track since the server was heard. */
   sureNow(): Mark | undefined;
   /** The best guess at the present. */
@@ -117,6 +118,8 @@ export async function openClock({
   }
 
   return {
+    read,
+
     timeRequest() {
       const sent = read();
       return said => {

@@ -1,7 +1,8 @@
 // The part of this layer that only a shared device needs. It stands apart so that the website loads it only there.
 export { checkIn, selectPhotosHeld } from './checkIn';
-export { lockIfDue, pinWaitOf } from './limits';
+export { lockIfDue } from './limits';
+export { countDelaysDown, pinWaitOf } from './pinDelay';
 export { listedWorker } from './slice';
 export { unlock } from './unlock';
 export { beginVisit, selectIsVisitOver } from './visit';
-export { visitEnded } from './visitSlice';
+export { rescueEnded, visitEnded } from './visitSlice';

@@ -1,10 +1,10 @@
 // The limits that a shared device keeps by its own clock.
-import { OFFLINE_DAYS, offlineRefusal, pinWaitMs } from '@stowshot/data';
+import { OFFLINE_DAYS, offlineRefusal, type Worker } from '@stowshot/data';
 
 import { everywhere, type Thunk } from '@app/redux';
 
 import { lock, lockIfIdle } from './lock';
-import { listedWorker, timeSeen, triesCounted } from './slice';
+import { listedWorker, timeSeen } from './slice';
 
 const NOTE_EVERY_MS = 60_000;
 
@@ -25,21 +25,36 @@ function noteTime(): Thunk<number> {
   };
 }
 
+function refusalOf(
+  worker: Pick<Worker, 'lastDay'>,
+): Thunk<ReturnType<typeof offlineRefusal>> {
+  return (dispatch, getState) => {
+    const now = dispatch(noteTime());
+    const { roster, heardAt, seenAt } = getState().crew;
+    if (!roster) return null;
+    const { timeZone } = roster;
+    const known = { worker, timeZone, lastContactAt: toInstant(heardAt) };
+    return (
+      offlineRefusal({ ...known, now: toInstant(seenAt) }) ??
+      offlineRefusal({ ...known, now: toInstant(now) })
+    );
+  };
+}
+
+/** Whether the device has been out of contact for too long to let anyone work. */
+export function isCutOff(): Thunk<boolean> {
+  return dispatch => !!dispatch(refusalOf({ lastDay: null }));
+}
+
 /** Why the device may not let this person work on its own authority, in words for them. */
 export function obstacleFor(
   workerId: string | null,
 ): Thunk<string | undefined> {
   return (dispatch, getState) => {
-    const now = dispatch(noteTime());
-    const { crew } = getState();
-    const worker = listedWorker(crew, workerId);
-    if (!crew.roster || !worker) return undefined;
-    const { timeZone } = crew.roster;
-    const known = { worker, timeZone, lastContactAt: toInstant(crew.heardAt) };
-    const refusal =
-      offlineRefusal({ ...known, now: toInstant(crew.seenAt) }) ??
-      offlineRefusal({ ...known, now: toInstant(now) });
-    return refusal ? OBSTACLES[refusal] : undefined;
+    const worker = listedWorker(getState().crew, workerId);
+    // Also while it is locked, so that the time is noted.
+    const refusal = dispatch(refusalOf(worker ?? { lastDay: null }));
+    return worker && refusal ? OBSTACLES[refusal] : undefined;
   };
 }
 
@@ -48,19 +63,5 @@ export function lockIfDue(): Thunk {
   return (dispatch, getState) => {
     const obstacle = dispatch(obstacleFor(getState().crew.workerId));
     dispatch(obstacle ? lock() : lockIfIdle());
-  };
-}
-
-/** How long this person must still wait after their wrong PINs, in milliseconds. */
-export function pinWaitOf(id: string): Thunk<number> {
-  return (dispatch, getState, { clock }) => {
-    const pass = getState().crew.passes[id];
-    if (!pass) return 0;
-    const { wrongTries, lastWrongAt } = pass;
-    const now = Date.parse(clock.now());
-    // The clock has been set back. The delay starts over, or it would stand still until the clock had caught up.
-    if (now < lastWrongAt)
-      dispatch(everywhere(triesCounted({ id, wrongTries, lastWrongAt: now })));
-    return pinWaitMs(pass, now);
   };
 }

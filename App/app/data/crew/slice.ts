@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Roster, Worker } from '@stowshot/data';
 
+import type { Reading } from '../clock/reading';
 import { signedIn, signedOut } from '../session/slice';
 
 /** All that a device stores of a PIN. */
@@ -12,9 +13,18 @@ export interface PinHash {
   hex: string;
 }
 
+/** How long someone must wait before their next PIN. */
+export interface Delay {
+  /** What was left of it at `since`. */
+  leftMs: number;
+  since: Reading;
+  /** By the server's clock, as the device reckoned it. */
+  endsAt: number;
+}
+
 interface WrongTries {
   wrongTries: number;
-  lastWrongAt: number;
+  delay?: Delay;
 }
 
 /** What a device remembers of someone who has entered a PIN on it. */
@@ -52,7 +62,7 @@ interface CrewState {
   leftIds: string[];
 }
 
-const NO_TRIES: WrongTries = { wrongTries: 0, lastWrongAt: 0 };
+const NO_TRIES: WrongTries = { wrongTries: 0, delay: undefined };
 
 const initialState: CrewState = {
   roster: null,

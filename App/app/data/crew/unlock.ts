@@ -14,7 +14,9 @@ import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
 import { changeSession } from '../session/actions';
-import { obstacleFor, pinWaitOf } from './limits';
+import { selectPhotosHeld } from './checkIn';
+import { isCutOff, obstacleFor } from './limits';
+import { delayFromNow, pinWaitOf } from './pinDelay';
 import { fitsHash, hashPin } from './pinHash';
 import {
   type AcceptedPin,
@@ -25,6 +27,7 @@ import {
   unlocked,
   workerLeft,
 } from './slice';
+import { rescueBegun } from './visitSlice';
 
 /** On a link that passes for working and carries nothing, the device's own hash answers after this long. */
 const SERVER_PATIENCE_MS = 4000;
@@ -51,16 +54,15 @@ function refuseTry(
   id: string,
   told: Pick<Problem, 'code' | 'wrongTries' | 'waitSeconds'>,
 ): AsyncThunk {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState) => {
     const own = getState().crew.passes[id]?.wrongTries ?? 0;
     const { wrongTries: counted = 0, waitSeconds = 0 } = told;
     const isWrong = told.code === 'wrong_pin';
     const wrongTries = Math.max(counted, isWrong ? own + 1 : own);
-    const delayMs = pinDelayMs(wrongTries);
-    const waitMs = isWrong ? delayMs : waitSeconds * 1000;
-    const lastWrongAt = Date.parse(clock.now()) - (delayMs - waitMs);
+    const waitMs = isWrong ? pinDelayMs(wrongTries) : waitSeconds * 1000;
+    const wait = waitMs > 0 ? dispatch(delayFromNow(waitMs)) : undefined;
     await dispatch(
-      changeSession(triesCounted({ id, wrongTries, lastWrongAt })),
+      changeSession(triesCounted({ id, wrongTries, delay: wait })),
     );
     refuseIf(
       pinRefusal(isWrong ? 'wrong_pin' : 'pin_delayed', wrongTries, waitMs),
@@ -87,15 +89,15 @@ function askServer(
         return dispatch(refuseTry(attempt.personId, problem));
       if (problem.code === 'worker_left')
         dispatch(everywhere(workerLeft(attempt.personId)));
+      // Wrong PINs under other names must not keep out someone whom the device knows.
+      if (problem.code === 'too_often' && canDoWithout) return;
       if (problem.status < 500) throw error;
     }
   };
 }
 
-function unlockAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
+function checkAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
   return async (dispatch, getState) => {
-    const obstacle = dispatch(obstacleFor(personId));
-    if (obstacle) throw new ProblemError('forbidden', { detail: obstacle });
     const fits = await fitsHash(pin, hash);
     const { crew } = getState();
     const worker = listedWorker(crew, personId);
@@ -107,12 +109,15 @@ function unlockAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
   };
 }
 
-/** Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets them choose another. */
+/**
+ * Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets
+ * them choose another. On a device that is cut off, perhaps for good, a PIN only lets them save its waiting photos.
+ */
 export function unlock(
   attempt: Attempt,
   /** False once they have left the pad. A slow answer must not open the device for whoever holds it by then. */
   isAwaited: () => boolean,
-): AsyncThunk<'accepted' | 'mustChangePin'> {
+): AsyncThunk<'accepted' | 'mustChangePin' | 'mayOnlySave'> {
   return async (dispatch, getState, { clock }) => {
     const { personId, pin, newPin } = attempt;
     const waitMs = dispatch(pinWaitOf(personId));
@@ -127,8 +132,18 @@ export function unlock(
       const kept = worker.pinVersion === pass?.pinVersion ? hash : undefined;
       const current = kept ?? (await hashPin(newPin ?? pin));
       await dispatch(accept({ worker, hash: current, byServer: true }));
-    } else if (hash) await dispatch(unlockAlone(attempt, hash));
-    else throw new ProblemError('unreachable', { detail: NEEDS_SERVER });
+    } else {
+      if (!hash)
+        throw new ProblemError('unreachable', { detail: NEEDS_SERVER });
+      const isRescue = dispatch(isCutOff()) && selectPhotosHeld(getState()) > 0;
+      const detail = !isRescue && dispatch(obstacleFor(personId));
+      if (detail) throw new ProblemError('forbidden', { detail });
+      await dispatch(checkAlone(attempt, hash));
+      if (isRescue) {
+        if (isAwaited()) dispatch(rescueBegun());
+        return 'mayOnlySave';
+      }
+    }
 
     const at = Date.parse(clock.now());
     if (isAwaited())

@@ -19,7 +19,11 @@ import type { Entry } from '../operation/entry';
 import { isUpload, type Upload } from '../operation/upload';
 import { isTagging } from '../operations/tagPhoto';
 import { operationOf } from '../outbox/operationOf';
-import { selectAllEntries } from '../outbox/selectors';
+import {
+  sameOrganisation,
+  selectAllEntries,
+  selectSessionOwner,
+} from '../outbox/selectors';
 import { selectItems } from '../records/selectors';
 
 /** A photo that the server lacks, with all that was recorded about it. */
@@ -38,18 +42,27 @@ export interface UnsentPhoto {
   drawing: string | null;
 }
 
-/** The photos whose files the signed-in person may have: their own for any organisation and, for an admin, their colleagues'. */
+/**
+ * The photos whose files the person at the device may have: their own for any organisation and, for an admin, their
+ * colleagues'. A shared device that is cut off can admit no admin, so there any PIN gives them all.
+ */
 export const selectSavableUploads = createSelector(
-  [selectAllEntries, selectUser, (state: RootState) => state.session.serverUrl],
-  (entries, user, serverUrl): Upload[] =>
+  [
+    selectAllEntries,
+    selectUser,
+    (state: RootState) => state.session.serverUrl,
+    (state: RootState) =>
+      state.visit.isRescue ? selectSessionOwner(state) : null,
+  ],
+  (entries, user, serverUrl, cutOffDevice): Upload[] =>
     entries
       .filter(isUpload)
-      .filter(
-        ({ owner }) =>
-          user &&
-          owner.serverUrl === serverUrl &&
-          (owner.userId === user.id ||
-            (owner.orgId === user.orgId && hasRole(user, 'admin'))),
+      .filter(({ owner }) =>
+        user
+          ? owner.serverUrl === serverUrl &&
+            (owner.userId === user.id ||
+              (owner.orgId === user.orgId && hasRole(user, 'admin')))
+          : sameOrganisation(owner, cutOffDevice),
       ),
 );
 

@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 
 import { noteActivity } from '@app/data';
-import { lockIfDue, selectIsVisitOver, visitEnded } from '@app/data/crew';
+import {
+  countDelaysDown,
+  lockIfDue,
+  selectIsVisitOver,
+  visitEnded,
+} from '@app/data/crew';
 import { useDevice } from '@app/device';
 import { useAppInView } from '@app/hooks/useAppInView';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
@@ -27,8 +32,12 @@ export function CrewManager(): null {
 
   // Timers stand still out of view, so it also looks on coming back.
   useEffect(() => {
-    dispatch(lockIfDue());
-    const timer = setInterval(() => dispatch(lockIfDue()), LOOK_EVERY_MS);
+    function look(): void {
+      dispatch(lockIfDue());
+      dispatch(countDelaysDown());
+    }
+    look();
+    const timer = setInterval(look, LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [dispatch, inView]);
 

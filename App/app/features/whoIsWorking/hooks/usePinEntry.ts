@@ -62,7 +62,7 @@ export function usePinEntry({ workerId, onChanged }: PinTask): PinEntry {
         unlock(attempt, () => navigation.isFocused()),
       );
       if (outcome === 'accepted') onChanged?.();
-      else setEntered({ pin });
+      else if (outcome === 'mustChangePin') setEntered({ pin });
     } catch (error) {
       const { code, detail, fields, status } = problemOf(error);
       if (fields?.newPin) fail(fields.newPin, { pin });
