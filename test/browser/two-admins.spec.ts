@@ -5,6 +5,7 @@ import {
   signIn,
   test,
 } from './fixtures';
+import { loseNextReply } from './support/actions';
 import { button, field, row } from './support/locators';
 
 test("a Save that crosses another admin's asks whose value to keep, and loses nothing else", async ({
@@ -89,4 +90,28 @@ test("a Save that crosses another admin's asks whose value to keep, and loses no
       .poll(() => stored('listTemplates'))
       .toMatchObject({ columns: [container, packages] });
   });
+});
+
+test('what is typed after a lost reply to the first Save is not dropped', async ({
+  page,
+  org,
+}) => {
+  await signIn(page, org.admin);
+  for (const [address, path, label, list] of [
+    ['master', 'steps', 'Step name', 'listSteps'],
+    ['sites', 'sites', 'Site name', 'listSites'],
+  ] as const) {
+    const names = async () =>
+      (await org.admin.call(list, {})).items.map(({ name }) => name);
+    await goWithinApp(page, `/settings/${address}/new`);
+    await field(page, label).fill('Qay');
+    await loseNextReply(page, `**/api/${path}`);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert').first()).toBeVisible();
+    await field(page, label).fill('Quay');
+    await button(page, 'Save').click();
+    await expect.poll(names).toContain('Quay');
+    expect(await names()).not.toContain('Qay');
+    await expect(field(page, label)).toBeHidden();
+  }
 });

@@ -2,6 +2,7 @@
 import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { type Problem, problem } from '../problems';
+import { nameKey } from './worker-names';
 
 export interface NamedChoice {
   id: string;
@@ -48,9 +49,10 @@ export function isNameFree(
   stored: { id: string; name?: string },
   all: readonly { id: string; name: string }[],
 ): boolean {
+  const key = nameKey(name);
   return (
-    isSameName(stored.name ?? '', name) ||
-    !all.some(other => other.id !== stored.id && isSameName(other.name, name))
+    nameKey(stored.name ?? '') === key ||
+    !all.some(other => other.id !== stored.id && nameKey(other.name) === key)
   );
 }
 

@@ -13,6 +13,14 @@ const apart = [supply, first, back, second];
 test.each([
   ['of two new tags, the later', [first, second], [], [1]],
   ['the new tag, even above the stored one', [second, first], [first], [0]],
+  [
+    'one that differs only in its spaces, or in how its accents are stored',
+    ['Số chì', 'Số  chì', 'Số chì'.normalize('NFD')].map((label, index) =>
+      item(`tag ${index}`, 'text', { label }),
+    ),
+    [],
+    [1, 2],
+  ],
   ['none under different titles', apart, [], []],
   ['the tag whose title is deleted', [supply, first, second], apart, [2]],
   [

@@ -1,4 +1,5 @@
 import type { Step, TagItem } from '../model/step';
+import { nameKey } from './worker-names';
 
 /** The title item that a tag stands under in its step. A deleted tag stands under none. */
 export function titleOf(step: Step, itemId: string): TagItem | null {
@@ -32,7 +33,7 @@ function namesOf(items: readonly EditedItem[]): string[] {
     if (kind === 'title') title = label;
     return kind === 'title' || !label
       ? ''
-      : withTitle({ label, title }).toLowerCase();
+      : nameKey(withTitle({ label, title }));
   });
 }
 

@@ -8,7 +8,7 @@ import { type Customer, customerFieldsSchema } from '@stowshot/data';
 import { Group } from '@app/components/Group';
 import { Row, SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
-import { useBackend, useCustomer } from '@app/data';
+import { useBackend } from '@app/data';
 import { EMAIL_INPUT } from '@app/features/accounts/inputs';
 import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
@@ -41,7 +41,7 @@ export function CustomerForm({
   const { form, question } = useRecordForm({
     schema,
     defaultValues: { name, mailOnSubmit, contacts: contacts.join('\n') },
-    record: useCustomer(id),
+    record: customer,
     update: edit => backend.call('updateCustomer', { id, ...edit }),
     create: values => backend.call('createCustomer', { id, ...values }),
     notice: 'Customer saved',

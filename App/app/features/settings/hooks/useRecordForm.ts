@@ -29,7 +29,8 @@ interface RecordFormOptions<Values, Parsed, Stored> extends Omit<
 > {
   /** Undefined for a new one. */
   record: Stored | undefined;
-  create: (values: Parsed) => Promise<unknown>;
+  /** Gives the stored record, also if an earlier try has made it. */
+  create: (values: Parsed) => Promise<Stored>;
   update: (
     edit: Partial<Parsed> & { was: Partial<Stored> },
   ) => Promise<unknown>;
@@ -53,13 +54,19 @@ export function useRecordForm<
   // `record` follows the server, but the form goes on showing what it was opened with.
   const [opened] = useDraftState('record', record);
   const seen = useRef(opened);
+  const hasTried = useRef(false);
   const [crossed, setCrossed] = useState<CrossingQuestion['crossed']>([]);
 
   async function send(values: Parsed): Promise<unknown> {
-    // A new record can exist already, if the reply to its first Save was lost.
-    seen.current ??= record;
+    if (!seen.current) {
+      const isRepeat = hasTried.current;
+      hasTried.current = true;
+      const stored = await create(values);
+      // If only the reply to an earlier Save was lost, the record lacks what was typed since.
+      if (!isRepeat) return stored;
+      seen.current = stored;
+    }
     const before = seen.current;
-    if (!before) return create(values);
     const fields = changedSettings(before, values);
     const changedIn = <Source extends SettingValues>(
       source: Source,
