@@ -5,7 +5,14 @@ import { readEnrolment } from '@stowshot/data';
 import { apiClient } from '../../dev/api-client';
 import { readPdf } from '../support/read-pdf';
 import { addWorkers, enrolDevice } from '../support/shared-devices';
-import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import {
+  download,
+  expect,
+  expectAccessible,
+  goWithinApp,
+  signIn,
+  test,
+} from './fixtures';
 import { loseNextReply } from './support/actions';
 import { button, field, radio, row, words } from './support/locators';
 
@@ -183,4 +190,29 @@ test('among 200 people, one is found, renamed, given a PIN and a last day, and r
   await button(dialog, 'Remove from organisation').click();
   await button(dialog, 'Remove').click();
   await expect(words(page, 'Removed')).toBeVisible();
+});
+
+test('Users shows who had a hand in a PIN, and a site that has a device names it in place of Delete', async ({
+  page,
+  site,
+  org,
+}) => {
+  const quay = { name: 'Quay 4', timeZone: 'UTC' };
+  const { id: siteId } = await org.admin.call('createSite', quay);
+  const device = await enrolDevice(site, org, { name: 'Dock 1', siteId });
+  const [ana] = await addWorkers(org, ['Ana Ruiz']);
+  await device.unlock(ana);
+  await org.admin.call('resetPin', ana);
+  await signIn(page, org.admin, '/settings/users');
+  await row(page, 'Ana Ruiz').click();
+  const { displayName } = org.admin;
+  await expect(page.getByRole('dialog')).toContainText(
+    RegExp(
+      `reset by ${displayName}.*chosen on Dock 1.*given by ${displayName}`,
+    ),
+  );
+
+  await goWithinApp(page, `/settings/sites/${siteId}`);
+  await expect(page.getByText('Dock 1', { exact: true })).toBeVisible();
+  await expect(button(page, 'Delete site')).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { IDLE_LOCK_MS } from '@stowshot/data';
+import { IDLE_LOCK_MS, OFFLINE_DAYS } from '@stowshot/data';
 
 import { plainPicture } from '../support/organisation';
 import {
@@ -233,4 +233,40 @@ test('an admin saves and sends the work of someone who has left, and the device 
   await expect(
     page.getByText('An admin has revoked this shared device'),
   ).toBeVisible();
+});
+
+test("a locked device opens no photo's address, and saves its waiting photos when its server is gone for good", async ({
+  page,
+  context,
+  org,
+}) => {
+  const photo = await org.upload(await org.draft());
+  const [ana] = await addWorkers(org, ['Ana Ruiz']);
+  await page.clock.install();
+  await page.goto((await deviceCode(org)).url);
+  await button(page, 'Share this device').click();
+  await unlockFirstTime(page, ana);
+  await row(page, 'R1').click();
+  await button(page, 'More').click();
+  const evidence = await download(row(page, 'Export evidence'));
+  expect(evidence.bytes.toString('latin1', 0, 2)).toBe('PK');
+  await button(page, 'Back').click();
+  await page.route('**/api/photos', route => route.abort());
+  await photograph(page, 'Seal');
+  await saveAndHandOver(page);
+
+  const other = await context.newPage();
+  const opened = await other.goto(`/api/photos/${photo.id}/thumb`);
+  expect(opened.status()).toBe(403);
+  await other.close();
+
+  await page.route('**/api/**', route => route.abort());
+  await page.clock.setSystemTime(Date.now() + (OFFLINE_DAYS + 1) * 86_400_000);
+  await page.reload();
+  await unlock(page, 'Ana Ruiz');
+  const saved = await download(row(page, 'Save to device'));
+  expect(saved.bytes.toString('latin1')).toContain('"Ana Ruiz"');
+  await button(page, 'Back').click();
+  await row(page, 'Ana Ruiz').click();
+  await expect(field(page, 'Enter your PIN')).toBeFocused();
 });

@@ -197,3 +197,30 @@ test('an accepted invitation says so, and is no way back in after a removal', as
   ])
     expect((await refusalOf(attempt())).code).toBe('invalid_code');
 });
+
+test('joining by a code can be repeated after a lost reply, but not by a colleague', async () => {
+  const invited = await signUp(server);
+  const { code: inviteCode } = await invite(invited.email);
+  const enter = ({ call }) => call('enterOrganisation', { inviteCode });
+  expect([await enter(invited), await enter(invited)]).toMatchObject([
+    { id: org.id },
+    { id: org.id },
+  ]);
+  expect((await refusalOf(enter(org.viewer))).code).toBe('already_member');
+});
+
+test('an admin who acts on an invitation too late is told whether it was accepted', async () => {
+  const invited = await signUp(server);
+  const [accepted, withdrawn] = [await invite(invited.email), await invite()];
+  await join(invited);
+  await org.admin.call('withdrawInvitation', withdrawn);
+  for (const name of ['withdrawInvitation', 'resendInvitation'] as const) {
+    expect(await refusalOf(org.admin.call(name, accepted))).toMatchObject({
+      status: 404,
+      detail: `${invited.email} has already accepted this invitation`,
+    });
+    expect((await refusalOf(org.admin.call(name, withdrawn))).detail).toContain(
+      'withdrawn',
+    );
+  }
+});

@@ -46,16 +46,18 @@ test.each([
   },
 );
 
-test('an invitation that is readdressed to a customer’s viewer keeps their tie', async () => {
+test('an invitation that is readdressed to a customer’s viewer keeps their tie, and loses its home site', async () => {
   const { id: customerId } = await newCustomer();
   const email = newAddress();
   await call('inviteUser', { email, role: 'viewer', customerId });
   const { id } = await call('inviteUser', {
     email: newAddress(),
     role: 'viewer',
+    homeSiteId: (await newSite()).id,
   });
   expect(await call('resendInvitation', { id, email })).toMatchObject({
     customerId,
+    homeSiteId: null,
   });
 });
 

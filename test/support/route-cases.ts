@@ -143,6 +143,7 @@ export function routeCases(
     addWorkers: ['admin', () => ({ names: [randomUUID()] })],
     resetPin: ['admin', () => idOf(worker())],
     removePin: ['admin', () => idOf(worker())],
+    listPinEvents: ['admin', () => idOf(worker())],
     getPinSlips: ['admin', async () => ({ ids: (await worker()).id })],
 
     ...keyCases(org),

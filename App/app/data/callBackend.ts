@@ -8,6 +8,7 @@ import {
 
 import { type AsyncThunk, everywhere } from '@app/redux';
 import { type CacheTag, serverCache } from '@app/redux/serverCache';
+import { problemOf } from '@app/utils/problemOf';
 
 import { callAsActor } from './callAsActor';
 import { newsOfReply } from './records/newsOfReply';
@@ -61,7 +62,7 @@ function outdatedReports(records: RecordsState, news: News = {}): CacheTag[] {
 function outdatedLists(name: CallName, news: News = {}): CallName[] {
   const lists: CallName[] = [];
   if (news.people?.length || MEMBERSHIP_CALLS.includes(name))
-    lists.push('listUsers', 'listInvitations');
+    lists.push('listUsers', 'listInvitations', 'listPinEvents');
   if (LINK_CALLS.includes(name)) lists.push('listLinks', 'listUnsentLinks');
   if (DEVICE_CALLS.includes(name)) lists.push('listDevices');
   if (KEY_CALLS.includes(name)) lists.push('listApiKeys');
@@ -83,7 +84,14 @@ export function callBackend<Name extends CallName>(
   return async (dispatch, getState) => {
     const reader = readerOf(getState().session.user);
     const startedAt = Date.now();
-    const reply = await dispatch(callAsActor())(name, input, options);
+    const reply = await dispatch(callAsActor())(name, input, options).catch(
+      (error: unknown) => {
+        // The row on which someone acted has gone, and the change feed does not tell of these lists.
+        if (problemOf(error).code === 'not_found')
+          dispatch(serverCache.util.invalidateTags(outdatedLists(name)));
+        throw error;
+      },
+    );
     dispatch(noteAnswer(Date.now() - startedAt));
     const { records, session } = getState();
     // A reply that outlived its sign-in must not reach the next person's screens.

@@ -1,6 +1,8 @@
 import { lazy } from 'react';
 import axios, { type AxiosError } from 'axios';
 
+import { DOWNLOAD_COOKIE } from '@stowshot/data';
+
 import type { Documents, LocalDocument } from '@app/device';
 
 import { failedDownload } from '../../common/failedDownload';
@@ -58,8 +60,11 @@ export const documents: Documents = {
   save: file => Promise.resolve(downloadBlob(blobOf(file), file.fileName)),
 
   // The browser streams it to disk, signed in by its cookie, and shows progress or failure itself.
-  saveFromServer: ({ uri }, fileName) =>
-    Promise.resolve(startDownload(uri, fileName)),
+  saveFromServer({ uri }, fileName) {
+    const { pathname } = new URL(uri, location.href);
+    document.cookie = `${DOWNLOAD_COOKIE}=1;path=${pathname};max-age=${DOWNLOAD_LIFE_MS / 1000};samesite=strict`;
+    return Promise.resolve(startDownload(uri, fileName));
+  },
 
   async saveInPieces(fileName, write) {
     const pieces: BlobPart[] = [];

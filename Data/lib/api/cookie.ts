@@ -7,3 +7,6 @@ export const SESSION_COOKIES = {
   tail: 'stowshot_session_tail',
   path: '/api',
 } as const;
+
+/** The website sets this on a file's path just before it has the browser download that file. */
+export const DOWNLOAD_COOKIE = 'stowshot_download';

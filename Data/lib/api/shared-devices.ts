@@ -20,6 +20,7 @@ import {
 import {
   firstPinSchema,
   newPinSchema,
+  pinEventSchema,
   pinSchema,
   workerSchema,
 } from '../model/worker';
@@ -149,6 +150,14 @@ export const sharedDeviceEndpoints = {
     summary: "Take a member's PIN away",
     input: byId,
     reply: userSchema,
+  },
+  listPinEvents: {
+    method: 'get',
+    path: '/users/:id/pin-history',
+    access: 'admin',
+    summary: "Who gave, printed and chose a member's PINs, newest first",
+    input: byId,
+    reply: z.object({ items: z.array(pinEventSchema) }),
   },
   getPinSlips: {
     method: 'get',

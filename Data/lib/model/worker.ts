@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { i18n } from '../language/i18n';
-import { idSchema } from './fields';
+import { openEnum } from '../open-enum';
+import { idSchema, instantSchema } from './fields';
 import { userSchema } from './user';
 
 export const PIN_LENGTH = 6;
@@ -51,3 +52,26 @@ export const firstPinSchema = z.object({
   pin: z.string().nullable(),
 });
 export type FirstPin = z.infer<typeof firstPinSchema>;
+
+const PIN_EVENT_KINDS = [
+  'issued',
+  'reset',
+  'printed',
+  'chosen',
+  'changed',
+  'removed',
+] as const;
+export type PinEventKind = (typeof PIN_EVENT_KINDS)[number];
+
+/** A PIN is `chosen` in place of a first PIN, and `changed` from one that was chosen. Admins do the rest. */
+export const pinEventSchema = z
+  .object({
+    kind: openEnum(PIN_EVENT_KINDS),
+    at: instantSchema,
+    /** The admin who did it, if that is known. */
+    byName: z.string().nullable(),
+    /** Where it was chosen or changed, if that is known. */
+    deviceName: z.string().nullable(),
+  })
+  .meta({ id: 'PinEvent' });
+export type PinEvent = z.infer<typeof pinEventSchema>;

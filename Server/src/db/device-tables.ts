@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { SharedDevice } from '@stowshot/data';
+import type { PinEventKind, SharedDevice } from '@stowshot/data';
 
 import type { Instant, Owned } from './columns';
 
@@ -22,6 +22,18 @@ export interface DeviceTables {
     /** Null for a first PIN, which follows from `version` and the server's secret. */
     hash: string | null;
     setAt: Generated<Instant>;
+  };
+  /** Rows are only ever added. */
+  pinEvents: {
+    orgId: Generated<string>;
+    memberId: string;
+    position: Generated<string>;
+    kind: PinEventKind;
+    pinVersion: string;
+    adminId: string | null;
+    /** As it was then, since a device can be renamed. */
+    deviceName: string | null;
+    at: Generated<Instant>;
   };
   deviceWorkers: {
     orgId: Generated<string>;

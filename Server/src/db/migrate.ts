@@ -34,6 +34,7 @@ import { shipmentSorts } from './migrations/030-shipment-sorts';
 import { linksCustomer } from './migrations/031-links-customer';
 import { sharedDevices } from './migrations/032-shared-devices';
 import { languages } from './migrations/033-languages';
+import { pinHistory } from './migrations/034-pin-history';
 import { apiKeys } from './migrations/035-api-keys';
 import { webhooks } from './migrations/036-webhooks';
 
@@ -79,6 +80,7 @@ const MIGRATIONS = {
   '031-links-customer': script(linksCustomer),
   '032-shared-devices': script(sharedDevices),
   '033-languages': script(languages),
+  '034-pin-history': script(pinHistory),
   '035-api-keys': script(apiKeys),
   '036-webhooks': script(webhooks),
 };

@@ -154,6 +154,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   listLayouts: CLOSED,
   mailedCodes: CLOSED,
   newFiles: CLOSED,
+  pinEvents: CLOSED,
   pins: CLOSED,
   unreadPhotos: CLOSED,
   uploadPieces: CLOSED,

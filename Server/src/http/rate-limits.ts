@@ -25,7 +25,12 @@ const ALLOWANCES = {
 } as const;
 
 type Activity = keyof typeof ALLOWANCES;
-type Source = Partial<Record<'address' | 'account', string | undefined>>;
+type Counted = 'address' | 'account';
+/** `sharer` is one of several people who use the account. */
+type Source = Partial<Record<Counted | 'sharer', string | undefined>>;
+
+/** No more of one sharer's failures count in a window, so that nobody can lock the others out. */
+const SHARE = 5;
 
 export interface RateLimits {
   /** Runs an attempt, unless its account or its network address has made too many. */
@@ -82,10 +87,7 @@ export function createRateLimits(pool: Pool): RateLimits {
     inMemoryBlockOnConsumed: LIMITS.keyRequestsPerMinute,
   });
 
-  function limiterOf(
-    activity: Activity,
-    by: keyof Source,
-  ): RateLimiterPostgres {
+  function limiterOf(activity: Activity, by: Counted): RateLimiterPostgres {
     const keyPrefix = `${activity}-${by}`;
     const limiter =
       limiters.get(keyPrefix) ??
@@ -97,6 +99,17 @@ export function createRateLimits(pool: Pool): RateLimits {
       });
     limiters.set(keyPrefix, limiter);
     return limiter;
+  }
+
+  /** Counts a sharer's failure, and tells whether it is beyond their share. */
+  async function isBeyondShare(
+    activity: Activity,
+    { account, sharer }: Source,
+  ): Promise<boolean> {
+    if (!sharer) return false;
+    const key = fingerprint([account, sharer]);
+    const counted = await limiterOf(activity, 'account').penalty(key);
+    return counted.consumedPoints > SHARE;
   }
 
   return {
@@ -115,7 +128,9 @@ export function createRateLimits(pool: Pool): RateLimits {
 
       const result = await work().catch(async (error: unknown) => {
         // Someone who is told to try again must not be locked out for doing so.
-        if (error instanceof ProblemError && isRetryable(error.problem))
+        const isPassing =
+          error instanceof ProblemError && isRetryable(error.problem);
+        if (isPassing || (await isBeyondShare(activity, source)))
           await refund();
         throw error;
       });

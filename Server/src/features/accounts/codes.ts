@@ -29,18 +29,28 @@ export async function issueCode(
   return code;
 }
 
-export function requireCode(
+export function findCode(
   db: Database,
   code: string,
   purposes: CodePurpose[],
-): Promise<MailedCode> {
+): Promise<MailedCode | undefined> {
   return db
     .selectFrom('mailedCodes')
     .selectAll()
     .where('hash', '=', hashOf(code))
     .where('purpose', 'in', purposes)
     .where('expiresAt', '>', NOW)
-    .executeTakeFirstOrThrow(invalidCode);
+    .executeTakeFirst();
+}
+
+export async function requireCode(
+  db: Database,
+  code: string,
+  purposes: CodePurpose[],
+): Promise<MailedCode> {
+  const found = await findCode(db, code, purposes);
+  if (!found) throw invalidCode();
+  return found;
 }
 
 /** Of two requests with one code, only one gets past this. */

@@ -1,6 +1,12 @@
 import type { CookieOptions, Request, Response } from 'express';
 
-import { SESSION_COOKIES } from '@stowshot/data';
+import {
+  DOWNLOAD_COOKIE,
+  i18n,
+  ProblemError,
+  SESSION_COOKIES,
+  type User,
+} from '@stowshot/data';
 
 import type { Settings } from '../../settings';
 import { SESSION_LIFETIME } from './sessions';
@@ -21,6 +27,18 @@ function optionsFor({ PUBLIC_URL }: Settings): CookieOptions {
 export function readSessionCookie(request: Request): string {
   const parts: unknown[] = [request.cookies[head], request.cookies[tail]];
   return parts.filter(part => typeof part === 'string').join('');
+}
+
+/**
+ * A shared device's cookie is good while the device is locked, since it goes on sending. So it opens no file as a page
+ * of its own, whether the address is typed or comes from the browser's history.
+ */
+export function refuseOpenedAddress(request: Request, user: User): void {
+  const isPage = request.headers.accept?.includes('text/html');
+  if (!user.isDevice || !isPage || request.cookies[DOWNLOAD_COOKIE]) return;
+  throw new ProblemError('forbidden', {
+    detail: i18n.t('On a shared device, open this from within the app.'),
+  });
 }
 
 export function setSessionCookie(

@@ -15,7 +15,7 @@ import type { Context } from '../../http/handler';
 import type { Settings } from '../../settings';
 import { currentOrganisation } from '../organisations/queries';
 import { acceptInvitation, describeInvitation } from '../users/invitations';
-import { requireCode, revokeCodes, useUpCode } from './codes';
+import { findCode, requireCode, revokeCodes, useUpCode } from './codes';
 import { foundOrganisation } from './founding';
 import { findOffers } from './offers';
 import { hashPassword } from './passwords';
@@ -72,6 +72,7 @@ export async function confirmSignUp(
         scopeTo(trx, asServer(orgId)),
         invitationId,
         account,
+        true,
       );
     else await refuseStrangers(trx, settings);
     await revokeCodes(trx, 'signUp', email);
@@ -107,15 +108,27 @@ async function requireInvitation({
   });
 }
 
+async function orgIdOfOwnCode({
+  db,
+  user,
+  input: { inviteCode },
+}: Context<'enterOrganisation'>): Promise<string | null> {
+  const code = inviteCode && (await findCode(db, inviteCode, ['invitation']));
+  return code && code.email === user.email ? code.orgId : null;
+}
+
 export async function enterOrganisation(
   context: Context<'enterOrganisation'>,
   settings: Settings,
 ): Promise<Organisation> {
   const { db, user, input } = context;
   const { id = randomUUID(), name, timeZone = 'UTC', invitingOrgId } = input;
-  if (user.orgId === (invitingOrgId ?? id))
+  if (user.orgId) {
+    const wantedId = invitingOrgId ?? (await orgIdOfOwnCode(context)) ?? id;
+    if (user.orgId !== wantedId) throw new ProblemError('already_member');
+    // A repeat, whose first reply was lost.
     return currentOrganisation(scopeTo(db, asServer(user.orgId)));
-  if (user.orgId) throw new ProblemError('already_member');
+  }
 
   if (name) {
     await refuseStrangers(db, settings);

@@ -7,7 +7,7 @@ import type { Caller } from '../../http/handler';
 import type { RateLimits } from '../../http/rate-limits';
 import { requireKey } from '../api-keys/callers';
 import { looksLikeKey } from '../api-keys/secrets';
-import { readSessionCookie } from './cookie';
+import { readSessionCookie, refuseOpenedAddress } from './cookie';
 import { resumeSession } from './sessions';
 import type { Tokens } from './tokens';
 
@@ -15,7 +15,7 @@ function readBearer(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 }
 
-function findCaller(
+async function findCaller(
   db: Database,
   tokens: Tokens,
   request: Request,
@@ -23,9 +23,11 @@ function findCaller(
 ): Promise<Caller> {
   const bearer = readBearer(request);
   if (bearer && looksLikeKey(bearer)) return requireKey(db, bearer);
-  return bearer || !takesCookie
-    ? resumeSession(db, tokens, 'access', bearer)
-    : resumeSession(db, tokens, 'refresh', readSessionCookie(request));
+  if (bearer || !takesCookie) return resumeSession(db, tokens, 'access', bearer);
+  const cookie = readSessionCookie(request);
+  const caller = await resumeSession(db, tokens, 'refresh', cookie);
+  refuseOpenedAddress(request, caller.user);
+  return caller;
 }
 
 /** The cookie counts only for downloads, so no other site can make a browser change anything. */

@@ -67,7 +67,7 @@ export async function leaveOrganisation(
   if (orgId !== input.id) return;
   const db = scopeTo(trx, asServer(orgId));
   await lockOrganisation(db);
-  // These two come before the check, since they wait for whoever is just now joining or creating a shipment.
+  // The locks come before the check, since they wait for whoever is just now joining or creating a shipment.
   await endInvitation(db, { invitedBy: id }, 'withdrawn');
   await trx
     .selectFrom('accounts')

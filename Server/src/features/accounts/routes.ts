@@ -7,7 +7,7 @@ import { scopeTo } from '../../db/scope';
 import type { Context, Handlers } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
 import type { Services } from '../../services';
-import { updateOwnChoices } from '../users/service';
+import { refuseUnfitOwnName, updateOwnChoices } from '../users/service';
 import {
   clearSessionCookie,
   readSessionCookie,
@@ -125,6 +125,10 @@ export function accountRoutes(
           user.id,
           choices,
         );
+      }
+      if (displayName && user.orgId) {
+        const own = scopeTo(db, asServer(user.orgId));
+        await refuseUnfitOwnName(own, user.id, displayName);
       }
       if (displayName) await updateAccount(db, user.email, { displayName });
       return { ...user, ...input };

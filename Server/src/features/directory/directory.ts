@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Customer,
   customerSchema,
+  i18n,
   namedChoiceRefusal,
   type Place,
   ProblemError,
@@ -12,7 +13,7 @@ import {
   siteSchema,
 } from '@stowshot/data';
 
-import { anyOf, notFound } from '../../db/rows';
+import { anyOf, notFound, NOW } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import { lockOrganisation } from '../organisations/queries';
@@ -35,6 +36,24 @@ export interface Directory<Entry extends Customer | Site> {
     was: Partial<Entry> | undefined,
   ) => Promise<Entry>;
   remove: (db: OrgDatabase, id: string) => Promise<void>;
+}
+
+/** A shared device that has ended, or whose code was never scanned, does not count as a use of its site. */
+async function releaseEndedDevices(
+  db: OrgDatabase,
+  siteId: string,
+): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set({ siteId: null })
+    .where('siteId', '=', siteId)
+    .where(eb =>
+      eb.or([
+        eb('status', 'in', ['signed_out', 'revoked']),
+        eb('status', '=', 'waiting').and('codeExpiresAt', '<=', NOW),
+      ]),
+    )
+    .execute();
 }
 
 function directoryOf<Entry extends Customer | Site>(
@@ -112,13 +131,20 @@ function directoryOf<Entry extends Customer | Site>(
         .where(inInvitations, '=', id)
         .where('status', '!=', 'open')
         .execute();
+      if (table === 'sites') await releaseEndedDevices(db, id);
       await db
         .deleteFrom(table)
         .where('id', '=', id)
         .execute()
-        .catch((error: Error & { code?: string }) => {
+        .catch((error: Error & { code?: string; table?: string }) => {
           if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
-          throw new ProblemError('in_use', { detail: inUse });
+          const detail =
+            error.table === 'devices'
+              ? i18n.t(
+                  'This site has shared devices. Give them another site first, or archive it.',
+                )
+              : inUse;
+          throw new ProblemError('in_use', { detail });
         });
     },
   };

@@ -17,12 +17,15 @@ import {
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
+import type { MemberContext } from '../../http/handler';
 import type { Settings } from '../../settings';
 import { fieldProblem } from '../../utils/field-problem';
 import { zoneAt } from '../directory/zones';
 import { lockOrganisation } from '../organisations/queries';
+import { refuseNamesake } from '../users/namesakes';
 import { findMembers, saveMember } from '../users/queries';
 import { namesTaken } from '../users/without-email';
+import { recordPinEvents } from './pin-history';
 import { firstPinOf } from './pin-secrets';
 import { findPinHolders } from './roster';
 
@@ -58,7 +61,7 @@ function refuseUnfitNames(names: string[], taken: string[]): void {
 
 /** `db` must be a transaction. */
 export async function addWorkers(
-  db: OrgDatabase,
+  { db, user: admin }: MemberContext,
   settings: Settings,
   input: ParsedInput<'addWorkers'>,
 ): Promise<FirstPin[]> {
@@ -97,46 +100,78 @@ export async function addWorkers(
       .execute();
   }
 
-  const holders = await findPinHolders(db, ids);
+  const firsts = (await findPinHolders(db, ids)).filter(({ hash }) => !hash);
+  await recordPinEvents(
+    db,
+    firsts.map(({ id, version }) => ({
+      memberId: id,
+      kind: 'issued',
+      pinVersion: version,
+      adminId: admin.id,
+    })),
+  );
   return (await findMembers(db, ids))
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map(user => {
-      const first = holders.find(({ id, hash }) => id === user.id && !hash);
+      const first = firsts.find(({ id }) => id === user.id);
       return { user, pin: first ? firstPinOf(settings, first.version) : null };
     });
 }
 
-/** Their waiting work still goes out. `db` must be a transaction. */
-export async function removePin(db: OrgDatabase, id: string): Promise<User> {
-  const user = await saveMember(db, id, { pinState: 'none' });
-  await db.deleteFrom('pins').where('memberId', '=', id).execute();
+/** Gives the version of the PIN that they had, if any. Their waiting work still goes out. */
+async function dropPin(
+  db: OrgDatabase,
+  memberId: string,
+): Promise<string | undefined> {
+  const dropped = await db
+    .deleteFrom('pins')
+    .where('memberId', '=', memberId)
+    .returning('version')
+    .executeTakeFirst();
   await db
     .updateTable('deviceWorkers')
     .set({ wrongTries: 0 })
-    .where('memberId', '=', id)
+    .where('memberId', '=', memberId)
     .execute();
+  return dropped?.version;
+}
+
+/** `db` must be a transaction. */
+export async function removePin(
+  { db, user: admin }: MemberContext,
+  id: string,
+): Promise<User> {
+  const user = await saveMember(db, id, { pinState: 'none' });
+  const pinVersion = await dropPin(db, id);
+  if (pinVersion)
+    await recordPinEvents(db, [
+      { memberId: id, kind: 'removed', pinVersion, adminId: admin.id },
+    ]);
   return user;
 }
 
 /** `db` must be a transaction. */
 export async function resetPin(
-  db: OrgDatabase,
+  { db, user: admin }: MemberContext,
   settings: Settings,
   id: string,
 ): Promise<FirstPin> {
-  const member = await removePin(db, id);
-  if (!member.active || !hasRole(member, 'operator')) {
+  await lockOrganisation(db);
+  const user = await saveMember(db, id, { pinState: 'first' });
+  if (!user.active || !hasRole(user, 'operator')) {
     throw new ProblemError('invalid', {
       detail: 'Only present operators and admins can have a PIN',
     });
   }
+  const kind = (await dropPin(db, id)) ? 'reset' : 'issued';
+  if (kind === 'issued' && user.email) await refuseNamesake(db, user, 'pin');
   const { version } = await db
     .insertInto('pins')
     .values({ memberId: id })
     .returning('version')
     .executeTakeFirstOrThrow();
-  return {
-    user: await saveMember(db, id, { pinState: 'first' }),
-    pin: firstPinOf(settings, version),
-  };
+  await recordPinEvents(db, [
+    { memberId: id, kind, pinVersion: version, adminId: admin.id },
+  ]);
+  return { user, pin: firstPinOf(settings, version) };
 }

@@ -13,6 +13,7 @@ import {
 } from './devices';
 import { requireDoer } from './doer';
 import { addWorkers, removePin, resetPin } from './first-pins';
+import { listPinEvents } from './pin-history';
 import { checkIn } from './roster';
 import { printSlips } from './slips';
 import { unlock } from './unlock';
@@ -33,6 +34,7 @@ export function sharedDeviceRoutes(
   | 'addWorkers'
   | 'resetPin'
   | 'removePin'
+  | 'listPinEvents'
   | 'getPinSlips'
 > {
   const { settings, limits } = services;
@@ -57,9 +59,11 @@ export function sharedDeviceRoutes(
     unlockDevice: {
       ownTransaction(context) {
         const { orgId, id } = context.user;
-        return limits.attempt('pin', { account: `${orgId} ${id}` }, () =>
-          unlock(context, settings),
-        );
+        const source = {
+          account: `${orgId} ${id}`,
+          sharer: context.input.personId,
+        };
+        return limits.attempt('pin', source, () => unlock(context, settings));
       },
     },
     async setWorkerLanguage(context) {
@@ -71,15 +75,16 @@ export function sharedDeviceRoutes(
 
     addWorkers: {
       ownTransaction: context =>
-        transact(context, async trx => ({
-          items: await addWorkers(trx, settings, context.input),
+        transact(context, async db => ({
+          items: await addWorkers({ ...context, db }, settings, context.input),
         })),
     },
     resetPin: {
       ownTransaction: context =>
-        transact(context, trx => resetPin(trx, settings, context.input.id)),
+        transact(context, db => resetPin({ ...context, db }, settings, context.input.id)),
     },
-    removePin: ({ db, input }) => removePin(db, input.id),
+    removePin: context => removePin(context, context.input.id),
+    listPinEvents: async context => ({ items: await listPinEvents(context) }),
     getPinSlips: context => printSlips(context, services),
   };
 }

@@ -7,6 +7,7 @@ import { awaitedBy } from '../../jobs/turns';
 import type { Services } from '../../services';
 import { sites } from '../directory/directory';
 import { currentOrganisation } from '../organisations/queries';
+import { recordPinEvents } from './pin-history';
 import { firstPinOf } from './pin-secrets';
 import { findPinHolders, mayWork, type PinHolder } from './roster';
 
@@ -22,13 +23,12 @@ export async function printSlips(
     return !holder.hash && mayWork(holder, zoneOf({ site, organisation }));
   }
 
-  const slips = (await findPinHolders(db, input.ids))
-    .filter(needsSlip)
-    .map(({ displayName, lastDay, version }) => ({
-      displayName,
-      lastDay,
-      pin: firstPinOf(settings, version),
-    }));
+  const holders = (await findPinHolders(db, input.ids)).filter(needsSlip);
+  const slips = holders.map(({ displayName, lastDay, version }) => ({
+    displayName,
+    lastDay,
+    pin: firstPinOf(settings, version),
+  }));
   if (slips.length === 0) {
     throw new ProblemError('not_found', {
       detail: 'There is no first PIN to print',
@@ -36,6 +36,15 @@ export async function printSlips(
   }
   const pdf = await printer.inTurn(awaitedBy(user.orgId, signal), () =>
     printer.printSlips({ organisationName: organisation.name, slips }),
+  );
+  await recordPinEvents(
+    db,
+    holders.map(({ id, version }) => ({
+      memberId: id,
+      kind: 'printed',
+      pinVersion: version,
+      adminId: user.id,
+    })),
   );
   return {
     stream: Readable.from(pdf),

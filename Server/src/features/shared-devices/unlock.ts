@@ -15,6 +15,7 @@ import type { Context } from '../../http/handler';
 import type { Settings } from '../../settings';
 import { zoneAt } from '../directory/zones';
 import { saveMember } from '../users/queries';
+import { recordPinEvents } from './pin-history';
 import { hashPin, pinMatches } from './pin-secrets';
 import { findPinHolders, mayWork, type PinHolder, toWorker } from './roster';
 
@@ -52,7 +53,7 @@ function countTry(db: OrgDatabase, pair: WorkerOnDevice): Promise<number> {
 
 /** Undefined if the PIN has been reset or changed since `holder` was read. */
 function choosePin(
-  db: OrgDatabase,
+  { db, user: device }: Context<'unlockDevice'>,
   holder: PinHolder,
   hash: string,
 ): Promise<PinHolder | undefined> {
@@ -72,6 +73,14 @@ function choosePin(
       .executeTakeFirst();
     if (!chosen) return undefined;
     await saveMember(trx, holder.id, { pinState: 'chosen' });
+    await recordPinEvents(trx, [
+      {
+        memberId: holder.id,
+        kind: holder.hash ? 'changed' : 'chosen',
+        pinVersion: chosen.version,
+        deviceName: device.displayName,
+      },
+    ]);
     return { ...holder, ...chosen };
   });
 }
@@ -107,7 +116,7 @@ export async function unlock(
 
   const after =
     matches && input.newPin
-      ? await choosePin(db, holder, await hashPin(settings, input.newPin))
+      ? await choosePin(context, holder, await hashPin(settings, input.newPin))
       : holder;
   if (!after) return unlock(context, settings);
   await db

@@ -75,7 +75,7 @@ async function revokeCodesOf(db: OrgDatabase, id: string): Promise<void> {
 export async function renewInvitation(
   db: OrgDatabase,
   id: string,
-  fields: Pick<Invitation, 'email' | 'customerId'> & { invitedBy: string },
+  fields: Pick<Invitation, 'email'> & Place & { invitedBy: string },
 ): Promise<Invitation> {
   await revokeCodesOf(db, id);
   return db

@@ -1,10 +1,9 @@
 import type { Invitation } from '@stowshot/data';
 
-import { notFound } from '../../db/rows';
 import type { Handlers, MemberContext } from '../../http/handler';
 import type { Services } from '../../services';
-import { endInvitation, listInvitations } from './invitation-queries';
-import { invite, resendInvitation } from './invitations';
+import { listInvitations } from './invitation-queries';
+import { invite, resendInvitation, withdrawInvitation } from './invitations';
 
 export function invitationRoutes({
   limits,
@@ -32,8 +31,6 @@ export function invitationRoutes({
     listInvitations: ({ db, input }) => listInvitations(db, input),
     inviteUser: { ownTransaction: mailing(invite) },
     resendInvitation: { ownTransaction: mailing(resendInvitation) },
-    async withdrawInvitation({ db, input }) {
-      if (!(await endInvitation(db, input, 'withdrawn'))) throw notFound();
-    },
+    withdrawInvitation,
   };
 }

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CodeDetails,
+  i18n,
   type Invitation,
   type Place,
   ProblemError,
 } from '@stowshot/data';
 
-import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
@@ -23,12 +23,14 @@ import {
   insertInvitation,
   renewInvitation,
 } from './invitation-queries';
+import { refuseNamesake } from './namesakes';
 import { placeAfter } from './place';
 import {
   admitMember,
   findActiveMembers,
   findFormerMember,
   type Newcomer,
+  requireMember,
 } from './queries';
 
 function queueMail(
@@ -99,6 +101,26 @@ export async function invite({
   return invitation;
 }
 
+/** For an admin whose list still shows an invitation that has ended. If it was accepted, its holder is now inside. */
+async function tooLate(db: OrgDatabase, id: string): Promise<ProblemError> {
+  const accepted = await findLastInvitation(db, { id, status: 'accepted' });
+  return new ProblemError('not_found', {
+    detail: accepted
+      ? i18n.t('{email} has already accepted this invitation', {
+          email: accepted.email,
+        })
+      : i18n.t('This invitation has been withdrawn or replaced'),
+  });
+}
+
+export async function withdrawInvitation({
+  db,
+  input: { id },
+}: Context<'withdrawInvitation'>): Promise<void> {
+  if (!(await endInvitation(db, { id }, 'withdrawn')))
+    throw await tooLate(db, id);
+}
+
 /** It becomes this admin's invitation, and so outlasts the one who sent it before. */
 export async function resendInvitation({
   db,
@@ -107,7 +129,7 @@ export async function resendInvitation({
 }: Context<'resendInvitation'>): Promise<Invitation> {
   await lockAsAdmin({ db, user });
   const before = await findOpenInvitation(db, id);
-  if (!before) throw notFound();
+  if (!before) throw await tooLate(db, id);
   let { customerId } = before;
   if (email && email !== before.email) {
     const earlier = await earlierPlace(db, email);
@@ -117,6 +139,7 @@ export async function resendInvitation({
   const invitation = await renewInvitation(db, id, {
     email: email ?? before.email,
     customerId,
+    homeSiteId: customerId ? null : before.homeSiteId,
     invitedBy: user.id,
   });
   await queueMail({ db, user }, id);
@@ -151,7 +174,10 @@ export async function acceptInvitation(
   db: OrgDatabase,
   id: string,
   newcomer: Newcomer,
+  /** Whether they are typing their name just now, and so can give another. */
+  isNewAccount = false,
 ): Promise<void> {
+  await lockOrganisation(db);
   const invitation = await endInvitation(
     db,
     { id, email: newcomer.email },
@@ -160,4 +186,7 @@ export async function acceptInvitation(
   if (!invitation) throw await noLongerOpen(db, id);
   const { role, customerId, homeSiteId } = invitation;
   await admitMember(db, newcomer, { role, customerId, homeSiteId });
+  // Someone who comes back may still have a PIN.
+  const member = await requireMember(db, newcomer.id);
+  await refuseNamesake(db, member, isNewAccount ? 'choose' : 'join');
 }

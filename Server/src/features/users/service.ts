@@ -4,6 +4,7 @@ import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { lockOrganisation } from '../organisations/queries';
 import { endInvitation } from './invitation-queries';
+import { refuseNamesake } from './namesakes';
 import { placeAfter } from './place';
 import {
   findActiveMembers,
@@ -44,6 +45,18 @@ export async function updateMember(
   if (!admins.some(({ id }) => id === member.id))
     await endInvitation(db, { invitedBy: member.id }, 'withdrawn');
   return member;
+}
+
+/** A name that is stored may stay. */
+export async function refuseUnfitOwnName(
+  db: OrgDatabase,
+  id: string,
+  displayName: string,
+): Promise<void> {
+  await lockOrganisation(db);
+  const member = await requireMember(db, id);
+  if (displayName !== member.displayName)
+    await refuseNamesake(db, { ...member, displayName }, 'choose');
 }
 
 /** What members choose for themselves. */

@@ -2,6 +2,7 @@ import { i18n, nameErrors, type ParsedInput, type User } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import { fieldProblem } from '../../utils/field-problem';
+import { refuseNamesake } from './namesakes';
 
 /** The names of all present members but these. The organisation must be locked, or one could be taken meanwhile. */
 export async function namesTaken(
@@ -38,6 +39,7 @@ export async function refuseUnfitChanges(
         i18n.t('People with an e-mail address choose their own language'),
       );
     }
+    if (active && !before.active) await refuseNamesake(db, before, 'restore');
     if (!lastDay) return;
     throw fieldProblem(
       'lastDay',

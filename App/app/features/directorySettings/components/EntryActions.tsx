@@ -47,7 +47,7 @@ const KINDS = {
 interface EntryActionsProps {
   kind: keyof typeof KINDS;
   entry: NamedChoice;
-  /** Whether it is known that no member or invitation names it. */
+  /** Whether it is known that no member, invitation or shared device names it. */
   hasNobody: boolean;
   editor: EditorControls;
 }

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
-import { type Site, siteFieldsSchema, siteSchema } from '@stowshot/data';
+import { i18n, type Site, siteFieldsSchema, siteSchema } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
+import { Row } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
-import { useBackend, useOrganisation, useSite } from '@app/data';
+import { useBackend, useOrganisation, useServerData } from '@app/data';
 import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { TimeZoneGroup } from '@app/features/settings/components/TimeZoneGroup';
@@ -35,7 +36,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { form, question } = useRecordForm({
     schema,
     defaultValues: { name, timeZone },
-    record: useSite(id),
+    record: site,
     update: edit => backend.call('updateSite', { id, ...edit }),
     create: values => backend.call('createSite', { id, ...values }),
     notice: 'Site saved',
@@ -43,6 +44,10 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { control } = form;
   const zone = useController({ control, name: 'timeZone' });
   const people = usePeopleOf('homeSiteId', id);
+  const devices = useServerData(
+    'listDevices',
+    site ? {} : null,
+  ).data?.items.filter(({ siteId, endedAt }) => siteId === id && !endedAt);
 
   return (
     <SettingsEditor title={site ? 'Edit site' : 'New site'} form={form}>
@@ -70,11 +75,23 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
             footer="People choose their home site in Profile, or you can in Users."
             people={people}
           />
+          {!!devices?.length && (
+            <Group
+              label={i18n.t('Shared devices')}
+              footer={i18n.t(
+                'A site cannot be deleted while it has devices. Give them another site under Shared devices.',
+              )}
+            >
+              {devices.map(device => (
+                <Row key={device.id} icon="cellphone" label={device.name} />
+              ))}
+            </Group>
+          )}
           {site && (
             <EntryActions
               kind="Site"
               entry={site}
-              hasNobody={people.hasNobody}
+              hasNobody={people.hasNobody && devices?.length === 0}
               editor={editor}
             />
           )}

@@ -35,6 +35,7 @@ import { FirstPins, PrintButton } from './FirstPins';
 import { ABOUT_LAST_DAY, LastDayRow, LastDaySheet } from './LastDay';
 import { MemberBadge } from './MemberBadge';
 import { PinGroup } from './PinGroup';
+import { PinHistory } from './PinHistory';
 import { PlaceGroups, PlaceSheet } from './PlaceGroups';
 import { RoleChoice } from './RoleChoice';
 
@@ -196,6 +197,7 @@ export function MemberRow({
             onFirstPin={setFirstPin}
           />
         )}
+        <PinHistory member={member} />
         {active && !isMe && (
           <Group>
             <Row
