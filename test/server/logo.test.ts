@@ -79,6 +79,42 @@ test.each([
     300,
     255,
   ],
+  [
+    'a white rule under navy letters gets a plate',
+    bars('navy', 'navy', '<path fill="white" d="M300 510h300v2h-300z"/>').png(),
+    356,
+    138,
+  ],
+  [
+    'so do navy and white that fill a picture without margins',
+    sharp(
+      Buffer.from(
+        '<svg width="300" height="100"><path fill="navy" d="M0 0h130v100h-130z"/><path fill="white" d="M170 0h130v100h-130z"/></svg>',
+      ),
+    ).png(),
+    356,
+    138,
+  ],
+  [
+    'a white badge is its own ground',
+    bars(
+      'none',
+      'none',
+      '<rect fill="white" width="900" height="900" rx="90"/><path d="M300 400h100v100h-100zM500 400h100v100h-100z"/>',
+    ).png(),
+    300,
+    255,
+  ],
+  [
+    'a fringe all round needs no plate',
+    bars(
+      'none',
+      'none',
+      '<path fill="navy" stroke="white" stroke-width="2" d="M299 400h102v100h-102zM499 400h102v100h-102z"/>',
+    ).png(),
+    300,
+    255,
+  ],
   ['16-bit grey', bars('black').toColourspace('grey16').png(), 300, 255],
   [
     'white margins',
@@ -109,6 +145,8 @@ test('a file that is no logo is refused, and the old logo stays', async () => {
     expect((await refusalOf(setLogo(picture.png()))).detail).toContain(
       'too small or narrow',
     );
+  for (const picture of [bars('none'), plainPicture(64, 48, 'white')])
+    expect((await refusalOf(setLogo(picture.png()))).detail).toContain('blank');
   expect(await admin.call('getOrganisation', {})).toMatchObject({ logoId });
 });
 

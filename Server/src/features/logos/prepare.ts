@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 import type { Logo } from '@stowshot/report-pdf';
 
 import { openWithAlpha } from '../../images/upright';
@@ -13,6 +13,8 @@ const SHORTEST_EDGE = 16;
 /** Over 300 dots to the inch in a report. */
 const STORED = { width: 720, height: 270 };
 const PLATE_MARGIN = 28;
+/** Out of 255. Anything lighter cannot be told from paper. */
+const BLANK = 250;
 
 /** Makes a lightened image small and opaque, without its empty margins or its metadata. */
 export async function prepareLogo(file: string | Buffer): Promise<Logo> {
@@ -37,6 +39,8 @@ export async function prepareLogo(file: string | Buffer): Promise<Logo> {
   const opaque = await sharp(data, { raw: { width, height, channels } })
     .flatten({ background })
     .toBuffer();
+  if (!opaque.some(channel => channel < BLANK))
+    throw fieldProblem('image', i18n.t('This picture is blank'));
   const logo = await sharp(opaque, { raw: { width, height, channels: 3 } })
     .trim({ background, lineArt: true })
     .resize({ ...STORED, ...INSIDE })
