@@ -23,7 +23,8 @@ async function findCaller(
 ): Promise<Caller> {
   const bearer = readBearer(request);
   if (bearer && looksLikeKey(bearer)) return requireKey(db, bearer);
-  if (bearer || !takesCookie) return resumeSession(db, tokens, 'access', bearer);
+  if (bearer || !takesCookie)
+    return resumeSession(db, tokens, 'access', bearer);
   const cookie = readSessionCookie(request);
   const caller = await resumeSession(db, tokens, 'refresh', cookie);
   refuseOpenedAddress(request, caller.user);

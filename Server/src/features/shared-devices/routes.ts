@@ -81,7 +81,9 @@ export function sharedDeviceRoutes(
     },
     resetPin: {
       ownTransaction: context =>
-        transact(context, db => resetPin({ ...context, db }, settings, context.input.id)),
+        transact(context, db =>
+          resetPin({ ...context, db }, settings, context.input.id),
+        ),
     },
     removePin: context => removePin(context, context.input.id),
     listPinEvents: async context => ({ items: await listPinEvents(context) }),

@@ -38,7 +38,7 @@ export async function refuseNamesake(
   const others = await db
     .selectFrom('members')
     .select(['displayName', 'email', 'pinState'])
-    .where('active', '=', true)
+    .where(eb => eb.and({ active: true, isKey: false }))
     .where('id', '<>', id)
     .execute();
   const isTaken = others.some(
