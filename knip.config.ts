@@ -12,6 +12,7 @@ export default {
         'bench/baselines/upload-server.ts',
         'dev/list-ports.ts',
         'dev/phone/*.ts',
+        'dev/webhook-receiver.ts',
         'test/browser/support/serve.ts',
         'test/other-browsers/playwright.config.ts',
         'test/phone/**',
