@@ -1,20 +1,57 @@
-import { lookUp, type PlannedRow } from '@stowshot/data';
+import { i18n, lookUp, type PlannedRow, type Words } from '@stowshot/data';
 
 import type { Tone } from '@app/theme';
 
 /** In the order in which a preview lists its rows: what needs a look comes first. */
 export const ROW_KINDS = {
-  choose: { badge: 'Question', chip: 'Questions', tone: 'waiting' },
-  bad: { badge: 'Fault', chip: 'Faults', tone: 'wrong' },
-  update: { badge: 'Changed', chip: 'Changed', tone: 'accent' },
-  locked: { badge: 'Too late', chip: 'Too late', tone: 'waiting' },
-  note: { badge: 'Set aside', chip: 'Set aside', tone: 'muted' },
-  new: { badge: 'New', chip: 'New', tone: 'done' },
-  same: { badge: 'Already here', chip: 'Already here', tone: 'muted' },
-} as const satisfies Record<
-  string,
-  { badge: string; chip: string; tone: Tone }
->;
+  choose: {
+    badge: () => i18n.t('Question'),
+    chip: () => i18n.t('Questions'),
+    tone: 'waiting',
+  },
+  bad: {
+    badge: () => i18n.t({ id: 'Fault [in a row of a list]', message: 'Fault' }),
+    chip: () => i18n.t({ id: 'Faults [in rows of a list]', message: 'Faults' }),
+    tone: 'wrong',
+  },
+  update: {
+    badge: () => i18n.t({ id: 'Changed [rows of a list]', message: 'Changed' }),
+    chip: () => i18n.t({ id: 'Changed [rows of a list]', message: 'Changed' }),
+    tone: 'accent',
+  },
+  locked: {
+    badge: () =>
+      i18n.t({
+        id: 'Too late [the shipment has been submitted]',
+        message: 'Too late',
+      }),
+    chip: () =>
+      i18n.t({
+        id: 'Too late [the shipment has been submitted]',
+        message: 'Too late',
+      }),
+    tone: 'waiting',
+  },
+  note: {
+    badge: () =>
+      i18n.t({ id: 'Set aside [rows of a list]', message: 'Set aside' }),
+    chip: () =>
+      i18n.t({ id: 'Set aside [rows of a list]', message: 'Set aside' }),
+    tone: 'muted',
+  },
+  new: {
+    badge: () => i18n.t({ id: 'New [rows of a list]', message: 'New' }),
+    chip: () => i18n.t({ id: 'New [rows of a list]', message: 'New' }),
+    tone: 'done',
+  },
+  same: {
+    badge: () =>
+      i18n.t({ id: 'Already here [rows of a list]', message: 'Already here' }),
+    chip: () =>
+      i18n.t({ id: 'Already here [rows of a list]', message: 'Already here' }),
+    tone: 'muted',
+  },
+} as const satisfies Record<string, { badge: Words; chip: Words; tone: Tone }>;
 export type RowKind = keyof typeof ROW_KINDS;
 
 export function kindOf({ action, leftOut, targets }: PlannedRow): RowKind {

@@ -4,11 +4,13 @@ import {
   canLimit,
   currentSteps,
   type DoorWeight,
+  i18n,
   limitingTagId,
   showQuantity,
   type Side,
   SIDES,
   understand,
+  type Words,
   writeAmount,
 } from '@stowshot/data';
 
@@ -19,16 +21,25 @@ import { useAllSteps } from '@app/data';
 import type { FormItem, SettingsProps } from './kind';
 import { SettingChoice } from './SettingChoice';
 
-const DOOR_OPTIONS: [DoorWeight | undefined, string][] = [
-  [undefined, 'Nothing'],
-  ['maxGrossKg', 'Maximum gross'],
-  ['tareKg', 'Tare'],
-  ['payloadKg', 'Payload'],
+const DOOR_OPTIONS: [DoorWeight | undefined, Words][] = [
+  [undefined, () => i18n.t('Nothing')],
+  ['maxGrossKg', () => i18n.t('Maximum gross')],
+  ['tareKg', () => i18n.t('Tare')],
+  [
+    'payloadKg',
+    () => i18n.t({ id: 'Payload [on a container door]', message: 'Payload' }),
+  ],
 ];
 
 const SIDE_WORDS = {
-  min: { label: 'Minimum', source: 'The minimum comes from' },
-  max: { label: 'Maximum', source: 'The maximum comes from' },
+  min: {
+    label: () => i18n.t('Minimum'),
+    source: () => i18n.t('The minimum comes from'),
+  },
+  max: {
+    label: () => i18n.t('Maximum'),
+    source: () => i18n.t('The maximum comes from'),
+  },
 };
 
 /** The master's tags: this step's as they are being edited, and the others' under their step's name. */
@@ -76,9 +87,9 @@ function BoundFields({
     <>
       {(others.length > 0 || !!tagId) && (
         <SettingChoice
-          label={SIDE_WORDS[side].source}
+          label={SIDE_WORDS[side].source()}
           options={[
-            [undefined, 'A fixed value'],
+            [undefined, i18n.t('A fixed value')],
             ...others.map(({ id, label }) => [id, label] as const),
           ]}
           value={tagId}
@@ -90,8 +101,8 @@ function BoundFields({
       {!tagId && (
         <TextField
           mono
-          label={SIDE_WORDS[side].label}
-          placeholder="None"
+          label={SIDE_WORDS[side].label()}
+          placeholder={i18n.t('None')}
           keyboardType="numbers-and-punctuation"
           value={typed}
           error={errors[side]}
@@ -106,7 +117,9 @@ function BoundFields({
       {!!tagId && !others.some(({ id }) => id === tagId) && (
         <InlineMessage
           tone="waiting"
-          message="The tag that set this limit has been deleted, or measures something else. Choose another."
+          message={i18n.t(
+            'The tag that set this limit has been deleted, or measures something else. Choose another.',
+          )}
         />
       )}
     </>
@@ -123,8 +136,8 @@ export function NumberSettings(props: SettingsProps): ReactElement {
   return (
     <>
       <TextField
-        label="Unit"
-        placeholder="Such as kg, lb or °C"
+        label={i18n.t({ id: 'Unit [of measurement]', message: 'Unit' })}
+        placeholder={i18n.t('Such as kg, lb or °C')}
         autoCapitalize="none"
         autoCorrect={false}
         value={item.unit ?? ''}
@@ -135,8 +148,10 @@ export function NumberSettings(props: SettingsProps): ReactElement {
         <BoundFields key={side} {...props} side={side} others={others} />
       ))}
       <SettingChoice
-        label="AI fill reads from the door"
-        options={DOOR_OPTIONS}
+        label={i18n.t('AI fill reads from the door')}
+        options={DOOR_OPTIONS.map(
+          ([weight, name]) => [weight, name()] as const,
+        )}
         value={item.doorWeight}
         onChange={doorWeight =>
           onChange({ doorWeight, unit: item.unit ?? (doorWeight && 'kg') })
@@ -145,7 +160,10 @@ export function NumberSettings(props: SettingsProps): ReactElement {
       {held && (
         <InlineMessage
           tone="muted"
-          message={`“${held.label}” is held to this tag, and loses that limit if you delete it.`}
+          message={i18n.t(
+            '“{label}” is held to this tag, and loses that limit if you delete it.',
+            { label: held.label },
+          )}
         />
       )}
     </>

@@ -1,12 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
 import {
+  asSentence,
   describeMismatch,
+  i18n,
   isNumberKind,
+  joinSentences,
   type Mismatch,
+  type NumberKind,
   presentTag,
   tagValueError,
   toSearchKey,
+  type Words,
 } from '@stowshot/data';
 
 import { TextField, type TextFieldProps } from '@app/components/TextField';
@@ -15,6 +20,21 @@ import { numberVerdict } from '@app/utils/numberVerdict';
 import type { ControlProps, KindParts } from './kind';
 
 type FieldProps = Partial<TextFieldProps>;
+
+const EFFECTS = {
+  fills: {
+    container: () =>
+      i18n.t("Valid. Also fills the shipment's container number."),
+    booking: () => i18n.t("Valid. Also fills the shipment's booking number."),
+    seal: () => i18n.t("Valid. Also fills the shipment's seal number."),
+  },
+  changes: {
+    container: () =>
+      i18n.t("Valid. Also changes the shipment's container number."),
+    booking: () => i18n.t("Valid. Also changes the shipment's booking number."),
+    seal: () => i18n.t("Valid. Also changes the shipment's seal number."),
+  },
+} satisfies Record<string, Record<NumberKind, Words>>;
 
 /** The first few characters of a seal or a weight are valid too, so a value that more typing can put right is not judged. */
 function mismatchVerdict(
@@ -29,7 +49,10 @@ function mismatchVerdict(
   if (isUnderWay) return { valid: null };
   return {
     flag: isNumberKind(mismatch.kind)
-      ? `${describeMismatch(mismatch)}. Are you on the right shipment?`
+      ? joinSentences([
+          asSentence(describeMismatch(mismatch)),
+          i18n.t('Are you on the right shipment?'),
+        ])
       : describeMismatch(mismatch),
   };
 }
@@ -65,9 +88,7 @@ export function TypedControl({
       value={value}
       {...verdict}
       {...(refusal && { error: refusal })}
-      {...(effect && {
-        valid: `Valid. Also ${effect} the shipment's ${kind} number.`,
-      })}
+      {...(effect && isNumberKind(kind) && { valid: EFFECTS[effect][kind]() })}
       warning={warning}
       {...(mismatch && mismatchVerdict(mismatch, value, typing))}
       onChangeText={text => onChange({ value: text })}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { normaliseTagValue } from '@stowshot/data';
+import { i18n, joinWithCommas, normaliseTagValue } from '@stowshot/data';
 
 import { TextField } from '@app/components/TextField';
 
@@ -19,8 +19,10 @@ function ChoiceControl(props: ControlProps): ReactElement {
 
   function hint(): string | undefined {
     if (value && !options.includes(value))
-      return 'This answer is no longer offered. It stays unless you choose another.';
-    return options.length === 0 ? 'No options yet' : undefined;
+      return i18n.t(
+        'This answer is no longer offered. It stays unless you choose another.',
+      );
+    return options.length === 0 ? i18n.t('No options yet') : undefined;
   }
   return (
     <OptionControl
@@ -52,12 +54,14 @@ function ChoiceSettings({
   const lines = text.split('\n').length;
   return (
     <TextField
-      label="Options"
+      label={i18n.t({ id: 'Options [of a choice]', message: 'Options' })}
       multiline
       numberOfLines={Math.min(Math.max(lines, FEWEST_LINES), MOST_LINES)}
       textAlignVertical="top"
       value={text}
-      hint="One on each line. Answers already recorded stay as they are."
+      hint={i18n.t(
+        'One on each line. Answers already recorded stay as they are.',
+      )}
       error={errors.options}
       onChangeText={changed => {
         setTyped(changed);
@@ -68,10 +72,11 @@ function ChoiceSettings({
 }
 
 export const choice: KindParts = {
-  name: 'Choice',
+  name: () => i18n.t({ id: 'Choice [a kind of tag]', message: 'Choice' }),
   icon: 'format-list-bulleted',
-  explanation: 'One of a list of your own, such as Dry, Damp or Wet.',
+  explanation: () =>
+    i18n.t('One of a list of your own, such as Dry, Damp or Wet.'),
   Control: ChoiceControl,
   Settings: ChoiceSettings,
-  describeSettings: ({ options }) => options?.join(', ') ?? '',
+  describeSettings: ({ options = [] }) => joinWithCommas(options),
 };

@@ -1,6 +1,12 @@
 import type { ComponentType } from 'react';
 
-import type { Mismatch, TagItem, TagSettings, TagValue } from '@stowshot/data';
+import type {
+  Mismatch,
+  TagItem,
+  TagSettings,
+  TagValue,
+  Words,
+} from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import type { TextFieldProps } from '@app/components/TextField';
@@ -40,11 +46,11 @@ export interface SettingsProps {
 
 /** How a kind of tag is answered, and how the step editor offers it. */
 export interface KindParts {
-  name: string;
+  name: Words;
   icon: IconName;
-  explanation: string;
+  explanation: Words;
   /** Offered until the admin types a label of their own. */
-  usualLabel?: string;
+  usualLabel?: Words;
   Control: ComponentType<ControlProps>;
   /** Its control is a text field, which Enter moves to and recognised text can fill. */
   typed?: boolean;

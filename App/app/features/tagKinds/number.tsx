@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import {
+  i18n,
   limitingTagId,
   meaningsOf,
   normaliseNumberText,
@@ -49,7 +50,7 @@ function NumberControl(props: ControlProps): ReactElement {
         field={{
           inputMode: 'decimal',
           hint: predatesUnit
-            ? 'This was entered without a unit. Choose what it means.'
+            ? i18n.t('This was entered without a unit. Choose what it means.')
             : null,
           trailing: (
             <>
@@ -57,7 +58,10 @@ function NumberControl(props: ControlProps): ReactElement {
               {/* An iPhone's number pad has no minus, and reefers run below zero. */}
               <IconButton
                 icon="plus-minus-variant"
-                label="Change sign"
+                label={i18n.t({
+                  id: 'Change sign [plus or minus]',
+                  message: 'Change sign',
+                })}
                 onPress={changeSign}
               />
             </>
@@ -65,7 +69,10 @@ function NumberControl(props: ControlProps): ReactElement {
         }}
       />
       {(meanings.length > 1 || predatesUnit) && (
-        <ChipGroup role="radiogroup" label={`What ${value} means`}>
+        <ChipGroup
+          role="radiogroup"
+          label={i18n.t('What {value} means', { value })}
+        >
           {meanings.map(meaning => (
             <Chip
               key={meaning.amount}
@@ -85,20 +92,24 @@ function NumberControl(props: ControlProps): ReactElement {
 function describeSettings({ unit, min, max, doorWeight }: TagSettings): string {
   return [
     unit,
-    Number.isFinite(min) && `At least ${showAmount(Number(min))}`,
-    Number.isFinite(max) && `At most ${showAmount(Number(max))}`,
-    [min, max].some(limitingTagId) && 'Held to another tag',
-    doorWeight && 'From the door',
+    Number.isFinite(min) &&
+      i18n.t('At least {amount}', { amount: showAmount(Number(min)) }),
+    Number.isFinite(max) &&
+      i18n.t('At most {amount}', { amount: showAmount(Number(max)) }),
+    [min, max].some(limitingTagId) && i18n.t('Held to another tag'),
+    doorWeight && i18n.t('From the door'),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
 export const number: KindParts = {
-  name: 'Number',
+  name: () => i18n.t({ id: 'Number [a kind of tag]', message: 'Number' }),
   icon: 'numeric',
-  explanation:
-    'A count, weight or temperature, such as 12 or 12.5. One out of range is an exception, and does not stop Submit.',
+  explanation: () =>
+    i18n.t(
+      'A count, weight or temperature, such as 12 or 12.5. One out of range is an exception, and does not stop Submit.',
+    ),
   Control: NumberControl,
   typed: true,
   Settings: NumberSettings,

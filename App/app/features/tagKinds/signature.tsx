@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   describeMismatch,
   type Drawing,
+  i18n,
   readSignature,
   type Signature,
   tagValueError,
@@ -61,19 +62,23 @@ function SignatureControl({
         signing && (
           <Button
             kind="plain"
-            label="Undo"
+            label={i18n.t('Undo')}
             onPress={() => change({ drawing: withoutLastStroke(drawing) })}
           />
         )
       }
     >
       {signed && !signing ? (
-        <View role="img" aria-label={`${label}: signed`} style={styles.pad}>
+        <View
+          role="img"
+          aria-label={i18n.t('{label}: signed', { label })}
+          style={styles.pad}
+        >
           <Ink drawing={drawing} pen="ballpoint" />
         </View>
       ) : (
         <DrawingSurface
-          label={`${label}: sign here`}
+          label={i18n.t('{label}: sign here', { label })}
           drawing={drawing}
           pen="ballpoint"
           shape="line"
@@ -87,7 +92,7 @@ function SignatureControl({
         </DrawingSurface>
       )}
       <TextField
-        label="Signer's name"
+        label={i18n.t("Signer's name")}
         autoCapitalize="words"
         autoCorrect={false}
         // Nobody puts another name under saved strokes.
@@ -97,7 +102,7 @@ function SignatureControl({
         flag={mismatch && describeMismatch(mismatch)}
         hint={
           valid
-            ? 'To change the name, clear the signature and sign again.'
+            ? i18n.t('To change the name, clear the signature and sign again.')
             : null
         }
         onChangeText={name => {
@@ -112,21 +117,31 @@ function SignatureControl({
 }
 
 export const signature: KindParts = {
-  name: 'Signature',
+  name: () => i18n.t('Signature'),
   icon: 'draw',
-  explanation:
-    "Signed on the screen. It is valid with both the strokes and the signer's name.",
-  usualLabel: 'Signature',
+  explanation: () =>
+    i18n.t(
+      "Signed on the screen. It is valid with both the strokes and the signer's name.",
+    ),
+  usualLabel: () => i18n.t('Signature'),
   Control: SignatureControl,
   Settings: ({ item, onChange }) => (
     <SwitchRow
-      label="The operator signs"
-      detail="Their name is then filled in. Leave this off for a driver or a customer."
+      label={i18n.t('The operator signs')}
+      detail={i18n.t(
+        'Their name is then filled in. Leave this off for a driver or a customer.',
+      )}
       value={!!item.ownName}
       onChange={on => onChange({ ownName: on || undefined })}
     />
   ),
-  describeSettings: ({ ownName }) => (ownName ? 'by the operator' : ''),
+  describeSettings: ({ ownName }) =>
+    ownName
+      ? i18n.t({
+          id: 'by the operator [who signs]',
+          message: 'by the operator',
+        })
+      : '',
 };
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 
 import {
+  i18n,
   type KnownTagKind,
   lookUp,
+  NUMBER_LABELS,
+  PLATE_LABEL,
   spellOut,
   type TagKind,
 } from '@stowshot/data';
@@ -22,47 +25,56 @@ const SERIAL = typedIn({ autoCapitalize: 'characters' });
 const KINDS: Record<KnownTagKind, KindParts> = {
   title: {
     ...typedIn({}),
-    name: 'Title',
+    name: () =>
+      i18n.t({ id: 'Title [a heading among tags]', message: 'Title' }),
     icon: 'format-title',
-    explanation: 'A heading in the form and in reports. It takes no value.',
+    explanation: () =>
+      i18n.t('A heading in the form and in reports. It takes no value.'),
   },
   text,
   number,
   container: {
     ...SERIAL,
-    name: 'Container #',
+    name: () =>
+      i18n.t({ id: 'Container # [a kind of tag]', message: 'Container #' }),
     icon: 'train-car-container',
-    explanation:
-      '4 letters and 7 digits, with the check digit verified. AI fill reads it.',
-    usualLabel: 'Container number',
+    explanation: () =>
+      i18n.t(
+        '4 letters and 7 digits, with the check digit verified. AI fill reads it.',
+      ),
+    usualLabel: NUMBER_LABELS.container,
   },
   booking: {
     ...SERIAL,
-    name: 'Booking #',
+    name: () =>
+      i18n.t({ id: 'Booking # [a kind of tag]', message: 'Booking #' }),
     icon: 'ticket-confirmation-outline',
-    explanation: '4 to 20 letters or digits. AI fill reads it.',
-    usualLabel: 'Booking number',
+    explanation: () => i18n.t('4 to 20 letters or digits. AI fill reads it.'),
+    usualLabel: NUMBER_LABELS.booking,
   },
   seal: {
     ...SERIAL,
-    name: 'Seal #',
+    name: () => i18n.t({ id: 'Seal # [a kind of tag]', message: 'Seal #' }),
     icon: 'lock-outline',
-    explanation: '4 to 20 letters, digits or dashes. AI fill reads it.',
-    usualLabel: 'Seal number',
+    explanation: () =>
+      i18n.t('4 to 20 letters, digits or dashes. AI fill reads it.'),
+    usualLabel: NUMBER_LABELS.seal,
   },
   plate: {
     ...SERIAL,
-    name: 'Plate',
+    name: () => i18n.t({ id: 'Plate [of a vehicle]', message: 'Plate' }),
     icon: 'truck-outline',
-    explanation:
-      'Of a trailer, truck, wagon or swap body, from any country. It names a shipment that has no container.',
-    usualLabel: 'Plate',
+    explanation: () =>
+      i18n.t(
+        'Of a trailer, truck, wagon or swap body, from any country. It names a shipment that has no container.',
+      ),
+    usualLabel: PLATE_LABEL,
   },
   qr: {
     ...typedIn({ autoCapitalize: 'none' }),
-    name: 'QR',
+    name: () => 'QR',
     icon: 'qrcode',
-    explanation: 'A scanned barcode, or one part of a QR code.',
+    explanation: () => i18n.t('A scanned barcode, or one part of a QR code.'),
   },
   check,
   choice,
@@ -76,7 +88,7 @@ function LaterControl({ item, tag }: ControlProps): ReactElement {
       label={item.label}
       required={item.required}
       value={tag.value}
-      warning="Update Stowshot to fill in this tag"
+      warning={i18n.t('Update Stowshot to fill in this tag')}
     />
   );
 }
@@ -84,9 +96,9 @@ function LaterControl({ item, tag }: ControlProps): ReactElement {
 export function partsOf(kind: TagKind): KindParts {
   return (
     lookUp(KINDS, kind) ?? {
-      name: spellOut(kind),
+      name: () => spellOut(kind),
       icon: 'lock-outline',
-      explanation: 'Update Stowshot to change this tag',
+      explanation: () => i18n.t('Update Stowshot to change this tag'),
       Control: LaterControl,
     }
   );

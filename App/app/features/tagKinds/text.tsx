@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeSizeType } from '@stowshot/data';
+import { describeSizeType, i18n } from '@stowshot/data';
 
 import type { KindParts, SettingsProps } from './kind';
 import { SettingChoice } from './SettingChoice';
@@ -9,10 +9,10 @@ import { TypedControl } from './TypedControl';
 function TextSettings({ item, onChange }: SettingsProps): ReactElement {
   return (
     <SettingChoice
-      label="AI fill reads from the door"
+      label={i18n.t('AI fill reads from the door')}
       options={[
-        [undefined, 'Nothing'],
-        [true, 'Size and type'],
+        [undefined, i18n.t('Nothing')],
+        [true, i18n.t('Size and type')],
       ]}
       value={item.doorSizeType || undefined}
       onChange={doorSizeType => onChange({ doorSizeType })}
@@ -21,9 +21,10 @@ function TextSettings({ item, onChange }: SettingsProps): ReactElement {
 }
 
 export const text: KindParts = {
-  name: 'Text',
+  name: () => i18n.t({ id: 'Text [a kind of tag]', message: 'Text' }),
   icon: 'text-short',
-  explanation: 'Any text: typed, read from the photo or taken from a QR code.',
+  explanation: () =>
+    i18n.t('Any text: typed, read from the photo or taken from a QR code.'),
   Control: props => (
     <TypedControl
       {...props}
@@ -38,5 +39,6 @@ export const text: KindParts = {
   ),
   typed: true,
   Settings: TextSettings,
-  describeSettings: ({ doorSizeType }) => (doorSizeType ? 'From the door' : ''),
+  describeSettings: ({ doorSizeType }) =>
+    doorSizeType ? i18n.t('From the door') : '',
 };

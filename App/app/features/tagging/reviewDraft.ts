@@ -1,13 +1,14 @@
 import {
-  displayTagValue,
+  asSentence,
   followTags,
   foundAfter,
+  i18n,
   isNumberKind,
+  joinSentences,
   leftBehindWarning,
   mismatchToTell,
   NUMBER_FIELDS,
   NUMBER_KINDS,
-  type NumberKind,
   type RejectedTag,
   reviewTags,
   type ShipmentNumbers,
@@ -22,6 +23,7 @@ import type { LocalPhoto, LocalShipment } from '@app/data';
 import type { TagRemarks } from '@app/features/tagKinds/kind';
 
 import type { TagDraft } from './hooks/useTagDraft';
+import { alsoSavedAs, numberBecomes, numberIsNow } from './numberWording';
 
 export interface PhotoInShipment {
   photo: LocalPhoto;
@@ -46,11 +48,6 @@ function otherTags({ photo, photos }: PhotoInShipment): LocalPhoto['tags'] {
   return photos.flatMap(other => (other.id === photo.id ? [] : other.tags));
 }
 
-function shownNumber(numbers: ShipmentNumbers, kind: NumberKind): string {
-  const number = numbers[NUMBER_FIELDS[kind]];
-  return number ? displayTagValue(kind, number) : 'empty';
-}
-
 function noticeOf(
   before: ShipmentNumbers,
   after: ShipmentNumbers,
@@ -63,11 +60,11 @@ function noticeOf(
     const number = after[NUMBER_FIELDS[kind]];
     return filled.includes(kind) || number === before[NUMBER_FIELDS[kind]]
       ? []
-      : `The shipment's ${kind} number is now ${shownNumber(after, kind)}`;
+      : numberIsNow(kind, after);
   });
-  if (filled.length > 0)
-    news.unshift(`Also saved as the shipment's ${filled.join(' and ')} number`);
-  return news.join('. ');
+  if (filled.length > 0) news.unshift(alsoSavedAs(filled));
+  // A notice ends without a full stop.
+  return joinSentences([...news.slice(0, -1).map(asSentence), news.at(-1)]);
 }
 
 /** What deleting the photo would take with it. */
@@ -81,12 +78,15 @@ export function deletionWarning(
   const effects = NUMBER_KINDS.flatMap(kind =>
     next[NUMBER_FIELDS[kind]] === shipment[NUMBER_FIELDS[kind]]
       ? []
-      : `The shipment's ${kind} number becomes ${shownNumber(next, kind)}.`,
+      : numberBecomes(kind, next),
   );
-  if (photo.drawing) effects.unshift('It has been drawn on.');
-  if (photo.damage) effects.unshift('It is marked as showing damage.');
-  if (photo.tags.length > 0) effects.unshift('Its tags go with it.');
-  return [...effects, 'This cannot be undone.'].join(' ');
+  return joinSentences([
+    photo.tags.length > 0 && i18n.t('Its tags go with it.'),
+    photo.damage && i18n.t('It is marked as showing damage.'),
+    photo.drawing && i18n.t('It has been drawn on.'),
+    ...effects,
+    i18n.t('This cannot be undone.'),
+  ]);
 }
 
 /** What saving would do, by the rules that the server will apply. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { countOf, type PlannedRow } from '@stowshot/data';
+import { i18n, type PlannedRow } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { Text } from '@app/components/Text';
@@ -19,8 +19,22 @@ import {
 } from '../picks';
 
 const ANSWERS = [
-  { label: 'Keep them all', replace: false },
-  { label: 'Use the list’s for all', replace: true },
+  {
+    label: () =>
+      i18n.t({
+        id: 'Keep them all [the values in Stowshot]',
+        message: 'Keep them all',
+      }),
+    replace: false,
+  },
+  {
+    label: () =>
+      i18n.t({
+        id: 'Use the list’s for all [its values]',
+        message: 'Use the list’s for all',
+      }),
+    replace: true,
+  },
 ];
 
 interface AnswersForAllProps {
@@ -59,16 +73,19 @@ export function AnswersForAll({
       {Object.entries(groupBy(edits, ({ field }) => field))
         .filter(([, asked]) => asked.length > 1)
         .map(([field, asked]) => {
-          const question = `Someone has set “${words.labelOf(field)}” on ${countOf(asked.length, 'draft')}.`;
+          const question = i18n.t(
+            'Someone has set “{label}” on {count, plural, one {# draft} other {# drafts}}.',
+            { label: words.labelOf(field), count: asked.length },
+          );
           return (
             <View key={field} style={styles.question}>
               <Text variant="callout">{question}</Text>
               <ChipGroup role="radiogroup" label={question}>
                 {ANSWERS.map(({ label, replace }) => (
                   <Chip
-                    key={label}
+                    key={String(replace)}
                     role="radio"
-                    label={label}
+                    label={label()}
                     selected={asked.every(
                       ({ target, pick }) =>
                         answersOf(target, pick)[field] === replace,
@@ -90,10 +107,16 @@ export function AnswersForAll({
       {inDoubt.length > 1 && (
         <View style={styles.question}>
           <Text variant="callout">
-            {`${countOf(inDoubt.length, 'row')} may correct shipments, or be new ones.`}
+            {i18n.t(
+              '{count, plural, one {# row} other {# rows}} may correct shipments, or be new ones.',
+              { count: inDoubt.length },
+            )}
           </Text>
           <Chip
-            label="They are all new"
+            label={i18n.t({
+              id: 'They are all new [shipments]',
+              message: 'They are all new',
+            })}
             onPress={() =>
               onPick(inDoubt.map(({ row }) => [row, { shipmentId: null }]))
             }

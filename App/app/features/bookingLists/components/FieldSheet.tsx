@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { isFoundIn, LIST_FIELDS } from '@stowshot/data';
+import { i18n, isFoundIn, LIST_FIELDS } from '@stowshot/data';
 
 import type { Choice } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
@@ -58,7 +58,9 @@ export function FieldSheet({
       <Group
         label={label}
         footer={
-          found.length > MOST_TAGS ? 'Search to find the others.' : undefined
+          found.length > MOST_TAGS
+            ? i18n.t('Search to find the others.')
+            : undefined
         }
       >
         {found.slice(0, MOST_TAGS).map(({ value, ...choice }) => (
@@ -79,14 +81,23 @@ export function FieldSheet({
   return (
     <Sheet visible title={title} scroll={false} onClose={onClose}>
       <SheetSearch
-        label="Search fields and tags"
-        placeholder="Field or tag"
+        label={i18n.t('Search fields and tags')}
+        placeholder={i18n.t('Field or tag')}
         value={query}
         onChange={setQuery}
       >
         <View role="radiogroup" aria-label={title}>
-          {group([{ value: '', label: 'Leave out' }, ...own])}
-          {group(tags, 'Expected value of a tag')}
+          {group([
+            {
+              value: '',
+              label: i18n.t({
+                id: 'Leave out [a column]',
+                message: 'Leave out',
+              }),
+            },
+            ...own,
+          ])}
+          {group(tags, i18n.t('Expected value of a tag'))}
         </View>
       </SheetSearch>
     </Sheet>

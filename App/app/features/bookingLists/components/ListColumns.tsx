@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { columnLetters, type ListPreview } from '@stowshot/data';
+import {
+  columnLetters,
+  i18n,
+  joinWithCommas,
+  type ListPreview,
+} from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
@@ -39,7 +44,9 @@ export function ListColumns({
     heading || sample
       ? {
           at,
-          name: heading || `Column ${columnLetters(at)}`,
+          name:
+            heading ||
+            i18n.t('Column {letters}', { letters: columnLetters(at) }),
           sample,
           field: fields[at] ?? '',
         }
@@ -65,23 +72,33 @@ export function ListColumns({
       <Group
         footer={
           expanded
-            ? 'What you choose is remembered for lists with these headings.'
+            ? i18n.t(
+                'What you choose is remembered for lists with these headings.',
+              )
             : undefined
         }
       >
         {preview.sheets.length > 1 && (
           <Row
-            label="Sheet"
+            label={i18n.t({ id: 'Sheet [of a workbook]', message: 'Sheet' })}
             value={sheet}
             onPress={() => setChoosing('sheet')}
           />
         )}
         <Row
-          label="Columns"
-          value={`${columns.length - unread.length} of ${columns.length} read`}
+          label={i18n.t('Columns')}
+          value={i18n.t(
+            {
+              id: '{read} of {count} read [columns]',
+              message: '{read} of {count} read',
+            },
+            { read: columns.length - unread.length, count: columns.length },
+          )}
           detail={
             !expanded && unread.length > 0
-              ? `Left out: ${unread.join(', ')}`
+              ? i18n.t('Left out: {columns}', {
+                  columns: joinWithCommas(unread),
+                })
               : undefined
           }
           expanded={expanded}
@@ -93,21 +110,32 @@ export function ListColumns({
               key={at}
               label={name}
               detail={sample}
-              value={field ? labelOf(field) : 'Left out'}
+              value={
+                field
+                  ? labelOf(field)
+                  : i18n.t({ id: 'Left out [a column]', message: 'Left out' })
+              }
               onPress={() => setChoosing(at)}
             />
           ))}
         {expanded && (
           <Row
-            label="Header"
-            value={headerRow ? `Row ${headerRow}` : 'None'}
+            label={i18n.t({
+              id: 'Header [the row that names the columns]',
+              message: 'Header',
+            })}
+            value={
+              headerRow
+                ? i18n.t('Row {row}', { row: headerRow })
+                : i18n.t('None')
+            }
             onPress={() => setChoosing('header')}
           />
         )}
       </Group>
       <ChoiceSheet
         visible={choosing === 'sheet'}
-        title="Sheet"
+        title={i18n.t({ id: 'Sheet [of a workbook]', message: 'Sheet' })}
         choices={preview.sheets.map(name => ({ value: name, label: name }))}
         value={sheet}
         onChoose={name => onChange({ sheet: name })}
@@ -115,12 +143,12 @@ export function ListColumns({
       />
       <ChoiceSheet
         visible={choosing === 'header'}
-        title="Which row names the columns?"
+        title={i18n.t('Which row names the columns?')}
         choices={[
-          { value: 0, label: 'None' },
+          { value: 0, label: i18n.t('None') },
           ...preview.topRows.map(({ row, text }) => ({
             value: row,
-            label: `Row ${row}`,
+            label: i18n.t('Row {row}', { row }),
             detail: text,
           })),
         ]}

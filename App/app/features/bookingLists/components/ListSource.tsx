@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
 import { Row } from '@app/components/Row';
@@ -35,7 +37,7 @@ export function ListSource({
             <IconButton
               icon="close"
               color="muted"
-              label="Remove the file"
+              label={i18n.t('Remove the file')}
               onPress={onRemove}
             />
           }
@@ -43,7 +45,7 @@ export function ListSource({
         <Row
           kind="action"
           icon="folder-open-outline"
-          label="Choose another file"
+          label={i18n.t('Choose another file')}
           onPress={onChoose}
         />
       </Group>
@@ -55,8 +57,8 @@ export function ListSource({
         <Row
           kind="action"
           icon="folder-open-outline"
-          label="Choose a workbook or CSV file"
-          detail={takesDrops ? 'You can also drop it here' : undefined}
+          label={i18n.t('Choose a workbook or CSV file')}
+          detail={takesDrops ? i18n.t('You can also drop it here') : undefined}
           onPress={onChoose}
         />
       </Group>
@@ -65,12 +67,14 @@ export function ListSource({
         footer={
           pasted
             ? undefined
-            : 'Each row becomes a draft, and a corrected list updates its drafts. You see a preview first, where you can choose the columns and the rows.'
+            : i18n.t(
+                'Each row becomes a draft, and a corrected list updates its drafts. You see a preview first, where you can choose the columns and the rows.',
+              )
         }
       >
         <TextField
-          label="Or paste rows from a spreadsheet"
-          hint="Copy the header row along with them"
+          label={i18n.t('Or paste rows from a spreadsheet')}
+          hint={i18n.t('Copy the header row along with them')}
           mono
           multiline
           numberOfLines={5}

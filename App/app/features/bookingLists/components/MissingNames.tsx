@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, type ListPreview, zoneLabel } from '@stowshot/data';
+import {
+  i18n,
+  joinWithCommas,
+  type ListPreview,
+  zoneLabel,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -11,7 +16,6 @@ import { problemOf } from '@app/utils/problemOf';
 
 /** Of each kind. More than that are offered once these have been added. */
 const MOST_NAMES = 100;
-const TITLE = 'Not in Stowshot yet';
 
 interface MissingNamesProps {
   missing: ListPreview['missing'];
@@ -53,7 +57,7 @@ export function MissingNames({
         else await backend.call('createCustomer', { name });
       } catch (error) {
         setFailure({
-          title: `“${name}” was not added`,
+          title: i18n.t('“{name}” was not added', { name }),
           message: problemOf(error).detail,
         });
         break;
@@ -69,30 +73,43 @@ export function MissingNames({
       <Banner
         inset
         tone="waiting"
-        title={`${TITLE}: ${names.map(({ name }) => name).join(', ')}`}
-        message="Correct these names in the list, ask an admin to add them, or leave their column out."
+        title={i18n.t('Not in Stowshot yet: {names}', {
+          names: joinWithCommas(names.map(({ name }) => name)),
+        })}
+        message={i18n.t(
+          'Correct these names in the list, ask an admin to add them, or leave their column out.',
+        )}
       />
     );
   }
   return (
     <>
       <Group
-        label={TITLE}
-        footer="Untick a name that is only misspelt, and correct it in the list."
+        label={i18n.t('Not in Stowshot yet')}
+        footer={i18n.t(
+          'Untick a name that is only misspelt, and correct it in the list.',
+        )}
       >
         {names.flatMap(({ name, isSite, key }) => [
           <ChoiceRow
             key={key}
             multiple
             label={name}
-            detail={isSite ? 'Site' : 'Customer'}
+            detail={
+              isSite
+                ? i18n.t({
+                    id: 'Site [where cargo is loaded]',
+                    message: 'Site',
+                  })
+                : i18n.t('Customer')
+            }
             selected={!unticked[key]}
             onPress={() => setUnticked({ ...unticked, [key]: !unticked[key] })}
           />,
           isSite && !unticked[key] && (
             <Row
-              key={`zone ${name}`}
-              label={`Time zone of ${name}`}
+              key={`${key}/zone`}
+              label={i18n.t('Time zone of {site}', { site: name })}
               value={zoneLabel(zoneOf(name))}
               onPress={() => setZoning(name)}
             />
@@ -101,7 +118,13 @@ export function MissingNames({
         <Row
           kind="action"
           icon="plus"
-          label={adding ? 'Adding…' : `Add ${countOf(ticked.length, 'name')}`}
+          label={
+            adding
+              ? i18n.t('Adding…')
+              : i18n.t('Add {count, plural, one {# name} other {# names}}', {
+                  count: ticked.length,
+                })
+          }
           disabled={adding || ticked.length === 0}
           onPress={() => void add()}
         />

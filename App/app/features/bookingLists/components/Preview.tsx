@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { canName, countOf, type DateOrder, isRetryable } from '@stowshot/data';
+import { canName, type DateOrder, i18n, isRetryable } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
@@ -31,7 +31,7 @@ export function Preview({
   onDateOrder,
 }: PreviewProps): ReactElement {
   if (problem) {
-    const retry = { label: 'Try again', onPress: refresh };
+    const retry = { label: i18n.t('Try again'), onPress: refresh };
     return (
       <Banner
         inset
@@ -41,7 +41,7 @@ export function Preview({
       />
     );
   }
-  if (!preview) return <LoadingState label="Checking the list" />;
+  if (!preview) return <LoadingState label={i18n.t('Checking the list')} />;
 
   const { ambiguousDate, columns, missing, rows } = preview;
   if (rows.length === 0)
@@ -49,7 +49,9 @@ export function Preview({
       <Banner
         inset
         tone="waiting"
-        message="There are no rows under the header. If the list has no header, say so under Columns."
+        message={i18n.t(
+          'There are no rows under the header. If the list has no header, say so under Columns.',
+        )}
       />
     );
   if (!columns.some(({ field }) => canName(field)))
@@ -57,15 +59,23 @@ export function Preview({
       <Banner
         inset
         tone="waiting"
-        message="Under Columns, choose the one that holds the reference, the booking or the container."
+        message={i18n.t(
+          'Under Columns, choose the one that holds the reference, the booking or the container.',
+        )}
       />
     );
 
   const cautions = [
     tally.bad > 0 &&
-      `${countOf(tally.bad, 'row')} with a fault will be left out. You can correct the list and import it again.`,
+      i18n.t(
+        '{count, plural, one {# row} other {# rows}} with a fault will be left out. You can correct the list and import it again.',
+        { count: tally.bad },
+      ),
     tally.open > 0 &&
-      `There are questions about ${countOf(tally.open, 'row')}. What you do not answer stays as it is.`,
+      i18n.t(
+        'There are questions about {count, plural, one {# row} other {# rows}}. What you do not answer stays as it is.',
+        { count: tally.open },
+      ),
   ].filter(Boolean);
   return (
     <>

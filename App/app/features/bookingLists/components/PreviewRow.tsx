@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { LISTED_FIELDS, type PlannedRow } from '@stowshot/data';
+import {
+  i18n,
+  LISTED_FIELDS,
+  type NumberKind,
+  type PlannedRow,
+  type Words,
+} from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';
@@ -24,6 +30,13 @@ import { ListValue, numberKindOf } from './ListValue';
 import { RowChanges } from './RowChanges';
 import { TargetChoice } from './TargetChoice';
 
+/** Shorter than the fields' own names, since several share a line. */
+const NUMBER_NAMES: Record<NumberKind, Words> = {
+  container: () => i18n.t('Container'),
+  booking: () => i18n.t({ id: 'Booking [noun]', message: 'Booking' }),
+  seal: () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+};
+
 interface PreviewRowProps {
   row: PlannedRow;
   pick: RowPick | undefined;
@@ -44,6 +57,11 @@ export function PreviewRow({
   const color = ticked || row.action === 'choose' ? 'text' : 'muted';
   const { badge, tone } =
     ROW_KINDS[ticked && !target?.shipment ? 'new' : kindOf(row)];
+  const rowName = i18n.t('Row {row}', { row: row.row });
+  function labelOf(field: string): string {
+    const kind = numberKindOf(field);
+    return kind ? NUMBER_NAMES[kind]() : words.labelOf(field);
+  }
   const shownElsewhere = [
     'reference',
     ...(target?.changes ?? []).map(({ field }) => field),
@@ -59,11 +77,11 @@ export function PreviewRow({
     }));
 
   return (
-    <View role="group" aria-label={`Row ${row.row}`} style={styles.row}>
+    <View role="group" aria-label={rowName} style={styles.row}>
       <View style={styles.tick}>
         {canTick(row, pick) && (
           <TickBox
-            label={`Import row ${row.row}`}
+            label={i18n.t('Import row {row}', { row: row.row })}
             ticked={ticked}
             onPress={() => onPick({ ticked: !ticked })}
           />
@@ -82,9 +100,9 @@ export function PreviewRow({
             {row.title}
           </Text>
           <Text variant="caption" color="muted">
-            Row {row.row}
+            {rowName}
           </Text>
-          <Badge label={badge} tone={tone} />
+          <Badge label={badge()} tone={tone} />
         </View>
         {(ticked || row.action !== 'note') && (
           <View style={styles.facts}>
@@ -92,13 +110,7 @@ export function PreviewRow({
               ({ field, text }) =>
                 !!text && (
                   <Text key={field} variant="caption" color="muted">
-                    <Text
-                      variant="caption"
-                      color="muted"
-                      style={numberKindOf(field) && styles.kind}
-                    >
-                      {numberKindOf(field) ?? words.labelOf(field)}
-                    </Text>{' '}
+                    {labelOf(field)}{' '}
                     <ListValue
                       variant="caption"
                       color={color}
@@ -159,5 +171,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   title: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  kind: { textTransform: 'capitalize' },
 });

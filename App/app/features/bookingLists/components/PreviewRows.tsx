@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupBy } from 'es-toolkit';
 
-import { IDENTITY, isFoundIn, type PlannedRow } from '@stowshot/data';
+import { i18n, IDENTITY, isFoundIn, type PlannedRow } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -23,8 +23,6 @@ import { PreviewRow } from './PreviewRow';
 
 /** Rows are shown a page at a time, so that a list of thousands is as quick as a short one. */
 const PAGE_ROWS = 50;
-
-const figures = (count: number): string => count.toLocaleString('en');
 
 interface PreviewRowsProps {
   rows: readonly PlannedRow[];
@@ -84,7 +82,7 @@ export function PreviewRows({
       <Chip
         key={kind}
         role="radio"
-        label={`${kind ? ROW_KINDS[kind].chip : 'All'} ${figures(count)}`}
+        label={`${kind ? ROW_KINDS[kind].chip() : i18n.t({ id: 'All [rows of a list]', message: 'All' })} ${i18n.number(count)}`}
         selected={kind === chosen?.kind}
         onPress={() => {
           setWanted(kind);
@@ -97,8 +95,14 @@ export function PreviewRows({
   const range = (
     <Text variant="callout" color="muted">
       {found.length === 0
-        ? 'No row matches'
-        : `${figures(from + 1)} to ${figures(to)} of ${figures(found.length)}`}
+        ? i18n.t('No row matches')
+        : i18n.t(
+            {
+              id: '{first, number} to {last, number} of {count, number} [rows]',
+              message: '{first, number} to {last, number} of {count, number}',
+            },
+            { first: from + 1, last: to, count: found.length },
+          )}
     </Text>
   );
   return (
@@ -106,14 +110,17 @@ export function PreviewRows({
       <View style={styles.tools}>
         {rows.length > PAGE_ROWS && (
           <SearchBox
-            label="Search the list"
-            placeholder="Reference or number"
+            label={i18n.t('Search the list')}
+            placeholder={i18n.t('Reference or number')}
             value={typed}
             onChange={setTyped}
           />
         )}
         {groups.length > 1 && (
-          <ChipGroup role="radiogroup" label="Show">
+          <ChipGroup
+            role="radiogroup"
+            label={i18n.t({ id: 'Show [which rows to list]', message: 'Show' })}
+          >
             {chip(undefined, rows.length)}
             {groups.map(group => chip(group.kind, group.rows.length))}
           </ChipGroup>
@@ -133,7 +140,7 @@ export function PreviewRows({
           {tickable.length > 0 && (
             <Button
               kind="plain"
-              label={anyTicked ? 'Untick all' : 'Tick all'}
+              label={anyTicked ? i18n.t('Untick all') : i18n.t('Tick all')}
               onPress={() =>
                 pickEach(
                   tickable.map(({ row }) => [row, { ticked: !anyTicked }]),
@@ -145,13 +152,13 @@ export function PreviewRows({
             <>
               <IconButton
                 icon="chevron-left"
-                label="Previous rows"
+                label={i18n.t('Previous rows')}
                 disabled={from === 0}
                 onPress={() => setStart(from - PAGE_ROWS)}
               />
               <IconButton
                 icon="chevron-right"
-                label="Next rows"
+                label={i18n.t('Next rows')}
                 disabled={to === found.length}
                 onPress={() => setStart(to)}
               />
@@ -170,7 +177,7 @@ export function PreviewRows({
         {to < found.length && (
           <Row
             kind="action"
-            label="Show the next rows"
+            label={i18n.t('Show the next rows')}
             onPress={() => {
               setStart(to);
               setTurns(turns + 1);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { RowTarget } from '@stowshot/data';
+import { i18n, type RowTarget } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -12,8 +12,16 @@ import type { ListWords } from '../hooks/useListWords';
 import { ListValue } from './ListValue';
 
 const ANSWERS = [
-  { label: 'Keep it', replace: false },
-  { label: 'Use the list’s', replace: true },
+  {
+    label: () =>
+      i18n.t({ id: 'Keep it [the value in Stowshot]', message: 'Keep it' }),
+    replace: false,
+  },
+  {
+    label: () =>
+      i18n.t({ id: 'Use the list’s [its value]', message: 'Use the list’s' }),
+    replace: true,
+  },
 ];
 
 interface RowChangesProps {
@@ -41,7 +49,10 @@ export function RowChanges({
           <Text variant="callout" color="muted">
             {words.labelOf(field)}:{' '}
             {from === null ? (
-              'empty'
+              i18n.t({
+                id: 'empty [a field without a value]',
+                message: 'empty',
+              })
             ) : (
               <ListValue
                 variant="callout"
@@ -62,14 +73,16 @@ export function RowChanges({
             <>
               <InlineMessage
                 tone={answers[field] === undefined ? 'waiting' : 'muted'}
-                message="Someone has set this in Stowshot. It stays unless you use the list’s value."
+                message={i18n.t(
+                  'Someone has set this in Stowshot. It stays unless you use the list’s value.',
+                )}
               />
               <ChipGroup role="radiogroup" label={words.labelOf(field)}>
                 {ANSWERS.map(({ label, replace }) => (
                   <Chip
-                    key={label}
+                    key={String(replace)}
                     role="radio"
-                    label={label}
+                    label={label()}
                     selected={answers[field] === replace}
                     onPress={() => onAnswer(field, replace)}
                   />
@@ -82,7 +95,9 @@ export function RowChanges({
       {shipment && shipment.status !== 'draft' && changes.length > 0 && (
         <InlineMessage
           tone="waiting"
-          message="This shipment has been submitted, so it is not changed."
+          message={i18n.t(
+            'This shipment has been submitted, so it is not changed.',
+          )}
         />
       )}
     </>

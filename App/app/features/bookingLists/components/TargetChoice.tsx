@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  countOf,
   groupContainerNumber,
+  i18n,
   type PlannedRow,
   type RowTarget,
   statusLabel,
@@ -18,7 +18,8 @@ function choiceOf(
   { shipment }: RowTarget,
   { textOf }: ListWords,
 ): Choice<string | null> {
-  if (!shipment) return { value: null, label: 'A new shipment', icon: 'plus' };
+  if (!shipment)
+    return { value: null, label: i18n.t('A new shipment'), icon: 'plus' };
   const { id, reference, containerNo, siteId } = shipment;
   const facts = [
     containerNo && groupContainerNumber(containerNo),
@@ -26,7 +27,9 @@ function choiceOf(
       field => shipment[field] && textOf(field, shipment[field], siteId),
     ),
     statusLabel(shipment.status),
-    countOf(shipment.photoCount, 'photo'),
+    i18n.t('{count, plural, one {# photo} other {# photos}}', {
+      count: shipment.photoCount,
+    }),
   ];
   return {
     value: id,
@@ -36,8 +39,10 @@ function choiceOf(
 }
 
 function labelOf(target: RowTarget | undefined): string {
-  if (!target) return 'Choose its shipment';
-  return target.shipment ? 'An existing shipment' : 'A new shipment';
+  if (!target) return i18n.t('Choose its shipment');
+  return target.shipment
+    ? i18n.t('An existing shipment')
+    : i18n.t('A new shipment');
 }
 
 interface TargetChoiceProps {
@@ -55,7 +60,7 @@ export function TargetChoice({
   onChoose,
 }: TargetChoiceProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const question = `Which shipment is row ${row.row}?`;
+  const question = i18n.t('Which shipment is row {row}?', { row: row.row });
   return (
     <>
       {!target && (
@@ -63,8 +68,8 @@ export function TargetChoice({
           tone="waiting"
           message={
             row.targets.length > 2
-              ? 'This row fits several shipments.'
-              : 'This row may correct a shipment, or be a new one.'
+              ? i18n.t('This row fits several shipments.')
+              : i18n.t('This row may correct a shipment, or be a new one.')
           }
         />
       )}

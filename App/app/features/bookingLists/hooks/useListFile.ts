@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
-import { listSizeRefusal } from '@stowshot/data';
+import { i18n, listSizeRefusal } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { type ChosenFile, useDevice } from '@app/device';
@@ -23,13 +23,14 @@ export function useListFile(onFile: (file: ListFile) => void): {
   async function read([file, another]: ChosenFile[]): Promise<void> {
     if (!file) return;
     const refusal = another
-      ? 'Drop one file at a time'
+      ? i18n.t('Drop one file at a time')
       : listSizeRefusal(file.size)?.detail;
     if (refusal) return notify(refusal, 'wrong');
     const bytes = new Uint8Array(await file.arrayBuffer());
     onFile({ name: file.name, base64: fromByteArray(bytes) });
   }
-  const failed = (): void => notify('The file could not be opened', 'wrong');
+  const failed = (): void =>
+    notify(i18n.t('The file could not be opened'), 'wrong');
   const hovering = useDrops(documents, files => void read(files).catch(failed));
 
   return {

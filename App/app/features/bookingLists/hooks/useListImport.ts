@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { countOf, type RowDecision } from '@stowshot/data';
+import { i18n, type RowDecision } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { useBackend } from '@app/data';
@@ -9,11 +9,20 @@ import type { ListRequest } from './useListPreview';
 
 function doneNotice(created: number, updated: number): string {
   if (created > 0 && updated > 0)
-    return `${countOf(created, 'shipment')} imported, and ${countOf(updated, 'draft')} updated`;
-  if (created > 0) return `${countOf(created, 'shipment')} imported`;
+    return i18n.t(
+      '{created, plural, one {# shipment} other {# shipments}} imported, and {updated, plural, one {# draft} other {# drafts}} updated',
+      { created, updated },
+    );
+  if (created > 0)
+    return i18n.t(
+      '{created, plural, one {# shipment} other {# shipments}} imported',
+      { created },
+    );
   return updated > 0
-    ? `${countOf(updated, 'draft')} updated`
-    : 'No shipment had to be added or changed';
+    ? i18n.t('{updated, plural, one {# draft} other {# drafts}} updated', {
+        updated,
+      })
+    : i18n.t('No shipment had to be added or changed');
 }
 
 /** `run` gives the rows that were left, because their shipments are no longer as the preview showed them. */

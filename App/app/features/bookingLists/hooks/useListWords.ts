@@ -1,4 +1,5 @@
 import {
+  i18n,
   LIST_FIELDS,
   type ListTags,
   listTagsOf,
@@ -38,7 +39,7 @@ export function useListWords(): ListWords {
     labelOf: field =>
       lookUp<string, Words>(LIST_FIELDS, field)?.() ??
       tags.get(field)?.[0]?.label ??
-      'Expected value',
+      i18n.t('Expected value'),
     textOf(field, value, siteId) {
       if (field === 'dueAt') return clockAt(siteId).format(value);
       if (field === 'masterId') return masterName(value) ?? '';

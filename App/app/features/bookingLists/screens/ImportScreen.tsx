@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
@@ -31,14 +31,29 @@ function saveLabel(
   { preview, isCurrent, problem }: PreviewState,
   { created, updated, decisions }: Tally,
 ): string {
-  if (!preview || problem) return 'Import';
-  if (!isCurrent) return 'Checking the list…';
-  if (!preview.dateOrder) return 'Say first which day is meant';
+  if (!preview || problem) return i18n.t('Import');
+  if (!isCurrent) return i18n.t('Checking the list…');
+  if (!preview.dateOrder) return i18n.t('Say first which day is meant');
   if (created > 0 && updated > 0)
-    return `Import ${created.toLocaleString('en')} and update ${updated.toLocaleString('en')}`;
-  if (created > 0) return `Import ${countOf(created, 'shipment')}`;
-  if (updated > 0) return `Update ${countOf(updated, 'draft')}`;
-  return decisions.length > 0 ? 'Save the answers' : 'Nothing to import';
+    return i18n.t(
+      {
+        id: 'Import {created, number} and update {updated, number} [shipments]',
+        message: 'Import {created, number} and update {updated, number}',
+      },
+      { created, updated },
+    );
+  if (created > 0)
+    return i18n.t(
+      'Import {created, plural, one {# shipment} other {# shipments}}',
+      { created },
+    );
+  if (updated > 0)
+    return i18n.t('Update {updated, plural, one {# draft} other {# drafts}}', {
+      updated,
+    });
+  return decisions.length > 0
+    ? i18n.t('Save the answers')
+    : i18n.t('Nothing to import');
 }
 
 export function ImportScreen({
@@ -114,7 +129,7 @@ export function ImportScreen({
   return (
     <>
       <Editor
-        title="Booking list"
+        title={i18n.t('Booking list')}
         width={sideBySide ? 'wide' : 'readable'}
         dirty={
           (!file && pasted !== '') ||
@@ -134,20 +149,28 @@ export function ImportScreen({
           <>
             {importer.remaining > 0 && (
               <Banner
-                message={`${countOf(importer.remaining, 'draft')} still to update`}
+                message={i18n.t(
+                  '{count, plural, one {# draft} other {# drafts}} still to update',
+                  { count: importer.remaining },
+                )}
               />
             )}
             {overtaken > 0 && (
               <Banner
                 tone="waiting"
-                title={`${countOf(overtaken, 'row')} not imported`}
-                message="Their shipments have changed meanwhile. The preview shows what the list would do now."
+                title={i18n.t(
+                  '{count, plural, one {# row} other {# rows}} not imported',
+                  { count: overtaken },
+                )}
+                message={i18n.t(
+                  'Their shipments have changed meanwhile. The preview shows what the list would do now.',
+                )}
               />
             )}
           </>
         }
       >
-        <OutageBanner message="Nothing can be imported meanwhile." />
+        <OutageBanner message={i18n.t('Nothing can be imported meanwhile.')} />
         <View style={sideBySide && styles.panes}>
           <View style={sideBySide && styles.side}>
             <ListSource
@@ -181,7 +204,7 @@ export function ImportScreen({
           </View>
         </View>
       </Editor>
-      {hovering && <DropCue message="Drop to preview" />}
+      {hovering && <DropCue message={i18n.t('Drop to preview')} />}
     </>
   );
 }

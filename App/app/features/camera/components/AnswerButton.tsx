@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CHECK_LABELS } from '@stowshot/data';
+import { CHECK_LABELS, i18n } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { useIsSettled } from '@app/components/TapGuard';
@@ -35,7 +35,7 @@ export function AnswerButton({
   return (
     <Touchable
       aria-label={CHECK_LABELS[answer]()}
-      accessibilityHint="Takes the photo"
+      accessibilityHint={i18n.t('Takes the photo')}
       disabled={disabled}
       onPress={onPress}
       style={[
@@ -45,7 +45,7 @@ export function AnswerButton({
       ]}
     >
       <Icon name={icon} color="card" size={size.iconLarge} />
-      <Text variant="heading" color="card">
+      <Text variant="heading" color="card" centered>
         {CHECK_LABELS[answer]()}
       </Text>
     </Touchable>

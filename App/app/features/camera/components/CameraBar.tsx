@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { IconButton } from '@app/components/IconButton';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { size, space } from '@app/theme';
@@ -25,7 +27,7 @@ export function CameraBar({
       <IconButton
         large
         icon="close"
-        label="Close camera"
+        label={i18n.t('Close camera')}
         color="text"
         onPress={onClose}
       />
@@ -36,7 +38,10 @@ export function CameraBar({
             large
             role="switch"
             aria-checked={torch}
-            label="Torch"
+            label={i18n.t({
+              id: "Torch [the camera's light]",
+              message: 'Torch',
+            })}
             icon={torch ? 'flashlight' : 'flashlight-off'}
             color={torch ? 'onAccent' : 'text'}
             fill={torch ? 'accent' : 'fill'}

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { i18n, type Words } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -8,28 +10,34 @@ import { size, space } from '@app/theme';
 
 import type { CameraObstacle } from '../hooks/useCameraAccess';
 
-const EXPLANATIONS: Record<CameraObstacle, { title: string; message: string }> =
-  {
-    denied: {
-      title: 'Camera permission is off',
-      message:
+const EXPLANATIONS: Record<CameraObstacle, { title: Words; message: Words }> = {
+  denied: {
+    title: () => i18n.t('Camera permission is off'),
+    message: () =>
+      i18n.t(
         'Stowshot needs the camera to photograph the cargo and scan its labels, and is not allowed to use it.',
-    },
-    noCamera: {
-      title: 'No camera found',
-      message:
+      ),
+  },
+  noCamera: {
+    title: () => i18n.t('No camera found'),
+    message: () =>
+      i18n.t(
         'Stowshot needs a camera to photograph the cargo and scan its labels. Check that one is connected and has permission.',
-    },
-    oldBrowser: {
-      title: 'This browser is too old for the camera',
-      message:
+      ),
+  },
+  oldBrowser: {
+    title: () => i18n.t('This browser is too old for the camera'),
+    message: () =>
+      i18n.t(
         'Update it, or take the photos with the camera app and add them from the gallery.',
-    },
-    failed: {
-      title: 'The camera stopped',
-      message: 'Another app may be using it. Close that app and try again.',
-    },
-  };
+      ),
+  },
+  failed: {
+    title: () => i18n.t('The camera stopped'),
+    message: () =>
+      i18n.t('Another app may be using it. Close that app and try again.'),
+  },
+};
 
 interface CameraHelpProps {
   obstacle: CameraObstacle;
@@ -47,6 +55,7 @@ export function CameraHelp({
   onGallery,
 }: CameraHelpProps): ReactElement {
   const [instructing, setInstructing] = useState(false);
+  const { title, message } = EXPLANATIONS[obstacle];
   const stopped = obstacle === 'failed';
   const settingsHelp = obstacle === 'denied' || obstacle === 'noCamera';
   const retry = (
@@ -54,7 +63,7 @@ export function CameraHelp({
       large
       kind={stopped ? 'primary' : 'plain'}
       icon="refresh"
-      label="Try again"
+      label={i18n.t('Try again')}
       onPress={onRetry}
     />
   );
@@ -69,7 +78,8 @@ export function CameraHelp({
       <EmptyState
         icon="camera-off-outline"
         tone="waiting"
-        {...EXPLANATIONS[obstacle]}
+        title={title()}
+        message={message()}
       >
         <View style={styles.actions}>
           {stopped && retry}
@@ -78,7 +88,7 @@ export function CameraHelp({
               large
               kind={stopped ? 'secondary' : 'primary'}
               icon="image-multiple-outline"
-              label="Gallery"
+              label={i18n.t('Gallery')}
               onPress={onGallery}
             />
           )}
@@ -87,7 +97,7 @@ export function CameraHelp({
               large
               kind="secondary"
               icon="cog-outline"
-              label="Settings"
+              label={i18n.t('Settings')}
               onPress={onSettings ?? instruct}
             />
           )}
@@ -95,8 +105,10 @@ export function CameraHelp({
             <>
               <Banner
                 tone="muted"
-                title="Allow the camera in this browser"
-                message="Press the icon at the start of the address bar, set Camera to Allow, then try again."
+                title={i18n.t('Allow the camera in this browser')}
+                message={i18n.t(
+                  'Press the icon at the start of the address bar, set Camera to Allow, then try again.',
+                )}
               />
               {retry}
             </>

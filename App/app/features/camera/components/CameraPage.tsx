@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import type { CameraSize, ScannedCode } from '@stowshot/data';
+import { type CameraSize, i18n, type ScannedCode } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { DropCue } from '@app/components/DropCue';
@@ -58,7 +58,17 @@ function summarise(failures: readonly string[]): string {
   const hidden = failures.length - MOST_FAILURES_SHOWN;
   return [
     ...failures.slice(0, MOST_FAILURES_SHOWN),
-    ...(hidden > 0 ? [`and ${hidden} more`] : []),
+    ...(hidden > 0
+      ? [
+          i18n.t(
+            {
+              id: 'and {count} more [photos that were not added]',
+              message: 'and {count} more',
+            },
+            { count: hidden },
+          ),
+        ]
+      : []),
   ].join('\n');
 }
 
@@ -109,7 +119,7 @@ export function CameraPage({
   const sideways = width > height;
   const blocked = status !== 'granted' && status !== 'asking';
   const trouble = shutter.failed
-    ? 'No photo was taken. Try again.'
+    ? i18n.t('No photo was taken. Try again.')
     : summarise(failures);
   useScreenOn(active && !blocked);
 
@@ -143,7 +153,7 @@ export function CameraPage({
             )}
             {!blocked && !abilities && (
               <View style={StyleSheet.absoluteFill}>
-                <LoadingState label="Starting the camera" />
+                <LoadingState label={i18n.t('Starting the camera')} />
               </View>
             )}
             <Blink ref={blink} />
@@ -176,7 +186,7 @@ export function CameraPage({
             onGallery={gallery.open}
           />
         )}
-        {gallery.hovering && <DropCue message="Drop to add" />}
+        {gallery.hovering && <DropCue message={i18n.t('Drop to add')} />}
       </SafeAreaView>
     </ThemeProvider>
   );

@@ -1,6 +1,8 @@
 import { type ReactElement, type RefObject, useState } from 'react';
 import { View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -34,12 +36,16 @@ export const LensSwitch = memo(function LensSwitch({
         <IconButton
           {...zoomLook}
           icon="magnify-minus-outline"
-          label="Zoom out"
+          label={i18n.t('Zoom out')}
           onPress={() => controls.current?.zoomBy(1 / ZOOM_STEP)}
         />
       )}
       {lenses.length > 1 && (
-        <View role="radiogroup" aria-label="Lens" style={styles.lenses}>
+        <View
+          role="radiogroup"
+          aria-label={i18n.t({ id: 'Lens [of a camera]', message: 'Lens' })}
+          style={styles.lenses}
+        >
           {lenses.map(({ id, label }) => (
             <Touchable
               key={id}
@@ -66,7 +72,7 @@ export const LensSwitch = memo(function LensSwitch({
         <IconButton
           {...zoomLook}
           icon="magnify-plus-outline"
-          label="Zoom in"
+          label={i18n.t('Zoom in')}
           onPress={() => controls.current?.zoomBy(ZOOM_STEP)}
         />
       )}

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import type { Action } from '@app/components/Button';
 import { TapGuard } from '@app/components/TapGuard';
 import { ToolButton } from '@app/components/ToolButton';
@@ -47,7 +49,7 @@ export function ShutterPanel({
   const gallery = (
     <ToolButton
       icon="image-multiple-outline"
-      label="Gallery"
+      label={i18n.t('Gallery')}
       onPress={onGallery}
       style={[styles.side, styles.narrow]}
     />
@@ -88,7 +90,7 @@ export function ShutterPanel({
       <View style={[line, sideways && !asksCheck && styles.fill]}>
         {asksCheck ? answerButton('fail') : gallery}
         <Touchable
-          aria-label="Take photo"
+          aria-label={i18n.t('Take photo')}
           disabled={!ready}
           onPress={() => onShutter()}
           style={[styles.shutter, !ready && styles.waiting]}

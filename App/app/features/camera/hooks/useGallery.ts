@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import { type GalleryPick, useDevice } from '@app/device';
 import { useDrops } from '@app/hooks/useDrops';
 
@@ -19,7 +21,7 @@ export function useGallery({ several, takesDrops, onPick }: GalleryOptions): {
   function deliver({ pictures, refusals }: GalleryPick): void {
     if (!several && pictures.length > 1) {
       pictures.forEach(picture => photoFiles.release(picture));
-      onPick({ pictures: [], refusals: ['Drop one photo at a time'] });
+      onPick({ pictures: [], refusals: [i18n.t('Drop one photo at a time')] });
     } else if (pictures.length + refusals.length > 0) {
       onPick({ pictures, refusals });
     }
@@ -29,7 +31,7 @@ export function useGallery({ several, takesDrops, onPick }: GalleryOptions): {
     gallery.pick({ several }).then(deliver, () =>
       deliver({
         pictures: [],
-        refusals: ['The gallery could not be opened'],
+        refusals: [i18n.t('The gallery could not be opened')],
       }),
     );
   }

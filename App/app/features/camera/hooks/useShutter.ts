@@ -1,6 +1,8 @@
 import { type RefObject, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
+import { i18n } from '@stowshot/data';
+
 import { notify } from '@app/components/Notice';
 import { type CameraControls, type Picture, useDevice } from '@app/device';
 
@@ -43,7 +45,9 @@ export function useShutter(
       // A phone drops the shot that it is still taking when its camera is closed.
       if (!controls.current)
         notify(
-          'The camera closed before the last photo was taken. Take it again.',
+          i18n.t(
+            'The camera closed before the last photo was taken. Take it again.',
+          ),
           'wrong',
         );
     } finally {

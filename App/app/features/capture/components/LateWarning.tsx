@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import type { LocalShipment } from '@app/data';
 import { space } from '@app/theme';
@@ -18,10 +20,12 @@ export function LateWarning({
       icon="clock-outline"
       title={
         shipment.waiting?.submit
-          ? 'Submit is waiting to be sent'
-          : 'Already submitted'
+          ? i18n.t('Submit is waiting to be sent')
+          : i18n.t('Already submitted')
       }
-      message="A photo added now is marked as late, and cannot be deleted or retaken."
+      message={i18n.t(
+        'A photo added now is marked as late, and cannot be deleted or retaken.',
+      )}
       style={styles.warning}
     />
   );

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -18,13 +20,13 @@ export const SeveralPhotosSwitch = memo(
     return (
       <Touchable
         role="switch"
-        aria-label="Several photos"
+        aria-label={i18n.t('Several photos')}
         aria-checked={on}
         onPress={() => dispatch(severalPhotosSwitched(!on))}
         style={styles.switch}
       >
         <Text variant="callout" strong style={styles.label}>
-          Several photos
+          {i18n.t('Several photos')}
         </Text>
         <View style={[styles.track, on && styles.trackOn]}>
           <View style={styles.knob}>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -25,7 +25,10 @@ export function ShotCounter({
   retake,
 }: ShotCounterProps): ReactElement {
   const styles = useStyles();
-  const saved = `${countOf(count, 'photo')} saved`;
+  const saved = i18n.t(
+    '{count, plural, one {# photo} other {# photos}} saved',
+    { count },
+  );
   const retakeInk = retake?.on ? 'onAccent' : 'onPhoto';
 
   return (
@@ -34,12 +37,20 @@ export function ShotCounter({
         <View style={styles.thumb}>
           <PhotoImage photoId={lastPhotoId} />
         </View>
-        <View aria-live="polite">
+        <View aria-live="polite" style={styles.words}>
           <Text variant="callout" strong color="onPhoto">
             {saved}
           </Text>
           <Text variant="caption" color="onPhoto">
-            {retake?.on ? 'The next replaces this' : 'Tag the last one'}
+            {retake?.on
+              ? i18n.t({
+                  id: 'The next replaces this [photo]',
+                  message: 'The next replaces this',
+                })
+              : i18n.t({
+                  id: 'Tag the last one [photo]',
+                  message: 'Tag the last one',
+                })}
           </Text>
         </View>
       </Touchable>
@@ -52,7 +63,7 @@ export function ShotCounter({
         >
           <Icon name="camera-retake-outline" color={retakeInk} />
           <Text variant="callout" strong color={retakeInk}>
-            Retake
+            {i18n.t('Retake')}
           </Text>
         </Touchable>
       )}
@@ -63,6 +74,7 @@ export function ShotCounter({
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
@@ -77,7 +89,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  counter: { paddingLeft: (size.primary - size.touch) / 2 },
+  words: { flexShrink: 1 },
+  counter: { maxWidth: '100%', paddingLeft: (size.primary - size.touch) / 2 },
   on: { backgroundColor: colors.accent },
   thumb: {
     overflow: 'hidden',

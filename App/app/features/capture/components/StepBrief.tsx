@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   failedChecksOf,
+  i18n,
   missingItems,
   type Shipment,
   type Step,
@@ -49,7 +50,7 @@ export function StepBrief({
       )}
       {failed && (
         <Text variant="callout" color="wrong" centered style={styles.failed}>
-          Failed on an earlier photo. Pass does not undo that.
+          {i18n.t('Failed on an earlier photo. Pass does not undo that.')}
         </Text>
       )}
       {!!step.hint && !failed && (
@@ -59,7 +60,7 @@ export function StepBrief({
       )}
       {missing && (
         <Text variant="callout" strong color="onPhoto" centered>
-          Still needed: {missing.label}
+          {i18n.t('Still needed: {label}', { label: missing.label })}
         </Text>
       )}
       {tooFew && (

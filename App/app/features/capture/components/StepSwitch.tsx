@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Step } from '@stowshot/data';
+import { i18n, type Step } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Icon } from '@app/components/Icon';
@@ -43,7 +43,7 @@ export function StepSwitch({
     <>
       <View role="heading" aria-level={1} style={styles.title}>
         <Touchable
-          accessibilityHint="Changes the step"
+          accessibilityHint={i18n.t('Changes the step')}
           onPress={() => setChoosing(true)}
           style={styles.button}
         >
@@ -54,12 +54,16 @@ export function StepSwitch({
             <Icon name="chevron-down" color="accent" />
           </View>
           <Text variant="caption" color="muted" centered numberOfLines={1}>
-            Step {steps.indexOf(step) + 1} of {steps.length} · {reference}
+            {i18n.t('Step {number} of {count}', {
+              number: steps.indexOf(step) + 1,
+              count: steps.length,
+            })}{' '}
+            · {reference}
           </Text>
         </Touchable>
       </View>
       <ChoiceSheet
-        title="Step"
+        title={i18n.t({ id: 'Step [of a job]', message: 'Step' })}
         visible={choosing}
         choices={choices}
         value={step.id}

@@ -3,6 +3,7 @@ import { useThrottledCallback } from 'use-debounce';
 
 import {
   holdsUpSubmit,
+  i18n,
   isNumberKind,
   missingItems,
   type TagItem,
@@ -92,13 +93,13 @@ export function useOnward(
     const missing = step && shipment ? missingItems(step, shipment) : [];
     if (!last || last.id === asked?.photoId || missing.length === 0) {
       return nextStep
-        ? { label: 'Next step', icon: 'arrow-right', onPress: moveOn }
-        : { label: 'Done', icon: 'check', onPress: moveOn };
+        ? { label: i18n.t('Next step'), icon: 'arrow-right', onPress: moveOn }
+        : { label: i18n.t('Done'), icon: 'check', onPress: moveOn };
     }
 
     const readable = isReadable(missing);
     return {
-      label: readable ? 'AI fill' : 'Add tags',
+      label: readable ? i18n.t('AI fill') : i18n.t('Add tags'),
       icon: readable ? 'creation' : 'tag-outline',
       onPress: () => askFor(missing, last.id),
     };

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { countOf, photoRefusal, shipmentRefusal } from '@stowshot/data';
+import { i18n, photoRefusal, shipmentRefusal } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { useShipment, useUser } from '@app/data';
@@ -48,7 +48,16 @@ export function CaptureScreen({
   const refusal =
     user && shipment && shipmentRefusal(user, 'addPhoto', shipment);
   if (!shipment || !step || refusal)
-    return <Unavailable title="Capture" opened={opened} refusal={refusal} />;
+    return (
+      <Unavailable
+        title={i18n.t({
+          id: 'Capture [the camera screen]',
+          message: 'Capture',
+        })}
+        opened={opened}
+        refusal={refusal}
+      />
+    );
 
   const stepPhotos = photos.filter(photo => photo.stepId === stepId);
   const justTaken = stepPhotos.find(({ id }) => id === latest?.photoId);
@@ -77,7 +86,12 @@ export function CaptureScreen({
     else if (photoIds.length === 1)
       navigation.replace('PhotoTagging', { shipmentId, photoId });
     else {
-      notify(`${countOf(photoIds.length, 'photo')} saved. Open one to tag it.`);
+      notify(
+        i18n.t(
+          '{count, plural, one {# photo} other {# photos}} saved. Open one to tag it.',
+          { count: photoIds.length },
+        ),
+      );
       leave();
     }
   }

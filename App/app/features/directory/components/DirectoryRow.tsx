@@ -1,5 +1,7 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Row } from '@app/components/Row';
 import { useCustomer, useSite } from '@app/data';
 
@@ -23,7 +25,7 @@ function DirectoryRow({
   Choices,
   name,
   value,
-  noneLabel = 'None',
+  noneLabel = i18n.t('None'),
   onChange,
   ...row
 }: DirectoryRowProps & {
@@ -36,7 +38,15 @@ function DirectoryRow({
     <>
       <Row
         {...row}
-        value={value ? (name ?? 'Deleted') : noneLabel}
+        value={
+          value
+            ? (name ??
+              i18n.t({
+                id: 'Deleted [a customer or site]',
+                message: 'Deleted',
+              }))
+            : noneLabel
+        }
         onPress={() => setOpen(true)}
       />
       <Choices
@@ -56,7 +66,7 @@ export function CustomerRow(props: DirectoryRowProps): ReactElement {
   const name = useCustomer(props.value)?.name;
   return (
     <DirectoryRow
-      label="Customer"
+      label={i18n.t('Customer')}
       {...props}
       name={name}
       Choices={CustomerSheet}
@@ -68,6 +78,11 @@ export function CustomerRow(props: DirectoryRowProps): ReactElement {
 export function SiteRow(props: DirectoryRowProps): ReactElement {
   const name = useSite(props.value)?.name;
   return (
-    <DirectoryRow label="Site" {...props} name={name} Choices={SiteSheet} />
+    <DirectoryRow
+      label={i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' })}
+      {...props}
+      name={name}
+      Choices={SiteSheet}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { isFoundIn, type NamedChoice } from '@stowshot/data';
+import { i18n, isFoundIn, type NamedChoice } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -31,7 +31,7 @@ function DirectorySheet({
   searchLabel,
   entries,
   value,
-  noneLabel = 'None',
+  noneLabel = i18n.t('None'),
   withArchived,
   onChoose,
   onClose,
@@ -70,21 +70,30 @@ function DirectorySheet({
     query && found.length === 0 ? (
       <EmptyState
         icon="magnify"
-        title="Nothing matches"
-        message="Try part of the name."
+        title={i18n.t('Nothing matches')}
+        message={i18n.t('Try part of the name.')}
       />
     ) : (
       <View role="radiogroup" aria-label={title}>
         <Group
           footer={
             shown.length < found.length
-              ? 'Search to find the others.'
+              ? i18n.t('Search to find the others.')
               : undefined
           }
         >
           {!query && choice(null, noneLabel)}
           {shown.map(({ id, name, archived }) =>
-            choice(id, name, archived ? 'Archived' : undefined),
+            choice(
+              id,
+              name,
+              archived
+                ? i18n.t({
+                    id: 'Archived [a customer or site]',
+                    message: 'Archived',
+                  })
+                : undefined,
+            ),
           )}
         </Group>
       </View>
@@ -95,7 +104,7 @@ function DirectorySheet({
       {isLong ? (
         <SheetSearch
           label={searchLabel}
-          placeholder="Name"
+          placeholder={i18n.t('Name')}
           value={query}
           onChange={setQuery}
         >
@@ -111,7 +120,7 @@ function DirectorySheet({
 /** Asks for one customer or none, and closes on the answer. */
 export function CustomerSheet({
   visible = true,
-  title = 'Customer',
+  title = i18n.t('Customer'),
   ...props
 }: DirectorySheetProps): ReactElement | null {
   const entries = useCustomers();
@@ -120,7 +129,7 @@ export function CustomerSheet({
     <DirectorySheet
       {...props}
       title={title}
-      searchLabel="Search customers"
+      searchLabel={i18n.t('Search customers')}
       entries={entries}
     />
   );
@@ -129,7 +138,7 @@ export function CustomerSheet({
 /** Asks for one site or none, and closes on the answer. */
 export function SiteSheet({
   visible = true,
-  title = 'Site',
+  title = i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' }),
   ...props
 }: DirectorySheetProps): ReactElement | null {
   const entries = useSites();
@@ -138,7 +147,7 @@ export function SiteSheet({
     <DirectorySheet
       {...props}
       title={title}
-      searchLabel="Search sites"
+      searchLabel={i18n.t('Search sites')}
       entries={entries}
     />
   );

@@ -39,8 +39,10 @@ function withKind(
   kind: TagKind,
   settings: TagSettings = {},
 ): FormItem {
-  const typedOwn = !['', partsOf(item.kind).usualLabel].includes(item.label);
-  const label = typedOwn ? item.label : (partsOf(kind).usualLabel ?? '');
+  const typedOwn = !['', partsOf(item.kind).usualLabel?.()].includes(
+    item.label,
+  );
+  const label = typedOwn ? item.label : (partsOf(kind).usualLabel?.() ?? '');
   return { id: item.id, required: item.required, kind, label, ...settings };
 }
 
@@ -83,7 +85,7 @@ export function ItemFields({
               <Chip
                 key={kind}
                 role="radio"
-                label={partsOf(kind).name}
+                label={partsOf(kind).name()}
                 selected={kind === item.kind}
                 onPress={() => changeKind(kind)}
               />
@@ -92,12 +94,12 @@ export function ItemFields({
         )}
         <InlineMessage
           tone={errors.kind ? 'wrong' : 'muted'}
-          message={errors.kind ?? partsOf(item.kind).explanation}
+          message={errors.kind ?? partsOf(item.kind).explanation()}
         />
         {savedKind !== item.kind && (
           <InlineMessage
             tone="waiting"
-            message={`If any photo has a value for this tag, it must stay ${partsOf(savedKind).name}. Then delete it and add a new one.`}
+            message={`If any photo has a value for this tag, it must stay ${partsOf(savedKind).name()}. Then delete it and add a new one.`}
           />
         )}
         {Settings && (

@@ -87,7 +87,7 @@ export function ItemList({
     const { icon, name, explanation, describeSettings } = partsOf(item.kind);
     const label = shownLabel(item);
     const detail = [
-      name,
+      name(),
       abridged(describeSettings?.(item) ?? ''),
       item.required && 'Required',
     ]
@@ -95,7 +95,7 @@ export function ItemList({
       .join(' · ');
     if (!isKnownKind(item.kind))
       return (
-        <Row icon={icon} label={label} detail={`${detail}\n${explanation}`} />
+        <Row icon={icon} label={label} detail={`${detail}\n${explanation()}`} />
       );
     return (
       <Row

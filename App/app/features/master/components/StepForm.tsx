@@ -63,7 +63,7 @@ function schemaOf(
 
 function describeItem(item: FormItem): string {
   const { name, describeSettings } = partsOf(item.kind);
-  const kind = [name, describeSettings?.(item)].filter(Boolean).join(': ');
+  const kind = [name(), describeSettings?.(item)].filter(Boolean).join(': ');
   return `• ${item.label} (${kind}${item.required ? ', required' : ''})`;
 }
 

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { DAMAGE_TYPES, FIELD_LABELS, nameOfDamageType } from '@stowshot/data';
+import {
+  DAMAGE_TYPES,
+  FIELD_LABELS,
+  i18n,
+  nameOfDamageType,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -48,7 +53,7 @@ export function DamageField({
           color={marked ? 'wrong' : 'text'}
           style={styles.label}
         >
-          This photo shows damage
+          {i18n.t('This photo shows damage')}
         </Text>
       </Touchable>
       {marked && (
@@ -68,7 +73,7 @@ export function DamageField({
           </ChipGroup>
           <TextField
             label={FIELD_LABELS.damage()}
-            hint="What is damaged, where, and how badly."
+            hint={i18n.t('What is damaged, where, and how badly.')}
             multiline
             numberOfLines={4}
             autoFocus={changed}
@@ -80,7 +85,7 @@ export function DamageField({
           />
           <TextField
             label={FIELD_LABELS.damageCount()}
-            hint="How many packages or pieces are affected."
+            hint={i18n.t('How many packages or pieces are affected.')}
             inputMode="numeric"
             mono
             value={value.count}
@@ -90,7 +95,7 @@ export function DamageField({
           <Button
             kind="secondary"
             icon="draw"
-            label="Point at the damage"
+            label={i18n.t('Point at the damage')}
             onPress={onDraw}
           />
         </View>

@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Chip } from '@app/components/Chip';
 
 interface FlaggedChipProps extends Pick<
@@ -20,7 +22,7 @@ export function FlaggedChip({
     <Chip
       {...look}
       role="checkbox"
-      label="Exceptions"
+      label={i18n.t('Exceptions')}
       selected={!!flagged}
       onPress={() => onChange({ flagged: flagged ? undefined : 'true' })}
     />

@@ -1,9 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Shipment, transportUnitOf } from '@stowshot/data';
+import {
+  i18n,
+  joinSentences,
+  type Shipment,
+  transportUnitOf,
+} from '@stowshot/data';
 
-import { useConfirm } from '@app/components/Confirm';
+import { type Question, useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
@@ -28,13 +33,14 @@ import { problemOf } from '@app/utils/problemOf';
 /** The most recent; the search box reaches the rest. */
 const DRAFTS_SHOWN = 8;
 
-const SIGNATURE_QUESTION = {
-  title: 'Move and drop the signature?',
-  message:
+const signatureQuestion = (): Question => ({
+  title: i18n.t('Move and drop the signature?'),
+  message: i18n.t(
     'A signature holds only for the shipment that it was given for, so it must be given again. All else that was entered moves along.',
-  confirmLabel: 'Move',
+  ),
+  confirmLabel: i18n.t('Move'),
   destructive: true,
-};
+});
 
 type Place = Pick<LocalPhoto, 'shipmentId' | 'stepId'>;
 
@@ -80,7 +86,7 @@ export function MovePhotoSheet({
         )
       : [];
     const dropsAny = dropped.some(each => Object.keys(each).length > 0);
-    if (dropsAny && !(await confirm(SIGNATURE_QUESTION))) return false;
+    if (dropsAny && !(await confirm(signatureQuestion()))) return false;
     // With the other draft's photos at hand, a number that it holds already is noticed at once.
     if (online && change.shipmentId)
       await dispatch(pullShipment(change.shipmentId)).catch(problemOf);
@@ -100,9 +106,15 @@ export function MovePhotoSheet({
   function move(name: string, change: Partial<Place>): void {
     onClose();
     moveAll(change).then(
-      moved => moved && notify(`Moved to ${name}`),
+      moved => moved && notify(i18n.t('Moved to {place}', { place: name })),
       (error: unknown) =>
-        notify(`Not moved to ${name}. ${problemOf(error).detail}`, 'wrong'),
+        notify(
+          joinSentences([
+            i18n.t('Not moved to {place}.', { place: name }),
+            problemOf(error).detail,
+          ]),
+          'wrong',
+        ),
     );
   }
 
@@ -116,7 +128,8 @@ export function MovePhotoSheet({
     else setTarget(draft);
   }
 
-  const title = photos.length === 1 ? 'Move photo' : 'Move photos';
+  const title =
+    photos.length === 1 ? i18n.t('Move photo') : i18n.t('Move photos');
   const stepRows = steps.map(({ id: stepId, name }) => (
     <Row
       key={stepId}
@@ -133,14 +146,18 @@ export function MovePhotoSheet({
     return (
       <Sheet visible title={title} onClose={onClose}>
         <Group
-          label={`To a step of ${target.reference}`}
-          footer="That draft is another kind of job, so its steps differ."
+          label={i18n.t('To a step of {reference}', {
+            reference: target.reference,
+          })}
+          footer={i18n.t(
+            'That draft is another kind of job, so its steps differ.',
+          )}
         >
           {stepRows}
           <Row
             kind="action"
             icon="arrow-left"
-            label="Choose another draft"
+            label={i18n.t('Choose another draft')}
             onPress={() => setTarget(undefined)}
           />
         </Group>
@@ -150,21 +167,21 @@ export function MovePhotoSheet({
   return (
     <Sheet visible title={title} onClose={onClose}>
       {!shipmentsOnly && steps.length > 0 && (
-        <Group label="To another step">{stepRows}</Group>
+        <Group label={i18n.t('To another step')}>{stepRows}</Group>
       )}
       <Group
-        label="To another draft"
+        label={i18n.t('To another draft')}
         footer={
           drafts.length === 0 && !q
-            ? 'Create the shipment first, and it will be listed here.'
+            ? i18n.t('Create the shipment first, and it will be listed here.')
             : undefined
         }
       >
         {(q !== '' || drafts.length > DRAFTS_SHOWN) && (
           <View style={styles.search}>
             <SearchBox
-              label="Search drafts"
-              placeholder="Reference or number"
+              label={i18n.t('Search drafts')}
+              placeholder={i18n.t('Reference or number')}
               value={q}
               onChange={setQ}
             />
@@ -183,7 +200,11 @@ export function MovePhotoSheet({
         {drafts.length === 0 && (
           <Row
             disabled
-            label={list.loading ? 'Searching…' : 'No other draft found'}
+            label={
+              list.loading
+                ? i18n.t('Searching…')
+                : i18n.t('No other draft found')
+            }
           />
         )}
       </Group>

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -12,10 +14,23 @@ import { PhotoImage } from './PhotoImage';
 
 interface OtherPhotoLinkProps {
   photo: LocalPhoto;
-  /** What the photo holds, as the subject of a sentence. */
-  holds: string;
+  /** The label of the tag that the photo holds. Absent under the field whose number it holds. */
+  holds?: string;
   advice: string;
   onOpen: (photo: LocalPhoto) => void;
+}
+
+function whereItIs(
+  label: string | undefined,
+  step: string | undefined,
+): string {
+  if (label === undefined)
+    return step
+      ? i18n.t('This number is on a photo in {step}', { step })
+      : i18n.t('This number is on a photo in another step');
+  return step
+    ? i18n.t('{label} is on a photo in {step}', { label, step })
+    : i18n.t('{label} is on a photo in another step', { label });
 }
 
 /** Says which photo holds a tag, and leads to it. */
@@ -36,7 +51,7 @@ export function OtherPhotoLink({
       </View>
       <View style={styles.words}>
         <Text variant="callout" strong>
-          {`${holds} is on a photo in ${step?.name ?? 'another step'}`}
+          {whereItIs(holds, step?.name)}
         </Text>
         <Text variant="caption">{advice}</Text>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { PhotoSize } from '@stowshot/data';
+import { i18n, type PhotoSize } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Image, Thumbnail } from '@app/components/Image';
@@ -36,8 +36,8 @@ export function PhotoImage({
           {size !== 'thumb' && (
             <Text variant="callout" color="muted" centered>
               {online
-                ? 'This photo cannot be shown just now'
-                : 'This photo will show once the server can be reached'}
+                ? i18n.t('This photo cannot be shown just now')
+                : i18n.t('This photo will show once the server can be reached')}
             </Text>
           )}
         </>

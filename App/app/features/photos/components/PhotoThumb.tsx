@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { compact } from 'es-toolkit';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+
+import { i18n, joinWithCommas } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { PhotoTile } from '@app/components/PhotoTile';
@@ -7,7 +10,7 @@ import { useUploadState } from '@app/data';
 import { space } from '@app/theme';
 
 import { PhotoImage } from './PhotoImage';
-import { UPLOAD_BADGES, UploadBadge } from './UploadBadge';
+import { UploadBadge, uploadBadgeOf } from './UploadBadge';
 
 interface PhotoThumbProps extends Pick<
   ComponentProps<typeof PhotoTile>,
@@ -32,16 +35,28 @@ export function PhotoThumb({
   const tellsState = state !== 'uploaded' || onceUploaded === undefined;
   const words = [
     label,
-    late && 'added after submission',
-    tellsState && UPLOAD_BADGES[state].label,
+    late &&
+      i18n.t({
+        id: 'added after submission [a photo]',
+        message: 'added after submission',
+      }),
+    tellsState && uploadBadgeOf(state).label,
   ];
   return (
     <PhotoTile
       {...tile}
-      label={words.filter(Boolean).join(', ')}
+      label={joinWithCommas(compact(words))}
       badge={
         <View style={styles.badges}>
-          {late && <Badge tone="waiting" label="Late" />}
+          {late && (
+            <Badge
+              tone="waiting"
+              label={i18n.t({
+                id: 'Late [a photo added after submission]',
+                message: 'Late',
+              })}
+            />
+          )}
           {tellsState ? <UploadBadge photoId={photoId} /> : onceUploaded}
         </View>
       }

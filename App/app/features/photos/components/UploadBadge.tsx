@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { UploadState } from '@stowshot/data';
+import { i18n, type UploadState, type Words } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';
@@ -9,13 +9,36 @@ import { Progress } from '@app/components/Progress';
 import { useUploadState } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-export const UPLOAD_BADGES = {
-  queued: { label: 'Queued', tone: 'waiting', icon: 'clock-outline' },
-  uploading: { label: 'Uploading', tone: 'accent' },
-  uploaded: { label: 'Uploaded', tone: 'done' },
+type BadgeProps = ComponentProps<typeof Badge>;
+
+const BADGES: Record<
+  UploadState,
+  Omit<BadgeProps, 'label'> & { label: Words }
+> = {
+  queued: {
+    label: () => i18n.t({ id: 'Queued [for upload]', message: 'Queued' }),
+    tone: 'waiting',
+    icon: 'clock-outline',
+  },
+  uploading: {
+    label: () => i18n.t({ id: 'Uploading [a photo]', message: 'Uploading' }),
+    tone: 'accent',
+  },
+  uploaded: {
+    label: () => i18n.t({ id: 'Uploaded [a photo]', message: 'Uploaded' }),
+    tone: 'done',
+  },
   // "Failed" on a photo reads as a spoilt shot, or as a failed check.
-  failed: { label: 'Not sent', tone: 'wrong', icon: 'alert-circle' },
-} satisfies Record<UploadState, ComponentProps<typeof Badge>>;
+  failed: {
+    label: () => i18n.t({ id: 'Not sent [a photo]', message: 'Not sent' }),
+    tone: 'wrong',
+    icon: 'alert-circle',
+  },
+};
+
+export function uploadBadgeOf(state: UploadState): BadgeProps {
+  return { ...BADGES[state], label: BADGES[state].label() };
+}
 
 export function UploadBadge({ photoId }: { photoId: string }): ReactElement {
   const styles = useStyles();
@@ -32,8 +55,13 @@ export function UploadBadge({ photoId }: { photoId: string }): ReactElement {
   }
   return (
     <View style={styles.stack}>
-      <Badge {...UPLOAD_BADGES[state]} />
-      {state === 'uploading' && <Progress label="Upload" fraction={progress} />}
+      <Badge {...uploadBadgeOf(state)} />
+      {state === 'uploading' && (
+        <Progress
+          label={i18n.t({ id: 'Upload [noun]', message: 'Upload' })}
+          fraction={progress}
+        />
+      )}
     </View>
   );
 }

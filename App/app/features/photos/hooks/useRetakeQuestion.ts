@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import {
   type AgreedLosses,
+  i18n,
   isSigned,
+  joinSentences,
   signaturesAmong,
   type TagEdit,
 } from '@stowshot/data';
@@ -21,12 +23,13 @@ interface RetakeQuestion {
   agreed: AgreedLosses;
 }
 
-const WHY = {
-  drawing:
-    'The drawing would not fit a new photo, so it goes with the old one.',
-  signature:
-    'The signature was given for the old photo, so the new one must be signed again.',
-};
+function titleOf(drawn: boolean, signed: boolean): string {
+  if (drawn && signed)
+    return i18n.t('Retake and drop the drawing and the signature?');
+  return drawn
+    ? i18n.t('Retake and drop the drawing?')
+    : i18n.t('Retake and drop the signature?');
+}
 
 export function useRetakeQuestion(): RetakeQuestion {
   const confirm = useConfirm();
@@ -40,17 +43,23 @@ export function useRetakeQuestion(): RetakeQuestion {
           ? signaturesAmong(tags)
           : undefined,
       });
-      const lost: (keyof typeof WHY)[] = [];
-      if (drawing) lost.push('drawing');
-      if ([...tags, ...unsaved].some(isSigned)) lost.push('signature');
-      if (lost.length === 0) return begin();
+      const drawn = !!drawing;
+      const signed = [...tags, ...unsaved].some(isSigned);
+      if (!drawn && !signed) return begin();
       void confirm({
-        title: `Retake and drop the ${lost.join(' and the ')}?`,
-        message: [
-          ...lost.map(what => WHY[what]),
-          'All else that was entered stays.',
-        ].join(' '),
-        confirmLabel: 'Retake',
+        title: titleOf(drawn, signed),
+        message: joinSentences([
+          drawn &&
+            i18n.t(
+              'The drawing would not fit a new photo, so it goes with the old one.',
+            ),
+          signed &&
+            i18n.t(
+              'The signature was given for the old photo, so the new one must be signed again.',
+            ),
+          i18n.t('All else that was entered stays.'),
+        ]),
+        confirmLabel: i18n.t('Retake'),
         destructive: true,
       }).then(sure => sure && begin());
     },

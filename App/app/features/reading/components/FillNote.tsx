@@ -5,6 +5,7 @@ import {
   convertedFrom,
   type FileLocation,
   findingsFor,
+  i18n,
   MOVE_CLOSER,
   normaliseTagValue,
   NOT_FOUND_IN_PHOTO,
@@ -60,8 +61,8 @@ export function FillNote({
   );
   const original = convertedFrom(reading?.door, field);
   const othersLabel = original
-    ? 'Converted from the door'
-    : 'Also in the photo';
+    ? i18n.t('Converted from the door')
+    : i18n.t('Also in the photo');
 
   return (
     <View style={styles.note}>
@@ -84,7 +85,10 @@ export function FillNote({
       )}
       {original && read !== null && (
         <Text variant="caption" color="muted">
-          {`Read as ${original} and converted. A figure painted in ${field.unit} may differ.`}
+          {i18n.t(
+            'Read as {original} and converted. A figure painted in {unit} may differ.',
+            { original, unit: field.unit ?? '' },
+          )}
         </Text>
       )}
       {offered !== null && (

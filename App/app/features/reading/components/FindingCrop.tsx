@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { FileLocation, Finding } from '@stowshot/data';
+import { type FileLocation, type Finding, i18n } from '@stowshot/data';
 
 import { Image } from '@app/components/Image';
 import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
@@ -44,7 +44,7 @@ export function FindingCrop({
       <View
         accessible
         role="img"
-        aria-label={`${finding.value} in the photo`}
+        aria-label={i18n.t('{value} in the photo', { value: finding.value })}
         style={[styles.frame, frame]}
       >
         <View

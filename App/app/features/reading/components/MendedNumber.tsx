@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { mendedNumber } from '@stowshot/data';
+import { i18n, mendedNumber } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Reveal } from '@app/components/Scroller';
@@ -25,7 +25,7 @@ export function MendedNumber({
     <Reveal>
       <Button
         kind="secondary"
-        label={`Use ${mended}`}
+        label={i18n.t('Use {number}', { number: mended })}
         onPress={() => onUse(mended)}
         style={styles.button}
       />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 
 interface ReadingFailureProps {
@@ -16,7 +18,7 @@ export function ReadingFailure({
     <Banner
       tone="wrong"
       message={failure}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: i18n.t('Retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { tagValueError } from '@stowshot/data';
+import { i18n, tagValueError } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -30,16 +30,16 @@ export function ReplaceQuestion({
     <View role="status" style={styles.question}>
       <View style={styles.words}>
         <Text variant="callout" strong>
-          Replace?
+          {i18n.t('Replace?')}
         </Text>
         <NumberText kind={field.kind} value={read} numberOfLines={3} />
         {error && <InlineMessage tone="wrong" message={error} />}
       </View>
       <View style={styles.answers}>
-        <Button kind="plain" label="Keep" onPress={onKeep} />
+        <Button kind="plain" label={i18n.t('Keep')} onPress={onKeep} />
         <Button
-          label="Replace"
-          accessibilityLabel={`Replace with ${read}`}
+          label={i18n.t('Replace')}
+          accessibilityLabel={i18n.t('Replace with {value}', { value: read })}
           onPress={onReplace}
         />
       </View>

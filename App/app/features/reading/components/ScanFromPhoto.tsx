@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
+import { asSentence, i18n, joinSentences } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { DropCue } from '@app/components/DropCue';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -39,7 +41,7 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
           large
           kind="secondary"
           icon="camera-outline"
-          label="Scan from photo"
+          label={i18n.t('Scan from photo')}
           busy={scan.busy}
           disabled={!!outage}
           onPress={() => setCameraOpen(true)}
@@ -48,17 +50,22 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
         <Button
           large
           kind="secondary"
-          label="Gallery"
+          label={i18n.t('Gallery')}
           disabled={!!outage}
           onPress={gallery.open}
           style={styles.lesser}
         />
-        {gallery.hovering && <DropCue message="Drop to read its numbers" />}
+        {gallery.hovering && (
+          <DropCue message={i18n.t('Drop to read its numbers')} />
+        )}
       </View>
       {outage && (
         <InlineMessage
           tone="waiting"
-          message={`${outage.title}. Scanning must wait, but you can type the numbers.`}
+          message={joinSentences([
+            asSentence(outage.title),
+            i18n.t('Scanning must wait, but you can type the numbers.'),
+          ])}
         />
       )}
       {!!refusal && <InlineMessage tone="wrong" message={refusal} />}
@@ -68,8 +75,8 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
       />
       {cameraOpen && (
         <CameraModal
-          title="Scan from photo"
-          hint="A container door, a seal or the paperwork"
+          title={i18n.t('Scan from photo')}
+          hint={i18n.t('A container door, a seal or the paperwork')}
           onPictures={take}
           onClose={() => setCameraOpen(false)}
         />

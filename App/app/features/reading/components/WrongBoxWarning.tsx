@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import {
+  i18n,
   normaliseNumber,
   photoRefusal,
   type Shipment,
@@ -87,14 +88,14 @@ function Warning({
     if (refusal) return notify(refusal.detail, 'wrong');
     if (!tagItemId)
       return notify(
-        "Not recorded: the photo's step has no container number.",
+        i18n.t("Not recorded: the photo's step has no container number."),
         'wrong',
       );
     await dispatch(
       perform('tagPhoto', { photoId, tags: [{ tagItemId, value, source }] }),
     );
     onRecorded?.(photoId, tagItemId);
-    notify('Recorded as an exception', 'waiting');
+    notify(i18n.t('Recorded as an exception'), 'waiting');
   }
 
   return (

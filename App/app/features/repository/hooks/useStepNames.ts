@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import {
   type ListedPhoto,
   type LocalShipment,
@@ -33,6 +35,6 @@ export function useStepNames(
     const submitted = snapshotId ? snapshots[snapshotId]?.steps : [];
     if (!submitted && loading) return '';
     const steps = [...(submitted ?? []), ...todays];
-    return steps.find(({ id }) => id === photo.stepId)?.name ?? 'Photo';
+    return steps.find(({ id }) => id === photo.stepId)?.name ?? i18n.t('Photo');
   };
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LIMITS } from '@stowshot/data';
+import { i18n, LIMITS } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
 import { useHasUploads } from '@app/data';
@@ -37,13 +37,16 @@ export function RepositoryScreen({
 
   return (
     <Screen
-      title="Repository"
+      title={i18n.t({
+        id: 'Repository [the tab of all photos]',
+        message: 'Repository',
+      })}
       width="full"
       scroll={false}
       actions={hasUploads && <UploadsButton />}
       search={{
-        label: 'Search by reference, tag value or printed text',
-        placeholder: 'Reference, number, tag or text',
+        label: i18n.t('Search by reference, tag value or printed text'),
+        placeholder: i18n.t('Reference, number, tag or text'),
         maxLength: LIMITS.searchLength,
         value: typed,
         onChange: text => navigation.setParams({ q: text || undefined }),

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { TagItem } from '@stowshot/data';
+import { i18n, type TagItem } from '@stowshot/data';
 
 import { Chip } from '@app/components/Chip';
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
@@ -15,7 +15,10 @@ import { makeStyles, radius, size, space } from '@app/theme';
 import type { Tray } from '../hooks/useChipTray';
 import { NumberChips } from './NumberChips';
 
-const TITLES = { ocr: 'Text in the photo', qr: 'Left over from the code' };
+const TITLES = {
+  ocr: () => i18n.t('Text in the photo'),
+  qr: () => i18n.t('Left over from the code'),
+};
 
 /** Half a row shows that there is more to scroll to. */
 const ROWS_SHOWN = { phone: 3.5, tablet: 4.5, desk: 6.5 };
@@ -39,18 +42,18 @@ export function ChipTray({
     <View role="status" style={styles.tray}>
       <View style={styles.head}>
         <Text variant="callout" strong heading={2}>
-          {TITLES[source]}
+          {TITLES[source]()}
         </Text>
         {source === 'qr' && (
           <InlineMessage
             tone="waiting"
-            message="Not saved unless you put it in a field"
+            message={i18n.t('Not saved unless you put it in a field')}
           />
         )}
       </View>
       <IconButton
         icon="close"
-        label="Dismiss"
+        label={i18n.t('Dismiss')}
         color="muted"
         onPress={tray.close}
         style={styles.close}
@@ -58,17 +61,20 @@ export function ChipTray({
       {numbers.length > 0 && (
         <>
           <Text variant="caption" color="muted">
-            Compare it with the photo, then tap to fill
+            {i18n.t('Compare it with the photo, then tap to fill')}
           </Text>
           <NumberChips tray={tray} photoId={photoId} />
         </>
       )}
       {target && values.length > 0 && (
         <View style={styles.aim}>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.hint}>
             {fields.length > 1
-              ? 'Tap one to fill'
-              : 'Tap one to fill the field'}
+              ? i18n.t({
+                  id: "Tap one to fill [a field's name follows]",
+                  message: 'Tap one to fill',
+                })
+              : i18n.t('Tap one to fill the field')}
           </Text>
           {fields.length > 1 && (
             <View style={styles.target}>
@@ -89,7 +95,7 @@ export function ChipTray({
           style={{ maxHeight: rows * size.touch }}
         >
           <ValueChips
-            label={TITLES[source]}
+            label={TITLES[source]()}
             values={values}
             used={tray.used}
             onChoose={tray.drop}
@@ -97,7 +103,7 @@ export function ChipTray({
         </ScrollView>
       )}
       <ChoiceSheet
-        title="Field to fill"
+        title={i18n.t('Field to fill')}
         visible={aiming}
         choices={fields.map(({ id, label }) => ({ value: id, label }))}
         value={target?.id}
@@ -121,5 +127,6 @@ const useStyles = makeStyles(({ colors }) => ({
   head: { marginRight: space.xxl, gap: space.xxs },
   close: { position: 'absolute', top: 0, right: 0, zIndex: 1 },
   aim: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  target: { flex: 1, alignItems: 'flex-start' },
+  hint: { flexShrink: 1 },
+  target: { flex: 1, minWidth: '40%', alignItems: 'flex-start' },
 }));

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import {
   type Drawing,
+  i18n,
   readDrawing,
   type StrokeShape,
   withoutLastStroke,
@@ -62,8 +63,8 @@ export function DrawingEditor({
 
   return (
     <Editor
-      title="Draw on photo"
-      subtitle="The photo itself is not changed"
+      title={i18n.t('Draw on photo')}
+      subtitle={i18n.t('The photo itself is not changed')}
       dirty={text !== seen}
       canSave={!gone}
       onSave={save}
@@ -83,20 +84,24 @@ export function DrawingEditor({
         <Banner
           inset
           tone="wrong"
-          title="This photo is no longer here"
-          message="It was deleted or retaken meanwhile, so this drawing cannot be saved."
+          title={i18n.t('This photo is no longer here')}
+          message={i18n.t(
+            'It was deleted or retaken meanwhile, so this drawing cannot be saved.',
+          )}
         />
       )}
       {drawing === null && (
         <Banner
           inset
           tone="waiting"
-          message="This device cannot show the photo. You can draw on it once it has been uploaded."
+          message={i18n.t(
+            'This device cannot show the photo. You can draw on it once it has been uploaded.',
+          )}
         />
       )}
       {drawing && (
         <DrawingSurface
-          label="The photo, to draw on"
+          label={i18n.t('The photo, to draw on')}
           drawing={drawing}
           pen="marker"
           shape={shape}

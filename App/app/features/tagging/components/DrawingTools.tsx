@@ -1,16 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { STROKE_SHAPES, type StrokeShape } from '@stowshot/data';
+import {
+  i18n,
+  STROKE_SHAPES,
+  type StrokeShape,
+  type Words,
+} from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import { ToolButton } from '@app/components/ToolButton';
 import { size, space } from '@app/theme';
 
-const TOOLS: Record<StrokeShape, { label: string; icon: IconName }> = {
-  arrow: { label: 'Arrow', icon: 'arrow-top-right' },
-  ring: { label: 'Ring', icon: 'circle-outline' },
-  line: { label: 'Pen', icon: 'gesture' },
+const TOOLS: Record<StrokeShape, { label: Words; icon: IconName }> = {
+  arrow: {
+    label: () => i18n.t({ id: 'Arrow [a shape to draw]', message: 'Arrow' }),
+    icon: 'arrow-top-right',
+  },
+  ring: {
+    label: () => i18n.t({ id: 'Ring [a shape to draw]', message: 'Ring' }),
+    icon: 'circle-outline',
+  },
+  line: {
+    label: () => i18n.t({ id: 'Pen [for drawing freely]', message: 'Pen' }),
+    icon: 'gesture',
+  },
 };
 
 interface DrawingToolsProps {
@@ -30,13 +44,14 @@ export function DrawingTools({
     <View style={[styles.row, styles.bar]}>
       <View
         role="radiogroup"
-        aria-label="What to draw"
+        aria-label={i18n.t('What to draw')}
         style={[styles.row, styles.shapes]}
       >
         {STROKE_SHAPES.map(each => (
           <ToolButton
             key={each}
-            {...TOOLS[each]}
+            label={TOOLS[each].label()}
+            icon={TOOLS[each].icon}
             selected={each === shape}
             onPress={() => onShape(each)}
             style={styles.tool}
@@ -46,7 +61,7 @@ export function DrawingTools({
       <View style={styles.tool}>
         <ToolButton
           icon="undo"
-          label="Undo"
+          label={i18n.t('Undo')}
           disabled={!canUndo}
           onPress={onUndo}
         />

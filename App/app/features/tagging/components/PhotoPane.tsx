@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { photoRefusal } from '@stowshot/data';
+import { i18n, photoRefusal } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';
@@ -56,7 +56,7 @@ export function PhotoPane({
           <ZoomableImage
             key={photo.id}
             ref={zoom}
-            label="Photo"
+            label={i18n.t('Photo')}
             overlay={drawing}
           >
             {image}
@@ -64,7 +64,7 @@ export function PhotoPane({
         ) : (
           <Touchable
             picture
-            aria-label="Enlarge photo"
+            aria-label={i18n.t('Enlarge photo')}
             onPress={enlarge}
             style={StyleSheet.absoluteFill}
           >
@@ -74,7 +74,7 @@ export function PhotoPane({
         )}
         <IconButton
           icon="draw"
-          label="Draw on the photo"
+          label={i18n.t('Draw on the photo')}
           color="onPhoto"
           fill="photoScrim"
           onPress={onDraw}
@@ -89,19 +89,19 @@ export function PhotoPane({
           <Button
             kind="plain"
             icon="camera-retake-outline"
-            label="Retake"
+            label={i18n.t('Retake')}
             onPress={onRetake}
           />
           <Button
             kind="plain"
             icon="folder-move-outline"
-            label="Move"
+            label={i18n.t('Move')}
             onPress={onMove}
           />
           <Button
             kind="plainDestructive"
             icon="trash-can-outline"
-            label="Delete"
+            label={i18n.t('Delete')}
             onPress={onDelete}
           />
         </View>

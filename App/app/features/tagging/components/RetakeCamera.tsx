@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { AgreedLosses } from '@stowshot/data';
+import { type AgreedLosses, i18n } from '@stowshot/data';
 
 import type { LocalPhoto } from '@app/data';
 import { CameraModal } from '@app/features/camera/components/CameraModal';
@@ -36,8 +36,8 @@ export function RetakeCamera({
 
   return (
     <CameraModal
-      title="Retake"
-      hint="Replaces the photo and keeps its tags"
+      title={i18n.t('Retake')}
+      hint={i18n.t('Replaces the photo and keeps its tags')}
       locates
       failures={failures}
       onPictures={take}

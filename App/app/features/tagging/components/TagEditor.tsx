@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import type { Step } from '@stowshot/data';
+import { i18n, type Step } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Editor, type EditorControls } from '@app/components/Editor';
@@ -159,8 +159,10 @@ export function TagEditor({
         <Banner
           inset
           tone="wrong"
-          title="This photo is no longer here"
-          message="It was deleted or moved meanwhile, so this form cannot be saved. Copy what you need from it."
+          title={i18n.t('This photo is no longer here')}
+          message={i18n.t(
+            'It was deleted or moved meanwhile, so this form cannot be saved. Copy what you need from it.',
+          )}
         />
       )}
       <View style={[styles.fill, sideBySide && styles.panes]}>

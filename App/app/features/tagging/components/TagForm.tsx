@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
-import type { TagValue } from '@stowshot/data';
+import { i18n, type TagValue } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { DOUBLE_TAP_MS } from '@app/components/TapGuard';
@@ -116,7 +116,7 @@ export function TagForm({
       ))}
       {allFields.length === 0 && (
         <Text variant="callout" color="muted" centered style={styles.title}>
-          This step needs only photos.
+          {i18n.t('This step needs only photos.')}
         </Text>
       )}
     </>

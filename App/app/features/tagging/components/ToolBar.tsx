@@ -1,6 +1,8 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import type { IconName } from '@app/components/Icon';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { ToolButton } from '@app/components/ToolButton';
@@ -12,8 +14,8 @@ import type { Tools } from '../hooks/useTagging';
 import type { Tool } from '../tool';
 
 const NO_AI_FILL = {
-  offline: 'AI fill needs a connection',
-  serverDown: 'AI fill needs the server, which is not answering',
+  offline: () => i18n.t('AI fill needs a connection'),
+  serverDown: () => i18n.t('AI fill needs the server, which is not answering'),
 };
 
 function toolButton(
@@ -51,16 +53,22 @@ export function ToolBar({ aiFill, readText, scanQr }: Tools): ReactElement {
       {readText.cutShort && (
         <InlineMessage
           tone="waiting"
-          message="Read text ran out of time before it had read everything. Type what is missing, or take a closer photo."
+          message={i18n.t(
+            'Read text ran out of time before it had read everything. Type what is missing, or take a closer photo.',
+          )}
         />
       )}
       {aiFill && !online && (
-        <InlineMessage tone="waiting" message={NO_AI_FILL[reach]} />
+        <InlineMessage tone="waiting" message={NO_AI_FILL[reach]()} />
       )}
       <View style={styles.tools}>
-        {toolButton(aiFill, 'AI fill', 'creation', !online)}
-        {toolButton(readText, 'Read text', 'text-recognition')}
-        {toolButton(scanQr, 'Scan QR', 'qrcode-scan')}
+        {toolButton(aiFill, i18n.t('AI fill'), 'creation', !online)}
+        {toolButton(
+          readText,
+          i18n.t({ id: 'Read text [a button]', message: 'Read text' }),
+          'text-recognition',
+        )}
+        {toolButton(scanQr, i18n.t('Scan QR'), 'qrcode-scan')}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { toPlainLine } from '@stowshot/data';
+import { i18n, toPlainLine } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { CameraModal } from '@app/features/camera/components/CameraModal';
@@ -17,8 +17,8 @@ export function UndecidedCode({
   if (undecided.length === 0)
     return (
       <CameraModal
-        title="Scan QR"
-        hint="No code in the photo. Aim at one."
+        title={i18n.t('Scan QR')}
+        hint={i18n.t('No code in the photo. Aim at one.')}
         onCode={accept}
         onClose={cancel}
       />
@@ -26,7 +26,7 @@ export function UndecidedCode({
   return (
     <ChoiceSheet
       visible
-      title="Which code?"
+      title={i18n.t('Which code?')}
       choices={undecided.map(({ text }) => ({
         value: text,
         label: toPlainLine(text),

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { InlineMessage } from '@app/components/InlineMessage';
 import { OtherPhotoLink } from '@app/features/photos/components/OtherPhotoLink';
 import { useOpenPhoto } from '@app/features/photos/hooks/useOpenPhoto';
@@ -27,7 +29,9 @@ export function WayOn({
       <View style={styles.below}>
         <InlineMessage
           tone="waiting"
-          message="The photo was moved meanwhile. Clear this field, or have the photo moved back."
+          message={i18n.t(
+            'The photo was moved meanwhile. Clear this field, or have the photo moved back.',
+          )}
         />
       </View>
     );
@@ -40,11 +44,11 @@ export function WayOn({
     <View style={styles.below}>
       <OtherPhotoLink
         photo={holder}
-        holds="This number"
+
         advice={
           isAstray
-            ? 'Open it to clear the number there, or to move it back.'
-            : 'Open it to compare. What you typed stays here.'
+            ? i18n.t('Open it to clear the number there, or to move it back.')
+            : i18n.t('Open it to compare. What you typed stays here.')
         }
         onOpen={openPhoto}
       />

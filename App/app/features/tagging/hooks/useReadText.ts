@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   checkedNumbers,
+  i18n,
   isNumberKind,
   LIMITS,
   MOVE_CLOSER,
@@ -61,7 +62,7 @@ export function useReadText(
     setFound({ photoId, lines, cutShort });
     if (lines.length > 0 || (numbers && checkedNumbers(numbers).length > 0))
       onText([...new Set(lines)], numbers);
-    else if (!cutShort) notify('No text found in photo', 'waiting');
+    else if (!cutShort) notify(i18n.t('No text found in photo'), 'waiting');
     if (numbers?.unsure?.length) notify(MOVE_CLOSER(), 'waiting');
   }
 

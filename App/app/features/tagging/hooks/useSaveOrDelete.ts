@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { RefObject } from 'react';
 
-import { ProblemError, type TagEdit } from '@stowshot/data';
+import { i18n, ProblemError, type TagEdit } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
@@ -47,7 +47,10 @@ export function useSaveOrDelete(
       const { refusal } = review.remarksOn(field);
       if (refusal)
         throw new ProblemError('invalid', {
-          detail: `Correct or clear ${field.label} first: ${refusal}`,
+          detail: i18n.t('Correct or clear {label} first: {reason}', {
+            label: field.label,
+            reason: refusal,
+          }),
         });
     }
     // What was typed for a step that the photo has left stays in the form: this move may bring it back there.
@@ -72,9 +75,9 @@ export function useSaveOrDelete(
 
   async function remove(): Promise<void> {
     const sure = await confirm({
-      title: 'Delete this photo?',
+      title: i18n.t('Delete this photo?'),
       message: deletionWarning(place, tagItems),
-      confirmLabel: 'Delete',
+      confirmLabel: i18n.t('Delete'),
       destructive: true,
     });
     if (!sure) return;

@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 
 import {
   deletedItems,
+  i18n,
   isSigned,
   normaliseTagValue,
   statedValue,
@@ -59,7 +60,7 @@ function byItem<Tag extends { tagItemId: string }>(
 export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
   const store = useStore<RootState>();
   const allSteps = useAllSteps();
-  const [refused, setRefused] = useDraftState('refused tags', () =>
+  const [refused, setRefused] = useDraftState(i18n.t('refused tags'), () =>
     byItem(selectRefusedTags(store.getState(), photo.id)),
   );
   const [edits, setEdits] = useDraftState('tags', refused);

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { photoRefusal } from '@stowshot/data';
+import { i18n, photoRefusal } from '@stowshot/data';
 
 import { selectPhotos, useShipment, useUser } from '@app/data';
 import { Unavailable } from '@app/features/shipments/components/Unavailable';
@@ -27,7 +27,11 @@ export function DrawOnPhotoScreen({
   if (photo && photo !== lastSeen) setLastSeen(photo);
   if (!lastSeen || refusal)
     return (
-      <Unavailable title="Draw on photo" opened={opened} refusal={refusal} />
+      <Unavailable
+        title={i18n.t('Draw on photo')}
+        opened={opened}
+        refusal={refusal}
+      />
     );
   return <DrawingEditor photo={lastSeen} gone={!photo && !opened.loading} />;
 }

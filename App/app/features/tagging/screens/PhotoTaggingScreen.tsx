@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { photoRefusal } from '@stowshot/data';
+import { i18n, photoRefusal } from '@stowshot/data';
 
 import { TapGuard } from '@app/components/TapGuard';
 import { selectPhotos, selectSuccessor, useShipment, useUser } from '@app/data';
@@ -41,7 +41,16 @@ export function PhotoTaggingScreen({
   const [lastPlace, setLastPlace] = useState(place);
   if (place && !shallowEqual(place, lastPlace)) setLastPlace(place);
   if (!lastPlace || refusal)
-    return <Unavailable title="Tag photo" opened={opened} refusal={refusal} />;
+    return (
+      <Unavailable
+        title={i18n.t({
+          id: 'Tag photo [add tags to it]',
+          message: 'Tag photo',
+        })}
+        opened={opened}
+        refusal={refusal}
+      />
+    );
 
   return (
     <>

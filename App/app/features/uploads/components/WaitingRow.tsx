@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '@app/components/Badge';
 import { type Entry, isUpload } from '@app/data';
 import {
-  UPLOAD_BADGES,
   UploadBadge,
+  uploadBadgeOf,
 } from '@app/features/photos/components/UploadBadge';
 import { memo } from '@app/language';
 
@@ -21,7 +21,7 @@ function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
   return isUpload(entry) ? (
     <UploadBadge photoId={entry.photoId} />
   ) : (
-    <Badge {...UPLOAD_BADGES.queued} />
+    <Badge {...uploadBadgeOf('queued')} />
   );
 }
 

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Calendar } from '@app/components/Calendar';
 import { Chip, ChipGroup } from '@app/components/Chip';
@@ -27,10 +29,10 @@ export function DateSheet({
   const { today } = useCalendar(siteId);
   const [draft, setDraft] = useState(range);
   const [firstPick, setFirstPick] = useState<string | null>(null);
-  const presets: Record<string, DayRange> = {
-    'Any date': {},
-    ...presetRanges(today),
-  };
+  const presets: [label: string, DayRange][] = [
+    [i18n.t('Any date'), {}],
+    ...Object.entries(presetRanges(today)),
+  ];
 
   const pick = (day: string): void => {
     const [from, to] = [firstPick ?? day, day].sort();
@@ -46,17 +48,25 @@ export function DateSheet({
   return (
     <Sheet
       visible
-      title="Date"
+      title={i18n.t('Date')}
       onClose={onClose}
       footer={
         <Button
-          label={`Show ${described ?? 'all dates'}`}
+          label={
+            described
+              ? i18n.t('Show {dates}', { dates: described })
+              : i18n.t('Show all dates')
+          }
           onPress={() => choose(draft)}
         />
       }
     >
-      <ChipGroup role="radiogroup" label="Presets" style={styles.presets}>
-        {Object.entries(presets).map(([label, preset]) => (
+      <ChipGroup
+        role="radiogroup"
+        label={i18n.t({ id: 'Presets [ranges of days]', message: 'Presets' })}
+        style={styles.presets}
+      >
+        {presets.map(([label, preset]) => (
           <Chip
             key={label}
             role="radio"
@@ -69,8 +79,8 @@ export function DateSheet({
       <Group
         footer={
           firstPick
-            ? 'Choose a second day to make a range.'
-            : 'Choose one day, or the first of a range.'
+            ? i18n.t('Choose a second day to make a range.')
+            : i18n.t('Choose one day, or the first of a range.')
         }
         style={styles.calendar}
       >

@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import type { NamedChoice } from '@stowshot/data';
+import {
+  FIELD_LABELS,
+  i18n,
+  type NamedChoice,
+  type Words,
+} from '@stowshot/data';
 
 import { Chip, ChipRow } from '@app/components/Chip';
 import { type Choice, ChoiceSheet } from '@app/components/ChoiceSheet';
@@ -23,7 +28,14 @@ import { describeRange } from '@app/utils/days';
 import { NO_FILTER, type RepositoryFilter } from '../../repositoryFilter';
 import { DateSheet } from './DateSheet';
 
-type FilterName = 'Customer' | 'Site' | 'Step' | 'User' | 'Date';
+const FILTER_NAMES = {
+  customer: FIELD_LABELS.customerId,
+  site: FIELD_LABELS.siteId,
+  step: FIELD_LABELS.stepId,
+  user: () => i18n.t('User'),
+  date: () => i18n.t('Date'),
+} satisfies Record<string, Words>;
+type FilterName = keyof typeof FILTER_NAMES;
 
 interface FilterBarProps {
   filter: RepositoryFilter;
@@ -45,7 +57,10 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
     ({ id, name, masterId, archived }): Choice<string> => ({
       value: id,
       label: name,
-      detail: [masterNameOf(masterId), archived && 'No longer in the master']
+      detail: [
+        masterNameOf(masterId),
+        archived && i18n.t('No longer in the master'),
+      ]
         .filter(Boolean)
         .join(' · '),
     }),
@@ -61,27 +76,31 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
     choices: Choice<string>[],
     id?: string,
   ): string | undefined =>
-    id && (choices.find(({ value }) => value === id)?.label ?? 'Unknown');
+    id &&
+    (choices.find(({ value }) => value === id)?.label ?? i18n.t('Unknown'));
 
   const chips: [FilterName, string | undefined][] = [
-    ['Step', labelIn(stepChoices, filter.stepId)],
-    ['User', labelIn(userChoices, filter.takenBy)],
-    ['Date', describeRange(filter)],
+    ['step', labelIn(stepChoices, filter.stepId)],
+    ['user', labelIn(userChoices, filter.takenBy)],
+    ['date', describeRange(filter)],
   ];
   const nameIn = (entries: NamedChoice[], id?: string): string | undefined =>
-    id && (entries.find(entry => entry.id === id)?.name ?? 'Unknown');
+    id && (entries.find(entry => entry.id === id)?.name ?? i18n.t('Unknown'));
   if (sites.length > 0 || filter.siteId)
-    chips.unshift(['Site', nameIn(sites, filter.siteId)]);
+    chips.unshift(['site', nameIn(sites, filter.siteId)]);
   if ((customers.length > 0 && !isCustomersViewer) || filter.customerId)
-    chips.unshift(['Customer', nameIn(customers, filter.customerId)]);
+    chips.unshift(['customer', nameIn(customers, filter.customerId)]);
   return (
     <>
-      <ChipRow label="Filters">
+      <ChipRow label={i18n.t('Filters')}>
         {chips.map(([name, value]) => (
           <Chip
             key={name}
-            label={value ?? name}
-            accessibilityLabel={value && `${name}: ${value}`}
+            label={value ?? FILTER_NAMES[name]()}
+            accessibilityLabel={
+              value &&
+              i18n.t('{label}: {value}', { label: FILTER_NAMES[name](), value })
+            }
             selected={!!value}
             trailingIcon="chevron-down"
             onPress={() => setOpen(name)}
@@ -91,45 +110,51 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         {(!!filter.flagged || chips.some(([, value]) => value)) && (
           <Chip
             icon="close"
-            label="Clear"
-            accessibilityLabel="Clear filters"
+            label={i18n.t('Clear')}
+            accessibilityLabel={i18n.t('Clear filters')}
             onPress={() => onChange(NO_FILTER)}
           />
         )}
       </ChipRow>
       <CustomerSheet
-        visible={open === 'Customer'}
+        visible={open === 'customer'}
         withArchived
-        noneLabel="Any customer"
+        noneLabel={i18n.t('Any customer')}
         value={filter.customerId ?? null}
         onChoose={id => onChange({ customerId: id ?? undefined })}
         onClose={close}
       />
       <SiteSheet
-        visible={open === 'Site'}
+        visible={open === 'site'}
         withArchived
-        noneLabel="Any site"
+        noneLabel={i18n.t('Any site')}
         value={filter.siteId ?? null}
         onChoose={id => onChange({ siteId: id ?? undefined })}
         onClose={close}
       />
       <ChoiceSheet
-        visible={open === 'Step'}
-        title="Step"
-        choices={[{ value: undefined, label: 'Any step' }, ...stepChoices]}
+        visible={open === 'step'}
+        title={i18n.t({ id: 'Step [of a job]', message: 'Step' })}
+        choices={[
+          { value: undefined, label: i18n.t('Any step') },
+          ...stepChoices,
+        ]}
         value={filter.stepId}
         onChoose={stepId => onChange({ stepId })}
         onClose={close}
       />
       <ChoiceSheet
-        visible={open === 'User'}
-        title="Taken by"
-        choices={[{ value: undefined, label: 'Anyone' }, ...userChoices]}
+        visible={open === 'user'}
+        title={i18n.t({ id: 'Taken by [a name follows]', message: 'Taken by' })}
+        choices={[
+          { value: undefined, label: i18n.t('Anyone') },
+          ...userChoices,
+        ]}
         value={filter.takenBy}
         onChoose={takenBy => onChange({ takenBy })}
         onClose={close}
       />
-      {open === 'Date' && (
+      {open === 'date' && (
         <DateSheet
           range={filter}
           siteId={filter.siteId}

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
 import { type ListedPhoto, useSiteClock } from '@app/data';
@@ -41,7 +43,7 @@ export const GridTile = memo(function GridTile({
     stepName,
     time.text,
     flag?.title,
-    flawed && 'Invalid tag',
+    flawed && i18n.t('Invalid tag'),
   ];
 
   return (
@@ -50,7 +52,9 @@ export const GridTile = memo(function GridTile({
         photoId={photo.id}
         late={photo.addedAfterSubmission}
         label={label.filter(Boolean).join('. ')}
-        onceUploaded={flawed && <Badge tone="wrong" label="Invalid tag" />}
+        onceUploaded={
+          flawed && <Badge tone="wrong" label={i18n.t('Invalid tag')} />
+        }
         onPress={() => onOpen(photo.id)}
       />
       {flag && <TileFlag flag={flag} />}

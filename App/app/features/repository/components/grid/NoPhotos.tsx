@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { type ServerList, useHasRole, useOutage } from '@app/data';
 
@@ -16,7 +18,7 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
   const outage = useOutage();
   const takesPhotos = useHasRole('operator');
   const openShipments = {
-    label: 'Go to Shipments',
+    label: i18n.t('Go to Shipments'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Shipments' }),
   };
 
@@ -24,26 +26,34 @@ export function NoPhotos({ list, onShowAll }: NoPhotosProps): ReactElement {
     <FetchState
       {...list}
       loading={list.loading || list.loadingMore}
-      loadingLabel="Loading photos"
+      loadingLabel={i18n.t('Loading photos')}
       outage={outage}
       duringOutage={
         onShowAll
-          ? 'No matching photos are on this device. The whole repository is on the server.'
-          : 'No photos are on this device. The whole repository is on the server.'
+          ? i18n.t(
+              'No matching photos are on this device. The whole repository is on the server.',
+            )
+          : i18n.t(
+              'No photos are on this device. The whole repository is on the server.',
+            )
       }
     >
       {onShowAll ? (
         <EmptyState
           icon="image-search-outline"
-          title="No photos match"
-          message="Try part of a reference or number, or fewer filters."
-          action={{ label: 'Show all photos', onPress: onShowAll }}
+          title={i18n.t('No photos match')}
+          message={i18n.t(
+            'Try part of a reference or number, or fewer filters.',
+          )}
+          action={{ label: i18n.t('Show all photos'), onPress: onShowAll }}
         />
       ) : (
         <EmptyState
           icon="image-multiple-outline"
-          title="No photos yet"
-          message="Every photo taken for a shipment appears here, and can be found by its numbers."
+          title={i18n.t('No photos yet')}
+          message={i18n.t(
+            'Every photo taken for a shipment appears here, and can be found by its numbers.',
+          )}
           action={takesPhotos ? openShipments : undefined}
         />
       )}

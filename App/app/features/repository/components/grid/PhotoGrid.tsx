@@ -1,6 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { LoadingState } from '@app/components/EmptyState';
 import { ListEnd } from '@app/components/ListEnd';
 import { Text } from '@app/components/Text';
@@ -124,7 +126,9 @@ export function PhotoGrid({
       ListHeaderComponent={<View onLayout={onLayout} />}
       ListEmptyComponent={list.items.length === 0 ? empty : null}
       ListFooterComponent={
-        list.loadingMore ? <LoadingState label="Loading more photos" /> : null
+        list.loadingMore ? (
+          <LoadingState label={i18n.t('Loading more photos')} />
+        ) : null
       }
       stickyHeaderIndices={headings}
       // Android's default would be switched off as the first heading arrives, and that switch crashes the app.

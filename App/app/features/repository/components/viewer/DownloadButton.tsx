@@ -1,6 +1,6 @@
 import { type ReactElement, useTransition } from 'react';
 
-import { ProblemError, toFileName } from '@stowshot/data';
+import { i18n, ProblemError, toFileName } from '@stowshot/data';
 
 import { notifyOfError } from '@app/components/Notice';
 import { HeaderAction } from '@app/components/Screen';
@@ -41,7 +41,7 @@ export function DownloadButton({
   return (
     <HeaderAction
       icon="download"
-      label="Download original"
+      label={i18n.t('Download original')}
       kind="secondary"
       busy={busy}
       disabled={!record}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Problem } from '@stowshot/data';
+import { i18n, type Problem } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
@@ -14,7 +14,7 @@ export interface Lookup {
 
 export function MissingPhoto(lookup: Lookup): ReactElement {
   return (
-    <Screen title="Photo" width="full">
+    <Screen title={i18n.t('Photo')} width="full">
       <WhyMissing {...lookup} />
     </Screen>
   );
@@ -26,17 +26,21 @@ export function WhyMissing(lookup: Lookup): ReactElement {
   return (
     <FetchState
       {...lookup}
-      loadingLabel="Loading photo"
+      loadingLabel={i18n.t('Loading photo')}
       outage={lookup.problem && outage}
-      duringOutage="This photo is not on this device. It will show once the server can be reached."
+      duringOutage={i18n.t(
+        'This photo is not on this device. It will show once the server can be reached.',
+      )}
     >
       <EmptyState
         icon="image-off-outline"
-        title="Photo not found"
+        title={i18n.t('Photo not found')}
         message={
           isCustomer
-            ? 'It is not shared with you just now.'
-            : 'It may have been deleted, or belong to another organisation.'
+            ? i18n.t('It is not shared with you just now.')
+            : i18n.t(
+                'It may have been deleted, or belong to another organisation.',
+              )
         }
       />
     </FetchState>

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { IconButton } from '@app/components/IconButton';
 import { Image } from '@app/components/Image';
 import { CornerButtons, ZoomableImage } from '@app/components/ZoomableImage';
@@ -68,7 +70,7 @@ export function PhotoStage({
       {!!drawing && (
         <IconButton
           icon={bare ? 'draw' : 'eye-off-outline'}
-          label={bare ? 'Show the drawing' : 'Hide the drawing'}
+          label={bare ? i18n.t('Show the drawing') : i18n.t('Hide the drawing')}
           color="onPhoto"
           fill="photoScrim"
           onPress={() => setBareId(bare ? undefined : id)}
@@ -80,13 +82,13 @@ export function PhotoStage({
         actions={[
           {
             icon: 'chevron-left',
-            label: 'Previous photo',
+            label: i18n.t('Previous photo'),
             disabled: !previous,
             onPress: () => leaf(-1),
           },
           {
             icon: 'chevron-right',
-            label: 'Next photo',
+            label: i18n.t('Next photo'),
             disabled: !next,
             onPress: () => leaf(1),
           },

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import {
   deletedItems,
+  i18n,
   indexItems,
   photoRefusal,
   savedTagError,
@@ -67,14 +68,14 @@ export function PhotoTags({
 
   return (
     <>
-      <Group label="Tags">
+      <Group label={i18n.t('Tags')}>
         {live.map(renderTag)}
-        {tags.length === 0 && <Row label="No tags on this photo" />}
+        {tags.length === 0 && <Row label={i18n.t('No tags on this photo')} />}
         {mayTag && !formIsOpen && (
           <Row
             kind="action"
             icon="pencil-outline"
-            label="Edit tags"
+            label={i18n.t('Edit tags')}
             onPress={() =>
               navigation.navigate('PhotoTagging', {
                 shipmentId: photo.shipmentId,
@@ -85,7 +86,9 @@ export function PhotoTags({
         )}
       </Group>
       {deleted.length > 0 && (
-        <Group label="Deleted from the master">{deleted.map(renderTag)}</Group>
+        <Group label={i18n.t('Deleted from the master')}>
+          {deleted.map(renderTag)}
+        </Group>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import {
 import {
   describeFlag,
   flagsOf,
+  i18n,
   indexItems,
   mismatchesOf,
   withTaker,
@@ -67,7 +68,7 @@ export function PhotoViewer({
   const [detailed, setDetailed] = useState(true);
   const { shipment, photos, steps } = useShipment(photo.shipmentId);
   const clock = useSiteClock(shipment?.siteId);
-  const stepName = useStepNames([photo])(photo) || 'Photo';
+  const stepName = useStepNames([photo])(photo) || i18n.t('Photo');
   const time = photoTime(photo, clock);
   const taker = usePersonName()(photo.takenBy);
   const flags = flagsOf(
@@ -99,7 +100,7 @@ export function PhotoViewer({
           />
           <IconButton
             icon="information-outline"
-            label="Details"
+            label={i18n.t('Details')}
             aria-expanded={detailed}
             fill={detailed ? 'accentSoft' : undefined}
             onPress={() => setDetailed(!detailed)}
@@ -110,7 +111,7 @@ export function PhotoViewer({
       <View style={[styles.panes, beside && styles.sideBySide]}>
         <PhotoStage
           photo={photo}
-          label={`Photo of ${stepName}`}
+          label={i18n.t('Photo of {step}', { step: stepName })}
           previous={list[place - 1]}
           next={place >= 0 ? list[place + 1] : undefined}
           onShow={onShow}
@@ -131,7 +132,7 @@ export function PhotoViewer({
                 <Banner
                   inset
                   tone="waiting"
-                  message="Added after the shipment was submitted"
+                  message={i18n.t('Added after the shipment was submitted')}
                 />
               )}
               <MatchedText texts={texts} query={query} />

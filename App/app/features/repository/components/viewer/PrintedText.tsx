@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { findInPrint } from '@stowshot/data';
+import { findInPrint, i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -22,7 +22,7 @@ export function MatchedText({
   if (!found) return null;
   const [before, match, after] = found;
   return (
-    <Group label="Found in the photo">
+    <Group label={i18n.t('Found in the photo')}>
       <Text mono selectable color="muted" style={styles.print}>
         {before}
         <Text mono color="onAccent" style={styles.match}>
@@ -43,12 +43,14 @@ export function PrintedText({
   return (
     <Group
       footer={
-        open ? 'Read by machine, so check it against the photo.' : undefined
+        open
+          ? i18n.t('Read by machine, so check it against the photo.')
+          : undefined
       }
     >
       <Row
         icon="text-recognition"
-        label="Text in the photo"
+        label={i18n.t('Text in the photo')}
         expanded={open}
         onPress={() => setOpen(!open)}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { transportUnitOf } from '@stowshot/data';
+import { i18n, transportUnitOf } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -23,8 +23,10 @@ export function ShipmentLink({
     <Group>
       <Row
         icon="truck-outline"
-        label={shipment?.reference ?? 'Shipment'}
-        accessibilityLabel={`Open shipment ${shipment?.reference ?? ''}`}
+        label={shipment?.reference ?? i18n.t('Shipment')}
+        accessibilityLabel={i18n.t('Open shipment {reference}', {
+          reference: shipment?.reference ?? '',
+        })}
         detail={shipment && transportUnitOf(shipment)}
         badge={shipment && <StatusBadge shipment={shipment} />}
         // Returns to the shipment if the photo was opened from there.

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
+  i18n,
   type KindItem,
   presentTag,
   type TagValue,
@@ -60,7 +61,7 @@ export function ValueRow({
       <IconButton
         small
         icon="content-copy"
-        label={`Copy ${label}`}
+        label={i18n.t('Copy {label}', { label })}
         onPress={() => copy(label, grouped ? tag.value : text)}
       />
     </View>
