@@ -29,6 +29,7 @@ export const words = {
           'Error',
           '*.meta',
           '*.navigate',
+          '*.popTo',
           'navigation.replace',
           'console.*',
           'logger.*',
