@@ -1,5 +1,5 @@
-// Hermes has no Intl.PluralRules, nor the Intl.Locale that its polyfill builds on. Testing for them would slow the start.
-import '@formatjs/intl-locale/polyfill-force.js';
+// Hermes has no Intl.PluralRules. It has no Intl.Locale either, which the polyfill needs only for a language that is
+// not listed here, so every one of `LANGUAGES` must be.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';

@@ -76,6 +76,7 @@ test.describe('in a Polish browser', () => {
 test('a language that cannot be fetched gives English, and comes later without losing what was typed', async ({
   page,
 }) => {
+  await page.clock.install();
   await page.route(CATALOGUE, route => route.abort());
   await page.goto('/sign-in');
   await field(page, 'E-mail address').fill('half@typed');
@@ -86,6 +87,7 @@ test('a language that cannot be fetched gives English, and comes later without l
   ).toBeVisible();
 
   await page.unroute(CATALOGUE);
+  await page.clock.fastForward(10_000);
   await expect(button(page, '语言：简体中文')).toBeVisible();
   await expectLanguage(page, 'zh-Hans');
   await expect(page.getByRole('textbox').first()).toHaveValue('half@typed');

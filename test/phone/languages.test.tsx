@@ -1,6 +1,6 @@
 import { I18nManager, Platform, Settings } from 'react-native';
 
-import { i18n } from '@stowshot/data';
+import { i18n, LANGUAGES } from '@stowshot/data';
 
 import { findRole, press, startApp } from './support';
 
@@ -18,9 +18,10 @@ test('the app starts in the phone’s language, has its plurals, and keeps anoth
       count,
     });
   expect([1, 22, 12, 1.5].map(formOf)).toEqual(['one', 'few', 'many', 'other']);
+  expect(Intl.PluralRules.supportedLocalesOf(LANGUAGES)).toEqual(LANGUAGES);
 
   await press('Język: Polski');
-  await press('Español');
+  await press('Español', 'radio');
   await findRole('button', 'Idioma: Español');
   await startApp();
   await findRole('button', 'Idioma: Español');
