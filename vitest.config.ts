@@ -3,17 +3,20 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-const LANGUAGE_TESTS = 'Data/lib/language/*.test.ts';
+const LANGUAGE_TESTS = [
+  'Data/lib/language/*.test.ts',
+  'test/outbox/language.test.ts',
+];
 
 const everyTest: TestProjectConfiguration = {
   extends: true,
-  test: { name: 'main', include: ['**/*.test.ts'], exclude: [LANGUAGE_TESTS] },
+  test: { name: 'main', include: ['**/*.test.ts'], exclude: LANGUAGE_TESTS },
 };
 
 /** These teach Data made-up catalogues and watch it being imported, so each needs a copy of its own. */
 const inIsolation: TestProjectConfiguration = {
   extends: true,
-  test: { name: 'language', include: [LANGUAGE_TESTS], isolate: true },
+  test: { name: 'language', include: LANGUAGE_TESTS, isolate: true },
 };
 
 /** The tests that concern the file store run once more, on the S3-compatible one. */

@@ -29,6 +29,7 @@ export {
   type Catalogue,
   i18n,
   inEnglish,
+  learnLanguage,
   takeLanguageFrom,
   type Words,
 } from './language/i18n';

@@ -22,7 +22,11 @@ export const words = {
       'error',
       {
         // Codes, keys, paths and the names of headers and screens: no spaces, and not simply a capitalised word.
-        ignore: ['^(?![A-Z][a-z]+[.:?!…]?$)\\S*$', '^[^A-Za-z]*$'],
+        ignore: [
+          '^(?![A-Z][a-z]+[.:?!…]?$)\\S*$',
+          '^[^A-Za-z]*$',
+          '^Bearer ?$',
+        ],
         ignoreNames: ['className', 'summary', 'fontFamily', 'd', 'transform'],
         ignoreFunctions: [
           'i18n.t',

@@ -6,6 +6,7 @@ import { vi } from 'vitest';
 
 import { selectPhotos } from '@app/data/local/photos';
 import { keepPhoto } from '@app/data/outbox/keepPhoto';
+import { refusalInWords } from '@app/data/outbox/operationOf';
 import { selectEntries, selectFirstInLine } from '@app/data/outbox/selectors';
 import { selectMasterSteps } from '@app/data/records/selectors';
 import { startSession } from '@app/data/session/actions';
@@ -126,7 +127,7 @@ export async function createPhone(
       phone.step(name).items.filter(({ kind }) => kind !== 'title'),
     photo: id => selectPhotos(phone.store.getState()).get(id),
     refusals: () =>
-      phone.entries().flatMap(entry => entry.refusal?.detail ?? []),
+      phone.entries().flatMap(entry => refusalInWords(entry) ?? []),
     step: name =>
       selectMasterSteps(phone.store.getState()).find(
         step => step.name === name,

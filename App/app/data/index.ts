@@ -45,7 +45,7 @@ export { isDrawing } from './operations/setDrawing';
 export { isSigning } from './operations/tagPhoto';
 export * from './outbox/attentionActions';
 export { keepPhoto } from './outbox/keepPhoto';
-export { operationOf } from './outbox/operationOf';
+export { operationOf, refusalInWords } from './outbox/operationOf';
 export { perform } from './outbox/perform';
 export * from './outbox/selectors';
 export { type SavedWork, saveToDevice } from './rescue/saveToDevice';

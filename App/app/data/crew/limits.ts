@@ -1,5 +1,11 @@
 // The limits that a shared device keeps by its own clock.
-import { OFFLINE_DAYS, offlineRefusal, type Worker } from '@stowshot/data';
+import {
+  i18n,
+  OFFLINE_DAYS,
+  offlineRefusal,
+  type Words,
+  type Worker,
+} from '@stowshot/data';
 
 import { everywhere, type Thunk } from '@app/redux';
 
@@ -9,9 +15,14 @@ import { listedWorker, timeSeen } from './slice';
 const NOTE_EVERY_MS = 60_000;
 
 const OBSTACLES = {
-  past_last_day: 'Your last day has passed. An admin can give you a later one.',
-  out_of_contact: `This device must reach the server first. It has been out of contact for more than ${OFFLINE_DAYS} days, or its clock is wrong.`,
-};
+  past_last_day: () =>
+    i18n.t('Your last day has passed. An admin can give you a later one.'),
+  out_of_contact: () =>
+    i18n.t(
+      'This device must reach the server first. It has been out of contact for more than {days, plural, one {# day} other {# days}}, or its clock is wrong.',
+      { days: OFFLINE_DAYS },
+    ),
+} satisfies Record<string, Words>;
 
 const toInstant = (time: number): string => new Date(time).toISOString();
 
@@ -54,7 +65,7 @@ export function obstacleFor(
     const worker = listedWorker(getState().crew, workerId);
     // Also while it is locked, so that the time is noted.
     const refusal = dispatch(refusalOf(worker ?? { lastDay: null }));
-    return worker && refusal ? OBSTACLES[refusal] : undefined;
+    return worker && refusal ? OBSTACLES[refusal]() : undefined;
   };
 }
 

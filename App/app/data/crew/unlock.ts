@@ -1,11 +1,13 @@
 import { delay } from 'es-toolkit';
 
 import {
+  i18n,
   pinDelayMs,
   pinRefusal,
   type Problem,
   ProblemError,
   refuseIf,
+  type Words,
   type Worker,
 } from '@stowshot/data';
 
@@ -32,8 +34,10 @@ import { rescueBegun } from './visitSlice';
 /** On a link that passes for working and carries nothing, the device's own hash answers after this long. */
 const SERVER_PATIENCE_MS = 4000;
 
-const NEEDS_SERVER =
-  'The server cannot be reached. This device needs it the first time that you enter a PIN here, and to change one.';
+const NEEDS_SERVER: Words = () =>
+  i18n.t(
+    'The server cannot be reached. This device needs it the first time that you enter a PIN here, and to change one.',
+  );
 
 interface Attempt {
   personId: string;
@@ -134,7 +138,7 @@ export function unlock(
       await dispatch(accept({ worker, hash: current, byServer: true }));
     } else {
       if (!hash)
-        throw new ProblemError('unreachable', { detail: NEEDS_SERVER });
+        throw new ProblemError('unreachable', { detail: NEEDS_SERVER() });
       const isRescue = dispatch(isCutOff()) && selectPhotosHeld(getState()) > 0;
       const detail = !isRescue && dispatch(obstacleFor(personId));
       if (detail) throw new ProblemError('forbidden', { detail });

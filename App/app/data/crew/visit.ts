@@ -1,4 +1,4 @@
-import { type CallInput, hasRole, ProblemError } from '@stowshot/data';
+import { type CallInput, hasRole, i18n, ProblemError } from '@stowshot/data';
 
 import { type AsyncThunk, everywhere, type RootState } from '@app/redux';
 
@@ -20,8 +20,9 @@ export function beginVisit(
     if (!isOurs || !hasRole(user, 'admin')) {
       visitor.dismiss();
       throw new ProblemError('forbidden', {
-        detail:
+        detail: i18n.t(
           "Only an admin of this device's organisation can sign in here. Everyone else uses a PIN.",
+        ),
       });
     }
     dispatch(everywhere(touched(Date.parse(clock.now()))));

@@ -1,4 +1,4 @@
-import type { Problem } from '@stowshot/data';
+import { i18n, type Problem } from '@stowshot/data';
 
 import type { Outage } from '@app/components/EmptyState';
 import { everywhere, useStoreDispatch, useStoreSelector } from '@app/redux';
@@ -17,11 +17,11 @@ export function useOutage(): Outage | null {
     ({ sync }) => sync.reach === 'serverDown' && sync.inDoubt,
   );
   if (reach === 'online') return null;
-  if (reach === 'offline') return { title: 'You are offline' };
+  if (reach === 'offline') return { title: i18n.t('You are offline') };
   return {
-    title: 'The server is not answering',
+    title: i18n.t('The server is not answering'),
     retry: {
-      label: 'Retry',
+      label: i18n.t('Retry'),
       busy,
       onPress: () => dispatch(everywhere(retryRequested())),
     },

@@ -8,6 +8,8 @@ import {
   problemSchema,
 } from '@stowshot/data';
 
+import { deviceFault } from '@app/utils/keptProblem';
+
 const anyProblemSchema = problemSchema.extend({ code: z.string() });
 
 /** For a code that a later server has added, the status tells whether trying again can help. */
@@ -24,7 +26,7 @@ function fromServer(problem: z.infer<typeof anyProblemSchema>): ProblemError {
   if (code) return new ProblemError(code, problem);
   return new ProblemError('app_outdated', {
     ...problem,
-    detail: `${problem.detail}\nUpdate Stowshot if you cannot put this right here.`,
+    ...deviceFault('unknownRefusal', problem.detail),
   });
 }
 
@@ -38,8 +40,9 @@ export function toProblemError(error: unknown): ProblemError {
   if (response?.status === 413) return new ProblemError('too_large');
   // A proxy has answered in the server's place, so the connection is not to blame.
   return response && response.status >= 500
-    ? new ProblemError('unavailable', {
-        detail: `The server is not answering (error ${response.status}). Try again shortly.`,
-      })
+    ? new ProblemError(
+        'unavailable',
+        deviceFault('proxyAnswered', String(response.status)),
+      )
     : new ProblemError('unreachable');
 }

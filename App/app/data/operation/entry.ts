@@ -1,5 +1,7 @@
 import type { FieldValues, Problem, User } from '@stowshot/data';
 
+import type { KeptProblem } from '@app/utils/keptProblem';
+
 import type { Stamp } from '../clock/stamp';
 
 /** Something that a person did, which the server has yet to confirm. Each operation adds its own fields. */
@@ -36,7 +38,7 @@ export type Entry<Own extends Change = Change> = Own &
     /** For naming the shipment after it has been deleted. */
     reference: string;
     /** Set when the server has refused it for good: the entry needs attention. */
-    refusal?: Problem;
+    refusal?: Problem & KeptProblem;
     /** The owner's role at that moment. */
     refusedAs?: User['role'];
     /** The ids of the Submits that were made while it still showed. */

@@ -1,4 +1,4 @@
-import type { FieldValues, Shipment, Step, User } from '@stowshot/data';
+import type { FieldValues, Shipment, Step, User, Words } from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon/iconNames';
 
@@ -57,5 +57,7 @@ export interface Operation<Own extends Change = Change, Input = never> {
   icon: IconName;
   describe(entry: Entry<Own>, names: Names): string;
   /** What the server's "not found" means for it. */
-  whenGone: string;
+  whenGone?: Words;
+  /** Why it needs attention, where the entry knows that better than its refusal. */
+  explain?(entry: Entry<Own>): string | undefined;
 }

@@ -1,10 +1,13 @@
 import {
+  i18n,
   inheritedFrom,
   ProblemError,
   retakeObstacle,
   undoubted,
   unseenLoss,
 } from '@stowshot/data';
+
+import { deviceFault } from '@app/utils/keptProblem';
 
 import { isSuspect, type Stamp } from '../clock/stamp';
 import { type Courier, tolerate } from '../operation/courier';
@@ -57,11 +60,7 @@ async function confirmDelivered(
   const stored = await call('getPhoto', { id: upload.photoId }).catch(
     tolerate('not_found'),
   );
-  if (!stored)
-    throw new ProblemError('damaged_image', {
-      detail:
-        'This photo is no longer on this device. If it had reached the server, it has been deleted or retaken there.',
-    });
+  if (!stored) throw new ProblemError('damaged_image', deviceFault('fileGone'));
   if (upload.replaces) return afterRetake(upload, stored);
 }
 
@@ -151,7 +150,19 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
   },
 
   icon: 'camera-outline',
-  describe: ({ stepId, replaces }, names) =>
-    `${replaces ? 'Retake' : 'Photo'}: ${names.step(stepId) ?? 'a step'}`,
-  whenGone: 'The shipment has been deleted',
+  describe({ stepId, replaces }, names) {
+    const step =
+      names.step(stepId) ??
+      i18n.t({ id: 'a step [in place of its name]', message: 'a step' });
+    return replaces
+      ? i18n.t(
+          {
+            id: 'Retake: {step} [a photo that replaces another]',
+            message: 'Retake: {step}',
+          },
+          { step },
+        )
+      : i18n.t('Photo: {step}', { step });
+  },
+  whenGone: () => i18n.t('The shipment has been deleted'),
 };

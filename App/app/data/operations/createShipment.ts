@@ -1,4 +1,9 @@
-import { newShipment, ProblemError, type ShipmentFields } from '@stowshot/data';
+import {
+  i18n,
+  newShipment,
+  ProblemError,
+  type ShipmentFields,
+} from '@stowshot/data';
 
 import type { Change, Entry } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -55,6 +60,6 @@ export const createShipment: Operation<
   },
 
   icon: 'truck-outline',
-  describe: () => 'New shipment',
-  whenGone: 'Its kind of job no longer exists',
+  describe: () => i18n.t('New shipment'),
+  whenGone: () => i18n.t('Its kind of job no longer exists'),
 };

@@ -1,4 +1,4 @@
-import { photoValues, type SeenPhoto } from '@stowshot/data';
+import { i18n, photoValues, type SeenPhoto } from '@stowshot/data';
 
 import { tolerate } from '../operation/courier';
 import type { Change } from '../operation/entry';
@@ -72,6 +72,6 @@ export const deletePhoto: Operation<
   },
 
   icon: 'trash-can-outline',
-  describe: () => 'Delete photo',
-  whenGone: 'The photo has been deleted',
+  describe: () => i18n.t('Delete photo'),
+  whenGone: () => i18n.t('The photo has been deleted'),
 };

@@ -6,7 +6,9 @@ import {
   expectedAfter,
   type ExpectedValue,
   type FieldValues,
+  i18n,
   indexItems,
+  joinWithCommas,
   type Shipment,
   type ShipmentEdit,
   type Step,
@@ -69,17 +71,50 @@ function valueInWords(
 ): string {
   switch (field) {
     case 'masterId':
-      return names.master(value ?? '') ?? 'another kind of job';
+      return (
+        names.master(value ?? '') ??
+        i18n.t({
+          id: 'another kind of job [in a list of changes]',
+          message: 'another kind of job',
+        })
+      );
     case 'customerId':
       return value
-        ? (names.customer(value) ?? 'a deleted customer')
-        : 'no customer';
+        ? (names.customer(value) ??
+            i18n.t({
+              id: 'a deleted customer [in a list of changes]',
+              message: 'a deleted customer',
+            }))
+        : i18n.t({
+            id: 'no customer [in a list of changes]',
+            message: 'no customer',
+          });
     case 'siteId':
-      return value ? (names.site(value) ?? 'a deleted site') : 'no site';
+      return value
+        ? (names.site(value) ??
+            i18n.t({
+              id: 'a deleted site [in a list of changes]',
+              message: 'a deleted site',
+            }))
+        : i18n.t({ id: 'no site [in a list of changes]', message: 'no site' });
     case 'dueAt':
-      return value ? `due ${names.time(value, shipmentId)}` : 'no due time';
+      return value
+        ? i18n.t(
+            { id: 'due {time} [in a list of changes]', message: 'due {time}' },
+            { time: names.time(value, shipmentId) },
+          )
+        : i18n.t({
+            id: 'no due time [in a list of changes]',
+            message: 'no due time',
+          });
     default:
-      return value ?? 'cleared';
+      return (
+        value ??
+        i18n.t({
+          id: 'cleared [an emptied field, in a list of changes]',
+          message: 'cleared',
+        })
+      );
   }
 }
 
@@ -175,7 +210,9 @@ export const editShipment: Operation<
     const values = Object.entries({ ...fields, ...expected }).map(
       ([field, value]) => valueInWords(field, value, shipmentId, names),
     );
-    return `Shipment details: ${values.join(', ')}`;
+    return i18n.t('Shipment details: {values}', {
+      values: joinWithCommas(values),
+    });
   },
-  whenGone: 'The shipment has been deleted',
+  whenGone: () => i18n.t('The shipment has been deleted'),
 };

@@ -1,4 +1,4 @@
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import { tolerate } from '../operation/courier';
 import type { Change, Entry } from '../operation/entry';
@@ -42,6 +42,6 @@ export const mailLink: Operation<MailLink, Omit<MailLink, 'kind'>> = {
   },
 
   icon: 'email-outline',
-  describe: ({ email }) => `Mail a link to ${email}`,
-  whenGone: 'The shipment has been deleted',
+  describe: ({ email }) => i18n.t('Mail a link to {email}', { email }),
+  whenGone: () => i18n.t('The shipment has been deleted'),
 };

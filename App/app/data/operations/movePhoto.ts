@@ -1,6 +1,7 @@
 import { v7 as newId } from 'uuid';
 
 import {
+  i18n,
   isRetryable,
   photoRefusal,
   refuseIf,
@@ -256,10 +257,19 @@ export const movePhoto: Operation<
     { shipmentId, reference, toShipmentId, toStepId, toReference },
     names,
   ) {
-    if (toShipmentId === shipmentId)
-      return `Move photo to ${names.step(toStepId) ?? 'another step'}`;
+    if (toShipmentId === shipmentId) {
+      const step = names.step(toStepId);
+      return step
+        ? i18n.t('Move photo to {step}', { step })
+        : i18n.t('Move photo to another step');
+    }
     const target = names.shipment(toShipmentId) ?? toReference;
-    return `Move photo from ${reference} to ${target ?? 'another shipment'}`;
+    return target
+      ? i18n.t('Move photo from {reference} to {target}', { reference, target })
+      : i18n.t('Move photo from {reference} to another shipment', {
+          reference,
+        });
   },
-  whenGone: 'The photo, or the shipment that it was to go to, has been deleted',
+  whenGone: () =>
+    i18n.t('The photo, or the shipment that it was to go to, has been deleted'),
 };

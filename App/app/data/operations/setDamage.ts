@@ -6,6 +6,7 @@ import {
   damageFrom,
   damageValues,
   describeFlag,
+  i18n,
   storedDamageValues,
 } from '@stowshot/data';
 
@@ -50,6 +51,6 @@ export const setDamage: Operation<
 
   icon: 'flag-outline',
   describe: ({ damage }) =>
-    damage ? describeFlag(damageFlag(damage)) : 'Remove damage mark',
-  whenGone: 'The photo has been deleted',
+    damage ? describeFlag(damageFlag(damage)) : i18n.t('Remove damage mark'),
+  whenGone: () => i18n.t('The photo has been deleted'),
 };

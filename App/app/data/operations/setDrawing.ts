@@ -1,4 +1,4 @@
-import { describeDrawing } from '@stowshot/data';
+import { describeDrawing, i18n } from '@stowshot/data';
 
 import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
@@ -39,6 +39,8 @@ export const setDrawing: Operation<
 
   icon: 'draw',
   describe: ({ drawing }) =>
-    drawing ? `Drawing: ${describeDrawing(drawing)}` : 'Remove drawing',
-  whenGone: 'The photo has been deleted',
+    drawing
+      ? i18n.t('Drawing: {shapes}', { shapes: describeDrawing(drawing) })
+      : i18n.t('Remove drawing'),
+  whenGone: () => i18n.t('The photo has been deleted'),
 };

@@ -1,4 +1,4 @@
-import { refuseIf, submitRefusal } from '@stowshot/data';
+import { i18n, refuseIf, submitRefusal } from '@stowshot/data';
 
 import { tolerate } from '../operation/courier';
 import type { Change, Entry } from '../operation/entry';
@@ -64,6 +64,6 @@ export const submitShipment: Operation<SubmitShipment, { shipmentId: string }> =
     },
 
     icon: 'send-outline',
-    describe: () => 'Submit',
-    whenGone: 'The shipment has been deleted',
+    describe: () => i18n.t('Submit'),
+    whenGone: () => i18n.t('The shipment has been deleted'),
   };

@@ -1,6 +1,8 @@
 import {
   displayTagValue,
+  i18n,
   isSigned,
+  joinWithCommas,
   reviewTags,
   type TagEdit,
   taggableItems,
@@ -94,10 +96,16 @@ export const tagPhoto: Operation<
   icon: 'tag-outline',
   describe({ tags }, names) {
     const values = tags.map(({ tagItemId, value }) => {
-      const { label = 'Tag', kind = 'text' } = names.item(tagItemId) ?? {};
-      return `${label}: ${displayTagValue(kind, value) || 'cleared'}`;
+      const {
+        label = i18n.t({ id: 'Tag [noun]', message: 'Tag' }),
+        kind = 'text',
+      } = names.item(tagItemId) ?? {};
+      const shown = displayTagValue(kind, value);
+      return shown
+        ? i18n.t('{label}: {value}', { label, value: shown })
+        : i18n.t('{label}: cleared', { label });
     });
-    return values.join(', ') || 'Recognised text';
+    return joinWithCommas(values) || i18n.t('Recognised text');
   },
-  whenGone: 'The photo has been deleted',
+  whenGone: () => i18n.t('The photo has been deleted'),
 };

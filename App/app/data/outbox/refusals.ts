@@ -66,6 +66,8 @@ function split(entry: Entry, refusal: Problem): Entry[] {
     refusal: {
       ...refusal,
       detail: refusal.fields?.[field] ?? refusal.detail,
+      // It is about the whole entry, and would hide what was said of this value.
+      fault: undefined,
       conflicts: refusal.conflicts?.filter(each => each.field === field),
     },
   }));

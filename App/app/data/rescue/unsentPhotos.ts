@@ -34,8 +34,8 @@ export interface UnsentPhoto {
   taker: string;
   tags: (Pick<TagItem, 'id' | 'label' | 'kind'> & {
     value: string;
-    /** Why the server would not take it. */
-    refusal?: string;
+    /** The entry that gave it this value, which the server may have refused. */
+    entry?: Entry;
   })[];
   /** Null unless it is marked as showing damage. */
   damage: DamageEdit | null;
@@ -121,10 +121,8 @@ export const selectUnsentPhoto = createSelector(
           : shownName(people[takenBy]),
       tags: Object.entries(tags).flatMap(([id, value]) => {
         const { label = labelOf(id), kind = 'text' } = items.get(id) ?? {};
-        const last = changes.filter(entry => id in setBy(entry)).at(-1);
-        return value
-          ? { id, label, kind, value, refusal: last?.refusal?.detail }
-          : [];
+        const entry = changes.filter(each => id in setBy(each)).at(-1);
+        return value ? { id, label, kind, value, entry } : [];
       }),
       damage: damageFrom(values) ?? null,
       drawing,

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Problem } from '@stowshot/data';
+import { type KeptProblem, toKeep } from '@app/utils/keptProblem';
 
 import { signedIn, signedOut } from '../session/slice';
 import type { Reach } from './slice';
@@ -18,7 +18,7 @@ interface SyncEvent {
   change?: string;
   /** The shipment's. */
   reference?: string;
-  problem?: Pick<Problem, 'code' | 'detail'>;
+  problem?: KeptProblem;
 }
 
 export interface LogLine {
@@ -60,7 +60,7 @@ export const syncLogSlice = createSlice({
         payload: {
           event: {
             ...event,
-            problem: problem && { code: problem.code, detail: problem.detail },
+            problem: problem && toKeep(problem),
           },
           at: new Date().toISOString(),
         },

@@ -1,6 +1,7 @@
 import { isRetryable, type Problem, type ProblemCode } from '@stowshot/data';
 
 import { type AsyncThunk, everywhere, type Thunk } from '@app/redux';
+import { toKeep } from '@app/utils/keptProblem';
 import { problemOf } from '@app/utils/problemOf';
 
 import { callBackend } from '../callBackend';
@@ -165,7 +166,7 @@ export function sendEntry(entry: Entry, uplink: Uplink): AsyncThunk {
       const problem = problemOf(error);
       const failure = {
         id,
-        reason: problem.detail,
+        reason: toKeep(problem),
         at: Date.now(),
         wasCut: isCut(error),
         // A refusal may mean that the server has dropped the pieces.

@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Problem, retryDelayMs } from '@stowshot/data';
 
+import type { KeptProblem } from '@app/utils/keptProblem';
+
 import { outboxUpdated } from '../outbox/slice';
 import { signedOut } from '../session/slice';
 
@@ -11,7 +13,7 @@ export interface Attempt {
   failures: number;
   /** Present while the entry waits to be tried again. */
   setback?: {
-    reason: string;
+    reason: KeptProblem;
     retryAt: number;
     /** When it failed, if that was for want of an answer and no request has had one since. */
     cutAt?: number;
@@ -20,7 +22,7 @@ export interface Attempt {
 
 interface Failure {
   id: string;
-  reason: string;
+  reason: KeptProblem;
   at: number;
   /** No answer came. */
   wasCut?: boolean;

@@ -1,21 +1,31 @@
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import type { OutboxCounts } from '@app/data';
 
-/** "3 photos", or "2 changes" when no photo is among them. */
-export function describeAmount({
-  photos,
-  total,
-}: Pick<OutboxCounts, 'photos' | 'total'>): string {
-  return photos > 0 ? countOf(photos, 'photo') : countOf(total, 'change');
+/** Unsent work is told in photos, or in changes when no photo is among them. */
+export type Amount = Pick<OutboxCounts, 'photos' | 'total'>;
+
+export function describeWaiting({ photos, total }: Amount): string {
+  return photos > 0
+    ? i18n.t('{count, plural, one {# photo} other {# photos}} waiting', {
+        count: photos,
+      })
+    : i18n.t('{count, plural, one {# change} other {# changes}} waiting', {
+        count: total,
+      });
 }
 
 export function describeOutbox(counts: OutboxCounts): string {
   const { total, needAttention, notices } = counts;
   if (needAttention > 0)
-    return `${countOf(needAttention, 'upload')} needing attention`;
-  if (total > 0) return `${describeAmount(counts)} waiting`;
+    return i18n.t(
+      '{count, plural, one {# upload} other {# uploads}} needing attention',
+      { count: needAttention },
+    );
+  if (total > 0) return describeWaiting(counts);
   return notices > 0
-    ? `${countOf(notices, 'notice')} to read`
-    : 'nothing waiting';
+    ? i18n.t('{count, plural, one {# notice} other {# notices}} to read', {
+        count: notices,
+      })
+    : i18n.t('nothing waiting');
 }

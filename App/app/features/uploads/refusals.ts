@@ -1,6 +1,6 @@
-import { detailInWords } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
-import { type Entry, isUpload, operationOf } from '@app/data';
+import { type Entry, isUpload, operationOf, refusalInWords } from '@app/data';
 
 /** Entries that one decision settles: a whole shipment's photos refused for one reason, or a single other change. */
 export interface RefusedWork {
@@ -18,13 +18,16 @@ export interface RefusedCardProps {
 
 function reasonOf(entry: Entry): string {
   const { code, fields } = entry.refusal ?? {};
-  const detail = entry.refusal ? detailInWords(entry.refusal) : '';
+  const detail = refusalInWords(entry) ?? '';
   if (code === 'forbidden' && entry.refusedAs === 'viewer')
-    return `${detail}: an admin has made you a viewer. This is sent by itself if you get your role back.`;
+    return i18n.t(
+      "You don't have permission: an admin has made you a viewer. This is sent by itself if you get your role back.",
+    );
   if (code === 'already_deleted' && isUpload(entry))
-    return 'This reached the server, but has been deleted there since';
+    return i18n.t('This reached the server, but has been deleted there since');
   // One that names a field says for itself what is missing.
-  return code === 'not_found' && !fields ? operationOf(entry).whenGone : detail;
+  const { whenGone } = operationOf(entry);
+  return code === 'not_found' && !fields && whenGone ? whenGone() : detail;
 }
 
 export function groupRefused(entries: readonly Entry[]): RefusedWork[] {

@@ -1,4 +1,4 @@
-import { countOf, type TimeStyle } from '@stowshot/data';
+import { i18n, type TimeStyle } from '@stowshot/data';
 
 import type { SavedWork } from '@app/data';
 
@@ -16,20 +16,32 @@ export function describeSaved(
   formatTime: (instant: string, style: TimeStyle) => string,
 ): Outcome | undefined {
   if (handover === 'cancelled') return undefined;
-  const content = `${countOf(packed, 'photo')} and a list of tags`;
+
   // A phone's dialog lets the person choose another name.
   const lines = [
     handover === 'saved'
-      ? `Saved ${content} in one ZIP.`
-      : `Download started: ${content} in ${fileName}.`,
+      ? i18n.t(
+          'Saved {count, plural, one {# photo} other {# photos}} and a list of tags in one ZIP.',
+          { count: packed },
+        )
+      : i18n.t(
+          'Download started: {count, plural, one {# photo} other {# photos}} and a list of tags in {fileName}.',
+          { count: packed, fileName },
+        ),
   ];
   if (uploaded > 0)
     lines.push(
-      `Left out: ${countOf(uploaded, 'photo')} that reached the server meanwhile.`,
+      i18n.t(
+        'Left out: {count, plural, one {# photo} other {# photos}} that reached the server meanwhile.',
+        { count: uploaded },
+      ),
     );
   if (missing.length > 0)
     lines.push(
-      `This device has no readable file for ${countOf(missing.length, 'photo')}:`,
+      i18n.t(
+        'This device has no readable file for {count, plural, one {# photo} other {# photos}}:',
+        { count: missing.length },
+      ),
       ...missing
         .slice(0, MISSING_NAMED)
         .map(
@@ -38,7 +50,7 @@ export function describeSaved(
         ),
     );
   if (missing.length > MISSING_NAMED)
-    lines.push('The list of tags names the rest.');
+    lines.push(i18n.t('The list of tags names the rest.'));
   return {
     tone: missing.length > 0 ? 'wrong' : 'done',
     message: lines.join('\n'),

@@ -9,9 +9,11 @@ import {
   type Entry,
   isMail,
   type MailLink,
+  refusalInWords,
   selectOwnEntries,
 } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
+import { problemInWords } from '@app/utils/keptProblem';
 
 function WaitingMail({ mail }: { mail: Entry<MailLink> }): ReactElement {
   const dispatch = useStoreDispatch();
@@ -19,7 +21,10 @@ function WaitingMail({ mail }: { mail: Entry<MailLink> }): ReactElement {
   return (
     <Row
       label={mail.email}
-      detail={mail.refusal?.detail ?? attempt?.setback?.reason}
+      detail={
+        refusalInWords(mail) ??
+        (attempt?.setback && problemInWords(attempt.setback.reason))
+      }
       trailing={
         <Button
           kind="plain"

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { type Action, Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
@@ -43,7 +45,7 @@ export function AttentionCard({
   const isStill = useDebounce(place, DOUBLE_TAP_MS)[0] === place;
   return (
     <Group
-      label={place === 0 ? 'Needs attention' : undefined}
+      label={place === 0 ? i18n.t('Needs attention') : undefined}
       style={styles.card}
     >
       <View role="group" aria-label={reason}>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ROLES } from '@stowshot/data';
+import { i18n, ROLES } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { usePullProblem, useUser } from '@app/data';
+import { problemInWords } from '@app/utils/keptProblem';
 
 /** Says so while colleagues' changes are not reaching this device, although the server answers, or the app is too old for one's role. */
 export function BehindBanner(
@@ -17,8 +18,10 @@ export function BehindBanner(
     return (
       <Banner
         tone="waiting"
-        title="Update Stowshot"
-        message="Your role is newer than this app, which lets you only look."
+        title={i18n.t('Update Stowshot')}
+        message={i18n.t(
+          'Your role is newer than this app, which lets you only look.',
+        )}
         {...props}
       />
     );
@@ -27,10 +30,10 @@ export function BehindBanner(
     <Banner
       tone="waiting"
       icon="alert-outline"
-      title="This device is not up to date"
-      message={problem.detail}
+      title={i18n.t('This device is not up to date')}
+      message={problemInWords(problem)}
       action={{
-        label: 'Details',
+        label: i18n.t('Details'),
         onPress: () => navigation.navigate('Uploads'),
       }}
       {...props}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Conflict } from '@stowshot/data';
+import { type Conflict, i18n } from '@stowshot/data';
 
 import { BothValues } from '@app/components/BothValues';
 import { type Entry, operationOf, useNames } from '@app/data';
@@ -34,7 +34,7 @@ export function CrossedValues({
       mine={
         <ValueText
           kind={mine ? kind : 'text'}
-          value={operation.erases ? 'Delete the photo' : show(mine)}
+          value={operation.erases ? i18n.t('Delete the photo') : show(mine)}
         />
       }
     />

@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { asSentence, i18n, joinSentences } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { type ServerList, useOutage } from '@app/data';
 
@@ -27,11 +29,16 @@ export function LocalOnlyBanner({
     <Banner
       tone="waiting"
       icon="cloud-off-outline"
-      message={`${outage?.title ?? 'The list could not be fetched'}. Showing what is on this device.`}
+      message={joinSentences([
+        outage
+          ? asSentence(outage.title)
+          : i18n.t('The list could not be fetched.'),
+        i18n.t('Showing what is on this device.'),
+      ])}
       action={
         outage
           ? outage.retry
-          : { label: 'Try again', onPress: () => void list.refresh() }
+          : { label: i18n.t('Try again'), onPress: () => void list.refresh() }
       }
       style={style}
     />

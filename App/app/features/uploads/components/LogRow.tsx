@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { detailInWords } from '@stowshot/data';
-
 import { Icon, TONE_ICONS } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { type LogLine, useFormatTime } from '@app/data';
+import { problemInWords } from '@app/utils/keptProblem';
 
 import { EVENTS } from '../logWording';
 
@@ -17,7 +16,7 @@ export function LogRow({ line }: { line: LogLine }): ReactElement {
     <Row
       leading={<Icon name={TONE_ICONS[tone]} color={tone} />}
       label={describe(line.times)}
-      detail={problem ? `${detailInWords(problem)}\n${place}` : place}
+      detail={problem ? `${problemInWords(problem)}\n${place}` : place}
     />
   );
 }

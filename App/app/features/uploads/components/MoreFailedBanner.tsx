@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import type { ServerList } from '@app/data';
 
@@ -20,8 +22,8 @@ export function MoreFailedBanner({
     <Banner
       tone="waiting"
       icon="cloud-off-outline"
-      message="The rest of the list could not be fetched."
-      action={{ label: 'Try again', onPress: list.askForMore }}
+      message={i18n.t('The rest of the list could not be fetched.')}
+      action={{ label: i18n.t('Try again'), onPress: list.askForMore }}
       {...placing}
     />
   );

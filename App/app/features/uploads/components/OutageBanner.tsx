@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { asSentence, joinSentences } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { useOutage } from '@app/data';
 
@@ -16,7 +18,7 @@ export function OutageBanner({
         inset
         tone="waiting"
         icon="cloud-off-outline"
-        message={`${outage.title}. ${message}`}
+        message={joinSentences([asSentence(outage.title), message])}
         action={outage.retry}
       />
     )

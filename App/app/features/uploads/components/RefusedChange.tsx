@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useConfirm } from '@app/components/Confirm';
+import { i18n } from '@stowshot/data';
+
+import { type Question, useConfirm } from '@app/components/Confirm';
 import { notifyOfError } from '@app/components/Notice';
 import {
   discardEntry,
@@ -34,12 +36,12 @@ const CORRECTABLE = [
   'app_outdated',
 ];
 
-const DISCARD_QUESTION = {
-  title: 'Discard this change?',
-  message: 'It will not be sent. No photo is lost.',
-  confirmLabel: 'Discard',
+const discardQuestion = (): Question => ({
+  title: i18n.t('Discard this change?'),
+  message: i18n.t('It will not be sent. No photo is lost.'),
+  confirmLabel: i18n.t('Discard'),
   destructive: true,
-};
+});
 
 /** The card of anything refused but a photo's upload. It opens the photo or shipment that it is about. */
 export function RefusedChange({
@@ -75,44 +77,68 @@ export function RefusedChange({
 
   const discard: Way = {
     kind: 'destructive',
-    label: 'Discard',
+    label: i18n.t('Discard'),
     onPress: () =>
-      void confirm(DISCARD_QUESTION).then(sure => sure && giveUp()),
+      void confirm(discardQuestion()).then(sure => sure && giveUp()),
   };
 
   function waysOn(): Way[] {
     if (isRetakeNotice(entry))
-      return [{ kind: 'secondary', label: 'Got it', onPress: giveUp }];
+      return [{ kind: 'secondary', label: i18n.t('Got it'), onPress: giveUp }];
     if (!maySend) return [discard];
     if (successor && route && isDrawing(entry))
       return [
         {
           kind: 'primary',
-          label: 'Draw on the new photo',
+          label: i18n.t('Draw on the new photo'),
           onPress: () => navigation.navigate('DrawOnPhoto', route),
         },
         discard,
       ];
     if (successor && isSigning(entry))
       return [
-        { kind: 'primary', label: 'Sign the new photo', onPress: correct },
+        {
+          kind: 'primary',
+          label: i18n.t('Sign the new photo'),
+          onPress: correct,
+        },
         discard,
       ];
     if (refusal?.conflicts)
       return [
-        { kind: 'secondary', label: 'Keep theirs', onPress: giveUp },
-        { kind: 'secondary', label: 'Use mine', onPress: again },
+        {
+          kind: 'secondary',
+          label: i18n.t({
+            id: "Keep theirs [a colleague's value]",
+            message: 'Keep theirs',
+          }),
+          onPress: giveUp,
+        },
+        {
+          kind: 'secondary',
+          label: i18n.t({ id: 'Use mine [my value]', message: 'Use mine' }),
+          onPress: again,
+        },
       ];
     const ways: Way[] = [
       {
         kind: 'secondary',
-        label: successor ? 'Apply to the new photo' : 'Try again',
+        label: successor
+          ? i18n.t('Apply to the new photo')
+          : i18n.t('Try again'),
         onPress: again,
       },
       discard,
     ];
     return CORRECTABLE.includes(refusal?.code ?? '')
-      ? [{ kind: 'primary', label: 'Correct', onPress: correct }, ...ways]
+      ? [
+          {
+            kind: 'primary',
+            label: i18n.t({ id: 'Correct [verb]', message: 'Correct' }),
+            onPress: correct,
+          },
+          ...ways,
+        ]
       : ways;
   }
 
@@ -130,7 +156,9 @@ export function RefusedChange({
           }
         />
       }
-      reason={successor ? 'The photo has been retaken meanwhile' : reason}
+      reason={
+        successor ? i18n.t('The photo has been retaken meanwhile') : reason
+      }
       ways={waysOn()}
     >
       {refusal?.conflicts?.map(conflict => (

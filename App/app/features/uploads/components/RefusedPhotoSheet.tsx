@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { describeDamage } from '@stowshot/data';
+import { describeDamage, i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -64,7 +64,11 @@ export function RefusedPhotoSheet({
       onClose={onClose}
     >
       <Group>
-        <View role="img" aria-label="The photo" style={styles.picture}>
+        <View
+          role="img"
+          aria-label={i18n.t('The photo')}
+          style={styles.picture}
+        >
           <PhotoImage photoId={upload.photoId} size="preview" />
           <PhotoDrawing drawing={drawing} />
         </View>
@@ -76,10 +80,16 @@ export function RefusedPhotoSheet({
           />
         ))}
         {damage && (
-          <Row label="Damage" value={describeDamage(damage) || 'Marked'} />
+          <Row
+            label={i18n.t({ id: 'Damage [noun]', message: 'Damage' })}
+            value={
+              describeDamage(damage) ||
+              i18n.t({ id: 'Marked [as showing damage]', message: 'Marked' })
+            }
+          />
         )}
       </Group>
-      <Group label="This photo only">
+      <Group label={i18n.t('This photo only')}>
         {waysOn.map(rowOf)}
         <SaveRow uploads={[upload]} />
         {rowOf(discard)}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';
@@ -55,9 +55,12 @@ export function RefusedPhotos({
 
   async function discard(chosen: Upload[]): Promise<void> {
     const sure = await confirm({
-      title: `Discard ${countOf(chosen.length, 'photo')}?`,
-      message: 'The server has no copy. This cannot be undone.',
-      confirmLabel: 'Discard',
+      title: i18n.t(
+        'Discard {count, plural, one {# photo} other {# photos}}?',
+        { count: chosen.length },
+      ),
+      message: i18n.t('The server has no copy. This cannot be undone.'),
+      confirmLabel: i18n.t('Discard'),
       destructive: true,
     });
     if (!sure) return;
@@ -66,7 +69,7 @@ export function RefusedPhotos({
 
   const discarding = (chosen: Upload[]): Way => ({
     kind: 'destructive',
-    label: 'Discard',
+    label: i18n.t('Discard'),
     onPress: () => void discard(chosen).catch(notifyOfError),
   });
 
@@ -74,12 +77,12 @@ export function RefusedPhotos({
     if (!maySend) return [];
     const move: Way = {
       kind: 'primary',
-      label: 'Move to another shipment',
+      label: i18n.t('Move to another shipment'),
       onPress: () => setMoving(chosen),
     };
     const retry: Way = {
       kind: 'secondary',
-      label: 'Try again',
+      label: i18n.t('Try again'),
       onPress: () => void dispatch(sendAgain(chosen)).catch(notifyOfError),
     };
     const isGone = !shipment && first.refusal?.code === 'not_found';
@@ -89,7 +92,9 @@ export function RefusedPhotos({
   const heading = (
     <EntryRow
       entry={first}
-      label={countOf(uploads.length, 'photo')}
+      label={i18n.t('{count, plural, one {# photo} other {# photos}}', {
+        count: uploads.length,
+      })}
       onPress={
         shipment &&
         (() => navigation.navigate('ShipmentDetail', { shipmentId }))
@@ -112,7 +117,15 @@ export function RefusedPhotos({
         {uploads.slice(0, tiles).map(({ id, stepId }, index) => (
           <PhotoTile
             key={id}
-            label={`Photo ${index + 1}: ${names.step(stepId) ?? 'a step'}`}
+            label={i18n.t('Photo {number}: {step}', {
+              number: index + 1,
+              step:
+                names.step(stepId) ??
+                i18n.t({
+                  id: 'a step [in place of its name]',
+                  message: 'a step',
+                }),
+            })}
             onPress={() => setOpenId(id)}
             style={styles.tile}
           >
@@ -123,13 +136,13 @@ export function RefusedPhotos({
       {uploads.length > tiles && (
         <Button
           kind="plain"
-          label="Show more photos"
+          label={i18n.t('Show more photos')}
           onPress={() => setTiles(tiles + MORE_TILES)}
         />
       )}
       {uploads.length > 1 && (
         <Text variant="caption" color="muted">
-          Open a photo to decide for it alone, or decide for all:
+          {i18n.t('Open a photo to decide for it alone, or decide for all:')}
         </Text>
       )}
       {opened && (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Row } from '@app/components/Row';
 import type { Upload } from '@app/data';
@@ -23,7 +23,10 @@ export function SaveRow({
         kind="action"
         icon="tray-arrow-down"
         label={saving.action.label}
-        detail={`A ZIP of ${countOf(uploads.length, 'photo')}, with tags`}
+        detail={i18n.t(
+          'A ZIP of {count, plural, one {# photo} other {# photos}}, with tags',
+          { count: uploads.length },
+        )}
         onPress={saving.action.onPress}
       />
       <SaveStatus saving={saving} style={styles.status} />

@@ -1,6 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { Progress } from '@app/components/Progress';
 import { Text } from '@app/components/Text';
@@ -25,9 +27,11 @@ export function SaveStatus({
   return (
     <View style={[styles.working, style]}>
       <Text variant="callout" color="muted">
-        Packing photos… {Math.floor(progress * 100)}%
+        {i18n.t('Packing photos… {percent}%', {
+          percent: Math.floor(progress * 100),
+        })}
       </Text>
-      <Progress label="Packing photos" fraction={progress} />
+      <Progress label={i18n.t('Packing photos')} fraction={progress} />
     </View>
   );
 }

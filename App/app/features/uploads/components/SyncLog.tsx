@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { useFormatTime } from '@app/data';
@@ -16,23 +18,26 @@ export function SyncLog(): ReactElement {
   const formatTime = useFormatTime();
   const [open, setOpen] = useState(false);
   const lines = useStoreSelector(state => state.syncLog.lines);
-  const upToDate = useStoreSelector(({ sync: { pulledAt } }) =>
-    pulledAt
-      ? `Last up to date: ${formatTime(pulledAt, 'shortMoment')}`
-      : undefined,
-  );
+  const pulledAt = useStoreSelector(state => state.sync.pulledAt);
+  const upToDate = pulledAt
+    ? i18n.t('Last up to date: {time}', {
+        time: formatTime(pulledAt, 'shortMoment'),
+      })
+    : undefined;
 
   return (
     <Group
       footer={
         open
-          ? 'The copy names your server and the shipments above. It holds no photo and no password.'
+          ? i18n.t(
+              'The copy names your server and the shipments above. It holds no photo and no password.',
+            )
           : undefined
       }
     >
       <Row
         icon="history"
-        label="Sync log"
+        label={i18n.t('Sync log')}
         detail={upToDate}
         expanded={open}
         onPress={() => setOpen(!open)}
@@ -41,13 +46,13 @@ export function SyncLog(): ReactElement {
         <Row
           kind="action"
           icon="content-copy"
-          label="Copy for support"
-          onPress={() => copy('Sync log', dispatch(logForSupport()))}
+          label={i18n.t('Copy for support')}
+          onPress={() => copy(i18n.t('Sync log'), dispatch(logForSupport()))}
         />
       )}
       {open && lines.map((line, index) => <LogRow key={index} line={line} />)}
       {open && lines.length === 0 && (
-        <Row label="Nothing has been sent, and nothing has failed" />
+        <Row label={i18n.t('Nothing has been sent, and nothing has failed')} />
       )}
     </Group>
   );

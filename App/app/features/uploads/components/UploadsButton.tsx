@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -17,10 +19,14 @@ import {
 import { describeOutbox } from '../describe';
 import { useLeftByOthers } from '../hooks/useLeftByOthers';
 
-const REACH_WORDS = {
-  online: '',
-  offline: 'offline, ',
-  serverDown: 'server not answering, ',
+const LABELS: Record<
+  ReturnType<typeof useReach>,
+  (whatWaits: string) => string
+> = {
+  online: whatWaits => i18n.t('Uploads: {whatWaits}', { whatWaits }),
+  offline: whatWaits => i18n.t('Uploads: offline, {whatWaits}', { whatWaits }),
+  serverDown: whatWaits =>
+    i18n.t('Uploads: server not answering, {whatWaits}', { whatWaits }),
 };
 
 /** The waiting count. It leads to Uploads. */
@@ -51,7 +57,7 @@ export function UploadsButton(): ReactElement {
 
   return (
     <Touchable
-      aria-label={`Uploads: ${REACH_WORDS[reach]}${left?.words ?? describeOutbox(counts)}`}
+      aria-label={LABELS[reach](left?.words ?? describeOutbox(counts))}
       onPress={() => navigation.navigate('Uploads')}
       style={[
         styles.button,
@@ -63,7 +69,7 @@ export function UploadsButton(): ReactElement {
       <Icon name={look.icon} color={look.tone} />
       {count > 0 && (
         <Text variant="callout" strong color={look.tone}>
-          {count.toLocaleString('en')}
+          {i18n.number(count)}
         </Text>
       )}
     </Touchable>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Badge } from '@app/components/Badge';
 import { type Entry, isUpload } from '@app/data';
 import {
@@ -17,7 +19,15 @@ interface WaitingRowProps {
 }
 
 function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
-  if (onHold) return <Badge label="On hold" />;
+  if (onHold)
+    return (
+      <Badge
+        label={i18n.t({
+          id: 'On hold [a change that cannot be sent yet]',
+          message: 'On hold',
+        })}
+      />
+    );
   return isUpload(entry) ? (
     <UploadBadge photoId={entry.photoId} />
   ) : (

@@ -1,7 +1,32 @@
+import { i18n } from '@stowshot/data';
+
 import { selectFormerWork, selectOthersWork, useOutboxCounts } from '@app/data';
 import { useStoreSelector } from '@app/redux';
 
-import { describeAmount } from '../describe';
+import type { Amount } from '../describe';
+
+function leftOnDevice({ photos, total }: Amount): string {
+  return photos > 0
+    ? i18n.t(
+        '{count, plural, one {# photo} other {# photos}} left on this device',
+        { count: photos },
+      )
+    : i18n.t(
+        '{count, plural, one {# change} other {# changes}} left on this device',
+        { count: total },
+      );
+}
+
+function leftByOthers({ photos, total }: Amount): string {
+  return photos > 0
+    ? i18n.t('{count, plural, one {# photo} other {# photos}} left by others', {
+        count: photos,
+      })
+    : i18n.t(
+        '{count, plural, one {# change} other {# changes}} left by others',
+        { count: total },
+      );
+}
 
 /** What others left unsent, once nothing of one's own waits. A device that seems to hold nothing may be wiped. */
 export function useLeftByOthers(): { count: number; words: string } | null {
@@ -12,12 +37,9 @@ export function useLeftByOthers(): { count: number; words: string } | null {
 
   const photos = others.reduce((sum, work) => sum + work.photos, 0);
   const total = others.reduce((sum, work) => sum + work.total, 0);
-  const amount = describeAmount({ photos, total });
+  const describe = former.length > 0 ? leftOnDevice : leftByOthers;
   return {
     count: photos || total,
-    words:
-      former.length > 0
-        ? `${amount} left on this device`
-        : `${amount} left by others`,
+    words: describe({ photos, total }),
   };
 }

@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { notify } from '@app/components/Notice';
 import { saveToDevice, type Upload, useFormatTime } from '@app/data';
 import { useScreenOn } from '@app/hooks/useScreenOn';
@@ -47,6 +49,10 @@ export function useSaveToDevice(uploads: readonly Upload[]): Saving {
 
   return {
     ...state,
-    action: { label: 'Save to device', busy, onPress: () => void save() },
+    action: {
+      label: i18n.t('Save to device'),
+      busy,
+      onPress: () => void save(),
+    },
   };
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n, type Words } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -22,6 +24,7 @@ import {
   useStoreDispatch,
   useStoreSelector,
 } from '@app/redux';
+import { type KeptProblem, problemInWords } from '@app/utils/keptProblem';
 
 import { BehindBanner } from '../components/BehindBanner';
 import { HeldPhotosWarning } from '../components/HeldPhotosWarning';
@@ -37,9 +40,10 @@ import { groupRefused } from '../refusals';
 
 /** The front of the line is what moves; the rest are counted. */
 const ROWS_SHOWN = 30;
-const CONFIRMED = 'The server has confirmed each of your photos and changes.';
+const CONFIRMED: Words = () =>
+  i18n.t('The server has confirmed each of your photos and changes.');
 
-const selectSetback = (state: RootState): string | undefined =>
+const selectSetback = (state: RootState): KeptProblem | undefined =>
   Object.values(state.sync.attempts).find(attempt => attempt.setback)?.setback
     ?.reason;
 
@@ -62,7 +66,10 @@ export function UploadsScreen(): ReactElement {
 
   return (
     <Screen
-      title="Uploads"
+      title={i18n.t({
+        id: 'Uploads [the screen of waiting work]',
+        message: 'Uploads',
+      })}
       subtitle={counts.total > 0 ? describeOutbox(counts) : left?.words}
       textOnly
       footer={
@@ -70,7 +77,7 @@ export function UploadsScreen(): ReactElement {
           <Button
             large
             icon="refresh"
-            label="Retry"
+            label={i18n.t('Retry')}
             busy={outage?.retry?.busy}
             onPress={() => dispatch(everywhere(retryRequested()))}
           />
@@ -83,7 +90,9 @@ export function UploadsScreen(): ReactElement {
           tone="waiting"
           icon="cloud-off-outline"
           title={outage.title}
-          message="Carry on working: everything is kept on this device, and is sent as soon as the server can be reached."
+          message={i18n.t(
+            'Carry on working: everything is kept on this device, and is sent as soon as the server can be reached.',
+          )}
         />
       )}
       <BehindBanner inset action={undefined} />
@@ -92,8 +101,8 @@ export function UploadsScreen(): ReactElement {
           inset
           tone="waiting"
           icon="clock-outline"
-          title="Sending will be tried again"
-          message={setback}
+          title={i18n.t('Sending will be tried again')}
+          message={problemInWords(setback)}
         />
       )}
       <HeldPhotosWarning />
@@ -103,10 +112,16 @@ export function UploadsScreen(): ReactElement {
       })}
       {waiting.length > 0 && (
         <Group
-          label="Waiting"
+          label={i18n.t({ id: 'Waiting [to be sent]', message: 'Waiting' })}
           footer={
             hidden > 0
-              ? `And ${hidden.toLocaleString('en')} more after these.`
+              ? i18n.t(
+                  {
+                    id: 'And {count, number} more after these. [waiting changes]',
+                    message: 'And {count, number} more after these.',
+                  },
+                  { count: hidden },
+                )
               : undefined
           }
         >
@@ -124,8 +139,8 @@ export function UploadsScreen(): ReactElement {
         <EmptyState
           icon="cloud-check-outline"
           tone="done"
-          title="Everything is uploaded"
-          message={CONFIRMED}
+          title={i18n.t('Everything is uploaded')}
+          message={CONFIRMED()}
         />
       )}
       <OthersWorkGroup />
@@ -134,8 +149,8 @@ export function UploadsScreen(): ReactElement {
           inset
           tone="done"
           icon="cloud-check-outline"
-          title="Your own work is uploaded"
-          message={CONFIRMED}
+          title={i18n.t('Your own work is uploaded')}
+          message={CONFIRMED()}
         />
       )}
       <SyncLog />

@@ -6,7 +6,7 @@ import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import type { OthersWork } from '@app/data';
-import { describeAmount } from '@app/features/uploads/describe';
+import { describeWaiting } from '@app/features/uploads/describe';
 import { makeStyles, radius, size, space } from '@app/theme';
 
 interface WorkerTileProps {
@@ -39,7 +39,7 @@ export function WorkerTile({
           <InlineMessage
             tone="waiting"
             icon="cloud-upload-outline"
-            message={`${describeAmount(work)} waiting`}
+            message={describeWaiting(work)}
           />
         )}
       </View>
