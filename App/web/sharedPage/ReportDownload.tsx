@@ -1,9 +1,7 @@
 import { type MouseEvent, type ReactElement, useState } from 'react';
 import { mdiTrayArrowDown } from '@mdi/js';
 
-import type { SharedShipment } from '@stowshot/data';
-
-import { describeFile } from '@app/features/reports/describe';
+import { describeFile, type SharedShipment } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
 

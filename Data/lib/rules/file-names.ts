@@ -1,4 +1,4 @@
-// What downloads are called.
+// What downloads are called, and how large they are.
 
 import { i18n } from '../language/i18n';
 import { toFileName } from '../text';
@@ -51,4 +51,26 @@ export function exportFileName(
   format: 'csv' | 'xlsx' = 'csv',
 ): string {
   return `${i18n.t({ id: 'Shipments {day} [the name of a file]', message: 'Shipments {day}' }, { day: dayInZone(now, timeZone) })}.${format}`;
+}
+
+/** In the decimal units that mail services use for their limits. */
+function describeSize(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1000);
+  if (kilobytes < 1000) return i18n.t('{size} kB', { size: kilobytes });
+  const size = i18n.number(kilobytes / 1000, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+  return i18n.t('{size} MB', { size });
+}
+
+/** "3 pages · 1.2 MB" */
+export function describeFile({
+  pageCount,
+  sizeBytes,
+}: Record<'pageCount' | 'sizeBytes', number>): string {
+  const pages = i18n.t('{count, plural, one {# page} other {# pages}}', {
+    count: pageCount,
+  });
+  return `${pages} · ${describeSize(sizeBytes)}`;
 }

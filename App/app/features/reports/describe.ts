@@ -3,7 +3,6 @@ import {
   type PaperSize,
   photosAbreast,
   type ReportLayout,
-  type ReportRun,
   type ReportTemplate,
 } from '@stowshot/data';
 
@@ -35,17 +34,4 @@ export function describeLayout(template: ReportTemplate): string {
     `${countOf(photosAbreast(template), 'photo')} per row`,
     ...(template.paper === 'letter' ? [PAPERS.letter.label] : []),
   ].join(' · ');
-}
-
-/** In the decimal units that mail services use for their limits. */
-export function describeFile({
-  pageCount,
-  sizeBytes,
-}: Pick<ReportRun, 'pageCount' | 'sizeBytes'>): string {
-  const kilobytes = Math.ceil(sizeBytes / 1000);
-  const size =
-    kilobytes < 1000
-      ? `${kilobytes} kB`
-      : `${(kilobytes / 1000).toFixed(1)} MB`;
-  return `${countOf(pageCount, 'page')} · ${size}`;
 }

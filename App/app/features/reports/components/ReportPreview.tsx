@@ -1,5 +1,7 @@
 import { type ReactElement, Suspense, useState } from 'react';
 
+import { describeFile } from '@stowshot/data';
+
 import {
   EmptyState,
   ErrorState,
@@ -16,7 +18,6 @@ import {
 import { useDevice } from '@app/device';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 
-import { describeFile } from '../describe';
 import { useReportFile } from '../hooks/useReportFile';
 import { OutdatedBanner } from './OutdatedBanner';
 import { ReportActions } from './ReportActions';
