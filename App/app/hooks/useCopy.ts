@@ -1,11 +1,15 @@
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useDevice } from '@app/device';
 
-/** Gives the function that puts a text on the clipboard, and says so by its name. */
-export function useCopy(): (name: string, text: string) => void {
+interface Copy {
+  text: string;
+  /** Says what was copied: "Link copied". */
+  notice: string;
+}
+
+/** Gives the function that puts a text on the clipboard, and says so. */
+export function useCopy(): (copy: Copy) => void {
   const device = useDevice();
-  return (name, text) =>
-    void device
-      .copyText(text)
-      .then(() => notify(`${name} copied`), notifyOfError);
+  return ({ text, notice }) =>
+    void device.copyText(text).then(() => notify(notice), notifyOfError);
 }

@@ -1,15 +1,25 @@
 import {
+  i18n,
   normaliseNumber,
   NUMBER_LENGTHS,
   numberError,
   type NumberKind,
+  type Words,
 } from '@stowshot/data';
 
 const { booking, seal } = NUMBER_LENGTHS;
-const HINTS = {
-  container: '4 letters and 7 digits',
-  booking: `${booking.least} to ${booking.most} letters or digits`,
-  seal: `${seal.least} to ${seal.most} letters, digits or dashes`,
+const HINTS: Record<NumberKind, Words> = {
+  container: () => i18n.t('4 letters and 7 digits'),
+  booking: () =>
+    i18n.t('{least} to {most} letters or digits', {
+      least: booking.least,
+      most: booking.most,
+    }),
+  seal: () =>
+    i18n.t('{least} to {most} letters, digits or dashes', {
+      least: seal.least,
+      most: seal.most,
+    }),
 };
 
 interface Verdict {
@@ -24,10 +34,14 @@ export function numberVerdict(
   text: string,
   left: boolean,
 ): Verdict {
-  const hint = HINTS[kind];
+  const hint = HINTS[kind]();
   const { length } = normaliseNumber(kind, text);
   if (length === 0 || (length < NUMBER_LENGTHS[kind].least && !left))
     return { hint, valid: null, error: null };
   const error = numberError(kind, text);
-  return { hint, valid: error ? null : 'Valid', error };
+  return {
+    hint,
+    valid: error ? null : i18n.t({ id: 'Valid [a number]', message: 'Valid' }),
+    error,
+  };
 }

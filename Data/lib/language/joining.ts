@@ -54,6 +54,16 @@ export function joinSentences(
   );
 }
 
+/** Messages that have no full stop of their own, one after another: "Not saved. The device is full" */
+export function joinWithStops(
+  messages: readonly (string | false | null | undefined)[],
+): string {
+  return join(
+    messages.flatMap(message => message || []),
+    (first, second) => joinSentences([asSentence(first), second]),
+  );
+}
+
 /** Gives a message a full stop, for where it stands among other sentences. */
 export function asSentence(message: string): string {
   return i18n.t(

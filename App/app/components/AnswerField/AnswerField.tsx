@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Text } from '@app/components/Text';
 import { size, space } from '@app/theme';
@@ -34,15 +36,17 @@ export function AnswerField({
         {answered && (
           <Button
             kind="plain"
-            label="Clear"
-            accessibilityLabel={`Clear ${label}`}
+            label={i18n.t('Clear')}
+            accessibilityLabel={i18n.t('Clear {fieldLabel}', {
+              fieldLabel: label,
+            })}
             onPress={onClear}
             style={styles.clear}
           />
         )}
         {!answered && required && (
           <Text variant="caption" color="muted">
-            Required
+            {i18n.t('Required')}
           </Text>
         )}
       </View>

@@ -25,11 +25,13 @@ export function Badge({
     <View
       style={[
         styles.badge,
-        !plain && [styles.pill, { backgroundColor: colors[`${tone}Soft`] }],
+        plain
+          ? styles.shrink
+          : [styles.pill, { backgroundColor: colors[`${tone}Soft`] }],
       ]}
     >
       {icon && <Icon name={icon} color={tone} size={size.iconSmall} />}
-      <Text variant="tiny" color={tone} numberOfLines={1}>
+      <Text variant="tiny" color={tone} numberOfLines={2} style={styles.shrink}>
         {label}
       </Text>
     </View>
@@ -41,7 +43,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    maxWidth: '100%',
   },
+  shrink: { flexShrink: 1 },
   pill: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

@@ -1,6 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { joinWithStops } from '@stowshot/data';
+
 import { type Action, Button } from '@app/components/Button';
 import { Icon, type IconName, TONE_ICONS } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -29,7 +31,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  useAlert(tone === 'wrong' && [title, message].filter(Boolean).join('. '));
+  useAlert(tone === 'wrong' && joinWithStops([title, message]));
   return (
     <View
       role={tone === 'wrong' ? 'alert' : 'status'}

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Text } from '@app/components/Text';
 import { makeStyles, radius, space } from '@app/theme';
 
@@ -21,8 +23,19 @@ export function BothValues({
 }: BothValuesProps): ReactElement {
   const styles = useStyles();
   const sides = [
-    [byName ? `Theirs (${byName})` : 'Theirs', theirs],
-    ['Mine', mine],
+    [
+      byName
+        ? i18n.t(
+            {
+              id: 'Theirs ({name}) [the value of a colleague]',
+              message: 'Theirs ({name})',
+            },
+            { name: byName },
+          )
+        : i18n.t({ id: "Theirs [a colleague's value]", message: 'Theirs' }),
+      theirs,
+    ],
+    [i18n.t({ id: 'Mine [my value]', message: 'Mine' }), mine],
   ] as const;
   return (
     <View style={styles.field}>

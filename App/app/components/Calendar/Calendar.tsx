@@ -1,19 +1,22 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDay } from '@stowshot/data';
+import { formatDay, i18n } from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import type { KeyPress } from '@app/components/Touchable';
 import { size, space } from '@app/theme';
-import { type DayRange, shiftDay, weeksOfMonth } from '@app/utils/days';
+import {
+  type DayRange,
+  shiftDay,
+  weekdayNames,
+  weeksOfMonth,
+} from '@app/utils/days';
 
 import { CalendarDay } from './CalendarDay';
 
-/** Any week will do to name the days, and this one starts on a Monday. */
-const A_WEEK = Array.from({ length: 7 }, (_, day) => `2024-01-0${day + 1}`);
 const MOST_WEEKS = 6;
 
 const KEY_STEPS: Partial<Record<string, [count: number, unit?: 'month']>> = {
@@ -85,16 +88,16 @@ export function Calendar({
   return (
     <View style={styles.calendar}>
       <View style={styles.row}>
-        {turner(-12, 'Previous year', 'chevron-double-left')}
-        {turner(-1, 'Previous month', 'chevron-left')}
+        {turner(-12, i18n.t('Previous year'), 'chevron-double-left')}
+        {turner(-1, i18n.t('Previous month'), 'chevron-left')}
         <Text variant="heading" centered aria-live="polite" style={styles.cell}>
           {formatDay(shown, 'month')}
         </Text>
-        {turner(1, 'Next month', 'chevron-right')}
-        {turner(12, 'Next year', 'chevron-double-right')}
+        {turner(1, i18n.t('Next month'), 'chevron-right')}
+        {turner(12, i18n.t('Next year'), 'chevron-double-right')}
       </View>
       <View aria-hidden style={styles.row}>
-        {A_WEEK.map(day => formatDay(day, 'weekdayName')).map(name => (
+        {weekdayNames().map(name => (
           <Text
             key={name}
             variant="caption"

@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
@@ -23,7 +25,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = i18n.t('Cancel'),
   destructive,
   onAnswer,
 }: ConfirmDialogProps): ReactElement {

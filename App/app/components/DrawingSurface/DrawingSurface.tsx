@@ -9,6 +9,7 @@ import {
 import {
   type Drawing,
   type DrawnPoint,
+  i18n,
   type Pen,
   type Stroke,
   strokeOf,
@@ -63,7 +64,10 @@ export function DrawingSurface({
       return;
     const next = withStroke(drawing, strokeOf(shape, points, drawing));
     if (next) onChange(next);
-    else notify('There is no room for that stroke. Undo an earlier one first.');
+    else
+      notify(
+        i18n.t('There is no room for that stroke. Undo an earlier one first.'),
+      );
   }
 
   const pan = Gesture.Pan()

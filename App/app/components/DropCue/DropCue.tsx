@@ -11,7 +11,7 @@ export function DropCue({ message }: { message: string }): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.cue]}>
       <Icon name="tray-arrow-down" color="accent" />
-      <Text variant="heading" color="accent">
+      <Text variant="heading" color="accent" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -31,4 +31,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accentSoft,
     pointerEvents: 'none',
   },
+  message: { flexShrink: 1 },
 }));

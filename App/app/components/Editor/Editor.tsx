@@ -6,6 +6,8 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { Frame, type FrameProps } from '@app/components/Frame';
@@ -44,7 +46,7 @@ export function Editor({
   dirty,
   onSave,
   canSave = true,
-  saveLabel = 'Save',
+  saveLabel = i18n.t('Save'),
   saveAtBottom,
   footer,
   ...frame
@@ -80,7 +82,12 @@ export function Editor({
         saveButton={!saveAtBottom && saveButton}
       />
       {failure !== null && (
-        <Banner inset tone="wrong" title="Not saved" message={failure} />
+        <Banner
+          inset
+          tone="wrong"
+          title={i18n.t('Not saved')}
+          message={failure}
+        />
       )}
     </>
   );

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { TitleBar } from '@app/components/Screen';
 import { Text } from '@app/components/Text';
@@ -23,7 +25,11 @@ export function EditorBar({
   const navigation = useNavigation();
   const onDesk = useWidthClass() === 'desk';
   const cancelButton = (
-    <Button kind="plain" label="Cancel" onPress={() => navigation.goBack()} />
+    <Button
+      kind="plain"
+      label={i18n.t('Cancel')}
+      onPress={() => navigation.goBack()}
+    />
   );
 
   if (onDesk)

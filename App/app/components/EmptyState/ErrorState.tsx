@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -15,10 +17,14 @@ export function ErrorState({
     <EmptyState
       icon="alert-circle-outline"
       tone="wrong"
-      title="That did not work"
+      title={i18n.t('That did not work')}
       message={message}
       action={
-        onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }
+        onRetry && {
+          label: i18n.t('Try again'),
+          icon: 'refresh',
+          onPress: onRetry,
+        }
       }
     />
   );

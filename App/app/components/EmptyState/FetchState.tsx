@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { isRetryable, type Problem, type ProblemCode } from '@stowshot/data';
+import {
+  i18n,
+  isRetryable,
+  type Problem,
+  type ProblemCode,
+} from '@stowshot/data';
 
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
@@ -25,7 +30,7 @@ interface FetchStateProps {
 /** Says why there is no answer yet, and offers another try only where one can succeed. */
 export function FetchState({
   outage,
-  duringOutage = 'This will show once the server can be reached.',
+  duringOutage = i18n.t('This will show once the server can be reached.'),
   loading,
   loadingLabel,
   problem,

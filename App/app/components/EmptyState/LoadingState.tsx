@@ -1,10 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { space, useTheme } from '@app/theme';
 
 export function LoadingState({
-  label = 'Loading',
+  label = i18n.t({ id: 'Loading [waiting for data]', message: 'Loading' }),
 }: {
   label?: string;
 }): ReactElement {

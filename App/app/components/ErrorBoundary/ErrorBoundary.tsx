@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { BRAND } from '@stowshot/data';
+import { BRAND, i18n } from '@stowshot/data';
 
 import { ErrorState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
@@ -21,7 +21,9 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
     return (
       <Screen title={BRAND.name}>
         <ErrorState
-          message="This could not be shown. Your saved photos are safe. If trying again does not help, close the app and open it again."
+          message={i18n.t(
+            'This could not be shown. Your saved photos are safe. If trying again does not help, close the app and open it again.',
+          )}
           onRetry={() => this.setState({ crashed: false })}
         />
       </Screen>

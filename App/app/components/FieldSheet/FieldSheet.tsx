@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
+import { i18n } from '@stowshot/data';
+
 import { type Action, Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
@@ -26,7 +28,7 @@ export function FieldSheet({
   value,
   schema,
   note,
-  action = { label: 'Save' },
+  action = { label: i18n.t('Save') },
   send,
   onClose,
 }: FieldSheetProps): ReactElement {

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Sheet } from '@app/components/Sheet';
 import { Text } from '@app/components/Text';
@@ -27,11 +29,11 @@ export function OptionSheet({
   const tile = useTileStyles();
   const [open, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value);
-  const answer = chosen?.label ?? 'Choose';
+  const answer = chosen?.label ?? i18n.t('Choose');
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${answer}`}
+        aria-label={i18n.t('{label}: {value}', { label, value: answer })}
         onPress={() => setOpen(true)}
         style={[tile.tile, tile.worded]}
       >

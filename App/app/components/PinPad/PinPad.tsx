@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 
-import { PIN_LENGTH } from '@stowshot/data';
+import { i18n, PIN_LENGTH } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -122,7 +122,7 @@ export function PinPad({
           <View style={styles.key} />
           {keyFor('0')}
           <Touchable
-            aria-label="Delete the last digit"
+            aria-label={i18n.t('Delete the last digit')}
             disabled={disabled}
             onPress={() => press(digits.slice(0, -1))}
             style={styles.key}

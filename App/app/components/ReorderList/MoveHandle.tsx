@@ -2,6 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { i18n } from '@stowshot/data';
+
 import { ActionSheet } from '@app/components/ActionSheet';
 import { Icon, type IconName } from '@app/components/Icon';
 import { type KeyPress, Touchable } from '@app/components/Touchable';
@@ -29,14 +31,29 @@ interface Move {
 
 function movesFrom(index: number, count: number): Move[] {
   const up: Move[] = [
-    { name: 'Home', label: 'To the top', icon: 'arrow-collapse-up', to: 0 },
-    { name: 'ArrowUp', label: 'Up', icon: 'arrow-up', to: index - 1 },
+    {
+      name: 'Home',
+      label: i18n.t('To the top'),
+      icon: 'arrow-collapse-up',
+      to: 0,
+    },
+    {
+      name: 'ArrowUp',
+      label: i18n.t({ id: 'Up [move a row]', message: 'Up' }),
+      icon: 'arrow-up',
+      to: index - 1,
+    },
   ];
   const down: Move[] = [
-    { name: 'ArrowDown', label: 'Down', icon: 'arrow-down', to: index + 1 },
+    {
+      name: 'ArrowDown',
+      label: i18n.t({ id: 'Down [move a row]', message: 'Down' }),
+      icon: 'arrow-down',
+      to: index + 1,
+    },
     {
       name: 'End',
-      label: 'To the end',
+      label: i18n.t('To the end'),
       icon: 'arrow-collapse-down',
       to: count - 1,
     },
@@ -91,7 +108,13 @@ export function MoveHandle({
       <GestureDetector gesture={pan}>
         <View collapsable={false}>
           <Touchable
-            aria-label={`Move ${label}, ${index + 1} of ${count}`}
+            aria-label={i18n.t(
+              {
+                id: 'Move {name}, {place} of {count} [a row of a list]',
+                message: 'Move {name}, {place} of {count}',
+              },
+              { name: label, place: index + 1, count },
+            )}
             accessibilityActions={moves}
             onAccessibilityAction={event =>
               perform(event.nativeEvent.actionName, event)
@@ -110,7 +133,10 @@ export function MoveHandle({
       </GestureDetector>
       <ActionSheet
         visible={choosing}
-        title={`Move ${label}`}
+        title={i18n.t(
+          { id: 'Move {name} [a row of a list]', message: 'Move {name}' },
+          { name: label },
+        )}
         offers={moves.map(({ name, to, ...look }) => ({
           ...look,
           kind: 'action',

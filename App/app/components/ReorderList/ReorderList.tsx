@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Divider } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
+import { i18n } from '@stowshot/data';
+
 import { duration, makeStyles, space } from '@app/theme';
 
 import { MoveHandle } from './MoveHandle';
@@ -65,7 +67,13 @@ export function ReorderList<Item>({
     if (to === from || !rows[to]) return;
     onMove(from, to);
     AccessibilityInfo.announceForAccessibility(
-      `Now ${to + 1} of ${rows.length}`,
+      i18n.t(
+        {
+          id: 'Now {place} of {count} [a row that was moved]',
+          message: 'Now {place} of {count}',
+        },
+        { place: to + 1, count: rows.length },
+      ),
     );
   }
 

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Row } from './Row';
 
 interface MoreRowProps {
@@ -12,7 +14,7 @@ export function MoreRow({ label, list }: MoreRowProps): ReactElement {
   return (
     <Row
       kind="action"
-      label={list.loadingMore ? 'Loading…' : label}
+      label={list.loadingMore ? i18n.t('Loading…') : label}
       onPress={list.askForMore}
     />
   );

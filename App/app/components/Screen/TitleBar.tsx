@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
 import { useWidthClass } from '@app/hooks/useWidthClass';
@@ -43,7 +45,7 @@ export function TitleBar({
       {leave && (
         <IconButton
           icon="arrow-left"
-          label="Back"
+          label={i18n.t({ id: 'Back [to the last screen]', message: 'Back' })}
           onPress={leave}
           style={styles.back}
         />

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { withoutScannerPrefix } from '@stowshot/data';
+import { i18n, withoutScannerPrefix } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
@@ -60,7 +60,7 @@ export function SearchBox({
       {value !== '' && (
         <IconButton
           icon="close-circle"
-          label="Clear search"
+          label={i18n.t('Clear search')}
           color="muted"
           onPress={() => {
             onChange('');

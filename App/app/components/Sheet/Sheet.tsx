@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '@stowshot/data';
+
 import { IconButton } from '@app/components/IconButton';
 import { Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
@@ -82,7 +84,10 @@ function OpenSheet({
             </Text>
             <IconButton
               icon="close"
-              label="Dismiss"
+              label={i18n.t({
+                id: 'Dismiss [close a sheet]',
+                message: 'Dismiss',
+              })}
               color="muted"
               onPress={onClose}
             />

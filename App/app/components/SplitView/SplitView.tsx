@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { makeStyles, size } from '@app/theme';
 
@@ -40,7 +42,7 @@ export function SplitView({
       {hasList && (
         <View
           role="region"
-          aria-label="List"
+          aria-label={i18n.t({ id: 'List [noun]', message: 'List' })}
           aria-hidden={hidden}
           style={[
             listAlone ? styles.fill : styles.list,

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Icon } from '@app/components/Icon';
 import { Overlay } from '@app/components/Overlay';
@@ -38,7 +40,12 @@ export function StopWarning({
   }, [device]);
 
   return (
-    <Overlay insistent label="Stop" placement="center" onClose={onCheckAgain}>
+    <Overlay
+      insistent
+      label={i18n.t({ id: 'Stop [a warning: do not go on]', message: 'Stop' })}
+      placement="center"
+      onClose={onCheckAgain}
+    >
       <View style={styles.dialog}>
         <ScrollView>
           <View style={[styles.band, isLow && styles.lowBand]}>
@@ -52,7 +59,10 @@ export function StopWarning({
               color="card"
               heading={2}
             >
-              Stop
+              {i18n.t({
+                id: 'Stop [a warning: do not go on]',
+                message: 'Stop',
+              })}
             </Text>
           </View>
           <View
@@ -77,14 +87,14 @@ export function StopWarning({
         >
           <Button
             large
-            label="Check again"
+            label={i18n.t('Check again')}
             onPress={onCheckAgain}
             style={answerStyle}
           />
           <Button
             large
             kind="destructive"
-            label="Record anyway"
+            label={i18n.t('Record anyway')}
             onPress={onRecordAnyway}
             style={answerStyle}
           />

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -35,7 +37,11 @@ export function TableHead<Row, Key extends string>({
   return (
     <View role="row" aria-rowindex={1} style={styles.head}>
       <View role="columnheader">
-        <TickBox label="Tick all" ticked={allTicked} onPress={onToggleAll} />
+        <TickBox
+          label={i18n.t('Tick all')}
+          ticked={allTicked}
+          onPress={onToggleAll}
+        />
       </View>
       {columns.map(column => {
         const { key, label, icon, numeric } = column;
@@ -56,7 +62,12 @@ export function TableHead<Row, Key extends string>({
               {icon ? (
                 <Icon name={icon} color={ink} size={size.iconSmall} />
               ) : (
-                <Text variant="tiny" color={ink} numberOfLines={1}>
+                <Text
+                  variant="tiny"
+                  color={ink}
+                  numberOfLines={2}
+                  style={styles.label}
+                >
                   {label}
                 </Text>
               )}
@@ -87,5 +98,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.sm,
     outlineOffset: -size.ring,
   },
+  label: { flexShrink: 1 },
   numeric: { flexDirection: 'row-reverse' },
 }));

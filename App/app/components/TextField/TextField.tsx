@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { withoutScannerPrefix } from '@stowshot/data';
+import { i18n, joinWithStops, withoutScannerPrefix } from '@stowshot/data';
 
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
@@ -89,7 +89,7 @@ export function TextField({
         </Text>
         {required && (
           <Text variant="caption" color="muted">
-            Required
+            {i18n.t('Required')}
           </Text>
         )}
       </View>
@@ -107,9 +107,10 @@ export function TextField({
           aria-invalid={!!error}
           aria-describedby={verdict ? verdictId : undefined}
           // A phone knows none of the three above.
-          accessibilityHint={[required && 'Required', verdict?.message]
-            .filter(Boolean)
-            .join('. ')}
+          accessibilityHint={joinWithStops([
+            required && i18n.t('Required'),
+            verdict?.message,
+          ])}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           {...(mono && {

@@ -19,7 +19,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { FileLocation } from '@stowshot/data';
+import { type FileLocation, i18n } from '@stowshot/data';
 
 import { Image } from '@app/components/Image';
 import type { KeyPress } from '@app/components/Touchable';
@@ -156,11 +156,15 @@ export function ZoomableImage({
         actions={[
           {
             icon: 'magnify-minus-outline',
-            label: 'Zoom out',
+            label: i18n.t('Zoom out'),
             disabled: !enlarged,
             onPress: zoomOut,
           },
-          { icon: 'magnify-plus-outline', label: 'Zoom in', onPress: zoomIn },
+          {
+            icon: 'magnify-plus-outline',
+            label: i18n.t('Zoom in'),
+            onPress: zoomIn,
+          },
         ]}
       />
     </View>

@@ -138,7 +138,7 @@ test('a mangled address keeps the filters that make sense', () => {
 });
 
 test('presets, headings and the calendar know month ends and leap years', () => {
-  expect(Object.values(presetRanges('2028-03-01')).map(describeRange)).toEqual([
+  expect(presetRanges('2028-03-01').map(describeRange)).toEqual([
     '1 Mar 2028',
     '29 Feb 2028',
     '24 Feb – 1 Mar 2028',

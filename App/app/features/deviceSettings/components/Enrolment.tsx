@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { DeviceCode } from '@stowshot/data';
+import { type DeviceCode, i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -112,7 +112,7 @@ export function Enrolment({
           kind="secondary"
           icon="content-copy"
           label="Copy link"
-          onPress={() => copy('Link', url)}
+          onPress={() => copy({ text: url, notice: i18n.t('Link copied') })}
         />
       </Group>
     </>

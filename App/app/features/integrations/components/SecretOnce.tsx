@@ -11,6 +11,7 @@ import { useCopy } from '@app/hooks/useCopy';
 interface SecretOnceProps {
   /** What it is, such as "API key". */
   label: string;
+  copiedNotice: string;
   secret: string;
   /** What to do with it. */
   note: string;
@@ -19,6 +20,7 @@ interface SecretOnceProps {
 /** A secret that the server has just made, and will never give out again. */
 export function SecretOnce({
   label,
+  copiedNotice,
   secret,
   note,
 }: SecretOnceProps): ReactElement {
@@ -36,7 +38,7 @@ export function SecretOnce({
       <Button
         icon="content-copy"
         label={i18n.t('Copy')}
-        onPress={() => copy(label, secret)}
+        onPress={() => copy({ text: secret, notice: copiedNotice })}
       />
     </Group>
   );

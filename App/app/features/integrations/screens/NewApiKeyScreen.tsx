@@ -21,6 +21,7 @@ export function NewApiKeyScreen({
         <Screen title={made.name} back={false}>
           <SecretOnce
             label={i18n.t('API key')}
+            copiedNotice={i18n.t('API key copied')}
             secret={made.key}
             note={i18n.t(
               'The system sends it as a bearer token. Whoever has it can read all your organisation’s shipments, so keep it as you would a password.',

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { isMailUnsent, type Link } from '@stowshot/data';
+import { i18n, isMailUnsent, type Link } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { useConfirm } from '@app/components/Confirm';
@@ -68,7 +68,7 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
             kind="secondary"
             label="Copy"
             accessibilityLabel={`Copy ${name}`}
-            onPress={() => copy('Link', url)}
+            onPress={() => copy({ text: url, notice: i18n.t('Link copied') })}
           />
           <Button
             kind="secondary"

@@ -34,6 +34,7 @@ export function PasswordScreen(): ReactElement {
             >
               <TextField {...EMAIL_INPUT} readOnly value={user?.email ?? ''} />
               <PasswordField
+                which="current"
                 control={form.control}
                 name="currentPassword"
                 label="Current password"
@@ -42,6 +43,7 @@ export function PasswordScreen(): ReactElement {
               />
               <PasswordField
                 isNew
+                which="new"
                 control={form.control}
                 name="password"
                 label="New password"

@@ -7,6 +7,7 @@ import {
   awaitsReading,
   draftsForBox,
   type Finding,
+  i18n,
   photographedBox,
   type PhotoLocation,
   ProblemError,
@@ -14,6 +15,7 @@ import {
   stepForDoor,
 } from '@stowshot/data';
 
+import type { Question } from '@app/components/Confirm';
 import { useDiscardGuard, useDraftState } from '@app/components/Editor';
 import { notify, notifyOfError } from '@app/components/Notice';
 import {
@@ -47,13 +49,13 @@ import { findDrafts, type FoundDrafts } from '../findDrafts';
 
 const KINDS = ['container'] as const;
 
-const DISCARD_QUESTION = {
-  title: 'Discard the photo?',
-  message: 'It has not been added to a shipment yet.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep it',
+const discardQuestion = (): Question => ({
+  title: i18n.t('Discard the photo?'),
+  message: i18n.t('It has not been added to a shipment yet.'),
+  confirmLabel: i18n.t('Discard'),
+  cancelLabel: i18n.t({ id: 'Keep it [the photo]', message: 'Keep it' }),
   destructive: true,
-};
+});
 
 interface Shot {
   picture: Picture;
@@ -137,7 +139,7 @@ export function useDoorSearch(formIsOpen: boolean): DoorSearch {
   const keeping = useRef<Promise<unknown>>(null);
   const withoutAsking = useDiscardGuard(
     !formIsOpen && (busy || !!door),
-    DISCARD_QUESTION,
+    discardQuestion,
   );
 
   useEffect(() => {

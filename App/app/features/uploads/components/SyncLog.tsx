@@ -47,7 +47,12 @@ export function SyncLog(): ReactElement {
           kind="action"
           icon="content-copy"
           label={i18n.t('Copy for support')}
-          onPress={() => copy(i18n.t('Sync log'), dispatch(logForSupport()))}
+          onPress={() =>
+            copy({
+              text: dispatch(logForSupport()),
+              notice: i18n.t('Sync log copied'),
+            })
+          }
         />
       )}
       {open && lines.map((line, index) => <LogRow key={index} line={line} />)}

@@ -9,7 +9,12 @@ import { Chip, ChipGroup } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Sheet } from '@app/components/Sheet';
 import { space } from '@app/theme';
-import { type DayRange, describeRange, presetRanges } from '@app/utils/days';
+import {
+  type DayRange,
+  describeRange,
+  type NamedRange,
+  presetRanges,
+} from '@app/utils/days';
 
 import { useCalendar } from '../../hooks/useCalendar';
 
@@ -29,9 +34,9 @@ export function DateSheet({
   const { today } = useCalendar(siteId);
   const [draft, setDraft] = useState(range);
   const [firstPick, setFirstPick] = useState<string | null>(null);
-  const presets: [label: string, DayRange][] = [
-    [i18n.t('Any date'), {}],
-    ...Object.entries(presetRanges(today)),
+  const presets: NamedRange[] = [
+    { label: i18n.t('Any date') },
+    ...presetRanges(today),
   ];
 
   const pick = (day: string): void => {
@@ -66,7 +71,7 @@ export function DateSheet({
         label={i18n.t({ id: 'Presets [ranges of days]', message: 'Presets' })}
         style={styles.presets}
       >
-        {presets.map(([label, preset]) => (
+        {presets.map(({ label, ...preset }) => (
           <Chip
             key={label}
             role="radio"

@@ -62,7 +62,12 @@ export function ValueRow({
         small
         icon="content-copy"
         label={i18n.t('Copy {label}', { label })}
-        onPress={() => copy(label, grouped ? tag.value : text)}
+        onPress={() =>
+          copy({
+            text: grouped ? tag.value : text,
+            notice: i18n.t('{label} copied', { label }),
+          })
+        }
       />
     </View>
   );

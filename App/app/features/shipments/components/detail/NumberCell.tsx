@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { NUMBER_LABELS, PLATE_LABEL } from '@stowshot/data';
+import { i18n, type NumberKind, PLATE_LABEL, type Words } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import { NumberText } from '@app/components/NumberText';
@@ -9,15 +9,34 @@ import { Text } from '@app/components/Text';
 import { useCopy } from '@app/hooks/useCopy';
 import { size, space } from '@app/theme';
 
-const SHORT_LABELS = {
-  container: () => 'Container',
-  booking: () => 'Booking',
-  seal: () => 'Seal',
-  plate: PLATE_LABEL,
-};
-const FULL_LABELS = { ...NUMBER_LABELS, plate: PLATE_LABEL };
+export type CellKind = NumberKind | 'plate';
 
-export type CellKind = keyof typeof SHORT_LABELS;
+const WORDING: Record<CellKind, Record<'label' | 'copy' | 'copied', Words>> = {
+  container: {
+    label: () => i18n.t('Container'),
+    copy: () =>
+      i18n.t({ id: 'Copy container [its number]', message: 'Copy container' }),
+    copied: () => i18n.t('Container number copied'),
+  },
+  booking: {
+    label: () => i18n.t({ id: 'Booking [noun]', message: 'Booking' }),
+    copy: () =>
+      i18n.t({ id: 'Copy booking [its number]', message: 'Copy booking' }),
+    copied: () => i18n.t('Booking number copied'),
+  },
+  seal: {
+    label: () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    copy: () => i18n.t({ id: 'Copy seal [its number]', message: 'Copy seal' }),
+    copied: () => i18n.t('Seal number copied'),
+  },
+  plate: {
+    label: PLATE_LABEL,
+    copy: () =>
+      i18n.t({ id: 'Copy plate [of a vehicle]', message: 'Copy plate' }),
+    copied: () =>
+      i18n.t({ id: 'Plate copied [of a vehicle]', message: 'Plate copied' }),
+  },
+};
 
 interface NumberCellProps {
   kind: CellKind;
@@ -34,6 +53,7 @@ export function NumberCell({
   stacked,
 }: NumberCellProps): ReactElement {
   const copy = useCopy();
+  const wording = WORDING[kind];
 
   return (
     <View
@@ -45,7 +65,7 @@ export function NumberCell({
     >
       <View style={stacked ? styles.stacked : styles.inline}>
         <Text variant={stacked ? 'caption' : 'callout'} color="muted">
-          {SHORT_LABELS[kind]()}
+          {wording.label()}
         </Text>
         {value ? (
           <NumberText
@@ -62,9 +82,9 @@ export function NumberCell({
         <IconButton
           small
           icon="content-copy"
-          label={`Copy ${kind}`}
+          label={wording.copy()}
           color="muted"
-          onPress={() => copy(FULL_LABELS[kind](), value)}
+          onPress={() => copy({ text: value, notice: wording.copied() })}
         />
       )}
     </View>
