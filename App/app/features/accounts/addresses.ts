@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
+import { i18n, type Words } from '@stowshot/data';
+
 /** A web address, as people type one: the "https://" may be left out. */
-function addressSchema(message: string): z.ZodType<URL, string> {
+function addressSchema(message: Words): z.ZodType<URL, string> {
   return z
     .string()
     .trim()
@@ -17,8 +19,8 @@ function addressSchema(message: string): z.ZodType<URL, string> {
 }
 
 /** The address of any page of the website names its server. */
-export const serverUrlSchema = addressSchema(
-  'Enter an address such as stowshot.company.com',
+export const serverUrlSchema = addressSchema(() =>
+  i18n.t('Enter an address such as stowshot.company.com'),
 ).transform(url => url.origin);
 
 const LINK_SCREENS = [
@@ -27,16 +29,16 @@ const LINK_SCREENS = [
   { path: '/invitation', screen: 'Invitation' },
 ] as const;
 
-const NOT_A_LINK = 'Paste the whole link from the e-mail';
+const notALink = (): string => i18n.t('Paste the whole link from the e-mail');
 
 /** A link from one of our mails: which server sent it, which screen takes it, and its code. */
-export const mailedLinkSchema = addressSchema(NOT_A_LINK).transform(
+export const mailedLinkSchema = addressSchema(notALink).transform(
   (url, context) => {
     const known = LINK_SCREENS.find(({ path }) => path === url.pathname);
     const code = url.searchParams.get('code');
     if (known && code)
       return { serverUrl: url.origin, screen: known.screen, code };
-    context.addIssue(NOT_A_LINK);
+    context.addIssue(notALink());
     return z.NEVER;
   },
 );

@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import type { TextFieldProps } from '@app/components/TextField';
 
 const VERBATIM = {
@@ -6,13 +8,13 @@ const VERBATIM = {
   spellCheck: false,
 } as const;
 
-export const EMAIL_INPUT = {
+export const emailInput = (): TextFieldProps => ({
   ...VERBATIM,
-  label: 'E-mail address',
+  label: i18n.t('E-mail address'),
   inputMode: 'email',
   // Password managers file a password under the field that is marked so.
   autoComplete: 'username',
-} satisfies TextFieldProps;
+});
 
 export const ADDRESS_INPUT = {
   ...VERBATIM,
@@ -20,15 +22,15 @@ export const ADDRESS_INPUT = {
   autoComplete: 'off',
 } satisfies Partial<TextFieldProps>;
 
-export const NAME_INPUT = {
-  label: 'Display name',
-  hint: 'Shown beside your photos and in reports',
+export const nameInput = (): TextFieldProps => ({
+  label: i18n.t('Display name'),
+  hint: i18n.t('Shown beside your photos and in reports'),
   autoCapitalize: 'words',
   autoComplete: 'name',
-} satisfies TextFieldProps;
+});
 
-export const ORGANISATION_INPUT = {
-  label: 'Organisation name',
+export const organisationInput = (): TextFieldProps => ({
+  label: i18n.t('Organisation name'),
   autoCapitalize: 'words',
   autoComplete: 'organization',
-} satisfies TextFieldProps;
+});

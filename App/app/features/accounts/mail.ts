@@ -1,19 +1,23 @@
-import { lookUp, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
+import { i18n, lookUp, MAIL_REASONS, type MailOutcome } from '@stowshot/data';
 
 function whyWaiting(reason: string): string {
   if (reason === MAIL_REASONS.tooMany)
-    return 'Very many mails have just gone out. Stowshot will send this one later.';
+    return i18n.t(
+      'Very many mails have just gone out. Stowshot will send this one later.',
+    );
   return reason === MAIL_REASONS.unreachable
-    ? 'The mail server cannot be reached. Stowshot keeps trying.'
-    : `The mail server answered “${reason}”. Stowshot keeps trying.`;
+    ? i18n.t('The mail server cannot be reached. Stowshot keeps trying.')
+    : i18n.t('The mail server answered “{reason}”. Stowshot keeps trying.', {
+        reason,
+      });
 }
 
 function whyFailed(reason: string): string {
   if (reason === MAIL_REASONS.ended)
-    return 'The link ended before its mail could go out.';
+    return i18n.t('The link ended before its mail could go out.');
   return reason === MAIL_REASONS.unreachable
-    ? 'The mail server could not be reached.'
-    : `The mail server answered “${reason}”.`;
+    ? i18n.t('The mail server could not be reached.')
+    : i18n.t('The mail server answered “{reason}”.', { reason });
 }
 
 const EXPLANATIONS = {

@@ -1,28 +1,38 @@
-import { countOf, OFFLINE_DAYS, type SharedDevice } from '@stowshot/data';
+import { i18n, OFFLINE_DAYS, type SharedDevice } from '@stowshot/data';
 
 import type { Question } from '@app/components/Confirm';
 import type { TextFieldProps } from '@app/components/TextField';
 
-export const DEVICE_NAME_INPUT = {
-  label: 'Device name',
-  hint: 'What tells it from the others, such as the number on its label',
+export const deviceNameInput = (): TextFieldProps => ({
+  label: i18n.t('Device name'),
+  hint: i18n.t(
+    'What tells it from the others, such as the number on its label',
+  ),
   autoCapitalize: 'words',
   autoComplete: 'off',
-} satisfies TextFieldProps;
+});
 
-export const ABOUT_SITE =
-  'The device keeps this site’s shipments first, and its new shipments start there.';
+export const aboutSite = (): string =>
+  i18n.t(
+    'The device keeps this site’s shipments first, and its new shipments start there.',
+  );
 
 function aboutHeldPhotos(
   { lastHeardAt, photosHeld }: SharedDevice,
   formatTime: (instant: string) => string,
 ): string {
   if (!lastHeardAt || photosHeld === null)
-    return 'It has not said whether it holds unsent photos.';
+    return i18n.t('It has not said whether it holds unsent photos.');
   const time = formatTime(lastHeardAt);
   return photosHeld > 0
-    ? `It held ${countOf(photosHeld, 'unsent photo')} on ${time}, and may have taken more since.`
-    : `It held no unsent photos on ${time}, but may have taken some since.`;
+    ? i18n.t(
+        'It held {count, plural, one {# unsent photo} other {# unsent photos}} on {time}, and may have taken more since.',
+        { count: photosHeld, time },
+      )
+    : i18n.t(
+        'It held no unsent photos on {time}, but may have taken some since.',
+        { time },
+      );
 }
 
 export function revokingQuestion(
@@ -30,13 +40,18 @@ export function revokingQuestion(
   formatTime: (instant: string) => string,
 ): Question {
   return {
-    title: `Revoke “${device.name}”?`,
+    title: i18n.t('Revoke “{name}”?', { name: device.name }),
     message: [
       aboutHeldPhotos(device, formatTime),
-      'It will read and send nothing more. Unsent work stays only on the device, until an admin signs in there to send or save it.',
-      `It forgets your shipments at its next contact. Until then, it can be unlocked offline for up to ${OFFLINE_DAYS} days.`,
+      i18n.t(
+        'It will read and send nothing more. Unsent work stays only on the device, until an admin signs in there to send or save it.',
+      ),
+      i18n.t(
+        'It forgets your shipments at its next contact. Until then, it can be unlocked offline for up to {days, plural, one {# day} other {# days}}.',
+        { days: OFFLINE_DAYS },
+      ),
     ].join('\n\n'),
-    confirmLabel: 'Revoke',
+    confirmLabel: i18n.t('Revoke'),
     destructive: true,
   };
 }

@@ -2,7 +2,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import type { CityData } from 'city-timezones';
 import { difference, groupBy, memoize, sumBy, uniq } from 'es-toolkit';
 
-import { toSearchKey } from '@stowshot/data';
+import { i18n, inEnglish, type Language, toSearchKey } from '@stowshot/data';
 
 /** A country, a city, a port or a zone's own name: anything by which people look for a time zone. */
 export interface Place {
@@ -20,9 +20,10 @@ export interface Place {
 }
 
 type Zone = (typeof rawTimeZones)[number];
+type LocalNames = ReadonlyMap<string, string[]>;
 
 const UTC = { name: 'UTC', group: ['UTC', 'Etc/UTC', 'GMT'] };
-const UTC_IN_FULL = 'Coordinated Universal Time';
+const utcInFull = (): string => i18n.t('Coordinated Universal Time');
 
 /** What people call a country or a part of it, though neither list does. */
 const OTHER_NAMES: Partial<Record<string, string[]>> = {
@@ -52,6 +53,25 @@ function knownAs(
   };
 }
 
+/** Each country's full and short name in a language, by its code. Hermes has no `Intl.DisplayNames`, so phones get none. */
+function countryNamesIn(language: Language): LocalNames {
+  if (language === 'en' || !('DisplayNames' in Intl)) return new Map();
+  const styles = (['long', 'short'] as const).map(
+    style =>
+      new Intl.DisplayNames(language, {
+        type: 'region',
+        style,
+        fallback: 'none',
+      }),
+  );
+  return new Map(
+    rawTimeZones.map(({ countryCode }) => [
+      countryCode,
+      styles.flatMap(names => names.of(countryCode) ?? []),
+    ]),
+  );
+}
+
 /** With its ISO codes and its initials, since neither UK nor UAE is a code. */
 function namesOfCountry(zone: Zone, cities: CityData[]): string[] {
   const city = cities.find(({ iso2 }) => iso2 === zone.countryCode);
@@ -64,15 +84,25 @@ function namesOfCountry(zone: Zone, cities: CityData[]): string[] {
   return uniq([...names, ...initials, ...codes, ...others]);
 }
 
-function placesIn(zone: Zone, cities: CityData[], ports: string[]): Place[] {
-  const { countryName, countryCode, mainCities } = zone;
-  const country = namesOfCountry(zone, cities);
+function placesIn(
+  zone: Zone,
+  cities: CityData[],
+  ports: string[],
+  localNames: LocalNames,
+): Place[] {
+  const { countryCode, mainCities } = zone;
+  const namesOf = (code: string): string[] => localNames.get(code) ?? [];
+  const country = [...namesOf(countryCode), ...namesOfCountry(zone, cities)];
+  const [countryName] = country;
   const label = `${countryName}: ${mainCities.join(', ')}`;
   const places = [
     { label, ...knownAs(country), population: sumBy(cities, ({ pop }) => pop) },
     ...cities.map(city => {
       // A border town can keep the time of the country next door.
-      const within = city.iso2 === countryCode ? country : [city.country];
+      const within =
+        city.iso2 === countryCode
+          ? country
+          : [...namesOf(city.iso2), city.country];
       return {
         label: uniq([city.city, city.province, within[0]])
           .filter(Boolean)
@@ -124,22 +154,28 @@ function citiesByZone(all: CityData[]): [Zone, CityData[]][] {
   ]);
 }
 
-export async function loadPlaces(): Promise<Place[]> {
+export async function loadPlaces(language: Language): Promise<Place[]> {
   // The website does not keep the cities for use offline. Each zone's country and main cities are found without them.
   const { cityMapping, ports } = await import('./cities').catch(() => ({
     cityMapping: [],
     ports: {},
   }));
   const portsByZone: Partial<Record<string, string>> = ports;
+  const localNames = countryNamesIn(language);
   return [
     {
       zone: UTC,
-      label: UTC_IN_FULL,
-      ...knownAs([...UTC.group, UTC_IN_FULL]),
+      label: utcInFull(),
+      ...knownAs([...UTC.group, utcInFull(), inEnglish(utcInFull)]),
       population: 0,
     },
     ...citiesByZone(cityMapping).flatMap(([zone, cities]) =>
-      placesIn(zone, cities, portsByZone[zone.name]?.split('; ') ?? []),
+      placesIn(
+        zone,
+        cities,
+        portsByZone[zone.name]?.split('; ') ?? [],
+        localNames,
+      ),
     ),
   ];
 }

@@ -1,9 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { loadPlaces } from './places';
 import { findZones } from './timeZones';
 
-const places = await loadPlaces();
+const places = await loadPlaces('en');
 const found = query => findZones(places, query).map(({ zone }) => zone.name);
 
 test.each([
@@ -69,4 +69,32 @@ test.each([
 
 test.each(['Atlantis Harbour', '?!'])('%j finds nothing', query => {
   expect(found(query)).toEqual([]);
+});
+
+test.each([
+  [
+    'pl',
+    {
+      Niemcy: 'Europe/Berlin',
+      wlochy: 'Europe/Rome',
+      Germany: 'Europe/Berlin',
+    },
+  ],
+  ['es', { 'Países Bajos': 'Europe/Amsterdam', EEUU: 'America/New_York' }],
+  ['vi', { 'Trung Quốc': 'Asia/Shanghai', 'han quoc': 'Asia/Seoul' }],
+  ['zh', { 中国: 'Asia/Shanghai', 香港: 'Asia/Hong_Kong' }],
+])('a country is also found by its name in %s', async (language, zones) => {
+  const local = await loadPlaces(language);
+  for (const [query, name] of Object.entries(zones))
+    expect(findZones(local, query)[0].zone.name).toBe(name);
+});
+
+test('a country is shown in the language, or in English where the platform has no names', async () => {
+  const miamiIn = async language =>
+    findZones(await loadPlaces(language), 'Miami')[0].label;
+  expect(await miamiIn('pl')).toBe('Miami, Florida, Stany Zjednoczone');
+
+  vi.stubGlobal('Intl', {});
+  onTestFinished(() => void vi.unstubAllGlobals());
+  expect(await miamiIn('pl')).toBe('Miami, Florida, United States');
 });

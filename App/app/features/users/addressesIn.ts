@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 const NAME_THEN_ADDRESS =
   /(?:"[^"\n]*"|[^@<>;"\n])*[<([]([^<>()[\]]*@[^<>()[\]]*)[>)\]]/;
 const REMARK = /\([^()@]*\)/;
@@ -41,5 +43,5 @@ export function addressesIn(text: string): string[] {
 }
 
 export function notAnAddress(text: string): string {
-  return `“${text}” is not an e-mail address`;
+  return i18n.t('“{text}” is not an e-mail address', { text });
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { emailSchema } from '@stowshot/data';
+import { emailSchema, i18n } from '@stowshot/data';
 
 import { FieldSheet } from '@app/components/FieldSheet';
 
-import { EMAIL_INPUT } from '../inputs';
+import { emailInput } from '../inputs';
 
 interface AddressSheetProps {
   email: string;
@@ -20,11 +20,11 @@ export function AddressSheet({
 }: AddressSheetProps): ReactElement {
   return (
     <FieldSheet
-      title="Correct the address"
-      input={{ ...EMAIL_INPUT, returnKeyType: 'send' }}
+      title={i18n.t('Correct the address')}
+      input={{ ...emailInput(), returnKeyType: 'send' }}
       value={email}
       schema={emailSchema}
-      action={{ icon: 'email-outline', label: 'Send again' }}
+      action={{ icon: 'email-outline', label: i18n.t('Send again') }}
       {...sheet}
     />
   );

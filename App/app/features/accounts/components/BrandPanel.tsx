@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { BRAND, TAGLINE } from '@stowshot/data';
+import { BRAND, i18n, TAGLINE } from '@stowshot/data';
 
 import { Mark } from '@app/components/Mark';
 import { Text } from '@app/components/Text';
@@ -36,8 +36,9 @@ export function BrandPanel({ beside }: { beside: boolean }): ReactElement {
               {TAGLINE()}
             </Text>
             <Text color="onPhoto">
-              Photograph each step, with or without a signal. Find any photo
-              months later by its container, booking or seal number.
+              {i18n.t(
+                'Photograph each step, with or without a signal. Find any photo months later by its container, booking or seal number.',
+              )}
             </Text>
           </View>
         )}

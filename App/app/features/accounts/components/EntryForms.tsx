@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 
 import {
+  i18n,
   isTimeZone,
   type JoinOptions,
   mailedCodeSchema,
@@ -16,7 +17,7 @@ import { enterOrganisation } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { useAccountForm } from '../hooks/useAccountForm';
-import { ADDRESS_INPUT, ORGANISATION_INPUT } from '../inputs';
+import { ADDRESS_INPUT, organisationInput } from '../inputs';
 import { AccountForm } from './AccountForm';
 
 function deviceTimeZone(): string {
@@ -51,12 +52,12 @@ export function EntryForms({
     send: input => dispatch(enterOrganisation(input)),
   });
   const joinForm = (
-    <AccountForm form={join} submitLabel="Join organisation">
+    <AccountForm form={join} submitLabel={i18n.t('Join organisation')}>
       <FormField
         {...ADDRESS_INPUT}
         {...join.field('inviteCode')}
-        label="Invite code"
-        hint="Paste the code, or the whole link, from your invitation"
+        label={i18n.t('Invite code')}
+        hint={i18n.t('Paste the code, or the whole link, from your invitation')}
       />
     </AccountForm>
   );
@@ -66,8 +67,9 @@ export function EntryForms({
       <>
         {invitations.length === 0 && (
           <Text variant="callout">
-            This server is by invitation only. Ask an admin to invite your
-            address, and the invitation appears here.
+            {i18n.t(
+              'This server is by invitation only. Ask an admin to invite your address, and the invitation appears here.',
+            )}
           </Text>
         )}
         {joinForm}
@@ -76,27 +78,30 @@ export function EntryForms({
 
   return (
     <>
-      <ChipGroup role="radiogroup" label="Create or join">
+      <ChipGroup role="radiogroup" label={i18n.t('Create or join')}>
         <Chip
           role="radio"
-          label="Create a new one"
+          label={i18n.t('Create a new one')}
           selected={choice === 'create'}
           onPress={() => setChosen('create')}
         />
         <Chip
           role="radio"
-          label="Join with a code"
+          label={i18n.t('Join with a code')}
           selected={choice === 'join'}
           onPress={() => setChosen('join')}
         />
       </ChipGroup>
       {choice === 'join' && joinForm}
       {choice === 'create' && (
-        <AccountForm form={create} submitLabel="Create organisation">
+        <AccountForm form={create} submitLabel={i18n.t('Create organisation')}>
           <FormField
-            {...ORGANISATION_INPUT}
+            {...organisationInput()}
             {...create.field('name')}
-            hint={`You become its admin. Its time zone is ${founding.timeZone}, which you can change in Settings.`}
+            hint={i18n.t(
+              'You become its admin. Its time zone is {timeZone}, which you can change in Settings.',
+              { timeZone: founding.timeZone },
+            )}
           />
         </AccountForm>
       )}

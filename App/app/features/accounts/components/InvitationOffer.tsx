@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { JoinOptions } from '@stowshot/data';
+import { i18n, type JoinOptions } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { enterOrganisation } from '@app/data';
@@ -13,8 +13,8 @@ import { AccountForm } from './AccountForm';
 /** An invitation to the signed-in person's address, which one press accepts. */
 export function InvitationOffer({
   orgId,
-  organisationName,
-  inviterName,
+  organisationName: organisation,
+  inviterName: inviter,
   role,
   expired,
 }: JoinOptions['invitations'][number]): ReactElement {
@@ -28,15 +28,26 @@ export function InvitationOffer({
       <Banner
         tone="waiting"
         icon="email-outline"
-        title={`Your invitation to ${organisationName} has expired`}
-        message={`Ask ${inviterName} to send it again. It then appears here.`}
+        title={i18n.t('Your invitation to {organisation} has expired', {
+          organisation,
+        })}
+        message={i18n.t(
+          'Ask {inviter} to send it again. It then appears here.',
+          { inviter },
+        )}
       />
     );
   return (
-    <AccountForm form={form} submitLabel={`Join ${organisationName}`}>
+    <AccountForm
+      form={form}
+      submitLabel={i18n.t('Join {organisation}', { organisation })}
+    >
       <Banner
         icon="email-outline"
-        title={`${inviterName} has invited you to ${organisationName}`}
+        title={i18n.t('{inviter} has invited you to {organisation}', {
+          inviter,
+          organisation,
+        })}
         message={roleWords(role).welcome}
       />
     </AccountForm>

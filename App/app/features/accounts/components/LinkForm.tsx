@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import type { Action } from '@app/components/Button';
 import { TextField } from '@app/components/TextField';
@@ -8,7 +10,7 @@ import { useUser } from '@app/data';
 import type { Submission } from '../hooks/useAccountForm';
 import { useServerChoice } from '../hooks/useServerChoice';
 import { useWayHome } from '../hooks/useWayHome';
-import { EMAIL_INPUT } from '../inputs';
+import { emailInput } from '../inputs';
 import { AccountForm } from './AccountForm';
 import { AccountFrame } from './AccountFrame';
 import type { CheckedLink } from './MailedLink';
@@ -43,16 +45,23 @@ export function LinkForm({
       {user && user.email !== email && (
         <Banner
           tone="waiting"
-          title="This link is for someone else"
-          message={`Going on signs ${user.email || user.displayName} out. Any work that waits to be sent stays on this device.`}
+          title={i18n.t('This link is for someone else')}
+          message={i18n.t(
+            'Going on signs {person} out. Any work that waits to be sent stays on this device.',
+            { person: user.email || user.displayName },
+          )}
         />
       )}
       <AccountForm form={form} submitLabel={submitLabel}>
         <TextField
-          {...EMAIL_INPUT}
+          {...emailInput()}
           readOnly
           value={email}
-          hint={server.fixed ? null : `On the server ${server.serverUrl}`}
+          hint={
+            server.fixed
+              ? null
+              : i18n.t('On the server {address}', { address: server.serverUrl })
+          }
           onSubmitEditing={form.submit}
         />
         {children}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
@@ -13,7 +13,7 @@ import { serverUrlSchema } from '../addresses';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useServerChoice } from '../hooks/useServerChoice';
 import { useWayHome } from '../hooks/useWayHome';
-import { EMAIL_INPUT } from '../inputs';
+import { emailInput } from '../inputs';
 import { AccountForm } from './AccountForm';
 import { AccountFrame } from './AccountFrame';
 import { ServerField } from './ServerField';
@@ -52,27 +52,31 @@ export function LinkRequest({
   if (sentTo === null)
     return (
       <AccountFrame {...words} links={[wayHome]}>
-        <AccountForm form={form} submitLabel="Send link">
+        <AccountForm form={form} submitLabel={i18n.t('Send link')}>
           <ServerField {...form.field('serverUrl')} />
-          <FormField {...EMAIL_INPUT} {...form.field('email')} />
+          <FormField {...emailInput()} {...form.field('email')} />
         </AccountForm>
       </AccountFrame>
     );
 
   return (
     <AccountFrame
-      title="Check your e-mail"
-      links={[{ label: 'Try again', onPress: () => setSentTo(null) }, wayHome]}
+      title={i18n.t('Check your e-mail')}
+      links={[
+        { label: i18n.t('Try again'), onPress: () => setSentTo(null) },
+        wayHome,
+      ]}
     >
       <Banner icon="email-outline" message={describeSent(sentTo)} />
       <Text variant="callout" color="muted">
-        Nothing after a few minutes? Look in your spam folder, or check the
-        address and try again.
+        {i18n.t(
+          'Nothing after a few minutes? Look in your spam folder, or check the address and try again.',
+        )}
       </Text>
       {!server.fixed && (
         <Button
           large
-          label="Paste the link"
+          label={i18n.t('Paste the link')}
           onPress={() => navigation.navigate('PasteLink')}
         />
       )}

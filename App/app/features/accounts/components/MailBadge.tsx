@@ -1,14 +1,27 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { lookUp, type MailOutcome, spellOut } from '@stowshot/data';
+import { i18n, lookUp, type MailOutcome, spellOut } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 
+type BadgeProps = ComponentProps<typeof Badge>;
+
 const BADGES = {
-  waiting: { label: 'Waiting', tone: 'waiting', icon: 'clock-outline' },
-  sent: { label: 'Sent', icon: 'check' },
-  failed: { label: 'Failed', tone: 'wrong', icon: 'alert-circle' },
-} as const;
+  waiting: (): BadgeProps => ({
+    label: i18n.t({ id: 'Waiting [a mail]', message: 'Waiting' }),
+    tone: 'waiting',
+    icon: 'clock-outline',
+  }),
+  sent: (): BadgeProps => ({
+    label: i18n.t({ id: 'Sent [a mail]', message: 'Sent' }),
+    icon: 'check',
+  }),
+  failed: (): BadgeProps => ({
+    label: i18n.t({ id: 'Failed [a mail]', message: 'Failed' }),
+    tone: 'wrong',
+    icon: 'alert-circle',
+  }),
+};
 
 export function MailBadge({
   status,
@@ -16,5 +29,6 @@ export function MailBadge({
   status: MailOutcome['mailStatus'];
 }): ReactElement | null {
   if (!status) return null;
-  return <Badge {...(lookUp(BADGES, status) ?? { label: spellOut(status) })} />;
+  const badge = lookUp(BADGES, status)?.() ?? { label: spellOut(status) };
+  return <Badge {...badge} />;
 }

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type CodeDetails, isRetryable } from '@stowshot/data';
+import {
+  asSentence,
+  type CodeDetails,
+  i18n,
+  isRetryable,
+  joinSentences,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { LoadingState } from '@app/components/EmptyState';
@@ -20,12 +26,17 @@ interface MailedLinkProps {
 }
 
 const WHY_ENDED = {
-  Invitation:
-    'If you have already accepted this invitation, sign in. If not, it has expired or was withdrawn or replaced: ask your admin to send it again.',
-  SignUp:
-    'It has expired, or has already been used. If you have made your account with it, sign in.',
-  Reset: 'It has expired, or has already been used.',
+  SignUp: (): string =>
+    i18n.t(
+      'It has expired, or has already been used. If you have made your account with it, sign in.',
+    ),
+  Reset: (): string => i18n.t('It has expired, or has already been used.'),
 };
+
+const whyInvitationEnded = (): string =>
+  i18n.t(
+    'If you have already accepted this invitation, sign in. If not, it has expired or was withdrawn or replaced: ask your admin to send it again.',
+  );
 
 /** Checks a link's code first, so that nobody fills in a form that cannot be sent. */
 export function MailedLink({
@@ -49,7 +60,7 @@ export function MailedLink({
 
   if (loading)
     return (
-      <AccountFrame title="Checking your link">
+      <AccountFrame title={i18n.t('Checking your link')}>
         <LoadingState />
       </AccountFrame>
     );
@@ -57,17 +68,24 @@ export function MailedLink({
   if (problem && !hasEnded)
     return (
       <AccountFrame
-        title="Your link could not be checked"
+        title={i18n.t('Your link could not be checked')}
         lead={
           outage
-            ? `${outage.title}. Your link opens as soon as the server can be reached.`
+            ? joinSentences([
+                asSentence(outage.title),
+                i18n.t('Your link opens as soon as the server can be reached.'),
+              ])
             : problem.detail
         }
         links={links}
       >
         {outage?.retry && <Button large {...outage.retry} />}
         {!outage && (
-          <Button large label="Try again" onPress={() => void refresh()} />
+          <Button
+            large
+            label={i18n.t('Try again')}
+            onPress={() => void refresh()}
+          />
         )}
       </AccountFrame>
     );
@@ -75,29 +93,36 @@ export function MailedLink({
   if (problem?.accepted)
     return (
       <AccountFrame
-        title="This invitation has been accepted"
+        title={i18n.t('This invitation has been accepted')}
         lead={
           user
-            ? `You are signed in as ${user.email || user.displayName}.`
-            : 'Sign in with the address that it was sent to.'
+            ? i18n.t('You are signed in as {person}.', {
+                person: user.email || user.displayName,
+              })
+            : i18n.t('Sign in with the address that it was sent to.')
         }
       >
-        <Button large {...wayHome} label={user ? wayHome.label : 'Sign in'} />
+        <Button
+          large
+          {...wayHome}
+          label={user ? wayHome.label : i18n.t('Sign in')}
+        />
       </AccountFrame>
     );
 
   // A sign-up link from before the server's first organisation was founded. A new one would not help.
   const isBarred = problem?.code === 'forbidden';
+  const whyEnded = renewAt ? WHY_ENDED[renewAt] : whyInvitationEnded;
   return (
     <AccountFrame
-      title="This link no longer works"
-      lead={isBarred ? problem.detail : WHY_ENDED[renewAt ?? 'Invitation']}
+      title={i18n.t('This link no longer works')}
+      lead={isBarred ? problem.detail : whyEnded()}
       links={links}
     >
       {renewAt && !user && !isBarred && (
         <Button
           large
-          label="Get a new link"
+          label={i18n.t('Get a new link')}
           onPress={() => navigation.navigate(renewAt)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PROBLEMS } from '@stowshot/data';
+import { i18n, PROBLEMS } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
@@ -17,18 +17,25 @@ import { AccountFrame } from './AccountFrame';
 
 interface MemberElsewhereProps {
   code: string;
-  organisationName: string;
+  /** The name of the one that invites them. */
+  organisation: string | undefined;
 }
 
 /** An invitation's page for someone who belongs to another organisation. */
 export function MemberElsewhere({
   code,
-  organisationName,
+  organisation,
 }: MemberElsewhereProps): ReactElement {
   return (
     <AccountFrame
       title={PROBLEMS.already_member.message()}
-      lead={`You are invited to ${organisationName}, but an account is in one organisation at a time.`}
+      lead={
+        organisation &&
+        i18n.t(
+          'You are invited to {organisation}, but an account is in one organisation at a time.',
+          { organisation },
+        )
+      }
       links={[useWayHome()]}
     >
       <WayOut code={code} />
@@ -54,7 +61,7 @@ function WayOut({ code }: { code: string }): ReactElement {
       <Banner
         tone="wrong"
         message={problem.detail}
-        action={{ label: 'Try again', onPress: () => void refresh() }}
+        action={{ label: i18n.t('Try again'), onPress: () => void refresh() }}
       />
     );
   if (!data) return <LoadingState />;
@@ -62,15 +69,21 @@ function WayOut({ code }: { code: string }): ReactElement {
     return (
       <Text variant="callout">
         {isAdmin
-          ? 'You can leave yours once it has no shipments, shared devices or other members. Otherwise, have another admin remove you, or ask for an invitation to another address.'
-          : 'Have an admin remove you from your present one, or ask for an invitation to another address.'}
+          ? i18n.t(
+              'You can leave yours once it has no shipments, shared devices or other members. Otherwise, have another admin remove you, or ask for an invitation to another address.',
+            )
+          : i18n.t(
+              'Have an admin remove you from your present one, or ask for an invitation to another address.',
+            )}
       </Text>
     );
   if (obstacle) return <Banner tone="waiting" message={obstacle} />;
   return (
-    <AccountForm form={form} submitLabel="Leave and join">
+    <AccountForm form={form} submitLabel={i18n.t('Leave and join')}>
       <Text variant="callout">
-        Yours has no shipments and no other members, so you can leave it.
+        {i18n.t(
+          'Yours has no shipments and no other members, so you can leave it.',
+        )}
       </Text>
     </AccountForm>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { PasswordField } from '@app/components/PasswordField';
 import { FormField } from '@app/components/TextField';
@@ -8,7 +8,7 @@ import { startSession } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
 
 import { useAccountForm } from '../hooks/useAccountForm';
-import { NAME_INPUT } from '../inputs';
+import { nameInput } from '../inputs';
 import { LinkForm, type LinkPage } from './LinkForm';
 
 const schema = endpoints.confirmSignUp.input.omit({ code: true });
@@ -27,10 +27,18 @@ export function NewAccountForm(page: LinkPage): ReactElement {
     <LinkForm
       {...page}
       form={form}
-      submitLabel={invitedTo ? 'Join' : 'Create account'}
+      submitLabel={
+        invitedTo
+          ? i18n.t({ id: 'Join [an organisation]', message: 'Join' })
+          : i18n.t('Create account')
+      }
     >
-      <FormField {...NAME_INPUT} {...form.field('displayName')} />
-      <PasswordField isNew label="Password" {...form.field('password')} />
+      <FormField {...nameInput()} {...form.field('displayName')} />
+      <PasswordField
+        isNew
+        label={i18n.t('Password')}
+        {...form.field('password')}
+      />
     </LinkForm>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { i18n } from '@stowshot/data';
+
 import { FormField, type FormFieldProps } from '@app/components/TextField';
 
 import { useServerChoice } from '../hooks/useServerChoice';
@@ -14,7 +16,7 @@ export function ServerField<Values extends FieldValues, Parsed>(
     <FormField
       {...ADDRESS_INPUT}
       {...field}
-      label="Server address"
+      label={i18n.t('Server address')}
       placeholder="stowshot.company.com"
     />
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
-import { BRAND } from '@stowshot/data';
+import { BRAND, i18n } from '@stowshot/data';
 
 import { darkTheme, fonts, lightTheme } from '@app/theme';
 
@@ -148,7 +148,7 @@ function Reading(): ReactElement {
       />
       <Rect width={262} height={72} rx={12} fill={day.card} />
       <Text {...fonts.regular} x={18} y={27} fontSize={13} fill={day.muted}>
-        Read from the photo
+        {i18n.t('Read from the photo')}
       </Text>
       <Text {...fonts.mono} x={18} y={54} fontSize={22} fill={day.text}>
         {EXAMPLE_NUMBER}

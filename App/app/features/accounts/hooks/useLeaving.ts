@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import { useConfirm } from '@app/components/Confirm';
 import {
   selectOthersWork,
@@ -14,9 +16,6 @@ interface Leaving {
   leave: () => Promise<boolean>;
 }
 
-const UNSENT =
-  'This device has work that is not sent yet. Send or discard it under Uploads before you leave.';
-
 export function useLeaving(): Leaving {
   const backend = useBackend();
   const confirm = useConfirm();
@@ -27,14 +26,28 @@ export function useLeaving(): Leaving {
   );
 
   return {
-    obstacle: total > 0 || colleaguesWait ? UNSENT : undefined,
+    obstacle:
+      total > 0 || colleaguesWait
+        ? i18n.t(
+            'This device has work that is not sent yet. Send or discard it under Uploads before you leave.',
+          )
+        : undefined,
     async leave() {
       const { id, name } = await backend.call('getOrganisation', {});
       const confirmed = await confirm({
-        title: `Leave ${name} for good?`,
-        message:
-          'Nobody can open its steps or templates again, and its invitations are withdrawn.\n\nYour other devices are signed out. If work still waits on one of them, send it first: afterwards its photos can only be saved to that device.',
-        confirmLabel: 'Leave',
+        title: i18n.t('Leave {organisation} for good?', { organisation: name }),
+        message: [
+          i18n.t(
+            'Nobody can open its steps or templates again, and its invitations are withdrawn.',
+          ),
+          i18n.t(
+            'Your other devices are signed out. If work still waits on one of them, send it first: afterwards its photos can only be saved to that device.',
+          ),
+        ].join('\n\n'),
+        confirmLabel: i18n.t({
+          id: 'Leave [an organisation]',
+          message: 'Leave',
+        }),
         destructive: true,
       });
       if (!confirmed) return false;

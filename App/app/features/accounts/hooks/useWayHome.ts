@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import { BRAND } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import type { Action } from '@app/components/Button';
 import { useUser } from '@app/data';
@@ -9,7 +9,7 @@ import { useUser } from '@app/data';
 export function useWayHome(): Action {
   const navigation = useNavigation();
   return {
-    label: useUser() ? `Back to ${BRAND.name}` : 'Back to sign-in',
+    label: useUser() ? i18n.t('Back to Stowshot') : i18n.t('Back to sign-in'),
     onPress: () =>
       navigation.dispatch(({ routeNames }) =>
         CommonActions.reset({

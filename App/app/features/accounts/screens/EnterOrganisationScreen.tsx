@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n, joinSentences } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
 import { selectFormerWork, signOut, useUser } from '@app/data';
@@ -21,11 +23,17 @@ export function EnterOrganisationScreen(): ReactElement {
     <AccountFrame
       title={
         options?.mayFound === false
-          ? 'Join an organisation'
-          : 'Join or create an organisation'
+          ? i18n.t('Join an organisation')
+          : i18n.t('Join or create an organisation')
       }
-      lead={`Shipments and photos belong to an organisation. You are signed in as ${user?.email}.`}
-      links={[{ label: 'Sign out', onPress: () => dispatch(signOut()) }]}
+      lead={joinSentences([
+        i18n.t('Shipments and photos belong to an organisation.'),
+        user &&
+          i18n.t('You are signed in as {person}.', { person: user.email }),
+      ])}
+      links={[
+        { label: i18n.t('Sign out'), onPress: () => dispatch(signOut()) },
+      ]}
     >
       {options?.invitations.map(invitation => (
         <InvitationOffer key={invitation.orgId} {...invitation} />
@@ -35,11 +43,17 @@ export function EnterOrganisationScreen(): ReactElement {
           key={id}
           tone="waiting"
           icon="account-remove-outline"
-          title={`You were removed from ${name}`}
+          title={i18n.t('You were removed from {organisation}', {
+            organisation: name,
+          })}
           message={
             hasFormerWork
-              ? 'If an admin restores you, your work for it is sent by itself. They cannot do that while you belong to another organisation.'
-              : 'An admin can restore you, but not while you belong to another organisation.'
+              ? i18n.t(
+                  'If an admin restores you, your work for it is sent by itself. They cannot do that while you belong to another organisation.',
+                )
+              : i18n.t(
+                  'An admin can restore you, but not while you belong to another organisation.',
+                )
           }
         />
       ))}

@@ -1,7 +1,7 @@
 import { type ReactElement, use } from 'react';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
@@ -34,17 +34,19 @@ export function InvitationScreen({
 
 function Invitation({ link }: { link: CheckedLink }): ReactElement {
   const user = useUser();
-  const name = link.invitedTo?.organisationName ?? 'the organisation';
+  const organisation = link.invitedTo?.organisationName;
   const page = {
     link,
-    title: `Join ${name}`,
+    title: organisation
+      ? i18n.t('Join {organisation}', { organisation })
+      : i18n.t('Join the organisation'),
     lead: link.invitedTo ? roleWords(link.invitedTo.role).welcome : '',
   };
 
   if (!link.hasAccount) return <NewAccountForm {...page} />;
   if (user?.email !== link.email) return <SignInAndJoin {...page} />;
   if (user.orgId === null) return <Join {...page} />;
-  return <MemberElsewhere code={link.code} organisationName={name} />;
+  return <MemberElsewhere code={link.code} organisation={organisation} />;
 }
 
 function SignInAndJoin(page: LinkPage): ReactElement {
@@ -76,25 +78,29 @@ function SignInAndJoin(page: LinkPage): ReactElement {
     // That screen exists only while nobody is signed in.
     if (!someoneElse) return navigation?.navigate('Reset', { email });
     await backend.call('requestReset', { email });
-    notify(`A link for choosing a new password is on its way to ${email}`);
+    notify(
+      i18n.t('A link for choosing a new password is on its way to {email}', {
+        email,
+      }),
+    );
   }
 
   return (
     <LinkForm
       {...page}
       form={form}
-      submitLabel="Sign in and join"
+      submitLabel={i18n.t('Sign in and join')}
       links={[
         {
-          label: 'Forgot password?',
+          label: i18n.t('Forgot password?'),
           onPress: () => void resetPassword().catch(notifyOfError),
         },
       ]}
     >
       <PasswordField
         {...form.field('password')}
-        label="Password"
-        hint="You already have an account with this address"
+        label={i18n.t('Password')}
+        hint={i18n.t('You already have an account with this address')}
       />
     </LinkForm>
   );
@@ -105,5 +111,11 @@ function Join(page: LinkPage): ReactElement {
   const form = useFieldlessForm(() =>
     dispatch(enterOrganisation({ inviteCode: page.link.code })),
   );
-  return <LinkForm {...page} form={form} submitLabel="Join" />;
+  return (
+    <LinkForm
+      {...page}
+      form={form}
+      submitLabel={i18n.t({ id: 'Join [an organisation]', message: 'Join' })}
+    />
+  );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
+import { i18n } from '@stowshot/data';
+
 import { FormField } from '@app/components/TextField';
 import type { ScreenProps } from '@app/navigation/routes';
 
@@ -34,15 +36,17 @@ export function PasteLinkScreen({
 
   return (
     <AccountFrame
-      title="Use a link"
-      lead="Copy the link from your invitation, sign-up or password reset e-mail, and paste it here."
+      title={i18n.t('Use a link')}
+      lead={i18n.t(
+        'Copy the link from your invitation, sign-up or password reset e-mail, and paste it here.',
+      )}
       links={[wayHome]}
     >
-      <AccountForm form={form} submitLabel="Continue">
+      <AccountForm form={form} submitLabel={i18n.t('Continue')}>
         <FormField
           {...ADDRESS_INPUT}
           {...form.field('link')}
-          label="Link"
+          label={i18n.t({ id: 'Link [noun]', message: 'Link' })}
           autoFocus
         />
       </AccountForm>

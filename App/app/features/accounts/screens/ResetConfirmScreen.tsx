@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { PasswordField } from '@app/components/PasswordField';
@@ -36,7 +36,7 @@ function NewPasswordForm({ link }: { link: CheckedLink }): ReactElement {
       await dispatch(
         startSession('confirmReset', { code: link.code, password }),
       );
-      notify('Password changed');
+      notify(i18n.t('Password changed'));
       // Only a change of user closes the screen by itself.
       if (user?.email === link.email) wayHome.onPress();
     },
@@ -45,12 +45,16 @@ function NewPasswordForm({ link }: { link: CheckedLink }): ReactElement {
   return (
     <LinkForm
       link={link}
-      title="Choose a new password"
-      lead="This signs you in here, and out on every other device."
+      title={i18n.t('Choose a new password')}
+      lead={i18n.t('This signs you in here, and out on every other device.')}
       form={form}
-      submitLabel="Save and sign in"
+      submitLabel={i18n.t('Save and sign in')}
     >
-      <PasswordField isNew label="New password" {...form.field('password')} />
+      <PasswordField
+        isNew
+        label={i18n.t('New password')}
+        {...form.field('password')}
+      />
     </LinkForm>
   );
 }

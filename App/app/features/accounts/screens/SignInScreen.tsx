@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { PasswordField } from '@app/components/PasswordField';
@@ -20,16 +20,21 @@ import { AccountFrame } from '../components/AccountFrame';
 import { ServerField } from '../components/ServerField';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useServerChoice } from '../hooks/useServerChoice';
-import { EMAIL_INPUT } from '../inputs';
+import { emailInput } from '../inputs';
 
 const schema = endpoints.signIn.input.extend({ serverUrl: serverUrlSchema });
 
 const ENDINGS = {
-  expired: 'Your sign-in has ended. Sign in again to go on.',
-  revoked:
-    'An admin has revoked this shared device. It has forgotten its shipments and PINs.',
-  lapsed:
-    'This device is no longer shared. An admin can set it up again with a new QR code.',
+  expired: (): string =>
+    i18n.t('Your sign-in has ended. Sign in again to go on.'),
+  revoked: (): string =>
+    i18n.t(
+      'An admin has revoked this shared device. It has forgotten its shipments and PINs.',
+    ),
+  lapsed: (): string =>
+    i18n.t(
+      'This device is no longer shared. An admin can set it up again with a new QR code.',
+    ),
 };
 
 export function SignInScreen({
@@ -57,28 +62,30 @@ export function SignInScreen({
 
   return (
     <AccountFrame
-      title="Sign in"
+      title={i18n.t('Sign in')}
       besideTitle={<DeviceLanguageButton style={styles.language} />}
       links={[
-        { label: 'Forgot password?', onPress: () => leaveFor('Reset') },
-        { label: 'Create account', onPress: () => leaveFor('SignUp') },
+        { label: i18n.t('Forgot password?'), onPress: () => leaveFor('Reset') },
+        { label: i18n.t('Create account'), onPress: () => leaveFor('SignUp') },
         {
-          label: 'Use a link from an e-mail',
+          label: i18n.t('Use a link from an e-mail'),
           onPress: () => navigation.navigate('PasteLink'),
         },
         {
-          label: 'Set up a shared device',
+          label: i18n.t('Set up a shared device'),
           onPress: () => navigation.navigate('Enrol'),
         },
       ]}
     >
-      {ending && ending !== 'requested' && <Banner message={ENDINGS[ending]} />}
+      {ending && ending !== 'requested' && (
+        <Banner message={ENDINGS[ending]()} />
+      )}
       <MissingLanguageBanner />
       <WaitingWorkBanners work={waitingWork} />
-      <AccountForm form={form} submitLabel="Sign in">
+      <AccountForm form={form} submitLabel={i18n.t('Sign in')}>
         <ServerField {...form.field('serverUrl')} />
-        <FormField {...EMAIL_INPUT} {...form.field('email')} />
-        <PasswordField label="Password" {...form.field('password')} />
+        <FormField {...emailInput()} {...form.field('email')} />
+        <PasswordField label={i18n.t('Password')} {...form.field('password')} />
       </AccountForm>
     </AccountFrame>
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { MailedLink } from '../components/MailedLink';
@@ -13,8 +15,10 @@ export function SignUpConfirmScreen({
       {link => (
         <NewAccountForm
           link={link}
-          title="Finish signing up"
-          lead="Your address is confirmed. Give your name and choose a password."
+          title={i18n.t('Finish signing up')}
+          lead={i18n.t(
+            'Your address is confirmed. Give your name and choose a password.',
+          )}
         />
       )}
     </MailedLink>

@@ -1,18 +1,38 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { countOf, lookUp, type SharedDevice, spellOut } from '@stowshot/data';
+import { i18n, lookUp, type SharedDevice, spellOut } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { useFormatTime, useSite } from '@app/data';
 
+type BadgeProps = ComponentProps<typeof Badge>;
+
 const BADGES = {
-  waiting: { label: 'Not scanned yet', tone: 'waiting', icon: 'qrcode' },
-  enrolled: { label: 'Held photos', tone: 'waiting', icon: 'clock-outline' },
-  signed_out: { label: 'Signed out' },
-  revoked: { label: 'Revoked' },
-} as const;
+  waiting: (): BadgeProps => ({
+    label: i18n.t('Not scanned yet'),
+    tone: 'waiting',
+    icon: 'qrcode',
+  }),
+  enrolled: (): BadgeProps => ({
+    label: i18n.t({
+      id: 'Held photos [a device had unsent ones]',
+      message: 'Held photos',
+    }),
+    tone: 'waiting',
+    icon: 'clock-outline',
+  }),
+  signed_out: (): BadgeProps => ({
+    label: i18n.t({
+      id: 'Signed out [a shared device]',
+      message: 'Signed out',
+    }),
+  }),
+  revoked: (): BadgeProps => ({
+    label: i18n.t({ id: 'Revoked [a shared device]', message: 'Revoked' }),
+  }),
+};
 
 interface DeviceRowProps {
   device: SharedDevice;
@@ -25,11 +45,15 @@ export function DeviceRow({
 }: DeviceRowProps): ReactElement {
   const formatTime = useFormatTime();
   const held = photosHeld
-    ? `It then held ${countOf(photosHeld, 'unsent photo')}`
-    : 'It then held no unsent photos';
+    ? i18n.t(
+        'It then held {count, plural, one {# unsent photo} other {# unsent photos}}',
+        { count: photosHeld },
+      )
+    : i18n.t('It then held no unsent photos');
   const lines = [
     useSite(siteId)?.name,
-    lastHeardAt && `Last heard from ${formatTime(lastHeardAt)}`,
+    lastHeardAt &&
+      i18n.t('Last heard from {time}', { time: formatTime(lastHeardAt) }),
     photosHeld !== null && held,
   ];
   const isInOrder = status === 'enrolled' && !photosHeld;
@@ -43,7 +67,9 @@ export function DeviceRow({
       detail={lines.filter(Boolean).join('\n')}
       badge={
         !isInOrder && (
-          <Badge {...(lookUp(BADGES, status) ?? { label: spellOut(status) })} />
+          <Badge
+            {...(lookUp(BADGES, status)?.() ?? { label: spellOut(status) })}
+          />
         )
       }
       onPress={onPress}

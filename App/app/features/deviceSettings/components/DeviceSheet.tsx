@@ -4,6 +4,7 @@ import {
   type CallInput,
   type DeviceCode,
   deviceFieldsSchema,
+  i18n,
   type SharedDevice,
 } from '@stowshot/data';
 
@@ -17,7 +18,7 @@ import { useBackend, useFormatTime, useSite, useSites } from '@app/data';
 import { SiteSheet } from '@app/features/directory/components/DirectorySheet';
 import { hasChoice } from '@app/features/directory/hasChoice';
 
-import { ABOUT_SITE, DEVICE_NAME_INPUT, revokingQuestion } from '../wording';
+import { aboutSite, deviceNameInput, revokingQuestion } from '../wording';
 
 interface DeviceSheetProps {
   device: SharedDevice;
@@ -49,7 +50,7 @@ export function DeviceSheet({
     fields: Omit<CallInput<'updateDevice'>, 'id'>,
   ): Promise<void> {
     await backend.call('updateDevice', { id, ...fields });
-    notify('Device saved');
+    notify(i18n.t('Device saved'));
   }
 
   async function renew(): Promise<void> {
@@ -64,14 +65,14 @@ export function DeviceSheet({
     if (isShared && !(await confirm(revokingQuestion(latest, formatTime))))
       return;
     await backend.call('revokeDevice', { id });
-    notify(isShared ? 'Device revoked' : 'Code withdrawn');
+    notify(isShared ? i18n.t('Device revoked') : i18n.t('Code withdrawn'));
   }
 
   if (editing === 'name')
     return (
       <FieldSheet
-        title="Rename"
-        input={DEVICE_NAME_INPUT}
+        title={i18n.t('Rename')}
+        input={deviceNameInput()}
         value={name}
         schema={deviceFieldsSchema.shape.name}
         send={typed => update({ name: typed })}
@@ -93,22 +94,25 @@ export function DeviceSheet({
           <Row
             kind="action"
             icon="qrcode"
-            label="Show a new code"
+            label={i18n.t('Show a new code')}
             onPress={() => closeFor(renew())}
           />
         )}
         <Row
           kind="action"
           icon="pencil-outline"
-          label="Rename"
+          label={i18n.t('Rename')}
           onPress={() => setEditing('name')}
         />
       </Group>
       {offersSite && (
-        <Group footer={ABOUT_SITE}>
+        <Group footer={aboutSite()}>
           <Row
-            label="Site"
-            value={site?.name ?? 'None'}
+            label={i18n.t({
+              id: 'Site [where cargo is loaded]',
+              message: 'Site',
+            })}
+            value={site?.name ?? i18n.t('None')}
             onPress={() => setEditing('site')}
           />
         </Group>
@@ -117,7 +121,11 @@ export function DeviceSheet({
         <Row
           kind="destructive"
           icon="close"
-          label={isWaiting ? 'Withdraw the code' : 'Revoke this device'}
+          label={
+            isWaiting
+              ? i18n.t('Withdraw the code')
+              : i18n.t('Revoke this device')
+          }
           onPress={() => closeFor(revoke())}
         />
       </Group>

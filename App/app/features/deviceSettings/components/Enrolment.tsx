@@ -47,7 +47,7 @@ export function Enrolment({
 
   const isEnrolled = listed?.status === 'enrolled';
   useEffect(() => {
-    if (isEnrolled) notify('The code was scanned');
+    if (isEnrolled) notify(i18n.t('The code was scanned'));
   }, [isEnrolled]);
 
   async function renew(): Promise<void> {
@@ -64,9 +64,11 @@ export function Enrolment({
       <EmptyState
         icon="check"
         tone="done"
-        title={`“${name}” is now a shared device`}
-        message="It opens on “Who is working?”, for everyone who has a PIN."
-        action={{ label: 'Done', onPress: onDone }}
+        title={i18n.t('“{name}” is now a shared device', { name })}
+        message={i18n.t(
+          'It opens on “Who is working?”, for everyone who has a PIN.',
+        )}
+        action={{ label: i18n.t('Done'), onPress: onDone }}
       />
     );
   if (hasEnded)
@@ -74,12 +76,12 @@ export function Enrolment({
       <EmptyState
         icon="clock-alert-outline"
         tone="waiting"
-        title="This code no longer works"
-        message="Make a new one when the device is at hand."
+        title={i18n.t('This code no longer works')}
+        message={i18n.t('Make a new one when the device is at hand.')}
       >
         <Button
           icon="refresh"
-          label="New code"
+          label={i18n.t('New code')}
           disabled={!online}
           busy={renewing}
           onPress={() => void renew()}
@@ -90,20 +92,26 @@ export function Enrolment({
     <>
       <Group form>
         <Text variant="callout">
-          On the device, open Stowshot and choose “Set up a shared device” on
-          the sign-in screen. Then scan this code.
+          {i18n.t(
+            'On the device, open Stowshot and choose “Set up a shared device” on the sign-in screen. Then scan this code.',
+          )}
         </Text>
         <QrCode {...qr} />
         <InlineMessage
           tone="waiting"
           icon="clock-outline"
-          message={`Waiting to be scanned. It works once, until ${formatTime(expiresAt, 'clock')}.`}
+          message={i18n.t(
+            'Waiting to be scanned. It works once, until {time}.',
+            { time: formatTime(expiresAt, 'clock') },
+          )}
         />
       </Group>
       <Group
         form
-        label="Or open this link on the device"
-        footer="The device that uses the code or the link can read your organisation’s shipments, so show them to nobody else."
+        label={i18n.t('Or open this link on the device')}
+        footer={i18n.t(
+          'The device that uses the code or the link can read your organisation’s shipments, so show them to nobody else.',
+        )}
       >
         <Text selectable mono variant="caption" color="muted">
           {url}
@@ -111,7 +119,7 @@ export function Enrolment({
         <Button
           kind="secondary"
           icon="content-copy"
-          label="Copy link"
+          label={i18n.t('Copy link')}
           onPress={() => copy({ text: url, notice: i18n.t('Link copied') })}
         />
       </Group>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
-import { type DeviceCode, deviceFieldsSchema } from '@stowshot/data';
+import { type DeviceCode, deviceFieldsSchema, i18n } from '@stowshot/data';
 
 import { useDraftForm, useDraftState } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
@@ -13,7 +13,7 @@ import { hasChoice } from '@app/features/directory/hasChoice';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { useServerForm } from '@app/hooks/useServerForm';
 
-import { ABOUT_SITE, DEVICE_NAME_INPUT } from '../wording';
+import { aboutSite, deviceNameInput } from '../wording';
 
 export function NewDeviceForm({
   onCode,
@@ -38,12 +38,22 @@ export function NewDeviceForm({
   const site = useController({ control, name: 'siteId' });
 
   return (
-    <SettingsEditor title="Add a device" saveLabel="Next" form={form}>
+    <SettingsEditor
+      title={i18n.t('Add a device')}
+      saveLabel={i18n.t({
+        id: 'Next [the next page of a form]',
+        message: 'Next',
+      })}
+      form={form}
+    >
       {editor => (
         <>
-          <Group form footer="Next, you get a code for the device to scan.">
+          <Group
+            form
+            footer={i18n.t('Next, you get a code for the device to scan.')}
+          >
             <FormField
-              {...DEVICE_NAME_INPUT}
+              {...deviceNameInput()}
               required
               autoFocus
               control={control}
@@ -52,7 +62,7 @@ export function NewDeviceForm({
             />
           </Group>
           {hasChoice(sites, site.field.value) && (
-            <Group footer={ABOUT_SITE}>
+            <Group footer={aboutSite()}>
               <SiteRow
                 value={site.field.value}
                 detail={site.fieldState.error?.message}

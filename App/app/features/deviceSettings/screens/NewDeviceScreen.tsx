@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DeviceCode } from '@stowshot/data';
+import { type DeviceCode, i18n } from '@stowshot/data';
 
 import { useDraftState } from '@app/components/Editor';
 import { Screen } from '@app/components/Screen';
@@ -28,7 +28,7 @@ export function NewDeviceScreen({
           />
         </Screen>
       ) : (
-        <WhenLoaded title="Add a device">
+        <WhenLoaded title={i18n.t('Add a device')}>
           {() => <NewDeviceForm onCode={setCode} />}
         </WhenLoaded>
       )}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, type DeviceCode } from '@stowshot/data';
+import { type DeviceCode, i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState, FetchState } from '@app/components/EmptyState';
@@ -46,17 +46,21 @@ export function SharedDevicesScreen({
       problem={problem}
       refresh={refresh}
       outage={outage}
-      duringOutage="Shared devices can be managed once the server can be reached."
+      duringOutage={i18n.t(
+        'Shared devices can be managed once the server can be reached.',
+      )}
     >
       <EmptyState
         icon="cellphone"
-        title="No shared devices yet"
-        message="On a shared handheld, people tap their name and give a PIN, so each photo names who took it. They need no e-mail address."
-        action={{ ...add, label: 'Add a device' }}
+        title={i18n.t('No shared devices yet')}
+        message={i18n.t(
+          'On a shared handheld, people tap their name and give a PIN, so each photo names who took it. They need no e-mail address.',
+        )}
+        action={{ ...add, label: i18n.t('Add a device') }}
       >
         <Button
           kind="plain"
-          label="Add people without e-mail"
+          label={i18n.t('Add people without e-mail')}
           onPress={() => navigation.navigate('AddPeople')}
         />
       </EmptyState>
@@ -66,7 +70,11 @@ export function SharedDevicesScreen({
     <>
       <OfflineNote />
       {present.length > 0 && (
-        <Group label={countOf(present.length, 'device')}>
+        <Group
+          label={i18n.t('{count, plural, one {# device} other {# devices}}', {
+            count: present.length,
+          })}
+        >
           {present.map(device => (
             <DeviceRow
               key={device.id}
@@ -76,13 +84,19 @@ export function SharedDevicesScreen({
           ))}
         </Group>
       )}
-      <Group footer="Everyone who has a PIN can work on every shared device. In Users, you can also give one to a colleague who has e-mail.">
+      <Group
+        footer={i18n.t(
+          'Everyone who has a PIN can work on every shared device. In Users, you can also give one to a colleague who has e-mail.',
+        )}
+      >
         <AddPeopleRow />
       </Group>
       {ended.length > 0 && (
         <Group
-          label="No longer shared"
-          footer="Unsent work stays on such a device until an admin signs in there to send or save it."
+          label={i18n.t('No longer shared')}
+          footer={i18n.t(
+            'Unsent work stays on such a device until an admin signs in there to send or save it.',
+          )}
         >
           {ended.map(device => (
             <DeviceRow key={device.id} device={device} />
@@ -95,15 +109,15 @@ export function SharedDevicesScreen({
   return (
     <SettingsPage name="SharedDevices">
       <Screen
-        title="Shared devices"
+        title={i18n.t('Shared devices')}
         back={!onDesk}
         onRefresh={refresh}
         actions={
           devices.length > 0 && (
             <Button
               {...add}
-              label="Add"
-              accessibilityLabel="Add a device"
+              label={i18n.t('Add')}
+              accessibilityLabel={i18n.t('Add a device')}
               disabled={!online}
             />
           )

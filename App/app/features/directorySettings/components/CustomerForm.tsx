@@ -3,14 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { v7 as newId } from 'uuid';
 
-import { type Customer, customerFieldsSchema } from '@stowshot/data';
+import { type Customer, customerFieldsSchema, i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row, SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend } from '@app/data';
-import { EMAIL_INPUT } from '@app/features/accounts/inputs';
-import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
+import { emailInput } from '@app/features/accounts/inputs';
+import {
+  CrossingSheet,
+  type FieldWording,
+} from '@app/features/settings/components/CrossingSheet';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
 
@@ -23,10 +26,10 @@ const schema = customerFieldsSchema
   .pick({ name: true, mailOnSubmit: true })
   .extend({ contacts: contactsSchema });
 
-const WORDING = {
-  name: { label: 'Customer name' },
-  contacts: { label: 'Contacts', show: (all: string[]) => all.join('\n') },
-};
+const wording = (): FieldWording<Pick<Customer, 'name' | 'contacts'>> => ({
+  name: { label: i18n.t('Customer name') },
+  contacts: { label: i18n.t('Contacts'), show: all => all.join('\n') },
+});
 
 /** Edits a customer or, given none, adds one. */
 export function CustomerForm({
@@ -44,7 +47,7 @@ export function CustomerForm({
     record: customer,
     update: edit => backend.call('updateCustomer', { id, ...edit }),
     create: values => backend.call('createCustomer', { id, ...values }),
-    notice: 'Customer saved',
+    notice: i18n.t('Customer saved'),
   });
   const { control } = form;
   const typed = useWatch({ control, name: 'contacts' });
@@ -53,15 +56,17 @@ export function CustomerForm({
 
   function aboutMailing(): string {
     if (customer?.archived)
-      return 'Nobody is mailed while this customer is archived.';
+      return i18n.t('Nobody is mailed while this customer is archived.');
     if (mailing.value && !typed.trim())
-      return 'Nobody is mailed until you add a contact.';
-    return 'Each contact gets their own link to every shipment that is submitted from now on, once its last photo has arrived.';
+      return i18n.t('Nobody is mailed until you add a contact.');
+    return i18n.t(
+      'Each contact gets their own link to every shipment that is submitted from now on, once its last photo has arrived.',
+    );
   }
 
   return (
     <SettingsEditor
-      title={customer ? 'Edit customer' : 'New customer'}
+      title={customer ? i18n.t('Edit customer') : i18n.t('New customer')}
       form={form}
     >
       {editor => (
@@ -70,7 +75,7 @@ export function CustomerForm({
             <FormField
               control={control}
               name="name"
-              label="Customer name"
+              label={i18n.t('Customer name')}
               required
               autoFocus={!customer}
               autoCapitalize="words"
@@ -78,11 +83,13 @@ export function CustomerForm({
               onSubmitEditing={() => form.setFocus('contacts')}
             />
             <FormField
-              {...EMAIL_INPUT}
+              {...emailInput()}
               control={control}
               name="contacts"
-              label="Contacts"
-              hint="E-mail addresses, one on each line. You can paste them from a mail or a spreadsheet."
+              label={i18n.t('Contacts')}
+              hint={i18n.t(
+                'E-mail addresses, one on each line. You can paste them from a mail or a spreadsheet.',
+              )}
               autoComplete="off"
               multiline
               numberOfLines={Math.max(3, typed.split('\n').length)}
@@ -90,7 +97,7 @@ export function CustomerForm({
           </Group>
           <Group footer={aboutMailing()}>
             <SwitchRow
-              label="Mail on Submit"
+              label={i18n.t('Mail on Submit')}
               value={!!mailing.value}
               onChange={mailing.onChange}
             />
@@ -98,21 +105,23 @@ export function CustomerForm({
           {customer && (
             <>
               <EntryPeople
-                label="Viewers"
-                footer="They sign in, and see only this customer’s submitted and closed shipments."
+                label={i18n.t('Viewers')}
+                footer={i18n.t(
+                  'They sign in, and see only this customer’s submitted and closed shipments.',
+                )}
                 people={viewers}
               >
                 <Row
                   kind="action"
                   icon="account-plus-outline"
-                  label="Invite a viewer"
+                  label={i18n.t('Invite a viewer')}
                   onPress={() =>
                     navigation.navigate('InviteUser', { customerId: id })
                   }
                 />
               </EntryPeople>
               <EntryActions
-                kind="Customer"
+                kind="customer"
                 entry={customer}
                 hasNobody={viewers.hasNobody}
                 editor={editor}
@@ -121,7 +130,7 @@ export function CustomerForm({
           )}
           <CrossingSheet
             question={question}
-            wording={WORDING}
+            wording={wording()}
             onSave={editor.save}
           />
         </>

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -12,8 +14,6 @@ import {
 } from '@app/data';
 import { describeLayout } from '@app/features/reports/describe';
 
-const LABEL = 'Report for customers';
-
 /** The one template whose reports customers get. A choice is saved at once. */
 export function CustomerTemplateGroup(): ReactElement {
   const backend = useBackend();
@@ -22,10 +22,11 @@ export function CustomerTemplateGroup(): ReactElement {
   const chosenId = useOrganisation()?.customerTemplateId;
   const chosen = templates.find(({ id }) => id === chosenId);
   const [choosing, setChoosing] = useState(false);
+  const label = i18n.t('Report for customers');
 
   async function choose(customerTemplateId: string | null): Promise<void> {
     await backend.call('updateOrganisation', { customerTemplateId });
-    notify('Report for customers saved');
+    notify(i18n.t('Report for customers saved'));
   }
 
   return (
@@ -33,26 +34,30 @@ export function CustomerTemplateGroup(): ReactElement {
       <Group
         footer={
           chosen
-            ? 'Customers get the current reports of this template, and no others.'
-            : 'Customers get no reports until you choose one of your report templates.'
+            ? i18n.t(
+                'Customers get the current reports of this template, and no others.',
+              )
+            : i18n.t(
+                'Customers get no reports until you choose one of your report templates.',
+              )
         }
       >
         <Row
-          label={LABEL}
-          value={chosen?.name ?? 'None'}
+          label={label}
+          value={chosen?.name ?? i18n.t('None')}
           disabled={!online}
           onPress={() => setChoosing(true)}
         />
       </Group>
       <ChoiceSheet
         visible={choosing}
-        title={LABEL}
+        title={label}
         value={chosen?.id ?? null}
         choices={[
           {
             value: null,
-            label: 'None',
-            detail: 'They see only photos and tags',
+            label: i18n.t('None'),
+            detail: i18n.t('They see only photos and tags'),
           },
           ...templates.map(template => ({
             value: template.id,

@@ -5,7 +5,7 @@ import {
   useState,
 } from 'react';
 
-import { isFoundIn, type NamedChoice } from '@stowshot/data';
+import { i18n, isFoundIn, type NamedChoice } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -21,8 +21,13 @@ import { useWidthClass } from '@app/hooks/useWidthClass';
 
 const ROWS_AT_ONCE = 100;
 
+export type EntryListWords = Record<
+  'title' | 'add' | 'search' | 'none' | 'about',
+  string
+>;
+
 interface EntryListProps<Entry> {
-  words: Record<'title' | 'add' | 'search' | 'none' | 'about', string>;
+  words: EntryListWords;
   icon: IconName;
   entries: Entry[];
   describe: (
@@ -50,7 +55,7 @@ export function EntryList<Entry extends NamedChoice>({
   const found = entries.filter(({ name }) => isFoundIn([name], query));
   const search = {
     label: words.search,
-    placeholder: 'Name',
+    placeholder: i18n.t('Name'),
     value: query,
     onChange: setQuery,
   };
@@ -60,7 +65,16 @@ export function EntryList<Entry extends NamedChoice>({
     const rows = found.filter(entry => entry.archived === archived);
     if (rows.length === 0) return null;
     return (
-      <Group {...(archived ? { label: 'Archived' } : { footer: words.about })}>
+      <Group
+        {...(archived
+          ? {
+              label: i18n.t({
+                id: 'Archived [a list of customers or sites]',
+                message: 'Archived',
+              }),
+            }
+          : { footer: words.about })}
+      >
         {rows.slice(0, most).map(entry => (
           <Row
             key={entry.id}
@@ -72,7 +86,7 @@ export function EntryList<Entry extends NamedChoice>({
         {rows.length > most && (
           <Row
             kind="action"
-            label="Show more"
+            label={i18n.t('Show more')}
             onPress={() => setMost(most + ROWS_AT_ONCE)}
           />
         )}
@@ -94,8 +108,8 @@ export function EntryList<Entry extends NamedChoice>({
       return (
         <EmptyState
           icon="magnify"
-          title="Nothing matches"
-          message="Try part of the name."
+          title={i18n.t('Nothing matches')}
+          message={i18n.t('Try part of the name.')}
         />
       );
     return (
@@ -118,7 +132,10 @@ export function EntryList<Entry extends NamedChoice>({
             entries.length > 0 && (
               <Button
                 {...add}
-                label="New"
+                label={i18n.t({
+                  id: 'New [adds a customer or site]',
+                  message: 'New',
+                })}
                 accessibilityLabel={words.add}
                 disabled={!online}
               />

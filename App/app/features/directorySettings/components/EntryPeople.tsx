@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { InvitationRow } from '@app/features/users/components/InvitationRow';
@@ -24,7 +26,7 @@ export function EntryPeople({
   if (members.length + invitations.length === 0 && !children) return null;
   return (
     <Group {...group}>
-      {loading && <Row disabled label="Loading…" />}
+      {loading && <Row disabled label={i18n.t('Loading…')} />}
       {problem && <Row disabled label={problem.detail} />}
       {members.map(member => (
         <MemberRow key={member.id} member={member} />

@@ -8,7 +8,10 @@ import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useOrganisation, useServerData } from '@app/data';
-import { CrossingSheet } from '@app/features/settings/components/CrossingSheet';
+import {
+  CrossingSheet,
+  type FieldWording,
+} from '@app/features/settings/components/CrossingSheet';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { TimeZoneGroup } from '@app/features/settings/components/TimeZoneGroup';
 import { useRecordForm } from '@app/features/settings/hooks/useRecordForm';
@@ -22,10 +25,10 @@ const schema = siteFieldsSchema
   .pick({ name: true })
   .extend({ timeZone: siteSchema.shape.timeZone });
 
-const WORDING = {
-  name: { label: 'Site name' },
-  timeZone: { label: 'Time zone' },
-};
+const wording = (): FieldWording<Pick<Site, 'name' | 'timeZone'>> => ({
+  name: { label: i18n.t('Site name') },
+  timeZone: { label: i18n.t('Time zone') },
+});
 
 /** Edits a site or, given none, adds one. */
 export function SiteForm({ site }: { site?: Site }): ReactElement {
@@ -39,7 +42,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
     record: site,
     update: edit => backend.call('updateSite', { id, ...edit }),
     create: values => backend.call('createSite', { id, ...values }),
-    notice: 'Site saved',
+    notice: i18n.t('Site saved'),
   });
   const { control } = form;
   const zone = useController({ control, name: 'timeZone' });
@@ -50,14 +53,17 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
   ).data?.items.filter(({ siteId, endedAt }) => siteId === id && !endedAt);
 
   return (
-    <SettingsEditor title={site ? 'Edit site' : 'New site'} form={form}>
+    <SettingsEditor
+      title={site ? i18n.t('Edit site') : i18n.t('New site')}
+      form={form}
+    >
       {editor => (
         <>
           <Group form>
             <FormField
               control={control}
               name="name"
-              label="Site name"
+              label={i18n.t('Site name')}
               required
               autoFocus={!site}
               autoCapitalize="words"
@@ -68,11 +74,18 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
             value={zone.field.value}
             error={zone.fieldState.error?.message}
             onChange={zone.field.onChange}
-            footer="This site’s shipments use this zone for their times and reports, wherever the reader is."
+            footer={i18n.t(
+              'This site’s shipments use this zone for their times and reports, wherever the reader is.',
+            )}
           />
           <EntryPeople
-            label="At home here"
-            footer="People choose their home site in Profile, or you can in Users."
+            label={i18n.t({
+              id: 'At home here [people whose home site this is]',
+              message: 'At home here',
+            })}
+            footer={i18n.t(
+              'People choose their home site in Profile, or you can in Users.',
+            )}
             people={people}
           />
           {!!devices?.length && (
@@ -89,7 +102,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
           )}
           {site && (
             <EntryActions
-              kind="Site"
+              kind="site"
               entry={site}
               hasNobody={people.hasNobody && devices?.length === 0}
               editor={editor}
@@ -97,7 +110,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
           )}
           <CrossingSheet
             question={question}
-            wording={WORDING}
+            wording={wording()}
             onSave={editor.save}
           />
         </>

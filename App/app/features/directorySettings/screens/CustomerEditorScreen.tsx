@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { useCustomers } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { WithRecord } from '@app/features/settings/components/WithRecord';
@@ -14,8 +16,8 @@ export function CustomerEditorScreen({
   return (
     <SettingsPage name="Customers">
       <WithRecord
-        title="Customer"
-        notFound="Customer not found"
+        title={i18n.t('Customer')}
+        notFound={i18n.t('Customer not found')}
         id={route.params.customerId}
         records={customers}
       >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { useCustomers } from '@app/data';
@@ -8,16 +8,17 @@ import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { CustomerTemplateGroup } from '../components/CustomerTemplateGroup';
-import { EntryList } from '../components/EntryList';
+import { EntryList, type EntryListWords } from '../components/EntryList';
 
-const WORDS = {
-  title: 'Customers',
-  add: 'New customer',
-  search: 'Search customers',
-  none: 'No customers yet',
-  about:
+const words = (): EntryListWords => ({
+  title: i18n.t('Customers'),
+  add: i18n.t('New customer'),
+  search: i18n.t('Search customers'),
+  none: i18n.t('No customers yet'),
+  about: i18n.t(
     'A shipment can belong to a customer, who can be mailed its photos, or sign in to see only their own.',
-};
+  ),
+});
 
 export function CustomersScreen({
   navigation,
@@ -26,16 +27,18 @@ export function CustomersScreen({
   return (
     <SettingsPage name="Customers">
       <EntryList
-        words={WORDS}
+        words={words()}
         icon="briefcase-outline"
         entries={customers}
         describe={({ contacts, mailOnSubmit, archived }) => ({
           detail:
             contacts.length > 0
-              ? countOf(contacts.length, 'contact')
-              : 'No contacts',
+              ? i18n.t('{count, plural, one {# contact} other {# contacts}}', {
+                  count: contacts.length,
+                })
+              : i18n.t('No contacts'),
           badge: mailOnSubmit && !archived && (
-            <Badge tone="accent" label="Mail on Submit" />
+            <Badge tone="accent" label={i18n.t('Mail on Submit')} />
           ),
         })}
         onOpen={customerId =>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { useSites } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { WithRecord } from '@app/features/settings/components/WithRecord';
@@ -14,8 +16,8 @@ export function SiteEditorScreen({
   return (
     <SettingsPage name="Sites">
       <WithRecord
-        title="Site"
-        notFound="Site not found"
+        title={i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' })}
+        notFound={i18n.t('Site not found')}
         id={route.params.siteId}
         records={sites}
       >

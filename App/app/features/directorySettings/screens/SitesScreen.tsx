@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { zoneLabel } from '@stowshot/data';
+import { i18n, zoneLabel } from '@stowshot/data';
 
 import { useSites } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import type { ScreenProps } from '@app/navigation/routes';
 
-import { EntryList } from '../components/EntryList';
+import { EntryList, type EntryListWords } from '../components/EntryList';
 
-const WORDS = {
-  title: 'Sites',
-  add: 'New site',
-  search: 'Search sites',
-  none: 'No sites yet',
-  about:
+const words = (): EntryListWords => ({
+  title: i18n.t('Sites'),
+  add: i18n.t('New site'),
+  search: i18n.t('Search sites'),
+  none: i18n.t('No sites yet'),
+  about: i18n.t(
     'A site is a warehouse or yard with its own time zone. People can have one as their home, and still see the others.',
-};
+  ),
+});
 
 export function SitesScreen({
   navigation,
@@ -24,7 +25,7 @@ export function SitesScreen({
   return (
     <SettingsPage name="Sites">
       <EntryList
-        words={WORDS}
+        words={words()}
         icon="warehouse"
         entries={sites}
         describe={({ timeZone }) => ({ detail: zoneLabel(timeZone) })}

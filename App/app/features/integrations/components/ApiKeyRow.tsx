@@ -24,7 +24,13 @@ export function ApiKeyRow({ apiKey, onPress }: ApiKeyRowProps): ReactElement {
       }
       label={name}
       detail={`${rightsOf(apiKey)} · …${lastFour}\n${lastUseOf(apiKey, formatTime)}`}
-      badge={revokedAt && <Badge label={i18n.t('Revoked')} />}
+      badge={
+        revokedAt && (
+          <Badge
+            label={i18n.t({ id: 'Revoked [an API key]', message: 'Revoked' })}
+          />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -50,8 +50,14 @@ export function ApiKeySheet({
       >
         <Row label={i18n.t('Rights')} value={rightsOf(apiKey)} />
         <Row label={i18n.t('Last characters')} value={lastFour} />
-        <Row label={i18n.t('Made by')} value={nameOf(createdBy)} />
-        <Row label={i18n.t('Made on')} value={formatTime(createdAt)} />
+        <Row
+          label={i18n.t({ id: 'Made by [a name follows]', message: 'Made by' })}
+          value={nameOf(createdBy)}
+        />
+        <Row
+          label={i18n.t({ id: 'Made on [a date follows]', message: 'Made on' })}
+          value={formatTime(createdAt)}
+        />
       </Group>
       {!revokedAt && (
         <Group>

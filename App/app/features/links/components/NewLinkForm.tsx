@@ -19,7 +19,7 @@ import { Text } from '@app/components/Text';
 import { FormField } from '@app/components/TextField';
 import { perform, useBackend } from '@app/data';
 import { useDevice } from '@app/device';
-import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { emailInput } from '@app/features/accounts/inputs';
 import { useServerForm } from '@app/hooks/useServerForm';
 import { useStoreDispatch } from '@app/redux';
 
@@ -92,7 +92,7 @@ export function NewLinkForm({
       }
     >
       <FormField
-        {...EMAIL_INPUT}
+        {...emailInput()}
         autoComplete="off"
         control={control}
         name="email"

@@ -140,7 +140,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
 
   return (
     <PreviewEditor
-      noun="Step"
+      kind="step"
       savedName={step?.name}
       form={form}
       preview={<FormPreview stepName={name} items={items} />}

@@ -163,7 +163,7 @@ export function TemplateForm({
 
   return (
     <PreviewEditor
-      noun="Template"
+      kind="template"
       savedName={template?.name}
       form={form}
       preview={

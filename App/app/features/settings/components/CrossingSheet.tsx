@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Sides, spellOut } from '@stowshot/data';
+import { i18n, type Sides, spellOut } from '@stowshot/data';
 
 import { BothValues } from '@app/components/BothValues';
 import { Button } from '@app/components/Button';
@@ -41,18 +41,18 @@ export function CrossingSheet({
   return (
     <Sheet
       visible={crossed.length > 0}
-      title="Changed while you were editing"
+      title={i18n.t('Changed while you were editing')}
       onClose={dismiss}
       footer={
         <View style={styles.answers}>
           <Button
             kind="secondary"
-            label="Keep theirs"
+            label={i18n.t('Keep theirs')}
             onPress={() => saveWith('theirs')}
             style={styles.answer}
           />
           <Button
-            label="Use mine"
+            label={i18n.t('Use mine')}
             onPress={() => saveWith('mine')}
             style={styles.answer}
           />
@@ -61,7 +61,9 @@ export function CrossingSheet({
     >
       <Group
         form
-        footer="Either way, all other changes are kept, both yours and theirs."
+        footer={i18n.t(
+          'Either way, all other changes are kept, both yours and theirs.',
+        )}
       >
         {crossed.map(({ field, byName, theirs, mine }) => {
           const { label = spellOut(field), show = String } =
@@ -71,8 +73,24 @@ export function CrossingSheet({
               key={field}
               label={label}
               byName={byName}
-              theirs={<Text selectable>{show(theirs) || 'Empty'}</Text>}
-              mine={<Text selectable>{show(mine) || 'Empty'}</Text>}
+              theirs={
+                <Text selectable>
+                  {show(theirs) ||
+                    i18n.t({
+                      id: 'Empty [a field without a value]',
+                      message: 'Empty',
+                    })}
+                </Text>
+              }
+              mine={
+                <Text selectable>
+                  {show(mine) ||
+                    i18n.t({
+                      id: 'Empty [a field without a value]',
+                      message: 'Empty',
+                    })}
+                </Text>
+              }
             />
           );
         })}

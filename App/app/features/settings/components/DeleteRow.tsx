@@ -1,12 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { useConfirm } from '@app/components/Confirm';
 import type { EditorControls } from '@app/components/Editor';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
 import { useOnline } from '@app/data';
+
+type DeletionWords = Record<'label' | 'notice', string>;
+
+const WORDS = {
+  customer: (): DeletionWords => ({
+    label: i18n.t('Delete customer'),
+    notice: i18n.t('Customer deleted'),
+  }),
+  site: (): DeletionWords => ({
+    label: i18n.t('Delete site'),
+    notice: i18n.t('Site deleted'),
+  }),
+  step: (): DeletionWords => ({
+    label: i18n.t('Delete step'),
+    notice: i18n.t('Step deleted'),
+  }),
+  template: (): DeletionWords => ({
+    label: i18n.t('Delete template'),
+    notice: i18n.t('Template deleted'),
+  }),
+};
 
 export interface Deletion {
   /** What deleting does, and what it leaves. */
@@ -15,15 +38,14 @@ export interface Deletion {
 }
 
 interface DeleteRowProps extends Deletion {
-  /** What kind of thing it is, with a capital. */
-  noun: string;
+  kind: keyof typeof WORDS;
   name: string;
   editor: EditorControls;
 }
 
 /** Asks, deletes what is being edited, and leaves its editor. */
 export function DeleteRow({
-  noun,
+  kind,
   name,
   message,
   send,
@@ -32,17 +54,18 @@ export function DeleteRow({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const online = useOnline();
+  const { label, notice } = WORDS[kind]();
 
   async function askAndDelete(): Promise<void> {
     const confirmed = await confirm({
-      title: `Delete “${name}”?`,
+      title: i18n.t('Delete “{name}”?', { name }),
       message,
-      confirmLabel: 'Delete',
+      confirmLabel: i18n.t('Delete'),
       destructive: true,
     });
     if (!confirmed) return;
     await send();
-    notify(`${noun} deleted`);
+    notify(notice);
     await editor.withoutAsking(() => navigation.goBack());
   }
 
@@ -51,7 +74,7 @@ export function DeleteRow({
       <Row
         kind="destructive"
         icon="trash-can-outline"
-        label={`Delete ${noun.toLowerCase()}`}
+        label={label}
         disabled={!online}
         onPress={() => void askAndDelete().catch(notifyOfError)}
       />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { notifyOfError } from '@app/components/Notice';
 import { Row } from '@app/components/Row';
@@ -20,13 +22,15 @@ export function LeaveGroup(): ReactElement | null {
     <Group
       footer={
         obstacle ??
-        'To join another organisation, leave this one. You can do so while it has no shipments and no other members.'
+        i18n.t(
+          'To join another organisation, leave this one. You can do so while it has no shipments and no other members.',
+        )
       }
     >
       <Row
         kind="destructive"
         icon="logout"
-        label="Leave organisation"
+        label={i18n.t('Leave organisation')}
         disabled={!online || !!obstacle}
         onPress={() => void leave().catch(notifyOfError)}
       />

@@ -1,7 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { logoUrl } from '@stowshot/data';
+import { i18n, logoUrl } from '@stowshot/data';
 
 import { Image } from '@app/components/Image';
 import { useFileLocator, useImageAttempt } from '@app/data';
@@ -26,7 +26,7 @@ export function Logo({
   return (
     <View style={style}>
       <Image
-        accessibilityLabel="Your logo"
+        accessibilityLabel={i18n.t('Your logo')}
         {...image}
         resizeMode="contain"
         style={{ width: 3 * height, height }}

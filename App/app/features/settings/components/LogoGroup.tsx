@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -29,7 +31,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
     try {
       const image = await photoFiles.forUpload(picture);
       await backend.call('setLogo', { image });
-      notify('Logo saved');
+      notify(i18n.t('Logo saved'));
     } finally {
       photoFiles.release(picture);
       setUploading(false);
@@ -38,15 +40,15 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
 
   async function remove(): Promise<void> {
     const confirmed = await confirm({
-      title: 'Remove the logo?',
-      message: 'Reports that were generated earlier keep it.',
-      confirmLabel: 'Remove',
+      title: i18n.t('Remove the logo?'),
+      message: i18n.t('Reports that were generated earlier keep it.'),
+      confirmLabel: i18n.t('Remove'),
       destructive: true,
     });
     if (!confirmed) return;
     setRefusal(undefined);
     await backend.call('removeLogo', {});
-    notify('Logo removed');
+    notify(i18n.t('Logo removed'));
   }
 
   const gallery = useGallery({
@@ -57,13 +59,15 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
       if (picture) upload(picture).catch(fail);
     },
   });
-  const offer = logoId ? 'Replace logo' : 'Upload a logo';
+  const offer = logoId ? i18n.t('Replace logo') : i18n.t('Upload a logo');
 
   return (
     <>
       <Group
-        label="Logo"
-        footer="A JPEG, PNG, WebP or HEIC. It is saved at once, and appears on new reports and shared links."
+        label={i18n.t('Logo')}
+        footer={i18n.t(
+          'A JPEG, PNG, WebP or HEIC. It is saved at once, and appears on new reports and shared links.',
+        )}
       >
         {!!logoId && (
           <Logo
@@ -73,11 +77,11 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
             fallback={
               <Row
                 icon="image-off-outline"
-                label="Your logo is saved"
+                label={i18n.t('Your logo is saved')}
                 detail={
                   online
-                    ? 'It cannot be shown just now'
-                    : 'It will show once the server can be reached'
+                    ? i18n.t('It cannot be shown just now')
+                    : i18n.t('It will show once the server can be reached')
                 }
               />
             }
@@ -86,7 +90,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
         <Row
           kind="action"
           icon="image-outline"
-          label={uploading ? 'Uploading…' : offer}
+          label={uploading ? i18n.t('Uploading…') : offer}
           disabled={!online}
           onPress={() => uploading || gallery.open()}
         />
@@ -94,7 +98,7 @@ export function LogoGroup({ logoId }: { logoId: string | null }): ReactElement {
           <Row
             kind="destructive"
             icon="trash-can-outline"
-            label="Remove logo"
+            label={i18n.t('Remove logo')}
             disabled={!online || uploading}
             onPress={() => void remove().catch(fail)}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { zoneLabel } from '@stowshot/data';
+import { i18n, zoneLabel } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -23,14 +23,16 @@ export function Overview(): ReactElement | null {
 
   const { name, timeZone, logoId } = organisation;
   return (
-    <Screen title="Overview" textOnly>
+    <Screen title={i18n.t('Overview')} textOnly>
       <Group>
         <Row
           label={name}
           detail={
             hasSites
-              ? 'Times are shown in the zone of each shipment’s site'
-              : `Times are shown in ${zoneLabel(timeZone)}`
+              ? i18n.t('Times are shown in the zone of each shipment’s site')
+              : i18n.t('Times are shown in {timeZone}', {
+                  timeZone: zoneLabel(timeZone),
+                })
           }
           trailing={
             !!logoId && (

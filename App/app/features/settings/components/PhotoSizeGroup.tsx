@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { type Organisation, spellOut } from '@stowshot/data';
+import { i18n, type Organisation, spellOut } from '@stowshot/data';
 
 import { type Choice, ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
@@ -8,17 +8,16 @@ import { Row } from '@app/components/Row';
 
 type Size = Organisation['photoSize'];
 
-const LABEL = 'Photo size';
-const CHOICES: Choice<Size>[] = [
+const sizes = (): Choice<Size>[] => [
   {
     value: 'standard',
-    label: 'Standard',
-    detail: 'About 2,560 pixels and 1 MB. Quick to send.',
+    label: i18n.t({ id: 'Standard [a photo size]', message: 'Standard' }),
+    detail: i18n.t('About 2,560 pixels and 1 MB. Quick to send.'),
   },
   {
     value: 'full',
-    label: 'Full',
-    detail: 'The finest detail, often 4 MB. Slow on a weak signal.',
+    label: i18n.t({ id: 'Full [a photo size]', message: 'Full' }),
+    detail: i18n.t('The finest detail, often 4 MB. Slow on a weak signal.'),
   },
 ];
 
@@ -32,21 +31,27 @@ export function PhotoSizeGroup({
   onChange,
 }: PhotoSizeGroupProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const chosen = CHOICES.find(choice => choice.value === value);
+  const label = i18n.t('Photo size');
+  const choices = sizes();
+  const chosen = choices.find(choice => choice.value === value);
 
   return (
     <>
-      <Group footer="Applies to new camera photos. Files from the gallery are always kept as they are.">
+      <Group
+        footer={i18n.t(
+          'Applies to new camera photos. Files from the gallery are always kept as they are.',
+        )}
+      >
         <Row
-          label={LABEL}
+          label={label}
           value={chosen?.label ?? spellOut(value)}
           onPress={() => setChoosing(true)}
         />
       </Group>
       <ChoiceSheet
         visible={choosing}
-        title={LABEL}
-        choices={CHOICES}
+        title={label}
+        choices={choices}
         value={value}
         onChoose={onChange}
         onClose={() => setChoosing(false)}

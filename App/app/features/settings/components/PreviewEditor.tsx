@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Scroller } from '@app/components/Scroller';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { size, space } from '@app/theme';
@@ -8,11 +10,22 @@ import { size, space } from '@app/theme';
 import { DeleteRow, type Deletion } from './DeleteRow';
 import { SettingsEditor } from './SettingsEditor';
 
+const TITLES = {
+  step: {
+    saved: (): string => i18n.t('Edit step'),
+    unsaved: (): string => i18n.t('New step'),
+  },
+  template: {
+    saved: (): string => i18n.t('Edit template'),
+    unsaved: (): string => i18n.t('New template'),
+  },
+};
+
 interface PreviewEditorProps extends Pick<
   ComponentProps<typeof SettingsEditor>,
   'form' | 'children'
 > {
-  noun: string;
+  kind: keyof typeof TITLES;
   /** Undefined for a new one. */
   savedName: string | undefined;
   preview: ReactNode;
@@ -21,7 +34,7 @@ interface PreviewEditorProps extends Pick<
 
 /** An editor whose effect stays in view beside its form. On a phone the preview follows the form. */
 export function PreviewEditor({
-  noun,
+  kind,
   savedName,
   preview,
   deletion,
@@ -31,7 +44,7 @@ export function PreviewEditor({
   const sideBySide = useWidthClass() !== 'phone';
   return (
     <SettingsEditor
-      title={`${savedName ? 'Edit' : 'New'} ${noun.toLowerCase()}`}
+      title={TITLES[kind][savedName ? 'saved' : 'unsaved']()}
       width="wide"
       scroll={false}
       {...props}
@@ -44,7 +57,7 @@ export function PreviewEditor({
             {!!savedName && deletion && (
               <DeleteRow
                 {...deletion}
-                noun={noun}
+                kind={kind}
                 name={savedName}
                 editor={editor}
               />

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { useConfirm } from '@app/components/Confirm';
 import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
@@ -9,8 +11,9 @@ import { useStoreDispatch } from '@app/redux';
 import { WaitingWorkSheet } from './WaitingWorkSheet';
 
 const OUTAGE_TITLES = {
-  offline: 'Sign out while offline?',
-  serverDown: 'Sign out while the server is not answering?',
+  offline: (): string => i18n.t('Sign out while offline?'),
+  serverDown: (): string =>
+    i18n.t('Sign out while the server is not answering?'),
 };
 
 export function SignOutRow(): ReactElement {
@@ -25,10 +28,11 @@ export function SignOutRow(): ReactElement {
     const sure =
       reach === 'online' ||
       (await confirm({
-        title: OUTAGE_TITLES[reach],
-        message:
+        title: OUTAGE_TITLES[reach](),
+        message: i18n.t(
           'Nobody can sign in on this device until it reaches the server again.',
-        confirmLabel: 'Sign out',
+        ),
+        confirmLabel: i18n.t('Sign out'),
       }));
     if (sure) dispatch(signOut());
   }
@@ -38,7 +42,7 @@ export function SignOutRow(): ReactElement {
       <Row
         kind="destructive"
         leading={<IconTile name="logout" color="wrong" />}
-        label="Sign out"
+        label={i18n.t('Sign out')}
         onPress={() => void leave()}
       />
       {asking && <WaitingWorkSheet onClose={() => setAsking(false)} />}

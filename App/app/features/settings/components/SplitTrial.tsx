@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { LIMITS, splitCode } from '@stowshot/data';
+import { i18n, LIMITS, splitCode } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
@@ -21,26 +21,42 @@ export function SplitTrial({
   const parts = splitLength ? splitCode(code, splitLength) : [];
 
   return (
-    <Group form label="Try it">
+    <Group form label={i18n.t({ id: 'Try it [a heading]', message: 'Try it' })}>
       <TextField
-        label="Text of a code"
+        label={i18n.t('Text of a code')}
         value={code}
         onChangeText={setCode}
         maxLength={LIMITS.tagValueLength}
-        warning={splitLength ? null : 'Give a valid length to see the parts'}
+        warning={
+          splitLength ? null : i18n.t('Give a valid length to see the parts')
+        }
         autoCapitalize="none"
         mono
         multiline
       />
       {parts.length > 0 && (
-        <View role="list" aria-label="Parts" style={styles.parts}>
+        <View
+          role="list"
+          aria-label={i18n.t({
+            id: 'Parts [of a split code]',
+            message: 'Parts',
+          })}
+          style={styles.parts}
+        >
           {parts.map((part, index) => (
             <View key={index} role="listitem" style={styles.part}>
               <Text variant="tiny" color="accent">
-                {`Tag ${index + 1}`}
+                {i18n.t(
+                  { id: 'Tag {position} [noun]', message: 'Tag {position}' },
+                  { position: index + 1 },
+                )}
               </Text>
               <Text mono={!!part} color={part ? 'text' : 'muted'}>
-                {part || 'Left as it is'}
+                {part ||
+                  i18n.t({
+                    id: 'Left as it is [a tag]',
+                    message: 'Left as it is',
+                  })}
               </Text>
             </View>
           ))}

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf, LIMITS, type Master, type Step } from '@stowshot/data';
+import {
+  i18n,
+  joinWithCommas,
+  LIMITS,
+  type Master,
+  type Step,
+} from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ReorderList } from '@app/components/ReorderList';
@@ -17,12 +23,20 @@ function describeStep(
 ): { label: string; detail: string } {
   const tags = items
     .filter(takesInput)
-    .map(({ label, required }) => (required ? `${label} (required)` : label));
+    .map(({ label, required }) =>
+      required ? i18n.t('{label} (required)', { label }) : label,
+    );
   const photos =
-    minPhotos > 0 ? [`At least ${countOf(minPhotos, 'photo')}`] : [];
+    minPhotos > 0
+      ? [
+          i18n.t('At least {count, plural, one {# photo} other {# photos}}', {
+            count: minPhotos,
+          }),
+        ]
+      : [];
   return {
     label: `${index + 1}. ${name}`,
-    detail: [...photos, ...tags].join(', ') || 'Photos only',
+    detail: joinWithCommas([...photos, ...tags]) || i18n.t('Photos only'),
   };
 }
 
@@ -33,11 +47,11 @@ export function StepList({ master }: { master: Master }): ReactElement {
   const isAdmin = useHasRole('admin');
   const masterId = master.id;
   const { steps, move } = useStepOrder(masterId);
-  const label = `Steps: ${master.name}`;
+  const label = i18n.t('Steps: {master}', { master: master.name });
 
   if (!isAdmin)
     return (
-      <Group label={label} footer="An admin can change the steps.">
+      <Group label={label} footer={i18n.t('An admin can change the steps.')}>
         {steps.map((step, index) => (
           <Row key={step.id} {...describeStep(step, index)} />
         ))}
@@ -49,8 +63,12 @@ export function StepList({ master }: { master: Master }): ReactElement {
       label={label}
       footer={
         steps.length > 0
-          ? 'Operators photograph these steps in this order. Changes apply to drafts and new shipments; a submitted shipment keeps the steps it had.'
-          : 'No steps yet. Every photo belongs to a step, so operators cannot use this master until it has one.'
+          ? i18n.t(
+              'Operators photograph these steps in this order. Changes apply to drafts and new shipments; a submitted shipment keeps the steps it had.',
+            )
+          : i18n.t(
+              'No steps yet. Every photo belongs to a step, so operators cannot use this master until it has one.',
+            )
       }
     >
       {steps.length > 0 && (
@@ -73,7 +91,7 @@ export function StepList({ master }: { master: Master }): ReactElement {
       <Row
         kind="action"
         icon="plus"
-        label="Add step"
+        label={i18n.t('Add step')}
         disabled={!online || steps.length >= LIMITS.stepsPerMaster}
         onPress={() =>
           navigation.navigate('StepEditor', { stepId: 'new', masterId })

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { zoneLabel } from '@stowshot/data';
+import { i18n, zoneLabel } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Group } from '@app/components/Group';
@@ -28,8 +28,8 @@ export function TimeZoneGroup({
     <>
       <Group footer={footer}>
         <Row
-          label="Time zone"
-          detail={`Now ${timeNowIn(value)}`}
+          label={i18n.t('Time zone')}
+          detail={i18n.t('Now {time}', { time: timeNowIn(value) })}
           value={zoneLabel(value)}
           onPress={() => setChoosing(true)}
         />

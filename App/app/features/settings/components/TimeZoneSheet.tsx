@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { zoneLabel } from '@stowshot/data';
+import { i18n, joinSentences, zoneLabel } from '@stowshot/data';
 
 import { EmptyState, LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
 import { Sheet, SheetSearch } from '@app/components/Sheet';
+import { useLanguage } from '@app/language';
 
 import { loadPlaces, type Place } from '../places';
 import { findZones, timeNowIn } from '../timeZones';
@@ -24,14 +25,15 @@ export function TimeZoneSheet({
 }: TimeZoneSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const [places, setPlaces] = useState<Place[]>();
-  useEffect(() => void loadPlaces().then(setPlaces), []);
+  const language = useLanguage();
+  useEffect(() => void loadPlaces(language).then(setPlaces), [language]);
   const found = places && findZones(places, query.trim() || value);
 
   return (
-    <Sheet visible title="Time zone" scroll={false} onClose={onClose}>
+    <Sheet visible title={i18n.t('Time zone')} scroll={false} onClose={onClose}>
       <SheetSearch
-        label="Search time zones"
-        placeholder="City or country"
+        label={i18n.t('Search time zones')}
+        placeholder={i18n.t('City or country')}
         value={query}
         onChange={setQuery}
       >
@@ -39,14 +41,20 @@ export function TimeZoneSheet({
         {found?.length === 0 && (
           <EmptyState
             icon="magnify"
-            title="This place is not listed"
-            message="Try the country, or the nearest large city."
+            title={i18n.t('This place is not listed')}
+            message={joinSentences([
+              i18n.t('Try the country, or the nearest large city.'),
+              language !== 'en' &&
+                i18n.t('Most places are found only by their English names.'),
+            ])}
           />
         )}
         {!!found?.length && (
-          <View role="radiogroup" aria-label="Time zones">
+          <View role="radiogroup" aria-label={i18n.t('Time zones')}>
             <Group
-              footer={query ? undefined : 'Search to choose another zone.'}
+              footer={
+                query ? undefined : i18n.t('Search to choose another zone.')
+              }
             >
               {found.map(({ zone: { name, group }, label }) => (
                 <ChoiceRow

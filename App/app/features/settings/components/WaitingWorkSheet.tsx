@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -40,7 +42,7 @@ export function WaitingWorkSheet({
       {!outage && counts.sendable > 0 && (
         <Button
           large
-          label="Send, then sign out"
+          label={i18n.t('Send, then sign out')}
           busy={sending}
           onPress={() => {
             setSending(true);
@@ -51,7 +53,7 @@ export function WaitingWorkSheet({
       <Button
         large
         kind="secondary"
-        label="Sign out now"
+        label={i18n.t('Sign out now')}
         onPress={() => dispatch(signOut())}
       />
     </>
@@ -60,14 +62,22 @@ export function WaitingWorkSheet({
   return (
     <Sheet
       visible
-      title={allSent ? 'Everything is sent' : 'Not everything is sent'}
+      title={
+        allSent
+          ? i18n.t('Everything is sent')
+          : i18n.t('Not everything is sent')
+      }
       onClose={onClose}
       footer={answers}
     >
-      <Group footer="Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it, except an admin on this device.">
+      <Group
+        footer={i18n.t(
+          'Signing out loses nothing. What waits stays on this device, and is sent when you next sign in here. Until then your colleagues cannot see it, except an admin on this device.',
+        )}
+      >
         <Row
           icon={outage ? 'cloud-off-outline' : 'cloud-upload-outline'}
-          label="Uploads"
+          label={i18n.t('Uploads')}
           detail={outage?.title}
           value={describeOutbox(counts)}
           onPress={() => {

@@ -1,5 +1,7 @@
 import { Fragment, type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 
@@ -38,7 +40,9 @@ export function WithRecord<Stored extends { id: string }>({
             <EmptyState
               icon="magnify"
               title={notFound}
-              message="It may have been deleted. Go back to see the others."
+              message={i18n.t(
+                'It may have been deleted. Go back to see the others.',
+              )}
             />
           </Screen>
         )

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { notify } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
 import { useUser } from '@app/data';
@@ -15,14 +17,14 @@ export function ChangePinScreen({
   const user = useUser();
 
   function finish(): void {
-    notify('PIN changed');
+    notify(i18n.t('PIN changed'));
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <SettingsPage name="ChangePin">
-      <Screen title="Change PIN">
-        <OutageBanner message="Changing your PIN needs the server." />
+      <Screen title={i18n.t('Change PIN')}>
+        <OutageBanner message={i18n.t('Changing your PIN needs the server.')} />
         {user && <PinForm workerId={user.id} onChanged={finish} />}
       </Screen>
     </SettingsPage>

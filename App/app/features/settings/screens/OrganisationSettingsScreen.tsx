@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import {
   CAMERA_SIZES,
+  i18n,
   type Organisation,
   organisationFieldsSchema,
   organisationSchema,
@@ -14,7 +15,7 @@ import { Group } from '@app/components/Group';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useSites } from '@app/data';
-import { ORGANISATION_INPUT } from '@app/features/accounts/inputs';
+import { organisationInput } from '@app/features/accounts/inputs';
 
 import { LeaveGroup } from '../components/LeaveGroup';
 import { LogoGroup } from '../components/LogoGroup';
@@ -25,7 +26,7 @@ import { TimeZoneGroup } from '../components/TimeZoneGroup';
 import { WhenLoaded } from '../components/WhenLoaded';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 
-const TITLE = 'Organisation';
+const title = (): string => i18n.t('Organisation');
 // The server judges the zone, since this device may be too old to know it.
 const schema = organisationFieldsSchema.pick({ name: true }).extend({
   timeZone: organisationSchema.shape.timeZone,
@@ -36,7 +37,7 @@ const schema = organisationFieldsSchema.pick({ name: true }).extend({
 export function OrganisationSettingsScreen(): ReactElement {
   return (
     <SettingsPage name="OrganisationSettings">
-      <WhenLoaded title={TITLE}>
+      <WhenLoaded title={title()}>
         {organisation => <OrganisationForm {...organisation} />}
       </WhenLoaded>
     </SettingsPage>
@@ -60,7 +61,7 @@ function OrganisationForm({
         ...changed,
         photoSize: CAMERA_SIZES.find(known => known === changed.photoSize),
       }),
-    notice: 'Organisation saved',
+    notice: i18n.t('Organisation saved'),
   });
   useDraftForm('fields', form);
   const { field: zone, fieldState } = useController({
@@ -77,15 +78,17 @@ function OrganisationForm({
   });
 
   return (
-    <SettingsEditor title={TITLE} form={form}>
+    <SettingsEditor title={title()} form={form}>
       {editor => (
         <>
           <Group
             form
-            footer="The name appears in invitations, reports and links."
+            footer={i18n.t(
+              'The name appears in invitations, reports and links.',
+            )}
           >
             <FormField
-              {...ORGANISATION_INPUT}
+              {...organisationInput()}
               control={form.control}
               name="name"
               onSubmitEditing={editor.save}
@@ -97,14 +100,22 @@ function OrganisationForm({
             onChange={zone.onChange}
             footer={
               hasSites
-                ? 'Shipments without a site use this zone for their photo times and reports, wherever the reader is.'
-                : 'Photo times, date filters and reports all use this zone, wherever the reader is.'
+                ? i18n.t(
+                    'Shipments without a site use this zone for their photo times and reports, wherever the reader is.',
+                  )
+                : i18n.t(
+                    'Photo times, date filters and reports all use this zone, wherever the reader is.',
+                  )
             }
           />
           <PhotoSizeGroup value={size.value} onChange={size.onChange} />
-          <Group footer="New camera photos keep their coordinates, which the viewer, reports and exports show. Each person is asked first, and can take photos without.">
+          <Group
+            footer={i18n.t(
+              'New camera photos keep their coordinates, which the viewer, reports and exports show. Each person is asked first, and can take photos without.',
+            )}
+          >
             <SwitchRow
-              label="Record location"
+              label={i18n.t('Record location')}
               value={locating.value}
               onChange={locating.onChange}
             />

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { PasswordField } from '@app/components/PasswordField';
 import { TextField } from '@app/components/TextField';
 import { useBackend, useUser } from '@app/data';
-import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { emailInput } from '@app/features/accounts/inputs';
 
 import { SettingsEditor } from '../components/SettingsEditor';
 import { SettingsPage } from '../components/SettingsPage';
@@ -20,24 +20,26 @@ export function PasswordScreen(): ReactElement {
     schema: endpoints.changePassword.input,
     defaultValues: { currentPassword: '', password: '' },
     send: values => backend.call('changePassword', values),
-    notice: 'Password changed',
+    notice: i18n.t('Password changed'),
   });
 
   return (
     <SettingsPage name="Password">
-      <SettingsEditor title="Change password" form={form}>
+      <SettingsEditor title={i18n.t('Change password')} form={form}>
         {editor => (
           <View role="form">
             <Group
               form
-              footer="You stay signed in here, and are signed out on every other device."
+              footer={i18n.t(
+                'You stay signed in here, and are signed out on every other device.',
+              )}
             >
-              <TextField {...EMAIL_INPUT} readOnly value={user?.email ?? ''} />
+              <TextField {...emailInput()} readOnly value={user?.email ?? ''} />
               <PasswordField
                 which="current"
                 control={form.control}
                 name="currentPassword"
-                label="Current password"
+                label={i18n.t('Current password')}
                 enterKeyHint="next"
                 onSubmitEditing={() => form.setFocus('password')}
               />
@@ -46,7 +48,7 @@ export function PasswordScreen(): ReactElement {
                 which="new"
                 control={form.control}
                 name="password"
-                label="New password"
+                label={i18n.t('New password')}
                 onSubmitEditing={editor.save}
               />
             </Group>

@@ -8,7 +8,7 @@ import { Group } from '@app/components/Group';
 import { SwitchRow } from '@app/components/Row';
 import { FormField } from '@app/components/TextField';
 import { useBackend, useHasRole, useSites, useUser } from '@app/data';
-import { NAME_INPUT } from '@app/features/accounts/inputs';
+import { nameInput } from '@app/features/accounts/inputs';
 import { SiteRow } from '@app/features/directory/components/DirectoryRow';
 import { hasChoice } from '@app/features/directory/hasChoice';
 import { LanguageRow } from '@app/features/language/LanguageRow';
@@ -31,7 +31,7 @@ export function ProfileScreen(): ReactElement {
       mailOnException: user?.mailOnException ?? false,
     },
     send: (_values, changed) => backend.call('updateMe', changed),
-    notice: 'Profile saved',
+    notice: i18n.t('Profile saved'),
   });
   useDraftForm('fields', form);
   const { control } = form;
@@ -44,12 +44,12 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <SettingsPage name="Profile">
-      <SettingsEditor title="Profile" form={form}>
+      <SettingsEditor title={i18n.t('Profile')} form={form}>
         {editor => (
           <>
             <Group form>
               <FormField
-                {...NAME_INPUT}
+                {...nameInput()}
                 control={control}
                 name="displayName"
                 onSubmitEditing={editor.save}
@@ -67,9 +67,13 @@ export function ProfileScreen(): ReactElement {
               />
             </Group>
             {offersSite && (
-              <Group footer="Your list opens on this site, your new shipments start there, and this device keeps its work first.">
+              <Group
+                footer={i18n.t(
+                  'Your list opens on this site, your new shipments start there, and this device keeps its work first.',
+                )}
+              >
                 <SiteRow
-                  label="Home site"
+                  label={i18n.t('Home site')}
                   value={site.value}
                   onChange={site.onChange}
                 />
@@ -79,12 +83,16 @@ export function ProfileScreen(): ReactElement {
               <Group
                 footer={
                   site.value
-                    ? 'You get one mail for each shipment at your home site that gets an exception.'
-                    : 'You get one mail for each shipment that gets an exception.'
+                    ? i18n.t(
+                        'You get one mail for each shipment at your home site that gets an exception.',
+                      )
+                    : i18n.t(
+                        'You get one mail for each shipment that gets an exception.',
+                      )
                 }
               >
                 <SwitchRow
-                  label="Mail me about exceptions"
+                  label={i18n.t('Mail me about exceptions')}
                   value={!!mail.value}
                   onChange={mail.onChange}
                 />

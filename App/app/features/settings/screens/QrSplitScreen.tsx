@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
+  i18n,
   LIMITS,
   type Organisation,
   organisationFieldsSchema,
@@ -19,7 +20,7 @@ import { SplitTrial } from '../components/SplitTrial';
 import { WhenLoaded } from '../components/WhenLoaded';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 
-const TITLE = 'QR split length';
+const title = (): string => i18n.t('QR split length');
 const schema = z.object({
   qrSplitLength: z
     .string()
@@ -30,7 +31,7 @@ const schema = z.object({
 export function QrSplitScreen(): ReactElement {
   return (
     <SettingsPage name="QrSplit">
-      <WhenLoaded title={TITLE}>
+      <WhenLoaded title={title()}>
         {organisation => <QrSplitForm {...organisation} />}
       </WhenLoaded>
     </SettingsPage>
@@ -43,24 +44,26 @@ function QrSplitForm({ qrSplitLength }: Organisation): ReactElement {
     schema,
     defaultValues: { qrSplitLength: String(qrSplitLength) },
     send: values => backend.call('updateOrganisation', values),
-    notice: 'QR split length saved',
+    notice: i18n.t('QR split length saved'),
   });
   useDraftForm('fields', form);
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
 
   return (
-    <SettingsEditor title={TITLE} form={form}>
+    <SettingsEditor title={title()} form={form}>
       {editor => (
         <>
           <Group
             form
-            footer="A QR code that holds a comma, semicolon, pipe, tab or line break is split there. Any other is cut into parts of this length. The parts fill a step's QR and text tags in order. A barcode is never cut."
+            footer={i18n.t(
+              "A QR code that holds a comma, semicolon, pipe, tab or line break is split there. Any other is cut into parts of this length. The parts fill a step's QR and text tags in order. A barcode is never cut.",
+            )}
           >
             <FormField
               control={form.control}
               name="qrSplitLength"
-              label="Characters in each part"
-              hint={`From 1 to ${LIMITS.qrSplitLength}`}
+              label={i18n.t('Characters in each part')}
+              hint={i18n.t('From 1 to {most}', { most: LIMITS.qrSplitLength })}
               inputMode="numeric"
               mono
               selectTextOnFocus

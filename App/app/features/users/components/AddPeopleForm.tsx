@@ -27,12 +27,13 @@ import { useServerForm } from '@app/hooks/useServerForm';
 import { problemOf } from '@app/utils/problemOf';
 
 import { listInput } from '../listInput';
-import { ABOUT_LAST_DAY, LastDayRow, LastDaySheet } from './LastDay';
+import { aboutLastDay, LastDayRow, LastDaySheet } from './LastDay';
 import { NamesPreview } from './NamesPreview';
-import { ABOUT_WORKERS_HOME } from './PlaceGroups';
+import { aboutWorkersHome } from './PlaceGroups';
 
 const MOST = LIMITS.workersAtOnce;
-const TOO_MANY = `Add at most ${MOST} people at a time`;
+const tooMany = (): string =>
+  i18n.t('Add at most {most} people at a time', { most: MOST });
 
 const schema = endpoints.addWorkers.input
   .pick({ lastDay: true, language: true, homeSiteId: true })
@@ -40,8 +41,10 @@ const schema = endpoints.addWorkers.input
     list: z
       .string()
       .transform(namesIn)
-      .refine(names => names.length > 0, 'Enter at least one name')
-      .refine(names => names.length <= MOST, TOO_MANY),
+      .refine(names => names.length > 0, {
+        error: () => i18n.t('Enter at least one name'),
+      })
+      .refine(names => names.length <= MOST, { error: tooMany }),
   });
 
 export function AddPeopleForm({
@@ -66,7 +69,9 @@ export function AddPeopleForm({
   }: z.output<typeof schema>): Promise<void> {
     if (nameErrors(names, takenNames).some(Boolean))
       throw new ProblemError('invalid', {
-        fields: { list: 'Correct or delete the names that are marked below' },
+        fields: {
+          list: i18n.t('Correct or delete the names that are marked below'),
+        },
       });
     setSentNames([...sentNames, ...names]);
     try {
@@ -103,27 +108,35 @@ export function AddPeopleForm({
       form.setValue(field, value, { shouldDirty: true });
 
   return (
-    <SettingsEditor title="Add people" saveLabel="Add" form={form}>
+    <SettingsEditor
+      title={i18n.t('Add people')}
+      saveLabel={i18n.t('Add')}
+      form={form}
+    >
       {() => (
         <>
           <Group
             form
-            footer="They are operators who need no e-mail address, and work on shared devices with a PIN."
+            footer={i18n.t(
+              'They are operators who need no e-mail address, and work on shared devices with a PIN.',
+            )}
           >
             <FormField
               {...listInput(Math.max(5, list.split('\n').length))}
-              {...(found.length > MOST && { error: TOO_MANY })}
+              {...(found.length > MOST && { error: tooMany() })}
               control={control}
               name="list"
-              label="Names"
-              hint="One on each line. You can paste them from a mail or a spreadsheet."
+              label={i18n.t({ id: 'Names [of people]', message: 'Names' })}
+              hint={i18n.t(
+                'One on each line. You can paste them from a mail or a spreadsheet.',
+              )}
               required
               autoFocus
               autoCapitalize="words"
             />
           </Group>
           <NamesPreview {...preview} faulty />
-          <Group footer={ABOUT_LAST_DAY}>
+          <Group footer={aboutLastDay()}>
             <LastDayRow
               lastDay={person.lastDay}
               onPress={() => setChoosingDay(true)}
@@ -141,9 +154,9 @@ export function AddPeopleForm({
             />
           </Group>
           {hasChoice(sites, person.homeSiteId) && (
-            <Group footer={ABOUT_WORKERS_HOME}>
+            <Group footer={aboutWorkersHome()}>
               <SiteRow
-                label="Home site"
+                label={i18n.t('Home site')}
                 value={person.homeSiteId}
                 onChange={choose('homeSiteId')}
               />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Row } from '@app/components/Row';
 import { useOnline } from '@app/data';
 
@@ -11,7 +13,7 @@ export function AddPeopleRow(): ReactElement {
     <Row
       kind="action"
       icon="account-plus-outline"
-      label="Add people without e-mail"
+      label={i18n.t('Add people without e-mail')}
       disabled={!online}
       onPress={() => navigation.navigate('AddPeople')}
     />

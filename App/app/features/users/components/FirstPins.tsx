@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { FirstPin } from '@stowshot/data';
+import { type FirstPin, i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
@@ -16,12 +16,23 @@ interface FirstPinsProps {
 
 export function FirstPins({ pins }: FirstPinsProps): ReactElement {
   return (
-    <Group footer="A first PIN lets its owner choose their own, on a shared device that has a connection. Until then, you can print it again in Users.">
+    <Group
+      footer={i18n.t(
+        'A first PIN lets its owner choose their own, on a shared device that has a connection. Until then, you can print it again in Users.',
+      )}
+    >
       {pins.map(({ user, pin }) => (
         <Row
           key={user.id}
           label={user.displayName}
-          value={pin ? undefined : 'Already changed'}
+          value={
+            pin
+              ? undefined
+              : i18n.t({
+                  id: 'Already changed [a PIN]',
+                  message: 'Already changed',
+                })
+          }
           trailing={
             !!pin && (
               <Text selectable mono variant="title">
@@ -42,7 +53,11 @@ export function PrintButton({ pins }: FirstPinsProps): ReactElement {
     <Button
       large
       icon="printer-outline"
-      label={pins.length > 1 ? 'Print a slip for each' : 'Print a slip'}
+      label={
+        pins.length > 1
+          ? i18n.t('Print a slip for each')
+          : i18n.t('Print a slip')
+      }
       disabled={!online}
       busy={busy}
       onPress={print}

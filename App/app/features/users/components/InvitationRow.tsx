@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Invitation } from '@stowshot/data';
+import { i18n, type Invitation } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
@@ -29,19 +29,26 @@ export function InvitationRow({
   const close = (): void => setSheet(undefined);
   const expired = Date.parse(expiresAt) < Date.now();
   const trouble = explainMail(invitation);
-  const lines = [
-    `${standingOf(invitation).join(' · ')} · ${expired ? 'Expired' : 'Expires'} ${formatTime(expiresAt, 'shortDay')}`,
-    trouble,
-  ];
+  const day = formatTime(expiresAt, 'shortDay');
+  const ending = expired
+    ? i18n.t(
+        { id: 'Expired {day} [an invitation]', message: 'Expired {day}' },
+        { day },
+      )
+    : i18n.t(
+        { id: 'Expires {day} [an invitation]', message: 'Expires {day}' },
+        { day },
+      );
+  const lines = [[...standingOf(invitation), ending].join(' · '), trouble];
 
   async function resend(to: string): Promise<void> {
     await backend.call('resendInvitation', { id, email: to });
-    notify(`An invitation will be mailed to ${to}`);
+    notify(i18n.t('An invitation will be mailed to {email}', { email: to }));
   }
 
   async function withdraw(): Promise<void> {
     await backend.call('withdrawInvitation', { id });
-    notify('Invitation withdrawn');
+    notify(i18n.t('Invitation withdrawn'));
   }
 
   function closeFor(request: Promise<void>): void {
@@ -64,23 +71,30 @@ export function InvitationRow({
         onPress={online ? () => setSheet('actions') : undefined}
       />
       <Sheet visible={sheet === 'actions'} title={email} onClose={close}>
-        <Group footer="Each of these stops the earlier mail's link from working.">
+        <Group
+          footer={i18n.t(
+            "Each of these stops the earlier mail's link from working.",
+          )}
+        >
           <Row
             kind="action"
             icon="email-outline"
-            label="Send again"
+            label={i18n.t('Send again')}
             onPress={() => closeFor(resend(email))}
           />
           <Row
             kind="action"
             icon="pencil-outline"
-            label="Correct the address"
+            label={i18n.t('Correct the address')}
             onPress={() => setSheet('address')}
           />
           <Row
             kind="destructive"
             icon="close"
-            label="Withdraw"
+            label={i18n.t({
+              id: 'Withdraw [an invitation]',
+              message: 'Withdraw',
+            })}
             onPress={() => closeFor(withdraw())}
           />
         </Group>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@stowshot/data';
+import { formatDay, i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Calendar } from '@app/components/Calendar';
@@ -9,8 +9,10 @@ import { Row } from '@app/components/Row';
 import { Sheet } from '@app/components/Sheet';
 import { useSiteClock } from '@app/data';
 
-export const ABOUT_LAST_DAY =
-  'After their last day they cannot work, and their photos keep their name.';
+export const aboutLastDay = (): string =>
+  i18n.t(
+    'After their last day they cannot work, and their photos keep their name.',
+  );
 
 interface LastDayRowProps {
   lastDay: string | null | undefined;
@@ -24,8 +26,8 @@ export function LastDayRow({
 }: LastDayRowProps): ReactElement {
   return (
     <Row
-      label="Last day"
-      value={lastDay ? formatDay(lastDay, 'weekday') : 'None'}
+      label={i18n.t('Last day')}
+      value={lastDay ? formatDay(lastDay, 'weekday') : i18n.t('None')}
       onPress={onPress}
     />
   );
@@ -56,13 +58,13 @@ export function LastDaySheet({
   return (
     <Sheet
       visible
-      title="Last day"
+      title={i18n.t('Last day')}
       onClose={onClose}
       footer={
         !!day && (
           <Button
             kind="secondary"
-            label="No last day"
+            label={i18n.t('No last day')}
             onPress={() => choose(null)}
           />
         )

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { hasRole, type User } from '@stowshot/data';
+import { hasRole, i18n, type User } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 
@@ -16,10 +16,15 @@ export function MemberBadge({
 }: MemberBadgeProps): ReactElement | null {
   const { active, email, pinState } = member;
   if (!active || !hasRole(member, 'operator')) return null;
-  if (isPast) return <Badge label="Past last day" icon="clock-outline" />;
+  if (isPast)
+    return <Badge label={i18n.t('Past last day')} icon="clock-outline" />;
   if (pinState === 'first')
-    return <Badge label="First PIN" tone="waiting" icon="dialpad" />;
+    return <Badge label={i18n.t('First PIN')} tone="waiting" icon="dialpad" />;
   if (email)
-    return pinState === 'chosen' ? <Badge label="PIN" icon="dialpad" /> : null;
-  return pinState === 'none' ? <Badge label="No PIN" tone="waiting" /> : null;
+    return pinState === 'chosen' ? (
+      <Badge label={i18n.t('PIN')} icon="dialpad" />
+    ) : null;
+  return pinState === 'none' ? (
+    <Badge label={i18n.t('No PIN')} tone="waiting" />
+  ) : null;
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { User } from '@stowshot/data';
+import { i18n, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -40,8 +40,8 @@ export function MemberGroup({
       {members.length > most && (
         <Row
           kind="action"
-          label="Show more"
-          value={String(members.length - most)}
+          label={i18n.t('Show more')}
+          value={i18n.number(members.length - most)}
           onPress={() => setMost(most + MORE_ROWS)}
         />
       )}

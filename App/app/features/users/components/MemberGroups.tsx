@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import {
-  countOf,
   hasRole,
+  i18n,
   type Invitation,
   isFoundIn,
   type User,
@@ -53,8 +53,8 @@ export function MemberGroups({
     return (
       <EmptyState
         icon="magnify"
-        title="Nobody matches"
-        message="Try part of a name or an e-mail address."
+        title={i18n.t('Nobody matches')}
+        message={i18n.t('Try part of a name or an e-mail address.')}
       />
     );
 
@@ -62,10 +62,14 @@ export function MemberGroups({
     <>
       {usesPins && !query && <PinActions users={users} />}
       <MemberGroup
-        label={countOf(withEmail.length, 'member')}
+        label={i18n.t('{count, plural, one {# member} other {# members}}', {
+          count: withEmail.length,
+        })}
         footer={
           alone
-            ? 'It is only you so far. Invite operators for the dock and viewers for the office.'
+            ? i18n.t(
+                'It is only you so far. Invite operators for the dock and viewers for the office.',
+              )
             : undefined
         }
         members={withEmail}
@@ -73,24 +77,36 @@ export function MemberGroups({
         offersPins={usesPins}
       />
       {invited.length > 0 && (
-        <Group label="Invited">
+        <Group
+          label={i18n.t({
+            id: 'Invited [a list of people]',
+            message: 'Invited',
+          })}
+        >
           {invited.map(invitation => (
             <InvitationRow key={invitation.id} invitation={invitation} />
           ))}
         </Group>
       )}
       <MemberGroup
-        label={`${countOf(withoutEmail.length, 'person', 'people')} without e-mail`}
+        label={i18n.t(
+          '{count, plural, one {# person} other {# people}} without e-mail',
+          { count: withoutEmail.length },
+        )}
         members={withoutEmail}
       />
       <MemberGroup
-        label="Past their last day"
-        footer="They cannot work, and their photos keep their name. A later last day lets them work again."
+        label={i18n.t('Past their last day')}
+        footer={i18n.t(
+          'They cannot work, and their photos keep their name. A later last day lets them work again.',
+        )}
         members={[...past]}
       />
       <MemberGroup
-        label="Removed"
-        footer="They have no access. Their photos stay, under “Former user”."
+        label={i18n.t({ id: 'Removed [a list of people]', message: 'Removed' })}
+        footer={i18n.t(
+          'They have no access. Their photos stay, under “Former user”.',
+        )}
         members={found.filter(user => !user.active)}
       />
     </>

@@ -8,7 +8,6 @@ import {
   hasRole,
   i18n,
   type Place,
-  PROBLEMS,
   type Role,
   type User,
 } from '@stowshot/data';
@@ -31,36 +30,20 @@ import { useAdminQuestion } from '../hooks/useAdminQuestion';
 import { useIsPast } from '../hooks/useIsPast';
 import { useStanding } from '../hooks/useStanding';
 import { liftingQuestion } from '../liftingQuestion';
+import {
+  aboutOnlyAdmin,
+  aboutRestoring,
+  removingQuestion,
+  ROLE_NOTICES,
+  steppingDownQuestion,
+} from '../memberWording';
 import { FirstPins, PrintButton } from './FirstPins';
-import { ABOUT_LAST_DAY, LastDayRow, LastDaySheet } from './LastDay';
+import { aboutLastDay, LastDayRow, LastDaySheet } from './LastDay';
 import { MemberBadge } from './MemberBadge';
 import { PinGroup } from './PinGroup';
 import { PinHistory } from './PinHistory';
 import { PlaceGroups, PlaceSheet } from './PlaceGroups';
 import { RoleChoice } from './RoleChoice';
-
-const STEP_DOWN = {
-  title: 'Stop being an admin?',
-  message:
-    'You will lose these settings, and only another admin can give them back.',
-  confirmLabel: 'Change my role',
-  destructive: true,
-};
-
-const ONLY_ADMIN = (): string =>
-  `${PROBLEMS.last_admin.message()}. Make someone else an admin first.`;
-
-function aboutRemoval({ email, pinState }: User): string {
-  return [
-    email
-      ? 'They are signed out at once. Their photos stay, under “Former user”. You can restore them later.'
-      : 'Their photos stay, under “Former user”. To keep their name on them, set a last day instead.',
-    pinState !== 'none' &&
-      'Their PIN stops working on each shared device at its next contact, and their unsent work stays there for an admin to send or save.',
-  ]
-    .filter(Boolean)
-    .join('\n\n');
-}
 
 interface MemberRowProps {
   member: User;
@@ -75,7 +58,7 @@ export function MemberRow({
   onlyAdmin,
   offersPin = false,
 }: MemberRowProps): ReactElement {
-  const { id, displayName, email, active, lastDay, pinState } = member;
+  const { id, displayName: name, email, active, lastDay, pinState } = member;
   const backend = useBackend();
   const confirm = useConfirm();
   const confirmLoss = useAdminQuestion(member);
@@ -88,6 +71,7 @@ export function MemberRow({
     'actions' | 'name' | 'language' | 'lastDay' | keyof Place
   >();
   const [firstPin, setFirstPin] = useState<FirstPin>();
+  const nameLabel = i18n.t({ id: 'Name [of a person]', message: 'Name' });
   const close = (): void => setSheet(undefined);
 
   function closeFor(work: Promise<void>): void {
@@ -96,13 +80,12 @@ export function MemberRow({
   }
 
   async function changeRole(role: Role): Promise<void> {
-    if (!(await confirmLoss(isMe ? STEP_DOWN : undefined))) return;
+    if (!(await confirmLoss(isMe ? steppingDownQuestion() : undefined))) return;
     // A tie is lifted only after asking. The server refuses if a colleague has made one meanwhile.
-    if (member.customerId && !(await confirm(liftingQuestion(displayName))))
-      return;
+    if (member.customerId && !(await confirm(liftingQuestion(name)))) return;
     const customerId = member.customerId ? null : undefined;
     await backend.call('updateUser', { id, role, customerId });
-    notify(`${displayName} now has the ${role} role`);
+    notify(ROLE_NOTICES[role](name));
   }
 
   async function changePlace(
@@ -111,11 +94,14 @@ export function MemberRow({
   ): Promise<void> {
     if (chosenId === member[field]) return;
     const lifts = field === 'customerId' && !chosenId;
-    if (lifts && !(await confirm(liftingQuestion(displayName)))) return;
+    if (lifts && !(await confirm(liftingQuestion(name)))) return;
     await backend.call('updateUser', { id, [field]: chosenId });
-    if (field === 'homeSiteId') notify('Home site saved');
-    else if (lifts) notify(`${displayName} now sees everything`);
-    else notify(`${displayName} now sees only this customer’s shipments`);
+    if (field === 'homeSiteId') notify(i18n.t('Home site saved'));
+    else if (lifts) notify(i18n.t('{name} now sees everything', { name }));
+    else
+      notify(
+        i18n.t('{name} now sees only this customer’s shipments', { name }),
+      );
   }
 
   async function update(
@@ -127,51 +113,42 @@ export function MemberRow({
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await confirmLoss({
-      title: `Remove ${displayName}?`,
-      message: aboutRemoval(member),
-      confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (!confirmed) return;
+    if (!(await confirmLoss(removingQuestion(member)))) return;
     await backend.call('removeUser', { id });
-    notify(`${displayName} was removed`);
+    notify(i18n.t('{name} was removed', { name }));
   }
 
   async function restore(): Promise<void> {
     await backend.call('updateUser', { id, active: true });
     notify(
       email
-        ? `${displayName} can sign in again`
-        : `${displayName} was restored`,
+        ? i18n.t('{name} can sign in again', { name })
+        : i18n.t('{name} was restored', { name }),
     );
   }
 
   const lines = [
-    [...standingOf(member), email || 'No e-mail'].join(' · '),
-    lastDay && `Last day ${formatDay(lastDay)}`,
+    [...standingOf(member), email || i18n.t('No e-mail')].join(' · '),
+    lastDay && i18n.t('Last day {day}', { day: formatDay(lastDay) }),
   ];
 
   return (
     <>
       <Row
         leading={
-          <Avatar
-            name={displayName}
-            tone={active && !isPast ? 'accent' : 'muted'}
-          />
+          <Avatar name={name} tone={active && !isPast ? 'accent' : 'muted'} />
         }
-        label={isMe ? `${displayName} (you)` : displayName}
+        label={isMe ? i18n.t('{name} (you)', { name }) : name}
         detail={lines.filter(Boolean).join('\n')}
         badge={<MemberBadge member={member} isPast={isPast} />}
         onPress={online ? () => setSheet('actions') : undefined}
       />
-      <Sheet visible={sheet === 'actions'} title={displayName} onClose={close}>
+      <Sheet visible={sheet === 'actions'} title={name} onClose={close}>
         {!email && (
-          <Group footer={active ? ABOUT_LAST_DAY : undefined}>
+          <Group footer={active ? aboutLastDay() : undefined}>
             <Row
-              label="Name"
-              value={displayName}
+              label={nameLabel}
+              value={name}
               onPress={() => setSheet('name')}
             />
             <Row
@@ -186,7 +163,7 @@ export function MemberRow({
           <RoleChoice
             value={member.role}
             onChange={role => closeFor(changeRole(role))}
-            lockedBecause={onlyAdmin ? ONLY_ADMIN() : undefined}
+            lockedBecause={onlyAdmin ? aboutOnlyAdmin() : undefined}
           />
         )}
         <PlaceGroups person={member} onOpen={setSheet} />
@@ -203,19 +180,20 @@ export function MemberRow({
             <Row
               kind="destructive"
               icon="account-remove-outline"
-              label="Remove from organisation"
+              label={i18n.t('Remove from organisation')}
               onPress={() => closeFor(remove())}
             />
           </Group>
         )}
         {!active && (
-          <Group
-            footer={`They get the ${member.role} role back, and their name returns to their photos.`}
-          >
+          <Group footer={aboutRestoring(member)}>
             <Row
               kind="action"
               icon="account-check-outline"
-              label="Restore"
+              label={i18n.t({
+                id: 'Restore [a removed person]',
+                message: 'Restore',
+              })}
               onPress={() => closeFor(restore())}
             />
           </Group>
@@ -223,12 +201,23 @@ export function MemberRow({
       </Sheet>
       {sheet === 'name' && (
         <FieldSheet
-          title="Rename"
-          input={{ label: 'Name', autoCapitalize: 'words', autoCorrect: false }}
-          value={displayName}
+          title={i18n.t({ id: 'Rename [a person]', message: 'Rename' })}
+          input={{
+            label: nameLabel,
+            autoCapitalize: 'words',
+            autoCorrect: false,
+          }}
+          value={name}
           schema={displayNameSchema}
-          note="Their earlier photos take the new name too. For someone else, add a new person."
-          send={name => update({ displayName: name }, 'Name saved')}
+          note={i18n.t(
+            'Their earlier photos take the new name too. For someone else, add a new person.',
+          )}
+          send={typed =>
+            update(
+              { displayName: typed },
+              i18n.t({ id: 'Name saved [of a person]', message: 'Name saved' }),
+            )
+          }
           onClose={close}
         />
       )}
@@ -246,14 +235,16 @@ export function MemberRow({
       {sheet === 'lastDay' && (
         <LastDaySheet
           person={member}
-          onChoose={day => closeFor(update({ lastDay: day }, 'Last day saved'))}
+          onChoose={day =>
+            closeFor(update({ lastDay: day }, i18n.t('Last day saved')))
+          }
           onClose={close}
         />
       )}
       {firstPin && (
         <Sheet
           visible
-          title="First PIN"
+          title={i18n.t('First PIN')}
           footer={<PrintButton pins={[firstPin]} />}
           onClose={() => setFirstPin(undefined)}
         >

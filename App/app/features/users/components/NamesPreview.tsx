@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
@@ -52,8 +52,12 @@ export function NamesPreview({
     <Group
       label={
         faulty
-          ? `${countOf(rows.length, 'name')} to correct`
-          : `${countOf(rows.length, 'person', 'people')} to add`
+          ? i18n.t('{count, plural, one {# name} other {# names}} to correct', {
+              count: rows.length,
+            })
+          : i18n.t('{count, plural, one {# person} other {# people}} to add', {
+              count: rows.length,
+            })
       }
     >
       {rows}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { hasRole, type User } from '@stowshot/data';
+import { hasRole, i18n, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -29,8 +29,8 @@ export function PinActions({ users }: { users: User[] }): ReactElement {
         <Row
           kind="action"
           icon="printer-outline"
-          label="Print first PINs"
-          value={busy ? 'Preparing…' : String(unchanged.length)}
+          label={i18n.t('Print first PINs')}
+          value={busy ? i18n.t('Preparing…') : i18n.number(unchanged.length)}
           disabled={!online}
           onPress={print}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { FirstPin, User } from '@stowshot/data';
+import { type FirstPin, i18n, type User } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -30,10 +30,11 @@ export function PinGroup({
 
   async function reset(): Promise<void> {
     const question = {
-      title: `Reset the PIN of ${displayName}?`,
-      message:
+      title: i18n.t('Reset the PIN of {name}?', { name: displayName }),
+      message: i18n.t(
         'The present PIN stops working on each shared device at its next contact. You get a first PIN to hand over. Their waiting work still goes out.',
-      confirmLabel: 'Reset',
+      ),
+      confirmLabel: i18n.t({ id: 'Reset [a PIN]', message: 'Reset' }),
       destructive: true,
     };
     if (hasPin && !(await confirm(question))) return;
@@ -42,42 +43,45 @@ export function PinGroup({
 
   async function remove(): Promise<void> {
     const confirmed = await confirm({
-      title: `Remove the PIN of ${displayName}?`,
-      message:
+      title: i18n.t('Remove the PIN of {name}?', { name: displayName }),
+      message: i18n.t(
         'It stops working on each shared device at its next contact. Their waiting work still goes out, and they can still sign in by e-mail.',
-      confirmLabel: 'Remove',
+      ),
+      confirmLabel: i18n.t('Remove'),
       destructive: true,
     });
     if (!confirmed) return;
     await backend.call('removePin', { id });
-    notify('PIN removed');
+    notify(i18n.t('PIN removed'));
   }
 
   return (
     <Group
-      label="Shared devices"
-      footer="A PIN works only on your shared devices, and only with an operator’s rights."
+      label={i18n.t('Shared devices')}
+      footer={i18n.t(
+        'A PIN works only on your shared devices, and only with an operator’s rights.',
+      )}
     >
       {pinState === 'first' && (
         <Row
           kind="action"
           icon="printer-outline"
-          label="Print first PIN"
-          value={busy ? 'Preparing…' : undefined}
+          label={i18n.t('Print first PIN')}
+          value={busy ? i18n.t('Preparing…') : undefined}
           onPress={print}
         />
       )}
       <Row
         kind="action"
         icon="dialpad"
-        label={hasPin ? 'Reset PIN' : 'Give a PIN'}
+        label={hasPin ? i18n.t('Reset PIN') : i18n.t('Give a PIN')}
         onPress={() => closeFor(reset())}
       />
       {hasPin && !!email && (
         <Row
           kind="destructive"
           icon="close"
-          label="Remove PIN"
+          label={i18n.t('Remove PIN')}
           onPress={() => closeFor(remove())}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Place, User } from '@stowshot/data';
+import { i18n, type Place, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -11,8 +11,10 @@ import {
 } from '@app/features/directory/components/DirectorySheet';
 import { hasChoice } from '@app/features/directory/hasChoice';
 
-export const ABOUT_WORKERS_HOME =
-  'They can work on every shared device. On one without a site, their new shipments start at their home site.';
+export const aboutWorkersHome = (): string =>
+  i18n.t(
+    'They can work on every shared device. On one without a site, their new shipments start at their home site.',
+  );
 
 interface PlaceGroupsProps {
   person: Partial<User> & Pick<User, 'role'>;
@@ -35,13 +37,17 @@ export function PlaceGroups({
         <Group
           footer={
             customer
-              ? 'They see only this customer’s submitted and closed shipments.'
-              : 'A viewer without a customer sees everything, including every customer’s shipments.'
+              ? i18n.t(
+                  'They see only this customer’s submitted and closed shipments.',
+                )
+              : i18n.t(
+                  'A viewer without a customer sees everything, including every customer’s shipments.',
+                )
           }
         >
           <Row
-            label="Customer"
-            value={customer?.name ?? 'None'}
+            label={i18n.t('Customer')}
+            value={customer?.name ?? i18n.t('None')}
             onPress={() => onOpen('customerId')}
           />
         </Group>
@@ -50,13 +56,15 @@ export function PlaceGroups({
         <Group
           footer={
             email === ''
-              ? ABOUT_WORKERS_HOME
-              : 'Their list opens there, and their new shipments start there. They can still see every site.'
+              ? aboutWorkersHome()
+              : i18n.t(
+                  'Their list opens there, and their new shipments start there. They can still see every site.',
+                )
           }
         >
           <Row
-            label="Home site"
-            value={site?.name ?? 'None'}
+            label={i18n.t('Home site')}
+            value={site?.name ?? i18n.t('None')}
             onPress={() => onOpen('homeSiteId')}
           />
         </Group>
@@ -81,6 +89,6 @@ export function PlaceSheet({
   return field === 'customerId' ? (
     <CustomerSheet value={value} {...sheet} />
   ) : (
-    <SiteSheet title="Home site" value={value} {...sheet} />
+    <SiteSheet title={i18n.t('Home site')} value={value} {...sheet} />
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Role, ROLES, type User } from '@stowshot/data';
+import { i18n, type Role, ROLES, type User } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
@@ -20,8 +20,8 @@ export function RoleChoice({
   lockedBecause,
 }: RoleChoiceProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Role">
-      <Group label="Role" footer={lockedBecause}>
+    <View role="radiogroup" aria-label={i18n.t('Role')}>
+      <Group label={i18n.t('Role')} footer={lockedBecause}>
         {ROLES.map(role => (
           <ChoiceRow
             key={role}

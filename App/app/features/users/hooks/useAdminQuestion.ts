@@ -1,4 +1,4 @@
-import type { User } from '@stowshot/data';
+import { i18n, type User } from '@stowshot/data';
 
 import { type Question, useConfirm } from '@app/components/Confirm';
 import { allPages, useBackend, useUser } from '@app/data';
@@ -27,11 +27,17 @@ export function useAdminQuestion(
     const addresses = (await invitedAddresses()).join('\n');
     if (!addresses) return !question || confirm(question);
     const warning = isMe
-      ? `This withdraws the invitations that you sent to:\n${addresses}\n\nTo keep one, first have another admin choose Send again on it.`
-      : `This withdraws the invitations that they sent to:\n${addresses}\n\nTo keep one, first choose Send again on it.`;
+      ? i18n.t(
+          'This withdraws the invitations that you sent to:\n{addresses}\n\nTo keep one, first have another admin choose Send again on it.',
+          { addresses },
+        )
+      : i18n.t(
+          'This withdraws the invitations that they sent to:\n{addresses}\n\nTo keep one, first choose Send again on it.',
+          { addresses },
+        );
     return confirm({
-      title: `Change the role of ${member.displayName}?`,
-      confirmLabel: 'Change role',
+      title: i18n.t('Change the role of {name}?', { name: member.displayName }),
+      confirmLabel: i18n.t('Change role'),
       destructive: true,
       ...question,
       message: question ? `${question.message}\n\n${warning}` : warning,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { PIN_SLIPS_FILE_NAME, pinSlipsUrl } from '@stowshot/data';
+import { i18n, PIN_SLIPS_FILE_NAME, pinSlipsUrl } from '@stowshot/data';
 
 import { notify } from '@app/components/Notice';
 import { useBackend } from '@app/data';
@@ -34,7 +34,7 @@ export function usePinSlips(ids?: string[]): {
   function explain(error: unknown): void {
     const { code, detail } = problemOf(error);
     if (code === 'not_found')
-      notify('There is no first PIN left to print', 'waiting');
+      notify(i18n.t('There is no first PIN left to print'), 'waiting');
     else notify(detail, 'wrong');
   }
 

@@ -1,4 +1,4 @@
-import type { Place, User } from '@stowshot/data';
+import { i18n, type Place, type User } from '@stowshot/data';
 
 import { useCustomers, useSites } from '@app/data';
 import { roleWords } from '@app/features/accounts/roles';
@@ -16,7 +16,7 @@ export function useStanding(): (
     const seesAll = role === 'viewer' && customers.length > 0;
     const parts = customerId
       ? [label, customer?.name]
-      : [label, seesAll && 'Sees everything', site?.name];
+      : [label, seesAll && i18n.t('Sees everything'), site?.name];
     return parts.filter(part => typeof part === 'string');
   };
 }

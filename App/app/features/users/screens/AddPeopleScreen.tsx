@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf, type FirstPin } from '@stowshot/data';
+import { type FirstPin, i18n } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { useDraftState } from '@app/components/Editor';
@@ -20,14 +20,17 @@ export function AddPeopleScreen({
     <SettingsPage name="Users">
       {pins ? (
         <Screen
-          title="First PINs"
-          subtitle={`${countOf(pins.length, 'person', 'people')} added`}
+          title={i18n.t('First PINs')}
+          subtitle={i18n.t(
+            '{count, plural, one {# person} other {# people}} added',
+            { count: pins.length },
+          )}
           back={false}
           textOnly
           actions={
             <Button
               kind="secondary"
-              label="Done"
+              label={i18n.t('Done')}
               onPress={() => navigation.goBack()}
             />
           }

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import {
   emailSchema,
   endpoints,
+  i18n,
   idSchema,
   type Invitation,
   parseOrRefuse,
@@ -19,7 +20,7 @@ import { Group } from '@app/components/Group';
 import { notify } from '@app/components/Notice';
 import { FormField } from '@app/components/TextField';
 import { useCustomers } from '@app/data';
-import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { emailInput } from '@app/features/accounts/inputs';
 import { SettingsEditor } from '@app/features/settings/components/SettingsEditor';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { useServerForm } from '@app/hooks/useServerForm';
@@ -56,13 +57,19 @@ export function InviteUserScreen({
   const customerId = idSchema.safeParse(route.params?.customerId).data;
 
   function describe(invited: Invitation[]): string {
-    const [{ email, customerId: tiedTo } = {}, another] = invited;
+    const [{ email = '', customerId: tiedTo } = {}, another] = invited;
     if (another)
-      return `Invitations will be mailed to ${invited.length} addresses`;
+      return i18n.t(
+        'Invitations will be mailed to {count, plural, one {# address} other {# addresses}}',
+        { count: invited.length },
+      );
     const customer = customers.find(({ id }) => id === tiedTo);
     return customer
-      ? `An invitation to see the shipments of ${customer.name} will be mailed to ${email}`
-      : `An invitation will be mailed to ${email}`;
+      ? i18n.t(
+          'An invitation to see the shipments of {customer} will be mailed to {email}',
+          { customer: customer.name, email },
+        )
+      : i18n.t('An invitation will be mailed to {email}', { email });
   }
 
   function finish(invited: Invitation[]): void {
@@ -114,7 +121,11 @@ export function InviteUserScreen({
 
   return (
     <SettingsPage name="Users">
-      <SettingsEditor title="Invite someone" saveLabel="Send" form={form}>
+      <SettingsEditor
+        title={i18n.t('Invite someone')}
+        saveLabel={i18n.t('Send')}
+        form={form}
+      >
         {editor => (
           <>
             {!!outcome?.invited.length && (
@@ -122,15 +133,20 @@ export function InviteUserScreen({
                 inset
                 tone="done"
                 title={describe(outcome.invited)}
-                message="The others stay in the field."
+                message={i18n.t('The others stay in the field.')}
               />
             )}
-            <Group form footer="They join by following a link in an e-mail.">
+            <Group
+              form
+              footer={i18n.t('They join by following a link in an e-mail.')}
+            >
               <FormField
-                {...EMAIL_INPUT}
+                {...emailInput()}
                 {...listInput(Math.max(lines, addresses.length) + 1)}
                 {...(faults && { error: faults })}
-                hint="For several people, paste their addresses or put commas between them."
+                hint={i18n.t(
+                  'For several people, paste their addresses or put commas between them.',
+                )}
                 autoFocus
                 control={control}
                 name="email"

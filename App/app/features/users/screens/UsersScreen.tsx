@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { FetchState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
@@ -24,18 +26,18 @@ export function UsersScreen({
   return (
     <SettingsPage name="Users">
       <Screen
-        title="Users"
+        title={i18n.t('Users')}
         back={!onDesk}
         onRefresh={refresh}
         search={{
-          label: 'Search users',
-          placeholder: 'Name, e-mail or role',
+          label: i18n.t('Search users'),
+          placeholder: i18n.t('Name, e-mail or role'),
           value: query,
           onChange: setQuery,
         }}
         actions={
           <Button
-            label="Invite"
+            label={i18n.t('Invite')}
             icon="account-plus-outline"
             disabled={!online}
             onPress={() => navigation.navigate('InviteUser')}
@@ -47,7 +49,9 @@ export function UsersScreen({
           problem={problem}
           refresh={refresh}
           outage={problem && outage}
-          duringOutage="Users can be managed once the server can be reached."
+          duringOutage={i18n.t(
+            'Users can be managed once the server can be reached.',
+          )}
         >
           <OfflineNote />
           <MemberGroups {...lists} query={query} />

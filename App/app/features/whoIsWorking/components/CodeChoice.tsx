@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
 
-import { type Enrolment, readEnrolment } from '@stowshot/data';
+import { type Enrolment, i18n, readEnrolment } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { FormField } from '@app/components/TextField';
@@ -14,7 +14,8 @@ import { CameraModal } from '@app/features/camera/components/CameraModal';
 const schema = z.object({
   link: z.string().transform((text, context) => {
     const enrolment = readEnrolment(text);
-    if (!enrolment) context.addIssue('Paste the whole link from your admin');
+    if (!enrolment)
+      context.addIssue(i18n.t('Paste the whole link from your admin'));
     return enrolment ?? z.NEVER;
   }),
 });
@@ -35,29 +36,36 @@ export function CodeChoice({
 
   return (
     <AccountFrame
-      title="Set up a shared device"
-      lead="An admin gets its QR code under Settings, Shared devices, on another screen."
+      title={i18n.t('Set up a shared device')}
+      lead={i18n.t(
+        'An admin gets its QR code under Settings, Shared devices, on another screen.',
+      )}
       links={[wayHome]}
     >
       <Button
         large
         icon="qrcode-scan"
-        label="Scan the QR code"
+        label={i18n.t('Scan the QR code')}
         onPress={() => setScan('looking')}
       />
       <FormField
         {...ADDRESS_INPUT}
         {...form.field('link')}
-        label="Or paste its link"
+        label={i18n.t('Or paste its link')}
       />
-      <Button large kind="secondary" label="Continue" onPress={form.submit} />
+      <Button
+        large
+        kind="secondary"
+        label={i18n.t('Continue')}
+        onPress={form.submit}
+      />
       {scan && (
         <CameraModal
-          title="Scan the QR code"
-          hint="It is on your admin's screen"
+          title={i18n.t('Scan the QR code')}
+          hint={i18n.t("It is on your admin's screen")}
           failures={
             scan === 'otherCode'
-              ? ['That code is not for a shared device.']
+              ? [i18n.t('That code is not for a shared device.')]
               : []
           }
           onCode={({ text }) => {

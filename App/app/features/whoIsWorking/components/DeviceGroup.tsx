@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { type Question, useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
 import { IconTile } from '@app/components/Icon';
@@ -7,13 +9,14 @@ import { Row } from '@app/components/Row';
 import { signOut, useHasRole } from '@app/data';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
 
-const STOP_SHARING: Question = {
-  title: 'Stop sharing this device?',
-  message:
+const stoppingQuestion = (): Question => ({
+  title: i18n.t('Stop sharing this device?'),
+  message: i18n.t(
     'No PIN will work on it until it scans a new code. Waiting work stays on it, for an admin who signs in here to send or save.',
-  confirmLabel: 'Stop sharing',
+  ),
+  confirmLabel: i18n.t('Stop sharing'),
   destructive: true,
-};
+});
 
 /** What Settings says of a shared device, in place of Sign out. Only an admin can end its enrolment. */
 export function DeviceGroup(): ReactElement | null {
@@ -24,13 +27,15 @@ export function DeviceGroup(): ReactElement | null {
   if (!roster) return null;
 
   async function stopSharing(): Promise<void> {
-    if (await confirm(STOP_SHARING)) dispatch(signOut());
+    if (await confirm(stoppingQuestion())) dispatch(signOut());
   }
 
   return (
     <Group
-      label="This shared device"
-      footer="It locks by itself when nobody uses it, and goes on sending everyone's work."
+      label={i18n.t('This shared device')}
+      footer={i18n.t(
+        "It locks by itself when nobody uses it, and goes on sending everyone's work.",
+      )}
     >
       <Row
         label={roster.device.name}
@@ -40,7 +45,7 @@ export function DeviceGroup(): ReactElement | null {
         <Row
           kind="destructive"
           leading={<IconTile name="logout" color="wrong" />}
-          label="Stop sharing this device"
+          label={i18n.t('Stop sharing this device')}
           onPress={() => void stopSharing()}
         />
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { v4 as randomId } from 'uuid';
 import * as z from 'zod';
 
-import type { Enrolment } from '@stowshot/data';
+import { type Enrolment, i18n } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Text } from '@app/components/Text';
@@ -42,31 +42,43 @@ export function EnrolForm({
 
   return (
     <AccountFrame
-      title="Share this device?"
-      lead="People will take turns on it, each with a PIN of their own."
-      links={[{ label: 'Use another code', onPress: onOtherCode }, wayHome]}
+      title={i18n.t('Share this device?')}
+      lead={i18n.t(
+        'People will take turns on it, each with a PIN of their own.',
+      )}
+      links={[
+        { label: i18n.t('Use another code'), onPress: onOtherCode },
+        wayHome,
+      ]}
     >
       <View>
         <Text variant="callout" strong>
-          Photos will be sent to this server
+          {i18n.t('Photos will be sent to this server')}
         </Text>
         <Text mono>{server.fixed ? server.serverUrl : serverUrl}</Text>
         <Text variant="caption" color="muted">
-          Go on only if the code came from your own admin.
+          {i18n.t('Go on only if the code came from your own admin.')}
         </Text>
       </View>
       {user && (
-        <Banner tone="waiting" message={`Going on signs ${user.email} out.`} />
+        <Banner
+          tone="waiting"
+          message={i18n.t('Going on signs {person} out.', {
+            person: user.email,
+          })}
+        />
       )}
       {holdsWork && (
         <Banner
           tone="waiting"
           icon="cloud-upload-outline"
-          title="Work is waiting on this device"
-          message="It stays here, and is sent when its author enters their PIN. An admin can also send or save it."
+          title={i18n.t('Work is waiting on this device')}
+          message={i18n.t(
+            'It stays here, and is sent when its author enters their PIN. An admin can also send or save it.',
+          )}
         />
       )}
-      <AccountForm form={form} submitLabel="Share this device" />
+      <AccountForm form={form} submitLabel={i18n.t('Share this device')} />
     </AccountFrame>
   );
 }

@@ -1,6 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { PinPad } from '@app/components/PinPad';
 import { TapGuard } from '@app/components/TapGuard';
 import { Text } from '@app/components/Text';
@@ -25,7 +27,7 @@ export function PinForm(task: PinTask): ReactElement {
       <PinPad label={label} busy={busy} disabled={!!wait} onPin={take}>
         {busy && (
           <ActivityIndicator
-            accessibilityLabel="Checking the PIN"
+            accessibilityLabel={i18n.t('Checking the PIN')}
             color={colors.accent}
           />
         )}

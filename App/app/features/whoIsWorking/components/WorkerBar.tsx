@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Avatar } from '@app/components/Avatar';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
@@ -19,8 +21,8 @@ export function WorkerBar(): ReactElement | null {
       <Text variant="heading" numberOfLines={2} style={styles.name}>
         {user.displayName}
       </Text>
-      <Text variant="callout" color="accent" strong>
-        Change worker
+      <Text variant="callout" color="accent" strong style={styles.change}>
+        {i18n.t('Change worker')}
       </Text>
     </Touchable>
   );
@@ -40,4 +42,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accentSoft,
   },
   name: { flex: 1 },
+  // A long translation wraps, and leaves the name its room.
+  change: { maxWidth: '45%', textAlign: 'right' },
 }));

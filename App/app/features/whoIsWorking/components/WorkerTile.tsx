@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Avatar } from '@app/components/Avatar';
 import { InlineMessage } from '@app/components/InlineMessage';
 import { Text } from '@app/components/Text';
@@ -33,7 +35,7 @@ export function WorkerTile({
           {name}
         </Text>
         {needsServer && (
-          <InlineMessage tone="muted" message="Needs a connection" />
+          <InlineMessage tone="muted" message={i18n.t('Needs a connection')} />
         )}
         {work && (
           <InlineMessage

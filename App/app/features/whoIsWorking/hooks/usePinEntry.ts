@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { newPinSchema, PROBLEMS } from '@stowshot/data';
+import { i18n, newPinSchema, PROBLEMS } from '@stowshot/data';
 
 import { unlock } from '@app/data/crew';
 import { useDevice } from '@app/device';
@@ -29,13 +29,17 @@ interface Entered {
 }
 
 function labelFor({ pin, newPin }: Entered, isChange: boolean): string {
-  if (newPin) return 'Enter the new PIN again';
-  if (pin) return isChange ? 'Choose a new PIN' : 'Choose your own PIN';
-  return isChange ? 'Enter your current PIN' : 'Enter your PIN';
+  if (newPin) return i18n.t('Enter the new PIN again');
+  if (pin)
+    return isChange
+      ? i18n.t('Choose a new PIN')
+      : i18n.t('Choose your own PIN');
+  return isChange ? i18n.t('Enter your current PIN') : i18n.t('Enter your PIN');
 }
 
 function faultOf(newPin: string, old: string): string | undefined {
-  if (newPin === old) return 'Choose a PIN that differs from the old one';
+  if (newPin === old)
+    return i18n.t('Choose a PIN that differs from the old one');
   return newPinSchema.safeParse(newPin).error?.issues[0]?.message;
 }
 
@@ -83,7 +87,7 @@ export function usePinEntry({ workerId, onChanged }: PinTask): PinEntry {
       return onChanged ? setEntered({ pin: digits }) : void send(digits);
     if (digits === newPin) return void send(pin, newPin);
     const fault = newPin
-      ? 'The two PINs differ. Start again'
+      ? i18n.t('The two PINs differ. Start again')
       : faultOf(digits, pin);
     if (fault) fail(fault, { pin });
     else setEntered({ pin, newPin: digits });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { endpoints } from '@stowshot/data';
+import { endpoints, i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { PasswordField } from '@app/components/PasswordField';
@@ -9,7 +9,7 @@ import { FormField } from '@app/components/TextField';
 import { beginVisit } from '@app/data/crew';
 import { AccountForm } from '@app/features/accounts/components/AccountForm';
 import { useAccountForm } from '@app/features/accounts/hooks/useAccountForm';
-import { EMAIL_INPUT } from '@app/features/accounts/inputs';
+import { emailInput } from '@app/features/accounts/inputs';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreDispatch } from '@app/redux';
 
@@ -28,19 +28,21 @@ export function AdminVisitScreen({
   useLeaveWhenIdle();
 
   return (
-    <Screen title="Admin sign-in">
+    <Screen title={i18n.t('Admin sign-in')}>
       <Group
         form
-        footer="Under Uploads you can then send or save the work that others left, and under Settings stop sharing this device. You are signed out when it next locks."
+        footer={i18n.t(
+          'Under Uploads you can then send or save the work that others left, and under Settings stop sharing this device. You are signed out when it next locks.',
+        )}
       >
-        <AccountForm form={form} submitLabel="Sign in">
+        <AccountForm form={form} submitLabel={i18n.t('Sign in')}>
           <FormField
-            {...EMAIL_INPUT}
+            {...emailInput()}
             {...form.field('email')}
             autoComplete="off"
           />
           <PasswordField
-            label="Password"
+            label={i18n.t('Password')}
             {...form.field('password')}
             autoComplete="off"
           />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Enrolment } from '@stowshot/data';
+import { type Enrolment, i18n } from '@stowshot/data';
 
 import { useUser } from '@app/data';
 import { AccountFrame } from '@app/features/accounts/components/AccountFrame';
@@ -27,8 +27,8 @@ export function EnrolScreen({
   if (user && !fixed)
     return (
       <AccountFrame
-        title="Sign out first"
-        lead="A shared device is set up from Sign in."
+        title={i18n.t('Sign out first')}
+        lead={i18n.t('A shared device is set up from Sign in.')}
         links={[wayHome]}
       />
     );

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { pinAsked, useOnline } from '@app/data';
@@ -37,14 +39,16 @@ export function EnterPinScreen({
     );
 
   return (
-    <Screen title={worker?.displayName ?? 'PIN'}>
+    <Screen title={worker?.displayName ?? i18n.t('PIN')}>
       {worker ? (
         <PinForm key={worker.id} workerId={worker.id} />
       ) : (
         <EmptyState
           icon="account-remove-outline"
-          title="This person cannot work here"
-          message="An admin can give them a PIN or a later last day, and can send or save any work of theirs that waits."
+          title={i18n.t('This person cannot work here')}
+          message={i18n.t(
+            'An admin can give them a PIN or a later last day, and can send or save any work of theirs that waits.',
+          )}
         />
       )}
     </Screen>

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deburr, sortBy } from 'es-toolkit';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import {
   EmptyState,
@@ -56,31 +58,33 @@ export function WhoIsWorkingScreen({
       return (
         <EmptyState
           icon="magnify"
-          title="Nobody has that name"
-          message="Try fewer letters, or ask an admin to add you."
+          title={i18n.t('Nobody has that name')}
+          message={i18n.t('Try fewer letters, or ask an admin to add you.')}
         />
       );
     if (roster)
       return (
         <EmptyState
           icon="account-plus-outline"
-          title="Nobody has a PIN yet"
-          message="An admin adds people and gives PINs under Settings, Users. Their names then appear here."
+          title={i18n.t('Nobody has a PIN yet')}
+          message={i18n.t(
+            'An admin adds people and gives PINs under Settings, Users. Their names then appear here.',
+          )}
         />
       );
     return outage ? (
       <OutageState
         outage={outage}
-        message="The names appear once the server can be reached."
+        message={i18n.t('The names appear once the server can be reached.')}
       />
     ) : (
-      <LoadingState label="Loading the names" />
+      <LoadingState label={i18n.t('Loading the names')} />
     );
   }
 
   return (
     <Screen
-      title="Who is working?"
+      title={i18n.t('Who is working?')}
       subtitle={[
         roster?.device.name,
         roster?.siteName,
@@ -93,8 +97,8 @@ export function WhoIsWorkingScreen({
       search={
         workers.length > MOST_WITHOUT_SEARCH || typed
           ? {
-              label: 'Search names',
-              placeholder: 'Your name',
+              label: i18n.t('Search names'),
+              placeholder: i18n.t('Your name'),
               value: typed,
               onChange: setTyped,
             }
@@ -102,7 +106,9 @@ export function WhoIsWorkingScreen({
       }
     >
       {roster && (
-        <OutageBanner message="Work is kept on this device, and is sent later." />
+        <OutageBanner
+          message={i18n.t('Work is kept on this device, and is sent later.')}
+        />
       )}
       <MissingLanguageBanner inset />
       <HeldPhotosWarning />
@@ -122,7 +128,7 @@ export function WhoIsWorkingScreen({
       </View>
       <Button
         kind="plain"
-        label="Admin sign-in"
+        label={i18n.t('Admin sign-in')}
         onPress={() => navigation.navigate('AdminVisit')}
         style={styles.admin}
       />
