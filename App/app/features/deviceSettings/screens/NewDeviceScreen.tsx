@@ -17,7 +17,7 @@ export function NewDeviceScreen({
 }: ScreenProps<'NewDevice'>): ReactElement {
   const [code, setCode] = useDraftState<DeviceCode | null>('code', null);
   return (
-    <SettingsPage name="SharedDevices">
+    <SettingsPage screen="SharedDevices">
       {code ? (
         <Screen title={code.device.name}>
           <OfflineNote />

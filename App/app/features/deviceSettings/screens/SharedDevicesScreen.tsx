@@ -107,7 +107,7 @@ export function SharedDevicesScreen({
   );
 
   return (
-    <SettingsPage name="SharedDevices">
+    <SettingsPage screen="SharedDevices">
       <Screen
         title={i18n.t('Shared devices')}
         back={!onDesk}

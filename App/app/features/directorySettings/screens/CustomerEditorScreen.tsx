@@ -14,7 +14,7 @@ export function CustomerEditorScreen({
 }: ScreenProps<'CustomerEditor'>): ReactElement {
   const customers = useCustomers();
   return (
-    <SettingsPage name="Customers">
+    <SettingsPage screen="Customers">
       <WithRecord
         title={i18n.t('Customer')}
         notFound={i18n.t('Customer not found')}

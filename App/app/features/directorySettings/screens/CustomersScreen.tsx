@@ -25,7 +25,7 @@ export function CustomersScreen({
 }: ScreenProps<'Customers'>): ReactElement {
   const customers = useCustomers();
   return (
-    <SettingsPage name="Customers">
+    <SettingsPage screen="Customers">
       <EntryList
         words={words()}
         icon="briefcase-outline"

@@ -14,7 +14,7 @@ export function SiteEditorScreen({
 }: ScreenProps<'SiteEditor'>): ReactElement {
   const sites = useSites();
   return (
-    <SettingsPage name="Sites">
+    <SettingsPage screen="Sites">
       <WithRecord
         title={i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' })}
         notFound={i18n.t('Site not found')}

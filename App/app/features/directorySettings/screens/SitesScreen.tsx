@@ -23,7 +23,7 @@ export function SitesScreen({
 }: ScreenProps<'Sites'>): ReactElement {
   const sites = useSites();
   return (
-    <SettingsPage name="Sites">
+    <SettingsPage screen="Sites">
       <EntryList
         words={words()}
         icon="warehouse"

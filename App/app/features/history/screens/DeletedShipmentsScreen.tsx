@@ -34,7 +34,7 @@ export function DeletedShipmentsScreen({
   const onDesk = useWidthClass() === 'desk';
 
   return (
-    <SettingsPage name="DeletedShipments">
+    <SettingsPage screen="DeletedShipments">
       <Screen
         title="Deleted shipments"
         back={!onDesk}

@@ -18,7 +18,7 @@ export function WithWebhook({ id, children }: WithWebhookProps): ReactElement {
   const { data, ...fetching } = useServerData('listWebhooks', {});
   const webhook = data?.items.find(each => each.id === id);
   return (
-    <SettingsPage name="OtherSystems">
+    <SettingsPage screen="OtherSystems">
       {webhook ? (
         children(webhook, fetching.refresh)
       ) : (

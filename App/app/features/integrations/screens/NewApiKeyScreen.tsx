@@ -16,7 +16,7 @@ export function NewApiKeyScreen({
 }: ScreenProps<'NewApiKey'>): ReactElement {
   const [made, setMade] = useState<NewApiKey>();
   return (
-    <SettingsPage name="OtherSystems">
+    <SettingsPage screen="OtherSystems">
       {made ? (
         <Screen title={made.name} back={false}>
           <SecretOnce

@@ -29,7 +29,7 @@ export function NewWebhookScreen({
   }
 
   return (
-    <SettingsPage name="OtherSystems">
+    <SettingsPage screen="OtherSystems">
       {secret ? (
         <Screen
           title={i18n.t('Webhook added')}

@@ -33,7 +33,7 @@ export function OtherSystemsScreen(): ReactElement {
   }
 
   return (
-    <SettingsPage name="OtherSystems">
+    <SettingsPage screen="OtherSystems">
       <Screen
         title={i18n.t('Other systems')}
         back={!onDesk}

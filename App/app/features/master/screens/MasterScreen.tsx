@@ -32,7 +32,7 @@ export function MasterScreen({
   const show = (masterId: string): void => navigation.setParams({ masterId });
 
   return (
-    <SettingsPage name="Master">
+    <SettingsPage screen="Master">
       <WhenLoaded title={TITLE}>
         {() => (
           <Screen

@@ -58,7 +58,7 @@ export function TemplatesScreen({
     );
 
   return (
-    <SettingsPage name="Templates">
+    <SettingsPage screen="Templates">
       <WhenLoaded title={TITLE}>
         {() => (
           <Screen title={TITLE} back={!onDesk}>

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf, i18n } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Avatar } from '@app/components/Avatar';
 import { Group } from '@app/components/Group';
@@ -62,13 +62,19 @@ export function SettingsList({
   const steps = useMasterSteps();
   const masterSize =
     masters.length > 1
-      ? countOf(masters.length, 'master')
-      : countOf(steps.length, 'step');
+      ? i18n.t('{count, plural, one {# master} other {# masters}}', {
+          count: masters.length,
+        })
+      : i18n.t('{count, plural, one {# step} other {# steps}}', {
+          count: steps.length,
+        });
   const templates = useTemplates();
   const customers = useCustomers().filter(({ archived }) => !archived);
   const sites = useSites().filter(({ archived }) => !archived);
-  const sizeOf = (list: unknown[]): string =>
-    loaded ? String(list.length || 'None') : '';
+  function sizeOf({ length }: unknown[]): string {
+    if (!loaded) return '';
+    return length > 0 ? i18n.number(length) : i18n.t('None');
+  }
   const outbox = useOutboxCounts();
   const left = useLeftByOthers();
   const isAdmin = useHasRole('admin');
@@ -96,7 +102,7 @@ export function SettingsList({
 
   return (
     <Screen
-      title="Settings"
+      title={i18n.t('Settings')}
       width="wide"
       back={false}
       aboveTitle={<WorkerBar />}
@@ -107,7 +113,7 @@ export function SettingsList({
         <Group>
           <Row
             leading={<Avatar name={user.displayName} />}
-            label="Profile"
+            label={i18n.t('Profile')}
             detail={`${user.displayName} · ${roleWords(user.role).label}`}
             {...linkTo('Profile')}
           />
@@ -118,69 +124,69 @@ export function SettingsList({
         {!(isShared && isAdmin) && (
           <Row
             leading={<IconTile name="key-outline" />}
-            label={isShared ? 'Change PIN' : 'Change password'}
-            {...linkTo(isShared ? 'ChangePin' : 'Password')}
+            label={isShared ? i18n.t('Change PIN') : i18n.t('Change password')}
+            {...(isShared ? linkTo('ChangePin') : linkTo('Password'))}
           />
         )}
         {isShared && !isAdmin && <WorkerLanguageRow workerId={user.id} />}
         {hasUploads && (
           <Row
             leading={<IconTile name="cloud-upload-outline" />}
-            label="Uploads"
+            label={i18n.t('Uploads')}
             value={
               outbox.total > 0
                 ? describeOutbox(outbox)
-                : (left?.words ?? 'All uploaded')
+                : (left?.words ?? i18n.t('All uploaded'))
             }
             onPress={() => navigation.navigate('Uploads')}
           />
         )}
       </Group>
       {isAdmin && !isShared && (
-        <Group label="Administration">
+        <Group label={i18n.t('Administration')}>
           <Row
             leading={<IconTile name="domain" />}
-            label="Organisation"
+            label={i18n.t('Organisation')}
             detail={organisation?.name}
             {...linkTo('OrganisationSettings')}
           />
           <Row
             leading={<IconTile name="format-list-checks" />}
-            label="Step/Tag Master"
+            label={i18n.t('Step/Tag Master')}
             value={loaded ? masterSize : ''}
             {...linkTo('Master')}
           />
           <Row
             leading={<IconTile name="qrcode" />}
-            label="QR split length"
+            label={i18n.t('QR split length')}
             value={organisation?.qrSplitLength.toString()}
             {...linkTo('QrSplit')}
           />
           <Row
             leading={<IconTile name="file-document-outline" />}
-            label="Report templates"
+            label={i18n.t('Report templates')}
             value={sizeOf(templates)}
             {...linkTo('Templates')}
           />
           <Row
             leading={<IconTile name="account-multiple-outline" />}
-            label="Users"
+            label={i18n.t('Users')}
             {...linkTo('Users')}
           />
           <Row
             leading={<IconTile name="cellphone" />}
-            label="Shared devices"
+            label={i18n.t('Shared devices')}
             {...linkTo('SharedDevices')}
           />
           <Row
             leading={<IconTile name="briefcase-outline" />}
-            label="Customers"
+            label={i18n.t('Customers')}
             value={sizeOf(customers)}
             {...linkTo('Customers')}
           />
           <Row
             leading={<IconTile name="warehouse" />}
-            label="Sites"
+            label={i18n.t('Sites')}
             value={sizeOf(sites)}
             {...linkTo('Sites')}
           />
@@ -191,7 +197,7 @@ export function SettingsList({
           />
           <Row
             leading={<IconTile name="trash-can-outline" />}
-            label="Deleted shipments"
+            label={i18n.t('Deleted shipments')}
             {...linkTo('DeletedShipments')}
           />
         </Group>
@@ -200,14 +206,14 @@ export function SettingsList({
         <Row
           disabled
           leading={<IconTile name="ruler-square" color="border" />}
-          label="AR measuring"
-          value="Coming later"
+          label={i18n.t('AR measuring')}
+          value={i18n.t('Coming later')}
         />
         <Row
           disabled
           leading={<IconTile name="image-search-outline" color="border" />}
-          label="Defect recognition"
-          value="Coming later"
+          label={i18n.t('Defect recognition')}
+          value={i18n.t('Coming later')}
         />
       </Group>
       {isShared ? (

@@ -6,16 +6,16 @@ import { SettingsList, type SettingsPageName } from './SettingsList';
 
 interface SettingsPageProps {
   /** The row that leads here. */
-  name: SettingsPageName;
+  screen: SettingsPageName;
   children: ReactNode;
 }
 
 /** Keeps the list of settings beside one of them on a desk. */
 export function SettingsPage({
-  name,
+  screen,
   children,
 }: SettingsPageProps): ReactElement {
   return (
-    <SplitView list={<SettingsList current={name} />}>{children}</SplitView>
+    <SplitView list={<SettingsList current={screen} />}>{children}</SplitView>
   );
 }

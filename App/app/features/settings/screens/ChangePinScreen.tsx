@@ -22,7 +22,7 @@ export function ChangePinScreen({
   }
 
   return (
-    <SettingsPage name="ChangePin">
+    <SettingsPage screen="ChangePin">
       <Screen title={i18n.t('Change PIN')}>
         <OutageBanner message={i18n.t('Changing your PIN needs the server.')} />
         {user && <PinForm workerId={user.id} onChanged={finish} />}

@@ -36,7 +36,7 @@ const schema = organisationFieldsSchema.pick({ name: true }).extend({
 
 export function OrganisationSettingsScreen(): ReactElement {
   return (
-    <SettingsPage name="OrganisationSettings">
+    <SettingsPage screen="OrganisationSettings">
       <WhenLoaded title={title()}>
         {organisation => <OrganisationForm {...organisation} />}
       </WhenLoaded>

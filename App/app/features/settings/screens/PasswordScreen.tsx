@@ -24,7 +24,7 @@ export function PasswordScreen(): ReactElement {
   });
 
   return (
-    <SettingsPage name="Password">
+    <SettingsPage screen="Password">
       <SettingsEditor title={i18n.t('Change password')} form={form}>
         {editor => (
           <View role="form">

@@ -43,7 +43,7 @@ export function ProfileScreen(): ReactElement {
   const isAdmin = useHasRole('admin');
 
   return (
-    <SettingsPage name="Profile">
+    <SettingsPage screen="Profile">
       <SettingsEditor title={i18n.t('Profile')} form={form}>
         {editor => (
           <>

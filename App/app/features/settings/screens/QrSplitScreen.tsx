@@ -30,7 +30,7 @@ const schema = z.object({
 
 export function QrSplitScreen(): ReactElement {
   return (
-    <SettingsPage name="QrSplit">
+    <SettingsPage screen="QrSplit">
       <WhenLoaded title={title()}>
         {organisation => <QrSplitForm {...organisation} />}
       </WhenLoaded>

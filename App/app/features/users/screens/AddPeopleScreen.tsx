@@ -17,7 +17,7 @@ export function AddPeopleScreen({
 }: ScreenProps<'AddPeople'>): ReactElement {
   const [pins, setPins] = useDraftState<FirstPin[] | null>('pins', null);
   return (
-    <SettingsPage name="Users">
+    <SettingsPage screen="Users">
       {pins ? (
         <Screen
           title={i18n.t('First PINs')}

@@ -120,7 +120,7 @@ export function InviteUserScreen({
     .join('\n');
 
   return (
-    <SettingsPage name="Users">
+    <SettingsPage screen="Users">
       <SettingsEditor
         title={i18n.t('Invite someone')}
         saveLabel={i18n.t('Send')}

@@ -24,7 +24,7 @@ export function UsersScreen({
   const [query, setQuery] = useState('');
 
   return (
-    <SettingsPage name="Users">
+    <SettingsPage screen="Users">
       <Screen
         title={i18n.t('Users')}
         back={!onDesk}
