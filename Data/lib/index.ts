@@ -7,6 +7,7 @@ export * from './api/urls';
 export { UNCALCULATED, writeCell } from './booking-list/cells';
 export { layoutFor, layoutOf, likeliestTable } from './booking-list/columns';
 export * from './booking-list/fields';
+export { saysExpected } from './booking-list/headings';
 export * from './booking-list/known-shipment';
 export * from './booking-list/match-rows';
 export * from './booking-list/read-list';

@@ -55,3 +55,17 @@ export function keepLanguage<Args extends unknown[], Result>(
   const language = present();
   return (...args) => inLanguage(language, () => work(...args));
 }
+
+/** For items that are put into words as a stream asks for them, which happens in the language of its connection. */
+export function keepLanguageOfItems<Item>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+): AsyncIterable<Item> {
+  const source = (async function* () {
+    yield* items;
+  })();
+  const iterator = {
+    next: keepLanguage(() => source.next()),
+    return: () => source.return(),
+  };
+  return { [Symbol.asyncIterator]: () => iterator };
+}

@@ -14,6 +14,12 @@ export const words = {
     'Server/src/{main,settings,verify}.ts',
     'Server/src/verify/**',
     'Server/src/http/openapi.ts',
+    'Server/src/child-process.ts',
+    // SQL, XML, CSS and the operators of PDF.
+    'Server/src/db/{announcements,database}.ts',
+    'Server/src/workbooks/write-workbook.ts',
+    'App/web/sharedPage/styles/**',
+    'packages/report-pdf/lib/text/**',
   ],
   plugins: { lingui, stowshot: { rules: { 'whole-messages': wholeMessages } } },
   rules: {
@@ -26,6 +32,9 @@ export const words = {
           '^(?![A-Z][a-z]+[.:?!…]?$)\\S*$',
           '^[^A-Za-z]*$',
           '^Bearer ?$',
+          // An SVG path, and an operator of SQL.
+          '^M[\\d. LMhvz-]+$',
+          '^is not$',
         ],
         ignoreNames: [
           'className',
@@ -57,6 +66,14 @@ export const words = {
           '*.leftJoin',
           '*.where',
           '*.as',
+          '*.returning',
+          '*.updateTable',
+          '*.setIsolationLevel',
+          '*.log.*',
+          'blameSetting',
+          'request.get',
+          'response.set',
+          'app.set',
         ],
       },
     ],

@@ -157,6 +157,10 @@ export function refuseRivalHeadings(header: SheetRow): void {
 const EXPECTED =
   /[(（]?(\b(expected|esperad[oa]|previst[oa]|oczekiwan[aey]|dự kiến)\b|预期|预计)[)）]?/i;
 
+export function saysExpected(heading: string): boolean {
+  return EXPECTED.test(heading);
+}
+
 /** For each heading, the field of the tag that it names, or ''. */
 export function tagFieldsOf(
   { cells }: SheetRow,

@@ -14,9 +14,12 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 /** The first of a device's wishes, such as `pl-PL`, that Stowshot speaks. */
-export function matchLanguage(tags: readonly string[]): Language {
+export function matchLanguage(
+  tags: readonly string[],
+  otherwise: Language = 'en',
+): Language {
   const codes = tags.map(tag => tag.toLowerCase().split(/[-_]/)[0]);
-  return codes.map(knownLanguage).find(Boolean) ?? 'en';
+  return codes.map(knownLanguage).find(Boolean) ?? otherwise;
 }
 
 /** Undefined for none, and for one that a later version has added. */

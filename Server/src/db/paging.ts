@@ -1,7 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
-import { idSchema, type Page } from '@stowshot/data';
+import { i18n, idSchema, type Page } from '@stowshot/data';
 
 import { fieldProblem } from '../utils/field-problem';
 
@@ -23,7 +23,10 @@ export function readCursor<Place>(
   const parts = Buffer.from(cursor, 'base64url').toString().split(' ');
   const result = schema.safeParse(parts);
   if (result.success) return result.data;
-  throw fieldProblem('cursor', 'This cursor did not come from this list');
+  throw fieldProblem(
+    'cursor',
+    i18n.t('This cursor did not come from this list'),
+  );
 }
 
 // PostgreSQL knows no year 0.

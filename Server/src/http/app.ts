@@ -15,7 +15,7 @@ import type {
 } from 'pino';
 import { pinoHttp } from 'pino-http';
 
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import { takePass } from '../features/links/own-look';
 import { serialiseError } from '../logger';
@@ -63,7 +63,9 @@ const forbidIndexing: RequestHandler = (_request, response, next) => {
 };
 
 const noSuchRoute: RequestHandler = () => {
-  throw new ProblemError('not_found', { detail: 'There is no such address' });
+  throw new ProblemError('not_found', {
+    detail: i18n.t('There is no such address'),
+  });
 };
 
 export function createApp(

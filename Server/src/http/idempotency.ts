@@ -1,4 +1,4 @@
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import type { Database } from '../db/database';
 import { secondsFromNow } from '../db/rows';
@@ -50,6 +50,8 @@ export async function onlyOnce(
     .executeTakeFirstOrThrow();
   if (first.inputHash === inputHash) return first.reply;
   throw new ProblemError('invalid', {
-    detail: 'This Idempotency-Key was already used for a different change',
+    detail: i18n.t(
+      'This Idempotency-Key was already used for a different change',
+    ),
   });
 }

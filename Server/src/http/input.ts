@@ -4,6 +4,7 @@ import express, { type Request, type Response } from 'express';
 
 import {
   type Endpoint,
+  i18n,
   idSchema,
   LIMITS,
   parseOrRefuse,
@@ -23,7 +24,9 @@ async function readJson(
   // The parser refuses this too, but only after the whole body has arrived.
   if (length > limit) {
     throw new ProblemError('too_large', {
-      detail: `A JSON body may be at most ${limit / 2 ** 20} MB`,
+      detail: i18n.t('A JSON body may be at most {most} MB', {
+        most: limit / 2 ** 20,
+      }),
     });
   }
   const parse = express.json({ limit, type: ['json', '+json'] });
@@ -31,11 +34,15 @@ async function readJson(
   const body: unknown = request.body;
   if (body === undefined && length > 0) {
     throw new ProblemError('malformed_request', {
-      detail: 'Send the body as JSON, with Content-Type: application/json',
+      detail: i18n.t(
+        'Send the body as JSON, with Content-Type: application/json',
+      ),
     });
   }
   if (Array.isArray(body))
-    throw new ProblemError('invalid', { detail: 'The body must be an object' });
+    throw new ProblemError('invalid', {
+      detail: i18n.t('The body must be an object'),
+    });
   return body ?? {};
 }
 

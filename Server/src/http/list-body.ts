@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 
 import {
+  i18n,
   LIMITS,
   listSizeRefusal,
   ProblemError,
@@ -25,8 +26,9 @@ export function decodeList(bytes: Buffer, isWorkbook = false): ListBody {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === SIGNATURES.oldOffice) {
     throw new ProblemError('invalid', {
-      detail:
+      detail: i18n.t(
         'This is an old .xls workbook, or one with a password. Save it as an Excel workbook (.xlsx) without a password, or copy its rows and paste them.',
+      ),
     });
   }
   if (isWorkbook || signature === SIGNATURES.zip)
@@ -35,8 +37,9 @@ export function decodeList(bytes: Buffer, isWorkbook = false): ListBody {
   if (isUtf8(bytes) && !bytes.subarray(0, 2).includes(0))
     return { csv: new TextDecoder().decode(bytes) };
   throw new ProblemError('invalid', {
-    detail:
+    detail: i18n.t(
       'This file is not UTF-8 text. Import its workbook (.xlsx) instead, or copy its rows and paste them.',
+    ),
   });
 }
 
@@ -47,7 +50,9 @@ export async function readListBody(
   refuseIf(listSizeRefusal(Number(request.get('content-length'))));
   if (request.is(['json', 'multipart'])) {
     throw new ProblemError('malformed_request', {
-      detail: 'Send the file itself as the body, with Content-Type: text/csv',
+      detail: i18n.t(
+        'Send the file itself as the body, with Content-Type: text/csv',
+      ),
     });
   }
   await parseBytes(request, response);

@@ -5,7 +5,7 @@ import { finished } from 'node:stream/promises';
 import busboy, { type Busboy } from 'busboy';
 import type { Request } from 'express';
 
-import { LIMITS, ProblemError } from '@stowshot/data';
+import { i18n, LIMITS, ProblemError } from '@stowshot/data';
 
 import type { FileStore, StagedFile } from '../files/file-store';
 import { keepUploadPace } from '../jobs/upload-pace';
@@ -21,13 +21,15 @@ const BODY_BYTES = LIMITS.photoBytes + LIMITS.jsonBodyBytes;
 
 export const photoTooLarge = (): ProblemError =>
   new ProblemError('too_large', {
-    detail: `A photo may be at most ${LIMITS.photoBytes / 2 ** 20} MB`,
+    detail: i18n.t('A photo may be at most {most} MB', {
+      most: LIMITS.photoBytes / 2 ** 20,
+    }),
   });
 
 const noImage = (): ProblemError =>
   fieldProblem(
     'image',
-    'Send the photo as multipart form data, in the field "image"',
+    i18n.t('Send the photo as multipart form data, in the field "image"'),
   );
 
 function createParser({ headers }: Request): Busboy {
@@ -95,7 +97,8 @@ export async function receiveUpload(
     // Left open if the disk fails, so that the disk is reported and not the upload.
     const chunks = file.iterator({ destroyOnReturn: false });
     if (name !== 'image') fail(noImage());
-    else if (staging) fail(fieldProblem('image', 'Send one photo at a time'));
+    else if (staging)
+      fail(fieldProblem('image', i18n.t('Send one photo at a time')));
     else staging = stageHashed(files, chunks).catch(fail);
   };
   parser.on('file', keepLanguage(onFile));

@@ -3,16 +3,14 @@ import type { ErrorRequestHandler } from 'express';
 import {
   type Filing,
   i18n,
-  languageTag,
   type Problem,
   problem,
   ProblemError,
   type Words,
 } from '@stowshot/data';
 
-import { inLanguage } from '../language';
 import { isOutage } from '../utils/outage';
-import { languageOf } from './language';
+import { inLanguageOfReply } from './language';
 
 export const NO_SUCH_CHOICE: Record<keyof Filing, Words> = {
   customerId: () => i18n.t('This customer does not exist, or has been deleted'),
@@ -36,8 +34,9 @@ const BROKEN_CONSTRAINTS: Record<string, () => Problem> = {
   photos_pkey: () => problem('id_taken'),
   one_organisation_at_a_time: () =>
     problem('already_member', {
-      detail:
+      detail: i18n.t(
         'This person now belongs to another organisation. Invite them again, and the invitation tells them how to leave it.',
+      ),
     }),
 };
 
@@ -75,8 +74,7 @@ export const sendProblem: ErrorRequestHandler = (
   next,
 ) => {
   if (response.headersSent) return next(error);
-  const language = languageOf(request);
-  const described = inLanguage(language, () => describe(error));
+  const described = inLanguageOfReply(request, response, () => describe(error));
   if (described.status >= 500) response.err = error;
   if (described.status === 401) response.set('WWW-Authenticate', 'Bearer');
   if (described.waitSeconds)
@@ -84,8 +82,7 @@ export const sendProblem: ErrorRequestHandler = (
   response
     .status(described.status)
     .set('Cache-Control', 'no-store')
-    .set('Content-Language', languageTag(language))
-    .vary('Accept-Language')
+
     .type('application/problem+json')
     .json(described);
 };

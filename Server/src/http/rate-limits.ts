@@ -64,7 +64,10 @@ function refuse(outcome: unknown): never {
   const waitSeconds = secondsToWait(outcome);
   const minutes = Math.ceil(waitSeconds / MINUTE);
   throw new ProblemError('too_often', {
-    detail: `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
+    detail: i18n.t(
+      '{minutes, plural, one {Too many attempts. Try again in a minute.} other {Too many attempts. Try again in # minutes.}}',
+      { minutes },
+    ),
     waitSeconds,
   });
 }

@@ -28,12 +28,14 @@ function sendStream(
   });
 }
 
+/* eslint-disable lingui/no-unlocalized-strings -- a header */
 /** A browser's cache outlives the sign-in that its cookie stood for, so a browser must ask each time. */
 function cacheRuleFor(request: Request): string {
   return request.get('Authorization')
     ? `private, max-age=${7 * DAY}, immutable`
     : 'private, no-cache';
 }
+/* eslint-enable lingui/no-unlocalized-strings */
 
 async function sendStored(
   request: Request,

@@ -3,7 +3,7 @@ import { open, readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import { LIMITS, ProblemError } from '@stowshot/data';
+import { i18n, LIMITS, ProblemError } from '@stowshot/data';
 
 import type { StagedFile } from '../files/file-store';
 import { formatOf } from './formats';
@@ -54,7 +54,9 @@ export async function inspectImage(file: StagedFile): Promise<ImageFacts> {
     .catch(() => null);
   if (header && header.width * header.height > LIMITS.photoPixels) {
     throw new ProblemError('too_large', {
-      detail: `A photo may have at most ${LIMITS.photoPixels / 1e6} megapixels`,
+      detail: i18n.t('A photo may have at most {most} megapixels', {
+        most: LIMITS.photoPixels / 1e6,
+      }),
     });
   }
   const isWhole =

@@ -24,6 +24,7 @@ const WORKERS = Object.values(SHARES).reduce((a, b) => a + b, FURTHER_WORKERS);
 const LOOK_EVERY_MS = 2000;
 const EACH_WORKER_LOOKS_EVERY_MS = 60_000;
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- a schedule
 const CRONTAB = `
 * * * * * freeAbandonedJobs
 17 * * * * tidyUp

@@ -1,7 +1,15 @@
 import escape from 'escape-html';
 import sharp from 'sharp';
 
-import { BRAND, i18n, languageTag, markSvg, TAGLINE } from '@stowshot/data';
+import {
+  asSentence,
+  BRAND,
+  i18n,
+  joinSentences,
+  languageTag,
+  markSvg,
+  TAGLINE,
+} from '@stowshot/data';
 
 import type { Mail } from './mailer';
 
@@ -29,14 +37,15 @@ export interface Letter extends Pick<Mail, 'replyTo'> {
 const MARK_ID = 'mark@stowshot';
 const MARK_SIZE = 36;
 
-// Mail programs drop style sheets and modern layout, so this is tables and inline styles.
-const SANS = `font-family:'IBM Plex Sans',-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif`;
-const MONO = `font-family:'IBM Plex Mono',Menlo,Consolas,monospace`;
-const SMALL = 'font-size:14px;line-height:20px;color:#62666D';
-const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
+function withColon(label: string): string {
+  return i18n.t(
+    { id: '{label}: [before what it names]', message: '{label}:' },
+    { label },
+  );
+}
 
 function factText({ label, value, note }: Fact): string {
-  const line = value ? `${label}: ${value}` : label;
+  const line = value ? i18n.t('{label}: {value}', { label, value }) : label;
   return note ? `${line}\n  ${note}` : line;
 }
 
@@ -57,14 +66,21 @@ function asText({
     ...(findings?.items.map(factText) ?? []),
     findings?.more,
     facts?.map(factText).join('\n'),
-    action && `${action.label}:\n${action.url}`,
+    action && `${withColon(action.label)}\n${action.url}`,
     code && `${code.caption}\n${code.value}`,
     footnote,
-    `-- \n${BRAND.name}. ${TAGLINE()}.`,
+    `-- \n${joinSentences([BRAND.name, TAGLINE()].map(asSentence))}`,
   ]
     .filter(Boolean)
     .join('\n\n');
 }
+
+/* eslint-disable lingui/no-unlocalized-strings -- markup */
+// Mail programs drop style sheets and modern layout, so this is tables and inline styles.
+const SANS = `font-family:'IBM Plex Sans',-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif`;
+const MONO = `font-family:'IBM Plex Mono',Menlo,Consolas,monospace`;
+const SMALL = 'font-size:14px;line-height:20px;color:#62666D';
+const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
 
 function quoteHtml({ quote }: Letter): string {
   if (!quote) return '';
@@ -107,7 +123,7 @@ function actionHtml({ action }: Letter): string {
 <table ${TABLE} style="margin-top:24px"><tr><td bgcolor="${BRAND.colour}" style="border-radius:8px">
 <a href="${url}" style="display:inline-block;padding:14px 24px;font-size:17px;font-weight:600;color:${BRAND.onColour};text-decoration:none">${escape(action.label)}</a>
 </td></tr></table>
-<p style="margin:24px 0 0;${SMALL}">Or copy this link:<br>
+<p style="margin:24px 0 0;${SMALL}">${escape(i18n.t('Or copy this link:'))}<br>
 <a href="${url}" style="color:${BRAND.colour};word-break:break-all">${url}</a></p>`;
 }
 
@@ -138,6 +154,7 @@ function asHtml(letter: Letter): string {
 </body>
 </html>`;
 }
+/* eslint-enable lingui/no-unlocalized-strings */
 
 // Few mail programs show SVG. Three times the size stays sharp on a phone.
 const mark = await sharp(Buffer.from(markSvg()))

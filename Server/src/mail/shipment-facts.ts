@@ -1,4 +1,9 @@
-import { type Shipment, statedNumbers } from '@stowshot/data';
+import {
+  FIELD_LABELS,
+  joinWithCommas,
+  type Shipment,
+  statedNumbers,
+} from '@stowshot/data';
 
 import type { Fact } from './letter';
 
@@ -6,15 +11,25 @@ import type { Fact } from './letter';
 export function numberFacts(shipment: Shipment): Fact[] {
   return statedNumbers(shipment).map(({ label, values, more, remark }) => ({
     label,
-    value: [...values.map(({ text }) => text), more].filter(Boolean).join(', '),
+    value: joinWithCommas(
+      [...values.map(({ text }) => text), more].filter(Boolean),
+    ),
     note: remark?.text,
   }));
 }
 
-/** None for a shipment that has no such customer or site. */
-export function namedFact(
-  label: string,
-  named: { name: string } | null | undefined,
-): Fact[] {
-  return named ? [{ label, value: named.name }] : [];
+type Named = { name: string } | null | undefined;
+
+/** The customer and the site, as far as the shipment has them. */
+export function filingFacts({
+  customer,
+  site,
+}: {
+  customer?: Named;
+  site?: Named;
+}): Fact[] {
+  return [
+    { label: FIELD_LABELS.customerId(), named: customer },
+    { label: FIELD_LABELS.siteId(), named: site },
+  ].flatMap(({ label, named }) => (named ? { label, value: named.name } : []));
 }

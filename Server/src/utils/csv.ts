@@ -2,6 +2,8 @@ import { pipeline, Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify';
 
+import { keepLanguageOfItems } from '../language';
+
 export type CsvRow = readonly (string | number | null | undefined)[];
 
 /** A table for spreadsheets. A cell that would run as a formula gets an apostrophe in front. */
@@ -24,5 +26,9 @@ export function toCsv(
     quoted_match: /[;\t\r\n]/,
   });
   // A failure reaches whoever reads the table.
-  return pipeline(Readable.from(rows), table, () => undefined);
+  return pipeline(
+    Readable.from(keepLanguageOfItems(rows)),
+    table,
+    () => undefined,
+  );
 }

@@ -2,6 +2,8 @@ import { Readable } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
+import { keepLanguage, keepLanguageOfItems } from '../language';
+
 export interface ZipEntry {
   path: string;
   modifiedAt: Date;
@@ -23,9 +25,15 @@ export function toZip(entries: readonly ZipEntry[]): Readable {
 
   for (const { path, modifiedAt, compress = false, read } of entries) {
     const options = { mtime: modifiedAt, compress };
+    const open = keepLanguage(() => {
+      const content = read();
+      return typeof content === 'string'
+        ? content
+        : keepLanguageOfItems(content);
+    });
     zip.addReadStreamLazy(path, options, give => {
       if (output.destroyed) return;
-      current = Readable.from(read(), { objectMode: false }).on('error', fail);
+      current = Readable.from(open(), { objectMode: false }).on('error', fail);
       give(null, current);
     });
   }

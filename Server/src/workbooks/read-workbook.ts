@@ -1,4 +1,5 @@
 import {
+  i18n,
   LIMITS,
   ProblemError,
   refuseIf,
@@ -23,15 +24,17 @@ async function resultOf<Result>(
 ): Promise<Result> {
   const answer = await call.catch(() => {
     throw new ProblemError('limit_reached', {
-      detail:
+      detail: i18n.t(
         'This workbook takes too much time or memory to read. Copy the list into a workbook of its own.',
+      ),
     });
   });
   if ('result' in answer) return answer.result;
   refuseIf(answer.refusal);
   throw new ProblemError('invalid', {
-    detail:
+    detail: i18n.t(
       'This file is damaged, or is no workbook. Save it again as an Excel workbook (.xlsx).',
+    ),
   });
 }
 
@@ -49,9 +52,12 @@ export function readWorkbook(
     signal.addEventListener('abort', reader.end);
     try {
       const calls = reader.reach();
-      const tops = await resultOf(calls.open(file));
+      const tops = await resultOf(calls.open(file, i18n.language));
       const sheet = choose(tops)?.name ?? null;
-      const rows = sheet === null ? [] : await resultOf(calls.readSheet(sheet));
+      const rows =
+        sheet === null
+          ? []
+          : await resultOf(calls.readSheet(sheet, i18n.language));
       if (rows.some(({ cells }) => cells.length > LIMITS.importColumns))
         throw tooManyColumns();
       return { rows, sheet, sheets: tops.map(({ name }) => name) };

@@ -3,6 +3,8 @@ import { unzipSync, zipSync } from 'fflate';
 
 import {
   HEADER_WITHIN_ROWS,
+  i18n,
+  type Language,
   LIMITS,
   MOST_FILLED_ROWS,
   type Problem,
@@ -11,6 +13,7 @@ import {
 } from '@stowshot/data';
 
 import { serveParent } from '../child-process';
+import { inLanguage, loadLanguages } from '../language';
 import { rowsOf } from './sheet-rows';
 
 const MOST_PARTS = 5000;
@@ -34,14 +37,18 @@ function unpacked(file: Uint8Array): Buffer {
         name.endsWith('.iwa')
       ) {
         throw new ProblemError('invalid', {
-          detail:
+          detail: i18n.t(
             'This is an .ods, .xlsb or Numbers file. Save it as an Excel workbook (.xlsx), or copy its rows and paste them.',
+          ),
         });
       }
       bytes += Math.max(size, originalSize);
       if (bytes > LIMITS.workbookBytes || ++count > MOST_PARTS) {
         throw new ProblemError('limit_reached', {
-          detail: `A workbook may hold at most ${LIMITS.workbookBytes / 2 ** 20} MB once unpacked. Copy the list into a workbook of its own.`,
+          detail: i18n.t(
+            'A workbook may hold at most {most} MB once unpacked. Copy the list into a workbook of its own.',
+            { most: LIMITS.workbookBytes / 2 ** 20 },
+          ),
         });
       }
       return true;
@@ -87,10 +94,10 @@ export type Answer<Result> = { result: Result } | { refusal: Problem | null };
 /** An error loses its fields on the way to the parent. Null stands for a file that the libraries cannot read. */
 function answering<Input, Result>(
   work: (input: Input) => Result,
-): (input: Input) => Answer<Result> {
-  return input => {
+): (input: Input, language: Language) => Answer<Result> {
+  return (input, language) => {
     try {
-      return { result: work(input) };
+      return { result: inLanguage(language, () => work(input)) };
     } catch (error) {
       return { refusal: error instanceof ProblemError ? error.problem : null };
     }
@@ -101,4 +108,5 @@ const calls = { open: answering(open), readSheet: answering(readSheet) };
 
 export type WorkbookCalls = typeof calls;
 
+await loadLanguages();
 serveParent(calls);

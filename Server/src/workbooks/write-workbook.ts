@@ -13,7 +13,7 @@ export type WorkbookCell = string | number | { clock: string } | null;
 
 export interface WorkbookColumn {
   heading: string;
-  /** In characters. */
+  /** In characters. It is widened if its heading needs more. */
   width: number;
   /** What is typed into it later stays text too, with its zeros. */
   isText?: boolean;
@@ -37,7 +37,7 @@ const relations = (...links: [type: string, target: string][]): string =>
     )
     .join('')}</Relationships>`;
 
-const FIXED_PARTS = {
+const partsAround = (sheetName: string): Record<string, string> => ({
   '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
 <Default Extension="rels" ContentType="${TYPES}-package.relationships+xml"/>
 <Default Extension="xml" ContentType="application/xml"/>
@@ -48,7 +48,7 @@ const FIXED_PARTS = {
   '_rels/.rels': relations(['officeDocument', 'xl/workbook.xml']),
   'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}">
 <bookViews><workbookView/></bookViews>
-<sheets><sheet name="Shipments" sheetId="1" r:id="rId1"/></sheets>
+<sheets><sheet name="${escapeXml(sheetName)}" sheetId="1" r:id="rId1"/></sheets>
 </workbook>`,
   'xl/_rels/workbook.xml.rels': relations(
     ['worksheet', 'worksheets/sheet1.xml'],
@@ -68,7 +68,7 @@ const FIXED_PARTS = {
 </cellXfs>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`,
-};
+});
 
 /** The format writes a character that XML forbids as _x0007_, and so text that looks like that needs the same care. */
 function escapeText(text: string): string {
@@ -95,13 +95,18 @@ function rowXml(cells: readonly WorkbookCell[], row: number): string {
   return `<row r="${row}">${xml.join('')}</row>`;
 }
 
+function widthOf({ heading, width }: WorkbookColumn): number {
+  // A Chinese character is as wide as two letters.
+  return Math.max(width, heading.replace(/\p{sc=Han}/gu, '--').length + 2);
+}
+
 async function* sheetXml(
   columns: readonly WorkbookColumn[],
   rows: AsyncIterable<readonly WorkbookCell[]>,
 ): AsyncGenerator<Buffer> {
   const widths = columns.map(
-    ({ width, isText }, place) =>
-      `<col min="${place + 1}" max="${place + 1}" width="${width}" customWidth="1" style="${isText ? STYLE.text : 0}"/>`,
+    (column, place) =>
+      `<col min="${place + 1}" max="${place + 1}" width="${widthOf(column)}" customWidth="1" style="${column.isText ? STYLE.text : 0}"/>`,
   );
   const headings = columns.map(({ heading }) => heading);
   let xml = `${PROLOGUE}<worksheet ${MAIN}>
@@ -119,12 +124,13 @@ async function* sheetXml(
 
 /** An .xlsx file of one sheet. Text is stored as text, so it never runs as a formula or loses its zeros. */
 export function toWorkbook(
+  sheetName: string,
   columns: readonly WorkbookColumn[],
   rows: AsyncIterable<readonly WorkbookCell[]>,
 ): Readable {
   const shared = { modifiedAt: new Date(), compress: true };
   return toZip([
-    ...Object.entries(FIXED_PARTS).map(([path, xml]) => ({
+    ...Object.entries(partsAround(sheetName)).map(([path, xml]) => ({
       ...shared,
       path,
       read: () => PROLOGUE + xml,

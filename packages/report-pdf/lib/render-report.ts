@@ -7,6 +7,8 @@ import {
   BRAND,
   chaptersOf,
   columnsFor,
+  i18n,
+  languageTag,
   lookUp,
   summarise,
 } from '@stowshot/data';
@@ -35,9 +37,11 @@ function createCanvas(content: ReportContent): Canvas {
     autoFirstPage: false,
     pdfVersion: '1.4',
     displayTitle: true,
-    lang: 'en',
+    lang: languageTag(i18n.language),
     info: {
-      Title: `${content.shipment.reference} photo report`,
+      Title: i18n.t('{reference} photo report', {
+        reference: content.shipment.reference,
+      }),
       Author: content.organisation.name,
       Creator: BRAND.name,
       CreationDate: new Date(content.generatedAt),
@@ -110,6 +114,7 @@ async function* drawPages(
 /**
  * Lays a report out, which needs no pixels, and returns its PDF as a stream. Photos are loaded as the stream
  * is read, so only a few are in memory at a time. The stream fails if `loadPhoto` does. The signal stops the layout.
+ * It is in the present language, which must still hold while the stream is read.
  */
 export async function renderReport(
   content: ReportContent,

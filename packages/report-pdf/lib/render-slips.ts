@@ -2,7 +2,13 @@ import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
-import { BRAND, formatDay } from '@stowshot/data';
+import {
+  BRAND,
+  formatDay,
+  i18n,
+  type Language,
+  languageTag,
+} from '@stowshot/data';
 
 import { type Box, gap, padded, stack, tallest } from './layout/boxes';
 import { COLOUR, MARGIN, PAPERS, RULE, TEXT } from './style';
@@ -12,6 +18,7 @@ interface Slip {
   displayName: string;
   pin: string;
   lastDay: string | null;
+  language: Language;
 }
 
 export interface SlipsContent {
@@ -39,13 +46,18 @@ function slipBox(
       text(`${BRAND.name} · ${organisationName}`, TEXT.pointer),
       text(displayName, TEXT.longTitle),
       gap(4),
-      text('First PIN', TEXT.label),
+      text(i18n.t('First PIN'), TEXT.label),
       type.line(pin, PIN),
       text(
-        'On a shared device, tap your name and enter this PIN. Then choose your own, and tell it to nobody.',
+        i18n.t(
+          'On a shared device, tap your name and enter this PIN. Then choose your own, and tell it to nobody.',
+        ),
         TEXT.small,
       ),
-      text(day ? `Your last day is ${day}.` : '', TEXT.smallStrong),
+      text(
+        day ? i18n.t('Your last day is {day}.', { day }) : '',
+        TEXT.smallStrong,
+      ),
     ]),
     PADDING,
   );
@@ -65,18 +77,20 @@ function drawCuts(
   doc.stroke().restore();
 }
 
-/** First PINs, with dashed lines along which to cut them apart. */
-export function renderSlips({
-  organisationName,
-  slips,
-}: SlipsContent): Promise<Buffer> {
+/** First PINs, each in its owner's language, with dashed lines along which to cut them apart. */
+export function renderSlips(
+  { organisationName, slips }: SlipsContent,
+  inLanguage: (language: Language, layOut: () => Box) => Box,
+): Promise<Buffer> {
   const doc = new PDFDocument({
     size: PAPERS.a4,
-    lang: 'en',
-    info: { Title: 'First PINs', Creator: BRAND.name },
+    lang: languageTag(i18n.language),
+    info: { Title: i18n.t('First PINs'), Creator: BRAND.name },
   });
   const type = new Typesetter(doc);
-  const boxes = slips.map(slip => slipBox(type, organisationName, slip));
+  const boxes = slips.map(slip =>
+    inLanguage(slip.language, () => slipBox(type, organisationName, slip)),
+  );
 
   let top = MARGIN;
   while (boxes.length > 0) {

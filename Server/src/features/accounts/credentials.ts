@@ -1,4 +1,9 @@
-import { type ParsedInput, ProblemError, type Session } from '@stowshot/data';
+import {
+  i18n,
+  type ParsedInput,
+  ProblemError,
+  type Session,
+} from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import type { Context } from '../../http/handler';
@@ -67,7 +72,10 @@ export async function changePassword({
 }: Context<'changePassword'>): Promise<void> {
   const account = await findAccount(db, user.email);
   if (!(await passwordMatches(input.currentPassword, account?.passwordHash))) {
-    throw fieldProblem('currentPassword', 'This is not your current password');
+    throw fieldProblem(
+      'currentPassword',
+      i18n.t('This is not your current password'),
+    );
   }
   const passwordHash = await hashPassword(input.password);
   await db

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CodeDetails,
+  i18n,
   type Organisation,
   type ParsedInput,
   ProblemError,
@@ -64,7 +65,9 @@ export async function confirmSignUp(
     });
     if (!account) {
       throw new ProblemError('invalid_code', {
-        detail: 'This address already has an account. Sign in to continue.',
+        detail: i18n.t(
+          'This address already has an account. Sign in to continue.',
+        ),
       });
     }
     if (orgId && invitationId)
@@ -95,7 +98,7 @@ async function requireInvitation({
     );
     if (offer) return offer;
     throw new ProblemError('invalid_code', {
-      detail: 'This invitation has expired or has been withdrawn',
+      detail: i18n.t('This invitation has expired or has been withdrawn'),
     });
   }
 
@@ -104,7 +107,7 @@ async function requireInvitation({
   if (code.email === email && orgId && invitationId)
     return { orgId, invitationId };
   throw new ProblemError('invalid_code', {
-    detail: 'This invitation was sent to another e-mail address',
+    detail: i18n.t('This invitation was sent to another e-mail address'),
   });
 }
 

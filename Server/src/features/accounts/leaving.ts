@@ -43,19 +43,23 @@ export async function obstacleToLeaving(
     .limit(1);
 
   if (await someoneElse.where('orgId', '=', orgId).executeTakeFirst())
-    return 'You cannot leave an organisation that has other members. Another admin can remove you.';
+    return i18n.t(
+      'You cannot leave an organisation that has other members. Another admin can remove you.',
+    );
   if (
     await own.selectFrom('shipments').select('id').limit(1).executeTakeFirst()
   )
-    return 'You cannot leave an organisation that has shipments';
+    return i18n.t('You cannot leave an organisation that has shipments');
   if (await hasSharedDevices(own))
-    return 'You cannot leave an organisation that has shared devices';
+    return i18n.t('You cannot leave an organisation that has shared devices');
   if ((await countKeysInUse(own)) > 0)
     return i18n.t('You cannot leave an organisation that has API keys');
   if (await admitsStrangers(db, settings)) return undefined;
   return (await someoneElse.executeTakeFirst())
     ? undefined
-    : 'You cannot leave the only organisation of a server that is by invitation only';
+    : i18n.t(
+        'You cannot leave the only organisation of a server that is by invitation only',
+      );
 }
 
 export async function leaveOrganisation(

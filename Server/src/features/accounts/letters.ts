@@ -1,4 +1,4 @@
-import { BRAND, type Role } from '@stowshot/data';
+import { i18n, joinSentences, type Role, type Words } from '@stowshot/data';
 
 import type { Letter } from '../../mail/letter';
 import { INVITATION_DAYS } from '../users/invitation-queries';
@@ -6,57 +6,82 @@ import { INVITATION_DAYS } from '../users/invitation-queries';
 export const SIGN_UP_HOURS = 24;
 export const RESET_HOURS = 2;
 
-const IF_UNASKED = 'If you did not ask for this mail, you can ignore it.';
+const IF_UNASKED: Words = () =>
+  i18n.t('If you did not ask for this mail, you can ignore it.');
+
+function worksOnceFor(hours: number): string {
+  return i18n.t(
+    '{hours, plural, one {The link works once, for # hour.} other {The link works once, for # hours.}}',
+    { hours },
+  );
+}
 
 export function signUpLetter(origin: string, code: string): Letter {
   return {
-    subject: `Finish creating your ${BRAND.name} account`,
-    heading: `Welcome to ${BRAND.name}`,
-    body: 'One step is left: give your name and choose a password.',
+    subject: i18n.t('Finish creating your Stowshot account'),
+    heading: i18n.t('Welcome to Stowshot'),
+    body: i18n.t('One step is left: give your name and choose a password.'),
     action: {
-      label: 'Create my account',
+      label: i18n.t('Create my account'),
       url: `${origin}/sign-up/confirm?code=${code}`,
     },
-    footnote: `The link works once, for ${SIGN_UP_HOURS} hours. ${IF_UNASKED}`,
+    footnote: joinSentences([worksOnceFor(SIGN_UP_HOURS), IF_UNASKED()]),
   };
 }
 
 export function alreadySignedUpLetter(origin: string): Letter {
   return {
-    subject: `You already have a ${BRAND.name} account`,
-    heading: 'You already have an account',
-    body: 'There is no need to sign up again. If you have forgotten your password, you can reset it on the sign-in page.',
-    action: { label: 'Sign in', url: `${origin}/sign-in` },
-    footnote: `Your account has not been changed. ${IF_UNASKED}`,
+    subject: i18n.t('You already have a Stowshot account'),
+    heading: i18n.t('You already have an account'),
+    body: i18n.t(
+      'There is no need to sign up again. If you have forgotten your password, you can reset it on the sign-in page.',
+    ),
+    action: { label: i18n.t('Sign in'), url: `${origin}/sign-in` },
+    footnote: joinSentences([
+      i18n.t('Your account has not been changed.'),
+      IF_UNASKED(),
+    ]),
   };
 }
 
 export function invitationNeededLetter(): Letter {
   return {
-    subject: `You need an invitation to ${BRAND.name}`,
-    heading: 'Ask for an invitation',
-    body: 'This server gives accounts only to people who are invited. Ask an admin of your organisation to invite this address.',
-    footnote: IF_UNASKED,
+    subject: i18n.t('You need an invitation to Stowshot'),
+    heading: i18n.t('Ask for an invitation'),
+    body: i18n.t(
+      'This server gives accounts only to people who are invited. Ask an admin of your organisation to invite this address.',
+    ),
+    footnote: IF_UNASKED(),
   };
 }
 
 export function resetLetter(origin: string, code: string): Letter {
   return {
-    subject: `Reset your ${BRAND.name} password`,
-    heading: 'Choose a new password',
-    body: 'A new password signs you out on your other devices. Photos still waiting there are kept, and are sent once you sign in again.',
+    subject: i18n.t('Reset your Stowshot password'),
+    heading: i18n.t('Choose a new password'),
+    body: i18n.t(
+      'A new password signs you out on your other devices. Photos still waiting there are kept, and are sent once you sign in again.',
+    ),
     action: {
-      label: 'Choose a new password',
+      label: i18n.t('Choose a new password'),
       url: `${origin}/reset/confirm?code=${code}`,
     },
-    footnote: `The link works once, for ${RESET_HOURS} hours. ${IF_UNASKED} Your password then stays as it is.`,
+    footnote: joinSentences([
+      worksOnceFor(RESET_HOURS),
+      i18n.t(
+        'If you did not ask for this mail, you can ignore it. Your password then stays as it is.',
+      ),
+    ]),
   };
 }
 
-const ROLE_OFFERS: Record<Role, string> = {
-  admin: 'As an admin, you can set up the steps, the reports and the team.',
-  operator: 'As an operator, you can photograph, tag and submit shipments.',
-  viewer: 'As a viewer, you can find shipment photos and download reports.',
+const ROLE_OFFERS: Record<Role, Words> = {
+  admin: () =>
+    i18n.t('As an admin, you can set up the steps, the reports and the team.'),
+  operator: () =>
+    i18n.t('As an operator, you can photograph, tag and submit shipments.'),
+  viewer: () =>
+    i18n.t('As a viewer, you can find shipment photos and download reports.'),
 };
 
 export function invitationLetter(
@@ -66,17 +91,27 @@ export function invitationLetter(
 ): Letter {
   const { organisationName, inviterName, role } = offer;
   return {
-    subject: `You are invited to ${organisationName} on ${BRAND.name}`,
-    heading: `Join ${organisationName}`,
-    body: `${inviterName} has invited you to ${BRAND.name}. ${ROLE_OFFERS[role]}`,
+    subject: i18n.t('You are invited to {organisation} on Stowshot', {
+      organisation: organisationName,
+    }),
+    heading: i18n.t('Join {organisation}', { organisation: organisationName }),
+    body: joinSentences([
+      i18n.t('{name} has invited you to Stowshot.', { name: inviterName }),
+      ROLE_OFFERS[role](),
+    ]),
     action: {
-      label: 'Accept the invitation',
+      label: i18n.t('Accept the invitation'),
       url: `${origin}/invitation?code=${code}`,
     },
     code: {
-      caption: 'Already have an account? Sign in and enter this invite code:',
+      caption: i18n.t(
+        'Already have an account? Sign in and enter this invite code:',
+      ),
       value: code,
     },
-    footnote: `The invitation is for this address only. It works once, for up to ${INVITATION_DAYS} days.`,
+    footnote: i18n.t(
+      'The invitation is for this address only. It works once, for up to {days, plural, one {# day} other {# days}}.',
+      { days: INVITATION_DAYS },
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import type { Database } from '../../db/database';
 import type { Settings } from '../../settings';
@@ -27,6 +27,8 @@ export async function refuseStrangers(
   await lockFounding(trx);
   if (await admitsStrangers(trx, settings)) return;
   throw new ProblemError('forbidden', {
-    detail: 'This server is by invitation only. Ask an admin to invite you.',
+    detail: i18n.t(
+      'This server is by invitation only. Ask an admin to invite you.',
+    ),
   });
 }

@@ -1,6 +1,8 @@
 import {
   DAMAGE_PHOTOS_HEADING,
   exportFileName,
+  FIELD_LABELS,
+  i18n,
   LIST_FIELDS,
   NUMBER_FIELDS,
   NUMBER_KINDS,
@@ -36,7 +38,7 @@ function text(heading: string, cell: Column['cell'], width = 20): Column {
 }
 
 function count(heading: string, cell: Column['cell']): Column {
-  return { heading, cell, width: heading.length + 2 };
+  return { heading, cell, width: 0 };
 }
 
 function name(
@@ -70,7 +72,7 @@ async function columnsOf(db: OrgDatabase, orgZone: string): Promise<Column[]> {
     label: string,
     field: 'createdAt' | 'submittedAt' | 'closedAt' | 'dueAt',
   ): Column => ({
-    heading: `${label} (${hasSites ? 'site time' : orgZone})`,
+    heading: `${label} (${hasSites ? i18n.t({ id: 'site time [in brackets after a column’s heading]', message: 'site time' }) : orgZone})`,
     width: 28,
     cell(shipment) {
       const instant = shipment[field];
@@ -86,16 +88,25 @@ async function columnsOf(db: OrgDatabase, orgZone: string): Promise<Column[]> {
     ...NUMBER_KINDS.map(kind =>
       text(NUMBER_LABELS[kind](), shipment => shipment[NUMBER_FIELDS[kind]]),
     ),
-    text('Status', ({ status }) => statusLabel(status), 12),
+    text(FIELD_LABELS.status(), ({ status }) => statusLabel(status), 12),
     name(LIST_FIELDS.masterId(), 'masterId', await allMasters(db)),
-    count('Photos', ({ photoCount }) => photoCount),
+    count(FIELD_LABELS.photoCount(), ({ photoCount }) => photoCount),
     count(DAMAGE_PHOTOS_HEADING(), ({ damageCount }) => damageCount),
-    count('Failed checks', ({ failedCheckCount }) => failedCheckCount),
-    time('Created', 'createdAt'),
-    time('Submitted', 'submittedAt'),
-    time('Closed', 'closedAt'),
+    count(i18n.t('Failed checks'), ({ failedCheckCount }) => failedCheckCount),
+    time(
+      i18n.t({ id: 'Created [a shipment, at a time]', message: 'Created' }),
+      'createdAt',
+    ),
+    time(
+      i18n.t({ id: 'Submitted [a shipment, at a time]', message: 'Submitted' }),
+      'submittedAt',
+    ),
+    time(
+      i18n.t({ id: 'Closed [a shipment, at a time]', message: 'Closed' }),
+      'closedAt',
+    ),
     // A new column goes last, for programs that read the others by position.
-    count('Mismatches', ({ mismatchCount }) => mismatchCount),
+    count(i18n.t('Mismatches'), ({ mismatchCount }) => mismatchCount),
     everyCustomer.length > 0 &&
       name(LIST_FIELDS.customerId(), 'customerId', everyCustomer),
     hasSites && name(LIST_FIELDS.siteId(), 'siteId', everySite),
@@ -148,6 +159,10 @@ export async function exportWorkbook({
   const columns = await columnsOf(db, timeZone);
   return {
     stream: toWorkbook(
+      i18n.t({
+        id: 'Shipments [the name of a sheet: at most 31 characters, no / or :]',
+        message: 'Shipments',
+      }),
       columns,
       rowsOf(db, input, columns, cell => cell),
     ),

@@ -2,6 +2,7 @@
 import {
   canName,
   FILING_FIELDS,
+  i18n,
   IDENTITY,
   type ImportOutcome,
   layoutOf,
@@ -9,6 +10,7 @@ import {
   type Office,
   ProblemError,
   refuseBadRows,
+  saysExpected,
   type Table,
 } from '@stowshot/data';
 
@@ -45,7 +47,7 @@ function fieldsToIgnore(
       (field === 'dueAt' && !list.dateOrder) ||
       (field === 'masterId' && input.masterId) ||
       (office.tags.has(field) &&
-        !/expected/i.test(list.header.cells[at] ?? '') &&
+        !saysExpected(list.header.cells[at] ?? '') &&
         !layoutOf(list.header, office)),
   );
   return new Set([...unreadable, ...unasked]);
@@ -66,12 +68,18 @@ async function readForProgram(
 
   if (!list.fields.some(canName)) {
     throw new ProblemError('invalid', {
-      detail: `The header in row ${list.header.number} has no Reference column. Give that name to the column with your order or job numbers.`,
+      detail: i18n.t(
+        'The header in row {row} has no Reference column. Give that name to the column with your order or job numbers.',
+        { row: list.header.number },
+      ),
     });
   }
   if (!list.dateOrder) {
     throw new ProblemError('invalid', {
-      detail: `In the due date “${list.ambiguousDate?.text}”, day and month could be swapped. Send dateOrder=dayFirst or dateOrder=monthFirst, or write dates as 2027-01-31.`,
+      detail: i18n.t(
+        'In the due date “{date}”, day and month could be swapped. Send dateOrder=dayFirst or dateOrder=monthFirst, or write dates as 2027-01-31.',
+        { date: list.ambiguousDate?.text ?? '' },
+      ),
     });
   }
   return list;

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import {
   dayInZone,
+  i18n,
   likeliestTable,
   LIMITS,
   type ListChoices,
@@ -84,7 +85,7 @@ export async function loadTable(
     const named = sheets.find(({ name }) => name === body.sheet);
     if (named) return named;
     throw new ProblemError('invalid', {
-      detail: 'This workbook has no sheet of that name',
+      detail: i18n.t('This workbook has no sheet of that name'),
     });
   });
 }

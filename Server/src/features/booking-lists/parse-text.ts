@@ -2,6 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 import {
   HEADER_WITHIN_ROWS,
+  i18n,
   isFilled,
   likeliestTable,
   LIMITS,
@@ -75,7 +76,10 @@ export function parseText(csv: string, office: Office): SheetRow[] {
   const sheet = readSheet(text, likeliest?.separator ?? ',');
   if (sheet.brokenAt) {
     throw new ProblemError('invalid', {
-      detail: `Row ${sheet.brokenAt} has a quotation mark that is not closed, or has text after it. Remove the mark.`,
+      detail: i18n.t(
+        'Row {row} has a quotation mark that is not closed, or has text after it. Remove the mark.',
+        { row: sheet.brokenAt },
+      ),
     });
   }
   return sheet.rows;

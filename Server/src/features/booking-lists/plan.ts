@@ -5,6 +5,7 @@ import {
   effectOn,
   effectOnNew,
   FILING_FIELDS,
+  i18n,
   type ImportMode,
   type KnownShipment,
   knownShipments,
@@ -24,8 +25,8 @@ export type Target = RowEffect & { shipment: KnownShipment | null };
 export type RowPlan = Omit<PlannedRow, 'targets'> & { targets: Target[] };
 
 const ARCHIVED = {
-  customerId: 'This row’s customer is archived.',
-  siteId: 'This row’s site is archived.',
+  customerId: () => i18n.t('This row’s customer is archived.'),
+  siteId: () => i18n.t('This row’s site is archived.'),
 };
 
 function archivedFaults(
@@ -36,7 +37,7 @@ function archivedFaults(
     ({ field }) =>
       archived.has(values[field] ?? '') &&
       (!shipment || changes.some(change => change.field === field)),
-  ).map(({ field }) => ARCHIVED[field]);
+  ).map(({ field }) => ARCHIVED[field]());
 }
 
 function actionOf(
@@ -57,7 +58,10 @@ function planRow(
 ): RowPlan {
   const { row, title, values, leftOut, isNote } = listed;
   const remarks = match?.repeats
-    ? [...listed.remarks, `This repeats row ${match.repeats}.`]
+    ? [
+        ...listed.remarks,
+        i18n.t('This repeats row {row}.', { row: match.repeats }),
+      ]
     : listed.remarks;
   const shared = { row, title, values, remarks, leftOut };
   const targets: Target[] = (match?.shipments ?? []).map(shipment => ({

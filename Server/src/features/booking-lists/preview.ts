@@ -1,6 +1,7 @@
 // A person's import: they see what each row would do, and only that is then done.
 import {
   HEADER_WITHIN_ROWS,
+  i18n,
   layoutFor,
   LIMITS,
   type ListPreview,
@@ -148,7 +149,9 @@ export async function importList(
   const { office, list } = await open(context);
   if (!list.dateOrder) {
     throw new ProblemError('invalid', {
-      detail: 'Say first whether the due dates start with the day or the month',
+      detail: i18n.t(
+        'Say first whether the due dates start with the day or the month',
+      ),
     });
   }
   const decisions = new Map(input.rows.map(each => [each.row, each]));

@@ -3,6 +3,7 @@ import {
   CURSOR_NOW,
   DELETABLE_KINDS,
   type Deletion,
+  i18n,
   LIMITS,
   type ParsedInput,
   ProblemError,
@@ -78,7 +79,10 @@ async function turnPage(
     (await isOwedMoreThan(log, start, now, maxBehind))
   ) {
     throw new ProblemError('cursor_expired', {
-      detail: `This cursor is more than ${maxBehind} changes behind. Start again from "${CURSOR_NOW}".`,
+      detail: i18n.t(
+        'This cursor is more than {most} changes behind. Start again from "{cursor}".',
+        { most: maxBehind, cursor: CURSOR_NOW },
+      ),
     });
   }
   const end = advance(start, now, changes.at(-1), hasMore);

@@ -11,6 +11,7 @@ import {
   refuseIf,
   type Site,
   siteSchema,
+  type Words,
 } from '@stowshot/data';
 
 import { anyOf, notFound, NOW } from '../../db/rows';
@@ -60,7 +61,7 @@ function directoryOf<Entry extends Customer | Site>(
   table: 'customers' | 'sites',
   columns: (keyof Customer | keyof Site)[],
   inInvitations: keyof Place,
-  inUse: string,
+  inUse: Words,
 ): Directory<Entry> {
   const select = (db: OrgDatabase) =>
     db
@@ -143,7 +144,7 @@ function directoryOf<Entry extends Customer | Site>(
               ? i18n.t(
                   'This site has shared devices. Give them another site first, or archive it.',
                 )
-              : inUse;
+              : inUse();
           throw new ProblemError('in_use', { detail });
         });
     },
@@ -154,12 +155,15 @@ export const customers = directoryOf<Customer>(
   'customers',
   customerSchema.keyof().options,
   'customerId',
-  'This customer has shipments or viewers, so it can only be archived',
+  () =>
+    i18n.t(
+      'This customer has shipments or viewers, so it can only be archived',
+    ),
 );
 
 export const sites = directoryOf<Site>(
   'sites',
   siteSchema.keyof().options,
   'homeSiteId',
-  'This site has shipments or people, so it can only be archived',
+  () => i18n.t('This site has shipments or people, so it can only be archived'),
 );

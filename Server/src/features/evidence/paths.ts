@@ -21,6 +21,7 @@ function padded(number: number, digits: number): string {
 function folderOf({ name }: Step, index: number): string {
   const unaccented = name.normalize('NFKD').replace(/\p{M}/gu, '');
   const words = unaccented.slice(0, LONGEST_STEP_NAME).match(/[a-z\d]+/gi);
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- part of a path, which is the same for every reader
   return [padded(index + 1, 2), ...(words ?? ['Step'])].join('-');
 }
 

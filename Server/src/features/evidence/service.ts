@@ -2,7 +2,12 @@ import { createHash } from 'node:crypto';
 
 import pLimit from 'p-limit';
 
-import { evidenceFileName, ORIGINALS_LIST, svgFilesOf } from '@stowshot/data';
+import {
+  evidenceFileName,
+  i18n,
+  ORIGINALS_LIST,
+  svgFilesOf,
+} from '@stowshot/data';
 
 import { maySeeThePast } from '../../db/principal';
 import type { FileStore } from '../../files/file-store';
@@ -109,10 +114,12 @@ export async function exportEvidence(
   ];
   let fileName = evidenceFileName(content.reference);
   if (lost.size > 0) {
-    fileName = `INCOMPLETE ${fileName}`;
+    fileName = ['INCOMPLETE', fileName].join(' ');
     entries.unshift(
       textFile('INCOMPLETE.txt', () => [
-        'The server no longer holds the files of these photos. Ask its administrator to restore them from a backup.',
+        i18n.t(
+          'The server no longer holds the files of these photos. Ask its administrator to restore them from a backup.',
+        ),
         ...lost,
       ]),
     );

@@ -8,6 +8,7 @@ import {
   describePhotoTime,
   formatInZone,
   type HistoryEntry,
+  i18n,
   mismatchOfTag,
   nameOfDamageType,
   type PhotoTag,
@@ -24,60 +25,12 @@ import type { MemberContext } from '../../http/handler';
 import { type CsvRow, toCsv } from '../../utils/csv';
 import { historyUpTo } from '../history/queries';
 import type { ExportContent } from './content';
-
-// Programs read these by position, so a new column goes at the end.
-const TAG_COLUMNS = [
-  'File',
-  'Step',
-  'Tag',
-  'Value',
-  'Source',
-  'Valid',
-  'Taken by',
-  'Taken',
-  'Received',
-  'Origin',
-  'Added after submission',
-  'Damage',
-  'Damage note',
-  'Photo id',
-  'SHA-256',
-  'Photo number',
-  'Tag with title',
-  'Time in words',
-  'Dated by the file',
-  'Clock doubtful',
-  'Not before',
-  'Device time',
-  'Latitude',
-  'Longitude',
-  'Accuracy in metres',
-  'Mismatch',
-  'Value as shown',
-  'Damage type',
-  'Damage count',
-  'Drawing',
-  'Local time',
-];
-const HISTORY_COLUMNS = [
-  'Time',
-  'By',
-  'Action',
-  'Description',
-  'Field',
-  'Old value',
-  'New value',
-  'File',
-  'Photo id',
-  'SHA-256',
-  'Photo number',
-  'Field with title',
-  'Done',
-  'Local time',
-];
+import { historyHeadings, tagHeadings } from './headings';
 
 function yesOrNo(answer: boolean): string {
-  return answer ? 'yes' : 'no';
+  return answer
+    ? i18n.t({ id: 'yes [in a table’s cell]', message: 'yes' })
+    : i18n.t({ id: 'no [in a table’s cell]', message: 'no' });
 }
 
 const AMOUNT = /^(0|[1-9]\d{0,10})([.,]\d+)?$/;
@@ -143,7 +96,7 @@ function* tagRows({
       photo.sha256,
       photo.number,
       tag && items.get(tag.tagItemId)?.fullLabel,
-      `${time.text} UTC`,
+      [time.text, 'UTC'].join(' '),
       time.kind === 'fileDated' ? photo.takenAt : null,
       yesOrNo(time.doubtful),
       photo.notBefore,
@@ -170,7 +123,12 @@ function changesOf(entry: HistoryEntry): Omit<ValueChange, 'field'>[] {
   const changes = changesInWords(entry);
   if (!replaced) return changes;
   return [
-    { label: 'Photo id', kind: 'text', from: replaced.id, to: entry.photoId },
+    {
+      label: i18n.t('Photo id'),
+      kind: 'text',
+      from: replaced.id,
+      to: entry.photoId,
+    },
     { label: 'SHA-256', kind: 'text', from: replaced.sha256, to: entry.sha256 },
     ...changes,
   ];
@@ -189,7 +147,9 @@ async function* historyRows(
       entry.at,
       entry.byName,
       entry.action,
-      entry.sentByName ? `${deed} (sent by ${entry.sentByName})` : deed,
+      entry.sentByName
+        ? i18n.t('{deed} (sent by {name})', { deed, name: entry.sentByName })
+        : deed,
       change?.label,
       change && valueCell(change.kind, change.from),
       change && valueCell(change.kind, change.to),
@@ -205,12 +165,12 @@ async function* historyRows(
 }
 
 export function tagTable(content: ExportContent): Readable {
-  return toCsv(TAG_COLUMNS, tagRows(content));
+  return toCsv(tagHeadings(), tagRows(content));
 }
 
 export function historyTable(
   context: MemberContext,
   content: ExportContent,
 ): Readable {
-  return toCsv(HISTORY_COLUMNS, historyRows(context, content));
+  return toCsv(historyHeadings(), historyRows(context, content));
 }

@@ -3,8 +3,10 @@ import {
   citePhotos,
   describePhotoTime,
   type Exception,
+  FIELD_LABELS,
   type Figure,
   formatInZone,
+  i18n,
   statusLabel,
   summarise,
   withTaker,
@@ -13,7 +15,7 @@ import {
 } from '@stowshot/data';
 
 import type { Fact, Letter } from '../../mail/letter';
-import { namedFact, numberFacts } from '../../mail/shipment-facts';
+import { filingFacts, numberFacts } from '../../mail/shipment-facts';
 import { type Facts, nameOf } from '../reports/content';
 
 const MOST_LISTED = 10;
@@ -41,7 +43,7 @@ function findingOf(
 
 /** It words the exceptions as the first page of a report does. */
 export function exceptionLetter(facts: Facts, publicUrl: string): Letter {
-  const { shipment, customer, site } = facts;
+  const { shipment } = facts;
   const { id, reference, status } = shipment;
   const chapters = chaptersOf(facts);
   const figures = chapters.flatMap(chapter => chapter.figures);
@@ -49,29 +51,45 @@ export function exceptionLetter(facts: Facts, publicUrl: string): Letter {
   const timeZone = zoneOf(facts);
   const now = formatInZone(new Date().toISOString(), timeZone);
   return {
-    subject: `Exception on shipment ${reference}: ${verdict.headline}`,
-    heading:
-      exceptions.length > 1
-        ? `Shipment ${reference} has ${exceptions.length} exceptions`
-        : `Shipment ${reference} has an exception`,
-    body: `This is how it stood on ${now} (${zoneName(timeZone)}).`,
+    subject: i18n.t('Exception on shipment {reference}: {verdict}', {
+      reference,
+      verdict: verdict.headline,
+    }),
+    heading: i18n.t(
+      '{count, plural, one {Shipment {reference} has an exception} other {Shipment {reference} has # exceptions}}',
+      { reference, count: Math.max(exceptions.length, 1) },
+    ),
+    body: i18n.t('This is how it stood on {time} ({timeZone}).', {
+      time: now,
+      timeZone: zoneName(timeZone),
+    }),
     findings: {
       items: exceptions
         .slice(0, MOST_LISTED)
         .map(exception => findingOf(exception, figures, facts)),
       more:
         exceptions.length > MOST_LISTED
-          ? `These are the first ${MOST_LISTED}. The shipment shows them all.`
+          ? i18n.t(
+              {
+                id: 'These are the first {count}. The shipment shows them all. [exceptions]',
+                message:
+                  'These are the first {count}. The shipment shows them all.',
+              },
+              { count: MOST_LISTED },
+            )
           : undefined,
     },
     facts: [
       ...numberFacts(shipment),
-      ...namedFact('Customer', customer),
-      ...namedFact('Site', site),
-      { label: 'Status', value: statusLabel(status) },
+      ...filingFacts(facts),
+      { label: FIELD_LABELS.status(), value: statusLabel(status) },
     ],
-    action: { label: 'Open the shipment', url: `${publicUrl}/shipments/${id}` },
-    footnote:
+    action: {
+      label: i18n.t('Open the shipment'),
+      url: `${publicUrl}/shipments/${id}`,
+    },
+    footnote: i18n.t(
       'You get one such mail for each shipment, so further exceptions on this one will not be mailed. You can turn these mails off in Settings.',
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { ProblemError } from '@stowshot/data';
+import { i18n, inEnglish, ProblemError, type Words } from '@stowshot/data';
 
 import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
@@ -9,16 +9,19 @@ export function healthRoutes(
   { files, logger }: Services,
   isFeedLive: () => boolean,
 ): Handlers<'checkHealth'> {
-  const blame = (part: string) => (error: unknown) => {
-    const detail = `${part} does not answer`;
-    logger.error({ err: error }, detail);
-    throw new ProblemError('unavailable', { detail });
+  const blame = (fault: Words) => (error: unknown) => {
+    logger.error({ err: error }, inEnglish(fault));
+    throw new ProblemError('unavailable', { detail: fault() });
   };
 
   return {
     async checkHealth({ db }) {
-      await sql`select 1`.execute(db).catch(blame('The database'));
-      await files.check().catch(blame('The file store'));
+      await sql`select 1`
+        .execute(db)
+        .catch(blame(() => i18n.t('The database does not answer')));
+      await files
+        .check()
+        .catch(blame(() => i18n.t('The file store does not answer')));
       // Not a failure: devices poll meanwhile, and must go on sending.
       return { status: 'ok', feed: isFeedLive() ? 'live' : 'lagging' };
     },

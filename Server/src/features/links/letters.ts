@@ -3,19 +3,48 @@ import {
   describeWorkTime,
   formatInZone,
   groupContainerNumber,
+  i18n,
   isNameOfKey,
+  joinSentences,
   zoneName,
   zoneOf,
 } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
 import type { Letter } from '../../mail/letter';
-import { namedFact, numberFacts } from '../../mail/shipment-facts';
+import { filingFacts, numberFacts } from '../../mail/shipment-facts';
 import { readFilings } from '../directory/filings';
 import { currentOrganisation } from '../organisations/queries';
 import { requireShipment } from '../shipments/queries';
 import { requireMember } from '../users/queries';
 import type { StoredLink } from './queries';
+
+function whoShared(
+  organisation: string,
+  person: string | false,
+  containerNo: string | null,
+): string {
+  if (!containerNo)
+    return person
+      ? i18n.t(
+          '{person} of {organisation} has shared the photos of this shipment with you.',
+          { person, organisation },
+        )
+      : i18n.t(
+          '{organisation} has shared the photos of this shipment with you.',
+          { organisation },
+        );
+  const number = groupContainerNumber(containerNo);
+  return person
+    ? i18n.t(
+        '{person} of {organisation} has shared the photos of container {number} with you.',
+        { person, organisation, number },
+      )
+    : i18n.t(
+        '{organisation} has shared the photos of container {number} with you.',
+        { organisation, number },
+      );
+}
 
 export async function writeLetter(
   db: OrgDatabase,
@@ -30,15 +59,24 @@ export async function writeLetter(
   const timeZone = zoneOf({ site, organisation });
   const lastDay = formatInZone(link.expiresAt, timeZone, 'longDay');
   const common = {
-    subject: `Photos of shipment ${reference} from ${name}`,
-    heading: `Shipment ${reference}`,
-    action: { label: 'See the photos', url },
-    footnote: `The link expires on ${lastDay}. Anyone to whom you forward it can open it too.`,
+    subject: i18n.t('Photos of shipment {reference} from {organisation}', {
+      reference,
+      organisation: name,
+    }),
+    heading: i18n.t('Shipment {reference}', { reference }),
+    action: { label: i18n.t('See the photos'), url },
+    footnote: i18n.t(
+      'The link expires on {day}. Anyone to whom you forward it can open it too.',
+      { day: lastDay },
+    ),
   };
 
   if (link.automatic) {
     const submission = {
-      label: 'Submitted',
+      label: i18n.t({
+        id: 'Submitted [a shipment, at a time]',
+        message: 'Submitted',
+      }),
       value: submittedAt
         ? describeWorkTime(submittedAt, submissionDoneAt, timeZone)
         : '',
@@ -47,28 +85,41 @@ export async function writeLetter(
     return {
       ...common,
       body: link.template
-        ? `${name} has completed its record of your shipment. You need no account to see the photos or to download the report.`
-        : `${name} has completed its record of your shipment. You need no account to see the photos.`,
+        ? i18n.t(
+            '{organisation} has completed its record of your shipment. You need no account to see the photos or to download the report.',
+            { organisation: name },
+          )
+        : i18n.t(
+            '{organisation} has completed its record of your shipment. You need no account to see the photos.',
+            { organisation: name },
+          ),
       facts: [
         ...numberFacts(shipment),
-        ...namedFact('Customer', customer),
-        ...namedFact('Site', site),
+        ...filingFacts({ customer, site }),
         submission,
-        { label: 'Exceptions', value: describeFlags(shipment) },
+        { label: i18n.t('Exceptions'), value: describeFlags(shipment) },
       ].filter(({ value }) => value !== ''),
-      footnote: `${common.footnote} This mail was sent automatically. Tell ${name} if you want no more of them.`,
+      footnote: joinSentences([
+        common.footnote,
+        i18n.t(
+          'This mail was sent automatically. Tell {organisation} if you want no more of them.',
+          { organisation: name },
+        ),
+      ]),
     };
   }
 
   const author = await requireMember(db, link.createdBy);
   const isPerson = author.active && !isNameOfKey(author.displayName);
-  const sender = isPerson ? `${author.displayName} of ${name}` : name;
-  const cargo = containerNo
-    ? `container ${groupContainerNumber(containerNo)}`
-    : 'this shipment';
   return {
     ...common,
-    body: `${sender} has shared the photos of ${cargo} with you. You need no account to see them.`,
+    body: joinSentences([
+      whoShared(name, isPerson && author.displayName, containerNo),
+      i18n.t({
+        id: 'You need no account to see them. [the photos]',
+        message: 'You need no account to see them.',
+      }),
+    ]),
     quote: link.message,
     replyTo:
       author.active && author.email

@@ -15,6 +15,7 @@ import { withLease } from '../../db/lease';
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { awaitedBy, type Turn } from '../../jobs/turns';
+import { inLanguageOf } from '../../language';
 import type { Services } from '../../services';
 import { type Facts, readFacts } from '../reports/content';
 import { currentReports } from '../reports/judge';
@@ -69,14 +70,20 @@ async function readEdition(
 const mayHaveReport = (link: StoredLink): boolean =>
   link.template !== null || link.awaitsTemplate;
 
-function fileNameOf({ facts, version }: Edition, generatedAt: string): string {
+function fileNameOf(
+  { facts, version }: Edition,
+  template: ReportTemplate,
+  generatedAt: string,
+): string {
   const { reference } = facts.shipment;
-  return reportFileName({
-    timeZone: zoneOf(facts),
-    id: version,
-    reference,
-    generatedAt,
-  });
+  return inLanguageOf(template, () =>
+    reportFileName({
+      timeZone: zoneOf(facts),
+      id: version,
+      reference,
+      generatedAt,
+    }),
+  );
 }
 
 /** What the link's page says of its report. It prints nothing. */
@@ -88,9 +95,10 @@ export async function describeReport(
   const edition = await readEdition(db, link);
   const [pdf] = edition.pdfs;
   if (pdf) return { ...pdf, ready: true };
-  if (!link.template) return null;
+  const template = keptTemplate(link);
+  if (!template) return null;
   const generatedAt = new Date().toISOString();
-  const fileName = fileNameOf(edition, generatedAt);
+  const fileName = fileNameOf(edition, template, generatedAt);
   return { ready: false, fileName, generatedAt, pageCount: 0, sizeBytes: 0 };
 }
 
@@ -123,7 +131,7 @@ export function createPdfSupply({
     const content = { ...facts, id: randomUUID(), template, generatedBy: null };
     await limits.attempt('linkPdf', { account: version }, () =>
       storePdf(db, { ...printing, turn }, content, (trx, pdf) => {
-        const fileName = fileNameOf(edition, pdf.generatedAt);
+        const fileName = fileNameOf(edition, template, pdf.generatedAt);
         return replaceLinkPdf(trx, { ...pdf, ...place, version, fileName });
       }),
     );
@@ -139,6 +147,7 @@ export function createPdfSupply({
     template: ReportTemplate,
     turn: Turn,
   ): Promise<Pdf> {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- a key
     const lease = `link PDF ${link.shipmentId} ${layoutOf(template)}`;
     for (;;) {
       const pdf = await withLease(db, lease, async () => {

@@ -37,6 +37,7 @@ export function linkRoutes({
         context.user.sentBy ?? context.user;
       // Workers, devices and API keys need no mailbox, so an allowance for each would let any admin mail without limit.
       const sender = {
+        // eslint-disable-next-line lingui/no-unlocalized-strings -- a key
         account: onDevice || isKey ? `devices of ${orgId}` : id,
       };
       await limits.attempt('linkMail', sender, () => mailer.check());

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  i18n,
   isLinkLive,
   isLinkPaused,
   isMailUnsent,
@@ -64,7 +65,7 @@ async function chooseTemplate({
   if (template) return { template, awaitsTemplate: false };
   throw fieldProblem(
     'templateId',
-    'The report template has been deleted. Send the link with another.',
+    i18n.t('The report template has been deleted. Send the link with another.'),
     'not_found',
   );
 }
@@ -117,13 +118,16 @@ export async function resendLink(
   if (!link.email)
     throw fieldProblem(
       'email',
-      'This link was made to be copied. Mail a new one.',
+      i18n.t('This link was made to be copied. Mail a new one.'),
     );
   const { email = link.email } = input;
   if (email !== link.email && !isMailUnsent(link)) {
     throw fieldProblem(
       'email',
-      `This link may have reached ${link.email} already. Revoke it and mail a new one.`,
+      i18n.t(
+        'This link may have reached {email} already. Revoke it and mail a new one.',
+        { email: link.email },
+      ),
     );
   }
   // A job that starts after this waits for the link, which is locked, and reads the new address.
@@ -133,7 +137,10 @@ export async function resendLink(
   if (email !== link.email && isOnItsWay) {
     throw fieldProblem(
       'email',
-      `The mail to ${link.email} is being sent just now. Try again in a moment.`,
+      i18n.t(
+        'The mail to {email} is being sent just now. Try again in a moment.',
+        { email: link.email },
+      ),
     );
   }
 

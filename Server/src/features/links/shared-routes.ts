@@ -1,8 +1,9 @@
-import { isLinkLive, ProblemError } from '@stowshot/data';
+import { isLinkLive, knownLanguage, ProblemError } from '@stowshot/data';
 
 import { asVisitor } from '../../db/principal';
 import { type Scoped, scopeTo, widened } from '../../db/scope';
 import type { Context, FileReply, Handlers } from '../../http/handler';
+import { fallBackOn, inLanguageOfReply } from '../../http/language';
 import type { CopySize } from '../../images/copies';
 import { keyOfSize } from '../../images/stored-photos';
 import { awaitedBy } from '../../jobs/turns';
@@ -10,6 +11,7 @@ import type { Services } from '../../services';
 import type { Tokens } from '../accounts/tokens';
 import { serveLogo } from '../logos/service';
 import { requirePhotoFile } from '../photos/queries';
+import { keptTemplate } from '../reports/queries';
 import { isOwnLook } from './own-look';
 import { createPdfSupply } from './pdf';
 import { countView, findLinkBySelector, type StoredLink } from './queries';
@@ -45,6 +47,7 @@ export function sharedRoutes(
       );
     }
     const link = await findLinkBySelector(db, selector);
+    fallBackOn(request, knownLanguage(link && keptTemplate(link)?.language));
     if (!link || !isLinkLive(link)) throw new ProblemError('link_ended');
     const principal = asVisitor(link);
     const visitor = { principal, db: scopeTo(db, principal) };
@@ -70,9 +73,12 @@ export function sharedRoutes(
   return {
     async getShared(context) {
       const { link, ...visitor } = await follow(context);
-      const shared = await readShared(visitor, link, context.input.token);
+      const { request, response, input } = context;
+      const shared = await inLanguageOfReply(request, response, () =>
+        readShared(visitor, link, input.token),
+      );
       const isView =
-        context.request.method !== 'HEAD' &&
+        request.method !== 'HEAD' &&
         !(await isOwnLook(context, { settings, tokens }, link));
       if (isView) await countView(widened(visitor), link.id);
       return shared;

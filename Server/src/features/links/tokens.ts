@@ -25,6 +25,7 @@ function tokenOf(settings: Settings, selector: string): string {
 
 /** Only members are told it. It opens nothing, and only keeps a look from being counted. */
 export function passOf(settings: Settings, selector: string): string {
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- only signed
   return sign(settings, `own look ${selector}`);
 }
 

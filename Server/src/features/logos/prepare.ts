@@ -30,7 +30,7 @@ export async function prepareLogo(file: string | Buffer): Promise<Logo> {
   if (Math.min(width, height) < SHORTEST_EDGE)
     throw fieldProblem(
       'image',
-      'This picture is too small or narrow for a logo',
+      i18n.t('This picture is too small or narrow for a logo'),
     );
 
   const background = groundFor(data, width);

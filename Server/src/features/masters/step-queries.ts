@@ -10,6 +10,7 @@ import {
 } from 'kysely';
 
 import {
+  i18n,
   type PhotoTag,
   ProblemError,
   settingsOf,
@@ -238,7 +239,7 @@ export async function replaceItems(
     .execute();
   if (saved.length < items.length) {
     throw new ProblemError('id_taken', {
-      detail: 'One of these items belongs to another step',
+      detail: i18n.t('One of these items belongs to another step'),
     });
   }
 }

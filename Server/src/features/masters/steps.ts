@@ -4,6 +4,7 @@ import {
   boundRefusal,
   currentSteps,
   everyItemOf,
+  i18n,
   itemsChangingKind,
   kindChangeRefusal,
   LIMITS,
@@ -101,7 +102,9 @@ export async function createStep(
   const earlier = await stepsInUse(db, masterId);
   if (earlier.length >= LIMITS.stepsPerMaster) {
     throw new ProblemError('limit_reached', {
-      detail: `A master may have at most ${LIMITS.stepsPerMaster} steps`,
+      detail: i18n.t('A master may have at most {most} steps', {
+        most: LIMITS.stepsPerMaster,
+      }),
     });
   }
   const position = (earlier.at(-1)?.order ?? -1) + 1;
@@ -153,7 +156,9 @@ export async function orderSteps(
   ) {
     throw fieldProblem(
       'stepIds',
-      'The order must name every step of the master. Someone may have just added or deleted one.',
+      i18n.t(
+        'The order must name every step of the master. Someone may have just added or deleted one.',
+      ),
     );
   }
 
@@ -177,6 +182,6 @@ export async function holdStepsFor(
   const steps = await holdSteps(db, mentionsIn([photo]));
   if (steps.some(step => step.id === photo.stepId)) return steps;
   throw new ProblemError('not_found', {
-    detail: 'There is no such step',
+    detail: i18n.t('There is no such step'),
   });
 }

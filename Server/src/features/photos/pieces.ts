@@ -4,6 +4,7 @@ import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import {
+  i18n,
   LIMITS,
   ProblemError,
   refuseIf,
@@ -64,10 +65,15 @@ export async function uploadPiece({
 }: Piece): Promise<Reply<'uploadPiece'>> {
   if (image.sizeBytes > LIMITS.pieceBytes)
     throw new ProblemError('too_large', {
-      detail: `A piece may be at most ${LIMITS.pieceBytes / 2 ** 20} MB`,
+      detail: i18n.t('A piece may be at most {most} MB', {
+        most: LIMITS.pieceBytes / 2 ** 20,
+      }),
     });
   if (input.offset + image.sizeBytes > input.sizeBytes)
-    throw fieldProblem('offset', 'This piece ends after the end of the photo');
+    throw fieldProblem(
+      'offset',
+      i18n.t('This piece ends after the end of the photo'),
+    );
   if (await earlierReceipt(db, input)) return { received: input.sizeBytes };
   const shipment = await requireShipment(db, input.shipmentId);
   refuseIf(shipmentRefusal(user, 'addPhoto', shipment));
@@ -88,7 +94,10 @@ export async function finishFromPieces(
   const { db, input, image: tail } = upload;
   const { id, sha256, offset } = input;
   if (!id || !sha256)
-    throw fieldProblem('offset', 'An offset needs the id and the SHA-256');
+    throw fieldProblem(
+      'offset',
+      i18n.t('An offset needs the id and the SHA-256'),
+    );
   const sizeBytes = offset + tail.sizeBytes;
   if (sizeBytes > LIMITS.photoBytes) throw photoTooLarge();
 

@@ -2,6 +2,7 @@ import {
   type Circumstances,
   drawingChanges,
   type HistoryAction,
+  i18n,
   inheritedFrom,
   type ParsedInput,
   parseUploadedTags,
@@ -75,7 +76,7 @@ export async function earlierReceipt(
       remarks,
     );
   throw new ProblemError('id_taken', {
-    detail: 'This id already belongs to a different photo',
+    detail: i18n.t('This id already belongs to a different photo'),
   });
 }
 

@@ -1,4 +1,4 @@
-import { ProblemError, type ReportRun } from '@stowshot/data';
+import { i18n, ProblemError, type ReportRun } from '@stowshot/data';
 
 import { widened } from '../../db/scope';
 import type { Context } from '../../http/handler';
@@ -26,7 +26,7 @@ export async function prepareCustomerReport(
     const { customerTemplateId } = await currentOrganisation(db);
     if (!customerTemplateId) {
       throw new ProblemError('not_found', {
-        detail: 'No report has been chosen for customers',
+        detail: i18n.t('No report has been chosen for customers'),
       });
     }
 
@@ -41,7 +41,8 @@ export async function prepareCustomerReport(
     if (report) return report;
   }
   throw new ProblemError('photos_due', {
-    detail:
+    detail: i18n.t(
       'Photos of this shipment are still arriving. Try again in a moment.',
+    ),
   });
 }

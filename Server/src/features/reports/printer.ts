@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { i18n } from '@stowshot/data';
 import type { ReportContent, SlipsContent } from '@stowshot/report-pdf';
 
 import { type Child, createChild } from '../../child-process';
@@ -107,7 +108,8 @@ export function createPrinter(files: FileStore): Printer {
       return asker.urgency === 'awaited' ? aheadOfUploads(report) : report;
     },
     print,
-    printSlips: content => short.use(printer => printer.renderSlips(content)),
+    printSlips: content =>
+      short.use(printer => printer.renderSlips(content, i18n.language)),
     stop() {
       short.end();
       long.end();

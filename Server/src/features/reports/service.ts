@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  i18n,
   ProblemError,
   reportFileName,
   type ReportRun,
@@ -12,6 +13,7 @@ import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import type { Asker } from '../../jobs/turns';
+import { inLanguageOf } from '../../language';
 import { followReport } from '../events/consequences';
 import { recordHistory } from '../history/record';
 import { requireShipment } from '../shipments/queries';
@@ -91,8 +93,10 @@ async function makeReport(
       automatic: !generatedBy,
       forCustomer: cause === 'customer',
       renewal,
-      fileName: reportFileName(naming, template.name),
-      sharedName: reportFileName(naming),
+      ...inLanguageOf(template, () => ({
+        fileName: reportFileName(naming, template.name),
+        sharedName: reportFileName(naming),
+      })),
       photoIds: facts.photos.map(photo => photo.id),
       version: versionOf(facts, template),
       outdated: false,
@@ -189,7 +193,9 @@ export async function updateReport(
   ]);
   if (!template) {
     throw new ProblemError('not_found', {
-      detail: 'Its template has been deleted. Generate a report from another.',
+      detail: i18n.t(
+        'Its template has been deleted. Generate a report from another.',
+      ),
     });
   }
   const { shipmentId } = report;

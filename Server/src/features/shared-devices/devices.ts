@@ -6,6 +6,7 @@ import {
   type DeviceCode,
   ENROLMENT_MINUTES,
   enrolmentUrl,
+  i18n,
   type ParsedInput,
   ProblemError,
   type Session,
@@ -97,7 +98,7 @@ export async function createDevice(
     .executeTakeFirstOrThrow(
       () =>
         new ProblemError('id_taken', {
-          detail: 'This device has already been enrolled or revoked',
+          detail: i18n.t('This device has already been enrolled or revoked'),
         }),
     );
   return { device, url, expiresAt, qr };
@@ -120,8 +121,9 @@ export async function enrolDevice(
     .executeTakeFirstOrThrow(
       () =>
         new ProblemError('invalid_code', {
-          detail:
+          detail: i18n.t(
             'This code has expired or has already been used. Ask an admin for a new one.',
+          ),
         }),
     );
   if (device.sessionId) return issueTokensOf(trx, tokens, device.sessionId);

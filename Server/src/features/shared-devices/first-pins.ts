@@ -7,6 +7,7 @@ import {
   dayInZone,
   type FirstPin,
   hasRole,
+  i18n,
   isPastLastDay,
   LIMITS,
   nameErrors,
@@ -44,7 +45,10 @@ async function refuseTooMany(
     .execute();
   if (others.length + newIds.length <= LIMITS.workers) return;
   throw new ProblemError('limit_reached', {
-    detail: `People without e-mail can be added only up to ${LIMITS.workers} members. Set the last day of those who have left.`,
+    detail: i18n.t(
+      'People without e-mail can be added only up to {most} members. Set the last day of those who have left.',
+      { most: LIMITS.workers },
+    ),
   });
 }
 
@@ -78,7 +82,7 @@ export async function addWorkers(
   const timeZone = await zoneAt(db, homeSiteId);
   const now = new Date().toISOString();
   if (isPastLastDay(input, now, timeZone))
-    throw fieldProblem('lastDay', 'This day has already passed');
+    throw fieldProblem('lastDay', i18n.t('This day has already passed'));
   await refuseTooMany(db, ids, dayInZone(now, timeZone));
 
   const terms = { lastDay, homeSiteId, language };
@@ -160,7 +164,7 @@ export async function resetPin(
   const user = await saveMember(db, id, { pinState: 'first' });
   if (!user.active || !hasRole(user, 'operator')) {
     throw new ProblemError('invalid', {
-      detail: 'Only present operators and admins can have a PIN',
+      detail: i18n.t('Only present operators and admins can have a PIN'),
     });
   }
   const kind = (await dropPin(db, id)) ? 'reset' : 'issued';

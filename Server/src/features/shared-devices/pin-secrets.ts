@@ -12,6 +12,7 @@ import type { Settings } from '../../settings';
 export function firstPinOf({ AUTH_SECRET }: Settings, version: string): string {
   for (let round = 0; ; round++) {
     const number = createHmac('sha256', AUTH_SECRET)
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- only signed
       .update(`first PIN ${version} ${round}`)
       .digest()
       .readUIntBE(0, 6);

@@ -1,6 +1,12 @@
 import { Readable } from 'node:stream';
 
-import { PIN_SLIPS_FILE_NAME, ProblemError, zoneOf } from '@stowshot/data';
+import {
+  i18n,
+  knownLanguage,
+  PIN_SLIPS_FILE_NAME,
+  ProblemError,
+  zoneOf,
+} from '@stowshot/data';
 
 import type { Context, FileReply } from '../../http/handler';
 import { awaitedBy } from '../../jobs/turns';
@@ -24,14 +30,15 @@ export async function printSlips(
   }
 
   const holders = (await findPinHolders(db, input.ids)).filter(needsSlip);
-  const slips = holders.map(({ displayName, lastDay, version }) => ({
+  const slips = holders.map(({ displayName, lastDay, language, version }) => ({
     displayName,
     lastDay,
+    language: knownLanguage(language) ?? i18n.language,
     pin: firstPinOf(settings, version),
   }));
   if (slips.length === 0) {
     throw new ProblemError('not_found', {
-      detail: 'There is no first PIN to print',
+      detail: i18n.t('There is no first PIN to print'),
     });
   }
   const pdf = await printer.inTurn(awaitedBy(user.orgId, signal), () =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  i18n,
   pinDelayMs,
   pinRefusal,
   pinWaitMs,
@@ -104,7 +105,7 @@ export async function unlock(
   const [holder] = await findPinHolders(db, [input.personId]);
   if (!holder || !mayWork(holder, await zoneAt(db, device.homeSiteId))) {
     throw new ProblemError('worker_left', {
-      detail: 'You can no longer work on shared devices. Ask an admin.',
+      detail: i18n.t('You can no longer work on shared devices. Ask an admin.'),
     });
   }
 

@@ -1,4 +1,5 @@
 import {
+  i18n,
   ProblemError,
   type Reply,
   type Shipment,
@@ -48,7 +49,9 @@ export async function closeShipments(
     const refusal = shipmentRefusal(user, 'close', shipment);
     if (refusal) {
       throw new ProblemError(refusal.code, {
-        detail: `${shipment.reference} is not submitted, so nothing was closed`,
+        detail: i18n.t('{reference} is not submitted, so nothing was closed', {
+          reference: shipment.reference,
+        }),
       });
     }
   }

@@ -1,4 +1,4 @@
-import { hasRole, ProblemError } from '@stowshot/data';
+import { hasRole, i18n, ProblemError } from '@stowshot/data';
 
 import type { Member, MemberContext } from '../../http/handler';
 import { findColleague } from './queries';
@@ -15,7 +15,7 @@ export async function requireAuthor(
   const author = await findColleague(db, authorId);
   if (!author)
     throw new ProblemError('not_found', {
-      detail: 'There is no such colleague',
+      detail: i18n.t('There is no such colleague'),
     });
   return { ...author, orgId: sender.orgId, role: sender.role, sentBy: sender };
 }

@@ -51,7 +51,7 @@ async function freeAddress(db: OrgDatabase, email: string): Promise<void> {
   if (member) {
     throw fieldProblem(
       'email',
-      'This person is already a member',
+      i18n.t('This person is already a member'),
       'already_member',
     );
   }
@@ -154,7 +154,7 @@ async function noLongerOpen(
   return new ProblemError(
     'invalid_code',
     accepted && {
-      detail: 'This invitation has already been accepted',
+      detail: i18n.t('This invitation has already been accepted'),
       accepted: true,
     },
   );

@@ -1,4 +1,4 @@
-import type { Place, User } from '@stowshot/data';
+import { i18n, type Place, type User } from '@stowshot/data';
 
 import { fieldProblem } from '../../utils/field-problem';
 
@@ -15,11 +15,16 @@ export function placeAfter(
     throw fieldProblem(
       'customerId',
       change.customerId
-        ? 'Only a viewer can be tied to a customer'
-        : 'This person is tied to a customer, and can only be a viewer until that tie is lifted',
+        ? i18n.t('Only a viewer can be tied to a customer')
+        : i18n.t(
+            'This person is tied to a customer, and can only be a viewer until that tie is lifted',
+          ),
     );
   }
   if (customerId && change.homeSiteId)
-    throw fieldProblem('homeSiteId', 'A customer’s viewer has no home site');
+    throw fieldProblem(
+      'homeSiteId',
+      i18n.t('A customer’s viewer has no home site'),
+    );
   return { customerId, homeSiteId: customerId ? null : homeSiteId };
 }

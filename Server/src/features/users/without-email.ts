@@ -30,7 +30,7 @@ export async function refuseUnfitChanges(
     if (isRenamed) {
       throw fieldProblem(
         'displayName',
-        'People with an e-mail address choose their own name',
+        i18n.t('People with an e-mail address choose their own name'),
       );
     }
     if (language !== undefined && language !== before.language) {
@@ -43,14 +43,14 @@ export async function refuseUnfitChanges(
     if (!lastDay) return;
     throw fieldProblem(
       'lastDay',
-      'Only people without an e-mail address have a last day',
+      i18n.t('Only people without an e-mail address have a last day'),
     );
   }
 
   if (role && role !== 'operator') {
     throw fieldProblem(
       'role',
-      'People without an e-mail address can only be operators',
+      i18n.t('People without an e-mail address can only be operators'),
     );
   }
   if (isRenamed || (active && !before.active)) {

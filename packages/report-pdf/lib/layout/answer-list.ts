@@ -1,4 +1,9 @@
-import type { Answer, Question, StepSummary } from '@stowshot/data';
+import {
+  type Answer,
+  i18n,
+  type Question,
+  type StepSummary,
+} from '@stowshot/data';
 
 import { inGroupsOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
@@ -60,9 +65,14 @@ function* sideBySide(
     });
 }
 
-function unanswered({ type }: Canvas): Cells {
+function unanswered({ type, body }: Canvas): Cells {
   const style = { ...TEXT.body, colour: COLOUR.warning };
-  return [indented([type.line('Not answered', style)], LEFT.answer)];
+  const lines = type.label(
+    i18n.t('Not answered'),
+    style,
+    body.width - LEFT.answer,
+  );
+  return [indented(lines, LEFT.answer)];
 }
 
 function* questionRows(canvas: Canvas, question: Question): Generator<Cells> {
@@ -101,7 +111,7 @@ function photosOnly(canvas: Canvas, { photoNumbers }: StepSummary): Box[] {
   const right = canvas.body.width;
   if (photoNumbers.length > 0)
     return citation(canvas, photoNumbers, { right, width: right });
-  const note = canvas.type.line('Not photographed', TEXT.small);
+  const note = canvas.type.line(i18n.t('Not photographed'), TEXT.small);
   return [levelled(note, right - note.width)];
 }
 
@@ -139,5 +149,5 @@ export function answerList(
   canvas: Canvas,
   steps: readonly StepSummary[],
 ): Generator<Block[]> {
-  return listing(canvas, 'Checklist', rowsOf(canvas, steps));
+  return listing(canvas, i18n.t('Checklist'), rowsOf(canvas, steps));
 }

@@ -4,6 +4,7 @@ import {
   describePhotoTime,
   type Figure,
   type Flag,
+  i18n,
   zoneOf,
 } from '@stowshot/data';
 
@@ -25,7 +26,9 @@ const LONGEST_FLAGS = 2;
 
 function flagWords(flags: readonly Flag[], lettersPerLine: number): string[] {
   const inFull = flags.map(describeFlag);
-  return inFull.join('').length <= LONGEST_FLAGS * lettersPerLine
+  // A Chinese character is as wide as two letters.
+  const letters = inFull.join('').replace(/\p{sc=Han}/gu, '--').length;
+  return letters <= LONGEST_FLAGS * lettersPerLine
     ? inFull
     : [...new Set(flags.map(flag => flag.title))];
 }
@@ -61,7 +64,11 @@ export function caption(
       type.paragraph(text, { ...style, size: size - 0.5 }, width),
     );
   const lateness = photo.addedAfterSubmission
-    ? [`Added after submission, ${timeIn(content, photo.receivedAt)}`]
+    ? [
+        i18n.t('Added after submission, {time}', {
+          time: timeIn(content, photo.receivedAt),
+        }),
+      ]
     : [];
   return padded(
     stack([

@@ -1,4 +1,4 @@
-import type { Figure, FigureTag } from '@stowshot/data';
+import { citePhotos, type Figure, type FigureTag } from '@stowshot/data';
 
 import { sumOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
@@ -13,7 +13,7 @@ import {
   shifted,
   stack,
 } from './boxes';
-import type { Block } from './paginate';
+import { type Block, continued } from './paginate';
 import { valueLines } from './values';
 
 /** The type sizes and the padding of what stands under a photo. */
@@ -117,18 +117,13 @@ export function wideCell(
   const width = canvas.body.width - 2 * CLEARANCE;
   const band = (...boxes: Box[]): Box =>
     filled(canvas, shifted(stack(boxes), CLEARANCE), 1.5, COLOUR.rule);
-  const heading = (suffix: string): Box =>
-    band(
-      ...canvas.type.paragraph(
-        `Photo ${figure.number} · ${label}${suffix}`,
-        TEXT.section,
-        width,
-      ),
-    );
-  const resumption = (): Box => heading(', continued');
+  const heading = (words: string): Box =>
+    band(...canvas.type.paragraph(words, TEXT.section, width));
+  const title = `${citePhotos([figure.number])} · ${label}`;
+  const resumption = (): Box => heading(continued(title));
   const lines = valueLines(canvas, tag.column.item.kind, tag, width);
   return [
-    { ...heading(''), keepWithNext: true },
+    { ...heading(title), keepWithNext: true },
     ...lines.map((line, index) => ({
       ...band(line),
       resumption,

@@ -2,6 +2,7 @@ import {
   cellRows,
   type Figure,
   type FigureTag,
+  i18n,
   type PrintedColumn,
 } from '@stowshot/data';
 
@@ -61,7 +62,7 @@ function cellsOf(
       if (lines) return lines;
       overflow.push(...wideCell(canvas, figure, column.label, tag));
       return canvas.type.label(
-        'Given in full below',
+        i18n.t('Given in full below'),
         TEXT.pointer,
         cellWidth - 2 * density.padding.x,
       );

@@ -1,4 +1,4 @@
-import type { Exception } from '@stowshot/data';
+import { type Exception, i18n } from '@stowshot/data';
 
 import { COLOUR, GUTTER, TEXT } from '../style';
 import type { Canvas } from './boxes';
@@ -6,7 +6,8 @@ import { citation, indented, listing, listRow } from './listing';
 import type { Block } from './paginate';
 
 const TITLE = { ...TEXT.bodyStrong, colour: COLOUR.wrong };
-const TITLE_WIDTH = 70;
+/** The column of titles is as wide as its longest, within these bounds. */
+const TITLE_WIDTH = { least: 70, most: 140 };
 const PLACE_WIDTH = 125;
 
 function* rowsOf(
@@ -14,12 +15,18 @@ function* rowsOf(
   exceptions: readonly Exception[],
 ): Generator<Block[]> {
   const { type, body } = canvas;
-  const width = body.width - TITLE_WIDTH - PLACE_WIDTH - GUTTER;
+  const titles = [...new Set(exceptions.map(({ title }) => title))];
+  const needed = titles.map(title => type.line(title, TITLE).width + GUTTER);
+  const left = Math.min(
+    Math.max(TITLE_WIDTH.least, ...needed),
+    TITLE_WIDTH.most,
+  );
+  const width = body.width - left - PLACE_WIDTH - GUTTER;
   const place = { right: body.width, width: PLACE_WIDTH };
   for (const { title, detail, photoNumbers, stepName } of exceptions)
     yield listRow(canvas, [
-      [type.line(title, TITLE)],
-      indented(type.paragraph(detail, TEXT.body, width), TITLE_WIDTH),
+      type.label(title, TITLE, TITLE_WIDTH.most - GUTTER),
+      indented(type.paragraph(detail, TEXT.body, width), left),
       citation(canvas, photoNumbers, place, stepName),
     ]);
 }
@@ -29,5 +36,5 @@ export function exceptionList(
   canvas: Canvas,
   exceptions: readonly Exception[],
 ): Generator<Block[]> {
-  return listing(canvas, 'Exceptions', rowsOf(canvas, exceptions));
+  return listing(canvas, i18n.t('Exceptions'), rowsOf(canvas, exceptions));
 }

@@ -1,10 +1,12 @@
-import { STATUS_LABELS, zoneOf } from '@stowshot/data';
+import { i18n, STATUS_LABELS, zoneOf } from '@stowshot/data';
 
 import { COLOUR, FOOTER_HEIGHT, GUTTER, MARGIN, TEXT } from '../style';
 import { brandMark, type Canvas, stack } from './boxes';
 
 const MARK_SIZE = 11;
 const MARK_WIDTH = MARK_SIZE + 5;
+/** The most of the width that the time zone and page number take from the reference. */
+const PLACE_SHARE = 0.5;
 
 /** Lets a page that is printed or forwarded alone say what it belongs to. */
 export function drawFooter(
@@ -15,9 +17,14 @@ export function drawFooter(
   const { type, body, content } = canvas;
   const { shipment } = content;
   const top = body.height + FOOTER_HEIGHT + 4;
-  const place = type.line(
-    `Times in ${zoneOf(content)} · page ${pageNumber} of ${pageCount}`,
+  const notes = [
+    i18n.t('Times in {timeZone}', { timeZone: zoneOf(content) }),
+    i18n.t('page {pageNumber} of {pageCount}', { pageNumber, pageCount }),
+  ];
+  const place = type.shrunkLine(
+    notes.join(' · '),
     TEXT.small,
+    PLACE_SHARE * body.width,
   );
   const draft = type.line(
     shipment.status === 'draft' ? STATUS_LABELS.draft() : '',

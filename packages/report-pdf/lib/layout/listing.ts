@@ -14,7 +14,7 @@ import {
   shifted,
   stack,
 } from './boxes';
-import type { Block } from './paginate';
+import { type Block, continued } from './paginate';
 import { destinationOf } from './photo-frames';
 
 const PADDING = 3.25;
@@ -102,7 +102,7 @@ export function* listing(
       gap(2),
       filled(canvas, gap(1.2), canvas.body.width, COLOUR.accent),
     ]);
-  const resumption = (): Box => heading(`${title}, continued`);
+  const resumption = (): Box => heading(continued(title));
   let opening: Block[] = [
     { ...heading(title), spaceAbove: 14, keepWithNext: true },
   ];

@@ -1,4 +1,4 @@
-import { titledLabel } from '@stowshot/data';
+import { i18n, titledLabel } from '@stowshot/data';
 
 import { COLOUR, RULE, TEXT } from '../style';
 import { type Box, type Canvas, filled, gap, shifted, stack } from './boxes';
@@ -14,7 +14,11 @@ function rowsOf(canvas: Canvas, { figure, left, width }: Card): Box[] {
     const label = titledLabel(tag.column.step, tag.column.item);
     const value =
       fit(tag, width) ??
-      canvas.type.label('Given in full in the checklist', TEXT.pointer, width);
+      canvas.type.label(
+        i18n.t('Given in full in the checklist'),
+        TEXT.pointer,
+        width,
+      );
     return stack([rule, cell(canvas, density, label, value, width)]);
   });
   return [caption(canvas, density, figure, width), ...values].map(row =>

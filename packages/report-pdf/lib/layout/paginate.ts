@@ -1,4 +1,4 @@
-import type { Photo } from '@stowshot/data';
+import { i18n, type Photo } from '@stowshot/data';
 
 import { groupNeighbours, sumOf } from '../lists';
 import { GUTTER, MARGIN } from '../style';
@@ -28,6 +28,17 @@ export interface Block {
   resumption?: () => Box;
   draw(x: number, top: number, height: number): void;
   photos?(x: number, top: number, height: number): PlacedPhoto[];
+}
+
+/** A heading, as it is repeated on a later page. */
+export function continued(heading: string): string {
+  return i18n.t(
+    {
+      id: '{heading}, continued [from the page before]',
+      message: '{heading}, continued',
+    },
+    { heading },
+  );
 }
 
 export interface Page {

@@ -1,4 +1,4 @@
-import { type Photo, readDrawing } from '@stowshot/data';
+import { i18n, type Photo, readDrawing } from '@stowshot/data';
 
 import { sumOf } from '../lists';
 import { COLOUR, MARGIN, RULE, TEXT } from '../style';
@@ -13,6 +13,9 @@ const SHAPE = { flattest: 9 / 16, tallest: 4 / 3 };
 const SMALLEST = { share: 0.7, height: 230 };
 /** A checklist's photos stay large: they keep this share, or else a height at which two rows fit a page. */
 const SMALLEST_IN_CHECKLIST = { share: 0.92, height: 230 };
+
+/** A sliver of a photo still has a frame this wide. */
+const NARROWEST_NOTE = 110;
 
 export function shapeOf({ width, height }: Photo): number {
   return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
@@ -87,6 +90,10 @@ export function drawPhoto(
     if (drawing) ink(canvas, drawing, 'marker', width).draw(x, y);
     return;
   }
-  const note = type.line('This photo could not be read', TEXT.wrong);
+  const note = type.shrunkLine(
+    i18n.t('This photo could not be read'),
+    TEXT.wrong,
+    Math.max(width, NARROWEST_NOTE),
+  );
   note.draw(x + (width - note.width) / 2, y + (height - note.height) / 2);
 }

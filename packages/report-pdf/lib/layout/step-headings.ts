@@ -1,4 +1,4 @@
-import { type Chapter, countOf, type Figure } from '@stowshot/data';
+import { type Chapter, type Figure, i18n } from '@stowshot/data';
 
 import { groupNeighbours } from '../lists';
 import { COLOUR, TEXT } from '../style';
@@ -23,11 +23,25 @@ function stepHeading(
 ): Box {
   const { doc, type } = canvas;
   const note = type.line(
-    opened ? countOf(opened.figures.length, 'photo') : 'continued',
+    opened
+      ? i18n.t('{count, plural, one {# photo} other {# photos}}', {
+          count: opened.figures.length,
+        })
+      : i18n.t({
+          id: 'continued [beside a step’s name, from the page before]',
+          message: 'continued',
+        }),
     TEXT.label,
   );
+  const room = width - note.width - 3;
+  // The note gives way to a word that would otherwise be cut.
+  const fitsBeside = step.name
+    .split(' ')
+    .every(word => type.line(word, TEXT.heading).width <= room);
   const name = stack(
-    type.paragraph(step.name, TEXT.heading, width - note.width - 3),
+    fitsBeside
+      ? type.paragraph(step.name, TEXT.heading, room)
+      : [...type.paragraph(step.name, TEXT.heading, width), gap(note.height)],
   );
   const heading = stack([
     gap(3),

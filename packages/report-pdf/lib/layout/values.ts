@@ -19,9 +19,14 @@ function withSign(
   sign: string,
   text: string,
   style: TextStyle,
+  width: number,
 ): Line {
-  const word = type.line(text, { ...style, face: 'strong' });
   const indent = 1.2 * style.size;
+  const word = type.shrunkLine(
+    text,
+    { ...style, face: 'strong' },
+    width - indent,
+  );
   return {
     width: indent + word.width,
     height: word.height,
@@ -74,8 +79,10 @@ export function valueLines(
       ...type.paragraph(invalidValueNote(kind), TEXT.wrong, width),
     ];
   if (grouped) return [type.groupedNumber(text, style)];
-  if (result === 'fail') return [withSign(canvas, CROSS, text, style)];
+  if (result === 'fail') return [withSign(canvas, CROSS, text, style, width)];
   if (result === 'pass' && !flagged)
-    return [withSign(canvas, TICK, text, { ...style, colour: COLOUR.done })];
+    return [
+      withSign(canvas, TICK, text, { ...style, colour: COLOUR.done }, width),
+    ];
   return [...signed, ...type.paragraph(text, style, width)];
 }

@@ -1,7 +1,7 @@
 import type { Verdict } from '@stowshot/data';
 
 import { COLOUR, TEXT } from '../style';
-import { abreast, type Box, type Canvas, gap, shifted } from './boxes';
+import { abreast, type Box, type Canvas, gap, shifted, stack } from './boxes';
 import type { Block } from './paginate';
 
 const PADDING = { x: 12, y: 10 };
@@ -45,10 +45,9 @@ export function verdictPanel(canvas: Canvas, verdict: Verdict): Block[] {
   const { doc, type, body } = canvas;
   const { ink, wash } = TONES[verdict.tone];
   const width = body.width - INDENT - PADDING.x;
-  const headline = type.line(verdict.headline, {
-    ...TEXT.longTitle,
-    colour: ink,
-  });
+  const headline = stack(
+    type.paragraph(verdict.headline, { ...TEXT.longTitle, colour: ink }, width),
+  );
   const lines = [
     ...type.paragraph(verdict.detail, TEXT.body, width),
     ...verdict.reservations.flatMap(words => [

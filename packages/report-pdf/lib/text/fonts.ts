@@ -3,6 +3,8 @@ import { createRequire } from 'node:module';
 
 import { create, type Font, type GlyphRun } from 'fontkit';
 
+import { i18n } from '@stowshot/data';
+
 export type Face = 'regular' | 'strong' | 'number';
 
 /** Family names as they appear in the fonts' file names, and the package of each. */
@@ -70,14 +72,22 @@ export function mainFont(face: Face): FontFile {
   return openFont(face === 'number' ? 'IBMPlexMono' : 'IBMPlexSans', face);
 }
 
-/** Chinese, Japanese and Korean draw the same Han characters differently; kana or hangul nearby tell which is meant. */
+/**
+ * Chinese, Japanese and Korean draw the same Han characters differently. In a Chinese document they are Chinese.
+ * In any other, kana or hangul nearby tell which is meant.
+ */
 function eastAsianFamilies(text: string): Family[] {
-  if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text))
-    return ['NotoSansJP', 'NotoSansSC', 'NotoSansKR'];
-  if (/\p{sc=Hangul}/u.test(text))
-    return ['NotoSansKR', 'NotoSansSC', 'NotoSansJP'];
+  if (i18n.language !== 'zh') {
+    if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text))
+      return ['NotoSansJP', 'NotoSansSC', 'NotoSansKR'];
+    if (/\p{sc=Hangul}/u.test(text))
+      return ['NotoSansKR', 'NotoSansSC', 'NotoSansJP'];
+  }
   return ['NotoSansSC', 'NotoSansJP', 'NotoSansKR'];
 }
+
+/** The house font has these too, but in Chinese they are as wide as a character. */
+const WIDE_IN_CHINESE = /[“”—…]/;
 
 /** Gives each grapheme of this text the first font that has all of its characters, if any has. */
 export function fontChooser(
@@ -95,7 +105,10 @@ export function fontChooser(
     'NotoEmoji',
     ...eastAsianFamilies(text),
   ];
+  const isChinese = i18n.language === 'zh' && /\p{sc=Han}/u.test(text);
   return grapheme => {
+    if (isChinese && WIDE_IN_CHINESE.test(grapheme))
+      return openFont('NotoSansSC', face);
     const codePoints = Array.from(grapheme, part => part.codePointAt(0) ?? 0);
     const family = families.find(candidate => {
       const { glyphs } = openFont(candidate, face);

@@ -18,16 +18,20 @@ const wordSegments = new Intl.Segmenter('en', { granularity: 'word' });
 /** Except a joiner in Bengali or Tamil, which chooses between two spellings. */
 const UNPRINTED =
   /(?!(?<=[\p{sc=Bengali}\p{sc=Tamil}])\p{Join_Control})[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
-const NEVER_STARTS_A_LINE = /^[\s\p{Pe}\p{Pf}\p{Pd}\p{Terminal_Punctuation}]/u;
-const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}]/u;
+/** These cling to what they follow, also in Chinese, which has no spaces to show that. */
+export const CLOSING_MARK = /^[\p{Pe}\p{Pf}\p{Terminal_Punctuation}…％]/u;
+const SPACE_OR_DASH = /^[\s\p{Pd}]/u;
+const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}\u00A0]/u;
+/** As in 14:05 and SL-884213. */
+const INSIDE_A_NUMBER = /^[!-~–]\d/;
 
 function isRightToLeft({ level }: Pick<Run, 'level'>): boolean {
   return level % 2 === 1;
 }
 
-/** Most text is Latin-1, which needs no segmenting, reordering or search for a font. */
+/** Most text is in letters that the house font has, and needs no segmenting, reordering or search for a font. */
 export function isPlain(text: string): boolean {
-  return /^[ -~±·–À-ÿ]*$/.test(text);
+  return /^[ -~±·–¡¿À-ÿĂ-ćĐđĘęĨĩŁ-ńŚśŨũŹ-żƠơƯưẠ-ỹ]*$/.test(text);
 }
 
 /** Where a line may begin. Thai and Chinese have no spaces, so this asks the dictionary behind Intl. */
@@ -35,7 +39,9 @@ function lineStarts(text: string): Set<number> {
   const starts = new Set<number>();
   for (const { segment, index } of wordSegments.segment(text)) {
     if (
-      !NEVER_STARTS_A_LINE.test(segment) &&
+      !SPACE_OR_DASH.test(segment) &&
+      !CLOSING_MARK.test(segment) &&
+      !INSIDE_A_NUMBER.test(text.charAt(index - 1) + segment) &&
       !NEVER_ENDS_A_LINE.test(text.charAt(index - 1))
     )
       starts.add(index);

@@ -67,13 +67,27 @@ export class Typesetter {
     return lines;
   }
 
-  /** One unwrapped line of plain Latin text, which pdfkit sets by itself. */
+  /** One unwrapped line. pdfkit sets plain text by itself. */
   line(text: string, style: TextStyle): Line {
+    if (!isPlain(text)) {
+      const { words } = splitIntoWords(text.normalize('NFC'), style.face);
+      return this.lineOfRuns(mergeRuns(words.flat()), style);
+    }
     const inFont = (): PDFKit.PDFDocument =>
       this.doc.font(mainFont(style.face).glyphs, style.size);
     return this.lineOf(inFont().widthOfString(text), style, (x, baseline) =>
       inFont().text(text, x, baseline, ON_BASELINE),
     );
+  }
+
+  /** One line, in smaller type if it would be wider than this. It is for a few words that must not be cut. */
+  shrunkLine(text: string, style: TextStyle, width: number): Line {
+    const line = this.line(text, style);
+    if (line.width <= width) return line;
+    return this.line(text, {
+      ...style,
+      size: (style.size * width) / line.width,
+    });
   }
 
   /** A number that is shown in groups, and is searched and copied without their spaces. */

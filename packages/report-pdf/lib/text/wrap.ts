@@ -1,4 +1,4 @@
-import type { Run } from './runs';
+import { CLOSING_MARK, type Run } from './runs';
 
 type Measure = (runs: readonly Run[]) => number;
 
@@ -20,6 +20,7 @@ function cutWord(
     let count = firstOver < 0 ? rest.length : Math.max(firstOver, 1);
     // Kerning and joining can make letters wider together than apart.
     while (count > 1 && measure(rest.slice(0, count)) > width) count--;
+    if (count > 1 && CLOSING_MARK.test(rest[count]?.text ?? '')) count--;
     pieces.push(rest.slice(0, count));
     rest = rest.slice(count);
   }
