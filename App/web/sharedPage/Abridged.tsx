@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 const SHOWN = 6;
 
 /** The start of a long list, with the rest folded away where the browser's Find still reaches it. */
@@ -16,7 +18,15 @@ export function Abridged({
     <>
       <div className={className}>{children.slice(0, SHOWN)}</div>
       <details>
-        <summary>{rest.length.toLocaleString('en')} more</summary>
+        <summary>
+          {i18n.t(
+            {
+              id: '{count, number} more [values that are not listed]',
+              message: '{count, number} more',
+            },
+            { count: rest.length },
+          )}
+        </summary>
         <div className={className}>{rest}</div>
       </details>
     </>

@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
-import { citePhotos, type Question, type StepSummary } from '@stowshot/data';
+import {
+  citePhotos,
+  i18n,
+  type Question,
+  type StepSummary,
+} from '@stowshot/data';
 
 import { Abridged } from './Abridged';
 import type { OpenFigure } from './figures';
@@ -20,7 +25,7 @@ function Answered({
   if (answers.length === 0)
     return (
       <p className="answer">
-        {name} <span className="waiting">Not answered</span>
+        {name} <span className="waiting">{i18n.t('Not answered')}</span>
       </p>
     );
   return (
@@ -54,7 +59,7 @@ export const Answers = memo(function Answers({
   if (asked.length === 0) return null;
   return (
     <section>
-      <h2 className="part">Checklist</h2>
+      <h2 className="part">{i18n.t('Checklist')}</h2>
       <div className="card answers">
         {asked.map(({ id, name, questions }) => (
           <div

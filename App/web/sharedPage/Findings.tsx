@@ -1,7 +1,7 @@
 import { mdiAlertCircle, mdiCheckCircle, mdiInformation } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import { citePhotos, type Summary, type Verdict } from '@stowshot/data';
+import { citePhotos, i18n, type Summary, type Verdict } from '@stowshot/data';
 
 import { Abridged } from './Abridged';
 import type { Figure, OpenFigure } from './figures';
@@ -48,7 +48,15 @@ export function Findings({
               <span className="words">
                 <span>
                   <strong className="wrong">
-                    {detail ? `${title}:` : title}
+                    {detail
+                      ? i18n.t(
+                          {
+                            id: '{label}: [before what it names]',
+                            message: '{label}:',
+                          },
+                          { label: title },
+                        )
+                      : title}
                   </strong>{' '}
                   <bdi>{detail}</bdi>
                 </span>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { mdiFlag } from '@mdi/js';
 
-import { countOf, readDrawing } from '@stowshot/data';
+import { i18n, readDrawing } from '@stowshot/data';
 
 import { type Figure, nameOf, type OpenFigure } from './figures';
 import { Glyph } from './Glyph';
@@ -27,20 +27,28 @@ export const Gallery = memo(function Gallery({
   if (figures.length === 0)
     return (
       <p className="card empty muted">
-        No photos yet. Open this link again once they have been taken.
+        {i18n.t(
+          'No photos yet. Open this link again once they have been taken.',
+        )}
       </p>
     );
 
   const isDense = figures.length > MOST_LARGE;
   return (
     <section>
-      <h2 className="part">{countOf(figures.length, 'photo')}</h2>
+      <h2 className="part">
+        {i18n.t('{count, plural, one {# photo} other {# photos}}', {
+          count: figures.length,
+        })}
+      </h2>
       <div className={isDense ? 'gallery dense' : 'gallery'}>
         {figures.map(figure => {
           const shape = shapeOf(figure);
           const [flag] = figure.flags;
           // Photos grow in proportion to their shapes, so those in a row come to one height.
+          // eslint-disable-next-line lingui/no-unlocalized-strings -- CSS
           const flex = `${100 * shape} 1 calc(${shape} * var(--row))`;
+          // eslint-disable-next-line lingui/no-unlocalized-strings -- CSS
           const maxWidth = `calc(${shape} * var(--highest-row))`;
           return (
             <figure key={figure.id} style={{ flex, maxWidth }}>
@@ -56,6 +64,7 @@ export const Gallery = memo(function Gallery({
                 <Ink
                   drawing={readDrawing(figure.drawing)}
                   pen="marker"
+                  // eslint-disable-next-line lingui/no-unlocalized-strings -- SVG
                   preserveAspectRatio="xMidYMid slice"
                 />
                 {flag && (

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import {
   describeWorkTime,
+  FIELD_LABELS,
+  i18n,
   type SharedShipment,
   zoneName,
   zoneOf,
@@ -21,6 +23,10 @@ export function Identity({
 }: SharedShipment): ReactElement {
   const { reference, submittedAt, submissionDoneAt } = shipment;
   const timeZone = zoneOf({ site, organisation });
+  const filing = [
+    { label: FIELD_LABELS.customerId(), entry: customer },
+    { label: FIELD_LABELS.siteId(), entry: site },
+  ];
 
   return (
     <div className="identity">
@@ -28,14 +34,16 @@ export function Identity({
         <h1>{reference}</h1>
         <p className="status muted">
           {submittedAt
-            ? `Submitted ${describeWorkTime(submittedAt, submissionDoneAt, timeZone)}`
-            : 'Draft, may still change'}
+            ? i18n.t('Submitted {when}', {
+                when: describeWorkTime(submittedAt, submissionDoneAt, timeZone),
+              })
+            : i18n.t('Draft, may still change')}
           {submittedAt && site && ` ${zoneName(timeZone)}`}
         </p>
         {(customer ?? site) && (
           <dl className="filing">
-            {Object.entries({ Customer: customer, Site: site }).map(
-              ([label, entry]) =>
+            {filing.map(
+              ({ label, entry }) =>
                 entry && (
                   <div key={label}>
                     <dt>{label}</dt>
@@ -59,7 +67,17 @@ export function Identity({
                     {values.map(shown => (
                       <Value key={shown.text} kind={kind} shown={shown} />
                     ))}
-                    {more && <p className="value caption">and {more}</p>}
+                    {more && (
+                      <p className="value caption">
+                        {i18n.t(
+                          {
+                            id: 'and {more} [the value is “4 more”]',
+                            message: 'and {more}',
+                          },
+                          { more },
+                        )}
+                      </p>
+                    )}
                     {remark && <p className="caption waiting">{remark.text}</p>}
                   </>
                 )}

@@ -1,16 +1,16 @@
 import { type MouseEvent, type ReactElement, useState } from 'react';
 import { mdiTrayArrowDown } from '@mdi/js';
 
-import { describeFile, type SharedShipment } from '@stowshot/data';
+import { describeFile, i18n, type SharedShipment } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
 
 const NOTES = {
-  unmade: 'PDF · prepared when you download it',
-  preparing: 'This can take a minute.',
-  made: 'PDF · ready',
-  failed: 'The report could not be prepared. Try again.',
-  ended: 'This link no longer offers the report.',
+  unmade: () => i18n.t('PDF · prepared when you download it'),
+  preparing: () => i18n.t('This can take a minute.'),
+  made: () => i18n.t('PDF · ready'),
+  failed: () => i18n.t('The report could not be prepared. Try again.'),
+  ended: () => i18n.t('This link no longer offers the report.'),
 };
 
 /** A report that is not ready is made by asking for it. The page waits for that, since a browser would show nothing meanwhile. */
@@ -47,10 +47,14 @@ export function ReportDownload({
         onClick={event => void prepareFirst(event)}
       >
         <Glyph path={mdiTrayArrowDown} />
-        {state === 'preparing' ? 'Preparing the report…' : 'Download report'}
+        {state === 'preparing'
+          ? i18n.t('Preparing the report…')
+          : i18n.t('Download report')}
       </a>
       <p className={hasFailed ? 'caption wrong' : 'caption'} role="status">
-        {report.ready ? `PDF · ${describeFile(report)}` : NOTES[state]}
+        {report.ready
+          ? ['PDF', describeFile(report)].join(' · ')
+          : NOTES[state]()}
       </p>
     </div>
   );

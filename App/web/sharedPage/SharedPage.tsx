@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { BRAND, type SharedShipment, TAGLINE } from '@stowshot/data';
+import { BRAND, i18n, type SharedShipment, TAGLINE } from '@stowshot/data';
 
 import type { Failure } from './loadShared';
 import { NoShipment } from './NoShipment';
@@ -18,7 +18,11 @@ export function SharedPage({
   if (!outcome)
     return (
       <main className="notice">
-        <div className="spinner" role="progressbar" aria-label="Loading" />
+        <div
+          className="spinner"
+          role="progressbar"
+          aria-label={i18n.t({ id: 'Loading [a page]', message: 'Loading' })}
+        />
       </main>
     );
   return (

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import {
   formatInZone,
+  i18n,
   type SharedShipment,
   zoneLabel,
   zoneOf,
@@ -35,12 +36,18 @@ export function ShipmentView({
         {logoUrl && (
           <img
             src={logoUrl}
-            alt={`Logo of ${name}`}
+            alt={i18n.t('Logo of {name}', { name })}
             onError={({ currentTarget }) => (currentTarget.hidden = true)}
           />
         )}
         <p>
-          <span className="caption">Shared by</span> <strong>{name}</strong>
+          <span className="caption">
+            {i18n.t({
+              id: 'Shared by [above an organisation’s name]',
+              message: 'Shared by',
+            })}
+          </span>{' '}
+          <strong>{name}</strong>
         </p>
       </header>
       <main className="shipment">
@@ -49,8 +56,13 @@ export function ShipmentView({
         <Answers steps={summary.steps} onOpen={open} />
         <Gallery figures={figures} onOpen={open} />
         <p className="caption">
-          Times are in the {zoneLabel(timeZone)} time zone. This link works
-          until {formatInZone(expiresAt, timeZone)}.
+          {i18n.t(
+            'Times are in the {timeZone} time zone. This link works until {time}.',
+            {
+              timeZone: zoneLabel(timeZone),
+              time: formatInZone(expiresAt, timeZone),
+            },
+          )}
         </p>
       </main>
       {opened && <Viewer figures={figures} first={opened} onClose={close} />}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import type { Figure } from './figures';
 
 /** A photo's time, with all that must be said beside it. */
@@ -13,7 +15,7 @@ export function TimeLine({
       {time.text}
       {time.note && <span className="waiting"> · {time.note}</span>}
       {addedAfterSubmission && (
-        <span className="waiting"> · Added after submission</span>
+        <span className="waiting"> · {i18n.t('Added after submission')}</span>
       )}
     </p>
   );

@@ -6,6 +6,7 @@ import {
   type ComponentProps,
   createModule,
   ImageSlide,
+  type Labels,
   Lightbox,
   MODULE_CONTROLLER,
   type PluginProps,
@@ -16,6 +17,7 @@ import Zoom from 'yet-another-react-lightbox/plugins/zoom';
 
 import {
   describeFlag,
+  i18n,
   PREVIEW_SIDE,
   readDrawing,
   shrunkTo,
@@ -30,6 +32,35 @@ declare module 'yet-another-react-lightbox' {
   interface SlideImage {
     figure: Figure;
   }
+}
+
+function placeAmong(index: number | string, total: number | string): string {
+  return i18n.t(
+    {
+      id: '{index} of {total} [which photo is shown; no plural]',
+      message: '{index} of {total}',
+    },
+    { index, total },
+  );
+}
+
+function lightboxLabels(): Labels {
+  return {
+    Lightbox: i18n.t('Photo viewer'),
+    'Photo gallery': i18n.t('Photo gallery'),
+    Carousel: i18n.t({
+      id: 'Carousel [of photos, for a screen reader]',
+      message: 'Carousel',
+    }),
+    Slide: i18n.t({ id: 'Slide [one photo of a carousel]', message: 'Slide' }),
+    // The lightbox fills in these two.
+    '{index} of {total}': placeAmong('{index}', '{total}'),
+    Previous: i18n.t({ id: 'Previous [photo]', message: 'Previous' }),
+    Next: i18n.t({ id: 'Next [photo]', message: 'Next' }),
+    Close: i18n.t('Close'),
+    'Zoom in': i18n.t('Zoom in'),
+    'Zoom out': i18n.t('Zoom out'),
+  };
 }
 
 function Facts({ figure }: { figure: Figure }): ReactElement {
@@ -54,13 +85,11 @@ function WithFacts({ children, close }: ComponentProps): ReactElement {
     <div className="viewer dark">
       <div className="stage">
         {children}
-        <p className="counter">
-          {currentIndex + 1} of {slides.length}
-        </p>
+        <p className="counter">{placeAmong(currentIndex + 1, slides.length)}</p>
       </div>
       <section
         className="facts"
-        aria-label="About this photo"
+        aria-label={i18n.t('About this photo')}
         // It scrolls, so the keyboard must reach it. The lightbox hears only keys pressed on the photo.
         tabIndex={0}
         onKeyDown={({ key }) => key === 'Escape' && close()}
@@ -74,7 +103,9 @@ function WithFacts({ children, close }: ComponentProps): ReactElement {
 function NotLoaded(): ReactElement {
   return (
     <p className="not-loaded">
-      This photo did not load. Check your connection and reload the page.
+      {i18n.t(
+        'This photo did not load. Check your connection and reload the page.',
+      )}
     </p>
   );
 }
@@ -122,7 +153,7 @@ export function Viewer({ figures, first, onClose }: ViewerProps): ReactElement {
       index={first - 1}
       close={onClose}
       plugins={[Zoom, factsPlugin]}
-      labels={{ Lightbox: 'Photo viewer' }}
+      labels={lightboxLabels()}
       render={{ iconError: NotLoaded, slide: drawnSlide }}
       carousel={{ finite: true, preload: 1, padding: 0 }}
       controller={{ closeOnPullDown: true }}

@@ -1,4 +1,5 @@
 import {
+  citePhotos,
   describePhotoTime,
   type PhotoTime,
   type SharedPhoto,
@@ -30,5 +31,5 @@ export function figuresOf({
 }
 
 export function nameOf({ number, stepName }: Figure): string {
-  return `Photo ${number} · ${stepName}`;
+  return `${citePhotos([number])} · ${stepName}`;
 }

@@ -8,15 +8,23 @@ import './styles/gallery.css';
 
 import { createRoot } from 'react-dom/client';
 
+import { matchLanguage } from '@stowshot/data';
+
 import { loadShared } from './loadShared';
 import { SharedPage } from './SharedPage';
+import { speak } from './speak';
 import { TOKENS_CSS } from './styles/tokens';
 
 const root = document.getElementById('root');
 if (!root) throw new Error('The page has no element with the id "root"');
-createRoot(root).render(
-  <>
-    <style>{TOKENS_CSS}</style>
-    <SharedPage loading={loadShared(location.pathname)} />
-  </>,
+
+const started = speak(matchLanguage(navigator.languages));
+const loading = loadShared(location.pathname, started);
+void started.then(() =>
+  createRoot(root).render(
+    <>
+      <style>{TOKENS_CSS}</style>
+      <SharedPage loading={loading} />
+    </>,
+  ),
 );

@@ -52,7 +52,7 @@
   color: var(--muted);
   font-size: 0.8125rem;
   text-align: center;
-  content: 'Not loaded' / '';
+  content: var(--not-loaded) / '';
 }
 
 .gallery button:hover img {
@@ -64,6 +64,7 @@
   bottom: var(--space-sm);
   left: var(--space-sm);
   display: flex;
+  max-width: calc(100% - 2 * var(--space-sm));
   gap: var(--space-xxs);
   padding: var(--space-xs) var(--space-md) var(--space-xs) var(--space-sm);
   border-radius: var(--radius-round);

@@ -152,7 +152,7 @@ dt {
   justify-content: center;
   gap: var(--space-sm);
   min-height: 3.25rem;
-  padding-inline: var(--space-xl);
+  padding: var(--space-sm) var(--space-xl);
   border-radius: var(--radius-lg);
   background: var(--accent);
   color: var(--onAccent);
