@@ -9,6 +9,7 @@ import {
   startServer,
 } from '@stowshot/server';
 
+import { setting } from './environment/checkout';
 import { ensureServerBuild } from './environment/server-build';
 import { type Mailbox, startMailbox } from './mailbox/mailbox';
 
@@ -42,6 +43,7 @@ export async function startLocalSite(
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Stowshot <stowshot@demo.test>',
     SIGN_UP: 'open',
+    READ_PHOTO_TEXT: setting('READ_PHOTO_TEXT'),
     WEBHOOK_ALLOW: LOOPBACK,
   });
   const files = await openFolderStore(place.mediaDir);

@@ -21,7 +21,8 @@ import { startLocalSite } from './local-site';
 function runDev(settings) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: inCheckout(),
-    env: { ...process.env, ...settings },
+    // Reading the print in ninety photos would take a core for as long as the test runs.
+    env: { ...process.env, READ_PHOTO_TEXT: 'off', ...settings },
   });
   const run = {
     output: '',
