@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
-import { pickedFileError, ProblemError } from '@stowshot/data';
+import { i18n, pickedFileError, ProblemError } from '@stowshot/data';
 
 import { holdModals } from '@app/components/Modal';
 import type { Gallery, GalleryPick } from '@app/device';
@@ -15,12 +15,15 @@ import { discard, pathOf } from './files';
 const PICKER_LEAVING_MS = 700;
 
 function refusalOf({
-  fileName = 'The file',
+  fileName = i18n.t({
+    id: 'The file [in place of its name]',
+    message: 'The file',
+  }),
   fileSize,
   type = '',
 }: Asset): string | null {
   // So it is with a photo that is only in iCloud, while there is no signal.
-  if (!fileSize) return `${fileName} could not be opened`;
+  if (!fileSize) return i18n.t('{fileName} could not be opened', { fileName });
   // iOS spells it image/jpg.
   return pickedFileError(fileName, fileSize, type.replace('jpg', 'jpeg'));
 }
@@ -38,7 +41,7 @@ export const gallery: Gallery = {
     }).finally(() => setTimeout(release, PICKER_LEAVING_MS));
     if (errorCode)
       throw new ProblemError('unavailable', {
-        detail: 'The gallery could not be read. Try again.',
+        detail: i18n.t('The gallery could not be read. Try again.'),
       });
     if (Platform.OS === 'ios' && assets.length > 0)
       await new Promise<void>(resolve =>

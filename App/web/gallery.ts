@@ -1,6 +1,6 @@
 import type { fileTypeFromBlob } from 'file-type';
 
-import { PHOTO_TYPES, pickedFileError } from '@stowshot/data';
+import { i18n, PHOTO_TYPES, pickedFileError } from '@stowshot/data';
 
 import type { Gallery, GalleryPick } from '@app/device';
 
@@ -22,7 +22,7 @@ async function examine(file: File): Promise<Blob | string> {
     );
   } catch {
     // A dropped folder, or a card pulled out since.
-    return `${file.name} could not be opened`;
+    return i18n.t('{fileName} could not be opened', { fileName: file.name });
   }
 }
 

@@ -2,7 +2,6 @@ import {
   type ReactElement,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useReducer,
   useRef,
   useState,
@@ -21,6 +20,7 @@ import { type CameraSize, STANDARD_PHOTO } from '@stowshot/data';
 
 import type { CameraViewProps } from '@app/device';
 import { useAppInView } from '@app/hooks/useAppInView';
+import { useWorded } from '@app/language';
 
 import { uriOf } from '../files';
 import { CODE_FORMATS, toScannedCodes } from '../recognition/codes';
@@ -54,7 +54,7 @@ export function CameraView({
   onCode,
 }: CameraViewProps): ReactElement | null {
   const devices = useCameraDevices();
-  const lenses = useMemo(() => lensesOf(devices), [devices]);
+  const lenses = useWorded(() => lensesOf(devices), [devices]);
   const [chosen, choose] = useState<{ lensId: string; zoom: number }>();
   const lens = lenses.find(({ id }) => id === chosen?.lensId) ?? lenses[0];
   const zoom = chosen?.zoom ?? lens?.zoom ?? 1;

@@ -1,5 +1,7 @@
 import type { CameraDevice } from 'react-native-vision-camera';
 
+import { i18n } from '@stowshot/data';
+
 import type { Lens } from '@app/device';
 
 /** A lens is reached by opening a device at a zoom. */
@@ -12,7 +14,8 @@ function lens(device: CameraDevice, zoom: number, label: string): PhoneLens {
   return { id: `${device.id}@${zoom}`, label, device, zoom };
 }
 
-const times = (factor: number): string => `${Number(factor.toFixed(1))}×`;
+const times = (factor: number): string =>
+  `${i18n.number(factor, { maximumFractionDigits: 1 })}×`;
 
 const isUltraWide = (device: CameraDevice): boolean =>
   device.type === 'ultra-wide-angle';
@@ -43,5 +46,10 @@ export function lensesOf(devices: CameraDevice[]): PhoneLens[] {
   if (main.minZoom > 0 && main.minZoom < 1)
     return [lens(main, main.minZoom, times(main.minZoom)), mainLens];
   const separate = back.find(isUltraWide);
-  return separate ? [lens(separate, 1, 'Wide'), mainLens] : [mainLens];
+  return separate
+    ? [
+        lens(separate, 1, i18n.t({ id: 'Wide [a lens]', message: 'Wide' })),
+        mainLens,
+      ]
+    : [mainLens];
 }

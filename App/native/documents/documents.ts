@@ -17,7 +17,7 @@ import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 
-import { ProblemError } from '@stowshot/data';
+import { i18n, ProblemError } from '@stowshot/data';
 
 import type { Documents, Handover, LocalDocument } from '@app/device';
 import { isLackOfRoom } from '@app/utils/isLackOfRoom';
@@ -55,7 +55,9 @@ function release({ uri }: LocalDocument): void {
 function downloadFailure(error: unknown): ProblemError {
   return isLackOfRoom(error)
     ? new ProblemError('storage_full', {
-        detail: "This device's storage is full. Free some space and try again.",
+        detail: i18n.t(
+          "This device's storage is full. Free some space and try again.",
+        ),
       })
     : failedDownload();
 }
@@ -138,7 +140,12 @@ export const documents: Documents = {
         type: [types.xlsx, types.xls, types.csv, types.plainText].flat(),
       });
       return files.map(({ uri, name, size }) => ({
-        name: name ?? 'The chosen file',
+        name:
+          name ??
+          i18n.t({
+            id: 'The chosen file [in place of its name]',
+            message: 'The chosen file',
+          }),
         size: size ?? 0,
         arrayBuffer: async () => (await fetch(uri)).arrayBuffer(),
       }));

@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import type { Lens } from '@app/device';
 
 export interface CameraInfo {
@@ -19,7 +21,7 @@ function lens(
   label: string,
   zoom?: number,
 ): BrowserLens {
-  return { id: label, label, deviceId, zoom };
+  return { id: `${deviceId}@${zoom}`, label, deviceId, zoom };
 }
 
 /** Android names a camera "camera2 0, facing back" in every language, and the main one has the lowest number. */
@@ -32,12 +34,21 @@ export function backLensesOf(cameras: readonly CameraInfo[]): BrowserLens[] {
 
   // An iPhone joins its lenses in one camera, where a zoom under 1 is the ultra-wide.
   const joined = back.find(({ leastZoom = 1 }) => leastZoom < 1);
-  if (joined) return [lens(joined, '0.5×'), lens(joined, '1×', 1)];
+  if (joined)
+    return [lens(joined, `${i18n.number(0.5)}×`), lens(joined, '1×', 1)];
 
   return back
     .sort((a, b) => numberOf(a) - numberOf(b))
     .map((camera, index) =>
-      lens(camera, index === 0 ? '1×' : `Lens ${index + 1}`),
+      lens(
+        camera,
+        index === 0
+          ? '1×'
+          : i18n.t(
+              { id: 'Lens {number} [of a camera]', message: 'Lens {number}' },
+              { number: index + 1 },
+            ),
+      ),
     );
 }
 
@@ -51,5 +62,7 @@ export function lensesOf(
   return [
     ...cameras.filter(({ deviceId }) => deviceId === openedId),
     ...cameras.filter(({ deviceId }) => deviceId !== openedId),
-  ].map((camera, index) => lens(camera, `Camera ${index + 1}`));
+  ].map((camera, index) =>
+    lens(camera, i18n.t('Camera {number}', { number: index + 1 })),
+  );
 }

@@ -8,6 +8,8 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { LoadingState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
@@ -55,20 +57,23 @@ export function PdfView({
       >
         <div className="pdfViewer" style={PAGES} />
       </div>
-      {!position && <LoadingState label="Opening the report" />}
+      {!position && <LoadingState label={i18n.t('Opening the report')} />}
       {position && (
         <View style={styles.controls}>
           <IconButton
             icon="magnify-minus-outline"
-            label="Zoom out"
+            label={i18n.t('Zoom out')}
             onPress={() => viewer.current?.zoom(-1)}
           />
           <Text variant="callout">
-            Page {position.page} of {position.pageCount}
+            {i18n.t('Page {page} of {pageCount}', {
+              page: position.page,
+              pageCount: position.pageCount,
+            })}
           </Text>
           <IconButton
             icon="magnify-plus-outline"
-            label="Zoom in"
+            label={i18n.t('Zoom in')}
             onPress={() => viewer.current?.zoom(1)}
           />
         </View>

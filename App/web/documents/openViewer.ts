@@ -8,7 +8,13 @@ import {
   GlobalWorkerOptions,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import {
+  EventBus,
+  GenericL10n,
+  PDFViewer,
+} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+
+import { i18n } from '@stowshot/data';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
@@ -26,6 +32,17 @@ export interface Viewer {
   close(): void;
 }
 
+function namePages(container: HTMLDivElement): void {
+  container
+    .querySelectorAll('.page')
+    .forEach((page, index) =>
+      page.setAttribute(
+        'aria-label',
+        i18n.t('Page {page}', { page: index + 1 }),
+      ),
+    );
+}
+
 /** Shows a PDF in pdf.js's own viewer, which draws only the pages in view and lays selectable text over them. */
 export function openViewer(
   container: HTMLDivElement,
@@ -41,6 +58,8 @@ export function openViewer(
     annotationMode: AnnotationMode.DISABLE,
     annotationEditorMode: AnnotationEditorType.DISABLE,
     abortSignal: closing.signal,
+    // Given a translator, the viewer leaves its use to us, and does not name the pages in English.
+    l10n: new GenericL10n(undefined),
   };
   const viewer = new PDFViewer(options);
 
@@ -50,6 +69,7 @@ export function openViewer(
   };
   const report = (): void =>
     onMove({ page: viewer.currentPageNumber, pageCount: viewer.pagesCount });
+  eventBus.on('pagesinit', () => namePages(container));
   eventBus.on('pagesinit', fit);
   eventBus.on('pagesinit', report);
   eventBus.on('pagechanging', report);

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { notifyOfError } from '@app/components/Notice';
 
@@ -46,23 +48,29 @@ export function createEvictionWarning(): () => ReactElement | null {
           inset
           tone="waiting"
           icon="alert-outline"
-          title="This browser may erase waiting photos"
-          message="That can happen when space runs short, after a week without a visit, or when a private window closes. If they cannot be sent soon, save them to the device."
+          title={i18n.t('This browser may erase waiting photos')}
+          message={i18n.t(
+            'That can happen when space runs short, after a week without a visit, or when a private window closes. If they cannot be sent soon, save them to the device.',
+          )}
         />
         {offer && (
           <Banner
             inset
             icon="tray-arrow-down"
-            message="Waiting photos are safer once Stowshot is installed."
-            action={{ label: 'Install', onPress: () => install(offer) }}
+            message={i18n.t(
+              'Waiting photos are safer once Stowshot is installed.',
+            )}
+            action={{ label: i18n.t('Install'), onPress: () => install(offer) }}
           />
         )}
         {isTabOnIos() && (
           <Banner
             inset
             icon="tray-arrow-down"
-            title="New photos are safer on the Home Screen"
-            message="Tap Share, then Add to Home Screen, and sign in there. The photos that wait here do not move with it, so send them from this browser."
+            title={i18n.t('New photos are safer on the Home Screen')}
+            message={i18n.t(
+              'Tap Share, then Add to Home Screen, and sign in there. The photos that wait here do not move with it, so send them from this browser.',
+            )}
           />
         )}
       </>

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { matchLanguage } from '@stowshot/data';
+import { i18n, matchLanguage } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { UiProvider } from '@app/components/UiProvider';
@@ -19,8 +19,10 @@ export function InsecureNotice(): ReactElement {
       <EmptyState
         icon="lock-outline"
         tone="waiting"
-        title="Stowshot needs HTTPS"
-        message="Browsers allow the camera and safe storage of photos only at an https:// address or on localhost. Ask your administrator for the secure address."
+        title={i18n.t('Stowshot needs HTTPS')}
+        message={i18n.t(
+          'Browsers allow the camera and safe storage of photos only at an https:// address or on localhost. Ask your administrator for the secure address.',
+        )}
       />
     </UiProvider>
   );

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Text } from '@app/components/Text';
 import { makeStyles, space } from '@app/theme';
@@ -18,12 +20,12 @@ export function NewVersionBar({
   return (
     <View role="status" style={styles.bar}>
       <Text variant="callout" style={styles.words}>
-        A new version is ready
+        {i18n.t('A new version is ready')}
       </Text>
       <Button
         kind="plain"
         icon="refresh"
-        label="Reload"
+        label={i18n.t('Reload')}
         busy={busy}
         onPress={onReload}
       />

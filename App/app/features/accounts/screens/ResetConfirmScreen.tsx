@@ -52,6 +52,7 @@ function NewPasswordForm({ link }: { link: CheckedLink }): ReactElement {
     >
       <PasswordField
         isNew
+        which="new"
         label={i18n.t('New password')}
         {...form.field('password')}
       />

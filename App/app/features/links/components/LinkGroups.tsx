@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isLinkLive, type Link } from '@stowshot/data';
+import { i18n, isLinkLive, type Link } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { LoadingState } from '@app/components/EmptyState';
@@ -18,7 +18,7 @@ export function LinkGroups({
   links: ServerList<Link>;
 }): ReactElement {
   const online = useOnline();
-  if (links.loading) return <LoadingState label="Loading links" />;
+  if (links.loading) return <LoadingState label={i18n.t('Loading links')} />;
   const live = links.items.filter(isLinkLive);
   const ended = links.items.filter(link => !live.includes(link));
 
@@ -29,18 +29,21 @@ export function LinkGroups({
           inset
           tone="wrong"
           message={links.problem.detail}
-          action={{ label: 'Try again', onPress: () => void links.refresh() }}
+          action={{
+            label: i18n.t('Try again'),
+            onPress: () => void links.refresh(),
+          }}
         />
       )}
       {live.length > 0 && (
-        <Group label="Active links">
+        <Group label={i18n.t('Active links')}>
           {live.map(link => (
             <LiveLink key={link.id} link={link} />
           ))}
         </Group>
       )}
       {ended.length > 0 && (
-        <Group label="Expired and revoked">
+        <Group label={i18n.t('Expired and revoked')}>
           {ended.map(link => (
             <LinkRow key={link.id} link={link} />
           ))}
@@ -48,7 +51,7 @@ export function LinkGroups({
       )}
       {links.hasMore && (
         <Group>
-          <MoreRow label="Show older links" list={links} />
+          <MoreRow label={i18n.t('Show older links')} list={links} />
         </Group>
       )}
     </>

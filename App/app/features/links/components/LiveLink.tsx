@@ -15,6 +15,28 @@ import { space } from '@app/theme';
 
 import { LinkRow } from './LinkRow';
 
+/** What tells one link's buttons from the next one's, and whom revoking it shuts out. */
+function wordingFor(
+  email: string | null,
+): Record<'copy' | 'open' | 'revoke' | 'effect', string> {
+  if (!email)
+    return {
+      copy: i18n.t('Copy this link'),
+      open: i18n.t('Open this link'),
+      revoke: i18n.t('Revoke this link'),
+      effect: i18n.t('It stops working at once, for everyone who has it.'),
+    };
+  return {
+    copy: i18n.t('Copy the link for {email}', { email }),
+    open: i18n.t('Open the link for {email}', { email }),
+    revoke: i18n.t('Revoke the link for {email}', { email }),
+    effect: i18n.t(
+      'It stops working at once, for {email} and anyone else who has it.',
+      { email },
+    ),
+  };
+}
+
 export function LiveLink({ link }: { link: Link }): ReactElement {
   const { id, url, ownUrl = url, email } = link;
   const backend = useBackend();
@@ -23,26 +45,26 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
   const online = useOnline();
   const [revoking, setRevoking] = useState(false);
   const [correcting, setCorrecting] = useState(false);
-  const name = email ? `the link for ${email}` : 'this link';
+  const wording = wordingFor(email);
 
   async function revoke(): Promise<void> {
     const confirmed = await confirm({
-      title: 'Revoke this link?',
-      message: `It stops working at once, for ${email ? `${email} and anyone else` : 'everyone'} who has it.`,
-      confirmLabel: 'Revoke',
+      title: i18n.t('Revoke this link?'),
+      message: wording.effect,
+      confirmLabel: i18n.t('Revoke'),
       destructive: true,
     });
     if (!confirmed) return;
     setRevoking(true);
     await backend
       .call('revokeLink', { id })
-      .then(() => notify('Link revoked'), notifyOfError);
+      .then(() => notify(i18n.t('Link revoked')), notifyOfError);
     setRevoking(false);
   }
 
   async function resend(to: string): Promise<void> {
     await backend.call('resendLink', { id, email: to });
-    notify(`A link will be mailed to ${to}`);
+    notify(i18n.t('A link will be mailed to {email}', { email: to }));
   }
 
   return (
@@ -53,8 +75,10 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
           <Button
             kind="secondary"
             icon="pencil-outline"
-            label="Correct the address"
-            accessibilityLabel={`Correct the address ${email}`}
+            label={i18n.t('Correct the address')}
+            accessibilityLabel={i18n.t('Correct the address {email}', {
+              email: email ?? '',
+            })}
             disabled={!online}
             onPress={() => setCorrecting(true)}
             style={styles.alone}
@@ -66,20 +90,20 @@ export function LiveLink({ link }: { link: Link }): ReactElement {
         <View style={styles.actions}>
           <Button
             kind="secondary"
-            label="Copy"
-            accessibilityLabel={`Copy ${name}`}
+            label={i18n.t('Copy')}
+            accessibilityLabel={wording.copy}
             onPress={() => copy({ text: url, notice: i18n.t('Link copied') })}
           />
           <Button
             kind="secondary"
-            label="Open"
-            accessibilityLabel={`Open ${name}`}
+            label={i18n.t('Open')}
+            accessibilityLabel={wording.open}
             onPress={() => void Linking.openURL(ownUrl).catch(notifyOfError)}
           />
           <Button
             kind="plainDestructive"
-            label="Revoke"
-            accessibilityLabel={`Revoke ${name}`}
+            label={i18n.t('Revoke')}
+            accessibilityLabel={wording.revoke}
             disabled={!online}
             busy={revoking}
             onPress={() => void revoke()}

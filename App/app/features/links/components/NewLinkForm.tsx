@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import {
-  countOf,
   DEFAULT_LINK_DAYS,
+  FIELD_LABELS,
+  i18n,
   LIMITS,
   linkFieldsSchema,
   type Shipment,
@@ -54,20 +55,24 @@ export function NewLinkForm({
       if (email) {
         await dispatch(perform('mailLink', { ...fields, email, message }));
         form.reset({ email: '', message: '', expiresInDays });
-        notify(`A link will be mailed to ${email}`);
+        notify(i18n.t('A link will be mailed to {email}', { email }));
       } else if (canCopy) {
         const url = backend.call('createLink', fields).then(link => link.url);
         const copying =
           device.copyComingText?.(url) ??
           url.then(text => device.copyText(text));
         const outcome = copying.then(
-          () => 'Link copied',
-          () => 'Link created. Copy it below.',
+          () => i18n.t('Link copied'),
+          () => i18n.t('Link created. Copy it below.'),
         );
         await url;
         notify(await outcome);
       } else {
-        form.setError('email', { message: 'E-mail address is required' });
+        form.setError('email', {
+          message: i18n.t('{label} is required', {
+            label: FIELD_LABELS.email(),
+          }),
+        });
       }
     },
   });
@@ -87,8 +92,12 @@ export function NewLinkForm({
       form
       footer={
         template
-          ? "Anyone who has the link can see this shipment's photos, tags and report, without an account. The report is kept up to date."
-          : "Anyone who has the link can see this shipment's photos and tags, without an account."
+          ? i18n.t(
+              "Anyone who has the link can see this shipment's photos, tags and report, without an account. The report is kept up to date.",
+            )
+          : i18n.t(
+              "Anyone who has the link can see this shipment's photos and tags, without an account.",
+            )
       }
     >
       <FormField
@@ -96,7 +105,11 @@ export function NewLinkForm({
         autoComplete="off"
         control={control}
         name="email"
-        hint={canCopy ? 'Leave it empty to copy the link instead' : undefined}
+        hint={
+          canCopy
+            ? i18n.t('Leave it empty to copy the link instead')
+            : undefined
+        }
         returnKeyType="send"
         onSubmitEditing={submit}
       />
@@ -104,8 +117,8 @@ export function NewLinkForm({
         <FormField
           control={control}
           name="message"
-          label="Message"
-          hint="Optional. Replies go to your own address."
+          label={i18n.t('Message')}
+          hint={i18n.t('Optional. Replies go to your own address.')}
           multiline
           numberOfLines={3}
           textAlignVertical="top"
@@ -114,14 +127,20 @@ export function NewLinkForm({
       <ReportChoice template={template} onChoose={chooseTemplate} />
       <View>
         <Text variant="callout" strong>
-          Expires after
+          {i18n.t('Expires after')}
         </Text>
-        <ChipGroup role="radiogroup" label="Expires after">
+        <ChipGroup role="radiogroup" label={i18n.t('Expires after')}>
           {LIFETIMES.map(lifetime => (
             <Chip
               key={lifetime}
               role="radio"
-              label={lifetime === 365 ? '1 year' : countOf(lifetime, 'day')}
+              label={
+                lifetime === 365
+                  ? i18n.t('1 year')
+                  : i18n.t('{count, plural, one {# day} other {# days}}', {
+                      count: lifetime,
+                    })
+              }
               selected={lifetime === days.value}
               onPress={() => days.onChange(lifetime)}
             />
@@ -131,7 +150,7 @@ export function NewLinkForm({
       <Button
         large
         icon={mailing ? 'email-outline' : 'link-variant'}
-        label={mailing ? 'Send link' : 'Create and copy link'}
+        label={mailing ? i18n.t('Send link') : i18n.t('Create and copy link')}
         busy={isSubmitting}
         onPress={submit}
       />

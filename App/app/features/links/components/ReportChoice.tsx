@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ReportTemplate } from '@stowshot/data';
+import { i18n, type ReportTemplate } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Text } from '@app/components/Text';
 import { useTemplates } from '@app/data';
-
-const NO_REPORT = { value: null, label: 'No report' };
 
 interface ReportChoiceProps {
   template: ReportTemplate | undefined;
@@ -23,28 +21,31 @@ export function ReportChoice({
   const templates = useTemplates();
   const [open, setOpen] = useState(false);
   if (templates.length === 0) return null;
-  const label = template?.name ?? NO_REPORT.label;
+  const noReport = { value: null, label: i18n.t('No report') };
+  const label = template?.name ?? noReport.label;
 
   return (
     <View>
       <Text variant="callout" strong>
-        Report
+        {i18n.t({ id: 'Report [noun]', message: 'Report' })}
       </Text>
-      <ChipGroup label="Report">
+      <ChipGroup label={i18n.t({ id: 'Report [noun]', message: 'Report' })}>
         <Chip
           icon="file-document-outline"
           trailingIcon="chevron-down"
           label={label}
-          accessibilityLabel={`Report: ${label}`}
+          accessibilityLabel={i18n.t('Report: {templateName}', {
+            templateName: label,
+          })}
           onPress={() => setOpen(true)}
         />
       </ChipGroup>
       <ChoiceSheet
         visible={open}
-        title="The link's report"
+        title={i18n.t("The link's report")}
         choices={[
           ...templates.map(({ id, name }) => ({ value: id, label: name })),
-          NO_REPORT,
+          noReport,
         ]}
         value={template?.id ?? null}
         onChoose={onChoose}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { notifyOfError } from '@app/components/Notice';
@@ -28,8 +30,10 @@ function WaitingMail({ mail }: { mail: Entry<MailLink> }): ReactElement {
       trailing={
         <Button
           kind="plain"
-          label="Cancel"
-          accessibilityLabel={`Cancel the mail to ${mail.email}`}
+          label={i18n.t('Cancel')}
+          accessibilityLabel={i18n.t('Cancel the mail to {email}', {
+            email: mail.email,
+          })}
           disabled={typeof attempt?.progress === 'number'}
           onPress={() => void dispatch(discardEntry(mail)).catch(notifyOfError)}
         />
@@ -49,7 +53,7 @@ export function WaitingMails({
     .filter(mail => mail.shipmentId === shipmentId);
   if (mails.length === 0) return null;
   return (
-    <Group label="Waiting to be mailed">
+    <Group label={i18n.t('Waiting to be mailed')}>
       {mails.map(mail => (
         <WaitingMail key={mail.id} mail={mail} />
       ))}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Screen } from '@app/components/Screen';
 import { useOnline, useServerList, useShipment } from '@app/data';
 import { useMailWatch } from '@app/features/accounts/hooks/useMailWatch';
@@ -26,13 +28,17 @@ export function ShipmentLinksScreen({
 
   return (
     <Screen
-      title="Send a link"
+      title={i18n.t('Send a link')}
       subtitle={shipment?.reference}
       onRefresh={links.refresh}
     >
       {shipment ? (
         <>
-          <OutageBanner message="A link that you mail now goes out after the photos. Making one to copy, or revoking one, has to wait." />
+          <OutageBanner
+            message={i18n.t(
+              'A link that you mail now goes out after the photos. Making one to copy, or revoking one, has to wait.',
+            )}
+          />
           <NewLinkForm shipment={shipment} canCopy={online && onServer} />
           <WaitingMails shipmentId={shipmentId} />
           <LinkGroups links={links} />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -18,12 +20,12 @@ export function ArchivedMasters({
 
   async function restore(id: string): Promise<void> {
     await backend.call('updateMaster', { id, archived: false });
-    notify('Master restored');
+    notify(i18n.t('Master restored'));
     onRestored(id);
   }
 
   return (
-    <Group label="Archived masters">
+    <Group label={i18n.t('Archived masters')}>
       {archived.map(({ id, name }) => (
         <Row
           key={id}
@@ -32,8 +34,8 @@ export function ArchivedMasters({
             <Button
               kind="plain"
               icon="archive-arrow-up-outline"
-              label="Restore"
-              accessibilityLabel={`Restore ${name}`}
+              label={i18n.t('Restore')}
+              accessibilityLabel={i18n.t('Restore {name}', { name })}
               disabled={!online}
               onPress={() => void restore(id).catch(notifyOfError)}
             />

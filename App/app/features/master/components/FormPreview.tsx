@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { settingsOf, type TagValue } from '@stowshot/data';
+import { i18n, settingsOf, type TagValue } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -34,13 +34,17 @@ export function FormPreview({
     Object.entries(keys).map(([id, key]) => [id, tried[key]]),
   );
   return (
-    <View role="region" aria-label="Preview" style={styles.preview}>
+    <View
+      role="region"
+      aria-label={i18n.t({ id: 'Preview [noun]', message: 'Preview' })}
+      style={styles.preview}
+    >
       <View style={styles.head}>
         <Text variant="caption" color="muted" centered>
-          Preview: what operators see
+          {i18n.t('Preview: what operators see')}
         </Text>
         <Text variant="heading" centered numberOfLines={2}>
-          {stepName.trim() || 'New step'}
+          {stepName.trim() || i18n.t('New step')}
         </Text>
       </View>
       <View style={styles.photo}>

@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import {
+  i18n,
   settingsOf,
   TAG_KINDS,
   type TagKind,
@@ -73,14 +74,17 @@ export function ItemFields({
       <View style={styles.fields}>
         <TextField
           ref={labelRef}
-          label="Label"
+          label={i18n.t({ id: 'Label [the name of a tag]', message: 'Label' })}
           value={item.label}
           error={errors.label}
           autoFocus={item.label === ''}
           onChangeText={label => onChange({ ...item, label })}
         />
         {isTag && (
-          <ChipGroup role="radiogroup" label="Kind">
+          <ChipGroup
+            role="radiogroup"
+            label={i18n.t({ id: 'Kind [of tag]', message: 'Kind' })}
+          >
             {VALUE_KINDS.map(kind => (
               <Chip
                 key={kind}
@@ -99,7 +103,10 @@ export function ItemFields({
         {savedKind !== item.kind && (
           <InlineMessage
             tone="waiting"
-            message={`If any photo has a value for this tag, it must stay ${partsOf(savedKind).name()}. Then delete it and add a new one.`}
+            message={i18n.t(
+              'If any photo has a value for this tag, it must stay {kindName}. Then delete it and add a new one.',
+              { kindName: partsOf(savedKind).name() },
+            )}
           />
         )}
         {Settings && (
@@ -114,8 +121,8 @@ export function ItemFields({
       </View>
       {isTag && (
         <SwitchRow
-          label="Required"
-          detail="A shipment cannot be submitted without it"
+          label={i18n.t('Required')}
+          detail={i18n.t('A shipment cannot be submitted without it')}
           value={item.required}
           onChange={required => onChange({ ...item, required })}
         />
@@ -123,10 +130,10 @@ export function ItemFields({
       <View style={styles.actions}>
         <Button
           kind="destructive"
-          label={isTag ? 'Delete tag' : 'Delete title'}
+          label={isTag ? i18n.t('Delete tag') : i18n.t('Delete title')}
           onPress={onDelete}
         />
-        <Button kind="secondary" label="Done" onPress={onDone} />
+        <Button kind="secondary" label={i18n.t('Done')} onPress={onDone} />
       </View>
     </Reveal>
   );
@@ -136,6 +143,8 @@ const styles = StyleSheet.create({
   fields: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.sm },
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
     justifyContent: 'space-between',
     padding: space.lg,
     paddingTop: space.sm,

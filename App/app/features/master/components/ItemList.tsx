@@ -4,6 +4,7 @@ import { v7 as newId } from 'uuid';
 
 import {
   charactersOf,
+  i18n,
   isKnownKind,
   LIMITS,
   type TagKind,
@@ -73,10 +74,11 @@ export function ItemList({
   async function remove(item: FormItem): Promise<void> {
     const mayHoldValues = takesInput(item) && savedItems.has(item.id);
     const question = {
-      title: `Delete “${shownLabel(item)}”?`,
-      message:
+      title: i18n.t('Delete “{name}”?', { name: shownLabel(item) }),
+      message: i18n.t(
         'Once you save, operators will no longer be asked for it. Values already recorded stay on their photos and in reports.',
-      confirmLabel: 'Delete',
+      ),
+      confirmLabel: i18n.t('Delete'),
       destructive: true,
     };
     if (!mayHoldValues || (await confirm(question)))
@@ -89,7 +91,7 @@ export function ItemList({
     const detail = [
       name(),
       abridged(describeSettings?.(item) ?? ''),
-      item.required && 'Required',
+      item.required && i18n.t('Required'),
     ]
       .filter(Boolean)
       .join(' · ');
@@ -110,10 +112,12 @@ export function ItemList({
 
   return (
     <Group
-      label="Tags and titles"
+      label={i18n.t('Tags and titles')}
       footer={
         full
-          ? `A step may have at most ${LIMITS.itemsPerStep} items.`
+          ? i18n.t('A step may have at most {most} items.', {
+              most: LIMITS.itemsPerStep,
+            })
           : undefined
       }
     >
@@ -144,14 +148,14 @@ export function ItemList({
       <Row
         kind="action"
         icon="plus"
-        label="Add tag"
+        label={i18n.t('Add tag')}
         disabled={full}
         onPress={() => add('text')}
       />
       <Row
         kind="action"
         icon="plus"
-        label="Add title"
+        label={i18n.t('Add title')}
         disabled={full}
         onPress={() => add('title')}
       />

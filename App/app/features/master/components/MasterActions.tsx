@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Master } from '@stowshot/data';
+import { i18n, type Master } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -27,14 +27,15 @@ export function MasterActions({
 
   async function askAndArchive(): Promise<void> {
     const confirmed = await confirm({
-      title: `Archive “${master.name}”?`,
-      message:
+      title: i18n.t('Archive “{name}”?', { name: master.name }),
+      message: i18n.t(
         'It will no longer be offered for new shipments. Those that follow it keep their steps, and you can restore it at any time.',
-      confirmLabel: 'Archive',
+      ),
+      confirmLabel: i18n.t('Archive'),
     });
     if (!confirmed) return;
     await backend.call('updateMaster', { id: master.id, archived: true });
-    notify('Master archived');
+    notify(i18n.t('Master archived'));
   }
 
   return (
@@ -43,7 +44,7 @@ export function MasterActions({
         <Row
           kind="action"
           icon="pencil-outline"
-          label="Rename master"
+          label={i18n.t('Rename master')}
           detail={master.name}
           disabled={!online}
           onPress={() => setRenaming(true)}
@@ -52,7 +53,7 @@ export function MasterActions({
           <Row
             kind="action"
             icon="archive-outline"
-            label="Archive master"
+            label={i18n.t('Archive master')}
             disabled={!online}
             onPress={() => void askAndArchive().catch(notifyOfError)}
           />

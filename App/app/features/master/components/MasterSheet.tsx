@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { v7 as newId } from 'uuid';
 
 import {
+  i18n,
   joinWithCommas,
   type Master,
   masterFieldsSchema,
@@ -29,7 +30,7 @@ interface Start {
 }
 
 const starts = (): Start[] => [
-  { name: '', detail: 'Add your own steps' },
+  { name: '', detail: i18n.t('Add your own steps') },
   ...READY_MADE_KEYS.map(key => {
     const { name, steps } = READY_MADE_MASTERS[key];
     return {
@@ -67,7 +68,7 @@ export function MasterSheet({
       }
       onClose();
       onSaved?.(id);
-      notify(master ? 'Master renamed' : 'Master added');
+      notify(master ? i18n.t('Master renamed') : i18n.t('Master added'));
     },
   });
   const { errors, isSubmitting } = form.formState;
@@ -89,7 +90,7 @@ export function MasterSheet({
   return (
     <Sheet
       visible
-      title={master ? 'Rename master' : 'Add master'}
+      title={master ? i18n.t('Rename master') : i18n.t('Add master')}
       onClose={onClose}
       footer={
         <>
@@ -97,7 +98,7 @@ export function MasterSheet({
             <InlineMessage tone="wrong" message={errors.root.message} />
           )}
           <Button
-            label={master ? 'Save' : 'Add'}
+            label={master ? i18n.t('Save') : i18n.t('Add')}
             busy={isSubmitting}
             onPress={save}
           />
@@ -108,19 +109,25 @@ export function MasterSheet({
         <FormField
           control={form.control}
           name="name"
-          label="Master name"
-          hint="The kind of job. Operators choose by this name."
+          label={i18n.t('Master name')}
+          hint={i18n.t('The kind of job. Operators choose by this name.')}
           autoFocus={!!master}
           onSubmitEditing={save}
         />
       </Group>
       {!master && (
-        <View role="radiogroup" aria-label="Start from">
-          <Group label="Start from">
+        <View role="radiogroup" aria-label={i18n.t('Start from')}>
+          <Group label={i18n.t('Start from')}>
             {starts().map(start => (
               <ChoiceRow
                 key={start.name}
-                label={start.name || 'Blank'}
+                label={
+                  start.name ||
+                  i18n.t({
+                    id: 'Blank [a master without steps]',
+                    message: 'Blank',
+                  })
+                }
                 detail={start.detail}
                 selected={start.key === readyMade}
                 onPress={() => startFrom(start)}

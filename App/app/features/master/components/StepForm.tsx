@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import {
   editedItemsSchema,
+  i18n,
   isNameFree,
   newTwins,
   type Step,
@@ -45,17 +46,17 @@ function schemaOf(
 ): typeof fieldsSchema {
   const { name, items } = fieldsSchema.shape;
   return fieldsSchema.extend({
-    name: name.refine(
-      typed => isNameFree(typed, stored, masterSteps),
-      'Another step of this master has this name',
-    ),
+    name: name.refine(typed => isNameFree(typed, stored, masterSteps), {
+      error: () => i18n.t('Another step of this master has this name'),
+    }),
     items: items.superRefine((edited, context) => {
       for (const index of newTwins(edited, stored.items ?? []))
         context.addIssue({
           code: 'custom',
           path: [index, 'label'],
-          message:
+          message: i18n.t(
             'Another tag has this label. Change it, or put the two under different titles.',
+          ),
         });
     }),
   });
@@ -63,22 +64,37 @@ function schemaOf(
 
 function describeItem(item: FormItem): string {
   const { name, describeSettings } = partsOf(item.kind);
-  const kind = [name(), describeSettings?.(item)].filter(Boolean).join(': ');
-  return `• ${item.label} (${kind}${item.required ? ', required' : ''})`;
+  const settings = describeSettings?.(item);
+  const kind = settings
+    ? i18n.t('{label}: {value}', { label: name(), value: settings })
+    : name();
+  const { label } = item;
+  return item.required
+    ? i18n.t(
+        {
+          id: '• {label} ({kind}, required) [a tag in a list]',
+          message: '• {label} ({kind}, required)',
+        },
+        { label, kind },
+      )
+    : i18n.t(
+        {
+          id: '• {label} ({kind}) [a tag in a list]',
+          message: '• {label} ({kind})',
+        },
+        { label, kind },
+      );
 }
 
-const WORDING: FieldWording<StepFields> = {
-  name: { label: 'Step name' },
-  hint: { label: 'Hint' },
-  minPhotos: { label: 'Minimum photos' },
+const wording = (): FieldWording<StepFields> => ({
+  name: { label: i18n.t('Step name') },
+  hint: { label: i18n.t('Hint') },
+  minPhotos: { label: i18n.t('Minimum photos') },
   items: {
-    label: 'Tags and titles',
+    label: i18n.t('Tags and titles'),
     show: items => items.map(asFormItem).map(describeItem).join('\n'),
   },
-};
-
-const WHAT_DELETING_DOES =
-  'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.';
+});
 
 /** The route lets an item go without an id, but the list gives one to each. A settled crossing leaves null for unset. */
 function asFormItem(item: object): FormItem {
@@ -130,7 +146,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
         },
       }),
     create: values => backend.call('createStep', { id, masterId, ...values }),
-    notice: 'Step saved',
+    notice: i18n.t('Step saved'),
   });
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
@@ -148,7 +164,9 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
         step?.archived
           ? undefined
           : {
-              message: WHAT_DELETING_DOES,
+              message: i18n.t(
+                'Operators will no longer be asked for this step. Photos and values already recorded under it stay in their shipments and reports.',
+              ),
               send: () => backend.call('deleteStep', { id }),
             }
       }
@@ -159,14 +177,14 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
             <Banner
               inset
               tone="waiting"
-              message="This step has been deleted."
+              message={i18n.t('This step has been deleted.')}
             />
           )}
           <Group form>
             <FormField
               control={control}
               name="name"
-              label="Step name"
+              label={i18n.t('Step name')}
               required
               autoFocus={!step}
               enterKeyHint="next"
@@ -175,16 +193,20 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
             <FormField
               control={control}
               name="hint"
-              label="Hint"
+              label={i18n.t('Hint')}
               multiline
               numberOfLines={2}
-              hint="What to photograph. It shows in the checklist and on the camera."
+              hint={i18n.t(
+                'What to photograph. It shows in the checklist and on the camera.',
+              )}
             />
             <FormField
               control={control}
               name="minPhotos"
-              label="Minimum photos"
-              hint="Submit needs this many. With 0, there is no minimum."
+              label={i18n.t('Minimum photos')}
+              hint={i18n.t(
+                'Submit needs this many. With 0, there is no minimum.',
+              )}
               inputMode="numeric"
               mono
               selectTextOnFocus
@@ -203,7 +225,7 @@ export function StepForm({ step, masterId }: StepFormProps): ReactElement {
           )}
           <CrossingSheet
             question={question}
-            wording={WORDING}
+            wording={wording()}
             onSave={editor.save}
           />
         </>

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { Screen } from '@app/components/Screen';
@@ -17,8 +19,6 @@ import { ArchivedMasters } from '../components/ArchivedMasters';
 import { MasterActions } from '../components/MasterActions';
 import { MasterSheet } from '../components/MasterSheet';
 
-const TITLE = 'Step/Tag Master';
-
 export function MasterScreen({
   navigation,
   route,
@@ -27,21 +27,22 @@ export function MasterScreen({
   const onDesk = useWidthClass() === 'desk';
   const masters = useMastersInUse();
   const [adding, setAdding] = useState(false);
+  const title = i18n.t('Step/Tag Master');
   const shown =
     masters.find(({ id }) => id === route.params?.masterId) ?? masters[0];
   const show = (masterId: string): void => navigation.setParams({ masterId });
 
   return (
     <SettingsPage screen="Master">
-      <WhenLoaded title={TITLE}>
+      <WhenLoaded title={title}>
         {() => (
           <Screen
-            title={TITLE}
+            title={title}
             back={!onDesk}
             actions={
               <Button
                 kind="secondary"
-                label="Add master"
+                label={i18n.t('Add master')}
                 disabled={!online}
                 onPress={() => setAdding(true)}
               />
@@ -51,7 +52,10 @@ export function MasterScreen({
             {masters.length > 1 && (
               <ChipGroup
                 role="radiogroup"
-                label="Master"
+                label={i18n.t({
+                  id: 'Master [the steps of a kind of job]',
+                  message: 'Master',
+                })}
                 style={styles.masters}
               >
                 {masters.map(({ id, name }) => (

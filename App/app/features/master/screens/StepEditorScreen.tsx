@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PROBLEMS } from '@stowshot/data';
+import { i18n, PROBLEMS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
@@ -22,16 +22,16 @@ export function StepEditorScreen({
   useMasterBeneath(masterId === firstId ? undefined : masterId);
 
   return (
-    <WhenLoaded title="Step">
+    <WhenLoaded title={i18n.t({ id: 'Step [of a job]', message: 'Step' })}>
       {() =>
         step || stepId === 'new' ? (
           <StepForm key={stepId} step={step} masterId={masterId} />
         ) : (
-          <Screen title="Step">
+          <Screen title={i18n.t({ id: 'Step [of a job]', message: 'Step' })}>
             <EmptyState
               icon="magnify"
               title={PROBLEMS.not_found.message()}
-              message="Go back to see the steps that there are."
+              message={i18n.t('Go back to see the steps that there are.')}
             />
           </Screen>
         )

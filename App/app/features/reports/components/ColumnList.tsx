@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { LIMITS, reportColumns } from '@stowshot/data';
+import { i18n, LIMITS, reportColumns } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
@@ -36,8 +36,11 @@ export function ColumnList({
   return (
     <>
       <Group
-        label="Columns"
-        footer={`Up to ${LIMITS.reportColumns} tags, shown under each photo in this order.`}
+        label={i18n.t('Columns')}
+        footer={i18n.t(
+          'Up to {most} tags, shown under each photo in this order.',
+          { most: LIMITS.reportColumns },
+        )}
       >
         {columns.length > 0 && (
           <ReorderList
@@ -50,14 +53,20 @@ export function ColumnList({
                 label={item.label}
                 detail={
                   archived
-                    ? `${fullNameOf(step)} · deleted from the master`
+                    ? i18n.t(
+                        {
+                          id: '{step} · deleted from the master [said of a tag]',
+                          message: '{step} · deleted from the master',
+                        },
+                        { step: fullNameOf(step) },
+                      )
                     : fullNameOf(step)
                 }
                 trailing={
                   <IconButton
                     icon="minus-circle-outline"
                     color="wrong"
-                    label={`Remove ${label}`}
+                    label={i18n.t('Remove {name}', { name: label })}
                     onPress={() => toggle(item.id)}
                   />
                 }
@@ -68,7 +77,7 @@ export function ColumnList({
         <Row
           kind="action"
           icon="plus"
-          label="Choose columns"
+          label={i18n.t('Choose columns')}
           onPress={() => setChoosing(true)}
         />
       </Group>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { columnsOfStep, currentSteps, LIMITS } from '@stowshot/data';
+import { columnsOfStep, currentSteps, i18n, LIMITS } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -40,15 +40,21 @@ export function ColumnSheet({
   const footer = (
     <>
       <Text variant="caption" color="muted" centered aria-live="polite">
-        {chosenIds.length} of at most {LIMITS.reportColumns} chosen
+        {i18n.t(
+          {
+            id: '{count} of at most {most} chosen [columns]',
+            message: '{count} of at most {most} chosen',
+          },
+          { count: chosenIds.length, most: LIMITS.reportColumns },
+        )}
       </Text>
-      <Button label="Done" onPress={onClose} />
+      <Button label={i18n.t('Done')} onPress={onClose} />
     </>
   );
   return (
     <Sheet
       visible={visible}
-      title="Choose columns"
+      title={i18n.t('Choose columns')}
       footer={footer}
       onClose={onClose}
     >
@@ -70,8 +76,8 @@ export function ColumnSheet({
       {steps.length === 0 && (
         <EmptyState
           icon="view-grid-outline"
-          title="No tags to choose from"
-          message="Add tags to a step in the Step/Tag Master first."
+          title={i18n.t('No tags to choose from')}
+          message={i18n.t('Add tags to a step in the Step/Tag Master first.')}
         />
       )}
     </Sheet>

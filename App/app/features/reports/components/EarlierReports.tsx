@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ReportRun, Shipment } from '@stowshot/data';
+import { i18n, type ReportRun, type Shipment } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -37,16 +37,18 @@ function NoReports({
   // An outage and having no template are both explained further up the screen.
   if (!online) return null;
   return (
-    <FetchState {...reports} loadingLabel="Loading reports">
+    <FetchState {...reports} loadingLabel={i18n.t('Loading reports')}>
       {isCustomer && <NoCustomerReports shipment={shipment} />}
       {!isCustomer && (hasTemplates || !mayGenerate) && (
         <EmptyState
           icon="file-document-outline"
-          title="No reports yet"
+          title={i18n.t('No reports yet')}
           message={
             mayGenerate
-              ? 'Generate one from a template. It stays here for everyone in your organisation.'
-              : 'Ask an operator or an admin to generate one.'
+              ? i18n.t(
+                  'Generate one from a template. It stays here for everyone in your organisation.',
+                )
+              : i18n.t('Ask an operator or an admin to generate one.')
           }
         />
       )}
@@ -79,12 +81,16 @@ export function EarlierReports({
   return (
     <>
       <Group
-        label={isCustomer ? 'Current reports' : 'Earlier reports'}
+        label={
+          isCustomer ? i18n.t('Current reports') : i18n.t('Earlier reports')
+        }
         footer={
           reports.problem?.detail ??
           (isCustomer && !ofOneShipment
-            ? 'For another shipment’s report, open that shipment and choose Report.'
-            : 'A report shows its shipment as it was at that time.')
+            ? i18n.t(
+                'For another shipment’s report, open that shipment and choose Report.',
+              )
+            : i18n.t('A report shows its shipment as it was at that time.'))
         }
       >
         {reports.items.map(report => (
@@ -99,7 +105,7 @@ export function EarlierReports({
           />
         ))}
         {reports.hasMore && (
-          <MoreRow label="Show older reports" list={reports} />
+          <MoreRow label={i18n.t('Show older reports')} list={reports} />
         )}
       </Group>
       <UpdateSheet report={updating} onClose={() => setUpdating(undefined)} />

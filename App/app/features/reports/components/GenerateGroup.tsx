@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import type { ReportTemplate, Shipment } from '@stowshot/data';
+import { i18n, type ReportTemplate, type Shipment } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -23,16 +23,16 @@ function NoTemplates(): ReactElement {
   return (
     <EmptyState
       icon="view-grid-outline"
-      title="Create a template in Settings"
+      title={i18n.t('Create a template in Settings')}
       message={
         isAdmin
-          ? ABOUT_TEMPLATES
-          : 'Every report needs one. Ask an admin to create it.'
+          ? ABOUT_TEMPLATES()
+          : i18n.t('Every report needs one. Ask an admin to create it.')
       }
       action={
         isAdmin
           ? {
-              label: 'New template',
+              label: i18n.t('New template'),
               icon: 'plus',
               onPress: () => navigation.navigate('NewTemplate'),
             }
@@ -58,7 +58,7 @@ export function GenerateGroup({
   if (templates.length === 0) return <NoTemplates />;
   return (
     <>
-      <Group label="Templates">
+      <Group label={i18n.t('Templates')}>
         {templates.map(template => (
           <Row
             key={template.id}
@@ -67,8 +67,10 @@ export function GenerateGroup({
             trailing={
               <Button
                 kind="secondary"
-                label="Generate"
-                accessibilityLabel={`Generate ${template.name}`}
+                label={i18n.t('Generate')}
+                accessibilityLabel={i18n.t('Generate {templateName}', {
+                  templateName: template.name,
+                })}
                 disabled={!online}
                 onPress={() => setChosen(template)}
               />

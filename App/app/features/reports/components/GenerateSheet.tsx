@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  countOf,
+  i18n,
   type ReportRun,
   type ReportTemplate,
   type Shipment,
@@ -40,7 +40,7 @@ export function GenerateSheet({
     ? { order: { reportId: outdated.id }, detail: outdated.shipmentReference }
     : shipment && {
         order: { templateId: template.id, shipmentId },
-        detail: `${shipment.reference} · ${countOf(shipment.photoCount, 'photo')}`,
+        detail: `${shipment.reference} · ${i18n.t('{count, plural, one {# photo} other {# photos}}', { count: shipment.photoCount })}`,
       };
 
   function stage(): ReactElement {
@@ -59,17 +59,31 @@ export function GenerateSheet({
       <EmptyState
         icon="cloud-upload-outline"
         tone="waiting"
-        title={`${waiting.photos > 0 ? countOf(waiting.photos, 'photo') : 'Changes'} not uploaded yet`}
-        message={`A report shows only what has reached the server. ${
+        title={
+          waiting.photos > 0
+            ? i18n.t(
+                '{count, plural, one {# photo} other {# photos}} not uploaded yet',
+                { count: waiting.photos },
+              )
+            : i18n.t('Changes not uploaded yet')
+        }
+        message={
           waiting.needsAttention
-            ? 'Something in Uploads needs your attention first.'
-            : 'It will start by itself once everything has.'
-        }`}
-        action={{ label: 'Generate anyway', onPress: () => setWillWait(false) }}
+            ? i18n.t(
+                'A report shows only what has reached the server. Something in Uploads needs your attention first.',
+              )
+            : i18n.t(
+                'A report shows only what has reached the server. It will start by itself once everything has.',
+              )
+        }
+        action={{
+          label: i18n.t('Generate anyway'),
+          onPress: () => setWillWait(false),
+        }}
       >
         <Button
           kind="plain"
-          label="Show uploads"
+          label={i18n.t('Show uploads')}
           onPress={() => {
             onClose();
             navigation.navigate('Uploads');
@@ -82,7 +96,7 @@ export function GenerateSheet({
   return (
     <Sheet
       visible
-      title={job ? template.name : 'Choose a shipment'}
+      title={job ? template.name : i18n.t('Choose a shipment')}
       scroll={!!job}
       onClose={onClose}
     >

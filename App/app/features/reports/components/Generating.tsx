@@ -1,7 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { v7 as newId } from 'uuid';
 
-import { isRetryable, type Problem, type ReportRun } from '@stowshot/data';
+import {
+  i18n,
+  isRetryable,
+  type Problem,
+  type ReportRun,
+} from '@stowshot/data';
 
 import { ErrorState, OutageState } from '@app/components/EmptyState';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -49,7 +54,11 @@ export function Generating({
       report =>
         watched
           ? finish(report)
-          : notify(`The report on ${report.shipmentReference} is ready`),
+          : notify(
+              i18n.t('The report on {reference} is ready', {
+                reference: report.shipmentReference,
+              }),
+            ),
       (error: unknown) =>
         watched ? setProblem(problemOf(error)) : notifyOfError(error),
     );
@@ -62,17 +71,20 @@ export function Generating({
     return (
       <OutageState
         outage={outage}
-        message="The report will open if the server finishes it."
+        message={i18n.t('The report will open if the server finishes it.')}
       />
     );
   if (!problem)
-    return <Underway label="Generating the report" detail={detail} />;
+    return <Underway label={i18n.t('Generating the report')} detail={detail} />;
   const again = (): void => setProblem(undefined);
   if (outage)
     return (
       <OutageState
-        outage={{ ...outage, retry: { label: 'Try again', onPress: again } }}
-        message="Reports are made on the server."
+        outage={{
+          ...outage,
+          retry: { label: i18n.t('Try again'), onPress: again },
+        }}
+        message={i18n.t('Reports are made on the server.')}
       />
     );
   return (

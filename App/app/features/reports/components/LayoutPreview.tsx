@@ -6,7 +6,8 @@ import {
   type CellRow,
   cellRows,
   columnsOfStep,
-  countOf,
+  i18n,
+  joinWithCommas,
   NUMBER_LABELS,
   type ReportColumn,
   reportColumns,
@@ -64,7 +65,14 @@ function PhotoCard({ rows }: { rows: CellRow[] }): ReactElement {
       <View style={styles.photo}>
         <Icon name="image-outline" color="border" />
       </View>
-      <Cells labels={['Name, time']} />
+      <Cells
+        labels={[
+          i18n.t({
+            id: 'Name, time [who took a photo, and when]',
+            message: 'Name, time',
+          }),
+        ]}
+      />
       {rows.map(({ header, columns }, index) => (
         <Fragment key={index}>
           {header !== null && <Cells section labels={[header]} />}
@@ -80,7 +88,17 @@ function Answers({ tags }: { tags: ReportColumn[] }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.table}>
-      <Cells section labels={['Step', 'Tag', 'Answer, photo']} />
+      <Cells
+        section
+        labels={[
+          i18n.t({ id: 'Step [of a job]', message: 'Step' }),
+          i18n.t({ id: 'Tag [noun]', message: 'Tag' }),
+          i18n.t({
+            id: 'Answer, photo [column headings]',
+            message: 'Answer, photo',
+          }),
+        ]}
+      />
       {tags.slice(0, SKETCHED_ANSWERS).map(({ step, item }, index) => (
         <Cells
           key={item.id}
@@ -103,6 +121,32 @@ function ownRows(tags: ReportColumn[], step: Step | undefined): CellRow[] {
     .map(tag => ({ header: null, columns: [tag] }));
 }
 
+/** For a screen reader. A checklist has null for its columns. */
+function describeSketch(
+  title: string,
+  count: number,
+  columns: ReportColumn[] | null,
+): string {
+  if (!columns)
+    return i18n.t(
+      '{title}: {count, plural, one {# photo} other {# photos}} per row, with every tag',
+      { title, count },
+    );
+  if (columns.length === 0)
+    return i18n.t(
+      '{title}: {count, plural, one {# photo} other {# photos}} per row, with no columns',
+      { title, count },
+    );
+  return i18n.t(
+    '{title}: {count, plural, one {# photo} other {# photos}} per row, with {columnNames}',
+    {
+      title,
+      count,
+      columnNames: joinWithCommas(columns.map(({ label }) => label)),
+    },
+  );
+}
+
 function PageTop({
   header,
   layout,
@@ -117,9 +161,7 @@ function PageTop({
   const tags = steps.flatMap(columnsOfStep).filter(tag => !tag.archived);
   const columns = reportColumns(itemIds, useAllSteps());
   const title = reportTitle(header);
-  const labels = isChecklist
-    ? 'every tag'
-    : columns.map(column => column.label).join(', ');
+
   const rows = isChecklist
     ? ownRows(tags, firstStep)
     : cellRows(columns, photosPerRow);
@@ -128,7 +170,11 @@ function PageTop({
     <View
       accessible
       role="img"
-      aria-label={`${title}: ${countOf(photosPerRow, 'photo')} per row, with ${labels || 'no columns'}`}
+      aria-label={describeSketch(
+        title,
+        photosPerRow,
+        isChecklist ? null : columns,
+      )}
       style={styles.page}
     >
       <View style={[styles.row, styles.masthead]}>
@@ -150,11 +196,11 @@ function PageTop({
         {title}
       </Text>
       <View style={styles.table}>
-        <Cells labels={['Reference']} />
+        <Cells labels={[i18n.t('Reference')]} />
         <Cells labels={Object.values(NUMBER_LABELS).map(label => label())} />
       </View>
       <View style={styles.table}>
-        <Cells section labels={['Verdict and exceptions']} />
+        <Cells section labels={[i18n.t('Verdict and exceptions')]} />
       </View>
       {isChecklist && <Answers tags={tags} />}
       <Text variant="tiny" numberOfLines={1} style={styles.step}>
@@ -173,11 +219,15 @@ function PageTop({
 export function LayoutPreview(layout: Layout): ReactElement {
   return (
     <Group
-      label="Preview"
+      label={i18n.t({ id: 'Preview [noun]', message: 'Preview' })}
       footer={
         layout.layout === 'checklist'
-          ? 'Page one lists every answer once. Each photo then has only its own values.'
-          : 'Every photo gets these cells. Where it has no value, the cell stays blank.'
+          ? i18n.t(
+              'Page one lists every answer once. Each photo then has only its own values.',
+            )
+          : i18n.t(
+              'Every photo gets these cells. Where it has no value, the cell stays blank.',
+            )
       }
     >
       <ThemeProvider theme={lightTheme}>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import type { Shipment } from '@stowshot/data';
+import { i18n, type Shipment } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Sheet } from '@app/components/Sheet';
@@ -27,30 +27,39 @@ export function NoCustomerReports({
     return (
       <EmptyState
         icon={ICON}
-        title="No reports"
-        message={`${organisation.name} has not set up a report for customers. Each shipment has its photos, and an export of its evidence.`}
+        title={i18n.t('No reports')}
+        message={i18n.t(
+          '{organisation} has not set up a report for customers. Each shipment has its photos, and an export of its evidence.',
+          { organisation: organisation.name },
+        )}
       />
     );
   if (!shipment)
     return (
       <EmptyState
         icon={ICON}
-        title="No reports yet"
-        message="Open a shipment and choose Report. Its report is then listed here."
+        title={i18n.t('No reports yet')}
+        message={i18n.t(
+          'Open a shipment and choose Report. Its report is then listed here.',
+        )}
       />
     );
   return (
     <>
       <EmptyState
         icon={ICON}
-        title="No report yet"
-        message="It is a PDF of this shipment as it stands now."
+        title={i18n.t('No report yet')}
+        message={i18n.t('It is a PDF of this shipment as it stands now.')}
         action={{
-          label: 'Prepare the report',
+          label: i18n.t('Prepare the report'),
           onPress: () => setPreparing(true),
         }}
       />
-      <Sheet visible={preparing} title="Report" onClose={close}>
+      <Sheet
+        visible={preparing}
+        title={i18n.t({ id: 'Report [noun]', message: 'Report' })}
+        onClose={close}
+      >
         <Generating
           order={{ customersShipmentId: shipment.id }}
           detail={shipment.reference}

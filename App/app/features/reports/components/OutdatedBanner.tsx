@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ReportRun } from '@stowshot/data';
+import { i18n, type ReportRun } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { useHasRole, useOnline } from '@app/data';
@@ -16,18 +16,23 @@ export function OutdatedBanner({
   const mayUpdate = useHasRole('operator');
   const online = useOnline();
   const [updating, setUpdating] = useState<ReportRun>();
-  const update = { label: 'Update', onPress: () => setUpdating(report) };
+  const update = {
+    label: i18n.t('Update'),
+    onPress: () => setUpdating(report),
+  };
   return (
     <>
       <Banner
         inset
         tone="waiting"
         icon="history"
-        title="Out of date"
+        title={i18n.t('Out of date')}
         message={
           mayUpdate
-            ? 'Something that it shows has changed since.'
-            : 'Something that it shows has changed since. An operator or an admin can update it.'
+            ? i18n.t('Something that it shows has changed since.')
+            : i18n.t(
+                'Something that it shows has changed since. An operator or an admin can update it.',
+              )
         }
         action={mayUpdate && online ? update : undefined}
       />

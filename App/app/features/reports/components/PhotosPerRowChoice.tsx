@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { countOf, LIMITS } from '@stowshot/data';
+import { i18n, LIMITS } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, radius, size, space } from '@app/theme';
 
-const LABEL = 'Photos per row';
+import { describePerRow } from '../describe';
+
 const COUNTS = Array.from(
   { length: LIMITS.reportPhotosPerRow },
   (_, index) => index + 1,
@@ -26,9 +27,10 @@ export function PhotosPerRowChoice({
   onChange,
 }: PhotosPerRowChoiceProps): ReactElement {
   const styles = useStyles();
+  const label = i18n.t('Photos per row');
   return (
-    <Group label={LABEL}>
-      <View role="radiogroup" aria-label={LABEL} style={styles.choices}>
+    <Group label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.choices}>
         {COUNTS.slice(0, most).map(count => {
           const chosen = count === value;
           return (
@@ -36,7 +38,7 @@ export function PhotosPerRowChoice({
               key={count}
               role="radio"
               aria-checked={chosen}
-              aria-label={`${countOf(count, 'photo')} per row`}
+              aria-label={describePerRow(count)}
               onPress={() => onChange(count)}
               style={[styles.choice, chosen && styles.chosen]}
             >

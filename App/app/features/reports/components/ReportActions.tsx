@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { notify } from '@app/components/Notice';
 import { type LocalDocument, useDevice } from '@app/device';
@@ -18,27 +20,32 @@ export function ReportActions({
 }: ReportActionsProps): ReactElement {
   const { documents } = useDevice();
   const style = large && styles.wide;
-  const failedTo = (action: string) => (): void =>
-    notify(`Could not ${action} the report. Try again.`, 'wrong');
+  const complain = (message: string) => (): void => notify(message, 'wrong');
 
   return (
     <View style={styles.actions}>
       <Button
-        label="Download"
+        label={i18n.t('Download')}
         icon="download"
         kind={documents.share ? 'secondary' : 'primary'}
         large={large}
         style={style}
-        onPress={() => void documents.save(document).catch(failedTo('save'))}
+        onPress={() =>
+          void documents
+            .save(document)
+            .catch(complain(i18n.t('Could not save the report. Try again.')))
+        }
       />
       {documents.share && (
         <Button
-          label="Share"
+          label={i18n.t('Share')}
           icon="share-variant-outline"
           large={large}
           style={style}
           onPress={() =>
-            void documents.share?.(document).catch(failedTo('share'))
+            void documents
+              .share?.(document)
+              .catch(complain(i18n.t('Could not share the report. Try again.')))
           }
         />
       )}
@@ -47,6 +54,6 @@ export function ReportActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
-  wide: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wide: { flexGrow: 1, minWidth: '45%' },
 });

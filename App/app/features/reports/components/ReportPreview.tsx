@@ -1,6 +1,6 @@
 import { type ReactElement, Suspense, useState } from 'react';
 
-import { describeFile } from '@stowshot/data';
+import { describeFile, i18n } from '@stowshot/data';
 
 import {
   EmptyState,
@@ -61,7 +61,9 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
     if (unreadable)
       return (
         <ErrorState
-          message="The preview could not be drawn. You can still download the report."
+          message={i18n.t(
+            'The preview could not be drawn. You can still download the report.',
+          )}
           onRetry={onRetry}
         />
       );
@@ -73,29 +75,39 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
       return (
         <OutageState
           outage={outage}
-          message="The report will open once the server can be reached."
+          message={i18n.t(
+            'The report will open once the server can be reached.',
+          )}
         />
       );
     if (isGone)
       return (
         <EmptyState
           icon="file-document-outline"
-          title="Report not found"
+          title={i18n.t('Report not found')}
           message={
             isCustomer
-              ? 'Its shipment has changed since, or is no longer shared with you. Look for the current report in the shipment.'
-              : 'It has been deleted with its shipment, or replaced after a late photo.'
+              ? i18n.t(
+                  'Its shipment has changed since, or is no longer shared with you. Look for the current report in the shipment.',
+                )
+              : i18n.t(
+                  'It has been deleted with its shipment, or replaced after a late photo.',
+                )
           }
         />
       );
     if (problem || failed)
       return (
         <ErrorState
-          message={problem?.detail ?? 'The report could not be downloaded.'}
+          message={
+            problem?.detail ?? i18n.t('The report could not be downloaded.')
+          }
           onRetry={onRetry}
         />
       );
-    return <Underway label="Opening the report" fraction={progress} />;
+    return (
+      <Underway label={i18n.t('Opening the report')} fraction={progress} />
+    );
   }
 
   const actions = document && (
@@ -103,7 +115,10 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
   );
   return (
     <Screen
-      title={report?.shipmentReference ?? 'Report'}
+      title={
+        report?.shipmentReference ??
+        i18n.t({ id: 'Report [noun]', message: 'Report' })
+      }
       subtitle={
         report && `${formatTime(report.generatedAt)} · ${describeFile(report)}`
       }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { ReportRun } from '@stowshot/data';
+import { i18n, type ReportRun } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { Button } from '@app/components/Button';
@@ -30,12 +30,17 @@ export function ReportRow({
   const online = useOnline();
   const formatTime = useShipmentClock(report.shipmentId).format;
   const nameOf = usePersonName();
-  const cause = report.forCustomer ? 'Prepared on request' : 'Run on Submit';
+  const cause = report.forCustomer
+    ? i18n.t('Prepared on request')
+    : i18n.t({
+        id: 'Run on Submit [this report was made by itself]',
+        message: 'Run on Submit',
+      });
   const maker = report.automatic ? cause : nameOf(report.generatedBy);
   const lines = [
     !ofOneShipment && templateName,
     `${formatTime(generatedAt)} · ${maker}`,
-    report.lostPhoto && 'Has a photo since deleted or moved',
+    report.lostPhoto && i18n.t('Has a photo since deleted or moved'),
   ];
 
   // Update stands beside the row, since one button must not hold another.
@@ -48,7 +53,11 @@ export function ReportRow({
           detail={lines.filter(Boolean).join('\n')}
           badge={
             report.outdated && (
-              <Badge tone="waiting" icon="history" label="Out of date" />
+              <Badge
+                tone="waiting"
+                icon="history"
+                label={i18n.t('Out of date')}
+              />
             )
           }
           selected={selected}
@@ -58,8 +67,11 @@ export function ReportRow({
       {onUpdate && (
         <Button
           kind="secondary"
-          label="Update"
-          accessibilityLabel={`Update ${templateName} for ${shipmentReference}`}
+          label={i18n.t('Update')}
+          accessibilityLabel={i18n.t('Update {templateName} for {reference}', {
+            templateName,
+            reference: shipmentReference,
+          })}
           disabled={!online}
           onPress={onUpdate}
           style={styles.update}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ReportRun } from '@stowshot/data';
+import { i18n, type ReportRun } from '@stowshot/data';
 
 import { Screen } from '@app/components/Screen';
 import { type ServerList, useHasUploads } from '@app/data';
@@ -23,13 +23,13 @@ export function ReportsPane({
   const uploads = useHasUploads() && <UploadsButton />;
   return (
     <Screen
-      title="Reports"
+      title={i18n.t('Reports')}
       width="wide"
       back={false}
       actions={uploads}
       onRefresh={reports.refresh}
     >
-      <OutageBanner message="Reports have to wait." />
+      <OutageBanner message={i18n.t('Reports have to wait.')} />
       <GenerateGroup />
       <EarlierReports reports={reports} openReportId={openReportId} />
     </Screen>

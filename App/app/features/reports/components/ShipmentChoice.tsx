@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, type Shipment, transportUnitOf } from '@stowshot/data';
+import { i18n, type Shipment, transportUnitOf } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -13,7 +13,12 @@ import { StatusBadge } from '@app/features/shipments/components/StatusBadge';
 const SHIPMENTS_SHOWN = 20;
 
 function describeShipment(shipment: Shipment): string {
-  return [transportUnitOf(shipment), countOf(shipment.photoCount, 'photo')]
+  return [
+    transportUnitOf(shipment),
+    i18n.t('{count, plural, one {# photo} other {# photos}}', {
+      count: shipment.photoCount,
+    }),
+  ]
     .filter(Boolean)
     .join(' · ');
 }
@@ -33,7 +38,7 @@ export function ShipmentChoice({
         <Group
           footer={
             items.length > SHIPMENTS_SHOWN
-              ? 'Search to find an older shipment.'
+              ? i18n.t('Search to find an older shipment.')
               : undefined
           }
         >
@@ -51,17 +56,19 @@ export function ShipmentChoice({
     return (
       <FetchState
         {...search}
-        loadingLabel="Searching"
+        loadingLabel={i18n.t('Searching')}
         outage={outage}
-        duringOutage="Only the shipments on this device were searched."
+        duringOutage={i18n.t(
+          'Only the shipments on this device were searched.',
+        )}
       >
         <EmptyState
           icon="magnify"
-          title="No shipment found"
+          title={i18n.t('No shipment found')}
           message={
             q
-              ? 'Try part of the reference or of a number.'
-              : 'Create one in the Shipments tab first.'
+              ? i18n.t('Try part of the reference or of a number.')
+              : i18n.t('Create one in the Shipments tab first.')
           }
         />
       </FetchState>
@@ -70,8 +77,8 @@ export function ShipmentChoice({
 
   return (
     <SheetSearch
-      label="Search shipments"
-      placeholder="Reference or number"
+      label={i18n.t('Search shipments')}
+      placeholder={i18n.t('Reference or number')}
       value={q}
       onChange={setQ}
     >

@@ -1,13 +1,15 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import type { Words } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { ChoiceRow } from '@app/components/Row';
 
 interface TemplateChoiceProps<Value extends string> {
   label: string;
   values: readonly Value[];
-  wording: Record<Value, { label: string; detail: string }>;
+  wording: Record<Value, { label: Words; detail: Words }>;
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -26,7 +28,8 @@ export function TemplateChoice<Value extends string>({
         {values.map(each => (
           <ChoiceRow
             key={each}
-            {...wording[each]}
+            label={wording[each].label()}
+            detail={wording[each].detail()}
             selected={each === value}
             onPress={() => onChange(each)}
           />

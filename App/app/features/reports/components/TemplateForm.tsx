@@ -10,6 +10,7 @@ import {
   knownLanguage,
   LANGUAGES,
   LIMITS,
+  lookUp,
   mostPhotosPerRow,
   PAPER_SIZES,
   photosAbreast,
@@ -84,26 +85,36 @@ function fieldsOf({
 
 function wordingOf(steps: readonly Step[]): FieldWording<TemplateFields> {
   return {
-    name: { label: 'Template name' },
-    header: { label: 'Header text' },
+    name: { label: i18n.t('Template name') },
+    header: { label: i18n.t('Header text') },
     layout: {
-      label: 'Layout',
-      show: (layout = 'columns') => spellOut(layout),
+      label: i18n.t('Layout'),
+      show: (layout = 'columns') =>
+        lookUp(LAYOUTS, layout)?.label() ?? spellOut(layout),
     },
-    paper: { label: 'Paper', show: (paper = 'a4') => spellOut(paper) },
+    paper: {
+      label: i18n.t({ id: 'Paper [its size]', message: 'Paper' }),
+      show: (paper = 'a4') => lookUp(PAPERS, paper)?.label() ?? spellOut(paper),
+    },
     language: {
       label: i18n.t('Language'),
       show: (language = 'en') => nameOfLanguage(language),
     },
     columns: {
-      label: 'Columns',
+      label: i18n.t('Columns'),
       show: ids =>
         reportColumns(ids, steps)
           .map(({ label }) => `• ${label}`)
           .join('\n'),
     },
-    photosPerRow: { label: 'Photos per row' },
-    runOnSubmit: { label: 'Run on Submit', show: on => (on ? 'On' : 'Off') },
+    photosPerRow: { label: i18n.t('Photos per row') },
+    runOnSubmit: {
+      label: i18n.t('Run on Submit'),
+      show: on =>
+        on
+          ? i18n.t({ id: 'On [a setting]', message: 'On' })
+          : i18n.t({ id: 'Off [a setting]', message: 'Off' }),
+    },
   };
 }
 
@@ -124,7 +135,7 @@ export function TemplateForm({
       templateFieldsSchema.extend({
         name: templateFieldsSchema.shape.name.refine(
           name => isNameFree(name, template ?? { id }, templates),
-          'Another template has this name',
+          { error: () => i18n.t('Another template has this name') },
         ),
       }),
     [template, id, templates],
@@ -135,7 +146,7 @@ export function TemplateForm({
     record: template,
     update: edit => backend.call('updateTemplate', { id, ...edit }),
     create: values => backend.call('createTemplate', { id, ...values }),
-    notice: 'Template saved',
+    notice: i18n.t('Template saved'),
   });
   const { control } = form;
   const header = useWatch({ control, name: 'header' });
@@ -176,8 +187,10 @@ export function TemplateForm({
       }
       deletion={{
         message: isForCustomers
-          ? 'This is the template for customers, who will get no reports until you choose another in Customers. Reports already generated from it stay for your own people.'
-          : 'Reports already generated from it stay.',
+          ? i18n.t(
+              'This is the template for customers, who will get no reports until you choose another in Customers. Reports already generated from it stay for your own people.',
+            )
+          : i18n.t('Reports already generated from it stay.'),
         send: () => backend.call('deleteTemplate', { id }),
       }}
     >
@@ -187,7 +200,7 @@ export function TemplateForm({
             <FormField
               control={control}
               name="name"
-              label="Template name"
+              label={i18n.t('Template name')}
               required
               autoFocus={!template}
               returnKeyType="next"
@@ -196,9 +209,9 @@ export function TemplateForm({
             <FormField
               control={control}
               name="header"
-              label="Header text"
+              label={i18n.t('Header text')}
               placeholder={reportTitle('')}
-              hint="The title on the first page."
+              hint={i18n.t('The title on the first page.')}
               onSubmitEditing={editor.save}
             />
           </Group>
@@ -214,7 +227,7 @@ export function TemplateForm({
             />
           </Group>
           <TemplateChoice
-            label="Layout"
+            label={i18n.t('Layout')}
             values={REPORT_LAYOUTS}
             wording={LAYOUTS}
             value={layout.value}
@@ -232,15 +245,19 @@ export function TemplateForm({
             onChange={perRow.onChange}
           />
           <TemplateChoice
-            label="Paper"
+            label={i18n.t({ id: 'Paper [its size]', message: 'Paper' })}
             values={PAPER_SIZES}
             wording={PAPERS}
             value={paper.value}
             onChange={paper.onChange}
           />
-          <Group footer="Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.">
+          <Group
+            footer={i18n.t(
+              "Each submitted shipment then gets a report by itself, ready for viewers and links. If several templates are set, the one that best fits the shipment's steps runs.",
+            )}
+          >
             <SwitchRow
-              label="Run on Submit"
+              label={i18n.t('Run on Submit')}
               value={!!onSubmit.value}
               onChange={onSubmit.onChange}
             />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { useTemplates } from '@app/data';
 import { WithRecord } from '@app/features/settings/components/WithRecord';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -12,8 +14,8 @@ export function EditTemplateScreen({
   const templates = useTemplates();
   return (
     <WithRecord
-      title="Template"
-      notFound="Template not found"
+      title={i18n.t('Template')}
+      notFound={i18n.t('Template not found')}
       id={route.params.templateId}
       records={templates}
     >

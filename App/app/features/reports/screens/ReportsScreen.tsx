@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { SplitView } from '@app/components/SplitView';
 import { useServerList } from '@app/data';
@@ -40,8 +42,8 @@ export function ReportsScreen(): ReactElement {
         <EmptyState
           icon="eye-outline"
           tone="muted"
-          title="Reports open here"
-          message="Read each one before you download or share it."
+          title={i18n.t('Reports open here')}
+          message={i18n.t('Read each one before you download or share it.')}
         />
       )}
     </SplitView>

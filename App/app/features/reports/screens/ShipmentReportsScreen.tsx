@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Screen } from '@app/components/Screen';
 import { useServerList, useShipment } from '@app/data';
 import { OutageBanner } from '@app/features/uploads/components/OutageBanner';
@@ -17,11 +19,11 @@ export function ShipmentReportsScreen({
 
   return (
     <Screen
-      title="Reports"
+      title={i18n.t('Reports')}
       subtitle={shipment?.reference}
       onRefresh={reports.refresh}
     >
-      <OutageBanner message="Reports have to wait." />
+      <OutageBanner message={i18n.t('Reports have to wait.')} />
       {shipment && <GenerateGroup shipment={shipment} />}
       <EarlierReports reports={reports} ofOneShipment shipment={shipment} />
     </Screen>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n, joinSentences } from '@stowshot/data';
+
 import { Badge } from '@app/components/Badge';
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -14,16 +16,15 @@ import type { ScreenProps } from '@app/navigation/routes';
 
 import { ABOUT_TEMPLATES, describeLayout } from '../describe';
 
-const TITLE = 'Report templates';
-
 export function TemplatesScreen({
   navigation,
 }: ScreenProps<'Templates'>): ReactElement {
   const online = useOnline();
   const onDesk = useWidthClass() === 'desk';
   const templates = useTemplates();
+  const title = i18n.t('Report templates');
   const add = {
-    label: 'New template',
+    label: i18n.t('New template'),
     icon: 'plus',
     onPress: () => navigation.navigate('NewTemplate'),
   } as const;
@@ -32,13 +33,19 @@ export function TemplatesScreen({
     templates.length === 0 ? (
       <EmptyState
         icon="view-grid-outline"
-        title="No templates yet"
-        message={ABOUT_TEMPLATES}
+        title={i18n.t('No templates yet')}
+        message={ABOUT_TEMPLATES()}
         action={add}
       />
     ) : (
       <Group
-        footer={`${ABOUT_TEMPLATES} Changing one leaves earlier reports as they are.`}
+        footer={joinSentences([
+          ABOUT_TEMPLATES(),
+          i18n.t({
+            id: 'Changing one leaves earlier reports as they are. [one template]',
+            message: 'Changing one leaves earlier reports as they are.',
+          }),
+        ])}
       >
         {templates.map(template => (
           <Row
@@ -46,7 +53,15 @@ export function TemplatesScreen({
             label={template.name}
             detail={describeLayout(template)}
             badge={
-              template.runOnSubmit && <Badge tone="accent" label="On Submit" />
+              template.runOnSubmit && (
+                <Badge
+                  tone="accent"
+                  label={i18n.t({
+                    id: 'On Submit [when a report is made]',
+                    message: 'On Submit',
+                  })}
+                />
+              )
             }
             onPress={() =>
               navigation.navigate('EditTemplate', { templateId: template.id })
@@ -59,9 +74,9 @@ export function TemplatesScreen({
 
   return (
     <SettingsPage screen="Templates">
-      <WhenLoaded title={TITLE}>
+      <WhenLoaded title={title}>
         {() => (
-          <Screen title={TITLE} back={!onDesk}>
+          <Screen title={title} back={!onDesk}>
             <OfflineNote />
             {content}
           </Screen>
