@@ -114,6 +114,7 @@ export default {
       'reports',
       'links',
       'exception-mail',
+      'keeping',
       'changes',
     ]),
   ],

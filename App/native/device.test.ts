@@ -373,6 +373,29 @@ describe('documents', () => {
     await expectNoDownloads();
   });
 
+  test('an erasure takes fetched pictures and forgotten downloads, and nothing that is in use', async () => {
+    const open = await documents.download(location, 'R1.pdf');
+    const folders = [
+      `${CACHES}/image_cache/7`,
+      `${CACHES}/downloads/old`,
+      `${CACHES}/camera`,
+    ];
+    for (const folder of folders) {
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(`${folder}/door`, 'door');
+    }
+
+    await device.photoCache.keepOnly(new Set());
+
+    await expectGone({ uri: `file://${folders[1]}/door` });
+    expect([readdirSync(folders[0]), readdirSync(folders[2])]).toEqual([
+      [],
+      ['door'],
+    ]);
+    expect(contentOf(open)).toBe('%PDF');
+    documents.release(open);
+  });
+
   test('clearing the cache takes reports, shown photos and temporary pictures, and no photo that waits', async () => {
     const report = await documents.download(location, 'R1.pdf');
     const [shown, temporary] = [`${CACHES}/images/7`, `${TEMPORARY}/camera`];

@@ -7,22 +7,27 @@ import {
 
 import type { PhotoCache } from '@app/device';
 
+import { discardIdleDownloads } from './documents/documents';
 import { filesIn } from './files';
 
 /** iOS holds its cache's index open, and would cache nothing more if that were deleted. */
 const OPEN_DATABASE = /\.db(-shm|-wal)?$/;
 
+/** Where Android's image library, its HTTP client and iOS keep what they have fetched. */
+const FETCHED = /\/(image_cache|http-cache|fsCachedData)\//;
+
 const ignore = (): void => undefined;
 
 /** Folders stay, since the system's caches go on writing into theirs. Some of the system's own are closed to the app. */
-async function deleteFilesUnder(folder: string): Promise<void> {
+async function deleteFilesUnder(folder: string, only?: RegExp): Promise<void> {
   const files = await filesIn(folder);
   await Promise.allSettled(
     files
       .filter(({ name }) => !OPEN_DATABASE.test(name))
-      .map(file =>
-        file.isDirectory() ? deleteFilesUnder(file.path) : unlink(file.path),
-      ),
+      .map(async file => {
+        if (file.isDirectory()) await deleteFilesUnder(file.path, only);
+        else if (!only || only.test(file.path)) await unlink(file.path);
+      }),
   );
 }
 
@@ -35,5 +40,10 @@ export const photoCache: PhotoCache = {
   async clear() {
     await deleteFilesUnder(CachesDirectoryPath);
     await deleteFilesUnder(TemporaryDirectoryPath);
+  },
+
+  async keepOnly() {
+    await deleteFilesUnder(CachesDirectoryPath, FETCHED);
+    await discardIdleDownloads();
   },
 };

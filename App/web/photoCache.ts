@@ -12,4 +12,15 @@ export const photoCache: PhotoCache = {
       PHOTO_CACHES.map(({ cacheName }) => caches.delete(cacheName)),
     );
   },
+  async keepOnly(photoIds) {
+    // A page that is not served securely has no caches.
+    if (!('caches' in globalThis)) return;
+    for (const { cacheName } of PHOTO_CACHES) {
+      const cache = await caches.open(cacheName);
+      const others = (await cache.keys()).filter(
+        ({ url }) => !photoIds.has(url.split('/').at(-2) ?? ''),
+      );
+      await Promise.all(others.map(request => cache.delete(request)));
+    }
+  },
 };

@@ -36,6 +36,8 @@ export const LIMITS = {
   /** In characters, which is about a thousand points. */
   drawingLength: 8000,
   referenceLength: 40,
+  erasureReasonLength: 200,
+  keepYears: 100,
   importRows: 10_000,
   importBytes: 10 * MEGABYTE,
   importColumns: 256,

@@ -71,6 +71,11 @@ export const PROBLEMS = {
   shipment_closed: final(409, () =>
     i18n.t('This shipment is closed and cannot be changed'),
   ),
+  on_hold: final(409, () =>
+    i18n.t(
+      'This shipment is on hold, so neither it nor its photos can be removed. An admin can lift the hold.',
+    ),
+  ),
   shipment_not_submitted: final(409, () =>
     i18n.t('This shipment has not been submitted'),
   ),

@@ -8,6 +8,7 @@ import { directoryRoutes } from './features/directory/routes';
 import { evidenceRoutes } from './features/evidence/routes';
 import { healthRoutes } from './features/health/routes';
 import { jobRoutes } from './features/job-numbers/routes';
+import { keepingRoutes } from './features/keeping/routes';
 import { linkRoutes } from './features/links/routes';
 import { sharedRoutes } from './features/links/shared-routes';
 import { logoRoutes } from './features/logos/routes';
@@ -50,6 +51,7 @@ export function createHandlers(
     ...jobRoutes(services),
     ...photoRoutes(services),
     ...historyRoutes,
+    ...keepingRoutes,
     ...evidenceRoutes(services),
     ...readingRoutes(services),
     ...templateRoutes,

@@ -15,8 +15,10 @@ import { accountJobs } from './features/accounts/jobs';
 import { createTokens } from './features/accounts/tokens';
 import { startFeed } from './features/changes/feed';
 import { exceptionMailJobs } from './features/exception-mail/jobs';
+import { keepingJobs } from './features/keeping/jobs';
 import { linkJobs } from './features/links/jobs';
 import { photoJobs } from './features/photos/jobs';
+import { orderMeasuring } from './features/photos/sizes';
 import { startReadingText } from './features/reading/text-backlog';
 import { reportJobs } from './features/reports/jobs';
 import { versionOldReports } from './features/reports/old-reports';
@@ -102,12 +104,14 @@ async function assemble(
       ...shipmentJobs(db),
       ...photoJobs(db, files),
       ...reportJobs(db, { files, printer }),
+      ...keepingJobs(db, files),
       ...webhooks.jobs,
       ...upkeepJobs(db, files),
     },
     logger,
   );
   onClose(() => jobs.stop());
+  await orderMeasuring(db);
 
   const services: Services = {
     settings,

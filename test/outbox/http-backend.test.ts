@@ -240,7 +240,7 @@ async function openSignedOutTab(stored) {
     {
       ...device,
       fixedServerUrl: serverUrl(),
-      photoCache: { clear: async () => {} },
+      photoCache: { clear: async () => {}, keepOnly: async () => {} },
       stopwatch: { read: () => 0, run: 'tab', countsSleep: false },
       storage: {
         getAllKeys: async () => Object.keys(stored),

@@ -99,6 +99,10 @@ export async function createPhone(
       photoCache: {
         add: ({ uri }) => disk.cached.add(uri),
         clear: io(() => disk.cached.clear()),
+        keepOnly: io(ids => {
+          for (const uri of disk.cached)
+            if (!ids.has(uri.split('/').at(-2))) disk.cached.delete(uri);
+        }),
       },
       photoFiles: {
         keep: io(({ uri }, name) => write(disk.files, [[name, uri]])),

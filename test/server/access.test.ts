@@ -41,7 +41,7 @@ const AUTHORS_ONLY = ['deleteShipment', 'movePhoto', 'deletePhoto'];
 // The writes that record nobody's name.
 const NAMELESS = ['uploadPiece', 'readImage', 'readStoredPhoto'];
 
-/** Every row that belongs to the organisation, as text, but for the codes that jobs add in their own time. */
+/** Every row that belongs to the organisation, as text, but for the codes and sizes that jobs add in their own time. */
 async function everythingStored() {
   // A mail's job writes its outcome, and so does a webhook's.
   const outgoing = `select from graphile_worker.jobs where task_identifier like 'mail%'
@@ -53,7 +53,7 @@ async function everythingStored() {
   const { rows } = await server.pool.query(
     `select query_to_xml(format('select * from %I t where %I = %L order by t::text', table_name, column_name, $1::text), false, false, '')
      from information_schema.columns
-     where (column_name = 'org_id' and table_name <> 'mailed_codes')
+     where (column_name = 'org_id' and table_name not in ('mailed_codes', 'photo_sizes', 'storage_changes'))
         or (table_name, column_name) = ('organisations', 'id')
      order by table_name`,
     [org.id],

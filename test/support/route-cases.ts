@@ -5,6 +5,7 @@ import type { Access, EndpointName } from '@stowshot/data';
 import { apiClient } from '../../dev/api-client';
 import type { Site } from '../../dev/demo/enrol-team';
 import { keyCases } from './api-keys';
+import { keepingCases } from './keeping-cases';
 import { plainPicture, type TestOrganisation } from './organisation';
 import { addWorkers, deviceCode } from './shared-devices';
 import { webhookCases } from './webhook-cases';
@@ -208,6 +209,7 @@ export function routeCases(
 
     listHistory: ['viewer', shipment],
     listDeletedShipments: ['admin'],
+    ...keepingCases(org),
     exportEvidence: ['viewer', () => idOf(org.completeDraft())],
 
     uploadPhoto: [

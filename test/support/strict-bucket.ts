@@ -32,6 +32,8 @@ export async function startStrictBucket({
     versions: {} as Record<string, (Buffer | typeof DELETE_MARKER)[]>,
     /** Set it to have the network spoil what is uploaded. */
     garbles: false,
+    /** Clear it to have the retention of every version end. */
+    retains: isLocked,
   };
 
   function create(body: Buffer) {
@@ -55,12 +57,55 @@ export async function startStrictBucket({
     return { status: 200 };
   }
 
+  /** A version's id is its place among its key's. */
+  function list(query: URLSearchParams) {
+    const entries = Object.entries(bucket.versions)
+      .filter(([key]) => key.startsWith(query.get('prefix') ?? ''))
+      .flatMap(([key, versions]) => {
+        if (!query.has('versions'))
+          return Buffer.isBuffer(versions.at(-1))
+            ? `<Contents><Key>${key}</Key></Contents>`
+            : [];
+        return versions.flatMap((version, id) => {
+          const kind = version === DELETE_MARKER ? 'DeleteMarker' : 'Version';
+          return `<${kind}><Key>${key}</Key><VersionId>v${id}</VersionId></${kind}>`;
+        });
+      });
+    const root = query.has('versions')
+      ? 'ListVersionsResult'
+      : 'ListBucketResult';
+    return {
+      status: 200,
+      body: `<${root}><IsTruncated>false</IsTruncated>${entries.join('')}</${root}>`,
+    };
+  }
+
+  function deleteVersion(key: string, versionId: string) {
+    const id = Number(versionId.slice(1));
+    if (bucket.retains && bucket.versions[key][id] !== DELETE_MARKER)
+      return refusal(403, 'AccessDenied');
+    delete bucket.versions[key][id];
+    return { status: 204 };
+  }
+
   function answer({ method, url, headers }, body: Buffer) {
-    const { pathname, search } = new URL(url, 'http://bucket');
+    const {
+      pathname,
+      search,
+      searchParams: query,
+    } = new URL(url, 'http://bucket');
     const key = pathname.split('/').slice(2).join('/');
     const signed = headers['x-amz-content-sha256'];
     if (!['UNSIGNED-PAYLOAD', digest('sha256', body, 'hex')].includes(signed))
       return refusal(400, 'XAmzContentSHA256Mismatch');
+    if (query.has('versioning'))
+      return {
+        status: 200,
+        body: '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>',
+      };
+    if (query.has('versions') || query.has('list-type')) return list(query);
+    if (method === 'DELETE' && query.has('versionId'))
+      return deleteVersion(key, query.get('versionId'));
     if (search) return refusal(501, 'NotImplemented');
     if (!key && method === 'PUT') return create(body);
     if (!exists) return refusal(404, 'NoSuchBucket');
@@ -81,6 +126,7 @@ export async function startStrictBucket({
     const { status, body } = answer(request, await buffer(request));
     response.statusCode = status;
     if (status >= 400) response.setHeader('Content-Type', 'application/xml');
+    if (body) response.setHeader('Content-Length', Buffer.byteLength(body));
     response.end(body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

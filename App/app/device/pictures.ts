@@ -36,4 +36,9 @@ export interface PhotoCache {
   add(location: FileLocation): void;
   /** Removes them all, and on a phone every download and temporary picture too. Kept photos stay. */
   clear(): Promise<void>;
+  /**
+   * Removes the copies of all other photos, and downloads that nothing has open. A phone cannot tell its copies apart,
+   * and removes them all. It is safe while someone works, since no temporary picture is touched.
+   */
+  keepOnly(photoIds: ReadonlySet<string>): Promise<void>;
 }

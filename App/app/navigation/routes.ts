@@ -105,6 +105,7 @@ export type StackParams = {
   CustomerEditor: { customerId: string };
   Sites: undefined;
   SiteEditor: { siteId: string };
+  Keeping: undefined;
   DeletedShipments: undefined;
 
   NotFound: undefined;

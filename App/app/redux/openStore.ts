@@ -19,6 +19,7 @@ import { tokenRenewed } from '@app/data/sync/slice';
 import type { Device } from '@app/device';
 
 import { everywhere } from './everywhere';
+import { forgetErased } from './forgetErased';
 import { forgetUnreachable } from './forgetUnreachable';
 import { serverCache } from './serverCache';
 import type { Services } from './services';
@@ -149,7 +150,11 @@ async function buildStore(
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverCache.middleware, forgetUnreachable(services)),
+      }).concat(
+        serverCache.middleware,
+        forgetUnreachable(services),
+        forgetErased(services),
+      ),
   });
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>

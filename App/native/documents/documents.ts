@@ -23,24 +23,39 @@ import type { Documents, Handover, LocalDocument } from '@app/device';
 import { isLackOfRoom } from '@app/utils/isLackOfRoom';
 
 import { failedDownload } from '../../common/failedDownload';
-import { discard, pathOf, uriOf } from '../files';
+import { discard, filesIn, pathOf, uriOf } from '../files';
 import { PdfView } from './PdfView';
 
 // On Android, the share sheet can only reach files in the cache.
 const DOWNLOADS = `${CachesDirectoryPath}/downloads`;
+
+/** The names of the folders in DOWNLOADS that have not been released. Any other was left by an earlier run. */
+const inUse = new Set<string>();
+
+export async function discardIdleDownloads(): Promise<void> {
+  for (const { name, path } of await filesIn(DOWNLOADS))
+    if (!inUse.has(name)) discard(path);
+}
+
+function discardFolder(name: string): void {
+  inUse.delete(name);
+  discard(`${DOWNLOADS}/${name}`);
+}
 
 /** Fills a new temporary file that bears the name its recipient will see, in a folder of its own. */
 async function createDocument(
   fileName: string,
   write: (path: string) => Promise<void>,
 ): Promise<LocalDocument> {
-  const folder = `${DOWNLOADS}/${uuid()}`;
+  const name = uuid();
+  const folder = `${DOWNLOADS}/${name}`;
   const path = `${folder}/${fileName.replaceAll('/', '-')}`;
+  inUse.add(name);
   await mkdir(folder);
   try {
     await write(path);
   } catch (error) {
-    discard(folder);
+    discardFolder(name);
     throw error;
   }
   return { uri: uriOf(path), fileName };
@@ -49,7 +64,7 @@ async function createDocument(
 function release({ uri }: LocalDocument): void {
   const path = pathOf(uri);
   if (path.startsWith(`${DOWNLOADS}/`))
-    discard(path.slice(0, path.lastIndexOf('/')));
+    discardFolder(path.slice(DOWNLOADS.length + 1, path.lastIndexOf('/')));
 }
 
 function downloadFailure(error: unknown): ProblemError {

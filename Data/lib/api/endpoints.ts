@@ -12,6 +12,7 @@ import { customerEndpoints } from './customers';
 import { type Endpoint, noInput, queryCountSchema } from './endpoint';
 import { historyEndpoints } from './history';
 import { jobEndpoints } from './jobs';
+import { keepingEndpoints } from './keeping';
 import { linkEndpoints } from './links';
 import { markEndpoints } from './marks';
 import { masterEndpoints } from './masters';
@@ -51,6 +52,7 @@ export const endpoints = {
   ...shipmentEndpoints,
   ...jobEndpoints,
   ...historyEndpoints,
+  ...keepingEndpoints,
   ...uploadEndpoints,
   ...photoEndpoints,
   ...markEndpoints,

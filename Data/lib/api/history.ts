@@ -2,6 +2,8 @@ import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { optionalLineSchema } from '../model/fields';
 import { historyEntrySchema } from '../model/history';
+import { ERASED_FILES } from '../model/keeping';
+import { openEnum } from '../open-enum';
 import { byId, type Endpoint, pageInput, pageOf } from './endpoint';
 
 export const historyEndpoints = {
@@ -19,7 +21,7 @@ export const historyEndpoints = {
     path: '/deleted-shipments',
     access: 'admin',
     summary:
-      'The history entries that tell of a deleted shipment, by part of its reference or a number',
+      'The history entries that tell of a deleted or erased shipment, by part of its reference or a number',
     input: pageInput.extend({
       q: optionalLineSchema(
         () =>
@@ -27,7 +29,12 @@ export const historyEndpoints = {
         LIMITS.searchLength,
       ).optional(),
     }),
-    reply: pageOf(historyEntrySchema),
+    reply: pageOf(
+      historyEntrySchema.extend({
+        /** Null for a shipment that is only deleted. */
+        files: openEnum(ERASED_FILES).nullable().default(null),
+      }),
+    ),
   },
   exportEvidence: {
     method: 'get',

@@ -62,6 +62,10 @@ export const changesSchema = z
       description:
         "Those ids in `deleted` that have only left a customer's reach, and may come back.",
     }),
+    erased: z.array(idSchema).default([]).meta({
+      description:
+        'Those shipments in `deleted` that have been erased. Drop every copy of their values and pictures.',
+    }),
     nextCursor: z.string(),
     hasMore: z.boolean(),
     canWait: z.boolean().default(false).meta({

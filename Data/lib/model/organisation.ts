@@ -5,6 +5,7 @@ import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import { isTimeZone } from '../time';
 import { countSchema, idSchema, instantSchema, lineSchema } from './fields';
+import { keepYearsSchema } from './keeping';
 
 export const DEFAULT_QR_SPLIT_LENGTH = 11;
 
@@ -34,6 +35,7 @@ export const organisationEditSchema = organisationFieldsSchema
       error: () => i18n.t('Photo size must be standard or full'),
     }),
     customerTemplateId: idSchema.nullable(),
+    keepYears: keepYearsSchema.nullable(),
   })
   .partial();
 
@@ -49,6 +51,8 @@ export const organisationSchema = z
     photoSize: openEnum(CAMERA_SIZES).default('full'),
     /** The one template whose reports customers get. */
     customerTemplateId: idSchema.nullable().default(null),
+    /** How long closed shipments are kept, as last chosen. Null for ever. A shortening applies a week later. */
+    keepYears: z.int().nullable().default(null),
     /** New with each upload, and null without a logo. */
     logoId: idSchema.nullable(),
     createdAt: instantSchema,

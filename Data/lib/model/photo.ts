@@ -136,7 +136,7 @@ export type SeenPhoto = Pick<
 >;
 
 /**
- * The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, is not the sender's to delete, or has a
+ * The old photo was deleted or retaken, is elsewhere, is frozen by a Submit, is on hold, is not the sender's to delete, or has a
  * drawing or a signature that the sender did not agree to drop.
  */
 export const RETAKE_OBSTACLES = [
@@ -146,6 +146,7 @@ export const RETAKE_OBSTACLES = [
   'forbidden',
   'drawn',
   'signed',
+  'held',
 ] as const;
 export type RetakeObstacle = (typeof RETAKE_OBSTACLES)[number];
 

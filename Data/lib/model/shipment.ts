@@ -147,6 +147,11 @@ export const shipmentSchema = z
     submittedAt: instantSchema.nullable(),
     submissionDoneAt: instantSchema.nullable().default(null),
     closedAt: instantSchema.nullable(),
+    /** While it lasts, neither the shipment nor any of its photos can be removed. Always null to a customer. */
+    hold: z
+      .object({ by: idSchema, at: instantSchema })
+      .nullable()
+      .default(null),
     /** Rises with every change to the shipment, its photos or its tags, so that a late reply can be told from news. */
     revision: z.int(),
     ...photoSummarySchema.shape,

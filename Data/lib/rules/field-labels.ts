@@ -1,5 +1,6 @@
 import { i18n, inEnglish, type Words } from '../language/i18n';
 import type { ValueChange } from '../model/history';
+import { YEARS_LABEL } from '../model/keeping';
 import { NUMBER_LABELS } from '../numbers';
 
 /** What Stowshot's own fields are called, by the names that they have in conflicts and in History. */
@@ -23,6 +24,8 @@ export const FIELD_LABELS = {
   damageCount: () => i18n.t('Damage count'),
   drawing: () => i18n.t({ id: 'Drawing [on a photo]', message: 'Drawing' }),
   email: () => i18n.t('E-mail address'),
+  reason: () => i18n.t('Reason'),
+  keepYears: YEARS_LABEL,
 } satisfies Record<string, Words>;
 
 /** A field as History stores it. The label is English whoever made the change, and `changesInWords` translates it. */

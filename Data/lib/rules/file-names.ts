@@ -53,15 +53,19 @@ export function exportFileName(
   return `${i18n.t({ id: 'Shipments {day} [the name of a file]', message: 'Shipments {day}' }, { day: dayInZone(now, timeZone) })}.${format}`;
 }
 
-/** In the decimal units that mail services use for their limits. */
-function describeSize(bytes: number): string {
+/** In the decimal units that mail services and stores use for their limits and prices. */
+export function describeSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1000);
   if (kilobytes < 1000) return i18n.t('{size} kB', { size: kilobytes });
-  const size = i18n.number(kilobytes / 1000, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  });
-  return i18n.t('{size} MB', { size });
+  const inUnitsOf = (unit: number): string =>
+    i18n.number(kilobytes / unit, {
+      minimumFractionDigits: 1,
+      maximumFractionDigits: 1,
+    });
+  if (kilobytes < 1e6) return i18n.t('{size} MB', { size: inUnitsOf(1e3) });
+  return kilobytes < 1e9
+    ? i18n.t('{size} GB', { size: inUnitsOf(1e6) })
+    : i18n.t('{size} TB', { size: inUnitsOf(1e9) });
 }
 
 /** "3 pages · 1.2 MB" */

@@ -14,6 +14,18 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   shipment_closed: () => i18n.t('closed the shipment'),
   shipment_deleted: reference =>
     i18n.t('deleted the shipment “{reference}”', { reference }),
+  shipment_erased: reference =>
+    i18n.t('erased the shipment “{reference}”', { reference }),
+  shipment_expired: reference =>
+    i18n.t('erased the shipment “{reference}”, whose keeping time had ended', {
+      reference,
+    }),
+  traces_erased: () =>
+    i18n.t(
+      'removed what this history and earlier reports showed of an erased shipment',
+    ),
+  hold_set: () => i18n.t('put the shipment on hold'),
+  hold_lifted: () => i18n.t('lifted the hold'),
   customer_left_out: () =>
     i18n.t('left out the chosen customer, which no longer existed'),
   site_left_out: () =>
@@ -27,9 +39,13 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
   photo_retaken: step => i18n.t('retook a photo in “{step}”', { step }),
   photo_moved: () => i18n.t('moved a photo to another step'),
   photo_moved_in: reference =>
-    i18n.t('moved a photo here from “{reference}”', { reference }),
+    reference
+      ? i18n.t('moved a photo here from “{reference}”', { reference })
+      : i18n.t('moved a photo here from another shipment'),
   photo_moved_out: reference =>
-    i18n.t('moved a photo to the shipment “{reference}”', { reference }),
+    reference
+      ? i18n.t('moved a photo to the shipment “{reference}”', { reference })
+      : i18n.t('moved a photo to another shipment'),
   photo_deleted: step => i18n.t('deleted a photo from “{step}”', { step }),
   tags_changed: step => i18n.t('tagged a photo in “{step}”', { step }),
   damage_marked: step =>
@@ -55,15 +71,21 @@ const DEEDS: Record<HistoryAction, (subject: string) => string> = {
       ? i18n.t('revoked the link for “{email}”', { email })
       : i18n.t('revoked a link'),
   automatic_link_created: email =>
-    i18n.t(
-      'made a link for “{email}”, because the customer has Mail on Submit',
-      { email },
-    ),
+    email
+      ? i18n.t(
+          'made a link for “{email}”, because the customer has Mail on Submit',
+          { email },
+        )
+      : i18n.t('made a link to the shipment'),
   automatic_link_revoked: email =>
-    i18n.t('revoked the automatic link for “{email}”', { email }),
+    email
+      ? i18n.t('revoked the automatic link for “{email}”', { email })
+      : i18n.t('revoked a link'),
 };
 
 const AUTOMATIC: HistoryEntry['action'][] = [
+  'shipment_expired',
+  'traces_erased',
   'customer_left_out',
   'site_left_out',
   'automatic_link_created',

@@ -40,6 +40,7 @@ export function newShipment(
     submittedAt: null,
     submissionDoneAt: null,
     closedAt: null,
+    hold: null,
     revision: 0,
   };
 }

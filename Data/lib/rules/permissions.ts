@@ -19,7 +19,7 @@ function ownsOrAdministers(actor: Actor, ownerId: string): boolean {
 
 type Status = Shipment['status'];
 
-/** Who may do each thing to a shipment, and in which statuses. A closed shipment can only be filed. */
+/** Who may do each thing to a shipment, and in which statuses. A closed shipment can only be filed, held or erased. */
 const SHIPMENT_ACTIONS = {
   edit: { by: 'operator', in: ['draft'] },
   addPhoto: { by: 'operator', in: ['draft', 'submitted'] },
@@ -28,6 +28,8 @@ const SHIPMENT_ACTIONS = {
   reopen: { by: 'admin', in: ['submitted'] },
   file: { by: 'admin', in: ['draft', 'submitted', 'closed'] },
   delete: { by: 'creator', in: ['draft', 'submitted'] },
+  hold: { by: 'admin', in: ['draft', 'submitted', 'closed'] },
+  erase: { by: 'admin', in: ['draft', 'submitted', 'closed'] },
 } satisfies Record<string, { by: Role | 'creator'; in: Status[] }>;
 export type ShipmentAction = keyof typeof SHIPMENT_ACTIONS;
 
@@ -48,34 +50,49 @@ function refusal(
     : problem(lookUp(WRONG_STATUS, status) ?? 'app_outdated');
 }
 
+type Holdable = Pick<Shipment, 'hold'>;
+
+/** Why nothing may be taken from this shipment now, or null. */
+export function holdRefusal({ hold }: Holdable): Problem | null {
+  return hold ? problem('on_hold') : null;
+}
+
 /** Why this person may not do this to the shipment now, or null if they may. */
 export function shipmentRefusal(
   actor: Actor,
   action: ShipmentAction,
-  shipment: Pick<Shipment, 'status' | 'createdBy'>,
+  shipment: Pick<Shipment, 'status' | 'createdBy'> & Holdable,
 ): Problem | null {
   const rule = SHIPMENT_ACTIONS[action];
   const permitted =
     rule.by === 'creator'
       ? ownsOrAdministers(actor, shipment.createdBy)
       : hasRole(actor, rule.by);
-  return refusal(permitted, shipment.status, rule.in);
+  const removes = action === 'delete' || action === 'erase';
+  return (
+    refusal(permitted, shipment.status, rule.in) ??
+    (removes ? holdRefusal(shipment) : null)
+  );
 }
 
 export type PhotoAction = 'tag' | 'move' | 'delete';
 
 /**
  * Why this person may not do this to the photo now, or null if they may.
- * The shipment that a photo moves to must also allow `edit`.
+ * The shipment that a photo moves to must also allow `edit`, and one that it leaves must have no hold.
  */
 export function photoRefusal(
   actor: Actor,
   action: PhotoAction,
   photo: Pick<Photo, 'takenBy' | 'addedAfterSubmission'>,
-  { status }: Pick<Shipment, 'status'>,
+  shipment: Pick<Shipment, 'status'> & Holdable,
 ): Problem | null {
+  const { status } = shipment;
   if (action !== 'tag')
-    return refusal(ownsOrAdministers(actor, photo.takenBy), status, ['draft']);
+    return (
+      refusal(ownsOrAdministers(actor, photo.takenBy), status, ['draft']) ??
+      (action === 'delete' ? holdRefusal(shipment) : null)
+    );
   // Submitting freezes the photos that existed; one that came later still takes its tags.
   return refusal(
     hasRole(actor, 'operator'),

@@ -34,12 +34,13 @@ export function retakeObstacle(
         Pick<Photo, 'takenBy' | 'addedAfterSubmission' | 'drawing' | 'tags'>)
     | undefined,
   { shipmentId, stepId, ...agreed }: Place & AgreedLosses,
-  shipment: Pick<Shipment, 'status'>,
+  shipment: Pick<Shipment, 'status' | 'hold'>,
 ): RetakeObstacle | null {
   if (!old) return 'gone';
   if (old.shipmentId !== shipmentId || old.stepId !== stepId) return 'moved';
   const refusal = photoRefusal(actor, 'delete', old, shipment);
   if (!refusal) return unseenLoss(old, agreed);
+  if (refusal.code === 'on_hold') return 'held';
   return refusal.code === 'forbidden' ? 'forbidden' : 'frozen';
 }
 

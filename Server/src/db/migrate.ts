@@ -37,6 +37,8 @@ import { languages } from './migrations/033-languages';
 import { pinHistory } from './migrations/034-pin-history';
 import { apiKeys } from './migrations/035-api-keys';
 import { webhooks } from './migrations/036-webhooks';
+import { keeping } from './migrations/037-keeping';
+import { storage } from './migrations/038-storage';
 
 function script(statements: string): Migration {
   return {
@@ -83,6 +85,8 @@ const MIGRATIONS = {
   '034-pin-history': script(pinHistory),
   '035-api-keys': script(apiKeys),
   '036-webhooks': script(webhooks),
+  '037-keeping': script(keeping),
+  '038-storage': script(storage),
 };
 
 export function createMigrator(db: Database): Migrator {

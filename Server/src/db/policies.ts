@@ -114,7 +114,14 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   steps: { rows: isStepReached },
   tagItems: { rows: through('step_id', 'steps', isStepReached) },
   stepSnapshots: { rows: mentionedAs('snapshot') },
-  shipments: { rows: isShipmentReached },
+  shipments: {
+    rows: isShipmentReached,
+    // A hold tells of a claim, which may be against this very reader.
+    masks: row => ({
+      hold: sql`null::jsonb`,
+      revision: sql`${row}.revision - ${row}.hold_revisions`,
+    }),
+  },
   photos: {
     rows: isFiled,
     // The photo that a retake replaced may have been in another shipment. The start of its id is kept, because it
@@ -145,9 +152,11 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   devices: CLOSED,
   deviceWorkers: CLOSED,
   exceptionMails: CLOSED,
+  formerFiles: CLOSED,
   history: CLOSED,
   invitations: CLOSED,
   jobNumbers: CLOSED,
+  keepingChoices: CLOSED,
   leases: CLOSED,
   linkPdfs: CLOSED,
   links: CLOSED,
@@ -155,7 +164,9 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   mailedCodes: CLOSED,
   newFiles: CLOSED,
   pinEvents: CLOSED,
+  photoSizes: CLOSED,
   pins: CLOSED,
+  storageChanges: CLOSED,
   unreadPhotos: CLOSED,
   uploadPieces: CLOSED,
   uploads: CLOSED,

@@ -30,6 +30,7 @@ import type {
 
 import type { Instant, Owned } from './columns';
 import type { DeviceTables } from './device-tables';
+import type { KeepingTables } from './keeping-tables';
 import type { KeyTables } from './key-tables';
 import type { OutgoingTables } from './outgoing-tables';
 
@@ -52,14 +53,16 @@ export type ChangeKind =
   | 'template'
   | 'shipment'
   | 'photo'
-  | 'report';
+  | 'report'
+  | 'erasure';
 
 export type MentionKind = 'person' | 'site' | 'master' | 'step' | 'snapshot';
 
 export type CodePurpose = 'signUp' | 'reset' | 'invitation';
 
 /** The tables that an organisation's queries can name. Each states in policies.ts what outsiders reach of it. */
-export interface OrgTables extends DeviceTables, KeyTables, OutgoingTables {
+export interface OrgTables
+  extends DeviceTables, KeepingTables, KeyTables, OutgoingTables {
   organisations: {
     id: string;
     name: string;
@@ -68,6 +71,7 @@ export interface OrgTables extends DeviceTables, KeyTables, OutgoingTables {
     recordLocation: Generated<boolean>;
     photoSize: Generated<CameraSize>;
     customerTemplateId: string | null;
+    keepYears: number | null;
     logoId: string | null;
     createdAt: Generated<Instant>;
   };
@@ -150,6 +154,7 @@ export interface OrgTables extends DeviceTables, KeyTables, OutgoingTables {
       searchText: string;
       importedAs: string | null;
       importedValues: ListValues | null;
+      holdRevisions: Generated<number>;
       jobValues: FieldValues | null;
       flagged: GeneratedAlways<boolean>;
     };
@@ -258,7 +263,6 @@ export interface OrgTables extends DeviceTables, KeyTables, OutgoingTables {
     bytes: Buffer;
   };
   leases: Owned & { name: string; expiresAt: Instant };
-  newFiles: Owned & { key: string; notedAt: Generated<Instant> };
   changes: Owned & { kind: ChangeKind; deleted: boolean; xid: string };
   customerChanges: OrgTables['changes'];
   /** What the shipments that customers reach name. Triggers keep it. */
@@ -287,6 +291,7 @@ export interface Tables extends OrgTables {
   idempotencyKeys: {
     hash: string;
     inputHash: string;
+    orgId: string | null;
     reply: unknown;
     expiresAt: Instant;
   };

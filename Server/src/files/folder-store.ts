@@ -1,5 +1,5 @@
 import * as fs from 'node:fs/promises';
-import { dirname, join, resolve } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 
 import type { FileStore } from './file-store';
 import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
@@ -8,6 +8,7 @@ import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
 const UNLISTED = [STAGING_FOLDER, 'lost+found'];
 
 const BYTES_PER_READ = 2 ** 18;
+const REFUSALS = ['EACCES', 'EPERM', 'EROFS'];
 
 async function syncToDisk(path: string): Promise<void> {
   const handle = await fs.open(path);
@@ -29,6 +30,15 @@ async function* keysUnder(root: string, prefix = ''): AsyncGenerator<string> {
     if (!entry.isDirectory()) yield key;
     else if (!UNLISTED.includes(key)) yield* keysUnder(root, `${key}/`);
   }
+}
+
+/** It looks again until it finds none, since a photo's copy may be written meanwhile. */
+async function removeStartingWith(start: string): Promise<void> {
+  const folder = dirname(start);
+  const names = (await fs.readdir(folder).catch(nullIfMissing)) ?? [];
+  const found = names.filter(name => name.startsWith(basename(start)));
+  for (const name of found) await fs.rm(join(folder, name), { force: true });
+  if (found.length > 0) await removeStartingWith(start);
 }
 
 export async function openFolderStore(folder: string): Promise<FileStore> {
@@ -59,12 +69,29 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
       return (await fs.stat(join(root, key)).catch(nullIfMissing)) !== null;
     },
 
+    async sizeOf(key) {
+      return (await fs.stat(join(root, key)).catch(nullIfMissing))?.size ?? 0;
+    },
+
     pathOf: key => join(root, key),
 
     list: () => keysUnder(root),
 
     async remove(keys) {
       for (const key of keys) await fs.rm(join(root, key), { force: true });
+    },
+
+    async purge(key) {
+      const path = join(root, key);
+      try {
+        if (key.endsWith('.')) await removeStartingWith(path);
+        else await fs.rm(path, { force: true });
+        return true;
+      } catch (error) {
+        const { code = '' } = error as NodeJS.ErrnoException;
+        if (REFUSALS.includes(code)) return false;
+        throw error;
+      }
     },
   };
 }

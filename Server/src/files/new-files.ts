@@ -2,19 +2,69 @@
 // noted here are ever cleared away: after a restore, one without a record may be the last copy of a photo.
 
 import type { Database } from '../db/database';
-import { secondsFromNow } from '../db/rows';
-import type { OrgDatabase } from '../db/scope';
+import { asServer } from '../db/principal';
+import { inBatches, notFound, secondsFromNow } from '../db/rows';
+import { type OrgDatabase, scopeTo } from '../db/scope';
 import { addJob } from '../jobs/jobs';
 import { DAY } from '../utils/seconds';
+import type { FileStore } from './file-store';
 import { recordedFiles } from './recorded-files';
 
-/** Call it before the file is kept, and outside the transaction that writes the record `id`. */
+interface NewFile {
+  /** Of the record that is about to name it. */
+  id: string;
+  shipmentId: string;
+  key: string;
+}
+
+/**
+ * Call it before the file is kept, and outside the transaction that writes its record. It refuses if the shipment has
+ * gone, since a store with Object Lock would never give the file up again.
+ */
 export async function noteNewFile(
   db: OrgDatabase,
-  id: string,
-  key: string,
+  { id, shipmentId, key }: NewFile,
 ): Promise<void> {
-  await db.insertInto('newFiles').values({ id, key }).execute();
+  const note = await db
+    .insertInto('newFiles')
+    .values(eb => ({
+      id,
+      key,
+      shipmentId: eb
+        .selectFrom('shipments')
+        .select('shipments.id')
+        .where('shipments.id', '=', shipmentId),
+    }))
+    .returning('shipmentId')
+    .executeTakeFirstOrThrow();
+  if (note.shipmentId) return;
+  await db.deleteFrom('newFiles').where('key', '=', key).execute();
+  throw notFound();
+}
+
+/** For a noted file that no record will name. */
+export async function dropNewFile(
+  db: OrgDatabase,
+  files: FileStore,
+  { shipmentId, key }: NewFile,
+): Promise<void> {
+  await files.remove([key]);
+  // If the database is out of reach, the note settles this later.
+  await addFormerFiles(db, shipmentId, [key]).catch(() => undefined);
+}
+
+/** So that an erasure of the shipment purges them too. */
+export async function addFormerFiles(
+  db: OrgDatabase,
+  shipmentId: string,
+  keys: readonly string[],
+): Promise<void> {
+  for (const batch of inBatches(keys))
+    await db
+      .insertInto('formerFiles')
+      .values(batch.map(key => ({ shipmentId, key })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
 }
 
 /** Drops the notes that are a day old, and those of their files that no record names. */
@@ -28,7 +78,7 @@ export function settleNewFiles(db: Database): Promise<void> {
           .returningAll(),
       )
       .selectFrom('note')
-      .select('note.key')
+      .select(['note.orgId', 'note.shipmentId', 'note.key'])
       .where(eb =>
         eb.not(
           eb.exists(
@@ -42,6 +92,9 @@ export function settleNewFiles(db: Database): Promise<void> {
         ),
       )
       .execute();
+    for (const { orgId, shipmentId, key } of strays)
+      if (shipmentId)
+        await addFormerFiles(scopeTo(trx, asServer(orgId)), shipmentId, [key]);
     if (strays.length > 0)
       await addJob(trx, 'removeFiles', { keys: strays.map(({ key }) => key) });
   });

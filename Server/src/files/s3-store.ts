@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { S3mini, S3ServiceError } from 's3mini';
 
 import type { FileStore } from './file-store';
+import { purgeObjects } from './s3-purge';
 import { openStaging } from './staging';
 
 interface Bucket {
@@ -117,6 +118,14 @@ export async function openS3Store(
       return (await s3.objectExists(prefix + key).catch(blameStore)) === true;
     },
 
+    sizeOf: key =>
+      s3.getContentLength(prefix + key).catch((error: Error) => {
+        const { cause } = error;
+        const isMissing =
+          cause instanceof S3ServiceError && cause.status === 404;
+        return isMissing ? 0 : blameStore(error);
+      }),
+
     async *list() {
       let token: string | undefined;
       do {
@@ -133,6 +142,8 @@ export async function openS3Store(
       for (const key of keys)
         await s3.deleteObject(prefix + key).catch(blameStore);
     },
+
+    purge: key => purgeObjects(s3, prefix + key).catch(blameStore),
 
     async check() {
       await staging.check();

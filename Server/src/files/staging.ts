@@ -84,12 +84,12 @@ export async function openStaging(
   return {
     stage,
 
-    async sweep() {
+    async sweep(seconds = DAY) {
       for (const name of await fs.readdir(folder)) {
         if (!name.startsWith(PREFIX)) continue;
         const path = join(folder, name);
         const file = await fs.stat(path).catch(nullIfMissing);
-        if (file && Date.now() - file.mtimeMs > DAY * 1000)
+        if (file && Date.now() - file.mtimeMs > seconds * 1000)
           await fs.rm(path, { force: true });
       }
     },

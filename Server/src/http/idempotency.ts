@@ -1,3 +1,5 @@
+import { type QueryExecutorProvider, sql } from 'kysely';
+
 import { i18n, ProblemError } from '@stowshot/data';
 
 import type { Database } from '../db/database';
@@ -8,9 +10,13 @@ import { DAY } from '../utils/seconds';
 // A tablet that lost the reply may lie in a drawer for weeks before it asks again.
 const REMEMBERED_FOR = 90 * DAY;
 
+/** In place of the input's hash. The key stays, or a repeat would do the work again, and might bring erased values back. */
+const FORGOTTEN = '';
+
 interface KeyedRequest {
   key: string;
   userId: string;
+  orgId?: string;
   route: string;
   input: object;
 }
@@ -21,14 +27,19 @@ interface KeyedRequest {
  */
 export async function onlyOnce(
   trx: Database,
-  { key, userId, route, input }: KeyedRequest,
+  { key, userId, orgId, route, input }: KeyedRequest,
   work: () => Promise<unknown>,
 ): Promise<unknown> {
   const hash = fingerprint([userId, route, key]);
   const inputHash = fingerprint(input);
   const claimed = await trx
     .insertInto('idempotencyKeys')
-    .values({ hash, inputHash, expiresAt: secondsFromNow(REMEMBERED_FOR) })
+    .values({
+      hash,
+      inputHash,
+      orgId,
+      expiresAt: secondsFromNow(REMEMBERED_FOR),
+    })
     .onConflict(conflict => conflict.doNothing())
     .returning('hash')
     .executeTakeFirst();
@@ -49,9 +60,37 @@ export async function onlyOnce(
     .where('hash', '=', hash)
     .executeTakeFirstOrThrow();
   if (first.inputHash === inputHash) return first.reply;
+  if (first.inputHash === FORGOTTEN)
+    throw new ProblemError('already_deleted', {
+      detail: i18n.t(
+        'This has been done already, but its reply was erased with a shipment',
+      ),
+    });
   throw new ProblemError('invalid', {
     detail: i18n.t(
       'This Idempotency-Key was already used for a different change',
     ),
   });
+}
+
+/**
+ * Empties the replies that name one of these ids, and those of imports that quote one of these values. A reply from an
+ * earlier release is not filed under its organisation.
+ */
+export async function forgetReplies(
+  db: QueryExecutorProvider,
+  orgId: string,
+  ids: readonly string[],
+  values: readonly string[] = [],
+): Promise<void> {
+  const quotes = values.map(value => JSON.stringify(value));
+  await sql`
+    update idempotency_keys set reply = null, input_hash = ${FORGOTTEN}
+    where (org_id = ${orgId} or org_id is null) and hash = any(array(
+      select hash from idempotency_keys where ids_in(reply::text) && ${ids}::uuid[]
+      union all
+      select hash from idempotency_keys
+      where reply::text like '{"created":%' and (org_id = ${orgId} or org_id is null)
+        and exists (select from unnest(${quotes}::text[]) quote where strpos(lower(reply::text), lower(quote)) > 0)
+    ))`.execute(db);
 }

@@ -20,6 +20,7 @@ export const NO_SUCH_CHOICE: Record<keyof Filing, Words> = {
 /** Rules that the database enforces, by the name of the constraint. */
 const BROKEN_CONSTRAINTS: Record<string, () => Problem> = {
   deleted_stays_deleted: () => problem('already_deleted'),
+  held_stays: () => problem('on_hold'),
   number_once_in_a_shipment: () => problem('duplicate_tag'),
   tag_keeps_its_kind: () => problem('item_in_use'),
   report_needs_its_shipment: () => problem('not_found'),

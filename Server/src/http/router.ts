@@ -159,7 +159,13 @@ async function answer(
         const route = `${principal?.orgId} ${request.method} ${request.path}`;
         return onlyOnce(
           trx,
-          { key, userId: caller.user.id, route, input },
+          {
+            key,
+            userId: caller.user.id,
+            orgId: principal?.orgId,
+            route,
+            input,
+          },
           work,
         );
       });

@@ -17,6 +17,15 @@ type Batch = keyof typeof BATCHES;
 /** What a heavy file is first shrunk to. The margin over the preview keeps that sharp. */
 const LIGHTENED_EDGE = 1.5 * LONG_EDGES.preview;
 
+/** How the keys of all a photo's files begin. */
+export function photoKeyStart(orgId: string, id: string): string {
+  return `${orgId}/photos/${id.slice(-2)}/${id}.`;
+}
+
+export function photoIdOf(key: string): string {
+  return key.slice(key.lastIndexOf('/') + 1).replace(/\..*/, '');
+}
+
 function copyKey(storagePath: string, size: CopySize): string {
   return storagePath.replace(/\.\w+$/, `.${size}.jpg`);
 }

@@ -28,6 +28,7 @@ const EACH_WORKER_LOOKS_EVERY_MS = 60_000;
 const CRONTAB = `
 * * * * * freeAbandonedJobs
 17 * * * * tidyUp
+43 2 * * * orderExpiry ?fill=1d
 `;
 
 // The worker reports each finished job as "info".

@@ -12,6 +12,12 @@ interface StoredPhoto {
   storagePath: string;
 }
 
+interface Erased {
+  orgId: string;
+  shipmentId: string;
+}
+
+// Ids and keys only. A value in a payload would outlive its shipment's erasure.
 interface Payloads {
   // A mail's job makes the code itself, so that no code ever lies in the queue.
   mailSignUp: { email: string };
@@ -42,6 +48,13 @@ interface Payloads {
   /** All three copies of a file that is slow to decode. With a share of their own, these hold up no other photo. */
   makeSlowCopies: StoredPhoto;
   makePreview: StoredPhoto;
+  measureOldPhotos: unknown;
+  purgeErased: Erased;
+  /** Looks once more, for what work under way has left since. */
+  confirmErasure: Erased;
+  orderExpiry: unknown;
+  /** One batch, from the start or after the last one's last shipment. */
+  expireShipments: { orgId: string; after?: { closedAt: string; id: string } };
   freeAbandonedJobs: unknown;
   tidyUp: unknown;
 }
@@ -68,12 +81,17 @@ const PRIORITIES: Record<JobName, number> = {
   freeAbandonedJobs: 0,
   judgeDrafts: 0,
   removeFiles: 1,
+  purgeErased: 1,
   reportSubmission: 2,
   renewReport: 2,
   makeCopies: 3,
   makeSlowCopies: 3,
   tidyUp: 3,
+  confirmErasure: 3,
+  orderExpiry: 3,
+  expireShipments: 3,
   makePreview: 4,
+  measureOldPhotos: 4,
 };
 
 /**
@@ -86,6 +104,8 @@ export const SHARES: Partial<Record<JobName, number>> = {
   makePreview: 1,
   reportSubmission: 3,
   renewReport: 1,
+  purgeErased: 2,
+  confirmErasure: 1,
 };
 
 /** These run in the language of the request that ordered them, and all others in English. */
@@ -144,4 +164,33 @@ export async function isRunning<Name extends JobName>(
   const { rows } = await sql`select id from graphile_worker.jobs
     where key = ${keyOf(name, payload)} and locked_at is not null`.execute(db);
   return rows.length > 0;
+}
+
+/** These must run although their shipment has been erased. */
+const OUTLIVE_ERASURE: JobName[] = [
+  'removeFiles',
+  'purgeErased',
+  'confirmErasure',
+  'expireShipments',
+];
+
+/**
+ * Drops the waiting jobs that name one of these ids, and the mails of links that no longer exist. They would do nothing,
+ * but a failed one keeps its error, which can quote an e-mail address. Only the queue's own table shows payloads.
+ */
+export async function dropJobsAbout(
+  db: QueryExecutorProvider,
+  orgId: string,
+  ids: readonly string[],
+): Promise<void> {
+  await sql`select from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs join graphile_worker._private_jobs using (id)
+    where case
+      when task_identifier = any(${OUTLIVE_ERASURE}) or payload ->> 'orgId' is distinct from ${orgId} then false
+      when task_identifier = 'mailLink' then not exists (
+        select from links where links.org_id = ${orgId} and links.id = (payload ->> 'linkId')::uuid
+      )
+      else ids_in(payload::text) && ${ids}::uuid[]
+    end
+  ))`.execute(db);
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { NOW, secondsFromNow } from '../db/rows';
 import { eraseUnlinkedPdfs } from '../features/links/pdf-queries';
+import { mergeStorageChanges, orderMeasuring } from '../features/photos/sizes';
 import type { FileStore } from '../files/file-store';
 import { settleNewFiles } from '../files/new-files';
 import { MINUTE } from '../utils/seconds';
@@ -45,6 +46,8 @@ export function upkeepJobs(
         .execute();
       await eraseUnlinkedPdfs(db);
       await settleNewFiles(db);
+      await mergeStorageChanges(db);
+      await orderMeasuring(db);
       await files.sweep();
     },
   };

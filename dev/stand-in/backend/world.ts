@@ -32,6 +32,8 @@ export interface Records {
   reports: Table<StoredReport>;
   /** Who last changed each field, by the record's id and the field's name. */
   authors: Map<string, Record<string, string>>;
+  /** The shipments that have ever been submitted. */
+  submittedIds: Set<string>;
 }
 
 /** With what its upload was told, so that a repeat is told the same. */
@@ -75,6 +77,7 @@ export function foundOrganisation(
       recordLocation: false,
       photoSize: 'standard',
       customerTemplateId: null,
+      keepYears: null,
       logoId: null,
       createdAt: new Date().toISOString(),
     },
@@ -86,6 +89,7 @@ export function foundOrganisation(
     templates: new Table(clock),
     reports: new Table(clock),
     authors: new Map(),
+    submittedIds: new Set(),
   };
   READY_MADE_MASTERS.stuffing.steps().forEach(({ name, items }, order) =>
     records.steps.put({

@@ -30,9 +30,16 @@ const shownPhoto = weakMapMemoize(
     user: User,
     steps: readonly Step[],
     status: Shipment['status'],
+    hold: Shipment['hold'],
     before: LocalPhoto | undefined,
     entry: Entry,
-  ) => operationOf(entry).showPhoto?.(entry, before, { user, steps, status }),
+  ) =>
+    operationOf(entry).showPhoto?.(entry, before, {
+      user,
+      steps,
+      status,
+      hold,
+    }),
 );
 
 /** What one entry does to the tags of one shipment, whatever becomes of them afterwards. */
@@ -112,7 +119,8 @@ const selectPlayed = createSelector(
         subjectsOf(entry).find(id => photos.has(id)) ?? '',
       );
       const status = statusOf(entry.shipmentId);
-      play(entry, before, shownPhoto(user, steps, status, before, entry));
+      const hold = shipments[entry.shipmentId]?.hold ?? null;
+      play(entry, before, shownPhoto(user, steps, status, hold, before, entry));
     }
     return { photos, tagChanges };
   },

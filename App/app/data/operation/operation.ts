@@ -36,7 +36,10 @@ export interface Operation<Own extends Change = Change, Input = never> {
   showPhoto?(
     entry: Entry<Own>,
     before: LocalPhoto | undefined,
-    scene: { user: User; steps: readonly Step[]; status: Shipment['status'] },
+    scene: { user: User; steps: readonly Step[] } & Pick<
+      Shipment,
+      'status' | 'hold'
+    >,
   ): LocalPhoto | undefined;
   showShipment?(
     entry: Entry<Own>,

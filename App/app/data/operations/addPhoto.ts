@@ -88,13 +88,13 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
   sets: () => ({}),
 
   showsWhenRefused: true,
-  showPhoto(upload, before, { user, status }) {
+  showPhoto(upload, before, { user, status, hold }) {
     if (before?.id === upload.photoId) return before;
     const photo = waitingPhoto(upload, status !== 'draft');
     const taker = { id: upload.takenBy, role: user.role };
     return before &&
       !upload.refusal &&
-      !retakeObstacle(taker, before, upload, { status })
+      !retakeObstacle(taker, before, upload, { status, hold })
       ? { ...photo, ...inheritedFrom(before, photo.id) }
       : photo;
   },

@@ -1,6 +1,7 @@
 import { v7 as newId } from 'uuid';
 
 import {
+  holdRefusal,
   i18n,
   isRetryable,
   photoRefusal,
@@ -65,8 +66,10 @@ function refuseAsTheServerWould(
   view: View,
 ): void {
   const source = view.shipments.get(photo.shipmentId);
-  if (source && photo.uploadState === 'uploaded')
+  if (source && photo.uploadState === 'uploaded') {
     refuseIf(photoRefusal(view.user, 'move', photo, source));
+    if (target !== source) refuseIf(holdRefusal(source));
+  }
   if (target === source) return;
   refuseIf(roomRefusal(target));
   refuseIf(signedMoveRefusal(photo.tags, dropsSignatures));

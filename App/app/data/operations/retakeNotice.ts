@@ -37,6 +37,10 @@ const REASONS: Record<RetakeObstacle, Words> = {
     i18n.t(
       'You may no longer delete the old photo. It stays with its tags, and yours was added as well.',
     ),
+  held: () =>
+    i18n.t(
+      'The shipment had been put on hold meanwhile. The old photo stays with its tags, and yours was added as well.',
+    ),
 };
 
 interface RetakeNotice extends Change {

@@ -59,6 +59,12 @@ const READERS: Readers = {
   fileShipments: ({ items }) => ({ shipments: items }),
   reopenShipment: ofShipment,
   deleteShipment: ofDeleted('shipment'),
+  eraseShipment: ({ shipmentId: id }) => ({
+    deleted: [{ kind: 'shipment', id }],
+    erased: [id],
+  }),
+  holdShipment: ofShipment,
+  liftHold: ofShipment,
   uploadPhoto: ofChanged,
   getPhoto: photo => ({ photos: [photo] }),
   updateTags: ofChanged,

@@ -31,7 +31,7 @@ const SLOW_PULL_MS = 10_000;
 const CURSOR_REFUSALS: ProblemCode[] = ['cursor_expired', 'invalid'];
 
 /** Raise this when the app keeps a new table or field that the feed may already have passed. */
-const RECORDS_VERSION = 2;
+const RECORDS_VERSION = 3;
 
 /** All that decides what a load brings. Once it differs, the device loads afresh. */
 function loadKeyOf(user: User | null): string {

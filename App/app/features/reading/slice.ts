@@ -39,10 +39,16 @@ export const wrongBoxesSlice = createSlice({
       );
       if (!isKnown) state.boxes = [...state.boxes, box].slice(-BOXES_KEPT);
     },
+    /** Forgets those of every other shipment. */
+    wrongBoxesKeptFor(state, { payload: ids }: PayloadAction<string[]>) {
+      if (state.boxes.some(box => !ids.includes(box.shipmentId)))
+        state.boxes = state.boxes.filter(box => ids.includes(box.shipmentId));
+    },
     wrongBoxAnswered({ boxes }, { payload: box }: PayloadAction<WrongBox>) {
       for (const seen of boxes) seen.answered ||= isSameMistake(seen, box);
     },
   },
 });
 
-export const { wrongBoxSeen, wrongBoxAnswered } = wrongBoxesSlice.actions;
+export const { wrongBoxSeen, wrongBoxesKeptFor, wrongBoxAnswered } =
+  wrongBoxesSlice.actions;

@@ -259,6 +259,17 @@ export const SETTINGS_SCREENS = {
         ).SiteEditorScreen,
     ),
   },
+  Keeping: {
+    path: 'settings/keeping',
+    title: 'Keeping data',
+    audience: 'admin',
+    parent: 'Settings',
+    component: lazyScreen(
+      async () =>
+        (await import('@app/features/settings/screens/KeepingScreen'))
+          .KeepingScreen,
+    ),
+  },
   DeletedShipments: {
     path: 'settings/deleted-shipments',
     title: 'Deleted shipments',

@@ -91,7 +91,7 @@ async function turnPage(
 
 type Records = Omit<
   FeedPage['content'],
-  'deleted' | 'withdrawn' | 'nextCursor' | 'hasMore'
+  'deleted' | 'withdrawn' | 'erased' | 'nextCursor' | 'hasMore'
 >;
 
 function idsOf(kind: ChangeKind, named: readonly Named[]): string[] {
@@ -145,7 +145,7 @@ async function readCustomersFeed(
   // All of them, since whether something was deleted or went to a neighbour is not the customer's to know.
   const withdrawn = deleted.map(({ id }) => id);
   return {
-    content: { ...records, deleted, withdrawn, ...place },
+    content: { ...records, deleted, withdrawn, erased: [], ...place },
     hasNews: changes.length > 0,
   };
 }
@@ -163,9 +163,14 @@ export async function readFeed(
   const { changes, ...place } = await turnPage(log, question, epoch);
   const present = changes.filter(change => !change.deleted);
   const records = await loadRecords(reader, present);
-  const deleted = changes.flatMap(deletionOf);
+  const erased = idsOf('erasure', changes);
+  // An erased shipment's own deletion may be on another page.
+  const deleted = [
+    ...changes.filter(({ id }) => !erased.includes(id)).flatMap(deletionOf),
+    ...erased.map(id => ({ kind: 'shipment', id }) as const),
+  ];
   return {
-    content: { ...records, deleted, withdrawn: [], ...place },
+    content: { ...records, deleted, withdrawn: [], erased, ...place },
     hasNews: changes.length > 0,
   };
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import {
   BRAND,
+  ERASURE_ACTIONS,
   type HistoryAction,
   type HistoryEntry,
   historyEntrySchema,
@@ -24,6 +25,8 @@ type StoredEntry = HistoryEntry &
 
 const COLUMNS = historyEntrySchema.keyof().options;
 const ENTRIES_AT_ONCE = 500;
+
+const ENDINGS: HistoryAction[] = ['shipment_deleted', ...ERASURE_ACTIONS];
 
 export const ARRIVALS: HistoryAction[] = [
   'photo_added',
@@ -79,9 +82,27 @@ export function listDeletions(
   { q = '', ...request }: ParsedInput<'listDeletedShipments'>,
 ): Promise<Page<HistoryEntry>> {
   const query = selectEntries(db)
-    .where('action', '=', sql.lit('shipment_deleted'))
+    .where(
+      'action',
+      'in',
+      ENDINGS.map(action => sql.lit(action)),
+    )
+    // An erasure blanks this on an earlier deletion, so a shipment is listed once.
     .where(contains('searchText', toSearchQuery(q)));
   return readEntries(query, user, request);
+}
+
+/** The entry of its erasure, or else of its deletion. */
+export async function findEnding(
+  { db, user }: MemberContext,
+  shipmentId: string,
+): Promise<HistoryEntry | undefined> {
+  const row = await selectEntries(db)
+    .where('shipmentId', '=', shipmentId)
+    .where('action', 'in', ENDINGS)
+    .where('searchText', 'is not', null)
+    .executeTakeFirst();
+  return row && shownTo(user, row);
 }
 
 /** A shipment's entries from its first to the given one. It holds no connection while its reader dawdles. */

@@ -26,3 +26,14 @@ export function updateOrganisation(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** Call it before `keepYears` is saved. When each choice was made decides when it applies. */
+export async function noteKeepingChoice(
+  db: OrgDatabase,
+  years: number | null,
+  chosenBy: string,
+): Promise<void> {
+  const { keepYears } = await lockOrganisation(db);
+  if (years !== keepYears)
+    await db.insertInto('keepingChoices').values({ years, chosenBy }).execute();
+}

@@ -1,9 +1,17 @@
 import type { Handlers } from '../../http/handler';
-import { currentOrganisation, updateOrganisation } from './queries';
+import {
+  currentOrganisation,
+  noteKeepingChoice,
+  updateOrganisation,
+} from './queries';
 
 export const organisationRoutes: Handlers<
   'getOrganisation' | 'updateOrganisation'
 > = {
   getOrganisation: ({ db }) => currentOrganisation(db),
-  updateOrganisation: ({ db, input }) => updateOrganisation(db, input),
+  async updateOrganisation({ db, user, input }) {
+    if (input.keepYears !== undefined)
+      await noteKeepingChoice(db, input.keepYears, user.id);
+    return updateOrganisation(db, input);
+  },
 };

@@ -3,6 +3,7 @@ import type { FileStore } from '../../files/file-store';
 import { makeCopies } from '../../images/stored-photos';
 import { yieldToRequests } from '../../jobs/ease-off';
 import { addJob, type JobHandlers } from '../../jobs/jobs';
+import { measureOldPhotos, measurePhoto } from './sizes';
 
 /** A preview that finds no quiet moment in this time frees its worker, and comes back later. */
 const PATIENCE_MS = 2000;
@@ -11,7 +12,9 @@ const COME_BACK_SECONDS = 10;
 export function photoJobs(
   db: Database,
   files: FileStore,
-): JobHandlers<'makeCopies' | 'makeSlowCopies' | 'makePreview'> {
+): JobHandlers<
+  'makeCopies' | 'makeSlowCopies' | 'makePreview' | 'measureOldPhotos'
+> {
   return {
     async makeCopies({ storagePath }) {
       // A job from an earlier release names no organisation, but every key begins with it.
@@ -24,8 +27,16 @@ export function photoJobs(
       await addJob(db, 'makePreview', { orgId, storagePath });
     },
 
-    makeSlowCopies: ({ orgId, storagePath }) =>
-      makeCopies(files, storagePath, 'all', { orgId, urgency: 'background' }),
+    async makeSlowCopies(photo) {
+      const { orgId, storagePath } = photo;
+      await makeCopies(files, storagePath, 'all', {
+        orgId,
+        urgency: 'background',
+      });
+      await measurePhoto(db, files, photo);
+    },
+
+    measureOldPhotos: () => measureOldPhotos(db, files),
 
     async makePreview(photo) {
       const { orgId, storagePath } = photo;
@@ -36,6 +47,7 @@ export function photoJobs(
           urgency: 'spare',
           signal,
         });
+        await measurePhoto(db, files, photo);
       } catch (error) {
         if (error !== signal.reason) throw error;
         await addJob(db, 'makePreview', photo, {

@@ -2,6 +2,7 @@ import {
   crossedByDeletion,
   crossedFields,
   everyItemOf,
+  holdRefusal,
   photoRefusal,
   refuseIf,
   type Reply,
@@ -43,6 +44,7 @@ export async function movePhoto(
   const placed = { ...photo, shipmentId, stepId, tags };
   const steps = await holdStepsFor(db, placed);
   if (!stays) {
+    refuseIf(holdRefusal(source));
     refuseIf(signedMoveRefusal(photo.tags, dropsSignatures));
     const arriving = { ...placed, tags: [] };
     const items = steps.flatMap(everyItemOf);

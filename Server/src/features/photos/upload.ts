@@ -7,10 +7,11 @@ import {
 } from '@stowshot/data';
 
 import type { FileStore } from '../../files/file-store';
-import { noteNewFile } from '../../files/new-files';
+import { dropNewFile, noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
 import { withinShare } from '../../http/transactions';
 import { inspectImage } from '../../images/inspect';
+import { photoKeyStart } from '../../images/stored-photos';
 import { zoneAt } from '../directory/zones';
 import { currentOrganisation } from '../organisations/queries';
 import { requireDoer } from '../shared-devices/doer';
@@ -22,6 +23,7 @@ import {
   recordUpload,
   type StoredImage,
 } from './record-upload';
+import { addPhotoSize } from './sizes';
 
 type Upload = Context<'uploadPhoto'>;
 
@@ -54,7 +56,7 @@ export async function uploadPhoto(
   const user = { ...author, doneAt: upload.user.doneAt };
   // Each attempt has a file of its own, so one that fails can never remove what its twin stored.
   const attempt = randomUUID().slice(0, 8);
-  const storagePath = `${user.orgId}/photos/${id.slice(-2)}/${id}.${attempt}${extension}`;
+  const storagePath = photoKeyStart(user.orgId, id) + attempt + extension;
   const stored: StoredImage = {
     id,
     sha256,
@@ -63,18 +65,21 @@ export async function uploadPhoto(
     ...(await readCircumstances(upload, exif)),
   };
 
-  await image.keep(storagePath, noteNewFile(db, id, storagePath));
+  const file = { id, shipmentId: input.shipmentId, key: storagePath };
+  await image.keep(storagePath, noteNewFile(db, file));
   // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
   let inUse = false;
   try {
     return await withinShare(user.orgId, () =>
       db.transaction().execute(async trx => {
         const receipt = await recordUpload({ db: trx, user }, input, stored);
-        inUse = receipt.storagePath === storagePath;
+        const isNew = receipt.storagePath === storagePath;
+        if (isNew) await addPhotoSize(trx, id, image.sizeBytes);
+        inUse = isNew;
         return receipt;
       }),
     );
   } finally {
-    if (!inUse) await files.remove([storagePath]);
+    if (!inUse) await dropNewFile(db, files, file);
   }
 }

@@ -4,11 +4,11 @@ import type { ReportRun, Shipment } from '@stowshot/data';
 import type { ReportContent } from '@stowshot/report-pdf';
 
 import type { OrgDatabase } from '../../db/scope';
-import { noteNewFile } from '../../files/new-files';
+import { dropNewFile, noteNewFile } from '../../files/new-files';
 import { recordedFiles } from '../../files/recorded-files';
 import type { Turn } from '../../jobs/turns';
 import type { Services } from '../../services';
-import { lockShipment } from '../shipments/queries';
+import { lockShipment, requireShipment } from '../shipments/queries';
 
 export type Printing = Pick<Services, 'files' | 'printer'>;
 export type PrintingTurn = Printing & { turn: Turn };
@@ -29,15 +29,19 @@ export async function storePdf(
   const generatedAt = new Date().toISOString();
   // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
   const pdfPath = `${orgId}/reports/${randomUUID()}.pdf`;
-  await noteNewFile(db, id, pdfPath);
-  const { file, pageCount } = await printer.print(
-    { ...content, generatedAt },
-    turn,
-  );
-  await file.keep(pdfPath).finally(() => file.discard());
-
-  const { sizeBytes } = file;
+  const note = { id, shipmentId, key: pdfPath };
+  await noteNewFile(db, note);
   try {
+    const { file, pageCount } = await printer.print(
+      { ...content, generatedAt },
+      turn,
+    );
+    // A shipment that was erased during the print must not get a file that the store may refuse to delete.
+    await file
+      .keep(pdfPath, requireShipment(db, shipmentId))
+      .finally(() => file.discard());
+
+    const { sizeBytes } = file;
     await db.transaction().execute(async trx => {
       const pdf = {
         id,
@@ -56,6 +60,6 @@ export async function storePdf(
       .select('id')
       .where(eb => eb.and({ id, key: pdfPath }))
       .executeTakeFirst();
-    if (!recorded) await files.remove([pdfPath]);
+    if (!recorded) await dropNewFile(db, files, note);
   }
 }

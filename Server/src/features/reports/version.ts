@@ -46,6 +46,7 @@ const ofShipment = ({
   customerId,
   siteId,
   dueAt,
+  hold,
   jobNo,
   ...printed
 }: Shipment): object => printed;

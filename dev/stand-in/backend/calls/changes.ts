@@ -43,6 +43,7 @@ export const changeCalls: Handlers = {
         ...deleted('template'),
       ],
       withdrawn: [],
+      erased: [],
       nextCursor: `${world.epoch}:${world.clock.ticks}`,
       hasMore: false,
       // Polling costs nothing within one page.

@@ -138,6 +138,11 @@ export const shipmentCalls: Handlers = {
     });
   },
 
+  getStakes: ({ id }, { shipments, submittedIds }) => ({
+    wasSubmitted: submittedIds.has(id),
+    photoCount: shipments.get(id).photoCount,
+    liveLinkCount: 0,
+  }),
   deleteShipment({ id }, context) {
     context.shipments.remove(shipmentFor(context, 'delete', id).id);
     for (const table of [context.photos, context.reports])
@@ -151,6 +156,7 @@ export const shipmentCalls: Handlers = {
       throw new ProblemError('photos_due');
     const steps = currentSteps(context.steps.all(), shipment.masterId);
     refuseIf(submitRefusal(steps, shipment));
+    context.submittedIds.add(id);
     return revise(context, shipment, {
       status: 'submitted',
       stepSnapshotId: context.snapshots.put({ id: crypto.randomUUID(), steps })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { dayInZone, type HistoryEntry, zoneLabel } from '@stowshot/data';
+import { dayInZone, type HistoryEntry, i18n, zoneLabel } from '@stowshot/data';
 
 import { FetchState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
@@ -8,18 +8,18 @@ import { MoreRow } from '@app/components/Row';
 import { type ServerList, useOutage, useShipmentClock } from '@app/data';
 import { dayHeading } from '@app/utils/days';
 
-interface HistoryListProps {
-  list: ServerList<HistoryEntry>;
+interface HistoryListProps<Entry> {
+  list: ServerList<Entry>;
   /** A HistoryRow, with its key. */
-  renderRow: (entry: HistoryEntry) => ReactElement;
+  renderRow: (entry: Entry) => ReactElement;
   empty: ReactElement;
 }
 
-function byDay(
-  entries: readonly HistoryEntry[],
+function byDay<Entry extends HistoryEntry>(
+  entries: readonly Entry[],
   timeZone: string,
-): [day: string, HistoryEntry[]][] {
-  const days: [string, HistoryEntry[]][] = [];
+): [day: string, Entry[]][] {
+  const days: [string, Entry[]][] = [];
   for (const entry of entries) {
     const day = dayInZone(entry.at, timeZone);
     const last = days.at(-1);
@@ -30,11 +30,11 @@ function byDay(
 }
 
 /** History entries under their days, newest first. */
-export function HistoryList({
+export function HistoryList<Entry extends HistoryEntry>({
   list,
   renderRow,
   empty,
-}: HistoryListProps): ReactElement {
+}: HistoryListProps<Entry>): ReactElement {
   const { timeZone, today } = useShipmentClock(list.items[0]?.shipmentId);
   const outage = useOutage();
   const days = byDay(list.items, timeZone);
@@ -50,7 +50,10 @@ export function HistoryList({
       </FetchState>
     );
 
-  const note = `Changes are listed by when they reached the server (${zoneLabel(timeZone)}). Entries cannot be edited or removed.`;
+  const note = i18n.t(
+    'Changes are listed by when they reached the server ({zone}). Entries cannot be edited or removed. Only an erasure takes their values.',
+    { zone: zoneLabel(timeZone) },
+  );
   return (
     <>
       {days.map(([day, entries], index) => (

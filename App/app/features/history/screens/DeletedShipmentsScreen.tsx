@@ -1,17 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
-import { LIMITS } from '@stowshot/data';
+import { type HistoryEntry, LIMITS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 import { useServerList } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
+import { EraseSheet } from '@app/features/shipments/components/EraseSheet';
 import { useSettled } from '@app/hooks/useSettled';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import type { ScreenProps } from '@app/navigation/routes';
 
+import { EndingRow } from '../components/EndingRow';
 import { HistoryList } from '../components/HistoryList';
-import { HistoryRow } from '../components/HistoryRow';
 
 const NONE = {
   icon: 'trash-can-outline',
@@ -32,6 +33,7 @@ export function DeletedShipmentsScreen({
   const q = useSettled(typed);
   const list = useServerList('listDeletedShipments', { q });
   const onDesk = useWidthClass() === 'desk';
+  const [erasing, setErasing] = useState<HistoryEntry>();
 
   return (
     <SettingsPage screen="DeletedShipments">
@@ -50,10 +52,11 @@ export function DeletedShipmentsScreen({
         <HistoryList
           list={list}
           renderRow={entry => (
-            <HistoryRow
+            <EndingRow
               key={entry.id}
               entry={entry}
-              onPress={() =>
+              onErase={() => setErasing(entry)}
+              onOpen={() =>
                 navigation.navigate('ShipmentHistory', {
                   shipmentId: entry.shipmentId,
                 })
@@ -63,6 +66,13 @@ export function DeletedShipmentsScreen({
           empty={<EmptyState {...(q ? NO_MATCH : NONE)} />}
         />
       </Screen>
+      {erasing && (
+        <EraseSheet
+          shipmentId={erasing.shipmentId}
+          reference={erasing.subject ?? ''}
+          onClose={() => setErasing(undefined)}
+        />
+      )}
     </SettingsPage>
   );
 }

@@ -1,20 +1,38 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeDeed, type HistoryEntry } from '@stowshot/data';
+import {
+  describeDeed,
+  type HistoryEntry,
+  i18n,
+  isErasure,
+} from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { EmptyState } from '@app/components/EmptyState';
 import { PhotoTile } from '@app/components/PhotoTile';
 import { Screen } from '@app/components/Screen';
-import { useIsCustomersViewer, useServerList, useShipment } from '@app/data';
+import {
+  useIsCustomersViewer,
+  useServerData,
+  useServerList,
+  useShipment,
+} from '@app/data';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { MissingShipment } from '@app/features/shipments/components/MissingShipment';
+import { describeFilesLeft } from '@app/features/shipments/removalWording';
 import type { ScreenProps } from '@app/navigation/routes';
 import { size } from '@app/theme';
 
 import { HistoryList } from '../components/HistoryList';
 import { HistoryRow } from '../components/HistoryRow';
+
+function titleOfEnding(ending: HistoryEntry): string {
+  const reference = ending.subject ?? '';
+  return isErasure(ending)
+    ? i18n.t('{reference}, erased', { reference })
+    : i18n.t('{reference}, deleted', { reference });
+}
 
 export function ShipmentHistoryScreen(
   props: ScreenProps<'ShipmentHistory'>,
@@ -38,8 +56,14 @@ function ShipmentHistory({
   const { shipmentId } = route.params;
   const list = useServerList('listHistory', { id: shipmentId });
   const deletion = list.items.find(
-    ({ action }) => action === 'shipment_deleted',
+    entry => entry.action === 'shipment_deleted' || isErasure(entry),
   );
+  const isErased = !!deletion && isErasure(deletion);
+  const erasure = useServerData(
+    'getErasure',
+    isErased ? { id: shipmentId } : null,
+  );
+  const filesLeft = describeFilesLeft(erasure.data?.files ?? null);
   // A list kept from an earlier visit may not have the deletion yet.
   const [isFresh, setIsFresh] = useState(false);
   const { shipment, photos, ...lookup } = useShipment(shipmentId, {
@@ -70,10 +94,11 @@ function ShipmentHistory({
   return (
     <Screen
       title="History"
-      subtitle={deletion ? `${deletion.subject}, deleted` : shipment?.reference}
+      subtitle={deletion ? titleOfEnding(deletion) : shipment?.reference}
       textOnly
-      onRefresh={refresh}
+      onRefresh={() => erasure.refresh().then(refresh)}
     >
+      {filesLeft && <Banner inset {...filesLeft} />}
       {shipment?.waiting && (
         <Banner
           inset

@@ -31,6 +31,7 @@ import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
 import { DeviceGroup } from '@app/features/whoIsWorking/components/DeviceGroup';
 import { WorkerBar } from '@app/features/whoIsWorking/components/WorkerBar';
 
+import { describeYears } from '../describeKeeping';
 import { SignOutRow } from './SignOutRow';
 
 export type SettingsPageName =
@@ -46,6 +47,7 @@ export type SettingsPageName =
   | 'OtherSystems'
   | 'Customers'
   | 'Sites'
+  | 'Keeping'
   | 'DeletedShipments';
 
 export function SettingsList({
@@ -194,6 +196,12 @@ export function SettingsList({
             leading={<IconTile name="power-plug-outline" />}
             label={i18n.t('Other systems')}
             {...linkTo('OtherSystems')}
+          />
+          <Row
+            leading={<IconTile name="database-outline" />}
+            label={i18n.t('Keeping data')}
+            value={organisation ? describeYears(organisation.keepYears) : ''}
+            {...linkTo('Keeping')}
           />
           <Row
             leading={<IconTile name="trash-can-outline" />}

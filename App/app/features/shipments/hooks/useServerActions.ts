@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { countOf, type Shipment } from '@stowshot/data';
+import { countOf, i18n, type Shipment } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -11,7 +11,7 @@ import { CLOSING_QUESTION } from '../closingQuestion';
 const ACTIONS = {
   close: {
     call: 'closeShipment',
-    done: 'Shipment closed',
+    done: () => i18n.t('Shipment closed'),
     question: ({ reference }: Shipment) => ({
       title: `Close ${reference}?`,
       ...CLOSING_QUESTION,
@@ -19,17 +19,33 @@ const ACTIONS = {
   },
   reopen: {
     call: 'reopenShipment',
-    done: 'Shipment reopened as a draft',
+    done: () => i18n.t('Shipment reopened as a draft'),
     question: null,
   },
   delete: {
     call: 'deleteShipment',
-    done: 'Shipment deleted',
+    done: () => i18n.t('Shipment deleted'),
     question: ({ reference, photoCount }: Shipment) => ({
       title: `Delete ${reference}?`,
       message: `The shipment${photoCount > 0 ? `, its ${countOf(photoCount, 'photo')} and all tags and reports` : ''} will be deleted for everyone. This cannot be undone.`,
       confirmLabel: 'Delete',
       destructive: true,
+    }),
+  },
+  hold: {
+    call: 'holdShipment',
+    done: () => i18n.t('Shipment put on hold'),
+    question: null,
+  },
+  liftHold: {
+    call: 'liftHold',
+    done: () => i18n.t('Hold lifted'),
+    question: ({ reference }: Shipment) => ({
+      title: i18n.t('Lift the hold on {reference}?', { reference }),
+      message: i18n.t(
+        'It and its photos can then be removed again. If its keeping time has ended, it will be erased within a day.',
+      ),
+      confirmLabel: i18n.t('Lift the hold'),
     }),
   },
 } as const;
@@ -38,29 +54,33 @@ type ActionName = keyof typeof ACTIONS;
 
 export interface ServerActions {
   running: ActionName | null;
+  /** If the server is not, a notice says so. */
+  isReachable: () => boolean;
   /** Resolves to whether it was done. */
   run: (name: ActionName) => Promise<boolean>;
 }
 
-/** Close, reopen and delete: what cannot wait in the outbox, and so needs a connection. */
+/** Close, reopen, hold and delete: what cannot wait in the outbox, and so needs a connection. */
 export function useServerActions(shipment: Shipment): ServerActions {
   const backend = useBackend();
   const confirm = useConfirm();
   const outage = useOutage();
   const [running, setRunning] = useState<ActionName | null>(null);
 
+  function isReachable(): boolean {
+    if (outage) notify(`${outage.title}. Nothing was changed.`, 'waiting');
+    return !outage;
+  }
+
   async function run(name: ActionName): Promise<boolean> {
     const { call, done, question } = ACTIONS[name];
-    if (outage) {
-      notify(`${outage.title}. Nothing was changed.`, 'waiting');
-      return false;
-    }
+    if (!isReachable()) return false;
     if (question && !(await confirm(question(shipment)))) return false;
 
     setRunning(name);
     try {
       await backend.call(call, { id: shipment.id });
-      notify(done);
+      notify(done());
       return true;
     } catch (error) {
       notifyOfError(error);
@@ -69,5 +89,5 @@ export function useServerActions(shipment: Shipment): ServerActions {
       setRunning(null);
     }
   }
-  return { running, run };
+  return { running, isReachable, run };
 }

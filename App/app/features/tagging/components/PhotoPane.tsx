@@ -84,26 +84,30 @@ export function PhotoPane({
           <UploadBadge key={photo.id} photoId={photo.id} />
         </View>
       </View>
-      {user && !photoRefusal(user, 'delete', photo, shipment) && (
+      {user && !photoRefusal(user, 'move', photo, shipment) && (
         <View style={styles.actions}>
-          <Button
-            kind="plain"
-            icon="camera-retake-outline"
-            label={i18n.t('Retake')}
-            onPress={onRetake}
-          />
+          {!shipment.hold && (
+            <Button
+              kind="plain"
+              icon="camera-retake-outline"
+              label={i18n.t('Retake')}
+              onPress={onRetake}
+            />
+          )}
           <Button
             kind="plain"
             icon="folder-move-outline"
             label={i18n.t('Move')}
             onPress={onMove}
           />
-          <Button
-            kind="plainDestructive"
-            icon="trash-can-outline"
-            label={i18n.t('Delete')}
-            onPress={onDelete}
-          />
+          {!shipment.hold && (
+            <Button
+              kind="plainDestructive"
+              icon="trash-can-outline"
+              label={i18n.t('Delete')}
+              onPress={onDelete}
+            />
+          )}
         </View>
       )}
     </View>

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { notifyOfError } from '@app/components/Notice';
 import { HeaderAction } from '@app/components/Screen';
@@ -16,6 +18,7 @@ import { useStoreDispatch } from '@app/redux';
 import { useEvidenceExport } from '../../hooks/useEvidenceExport';
 import { useMay } from '../../hooks/useMay';
 import { useNextContainer } from '../../hooks/useNextContainer';
+import { useRemoval } from '../../hooks/useRemoval';
 import { useServerActions } from '../../hooks/useServerActions';
 import { DueSheet } from '../DueSheet';
 
@@ -32,6 +35,7 @@ export function MoreActions({
   const hasHistory = !useIsCustomersViewer();
   const may = useMay(shipment);
   const { run } = useServerActions(shipment);
+  const removal = useRemoval(shipment, onDeleted);
   const exportEvidence = useEvidenceExport(shipment.id);
   const nextContainer = useNextContainer(shipment);
   const dispatch = useStoreDispatch();
@@ -80,12 +84,31 @@ export function MoreActions({
         : contents,
       onPress: exportEvidence,
     },
+    may('hold') &&
+      (shipment.hold
+        ? {
+            icon: 'shield-off-outline',
+            label: i18n.t('Lift the hold'),
+            onPress: () => void run('liftHold'),
+          }
+        : {
+            icon: 'shield-lock-outline',
+            label: i18n.t('Put on hold'),
+            detail: i18n.t('For an open claim: nothing can be removed'),
+            onPress: () => void run('hold'),
+          }),
+    may('erase') && {
+      kind: 'destructive',
+      icon: 'eraser',
+      label: i18n.t('Erase'),
+      detail: i18n.t('With every value in its history'),
+      onPress: () => removal.ask('erase'),
+    },
     may('delete') && {
       kind: 'destructive',
       icon: 'trash-can-outline',
       label: 'Delete',
-      onPress: () =>
-        void run('delete').then(deleted => deleted && onDeleted?.()),
+      onPress: () => removal.ask('delete'),
     },
   ];
 
@@ -102,6 +125,7 @@ export function MoreActions({
         offers={offers}
         onClose={() => setOpen(false)}
       />
+      {removal.sheet}
       {choosingDue && (
         <DueSheet
           dueAt={null}

@@ -19,6 +19,7 @@ import { useMay } from '../../hooks/useMay';
 import { useShowsTable } from '../../hooks/useShowsTable';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MissingShipment } from '../MissingShipment';
+import { HoldBanner } from './HoldBanner';
 import { MoreActions } from './MoreActions';
 import { ShipmentActions } from './ShipmentActions';
 import { ShipmentSummary } from './ShipmentSummary';
@@ -141,6 +142,7 @@ function FoundShipment({
         header={
           <>
             <SyncBanners {...open} />
+            <HoldBanner shipment={shipment} />
             <ShipmentSummary shipment={shipment} wide={wide} />
           </>
         }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { i18n, joinSentences, type Stakes } from '@stowshot/data';
+
+import { notify } from '@app/components/Notice';
+import { useBackend } from '@app/data';
+
+import { describeFilesLeft, describeStakes } from '../removalWording';
+import { RemovalSheet } from './RemovalSheet';
+
+interface EraseSheetProps {
+  shipmentId: string;
+  reference: string;
+  /** Left out for a shipment that has been deleted. */
+  stakes?: Stakes;
+  onErased?: () => void;
+  onClose: () => void;
+}
+
+export function EraseSheet({
+  shipmentId,
+  reference,
+  stakes,
+  onErased,
+  onClose,
+}: EraseSheetProps): ReactElement {
+  const backend = useBackend();
+
+  async function erase(reason: string): Promise<void> {
+    const erasure = await backend.call('eraseShipment', {
+      id: shipmentId,
+      reason,
+    });
+    const left = describeFilesLeft(erasure.files);
+    notify(left?.message ?? i18n.t('Shipment erased'), left?.tone);
+    onErased?.();
+  }
+
+  return (
+    <RemovalSheet
+      title={i18n.t('Erase {reference}?', { reference })}
+      message={joinSentences([
+        stakes && describeStakes(stakes),
+        i18n.t(
+          'Every value in its history will be erased, and devices will drop their copies. Who erased it, when and why stays on record. This cannot be undone.',
+        ),
+      ])}
+      reference={reference}
+      asksReason
+      action={{ icon: 'eraser', label: i18n.t('Erase') }}
+      send={erase}
+      onClose={onClose}
+    />
+  );
+}

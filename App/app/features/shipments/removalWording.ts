@@ -1,0 +1,30 @@
+import { type Erasure, i18n, type Stakes } from '@stowshot/data';
+
+import type { Tone } from '@app/theme';
+
+export function describeStakes({ photoCount, liveLinkCount }: Stakes): string {
+  return i18n.t(
+    '{photoCount, plural, one {# photo} other {# photos}} and {liveLinkCount, plural, one {# live link} other {# live links}} will go, with all tags and reports.',
+    { photoCount, liveLinkCount },
+  );
+}
+
+/** What is still to be said of an erased shipment's files. Null once they are gone. */
+export function describeFilesLeft(
+  files: Erasure['files'] | null,
+): { tone: Tone; message: string } | null {
+  if (files === null || files === 'gone') return null;
+  if (files === 'refused')
+    return {
+      tone: 'wrong',
+      message: i18n.t(
+        'The records are erased, but the file store refuses to delete some photos or reports. Stowshot tries again every day.',
+      ),
+    };
+  return {
+    tone: 'waiting',
+    message: i18n.t(
+      'The records are erased. The photos and reports are still being removed from the file store.',
+    ),
+  };
+}

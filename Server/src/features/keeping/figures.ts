@@ -1,0 +1,62 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Stakes, StorageUse } from '@stowshot/data';
+
+import { NOW } from '../../db/rows';
+import type { OrgDatabase } from '../../db/scope';
+import { requireShipment } from '../shipments/queries';
+
+// The driver gives a bigint as text. A double is exact up to nine petabytes.
+const total = (sum: RawBuilder<unknown>): RawBuilder<number> =>
+  sql`coalesce(${sum}, 0)::float8`;
+
+const growthIn = (days: number): RawBuilder<number> =>
+  total(
+    sql`sum(photo_bytes + report_bytes) filter (where day > (now() at time zone 'UTC')::date - ${days}::integer)`,
+  );
+
+export async function readStorage(db: OrgDatabase): Promise<StorageUse> {
+  const { month, year, ...sums } = await db
+    .selectFrom('storageChanges')
+    .select([
+      total(sql`sum(photos)`).as('photoCount'),
+      total(sql`sum(photo_bytes)`).as('photoBytes'),
+      total(sql`sum(report_bytes)`).as('reportBytes'),
+      total(sql`sum(unmeasured)`).as('unmeasuredCount'),
+      growthIn(30).as('month'),
+      growthIn(365).as('year'),
+    ])
+    .executeTakeFirstOrThrow();
+  const refused = await db
+    .selectFrom('formerFiles')
+    .select(total(sql`count(distinct shipment_id)`).as('refusedCount'))
+    .where('state', '=', sql.lit('refused'))
+    .executeTakeFirstOrThrow();
+  return {
+    ...sums,
+    ...refused,
+    growth: { last30Days: month, last365Days: year },
+  };
+}
+
+export async function readStakes(db: OrgDatabase, id: string): Promise<Stakes> {
+  const { status, photoCount } = await requireShipment(db, id);
+  const submission = await db
+    .selectFrom('history')
+    .select('id')
+    .where('shipmentId', '=', id)
+    .where('action', '=', 'shipment_submitted')
+    .executeTakeFirst();
+  const links = await db
+    .selectFrom('links')
+    .select(total(sql`count(*)`).as('liveLinkCount'))
+    .where('shipmentId', '=', id)
+    .where('revokedAt', 'is', null)
+    .where('expiresAt', '>', NOW)
+    .executeTakeFirstOrThrow();
+  return {
+    wasSubmitted: status !== 'draft' || !!submission,
+    photoCount,
+    ...links,
+  };
+}
