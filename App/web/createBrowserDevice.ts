@@ -49,6 +49,7 @@ export function createBrowserDevice(): Device {
     fixedServerUrl: location.origin,
     spoilCookies() {
       const { tail, path } = SESSION_COOKIES;
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- a cookie
       document.cookie = `${tail}=; path=${path}; max-age=0`;
     },
     askBeforeClosing() {

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { BRAND, PROBLEMS, type User } from '@stowshot/data';
+import { BRAND, i18n, PROBLEMS, type User } from '@stowshot/data';
 
 import { DraftsContext } from '@app/components/Editor';
 import { EmptyState } from '@app/components/EmptyState';
@@ -32,7 +32,8 @@ function stackScreen(
   user: User | null,
   isShared: boolean,
 ): ReactElement | null {
-  const { title, audience, component } = SCREENS[name];
+  const { audience, component } = SCREENS[name];
+  const title = SCREENS[name].title();
   const access = accessOf(user, isShared, audience);
   if (access === 'absent') return null;
   return (
@@ -58,7 +59,7 @@ function Refusal({ title }: { title: string }): ReactElement {
       <EmptyState
         icon="lock-outline"
         title={PROBLEMS.forbidden.message()}
-        message="An admin of your organisation can change your role."
+        message={i18n.t('An admin of your organisation can change your role.')}
       />
     </Screen>
   );

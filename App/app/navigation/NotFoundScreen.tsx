@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
 
@@ -9,13 +11,13 @@ export function NotFoundScreen({
   navigation,
 }: ScreenProps<'NotFound'>): ReactElement {
   return (
-    <Screen title="Page not found">
+    <Screen title={i18n.t('Page not found')}>
       <EmptyState
         icon="magnify"
-        title="There is nothing at this address"
-        message="Check the link, or search for the shipment."
+        title={i18n.t('There is nothing at this address')}
+        message={i18n.t('Check the link, or search for the shipment.')}
         action={{
-          label: 'Go to Shipments',
+          label: i18n.t('Go to Shipments'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Shipments' }),
         }}
       />

@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { i18n } from '@stowshot/data';
+
 import { Mark } from '@app/components/Mark';
 import { noteActivity } from '@app/data';
 import { useDevice } from '@app/device';
@@ -47,7 +49,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
       {onDesk && tabs && (
         <SafeAreaView
           role="navigation"
-          aria-label="Main"
+          aria-label={i18n.t({ id: 'Main [navigation]', message: 'Main' })}
           edges={['top', 'bottom']}
           style={styles.rail}
         >
@@ -56,6 +58,7 @@ export function Shell({ state, children }: ShellProps): ReactElement {
           </View>
           <View style={styles.links}>
             <TabLinks
+              // eslint-disable-next-line lingui/no-unlocalized-strings -- a tab's name
               current={getFocusedRouteNameFromRoute(tabs) ?? 'Shipments'}
               routes={tabs.state?.routes}
             />

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { makeStyles, radius, size, space } from '@app/theme';
@@ -17,7 +19,7 @@ export function SkipLink({ onPress }: { onPress: () => void }): ReactElement {
       style={[styles.link, focused && styles.shown]}
     >
       <Text variant="callout" color="onAccent" strong>
-        Skip to the tabs
+        {i18n.t('Skip to the tabs')}
       </Text>
     </Touchable>
   );

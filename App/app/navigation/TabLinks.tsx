@@ -1,5 +1,11 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { CommonActions, useLinkProps } from '@react-navigation/native';
 
 import { Icon } from '@app/components/Icon';
@@ -53,7 +59,7 @@ function TabLink({
 }: TabLinkProps): ReactElement {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
-  const { path, icon, activeIcon } = TABS[name];
+  const { path, title, icon, activeIcon } = TABS[name];
   const ink = active ? 'accent' : 'muted';
   const link = useLinkProps<StackParams>({
     href: `/${path}`,
@@ -88,10 +94,12 @@ function TabLink({
           <Text
             variant="tiny"
             color={ink}
-            numberOfLines={1}
+            centered
+            // A phone shrinks a long name, which a browser cannot.
+            numberOfLines={Platform.OS === 'web' ? 2 : 1}
             adjustsFontSizeToFit
           >
-            {name}
+            {title()}
           </Text>
         </>
       )}

@@ -12,6 +12,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { useIsSideways } from '@app/hooks/useIsSideways';
 import { useWidthClass } from '@app/hooks/useWidthClass';
 import { useLanguage } from '@app/language';
@@ -45,7 +47,7 @@ export function TabsScreen(): ReactElement {
           <Tabs.Screen
             key={name}
             name={name}
-            options={{ title: name }}
+            options={{ title: TABS[name].title() }}
             component={TABS[name].component as ComponentType<object>}
           />
         ))}
@@ -78,7 +80,7 @@ function TabBar({
   return (
     <View
       role="navigation"
-      aria-label="Main"
+      aria-label={i18n.t({ id: 'Main [navigation]', message: 'Main' })}
       style={[
         styles.bar,
         {

@@ -1,3 +1,5 @@
+import { i18n, type Words } from '@stowshot/data';
+
 import type { IconName } from '@app/components/Icon';
 
 import { type LazyScreen, lazyScreen } from './lazyScreen';
@@ -7,6 +9,7 @@ export type TabName = keyof TabParams;
 
 interface TabEntry<Name extends TabName> {
   path: string;
+  title: Words;
   icon: IconName;
   activeIcon: IconName;
   component: LazyScreen<TabScreenProps<Name>>;
@@ -15,6 +18,7 @@ interface TabEntry<Name extends TabName> {
 export const TABS: { [Name in TabName]: TabEntry<Name> } = {
   Shipments: {
     path: 'shipments',
+    title: () => i18n.t('Shipments'),
     icon: 'truck-outline',
     activeIcon: 'truck',
     component: lazyScreen(
@@ -25,6 +29,11 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
   },
   Repository: {
     path: 'repository',
+    title: () =>
+      i18n.t({
+        id: 'Repository [the tab of all photos]',
+        message: 'Repository',
+      }),
     icon: 'image-multiple-outline',
     activeIcon: 'image-multiple',
     component: lazyScreen(
@@ -35,6 +44,7 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
   },
   Reports: {
     path: 'reports',
+    title: () => i18n.t('Reports'),
     icon: 'file-document-outline',
     activeIcon: 'file-document',
     component: lazyScreen(
@@ -45,6 +55,7 @@ export const TABS: { [Name in TabName]: TabEntry<Name> } = {
   },
   Settings: {
     path: 'settings',
+    title: () => i18n.t('Settings'),
     icon: 'cog-outline',
     activeIcon: 'cog',
     component: lazyScreen(

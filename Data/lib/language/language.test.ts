@@ -2,7 +2,7 @@ import { afterEach, beforeAll, expect, test } from 'vitest';
 
 import { formatDay, formatInZone } from '../time';
 import { i18n, inEnglish, takeLanguageFrom } from './i18n';
-import { asSentence, joinSentences, joinWithAnd } from './joining';
+import { asSentence, joinSentences, joinWithAnd, joinWithStops } from './joining';
 import { matchLanguage } from './languages';
 import { loadLanguage } from './load-language';
 
@@ -94,8 +94,9 @@ test('lists and sentences are joined as the language joins them', () => {
   const joined = () => [
     ...[[], ['A'], ['A', 'B'], ['A', 'B', 'C']].map(joinWithAnd),
     joinSentences([asSentence('A'), false, '', asSentence('B')]),
+    joinWithStops(['A', undefined, 'B']),
   ];
-  expect(joined()).toEqual(['', 'A', 'A and B', 'A, B and C', 'A. B.']);
+  expect(joined()).toEqual(['', 'A', 'A and B', 'A, B and C', 'A. B.', 'A. B']);
   speak('zh');
-  expect(joined()).toEqual(['', 'A', 'A和B', 'A、B和C', 'A。B。']);
+  expect(joined()).toEqual(['', 'A', 'A和B', 'A、B和C', 'A。B。', 'A。B']);
 });

@@ -32,6 +32,7 @@ interface Move {
 function movesFrom(index: number, count: number): Move[] {
   const up: Move[] = [
     {
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- a key's name
       name: 'Home',
       label: i18n.t('To the top'),
       icon: 'arrow-collapse-up',
@@ -52,6 +53,7 @@ function movesFrom(index: number, count: number): Move[] {
       to: index + 1,
     },
     {
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- a key's name
       name: 'End',
       label: i18n.t('To the end'),
       icon: 'arrow-collapse-down',

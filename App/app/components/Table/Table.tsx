@@ -19,6 +19,7 @@ import { type RowActions, useRowCursor } from './useRowCursor';
 
 const ROW = size.tableRow;
 const HEAD_STAYS = [0];
+const KEYS_OF_A_BUTTON = [' ', 'Enter'];
 
 interface TableProps<Row, Key extends string>
   extends
@@ -86,7 +87,7 @@ export function Table<Row extends { id: string }, Key extends string>(
   const keys = {
     onKeyDown(event: GridKey) {
       const onHeading = event.target !== event.currentTarget;
-      if (event.altKey || (onHeading && [' ', 'Enter'].includes(event.key)))
+      if (event.altKey || (onHeading && KEYS_OF_A_BUTTON.includes(event.key)))
         return;
       const shown = cursor.answer(event, Math.floor(view.height / ROW) - 1);
       if (shown === undefined) return;

@@ -1,4 +1,4 @@
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import type { IconName } from '@app/components/Icon';
 import type { LocalShipment } from '@app/data';
@@ -13,13 +13,18 @@ export function describeWaiting({
     return {
       tone: 'wrong',
       icon: 'alert-circle',
-      message: 'An upload needs attention',
+      message: i18n.t('An upload needs attention'),
     };
-  const what =
-    waiting.photos > 0 ? countOf(waiting.photos, 'photo') : 'Changes';
+
   return {
     tone: 'waiting',
     icon: 'cloud-upload-outline',
-    message: `${what} saved on this device, not sent yet`,
+    message:
+      waiting.photos > 0
+        ? i18n.t(
+            '{count, plural, one {# photo} other {# photos}} saved on this device, not sent yet',
+            { count: waiting.photos },
+          )
+        : i18n.t('Changes saved on this device, not sent yet'),
   };
 }

@@ -1,5 +1,6 @@
 import {
   type Customer,
+  i18n,
   type Shipment,
   type Site,
   zoneLabel,
@@ -34,27 +35,46 @@ export function filingEffects(
     const { name } = customer;
     if (shipments.some(({ status }) => status === 'draft'))
       effects.push(
-        `Viewers from ${name} will see each shipment once it is submitted.`,
+        i18n.t(
+          'Viewers from {customer} will see each shipment once it is submitted.',
+          { customer: name },
+        ),
       );
     else if (isOne)
       effects.push(
-        `Viewers from ${name} will see this shipment and its photos.`,
+        i18n.t(
+          'Viewers from {customer} will see this shipment and its photos.',
+          { customer: name },
+        ),
       );
     else
       effects.push(
-        `Viewers from ${name} will see these shipments and their photos.`,
+        i18n.t(
+          'Viewers from {customer} will see these shipments and their photos.',
+          { customer: name },
+        ),
       );
   }
   if (changingHands.some(({ customerId }) => customerId))
     effects.push(
       isOne
-        ? 'Its former customer will no longer see it.'
-        : 'A former customer will no longer see a shipment that was theirs.',
-      'Links mailed to them on Submit stop working. Links made by hand stay open, and name no new customer.',
+        ? i18n.t('Its former customer will no longer see it.')
+        : i18n.t(
+            'A former customer will no longer see a shipment that was theirs.',
+          ),
+      i18n.t(
+        'Links mailed to them on Submit stop working. Links made by hand stay open, and name no new customer.',
+      ),
     );
   if (site && changesSite)
     effects.push(
-      `Times will be shown in the ${zoneLabel(site.timeZone)} time zone. A site hides nothing from anyone.`,
+      i18n.t(
+        'Times will be shown in the {zone} time zone. A site hides nothing from anyone.',
+        { zone: zoneLabel(site.timeZone) },
+      ),
     );
-  return [...effects, 'Reports already made go out of date. No mail is sent.'];
+  return [
+    ...effects,
+    i18n.t('Reports already made go out of date. No mail is sent.'),
+  ];
 }

@@ -27,8 +27,10 @@ export function shortAge(
   now: string,
 ): string {
   const minutes = (Date.parse(now) - Date.parse(instant)) / MINUTE_MS;
-  if (minutes < 1) return 'Just now';
-  if (minutes < 60) return `${Math.floor(minutes)} min ago`;
-  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  if (minutes < 1) return i18n.t('Just now');
+  if (minutes < 60)
+    return i18n.t('{minutes} min ago', { minutes: Math.floor(minutes) });
+  if (minutes < 24 * 60)
+    return i18n.t('{hours} h ago', { hours: Math.floor(minutes / 60) });
   return formatInZone(instant, timeZone, 'day');
 }

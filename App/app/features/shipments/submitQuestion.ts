@@ -1,5 +1,7 @@
 import {
-  countOf,
+  asSentence,
+  i18n,
+  joinWithCommas,
   mismatchesOf,
   mismatchFlag,
   type Photo,
@@ -25,10 +27,12 @@ function invalidPlaces(
     photos
       .filter(({ stepId }) => stepId === step.id)
       .flatMap(({ tags }) => tags.filter(({ valid }) => !valid))
-      .map(
-        tag =>
-          `${items.get(tag.tagItemId)?.label ?? 'A tag'} in “${step.name}”`,
-      ),
+      .map(tag => {
+        const tagLabel = items.get(tag.tagItemId)?.label;
+        return tagLabel === undefined
+          ? i18n.t('A tag in “{step}”', { step: step.name })
+          : i18n.t('{tagLabel} in “{step}”', { tagLabel, step: step.name });
+      }),
   );
 }
 
@@ -39,10 +43,19 @@ function titleFor(
   skipped: number,
 ): string {
   if (mismatches > 0)
-    return `Submit with ${countOf(mismatches, 'mismatch', 'mismatches')}?`;
+    return i18n.t(
+      'Submit with {count, plural, one {# mismatch} other {# mismatches}}?',
+      { count: mismatches },
+    );
   return invalid > 0
-    ? `Submit with ${countOf(invalid, 'invalid value')}?`
-    : `Submit with ${countOf(skipped, 'step')} left out?`;
+    ? i18n.t(
+        'Submit with {count, plural, one {# invalid value} other {# invalid values}}?',
+        { count: invalid },
+      )
+    : i18n.t(
+        'Submit with {count, plural, one {# step} other {# steps}} left out?',
+        { count: skipped },
+      );
 }
 
 /** What to ask before a Submit that would freeze a likely mistake. Nothing is asked of one that will be refused. */
@@ -57,18 +70,26 @@ export function submitQuestion(
   const invalid = invalidPlaces(steps, photos, items);
   const skipped = skippedSteps(steps, shipment).map(({ name }) => name);
 
-  const doubts = mismatches.map(
-    mismatch => `${mismatchFlag(mismatch).detail}.`,
+  const doubts = mismatches.map(mismatch =>
+    asSentence(mismatchFlag(mismatch).detail),
   );
   if (invalid.length > 0)
-    doubts.push(`Not valid: ${[...new Set(invalid)].join(', ')}.`);
-  if (skipped.length > 0) doubts.push(`No photo yet: ${skipped.join(', ')}.`);
+    doubts.push(
+      i18n.t('Not valid: {tags}.', {
+        tags: joinWithCommas([...new Set(invalid)]),
+      }),
+    );
+  if (skipped.length > 0)
+    doubts.push(
+      i18n.t('No photo yet: {steps}.', { steps: joinWithCommas(skipped) }),
+    );
   if (doubts.length === 0) return null;
   return {
     title: titleFor(mismatches.length, invalid.length, skipped.length),
-    message: [...doubts, 'Only an admin can reopen a submitted shipment.'].join(
-      '\n\n',
-    ),
-    confirmLabel: 'Submit anyway',
+    message: [
+      ...doubts,
+      i18n.t('Only an admin can reopen a submitted shipment.'),
+    ].join('\n\n'),
+    confirmLabel: i18n.t('Submit anyway'),
   };
 }

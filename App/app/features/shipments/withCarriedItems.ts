@@ -3,13 +3,14 @@ import { difference } from 'es-toolkit';
 import {
   deletedItems,
   everyItemOf,
+  i18n,
   type Step,
   type TagItem,
 } from '@stowshot/data';
 
-function underTitle(label: string, items: TagItem[]): TagItem[] {
+function underTitle(id: string, label: string, items: TagItem[]): TagItem[] {
   const title: TagItem = {
-    id: label,
+    id,
     kind: 'title',
     label,
     required: false,
@@ -38,7 +39,7 @@ export function withCarriedItems(
   return [
     ...step.items,
     ...used(difference(step.archivedItems, deleted)),
-    ...underTitle('Deleted from the master', used(deleted)),
-    ...underTitle('From another step', used(foreign)),
+    ...underTitle('deleted', i18n.t('Deleted from the master'), used(deleted)),
+    ...underTitle('foreign', i18n.t('From another step'), used(foreign)),
   ];
 }

@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from './table';
 
@@ -5,7 +7,7 @@ import type { ScreenTable } from './table';
 export const ACCOUNT_SCREENS = {
   SignIn: {
     path: 'sign-in',
-    title: 'Sign in',
+    title: () => i18n.t('Sign in'),
     audience: 'guest',
     component: lazyScreen(
       async () =>
@@ -15,7 +17,7 @@ export const ACCOUNT_SCREENS = {
   },
   SignUp: {
     path: 'sign-up',
-    title: 'Sign up',
+    title: () => i18n.t('Sign up'),
     audience: 'guest',
     parent: 'SignIn',
     component: lazyScreen(
@@ -26,7 +28,7 @@ export const ACCOUNT_SCREENS = {
   },
   Reset: {
     path: 'reset',
-    title: 'Reset password',
+    title: () => i18n.t('Reset password'),
     audience: 'guest',
     parent: 'SignIn',
     component: lazyScreen(
@@ -37,7 +39,7 @@ export const ACCOUNT_SCREENS = {
   },
   PasteLink: {
     path: 'link',
-    title: 'Use a link',
+    title: () => i18n.t('Use a link'),
     audience: 'guest',
     parent: 'SignIn',
     component: lazyScreen(
@@ -48,7 +50,7 @@ export const ACCOUNT_SCREENS = {
   },
   EnterOrganisation: {
     path: 'organisation',
-    title: 'Your organisation',
+    title: () => i18n.t('Your organisation'),
     audience: 'newcomer',
     component: lazyScreen(
       async () =>
@@ -58,7 +60,7 @@ export const ACCOUNT_SCREENS = {
   },
   SignUpConfirm: {
     path: 'sign-up/confirm',
-    title: 'Finish signing up',
+    title: () => i18n.t('Finish signing up'),
     audience: 'anyone',
     component: lazyScreen(
       async () =>
@@ -68,7 +70,7 @@ export const ACCOUNT_SCREENS = {
   },
   ResetConfirm: {
     path: 'reset/confirm',
-    title: 'New password',
+    title: () => i18n.t('New password'),
     audience: 'anyone',
     component: lazyScreen(
       async () =>
@@ -78,7 +80,7 @@ export const ACCOUNT_SCREENS = {
   },
   Invitation: {
     path: 'invitation',
-    title: 'Invitation',
+    title: () => i18n.t('Invitation'),
     audience: 'anyone',
     component: lazyScreen(
       async () =>

@@ -1,10 +1,12 @@
+import { i18n } from '@stowshot/data';
+
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from './table';
 
 export const SETTINGS_SCREENS = {
   Profile: {
     path: 'settings/profile',
-    title: 'Profile',
+    title: () => i18n.t('Profile'),
     audience: 'accountHolder',
     parent: 'Settings',
     component: lazyScreen(
@@ -15,7 +17,7 @@ export const SETTINGS_SCREENS = {
   },
   Password: {
     path: 'settings/password',
-    title: 'Password',
+    title: () => i18n.t('Password'),
     audience: 'accountHolder',
     parent: 'Settings',
     component: lazyScreen(
@@ -26,7 +28,7 @@ export const SETTINGS_SCREENS = {
   },
   OrganisationSettings: {
     path: 'settings/organisation',
-    title: 'Organisation',
+    title: () => i18n.t('Organisation'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -38,7 +40,7 @@ export const SETTINGS_SCREENS = {
   },
   QrSplit: {
     path: 'settings/qr-split',
-    title: 'QR split length',
+    title: () => i18n.t('QR split length'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -49,7 +51,7 @@ export const SETTINGS_SCREENS = {
   },
   Master: {
     path: 'settings/master',
-    title: 'Step/Tag Master',
+    title: () => i18n.t('Step/Tag Master'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -60,7 +62,7 @@ export const SETTINGS_SCREENS = {
   },
   StepEditor: {
     path: 'settings/master/:stepId',
-    title: 'Step',
+    title: () => i18n.t({ id: 'Step [of a job]', message: 'Step' }),
     audience: 'admin',
     parent: 'Master',
     component: lazyScreen(
@@ -71,7 +73,7 @@ export const SETTINGS_SCREENS = {
   },
   Templates: {
     path: 'settings/templates',
-    title: 'Report templates',
+    title: () => i18n.t('Report templates'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -82,7 +84,7 @@ export const SETTINGS_SCREENS = {
   },
   NewTemplate: {
     path: 'settings/templates/new',
-    title: 'New template',
+    title: () => i18n.t('New template'),
     audience: 'admin',
     parent: 'Templates',
     component: lazyScreen(
@@ -93,7 +95,7 @@ export const SETTINGS_SCREENS = {
   },
   EditTemplate: {
     path: 'settings/templates/:templateId',
-    title: 'Edit template',
+    title: () => i18n.t('Edit template'),
     audience: 'admin',
     parent: 'Templates',
     component: lazyScreen(
@@ -104,7 +106,7 @@ export const SETTINGS_SCREENS = {
   },
   Users: {
     path: 'settings/users',
-    title: 'Users',
+    title: () => i18n.t('Users'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -114,7 +116,7 @@ export const SETTINGS_SCREENS = {
   },
   InviteUser: {
     path: 'settings/users/invite',
-    title: 'Invite',
+    title: () => i18n.t('Invite'),
     audience: 'admin',
     parent: 'Users',
     component: lazyScreen(
@@ -125,7 +127,7 @@ export const SETTINGS_SCREENS = {
   },
   AddPeople: {
     path: 'settings/users/add',
-    title: 'Add people',
+    title: () => i18n.t('Add people'),
     audience: 'admin',
     parent: 'Users',
     component: lazyScreen(
@@ -136,7 +138,7 @@ export const SETTINGS_SCREENS = {
   },
   SharedDevices: {
     path: 'settings/devices',
-    title: 'Shared devices',
+    title: () => i18n.t('Shared devices'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -148,7 +150,7 @@ export const SETTINGS_SCREENS = {
   },
   NewDevice: {
     path: 'settings/devices/new',
-    title: 'Add a device',
+    title: () => i18n.t('Add a device'),
     audience: 'admin',
     parent: 'SharedDevices',
     component: lazyScreen(
@@ -159,7 +161,7 @@ export const SETTINGS_SCREENS = {
   },
   OtherSystems: {
     path: 'settings/other-systems',
-    title: 'Other systems',
+    title: () => i18n.t('Other systems'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -170,7 +172,7 @@ export const SETTINGS_SCREENS = {
   },
   NewApiKey: {
     path: 'settings/other-systems/new-key',
-    title: 'New API key',
+    title: () => i18n.t('New API key'),
     audience: 'admin',
     parent: 'OtherSystems',
     component: lazyScreen(
@@ -181,7 +183,7 @@ export const SETTINGS_SCREENS = {
   },
   NewWebhook: {
     path: 'settings/other-systems/new-webhook',
-    title: 'New webhook',
+    title: () => i18n.t('New webhook'),
     audience: 'admin',
     parent: 'OtherSystems',
     component: lazyScreen(
@@ -192,7 +194,7 @@ export const SETTINGS_SCREENS = {
   },
   Webhook: {
     path: 'settings/other-systems/webhooks/:webhookId',
-    title: 'Webhook',
+    title: () => i18n.t('Webhook'),
     audience: 'admin',
     parent: 'OtherSystems',
     component: lazyScreen(
@@ -203,7 +205,7 @@ export const SETTINGS_SCREENS = {
   },
   EditWebhook: {
     path: 'settings/other-systems/webhooks/:webhookId/edit',
-    title: 'Edit webhook',
+    title: () => i18n.t('Edit webhook'),
     audience: 'admin',
     parent: 'OtherSystems',
     component: lazyScreen(
@@ -214,7 +216,7 @@ export const SETTINGS_SCREENS = {
   },
   Customers: {
     path: 'settings/customers',
-    title: 'Customers',
+    title: () => i18n.t('Customers'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -226,7 +228,7 @@ export const SETTINGS_SCREENS = {
   },
   CustomerEditor: {
     path: 'settings/customers/:customerId',
-    title: 'Customer',
+    title: () => i18n.t('Customer'),
     audience: 'admin',
     parent: 'Customers',
     component: lazyScreen(
@@ -238,7 +240,7 @@ export const SETTINGS_SCREENS = {
   },
   Sites: {
     path: 'settings/sites',
-    title: 'Sites',
+    title: () => i18n.t('Sites'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -249,7 +251,8 @@ export const SETTINGS_SCREENS = {
   },
   SiteEditor: {
     path: 'settings/sites/:siteId',
-    title: 'Site',
+    title: () =>
+      i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' }),
     audience: 'admin',
     parent: 'Sites',
     component: lazyScreen(
@@ -261,7 +264,7 @@ export const SETTINGS_SCREENS = {
   },
   Keeping: {
     path: 'settings/keeping',
-    title: 'Keeping data',
+    title: () => i18n.t('Keeping data'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(
@@ -272,7 +275,7 @@ export const SETTINGS_SCREENS = {
   },
   DeletedShipments: {
     path: 'settings/deleted-shipments',
-    title: 'Deleted shipments',
+    title: () => i18n.t('Deleted shipments'),
     audience: 'admin',
     parent: 'Settings',
     component: lazyScreen(

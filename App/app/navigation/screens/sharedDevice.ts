@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from './table';
 
@@ -5,7 +7,7 @@ import type { ScreenTable } from './table';
 export const SHARED_DEVICE_SCREENS = {
   WhoIsWorking: {
     path: 'who',
-    title: 'Who is working?',
+    title: () => i18n.t('Who is working?'),
     audience: 'locked',
     component: lazyScreen(
       async () =>
@@ -15,7 +17,7 @@ export const SHARED_DEVICE_SCREENS = {
   },
   EnterPin: {
     path: 'who/:workerId/pin',
-    title: 'PIN',
+    title: () => i18n.t('PIN'),
     audience: 'locked',
     parent: 'WhoIsWorking',
     component: lazyScreen(
@@ -26,7 +28,7 @@ export const SHARED_DEVICE_SCREENS = {
   },
   AdminVisit: {
     path: 'who/admin',
-    title: 'Admin sign-in',
+    title: () => i18n.t('Admin sign-in'),
     audience: 'locked',
     parent: 'WhoIsWorking',
     component: lazyScreen(
@@ -37,7 +39,7 @@ export const SHARED_DEVICE_SCREENS = {
   },
   Enrol: {
     path: 'enrol',
-    title: 'Shared device',
+    title: () => i18n.t('Shared device'),
     audience: 'anyone',
     component: lazyScreen(
       async () =>
@@ -47,7 +49,7 @@ export const SHARED_DEVICE_SCREENS = {
   },
   ChangePin: {
     path: 'settings/pin',
-    title: 'Change PIN',
+    title: () => i18n.t('Change PIN'),
     audience: 'worker',
     parent: 'Settings',
     component: lazyScreen(

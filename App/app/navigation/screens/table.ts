@@ -1,4 +1,4 @@
-import type { Role } from '@stowshot/data';
+import type { Role, Words } from '@stowshot/data';
 
 import type { LazyScreen } from '../lazyScreen';
 import type { ScreenProps, StackParams, TabParams } from '../routes';
@@ -20,7 +20,7 @@ export type Audience =
 
 interface ScreenEntry<Name extends ScreenName> {
   path: string;
-  title: string;
+  title: Words;
   audience: Audience;
   /** Where Back leads when the screen was opened by its address. */
   parent?: ScreenName | keyof TabParams;

@@ -1,3 +1,5 @@
+import { i18n } from '@stowshot/data';
+
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from './table';
 
@@ -5,7 +7,7 @@ import type { ScreenTable } from './table';
 export const WORK_SCREENS = {
   NewShipment: {
     path: 'shipments/new',
-    title: 'New shipment',
+    title: () => i18n.t('New shipment'),
     audience: 'operator',
     parent: 'Shipments',
     component: lazyScreen(
@@ -16,7 +18,7 @@ export const WORK_SCREENS = {
   },
   FindShipment: {
     path: 'shipments/find',
-    title: 'Find by photo',
+    title: () => i18n.t('Find by photo'),
     audience: 'operator',
     parent: 'Shipments',
     component: lazyScreen(
@@ -27,7 +29,7 @@ export const WORK_SCREENS = {
   },
   ImportShipments: {
     path: 'shipments/import',
-    title: 'Import a booking list',
+    title: () => i18n.t('Import a booking list'),
     audience: 'operator',
     parent: 'Shipments',
     component: lazyScreen(
@@ -38,7 +40,7 @@ export const WORK_SCREENS = {
   },
   ShipmentDetail: {
     path: 'shipments/:shipmentId',
-    title: 'Shipment',
+    title: () => i18n.t('Shipment'),
     audience: 'viewer',
     parent: 'Shipments',
     component: lazyScreen(
@@ -49,7 +51,7 @@ export const WORK_SCREENS = {
   },
   EditShipment: {
     path: 'shipments/:shipmentId/edit',
-    title: 'Edit shipment',
+    title: () => i18n.t('Edit shipment'),
     audience: 'operator',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -60,7 +62,8 @@ export const WORK_SCREENS = {
   },
   Capture: {
     path: 'shipments/:shipmentId/capture/:stepId',
-    title: 'Capture',
+    title: () =>
+      i18n.t({ id: 'Capture [the camera screen]', message: 'Capture' }),
     audience: 'operator',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -71,7 +74,8 @@ export const WORK_SCREENS = {
   },
   PhotoTagging: {
     path: 'shipments/:shipmentId/photos/:photoId/tags',
-    title: 'Tag photo',
+    title: () =>
+      i18n.t({ id: 'Tag photo [add tags to it]', message: 'Tag photo' }),
     audience: 'operator',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -82,7 +86,7 @@ export const WORK_SCREENS = {
   },
   DrawOnPhoto: {
     path: 'shipments/:shipmentId/photos/:photoId/drawing',
-    title: 'Draw on photo',
+    title: () => i18n.t('Draw on photo'),
     audience: 'operator',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -93,7 +97,11 @@ export const WORK_SCREENS = {
   },
   Uploads: {
     path: 'uploads',
-    title: 'Uploads',
+    title: () =>
+      i18n.t({
+        id: 'Uploads [the screen of waiting work]',
+        message: 'Uploads',
+      }),
     audience: 'viewer',
     parent: 'Shipments',
     component: lazyScreen(
@@ -104,7 +112,7 @@ export const WORK_SCREENS = {
   },
   PhotoViewer: {
     path: 'photos/:photoId',
-    title: 'Photo',
+    title: () => i18n.t('Photo'),
     audience: 'viewer',
     parent: 'Repository',
     component: lazyScreen(
@@ -115,7 +123,7 @@ export const WORK_SCREENS = {
   },
   ShipmentLinks: {
     path: 'shipments/:shipmentId/links',
-    title: 'Send a link',
+    title: () => i18n.t('Send a link'),
     audience: 'operator',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -126,7 +134,7 @@ export const WORK_SCREENS = {
   },
   ShipmentHistory: {
     path: 'shipments/:shipmentId/history',
-    title: 'History',
+    title: () => i18n.t('History'),
     audience: 'viewer',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -137,7 +145,7 @@ export const WORK_SCREENS = {
   },
   ShipmentReports: {
     path: 'shipments/:shipmentId/reports',
-    title: 'Shipment reports',
+    title: () => i18n.t('Shipment reports'),
     audience: 'viewer',
     parent: 'ShipmentDetail',
     component: lazyScreen(
@@ -148,7 +156,7 @@ export const WORK_SCREENS = {
   },
   ReportPreview: {
     path: 'reports/:reportId',
-    title: 'Report',
+    title: () => i18n.t({ id: 'Report [noun]', message: 'Report' }),
     audience: 'viewer',
     parent: 'Reports',
     component: lazyScreen(
@@ -159,7 +167,7 @@ export const WORK_SCREENS = {
   },
   NotFound: {
     path: '*',
-    title: 'Page not found',
+    title: () => i18n.t('Page not found'),
     audience: 'viewer',
     parent: 'Shipments',
     component: lazyScreen(

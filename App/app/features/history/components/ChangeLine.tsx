@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type ValueChange, withTitle } from '@stowshot/data';
+import { i18n, type ValueChange, withTitle } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { TagText } from '@app/features/tagKinds/PresentedTag';
@@ -13,6 +13,41 @@ interface ChangeLineProps {
   formatTime: (instant: string) => string;
 }
 
+/** Marks where a value goes in the sentence, so that it can be drawn in its own way. Nobody can store this character. */
+const SLOT = '\0';
+
+function sentenceFor(
+  label: string,
+  value: string | null,
+  earlier: string | null,
+): string {
+  const now = SLOT + value + SLOT;
+  const before = SLOT + earlier + SLOT;
+  if (!earlier)
+    return value
+      ? i18n.t('{label}: {value}', { label, value: now })
+      : i18n.t(
+          {
+            id: '{label}: cleared [a field was emptied]',
+            message: '{label}: cleared',
+          },
+          { label },
+        );
+  return value
+    ? i18n.t('{label}: {value}, was {earlier}', {
+        label,
+        value: now,
+        earlier: before,
+      })
+    : i18n.t(
+        {
+          id: '{label}: cleared, was {earlier} [a field was emptied]',
+          message: '{label}: cleared, was {earlier}',
+        },
+        { label, earlier: before },
+      );
+}
+
 /** "Seal number: SL9999, was SL1234". */
 export function ChangeLine({
   change,
@@ -21,8 +56,10 @@ export function ChangeLine({
 }: ChangeLineProps): ReactElement {
   const { kind, from, to } = change;
   const [value, earlier] = gone || from === to ? [from, null] : [to, from];
-  const show = (text: string): ReactElement => (
+  const parts = sentenceFor(withTitle(change), value, earlier).split(SLOT);
+  const show = (text: string, key: number): ReactElement => (
     <TagText
+      key={key}
       variant="callout"
       item={{ kind }}
       tag={{ value: change.field === 'dueAt' ? formatTime(text) : text }}
@@ -30,8 +67,7 @@ export function ChangeLine({
   );
   return (
     <Text variant="callout" color="muted" selectable>
-      {withTitle(change)}: {value ? show(value) : 'cleared'}
-      {!!earlier && <>, was {show(earlier)}</>}
+      {parts.map((part, index) => (index % 2 ? show(part, index) : part))}
     </Text>
   );
 }

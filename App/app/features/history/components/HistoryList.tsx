@@ -42,9 +42,11 @@ export function HistoryList<Entry extends HistoryEntry>({
     return (
       <FetchState
         {...list}
-        loadingLabel="Loading history"
+        loadingLabel={i18n.t('Loading history')}
         outage={outage}
-        duringOutage="History is kept on the server, and will show once that can be reached."
+        duringOutage={i18n.t(
+          'History is kept on the server, and will show once that can be reached.',
+        )}
       >
         {empty}
       </FetchState>
@@ -67,7 +69,7 @@ export function HistoryList<Entry extends HistoryEntry>({
       ))}
       {list.hasMore && (
         <Group footer={list.problem?.detail}>
-          <MoreRow label="Show older entries" list={list} />
+          <MoreRow label={i18n.t('Show older entries')} list={list} />
         </Group>
       )}
     </>

@@ -6,6 +6,7 @@ import {
   describeDeed,
   hasWaited,
   type HistoryEntry,
+  i18n,
   lookUp,
 } from '@stowshot/data';
 
@@ -34,7 +35,13 @@ export function HistoryRow({
   const formatTime = useShipmentClock(entry.shipmentId).format;
   const arrived = formatTime(entry.at, 'clock');
   const time = hasWaited(entry.at, entry.doneAt)
-    ? `Done ${formatTime(entry.doneAt)} · arrived ${arrived}`
+    ? i18n.t(
+        {
+          id: 'Done {doneAt} · arrived {arrivedAt} [a change reached the server]',
+          message: 'Done {doneAt} · arrived {arrivedAt}',
+        },
+        { doneAt: formatTime(entry.doneAt), arrivedAt: arrived },
+      )
     : arrived;
   const mark = lookUp(MARKS, entry.action);
   const [icon, tone] = mark ?? ['information-outline', 'muted'];
@@ -63,11 +70,16 @@ export function HistoryRow({
         {!mark && (
           <InlineMessage
             tone="waiting"
-            message="Update Stowshot to read this entry in full"
+            message={i18n.t('Update Stowshot to read this entry in full')}
           />
         )}
         <Text variant="caption" color="muted">
-          {entry.sentByName ? `${time} · sent by ${entry.sentByName}` : time}
+          {entry.sentByName
+            ? i18n.t('{time} · sent by {name}', {
+                time,
+                name: entry.sentByName,
+              })
+            : time}
         </Text>
       </View>
       {trailing}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { type HistoryEntry, LIMITS } from '@stowshot/data';
+import { type HistoryEntry, i18n, LIMITS } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { Screen } from '@app/components/Screen';
@@ -14,17 +14,23 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { EndingRow } from '../components/EndingRow';
 import { HistoryList } from '../components/HistoryList';
 
-const NONE = {
-  icon: 'trash-can-outline',
-  title: 'No shipment has been deleted',
-  message: 'If one ever is, you can see here who deleted it and when.',
-} as const;
-
-const NO_MATCH = {
-  icon: 'magnify',
-  title: 'No deleted shipments match',
-  message: 'Try a part of the reference, or of one of its numbers.',
-} as const;
+function NoneDeleted({ searching }: { searching: boolean }): ReactElement {
+  return searching ? (
+    <EmptyState
+      icon="magnify"
+      title={i18n.t('No deleted shipments match')}
+      message={i18n.t('Try a part of the reference, or of one of its numbers.')}
+    />
+  ) : (
+    <EmptyState
+      icon="trash-can-outline"
+      title={i18n.t('No shipment has been deleted')}
+      message={i18n.t(
+        'If one ever is, you can see here who deleted it and when.',
+      )}
+    />
+  );
+}
 
 export function DeletedShipmentsScreen({
   navigation,
@@ -38,11 +44,11 @@ export function DeletedShipmentsScreen({
   return (
     <SettingsPage screen="DeletedShipments">
       <Screen
-        title="Deleted shipments"
+        title={i18n.t('Deleted shipments')}
         back={!onDesk}
         search={{
-          label: 'Search deleted shipments',
-          placeholder: 'Reference, container, booking or seal',
+          label: i18n.t('Search deleted shipments'),
+          placeholder: i18n.t('Reference, container, booking or seal'),
           maxLength: LIMITS.searchLength,
           value: typed,
           onChange: setTyped,
@@ -63,7 +69,7 @@ export function DeletedShipmentsScreen({
               }
             />
           )}
-          empty={<EmptyState {...(q ? NO_MATCH : NONE)} />}
+          empty={<NoneDeleted searching={!!q} />}
         />
       </Screen>
       {erasing && (

@@ -39,11 +39,11 @@ export function ShipmentHistoryScreen(
 ): ReactElement {
   if (!useIsCustomersViewer()) return <ShipmentHistory {...props} />;
   return (
-    <Screen title="History">
+    <Screen title={i18n.t('History')}>
       <EmptyState
         icon="lock-outline"
-        title="History is not shared with customers"
-        message="Go back to see the shipment."
+        title={i18n.t('History is not shared with customers')}
+        message={i18n.t('Go back to see the shipment.')}
       />
     </Screen>
   );
@@ -80,7 +80,7 @@ function ShipmentHistory({
     if (!photoId || !stillHere.has(photoId)) return null;
     return (
       <PhotoTile
-        label={`Open photo: ${describeDeed(entry)}`}
+        label={i18n.t('Open photo: {deed}', { deed: describeDeed(entry) })}
         style={styles.thumb}
         onPress={() =>
           navigation.navigate('PhotoViewer', { photoId, shipmentId })
@@ -93,7 +93,7 @@ function ShipmentHistory({
 
   return (
     <Screen
-      title="History"
+      title={i18n.t('History')}
       subtitle={deletion ? titleOfEnding(deletion) : shipment?.reference}
       textOnly
       onRefresh={() => erasure.refresh().then(refresh)}
@@ -104,7 +104,9 @@ function ShipmentHistory({
           inset
           tone="waiting"
           icon="cloud-upload-outline"
-          message="Work saved on this device appears here once it has been sent."
+          message={i18n.t(
+            'Work saved on this device appears here once it has been sent.',
+          )}
         />
       )}
       <HistoryList
@@ -114,7 +116,7 @@ function ShipmentHistory({
         )}
         empty={
           shipment ? (
-            <EmptyState icon="history" title="No history yet" />
+            <EmptyState icon="history" title={i18n.t('No history yet')} />
           ) : (
             <MissingShipment {...lookup} />
           )

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
@@ -32,21 +32,21 @@ export function DoorMatches({
   const none = drafts.length === 0;
   return (
     <Screen
-      title={none ? 'No draft found' : 'Choose a draft'}
+      title={none ? i18n.t('No draft found') : i18n.t('Choose a draft')}
       footer={
         <>
           <Button
             large
             kind="secondary"
             icon="camera-retake-outline"
-            label="Retake"
+            label={i18n.t('Retake')}
             onPress={onRetake}
           />
           {none && (
             <Button
               large
               icon="plus"
-              label="Start a new shipment"
+              label={i18n.t('Start a new shipment')}
               onPress={onCreate}
             />
           )}
@@ -62,8 +62,9 @@ export function DoorMatches({
         <NumberText variant="title" kind="container" value={box.value} />
         {none && (
           <Text color="muted">
-            No draft was found for this container. Start a new shipment with
-            this photo?
+            {i18n.t(
+              'No draft was found for this container. Start a new shipment with this photo?',
+            )}
           </Text>
         )}
       </Group>
@@ -72,14 +73,16 @@ export function DoorMatches({
           inset
           tone="waiting"
           icon="cloud-off-outline"
-          title="Only this device was searched"
-          message="The server could not be asked, and may have a draft that is not here."
+          title={i18n.t('Only this device was searched')}
+          message={i18n.t(
+            'The server could not be asked, and may have a draft that is not here.',
+          )}
         />
       )}
       {!none && (
         <Group
-          label="Drafts for this container"
-          footer="The photo is added to the one that you choose."
+          label={i18n.t('Drafts for this container')}
+          footer={i18n.t('The photo is added to the one that you choose.')}
         >
           {drafts.map(({ id, reference, bookingNo, masterId, photoCount }) => (
             <Row
@@ -87,11 +90,13 @@ export function DoorMatches({
               label={reference}
               detail={[
                 masterName(masterId),
-                bookingNo && `Booking ${bookingNo}`,
+                bookingNo && i18n.t('Booking {bookingNo}', { bookingNo }),
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              value={countOf(photoCount, 'photo')}
+              value={i18n.t('{count, plural, one {# photo} other {# photos}}', {
+                count: photoCount,
+              })}
               onPress={() => onChoose(id)}
             />
           ))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   dayInZone,
   formatInZone,
+  i18n,
   instantOfClock,
   zoneLabel,
 } from '@stowshot/data';
@@ -58,13 +59,13 @@ export function DueSheet({
   return (
     <Sheet
       visible
-      title="Due"
+      title={i18n.t({ id: 'Due [when a job is due]', message: 'Due' })}
       onClose={onClose}
       // The field stands in the footer, to stay above a phone's keyboard.
       footer={
         <>
           <TextField
-            label="Time"
+            label={i18n.t({ id: 'Time [of day]', message: 'Time' })}
             inputMode="numeric"
             autoComplete="off"
             selectTextOnFocus
@@ -72,29 +73,46 @@ export function DueSheet({
             onChangeText={setTyped}
             onSubmitEditing={confirm}
             error={
-              refused && !chosen ? 'Enter a time such as 14:30 or 1430' : null
-            }
-            warning={
-              chosen && timeOf(chosen) !== time
-                ? `The clocks skip ${time} on that day, so it will be due at ${timeOf(chosen)}.`
+              refused && !chosen
+                ? i18n.t('Enter a time such as 14:30 or 1430')
                 : null
             }
-            hint={`Time zone: ${zoneLabel(timeZone)}`}
+            warning={
+              chosen && time && timeOf(chosen) !== time
+                ? i18n.t(
+                    'The clocks skip {time} on that day, so it will be due at {laterTime}.',
+                    { time, laterTime: timeOf(chosen) },
+                  )
+                : null
+            }
+            hint={i18n.t('Time zone: {zone}', { zone: zoneLabel(timeZone) })}
           />
           <View style={styles.buttons}>
             {!!dueAt && (
               <Button
                 kind="secondary"
-                label="Remove"
-                accessibilityLabel="Remove the due time"
+                label={i18n.t('Remove')}
+                accessibilityLabel={i18n.t('Remove the due time')}
                 onPress={() => choose(null)}
               />
             )}
             <Button
               label={
                 chosen
-                  ? `Set ${formatInZone(chosen, timeZone, 'shortWeekdayMoment')}`
-                  : 'Set'
+                  ? i18n.t(
+                      {
+                        id: 'Set {time} [as the due time]',
+                        message: 'Set {time}',
+                      },
+                      {
+                        time: formatInZone(
+                          chosen,
+                          timeZone,
+                          'shortWeekdayMoment',
+                        ),
+                      },
+                    )
+                  : i18n.t({ id: 'Set [the due time]', message: 'Set' })
               }
               onPress={confirm}
               style={styles.confirm}

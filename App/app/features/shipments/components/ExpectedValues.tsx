@@ -8,6 +8,7 @@ import {
   correctionWarning,
   expectedTag,
   type ExpectedValue,
+  i18n,
   indexColumns,
   isKnownKind,
   LIMITS,
@@ -71,7 +72,7 @@ function ExpectedField({
         </Text>
         <IconButton
           icon="close"
-          label={`Do not expect ${label}`}
+          label={i18n.t('Do not expect {tagLabel}', { tagLabel: label })}
           onPress={onRemove}
         />
       </View>
@@ -86,7 +87,9 @@ function ExpectedField({
       {column.archived && (
         <InlineMessage
           tone="waiting"
-          message="This tag has been deleted, so nobody is asked to record it."
+          message={i18n.t(
+            'This tag has been deleted, so nobody is asked to record it.',
+          )}
         />
       )}
       {warning !== null && <InlineMessage tone="waiting" message={warning} />}
@@ -133,8 +136,10 @@ export function ExpectedValues({
       {expected.length > 0 && (
         <Group
           form
-          label="Expected values"
-          footer="Whoever records another value is stopped and warned. These never fill a tag."
+          label={i18n.t('Expected values')}
+          footer={i18n.t(
+            'Whoever records another value is stopped and warned. These never fill a tag.',
+          )}
         >
           {expected.map((own, index) => {
             const column = columns.get(own.tagItemId);
@@ -168,14 +173,14 @@ export function ExpectedValues({
           <Row
             kind="action"
             icon="plus"
-            label="Expect a value"
+            label={i18n.t('Expect a value')}
             onPress={() => setChoosing(true)}
           />
         </Group>
       )}
       <ChoiceSheet
         visible={choosing}
-        title="Expect a value"
+        title={i18n.t('Expect a value')}
         choices={onOffer.map(({ step, item }) => ({
           value: item.id,
           label: titledLabel(step, item),

@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatInZone, instantOfClock, type Shipment } from '@stowshot/data';
+import {
+  formatInZone,
+  i18n,
+  instantOfClock,
+  type Shipment,
+} from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -60,8 +65,8 @@ export function FilingFields({
         )}
         {hasSites && <SiteRow value={siteId} onChange={chooseSite} />}
         <Row
-          label="Due"
-          value={dueAt ? clock.format(dueAt, 'weekdayMoment') : 'None'}
+          label={i18n.t({ id: 'Due [when a job is due]', message: 'Due' })}
+          value={dueAt ? clock.format(dueAt, 'weekdayMoment') : i18n.t('None')}
           onPress={() => setChoosingDue(true)}
         />
       </Group>

@@ -1,7 +1,12 @@
 import { type ReactElement, useState, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Filing, FILING_FIELDS, type Shipment } from '@stowshot/data';
+import {
+  type Filing,
+  FILING_FIELDS,
+  i18n,
+  type Shipment,
+} from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { Group } from '@app/components/Group';
@@ -55,7 +60,14 @@ export function FilingSheet({
   async function file(): Promise<void> {
     const ids = shipments.map(({ id }) => id);
     await backend.call('fileShipments', { ids, ...wanted });
-    notify(count === 1 ? 'Shipment assigned' : `${count} shipments assigned`);
+    notify(
+      count === 1
+        ? i18n.t('Shipment assigned')
+        : i18n.t(
+            '{count, plural, one {# shipment} other {# shipments}} assigned',
+            { count },
+          ),
+    );
     onClose();
     onFiled?.();
   }
@@ -89,8 +101,17 @@ export function FilingSheet({
       visible
       title={
         count === 1
-          ? `Assign ${shipments[0]?.reference}`
-          : `Assign ${count} shipments`
+          ? i18n.t(
+              {
+                id: 'Assign {reference} [to a customer or site]',
+                message: 'Assign {reference}',
+              },
+              { reference: shipments[0]?.reference ?? '' },
+            )
+          : i18n.t(
+              'Assign {count, plural, one {# shipment} other {# shipments}}',
+              { count },
+            )
       }
       onClose={onClose}
       footer={
@@ -98,13 +119,16 @@ export function FilingSheet({
           {outage ? (
             <InlineMessage
               tone="waiting"
-              message="Assigning needs a connection to the server."
+              message={i18n.t('Assigning needs a connection to the server.')}
             />
           ) : (
             !!refusal && <InlineMessage tone="wrong" message={refusal} />
           )}
           <Button
-            label="Assign"
+            label={i18n.t({
+              id: 'Assign [to a customer or site]',
+              message: 'Assign',
+            })}
             disabled={!!outage || effects.length === 0}
             busy={busy}
             onPress={() =>
@@ -127,7 +151,12 @@ export function FilingSheet({
               <Row
                 key={field}
                 label={label()}
-                value={name ?? (value === null ? 'None' : 'Leave as they are')}
+                value={
+                  name ??
+                  (value === null
+                    ? i18n.t('None')
+                    : i18n.t('Leave as they are'))
+                }
                 onPress={() => setChoosing(field)}
               />
             )

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, currentSteps } from '@stowshot/data';
+import { currentSteps, i18n } from '@stowshot/data';
 
 import { ChoiceSheet } from '@app/components/ChoiceSheet';
 import { Group } from '@app/components/Group';
@@ -11,8 +11,6 @@ import {
   useMasterName,
   useMastersOnOffer,
 } from '@app/data';
-
-const LABEL = 'Kind of job';
 
 interface MasterChoiceProps {
   /** Until one is chosen, it is the default one. */
@@ -36,26 +34,31 @@ export function MasterChoice({
   const [choosing, setChoosing] = useState(false);
   if (!chosenName || masters.every(({ id }) => id === chosenId)) return null;
 
+  const label = i18n.t('Kind of job');
   return (
     <>
       <Group
         footer={
-          settled ? 'This cannot change once there are photos.' : undefined
+          settled
+            ? i18n.t('This cannot change once there are photos.')
+            : undefined
         }
       >
         <Row
-          label={LABEL}
+          label={label}
           value={chosenName}
           onPress={settled ? undefined : () => setChoosing(true)}
         />
       </Group>
       <ChoiceSheet
         visible={choosing}
-        title={LABEL}
+        title={label}
         choices={masters.map(({ id, name }) => ({
           value: id,
           label: name,
-          detail: countOf(currentSteps(steps, id).length, 'step'),
+          detail: i18n.t('{count, plural, one {# step} other {# steps}}', {
+            count: currentSteps(steps, id).length,
+          }),
         }))}
         value={chosenId}
         onChoose={onChoose}

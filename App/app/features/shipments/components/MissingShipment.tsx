@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import { type OpenShipment, useIsCustomersViewer, useOutage } from '@app/data';
 
@@ -13,15 +15,21 @@ export function MissingShipment(
     <FetchState
       {...lookup}
       outage={outage}
-      duringOutage="This is not on the device yet. It will open once the server can be reached."
+      duringOutage={i18n.t(
+        'This is not on the device yet. It will open once the server can be reached.',
+      )}
     >
       <EmptyState
         icon="magnify"
-        title="Shipment not found"
+        title={i18n.t('Shipment not found')}
         message={
           isCustomer
-            ? 'It is not shared with you just now. If it is being corrected, it comes back once it is submitted again.'
-            : 'It may have been deleted, or belong to another organisation.'
+            ? i18n.t(
+                'It is not shared with you just now. If it is being corrected, it comes back once it is submitted again.',
+              )
+            : i18n.t(
+                'It may have been deleted, or belong to another organisation.',
+              )
         }
       />
     </FetchState>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { v7 as newId } from 'uuid';
 
-import { startingSiteId } from '@stowshot/data';
+import { i18n, startingSiteId } from '@stowshot/data';
 
 import { perform, useRecordsLoaded, useSites, useUser } from '@app/data';
 import { useStoreDispatch } from '@app/redux';
@@ -33,7 +33,7 @@ export function NewShipmentForm({
     user && (loaded ? startingSiteId(user, sites) : (user.homeSiteId ?? null));
   return (
     <ShipmentForm
-      title="New shipment"
+      title={i18n.t('New shipment')}
       initial={{ ...BLANK, siteId }}
       holdsPhoto={holdsPhoto}
       onSave={async ({ masterId, ...fields }) => {

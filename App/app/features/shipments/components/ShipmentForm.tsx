@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import {
   correctionWarning,
   expectedRefusal,
+  i18n,
   indexItems,
   type Mismatch,
   normaliseExpected,
@@ -158,9 +159,9 @@ export function ShipmentForm({
           <FormField
             control={control}
             name="reference"
-            label="Reference"
+            label={i18n.t('Reference')}
             required
-            hint="Your order or job number"
+            hint={i18n.t('Your order or job number')}
             autoFocus={!initial.reference}
             autoCorrect={false}
             {...enterIn('reference')}
@@ -181,8 +182,13 @@ export function ShipmentForm({
       />
       <Group
         form
-        label="Numbers"
-        footer="You can leave these empty. They fill in when you tag the photos."
+        label={i18n.t({
+          id: 'Numbers [of a container, booking and seal]',
+          message: 'Numbers',
+        })}
+        footer={i18n.t(
+          'You can leave these empty. They fill in when you tag the photos.',
+        )}
       >
         <ScanFromPhoto scan={scan} />
         {NUMBER_KINDS.map((kind, index) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { lookUp, statusLabel } from '@stowshot/data';
+import { i18n, lookUp, statusLabel } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import type { LocalShipment } from '@app/data';
@@ -23,7 +23,10 @@ export function StatusBadge({
     return (
       <Badge
         plain={plain}
-        label="Submit waiting"
+        label={i18n.t({
+          id: 'Submit waiting [submitted here, and not yet sent]',
+          message: 'Submit waiting',
+        })}
         tone="waiting"
         icon="clock-outline"
       />

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { countOf, isStepDone, type Shipment, type Step } from '@stowshot/data';
+import { i18n, isStepDone, type Shipment, type Step } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { useStepsPending } from '@app/data';
@@ -32,7 +32,10 @@ export function StepProgress({
         ))}
       </View>
       <Text variant="caption" color="muted">
-        {done.filter(Boolean).length} of {countOf(steps.length, 'step')}
+        {i18n.t('{done} of {count, plural, one {# step} other {# steps}}', {
+          done: done.filter(Boolean).length,
+          count: steps.length,
+        })}
       </Text>
     </View>
   );

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { type LocalShipment, useBackend } from '@app/data';
 
-import { CLOSING_QUESTION } from '../closingQuestion';
-
-const ONLY_SOME =
-  'The other ticked shipments stay as they are: they are drafts, are closed already, or have work waiting on this device.';
+import { closingQuestion } from '../closingQuestion';
 
 interface CloseMany {
   /** How many of them can be closed. */
@@ -32,19 +29,23 @@ export function useCloseMany(
     .map(({ id }) => id);
 
   async function close(): Promise<void> {
-    const counted = countOf(ids.length, 'shipment');
-    const sure = await confirm({
-      ...CLOSING_QUESTION,
-      title: `Close ${counted}?`,
-      ...(ids.length < shipments.length && {
-        message: `${CLOSING_QUESTION.message}\n\n${ONLY_SOME}`,
+    const count = ids.length;
+    const question = closingQuestion(
+      i18n.t('Close {count, plural, one {# shipment} other {# shipments}}?', {
+        count,
       }),
-    });
-    if (!sure) return;
+    );
+    if (count < shipments.length)
+      question.message += `\n\n${i18n.t('The other ticked shipments stay as they are: they are drafts, are closed already, or have work waiting on this device.')}`;
+    if (!(await confirm(question))) return;
     setClosing(true);
     try {
       await backend.call('closeShipments', { ids });
-      notify(`${counted} closed`);
+      notify(
+        i18n.t('{count, plural, one {# shipment} other {# shipments}} closed', {
+          count,
+        }),
+      );
       onClosed();
     } catch (error) {
       notifyOfError(error);

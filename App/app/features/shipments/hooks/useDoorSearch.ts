@@ -94,7 +94,9 @@ function keepDoor(
     const step = stepForDoor(selectStepsOf(getState(), shipmentId));
     if (!step)
       throw new ProblemError('invalid', {
-        detail: `${shipment.reference} has no step to add the photo to.`,
+        detail: i18n.t('{reference} has no step to add the photo to.', {
+          reference: shipment.reference,
+        }),
       });
 
     const photoId = await dispatch(
@@ -105,7 +107,9 @@ function keepDoor(
       { photoId, kinds: KINDS },
       { answer: Promise.resolve(reading), asked: false },
     );
-    notify(`Photo added to ${shipment.reference}`);
+    notify(
+      i18n.t('Photo added to {reference}', { reference: shipment.reference }),
+    );
     // A number that is tagged already would be refused as a duplicate.
     const fills =
       reader === 'server' &&
@@ -165,8 +169,9 @@ export function useDoorSearch(formIsOpen: boolean): DoorSearch {
     const box = photographedBox(reading);
     if (!box)
       throw new ProblemError('invalid', {
-        detail:
+        detail: i18n.t(
           'No whole container number could be read. Move closer and try again.',
+        ),
       });
     const found = await dispatch(findDrafts(box.value));
     return {

@@ -1,4 +1,4 @@
-import { countOf, evidenceFileName, evidenceUrl } from '@stowshot/data';
+import { evidenceFileName, evidenceUrl, i18n } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend } from '@app/data';
@@ -13,7 +13,13 @@ export function useEvidenceExport(id: string): () => void {
   async function download(): Promise<void> {
     // A download can neither renew a lapsed token nor say why it was refused, and this call does both.
     const { reference, photoCount } = await backend.call('getShipment', { id });
-    notify(`Downloading a ZIP with ${countOf(photoCount, 'photo')}`, 'accent');
+    notify(
+      i18n.t(
+        'Downloading a ZIP with {count, plural, one {# photo} other {# photos}}',
+        { count: photoCount },
+      ),
+      'accent',
+    );
     await documents.saveFromServer(
       backend.locateFile(withLanguage(evidenceUrl(id))),
       evidenceFileName(reference),

@@ -1,4 +1,9 @@
-import { endpoints, exportFileName, type ListFilter } from '@stowshot/data';
+import {
+  endpoints,
+  exportFileName,
+  i18n,
+  type ListFilter,
+} from '@stowshot/data';
 
 import type { Offer } from '@app/components/ActionSheet';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -30,13 +35,13 @@ export function useListExport(
       limit: 1,
     });
     if (items.length === 0 || ids?.length === 0)
-      return notify('There are no shipments to export', 'waiting');
+      return notify(i18n.t('There are no shipments to export'), 'waiting');
 
     const { path, options } = FORMATS[format];
     const query = new URLSearchParams(options);
     for (const [name, value] of Object.entries({ ...filter, ids: ids?.join() }))
       if (value) query.append(name, value);
-    notify('Downloading the list', 'accent');
+    notify(i18n.t('Downloading the list'), 'accent');
     await documents.saveFromServer(
       backend.locateFile(withLanguage(`/api${path}?${query.toString()}`)),
       exportFileName(new Date().toISOString(), timeZone, format),
@@ -46,13 +51,13 @@ export function useListExport(
   return [
     {
       icon: 'download',
-      label: 'Export to Excel',
+      label: i18n.t('Export to Excel'),
       detail,
       onPress: () => void download('xlsx').catch(notifyOfError),
     },
     {
       icon: 'download',
-      label: 'Export as CSV',
+      label: i18n.t('Export as CSV'),
       detail,
       onPress: () => void download('csv').catch(notifyOfError),
     },

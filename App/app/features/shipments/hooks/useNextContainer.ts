@@ -2,7 +2,12 @@ import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { v7 as newId } from 'uuid';
 
-import { nextReference, type Shipment, waitingOnBooking } from '@stowshot/data';
+import {
+  i18n,
+  nextReference,
+  type Shipment,
+  waitingOnBooking,
+} from '@stowshot/data';
 
 import type { Action } from '@app/components/Button';
 import { notify, notifyOfError } from '@app/components/Notice';
@@ -15,8 +20,15 @@ function startNext(current: Shipment): AsyncThunk<string> {
     const { bookingNo, masterId, customerId, siteId } = current;
     const shipments = [...selectShipments(getState()).values()];
     const waiting = waitingOnBooking(current, shipments);
+    const booking = bookingNo ?? '';
     if (waiting) {
-      notify(`${waiting.reference} is next on booking ${bookingNo}`, 'accent');
+      notify(
+        i18n.t('{reference} is next on booking {bookingNo}', {
+          reference: waiting.reference,
+          bookingNo: booking,
+        }),
+        'accent',
+      );
       return waiting.id;
     }
     const taken = shipments.map(({ reference }) => reference);
@@ -24,7 +36,9 @@ function startNext(current: Shipment): AsyncThunk<string> {
     const shipmentId = newId();
     const fields = { reference, bookingNo, customerId, siteId: siteId ?? null };
     await dispatch(perform('createShipment', { shipmentId, fields, masterId }));
-    notify(`New shipment on booking ${bookingNo}`);
+    notify(
+      i18n.t('New shipment on booking {bookingNo}', { bookingNo: booking }),
+    );
     return shipmentId;
   };
 }
@@ -50,7 +64,7 @@ export function useNextContainer(shipment: Shipment): Action | false {
     mayCreate &&
     shipment.bookingNo !== null && {
       icon: 'train-car-container',
-      label: 'Next container on this booking',
+      label: i18n.t('Next container on this booking'),
       onPress: start,
     }
   );

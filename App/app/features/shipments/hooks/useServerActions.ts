@@ -1,21 +1,20 @@
 import { useState } from 'react';
 
-import { countOf, i18n, type Shipment } from '@stowshot/data';
+import { i18n, type Shipment } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend, useOutage } from '@app/data';
 
-import { CLOSING_QUESTION } from '../closingQuestion';
+import { closingQuestion } from '../closingQuestion';
+import { sayNothingChanged } from '../sayNothingChanged';
 
 const ACTIONS = {
   close: {
     call: 'closeShipment',
     done: () => i18n.t('Shipment closed'),
-    question: ({ reference }: Shipment) => ({
-      title: `Close ${reference}?`,
-      ...CLOSING_QUESTION,
-    }),
+    question: ({ reference }: Shipment) =>
+      closingQuestion(i18n.t('Close {reference}?', { reference })),
   },
   reopen: {
     call: 'reopenShipment',
@@ -26,9 +25,17 @@ const ACTIONS = {
     call: 'deleteShipment',
     done: () => i18n.t('Shipment deleted'),
     question: ({ reference, photoCount }: Shipment) => ({
-      title: `Delete ${reference}?`,
-      message: `The shipment${photoCount > 0 ? `, its ${countOf(photoCount, 'photo')} and all tags and reports` : ''} will be deleted for everyone. This cannot be undone.`,
-      confirmLabel: 'Delete',
+      title: i18n.t('Delete {reference}?', { reference }),
+      message:
+        photoCount > 0
+          ? i18n.t(
+              'The shipment, its {count, plural, one {# photo} other {# photos}} and all tags and reports will be deleted for everyone. This cannot be undone.',
+              { count: photoCount },
+            )
+          : i18n.t(
+              'The shipment will be deleted for everyone. This cannot be undone.',
+            ),
+      confirmLabel: i18n.t('Delete'),
       destructive: true,
     }),
   },
@@ -68,7 +75,7 @@ export function useServerActions(shipment: Shipment): ServerActions {
   const [running, setRunning] = useState<ActionName | null>(null);
 
   function isReachable(): boolean {
-    if (outage) notify(`${outage.title}. Nothing was changed.`, 'waiting');
+    if (outage) sayNothingChanged(outage);
     return !outage;
   }
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { strayedItems } from '@stowshot/data';
+import { i18n, joinWithStops, strayedItems } from '@stowshot/data';
 
 import { useConfirm } from '@app/components/Confirm';
 import { notify } from '@app/components/Notice';
@@ -32,8 +32,12 @@ function describeHoldUp(shipmentId: string): Thunk<string | undefined> {
     const state = getState();
     if (selectShipments(state).get(shipmentId)?.status !== 'draft') return;
     return selectOutboxCounts(state).needAttention > 0
-      ? 'Submit is on hold until you settle what needs attention in Uploads'
-      : 'Submit is on hold until the work that others left on this device is sent';
+      ? i18n.t(
+          'Submit is on hold until you settle what needs attention in Uploads',
+        )
+      : i18n.t(
+          'Submit is on hold until the work that others left on this device is sent',
+        );
   };
 }
 
@@ -52,14 +56,23 @@ export function useSubmit(
   useFocusEffect(useCallback(() => () => setRefusal(null), []));
 
   useEffect(() => {
-    if (asked.current && shipment.submittedAt) notify('Shipment submitted');
+    if (asked.current && shipment.submittedAt)
+      notify(i18n.t('Shipment submitted'));
   }, [shipment.submittedAt]);
 
   function whereTagsAre(): string[] {
     return steps.flatMap(step =>
       strayedItems(step, shipment, photos).map(({ item, photo }) => {
         const there = steps.find(({ id }) => id === photo.stepId);
-        return `${item.label} is on a photo in ${there?.name ?? 'another step'}, but counts only in ${step.name}`;
+        return there
+          ? i18n.t(
+              '{tagLabel} is on a photo in {otherStep}, but counts only in {step}',
+              { tagLabel: item.label, otherStep: there.name, step: step.name },
+            )
+          : i18n.t(
+              '{tagLabel} is on a photo in another step, but counts only in {step}',
+              { tagLabel: item.label, step: step.name },
+            );
       }),
     );
   }
@@ -77,12 +90,12 @@ export function useSubmit(
       if (holdUp) notify(holdUp, 'waiting');
       else if (!online || shipment.waiting)
         notify(
-          'Submit will finish by itself once everything is uploaded',
+          i18n.t('Submit will finish by itself once everything is uploaded'),
           'accent',
         );
     } catch (error) {
       device.vibrate('error');
-      setRefusal([problemOf(error).detail, ...whereTagsAre()].join('. '));
+      setRefusal(joinWithStops([problemOf(error).detail, ...whereTagsAre()]));
       onRefused();
     }
   }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { LIMITS, type Shipment } from '@stowshot/data';
+import { i18n, LIMITS, type Shipment } from '@stowshot/data';
 
 import { notify, notifyOfError } from '@app/components/Notice';
 import {
@@ -29,7 +29,12 @@ export interface Ticks {
 }
 
 function sayThatMoreMatch(): void {
-  notify(`Only ${MOST_TICKS} shipments can be ticked at a time`, 'waiting');
+  notify(
+    i18n.t('Only {most} shipments can be ticked at a time', {
+      most: MOST_TICKS,
+    }),
+    'waiting',
+  );
 }
 
 /** The list and its ticks. A ticked shipment is always in the list: one that stops matching loses its tick. */

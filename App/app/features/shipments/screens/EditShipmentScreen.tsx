@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { mismatchesOf, type Shipment, shipmentRefusal } from '@stowshot/data';
+import {
+  i18n,
+  mismatchesOf,
+  type Shipment,
+  shipmentRefusal,
+} from '@stowshot/data';
 
 import { perform, useShipment, useUser } from '@app/data';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -9,8 +14,6 @@ import { useStoreDispatch } from '@app/redux';
 import { ShipmentForm } from '../components/ShipmentForm';
 import { Unavailable } from '../components/Unavailable';
 import { useRefusalOnEntry } from '../hooks/useRefusalOnEntry';
-
-const TITLE = 'Edit shipment';
 
 export function EditShipmentScreen({
   navigation,
@@ -23,8 +26,9 @@ export function EditShipmentScreen({
   const refusal = useRefusalOnEntry(
     user && shipment && shipmentRefusal(user, 'edit', shipment),
   );
+  const title = i18n.t('Edit shipment');
   if (!shipment || refusal)
-    return <Unavailable title={TITLE} opened={opened} refusal={refusal} />;
+    return <Unavailable title={title} opened={opened} refusal={refusal} />;
 
   const { id, masterId, reference, containerNo, bookingNo, sealNo } = shipment;
   // A record that the device stored may lack them.
@@ -36,7 +40,7 @@ export function EditShipmentScreen({
   return (
     <ShipmentForm
       key={id}
-      title={TITLE}
+      title={title}
       shipmentId={id}
       initial={{
         masterId,

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { useDraftState } from '@app/components/Editor';
 import { notifyOfError } from '@app/components/Notice';
@@ -59,14 +61,20 @@ export function FindShipmentScreen({
     <CameraPage
       title={
         <CameraTitle
-          title="Find by photo"
-          hint="The number on the container's door"
+          title={i18n.t('Find by photo')}
+          hint={i18n.t("The number on the container's door")}
         />
       }
       locates
       failures={failure ? [...refusals, failure] : refusals}
       brief={
-        busy && <Banner inset icon="magnify" message="Looking for its draft…" />
+        busy && (
+          <Banner
+            inset
+            icon="magnify"
+            message={i18n.t('Looking for its draft…')}
+          />
+        )
       }
       onPictures={take}
       onClose={() => navigation.goBack()}

@@ -51,36 +51,36 @@ export function MoreActions({
   }
 
   const contents = hasHistory
-    ? 'A ZIP of originals, tags and history'
-    : 'A ZIP of originals and tags';
+    ? i18n.t('A ZIP of originals, tags and history')
+    : i18n.t('A ZIP of originals and tags');
   const offers: Offer[] = [
     // A submitted shipment has it under the thumb.
     shipment.status !== 'submitted' && nextContainer,
     may('edit') &&
       !shipment.dueAt && {
         icon: 'clock-outline',
-        label: 'Set a due time',
+        label: i18n.t('Set a due time'),
         onPress: () => setChoosingDue(true),
       },
     mayShare && {
       icon: 'link-variant',
-      label: 'Send a link',
-      detail: 'For someone with no account',
+      label: i18n.t('Send a link'),
+      detail: i18n.t('For someone with no account'),
       onPress: () =>
         navigation.navigate('ShipmentLinks', { shipmentId: shipment.id }),
     },
     hasHistory && {
       icon: 'history',
-      label: 'History',
-      detail: 'Who did what, and when',
+      label: i18n.t('History'),
+      detail: i18n.t('Who did what, and when'),
       onPress: () =>
         navigation.navigate('ShipmentHistory', { shipmentId: shipment.id }),
     },
     {
       icon: 'folder-zip-outline',
-      label: 'Export evidence',
+      label: i18n.t('Export evidence'),
       detail: shipment.waiting
-        ? 'Without what this device has yet to send'
+        ? i18n.t('Without what this device has yet to send')
         : contents,
       onPress: exportEvidence,
     },
@@ -107,7 +107,7 @@ export function MoreActions({
     may('delete') && {
       kind: 'destructive',
       icon: 'trash-can-outline',
-      label: 'Delete',
+      label: i18n.t('Delete'),
       onPress: () => removal.ask('delete'),
     },
   ];
@@ -116,7 +116,7 @@ export function MoreActions({
     <>
       <HeaderAction
         icon="dots-horizontal"
-        label="More"
+        label={i18n.t('More')}
         onPress={() => setOpen(true)}
       />
       <ActionSheet

@@ -75,7 +75,7 @@ export function NumberCell({
             color={mismatched ? 'wrong' : 'text'}
           />
         ) : (
-          <Text color="muted">Not set</Text>
+          <Text color="muted">{i18n.t('Not set')}</Text>
         )}
       </View>
       {!!value && (

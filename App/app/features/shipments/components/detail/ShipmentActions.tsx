@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type Shipment, type Step, submitRefusal } from '@stowshot/data';
+import { i18n, type Shipment, type Step, submitRefusal } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { InlineMessage } from '@app/components/InlineMessage';
@@ -39,8 +39,10 @@ export function ShipmentActions({
   const nextContainer = useNextContainer(shipment);
   const target = next ?? steps.filter(step => !step.archived).at(-1);
   const isReady = !next && !submitRefusal(steps, shipment);
-  const standing = isReady ? 'Ready to submit' : 'Nothing to submit yet';
-  const style = wide ? styles.roomy : styles.fill;
+  const standing = isReady
+    ? i18n.t('Ready to submit')
+    : i18n.t('Nothing to submit yet');
+  const style = wide ? styles.roomy : styles.half;
 
   return (
     <View style={[styles.bar, wide && styles.across]}>
@@ -49,8 +51,12 @@ export function ShipmentActions({
           {refusal ? (
             <InlineMessage tone="wrong" message={refusal} />
           ) : (
-            <Text variant="callout" color="muted" numberOfLines={1}>
-              {next ? `Next: ${next.name}` : standing}
+            <Text
+              variant="callout"
+              color="muted"
+              numberOfLines={next ? 1 : undefined}
+            >
+              {next ? i18n.t('Next: {step}', { step: next.name }) : standing}
             </Text>
           )}
         </View>
@@ -64,7 +70,7 @@ export function ShipmentActions({
             large
             kind={next ? 'primary' : 'secondary'}
             icon="camera"
-            label="Capture"
+            label={i18n.t({ id: 'Capture [take photos]', message: 'Capture' })}
             onPress={() =>
               navigation.navigate('Capture', {
                 shipmentId: shipment.id,
@@ -79,7 +85,7 @@ export function ShipmentActions({
             large
             kind={isReady ? 'primary' : 'secondary'}
             icon="send-outline"
-            label="Submit"
+            label={i18n.t('Submit')}
             onPress={onSubmit}
             style={style}
           />
@@ -87,7 +93,7 @@ export function ShipmentActions({
           <Button
             large
             icon="file-document-outline"
-            label="Report"
+            label={i18n.t({ id: 'Report [noun]', message: 'Report' })}
             onPress={onReport}
             style={style}
           />
@@ -106,7 +112,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  buttons: { flexDirection: 'row', gap: space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, minWidth: '45%' },
   fill: { flex: 1 },
   centered: {
     alignSelf: 'center',

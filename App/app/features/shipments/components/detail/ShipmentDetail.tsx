@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { nextStep } from '@stowshot/data';
+import { i18n, nextStep } from '@stowshot/data';
 
 import { HeaderAction, Screen } from '@app/components/Screen';
 import {
@@ -62,7 +62,7 @@ export function ShipmentDetail({
           width={width}
         />
       ) : (
-        <Screen title="Shipment" width="full" back={back}>
+        <Screen title={i18n.t('Shipment')} width="full" back={back}>
           <MissingShipment {...open} />
         </Screen>
       )}
@@ -111,7 +111,7 @@ function FoundShipment({
           {may('submit') && (
             <HeaderAction
               icon="file-document-outline"
-              label="Report"
+              label={i18n.t({ id: 'Report [noun]', message: 'Report' })}
               onPress={openReports}
             />
           )}

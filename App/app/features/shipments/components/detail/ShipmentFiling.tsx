@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isAtStage } from '@stowshot/data';
+import { i18n, isAtStage } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
 import { HeaderAction } from '@app/components/Screen';
@@ -60,20 +60,32 @@ export function ShipmentFiling({
   return (
     <View style={styles.row}>
       <View style={styles.facts}>
-        {customer && <Fact label="Customer" value={customer.name} />}
-        {site && <Fact label="Site" value={site.name} />}
+        {customer && <Fact label={i18n.t('Customer')} value={customer.name} />}
+        {site && (
+          <Fact
+            label={i18n.t({
+              id: 'Site [where cargo is loaded]',
+              message: 'Site',
+            })}
+            value={site.name}
+          />
+        )}
         {mayAssign && !customer && !site && (
           <Text variant="callout" color="muted">
-            Not assigned
+            {i18n.t('Not assigned')}
           </Text>
         )}
         {!!dueAt && (
           <Fact
-            label="Due"
+            label={i18n.t({ id: 'Due [when a job is due]', message: 'Due' })}
             value={clock.format(dueAt, 'weekdayMoment')}
             badge={
               isAtStage(shipment, 'late', now()) && (
-                <Badge tone="wrong" icon="clock-alert-outline" label="Late" />
+                <Badge
+                  tone="wrong"
+                  icon="clock-alert-outline"
+                  label={i18n.t({ id: 'Late [a job]', message: 'Late' })}
+                />
               )
             }
           />
@@ -82,7 +94,10 @@ export function ShipmentFiling({
       {mayAssign && (
         <HeaderAction
           icon="folder-move-outline"
-          label="Assign"
+          label={i18n.t({
+            id: 'Assign [to a customer or site]',
+            message: 'Assign',
+          })}
           onPress={() => setAssigning(true)}
         />
       )}

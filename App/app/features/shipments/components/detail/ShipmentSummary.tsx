@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 
 import {
   describeWorkTime,
+  i18n,
   isFlagged,
   milestonesOf,
   mismatchesOf,
@@ -33,7 +34,26 @@ import { type CellKind, NumberCell } from './NumberCell';
 import { ShipmentExceptions } from './ShipmentExceptions';
 import { ShipmentFiling } from './ShipmentFiling';
 
-const VERBS = { created: 'Created', submitted: 'Submitted' };
+/** `sender` sent what someone else had left on a device. A name that is not known is empty. */
+const DEEDS: Record<
+  'created' | 'submitted',
+  (name: string, sender: string) => string
+> = {
+  created(name, sender) {
+    if (!name)
+      return i18n.t({ id: 'Created [a shipment]', message: 'Created' });
+    return sender
+      ? i18n.t('Created by {name}, sent by {sender}', { name, sender })
+      : i18n.t('Created by {name}', { name });
+  },
+  submitted(name, sender) {
+    if (!name)
+      return i18n.t({ id: 'Submitted [a status]', message: 'Submitted' });
+    return sender
+      ? i18n.t('Submitted by {name}, sent by {sender}', { name, sender })
+      : i18n.t('Submitted by {name}', { name });
+  },
+};
 
 /** The status, who did what and when, Edit or an admin's Reopen and Close, its filing and the three numbers. */
 export function ShipmentSummary({
@@ -68,21 +88,22 @@ export function ShipmentSummary({
       mismatched={mismatchesOf(shipment).some(each => each.kind === kind)}
     />
   );
-  const byWhom = (verb: string, userId: string): string =>
-    [verb, nameOf(userId)].filter(Boolean).join(' by ');
+
   const deeds = milestonesOf(shipment).flatMap(
     ({ kind, by, at, doneAt, sentBy }) =>
       by && at
         ? {
-            who: sentBy
-              ? `${byWhom(VERBS[kind], by)}, ${byWhom('sent', sentBy)}`
-              : byWhom(VERBS[kind], by),
+            who: DEEDS[kind](nameOf(by), sentBy ? nameOf(sentBy) : ''),
             when: clock.named(describeWorkTime(at, doneAt, clock.timeZone), at),
           }
         : [],
   );
   const closing =
-    shipment.closedAt && `Closed ${clock.format(shipment.closedAt)}`;
+    shipment.closedAt &&
+    i18n.t(
+      { id: 'Closed {time} [a shipment]', message: 'Closed {time}' },
+      { time: clock.format(shipment.closedAt) },
+    );
   // A phone has room for the last person and the last time.
   const history = wide
     ? [...deeds.map(({ who, when }) => `${who} · ${when}`), closing]
@@ -100,7 +121,7 @@ export function ShipmentSummary({
             <View style={styles.edit}>
               <HeaderAction
                 icon="pencil-outline"
-                label="Edit"
+                label={i18n.t('Edit')}
                 onPress={() =>
                   navigation.navigate('EditShipment', {
                     shipmentId: shipment.id,
@@ -115,7 +136,7 @@ export function ShipmentSummary({
             <Button
               kind="secondary"
               icon="lock-open-variant-outline"
-              label="Reopen"
+              label={i18n.t('Reopen')}
               busy={running === 'reopen'}
               onPress={() => void run('reopen')}
               style={styles.decision}
@@ -124,7 +145,7 @@ export function ShipmentSummary({
             <Button
               kind="secondary"
               icon="lock-outline"
-              label="Close"
+              label={i18n.t({ id: 'Close [a shipment]', message: 'Close' })}
               disabled={!!shipment.waiting}
               busy={running === 'close'}
               onPress={() => void run('close')}
@@ -171,7 +192,12 @@ const styles = StyleSheet.create({
   history: { flexGrow: 99, flexShrink: 1, flexBasis: size.dialog },
   fill: { flex: 1 },
   edit: { margin: -space.sm, marginLeft: 0 },
-  decisions: { flexDirection: 'row', gap: space.sm },
+  decisions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: space.sm,
+  },
   decision: { flexGrow: 1 },
   numbers: { flexDirection: 'row' },
   upright: { width: size.hairline, height: 'auto', marginVertical: space.md },

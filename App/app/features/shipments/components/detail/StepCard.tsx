@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { type Shipment, type Step, strayedItems } from '@stowshot/data';
+import { i18n, type Shipment, type Step, strayedItems } from '@stowshot/data';
 
 import { IconButton } from '@app/components/IconButton';
 import type { LocalPhoto } from '@app/data';
@@ -65,7 +65,7 @@ export function StepCard({
     <IconButton
       icon="camera-plus-outline"
       fill="accentSoft"
-      label={`Add a photo to ${step.name}`}
+      label={i18n.t('Add a photo to {step}', { step: step.name })}
       onPress={() =>
         navigation.navigate('Capture', { shipmentId, stepId: step.id })
       }
@@ -145,7 +145,9 @@ export function StepCard({
           key={item.id}
           photo={photo}
           holds={item.label}
-          advice="It counts only in this step. Move that photo back, or tag one here instead."
+          advice={i18n.t(
+            'It counts only in this step. Move that photo back, or tag one here instead.',
+          )}
           onOpen={openPhoto}
         />
       ))}

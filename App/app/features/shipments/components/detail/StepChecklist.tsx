@@ -10,6 +10,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import {
   flagsOf,
   holdsUpSubmit,
+  i18n,
   isStepDone,
   mismatchesOf,
   type Shipment,
@@ -134,7 +135,7 @@ export function StepChecklist({
             {header}
             <View style={styles.label}>
               <Text variant="groupLabel" color="muted" heading={2}>
-                Checklist
+                {i18n.t('Checklist')}
               </Text>
               <StepProgress shipment={shipment} steps={steps} />
             </View>
@@ -143,8 +144,10 @@ export function StepChecklist({
         ListEmptyComponent={
           <EmptyState
             icon="format-list-checks"
-            title="No steps yet"
-            message="An admin adds them in Settings, under Step/Tag Master."
+            title={i18n.t('No steps yet')}
+            message={i18n.t(
+              'An admin adds them in Settings, under Step/Tag Master.',
+            )}
           />
         }
         onScrollToIndexFailed={({ index, highestMeasuredFrameIndex }) => {
@@ -177,7 +180,9 @@ const styles = StyleSheet.create({
   content: { paddingVertical: space.xs },
   label: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: space.sm,
     marginHorizontal: space.xxl,
     marginBottom: space.sm,
   },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { countOf, damageFlag, describeFlag } from '@stowshot/data';
+import { damageFlag, describeFlag, i18n } from '@stowshot/data';
 
 import { Text } from '@app/components/Text';
 import { FlagLine } from '@app/features/photos/components/FlagLine';
@@ -21,7 +21,10 @@ export function StepDamage({
       ))}
       {distinct.length > MOST_NOTES && (
         <Text variant="callout" color="muted">
-          and {countOf(distinct.length - MOST_NOTES, 'other note')}
+          {i18n.t(
+            'and {count, plural, one {# other note} other {# other notes}}',
+            { count: distinct.length - MOST_NOTES },
+          )}
         </Text>
       )}
     </>

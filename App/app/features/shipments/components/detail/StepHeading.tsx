@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { Step } from '@stowshot/data';
+import { i18n, type Step } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
@@ -10,12 +10,24 @@ import { radius, size, space, useTheme } from '@app/theme';
 import { describeStepPhotos } from '../../describeStepPhotos';
 
 const STANDINGS = {
-  done: { word: 'Done', tone: 'done', icon: 'check' },
-  flagged: { word: 'Done, with exceptions', tone: 'wrong', icon: 'flag' },
-  next: { word: 'Next', tone: 'accent', icon: null },
+  done: {
+    word: () => i18n.t({ id: 'Done [a step]', message: 'Done' }),
+    tone: 'done',
+    icon: 'check',
+  },
+  flagged: {
+    word: () => i18n.t('Done, with exceptions'),
+    tone: 'wrong',
+    icon: 'flag',
+  },
+  next: {
+    word: () => i18n.t({ id: 'Next [the step to do now]', message: 'Next' }),
+    tone: 'accent',
+    icon: null,
+  },
   /** It is why Submit was refused. */
   blocking: {
-    word: 'Needed to submit',
+    word: () => i18n.t('Needed to submit'),
     tone: 'wrong',
     icon: 'exclamation-thick',
   },
@@ -70,7 +82,7 @@ export function StepHeading({
           {word && (
             <>
               <Text variant="caption" strong color={tone}>
-                {word}
+                {word()}
               </Text>
               {' · '}
             </>
@@ -79,7 +91,7 @@ export function StepHeading({
         </Text>
         {step.archived && (
           <Text variant="caption" color="muted">
-            This step has been deleted from the master.
+            {i18n.t('This step has been deleted from the master.')}
           </Text>
         )}
       </View>

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import {
-  countOf,
   describeDamage,
+  i18n,
+  joinWithCommas,
   type PhotoTag,
   type Shipment,
   type Step,
@@ -55,7 +56,9 @@ export function StepNotes({
   const required =
     !shipment.stepPhotoCounts[step.id] &&
     !blocking &&
-    step.items.flatMap(item => (item.required ? item.label : [])).join(', ');
+    joinWithCommas(
+      step.items.flatMap(item => (item.required ? item.label : [])),
+    );
   // Until its photos have loaded, a step's tags are not known to be missing.
   const showsTags = lines.length > 0 && (!!latest || blocking);
   const damageNotes = photos.flatMap(({ damage }) =>
@@ -85,7 +88,7 @@ export function StepNotes({
         <InlineMessage
           tone="muted"
           icon="tag-outline"
-          message={`Required: ${required}`}
+          message={i18n.t('Required: {tagLabels}', { tagLabels: required })}
         />
       )}
       {showsTags && (
@@ -101,7 +104,10 @@ export function StepNotes({
         <InlineMessage
           tone="muted"
           icon="clock-outline"
-          message={`${countOf(addedLate, 'photo')} added after submission`}
+          message={i18n.t(
+            '{count, plural, one {# photo} other {# photos}} added after submission',
+            { count: addedLate },
+          )}
         />
       )}
     </View>

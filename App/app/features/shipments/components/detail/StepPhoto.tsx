@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { Shipment } from '@stowshot/data';
+import { i18n, joinWithCommas, type Shipment } from '@stowshot/data';
 
 import { Icon } from '@app/components/Icon';
 import type { LocalPhoto } from '@app/data';
@@ -33,9 +33,13 @@ export function StepPhoto({
   const flawed = photo.tags.some(tag => !tag.valid);
   const [flag] = usePhotoFlags(photo);
   const label = [
-    `Photo ${index + 1} of ${stepName}`,
+    i18n.t('Photo {number} of {step}', { number: index + 1, step: stepName }),
     flag?.title,
-    flawed && 'has an invalid tag',
+    flawed &&
+      i18n.t({
+        id: 'has an invalid tag [a photo]',
+        message: 'has an invalid tag',
+      }),
   ];
 
   function open(): void {
@@ -48,7 +52,7 @@ export function StepPhoto({
       <PhotoThumb
         photoId={photo.id}
         late={photo.addedAfterSubmission}
-        label={label.filter(Boolean).join(', ')}
+        label={joinWithCommas(label.flatMap(fact => fact || []))}
         onPress={open}
         style={{ aspectRatio }}
       />

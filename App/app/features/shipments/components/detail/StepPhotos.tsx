@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { countOf, type Shipment } from '@stowshot/data';
+import { i18n, type Shipment } from '@stowshot/data';
 
 import { PhotoTile } from '@app/components/PhotoTile';
 import { Sheet } from '@app/components/Sheet';
@@ -58,16 +58,19 @@ export function LatestPhotos({
       {earlier > 0 && (
         <View style={cell(columns)}>
           <PhotoTile
-            label={`Show all ${countOf(photos.length, 'photo')} of ${step.stepName}`}
+            label={i18n.t(
+              'Show all {count, plural, one {# photo} other {# photos}} of {step}',
+              { count: photos.length, step: step.stepName },
+            )}
             onPress={onShowAll}
             style={{ aspectRatio }}
           >
             <View style={[StyleSheet.absoluteFill, styles.more]}>
               <Text variant="title" color="accent">
-                {photos.length.toLocaleString('en')}
+                {i18n.number(photos.length)}
               </Text>
-              <Text variant="caption" color="accent">
-                Show all
+              <Text variant="caption" color="accent" centered>
+                {i18n.t('Show all')}
               </Text>
             </View>
           </PhotoTile>

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
-  countOf,
   describeMismatch,
+  i18n,
   isKnownKind,
   mismatchesOf,
   mismatchOfTag,
@@ -58,7 +58,7 @@ export function StepTags({
     const [worst] = tags;
     const isKnown = isKnownKind(item.kind);
     const fixable = onFix && isKnown && !worst?.valid;
-    const verb = worst ? 'Fix' : 'Add';
+    const tagLabel = item.label;
     return (
       <View
         key={item.id}
@@ -74,7 +74,7 @@ export function StepTags({
           {!worst && (
             <InlineMessage
               tone={missingTone}
-              message="Required tag is missing"
+              message={i18n.t('Required tag is missing')}
             />
           )}
           <View style={styles.list}>
@@ -89,22 +89,37 @@ export function StepTags({
             ))}
             {tags.length > MOST_VALUES && (
               <Text variant="callout" color="muted">
-                and {countOf(tags.length - MOST_VALUES, 'other')}
+                {i18n.t(
+                  {
+                    id: 'and {count, plural, one {# other} other {# others}} [values of a tag]',
+                    message:
+                      'and {count, plural, one {# other} other {# others}}',
+                  },
+                  { count: tags.length - MOST_VALUES },
+                )}
               </Text>
             )}
           </View>
           {!isKnown && (
             <InlineMessage
               tone="waiting"
-              message="Update Stowshot to work with this tag"
+              message={i18n.t('Update Stowshot to work with this tag')}
             />
           )}
         </View>
         {fixable && (
           <Button
             kind="secondary"
-            label={verb}
-            accessibilityLabel={`${verb} ${item.label}`}
+            label={
+              worst
+                ? i18n.t({ id: 'Fix [a wrong value]', message: 'Fix' })
+                : i18n.t('Add')
+            }
+            accessibilityLabel={
+              worst
+                ? i18n.t('Fix {tagLabel}', { tagLabel })
+                : i18n.t('Add {tagLabel}', { tagLabel })
+            }
             onPress={() => onFix(worst)}
           />
         )}

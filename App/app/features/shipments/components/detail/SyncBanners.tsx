@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countOf, lookUp, STATUS_LABELS } from '@stowshot/data';
+import { i18n, lookUp, STATUS_LABELS } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { type LocalShipment, type OpenShipment, useOnline } from '@app/data';
@@ -30,8 +30,10 @@ export function SyncBanners({
         <Banner
           inset
           tone="waiting"
-          title="Update Stowshot"
-          message="This shipment's status is newer than this app, which can only show it."
+          title={i18n.t('Update Stowshot')}
+          message={i18n.t(
+            "This shipment's status is newer than this app, which can only show it.",
+          )}
         />
       )}
       {waiting && (!online || waiting.tone === 'wrong') && (
@@ -39,7 +41,10 @@ export function SyncBanners({
           inset
           {...waiting}
           action={{
-            label: 'Uploads',
+            label: i18n.t({
+              id: 'Uploads [the screen of waiting work]',
+              message: 'Uploads',
+            }),
             onPress: () => navigation.navigate('Uploads'),
           }}
         />
@@ -49,7 +54,10 @@ export function SyncBanners({
           inset
           tone="muted"
           icon="cloud-off-outline"
-          message={`${countOf(absent, 'more photo')} will show once the server can be reached.`}
+          message={i18n.t(
+            '{count, plural, one {# more photo} other {# more photos}} will show once the server can be reached.',
+            { count: absent },
+          )}
         />
       )}
       {absent > 0 && online && problem && (
@@ -57,7 +65,7 @@ export function SyncBanners({
           inset
           tone="wrong"
           message={problem.detail}
-          action={{ label: 'Try again', onPress: () => void refresh() }}
+          action={{ label: i18n.t('Try again'), onPress: () => void refresh() }}
         />
       )}
     </>

@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import {
+  i18n,
   LIMITS,
   SHIPMENT_STATUSES,
   type Stage,
   STAGES,
   STATUS_LABELS,
+  type Words,
 } from '@stowshot/data';
 
 import { Chip, ChipGroup, ChipRow, ChipTrack } from '@app/components/Chip';
@@ -21,10 +23,10 @@ import { size, space } from '@app/theme';
 
 import type { Filtering } from '../../hooks/useFiltering';
 
-const STAGE_LABELS: Record<Stage, string> = {
-  late: 'Late',
-  notStarted: 'Not started',
-  started: 'In progress',
+const STAGE_LABELS: Record<Stage, Words> = {
+  late: () => i18n.t({ id: 'Late [a job]', message: 'Late' }),
+  notStarted: () => i18n.t('Not started'),
+  started: () => i18n.t('In progress'),
 };
 
 interface CountedChipsProps extends Filtering {
@@ -72,7 +74,7 @@ export function CountedChips({
           key={each}
           role="checkbox"
           stacked={stacked}
-          label={STAGE_LABELS[each]}
+          label={STAGE_LABELS[each]()}
           count={spell(counts?.[each])}
           alarming={each === 'late' && !!counts?.late}
           selected={each === stage}
@@ -97,7 +99,7 @@ export function CountedChips({
 
   const inTwoRows = stacked && shape === 'twoRows';
   const statuses = (
-    <ChipTrack label="Status" fill={inTwoRows}>
+    <ChipTrack label={i18n.t('Status')} fill={inTwoRows}>
       {[undefined, ...SHIPMENT_STATUSES]
         .filter(each => hasDrafts || each !== 'draft')
         .map(each => (
@@ -105,7 +107,11 @@ export function CountedChips({
             key={each ?? 'all'}
             joined
             role="radio"
-            label={each ? STATUS_LABELS[each]() : 'All'}
+            label={
+              each
+                ? STATUS_LABELS[each]()
+                : i18n.t({ id: 'All [rows of a list]', message: 'All' })
+            }
             count={each && spell(counts?.[each])}
             selected={each === status && !stage}
             onPress={() =>
@@ -123,24 +129,24 @@ export function CountedChips({
   if (inTwoRows) {
     return (
       <>
-        <ChipRow label="Filters" style={styles.tall}>
+        <ChipRow label={i18n.t('Filters')} style={styles.tall}>
           {leading}
         </ChipRow>
-        <ChipRow label="Statuses">{statuses}</ChipRow>
+        <ChipRow label={i18n.t('Statuses')}>{statuses}</ChipRow>
       </>
     );
   }
   // These wrap, because a mouse cannot scroll a row sideways.
   if (stacked) {
     return (
-      <ChipGroup label="Filters" style={styles.inset}>
+      <ChipGroup label={i18n.t('Filters')} style={styles.inset}>
         {leading}
         {statuses}
       </ChipGroup>
     );
   }
   return (
-    <ChipRow label="Filters">
+    <ChipRow label={i18n.t('Filters')}>
       {leading}
       {statuses}
       {children}

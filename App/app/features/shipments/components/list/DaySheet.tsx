@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Button } from '@app/components/Button';
 import { Calendar } from '@app/components/Calendar';
 import { Group } from '@app/components/Group';
@@ -33,12 +35,12 @@ export function DaySheet({
   return (
     <Sheet
       visible
-      title="Day submitted"
+      title={i18n.t('Day submitted')}
       onClose={onClose}
       footer={
         <Button
           kind="secondary"
-          label="Show any day"
+          label={i18n.t('Show any day')}
           onPress={() => choose(undefined)}
         />
       }

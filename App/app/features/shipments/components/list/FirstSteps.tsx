@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { useHasRole, useLocalShipments, useRecordsLoaded } from '@app/data';
@@ -17,23 +19,28 @@ export function FirstSteps(): ReactElement | null {
 
   return (
     <View style={styles.column}>
-      <Group label="Set up">
+      <Group
+        label={i18n.t({
+          id: 'Set up [a heading over the first steps]',
+          message: 'Set up',
+        })}
+      >
         <Row
           icon="format-list-checks"
-          label="Check the steps"
-          detail="What operators photograph and tag"
+          label={i18n.t('Check the steps')}
+          detail={i18n.t('What operators photograph and tag')}
           onPress={() => navigation.navigate('Master')}
         />
         <Row
           icon="account-multiple-outline"
-          label="Bring in your team"
-          detail="People on the dock and in the office"
+          label={i18n.t('Bring in your team')}
+          detail={i18n.t('People on the dock and in the office')}
           onPress={() => navigation.navigate('Users')}
         />
         <Row
           icon="file-document-outline"
-          label="Make a report template"
-          detail="The PDF that a customer receives"
+          label={i18n.t('Make a report template')}
+          detail={i18n.t('The PDF that a customer receives')}
           onPress={() => navigation.navigate('Templates')}
         />
       </Group>

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { ActionSheet, type Offer } from '@app/components/ActionSheet';
 import { IconButton } from '@app/components/IconButton';
 import { type ShipmentQuery, useHasRole } from '@app/data';
@@ -25,7 +27,9 @@ export function ListActions({
   const onDesk = useWidthClass() === 'desk';
   const exports = useListExport(
     filter,
-    Object.values(filter).some(Boolean) ? 'All that match' : 'All shipments',
+    Object.values(filter).some(Boolean)
+      ? i18n.t('All that match')
+      : i18n.t('All shipments'),
   );
   const [open, setOpen] = useState(false);
 
@@ -34,22 +38,22 @@ export function ListActions({
     isOperator &&
       onDesk && {
         icon: 'camera-outline',
-        label: 'Find by photo',
-        detail: "Open the draft for a container's door",
+        label: i18n.t('Find by photo'),
+        detail: i18n.t("Open the draft for a container's door"),
         onPress: () => navigation.navigate('FindShipment'),
       },
     isOperator && {
       icon: 'file-table-outline',
-      label: 'Import a booking list',
-      detail: 'From a workbook, a CSV file or pasted rows',
+      label: i18n.t('Import a booking list'),
+      detail: i18n.t('From a workbook, a CSV file or pasted rows'),
       onPress: () => navigation.navigate('ImportShipments'),
     },
     !!onTick && {
       icon: 'checkbox-marked-outline',
-      label: 'Tick shipments',
+      label: i18n.t('Tick shipments'),
       detail: isAdmin
-        ? 'To close or export several at once'
-        : 'To export only those',
+        ? i18n.t('To close or export several at once')
+        : i18n.t('To export only those'),
       onPress: onTick,
     },
     ...exports,
@@ -59,12 +63,12 @@ export function ListActions({
     <>
       <IconButton
         icon="dots-horizontal"
-        label="List actions"
+        label={i18n.t('List actions')}
         onPress={() => setOpen(true)}
       />
       <ActionSheet
         visible={open}
-        title="Shipments"
+        title={i18n.t('Shipments')}
         offers={offers}
         onClose={() => setOpen(false)}
       />

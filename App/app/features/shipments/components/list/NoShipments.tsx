@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { Counted } from '@stowshot/data';
+import { type Counted, i18n, type Words } from '@stowshot/data';
 
 import { EmptyState, FetchState } from '@app/components/EmptyState';
 import {
@@ -19,14 +19,14 @@ import { useShowsTable } from '../../hooks/useShowsTable';
 import { parseFilter } from '../../shipmentFilter';
 import { FirstSteps } from './FirstSteps';
 
-const NONE_OF: Record<Counted, string> = {
-  draft: 'No draft shipments',
-  submitted: 'No submitted shipments',
-  closed: 'No closed shipments',
-  late: 'No shipment is late',
-  notStarted: 'No shipment is waiting to start',
-  started: 'No shipment is in progress',
-  flagged: 'No shipments with exceptions',
+const NONE_OF: Record<Counted, Words> = {
+  draft: () => i18n.t('No draft shipments'),
+  submitted: () => i18n.t('No submitted shipments'),
+  closed: () => i18n.t('No closed shipments'),
+  late: () => i18n.t('No shipment is late'),
+  notStarted: () => i18n.t('No shipment is waiting to start'),
+  started: () => i18n.t('No shipment is in progress'),
+  flagged: () => i18n.t('No shipments with exceptions'),
 };
 
 interface NoShipmentsProps extends Filtering {
@@ -43,9 +43,11 @@ export function NoShipments({
   return (
     <FetchState
       {...list}
-      loadingLabel="Loading shipments"
+      loadingLabel={i18n.t('Loading shipments')}
       outage={synced ? null : outage}
-      duringOutage="Your shipments will appear once the server can be reached."
+      duringOutage={i18n.t(
+        'Your shipments will appear once the server can be reached.',
+      )}
       // Without the server, what the device holds is the answer.
       problem={outage ? undefined : list.problem}
     >
@@ -70,17 +72,17 @@ function NoneFound({ query, onChange }: Filtering): ReactElement {
   const sought = q || query.customerId || query.submittedOn;
   const title =
     chip && otherChips.length === 0 && !sought
-      ? NONE_OF[chip]
-      : 'No shipments match';
+      ? NONE_OF[chip]()
+      : i18n.t('No shipments match');
 
   if (siteId && hasAny) {
     return (
       <EmptyState
         icon="magnify"
-        title={chip || sought ? title : 'No shipments here yet'}
-        message="Only one site is shown."
+        title={chip || sought ? title : i18n.t('No shipments here yet')}
+        message={i18n.t('Only one site is shown.')}
         action={{
-          label: q ? 'Search all sites' : 'Show all sites',
+          label: q ? i18n.t('Search all sites') : i18n.t('Show all sites'),
           onPress: () => onChange({ siteId: undefined }),
         }}
       />
@@ -93,10 +95,12 @@ function NoneFound({ query, onChange }: Filtering): ReactElement {
         title={title}
         message={
           q &&
-          'Try a part of the reference, or of the container, booking or seal number.'
+          i18n.t(
+            'Try a part of the reference, or of the container, booking or seal number.',
+          )
         }
         action={{
-          label: 'Show all shipments',
+          label: i18n.t('Show all shipments'),
           onPress: () => onChange({ ...parseFilter(), sort, order }),
         }}
       />
@@ -106,19 +110,23 @@ function NoneFound({ query, onChange }: Filtering): ReactElement {
     <View style={styles.together}>
       <EmptyState
         icon="truck-outline"
-        title="No shipments yet — create one"
-        message="A shipment holds the photos and numbers of one container, step by step."
+        title={i18n.t('No shipments yet — create one')}
+        message={i18n.t(
+          'A shipment holds the photos and numbers of one container, step by step.',
+        )}
       />
       {(!onDesk || asTable) && <FirstSteps />}
     </View>
   ) : (
     <EmptyState
       icon="truck-outline"
-      title="No shipments yet"
+      title={i18n.t('No shipments yet')}
       message={
         isCustomers
-          ? 'Your shipments appear here once they have been photographed and submitted.'
-          : 'They appear here as soon as an operator creates them.'
+          ? i18n.t(
+              'Your shipments appear here once they have been photographed and submitted.',
+            )
+          : i18n.t('They appear here as soon as an operator creates them.')
       }
     />
   );

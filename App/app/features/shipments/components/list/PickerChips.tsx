@@ -1,7 +1,7 @@
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { formatDay } from '@stowshot/data';
+import { FIELD_LABELS, formatDay, i18n } from '@stowshot/data';
 
 import { Chip, ChipGroup } from '@app/components/Chip';
 import { useCustomers, useIsCustomersViewer, useSites } from '@app/data';
@@ -16,7 +16,12 @@ const DaySheet = lazy(async () => ({
   default: (await import('./DaySheet')).DaySheet,
 }));
 
-type Picker = 'Site' | 'Customer' | 'Day submitted';
+const PICKERS = {
+  site: FIELD_LABELS.siteId,
+  customer: FIELD_LABELS.customerId,
+  day: () => i18n.t('Day submitted'),
+};
+type Picker = keyof typeof PICKERS;
 
 /** The filters that open a sheet. Each is there only where it has something to offer. */
 export function PickerChips({
@@ -37,11 +42,14 @@ export function PickerChips({
 
   const nameOf = (id: string | undefined): string | undefined =>
     id &&
-    ([...sites, ...customers].find(each => each.id === id)?.name ?? 'Unknown');
+    ([...sites, ...customers].find(each => each.id === id)?.name ??
+      i18n.t({ id: 'Unknown [a site or customer]', message: 'Unknown' }));
   const chip = (name: Picker, value: string | undefined): ReactElement => (
     <Chip
-      label={value ?? name}
-      accessibilityLabel={value && `${name}: ${value}`}
+      label={value ?? PICKERS[name]()}
+      accessibilityLabel={
+        value && i18n.t('{label}: {value}', { label: PICKERS[name](), value })
+      }
       selected={!!value}
       trailingIcon="chevron-down"
       onPress={() => setOpen(name)}
@@ -49,33 +57,33 @@ export function PickerChips({
   );
 
   return (
-    <ChipGroup label="More filters" style={style}>
-      {bySite && chip('Site', nameOf(siteId))}
+    <ChipGroup label={i18n.t('More filters')} style={style}>
+      {bySite && chip('site', nameOf(siteId))}
       {!!siteId && (
         <Chip
-          label="All sites"
+          label={i18n.t('All sites')}
           onPress={() => onChange({ siteId: undefined })}
         />
       )}
-      {byCustomer && chip('Customer', nameOf(customerId))}
-      {byDay && chip('Day submitted', submittedOn && formatDay(submittedOn))}
+      {byCustomer && chip('customer', nameOf(customerId))}
+      {byDay && chip('day', submittedOn && formatDay(submittedOn))}
       <SiteSheet
         withArchived
-        visible={open === 'Site'}
-        noneLabel="All sites"
+        visible={open === 'site'}
+        noneLabel={i18n.t('All sites')}
         value={siteId ?? null}
         onChoose={id => onChange({ siteId: id ?? undefined })}
         onClose={close}
       />
       <CustomerSheet
         withArchived
-        visible={open === 'Customer'}
-        noneLabel="All customers"
+        visible={open === 'customer'}
+        noneLabel={i18n.t('All customers')}
         value={customerId ?? null}
         onChoose={id => onChange({ customerId: id ?? undefined })}
         onClose={close}
       />
-      {open === 'Day submitted' && (
+      {open === 'day' && (
         <Suspense>
           <DaySheet
             day={submittedOn}

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import {
-  countOf,
   dayInZone,
   describeFlags,
   everyNumberOf,
@@ -55,10 +54,20 @@ function hiddenMatch(shipment: Shipment, query: string): string | undefined {
   const matches = (text: string | null): boolean => isFoundIn([text], query);
   if (matches(shipment.reference) || matches(transportUnitOf(shipment)))
     return undefined;
-  if (matches(shipment.bookingNo)) return `Booking ${shipment.bookingNo}`;
-  if (matches(shipment.sealNo)) return `Seal ${shipment.sealNo}`;
+  const { bookingNo, sealNo } = shipment;
+  if (bookingNo && matches(bookingNo))
+    return i18n.t('Booking {bookingNo}', { bookingNo });
+  if (sealNo && matches(sealNo)) return i18n.t('Seal {sealNo}', { sealNo });
   const tagged = everyNumberOf(shipment).find(matches);
-  return tagged ? `Tagged ${tagged}` : undefined;
+  return tagged
+    ? i18n.t(
+        {
+          id: 'Tagged {number} [a photo has this tag]',
+          message: 'Tagged {number}',
+        },
+        { number: tagged },
+      )
+    : undefined;
 }
 
 function shortTime(instant: string, clock: SiteClock): string {
@@ -79,7 +88,11 @@ function Due({ shipment }: { shipment: Shipment }): ReactElement | null {
       silent
       tone={isLate ? 'wrong' : 'muted'}
       icon={isLate ? 'clock-alert-outline' : 'clock-outline'}
-      message={isLate ? `Late. Due: ${due}` : `Due: ${due}`}
+      message={
+        isLate
+          ? i18n.t('Late. Due: {time}', { time: due })
+          : i18n.t('Due: {time}', { time: due })
+      }
     />
   );
 }
@@ -136,7 +149,7 @@ export const ShipmentCard = memo(function ShipmentCard({
             />
           ) : (
             <Text variant="callout" color="muted">
-              No container number
+              {i18n.t('No container number')}
             </Text>
           )}
         </View>
@@ -167,8 +180,10 @@ export const ShipmentCard = memo(function ShipmentCard({
       <View style={styles.facts}>
         <StepProgress shipment={shipment} steps={steps} />
         <Text variant="caption" color="muted">
-          {countOf(shipment.photoCount, 'photo')} ·{' '}
-          {shortTime(shipment.updatedAt, clock)}
+          {i18n.t('{count, plural, one {# photo} other {# photos}}', {
+            count: shipment.photoCount,
+          })}{' '}
+          · {shortTime(shipment.updatedAt, clock)}
         </Text>
       </View>
     </Touchable>

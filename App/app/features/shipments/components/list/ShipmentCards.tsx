@@ -1,6 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { LoadingState } from '@app/components/EmptyState';
 import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
 import { MoreFailedBanner } from '@app/features/uploads/components/MoreFailedBanner';
@@ -68,7 +70,7 @@ export function ShipmentCards({
       }
       ListFooterComponent={
         list.loadingMore ? (
-          <LoadingState label="Loading more shipments" />
+          <LoadingState label={i18n.t('Loading more shipments')} />
         ) : (
           <MoreFailedBanner list={list} style={styles.banner} />
         )

@@ -9,7 +9,7 @@ import {
 import { useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { LIMITS, type Shipment } from '@stowshot/data';
+import { i18n, LIMITS, type Shipment } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { LoadingState } from '@app/components/EmptyState';
@@ -107,7 +107,7 @@ export function ShipmentList({
 
   return (
     <Screen
-      title="Shipments"
+      title={i18n.t('Shipments')}
       width="full"
       scroll={false}
       aboveTitle={<WorkerBar />}
@@ -121,19 +121,19 @@ export function ShipmentList({
           {mayCreate && onDesk && (
             <Button
               icon="plus"
-              label="New"
-              accessibilityLabel="New shipment"
+              label={i18n.t({ id: 'New [shipment]', message: 'New' })}
+              accessibilityLabel={i18n.t('New shipment')}
               onPress={onCreate}
             />
           )}
         </>
       }
       search={{
-        label: 'Search shipments',
+        label: i18n.t('Search shipments'),
         placeholder:
           onDesk && table !== 'alone'
-            ? 'Reference or number'
-            : 'Reference, container, booking or seal',
+            ? i18n.t('Reference or number')
+            : i18n.t('Reference, container, booking or seal'),
         maxLength: LIMITS.searchLength,
         value: filter.q ?? '',
         onChange: text => onFilter({ q: text || undefined }),
@@ -161,7 +161,7 @@ export function ShipmentList({
             <IconButton
               large
               icon="camera-outline"
-              label="Find by photo"
+              label={i18n.t('Find by photo')}
               fill="accentSoft"
               onPress={() => navigation.navigate('FindShipment')}
               style={styles.raised}
@@ -169,14 +169,16 @@ export function ShipmentList({
             <Button
               large
               icon="plus"
-              label="New shipment"
+              label={i18n.t('New shipment')}
               onPress={onCreate}
               style={styles.raised}
             />
           </View>
         )}
         {table ? (
-          <Suspense fallback={<LoadingState label="Loading shipments" />}>
+          <Suspense
+            fallback={<LoadingState label={i18n.t('Loading shipments')} />}
+          >
             <ShipmentTable {...listing} />
           </Suspense>
         ) : (

@@ -66,6 +66,7 @@ export function ShipmentsDesk({
   const top = state.routes[state.index];
   const hasList =
     tabs?.name === 'Tabs' &&
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- a tab's name
     (getFocusedRouteNameFromRoute(tabs) ?? 'Shipments') === 'Shipments';
   const asTable = useShowsTable() && hasList;
   const table = state.index === 0 ? 'alone' : 'beside';

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { countOf } from '@stowshot/data';
+import { i18n } from '@stowshot/data';
 
 import { ActionSheet } from '@app/components/ActionSheet';
 import { Button } from '@app/components/Button';
 import { IconButton } from '@app/components/IconButton';
-import { notify } from '@app/components/Notice';
 import { Text } from '@app/components/Text';
 import { useCustomers, useHasRole, useOutage, useSites } from '@app/data';
 import { makeStyles, size, space } from '@app/theme';
@@ -14,6 +13,7 @@ import { makeStyles, size, space } from '@app/theme';
 import { useCloseMany } from '../../hooks/useCloseMany';
 import { useListExport } from '../../hooks/useListExport';
 import type { Ticks } from '../../hooks/useTickedList';
+import { sayNothingChanged } from '../../sayNothingChanged';
 import { FilingSheet } from '../FilingSheet';
 
 interface TickBarProps {
@@ -36,21 +36,25 @@ export function TickBar({ ticks, narrow, onDone }: TickBarProps): ReactElement {
   const exports = useListExport(
     { ids: shipments.map(({ id }) => id) },
     shipments.some(({ waiting }) => waiting)
-      ? 'Without what this device has yet to send'
+      ? i18n.t('Without what this device has yet to send')
       : undefined,
   );
 
   const ifOnline = (act: () => unknown) => (): void => {
-    if (outage) notify(`${outage.title}. Nothing was changed.`, 'waiting');
+    if (outage) sayNothingChanged(outage);
     else act();
   };
 
   return (
-    <View role="group" aria-label="Ticked shipments" style={styles.bar}>
+    <View
+      role="group"
+      aria-label={i18n.t('Ticked shipments')}
+      style={styles.bar}
+    >
       <View style={[styles.part, styles.count]}>
         <IconButton
           icon="close"
-          label="Stop ticking"
+          label={i18n.t('Stop ticking')}
           color="muted"
           onPress={onDone}
         />
@@ -59,18 +63,25 @@ export function TickBar({ ticks, narrow, onDone }: TickBarProps): ReactElement {
           aria-live="polite"
           style={narrow && styles.fill}
         >
-          {shipments.length} ticked
+          {i18n.t(
+            { id: '{count} ticked [shipments]', message: '{count} ticked' },
+            { count: shipments.length },
+          )}
         </Text>
         <Button
           kind="plain"
-          label={ticks.all === true ? 'Untick all' : 'Tick all that match'}
+          label={
+            ticks.all === true
+              ? i18n.t('Untick all')
+              : i18n.t('Tick all that match')
+          }
           onPress={ticks.toggleAll}
         />
       </View>
       <View style={[styles.part, narrow && styles.ownLine]}>
         <Button
           kind="secondary"
-          label="Export"
+          label={i18n.t('Export')}
           disabled={shipments.length === 0}
           onPress={ifOnline(() => setSheet('export'))}
           style={styles.fill}
@@ -78,7 +89,10 @@ export function TickBar({ ticks, narrow, onDone }: TickBarProps): ReactElement {
         {isAdmin && canFile && (
           <Button
             kind="secondary"
-            label="Assign"
+            label={i18n.t({
+              id: 'Assign [to a customer or site]',
+              message: 'Assign',
+            })}
             disabled={shipments.length === 0}
             onPress={ifOnline(() => setSheet('assign'))}
             style={styles.fill}
@@ -87,8 +101,17 @@ export function TickBar({ ticks, narrow, onDone }: TickBarProps): ReactElement {
         {isAdmin && (
           <Button
             icon="lock-outline"
-            label={`Close ${closable.count}`}
-            accessibilityLabel={`Close ${countOf(closable.count, 'shipment')}`}
+            label={i18n.t(
+              {
+                id: 'Close {count} [that many shipments]',
+                message: 'Close {count}',
+              },
+              { count: closable.count },
+            )}
+            accessibilityLabel={i18n.t(
+              'Close {count, plural, one {# shipment} other {# shipments}}',
+              { count: closable.count },
+            )}
             disabled={closable.count === 0}
             busy={closable.closing}
             onPress={ifOnline(closable.close)}
@@ -98,7 +121,10 @@ export function TickBar({ ticks, narrow, onDone }: TickBarProps): ReactElement {
       </View>
       <ActionSheet
         visible={sheet === 'export'}
-        title={`Export ${countOf(shipments.length, 'shipment')}`}
+        title={i18n.t(
+          'Export {count, plural, one {# shipment} other {# shipments}}',
+          { count: shipments.length },
+        )}
         offers={exports}
         onClose={closeSheet}
       />

@@ -6,6 +6,8 @@ import {
 } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { i18n } from '@stowshot/data';
+
 import { Banner } from '@app/components/Banner';
 import { useConfirm } from '@app/components/Confirm';
 import { Group } from '@app/components/Group';
@@ -24,14 +26,6 @@ import { explainMail } from '@app/features/accounts/mail';
 
 /** The change feed does not tell of mails. */
 const LOOK_EVERY_MS = 60_000;
-
-const GIVE_UP = {
-  title: 'Revoke the failed links?',
-  message:
-    'These contacts will not be mailed these shipments. To send a mail after all, open its row instead.',
-  confirmLabel: 'Revoke',
-  destructive: true,
-};
 
 /** Tells an admin while a Mail on Submit has not gone out, since nobody watches those mails go. */
 export function UnsentMailBanner({
@@ -57,7 +51,15 @@ export function UnsentMailBanner({
   const failed = items.filter(({ mailStatus }) => mailStatus === 'failed');
   async function giveUp(): Promise<void> {
     setOpen(false);
-    if (!(await confirm(GIVE_UP))) return;
+    const confirmed = await confirm({
+      title: i18n.t('Revoke the failed links?'),
+      message: i18n.t(
+        'These contacts will not be mailed these shipments. To send a mail after all, open its row instead.',
+      ),
+      confirmLabel: i18n.t('Revoke'),
+      destructive: true,
+    });
+    if (!confirmed) return;
     for (const { id } of failed) await backend.call('revokeLink', { id });
   }
 
@@ -68,14 +70,22 @@ export function UnsentMailBanner({
         icon="email-outline"
         message={
           items.length === 1
-            ? 'A mail to a customer has not gone out.'
-            : 'Mails to customers have not gone out.'
+            ? i18n.t('A mail to a customer has not gone out.')
+            : i18n.t('Mails to customers have not gone out.')
         }
-        action={{ label: 'Show', onPress: () => setOpen(true) }}
+        action={{ label: i18n.t('Show'), onPress: () => setOpen(true) }}
         style={style}
       />
-      <Sheet visible={open} title="Unsent mails" onClose={() => setOpen(false)}>
-        <Group footer="Open one to correct its address or send it again. For later shipments, correct the contact under Settings, Customers.">
+      <Sheet
+        visible={open}
+        title={i18n.t('Unsent mails')}
+        onClose={() => setOpen(false)}
+      >
+        <Group
+          footer={i18n.t(
+            'Open one to correct its address or send it again. For later shipments, correct the contact under Settings, Customers.',
+          )}
+        >
           {items.map(({ id, shipmentId, shipmentReference, ...mail }) => (
             <Row
               key={id}
@@ -88,13 +98,15 @@ export function UnsentMailBanner({
               }}
             />
           ))}
-          {links.hasMore && <MoreRow label="Show older mails" list={links} />}
+          {links.hasMore && (
+            <MoreRow label={i18n.t('Show older mails')} list={links} />
+          )}
         </Group>
         {failed.length > 0 && (
           <Group>
             <Row
               kind="destructive"
-              label="Revoke the failed links"
+              label={i18n.t('Revoke the failed links')}
               disabled={!online}
               onPress={() => void giveUp().catch(notifyOfError)}
             />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '@stowshot/data';
+
 import { Chip, ChipTrack } from '@app/components/Chip';
 import { useStoreDispatch } from '@app/redux';
 
@@ -8,13 +10,19 @@ import { tableSwitched } from '../../slice';
 export function ViewSwitch({ asTable }: { asTable: boolean }): ReactElement {
   const dispatch = useStoreDispatch();
   return (
-    <ChipTrack label="View">
+    <ChipTrack
+      label={i18n.t({ id: 'View [cards or a table]', message: 'View' })}
+    >
       {[false, true].map(table => (
         <Chip
           key={String(table)}
           joined
           role="radio"
-          label={table ? 'Table' : 'Cards'}
+          label={
+            table
+              ? i18n.t({ id: 'Table [of rows and columns]', message: 'Table' })
+              : i18n.t('Cards')
+          }
           selected={table === asTable}
           onPress={() => dispatch(tableSwitched(table))}
         />

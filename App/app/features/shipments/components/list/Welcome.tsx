@@ -20,7 +20,9 @@ export function Welcome(): ReactElement {
         <Text variant="title" centered style={styles.name}>
           {organisation?.name ?? BRAND.name}
         </Text>
-        <Text color="muted">{TAGLINE()}</Text>
+        <Text color="muted" centered>
+          {TAGLINE()}
+        </Text>
       </View>
       <FirstSteps />
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type ShipmentSort, usualOrderOf } from '@stowshot/data';
+import { i18n, type ShipmentSort, usualOrderOf } from '@stowshot/data';
 
 import { Table } from '@app/components/Table';
 import { LocalOnlyBanner } from '@app/features/uploads/components/LocalOnlyBanner';
@@ -44,7 +44,7 @@ export function ShipmentTable({
       {isEmpty && <NoShipments list={list} {...filtering} />}
       {!isEmpty && width > 0 && (
         <Table
-          label="Shipments"
+          label={i18n.t('Shipments')}
           columns={columns}
           rows={list.items}
           listKey={JSON.stringify(query)}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import {
   countFlags,
   describeFlags,
+  i18n,
   isAtStage,
   type Shipment,
   type TagKind,
@@ -102,7 +103,11 @@ export function DueCell({
         )}
       </View>
       {isLate && (
-        <Sign icon="clock-alert-outline" tone="wrong" message="Late" />
+        <Sign
+          icon="clock-alert-outline"
+          tone="wrong"
+          message={i18n.t({ id: 'Late [a job]', message: 'Late' })}
+        />
       )}
     </>
   );

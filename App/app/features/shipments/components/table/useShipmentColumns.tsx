@@ -1,4 +1,5 @@
 import {
+  i18n,
   type Shipment,
   type ShipmentSort,
   transportUnitOf,
@@ -81,14 +82,14 @@ export function useShipmentColumns(
     const all: ShipmentColumn[] = [
       {
         key: 'reference',
-        label: 'Reference',
+        label: i18n.t('Reference'),
         width: 132,
         grows: true,
         render: shipment => <ReferenceCell shipment={shipment} />,
       },
       {
         key: 'containerNo',
-        label: 'Container',
+        label: i18n.t('Container'),
         width: 116,
         render: shipment => (
           <NumberCell
@@ -99,50 +100,50 @@ export function useShipmentColumns(
       },
       {
         key: 'bookingNo',
-        label: 'Booking',
+        label: i18n.t({ id: 'Booking [noun]', message: 'Booking' }),
         width: 96,
         render: ({ bookingNo }) => <NumberCell value={bookingNo} />,
       },
       {
         key: 'sealNo',
-        label: 'Seal',
+        label: i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
         width: 110,
         render: ({ sealNo }) => <NumberCell value={sealNo} />,
       },
       {
         key: 'status',
-        label: 'Status',
+        label: i18n.t('Status'),
         width: 120,
         render: shipment => <StatusBadge plain shipment={shipment} />,
       },
       {
         key: 'customer',
-        label: 'Customer',
+        label: i18n.t('Customer'),
         width: 116,
         grows: true,
         render: nameIn(customers, 'customerId'),
       },
       {
         key: 'site',
-        label: 'Site',
+        label: i18n.t({ id: 'Site [where cargo is loaded]', message: 'Site' }),
         width: 84,
         render: nameIn(sites, 'siteId'),
       },
       {
         key: 'master',
-        label: 'Kind of job',
+        label: i18n.t('Kind of job'),
         width: 126,
         render: nameIn(masters, 'masterId'),
       },
       {
         key: 'dueAt',
-        label: 'Due',
+        label: i18n.t({ id: 'Due [when a job is due]', message: 'Due' }),
         width: 116,
         render: shipment => <DueCell shipment={shipment} now={now()} />,
       },
       {
         key: 'photoCount',
-        label: 'Photos',
+        label: i18n.t('Photos'),
         icon: 'camera-outline',
         width: 74,
         numeric: true,
@@ -152,7 +153,7 @@ export function useShipmentColumns(
       },
       {
         key: 'exceptions',
-        label: 'Exceptions',
+        label: i18n.t('Exceptions'),
         icon: 'flag-outline',
         width: 96,
         numeric: true,
@@ -160,7 +161,7 @@ export function useShipmentColumns(
       },
       {
         key: 'updatedAt',
-        label: 'Last change',
+        label: i18n.t('Last change'),
         width: 104,
         render: ({ updatedAt, siteId }) => (
           <Words color="muted">
