@@ -27,12 +27,3 @@ export function isStorable(text: string): boolean {
 export function toFileName(text: string): string {
   return text.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
 }
-
-/** "1 photo", "2,000 photos". It knows only English, so a message counts with an ICU plural instead. */
-export function countOf(
-  count: number,
-  noun: string,
-  plural = `${noun}s`,
-): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`;
-}

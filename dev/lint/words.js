@@ -37,9 +37,9 @@ export const words = {
           // An SVG path, and an operator of SQL.
           '^M[\\d. LMhvz-]+$',
           '^is not$',
-// A colour, and the route that holds the tabs.
-'^rgba\\(',
-'^Tabs$',
+          // A colour, and the route that holds the tabs.
+          '^rgba\\(',
+          '^Tabs$',
         ],
         ignoreNames: [
           'className',
@@ -48,11 +48,8 @@ export const words = {
           'boxShadow',
           'inset',
           'textMode',
-'parent',
-'BESIDE_THE_LIST',
-'BROWSER_SANS',
-'SAFE_TO_RELOAD',
-'KEYS_OF_A_BUTTON',
+          'parent',
+          'BROWSER_SANS',
           'd',
           'transform',
           'screen',
@@ -63,7 +60,7 @@ export const words = {
           'i18n.t',
           'AppRegistry.registerComponent',
           '*.querySelector',
-'*.includes',
+          '*.includes',
           'Error',
           '*.meta',
           '*.navigate',

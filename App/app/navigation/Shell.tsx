@@ -24,6 +24,7 @@ import { TabLinks } from './TabLinks';
 const SAFE_TO_RELOAD: (keyof StackParams)[] = [
   'Tabs',
   'ShipmentDetail',
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- a screen's name
   'Uploads',
 ];
 

@@ -2,7 +2,12 @@ import { afterEach, beforeAll, expect, test } from 'vitest';
 
 import { formatDay, formatInZone } from '../time';
 import { i18n, inEnglish, takeLanguageFrom } from './i18n';
-import { asSentence, joinSentences, joinWithAnd, joinWithStops } from './joining';
+import {
+  asSentence,
+  joinSentences,
+  joinWithAnd,
+  joinWithStops,
+} from './joining';
 import { matchLanguage } from './languages';
 import { loadLanguage } from './load-language';
 

@@ -19,6 +19,7 @@ import { type RowActions, useRowCursor } from './useRowCursor';
 
 const ROW = size.tableRow;
 const HEAD_STAYS = [0];
+// eslint-disable-next-line lingui/no-unlocalized-strings -- a key's name
 const KEYS_OF_A_BUTTON = [' ', 'Enter'];
 
 interface TableProps<Row, Key extends string>

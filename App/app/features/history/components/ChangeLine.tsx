@@ -26,13 +26,7 @@ function sentenceFor(
   if (!earlier)
     return value
       ? i18n.t('{label}: {value}', { label, value: now })
-      : i18n.t(
-          {
-            id: '{label}: cleared [a field was emptied]',
-            message: '{label}: cleared',
-          },
-          { label },
-        );
+      : i18n.t('{label}: cleared', { label });
   return value
     ? i18n.t('{label}: {value}, was {earlier}', {
         label,

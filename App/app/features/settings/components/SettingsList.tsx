@@ -134,7 +134,10 @@ export function SettingsList({
         {hasUploads && (
           <Row
             leading={<IconTile name="cloud-upload-outline" />}
-            label={i18n.t('Uploads')}
+            label={i18n.t({
+              id: 'Uploads [the screen of waiting work]',
+              message: 'Uploads',
+            })}
             value={
               outbox.total > 0
                 ? describeOutbox(outbox)

@@ -77,7 +77,10 @@ export function WaitingWorkSheet({
       >
         <Row
           icon={outage ? 'cloud-off-outline' : 'cloud-upload-outline'}
-          label={i18n.t('Uploads')}
+          label={i18n.t({
+            id: 'Uploads [the screen of waiting work]',
+            message: 'Uploads',
+          })}
           detail={outage?.title}
           value={describeOutbox(counts)}
           onPress={() => {

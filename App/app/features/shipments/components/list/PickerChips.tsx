@@ -43,7 +43,7 @@ export function PickerChips({
   const nameOf = (id: string | undefined): string | undefined =>
     id &&
     ([...sites, ...customers].find(each => each.id === id)?.name ??
-      i18n.t({ id: 'Unknown [a site or customer]', message: 'Unknown' }));
+      i18n.t('Unknown'));
   const chip = (name: Picker, value: string | undefined): ReactElement => (
     <Chip
       label={value ?? PICKERS[name]()}

@@ -41,6 +41,7 @@ const BESIDE_THE_LIST: (keyof StackParams)[] = [
   'ShipmentHistory',
   'ShipmentLinks',
   'ShipmentReports',
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- a screen's name
   'Uploads',
 ];
 
