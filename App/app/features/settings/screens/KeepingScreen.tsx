@@ -41,7 +41,7 @@ const schema = z.discriminatedUnion('forEver', [
 
 export function KeepingScreen(): ReactElement {
   return (
-    <SettingsPage name="Keeping">
+    <SettingsPage screen="Keeping">
       <WhenLoaded title={i18n.t('Keeping data')}>
         {organisation => <KeepingForm {...organisation} />}
       </WhenLoaded>
