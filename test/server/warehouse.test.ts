@@ -1,10 +1,12 @@
 import getPort from 'get-port';
 import { afterAll, expect, test } from 'vitest';
+import which from 'which';
 
 import { addKey } from '../support/api-keys';
 import { bearerOf } from '../support/http';
 import { createInstallation } from '../support/installation';
 import { createOrganisation } from '../support/organisation';
+import { certifyPrivately } from '../support/private-ca';
 import { readPdf } from '../support/read-pdf';
 import { subscribe } from '../support/receiver';
 import { buildServer } from '../support/server-process';
@@ -17,7 +19,12 @@ const { settings, mailbox, remove } = await createInstallation({
 afterAll(remove);
 
 test('a warehouse system orders a job, and hears of a wrong seal and the report, though the server is killed and it is down itself', async () => {
-  const first = await startServerProcess(settings);
+  // Wherever a certificate can be made, the receiver speaks HTTPS.
+  const tls = which.sync('openssl', { nothrow: true })
+    ? await certifyPrivately()
+    : undefined;
+  const environment = { ...settings, NODE_EXTRA_CA_CERTS: tls?.caFile };
+  const first = await startServerProcess(environment);
   const site = { url: first.url, mailbox };
   const org = await createOrganisation(site);
   await org.admin.call('createTemplate', {
@@ -28,10 +35,11 @@ test('a warehouse system orders a job, and hears of a wrong seal and the report,
     runOnSubmit: true,
   });
   const key = await addKey(site, org);
-  const warehouse = await subscribe(org, [
-    'shipment.exception',
-    'report.ready',
-  ]);
+  const warehouse = await subscribe(
+    org,
+    ['shipment.exception', 'report.ready'],
+    tls,
+  );
 
   const job = { jobNo: 'WH-1042', sealNo: 'SL1111' };
   const { shipment } = await key.call('putJob', job);
@@ -46,7 +54,7 @@ test('a warehouse system orders a job, and hears of a wrong seal and the report,
   await first.end('SIGKILL');
   warehouse.goDown();
 
-  const second = await startServerProcess(settings);
+  const second = await startServerProcess(environment);
   await org.upload(shipment, {
     step: 'Container doors',
     tags: { 'Container number': 'CSQU3054383' },

@@ -131,6 +131,26 @@ test('receivers that hang hold up no other receiver, mail or thumbnail, and are 
   await expect.poll(oldest).toMatchObject({ tries: 1, reason: 'timeout' });
 });
 
+test('Send a test and Send again pass the deliveries that wait behind a slow receiver', async () => {
+  const hook = await listen();
+  await causeEvent();
+  await newest(hook).toMatchObject({ status: 'delivered' });
+  const [old] = await hook.deliveries();
+
+  const held = [];
+  hook.answer = response => held.push(response);
+  for (let count = 0; count < 3; count++) await causeEvent();
+  await expect.poll(() => held).toHaveLength(1);
+  await admin.call('resendDelivery', old);
+  const { id } = await admin.call('testWebhook', hook);
+  hook.answer = answerWith(204);
+  held[0].end();
+
+  await expect.poll(() => hook.requests).toHaveLength(6);
+  const ids = hook.requests.map(({ headers }) => headers['webhook-id']);
+  expect(ids.slice(2, 4)).toEqual([id, old.id]);
+});
+
 test('a redirect is not followed, an endless reply is not read, and each failure has its reason', async () => {
   const [receiver, elsewhere] = [await startReceiver(), await startReceiver()];
   const outcomeOf = answer =>

@@ -10,8 +10,10 @@ import { WEBHOOK_EVENTS } from '@stowshot/data';
 
 import type { TestOrganisation } from './organisation';
 
+type Tls = { cert: Buffer; key: Buffer };
+
 /** A webhook's receiver on loopback, until the test ends. With `tls` it speaks HTTPS. */
-export async function startReceiver(tls?: { cert: Buffer; key: Buffer }) {
+export async function startReceiver(tls?: Tls) {
   const server = tls ? createTlsServer(tls) : createServer();
   const receiver = {
     port: 0,
@@ -45,8 +47,9 @@ export async function startReceiver(tls?: { cert: Buffer; key: Buffer }) {
 export async function subscribe(
   { admin }: Pick<TestOrganisation, 'admin'>,
   events: readonly string[] = WEBHOOK_EVENTS,
+  tls?: Tls,
 ) {
-  const receiver = await startReceiver();
+  const receiver = await startReceiver(tls);
   const { id, secret } = await admin.call('createWebhook', {
     url: receiver.url,
     events,

@@ -7,7 +7,10 @@ import { Webhook } from 'standardwebhooks';
 
 import { BRAND, type DeliveryReason, LIMITS } from '@stowshot/data';
 
+import { lookUpInTurn } from './look-up';
+
 interface Message {
+  orgId: string;
   url: string;
   secret: string;
   id: string;
@@ -58,6 +61,7 @@ export function post(message: Message, allowed: string[]): Promise<Outcome> {
     method: 'POST',
     headers: headersOf(message),
     agent: filteringAgent(url.href, { allowIPAddressList: allowed }),
+    lookup: lookUpInTurn(message.orgId),
     signal: AbortSignal.timeout(LIMITS.webhookReplySeconds * 1000),
   });
   return new Promise(resolve => {

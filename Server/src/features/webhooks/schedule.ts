@@ -48,6 +48,20 @@ function firstWaiting(db: OrgDatabase, { webhookId }: Receiver) {
     .limit(1);
 }
 
+/** For a delivery that an admin is watching. Behind a receiver that hangs, the others can take hours. */
+export async function putFirst(
+  db: OrgDatabase,
+  receiver: Receiver,
+  id: string,
+): Promise<void> {
+  const earliest = firstWaiting(db, receiver).select('nextTryAt');
+  await db
+    .updateTable('webhookDeliveries')
+    .set({ nextTryAt: sql`${earliest} - interval '1 millisecond'` })
+    .where('id', '=', id)
+    .execute();
+}
+
 /** Moves the webhook's one standing job to when its next delivery is due. */
 async function planLook(
   db: OrgDatabase,

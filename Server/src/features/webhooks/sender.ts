@@ -32,7 +32,8 @@ export function createWebhookSender(
     while (!isStopping) {
       const claim = await claimDelivery(db, receiver);
       if (!claim) return;
-      const message = { ...claim, secret: secretOf(settings, claim) };
+      const secret = secretOf(settings, claim);
+      const message = { ...claim, orgId: receiver.orgId, secret };
       await noteOutcome(db, claim, await post(message, settings.WEBHOOK_ALLOW));
     }
   }

@@ -19,6 +19,7 @@ import type { Settings } from '../../settings';
 import { lockOrganisation } from '../organisations/queries';
 import { queueDeliveries, type Receiver, selectReceivers } from './announce';
 import { allWebhooks, requireWebhook, selectDeliveries } from './queries';
+import { putFirst } from './schedule';
 import { secretOf } from './secrets';
 
 function requireReceiver(db: OrgDatabase, id: string): Promise<Receiver> {
@@ -109,6 +110,7 @@ export async function testWebhook({
   const receiver = await requireReceiver(db, input.id);
   const news = { webhookId: input.id };
   const ids = await queueDeliveries(db, [receiver], WEBHOOK_TEST, [news]);
+  for (const id of ids) await putFirst(db, receiver, id);
   return selectDeliveries(db)
     .where('id', '=', anyOf(ids))
     .executeTakeFirstOrThrow();
@@ -134,5 +136,6 @@ export async function resendDelivery({
     .where('id', '=', input.id)
     .returning(['orgId', 'webhookId'])
     .executeTakeFirstOrThrow(notFound);
+  await putFirst(db, receiver, input.id);
   await addJob(db, 'sendDeliveries', receiver);
 }
