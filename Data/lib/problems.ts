@@ -264,6 +264,11 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   const { issues } = result.error;
   // Reversed, so that the first complaint about a field is the one that stays.
   const fields = issues
+    .map(issue =>
+      issue.code === 'unrecognized_keys'
+        ? { ...issue, path: [...issue.path, issue.keys[0]] }
+        : issue,
+    )
     .filter(issue => issue.path.length > 0)
     .map(issue => [issue.path.join('.'), issue.message] as const)
     .reverse();

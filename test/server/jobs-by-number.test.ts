@@ -121,6 +121,8 @@ test.each([
   [{ containerNo: 'CSQU3054384' }, 422, 'containerNo'],
   [{ expected: [{ tag: 'Colour', value: 'Red' }] }, 422, 'expected.0.tag'],
   [{ expected: [{ value: '1' }] }, 422, 'expected.0'],
+  [{ seal: 'SL1234' }, 422, 'seal'],
+  [{ expected: [{ tag: 'Packages', value: '1', n: 2 }] }, 422, 'expected.0.n'],
   [{ expected: [{ tag: 'Packages', value: 'many' }] }, 422, packages],
   [
     {

@@ -17,22 +17,33 @@ export const jobNoSchema = lineSchema(
 
 const nameSchema = optionalLineSchema(() => i18n.t('Name'), 200).nullish();
 
-const jobExpectationSchema = z
-  .object({
-    tag: nameSchema.meta({ description: 'The tag’s label.' }),
-    tagItemId: idSchema.nullish(),
-    value: optionalLineSchema(
-      () => i18n.t('An expected value'),
-      LIMITS.expectedValueLength,
-    ).nullable(),
-  })
-  .refine(({ tag, tagItemId }) => !tag !== !tagItemId, {
-    error: () => i18n.t('An expected value needs either a tag or a tagItemId'),
+/** Since a job's fields are optional, one that is misspelt would otherwise leave its value unchecked at the dock. */
+function onlyFields<Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodObject<Shape, z.core.$strict> {
+  return z.strictObject(shape, {
+    error: issue =>
+      issue.code === 'unrecognized_keys'
+        ? i18n.t('A job has no field called “{name}”', { name: issue.keys[0] })
+        : undefined,
   });
+}
+
+const jobExpectationSchema = onlyFields({
+  tag: nameSchema.meta({ description: 'The tag’s label.' }),
+  tagItemId: idSchema.nullish(),
+  value: optionalLineSchema(
+    () => i18n.t('An expected value'),
+    LIMITS.expectedValueLength,
+  ).nullable(),
+}).refine(({ tag, tagItemId }) => !tag !== !tagItemId, {
+  error: () => i18n.t('An expected value needs either a tag or a tagItemId'),
+});
 export type JobExpectation = z.infer<typeof jobExpectationSchema>;
 
 /** A field that is left out stays as it is, and so does a reference or master that is null. */
-export const jobSchema = shipmentFieldsSchema.extend({
+export const jobSchema = onlyFields({
+  ...shipmentFieldsSchema.shape,
   jobNo: jobNoSchema,
   reference: shipmentFieldsSchema.shape.reference.nullish(),
   customer: nameSchema.meta({ description: 'A name, in place of customerId.' }),
@@ -46,10 +57,15 @@ export const jobSchema = shipmentFieldsSchema.extend({
     .max(LIMITS.expectedValues, { error: TOO_MANY_EXPECTED })
     .optional()
     .meta({ description: 'All the values that the job expects of tags.' }),
-  was: z.record(z.string(), z.string().nullable()).optional().meta({
-    description:
-      'To replace a person’s value: its `stored`, by `field`, from `conflicts` or `kept`.',
-  }),
+  was: z
+    .record(z.string(), z.string().nullable(), {
+      error: () => i18n.t('Was must be an object'),
+    })
+    .optional()
+    .meta({
+      description:
+        'To replace a person’s value: its `stored`, by `field`, from `conflicts` or `kept`.',
+    }),
   shipmentId: idSchema.nullish().meta({
     description: 'A draft that has no job number yet, and is to get this one.',
   }),
