@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Access } from '@stowshot/data';
-
 import { apiClient, type Call } from '../../dev/api-client';
+import type { RouteCase } from './route-case';
 
 type Org = { admin: { call: Call } };
 
@@ -44,5 +43,5 @@ export function keyCases({ admin }: Org) {
     createApiKey: ['admin', makeRoom],
     revokeApiKey: ['admin', newKey],
     putJob: ['operator', newJob],
-  } satisfies Record<string, [Access, (() => object)?]>;
+  } satisfies Record<string, RouteCase>;
 }

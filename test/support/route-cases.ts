@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Access, EndpointName } from '@stowshot/data';
+import type { EndpointName } from '@stowshot/data';
 
 import { apiClient } from '../../dev/api-client';
 import type { Site } from '../../dev/demo/enrol-team';
 import { keyCases } from './api-keys';
 import { keepingCases } from './keeping-cases';
 import { plainPicture, type TestOrganisation } from './organisation';
+import { reportCases } from './report-cases';
+import { idOf, newEmail, type RouteCase } from './route-case';
 import { addWorkers, deviceCode } from './shared-devices';
 import { webhookCases } from './webhook-cases';
-
-type Input = Record<string, unknown>;
-type RouteCase = readonly [least: Access, input?: () => Input | Promise<Input>];
 
 /**
  * For every route: who may use it, and an input that succeeds in this organisation. The rights are written
@@ -24,17 +23,7 @@ export function routeCases(
   const { admin, viewer } = org;
   const anyone = apiClient(site.url);
   const { password } = viewer;
-  const newEmail = () => `${randomUUID()}@new.test`;
-  const idOf = async (record: Promise<{ id: string }>) => ({
-    id: (await record).id,
-  });
   const image = async () => new Blob([await plainPicture().jpeg().toBuffer()]);
-  const templateFields = {
-    name: 'Claim',
-    header: '',
-    columns: [org.itemId('Packages')],
-    photosPerRow: 2,
-  };
 
   const customer = () =>
     idOf(admin.call('createCustomer', { name: randomUUID() }));
@@ -45,7 +34,6 @@ export function routeCases(
   const shipment = () => idOf(org.draft());
   const photo = async () => idOf(org.upload(await shipment()));
   const step = () => idOf(admin.call('createStep', { name: 'Extra' }));
-  const template = () => idOf(admin.call('createTemplate', templateFields));
   const submitted = async () =>
     admin.call('submitShipment', await org.completeDraft());
   const invitation = (email = newEmail()) =>
@@ -59,24 +47,9 @@ export function routeCases(
   const refreshToken = async () => ({
     refreshToken: (await anyone('signIn', viewer)).refreshToken,
   });
-  const reportOrder = async () => ({
-    templateId: (await template()).id,
-    shipmentId: (await shipment()).id,
-  });
-  const report = async () =>
-    idOf(admin.call('generateReport', await reportOrder()));
-  const ofShipment = async () => ({ shipmentId: (await shipment()).id });
   const logo = async () => ({
     id: (await admin.call('setLogo', { image: await image() })).logoId,
   });
-  const link = async () => admin.call('createLink', await ofShipment());
-  const tokenFor = async ({ shipmentId }: { shipmentId: string }) => ({
-    token: (await admin.call('createLink', { shipmentId })).token,
-  });
-  const sharedPhoto = async () => {
-    const shown = await org.upload(await shipment());
-    return { id: shown.id, ...(await tokenFor(shown)) };
-  };
 
   return {
     checkHealth: ['anyone'],
@@ -224,7 +197,7 @@ export function routeCases(
     uploadPiece: [
       'operator',
       async () => ({
-        ...(await ofShipment()),
+        shipmentId: (await shipment()).id,
         id: randomUUID(),
         sha256: '0'.repeat(64),
         sizeBytes: 1000,
@@ -259,52 +232,7 @@ export function routeCases(
       async () => ({ image: await image(), kinds: 'booking' }),
     ],
 
-    createTemplate: ['admin', () => templateFields],
-    listTemplates: ['viewer'],
-    updateTemplate: ['admin', template],
-    deleteTemplate: ['admin', template],
-    generateReport: ['operator', reportOrder],
-    listReports: ['viewer'],
-    updateReport: ['operator', report],
-    prepareCustomerReport: [
-      'viewer',
-      async () => {
-        const { customerTemplateId } = await admin.call('getOrganisation', {});
-        if (!customerTemplateId) {
-          const { id } = await template();
-          await admin.call('updateOrganisation', { customerTemplateId: id });
-        }
-        return idOf(submitted());
-      },
-    ],
-    getReport: ['viewer', report],
-    getReportPdf: ['viewer', report],
-
-    listLinks: ['operator', ofShipment],
-    listUnsentLinks: ['admin'],
-    createLink: ['operator', ofShipment],
-    resendLink: [
-      'operator',
-      async () =>
-        idOf(
-          admin.call('createLink', {
-            ...(await ofShipment()),
-            email: newEmail(),
-          }),
-        ),
-    ],
-    revokeLink: ['operator', () => idOf(link())],
-    getShared: ['anyone', sharedPhoto],
-    getSharedThumb: ['anyone', sharedPhoto],
-    getSharedMedium: ['anyone', sharedPhoto],
-    getSharedPreview: ['anyone', sharedPhoto],
-    getSharedReport: [
-      'anyone',
-      async () =>
-        tokenFor(await admin.call('generateReport', await reportOrder())),
-    ],
-    getSharedLogo: ['anyone', () => logo().then(ofShipment).then(tokenFor)],
-
+    ...reportCases(org, { shipment, submitted, logo }),
     ...webhookCases(site, org),
     listChanges: ['viewer'],
   };
