@@ -30,8 +30,11 @@ test('an admin adds a webhook, sees why a test failed, sends it again and delete
   await button(page, 'Save').click();
   await expect(words(page, /^Enter an address that starts/)).toBeVisible();
   await field(page, 'Receiver’s address').fill(`http://${host}/stowshot`);
+  const save = await button(page, 'Save').boundingBox();
   await button(page, 'Save').click();
   const shownSecret = await words(page, /^whsec_/).innerText();
+  // A second tap on Save must not close the secret.
+  await page.mouse.click(save.x + save.width / 2, save.y + save.height / 2);
   await button(page, 'Done').click();
 
   await row(page, 'Send a test').click();

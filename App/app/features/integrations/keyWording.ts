@@ -21,7 +21,7 @@ export const KEY_RIGHTS: Record<KeyRole, { label: Words; detail: Words }> = {
     label: () => i18n.t('Operator'),
     detail: () =>
       i18n.t(
-        'Also creates, edits and submits shipments, adds photos and sends links',
+        'Also creates, edits and submits shipments, adds photos and sends links. It can delete the shipments that it has created.',
       ),
   },
 };

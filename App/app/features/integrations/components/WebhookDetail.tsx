@@ -81,10 +81,16 @@ export function WebhookDetail({
       ))}
       {items.length === 0 && (
         <FetchState {...{ outage, loading, problem, refresh }}>
-          <Row
-            label={i18n.t('No deliveries')}
-            detail={i18n.t('Send a test to see whether the receiver answers.')}
-          />
+          {onlyFailed ? (
+            <Row label={i18n.t('No failed deliveries')} />
+          ) : (
+            <Row
+              label={i18n.t('No deliveries')}
+              detail={i18n.t(
+                'Send a test to see whether the receiver answers.',
+              )}
+            />
+          )}
         </FetchState>
       )}
       {list.hasMore && (

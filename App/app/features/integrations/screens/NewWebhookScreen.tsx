@@ -3,13 +3,12 @@ import { v7 as newId } from 'uuid';
 
 import { type CallInput, i18n } from '@stowshot/data';
 
-import { Button } from '@app/components/Button';
 import { useDraftState } from '@app/components/Editor';
-import { Screen } from '@app/components/Screen';
 import { useBackend } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import type { ScreenProps } from '@app/navigation/routes';
 
+import { SecretScreen } from '../components/SecretScreen';
 import { WebhookForm } from '../components/WebhookForm';
 import { WebhookSecret } from '../components/WebhookSecret';
 
@@ -31,19 +30,12 @@ export function NewWebhookScreen({
   return (
     <SettingsPage screen="OtherSystems">
       {secret ? (
-        <Screen
+        <SecretScreen
           title={i18n.t('Webhook added')}
-          back={false}
-          actions={
-            <Button
-              kind="plain"
-              label={i18n.t('Done')}
-              onPress={() => navigation.replace('Webhook', { webhookId: id })}
-            />
-          }
+          onDone={() => navigation.replace('Webhook', { webhookId: id })}
         >
           <WebhookSecret secret={secret} />
-        </Screen>
+        </SecretScreen>
       ) : (
         <WebhookForm send={add} />
       )}

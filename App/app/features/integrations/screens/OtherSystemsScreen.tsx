@@ -22,9 +22,11 @@ export function OtherSystemsScreen(): ReactElement {
   const keys = useServerData('listApiKeys', {});
   const webhooks = useServerData('listWebhooks', {});
   const { loading, problem } = keys.data ? webhooks : keys;
-  // The state of the deliveries changes by itself.
+  // A key's last use and the state of the deliveries change by themselves.
+  const pauseMs = useIsFocused() ? PAUSE_MS : null;
+  useRefreshEvery(keys.data?.items.length ? pauseMs : null, keys.refresh);
   useRefreshEvery(
-    useIsFocused() && webhooks.data?.items.length ? PAUSE_MS : null,
+    webhooks.data?.items.length ? pauseMs : null,
     webhooks.refresh,
   );
 
