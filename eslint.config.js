@@ -5,6 +5,8 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
+import { words } from './dev/lint/words.js';
+
 const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
 
 export default defineConfig(
@@ -100,6 +102,7 @@ export default defineConfig(
       ],
     },
   },
+  words,
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
