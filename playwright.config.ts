@@ -30,8 +30,8 @@ export default defineConfig({
   },
   webServer: {
     command: 'node --import tsx test/browser/support/serve.ts',
-    // Playwright puts the named group into the environment as SITE_URL.
-    wait: { stdout: /Serving (?<site_url>\S+)/ },
+    // Playwright puts the named groups into the environment, as SITE_URL and BUILT_WEBSITE.
+    wait: { stdout: /Serving (?<site_url>\S+) from (?<built_website>.+)/ },
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
   },

@@ -8,6 +8,8 @@ const LANGUAGE_TESTS = [
   'test/outbox/language.test.ts',
 ];
 
+const inCheckout = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
 const everyTest: TestProjectConfiguration = {
   extends: true,
   test: { name: 'main', include: ['**/*.test.ts'], exclude: LANGUAGE_TESTS },
@@ -31,7 +33,7 @@ const onObjectStore: TestProjectConfiguration = {
 
 export default defineConfig({
   resolve: {
-    alias: { '@app': fileURLToPath(new URL('App/app', import.meta.url)) },
+    alias: { '@app': inCheckout('App/app'), '@noble/hashes/scrypt.js': inCheckout('test/support/quick-scrypt.ts') },
   },
   test: {
     // Jest runs whatever needs React Native: *.test.tsx and App/native.

@@ -38,7 +38,7 @@ const site = await startTestServer(
     logger: createLogger('error', process.stderr),
   }),
 ).catch(exitOnError);
-console.log(`Serving ${site.url}`);
+console.log(`Serving ${site.url} from ${built}`);
 
 await new Promise(resolve =>
   process.on('SIGTERM', resolve).on('SIGINT', resolve),

@@ -1,34 +1,15 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
 
-import { expect } from '@playwright/test';
 import express from 'express';
 
-import { inCheckout } from '../../../dev/environment/checkout';
 import { builtWebsite } from '../../../Server/src/http/website';
-
-/** The same source, built so that every script has other content and therefore another name. */
-async function buildNextVersion() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'stowshot-next-website-'));
-  const build = () =>
-    promisify(execFile)(
-      'npm',
-      ['run', 'build', '--', '--outDir', folder, '--minify', 'false'],
-      { cwd: inCheckout('App') },
-    );
-  // Vite allows one build of a project at a time.
-  await expect(build).toPass({ timeout: 200_000, intervals: [4000] });
-  return folder;
-}
+import { copyAsNextVersion } from './next-website';
 
 /** Another address for a site. After `upgrade` it serves the next version of the website, and no file of the last. */
 export async function startUpgradableSite(siteUrl: string) {
-  const folder = await buildNextVersion();
+  const folder = await copyAsNextVersion(process.env.BUILT_WEBSITE);
   const nextVersion = builtWebsite(folder);
   let upgraded = false;
 
