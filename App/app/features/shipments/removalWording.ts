@@ -4,7 +4,7 @@ import type { Tone } from '@app/theme';
 
 export function describeStakes({ photoCount, liveLinkCount }: Stakes): string {
   return i18n.t(
-    '{photoCount, plural, one {# photo} other {# photos}} and {liveLinkCount, plural, one {# live link} other {# live links}} will go, with all tags and reports.',
+    '{photoCount, plural, one {# photo} other {# photos}} and {liveLinkCount, plural, =0 {no live links} one {# live link} other {# live links}} will go, with all tags and reports.',
     { photoCount, liveLinkCount },
   );
 }

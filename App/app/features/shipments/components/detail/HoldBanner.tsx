@@ -13,17 +13,17 @@ export function HoldBanner({
   const nameOf = usePersonName();
   const clock = useSiteClock(siteId);
   if (!hold) return null;
+  const origin = [nameOf(hold.by), clock.format(hold.at)].filter(Boolean);
+  const effect = i18n.t(
+    'Neither this shipment nor its photos can be removed until an admin lifts the hold.',
+  );
   return (
     <Banner
       inset
       tone="waiting"
       icon="shield-lock-outline"
-      title={[i18n.t('On hold'), nameOf(hold.by), clock.format(hold.at)]
-        .filter(Boolean)
-        .join(' · ')}
-      message={i18n.t(
-        'Neither this shipment nor its photos can be removed until an admin lifts the hold.',
-      )}
+      title={i18n.t('On hold')}
+      message={`${origin.join(' · ')}\n${effect}`}
     />
   );
 }
