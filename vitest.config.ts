@@ -8,7 +8,8 @@ const LANGUAGE_TESTS = [
   'test/outbox/language.test.ts',
 ];
 
-const inCheckout = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+const inCheckout = (path: string): string =>
+  fileURLToPath(new URL(path, import.meta.url));
 
 const everyTest: TestProjectConfiguration = {
   extends: true,
@@ -33,7 +34,10 @@ const onObjectStore: TestProjectConfiguration = {
 
 export default defineConfig({
   resolve: {
-    alias: { '@app': inCheckout('App/app'), '@noble/hashes/scrypt.js': inCheckout('test/support/quick-scrypt.ts') },
+    alias: {
+      '@app': inCheckout('App/app'),
+      '@noble/hashes/scrypt.js': inCheckout('test/support/quick-scrypt.ts'),
+    },
   },
   test: {
     // Jest runs whatever needs React Native: *.test.tsx and App/native.

@@ -16,15 +16,12 @@ import { blockTextReader } from './support/shared-device';
 import { startUpgradableSite } from './support/upgradable-site';
 
 const test = testOnNewDevice.extend({
-  website: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const website = await startUpgradableSite(process.env.SITE_URL);
-      await use(website);
-      await website.stop();
-    },
-    { timeout: 240_000 },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  website: async ({}, use) => {
+    const website = await startUpgradableSite(process.env.SITE_URL);
+    await use(website);
+    await website.stop();
+  },
   baseURL: ({ website }, use) => use(website.url),
   serviceWorkers: 'allow',
 });

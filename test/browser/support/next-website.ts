@@ -1,4 +1,11 @@
-import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  cp,
+  mkdtemp,
+  readdir,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -16,7 +23,8 @@ export async function copyAsNextVersion(built: string) {
     filter: file => !file.endsWith('.br'),
   });
   const files = await readdir(folder, { recursive: true });
-  const hashes = new Set(files.flatMap(file => file.match(HASH) ?? []));
+  const assets = await readdir(path.join(folder, 'assets'));
+  const hashes = new Set(assets.flatMap(name => name.match(HASH) ?? []));
   const renamed = (text: string) =>
     text.replace(HASH, hash =>
       hashes.has(hash) ? `${hash.slice(0, -4)}next` : hash,
