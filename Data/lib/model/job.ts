@@ -24,7 +24,9 @@ function onlyFields<Shape extends z.ZodRawShape>(
   return z.strictObject(shape, {
     error: issue =>
       issue.code === 'unrecognized_keys'
-        ? i18n.t('A job has no field called “{name}”', { name: issue.keys[0] })
+        ? i18n.t('A job has no field called “{name}”', {
+            name: String(issue.keys[0]),
+          })
         : undefined,
   });
 }
