@@ -52,7 +52,10 @@ test('an admin adds a webhook, sees why a test failed, sends it again and delete
 
   await row(page, 'Replace the secret').click();
   await button(dialog, 'Replace').click();
-  await expect(words(page, /^whsec_/)).not.toHaveText(secret);
+  const replaced = page.getByRole('dialog', { name: 'Secret replaced' });
+  await expect(replaced).toBeVisible();
+  await page.mouse.click(10, 10);
+  await expect(words(replaced, /^whsec_/)).not.toHaveText(secret);
   await page.keyboard.press('Escape');
 
   await row(page, 'Delete webhook').click();

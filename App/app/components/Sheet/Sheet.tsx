@@ -28,6 +28,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** A press outside does nothing. */
+  insistent?: boolean;
   children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ function OpenSheet({
   onClose,
   footer,
   scroll = true,
+  insistent,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const styles = useStyles();
@@ -57,6 +60,7 @@ function OpenSheet({
   return (
     <Overlay
       label={title}
+      insistent={insistent}
       placement={rises ? 'bottom' : 'center'}
       onClose={onClose}
     >

@@ -74,6 +74,8 @@ export function WebhookActions({
       {secret && (
         <Sheet
           visible
+          // Or a second tap on Replace would close it.
+          insistent
           title={i18n.t('Secret replaced')}
           onClose={() => setSecret(undefined)}
         >
