@@ -13,9 +13,11 @@ export default {
         'dev/list-ports.ts',
         'dev/phone/*.ts',
         'dev/webhook-receiver.ts',
+        'lingui.config.ts',
         'test/browser/support/serve.ts',
         'test/other-browsers/playwright.config.ts',
         'test/phone/**',
+        'test/support/quick-scrypt.ts',
         'test/upgrade/serve.ts',
       ],
       ignoreDependencies: [
@@ -39,7 +41,11 @@ export default {
     // Babel's output imports this.
     App: {
       ignoreDependencies: ['@babel/runtime'],
-      entry: ['.storybook/vite.config.mts', 'web/sharedPage/main.tsx'],
+      entry: [
+        '.storybook/vite.config.mts',
+        'jest.together.config.js',
+        'web/sharedPage/main.tsx',
+      ],
     },
     Server: { entry: ['src/{main,verify}.ts', 'src/**/*.child.ts'] },
     Data: { includeEntryExports: true },
