@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
+import { ROOMY_HEAP } from './test/support/roomy-heap';
+
 const LANGUAGE_TESTS = [
   'Data/lib/language/*.test.ts',
   'test/outbox/language.test.ts',
@@ -45,6 +47,7 @@ export default defineConfig({
     setupFiles: ['test/support/set-up-vitest.ts'],
     // Loading the server takes longer than most files' tests, so a worker loads it once for all its files.
     isolate: false,
+    execArgv: [ROOMY_HEAP],
     // Each holds up to 20 connections, as does the browser tests' server, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 120_000,

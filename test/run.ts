@@ -10,6 +10,7 @@ import { inCheckout, setting } from '../dev/environment/checkout';
 import { findChromium } from '../dev/environment/chromium';
 import { exitOnError } from '../dev/environment/setup-error';
 import { createTestDatabase } from './support/database';
+import { ROOMY_HEAP } from './support/roomy-heap';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'stowshot-tests-'));
 process.on('exit', () => rmSync(scratch, { recursive: true }));
@@ -19,6 +20,9 @@ const countJestStyle = report => ({
   passed: report.numPassedTests,
   failed: report.numFailedTests,
 });
+
+// Vitest's config sets this for its workers alone, because its tests measure the memory of processes that they start.
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} ${ROOMY_HEAP}`;
 
 const VITEST = {
   command: 'vitest',
@@ -37,12 +41,13 @@ const JEST = {
     '--json',
     `--outputFile=${reportOf('jest')}`,
   ],
+  env: { NODE_OPTIONS },
   count: countJestStyle,
 };
 const PLAYWRIGHT = {
   command: 'playwright',
   args: ['test', '--reporter=list,json'],
-  env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('playwright') },
+  env: { NODE_OPTIONS, PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('playwright') },
   count: ({ stats }) => ({
     passed: stats.expected + stats.flaky,
     failed: stats.unexpected,

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { Passwords } from './features/accounts/passwords';
 import type { Printer } from './features/reports/printer';
 import type { FileStore } from './files/file-store';
 import type { RateLimits } from './http/rate-limits';
@@ -11,6 +12,7 @@ export interface Services {
   settings: Settings;
   files: FileStore;
   mailer: Mailer;
+  passwords: Passwords;
   printer: Printer;
   logger: Logger;
   limits: RateLimits;

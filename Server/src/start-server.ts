@@ -12,6 +12,10 @@ import {
 import { migrate } from './db/migrate';
 import { identify } from './features/accounts/identify';
 import { accountJobs } from './features/accounts/jobs';
+import {
+  createPasswords,
+  type PasswordCost,
+} from './features/accounts/passwords';
 import { createTokens } from './features/accounts/tokens';
 import { startFeed } from './features/changes/feed';
 import { exceptionMailJobs } from './features/exception-mail/jobs';
@@ -47,6 +51,8 @@ export interface ServerParts {
   logger: Logger;
   /** Answers everything outside /api. */
   website?: RequestHandler;
+  /** Left out, it is Argon2's default: 19 MB and two passes. */
+  passwordCost?: PasswordCost;
 }
 
 export interface RunningServer {
@@ -67,7 +73,7 @@ async function requireWriteAccess(files: FileStore): Promise<void> {
 }
 
 async function assemble(
-  { settings, files, mailer, logger, website }: ServerParts,
+  { settings, files, mailer, logger, website, passwordCost }: ServerParts,
   onClose: Services['onClose'],
 ): Promise<Listener> {
   await requireWriteAccess(files);
@@ -117,6 +123,7 @@ async function assemble(
     settings,
     files,
     mailer,
+    passwords: createPasswords(passwordCost),
     printer,
     logger,
     limits,

@@ -56,7 +56,7 @@ const DISABLED_FEATURES = [
 ];
 
 interface Fixtures {
-  /** An option for `test.use`. Without it, the page is spared the 30 MB that Read text needs. */
+  /** An option for `test.use`. Without it, the device is spared the 30 MB that Read text needs. */
   readsText: boolean;
   site: Site;
   /** An organisation that no other test sees. */
@@ -110,9 +110,9 @@ export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
 
   readsText: [false, { option: true }],
 
-  page: async ({ page, readsText }, use) => {
-    if (!readsText) await blockTextReader(page);
-    await use(page);
+  context: async ({ context, readsText }, use) => {
+    if (!readsText) await blockTextReader(context);
+    await use(context);
   },
 
   aimCamera: ({ cameraFile, context }, use) =>
@@ -161,6 +161,7 @@ export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
     const pages: Page[] = [];
     await use(async () => {
       const context = await browser.newContext();
+      await blockTextReader(context);
       watchForFaults(context, baseURL, faults);
       pages.push(await context.newPage());
       return pages.at(-1);

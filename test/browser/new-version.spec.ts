@@ -12,7 +12,6 @@ import {
 import { button, field, words } from './support/locators';
 import { expectStored } from './support/photos';
 import { createReport } from './support/reports';
-import { blockTextReader } from './support/shared-device';
 import { startUpgradableSite } from './support/upgradable-site';
 
 const test = testOnNewDevice.extend({
@@ -61,7 +60,6 @@ test('each tab takes a new version when its person chooses, and loses nothing', 
   await setBrowserLanguage(page, 'pl');
   await setBrowserLanguage(page, 'en');
   const other = await context.newPage();
-  await blockTextReader(other);
   await other.goto('/shipments/new');
   await field(other, 'Reference').fill('Half typed');
 

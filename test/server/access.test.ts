@@ -51,7 +51,7 @@ async function everythingStored() {
     30_000,
   );
   const { rows } = await server.pool.query(
-    `select query_to_xml(format('select * from %I t where %I = %L order by t::text', table_name, column_name, $1::text), false, false, '')
+    `select table_name, query_to_xml(format('select string_agg(t::text, chr(10) order by t::text) as stored from %I t where %I = %L', table_name, column_name, $1::text), false, false, '')
      from information_schema.columns
      where (column_name = 'org_id' and table_name not in ('mailed_codes', 'photo_sizes', 'storage_changes'))
         or (table_name, column_name) = ('organisations', 'id')

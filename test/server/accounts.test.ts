@@ -9,7 +9,10 @@ import { bearerOf, send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
 
-const server = await startTestServer({ TRUST_PROXY: '1' });
+// Hashing takes its real time here, because requests race it.
+const server = await startTestServer({ TRUST_PROXY: '1' }, () => ({
+  passwordCost: undefined,
+}));
 afterAll(server.stop);
 const { mailbox, pool } = server;
 const anyone = apiClient(server.url);

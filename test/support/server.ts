@@ -28,6 +28,8 @@ export async function startTestServer(
     settings,
     files,
     mailer: createSmtpMailer(settings),
+    // The least there is, since every test enrols three people. A server that runs as a process pays the full cost.
+    passwordCost: { memoryCost: 8, timeCost: 1 },
     logger: createLogger('info', { write: line => log.push(line) }),
   };
   const server = await startServer({ ...parts, ...replaceParts(parts) });

@@ -9,7 +9,7 @@ import type { Database } from '../../db/database';
 import type { Context } from '../../http/handler';
 import { fieldProblem } from '../../utils/field-problem';
 import { requireCode, revokeCodes, useUpCode } from './codes';
-import { hashPassword, passwordMatches } from './passwords';
+import type { Passwords } from './passwords';
 import { findAccount, updateAccount } from './queries';
 import { endSessionsOf, startSession } from './sessions';
 import type { Tokens } from './tokens';
@@ -17,11 +17,12 @@ import type { Tokens } from './tokens';
 export async function signIn(
   db: Database,
   tokens: Tokens,
+  passwords: Passwords,
   { email, password }: ParsedInput<'signIn'>,
 ): Promise<Session> {
   const wrong = (): ProblemError => new ProblemError('wrong_credentials');
   const account = await findAccount(db, email);
-  const matches = await passwordMatches(password, account?.passwordHash);
+  const matches = await passwords.matches(password, account?.passwordHash);
   if (!account || !matches) throw wrong();
 
   return db.transaction().execute(async trx => {
@@ -53,10 +54,11 @@ async function replacePassword(
 export async function confirmReset(
   db: Database,
   tokens: Tokens,
+  passwords: Passwords,
   input: ParsedInput<'confirmReset'>,
 ): Promise<Session> {
   const code = await requireCode(db, input.code, ['reset']);
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await passwords.hash(input.password);
   return db.transaction().execute(async trx => {
     await useUpCode(trx, code);
     const { id } = await replacePassword(trx, code.email, passwordHash, null);
@@ -64,20 +66,20 @@ export async function confirmReset(
   });
 }
 
-export async function changePassword({
-  db,
-  user,
-  sessionId,
-  input,
-}: Context<'changePassword'>): Promise<void> {
+export async function changePassword(
+  { db, user, sessionId, input }: Context<'changePassword'>,
+  passwords: Passwords,
+): Promise<void> {
   const account = await findAccount(db, user.email);
-  if (!(await passwordMatches(input.currentPassword, account?.passwordHash))) {
+  if (
+    !(await passwords.matches(input.currentPassword, account?.passwordHash))
+  ) {
     throw fieldProblem(
       'currentPassword',
       i18n.t('This is not your current password'),
     );
   }
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await passwords.hash(input.password);
   await db
     .transaction()
     .execute(trx => replacePassword(trx, user.email, passwordHash, sessionId));

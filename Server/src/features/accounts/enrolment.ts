@@ -19,7 +19,7 @@ import { acceptInvitation, describeInvitation } from '../users/invitations';
 import { findCode, requireCode, revokeCodes, useUpCode } from './codes';
 import { foundOrganisation } from './founding';
 import { findOffers } from './offers';
-import { hashPassword } from './passwords';
+import type { Passwords } from './passwords';
 import { findAccount, insertAccount } from './queries';
 import { startSession } from './sessions';
 import { refuseStrangers } from './strangers';
@@ -49,12 +49,13 @@ export async function describeCode(
 export async function confirmSignUp(
   db: Database,
   tokens: Tokens,
+  passwords: Passwords,
   settings: Settings,
   { displayName, ...input }: ParsedInput<'confirmSignUp'>,
 ): Promise<Session> {
   const code = await requireCode(db, input.code, ['signUp', 'invitation']);
   const { email, orgId, invitationId } = code;
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await passwords.hash(input.password);
 
   return db.transaction().execute(async trx => {
     if (!invitationId) await useUpCode(trx, code);

@@ -1,16 +1,23 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash, type Options, verify } from '@node-rs/argon2';
 
-/** Argon2id. Keyboards differ in how they encode accents, so the text is normalised first. */
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
+export type PasswordCost = Pick<Options, 'memoryCost' | 'timeCost'>;
+
+export interface Passwords {
+  hash(password: string): Promise<string>;
+  /** Takes as long without a hash as with one, so the delay does not tell whether an account exists. */
+  matches(password: string, passwordHash: string | undefined): Promise<boolean>;
 }
 
-/** Takes as long without a hash as with one, so the delay does not tell whether an account exists. */
-export async function passwordMatches(
-  password: string,
-  passwordHash: string | undefined,
-): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
-  await hashPassword(password);
-  return false;
+/** Argon2id. Keyboards differ in how they encode accents, so the text is normalised first. */
+export function createPasswords(cost?: PasswordCost): Passwords {
+  const hashOf = (password: string): Promise<string> =>
+    hash(password.normalize('NFKC'), cost);
+  return {
+    hash: hashOf,
+    async matches(password, passwordHash) {
+      if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+      await hashOf(password);
+      return false;
+    },
+  };
 }

@@ -22,7 +22,7 @@ import { endSession, refreshSession } from './sessions';
 import type { Tokens } from './tokens';
 
 export function accountRoutes(
-  { settings, limits, mailer }: Services,
+  { settings, limits, mailer, passwords }: Services,
   tokens: Tokens,
 ): Handlers<
   | 'signUp'
@@ -69,7 +69,7 @@ export function accountRoutes(
         const session = await limits.attempt(
           'code',
           { address: request.ip },
-          () => confirmSignUp(db, tokens, settings, input),
+          () => confirmSignUp(db, tokens, passwords, settings, input),
         );
         return withCookie(response, session);
       },
@@ -80,7 +80,7 @@ export function accountRoutes(
         const session = await limits.attempt(
           'code',
           { address: request.ip },
-          () => confirmReset(db, tokens, input),
+          () => confirmReset(db, tokens, passwords, input),
         );
         await limits.forgive('password', session.user.email);
         return withCookie(response, session);
@@ -92,7 +92,7 @@ export function accountRoutes(
         const session = await limits.attempt(
           'password',
           { account: input.email, address: request.ip },
-          () => signIn(db, tokens, input),
+          () => signIn(db, tokens, passwords, input),
         );
         return withCookie(response, session);
       },
@@ -137,7 +137,7 @@ export function accountRoutes(
     changePassword: {
       ownTransaction: context =>
         limits.attempt('password', { account: context.user.email }, () =>
-          changePassword(context),
+          changePassword(context, passwords),
         ),
     },
 
