@@ -1,3 +1,3 @@
 <resources>
-    <string name="uploads">上传</string>
+    <string name="uploads">上传任务</string>
 </resources>
