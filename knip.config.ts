@@ -18,6 +18,7 @@ export default {
         'test/other-browsers/playwright.config.ts',
         'test/phone/**',
         'test/support/quick-scrypt.ts',
+        'test/support/quick-scrypt.ts',
         'test/upgrade/serve.ts',
       ],
       ignoreDependencies: [
