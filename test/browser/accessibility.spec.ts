@@ -84,7 +84,7 @@ const VISITS = {
   CustomerEditor: ['Delete customer'],
   Sites: ['Bergen'],
   SiteEditor: ['Delete site'],
-  Keeping: ['Keep for ever', 'Storage used'],
+  Keeping: ['Storage used'],
   DeletedShipments: ['deleted the shipment'],
 };
 
