@@ -6,11 +6,13 @@ create table photo_sizes (
   photo_id uuid not null,
   day date not null,
   -- Of its original and copies. Null until a job has measured it.
-  bytes integer,
-  primary key (org_id, photo_id),
-  foreign key (org_id, photo_id) references photos on delete cascade
+  bytes integer
 );
 insert into photo_sizes select org_id, id, (received_at at time zone 'UTC')::date from photos;
+-- Only now, since checking all rows at once takes a fifth of the time.
+alter table photo_sizes
+  add primary key (org_id, photo_id),
+  add foreign key (org_id, photo_id) references photos on delete cascade;
 create index on photo_sizes (org_id, photo_id) where bytes is null;
 
 -- Each change adds a row, because uploads would take turns at a shared one. A job merges each day's rows.
