@@ -133,6 +133,33 @@ test('unsent work for an erased shipment needs attention, and its photo can go t
   );
 });
 
+test('a move whose reply was lost, and then erased with the old shipment, counts as sent and holds nothing up', async () => {
+  const { backend, org, phone, shipment, other, photoId, sent, photosOf } =
+    await startDock();
+  backend.queue.faultFor = () => 'loseReply';
+  await phone.dispatch(
+    movePhoto(photoId, {
+      shipmentId: other.id,
+      stepId: phone.step('Loading').id,
+    }),
+  );
+  await phone.settle();
+  phone.setOnline(false);
+  backend.queue.faultFor = () => 'none';
+  await phone.tag(photoId, 'Loading', 'Tea');
+  await org.admin.call('eraseShipment', { ...shipment, reason: 'Asked for' });
+  await phone.reconnect();
+
+  expect(phone.refusals()).toEqual([]);
+  await sent();
+  expect(await photosOf(other)).toContainEqual(
+    expect.objectContaining({
+      id: photoId,
+      tags: [expect.objectContaining({ value: 'Tea' })],
+    }),
+  );
+});
+
 test('a deletion, a move and a retake that were queued before a hold remove nothing, and the new photo arrives', async () => {
   const { org, phone, shipment, other, photoId, sent, photosOf } =
     await startDock();

@@ -1,6 +1,7 @@
 import {
   type Backend,
-  type CallOptions,
+  type CallInput,
+  type CallName,
   type Photo,
   type ProblemCode,
   ProblemError,
@@ -16,8 +17,11 @@ import type { Uplink } from './uplink';
 export interface Courier {
   /** In the name of the entry's author, and with its time. The reply reaches the local store by itself. */
   call: Backend['call'];
-  /** The options that make a request take effect once, however often it is sent. */
-  once: CallOptions;
+  /** The same, for a request that must take effect only once, however often it is sent. */
+  callOnce: <Name extends CallName>(
+    name: Name,
+    input: CallInput<Name>,
+  ) => Promise<unknown>;
   /** What can be said of the time of something that was done on this device. */
   claimOf: (stamp: Stamp) => Promise<TimeClaim>;
   files: PhotoFiles;

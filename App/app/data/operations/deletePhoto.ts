@@ -65,8 +65,8 @@ export const deletePhoto: Operation<
 
   showPhoto: () => undefined,
 
-  async send({ photoId: id, was, cancelsUpload }, { call, once }) {
-    await call('deletePhoto', { id, was, cancelsUpload }, once).catch(
+  async send({ photoId: id, was, cancelsUpload }, { callOnce }) {
+    await callOnce('deletePhoto', { id, was, cancelsUpload }).catch(
       tolerate('not_found'),
     );
   },

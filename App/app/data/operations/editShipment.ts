@@ -191,18 +191,20 @@ export const editShipment: Operation<
     };
   },
 
-  async send(entry, { call, once }) {
+  async send(entry, { callOnce }) {
     const { shipmentId: id, fields, mismatched } = entry;
     const { wanted: expected, seen } = listsOf(entry);
     const was = entry.was && {
       ...only(entry.was, Object.keys(fields)),
       expected: seen,
     };
-    await call(
-      'updateShipment',
-      { id, ...fields, expected, was, mismatched },
-      once,
-    );
+    await callOnce('updateShipment', {
+      id,
+      ...fields,
+      expected,
+      was,
+      mismatched,
+    });
   },
 
   icon: 'pencil-outline',

@@ -229,7 +229,7 @@ export const movePhoto: Operation<
           : withoutSignatures(photo.tags),
     },
 
-  async send(move, { call, once, storedPhoto }) {
+  async send(move, { callOnce, storedPhoto }) {
     const { photoId: id, toShipmentId: shipmentId, toStepId: stepId } = move;
     const stored = move.ownPlaces && storedPhoto(id);
     // Its upload has just brought it there.
@@ -245,11 +245,13 @@ export const movePhoto: Operation<
         }
       : move.was;
     try {
-      await call(
-        'movePhoto',
-        { id, shipmentId, stepId, was, dropsSignatures: move.dropsSignatures },
-        once,
-      );
+      await callOnce('movePhoto', {
+        id,
+        shipmentId,
+        stepId,
+        was,
+        dropsSignatures: move.dropsSignatures,
+      });
     } catch (error) {
       if (!move.implied || isRetryable(problemOf(error))) throw error;
     }

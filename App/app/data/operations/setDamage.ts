@@ -42,11 +42,11 @@ export const setDamage: Operation<
   showPhoto: ({ damage }, photo) =>
     photo && { ...photo, damage: damageAfter(photo.damage, damage) },
 
-  async send({ photoId: id, damage, ...entry }, { call, once }) {
+  async send({ photoId: id, damage, ...entry }, { callOnce }) {
     const was = damageFrom(entry.was ?? {});
     await (damage
-      ? call('markDamage', { id, ...damage, was }, once)
-      : call('clearDamage', { id, was }, once));
+      ? callOnce('markDamage', { id, ...damage, was })
+      : callOnce('clearDamage', { id, was }));
   },
 
   icon: 'flag-outline',

@@ -30,11 +30,11 @@ export const setDrawing: Operation<
 
   showPhoto: ({ drawing }, photo) => photo && { ...photo, drawing },
 
-  async send({ photoId: id, drawing, ...entry }, { call, once }) {
+  async send({ photoId: id, drawing, ...entry }, { callOnce }) {
     const was = entry.was?.drawing;
     await (drawing
-      ? call('setDrawing', { id, drawing, was }, once)
-      : call('clearDrawing', { id, was }, once));
+      ? callOnce('setDrawing', { id, drawing, was })
+      : callOnce('clearDrawing', { id, was }));
   },
 
   icon: 'draw',

@@ -55,8 +55,8 @@ export const submitShipment: Operation<SubmitShipment, { shipmentId: string }> =
         ? { ...shipment, status: 'submitted' }
         : shipment,
 
-    async send({ shipmentId: id, photoIds }, { call, once }) {
-      await call('submitShipment', { id, photoIds }, once).catch(
+    async send({ shipmentId: id, photoIds }, { call, callOnce }) {
+      await callOnce('submitShipment', { id, photoIds }).catch(
         tolerate('shipment_submitted'),
       );
       // A repeat gets the first reply, although the shipment may have been reopened since.

@@ -88,9 +88,9 @@ export const tagPhoto: Operation<
       ocrText: ocrText ?? photo.ocrText,
     },
 
-  async send(entry, { call, once }) {
+  async send(entry, { callOnce }) {
     const { photoId: id, ocrText } = entry;
-    await call('updateTags', { id, tags: editsOf(entry), ocrText }, once);
+    await callOnce('updateTags', { id, tags: editsOf(entry), ocrText });
   },
 
   icon: 'tag-outline',

@@ -11,7 +11,7 @@ import { callBackend } from '../callBackend';
 import { claimOf, type Stamp } from '../clock/stamp';
 import { actingAs } from '../crew/actingAs';
 import { asWorker } from '../crew/selectors';
-import type { Courier } from '../operation/courier';
+import { type Courier, tolerate } from '../operation/courier';
 import type { Entry } from '../operation/entry';
 import { selectIsInLine } from '../outbox/selectors';
 
@@ -33,31 +33,36 @@ function senderOf({ owner }: Entry, state: RootState): User | null {
   return user.isDevice ? asWorker(user, owner.userId, owner.displayName) : user;
 }
 
+function callFor(entry: Entry): Thunk<Courier['call']> {
+  return (dispatch, getState) => async (name, input, options) => {
+    const claim = entry.basis && (await dispatch(checkStamp(entry)));
+    const doneAt = claim?.clockDoubtful ? undefined : claim?.takenAt;
+    const user = senderOf(entry, getState());
+    if (!user) throw new ProblemError('not_signed_in');
+    // Spares sending megabytes that are sure to be refused.
+    const me =
+      user.role === 'viewer' ? await dispatch(callBackend('getMe', {})) : user;
+    if (me.role === 'viewer') throw new ProblemError('forbidden');
+    return dispatch(actingAs(user))(
+      callBackend(name, input, {
+        ...options,
+        onBehalfOf: entry.authorId,
+        doneAt,
+      }),
+    );
+  };
+}
+
 export function courierFor(
   entry: Entry,
   attempt: Pick<Courier, 'uplink' | 'isRepeat' | 'onProgress' | 'onHeadway'>,
 ): Thunk<Courier> {
   return (dispatch, getState, { backend, device }) => ({
-    async call(name, input, options) {
-      const claim = entry.basis && (await dispatch(checkStamp(entry)));
-      const doneAt = claim?.clockDoubtful ? undefined : claim?.takenAt;
-      const user = senderOf(entry, getState());
-      if (!user) throw new ProblemError('not_signed_in');
-      // Spares sending megabytes that are sure to be refused.
-      const me =
-        user.role === 'viewer'
-          ? await dispatch(callBackend('getMe', {}))
-          : user;
-      if (me.role === 'viewer') throw new ProblemError('forbidden');
-      return dispatch(actingAs(user))(
-        callBackend(name, input, {
-          ...options,
-          onBehalfOf: entry.authorId,
-          doneAt,
-        }),
-      );
-    },
-    once: { idempotencyKey: entry.id },
+    call: dispatch(callFor(entry)),
+    callOnce: (name, input) =>
+      dispatch(callFor(entry))(name, input, { idempotencyKey: entry.id })
+        // It has been done, and an erasure has since taken the remembered reply.
+        .catch(tolerate('already_deleted')),
     claimOf: stamp => dispatch(checkStamp(stamp)),
     files: device.photoFiles,
     ...attempt,
