@@ -22,6 +22,11 @@ test('an admin holds, deletes and erases evidence, each time by typing its refer
     id: closed.id,
     reference: 'EX-2',
   });
+  const astray = await org.upload(await org.draft({ reference: 'Next door' }));
+  await org.operator.call('movePhoto', {
+    id: astray.id,
+    shipmentId: closed.id,
+  });
   await org.operator.call('submitShipment', { id: closed.id });
   await org.admin.call('closeShipment', { id: closed.id });
   const dialog = page.getByRole('dialog');
@@ -47,6 +52,7 @@ test('an admin holds, deletes and erases evidence, each time by typing its refer
 
   await button(page, 'More').click();
   await button(page, /^Erase/).click();
+  await expect(dialog).toContainText('Photos were moved here from Next door');
   await field(dialog, 'Reference').fill('EX-');
   await button(dialog, 'Erase').click();
   await expect(dialog).toContainText(

@@ -398,6 +398,32 @@ test("a link's visitor and a customer's viewer cannot tell an erasure from a wit
   );
 });
 
+test('the question before Erase is told what other shipments would lose, also once this one is deleted', async () => {
+  const [donor, taker] = [
+    await org.draft({ reference: 'Donor' }),
+    await org.draft(),
+  ];
+  const unaffected = await report(donor);
+  const { id } = await org.upload(donor);
+  await report(donor);
+  await operator.call('movePhoto', { id, shipmentId: taker.id });
+  const neighboursOf = async ({ id }) =>
+    (await admin.call('getStakes', { id })).neighbours;
+  const told = [{ reference: 'Donor', reportCount: 1 }];
+  expect(await neighboursOf(donor)).toEqual([]);
+  expect(await neighboursOf(taker)).toEqual(told);
+
+  await operator.call('deleteShipment', { id: taker.id });
+  expect(await neighboursOf(taker)).toEqual(told);
+  expect(await codeOf(operator.call('getStakes', { id: taker.id }))).toBe(
+    'not_found',
+  );
+  await erase(taker);
+  expect(
+    (await admin.call('listReports', { shipmentId: donor.id })).items,
+  ).toMatchObject([{ id: unaffected.id }]);
+});
+
 test('the question before Delete is told of a past submission, the photos and the live links', async () => {
   const { id } = await org.completeDraft();
   const stakes = () => operator.call('getStakes', { id });
@@ -405,6 +431,7 @@ test('the question before Delete is told of a past submission, the photos and th
     wasSubmitted: false,
     photoCount: 2,
     liveLinkCount: 0,
+    neighbours: [],
   });
   await operator.call('submitShipment', { id });
   await admin.call('createLink', { shipmentId: id });
@@ -417,6 +444,7 @@ test('the question before Delete is told of a past submission, the photos and th
     wasSubmitted: true,
     photoCount: 2,
     liveLinkCount: 1,
+    neighbours: [],
   });
   await operator.call('deleteShipment', { id });
 });

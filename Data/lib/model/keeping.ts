@@ -38,6 +38,10 @@ export const stakesSchema = z.object({
   photoCount: z.int(),
   /** Those that are neither revoked nor expired. */
   liveLinkCount: z.int(),
+  /** Where its photos were before. An erasure takes their values from those histories, and so many reports that show them. */
+  neighbours: z
+    .array(z.object({ reference: z.string(), reportCount: z.int() }))
+    .default([]),
 });
 export type Stakes = z.infer<typeof stakesSchema>;
 

@@ -53,8 +53,8 @@ interface Payloads {
   /** Looks once more, for what work under way has left since. */
   confirmErasure: Erased;
   orderExpiry: unknown;
-  /** One batch, from the start or after the last one's last shipment. */
-  expireShipments: { orgId: string; after?: { closedAt: string; id: string } };
+  /** One batch. */
+  expireShipments: { orgId: string };
   freeAbandonedJobs: unknown;
   tidyUp: unknown;
 }
@@ -171,7 +171,6 @@ const OUTLIVE_ERASURE: JobName[] = [
   'removeFiles',
   'purgeErased',
   'confirmErasure',
-  'expireShipments',
 ];
 
 /**

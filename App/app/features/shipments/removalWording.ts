@@ -9,6 +9,16 @@ export function describeStakes({ photoCount, liveLinkCount }: Stakes): string {
   );
 }
 
+/** What an erasure takes from a shipment that one of its photos came from. */
+export function describeNeighbour(
+  neighbour: Stakes['neighbours'][number],
+): string {
+  return i18n.t(
+    '{reportCount, plural, =0 {Photos were moved here from {reference}, which will lose their values from its history.} one {Photos were moved here from {reference}, which will lose their values from its history, and # report that shows them.} other {Photos were moved here from {reference}, which will lose their values from its history, and # reports that show them.}}',
+    { reference: neighbour.reference, reportCount: neighbour.reportCount },
+  );
+}
+
 /** What is still to be said of an erased shipment's files. Null once they are gone. */
 export function describeFilesLeft(
   files: Erasure['files'] | null,

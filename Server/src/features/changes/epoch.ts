@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { NOW } from '../../db/rows';
 
 // From the control file, since Aurora refuses the functions that name the log. A promoted standby has its new
 // timeline only in the recovery fields until its first checkpoint ends and clears them, so they are read first.
@@ -35,6 +36,8 @@ export function settleEpoch(db: Database): Promise<string> {
       await trx.updateTable('customerChanges').set({ xid: '0' }).execute();
       // An upload that the backup caught half-way may well have been completed, so its file must stay.
       await trx.deleteFrom('newFiles').execute();
+      // A hold or a longer keeping time may have been lost, so each keeping time gives its week of notice again.
+      await trx.updateTable('keepingChoices').set({ chosenAt: NOW }).execute();
     }
     return present;
   });

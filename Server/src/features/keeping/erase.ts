@@ -14,7 +14,7 @@ import {
 
 import { notFound } from '../../db/rows';
 import type { Context, MemberContext } from '../../http/handler';
-import { withinShare } from '../../http/transactions';
+import { transact } from '../../http/transactions';
 import { dropJobsAbout } from '../../jobs/jobs';
 import { findEnding } from '../history/queries';
 import { type HistoryEvent, recordHistory } from '../history/record';
@@ -22,23 +22,42 @@ import { lockOrganisation } from '../organisations/queries';
 import { lockShipments } from '../shipments/queries';
 import { FATES } from './fates';
 import { orderPurge, statesOfFiles } from './files';
-import { findTraces, shipmentsIn } from './traces';
+import { findTraces, shipmentsIn, type Traces } from './traces';
 
 /** A reply waits so long for the files to go, so that it can mostly say that they have. */
 const PATIENCE_MS = 3000;
 const LOOK_EVERY_MS = 50;
 
 /**
- * Takes every record of a shipment, or of what its deletion has left, and orders the purge of its files. `db` must be a
- * transaction that has locked the organisation. A repeat only orders the purge again.
+ * Takes these traces, records why, and orders the purge of the files. `db` must be a transaction that has locked the
+ * organisation, the shipment and its neighbours.
  */
-export async function erase(
+export async function eraseTraces(
   context: MemberContext,
-  shipmentId: string,
-  why: Pick<HistoryEvent, 'action' | 'changes'>,
+  traces: Traces,
+  entry: Pick<HistoryEvent, 'action' | 'changes'> & { subject: string },
 ): Promise<void> {
-  const { db, user } = context;
-  const { orgId } = user;
+  const { db } = context;
+  const { orgId, shipmentId, photoIds, quotes, namings } = traces;
+  for (const fate of Object.values(FATES))
+    if (typeof fate === 'function') await fate(db, traces);
+  await dropJobsAbout(db, orgId, [shipmentId, ...photoIds]);
+  await recordHistory(context, [
+    { ...entry, shipmentId, searchText: toSearchText([entry.subject]) },
+    ...shipmentsIn([...quotes, ...namings]).map(
+      id => ({ shipmentId: id, action: 'traces_erased' }) as const,
+    ),
+  ]);
+  await orderPurge(db, { orgId, shipmentId });
+}
+
+/** Erases a shipment, or what its deletion has left, wherever it has left traces. A repeat only orders the purge again. */
+async function erase(
+  context: MemberContext,
+  { id: shipmentId, reason }: Context<'eraseShipment'>['input'],
+): Promise<void> {
+  const { db } = context;
+  const { id: orgId } = await lockOrganisation(db);
   const [shipment] = await lockShipments(db, [shipmentId]);
   const ending = shipment ? undefined : await findEnding(context, shipmentId);
   const reference = shipment?.reference ?? ending?.subject;
@@ -47,8 +66,10 @@ export async function erase(
   if (shipment) refuseIf(holdRefusal(shipment));
 
   const found = await findTraces(db, shipmentId);
-  const neighbourIds = shipmentsIn([...found.quotes, ...found.namings]);
-  const neighbours = await lockShipments(db, neighbourIds);
+  const neighbours = await lockShipments(
+    db,
+    shipmentsIn([...found.quotes, ...found.namings]),
+  );
   const held = neighbours.find(({ hold }) => hold);
   if (held) {
     throw new ProblemError('on_hold', {
@@ -59,22 +80,15 @@ export async function erase(
     });
   }
 
-  const traces = { ...found, orgId, shipmentId, neighbours };
-  for (const fate of Object.values(FATES))
-    if (typeof fate === 'function') await fate(db, traces);
-  await dropJobsAbout(db, orgId, [shipmentId, ...traces.photoIds]);
-  await recordHistory(context, [
+  await eraseTraces(
+    context,
+    { ...found, orgId, neighbours },
     {
-      ...why,
-      shipmentId,
+      action: 'shipment_erased',
       subject: reference,
-      searchText: toSearchText([reference]),
+      changes: valueChange(ownField('reason'), null, reason),
     },
-    ...neighbourIds.map(
-      id => ({ shipmentId: id, action: 'traces_erased' }) as const,
-    ),
-  ]);
-  await orderPurge(db, { orgId, shipmentId });
+  );
 }
 
 export async function requireErasure(
@@ -96,16 +110,8 @@ export async function requireErasure(
 export async function eraseShipment(
   context: Context<'eraseShipment'>,
 ): Promise<Erasure> {
-  const { db, user, input } = context;
-  await withinShare(user.orgId, () =>
-    db.transaction().execute(async trx => {
-      await lockOrganisation(trx);
-      await erase({ db: trx, user }, input.id, {
-        action: 'shipment_erased',
-        changes: valueChange(ownField('reason'), null, input.reason),
-      });
-    }),
-  );
+  const { user, input } = context;
+  await transact(context, db => erase({ db, user }, input));
 
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {

@@ -5,7 +5,6 @@ import {
   type KeepingChoice,
   keepingSchedule,
   ownField,
-  ProblemError,
   valueChange,
 } from '@stowshot/data';
 
@@ -13,14 +12,10 @@ import { NOW } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { lockOrganisation } from '../organisations/queries';
 import { requireMember } from '../users/queries';
-import { erase } from './erase';
+import { eraseTraces } from './erase';
+import { findOwnTraces } from './traces';
 
 const EXPIRED_AT_ONCE = 50;
-
-interface Place {
-  closedAt: string;
-  id: string;
-}
 
 /** Oldest first, with the time by the database's clock, which all servers share. */
 async function readChoices(
@@ -71,56 +66,43 @@ export async function readKeeping(
   };
 }
 
-/** Erases the first shipment after `place` that is past its time, unless a hold forbids that, and gives its place. */
-async function expireNext(
-  db: OrgDatabase,
-  place: Place | undefined,
-): Promise<Place | undefined> {
+/** Erases the shipment that has been past its time for longest. False if there is none. */
+async function expireNext(db: OrgDatabase): Promise<boolean> {
   // Servers take turns here, and so does an admin who lengthens the time.
   const { id: orgId } = await lockOrganisation(db);
   const { choices, now } = await readChoices(db);
   const { inForce } = keepingSchedule(choices, now);
   const choice = choices.findLast(({ years }) => years === inForce);
-  if (inForce === null || !choice) return undefined;
+  if (inForce === null || !choice) return false;
 
-  const due = selectPast(db, inForce, now)
-    .select(['closedAt', 'id'])
-    .$narrowType<Place>()
+  const next = await selectPast(db, inForce, now)
+    .select(['id', 'reference'])
     .where('hold', 'is', null)
     .orderBy('closedAt')
     .orderBy('id')
-    .limit(1);
-  const next = await (
-    place
-      ? due.where(
-          sql<boolean>`(closed_at, id) > (${place.closedAt}, ${place.id})`,
-        )
-      : due
-  ).executeTakeFirst();
-  if (!next) return undefined;
+    .limit(1)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!next) return false;
 
   const user = { ...(await requireMember(db, choice.chosenBy)), orgId };
-  await erase({ db, user }, next.id, {
-    action: 'shipment_expired',
-    changes: valueChange(ownField('keepYears'), null, String(inForce)),
-  }).catch((error: unknown) => {
-    // That refusal comes before anything is changed.
-    if (!(error instanceof ProblemError && error.problem.code === 'on_hold'))
-      throw error;
-  });
-  return next;
+  // Only its own: a shipment that it exchanged photos with keeps its history and reports for its own time.
+  const traces = await findOwnTraces(db, next.id);
+  await eraseTraces(
+    { db, user },
+    { ...traces, orgId, neighbours: [] },
+    {
+      action: 'shipment_expired',
+      subject: next.reference,
+      changes: valueChange(ownField('keepYears'), null, String(inForce)),
+    },
+  );
+  return true;
 }
 
-/** Gives the place from which the next batch goes on, or undefined after the last. Each shipment has its own transaction. */
-export async function expireBatch(
-  db: OrgDatabase,
-  after: Place | undefined,
-): Promise<Place | undefined> {
-  let place = after;
-  for (let done = 0; done < EXPIRED_AT_ONCE; done++) {
-    const from = place;
-    place = await db.transaction().execute(trx => expireNext(trx, from));
-    if (!place) break;
-  }
-  return place;
+/** Each shipment has its own transaction. True if more may be due. */
+export async function expireBatch(db: OrgDatabase): Promise<boolean> {
+  for (let done = 0; done < EXPIRED_AT_ONCE; done++)
+    if (!(await db.transaction().execute(expireNext))) return false;
+  return true;
 }

@@ -11,7 +11,7 @@ import { forgetReplies } from '../../http/idempotency';
 import { photoIdOf, photoKeyStart } from '../../images/stored-photos';
 import { announceErasure } from '../webhooks/announce';
 import { blankHistory, valuesIn } from './blank-history';
-import { photosIn, shipmentsIn, type Traces } from './traces';
+import { findQuotingReports, shipmentsIn, type Traces } from './traces';
 
 type Eraser = (db: OrgDatabase, traces: Traces) => Promise<unknown>;
 
@@ -25,13 +25,14 @@ const IDS_ONLY = 'idsOnly';
 const eraseShipmentRow: Eraser = (db, { shipmentId }) =>
   db.deleteFrom('shipments').where('id', '=', shipmentId).execute();
 
-/** The shipment's own have gone with it. These show its photos where they were before, and are out of date. */
-const eraseQuotingReports: Eraser = (db, { quotes }) =>
-  db
+/** The shipment's own have gone with it. */
+const eraseQuotingReports: Eraser = async (db, { quotes }) => {
+  const reports = await findQuotingReports(db, quotes);
+  await db
     .deleteFrom('reportRuns')
-    .where('shipmentId', '=', anyOf(shipmentsIn(quotes)))
-    .where('photoIds', '&&', eb => eb.val(photosIn(quotes)))
+    .where('id', '=', anyOf(reports.map(({ id }) => id)))
     .execute();
+};
 
 /** Nothing tells which photos these show. A link makes a new one when it is wanted. */
 const eraseQuotingLinkPdfs: Eraser = (db, { quotes }) =>

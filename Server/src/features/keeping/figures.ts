@@ -1,10 +1,13 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Stakes, StorageUse } from '@stowshot/data';
+import { hasRole, type Stakes, type StorageUse } from '@stowshot/data';
 
-import { NOW } from '../../db/rows';
+import { notFound, NOW } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
-import { requireShipment } from '../shipments/queries';
+import type { MemberContext } from '../../http/handler';
+import { findEnding } from '../history/queries';
+import { findShipments } from '../shipments/queries';
+import { findQuotingReports, findTraces, shipmentsIn } from './traces';
 
 // The driver gives a bigint as text. A double is exact up to nine petabytes.
 const total = (sum: RawBuilder<unknown>): RawBuilder<number> =>
@@ -39,8 +42,28 @@ export async function readStorage(db: OrgDatabase): Promise<StorageUse> {
   };
 }
 
-export async function readStakes(db: OrgDatabase, id: string): Promise<Stakes> {
-  const { status, photoCount } = await requireShipment(db, id);
+async function readNeighbours(
+  db: OrgDatabase,
+  id: string,
+): Promise<Stakes['neighbours']> {
+  const { quotes } = await findTraces(db, id);
+  const reports = await findQuotingReports(db, quotes);
+  const neighbours = await findShipments(db, shipmentsIn(quotes));
+  return neighbours.map(({ id: ownId, reference }) => ({
+    reference,
+    reportCount: reports.filter(each => each.shipmentId === ownId).length,
+  }));
+}
+
+/** An admin may also ask about a deleted shipment, since that can be erased. */
+export async function readStakes(
+  context: MemberContext,
+  id: string,
+): Promise<Stakes> {
+  const { db, user } = context;
+  const [shipment] = await findShipments(db, [id]);
+  if (!shipment && !(hasRole(user, 'admin') && (await findEnding(context, id))))
+    throw notFound();
   const submission = await db
     .selectFrom('history')
     .select('id')
@@ -55,8 +78,9 @@ export async function readStakes(db: OrgDatabase, id: string): Promise<Stakes> {
     .where('expiresAt', '>', NOW)
     .executeTakeFirstOrThrow();
   return {
-    wasSubmitted: status !== 'draft' || !!submission,
-    photoCount,
+    wasSubmitted: !!submission || !!shipment?.submittedAt,
+    photoCount: shipment?.photoCount ?? 0,
     ...links,
+    neighbours: await readNeighbours(db, id),
   };
 }

@@ -62,14 +62,13 @@ export function keepingJobs(
         });
     },
 
-    async expireShipments({ orgId, after }) {
+    async expireShipments({ orgId }) {
       const db = scopeTo(database, asServer(orgId));
-      const next = await expireBatch(db, after);
-      if (next)
+      if (await expireBatch(db))
         await addJob(
           db,
           'expireShipments',
-          { orgId, after: next },
+          { orgId },
           { replacesTwin: true, afterSeconds: BATCH_REST_SECONDS },
         );
     },

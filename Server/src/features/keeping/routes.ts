@@ -18,7 +18,7 @@ export const keepingRoutes: Handlers<
   | 'getKeeping'
   | 'getStorage'
 > = {
-  getStakes: ({ db, input }) => readStakes(db, input.id),
+  getStakes: context => readStakes(context, context.input.id),
   eraseShipment: { ownTransaction: eraseShipment },
   getErasure: context => requireErasure(context, context.input.id),
   async listDeletedShipments(context) {

@@ -95,11 +95,13 @@ function otherHalves(moves: readonly Entry[], shipmentId: string): Entry[] {
   });
 }
 
-/** Call it with the organisation and the shipment locked, so that no photo moves meanwhile. */
-export async function findTraces(
+type Found = Omit<Traces, 'orgId' | 'neighbours'>;
+
+/** Without what other shipments hold. */
+export async function findOwnTraces(
   db: OrgDatabase,
   shipmentId: string,
-): Promise<Omit<Traces, 'orgId' | 'shipmentId' | 'neighbours'>> {
+): Promise<Found> {
   const entries = await selectEntries(db)
     .where('shipmentId', '=', shipmentId)
     .execute();
@@ -109,20 +111,42 @@ export async function findTraces(
   const photoIds = photosIn(entries).filter(
     id => lastMoves.get(id) !== 'photo_moved_out',
   );
+  return { shipmentId, entries, photoIds, quotes: [], namings: [] };
+}
+
+/** Before an erasure, call it with the organisation and the shipment locked, so that no photo moves meanwhile. */
+export async function findTraces(
+  db: OrgDatabase,
+  shipmentId: string,
+): Promise<Found> {
+  const own = await findOwnTraces(db, shipmentId);
+  const movedIds = photosIn(own.entries.filter(isMove));
   const quotes = await findQuotes(
     db,
-    photoIds.filter(id => lastMoves.has(id)),
+    own.photoIds.filter(id => movedIds.includes(id)),
   );
-  const moves = await movesOf(db, photosIn(entries.filter(isMove)));
+  const moves = await movesOf(db, movedIds);
 
   const isForeign = (entry: Entry): boolean => entry.shipmentId !== shipmentId;
   // An earlier erasure may have blanked some already.
   return {
-    entries,
-    photoIds,
+    ...own,
     quotes: quotes.filter(isForeign).filter(({ sha256 }) => sha256),
     namings: otherHalves(moves, shipmentId)
       .filter(isForeign)
       .filter(({ subject }) => subject),
   };
+}
+
+/** The other shipments' reports that show its photos where they were before. They are all out of date. */
+export function findQuotingReports(
+  db: OrgDatabase,
+  quotes: readonly Entry[],
+): Promise<{ id: string; shipmentId: string }[]> {
+  return db
+    .selectFrom('reportRuns')
+    .select(['id', 'shipmentId'])
+    .where('shipmentId', '=', anyOf(shipmentsIn(quotes)))
+    .where('photoIds', '&&', eb => eb.val(photosIn(quotes)))
+    .execute();
 }

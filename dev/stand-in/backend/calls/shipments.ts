@@ -142,6 +142,7 @@ export const shipmentCalls: Handlers = {
     wasSubmitted: submittedIds.has(id),
     photoCount: shipments.get(id).photoCount,
     liveLinkCount: 0,
+    neighbours: [],
   }),
   deleteShipment({ id }, context) {
     context.shipments.remove(shipmentFor(context, 'delete', id).id);

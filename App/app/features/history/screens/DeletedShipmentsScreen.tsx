@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { type HistoryEntry, i18n, LIMITS } from '@stowshot/data';
+import { type HistoryEntry, i18n, LIMITS, type Stakes } from '@stowshot/data';
 
 import { EmptyState } from '@app/components/EmptyState';
+import { notifyOfError } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
-import { useServerList } from '@app/data';
+import { useBackend, useServerList } from '@app/data';
 import { SettingsPage } from '@app/features/settings/components/SettingsPage';
 import { EraseSheet } from '@app/features/shipments/components/EraseSheet';
 import { useSettled } from '@app/hooks/useSettled';
@@ -39,7 +40,13 @@ export function DeletedShipmentsScreen({
   const q = useSettled(typed);
   const list = useServerList('listDeletedShipments', { q });
   const onDesk = useWidthClass() === 'desk';
-  const [erasing, setErasing] = useState<HistoryEntry>();
+  const backend = useBackend();
+  const [erasing, setErasing] = useState<HistoryEntry & { stakes: Stakes }>();
+
+  async function askToErase(entry: HistoryEntry): Promise<void> {
+    const stakes = await backend.call('getStakes', { id: entry.shipmentId });
+    setErasing({ ...entry, stakes });
+  }
 
   return (
     <SettingsPage screen="DeletedShipments">
@@ -61,7 +68,7 @@ export function DeletedShipmentsScreen({
             <EndingRow
               key={entry.id}
               entry={entry}
-              onErase={() => setErasing(entry)}
+              onErase={() => void askToErase(entry).catch(notifyOfError)}
               onOpen={() =>
                 navigation.navigate('ShipmentHistory', {
                   shipmentId: entry.shipmentId,
@@ -76,6 +83,8 @@ export function DeletedShipmentsScreen({
         <EraseSheet
           shipmentId={erasing.shipmentId}
           reference={erasing.subject ?? ''}
+          stakes={erasing.stakes}
+          isDeleted
           onClose={() => setErasing(undefined)}
         />
       )}

@@ -5,14 +5,19 @@ import { i18n, joinSentences, type Stakes } from '@stowshot/data';
 import { notify } from '@app/components/Notice';
 import { useBackend } from '@app/data';
 
-import { describeFilesLeft, describeStakes } from '../removalWording';
+import {
+  describeFilesLeft,
+  describeNeighbour,
+  describeStakes,
+} from '../removalWording';
 import { RemovalSheet } from './RemovalSheet';
 
 interface EraseSheetProps {
   shipmentId: string;
   reference: string;
-  /** Left out for a shipment that has been deleted. */
-  stakes?: Stakes;
+  stakes: Stakes;
+  /** Only its history is left. */
+  isDeleted?: boolean;
   onErased?: () => void;
   onClose: () => void;
 }
@@ -21,6 +26,7 @@ export function EraseSheet({
   shipmentId,
   reference,
   stakes,
+  isDeleted,
   onErased,
   onClose,
 }: EraseSheetProps): ReactElement {
@@ -40,9 +46,10 @@ export function EraseSheet({
     <RemovalSheet
       title={i18n.t('Erase {reference}?', { reference })}
       message={joinSentences([
-        stakes && describeStakes(stakes),
+        !isDeleted && describeStakes(stakes),
+        ...stakes.neighbours.map(describeNeighbour),
         i18n.t(
-          'Every value in its history will be erased, and devices will drop their copies. Who erased it, when and why stays on record. This cannot be undone.',
+          'Every value in its history will be erased, and devices will drop their copies. Its reference stays on record, with who erased it, when and why. This cannot be undone.',
         ),
       ])}
       reference={reference}

@@ -96,7 +96,7 @@ export function MoreActions({
             kind: 'action',
             icon: 'shield-lock-outline',
             label: i18n.t('Put on hold'),
-            detail: i18n.t('For an open claim: nothing can be removed'),
+            detail: i18n.t('For an open claim: it and its photos stay'),
             onPress: () => void run('hold'),
           }),
     may('erase') && {
