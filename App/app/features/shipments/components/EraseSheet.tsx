@@ -42,16 +42,16 @@ export function EraseSheet({
     onErased?.();
   }
 
+  const own = joinSentences([
+    !isDeleted && describeStakes(stakes),
+    i18n.t(
+      'Every value in its history will be erased, and devices will drop their copies. Its reference stays on record, with who erased it, when and why. This cannot be undone.',
+    ),
+  ]);
   return (
     <RemovalSheet
       title={i18n.t('Erase {reference}?', { reference })}
-      message={joinSentences([
-        !isDeleted && describeStakes(stakes),
-        ...stakes.neighbours.map(describeNeighbour),
-        i18n.t(
-          'Every value in its history will be erased, and devices will drop their copies. Its reference stays on record, with who erased it, when and why. This cannot be undone.',
-        ),
-      ])}
+      message={[own, ...stakes.neighbours.map(describeNeighbour)].join('\n\n')}
       reference={reference}
       asksReason
       action={{ icon: 'eraser', label: i18n.t('Erase') }}
