@@ -1,22 +1,21 @@
-import type { fileTypeFromBlob } from 'file-type';
-
-import { i18n, PHOTO_TYPES, pickedFileError } from '@stowshot/data';
+import {
+  i18n,
+  PHOTO_TYPES,
+  photoFormatOf,
+  pickedFileError,
+  SIGNATURE_BYTES,
+} from '@stowshot/data';
 
 import type { Gallery, GalleryPick } from '@app/device';
 
 import { pictureOf } from './pictures';
 import { chooseFiles, watchDroppedFiles } from './userFiles';
 
-/** Kept out of the first load, to which it would add 16 KB. */
-async function loadTypeFinder(): Promise<typeof fileTypeFromBlob> {
-  return (await import('file-type')).fileTypeFromBlob;
-}
-
 /** The file's bytes under their true type, or why it is refused. Its name and claimed type count for nothing. */
 async function examine(file: File): Promise<Blob | string> {
   try {
-    const findType = await loadTypeFinder();
-    const type = (await findType(file))?.mime ?? '';
+    const start = await file.slice(0, SIGNATURE_BYTES).arrayBuffer();
+    const type = photoFormatOf(new Uint8Array(start))?.mediaType ?? '';
     return (
       pickedFileError(file.name, file.size, type) ?? new Blob([file], { type })
     );
@@ -38,7 +37,6 @@ async function sortOut(files: File[]): Promise<GalleryPick> {
 const ACCEPTED = [...PHOTO_TYPES, '.heic', '.heif'];
 
 export const gallery: Gallery = {
-  prepare: loadTypeFinder,
   pick: async ({ several }) => sortOut(await chooseFiles(ACCEPTED, several)),
   watchDrops: listener =>
     watchDroppedFiles({

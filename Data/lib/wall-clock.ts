@@ -1,6 +1,5 @@
+import { DAY_MS } from './durations';
 import { formatInZone } from './time';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function clockAt(time: number, timeZone: string): number {
   const instant = new Date(time).toISOString();

@@ -20,7 +20,7 @@ const jpeg = (width: number, height: number) =>
 const sha256 = (bytes: Buffer) =>
   createHash('sha256').update(bytes).digest('hex');
 
-test('Acceptance check 12: Camera permission', async ({
+test('without camera permission, Capture explains why and offers Settings and Gallery', async ({
   page,
   org,
   aimCamera,

@@ -17,6 +17,9 @@ function kilobytesOf(page: Page) {
   });
 }
 
+const hasLoadedZod = (page: Page) =>
+  page.evaluate(() => '__zod_globalConfig' in globalThis);
+
 testOnNewDevice(
   "Shipments and a link's page stay light, and other screens follow the records",
   async ({ page, org }) => {
@@ -32,6 +35,7 @@ testOnNewDevice(
     await page.reload();
     await expect(row(page, 'EX-1')).toBeVisible();
     expect(await kilobytesOf(page)).toBeLessThan(FIRST_SCREEN_KB);
+    expect(await hasLoadedZod(page)).toBe(true);
 
     await Promise.all([page.waitForRequest(/CaptureScreen/), release()]);
 
@@ -39,5 +43,7 @@ testOnNewDevice(
     await page.goto(link.url);
     await expect(page.getByRole('heading', { name: 'EX-1' })).toBeVisible();
     expect(await kilobytesOf(page)).toBeLessThan(LINK_PAGE_KB);
+    // One import from a module that holds a schema would bring all of Zod along.
+    expect(await hasLoadedZod(page)).toBe(false);
   },
 );

@@ -11,7 +11,10 @@ import { expectStored, taggingAddress } from './support/photos';
 
 const storedSteps = async org => (await org.admin.call('listSteps', {})).items;
 
-test('Acceptance check 6: Title item', async ({ page, org }) => {
+test('a title item shows as a heading, takes no input and is not saved as a tag', async ({
+  page,
+  org,
+}) => {
   const shipment = await org.draft();
   const photo = await org.upload(shipment, { step: 'Container doors' });
   const heading = { name: 'Door side' };

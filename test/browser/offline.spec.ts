@@ -16,7 +16,7 @@ const RECOGNITION_FILE = /\.(onnx|wasm|txt)$/;
 
 test.use({ serviceWorkers: 'allow', readsText: true });
 
-test('Acceptance check 8: Offline capture', async ({
+test('two photos taken offline show as queued, and upload once the connection is back', async ({
   page,
   context,
   org,

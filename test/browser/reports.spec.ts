@@ -22,7 +22,10 @@ const createTemplate = org =>
     photosPerRow: 2,
   });
 
-test('Acceptance check 9: Report output', async ({ page, org }) => {
+test("a report leaves cells without a value blank, and names the photo's taker", async ({
+  page,
+  org,
+}) => {
   await createTemplate(org);
   await org.upload(await org.draft(), {
     step: 'Seal',

@@ -29,11 +29,15 @@ async function setUp(org) {
 
 for (const [name, content, parts] of [
   [
-    'Acceptance check 4: QR split by length',
+    'a QR code without a delimiter is split by length',
     'ABCDE12345XY',
     ['ABCDE', '12345', 'XY'],
   ],
-  ['Acceptance check 5: QR with delimiter', 'A1,B2', ['A1', 'B2']],
+  [
+    'a QR code with a delimiter is split there, and not by length',
+    'A1,B2',
+    ['A1', 'B2'],
+  ],
 ]) {
   test(name, async ({ page, org, aimCamera }) => {
     const { shipment, stepId } = await setUp(org);

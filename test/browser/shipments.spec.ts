@@ -12,7 +12,10 @@ async function expectNotOffered(page: Page, actions: RegExp) {
   await page.keyboard.press('Escape');
 }
 
-test('Acceptance check 1: Valid container number', async ({ page, org }) => {
+test('a valid container number shows as valid, and its shipment is listed', async ({
+  page,
+  org,
+}) => {
   await signIn(page, org.operator);
   await expect(page.getByText('No shipments yet — create one')).toBeVisible();
 
@@ -34,7 +37,10 @@ test('Acceptance check 1: Valid container number', async ({ page, org }) => {
     .toMatchObject([{ reference: 'R1', containerNo: 'CSQU3054383' }]);
 });
 
-test('Acceptance check 2: Wrong check digit', async ({ page, org }) => {
+test('a wrong check digit shows its error and blocks Save', async ({
+  page,
+  org,
+}) => {
   await signIn(page, org.operator, '/shipments/new');
   await button(page, 'Save').click();
   await expect(page.getByText('Reference is required')).toBeVisible();
@@ -54,7 +60,10 @@ test('Acceptance check 2: Wrong check digit', async ({ page, org }) => {
   await expect(button(page, 'Save')).toBeEnabled();
 });
 
-test('Acceptance check 10: Submit gating', async ({ page, org }) => {
+test('Submit is refused while a required tag is empty, and shows the step that lacks it', async ({
+  page,
+  org,
+}) => {
   const { id, seal } = await org.completeDraft();
   await org.tag(seal, { 'Seal number': '' });
   // The shipment's own number does not stand in for the tag.
@@ -89,7 +98,10 @@ test('Acceptance check 10: Submit gating', async ({ page, org }) => {
   );
 });
 
-test('Acceptance check 11: Viewer rights', async ({ page, org }) => {
+test('a viewer is offered no way to capture, edit or delete', async ({
+  page,
+  org,
+}) => {
   const { id, doors } = await org.completeDraft();
   await signIn(page, org.viewer);
   await expect(button(page, /^R1/)).toBeVisible();

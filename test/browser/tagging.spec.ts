@@ -12,7 +12,10 @@ import {
 import { button, field, row, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';
 
-test('Acceptance check 3: Duplicate seal', async ({ page, org }) => {
+test('a seal that another photo of the shipment has cannot be saved again', async ({
+  page,
+  org,
+}) => {
   const shipment = await org.draft();
   await org.upload(shipment, {
     step: 'Seal',
@@ -41,7 +44,11 @@ test('Acceptance check 3: Duplicate seal', async ({ page, org }) => {
   ]);
 });
 
-test('Acceptance check 7: AI fill', async ({ page, org, aimCamera }) => {
+test('AI fill fills empty fields from a photo of a door, and flags an invalid number', async ({
+  page,
+  org,
+  aimCamera,
+}) => {
   const step = await org.admin.call('createStep', {
     name: 'Doors closed',
     items: [

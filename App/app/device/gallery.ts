@@ -13,8 +13,6 @@ export interface DropListener<Dropped> {
 }
 
 export interface Gallery {
-  /** Downloads what picking needs, so that its first use can be offline. Absent on a phone. */
-  prepare?(): Promise<unknown>;
   pick(options: { several: boolean }): Promise<GalleryPick>;
   /** Where files can be dropped on the window: listens until the returned function is called. */
   watchDrops?(listener: DropListener<GalleryPick>): () => void;

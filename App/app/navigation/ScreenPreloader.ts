@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 
-import { hasRole } from '@stowshot/data';
-
 import { useIsShared, useRecordsLoaded } from '@app/data';
-import { type Gallery, useDevice } from '@app/device';
 import { useStoreSelector } from '@app/redux';
 
 import { accessOf, type Standing } from './access';
@@ -17,9 +14,7 @@ const HEAD_START_MS = 500;
 async function preloadScreens(
   member: Standing,
   isShared: boolean,
-  gallery: Gallery,
 ): Promise<void> {
-  if (hasRole(member, 'operator')) await gallery.prepare?.();
   const open = Object.values(SCREENS).filter(
     ({ audience }) => accessOf(member, isShared, audience) === 'open',
   );
@@ -32,7 +27,6 @@ async function preloadScreens(
 
 /** Goes beside a screen. Fetches the other screens once that one is drawn and the device has its records. */
 export function ScreenPreloader(): null {
-  const { gallery } = useDevice();
   const isShared = useIsShared();
   const loaded = useRecordsLoaded();
   // A shared device has its workers' role, and so is ready for them while it is still locked.
@@ -42,12 +36,11 @@ export function ScreenPreloader(): null {
     if (!orgId || !role || !loaded) return;
     // A screen that cannot be fetched says so when it is opened.
     const timer = setTimeout(
-      () =>
-        void preloadScreens({ orgId, role }, isShared, gallery).catch(() => {}),
+      () => void preloadScreens({ orgId, role }, isShared).catch(() => {}),
       HEAD_START_MS,
     );
     return () => clearTimeout(timer);
-  }, [orgId, role, isShared, loaded, gallery]);
+  }, [orgId, role, isShared, loaded]);
 
   return null;
 }

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { Storage } from 'redux-persist';
 
 import type { KeyValueStorage } from '@app/device';
@@ -20,12 +21,6 @@ export interface SliceStorage extends Storage {
 /** async-storage binds every key of a call to one statement, and the SQLite of Android 8 to 11 takes no more than this. */
 const MOST_KEYS = 999;
 
-function inBatches(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / MOST_KEYS) }, (_, n) =>
-    keys.slice(n * MOST_KEYS, (n + 1) * MOST_KEYS),
-  );
-}
-
 /** A key is `slice/field`, or `slice/table/id` for a record. */
 function parseKey(key: string): { field: string; id: string | undefined } {
   const [, field = '', id] = key.split('/');
@@ -46,7 +41,7 @@ async function load(
   );
   const state: Fields = Object.fromEntries(tables.map(table => [table, {}]));
   const batches = await Promise.all(
-    inBatches(keys).map(batch => storage.getMany(batch)),
+    chunk(keys, MOST_KEYS).map(batch => storage.getMany(batch)),
   );
   for (const [key, json] of batches.flatMap(batch => Object.entries(batch))) {
     const { field, id } = parseKey(key);
@@ -103,7 +98,7 @@ async function save(
   }
 
   async function set(...groups: string[][]): Promise<void> {
-    for (const batch of inBatches(groups.flat())) {
+    for (const batch of chunk(groups.flat(), MOST_KEYS)) {
       await storage.setMany(
         Object.fromEntries(
           batch.map(key => [key, JSON.stringify(valueAt(state, key))]),
@@ -116,7 +111,7 @@ async function save(
   // Most changes are small and remove nothing, and so take one transaction.
   if (removed.length === 0) return set(emptied, records, fields);
   await set(emptied, records);
-  for (const batch of inBatches(removed)) {
+  for (const batch of chunk(removed, MOST_KEYS)) {
     await storage.removeMany(batch);
     batch.forEach(onStored);
   }

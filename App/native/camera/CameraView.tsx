@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { clamp } from 'es-toolkit';
 import {
   Camera,
   type CameraRef,
@@ -112,7 +113,7 @@ export function CameraView({
         const wanted = (now ?? lens).zoom * factor;
         return {
           lensId: lens.id,
-          zoom: Math.min(Math.max(wanted, minZoom), maxZoom),
+          zoom: clamp(wanted, minZoom, maxZoom),
         };
       });
     },

@@ -62,6 +62,11 @@ export function switchSchema(
     .default(false);
 }
 
+export const searchSchema = optionalLineSchema(
+  () => i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
+  LIMITS.searchLength,
+).optional();
+
 export const flaggedSchema = z
   .literal('true', {
     error: () =>

@@ -1,10 +1,13 @@
-import { i18n } from '../language/i18n';
-import { LIMITS } from '../limits';
-import { optionalLineSchema } from '../model/fields';
 import { historyEntrySchema } from '../model/history';
 import { ERASED_FILES } from '../model/keeping';
 import { openEnum } from '../open-enum';
-import { byId, type Endpoint, pageInput, pageOf } from './endpoint';
+import {
+  byId,
+  type Endpoint,
+  pageInput,
+  pageOf,
+  searchSchema,
+} from './endpoint';
 
 export const historyEndpoints = {
   listHistory: {
@@ -23,11 +26,7 @@ export const historyEndpoints = {
     summary:
       'The history entries that tell of a deleted or erased shipment, by part of its reference or a number',
     input: pageInput.extend({
-      q: optionalLineSchema(
-        () =>
-          i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
-        LIMITS.searchLength,
-      ).optional(),
+      q: searchSchema,
     }),
     reply: pageOf(
       historyEntrySchema.extend({

@@ -7,9 +7,9 @@ import {
   keepingSchema,
   stakesSchema,
   storageSchema,
-  YEARS_LABEL,
 } from '../model/keeping';
 import { shipmentSchema } from '../model/shipment';
+import { YEARS_LABEL } from '../rules/field-labels';
 import { byId, type Endpoint, noInput, queryCountSchema } from './endpoint';
 
 export const keepingEndpoints = {

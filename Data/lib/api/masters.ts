@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { i18n } from '../language/i18n';
+import { archivedSchema } from '../model/fields';
 import { masterFieldsSchema, masterSchema } from '../model/master';
 import { READY_MADE_KEYS } from '../rules/ready-made-masters';
 import { byId, chosenId, type Endpoint, noInput, pageOf } from './endpoint';
@@ -41,9 +42,7 @@ export const masterEndpoints = {
     summary: 'Rename, archive or restore a master',
     input: masterFieldsSchema.partial().extend({
       ...byId.shape,
-      archived: z
-        .boolean({ error: () => i18n.t('Archived must be true or false') })
-        .optional(),
+      archived: archivedSchema,
     }),
     reply: masterSchema,
   },

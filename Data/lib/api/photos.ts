@@ -1,10 +1,14 @@
 import * as z from 'zod';
 
 import { i18n } from '../language/i18n';
-import { LIMITS } from '../limits';
 import { changedSchema } from '../model/changes';
 import { mismatchSchema } from '../model/expectation';
-import { daySchema, idSchema, optionalLineSchema } from '../model/fields';
+import {
+  daySchema,
+  idSchema,
+  optionalLineSchema,
+  WAS_NOT_AN_OBJECT,
+} from '../model/fields';
 import {
   ocrTextSchema,
   photoSchema,
@@ -17,6 +21,7 @@ import {
   flaggedSchema,
   pageInput,
   pageOf,
+  searchSchema,
 } from './endpoint';
 
 const tagsReply = z.object({ tags: z.array(photoTagSchema) });
@@ -25,10 +30,7 @@ const withChanged = { changed: changedSchema };
 export const photoReply = photoSchema.extend(withChanged);
 
 const placeSchema = z
-  .object(
-    { shipmentId: idSchema, stepId: idSchema },
-    { error: () => i18n.t('Was must be an object') },
-  )
+  .object({ shipmentId: idSchema, stepId: idSchema }, WAS_NOT_AN_OBJECT)
   .partial();
 
 const NOT_SIGNATURES = {
@@ -57,16 +59,10 @@ export const photoEndpoints = {
           description:
             "Part of a tag's value, or of any container, booking or seal number of the photo's shipment, typed or tagged.",
         }),
-      q: optionalLineSchema(
-        () =>
-          i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
-        LIMITS.searchLength,
-      )
-        .optional()
-        .meta({
-          description:
-            'Finds all that `tag` does, the photos of a shipment by its reference and, given three letters or digits, text printed in the photo.',
-        }),
+      q: searchSchema.meta({
+        description:
+          'Finds all that `tag` does, the photos of a shipment by its reference and, given three letters or digits, text printed in the photo.',
+      }),
       takenBy: idSchema.optional(),
       from: daySchema.optional(),
       to: daySchema.optional(),
@@ -123,7 +119,7 @@ export const photoEndpoints = {
           z
             .string({ error: () => i18n.t('Each value must be text or null') })
             .nullish(),
-          { error: () => i18n.t('Was must be an object') },
+          WAS_NOT_AN_OBJECT,
         )
         .optional()
         .meta({

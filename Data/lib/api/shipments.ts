@@ -23,6 +23,7 @@ import {
   pageInput,
   pageOf,
   queryIdsSchema,
+  searchSchema,
   switchSchema,
 } from './endpoint';
 
@@ -30,10 +31,7 @@ const filing = { customerId: idSchema.optional(), siteId: idSchema.optional() };
 
 const filter = {
   ...filing,
-  q: optionalLineSchema(
-    () => i18n.t({ id: 'Search [the text to search for]', message: 'Search' }),
-    LIMITS.searchLength,
-  ).optional(),
+  q: searchSchema,
   status: shipmentStatusSchema.optional(),
   inProgress: z
     .literal('true', {

@@ -1,11 +1,11 @@
 import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
+import { lookUp } from '../look-up';
 import type { DateOrder } from '../model/booking-list';
 import { optionalLineSchema } from '../model/fields';
 import { shipmentFieldsSchema } from '../model/shipment';
 import type { TagItem } from '../model/step';
 import { mendedNumber, type NumberField } from '../numbers';
-import { lookUp } from '../open-enum';
 import { invalidExpectation } from '../rules/expected-values';
 import {
   normaliseTagValue,

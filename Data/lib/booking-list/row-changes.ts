@@ -1,9 +1,9 @@
 // What a row does to its shipment. Only a cell that differs from the last import counts, and an empty one never does.
 import { i18n } from '../language/i18n';
+import { lookUp } from '../look-up';
 import type { ListChange } from '../model/booking-list';
 import type { ExpectedValue } from '../model/expectation';
 import type { ShipmentEdit } from '../model/shipment';
-import { lookUp } from '../open-enum';
 import { statedValue } from '../quantities/understand';
 import { typedTag } from '../rules/tag-values';
 import { type ListValues, NAMED_FIELDS, type Office } from './fields';

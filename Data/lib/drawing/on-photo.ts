@@ -1,6 +1,7 @@
+import { fieldRefusal } from '../field-problem';
 import { i18n } from '../language/i18n';
 import { joinWithCommas } from '../language/joining';
-import { type Problem, problem } from '../problems';
+import { type Problem } from '../problems';
 import {
   type DrawingFrame,
   readDrawing,
@@ -29,7 +30,7 @@ export function drawingRefusal(
     "The drawing's frame must have the shape of the upright photo, such as {width}x{height}",
     { width: wanted.width, height: wanted.height },
   );
-  return problem('invalid', { detail, fields: { drawing: detail } });
+  return fieldRefusal('drawing', detail);
 }
 
 const COUNTED: Record<StrokeShape, (count: number) => string> = {

@@ -1,4 +1,6 @@
 // Turns the trail of a finger, pen or mouse into a stroke.
+import { clamp } from 'es-toolkit';
+
 import { LIMITS } from '../limits';
 import {
   type Drawing,
@@ -35,7 +37,7 @@ function distanceToSegment(
 ): number {
   const [dx, dy] = [toX - fromX, toY - fromY];
   const along = ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy);
-  const share = Math.min(Math.max(along || 0, 0), 1);
+  const share = clamp(along || 0, 0, 1);
   return Math.hypot(fromX + share * dx - x, fromY + share * dy - y);
 }
 
@@ -99,8 +101,8 @@ export function strokeOf(
 ): Stroke {
   const side = Math.max(width, height);
   const inside = ([x, y]: DrawnPoint): DrawnPoint => [
-    Math.round(Math.min(Math.max(x, 0), width)),
-    Math.round(Math.min(Math.max(y, 0), height)),
+    Math.round(clamp(x, 0, width)),
+    Math.round(clamp(y, 0, height)),
   ];
   const points = trail.map(inside);
   if (shape === 'line')

@@ -6,12 +6,12 @@ import {
   nameFinder,
 } from '../booking-list/fields';
 import { NOT_FOUND } from '../booking-list/read-row';
+import { fieldProblem } from '../field-problem';
 import { i18n } from '../language/i18n';
 import type { ExpectedValue } from '../model/expectation';
 import { allDiffer } from '../model/fields';
 import type { Job, JobExpectation } from '../model/job';
 import type { Step } from '../model/step';
-import { ProblemError } from '../problems';
 import { normaliseExpected } from '../rules/expected-values';
 import type { NamedChoice } from '../rules/named-choices';
 import { indexItems } from '../rules/shipment-steps';
@@ -25,10 +25,6 @@ const NAMED_IN = {
   masterId: 'master',
 } as const;
 
-function refusal(field: string, detail: string): ProblemError {
-  return new ProblemError('invalid', { detail, fields: { [field]: detail } });
-}
-
 /** The job's customer, site or master. Null if it says that there is none, and undefined if it does not say. */
 export async function chosenInJob(
   job: Job,
@@ -38,9 +34,12 @@ export async function chosenInJob(
   const [id, name] = [job[field], job[NAMED_IN[field]]];
   if (!name) return name === undefined ? id : (id ?? null);
   if (id)
-    throw refusal(NAMED_IN[field], i18n.t('Give a name or an id, not both'));
+    throw fieldProblem(
+      NAMED_IN[field],
+      i18n.t('Give a name or an id, not both'),
+    );
   const found = nameFinder(await loadChoices())(name);
-  if (!found) throw refusal(NAMED_IN[field], NOT_FOUND[field]());
+  if (!found) throw fieldProblem(NAMED_IN[field], NOT_FOUND[field]());
   return found.id;
 }
 
@@ -53,7 +52,7 @@ function tagIdOf(name: string, tags: ListTag[], path: string): string {
       ? titled
       : tags.filter(({ item }) => toSearchKey(item.label) === key);
   if (tag && !rival) return tag.item.id;
-  throw refusal(
+  throw fieldProblem(
     path,
     tag
       ? i18n.t(
@@ -75,6 +74,9 @@ export function expectedInJob(
     value: value ?? '',
   }));
   if (!allDiffer(expected.map(({ tagItemId }) => tagItemId)))
-    throw refusal('expected', i18n.t('A tag can have only one expected value'));
+    throw fieldProblem(
+      'expected',
+      i18n.t('A tag can have only one expected value'),
+    );
   return normaliseExpected(expected, indexItems(steps));
 }

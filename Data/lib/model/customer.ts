@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
-import { idSchema, instantSchema, lineSchema } from './fields';
+import { archivedSchema, idSchema, instantSchema, lineSchema } from './fields';
 import { emailSchema } from './user';
 
 export const customerFieldsSchema = z.object({
@@ -22,9 +22,7 @@ export const customerFieldsSchema = z.object({
   mailOnSubmit: z
     .boolean({ error: () => i18n.t('Mail on Submit must be true or false') })
     .optional(),
-  archived: z
-    .boolean({ error: () => i18n.t('Archived must be true or false') })
-    .optional(),
+  archived: archivedSchema,
 });
 
 /** Whose cargo a shipment is. */

@@ -31,6 +31,15 @@ export const daySchema = z.iso
   .date({ error: () => i18n.t('Give the day as YYYY-MM-DD') })
   .refine(isPlausible, IMPLAUSIBLE);
 
+export const archivedSchema = z
+  .boolean({ error: () => i18n.t('Archived must be true or false') })
+  .optional();
+
+/** For `was`, in which a sender says what it last saw in the fields that it changes. */
+export const WAS_NOT_AN_OBJECT = {
+  error: (): string => i18n.t('Was must be an object'),
+};
+
 export function textSchema(label: Words): z.ZodString {
   return z
     .string({

@@ -6,7 +6,12 @@ import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
 import { conflictSchema } from '../problems';
 import { TOO_MANY_EXPECTED } from './expectation';
-import { idSchema, lineSchema, optionalLineSchema } from './fields';
+import {
+  idSchema,
+  lineSchema,
+  optionalLineSchema,
+  WAS_NOT_AN_OBJECT,
+} from './fields';
 import { shipmentFieldsSchema, shipmentSchema } from './shipment';
 
 /** No longer than a reference, since it is the reference of a job that has no other. */
@@ -60,9 +65,7 @@ export const jobSchema = onlyFields({
     .optional()
     .meta({ description: 'All the values that the job expects of tags.' }),
   was: z
-    .record(z.string(), z.string().nullable(), {
-      error: () => i18n.t('Was must be an object'),
-    })
+    .record(z.string(), z.string().nullable(), WAS_NOT_AN_OBJECT)
     .optional()
     .meta({
       description:

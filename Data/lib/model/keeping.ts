@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-import { i18n, type Words } from '../language/i18n';
+import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { openEnum } from '../open-enum';
+import { YEARS_LABEL } from '../rules/field-labels';
 import { countSchema, idSchema, instantSchema, lineSchema } from './fields';
 
-export const YEARS_LABEL: Words = () => i18n.t('Years after closing');
 export const keepYearsSchema = countSchema(YEARS_LABEL, LIMITS.keepYears);
 
 export const erasureReasonSchema = lineSchema(

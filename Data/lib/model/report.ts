@@ -11,6 +11,7 @@ import {
   instantSchema,
   lineSchema,
   optionalLineSchema,
+  WAS_NOT_AN_OBJECT,
 } from './fields';
 import { languageSchema } from './language';
 
@@ -65,7 +66,7 @@ export const seenTemplateSchema = z
       photosPerRow: z.int(),
       runOnSubmit: z.boolean(),
     },
-    { error: () => i18n.t('Was must be an object') },
+    WAS_NOT_AN_OBJECT,
   )
   .partial();
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { i18n, type Words } from '../language/i18n';
 import { LIMITS } from '../limits';
+import { lookUp, spellOut } from '../look-up';
 import {
   normaliseNumber,
   NUMBER_KINDS,
@@ -9,14 +10,20 @@ import {
   numberError,
   type NumberKind,
 } from '../numbers';
-import { lookUp, openEnum, spellOut } from '../open-enum';
+import { openEnum } from '../open-enum';
 import {
   correctionSchema,
   expectedValueSchema,
   mismatchSchema,
   sentExpectedSchema,
 } from './expectation';
-import { idSchema, instantSchema, lineSchema, textSchema } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  lineSchema,
+  textSchema,
+  WAS_NOT_AN_OBJECT,
+} from './fields';
 import { quantitySchema } from './quantity';
 
 export const SHIPMENT_STATUSES = ['draft', 'submitted', 'closed'] as const;
@@ -93,7 +100,7 @@ export const seenShipmentSchema = z
       siteId: idSchema.nullable(),
       dueAt: dueSchema,
     },
-    { error: () => i18n.t('Was must be an object') },
+    WAS_NOT_AN_OBJECT,
   )
   .partial();
 

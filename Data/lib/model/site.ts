@@ -1,15 +1,13 @@
 import * as z from 'zod';
 
 import { i18n } from '../language/i18n';
-import { idSchema, instantSchema, lineSchema } from './fields';
+import { archivedSchema, idSchema, instantSchema, lineSchema } from './fields';
 import { organisationFieldsSchema } from './organisation';
 
 export const siteFieldsSchema = z.object({
   name: lineSchema(() => i18n.t('Site name'), 80),
   timeZone: organisationFieldsSchema.shape.timeZone,
-  archived: z
-    .boolean({ error: () => i18n.t('Archived must be true or false') })
-    .optional(),
+  archived: archivedSchema,
 });
 
 /** Where a shipment is worked. */

@@ -21,6 +21,7 @@ import {
   idSchema,
   lineSchema,
   optionalLineSchema,
+  WAS_NOT_AN_OBJECT,
 } from './fields';
 
 export type { TagKind };
@@ -146,6 +147,6 @@ export const seenStepSchema = z
       minPhotos: z.int(),
       items: z.array(seenItemSchema),
     },
-    { error: () => i18n.t('Was must be an object') },
+    WAS_NOT_AN_OBJECT,
   )
   .partial();

@@ -1,8 +1,9 @@
 // A number's minimum or maximum can be another tag, which may later be deleted or changed.
+import { fieldRefusal } from '../field-problem';
 import { i18n } from '../language/i18n';
 import type { Bound } from '../model/quantity';
 import type { Step, TagItem } from '../model/step';
-import { type Problem, problem } from '../problems';
+import { type Problem } from '../problems';
 import { indexItems } from '../rules/shipment-steps';
 import { SIDES } from './range';
 import { measureAlike } from './units';
@@ -58,5 +59,5 @@ export function boundRefusal(
     '“{label}” can only be held to another number tag of this master that measures the same thing',
     { label: faulty.item.label },
   );
-  return problem('invalid', { detail, fields: { items: detail } });
+  return fieldRefusal('items', detail);
 }

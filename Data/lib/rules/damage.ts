@@ -1,7 +1,7 @@
 import { i18n, type Words } from '../language/i18n';
 import { asSentence, joinSentences } from '../language/joining';
+import { lookUp, spellOut } from '../look-up';
 import type { Damage, DAMAGE_TYPES, DamageEdit } from '../model/damage';
-import { lookUp, spellOut } from '../open-enum';
 
 const WORDS: Record<
   (typeof DAMAGE_TYPES)[number],

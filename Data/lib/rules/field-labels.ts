@@ -1,7 +1,8 @@
 import { i18n, inEnglish, type Words } from '../language/i18n';
 import type { ValueChange } from '../model/history';
-import { YEARS_LABEL } from '../model/keeping';
 import { NUMBER_LABELS } from '../numbers';
+
+export const YEARS_LABEL: Words = () => i18n.t('Years after closing');
 
 /** What Stowshot's own fields are called, by the names that they have in conflicts and in History. */
 export const FIELD_LABELS = {

@@ -80,14 +80,6 @@ export function flagsOf(
   return photo.damage ? [damageFlag(photo.damage), ...ofTags] : ofTags;
 }
 
-/** "Failed check: Floor", or just "Damage" where there is no note. */
-export function describeFlag({
-  title,
-  detail,
-}: Record<'title' | 'detail', string>): string {
-  return detail ? i18n.t('{title}: {detail}', { title, detail }) : title;
-}
-
 export function countFlags({
   mismatchCount = 0,
   damageCount,

@@ -1,18 +1,19 @@
 import { describeDrawing } from '../drawing/on-photo';
 import { i18n, inEnglish, type Words } from '../language/i18n';
+import { lookUp } from '../look-up';
 import type { HistoryEntry, ValueChange } from '../model/history';
 import type { Photo, PhotoTag } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { Step } from '../model/step';
 import { NUMBER_FIELDS, NUMBER_KINDS, type NumberField } from '../numbers';
-import { lookUp } from '../open-enum';
 import { statedValue } from '../quantities/understand';
 import type { TagValue } from '../tag-kinds/kind';
 import { NO_NAME } from '../tag-kinds/signature';
 import { DAMAGE_FIELDS, nameOfDamageType, storedDamageValues } from './damage';
 import { FIELD_LABELS, ownField } from './field-labels';
 import { everyItemOf } from './shipment-steps';
-import { titleOf, withTitle } from './tag-titles';
+import { withTitle } from './short-wording';
+import { titleOf } from './tag-titles';
 import { plainTagValue } from './tag-values';
 
 type Value = string | null | undefined;

@@ -1,7 +1,7 @@
 import { i18n } from '../language/i18n';
+import { lookUp, spellOut } from '../look-up';
 import type { HistoryAction, HistoryEntry } from '../model/history';
 import { type Person, shownName, type User } from '../model/user';
-import { lookUp, spellOut } from '../open-enum';
 import { hasRole } from './permissions';
 
 const DEEDS: Record<HistoryAction, (subject: string) => string> = {

@@ -1,4 +1,5 @@
 // Masters, customers and sites are all chosen by their names alone, and archived once they are no longer wanted.
+import { fieldRefusal } from '../field-problem';
 import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import { type Problem, problem } from '../problems';
@@ -68,9 +69,6 @@ export function namedChoiceRefusal(
   if (others.length >= most)
     return problem('limit_reached', { detail: tooMany() });
   if (others.some(other => isSameName(other.name, name)))
-    return problem('invalid', {
-      detail: nameTaken(),
-      fields: { name: nameTaken() },
-    });
+    return fieldRefusal('name', nameTaken());
   return null;
 }

@@ -1,7 +1,7 @@
+import { lookUp } from '../look-up';
 import type { Photo } from '../model/photo';
 import type { Shipment } from '../model/shipment';
 import type { Role, User } from '../model/user';
-import { lookUp } from '../open-enum';
 import { type Problem, problem } from '../problems';
 
 export type Actor = Pick<User, 'id' | 'role'>;

@@ -1,5 +1,3 @@
-import { i18n } from '../language/i18n';
-import { joinWithCommas } from '../language/joining';
 import { byPlace, type Photo, type Placed } from '../model/photo';
 import type { Step } from '../model/step';
 
@@ -26,29 +24,4 @@ export function numberPhotos<Shot extends Placed & Pick<Photo, 'stepId'>>(
         .map(photo => ({ photo, step })),
     )
     .map((entry, index) => ({ ...entry, number: index + 1 }));
-}
-
-const MOST_CITED_RANGES = 6;
-
-/** "Photo 3", or "Photos 3–6, 9". The numbers must be in order. */
-export function citePhotos(numbers: readonly number[]): string {
-  const ranges: { from: number; to: number }[] = [];
-  let uncited = 0;
-  for (const number of numbers) {
-    const last = ranges.at(-1);
-    if (last?.to === number - 1) last.to = number;
-    else if (ranges.length === MOST_CITED_RANGES) uncited++;
-    else ranges.push({ from: number, to: number });
-  }
-  const list = joinWithCommas(
-    ranges.map(({ from, to }) => (from === to ? `${from}` : `${from}–${to}`)),
-  );
-  if (uncited > 0)
-    return i18n.t('Photos {numbers} and {count} more', {
-      numbers: list,
-      count: uncited,
-    });
-  return numbers.length === 1
-    ? i18n.t('Photo {number}', { number: list })
-    : i18n.t('Photos {numbers}', { numbers: list });
 }

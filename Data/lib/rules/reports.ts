@@ -1,8 +1,9 @@
+import { fieldRefusal } from '../field-problem';
 import { i18n } from '../language/i18n';
 import { LIMITS } from '../limits';
 import type { ReportTemplate } from '../model/report';
 import type { Step, TagItem } from '../model/step';
-import { type Problem, problem } from '../problems';
+import { type Problem } from '../problems';
 import { everyItemOf } from './shipment-steps';
 import { titleOf } from './tag-titles';
 
@@ -119,7 +120,7 @@ export function templateColumnsRefusal(
   const detail = i18n.t(
     'Each column must be a tag of the Step/Tag Master, and not a title',
   );
-  return problem('invalid', { detail, fields: { columns: detail } });
+  return fieldRefusal('columns', detail);
 }
 
 /**

@@ -6,7 +6,7 @@ import {
   stepOf,
 } from '../../../test/support/report-content';
 import { chaptersOf } from './figures';
-import { citePhotos } from './photo-numbers';
+import { citePhotos } from './short-wording';
 import { summarise } from './summary';
 
 const DOORS = stepOf('Doors', [

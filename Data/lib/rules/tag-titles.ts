@@ -1,4 +1,5 @@
 import type { Step, TagItem } from '../model/step';
+import { withTitle } from './short-wording';
 import { nameKey } from './worker-names';
 
 /** The title item that a tag stands under in its step. A deleted tag stands under none. */
@@ -11,15 +12,7 @@ export function titleOf(step: Step, itemId: string): TagItem | null {
   return null;
 }
 
-/** A tag's name wherever no heading shows its title: "Return air · Temperature". */
-export function withTitle(tag: {
-  label: string;
-  title?: string | undefined;
-}): string {
-  return tag.title ? `${tag.title} · ${tag.label}` : tag.label;
-}
-
-/** The same for an item of this step. */
+/** An item's label after the title that it stands under in this step. */
 export function titledLabel(step: Step, { id, label }: TagItem): string {
   return withTitle({ label, title: titleOf(step, id)?.label });
 }

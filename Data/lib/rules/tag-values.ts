@@ -1,15 +1,9 @@
-import { i18n, inEnglish, type Words } from '../language/i18n';
+import { i18n, inEnglish } from '../language/i18n';
 import type { PhotoTag } from '../model/photo';
 import type { Presentation } from '../model/presentation';
-import { lookUp } from '../open-enum';
 import type { TagValue } from '../tag-kinds/kind';
 import { settingsOf } from '../tag-kinds/settings';
-import {
-  type KindItem,
-  type KnownTagKind,
-  rulesOf,
-  type TagKind,
-} from '../tag-kinds/table';
+import { type KindItem, rulesOf, type TagKind } from '../tag-kinds/table';
 import { charactersOf, isStorable } from '../text';
 
 /** Stands in for an item that is not at hand. */
@@ -76,25 +70,4 @@ export function displayTagValue(kind: TagKind, value: string): string {
 export function plainTagValue(kind: TagKind, value: string): string {
   const { text, drawing } = inEnglish(() => presentTag({ kind }, { value }));
   return drawing ? text : value;
-}
-
-const INVALID: Record<Exclude<KnownTagKind, 'title'>, Words> = {
-  text: () => i18n.t('Invalid text'),
-  number: () => i18n.t('Invalid number'),
-  container: () => i18n.t('Invalid container number'),
-  booking: () => i18n.t('Invalid booking number'),
-  seal: () => i18n.t('Invalid seal number'),
-  plate: () => i18n.t('Invalid plate'),
-  qr: () => i18n.t('Invalid QR code'),
-  check: () => i18n.t('Invalid check'),
-  choice: () => i18n.t('Invalid choice'),
-  signature: () => i18n.t('Invalid signature'),
-};
-
-/** What a customer is told of an invalid value. Its error speaks to whoever types it. */
-export function invalidValueNote(kind: TagKind): string {
-  return (
-    lookUp<string, Words>(INVALID, kind)?.() ??
-    i18n.t('Invalid {kind}', { kind })
-  );
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../durations';
 import { i18n, type Words } from '../language/i18n';
 import type { Photo } from '../model/photo';
 import { formatInZone } from '../time';
@@ -109,8 +110,6 @@ export function describePhotoTime(
 export function withTaker({ kind, when }: PhotoTime, name: string): string {
   return WORDS[kind].by(when, name);
 }
-
-const MINUTE_MS = 60_000;
 
 /** Whether work arrived long enough after it was done for both times to be worth showing. */
 export function hasWaited(

@@ -1,10 +1,8 @@
 // Who may unlock a shared device, and when. The server applies these rules, and so does a device that is offline.
+import { DAY_MS, MINUTE_MS } from '../durations';
 import { i18n } from '../language/i18n';
 import { type Problem, problem } from '../problems';
 import { dayInZone } from '../time';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** A device that nobody has touched for so long asks who is working. */
 export const IDLE_LOCK_MS = 5 * MINUTE_MS;

@@ -16,7 +16,7 @@ import { describeCorrection, numberRemark } from './expectation-wording';
 import { expectedNumber } from './expectations';
 import type { Chapter, Figure } from './figures';
 import { describeFlags, type Flag } from './flags';
-import { citePhotos } from './photo-numbers';
+import { citePhotos } from './short-wording';
 import { type Whereabouts, zoneOf } from './site-time';
 import { titledLabel } from './tag-titles';
 import { describePhotoTime } from './time-wording';

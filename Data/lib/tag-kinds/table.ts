@@ -1,4 +1,4 @@
-import { lookUp, type OrLater } from '../open-enum';
+import { lookUp, type OrLater } from '../look-up';
 import { check } from './check';
 import { choice } from './choice';
 import { type KindRules, PLAIN } from './kind';

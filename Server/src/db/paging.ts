@@ -1,9 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
-import { i18n, idSchema, type Page } from '@stowshot/data';
-
-import { fieldProblem } from '../utils/field-problem';
+import { fieldProblem, i18n, idSchema, type Page } from '@stowshot/data';
 
 export interface PageRequest {
   limit: number;

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { ProblemError } from '@stowshot/data';
@@ -43,7 +44,6 @@ export const NEXT_REVISION = sql<number>`revision + 1`;
 const ROWS_AT_ONCE = 1000;
 
 /** As many rows at a time as one insert can take. */
-export function* inBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE)
-    yield rows.slice(start, start + ROWS_AT_ONCE);
+export function inBatches<Row>(rows: readonly Row[]): Row[][] {
+  return chunk(rows, ROWS_AT_ONCE);
 }

@@ -5,12 +5,11 @@ import { finished } from 'node:stream/promises';
 import busboy, { type Busboy } from 'busboy';
 import type { Request } from 'express';
 
-import { i18n, LIMITS, ProblemError } from '@stowshot/data';
+import { fieldProblem, i18n, LIMITS, ProblemError } from '@stowshot/data';
 
 import type { FileStore, StagedFile } from '../files/file-store';
 import { keepUploadPace } from '../jobs/upload-pace';
 import { keepLanguage } from '../language';
-import { fieldProblem } from '../utils/field-problem';
 
 export interface ReceivedFile extends StagedFile {
   sha256: string;

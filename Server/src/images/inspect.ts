@@ -3,10 +3,10 @@ import { open, readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import { i18n, LIMITS, ProblemError } from '@stowshot/data';
+import { i18n, LIMITS, photoFormatOf, ProblemError } from '@stowshot/data';
 
 import type { StagedFile } from '../files/file-store';
-import { formatOf } from './formats';
+import { WHOLE_CHECKS } from './whole-file';
 
 export interface ImageFacts {
   mediaType: string;
@@ -43,7 +43,7 @@ async function readEnds({
 /** Refuses a file that is not a whole photo within the limits. It decodes no pixels. */
 export async function inspectImage(file: StagedFile): Promise<ImageFacts> {
   const [head, tail] = await readEnds(file);
-  const format = formatOf(head);
+  const format = photoFormatOf(head);
   if (!format) throw new ProblemError('not_an_image');
 
   const header = await sharp(file.path, {
@@ -59,11 +59,12 @@ export async function inspectImage(file: StagedFile): Promise<ImageFacts> {
       }),
     });
   }
+  const { mediaType, extension } = format;
+  const check = WHOLE_CHECKS[mediaType];
   const isWhole =
-    format.isPlainlyWhole?.(head, tail) ||
-    (await inTurn(async () => format.isWhole(await readFile(file.path))));
+    check.isPlainlyWhole?.(head, tail) ||
+    (await inTurn(async () => check.isWhole(await readFile(file.path))));
   if (!header || !isWhole) throw new ProblemError('damaged_image');
 
-  const { mediaType, extension } = format;
   return { mediaType, extension, ...header.autoOrient, exif: header.exif };
 }

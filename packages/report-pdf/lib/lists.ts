@@ -13,17 +13,3 @@ export function groupNeighbours<Item>(
   }
   return groups;
 }
-
-export function inGroupsOf<Item>(
-  size: number,
-  items: Iterable<Item>,
-): Group<Item>[] {
-  return groupNeighbours(items, (_item, group) => group.length < size);
-}
-
-export function sumOf<Item>(
-  items: readonly Item[],
-  amount: (item: Item) => number,
-): number {
-  return items.reduce((sum, item) => sum + amount(item), 0);
-}

@@ -1,9 +1,9 @@
+import { clamp } from 'es-toolkit';
 import * as z from 'zod';
 
 import type { Device } from '@app/device';
 
 import {
-  clamp,
   isUnbroken,
   JITTER_MS,
   leastElapsed,
@@ -11,7 +11,7 @@ import {
   type Reading,
   reckon,
 } from './reading';
-import { type Stamp, stampOn } from './stamp';
+import { type Stamp, stampOn, toInstant } from './stamp';
 
 const STORAGE_KEY = 'clock';
 const STORE_EVERY_MS = 60_000;
@@ -100,8 +100,7 @@ export async function openClock({
   }
 
   function stampAt(reading: Reading): Stamp {
-    if (!known)
-      return { madeAt: new Date(reading.wall).toISOString(), basis: undefined };
+    if (!known) return { madeAt: toInstant(reading.wall), basis: undefined };
     const { said, heard, passed } = known;
     const time = reckon(heard, reading);
     if (!isUnbroken(heard, reading)) {
@@ -147,7 +146,7 @@ export async function openClock({
       const { madeAt, basis } = stampAt(read());
       // After a gap, `madeAt` may be no more than when the device was last in use.
       const time = Math.max(Date.parse(madeAt), basis?.time ?? -Infinity);
-      return new Date(time).toISOString();
+      return toInstant(time);
     },
 
     stamp() {

@@ -47,7 +47,3 @@ export function reckon(mark: Mark, reading: Reading): number {
     ? mark.time + leastElapsed(mark, reading)
     : byWallClock(mark, reading);
 }
-
-export function clamp(time: number, earliest: number, latest: number): number {
-  return Math.min(Math.max(time, earliest), latest);
-}

@@ -1,8 +1,9 @@
-import { CLOCK_TOLERANCE_MS, type TimeClaim } from '@stowshot/data';
+import { clamp } from 'es-toolkit';
+
+import { CLOCK_TOLERANCE_MS, DAY_MS, type TimeClaim } from '@stowshot/data';
 
 import {
   byWallClock,
-  clamp,
   isUnbroken,
   JITTER_MS,
   leastElapsed,
@@ -11,7 +12,7 @@ import {
 } from './reading';
 
 /** A longer silence is more likely a jump of the clock. */
-const LONGEST_SLEEP_MS = 30 * 24 * 3_600_000;
+const LONGEST_SLEEP_MS = 30 * DAY_MS;
 
 /** What the time of a piece of work rests on. Times are the server's, in milliseconds. */
 export interface Basis {
@@ -31,7 +32,7 @@ export interface Stamp {
   basis?: Basis;
 }
 
-const toInstant = (time: number): string => new Date(time).toISOString();
+export const toInstant = (time: number): string => new Date(time).toISOString();
 
 const agree = (a: number, b: number): boolean =>
   Math.abs(a - b) <= CLOCK_TOLERANCE_MS;

@@ -9,6 +9,7 @@ import {
 
 import { everywhere, type Thunk } from '@app/redux';
 
+import { toInstant } from '../clock/stamp';
 import { lock, lockIfIdle } from './lock';
 import { listedWorker, timeSeen } from './slice';
 
@@ -23,8 +24,6 @@ const OBSTACLES = {
       { days: OFFLINE_DAYS },
     ),
 } satisfies Record<string, Words>;
-
-const toInstant = (time: number): string => new Date(time).toISOString();
 
 /** The present as the device reckons it. Unlike `clock.now()`, it shows a clock that has been set back. */
 function noteTime(): Thunk<number> {

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { MINUTE_MS } from '@stowshot/data';
+
 import { type Dispatch, useStoreDispatch } from '@app/redux';
 
-const MINUTE_MS = 60_000;
 /** So that the server's minute has turned too. */
 const MARGIN_MS = 1000;
 

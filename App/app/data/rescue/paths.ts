@@ -1,4 +1,4 @@
-import { toFileName } from '@stowshot/data';
+import { photoFormatOf, toFileName } from '@stowshot/data';
 
 import type { UnsentPhoto } from './unsentPhotos';
 
@@ -12,14 +12,6 @@ function folderOf(name: string): string {
   return RESERVED.test(folder) ? `${folder}_` : folder;
 }
 
-/** Every kept file is called .jpg, although the gallery lets three more formats in. */
-function extensionOf(bytes: Uint8Array): string {
-  const start = String.fromCharCode(...bytes.subarray(0, 12));
-  if (start.startsWith('PNG', 1)) return 'png';
-  if (start.startsWith('WEBP', 8)) return 'webp';
-  return start.startsWith('ftyp', 4) ? 'heic' : 'jpg';
-}
-
 /** Such as EX-2050/Loading/0007-5f1c09ab.jpg. The number keeps a ZIP's photos apart, and the id those of two ZIPs. */
 export function pathOf(
   { shipment, step, upload }: UnsentPhoto,
@@ -27,5 +19,7 @@ export function pathOf(
   bytes: Uint8Array,
 ): string {
   const name = `${String(number).padStart(4, '0')}-${upload.photoId.slice(-8)}`;
-  return `${folderOf(shipment)}/${folderOf(step)}/${name}.${extensionOf(bytes)}`;
+  // On the device every photo's file is called .jpg, whatever its format.
+  const extension = photoFormatOf(bytes)?.extension ?? '.jpg';
+  return `${folderOf(shipment)}/${folderOf(step)}/${name}${extension}`;
 }

@@ -1,8 +1,7 @@
-import { dayInZone, formatInZone, i18n } from '@stowshot/data';
+import { dayInZone, formatInZone, i18n, MINUTE_MS } from '@stowshot/data';
 
 import { shiftDay } from '@app/utils/days';
 
-const MINUTE_MS = 60_000;
 /** So close to today, a date needs no year, even across New Year. */
 const NEAR_DAYS = 60;
 

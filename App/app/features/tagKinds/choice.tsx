@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { clamp } from 'es-toolkit';
 
 import { i18n, joinWithCommas, normaliseTagValue } from '@stowshot/data';
 
@@ -56,7 +57,7 @@ function ChoiceSettings({
     <TextField
       label={i18n.t({ id: 'Options [of a choice]', message: 'Options' })}
       multiline
-      numberOfLines={Math.min(Math.max(lines, FEWEST_LINES), MOST_LINES)}
+      numberOfLines={clamp(lines, FEWEST_LINES, MOST_LINES)}
       textAlignVertical="top"
       value={text}
       hint={i18n.t(

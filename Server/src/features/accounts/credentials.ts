@@ -1,4 +1,5 @@
 import {
+  fieldProblem,
   i18n,
   type ParsedInput,
   ProblemError,
@@ -7,7 +8,6 @@ import {
 
 import type { Database } from '../../db/database';
 import type { Context } from '../../http/handler';
-import { fieldProblem } from '../../utils/field-problem';
 import { requireCode, revokeCodes, useUpCode } from './codes';
 import type { Passwords } from './passwords';
 import { findAccount, updateAccount } from './queries';

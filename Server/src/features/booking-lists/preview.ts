@@ -19,7 +19,7 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { decodeList } from '../../http/list-body';
-import { withinShare } from '../../http/transactions';
+import { transact } from '../../http/transactions';
 import { fingerprint } from '../../utils/fingerprint';
 import { lockOrganisation } from '../organisations/queries';
 import { applyTargets, type ChosenTarget } from './apply';
@@ -193,7 +193,5 @@ export async function importList(
     const done = await applyTargets({ ...context, db }, chosen, office);
     return { ...done, overtaken, remaining };
   }
-  return withinShare(context.user.orgId, () =>
-    context.db.transaction().execute(apply),
-  );
+  return transact(context, apply);
 }

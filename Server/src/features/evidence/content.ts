@@ -10,6 +10,7 @@ import {
   titledLabel,
 } from '@stowshot/data';
 
+import { atOneMoment } from '../../db/one-moment';
 import { maySeeThePast } from '../../db/principal';
 import { type Scoped, widened } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
@@ -48,38 +49,35 @@ export function readContent(
   { db, user, principal }: MemberContext & Scoped,
   id: string,
 ): Promise<ExportContent> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async trx => {
-      const evidence = await readEvidence(trx, id);
-      const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
-      const steps = stepsOfShipment({
-        ...evidence,
-        masterId: shipment.masterId,
-      });
-      const takers = await findMembers(
-        trx,
-        photos.map(photo => photo.takenBy),
-      );
-      const newest = maySeeThePast(principal)
-        ? await listHistory({ db: trx, user }, { id, limit: 1 })
-        : undefined;
-      const filed = fileByStep(photos, steps);
-      // A report's fingerprint is checked against this order, so it is the same for every reader.
-      const turns = await turnsOfArrival(widened({ db: trx, principal }), id);
-      const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
-      return {
-        reference: shipment.reference,
-        timeZone: await zoneAt(trx, shipment.siteId),
-        mismatches: mismatchesOf(shipment),
-        photos: filed,
-        byArrival: filed.toSorted((a, b) => turnOf(a) - turnOf(b)),
-        items: itemsOf([...allSteps, ...frozenSteps]),
-        takerNames: new Map(
-          takers.map(taker => [taker.id, nameInHistory(taker, user)]),
-        ),
-        lastEntry: newest?.items[0],
-      };
+  return atOneMoment(db, async trx => {
+    const evidence = await readEvidence(trx, id);
+    const { shipment, photos, allSteps, frozenSteps = [] } = evidence;
+    const steps = stepsOfShipment({
+      ...evidence,
+      masterId: shipment.masterId,
     });
+    const takers = await findMembers(
+      trx,
+      photos.map(photo => photo.takenBy),
+    );
+    const newest = maySeeThePast(principal)
+      ? await listHistory({ db: trx, user }, { id, limit: 1 })
+      : undefined;
+    const filed = fileByStep(photos, steps);
+    // A report's fingerprint is checked against this order, so it is the same for every reader.
+    const turns = await turnsOfArrival(widened({ db: trx, principal }), id);
+    const turnOf = (photo: FiledPhoto): number => turns.get(photo.id) ?? 0;
+    return {
+      reference: shipment.reference,
+      timeZone: await zoneAt(trx, shipment.siteId),
+      mismatches: mismatchesOf(shipment),
+      photos: filed,
+      byArrival: filed.toSorted((a, b) => turnOf(a) - turnOf(b)),
+      items: itemsOf([...allSteps, ...frozenSteps]),
+      takerNames: new Map(
+        takers.map(taker => [taker.id, nameInHistory(taker, user)]),
+      ),
+      lastEntry: newest?.items[0],
+    };
+  });
 }

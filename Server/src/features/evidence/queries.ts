@@ -64,7 +64,9 @@ export async function readEvidence(
 
 const PHOTOS_AT_ONCE = 2000;
 
-function* inBatches(shipments: readonly Shipment[]): Generator<Shipment[]> {
+function* batchesByPhotoCount(
+  shipments: readonly Shipment[],
+): Generator<Shipment[]> {
   let batch: Shipment[] = [];
   let photoCount = 0;
   for (const shipment of shipments) {
@@ -84,7 +86,7 @@ export async function* evidenceOfEach(
 ): AsyncGenerator<Evidence> {
   const snapshots = new Map<string | null, Step[]>();
   const filingOf = await readFilings(db, shipments);
-  for (const batch of inBatches(shipments)) {
+  for (const batch of batchesByPhotoCount(shipments)) {
     const photos = await photosOfEach(
       db,
       batch.map(({ id }) => id),

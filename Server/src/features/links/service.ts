@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  fieldProblem,
   i18n,
   isLinkLive,
   isLinkPaused,
@@ -14,7 +15,6 @@ import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob, isRunning } from '../../jobs/jobs';
-import { fieldProblem } from '../../utils/field-problem';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
 import { listStoredReports } from '../reports/queries';

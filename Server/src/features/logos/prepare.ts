@@ -1,10 +1,9 @@
 import sharp from 'sharp';
 
-import { i18n, ProblemError } from '@stowshot/data';
+import { fieldProblem, i18n, ProblemError } from '@stowshot/data';
 import type { Logo } from '@stowshot/report-pdf';
 
 import { openWithAlpha } from '../../images/upright';
-import { fieldProblem } from '../../utils/field-problem';
 import { groundFor, PAPER } from './ground';
 
 const INSIDE = { fit: 'inside', withoutEnlargement: true } as const;

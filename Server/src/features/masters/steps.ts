@@ -4,6 +4,7 @@ import {
   boundRefusal,
   currentSteps,
   everyItemOf,
+  fieldProblem,
   i18n,
   itemsChangingKind,
   kindChangeRefusal,
@@ -23,7 +24,6 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { Context } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
-import { fieldProblem } from '../../utils/field-problem';
 import { lockOrganisation } from '../organisations/queries';
 import { signEdit } from '../users/authors';
 import { requireMaster } from './queries';

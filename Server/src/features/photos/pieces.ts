@@ -4,6 +4,7 @@ import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import {
+  fieldProblem,
   i18n,
   LIMITS,
   ProblemError,
@@ -17,7 +18,6 @@ import type { OrgDatabase } from '../../db/scope';
 import type { FileStore } from '../../files/file-store';
 import type { Context } from '../../http/handler';
 import { photoTooLarge, stageHashed } from '../../http/multipart';
-import { fieldProblem } from '../../utils/field-problem';
 import { requireShipment } from '../shipments/queries';
 import {
   eraseUploads,

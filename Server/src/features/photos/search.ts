@@ -1,6 +1,7 @@
 import { expressionBuilder, sql } from 'kysely';
 
 import {
+  type Page,
   type ParsedInput,
   type Reply,
   startOfDay,
@@ -10,7 +11,7 @@ import {
 } from '@stowshot/data';
 
 import { newestFirst, readPage, searchPage } from '../../db/paging';
-import { anyOf, contains } from '../../db/rows';
+import { contains } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { zoneAt } from '../directory/zones';
@@ -58,14 +59,19 @@ function shipmentsFound({ key, byReference }: Wanted) {
   return byReference ? found : found.where(contains(NUMBER_KEYS, key));
 }
 
-/** Of the photo `next`. Unlike `exists` and a bare condition, this cannot be planned as a search through the whole table. */
+/** True or null, for the outer query's photo, which it must call `photo`. Unlike `exists` and a bare condition, this cannot be planned as a search through the whole table. */
 function hasRowWith(table: Searched, key: string | null) {
   return eb
     .selectFrom(table)
     .select(sql<boolean>`true`.as('found'))
-    .where('photoId', '=', sql.ref<string>('next.id'))
+    .where('photoId', '=', sql.ref<string>('photo.id'))
     .where(sql<boolean>`coalesce(${contains('searchKey', key)}, false)`)
     .limit(1);
+}
+
+/** Whether the photo's printed text matches. A device cannot tell, since it lacks what the server has read. */
+function inPrint({ printed = null }: Wanted) {
+  return hasRowWith('photoTexts', printed).as('inPrint');
 }
 
 /** Looks at a few photos one by one, which fills the page if the value is common among them. */
@@ -81,8 +87,8 @@ function matchesAmong(db: OrgDatabase, next: Grid, wanted: Wanted) {
     sql<string>`any(array${theirShipments.distinct()})`,
   );
   return db
-    .selectFrom(next.as('next'))
-    .select(['id', 'takenAt'])
+    .selectFrom(next.as('photo'))
+    .select(['id', 'takenAt', inPrint(wanted)])
     .where(photo =>
       photo.or([
         photo('shipmentId', 'in', numbered),
@@ -116,14 +122,14 @@ function matchesIn(db: OrgDatabase, grid: Grid, wanted: Wanted) {
     .select(['found.id', 'found.takenAt']);
   return db
     .selectFrom(
-      newestFirst(found.distinctOn(['takenAt', 'id']), 'takenAt').as('sorted'),
+      newestFirst(found.distinctOn(['takenAt', 'id']), 'takenAt').as('photo'),
     )
-    .select(['id', 'takenAt'])
+    .select(['id', 'takenAt', inPrint(wanted)])
     .where(
       grid
         .clearSelect()
         .select(sql<boolean>`true`.as('listed'))
-        .where('id', '=', sql.ref<string>('sorted.id')),
+        .where('id', '=', sql.ref<string>('photo.id')),
     );
 }
 
@@ -132,26 +138,6 @@ function searchesIn({ q = '', tag = '' }: Filters): Wanted[] {
     { key: toSearchQuery(q), printed: toPrintedQuery(q), byReference: true },
     { key: toSearchQuery(tag) },
   ].filter(({ key }) => key !== '');
-}
-
-/** Which of these photos a search finds by their printed text. A device cannot tell, since it lacks what the server has read. */
-async function foundByPrint(
-  db: OrgDatabase,
-  ids: readonly string[],
-  q = '',
-): Promise<Set<string>> {
-  const printed = toPrintedQuery(q);
-  if (!printed) return new Set();
-  // Selected and not a condition, so that it cannot be planned as a search through the whole table.
-  const rows = await db
-    .selectFrom('photoTexts')
-    .select([
-      'photoId',
-      sql<boolean>`${contains('searchKey', printed)}`.as('found'),
-    ])
-    .where('photoId', '=', anyOf(ids))
-    .execute();
-  return new Set(rows.flatMap(row => (row.found ? row.photoId : [])));
 }
 
 export async function listPhotos(
@@ -165,26 +151,29 @@ export async function listPhotos(
     const also = eb.selectFrom(allMatches(alsoWanted)).select('found.id');
     grid = grid.where('id', 'in', also);
   }
-  const { items, nextCursor } = wanted
-    ? await searchPage(grid, 'takenAt', filters, {
-        among: next =>
-          readPage(matchesAmong(db, next, wanted), 'takenAt', filters),
-        byIndex: () =>
-          readPage(matchesIn(db, grid, wanted), 'takenAt', filters),
-      })
-    : await readPage(grid, 'takenAt', filters);
+  const { items, nextCursor }: Page<{ id: string; inPrint?: boolean | null }> =
+    wanted
+      ? await searchPage(grid, 'takenAt', filters, {
+          among: next =>
+            readPage(matchesAmong(db, next, wanted), 'takenAt', filters),
+          byIndex: () =>
+            readPage(matchesIn(db, grid, wanted), 'takenAt', filters),
+        })
+      : await readPage(grid, 'takenAt', filters);
   const ids = items.map(({ id }) => id);
   const photos = (await findPhotos(db, ids)).reverse();
   const shipments = await factsForPhotos(
     db,
     photos.map(photo => photo.shipmentId),
   );
-  const inPrint = await foundByPrint(db, ids, filters.q);
+  const printMatches = new Set(
+    items.flatMap(item => (item.inPrint ? item.id : [])),
+  );
   return {
     items: photos.flatMap(photo => {
       // Missing if the shipment has just been deleted.
       const facts = shipments.get(photo.shipmentId);
-      const foundInPrint = filters.q ? inPrint.has(photo.id) : undefined;
+      const foundInPrint = filters.q ? printMatches.has(photo.id) : undefined;
       return facts ? { ...photo, ...facts, foundInPrint } : [];
     }),
     nextCursor,

@@ -9,7 +9,7 @@ import {
 import type { FileStore } from '../../files/file-store';
 import { dropNewFile, noteNewFile } from '../../files/new-files';
 import type { Context } from '../../http/handler';
-import { withinShare } from '../../http/transactions';
+import { transact } from '../../http/transactions';
 import { inspectImage } from '../../images/inspect';
 import { photoKeyStart } from '../../images/stored-photos';
 import { zoneAt } from '../directory/zones';
@@ -70,15 +70,13 @@ export async function uploadPhoto(
   // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
   let inUse = false;
   try {
-    return await withinShare(user.orgId, () =>
-      db.transaction().execute(async trx => {
-        const receipt = await recordUpload({ db: trx, user }, input, stored);
-        const isNew = receipt.storagePath === storagePath;
-        if (isNew) await addPhotoSize(trx, id, image.sizeBytes);
-        inUse = isNew;
-        return receipt;
-      }),
-    );
+    return await transact(upload, async trx => {
+      const receipt = await recordUpload({ db: trx, user }, input, stored);
+      const isNew = receipt.storagePath === storagePath;
+      if (isNew) await addPhotoSize(trx, id, image.sizeBytes);
+      inUse = isNew;
+      return receipt;
+    });
   } finally {
     if (!inUse) await dropNewFile(db, files, file);
   }

@@ -1,6 +1,7 @@
 import { type ReportTemplate, shownName } from '@stowshot/data';
 import type { ReportContent } from '@stowshot/report-pdf';
 
+import { atOneMoment } from '../../db/one-moment';
 import type { OrgDatabase } from '../../db/scope';
 import { type Evidence, readEvidence } from '../evidence/queries';
 import { findLogo } from '../logos/queries';
@@ -13,14 +14,6 @@ export type Facts = Omit<
 >;
 
 export type CommonFacts = Omit<Facts, keyof Evidence>;
-
-/** Reads the database as of one moment, whatever operators do meanwhile. */
-export function atOneMoment<Result>(
-  db: OrgDatabase,
-  read: (trx: OrgDatabase) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction().setIsolationLevel('repeatable read').execute(read);
-}
 
 /** What is the same for all of an organisation's shipments. */
 export async function readCommonFacts(db: OrgDatabase): Promise<CommonFacts> {

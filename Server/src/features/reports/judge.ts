@@ -8,6 +8,7 @@ import {
   urlOf,
 } from '@stowshot/data';
 
+import { atOneMoment } from '../../db/one-moment';
 import { notFound } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import { readFilings } from '../directory/filings';
@@ -15,12 +16,7 @@ import { evidenceOfEach } from '../evidence/queries';
 import { revisionOfSteps } from '../masters/step-queries';
 import { findShipments } from '../shipments/queries';
 import { findTemplates } from '../templates/queries';
-import {
-  atOneMoment,
-  type CommonFacts,
-  type Facts,
-  readCommonFacts,
-} from './content';
+import { type CommonFacts, type Facts, readCommonFacts } from './content';
 import {
   findStoredReports,
   keptTemplate,

@@ -1,9 +1,10 @@
 import type { Database } from '../../db/database';
+import { atOneMoment } from '../../db/one-moment';
 import { asServer } from '../../db/principal';
 import { type OrgDatabase, scopeTo } from '../../db/scope';
 import { evidenceOfEach } from '../evidence/queries';
 import { findShipments } from '../shipments/queries';
-import { atOneMoment, readCommonFacts } from './content';
+import { readCommonFacts } from './content';
 import { keptTemplate, saveVersions } from './queries';
 import { versionOf } from './version';
 

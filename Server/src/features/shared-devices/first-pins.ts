@@ -5,6 +5,7 @@ import { v5 as derivedId } from 'uuid';
 
 import {
   dayInZone,
+  fieldProblem,
   type FirstPin,
   hasRole,
   i18n,
@@ -20,7 +21,6 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
 import type { Settings } from '../../settings';
-import { fieldProblem } from '../../utils/field-problem';
 import { zoneAt } from '../directory/zones';
 import { lockOrganisation } from '../organisations/queries';
 import { refuseNamesake } from '../users/namesakes';

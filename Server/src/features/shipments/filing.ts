@@ -1,5 +1,6 @@
 // An archived customer or site is not offered, but is taken: a device may have chosen it before it was archived.
 import {
+  fieldProblem,
   type Filing,
   FILING_FIELDS,
   filingChanges,
@@ -16,7 +17,6 @@ import { anyOf } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import { NO_SUCH_CHOICE } from '../../http/problems';
-import { fieldProblem } from '../../utils/field-problem';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
 import { revokeAutomaticLinks } from './automatic-links';

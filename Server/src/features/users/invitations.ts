@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CodeDetails,
+  fieldProblem,
   i18n,
   type Invitation,
   type Place,
@@ -11,7 +12,6 @@ import {
 import type { OrgDatabase } from '../../db/scope';
 import type { Context, MemberContext } from '../../http/handler';
 import { addJob } from '../../jobs/jobs';
-import { fieldProblem } from '../../utils/field-problem';
 import {
   currentOrganisation,
   lockOrganisation,

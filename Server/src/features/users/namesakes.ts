@@ -1,7 +1,6 @@
-import { i18n, nameKey, type User } from '@stowshot/data';
+import { fieldProblem, i18n, nameKey, type User } from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { fieldProblem } from '../../utils/field-problem';
 
 const REFUSALS = {
   choose: (name: string) =>

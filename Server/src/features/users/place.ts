@@ -1,6 +1,4 @@
-import { i18n, type Place, type User } from '@stowshot/data';
-
-import { fieldProblem } from '../../utils/field-problem';
+import { fieldProblem, i18n, type Place, type User } from '@stowshot/data';
 
 /** A person's customer and home site after a change. Only `customerId: null` lifts the tie to a customer. */
 export function placeAfter(

@@ -1,7 +1,12 @@
-import { i18n, nameErrors, type ParsedInput, type User } from '@stowshot/data';
+import {
+  fieldProblem,
+  i18n,
+  nameErrors,
+  type ParsedInput,
+  type User,
+} from '@stowshot/data';
 
 import type { OrgDatabase } from '../../db/scope';
-import { fieldProblem } from '../../utils/field-problem';
 import { refuseNamesake } from './namesakes';
 
 /** The names of all present members but these. The organisation must be locked, or one could be taken meanwhile. */

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import {
   type Answer,
   i18n,
@@ -5,7 +7,6 @@ import {
   type StepSummary,
 } from '@stowshot/data';
 
-import { inGroupsOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import type { Box, Canvas } from './boxes';
 import { citation, indented, levelled, listing, listRow } from './listing';
@@ -46,7 +47,7 @@ function* sideBySide(
 ): Generator<Cells> {
   const pitch = (canvas.body.width - LEFT.label) / abreast;
   const usualWidth = longestOf(question) * CHARACTER_WIDTH;
-  for (const row of inGroupsOf(abreast, question.answers))
+  for (const row of chunk(question.answers, abreast))
     yield row.flatMap((answer, index) => {
       const left = LEFT.label + index * pitch;
       const lines = valueLines(

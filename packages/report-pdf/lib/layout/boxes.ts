@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
 import { BRAND, MARK } from '@stowshot/data';
 
 import type { ReportContent } from '../content';
-import { sumOf } from '../lists';
 import { COLOUR, RULE } from '../style';
 import type { Typesetter } from '../text/typesetter';
 
@@ -26,7 +27,7 @@ export function gap(height: number): Box {
 
 export function stack(boxes: readonly Box[]): Box {
   return {
-    height: sumOf(boxes, box => box.height),
+    height: sumBy(boxes, box => box.height),
     draw(x, top) {
       let y = top;
       for (const box of boxes) {

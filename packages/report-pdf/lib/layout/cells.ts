@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import { citePhotos, type Figure, type FigureTag } from '@stowshot/data';
 
-import { sumOf } from '../lists';
 import { COLOUR, GUTTER, TEXT } from '../style';
 import type { Line } from '../text/typesetter';
 import {
@@ -94,7 +95,7 @@ export function cell(
   const fitsOneLine =
     beside &&
     lines.length === 2 &&
-    sumOf(lines, line => line.width) + CLEARANCE <= width;
+    sumBy(lines, line => line.width) + CLEARANCE <= width;
   return padded(
     fitsOneLine
       ? abreast([

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import {
   cellRows,
   type Figure,
@@ -6,7 +8,6 @@ import {
   type PrintedColumn,
 } from '@stowshot/data';
 
-import { sumOf } from '../lists';
 import { COLOUR, TEXT } from '../style';
 import {
   abreast,
@@ -104,11 +105,11 @@ export function columnTables(
     ...cellsOf(canvas, density, card, columns),
   }));
   const fullHeight = Math.max(
-    ...measured.map(({ rows }) => sumOf(rows, tallest)),
+    ...measured.map(({ rows }) => sumBy(rows, tallest)),
   );
 
   const tables = measured.map(({ left, width, rows }) => {
-    const spare = (fullHeight - sumOf(rows, tallest)) / rows.length;
+    const spare = (fullHeight - sumBy(rows, tallest)) / rows.length;
     return rows.map((cells, rowIndex) => {
       const height = isNarrow
         ? tallest(cells) + spare

@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
 import { i18n, type Photo } from '@stowshot/data';
 
-import { groupNeighbours, sumOf } from '../lists';
+import { groupNeighbours } from '../lists';
 import { GUTTER, MARGIN } from '../style';
 import { type Box, type Canvas, gap } from './boxes';
 
@@ -53,9 +55,9 @@ const roomOn = ({ body }: Canvas): number => body.height + GUTTER;
 const TOLERATED_GAP = 1 / 8;
 
 const heightOf = (blocks: readonly Block[]): number =>
-  sumOf(blocks, block => block.height);
+  sumBy(blocks, block => block.height);
 const slackOf = (blocks: readonly Block[]): number =>
-  sumOf(blocks, block => block.slack ?? 0);
+  sumBy(blocks, block => block.slack ?? 0);
 
 export function fitsOnePage(canvas: Canvas, blocks: readonly Block[]): boolean {
   return hasRoom(roomOn(canvas), [], blocks);

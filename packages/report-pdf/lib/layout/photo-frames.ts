@@ -1,6 +1,7 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 import { i18n, type Photo, readDrawing } from '@stowshot/data';
 
-import { sumOf } from '../lists';
 import { COLOUR, MARGIN, RULE, TEXT } from '../style';
 import type { Canvas } from './boxes';
 import type { Card } from './card';
@@ -18,7 +19,7 @@ const SMALLEST_IN_CHECKLIST = { share: 0.92, height: 230 };
 const NARROWEST_NOTE = 110;
 
 export function shapeOf({ width, height }: Photo): number {
-  return Math.min(Math.max(height / width, SHAPE.flattest), SHAPE.tallest);
+  return clamp(height / width, SHAPE.flattest, SHAPE.tallest);
 }
 
 /** Shrinks a frame to the whole photo in its middle. */
@@ -49,7 +50,7 @@ export function photoFrames(
   cards: readonly Card[],
 ): Block {
   const fullHeight =
-    sumOf(cards, ({ figure, width }) => width * shapeOf(figure.photo)) /
+    sumBy(cards, ({ figure, width }) => width * shapeOf(figure.photo)) /
     cards.length;
   const smallest =
     content.template.layout === 'checklist' ? SMALLEST_IN_CHECKLIST : SMALLEST;

@@ -1,6 +1,7 @@
+import { chunk, sumBy } from 'es-toolkit';
+
 import { type Chapter, type Figure, photosAbreast } from '@stowshot/data';
 
-import { inGroupsOf, sumOf } from '../lists';
 import { GUTTER } from '../style';
 import { abreast, type Box, type Canvas, gap, rowByRow, stack } from './boxes';
 import type { Card, UnderPhotos } from './card';
@@ -23,7 +24,7 @@ function cardsOf(canvas: Canvas, row: readonly Figure[]): Card[] {
     template.layout === 'checklist' ? 1 / shapeOf(photo) : 1;
   let next = 0;
   return row.map(figure => {
-    const width = (room * weightOf(figure)) / sumOf(row, weightOf);
+    const width = (room * weightOf(figure)) / sumBy(row, weightOf);
     const left = next;
     next += width + gutter;
     return { figure, left, width };
@@ -40,10 +41,7 @@ export function* photoRows(
   const opened = new Map(chapters.map(each => [each.figures[0], each]));
   let above: Figure | undefined;
 
-  for (const row of inGroupsOf(
-    photosAbreast(canvas.content.template),
-    figures,
-  )) {
+  for (const row of chunk(figures, photosAbreast(canvas.content.template))) {
     const cards = cardsOf(canvas, row);
     const headings = stepHeadings(canvas, cards, opened);
     const needsHeadings = row.some(({ step }) => step !== above?.step);

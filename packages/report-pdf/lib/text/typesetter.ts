@@ -1,4 +1,5 @@
-import { sumOf } from '../lists';
+import { sumBy } from 'es-toolkit';
+
 import { drawRun, ON_BASELINE, shapingOf } from './draw-run';
 import { type Face, mainFont } from './fonts';
 import {
@@ -99,7 +100,7 @@ export class Typesetter {
   }
 
   private widthOf(runs: readonly Run[], { face, size }: TextStyle): number {
-    return sumOf(runs, ({ text, font: { family, glyphs } }) => {
+    return sumBy(runs, ({ text, font: { family, glyphs } }) => {
       const key = `${family} ${face} ${text}`;
       const ems =
         this.runWidths.get(key) ??

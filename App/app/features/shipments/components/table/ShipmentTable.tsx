@@ -9,10 +9,10 @@ import { useMeasuredWidth } from '@app/hooks/useMeasuredWidth';
 import { useRefreshControl } from '@app/hooks/useRefreshControl';
 import { space } from '@app/theme';
 
+import { useShipmentColumns } from '../../hooks/useShipmentColumns';
 import type { Listing } from '../list/listing';
 import { NoShipments } from '../list/NoShipments';
 import { UnsentMailBanner } from '../list/UnsentMailBanner';
-import { useShipmentColumns } from './useShipmentColumns';
 
 const OPPOSITE = { asc: 'desc', desc: 'asc' } as const;
 

@@ -1,12 +1,9 @@
-/** A kind of file that is accepted as a photo. */
-export interface ImageFormat {
-  mediaType: string;
-  extension: string;
-  /** Matches the file's first bytes, read as Latin-1. */
-  signature: RegExp;
-  /** Whether the image runs to its end. Decoders pass half a file without complaint. Data after it is fine. */
+// Whether an image runs to its end. Decoders pass half a file without complaint. Data after the end is fine.
+import type { PhotoFormat } from '@stowshot/data';
+
+interface WholeCheck {
   isWhole(bytes: Buffer): boolean;
-  /** Whether the file's two ends, which do not overlap, are enough to show that. */
+  /** A shortcut that needs only the file's two ends, which must not overlap. False means that it cannot tell. */
   isPlainlyWhole?(head: Buffer, tail: Buffer): boolean;
 }
 
@@ -53,37 +50,13 @@ function isWholeHeic(bytes: Buffer): boolean {
   return false;
 }
 
-const FORMATS: ImageFormat[] = [
-  {
-    mediaType: 'image/jpeg',
-    extension: '.jpg',
-    signature: /^\xff\xd8\xff/,
+export const WHOLE_CHECKS: Record<PhotoFormat['mediaType'], WholeCheck> = {
+  'image/jpeg': {
     isWhole: bytes => bytes.lastIndexOf(JPEG_END) > startOfJpegData(bytes),
     isPlainlyWhole: (head, tail) =>
       startOfJpegData(head) < head.length && tail.includes(JPEG_END),
   },
-  {
-    mediaType: 'image/png',
-    extension: '.png',
-    signature: /^\x89PNG\r\n/,
-    isWhole: isWholePng,
-  },
-  {
-    mediaType: 'image/webp',
-    extension: '.webp',
-    signature: /^RIFF.{4}WEBP/s,
-    isWhole: bytes => bytes.readUInt32LE(4) + 8 <= bytes.length,
-  },
-  {
-    mediaType: 'image/heic',
-    extension: '.heic',
-    signature: /^.{4}ftyp(.{4})*?(heic|heix|hevc|hevx)/s,
-    isWhole: isWholeHeic,
-  },
-];
-
-/** Judged by content; a file's name and declared type count for nothing. */
-export function formatOf(bytes: Buffer): ImageFormat | undefined {
-  const start = bytes.toString('latin1', 0, 48);
-  return FORMATS.find(({ signature }) => signature.test(start));
-}
+  'image/png': { isWhole: isWholePng },
+  'image/webp': { isWhole: bytes => bytes.readUInt32LE(4) + 8 <= bytes.length },
+  'image/heic': { isWhole: isWholeHeic },
+};

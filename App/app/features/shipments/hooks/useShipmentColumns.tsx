@@ -18,15 +18,15 @@ import {
 } from '@app/data';
 import { useWorded } from '@app/language';
 
-import { shortAge } from '../../listTimes';
-import { StatusBadge } from '../StatusBadge';
+import { StatusBadge } from '../components/StatusBadge';
 import {
   DueCell,
   ExceptionsCell,
   NumberCell,
   ReferenceCell,
   Words,
-} from './cells';
+} from '../components/table/cells';
+import { shortAge } from '../listTimes';
 
 type ShipmentColumn = Column<LocalShipment, ShipmentSort>;
 
