@@ -22,7 +22,7 @@ function refusalOf({
   fileSize,
   type = '',
 }: Asset): string | null {
-  // So it is with a photo that is only in iCloud, while there is no signal.
+  // A photo that is only in iCloud has no size while there is no signal.
   if (!fileSize) return i18n.t('{fileName} could not be opened', { fileName });
   // iOS spells it image/jpg.
   return pickedFileError(fileName, fileSize, type.replace('jpg', 'jpeg'));
@@ -30,7 +30,7 @@ function refusalOf({
 
 export const gallery: Gallery = {
   async pick({ several }) {
-    // A warning may come unasked while the person chooses.
+    // Holds modals back, since a warning may turn up while the system's picker is open.
     const release = holdModals();
     const { assets = [], errorCode } = await launchImageLibrary({
       mediaType: 'photo',

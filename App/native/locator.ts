@@ -46,7 +46,8 @@ const watchGpsAndNetwork: Watch = onPosition => {
           if (!hasGps) onPosition(position);
         },
         ignore,
-        // Not 0: by a clock that is slow, a remembered position has a negative age.
+        // Not 0, because on a phone whose clock is slow, a remembered position has a negative age and would be
+        // accepted.
         { maximumAge: Number.MIN_SAFE_INTEGER, timeout: INDOOR_INTERVAL_MS },
       );
     hasGps = false;

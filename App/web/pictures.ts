@@ -1,6 +1,9 @@
 import type { Picture } from '@app/device';
 
-/** By address. Fetching the address would do, but Safari opens its share sheet only straight after a tap. */
+/**
+ * Blobs by their object URL. Fetching the URL would take too long: Safari opens its share sheet only straight after a
+ * tap.
+ */
 const blobs = new Map<string, Blob>();
 
 /** Gives an image or a document an address, which lasts until it is released. */

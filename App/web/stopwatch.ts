@@ -5,6 +5,6 @@ import type { Stopwatch } from '@app/device';
 export const stopwatch: Stopwatch = {
   read: () => performance.now(),
   run: randomId(),
-  // The standard asks for it, but browsers do it only on Windows.
+  // The standard wants `performance.now()` to go on during sleep, but browsers do that only on Windows.
   countsSleep: false,
 };

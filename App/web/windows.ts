@@ -1,7 +1,8 @@
 import type { Windows } from '@app/device';
 
 export function createBrowserWindows(): Windows {
-  // Better at the start, where the page then names the browsers that it needs, than at the first photo.
+  // Fails now and not at the first photo, because a failure at the start makes the page name the browsers that it
+  // needs.
   if (!navigator.locks) throw new Error('This browser has no Web Locks');
   const tabs = new BroadcastChannel('stowshot');
   return {

@@ -22,9 +22,9 @@ export const LIMITS = {
   /** Members who are not past their last day. Every shared device may list them all. */
   workers: 5000,
   workersAtOnce: 200,
-  /** In use, in one organisation. */
+  /** The keys in use in one organisation. */
   apiKeys: 20,
-  /** For each key. */
+  /** For each API key. */
   keyRequestsPerMinute: 600,
   stepsPerMaster: 100,
   itemsPerStep: 100,
@@ -41,7 +41,7 @@ export const LIMITS = {
   importRows: 10_000,
   importBytes: 10 * MEGABYTE,
   importColumns: 256,
-  /** Unpacked. */
+  /** A workbook's size once it is unpacked. */
   workbookBytes: 50 * MEGABYTE,
   importPreviewRows: 100,
   /** Of drafts, in one request from the app, so that it ends well within a proxy's minute. */

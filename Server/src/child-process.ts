@@ -21,7 +21,7 @@ interface ChildOptions {
 export interface Child<Calls extends object> {
   /** The calls of the process, which is started if none is running. If it ends, those under way fail. */
   reach: () => BirpcReturn<Calls, object>;
-  /** The same, for the length of some work, during which the process does not count as idle. */
+  /** As `reach`, for the length of some work, during which the process does not count as idle. */
   use: <Result>(
     work: (calls: BirpcReturn<Calls, object>) => Promise<Result>,
   ) => Promise<Result>;

@@ -80,7 +80,8 @@ async function assemble(
   await loadLanguages();
 
   const pool = openPool(settings.DATABASE_URL, REQUEST_CONNECTIONS, logger);
-  // Jobs and rate limits have their own, so that a request never waits for a second one from its pool.
+  // Jobs and rate limits have a pool of their own. Otherwise a request that holds a connection could wait for a second
+  // one for ever.
   const sidePool = openPool(settings.DATABASE_URL, SIDE_CONNECTIONS, logger);
   const limits = createRateLimits(sidePool);
   onClose(() => closePool(pool));
@@ -140,7 +141,7 @@ async function assemble(
   }).get('/openapi.json', serveOpenApi(handlers));
   const listener = await listen(createApp(services, api, website), settings);
   onClose(() => {
-    // Or draining would wait for the held requests.
+    // Answers the feed's held requests first, or draining would wait for them.
     feed.stop();
     return listener.drain();
   });

@@ -24,7 +24,7 @@ export function callAsActor(): Thunk<Backend['call']> {
       const person = actor();
       if (!person || person.id === holder?.id || SESSION_CALLS.includes(name))
         return backend().call(name, input, options);
-      // A worker's act has outlived the enrolment.
+      // The worker began this on a shared device that has since been signed out or revoked.
       if (!holder?.isDevice) throw new ProblemError('not_signed_in');
       if (hasRole(person, 'admin'))
         return visitor.backend().call(name, input, options);

@@ -44,7 +44,10 @@ const DELIVERY_CALLS: CallName[] = [
 ];
 const REPORT_CALLS: CallName[] = ['listReports', 'getReport'];
 
-/** The replies about reports that news may have overtaken. Only the server knows which reports are out of date. */
+/**
+ * The cached replies about reports that this news may have made stale. Only the server can say, so they are fetched
+ * again.
+ */
 function outdatedReports(records: RecordsState, news: News = {}): CacheTag[] {
   const { organisation = records.organisation, shipments = [] } = news;
   const { reports, deleted, people, steps, templates, customers, sites } = news;
@@ -69,7 +72,7 @@ function outdatedLists(name: CallName, news: News = {}): CallName[] {
   if (WEBHOOK_CALLS.includes(name)) lists.push('listWebhooks');
   if (DELIVERY_CALLS.includes(name)) lists.push('listDeliveries');
   if (name === 'importList') lists.push('listShipments');
-  // One that has come back into a customer's reach may be on screen as not found.
+  // A shipment may have come back into this customer's reach, while its reports are on screen as not found.
   if (news.me?.customerId && news.shipments?.length)
     lists.push(...REPORT_CALLS);
   return lists;

@@ -1,4 +1,5 @@
-// The pages of an endless list stay in memory, so they are made as small as they can be.
+// Every page of an endless list stays in memory. Dropping the fields that no tile shows, and sharing equal values
+// between rows, keeps the heap within the target in docs/speed.md.
 import {
   type CallName,
   checkResultOf,
@@ -46,7 +47,10 @@ function sharing(): <Value>(value: Value) => Value {
   return value => (copies[JSON.stringify(value)] ??= value) as typeof value;
 }
 
-/** Only a photo whose time is not plainly before its receipt needs the bounds. */
+/**
+ * A tile shows the bounds of a photo's time only if that time is in doubt, and then `takenAt` is never before
+ * `receivedAt`.
+ */
 function doubtAbout(photo: FoundPhoto): Partial<ListedPhoto> {
   const { takenAt, clockDoubtful, notBefore, receivedAt } = photo;
   return takenAt < receivedAt ? {} : { clockDoubtful, notBefore, receivedAt };

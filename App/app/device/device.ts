@@ -42,7 +42,10 @@ export interface Device {
   NewVersionOffer?: ComponentType;
   /** Absent in a browser, which keeps the refresh token in cookies. */
   secrets?: Secrets;
-  /** Leaves a browser's cookies good for nothing but telling the server of the sign-out. It needs no connection. */
+  /**
+   * Deletes the readable part of a browser's refresh token. The rest signs nobody in, but still names the session for
+   * the sign-out. It needs no connection.
+   */
   spoilCookies?(): void;
   /** The website's own origin. Absent on a phone, where Sign-in asks for the server. */
   fixedServerUrl?: string;

@@ -39,9 +39,9 @@ export interface Documents {
   release(document: LocalDocument): void;
   /** Puts a copy where the person keeps their own files. */
   save(document: LocalDocument): Promise<void>;
-  /** The same for a file on the server, which may be far larger than memory. */
+  /** As `save`, for a file on the server, which may be far larger than memory. */
   saveFromServer(location: FileLocation, fileName: string): Promise<void>;
-  /** The same for a file that is written piece by piece. */
+  /** As `save`, for a file that is written piece by piece. */
   saveInPieces(
     fileName: string,
     write: (append: Append) => Promise<void>,

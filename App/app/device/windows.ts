@@ -1,13 +1,16 @@
 type LockName =
-  /** By the one window whose request to the change feed is held. */
+  /** Held by the one window whose request to the change feed waits for news. */
   | 'await-changes'
-  /** From a photo file's writing to its entry's, so that nothing takes a photo in mid-save for a stray. */
+  /**
+   * Held from writing a photo's file until its outbox entry is stored, so that `recoverStrayPhotos` does not queue it
+   * too.
+   */
   | 'photo-files'
-  /** By the one window that sends. */
+  /** Held by the one window that sends the outbox. */
   | 'send-outbox'
-  /** From asking for a sign-in until it is stored, and while the server is told of a sign-out. */
+  /** Held from asking for a sign-in until it is stored, and while the server is told of a sign-out. */
   | 'sign-in'
-  /** While the refresh token, which all windows share, is replaced. */
+  /** Held while the refresh token, which all windows share, is replaced. */
   | 'session';
 
 /** The running copies of the app that share this device's storage: a browser's tabs, or the one app on a phone. */

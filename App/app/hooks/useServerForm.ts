@@ -48,7 +48,8 @@ export function useServerForm<
     defaultValues: defaultValues as DefaultValues<Values>,
   });
 
-  // A complaint is kept as words, so the schema makes its own again. The server's have no type, and stay.
+  // Errors are stored as text, so a new language needs the fields checked again. The server's errors have no `type`,
+  // and stay.
   const language = useLanguage();
   const { getValues, getFieldState, trigger } = form;
   useEffect(() => {

@@ -1,6 +1,9 @@
 import { useCallback, useRef } from 'react';
 
-/** One function for good, which calls the latest handler. A list's rows are then not all drawn again with it. */
+/**
+ * A function whose identity never changes, and which calls the latest handler. So a list's memoised rows are not
+ * redrawn for a new handler.
+ */
 export function useSteady<Args extends unknown[]>(
   handler: (...args: Args) => void,
 ): (...args: Args) => void {

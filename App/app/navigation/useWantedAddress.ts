@@ -43,7 +43,10 @@ function keepWantedAddress(
     wanted = address === HOME ? undefined : { address, owner };
   }
 
-  /** The members' address that a path is, or is on the way to. */
+  /**
+   * The address for members that a path leads to: the path itself, the `next` that it carries, or the one stored for
+   * after a reset.
+   */
   function goalOf(
     path: string,
     top: { name: string; params?: object },

@@ -23,7 +23,7 @@ export function forgetErased({
     const wasLoaded = store.getState().records.cursor !== null;
     const result = next(action);
     const erased = (received.match(action) && action.payload.erased) || [];
-    // A device that starts afresh is not told what has been erased meanwhile.
+    // A device that reloads all its records is not told what has been erased meanwhile.
     const isAfresh = reloaded.match(action);
     if (erased.length === 0 && !isAfresh) return result;
 

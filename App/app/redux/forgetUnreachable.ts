@@ -10,7 +10,7 @@ import type { RootState } from './slices';
 // Signing in counts too, since a download can end after the sign-out.
 const changesReader = isAnyOf(signedOut, signedIn, tieChanged);
 
-/** A device that starts afresh is not told what has gone meanwhile. */
+/** A device that reloads all its records is not told what has left the customer's reach meanwhile. */
 function takesFromCustomer(
   action: unknown,
   { session, records }: RootState,

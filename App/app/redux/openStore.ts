@@ -120,7 +120,7 @@ async function buildStore(
       onSessionEnded: () => store.dispatch(visitEnded()),
     })),
     async storeAhead(action) {
-      // What still waits for its timer is older, and must not land on top.
+      // A write that redux-persist has yet to make is older, and must not overwrite this one.
       void persistor.flush();
       await Promise.all(
         [...storages].map(async ([key, storage]) => {

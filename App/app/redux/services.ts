@@ -6,7 +6,7 @@ import type { Clock } from '@app/data/clock/openClock';
 import type { Visitor } from '@app/data/crew/connectVisitor';
 import type { Device } from '@app/device';
 
-/** What thunks reach the world through. */
+/** What every thunk is handed, beside the store: the backend, the device and the clock. */
 export interface Services {
   device: Pick<
     Device,

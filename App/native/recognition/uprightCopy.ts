@@ -53,7 +53,7 @@ async function saveCopy(
   correction: Correction | undefined,
 ): Promise<string> {
   let image = await loadImage({ filePath: path });
-  // By half at most, since Android would skip pixels, and thin strokes with them.
+  // Shrinks by at most half at a time, since Android would otherwise skip pixels and lose thin strokes.
   for (let side = Math.max(image.width, image.height); side > longestSide;) {
     side = Math.max(longestSide, Math.floor(side / 2));
     const { width, height } = shrunkTo(image, side);

@@ -20,7 +20,7 @@ export async function listCameras(): Promise<CameraInfo[]> {
 }
 
 export async function requestAccess(): Promise<CameraAccess> {
-  // The shutter encodes on one.
+  // The shutter needs an OffscreenCanvas to encode its JPEG.
   if (!('OffscreenCanvas' in globalThis)) return 'oldBrowser';
   try {
     // Spares opening the camera twice once it is allowed.

@@ -16,9 +16,9 @@ const FORMULA_ERROR =
 const REWRITTEN = /^(?![1-9]\d{0,10}$)\d[\d .,:/E+%-]*$/i;
 const NOT_YET_KNOWN =
   /^(\p{Pd}{1,3}|\?+|n[/.]?a\.?|t\.?b\.?[acdn]\.?|to be (advised|confirmed)|pending|unknown|none|nil|null)$/iu;
-/** A number loses its spaces, which would join two into one that looks valid. */
+/** Matches a cell with two numbers. Normalising removes spaces, and would join them into one that looks valid. */
 const TWO_NUMBERS = /[\r\n]|\S{6}\s+\S{6}|\d{5}\s+\d{5}/;
-/** A remark would be joined to it in the same way, or pass for a number by itself. */
+/** Matches a cell with a word in it, which normalising would join to the number, or turn into a number by itself. */
 const REMARK = /(^|\s)([A-Z]*[a-z][A-Za-z]*|TB[ACDN])(\s|$)/;
 /** A range of two numbers, or a date, which a spreadsheet may have made of a number. */
 const DASH_MATTERS =
@@ -53,7 +53,7 @@ export function numberCellError(
   const label = LIST_FIELDS[field]();
   if (TWO_NUMBERS.test(cell))
     return i18n.t('{label} must be one number, on one line', { label });
-  // A container number's shape leaves no room for one.
+  // A container number needs no check for words, since its strict format refuses them.
   if (field !== 'containerNo' && REMARK.test(cell))
     return i18n.t(
       '{label} has a word in it. Remove the word, or write it in capitals if it is part of the number',

@@ -79,7 +79,10 @@ function headerScore(row: SheetRow, office: Office): number {
   return IDENTITY.some(field => fields.has(field)) ? fields.size : 0;
 }
 
-/** Where nobody checks the guess, only the reference and numbers count: a title may well name a customer and a day. */
+/**
+ * As `headerScore`, for an import without a preview. Only the reference and numbers count, since a title above the
+ * header may well name a customer and a day.
+ */
 function cautiousScore(row: SheetRow, office: Office): number {
   const fields = fieldsNamedBy(row, office);
   return IDENTITY.filter(field => fields.has(field)).length;

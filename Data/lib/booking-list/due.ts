@@ -71,7 +71,7 @@ function partsOf(text: string, order: DateOrder): (string | undefined)[] {
     .match(/\d+/g);
   if (!figures || figures.length > 3 || months.includes(undefined)) return [];
   const [first, second, third] = figures;
-  // The last, since "mar" is also a Spanish Tuesday.
+  // The last month name counts, since "mar" may also be a Spanish weekday that comes before it.
   const named = third ? undefined : months.filter(Boolean).at(-1)?.toString();
   if (first.length === 4) return named ? [first, named, second] : figures;
   if (named) return DAY_RANGE.test(text) ? [] : [second, named, first];

@@ -58,7 +58,8 @@ const exactly = ({ values, blankReference }: Row): string[] => [
 ];
 const byContainer = ({ reference, containerNo }: ListValues): string[] =>
   containerNo ? [rowKey({ reference, containerNo })] : [];
-// These two meet where no number differs.
+// A row's `seeking` keys and a shipment's `offering` keys share one unless a number is filled in on both sides and
+// differs.
 const seeking = (values: ListValues): string[] =>
   keysOf(values, number => (number ? [number, ''] : [ANY]));
 const offering = (values: ListValues): string[] =>
@@ -111,7 +112,7 @@ const SEARCHES: Search[] = [
     ofRow: row => seeking(row.values),
     ofShipment: ({ now }) => offering(now),
   },
-  // The same, but the dock has filled in another.
+  // As above, but compared with the last import, since the dock has filled in a different number.
   {
     ...CORRECTION,
     ofRow: row => seeking(row.values),
@@ -262,7 +263,8 @@ export function* matchRows(
   mode: ImportMode,
 ): Generator<Map<number, RowMatch>> {
   const matches = new Map<number, RowMatch>();
-  // Equal rows with a container or seal say one thing twice. Without, each is a container yet to be named.
+  // Equal rows that have a container or seal number are repeats. Without one, each stands for a container that is yet
+  // to be named.
   const firstRows = new Map<string, number>();
   for (const { row, values } of rows) {
     if (!(values.containerNo ?? values.sealNo)) continue;

@@ -50,7 +50,8 @@ function headerOf(
       ? findHeader(rows, office, asking)
       : rows.find(({ number }) => number === headerRow);
   if (found && sheet === null) return found;
-  // A workbook's cells cannot slip, so there a column may simply lack a heading.
+  // In a text, cells beyond the header mean a stray separator. In a workbook they do not, so there a column may simply
+  // lack a heading.
   const length = Math.max(0, ...rows.map(({ cells }) => cells.length));
   const cells = Array.from({ length }, (_, at) => found?.cells[at] ?? '');
   return { number: found?.number ?? 0, cells };

@@ -50,7 +50,10 @@ export function valuesOfLabel({ text, gs1 }: ScannedCode): string[] | null {
   return gs1 || isSscc(text) ? gs1Values(text) : null;
 }
 
-/** The same for a code that only reads like a GS1 label. Printers leave FNC1 out, and readers do not always report it. */
+/**
+ * As `valuesOfLabel`, for a code that only looks like a GS1 label. Printers leave FNC1 out, and readers do not always
+ * report it.
+ */
 export function valuesOfLikelyLabel({ text }: ScannedCode): string[] | null {
   return /^(0[012]\d{14}|\(\d{2,4}\))/.test(text) ? gs1Values(text) : null;
 }

@@ -38,7 +38,7 @@ export const changedSchema = z
     deleted: z.array(deletionSchema),
   })
   .meta({ id: 'Changed' })
-  // A reply that the server has remembered since before its upgrade lacks it.
+  // A reply that an earlier release remembered for an Idempotency-Key lacks this field.
   .default({ shipments: [], photos: [], deleted: [] });
 export type Changed = z.infer<typeof changedSchema>;
 

@@ -51,7 +51,7 @@ export const linkSchema = z
     /** The template whose layout it has copied, which may since have changed or gone. Null for no report. */
     templateId: idSchema.nullable().default(null),
     templateName: z.string().nullable().default(null),
-    /** It will take the template of its shipment's next report. */
+    /** The link has no template yet, and will take that of its shipment's next report. */
     awaitsTemplate: z.boolean().default(false),
     /** Mail on Submit made it, and `createdBy` is the submitter. */
     automatic: z.boolean().default(false),

@@ -118,7 +118,7 @@ const photoSummarySchema = z.object({
   coverage: z.record(z.string(), z.array(idSchema)),
   /** The distinct valid container, booking and seal tags, sorted. */
   taggedNumbers: z.array(z.string()),
-  /** The same by kind, and the plates. A kind without any is left out. */
+  /** Those numbers by kind, and the plates too. A kind without any is left out. */
   foundNumbers: z.record(z.string(), z.array(z.string())).default({}),
 });
 export type PhotoSummary = z.infer<typeof photoSummarySchema>;

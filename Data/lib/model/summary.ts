@@ -8,7 +8,7 @@ import { presentationSchema } from './presentation';
 const photoNumbers = z.array(z.int());
 
 const verdictSchema = z.object({
-  /** Wrong with an exception, waiting with a reservation, and done with neither. */
+  /** `wrong` if there is an exception, `waiting` if there is only a reservation, and `done` with neither. */
   tone: orElse(z.enum(['done', 'waiting', 'wrong']), 'waiting'),
   headline: z.string(),
   /** What the headline rests on. */

@@ -31,7 +31,10 @@ interface HeldItem {
   limitId: string;
 }
 
-/** The bounds on other tags that an edit has set. An older one may outlast its tag, or one deletion would lock another step. */
+/**
+ * The minimums and maximums that this edit has pointed at another tag. Unchanged ones are not checked, or deleting a
+ * tag would make every step that names it unsavable.
+ */
 export function newBounds(step: Step, before: Step | undefined): HeldItem[] {
   const old = indexItems(before ? [before] : []);
   return step.items.flatMap(item =>

@@ -36,7 +36,10 @@ const ANSWERS: Partial<Record<CheckResult, string[]>> = {
 const fold = (text: string): string =>
   text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 
-/** The same in another language. Only for what is being entered, so that a stored value keeps its meaning. */
+/**
+ * As `checkResultOf`, for Stowshot's other languages. Only for what is being entered, so that a stored value keeps its
+ * meaning.
+ */
 export function translatedResultOf(text: string): CheckResult | undefined {
   const word = fold(text);
   return CHECK_RESULTS.find(

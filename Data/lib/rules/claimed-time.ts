@@ -35,10 +35,13 @@ export function undoubted(takenAt: string): JudgedTime {
   };
 }
 
-/** A time that cannot be true gives way to the time of receipt, by which the photo then sorts. */
+/**
+ * Checks a device's time for a photo. One that cannot be true is replaced by the time of receipt, by which the photo
+ * then sorts.
+ */
 export function judgeTime(claim: TimeClaim, receivedAt: string): JudgedTime {
   const { takenAt, notBefore } = claim;
-  // The server cannot have told a time that has yet to come, so that is no bound.
+  // `notBefore` is a time that the server gave, so one in the future is false, and is dropped.
   const bound =
     notBefore && !isWellAfter(notBefore, receivedAt) ? inUtc(notBefore) : null;
   const isImpossible =

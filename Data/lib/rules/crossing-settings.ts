@@ -54,7 +54,7 @@ export function crossedSettings(
     });
 }
 
-/** The first list, with each entry that only the second has after the one that it follows there. */
+/** Adds to the first list each entry that only the second has, behind the entry that it follows there. */
 function weave(first: unknown[], second: unknown[]): unknown[] {
   const all = [...first];
   second.forEach((id, index) => {
@@ -64,7 +64,7 @@ function weave(first: unknown[], second: unknown[]): unknown[] {
   return all;
 }
 
-/** Their list, with all that was done to `seen` to make `mine`. */
+/** Merges two edits of a list: applies to `theirs` the additions, removals and moves that turned `seen` into `mine`. */
 function redoOnList(
   seen: unknown[],
   mine: unknown[],

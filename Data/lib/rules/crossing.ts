@@ -33,7 +33,10 @@ export function photoValues(photo: SeenPhoto): FieldValues {
 
 export type Crossing = Omit<Conflict, 'byName'>;
 
-/** The wanted fields that hold neither what the sender saw nor what it wants. One without a `was` never crosses. */
+/**
+ * The fields that a colleague has changed meanwhile: they hold neither what the sender saw (`was`) nor what it wants. A
+ * field without a `was` is never among them.
+ */
 export function crossedFields<Field extends string>(
   stored: Partial<Record<NoInfer<Field>, string | null>>,
   was: Partial<Record<NoInfer<Field>, string | null>> | undefined,
@@ -85,7 +88,8 @@ export function crossedDamage(
     wanted && wanted.type === undefined && wanted.count === undefined;
   const seen = !was && onlyNote ? { damage: null } : damageValues(was);
   const crosses = crossedFields(stored, seen, damageValues(wanted)).length > 0;
-  // To insist, the sender must name the whole mark as seen. So it is told every part that has changed.
+  // To send its mark again, the sender must give the whole stored mark as `was`. So the refusal names every part that
+  // has changed.
   return crosses ? crossedFields(stored, seen, seen) : [];
 }
 
@@ -98,8 +102,8 @@ export function crossedDrawing(
 }
 
 /**
- * What a deletion would erase unseen. A field that `was` leaves out was seen as empty, except that the note is enough
- * to show that a damage mark was seen.
+ * The values that a deletion would erase although its sender has not seen them. A field that `was` leaves out was seen
+ * as empty, except that the note is enough to show that a damage mark was seen.
  */
 export function crossedByDeletion(
   photo: SeenPhoto,

@@ -85,7 +85,7 @@ export function damageValues(mark: DamageEdit | null): DamageValues {
   };
 }
 
-/** The same for a mark as it is stored, which has no type or count if it names none. */
+/** As `damageValues`, for a stored mark: a type or count that it lacks is null. */
 export function storedDamageValues(mark: DamageEdit | null): DamageValues {
   return { ...damageValues(null), ...damageValues(mark) };
 }

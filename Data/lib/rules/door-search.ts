@@ -6,7 +6,7 @@ export function draftsForBox<Found extends Shipment>(
   containerNo: string,
   shipments: readonly Found[],
 ): Found[] {
-  // A record that a device stored may lack its expected values.
+  // A record that an earlier version of the app stored may lack its expected values.
   const isFor = ({ expected = [], ...numbers }: Partial<Shipment>): boolean =>
     numbers.containerNo === containerNo ||
     expected.some(({ value }) => value === containerNo);

@@ -10,7 +10,7 @@ import {
   toNumberKey,
 } from '../numbers';
 
-/** A record that a device stored may lack all but the numbers. */
+/** A record that an earlier version of the app stored may lack all but the numbers. */
 export type Expecting = ShipmentNumbers &
   Partial<Pick<Shipment, 'numbersFromTags' | 'foundNumbers' | 'tagMismatches'>>;
 

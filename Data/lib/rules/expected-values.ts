@@ -23,7 +23,7 @@ import {
 
 type Expected = readonly ExpectedValue[];
 type Items = ReadonlyMap<string, TagItem>;
-/** A record that a device stored may lack its expected values. */
+/** A record that an earlier version of the app stored may lack its expected values. */
 type Expecting = Pick<Shipment, 'masterId'> &
   Partial<Pick<Shipment, 'expected'>>;
 

@@ -18,7 +18,7 @@ import { presentTag } from './tag-values';
 type Item = Pick<TagItem, 'kind' | 'label'>;
 type Items = ReadonlyMap<string, Item>;
 type Tagged = { tags: readonly JudgedTag[] };
-/** A record that a device stored may lack the count of mismatches. */
+/** A record that an earlier version of the app stored may lack the count of mismatches. */
 type FlagCounts = Pick<Shipment, 'damageCount' | 'failedCheckCount'> &
   Partial<Pick<Shipment, 'mismatchCount'>>;
 

@@ -12,7 +12,7 @@ import {
 type Tag = Pick<PhotoTag, 'tagItemId' | 'value' | 'valid'>;
 type Items = ReadonlyMap<string, Pick<TagItem, 'kind'>>;
 type Origins = Pick<Shipment, 'numbersFromTags'>;
-/** A record that a device stored may lack the origins. Its numbers count as typed. */
+/** A record that an earlier version of the app stored may lack the origins. Its numbers count as typed. */
 type Numbered = ShipmentNumbers & Pick<Shipment, 'status'> & Partial<Origins>;
 
 /** What became of one photo's tags. A photo that joins the shipment has none before, and one that leaves none after. */

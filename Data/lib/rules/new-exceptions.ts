@@ -69,7 +69,7 @@ export function mayHaveNewException(
 ): boolean {
   if (after.damageCount > before.damageCount) return true;
   if (after.failedCheckCount > before.failedCheckCount) return true;
-  // One edit or retake can mend a check and fail another, which no count shows.
+  // One edit or retake can mend a check and fail another, which leaves the counts as they were.
   if (after.failedCheckCount > 0 && after.photoCount === before.photoCount)
     return true;
   const keysOf = (shipment: Shipment): string[] =>

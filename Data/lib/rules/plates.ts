@@ -5,7 +5,7 @@ import type { TagItem } from '../model/step';
 import { groupContainerNumber } from '../numbers';
 import { toSearchKey } from '../search';
 
-/** A record that a device stored may lack them. */
+/** A record that an earlier version of the app stored may lack them. */
 export type Plated = Partial<Pick<Shipment, 'foundNumbers' | 'expectedPlates'>>;
 
 export const PLATE_LABEL: Words = () =>

@@ -17,7 +17,10 @@ export interface AgreedLosses {
   dropsSignatures?: Signatures;
 }
 
-/** A drawing or a signature fits only its own picture, so a retake drops it. That takes the word of someone who has seen it. */
+/**
+ * A retake drops the old photo's drawing and signatures. This names one that the retaker has not seen and agreed to
+ * lose, or is null.
+ */
 export function unseenLoss(
   old: Pick<Photo, 'drawing' | 'tags'> | undefined,
   { dropsDrawing, dropsSignatures }: AgreedLosses,

@@ -1,5 +1,5 @@
 // A signature is given for one picture in one shipment. A retake, or a move to another shipment, therefore drops it,
-// and that takes the word of someone who has seen it.
+// but only if the sender names it, to show that they have seen it.
 import { i18n } from '../language/i18n';
 import type { PhotoTag } from '../model/photo';
 import { type Problem, problem } from '../problems';

@@ -17,8 +17,8 @@ import { isAsExpected } from './tag-mismatches';
 type Judged = Expecting & Partial<Pick<Shipment, 'expected'>>;
 
 /**
- * The mismatch that whoever types this value is told of, its own tag's first. A second seal that its own tag expects is no mistake, though
- * the shipment's seal has yet to be photographed.
+ * The mismatch to show beside this value, preferring one of its own tag. A second seal that its own tag expects is no
+ * mistake, though the shipment's seal has yet to be photographed.
  */
 export function mismatchToTell(
   shipment: Judged,

@@ -56,7 +56,7 @@ export function isAsExpected(
       ? compareQuantities(quantity, wanted) === 0
       : quantity.amount === wanted.amount;
   if (expected === value) return true;
-  // Nobody knows what an old 28.310 meant.
+  // A number that was stored without a quantity matches only if its text has one meaning, unlike 28.310.
   if (kind === 'number') {
     const [meaning, another] = meaningsOf(value, null);
     return !!meaning && !another && meaning.amount === wanted?.amount;
@@ -158,7 +158,8 @@ export function tagMismatchesOf(
     return values.flatMap(tag => {
       const beyond = outOfRange(item, tag);
       const differing = wanted ? unexpected(item, wanted, tag) : null;
-      // The order says more than a fixed range does, but a load above its payload is graver than either.
+      // One mismatch for each value. A limit from another tag, such as the payload, comes first, then the expected
+      // value, then a fixed range.
       if (beyond?.limit?.tag)
         return { ...beyond, expected: differing?.expected ?? null };
       return differing ?? beyond ?? [];

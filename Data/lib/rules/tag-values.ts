@@ -26,7 +26,9 @@ export function tagValueError(item: KindItem, text: string): string | null {
   return value === '' ? null : rulesOf(item.kind).error(value, item);
 }
 
-/** The same for a saved tag. Only the server can judge a kind or a rule that this version does not know. */
+/**
+ * Why a saved tag is not valid, or null. Only the server can judge a kind or a rule that this version does not know.
+ */
 export function savedTagError(
   item: KindItem,
   { value, valid }: Pick<PhotoTag, 'value' | 'valid'>,

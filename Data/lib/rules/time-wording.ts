@@ -4,7 +4,10 @@ import type { Photo } from '../model/photo';
 import { formatInZone } from '../time';
 import { isWellAfter } from './claimed-time';
 
-/** A photo that waits on a device has no `receivedAt`, and a record that a device stored long ago lacks more. */
+/**
+ * A photo that waits on a device has no `receivedAt`, and a record that an earlier version of the app stored lacks
+ * more.
+ */
 type TimedPhoto = Pick<Photo, 'takenAt' | 'origin' | 'imported'> &
   Partial<Pick<Photo, 'receivedAt' | 'clockDoubtful' | 'notBefore'>>;
 

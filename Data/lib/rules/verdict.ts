@@ -42,8 +42,8 @@ function said(sentences: Sentences): string[] {
 }
 
 /**
- * Each check once, though a moved photo lists its answer under another step. As for Submit, that does not answer
- * the check in its own step, but a failure counts wherever it is.
+ * Each check once, although a moved photo lists its answer under another step. As for Submit, a pass there does not
+ * answer the check in its own step, but a failure counts wherever it is.
  */
 function checksOf(steps: readonly StepSummary[]): Question[] {
   const checks = new Map<string, Question>();

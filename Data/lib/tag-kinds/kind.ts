@@ -35,7 +35,7 @@ export interface KindRules<Settings = object> {
   takesCodePart: boolean;
   /** Its answers are results: a verdict counts them, and a summary says where one is missing. */
   tallied: boolean;
-  /** No order can foresee its drawing, so a shipment expects only its text. */
+  /** Only its text can be expected, such as a signer's name, and not its drawing. */
   expectedAsText?: true;
 }
 

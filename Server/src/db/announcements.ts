@@ -1,5 +1,6 @@
-// A transaction that notifies holds one lock, shared by the whole cluster, until its commit is on disk. Uploads would
-// commit one at a time. So the triggers only tell the writing connection, and its pool notifies afterwards.
+// A transaction that calls NOTIFY holds one lock, shared by the whole cluster, until its commit is on disk, so uploads
+// would commit one at a time. The triggers therefore only raise a notice to the writing connection, and its pool calls
+// NOTIFY after the commit.
 
 import { setTimeout } from 'node:timers/promises';
 
@@ -22,7 +23,10 @@ export function audienceOf(orgId: string, customerId: string | null): string {
   return customerId ? `${orgId} ${customerId}` : orgId;
 }
 
-/** One that is lost only delays its change, until a held request ends and the next reads the feed. */
+/**
+ * Notifies other servers of the changes that this pool commits. A lost notification only delays its change, until a
+ * held request ends and the next reads the feed.
+ */
 export function announceChanges(pool: pg.Pool, logger: Logger): void {
   const toldOf = new WeakMap<pg.PoolClient, string[]>();
   const unannounced = new Set<string>();
@@ -48,7 +52,7 @@ export function announceChanges(pool: pg.Pool, logger: Logger): void {
       if (code === CHANGE_NOTICE && message) audiences.push(message);
     });
   });
-  // By then its transaction has ended.
+  // A connection is released only after its transaction has ended.
   pool.on('release', (_error, client) => {
     for (const audience of toldOf.get(client)?.splice(0) ?? []) {
       if (unannounced.size === 0) lastAnnouncements.set(pool, announce());

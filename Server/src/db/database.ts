@@ -45,7 +45,7 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   ) => Date;
   types.setTypeParser(TIMESTAMPTZ, text => parseTime(text).toISOString());
 
-  // Unheard, a lost connection would end the process. The pool replaces it by itself.
+  // Without an error listener, a lost connection would end the process. The pool replaces it by itself.
   const noteLoss = (error: Error): void =>
     logger.warn(`Lost a database connection: ${error.message}`);
   const pool = new pg.Pool({
@@ -65,7 +65,9 @@ export function openPool(url: string, size: number, logger: Logger): pg.Pool {
   return pool;
 }
 
-/** A pool that ends forgets whoever still waits for a connection, such as the note that a job is done. */
+/**
+ * Lets waiting queries run first, since `pool.end` drops them, and one may be the queue's record that a job is done.
+ */
 export async function closePool(pool: pg.Pool): Promise<void> {
   await untilAnnounced(pool);
   while (pool.waitingCount > 0) await setTimeout(10);

@@ -10,7 +10,7 @@ export interface DeviceTables {
     Omit<SharedDevice, 'status' | 'createdAt'> & {
       status: Generated<SharedDevice['status']>;
       createdAt: Generated<Instant>;
-      /** Of the code and, once that is used, of the attempt that used it. */
+      /** The hash of its enrolment code or, once that is used, of the code together with the attempt's id. */
       codeHash: string;
       codeExpiresAt: Instant;
       sessionId: string | null;

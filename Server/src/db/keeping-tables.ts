@@ -13,7 +13,7 @@ export interface KeepingTables {
   };
   newFiles: Owned & {
     key: string;
-    /** Null in a note from an earlier release, and if the shipment had gone. */
+    /** Null in a row that an earlier release wrote, and if the shipment had gone. */
     shipmentId: string | null;
     notedAt: Generated<Instant>;
   };

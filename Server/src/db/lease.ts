@@ -34,7 +34,7 @@ export async function withLease<Result extends object>(
     .updateTable('leases')
     .set({ expiresAt })
     .where('id', '=', id);
-  // If one extension fails, the next may not.
+  // A failed extension is ignored, since the next comes before the lease expires.
   const timer = setInterval(
     () => void extension.execute().catch(() => undefined),
     EXTEND_EVERY_MS,

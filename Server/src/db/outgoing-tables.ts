@@ -25,11 +25,14 @@ export interface OutgoingTables {
       message: string | null;
       /** A copy. Null for no report. */
       template: object | null;
-      /** It will take the template of its shipment's next report. */
+      /** The link has no template yet, and will take that of its shipment's next report. */
       awaitsTemplate: Generated<boolean>;
       /** Mail on Submit made it. */
       automatic: Generated<boolean>;
-      /** The customer's contact who has had their link with this one. Null again once Stowshot itself revokes it. */
+      /**
+       * The customer's contact for whom Mail on Submit made it, so that they get no second link. Null again once
+       * Stowshot itself revokes it.
+       */
       contact: string | null;
       /** Its shipment's customer when it was made. It names no other, since its holder may be a former customer. */
       customerId: string | null;

@@ -136,7 +136,7 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   photoTags: { rows: through('shipment_id', 'shipments', isShipmentReached) },
   photoTexts: { rows: through('photo_id', 'photos', isFiled) },
   reportRuns: { rows: isReportReached },
-  // Every device lists them when it starts.
+  // Empty and not closed, because every device lists templates when it starts, and a 404 would fail its load.
   reportTemplates: EMPTY,
   mentions: { rows: isFiled },
   customerChanges: {

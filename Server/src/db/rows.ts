@@ -24,7 +24,8 @@ export function contains(
   const value = typeof column === 'string' ? sql.ref(column) : column;
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
   const hasTrigram = [...text].length >= 3 && /[\p{L}\p{N}]/u.test(text);
-  // Without one, the index is several times slower than the table. Naming a collation keeps PostgreSQL from it.
+  // Without a trigram, the index is several times slower than reading the table. Naming a collation stops PostgreSQL
+  // from using it.
   return hasTrigram
     ? sql`${value} like ${pattern}`
     : sql`${value} collate "C" like ${pattern}`;

@@ -183,7 +183,10 @@ class Scope extends OperationNodeTransformer {
       );
   }
 
-  /** A subquery that is built on the handle comes by twice, and a second filter would double a policy's look-ups. */
+  /**
+   * Kysely runs this plugin on a subquery twice: alone, and as part of its outer query. A second filter would double a
+   * policy's look-ups.
+   */
   private isNarrowed(condition: OperationNode): boolean {
     const last = AndNode.is(condition) ? condition.right : condition;
     return RawNode.is(last) && last.parameters.includes(this.orgId);

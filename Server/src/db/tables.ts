@@ -227,7 +227,10 @@ export interface OrgTables
       sharedName: string | null;
       /** Made after late photos. The next such report replaces it. */
       renewal: boolean;
-      /** `outdated` holds for as long as this fingerprint does. See reports/judge.ts. */
+      /**
+       * The fingerprint of the data by which `outdated` was judged. It is judged again once that differs. See
+       * reports/judge.ts.
+       */
       judgedOn: string | null;
     };
   history: Owned &

@@ -4,7 +4,7 @@ import { basename, dirname, join, resolve } from 'node:path';
 import type { FileStore } from './file-store';
 import { nullIfMissing, openStaging, STAGING_FOLDER } from './staging';
 
-// A disk of its own has the second, and only root may look inside.
+// The root of a Linux disk has `lost+found`, which only root may read.
 const UNLISTED = [STAGING_FOLDER, 'lost+found'];
 
 const BYTES_PER_READ = 2 ** 18;
@@ -59,7 +59,7 @@ export async function openFolderStore(folder: string): Promise<FileStore> {
       const { size } = await handle.stat();
       const stream = handle.createReadStream({
         highWaterMark: BYTES_PER_READ,
-        // Spares it a last, empty read.
+        // Knowing the end saves the stream a last, empty read.
         end: Math.max(size - 1, 0),
       });
       return { stream, sizeBytes: size };

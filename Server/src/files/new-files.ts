@@ -1,5 +1,6 @@
-// A file is stored before its record is committed, so a crash between the two leaves it behind. Only files
-// noted here are ever cleared away: after a restore, one without a record may be the last copy of a photo.
+// A file is stored before its record is committed, so a crash between the two leaves it behind. Each is therefore first
+// noted in the table `newFiles`, and only noted files are ever cleared away: after a restore, a file without a record
+// may be the last copy of a photo.
 
 import type { Database } from '../db/database';
 import { asServer } from '../db/principal';
@@ -49,11 +50,11 @@ export async function dropNewFile(
   { shipmentId, key }: NewFile,
 ): Promise<void> {
   await files.remove([key]);
-  // If the database is out of reach, the note settles this later.
+  // If the database is out of reach, the file's row in `newFiles` remains, and `settleNewFiles` does this later.
   await addFormerFiles(db, shipmentId, [key]).catch(() => undefined);
 }
 
-/** So that an erasure of the shipment purges them too. */
+/** Remembers files that a shipment no longer names, so that its erasure purges them too. */
 export async function addFormerFiles(
   db: OrgDatabase,
   shipmentId: string,

@@ -26,7 +26,7 @@ async function deleteAll(
     const found = await s3.listObjects('/', start, undefined, options);
     if (!found) throw new Error('It has no such bucket');
     if (found.length === 0) return true;
-    // The marks of deletion go last. While a version is refused, they keep it out of sight.
+    // Delete markers go last, so that a version which the store refuses to delete stays hidden behind its marker.
     found.sort(
       (a, b) => Number(!!a.IsDeleteMarker) - Number(!!b.IsDeleteMarker),
     );

@@ -31,7 +31,7 @@ async function writeChunks(
   async function flush(): Promise<void> {
     const batch = held.splice(0);
     const { bytesWritten } = await file.writev(batch);
-    // A write that fails part of the way reports no error. Going on brings it out.
+    // `writev` reports no error if it stops part of the way, as on a full disk. Writing the rest brings the error out.
     if (written + bytesWritten < size)
       await file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
     written = size;

@@ -23,7 +23,7 @@ export function takeExportPlace(
 ): Promise<void> {
   return new Promise((begin, refuse) => {
     function hold({ signal }: Turn): Promise<unknown> {
-      // Piping a stream to it uses up the usual ten.
+      // Piping a file to the response already adds the ten listeners above which Node warns of a leak.
       response.setMaxListeners(response.getMaxListeners() + 1);
       begin();
       return Promise.race([

@@ -10,7 +10,10 @@ import { DAY } from '../utils/seconds';
 // A tablet that lost the reply may lie in a drawer for weeks before it asks again.
 const REMEMBERED_FOR = 90 * DAY;
 
-/** In place of the input's hash. The key stays, or a repeat would do the work again, and might bring erased values back. */
+/**
+ * Replaces the input's hash once a reply has been erased. The key stays, or a repeat would do the work again and might
+ * bring erased values back.
+ */
 const FORGOTTEN = '';
 
 interface KeyedRequest {

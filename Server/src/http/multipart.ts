@@ -36,7 +36,7 @@ function createParser({ headers }: Request): Busboy {
   try {
     return busboy({
       headers,
-      // The parser counts reaching a limit as passing it.
+      // busboy treats a size that equals its limit as too large, hence the 1.
       limits: {
         fileSize: LIMITS.photoBytes + 1,
         fieldSize: LIMITS.jsonBodyBytes + 1,

@@ -29,7 +29,10 @@ function sendStream(
 }
 
 /* eslint-disable lingui/no-unlocalized-strings -- a header */
-/** A browser's cache outlives the sign-in that its cookie stood for, so a browser must ask each time. */
+/**
+ * A browser's cache outlives the sign-in, so a request by cookie must be checked with the server each time. Only the
+ * phone app sends a token.
+ */
 function cacheRuleFor(request: Request): string {
   return request.get('Authorization')
     ? `private, max-age=${7 * DAY}, immutable`

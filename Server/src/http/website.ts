@@ -51,14 +51,15 @@ export function builtWebsite(folder: string): RequestHandler {
     )
     .use(express.static(root, { index: false }))
     .get('/shared/{*token}', (_request, response) => {
-      // Or Back could bring the page of a revoked link to life again.
+      // Otherwise Back could bring the page of a revoked link to life again.
       response
         .set('Cache-Control', 'no-store')
         .sendFile('shared.html', { root });
     })
     .get('/{*screen}', (request, response, next) => {
       if (extname(request.path)) return next();
-      // Or Safari keeps a page that was left in mid-write for Back, and the next page waits for its transaction.
+      // Otherwise Safari keeps the page for Back even in mid-write, and the next page waits for its IndexedDB
+      // transaction.
       response
         .set('Cache-Control', 'no-store')
         .sendFile('index.html', { root });

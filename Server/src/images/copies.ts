@@ -11,7 +11,10 @@ export type CopySize = keyof typeof LONG_EDGES;
 
 const JPEG_QUALITY = 80;
 
-/** JPEGs of a light file. The sizes must come largest first: only that is made from the file, and each other from the last. */
+/**
+ * JPEG copies of a light file (see `weightOf`). The sizes must come largest first: only the first is made from the
+ * file, and each other from the one before.
+ */
 export async function encodeCopies(
   file: string | Buffer,
   sizes: readonly CopySize[],

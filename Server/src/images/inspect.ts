@@ -20,7 +20,7 @@ export interface ImageFacts {
 const HEAD_BYTES = 128 * 1024;
 const TAIL_BYTES = 1024;
 
-// These hold a whole file in memory.
+// The full check of a file's end holds all of it in memory, so only two run at once.
 const inTurn = pLimit(2);
 
 async function readEnds({

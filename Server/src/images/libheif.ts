@@ -43,11 +43,11 @@ const bytesAt = (address: number, length: number): Buffer =>
 const wordAt = (address: number, index = 0): number =>
   bytesAt(address + 4 * index, 4).readUInt32LE();
 
-// Each call writes its outcome to the first place, and what it gives to the second.
+// Two buffers in libheif's memory: each call writes its status to `error`, and its output to `result`.
 const error = libheif._malloc(12);
 const result = libheif._malloc(256);
 
-/** The first word of what the last call gave. */
+/** Throws if the last call failed, and otherwise gives the first 32 bits of its output. */
 function outcome(): number {
   if (wordAt(error)) throw new Error(`libheif error ${wordAt(error)}`);
   return wordAt(result);

@@ -46,7 +46,10 @@ async function missingOf(
   return BATCHES[batch].filter((_, at) => !exists[at]);
 }
 
-/** Within a turn in `lane`. If the file belongs in another, nothing is written, and that lane is given. */
+/**
+ * The caller must hold a turn in `lane`. If the file belongs in another lane, nothing is written and that lane is
+ * returned.
+ */
 async function writeCopies(
   files: FileStore,
   storagePath: string,

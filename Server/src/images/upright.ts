@@ -47,7 +47,7 @@ export function isSlowToDecode({
   return mediaType === 'image/heic' || width * height > WORKING_EDGE ** 2;
 }
 
-/** A file is light if sharp reads it truly and in little memory. */
+/** The lane in which a file is decoded. It is light if sharp can decode it, and in little memory. */
 export async function weightOf(file: string | Buffer): Promise<Weight> {
   const { format, isProgressive, width, height } = await headerOf(file);
   if (format === 'heif')
@@ -57,7 +57,7 @@ export async function weightOf(file: string | Buffer): Promise<Weight> {
   return width * height <= WORKING_EDGE ** 2 ? 'light' : 'huge';
 }
 
-/** Any other file as a light, upright PNG. The caller must hold a turn in that file's lane. */
+/** A file that is not light, as a smaller, upright PNG. The caller must hold a turn in that file's lane. */
 export async function toLightPng(
   file: string | Buffer,
   longEdge: number,

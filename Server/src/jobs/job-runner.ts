@@ -16,7 +16,7 @@ import { knownLanguage } from '@stowshot/data';
 import { inLanguage } from '../language';
 import { type JobHandlers, type JobName, SHARES } from './jobs';
 
-// These are left when one organisation has used up all its shares.
+// Workers beyond the sum of `SHARES`, which stay free for other jobs when one organisation has used up all its shares.
 const FURTHER_WORKERS = 4;
 const WORKERS = Object.values(SHARES).reduce((a, b) => a + b, FURTHER_WORKERS);
 

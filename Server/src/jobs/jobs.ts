@@ -40,7 +40,7 @@ interface Payloads {
     order: { id: string; shipmentId: string; templateId: string };
   };
   renewReport: { orgId: string; shipmentId: string };
-  /** Holds drafts to a step's changed limits. */
+  /** Judges the tags of drafts again after a step's minimums or maximums have changed. */
   judgeDrafts: { orgId: string; stepId: string };
   removeFiles: { keys: string[] };
   /** The thumbnail and the print copy. */
@@ -143,7 +143,8 @@ export async function addJob<Name extends JobName>(
   { replacesTwin, afterSeconds = 0 }: JobOptions = {},
 ): Promise<void> {
   const { language } = i18n;
-  // The runner takes the language out again. It is no part of the key, so a twin in another language is still a twin.
+  // The runner takes the language out again. It is no part of the job's key, so `replacesTwin` also replaces a job in
+  // another language.
   const json = JSON.stringify(
     language !== 'en' && SPEAKING.includes(name)
       ? { ...(payload as object), language }

@@ -23,8 +23,9 @@ export interface Asker {
 }
 
 /**
- * All who want a running order, as one. Work that needs another lane asks there with this very object, and so
- * that order too is promoted or dropped with this one. It must never ask in its own lane, or one that leads to it.
+ * Stands for everyone who wants a running order. If its work needs another lane, it passes this object as the asker, so
+ * that the second order is promoted or dropped with the first. It must never ask in its own lane, or in one whose work
+ * asks in its own, which would deadlock.
  */
 export type Turn = Required<Asker>;
 

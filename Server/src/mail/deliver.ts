@@ -9,7 +9,10 @@ export const QUEUED: MailOutcome = { mailStatus: 'waiting', mailReason: null };
 
 const LONGEST_REASON = 300;
 
-/** A 5xx about this mail. One about our login or connection is not final, since an administrator can mend it. */
+/**
+ * Whether the mail server has refused this very mail for good. A 5xx about our login or connection is not final, since
+ * an administrator can mend it.
+ */
 function isFinal({
   code,
   responseCode = 0,

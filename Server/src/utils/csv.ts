@@ -12,7 +12,7 @@ export function toCsv(
   rows: Iterable<CsvRow> | AsyncIterable<CsvRow>,
 ): Readable {
   const table = stringify({
-    // Without the mark, Excel does not read the file as UTF-8.
+    // Without a byte order mark, Excel does not read the file as UTF-8.
     bom: true,
     header: true,
     columns: header,

@@ -9,7 +9,7 @@ const QUIET_ZONE = 4;
 async function loadWriter() {
   const library = await import('zxing-wasm/writer');
   const { resolve } = createRequire(import.meta.url);
-  // Or the library would download it.
+  // Unless it is handed its WebAssembly, the library downloads it.
   const wasm = await readFile(resolve('zxing-wasm/writer/zxing_writer.wasm'));
   library.prepareZXingModule({
     overrides: { wasmBinary: new Uint8Array(wasm).buffer },

@@ -86,7 +86,7 @@ export function rowsOf(sheet: WorkSheet, is1904: boolean): SheetRow[] {
       throw tooManyRows();
   });
   fillMerged(sheet, rows);
-  // A workbook stores a repeated text once.
+  // A workbook stores a repeated text only once, so a small file can still hold too much text.
   const length = rows.reduce((sum, row) => sum + row.cells.join().length, 0);
   refuseIf(listSizeRefusal(length));
   return rows;

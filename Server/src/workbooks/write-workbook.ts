@@ -70,7 +70,10 @@ const partsAround = (sheetName: string): Record<string, string> => ({
 </styleSheet>`,
 });
 
-/** The format writes a character that XML forbids as _x0007_, and so text that looks like that needs the same care. */
+/**
+ * A workbook writes a character that XML forbids as _x0007_, so text that happens to look like that must be escaped
+ * too.
+ */
 function escapeText(text: string): string {
   return escapeXml(text).replace(
     /[\p{Cc}\ufffe\uffff]|_(?=x[\da-f]{4}_)/giu,

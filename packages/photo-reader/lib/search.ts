@@ -41,7 +41,7 @@ const PIXELS = {
 };
 /** Enlarging a small photo by more than this, in area, shows nothing new. */
 const MOST_ENLARGEMENT = 3;
-/** In a photo with fewer than this many times its pixels, the glance has seen all there is. */
+/** If the photo has fewer than this many times the pixels of the first, quick look, that look has seen all there is. */
 const UNSEEN_DETAIL = 2.2;
 const MOST_LEADS = 2;
 const MOST_LINES_ON_SEAL = 8;

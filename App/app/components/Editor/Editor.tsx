@@ -101,7 +101,7 @@ export function Editor({
             {footer}
             <View>
               {saveButton}
-              {/* Save appears where the camera had its buttons. A tap that follows an edit is meant. */}
+              {/* Save appears where the camera had its buttons, so a double tap is blocked. An edit ends that, since a tap after it is deliberate. */}
               <TapGuard key={String(dirty)} fromStart={!dirty} />
             </View>
           </>

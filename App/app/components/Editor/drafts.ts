@@ -41,7 +41,7 @@ export function useDraftState<Value>(
   return [value, setValue];
 }
 
-/** The same for a whole form. Never give it one that holds a password. */
+/** As `useDraftState`, for a whole form. Never give it one that holds a password. */
 export function useDraftForm<Values extends FieldValues>(
   name: string,
   form: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>,
@@ -50,7 +50,8 @@ export function useDraftForm<Values extends FieldValues>(
 
   const resume = useEffectEvent(() => {
     if (kept) {
-      // Against newer defaults, a field that a colleague has changed would count as typed, and be sent.
+      // Restores the defaults that the form was opened with. Against newer ones, a colleague's change would count as
+      // typed here, and be undone.
       form.reset(kept.defaults);
       form.reset(kept.values, { keepDefaultValues: true });
     }

@@ -23,7 +23,7 @@ import {
 } from '@app/theme';
 
 const ROWS = ['123', '456', '789'];
-/** A small handheld has room only for lower keys. */
+/** In a window lower than this, as on a small handheld, the keys are made flatter. */
 const LOW_WINDOW = 640;
 
 interface PinPadProps {

@@ -174,6 +174,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.md,
     backgroundColor: colors.card,
   },
-  // The ring is on the row.
+  // No outline, since the focus ring is drawn on the row that the keys act on.
   grid: { outlineWidth: 0 },
 }));

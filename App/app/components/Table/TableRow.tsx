@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
     height: size.tableRow,
     borderBottomWidth: size.hairline,
     borderColor: colors.mutedSoft,
-    // Or a click with Shift would select text along with the rows.
+    // Otherwise a click with Shift would select text along with the rows.
     userSelect: 'none',
   },
   chosen: { backgroundColor: colors.accentSoft },

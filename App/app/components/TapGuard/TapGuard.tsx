@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 export const DOUBLE_TAP_MS = 500;
 
 interface TapGuardProps {
-  /** Stands for what the buttons do. They are guarded whenever it changes. */
+  /** Any text that changes when the buttons get another meaning. Each change blocks taps for a moment. */
   offer?: string;
   /** Guards them when they first appear, too. */
   fromStart?: boolean;

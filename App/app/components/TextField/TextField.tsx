@@ -23,7 +23,7 @@ import {
   useTheme,
 } from '@app/theme';
 
-/** Only the gravest of these is shown. */
+/** Messages under the field. Only the most serious of them is shown. */
 interface Verdicts {
   error?: string | null;
   /** The value is in order and can be saved, but is an exception. */
@@ -106,7 +106,7 @@ export function TextField({
           aria-required={required}
           aria-invalid={!!error}
           aria-describedby={verdict ? verdictId : undefined}
-          // A phone knows none of the three above.
+          // A phone ignores the three aria attributes above, so its hint says the same.
           accessibilityHint={joinWithStops([
             required && i18n.t('Required'),
             verdict?.message,

@@ -55,7 +55,7 @@ function parseKnowledge(
   try {
     return knowledgeSchema.parse(JSON.parse(json ?? ''));
   } catch {
-    // Nothing is stored, or it is damaged. The next reply tells the time.
+    // Nothing is stored, or it is damaged. The server's next reply tells the time again.
     return undefined;
   }
 }
@@ -154,7 +154,8 @@ export async function openClock({
       const stamp = stampAt(reading);
       if (stamp.basis && !stamp.basis.gap) lastStamped = stamp.basis.time;
       if (known) {
-        // By this, the next run notices a clock that has been set back.
+        // Stores how far time has certainly come, so that after a restart the app notices a clock that has been set
+        // back.
         const time = known.passed.time + leastElapsed(known.passed, reading);
         learn({ ...known, passed: { ...reading, time } });
       }

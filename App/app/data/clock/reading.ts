@@ -26,8 +26,8 @@ export function leastElapsed(from: Reading, to: Reading): number {
 }
 
 /**
- * Whether no more than that has passed. If not, there is a gap: a restart, or a difference between the two clocks that
- * may be a sleep as well as a jump.
+ * Whether the stopwatch has counted all the time between two readings. If not, there is a gap: a restart, or a
+ * difference between the two clocks that may be a sleep as well as a jump.
  */
 export function isUnbroken(from: Reading, to: Reading): boolean {
   const difference = to.wall - from.wall - leastElapsed(from, to);

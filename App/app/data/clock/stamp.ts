@@ -11,14 +11,17 @@ import {
   type Reading,
 } from './reading';
 
-/** A longer silence is more likely a jump of the clock. */
+/**
+ * If the wall clock has moved on further than this since the device was last used, it has more likely been reset than
+ * slept.
+ */
 const LONGEST_SLEEP_MS = 30 * DAY_MS;
 
 /** What the time of a piece of work rests on. Times are the server's, in milliseconds. */
 export interface Basis {
   /** As the device reckoned it. */
   time: number;
-  /** The last that it had heard. */
+  /** The last time that the device had heard from the server. */
   notBefore: number;
   /** Present if the stopwatch lost track since then, so that `time` must be checked when the server is next heard. */
   gap?: { reading: Reading; earliest: number };

@@ -62,7 +62,8 @@ export function obstacleFor(
 ): Thunk<string | undefined> {
   return (dispatch, getState) => {
     const worker = listedWorker(getState().crew, workerId);
-    // Also while it is locked, so that the time is noted.
+    // Asked even while the device is locked, because `refusalOf` also records the time, by which a clock that is set
+    // back shows.
     const refusal = dispatch(refusalOf(worker ?? { lastDay: null }));
     return worker && refusal ? OBSTACLES[refusal]() : undefined;
   };

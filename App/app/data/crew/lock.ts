@@ -5,7 +5,7 @@ import { everywhere, type Thunk } from '@app/redux';
 import { isSuspect } from '../clock/stamp';
 import { locked, touched } from './slice';
 
-/** Each note is stored, and told to every window. */
+/** A touch is recorded no more often than this, since each record is stored and sent to every window. */
 const NOTE_EVERY_MS = 10_000;
 
 export function lock(): Thunk {

@@ -4,7 +4,7 @@ import type { Thunk } from '@app/redux';
 import { leastElapsed } from '../clock/reading';
 import { type Delay, triesCounted } from './slice';
 
-/** A restart loses no more of the count than this. */
+/** What is left of a delay is stored this often, so a restart prolongs it by no more than this. */
 const NOTE_EVERY_MS = 10_000;
 
 export function delayFromNow(leftMs: number): Thunk<Delay> {

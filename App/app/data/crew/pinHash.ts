@@ -18,7 +18,10 @@ async function derive(
   return bytesToHex(await scryptAsync(pin, salt, options));
 }
 
-/** The cost doubles until it is felt on this device: a phone interprets the code that a browser compiles. */
+/**
+ * Doubles scrypt's cost until a hash takes `SLOW_ENOUGH_MS` here. No fixed cost would do, since a phone runs it far
+ * slower than a browser.
+ */
 export async function hashPin(pin: string): Promise<PinHash> {
   const salt = randomId();
   for (let cost = LEAST_COST; ; cost *= 2) {

@@ -31,7 +31,10 @@ import {
 } from './slice';
 import { rescueBegun } from './visitSlice';
 
-/** On a link that passes for working and carries nothing, the device's own hash answers after this long. */
+/**
+ * If the server has not answered by then, as on a connection that is up but carries nothing, the device checks the PIN
+ * itself.
+ */
 const SERVER_PATIENCE_MS = 4000;
 
 const NEEDS_SERVER: Words = () =>
@@ -53,7 +56,10 @@ function accept(pin: Omit<AcceptedPin, 'at'>): AsyncThunk {
     );
 }
 
-/** Rejects once the try is stored, so that a restart cannot undo it. The server's count lacks the tries made offline. */
+/**
+ * Counts a refused PIN, and rejects only once the count is stored, so that a restart cannot undo it. The higher count
+ * wins, since the server's lacks the tries made offline.
+ */
 function refuseTry(
   id: string,
   told: Pick<Problem, 'code' | 'wrongTries' | 'waitSeconds'>,
@@ -115,7 +121,8 @@ function checkAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
 
 /**
  * Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets
- * them choose another. On a device that is cut off, perhaps for good, a PIN only lets them save its waiting photos.
+ * them choose another. On a device that has been out of contact for too long, a PIN only lets them save its waiting
+ * photos.
  */
 export function unlock(
   attempt: Attempt,

@@ -13,7 +13,7 @@ import { useStoreDispatch, useStoreSelector } from '@app/redux';
 import { selectUser } from '../crew/selectors';
 import { selectShipments } from '../local/shipments';
 
-/** A stored record may lack it. */
+/** Undefined in a record that an earlier version of the app stored. */
 type SiteId = string | null | undefined;
 
 /** How the times of a shipment at one site are shown. */
@@ -78,7 +78,7 @@ export function useSiteClock(siteId: SiteId): SiteClock {
   return useSiteClocks()(siteId);
 }
 
-/** Of a shipment that this device does not hold, it is the organisation's. */
+/** The clock of a shipment's site. For a shipment that this device does not hold, the organisation's zone is used. */
 export function useShipmentClock(shipmentId: string | undefined): SiteClock {
   return useSiteClock(
     useStoreSelector(

@@ -4,14 +4,17 @@ import { MINUTE_MS } from '@stowshot/data';
 
 import { type Dispatch, useStoreDispatch } from '@app/redux';
 
-/** So that the server's minute has turned too. */
+/** Each tick comes this long after the full minute, so that the server's clock has passed it too. */
 const MARGIN_MS = 1000;
 
 function readerOf(dispatch: Dispatch): () => string {
   return () => dispatch((_dispatch, _getState, { clock }) => clock.now());
 }
 
-/** Gives the function that tells the time. While `ticking` it is a new one each minute, so what uses it is redone. */
+/**
+ * Gives a function that tells the time. While `ticking`, it is replaced each minute, so that memos and effects which
+ * depend on it run again.
+ */
 export function useNow(ticking: boolean): () => string {
   const dispatch = useStoreDispatch();
   const [now, setNow] = useState(() => readerOf(dispatch));

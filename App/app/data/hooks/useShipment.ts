@@ -68,7 +68,8 @@ export function useShipment(
   }, [dispatch, shipmentId, isWanted, online, recordsLoaded, refresh]);
 
   const answer = pulled?.shipmentId === shipmentId ? pulled : undefined;
-  // It is asked for only after the first load, so a failure of that is its own too.
+  // A shipment is fetched only after the device's first load of records, so if that load fails, its problem is shown
+  // here.
   const heldUpBy = recordsLoaded ? undefined : pullProblem;
   return {
     shipment,

@@ -99,7 +99,8 @@ export function useShipmentCounts(
     return counts;
   }
 
-  // Work that has just been sent is in neither part of the sum, so the last counts stand until the next answer.
+  // Work that has just been sent is neither waiting nor in the server's last answer, so the last counts stand until the
+  // next answer.
   const last = useRef<{ asked: string; counts: ShipmentCounts }>(undefined);
   const asked = JSON.stringify(filter);
   if (!online || problem || last.current?.asked !== asked)

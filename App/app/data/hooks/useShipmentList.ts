@@ -80,7 +80,8 @@ export function useShipmentList(
   const hasMore = asked === typed && server.hasMore;
   const lastLoaded = hasMore ? server.items.at(-1) : undefined;
 
-  // A change to an old shipment reaches the device, which may soon drop it again. The loaded pages still hold it unchanged.
+  // Remembers newer versions of loaded rows. The local store may evict a changed shipment, and the list would then fall
+  // back to its stale page.
   const newer = useRef(new WeakMap<Shipment, Shipment>()).current;
 
   const items = useMemo(() => {
@@ -132,7 +133,8 @@ export function useShipmentList(
     if (ranDry) loadMore();
   }, [ranDry, loadMore]);
 
-  // No news tells that a draft beyond the device has turned late. Asking again would drop any further pages.
+  // A draft turns late without any change in the feed, so the server is asked again each minute. Not once further pages
+  // are loaded, which that would drop.
   const judgedBy = useRef(now);
   useEffect(() => {
     if (judgedBy.current !== now && server.items.length <= FIRST_PAGE_ROWS)

@@ -49,7 +49,10 @@ export function useShipmentSteps(shipment: Shipment | undefined): Step[] {
   return own.length > 0 || !shipment ? own : (snapshot.steps ?? master);
 }
 
-/** True while today's steps stand in for those of an earlier Submit. One made since it came on screen has today's. */
+/**
+ * True while the steps that a shipment was submitted with are still loading. False for a Submit made since it came on
+ * screen, whose steps are today's.
+ */
 export function useStepsPending({ stepSnapshotId }: Shipment): boolean {
   const [firstSeen] = useState(stepSnapshotId);
   return useSnapshot(stepSnapshotId).loading && stepSnapshotId === firstSeen;

@@ -23,7 +23,7 @@ const OTHER_SILENCES_MS: Partial<Record<CallName, number>> = {
 };
 
 function readReply(endpoint: Endpoint, status: number, body: unknown): unknown {
-  // A server is free to ignore a preference.
+  // The server may answer 204 although the Prefer header asked for a body. The reply's defaults then apply.
   if (endpoint.repliesOnRequest && status === 204)
     return readReply(endpoint, 200, {});
   // A Wi-Fi login page answers everything with 200 and text.

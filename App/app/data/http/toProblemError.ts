@@ -30,13 +30,13 @@ function fromServer(problem: z.infer<typeof anyProblemSchema>): ProblemError {
   });
 }
 
-/** Only our server's own problem JSON can refuse a request. Anything else may pass, and is tried again. */
+/** Only our server's own problem JSON counts as a refusal. Any other failure may be temporary, and is tried again. */
 export function toProblemError(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
   const response = isAxiosError(error) ? error.response : undefined;
   const { data: problem } = anyProblemSchema.safeParse(response?.data);
   if (problem) return fromServer(problem);
-  // A proxy's size limit never passes, and would hold up the shipment's other photos for ever.
+  // A proxy's size limit will refuse every retry too, and retrying would hold up the shipment's other photos for ever.
   if (response?.status === 413) return new ProblemError('too_large');
   // A proxy has answered in the server's place, so the connection is not to blame.
   return response && response.status >= 500

@@ -52,7 +52,7 @@ const tagChangeBy = weakMapMemoize(
     shipmentId: string,
     before?: PhotoTag[],
     after?: PhotoTag[],
-    // One by one, so that the same tags give the same result.
+    // Separate arguments and not an array, because the cache compares each argument by identity.
     ...others: PhotoTag[]
   ): WaitingTagChange => ({
     shipmentId,

@@ -35,7 +35,10 @@ import {
   type WaitingTagChange,
 } from './photos';
 
-/** Where the device lacks some of the photos, the stored mismatches stand too, unless waiting work has changed their tag. */
+/**
+ * A shipment's tag mismatches with waiting work applied. If the device lacks some of its photos, the server's
+ * mismatches are kept too, unless waiting work has changed their tag.
+ */
 function judge(
   shipment: Shipment,
   photos: readonly LocalPhoto[],
@@ -110,7 +113,7 @@ const layOver = weakMapMemoize(
           items,
           shipment,
         );
-    // A record that the device stored may lack them.
+    // A record that an earlier version of the app stored may lack them.
     const {
       corrections = [],
       expected = [],

@@ -14,7 +14,7 @@ type KnownOnceStored =
 export type LocalPhoto = Omit<Photo, KnownOnceStored> &
   Partial<Pick<Photo, KnownOnceStored>>;
 
-/** The same for a shipment. */
+/** A shipment as this device knows it: the server's record, if there is one yet, with waiting changes laid over it. */
 export interface LocalShipment extends Shipment {
   /** Present while the outbox holds anything for it. */
   waiting?: {

@@ -17,19 +17,22 @@ export interface Operation<Own extends Change = Change, Input = never> {
   touches(change: Own): string[];
   /** The shipment or photo that it puts where later entries expect it. While it is refused, those wait. */
   brings?(change: Own): string;
-  /** It waits for its shipment's failing photos, or for those and for all that needs attention too. */
+  /**
+   * What must go before it: `photos` is its shipment's failing uploads, and `everything` adds all that needs attention
+   * there.
+   */
   waitsFor?: 'photos' | 'everything';
   holdsNobodyUp?: true;
   /** The office wants it soon, so it is sent before the entries that give way, together with all that it must follow. */
   goesFirst?: true;
-  /** It gives way. Its place in the line matters only to entries that touch, or name here, one of these. */
+  /** `goesFirst` entries may overtake it, unless they touch or name one of the ids that this returns. */
   givesWayExcept?(entry: Entry<Own>): string[];
 
   /** The values that it gives its photo, or else its shipment. They supersede refused values for the same fields. */
   sets(change: Own): FieldValues;
   /** For a change whose values can go separately: the entry with only these. */
   narrow?(entry: Entry<Own>, fields: string[]): Entry<Own>;
-  /** It supersedes every refused value of its photo. */
+  /** It deletes its photo, so any refused value of that photo is dropped. */
   erases?: true;
 
   /** How it shows before it is sent. `before` is the first photo that it touches and the device knows. */

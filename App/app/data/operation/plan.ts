@@ -44,7 +44,10 @@ export function isOwn(entry: Entry, { user }: View): boolean {
   return entry.owner.userId === user.id;
 }
 
-/** The server never hears of what is done to an unsent entry, so the device must keep a colleague's hands off it. */
+/**
+ * Refuses to change a colleague's unsent entry, unless an admin does it. The server cannot check this, since it never
+ * sees such a change.
+ */
 export function requireSayOver(entry: Entry | undefined, view: View): void {
   if (entry && !isOwn(entry, view) && !hasRole(view.user, 'admin'))
     throw new ProblemError('forbidden');

@@ -52,7 +52,10 @@ function waitingPhoto(upload: Upload, isLate: boolean): LocalPhoto {
   };
 }
 
-/** A file goes just before its entry does, so one that is missing has most likely been delivered. */
+/**
+ * For an upload whose file is missing. The file is deleted just before the entry, so most likely the app was killed in
+ * between, and the server has the photo.
+ */
 async function confirmDelivered(
   upload: Upload,
   { call }: Courier,
@@ -136,7 +139,7 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
       if (receipt.id !== id || receipt.sha256 !== sha256)
         throw new ProblemError('hash_mismatch');
       await files.remove(upload.fileName);
-      // The signal may be gone too by the time its tile is drawn.
+      // The device's file is gone, so fetch the thumbnail now, while there is a connection.
       courier.cacheThumb(id);
       return (replaces ? afterRetake : afterUpload)(upload, receipt);
     } finally {

@@ -48,7 +48,7 @@ export function takeOver(
     dropsDrawing: old.dropsDrawing,
     dropsSignatures: old.dropsSignatures,
     placeBasis: old.placeAt ? old.placeBasis : old.basis,
-    // What the retake lacks of these is not the old photo's to give.
+    // Even if the retake has none, it must not inherit the old photo's time basis or location.
     basis: retake.basis,
     location: retake.location,
     refusal: undefined,
@@ -57,7 +57,10 @@ export function takeOver(
   return { put: [standIn, ...put], remove };
 }
 
-/** The same person's retake of a waiting photo. Someone else's cannot stand in for it, or it would take on its author. */
+/**
+ * The waiting retake of this upload by the same person. Someone else's cannot take the upload's place, or it would be
+ * sent in the wrong name.
+ */
 export function retakeOf(
   { photoId, takenBy }: Upload,
   view: View,

@@ -181,7 +181,7 @@ export const editShipment: Operation<
       ...shipment,
       ...asTyped(shipment, edit),
       corrections: correctionsAfter(
-        // The stored ones may be older than waiting tags. `mismatched` has them as they stood.
+        // The stored mismatches may be older than waiting tags. `mismatched` has those that the person saw.
         { ...shipment, tagMismatches: [] },
         edit,
         { by: authorOf(entry), at: madeAt, doneAt: madeAt },

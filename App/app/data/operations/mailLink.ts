@@ -29,7 +29,7 @@ export const mailLink: Operation<MailLink, Omit<MailLink, 'kind'>> = {
 
   touches: ({ shipmentId }) => [shipmentId],
   waitsFor: 'photos',
-  // Or a mail server that is down would hold photos back.
+  // Otherwise a mail server that is down would hold photos back.
   holdsNobodyUp: true,
   sets: () => ({}),
 

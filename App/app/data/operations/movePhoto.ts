@@ -42,7 +42,10 @@ interface MovePhoto extends Change {
   toReference?: string;
   /** In place of `was`, for a photo that was still waiting: every shipment and step to which it was addressed. */
   ownPlaces?: string[];
-  /** It only takes an old photo along with its retake. If it is refused, the retake says so. */
+  /**
+   * Set on the move that takes an old photo along with its retake. Its refusal is not shown, since the retake's notice
+   * tells of it.
+   */
   implied?: true;
   /** Those that the person has agreed to lose by a move to another shipment. */
   dropsSignatures?: Signatures;
@@ -234,7 +237,8 @@ export const movePhoto: Operation<
     const stored = move.ownPlaces && storedPhoto(id);
     // Its upload has just brought it there.
     if (stored?.shipmentId === shipmentId && stored.stepId === stepId) return;
-    // A place to which its author never addressed it is a colleague's doing, and must cross.
+    // If the photo is somewhere that its author never sent it, a colleague has moved it, and `was` must make the server
+    // refuse.
     const ifOwn = (place?: string): string | undefined =>
       move.ownPlaces?.find(own => own === place);
     const was = move.ownPlaces

@@ -20,7 +20,10 @@ type Receipt = Reply<'uploadPhoto'>;
 const SMALL_BYTES = 256 * 1024;
 const SMALL_TRIES = 3;
 
-/** How a backend that takes no pieces refuses one. */
+/**
+ * After these refusals of a piece the photo is sent whole, as to a backend that lacks the route or a proxy that limits
+ * it.
+ */
 const NO_PIECES: ProblemCode[] = ['not_found', 'invalid', 'too_large'];
 
 /** Sends a photo in one request where that is quick, and otherwise in pieces. Both end in the same receipt. */

@@ -5,12 +5,17 @@ import type { Picture } from '@app/device';
 import type { Courier } from '../operation/courier';
 import { isCut } from '../operation/uplink';
 
-/** What is left for the request that records the photo. */
+/** A photo's last bytes are not sent as a piece, but with the request that records the photo. */
 export const TAIL_BYTES = 16 * 1024;
-/** Both of the connections in use may have been cut at once. */
+/**
+ * After a piece has arrived, so many cut requests are repeated at once. Two are under way, and one outage cuts both.
+ */
 const TRIES_AFTER_HEADWAY = 3;
 
-/** Sends what the server lacks of a photo, and leaves its last bytes to `finish`. A cut after headway is no failure. */
+/**
+ * Sends what the server lacks of a photo, and leaves its last bytes to `finish`. While pieces keep arriving, a cut
+ * connection is retried at once.
+ */
 export async function sendPieces<Receipt>(
   picture: Picture,
   photo: { id: string; shipmentId: string; sha256: string; sizeBytes: number },
@@ -70,7 +75,7 @@ export async function sendPieces<Receipt>(
     }
   }
 
-  // The answer to one byte tells how far the earlier attempts came.
+  // Sends one byte, because the reply says how much of the photo earlier attempts have delivered.
   if (isRepeat) await deliver({ start: 0, end: 1 });
   await Promise.all([keepSending(), keepSending()]);
   if (faults.length > 0) throw faults[0];

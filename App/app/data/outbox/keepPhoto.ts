@@ -55,8 +55,8 @@ export function keepPhoto({
         .keep(picture, fileName)
         .catch((error: unknown) => Promise.reject(notSaved(error)));
       await dispatch(carryOut(plan)).catch(async (error: unknown) => {
-        // The person is told to take it again, so it must not come back as a stray. If their sign-in or
-        // their turn has just ended, they can be told nothing, and it must.
+        // The person is told to take the photo again, so its file must go, or `recoverStrayPhotos` would queue it too.
+        // If they have just been signed out or locked out, they see no message, so the file stays to be recovered.
         if (selectUser(getState())?.id === facts.takenBy)
           await device.photoFiles.remove(fileName).catch(console.error);
         throw error;

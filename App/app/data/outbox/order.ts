@@ -86,8 +86,9 @@ export function findPressing(
 }
 
 /**
- * What to send next, of the first in the whole line and the first among the pressing entries. Either may go without
- * changing the outcome. So other photos leave the link to the pressing ones, but use it while those wait to be tried again.
+ * What to send next. `first` may go by the outbox's plain order, and `firstPressing` by the order among pressing
+ * entries; either gives the same outcome. Other photos leave the connection to the pressing entries, unless all of
+ * those wait for a retry.
  */
 export function inOrderOfNeed(
   first: readonly Entry[],

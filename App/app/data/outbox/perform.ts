@@ -86,7 +86,7 @@ function settle(
     id: newId(),
     owner: requireOwner(state, view.user),
     ...now,
-    // What comes with a time of its own keeps it.
+    // A change that brings its own `madeAt` must not get the basis of the present time.
     ...('madeAt' in change && { basis: undefined }),
     reference: view.shipments.get(change.shipmentId)?.reference ?? '',
     ...change,
@@ -119,7 +119,7 @@ export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
   };
 }
 
-/** For work that takes out an entry and then its file, which would pass for a stray in between. */
+/** For work that removes an entry and then its file. In between, `recoverStrayPhotos` would queue that file again. */
 export function withFilesLocked(work: AsyncThunk): AsyncThunk {
   return (dispatch, _getState, { device }) =>
     device.windows.withLock('photo-files', () => dispatch(work));

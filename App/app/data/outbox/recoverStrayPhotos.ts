@@ -19,7 +19,7 @@ function planRecovery(fileNames: string[], view: View): Plan<AddPhoto> {
     const upload = { kind: 'addPhoto', ...facts, id, fileName } as const;
     return [upload, ...entriesAbout(view, id)];
   });
-  // A Submit that names a stray would otherwise wait for it in front of it, for ever.
+  // A Submit that names a recovered photo moves behind it in the line, or it would wait for that photo for ever.
   const submits = view.entries
     .filter(isSubmit)
     .filter(({ photoIds }) => strays.some(({ id }) => photoIds.includes(id)));

@@ -22,7 +22,7 @@ export function remainderOf(
   const operation = operationOf(refused);
   const rivals = later
     .filter(change => sameRecord(change, refused))
-    // What follows a move may need it, as a tag needs its step.
+    // Only the very next change can supersede a move. A later one may depend on it, as a tag depends on its step.
     .slice(0, operation.brings ? 1 : undefined);
   if (operation.narrow && rivals.some(change => operationOf(change).erases))
     return null;
@@ -66,7 +66,7 @@ function split(entry: Entry, refusal: Problem): Entry[] {
     refusal: {
       ...refusal,
       detail: refusal.fields?.[field] ?? refusal.detail,
-      // It is about the whole entry, and would hide what was said of this value.
+      // The device's own `fault` describes the whole entry, and would be shown in place of this value's `detail`.
       fault: undefined,
       conflicts: refusal.conflicts?.filter(each => each.field === field),
     },
@@ -74,7 +74,10 @@ function split(entry: Entry, refusal: Problem): Entry[] {
   return others.length > 0 ? [...refused, part(others)] : refused;
 }
 
-/** The later entries that took a refused value for the stored one, expecting what it expected instead. */
+/**
+ * Corrects `was` in later entries. Their author saw a refused value, which the server never held, so they must expect
+ * what the refused entry expected.
+ */
 function rebased(refused: readonly Entry[], later: readonly Entry[]): Entry[] {
   return later.flatMap(entry => {
     const mistaken = refused
@@ -89,7 +92,10 @@ function rebased(refused: readonly Entry[], later: readonly Entry[]): Entry[] {
   });
 }
 
-/** It expected a value that never reached the server, such as the tags that a retake did not inherit. */
+/**
+ * Whether the conflict is with no colleague: the entry expected a value that never reached the server, such as a tag
+ * that a retake did not inherit.
+ */
 function crossedNobody({ was }: Entry, { conflicts }: Problem): boolean {
   return !!conflicts?.every(
     ({ field, stored, byName }) =>

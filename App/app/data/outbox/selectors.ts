@@ -145,7 +145,10 @@ export function selectUpload(
     : undefined;
 }
 
-/** What someone did while the device was shared may build on their colleagues' work, which their own sign-in does not send. */
+/**
+ * The ids of the entries that cannot be sent now. That includes work from a shared device which builds on a colleague's
+ * entries, if the present sign-in cannot send those.
+ */
 export const selectStuckIds = createSelector(
   [selectAllEntries, selectEntries, selectIsInLine, selectIsHeld],
   (all, inLine, isInLine, isHeld) => {
@@ -178,7 +181,7 @@ const selectFailingPhotoIds = createSelector(
       )
       .map(([id]) => id)
       .slice(0, MOST_OVERTAKEN),
-  // Or each report of progress would walk the whole outbox again.
+  // Otherwise each report of progress would walk the whole outbox again.
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
@@ -254,7 +257,7 @@ export const selectEveryonesWork = createSelector(
   countByOwner,
 );
 
-/** The same for other people's work that will not go by itself. */
+/** How much each other person has waiting that will not be sent by itself. */
 export const selectOthersWork = createSelector(
   [selectAllEntries, selectOwner, selectIsInLine, selectIsHeld],
   (entries, me, isInLine, isHeld) =>
@@ -267,7 +270,7 @@ export const selectOthersWork = createSelector(
     ),
 );
 
-/** The part of that which the person at the device did for organisations that they no longer belong to. */
+/** What the person at the device has waiting for organisations that they no longer belong to. */
 export const selectFormerWork = createSelector(
   [selectOthersWork, selectSession, selectUser],
   (others, { serverUrl }, user) =>

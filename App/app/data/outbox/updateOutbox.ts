@@ -23,7 +23,8 @@ export function updateOutbox(update: OutboxUpdate): AsyncThunk {
       );
       throw notSaved(error);
     }
-    // Only now, so that a window that is just opening either reads it or hears of it.
+    // Other windows are told only after the write, so that one which is just opening either reads the change or hears
+    // of it.
     device.windows.channel?.post(action);
   };
 }

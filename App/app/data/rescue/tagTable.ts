@@ -70,7 +70,7 @@ export function tagTable(
     }));
   });
   return stringify(rows, {
-    // Without the mark, Excel does not read the file as UTF-8.
+    // Without a byte order mark, Excel does not read the file as UTF-8.
     bom: true,
     header: true,
     columns: Object.entries(HEADINGS).map(([key, heading]) => ({

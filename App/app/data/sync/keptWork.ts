@@ -10,9 +10,12 @@ import type { AsyncThunk } from '@app/redux';
 import { callBackend } from '../callBackend';
 import { allPages } from './allPages';
 
-/** Less than the local store holds, so that abandoned drafts leave room for today's shipments. */
+/**
+ * The most drafts that are kept. It is less than the local store holds, so that abandoned drafts leave room for today's
+ * shipments.
+ */
 const MOST_WORK = 400;
-/** So many drafts with photos stay, however much waits at the home site. */
+/** So many drafts with photos from other sites are kept, however many drafts wait at the home site. */
 const STARTED_ELSEWHERE = 100;
 const DUE_FIRST = { sort: 'dueAt', order: 'asc' } as const;
 

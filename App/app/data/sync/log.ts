@@ -39,7 +39,7 @@ const TURNING_POINTS = [
   'caughtUp',
 ];
 
-/** The line that this event only repeats, if nothing has taken a turn since. */
+/** The recent line that this event repeats, unless one of the `TURNING_POINTS` has been logged since. */
 function repeatedLine(lines: LogLine[], event: SyncEvent): LogLine | undefined {
   for (const line of lines.slice(0, REPEATS_WITHIN)) {
     if (JSON.stringify(line.event) === JSON.stringify(event)) return line;

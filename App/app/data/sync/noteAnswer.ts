@@ -2,7 +2,7 @@ import { everywhere, type Thunk } from '@app/redux';
 
 import { linkWorked, quickerReplySeen } from './slice';
 
-/** Takes what any successful request shows of the link. Nearly always that is nothing new. */
+/** After any successful request: notes how quick it was, and ends the waits that a dead connection has caused. */
 export function noteAnswer(tookMs: number): Thunk {
   return (dispatch, getState) => {
     const { attempts, quickestReplyMs, reach } = getState().sync;

@@ -10,9 +10,9 @@ import { linkReleased } from './slice';
 
 /** A piece should take this long. Two share the link, so it is free about a second after the last has started. */
 const PIECE_MS = 2000;
-/** While one waits for its answer, the other keeps the link busy. */
+/** While one piece waits for its answer, the other keeps the link busy. */
 const PIECES_AT_ONCE = 2;
-/** Two that started together would also wait for their answers together. */
+/** The second piece starts this much later. Two that started together would also wait for their answers together. */
 const HEAD_START_MS = 700;
 /** Suits 1 Mbit/s. */
 const FIRST_PIECE_BYTES = 128 * 1024;
@@ -25,7 +25,7 @@ const PROBE_EVERY_MS = 10_000;
 const WHOLE_SECONDS = 4;
 /** A link on which every reply has taken this long is taken to be weak, until its pieces show otherwise. */
 const SLOW_REPLY_MS = 250;
-/** By then the person's request is waiting for the server and not for the link, or its window has closed. */
+/** Uploads give way to a person's request for at most this long. By then it has been sent, or its window has closed. */
 const CLAIM_MS = 10_000;
 
 function untilUnclaimed(store: AppStore): Promise<void> {
@@ -45,7 +45,10 @@ function untilUnclaimed(store: AppStore): Promise<void> {
   });
 }
 
-/** Judges the link only by the server's answers. Reports of progress count what the system has buffered. */
+/**
+ * Sizes and paces uploads by how long the server's answers take. Progress events would mislead, since they count bytes
+ * that the system has only buffered.
+ */
 export function openUplink(store: AppStore): Uplink {
   const places = new Semaphore(PIECES_AT_ONCE);
   const starting = new Mutex();

@@ -8,7 +8,7 @@ import { deliverSignOut } from '../session/actions';
 import { awaitChanges, pullChanges } from './pullChanges';
 import { retryRequested } from './slice';
 
-/** While no request is held. */
+/** The pause between pulls, when the server holds no request open for news. */
 const PULL_EVERY_MS = 4000;
 /** Lets the server answer the other devices first, and a stream of changes come in batches. */
 const HOLD_AGAIN_AFTER_MS = 250;

@@ -202,7 +202,8 @@ export function pullChanges(): AsyncThunk<boolean> {
 export function awaitChanges(signal: AbortSignal): AsyncThunk<boolean> {
   return async (dispatch, getState, { clock }) => {
     const cursor = usableCursor(getState());
-    // A clock that has lost track needs a prompt reply. A held one would set it only to within its wait.
+    // A device that is unsure of the time needs a quick reply to set its clock. A held request would leave it uncertain
+    // by the whole wait.
     if (cursor === null || clock.sureNow() === undefined) return false;
     const outcome = await dispatch(
       turnPage(cursor, { wait: LIMITS.feedWaitSeconds, signal }),

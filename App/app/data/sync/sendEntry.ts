@@ -22,7 +22,7 @@ import { courierFor } from './courierFor';
 import { logged } from './log';
 import { sendAbandoned, sendFailed, sendProgressed } from './slice';
 
-/** The refusals that come before the server has looked whether it holds a photo already. */
+/** The server gives these refusals before it looks for the photo, so they do not prove that it lacks it. */
 const REFUSED_UNSEEN: ProblemCode[] = [
   'forbidden',
   'worker_unknown',
@@ -52,7 +52,8 @@ function attempt(
       return { sequel: await operationOf(entry).send(entry, courier) };
     } catch (error) {
       const refusal = problemOf(error);
-      // A Submit goes last, so a photo still due is not coming from here: the server has lost it, as in a restore.
+      // `photos_due` is final here. A Submit is sent after this device's photos, so the server has lost one, as in a
+      // restore, and waiting cannot help.
       if (isRetryable(refusal) && refusal.code !== 'photos_due') throw error;
       // The role may have changed since the last pull. The entry must name the one that was refused.
       if (

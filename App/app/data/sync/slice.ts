@@ -99,7 +99,10 @@ export const syncSlice = createSlice({
     quickerReplySeen(state, { payload: tookMs }: PayloadAction<number>) {
       state.quickestReplyMs = tookMs;
     },
-    /** What the link failed waits only the shortest delay. What the server failed keeps its own. */
+    /**
+     * A request has succeeded, so entries that got no answer wait only the shortest delay. Those that got an error keep
+     * their backoff.
+     */
     linkWorked(state) {
       if (state.reach === 'serverDown') state.inDoubt = true;
       for (const { setback } of Object.values(state.attempts)) {

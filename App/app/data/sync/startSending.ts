@@ -113,7 +113,8 @@ export function startSending(store: AppStore): () => void {
         if (error.name !== 'AbortError') throw error;
         turn?.abort();
         turn = undefined;
-        // A window that stole its turn still has its place in line.
+        // The lock was taken from this window, so it asks again. If it had stolen the lock, its first request is still
+        // waiting.
         if (!steal) askForTurn(false);
       });
   }

@@ -9,10 +9,13 @@ import { logged } from './log';
 import { type Reach, reachFound } from './slice';
 
 const ASK_AGAIN_MS = 5000;
-/** On a weak link, the question queues behind what an upload has already handed to the network. */
+/**
+ * For so long after an upload's last progress, a silent health check is excused: on a weak link it queues behind the
+ * upload.
+ */
 const UPLOAD_GRACE_MS = 40_000;
 
-/** What is wrong with the server, if anything. One that refuses the question is answering. */
+/** What is wrong with the server, if anything. A 4xx counts as healthy, since it shows that the server answers. */
 function askServer(): AsyncThunk<Problem | undefined> {
   return async (_dispatch, getState, { backend }) => {
     async function faultOf(

@@ -5,7 +5,7 @@ export interface RowPick {
   ticked?: boolean;
   /** The shipment that the row stands for, or null for a new one. */
   shipmentId?: string | null;
-  /** They hold only for as long as the target that they were given for. */
+  /** Answers count only while `seen` is still the fingerprint of the row's target. */
   answers?: { seen: string; byField: Record<string, boolean> };
 }
 

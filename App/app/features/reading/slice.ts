@@ -21,7 +21,7 @@ const isSameMistake = (a: WrongBox, b: WrongBox): boolean =>
   a.expected === b.expected &&
   a.finding.value === b.finding.value;
 
-/** One that has ceased to be true is never answered, so the oldest must make room. */
+/** A warning that no longer applies is never answered, and so never removed. The oldest are dropped to make room. */
 const BOXES_KEPT = 100;
 
 const initialState: { boxes: WrongBox[] } = { boxes: [] };

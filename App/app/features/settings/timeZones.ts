@@ -16,7 +16,7 @@ export function timeNowIn(name: string): string {
 function zonesFitting(places: readonly Place[], typed: string[]): Place[] {
   if (typed.length === 0) return [];
   const whole = typed.join('');
-  // None looks inside a word, or USA would find Lusaka.
+  // Ways to match, closest first. None looks inside a word, or USA would find Lusaka.
   const fits: ((place: Place) => boolean)[] = [
     ({ keys }) => keys.includes(whole),
     ({ words }) => typed.every(word => words.includes(word)),

@@ -68,7 +68,7 @@ function BoundFields({
   const bound = item[side];
   const tagId = limitingTagId(bound);
   const amount = Number.isFinite(bound) ? Number(bound) : null;
-  // Kept apart from the amount, which "-" and "2." cannot be written back from.
+  // The text is kept as typed, since a half-typed "-" or "2." cannot be rebuilt from the number.
   const [typed, setTyped] = useState(
     amount === null ? '' : writeAmount(amount),
   );

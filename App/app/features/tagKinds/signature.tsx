@@ -95,7 +95,7 @@ function SignatureControl({
         label={i18n.t("Signer's name")}
         autoCapitalize="words"
         autoCorrect={false}
-        // Nobody puts another name under saved strokes.
+        // Read-only once saved, so that nobody puts another name under the signature.
         readOnly={!!valid}
         value={held.name}
         error={refusal ?? tagValueError(item, value)}

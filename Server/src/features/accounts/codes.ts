@@ -53,7 +53,7 @@ export async function requireCode(
   return found;
 }
 
-/** Of two requests with one code, only one gets past this. */
+/** Deletes the code, and throws if it has gone, so of two requests with one code only one succeeds. */
 export async function useUpCode(
   trx: Database,
   { hash }: MailedCode,

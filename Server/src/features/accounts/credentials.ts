@@ -38,7 +38,7 @@ export async function signIn(
   });
 }
 
-/** Shuts every other way in: sign-ins, and reset links still lying in the mailbox. */
+/** Sets a password, and ends other sign-ins and every reset link that is still lying in the mailbox. */
 async function replacePassword(
   trx: Database,
   email: string,

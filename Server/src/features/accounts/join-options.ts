@@ -17,7 +17,7 @@ function findRemovals(
       .select(['organisations.id', 'organisations.name'])
       .where('former.id', '=', accountId)
       .where('former.active', '=', false)
-      // Whoever left an organisation was not removed from it, and was its last member.
+      // Only the last member can leave an organisation, so someone was removed only if it still has members.
       .where(eb =>
         eb.exists(
           eb

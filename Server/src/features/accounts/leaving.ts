@@ -12,7 +12,10 @@ import { endInvitation } from '../users/invitation-queries';
 import { saveMember } from '../users/queries';
 import { admitsStrangers, lockFounding } from './strangers';
 
-/** One that has ended counts while it holds photos, since only an admin can send or save those. */
+/**
+ * A device that is signed out or revoked still counts while it holds photos, since only an admin can send or save
+ * those.
+ */
 async function hasSharedDevices(db: OrgDatabase): Promise<boolean> {
   const device = await db
     .selectFrom('devices')

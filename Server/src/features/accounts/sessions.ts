@@ -15,7 +15,7 @@ import {
 /** Counted from the last refresh. */
 export const SESSION_LIFETIME = 90 * DAY;
 
-// For requests that were already on their way with the replaced token.
+// A replaced refresh token still works for this long, for requests that were already on their way with it.
 const GRACE_MS = 30_000;
 
 async function issue(
@@ -127,7 +127,10 @@ export async function refreshSession(
   return issue(tokens, { sessionId: held.sessionId, generation }, held.user);
 }
 
-/** A browser has spoiled its token by now. The id in it will do, since it is random and appears only in tokens. */
+/**
+ * Ends the session that a token names, without checking its signature: a browser deletes part of the token as it signs
+ * out. The id is proof enough, since it is random and appears only in tokens.
+ */
 export async function endSession(db: Database, token: string): Promise<void> {
   const id = sessionNamedBy(token);
   if (id) await db.deleteFrom('sessions').where('id', '=', id).execute();

@@ -15,7 +15,10 @@ export async function admitsStrangers(
   return !(await first.executeTakeFirst());
 }
 
-/** Or two people could each found the first organisation, or leave the last two. */
+/**
+ * Makes founding and leaving take turns. Otherwise two people could each found the first organisation, or leave the
+ * last two.
+ */
 export async function lockFounding(trx: Database): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('founding'))`.execute(trx);
 }

@@ -94,7 +94,7 @@ export async function importShipments(
   const table = await loadTable(context, input, office);
   const { header, fields, rows } = await readForProgram(table, input, office);
 
-  // Or two imports of one list would each find all of its rows new.
+  // Without the lock, two imports of one list would each find all of its rows new.
   if (!dryRun) await lockOrganisation(db);
   const plan = dryRun ? planRows : planAndLock;
   const everyRow = await plan(db, rows, office, update ? 'update' : 'add');

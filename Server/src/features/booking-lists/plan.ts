@@ -69,7 +69,8 @@ function planRow(
     ...effectOn(shipment, listed, office),
   }));
   const action = actionOf(targets, match);
-  // A job that comes every week has the reference of one that is long done.
+  // A new draft is offered even beside a locked match, since a weekly job reuses the reference of one that is long
+  // done.
   if (!match || match.mayBeNew || action === 'locked')
     targets.push({ shipment: null, ...effectOnNew(listed, office) });
 
@@ -100,7 +101,8 @@ export async function planRows(
   office: Office,
   mode: ImportMode,
 ): Promise<RowPlan[]> {
-  // A bad or hidden row still holds on to its shipment, or another row would be taken for its correction.
+  // Bad and hidden rows are matched too. Otherwise their shipments would be free, and another row could be taken for a
+  // correction of one.
   const named = rows
     .filter(({ values }) => values.reference)
     .sort((a, b) => Number(isIdle(a)) - Number(isIdle(b)));
@@ -123,7 +125,7 @@ function isIdle({ leftOut, faults }: ListRow): boolean {
   return leftOut || faults.length > 0;
 }
 
-/** The same, for an import: the drafts that it may change stay as planned until the transaction ends. */
+/** As `planRows`, but locks the drafts that would change, so that they stay as planned until the transaction ends. */
 export async function planAndLock(
   db: OrgDatabase,
   rows: readonly ListRow[],

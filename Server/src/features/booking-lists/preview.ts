@@ -157,7 +157,7 @@ export async function importList(
   const decisions = new Map(input.rows.map(each => [each.row, each]));
 
   async function apply(db: OrgDatabase): Promise<Reply<'importList'>> {
-    // Or two imports of one list would each find all of its rows new.
+    // Without the lock, two imports of one list would each find all of its rows new.
     await lockOrganisation(db);
     const chosen: ChosenTarget[] = [];
     const overtaken: number[] = [];

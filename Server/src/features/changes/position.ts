@@ -20,7 +20,7 @@ export interface Snapshot {
   running: bigint[];
 }
 
-/** What a reader is still owed, in the order in which it is given. */
+/** The changes that a reader has yet to get, in the order in which the feed gives them. */
 export interface Position {
   /** The rest of the transaction in which the last page ended. */
   within?: Place;
@@ -32,7 +32,9 @@ export interface Position {
 
 export const BEGINNING: Position = { passed: [], next: 0n };
 
-/** The position once all that was owed has been given up to `last`, or without `hasMore`, all that had ended. */
+/**
+ * The position after a page that ends at `last`. Without `hasMore`, the reader has every transaction that had ended.
+ */
 export function advance(
   from: Position,
   { running }: Snapshot,

@@ -140,9 +140,11 @@ async function readCustomersFeed(
     reportIds: idsOf('report', present),
   });
   const records = await loadRecords(reader, [...present, ...mentioned]);
-  // Whoever starts at the beginning holds nothing, and need not learn of what was once filed here by mistake.
+  // A reader without a cursor holds nothing to delete, and must not learn of shipments that were once filed under this
+  // customer by mistake.
   const deleted = question.cursor ? changes.flatMap(deletionOf) : [];
-  // All of them, since whether something was deleted or went to a neighbour is not the customer's to know.
+  // Every deletion is listed as withdrawn, so that a customer cannot tell a deleted shipment from one that went to
+  // another customer.
   const withdrawn = deleted.map(({ id }) => id);
   return {
     content: { ...records, deleted, withdrawn, erased: [], ...place },

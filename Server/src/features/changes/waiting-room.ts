@@ -4,10 +4,16 @@ import { ProblemError, type User } from '@stowshot/data';
 
 import type { FeedPage, Question } from './service';
 
-/** Those who are answered ask again at once, so a room rests for this long for each of them. */
+/**
+ * Each device that is answered asks again at once. To limit that load, a room pauses this long for each reply before it
+ * reads again.
+ */
 const REST_PER_REPLY_MS = 6;
 const LONGEST_REST_MS = 4000;
-/** For how long "nothing new" is believed without an announcement, which a server that is killed may still owe. */
+/**
+ * For so long, a read that found nothing is reused. No longer, since a server that was killed may have failed to
+ * announce a change.
+ */
 const QUIET_TRUSTED_MS = 30_000;
 
 export interface Answer {

@@ -87,7 +87,7 @@ function directoryOf<Entry extends Customer | Site>(
 
     async add(db, fields) {
       const { id = randomUUID(), archived = false } = fields;
-      // Or two admins could each add the same name.
+      // Without the lock, two admins could each add the same name.
       await lockOrganisation(db);
       const entries = await all(db);
       if (!entries.some(entry => entry.id === id)) {

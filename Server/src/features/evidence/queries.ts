@@ -78,7 +78,7 @@ function* batchesByPhotoCount(
   }
 }
 
-/** The same for many shipments, in few statements and without holding all their photos. */
+/** As `readEvidence` for many shipments, in few statements and without holding all their photos. */
 export async function* evidenceOfEach(
   db: OrgDatabase,
   shipments: readonly Shipment[],

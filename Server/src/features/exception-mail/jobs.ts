@@ -17,8 +17,8 @@ import { exceptionLetter } from './letter';
 type Order = Record<'shipmentId' | 'memberId', string>;
 
 /**
- * Whether the mail still waits and is still true. One that is not true is forgotten, so that the shipment's next
- * exception is mailed. The lock keeps that exception from slipping in between.
+ * Whether the mail is unsent and its shipment still has an exception for this admin. If it has none, the order is
+ * deleted, so that the next exception is mailed. The lock keeps that exception from slipping in between.
  */
 async function reviewOrder(db: OrgDatabase, order: Order): Promise<boolean> {
   const [shipment] = await lockShipments(db, [order.shipmentId]);

@@ -1,4 +1,4 @@
-// A look from inside the organisation is not a customer's view. The website's sign-in tells of one. The phone app
+// A member who opens a link is not counted as a view. On the website, their sign-in identifies them. The phone app
 // opens a link in a browser where nobody is signed in, so it adds a pass to the address.
 
 import type { Request, RequestHandler } from 'express';

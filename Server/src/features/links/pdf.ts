@@ -35,15 +35,24 @@ interface Edition {
   /** The shipment has another customer than when the link was made, and `facts` leaves that one out. */
   hidesCustomer: boolean;
   version: string;
-  /** The PDFs that show it, in an order that a later one does not upset. */
+  /**
+   * The PDFs of this version. The link's own come first, then the oldest, so a new report does not change which is
+   * served.
+   */
   pdfs: Pdf[];
 }
 
 const RETRY_LEASE_MS = 250;
-/** A shipment may change while its PDF is made. After so many tries, a visitor gets the last, or might wait for ever. */
+/**
+ * A PDF is printed again if its shipment changed meanwhile. After so many tries the visitor gets the last one, rather
+ * than wait for ever.
+ */
 const MOST_TRIES = 3;
 
-/** A member's report serves too, if it has the same layout and version. */
+/**
+ * What the link's report would say now, and the stored PDFs that say it. A member's report serves too, if it has the
+ * same layout and version.
+ */
 async function readEdition(
   db: OrgDatabase,
   link: StoredLink,
@@ -66,7 +75,7 @@ async function readEdition(
   return { facts, hidesCustomer, version, pdfs };
 }
 
-/** One that awaits a template can make no PDF, but may still have an old report that outlived its own. */
+/** A link that awaits a template cannot print, but can still serve an old report whose template was deleted. */
 const mayHaveReport = (link: StoredLink): boolean =>
   link.template !== null || link.awaitsTemplate;
 
@@ -125,7 +134,8 @@ export function createPdfSupply({
     turn: Turn,
   ): Promise<Pdf> {
     const { facts, hidesCustomer, version } = edition;
-    // Or an older and a newer link would keep replacing each other's PDF.
+    // A PDF that hides the customer is stored apart. Otherwise two links of one shipment would keep replacing each
+    // other's PDF.
     const layout = layoutOf(template) + (hidesCustomer ? ' unnamed' : '');
     const place = { shipmentId: facts.shipment.id, layout };
     const content = { ...facts, id: randomUUID(), template, generatedBy: null };

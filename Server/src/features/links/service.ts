@@ -161,7 +161,7 @@ export async function revokeLink(
 ): Promise<void> {
   const link = await markRevoked(context.db, context.input.id);
   const { shipmentId, email } = link;
-  // Its job notes that the mail will never go, and might not run again for hours.
+  // The mail's job marks it as failed. It is queued again to do so now, since its next retry may be hours away.
   if (link.mailStatus === 'waiting') await queueMail(context.db, link);
   await recordHistory(context, [
     { shipmentId, action: 'link_revoked', subject: email },

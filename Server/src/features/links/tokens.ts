@@ -23,7 +23,10 @@ function tokenOf(settings: Settings, selector: string): string {
   return selector + sign(settings, `link ${selector}`);
 }
 
-/** Only members are told it. It opens nothing, and only keeps a look from being counted. */
+/**
+ * The pass in a link's `ownUrl`, which only members get. It grants no access, and only keeps their visit from being
+ * counted.
+ */
 export function passOf(settings: Settings, selector: string): string {
   // eslint-disable-next-line lingui/no-unlocalized-strings -- only signed
   return sign(settings, `own look ${selector}`);

@@ -37,7 +37,7 @@ export async function updateMaster(
   db: OrgDatabase,
   changes: ParsedInput<'updateMaster'>,
 ): Promise<Master> {
-  // Or two admins could each archive one of the last two.
+  // Without the lock, two admins could each archive one of the last two masters.
   await lockOrganisation(db);
   const master = { ...(await requireMaster(db, changes.id)), ...changes };
   refuseIf(masterRefusal(master, await allMasters(db)));

@@ -40,6 +40,6 @@ export async function setDrawing(
       drawingChanges(photo.drawing, drawing),
     ),
   ]);
-  // The shipment's new revision has its reports judged again.
+  // Saving raises the shipment's revision, so that its reports are checked for being out of date.
   return withChanged(saved, [await saveShipment(db, shipment, {}, [])]);
 }

@@ -5,7 +5,7 @@ import { yieldToRequests } from '../../jobs/ease-off';
 import { addJob, type JobHandlers } from '../../jobs/jobs';
 import { measureOldPhotos, measurePhoto } from './sizes';
 
-/** A preview that finds no quiet moment in this time frees its worker, and comes back later. */
+/** If the decoding lane has not been idle within this time, the preview's job frees its worker and is queued again. */
 const PATIENCE_MS = 2000;
 const COME_BACK_SECONDS = 10;
 

@@ -116,7 +116,7 @@ export async function photosOfShipment(
   return (await photosOfEach(db, [shipmentId])).flat();
 }
 
-/** The same for several shipments, in one statement. */
+/** The photos of each shipment in its order, read in one statement. */
 export async function photosOfEach(
   db: OrgDatabase,
   shipmentIds: readonly string[],
@@ -164,7 +164,7 @@ export type UploadRemarks = Pick<
   'rejectedTags' | 'notReplaced'
 >;
 
-/** What a stored photo's sender was told when it arrived. */
+/** The rejected tags and the retake's obstacle from a photo's first receipt, which a repeated upload gets again. */
 export function findRemarks(
   db: OrgDatabase,
   id: string,
@@ -201,7 +201,10 @@ export async function savePhoto(
   return toPhoto(row, tags);
 }
 
-/** Notes a photo that has never arrived as deleted, so that it never can. It waits for an upload that is being recorded, and is then false. */
+/**
+ * Records a photo that has not arrived as deleted, so that its upload is refused. False if it has arrived, or was being
+ * recorded just then.
+ */
 export async function barPhoto(db: OrgDatabase, id: string): Promise<boolean> {
   const barred = await db
     .insertInto('changes')

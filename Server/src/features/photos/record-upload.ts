@@ -112,7 +112,7 @@ export async function recordUpload(
   refuseIf(shipmentRefusal(user, 'addPhoto', shipment));
 
   const { old, notReplaced } = await judgeRetake(context, input, shipment);
-  // First, or its numbers would count as duplicates on the new photo.
+  // The old photo goes first, or its numbers would count as duplicates on the new one.
   if (old) await erasePhoto(db, old);
   const { tags: inherited, ...fields } = old
     ? inheritedFrom(old, stored.id)

@@ -56,7 +56,7 @@ export async function movePhoto(
     }
   }
 
-  // Saving its shipment marks it again, if it is a mismatch there.
+  // `saveShipment` sets `hasMismatch` again if the photo is a mismatch in its new shipment.
   const saved = await savePhoto(db, placed, {
     shipmentId,
     stepId,

@@ -9,7 +9,7 @@ import { addJob } from '../../jobs/jobs';
 
 const MEASURED_AT_ONCE = 500;
 
-/** A new photo counts with its original, until its copies are made. */
+/** For the storage figures. It is the original's size, until `measurePhoto` adds the copies. */
 export async function addPhotoSize(
   db: OrgDatabase,
   photoId: string,
@@ -19,7 +19,7 @@ export async function addPhotoSize(
   await db.insertInto('photoSizes').values({ photoId, day, bytes }).execute();
 }
 
-/** Has a photo count with what its files take up in the store now. */
+/** For the storage figures: records what a photo's original and copies take up in the store now. */
 export async function measurePhoto(
   db: Database,
   files: FileStore,

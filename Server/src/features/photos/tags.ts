@@ -28,7 +28,10 @@ import { hasFailedCheck, numbersAfter, recount } from './summary';
 import { eraseTags, insertTags, reviewInShipment } from './tag-queries';
 import { saveText } from './text-queries';
 
-/** Whether the photo still covers every item that it did, and holds every number. Otherwise the others must be asked. */
+/**
+ * Whether the edit takes no item or number out of the shipment's summary. If it may, the summary is counted again from
+ * all photos.
+ */
 function onlyAdds(
   before: Photo,
   tags: readonly PhotoTag[],

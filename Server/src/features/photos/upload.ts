@@ -46,7 +46,8 @@ export async function uploadPhoto(
 ): Promise<Receipt> {
   const { db, input, image } = upload;
   const { id = randomUUID(), sha256 = image.sha256 } = input;
-  // Before the structure: damage on the way is worth another try, and a damaged original is not.
+  // The hash is checked before the format: a file that was spoiled on the way is worth sending again, and a damaged
+  // original is not.
   if (sha256 !== image.sha256) throw new ProblemError('hash_mismatch');
   const repeated = await earlierReceipt(db, { id, sha256 });
   if (repeated) return repeated;
@@ -54,7 +55,8 @@ export async function uploadPhoto(
   const { exif, extension, ...facts } = await inspectImage(image);
   const author = await requireDoer(upload, input.takenBy);
   const user = { ...author, doneAt: upload.user.doneAt };
-  // Each attempt has a file of its own, so one that fails can never remove what its twin stored.
+  // Each attempt has a file of its own, so one that fails can never remove what a simultaneous attempt at the same
+  // photo stored.
   const attempt = randomUUID().slice(0, 8);
   const storagePath = photoKeyStart(user.orgId, id) + attempt + extension;
   const stored: StoredImage = {
@@ -67,7 +69,8 @@ export async function uploadPhoto(
 
   const file = { id, shipmentId: input.shipmentId, key: storagePath };
   await image.keep(storagePath, noteNewFile(db, file));
-  // Stays set if only the commit fails: it may have gone through, so the note must settle it later.
+  // Stays true if the commit itself fails, since it may have gone through. `settleNewFiles` later removes the file if
+  // no row names it.
   let inUse = false;
   try {
     return await transact(upload, async trx => {

@@ -62,7 +62,7 @@ export function createReaders(logger: Logger, limits = READER_LIMITS): Readers {
     let reading: Reading | null;
     try {
       reading = await reader.use(calls => {
-        // It fails only if the reading does too.
+        // `giveUp` fails only if the process has died, and the reading then reports that.
         signal.onabort = () => void calls.giveUp().catch(() => undefined);
         return calls.readNumbers(file, kinds, readingMs);
       });

@@ -53,7 +53,7 @@ function claimNext(db: Database): Promise<Claim | undefined> {
     .executeTakeFirst();
 }
 
-/** Being interrupted is no fault of the photo's. */
+/** Undoes a claim when the server stops in mid-reading, so that the photo's next attempt is not put off. */
 async function giveBack(db: OrgDatabase, photoId: string): Promise<void> {
   await db
     .updateTable('unreadPhotos')

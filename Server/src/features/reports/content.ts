@@ -7,7 +7,10 @@ import { type Evidence, readEvidence } from '../evidence/queries';
 import { findLogo } from '../logos/queries';
 import { currentOrganisation } from '../organisations/queries';
 
-/** All that a report on a shipment can say, whoever asks. They suit only the templates that they were read for. */
+/**
+ * All that a report on a shipment can say, whoever asks. It holds only the steps that the given template's columns
+ * need.
+ */
 export type Facts = Omit<
   ReportContent,
   'template' | 'generatedBy' | 'generatedAt'

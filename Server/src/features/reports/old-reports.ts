@@ -34,7 +34,7 @@ async function nextVersions(
     for (const report of reports.filter(
       ({ shipmentId }) => shipmentId === id,
     )) {
-      // Reports of that age are silent about a mismatch.
+      // Reports from before versions print no mismatches, so one whose shipment has any is out of date.
       versions[report.id] =
         mismatchCount > 0
           ? null

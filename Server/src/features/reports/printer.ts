@@ -22,12 +22,12 @@ export interface Printer {
 }
 
 const IDLE_LIMIT_MS = 60_000;
-// Each photo is garbage a moment after it arrives. Under these limits it is cleared away before it piles up.
+// Each photo is garbage a moment after it arrives. A small heap makes V8 collect them before they pile up.
 const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=1024'];
-// A report holds all its pages in that heap, and one too many would end them all.
+// Each report holds all its pages in its process's heap. One too many would crash the process, and with it the others.
 const REPORTS_AT_ONCE = 4;
 const MOST_WAITING = 100;
-// Time for someone whose connection was cut to try again.
+// A report whose asker has hung up goes on for this long, in case the connection was only cut and they ask again.
 const GRACE_MS = 60_000;
 // Short requests get the processor first. No lower than this, because someone is waiting for the report too.
 const NICENESS = 5;
@@ -40,7 +40,7 @@ async function* partsOf(
   signal: AbortSignal,
 ): AsyncGenerator<Buffer> {
   for (let part; (part = await printer.read(id));) yield part;
-  // A report that is forgotten ends early, and must not pass for whole.
+  // A cancelled report ends early, and must not pass for a whole PDF.
   signal.throwIfAborted();
 }
 
@@ -49,7 +49,10 @@ async function* partsOf(
  * needed, and gives its memory back after a minute without work.
  */
 export function createPrinter(files: FileStore): Printer {
-  /** A photo's fault is kept here, since it would lose its code in the other process. */
+  /**
+   * An error in loading a photo is kept here, since it would lose its problem code on the way through the child
+   * process.
+   */
   const underWay = new Map<string, { turn: Turn; fault?: Error }>();
 
   const served: ServerCalls = {

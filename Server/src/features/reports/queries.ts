@@ -13,7 +13,7 @@ import type { OrgDatabase } from '../../db/scope';
 import type { OrgTables } from '../../db/tables';
 import { addJob } from '../../jobs/jobs';
 
-/** Its `outdated` is only the last verdict. judge.ts gives today's. */
+/** Its `outdated` is as it was last judged. `judge` in judge.ts gives today's answer. */
 export type StoredReport = Selectable<OrgTables['reportRuns']> & {
   lostPhoto: boolean;
 };
@@ -102,7 +102,7 @@ export async function insertReport(
   return true;
 }
 
-/** For notes that can be worked out again: a report that is locked is passed over, so two writers never deadlock. */
+/** For columns that can be worked out again later. A locked report is skipped, so two writers never deadlock. */
 function updateUnlocked(db: OrgDatabase, byId: object) {
   const unlocked = db
     .selectFrom('reportRuns')

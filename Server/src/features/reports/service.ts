@@ -44,7 +44,7 @@ interface Order {
   cause: Cause;
 }
 
-/** A job has no signal. */
+/** A background job cannot hang up, and so has no abort signal. */
 type Orderer = MemberContext & { signal?: AbortSignal };
 
 function askerOf({ user, signal }: Orderer, cause: Cause): Asker {
@@ -53,7 +53,10 @@ function askerOf({ user, signal }: Orderer, cause: Cause): Asker {
   return { orgId: user.orgId, urgency, signal };
 }
 
-/** Changes with all that a report prints, so that nobody shares one that began before their last change. */
+/**
+ * Identical orders share one print job. This key changes with all that a report prints, so nobody joins a job that
+ * began before their last change.
+ */
 async function keyOfOrder(
   db: OrgDatabase,
   shipmentId: string,

@@ -1,4 +1,5 @@
-// Reports as a reader gets them. Their handle finds those in reach, and only here is it known which are current.
+// Reports as a reader gets them. The scoped database handle finds those in reach. SQL cannot tell which are out of
+// date, so those are hidden from a customer here.
 
 import type { Page, ParsedInput, ReportRun } from '@stowshot/data';
 
@@ -62,7 +63,7 @@ export async function requireShownReport(
   return report;
 }
 
-/** Spares the verdict where it decides nothing. */
+/** Members may download a report that is out of date, so only for others is it judged first. */
 export function requireShownPdf(
   reader: Scoped,
   id: string,

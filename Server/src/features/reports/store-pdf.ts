@@ -27,7 +27,7 @@ export async function storePdf(
 ): Promise<void> {
   const { orgId, id: shipmentId } = content.shipment;
   const generatedAt = new Date().toISOString();
-  // Each attempt has a file of its own, so one that loses to its twin removes only what it stored.
+  // Each attempt has a file of its own, so one that loses to another with the same id removes only what it stored.
   const pdfPath = `${orgId}/reports/${randomUUID()}.pdf`;
   const note = { id, shipmentId, key: pdfPath };
   await noteNewFile(db, note);
@@ -54,7 +54,7 @@ export async function storePdf(
       await record(trx, pdf, await lockShipment(trx, shipmentId));
     });
   } finally {
-    // The shipment may have been deleted meanwhile, or a twin may have come first.
+    // No row names the file if the shipment was deleted meanwhile, or another request with the same id came first.
     const recorded = await db
       .selectFrom(recordedFiles)
       .select('id')

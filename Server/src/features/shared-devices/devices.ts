@@ -56,7 +56,7 @@ export function saveDevice(
   return (
     db
       .updateTable('devices')
-      // With the id, there is always something to set.
+      // The id is set too, since `changes` may be empty and an update needs at least one column.
       .set({ ...changes, id })
       .where('id', '=', id)
       .returning(COLUMNS)

@@ -30,7 +30,10 @@ import { recordPinEvents } from './pin-history';
 import { firstPinOf } from './pin-secrets';
 import { findPinHolders } from './roster';
 
-/** Nobody counts after their last day, since removing them would take their name off their photos. */
+/**
+ * Enforces `LIMITS.workers`. People past their last day do not count: to make room by removing them would take their
+ * names off their photos.
+ */
 async function refuseTooMany(
   db: OrgDatabase,
   newIds: string[],
@@ -72,7 +75,8 @@ export async function addWorkers(
   const { id: listId = randomUUID(), names } = input;
   const { lastDay = null, homeSiteId = null, language = null } = input;
   const { id: orgId } = await lockOrganisation(db);
-  // A repeat finds the same people, even if its list was edited. No account has an id of this kind.
+  // Each id is derived from the request's id and the name, so a repeat finds the same people even if its list was
+  // edited. No account has an id of this kind.
   const people = names.map(displayName => ({
     id: derivedId(`${orgId}/${listId}/${nameKey(displayName)}`, derivedId.URL),
     displayName,

@@ -122,7 +122,7 @@ export async function unlock(
   if (!after) return unlock(context, settings);
   await db
     .updateTable('deviceWorkers')
-    // An admin knows the first PIN too, so it opens nothing by itself.
+    // Only a PIN that the worker has chosen lets the device send their work, since an admin knows the first one.
     .set({ wrongTries: 0, ...(after.hash && { hasUnlocked: true }) })
     .where(eb => eb.and(pair))
     .execute();

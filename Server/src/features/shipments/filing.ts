@@ -63,7 +63,10 @@ function refusalOf({ field }: Missing): ProblemError {
   return fieldProblem(field, NO_SUCH_CHOICE[field](), 'not_found');
 }
 
-/** The same for shipments that are about to be filed like this. It refuses a customer or site that does not exist. */
+/**
+ * As `holdChoices`, for shipments that are about to be filed like this. It refuses a customer or site that does not
+ * exist.
+ */
 export async function requireChoices(
   db: OrgDatabase,
   shipments: readonly Filing[],
@@ -107,7 +110,8 @@ export async function startingFiling(
 
   const leftOut: HistoryAction[] = [];
   for (const missing of missingFrom(choices, filing)) {
-    // A restore from a backup leaves no tombstone.
+    // A restore from a backup leaves no record of a deletion, so work that has waited on a device (`doneAt`) is taken
+    // without one.
     if (!user.doneAt && !(await wasDeleted(db, missing)))
       throw refusalOf(missing);
     filing[missing.field] = null;

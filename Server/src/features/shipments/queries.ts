@@ -101,7 +101,7 @@ export function lockShipments(
     .execute();
 }
 
-/** The same, but refuses unless all of them exist. */
+/** As `lockShipments`, but refuses unless all of them exist. */
 export async function lockEvery(
   db: OrgDatabase,
   ids: readonly string[],

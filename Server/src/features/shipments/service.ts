@@ -96,7 +96,7 @@ export async function createShipment({
     ...followExpected({}, expected, items),
   };
   if (await insertShipment(db, shipment)) {
-    // Only here, so that a repeat gets its shipment although the master has changed since.
+    // Checked only for a new shipment, so that a repeated request succeeds although the master has changed since.
     refuseIf(expectedRefusal([], expected, items));
     const changes = [
       ...shipmentChanges({}, input),

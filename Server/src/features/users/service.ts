@@ -19,7 +19,7 @@ export async function updateMember(
   db: OrgDatabase,
   changes: ParsedInput<'updateUser'>,
 ): Promise<User> {
-  // Or two admins could each demote the other.
+  // Without the lock, two admins could each demote the other.
   await lockOrganisation(db);
   const before = await findColleague(db, changes.id);
   if (!before) throw notFound();
@@ -41,13 +41,13 @@ export async function updateMember(
   // An invitation left open would be a way back in after the next removal.
   if (member.active && !before.active)
     await endInvitation(db, { email: member.email }, 'withdrawn');
-  // Or they could come back, or be an admin again, under a second address.
+  // A former admin's invitations are withdrawn, or they could come back, or be an admin again, under a second address.
   if (!admins.some(({ id }) => id === member.id))
     await endInvitation(db, { invitedBy: member.id }, 'withdrawn');
   return member;
 }
 
-/** A name that is stored may stay. */
+/** Refuses a new name that a colleague has. A name that stays the same is not checked. */
 export async function refuseUnfitOwnName(
   db: OrgDatabase,
   id: string,
@@ -65,7 +65,7 @@ export async function updateOwnChoices(
   id: string,
   choices: Omit<ParsedInput<'updateMe'>, 'displayName'>,
 ): Promise<void> {
-  // Or an admin's change to the same member could undo this one.
+  // Without the lock, an admin's change to the same member could undo this one.
   await lockOrganisation(db);
   const { role, customerId } = await requireMember(db, id);
   if (

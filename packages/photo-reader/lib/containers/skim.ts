@@ -10,7 +10,7 @@ import type { Ballot } from './ballot';
 import { OWNER_CODE, PIECE_REACH, readFromOwnerCode } from './in-lines';
 import { columnLeads, readStacked } from './stacked';
 
-/** Smaller text than the largest so many pieces is not what the photo was taken for. */
+/** Only this many of the largest pieces of text are looked at. Smaller text is not what the photo was taken for. */
 const MOST_PEEKS = 24;
 
 const WEIGHT =

@@ -44,7 +44,7 @@ const WORD = /^[A-Z]{9,}$/;
 /** A piece of text this much taller than wide may be two characters of a column. */
 const TWO_STACKED = 1.3;
 
-/** Lays a column's characters side by side, reads them as a line and casts that. */
+/** Lays a column's characters side by side, reads them as a line, and gives that reading to the ballot. */
 async function readColumn(
   scanner: Scanner,
   ballot: Ballot,

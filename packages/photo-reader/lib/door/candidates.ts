@@ -5,7 +5,7 @@ import type { Line } from '../page/line';
 import type { Sighting } from '../sighting';
 
 export interface Candidate extends Sighting {
-  /** Each reading gives it the odds of that spelling, so one at most. */
+  /** Each reading adds the odds of that spelling, and so at most one vote. */
   votes: number;
 }
 

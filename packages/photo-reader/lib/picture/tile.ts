@@ -40,7 +40,7 @@ export function joinTiles(tiles: Tile[]): Tile {
   return joined;
 }
 
-/** In place. */
+/** It changes the tile that it is given. */
 export function inGrey(tile: Tile): Tile {
   const { planes } = tile;
   const { blue, green, red } = SHARP;

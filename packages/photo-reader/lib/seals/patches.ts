@@ -108,7 +108,7 @@ function weigh(grid: Grid, left: number, top: number, side: number): number {
       (Math.max(blue, green, red) - Math.min(blue, green, red)) +
     WEIGHTS.lightness * green +
     WEIGHTS.size * Math.log(side);
-  // No outline would make up for it.
+  // Too weak for even the best outline to make it a seal, so the outline is not measured.
   if (ofFace + WEIGHTS.contrast < LIKELY) return 0;
 
   const outline: number[] = [];

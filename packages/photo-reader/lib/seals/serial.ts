@@ -159,7 +159,7 @@ export async function widen(scanner: Scanner, part: Serial): Promise<Readings> {
     const wider = await readAgain(scanner, whole, WIDE);
     if (!wider) break;
     if (wider.compact.length <= whole.compact.length) return [whole, wider];
-    // What cut off its ends has mostly cut it too low as well.
+    // A box that cut off the serial's ends is usually too low as well.
     whole = { ...wider, box: grow(wider.box, WIDE) };
   }
   return [whole];

@@ -17,7 +17,7 @@ const LABEL = { ...TEXT.body, colour: COLOUR.secondary };
 /** Where the columns after the step's name begin. */
 const LEFT = { label: 125, answer: 285 };
 const CITATION_WIDTH = 62;
-/** That of the monospaced face. */
+/** The width of one character in the monospaced face. */
 const CHARACTER_WIDTH = 0.6 * TEXT.number.size;
 /** In characters: a longer value stands under its label, where the line is wider. */
 const LONGEST_BESIDE_LABEL = 70;

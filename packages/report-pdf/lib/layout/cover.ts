@@ -56,7 +56,7 @@ function factRow(canvas: Canvas, facts: readonly Fact[]): Box {
 
 function identityFacts({ type, content }: Canvas): Fact[] {
   const { shipment } = content;
-  // Never green, which is the verdict's to give.
+  // Never green, so that a status is not mistaken for the verdict.
   const colour = shipment.status === 'draft' ? COLOUR.warning : COLOUR.text;
   return [
     {

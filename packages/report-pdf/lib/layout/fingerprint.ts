@@ -6,7 +6,7 @@ import { COLOUR, GUTTER, TEXT } from '../style';
 import { type Canvas, gap, ruled, stack } from './boxes';
 import type { Block } from './paginate';
 
-/** The last lines of a report, which pin its photos. */
+/** The last lines of a report: the hash by which anyone can check that its photos are unchanged. */
 export function fingerprint(canvas: Canvas): Block[] {
   const { type, content, body } = canvas;
   const words = originalsFingerprint(content.photos, text =>

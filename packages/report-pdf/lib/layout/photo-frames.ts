@@ -15,7 +15,7 @@ const SMALLEST = { share: 0.7, height: 230 };
 /** A checklist's photos stay large: they keep this share, or else a height at which two rows fit a page. */
 const SMALLEST_IN_CHECKLIST = { share: 0.92, height: 230 };
 
-/** A sliver of a photo still has a frame this wide. */
+/** The note about an unreadable photo gets at least this width, however narrow the photo is. */
 const NARROWEST_NOTE = 110;
 
 export function shapeOf({ width, height }: Photo): number {

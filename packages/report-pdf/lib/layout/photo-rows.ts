@@ -14,7 +14,10 @@ function gutterOf({ content }: Canvas): number {
   return content.template.layout === 'checklist' ? 1.5 * GUTTER : GUTTER;
 }
 
-/** Columns need cards of one width. In a checklist each is as wide as brings the photos to one height. */
+/**
+ * The Columns layout gives all cards one width. In a checklist, widths vary so that the photos of a row have one
+ * height.
+ */
 function cardsOf(canvas: Canvas, row: readonly Figure[]): Card[] {
   const { template } = canvas.content;
   const gutter = gutterOf(canvas);

@@ -36,7 +36,7 @@ async function shrink(
   longEdge: number,
   byteLimit: number,
 ): Promise<Buffer> {
-  // Many reports shrink nothing, and start sooner without it.
+  // sharp is loaded only here, since many reports shrink nothing and start sooner without it.
   const { default: sharp } = await import('sharp');
   const { width, height } = await sharp(stored).metadata();
   let edge = Math.max(width, height);

@@ -15,10 +15,10 @@ const bidi = bidiFactory();
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const wordSegments = new Intl.Segmenter('en', { granularity: 'word' });
 
-/** Except a joiner in Bengali or Tamil, which chooses between two spellings. */
+/** Characters that are not printed. A joiner in Bengali or Tamil stays, since it chooses between two spellings. */
 const UNPRINTED =
   /(?!(?<=[\p{sc=Bengali}\p{sc=Tamil}])\p{Join_Control})[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
-/** These cling to what they follow, also in Chinese, which has no spaces to show that. */
+/** No line may begin with these. That matters in Chinese, which can otherwise break anywhere. */
 export const CLOSING_MARK = /^[\p{Pe}\p{Pf}\p{Terminal_Punctuation}…％]/u;
 const SPACE_OR_DASH = /^[\s\p{Pd}]/u;
 const NEVER_ENDS_A_LINE = /[\p{Ps}\p{Pi}\u00A0]/u;

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   beside: { flex: 1 },
   tight: { padding: space.lg, paddingBottom: 0 },
   roomy: { padding: space.xxxl, paddingBottom: 0, gap: space.xl },
-  // The mark's tile is the panel's colour, so its glyph is what lines up with the words.
+  // The logo's tile has the panel's colour and cannot be seen, so its glyph is what lines up with the words.
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

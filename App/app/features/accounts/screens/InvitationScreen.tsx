@@ -54,7 +54,7 @@ function SignInAndJoin(page: LinkPage): ReactElement {
   const backend = useBackend();
   const dispatch = useStoreDispatch();
   const someoneElse = useUser();
-  // Not this screen's own navigation, since signing in closes the screen.
+  // The container's navigation and not this screen's, since signing in closes the screen.
   const navigation = use(NavigationContainerRefContext);
 
   function explainRefusal(error: unknown): void {

@@ -10,7 +10,7 @@ import { problemOf } from '@app/utils/problemOf';
 export type ListRequest = CallInput<'previewList'>;
 
 export interface PreviewState {
-  /** The last one of this list. It stays while another way to read the list is tried. */
+  /** The latest preview of this list. It stays while another way to read the list is tried. */
   preview?: ListPreview;
   /** Whether the preview answers the request as it is now. */
   isCurrent: boolean;

@@ -13,7 +13,7 @@ import type { Answer } from '../intake';
 
 interface AnswerButtonProps {
   answer: Answer;
-  /** Stands for what it would answer. Absent while the camera cannot shoot. */
+  /** Any text that changes with the check being answered. Absent while the camera cannot shoot. */
   question: string | undefined;
   onPress: () => void;
 }

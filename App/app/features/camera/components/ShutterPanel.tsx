@@ -22,7 +22,7 @@ export interface ShutterExtras {
   option?: ReactNode;
   /** Across the shutter from Gallery. */
   onward?: Onward;
-  /** Offers Pass and Fail. It stands for what they would answer, and so changes with each answer. */
+  /** If given, Pass and Fail are offered. It must change with each answer, which blocks a double tap. */
   question?: string;
 }
 

@@ -8,7 +8,7 @@ import { type CameraControls, type Picture, useDevice } from '@app/device';
 
 import type { Answer } from '../intake';
 
-/** Quicker than anyone aims again, and slower than a glove bounces. */
+/** A second press within this time is a glove's double tap, since nobody aims again so quickly. */
 const BETWEEN_SHOTS_MS = 300;
 
 interface Shutter {

@@ -69,7 +69,7 @@ export function CaptureScreen({
   const lastPhoto = justTaken ?? stepPhotos.at(-1);
 
   async function take(intake: Intake): Promise<void> {
-    // At once, so that a second quick shot does not also count as the retake.
+    // Cleared before the photo is saved, so that a second quick shot does not also count as the retake.
     if (retaken) setLatest(undefined);
     const { photoIds, complete } = await keep(
       intake,

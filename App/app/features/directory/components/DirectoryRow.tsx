@@ -74,7 +74,7 @@ export function CustomerRow(props: DirectoryRowProps): ReactElement {
   );
 }
 
-/** The same for a site. */
+/** Shows the chosen site, and opens a sheet of them all. It cannot stand inside another sheet. */
 export function SiteRow(props: DirectoryRowProps): ReactElement {
   const name = useSite(props.value)?.name;
   return (

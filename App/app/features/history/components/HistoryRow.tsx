@@ -45,7 +45,7 @@ export function HistoryRow({
     : arrived;
   const mark = lookUp(MARKS, entry.action);
   const [icon, tone] = mark ?? ['information-outline', 'muted'];
-  // The sentence says as much.
+  // Leaves out the changes that the entry's sentence already states.
   const changes = changesInWords(entry).filter(
     ({ field }) => field !== 'status',
   );

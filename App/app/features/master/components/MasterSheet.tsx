@@ -63,7 +63,7 @@ export function MasterSheet({
       if (master) await backend.call('updateMaster', { id, name });
       else {
         await backend.call('createMaster', { id, name, readyMade });
-        // Or it would look empty until the change feed brings its steps.
+        // Fetches the new master's steps, or it would look empty until the change feed brings them.
         await backend.call('listSteps', { masterId: id });
       }
       onClose();

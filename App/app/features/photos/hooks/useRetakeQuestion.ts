@@ -19,7 +19,7 @@ interface RetakeQuestion {
     begin: () => void,
     unsaved?: readonly TagEdit[],
   ) => void;
-  /** What arrives while the camera is open is not covered. */
+  /** What the person agreed to lose. A drawing or signature that arrives while the camera is open is not included. */
   agreed: AgreedLosses;
 }
 

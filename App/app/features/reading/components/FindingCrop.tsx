@@ -70,7 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
   frame: {
     overflow: 'hidden',
     borderRadius: radius.md,
-    // Or a crop of paperwork would pass for text on the form.
+    // Otherwise a crop of paperwork would pass for text on the form.
     borderWidth: size.border,
     borderColor: colors.separator,
     backgroundColor: colors.field,

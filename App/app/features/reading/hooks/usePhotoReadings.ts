@@ -18,10 +18,15 @@ import { wrongBoxSeen } from '../slice';
 import { usePhotoFile, useWaitingFile } from './usePhotoFile';
 import { useReadPicture } from './useReadPicture';
 
-/** An unasked reading that takes longer is behind other people's. Asking again makes the server promote it. */
+/**
+ * A background reading that takes longer is queued behind other people's. Asking again makes the server put it first.
+ */
 const JOIN_MS = 2500;
 
-/** A link can pass for working and yet carry no photo. After this long, the device looks for a wrong box itself. */
+/**
+ * A connection can be up and still too weak for a photo. After this long, the device itself looks for a wrong
+ * container.
+ */
 const SERVER_PATIENCE_MS = 6000;
 
 /** A request that hangs must not hold up the device. */

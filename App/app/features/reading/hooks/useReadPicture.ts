@@ -6,7 +6,7 @@ import { useStoreDispatch } from '@app/redux';
 import { problemOf } from '@app/utils/problemOf';
 
 const MOST_TRIES = 3;
-/** After this long, the person would rather be told. */
+/** After this long the reading is given up, and the person is told so. */
 const PATIENCE_MS = 15_000;
 
 /** A weak link drops connections, and a new one mostly works. */

@@ -10,7 +10,7 @@ import {
 import type { Subject } from '../keptReadings';
 import { useReadUnasked } from './useReadUnasked';
 
-/** Each costs the link a small copy, so a burst or a whole gallery is not read to its end. */
+/** Each reading uploads a small copy, so only the first few photos of a burst or a gallery pick are read. */
 const MOST_IN_A_STEP = 4;
 
 /** For a camera that stays open. Tell it of new photos, and the first few of a step that lacks a number are read. */

@@ -20,7 +20,7 @@ import { UpdateSheet } from './UpdateSheet';
 interface EarlierReportsProps {
   reports: ServerList<ReportRun>;
   ofOneShipment?: boolean;
-  /** That one, once it is on this device. */
+  /** The shipment whose reports are listed, once it is on this device. */
   shipment?: Shipment;
   openReportId?: string;
 }
@@ -68,7 +68,7 @@ export function EarlierReports({
   if (reports.items.length === 0)
     return <NoReports reports={reports} shipment={shipment} />;
 
-  /** Of a shipment's reports from one template, only the newest offers it. */
+  /** Of a shipment's reports from one template, only the newest offers Update. */
   const offersUpdate = (report: ReportRun): boolean =>
     mayUpdate &&
     report.outdated &&

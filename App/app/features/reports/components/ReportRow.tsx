@@ -12,7 +12,7 @@ import { makeStyles, space } from '@app/theme';
 
 interface ReportRowProps {
   report: ReportRun;
-  /** Then the row need not repeat its reference. */
+  /** The list is of one shipment, so the row need not repeat its reference. */
   ofOneShipment: boolean | undefined;
   selected: boolean;
   onUpdate: (() => void) | undefined;

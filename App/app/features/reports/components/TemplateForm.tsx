@@ -68,7 +68,10 @@ function startingFields(steps: readonly Step[]): TemplateFields {
   };
 }
 
-/** A record that a device stored long ago has no layout, paper or language. One that this version does not know stays unticked. */
+/**
+ * A record that an earlier version of the app stored has no layout, paper or language. One that this version does not
+ * know stays unticked.
+ */
 function fieldsOf({
   layout = 'columns',
   paper = 'a4',

@@ -83,7 +83,7 @@ export function useRecordForm<
       setCrossed(
         conflicts.map(each => ({ ...each, ...sidesOf(each, before, values) })),
       );
-      // Without its `fields`, which would be marked as wrongly filled in.
+      // Thrown without its `fields`, which the form would mark as wrongly filled in.
       throw new ProblemError(code, { detail });
     }
   }

@@ -55,7 +55,10 @@ function ExpectedField({
   const { Control } = partsOf(item.kind);
   const label = titledLabel(step, item);
 
-  /** Only text is sent, so the rarer meaning of 28.310 is written in a way that has no other. */
+  /**
+   * An expected value is sent as text alone. So if the person picks the less likely meaning of 28.310, it is rewritten
+   * in a form that has only that meaning.
+   */
   function change({ value: text, quantity }: TagValue): void {
     const usual = expectedTag(shipment, item, text).quantity;
     if (!quantity || isEqual(quantity, usual)) onChange(text);

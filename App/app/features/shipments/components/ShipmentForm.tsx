@@ -111,7 +111,7 @@ export function ShipmentForm({
     setExpected(expected.filter(({ tagItemId }) => own.has(tagItemId)));
   }
 
-  // While it is saved, a new shipment would find itself.
+  // While a new shipment is being saved, the check for a used reference would find that very shipment.
   const isNewReference =
     !formState.isSubmitting &&
     !formState.isSubmitSuccessful &&

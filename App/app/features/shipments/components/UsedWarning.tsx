@@ -44,7 +44,8 @@ export function UsedWarning({
   const value = isValid(text) ? text : null;
   const asked = useSettled(value);
   const server = useServerList('listShipments', asked ? { [of]: asked } : null);
-  // On the way to R12, a warning of R1 would make the form jump.
+  // Waits for a pause in typing. Otherwise, while R12 is typed, a warning about R1 would come and go, and make the form
+  // jump.
   if (!value || value !== asked) return null;
 
   const others = [

@@ -10,7 +10,8 @@ export function useReturnWithPhoto(
   onReturn: (photo: LocalPhoto) => void,
 ): void {
   const focused = useIsFocused();
-  // Not handed in: at the moment of coming back, the rest of the screen has yet to catch up.
+  // Read from the store and not passed in, because the rest of the screen has yet to catch up at the moment of coming
+  // back.
   const photos = useStoreSelector(state => selectPhotosOf(state, shipmentId));
   const before = useRef<Set<string>>(null);
 

@@ -61,7 +61,7 @@ type ActionName = keyof typeof ACTIONS;
 
 export interface ServerActions {
   running: ActionName | null;
-  /** If the server is not, a notice says so. */
+  /** Whether the server can be reached. If not, it shows a notice that says so. */
   isReachable: () => boolean;
   /** Resolves to whether it was done. */
   run: (name: ActionName) => Promise<boolean>;

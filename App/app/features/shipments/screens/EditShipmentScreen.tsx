@@ -31,7 +31,7 @@ export function EditShipmentScreen({
     return <Unavailable title={title} opened={opened} refusal={refusal} />;
 
   const { id, masterId, reference, containerNo, bookingNo, sealNo } = shipment;
-  // A record that the device stored may lack them.
+  // A record that an earlier version of the app stored may lack them.
   const {
     customerId = null,
     siteId = null,

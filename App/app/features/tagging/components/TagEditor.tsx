@@ -89,7 +89,7 @@ export function TagEditor({
   }
 
   function draw(): void {
-    // It would cover the photo.
+    // The keyboard would cover the photo.
     Keyboard.dismiss();
     navigation.navigate('DrawOnPhoto', {
       shipmentId: shipment.id,

@@ -34,7 +34,7 @@ export interface Tray extends Chips {
   /** Shows a reading that nobody asked for, if the form is untouched and a field lacks one of its numbers. */
   suggest: (reading: Reading) => void;
   drop: (value: string) => void;
-  /** A number goes to a field of its kind, wherever the aim is. */
+  /** A number goes to a field of its kind, whichever field is the `target`. */
   dropNumber: (number: Finding) => void;
   close: () => void;
 }
@@ -51,7 +51,9 @@ export function useChipTray(
   showFields: (ids: string[]) => void,
 ): Tray {
   const [chips, setChips] = useState(NO_CHIPS);
-  /** `after` is the chip that moved the aim on, if the person did not choose the field. */
+  /**
+   * The field that gets the next chip. `after` is the chip that moved on to it, if the person did not choose the field.
+   */
   const [aim, setAim] = useState<{ fieldId: string; after?: string }>();
   const isEmpty = ({ id }: TagItem): boolean => !draft.values[id];
   const target =

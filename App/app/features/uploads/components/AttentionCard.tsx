@@ -41,7 +41,8 @@ export function AttentionCard({
   children,
   status,
 }: AttentionCardProps): ReactElement {
-  // It moves up into the place of a card that was settled, where a second tap would settle it unread.
+  // A card moves up into the place of one that was settled. Its buttons wait a moment, or a double tap would settle it
+  // unread.
   const isStill = useDebounce(place, DOUBLE_TAP_MS)[0] === place;
   return (
     <Group

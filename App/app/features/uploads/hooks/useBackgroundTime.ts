@@ -22,7 +22,7 @@ export function useBackgroundTime(entriesLeft: number, notice: string): void {
     };
   }, [entriesLeft, inView]);
 
-  // Asks again on coming into view, since the system may have refused or ended the last leave.
+  // Asks again on coming into view, since the system may have refused or ended the last permission to run.
   useEffect(() => {
     if (wanted) background?.keepRunning(notice);
   }, [background, inView, notice, wanted]);

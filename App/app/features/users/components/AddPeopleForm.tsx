@@ -81,7 +81,7 @@ export function AddPeopleForm({
     } catch (error) {
       const problem = problemOf(error);
       if (!isRetryable(problem)) setSentNames(sentNames);
-      // Without its `fields`, since a row has no place for a complaint.
+      // Thrown without its `fields`, since a name's row has no place for the server's error.
       throw new ProblemError(problem.code, { detail: problem.detail });
     }
   }

@@ -19,7 +19,7 @@ type Terms = Omit<CallInput<'inviteUser'>, 'id' | 'email'>;
 
 export interface InvitingOutcome {
   invited: Invitation[];
-  /** One without a fault was cut short, and may be in order. */
+  /** The addresses that were not invited. One without a `fault` was never judged, and may be in order. */
   left: { address: string; fault?: string }[];
   /** A failure that no one address is to blame for, after which the rest were not tried. */
   problem?: Problem;

@@ -23,7 +23,8 @@ export function useCheckIns(): void {
   const [settled] = useDebounce(photos, COUNT_SETTLES_MS, {
     maxWait: COUNT_DUE_MS,
   });
-  // A phone in a pocket falls asleep as soon as the last one has gone.
+  // Zero is reported without waiting for the count to settle, since a phone in a pocket falls asleep once its last
+  // photo has gone.
   const held = photos && settled;
 
   useEffect(() => {

@@ -54,7 +54,7 @@ export function MoreActions({
     ? i18n.t('A ZIP of originals, tags and history')
     : i18n.t('A ZIP of originals and tags');
   const offers: Offer[] = [
-    // A submitted shipment has it under the thumb.
+    // A submitted shipment offers this action in its footer instead.
     shipment.status !== 'submitted' && nextContainer,
     may('edit') &&
       !shipment.dueAt && {

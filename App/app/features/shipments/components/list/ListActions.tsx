@@ -34,7 +34,7 @@ export function ListActions({
   const [open, setOpen] = useState(false);
 
   const offers: Offer[] = [
-    // Narrower screens have it under the thumb.
+    // Narrower screens have a button for this at the bottom instead.
     isOperator &&
       onDesk && {
         icon: 'camera-outline',
