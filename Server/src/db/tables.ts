@@ -227,10 +227,7 @@ export interface OrgTables
       sharedName: string | null;
       /** Made after late photos. The next such report replaces it. */
       renewal: boolean;
-      /**
-       * The fingerprint of the data by which `outdated` was judged. It is judged again once that differs. See
-       * reports/judge.ts.
-       */
+      /** A hash of what `outdated` was judged by. Once that changes, reports/judge.ts judges again. */
       judgedOn: string | null;
     };
   history: Owned &
