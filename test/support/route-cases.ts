@@ -70,7 +70,7 @@ export function routeCases(
     signOut: ['anyone', refreshToken],
 
     getMe: ['account'],
-    updateMe: ['account', () => ({ displayName: 'Renamed' })],
+    updateMe: ['account', () => ({ displayName: randomUUID() })],
     changePassword: [
       'account',
       () => ({ currentPassword: password, password }),
