@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { shipmentSchema } from '@stowshot/data';
 import { createLogger } from '@stowshot/server';
@@ -219,4 +219,15 @@ test("an old member has no PIN, and their name still follows their account's", a
     displayName: 'Renamed',
     pinState: 'none',
   });
+});
+
+test('a database that a newer release has migrated is refused in plain words', async () => {
+  const newer = await createTestDatabase();
+  const pool = openPool(newer.url, 2, createLogger('silent'));
+  const ahead = createDatabase(pool);
+  onTestFinished(() => ahead.destroy().then(newer.drop));
+  await createMigrator(ahead).migrateTo('001-accounts');
+  await pool.query(`insert into kysely_migration values ('999-later', '2099')`);
+
+  await expect(migrate(ahead)).rejects.toThrow('a newer release has migrated');
 });

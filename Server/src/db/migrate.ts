@@ -99,5 +99,14 @@ export function createMigrator(db: Database): Migrator {
 /** Kysely holds an advisory lock meanwhile, so servers that start together take turns. */
 export async function migrate(db: Database): Promise<void> {
   const { error } = await createMigrator(db).migrateToLatest();
-  if (error) throw error as Error;
+  if (!error) return;
+  // Kysely calls this "corrupted migrations", though nothing is damaged.
+  if (
+    /previously executed migration .* is missing/.test((error as Error).message)
+  )
+    throw new Error(
+      'a newer release has migrated this database. Run that release, or restore the backup from before it',
+      { cause: error },
+    );
+  throw error as Error;
 }
