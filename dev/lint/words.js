@@ -13,7 +13,7 @@ export const words = {
     // For whoever runs the server, or writes a program against it.
     'Server/src/{main,settings,verify}.ts',
     'Server/src/verify/**',
-    'Server/src/http/openapi.ts',
+    'Server/src/http/{openapi,route-notes}.ts',
     'Server/src/child-process.ts',
     // SQL, XML, CSS and the operators of PDF.
     'Server/src/db/{announcements,database}.ts',

@@ -97,6 +97,9 @@ test('the OpenAPI document describes every route', async () => {
     paths['/photos'].post.requestBody.content['multipart/form-data'].schema
       .required,
   ).toEqual(['shipmentId', 'stepId', 'takenAt', 'image']);
+  expect(paths['/photos/{id}/drawing'].put.description).toMatch(
+    /^For operators.*\n\nA drawing is/,
+  );
   expect(components.schemas.Shipment.required).toContain('photoCount');
 });
 

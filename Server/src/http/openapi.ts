@@ -20,6 +20,7 @@ import {
 import { version } from '../../package.json';
 import type { Handlers } from './handler';
 import { keyHeader, preferHeader, waitingWorkHeaders } from './headers';
+import { ROUTE_NOTES } from './route-notes';
 import { successStatus } from './router';
 
 const ADMITTED: Record<Access, string> = {
@@ -101,7 +102,10 @@ function describeApi(handlers: Handlers): object {
       path: endpoint.path.replace(/:(\w+)/g, '{$1}'),
       tags: endpoint.path.split('/').slice(1, 2),
       summary: endpoint.summary,
-      description: ADMITTED[endpoint.access],
+      description: [
+        ADMITTED[endpoint.access],
+        ...(ROUTE_NOTES[name as EndpointName] ?? []),
+      ].join('\n\n'),
       security: endpoint.access === 'anyone' ? [] : [{ accessToken: [] }],
       request: requestOf(endpoint, handlers[name as EndpointName]),
       responses: {
