@@ -1,6 +1,7 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
+
+import { Toggle } from '@app/components/Toggle';
+import { Touchable } from '@app/components/Touchable';
 
 import { RowContent, type RowLabel, rowStyles } from './RowContent';
 
@@ -17,15 +18,15 @@ export function SwitchRow({
   ...label
 }: SwitchRowProps): ReactElement {
   return (
-    <View style={rowStyles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={rowStyles.row}
+    >
       <RowContent {...label} color={disabled ? 'muted' : undefined} />
-      <Switch
-        // A phone's Switch ignores aria-label.
-        accessibilityLabel={label.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-      />
-    </View>
+      <Toggle on={value} disabled={disabled} />
+    </Touchable>
   );
 }

@@ -1,20 +1,18 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { i18n } from '@stowshot/data';
 
-import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { Toggle } from '@app/components/Toggle';
 import { Touchable } from '@app/components/Touchable';
 import { severalPhotosSwitched } from '@app/features/camera/slice';
 import { memo } from '@app/language';
 import { useStoreDispatch, useStoreSelector } from '@app/redux';
-import { makeStyles, radius, size, space } from '@app/theme';
+import { radius, size, space } from '@app/theme';
 
-/** One wide target, since a plain switch is too small for gloves. */
 export const SeveralPhotosSwitch = memo(
   function SeveralPhotosSwitch(): ReactElement {
-    const styles = useStyles();
     const dispatch = useStoreDispatch();
     const on = useStoreSelector(state => state.capture.severalPhotos);
     return (
@@ -28,17 +26,13 @@ export const SeveralPhotosSwitch = memo(
         <Text variant="callout" strong style={styles.label}>
           {i18n.t('Several photos')}
         </Text>
-        <View style={[styles.track, on && styles.trackOn]}>
-          <View style={styles.knob}>
-            {on && <Icon name="check" color="onAccent" size={size.iconSmall} />}
-          </View>
-        </View>
+        <Toggle on={on} />
       </Touchable>
     );
   },
 );
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   switch: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,19 +42,4 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.lg,
   },
   label: { flexShrink: 1 },
-  track: {
-    width: size.touch,
-    padding: space.xxs,
-    borderRadius: radius.round,
-    backgroundColor: colors.border,
-  },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  knob: {
-    width: size.icon,
-    height: size.icon,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.onPhoto,
-  },
-}));
+});
