@@ -11,6 +11,7 @@ test('an admin makes a key, sees it once, and revokes it', async ({
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, org.admin, '/settings');
+  await button(page, 'More settings').click();
   await row(page, 'Other systems').click();
   await button(page, 'New API key').click();
   await field(page, 'Name').fill('Warehouse system');

@@ -23,6 +23,7 @@ test('an admin sets up a customer, while a colleague edits its contacts too', as
   const dialog = page.getByRole('dialog');
   await signIn(page, org.admin, '/settings');
 
+  await button(page, 'More settings').click();
   await row(page, 'Customers').click();
   await button(page, 'New customer').click();
   await field(page, 'Customer name').fill('Acme');

@@ -32,6 +32,7 @@ test('an admin follows a history, exports the evidence, and later finds who dele
 
   await goWithinApp(page, '/settings');
   await org.operator.call('deleteShipment', { id });
+  await button(page, 'More settings').click();
   await row(page, 'Deleted shipments').click();
   const search = page.getByRole('searchbox', { name: 'Search deleted' });
   await search.fill('MSKU');

@@ -96,6 +96,7 @@ test('Keeping data says what a time would erase before it is saved', async ({
   await org.completeDraft();
   await signIn(page, org.admin);
   await goWithinApp(page, '/settings');
+  await button(page, 'More settings').click();
   await row(page, 'Keeping data').click();
   await expect(
     page.getByText('2 photos, with their smaller copies'),

@@ -38,7 +38,7 @@ test('a shipment made offline starts at home, and the next container keeps its c
   await field(page, 'Time').fill('930');
   await field(page, 'Time').press('Enter');
   await button(page, 'Save').click();
-  await expect(words(page, 'Customer Halden Paper')).toBeVisible();
+  await expect(words(page, 'Halden Paper')).toBeVisible();
   await button(page, 'More').click();
   await row(page, 'Next container').click();
   await expect(page.getByRole('heading', { name: 'SG-1 (2)' })).toBeVisible();
@@ -111,7 +111,7 @@ test('edits of customer and due time wait, and cross, in names and site times', 
   await button(page, 'Customer None').click();
   await radio(page, 'Halden Paper').click();
   await button(page, 'Save').click();
-  await expect(words(page, 'Customer Halden Paper')).toBeVisible();
+  await expect(words(page, 'Halden Paper')).toBeVisible();
   await goWithinApp(page, '/uploads');
   await expect(
     words(
@@ -155,7 +155,7 @@ test('an admin assigns a closed shipment, and is told who will see it', async ({
   await expectAccessible(page);
   await button(sheet, 'Assign').click();
   await expect(sheet).toBeHidden();
-  await expect(words(page, 'Customer Halden Paper')).toBeVisible();
+  await expect(words(page, 'Halden Paper')).toBeVisible();
 });
 
 test("Repository's days are the chosen site's, on the server and on the device", async ({

@@ -138,6 +138,7 @@ describe('modals', () => {
 
   test('an admin adds a customer, and ties a viewer to it from their sheet', async () => {
     await press('Settings', 'link');
+    await press('More settings');
     await press(/^Customers/);
     await press('New customer');
     await type('Customer name', 'Acme');
@@ -155,6 +156,7 @@ describe('modals', () => {
 
   test('an admin adds a shared device and people, then resets a PIN and prints it', async () => {
     await press('Settings', 'link');
+    await press('More settings');
     await press(/^Shared devices/);
     await press('Add a device');
     await type('Device name', 'Dock 4');

@@ -7,7 +7,7 @@ import { Sheet, type SheetProps } from '@app/components/Sheet';
 
 /** False where this person may not do it now. */
 export type Offer =
-  (Action & { detail?: string; kind?: 'action' | 'destructive' }) | false;
+  (Action & { detail?: string; kind?: 'destructive' }) | false;
 
 /** A menu of actions. Choosing one closes it. */
 export function ActionSheet({
@@ -23,6 +23,7 @@ export function ActionSheet({
               <Row
                 key={offer.label}
                 {...offer}
+                kind={offer.kind ?? 'action'}
                 onPress={() => {
                   sheet.onClose();
                   offer.onPress();

@@ -141,7 +141,6 @@ export function MoveHandle({
         )}
         offers={moves.map(({ name, to, ...look }) => ({
           ...look,
-          kind: 'action',
           onPress: () => onMove(to),
         }))}
         onClose={() => setChoosing(false)}

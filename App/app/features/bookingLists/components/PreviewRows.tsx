@@ -82,7 +82,12 @@ export function PreviewRows({
       <Chip
         key={kind}
         role="radio"
-        label={`${kind ? ROW_KINDS[kind].chip() : i18n.t({ id: 'All [rows of a list]', message: 'All' })} ${i18n.number(count)}`}
+        label={
+          kind
+            ? ROW_KINDS[kind].chip()
+            : i18n.t({ id: 'All [rows of a list]', message: 'All' })
+        }
+        count={i18n.number(count)}
         selected={kind === chosen?.kind}
         onPress={() => {
           setWanted(kind);

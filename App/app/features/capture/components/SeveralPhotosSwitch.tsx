@@ -23,7 +23,7 @@ export const SeveralPhotosSwitch = memo(
         onPress={() => dispatch(severalPhotosSwitched(!on))}
         style={styles.switch}
       >
-        <Text variant="callout" strong style={styles.label}>
+        <Text variant="callout" strong centered style={styles.label}>
           {i18n.t('Several photos')}
         </Text>
         <Toggle on={on} />
@@ -36,7 +36,11 @@ const styles = StyleSheet.create({
   switch: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
     minHeight: size.row,
     paddingHorizontal: space.md,
     borderRadius: radius.lg,

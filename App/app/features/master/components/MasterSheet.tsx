@@ -98,6 +98,7 @@ export function MasterSheet({
             <InlineMessage tone="wrong" message={errors.root.message} />
           )}
           <Button
+            large
             label={master ? i18n.t('Save') : i18n.t('Add')}
             busy={isSubmitting}
             onPress={save}

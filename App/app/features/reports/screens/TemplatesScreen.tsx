@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { i18n, joinSentences } from '@stowshot/data';
 
 import { Badge } from '@app/components/Badge';
+import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
@@ -68,7 +69,6 @@ export function TemplatesScreen({
             }
           />
         ))}
-        <Row kind="action" {...add} disabled={!online} />
       </Group>
     );
 
@@ -76,7 +76,23 @@ export function TemplatesScreen({
     <SettingsPage screen="Templates">
       <WhenLoaded title={title}>
         {() => (
-          <Screen title={title} back={!onDesk}>
+          <Screen
+            title={title}
+            back={!onDesk}
+            actions={
+              templates.length > 0 && (
+                <Button
+                  {...add}
+                  label={i18n.t({
+                    id: 'New [adds a template]',
+                    message: 'New',
+                  })}
+                  accessibilityLabel={add.label}
+                  disabled={!online}
+                />
+              )
+            }
+          >
             <OfflineNote />
             {content}
           </Screen>

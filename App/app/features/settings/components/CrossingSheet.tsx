@@ -46,12 +46,14 @@ export function CrossingSheet({
       footer={
         <View style={styles.answers}>
           <Button
+            large
             kind="secondary"
             label={i18n.t('Keep theirs')}
             onPress={() => saveWith('theirs')}
             style={styles.answer}
           />
           <Button
+            large
             label={i18n.t('Use mine')}
             onPress={() => saveWith('mine')}
             style={styles.answer}

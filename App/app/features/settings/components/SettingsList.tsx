@@ -9,17 +9,10 @@ import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import {
-  useCustomers,
   useHasRole,
   useHasUploads,
   useIsShared,
-  useMastersInUse,
-  useMasterSteps,
-  useOrganisation,
   useOutboxCounts,
-  useRecordsLoaded,
-  useSites,
-  useTemplates,
   useUser,
 } from '@app/data';
 import { roleWords } from '@app/features/accounts/roles';
@@ -31,24 +24,15 @@ import { useLeftByOthers } from '@app/features/uploads/hooks/useLeftByOthers';
 import { DeviceGroup } from '@app/features/whoIsWorking/components/DeviceGroup';
 import { WorkerBar } from '@app/features/whoIsWorking/components/WorkerBar';
 
-import { describeYears } from '../describeKeeping';
+import {
+  Administration,
+  type AdminPageName,
+  type PageLink,
+} from './Administration';
 import { SignOutRow } from './SignOutRow';
 
 export type SettingsPageName =
-  | 'Profile'
-  | 'Password'
-  | 'ChangePin'
-  | 'OrganisationSettings'
-  | 'Master'
-  | 'QrSplit'
-  | 'Templates'
-  | 'Users'
-  | 'SharedDevices'
-  | 'OtherSystems'
-  | 'Customers'
-  | 'Sites'
-  | 'Keeping'
-  | 'DeletedShipments';
+  'Profile' | 'Password' | 'ChangePin' | AdminPageName;
 
 export function SettingsList({
   current,
@@ -58,25 +42,6 @@ export function SettingsList({
 }): ReactElement | null {
   const navigation = useNavigation();
   const user = useUser();
-  const organisation = useOrganisation();
-  const loaded = useRecordsLoaded();
-  const masters = useMastersInUse();
-  const steps = useMasterSteps();
-  const masterSize =
-    masters.length > 1
-      ? i18n.t('{count, plural, one {# master} other {# masters}}', {
-          count: masters.length,
-        })
-      : i18n.t('{count, plural, one {# step} other {# steps}}', {
-          count: steps.length,
-        });
-  const templates = useTemplates();
-  const customers = useCustomers().filter(({ archived }) => !archived);
-  const sites = useSites().filter(({ archived }) => !archived);
-  function sizeOf({ length }: unknown[]): string {
-    if (!loaded) return '';
-    return length > 0 ? i18n.number(length) : i18n.t('None');
-  }
   const outbox = useOutboxCounts();
   const left = useLeftByOthers();
   const isAdmin = useHasRole('admin');
@@ -95,9 +60,7 @@ export function SettingsList({
         }),
       );
   }
-  const linkTo = (
-    name: SettingsPageName,
-  ): { selected: boolean; onPress: () => void } => ({
+  const linkTo = (name: SettingsPageName): PageLink => ({
     selected: name === current,
     onPress: () => open(name),
   });
@@ -147,72 +110,7 @@ export function SettingsList({
           />
         )}
       </Group>
-      {isAdmin && !isShared && (
-        <Group label={i18n.t('Administration')}>
-          <Row
-            leading={<IconTile name="domain" />}
-            label={i18n.t('Organisation')}
-            detail={organisation?.name}
-            {...linkTo('OrganisationSettings')}
-          />
-          <Row
-            leading={<IconTile name="format-list-checks" />}
-            label={i18n.t('Step/Tag Master')}
-            value={loaded ? masterSize : ''}
-            {...linkTo('Master')}
-          />
-          <Row
-            leading={<IconTile name="qrcode" />}
-            label={i18n.t('QR split length')}
-            value={organisation?.qrSplitLength.toString()}
-            {...linkTo('QrSplit')}
-          />
-          <Row
-            leading={<IconTile name="file-document-outline" />}
-            label={i18n.t('Report templates')}
-            value={sizeOf(templates)}
-            {...linkTo('Templates')}
-          />
-          <Row
-            leading={<IconTile name="account-multiple-outline" />}
-            label={i18n.t('Users')}
-            {...linkTo('Users')}
-          />
-          <Row
-            leading={<IconTile name="cellphone" />}
-            label={i18n.t('Shared devices')}
-            {...linkTo('SharedDevices')}
-          />
-          <Row
-            leading={<IconTile name="briefcase-outline" />}
-            label={i18n.t('Customers')}
-            value={sizeOf(customers)}
-            {...linkTo('Customers')}
-          />
-          <Row
-            leading={<IconTile name="warehouse" />}
-            label={i18n.t('Sites')}
-            value={sizeOf(sites)}
-            {...linkTo('Sites')}
-          />
-          <Row
-            leading={<IconTile name="power-plug-outline" />}
-            label={i18n.t('Other systems')}
-            {...linkTo('OtherSystems')}
-          />
-          <Row
-            leading={<IconTile name="database-outline" />}
-            label={i18n.t('Keeping data')}
-            value={organisation ? describeYears(organisation.keepYears) : ''}
-            {...linkTo('Keeping')}
-          />
-          <Row
-            leading={<IconTile name="trash-can-outline" />}
-            label={i18n.t('Deleted shipments')}
-            {...linkTo('DeletedShipments')}
-          />
-        </Group>
-      )}
+      {isAdmin && !isShared && <Administration linkTo={linkTo} />}
       <Group>
         <Row
           disabled

@@ -125,6 +125,7 @@ export function FilingSheet({
             !!refusal && <InlineMessage tone="wrong" message={refusal} />
           )}
           <Button
+            large
             label={i18n.t({
               id: 'Assign [to a customer or site]',
               message: 'Assign',

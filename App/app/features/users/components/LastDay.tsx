@@ -63,6 +63,7 @@ export function LastDaySheet({
       footer={
         !!day && (
           <Button
+            large
             kind="secondary"
             label={i18n.t('No last day')}
             onPress={() => choose(null)}

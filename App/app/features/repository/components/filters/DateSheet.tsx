@@ -57,6 +57,7 @@ export function DateSheet({
       onClose={onClose}
       footer={
         <Button
+          large
           label={
             described
               ? i18n.t('Show {dates}', { dates: described })

@@ -87,13 +87,11 @@ export function MoreActions({
     may('hold') &&
       (shipment.hold
         ? {
-            kind: 'action',
             icon: 'shield-off-outline',
             label: i18n.t('Lift the hold'),
             onPress: () => void run('liftHold'),
           }
         : {
-            kind: 'action',
             icon: 'shield-lock-outline',
             label: i18n.t('Put on hold'),
             detail: i18n.t('For an open claim: it and its photos stay'),

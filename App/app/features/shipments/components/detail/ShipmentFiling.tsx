@@ -28,13 +28,15 @@ function Fact({
 }): ReactElement {
   return (
     <View style={styles.fact}>
-      <Text selectable variant="callout" style={styles.words}>
-        <Text variant="callout" color="muted">
-          {label}
-        </Text>{' '}
-        {value}
+      <Text variant="callout" color="muted">
+        {label}
       </Text>
-      {badge}
+      <View style={styles.value}>
+        {badge}
+        <Text selectable variant="callout" style={styles.words}>
+          {value}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -43,12 +45,15 @@ interface ShipmentFilingProps {
   shipment: LocalShipment;
   /** An admin may, once Edit is gone. */
   mayAssign: boolean;
+  /** The facts stand side by side. Otherwise each has a line, and ends where the numbers under it do. */
+  wide: boolean;
 }
 
 /** Whose a shipment is, where it is worked and by when. */
 export function ShipmentFiling({
   shipment,
   mayAssign,
+  wide,
 }: ShipmentFilingProps): ReactElement {
   const { dueAt } = shipment;
   const customer = useCustomer(shipment.customerId);
@@ -58,8 +63,8 @@ export function ShipmentFiling({
   const [assigning, setAssigning] = useState(false);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.facts}>
+    <View style={[styles.row, !mayAssign && styles.gutter]}>
+      <View style={[styles.facts, wide && styles.across]}>
         {customer && <Fact label={i18n.t('Customer')} value={customer.name} />}
         {site && (
           <Fact
@@ -117,22 +122,32 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: size.row,
     paddingLeft: space.lg,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
   },
+  gutter: { paddingRight: space.xs + size.touch },
   facts: {
     flex: 1,
+    rowGap: space.sm,
+    paddingVertical: space.md,
+  },
+  across: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.xl,
-    rowGap: space.xs,
-    paddingVertical: space.md,
   },
   fact: {
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
     gap: space.sm,
   },
-  words: { flexShrink: 1 },
+  value: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: space.sm,
+  },
+  words: { flexShrink: 1, textAlign: 'right' },
 });

@@ -160,7 +160,7 @@ export function ShipmentSummary({
         </View>
       )}
       {(isFiled || mayAssign) && (
-        <ShipmentFiling shipment={shipment} mayAssign={mayAssign} />
+        <ShipmentFiling shipment={shipment} mayAssign={mayAssign} wide={wide} />
       )}
       {wide ? (
         <View style={styles.numbers}>

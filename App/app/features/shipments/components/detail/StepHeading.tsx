@@ -51,6 +51,8 @@ export function StepHeading({
 }: StepHeadingProps): ReactElement {
   const { colors } = useTheme();
   const { word, tone, icon } = STANDINGS[standing];
+  // Beside the longest word it would wrap, and push this step's photos below its neighbours'.
+  const count = standing !== 'flagged' && describeStepPhotos(step, photoCount);
 
   return (
     <View style={styles.heading}>
@@ -80,14 +82,12 @@ export function StepHeading({
         </Text>
         <Text variant="caption" color="muted">
           {word && (
-            <>
-              <Text variant="caption" strong color={tone}>
-                {word()}
-              </Text>
-              {' · '}
-            </>
+            <Text variant="caption" strong color={tone}>
+              {word()}
+            </Text>
           )}
-          {describeStepPhotos(step, photoCount)}
+          {word && count && ' · '}
+          {count}
         </Text>
         {step.archived && (
           <Text variant="caption" color="muted">

@@ -39,6 +39,7 @@ export function DaySheet({
       onClose={onClose}
       footer={
         <Button
+          large
           kind="secondary"
           label={i18n.t('Show any day')}
           onPress={() => choose(undefined)}
