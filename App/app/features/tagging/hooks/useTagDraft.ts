@@ -60,7 +60,7 @@ function byItem<Tag extends { tagItemId: string }>(
 export function useTagDraft(photo: LocalPhoto, step: Step): TagDraft {
   const store = useStore<RootState>();
   const allSteps = useAllSteps();
-  const [refused, setRefused] = useDraftState(i18n.t('refused tags'), () =>
+  const [refused, setRefused] = useDraftState('refusedTags', () =>
     byItem(selectRefusedTags(store.getState(), photo.id)),
   );
   const [edits, setEdits] = useDraftState('tags', refused);
