@@ -68,25 +68,28 @@ test.describe(() => {
       });
 
       await test.step('make a template and invite a viewer', async () => {
-        await tab(page, 'Reports').click();
-        await button(page, 'New template').click();
+        await row(page, 'Make a report template').click();
+        await expect(field(page, 'Template name')).toHaveValue('Standard');
         await field(page, 'Template name').fill('Cold chain');
         await button(page, 'Choose columns').click();
         await page.getByRole('checkbox', { name: 'Set point' }).click();
         await button(page, 'Done').click();
         await button(page, 'Save').click();
 
-        await tab(page, 'Settings').click();
-        await button(page, 'Users').click();
-        await button(page, 'Invite').click();
+        await row(page, 'Bring in your team').click();
         await field(page, 'E-mail address').fill(viewer.email);
         await radio(page, 'Viewer').click();
         await button(page, 'Send').click();
-        await button(page, 'Back').click();
+      });
+
+      await test.step('the empty list has only what is left to do', async () => {
+        await expect(row(page, 'Check the steps')).toBeVisible();
+        await expect(row(page, 'Make a report template')).toBeHidden();
+        await expect(row(page, 'Bring in your team')).toBeHidden();
+        await expect(radio(page, 'Draft')).toBeHidden();
       });
 
       await test.step('photograph a shipment and generate its report', async () => {
-        await tab(page, 'Shipments').click();
         await button(page, 'New shipment').click();
         await field(page, 'Reference').fill('R1');
         await button(page, 'Save').click();
@@ -99,6 +102,15 @@ test.describe(() => {
         await expect(button(page, 'Download')).toBeVisible();
       });
 
+      await test.step('send that report from its preview', async () => {
+        const buyer = `buyer@${randomUUID()}.test`;
+        await button(page, 'Send a link').click();
+        await field(page, 'E-mail address').fill(buyer);
+        await button(page, 'Send link').click();
+        const { text } = await site.mailbox.nextMailTo(buyer);
+        expect(text).toContain('or to download the report');
+      });
+
       await test.step('the viewer follows one link, fills one form and downloads it', async () => {
         const office = await openOtherDevice();
         await office.goto((await site.mailbox.nextMailTo(viewer.email)).link);
@@ -108,6 +120,7 @@ test.describe(() => {
         await row(office, 'R1 Cold chain').click();
 
         const { bytes } = await download(button(office, 'Download'));
+        await expect(button(office, 'Send a link')).toBeHidden();
         const { text } = await readPdf(bytes);
         for (const part of [
           'Reefer unit',

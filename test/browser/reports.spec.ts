@@ -127,6 +127,7 @@ test('an admin builds a template beside its preview, changes it and deletes it',
   await expect(page.getByText('Create a template in Settings')).toBeVisible();
 
   await press('New template');
+  await page.getByRole('textbox', { name: 'Template name' }).clear();
   for (const label of ['Container', 'Seal', 'Booking'])
     await press(`Remove ${label} number`);
   await press('Save');

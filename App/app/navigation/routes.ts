@@ -73,7 +73,8 @@ export type StackParams = {
   Uploads: undefined;
   /** With `shipmentId`, the neighbours are that shipment's photos; otherwise those that pass the filter. */
   PhotoViewer: { photoId: string; shipmentId?: string } & PhotoFilterParams;
-  ShipmentLinks: { shipmentId: string };
+  /** `templateId` is that of the report from which the sender came. */
+  ShipmentLinks: { shipmentId: string; templateId?: string };
   ShipmentHistory: { shipmentId: string };
   ShipmentReports: { shipmentId: string };
   ReportPreview: { reportId: string };

@@ -115,10 +115,12 @@ export async function writeLetter(
     ...common,
     body: joinSentences([
       whoShared(name, isPerson && author.displayName, containerNo),
-      i18n.t({
-        id: 'You need no account to see them. [the photos]',
-        message: 'You need no account to see them.',
-      }),
+      link.template
+        ? i18n.t('You need no account to see them or to download the report.')
+        : i18n.t({
+            id: 'You need no account to see them. [the photos]',
+            message: 'You need no account to see them.',
+          }),
     ]),
     quote: link.message,
     replyTo:

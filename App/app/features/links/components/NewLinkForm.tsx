@@ -31,18 +31,20 @@ const LIFETIMES = [7, DEFAULT_LINK_DAYS, 90, LIMITS.linkDays];
 
 interface NewLinkFormProps {
   shipment: Shipment;
+  firstTemplateId?: string;
   /** Only the server can make the link's address. A mail can wait for that in the outbox. */
   canCopy: boolean;
 }
 
 export function NewLinkForm({
   shipment,
+  firstTemplateId,
   canCopy,
 }: NewLinkFormProps): ReactElement {
   const backend = useBackend();
   const device = useDevice();
   const dispatch = useStoreDispatch();
-  const [template, chooseTemplate] = useLinkTemplate(shipment);
+  const [template, chooseTemplate] = useLinkTemplate(shipment, firstTemplateId);
   const form = useServerForm({
     schema: linkFieldsSchema,
     defaultValues: { email: '', message: '', expiresInDays: DEFAULT_LINK_DAYS },

@@ -17,7 +17,7 @@ import { WaitingMails } from '../components/WaitingMails';
 export function ShipmentLinksScreen({
   route,
 }: ScreenProps<'ShipmentLinks'>): ReactElement {
-  const { shipmentId } = route.params;
+  const { shipmentId, templateId } = route.params;
   const { shipment, ...open } = useShipment(shipmentId);
   const online = useOnline();
   const onServer = useStoreSelector(
@@ -39,7 +39,11 @@ export function ShipmentLinksScreen({
               'A link that you mail now goes out after the photos. Making one to copy, or revoking one, has to wait.',
             )}
           />
-          <NewLinkForm shipment={shipment} canCopy={online && onServer} />
+          <NewLinkForm
+            shipment={shipment}
+            firstTemplateId={templateId}
+            canCopy={online && onServer}
+          />
           <WaitingMails shipmentId={shipmentId} />
           <LinkGroups links={links} />
         </>

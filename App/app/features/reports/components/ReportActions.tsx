@@ -1,24 +1,30 @@
 import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { i18n } from '@stowshot/data';
+import { i18n, type ReportRun } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { notify } from '@app/components/Notice';
+import { useHasRole } from '@app/data';
 import { type LocalDocument, useDevice } from '@app/device';
 import { space } from '@app/theme';
 
 interface ReportActionsProps {
+  report: ReportRun;
   document: LocalDocument;
   /** Under the thumb, across the whole screen. */
   large: boolean;
 }
 
 export function ReportActions({
+  report: { shipmentId, templateId },
   document,
   large,
 }: ReportActionsProps): ReactElement {
+  const navigation = useNavigation();
   const { documents } = useDevice();
+  const mayLink = useHasRole('operator');
   const style = large && styles.wide;
   const complain = (message: string) => (): void => notify(message, 'wrong');
 
@@ -27,7 +33,7 @@ export function ReportActions({
       <Button
         label={i18n.t('Download')}
         icon="download"
-        kind={documents.share ? 'secondary' : 'primary'}
+        kind={documents.share || mayLink ? 'secondary' : 'primary'}
         large={large}
         style={style}
         onPress={() =>
@@ -36,6 +42,18 @@ export function ReportActions({
             .catch(complain(i18n.t('Could not save the report. Try again.')))
         }
       />
+      {mayLink && (
+        <Button
+          label={i18n.t('Send a link')}
+          icon="link-variant"
+          kind={documents.share ? 'secondary' : 'primary'}
+          large={large}
+          style={style}
+          onPress={() =>
+            navigation.navigate('ShipmentLinks', { shipmentId, templateId })
+          }
+        />
+      )}
       {documents.share && (
         <Button
           label={i18n.t('Share')}

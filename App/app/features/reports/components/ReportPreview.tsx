@@ -110,8 +110,8 @@ function Attempt({ reportId, onRetry }: AttemptProps): ReactElement {
     );
   }
 
-  const actions = document && (
-    <ReportActions document={document} large={onPhone} />
+  const actions = report && document && (
+    <ReportActions report={report} document={document} large={onPhone} />
   );
   return (
     <Screen

@@ -51,13 +51,21 @@ import { LayoutPreview } from './LayoutPreview';
 import { PhotosPerRowChoice } from './PhotosPerRowChoice';
 import { TemplateChoice } from './TemplateChoice';
 
-/** A new template needs only a name: it starts with the numbers that most reports are about. */
-function startingFields(steps: readonly Step[]): TemplateFields {
+/** A new template starts with the numbers that most reports are about. The first has a name too, so Save is all it takes. */
+function startingFields(
+  steps: readonly Step[],
+  isFirst: boolean,
+): TemplateFields {
   const numbers = steps
     .flatMap(step => step.items)
     .filter(item => isNumberKind(item.kind));
   return {
-    name: '',
+    name: isFirst
+      ? i18n.t({
+          id: 'Standard [the name of a report template]',
+          message: 'Standard',
+        })
+      : '',
     header: '',
     layout: 'columns',
     paper: 'a4',
@@ -133,6 +141,7 @@ export function TemplateForm({
   const [id] = useState(() => template?.id ?? newId());
   const isForCustomers = useOrganisation()?.customerTemplateId === id;
   const templates = useTemplates();
+  const isFirst = templates.length === 0;
   const schema = useMemo(
     () =>
       templateFieldsSchema.extend({
@@ -145,7 +154,9 @@ export function TemplateForm({
   );
   const { form, question } = useRecordForm({
     schema,
-    defaultValues: template ? fieldsOf(template) : startingFields(steps),
+    defaultValues: template
+      ? fieldsOf(template)
+      : startingFields(steps, isFirst),
     record: template,
     update: edit => backend.call('updateTemplate', { id, ...edit }),
     create: values => backend.call('createTemplate', { id, ...values }),
@@ -205,7 +216,7 @@ export function TemplateForm({
               name="name"
               label={i18n.t('Template name')}
               required
-              autoFocus={!template}
+              autoFocus={!template && !isFirst}
               returnKeyType="next"
               onSubmitEditing={() => form.setFocus('header')}
             />

@@ -6,16 +6,28 @@ import { i18n } from '@stowshot/data';
 
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
-import { useHasRole, useLocalShipments, useRecordsLoaded } from '@app/data';
+import {
+  useHasRole,
+  useLocalShipments,
+  usePeople,
+  useRecordsLoaded,
+  useServerList,
+  useTemplates,
+} from '@app/data';
 import { size } from '@app/theme';
 
-/** Leads an admin through setting up, until the organisation has its first shipment. */
+/** Shows an admin what is left to set up, until the organisation has its first shipment. */
 export function FirstSteps(): ReactElement | null {
   const navigation = useNavigation();
   const isAdmin = useHasRole('admin');
   const synced = useRecordsLoaded();
   const shipments = useLocalShipments();
-  if (!isAdmin || !synced || shipments.size > 0) return null;
+  const isShown = isAdmin && synced && shipments.size === 0;
+  const templates = useTemplates();
+  const people = Object.values(usePeople()).filter(({ active }) => active);
+  const invited = useServerList('listInvitations', isShown ? {} : null);
+  if (!isShown) return null;
+  const isAlone = people.length < 2 && invited.items.length === 0;
 
   return (
     <View style={styles.column}>
@@ -25,23 +37,27 @@ export function FirstSteps(): ReactElement | null {
           message: 'Set up',
         })}
       >
+        {isAlone && (
+          <Row
+            icon="account-multiple-outline"
+            label={i18n.t('Bring in your team')}
+            detail={i18n.t('People on the dock and in the office')}
+            onPress={() => navigation.navigate('InviteUser')}
+          />
+        )}
+        {templates.length === 0 && (
+          <Row
+            icon="file-document-outline"
+            label={i18n.t('Make a report template')}
+            detail={i18n.t('The PDF that a customer receives')}
+            onPress={() => navigation.navigate('NewTemplate')}
+          />
+        )}
         <Row
           icon="format-list-checks"
           label={i18n.t('Check the steps')}
           detail={i18n.t('What operators photograph and tag')}
           onPress={() => navigation.navigate('Master')}
-        />
-        <Row
-          icon="account-multiple-outline"
-          label={i18n.t('Bring in your team')}
-          detail={i18n.t('People on the dock and in the office')}
-          onPress={() => navigation.navigate('Users')}
-        />
-        <Row
-          icon="file-document-outline"
-          label={i18n.t('Make a report template')}
-          detail={i18n.t('The PDF that a customer receives')}
-          onPress={() => navigation.navigate('Templates')}
         />
       </Group>
     </View>

@@ -15,7 +15,7 @@ import { Button } from '@app/components/Button';
 import { LoadingState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
-import { useHasRole, useHasUploads } from '@app/data';
+import { useHasRole, useHasUploads, useLocalShipments } from '@app/data';
 import { useDevice } from '@app/device';
 import { UploadsButton } from '@app/features/uploads/components/UploadsButton';
 import { WorkerBar } from '@app/features/whoIsWorking/components/WorkerBar';
@@ -93,13 +93,15 @@ export function ShipmentList({
 
   const onDesk = width === 'desk';
   const narrow = !table && !sideways && width !== 'tablet';
-  const narrowFilters = (
+  // A new organisation has nothing to count or filter.
+  const hasAny = useLocalShipments().size > 0 || list.items.length > 0;
+  const narrowFilters = hasAny && (
     <View>
       <CountedChips {...filtering} shape="twoRows" />
       <PickerChips {...filtering} style={styles.pickers} />
     </View>
   );
-  const wideFilters = (
+  const wideFilters = hasAny && (
     <CountedChips {...filtering} shape={squeezed ? 'tiles' : 'row'}>
       {sideways && <PickerChips {...filtering} />}
     </CountedChips>
