@@ -108,11 +108,11 @@ test('a refusal that the app does not know needs attention, and keeps its photo'
   org,
 }) => {
   const shipment = await org.draft();
-  const detail = 'This shipment is on hold';
+  const detail = 'This shipment is in quarantine';
   await page.route('**/api/photos', route =>
     route.fulfill({
       status: 409,
-      json: { status: 409, code: 'on_hold', title: detail, detail },
+      json: { status: 409, code: 'quarantined', title: detail, detail },
     }),
   );
   await signIn(
