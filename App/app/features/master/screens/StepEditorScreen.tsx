@@ -19,7 +19,8 @@ export function StepEditorScreen({
   const step = useAllSteps().find(({ id }) => id === stepId);
   const firstId = useMastersInUse()[0]?.id;
   const masterId = step?.masterId ?? route.params.masterId ?? firstId;
-  useMasterBeneath(masterId === firstId ? undefined : masterId);
+  // On a first sync the steps can arrive before the masters, and until then it is not known which is the first.
+  useMasterBeneath(firstId && masterId !== firstId ? masterId : undefined);
 
   return (
     <WhenLoaded title={i18n.t({ id: 'Step [of a job]', message: 'Step' })}>
