@@ -3,7 +3,6 @@ import { useStore } from 'react-redux';
 
 import {
   deletedItems,
-  i18n,
   isSigned,
   normaliseTagValue,
   statedValue,

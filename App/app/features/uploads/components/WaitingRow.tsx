@@ -23,8 +23,8 @@ function badgeOf({ entry, onHold }: WaitingRowProps): ReactElement {
     return (
       <Badge
         label={i18n.t({
-          id: 'On hold [a change that cannot be sent yet]',
-          message: 'On hold',
+          id: 'Held back [a change that cannot be sent yet]',
+          message: 'Held back',
         })}
       />
     );
