@@ -176,6 +176,10 @@ test('a link made by hand outlives filing, and never names a later customer', as
   const bolts = await admin.call('createLink', order);
   expect(await namedBy(bolts)).toEqual(['Bolt', 'Bolt']);
   expect(await namedBy(acmes)).toEqual([undefined, undefined]);
+  const seeing = ({ id }) =>
+    admin.call('createLink', { ...order, seenCustomerId: id });
+  expect(await namedBy(await seeing(acme))).toEqual([undefined, undefined]);
+  expect(await namedBy(await seeing(bolt))).toEqual(['Bolt', 'Bolt']);
   const page = await send(server, 'getShared', { token: bolts.token });
   expect((await page.json()).report.ready).toBe(true);
 

@@ -51,7 +51,12 @@ export const linkEndpoints = {
     forColleagues: true,
     summary:
       'Make a link for someone with no account, and mail it if an address is given',
-    input: linkFieldsSchema.extend({ ...chosenId, shipmentId: idSchema }),
+    input: linkFieldsSchema.extend({
+      ...chosenId,
+      shipmentId: idSchema,
+      /** If the shipment has another customer by now, the link names none. */
+      seenCustomerId: idSchema.nullable().optional(),
+    }),
     reply: linkSchema,
     status: 201,
   },

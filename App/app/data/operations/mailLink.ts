@@ -11,6 +11,7 @@ export interface MailLink extends Change {
   message?: string | null;
   /** Null for no report. Left out, the server chooses. */
   templateId?: string | null;
+  seenCustomerId?: string | null;
 }
 
 export const isMail = (entry: Entry): entry is Entry<MailLink> =>
@@ -36,7 +37,7 @@ export const mailLink: Operation<MailLink, Omit<MailLink, 'kind'>> = {
   async send(mail, { call }) {
     const { id, shipmentId, email, message, templateId, expiresInDays } = mail;
     const link = { id, shipmentId, email, message, templateId, expiresInDays };
-    await call('createLink', link)
+    await call('createLink', { ...link, seenCustomerId: mail.seenCustomerId })
       .catch(tolerate('already_deleted'))
       .catch(blameTemplate);
   },

@@ -76,7 +76,8 @@ export async function createLink(
 ): Promise<StoredLink> {
   const { db, user, input } = context;
   const { id = randomUUID(), shipmentId, email = null } = input;
-  const { customerId } = await lockShipment(db, shipmentId);
+  const { customerId = null } = await lockShipment(db, shipmentId);
+  const { seenCustomerId = customerId } = input;
 
   const repeated = await findLink(db, id);
   if (repeated) {
@@ -91,7 +92,8 @@ export async function createLink(
     {
       id,
       shipmentId,
-      customerId,
+      // A mail can wait on a device while the shipment changes hands. Its recipient must not learn to whom.
+      customerId: seenCustomerId === customerId ? customerId : null,
       email,
       message: (email && input.message) || null,
       selector: newSelector(),

@@ -52,6 +52,7 @@ export function NewLinkForm({
       const fields = {
         shipmentId: shipment.id,
         templateId: template?.id ?? null,
+        seenCustomerId: shipment.customerId ?? null,
         expiresInDays,
       };
       if (email) {
