@@ -5,18 +5,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { ReactElement } from 'react';
-import { Button as PaperButton } from 'react-native-paper';
 
 import { Icon, type IconName } from '@app/components/Icon';
-import {
-  type ColorName,
-  fonts,
-  radius,
-  size,
-  space,
-  typography,
-  useTheme,
-} from '@app/theme';
+import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
+import { type ColorName, radius, size, space, useTheme } from '@app/theme';
 
 const KINDS = {
   primary: { fill: 'accent', ink: 'onAccent' },
@@ -26,7 +19,7 @@ const KINDS = {
   plainDestructive: { fill: 'transparent', ink: 'wrong' },
 } satisfies Record<string, { fill: ColorName; ink: ColorName }>;
 
-/** The label has one line, which larger type would overrun. */
+/** In larger type, one long word would not fit a button that shares its row. */
 const LARGEST_TYPE = 1.4;
 
 /** Something that a person can do, for the components that draw their own control for it. */
@@ -48,6 +41,7 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Its label wraps. Paper's button would cut a long translation at one line. */
 export function Button({
   label,
   icon,
@@ -60,46 +54,63 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, ink } = KINDS[kind];
-  const symbol = busy ? (
-    <ActivityIndicator aria-hidden color={colors[ink]} />
-  ) : (
-    icon && (
-      <Icon
-        name={icon}
-        color={disabled ? 'border' : ink}
-        size={large ? size.icon : size.iconMedium}
-      />
-    )
-  );
+  const isPlain = KINDS[kind].fill === 'transparent';
+  const fill = disabled && !isPlain ? 'fill' : KINDS[kind].fill;
+  const ink = disabled ? 'border' : KINDS[kind].ink;
 
   return (
-    <PaperButton
-      mode={fill === 'transparent' ? 'text' : 'contained'}
-      buttonColor={colors[fill]}
-      textColor={colors[ink]}
-      icon={symbol && (() => symbol)}
-      maxFontSizeMultiplier={LARGEST_TYPE}
+    <Touchable
       disabled={disabled}
-      accessibilityLabel={accessibilityLabel}
+      aria-label={accessibilityLabel}
       onPress={() => busy || onPress()}
-      style={[large ? styles.largeShape : styles.shape, style]}
-      contentStyle={large ? styles.largeContent : styles.content}
-      labelStyle={[
-        large ? typography.heading : styles.label,
-        !symbol && styles.loneLabel,
+      style={[
+        styles.button,
+        large && styles.large,
+        isPlain && (busy || icon) && styles.closeToIcon,
+        { backgroundColor: colors[fill] },
+        style,
       ]}
     >
-      {label}
-    </PaperButton>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && (
+          <Icon
+            name={icon}
+            color={ink}
+            size={large ? size.icon : size.iconMedium}
+          />
+        )
+      )}
+      <Text
+        variant={large ? 'heading' : 'callout'}
+        strong
+        centered
+        color={ink}
+        selectable={false}
+        maxFontSizeMultiplier={LARGEST_TYPE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  shape: { borderRadius: radius.md },
-  largeShape: { borderRadius: radius.lg },
-  content: { minHeight: size.touch },
-  largeContent: { minHeight: size.primary },
-  label: { ...typography.callout, ...fonts.strong, marginRight: space.lg },
-  loneLabel: { marginHorizontal: space.lg },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    minWidth: size.primary + space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
+  large: { minHeight: size.primary, borderRadius: radius.lg },
+  closeToIcon: { paddingLeft: space.md },
+  label: { flexShrink: 1 },
 });

@@ -65,7 +65,8 @@ export function Chip({
         variant={stacked ? 'caption' : 'callout'}
         color={ink}
         mono={mono}
-        numberOfLines={1}
+        centered
+        numberOfLines={2}
         style={styles.label}
       >
         {label}
