@@ -9,7 +9,7 @@
     <!-- Or a phone offers to dial a booking number. -->
     <meta name="format-detection" content="telephone=no" />
     <meta name="description" content="Photos of a shipment, shared with you" />
-    <title>Shipment photos</title>
+    <title>Stowshot</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
   </head>
   <body>

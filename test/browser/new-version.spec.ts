@@ -9,6 +9,7 @@ import {
   signIn,
   testOnNewDevice,
 } from './fixtures';
+import { setBrowserLanguage } from './support/languages';
 import { button, field, words } from './support/locators';
 import { expectStored } from './support/photos';
 import { createReport } from './support/reports';
@@ -28,21 +29,6 @@ const test = testOnNewDevice.extend({
 const offer = (page: Page) => words(page, 'A new version is ready');
 const versionOf = (page: Page) =>
   page.locator('script[type=module]').getAttribute('src');
-
-/** As a change in the browser's settings would. */
-async function setBrowserLanguage(page: Page, tag: string) {
-  await page.evaluate(
-    value => {
-      Object.defineProperty(navigator, 'languages', {
-        value,
-        configurable: true,
-      });
-      dispatchEvent(new Event('languagechange'));
-    },
-    [tag],
-  );
-  await expect(page.locator('html')).toHaveAttribute('lang', tag);
-}
 
 test('each tab takes a new version when its person chooses, and loses nothing', async ({
   page,

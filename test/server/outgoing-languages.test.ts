@@ -126,6 +126,34 @@ test('an export is worded in its asker’s language, under the same names and wi
   );
 });
 
+test.each(LANGUAGES)(
+  'a list that was exported in %s imports again',
+  async language => {
+    const [from, to] = await Promise.all([
+      createOrganisation(server),
+      createOrganisation(server),
+    ]);
+    const fields = {
+      reference: 'EX-1',
+      containerNo: 'CSQU3054383',
+      bookingNo: 'RTM4471',
+      sealNo: 'SL1234',
+      dueAt: '2099-03-04T14:30:00.000Z',
+    };
+    await from.draft(fields);
+    const headers = { ...bearerOf(from.admin), 'accept-language': language };
+    const csv = await (
+      await send(server, 'exportShipments', {}, headers)
+    ).text();
+    expect(csv).toContain(inLanguage(language, () => i18n.t('Seal number')));
+
+    await to.admin.call('importShipments', { csv });
+    expect((await to.admin.call('listShipments', {})).items).toMatchObject([
+      fields,
+    ]);
+  },
+);
+
 test('what is worded while a stream reads it keeps the language in which it was ordered', async () => {
   function* languages() {
     for (let count = 0; count < 3; count++) yield i18n.language;

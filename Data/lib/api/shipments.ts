@@ -65,7 +65,7 @@ const filter = {
     .optional()
     .meta({ description: 'Its whole job number, exactly.' }),
   seal: optionalLineSchema(
-    () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    () => i18n.t({ id: 'Seal [its number]', message: 'Seal' }),
     LIMITS.searchLength,
   )
     .optional()

@@ -20,7 +20,10 @@ export const emailSchema = lineSchema(() => i18n.t('E-mail address'), 254)
     error: () => i18n.t('Enter an e-mail address such as name@company.com'),
   });
 
-export const displayNameSchema = lineSchema(() => i18n.t('Name'), 60)
+export const displayNameSchema = lineSchema(
+  () => i18n.t({ id: 'Name [of a person]', message: 'Name' }),
+  60,
+)
   .refine(name => !passesForFormerUser(name), {
     error: () =>
       i18n.t(

@@ -72,7 +72,7 @@ const roofAndFloor = (): StepFields[] => [
 
 export const inspectionSteps = (): StepFields[] => [
   inspectionPoint(
-    i18n.t('Doors'),
+    i18n.t({ id: 'Doors [of a container]', message: 'Doors' }),
     i18n.t('Doors condition'),
     i18n.t('Inside and out: locking bars, hinges, rivets and gaskets.'),
     [{ kind: 'container', label: i18n.t('Container number'), required: true }],
@@ -107,7 +107,7 @@ export const trailerSteps = (): StepFields[] => [
     ],
   },
   inspectionPoint(
-    i18n.t('Doors'),
+    i18n.t({ id: 'Doors [of a trailer]', message: 'Doors' }),
     i18n.t('Doors condition'),
     i18n.t('Inside and out: locks, hinges and gaskets.'),
   ),

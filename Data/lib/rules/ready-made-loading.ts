@@ -52,7 +52,7 @@ const loading = (): StepFields => ({
 
 const closing = (): StepFields[] => [
   {
-    name: i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    name: i18n.t({ id: 'Seal [a step]', message: 'Seal' }),
     items: [{ kind: 'seal', label: i18n.t('Seal number'), required: true }],
   },
   {

@@ -107,7 +107,13 @@ export function describePhotoTime(
     ? i18n.t('Time doubtful')
     : formatInZone(shown, timeZone, 'clock');
   const time = worded(imported ? 'imported' : 'taken', withZone(when));
-  return { ...time, brief: imported ? time.label : clock, doubtful, note };
+  const brief = imported
+    ? i18n.t({
+        id: 'Imported [a photo, with no time beside it]',
+        message: 'Imported',
+      })
+    : clock;
+  return { ...time, brief, doubtful, note };
 }
 
 export function withTaker({ kind, when }: PhotoTime, name: string): string {

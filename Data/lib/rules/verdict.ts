@@ -152,10 +152,10 @@ function reservationsOf(
   const figures = chapters.flatMap(chapter => chapter.figures);
   const citing = (
     applies: (figure: Figure) => boolean,
-    say: (photos: string) => string,
+    say: (photos: string, count: number) => string,
   ): string | false => {
     const numbers = figures.filter(applies).map(figure => figure.number);
-    return numbers.length > 0 && say(citePhotos(numbers));
+    return numbers.length > 0 && say(citePhotos(numbers), numbers.length);
   };
   const open = checks.filter(({ answers }) => answers.length === 0).length;
   return said([
@@ -188,7 +188,11 @@ function reservationsOf(
     ),
     citing(
       ({ photo }) => photo.addedAfterSubmission,
-      photos => i18n.t('{photos}: added after submission.', { photos }),
+      (photos, count) =>
+        i18n.t(
+          '{count, plural, one {{photos}: added after submission.} other {{photos}: added after submission.}}',
+          { photos, count },
+        ),
     ),
   ]);
 }

@@ -14,7 +14,7 @@ export const ABOUT_TEMPLATES: Words = () =>
 
 export const LAYOUTS = {
   columns: {
-    label: () => i18n.t('Columns'),
+    label: () => i18n.t({ id: 'Columns [a layout]', message: 'Columns' }),
     detail: () =>
       i18n.t('The tags that you choose, in cells under every photo.'),
   },

@@ -102,7 +102,7 @@ function BoundFields({
         <TextField
           mono
           label={SIDE_WORDS[side].label()}
-          placeholder={i18n.t('None')}
+          placeholder={i18n.t({ id: 'None [no limit]', message: 'None' })}
           keyboardType="numbers-and-punctuation"
           value={typed}
           error={errors[side]}

@@ -81,7 +81,7 @@ export function removingQuestion({
       { name },
     ),
     message: paragraphs.filter(Boolean).join('\n\n'),
-    confirmLabel: i18n.t('Remove'),
+    confirmLabel: i18n.t({ id: 'Remove [a person]', message: 'Remove' }),
     destructive: true,
   };
 }

@@ -127,7 +127,7 @@ export function ListColumns({
             value={
               headerRow
                 ? i18n.t('Row {row}', { row: headerRow })
-                : i18n.t('None')
+                : i18n.t({ id: 'None [no row]', message: 'None' })
             }
             onPress={() => setChoosing('header')}
           />
@@ -145,7 +145,7 @@ export function ListColumns({
         visible={choosing === 'header'}
         title={i18n.t('Which row names the columns?')}
         choices={[
-          { value: 0, label: i18n.t('None') },
+          { value: 0, label: i18n.t({ id: 'None [no row]', message: 'None' }) },
           ...preview.topRows.map(({ row, text }) => ({
             value: row,
             label: i18n.t('Row {row}', { row }),

@@ -34,7 +34,7 @@ import { TargetChoice } from './TargetChoice';
 const NUMBER_NAMES: Record<NumberKind, Words> = {
   container: () => i18n.t('Container'),
   booking: () => i18n.t({ id: 'Booking [noun]', message: 'Booking' }),
-  seal: () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+  seal: () => i18n.t({ id: 'Seal [its number]', message: 'Seal' }),
 };
 
 interface PreviewRowProps {

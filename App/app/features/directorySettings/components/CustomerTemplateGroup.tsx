@@ -44,7 +44,10 @@ export function CustomerTemplateGroup(): ReactElement {
       >
         <Row
           label={label}
-          value={chosen?.name ?? i18n.t('None')}
+          value={
+            chosen?.name ??
+            i18n.t({ id: 'None [no template]', message: 'None' })
+          }
           disabled={!online}
           onPress={() => setChoosing(true)}
         />
@@ -56,7 +59,7 @@ export function CustomerTemplateGroup(): ReactElement {
         choices={[
           {
             value: null,
-            label: i18n.t('None'),
+            label: i18n.t({ id: 'None [no template]', message: 'None' }),
             detail: i18n.t('They see only photos and tags'),
           },
           ...templates.map(template => ({

@@ -18,6 +18,7 @@ export function TileFlag({ flag }: { flag: Flag }): ReactElement {
 const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
+    marginRight: space.xs,
     top: space.xs,
     left: space.xs,
     pointerEvents: 'none',

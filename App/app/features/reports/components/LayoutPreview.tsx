@@ -46,7 +46,7 @@ function Cells({
               variant="miniature"
               color={section ? 'accent' : 'muted'}
               strong={section}
-              numberOfLines={1}
+              numberOfLines={2}
               allowFontScaling={false}
             >
               {label}

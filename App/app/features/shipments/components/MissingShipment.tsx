@@ -27,9 +27,11 @@ export function MissingShipment(
             ? i18n.t(
                 'It is not shared with you just now. If it is being corrected, it comes back once it is submitted again.',
               )
-            : i18n.t(
-                'It may have been deleted, or belong to another organisation.',
-              )
+            : i18n.t({
+                id: 'It may have been deleted, or belong to another organisation. [a shipment]',
+                message:
+                  'It may have been deleted, or belong to another organisation.',
+              })
         }
       />
     </FetchState>

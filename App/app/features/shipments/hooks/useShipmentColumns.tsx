@@ -106,7 +106,7 @@ export function useShipmentColumns(
       },
       {
         key: 'sealNo',
-        label: i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+        label: i18n.t({ id: 'Seal [its number]', message: 'Seal' }),
         width: 110,
         render: ({ sealNo }) => <NumberCell value={sealNo} />,
       },

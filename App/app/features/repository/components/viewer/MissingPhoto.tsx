@@ -38,9 +38,11 @@ export function WhyMissing(lookup: Lookup): ReactElement {
         message={
           isCustomer
             ? i18n.t('It is not shared with you just now.')
-            : i18n.t(
-                'It may have been deleted, or belong to another organisation.',
-              )
+            : i18n.t({
+                id: 'It may have been deleted, or belong to another organisation. [a photo]',
+                message:
+                  'It may have been deleted, or belong to another organisation.',
+              })
         }
       />
     </FetchState>

@@ -25,7 +25,7 @@ const WORDING: Record<CellKind, Record<'label' | 'copy' | 'copied', Words>> = {
     copied: () => i18n.t('Booking number copied'),
   },
   seal: {
-    label: () => i18n.t({ id: 'Seal [noun]', message: 'Seal' }),
+    label: () => i18n.t({ id: 'Seal [its number]', message: 'Seal' }),
     copy: () => i18n.t({ id: 'Copy seal [its number]', message: 'Copy seal' }),
     copied: () => i18n.t('Seal number copied'),
   },

@@ -110,7 +110,7 @@ export function CountedChips({
             label={
               each
                 ? STATUS_LABELS[each]()
-                : i18n.t({ id: 'All [rows of a list]', message: 'All' })
+                : i18n.t({ id: 'All [shipments]', message: 'All' })
             }
             count={each && spell(counts?.[each])}
             selected={each === status && !stage}
