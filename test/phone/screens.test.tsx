@@ -371,6 +371,7 @@ test('a screen reader names a switch, a required field and what is wrong with it
   expect(queryRole('switch', 'Run on Submit')).toBeDefined();
   expect(name.props.accessibilityHint).toBe('Required');
 
+  await type('Template name', '');
   await press('Save');
 
   await waitFor(() =>
