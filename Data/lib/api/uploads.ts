@@ -38,6 +38,11 @@ const bytesSchema = (label: Words, least: number): z.ZodType<number, number> =>
     })
     .pipe(countSchema(label, LIMITS.photoBytes, least));
 
+const offsetSchema = bytesSchema(
+  () => i18n.t({ id: 'Offset [in bytes]', message: 'Offset' }),
+  0,
+);
+
 export const uploadEndpoints = {
   uploadPhoto: {
     method: 'post',
@@ -76,15 +81,10 @@ export const uploadEndpoints = {
         .optional()
         .meta({ description: 'JSON: [{ tagItemId, value, source }]' }),
       sha256: sha256Schema.optional(),
-      offset: bytesSchema(
-        () => i18n.t({ id: 'Offset [in bytes]', message: 'Offset' }),
-        0,
-      )
-        .default(0)
-        .meta({
-          description:
-            'The photo up to this byte has been sent in pieces, and `image` is the rest. It needs `id` and `sha256`.',
-        }),
+      offset: offsetSchema.default(0).meta({
+        description:
+          'The photo up to this byte has been sent in pieces, and `image` is the rest. It needs `id` and `sha256`.',
+      }),
       ocrText: ocrTextSchema.optional(),
       replaces: idSchema.optional().meta({
         description:
@@ -127,10 +127,7 @@ export const uploadEndpoints = {
       ).meta({
         description: 'Of the whole photo.',
       }),
-      offset: bytesSchema(
-        () => i18n.t({ id: 'Offset [in bytes]', message: 'Offset' }),
-        0,
-      ),
+      offset: offsetSchema,
     }),
     reply: z.object({
       received: z.int().meta({

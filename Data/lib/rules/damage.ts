@@ -1,5 +1,5 @@
 import { i18n, type Words } from '../language/i18n';
-import { asSentence, joinSentences } from '../language/joining';
+import { joinWithStops } from '../language/joining';
 import { lookUp, spellOut } from '../look-up';
 import type { Damage, DAMAGE_TYPES, DamageEdit } from '../model/damage';
 
@@ -50,11 +50,7 @@ function extentOf({ type, count }: DamageEdit): string {
 
 /** "6 wet. Top layer soaked", or as much of that as was said, which may be nothing. */
 export function describeDamage(damage: DamageEdit): string {
-  const { note } = damage;
-  const extent = extentOf(damage);
-  return extent && note
-    ? joinSentences([asSentence(extent), note])
-    : extent || note;
+  return joinWithStops([extentOf(damage), damage.note]);
 }
 
 /** The mark that an edit leaves. Null is no mark. */

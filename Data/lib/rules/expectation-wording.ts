@@ -1,5 +1,5 @@
 import { i18n } from '../language/i18n';
-import { asSentence, joinSentences, joinWithAnd } from '../language/joining';
+import { joinWithAnd, joinWithStops } from '../language/joining';
 import type { Correction, Mismatch } from '../model/expectation';
 import type { Quantity } from '../model/quantity';
 import type { NumberKind } from '../numbers';
@@ -126,8 +126,8 @@ export function correctionWarning(
     ({ kind, tag }) => (tag?.id ?? kind) === name,
   );
   if (!mismatch?.expected) return null;
-  return joinSentences([
-    asSentence(describeMismatch(mismatch)),
+  return joinWithStops([
+    describeMismatch(mismatch),
     mismatch.tag
       ? i18n.t(
           'If you change this value, reports will say that you corrected it.',

@@ -1,5 +1,5 @@
 import { i18n } from '../language/i18n';
-import { asSentence, joinSentences, joinWithCommas } from '../language/joining';
+import { joinWithCommas, joinWithStops } from '../language/joining';
 import type { DamageEdit } from '../model/damage';
 import type { Mismatch } from '../model/expectation';
 import type { Photo } from '../model/photo';
@@ -46,7 +46,7 @@ export function mismatchFlag(mismatch: Mismatch): Flag {
   return {
     kind: 'mismatch',
     title: i18n.t('Mismatch'),
-    detail: joinSentences([label && asSentence(label), words]),
+    detail: joinWithStops([label, words]),
     ...(tag && { tagItemId: tag.id }),
   };
 }

@@ -1,9 +1,10 @@
+import { DAY_MS } from '../durations';
 import type { HistoryEntry } from '../model/history';
 import type { Keeping } from '../model/keeping';
 import { toEnteredLine } from '../text';
 
 /** Time to notice a slip, and to put a hold on what must stay. */
-const NOTICE_MS = 7 * 24 * 60 * 60 * 1000;
+const NOTICE_MS = 7 * DAY_MS;
 
 /** One change of `keepYears`. */
 export interface KeepingChoice {

@@ -1,5 +1,5 @@
 import { i18n } from '../language/i18n';
-import { asSentence, joinSentences } from '../language/joining';
+import { joinWithStops } from '../language/joining';
 import { LIMITS } from '../limits';
 import { type RejectedTag, type TagEdit, tagEditsSchema } from '../model/photo';
 
@@ -39,9 +39,7 @@ export function parseUploadedTags(json: string | undefined): {
     else
       reject(
         JSON.stringify(candidate),
-        result.error.issues
-          .map(issue => issue.message)
-          .reduce((all, next) => joinSentences([asSentence(all), next])),
+        joinWithStops(result.error.issues.map(issue => issue.message)),
       );
   }
   return { edits, rejected };

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { radius, size, space, type Tone, useTheme } from '@app/theme';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -2,6 +2,13 @@ import { i18n, lookUp, type PlannedRow, type Words } from '@stowshot/data';
 
 import type { Tone } from '@app/theme';
 
+interface Look {
+  badge: Words;
+  /** Only where the filter's word differs from the badge's. */
+  chip?: Words;
+  tone: Tone;
+}
+
 /** In the order in which a preview lists its rows: what needs a look comes first. */
 export const ROW_KINDS = {
   choose: {
@@ -16,16 +23,10 @@ export const ROW_KINDS = {
   },
   update: {
     badge: () => i18n.t({ id: 'Changed [rows of a list]', message: 'Changed' }),
-    chip: () => i18n.t({ id: 'Changed [rows of a list]', message: 'Changed' }),
     tone: 'accent',
   },
   locked: {
     badge: () =>
-      i18n.t({
-        id: 'Too late [the shipment has been submitted]',
-        message: 'Too late',
-      }),
-    chip: () =>
       i18n.t({
         id: 'Too late [the shipment has been submitted]',
         message: 'Too late',
@@ -35,24 +36,24 @@ export const ROW_KINDS = {
   note: {
     badge: () =>
       i18n.t({ id: 'Set aside [rows of a list]', message: 'Set aside' }),
-    chip: () =>
-      i18n.t({ id: 'Set aside [rows of a list]', message: 'Set aside' }),
     tone: 'muted',
   },
   new: {
     badge: () => i18n.t({ id: 'New [rows of a list]', message: 'New' }),
-    chip: () => i18n.t({ id: 'New [rows of a list]', message: 'New' }),
     tone: 'done',
   },
   same: {
     badge: () =>
       i18n.t({ id: 'Already here [rows of a list]', message: 'Already here' }),
-    chip: () =>
-      i18n.t({ id: 'Already here [rows of a list]', message: 'Already here' }),
     tone: 'muted',
   },
-} as const satisfies Record<string, { badge: Words; chip: Words; tone: Tone }>;
+} as const satisfies Record<string, Look>;
 export type RowKind = keyof typeof ROW_KINDS;
+
+export function chipLabelOf(kind: RowKind): string {
+  const { badge, chip = badge }: Look = ROW_KINDS[kind];
+  return chip();
+}
 
 export function kindOf({ action, leftOut, targets }: PlannedRow): RowKind {
   if (leftOut || !lookUp(ROW_KINDS, action)) return 'note';

@@ -39,7 +39,7 @@ export const wrongBoxesSlice = createSlice({
       );
       if (!isKnown) state.boxes = [...state.boxes, box].slice(-BOXES_KEPT);
     },
-    /** Forgets those of every other shipment. */
+    /** Keeps the warnings of these shipments, and forgets the rest. */
     wrongBoxesKeptFor(state, { payload: ids }: PayloadAction<string[]>) {
       if (state.boxes.some(box => !ids.includes(box.shipmentId)))
         state.boxes = state.boxes.filter(box => ids.includes(box.shipmentId));

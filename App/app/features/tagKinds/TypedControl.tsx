@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  asSentence,
   describeMismatch,
   i18n,
   isNumberKind,
-  joinSentences,
+  joinWithStops,
   type Mismatch,
   type NumberKind,
   presentTag,
@@ -49,8 +48,8 @@ function mismatchVerdict(
   if (isUnderWay) return { valid: null };
   return {
     flag: isNumberKind(mismatch.kind)
-      ? joinSentences([
-          asSentence(describeMismatch(mismatch)),
+      ? joinWithStops([
+          describeMismatch(mismatch),
           i18n.t('Are you on the right shipment?'),
         ])
       : describeMismatch(mismatch),

@@ -1,10 +1,10 @@
 import {
-  asSentence,
   followTags,
   foundAfter,
   i18n,
   isNumberKind,
   joinSentences,
+  joinWithStops,
   leftBehindWarning,
   mismatchToTell,
   NUMBER_FIELDS,
@@ -63,8 +63,7 @@ function noticeOf(
       : numberIsNow(kind, after);
   });
   if (filled.length > 0) news.unshift(alsoSavedAs(filled));
-  // A notice ends without a full stop.
-  return joinSentences([...news.slice(0, -1).map(asSentence), news.at(-1)]);
+  return joinWithStops(news);
 }
 
 /** What deleting the photo would take with it. */

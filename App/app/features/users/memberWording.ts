@@ -1,7 +1,6 @@
 import {
-  asSentence,
   i18n,
-  joinSentences,
+  joinWithStops,
   lookUp,
   PROBLEMS,
   type Role,
@@ -40,8 +39,8 @@ export function aboutRestoring({ role }: User): string {
 }
 
 export function aboutOnlyAdmin(): string {
-  return joinSentences([
-    asSentence(PROBLEMS.last_admin.message()),
+  return joinWithStops([
+    PROBLEMS.last_admin.message(),
     i18n.t('Make someone else an admin first.'),
   ]);
 }

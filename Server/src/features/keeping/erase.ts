@@ -100,7 +100,10 @@ export async function requireErasure(
   const { subject, by, byName, at, changes } = entry;
   const stateOf = await statesOfFiles(context.db, [shipmentId]);
   return {
-    ...{ shipmentId, by, byName, at },
+    shipmentId,
+    by,
+    byName,
+    at,
     reference: subject ?? '',
     reason: changes.find(({ field }) => field === 'reason')?.to ?? null,
     files: stateOf(shipmentId),

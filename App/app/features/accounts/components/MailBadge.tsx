@@ -1,10 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { i18n, lookUp, type MailOutcome, spellOut } from '@stowshot/data';
 
-import { Badge } from '@app/components/Badge';
-
-type BadgeProps = ComponentProps<typeof Badge>;
+import { Badge, type BadgeProps } from '@app/components/Badge';
 
 const BADGES = {
   waiting: (): BadgeProps => ({

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import {
-  asSentence,
   type CodeDetails,
   i18n,
   isRetryable,
-  joinSentences,
+  joinWithStops,
 } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
@@ -71,8 +70,8 @@ export function MailedLink({
         title={i18n.t('Your link could not be checked')}
         lead={
           outage
-            ? joinSentences([
-                asSentence(outage.title),
+            ? joinWithStops([
+                outage.title,
                 i18n.t('Your link opens as soon as the server can be reached.'),
               ])
             : problem.detail

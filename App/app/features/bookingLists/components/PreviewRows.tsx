@@ -17,7 +17,7 @@ import { size, space } from '@app/theme';
 
 import { useListWords } from '../hooks/useListWords';
 import { canTick, isTicked, type Picks, type RowPick } from '../picks';
-import { kindOf, ROW_KINDS, type RowKind } from '../rowKinds';
+import { chipLabelOf, kindOf, ROW_KINDS, type RowKind } from '../rowKinds';
 import { AnswersForAll } from './AnswersForAll';
 import { PreviewRow } from './PreviewRow';
 
@@ -84,7 +84,7 @@ export function PreviewRows({
         role="radio"
         label={
           kind
-            ? ROW_KINDS[kind].chip()
+            ? chipLabelOf(kind)
             : i18n.t({ id: 'All [rows of a list]', message: 'All' })
         }
         count={i18n.number(count)}

@@ -1,13 +1,11 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { i18n, lookUp, type SharedDevice, spellOut } from '@stowshot/data';
 
-import { Badge } from '@app/components/Badge';
+import { Badge, type BadgeProps } from '@app/components/Badge';
 import { IconTile } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
 import { useFormatTime, useSite } from '@app/data';
-
-type BadgeProps = ComponentProps<typeof Badge>;
 
 const BADGES = {
   waiting: (): BadgeProps => ({

@@ -1,14 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { i18n, lookUp, spellOut, type WebhookDelivery } from '@stowshot/data';
 
-import { Badge } from '@app/components/Badge';
+import { Badge, type BadgeProps } from '@app/components/Badge';
 import { Row } from '@app/components/Row';
 import { useFormatTime } from '@app/data';
 
 import { describeLastTry, eventName } from '../webhookWording';
-
-type BadgeProps = ComponentProps<typeof Badge>;
 
 const BADGES = {
   waiting: (): BadgeProps => ({

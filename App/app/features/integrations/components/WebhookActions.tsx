@@ -74,7 +74,7 @@ export function WebhookActions({
       {secret && (
         <Sheet
           visible
-          // Or a second tap on Replace would close it.
+          // Otherwise a second tap on Replace would close it, and the secret is shown only once.
           insistent
           title={i18n.t('Secret replaced')}
           onClose={() => setSecret(undefined)}

@@ -1,15 +1,13 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { i18n, type UploadState, type Words } from '@stowshot/data';
 
-import { Badge } from '@app/components/Badge';
+import { Badge, type BadgeProps } from '@app/components/Badge';
 import { Icon } from '@app/components/Icon';
 import { Progress } from '@app/components/Progress';
 import { useUploadState } from '@app/data';
 import { makeStyles, radius, size, space } from '@app/theme';
-
-type BadgeProps = ComponentProps<typeof Badge>;
 
 const BADGES: Record<
   UploadState,

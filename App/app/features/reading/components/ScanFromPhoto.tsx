@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
-import { asSentence, i18n, joinSentences } from '@stowshot/data';
+import { i18n, joinWithStops } from '@stowshot/data';
 
 import { Button } from '@app/components/Button';
 import { DropCue } from '@app/components/DropCue';
@@ -62,8 +62,8 @@ export function ScanFromPhoto({ scan }: { scan: Scan }): ReactElement {
       {outage && (
         <InlineMessage
           tone="waiting"
-          message={joinSentences([
-            asSentence(outage.title),
+          message={joinWithStops([
+            outage.title,
             i18n.t('Scanning must wait, but you can type the numbers.'),
           ])}
         />

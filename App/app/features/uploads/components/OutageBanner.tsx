@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { asSentence, joinSentences } from '@stowshot/data';
+import { joinWithStops } from '@stowshot/data';
 
 import { Banner } from '@app/components/Banner';
 import { useOutage } from '@app/data';
@@ -18,7 +18,7 @@ export function OutageBanner({
         inset
         tone="waiting"
         icon="cloud-off-outline"
-        message={joinSentences([asSentence(outage.title), message])}
+        message={joinWithStops([outage.title, message])}
         action={outage.retry}
       />
     )
