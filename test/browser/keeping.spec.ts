@@ -121,3 +121,20 @@ test('Keeping data says what a time would erase before it is saved', async ({
   await button(dialog, 'Save').click();
   await expect(row(page, 'Keeping data')).toContainText('7 years');
 });
+
+test('a Submit that arrives while the plain Delete question is open brings the typed one', async ({
+  page,
+  org,
+}) => {
+  const { id } = await org.completeDraft();
+  const dialog = page.getByRole('dialog');
+  await signIn(page, org.admin, `/shipments/${id}`);
+  await button(page, 'More').click();
+  await button(page, 'Delete').click();
+  await expect(dialog.getByText('deleted for everyone')).toBeVisible();
+  await org.operator.call('submitShipment', { id });
+  await button(dialog, 'Delete').click();
+  await expect(dialog.getByText('submitted as evidence')).toBeVisible();
+  await expect(field(dialog, 'Reference')).toBeVisible();
+  expect((await org.admin.call('getShipment', { id })).photoCount).toBe(2);
+});

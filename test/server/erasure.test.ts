@@ -448,3 +448,16 @@ test('the question before Delete is told of a past submission, the photos and th
   });
   await operator.call('deleteShipment', { id });
 });
+
+test('a deletion that was meant for a plain draft stops at a submission, even a reopened one', async () => {
+  const remove = ({ id }) =>
+    operator.call('deleteShipment', { id, unlessSubmitted: true });
+  const { id } = await org.completeDraft();
+  for (const action of ['submitShipment', 'reopenShipment'] as const) {
+    await admin.call(action, { id });
+    expect(await codeOf(remove({ id }))).toBe('changed_meanwhile');
+  }
+  const draft = await org.draft();
+  await remove(draft);
+  expect(await codeOf(admin.call('getShipment', draft))).toBe('not_found');
+});

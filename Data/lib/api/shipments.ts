@@ -191,7 +191,12 @@ export const shipmentEndpoints = {
     access: 'operator',
     summary:
       'Delete a shipment with its photos, tags and files; for its creator or an admin',
-    input: byId,
+    input: byId.extend({
+      unlessSubmitted: z.boolean().optional().meta({
+        description:
+          'Refuse with `changed_meanwhile` if it has ever been submitted.',
+      }),
+    }),
   },
   submitShipment: {
     method: 'post',

@@ -2,6 +2,18 @@ import { type Erasure, i18n, type Stakes } from '@stowshot/data';
 
 import type { Tone } from '@app/theme';
 
+/** What goes with a draft that has never been submitted. */
+export function describeDraftDeletion(photoCount: number): string {
+  return photoCount > 0
+    ? i18n.t(
+        'The shipment, its {count, plural, one {# photo} other {# photos}} and all tags and reports will be deleted for everyone. This cannot be undone.',
+        { count: photoCount },
+      )
+    : i18n.t(
+        'The shipment will be deleted for everyone. This cannot be undone.',
+      );
+}
+
 export function describeStakes({ photoCount, liveLinkCount }: Stakes): string {
   return i18n.t(
     '{photoCount, plural, one {# photo} other {# photos}} and {liveLinkCount, plural, =0 {no live links} one {# live link} other {# live links}} will go, with all tags and reports.',

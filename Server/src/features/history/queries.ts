@@ -168,3 +168,19 @@ export async function turnsOfArrival(
     .execute();
   return new Map(arrivals.map(({ photoId }, index) => [photoId, index + 1]));
 }
+
+/** Even if it has been reopened or deleted since. `submittedAt` covers a submission from before there was a history. */
+export async function wasSubmitted(
+  db: OrgDatabase,
+  shipmentId: string,
+  submittedAt: string | null | undefined,
+): Promise<boolean> {
+  if (submittedAt) return true;
+  const submission = await db
+    .selectFrom('history')
+    .select('id')
+    .where('shipmentId', '=', shipmentId)
+    .where('action', '=', 'shipment_submitted')
+    .executeTakeFirst();
+  return !!submission;
+}

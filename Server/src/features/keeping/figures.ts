@@ -5,7 +5,7 @@ import { hasRole, type Stakes, type StorageUse } from '@stowshot/data';
 import { notFound, NOW } from '../../db/rows';
 import type { OrgDatabase } from '../../db/scope';
 import type { MemberContext } from '../../http/handler';
-import { findEnding } from '../history/queries';
+import { findEnding, wasSubmitted } from '../history/queries';
 import { findShipments } from '../shipments/queries';
 import { findQuotingReports, findTraces, shipmentsIn } from './traces';
 
@@ -64,12 +64,6 @@ export async function readStakes(
   const [shipment] = await findShipments(db, [id]);
   if (!shipment && !(hasRole(user, 'admin') && (await findEnding(context, id))))
     throw notFound();
-  const submission = await db
-    .selectFrom('history')
-    .select('id')
-    .where('shipmentId', '=', id)
-    .where('action', '=', 'shipment_submitted')
-    .executeTakeFirst();
   const links = await db
     .selectFrom('links')
     .select(total(sql`count(*)`).as('liveLinkCount'))
@@ -78,7 +72,7 @@ export async function readStakes(
     .where('expiresAt', '>', NOW)
     .executeTakeFirstOrThrow();
   return {
-    wasSubmitted: !!submission || !!shipment?.submittedAt,
+    wasSubmitted: await wasSubmitted(db, id, shipment?.submittedAt),
     photoCount: shipment?.photoCount ?? 0,
     ...links,
     neighbours: await readNeighbours(db, id),

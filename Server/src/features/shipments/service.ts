@@ -34,6 +34,7 @@ import { keysOfPhoto } from '../../images/stored-photos';
 import { addJob } from '../../jobs/jobs';
 import { refuseCrossedShipment } from '../history/crossings';
 import { ifChanged, statusEvent } from '../history/events';
+import { wasSubmitted } from '../history/queries';
 import { recordHistory } from '../history/record';
 import { requireMaster } from '../masters/queries';
 import { takeSnapshot } from '../masters/snapshot-queries';
@@ -195,7 +196,12 @@ export async function deleteShipment(
   context: Context<'deleteShipment'>,
 ): Promise<void> {
   const shipment = await lockFor('delete', context);
-  const { id, reference, photoCount } = shipment;
+  const { id, reference, photoCount, submittedAt } = shipment;
+  if (
+    context.input.unlessSubmitted &&
+    (await wasSubmitted(context.db, id, submittedAt))
+  )
+    throw new ProblemError('changed_meanwhile');
   const choices = await holdChoices(context.db, [shipment]);
   const { photoPaths, reportPaths } = await eraseShipment(context.db, id);
   await recordHistory(context, [

@@ -144,8 +144,11 @@ export const shipmentCalls: Handlers = {
     liveLinkCount: 0,
     neighbours: [],
   }),
-  deleteShipment({ id }, context) {
-    context.shipments.remove(shipmentFor(context, 'delete', id).id);
+  deleteShipment({ id, unlessSubmitted }, context) {
+    shipmentFor(context, 'delete', id);
+    if (unlessSubmitted && context.submittedIds.has(id))
+      throw new ProblemError('changed_meanwhile');
+    context.shipments.remove(id);
     for (const table of [context.photos, context.reports])
       for (const row of table.all())
         if (row.shipmentId === id) table.remove(row.id);

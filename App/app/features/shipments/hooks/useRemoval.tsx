@@ -7,12 +7,14 @@ import {
   type Stakes,
 } from '@stowshot/data';
 
+import { useConfirm } from '@app/components/Confirm';
 import { notify, notifyOfError } from '@app/components/Notice';
 import { useBackend } from '@app/data';
+import { problemOf } from '@app/utils/problemOf';
 
 import { EraseSheet } from '../components/EraseSheet';
 import { RemovalSheet } from '../components/RemovalSheet';
-import { describeStakes } from '../removalWording';
+import { describeDraftDeletion, describeStakes } from '../removalWording';
 import { useServerActions } from './useServerActions';
 
 type Removal = 'delete' | 'erase';
@@ -24,7 +26,8 @@ export function useRemoval(
 ): { ask: (removal: Removal) => void; sheet: ReactElement | null } {
   const { id, reference } = shipment;
   const backend = useBackend();
-  const { run, isReachable } = useServerActions(shipment);
+  const confirm = useConfirm();
+  const { isReachable } = useServerActions(shipment);
   const [asking, setAsking] = useState<{ removal: Removal; stakes: Stakes }>();
 
   async function ask(removal: Removal): Promise<void> {
@@ -33,11 +36,30 @@ export function useRemoval(
     // A Submit may still be waiting on this device.
     const isEvidence = stakes.wasSubmitted || shipment.status !== 'draft';
     if (removal === 'erase' || isEvidence) setAsking({ removal, stakes });
-    else if (await run('delete')) onRemoved?.();
+    else await deleteDraft();
   }
 
-  async function sendDeletion(): Promise<void> {
-    await backend.call('deleteShipment', { id });
+  async function deleteDraft(): Promise<void> {
+    const isSure = await confirm({
+      title: i18n.t('Delete {reference}?', { reference }),
+      message: describeDraftDeletion(shipment.photoCount),
+      confirmLabel: i18n.t('Delete'),
+      destructive: true,
+    });
+    if (!isSure) return;
+    try {
+      await sendDeletion({ unlessSubmitted: true });
+    } catch (error) {
+      if (problemOf(error).code !== 'changed_meanwhile') throw error;
+      // It was submitted while the question was open, so now it takes the typed reference.
+      await ask('delete');
+    }
+  }
+
+  async function sendDeletion(condition?: {
+    unlessSubmitted: true;
+  }): Promise<void> {
+    await backend.call('deleteShipment', { id, ...condition });
     notify(i18n.t('Shipment deleted'));
     onRemoved?.();
   }
@@ -63,7 +85,7 @@ export function useRemoval(
           i18n.t('This cannot be undone.'),
         ])}
         action={{ icon: 'trash-can-outline', label: i18n.t('Delete') }}
-        send={sendDeletion}
+        send={() => sendDeletion()}
       />
     );
   }

@@ -21,24 +21,6 @@ const ACTIONS = {
     done: () => i18n.t('Shipment reopened as a draft'),
     question: null,
   },
-  delete: {
-    call: 'deleteShipment',
-    done: () => i18n.t('Shipment deleted'),
-    question: ({ reference, photoCount }: Shipment) => ({
-      title: i18n.t('Delete {reference}?', { reference }),
-      message:
-        photoCount > 0
-          ? i18n.t(
-              'The shipment, its {count, plural, one {# photo} other {# photos}} and all tags and reports will be deleted for everyone. This cannot be undone.',
-              { count: photoCount },
-            )
-          : i18n.t(
-              'The shipment will be deleted for everyone. This cannot be undone.',
-            ),
-      confirmLabel: i18n.t('Delete'),
-      destructive: true,
-    }),
-  },
   hold: {
     call: 'holdShipment',
     done: () => i18n.t('Shipment put on hold'),
@@ -63,11 +45,10 @@ export interface ServerActions {
   running: ActionName | null;
   /** Whether the server can be reached. If not, it shows a notice that says so. */
   isReachable: () => boolean;
-  /** Resolves to whether it was done. */
-  run: (name: ActionName) => Promise<boolean>;
+  run: (name: ActionName) => Promise<void>;
 }
 
-/** Close, reopen, hold and delete: what cannot wait in the outbox, and so needs a connection. */
+/** Close, reopen and hold: what cannot wait in the outbox, and so needs a connection. */
 export function useServerActions(shipment: Shipment): ServerActions {
   const backend = useBackend();
   const confirm = useConfirm();
@@ -79,19 +60,17 @@ export function useServerActions(shipment: Shipment): ServerActions {
     return !outage;
   }
 
-  async function run(name: ActionName): Promise<boolean> {
+  async function run(name: ActionName): Promise<void> {
     const { call, done, question } = ACTIONS[name];
-    if (!isReachable()) return false;
-    if (question && !(await confirm(question(shipment)))) return false;
+    if (!isReachable()) return;
+    if (question && !(await confirm(question(shipment)))) return;
 
     setRunning(name);
     try {
       await backend.call(call, { id: shipment.id });
       notify(done());
-      return true;
     } catch (error) {
       notifyOfError(error);
-      return false;
     } finally {
       setRunning(null);
     }
