@@ -13,6 +13,7 @@ import { selectLocalPhotos } from '@app/data/hooks/usePhotos';
 import { selectShipments } from '@app/data/local/shipments';
 import { discardEntry, sendAgain } from '@app/data/outbox/attentionActions';
 import { updateOutbox } from '@app/data/outbox/updateOutbox';
+import { signedIn } from '@app/data/session/slice';
 import { pullChanges } from '@app/data/sync/pullChanges';
 import { startSending } from '@app/data/sync/startSending';
 
@@ -594,4 +595,13 @@ test('the photos of a refused shipment wait with it, and follow once it is accep
   await phone.dispatch(sendAgain(phone.entries().slice(0, 1)));
   await phone.settle();
   expect(await office.photos()).toHaveLength(1);
+});
+
+test('a shipment that is saved before the first sync does not blame the server, and can be saved after it', async () => {
+  const save = () => phone.dispatch(createShipment({ reference: 'Early' }));
+  phone.dispatch(signedIn(phone.store.getState().session.user));
+  await expect(save()).rejects.toThrow('has not loaded');
+  await phone.dispatch(pullChanges());
+  const id = await save();
+  expect(selectShipments(phone.store.getState()).has(id)).toBe(true);
 });

@@ -24,8 +24,14 @@ export const createShipment: Operation<
 > = {
   plan({ shipmentId, fields, ...chosen }, view) {
     const masterId = chosen.masterId ?? view.defaultMasterId;
-    // Only before the very first sync.
-    if (!masterId) throw new ProblemError('unreachable');
+    // Only before the first sync after a sign-in.
+    if (!masterId) {
+      throw new ProblemError('unavailable', {
+        detail: i18n.t(
+          'This device has not loaded your organisation’s steps yet. Save again once it has, which takes a connection.',
+        ),
+      });
+    }
     const { reference } = fields;
     return {
       add: [
