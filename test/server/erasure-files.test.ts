@@ -12,11 +12,14 @@ import { send } from '../support/http';
 import { COPY_JOBS, finishJobs, hurryJobs } from '../support/keeping';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
+import { buildServer } from '../support/server-process';
 import { startStrictBucket } from '../support/strict-bucket';
 
 /** Called just before a file is put in the store. */
 let beforeKeeping = async (_key: string) => {};
 let isStoreDown = false;
+let refusesToPurge = (_start: string) => false;
+const { runProgram } = await buildServer();
 const server = await startTestServer({}, ({ files }) => ({
   files: {
     ...files,
@@ -31,8 +34,10 @@ const server = await startTestServer({}, ({ files }) => ({
         },
       };
     },
-    purge: key =>
-      isStoreDown ? Promise.reject(new Error('No answer')) : files.purge(key),
+    async purge(start) {
+      if (isStoreDown) throw new Error('No answer');
+      return !refusesToPurge(start) && files.purge(start);
+    },
   },
 }));
 afterAll(server.stop);
@@ -51,6 +56,21 @@ const erase = ({ id }, by = admin) =>
   by.call('eraseShipment', { id, reason: 'Asked for' });
 const filesOf = async ({ id }, by = admin) =>
   (await by.call('getErasure', { id })).files;
+
+const put = async (key: string) =>
+  (await server.files.stage(Buffer.from('picture'))).keep(key);
+
+/** An upload that was stored an hour ago, and never recorded. */
+async function leaveUnrecorded(shipment) {
+  const key = `${org.id}/photos/00/${randomUUID()}.deadbeef.jpg`;
+  await put(key);
+  await server.pool.query(
+    `insert into new_files (org_id, id, shipment_id, key, noted_at)
+     values ($1, gen_random_uuid(), $2, $3, now() - interval '1 hour')`,
+    [org.id, shipment.id, key],
+  );
+  return key;
+}
 
 async function expectNothingLeft(shipment) {
   await expect
@@ -114,16 +134,8 @@ test('an outage and what a crash has left only delay it, and it does not say "go
   const shipment = await org.draft();
   const { storagePath } = await org.upload(shipment);
   await finishJobs(server, ...COPY_JOBS);
-  const put = async (key: string) =>
-    (await server.files.stage(Buffer.from('picture'))).keep(key);
   // One server died between storing an upload and recording it, and another while it received one.
-  const stray = `${org.id}/photos/00/${randomUUID()}.deadbeef.jpg`;
-  await put(stray);
-  await server.pool.query(
-    `insert into new_files (org_id, id, shipment_id, key, noted_at)
-     values ($1, gen_random_uuid(), $2, $3, now() - interval '1 hour')`,
-    [org.id, shipment.id, stray],
-  );
+  await leaveUnrecorded(shipment);
   const staged = join(server.settings.MEDIA_DIR, 'staging/stowshot-staged-cut');
   await writeFile(staged, 'picture');
   await utimes(staged, new Date(), new Date(Date.now() - 3600_000));
@@ -201,4 +213,50 @@ test('under Object Lock the files are called refused until every version has gon
   await finishJobs(site, 'purgeErased');
   expect(await filesOf(shipment, locked.admin)).toBe('gone');
   expect(versions()).toEqual([]);
+});
+
+test('an erasure leaves what a crash has left of another shipment', async () => {
+  const [shipment, other] = [await org.draft(), await org.draft()];
+  const key = await leaveUnrecorded(other);
+  await erase(shipment);
+  await finishJobs(server, 'purgeErased');
+  expect(await server.files.has(key)).toBe(true);
+  await erase(other);
+  await expectNothingLeft(other);
+});
+
+test('after a refusal, the store is asked again only for what it has kept', async () => {
+  const shipment = await org.draft();
+  const [kept, gone] = [await org.upload(shipment), await org.upload(shipment)];
+  await finishJobs(server, ...COPY_JOBS);
+  const asked: string[] = [];
+  const timesAskedFor = ({ id }) =>
+    asked.filter(start => start.includes(id)).length;
+  refusesToPurge = start => {
+    asked.push(start);
+    return start.includes(kept.id) && timesAskedFor(kept) === 1;
+  };
+  await erase(shipment);
+  await finishJobs(server, 'purgeErased');
+  expect([kept, gone].map(timesAskedFor)).toEqual([2, 1]);
+  await expectNothingLeft(shipment);
+});
+
+test('files that an erasure has yet to purge are no strays, unlike one that has come back after a deletion', async () => {
+  const [shipment, other] = [await org.draft(), await org.draft()];
+  await org.upload(shipment);
+  const { id, storagePath } = await org.upload(other);
+  await finishJobs(server, ...COPY_JOBS);
+  await admin.call('deletePhoto', { id });
+  await finishJobs(server, 'removeFiles');
+  const stray = storagePath.replace('.jpg', '.thumb.jpg');
+  await put(stray);
+
+  isStoreDown = true;
+  expect((await erase(shipment)).files).toBe('removing');
+  const { stdout } = await runProgram('verify', server.settings);
+  isStoreDown = false;
+  expect(stdout).toBe(`stray\t${stray}\n`);
+  await erase(other);
+  await expectNothingLeft(shipment);
 });

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 
+import { ERASURE_ACTIONS } from '@stowshot/data';
+
 import type { Database } from '../db/database';
 import type { FileStore } from '../files/file-store';
 
 interface Inventory {
   tickOff(keys: string[]): Promise<void>;
-  /** The keys not ticked off, except new files, whose record may be on its way and which clear themselves. */
+  /** The keys not ticked off, except those that clear themselves: new files, whose record may be on its way, and an erasure's. */
   rest(): AsyncIterable<string>;
 }
 
@@ -43,6 +45,17 @@ export async function takeInventory(
       await sql`delete from inventory where key in (select key from new_files)`.execute(
         db,
       );
+      // As in the purge, a key without its ending stands for a photo's copies too. No character in a key sorts after "~".
+      await sql`
+        delete from inventory
+        using former_files former, regexp_replace(former.key, '[a-z]+$', '') start
+        where inventory.key >= start and inventory.key < start || '~'
+          and exists (
+            select from history
+            where (history.org_id, history.shipment_id) = (former.org_id, former.shipment_id)
+              and history.action = any(${[...ERASURE_ACTIONS]})
+          )
+      `.execute(db);
       let after: string | undefined = '';
       while (after !== undefined) {
         const { rows }: { rows: { key: string }[] } = await sql<{
