@@ -165,6 +165,7 @@ test("a proxy's size limit is a refusal, and not tried for ever", async () => {
 });
 
 test.each([
+  [408, 'unavailable'],
   [409, 'app_outdated'],
   [429, 'too_often'],
   [503, 'unavailable'],

@@ -14,8 +14,10 @@ import {
   unlock,
 } from '@app/data/crew';
 import { actingAs } from '@app/data/crew/actingAs';
-import { lock } from '@app/data/crew/lock';
+import { lock, lockAtStart } from '@app/data/crew/lock';
 import { selectUser } from '@app/data/crew/selectors';
+import { selectOwnLanguage } from '@app/data/language/selectors';
+import { workerLanguagesChosen } from '@app/data/language/slice';
 import {
   discardEntry,
   sendAgain,
@@ -409,4 +411,27 @@ test('a restart keeps the worker only within the idle time', async () => {
   expect(select(selectUser)).toMatchObject({ id: ana.id, role: 'operator' });
   await restartAfter(IDLE_LOCK_MS);
   expect(select(selectUser)).toBeNull();
+});
+
+test('a window that opens on a locked device leaves the others alone, where an admin may be visiting', async () => {
+  // Only a device that has heard the time can doubt its clock, which is what locks it at a start.
+  phone.dispatch((_dispatch, _getState, { clock }) =>
+    clock.timeRequest()(Date.now()),
+  );
+  await restartAfter(-DAY_MS);
+  const post = vi.fn();
+  phone.dispatch((_dispatch, _getState, { device }) => {
+    device.windows.channel = { post };
+  });
+  phone.dispatch(lockAtStart());
+  expect(post).not.toHaveBeenCalled();
+});
+
+test("a worker's choice of language is sent once, so that a later change by an admin stands", async () => {
+  phone.dispatch(workerLanguagesChosen({ [ana.id]: 'pl' }));
+  await phone.dispatch(checkIn());
+  expect(select(selectOwnLanguage)).toBe('pl');
+  await org.admin.call('updateUser', { id: ana.id, language: 'es' });
+  await phone.dispatch(checkIn());
+  expect(select(selectOwnLanguage)).toBe('es');
 });

@@ -229,6 +229,27 @@ test("another master cannot drop a person's expected value unseen, or come after
   expect((await refusal({ master: 'Reefer' })).code).toBe('job_started');
 });
 
+test("another master leaves a person's seal number standing", async () => {
+  const { put } = newJob();
+  const { id } = (await put({ sealNo: 'SL1111' })).shipment;
+  await operator.call('updateShipment', { id, sealNo: 'SL2222' });
+  expect(await put({ sealNo: 'SL1111', master: 'Reefer' })).toMatchObject({
+    shipment: { masterId: reefer.id, sealNo: 'SL2222' },
+    kept: [{ field: 'sealNo', stored: 'SL2222', byName }],
+  });
+});
+
+test("a change that crosses a person's is told first of the submission, which no `was` can overrule", async () => {
+  const { put, refusal } = newJob();
+  const { id } = await org.completeDraft();
+  await put({ shipmentId: id, bookingNo: 'BK1111' });
+  await operator.call('updateShipment', { id, bookingNo: 'BK2222' });
+  await operator.call('submitShipment', { id });
+  expect((await refusal({ bookingNo: 'BK3333' })).code).toBe(
+    'shipment_submitted',
+  );
+});
+
 test('once it is submitted, a repeat is still answered and a change is refused', async () => {
   const { put, refusal } = newJob();
   const { id } = await org.completeDraft();

@@ -6,7 +6,11 @@ import { startServer } from '@stowshot/server';
 
 import { send } from '../support/http';
 import { COPY_JOBS, finishJobs } from '../support/keeping';
-import { createOrganisation, refusalOf } from '../support/organisation';
+import {
+  createOrganisation,
+  plainPicture,
+  refusalOf,
+} from '../support/organisation';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -215,7 +219,12 @@ test('the storage figures are what the store holds, also for photos from before 
     photosPerRow: 2,
   });
   await own.admin.call('generateReport', { shipmentId: id, templateId });
-  await own.upload({ id }, { step: 'Container doors', replaces: doors.id });
+  // Larger than the other photo, so that each needs a size of its own.
+  const image = new Blob([await plainPicture(400, 300).jpeg().toBuffer()]);
+  await own.upload(
+    { id },
+    { step: 'Container doors', replaces: doors.id, image },
+  );
   const link = await own.admin.call('createLink', {
     shipmentId: id,
     templateId,

@@ -100,6 +100,13 @@ test('a refused delivery keeps its id and body, is signed afresh, and is given u
   ]);
 });
 
+test("a webhook's events can be changed without its address", async () => {
+  const hook = await listen();
+  const change = { events: ['shipment.closed'] };
+  await admin.call('updateWebhook', { id: hook.id, ...change });
+  expect(await admin.call('getWebhook', hook)).toMatchObject(change);
+});
+
 test('receivers that hang hold up no other receiver, mail or thumbnail, and are given ten seconds', async () => {
   const others = [];
   for (let count = 0; count < 3; count++)
