@@ -192,10 +192,16 @@ export const shipmentEndpoints = {
     summary:
       'Delete a shipment with its photos, tags and files; for its creator or an admin',
     input: byId.extend({
-      unlessSubmitted: z.boolean().optional().meta({
-        description:
-          'Refuse with `changed_meanwhile` if it has ever been submitted.',
-      }),
+      unlessSubmitted: z
+        .boolean({
+          error: () =>
+            i18n.t('{name} must be true or false', { name: 'unlessSubmitted' }),
+        })
+        .optional()
+        .meta({
+          description:
+            'Refuse with `changed_meanwhile` if it has ever been submitted.',
+        }),
     }),
   },
   submitShipment: {
