@@ -110,7 +110,7 @@ test('a consignee with no account sees the photos, logo and report through a lin
     await button(page, `Revoke the link for ${consignee}`).click();
     await button(page, 'Revoke').click();
     await expect(page.getByText('Expired and revoked')).toBeVisible();
-    await visitor.reload();
+    await visitor.getByRole('link', { name: 'Download report' }).click();
     await expect(visitor.getByRole('heading')).toHaveText(
       'This link no longer works',
     );
@@ -205,4 +205,10 @@ test('a visitor opens a photo from its answer, and waits for a report that is ma
   letThrough();
   const { text } = await readPdf((await downloading).bytes);
   expect(text).toContain('Seal number SL1234 Photo 2');
+
+  await test.step('a photo that no longer loads is not blamed on the connection', async () => {
+    await org.admin.call('eraseShipment', { id: shipmentId, reason: 'Asked' });
+    await button(visitor, /SL1234.*Photo 2/).click();
+    await expect(visitor.getByText('This link no longer works')).toBeVisible();
+  });
 });

@@ -4,6 +4,7 @@ import { mdiTrayArrowDown } from '@mdi/js';
 import { describeFile, i18n, type SharedShipment } from '@stowshot/data';
 
 import { Glyph } from './Glyph';
+import { reloadIfEnded } from './reloadIfEnded';
 
 const NOTES = {
   unmade: () => i18n.t('PDF · prepared when you download it'),
@@ -22,7 +23,7 @@ export function ReportDownload({
   const [state, setState] = useState<keyof typeof NOTES>('unmade');
 
   async function prepareFirst(event: MouseEvent): Promise<void> {
-    if (report.ready || state === 'made') return;
+    if (report.ready || state === 'made') return reloadIfEnded();
     event.preventDefault();
     if (state === 'preparing') return;
     setState('preparing');

@@ -13,6 +13,7 @@ import { figuresOf } from './figures';
 import { Findings } from './Findings';
 import { Gallery } from './Gallery';
 import { Identity } from './Identity';
+import { reloadIfEnded } from './reloadIfEnded';
 import { useOpenFigure } from './useOpenFigure';
 import { Viewer } from './Viewer';
 
@@ -29,6 +30,12 @@ export function ShipmentView({
   useEffect(() => {
     document.title = `${shipment.reference} · ${name}`;
   }, [shipment.reference, name]);
+  useEffect(() => {
+    const check = (): void => void reloadIfEnded();
+    // A picture's error does not bubble, so it is caught on the way down.
+    document.addEventListener('error', check, true);
+    return () => document.removeEventListener('error', check, true);
+  }, []);
 
   return (
     <>
