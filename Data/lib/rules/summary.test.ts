@@ -48,6 +48,19 @@ test('each answer is listed once, under its title, with the photos that carry it
   });
 });
 
+test('an expected number that nobody photographed is a reservation, and is not tallied as unmatched', () => {
+  const { verdict } = summaryOf([PASSED], {
+    bookingNo: 'RTM4471',
+    numbersFromTags: ['container', 'seal'],
+    foundNumbers: {},
+  });
+
+  expect(verdict.detail).not.toContain('matched');
+  expect(verdict.reservations).toContain(
+    'The expected booking number was not photographed.',
+  );
+});
+
 test('a check that failed on one photo has not passed, and a mismatch on two photos is one exception', () => {
   const { verdict, exceptions } = summaryOf(
     [

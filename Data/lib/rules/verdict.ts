@@ -91,8 +91,12 @@ function checkTally(checks: readonly Question[]): Sentences {
 function numberTally(shipment: Shipment): string | false {
   const expected = NUMBER_KINDS.filter(kind => expectedNumber(shipment, kind));
   const matched = expected.filter(kind => !numberRemark(shipment, kind));
+  // With nothing to compare, "0 of 1 matched" would read as a mismatch.
+  const isCompared = expected.some(
+    kind => numberRemark(shipment, kind)?.isMismatch !== false,
+  );
   return (
-    expected.length > 0 &&
+    isCompared &&
     i18n.t(
       '{matched} of {count, plural, one {# expected number} other {# expected numbers}} matched.',
       { matched: matched.length, count: expected.length },
@@ -108,10 +112,11 @@ function unrecordedIds({ expected, coverage }: Shipment): string[] {
 
 function valueTally(shipment: Shipment): string | false {
   const { expected } = shipment;
-  const failed = [...unrecordedIds(shipment), ...contradicted(shipment)];
+  const unrecorded = unrecordedIds(shipment);
+  const failed = [...unrecorded, ...contradicted(shipment)];
   const matched = expected.filter(each => !failed.includes(each.tagItemId));
   return (
-    expected.length > 0 &&
+    expected.length > unrecorded.length &&
     i18n.t(
       '{matched} of {count, plural, one {# expected value} other {# expected values}} matched.',
       { matched: matched.length, count: expected.length },
