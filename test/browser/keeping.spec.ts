@@ -69,7 +69,7 @@ test('an admin holds, deletes and erases evidence, each time by typing its refer
 
   await button(page, /^R1/).click();
   await button(page, 'More').click();
-  await button(page, 'Delete').click();
+  await button(page, 'Delete Its history stays on record').click();
   await expect(dialog).toContainText('2 photos and 1 live link will go');
   await field(dialog, 'Reference').fill('R1');
   await button(dialog, 'Delete').click();

@@ -143,12 +143,12 @@ test('an admin reopens a shipment, closes it for good, and deletes another', asy
   await button(page, 'Back').click();
   await button(page, /^R2/).click();
   await button(page, 'More').click();
-  await button(page, 'Delete').click();
+  await button(page, /^Delete/).click();
   await expect(button(dialog, 'Cancel')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'More')).toBeFocused();
   await page.keyboard.press('Enter');
-  await button(page, 'Delete').click();
+  await button(page, /^Delete/).click();
   await button(dialog.filter({ hasText: 'Delete R2?' }), 'Delete').click();
   await expect(page).toHaveURL('/shipments');
   await expect(button(page, /^R\d/)).toHaveText(/^R1.*Closed/);

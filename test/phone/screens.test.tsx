@@ -188,12 +188,12 @@ describe('modals', () => {
   test('an admin deletes a shipment from its menu, after backing out once', async () => {
     await tap(card);
     await press('More');
-    await press('Delete');
+    await press(/^Delete/);
     await findText('Delete R1?');
     await (isAndroid ? goBack() : press('Cancel'));
 
     await press('More');
-    await press('Delete');
+    await press(/^Delete/);
     await findText('Delete R1?');
     await press('Delete');
 

@@ -91,9 +91,15 @@ function KeepingForm({ keepYears }: Organisation): ReactElement {
         <>
           <Group
             label={i18n.t('Closed shipments')}
-            footer={i18n.t(
-              'Once its time has ended, a closed shipment is erased with its photos and reports, unless it is on hold. A shorter time starts a week after it is saved, and a longer one at once.',
-            )}
+            footer={
+              typed.forEver
+                ? i18n.t(
+                    'Switch this off to have closed shipments erased after a number of years.',
+                  )
+                : i18n.t(
+                    'Once its time has ended, a closed shipment is erased with its photos and reports, unless it is on hold. A shorter time starts a week after it is saved, and a longer one at once.',
+                  )
+            }
           >
             <Controller
               control={form.control}

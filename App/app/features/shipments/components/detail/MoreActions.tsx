@@ -101,13 +101,15 @@ export function MoreActions({
       kind: 'destructive',
       icon: 'eraser',
       label: i18n.t('Erase'),
-      detail: i18n.t('With every value in its history'),
+      detail: i18n.t('Also wipes every value from its history'),
       onPress: () => removal.ask('erase'),
     },
     may('delete') && {
       kind: 'destructive',
       icon: 'trash-can-outline',
       label: i18n.t('Delete'),
+      // Said only beside Erase, to tell the two apart.
+      detail: may('erase') ? i18n.t('Its history stays on record') : undefined,
       onPress: () => removal.ask('delete'),
     },
   ];
