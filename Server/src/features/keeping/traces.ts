@@ -45,7 +45,7 @@ const selectEntries = (db: OrgDatabase) =>
 const isMove = ({ action }: Entry): boolean =>
   action === 'photo_moved_in' || action === 'photo_moved_out';
 
-export const photosIn = (entries: readonly Entry[]): string[] => [
+const photosIn = (entries: readonly Entry[]): string[] => [
   ...new Set(entries.flatMap(({ photoId }) => photoId ?? [])),
 ];
 
