@@ -179,7 +179,7 @@ test.each([
       ),
   ],
 ])(
-  '%s mails nobody, and revokes only the former customer’s automatic links',
+  '%s mails nobody, and revokes every link that the former customer may hold',
   async (_, refile) => {
     const [former, next] = [newAddress(), newAddress()];
     const { id } = await submit(await draftFor(await newCustomer([former])));
@@ -188,16 +188,16 @@ test.each([
     const byHand = await operator.call('createLink', { shipmentId: id });
 
     await refile(id, (await newCustomer([next])).id);
-    expect((await refusalOf(anyone('getShared', { token }))).code).toBe(
-      'link_ended',
-    );
-    await anyone('getShared', { token: byHand.token });
+    for (const link of [{ token }, { token: byHand.token }])
+      expect((await refusalOf(anyone('getShared', link))).code).toBe(
+        'link_ended',
+      );
     expect(await mailsTo(next)).toEqual([]);
     const { items } = await admin.call('listHistory', { id });
-    expect(items[0]).toMatchObject({
-      action: 'automatic_link_revoked',
-      subject: former,
-    });
+    expect(items.slice(0, 2)).toMatchObject([
+      { action: 'link_revoked' },
+      { action: 'automatic_link_revoked', subject: former },
+    ]);
   },
 );
 

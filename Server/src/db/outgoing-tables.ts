@@ -34,7 +34,7 @@ export interface OutgoingTables {
        * Stowshot itself revokes it.
        */
       contact: string | null;
-      /** Its shipment's customer when it was made. It names no other, since its holder may be a former customer. */
+      /** Its shipment's customer when it was made. It names no other, since its sender did not mean to show that one. */
       customerId: string | null;
       /** A person has asked for its mail to be sent again. */
       resent: Generated<boolean>;

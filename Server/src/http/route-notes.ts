@@ -165,7 +165,7 @@ export const ROUTE_NOTES: Partial<Record<EndpointName, string[]>> = {
   prepareCustomerReport: ['It is 404 while `customerTemplateId` is null.'],
   listLinks: [MAIL_STATUS],
   createLink: [
-    '`templateId` is null for no report. Left out, it is that of the latest report. If there is none, `awaitsTemplate` is true until the link takes the first one used, or its shipment leaves its customer. A look through `ownUrl` is not a view.',
+    '`templateId` is null for no report. Left out, it is that of the latest report. If there is none, `awaitsTemplate` is true until the link takes the first one used. Every link is revoked when its shipment leaves a customer. A look through `ownUrl` is not a view.',
   ],
   getShared: [
     'A 404 is `link_ended`, `link_paused` or `link_unknown`. While `report` has `ready: false`, its `pageCount` and `sizeBytes` are 0, and its `fileName` and `generatedAt` are provisional.',

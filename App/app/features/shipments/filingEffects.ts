@@ -63,7 +63,7 @@ export function filingEffects(
             'A former customer will no longer see a shipment that was theirs.',
           ),
       i18n.t(
-        'Links mailed to them on Submit stop working. Links made by hand stay open, and name no new customer.',
+        'When a shipment leaves a customer, all of its links stop working. Send new ones to those who still need them.',
       ),
     );
   if (site && changesSite)

@@ -19,8 +19,8 @@ import type { Context, MemberContext } from '../../http/handler';
 import { NO_SUCH_CHOICE } from '../../http/problems';
 import { ifChanged } from '../history/events';
 import { recordHistory } from '../history/record';
-import { revokeAutomaticLinks } from './automatic-links';
 import { findShipments, lockEvery, markFiled } from './queries';
+import { revokeEveryLink } from './revoke-links';
 
 const WHEN_MISSING = {
   customerId: { kind: 'customer', action: 'customer_left_out' },
@@ -120,7 +120,10 @@ export async function startingFiling(
   return { filing, changes: filingChanges({}, filing, choices), leftOut };
 }
 
-/** For locked shipments, as they were before they got this customer. */
+/**
+ * For locked shipments, as they were before they got this customer. Every link goes, since nothing tells which of them
+ * the former customer holds.
+ */
 export async function revokeFormerCustomersLinks(
   context: MemberContext,
   shipments: readonly Shipment[],
@@ -130,16 +133,10 @@ export async function revokeFormerCustomersLinks(
     ({ customerId: former }) =>
       former && customerId !== undefined && customerId !== former,
   );
-  const ids = left.map(({ id }) => id);
-  if (ids.length === 0) return;
-  await revokeAutomaticLinks(context, 'shipmentId', ids);
-  // The next report's template may have the new customer's name in its header.
-  await context.db
-    .updateTable('links')
-    .set({ awaitsTemplate: false })
-    .where('shipmentId', '=', anyOf(ids))
-    .where('awaitsTemplate', '=', true)
-    .execute();
+  await revokeEveryLink(
+    context,
+    left.map(({ id }) => id),
+  );
 }
 
 export async function fileLocked(
