@@ -96,7 +96,7 @@ export function NewLinkForm({
       footer={
         template
           ? i18n.t(
-              "Anyone who has the link can see this shipment's photos, tags and report, without an account. The report is kept up to date.",
+              "Anyone who has the link can see this shipment's photos, tags and report, without an account. The report is kept up to date, names the people who did the work, and gives any locations of the photos.",
             )
           : i18n.t(
               "Anyone who has the link can see this shipment's photos and tags, without an account.",
