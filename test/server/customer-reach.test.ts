@@ -292,3 +292,32 @@ test("the photo list's customer and site follow moves and filing, which sends no
     photos: [],
   });
 });
+
+test('a customer sees their own answer to a choice, and none of its other options', async () => {
+  const { customer, viewer, news } = await newCustomer();
+  const { id: masterId } = await admin.call('createMaster', { name: 'Lorry' });
+  const step = await admin.call('createStep', {
+    masterId,
+    name: 'Rear',
+    items: [
+      { kind: 'choice', label: 'Consignee', options: ['Own', 'Rival'] },
+      { kind: 'number', label: 'Weight', unit: 'kg' },
+    ],
+  });
+  const [{ options, ...consignee }, weight] = step.items;
+  const shipment = await org.draft({ masterId, customerId: customer.id });
+  const { id } = await org.upload(shipment, {
+    stepId: step.id,
+    tags: JSON.stringify([{ tagItemId: consignee.id, value: options[0] }]),
+  });
+  const { stepSnapshotId } = await submit(shipment);
+
+  const shown = [{ ...step, items: [consignee, weight] }];
+  const snapshot = await viewer.call('getStepSnapshot', { id: stepSnapshotId });
+  expect(snapshot.steps).toEqual(shown);
+  expect((await viewer.call('listSteps', { masterId })).items).toEqual(shown);
+  expect((await news()).steps).toEqual(shown);
+  expect((await viewer.call('getPhoto', { id })).tags).toMatchObject([
+    { value: 'Own', valid: true },
+  ]);
+});

@@ -101,6 +101,24 @@ const isPersonReached: Rule = (row, reach) => {
   )`;
 };
 
+/** A JSON list, with each element changed like this. */
+function mapped(list: Sql, change: (element: Sql) => Sql): Sql {
+  return sql`(
+    select coalesce(jsonb_agg(${change(sql`element`)} order by place), '[]')
+    from jsonb_array_elements(${list}) with ordinality listed (element, place)
+  )`;
+}
+
+/** A choice's options may name other customers, as a list of consignees does. An answer holds its own text. */
+const withoutOptions = (item: Sql): Sql => sql`(${item} - 'options')`;
+
+const stepWithoutOptions = (
+  step: Sql,
+): Sql => sql`${step} || jsonb_build_object(
+  'items', ${mapped(sql`${step} -> 'items'`, withoutOptions)},
+  'archivedItems', ${mapped(sql`${step} -> 'archivedItems'`, withoutOptions)}
+)`;
+
 const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   organisations: OPEN,
   logos: OPEN,
@@ -112,8 +130,14 @@ const POLICIES: Record<keyof OrgTables, Policy | typeof CLOSED> = {
   sites: { rows: mentionedAs('site') },
   masters: { rows: mentionedAs('master') },
   steps: { rows: isStepReached },
-  tagItems: { rows: through('step_id', 'steps', isStepReached) },
-  stepSnapshots: { rows: mentionedAs('snapshot') },
+  tagItems: {
+    rows: through('step_id', 'steps', isStepReached),
+    masks: row => ({ settings: withoutOptions(sql`${row}.settings`) }),
+  },
+  stepSnapshots: {
+    rows: mentionedAs('snapshot'),
+    masks: row => ({ steps: mapped(sql`${row}.steps`, stepWithoutOptions) }),
+  },
   shipments: {
     rows: isShipmentReached,
     // A hold tells of a claim, which may be against this very reader.
