@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { discardEntry, sendAgain } from '@app/data/outbox/attentionActions';
+import { pullChanges } from '@app/data/sync/pullChanges';
 
 import { LOGINS } from '../../dev/stand-in/backend';
 import { deletePhoto, editShipment, movePhoto, setDamage } from './acts';
@@ -120,4 +121,26 @@ test('a tag edit, a damage mark, a move and a deletion are one request each', as
   const { items } = await office.call('listShipments', {});
   for (const stored of items)
     expect(phone.store.getState().records.shipments[stored.id]).toEqual(stored);
+});
+
+test('an answer stays valid if its option is renamed while it waits', async () => {
+  const { masterId } = phone.step('Seal');
+  const floor = { kind: 'choice', label: 'Floor', options: ['Dry', 'Wet'] };
+  const step = { masterId, name: 'Floor', items: [floor] };
+  const { id, items } = await office.call('createStep', step);
+  await phone.reconnect();
+  await phone.dispatch(pullChanges());
+  phone.setOnline(false);
+  for (const answer of ['Wet', 'Never offered'])
+    await phone.tag(await phone.capture(x, answer, 'Floor'), 'Floor', answer);
+
+  const renamed = { ...floor, id: items[0].id, options: ['Dry', 'Soaked'] };
+  await office.call('updateStep', { id, items: [renamed] });
+  await phone.reconnect();
+  expect((await office.photoOf('Wet')).tags).toMatchObject([
+    { value: 'Wet', valid: true },
+  ]);
+  expect((await office.photoOf('Never offered')).tags).toMatchObject([
+    { valid: false },
+  ]);
 });

@@ -120,6 +120,11 @@ test('an answer outlives its option, and a submitted shipment keeps its options'
 
   expect((await tag(photo, 'Very wet')).tags).toMatchObject(kept);
   expect((await upload('', { replaces: photo.id })).tags).toMatchObject(kept);
+  const late = await upload('Very wet');
+  expect(late.tags).toMatchObject([{ valid: false }]);
+  expect((await tag(late, 'Very wet', { offered: true })).tags).toMatchObject(
+    kept,
+  );
   const { stepSnapshotId } = await call('submitShipment', { id: shipment.id });
   await save({ options: ['Dry'] });
   const { steps } = await call('getStepSnapshot', { id: stepSnapshotId });

@@ -21,6 +21,8 @@ const tagEditSchema = z.object({
   value: z.string({ error: () => i18n.t('A tag value must be text') }),
   /** For a number: which of the value's meanings is meant. */
   quantity: quantitySchema.extend({ unit: unitSchema.nullable() }).optional(),
+  /** For a choice: the value was among its options when it was chosen. */
+  offered: z.boolean().optional(),
   source: tagSourceSchema.default('manual'),
   /** Gives the shipment this number even if another tag has filled it. */
   preferred: z

@@ -61,7 +61,7 @@ type Judged = Pick<PhotoTag, 'value' | 'quantity' | 'valid'>;
 function judge(
   item: TagItem,
   value: string,
-  meant: TagEdit['quantity'],
+  { quantity: meant, offered }: TagEdit,
   held: PhotoTag | undefined,
 ): Judged | null {
   if (item.kind === 'number' && meant) {
@@ -71,6 +71,8 @@ function judge(
     );
     return quantity ? { value, quantity, valid: true } : null;
   }
+  // Likewise an admin may have renamed or removed the option.
+  if (item.kind === 'choice' && offered) return { value, valid: true };
   // A program that sends back all that it has read must not give an old number a new meaning,
   // nor spoil an answer whose option has since been removed.
   if (held?.valid && held.value === value) return held;
@@ -96,7 +98,8 @@ export function reviewTags(
   const tags = new Map(photo.tags.map(tag => [tag.tagItemId, tag]));
   const rejected: RejectedTag[] = [];
 
-  for (const { tagItemId, value: text, quantity, source } of edits) {
+  for (const edit of edits) {
+    const { tagItemId, value: text, source } = edit;
     const reject = (code: RejectedTag['code'], reason: string): void => {
       rejected.push({ tagItemId, value: text, code, reason });
     };
@@ -111,7 +114,7 @@ export function reviewTags(
     else if (isDuplicateTag(item, value, photo, shipmentTags))
       reject('duplicate_tag', PROBLEMS.duplicate_tag.message());
     else {
-      const judged = judge(item, value, quantity, tags.get(tagItemId));
+      const judged = judge(item, value, edit, tags.get(tagItemId));
       if (judged)
         tags.set(tagItemId, {
           photoId: photo.id,

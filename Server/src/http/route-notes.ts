@@ -141,6 +141,7 @@ export const ROUTE_NOTES: Partial<Record<EndpointName, string[]>> = {
     'An empty value clears a tag, and an empty `was` means that there was none. `source` is `ai` for AI fill, `ocr` for Read text, `qr` for Scan QR and `manual` for a typed value. A valid tag with `preferred: true` replaces a shipment’s number that follows its tags.',
     'A check is stored as `pass`, `fail` or `n/a`. `OK`, `yes`, `true`, `1`, `not OK`, `NG`, `no`, `false`, `0` and `not applicable` are understood too. A choice is stored as its option, whatever the case or spacing, and a plate in capitals. Other text is kept with `valid: false`. A hand scanner’s prefix, such as `]C0`, is dropped.',
     'A valid number has its `value` as typed, and its `quantity` as understood. To choose the other meaning of `28.310`, send that `quantity` with it. Conflicts and History write it out, as `28310 kg` or `28.3150 kg`, and `was` may hold that or the value.',
+    'An answer to a choice is invalid unless it is an option, or comes with `offered: true` because it was one when it was chosen.',
     'A signature is the signer’s name, a bar and a drawing: `Ann Lee|1000x500;L120,300 180,140 240,310`. It needs both, and more than a dot or an upright swipe. Search and the history get the name alone.',
   ],
   markDamage: [DAMAGE_SEEN],

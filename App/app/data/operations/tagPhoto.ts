@@ -1,6 +1,7 @@
 import {
   displayTagValue,
   i18n,
+  indexItems,
   isSigned,
   joinWithCommas,
   reviewTags,
@@ -48,7 +49,12 @@ export function taggingOf(
 ): TagPhoto {
   const { id: photoId, shipmentId } = photo;
   const shown = tagValues(photo.tags);
-  const tags = edits.map(({ was, ...tag }) => tag);
+  const items = indexItems(view.allSteps);
+  const tags = edits.map(({ was, ...tag }) =>
+    items.get(tag.tagItemId)?.options?.includes(tag.value)
+      ? { ...tag, offered: true }
+      : tag,
+  );
   const was = tagValues(
     edits.map(({ tagItemId, was }) => ({
       tagItemId,
