@@ -41,6 +41,27 @@ test('after a lost reply the move is sent too, even across a restart', async () 
   );
 });
 
+test.each([
+  ['moved', id => moveTo(y, id), () => [y]],
+  ['deleted', id => phone.dispatch(deletePhoto(id)), () => []],
+  ['retaken', id => phone.retake(id, 'better'), () => []],
+])(
+  'a photo that a full device sent without a reply does not stay where it arrived when it is %s after a restart',
+  async (_, act, places) => {
+    const id = await addToX();
+    phone.disk.full = true;
+    await tryOnce('loseReply');
+    expect((await office.photoOf('stray')).shipmentId).toBe(x);
+    phone.disk.full = false;
+    await act(id);
+    await phone.reconnect();
+
+    const left = (await office.photos()).filter(photo => photo.id === id);
+    expect(left.map(photo => photo.shipmentId)).toEqual(places());
+    expect(phone.entries()).toEqual([]);
+  },
+);
+
 test('a photo that is deleted before any attempt leaves nothing to send', async () => {
   await phone.dispatch(deletePhoto(await addToX()));
   expect([phone.entries(), phone.disk.files.size]).toEqual([[], 0]);

@@ -135,6 +135,7 @@ async function buildStore(
       const session = await storages.get('session')?.reread();
       return Boolean(session?.user);
     },
+    restoredEntryIds: () => restoredEntryIds,
     async flushOutbox() {
       void persistor.flush();
       // The shutter waits only for the outbox's write.
@@ -161,6 +162,10 @@ async function buildStore(
       resolve(started),
     );
   });
+
+  const restoredEntryIds = new Set(
+    Object.keys(store.getState().outbox.entries),
+  );
 
   if (device.fixedServerUrl !== undefined)
     store.dispatch(serverChosen(device.fixedServerUrl));

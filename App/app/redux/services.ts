@@ -26,4 +26,6 @@ export interface Services {
   isSignInStored: () => Promise<boolean>;
   /** Resolves once the outbox as it stands is stored, and rejects if it cannot be. */
   flushOutbox: () => Promise<void>;
+  /** The outbox entries that were already waiting when the app started. */
+  restoredEntryIds: () => ReadonlySet<string>;
 }

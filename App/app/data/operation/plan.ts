@@ -16,6 +16,8 @@ export interface View {
   entries: readonly Entry[];
   /** The ids of those that were refused, or wait for one that was. */
   stuck: ReadonlySet<string>;
+  /** The ids of those that were already waiting when the app started. */
+  restored: ReadonlySet<string>;
   shipments: ReadonlyMap<string, LocalShipment>;
   photos: ReadonlyMap<string, LocalPhoto>;
   allSteps: readonly Step[];

@@ -21,7 +21,7 @@ export interface AddPhoto extends Change, AgreedLosses {
   placeAt?: string;
   placeBasis?: Basis;
   location?: PhotoLocation;
-  /** The server certainly lacks it. Once an attempt has been made, only the reply may have been lost. */
+  /** No attempt is on record. Once one has been made, only the reply may have been lost. See `isSurelyUnsent`. */
   untried?: boolean;
   /** The tags that travel with it in every attempt, and the entry that they are from. */
   carries?: { entryId: string; tags: TagEdit[] };

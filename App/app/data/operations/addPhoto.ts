@@ -21,7 +21,13 @@ import {
   type Upload,
   uploadAmong,
 } from '../operation/upload';
-import { afterRetake, afterUpload, retakeOf, takeOver } from './addPhotoPlans';
+import {
+  afterRetake,
+  afterUpload,
+  isSurelyUnsent,
+  retakeOf,
+  takeOver,
+} from './addPhotoPlans';
 import { sendPhoto } from './sendPhoto';
 import { isTagging } from './tagPhoto';
 import { whenAndWhere } from './whenAndWhere';
@@ -77,7 +83,8 @@ export const addPhoto: Operation<AddPhoto, Omit<AddPhoto, 'kind'> & Stamp> = {
       labels: labelsOf(view, [shot.stepId]),
     } as const;
     const old = uploadAmong(view.entries, shot.replaces);
-    return old?.untried &&
+    return old &&
+      isSurelyUnsent(old, view) &&
       old.takenBy === shot.takenBy &&
       !unseenLoss(view.photos.get(old.photoId), shot)
       ? takeOver(old, upload, view)

@@ -15,6 +15,14 @@ import { isDrawing } from './setDrawing';
 import { submitsWithout } from './submitShipment';
 import { isSigning, isTagging, unsigned } from './tagPhoto';
 
+/**
+ * Whether the server certainly lacks the photo. A full device sends even if it cannot store that it has tried, so after
+ * a restart `untried` alone does not prove it.
+ */
+export function isSurelyUnsent(upload: Upload, { restored }: View): boolean {
+  return !!upload.untried && (!!upload.refusal || !restored.has(upload.id));
+}
+
 /** Takes an upload out of the outbox. What waits for its photo goes too, or passes to the photo that stands in. */
 export function withdraw(
   upload: Upload,

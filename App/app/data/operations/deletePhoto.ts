@@ -5,7 +5,7 @@ import type { Change } from '../operation/entry';
 import type { Operation } from '../operation/operation';
 import { found, requireSayOver } from '../operation/plan';
 import { uploadAmong } from '../operation/upload';
-import { withdraw } from './addPhotoPlans';
+import { isSurelyUnsent, withdraw } from './addPhotoPlans';
 import { submitsWithout } from './submitShipment';
 
 interface DeletePhoto extends Change {
@@ -33,8 +33,9 @@ export const deletePhoto: Operation<
     const upload = uploadAmong(view.entries, photoId);
     requireSayOver(upload, view);
 
-    if (upload?.untried && !replaces) return withdraw(upload, view);
-    if (upload?.untried && replaces)
+    const isUnsent = upload && isSurelyUnsent(upload, view);
+    if (isUnsent && !replaces) return withdraw(upload, view);
+    if (isUnsent && replaces)
       return {
         ...withdraw(upload, view, replaces),
         add: [

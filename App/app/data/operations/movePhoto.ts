@@ -30,6 +30,7 @@ import {
   type View,
 } from '../operation/plan';
 import { isUpload, type Upload, uploadAmong } from '../operation/upload';
+import { isSurelyUnsent } from './addPhotoPlans';
 import { submitsWithout } from './submitShipment';
 import { isSigning, isTagging, unsigned } from './tagPhoto';
 
@@ -136,7 +137,8 @@ function readdress(
     return { ...again, ...there, ...own };
   });
   const isThere =
-    upload.untried && (stepId ?? move.was?.stepId) === move.toStepId;
+    isSurelyUnsent(upload, view) &&
+    (stepId ?? move.was?.stepId) === move.toStepId;
   const rest = isThere ? [] : [{ ...move, ...moveAnywhere }];
   if (stays) return { remove: [upload], put: entries, add: rest };
 

@@ -21,12 +21,17 @@ import {
 } from './selectors';
 import { updateOutbox } from './updateOutbox';
 
-function viewOf(state: RootState, user: User | null): View {
+function viewOf(
+  state: RootState,
+  user: User | null,
+  restored: View['restored'],
+): View {
   if (!user) throw new ProblemError('not_signed_in');
   return {
     user,
     entries: selectEntries(state),
     stuck: selectStuckIds(state),
+    restored,
     shipments: selectShipments(state),
     photos: selectPhotos(state),
     allSteps: selectAllSteps(state),
@@ -100,8 +105,12 @@ function settle(
 
 /** Changes the outbox by a plan that is made on the spot, and resolves once that is stored. */
 export function carryOut(makePlan: (view: View) => Plan): AsyncThunk {
-  return async (dispatch, getState, { actor, device, clock }) => {
-    const view = viewOf(getState(), actor());
+  return async (
+    dispatch,
+    getState,
+    { actor, device, clock, restoredEntryIds },
+  ) => {
+    const view = viewOf(getState(), actor(), restoredEntryIds());
     const { put, remove } = settle(
       getState(),
       view,
