@@ -387,6 +387,7 @@ describe('documents', () => {
 
     await device.photoCache.keepOnly(new Set());
 
+    expect(Disk.emptyUrlCache).toHaveBeenCalled();
     await expectGone({ uri: `file://${folders[1]}/door` });
     expect([readdirSync(folders[0]), readdirSync(folders[2])]).toEqual([
       [],
@@ -408,6 +409,7 @@ describe('documents', () => {
 
     await device.photoCache.clear();
 
+    expect(Disk.emptyUrlCache).toHaveBeenCalled();
     await expectGone(report);
     expect([readdirSync(shown), readdirSync(temporary)]).toEqual([
       ['Cache.db'],

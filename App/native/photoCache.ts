@@ -9,6 +9,7 @@ import type { PhotoCache } from '@app/device';
 
 import { discardIdleDownloads } from './documents/documents';
 import { filesIn } from './files';
+import Disk from './specs/NativeDisk';
 
 /** iOS holds its cache's index open, and would cache nothing more if that were deleted. */
 const OPEN_DATABASE = /\.db(-shm|-wal)?$/;
@@ -38,11 +39,13 @@ export const photoCache: PhotoCache = {
 
   // React Native has no call that empties its image cache.
   async clear() {
+    await Disk.emptyUrlCache();
     await deleteFilesUnder(CachesDirectoryPath);
     await deleteFilesUnder(TemporaryDirectoryPath);
   },
 
   async keepOnly() {
+    await Disk.emptyUrlCache();
     await deleteFilesUnder(CachesDirectoryPath, FETCHED);
     await discardIdleDownloads();
   },
