@@ -28,12 +28,17 @@ afterAll(async () => {
   await server.stop();
   await rm(site, { recursive: true });
 });
+const logOfStart = server.log.map(line => JSON.parse(line));
 const org = await createOrganisation(server);
 const { parts } = server;
 const get = (path: string) => fetch(server.url + path);
 const health = async () => (await get('/api/health')).status;
 const startWith = (settings: object) =>
   startServer({ ...parts, settings: { ...parts.settings, ...settings } });
+
+test('a sound server starts without a warning', () => {
+  expect(logOfStart.filter(({ level }) => level > 30)).toEqual([]);
+});
 
 test('the website has its page at every address, under a policy, and its assets cached', async () => {
   await writeFile(join(site, 'index.html'), 'page');

@@ -39,6 +39,10 @@ const LEVELS = {
   debug: 'debug',
 } as const;
 
+// The worker expects each job to hold one of its pool's connections. These jobs use the other pool, and this one only
+// to take and finish a job, so a few connections serve all workers.
+const POOL_SIZE_ADVICE = /maxPoolSize .* smaller than concurrency/;
+
 function usedUpShares(running: readonly Job[]): string[] {
   return running.flatMap(({ flags, task_identifier: name }) =>
     Object.keys(flags ?? {}).filter(
@@ -91,7 +95,10 @@ export function startJobRunner(
     forbiddenFlags: () => usedUpShares([...running]),
     noHandleSignals: true,
     logger: new WorkerLogger(
-      () => (level, message) => logger[LEVELS[level]](message),
+      () => (level, message) =>
+        logger[POOL_SIZE_ADVICE.test(message) ? 'debug' : LEVELS[level]](
+          message,
+        ),
     ),
   });
 }
