@@ -70,7 +70,7 @@ export function routeCases(
     signOut: ['anyone', refreshToken],
 
     getMe: ['account'],
-    updateMe: ['account', () => ({ displayName: randomUUID() })],
+    updateMe: ['account', () => ({ displayName: randomUUID().slice(-12) })],
     changePassword: [
       'account',
       () => ({ currentPassword: password, password }),
