@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, signIn, testOnNewDevice } from './fixtures';
 import { row } from './support/locators';
 
-/** The target of 650 KB, less 80 for a large organisation's records and 95 for another language's words and fonts. */
-const FIRST_SCREEN_KB = 475;
+/** The target of 650 KB, less 80 for a large organisation's records and 101 for the heaviest language's words and fonts. */
+const FIRST_SCREEN_KB = 469;
 const LINK_PAGE_KB = 200;
 
 /** All that the page has fetched, as it was sent. */
