@@ -3,7 +3,7 @@ import { availableParallelism, totalmem } from 'node:os';
 const cores = availableParallelism();
 const memory = Math.min(totalmem(), process.constrainedMemory() || Infinity);
 
-/** Its threads spin while they wait, so one reader gets half the cores. The networks gain nothing from more than four. */
+/** One reader gets half the cores, so that two can work at once. The networks gain nothing from more than four. */
 export const THREADS_PER_READER = Math.min(4, Math.ceil(cores / 2));
 
 const BYTES_PER_READER = 500e6;

@@ -21,6 +21,8 @@ export async function loadNetwork(
 ): Promise<Network> {
   const session = await runtime.InferenceSession.create(weights, {
     intraOpNumThreads: threads,
+    // By default a thread spins while it waits, which on a busy server more than doubles the processor time.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
     // Hardly two tiles are of one size, so a memory plan for each size would only pile up.
     enableMemPattern: false,
     logSeverityLevel: LOG_ERRORS_ONLY,
