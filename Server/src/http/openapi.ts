@@ -4,6 +4,7 @@ import {
   type ResponseConfig,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import { once } from 'es-toolkit';
 import type { RequestHandler } from 'express';
 import * as z from 'zod';
 
@@ -127,10 +128,10 @@ function describeApi(handlers: Handlers): object {
   });
 }
 
-/** Serves the endpoint table as an OpenAPI 3.1 document. */
+/** Serves the endpoint table as an OpenAPI 3.1 document, which is made when it is first asked for. */
 export function serveOpenApi(handlers: Handlers): RequestHandler {
-  const description = describeApi(handlers);
+  const describe = once(() => describeApi(handlers));
   return (_request, response) => {
-    response.json(description);
+    response.json(describe());
   };
 }
