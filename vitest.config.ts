@@ -48,8 +48,8 @@ export default defineConfig({
     // Loading the server takes longer than most files' tests, so a worker loads it once for all its files.
     isolate: false,
     execArgv: [ROOMY_HEAP],
-    // Each holds up to 20 connections, as does the browser tests' server, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(3, availableParallelism()),
+    // Each holds up to 20 connections, as does the one server of Jest or Playwright, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },

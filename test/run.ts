@@ -85,12 +85,10 @@ try {
   exitOnError(error);
 }
 
-// Each runner spends part of its time waiting, so together they keep the cores busy. One of them prints as it goes.
-const results = await Promise.all([
-  run(PLAYWRIGHT),
-  run(VITEST, 'pipe'),
-  run(JEST, 'pipe'),
-]);
+// Vitest runs throughout, beside Jest and then beside Playwright. Started with both, it would lose the processor to the
+// browsers and be left to finish alone. Playwright comes last because its short tests fill every core to the end.
+const vitest = run(VITEST, 'pipe');
+const results = [await run(JEST), await run(PLAYWRIGHT), await vitest];
 for (const { output } of results) process.stdout.write(output);
 
 const total = key => results.reduce((sum, result) => sum + result[key], 0);
