@@ -52,19 +52,19 @@ testOnNewDevice(
   },
 );
 
-test("the browser's Back closes a sheet", async ({ page, org }) => {
-  await signIn(page, org.viewer);
+test("the browser's Back closes a sheet, and withdraws a question", async ({
+  page,
+  org,
+}) => {
+  await org.draft();
+  await signIn(page, org.admin);
   await tab(page, 'Repository').click();
   await button(page, 'Step').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL('/shipments');
   await expect(page.getByRole('dialog')).toBeHidden();
-});
 
-test("the browser's Back withdraws a question", async ({ page, org }) => {
-  await org.draft();
-  await signIn(page, org.admin);
   await words(page, 'R1').click();
   await button(page, 'More').click();
   await button(page, /^Delete/).click();

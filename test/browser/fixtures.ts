@@ -18,6 +18,7 @@ import {
 } from '../support/organisation';
 import { goWithinApp } from './support/actions';
 import { filmOf } from './support/camera-feed';
+import { radio } from './support/locators';
 import { captureAddress } from './support/photos';
 import {
   blockTextReader,
@@ -65,6 +66,8 @@ interface Fixtures {
   aimCamera: (jpeg: Buffer) => Promise<void>;
   /** The camera's switch. A device remembers it, so it is switched off after the test. */
   severalPhotos: Locator;
+  /** A desk's choice of Table. A device remembers that too, so Cards is chosen after the test. */
+  tableView: Locator;
   /** A page that shares no storage with the test's own: a colleague's device. */
   openOtherDevice: () => Promise<Page>;
   /** Fails the test unless empty at its end. A test that provokes a fault takes it out. */
@@ -133,6 +136,13 @@ export const testOnNewDevice = base.extend<Fixtures, WorkerFixtures>({
       captureAddress(await org.draft({ masterId }), org.stepId('Seal')),
     );
     await control.uncheck();
+  },
+
+  tableView: async ({ page }, use, testInfo) => {
+    await use(radio(page, 'Table'));
+    if (testInfo.status !== 'passed') return;
+    await goWithinApp(page, '/shipments');
+    await radio(page, 'Cards').check();
   },
 
   site: ({ baseURL }, use) =>

@@ -5,7 +5,7 @@ import {
   goWithinApp,
   pickWithoutCamera,
   signIn,
-  testOnNewDevice as test,
+  test,
 } from './fixtures';
 import { button, field, words } from './support/locators';
 import { captureAddress, expectStored, taggingAddress } from './support/photos';

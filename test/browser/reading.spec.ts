@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { once } from 'es-toolkit';
 
 import { drawDoors, photograph } from '../../dev/pictures';
 import { plainPicture } from '../support/organisation';
@@ -20,8 +21,9 @@ import { untilReaderIsDownloaded } from './support/recognition';
 const BOX = 'CSQU3054383';
 const OTHER_BOX = 'MSKU9070323';
 
-const doors = () =>
-  photograph(drawDoors({ containerNo: BOX, view: 'upperHalf' }));
+const doors = once(() =>
+  photograph(drawDoors({ containerNo: BOX, view: 'upperHalf' })),
+);
 const stop = (page: Page) => page.getByRole('dialog', { name: 'Stop' });
 const crop = scope => scope.getByRole('img', { name: `${BOX} in the photo` });
 const chip = (page: Page) => button(page, /^CSQU.305438.3$/);
@@ -180,75 +182,80 @@ test("a door finds its draft, or a choice of them, and the photo goes to the con
   await expectStored(org, second).toMatchObject([{ stepId }]);
 });
 
-testOnNewDevice.describe('on a connection that carries no photo', () => {
-  testOnNewDevice.use({ readsText: true });
+testOnNewDevice.describe(
+  'on a connection that carries no photo, and then without one',
+  () => {
+    testOnNewDevice.use({ serviceWorkers: 'allow', readsText: true });
 
-  testOnNewDevice(
-    'the browser announces a wrong box',
-    async ({ page, org }) => {
-      const shipment = await org.draft({ containerNo: OTHER_BOX });
-      await page.route('**/ai-ocr', () => undefined);
-      await signIn(
-        page,
-        org.operator,
-        captureAddress(shipment, org.stepId('Container doors')),
-      );
-      await pickWithoutCamera(page, await doors());
-      await expect(crop(stop(page))).toBeVisible({ timeout: 60_000 });
-    },
-  );
-});
+    testOnNewDevice(
+      'the browser finds no draft, offers the whole number, and announces a wrong box',
+      async ({ page, context, org }) => {
+        const other = await org.draft({ containerNo: OTHER_BOX });
+        const first = await org.draft({ containerNo: OTHER_BOX });
+        const stalled = [];
+        await page.route('**/ai-ocr', route => void stalled.push(route));
+        await signIn(
+          page,
+          org.operator,
+          captureAddress(first, org.stepId('Container doors')),
+        );
+        await pickWithoutCamera(page, await doors());
+        await expect(crop(stop(page))).toBeVisible({ timeout: 60_000 });
+        await button(stop(page), 'Check again').click();
+        await button(page, 'Cancel').click();
+        await button(page, 'Back').click();
 
-testOnNewDevice.describe('without a connection', () => {
-  testOnNewDevice.use({ serviceWorkers: 'allow', readsText: true });
+        await page.waitForFunction(() => navigator.serviceWorker.controller);
+        await untilReaderIsDownloaded(page);
+        await context.setOffline(true);
+        for (const route of stalled) await route.abort();
+        await page.unrouteAll();
 
-  testOnNewDevice(
-    'the browser finds no draft, offers the whole number, and announces a wrong box',
-    async ({ page, context, org }) => {
-      const other = await org.draft({ containerNo: OTHER_BOX });
-      await signIn(page, org.operator);
-      await page.waitForFunction(() => navigator.serviceWorker.controller);
-      await untilReaderIsDownloaded(page);
-      await context.setOffline(true);
+        await button(page, 'Find by photo').click();
+        await pickWithoutCamera(page, await doors());
+        await expect(
+          words(page, 'Only this device was searched'),
+        ).toBeVisible();
+        await expectAccessible(page);
+        await button(page, 'Start a new shipment').click();
+        await page.getByRole('textbox', { name: /^Reference/ }).fill('Walk-in');
+        await button(page, 'Save').click();
 
-      await button(page, 'Find by photo').click();
-      await pickWithoutCamera(page, await doors());
-      await expect(words(page, 'Only this device was searched')).toBeVisible();
-      await expectAccessible(page);
-      await button(page, 'Start a new shipment').click();
-      await page.getByRole('textbox', { name: /^Reference/ }).fill('Walk-in');
-      await button(page, 'Save').click();
+        await expect(chip(page)).toBeVisible();
+        await expect(crop(page)).toBeVisible();
+        await expect(button(page, 'AI fill')).toBeDisabled();
+        await expect(field(page, 'Container number')).toBeEmpty();
+        await chip(page).click();
+        await button(page, 'Save').click();
+        await expect(button(page, 'Submit')).toBeVisible();
 
-      await expect(chip(page)).toBeVisible();
-      await expect(crop(page)).toBeVisible();
-      await expect(button(page, 'AI fill')).toBeDisabled();
-      await expect(field(page, 'Container number')).toBeEmpty();
-      await chip(page).click();
-      await button(page, 'Save').click();
-      await expect(button(page, 'Submit')).toBeVisible();
+        await goWithinApp(
+          page,
+          captureAddress(other, org.stepId('Container doors')),
+        );
+        await pickWithoutCamera(page, await doors());
+        await expect(crop(stop(page))).toBeVisible();
+        await button(stop(page), 'Record anyway').click();
+        await expect(field(page, 'Container number')).toHaveValue(BOX);
+        await button(page, 'Save').click();
+        await expect(page).toHaveURL(`/shipments/${other.id}`);
 
-      await goWithinApp(
-        page,
-        captureAddress(other, org.stepId('Container doors')),
-      );
-      await pickWithoutCamera(page, await doors());
-      await expect(crop(stop(page))).toBeVisible();
-      await button(stop(page), 'Record anyway').click();
-      await expect(field(page, 'Container number')).toHaveValue(BOX);
-      await button(page, 'Save').click();
-      await expect(page).toHaveURL(`/shipments/${other.id}`);
-
-      await context.setOffline(false);
-      await expectStored(org, other).toMatchObject([
-        { tags: [{ value: BOX, source: 'ocr' }] },
-      ]);
-      await expect
-        .poll(() => org.admin.call('listShipments', { q: 'Walk-in' }))
-        .toMatchObject({
-          items: [
-            { containerNo: BOX, numbersFromTags: ['container'], photoCount: 1 },
-          ],
-        });
-    },
-  );
-});
+        await context.setOffline(false);
+        await expectStored(org, other).toMatchObject([
+          { tags: [{ value: BOX, source: 'ocr' }] },
+        ]);
+        await expect
+          .poll(() => org.admin.call('listShipments', { q: 'Walk-in' }))
+          .toMatchObject({
+            items: [
+              {
+                containerNo: BOX,
+                numbersFromTags: ['container'],
+                photoCount: 1,
+              },
+            ],
+          });
+      },
+    );
+  },
+);

@@ -255,27 +255,27 @@ testOnNewDevice(
   },
 );
 
-testOnNewDevice(
-  'a next page that fails is asked for again only by Try again',
-  async ({ page, org }) => {
-    await uploadDays(org, Array(3).fill(await org.draft()));
-    const later = await shortenPages(page);
-    later.failing = true;
+test('a next page that fails is asked for again only by Try again', async ({
+  page,
+  org,
+}) => {
+  await uploadDays(org, Array(3).fill(await org.draft()));
+  const later = await shortenPages(page);
+  later.failing = true;
 
-    await page.setViewportSize({ width: 390, height: 400 });
-    await signIn(page, org.viewer, '/repository');
-    await tilesOf(page).first().hover();
-    await page.mouse.wheel(0, 1000);
-    await expect
-      .soft(page.getByText('The rest of the list could not be fetched.'))
-      .toBeVisible();
-    await expectAccessible(page);
-    expect(later.refused).toBe(1);
-    later.failing = false;
-    await button(page, 'Try again').click();
-    await expect(tilesOf(page)).toHaveCount(3);
-  },
-);
+  await page.setViewportSize({ width: 390, height: 400 });
+  await signIn(page, org.viewer, '/repository');
+  await tilesOf(page).first().hover();
+  await page.mouse.wheel(0, 1000);
+  await expect
+    .soft(page.getByText('The rest of the list could not be fetched.'))
+    .toBeVisible();
+  await expectAccessible(page);
+  expect(later.refused).toBe(1);
+  later.failing = false;
+  await button(page, 'Try again').click();
+  await expect(tilesOf(page)).toHaveCount(3);
+});
 
 test('an open search lets go of photos that a colleague moves, retags or deletes', async ({
   page,

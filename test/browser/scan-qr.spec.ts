@@ -93,25 +93,29 @@ test("a seal's barcode reaches the seal field whole, and its QR code does so in 
   );
 });
 
-for (const [format, content, values] of [
-  ['GS1-128', '(10)L7(00)340123450000000017', ['L7', '340123450000000017']],
-  ['Code39', '165301', ['165301']],
-]) {
-  test(`a ${format} label is read by its own rules`, async ({ page, org }) => {
-    const { shipment, stepId } = await setUp(org);
+test('a GS1-128 label and a Code 39 label are each read by their own rules', async ({
+  page,
+  org,
+}) => {
+  const { stepId } = await setUp(org);
+  await signIn(page, org.operator);
+
+  for (const [format, content, values] of [
+    ['GS1-128', '(10)L7(00)340123450000000017', ['L7', '340123450000000017']],
+    ['Code39', '165301', ['165301']],
+  ]) {
+    const shipment = await org.draft();
     const bytes = await photograph(await drawCartonLabel({ content, format }));
-    await signIn(
+    await goWithinApp(
       page,
-      org.operator,
       taggingAddress(await org.upload(shipment, { stepId, bytes })),
     );
-
     await button(page, 'Scan QR').click();
     await expect(field(page, 'First')).toHaveValue(values[0]);
     await button(page, 'Save').click();
     await expectStored(org, shipment).toMatchObject(scanned(...values));
-  });
-}
+  }
+});
 
 test('a number is taken as paperwork writes it, and as a hand scanner types it', async ({
   page,

@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  download,
-  expect,
-  expectAccessible,
-  signIn,
-  test,
-  testOnNewDevice,
-} from './fixtures';
+import { download, expect, expectAccessible, signIn, test } from './fixtures';
+import { importDrafts } from './support/booking-lists';
 import { button, field, radio, row, tab, words } from './support/locators';
 
 const checkbox = (page: Page, name: string | RegExp) =>
@@ -205,102 +199,101 @@ test.describe('on a desk', () => {
     await expect(page).toHaveURL('/shipments?q=R2&status=draft');
   });
 
-  testOnNewDevice(
-    'rows that move under the pointer neither stay shaded nor take the second half of a double click',
-    async ({ page, org }) => {
-      const dueAt = '2020-01-31T08:00:00Z';
-      const oldest = await org.draft({ reference: 'EX-1', dueAt });
-      for (const reference of ['EX-2', 'EX-3']) await org.draft({ reference });
-      // Here the chips need a second line once a shipment is open.
-      await page.setViewportSize({ width: 1280, height: 720 });
-      await signIn(page, org.viewer);
-      await radio(page, 'Table').click();
-      const rows = page.getByRole('row', { name: /EX-/ });
-      const shaded = () =>
-        rows.evaluateAll(all =>
-          all.map(({ lastElementChild }) => !lastElementChild.role),
-        );
-
-      const { x, y } = await rows.nth(1).boundingBox();
-      await page.mouse.move(x + 100, y + 20);
-      await expect.poll(shaded).toEqual([false, true, false]);
-      await org.upload(oldest);
-      await expect(rows).toHaveText([/EX-1/, /EX-3/, /EX-2/]);
-      await expect.poll(shaded).toEqual([false, true, false]);
-
-      await rows.nth(1).getByText('EX-3').dblclick();
-      await expect(page).toHaveTitle('EX-3 · Stowshot');
-    },
-  );
-
-  testOnNewDevice(
-    'the table is sorted, opened, ticked and exported by keyboard, and sorts offline',
-    async ({ page, context, org }) => {
-      const { keyboard } = page;
-      const table = page.getByRole('grid');
-      const rows = table.getByRole('row');
-      const ticked = table.getByRole('row', { selected: true });
-      const line = (reference: string) =>
-        rows.filter({ has: checkbox(page, reference) });
-      await Promise.all(
-        Array.from({ length: 120 }, (_, index) =>
-          org.draft({ reference: `EX-${index + 1}` }),
-        ),
+  test('rows that move under the pointer neither stay shaded nor take the second half of a double click', async ({
+    page,
+    org,
+    tableView,
+  }) => {
+    const dueAt = '2020-01-31T08:00:00Z';
+    const oldest = await org.draft({ reference: 'EX-1', dueAt });
+    for (const reference of ['EX-2', 'EX-3']) await org.draft({ reference });
+    // Here the chips need a second line once a shipment is open.
+    await page.setViewportSize({ width: 1280, height: 720 });
+    await signIn(page, org.viewer);
+    await tableView.click();
+    const rows = page.getByRole('row', { name: /EX-/ });
+    const shaded = () =>
+      rows.evaluateAll(all =>
+        all.map(({ lastElementChild }) => !lastElementChild.role),
       );
-      await signIn(page, org.viewer);
-      await radio(page, 'Table').click();
-      await expect(table.getByRole('button')).toContainText([
-        'Reference',
-        'Container',
-        'Status',
-        'Photos',
-        'Exceptions',
-        'Last change',
-      ]);
-      await expect(table.getByRole('button')).toHaveCount(6);
-      await expect(rows.nth(18)).toBeInViewport();
 
-      await button(table, 'Reference').press('Enter');
-      await expect(page).toHaveURL('/shipments?sort=reference&order=asc');
-      await expectAccessible(page);
-      await page.reload();
-      await expect(rows.nth(10)).toContainText('EX-10');
+    const { x, y } = await rows.nth(1).boundingBox();
+    await page.mouse.move(x + 100, y + 20);
+    await expect.poll(shaded).toEqual([false, true, false]);
+    await org.upload(oldest);
+    await expect(rows).toHaveText([/EX-1/, /EX-3/, /EX-2/]);
+    await expect.poll(shaded).toEqual([false, true, false]);
 
-      await table.press('PageDown');
-      await keyboard.press('PageDown');
-      await keyboard.press('Enter');
-      await expect(page).toHaveTitle('EX-37 · Stowshot');
-      await expect(line('EX-37')).toBeInViewport();
-      await keyboard.press('ArrowUp');
-      await keyboard.press('Space');
-      for (const key of ['ArrowUp', 'ArrowUp', 'ArrowDown'])
-        await keyboard.press(`Shift+${key}`);
-      await expect(ticked).toHaveText([/EX-35/, /EX-36/]);
-      await expectAccessible(page);
-      await keyboard.press('Escape');
-      await expect(page).toHaveURL('/shipments?sort=reference&order=asc');
+    await rows.nth(1).getByText('EX-3').dblclick();
+    await expect(page).toHaveTitle('EX-3 · Stowshot');
+  });
 
-      await line('EX-34').click({ modifiers: ['Shift'] });
-      await expect(button(page, /^(Assign|Close)/)).toHaveCount(0);
-      await button(page, 'Export').click();
-      const { bytes } = await download(row(page, 'Export as CSV'));
-      expect(
-        String(bytes)
-          .match(/EX-\d+/g)
-          .sort(),
-      ).toEqual(['EX-34', 'EX-35', 'EX-36']);
+  test('the table is sorted, opened, ticked and exported by keyboard, and sorts offline', async ({
+    page,
+    context,
+    org,
+    tableView,
+  }) => {
+    const { keyboard } = page;
+    const table = page.getByRole('grid');
+    const rows = table.getByRole('row');
+    const ticked = table.getByRole('row', { selected: true });
+    const line = (reference: string) =>
+      rows.filter({ has: checkbox(page, reference) });
+    await importDrafts(org, 120);
+    await signIn(page, org.viewer);
+    await tableView.click();
+    await expect(table.getByRole('button')).toContainText([
+      'Reference',
+      'Container',
+      'Status',
+      'Photos',
+      'Exceptions',
+      'Last change',
+    ]);
+    await expect(table.getByRole('button')).toHaveCount(6);
+    await expect(rows.nth(18)).toBeInViewport();
 
-      await checkbox(page, 'Tick all').click();
-      await expect(words(page, '120 ticked')).toBeVisible();
-      await table.press('End');
-      await expect(line('EX-120')).toBeInViewport();
-      await keyboard.press('Escape');
-      await expect(ticked).toHaveCount(0);
+    await button(table, 'Reference').press('Enter');
+    await expect(page).toHaveURL('/shipments?sort=reference&order=asc');
+    await expectAccessible(page);
+    await page.reload();
+    await expect(rows.nth(10)).toContainText('EX-10');
 
-      await context.setOffline(true);
-      await button(table, 'Reference').click();
-      await expect(rows.nth(1)).toContainText('EX-120');
-      await expect(rows.nth(1)).toBeInViewport();
-    },
-  );
+    await table.press('PageDown');
+    await keyboard.press('PageDown');
+    await keyboard.press('Enter');
+    await expect(page).toHaveTitle('EX-37 · Stowshot');
+    await expect(line('EX-37')).toBeInViewport();
+    await keyboard.press('ArrowUp');
+    await keyboard.press('Space');
+    for (const key of ['ArrowUp', 'ArrowUp', 'ArrowDown'])
+      await keyboard.press(`Shift+${key}`);
+    await expect(ticked).toHaveText([/EX-35/, /EX-36/]);
+    await expectAccessible(page);
+    await keyboard.press('Escape');
+    await expect(page).toHaveURL('/shipments?sort=reference&order=asc');
+
+    await line('EX-34').click({ modifiers: ['Shift'] });
+    await expect(button(page, /^(Assign|Close)/)).toHaveCount(0);
+    await button(page, 'Export').click();
+    const { bytes } = await download(row(page, 'Export as CSV'));
+    expect(
+      String(bytes)
+        .match(/EX-\d+/g)
+        .sort(),
+    ).toEqual(['EX-34', 'EX-35', 'EX-36']);
+
+    await checkbox(page, 'Tick all').click();
+    await expect(words(page, '120 ticked')).toBeVisible();
+    await table.press('End');
+    await expect(line('EX-120')).toBeInViewport();
+    await keyboard.press('Escape');
+    await expect(ticked).toHaveCount(0);
+
+    await context.setOffline(true);
+    await button(table, 'Reference').click();
+    await expect(rows.nth(1)).toContainText('EX-120');
+    await expect(rows.nth(1)).toBeInViewport();
+  });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { TestOrganisation } from '../../support/organisation';
 import { workbookOf } from '../../support/workbook';
 import { button, row } from './locators';
 
@@ -13,4 +14,12 @@ export async function previewWorkbook(page: Page, rows: unknown[][]) {
   ]);
   const buffer = workbookOf(rows);
   await chooser.setFiles({ name: 'Week 5.xlsx', mimeType: '', buffer });
+}
+
+/** EX-1 and upwards, in one call. */
+export function importDrafts(org: TestOrganisation, count: number) {
+  const rows = Array.from({ length: count }, (_, row) => `\nEX-${row + 1}`);
+  return org.admin.call('importShipments', {
+    csv: `Reference${rows.join('')}`,
+  });
 }
