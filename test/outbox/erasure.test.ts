@@ -2,9 +2,11 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { photoUrl } from '@stowshot/data';
 
-import { feedFollowed } from '@app/data/records/slice';
+import { callBackend } from '@app/data/callBackend';
+import { evicted, feedFollowed, received } from '@app/data/records/slice';
 import { pullChanges } from '@app/data/sync/pullChanges';
 import { wrongBoxSeen } from '@app/features/reading/slice';
+import { serverCache } from '@app/redux/serverCache';
 
 import { startTestServer } from '../support/server';
 import { deletePhoto, editShipment, movePhoto } from './acts';
@@ -86,6 +88,40 @@ test.each(['the feed', 'the feed, long after its deletion', 'a fresh load'])(
     expect([...phone.disk.cached]).toEqual([photoUrl(othersPhotoId, 'thumb')]);
   },
 );
+
+test("the device that erases drops its copies at once, keeps another shipment's, and takes none back from a late reply", async () => {
+  const { phone, shipment, other, photoId, othersPhotoId, photosOf } =
+    await startDock();
+  await phone.signIn('admin');
+  const late = { shipments: [shipment], photos: await photosOf(shipment) };
+  const { fetched } = serverCache.injectEndpoints({
+    endpoints: build => ({
+      fetched: build.query({ queryFn: () => ({ data: late }) }),
+    }),
+  }).endpoints;
+  await phone.dispatch(fetched.initiate());
+  phone.dispatch(
+    wrongBoxSeen({
+      shipmentId: other.id,
+      expected: 'STAYS',
+      finding: { value: 'X' },
+    }),
+  );
+  const thumbs = [photoId, othersPhotoId].map(id => photoUrl(id, 'thumb'));
+  for (const thumb of thumbs) phone.disk.cached.add(thumb);
+  // The other photo is now known only as its shipment's cover.
+  phone.dispatch(evicted({ photos: [othersPhotoId] }));
+
+  await phone.dispatch(
+    callBackend('eraseShipment', { id: shipment.id, reason: 'Asked for' }),
+  );
+  phone.dispatch(received(late));
+  const state = JSON.stringify(phone.store.getState());
+  expect(state).not.toContain('QZSEAL');
+  expect(state).toContain('STAYS');
+  expect(phone.photo(photoId)).toBeUndefined();
+  await expect.poll(() => [...phone.disk.cached]).toEqual([thumbs[1]]);
+});
 
 test("a customer's device drops them too", async () => {
   const { backend, org } = await startDock();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { IDLE_LOCK_MS } from '@stowshot/data';
+import { IDLE_LOCK_MS, ProblemError } from '@stowshot/data';
 
 import { callBackend } from '@app/data/callBackend';
 import {
@@ -11,11 +11,14 @@ import {
   countDelaysDown,
   lockIfDue,
   rescueEnded,
+  selectIsVisitOver,
+  selectPhotosHeld,
   unlock,
 } from '@app/data/crew';
 import { actingAs } from '@app/data/crew/actingAs';
-import { lock, lockAtStart } from '@app/data/crew/lock';
+import { lock, lockAtStart, noteActivity } from '@app/data/crew/lock';
 import { selectUser } from '@app/data/crew/selectors';
+import { rosterReceived, touched } from '@app/data/crew/slice';
 import { selectOwnLanguage } from '@app/data/language/selectors';
 import { workerLanguagesChosen } from '@app/data/language/slice';
 import {
@@ -34,8 +37,14 @@ import { startSession } from '@app/data/session/actions';
 import { pullChanges } from '@app/data/sync/pullChanges';
 import { pullShipment } from '@app/data/sync/pullShipment';
 
+import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
-import { addWorkers, deviceCode, OWN_PIN } from '../support/shared-devices';
+import {
+  addWorkers,
+  deviceCode,
+  enrolDevice,
+  OWN_PIN,
+} from '../support/shared-devices';
 import {
   createShipment,
   deletePhoto,
@@ -48,6 +57,7 @@ import { inPlaceOfStandIn } from './real-server';
 
 const DAY_MS = 24 * 3_600_000;
 const WRONG_PIN = '905172';
+const NEW_PIN = '738204';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -231,13 +241,71 @@ test('the work of someone who has left waits, with what builds on it, for an adm
   await expect(visitAs(org.operator)).rejects.toThrow('Only an admin');
   await visitAs(org.admin);
   expect(select(selectSavableUploads)).toHaveLength(2);
+  phone.setOnline(false);
   await phone.dispatch(sendOnBehalfOf(workOf(ana).owner));
   await handTo(ben);
-  await phone.settle();
+  expect(select(selectIsVisitOver)).toBe(false);
+  await phone.reconnect();
+  expect(select(selectIsVisitOver)).toBe(true);
   await expectEachUnderTheirName(id);
   await expect(
     phone.dispatch(callBackend('listUsers', {})),
   ).rejects.toMatchObject({ problem: { status: 403 } });
+});
+
+test('work that waited because its author had left goes once they are back, though the device stays locked', async () => {
+  const { id } = await workInTurn();
+  await handTo(ana);
+  const withLastDay = lastDay =>
+    org.admin.call('updateUser', { id: ana.id, lastDay });
+  await withLastDay('2020-01-01');
+  await phone.reconnect();
+  expect(select(selectPhotosHeld)).toBe(2);
+  const { session, ...state } = phone.store.getState();
+  const inAnotherOrganisation = {
+    ...session,
+    user: { ...session.user, orgId: randomUUID() },
+  };
+  expect(selectPhotosHeld({ ...state, session: inAnotherOrganisation })).toBe(
+    0,
+  );
+  // The server refuses this, which must not stop the check-in.
+  phone.dispatch(workerLanguagesChosen({ [ana.id]: 'pl' }));
+  await phone.dispatch(checkIn());
+
+  await withLastDay(null);
+  await phone.dispatch(checkIn());
+  await phone.settle();
+  await expectEachUnderTheirName(id);
+  expect(select(selectUser)).toBeNull();
+});
+
+test("a visit is only for this organisation's admin, is in their language, and ends after the idle time", async () => {
+  phone.dispatch(lock());
+  const { admin: stranger } = await createOrganisation(server);
+  await expect(visitAs(stranger)).rejects.toThrow('Only an admin');
+  await org.admin.call('updateMe', { language: 'vi' });
+  await visitAs(org.admin);
+  expect(select(selectOwnLanguage)).toBe('vi');
+  expect(select(selectIsVisitOver)).toBe(false);
+
+  vi.setSystemTime(Date.now() + IDLE_LOCK_MS);
+  phone.dispatch(noteActivity());
+  expect(select(selectUser)).toBeNull();
+});
+
+test('a turn ends when the clock is set back or the days run out, and not by a PIN from another window', async () => {
+  await phone.dispatch(unlock({ personId: ben.id, pin: OWN_PIN }, () => true));
+  expect(select(selectUser).id).toBe(ana.id);
+  vi.setSystemTime(Date.now() - 2 * IDLE_LOCK_MS);
+  phone.dispatch(lockIfDue());
+  expect(select(selectUser)).toBeNull();
+
+  await handTo(ana);
+  vi.setSystemTime(Date.now() + 8 * DAY_MS);
+  phone.dispatch(touched(Date.now()));
+  phone.dispatch(lockIfDue());
+  expect(select(selectUser)).toBeNull();
 });
 
 test.each(['an admin signs in', 'it is enrolled again'])(
@@ -299,6 +367,7 @@ test('work from before the enrolment goes once its author enters a PIN', async (
   const { pin } = await org.admin.call('resetPin', { id: org.operator.id });
   await enrol();
   await phone.reconnect();
+  await expect(handTo(org.operator, WRONG_PIN)).rejects.toThrow('Wrong PIN');
   expect(workOf(org.operator)).toMatchObject({ photos: 1 });
 
   expect(await handTo(org.operator, pin)).toBe('mustChangePin');
@@ -351,7 +420,7 @@ test('a delay that ran out while the app was closed ends once the server tells t
   await handTo(ana);
 });
 
-test('wrong PINs under many names keep out nobody whom the device knows', async () => {
+test('neither wrong PINs under many names nor a failing server keep out someone whom the device knows', async () => {
   phone.setOnline(true);
   await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
   await server.pool.query(
@@ -359,6 +428,11 @@ test('wrong PINs under many names keep out nobody whom the device knows', async 
   );
   await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
   expect(await handTo(ben)).toBe('accepted');
+
+  phone.standIn.queue.faultFor = () => {
+    throw new ProblemError('unavailable');
+  };
+  expect(await handTo(ana)).toBe('accepted');
 });
 
 test("after seven days without its server, a PIN saves everyone's waiting photos and opens nothing else", async () => {
@@ -370,6 +444,7 @@ test("after seven days without its server, a PIN saves everyone's waiting photos
   await expect(handTo(ben)).rejects.toThrow('last day');
   await restartAfter(4 * DAY_MS);
   await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  await phone.dispatch(unlock({ personId: ben.id, pin: OWN_PIN }, () => false));
   expect(select(selectSavableUploads)).toEqual([]);
 
   expect(await handTo(ben)).toBe('mayOnlySave');
@@ -378,13 +453,67 @@ test("after seven days without its server, a PIN saves everyone's waiting photos
     { takenBy: ana.id },
     { takenBy: ben.id },
   ]);
-  phone.dispatch(rescueEnded());
-  expect(select(selectSavableUploads)).toEqual([]);
+  for (const end of [rescueEnded, lock]) {
+    await handTo(ben);
+    phone.dispatch(end());
+    expect(select(selectSavableUploads)).toEqual([]);
+  }
 });
 
 test('a PIN that has been reset no longer works offline', async () => {
   await org.admin.call('resetPin', { id: ben.id });
   await phone.dispatch(checkIn());
+  await expect(handTo(ben)).rejects.toThrow('cannot be reached');
+});
+
+test('offline, the PIN that the server last accepted works, and no earlier one', async () => {
+  const elsewhere = await enrolDevice(server, org);
+  await elsewhere.call('unlockDevice', {
+    personId: ben.id,
+    pin: OWN_PIN,
+    newPin: NEW_PIN,
+  });
+  phone.setOnline(true);
+  await handTo(ben, NEW_PIN);
+  // Ana changes hers while an older roster is on its way.
+  const { call } = phone.dispatch((_dispatch, _getState, { backend }) =>
+    backend(),
+  );
+  phone.spyOnCalls().mockImplementationOnce(async (...request) => {
+    const roster = await call(...request);
+    await handTo(ana, OWN_PIN, NEW_PIN);
+    return roster;
+  });
+  await phone.dispatch(checkIn());
+
+  phone.setOnline(false);
+  for (const worker of [ana, ben]) {
+    await expect(handTo(worker)).rejects.toThrow('Wrong PIN');
+    expect(await handTo(worker, NEW_PIN)).toBe('accepted');
+  }
+
+  // News of a reset comes while the PIN is being checked.
+  const checking = handTo(ben, NEW_PIN);
+  const { roster } = select(state => state.crew);
+  const workers = roster.workers.map(each => ({ ...each, pinVersion: 'new' }));
+  phone.dispatch(
+    rosterReceived({ roster: { ...roster, workers }, at: Date.now() }),
+  );
+  await expect(checking).rejects.toThrow('Wrong PIN');
+});
+
+test("wrong PINs add up offline and online until a reset, and the server's refusal of someone holds offline", async () => {
+  for (let tries = 0; tries < 4; tries++)
+    await expect(handTo(ana, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  phone.setOnline(true);
+  await expect(handTo(ana, WRONG_PIN)).rejects.toThrow('in 30 seconds');
+  const { pin } = await org.admin.call('resetPin', { id: ana.id });
+  await phone.dispatch(checkIn());
+  expect(await handTo(ana, pin)).toBe('mustChangePin');
+
+  await org.admin.call('removeUser', { id: ben.id });
+  await expect(handTo(ben)).rejects.toThrow('no longer work');
+  phone.setOnline(false);
   await expect(handTo(ben)).rejects.toThrow('cannot be reached');
 });
 
@@ -434,4 +563,17 @@ test("a worker's choice of language is sent once, so that a later change by an a
   await org.admin.call('updateUser', { id: ana.id, language: 'es' });
   await phone.dispatch(checkIn());
   expect(select(selectOwnLanguage)).toBe('es');
+
+  // A choice outlasts a failure to send it, and the sending of an earlier one.
+  const { queue } = phone.standIn;
+  const choose = language =>
+    phone.dispatch(workerLanguagesChosen({ [ana.id]: language }));
+  choose('vi');
+  queue.faultFor = name => (name === 'setWorkerLanguage' ? 'fail' : 'none');
+  await expect(phone.dispatch(checkIn())).rejects.toThrow();
+  queue.faultFor = () => 'none';
+  const sending = phone.dispatch(checkIn());
+  choose('zh');
+  await sending;
+  expect(select(selectOwnLanguage)).toBe('zh');
 });

@@ -79,7 +79,7 @@ test("a key cannot have an admin's rights, start a session or speak for a person
 });
 
 test('the last use is written down once a minute', async () => {
-  const key = await addKey(server, org);
+  const [key, idle] = [await addKey(server, org), await addKey(server, org)];
   const use = async () => {
     await key.call('getOrganisation', {});
     return (await listed(key)).lastUsedAt;
@@ -92,10 +92,12 @@ test('the last use is written down once a minute', async () => {
     [key.id],
   );
   expect((await use()) > first).toBe(true);
+  expect((await listed(idle)).lastUsedAt).toBeNull();
 });
 
 test('revoking refuses the next request and a held one, on any server', async () => {
   const key = await addKey(server, org, { role: 'viewer' });
+  const other = await addKey(server, org);
   const call = apiClient((await startSecondServer()).url, key.key);
   const before = await holdFeed(call);
   const shipment = await org.draft();
@@ -110,6 +112,15 @@ test('revoking refuses the next request and a held one, on any server', async ()
   await admin.call('revokeApiKey', key);
   expect(await listed(key)).toMatchObject({ revokedAt: expect.any(String) });
   expect((await listed(key)).revokedAt).toBe(revokedAt);
+
+  expect(JSON.stringify(await other.call('listPeople', {}))).not.toContain(
+    key.id,
+  );
+  await server.pool.query(
+    `update api_keys set revoked_at = now() - interval '31 days' where id = $1`,
+    [key.id],
+  );
+  expect(await listed(key)).toBeUndefined();
 });
 
 test("servers share a key's rate limit, which leaves other keys and people alone", async () => {

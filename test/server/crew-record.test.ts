@@ -31,6 +31,7 @@ test('who gave, printed and reset a PIN, and where it was chosen, outlasts furth
   await addWorkers(own, ['Ana Ruiz'], list);
   const [ana] = await addWorkers(own, ['Ana Ruiz'], list);
   const { id } = ana;
+  await addWorkers(own, ['Ben Li']);
   for (const by of [second, second])
     await send(server, 'getPinSlips', { ids: id }, bearerOf(by));
 
@@ -60,6 +61,27 @@ test('who gave, printed and reset a PIN, and where it was chosen, outlasts furth
     ['issued', first.displayName],
   ]);
   expect(Date.now() - Date.parse(items[0].at)).toBeLessThan(60_000);
+});
+
+test('someone who has become a viewer or has been removed gets no slip, no turn and no new PIN', async () => {
+  const own = await createOrganisation(server);
+  const {
+    admin,
+    operator: { id },
+  } = own;
+  const { pin } = await admin.call('resetPin', { id });
+  await admin.call('updateUser', { id, role: 'viewer' });
+  expect(
+    (await send(server, 'getPinSlips', { ids: id }, bearerOf(admin))).status,
+  ).toBe(404);
+  const { unlock } = await enrolDevice(server, own);
+  expect((await refusalOf(unlock({ id, pin }))).code).toBe('worker_left');
+
+  await admin.call('updateUser', { id, role: 'operator' });
+  await admin.call('removeUser', { id });
+  expect((await refusalOf(admin.call('resetPin', { id }))).code).toBe(
+    'invalid',
+  );
 });
 
 test("one person's wrong PINs, however many, keep nobody else from a device", async () => {

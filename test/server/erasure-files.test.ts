@@ -1,7 +1,7 @@
 // An erasure meets work under way, a crash and a store that will not delete.
 
 import { randomUUID } from 'node:crypto';
-import { utimes, writeFile } from 'node:fs/promises';
+import { rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -223,6 +223,61 @@ test('an erasure leaves what a crash has left of another shipment', async () => 
   expect(await server.files.has(key)).toBe(true);
   await erase(other);
   await expectNothingLeft(other);
+});
+
+test("an erasure leaves another shipment's former files, and an upload that is arriving", async () => {
+  const [shipment, other] = [await org.draft(), await org.draft()];
+  const { id } = await org.upload(other);
+  await finishJobs(server, ...COPY_JOBS);
+  await admin.call('deletePhoto', { id });
+  const staged = join(server.settings.MEDIA_DIR, 'staging/stowshot-staged-new');
+  await writeFile(staged, 'picture');
+  await utimes(staged, new Date(), new Date(Date.now() - 60_000));
+
+  await erase(shipment);
+  await finishJobs(server, 'purgeErased', 'confirmErasure');
+  expect((await server.pool.query('table former_files')).rows).toMatchObject([
+    { shipment_id: other.id, state: 'removed' },
+  ]);
+  expect((await admin.call('getStorage', {})).refusedCount).toBe(0);
+  expect(await server.storedFiles('staged-new')).toHaveLength(1);
+  await rm(staged);
+  await erase(other);
+  await expectNothingLeft(other);
+});
+
+test('the second look is never given up, takes a reply that was stored late, and owns up to a refusal', async () => {
+  const shipment = await org.draft();
+  await org.upload(shipment);
+  await finishJobs(server, ...COPY_JOBS);
+  await erase(shipment);
+  await finishJobs(server, 'purgeErased');
+  const rowsOf = async (...query) => (await server.pool.query(...query)).rows;
+  await rowsOf(
+    `insert into idempotency_keys (hash, input_hash, reply, expires_at, org_id)
+     values ('late', 'input', $1, now() + interval '1 day', $2)`,
+    [shipment, org.id],
+  );
+
+  isStoreDown = true;
+  const looks = `graphile_worker.jobs where task_identifier = 'confirmErasure'`;
+  await rowsOf(`select from graphile_worker.reschedule_jobs(array(select id from ${looks}), run_at => now(), attempts => 24);
+     select pg_notify('jobs:insert', '{"count":1}')`);
+  await expect
+    .poll(() => rowsOf(`select attempts from ${looks}`))
+    .toEqual([{ attempts: 0 }]);
+  isStoreDown = false;
+
+  refusesToPurge = () => true;
+  await finishJobs(server, 'confirmErasure');
+  expect(await rowsOf('select reply from idempotency_keys')).toEqual([
+    { reply: null },
+  ]);
+  await erase(await org.draft());
+  const { items } = await admin.call('listDeletedShipments', { limit: 2 });
+  expect(items).toMatchObject([{ files: 'gone' }, { files: 'refused' }]);
+  refusesToPurge = () => false;
+  await expectNothingLeft(shipment);
 });
 
 test('after a refusal, the store is asked again only for what it has kept', async () => {

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { camelCase, difference } from 'es-toolkit';
+import { camelCase, difference, sortBy } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { describeDeed } from '@stowshot/data';
@@ -45,6 +45,10 @@ const report = ({ id }) =>
   operator.call('generateReport', { shipmentId: id, templateId: template.id });
 const storyOf = async ({ id }) =>
   (await admin.call('listHistory', { id, limit: 200 })).items.reverse();
+const move = ({ id }, to) =>
+  operator.call('movePhoto', { id, shipmentId: to.id });
+const neighboursOf = async ({ id }) =>
+  (await admin.call('getStakes', { id })).neighbours;
 const codeOf = async (call: Promise<unknown>) => (await refusalOf(call)).code;
 
 test("after an erasure, neither the whole database nor the file store holds one of the shipment's values or pictures", async () => {
@@ -303,6 +307,9 @@ test('a deleted shipment can be erased, and a repeat changes nothing', async () 
     cursor: 'now',
   });
   expect(await codeOf(admin.call('getErasure', { id }))).toBe('not_found');
+  expect(
+    (await admin.call('listDeletedShipments', { q: 'gone' })).items,
+  ).toMatchObject([{ files: null }]);
 
   const [first, twin] = await Promise.all([erase({ id }), erase({ id })]);
   expect(await erase({ id }, 'Another reason')).toEqual({
@@ -341,7 +348,7 @@ test("a photo that was moved out stays whole, as does another organisation's shi
     await org.draft(),
   ];
   const photo = await org.upload(from, { tags: { 'Pallet ID': 'Tea' } });
-  await operator.call('movePhoto', { id: photo.id, shipmentId: to.id });
+  await move(photo, to);
   const strangers = await createOrganisation(server);
   await strangers.draft({ id: from.id });
   const theirKey = once();
@@ -364,6 +371,98 @@ test("a photo that was moved out stays whole, as does another organisation's shi
     changes: [{ field: 'stepId' }, { to: 'Tea' }],
   });
   expect(await theirEdit()).toEqual(theirReply);
+
+  await erase(to);
+  expect((await storyOf(from)).at(-1).action).toBe('shipment_erased');
+});
+
+test('a photo stays whole even if no history tells that it was moved out', async () => {
+  const [from, to] = [await org.draft(), await org.draft()];
+  const photo = await org.upload(from);
+  await server.pool.query('update photos set shipment_id = $2 where id = $1', [
+    photo.id,
+    to.id,
+  ]);
+  await erase(from);
+  await finishJobs(server, 'purgeErased');
+  expect(await server.files.has(photo.storagePath)).toBe(true);
+});
+
+test('an erasure follows a photo through every shipment that it has passed, and takes nothing else of theirs', async () => {
+  const hook = await subscribe(org, ['shipment.exception']);
+  onTestFinished(() => admin.call('deleteWebhook', hook));
+  const [first, second, last, bystander] = await Promise.all(
+    ['First', 'Second', 'Last', 'Bystander'].map(reference =>
+      org.draft({ reference }),
+    ),
+  );
+  async function addDamaged(shipment, note) {
+    const { id } = await org.upload(shipment);
+    await operator.call('markDamage', { id, note });
+    return { id };
+  }
+  const deleted = await org.upload(first, { tags: { 'Pallet ID': 'Coffee' } });
+  await operator.call('deletePhoto', { id: deleted.id });
+  await addDamaged(bystander, 'Wet');
+  const photo = await addDamaged(first, 'QZDENT');
+  await report(first);
+  for (const to of [second, last]) await move(photo, to);
+  await addDamaged(first, 'Torn');
+
+  expect(sortBy(await neighboursOf(last), ['reference'])).toEqual([
+    { reference: 'First', reportCount: 1 },
+    { reference: 'Second', reportCount: 0 },
+  ]);
+  await admin.call('holdShipment', { id: first.id });
+  expect(await codeOf(erase(last))).toBe('on_hold');
+  await admin.call('liftHold', { id: first.id });
+  await erase(last);
+
+  const story = await storyOf(first);
+  expect(story.at(-1).action).toBe('traces_erased');
+  expect(JSON.stringify(story)).toMatch(/Coffee.*Torn/);
+  expect(JSON.stringify(story)).not.toContain('QZDENT');
+  expect(await hook.deliveries()).toMatchObject([
+    { shipmentId: first.id },
+    { shipmentId: bystander.id },
+  ]);
+  const { rows } = await server.pool.query(
+    'select key from former_files where shipment_id = $1',
+    [first.id],
+  );
+  expect(rows).toEqual([{ key: deleted.storagePath }]);
+});
+
+test('a photo that was moved out and back is erased where it has been', async () => {
+  const [home, away] = [await org.draft(), await org.draft()];
+  const photo = await org.upload(home, { tags: { 'Pallet ID': 'QZBACK' } });
+  for (const to of [away, home]) await move(photo, to);
+  await erase(home);
+  expect(JSON.stringify(await storyOf(away))).not.toContain('QZBACK');
+});
+
+test("a neighbour's history loses only the numbers that an erased photo had, and that are no longer its own", async () => {
+  const [donor, taker] = [await org.draft(), await org.draft()];
+  for (const edit of [
+    { reference: 'LOT1' },
+    ...['SL1111', 'SL2222', 'SL3333', 'SL4444'].map(sealNo => ({ sealNo })),
+  ])
+    await operator.call('updateShipment', { id: donor.id, ...edit });
+  await org.upload(donor, { step: 'Seal', tags: { 'Seal number': 'SL1111' } });
+  const photo = await org.upload(donor);
+  for (const value of ['LOT1', 'SL1111', 'SL2222', 'SL4444'])
+    await org.tag(photo, { 'Pallet ID': value });
+  await move(photo, taker);
+  await erase(taker);
+
+  const edits = (await storyOf(donor)).filter(
+    ({ action }) => action === 'shipment_edited',
+  );
+  expect(edits.flatMap(({ changes }) => changes)).toMatchObject([
+    { to: 'LOT1' },
+    { from: null, to: 'SL1111' },
+    { from: 'SL3333', to: 'SL4444' },
+  ]);
 });
 
 test("a link's visitor and a customer's viewer cannot tell an erasure from a withdrawal", async () => {
@@ -406,9 +505,7 @@ test('the question before Erase is told what other shipments would lose, also on
   const unaffected = await report(donor);
   const { id } = await org.upload(donor);
   await report(donor);
-  await operator.call('movePhoto', { id, shipmentId: taker.id });
-  const neighboursOf = async ({ id }) =>
-    (await admin.call('getStakes', { id })).neighbours;
+  await move({ id }, taker);
   const told = [{ reference: 'Donor', reportCount: 1 }];
   expect(await neighboursOf(donor)).toEqual([]);
   expect(await neighboursOf(taker)).toEqual(told);
@@ -438,6 +535,11 @@ test('the question before Delete is told of a past submission, the photos and th
   await admin.call(
     'revokeLink',
     await admin.call('createLink', { shipmentId: id }),
+  );
+  const expired = await admin.call('createLink', { shipmentId: id });
+  await server.pool.query(
+    `update links set expires_at = now() - interval '1 s' where id = $1`,
+    [expired.id],
   );
   await admin.call('reopenShipment', { id });
   expect(await stakes()).toEqual({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
 
+import { hashOfJobNo } from '../../Server/src/features/job-numbers/numbers';
 import { addKey } from '../support/api-keys';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { startTestServer } from '../support/server';
@@ -99,6 +100,37 @@ test('a job is created from names, found by its number, repeated and updated', a
   expect(creation.changes).toContainEqual(
     expect.objectContaining({ field: 'jobNo', to: jobNo }),
   );
+});
+
+test("a job keeps its own values, and takes over no other job's shipment", async () => {
+  const [one, other] = [newJob(), newJob()];
+  await one.put({ reference: other.jobNo, sealNo: 'SL1111' });
+  expect((await other.put({ sealNo: 'SL2222' })).outcome).toBe('created');
+  expect((await one.put({ sealNo: 'SL3333' })).outcome).toBe('updated');
+});
+
+test("a job that names no master keeps its own, and leaves a person's choice standing", async () => {
+  const named = newJob();
+  await named.put({ master: 'Reefer' });
+  expect((await named.put()).outcome).toBe('unchanged');
+
+  const { put } = newJob();
+  const job = { expected: [{ tagItemId: packages, value: '12' }] };
+  const { id } = (await put(job)).shipment;
+  await operator.call('updateShipment', { id, masterId: reefer.id });
+  expect(await put(job)).toMatchObject({
+    outcome: 'unchanged',
+    shipment: { masterId: reefer.id },
+  });
+});
+
+test("a job that is given a shipment cannot replace a person's reference unseen, or make up the shipment", async () => {
+  const { refusal } = newJob();
+  const { id: shipmentId } = await org.draft();
+  expect((await refusal({ shipmentId, reference: 'EX-3' })).code).toBe(
+    'changed_meanwhile',
+  );
+  expect((await refusal({ shipmentId: randomUUID() })).status).toBe(404);
 });
 
 test('calls that race make one shipment, and one entry in its history', async () => {
@@ -306,6 +338,9 @@ test('a deleted job comes back only on purpose, and its number is not what is re
     expect((await refusal({ shipmentId })).code).toBe('already_deleted');
   const { rows } = await server.pool.query('table job_numbers');
   expect(JSON.stringify(rows)).not.toContain(jobNo);
+  const hashWith = AUTH_SECRET =>
+    hashOfJobNo({ ...server.settings, AUTH_SECRET }, org.id, jobNo);
+  expect(hashWith('one')).not.toBe(hashWith('another'));
 
   const elsewhere = await addKey(server, await createOrganisation(server));
   expect((await elsewhere.call('putJob', { jobNo })).outcome).toBe('created');
@@ -314,4 +349,8 @@ test('a deleted job comes back only on purpose, and its number is not what is re
   expect((await refusal()).code).toBe('already_deleted');
   await put({ shipmentId: again.id });
   expect((await put()).shipment).toMatchObject({ id: again.id, jobNo });
+  await admin.call('deleteShipment', again);
+  expect((await refusal({ shipmentId: again.id })).code).toBe(
+    'already_deleted',
+  );
 });

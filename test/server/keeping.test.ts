@@ -19,8 +19,8 @@ const { pool } = server;
 const org = await createOrganisation(server);
 const { admin } = org;
 
-const keepFor = (keepYears: number | null) =>
-  admin.call('updateOrganisation', { keepYears });
+const keepFor = (keepYears: number | null, by = admin) =>
+  by.call('updateOrganisation', { keepYears });
 const letDaysPass = (days: number) =>
   pool.query(
     `update keeping_choices set chosen_at = chosen_at - make_interval(days => $1)`,
@@ -85,7 +85,8 @@ test('closed shipments are kept for ever, until a week after an admin has chosen
   await keepFor(5);
   await letDaysPass(6);
   await keepFor(5);
-  expect((await keepFor(2)).keepYears).toBe(2);
+  await admin.call('updateUser', { id: org.operator.id, role: 'admin' });
+  expect((await keepFor(2, org.operator)).keepYears).toBe(2);
   await expire();
   expect(await references()).toEqual(all);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
@@ -77,7 +78,7 @@ test('tables that belong to no organisation cannot be read', async () => {
 
 test("a link's visitor reaches only its shipment, and can change nothing", async () => {
   const third = await createOrganisation(server);
-  const shown = await third.upload(await third.draft(), {
+  const shown = await third.upload(await third.draft({ id }), {
     tags: { Packages: '1' },
   });
   await third.upload(await third.draft(), {
@@ -104,6 +105,70 @@ test("a link's visitor reaches only its shipment, and can change nothing", async
   await expect(visitor.deleteFrom('photos').execute()).rejects.toThrow(
     'cannot write',
   );
+});
+
+test("a link's visitor reaches nothing that only other shipments name, no report and none of the organisation's own tables", async () => {
+  const own = await createOrganisation(server);
+  const { call } = own.admin;
+  await own.draft({ id });
+  const { id: templateId } = await call('createTemplate', {
+    name: 'Claim',
+    header: '',
+    columns: [own.itemId('Packages')],
+    photosPerRow: 2,
+  });
+  await call('generateReport', { shipmentId: id, templateId });
+
+  const name = 'Rival';
+  const { id: masterId } = await call('createMaster', { name });
+  const step = await call('createStep', {
+    masterId,
+    name,
+    items: [{ kind: 'text', label: name }],
+  });
+  const rival = await own.draft({
+    masterId,
+    customerId: (await call('createCustomer', { name })).id,
+    siteId: (await call('createSite', { name, timeZone: 'UTC' })).id,
+  });
+  await own.upload(rival, { stepId: step.id, ocrText: name });
+  await call('submitShipment', { id: rival.id });
+
+  const visitor = scopeTo(
+    createDatabase(server.pool),
+    asVisitor({ orgId: own.id, shipmentId: id, customerId: null }),
+  );
+  const { rows } = await server.pool.query(
+    `select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'org_id'`,
+  );
+  const counts = {};
+  for (const table of rows.map(row => camelCase(row.name)))
+    await visitor
+      .selectFrom(table)
+      .select('orgId')
+      .execute()
+      .then(
+        found => (counts[table] = found.length),
+        error => expect(error.problem?.status, `${table}: ${error}`).toBe(404),
+      );
+  expect(counts).toEqual({
+    shipments: 1,
+    members: 1,
+    masters: 1,
+    steps: own.steps.length,
+    tagItems: own.steps.flatMap(({ items }) => items).length,
+    customerChanges: 0,
+    customers: 0,
+    logos: 0,
+    mentions: 0,
+    photos: 0,
+    photoTags: 0,
+    photoTexts: 0,
+    reportRuns: 0,
+    reportTemplates: 0,
+    sites: 0,
+    stepSnapshots: 0,
+  });
 });
 
 test('careless writes, also in a transaction, leave other organisations alone', async () => {

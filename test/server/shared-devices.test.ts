@@ -10,6 +10,7 @@ import { dayInZone, LIMITS } from '@stowshot/data';
 
 import { apiClient } from '../../dev/api-client';
 import { pinMatches } from '../../Server/src/features/shared-devices/pin-secrets';
+import { addKey } from '../support/api-keys';
 import { holdFeed } from '../support/feed';
 import { bearerOf, send } from '../support/http';
 import { createOrganisation, refusalOf } from '../support/organisation';
@@ -120,6 +121,11 @@ describe('a device', () => {
       'device_revoked',
     );
     expect(await listed({ id })).toMatchObject({ status: 'revoked' });
+    await server.pool.query(
+      `update devices set ended_at = now() - interval '31 days' where id = $1`,
+      [id],
+    );
+    expect(await listed({ id })).toBeUndefined();
   });
 
   test('renews its tokens and signs out as a person does', async () => {
@@ -144,6 +150,13 @@ describe('people without e-mail', () => {
     expect(first[0]).toMatchObject({ email: '', role: 'operator' });
     const [, ben] = await addWorkers(org, ['Cy Do', 'Ben Li'], list);
     expect(ben).toEqual(first[1]);
+
+    await (await newDevice()).unlock(first[0]);
+    await admin.call('removePin', { id: ben.id });
+    const lastDay = '2999-01-01';
+    expect(
+      await addWorkers(org, ['Ana Ruiz', 'Ben Li'], { ...list, lastDay }),
+    ).toMatchObject(Array(2).fill({ lastDay, pin: null }));
 
     const { fields } = await refusalOf(
       addWorkers(org, ['Di Fa', 'ana ruiz', 'Di Fa']),
@@ -234,6 +247,15 @@ describe('people without e-mail', () => {
       [full.id],
     );
     expect(await add()).toHaveLength(1);
+
+    // Five places are left. A key, a removed member and a repeat take none.
+    await addKey(server, full);
+    await full.admin.call('removeUser', { id: full.viewer.id });
+    const list = { id: randomUUID() };
+    const addSix = () =>
+      addWorkers(full, ['Al', 'Bo', 'Cy', 'Di', 'Ed', 'Fa'], list);
+    expect(await addSix()).toEqual(await addSix());
+    expect(await codeOf(addWorkers(full, ['Gus']))).toBe('limit_reached');
   });
 });
 
@@ -261,11 +283,17 @@ describe('a PIN', () => {
     });
     expect(await work()).toMatchObject({ createdBy: personId });
     expect(await codeOf(unlock({}))).toBe('wrong_pin');
+    await server.pool.query(
+      `update pins set set_at = now() - interval '16 minutes' where member_id = $1`,
+      [personId],
+    );
+    expect(await codeOf(change())).toBe('wrong_pin');
   });
 
   test('that is wrong delays that person on that device, and stops no sending', async () => {
     const [here, there] = [await newDevice(), await newDevice()];
     const worker = await here.unlock(await newWorker());
+    const colleague = await here.unlock(await newWorker());
     const tryPin = (pin, { call } = here) =>
       call('unlockDevice', { personId: worker.id, pin });
 
@@ -278,7 +306,8 @@ describe('a PIN', () => {
       wrongTries: 5,
     });
     await tryPin(OWN_PIN, there);
-    await here.unlock(await newWorker());
+    await here.unlock({ id: colleague.id, pin: OWN_PIN });
+    await admin.call('resetPin', { id: colleague.id });
     await org.upload(await org.draft(), { by: worker });
 
     await server.pool.query(
@@ -353,7 +382,11 @@ describe('work on a device', () => {
       timeZone: 'UTC',
     });
     const device = await newDevice({ siteId: site.id });
-    const people = await addWorkers(org, ['Gus Io', 'Hal Ju']);
+    const { id: homeSiteId } = await admin.call('createSite', {
+      name: 'Depot',
+      timeZone: 'UTC',
+    });
+    const people = await addWorkers(org, ['Gus Io', 'Hal Ju'], { homeSiteId });
     const [gus, hal] = await Promise.all(people.map(device.unlock));
     const shipment = await gus.call('createShipment', { reference: 'R2' });
     expect(shipment).toMatchObject({ siteId: site.id, creationSentBy: null });

@@ -189,6 +189,22 @@ test('a failed check is told also when the same edit mends another, and again in
     },
   ]);
   expect(await exceptions()).toEqual([floor, roof, roof]);
+
+  const sound = await org.upload({ id: shipmentId }, { stepId: step.id });
+  await operator.call('markDamage', { id: sound.id, note: 'Wet' });
+  expect(await exceptions()).toMatchObject([[{ type: 'damage' }]]);
+});
+
+test('an exception from before there was a webhook is told with the next one', async () => {
+  const shipment = await org.draft();
+  const photos = [await org.upload(shipment), await org.upload(shipment)];
+  const mark = ({ id }) => operator.call('markDamage', { id, note: 'Wet' });
+  await mark(photos[0]);
+  const { exceptions } = await listen('shipment.exception');
+  await mark(photos[1]);
+  expect(await exceptions()).toMatchObject([
+    photos.map(({ id }) => ({ photoId: id })),
+  ]);
 });
 
 test('every new report is told, with a path to its PDF: asked for, on Submit, renewed and for a customer', async () => {

@@ -7,6 +7,7 @@ import which from 'which';
 
 import { LIMITS } from '@stowshot/data';
 
+import { secretOf } from '../../Server/src/features/webhooks/secrets';
 import { createOrganisation, refusalOf } from '../support/organisation';
 import { certifyPrivately } from '../support/private-ca';
 import { hurryDeliveries, startReceiver, subscribe } from '../support/receiver';
@@ -105,6 +106,57 @@ test("a webhook's events can be changed without its address", async () => {
   const change = { events: ['shipment.closed'] };
   await admin.call('updateWebhook', { id: hook.id, ...change });
   expect(await admin.call('getWebhook', hook)).toMatchObject(change);
+});
+
+test('a webhook has figures of its own, and what is done to another leaves it alone', async () => {
+  const [hook, other] = [await listen(), await listen()];
+  hook.answer = answerWith(500);
+  await causeEvent();
+  await newest(other).toMatchObject({ status: 'delivered' });
+  await newest(hook).toMatchObject({ reason: 'refused' });
+  await server.pool.query(
+    `update webhook_deliveries set next_try_at = now() + interval '1 hour' where webhook_id = $1`,
+    [hook.id],
+  );
+  await admin.call('testWebhook', hook);
+  await newest(hook).toMatchObject({ status: 'failed' });
+  const { items } = await admin.call('listDeliveries', {
+    id: hook.id,
+    status: 'failed',
+  });
+  expect(items).toMatchObject([{ type: 'webhook.test' }]);
+  const state = async () => [
+    await admin.call('getWebhook', hook),
+    await hook.deliveries(),
+  ];
+  const before = await state();
+  expect(before[0]).toMatchObject({
+    retryingCount: 1,
+    failedCount: 0,
+    lastDeliveredAt: null,
+  });
+
+  await admin.call('updateWebhook', { id: other.id, url: `${other.url}/2` });
+  await admin.call('replaceWebhookSecret', other);
+  await admin.call('resendDelivery', (await other.deliveries())[0]);
+  expect(await state()).toEqual(before);
+  const { length } = hook.requests;
+  await admin.call('testWebhook', hook);
+  await expect.poll(hook.verified).toHaveLength(length + 1);
+});
+
+test('Send again counts even while a try is under way', async () => {
+  const hook = await listen();
+  const held = [];
+  hook.answer = response => held.push(response);
+  await causeEvent();
+  await expect.poll(() => held).toHaveLength(1);
+  expect((await admin.call('getWebhook', hook)).retryingCount).toBe(0);
+  await admin.call('resendDelivery', (await hook.deliveries())[0]);
+  hook.answer = answerWith(204);
+  held[0].end();
+  await newest(hook).toMatchObject({ status: 'delivered' });
+  expect(hook.requests).toHaveLength(2);
 });
 
 test('receivers that hang hold up no other receiver, mail or thumbnail, and are given ten seconds', async () => {
@@ -249,6 +301,12 @@ test('the secret is given once and stored nowhere, and a new one signs from then
   expect(rows[0].all).toContain(receiver.url);
   for (const each of [secret, next.secret])
     expect(rows[0].all + server.log.join()).not.toContain(each.slice(6));
+});
+
+test('a copy of the database does not give the secret', () => {
+  const secretWith = AUTH_SECRET =>
+    secretOf({ ...server.settings, AUTH_SECRET }, { secretSeed: 'stored' });
+  expect(secretWith('one')).not.toBe(secretWith('another'));
 });
 
 test('old deliveries are pruned, but none that waits', async () => {
