@@ -3,6 +3,7 @@ import {
   i18n,
   type Shipment,
   type Site,
+  type Words,
   zoneLabel,
 } from '@stowshot/data';
 
@@ -11,6 +12,11 @@ interface Chosen {
   customer: Customer | null | undefined;
   site: Site | null | undefined;
 }
+
+export const LINKS_STOP: Words = () =>
+  i18n.t(
+    'When a shipment leaves a customer, all of its links stop working. Send new ones to those who still need them.',
+  );
 
 /** What an admin should know before filing these shipments like this. Nothing, if none of them would change. */
 export function filingEffects(
@@ -62,9 +68,7 @@ export function filingEffects(
         : i18n.t(
             'A former customer will no longer see a shipment that was theirs.',
           ),
-      i18n.t(
-        'When a shipment leaves a customer, all of its links stop working. Send new ones to those who still need them.',
-      ),
+      LINKS_STOP(),
     );
   if (site && changesSite)
     effects.push(

@@ -21,6 +21,7 @@ import {
 } from '@app/features/directory/components/DirectoryRow';
 import { hasChoice } from '@app/features/directory/hasChoice';
 
+import { LINKS_STOP } from '../filingEffects';
 import { DueSheet } from './DueSheet';
 
 type Values = Partial<Pick<Shipment, 'customerId' | 'siteId' | 'dueAt'>>;
@@ -45,6 +46,7 @@ export function FilingFields({
   const [choosingDue, setChoosingDue] = useState(false);
   if (!hasCustomers && !hasSites && !usesDue && !dueAt) return null;
   const clock = clockAt(siteId);
+  const leavesCustomer = !!seen.customerId && customerId !== seen.customerId;
 
   function chooseSite(id: string | null): void {
     onChange('siteId', id);
@@ -56,7 +58,7 @@ export function FilingFields({
 
   return (
     <>
-      <Group>
+      <Group footer={leavesCustomer ? LINKS_STOP() : undefined}>
         {hasCustomers && (
           <CustomerRow
             value={customerId}

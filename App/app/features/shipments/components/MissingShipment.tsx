@@ -24,9 +24,11 @@ export function MissingShipment(
         title={i18n.t('Shipment not found')}
         message={
           isCustomer
-            ? i18n.t(
-                'It is not shared with you just now. If it is being corrected, it comes back once it is submitted again.',
-              )
+            ? i18n.t({
+                id: 'It is not shared with you, or no longer exists. If you need it, ask whoever gave you access. [a shipment]',
+                message:
+                  'It is not shared with you, or no longer exists. If you need it, ask whoever gave you access.',
+              })
             : i18n.t({
                 id: 'It may have been deleted, or belong to another organisation. [a shipment]',
                 message:

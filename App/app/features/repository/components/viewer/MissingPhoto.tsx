@@ -37,7 +37,11 @@ export function WhyMissing(lookup: Lookup): ReactElement {
         title={i18n.t('Photo not found')}
         message={
           isCustomer
-            ? i18n.t('It is not shared with you just now.')
+            ? i18n.t({
+                id: 'It is not shared with you, or no longer exists. If you need it, ask whoever gave you access. [a photo]',
+                message:
+                  'It is not shared with you, or no longer exists. If you need it, ask whoever gave you access.',
+              })
             : i18n.t({
                 id: 'It may have been deleted, or belong to another organisation. [a photo]',
                 message:
