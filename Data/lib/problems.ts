@@ -200,6 +200,8 @@ export const problemSchema = z
     wrongTries: z.int().optional(),
     /** Before the next try. */
     waitSeconds: z.int().optional(),
+    /** The server has no record of a shared device with the refused token's session, not even a revoked one. */
+    unknownSession: z.boolean().optional(),
   })
   .meta({ id: 'Problem' });
 export type Problem = z.infer<typeof problemSchema>;

@@ -8,11 +8,12 @@ export async function inPlaceOfStandIn(server) {
   const queue = { faultFor: () => 'none', delayMs: 0 };
   /** By user, so that a sign-in outlives a restart. */
   const signedIn = new Map();
-  const onEnded = new Map();
+  const connections = new Map();
 
-  function createBackend({ currentUserId, onSessionEnded }) {
+  function createBackend(connection) {
+    const { currentUserId } = connection;
     async function send(name, input, options) {
-      onEnded.set(currentUserId(), onSessionEnded);
+      connections.set(currentUserId(), connection);
       if (name !== 'signIn' && name !== 'enrolDevice')
         return signedIn.get(currentUserId()).call(name, input, options);
       let keychain;
@@ -26,7 +27,10 @@ export async function inPlaceOfStandIn(server) {
           },
         },
         currentUserId: () => session.user.id,
-        onSessionEnded: why => onEnded.get(session.user.id)(why),
+        onSessionEnded: why =>
+          connections.get(session.user.id).onSessionEnded(why),
+        onSessionUnknown: () =>
+          connections.get(session.user.id).onSessionUnknown?.(),
       });
       const { email, password, code, attemptId } = input;
       const session = await backend.call(name, {

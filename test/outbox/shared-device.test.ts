@@ -37,6 +37,7 @@ import { startSession } from '@app/data/session/actions';
 import { pullChanges } from '@app/data/sync/pullChanges';
 import { pullShipment } from '@app/data/sync/pullShipment';
 
+import { createTokens } from '../../Server/src/features/accounts/tokens';
 import { createOrganisation } from '../support/organisation';
 import { startTestServer } from '../support/server';
 import {
@@ -458,6 +459,68 @@ test("after seven days without its server, a PIN saves everyone's waiting photos
     phone.dispatch(end());
     expect(select(selectSavableUploads)).toEqual([]);
   }
+});
+
+/** As a database that was lost, or restored from before the enrolment, would have it. */
+const loseDevice = () =>
+  server.pool.query(
+    `with lost as (delete from devices where id = $1 returning session_id)
+     delete from sessions where id in (select session_id from lost)`,
+    [deviceId],
+  );
+
+test("on a device that the database has lost, a PIN at once saves everyone's waiting photos and opens nothing else", async () => {
+  await workInTurn();
+  await loseDevice();
+  await phone.reconnect();
+  phone.dispatch(lockIfDue());
+  expect(select(selectUser)).toBeNull();
+  expect(phone.refusals()).toEqual([]);
+  await expect(handTo(ben, WRONG_PIN)).rejects.toThrow('Wrong PIN');
+  expect(select(selectSavableUploads)).toEqual([]);
+  expect(await handTo(ana)).toBe('mayOnlySave');
+
+  phone.setOnline(false);
+  await restartAfter(0);
+  expect(await handTo(ben)).toBe('mayOnlySave');
+  expect(select(selectUser)).toBeNull();
+  expect(select(selectSavableUploads)).toHaveLength(2);
+});
+
+test('a device that the database has lost is signed out if it holds no photo', async () => {
+  await loseDevice();
+  await expect(phone.dispatch(checkIn())).rejects.toThrow();
+  expect(select(state => state.session.ending)).toBe('lapsed');
+});
+
+test('no PIN saves the photos of a revoked device, even if the server can no longer verify its token', async () => {
+  await workInTurn();
+  await org.admin.call('revokeDevice', { id: deviceId });
+  await phone.reconnect();
+  phone.setOnline(false);
+  await expect(handTo(ana)).rejects.toThrow('cannot be reached');
+  expect(select(selectSavableUploads)).toEqual([]);
+
+  const { rows } = await server.pool.query(
+    'select session_id from devices where id = $1',
+    [deviceId],
+  );
+  const sessionId = rows[0].session_id;
+  const refreshToken = await createTokens('another secret').sign('refresh', {
+    sessionId,
+    generation: 0,
+  });
+  const isUnknown = async () => {
+    const reply = await fetch(`${server.url}/api/auth/refresh`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ refreshToken }),
+    });
+    return !!(await reply.json()).unknownSession;
+  };
+  expect(await isUnknown()).toBe(false);
+  await loseDevice();
+  expect(await isUnknown()).toBe(true);
 });
 
 test('a PIN that has been reset no longer works offline', async () => {

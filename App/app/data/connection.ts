@@ -15,6 +15,8 @@ export interface Connection {
   onTokenRenewed?: () => void;
   /** The server has refused the sign-in for good. */
   onSessionEnded: (why: 'expired' | 'revoked') => void;
+  /** The server has no record of the sign-in. True keeps it and its token all the same; otherwise it ends. */
+  onSessionUnknown?: () => boolean;
   /** For a second sign-in in a browser, which must neither use nor replace the cookies of the first. */
   sparesCookies?: boolean;
 }

@@ -13,6 +13,7 @@ import type { CreateBackend } from '@app/data/connection';
 import { connectVisitor } from '@app/data/crew/connectVisitor';
 import { lockAtStart } from '@app/data/crew/lock';
 import { selectUser } from '@app/data/crew/selectors';
+import { stayForRescue } from '@app/data/crew/stayForRescue';
 import { visitEnded } from '@app/data/crew/visitSlice';
 import { serverChosen, signedOut } from '@app/data/session/slice';
 import { tokenRenewed } from '@app/data/sync/slice';
@@ -101,6 +102,7 @@ async function buildStore(
           currentUserId: () => store.getState().session.user?.id,
           timeRequest: clock.timeRequest,
           onTokenRenewed: () => store.dispatch(tokenRenewed()),
+          onSessionUnknown: () => store.dispatch(stayForRescue()),
           onSessionEnded(why) {
             if (why === 'revoked') store.dispatch(everywhere(signedOut(why)));
             else store.dispatch(signedOut(why));

@@ -28,6 +28,7 @@ export const ROUTE_NOTES: Partial<Record<EndpointName, string[]>> = {
   ],
   refresh: [
     'So that a lost reply signs nobody out, the old refresh token works until the new tokens are first used, and for at most 30 seconds after that.',
+    'A shared device that the database has no record of gets 401 with `unknownSession`. A revoked one never does.',
   ],
   updateMe: ['`mailOnException` is for admins.'],
   enterOrganisation: [

@@ -15,7 +15,11 @@ import { listedWorker, timeSeen } from './slice';
 
 const NOTE_EVERY_MS = 60_000;
 
+export const UNKNOWN_DEVICE: Words = () =>
+  i18n.t('The server no longer knows this device');
+
 const OBSTACLES = {
+  unknown: UNKNOWN_DEVICE,
   past_last_day: () =>
     i18n.t('Your last day has passed. An admin can give you a later one.'),
   out_of_contact: () =>
@@ -37,11 +41,12 @@ function noteTime(): Thunk<number> {
 
 function refusalOf(
   worker: Pick<Worker, 'lastDay'>,
-): Thunk<ReturnType<typeof offlineRefusal>> {
+): Thunk<keyof typeof OBSTACLES | null> {
   return (dispatch, getState) => {
     const now = dispatch(noteTime());
-    const { roster, heardAt, seenAt } = getState().crew;
+    const { roster, heardAt, seenAt, isUnknown } = getState().crew;
     if (!roster) return null;
+    if (isUnknown) return 'unknown';
     const { timeZone } = roster;
     const known = { worker, timeZone, lastContactAt: toInstant(heardAt) };
     return (
@@ -51,7 +56,7 @@ function refusalOf(
   };
 }
 
-/** Whether the device has been out of contact for too long to let anyone work. */
+/** Whether the device may let nobody work: it has been out of contact for too long, or its server no longer knows it. */
 export function isCutOff(): Thunk<boolean> {
   return dispatch => !!dispatch(refusalOf({ lastDay: null }));
 }
@@ -69,7 +74,7 @@ export function obstacleFor(
   };
 }
 
-/** Locks after the idle time, and when the worker's last day or the days without contact run out. */
+/** Locks after the idle time, when the worker's last day is over, and when the device is cut off. */
 export function lockIfDue(): Thunk {
   return (dispatch, getState) => {
     const obstacle = dispatch(obstacleFor(getState().crew.workerId));

@@ -60,6 +60,8 @@ interface CrewState {
   passes: Record<string, Pass>;
   /** Those whose work the server takes only from an admin, because they have left. */
   leftIds: string[];
+  /** The server has no record of this device, as after the loss of its database. */
+  isUnknown?: boolean;
 }
 
 const NO_TRIES: WrongTries = { wrongTries: 0, delay: undefined };
@@ -102,8 +104,12 @@ export const crewSlice = createSlice({
     ) {
       state.roster = payload.roster;
       state.heardAt = state.seenAt = payload.at;
+      state.isUnknown = false;
       state.leftIds = state.leftIds.filter(id => !listedWorker(state, id));
       followRoster(state);
+    },
+    foundUnknown(state) {
+      state.isUnknown = true;
     },
     workerLeft(state, { payload: leftId }: PayloadAction<string>) {
       const { roster, leftIds } = state;
@@ -133,7 +139,9 @@ export const crewSlice = createSlice({
         ...{ displayName, pinVersion, hash, usedAt: at },
         ...NO_TRIES,
       };
-      if (byServer) state.heardAt = state.seenAt = at;
+      if (!byServer) return;
+      state.heardAt = state.seenAt = at;
+      state.isUnknown = false;
     },
     unlocked(state, { payload }: PayloadAction<{ id: string; at: number }>) {
       const { id, at } = payload;
@@ -158,6 +166,7 @@ export const crewSlice = createSlice({
 
 export const {
   rosterReceived,
+  foundUnknown,
   workerLeft,
   triesCounted,
   pinAccepted,

@@ -17,7 +17,7 @@ import { problemOf } from '@app/utils/problemOf';
 import { callBackend } from '../callBackend';
 import { changeSession } from '../session/actions';
 import { selectPhotosHeld } from './checkIn';
-import { isCutOff, obstacleFor } from './limits';
+import { isCutOff, obstacleFor, UNKNOWN_DEVICE } from './limits';
 import { delayFromNow, pinWaitOf } from './pinDelay';
 import { fitsHash, hashPin } from './pinHash';
 import {
@@ -101,6 +101,7 @@ function askServer(
         dispatch(everywhere(workerLeft(attempt.personId)));
       // Wrong PINs under other names must not keep out someone whom the device knows.
       if (problem.code === 'too_often' && canDoWithout) return;
+      if (problem.unknownSession) return;
       if (problem.status < 500) throw error;
     }
   };
@@ -121,8 +122,7 @@ function checkAlone({ personId, pin }: Attempt, hash: PinHash): AsyncThunk {
 
 /**
  * Makes this person the worker, if the server or else the device's own hash accepts their PIN. A first PIN only lets
- * them choose another. On a device that has been out of contact for too long, a PIN only lets them save its waiting
- * photos.
+ * them choose another. On a device that is cut off, a PIN only lets them save its waiting photos.
  */
 export function unlock(
   attempt: Attempt,
@@ -144,8 +144,10 @@ export function unlock(
       const current = kept ?? (await hashPin(newPin ?? pin));
       await dispatch(accept({ worker, hash: current, byServer: true }));
     } else {
-      if (!hash)
-        throw new ProblemError('unreachable', { detail: NEEDS_SERVER() });
+      if (!hash) {
+        const why = getState().crew.isUnknown ? UNKNOWN_DEVICE : NEEDS_SERVER;
+        throw new ProblemError('unreachable', { detail: why() });
+      }
       const isRescue = dispatch(isCutOff()) && selectPhotosHeld(getState()) > 0;
       const detail = !isRescue && dispatch(obstacleFor(personId));
       if (detail) throw new ProblemError('forbidden', { detail });

@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '@stowshot/data';
 
 import { signedIn, signedOut } from '../session/slice';
-import { locked, unlocked } from './slice';
+import { locked, rosterReceived, unlocked } from './slice';
 
 interface VisitState {
   admin: User | null;
@@ -39,6 +39,9 @@ export const visitSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(rosterReceived, state => {
+        state.isRescue = false;
+      })
       .addMatcher(isAnyOf(locked, unlocked), state => {
         state.isPresent = state.isRescue = false;
       })

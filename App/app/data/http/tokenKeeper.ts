@@ -44,6 +44,8 @@ export function createTokenKeeper(
       // A network error never signs anyone out.
       if (!(error instanceof ProblemError && error.problem.status === 401))
         throw error;
+      if (error.problem.unknownSession && connection.onSessionUnknown?.())
+        throw error;
       isRevoked ||= error.problem.code === 'device_revoked';
       await keep(undefined);
     }

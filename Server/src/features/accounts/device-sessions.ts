@@ -49,6 +49,19 @@ export async function findDeviceSessions(
   );
 }
 
+/** A device's row outlives its session, so this holds for every device that was ever enrolled in this database. */
+export async function wasDeviceSession(
+  db: Database,
+  sessionId: string,
+): Promise<boolean> {
+  const device = await db
+    .selectFrom('devices')
+    .select('id')
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+  return !!device;
+}
+
 /** The refusal for a genuine token whose session has ended. */
 export async function endedSession(
   db: Database,

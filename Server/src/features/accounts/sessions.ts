@@ -3,7 +3,11 @@ import { ProblemError, type Session, type User } from '@stowshot/data';
 import type { Database } from '../../db/database';
 import { secondsFromNow } from '../../db/rows';
 import { DAY } from '../../utils/seconds';
-import { endedSession, type LiveSession } from './device-sessions';
+import {
+  endedSession,
+  type LiveSession,
+  wasDeviceSession,
+} from './device-sessions';
 import { findLiveSession } from './queries';
 import {
   type Claims,
@@ -106,13 +110,29 @@ export async function resumeSession(
   return { sessionId, generation, user: session.user };
 }
 
+/**
+ * Lets a shared device tell that the database has lost it. The signature is not checked, since a server that starts
+ * afresh may have a new secret too.
+ */
+async function refuseRefresh(
+  db: Database,
+  token: string | undefined,
+  error: unknown,
+): Promise<never> {
+  const id = error instanceof ProblemError && token && sessionNamedBy(token);
+  if (!id || (await wasDeviceSession(db, id))) throw error;
+  throw new ProblemError('not_signed_in', { unknownSession: true });
+}
+
 /** Each token has one successor, however often it is sent, so two tabs that refresh at once agree. */
 export async function refreshSession(
   db: Database,
   tokens: Tokens,
   refreshToken: string | undefined,
 ): Promise<Session> {
-  const held = await resumeSession(db, tokens, 'refresh', refreshToken);
+  const held = await resumeSession(db, tokens, 'refresh', refreshToken).catch(
+    (error: unknown) => refuseRefresh(db, refreshToken, error),
+  );
   const generation = held.generation + 1;
   await db
     .updateTable('sessions')

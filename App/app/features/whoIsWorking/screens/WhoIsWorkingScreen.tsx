@@ -22,6 +22,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useStoreSelector } from '@app/redux';
 import { space } from '@app/theme';
 
+import { UnknownDeviceBanner } from '../components/UnknownDeviceBanner';
 import { WorkerTile } from '../components/WorkerTile';
 
 /** More names than fit on a phone's screen get a search box. */
@@ -37,6 +38,7 @@ export function WhoIsWorkingScreen({
 }: ScreenProps<'WhoIsWorking'>): ReactElement {
   const roster = useStoreSelector(state => state.crew.roster);
   const passes = useStoreSelector(state => state.crew.passes);
+  const isUnknown = useStoreSelector(state => state.crew.isUnknown);
   const work = useStoreSelector(selectEveryonesWork);
   const outage = useOutage();
   const width = TILE_WIDTHS[useWidthClass()];
@@ -105,7 +107,8 @@ export function WhoIsWorkingScreen({
           : undefined
       }
     >
-      {roster && (
+      {isUnknown && <UnknownDeviceBanner />}
+      {roster && !isUnknown && (
         <OutageBanner
           message={i18n.t('Work is kept on this device, and is sent later.')}
         />
