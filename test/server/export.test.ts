@@ -267,15 +267,21 @@ test("stalled downloads take only their own organisation's places, and are cut o
     await expect(response.blob()).rejects.toThrow('terminated');
 });
 
-test('downloads that were asked for in a row on one connection give their places back when it is cut', async () => {
+test('downloads that were asked for in a row on one connection give their places and files back when it is cut', async () => {
   const { id } = await heavyShipment();
   const begun = vi.spyOn(ServerResponse.prototype, 'setTimeout').mockClear();
   const { hostname, port } = new URL(server.url);
   const socket = connect(Number(port), hostname);
   const request = `GET ${urlOf('exportEvidence', { id })} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${org.viewer.accessToken}\r\n\r\n`;
+  const { mock } = vi.spyOn(server.files, 'open').mockClear();
+  const openFiles = () =>
+    mock.settledResults.filter(({ value }) => value?.stream.destroyed === false)
+      .length;
   socket.write(request.repeat(5));
   await expect.poll(() => begun.mock.calls).toHaveLength(4);
+  await expect.poll(openFiles).toBeGreaterThanOrEqual(3);
   socket.destroy();
 
   expect((await send(server, 'exportShipments', {}, bearer)).ok).toBe(true);
+  await expect.poll(openFiles).toBe(0);
 });

@@ -121,10 +121,10 @@ async function answer(
   name: EndpointName,
   request: Request,
   response: Response,
+  signal: AbortSignal,
 ): Promise<unknown> {
   const endpoint: Endpoint = endpoints[name];
   const handler = parts.handlers[name] as Handle | { ownTransaction: Handle };
-  const signal = hangUpSignal(request, response);
   const { caller, principal } = await admit(parts, endpoint, request);
   const { input, image } = await readInput(
     endpoint,
@@ -183,9 +183,16 @@ export function createRouter(parts: RouterParts): Router {
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     router[endpoint.method](endpoint.path, async (request, response) => {
-      const reply = await answer(parts, name, request, response);
+      const signal = hangUpSignal(request, response);
+      const reply = await answer(parts, name, request, response, signal);
       if (endpoint.fileType)
-        return sendFile(request, response, parts.files, reply as FileReply);
+        return sendFile(
+          request,
+          response,
+          parts.files,
+          reply as FileReply,
+          signal,
+        );
       response.status(successStatus(endpoint)).set({
         'Cache-Control': 'no-store',
         // Devices set their clocks by this. `Date` has whole seconds, and a proxy may write its own.

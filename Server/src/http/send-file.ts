@@ -1,4 +1,4 @@
-import { pipeline } from 'node:stream';
+import { addAbortSignal, pipeline } from 'node:stream';
 
 import type { Request, Response } from 'express';
 
@@ -9,11 +9,14 @@ import { fingerprint } from '../utils/fingerprint';
 import { DAY } from '../utils/seconds';
 import type { FileReply, StoredFileReply, StreamReply } from './handler';
 
+const ENDED_BY_CLIENT = ['ERR_STREAM_PREMATURE_CLOSE', 'ABORT_ERR'];
+
 /** If the stream fails, the connection is cut, so that half a file cannot pass for a whole one. */
 function sendStream(
   request: Request,
   response: Response,
   { stream, mediaType, fileName }: StreamReply,
+  hangUp: AbortSignal,
 ): void {
   response.attachment(fileName).type(mediaType);
   if (request.method === 'HEAD') {
@@ -21,9 +24,10 @@ function sendStream(
     response.end();
     return;
   }
-  pipeline(stream, response, error => {
+  // `pipeline` alone would leave the file open if this response is queued behind another when the connection is cut.
+  pipeline(addAbortSignal(hangUp, stream), response, error => {
     // A grid that scrolls on hangs up on many downloads.
-    if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE')
+    if (error && !ENDED_BY_CLIENT.includes(error.code ?? ''))
       request.log.warn({ err: error, fileName }, 'A file could not be sent');
   });
 }
@@ -45,6 +49,7 @@ async function sendStored(
   response: Response,
   files: FileStore,
   { key, revocable, ...names }: StoredFileReply,
+  hangUp: AbortSignal,
 ): Promise<void> {
   const file = await files.open(key);
   if (!file) throw new ProblemError('not_found');
@@ -60,7 +65,7 @@ async function sendStored(
   }
 
   response.set('Content-Length', String(file.sizeBytes));
-  sendStream(request, response, { ...names, stream: file.stream });
+  sendStream(request, response, { ...names, stream: file.stream }, hangUp);
 }
 
 export async function sendFile(
@@ -68,7 +73,9 @@ export async function sendFile(
   response: Response,
   files: FileStore,
   reply: FileReply,
+  hangUp: AbortSignal,
 ): Promise<void> {
-  if ('key' in reply) return sendStored(request, response, files, reply);
-  sendStream(request, response.set('Cache-Control', 'no-store'), reply);
+  if ('key' in reply)
+    return sendStored(request, response, files, reply, hangUp);
+  sendStream(request, response.set('Cache-Control', 'no-store'), reply, hangUp);
 }
