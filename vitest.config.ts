@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-import { ROOMY_HEAP } from './test/support/roomy-heap';
+import { ROOMY_HEAP } from './test/support/roomy-heap.js';
 
 const LANGUAGE_TESTS = [
   'Data/lib/language/*.test.ts',

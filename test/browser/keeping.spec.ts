@@ -130,7 +130,7 @@ test('a Submit that arrives while the plain Delete question is open brings the t
   const dialog = page.getByRole('dialog');
   await signIn(page, org.admin, `/shipments/${id}`);
   await button(page, 'More').click();
-  await button(page, 'Delete').click();
+  await button(page, 'Delete Its history stays on record').click();
   await expect(dialog.getByText('deleted for everyone')).toBeVisible();
   await org.operator.call('submitShipment', { id });
   await button(dialog, 'Delete').click();

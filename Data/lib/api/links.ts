@@ -54,13 +54,10 @@ export const linkEndpoints = {
     input: linkFieldsSchema.extend({
       ...chosenId,
       shipmentId: idSchema,
-      seenCustomerId: idSchema
-        .nullable()
-        .optional()
-        .meta({
-          description:
-            'For a request that has waited: the customer that its sender saw. If the shipment has another by now, the link names none.',
-        }),
+      seenCustomerId: idSchema.nullable().optional().meta({
+        description:
+          'For a request that has waited: the customer that its sender saw. If the shipment has another by now, the link names none.',
+      }),
     }),
     reply: linkSchema,
     status: 201,
