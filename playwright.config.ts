@@ -9,8 +9,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: `test-results/${process.env.BROWSER_RUN}`,
   fullyParallel: true,
-  // One more than there are cores, since a test spends part of its time waiting.
-  workers: Math.min(4, availableParallelism()) + 1,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   // One that passes only the second time is listed as flaky.
   retries: process.env.CI ? 1 : 0,
