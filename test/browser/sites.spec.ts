@@ -111,6 +111,8 @@ test('edits of customer and due time wait, and cross, in names and site times', 
   await button(page, 'Customer None').click();
   await radio(page, 'Halden Paper').click();
   await button(page, 'Save').click();
+  // The form names the customer too, so only the address shows that saving has ended.
+  await expect(page).toHaveURL(`/shipments/${id}`);
   await expect(words(page, 'Halden Paper')).toBeVisible();
   await goWithinApp(page, '/uploads');
   await expect(
