@@ -33,8 +33,16 @@ export async function signIn(
 
 /** From any screen, past any question. */
 export async function signOut(page: Page) {
-  const goAhead = button(page, /^(Discard|Send, then sign out)$/);
-  await page.addLocatorHandler(goAhead, () => goAhead.click());
+  const allSent = page
+    .getByRole('dialog')
+    .filter({ hasText: /Everything is sent/ });
+  const goAhead = button(page, /^(Discard|Send, then sign out)$/).or(
+    button(allSent, 'Sign out now'),
+  );
+  // The last upload can end at any moment, and take the button with it.
+  await page.addLocatorHandler(goAhead, () =>
+    goAhead.click({ timeout: 5000 }).catch(() => undefined),
+  );
   await goWithinApp(page, '/settings');
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
